@@ -1,0 +1,12 @@
+from belfry.accounts.models import User
+from belfry.accounts.schemas import UserRecord
+from belfry.sync.registry import SyncEntity
+
+ENTITIES = [
+    SyncEntity(
+        User,
+        UserRecord,
+        build_read_filter=lambda user_id: User.id == user_id,
+        list_reader_ids=lambda _session, user: [user.id],
+    )
+]

@@ -1,0 +1,23 @@
+from datetime import datetime
+
+from sqlalchemy import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from belfry.channels.sender import Channel
+from belfry.database import Record, create_enum_type
+
+
+class User(Record):
+    """An account. `email` and `phone` hold verified addresses only; `name` is null until profile set-up."""
+
+    __tablename__ = "users"
+
+    email: Mapped[str | None] = mapped_column(unique=True)
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    name: Mapped[str | None]
+    base_currency: Mapped[str] = mapped_column(default="USD")
+    time_zone: Mapped[str] = mapped_column(default="UTC")
+    default_channels: Mapped[list[Channel]] = mapped_column(
+        ARRAY(create_enum_type(Channel)), default=lambda: [Channel.PUSH]
+    )
+    created_at: Mapped[datetime]

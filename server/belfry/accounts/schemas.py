@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from belfry.channels.schemas import ChannelList
+from belfry.channels.sender import Channel
+from belfry.schemas import CurrencyCode, Name, PartialSchema, ResponseSchema, TimeZoneName
+
+
+class UserRecord(ResponseSchema):
+    id: UUID
+    email: str | None
+    phone: str | None
+    name: str | None
+    base_currency: str
+    time_zone: str
+    default_channels: list[Channel]
+    created_at: datetime
+
+
+class AccountUpdate(PartialSchema):
+    name: Name
+    base_currency: CurrencyCode
+    time_zone: TimeZoneName
+    default_channels: ChannelList

@@ -1,0 +1,35 @@
+from sqlalchemy import or_, select
+
+from belfry.accounts.models import User
+from belfry.accounts.schemas import AccountUpdate
+from belfry.channels.addresses import is_email_address
+from belfry.errors import ConflictError
+from belfry.records import apply_update
+from belfry.runtime import Transaction
+from belfry.sync.models import SyncCounter
+
+
+def find_user_by_address(transaction: Transaction, address: str) -> User | None:
+    return transaction.session.scalar(select(User).where(or_(User.email == address, User.phone == address)))
+
+
+def create_user(transaction: Transaction, verified_address: str) -> User:
+    user = User(created_at=transaction.now)
+    set_verified_address(transaction, user, verified_address)
+    transaction.session.add(user)
+    transaction.session.flush()
+    transaction.session.add(SyncCounter(user_id=user.id))
+    return user
+
+
+def set_verified_address(transaction: Transaction, user: User, address: str) -> None:
+    if find_user_by_address(transaction, address) not in (None, user):
+        raise ConflictError("address_in_use", f"address={address} belongs to another account", "address")
+    if is_email_address(address):
+        user.email = address
+    else:
+        user.phone = address
+
+
+def update_account(transaction: Transaction, user: User, update: AccountUpdate) -> None:
+    apply_update(user, update)

@@ -1,0 +1,17 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from belfry.channels.sender import Channel
+
+
+def _validate_unique_channels(channels: list[Channel]) -> list[Channel]:
+    if len(set(channels)) < len(channels):
+        raise PydanticCustomError("duplicate_channel", "expected each channel at most once")
+    return channels
+
+
+ChannelList = Annotated[
+    list[Channel], Field(min_length=1, max_length=len(Channel)), AfterValidator(_validate_unique_channels)
+]

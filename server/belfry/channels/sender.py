@@ -1,0 +1,86 @@
+from collections.abc import Awaitable, Callable
+from contextlib import AbstractAsyncContextManager
+from dataclasses import dataclass, field
+from enum import StrEnum
+from typing import Protocol
+from uuid import UUID, uuid4
+
+
+class Channel(StrEnum):
+    PUSH = "push"
+    SMS = "sms"
+    WHATSAPP = "whatsapp"
+    EMAIL = "email"
+    VOICE = "voice"
+
+
+class RecipientAction(StrEnum):
+    ACKNOWLEDGE = "acknowledge"
+    SNOOZE = "snooze"
+    OPT_OUT = "opt_out"
+    OPT_IN = "opt_in"
+
+
+class FailureReason(StrEnum):
+    TIMEOUT = "timeout"
+    """The outcome is unknown: the message may have arrived."""
+    GATEWAY_UNAVAILABLE = "gateway_unavailable"
+    """Transient: the gateway did not take the message, so a retry cannot duplicate it."""
+    REJECTED = "rejected"
+    BUSY = "busy"
+    NO_ANSWER = "no_answer"
+
+
+@dataclass(frozen=True, slots=True)
+class ReminderContent:
+    """The parts of a reminder, for the channels that do their own layout (e-mail, WhatsApp, voice)."""
+
+    sender_name: str | None
+    """`None` when users remind themselves."""
+    title: str
+    body: str | None
+    time_text: str
+    """The scheduled time, formatted in the recipient's time zone."""
+    token: str
+    acknowledge_url: str
+    opt_out_url: str
+
+
+@dataclass(frozen=True, slots=True)
+class OutboundMessage:
+    channel: Channel
+    address: str
+    subject: str
+    text: str
+    """The complete plain text, with any link and STOP line."""
+    reminder: ReminderContent | None = None
+    one_time_code: str | None = None
+    validity_minutes: int = 120
+    id: UUID = field(default_factory=uuid4)
+    """The id that receipts refer to: for a reminder, the id of its attempt."""
+
+
+@dataclass(frozen=True, slots=True)
+class SendResult:
+    provider_ref: str
+    is_delivered: bool = False
+    """True only with proof of delivery, such as an answered call."""
+    action: RecipientAction | None = None
+    """The recipient's response during a call."""
+
+
+class SendError(Exception):
+    def __init__(self, reason: FailureReason, detail: str) -> None:
+        super().__init__(detail)
+        self.reason = reason
+
+
+SendMessage = Callable[[OutboundMessage], Awaitable[SendResult]]
+
+
+class ChannelSender(Protocol):
+    max_concurrency: int
+    timeout_seconds: float
+
+    def connect(self) -> AbstractAsyncContextManager[SendMessage]:
+        """Open the resources for one batch and yield a function that sends or raises `SendError`."""

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from belfry.channels.addresses import EmailAddress, PhoneNumber
+from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
+
+
+class ContactFields(RequestSchema):
+    name: Name
+    phone: PhoneNumber | None = None
+    email: EmailAddress | None = None
+    time_zone: TimeZoneName
+
+
+class ContactCreate(ContactFields):
+    id: UUID
+
+
+class ContactUpdate(ContactFields, PartialSchema):
+    pass
+
+
+class ContactRecord(ResponseSchema):
+    id: UUID
+    name: str
+    phone: str | None
+    email: str | None
+    time_zone: str

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.contacts.models import Contact
+from belfry.contacts.schemas import ContactCreate, ContactUpdate
+from belfry.errors import ApiError, ConflictError
+from belfry.records import apply_update, get_owned_record
+from belfry.runtime import Transaction
+
+
+def create_contact(transaction: Transaction, owner_id: UUID, fields: ContactCreate) -> Contact:
+    contact = Contact(owner_id=owner_id, **fields.model_dump())
+    _validate_addresses(transaction.session, contact)
+    transaction.session.add(contact)
+    return contact
+
+
+def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, update: ContactUpdate) -> None:
+    contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
+    apply_update(contact, update)
+    _validate_addresses(transaction.session, contact)
+
+
+def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:
+    transaction.session.delete(get_owned_record(transaction.session, Contact, owner_id, contact_id))
+
+
+def _validate_addresses(session: Session, contact: Contact) -> None:
+    if contact.phone is None and contact.email is None:
+        raise ApiError("address_required", "phone and email are both null", "phone")
+    other_contact_ids = (
+        select(Contact.id)
+        .where(Contact.owner_id == contact.owner_id, Contact.id != contact.id)
+        .execution_options(autoflush=False)
+    )
+    for column, address in ((Contact.phone, contact.phone), (Contact.email, contact.email)):
+        if address and session.scalar(other_contact_ids.where(column == address)):
+            detail = f"{column.key}={address} belongs to another contact"
+            raise ConflictError("duplicate_contact", detail, column.key)

@@ -1,0 +1,23 @@
+from belfry.channels.factory import create_channel_senders
+from belfry.clock import SystemClock
+from belfry.entrypoints.startup import check_connections, load_settings
+from belfry.file_storage import DirectoryFileStorage
+from belfry.notifications.push import SyncPushSender
+from belfry.runtime import Runtime
+from belfry.settings import Settings
+
+
+def create_runtime(settings: Settings) -> Runtime:
+    return Runtime(
+        settings=settings,
+        clock=SystemClock(),
+        channel_senders=create_channel_senders(),
+        push_sender=SyncPushSender(),
+        file_storage=DirectoryFileStorage(settings.storage_directory),
+    )
+
+
+def create_production_runtime() -> Runtime:
+    settings = load_settings()
+    check_connections(settings.database_url, settings.redis_url)
+    return create_runtime(settings)

@@ -1,0 +1,28 @@
+"""Start-up checks. Each failure ends the process with one line that names the setting."""
+
+from pydantic import ValidationError
+from redis import Redis, RedisError
+from sqlalchemy.exc import OperationalError
+
+from belfry.database import create_database_engine
+from belfry.settings import Settings
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(problem['loc'][0]).upper()}: {problem['msg']}" for problem in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from error
+
+
+def check_connections(database_url: str, redis_url: str) -> None:
+    engine = create_database_engine(database_url)
+    try:
+        with engine.connect(), Redis.from_url(redis_url, socket_timeout=5) as redis:
+            redis.ping()
+    except OperationalError as error:
+        raise SystemExit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}") from error
+    except RedisError as error:
+        raise SystemExit(f"Cannot connect to REDIS_URL: {error}") from error
+    engine.dispose()

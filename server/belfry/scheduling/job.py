@@ -1,0 +1,30 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from belfry.domains import import_domain_modules
+from belfry.runtime import Runtime, Transaction
+
+
+@dataclass(frozen=True)
+class Job:
+    """Background work whose due times are in PostgreSQL. A domain lists its jobs in `jobs.JOBS`.
+
+    `run` must be safe to call concurrently and when nothing is due.
+    """
+
+    name: str
+    run: Callable[[Runtime], object]
+    count_due_tasks: Callable[[Transaction], int]
+    """Return how many concurrent calls of `run` the due work needs."""
+    poll_interval: timedelta = timedelta(seconds=1)
+    queue: str = "background"
+
+
+def create_periodic_job(run: Callable[[Runtime], object], interval: timedelta) -> Job:
+    """Create a job that runs when the scheduler starts and after every `interval`."""
+    return Job(run.__name__, run, count_due_tasks=lambda _transaction: 1, poll_interval=interval)
+
+
+def list_jobs() -> list[Job]:
+    return [job for module in import_domain_modules("jobs") for job in module.JOBS]

@@ -1,0 +1,26 @@
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Base class of all settings: values come from environment variables, then from `.env`."""
+
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+
+class Settings(EnvironmentSettings):
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str = "belfry"
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    storage_directory: Path
+
+    code_requests_per_address: str = "5 per 15 minutes"
+    code_requests_per_client: str = "30 per hour"
+    code_guesses_per_address: str = "5 per 15 minutes"
+    code_guesses_per_client: str = "60 per hour"

@@ -1,0 +1,23 @@
+"""The production runtime with an adjustable clock, and the outbox for each channel that has no gateway."""
+
+from dataclasses import replace
+
+from belfry.channels.sender import Channel
+from belfry.entrypoints.production import create_runtime
+from dev.clock import DevClock
+from dev.outbox import Outbox
+from dev.settings import DevSettings
+
+_base_runtime = create_runtime(DevSettings())
+
+clock = DevClock(_base_runtime.redis, _base_runtime.build_redis_key("clock_offset"))
+outbox = Outbox(_base_runtime.redis, _base_runtime.build_redis_key("outbox"), clock)
+runtime = replace(
+    _base_runtime,
+    clock=clock,
+    channel_senders={
+        channel: _base_runtime.channel_senders.get(channel, outbox)
+        for channel in Channel
+        if channel is not Channel.PUSH
+    },
+)

@@ -1,0 +1,5 @@
+from belfry.scheduling.scheduler import run_scheduler
+from dev.runtime import runtime
+
+if __name__ == "__main__":
+    run_scheduler(runtime)

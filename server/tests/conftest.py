@@ -1,0 +1,103 @@
+from dataclasses import replace
+from itertools import count
+
+import pytest
+from fastapi.testclient import TestClient
+
+from belfry.app import create_app
+from belfry.auth.sessions import create_session_token
+from belfry.channels.sender import Channel
+from belfry.entrypoints.production import create_runtime
+from belfry.file_storage import DirectoryFileStorage
+from dev.accounts import AccountProfile, create_verified_user
+from dev.databases import create_temporary_instance, delete_all_rows, delete_redis_keys
+from dev.fake_push_sender import FakePushSender
+from tests.account_client import AccountClient
+from tests.fakes.channel_sender import FakeChannelSender
+from tests.fakes.clock import FakeClock
+
+
+@pytest.fixture(scope="session")
+def instance_settings():
+    with create_temporary_instance("belfry_test") as settings:
+        yield settings
+
+
+@pytest.fixture(scope="session")
+def base_runtime(instance_settings):
+    return create_runtime(instance_settings)
+
+
+@pytest.fixture(scope="session")
+def session_client(base_runtime):
+    with TestClient(create_app(base_runtime)) as client:
+        yield client
+
+
+@pytest.fixture
+def settings(instance_settings):
+    """A copy that a test may modify."""
+    return instance_settings.model_copy(deep=True)
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def senders():
+    return {channel: FakeChannelSender() for channel in Channel if channel is not Channel.PUSH}
+
+
+@pytest.fixture
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def runtime(base_runtime, settings, clock, senders, push_sender, tmp_path):
+    runtime = replace(
+        base_runtime,
+        settings=settings,
+        clock=clock,
+        channel_senders=senders,
+        push_sender=push_sender,
+        file_storage=DirectoryFileStorage(tmp_path / "storage"),
+    )
+    yield runtime
+    delete_all_rows(runtime.engine)
+    delete_redis_keys(settings)
+    runtime.engine.dispose()
+
+
+@pytest.fixture
+def client(session_client, runtime):
+    session_client.app.state.runtime = runtime
+    return session_client
+
+
+@pytest.fixture
+def create_account(client, runtime):
+    account_indexes = count()
+
+    def create(name, **profile_fields):
+        addresses = {
+            "email": f"{name.lower()}@example.com",
+            "phone": f"+4474001000{next(account_indexes):02}",
+        }
+        with runtime.begin_transaction() as transaction:
+            user = create_verified_user(transaction, AccountProfile(name=name, **addresses | profile_fields))
+            return AccountClient(client, user, create_session_token(transaction, user, "Test phone"))
+
+    return create
+
+
+@pytest.fixture
+def account(create_account):
+    return create_account("Maya")
+
+
+@pytest.fixture
+def other_account(create_account):
+    return create_account("Jonas")
