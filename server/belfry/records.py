@@ -27,7 +27,15 @@ def get_owned_records(
 def get_owned_record(
     session: Session, model: type[OwnedT], owner_id: UUID, record_id: UUID, field: str = "id"
 ) -> OwnedT:
-    return get_owned_records(session, model, owner_id, [record_id], field)[0]
+    """Return the record, locked until the transaction ends, or raise `NotFoundError` for `field`."""
+    record = session.scalar(
+        select(model)
+        .where(model.id == record_id, model.owner_id == owner_id)
+        .with_for_update(key_share=True, of=model)
+    )
+    if record is None:
+        raise NotFoundError(field, record_id)
+    return record
 
 
 def apply_update(record: Record, update: PartialSchema) -> None:

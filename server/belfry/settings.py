@@ -24,3 +24,11 @@ class Settings(EnvironmentSettings):
     code_requests_per_client: str = "30 per hour"
     code_guesses_per_address: str = "5 per 15 minutes"
     code_guesses_per_client: str = "60 per hour"
+
+    daily_sms_quota: int = 200
+    daily_whatsapp_quota: int = 200
+    daily_email_quota: int = 500
+    daily_voice_quota: int = 50
+    hourly_recipient_limit: int = 20
+    allowed_calling_codes: set[int] = set()
+    """Country calling codes that may be messaged, such as `[44, 1]`. Empty allows every country."""

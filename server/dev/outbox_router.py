@@ -1,11 +1,67 @@
-from fastapi import APIRouter
+"""The outbox page: shows what Belfry would have sent, and answers through the real inbound code."""
 
+from pathlib import Path
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Body
+from fastapi.responses import FileResponse
+
+from belfry.channels.sender import Channel, OutboundMessage, RecipientAction
+from belfry.channels.sending import send_message
+from belfry.delivery.models import AcknowledgementMethod
+from belfry.delivery.receipts import record_receipt
+from belfry.delivery.recipient_actions import apply_recipient_action, find_attempt_by_token
+from belfry.delivery.replies import handle_reply, parse_reply
+from belfry.errors import NotFoundError
 from dev.outbox import OutboxEntry
-from dev.runtime import outbox
+from dev.runtime import outbox, runtime
 
 router = APIRouter(prefix="/outbox")
+
+
+@router.get("")
+def show_outbox_page() -> FileResponse:
+    return FileResponse(Path(__file__).with_name("outbox.html"))
 
 
 @router.get("/entries")
 def list_entries() -> list[OutboxEntry]:
     return outbox.list_entries()
+
+
+@router.post("/entries/{message_id}/reply", status_code=204)
+def reply_to_message(message_id: UUID, text: Annotated[str, Body(embed=True)]) -> None:
+    message = _get_message(message_id)
+    if message.channel is Channel.EMAIL:
+        if reply := parse_reply(text):
+            _apply_action(message, reply.action, AcknowledgementMethod.REPLY)
+        return
+    with runtime.begin_transaction() as transaction:
+        answer = handle_reply(transaction, message.address, text)
+    if answer:
+        send_message(runtime, OutboundMessage(message.channel, message.address, "Belfry", answer))
+
+
+@router.post("/entries/{message_id}/keypad", status_code=204)
+def press_key(message_id: UUID, action: Annotated[RecipientAction, Body(embed=True)]) -> None:
+    _apply_action(_get_message(message_id), action, AcknowledgementMethod.KEYPAD)
+
+
+@router.post("/entries/{message_id}/receipt", status_code=204)
+def report_receipt(message_id: UUID, is_delivered: Annotated[bool, Body(embed=True)]) -> None:
+    with runtime.begin_transaction() as transaction:
+        record_receipt(transaction, message_id, is_delivered)
+
+
+def _get_message(message_id: UUID) -> OutboundMessage:
+    for entry in outbox.list_entries():
+        if entry.message.id == message_id:
+            return entry.message
+    raise NotFoundError("message_id", message_id)
+
+
+def _apply_action(message: OutboundMessage, action: RecipientAction, method: AcknowledgementMethod) -> None:
+    with runtime.begin_transaction() as transaction:
+        if message.reminder and (attempt := find_attempt_by_token(transaction, message.reminder.token)):
+            apply_recipient_action(transaction, attempt, action, method)

@@ -13,6 +13,7 @@ from dev.accounts import AccountProfile, create_verified_user
 from dev.databases import create_temporary_instance, delete_all_rows, delete_redis_keys
 from dev.fake_push_sender import FakePushSender
 from tests.account_client import AccountClient
+from tests.delivery_driver import DeliveryDriver
 from tests.fakes.channel_sender import FakeChannelSender
 from tests.fakes.clock import FakeClock
 
@@ -101,3 +102,8 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account("Jonas")
+
+
+@pytest.fixture
+def engine(runtime):
+    return DeliveryDriver(runtime)

@@ -4,6 +4,12 @@ from uuid import uuid4
 PUBLIC_ROUTES = {
     "POST /auth/request",
     "POST /auth/verify",
+    "GET /ack/{token}",
+    "POST /ack/{token}",
+    "POST /ack/{token}/snooze",
+    "GET /ack/{token}/stop",
+    "POST /ack/{token}/stop",
+    "POST /ack/{token}/start",
 }
 
 

@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Sequence
 
+from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.sender import ChannelSender, FailureReason, OutboundMessage, SendError, SendResult
 from belfry.errors import ApiError, UnavailableError
 from belfry.runtime import Runtime
@@ -30,6 +31,8 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
     sender = runtime.channel_senders.get(message.channel)
     if sender is None:
         raise ApiError("channel_unavailable", f"channel={message.channel} has no gateway", "address")
+    if is_address_blocked(message.address, runtime.settings):
+        raise ApiError("blocked_number", f"address={message.address} is not allowed", "address")
     [outcome] = asyncio.run(send_batch(sender, [message]))
     if isinstance(outcome, SendError):
         raise UnavailableError("send_failed", f"channel={message.channel} failed: {outcome.reason}")

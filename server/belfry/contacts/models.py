@@ -1,7 +1,26 @@
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from uuid import UUID
 
-from belfry.database import OwnedRecord
+from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, exists, or_
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+
+from belfry.database import OwnedRecord, Record
+
+
+class OptOut(Record):
+    """An address that refuses the messages of one account, or of every account if `owner_id` is null."""
+
+    __tablename__ = "opt_outs"
+
+    address: Mapped[str] = mapped_column(index=True)
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
+def build_opt_out_condition(
+    address: Mapped[str | None] | str, owner_id: Mapped[UUID] | UUID
+) -> ColumnElement[bool]:
+    return exists().where(
+        OptOut.address == address, or_(OptOut.owner_id.is_(None), OptOut.owner_id == owner_id)
+    )
 
 
 class Contact(OwnedRecord):
@@ -11,6 +30,16 @@ class Contact(OwnedRecord):
     __table_args__ = (UniqueConstraint("phone", "owner_id"), UniqueConstraint("email", "owner_id"))
 
     name: Mapped[str]
-    phone: Mapped[str | None]
-    email: Mapped[str | None]
+    phone: Mapped[str | None] = mapped_column()
+    email: Mapped[str | None] = mapped_column()
     time_zone: Mapped[str]
+
+    @declared_attr
+    @classmethod
+    def is_phone_opted_out(cls) -> Mapped[bool]:
+        return column_property(build_opt_out_condition(cls.phone, cls.owner_id))
+
+    @declared_attr
+    @classmethod
+    def is_email_opted_out(cls) -> Mapped[bool]:
+        return column_property(build_opt_out_condition(cls.email, cls.owner_id))

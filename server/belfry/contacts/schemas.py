@@ -25,3 +25,5 @@ class ContactRecord(ResponseSchema):
     phone: str | None
     email: str | None
     time_zone: str
+    is_phone_opted_out: bool
+    is_email_opted_out: bool

@@ -7,6 +7,7 @@ from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate, ContactUpdate
 from belfry.errors import ApiError, ConflictError
 from belfry.records import apply_update, get_owned_record
+from belfry.reminders.models import Reminder
 from belfry.runtime import Transaction
 
 
@@ -24,7 +25,19 @@ def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, u
 
 
 def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:
-    transaction.session.delete(get_owned_record(transaction.session, Contact, owner_id, contact_id))
+    contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
+    reminder_id = transaction.session.scalar(
+        select(Reminder.id).where(
+            Reminder.owner_id == owner_id,
+            Reminder.recipient_ids.contains([contact_id]),
+            Reminder.next_due_at.is_not(None),
+        )
+    )
+    if reminder_id:
+        raise ConflictError(
+            "contact_in_use", f"id={contact_id} is a recipient of reminder {reminder_id}", "id"
+        )
+    transaction.session.delete(contact)
 
 
 def _validate_addresses(session: Session, contact: Contact) -> None:

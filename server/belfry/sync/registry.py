@@ -29,12 +29,15 @@ class SyncEntity(Generic[RecordT]):
     load_options: Sequence[ORMOption] = ()
 
 
-def create_owned_entity(model: type[OwnedT], schema: type[ResponseSchema]) -> SyncEntity[OwnedT]:
+def create_owned_entity(
+    model: type[OwnedT], schema: type[ResponseSchema], load_options: Sequence[ORMOption] = ()
+) -> SyncEntity[OwnedT]:
     return SyncEntity(
         model,
         schema,
         build_read_filter=lambda user_id: model.owner_id == user_id,
         list_reader_ids=lambda _session, record: [record.owner_id],
+        load_options=load_options,
     )
 
 

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -108,6 +109,97 @@ def upgrade() -> None:
     )
     op.create_index(op.f("notifications_owner_id_index"), "notifications", ["owner_id"], unique=False)
     op.create_table(
+        "opt_outs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("opt_outs_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("opt_outs_pkey")),
+    )
+    op.create_index(op.f("opt_outs_address_index"), "opt_outs", ["address"], unique=False)
+    op.create_index(op.f("opt_outs_owner_id_index"), "opt_outs", ["owner_id"], unique=False)
+    op.create_table(
+        "owner_notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("owner_notices_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("owner_notices_pkey")),
+    )
+    op.create_index(op.f("owner_notices_due_at_index"), "owner_notices", ["due_at"], unique=False)
+    op.create_index(op.f("owner_notices_owner_id_index"), "owner_notices", ["owner_id"], unique=False)
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("repeat_rule", sa.Text(), nullable=True),
+        sa.Column("next_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "channels",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("escalation_minutes", sa.Integer(), nullable=False),
+        sa.Column("recipient_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("includes_owner", sa.Boolean(), nullable=False),
+        sa.Column("is_one_acknowledgement_enough", sa.Boolean(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source_kind",
+            sa.Enum(
+                "task",
+                "habit",
+                "event",
+                "bill",
+                "note",
+                "debt",
+                "team_alert",
+                "client",
+                "appointment",
+                name="remindersource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_name", sa.Text(), nullable=True),
+        sa.Column("event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("reminders_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("reminders_pkey")),
+    )
+    op.create_index(
+        op.f("reminders_next_due_at_index"),
+        "reminders",
+        ["next_due_at"],
+        unique=False,
+        postgresql_where=sa.text("next_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("reminders_owner_id_index"), "reminders", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("reminders_source_id_index"),
+        "reminders",
+        ["source_id"],
+        unique=False,
+        postgresql_where=sa.text("source_id IS NOT NULL"),
+    )
+    op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),
@@ -116,6 +208,41 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("sync_counters_pkey")),
     )
+    op.create_table(
+        "occurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_id", sa.Uuid(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "sending",
+                "acknowledged",
+                "exhausted",
+                "missed",
+                "cancelled",
+                name="occurrencestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("occurrences_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reminder_id"], ["reminders.id"], name=op.f("occurrences_reminder_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("occurrences_pkey")),
+        sa.UniqueConstraint(
+            "reminder_id", "scheduled_at", name=op.f("occurrences_reminder_id_scheduled_at_key")
+        ),
+    )
+    op.create_index(op.f("occurrences_owner_id_index"), "occurrences", ["owner_id"], unique=False)
     op.create_table(
         "sync_changes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -129,4 +256,151 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("sync_changes_user_id_sequence_index"), "sync_changes", ["user_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("occurrence_id", sa.Uuid(), nullable=False),
+        sa.Column("is_owner", sa.Boolean(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "acknowledged",
+                "stopped",
+                "exhausted",
+                "missed",
+                "cancelled",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "next_channel",
+            sa.Enum(
+                "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "later_channels",
+            sa.ARRAY(
+                sa.Enum(
+                    "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_snoozed", sa.Boolean(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "acknowledgement_method",
+            sa.Enum(
+                "app", "reply", "link", "keypad", name="acknowledgementmethod", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("deliveries_contact_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["occurrence_id"],
+            ["occurrences.id"],
+            name=op.f("deliveries_occurrence_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("deliveries_pkey")),
+    )
+    op.create_index(
+        op.f("deliveries_contact_id_index"),
+        "deliveries",
+        ["contact_id"],
+        unique=False,
+        postgresql_where=sa.text("contact_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("deliveries_next_channel_due_at_index"),
+        "deliveries",
+        ["next_channel", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("deliveries_occurrence_id_index"), "deliveries", ["occurrence_id"], unique=False)
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("step", sa.Integer(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "sending",
+                "queued",
+                "delivered",
+                "failed",
+                "skipped",
+                "acknowledged",
+                name="attemptresult",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "skip_reason",
+            sa.Enum(
+                "no_address",
+                "opted_out",
+                "outside_calling_hours",
+                "channel_unavailable",
+                "blocked_number",
+                "daily_quota",
+                "recipient_limit",
+                name="skipreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "timeout",
+                "gateway_unavailable",
+                "rejected",
+                "busy",
+                "no_answer",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("reply_number", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["delivery_id"], ["deliveries.id"], name=op.f("attempts_delivery_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("attempts_pkey")),
+        sa.UniqueConstraint("delivery_id", "step", name=op.f("attempts_delivery_id_step_key")),
+        sa.UniqueConstraint("token", name=op.f("attempts_token_key")),
+    )
+    op.create_index(
+        op.f("attempts_address_attempted_at_index"), "attempts", ["address", "attempted_at"], unique=False
     )

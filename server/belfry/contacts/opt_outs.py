@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select
+
+from belfry.contacts.models import Contact, OptOut, build_opt_out_condition
+from belfry.notifications.models import NotificationKind
+from belfry.notifications.push import PushMessage
+from belfry.runtime import Transaction
+from belfry.sync.tracking import track_records
+
+
+def is_opted_out(transaction: Transaction, address: str, owner_id: UUID) -> bool:
+    return bool(transaction.session.scalar(select(build_opt_out_condition(address, owner_id))))
+
+
+def has_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> bool:
+    """Return whether an opt-out with exactly this scope exists."""
+    return bool(transaction.session.scalar(select(OptOut.id).filter_by(address=address, owner_id=owner_id)))
+
+
+def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> None:
+    """Stop the messages of `owner_id`, or of every account if it is `None`, and notify the senders."""
+    if has_opt_out(transaction, address, owner_id):
+        return
+    transaction.session.add(OptOut(address=address, owner_id=owner_id))
+    contacts = [
+        contact for contact in _list_contacts(transaction, address) if owner_id in (None, contact.owner_id)
+    ]
+    track_records(transaction.session, contacts)
+    messages = [
+        PushMessage(
+            contact.owner_id,
+            NotificationKind.DELIVERY_PROBLEM,
+            title=f"{contact.name} opted out",
+            body=f"Nothing more goes to {address} unless they reply START.",
+            link=f"contacts/{contact.id}",
+        )
+        for contact in contacts
+    ]
+    transaction.runtime.push_sender.send(transaction, messages)
+
+
+def remove_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> None:
+    transaction.session.execute(delete(OptOut).filter_by(address=address, owner_id=owner_id))
+    track_records(transaction.session, _list_contacts(transaction, address))
+
+
+def remove_widest_opt_outs(transaction: Transaction, address: str) -> None:
+    """Reverse a STOP reply if there was one, and otherwise the opt-outs from single accounts."""
+    owner_ids = set(transaction.session.scalars(select(OptOut.owner_id).filter_by(address=address)))
+    for owner_id in {None} if None in owner_ids else owner_ids:
+        remove_opt_out(transaction, address, owner_id)
+
+
+def _list_contacts(transaction: Transaction, address: str) -> Sequence[Contact]:
+    query = select(Contact).where(or_(Contact.phone == address, Contact.email == address))
+    return transaction.session.scalars(query).all()

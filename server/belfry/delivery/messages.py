@@ -1,0 +1,81 @@
+"""The text of reminder messages."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from belfry.channels.sender import OutboundMessage, ReminderContent
+from belfry.delivery.models import Attempt, Delivery
+from belfry.delivery.recipients import get_recipient
+from belfry.notifications.models import NotificationKind
+from belfry.notifications.push import PushMessage
+from belfry.reminders.models import Reminder
+from belfry.runtime import Transaction
+
+
+def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
+    """Return "09:00", or "Fri 15 Jan, 09:00" if `instant` is not today in `time_zone`."""
+    local_time = instant.astimezone(ZoneInfo(time_zone))
+    if local_time.date() == now.astimezone(local_time.tzinfo).date():
+        return f"{local_time:%H:%M}"
+    return f"{local_time:%a} {local_time.day} {local_time:%b, %H:%M}"
+
+
+def get_reminder_link(reminder: Reminder) -> str:
+    return f"reminders/{reminder.id}"
+
+
+def build_reminder_content(transaction: Transaction, attempt: Attempt) -> ReminderContent:
+    assert attempt.token is not None
+    delivery = attempt.delivery
+    reminder = delivery.occurrence.reminder
+    acknowledge_url = f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{attempt.token}"
+    return ReminderContent(
+        sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
+        title=reminder.title,
+        body=reminder.body,
+        time_text=_format_delivery_time(delivery, transaction.now),
+        token=attempt.token,
+        acknowledge_url=acknowledge_url,
+        opt_out_url=f"{acknowledge_url}/stop",
+    )
+
+
+def build_outbound_message(
+    transaction: Transaction, attempt: Attempt, shows_reply_number: bool
+) -> OutboundMessage:
+    assert attempt.address is not None
+    content = build_reminder_content(transaction, attempt)
+    subject = f"{content.sender_name or 'Belfry'}: {content.title}"
+    keyword = f"DONE {attempt.reply_number}" if shows_reply_number else "DONE"
+    lines = [
+        f"{subject} ({content.time_text})",
+        content.body,
+        f"Reply {keyword} or tap {content.acknowledge_url}",
+        "STOP to opt out",
+    ]
+    return OutboundMessage(
+        id=attempt.id,
+        channel=attempt.channel,
+        address=attempt.address,
+        subject=subject,
+        text="\n".join(filter(None, lines)),
+        reminder=content,
+    )
+
+
+def build_push_message(delivery: Delivery, now: datetime) -> PushMessage:
+    reminder = delivery.occurrence.reminder
+    return PushMessage(
+        reminder.owner_id,
+        NotificationKind.REMINDER,
+        title=reminder.title,
+        body=" · ".join(filter(None, [_format_delivery_time(delivery, now), reminder.body])),
+        link=get_reminder_link(reminder),
+        device_key=str(delivery.occurrence.id),
+    )
+
+
+def _format_delivery_time(delivery: Delivery, now: datetime) -> str:
+    occurrence = delivery.occurrence
+    time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
+    return format_time(occurrence.reminder.event_at or occurrence.scheduled_at, time_zone, now)

@@ -1,0 +1,81 @@
+"""Tells a reminder's owner how it ended."""
+
+from datetime import timedelta
+
+from babel.lists import format_list
+
+from belfry.channels.sender import FailureReason
+from belfry.delivery.messages import format_time, get_reminder_link
+from belfry.delivery.models import (
+    AttemptResult,
+    Delivery,
+    DeliveryStatus,
+    Occurrence,
+    OccurrenceStatus,
+    OwnerNotice,
+)
+from belfry.notifications.models import NotificationKind
+from belfry.notifications.push import PushMessage
+from belfry.runtime import Transaction
+
+NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
+MAX_LISTED_NAMES = 3
+
+
+def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
+    reminder = delivery.occurrence.reminder
+    message = PushMessage(
+        reminder.owner_id,
+        NotificationKind.CONFIRMATION,
+        title=f"{delivery.recipient_name} confirmed",
+        body=reminder.title,
+        link=get_reminder_link(reminder),
+    )
+    transaction.runtime.push_sender.send(transaction, [message])
+
+
+def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
+    title = _describe_failure(occurrence)
+    if title is None:
+        return
+    reminder = occurrence.reminder
+    time_text = format_time(occurrence.scheduled_at, reminder.owner.time_zone, transaction.now)
+    body = f"{reminder.title} ({time_text})"
+    message = PushMessage(
+        reminder.owner_id, NotificationKind.DELIVERY_PROBLEM, title, body, get_reminder_link(reminder)
+    )
+    transaction.runtime.push_sender.send(transaction, [message])
+    transaction.session.add(
+        OwnerNotice(
+            owner_id=reminder.owner_id,
+            text=f"{title}: {body}",
+            due_at=transaction.now + NOTICE_BUNDLING_DELAY,
+        )
+    )
+
+
+def _describe_failure(occurrence: Occurrence) -> str | None:
+    """Return `None` if the only failure is that the owner did not answer their own reminder."""
+    if occurrence.status is OccurrenceStatus.MISSED:
+        return "A reminder was too late to send"
+    failed_statuses = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
+    deliveries = [delivery for delivery in occurrence.deliveries if delivery.status in failed_statuses]
+    was_any_sent = any(_was_sent(delivery) for delivery in deliveries)
+    if names := [delivery.recipient_name for delivery in deliveries if not delivery.is_owner]:
+        return f"{_format_names(names)} " + ("didn't confirm" if was_any_sent else "couldn't be reached")
+    return None if was_any_sent else "A reminder couldn't be sent"
+
+
+def _was_sent(delivery: Delivery) -> bool:
+    return any(
+        attempt.result in (AttemptResult.QUEUED, AttemptResult.DELIVERED)
+        or attempt.failure_reason in (FailureReason.BUSY, FailureReason.NO_ANSWER)
+        for attempt in delivery.attempts
+    )
+
+
+def _format_names(names: list[str]) -> str:
+    if len(names) > MAX_LISTED_NAMES:
+        names = [*names[: MAX_LISTED_NAMES - 1], f"{len(names) - MAX_LISTED_NAMES + 1} others"]
+    return format_list(names, locale="en_GB")

@@ -1,0 +1,39 @@
+"""What a recipient can do with one message, by link, reply, button or keypad."""
+
+from datetime import timedelta
+
+from belfry.channels.sender import RecipientAction
+from belfry.contacts import opt_outs
+from belfry.delivery import lifecycle
+from belfry.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
+from belfry.delivery.queries import lock_attempts
+from belfry.runtime import Transaction
+
+RECIPIENT_SNOOZE_MINUTES = 15
+
+
+def find_attempt_by_token(transaction: Transaction, token: str) -> Attempt | None:
+    """Return the attempt with its occurrence locked."""
+    if not token.isalnum():
+        return None
+    return next(iter(lock_attempts(transaction.session, Attempt.token == token.lower())), None)
+
+
+def apply_recipient_action(
+    transaction: Transaction, attempt: Attempt, action: RecipientAction, method: AcknowledgementMethod
+) -> None:
+    """Apply `action` to the delivery of `attempt`. Acknowledging or snoozing a closed one has no effect."""
+    assert attempt.address is not None
+    delivery = attempt.delivery
+    is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
+    match action:
+        case RecipientAction.ACKNOWLEDGE if is_open:
+            attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
+            lifecycle.acknowledge_delivery(transaction, delivery, method)
+        case RecipientAction.SNOOZE if is_open:
+            lifecycle.snooze_delivery(delivery, transaction.now + timedelta(minutes=RECIPIENT_SNOOZE_MINUTES))
+        case RecipientAction.OPT_OUT:
+            opt_outs.add_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
+        case RecipientAction.OPT_IN:
+            opt_outs.remove_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
+    lifecycle.refresh_occurrence(transaction, delivery.occurrence)

@@ -1,0 +1,100 @@
+"""Decides which attempts must not be sent."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from belfry.channels.phone_policy import is_address_blocked
+from belfry.channels.sender import Channel
+from belfry.contacts.models import OptOut
+from belfry.delivery.models import Attempt, SkipReason
+from belfry.delivery.recipients import get_recipient
+from belfry.runtime import Transaction
+
+CALLING_HOURS = range(7, 22)
+
+
+def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
+    """Return the attempts to skip, and count the others against the quotas."""
+    query = select(OptOut.address, OptOut.owner_id).where(
+        OptOut.address.in_({attempt.address for attempt in attempts})
+    )
+    opt_outs = {
+        (row.address, row.owner_id)
+        for row in transaction.session.execute(query.execution_options(autoflush=False))
+    }
+    reasons = {
+        attempt: reason
+        for attempt in attempts
+        if (reason := _find_rule_violation(transaction, attempt, opt_outs))
+    }
+    reasons |= _consume_recipient_limits(
+        transaction, [attempt for attempt in attempts if attempt not in reasons]
+    )
+    reasons |= _consume_daily_quotas(transaction, [attempt for attempt in attempts if attempt not in reasons])
+    return reasons
+
+
+def _find_rule_violation(
+    transaction: Transaction, attempt: Attempt, opt_outs: set[tuple[str, UUID | None]]
+) -> SkipReason | None:
+    recipient, reminder = get_recipient(attempt.delivery), attempt.delivery.occurrence.reminder
+    if recipient is None or attempt.address is None:
+        return SkipReason.NO_ADDRESS
+    if (attempt.address, None) in opt_outs or (attempt.address, reminder.owner_id) in opt_outs:
+        return SkipReason.OPTED_OUT
+    if attempt.channel not in transaction.runtime.channel_senders:
+        return SkipReason.CHANNEL_UNAVAILABLE
+    if is_address_blocked(attempt.address, transaction.runtime.settings):
+        return SkipReason.BLOCKED_NUMBER
+    local_hour = transaction.now.astimezone(ZoneInfo(recipient.time_zone)).hour
+    if attempt.channel is Channel.VOICE and not reminder.is_urgent and local_hour not in CALLING_HOURS:
+        return SkipReason.OUTSIDE_CALLING_HOURS
+    return None
+
+
+def _consume_recipient_limits(
+    transaction: Transaction, attempts: Sequence[Attempt]
+) -> dict[Attempt, SkipReason]:
+    # Counted per sender, so that one account cannot use up a recipient's limit for everyone else.
+    keys = [f"{attempt.delivery.occurrence.owner_id}:{attempt.address}" for attempt in attempts]
+    counts = _increment_counters(transaction, keys, timedelta(hours=1))
+    limit = transaction.runtime.settings.hourly_recipient_limit
+    return {
+        attempt: SkipReason.RECIPIENT_LIMIT
+        for attempt, count in zip(attempts, counts, strict=True)
+        if count > limit
+    }
+
+
+def _consume_daily_quotas(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
+    settings = transaction.runtime.settings
+    quotas = {
+        Channel.SMS: settings.daily_sms_quota,
+        Channel.WHATSAPP: settings.daily_whatsapp_quota,
+        Channel.EMAIL: settings.daily_email_quota,
+        Channel.VOICE: settings.daily_voice_quota,
+    }
+    keys = [f"{attempt.delivery.occurrence.owner_id}:{attempt.channel}" for attempt in attempts]
+    counts = _increment_counters(transaction, keys, timedelta(days=1))
+    return {
+        attempt: SkipReason.DAILY_QUOTA
+        for attempt, count in zip(attempts, counts, strict=True)
+        if count > quotas[attempt.channel]
+    }
+
+
+def _increment_counters(transaction: Transaction, keys: Sequence[str], window: timedelta) -> list[int]:
+    """Increment each key's counter for the current fixed window, in one round trip, and return the counts."""
+    window_seconds = int(window.total_seconds())
+    window_index = int(transaction.now.timestamp()) // window_seconds
+    hash_key = transaction.runtime.build_redis_key(f"limits:sends:{window_seconds}:{window_index}")
+    pipeline = transaction.runtime.redis.pipeline(transaction=False)
+    for key in keys:
+        pipeline.hincrby(hash_key, key)
+    pipeline.expire(hash_key, window)
+    counts: list[int] = pipeline.execute()[: len(keys)]
+    return counts

@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from belfry.accounts.models import User
+from belfry.channels.sender import Channel
+from belfry.database import OwnedRecord, create_enum_type
+from belfry.reminders.recurrence import Schedule
+
+
+class ReminderSource(StrEnum):
+    """The kind of record that a reminder is attached to."""
+
+    TASK = "task"
+    HABIT = "habit"
+    EVENT = "event"
+    BILL = "bill"
+    NOTE = "note"
+    DEBT = "debt"
+    TEAM_ALERT = "team_alert"
+    CLIENT = "client"
+    APPOINTMENT = "appointment"
+
+
+class Reminder(OwnedRecord):
+    __tablename__ = "reminders"
+    __table_args__ = (
+        Index(None, "next_due_at", postgresql_where=text("next_due_at IS NOT NULL")),
+        Index(None, "source_id", postgresql_where=text("source_id IS NOT NULL")),
+    )
+
+    title: Mapped[str]
+    body: Mapped[str | None]
+    due_at: Mapped[datetime]
+    time_zone: Mapped[str]
+    repeat_rule: Mapped[str | None]
+    next_due_at: Mapped[datetime | None]
+    """The first occurrence that the delivery engine has not reached yet."""
+
+    channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
+    escalation_minutes: Mapped[int]
+    recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    includes_owner: Mapped[bool]
+    is_one_acknowledgement_enough: Mapped[bool]
+    is_urgent: Mapped[bool]
+
+    source_kind: Mapped[ReminderSource | None]
+    source_id: Mapped[UUID | None]
+    sender_name: Mapped[str | None]
+    """Replaces the owner's name in messages, for a business."""
+    event_at: Mapped[datetime | None]
+    """Replaces the occurrence's time in messages, for a reminder that precedes its event."""
+
+    owner: Mapped[User] = relationship(lazy="raise")
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(self.due_at, self.time_zone, self.repeat_rule)

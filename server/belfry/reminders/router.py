@@ -1,0 +1,66 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from belfry.delivery import owner_actions
+from belfry.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, SnoozeRequest
+from belfry.dependencies import RequestTransaction
+from belfry.records import get_owned_record
+from belfry.reminders import service
+from belfry.reminders.models import Reminder
+from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
+from belfry.sync.mutations import MutatingUser
+
+router = APIRouter(prefix="/reminders", tags=["reminders"])
+
+
+def get_reminder(transaction: RequestTransaction, user: MutatingUser, reminder_id: UUID) -> Reminder:
+    return get_owned_record(transaction.session, Reminder, user.id, reminder_id)
+
+
+OwnedReminder = Annotated[Reminder, Depends(get_reminder)]
+
+
+@router.post("", status_code=204)
+def create_reminder(transaction: RequestTransaction, user: MutatingUser, body: ReminderCreate) -> None:
+    service.create_reminder(transaction, user, body)
+
+
+@router.patch("/{reminder_id}", status_code=204)
+def update_reminder(
+    transaction: RequestTransaction, user: MutatingUser, reminder: OwnedReminder, body: ReminderUpdate
+) -> None:
+    service.update_reminder(transaction, user, reminder, body)
+
+
+@router.delete("/{reminder_id}", status_code=204)
+def delete_reminder(transaction: RequestTransaction, reminder: OwnedReminder) -> None:
+    service.delete_reminder(transaction, reminder)
+
+
+@router.post("/{reminder_id}/acknowledge", status_code=204)
+def acknowledge_occurrence(
+    transaction: RequestTransaction, reminder: OwnedReminder, body: AcknowledgeRequest
+) -> None:
+    owner_actions.acknowledge_occurrence(transaction, reminder, body)
+
+
+@router.post("/{reminder_id}/snooze", status_code=204)
+def snooze_occurrence(transaction: RequestTransaction, reminder: OwnedReminder, body: SnoozeRequest) -> None:
+    owner_actions.snooze_occurrence(transaction, reminder, body)
+
+
+@router.post("/{reminder_id}/skip", status_code=204)
+def skip_occurrence(
+    transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
+) -> None:
+    owner_actions.skip_occurrence(transaction, reminder, body.scheduled_at)
+
+
+@router.post("/{reminder_id}/restore", status_code=204)
+def restore_occurrence(
+    transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
+) -> None:
+    """Undo the owner's acknowledgement or skip."""
+    owner_actions.restore_occurrence(transaction, reminder, body.scheduled_at)

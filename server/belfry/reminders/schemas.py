@@ -1,0 +1,65 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from belfry.channels.schemas import ChannelList
+from belfry.channels.sender import Channel
+from belfry.reminders.models import ReminderSource
+from belfry.reminders.repeat_rules import RepeatRule
+from belfry.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName, Title
+
+MAX_RECIPIENT_COUNT = 200
+
+
+def _truncate_to_seconds(instant: datetime) -> datetime:
+    return instant.replace(microsecond=0)
+
+
+# Recurrence expansion has a resolution of one second.
+ScheduledInstant = Annotated[Instant, AfterValidator(_truncate_to_seconds)]
+ReminderBody = Annotated[Line, StringConstraints(max_length=600)]
+EscalationMinutes = Annotated[int, Field(ge=5, le=60)]
+
+
+class ReminderFields(RequestSchema):
+    title: Title
+    body: ReminderBody | None = None
+    due_at: ScheduledInstant
+    time_zone: TimeZoneName
+    repeat_rule: RepeatRule | None = None
+    channels: ChannelList
+    escalation_minutes: EscalationMinutes = 10
+    recipient_ids: list[UUID] = Field(default=[], max_length=MAX_RECIPIENT_COUNT)
+    includes_owner: bool = True
+    is_one_acknowledgement_enough: bool = False
+    is_urgent: bool = False
+
+
+class ReminderCreate(ReminderFields):
+    id: UUID
+    source_kind: ReminderSource | None = None
+    source_id: UUID | None = None
+
+
+class ReminderUpdate(ReminderFields, PartialSchema):
+    pass
+
+
+class ReminderRecord(ResponseSchema):
+    id: UUID
+    title: str
+    body: str | None
+    due_at: datetime
+    time_zone: str
+    repeat_rule: str | None
+    next_due_at: datetime | None
+    channels: list[Channel]
+    escalation_minutes: int
+    recipient_ids: list[UUID]
+    includes_owner: bool
+    is_one_acknowledgement_enough: bool
+    is_urgent: bool
+    source_kind: ReminderSource | None
+    source_id: UUID | None

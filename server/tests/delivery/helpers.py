@@ -1,0 +1,25 @@
+DAD_PHONE = "+447400123456"
+MUM_PHONE = "+447400654321"
+SMS_TO_DAD = ("sms", DAD_PHONE)
+CALL_TO_DAD = ("voice", DAD_PHONE)
+SMS_TO_MUM = ("sms", MUM_PHONE)
+CALL_TO_MUM = ("voice", MUM_PHONE)
+EMAIL_TO_OWNER = ("email", "maya@example.com")
+DUE_AT = "2027-01-08T09:00:00Z"
+
+
+def get_latest_occurrence(account):
+    return max(account.list_records("occurrences"), key=lambda occurrence: occurrence["scheduled_at"])
+
+
+def get_status(account):
+    return get_latest_occurrence(account)["status"]
+
+
+def list_attempts(account):
+    """Return `(channel, result, reason)` for each attempt of the latest occurrence's only delivery."""
+    [delivery] = get_latest_occurrence(account)["deliveries"]
+    return [
+        (attempt["channel"], attempt["result"], attempt["skip_reason"] or attempt["failure_reason"])
+        for attempt in delivery["attempts"]
+    ]

@@ -1,0 +1,71 @@
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
+
+import pytest
+
+from belfry.channels.sender import Channel
+from tests.delivery.helpers import (
+    CALL_TO_DAD,
+    SMS_TO_DAD,
+    get_status,
+    list_attempts,
+)
+from tests.jobs import run_due_jobs
+
+
+def crash_worker_after_claim(engine):
+    with patch("belfry.delivery.dispatch.send_batch", side_effect=SystemExit), pytest.raises(SystemExit):
+        engine.run_at("09:00")
+
+
+def test_overdue_reminder_is_sent_once_with_its_original_time(engine, create_reminder):
+    create_reminder()
+
+    [message] = engine.run_at("09:15")
+
+    assert "(09:00)" in message.text
+
+
+def test_gap_counts_from_the_late_send(engine, create_reminder):
+    create_reminder()
+
+    engine.expect_messages("09:15", SMS_TO_DAD)
+    engine.expect_messages("09:19")
+    engine.expect_messages("09:20", CALL_TO_DAD)
+
+
+def test_reminder_more_than_two_hours_late_is_missed(engine, account, create_reminder):
+    create_reminder()
+
+    assert engine.run_at("14:00") == []
+    assert get_status(account) == "missed"
+
+
+def test_overtaken_occurrence_is_not_sent(engine, create_reminder):
+    create_reminder(repeat_rule="FREQ=HOURLY")
+
+    [message] = engine.run_at("10:10")
+
+    assert "(10:00)" in message.text
+
+
+def test_expired_lease_is_retried_as_the_same_attempt(engine, account, create_reminder):
+    create_reminder()
+    crash_worker_after_claim(engine)
+
+    engine.expect_messages("09:00:10")
+    engine.expect_messages("09:02", SMS_TO_DAD)
+
+    assert list_attempts(account) == [("sms", "queued", None)]
+
+
+def test_concurrent_workers_send_each_reminder_once(runtime, senders, create_reminder):
+    titles = [f"Reminder {index}" for index in range(10)]
+    for title in titles:
+        create_reminder(title=title)
+    senders[Channel.SMS].max_concurrency = 1
+
+    with ThreadPoolExecutor(3) as executor:
+        list(executor.map(run_due_jobs, [runtime] * 3))
+
+    assert sorted(message.reminder.title for message in senders[Channel.SMS].messages) == titles

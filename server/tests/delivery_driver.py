@@ -1,0 +1,39 @@
+from datetime import UTC, datetime, time
+
+from belfry.delivery.receipts import record_receipt
+from belfry.delivery.replies import handle_reply
+from tests.jobs import run_due_jobs
+
+
+class DeliveryDriver:
+    """Runs the delivery engine on the test's clock and acts as gateways and recipients."""
+
+    def __init__(self, runtime):
+        self._runtime = runtime
+
+    def run_at(self, time_text):
+        """Set the clock to an ISO instant or to "HH:MM" UTC today, and return the new messages."""
+        clock = self._runtime.clock
+        if "T" not in time_text:
+            time_text = datetime.combine(clock.now(), time.fromisoformat(time_text), UTC).isoformat()
+        clock.set_time(time_text)
+        run_due_jobs(self._runtime)
+        messages = []
+        for sender in self._runtime.channel_senders.values():
+            messages += sender.messages
+            sender.messages.clear()
+        return messages
+
+    def expect_messages(self, time_text, *expected_routes):
+        """Require exactly the `(channel, address)` pairs of `expected_routes`; return their messages."""
+        messages = self.run_at(time_text)
+        assert sorted((message.channel, message.address) for message in messages) == sorted(expected_routes)
+        return sorted(messages, key=lambda message: expected_routes.index((message.channel, message.address)))
+
+    def send_reply(self, address, text):
+        with self._runtime.begin_transaction() as transaction:
+            return handle_reply(transaction, address, text)
+
+    def send_receipt(self, message, is_delivered):
+        with self._runtime.begin_transaction() as transaction:
+            record_receipt(transaction, message.id, is_delivered)

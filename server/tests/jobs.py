@@ -1,0 +1,15 @@
+from belfry.delivery.jobs import JOBS as DELIVERY_JOBS
+
+MAX_POLL_COUNT = 100
+
+
+def run_due_jobs(runtime, jobs=DELIVERY_JOBS):
+    """Do the work of the scheduler and a worker in this process, until none of `jobs` is due."""
+    for _ in range(MAX_POLL_COUNT):
+        with runtime.begin_transaction() as transaction:
+            due_jobs = [job for job in jobs if job.count_due_tasks(transaction)]
+        if not due_jobs:
+            return
+        for job in due_jobs:
+            job.run(runtime)
+    raise AssertionError(f"jobs still due after {MAX_POLL_COUNT} polls: {[job.name for job in due_jobs]}")
