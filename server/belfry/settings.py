@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -10,6 +10,13 @@ class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
+
+    @classmethod
+    def describe_error(cls, error: ValidationError) -> str:
+        """Return one line that names the environment variable of each invalid setting."""
+        prefix = cls.model_config["env_prefix"]
+        problems = [f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        return f"Invalid settings. {'; '.join(problems)}"
 
 
 class Settings(EnvironmentSettings):

@@ -12,8 +12,7 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        problems = [f"{str(problem['loc'][0]).upper()}: {problem['msg']}" for problem in error.errors()]
-        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from error
+        raise SystemExit(Settings.describe_error(error)) from error
 
 
 def check_connections(database_url: str, redis_url: str) -> None:

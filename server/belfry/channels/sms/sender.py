@@ -1,0 +1,70 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from enum import IntFlag
+from functools import partial
+from http import HTTPStatus
+
+from aiohttp import ClientSession
+
+from belfry.channels.http_client import create_http_session, post_request
+from belfry.channels.sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
+from belfry.channels.sms.encoding import select_coding
+from belfry.channels.sms.settings import KannelSettings
+
+
+class ReceiptStatus(IntFlag):
+    """The final statuses of a Kannel delivery report."""
+
+    DELIVERED = 1
+    UNDELIVERED = 2
+    REJECTED = 16
+
+
+FINAL_RECEIPT_STATUSES = ReceiptStatus.DELIVERED | ReceiptStatus.UNDELIVERED | ReceiptStatus.REJECTED
+
+
+class KannelSender:
+    timeout_seconds = 15.0
+
+    def __init__(self, settings: KannelSettings) -> None:
+        self.settings = settings
+        self.max_concurrency = settings.max_connections
+        self._send_url = str(settings.send_url)
+        # Kannel sends the credentials of a URL in an Authorization header, which access logs omit.
+        api_url = str(settings.callback_url).replace("://", f"://kannel:{settings.webhook_secret}@", 1)
+        self._receipts_url = f"{api_url.rstrip('/')}/webhooks/kannel/receipts"
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[SendMessage]:
+        headers = {
+            "Content-Type": "text/plain; charset=UTF-8",
+            "X-Kannel-Username": self.settings.username,
+            "X-Kannel-Password": self.settings.password.get_secret_value(),
+            "X-Kannel-From": self.settings.from_number,
+        }
+        async with create_http_session(self.max_concurrency, headers) as session:
+            yield partial(self._send_message, session)
+
+    async def _send_message(self, session: ClientSession, message: OutboundMessage) -> SendResult:
+        text, coding = select_coding(message.text)
+        headers = {
+            "X-Kannel-To": message.address,
+            "X-Kannel-Coding": coding.value,
+            "X-Kannel-Validity": str(message.validity_minutes),
+        }
+        if message.reminder:
+            # Kannel's response holds no message id, so the report's URL identifies the attempt.
+            headers["X-Kannel-DLR-URL"] = f"{self._receipts_url}/{message.id}?status=%d"
+            headers["X-Kannel-DLR-Mask"] = str(FINAL_RECEIPT_STATUSES.value)
+        status, _ = await post_request(session, self._send_url, text.encode(), headers)
+        if status != HTTPStatus.ACCEPTED:
+            raise SendError(_classify_status(status), f"Kannel responded with status={status}")
+        return SendResult(provider_ref=str(message.id))
+
+
+def _classify_status(status: int) -> FailureReason:
+    if status == HTTPStatus.GATEWAY_TIMEOUT:
+        return FailureReason.TIMEOUT
+    if status >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        return FailureReason.GATEWAY_UNAVAILABLE
+    return FailureReason.REJECTED
