@@ -1,10 +1,24 @@
 import asyncio
+import logging
+import time
+import traceback
 from collections.abc import Sequence
 
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.channels.sender import ChannelSender, FailureReason, OutboundMessage, SendError, SendResult
+from belfry.channels.sender import (
+    ChannelSender,
+    FailureReason,
+    OutboundMessage,
+    SendError,
+    SendMessage,
+    SendResult,
+)
 from belfry.errors import ApiError, UnavailableError
 from belfry.runtime import Runtime
+
+logger = logging.getLogger(__name__)
+
+RETRY_DELAYS_SECONDS = (0.25, 0.5, 1.0)
 
 
 async def send_batch(
@@ -17,13 +31,32 @@ async def send_batch(
         async def send_with_timeout(message: OutboundMessage) -> SendResult | SendError:
             try:
                 async with semaphore, asyncio.timeout(sender.timeout_seconds):
-                    return await send(message)
+                    # A late retry could be interrupted, which would turn a known outcome into a timeout.
+                    return await _send_with_retries(send, message, retry_seconds=sender.timeout_seconds / 3)
             except TimeoutError:
                 return SendError(FailureReason.TIMEOUT, f"no response in {sender.timeout_seconds} seconds")
             except SendError as error:
                 return error
+            except Exception as error:
+                # An exception's text can quote the message, so only its type and stack are logged.
+                stack = "".join(traceback.format_tb(error.__traceback__))
+                logger.error("send of message=%s raised %s\n%s", message.id, type(error).__name__, stack)
+                return SendError(FailureReason.REJECTED, type(error).__name__)
 
         return await asyncio.gather(*(send_with_timeout(message) for message in messages))
+
+
+async def _send_with_retries(send: SendMessage, message: OutboundMessage, retry_seconds: float) -> SendResult:
+    """Repeat the send after each transient failure that occurs in the first `retry_seconds`."""
+    retry_deadline = time.monotonic() + retry_seconds
+    for delay_seconds in RETRY_DELAYS_SECONDS:
+        try:
+            return await send(message)
+        except SendError as error:
+            if error.reason is not FailureReason.GATEWAY_UNAVAILABLE or time.monotonic() > retry_deadline:
+                raise
+        await asyncio.sleep(delay_seconds)
+    return await send(message)
 
 
 def send_message(runtime: Runtime, message: OutboundMessage) -> None:
