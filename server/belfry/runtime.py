@@ -8,6 +8,7 @@ from redis import Redis
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
+from belfry.ai.service import AiService, get_ai_service
 from belfry.channels.sender import Channel, ChannelSender
 from belfry.clock import Clock
 from belfry.database import create_database_engine
@@ -44,6 +45,10 @@ class Runtime:
     @cached_property
     def rate_limiter(self) -> RateLimiter:
         return RateLimiter(self.settings.redis_url, self.build_redis_key("limits"))
+
+    @property
+    def ai(self) -> AiService:
+        return get_ai_service(self.settings.embedding_model_directory)
 
     def build_redis_key(self, name: str) -> str:
         return f"{self.settings.redis_key_prefix}:{name}"

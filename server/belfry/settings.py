@@ -26,6 +26,8 @@ class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
     storage_directory: Path
+    embedding_model_directory: Path | None = None
+    """The sentence encoder's TensorFlow.js files. Without them the AI features report `ai_unavailable`."""
 
     code_requests_per_address: str = "5 per 15 minutes"
     code_requests_per_client: str = "30 per hour"

@@ -1,0 +1,99 @@
+"""Finds the sentences of a note that say to do something."""
+
+import re
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import islice
+
+from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.parser import parse_date_phrase
+from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
+from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, mask_spans, normalize_punctuation
+
+MAX_CANDIDATE_COUNT = 20
+MAX_SENTENCE_LENGTH = 200
+MAX_APPOINTMENT_WORD_COUNT = 8
+
+ACTION_VERB = f"(?:{'|'.join((DATA_DIRECTORY / 'action_verbs.txt').read_text().split())})"
+SENTENCE_PATTERN = re.compile(
+    r"(?:\b(?:dr|mrs?|ms|st|[ap]\.m)\.|[^\n.!?;]|[.!?;](?=\S))+[.!?]?", re.IGNORECASE
+)
+LIST_MARKER_PATTERN = re.compile(r"(?:\d+\) |\W)*")
+OBLIGATION_PATTERN = re.compile(
+    r"^(?:to-? ?do|action(?: item)?|reminder|next step) ?[:-] *"
+    r"|(?:^|\b(?:i|we|you) )(?:(?:really|still|also) )?(?:need to|have to|must|should|ought to|gotta"
+    r"|got to) (?!not\b|be\b|have\b)"
+    r"|\b(?:remember to|(?:don'?t|do not) forget(?: to)?|make sure (?:to|i|we)|remind me to) ",
+    re.IGNORECASE,
+)
+IMPERATIVE_PATTERN = re.compile(
+    rf"(?:(?:please|also|then|and) )?(?=(?:{DAY_WORD}[,:]? )?{ACTION_VERB}"
+    r" (?!(?:of|from|with|and|list|ideas|notes|club|number|\d+%)\b)\S)",
+    re.IGNORECASE,
+)
+# A finite verb in the main clause makes the first word a noun: "Water bill was high".
+STATEMENT_PATTERN = compile_words(
+    "is|are|was|were|has|had|went|did|got|came|looks|seems|costs|paid|met|saw|said|called|bought|open|closed"
+)
+SUBORDINATE_CLAUSE_PATTERN = compile_words(
+    r"(?:if|whether|that|when|what|why|how|who|which|where|before|after|because|sure|so)\b.*"
+)
+DEADLINE_PATTERN = compile_words("due|deadline|expires?|renews?|appointment")
+DATE_HINT_PATTERN = compile_words(
+    rf"{DAY_WORD}|{MONTH}|next \w+|[\d:.]+ ?{MERIDIEM}|\d+{ORDINAL_SUFFIX}|\d+/\d+"
+)
+
+
+@dataclass(frozen=True)
+class ActionItem:
+    text: str
+    """The sentence as written, which is the note's text at `span`."""
+    span: Span
+    title: str
+    due_at: datetime | None
+    repeat_rule: str | None
+
+
+@dataclass(frozen=True)
+class _Candidate:
+    span: Span
+    action: str
+    requires_date: bool
+
+
+def _find_candidate(match: re.Match[str]) -> _Candidate | None:
+    marker = LIST_MARKER_PATTERN.match(match[0])
+    marker_length = marker.end() if marker else 0
+    sentence = match[0][marker_length:].rstrip()
+    if (
+        len(sentence) > MAX_SENTENCE_LENGTH
+        or sentence.endswith(("?", ":"))
+        or sentence.lower().startswith("x]")
+    ):
+        return None
+    start = match.start() + marker_length
+    span = (start, start + len(sentence))
+    if obligation := OBLIGATION_PATTERN.search(sentence):
+        return _Candidate(span, sentence[obligation.end() :], requires_date=False)
+    is_statement = STATEMENT_PATTERN.search(SUBORDINATE_CLAUSE_PATTERN.sub("", sentence.partition(", ")[0]))
+    if not is_statement and (imperative := IMPERATIVE_PATTERN.match(sentence)):
+        return _Candidate(span, sentence[imperative.end() :], requires_date=False)
+    is_appointment = not is_statement and len(sentence.split()) <= MAX_APPOINTMENT_WORD_COUNT
+    if (is_appointment or DEADLINE_PATTERN.search(sentence)) and DATE_HINT_PATTERN.search(sentence):
+        return _Candidate(span, sentence, requires_date=True)
+    return None
+
+
+def find_action_items(text: str, context: DateContext) -> list[ActionItem]:
+    """Return instructions ("call plumber"), obligations ("we need to ...") and upcoming appointments."""
+    candidates = filter(None, map(_find_candidate, SENTENCE_PATTERN.finditer(normalize_punctuation(text))))
+    items = []
+    for candidate in islice(candidates, MAX_CANDIDATE_COUNT):
+        phrase = parse_date_phrase(candidate.action, context)
+        if phrase and phrase.start_at <= context.now:
+            phrase = None
+        title = build_title(mask_spans(candidate.action, phrase.spans if phrase else []))
+        if title and (phrase or not candidate.requires_date):
+            due_at, repeat_rule = (phrase.start_at, phrase.repeat_rule) if phrase else (None, None)
+            items.append(ActionItem(text[slice(*candidate.span)], candidate.span, title, due_at, repeat_rule))
+    return items

@@ -1,0 +1,23 @@
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from babel import Locale
+
+
+@dataclass(frozen=True)
+class DateContext:
+    now: datetime
+    """The current time in the user's zone."""
+    locale: Locale
+    """Decides whether 3/4 is in April or in March."""
+    prefers_past: bool = False
+    """Resolves "Friday" and "3 March" to their latest occurrence instead of their next."""
+
+    @property
+    def today(self) -> date:
+        return self.now.date()
+
+    @property
+    def is_day_first(self) -> bool:
+        pattern: str = self.locale.date_formats["short"].pattern
+        return pattern.index("d") < pattern.index("M")

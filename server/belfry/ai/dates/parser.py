@@ -1,0 +1,194 @@
+"""The date-phrase parser: combines a text's date, time, duration and repeat into one schedule."""
+
+import re
+from dataclasses import dataclass, replace
+from datetime import date, datetime, time, timedelta
+
+from pydantic import TypeAdapter, ValidationError
+
+from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find_time_range
+from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.recognizer import TIMES_BY_DAY_PART, Mention, find_mentions
+from belfry.ai.dates.repeats import Repeat, find_repeat
+from belfry.ai.dates.vocabulary import MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
+from belfry.ai.text import MASK, Span, compile_words, extract_match, mask_spans, normalize_punctuation
+from belfry.reminders.recurrence import Schedule
+from belfry.reminders.repeat_rules import RepeatRule
+
+DEFAULT_TIME = time(9)
+NO_MENTION = Mention((0, 0))
+LEADING_WORDS_PATTERN = re.compile(
+    r"(?<!\w)(?:(?:due|starting|beginning) )?(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
+    r" )?(?:the )?$",
+    re.IGNORECASE,
+)
+COUNT_PATTERN = compile_words(rf"(?:for )?(?!0)({SMALL_NUMBER}) times")
+UNTIL_PATTERN = compile_words(rf"(?:until|till?) ((?:[a-z]|\d+(?:/|{ORDINAL_SUFFIX}| {MONTH})).*)")
+REPEAT_DAY_PART_PATTERN = compile_words("(morning|afternoon|evening|night)(?:s|ly)?")
+REPEAT_RULE_ADAPTER = TypeAdapter[str](RepeatRule)
+
+
+@dataclass(frozen=True)
+class DatePhrase:
+    spans: list[Span]
+    """The parts of the text that state the schedule, with their prepositions."""
+    start_at: datetime
+    """In the user's zone. Without a stated time it is 09:00, or the next whole hour if that has passed."""
+    end_at: datetime | None
+    has_date: bool
+    has_time: bool
+    is_meridiem_guessed: bool
+    repeat_rule: str | None = None
+
+
+def _is_preceded_by(words: str, mention: Mention, text: str) -> bool:
+    """The recogniser includes some prepositions in a mention and leaves others before it."""
+    pattern = compile_words(f"(?:{words})(?: the)?")
+    return any(match.start() <= mention.span[0] <= match.end() + 1 for match in pattern.finditer(text))
+
+
+def _is_topic(mention: Mention, text: str) -> bool:
+    """In "book a table for Friday tomorrow", Friday is the topic and tomorrow is the schedule."""
+    return text.startswith("'s", mention.span[1]) or _is_preceded_by("for|about|of", mention, text)
+
+
+def _extend_span(mention: Mention, text: str) -> Span:
+    start, end = mention.span
+    if text.startswith("'s", end):
+        return start, start
+    leading_words = LEADING_WORDS_PATTERN.search(text, 0, start)
+    if mention.last_day:
+        leading_words = compile_words("in $").search(text, 0, start) or leading_words
+    return leading_words.start() if leading_words else start, end
+
+
+def _get_default_start(day: date, context: DateContext) -> datetime:
+    start_at = datetime.combine(day, DEFAULT_TIME, context.now.tzinfo)
+    if day != context.today or start_at > context.now or context.prefers_past:
+        return start_at
+    next_hour = start_at.replace(hour=context.now.hour) + timedelta(hours=1)
+    return min(next_hour, start_at.replace(hour=23, minute=59))
+
+
+def _get_end(start_at: datetime, dated: Mention, timed: Mention, lasting: Mention) -> datetime | None:
+    if lasting.duration:
+        return start_at + lasting.duration
+    if timed.end_time:
+        end_time = choose_end_time(start_at.time(), timed.end_time)
+        end_at = datetime.combine(dated.last_day or start_at.date(), end_time, start_at.tzinfo)
+        return end_at if end_at > start_at else end_at + timedelta(days=1)
+    return datetime.combine(dated.last_day, time(23, 59), start_at.tzinfo) if dated.last_day else None
+
+
+def _combine_mentions(
+    mentions: list[Mention], text: str, context: DateContext, is_repeat: bool
+) -> DatePhrase:
+    mentions = sorted(mentions, key=lambda mention: _is_topic(mention, text))
+    dated = next((mention for mention in mentions if mention.day), NO_MENTION)
+    timed = min(
+        (mention for mention in mentions if mention.start_time and mention.day in (None, dated.day)),
+        key=lambda mention: mention.is_day_part,
+        default=NO_MENTION,
+    )
+    lasting = next((mention for mention in mentions if mention.duration), NO_MENTION)
+
+    day = dated.day or context.today
+    if dated.last_day and day < context.today <= dated.last_day and not context.prefers_past:
+        day = context.today
+    start_time = timed.start_time
+    if start_time and timed.is_meridiem_unknown:
+        start_time = choose_start_time(start_time, None if is_repeat else day, text, context)
+    if start_time or is_repeat:
+        start_at = datetime.combine(day, start_time or DEFAULT_TIME, context.now.tzinfo)
+    else:
+        start_at = _get_default_start(day, context)
+    if start_at <= context.now and not (dated.day or is_repeat or context.prefers_past):
+        start_at += timedelta(days=1)
+
+    return DatePhrase(
+        spans=sorted(_extend_span(mention, text) for mention in {dated, timed, lasting} - {NO_MENTION}),
+        start_at=start_at,
+        end_at=_get_end(start_at, dated, timed, lasting),
+        has_date=dated.day is not None,
+        has_time=start_time is not None,
+        is_meridiem_guessed=timed.is_meridiem_unknown,
+    )
+
+
+def _find_first_occurrence(phrase: DatePhrase, rule: str, context: DateContext) -> datetime:
+    """Intervals count from the first occurrence, so "every other Monday" starts on the next Monday."""
+    if not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
+        rule = re.sub(r";INTERVAL=\d+", "", rule)
+    if ";BY" not in rule and "HOURLY" not in rule and not phrase.has_date:
+        rule = "FREQ=DAILY"
+    occurrence = Schedule(phrase.start_at, str(context.now.tzinfo), rule).find_occurrence_after(context.now)
+    return (occurrence or phrase.start_at).astimezone(context.now.tzinfo)
+
+
+def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> DatePhrase:
+    spans = [repeat.span]
+    mentions = []
+    day_part = REPEAT_DAY_PART_PATTERN.search(text, repeat.span[0])
+    if day_part and day_part.start() <= repeat.span[1] + 1:
+        spans.append(day_part.span())
+        start_time = TIMES_BY_DAY_PART[f"T{day_part[1][:2].upper()}"]
+        mentions.append(Mention(day_part.span(), start_time=start_time, is_day_part=True))
+    count, remainder = extract_match(COUNT_PATTERN, mask_spans(text, spans))
+    # The end date is parsed on its own: the recogniser reads "7pm until 1 March" as a range of times.
+    until, remainder = extract_match(UNTIL_PATTERN, remainder)
+    mentions += _find_schedule_mentions(remainder, context)
+    if until:
+        mentions += find_mentions(MASK * until.start(1) + until[1], context)
+    limits = [
+        mention
+        for mention in mentions
+        if (mention.duration and mention.duration.days)
+        or (mention.day and _is_preceded_by("until|till?", mention, text))
+    ]
+    phrase = _combine_mentions(
+        [mention for mention in mentions if mention not in limits], text, context, True
+    )
+    start_at = _find_first_occurrence(phrase, REPEAT_RULE_ADAPTER.validate_python(repeat.rule), context)
+
+    rule = repeat.rule
+    if count:
+        rule += f";COUNT={parse_small_number(count[1])}"
+        spans.append(count.span())
+    elif limits:
+        duration = limits[0].duration
+        rule += f";UNTIL={start_at + duration - timedelta(days=1) if duration else limits[0].day:%Y%m%d}"
+        spans.append(_extend_span(limits[0], text))
+    return replace(
+        phrase,
+        spans=sorted(phrase.spans + spans),
+        start_at=start_at,
+        end_at=phrase.end_at and start_at + (phrase.end_at - phrase.start_at),
+        has_date=phrase.has_date or ";BY" in rule,
+        repeat_rule=REPEAT_RULE_ADAPTER.validate_python(rule),
+    )
+
+
+def _find_schedule_mentions(text: str, context: DateContext) -> list[Mention]:
+    time_range = find_time_range(text)
+    mentions = (
+        [time_range, *find_mentions(mask_spans(text, [time_range.span]), context)]
+        if time_range
+        else find_mentions(text, context)
+    )
+    return [
+        mention
+        for mention in mentions
+        if not mention.duration or (mention.duration.days < 3660 and _is_preceded_by("for", mention, text))
+    ]
+
+
+def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
+    """Return the schedule that `text` states, or None if it has no valid date, time or repeat."""
+    text = normalize_punctuation(text)
+    if repeat := find_repeat(text):
+        try:
+            return _parse_repeating_phrase(text, repeat, context)
+        except ValidationError:
+            return None
+    phrase = _combine_mentions(_find_schedule_mentions(text, context), text, context, False)
+    return phrase if phrase.has_date or phrase.has_time else None

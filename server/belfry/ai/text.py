@@ -1,0 +1,73 @@
+"""Operations on character spans, which every parser uses to claim its part of a text."""
+
+import re
+import textwrap
+import unicodedata
+from collections.abc import Iterable
+from pathlib import Path
+
+Span = tuple[int, int]
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+MASK = "\N{FULL BLOCK}"
+MAX_TITLE_LENGTH = 120
+EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
+DANGLING_WORDS_PATTERN = re.compile(
+    r"^(?:(?:and|then|please|pls|to|that|about|of|for)\b(?!['-])\W*)+"
+    r"|(?:[ ,]+(?:and|then|please|pls|plz|thanks|thank you|thx|to|at|by|for|from|due|starting|the|is))+$",
+    re.IGNORECASE,
+)
+ASCII_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014\u00a0\u202f\t", "''\"\"--   ")
+
+
+def compile_words(pattern: str) -> re.Pattern[str]:
+    """Compile a case-insensitive pattern that matches whole words only."""
+    return re.compile(rf"(?<!\w)(?:{pattern})(?!\w)", re.IGNORECASE)
+
+
+def normalize_punctuation(text: str) -> str:
+    """Replace the typographic quotes, dashes and spaces of phone keyboards. Offsets are preserved."""
+    return text.translate(ASCII_PUNCTUATION)
+
+
+def fold_text(text: str) -> str:
+    """Remove case and accents, for comparison."""
+    if text.isascii():
+        return text.lower()
+    return re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFKD", text.casefold()))
+
+
+def split_words(text: str) -> list[str]:
+    return re.findall(r"[^\W_]+", fold_text(normalize_punctuation(text)).replace("'", ""))
+
+
+def mask_spans(text: str, spans: Iterable[Span]) -> str:
+    """Hide `spans` from later parsers. Offsets are preserved."""
+    for start, end in spans:
+        text = text[:start] + MASK * (end - start) + text[end:]
+    return text
+
+
+def extract_match(pattern: re.Pattern[str], text: str) -> tuple[re.Match[str] | None, str]:
+    """Return the first match of `pattern`, and `text` with that match masked."""
+    match = pattern.search(text)
+    return match, mask_spans(text, [match.span()] if match else [])
+
+
+def capitalize_first(text: str) -> str:
+    """Capitalise the first word, unless it has its own casing ("iPhone")."""
+    first_word = text.partition(" ")[0]
+    return text[:1].upper() + text[1:] if first_word.islower() else text
+
+
+def remove_masked_text(text: str) -> str:
+    text = " ".join(text.replace(MASK, " ").split())
+    return re.sub(r"[ ,;]+(?=[,;.!?](?: |$))|\( ?\)", "", text).strip(EDGE_CHARACTERS)
+
+
+def build_title(text: str) -> str:
+    """Turn what the parsers left unmasked into a title, which is empty if nothing is left."""
+    title = DANGLING_WORDS_PATTERN.sub("", remove_masked_text(text)).strip(EDGE_CHARACTERS)
+    title = re.sub(r"""^(["'])(.*)\1$""", r"\2", title)
+    lines = textwrap.wrap(capitalize_first(title), MAX_TITLE_LENGTH - 1)
+    return f"{lines[0]}\N{HORIZONTAL ELLIPSIS}" if len(lines) > 1 else "".join(lines)
