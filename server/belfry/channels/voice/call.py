@@ -1,0 +1,54 @@
+import asyncio
+from contextlib import suppress
+
+from belfry.channels.sender import FailureReason, RecipientAction, ReminderContent, SendError
+from belfry.channels.voice.baresip import Softphone
+from belfry.channels.voice.script import build_key_prompt, build_opening_prompt
+
+MAX_CONVERSATION_SECONDS = 100
+FAILURE_REASONS_BY_SIP_STATUS = {
+    "408": FailureReason.NO_ANSWER,
+    "480": FailureReason.NO_ANSWER,
+    "487": FailureReason.NO_ANSWER,
+    "486": FailureReason.BUSY,
+    "600": FailureReason.BUSY,
+    "500": FailureReason.GATEWAY_UNAVAILABLE,
+    "502": FailureReason.GATEWAY_UNAVAILABLE,
+    "503": FailureReason.GATEWAY_UNAVAILABLE,
+    "504": FailureReason.GATEWAY_UNAVAILABLE,
+}
+
+
+async def wait_for_answer(softphone: Softphone, ring_seconds: float) -> None:
+    """Return when the call is answered, or raise `SendError`."""
+    try:
+        async with asyncio.timeout(ring_seconds):
+            while (event := await softphone.read_event()).type != "CALL_ESTABLISHED":
+                if event.type == "CALL_CLOSED":
+                    raise _build_call_error(event.parameter)
+    except TimeoutError as error:
+        raise SendError(FailureReason.NO_ANSWER, f"no answer in {ring_seconds} seconds") from error
+
+
+async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> RecipientAction | None:
+    """Speak `reminder`, respond to keys until the call ends, and return the recipient's choice."""
+    prompt, previous_key = build_opening_prompt(reminder), None
+    await softphone.play_prompt(prompt)
+    # The reminder is already playing, so neither the time limit nor a failed prompt discards a choice.
+    with suppress(TimeoutError, SendError):
+        async with asyncio.timeout(MAX_CONVERSATION_SECONDS):
+            while (event := await softphone.read_event()).type != "CALL_CLOSED":
+                if event.type == "CALL_DTMF_START" and prompt.action is None:
+                    prompt = build_key_prompt(reminder, event.parameter, previous_key)
+                    previous_key = event.parameter
+                    await softphone.play_prompt(prompt)
+    return prompt.action
+
+
+def _build_call_error(close_reason: str) -> SendError:
+    """`close_reason` is a SIP status line such as "486 Busy Here", or the text of a network error."""
+    status = close_reason[:3]
+    if not status.isdigit():
+        return SendError(FailureReason.GATEWAY_UNAVAILABLE, f"SIP trunk is unreachable: {close_reason}")
+    reason = FAILURE_REASONS_BY_SIP_STATUS.get(status, FailureReason.REJECTED)
+    return SendError(reason, f"SIP trunk responded with status={status}")

@@ -1,0 +1,76 @@
+import asyncio
+
+import pytest
+
+from belfry.channels.sender import FailureReason, RecipientAction, SendError
+from belfry.channels.voice.baresip import CallEvent
+from belfry.channels.voice.call import run_conversation, wait_for_answer
+from tests.channels.helpers import build_reminder
+
+
+class FakeSoftphone:
+    def __init__(self, keys="", close_reason="end of file"):
+        self._events = [
+            *(CallEvent("CALL_DTMF_START", key) for key in keys),
+            CallEvent("CALL_CLOSED", close_reason),
+        ]
+        self.spoken_texts = []
+
+    async def play_prompt(self, prompt):
+        self.spoken_texts.append(prompt.text)
+
+    async def read_event(self):
+        return self._events.pop(0)
+
+
+def test_call_speaks_the_sender_and_the_title_twice():
+    softphone = FakeSoftphone()
+
+    asyncio.run(run_conversation(softphone, build_reminder()))
+
+    [text] = softphone.spoken_texts
+    assert (text.count("Maya"), text.count("Tablets")) == (2, 2)
+
+
+@pytest.mark.parametrize(
+    ("keys", "expected_action"),
+    [
+        ("", None),
+        ("1", RecipientAction.ACKNOWLEDGE),
+        ("2", RecipientAction.SNOOZE),
+        ("9", None),
+        ("99", RecipientAction.OPT_OUT),
+        ("91", RecipientAction.ACKNOWLEDGE),
+        ("959", None),
+        ("51", RecipientAction.ACKNOWLEDGE),
+        ("12", RecipientAction.ACKNOWLEDGE),
+    ],
+)
+def test_keys_select_the_action(keys, expected_action):
+    assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder())) is expected_action
+
+
+def test_first_9_asks_for_a_second():
+    softphone = FakeSoftphone("9")
+
+    asyncio.run(run_conversation(softphone, build_reminder()))
+
+    assert "press 9 again" in softphone.spoken_texts[-1]
+
+
+@pytest.mark.parametrize(
+    ("close_reason", "expected_reason"),
+    [
+        ("486 Busy Here", FailureReason.BUSY),
+        ("480 Temporarily Unavailable", FailureReason.NO_ANSWER),
+        ("603 Decline", FailureReason.REJECTED),
+        ("404 Not Found", FailureReason.REJECTED),
+        ("503 Service Unavailable", FailureReason.GATEWAY_UNAVAILABLE),
+        ("Connection timed out", FailureReason.GATEWAY_UNAVAILABLE),
+    ],
+)
+def test_call_that_ends_before_an_answer_is_classified(close_reason, expected_reason):
+    with pytest.raises(SendError) as error:
+        asyncio.run(wait_for_answer(FakeSoftphone(close_reason=close_reason), ring_seconds=40))
+
+    assert error.value.reason is expected_reason
