@@ -1,6 +1,7 @@
 """The HTTP client of the SMS and WhatsApp senders."""
 
 from collections.abc import Mapping
+from http import HTTPStatus
 
 import aiohttp
 
@@ -30,3 +31,11 @@ async def post_request(
     except aiohttp.ClientError as error:
         # The connection was open, so the gateway may have accepted the request.
         raise SendError(FailureReason.TIMEOUT, type(error).__name__) from error
+
+
+def classify_status(status: int) -> FailureReason:
+    if status == HTTPStatus.GATEWAY_TIMEOUT:
+        return FailureReason.TIMEOUT
+    if status >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        return FailureReason.GATEWAY_UNAVAILABLE
+    return FailureReason.REJECTED

@@ -68,4 +68,5 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
         raise ApiError("blocked_number", f"address={message.address} is not allowed", "address")
     [outcome] = asyncio.run(send_batch(sender, [message]))
     if isinstance(outcome, SendError):
+        logger.warning("message=%s channel=%s failed: %s", message.id, message.channel, outcome)
         raise UnavailableError("send_failed", f"channel={message.channel} failed: {outcome.reason}")

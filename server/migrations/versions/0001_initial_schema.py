@@ -17,6 +17,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("address", name=op.f("one_time_codes_pkey")),
     )
     op.create_table(
+        "processed_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "acknowledge",
+                "snooze",
+                "opt_out",
+                "opt_in",
+                name="recipientaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("processed_replies_pkey")),
+    )
+    op.create_index(op.f("processed_replies_address_index"), "processed_replies", ["address"], unique=False)
+    op.create_index(op.f("processed_replies_sent_at_index"), "processed_replies", ["sent_at"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),

@@ -6,8 +6,8 @@ from http import HTTPStatus
 
 from aiohttp import ClientSession
 
-from belfry.channels.http_client import create_http_session, post_request
-from belfry.channels.sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
+from belfry.channels.http_client import classify_status, create_http_session, post_request
+from belfry.channels.sender import OutboundMessage, SendError, SendMessage, SendResult
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.sms.settings import KannelSettings
 
@@ -58,13 +58,5 @@ class KannelSender:
             headers["X-Kannel-DLR-Mask"] = str(FINAL_RECEIPT_STATUSES.value)
         status, _ = await post_request(session, self._send_url, text.encode(), headers)
         if status != HTTPStatus.ACCEPTED:
-            raise SendError(_classify_status(status), f"Kannel responded with status={status}")
+            raise SendError(classify_status(status), f"Kannel responded with status={status}")
         return SendResult(provider_ref=str(message.id))
-
-
-def _classify_status(status: int) -> FailureReason:
-    if status == HTTPStatus.GATEWAY_TIMEOUT:
-        return FailureReason.TIMEOUT
-    if status >= HTTPStatus.INTERNAL_SERVER_ERROR:
-        return FailureReason.GATEWAY_UNAVAILABLE
-    return FailureReason.REJECTED

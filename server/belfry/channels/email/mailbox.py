@@ -1,0 +1,84 @@
+"""Polls the reply mailbox over IMAP. A message is marked as seen only after its effect is committed."""
+
+import logging
+import ssl
+from email.errors import MessageError
+
+from imap_tools.consts import MailMessageFlags
+from imap_tools.mailbox import BaseMailBox, MailBox, MailBoxStartTls, MailBoxUnencrypted
+from imap_tools.message import MailMessage
+
+from belfry.channels.email.parsing import extract_first_line, find_bounced_attempt_id, is_automatic
+from belfry.channels.email.reply_addresses import find_reply_token
+from belfry.channels.email.sender import EmailSender
+from belfry.channels.email.settings import ImapSettings
+from belfry.channels.inbound_reply import InboundReply
+from belfry.channels.receiving import receive_reply, send_answer
+from belfry.channels.sender import Channel
+from belfry.delivery.receipts import record_receipt
+from belfry.delivery.recipient_actions import find_attempt_by_token
+from belfry.runtime import Runtime
+
+logger = logging.getLogger(__name__)
+
+IMAP_TIMEOUT_SECONDS = 15
+MAX_MESSAGES_PER_POLL = 200
+
+
+def find_imap_settings(runtime: Runtime) -> ImapSettings | None:
+    sender = runtime.channel_senders.get(Channel.EMAIL)
+    return sender.imap_settings if isinstance(sender, EmailSender) else None
+
+
+def read_email_replies(runtime: Runtime) -> None:
+    settings = find_imap_settings(runtime)
+    if settings is None:
+        return
+    with _connect_to_mailbox(settings) as mailbox:
+        mailbox.login(settings.username, settings.password.get_secret_value())
+        for email in mailbox.fetch("UNSEEN", limit=MAX_MESSAGES_PER_POLL, mark_seen=False):
+            assert email.uid is not None
+            try:
+                handle_email(runtime, email, settings.reply_address)
+            except (ValueError, LookupError, MessageError, RecursionError) as error:
+                # Anyone can send malformed mail to the mailbox, and it must not block the replies after it.
+                logger.warning("e-mail uid=%s is unreadable: %s", email.uid, type(error).__name__)
+            mailbox.flag(email.uid, MailMessageFlags.SEEN, True)
+
+
+def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> None:
+    if attempt_id := find_bounced_attempt_id(email.obj):
+        with runtime.begin_transaction() as transaction:
+            record_receipt(transaction, attempt_id, is_delivered=False)
+    elif (reply := _build_reply(runtime, email, mailbox_address)) and (
+        answer := receive_reply(runtime, reply)
+    ):
+        send_answer(runtime, answer)
+
+
+def _build_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> InboundReply | None:
+    token = find_reply_token(mailbox_address, [*email.to, *email.cc])
+    if token is None or is_automatic(email.obj):
+        return None
+    with runtime.begin_transaction() as transaction:
+        attempt = find_attempt_by_token(transaction, token)
+    if attempt is None or attempt.address is None:
+        return None
+    return InboundReply(
+        channel=Channel.EMAIL,
+        message_id=f"{token}:{email.obj.get('Message-ID', email.uid)}",
+        # The token authenticates the reply. The From and Date headers can hold anything, so neither is used.
+        address=attempt.address,
+        sent_at=runtime.clock.now(),
+        text=extract_first_line(email),
+        token=token,
+    )
+
+
+def _connect_to_mailbox(settings: ImapSettings) -> BaseMailBox:
+    if settings.security == "none":
+        return MailBoxUnencrypted(settings.host, settings.port, IMAP_TIMEOUT_SECONDS)
+    mailbox_class = MailBox if settings.security == "tls" else MailBoxStartTls
+    # imaplib verifies no certificate unless it is given a context.
+    ssl_context = ssl.create_default_context()
+    return mailbox_class(settings.host, settings.port, IMAP_TIMEOUT_SECONDS, ssl_context=ssl_context)

@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+
+from belfry.channels.sender import OutboundMessage
+from belfry.templating import render_template
+
+TEMPLATE_DIRECTORY = "channels/email/templates"
+
+
+@dataclass(frozen=True)
+class EmailBody:
+    text: str
+    html: str
+
+
+def render_body(message: OutboundMessage, accepts_replies: bool) -> EmailBody:
+    if message.reminder:
+        context = {
+            "subject": message.subject,
+            "reminder": message.reminder,
+            "accepts_replies": accepts_replies,
+        }
+        return EmailBody(
+            text=render_template(f"{TEMPLATE_DIRECTORY}/reminder.txt", **context),
+            html=render_template(f"{TEMPLATE_DIRECTORY}/reminder.html", **context),
+        )
+    if message.one_time_code:
+        html = render_template(f"{TEMPLATE_DIRECTORY}/code.html", subject=message.subject, message=message)
+        return EmailBody(message.text, html)
+
+    # The prefix identifies the sender of an SMS; an e-mail has a From header for that.
+    text = message.text.removeprefix("Belfry: ")
+    lines = [line for line in text.splitlines() if line != message.subject]
+    html = render_template(f"{TEMPLATE_DIRECTORY}/notice.html", subject=message.subject, lines=lines)
+    return EmailBody(text, html)

@@ -1,0 +1,36 @@
+{% extends "channels/email/templates/layout.html" %}
+
+{% block preview %}{{ reminder.time_text }} · {{ reminder.body or "Please confirm this reminder." }}{% endblock %}
+
+{% block content %}
+  <p class="label" style="margin: 0; color: #047857; font-size: 14px; font-weight: 700">
+    {{ "From " ~ reminder.sender_name if reminder.sender_name else "Your reminder" }}
+  </p>
+  <h1 dir="auto" style="margin: 6px 0; font-size: 28px; font-weight: 800; line-height: 1.2">{{ reminder.title }}</h1>
+  <p class="muted" style="margin: 0; color: #5b6472">{{ reminder.time_text }}</p>
+  {% if reminder.body %}
+    <p class="inset" dir="auto" style="margin: 20px 0 0; padding: 16px; border-radius: 16px; background: #eff2f0">
+      {% for line in reminder.body.splitlines() %}{{ line }}<br />{% endfor %}
+    </p>
+  {% endif %}
+  <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-top: 24px">
+    <tr>
+      <td class="button" align="center" height="56" style="border-radius: 16px; background: #047857">
+        <a class="button" href="{{ reminder.acknowledge_url }}"
+          style="display: block; padding: 15px; border-radius: 16px; color: #ffffff; font-size: 17px;
+            font-weight: 700; text-decoration: none">Confirm or snooze</a>
+      </td>
+    </tr>
+  </table>
+  {% if accepts_replies %}
+    <p class="muted" style="margin: 16px 0 0; color: #5b6472; font-size: 15px; text-align: center">
+      Or just reply <strong>DONE</strong> to this e-mail.
+    </p>
+  {% endif %}
+{% endblock %}
+
+{% block footer %}
+  {{ reminder.sender_name or "You" }} set this reminder in Belfry.<br />
+  <a class="muted" href="{{ reminder.opt_out_url }}" style="color: #5b6472">Stop these e-mails</a>
+  {%- if accepts_replies %} or reply STOP.{% endif %}
+{% endblock %}

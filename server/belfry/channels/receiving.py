@@ -1,0 +1,48 @@
+"""Applies the replies of all channels once, and answers them."""
+
+import logging
+
+from belfry.channels import reply_order
+from belfry.channels.inbound_reply import InboundReply
+from belfry.channels.sender import Channel, OutboundMessage
+from belfry.channels.sending import send_message
+from belfry.channels.token_replies import handle_token_reply
+from belfry.delivery.replies import Reply, handle_reply, parse_reply
+from belfry.errors import ApiError
+from belfry.runtime import Runtime, Transaction
+
+logger = logging.getLogger(__name__)
+
+ANSWERS_PER_ADDRESS = "20 per hour"
+
+
+def receive_reply(runtime: Runtime, reply: InboundReply) -> OutboundMessage | None:
+    """Apply `reply` in its own transaction and return the answer to send, if any."""
+    parsed_reply = parse_reply(reply.text)
+    if parsed_reply is None:
+        return None
+    with runtime.begin_transaction() as transaction:
+        is_new = reply_order.register_reply(transaction, reply, parsed_reply.action)
+        text = _apply_reply(transaction, reply, parsed_reply) if is_new else None
+    return OutboundMessage(reply.channel, reply.address, "We got your reply", text) if text else None
+
+
+def send_answer(runtime: Runtime, answer: OutboundMessage) -> None:
+    """Send `answer`. A failure is only logged, because the reply has already taken effect."""
+    try:
+        runtime.rate_limiter.enforce_limit("answers_per_address", ANSWERS_PER_ADDRESS, answer.address)
+        send_message(runtime, answer)
+    except ApiError as error:
+        logger.warning("answer on channel=%s was not sent: %s", answer.channel, error.code)
+
+
+def _apply_reply(transaction: Transaction, reply: InboundReply, parsed_reply: Reply) -> str | None:
+    # STOP and START from a phone apply to every sender, whichever message they answer.
+    if parsed_reply.action in reply_order.CONSENT_ACTIONS and reply.channel is not Channel.EMAIL:
+        if reply_order.has_later_consent_change(transaction, reply):
+            return None
+    elif reply.token is not None:
+        return handle_token_reply(transaction, reply.token, parsed_reply.action)
+    elif reply_order.has_later_delivery(transaction, reply, parsed_reply.number):
+        return "Belfry: Your reply only reached us after a newer reminder, so we changed nothing."
+    return handle_reply(transaction, reply.address, reply.text)

@@ -1,0 +1,50 @@
+"""Request bodies of the Cloud API. The templates that they fill are in deploy/whatsapp/."""
+
+from typing import Any
+
+from belfry.channels.sender import OutboundMessage, ReminderContent
+
+BUTTON_KEYWORDS = ("done", "snooze", "stop")
+# With the longest name and title, this keeps the filled template under the limit of 1,024 characters.
+MAX_PARAMETER_LENGTH = 600
+
+
+def build_payload(message: OutboundMessage, template_language: str) -> dict[str, Any]:
+    payload = {"messaging_product": "whatsapp", "to": message.address}
+    if message.reminder is None:
+        # An answer to a reply. Free text is allowed for 24 hours after the recipient's last message.
+        return {**payload, "type": "text", "text": {"body": message.text}}
+    return {
+        **payload,
+        "type": "template",
+        "template": _build_template(message.reminder, template_language),
+        # Status events repeat this value, and can arrive before the response that holds WhatsApp's own id.
+        "biz_opaque_callback_data": str(message.id),
+    }
+
+
+def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
+    values = [reminder.sender_name or "Belfry", reminder.title, reminder.time_text, reminder.body]
+    body = {"type": "body", "parameters": [_build_text_parameter(value) for value in values if value]}
+    buttons = [
+        {
+            "type": "button",
+            "sub_type": "quick_reply",
+            "index": str(index),
+            "parameters": [{"type": "payload", "payload": f"{keyword}:{reminder.token}"}],
+        }
+        for index, keyword in enumerate(BUTTON_KEYWORDS)
+    ]
+    return {
+        "name": "belfry_reminder_with_note" if reminder.body else "belfry_reminder",
+        "language": {"code": language},
+        "components": [body, *buttons],
+    }
+
+
+def _build_text_parameter(value: str) -> dict[str, str]:
+    # The API refuses a parameter with a newline, a tab or more than four consecutive spaces.
+    text = " ".join(value.split())
+    if len(text) > MAX_PARAMETER_LENGTH:
+        text = f"{text[: MAX_PARAMETER_LENGTH - 1]}…"
+    return {"type": "text", "text": text}

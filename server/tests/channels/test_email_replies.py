@@ -1,0 +1,125 @@
+import pytest
+from imap_tools import MailMessage
+
+from belfry.channels.email.mailbox import handle_email
+from tests.channels.email_replies import build_bounce, build_reply
+from tests.channels.helpers import DAD_EMAIL, TOKEN, ReminderDriver
+from tests.delivery.helpers import get_status, list_attempts
+
+
+@pytest.fixture
+def original(smtp_server, reminders):
+    reminders.send_reminder("email", "sms")
+    return smtp_server.emails.pop()
+
+
+@pytest.fixture
+def receive_email(runtime):
+    return lambda content: handle_email(runtime, MailMessage.from_bytes(content), "belfry@example.com")
+
+
+@pytest.mark.parametrize(
+    ("text", "subtype"),
+    [
+        ("Done, thanks!\n\nSent from my phone\n\n{quote}", "plain"),
+        ("{quote}\n\ndone", "plain"),
+        (
+            "<head><title>Re</title></head><div>Do<b>ne</b>&nbsp;<br>Dad</div><blockquote>STOP</blockquote>",
+            "html",
+        ),
+    ],
+    ids=["above the quote", "below the quote", "HTML only"],
+)
+def test_done_acknowledges(original, receive_email, account, text, subtype):
+    receive_email(build_reply(original, text, subtype))
+
+    assert get_status(account) == "acknowledged"
+
+
+@pytest.mark.parametrize(
+    ("text", "subtype"),
+    [
+        ("{quote}", "plain"),
+        ("> DONE", "plain"),
+        ("Not yet\ndone", "plain"),
+        ("<blockquote>DONE</blockquote>", "html"),
+    ],
+)
+def test_keyword_outside_the_first_unquoted_line_is_ignored(original, receive_email, account, text, subtype):
+    receive_email(build_reply(original, text, subtype))
+
+    assert get_status(account) == "sending"
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        {"Auto-Submitted": "auto-replied"},
+        {"Precedence": "auto_reply"},
+        {"X-Autoreply": "yes"},
+        {"Return-Path": "<>"},
+        {"To": "belfry@example.com"},
+        {"To": f"belfry+{TOKEN}@example.com"},
+    ],
+    ids=str,
+)
+def test_automatic_or_unauthenticated_reply_is_ignored(
+    original, receive_email, smtp_server, account, headers
+):
+    receive_email(build_reply(original, "DONE", headers=headers))
+
+    assert (get_status(account), smtp_server.emails) == ("sending", [])
+
+
+def test_answer_goes_to_the_recipient_whatever_the_from_header(original, receive_email, smtp_server):
+    receive_email(build_reply(original, "DONE", headers={"From": "other@example.com"}))
+
+    assert [email["To"] for email in smtp_server.emails] == [DAD_EMAIL]
+
+
+def test_reply_that_is_read_twice_is_answered_once(original, receive_email, smtp_server):
+    reply = build_reply(original, "DONE")
+
+    receive_email(reply)
+    receive_email(reply)
+
+    assert len(smtp_server.emails) == 1
+
+
+@pytest.mark.parametrize(
+    ("keywords", "expected_attempt"),
+    [(["STOP"], ("email", "skipped", "opted_out")), (["STOP", "START"], ("email", "queued", None))],
+)
+def test_stop_and_start_decide_the_next_reminder(
+    original, receive_email, reminders, account, keywords, expected_attempt
+):
+    for keyword in keywords:
+        receive_email(build_reply(original, keyword))
+    reminders.run_after(minutes=1)
+    reminders.send_reminder("email")
+
+    assert list_attempts(account) == [expected_attempt]
+
+
+def test_stop_does_not_cover_other_senders(original, receive_email, runtime, other_account):
+    receive_email(build_reply(original, "STOP"))
+
+    ReminderDriver(runtime, other_account).send_reminder("email")
+
+    assert list_attempts(other_account) == [("email", "queued", None)]
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_attempts"),
+    [
+        ("failed", [("email", "failed", "rejected"), ("sms", "queued", None)]),
+        ("delayed", [("email", "queued", None)]),
+    ],
+)
+def test_only_a_permanent_bounce_starts_the_next_channel(
+    original, receive_email, reminders, account, action, expected_attempts
+):
+    receive_email(build_bounce(original, action))
+    reminders.run_after(seconds=1)
+
+    assert list_attempts(account) == expected_attempts
