@@ -1,17 +1,25 @@
+import gc
+import logging
+
 from celery import Celery
+from celery.signals import worker_process_init
 from kombu import Queue
 
 from belfry.runtime import Runtime
 from belfry.scheduling.job import Job, list_jobs
 
+logger = logging.getLogger(__name__)
+
 RUN_JOB_TASK = "run_job"
+BROKER_KEY_PREFIX = "celery:"
+ALLOCATIONS_PER_COLLECTION = 50_000
 
 
 def create_celery_app(runtime: Runtime) -> Celery:
     jobs = {job.name: job for job in list_jobs()}
     app = Celery("belfry", broker=runtime.settings.redis_url)
     app.conf.update(
-        broker_transport_options={"global_keyprefix": runtime.build_redis_key("celery:")},
+        broker_transport_options={"global_keyprefix": runtime.build_redis_key(BROKER_KEY_PREFIX)},
         broker_connection_max_retries=None,
         task_queues=[
             Queue(name, routing_key=name) for name in {Job.queue, *(job.queue for job in jobs.values())}
@@ -23,7 +31,22 @@ def create_celery_app(runtime: Runtime) -> Celery:
 
     @app.task(name=RUN_JOB_TASK, shared=False)
     def run_job(job_name: str, queued_marker_key: str) -> None:
-        runtime.redis.delete(queued_marker_key)
-        jobs[job_name].run(runtime)
+        try:
+            runtime.redis.delete(queued_marker_key)
+            jobs[job_name].run(runtime)
+        except Exception:
+            # Celery's own log entry would quote the exception's text, which can hold a user's data.
+            logger.exception("job failed", extra={"job": job_name})
 
     return app
+
+
+def is_queue_empty(runtime: Runtime, queue: str) -> bool:
+    return not runtime.redis.llen(runtime.build_redis_key(BROKER_KEY_PREFIX + queue))
+
+
+@worker_process_init.connect
+def tune_garbage_collector(**_arguments: object) -> None:
+    """With the default threshold, the collector scans a batch's live ORM objects many times."""
+    gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)

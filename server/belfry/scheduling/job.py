@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from belfry.domains import import_domain_modules
 from belfry.runtime import Runtime, Transaction
+from belfry.scheduling.shutdown import is_shutting_down
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,12 @@ class Job:
 def create_periodic_job(run: Callable[[Runtime], object], interval: timedelta) -> Job:
     """Create a job that runs when the scheduler starts and after every `interval`."""
     return Job(run.__name__, run, count_due_tasks=lambda _transaction: 1, poll_interval=interval)
+
+
+def process_all_batches(process_batch: Callable[[Runtime], int], runtime: Runtime) -> None:
+    """Call `process_batch` until it returns a size of zero or the worker shuts down."""
+    while not is_shutting_down() and process_batch(runtime):
+        pass
 
 
 def list_jobs() -> list[Job]:

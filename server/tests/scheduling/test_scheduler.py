@@ -1,4 +1,6 @@
+from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
@@ -47,3 +49,34 @@ def test_failing_poll_does_not_block_other_jobs(poll_jobs):
     failing_job = create_job(lambda _transaction: 1 // 0, name="failing")
 
     assert poll_jobs(failing_job, create_job(lambda _transaction: 1)) == 1
+
+
+def test_task_is_enqueued_again_after_a_worker_takes_it_and_dies(runtime, poll_jobs):
+    job = create_job(lambda _transaction: 1)
+    poll_jobs(job)
+    runtime.redis.rpop(runtime.build_redis_key("celery:background"))
+
+    assert poll_jobs(job) == 1
+
+
+def test_outage_is_logged_at_its_start_and_end(runtime, caplog):
+    caplog.set_level("INFO", logger="belfry")
+    job = create_job(Mock(side_effect=[ConnectionError, ConnectionError, ConnectionError, 0, 0]))
+    scheduler = Scheduler(runtime, create_celery_app(runtime), [job])
+
+    for _ in range(5):
+        scheduler.poll_jobs()
+
+    assert caplog.messages == ["poll failed", "poll recovered"]
+
+
+def test_daily_job_is_polled_again_soon_after_a_failure(runtime, clock):
+    count_due_tasks = Mock(side_effect=[ConnectionError, 0])
+    job = replace(create_job(count_due_tasks), poll_interval=timedelta(days=1))
+    scheduler = Scheduler(runtime, create_celery_app(runtime), [job])
+    scheduler.poll_jobs()
+    clock.advance_time(minutes=1)
+
+    scheduler.poll_jobs()
+
+    assert count_due_tasks.call_count == 2
