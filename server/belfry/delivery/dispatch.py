@@ -1,121 +1,164 @@
-"""Sends one channel's due steps: claim a batch under a lease, send outside any transaction, record."""
+"""Sends one channel's due steps. Claiming and recording run in batches, concurrently with the sends."""
 
 import asyncio
 import logging
-import secrets
-from collections.abc import Sequence
-from datetime import datetime, timedelta
+from collections.abc import Callable
+from contextlib import AbstractAsyncContextManager, nullcontext, suppress
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import partial
+from typing import TypeVar
 
-from belfry.channels.sender import Channel, ChannelSender, OutboundMessage, SendError, SendResult
+import tenacity
+from sqlalchemy.exc import OperationalError
+
+from belfry.channels.sender import Channel, ChannelSender, SendError, SendMessage
 from belfry.channels.sending import send_batch
-from belfry.delivery import lifecycle, steps
-from belfry.delivery.messages import build_outbound_message
-from belfry.delivery.models import AcknowledgementMethod, Attempt, AttemptResult, Delivery
-from belfry.delivery.queries import lock_attempts
-from belfry.delivery.recipient_actions import apply_recipient_action
-from belfry.delivery.recipients import get_address, get_recipient
-from belfry.delivery.reply_numbers import assign_reply_numbers
-from belfry.delivery.skip_rules import find_skip_reasons
+from belfry.delivery import steps
+from belfry.delivery.leases import Lease, SendOutcome, find_valid_leases, lease_deliveries, release_leases
 from belfry.runtime import Runtime, Transaction
+from belfry.scheduling.shutdown import is_shutting_down
 
 logger = logging.getLogger(__name__)
 
+LEASES_PER_CONNECTION = 5
 LEASE_MARGIN = timedelta(seconds=15)
-TOKEN_BYTES = 9
+POLL_SECONDS = 0.1
+DATABASE_RETRY_SECONDS = 60
+
+ResultT = TypeVar("ResultT")
 
 
 def send_due_steps(runtime: Runtime, channel: Channel) -> int:
-    """Send one batch and return its size."""
-    sender = runtime.channel_senders.get(channel)
+    """Send until no lease is left, and return the number of claimed steps."""
+    if sender := runtime.channel_senders.get(channel):
+        return asyncio.run(Dispatcher(runtime, channel, sender).run())
     with runtime.begin_transaction() as transaction:
-        deliveries = steps.claim_steps(transaction, channel, _get_batch_size(channel, sender))
-        attempts = _start_attempts(transaction, channel, deliveries)
-        if sender is None or not attempts:
-            return len(deliveries)
-        max_duration = timedelta(seconds=sender.timeout_seconds * _get_round_count(channel))
-        lease_expires_at = transaction.now + max_duration + LEASE_MARGIN
-        messages = _lease_attempts(transaction, attempts, lease_expires_at)
-
-    outcomes = asyncio.run(send_batch(sender, messages))
-
-    outcomes_by_id = {message.id: outcome for message, outcome in zip(messages, outcomes, strict=True)}
-    with runtime.begin_transaction() as transaction:
-        for attempt in lock_attempts(transaction.session, Attempt.id.in_(outcomes_by_id)):
-            _record_outcome(transaction, attempt, outcomes_by_id[attempt.id], lease_expires_at)
-    return len(deliveries)
+        deliveries = steps.claim_steps(transaction, channel, steps.BATCH_SIZE)
+        # Without a gateway, the skip rules finish every step and none gets a lease.
+        lease_deliveries(transaction, channel, deliveries, duration=timedelta(0))
+        return len(deliveries)
 
 
-def _get_batch_size(channel: Channel, sender: ChannelSender | None) -> int:
-    return sender.max_concurrency * _get_round_count(channel) if sender else steps.BATCH_SIZE
+@dataclass
+class ConnectedSender:
+    """A `ChannelSender` whose connections stay open between batches."""
+
+    send: SendMessage
+    max_concurrency: int
+    timeout_seconds: float
+
+    def connect(self) -> AbstractAsyncContextManager[SendMessage]:
+        return nullcontext(self.send)
 
 
-def _get_round_count(channel: Channel) -> int:
-    """Return the sends per connection in a batch. A call must start at once, while it is still unanswered."""
-    return 1 if channel is Channel.VOICE else 5
+class Dispatcher:
+    """Keeps one sender's connections busy. A slow send occupies only its own connection."""
+
+    def __init__(self, runtime: Runtime, channel: Channel, sender: ChannelSender) -> None:
+        self._runtime = runtime
+        self._channel = channel
+        self._sender = sender
+        self._send_timeout = timedelta(seconds=sender.timeout_seconds)
+        # A call lasts too long for another to wait behind it while a different worker has a free line.
+        leases_per_connection = 1 if channel is Channel.VOICE else LEASES_PER_CONNECTION
+        self._max_lease_count = sender.max_concurrency * leases_per_connection
+        self._lease_duration = self._send_timeout * leases_per_connection + LEASE_MARGIN
+
+        self._claimed_count = 0
+        self._waiting_leases: list[Lease] = []
+        self._active_count = 0
+        self._outcomes: dict[Lease, SendOutcome | None] = {}
+        self._can_send = asyncio.Event()
+        self._needs_leases = asyncio.Event()
+
+    async def run(self) -> int:
+        await self._claim_leases()
+        if not self._waiting_leases:
+            return self._claimed_count
+        async with self._sender.connect() as send, asyncio.TaskGroup() as tasks:
+            sender = ConnectedSender(send, self._sender.max_concurrency, self._sender.timeout_seconds)
+            starter = tasks.create_task(self._start_sends(sender, tasks))
+            await self._exchange_leases()
+            starter.cancel()
+        return self._claimed_count
+
+    async def _exchange_leases(self) -> None:
+        """Claim new leases and release the finished ones, until none is left."""
+        can_claim = True
+        while self._waiting_leases or self._active_count or self._outcomes:
+            with suppress(TimeoutError):
+                await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
+            self._needs_leases.clear()
+            if self._outcomes:
+                outcomes, self._outcomes = self._outcomes, {}
+                await _retry_transaction(self._runtime, partial(release_leases, outcomes=outcomes))
+            if can_claim and self._has_few_waiting_leases() and not is_shutting_down():
+                try:
+                    await self._claim_leases()
+                except Exception:
+                    # Raising would cancel the sends in flight, which would then be repeated.
+                    logger.exception("claim failed", extra={"channel": self._channel})
+                    can_claim = False
+
+    async def _claim_leases(self) -> None:
+        def claim_leases(limit: int) -> list[Lease]:
+            with self._runtime.begin_transaction() as transaction:
+                deliveries = steps.claim_steps(transaction, self._channel, limit)
+                self._claimed_count += len(deliveries)
+                if not deliveries:
+                    return []
+                return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
+
+        if limit := self._max_lease_count - len(self._waiting_leases) - self._active_count:
+            leases = await asyncio.to_thread(claim_leases, limit)
+            self._waiting_leases += leases
+            self._can_send.set()
+
+    async def _start_sends(self, sender: ChannelSender, tasks: asyncio.TaskGroup) -> None:
+        """Give each free connection a waiting lease, unless it was revoked while it waited."""
+        while await self._can_send.wait():
+            leases = self._waiting_leases[: sender.max_concurrency - self._active_count]
+            if not leases:
+                self._can_send.clear()
+                continue
+            valid_leases = await _retry_transaction(
+                self._runtime, partial(find_valid_leases, leases=leases, min_validity=self._send_timeout)
+            )
+            del self._waiting_leases[: len(leases)]
+            self._active_count += len(valid_leases)
+            for lease in leases:
+                if lease in valid_leases:
+                    tasks.create_task(self._send_message(sender, lease))
+                else:
+                    self._outcomes[lease] = None
+
+    async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
+        [outcome] = await send_batch(sender, [lease.message])
+        if isinstance(outcome, SendError):
+            fields = {"channel": self._channel, "attempt_id": lease.message.id, "reason": outcome.reason}
+            logger.warning("send failed: %s", outcome, extra=fields)
+        self._outcomes[lease] = outcome
+        self._active_count -= 1
+        self._can_send.set()
+        if self._has_few_waiting_leases():
+            self._needs_leases.set()
+
+    def _has_few_waiting_leases(self) -> bool:
+        return len(self._waiting_leases) <= self._sender.max_concurrency
 
 
-def _start_attempts(
-    transaction: Transaction, channel: Channel, deliveries: Sequence[Delivery]
-) -> list[Attempt]:
-    """Log an attempt for each delivery, finish the steps that need no send, and return the other attempts."""
-    attempts = [_start_attempt(delivery, channel, transaction.now) for delivery in deliveries]
-    for attempt, reason in find_skip_reasons(transaction, _filter_unsent(attempts)).items():
-        attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, reason
-    for attempt in attempts:
-        if attempt.result is not AttemptResult.SENDING:
-            steps.finish_step(transaction, attempt)
-    return _filter_unsent(attempts)
+async def _retry_transaction(runtime: Runtime, function: Callable[[Transaction], ResultT]) -> ResultT:
+    """Run `function` in a thread, with retries, so that a database restart causes no duplicate send."""
 
+    def run_transaction() -> ResultT:
+        with runtime.begin_transaction() as transaction:
+            return function(transaction)
 
-def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attempt:
-    # An expired lease means that a worker crashed: its attempt is sent again, unless a receipt has arrived.
-    if delivery.lease_expires_at:
-        return delivery.attempts[-1]
-    attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
-    recipient = get_recipient(delivery)
-    attempt.address = get_address(recipient, channel) if recipient else None
-    attempt.token = secrets.token_hex(TOKEN_BYTES)
-    return attempt
-
-
-def _filter_unsent(attempts: Sequence[Attempt]) -> list[Attempt]:
-    return [attempt for attempt in attempts if attempt.result is AttemptResult.SENDING]
-
-
-def _lease_attempts(
-    transaction: Transaction, attempts: Sequence[Attempt], lease_expires_at: datetime
-) -> list[OutboundMessage]:
-    ambiguous_addresses = assign_reply_numbers(transaction, attempts)
-    for attempt in attempts:
-        attempt.attempted_at = transaction.now
-        attempt.delivery.lease_expires_at = lease_expires_at
-        attempt.delivery.is_snoozed = False
-        lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
-    return [
-        build_outbound_message(
-            transaction, attempt, shows_reply_number=attempt.address in ambiguous_addresses
-        )
-        for attempt in attempts
-    ]
-
-
-def _record_outcome(
-    transaction: Transaction, attempt: Attempt, outcome: SendResult | SendError, lease_expires_at: datetime
-) -> None:
-    if isinstance(outcome, SendError):
-        logger.warning("attempt=%s channel=%s failed: %s", attempt.id, attempt.channel, outcome)
-        result, failure_reason, action = AttemptResult.FAILED, outcome.reason, None
-    else:
-        attempt.provider_ref = outcome.provider_ref
-        result = AttemptResult.DELIVERED if outcome.is_delivered else AttemptResult.QUEUED
-        failure_reason, action = None, outcome.action
-
-    # A receipt, an acknowledgement or a snooze can arrive before the send returns, and takes precedence.
-    if attempt.result is AttemptResult.SENDING:
-        attempt.result, attempt.failure_reason = result, failure_reason
-    if attempt.delivery.lease_expires_at == lease_expires_at:
-        steps.finish_step(transaction, attempt)
-    else:
-        lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
-    if action:
-        apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.KEYPAD)
+    retrying = tenacity.Retrying(
+        retry=tenacity.retry_if_exception_type(OperationalError),
+        wait=tenacity.wait_fixed(0.5),
+        stop=tenacity.stop_after_delay(DATABASE_RETRY_SECONDS),
+        reraise=True,
+    )
+    return await asyncio.to_thread(lambda: retrying(run_transaction))

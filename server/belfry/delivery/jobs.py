@@ -11,9 +11,9 @@ from belfry.delivery.models import OwnerNotice
 from belfry.delivery.queries import build_due_condition
 from belfry.reminders.models import Reminder
 from belfry.runtime import Runtime, Transaction
-from belfry.scheduling.job import Job
+from belfry.scheduling.job import Job, process_all_batches
 
-POLL_INTERVAL = timedelta(milliseconds=100)
+SEND_POLL_INTERVAL = timedelta(milliseconds=100)
 ROWS_PER_TASK = 250
 MAX_TASK_COUNT = 8
 
@@ -23,11 +23,8 @@ def _create_batch_job(
     queue: str,
     process_batch: Callable[[Runtime], int],
     build_condition: Callable[[datetime], ColumnElement[bool]],
+    poll_interval: timedelta = SEND_POLL_INTERVAL,
 ) -> Job:
-    def process_all_batches(runtime: Runtime) -> None:
-        while process_batch(runtime):
-            pass
-
     def count_due_tasks(transaction: Transaction) -> int:
         due_rows = (
             select(literal(1)).where(build_condition(transaction.now)).limit(ROWS_PER_TASK * MAX_TASK_COUNT)
@@ -35,7 +32,7 @@ def _create_batch_job(
         row_count = transaction.session.scalars(select(func.count()).select_from(due_rows.subquery())).one()
         return math.ceil(row_count / ROWS_PER_TASK)
 
-    return Job(name, process_all_batches, count_due_tasks, POLL_INTERVAL, queue)
+    return Job(name, partial(process_all_batches, process_batch), count_due_tasks, poll_interval, queue)
 
 
 JOBS = [
@@ -50,12 +47,14 @@ JOBS = [
         "delivery",
         steps.expire_unanswered_deliveries,
         partial(build_due_condition, None),
+        poll_interval=timedelta(milliseconds=500),
     ),
     _create_batch_job(
         "send_owner_notices",
         "background",
         owner_notices.send_owner_notices,
         lambda now: OwnerNotice.due_at <= now,
+        poll_interval=timedelta(seconds=1),
     ),
     # One queue per gateway, so that a slow gateway cannot delay another channel.
     *(

@@ -12,7 +12,7 @@ from belfry.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.models import Reminder
 from belfry.runtime import Runtime, Transaction
 
-BATCH_SIZE = 500
+BATCH_SIZE = 200
 
 
 def open_due_occurrences(runtime: Runtime) -> int:
@@ -27,8 +27,15 @@ def open_due_occurrences(runtime: Runtime) -> int:
             .with_for_update(skip_locked=True, key_share=True, of=Reminder)
         ).all()
         if reminders:
-            _expire_overtaken_occurrences(transaction, _create_occurrences(transaction, reminders))
+            open_occurrences(transaction, reminders)
         return len(reminders)
+
+
+def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
+    """Create the next occurrence of each reminder. The caller holds the reminders' locks."""
+    occurrences = _create_occurrences(transaction, reminders)
+    _expire_overtaken_occurrences(transaction, occurrences)
+    return occurrences
 
 
 def _create_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:

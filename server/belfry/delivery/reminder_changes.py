@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy import delete, or_, select
 
+from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
 from belfry.delivery import lifecycle
 from belfry.delivery.models import Delivery, DeliveryStatus, Occurrence
@@ -53,18 +54,19 @@ def delete_occurrences(transaction: Transaction, reminder: Reminder) -> None:
 
 def _update_channels(delivery: Delivery) -> None:
     assert delivery.due_at is not None
-    channels = list_recipient_channels(delivery)
     if delivery.is_snoozed:
         lifecycle.snooze_delivery(delivery, delivery.due_at)
     elif delivery.lease_expires_at:
-        delivery.later_channels = [channel for channel in channels if channel in delivery.later_channels]
+        delivery.later_channels = _list_unused_channels(delivery, delivery.later_channels)
     else:
-        used_channels = {attempt.channel for attempt in delivery.attempts} - set(
-            lifecycle.list_remaining_channels(delivery)
-        )
-        lifecycle.schedule_step(
-            delivery, delivery.due_at, [channel for channel in channels if channel not in used_channels]
-        )
+        channels = _list_unused_channels(delivery, lifecycle.list_remaining_channels(delivery))
+        lifecycle.schedule_step(delivery, delivery.due_at, channels)
+
+
+def _list_unused_channels(delivery: Delivery, pending_channels: list[Channel]) -> list[Channel]:
+    """Return the channels without an attempt. An attempt on one of `pending_channels` preceded a snooze."""
+    used_channels = {attempt.channel for attempt in delivery.attempts} - set(pending_channels)
+    return [channel for channel in list_recipient_channels(delivery) if channel not in used_channels]
 
 
 def _add_missing_recipients(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:

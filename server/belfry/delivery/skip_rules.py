@@ -17,34 +17,41 @@ from belfry.runtime import Transaction
 CALLING_HOURS = range(7, 22)
 
 
+class OptOutSet:
+    """The opt-outs of a batch's addresses, loaded with one query."""
+
+    def __init__(self, transaction: Transaction, addresses: Sequence[str | None]) -> None:
+        query = select(OptOut.address, OptOut.owner_id).where(OptOut.address.in_(addresses))
+        self._scopes = set(transaction.session.execute(query.execution_options(autoflush=False)))
+
+    def is_opted_out(self, address: str, owner_id: UUID) -> bool:
+        return not self._scopes.isdisjoint([(address, None), (address, owner_id)])
+
+
 def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
     """Return the attempts to skip, and count the others against the quotas."""
-    query = select(OptOut.address, OptOut.owner_id).where(
-        OptOut.address.in_({attempt.address for attempt in attempts})
-    )
-    opt_outs = {
-        (row.address, row.owner_id)
-        for row in transaction.session.execute(query.execution_options(autoflush=False))
-    }
+    opt_outs = OptOutSet(transaction, [attempt.address for attempt in attempts])
     reasons = {
         attempt: reason
         for attempt in attempts
         if (reason := _find_rule_violation(transaction, attempt, opt_outs))
     }
-    reasons |= _consume_recipient_limits(
-        transaction, [attempt for attempt in attempts if attempt not in reasons]
-    )
-    reasons |= _consume_daily_quotas(transaction, [attempt for attempt in attempts if attempt not in reasons])
+    # An attempt whose lease has expired was counted when it was first claimed.
+    new_attempts = [attempt for attempt in attempts if attempt.delivery.lease_expires_at is None]
+    for consume_limits in (_consume_recipient_limits, _consume_daily_quotas):
+        reasons |= consume_limits(
+            transaction, [attempt for attempt in new_attempts if attempt not in reasons]
+        )
     return reasons
 
 
 def _find_rule_violation(
-    transaction: Transaction, attempt: Attempt, opt_outs: set[tuple[str, UUID | None]]
+    transaction: Transaction, attempt: Attempt, opt_outs: OptOutSet
 ) -> SkipReason | None:
     recipient, reminder = get_recipient(attempt.delivery), attempt.delivery.occurrence.reminder
     if recipient is None or attempt.address is None:
         return SkipReason.NO_ADDRESS
-    if (attempt.address, None) in opt_outs or (attempt.address, reminder.owner_id) in opt_outs:
+    if opt_outs.is_opted_out(attempt.address, reminder.owner_id):
         return SkipReason.OPTED_OUT
     if attempt.channel not in transaction.runtime.channel_senders:
         return SkipReason.CHANNEL_UNAVAILABLE

@@ -26,9 +26,8 @@ def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[
 
 
 def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now: datetime) -> Attempt:
-    attempt = Attempt(
-        id=uuid4(), step=len(delivery.attempts), channel=channel, attempted_at=now, result=result
-    )
+    step = delivery.attempts[-1].step + 1 if delivery.attempts else 0
+    attempt = Attempt(id=uuid4(), step=step, channel=channel, attempted_at=now, result=result)
     delivery.attempts.append(attempt)
     return attempt
 

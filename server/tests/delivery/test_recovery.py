@@ -4,8 +4,10 @@ from unittest.mock import patch
 import pytest
 
 from belfry.channels.sender import Channel
+from belfry.delivery.leases import fail_abandoned_attempts
 from tests.delivery.helpers import (
     CALL_TO_DAD,
+    DUE_AT,
     SMS_TO_DAD,
     get_status,
     list_attempts,
@@ -69,3 +71,22 @@ def test_concurrent_workers_send_each_reminder_once(runtime, senders, create_rem
         list(executor.map(run_due_jobs, [runtime] * 3))
 
     assert sorted(message.reminder.title for message in senders[Channel.SMS].messages) == titles
+
+
+def test_retry_after_a_crash_does_not_count_against_the_quota_again(engine, settings, create_reminder):
+    settings.daily_sms_quota = 1
+    create_reminder()
+    crash_worker_after_claim(engine)
+
+    engine.expect_messages("09:02", SMS_TO_DAD)
+
+
+def test_attempt_of_a_crashed_worker_does_not_stay_in_progress(runtime, engine, account, create_reminder):
+    reminder_id = create_reminder()
+    crash_worker_after_claim(engine)
+    account.post(f"/reminders/{reminder_id}/acknowledge", {"scheduled_at": DUE_AT})
+    engine.expect_messages("12:00")
+
+    fail_abandoned_attempts(runtime)
+
+    assert list_attempts(account) == [("sms", "failed", "timeout")]
