@@ -26,6 +26,7 @@ class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
     storage_directory: Path
+    metrics_token: SecretStr | None = None
     embedding_model_directory: Path | None = None
     """The sentence encoder's TensorFlow.js files. Without them the AI features report `ai_unavailable`."""
 

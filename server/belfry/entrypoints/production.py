@@ -2,6 +2,7 @@ from belfry.channels.factory import create_channel_senders
 from belfry.clock import SystemClock
 from belfry.entrypoints.startup import check_connections, load_settings
 from belfry.file_storage import DirectoryFileStorage
+from belfry.monitoring.logs import configure_logging
 from belfry.notifications.push import SyncPushSender
 from belfry.runtime import Runtime
 from belfry.settings import Settings
@@ -18,6 +19,7 @@ def create_runtime(settings: Settings) -> Runtime:
 
 
 def create_production_runtime() -> Runtime:
+    configure_logging()
     settings = load_settings()
     check_connections(settings.database_url, settings.redis_url)
     return create_runtime(settings)

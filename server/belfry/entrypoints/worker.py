@@ -1,4 +1,11 @@
+from celery.signals import setup_logging
+
 from belfry.entrypoints.production import create_production_runtime
 from belfry.scheduling.celery_app import create_celery_app
 
 app = create_celery_app(create_production_runtime())
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_arguments: object) -> None:
+    """Celery replaces the log handlers unless this signal has a receiver."""
