@@ -67,7 +67,7 @@ class Occurrence(OwnedRecord):
     __table_args__ = (UniqueConstraint("reminder_id", "scheduled_at"),)
 
     reminder_id: Mapped[UUID] = mapped_column(ForeignKey("reminders.id", ondelete="CASCADE"))
-    scheduled_at: Mapped[datetime]
+    scheduled_at: Mapped[datetime] = mapped_column(index=True)
     status: Mapped[OccurrenceStatus]
     snoozed_until: Mapped[datetime | None]
     acknowledged_at: Mapped[datetime | None]

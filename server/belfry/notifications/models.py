@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.database import OwnedRecord
 
@@ -23,5 +23,5 @@ class Notification(OwnedRecord):
     body: Mapped[str]
     link: Mapped[str | None]
     device_key: Mapped[str | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]

@@ -35,4 +35,4 @@ class AppliedMutation(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
-    applied_at: Mapped[datetime]
+    applied_at: Mapped[datetime] = mapped_column(index=True)

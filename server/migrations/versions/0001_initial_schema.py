@@ -70,6 +70,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "mutation_id", name=op.f("applied_mutations_pkey")),
     )
+    op.create_index(
+        op.f("applied_mutations_applied_at_index"), "applied_mutations", ["applied_at"], unique=False
+    )
     op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -129,6 +132,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("notifications_pkey")),
     )
+    op.create_index(op.f("notifications_created_at_index"), "notifications", ["created_at"], unique=False)
     op.create_index(op.f("notifications_owner_id_index"), "notifications", ["owner_id"], unique=False)
     op.create_table(
         "opt_outs",
@@ -265,6 +269,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("occurrences_owner_id_index"), "occurrences", ["owner_id"], unique=False)
+    op.create_index(op.f("occurrences_scheduled_at_index"), "occurrences", ["scheduled_at"], unique=False)
     op.create_table(
         "sync_changes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
