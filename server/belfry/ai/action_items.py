@@ -6,9 +6,9 @@ from datetime import datetime
 from itertools import islice
 
 from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
-from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, mask_spans, normalize_punctuation
+from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, normalize_punctuation
+from belfry.ai.title_times import parse_title_time
 
 MAX_CANDIDATE_COUNT = 20
 MAX_SENTENCE_LENGTH = 200
@@ -89,11 +89,9 @@ def find_action_items(text: str, context: DateContext) -> list[ActionItem]:
     candidates = filter(None, map(_find_candidate, SENTENCE_PATTERN.finditer(normalize_punctuation(text))))
     items = []
     for candidate in islice(candidates, MAX_CANDIDATE_COUNT):
-        phrase = parse_date_phrase(candidate.action, context)
-        if phrase and phrase.start_at <= context.now:
-            phrase = None
-        title = build_title(mask_spans(candidate.action, phrase.spans if phrase else []))
-        if title and (phrase or not candidate.requires_date):
-            due_at, repeat_rule = (phrase.start_at, phrase.repeat_rule) if phrase else (None, None)
-            items.append(ActionItem(text[slice(*candidate.span)], candidate.span, title, due_at, repeat_rule))
+        sentence = text[slice(*candidate.span)]
+        if dated := parse_title_time(candidate.action, context):
+            items.append(ActionItem(sentence, candidate.span, dated.title, dated.due_at, dated.repeat_rule))
+        elif not candidate.requires_date and (title := build_title(candidate.action)):
+            items.append(ActionItem(sentence, candidate.span, title, None, None))
     return items

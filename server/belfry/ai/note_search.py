@@ -12,7 +12,7 @@ import numpy as np
 
 from belfry.ai.embeddings.encoder import DIMENSION_COUNT, SentenceEncoder
 from belfry.ai.embeddings.vectors import FloatArray
-from belfry.ai.text import fold_text
+from belfry.ai.text import STOP_WORDS, fold_text, remove_plural_ending
 
 MAX_LINE_COUNT = 200
 MAX_QUERY_TERM_COUNT = 8
@@ -30,10 +30,6 @@ TOPICLESS_WORD_GROUPS = [
     "xqz brv klmn wprt zzyx aeiou qwop fjdk vunt glarb snee oxlu trm iddy",
 ]
 LINE_BREAK_PATTERN = re.compile(r"\n|(?<=\w{3}[.!?]) +(?=[A-Z])")
-STOP_WORD_PATTERN = re.compile(
-    "a|about|an|and|are|at|do|for|from|how|i|in|is|it|me|my|notes?|of|on|or|our|s|that|the|things|to"
-    "|what|when|where|with"
-)
 
 
 @dataclass(frozen=True, slots=True)
@@ -91,8 +87,8 @@ def _compute_similarities(note: SearchableNote, query_vector: FloatArray) -> Flo
 def _compile_terms(query: str) -> list[re.Pattern[str]]:
     """Each term matches the start of a word, without the query's plural ending."""
     words = list(dict.fromkeys(re.findall(r"\w+", fold_text(query))))
-    terms = [word for word in words if not STOP_WORD_PATTERN.fullmatch(word)] or words
-    stems = [re.sub(r"(?<=\w\w[^s])s$", "", term) for term in terms[:MAX_QUERY_TERM_COUNT]]
+    terms = [word for word in words if word not in STOP_WORDS] or words
+    stems = [remove_plural_ending(term) for term in terms[:MAX_QUERY_TERM_COUNT]]
     # The lookbehind follows the literal so that `re` can scan for the literal first.
     return [
         re.compile(

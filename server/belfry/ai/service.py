@@ -2,14 +2,22 @@ from collections.abc import Sequence
 from datetime import datetime
 from functools import cache, cached_property
 from pathlib import Path
-from zoneinfo import ZoneInfo
+from threading import Thread
 
-from belfry.ai import action_items, note_search
+from belfry.ai import action_items, note_search, title_times
 from belfry.ai.action_items import ActionItem
-from belfry.ai.dates.context import DateContext
+from belfry.ai.assistant.cards import Card
+from belfry.ai.assistant.interpreter import Interpreter
+from belfry.ai.categories import CategoryProposer
+from belfry.ai.context import NamedRecord, PastExpense, UserContext
+from belfry.ai.dates.context import DateContext, create_date_context
+from belfry.ai.dates.recognizer import load_recognizer
+from belfry.ai.drafts.composer import compose_drafts
+from belfry.ai.drafts.prompts import read_prompt
 from belfry.ai.embeddings.encoder import SentenceEncoder
-from belfry.ai.locales import DEFAULT_LOCALE, parse_locale
+from belfry.ai.locales import DEFAULT_LOCALE
 from belfry.ai.note_search import NoteMatch, SearchableNote
+from belfry.ai.schemas import AlertDrafts, AssistantQuestion, AssistantReply, CategoryProposal, TitleTime
 from belfry.errors import UnavailableError
 
 
@@ -34,6 +42,20 @@ class AiService:
             )
         return SentenceEncoder(self._model_directory)
 
+    @cached_property
+    def _category_proposer(self) -> CategoryProposer:
+        return CategoryProposer(self._encoder)
+
+    @cached_property
+    def _interpreter(self) -> Interpreter:
+        return Interpreter(self._encoder, self._category_proposer)
+
+    def start_warm_up(self) -> None:
+        """Load the models in the background, so that neither start-up nor the first request waits for it."""
+        Thread(target=load_recognizer, daemon=True).start()
+        if self.is_available:
+            Thread(target=lambda: self._interpreter, daemon=True).start()
+
     def embed_note(self, text: str) -> bytes:
         """Return the value to store for `SearchableNote.embedding`: 512 bytes per line of `text`."""
         return note_search.embed_note(self._encoder, text)
@@ -45,8 +67,29 @@ class AiService:
         self, text: str, now: datetime, time_zone: str, locale: str = DEFAULT_LOCALE
     ) -> list[ActionItem]:
         """Works without the encoder."""
-        context = DateContext(now.astimezone(ZoneInfo(time_zone)), parse_locale(locale))
-        return action_items.find_action_items(text, context)
+        return action_items.find_action_items(text, create_date_context(now, time_zone, locale))
+
+    def parse_title_time(self, title: str, dates: DateContext) -> TitleTime | None:
+        """Works without the encoder."""
+        return title_times.parse_title_time(title, dates)
+
+    def draft_alert(self, prompt: str, team_name: str, dates: DateContext) -> AlertDrafts:
+        """Works without the encoder."""
+        return compose_drafts(read_prompt(prompt, team_name), team_name, dates)
+
+    def propose_category(
+        self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]
+    ) -> CategoryProposal | None:
+        return self._category_proposer.propose_category(note, categories, history)
+
+    def interpret_message(
+        self,
+        message: str,
+        context: UserContext,
+        open_card: Card | None = None,
+        open_question: AssistantQuestion | None = None,
+    ) -> AssistantReply:
+        return self._interpreter.interpret_message(message, context, open_card, open_question)
 
 
 @cache

@@ -9,6 +9,7 @@ from pathlib import Path
 Span = tuple[int, int]
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
 MASK = "\N{FULL BLOCK}"
 MAX_TITLE_LENGTH = 120
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
@@ -41,11 +42,33 @@ def split_words(text: str) -> list[str]:
     return re.findall(r"[^\W_]+", fold_text(normalize_punctuation(text)).replace("'", ""))
 
 
+def split_stems(text: str) -> list[str]:
+    """Return the words of `text` without their plural or possessive "s"."""
+    return [remove_plural_ending(word) for word in split_words(text)]
+
+
+def remove_plural_ending(word: str) -> str:
+    return word.removesuffix("s") if len(word) > 3 and not word.endswith("ss") else word
+
+
+def split_keywords(text: str) -> frozenset[str]:
+    """Return the stems of `text` that are neither stop words nor numbers."""
+    return frozenset(
+        remove_plural_ending(word)
+        for word in split_words(text)
+        if word not in STOP_WORDS and not word.isdigit()
+    )
+
+
 def mask_spans(text: str, spans: Iterable[Span]) -> str:
     """Hide `spans` from later parsers. Offsets are preserved."""
     for start, end in spans:
         text = text[:start] + MASK * (end - start) + text[end:]
     return text
+
+
+def mask_matches(pattern: re.Pattern[str], text: str) -> str:
+    return mask_spans(text, [match.span() for match in pattern.finditer(text)])
 
 
 def extract_match(pattern: re.Pattern[str], text: str) -> tuple[re.Match[str] | None, str]:

@@ -7,6 +7,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.locales import parse_locale
 from belfry.ai.service import get_ai_service
 from dev.settings import DevSettings
+from tests.ai.conversation import Conversation, create_user_context
 
 
 @pytest.fixture(scope="session")
@@ -23,3 +24,8 @@ def ai(model_directory):
 def date_context():
     """Friday 8 January 2027, 10:20 in London."""
     return DateContext(datetime(2027, 1, 8, 10, 20, tzinfo=ZoneInfo("Europe/London")), parse_locale("en-GB"))
+
+
+@pytest.fixture
+def conversation(ai, date_context):
+    return Conversation(ai, create_user_context(date_context))

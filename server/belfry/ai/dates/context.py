@@ -1,7 +1,10 @@
 from dataclasses import dataclass
 from datetime import date, datetime
+from zoneinfo import ZoneInfo
 
 from babel import Locale
+
+from belfry.ai.locales import parse_locale
 
 
 @dataclass(frozen=True)
@@ -21,3 +24,7 @@ class DateContext:
     def is_day_first(self) -> bool:
         pattern: str = self.locale.date_formats["short"].pattern
         return pattern.index("d") < pattern.index("M")
+
+
+def create_date_context(now: datetime, time_zone: str, language_tag: str) -> DateContext:
+    return DateContext(now.astimezone(ZoneInfo(time_zone)).replace(microsecond=0), parse_locale(language_tag))

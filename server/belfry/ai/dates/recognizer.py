@@ -16,7 +16,7 @@ Resolution = dict[str, str]
 
 TIMES_BY_DAY_PART = {"TMO": time(9), "TAF": time(15), "TEV": time(18), "TNI": time(20)}
 PRECEDING_PREPOSITION_PATTERN = re.compile(rf"(?<!\w){PREPOSITION} (?:the )?$", re.IGNORECASE)
-# Mentions that are dates or times wherever they stand. Any other ("Christmas", "May", "1/2") needs a preposition.
+# Mentions that are dates or times in any position. Others ("Christmas", "May", "1/2") need a preposition.
 UNAMBIGUOUS_PATTERN = re.compile(
     r"day\b|tomorrow|tonight|noon|midnight|\b(?:next|this|last|past|in|at|ago|later|after|before|by|end"
     r"|to|from)\b"

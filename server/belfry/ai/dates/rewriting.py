@@ -15,6 +15,7 @@ from belfry.ai.dates.vocabulary import (
     NOT_A_QUANTITY,
     ORDINAL_SUFFIX,
     SMALL_NUMBER,
+    TOMORROW,
     WEEKDAY,
     WEEKDAY_CODES,
     parse_small_number,
@@ -25,7 +26,7 @@ Replacement = str | Callable[[re.Match[str]], str]
 
 MONTH_NAMES = get_month_names(locale="en")
 REPLACEMENTS: dict[str, Replacement] = {
-    "tmrw?|tmw|tomoz|tomo|2moro|2morrow|tomm?orr?ow|tomorow": "tomorrow",
+    TOMORROW: "tomorrow",
     "tonite|2nite": "tonight",
     "2day|later today": "today",
     "yday|yest": "yesterday",

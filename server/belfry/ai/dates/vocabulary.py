@@ -21,6 +21,7 @@ MONTH = (
     r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?"
     r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
 )
+TOMORROW = "(?:tomm?orr?ow|tmrw?|tmw|tomoz|tomo|2moro|2morrow)"
 DAY_WORD = rf"(?:{WEEKDAY}|today|tomorrow|tonight)"
 ORDINAL_SUFFIX = "(?:st|nd|rd|th)"
 HOUR = r"(?:2[0-3]|[01]?\d)"

@@ -1,0 +1,157 @@
+"""Turns a message into a reply. It keeps no state: the app sends back the open card or question."""
+
+import re
+
+from pydantic import ValidationError
+
+from belfry.ai.assistant.alert_cards import build_alert_card
+from belfry.ai.assistant.amendments import AMENDMENT_OPENING_PATTERN, amend_card
+from belfry.ai.assistant.cards import Card
+from belfry.ai.assistant.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
+from belfry.ai.assistant.commands import (
+    MAX_MESSAGE_LENGTH,
+    Command,
+    Intent,
+    MissingDetailError,
+    UnsupportedCommandError,
+)
+from belfry.ai.assistant.expense_cards import build_expense_cards
+from belfry.ai.assistant.intents import classify_command
+from belfry.ai.assistant.note_cards import build_note_card
+from belfry.ai.assistant.planner_cards import build_event_card, build_task_card
+from belfry.ai.assistant.query_builder import build_query
+from belfry.ai.assistant.reminder_cards import build_reminder_card
+from belfry.ai.assistant.replies import ReplyBuilder
+from belfry.ai.categories import CategoryProposer
+from belfry.ai.context import UserContext
+from belfry.ai.embeddings.classifier import TextClassifier, read_examples
+from belfry.ai.embeddings.encoder import SentenceEncoder
+from belfry.ai.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
+from belfry.ai.text import DATA_DIRECTORY, normalize_punctuation
+
+CAPABILITIES = (
+    "I can add reminders, tasks, events, notes and expenses, draft team alerts, and answer questions "
+    "about your plans and money."
+)
+UNCLEAR_AMENDMENT = "I couldn't work out that change. Try “make it 6pm”, or tap Edit on the card."
+CANCELLATION_PATTERN = re.compile(
+    r"(?:(?:no|oh|actually)\W+)?(?:no|nope|never ?mind|nvm"
+    r"|(?:cancel|forget|scrap|dismiss|delete|skip)(?: it| that)?)(?:\W+thanks)?\W*",
+    re.IGNORECASE,
+)
+AGREEMENT_PATTERN = re.compile(
+    r"(?:(?:yes|yep|yeah|ok|okay|sure|confirm|do it|save(?: it)?|send(?: it)?|please|great|perfect"
+    r"|thanks|thank you|thx|cheers)\b\W*)+",
+    re.IGNORECASE,
+)
+GREETING_PATTERN = re.compile(
+    r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
+    re.IGNORECASE,
+)
+
+
+def _apply_answer(question: AssistantQuestion, answer: str) -> list[Command]:
+    command, *waiting_commands = question.commands
+    if question.detail == "recipient" and "recipient" in command.answers:
+        # A command can have several unclear names, so these answers accumulate.
+        answer = f"{command.answers['recipient']}\n{answer}"[-MAX_MESSAGE_LENGTH:]
+    return [
+        Command(text=command.text, answers=command.answers | {question.detail: answer}),
+        *waiting_commands,
+    ]
+
+
+def _reply_to_small_talk(
+    message: str, open_card: Card | None, open_question: AssistantQuestion | None
+) -> ReplyBuilder | None:
+    if (open_card or open_question) and CANCELLATION_PATTERN.fullmatch(message):
+        dismissed_card_id = open_card.id if open_card and not open_question else None
+        return ReplyBuilder(["OK, I've dropped that."], dismissed_card_id=dismissed_card_id)
+    if open_question:
+        return None
+    if AGREEMENT_PATTERN.fullmatch(message):
+        return ReplyBuilder(
+            ["Tap Confirm on the card to save it." if open_card else "Anything else I can do?"]
+        )
+    if GREETING_PATTERN.fullmatch(message):
+        return ReplyBuilder([f"Hello! {CAPABILITIES}"], intents=[Intent.UNSUPPORTED])
+    return None
+
+
+def _reply_to_amendment(message: str, card: Card, context: UserContext) -> ReplyBuilder | None:
+    try:
+        if amended_card := amend_card(card, message, context):
+            return ReplyBuilder(
+                ["Updated." if amended_card != card else "The card already says that."],
+                amended_card=amended_card,
+            )
+        explanation = UNCLEAR_AMENDMENT
+    except UnsupportedCommandError as error:
+        explanation = error.explanation
+    except (MissingDetailError, ValidationError):
+        explanation = UNCLEAR_AMENDMENT
+    return ReplyBuilder([explanation]) if AMENDMENT_OPENING_PATTERN.match(message) else None
+
+
+class Interpreter:
+    def __init__(self, encoder: SentenceEncoder, category_proposer: CategoryProposer) -> None:
+        self._classifier = TextClassifier(encoder, read_examples(DATA_DIRECTORY / "intents"))
+        self._category_proposer = category_proposer
+
+    def interpret_message(
+        self,
+        message: str,
+        context: UserContext,
+        open_card: Card | None,
+        open_question: AssistantQuestion | None,
+    ) -> AssistantReply:
+        message = re.sub(" +", " ", normalize_punctuation(message))
+        reply = _reply_to_small_talk(message, open_card, open_question)
+        is_new_command = EXPLICIT_OPENING_PATTERN.match(message)
+        if not reply and open_question and (message in open_question.answers or not is_new_command):
+            reply = self._run_commands(_apply_answer(open_question, message), context)
+        if not reply and open_card and not is_new_command:
+            reply = _reply_to_amendment(message, open_card, context)
+        if not reply:
+            reply = self._run_commands(
+                [Command(text=clause, answers={}) for clause in split_clauses(message)], context
+            )
+        return reply.build_reply()
+
+    def _run_commands(self, commands: list[Command], context: UserContext) -> ReplyBuilder:
+        if len(commands) > MAX_COMMAND_COUNT:
+            return ReplyBuilder(
+                [f"That's a lot at once. Send me up to {MAX_COMMAND_COUNT} things at a time."]
+            )
+        reply = ReplyBuilder()
+        for command in commands:
+            try:
+                self._run_command(command, context, reply)
+            except MissingDetailError as error:
+                reply.add_unfinished_command(command, error)
+            except UnsupportedCommandError as error:
+                reply.sentences.append(error.explanation)
+        return reply
+
+    def _run_command(self, command: Command, context: UserContext, reply: ReplyBuilder) -> None:
+        classification = classify_command(command, context, self._classifier)
+        reply.intents.append(classification.intent)
+        match classification.intent:
+            case Intent.CREATE_REMINDER:
+                reply.cards.append(build_reminder_card(command, context))
+            case Intent.CREATE_TASK:
+                reply.cards.append(build_task_card(command, context))
+            case Intent.CREATE_EVENT:
+                reply.cards.append(build_event_card(command, context))
+            case Intent.CREATE_NOTE:
+                reply.cards.append(build_note_card(command))
+            case Intent.ADD_EXPENSE:
+                reply.cards.extend(build_expense_cards(command, context, self._category_proposer))
+            case Intent.DRAFT_TEAM_ALERT:
+                reply.cards.append(build_alert_card(command, context))
+            case Intent.QUERY:
+                reply.queries.append(
+                    build_query(command.text, classification.query_kind, context, self._category_proposer)
+                )
+            case Intent.UNSUPPORTED:
+                reply.sentences.append(f"I can't do that. {CAPABILITIES}")

@@ -1,0 +1,47 @@
+"""Matches the names in a message to the user's contacts, teams, spaces and categories."""
+
+import re
+from collections.abc import Sequence
+from typing import TypeVar
+
+from belfry.ai.context import NamedRecord
+from belfry.ai.text import split_keywords, split_words
+
+RecordT = TypeVar("RecordT", bound=NamedRecord)
+
+NAME_SEPARATOR_PATTERN = re.compile(r",? and |, ?| ?[&+] ?", re.IGNORECASE)
+
+
+def match_name(name: str, records: Sequence[RecordT]) -> list[RecordT]:
+    """Return the records called `name`, or else those whose name contains it: "the flat" is "Flat 4B"."""
+    keywords = split_keywords(name)
+    exact_matches = [
+        record
+        for record in records
+        if record.name == name or split_words(record.name) == split_words(name) != []
+    ]
+    if exact_matches or not keywords:
+        return exact_matches
+    partial_matches = [record for record in records if keywords <= split_keywords(record.name)]
+    return [
+        record for record in partial_matches if keywords == split_keywords(record.name)
+    ] or partial_matches
+
+
+def find_mentioned_records(text: str, records: Sequence[RecordT]) -> list[RecordT]:
+    """Return the records that have the most words of their name in `text`."""
+    keywords = split_keywords(text)
+    counts = [len(keywords & split_keywords(record.name)) for record in records]
+    return [record for record, count in zip(records, counts, strict=True) if count == max(counts) > 0]
+
+
+def match_leading_name(text: str, records: Sequence[RecordT]) -> tuple[list[RecordT], int]:
+    """Return the records that the longest prefix of `text` names, and the length of that prefix."""
+    prefix = re.match(r"(?:[\w'.&-]+ ?){0,6}", text)
+    words = list(re.finditer(r"[\w'-]+", prefix[0] if prefix else ""))
+    for word in reversed(words):
+        last_word = set(split_words(word[0]))
+        matches = match_name(text[: word.end()], records)
+        if matches and (split_keywords(word[0]) or last_word <= set(split_words(matches[0].name)[-1:])):
+            return matches, word.end()
+    return [], 0

@@ -1,0 +1,97 @@
+"""Cards for tasks and events."""
+
+from datetime import datetime, time, timedelta
+from uuid import uuid4
+
+from belfry.ai.assistant.cards import EventCard, Priority, ReminderCard, TaskCard
+from belfry.ai.assistant.clauses import COURTESY, CREATION_VERB
+from belfry.ai.assistant.commands import Command, MissingDetailError
+from belfry.ai.assistant.details import (
+    TIME_ANSWERS,
+    append_title_answer,
+    extract_schedule,
+    require_future_schedule,
+    require_title,
+)
+from belfry.ai.assistant.reminder_cards import build_reminder_card
+from belfry.ai.context import UserContext
+from belfry.ai.dates.parser import DatePhrase
+from belfry.ai.text import MASK, compile_words, extract_match, mask_matches
+
+DEFAULT_EVENT_DURATION = timedelta(hours=1)
+END_OF_WORKING_DAY = time(17)
+END_OF_DAY = time(23, 59)
+PRIORITY_PATTERN = compile_words(
+    r"(?:(?:with|as|at|it'?s) )?(?:(?P<low>low(?:est)?[ -]pri(?:o|ority)?|priority:? low"
+    r"|not (?:urgent|important)|no rush|p3)"
+    r"|(?P<medium>(?:medium|normal|med)[ -]pri(?:o|ority)?|priority:? (?:medium|normal)|p2)"
+    r"|(?:high(?:est)?|top)[ -]pri(?:o|ority)?|priority:? high|asap|p1"
+    r"|(?:very )?(?:urgent(?:ly)?|important)(?=\W*$|[:,]| task))"
+)
+TASK_LIST = r"(?:my|the) (?:(?:to[ -]?do|task|chore)s?(?: list)?|list(?: of things to do)?)"
+TASK_FRAME_PATTERN = compile_words(
+    rf"^\W*{COURTESY}(?:(?:{CREATION_VERB} )?(?:an? )?(?:new )?[ {MASK}]*(?:task|to[ -]?do)(?: called)?"
+    r"|(?:i(?:'ve)? )?(?:need to|have to|must|should|got to|gotta)|add"
+    rf"|(?:put|stick|include)(?= .*{TASK_LIST}))"
+    rf"|(?:to|on|in|onto) {TASK_LIST}(?:,? add)?|as a task"
+)
+CALENDAR = r"(?:my |the )?(?:calend[ae]r|diary|schedule|agenda|planner)"
+EVENT_FRAME_PATTERN = compile_words(
+    rf"^\W*{COURTESY}(?:(?:set ?up|set|create|add|make|put|new|schedule|book|arrange|pencil in"
+    r"|block(?: out| off)?|mark|i have|i've got|we have)"
+    r"(?: an?)?(?: new)?(?: (?:calendar )?(?:event|entry))?(?: called| named)?|event|calendar)"
+    rf"|(?:to|on|in|into) {CALENDAR}|add it"
+)
+ALL_DAY_PATTERN = compile_words("all[ -]day")
+
+
+def extract_priority(text: str) -> tuple[Priority | None, str]:
+    match, remainder = extract_match(PRIORITY_PATTERN, text)
+    if match is None:
+        return None, text
+    return "low" if match["low"] else "medium" if match["medium"] else "high", remainder
+
+
+def get_deadline(phrase: DatePhrase, now: datetime) -> datetime:
+    """Without a stated time, a task is due at the end of the last working day that the phrase covers."""
+    if phrase.has_time:
+        return phrase.start_at
+    day = (phrase.end_at or phrase.start_at).date()
+    deadline = datetime.combine(day, END_OF_WORKING_DAY, now.tzinfo)
+    return deadline if deadline > now else datetime.combine(day, END_OF_DAY, now.tzinfo)
+
+
+def build_task_card(command: Command, context: UserContext) -> TaskCard | ReminderCard:
+    """Tasks do not repeat, so a repeating one is proposed as a reminder."""
+    priority, text = extract_priority(command.text)
+    text = mask_matches(TASK_FRAME_PATTERN, text)
+    phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
+    if phrase and phrase.repeat_rule:
+        return build_reminder_card(command.model_copy(update={"text": text}), context)
+    return TaskCard(
+        kind="task",
+        id=uuid4(),
+        title=require_title(remainder, "What is the task?"),
+        due_at=get_deadline(phrase, context.dates.now) if phrase else None,
+        priority=priority or "medium",
+    )
+
+
+def build_event_card(command: Command, context: UserContext) -> EventCard | ReminderCard:
+    """Events do not repeat, so a repeating one is proposed as a reminder."""
+    all_day, text = extract_match(ALL_DAY_PATTERN, mask_matches(EVENT_FRAME_PATTERN, command.text))
+    phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
+    if phrase and phrase.repeat_rule:
+        return build_reminder_card(command.model_copy(update={"text": text}), context)
+    title = require_title(remainder, "What is the event called?")
+    phrase = require_future_schedule(phrase, f"When is “{title}”?", context.dates)
+
+    start_at, end_at = phrase.start_at, phrase.end_at or phrase.start_at + DEFAULT_EVENT_DURATION
+    if not phrase.has_time:
+        is_all_day = all_day or ALL_DAY_PATTERN.search(command.answers.get("time", ""))
+        last_day = (phrase.end_at or start_at).date()
+        if not is_all_day and last_day == start_at.date():
+            raise MissingDetailError("time", f"What time is “{title}”?", TIME_ANSWERS)
+        start_at = datetime.combine(start_at, time.min, start_at.tzinfo)
+        end_at = datetime.combine(last_day, END_OF_DAY, start_at.tzinfo)
+    return EventCard(kind="event", id=uuid4(), title=title, start_at=start_at, end_at=end_at)

@@ -1,0 +1,89 @@
+"""Changes the time of an open card, keeping the parts that the follow-up does not mention."""
+
+from dataclasses import replace
+from datetime import datetime, timedelta
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from belfry.ai.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
+from belfry.ai.assistant.commands import UnsupportedCommandError
+from belfry.ai.assistant.details import BARE_HOUR_PATTERN
+from belfry.ai.assistant.planner_cards import get_deadline
+from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.dates.recognizer import find_mentions
+from belfry.ai.text import compile_words, extract_match, mask_spans
+from belfry.reminders.recurrence import Schedule
+
+HALF_DAY = timedelta(hours=12)
+NO_REPEAT_PATTERN = compile_words("once(?! an? )|one[ -]off|(?:don'?t|do not|no) repeat")
+
+
+def _merge_start(current: datetime | None, phrase: DatePhrase, dates: DateContext) -> datetime:
+    start_at = phrase.start_at
+    if current:
+        current = current.astimezone(dates.now.tzinfo)
+        day = (phrase.start_at if phrase.has_date else current).date()
+        start_at = datetime.combine(day, (phrase.start_at if phrase.has_time else current).timetz())
+        if phrase.is_meridiem_guessed and not phrase.has_date:
+            # After 18:00, "make it 7" means 19:00. Readings in the small hours are left out.
+            morning = start_at.replace(hour=start_at.hour % 12)
+            readings = [morning + HALF_DAY, *([morning] if morning.hour >= 5 else [])]
+            start_at = min(readings, key=lambda reading: abs(reading - current))
+    if start_at < dates.now:
+        start_at = phrase.start_at
+    if start_at < dates.now:
+        raise UnsupportedCommandError("That time has passed, so I left the card as it was.")
+    return start_at
+
+
+def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
+    dates = replace(dates, now=dates.now.astimezone(ZoneInfo(card.time_zone)))
+    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
+    rule = None if no_repeat else card.repeat_rule
+    phrase = parse_date_phrase(text, dates)
+    if phrase is None:
+        return {"repeat_rule": rule}, text
+    rule = phrase.repeat_rule or rule
+    start_at = _merge_start(card.due_at, phrase, dates)
+    due_at = Schedule(start_at, card.time_zone, rule).find_occurrence_from(start_at)
+    if phrase.has_date and not phrase.repeat_rule and due_at != start_at:
+        raise UnsupportedCommandError(
+            "That day isn't part of this repeat. Tell me the new one, such as “every Friday”."
+        )
+    return {"due_at": due_at, "repeat_rule": rule}, mask_spans(text, phrase.spans)
+
+
+def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
+    if phrase := parse_date_phrase(text, dates):
+        start_at = _merge_start(card.start_at, phrase, dates)
+        duration = (
+            phrase.end_at - phrase.start_at
+            if phrase.end_at and phrase.has_time
+            else card.end_at - card.start_at
+        )
+        return {"start_at": start_at, "end_at": start_at + duration}, mask_spans(text, phrase.spans)
+    for mention in find_mentions(text, dates):
+        if mention.duration:
+            return {"end_at": card.start_at + mention.duration}, mask_spans(text, [mention.span])
+    return {}, text
+
+
+def read_schedule_changes(
+    card: ReminderCard | TaskCard | EventCard | TeamAlertCard, text: str, dates: DateContext
+) -> tuple[dict[str, Any], str]:
+    """Return the changed fields of `card`, and `text` with the date phrase masked."""
+    text = BARE_HOUR_PATTERN.sub("at ", text)
+    if isinstance(card, ReminderCard):
+        return _read_reminder_schedule(card, text, dates)
+    if isinstance(card, EventCard):
+        return _read_event_schedule(card, text, dates)
+    phrase = parse_date_phrase(text, dates)
+    if phrase is None or phrase.repeat_rule:
+        return {}, text
+    remainder = mask_spans(text, phrase.spans)
+    if isinstance(card, TeamAlertCard):
+        return {"send_at": _merge_start(card.send_at, phrase, dates)}, remainder
+    return {
+        "due_at": _merge_start(card.due_at, phrase, dates) if card.due_at else get_deadline(phrase, dates.now)
+    }, remainder

@@ -1,0 +1,118 @@
+"""Reads an expense's space, payer and participants: "Jonas paid", "split 60/40 with Priya"."""
+
+import re
+from dataclasses import dataclass
+from uuid import UUID
+
+from belfry.ai.assistant.commands import MissingDetailError, UnsupportedCommandError
+from belfry.ai.assistant.names import NAME_SEPARATOR_PATTERN, match_leading_name, match_name
+from belfry.ai.context import KnownSpace, UserContext
+from belfry.ai.text import compile_words, extract_match, mask_matches, mask_spans
+
+SPLIT_PATTERN = compile_words(
+    r"(?:split|shared?|divided?)(?: it| this| that| the bill| the cost)?(?: equally| evenly"
+    r"| in half)?(?=\W*$|\W+(?:with|between|among|\d)|\W\W)|^split"
+)
+PERCENTAGES_PATTERN = re.compile(
+    r"(?:(?<=split )|(?<=split it ))\d\d?%?(?:[/-]\d\d?%?)+|\b\d[05]/\d[05]\b(?<!/05)(?<!/10)", re.IGNORECASE
+)
+SPACE_PREPOSITION_PATTERN = re.compile(r"\b(?:(with|between|among)|in|to|for|under) ", re.IGNORECASE)
+PARTICIPANTS_PATTERN = re.compile(
+    r"\b(?:with|between|among) ([^\W\d](?:(?! for | on | at )[^\W\d]|(?! for | on | at )[ ,&'-])*)",
+    re.IGNORECASE,
+)
+PAYER_PATTERN = compile_words(
+    r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google)(\w+)"
+    r"|^(?!(?:i|we|i?'?ve|just|also|already|have)\b)([^\W\d]+) (?:paid|spent|bought)"
+)
+OWNER_PATTERN = compile_words("me|myself|i")
+EVERYONE_PATTERN = compile_words("everyone|everybody|all|us|all of us|the (?:group|others)")
+
+
+@dataclass(frozen=True)
+class Sharing:
+    space: KnownSpace
+    payer_id: UUID
+    participant_ids: list[UUID]
+    percentages: list[int] | None
+    remainder: str
+
+
+def extract_percentages(text: str) -> tuple[list[int] | None, str]:
+    match, remainder = extract_match(PERCENTAGES_PATTERN, text)
+    return [int(number) for number in re.findall(r"\d+", match[0])] if match else None, remainder
+
+
+def _extract_spaces(text: str, is_split: bool, context: UserContext) -> tuple[list[KnownSpace], str]:
+    for preposition in SPACE_PREPOSITION_PATTERN.finditer(text):
+        spaces, length = match_leading_name(text[preposition.end() :], context.spaces)
+        end = preposition.end() + length
+        # "For a flat white" does not name the space "Flat 4B".
+        ends_phrase = re.match(
+            r"\W*$| ?[^\w ]| (?:for|on|at|and|with|\d)|( space| group)", text[end:], re.IGNORECASE
+        )
+        if spaces and (ends_phrase or (is_split and preposition[1])):
+            return spaces, mask_spans(
+                text, [(preposition.start(), end + len(ends_phrase[1] or "" if ends_phrase else ""))]
+            )
+    return [], text
+
+
+def _has_members(space: KnownSpace, names: list[str]) -> bool:
+    return all(len(match_name(name, space.other_members)) == 1 for name in names)
+
+
+def _choose_space(
+    candidates: list[KnownSpace], names: list[str], answer: str, context: UserContext
+) -> KnownSpace:
+    if chosen := match_name(answer, context.spaces):
+        return chosen[0]
+    matching = [space for space in candidates if _has_members(space, names)]
+    if len(matching) == 1:
+        return matching[0]
+    question = "Which space is this for?"
+    if not context.shared_spaces:
+        question = "You have no shared space to split this in yet. Add it to your own expenses?"
+    elif not matching:
+        question = f"I can't tell who “{' and '.join(names)}” is. {question}"
+    raise MissingDetailError("space", question, [space.name for space in matching or context.spaces])
+
+
+def extract_sharing(text: str, percentages: list[int] | None, answer: str, context: UserContext) -> Sharing:
+    """An expense is personal unless the text names a shared space, a split or another payer."""
+    is_split = bool(percentages or SPLIT_PATTERN.search(text))
+    payer, text = extract_match(PAYER_PATTERN, mask_matches(SPLIT_PATTERN, text))
+    payer_names = [payer[1] or payer[2]] if payer else []
+    named_spaces, text = _extract_spaces(text, is_split, context)
+    if not (is_split or payer or named_spaces):
+        return Sharing(context.personal_space, context.user_id, [context.user_id], None, text)
+
+    listed_names: list[str] = []
+    includes_owner = True
+    if is_split and (participants := PARTICIPANTS_PATTERN.search(text)):
+        listed_names = [
+            name.strip() for name in NAME_SEPARATOR_PATTERN.split(participants[1]) if name.strip()
+        ]
+        includes_owner = participants[0].lower().startswith("with") or any(
+            map(OWNER_PATTERN.fullmatch, listed_names)
+        )
+        text = mask_spans(text, [participants.span()])
+    names = [
+        name
+        for name in listed_names
+        if not (OWNER_PATTERN.fullmatch(name) or EVERYONE_PATTERN.fullmatch(name))
+    ]
+    space = _choose_space(named_spaces or context.shared_spaces, payer_names + names, answer, context)
+    if space.is_personal:
+        return Sharing(space, context.user_id, [context.user_id], None, text)
+    if not _has_members(space, payer_names):
+        raise UnsupportedCommandError(f"I can't tell who “{payer_names[0]}” is in {space.name}.")
+
+    participant_ids = [context.user_id, *(member.id for member in space.other_members)]
+    if names and _has_members(space, names):
+        member_ids = dict.fromkeys(match_name(name, space.other_members)[0].id for name in names)
+        participant_ids = [context.user_id, *member_ids] if includes_owner else list(member_ids)
+    if percentages and (sum(percentages) != 100 or len(percentages) != len(participant_ids)):
+        raise UnsupportedCommandError("A split needs one percentage per person, and they must total 100%.")
+    payer_id = match_name(payer_names[0], space.other_members)[0].id if payer else context.user_id
+    return Sharing(space, payer_id, participant_ids, percentages, text)

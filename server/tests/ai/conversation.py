@@ -1,0 +1,68 @@
+from uuid import uuid4
+
+from belfry.ai.context import KnownContact, KnownSpace, NamedRecord, UserContext
+from belfry.channels.sender import Channel
+
+
+def create_records(*names):
+    return [NamedRecord(uuid4(), name) for name in names]
+
+
+CATEGORY_NAMES = [
+    "Groceries",
+    "Dining",
+    "Transport",
+    "Housing",
+    "Utilities",
+    "Health",
+    "Entertainment",
+    "Shopping",
+    "Travel",
+]
+USER_ID = uuid4()
+DAD, SAM_LEE, SAM_ROY = (
+    KnownContact(uuid4(), name, "Europe/London") for name in ["Dad", "Sam Lee", "Sam Roy"]
+)
+ZOE = KnownContact(uuid4(), "Zoë Park", "America/New_York")
+FAMILY, STUDIO = create_records("Family", "Design studio")
+JONAS, PRIYA = create_records("Jonas Berg", "Priya")
+PERSONAL = KnownSpace(uuid4(), "Personal", True, "EUR", create_records(*CATEGORY_NAMES))
+FLAT = KnownSpace(uuid4(), "Flat 4B", False, "EUR", create_records(*CATEGORY_NAMES), [JONAS, PRIYA])
+SKI_TRIP = KnownSpace(uuid4(), "Ski trip", False, "CHF", create_records(*CATEGORY_NAMES), [JONAS])
+
+
+def get_category_id(space, name):
+    return next(category.id for category in space.categories if category.name == name)
+
+
+def create_user_context(dates):
+    return UserContext(
+        USER_ID,
+        dates,
+        [Channel.PUSH],
+        [DAD, SAM_LEE, SAM_ROY, ZOE],
+        [FAMILY, STUDIO],
+        [PERSONAL, FLAT, SKI_TRIP],
+    )
+
+
+class Conversation:
+    """Sends the open card and question back with each message, as the app does."""
+
+    def __init__(self, ai, context):
+        self._ai = ai
+        self.context = context
+        self._open_card = None
+        self._open_question = None
+
+    def send_message(self, message):
+        reply = self._ai.interpret_message(message, self.context, self._open_card, self._open_question)
+        self._open_card = reply.cards[-1] if reply.cards else self._open_card
+        self._open_question = reply.question
+        return reply
+
+    def get_card(self, *messages):
+        """Send `messages` in turn and return the only card of the last reply."""
+        reply = [self.send_message(message) for message in messages][-1]
+        assert len(reply.cards) == 1, reply
+        return reply.cards[0]
