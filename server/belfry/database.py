@@ -54,7 +54,8 @@ class OwnedRecord(Record):
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        # With stale statistics during a burst, JIT compilation takes far longer than the queries themselves.
+        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
         pool_pre_ping=True,
         hide_parameters=True,
     )
