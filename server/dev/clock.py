@@ -11,7 +11,10 @@ class DevClock:
         self._offset_key = offset_key
 
     def now(self) -> datetime:
-        return datetime.now(UTC) + timedelta(seconds=float(self._redis.get(self._offset_key) or 0))
+        return datetime.now(UTC) + timedelta(seconds=self.get_offset_seconds())
+
+    def get_offset_seconds(self) -> float:
+        return float(self._redis.get(self._offset_key) or 0)
 
     def set_time(self, instant: datetime) -> None:
         self._redis.set(self._offset_key, (instant - datetime.now(UTC)).total_seconds())

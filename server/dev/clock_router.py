@@ -17,6 +17,11 @@ def get_time() -> ClockState:
     return ClockState(now=clock.now())
 
 
+@router.get("/offset")
+def get_offset_seconds() -> float:
+    return clock.get_offset_seconds()
+
+
 @router.put("", status_code=204)
 def set_time(body: ClockState) -> None:
     clock.set_time(body.now)

@@ -120,7 +120,7 @@
           .content.firstElementChild.cloneNode(true);
         const respond = async (kind, body) => {
           const response = await postJson(
-            `/dev/outbox/entries/${message.id}/${kind}`,
+            `outbox/entries/${message.id}/${kind}`,
             body,
           );
           card.querySelector('output').value = response.ok
@@ -154,8 +154,8 @@
 
       async function refreshPage() {
         const [{ now }, entries] = await Promise.all([
-          getJson('/dev/clock'),
-          getJson('/dev/outbox/entries'),
+          getJson('clock'),
+          getJson('outbox/entries'),
         ]);
         document.querySelector('#clock').textContent = new Date(
           now,
@@ -168,7 +168,7 @@
 
       for (const button of document.querySelectorAll('[data-minutes]')) {
         button.onclick = () =>
-          postJson(`/dev/clock/advance?minutes=${button.dataset.minutes}`);
+          postJson(`clock/advance?minutes=${button.dataset.minutes}`);
       }
       refreshPage();
       setInterval(refreshPage, REFRESH_INTERVAL_MS);
