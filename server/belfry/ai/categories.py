@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from typing import Literal
 
 from belfry.ai.context import NamedRecord, PastExpense
-from belfry.ai.embeddings.classifier import TextClassifier, read_examples
+from belfry.ai.embeddings.classifier import TextClassifier
 from belfry.ai.embeddings.encoder import SentenceEncoder
+from belfry.ai.embeddings.examples import read_examples
 from belfry.ai.schemas import CategoryProposal
-from belfry.ai.text import DATA_DIRECTORY, split_keywords
+from belfry.ai.text import split_keywords
 
 MAX_CANDIDATE_COUNT = 6
 MIN_HISTORY_SIMILARITY = 0.8
@@ -25,7 +26,7 @@ def _build_proposal(
 class CategoryProposer:
     def __init__(self, encoder: SentenceEncoder) -> None:
         self._encoder = encoder
-        self._classifier = TextClassifier(encoder, read_examples(DATA_DIRECTORY / "categories"))
+        self._classifier = TextClassifier(encoder, read_examples("categories"))
 
     def propose_category(
         self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]

@@ -14,10 +14,11 @@ MASK = "\N{FULL BLOCK}"
 MAX_TITLE_LENGTH = 120
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
 DANGLING_WORDS_PATTERN = re.compile(
-    r"^(?:(?:and|then|please|pls|to|that|about|of|for)\b(?!['-])\W*)+"
+    r"^(?:(?:and|then|please|pls|to|that|about|abt|of|for)\b(?!['-])[ ,:]*)+"
     r"|(?:[ ,]+(?:and|then|please|pls|plz|thanks|thank you|thx|to|at|by|for|from|due|starting|the|is))+$",
     re.IGNORECASE,
 )
+LIST_SEPARATOR_PATTERN = re.compile(r",? and |, ?| ?[&+] ?", re.IGNORECASE)
 ASCII_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014\u00a0\u202f\t", "''\"\"--   ")
 
 
@@ -35,6 +36,7 @@ def fold_text(text: str) -> str:
     """Remove case and accents, for comparison."""
     if text.isascii():
         return text.lower()
+    text = text.replace("\N{LATIN SMALL LETTER DOTLESS I}", "i")
     return re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFKD", text.casefold()))
 
 

@@ -24,14 +24,16 @@ from belfry.ai.assistant.cards import (
     TeamAlertCard,
 )
 from belfry.ai.assistant.channels import CHANNEL_PATTERN, extract_delivery_options, list_channels
+from belfry.ai.assistant.details import remove_filler
 from belfry.ai.assistant.expense_cards import extract_expense_date
-from belfry.ai.assistant.names import match_name
+from belfry.ai.assistant.names import find_mentioned_records, match_name
 from belfry.ai.assistant.note_cards import split_list_items
 from belfry.ai.assistant.planner_cards import extract_priority
 from belfry.ai.assistant.reminder_cards import choose_channels
 from belfry.ai.assistant.rescheduling import read_schedule_changes
 from belfry.ai.assistant.sharing import extract_percentages, extract_sharing
 from belfry.ai.context import UserContext
+from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.text import (
     build_title,
@@ -39,7 +41,6 @@ from belfry.ai.text import (
     extract_match,
     mask_matches,
     mask_spans,
-    remove_masked_text,
 )
 
 Changes = dict[str, Any]
@@ -50,20 +51,12 @@ AMENDMENT_OPENING_PATTERN = compile_words(
     r"|the (?:time|date|day|amount|priority|category|tone))(?: to)?"
     r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually)"
 )
-FILLER_PATTERN = compile_words(
-    "no|oh|oops|sorry|wait|actually|please|pls|thanks|instead|rather|only|just|and|also|too|as well|then"
-    "|but|it'?s|it|more|use|add|send"
-    "|remind|by|via|for|to|in|on|as|an?|under|category|tone|sound"
-)
+CONTRAST_PATTERN = compile_words("instead|too|as well")
 ADDITION_PATTERN = compile_words("also|too|as well|add|^and|^then")
 RENAME_PATTERN = re.compile(
     r"(?:(?:call|name|title) it|rename(?: it| that)?(?: to| as)?|change the (?:title|name|note) to) (.+)",
     re.IGNORECASE,
 )
-
-
-def _remove_filler(text: str) -> str:
-    return remove_masked_text(mask_matches(FILLER_PATTERN, text))
 
 
 def _read_reminder_changes(card: ReminderCard, text: str, context: UserContext) -> tuple[Changes, str]:
@@ -77,7 +70,7 @@ def _read_reminder_changes(card: ReminderCard, text: str, context: UserContext) 
     )
     owner, remainder = extract_match(compile_words("me"), remainder)
     recipient_ids, includes_owner = card.recipient_ids, card.includes_owner
-    contacts = match_name(_remove_filler(remainder), context.contacts)
+    contacts = match_name(remove_filler(remainder), context.contacts)
     if len(contacts) == 1 or (owner and not contacts):
         recipient_ids = list(
             dict.fromkeys((recipient_ids if is_addition else []) + [contact.id for contact in contacts])
@@ -101,7 +94,8 @@ def _read_task_changes(card: TaskCard, text: str, context: UserContext) -> tuple
 
 def _read_note_changes(card: NoteCard, text: str) -> tuple[Changes, str]:
     addition = re.fullmatch(
-        r"(?:(?:also |and )?add|and|also|plus) (?!.* to my )(.+?)(?: too| as well| to (?:it|the list))?",
+        rf"(?:(?:also |and )?add|and|also|plus) (?!.*(?: to my |\b{DAY_WORD}\b|\d ?[ap]m|\d (?:for|on) ))"
+        r"(.+?)(?: too| as well| to (?:it|the list))?",
         text,
         re.IGNORECASE,
     )
@@ -121,7 +115,7 @@ def _read_alert_changes(card: TeamAlertCard, text: str, context: UserContext) ->
         card, mask_matches(CHANNEL_PATTERN, mask_matches(TONE_PATTERN, text)), context.dates
     )
     teams = [team for team in context.teams if team.id == card.team_id]
-    if len(named_teams := match_name(_remove_filler(remainder), context.teams)) == 1:
+    if len(named_teams := match_name(remove_filler(remainder), context.teams)) == 1:
         teams, remainder = named_teams, ""
     if teams and (tone, teams[0].id) != (card.tone, card.team_id):
         message = compose_drafts(card.prompt, teams[0].name, context.dates).get_message(tone)
@@ -130,6 +124,8 @@ def _read_alert_changes(card: TeamAlertCard, text: str, context: UserContext) ->
 
 
 def _read_sharing_changes(card: ExpenseCard, text: str, context: UserContext) -> tuple[Changes, str]:
+    if len(spaces := match_name(remove_filler(text), context.spaces)) == 1:
+        text = f"in {spaces[0].name}"
     percentages, remainder = extract_percentages(text)
     sharing = extract_sharing(remainder, percentages, "", context)
     if sharing.remainder == text:
@@ -171,7 +167,7 @@ def _read_expense_changes(card: ExpenseCard, text: str, context: UserContext) ->
     categories = [
         category for space in context.spaces if space.id == space_id for category in space.categories
     ]
-    if len(named_categories := match_name(_remove_filler(text), categories)) == 1:
+    if len(named_categories := match_name(remove_filler(text), categories)) == 1:
         return changes | {"category_id": named_categories[0].id, "ai_category_confidence": None}, ""
     return changes, text
 
@@ -195,9 +191,24 @@ def _read_changes(card: Card, message: str, context: UserContext) -> tuple[Chang
             return _read_alert_changes(card, text, context)
 
 
+def _resembles_new_command(message: str, card: Card, context: UserContext) -> bool:
+    """Such as "groceries 30" and "call Dad at 6", which consist of a card's details only."""
+    if AMENDMENT_OPENING_PATTERN.match(message) or CONTRAST_PATTERN.search(message):
+        return False
+    if isinstance(card, ExpenseCard):
+        categories = [category for space in context.spaces for category in space.categories]
+        return bool(
+            find_amounts(message, context.dates.locale) and find_mentioned_records(message, categories)
+        )
+    addressees = [*context.contacts, *context.teams]
+    return bool(find_mentioned_records(message, addressees)) and not match_name(
+        remove_filler(message), addressees
+    )
+
+
 def amend_card(card: Card, message: str, context: UserContext) -> Card | None:
     """Return None if `message` is not a change to `card`. An invalid result raises `ValidationError`."""
-    if not _remove_filler(message):
+    if not remove_filler(message) or _resembles_new_command(message, card, context):
         return None
     changes, remainder = _read_changes(card, message, context)
-    return None if _remove_filler(remainder) else card.model_validate(card.model_dump() | changes)
+    return None if remove_filler(remainder) else card.model_validate(card.model_dump() | changes)

@@ -38,7 +38,7 @@ COMMON_CODES = (
 CURRENCY = f"(?:{'|'.join(UNITS_BY_PATTERN)}|{COMMON_CODES}|(?-i:{'|'.join(sorted(CURRENCY_CODES))}))"
 CURRENCY_PATTERN = re.compile(rf"(?<!\w){CURRENCY}(?!\w)", re.IGNORECASE)
 AMOUNT_PATTERN = re.compile(
-    rf"(?<![\w.:/-])(?<!\d,)(?:(?P<prefix>{CURRENCY}) ?)?"
+    rf"(?<![\w.:/-])(?<!\d,)(?<!\w\()(?:(?P<prefix>{CURRENCY}) ?)?"
     rf"(?P<number>\d{{1,3}}(?: \d00)(?:[.,]\d\d)?"
     r"|\d+(?:[.,]\d+)*|\.\d\d)(?P<thousands>k)?"
     rf"(?: ?(?P<suffix>{CURRENCY})(?!\d))?(?![\w%/]|[.,:-]\d| ?[ap]m\b)",

@@ -62,7 +62,7 @@ def extract_delivery_options(text: str) -> DeliveryOptions:
         sequence = list_channels(match[0])
         if (
             len(sequence) > 1
-            or sequence == [Channel.SMS]
+            or (sequence == [Channel.SMS] and "reply" not in text.lower())
             or not SENDING_TITLE_PATTERN.search(text, 0, match.start())
         ):
             channels = list(dict.fromkeys(channels + sequence))

@@ -12,7 +12,7 @@ MAX_ANSWER_COUNT = 6
 MAX_MESSAGE_LENGTH = 500
 
 Message = Annotated[Line, StringConstraints(min_length=1, max_length=MAX_MESSAGE_LENGTH)]
-Detail = Literal["intent", "title", "time", "recipient", "amount", "space", "team", "content"]
+Detail = Literal["intent", "title", "time", "time_of_day", "recipient", "amount", "space", "team", "content"]
 
 
 class Intent(StrEnum):

@@ -2,34 +2,49 @@
 
 import re
 from dataclasses import replace
-from datetime import datetime
+from datetime import datetime, time
 
 from belfry.ai.assistant.clauses import COURTESY
 from belfry.ai.assistant.commands import Command, MissingDetailError
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.text import MASK, build_title, mask_spans
+from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans, remove_masked_text
 
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
-TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm", "All day"]
+TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]
 LEADING_COURTESY_PATTERN = re.compile(rf"^[ ,{MASK}]*{COURTESY}", re.IGNORECASE)
+FILLER_PATTERN = compile_words(
+    "no|oh|oops|sorry|wait|actually|please|pls|thanks|instead|rather|only|just|and|also|too|as well|then|but"
+    "|maybe|how about|let'?s say|make it|it'?s|it|more|use|add|send|remind|by|via|for|to|in|on|as|an?|under"
+    "|category|tone|sound|long"
+)
 BARE_HOUR_PATTERN = re.compile(r"^\W*(?=\d\d?(?:[:.]?\d\d)?\W*$)")
 
 
-def parse_short_answer(text: str, dates: DateContext) -> DatePhrase | None:
-    """Parse a reply that is known to be about time, in which a bare "6" is an hour."""
-    return parse_date_phrase(BARE_HOUR_PATTERN.sub("at ", text), dates)
+def _apply_time_answer(phrase: DatePhrase | None, answer: str, dates: DateContext) -> DatePhrase | None:
+    """Keep `phrase` unless `answer` is only a date or a time. A time alone keeps the day of `phrase`."""
+    text = BARE_HOUR_PATTERN.sub("at ", answer)
+    answered = parse_date_phrase(text, dates)
+    if answered is None or remove_filler(mask_spans(text, answered.spans)):
+        return phrase
+    if phrase and not answered.has_date and phrase.start_at.date() > dates.today:
+        midnight = datetime.combine(phrase.start_at, time.min, dates.now.tzinfo)
+        return parse_date_phrase(text, replace(dates, now=midnight))
+    return answered
+
+
+def remove_filler(text: str) -> str:
+    """Return what is left of a follow-up without its masked parts and the words that carry no detail."""
+    return remove_masked_text(mask_matches(FILLER_PATTERN, text))
 
 
 def extract_schedule(text: str, command: Command, dates: DateContext) -> tuple[DatePhrase | None, str]:
-    """Return the schedule that `text` and the answer about time state together, and `text` with it masked."""
+    """Return the schedule that `text` and the answers about time state, and `text` with it masked."""
     phrase = parse_date_phrase(text, dates)
     remainder = mask_spans(text, phrase.spans if phrase else [])
-    answer = parse_short_answer(command.answers["time"], dates) if "time" in command.answers else None
-    if phrase and answer and not answer.has_date and phrase.start_at.date() > dates.today:
-        midnight = datetime.combine(phrase.start_at, datetime.min.time(), dates.now.tzinfo)
-        answer = parse_short_answer(command.answers["time"], replace(dates, now=midnight))
-    return answer or phrase, remainder
+    for answer in filter(None, [command.answers.get("time"), command.answers.get("time_of_day")]):
+        phrase = _apply_time_answer(phrase, answer, dates)
+    return phrase, remainder
 
 
 def require_future_schedule(phrase: DatePhrase | None, question: str, dates: DateContext) -> DatePhrase:

@@ -53,6 +53,9 @@ def extract_category(text: str, space: KnownSpace) -> tuple[NamedRecord | None, 
 
 def _extract_amount(text: str, answer: str, space: KnownSpace, dates: DateContext) -> tuple[int, str, str]:
     """Return the minor units, the currency, and `text` with the amount masked."""
+    if not find_amounts(text, dates.locale):
+        # The answer may also say what was bought: "4.50 for parking".
+        text = f"{text} {answer}"
     stated_amounts = find_amounts(text, dates.locale)
     amounts = find_amounts(answer, dates.locale) or stated_amounts
     if len(amounts) != 1:

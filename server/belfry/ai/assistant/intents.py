@@ -4,13 +4,16 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from belfry.ai.assistant.commands import Command, Intent, MissingDetailError
+from belfry.ai.assistant.details import LEADING_COURTESY_PATTERN
 from belfry.ai.assistant.names import match_leading_name
 from belfry.ai.context import UserContext
 from belfry.ai.drafts.prompts import ADDRESSING_VERB_PATTERN, find_addressee
 from belfry.ai.embeddings.classifier import TextClassifier
+from belfry.ai.embeddings.encoder import SentenceEncoder
+from belfry.ai.embeddings.examples import read_examples
 from belfry.ai.text import split_stems
 
-MIN_WRITE_PROBABILITY = 0.4
+MIN_WRITE_PROBABILITY = 0.35
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -29,9 +32,36 @@ class Classification:
     """The likeliest `Query.kind`, whatever the intent."""
 
 
+def _remove_courtesy(text: str) -> str:
+    return LEADING_COURTESY_PATTERN.sub("", text) or text
+
+
+def create_intent_classifier(encoder: SentenceEncoder) -> TextClassifier:
+    return TextClassifier(
+        encoder, [(_remove_courtesy(text), label) for text, label in read_examples("intents")]
+    )
+
+
 def _addresses_contact(text: str, context: UserContext) -> bool:
     verb = ADDRESSING_VERB_PATTERN.search(text)
     return bool(verb and match_leading_name(text[verb.end() :], context.contacts)[0])
+
+
+def _choose_intent(probabilities: dict[Intent, float], answer: str) -> Intent:
+    """Decide first whether to create anything, then what. Ask when no kind of record stands out."""
+    for word in split_stems(answer):
+        if word in INTENTS_BY_ANSWER:
+            return INTENTS_BY_ANSWER[word]
+    answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
+    best, runner_up = (INTENTS_BY_ANSWER[name] for name in answers[:2])
+    other = max(Intent.QUERY, Intent.UNSUPPORTED, key=lambda intent: probabilities[intent])
+    if probabilities[other] > probabilities[best] + probabilities[runner_up]:
+        return other
+    if probabilities[best] < MIN_WRITE_PROBABILITY:
+        raise MissingDetailError(
+            "intent", "What would you like that to be?", map(str.capitalize, answers[:4])
+        )
+    return best
 
 
 def classify_command(command: Command, context: UserContext, classifier: TextClassifier) -> Classification:
@@ -40,7 +70,7 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
     if addressee and addressee.teams:
         # The examples cannot know the names of this user's teams.
         text = f"{text[: addressee.span[0]]}the team{text[addressee.span[1] :]}"
-    label_probabilities = classifier.predict_probabilities(text)
+    label_probabilities = classifier.predict_probabilities(_remove_courtesy(text))
     query_labels = [label for label in label_probabilities if label.startswith(QUERY_LABEL_PREFIX)]
     query_kind = max(query_labels, key=lambda label: label_probabilities[label]).removeprefix(
         QUERY_LABEL_PREFIX
@@ -49,15 +79,7 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
     for label, probability in label_probabilities.items():
         probabilities[Intent.QUERY if label in query_labels else Intent(label)] += probability
 
-    for word in split_stems(command.answers.get("intent", "")):
-        if word in INTENTS_BY_ANSWER:
-            return Classification(INTENTS_BY_ANSWER[word], query_kind)
-    intent = max(probabilities, key=lambda candidate: probabilities[candidate])
-    if intent in INTENTS_BY_ANSWER.values() and probabilities[intent] < MIN_WRITE_PROBABILITY:
-        answers = sorted(INTENTS_BY_ANSWER, key=lambda answer: -probabilities[INTENTS_BY_ANSWER[answer]])
-        raise MissingDetailError(
-            "intent", "What would you like that to be?", map(str.capitalize, answers[:4])
-        )
+    intent = _choose_intent(probabilities, command.answers.get("intent", ""))
     if (
         intent is Intent.CREATE_REMINDER
         and addressee

@@ -16,18 +16,17 @@ from belfry.ai.assistant.commands import (
     UnsupportedCommandError,
 )
 from belfry.ai.assistant.expense_cards import build_expense_cards
-from belfry.ai.assistant.intents import classify_command
+from belfry.ai.assistant.intents import classify_command, create_intent_classifier
 from belfry.ai.assistant.note_cards import build_note_card
-from belfry.ai.assistant.planner_cards import build_event_card, build_task_card
+from belfry.ai.assistant.planner_cards import build_event_cards, build_task_cards
 from belfry.ai.assistant.query_builder import build_query
-from belfry.ai.assistant.reminder_cards import build_reminder_card
+from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.assistant.replies import ReplyBuilder
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import UserContext
-from belfry.ai.embeddings.classifier import TextClassifier, read_examples
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
-from belfry.ai.text import DATA_DIRECTORY, normalize_punctuation
+from belfry.ai.text import normalize_punctuation
 
 CAPABILITIES = (
     "I can add reminders, tasks, events, notes and expenses, draft team alerts, and answer questions "
@@ -95,7 +94,7 @@ def _reply_to_amendment(message: str, card: Card, context: UserContext) -> Reply
 
 class Interpreter:
     def __init__(self, encoder: SentenceEncoder, category_proposer: CategoryProposer) -> None:
-        self._classifier = TextClassifier(encoder, read_examples(DATA_DIRECTORY / "intents"))
+        self._classifier = create_intent_classifier(encoder)
         self._category_proposer = category_proposer
 
     def interpret_message(
@@ -107,16 +106,30 @@ class Interpreter:
     ) -> AssistantReply:
         message = re.sub(" +", " ", normalize_punctuation(message))
         reply = _reply_to_small_talk(message, open_card, open_question)
-        is_new_command = EXPLICIT_OPENING_PATTERN.match(message)
-        if not reply and open_question and (message in open_question.answers or not is_new_command):
-            reply = self._run_commands(_apply_answer(open_question, message), context)
-        if not reply and open_card and not is_new_command:
+        if not reply and open_question:
+            reply = self._reply_to_answer(message, open_question, context)
+        if not reply and open_card:
             reply = _reply_to_amendment(message, open_card, context)
-        if not reply:
-            reply = self._run_commands(
-                [Command(text=clause, answers={}) for clause in split_clauses(message)], context
-            )
-        return reply.build_reply()
+        return (reply or self._run_message(message, context)).build_reply()
+
+    def _reply_to_answer(
+        self, message: str, question: AssistantQuestion, context: UserContext
+    ) -> ReplyBuilder:
+        """A message that does not answer `question` is a new command, or gets the question again."""
+        if message not in question.answers and EXPLICIT_OPENING_PATTERN.match(message):
+            return self._run_message(message, context)
+        reply = self._run_commands(_apply_answer(question, message), context)
+        if reply.cards or not reply.question or reply.question.text != question.text:
+            return reply
+        new_reply = self._run_message(message, context)
+        if new_reply.cards or new_reply.queries:
+            return new_reply
+        return ReplyBuilder(["Sorry, I didn't catch that."], question=question)
+
+    def _run_message(self, message: str, context: UserContext) -> ReplyBuilder:
+        return self._run_commands(
+            [Command(text=clause, answers={}) for clause in split_clauses(message)], context
+        )
 
     def _run_commands(self, commands: list[Command], context: UserContext) -> ReplyBuilder:
         if len(commands) > MAX_COMMAND_COUNT:
@@ -138,11 +151,11 @@ class Interpreter:
         reply.intents.append(classification.intent)
         match classification.intent:
             case Intent.CREATE_REMINDER:
-                reply.cards.append(build_reminder_card(command, context))
+                reply.cards.extend(build_reminder_cards(command, context))
             case Intent.CREATE_TASK:
-                reply.cards.append(build_task_card(command, context))
+                reply.cards.extend(build_task_cards(command, context))
             case Intent.CREATE_EVENT:
-                reply.cards.append(build_event_card(command, context))
+                reply.cards.extend(build_event_cards(command, context))
             case Intent.CREATE_NOTE:
                 reply.cards.append(build_note_card(command))
             case Intent.ADD_EXPENSE:

@@ -9,8 +9,6 @@ from belfry.ai.text import split_keywords, split_words
 
 RecordT = TypeVar("RecordT", bound=NamedRecord)
 
-NAME_SEPARATOR_PATTERN = re.compile(r",? and |, ?| ?[&+] ?", re.IGNORECASE)
-
 
 def match_name(name: str, records: Sequence[RecordT]) -> list[RecordT]:
     """Return the records called `name`, or else those whose name contains it: "the flat" is "Flat 4B"."""
@@ -32,7 +30,8 @@ def find_mentioned_records(text: str, records: Sequence[RecordT]) -> list[Record
     """Return the records that have the most words of their name in `text`."""
     keywords = split_keywords(text)
     counts = [len(keywords & split_keywords(record.name)) for record in records]
-    return [record for record, count in zip(records, counts, strict=True) if count == max(counts) > 0]
+    best_count = max(counts, default=0)
+    return [record for record, count in zip(records, counts, strict=True) if count == best_count > 0]
 
 
 def match_leading_name(text: str, records: Sequence[RecordT]) -> tuple[list[RecordT], int]:

@@ -13,7 +13,7 @@ from belfry.ai.assistant.details import (
     require_future_schedule,
     require_title,
 )
-from belfry.ai.assistant.reminder_cards import build_reminder_card
+from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.context import UserContext
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.text import MASK, compile_words, extract_match, mask_matches
@@ -42,6 +42,7 @@ EVENT_FRAME_PATTERN = compile_words(
     r"(?: an?)?(?: new)?(?: (?:calendar )?(?:event|entry))?(?: called| named)?|event|calendar)"
     rf"|(?:to|on|in|into) {CALENDAR}|add it"
 )
+LEADING_DURATION_PATTERN = compile_words(r"^\W*(\d+)[ -]?(hour|hr|min(?:ute)?)s?")
 ALL_DAY_PATTERN = compile_words("all[ -]day")
 
 
@@ -61,37 +62,40 @@ def get_deadline(phrase: DatePhrase, now: datetime) -> datetime:
     return deadline if deadline > now else datetime.combine(day, END_OF_DAY, now.tzinfo)
 
 
-def build_task_card(command: Command, context: UserContext) -> TaskCard | ReminderCard:
+def build_task_cards(command: Command, context: UserContext) -> list[TaskCard] | list[ReminderCard]:
     """Tasks do not repeat, so a repeating one is proposed as a reminder."""
     priority, text = extract_priority(command.text)
     text = mask_matches(TASK_FRAME_PATTERN, text)
     phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
     if phrase and phrase.repeat_rule:
-        return build_reminder_card(command.model_copy(update={"text": text}), context)
-    return TaskCard(
-        kind="task",
-        id=uuid4(),
-        title=require_title(remainder, "What is the task?"),
-        due_at=get_deadline(phrase, context.dates.now) if phrase else None,
-        priority=priority or "medium",
-    )
+        return build_reminder_cards(command.model_copy(update={"text": text}), context)
+    return [
+        TaskCard(
+            kind="task",
+            id=uuid4(),
+            title=require_title(remainder, "What is the task?"),
+            due_at=get_deadline(phrase, context.dates.now) if phrase else None,
+            priority=priority or "medium",
+        )
+    ]
 
 
-def build_event_card(command: Command, context: UserContext) -> EventCard | ReminderCard:
+def build_event_cards(command: Command, context: UserContext) -> list[EventCard] | list[ReminderCard]:
     """Events do not repeat, so a repeating one is proposed as a reminder."""
     all_day, text = extract_match(ALL_DAY_PATTERN, mask_matches(EVENT_FRAME_PATTERN, command.text))
+    text = LEADING_DURATION_PATTERN.sub(rf"for \1 \2 {MASK}", text)
     phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
     if phrase and phrase.repeat_rule:
-        return build_reminder_card(command.model_copy(update={"text": text}), context)
+        return build_reminder_cards(command.model_copy(update={"text": text}), context)
     title = require_title(remainder, "What is the event called?")
     phrase = require_future_schedule(phrase, f"When is “{title}”?", context.dates)
 
     start_at, end_at = phrase.start_at, phrase.end_at or phrase.start_at + DEFAULT_EVENT_DURATION
     if not phrase.has_time:
-        is_all_day = all_day or ALL_DAY_PATTERN.search(command.answers.get("time", ""))
+        is_all_day = all_day or ALL_DAY_PATTERN.search(command.answers.get("time_of_day", ""))
         last_day = (phrase.end_at or start_at).date()
         if not is_all_day and last_day == start_at.date():
-            raise MissingDetailError("time", f"What time is “{title}”?", TIME_ANSWERS)
+            raise MissingDetailError("time_of_day", f"What time is “{title}”?", [*TIME_ANSWERS, "All day"])
         start_at = datetime.combine(start_at, time.min, start_at.tzinfo)
         end_at = datetime.combine(last_day, END_OF_DAY, start_at.tzinfo)
-    return EventCard(kind="event", id=uuid4(), title=title, start_at=start_at, end_at=end_at)
+    return [EventCard(kind="event", id=uuid4(), title=title, start_at=start_at, end_at=end_at)]

@@ -30,7 +30,7 @@ ITEM_KIND_PATTERNS: dict[AgendaItemKind, re.Pattern[str]] = {
     "task": compile_words("tasks?|to-?dos?|to do list|chores?|overdue"),
     "event": compile_words("events?|meetings?|appointments?"),
 }
-PAST_TENSE_PATTERN = compile_words("did i have|was on|happened")
+PAST_TENSE_PATTERN = compile_words("did i have|was on|happened|since")
 ITEM_SEARCH_PATTERN = compile_words(
     r"(?:when(?:'?s| is| are| do| does| am)|what time|about|reminder (?:for|to))\b(.*)"
 )

@@ -4,9 +4,9 @@ from dataclasses import dataclass, field
 from difflib import get_close_matches
 
 from belfry.ai.assistant.commands import MissingDetailError
-from belfry.ai.assistant.names import NAME_SEPARATOR_PATTERN, match_leading_name, match_name
+from belfry.ai.assistant.names import match_leading_name, match_name
 from belfry.ai.context import KnownContact, UserContext
-from belfry.ai.text import compile_words
+from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words
 
 OWNER_PATTERN = compile_words("(?:just )?(?:me|myself|us)")
 UNKNOWN_NAME_PATTERN = compile_words(
@@ -38,7 +38,7 @@ def _choose_contact(
             return chosen[0]
     if matches:
         raise MissingDetailError(
-            "recipient", f"Which {name} do you mean?", [contact.name for contact in matches]
+            "recipient", f"Which {name.title()} do you mean?", [contact.name for contact in matches]
         )
     similar_names = get_close_matches(name.title(), [contact.name for contact in context.contacts], cutoff=0)
     raise MissingDetailError(
@@ -70,7 +70,7 @@ def read_recipients(text: str, answer_lines: str, context: UserContext) -> Recip
         if contact and contact not in recipients.contacts:
             recipients.contacts.append(contact)
         recipients.text_length = offset + length
-        separator = NAME_SEPARATOR_PATTERN.match(text, recipients.text_length)
+        separator = LIST_SEPARATOR_PATTERN.match(text, recipients.text_length)
         if separator is None:
             return recipients
         offset = separator.end()

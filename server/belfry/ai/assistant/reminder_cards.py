@@ -9,11 +9,12 @@ from belfry.ai.assistant.clauses import COURTESY, CREATION_VERB
 from belfry.ai.assistant.commands import Command
 from belfry.ai.assistant.details import (
     append_title_answer,
-    extract_schedule,
     require_future_schedule,
     require_title,
 )
+from belfry.ai.assistant.names import match_leading_name
 from belfry.ai.assistant.recipients import Recipients, read_recipients
+from belfry.ai.assistant.reminder_timing import CLOCK_TIME, expand_schedules, extract_reminder_schedule
 from belfry.ai.context import UserContext
 from belfry.ai.text import compile_words, extract_match, mask_spans
 from belfry.channels.sender import Channel
@@ -29,12 +30,16 @@ RECIPIENT_VERB_PATTERN = re.compile(
     rf"|(?!call|ring|phone){CHANNEL_WORD}(?= .*\b(?:to|that) )) ",
     re.IGNORECASE,
 )
+REMINDER_FOR_PATTERN = re.compile(rf"{COURTESY}(?:{CREATION_VERB} )?(?:an? )?reminder for ", re.IGNORECASE)
+# In "meeting tomorrow at 3, remind me at 2", the last time replaces the first.
+TRAILING_TIME_PATTERN = re.compile(rf"\d.* remind me (at {CLOCK_TIME})\W*$", re.IGNORECASE)
 LEAD_IN_PATTERN = compile_words(
     rf"{COURTESY}(?:(?:(?:{CREATION_VERB}|send|i need|i want|i'?d like|can i (?:get|have)) )?(?:me"
     r" )?(?:an?\W+|another )?(?:new |recurring |repeating )?"
     r"(?:reminder|notification|alarm|nudge|heads.up)(?: set)?(?: for me)?"
     r"|(?:i (?:need|have) to )?be (?:reminded|notified)"
-    r"|(?:don'?t|do not) (?:let me )?forget|(?:help me |make sure i |i need to )?remember|know(?: that)?)"
+    r"|(?:don'?t|do not) (?:let me )?forget|(?:help me |make sure i |i need to )?remember|know(?: that)?"
+    r"|i (?:need to|have to|must))"
 )
 
 
@@ -58,23 +63,32 @@ def _mask_lead_in(text: str) -> str:
     return text if is_in_title else remainder
 
 
-def build_reminder_card(command: Command, context: UserContext) -> ReminderCard:
+def _find_reminder_for_contact(text: str, context: UserContext) -> re.Match[str] | None:
+    """Only "a reminder for Dad to ..." is sent to Dad, not "a reminder for Dad's birthday"."""
+    opening = REMINDER_FOR_PATTERN.match(text)
+    if opening is None:
+        return None
+    contacts, length = match_leading_name(text[opening.end() :], context.contacts)
+    return opening if contacts and not text[: opening.end() + length].endswith("'s") else None
+
+
+def _build_card(command: Command, context: UserContext) -> ReminderCard:
     text = append_title_answer(command.text, command)
     recipients = Recipients()
     verb_channels = []
-    if verb := RECIPIENT_VERB_PATTERN.search(text):
+    if verb := RECIPIENT_VERB_PATTERN.search(text) or _find_reminder_for_contact(text, context):
         recipients = read_recipients(text[verb.end() :], command.answers.get("recipient", ""), context)
         verb_channels = list_channels(verb[0])
         text = mask_spans(text, [(verb.start(), verb.end() + recipients.text_length)])
     options = extract_delivery_options(text)
 
     dates = context.dates
-    phrase, remainder = extract_schedule(options.remainder, command, dates)
+    phrase, remainder = extract_reminder_schedule(options.remainder, command, dates)
     if phrase and phrase.repeat_rule and len(recipients.contacts) == 1 and not recipients.includes_owner:
         # A repeat for one other person keeps its wall-clock time in that person's zone.
         dates = replace(dates, now=dates.now.astimezone(ZoneInfo(recipients.contacts[0].time_zone)))
         if dates.now.tzinfo != context.dates.now.tzinfo:
-            phrase, remainder = extract_schedule(options.remainder, command, dates)
+            phrase, remainder = extract_reminder_schedule(options.remainder, command, dates)
     title = require_title(_mask_lead_in(remainder), "What should the reminder say?")
     phrase = require_future_schedule(phrase, f"When should I send “{title}”?", dates)
 
@@ -84,7 +98,7 @@ def build_reminder_card(command: Command, context: UserContext) -> ReminderCard:
         id=uuid4(),
         title=title,
         due_at=phrase.start_at,
-        time_zone=str(dates.now.tzinfo),
+        time_zone=str(phrase.start_at.tzinfo),
         repeat_rule=phrase.repeat_rule,
         channels=choose_channels(
             requested_channels, bool(recipients.contacts), recipients.includes_owner, context
@@ -94,3 +108,19 @@ def build_reminder_card(command: Command, context: UserContext) -> ReminderCard:
         includes_owner=recipients.includes_owner,
         is_urgent=bool(options.is_urgent),
     )
+
+
+def build_reminder_cards(command: Command, context: UserContext) -> list[ReminderCard]:
+    if trailing_time := TRAILING_TIME_PATTERN.search(command.text):
+        answers = (
+            command.answers
+            if "time" in command.answers
+            else {"time_of_day": trailing_time[1], **command.answers}
+        )
+        command = command.model_copy(
+            update={"text": command.text[: trailing_time.start(1)], "answers": answers}
+        )
+    return [
+        _build_card(command.model_copy(update={"text": text}), context)
+        for text in expand_schedules(command.text)
+    ]

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from belfry.ai.assistant.commands import MissingDetailError, UnsupportedCommandError
-from belfry.ai.assistant.names import NAME_SEPARATOR_PATTERN, match_leading_name, match_name
+from belfry.ai.assistant.names import match_leading_name, match_name
 from belfry.ai.context import KnownSpace, UserContext
-from belfry.ai.text import compile_words, extract_match, mask_matches, mask_spans
+from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, extract_match, mask_matches, mask_spans
 
 SPLIT_PATTERN = compile_words(
     r"(?:split|shared?|divided?)(?: it| this| that| the bill| the cost)?(?: equally| evenly"
@@ -25,6 +25,7 @@ PAYER_PATTERN = compile_words(
     r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google)(\w+)"
     r"|^(?!(?:i|we|i?'?ve|just|also|already|have)\b)([^\W\d]+) (?:paid|spent|bought)"
 )
+DEBT_PATTERN = compile_words(r"^(?P<debtor>[^\W\d]+) owes me|^i owe (?P<creditor>[^\W\d]+)")
 OWNER_PATTERN = compile_words("me|myself|i")
 EVERYONE_PATTERN = compile_words("everyone|everybody|all|us|all of us|the (?:group|others)")
 
@@ -78,8 +79,28 @@ def _choose_space(
     raise MissingDetailError("space", question, [space.name for space in matching or context.spaces])
 
 
+def _get_member_id(name: str, space: KnownSpace) -> UUID:
+    members = match_name(name, space.other_members)
+    if len(members) != 1:
+        raise UnsupportedCommandError(f"I can't tell who “{name}” is in {space.name}.")
+    return members[0].id
+
+
+def _read_debt(debt: re.Match[str], answer: str, context: UserContext) -> Sharing:
+    """A debt is an expense that the creditor paid and only the debtor shares."""
+    name = debt["debtor"] or debt["creditor"]
+    if not any(_has_members(space, [name]) for space in context.shared_spaces):
+        raise UnsupportedCommandError(f"To track what you owe each other, first share a space with {name}.")
+    space = _choose_space(context.shared_spaces, [name], answer, context)
+    member_id = _get_member_id(name, space)
+    creditor_id, debtor_id = (context.user_id, member_id) if debt["debtor"] else (member_id, context.user_id)
+    return Sharing(space, creditor_id, [debtor_id], None, mask_spans(debt.string, [debt.span()]))
+
+
 def extract_sharing(text: str, percentages: list[int] | None, answer: str, context: UserContext) -> Sharing:
     """An expense is personal unless the text names a shared space, a split or another payer."""
+    if debt := DEBT_PATTERN.match(text):
+        return _read_debt(debt, answer, context)
     is_split = bool(percentages or SPLIT_PATTERN.search(text))
     payer, text = extract_match(PAYER_PATTERN, mask_matches(SPLIT_PATTERN, text))
     payer_names = [payer[1] or payer[2]] if payer else []
@@ -91,7 +112,7 @@ def extract_sharing(text: str, percentages: list[int] | None, answer: str, conte
     includes_owner = True
     if is_split and (participants := PARTICIPANTS_PATTERN.search(text)):
         listed_names = [
-            name.strip() for name in NAME_SEPARATOR_PATTERN.split(participants[1]) if name.strip()
+            name.strip() for name in LIST_SEPARATOR_PATTERN.split(participants[1]) if name.strip()
         ]
         includes_owner = participants[0].lower().startswith("with") or any(
             map(OWNER_PATTERN.fullmatch, listed_names)
@@ -105,14 +126,12 @@ def extract_sharing(text: str, percentages: list[int] | None, answer: str, conte
     space = _choose_space(named_spaces or context.shared_spaces, payer_names + names, answer, context)
     if space.is_personal:
         return Sharing(space, context.user_id, [context.user_id], None, text)
-    if not _has_members(space, payer_names):
-        raise UnsupportedCommandError(f"I can't tell who “{payer_names[0]}” is in {space.name}.")
 
     participant_ids = [context.user_id, *(member.id for member in space.other_members)]
     if names and _has_members(space, names):
-        member_ids = dict.fromkeys(match_name(name, space.other_members)[0].id for name in names)
+        member_ids = dict.fromkeys(_get_member_id(name, space) for name in names)
         participant_ids = [context.user_id, *member_ids] if includes_owner else list(member_ids)
     if percentages and (sum(percentages) != 100 or len(percentages) != len(participant_ids)):
         raise UnsupportedCommandError("A split needs one percentage per person, and they must total 100%.")
-    payer_id = match_name(payer_names[0], space.other_members)[0].id if payer else context.user_id
+    payer_id = _get_member_id(payer_names[0], space) if payer else context.user_id
     return Sharing(space, payer_id, participant_ids, percentages, text)

@@ -11,6 +11,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.recognizer import TIMES_BY_DAY_PART, Mention, find_mentions
 from belfry.ai.dates.repeats import Repeat, find_repeat
 from belfry.ai.dates.vocabulary import MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
+from belfry.ai.dates.zones import find_stated_zone
 from belfry.ai.text import MASK, Span, compile_words, extract_match, mask_spans, normalize_punctuation
 from belfry.reminders.recurrence import Schedule
 from belfry.reminders.repeat_rules import RepeatRule
@@ -62,6 +63,13 @@ def _extend_span(mention: Mention, text: str) -> Span:
     return leading_words.start() if leading_words else start, end
 
 
+def _is_inside_title(mention: Mention, text: str) -> bool:
+    """Such as the weekday of "watch Saturday Night Live tomorrow": between words, with no preposition."""
+    start, end = mention.span
+    is_between_words = text[:start].rstrip()[-1:].isalpha() and text[end:].lstrip()[:1].isalpha()
+    return is_between_words and not _is_preceded_by("at|on|by|in|next|this|tomorrow|today", mention, text)
+
+
 def _get_default_start(day: date, context: DateContext) -> datetime:
     start_at = datetime.combine(day, DEFAULT_TIME, context.now.tzinfo)
     if day != context.today or start_at > context.now or context.prefers_past:
@@ -83,7 +91,9 @@ def _get_end(start_at: datetime, dated: Mention, timed: Mention, lasting: Mentio
 def _combine_mentions(
     mentions: list[Mention], text: str, context: DateContext, is_repeat: bool
 ) -> DatePhrase:
-    mentions = sorted(mentions, key=lambda mention: _is_topic(mention, text))
+    mentions = sorted(
+        mentions, key=lambda mention: (_is_topic(mention, text), _is_inside_title(mention, text))
+    )
     dated = next((mention for mention in mentions if mention.day), NO_MENTION)
     timed = min(
         (mention for mention in mentions if mention.start_time and mention.day in (None, dated.day)),
@@ -182,9 +192,7 @@ def _find_schedule_mentions(text: str, context: DateContext) -> list[Mention]:
     ]
 
 
-def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
-    """Return the schedule that `text` states, or None if it has no valid date, time or repeat."""
-    text = normalize_punctuation(text)
+def _parse_local_phrase(text: str, context: DateContext) -> DatePhrase | None:
     if repeat := find_repeat(text):
         try:
             return _parse_repeating_phrase(text, repeat, context)
@@ -192,3 +200,15 @@ def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
             return None
     phrase = _combine_mentions(_find_schedule_mentions(text, context), text, context, False)
     return phrase if phrase.has_date or phrase.has_time else None
+
+
+def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
+    """Return the schedule that `text` states, or None if it has no valid date, time or repeat."""
+    text = normalize_punctuation(text)
+    if stated_zone := find_stated_zone(text):
+        zone, span = stated_zone
+        phrase = _parse_local_phrase(
+            mask_spans(text, [span]), replace(context, now=context.now.astimezone(zone))
+        )
+        return phrase and replace(phrase, spans=sorted([*phrase.spans, span]))
+    return _parse_local_phrase(text, context)

@@ -121,7 +121,11 @@ def _choose_reading(readings: list[Mention], text: str, timex: str, context: Dat
 
 def _is_plausible(mention_text: str, text: str, span: Span) -> bool:
     before, source, after = text[: span[0]], text[span[0] : span[1]], text[span[1] :]
-    if re.search(r"[\d$€£#]$", before) or re.fullmatch(r"(?:\w+ )?\d{3,4}|now", mention_text):
+    if re.fullmatch(r"20\d\d", mention_text) and before.lower().endswith(" in "):
+        return True
+    if re.search(r"[\d$€£#]$", before) or re.fullmatch(
+        r"(?:(?:by|before|after|around|about) )?\d{3,4}|now", mention_text
+    ):
         return False
     has_preposition = bool(PRECEDING_PREPOSITION_PATTERN.search(before))
     if re.fullmatch(SMALL_NUMBER, mention_text):
@@ -147,6 +151,6 @@ def find_mentions(text: str, context: DateContext) -> list[Mention]:
         span = rewritten.get_source_span(start, start + len(mention_text))
         resolutions = result.resolution["values"]
         readings = _convert_resolutions(resolutions, span)
-        if readings and _is_plausible(mention_text, text, span):
+        if readings and (readings[0].duration or _is_plausible(mention_text, text, span)):
             mentions.append(_choose_reading(readings, mention_text, resolutions[0].get("timex", ""), context))
     return mentions

@@ -11,7 +11,7 @@ from belfry.ai.dates.vocabulary import (
     WEEKDAY_CODES,
     parse_small_number,
 )
-from belfry.ai.text import MASK, Span, compile_words
+from belfry.ai.text import MASK, Span, compile_words, fold_text
 
 PERIODS = {
     "hour": ("HOURLY", 1),
@@ -48,7 +48,7 @@ class Repeat:
 
 
 def _build_rule(match: re.Match[str], period: str, *parts: str) -> str:
-    frequency, interval = PERIODS[period.lower()]
+    frequency, interval = PERIODS[fold_text(period)]
     if multiplier := match.groupdict().get("interval"):
         interval *= 2 if multiplier.lower() == "other" else parse_small_number(multiplier)
     return ";".join([f"FREQ={frequency}", *([f"INTERVAL={interval}"] if interval > 1 else []), *parts])
@@ -74,7 +74,7 @@ def _build_weekly_rule(match: re.Match[str]) -> str:
 
 
 def _build_monthly_rule(match: re.Match[str]) -> str:
-    position = POSITIONS.get(match["position"].lower()) or int(match["position"][:-2])
+    position = POSITIONS.get(fold_text(match["position"])) or int(match["position"][:-2])
     weekday = match.groupdict().get("weekday")
     return _build_rule(
         match, "month", f"BYDAY={position}{weekday[:2].upper()}" if weekday else f"BYMONTHDAY={position}"
@@ -101,7 +101,7 @@ RULE_BUILDERS: dict[str, Callable[[re.Match[str]], str]] = {
     ),
     rf"{EVERY} (?:morning|afternoon|evening|night)|nightly": lambda match: _build_rule(match, "day"),
     rf"({'|'.join(PERIODS_BY_ADVERB)}){END_OF_PHRASE}": lambda match: _build_rule(
-        match, PERIODS_BY_ADVERB[match[1].lower()]
+        match, PERIODS_BY_ADVERB[fold_text(match[1])]
     ),
 }
 RULE_PATTERNS = [

@@ -40,6 +40,8 @@ REPLACEMENTS: dict[str, Replacement] = {
     "tonight at (?:12|midnight)(?![:.]\\d)|(?:12|midnight) tonight": "tomorrow at 12am",
     r"(5|10|20|25) past (1[0-2]|[1-9])": lambda match: f"{match[2]}:{match[1]:0>2}",
     rf"({WEEKDAY}) (\d\d?{ORDINAL_SUFFIX})(?! (?:of )?{MONTH}\b)": r"\1 the \2",
+    "last day of (the|this|next) month": r"end of \1 month",
+    "first day of next month": "1st of next month",
     "xmas": "christmas",
     "eod|cob|close of business": "5pm",
     "first thing(?: in the morning)?": "at 8am",
@@ -53,7 +55,7 @@ REPLACEMENTS: dict[str, Replacement] = {
     r"(in|for) (\d{1,2}) ?h ?(\d{1,2})(?: ?m(?:ins?)?)?": lambda match: (
         f"{match[1]} {int(match[2]) * 60 + int(match[3])} minutes"
     ),
-    r"in (\d{1,3}) ?m": r"in \1 minutes",
+    r"in (\d{1,2})(?: ?m|(?=\W*$| to \D))": r"in \1 minutes",
     r"(?:a|one) week (?:from )?(today|tomorrow)": r"7 days after \1",
     rf"(?:this )?coming ({WEEKDAY})": r"\1",
     rf"((?:next|this|last) month) on (the \d\d?{ORDINAL_SUFFIX})": r"\2 of \1",

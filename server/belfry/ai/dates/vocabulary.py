@@ -1,5 +1,7 @@
 """Regular expression fragments that the date modules share."""
 
+from belfry.ai.text import fold_text
+
 NUMBER_WORDS = [
     "one",
     "two",
@@ -34,4 +36,4 @@ NOT_A_QUANTITY = (
 
 
 def parse_small_number(text: str) -> int:
-    return int(text) if text.isdigit() else NUMBER_WORDS.index(text.lower()) + 1
+    return int(text) if text.isdigit() else NUMBER_WORDS.index(fold_text(text)) + 1

@@ -6,7 +6,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.dates.vocabulary import MERIDIEM, MONTH, ORDINAL_SUFFIX, TOMORROW
 from belfry.ai.schemas import AlertDrafts
-from belfry.ai.text import capitalize_first, compile_words
+from belfry.ai.text import capitalize_first, compile_words, fold_text
 
 MAX_BODY_LENGTH = 480
 FULL_WEEKDAY = "(?:mon|tues|wednes|thurs|fri|satur|sun)day"
@@ -36,6 +36,12 @@ SHORTHAND = {
     "asap": "as soon as possible",
 }
 SHORTHAND_PATTERN = re.compile(rf"(?<!\S)(?:{'|'.join(SHORTHAND)})(?=[ ',!?]|\.?$)")
+REQUEST_OPENINGS = {
+    "to": "please",
+    "not to": "please do not",
+    "if": "please let me know if",
+    "whether": "please let me know whether",
+}
 SECOND_PERSON = {"their": "your", "they": "you", "themselves": "yourselves"}
 
 
@@ -67,11 +73,11 @@ def _resolve_days(content: str, dates: DateContext) -> str:
 
 def _build_body(content: str, dates: DateContext) -> str:
     body = SHORTHAND_PATTERN.sub(lambda match: SHORTHAND[match[0]], " ".join(content.split()))
-    if request := re.match(r"(not )?to (?:please )?(.*)", body, re.IGNORECASE):
+    if request := re.match(r"(not to|to|if|whether) (?:please )?(.*)", body, re.IGNORECASE):
         action = compile_words("|".join(SECOND_PERSON)).sub(
-            lambda match: SECOND_PERSON[match[0].lower()], request[2]
+            lambda match: SECOND_PERSON[fold_text(match[0])], request[2]
         )
-        body = f"please {'do not ' if request[1] else ''}{action}"
+        body = f"{REQUEST_OPENINGS[fold_text(request[1])]} {action}"
     elif re.match(r"(?:about|of) \D", body, re.IGNORECASE):
         body = f"this is a reminder {body}"
     resolved_body = _resolve_days(body, dates)
@@ -83,8 +89,9 @@ def _build_body(content: str, dates: DateContext) -> str:
 
 def compose_drafts(content: str, team_name: str, dates: DateContext) -> AlertDrafts:
     body = _build_body(content, dates)
+    is_request = "please" in body.lower() and "thank" not in body.lower()
     return AlertDrafts(
-        friendly=f"Hi {team_name}! {body} Thanks!",
-        formal=f"To all members of {team_name}: {body} Thank you.",
+        friendly=f"Hi {team_name}! {body}" + (" Thanks!" if is_request else ""),
+        formal=f"To all members of {team_name}: {body}" + (" Thank you." if is_request else ""),
         urgent=f"URGENT, {team_name}: {body} Please confirm you have seen this.",
     )

@@ -24,6 +24,7 @@ GROUP_NOUN = "(?:team|group|crew|staff|members)"
 GROUP_PATTERN = compile_words(
     rf"(?:(?:the|my|our|an?|all) )*(?:whole )?(?:{GROUP_NOUN}|everyone|everybody|them|all)"
 )
+QUANTIFIER_PATTERN = re.compile("(?:everyone|everybody|all) (?:in|on|at|of) (?=the|my|our)", re.IGNORECASE)
 NAME_SUFFIX_PATTERN = re.compile(rf"(?: {GROUP_NOUN}\b)?", re.IGNORECASE)
 UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? )(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
 CONTENT_PREFIX_PATTERN = re.compile(
@@ -47,11 +48,15 @@ def find_addressee(text: str, teams: Sequence[NamedRecord]) -> Addressee | None:
     verb = ADDRESSING_VERB_PATTERN.search(text)
     if verb is None:
         return None
-    named_teams, length = match_leading_name(text[verb.end() :], teams)
-    group = GROUP_PATTERN.match(text, verb.end())
+    quantifier = QUANTIFIER_PATTERN.match(text, verb.end())
+    name_start = quantifier.end() if quantifier else verb.end()
+    named_teams, length = match_leading_name(text[name_start:], teams)
+    group = GROUP_PATTERN.match(text, name_start)
     if group and len(group[0]) >= length:
-        return Addressee(verb.start(), group.span(), named_teams if "team" not in group[0].lower() else [])
-    suffix = NAME_SUFFIX_PATTERN.match(text, verb.end() + length)
+        return Addressee(
+            verb.start(), (verb.end(), group.end()), named_teams if "team" not in group[0].lower() else []
+        )
+    suffix = NAME_SUFFIX_PATTERN.match(text, name_start + length)
     return (
         Addressee(verb.start(), (verb.end(), suffix.end()), named_teams) if named_teams and suffix else None
     )

@@ -1,0 +1,129 @@
+import pytest
+
+from tests.ai.conversation import FLAT, PERSONAL, PRIYA, SAM_ROY, get_category_id
+
+REMINDER = "remind me tomorrow at 5pm to call mum"
+EXPENSE = "paid 60 for pizza"
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_detail"),
+    [
+        ("remind me to call mum", "time"),
+        ("remind me yesterday to call mum", "time"),
+        ("remind me tomorrow at 25:00 to call mum", "time_of_day"),
+        ("remind me in 5 mins", "title"),
+        ("remind Bob about the tickets on monday", "recipient"),
+        ("paid for parking", "amount"),
+        ("spent 0 on parking", "amount"),
+        ("paid 73 for electricity, split it", "space"),
+        ("let everyone know I'm late", "team"),
+        ("take a note", "content"),
+    ],
+)
+def test_missing_detail_gets_a_question_and_no_card(conversation, message, expected_detail):
+    reply = conversation.send_message(message)
+
+    assert (reply.question.detail, reply.cards) == (expected_detail, [])
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "remind me to call mum",
+        "lunch with Priya on tuesday",
+        "remind Bob to pay on monday",
+        "paid 73 for gas, split it",
+        "let everyone know I'm late",
+    ],
+)
+def test_every_offered_answer_gives_a_card(conversation, message):
+    answers = conversation.send_message(message).question.answers
+    conversation.send_message("never mind")
+
+    assert len({conversation.get_card(message, answer).id for answer in answers}) >= 2
+
+
+def test_answer_settles_an_ambiguous_name(conversation):
+    assert conversation.get_card("remind sam to bring the keys at 8pm", "Sam Roy").recipient_ids == [
+        SAM_ROY.id
+    ]
+
+
+def test_answers_accumulate(conversation):
+    card = conversation.get_card("schedule a meeting with the bank", "tomorrow", "3")
+
+    assert f"{card.start_at:%d %R}" == "09 15:00"
+
+
+def test_second_unfinished_command_is_asked_about_next(conversation):
+    conversation.send_message("remind me to stretch and remind me to shop")
+
+    assert "Shop" in conversation.send_message("in 1 hour").question.text
+
+
+def test_unclear_answer_repeats_the_question(conversation):
+    question = conversation.send_message("remind me to stretch").question
+
+    assert conversation.send_message("banana").question == question
+
+
+def test_new_command_is_not_taken_as_an_answer(conversation):
+    assert conversation.get_card("remind me to stretch", "dentist tuesday 3pm").title == "Dentist"
+
+
+@pytest.mark.parametrize(
+    ("message", "amendment", "expected_changes"),
+    [
+        (REMINDER, "make it 6pm", {"due_at": "2027-01-09T18:00:00Z"}),
+        (REMINDER, "make it 7", {"due_at": "2027-01-09T19:00:00Z"}),
+        (REMINDER, "actually monday", {"due_at": "2027-01-11T17:00:00Z"}),
+        (REMINDER, "every week", {"repeat_rule": "FREQ=WEEKLY"}),
+        (REMINDER, "whatsapp instead", {"channels": ["whatsapp"]}),
+        (REMINDER, "also email", {"channels": ["push", "email"]}),
+        (REMINDER, "make it urgent", {"is_urgent": True}),
+        (REMINDER, "call it Ring home", {"title": "Ring home"}),
+        ("add a task to buy milk", "low priority", {"priority": "low"}),
+        ("dentist tomorrow 3pm", "make it 2 hours", {"end_at": "2027-01-09T17:00:00Z"}),
+        (EXPENSE, "make it 65", {"amount": 6500}),
+        (EXPENSE, "in yen", {"amount": 60, "currency": "JPY"}),
+        (EXPENSE, "it was on monday", {"date": "2027-01-04"}),
+        (f"{EXPENSE}, split with the flat", "Priya paid", {"payer_id": str(PRIYA.id)}),
+        ("shopping list: milk", "add eggs and jam", {"checklist_texts": ["Milk", "Eggs", "Jam"]}),
+    ],
+)
+def test_amendment_changes_only_what_it_names(conversation, message, amendment, expected_changes):
+    original = conversation.get_card(message).model_dump(mode="json")
+
+    assert conversation.get_card(amendment).model_dump(mode="json") == original | expected_changes
+
+
+def test_category_follows_an_expense_to_another_space(conversation):
+    assert conversation.get_card(EXPENSE, "split with the flat").category_id == get_category_id(
+        FLAT, "Dining"
+    )
+
+
+def test_chosen_category_has_no_confidence(conversation):
+    card = conversation.get_card(EXPENSE, "make it groceries")
+
+    assert (card.category_id, card.ai_category_confidence) == (get_category_id(PERSONAL, "Groceries"), None)
+
+
+@pytest.mark.parametrize(
+    ("message", "next_message"), [(EXPENSE, "groceries 30"), (REMINDER, "call Dad tomorrow at 6")]
+)
+def test_new_command_is_not_taken_as_an_amendment(conversation, message, next_message):
+    assert conversation.get_card(message).id != conversation.get_card(next_message).id
+
+
+def test_unclear_amendment_leaves_the_card(conversation):
+    conversation.send_message(REMINDER)
+
+    assert conversation.send_message("make it purple").cards == []
+
+
+def test_never_mind_dismisses_the_card(conversation):
+    card = conversation.get_card(REMINDER)
+
+    assert conversation.send_message("never mind").dismissed_card_id == card.id

@@ -1,0 +1,102 @@
+from dataclasses import replace
+
+import pytest
+
+from tests.ai.conversation import FAMILY, STUDIO
+
+
+def test_task_with_deadline_and_priority(conversation):
+    card = conversation.get_card("add a task to finish the report by monday, high priority")
+
+    assert (card.title, f"{card.due_at:%d %R}", card.priority) == ("Finish the report", "11 17:00", "high")
+
+
+def test_task_needs_no_deadline(conversation):
+    card = conversation.get_card("put clean the oven on my to-do list")
+
+    assert (card.kind, card.title, card.due_at) == ("task", "Clean the oven", None)
+
+
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        ("schedule a meeting with Jonas tomorrow 10-11:30", "Meeting with Jonas, 09 10:00-11:30"),
+        ("optician tuesday 3pm", "Optician, 12 15:00-16:00"),
+        ("block 2 hours tomorrow at 2 for writing", "Writing, 09 14:00-16:00"),
+    ],
+)
+def test_event(conversation, message, expected):
+    card = conversation.get_card(message)
+
+    assert f"{card.title}, {card.start_at:%d %R}-{card.end_at:%R}" == expected
+
+
+def test_note_keeps_its_text_unchanged(conversation):
+    card = conversation.get_card("note that Dad's blood pressure was 130/85 on Monday, and tell the nurse")
+
+    assert card.body == "Dad's blood pressure was 130/85 on Monday, and tell the nurse"
+
+
+def test_list_becomes_a_checklist(conversation):
+    card = conversation.get_card("make a shopping list with milk, eggs and bread")
+
+    assert (card.title, card.checklist_texts) == ("Shopping list", ["Milk", "Eggs", "Bread"])
+
+
+def test_reminding_a_team_drafts_an_alert(conversation):
+    card = conversation.get_card("remind the design studio to submit their timesheets by monday")
+
+    assert (card.team_id, card.send_at) == (STUDIO.id, None)
+    assert card.message == "Hi Design studio! Please submit your timesheets by Monday 11 January. Thanks!"
+
+
+def test_time_before_the_verb_schedules_the_alert(conversation):
+    card = conversation.get_card("tomorrow at 8 whatsapp the family to bring boots")
+
+    assert (card.team_id, card.channels, f"{card.send_at:%d %R}") == (FAMILY.id, ["whatsapp"], "09 08:00")
+
+
+def test_alert_without_a_team_says_what_to_do(conversation):
+    conversation.context = replace(conversation.context, teams=[])
+
+    assert "Create one under Teams" in conversation.send_message("tell the team I'm late").text
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_kinds"),
+    [
+        (
+            "Spent 42.50 on groceries, and remind me to pay rent on the 1st by text, then call",
+            ["expense", "reminder"],
+        ),
+        ("remind me to take out the bins tonight and add a task to fix the gate", ["reminder", "task"]),
+        ("Dentist tomorrow 3pm. Lunch 12.50", ["event", "expense"]),
+        ("remind me at 5 to call Ana and tell the landlord", ["reminder"]),
+    ],
+)
+def test_message_holds_one_card_per_command(conversation, message, expected_kinds):
+    assert [card.kind for card in conversation.send_message(message).cards] == expected_kinds
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "what's the weather",
+        "delete all my tasks",
+        "cancel my dentist appointment tomorrow",
+        "don't remind me about the dentist",
+        "set a budget of 200 for dining",
+        "😀",
+    ],
+)
+def test_unsupported_message_gets_examples_and_no_card(conversation, message):
+    reply = conversation.send_message(message)
+
+    assert (reply.cards, reply.question) == ([], None)
+    assert reply.examples
+
+
+def test_every_offered_example_works(conversation):
+    replies = [conversation.send_message(example) for example in conversation.send_message("help").examples]
+
+    assert [len(reply.cards + reply.queries) for reply in replies] == [1, 1, 1, 1]
