@@ -1,0 +1,43 @@
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Returns a copy in ascending order of `getKey`, which runs once per item. */
+export function sortByNumber<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ item }) => item);
+}
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
+
+export function moveItem<Item>(
+  items: readonly Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const result = [...items];
+  result.splice(Math.max(0, toIndex), 0, ...result.splice(fromIndex, 1));
+  return result;
+}

@@ -1,0 +1,45 @@
+import vectors from '../../test-vectors/recurrence.json';
+import { listOccurrences, moveStartToNextOccurrence } from './recurrence';
+import { getOccurrenceId } from './reminders/occurrences';
+import { toIsoInstant } from './time';
+
+test.each(vectors.expansions)('$name', vector => {
+  const schedule = {
+    startAt: Date.parse(vector.start_at),
+    timeZone: vector.time_zone,
+    repeatRule: vector.repeat_rule,
+  };
+
+  expect(
+    listOccurrences(
+      schedule,
+      Date.parse(vector.from),
+      Date.parse(vector.to),
+    ).map(toIsoInstant),
+  ).toEqual(vector.expected);
+});
+
+test('an occurrence has the id that the server derives', () => {
+  const { reminder_id, scheduled_at, expected } = vectors.occurrence_id;
+
+  expect(getOccurrenceId(reminder_id, Date.parse(scheduled_at))).toBe(expected);
+});
+
+test.each(['FREQ=MONTHLY', 'FREQ=WEEKLY;INTERVAL=2;COUNT=5'])(
+  'moving the start of %s keeps the later occurrences',
+  repeatRule => {
+    const schedule = {
+      startAt: Date.parse('2027-01-31T09:00:00Z'),
+      timeZone: 'UTC',
+      repeatRule,
+    };
+    const [from, to] = [
+      Date.parse('2027-02-10T00:00:00Z'),
+      Date.parse('2027-06-01T00:00:00Z'),
+    ];
+
+    expect(
+      listOccurrences(moveStartToNextOccurrence(schedule, from), 0, to),
+    ).toEqual(listOccurrences(schedule, from, to));
+  },
+);

@@ -1,0 +1,59 @@
+import type { Channel, Contact } from '../../services/api/types';
+import { getLocalTime, MINUTE_MS } from '../time';
+
+export const CALLING_HOURS = { start: '07:00', end: '22:00' };
+
+export type AddressKind = 'phone' | 'email';
+
+export function getAddressKind(channel: Channel): AddressKind | null {
+  if (channel === 'push') {
+    return null;
+  }
+  return channel === 'email' ? 'email' : 'phone';
+}
+
+/** Push reaches only the owner. */
+export function listRecipientChannels(
+  channels: Channel[],
+  isOwner: boolean,
+): Channel[] {
+  return channels.filter(channel => isOwner || channel !== 'push');
+}
+
+export function getStepTime(
+  startAt: number,
+  stepIndex: number,
+  escalationMinutes: number,
+): number {
+  return startAt + stepIndex * escalationMinutes * MINUTE_MS;
+}
+
+export function isOutsideCallingHours(
+  instant: number,
+  timeZone: string,
+): boolean {
+  const time = getLocalTime(instant, timeZone);
+  return time < CALLING_HOURS.start || time >= CALLING_HOURS.end;
+}
+
+/** Returns the first kind of address that `channels` need and `person` lacks. */
+export function findMissingAddressKind(
+  person: Pick<Contact, AddressKind>,
+  channels: Channel[],
+): AddressKind | null {
+  return (
+    channels
+      .map(getAddressKind)
+      .find(kind => kind !== null && person[kind] === null) ?? null
+  );
+}
+
+export function isContactReachable(
+  contact: Contact,
+  channel: Channel,
+): boolean {
+  const kind = getAddressKind(channel);
+  return (
+    kind !== null && contact[kind] !== null && !contact[`is_${kind}_opted_out`]
+  );
+}

@@ -1,0 +1,57 @@
+import type { Occurrence, Reminder } from '../../services/api/types';
+import { findOccurrenceFrom, type Schedule } from '../recurrence';
+import { HOUR_MS, toIsoInstant } from '../time';
+
+/** The server logs an occurrence as missed instead of sending it later than this. */
+const MAX_LATENESS_MS = 2 * HOUR_MS;
+
+type ScheduleFields = Pick<Reminder, 'due_at' | 'time_zone' | 'repeat_rule'>;
+
+export function getReminderSchedule(reminder: ScheduleFields): Schedule {
+  return {
+    startAt: Date.parse(reminder.due_at),
+    timeZone: reminder.time_zone,
+    repeatRule: reminder.repeat_rule,
+  };
+}
+
+/** Predicts the `next_due_at` of a reminder that the server has not received yet. */
+export function findFirstDueTime(
+  reminder: ScheduleFields,
+  now: number,
+): string | null {
+  if (reminder.repeat_rule === null) {
+    return reminder.due_at;
+  }
+  const dueTime = findOccurrenceFrom(getReminderSchedule(reminder), now);
+  return dueTime === undefined ? null : toIsoInstant(dueTime);
+}
+
+/** Returns the first time that has not been sent, snoozed, skipped or acknowledged. Offline, it can be in the past. */
+export function findNextTime(
+  reminder: Reminder,
+  occurrences: Occurrence[],
+  now: number,
+): number | undefined {
+  if (reminder.next_due_at === null) {
+    return undefined;
+  }
+  let time: number | undefined = Date.parse(reminder.next_due_at);
+  if (reminder.repeat_rule !== null && time < now - MAX_LATENESS_MS) {
+    time = findOccurrenceFrom(
+      getReminderSchedule(reminder),
+      now - MAX_LATENESS_MS,
+    );
+  }
+  while (time !== undefined && hasOccurrenceAt(occurrences, time)) {
+    time = findOccurrenceFrom(getReminderSchedule(reminder), time + 1);
+  }
+  return time;
+}
+
+function hasOccurrenceAt(occurrences: Occurrence[], time: number): boolean {
+  const scheduledAt = toIsoInstant(time);
+  return occurrences.some(
+    occurrence => occurrence.scheduled_at === scheduledAt,
+  );
+}

@@ -1,0 +1,107 @@
+/**
+ * An instant is milliseconds since the Unix epoch, a date is `YYYY-MM-DD` and a time is `HH:mm`.
+ * A wall-clock value is a local date and time encoded as if it were UTC.
+ * Without a `timeZone` argument, a function uses the phone's zone.
+ */
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+const offsetsByZoneAndDay = new Map<string, number>();
+
+function computeOffsetMs(instant: number, timeZone: string): number {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  const [month = 1, day, year = 0, hour = 0, minute] = formatter
+    .format(instant)
+    .split(/\D+/)
+    .map(Number);
+  return (
+    Date.UTC(year, month - 1, day, hour % 24, minute) - floorToMinute(instant)
+  );
+}
+
+function getMidnightOffsetMs(dayIndex: number, timeZone: string): number {
+  const key = `${timeZone}:${dayIndex}`;
+  const offsetMs =
+    offsetsByZoneAndDay.get(key) ??
+    computeOffsetMs(dayIndex * DAY_MS, timeZone);
+  offsetsByZoneAndDay.set(key, offsetMs);
+  return offsetMs;
+}
+
+export function getOffsetMs(instant: number, timeZone?: string): number {
+  if (!timeZone) {
+    return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+  }
+  // Intl is slow on Hermes, so only a day on which the offset changes is computed per instant.
+  const dayIndex = Math.floor(instant / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(dayIndex, timeZone);
+  return offsetMs === getMidnightOffsetMs(dayIndex + 1, timeZone)
+    ? offsetMs
+    : computeOffsetMs(instant, timeZone);
+}
+
+export function toWallClock(instant: number, timeZone?: string): number {
+  return instant + getOffsetMs(instant, timeZone);
+}
+
+/** A time in a daylight-saving gap moves forward; a repeated time resolves to its first instant. */
+export function fromWallClock(wallClock: number, timeZone?: string): number {
+  const withEarlierOffset =
+    wallClock - getOffsetMs(wallClock - DAY_MS, timeZone);
+  const withLaterOffset = wallClock - getOffsetMs(wallClock + DAY_MS, timeZone);
+  return (
+    [withEarlierOffset, withLaterOffset].find(
+      instant => toWallClock(instant, timeZone) === wallClock,
+    ) ?? withEarlierOffset
+  );
+}
+
+export function getLocalDate(instant: number, timeZone?: string): string {
+  return new Date(toWallClock(instant, timeZone)).toISOString().slice(0, 10);
+}
+
+export function getLocalTime(instant: number, timeZone?: string): string {
+  return new Date(toWallClock(instant, timeZone)).toISOString().slice(11, 16);
+}
+
+export function combineDateAndTime(
+  date: string,
+  time: string,
+  timeZone?: string,
+): number {
+  return fromWallClock(Date.parse(`${date}T${time}:00Z`), timeZone);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function floorToMinute(instant: number): number {
+  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Formats `instant` in whole seconds as the server does, so that equal instants compare equal as text. */
+export function toIsoInstant(instant: number): string {
+  return `${new Date(instant).toISOString().slice(0, 19)}Z`;
+}

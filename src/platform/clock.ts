@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns milliseconds since the Unix epoch. */
+  now(): number;
+}

@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+import type { Clock } from './clock';
+import type { CredentialStore } from './credentialStore';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { Device } from './device';
+import type { Network } from './network';
+import type { KeyValueStorage } from './storage';
+
+/** Every native capability that the app uses. The entry point supplies the implementations. */
+export interface PlatformServices {
+  apiUrl: string;
+  clock: Clock;
+  credentialStore: CredentialStore;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  device: Device;
+  network: Network;
+  storage: KeyValueStorage;
+}

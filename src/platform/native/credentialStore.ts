@@ -1,0 +1,21 @@
+import * as Keychain from 'react-native-keychain';
+import type { CredentialStore } from '../credentialStore';
+
+const service = 'app.belfry.session';
+
+export const credentialStore: CredentialStore = {
+  async readCredentials() {
+    const entry = await Keychain.getGenericPassword({ service });
+    return entry ? { userId: entry.username, token: entry.password } : null;
+  },
+  async writeCredentials({ userId, token }) {
+    // A notification's buttons need the token while the phone is locked.
+    await Keychain.setGenericPassword(userId, token, {
+      service,
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  },
+  async deleteCredentials() {
+    await Keychain.resetGenericPassword({ service });
+  },
+};

@@ -1,0 +1,18 @@
+import { Platform } from 'react-native';
+import {
+  getCountry,
+  getCurrencies,
+  getLocales,
+  getTimeZone,
+  uses24HourClock,
+} from 'react-native-localize';
+import type { Device } from '../device';
+
+export const device: Device = {
+  name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  locale: getLocales()[0]?.languageTag ?? 'en',
+  region: getCountry(),
+  currency: getCurrencies()[0] ?? 'USD',
+  uses24HourClock: uses24HourClock(),
+  getTimeZone,
+};

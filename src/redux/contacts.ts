@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareText } from '../text/search';
+import { createEntitySelectors } from './entitySelectors';
+import { createEntityWrites } from './entityWrites';
+
+export const contactSelectors = createEntitySelectors('contacts');
+
+export const selectSortedContacts = createSelector(
+  [contactSelectors.selectAll],
+  contacts =>
+    [...contacts].sort((first, second) => compareText(first.name, second.name)),
+);
+
+export const selectContactsById = createSelector(
+  [contactSelectors.selectAll],
+  contacts => new Map(contacts.map(contact => [contact.id, contact])),
+);
+
+export const {
+  createRecord: createContact,
+  updateRecord: updateContact,
+  deleteRecord: deleteContact,
+} = createEntityWrites({
+  selectors: contactSelectors,
+  path: '/contacts',
+  buildRecord: body => ({
+    phone: null,
+    email: null,
+    ...body,
+    is_phone_opted_out: false,
+    is_email_opted_out: false,
+  }),
+  getLabel: contact => contact.name,
+});

@@ -1,0 +1,84 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { EntityName, EntityRecord } from '../services/api/types';
+import {
+  getChunkKey,
+  TableBuilder,
+  type CachedRecord,
+  type Chunk,
+} from '../services/sync/tables';
+import type { RecordChange } from '../services/sync/writes';
+import type { RootState } from './store';
+
+export interface EntitySelectors<Entity extends EntityName> {
+  entity: Entity;
+  /** Returns the records in no particular order. An unchanged record keeps its identity. */
+  selectAll(state: RootState): EntityRecord<Entity>[];
+  selectById(
+    state: RootState,
+    id: string | null | undefined,
+  ): EntityRecord<Entity> | undefined;
+}
+
+const applyChange = weakMapMemoize(
+  (
+    change: RecordChange,
+    record: CachedRecord | undefined,
+  ): CachedRecord | undefined => {
+    switch (change.kind) {
+      case 'create':
+        return change.record;
+      case 'update':
+        return record && { ...record, ...change.fields };
+      case 'delete':
+        return undefined;
+    }
+  },
+);
+
+const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
+
+/** Creates selectors for the server's records with the queued writes applied. Call it once per entity. */
+export function createEntitySelectors<Entity extends EntityName>(
+  entity: Entity,
+): EntitySelectors<Entity> {
+  const selectChanges = createSelector(
+    [(state: RootState) => state.cache.writes],
+    writes =>
+      writes
+        .flatMap(write => write.changes)
+        .filter(change => change.entity === entity),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: shallowEqual },
+    },
+  );
+  const selectTable = createSelector(
+    [(state: RootState) => state.cache.tables[entity], selectChanges],
+    (table, changes) => {
+      const builder = new TableBuilder(table);
+      for (const change of changes) {
+        builder.setRecord(
+          change.id,
+          applyChange(change, builder.getRecord(change.id)),
+        );
+      }
+      return builder.table;
+    },
+  );
+  return {
+    entity,
+    selectAll: createSelector(
+      [selectTable],
+      table =>
+        ([] as CachedRecord[]).concat(
+          ...Object.values(table).map(chunk => listChunkRecords(chunk)),
+        ) as EntityRecord<Entity>[],
+    ),
+    selectById: (state, id) =>
+      id
+        ? (selectTable(state)[getChunkKey(id)]?.[id] as
+            EntityRecord<Entity> | undefined)
+        : undefined,
+  };
+}

@@ -1,0 +1,45 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../domain/collections';
+import { findFirstDueTime } from '../domain/reminders/schedule';
+import { createEntitySelectors } from './entitySelectors';
+import { createEntityWrites } from './entityWrites';
+
+export const REMINDER_DEFAULTS = {
+  body: null,
+  repeat_rule: null,
+  escalation_minutes: 10,
+  recipient_ids: [],
+  includes_owner: true,
+  is_one_acknowledgement_enough: false,
+  is_urgent: false,
+  source_kind: null,
+  source_id: null,
+};
+
+const SCHEDULE_FIELDS = ['due_at', 'time_zone', 'repeat_rule'];
+
+export const reminderSelectors = createEntitySelectors('reminders');
+
+/** Groups reminders by the record, such as a task or a bill, that they are attached to. */
+export const selectRemindersBySourceId = createSelector(
+  [reminderSelectors.selectAll],
+  reminders => groupBy(reminders, reminder => reminder.source_id),
+);
+
+export const {
+  createRecord: createReminder,
+  updateRecord: updateReminder,
+  deleteRecord: deleteReminder,
+} = createEntityWrites({
+  selectors: reminderSelectors,
+  path: '/reminders',
+  buildRecord(body, now) {
+    const reminder = { ...REMINDER_DEFAULTS, ...body };
+    return { ...reminder, next_due_at: findFirstDueTime(reminder, now) };
+  },
+  deriveFields: (reminder, changedFields, now) =>
+    SCHEDULE_FIELDS.some(name => name in changedFields)
+      ? { next_due_at: findFirstDueTime(reminder, now) }
+      : {},
+  getLabel: reminder => reminder.title,
+});

@@ -1,0 +1,41 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { PlatformServices } from '../platform';
+import { ApiClient } from '../services/api/ApiClient';
+import { AccountSync } from '../services/sync/AccountSync';
+import { connectionChanged } from '../services/sync/connectionSlice';
+import { configureLocale } from '../text/locale';
+import { loadPreferences } from './preferences';
+import { endSession, restoreSession } from './session';
+import { createStore, type AppStore, type ThunkServices } from './store';
+
+export class Services implements ThunkServices {
+  readonly platform: PlatformServices;
+  readonly store: AppStore;
+  readonly api: ApiClient;
+  readonly accountSync: AccountSync;
+  /** Resolves once the preferences, the session and its cache are loaded. */
+  readonly ready: Promise<void>;
+
+  constructor(platform: PlatformServices) {
+    configureLocale(platform.device);
+    this.platform = platform;
+    this.store = createStore(this);
+    const { dispatch } = this.store;
+    // After a 401 the cache stays, so that its queued writes are sent when the same account signs in again.
+    this.api = new ApiClient(platform.apiUrl, () =>
+      dispatch(endSession({ deletesCache: false })),
+    );
+    this.accountSync = new AccountSync(this.store, this.api, platform.storage);
+    platform.network.addConnectivityListener(isOnline =>
+      dispatch(connectionChanged({ isOnline })),
+    );
+    this.ready = dispatch(loadPreferences()).then(() =>
+      dispatch(restoreSession()),
+    );
+  }
+}
+
+/** Returns the one instance per process, which the user interface and background tasks share. */
+export const getServices = weakMapMemoize(
+  (platform: PlatformServices) => new Services(platform),
+);

@@ -1,0 +1,68 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Credentials } from '../platform/credentialStore';
+import type { AppThunk } from './store';
+
+interface SessionState {
+  isRestored: boolean;
+  userId: string | null;
+}
+
+const initialState: SessionState = { isRestored: false, userId: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    userChanged: (_state, action: PayloadAction<string | null>) => ({
+      isRestored: true,
+      userId: action.payload,
+    }),
+  },
+});
+
+const { userChanged } = sessionSlice.actions;
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform, api, accountSync }) => {
+    const credentials = await platform.credentialStore.readCredentials();
+    if (credentials) {
+      api.token = credentials.token;
+      await accountSync.start(credentials.userId);
+    }
+    dispatch(userChanged(credentials?.userId ?? null));
+  };
+}
+
+export function startSession(
+  credentials: Credentials,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform }) => {
+    await platform.credentialStore.writeCredentials(credentials);
+    await dispatch(restoreSession());
+  };
+}
+
+/** Ends the session on this device only. */
+export function endSession(options: {
+  deletesCache: boolean;
+}): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform, api, accountSync }) => {
+    api.token = null;
+    dispatch(userChanged(null));
+    await Promise.all([
+      accountSync.stop(options),
+      platform.credentialStore.deleteCredentials(),
+    ]);
+  };
+}
+
+/** Revokes the session if the server is reachable, and removes the account's data from the device. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    const revocation = Promise.allSettled([
+      api.call('delete', '/auth/session', {}),
+    ]);
+    await dispatch(endSession({ deletesCache: true }));
+    await revocation;
+  };
+}

@@ -1,0 +1,41 @@
+import { ApiError } from './ApiError';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  address_in_use: 'Another Belfry account already uses this.',
+  address_required: 'Add a phone number or an e-mail address.',
+  blocked_number: 'Belfry can’t send to this number.',
+  channel_unavailable: 'That way of sending isn’t available on this server.',
+  contact_in_use:
+    'This person has upcoming reminders. Remove them there first.',
+  duplicate_contact: 'You already have a contact with these details.',
+  email_not_verified: 'Verify your e-mail address first.',
+  expired_code: 'That code has expired. Ask for a new one.',
+  incorrect_code: 'That code isn’t right. Check it and try again.',
+  invalid_email: 'That doesn’t look like an e-mail address.',
+  invalid_phone:
+    'Check the number. For another country, start with its code, like +44.',
+  invalid_repeat_rule: 'This repeat would never happen. Check its end date.',
+  network_error:
+    'Belfry can’t be reached. Check your connection and try again.',
+  not_found: 'This was deleted, or is no longer shared with you.',
+  phone_not_verified: 'Verify your phone number first.',
+  push_only_for_contacts:
+    'Notifications only reach you. Add a text, call or e-mail for the others.',
+  rate_limited: 'Too many tries. Wait a little and try again.',
+  recipient_required: 'Choose at least one person.',
+  send_failed: 'The message couldn’t be sent. Try again in a moment.',
+  snooze_past_next_occurrence:
+    'It repeats before then. Choose an earlier time.',
+  unknown_occurrence: 'This reminder was moved on another device.',
+};
+
+/** Returns the sentence that the user sees for an API error code. */
+export function getErrorCodeMessage(code: string): string {
+  return MESSAGES_BY_CODE[code] ?? 'Something went wrong. Please try again.';
+}
+
+export function getErrorMessage(error: unknown): string {
+  return getErrorCodeMessage(
+    error instanceof ApiError ? error.code : 'unknown',
+  );
+}

@@ -1,0 +1,73 @@
+import type { KeyValueStorage } from '../../platform/storage';
+import type { EntityName } from '../api/types';
+import { EMPTY_CACHE, type CacheState } from './cacheSlice';
+import { DocumentStorage } from './DocumentStorage';
+import type { Chunk, Tables } from './tables';
+
+const FORMAT_VERSION = 1;
+const METADATA_NAME = 'metadata';
+
+/** Stores one account's cache as one document per chunk, plus one for the cursor and the write queue. */
+export class CacheStorage {
+  private readonly documents: DocumentStorage;
+  private storedCache = EMPTY_CACHE;
+  private latestCache = EMPTY_CACHE;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(storage: KeyValueStorage, userId: string) {
+    this.documents = new DocumentStorage(
+      storage,
+      `cache:${userId}:v${FORMAT_VERSION}:`,
+    );
+  }
+
+  async loadCache(): Promise<CacheState> {
+    const documents = await this.documents.readDocuments();
+    const metadata = documents.get(METADATA_NAME) as
+      Omit<CacheState, 'tables'> | undefined;
+    documents.delete(METADATA_NAME);
+    const tables: Tables = {};
+    for (const [name, chunk] of documents) {
+      const [entity, chunkKey] = name.split(':') as [EntityName, string];
+      (tables[entity] ??= {})[chunkKey] = chunk as Chunk;
+    }
+    this.storedCache = { ...EMPTY_CACHE, ...metadata, tables };
+    return this.storedCache;
+  }
+
+  /** Resolves once `cache` or a later state is stored. Calls during a write are combined. */
+  saveCache(cache: CacheState): Promise<void> {
+    this.latestCache = cache;
+    const write = this.lastWrite.then(() =>
+      this.writeChanges(this.latestCache),
+    );
+    this.lastWrite = Promise.allSettled([write]);
+    return write;
+  }
+
+  async deleteCache(): Promise<void> {
+    await this.lastWrite;
+    await this.documents.deleteDocuments();
+  }
+
+  private async writeChanges(cache: CacheState): Promise<void> {
+    if (cache === this.storedCache) {
+      return;
+    }
+    const { tables, ...metadata } = cache;
+    const documents = new Map<string, unknown>();
+    for (const [entity, table] of Object.entries(tables)) {
+      for (const [chunkKey, chunk] of Object.entries(table)) {
+        if (
+          chunk !== this.storedCache.tables[entity as EntityName]?.[chunkKey]
+        ) {
+          documents.set(`${entity}:${chunkKey}`, chunk);
+        }
+      }
+    }
+    // Last, so that an interrupted write leaves the cursor behind the records, which are then pulled again.
+    documents.set(METADATA_NAME, metadata);
+    await this.documents.writeDocuments(documents);
+    this.storedCache = cache;
+  }
+}

@@ -1,0 +1,89 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Channel, EntityName, Schemas } from '../api/types';
+import { TableBuilder, type Tables } from './tables';
+import { removeObsoleteRejections, removeWrite, type Write } from './writes';
+
+export interface CacheState {
+  /** The server's version of every record. Selectors apply `writes` on top of it. */
+  tables: Tables;
+  writes: Write[];
+  cursor: number;
+  hasSynced: boolean;
+  availableChannels: Channel[];
+}
+
+export const EMPTY_CACHE: CacheState = {
+  tables: {},
+  writes: [],
+  cursor: 0,
+  hasSynced: false,
+  availableChannels: ['push'],
+};
+
+function releaseHeldWrite(state: CacheState): void {
+  const heldWrite = state.writes.find(write => write.status === 'held');
+  if (heldWrite) {
+    heldWrite.status = 'pending';
+    state.writes = removeObsoleteRejections(state.writes, heldWrite);
+  }
+}
+
+export const cacheSlice = createSlice({
+  name: 'cache',
+  initialState: EMPTY_CACHE,
+  reducers: {
+    cacheReplaced: (_state, action: PayloadAction<CacheState>) =>
+      action.payload,
+    cursorInvalidated(state) {
+      // Emptied instead of removed, so that the stored chunks are overwritten.
+      for (const table of Object.values(state.tables)) {
+        Object.keys(table).forEach(chunkKey => (table[chunkKey] = {}));
+      }
+      state.cursor = 0;
+      state.hasSynced = false;
+    },
+    pageReceived(state, { payload: page }: PayloadAction<Schemas['SyncPage']>) {
+      const tables = original(state.tables);
+      for (const [entity, changes] of Object.entries(page.changes)) {
+        const builder = new TableBuilder(tables?.[entity as EntityName]);
+        changes.records.forEach(record => builder.setRecord(record.id, record));
+        changes.deleted_ids.forEach(id => builder.setRecord(id, undefined));
+        state.tables[entity as EntityName] = builder.table;
+      }
+      state.cursor = page.cursor;
+      state.availableChannels = page.available_channels;
+      if (!page.has_more) {
+        state.hasSynced = true;
+        state.writes = state.writes.filter(write => write.status !== 'sent');
+      }
+    },
+    writeQueued(state, action: PayloadAction<Write>) {
+      releaseHeldWrite(state);
+      state.writes.push(action.payload);
+    },
+    writeUpdated(
+      state,
+      action: PayloadAction<Pick<Write, 'id'> & Partial<Write>>,
+    ) {
+      state.writes = state.writes.map(write =>
+        write.id === action.payload.id
+          ? { ...write, ...action.payload }
+          : write,
+      );
+    },
+    writeDiscarded(state, action: PayloadAction<string>) {
+      state.writes = removeWrite(state.writes, action.payload);
+    },
+    heldWriteReleased: releaseHeldWrite,
+  },
+});
+
+export const {
+  cacheReplaced,
+  cursorInvalidated,
+  heldWriteReleased,
+  pageReceived,
+  writeDiscarded,
+  writeQueued,
+  writeUpdated,
+} = cacheSlice.actions;

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface ConnectionState {
+  isOnline: boolean;
+  hasSyncFailed: boolean;
+  hasStorageFailed: boolean;
+}
+
+const initialState: ConnectionState = {
+  isOnline: true,
+  hasSyncFailed: false,
+  hasStorageFailed: false,
+};
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    connectionChanged(state, action: PayloadAction<Partial<ConnectionState>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const { connectionChanged } = connectionSlice.actions;

@@ -1,0 +1,38 @@
+import { createStore, type AppStore, type ThunkServices } from '../redux/store';
+import type { EntityName, EntityRecord, Schemas } from '../services/api/types';
+import { pageReceived } from '../services/sync/cacheSlice';
+
+/** A Friday morning in London, the time zone of the Jest run. */
+export const TEST_NOW = Date.parse('2027-01-08T09:00:00Z');
+
+type RecordsByEntity = { [Entity in EntityName]?: EntityRecord<Entity>[] };
+
+export function buildSyncPage(
+  recordsByEntity: RecordsByEntity = {},
+  fields: Partial<Schemas['SyncPage']> = {},
+): Schemas['SyncPage'] {
+  const changes = Object.fromEntries(
+    Object.entries(recordsByEntity).map(([entity, records]) => [
+      entity,
+      { records, deleted_ids: [] },
+    ]),
+  );
+  return {
+    changes,
+    cursor: 1,
+    has_more: false,
+    available_channels: ['push', 'sms', 'whatsapp', 'email', 'voice'],
+    ...fields,
+  };
+}
+
+/** Creates a store that has synced `recordsByEntity`. Its writes stay in the queue. */
+export function createTestStore(
+  recordsByEntity: RecordsByEntity = {},
+): AppStore {
+  const store = createStore({
+    platform: { clock: { now: () => TEST_NOW } },
+  } as ThunkServices);
+  store.dispatch(pageReceived(buildSyncPage(recordsByEntity)));
+  return store;
+}

@@ -1,0 +1,94 @@
+import { addDays, getLocalDate, getLocalTime } from '../domain/time';
+import { localeSettings } from './locale';
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatWallClock(
+  wallClock: number,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const key = localeSettings.locale + JSON.stringify(options);
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(localeSettings.locale, {
+      ...options,
+      timeZone: 'UTC',
+    });
+  formatters.set(key, formatter);
+  return formatter.format(wallClock);
+}
+
+/** Formats a `YYYY-MM-DD` date, by default as "Fri 8 Jan". */
+export function formatDate(
+  date: string,
+  options: Intl.DateTimeFormatOptions = {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  },
+): string {
+  return formatWallClock(Date.parse(date), options);
+}
+
+/** Formats an `HH:mm` time on the phone's 12-hour or 24-hour clock. */
+export function formatClockTime(time: string): string {
+  const options: Intl.DateTimeFormatOptions = localeSettings.uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  return formatWallClock(Date.parse(`1970-01-01T${time}:00Z`), options);
+}
+
+/** Formats an instant, given in milliseconds or as ISO text, as a time of day. */
+export function formatTime(
+  instant: number | string,
+  timeZone?: string,
+): string {
+  return formatClockTime(getLocalTime(new Date(instant).getTime(), timeZone));
+}
+
+/** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not the current one. */
+export function formatRelativeDate(date: string, today: string): string {
+  const names = {
+    [addDays(today, -1)]: 'Yesterday',
+    [today]: 'Today',
+    [addDays(today, 1)]: 'Tomorrow',
+  };
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return (
+    names[date] ??
+    formatDate(
+      date,
+      isThisYear
+        ? undefined
+        : { day: 'numeric', month: 'short', year: 'numeric' },
+    )
+  );
+}
+
+/** Returns text such as "Tomorrow, 09:00". */
+export function formatDateAndTime(instant: number, now: number): string {
+  return `${formatRelativeDate(getLocalDate(instant), getLocalDate(now))}, ${formatTime(instant)}`;
+}
+
+/** `weekdayIndex` is 0 for Monday. */
+export function formatWeekday(
+  weekdayIndex: number,
+  weekday: 'long' | 'short' | 'narrow',
+): string {
+  const monday = '2024-01-01';
+  return formatDate(addDays(monday, weekdayIndex), { weekday });
+}
+
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Returns the city of an IANA zone, such as "New York". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

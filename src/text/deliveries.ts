@@ -1,0 +1,175 @@
+// The delivery log in the user's words.
+import type { Delivery } from '../domain/reminders/occurrences';
+import { MINUTE_MS } from '../domain/time';
+import type {
+  Channel,
+  Contact,
+  Occurrence,
+  Reminder,
+  Schemas,
+} from '../services/api/types';
+import { formatDuration, formatTime } from './dates';
+import { formatNames } from './phrases';
+
+type Attempt = Schemas['AttemptRecord'];
+
+export const CHANNEL_TEXTS: Record<
+  Channel,
+  { name: string; shortName: string; past: string; future: string }
+> = {
+  push: {
+    name: 'Notification',
+    shortName: 'Notification',
+    past: 'notified',
+    future: 'Notifies',
+  },
+  sms: {
+    name: 'Text message',
+    shortName: 'Text',
+    past: 'texted',
+    future: 'Texts',
+  },
+  whatsapp: {
+    name: 'WhatsApp',
+    shortName: 'WhatsApp',
+    past: 'messaged',
+    future: 'WhatsApp',
+  },
+  email: {
+    name: 'E-mail',
+    shortName: 'E-mail',
+    past: 'e-mailed',
+    future: 'E-mails',
+  },
+  voice: {
+    name: 'Phone call',
+    shortName: 'Call',
+    past: 'called',
+    future: 'Calls',
+  },
+};
+
+const REASON_TEXTS: Record<
+  Schemas['SkipReason'] | Schemas['FailureReason'],
+  string
+> = {
+  no_address: 'Skipped: no number or address for this',
+  opted_out: 'Skipped: opted out',
+  outside_calling_hours: 'Skipped: no calls at night',
+  channel_unavailable: 'Skipped: not available on this server',
+  blocked_number: 'Skipped: Belfry can’t send to this number',
+  daily_quota: 'Skipped: your daily limit was reached',
+  recipient_limit: 'Skipped: too many messages to them this hour',
+  timeout: 'May not have arrived',
+  gateway_unavailable: 'Couldn’t be sent',
+  rejected: 'Couldn’t be delivered',
+  busy: 'Line busy',
+  no_answer: 'Not answered',
+};
+
+const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
+  app: 'Marked done',
+  reply: 'Replied DONE',
+  link: 'Tapped the link',
+  keypad: 'Pressed 1 during the call',
+};
+
+export function describeAttempt(attempt: Attempt): string {
+  const reason = attempt.skip_reason ?? attempt.failure_reason;
+  if (reason) {
+    return REASON_TEXTS[reason];
+  }
+  const isCall = attempt.channel === 'voice';
+  switch (attempt.result) {
+    case 'sending':
+      return isCall ? 'Calling…' : 'Sending…';
+    case 'queued':
+      return isCall ? 'Call placed' : 'Sent';
+    case 'delivered':
+      return isCall ? 'Answered' : 'Delivered, no reply';
+    default:
+      return isCall ? 'Answered' : 'Delivered';
+  }
+}
+
+export function describeAcknowledgement(
+  delivery: Delivery | undefined,
+): string {
+  return METHOD_TEXTS[delivery?.acknowledgement_method ?? 'app'];
+}
+
+/** Returns "for Dad", or null for a reminder that only the owner gets. */
+export function describeRecipients(
+  reminder: Reminder,
+  contactsById: Map<string, Contact>,
+): string | null {
+  const names = reminder.recipient_ids.flatMap(
+    id => contactsById.get(id)?.name ?? [],
+  );
+  return names.length === 0
+    ? null
+    : `for ${formatNames(reminder.includes_owner ? ['you', ...names] : names)}`;
+}
+
+/** Returns text such as "texted at 09:00", or null if nothing has gone out. */
+export function describeLastSend(occurrence: Occurrence): string | null {
+  const [attempt] = occurrence.deliveries
+    .flatMap(delivery => delivery.attempts)
+    .filter(wasAttemptSent)
+    .sort(
+      (first, second) =>
+        Date.parse(second.attempted_at) - Date.parse(first.attempted_at),
+    );
+  return attempt
+    ? `${CHANNEL_TEXTS[attempt.channel].past} at ${formatTime(attempt.attempted_at)}`
+    : null;
+}
+
+/** Returns text such as "Calls in 3 min". */
+export function describeNextStep(occurrence: Occurrence, now: number): string {
+  const [step] = occurrence.deliveries
+    .flatMap(({ due_at, next_channel }) =>
+      due_at && next_channel
+        ? { dueAt: Date.parse(due_at), channel: next_channel }
+        : [],
+    )
+    .sort((first, second) => first.dueAt - second.dueAt);
+  if (!step) {
+    return 'Waiting';
+  }
+  const minutes = Math.floor((step.dueAt - now) / MINUTE_MS);
+  return `${CHANNEL_TEXTS[step.channel].future} ${minutes > 0 ? `in ${formatDuration(minutes)}` : 'now'}`;
+}
+
+/** Summarises an occurrence in one line. */
+export function describeOutcome(occurrence: Occurrence): string {
+  const deliveries = occurrence.deliveries.filter(
+    delivery => delivery.status !== 'cancelled',
+  );
+  const confirmations = deliveries.filter(
+    delivery => delivery.status === 'acknowledged',
+  );
+  if (deliveries.length > 1 && confirmations.length > 0) {
+    return `${confirmations.length} of ${deliveries.length} confirmed`;
+  }
+  if (occurrence.acknowledged_at) {
+    return `${describeAcknowledgement(confirmations[0])} at ${formatTime(occurrence.acknowledged_at)}`;
+  }
+  const attempt = deliveries[0]?.attempts.at(-1);
+  if (!attempt) {
+    return occurrence.status === 'missed'
+      ? 'It was too late to send'
+      : `Due at ${formatTime(occurrence.scheduled_at)}`;
+  }
+  return deliveries.length > 1
+    ? 'Nobody has confirmed'
+    : `${CHANNEL_TEXTS[attempt.channel].shortName} · ${describeAttempt(attempt)}`;
+}
+
+function wasAttemptSent({ skip_reason, failure_reason }: Attempt): boolean {
+  return (
+    !skip_reason &&
+    failure_reason !== 'rejected' &&
+    failure_reason !== 'gateway_unavailable'
+  );
+}

@@ -1,0 +1,34 @@
+const MAX_LISTED_NAMES = 3;
+
+/** Returns "Ana", "Ana and Sam", or "Ana, Sam and 4 others". */
+export function formatNames(names: string[]): string {
+  const parts =
+    names.length > MAX_LISTED_NAMES
+      ? [
+          ...names.slice(0, MAX_LISTED_NAMES - 1),
+          `${names.length - MAX_LISTED_NAMES + 1} others`,
+        ]
+      : names;
+  return [parts.slice(0, -1).join(', '), parts.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts of a caption with a middle dot. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
