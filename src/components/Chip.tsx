@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ChipProps {
+  label: string;
+  tone?: ToneName;
+  icon?: IconComponent;
+  isSelected?: boolean;
+}
+
+export function Chip({ label, tone = 'neutral', icon, isSelected }: ChipProps) {
+  const { tones } = useTheme();
+  const color = isSelected ? 'onStrong' : tone;
+  return (
+    <View
+      style={[
+        styles.chip,
+        {
+          backgroundColor: isSelected ? tones.accent.strong : tones[tone].tint,
+        },
+      ]}
+    >
+      {icon && <Icon icon={icon} size={14} color={color} />}
+      <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A chip with a full-height touch target. With `isSelected` it is a checkbox. */
+export function ChipButton({
+  onPress,
+  accessibilityLabel,
+  ...chip
+}: ChipProps & { accessibilityLabel?: string; onPress(): void }) {
+  return (
+    <Touchable
+      label={accessibilityLabel ?? chip.label}
+      role={chip.isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={chip.isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <Chip {...chip} />
+    </Touchable>
+  );
+}
+
+/** A wrapping row of `ChipButton`s, whose touch targets supply the vertical spacing. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    maxWidth: '100%',
+    paddingHorizontal: 11,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+  },
+  label: { flexShrink: 1 },
+  touchTarget: {
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,73 @@
+import { Modal, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createStyles, GUTTER, RADII } from '../theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before an action that cannot be undone. It is open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.backdrop}>
+        <Card style={styles.dialog}>
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+          <Button
+            isCompact
+            variant="danger"
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+          <Button
+            isCompact
+            variant="secondary"
+            label={cancelLabel}
+            onPress={onCancel}
+          />
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GUTTER,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    padding: 24,
+    borderRadius: RADII.hero,
+  },
+}));

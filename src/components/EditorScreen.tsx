@@ -1,0 +1,105 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { PlainHeader } from './Headers';
+import { IconButton } from './IconButton';
+import { Screen, ScrollArea } from './Screen';
+import { FieldError } from './TextField';
+
+interface EditorScreenProps<Values extends FieldValues> {
+  title: string;
+  saveLabel: string;
+  form: UseFormReturn<Values>;
+  /** Receives valid values. The editor then closes, unless this returns false. */
+  onSave(values: Values): boolean | void;
+  /** The editor then closes, unless this returns false. */
+  onDelete?(): boolean | void;
+  children: ReactNode;
+}
+
+/** The frame of every editor: a pinned Save that ignores a second tap, and a prompt before discarding edits. */
+export function EditorScreen<Values extends FieldValues>({
+  title,
+  saveLabel,
+  form,
+  onSave,
+  onDelete,
+  children,
+}: EditorScreenProps<Values>) {
+  const navigation = useNavigation();
+  const isFinishedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+
+  usePreventRemove(form.formState.isDirty, ({ data }) => {
+    if (isFinishedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  function finishEditing(applyChange: () => boolean | void): void {
+    if (!isFinishedRef.current && applyChange() !== false) {
+      isFinishedRef.current = true;
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FieldError
+            message={
+              hasErrors ? 'Something above needs another look.' : undefined
+            }
+          />
+          <Button
+            label={saveLabel}
+            onPress={() =>
+              form.handleSubmit(values => finishEditing(() => onSave(values)))()
+            }
+          />
+        </>
+      }
+    >
+      <PlainHeader
+        isModal
+        title={title}
+        actions={
+          onDelete && (
+            <IconButton
+              icon={Trash}
+              label="Delete"
+              onPress={() => finishEditing(onDelete)}
+            />
+          )
+        }
+      />
+      <ScrollArea isForm>{children}</ScrollArea>
+      {blockedAction && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you changed here hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

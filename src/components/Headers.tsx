@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const OVERLAP = 24;
+const LONG_TITLE_LENGTH = 40;
+
+interface HeaderProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+}
+
+/** `isModal` shows a close icon instead of a back arrow. */
+export function BackButton({ isModal }: { isModal?: boolean }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={isModal ? X : ChevronLeft}
+      label={isModal ? 'Close' : 'Back'}
+      onPress={navigation.goBack}
+    />
+  );
+}
+
+export function PlainHeader({
+  title,
+  actions,
+  isModal,
+}: HeaderProps & { isModal?: boolean }) {
+  const styles = useStyles();
+  return (
+    <Row style={[styles.plain, { paddingTop: useSafeAreaInsets().top + GAP }]}>
+      <BackButton isModal={isModal} />
+      <Text
+        role="heading"
+        variant="section"
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {actions}
+    </Row>
+  );
+}
+
+interface TintedHeaderProps extends HeaderProps {
+  subtitle?: string;
+  hasBackButton?: boolean;
+  /** A card or segmented control that overlaps the header's bottom edge. */
+  children?: ReactNode;
+}
+
+export function TintedHeader({
+  title,
+  subtitle,
+  actions,
+  hasBackButton,
+  children,
+}: TintedHeaderProps) {
+  const styles = useStyles();
+  const titles = (
+    <Column gap={2}>
+      <Text
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+  return (
+    <View style={styles.container}>
+      <Column
+        style={[
+          styles.tinted,
+          { paddingTop: useSafeAreaInsets().top + GAP },
+          Boolean(children) && styles.overlapped,
+        ]}
+      >
+        <Row wraps justify="space-between" gap={8}>
+          {hasBackButton ? <BackButton /> : titles}
+          <Row gap={10}>{actions}</Row>
+        </Row>
+        {hasBackButton && titles}
+      </Column>
+      {children ? <Column style={styles.overlapping}>{children}</Column> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  plain: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+  title: { flex: 1 },
+  container: { paddingBottom: GAP },
+  tinted: {
+    padding: GUTTER,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+    backgroundColor: tones.accent.tint,
+  },
+  overlapped: { paddingBottom: OVERLAP + 16 },
+  overlapping: { marginTop: -OVERLAP, paddingHorizontal: GUTTER },
+}));

@@ -1,0 +1,97 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const MIN_TITLE_WIDTH = 110;
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'disabled'
+> {
+  title: string;
+  subtitle?: string | null;
+  /** The current value of a setting, in the accent colour. */
+  value?: string;
+  leading?: ReactNode;
+  /** Wraps below the title when the row is too narrow. It must not be a control if the row has `onPress`. */
+  detail?: ReactNode;
+  /** Stays at the end of the row. It must not be a control if the row has `onPress`. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  leading,
+  detail,
+  trailing,
+  hasChevron,
+  ...touchableProps
+}: ListRowProps) {
+  const { textScale } = useTheme();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.content}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}
+        >
+          <Text variant="row" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="button" color="accent" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+        {detail}
+      </View>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+    </>
+  );
+  if (!touchableProps.onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      style={styles.row}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 6,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { groupBy } from '../domain/collections';
+import { GAP, GUTTER } from '../theme';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FirstSyncBoundary } from './FirstSyncBoundary';
+import { Column } from './Layout';
+import { useSyncedScrollProps } from './Screen';
+import { SectionHeader } from './SectionHeader';
+import { SyncBanner } from './SyncBanner';
+
+interface RecordListProps<Item extends object> {
+  /** A string is a section title. */
+  items: readonly (Item | string)[];
+  getKey(item: Item): string;
+  /** Rows are recycled, so a row must not keep state of its own. */
+  renderItem(item: Item): ReactElement;
+  emptyState: EmptyStateProps;
+  /** Scrolls with the list, without the side gutters. */
+  header?: ReactNode;
+  /** Content above the first item. */
+  children?: ReactNode;
+}
+
+/** Groups `items` in order of first appearance and puts each group's title before it. */
+export function insertSectionTitles<Item>(
+  items: Item[],
+  getSectionKey: (item: Item) => string,
+  formatTitle = (key: string) => key,
+): (Item | string)[] {
+  return [...groupBy(items, getSectionKey)].flatMap(([key, group]) => [
+    formatTitle(key),
+    ...group,
+  ]);
+}
+
+/** A virtualised list of synced records, with its loading, empty, error and offline states. */
+export function RecordList<Item extends object>({
+  items,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  children,
+}: RecordListProps<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
+      getItemType={item => typeof item}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {typeof item === 'string' ? (
+            <SectionHeader title={item} />
+          ) : (
+            renderItem(item)
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header}
+          <Column style={styles.gutters}>
+            <SyncBanner />
+            {children}
+            {/* Adds a gap below the content above, and none if there is no content. */}
+            <View />
+          </Column>
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.gutters}>
+          <FirstSyncBoundary>
+            <EmptyState {...emptyState} />
+          </FirstSyncBoundary>
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...useSyncedScrollProps()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gutters: { paddingHorizontal: GUTTER },
+  item: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+});

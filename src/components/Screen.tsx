@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useServices } from '../hooks/useServices';
+import { createStyles, GAP, GUTTER, useTheme } from '../theme';
+import { FLOATING_BUTTON_SIZE } from './FloatingButton';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The root of every screen. */
+export function Screen({ children, footer }: ScreenProps) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? GAP - bottomInset : 0}
+      style={styles.screen}
+    >
+      {children}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Returns the props of a scroll view that shows synced records: pull to refresh, and room for floating controls. */
+export function useSyncedScrollProps() {
+  const { accountSync } = useServices();
+  const color = useTheme().tones.accent.strong;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRecords(): Promise<void> {
+    setIsRefreshing(true);
+    await accountSync.syncNow();
+    setIsRefreshing(false);
+  }
+
+  return {
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshRecords}
+        tintColor={color}
+        colors={[color]}
+      />
+    ),
+    contentContainerStyle: {
+      paddingBottom: useBottomInset() + FLOATING_BUTTON_SIZE + 2 * GAP,
+    },
+  };
+}
+
+interface ScrollAreaProps {
+  /** Scrolls with the content, without the side gutters. */
+  header?: ReactNode;
+  /** A form has no pull to refresh and no floating controls. */
+  isForm?: boolean;
+  children: ReactNode;
+}
+
+export function ScrollArea({ header, isForm, children }: ScrollAreaProps) {
+  const styles = useStyles();
+  const syncedScrollProps = useSyncedScrollProps();
+  const formScrollProps = {
+    contentContainerStyle: { paddingBottom: useBottomInset() },
+  };
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...(isForm ? formScrollProps : syncedScrollProps)}
+    >
+      {header}
+      <View style={styles.content}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GAP },
+  content: { gap: GAP, paddingHorizontal: GUTTER },
+}));

@@ -1,0 +1,97 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { UNDO_TIMEOUT_MS } from '../redux/writeQueue';
+import {
+  createStyles,
+  GAP,
+  GUTTER,
+  RADII,
+  SHADOWS,
+  TAB_BAR,
+  TOUCH_TARGET,
+} from '../theme';
+import { FLOATING_BUTTON_SIZE } from './FloatingButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToastProps {
+  message: string;
+  /** Returns false if it is too late to undo. */
+  undo?: () => boolean | void;
+}
+
+export function showToast(message: string, undo?: ToastProps['undo']): void {
+  Toast.show({ type: 'message', props: { message, undo } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastContent({ message, undo }: ToastProps) {
+  const styles = useStyles();
+
+  function undoAction(): void {
+    if (undo?.() === false) {
+      showToast('That can’t be undone any more.');
+    } else {
+      Toast.hide();
+    }
+  }
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Text
+        variant="caption"
+        color="onStrong"
+        numberOfLines={3}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {undo && (
+        <Touchable label="Undo" onPress={undoAction} style={styles.action}>
+          <Text variant="button" color="onStrong">
+            Undo
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  message: ({ isVisible, props }) => isVisible && <ToastContent {...props} />,
+  success: () => null,
+};
+
+/** Positions toasts above the tab bar and beside the floating button. */
+export function ToastHost() {
+  const bottomOffset =
+    Math.max(useSafeAreaInsets().bottom, TAB_BAR.inset) + TAB_BAR.height + GAP;
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      visibilityTime={UNDO_TIMEOUT_MS}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: FLOATING_BUTTON_SIZE,
+    marginLeft: GUTTER,
+    marginRight: GUTTER + FLOATING_BUTTON_SIZE + GAP,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderRadius: RADII.button,
+    backgroundColor: colors.text,
+    boxShadow: SHADOWS.floating,
+  },
+  message: { flex: 1 },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+}));

@@ -1,0 +1,35 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import { Chip, type ChipProps } from '..';
+import type { Occurrence } from '../../services/api/types';
+import { describeLastSend, describeNextStep } from '../../text/deliveries';
+
+function getChipProps(occurrence: Occurrence, now: number): ChipProps {
+  switch (occurrence.status) {
+    case 'scheduled':
+      return { label: 'Snoozed', tone: 'warning', icon: AlarmClock };
+    case 'sending':
+      return { label: describeNextStep(occurrence, now), tone: 'warning' };
+    case 'acknowledged':
+      return { label: 'Confirmed', tone: 'green', icon: Check };
+    case 'exhausted':
+      return {
+        label: describeLastSend(occurrence) ? 'No answer' : 'Not sent',
+        tone: 'danger',
+      };
+    case 'missed':
+      return { label: 'Missed', tone: 'danger' };
+    case 'cancelled':
+      return { label: 'Skipped' };
+  }
+}
+
+export function OccurrenceChip({
+  occurrence,
+  now,
+}: {
+  occurrence: Occurrence;
+  now: number;
+}) {
+  return <Chip {...getChipProps(occurrence, now)} />;
+}

@@ -1,0 +1,20 @@
+import { useMemo, useState } from 'react';
+
+export interface Disclosure {
+  isOpen: boolean;
+  open(): void;
+  close(): void;
+}
+
+/** Holds the open state of a sheet or dialog. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(
+    () => ({
+      isOpen,
+      open: () => setIsOpen(true),
+      close: () => setIsOpen(false),
+    }),
+    [isOpen],
+  );
+}
