@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { useSyncOnAppStateChange } from '../hooks/useSyncOnAppStateChange';
+import { DrawerMenu } from './DrawerMenu';
+import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { TabBar } from './TabBar';
+
+const Drawer = createDrawerNavigator<DrawerRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+// A native modal would cover the app's sheets and toasts on iOS, so an editor is only animated like one.
+const EDITOR_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  gestureEnabled: false,
+};
+
+export function AppNavigator() {
+  useSyncOnAppStateChange();
+  return (
+    <Drawer.Navigator
+      drawerContent={props => <DrawerMenu {...props} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        drawerType: 'front',
+        swipeEnabled:
+          (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
+      })}
+    >
+      <Drawer.Screen name="Stack" component={StackNavigator} />
+    </Drawer.Navigator>
+  );
+}
+
+function StackNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {Object.entries(STACK_SCREENS).map(([name, { component, isEditor }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof StackRoutes}
+          component={component as ComponentType}
+          options={isEditor ? EDITOR_OPTIONS : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      {Object.entries(TAB_SCREENS).map(([name, { component }]) => (
+        <Tabs.Screen
+          key={name}
+          name={name as keyof TabRoutes}
+          component={component}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

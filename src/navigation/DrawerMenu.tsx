@@ -1,0 +1,62 @@
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, IconTile, ListRow, Text } from '../components';
+import { formatAddress } from '../domain/addresses';
+import { useUser } from '../hooks/useUser';
+import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import { DRAWER_ITEMS } from './screens';
+
+export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
+  const styles = useStyles();
+  const user = useUser();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <Column style={[styles.header, { paddingTop: insets.top + GUTTER }]}>
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="title" color="onStrong">
+            {[...(user.name ?? '')][0]?.toUpperCase()}
+          </Text>
+        </View>
+        <View>
+          <Text variant="section">{user.name}</Text>
+          <Text variant="caption" color="muted">
+            {formatAddress(user.email ?? user.phone ?? '')}
+          </Text>
+        </View>
+      </Column>
+      <View style={styles.items}>
+        {DRAWER_ITEMS.map(({ title, icon, screen }) => (
+          <ListRow
+            key={title}
+            title={title}
+            leading={<IconTile icon={icon} size={40} />}
+            hasChevron
+            onPress={() => {
+              navigation.closeDrawer();
+              navigation.navigate('Stack', { screen });
+            }}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  header: {
+    padding: GUTTER,
+    borderBottomRightRadius: RADII.header,
+    backgroundColor: tones.accent.tint,
+  },
+  avatar: {
+    width: 64,
+    height: 64,
+    borderRadius: RADII.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: tones.accent.strong,
+  },
+  items: { paddingHorizontal: GUTTER, paddingVertical: GAP },
+}));

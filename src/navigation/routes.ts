@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { VerificationRoutes } from '../screens/Auth/routes';
+import type { ContactRoutes } from '../screens/Contacts/routes';
+import type { ReminderRoutes } from '../screens/Reminders/routes';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  Code: { address: string };
+};
+
+export type TabRoutes = {
+  Reminders: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+} & ContactRoutes &
+  ReminderRoutes &
+  VerificationRoutes;
+
+export type DrawerRoutes = { Stack: NavigatorScreenParams<StackRoutes> };
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export interface ScreenDefinition<Name extends keyof StackRoutes> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** The deep link after `belfry://`. */
+  path?: string;
+  isEditor?: boolean;
+}
+
+export type ScreenTable<Routes> = {
+  [Name in keyof Routes & keyof StackRoutes]: ScreenDefinition<Name>;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

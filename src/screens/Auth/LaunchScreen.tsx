@@ -1,0 +1,43 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import {
+  Button,
+  Column,
+  FirstSyncBoundary,
+  Screen,
+  ScrollArea,
+  TintedHeader,
+} from '../../components';
+import { useAppDispatch } from '../../hooks/useStore';
+import { signOut } from '../../redux/session';
+import { LogoTile } from './components/AuthLayout';
+
+/** Shows while the cache loads, and after a sign-in until the account arrives from the server. */
+export function LaunchScreen({
+  isWaitingForServer,
+}: {
+  isWaitingForServer: boolean;
+}) {
+  const dispatch = useAppDispatch();
+  return (
+    <Screen>
+      {isWaitingForServer ? (
+        <ScrollArea
+          header={
+            <TintedHeader title="Belfry" subtitle="Getting your things" />
+          }
+        >
+          <FirstSyncBoundary />
+          <Button
+            variant="text"
+            label="Sign out"
+            onPress={() => dispatch(signOut())}
+          />
+        </ScrollArea>
+      ) : (
+        <Column flex={1} justify="center">
+          <LogoTile icon={BellRing} />
+        </Column>
+      )}
+    </Screen>
+  );
+}

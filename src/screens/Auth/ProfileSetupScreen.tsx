@@ -1,0 +1,60 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { View } from 'react-native';
+import { object } from 'yup';
+import {
+  Button,
+  CurrencyRow,
+  Divider,
+  FormTextField,
+  TimeZoneRow,
+} from '../../components';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useUser } from '../../hooks/useUser';
+import { updateAccount } from '../../redux/account';
+import { nameSchema } from '../../text/fieldSchemas';
+import { AuthLayout } from './components/AuthLayout';
+
+const profileSchema = object({ name: nameSchema });
+
+export function ProfileSetupScreen() {
+  const { device } = useServices().platform;
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const { form, bindField } = useEditorForm(
+    {
+      name: '',
+      base_currency: device.currency,
+      time_zone: device.getTimeZone(),
+    },
+    profileSchema,
+  );
+  const saveProfile = form.handleSubmit(profile =>
+    dispatch(updateAccount(user, profile)),
+  );
+
+  return (
+    <AuthLayout
+      icon={UserRound}
+      title="Welcome to Belfry"
+      message="Three quick things, and you’re in."
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Your name"
+        hint="The people you remind will see it."
+        autoCapitalize="words"
+        autoComplete="given-name"
+        onSubmitEditing={() => saveProfile()}
+      />
+      <View>
+        <CurrencyRow {...bindField('base_currency')} />
+        <Divider />
+        <TimeZoneRow {...bindField('time_zone')} />
+      </View>
+      <Button label="Continue" onPress={() => saveProfile()} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { View } from 'react-native';
+import { Icon, Row, Text } from '../../components';
+import { AddressForm } from '../../components/auth/AddressForm';
+import {
+  ALL_CHANNELS,
+  CHANNEL_APPEARANCE,
+} from '../../components/reminders/channelAppearance';
+import type { AuthRoutes } from '../../navigation/routes';
+import { AuthLayout } from './components/AuthLayout';
+import { useStyles } from './SignInScreen.styles';
+
+export function SignInScreen({
+  navigation,
+}: NativeStackScreenProps<AuthRoutes, 'SignIn'>) {
+  const styles = useStyles();
+  const channelIcons = (
+    <Row gap={6}>
+      {ALL_CHANNELS.map(channel => (
+        <View key={channel} style={styles.channel}>
+          <Icon icon={CHANNEL_APPEARANCE[channel].icon} />
+        </View>
+      ))}
+    </Row>
+  );
+  return (
+    <AuthLayout
+      icon={BellRing}
+      title="Belfry"
+      message="Reminders that keep trying until someone answers."
+      headerExtra={channelIcons}
+    >
+      <Text role="heading" variant="section">
+        Sign in or create an account
+      </Text>
+      <AddressForm
+        kind="any"
+        onCodeSent={address => navigation.navigate('Code', { address })}
+      />
+      <Text variant="caption" color="muted" align="center">
+        We’ll send a 6-digit code. No password needed.
+      </Text>
+    </AuthLayout>
+  );
+}

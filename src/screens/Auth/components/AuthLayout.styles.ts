@@ -1,0 +1,21 @@
+import { createStyles, GUTTER, RADII } from '../../../theme';
+
+const CARD_OVERLAP = 28;
+
+export const useStyles = createStyles(({ tones }) => ({
+  header: {
+    paddingHorizontal: GUTTER,
+    paddingBottom: CARD_OVERLAP + 32,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+    backgroundColor: tones.accent.tint,
+  },
+  logo: {
+    alignSelf: 'center',
+    padding: 22,
+    borderRadius: RADII.hero,
+    backgroundColor: tones.accent.strong,
+  },
+  message: { maxWidth: 250 },
+  card: { marginTop: -CARD_OVERLAP, padding: GUTTER, borderRadius: RADII.hero },
+}));

@@ -1,0 +1,150 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import {
+  Card,
+  EmptyState,
+  FirstSyncBoundary,
+  IconButton,
+  PlainHeader,
+  RejectionNotice,
+  Screen,
+  ScrollArea,
+  showToast,
+  SyncBanner,
+  Text,
+  TintedHeader,
+} from '../../components';
+import type { ReminderItem } from '../../domain/reminders/reminderList';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectContactsById } from '../../redux/contacts';
+import { selectOccurrencesByReminderId } from '../../redux/occurrences';
+import { deleteReminder, reminderSelectors } from '../../redux/reminders';
+import { describeRecipients } from '../../text/deliveries';
+import { joinDetails } from '../../text/phrases';
+import { describeReminderSchedule } from '../../text/repeatRules';
+import { EarlierOccurrences } from './components/EarlierOccurrences';
+import {
+  NextOccurrenceCard,
+  SkippedOccurrences,
+} from './components/FutureOccurrences';
+import { OccurrenceCard } from './components/OccurrenceCard';
+import { SnoozeSheet } from './components/SnoozeSheet';
+
+export function ReminderDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReminderDetail'>) {
+  const { reminderId } = route.params;
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const reminder = useAppSelector(state =>
+    reminderSelectors.selectById(state, reminderId),
+  );
+  const occurrences =
+    useAppSelector(selectOccurrencesByReminderId).get(reminderId) ?? [];
+  const contactsById = useAppSelector(selectContactsById);
+  const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+
+  if (!reminder) {
+    return (
+      <Screen>
+        <PlainHeader title="Reminder" />
+        <ScrollArea>
+          <FirstSyncBoundary>
+            <EmptyState
+              icon={BellOff}
+              title="This reminder is gone"
+              message="It was deleted, so nothing more will be sent."
+            />
+          </FirstSyncBoundary>
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  const skippedOccurrences = occurrences.filter(
+    ({ status, scheduled_at }) =>
+      status === 'cancelled' && Date.parse(scheduled_at) > now,
+  );
+  const [latestOccurrence, ...earlierOccurrences] = occurrences.filter(
+    occurrence => !skippedOccurrences.includes(occurrence),
+  );
+  const nextCard = (
+    <NextOccurrenceCard
+      reminder={reminder}
+      occurrences={occurrences}
+      now={now}
+      onSnooze={setSnoozedItem}
+    />
+  );
+  const openEditor = () =>
+    navigation.navigate('ReminderEditor', { reminderId });
+  const removeReminder = () => {
+    navigation.goBack();
+    showToast('Reminder deleted', dispatch(deleteReminder(reminder)));
+  };
+
+  const header = (
+    <TintedHeader
+      hasBackButton
+      title={reminder.title}
+      subtitle={joinDetails(
+        describeReminderSchedule(reminder, now),
+        describeRecipients(reminder, contactsById),
+      )}
+      actions={
+        <>
+          <IconButton
+            icon={Trash}
+            label="Delete reminder"
+            onPress={removeReminder}
+          />
+          <IconButton
+            icon={Pencil}
+            label="Edit reminder"
+            onPress={openEditor}
+          />
+        </>
+      }
+    >
+      {latestOccurrence ? (
+        <OccurrenceCard
+          reminder={reminder}
+          occurrence={latestOccurrence}
+          now={now}
+          onSnooze={setSnoozedItem}
+        />
+      ) : (
+        nextCard
+      )}
+    </TintedHeader>
+  );
+
+  return (
+    <Screen>
+      <ScrollArea header={header}>
+        <SyncBanner />
+        <RejectionNotice recordId={reminderId} onEdit={openEditor} />
+        {reminder.body ? (
+          <Card>
+            <Text selectable>{reminder.body}</Text>
+          </Card>
+        ) : null}
+        {latestOccurrence && nextCard}
+        <SkippedOccurrences
+          reminder={reminder}
+          occurrences={skippedOccurrences}
+          now={now}
+        />
+        <EarlierOccurrences occurrences={earlierOccurrences} now={now} />
+      </ScrollArea>
+      {snoozedItem && (
+        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+      )}
+    </Screen>
+  );
+}

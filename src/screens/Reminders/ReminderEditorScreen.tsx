@@ -1,0 +1,228 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
+  DateTimeField,
+  Divider,
+  EditorScreen,
+  FieldError,
+  FormTextField,
+  Row,
+  RowCard,
+  SwitchRow,
+  Text,
+  TimeZoneRow,
+} from '../../components';
+import {
+  RecipientsRow,
+  type Recipients,
+} from '../../components/reminders/RecipientsRow';
+import { RepeatRow } from '../../components/reminders/RepeatRow';
+import {
+  CALLING_HOURS,
+  findMissingAddressKind,
+} from '../../domain/reminders/escalation';
+import {
+  addDays,
+  combineDateAndTime,
+  getLocalDate,
+  getOffsetMs,
+} from '../../domain/time';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useUser } from '../../hooks/useUser';
+import type { ScreenProps } from '../../navigation/routes';
+import { pickChangedFields } from '../../redux/entityWrites';
+import { selectOccurrencesByReminderId } from '../../redux/occurrences';
+import {
+  createReminder,
+  reminderSelectors,
+  updateReminder,
+} from '../../redux/reminders';
+import { formatClockTime, formatDateAndTime } from '../../text/dates';
+import { EscalationCard } from './components/EscalationCard';
+import { OccurrenceLog } from './components/OccurrenceCard';
+import { styles } from './ReminderEditorScreen.styles';
+import {
+  adaptChannels,
+  createFormValues,
+  createReminderSchema,
+  getFormSchedule,
+  getRecipientsTimeZone,
+  toReminderFields,
+  type ReminderFormValues,
+} from './reminderForm';
+import { useReminderFormContext } from './useReminderFormContext';
+
+export function ReminderEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReminderEditor'>) {
+  const { reminderId, draft = {} } = route.params;
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const context = useReminderFormContext();
+  const reminder = useAppSelector(state =>
+    reminderSelectors.selectById(state, reminderId),
+  );
+  const lastSentOccurrence = useAppSelector(state =>
+    selectOccurrencesByReminderId(state)
+      .get(reminderId)
+      ?.find(({ deliveries }) =>
+        deliveries.some(delivery => delivery.attempts.length > 0),
+      ),
+  );
+  const [initialValues] = useState(() =>
+    createFormValues(reminder ?? draft, context),
+  );
+  const editor = useEditorForm(
+    initialValues,
+    createReminderSchema(
+      context.now,
+      reminder && getFormSchedule(initialValues).startAt,
+    ),
+  );
+  const { form, values, setField, bindField } = editor;
+  const { errors } = form.formState;
+  const { startAt } = getFormSchedule(values);
+  const isInOtherZone =
+    getOffsetMs(startAt, values.timeZone) !== getOffsetMs(startAt);
+  const recipientCount =
+    values.recipients.contactIds.length +
+    Number(values.recipients.includesOwner);
+
+  /** As in an alarm clock, a time that has passed today means tomorrow. */
+  function changeTime(time: string): void {
+    setField('time', time);
+    const today = getLocalDate(context.now, values.timeZone);
+    if (
+      values.date === today &&
+      combineDateAndTime(today, time, values.timeZone) < context.now
+    ) {
+      setField('date', addDays(today, 1));
+    }
+  }
+
+  function changeRecipients(recipients: Recipients): void {
+    setField('recipients', recipients);
+    setField('timeZone', getRecipientsTimeZone(recipients, context));
+    setField('channels', adaptChannels(values.channels, recipients, context));
+  }
+
+  function saveReminder(validValues: ReminderFormValues): boolean {
+    const unverifiedKind = findMissingAddressKind(user, validValues.channels);
+    if (unverifiedKind) {
+      navigation.navigate('VerifyAddress', { kind: unverifiedKind });
+      return false;
+    }
+    const fields = toReminderFields(validValues);
+    if (!reminder) {
+      dispatch(createReminder({ ...draft, ...fields, id: reminderId }));
+      return true;
+    }
+    // The form starts a repeat at its next occurrence, so its start and rule are only valid together.
+    const edits = pickChangedFields(toReminderFields(initialValues), fields);
+    const isRescheduled = 'due_at' in edits || 'repeat_rule' in edits;
+    dispatch(
+      updateReminder(
+        reminderId,
+        isRescheduled
+          ? { ...edits, due_at: fields.due_at, repeat_rule: fields.repeat_rule }
+          : edits,
+      ),
+    );
+    return true;
+  }
+
+  return (
+    <EditorScreen
+      title={reminder ? 'Edit reminder' : 'New reminder'}
+      saveLabel="Save reminder"
+      form={form}
+      onSave={saveReminder}
+    >
+      <Card style={styles.mainCard}>
+        <FormTextField
+          hidesLabel
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="What’s the reminder?"
+          autoFocus={!initialValues.title}
+        />
+        <Row wraps>
+          <DateTimeField mode="date" label="Date" {...bindField('date')} />
+          <DateTimeField
+            mode="time"
+            label="Time"
+            value={values.time}
+            onChange={changeTime}
+          />
+        </Row>
+        <FieldError message={errors.time?.message} />
+        {isInOtherZone && (
+          <Text variant="caption" color="muted">
+            Your time: {formatDateAndTime(startAt, context.now)}
+          </Text>
+        )}
+        <View>
+          {isInOtherZone && (
+            <>
+              <TimeZoneRow {...bindField('timeZone')} />
+              <Divider />
+            </>
+          )}
+          <RepeatRow
+            allowsHourly
+            startDate={values.date}
+            {...bindField('repeatRule')}
+          />
+          <FieldError message={errors.repeatRule?.message} />
+          <Divider />
+          <RecipientsRow
+            value={values.recipients}
+            onChange={changeRecipients}
+          />
+          <FieldError message={errors.recipients?.message} />
+        </View>
+      </Card>
+      <EscalationCard editor={editor} context={context} />
+      <RowCard>
+        {recipientCount > 1 && (
+          <SwitchRow
+            title="Any one person is enough"
+            subtitle="The first confirmation stops it for everyone"
+            {...bindField('isOneAcknowledgementEnough')}
+          />
+        )}
+        <SwitchRow
+          title="Urgent"
+          subtitle={`Also call between ${formatClockTime(CALLING_HOURS.end)} and ${formatClockTime(CALLING_HOURS.start)}`}
+          {...bindField('isUrgent')}
+        />
+      </RowCard>
+      <Card>
+        <FormTextField
+          multiline
+          control={form.control}
+          name="body"
+          label="Note"
+          variant="body"
+          placeholder="Sent along with the reminder"
+        />
+      </Card>
+      {lastSentOccurrence && (
+        <Card>
+          <Text variant="label" color="muted">
+            Last sent ·{' '}
+            {formatDateAndTime(
+              Date.parse(lastSentOccurrence.scheduled_at),
+              context.now,
+            )}
+          </Text>
+          <OccurrenceLog occurrence={lastSentOccurrence} />
+        </Card>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,161 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Send from 'lucide-react-native/icons/send';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
+import {
+  FloatingButton,
+  IconButton,
+  insertSectionTitles,
+  RecordList,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  TintedHeader,
+  type EmptyStateProps,
+} from '../../components';
+import { createId } from '../../domain/ids';
+import {
+  listReminderItems,
+  type ReminderFilter,
+  type ReminderItem,
+} from '../../domain/reminders/reminderList';
+import { getLocalDate } from '../../domain/time';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectContactsById } from '../../redux/contacts';
+import { selectOccurrencesByReminderId } from '../../redux/occurrences';
+import { reminderSelectors } from '../../redux/reminders';
+import { formatRelativeDate } from '../../text/dates';
+import { describeRecipients } from '../../text/deliveries';
+import { filterByQuery } from '../../text/search';
+import { ReminderCard } from './components/ReminderCard';
+import { SnoozeSheet } from './components/SnoozeSheet';
+import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
+
+const FILTER_LABELS: Record<ReminderFilter, string> = {
+  upcoming: 'Upcoming',
+  sent: 'Sent',
+  done: 'Done',
+  failed: 'Failed',
+};
+
+const isEscalating = (item: ReminderItem) =>
+  item.occurrence?.status === 'sending';
+
+export function RemindersScreen() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const reminders = useAppSelector(reminderSelectors.selectAll);
+  const occurrences = useAppSelector(selectOccurrencesByReminderId);
+  const contactsById = useAppSelector(selectContactsById);
+  const [filter, setFilter] = useState<ReminderFilter>('upcoming');
+  const [query, setQuery] = useState<string | null>(null);
+  const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+
+  const waitingCount = useMemo(
+    () => listReminderItems(reminders, occurrences, 'sent', now).length,
+    [reminders, occurrences, now],
+  );
+  const rows = useMemo(() => {
+    const items = filterByQuery(
+      listReminderItems(reminders, occurrences, filter, now),
+      query ?? '',
+      ({ reminder }) =>
+        [
+          reminder.title,
+          reminder.body,
+          describeRecipients(reminder, contactsById),
+        ].join(' '),
+    );
+    const sections = insertSectionTitles(
+      items.filter(item => !isEscalating(item)),
+      item => getLocalDate(item.dueAt),
+      date => formatRelativeDate(date, getLocalDate(now)),
+    );
+    return [...items.filter(isEscalating), ...sections];
+  }, [reminders, occurrences, contactsById, filter, query, now]);
+
+  const addReminder = () =>
+    navigation.navigate('ReminderEditor', { reminderId: createId() });
+  const emptyStates: Record<ReminderFilter, EmptyStateProps> = {
+    upcoming: {
+      icon: BellRing,
+      title: 'Nothing coming up',
+      message: 'Set a reminder and Belfry keeps trying until someone answers.',
+      action: { label: 'Set a reminder', onPress: addReminder },
+    },
+    sent: {
+      icon: Send,
+      title: 'Nothing is waiting',
+      message: 'Sent reminders stay here until someone answers.',
+    },
+    done: {
+      icon: CircleCheck,
+      title: 'Nothing confirmed yet',
+      message: 'Confirmed reminders are kept here.',
+    },
+    failed: {
+      icon: ThumbsUp,
+      title: 'Nothing went unanswered',
+      message: 'If a reminder can’t reach anyone, you’ll see why here.',
+    },
+  };
+
+  return (
+    <Screen>
+      <TintedHeader
+        title="Reminders"
+        subtitle={`${waitingCount || 'None'} waiting for an answer`}
+        actions={
+          <IconButton
+            icon={query === null ? Search : X}
+            label={query === null ? 'Search' : 'Close search'}
+            onPress={() => setQuery(query === null ? '' : null)}
+          />
+        }
+      >
+        <SegmentedControl
+          labels={FILTER_LABELS}
+          value={filter}
+          onChange={setFilter}
+        />
+        {query !== null && (
+          <SearchField
+            autoFocus
+            label="Search reminders"
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+      </TintedHeader>
+      <RecordList
+        key={filter}
+        items={rows}
+        getKey={item => `${item.reminder.id}:${item.scheduledAt}`}
+        renderItem={item => (
+          <ReminderCard {...item} now={now} onSnooze={setSnoozedItem} />
+        )}
+        emptyState={
+          query
+            ? {
+                icon: SearchX,
+                title: 'No reminders found',
+                message: 'Try other words, or another tab.',
+              }
+            : emptyStates[filter]
+        }
+      >
+        <TimeZoneChangeCard />
+      </RecordList>
+      <FloatingButton label="New reminder" onPress={addReminder} />
+      {snoozedItem && (
+        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button, Row, showToast } from '../../../components';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { acknowledgeOccurrence } from '../../../redux/occurrences';
+
+export function OccurrenceButtons({
+  item,
+  onSnooze,
+}: {
+  item: ReminderItem;
+  onSnooze(item: ReminderItem): void;
+}) {
+  const dispatch = useAppDispatch();
+  const hasEnded =
+    item.occurrence?.status === 'exhausted' ||
+    item.occurrence?.status === 'missed';
+  return (
+    <Row>
+      <Button
+        isCompact
+        grows
+        label="Mark done"
+        onPress={() =>
+          showToast('Marked done', dispatch(acknowledgeOccurrence(item)))
+        }
+      />
+      <Button
+        isCompact
+        grows
+        variant="secondary"
+        label={hasEnded ? 'Try again' : 'Snooze'}
+        onPress={() => onSnooze(item)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { Card, PendingMarker, Row, Text } from '../../../components';
+import { DeliveryLog } from '../../../components/reminders/DeliveryLog';
+import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import {
+  createReminderItem,
+  type ReminderItem,
+} from '../../../domain/reminders/reminderList';
+import type { Occurrence, Reminder } from '../../../services/api/types';
+import { formatDateAndTime } from '../../../text/dates';
+import { OccurrenceButtons } from './OccurrenceButtons';
+
+interface OccurrenceCardProps {
+  reminder: Reminder;
+  occurrence: Occurrence;
+  now: number;
+  onSnooze(item: ReminderItem): void;
+}
+
+export function OccurrenceCard({
+  reminder,
+  occurrence,
+  now,
+  onSnooze,
+}: OccurrenceCardProps) {
+  const item = createReminderItem(reminder, occurrence);
+  const needsAnswer =
+    occurrence.status !== 'acknowledged' && occurrence.status !== 'cancelled';
+  return (
+    <Card>
+      <Row wraps justify="space-between" gap={6}>
+        <Text role="heading" variant="section">
+          {formatDateAndTime(item.scheduledAt, now)}
+        </Text>
+        <PendingMarker recordId={occurrence.id}>
+          <OccurrenceChip occurrence={occurrence} now={now} />
+        </PendingMarker>
+      </Row>
+      <OccurrenceLog occurrence={occurrence} />
+      {needsAnswer && <OccurrenceButtons item={item} onSnooze={onSnooze} />}
+    </Card>
+  );
+}
+
+export function OccurrenceLog({ occurrence }: { occurrence: Occurrence }) {
+  if (occurrence.status === 'missed') {
+    return (
+      <Text color="muted">
+        Belfry couldn’t send this in time. It wasn’t sent late, so that nobody
+        does the same thing twice.
+      </Text>
+    );
+  }
+  return occurrence.deliveries.map(delivery => (
+    <View key={delivery.id}>
+      {occurrence.deliveries.length > 1 && (
+        <Text variant="label" color="muted">
+          {delivery.is_owner ? 'You' : delivery.recipient_name}
+        </Text>
+      )}
+      <DeliveryLog delivery={delivery} />
+    </View>
+  ));
+}

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import {
+  Card,
+  IconTile,
+  PendingMarker,
+  RowCard,
+  showToast,
+  SwipeRow,
+  SyncedRow,
+  type SwipeAction,
+} from '../../../components';
+import {
+  CHANNEL_APPEARANCE,
+  ChannelSequence,
+} from '../../../components/reminders/channelAppearance';
+import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectContactsById } from '../../../redux/contacts';
+import { deleteReminder } from '../../../redux/reminders';
+import { formatTime } from '../../../text/dates';
+import {
+  describeLastSend,
+  describeOutcome,
+  describeRecipients,
+} from '../../../text/deliveries';
+import { capitalizeText, joinDetails } from '../../../text/phrases';
+import { describeReminderRepeat } from '../../../text/repeatRules';
+import { OccurrenceButtons } from './OccurrenceButtons';
+import { styles } from './ReminderCard.styles';
+
+interface ReminderCardProps extends ReminderItem {
+  now: number;
+  onSnooze(item: ReminderItem): void;
+}
+
+export const ReminderCard = memo(function ReminderCard({
+  now,
+  onSnooze,
+  ...item
+}: ReminderCardProps) {
+  const { reminder, occurrence } = item;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const recipients = useAppSelector(state =>
+    describeRecipients(reminder, selectContactsById(state)),
+  );
+  const rowProps = {
+    recordId: reminder.id,
+    title: reminder.title,
+    detail: occurrence ? (
+      <PendingMarker recordId={occurrence.id}>
+        <OccurrenceChip occurrence={occurrence} now={now} />
+      </PendingMarker>
+    ) : (
+      <ChannelSequence channels={reminder.channels} />
+    ),
+    onPress: () =>
+      navigation.navigate('ReminderDetail', { reminderId: reminder.id }),
+    onEdit: () =>
+      navigation.navigate('ReminderEditor', { reminderId: reminder.id }),
+  };
+
+  if (occurrence?.status === 'sending') {
+    const nextChannel = occurrence.deliveries.find(
+      delivery => delivery.due_at,
+    )?.next_channel;
+    return (
+      <Card outline="warning" style={styles.escalatingCard}>
+        <SyncedRow
+          {...rowProps}
+          subtitle={capitalizeText(
+            joinDetails(recipients, describeLastSend(occurrence)),
+          )}
+          leading={
+            <IconTile
+              tone="warning"
+              icon={
+                nextChannel ? CHANNEL_APPEARANCE[nextChannel].icon : Hourglass
+              }
+            />
+          }
+        />
+        <OccurrenceButtons item={item} onSnooze={onSnooze} />
+      </Card>
+    );
+  }
+
+  if (occurrence && occurrence.status !== 'scheduled') {
+    return (
+      <RowCard>
+        <SyncedRow
+          {...rowProps}
+          subtitle={capitalizeText(
+            joinDetails(recipients, describeOutcome(occurrence)),
+          )}
+        />
+      </RowCard>
+    );
+  }
+
+  const deleteAction: SwipeAction = {
+    label: 'Delete',
+    icon: Trash,
+    tone: 'danger',
+    run: () =>
+      showToast('Reminder deleted', dispatch(deleteReminder(reminder))),
+  };
+  const snoozeAction: SwipeAction = {
+    label: 'Snooze',
+    icon: AlarmClock,
+    tone: 'warning',
+    run: () => onSnooze(item),
+  };
+  return (
+    <SwipeRow
+      itemKey={reminder.id}
+      leftAction={deleteAction}
+      rightAction={snoozeAction}
+    >
+      <RowCard>
+        <SyncedRow
+          {...rowProps}
+          subtitle={joinDetails(
+            formatTime(item.dueAt),
+            describeReminderRepeat(reminder),
+            recipients,
+          )}
+        />
+      </RowCard>
+    </SwipeRow>
+  );
+});

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  DateTimeField,
+  FieldError,
+  ListRow,
+  Row,
+  Sheet,
+  showToast,
+  Text,
+} from '../../../components';
+import { findOccurrenceFrom } from '../../../domain/recurrence';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import { getReminderSchedule } from '../../../domain/reminders/schedule';
+import {
+  addDays,
+  combineDateAndTime,
+  getLocalDate,
+  getLocalTime,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../../domain/time';
+import { useNow } from '../../../hooks/useNow';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { snoozeOccurrence } from '../../../redux/occurrences';
+import { getErrorCodeMessage } from '../../../services/api/errorMessages';
+import { formatDateAndTime } from '../../../text/dates';
+
+export function SnoozeSheet({
+  item,
+  onClose,
+}: {
+  item: ReminderItem;
+  onClose(): void;
+}) {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const startAt = Math.max(now, item.dueAt);
+  const nextOccurrenceAt =
+    findOccurrenceFrom(
+      getReminderSchedule(item.reminder),
+      item.scheduledAt + 1,
+    ) ?? Infinity;
+  const presets = [
+    { title: '10 minutes', until: startAt + 10 * MINUTE_MS },
+    { title: '1 hour', until: startAt + HOUR_MS },
+    { title: '3 hours', until: startAt + 3 * HOUR_MS },
+    {
+      title: 'Next morning',
+      until: combineDateAndTime(addDays(getLocalDate(startAt), 1), '09:00'),
+    },
+  ].filter(preset => preset.until < nextOccurrenceAt);
+
+  const [date, setDate] = useState(getLocalDate(startAt + HOUR_MS / 2));
+  const [time, setTime] = useState(getLocalTime(startAt + HOUR_MS / 2));
+  const customUntil = combineDateAndTime(date, time);
+  const customError = findSnoozeError(customUntil, now, nextOccurrenceAt);
+
+  function snoozeUntil(until: number): void {
+    onClose();
+    dispatch(snoozeOccurrence(item, until));
+    showToast(`Snoozed: ${formatDateAndTime(until, now)}`);
+  }
+
+  return (
+    <Sheet title="Snooze" message={item.reminder.title} onClose={onClose}>
+      <View>
+        {presets.map(({ title, until }) => (
+          <ListRow
+            key={title}
+            title={title}
+            value={formatDateAndTime(until, now)}
+            onPress={() => snoozeUntil(until)}
+          />
+        ))}
+      </View>
+      <Text variant="label" color="muted">
+        Or choose a time
+      </Text>
+      <Row wraps>
+        <DateTimeField
+          mode="date"
+          label="Snooze date"
+          value={date}
+          onChange={setDate}
+        />
+        <DateTimeField
+          mode="time"
+          label="Snooze time"
+          value={time}
+          onChange={setTime}
+        />
+      </Row>
+      <FieldError message={customError} />
+      <Button
+        label="Snooze until then"
+        disabled={customError !== undefined}
+        onPress={() => snoozeUntil(customUntil)}
+      />
+    </Sheet>
+  );
+}
+
+function findSnoozeError(
+  until: number,
+  now: number,
+  nextOccurrenceAt: number,
+): string | undefined {
+  if (until <= now) {
+    return 'That time has passed.';
+  }
+  return until >= nextOccurrenceAt
+    ? getErrorCodeMessage('snooze_past_next_occurrence')
+    : undefined;
+}

@@ -1,0 +1,55 @@
+import { Button, Card, Row, Text } from '../../../components';
+import { getOffsetMs } from '../../../domain/time';
+import { useNow } from '../../../hooks/useNow';
+import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useUser } from '../../../hooks/useUser';
+import { updatePreferences } from '../../../redux/preferences';
+import { moveToTimeZone } from '../../../redux/timeZoneChange';
+import { formatTimeZone } from '../../../text/dates';
+
+/** Offers to move the user's own repeats when the phone's time differs from that of the account's zone. */
+export function TimeZoneChangeCard() {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const now = useNow();
+  const phoneZone = useServices().platform.device.getTimeZone();
+  const declinedTimeZone = useAppSelector(
+    state => state.preferences.declinedTimeZone,
+  );
+
+  if (
+    phoneZone === declinedTimeZone ||
+    getOffsetMs(now, phoneZone) === getOffsetMs(now, user.time_zone)
+  ) {
+    return null;
+  }
+  return (
+    <Card outline="accent">
+      <Text variant="row">
+        Your phone is on {formatTimeZone(phoneZone)} time
+      </Text>
+      <Text color="muted">
+        Move your own repeating reminders to local time? Those for other people
+        stay as they are.
+      </Text>
+      <Row wraps>
+        <Button
+          isCompact
+          grows
+          label="Move them"
+          onPress={() => dispatch(moveToTimeZone(user, phoneZone))}
+        />
+        <Button
+          isCompact
+          grows
+          variant="secondary"
+          label={`Keep ${formatTimeZone(user.time_zone)} time`}
+          onPress={() =>
+            dispatch(updatePreferences({ declinedTimeZone: phoneZone }))
+          }
+        />
+      </Row>
+    </Card>
+  );
+}
