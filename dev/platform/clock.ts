@@ -1,0 +1,24 @@
+import axios from 'axios';
+import type { Clock } from '../../src/platform/clock';
+
+const OFFSET_KEY = 'clockOffsetMs';
+const POLL_INTERVAL_MS = 1000;
+
+/** Follows the development server's clock, and keeps the last offset while offline. */
+export async function createDevClock(apiUrl: string): Promise<Clock> {
+  let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
+
+  async function updateOffset(): Promise<void> {
+    const response = await axios
+      .get<number>(`${apiUrl}/dev/clock/offset`)
+      .catch(() => null);
+    if (response) {
+      offsetMs = Math.round(response.data * 1000);
+      localStorage.setItem(OFFSET_KEY, String(offsetMs));
+    }
+  }
+
+  await updateOffset();
+  setInterval(updateOffset, POLL_INTERVAL_MS);
+  return { now: () => Date.now() + offsetMs };
+}

@@ -1,0 +1,21 @@
+import type { PlatformServices } from '../../src/platform';
+import { createDevClock } from './clock';
+import { credentialStore } from './credentialStore';
+import { DateTimePicker } from './DateTimePicker';
+import { device } from './device';
+import { network } from './network';
+import { storage } from './storage';
+
+export async function createPreviewPlatform(
+  apiUrl: string,
+): Promise<PlatformServices> {
+  return {
+    apiUrl,
+    clock: await createDevClock(apiUrl),
+    credentialStore,
+    DateTimePicker,
+    device,
+    network,
+    storage,
+  };
+}

@@ -1,0 +1,9 @@
+import type { Network } from '../../src/platform/network';
+
+export const network: Network = {
+  addConnectivityListener(listener) {
+    listener(navigator.onLine);
+    window.addEventListener('online', () => listener(true));
+    window.addEventListener('offline', () => listener(false));
+  },
+};

@@ -1,0 +1,101 @@
+import { expect, test } from '../support/fixtures';
+
+const LONG_TITLE =
+  'Ring the surgery about the repeat prescription, ask whether the new dose is in stock, and book the follow-up blood test.';
+
+test('accessibility: reminder list and detail', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/reminders',
+  );
+  await expect(app.getText(/Calls in \d min/)).toBeVisible();
+  await inspectScreen('reminders');
+
+  await app.getButton('Blood pressure tablets').first().click();
+  await inspectScreen('reminder-detail');
+
+  await app.pressButton('Snooze');
+  await inspectScreen('reminder-snooze');
+});
+
+test('accessibility: reminder editor', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/reminders',
+  );
+  await app.pressButton('New reminder');
+  await app.getField('Title').fill('Evening tablets');
+  await app.pressButton('Remind');
+  await app.chooseOption('Dad', 'checkbox');
+  await inspectScreen('reminder-recipients');
+
+  await app.pressButton('Done');
+  await app.pressButton('Add Phone call');
+  await inspectScreen('reminder-editor');
+
+  await app.pressButton('Repeat');
+  await app.chooseOption('Custom…');
+  await inspectScreen('reminder-custom-repeat');
+});
+
+test('accessibility: reminder states', async ({
+  app,
+  page,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(await server.createAccount(), '/reminders');
+  await expect(app.getText('Nothing coming up')).toBeVisible();
+  await inspectScreen('reminders-empty');
+
+  await app.goOffline();
+  await app.pressButton('New reminder');
+  await app.getField('Title').fill(LONG_TITLE);
+  await app.pressButton('Save reminder');
+  await inspectScreen('reminders-offline');
+
+  await page.route('**/api/reminders', route =>
+    route.fulfill({ status: 422, json: { code: 'channel_unavailable' } }),
+  );
+  await app.goOnline();
+  await expect(app.getButton('Discard')).toBeVisible();
+  await inspectScreen('reminders-rejected');
+});
+
+test('accessibility: contacts', async ({ app, server, inspectScreen }) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/contacts',
+  );
+  await expect(app.getButton('Dad')).toBeVisible();
+  await inspectScreen('contacts');
+
+  await app.pressButton('New contact');
+  await app.getField('Phone number').fill('+1 (202) 555-0101');
+  await app.pressButton('Save contact');
+  await expect(
+    app.getText('You already have this saved as Dad.'),
+  ).toBeVisible();
+  await inspectScreen('contact-editor-errors');
+});
+
+test('accessibility: confirmation page', async ({
+  page,
+  server,
+  inspectScreen,
+}) => {
+  await server.createAccount({ hasSampleData: true });
+  const message = await server.waitForMessage({
+    containing: 'Blood pressure tablets',
+  });
+  await page.goto(message.reminder!.acknowledge_url);
+  await inspectScreen('confirmation-page');
+});

@@ -1,0 +1,56 @@
+import { randomBytes } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { AppDriver } from './AppDriver';
+import { expectNoAccessibilityViolations, saveScreenshots } from './inspection';
+import { ServerDriver } from './ServerDriver';
+import { runManageCommand, startStack, type Stack } from './stack';
+
+/** A Friday morning in London. */
+const START_TIME = '2027-01-08T09:00:00Z';
+
+interface Fixtures {
+  /** Each test starts with no accounts, at `START_TIME`. */
+  server: ServerDriver;
+  app: AppDriver;
+  /** Runs axe in `npm run test:e2e`, and saves images in `npm run screenshots`. */
+  inspectScreen(name: string): Promise<void>;
+}
+
+export const test = base.extend<Fixtures, { stack: Stack }>({
+  stack: [
+    async ({}, use) => {
+      const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
+      runManageCommand(instanceName, 'prepare');
+      const stack = await startStack(instanceName);
+      await use(stack);
+      await stack.stop();
+      runManageCommand(instanceName, 'drop');
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+  baseURL: ({ stack }, use) => use(stack.previewUrl),
+  server: [
+    async ({ stack }, use) => {
+      const server = new ServerDriver(stack.apiUrl);
+      await server.deleteAllAccounts();
+      await server.setTime(START_TIME);
+      await use(server);
+    },
+    { auto: true },
+  ],
+  app: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await use(new AppDriver(page));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    expect(uncaughtErrors).toEqual([]);
+  },
+  inspectScreen: ({ page }, use, { project }) =>
+    use(name =>
+      project.name === 'screenshots'
+        ? saveScreenshots(page, name)
+        : expectNoAccessibilityViolations(page, name),
+    ),
+});
+
+export { expect };

@@ -1,0 +1,74 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { MAX_TEXT_SCALE } from '../../src/theme/metrics';
+
+const RENDER_DELAY_MS = 300;
+const STANDARD_PHONE = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+  textScale: 1,
+};
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+  textScale: MAX_TEXT_SCALE,
+};
+
+async function emulatePhone(
+  page: Page,
+  { viewport, insets, textScale }: typeof STANDARD_PHONE,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+  await page.evaluate(
+    payload =>
+      window.belfry?.store.dispatch({
+        type: 'preferences/preferencesChanged',
+        payload,
+      }),
+    { textScale },
+  );
+}
+
+async function emulateColorScheme(
+  page: Page,
+  colorScheme: 'light' | 'dark',
+): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.waitForTimeout(RENDER_DELAY_MS);
+}
+
+/** Saves the screen in both themes, and on the smallest phone at the largest text size. */
+export async function saveScreenshots(page: Page, name: string): Promise<void> {
+  const variants = [
+    ['small', SMALL_PHONE, 'light'],
+    ['dark', STANDARD_PHONE, 'dark'],
+    ['light', STANDARD_PHONE, 'light'],
+  ] as const;
+  for (const [suffix, phone, colorScheme] of variants) {
+    await emulatePhone(page, phone);
+    await emulateColorScheme(page, colorScheme);
+    await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+  }
+}
+
+export async function expectNoAccessibilityViolations(
+  page: Page,
+  name: string,
+): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await emulateColorScheme(page, colorScheme);
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const problems = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+      );
+    expect.soft(problems, `${name} in the ${colorScheme} theme`).toEqual([]);
+  }
+}
