@@ -43,6 +43,7 @@ def test_done_acknowledges(original, receive_email, account, text, subtype):
         ("> DONE", "plain"),
         ("Not yet\ndone", "plain"),
         ("<blockquote>DONE</blockquote>", "html"),
+        ("<p>Done\nnothing yet</p>", "html"),
     ],
 )
 def test_keyword_outside_the_first_unquoted_line_is_ignored(original, receive_email, account, text, subtype):

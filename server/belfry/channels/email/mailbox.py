@@ -2,11 +2,15 @@
 
 import logging
 import ssl
-from email.errors import MessageError
+from imaplib import IMAP4
 
 from imap_tools.consts import MailMessageFlags
+from imap_tools.errors import ImapToolsError
 from imap_tools.mailbox import BaseMailBox, MailBox, MailBoxStartTls, MailBoxUnencrypted
 from imap_tools.message import MailMessage
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from belfry.channels.email.parsing import extract_first_line, find_bounced_attempt_id, is_automatic
 from belfry.channels.email.reply_addresses import find_reply_token
@@ -23,6 +27,7 @@ logger = logging.getLogger(__name__)
 
 IMAP_TIMEOUT_SECONDS = 15
 MAX_MESSAGES_PER_POLL = 200
+OUTAGE_ERRORS = (OSError, IMAP4.error, ImapToolsError, OperationalError, PoolTimeoutError, RedisError)
 
 
 def find_imap_settings(runtime: Runtime) -> ImapSettings | None:
@@ -36,14 +41,16 @@ def read_email_replies(runtime: Runtime) -> None:
         return
     with _connect_to_mailbox(settings) as mailbox:
         mailbox.login(settings.username, settings.password.get_secret_value())
-        for email in mailbox.fetch("UNSEEN", limit=MAX_MESSAGES_PER_POLL, mark_seen=False):
-            assert email.uid is not None
+        for uid in mailbox.uids("UNSEEN")[:MAX_MESSAGES_PER_POLL]:
             try:
-                handle_email(runtime, email, settings.reply_address)
-            except (ValueError, LookupError, MessageError, RecursionError) as error:
+                for email in mailbox.fetch(uid_list=uid, mark_seen=False):
+                    handle_email(runtime, email, settings.reply_address)
+            except OUTAGE_ERRORS:
+                raise
+            except Exception as error:
                 # Anyone can send malformed mail to the mailbox, and it must not block the replies after it.
-                logger.warning("e-mail uid=%s is unreadable: %s", email.uid, type(error).__name__)
-            mailbox.flag(email.uid, MailMessageFlags.SEEN, True)
+                logger.warning("e-mail uid=%s is unreadable: %s", uid, type(error).__name__)
+            mailbox.flag(uid, MailMessageFlags.SEEN, True)
 
 
 def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> None:

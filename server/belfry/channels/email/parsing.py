@@ -4,13 +4,13 @@ import re
 from email.message import Message
 from uuid import UUID
 
-from bs4 import BeautifulSoup
 from imap_tools.message import MailMessage
+
+from belfry.channels.email.html_text import convert_html_to_text
 
 AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
 AUTO_REPLY_PRECEDENCES = {"auto_reply", "bulk", "junk", "list"}
 MESSAGE_ID_PATTERN = re.compile(rb"<belfry\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@")
-MAX_HTML_LENGTH = 200_000
 
 
 def is_automatic(email: Message) -> bool:
@@ -35,22 +35,10 @@ def find_bounced_attempt_id(email: Message) -> UUID | None:
 
 def extract_first_line(email: MailMessage) -> str:
     """Return the first line that the sender wrote. The quoted reminder contains both DONE and STOP."""
-    text = email.text if email.text.strip() else _convert_html_to_text(email.html)
+    text = email.text if email.text.strip() else convert_html_to_text(email.html)
     lines = [line for line in map(str.strip, text.splitlines()) if line]
     for line, next_line in zip(lines, [*lines[1:], ""], strict=False):
         is_attribution = line.endswith(":") and next_line.startswith(">")
         if not line.startswith(">") and not is_attribution:
             return line
     return ""
-
-
-def _convert_html_to_text(html: str) -> str:
-    document = BeautifulSoup(html[:MAX_HTML_LENGTH], "html.parser")
-    for element in document.select("head"):
-        element.extract()
-    for element in document.select("blockquote"):
-        element.replace_with("\n>\n")
-    for element in document.select("br, div, p, tr"):
-        element.insert_before("\n")
-        element.insert_after("\n")
-    return document.get_text()
