@@ -5,6 +5,8 @@ import pytest
 from belfry.channels.sender import FailureReason, RecipientAction, SendError
 from belfry.channels.voice.baresip import CallEvent
 from belfry.channels.voice.call import run_conversation, wait_for_answer
+from belfry.channels.voice.script import build_opening_prompt
+from belfry.channels.voice.speech import split_by_voice
 from tests.channels.helpers import build_reminder
 
 
@@ -74,3 +76,17 @@ def test_call_that_ends_before_an_answer_is_classified(close_reason, expected_re
         asyncio.run(wait_for_answer(FakeSoftphone(close_reason=close_reason), ring_seconds=40))
 
     assert error.value.reason is expected_reason
+
+
+@pytest.mark.parametrize(
+    ("time_text", "expected_text"),
+    [("09:00", "9 A.M"), ("00:30", "12:30 A.M"), ("Fri 15 Jan, 19:05", "Friday 15 January, 7:05 P.M")],
+)
+def test_time_is_spoken_without_abbreviations(time_text, expected_text):
+    assert f"for {expected_text}." in build_opening_prompt(build_reminder(time_text=time_text)).text
+
+
+def test_words_in_another_script_get_a_voice_that_reads_it():
+    runs = split_by_voice("From José: «Прими таблетки». Press 1.", "en-gb")
+
+    assert runs == [("en-gb", "From José:"), ("ru", "«Прими таблетки»."), ("en-gb", "Press 1.")]

@@ -34,8 +34,8 @@ async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> R
     """Speak `reminder`, respond to keys until the call ends, and return the recipient's choice."""
     prompt, previous_key = build_opening_prompt(reminder), None
     await softphone.play_prompt(prompt)
-    # The reminder is already playing, so neither the time limit nor a failed prompt discards a choice.
-    with suppress(TimeoutError, SendError):
+    # A choice is kept even if the time limit, a failed prompt or baresip's exit ends the call.
+    with suppress(TimeoutError, SendError, asyncio.IncompleteReadError):
         async with asyncio.timeout(MAX_CONVERSATION_SECONDS):
             while (event := await softphone.read_event()).type != "CALL_CLOSED":
                 if event.type == "CALL_DTMF_START" and prompt.action is None:

@@ -1,10 +1,13 @@
 """What a call says, and what each key does."""
 
+import calendar
+import re
 from dataclasses import dataclass
 
 from belfry.channels.sender import RecipientAction, ReminderContent
 
 SECONDS_FOR_KEYPRESS = 8
+NAMES_BY_ABBREVIATION = {name[:3]: name for name in [*calendar.day_name, *calendar.month_name]}
 
 
 @dataclass(frozen=True)
@@ -17,8 +20,8 @@ class Prompt:
 
 
 def build_opening_prompt(reminder: ReminderContent) -> Prompt:
-    source = reminder.sender_name or "Belfry"
-    announcement = f"This is a reminder from {source}, for {reminder.time_text}. {reminder.title}."
+    source, spoken_time = reminder.sender_name or "Belfry", _format_spoken_time(reminder.time_text)
+    announcement = f"This is a reminder from {source}, for {spoken_time}. {reminder.title}."
     menu = "Press 1 to confirm, or 2 to be reminded again later."
     return Prompt(f"Hello. {announcement} {menu} {announcement} {menu} To opt out, press 9.")
 
@@ -40,3 +43,14 @@ def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | No
 
 def _build_closing_prompt(text: str, action: RecipientAction) -> Prompt:
     return Prompt(f"{text} Goodbye.", trailing_silence_seconds=0, action=action)
+
+
+def _format_spoken_time(time_text: str) -> str:
+    """Convert "Fri 15 Jan, 19:00" to "Friday 15 January, 7 P.M". eSpeak would say "nineteen zero zero"."""
+
+    def format_clock_time(match: re.Match[str]) -> str:
+        hour, minutes = int(match[1]), match[2].removesuffix(":00")
+        return f"{hour % 12 or 12}{minutes} {'A.M' if hour < 12 else 'P.M'}"
+
+    text = re.sub(r"[A-Za-z]+", lambda match: NAMES_BY_ABBREVIATION.get(match[0], match[0]), time_text)
+    return re.sub(r"([0-9]{2})(:[0-9]{2})", format_clock_time, text)

@@ -2,8 +2,10 @@
 
 import asyncio
 import re
+import unicodedata
 import wave
 from asyncio.subprocess import DEVNULL, PIPE
+from itertools import groupby
 from pathlib import Path
 
 from belfry.channels.sender import FailureReason, SendError
@@ -16,6 +18,18 @@ WORDS_PER_MINUTE = 150
 LEADING_SILENCE_SECONDS = 0.7
 # Even with SSML off, eSpeak reads [[...]] as phonemes and control characters as commands.
 ESPEAK_SYNTAX_PATTERN = re.compile(r"[\[\]\x00-\x1f]")
+VOICES_BY_SCRIPT = {
+    "ARABIC": "ar",
+    "CJK": "cmn",
+    "CYRILLIC": "ru",
+    "DEVANAGARI": "hi",
+    "GREEK": "el",
+    "HANGUL": "ko",
+    "HEBREW": "he",
+    "HIRAGANA": "ja",
+    "KATAKANA": "ja",
+    "THAI": "th",
+}
 
 
 def write_silence(path: Path, seconds: int) -> None:
@@ -26,29 +40,34 @@ def write_silence(path: Path, seconds: int) -> None:
 
 async def write_speech(path: Path, prompt: Prompt, settings: SipSettings) -> None:
     """Synthesise `prompt`. Its text goes to standard input, so it is never parsed as an option."""
-    text = ESPEAK_SYNTAX_PATTERN.sub(" ", prompt.text)
-    espeak_options = [
-        "--stdin",
-        "--stdout",
-        "-b",
-        "1",
-        "-s",
-        str(WORDS_PER_MINUTE),
-        "-v",
-        settings.speech_voice,
-    ]
-    speech = await _run_program(settings.espeak_path, espeak_options, text.encode())
+    part_paths = []
+    for index, (voice, text) in enumerate(split_by_voice(prompt.text, settings.speech_voice)):
+        part_path = f"{path}.{index}.wav"
+        espeak_options = ["--stdin", "-b", "1", "-s", str(WORDS_PER_MINUTE), "-v", voice, "-w", part_path]
+        await _run_program(settings.espeak_path, espeak_options, text.encode())
+        part_paths.append(part_path)
 
     padding = ["pad", str(LEADING_SILENCE_SECONDS), str(prompt.trailing_silence_seconds)]
-    sox_options = ["--guard", "--type", "wav", "-", "--rate", str(SAMPLE_RATE), str(path), *padding]
-    await _run_program(settings.sox_path, sox_options, speech)
-
-
-async def _run_program(program: Path, arguments: list[str], stdin: bytes) -> bytes:
-    process = await asyncio.create_subprocess_exec(
-        program, *arguments, stdin=PIPE, stdout=PIPE, stderr=DEVNULL
+    await _run_program(
+        settings.sox_path, ["--guard", *part_paths, "--rate", str(SAMPLE_RATE), str(path), *padding]
     )
-    stdout, _ = await process.communicate(stdin)
+
+
+def split_by_voice(text: str, default_voice: str) -> list[tuple[str, str]]:
+    """Return `(voice, text)` for each run of words in one script. An English voice would spell them out."""
+
+    def select_voice(word: str) -> str:
+        script = next((unicodedata.name(letter, "").split(" ")[0] for letter in word if letter.isalpha()), "")
+        return VOICES_BY_SCRIPT.get(script, default_voice)
+
+    words = ESPEAK_SYNTAX_PATTERN.sub(" ", text).split()
+    return [(voice, " ".join(run)) for voice, run in groupby(words, select_voice)]
+
+
+async def _run_program(program: Path, arguments: list[str], stdin: bytes = b"") -> None:
+    process = await asyncio.create_subprocess_exec(
+        program, *arguments, stdin=PIPE, stdout=DEVNULL, stderr=DEVNULL
+    )
+    await process.communicate(stdin)
     if process.returncode != 0:
         raise SendError(FailureReason.REJECTED, f"{program.name} exited with status={process.returncode}")
-    return stdout
