@@ -26,6 +26,7 @@ export const {
   buildRecord: body => ({
     phone: null,
     email: null,
+    is_client: false,
     ...body,
     is_phone_opted_out: false,
     is_email_opted_out: false,

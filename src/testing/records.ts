@@ -9,6 +9,7 @@ export function buildContact(fields: Partial<Contact> = {}): Contact {
     phone: '+447400123456',
     email: null,
     time_zone: 'Europe/London',
+    is_client: false,
     is_phone_opted_out: false,
     is_email_opted_out: false,
     ...fields,

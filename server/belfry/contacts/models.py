@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, exists, or_
+from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, exists, false, or_
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from belfry.database import OwnedRecord, Record
@@ -33,6 +33,7 @@ class Contact(OwnedRecord):
     phone: Mapped[str | None] = mapped_column()
     email: Mapped[str | None] = mapped_column()
     time_zone: Mapped[str]
+    is_client: Mapped[bool] = mapped_column(server_default=false())
 
     @declared_attr
     @classmethod

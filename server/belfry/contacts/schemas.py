@@ -9,6 +9,7 @@ class ContactFields(RequestSchema):
     phone: PhoneNumber | None = None
     email: EmailAddress | None = None
     time_zone: TimeZoneName
+    is_client: bool = False
 
 
 class ContactCreate(ContactFields):
@@ -25,5 +26,6 @@ class ContactRecord(ResponseSchema):
     phone: str | None
     email: str | None
     time_zone: str
+    is_client: bool
     is_phone_opted_out: bool
     is_email_opted_out: bool

@@ -74,6 +74,19 @@ def upgrade() -> None:
         op.f("applied_mutations_applied_at_index"), "applied_mutations", ["applied_at"], unique=False
     )
     op.create_table(
+        "business_profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.CheckConstraint("id = owner_id", name=op.f("business_profiles_one_per_owner_check")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("business_profiles_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("business_profiles_pkey")),
+    )
+    op.create_index(op.f("business_profiles_owner_id_index"), "business_profiles", ["owner_id"], unique=False)
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -81,6 +94,7 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_client", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("contacts_owner_id_fkey"), ondelete="CASCADE"
         ),
@@ -235,6 +249,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("sync_counters_pkey")),
     )
     op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("family", "business", "project", name="teamkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("teams_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("teams_pkey")),
+    )
+    op.create_index(op.f("teams_owner_id_index"), "teams", ["owner_id"], unique=False)
+    op.create_table(
         "occurrences",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -284,6 +315,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("sync_changes_user_id_sequence_index"), "sync_changes", ["user_id", "sequence"], unique=False
     )
+    op.create_table(
+        "team_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column(
+            "channels",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("escalation_minutes", sa.Integer(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("is_ai_drafted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("team_alerts_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("team_alerts_team_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("team_alerts_pkey")),
+    )
+    op.create_index(op.f("team_alerts_owner_id_index"), "team_alerts", ["owner_id"], unique=False)
+    op.create_index(op.f("team_alerts_team_id_index"), "team_alerts", ["team_id"], unique=False)
     op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),

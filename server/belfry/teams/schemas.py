@@ -1,0 +1,79 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+from pydantic_core import PydanticCustomError
+
+from belfry.channels.schemas import ChannelList
+from belfry.channels.sender import Channel
+from belfry.reminders.schemas import MAX_RECIPIENT_COUNT, EscalationMinutes, ReminderBody, ScheduledInstant
+from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
+from belfry.teams.models import TeamKind
+
+
+def _remove_duplicates(contact_ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(contact_ids))
+
+
+def _reject_push(channels: list[Channel]) -> list[Channel]:
+    if Channel.PUSH in channels:
+        raise PydanticCustomError("push_only_for_contacts", "channel=push cannot reach a team member")
+    return channels
+
+
+MemberIds = Annotated[list[UUID], Field(max_length=MAX_RECIPIENT_COUNT), AfterValidator(_remove_duplicates)]
+AlertMessage = Annotated[ReminderBody, StringConstraints(min_length=1)]
+AlertChannels = Annotated[ChannelList, AfterValidator(_reject_push)]
+
+
+class TeamFields(RequestSchema):
+    name: Name
+    kind: TeamKind
+    member_ids: MemberIds = Field(default=[])
+
+
+class TeamCreate(TeamFields):
+    id: UUID
+
+
+class TeamUpdate(TeamFields, PartialSchema):
+    pass
+
+
+class TeamRecord(ResponseSchema):
+    id: UUID
+    name: str
+    kind: TeamKind
+    member_ids: list[UUID]
+
+
+class TeamAlertFields(RequestSchema):
+    team_id: UUID
+    message: AlertMessage
+    channels: AlertChannels
+    escalation_minutes: EscalationMinutes = 10
+    is_urgent: bool = False
+    send_at: ScheduledInstant | None = Field(default=None, description="Null sends the alert at once.")
+    is_draft: bool = False
+    is_ai_drafted: bool = False
+
+
+class TeamAlertCreate(TeamAlertFields):
+    id: UUID
+
+
+class TeamAlertUpdate(TeamAlertFields, PartialSchema):
+    pass
+
+
+class TeamAlertRecord(ResponseSchema):
+    id: UUID
+    team_id: UUID
+    message: str
+    channels: list[Channel]
+    escalation_minutes: int
+    is_urgent: bool
+    send_at: datetime | None
+    is_draft: bool
+    is_ai_drafted: bool
