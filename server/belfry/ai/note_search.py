@@ -17,11 +17,16 @@ from belfry.ai.text import STOP_WORDS, fold_text, remove_plural_ending
 MAX_LINE_COUNT = 200
 MAX_QUERY_TERM_COUNT = 8
 MAX_RESULT_COUNT = 50
+MAX_MEANING_RESULT_COUNT = 10
 CHECKSUM_SIZE = 4
 # The components of the encoder's unit vectors stay below 0.125, which this maps to a signed byte.
 QUANTIZATION_SCALE = 1000
 KEYWORD_WEIGHT = 0.5
-MIN_SCORE = 0.26
+# The encoder was trained on sentences, and represents a single word better within a phrase.
+QUERY_PREFIXES = ["", "my ", "notes about "]
+# A query is unrelated unless one note reaches MIN_BEST_SCORE. Weaker matches are then listed after it.
+MIN_BEST_SCORE = 0.24
+MIN_SCORE = 0.19
 MAX_SCORE_GAP = 0.2
 TOPICLESS_WORD_GROUPS = [
     "thing matter point case part form fact side item piece sort area level order result example",
@@ -59,8 +64,11 @@ def _compute_checksum(text: str) -> bytes:
 def embed_note(encoder: SentenceEncoder, text: str) -> bytes:
     """Return the checksum of `text`, one 8-bit vector per line, and one for the whole of several lines."""
     lines = _split_lines(text)[:MAX_LINE_COUNT]
-    passages = [*lines, ". ".join(lines)] if len(lines) > 1 else lines
+    passages = [*lines, " ".join(lines)] if len(lines) > 1 else lines
     vectors = encoder.embed_texts([passage.lower() for passage in passages]) * QUANTIZATION_SCALE
+    if lines:
+        # The first line is usually a title of a word or two, which is ambiguous without the rest.
+        vectors[0] = (vectors[0] + vectors[-1]) / 2
     return _compute_checksum(text) + vectors.round().clip(-127, 127).astype(np.int8).tobytes()
 
 
@@ -72,7 +80,9 @@ def _compute_topicless_basis(encoder: SentenceEncoder) -> FloatArray:
 
 def _embed_query(encoder: SentenceEncoder, query: str) -> FloatArray:
     """Project out what all short texts share; otherwise any query is similar to every short title."""
-    vector: FloatArray = encoder.embed_texts([query.lower()])[0]
+    vector: FloatArray = encoder.embed_texts([prefix + query.lower() for prefix in QUERY_PREFIXES]).mean(
+        axis=0
+    )
     basis = _compute_topicless_basis(encoder)
     return vector - basis @ (vector @ basis)
 
@@ -130,10 +140,12 @@ def search_notes(encoder: SentenceEncoder, query: str, notes: Sequence[Searchabl
     keyword_scores = _score_keywords([note.text for note in notes], terms)
     scores = meaning_scores + KEYWORD_WEIGHT * keyword_scores**2
 
-    is_match = (scores >= max(MIN_SCORE, meaning_scores.max() - MAX_SCORE_GAP)) | np.isclose(
-        keyword_scores, 1
-    )
-    indexes = sorted(np.flatnonzero(is_match).tolist(), key=lambda index: -scores[index])[:MAX_RESULT_COUNT]
+    min_score = max(MIN_SCORE, meaning_scores.max() - MAX_SCORE_GAP)
+    ranking = np.argsort(-scores, kind="stable")
+    is_match = (scores >= min_score) & (scores.max() >= MIN_BEST_SCORE)
+    is_match[ranking[MAX_MEANING_RESULT_COUNT:]] = False
+    is_match |= np.isclose(keyword_scores, 1)
+    indexes = ranking[is_match[ranking]][:MAX_RESULT_COUNT].tolist()
     return [
         NoteMatch(
             notes[index].id, _find_best_line(notes[index], similarities[index], terms), float(scores[index])
