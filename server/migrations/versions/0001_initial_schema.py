@@ -117,6 +117,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("device_sessions_owner_id_index"), "device_sessions", ["owner_id"], unique=False)
     op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("unused_since", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("images_uploader_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("images_pkey")),
+    )
+    op.create_index(op.f("images_unused_since_index"), "images", ["unused_since"], unique=False)
+    op.create_index(op.f("images_uploader_id_index"), "images", ["uploader_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,46 @@
+from collections.abc import Collection
+from typing import BinaryIO
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.errors import ApiError, NotFoundError
+from belfry.images.encoding import encode_clean_jpeg
+from belfry.images.models import Image
+from belfry.images.usage import build_read_filter
+from belfry.runtime import Transaction
+
+
+def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, file: BinaryIO) -> None:
+    content = encode_clean_jpeg(file)
+    transaction.session.add(Image(id=image_id, uploader_id=uploader_id, unused_since=transaction.now))
+    # An id that is taken must fail before its file is overwritten.
+    transaction.session.flush()
+    transaction.runtime.file_storage.write_file(image_id, content)
+
+
+def read_image(transaction: Transaction, user_id: UUID, image_id: UUID) -> bytes:
+    query = select(Image.id).where(Image.id == image_id, build_read_filter(user_id))
+    if transaction.session.scalar(query) is None:
+        raise NotFoundError("image_id", image_id)
+    return transaction.runtime.file_storage.read_file(image_id)
+
+
+def validate_image_references(
+    transaction: Transaction, user_id: UUID, image_ids: Collection[UUID], field: str
+) -> None:
+    """Raise an `ApiError` for `field` unless `user_id` may read every image of `image_ids`.
+
+    Call it before the ids are assigned to a record, because that record would itself grant the access.
+    """
+    if not image_ids:
+        return
+    # The lock keeps the clean-up job away until the reference is committed.
+    readable_ids = transaction.session.scalars(
+        select(Image.id)
+        .where(Image.id.in_(image_ids), build_read_filter(user_id))
+        .with_for_update(read=True, key_share=True, of=Image)
+        .execution_options(autoflush=False)
+    )
+    if missing_ids := set(image_ids) - set(readable_ids):
+        raise ApiError("image_not_found", f"{field}={min(missing_ids)} matches no image", field)
