@@ -55,6 +55,11 @@ def lock_source_reminders(transaction: Transaction, owner_id: UUID, source_id: U
     return transaction.session.scalars(query.order_by(Reminder.id).with_for_update(key_share=True)).all()
 
 
+def delete_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
+    for reminder in lock_source_reminders(transaction, owner_id, source_id):
+        delete_reminder(transaction, reminder)
+
+
 def _find_first_due_time(reminder: Reminder, now: datetime) -> datetime | None:
     first_time = reminder.schedule.find_occurrence_from(reminder.due_at)
     if first_time is None:

@@ -117,6 +117,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("device_sessions_owner_id_index"), "device_sessions", ["owner_id"], unique=False)
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_all_day", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("events_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("events_pkey")),
+    )
+    op.create_index(op.f("events_owner_id_index"), "events", ["owner_id"], unique=False)
+    op.create_table(
+        "habits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "goal",
+                "reading",
+                "walking",
+                "workout",
+                "water",
+                "food",
+                "sleep",
+                "meditation",
+                "medicine",
+                "language",
+                "music",
+                "writing",
+                name="habiticon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("times_per_week", sa.Integer(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("done_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("skipped_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("habits_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("habits_pkey")),
+    )
+    op.create_index(op.f("habits_owner_id_index"), "habits", ["owner_id"], unique=False)
+    op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=True),
@@ -260,6 +313,28 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("sync_counters_pkey")),
     )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "priority",
+            sa.Enum("high", "medium", "low", name="taskpriority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("estimate_minutes", sa.Integer(), nullable=True),
+        sa.Column("repeat_rule", sa.Text(), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_task_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("tasks_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("tasks_pkey")),
+    )
+    op.create_index(op.f("tasks_owner_id_index"), "tasks", ["owner_id"], unique=False)
     op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),

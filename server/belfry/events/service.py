@@ -1,0 +1,39 @@
+from datetime import timedelta
+from uuid import UUID
+
+from belfry.errors import ApiError
+from belfry.events.models import Event
+from belfry.events.schemas import EventCreate, EventUpdate
+from belfry.records import apply_update, get_owned_record
+from belfry.reminders.service import delete_source_reminders
+from belfry.runtime import Transaction
+
+MAX_DURATION = timedelta(days=366)
+
+
+def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) -> Event:
+    event = Event(owner_id=owner_id, **fields.model_dump())
+    _validate_duration(event)
+    transaction.session.add(event)
+    return event
+
+
+def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
+    event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    apply_update(event, update)
+    _validate_duration(event)
+
+
+def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
+    event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    delete_source_reminders(transaction, owner_id, event_id)
+    transaction.session.delete(event)
+
+
+def _validate_duration(event: Event) -> None:
+    start_text, end_text = f"start_at={event.start_at.isoformat()}", f"end_at={event.end_at.isoformat()}"
+    if event.end_at <= event.start_at:
+        raise ApiError("event_ends_before_start", f"{end_text} is not after {start_text}", "end_at")
+    if event.end_at - event.start_at > MAX_DURATION:
+        detail = f"{end_text} is more than {MAX_DURATION.days} days after {start_text}"
+        raise ApiError("event_too_long", detail, "end_at")

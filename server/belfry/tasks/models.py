@@ -1,0 +1,33 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.orm import Mapped
+
+from belfry.database import OwnedRecord
+
+
+class TaskPriority(StrEnum):
+    HIGH = "high"
+    MEDIUM = "medium"
+    LOW = "low"
+
+
+class Task(OwnedRecord):
+    """A task has `due_at` if it is due at a time, `due_date` if it is due on a day, or neither."""
+
+    __tablename__ = "tasks"
+
+    title: Mapped[str]
+    due_date: Mapped[date | None]
+    due_at: Mapped[datetime | None]
+    priority: Mapped[TaskPriority]
+    estimate_minutes: Mapped[int | None]
+    repeat_rule: Mapped[str | None]
+    done_at: Mapped[datetime | None]
+    next_task_id: Mapped[UUID | None]
+    """The task that the completion of this repeating task created. It may have been deleted since."""
+
+    def get_due_date(self, time_zone: str) -> date | None:
+        return self.due_at.astimezone(ZoneInfo(time_zone)).date() if self.due_at else self.due_date

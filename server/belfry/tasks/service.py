@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from belfry.errors import ApiError
+from belfry.records import apply_update, get_owned_record
+from belfry.reminders.service import delete_source_reminders
+from belfry.runtime import Transaction
+from belfry.tasks import reminders
+from belfry.tasks.models import Task
+from belfry.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
+
+
+def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
+    _validate_due_fields(fields)
+    task = Task(owner_id=owner_id, **fields.model_dump())
+    transaction.session.add(task)
+    return task
+
+
+def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
+    _validate_due_fields(update)
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    # Another device may have set the other due field since this one last synced.
+    if update.due_date or update.due_at:
+        task.due_date = task.due_at = None
+    apply_update(task, update)
+
+
+def delete_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    delete_source_reminders(transaction, owner_id, task_id)
+    transaction.session.delete(task)
+
+
+def complete_task(
+    transaction: Transaction, owner_id: UUID, task_id: UUID, completion: TaskCompletion
+) -> None:
+    """Has no effect on a completed task, so two devices that both complete it create one successor."""
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    if task.done_at:
+        return
+    task.done_at = completion.done_at
+    if completion.next_task and task.next_task_id is None:
+        next_task = create_task(transaction, owner_id, completion.next_task)
+        task.next_task_id = next_task.id
+        reminders.transfer_reminders(transaction, task, next_task)
+    else:
+        reminders.cancel_reminders(transaction, task)
+
+
+def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
+    """Undo the completion. A successor is deleted unless it has been completed too."""
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    if task.done_at is None:
+        return
+    task.done_at = None
+    if task.next_task_id:
+        _delete_open_successor(transaction, task)
+    reminders.resume_reminders(transaction, task)
+
+
+def _delete_open_successor(transaction: Transaction, task: Task) -> None:
+    if next_task := transaction.session.get(Task, task.next_task_id, with_for_update=True):
+        if next_task.done_at:
+            return
+        reminders.transfer_reminders(transaction, next_task, task)
+        transaction.session.delete(next_task)
+    task.next_task_id = None
+
+
+def _validate_due_fields(fields: TaskFields) -> None:
+    if fields.due_date and fields.due_at:
+        detail = f"due_date={fields.due_date} and due_at={fields.due_at.isoformat()} are mutually exclusive"
+        raise ApiError("conflicting_due_fields", detail, "due_at")

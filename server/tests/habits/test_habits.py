@@ -1,0 +1,35 @@
+import pytest
+
+
+@pytest.fixture
+def habit_id(account):
+    return account.create_record("/habits", name="Read", start_date="2027-01-01")
+
+
+def set_check_in(account, habit_id, date, status):
+    return account.post(f"/habits/{habit_id}/check-ins", {"date": date, "status": status})
+
+
+def test_check_ins_accumulate_without_duplicates(account, habit_id):
+    for date in ["2027-01-08", "2027-01-07", "2027-01-08"]:
+        set_check_in(account, habit_id, date, "done")
+
+    assert account.get_record("habits", habit_id)["done_dates"] == ["2027-01-07", "2027-01-08"]
+
+
+@pytest.mark.parametrize(("status", "expected_skipped_dates"), [("skipped", ["2027-01-08"]), (None, [])])
+def test_new_status_replaces_a_check_in(account, habit_id, status, expected_skipped_dates):
+    set_check_in(account, habit_id, "2027-01-08", "done")
+
+    set_check_in(account, habit_id, "2027-01-08", status)
+
+    habit = account.get_record("habits", habit_id)
+    assert (habit["done_dates"], habit["skipped_dates"]) == ([], expected_skipped_dates)
+
+
+def test_habit_needs_a_weekday(account, habit_id):
+    assert account.patch(f"/habits/{habit_id}", {"weekdays": []}).json()["field"] == "weekdays"
+
+
+def test_habit_of_another_account_cannot_be_checked_off(other_account, habit_id):
+    assert set_check_in(other_account, habit_id, "2027-01-08", "done").status_code == 404
