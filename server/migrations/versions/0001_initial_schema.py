@@ -182,6 +182,47 @@ def upgrade() -> None:
     op.create_index(op.f("images_unused_since_index"), "images", ["unused_since"], unique=False)
     op.create_index(op.f("images_uploader_id_index"), "images", ["uploader_id"], unique=False)
     op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("embedding", sa.LargeBinary(), nullable=True),
+        sa.Column("embedded_version", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"], ["users.id"], name=op.f("notes_editor_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("notes_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("notes_pkey")),
+    )
+    op.create_index(
+        op.f("notes_deleted_at_index"),
+        "notes",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("notes_editor_id_index"), "notes", ["editor_id"], unique=False)
+    op.create_index(
+        op.f("notes_image_ids_index"), "notes", ["image_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("notes_owner_id_index"), "notes", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("notes_updated_at_index"),
+        "notes",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("embedded_version <> version"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -352,6 +393,82 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("teams_pkey")),
     )
     op.create_index(op.f("teams_owner_id_index"), "teams", ["owner_id"], unique=False)
+    op.create_table(
+        "action_item_decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("converted", "dismissed", name="actionitemstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reminder_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("action_item_decisions_note_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("action_item_decisions_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("action_item_decisions_pkey")),
+    )
+    op.create_index(
+        op.f("action_item_decisions_note_id_index"), "action_item_decisions", ["note_id"], unique=False
+    )
+    op.create_index(
+        op.f("action_item_decisions_owner_id_index"), "action_item_decisions", ["owner_id"], unique=False
+    )
+    op.create_table(
+        "note_collaborators",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("note_collaborators_note_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("note_collaborators_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("note_id", "user_id", name=op.f("note_collaborators_pkey")),
+    )
+    op.create_index(op.f("note_collaborators_user_id_index"), "note_collaborators", ["user_id"], unique=False)
+    op.create_table(
+        "note_pins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("note_pins_note_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("note_pins_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("note_pins_pkey")),
+    )
+    op.create_index(op.f("note_pins_note_id_index"), "note_pins", ["note_id"], unique=False)
+    op.create_index(op.f("note_pins_owner_id_index"), "note_pins", ["owner_id"], unique=False)
+    op.create_table(
+        "note_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_open_conflict", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"], ["users.id"], name=op.f("note_versions_editor_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("note_versions_note_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("note_versions_pkey")),
+    )
+    op.create_index(op.f("note_versions_editor_id_index"), "note_versions", ["editor_id"], unique=False)
+    op.create_index(op.f("note_versions_note_id_index"), "note_versions", ["note_id"], unique=False)
     op.create_table(
         "occurrences",
         sa.Column("id", sa.Uuid(), nullable=False),

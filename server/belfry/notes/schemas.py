@@ -1,0 +1,103 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
+from pydantic_core import PydanticCustomError
+
+from belfry.notes.models import ActionItemState
+from belfry.schemas import RequestSchema, ResponseSchema, Text, Title
+
+MAX_TITLE_LENGTH = 200
+MAX_BODY_LENGTH = 50_000
+MAX_ITEM_LENGTH = 300
+MAX_ITEM_COUNT = 200
+MAX_IMAGE_COUNT = 20
+
+
+class ChecklistItem(RequestSchema):
+    id: UUID
+    text: Annotated[Text, StringConstraints(max_length=MAX_ITEM_LENGTH)]
+    is_done: bool
+
+
+def _validate_unique_ids(items: list[ChecklistItem]) -> list[ChecklistItem]:
+    if len({item.id for item in items}) < len(items):
+        raise PydanticCustomError("duplicate_item_id", "expected a different id for each item")
+    return items
+
+
+class NoteContent(RequestSchema):
+    """Whitespace is kept as typed, because a note is saved in the middle of a sentence."""
+
+    model_config = ConfigDict(from_attributes=True)
+
+    title: Annotated[Text, StringConstraints(max_length=MAX_TITLE_LENGTH)]
+    body: Annotated[Text, StringConstraints(max_length=MAX_BODY_LENGTH)]
+    checklist: Annotated[
+        list[ChecklistItem], Field(max_length=MAX_ITEM_COUNT), AfterValidator(_validate_unique_ids)
+    ]
+    image_ids: list[UUID] = Field(max_length=MAX_IMAGE_COUNT)
+
+
+class NoteCreate(NoteContent):
+    id: UUID
+
+
+class NoteEdit(RequestSchema):
+    base: NoteContent = Field(description="The content that the user saw before this edit.")
+    content: NoteContent
+
+
+class NotePerson(ResponseSchema):
+    id: UUID
+    name: str | None
+
+
+class NoteContentRecord(ResponseSchema):
+    id: UUID
+    title: str
+    body: str
+    checklist: list[ChecklistItem]
+    image_ids: list[UUID]
+    version: int
+
+
+class NoteVersionRecord(NoteContentRecord):
+    editor: NotePerson | None
+    edited_at: datetime
+
+
+class NoteRecord(NoteContentRecord):
+    owner: NotePerson
+    collaborators: list[NotePerson]
+    conflicts: list[NoteVersionRecord]
+    editor_id: UUID | None
+    updated_at: datetime
+    deleted_at: datetime | None
+
+
+class NotePinCreate(RequestSchema):
+    id: UUID
+    note_id: UUID
+
+
+class NotePinRecord(ResponseSchema):
+    id: UUID
+    note_id: UUID
+
+
+class ActionItemDecisionCreate(RequestSchema):
+    id: UUID
+    note_id: UUID
+    title: Title
+    state: ActionItemState
+    reminder_id: UUID | None
+
+
+class ActionItemDecisionRecord(ResponseSchema):
+    id: UUID
+    note_id: UUID
+    title: str
+    state: ActionItemState
+    reminder_id: UUID | None
