@@ -12,6 +12,7 @@ from belfry.ai.service import AiService, get_ai_service
 from belfry.channels.sender import Channel, ChannelSender
 from belfry.clock import Clock
 from belfry.database import create_database_engine
+from belfry.exchange_rates.source import RateSource
 from belfry.file_storage import FileStorage
 from belfry.notifications.push import PushSender
 from belfry.rate_limiter import RateLimiter
@@ -29,6 +30,7 @@ class Runtime:
     channel_senders: Mapping[Channel, ChannelSender]
     push_sender: PushSender
     file_storage: FileStorage
+    rate_source: RateSource
 
     @cached_property
     def engine(self) -> Engine:

@@ -29,6 +29,7 @@ class Settings(EnvironmentSettings):
     metrics_token: SecretStr | None = None
     embedding_model_directory: Path | None = None
     """The sentence encoder's TensorFlow.js files. Without them the AI features report `ai_unavailable`."""
+    exchange_rate_url: str = "https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"
 
     code_requests_per_address: str = "5 per 15 minutes"
     code_requests_per_client: str = "30 per hour"

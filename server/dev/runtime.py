@@ -1,10 +1,11 @@
-"""The production runtime with an adjustable clock, and the outbox for each channel that has no gateway."""
+"""The production runtime with an adjustable clock, fixed rates and an outbox for each missing gateway."""
 
 from dataclasses import replace
 
 from belfry.channels.sender import Channel
 from belfry.entrypoints.production import create_runtime
 from dev.clock import DevClock
+from dev.fake_rate_source import FakeRateSource
 from dev.outbox import Outbox
 from dev.settings import DevSettings
 
@@ -15,6 +16,7 @@ outbox = Outbox(_base_runtime.redis, _base_runtime.build_redis_key("outbox"), cl
 runtime = replace(
     _base_runtime,
     clock=clock,
+    rate_source=FakeRateSource(clock),
     channel_senders={
         channel: _base_runtime.channel_senders.get(channel, outbox)
         for channel in Channel

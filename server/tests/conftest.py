@@ -12,6 +12,7 @@ from belfry.file_storage import DirectoryFileStorage
 from dev.accounts import AccountProfile, create_verified_user
 from dev.databases import create_temporary_instance, delete_all_rows, delete_redis_keys
 from dev.fake_push_sender import FakePushSender
+from dev.fake_rate_source import FakeRateSource
 from tests.account_client import AccountClient
 from tests.delivery_driver import DeliveryDriver
 from tests.fakes.channel_sender import FakeChannelSender
@@ -64,6 +65,7 @@ def runtime(base_runtime, settings, clock, senders, push_sender, tmp_path):
         clock=clock,
         channel_senders=senders,
         push_sender=push_sender,
+        rate_source=FakeRateSource(clock),
         file_storage=DirectoryFileStorage(tmp_path / "storage"),
     )
     yield runtime

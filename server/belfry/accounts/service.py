@@ -4,8 +4,11 @@ from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
 from belfry.channels.addresses import is_email_address
 from belfry.errors import ConflictError
+from belfry.expenses.base_currency import change_base_currency
 from belfry.records import apply_update
 from belfry.runtime import Transaction
+from belfry.spaces.members import rename_user_members
+from belfry.spaces.service import create_personal_space
 from belfry.sync.models import SyncCounter
 
 
@@ -19,6 +22,7 @@ def create_user(transaction: Transaction, verified_address: str) -> User:
     transaction.session.add(user)
     transaction.session.flush()
     transaction.session.add(SyncCounter(user_id=user.id))
+    create_personal_space(transaction, user)
     return user
 
 
@@ -32,4 +36,8 @@ def set_verified_address(transaction: Transaction, user: User, address: str) -> 
 
 
 def update_account(transaction: Transaction, user: User, update: AccountUpdate) -> None:
+    if "base_currency" in update.model_fields_set:
+        change_base_currency(transaction, user, update.base_currency)
+    if "name" in update.model_fields_set:
+        rename_user_members(transaction.session, user.id, update.name)
     apply_update(user, update)

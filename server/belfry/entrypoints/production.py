@@ -1,6 +1,7 @@
 from belfry.channels.factory import create_channel_senders
 from belfry.clock import SystemClock
 from belfry.entrypoints.startup import check_connections, load_settings
+from belfry.exchange_rates.source import EcbRateSource
 from belfry.file_storage import DirectoryFileStorage
 from belfry.monitoring.logs import configure_logging
 from belfry.notifications.push import SyncPushSender
@@ -15,6 +16,7 @@ def create_runtime(settings: Settings) -> Runtime:
         channel_senders=create_channel_senders(),
         push_sender=SyncPushSender(),
         file_storage=DirectoryFileStorage(settings.storage_directory),
+        rate_source=EcbRateSource(settings.exchange_rate_url),
     )
 
 

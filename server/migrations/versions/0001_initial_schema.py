@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "daily_rates",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("rates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("date", name=op.f("daily_rates_pkey")),
+    )
+    op.create_table(
         "one_time_codes",
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -346,6 +352,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("source_id IS NOT NULL"),
     )
     op.create_table(
+        "spaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("spaces_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("spaces_pkey")),
+        sa.UniqueConstraint("owner_id", name=op.f("spaces_owner_id_key")),
+    )
+    op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),
@@ -419,6 +438,45 @@ def upgrade() -> None:
     op.create_index(
         op.f("action_item_decisions_owner_id_index"), "action_item_decisions", ["owner_id"], unique=False
     )
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "groceries",
+                "dining",
+                "transport",
+                "housing",
+                "utilities",
+                "health",
+                "entertainment",
+                "shopping",
+                "travel",
+                "education",
+                "personal_care",
+                "pets",
+                "gifts",
+                "children",
+                "sport",
+                "coffee",
+                "work",
+                "other",
+                name="categoryicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("monthly_budget", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("categories_space_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("categories_pkey")),
+    )
+    op.create_index(op.f("categories_space_id_index"), "categories", ["space_id"], unique=False)
     op.create_table(
         "note_collaborators",
         sa.Column("note_id", sa.Uuid(), nullable=False),
@@ -506,6 +564,64 @@ def upgrade() -> None:
     op.create_index(op.f("occurrences_owner_id_index"), "occurrences", ["owner_id"], unique=False)
     op.create_index(op.f("occurrences_scheduled_at_index"), "occurrences", ["scheduled_at"], unique=False)
     op.create_table(
+        "space_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "space_created",
+                "space_renamed",
+                "member_added",
+                "member_joined",
+                "member_left",
+                "member_removed",
+                "expense_created",
+                "expense_updated",
+                "expense_deleted",
+                "settlement_created",
+                "settlement_deleted",
+                name="activitykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("member_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("previous_amount", sa.BigInteger(), nullable=True),
+        sa.Column("previous_currency", sa.Text(), nullable=True),
+        sa.Column("changed_fields", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("space_activities_space_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("space_activities_pkey")),
+    )
+    op.create_index(op.f("space_activities_space_id_index"), "space_activities", ["space_id"], unique=False)
+    op.create_table(
+        "space_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("space_members_space_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("space_members_user_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("space_members_pkey")),
+        sa.UniqueConstraint("user_id", "space_id", name=op.f("space_members_user_id_space_id_key")),
+    )
+    op.create_index(op.f("space_members_space_id_index"), "space_members", ["space_id"], unique=False)
+    op.create_table(
         "sync_changes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("entity", sa.Text(), nullable=False),
@@ -549,6 +665,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("team_alerts_owner_id_index"), "team_alerts", ["owner_id"], unique=False)
     op.create_index(op.f("team_alerts_team_id_index"), "team_alerts", ["team_id"], unique=False)
+    op.create_table(
+        "budget_warnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("threshold_percent", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"],
+            ["categories.id"],
+            name=op.f("budget_warnings_category_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("budget_warnings_pkey")),
+        sa.UniqueConstraint(
+            "category_id",
+            "month",
+            "threshold_percent",
+            name=op.f("budget_warnings_category_id_month_threshold_percent_key"),
+        ),
+    )
     op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -624,6 +760,78 @@ def upgrade() -> None:
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.create_index(op.f("deliveries_occurrence_id_index"), "deliveries", ["occurrence_id"], unique=False)
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("ai_category_confidence", sa.Double(), nullable=True),
+        sa.Column("receipt_image_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("rate", sa.Numeric(), nullable=False),
+        sa.Column("base_amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "split_mode",
+            sa.Enum("equal", "percent", "custom", "shares", name="splitmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("shares", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "unusual_reason",
+            sa.Enum("high_amount", "duplicate", name="unusualreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("median_multiple", sa.Integer(), nullable=True),
+        sa.Column("is_unusual_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("expenses_category_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("expenses_space_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("expenses_pkey")),
+    )
+    op.create_index(
+        op.f("expenses_category_id_date_index"), "expenses", ["category_id", "date"], unique=False
+    )
+    op.create_index(op.f("expenses_receipt_image_id_index"), "expenses", ["receipt_image_id"], unique=False)
+    op.create_index(op.f("expenses_space_id_date_index"), "expenses", ["space_id", "date"], unique=False)
+    op.create_index(op.f("expenses_space_id_index"), "expenses", ["space_id"], unique=False)
+    op.create_table(
+        "settlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("from_member_id", sa.Uuid(), nullable=False),
+        sa.Column("to_member_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_member_id"],
+            ["space_members.id"],
+            name=op.f("settlements_from_member_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("settlements_space_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_member_id"],
+            ["space_members.id"],
+            name=op.f("settlements_to_member_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("settlements_pkey")),
+    )
+    op.create_index(op.f("settlements_from_member_id_index"), "settlements", ["from_member_id"], unique=False)
+    op.create_index(op.f("settlements_space_id_index"), "settlements", ["space_id"], unique=False)
+    op.create_index(op.f("settlements_to_member_id_index"), "settlements", ["to_member_id"], unique=False)
     op.create_table(
         "attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
