@@ -3,7 +3,11 @@ import { createDevClock } from './clock';
 import { credentialStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
+import { imagePicker } from './imagePicker';
+import { imageStore } from './imageStore';
+import { ImageView } from './ImageView';
 import { network } from './network';
+import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 
 export async function createPreviewPlatform(
@@ -15,7 +19,11 @@ export async function createPreviewPlatform(
     credentialStore,
     DateTimePicker,
     device,
+    imagePicker,
+    imageStore,
+    ImageView,
     network,
+    shareSheet,
     storage,
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import axios, { type AxiosInstance } from 'axios';
 import { ApiClient } from '../../src/services/api/ApiClient';
+import { MemoryImageStore } from '../../src/testing/MemoryImageStore';
 import type { PathOf, RequestOptions } from '../../src/services/api/requests';
 import type { Channel, Schemas, User } from '../../src/services/api/types';
 
@@ -60,7 +61,7 @@ export class ServerDriver {
       profile,
       { params: { seed: hasSampleData } },
     );
-    const api = new ApiClient(this.apiUrl, () => {});
+    const api = new ApiClient(this.apiUrl, new MemoryImageStore(), () => {});
     api.token = data.token;
     return {
       ...data,

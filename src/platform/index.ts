@@ -3,7 +3,9 @@ import type { Clock } from './clock';
 import type { CredentialStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
+import type { ImagePicker, ImageStore, ImageViewProps } from './images';
 import type { Network } from './network';
+import type { ShareSheet } from './shareSheet';
 import type { KeyValueStorage } from './storage';
 
 /** Every native capability that the app uses. The entry point supplies the implementations. */
@@ -13,6 +15,10 @@ export interface PlatformServices {
   credentialStore: CredentialStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  imagePicker: ImagePicker;
+  imageStore: ImageStore;
+  ImageView: ComponentType<ImageViewProps>;
   network: Network;
+  shareSheet: ShareSheet;
   storage: KeyValueStorage;
 }

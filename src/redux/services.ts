@@ -22,7 +22,7 @@ export class Services implements ThunkServices {
     this.store = createStore(this);
     const { dispatch } = this.store;
     // After a 401 the cache stays, so that its queued writes are sent when the same account signs in again.
-    this.api = new ApiClient(platform.apiUrl, () =>
+    this.api = new ApiClient(platform.apiUrl, platform.imageStore, () =>
       dispatch(endSession({ deletesCache: false })),
     );
     this.accountSync = new AccountSync(this.store, this.api, platform.storage);

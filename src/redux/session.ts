@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Credentials } from '../platform/credentialStore';
+import { deleteUnqueuedImages } from './images';
 import type { AppThunk } from './store';
 
 interface SessionState {
@@ -28,6 +29,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (credentials) {
       api.token = credentials.token;
       await accountSync.start(credentials.userId);
+      dispatch(deleteUnqueuedImages(credentials.userId));
     }
     dispatch(userChanged(credentials?.userId ?? null));
   };
@@ -46,13 +48,18 @@ export function startSession(
 export function endSession(options: {
   deletesCache: boolean;
 }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { platform, api, accountSync }) => {
+  return async (dispatch, getState, { platform, api, accountSync }) => {
+    const { userId } = getState().session;
     api.token = null;
     dispatch(userChanged(null));
     await Promise.all([
       accountSync.stop(options),
       platform.credentialStore.deleteCredentials(),
     ]);
+    if (options.deletesCache && userId) {
+      await dispatch(deleteUnqueuedImages(userId));
+      await platform.imageStore.clearDownloadCache();
+    }
   };
 }
 

@@ -3,7 +3,11 @@ import type { PlatformServices } from '..';
 import { credentialStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
+import { imagePicker } from './imagePicker';
+import { imageStore } from './imageStore';
+import { ImageView } from './ImageView';
 import { network } from './network';
+import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 
 if (!Config.API_URL) {
@@ -16,6 +20,10 @@ export const nativePlatform: PlatformServices = {
   credentialStore,
   DateTimePicker,
   device,
+  imagePicker,
+  imageStore,
+  ImageView,
   network,
+  shareSheet,
   storage,
 };

@@ -1,4 +1,5 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import type { ImageStore } from '../../platform/images';
 import { ApiError } from './ApiError';
 import {
   buildRequest,
@@ -10,16 +11,23 @@ import {
 } from './requests';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 export class ApiClient {
   readonly baseUrl: string;
   token: string | null = null;
   private readonly http: AxiosInstance;
+  private readonly imageStore: ImageStore;
   private readonly onUnauthorized: () => void;
 
-  constructor(baseUrl: string, onUnauthorized: () => void) {
+  constructor(
+    baseUrl: string,
+    imageStore: ImageStore,
+    onUnauthorized: () => void,
+  ) {
     this.baseUrl = baseUrl;
     this.http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+    this.imageStore = imageStore;
     this.onUnauthorized = onUnauthorized;
   }
 
@@ -35,11 +43,15 @@ export class ApiClient {
   }
 
   async sendRequest(
-    { method, url, query, body }: ApiRequest,
+    { method, url, query, body, imageKey }: ApiRequest,
     mutationId?: string,
   ): Promise<unknown> {
     const token = this.token;
+    const content = imageKey
+      ? await this.buildUploadConfig(imageKey)
+      : { data: body };
     const headers = {
+      ...content.headers,
       Authorization: token && `Bearer ${token}`,
       'Mutation-Id': mutationId,
     };
@@ -49,7 +61,7 @@ export class ApiClient {
           method,
           url,
           params: query,
-          data: body,
+          ...content,
           headers,
         })
       ).data;
@@ -65,5 +77,23 @@ export class ApiClient {
         error.response?.data || {},
       );
     }
+  }
+
+  private async buildUploadConfig(
+    imageKey: string,
+  ): Promise<AxiosRequestConfig> {
+    const image = await this.imageStore.findImage(imageKey);
+    if (!image) {
+      // As a network error, a lost file would block the write queue forever.
+      throw new ApiError(422, {
+        code: 'invalid_image',
+        detail: `imageKey=${imageKey} matches no stored image`,
+      });
+    }
+    return {
+      data: { file: image.formPart },
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: UPLOAD_TIMEOUT_MS,
+    };
   }
 }

@@ -10,8 +10,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
   expired_code: 'That code has expired. Ask for a new one.',
+  image_not_found: 'A photo didn’t upload. Remove it and save again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
   invalid_email: 'That doesn’t look like an e-mail address.',
+  invalid_image: 'This photo can’t be read. Attach it again.',
   invalid_phone:
     'Check the number. For another country, start with its code, like +44.',
   invalid_repeat_rule: 'This repeat would never happen. Check its end date.',

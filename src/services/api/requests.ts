@@ -44,6 +44,8 @@ export interface ApiRequest {
   url: string;
   query?: unknown;
   body?: unknown;
+  /** The key of the stored image that the request uploads instead of a JSON body. */
+  imageKey?: string;
 }
 
 /** Builds a request whose path, parameters and body are checked against the OpenAPI description. */

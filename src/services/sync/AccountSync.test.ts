@@ -1,5 +1,6 @@
 import { contactSelectors, createContact } from '../../redux/contacts';
 import type { AppStore } from '../../redux/store';
+import { MemoryImageStore } from '../../testing/MemoryImageStore';
 import { MemoryStorage } from '../../testing/MemoryStorage';
 import { buildContact } from '../../testing/records';
 import { buildSyncPage, createTestStore } from '../../testing/store';
@@ -11,7 +12,7 @@ jest.mock('../realtime/openSocket', () => ({
   openSocket: () => ({ close() {} }),
 }));
 
-const api = new ApiClient('http://localhost', () => {});
+const api = new ApiClient('http://localhost', new MemoryImageStore(), () => {});
 const sendRequest = jest.spyOn(api, 'sendRequest');
 let storage: MemoryStorage;
 let store: AppStore;
