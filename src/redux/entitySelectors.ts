@@ -14,6 +14,8 @@ export interface EntitySelectors<Entity extends EntityName> {
   entity: Entity;
   /** Returns the records in no particular order. An unchanged record keeps its identity. */
   selectAll(state: RootState): EntityRecord<Entity>[];
+  /** Returns the records in chunks. An unchanged chunk keeps its identity, so results can be memoized per chunk. */
+  selectChunks(state: RootState): EntityRecord<Entity>[][];
   selectById(
     state: RootState,
     id: string | null | undefined,
@@ -66,15 +68,17 @@ export function createEntitySelectors<Entity extends EntityName>(
       return builder.table;
     },
   );
+  const selectChunks = createSelector([selectTable], table =>
+    Object.values(table).map(
+      chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
+    ),
+  );
   return {
     entity,
-    selectAll: createSelector(
-      [selectTable],
-      table =>
-        ([] as CachedRecord[]).concat(
-          ...Object.values(table).map(chunk => listChunkRecords(chunk)),
-        ) as EntityRecord<Entity>[],
+    selectAll: createSelector([selectChunks], chunks =>
+      ([] as EntityRecord<Entity>[]).concat(...chunks),
     ),
+    selectChunks,
     selectById: (state, id) =>
       id
         ? (selectTable(state)[getChunkKey(id)]?.[id] as

@@ -9,6 +9,7 @@ import type { ApiClient } from '../services/api/ApiClient';
 import type { AccountSync } from '../services/sync/AccountSync';
 import { cacheSlice } from '../services/sync/cacheSlice';
 import { connectionSlice } from '../services/sync/connectionSlice';
+import { exchangeRatesSlice } from './exchangeRates';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
@@ -21,6 +22,7 @@ export interface ThunkServices {
 const rootReducer = combineSlices(
   cacheSlice,
   connectionSlice,
+  exchangeRatesSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -7,8 +7,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   channel_unavailable: 'That way of sending isn’t available on this server.',
   contact_in_use:
     'This person has upcoming reminders. Remove them there first.',
+  duplicate_category: 'There is already a category with this name.',
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
+  expense_conflict: 'Someone changed the amount or split at the same time.',
   expired_code: 'That code has expired. Ask for a new one.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
@@ -24,10 +26,13 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   push_only_for_contacts:
     'Notifications only reach you. Add a text, call or e-mail for the others.',
   rate_limited: 'Too many tries. Wait a little and try again.',
+  rate_required:
+    'There is no daily exchange rate for this. Enter one yourself.',
   recipient_required: 'Choose at least one person.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
   snooze_past_next_occurrence:
     'It repeats before then. Choose an earlier time.',
+  space_full: 'A space can have up to 50 people.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

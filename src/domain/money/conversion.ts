@@ -1,0 +1,46 @@
+import Big from 'big.js';
+import { addDays } from '../time';
+import { applySign, getExponent } from './amounts';
+
+/** By date, the units of each currency for one euro. */
+export type RateTable = Record<string, Record<string, string>>;
+
+const MAX_RATE_AGE_DAYS = 7;
+const RATE_SIGNIFICANT_DIGITS = 6;
+
+/** Rounds half away from zero, so that a refund cancels its expense exactly. */
+export function convertAmount(
+  amount: number,
+  currency: string,
+  rate: string,
+  targetCurrency: string,
+): number {
+  const magnitude = Big(Math.abs(amount))
+    .times(rate)
+    .times(`1e${getExponent(targetCurrency) - getExponent(currency)}`)
+    .round(0, Big.roundHalfUp);
+  return applySign(magnitude.toNumber(), amount);
+}
+
+/** Returns the latest rate published on `date` or up to `MAX_RATE_AGE_DAYS` before it. */
+export function findRate(
+  table: RateTable,
+  source: string,
+  target: string,
+  date: string,
+): string | null {
+  if (source === target) {
+    return '1';
+  }
+  for (let ageDays = 0; ageDays <= MAX_RATE_AGE_DAYS; ageDays++) {
+    const { [source]: sourceRate, [target]: targetRate } =
+      table[addDays(date, -ageDays)] ?? {};
+    if (sourceRate && targetRate) {
+      return Big(targetRate)
+        .div(sourceRate)
+        .prec(RATE_SIGNIFICANT_DIGITS)
+        .toFixed();
+    }
+  }
+  return null;
+}

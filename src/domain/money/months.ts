@@ -1,0 +1,22 @@
+/** A month is `YYYY-MM`. */
+import dayjs from 'dayjs';
+
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
+}
+
+/** Returns `monthCount` months that end with `lastMonth`, earliest first. */
+export function listMonths(lastMonth: string, monthCount: number): string[] {
+  return Array.from({ length: monthCount }, (_, index) =>
+    addMonths(lastMonth, index + 1 - monthCount),
+  );
+}
+
+/** Returns the number of days from `date` to the end of its month, both included. */
+export function countRemainingDays(date: string): number {
+  return dayjs(date).daysInMonth() - dayjs(date).date() + 1;
+}
