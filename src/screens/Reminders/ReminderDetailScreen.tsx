@@ -32,7 +32,7 @@ import {
   SkippedOccurrences,
 } from './components/FutureOccurrences';
 import { OccurrenceCard } from './components/OccurrenceCard';
-import { SnoozeSheet } from './components/SnoozeSheet';
+import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
 
 export function ReminderDetailScreen({
   navigation,

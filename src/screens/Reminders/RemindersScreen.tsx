@@ -33,8 +33,8 @@ import { reminderSelectors } from '../../redux/reminders';
 import { formatRelativeDate } from '../../text/dates';
 import { describeRecipients } from '../../text/deliveries';
 import { filterByQuery } from '../../text/search';
-import { ReminderCard } from './components/ReminderCard';
-import { SnoozeSheet } from './components/SnoozeSheet';
+import { ReminderCard } from '../../components/reminders/ReminderCard';
+import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
 import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
 
 const FILTER_LABELS: Record<ReminderFilter, string> = {

@@ -16,7 +16,7 @@ import { restoreOccurrence, skipOccurrence } from '../../../redux/occurrences';
 import type { Occurrence, Reminder } from '../../../services/api/types';
 import { formatDateAndTime } from '../../../text/dates';
 import { CHANNEL_TEXTS } from '../../../text/deliveries';
-import { OccurrenceButtons } from './OccurrenceButtons';
+import { OccurrenceButtons } from '../../../components/reminders/OccurrenceButtons';
 
 interface FutureOccurrencesProps {
   reminder: Reminder;

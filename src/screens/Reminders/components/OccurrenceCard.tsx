@@ -8,7 +8,7 @@ import {
 } from '../../../domain/reminders/reminderList';
 import type { Occurrence, Reminder } from '../../../services/api/types';
 import { formatDateAndTime } from '../../../text/dates';
-import { OccurrenceButtons } from './OccurrenceButtons';
+import { OccurrenceButtons } from '../../../components/reminders/OccurrenceButtons';
 
 interface OccurrenceCardProps {
   reminder: Reminder;

@@ -3,6 +3,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   IconTile,
@@ -12,26 +13,25 @@ import {
   SwipeRow,
   SyncedRow,
   type SwipeAction,
-} from '../../../components';
+} from '..';
 import {
   CHANNEL_APPEARANCE,
   ChannelSequence,
-} from '../../../components/reminders/channelAppearance';
-import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectContactsById } from '../../../redux/contacts';
-import { deleteReminder } from '../../../redux/reminders';
-import { formatTime } from '../../../text/dates';
+} from './channelAppearance';
+import { OccurrenceChip } from './OccurrenceChip';
+import type { ReminderItem } from '../../domain/reminders/reminderList';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectContactsById } from '../../redux/contacts';
+import { deleteReminder } from '../../redux/reminders';
+import { formatTime } from '../../text/dates';
 import {
   describeLastSend,
   describeOutcome,
   describeRecipients,
-} from '../../../text/deliveries';
-import { capitalizeText, joinDetails } from '../../../text/phrases';
-import { describeReminderRepeat } from '../../../text/repeatRules';
+} from '../../text/deliveries';
+import { capitalizeText, joinDetails } from '../../text/phrases';
+import { describeReminderRepeat } from '../../text/repeatRules';
 import { OccurrenceButtons } from './OccurrenceButtons';
-import { styles } from './ReminderCard.styles';
 
 interface ReminderCardProps extends ReminderItem {
   now: number;
@@ -134,4 +134,8 @@ export const ReminderCard = memo(function ReminderCard({
       </RowCard>
     </SwipeRow>
   );
+});
+
+const styles = StyleSheet.create({
+  escalatingCard: { gap: 2, paddingTop: 6 },
 });

@@ -1,7 +1,7 @@
-import { Button, Row, showToast } from '../../../components';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { acknowledgeOccurrence } from '../../../redux/occurrences';
+import { Button, Row, showToast } from '..';
+import type { ReminderItem } from '../../domain/reminders/reminderList';
+import { useAppDispatch } from '../../hooks/useStore';
+import { acknowledgeOccurrence } from '../../redux/occurrences';
 
 export function OccurrenceButtons({
   item,
