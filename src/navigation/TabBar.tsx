@@ -12,9 +12,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <>
       <View
         style={[styles.backdrop, { height: bottom + TAB_BAR.height / 2 }]}
-      />{' '}
+      />
       <View role="tablist" style={[styles.bar, { bottom }]}>
-        {state.routes.map(({ name }, index) => {
+        {state.routes.map(({ name, params }, index) => {
           const isSelected = index === state.index;
           return (
             <Touchable
@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               label={name}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
               style={styles.tab}
             >
               <Icon
