@@ -9,6 +9,7 @@ export interface Preferences {
   textScale: number;
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
+  taskOrder: 'priority' | 'dueDate';
 }
 
 const STORAGE_KEY = 'preferences';
@@ -18,6 +19,7 @@ const initialState: Preferences = {
   accentName: 'green',
   textScale: 1,
   declinedTimeZone: null,
+  taskOrder: 'priority',
 };
 
 export const preferencesSlice = createSlice({

@@ -11,6 +11,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
   expense_conflict: 'Someone changed the amount or split at the same time.',
+  event_ends_before_start: 'It has to end after it starts.',
+  event_too_long: 'An event can last up to a year.',
   expired_code: 'That code has expired. Ask for a new one.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
