@@ -12,11 +12,11 @@ from belfry.delivery.recipient_actions import (
 from belfry.runtime import Transaction
 
 
-def handle_token_reply(transaction: Transaction, token: str, action: RecipientAction) -> str | None:
-    """Apply `action` to the attempt of `token` and return the answer, or `None` if the token is unknown."""
+def handle_token_reply(transaction: Transaction, token: str, action: RecipientAction) -> str:
+    """Apply `action` to the attempt of `token` and return the answer to send."""
     attempt = find_attempt_by_token(transaction, token)
     if attempt is None:
-        return None
+        return "Belfry: That reminder no longer needs an answer."
     content = build_reminder_content(transaction, attempt)
     was_open = is_acknowledgeable(attempt.delivery.status, attempt.delivery.ended_at, transaction.now)
     apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.REPLY)

@@ -10,6 +10,11 @@ from tests.delivery.helpers import DAD_PHONE
 TITLE = "Collect the biopsy result"
 
 
+def format_logs(caplog):
+    """Return the log's text together with the structured fields of its records."""
+    return caplog.text + repr([vars(record) for record in caplog.records])
+
+
 @pytest.fixture(autouse=True)
 def capture_debug_logs(caplog):
     caplog.set_level(logging.DEBUG, logger="belfry")
@@ -23,8 +28,8 @@ def test_http_failure_is_logged_without_text_or_token(request, reminders, caplog
     reminders.send_reminder(channel, title=TITLE)
 
     token = re.search(r"(?:/ack/|done:)(\w+)", gateway.requests[0].body.decode())[1]
-    assert "status=400" in caplog.text
-    assert [secret for secret in (TITLE, token, "CHANGE_ME") if secret in caplog.text] == []
+    assert "status=400" in format_logs(caplog)
+    assert [secret for secret in (TITLE, token, "CHANGE_ME") if secret in format_logs(caplog)] == []
 
 
 def test_smtp_failure_is_logged_without_the_reply_text(smtp_server, reminders, caplog):
@@ -32,8 +37,8 @@ def test_smtp_failure_is_logged_without_the_reply_text(smtp_server, reminders, c
 
     reminders.send_reminder("email", title=TITLE)
 
-    assert "code=550" in caplog.text
-    assert TITLE not in caplog.text
+    assert "code=550" in format_logs(caplog)
+    assert TITLE not in format_logs(caplog)
 
 
 def test_unexpected_exception_is_logged_without_its_text(senders, reminders, caplog):
@@ -41,8 +46,8 @@ def test_unexpected_exception_is_logged_without_its_text(senders, reminders, cap
 
     reminders.send_reminder("sms", title=TITLE)
 
-    assert "ValueError" in caplog.text
-    assert TITLE not in caplog.text
+    assert "ValueError" in format_logs(caplog)
+    assert TITLE not in format_logs(caplog)
 
 
 def test_failed_sign_in_code_is_logged_without_the_code(kannel, client, caplog):
@@ -51,5 +56,5 @@ def test_failed_sign_in_code_is_logged_without_the_code(kannel, client, caplog):
     client.post("/auth/request", json={"address": DAD_PHONE})
 
     code = kannel.requests[0].body.decode()[:6]
-    assert "status=400" in caplog.text
-    assert code not in caplog.text
+    assert "status=400" in format_logs(caplog)
+    assert code not in format_logs(caplog)

@@ -6,6 +6,7 @@ from belfry.channels.models import ProcessedReply
 from belfry.channels.receiving import receive_reply
 from belfry.channels.reply_order import delete_processed_replies
 from belfry.channels.sender import Channel
+from belfry.scheduling.job import list_jobs
 from tests.delivery.helpers import DAD_PHONE
 
 
@@ -18,3 +19,17 @@ def test_reply_is_stored_only_while_a_gateway_can_repeat_it(runtime, clock, age_
 
     with runtime.begin_transaction() as transaction:
         assert transaction.session.scalar(select(func.count(ProcessedReply.id))) == expected_row_count
+
+
+def count_mailbox_tasks(runtime):
+    [job] = [job for job in list_jobs() if job.name == "read_email_replies"]
+    with runtime.begin_transaction() as transaction:
+        return job.count_due_tasks(transaction)
+
+
+def test_mailbox_is_polled_when_imap_is_configured(smtp_server, runtime):
+    assert count_mailbox_tasks(runtime) == 1
+
+
+def test_mailbox_is_not_polled_without_imap(runtime):
+    assert count_mailbox_tasks(runtime) == 0
