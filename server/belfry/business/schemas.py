@@ -1,11 +1,19 @@
 from uuid import UUID
 
-from belfry.schemas import Name, RequestSchema, ResponseSchema
+from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
 
 
 class BusinessProfileFields(RequestSchema):
     name: Name
     category: Name
+
+
+class BusinessProfileCreate(BusinessProfileFields):
+    id: UUID
+
+
+class BusinessProfileUpdate(BusinessProfileFields, PartialSchema):
+    pass
 
 
 class BusinessProfileRecord(ResponseSchema):

@@ -12,6 +12,15 @@ def _validate_unique_channels(channels: list[Channel]) -> list[Channel]:
     return channels
 
 
+def _reject_push(channels: list[Channel]) -> list[Channel]:
+    if Channel.PUSH in channels:
+        raise PydanticCustomError("push_only_for_contacts", "channel=push cannot reach a contact")
+    return channels
+
+
+ContactChannels = Annotated[
+    list[Channel], AfterValidator(_validate_unique_channels), AfterValidator(_reject_push)
+]
 ChannelList = Annotated[
     list[Channel], Field(min_length=1, max_length=len(Channel)), AfterValidator(_validate_unique_channels)
 ]

@@ -44,6 +44,8 @@ class ReminderContent:
     token: str
     acknowledge_url: str
     opt_out_url: str
+    is_body_spoken: bool = False
+    """True for a team alert, whose message is its body."""
 
 
 @dataclass(frozen=True, slots=True)

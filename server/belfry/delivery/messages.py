@@ -1,6 +1,6 @@
 """The text of reminder messages."""
 
-from datetime import datetime
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from belfry.channels.sender import OutboundMessage, ReminderContent
@@ -8,7 +8,7 @@ from belfry.delivery.models import Attempt, Delivery
 from belfry.delivery.recipients import get_recipient
 from belfry.notifications.models import NotificationKind
 from belfry.notifications.push import PushMessage
-from belfry.reminders.models import Reminder
+from belfry.reminders.models import Reminder, ReminderSource
 from belfry.runtime import Transaction
 
 
@@ -17,11 +17,17 @@ def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
     local_time = instant.astimezone(ZoneInfo(time_zone))
     if local_time.date() == now.astimezone(local_time.tzinfo).date():
         return f"{local_time:%H:%M}"
-    return f"{local_time:%a} {local_time.day} {local_time:%b, %H:%M}"
+    return f"{_format_date(local_time)}, {local_time:%H:%M}"
 
 
 def get_reminder_link(reminder: Reminder) -> str:
-    return f"reminders/{reminder.id}"
+    match reminder.source_kind:
+        case ReminderSource.TEAM_ALERT:
+            return f"team-alerts/{reminder.source_id}"
+        case ReminderSource.TEAM_EVENT | ReminderSource.APPOINTMENT:
+            return f"events/{reminder.source_id}/attendance"
+        case _:
+            return f"reminders/{reminder.id}"
 
 
 def build_reminder_content(transaction: Transaction, attempt: Attempt) -> ReminderContent:
@@ -37,6 +43,7 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
         token=attempt.token,
         acknowledge_url=acknowledge_url,
         opt_out_url=f"{acknowledge_url}/stop",
+        is_body_spoken=reminder.source_kind is ReminderSource.TEAM_ALERT,
     )
 
 
@@ -75,7 +82,13 @@ def build_push_message(delivery: Delivery, now: datetime) -> PushMessage:
     )
 
 
+def _format_date(day: date) -> str:
+    return f"{day:%a} {day.day} {day:%b}"
+
+
 def _format_delivery_time(delivery: Delivery, now: datetime) -> str:
     occurrence = delivery.occurrence
+    if occurrence.reminder.event_date:
+        return _format_date(occurrence.reminder.event_date)
     time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
     return format_time(occurrence.reminder.event_at or occurrence.scheduled_at, time_zone, now)

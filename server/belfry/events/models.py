@@ -1,8 +1,11 @@
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, ForeignKey, Integer
+from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.database import OwnedRecord
+from belfry.channels.sender import Channel
+from belfry.database import OwnedRecord, create_enum_type
 
 
 class Event(OwnedRecord):
@@ -16,3 +19,12 @@ class Event(OwnedRecord):
     is_all_day: Mapped[bool]
     time_zone: Mapped[str]
     """The zone in which an all-day event's dates are read, wherever the device is."""
+
+    team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id", ondelete="SET NULL"), index=True)
+    contact_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("contacts.id", ondelete="SET NULL"), index=True
+    )
+    """The client of an appointment."""
+    reminder_lead_minutes: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    """How long before the start the team or the client is reminded."""
+    reminder_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))

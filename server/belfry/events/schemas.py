@@ -1,7 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
+from belfry.channels.schemas import ContactChannels
+from belfry.channels.sender import Channel
 from belfry.schemas import Instant, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName, Title
+
+LeadMinutes = Annotated[int, Field(ge=0, le=30 * 24 * 60)]
 
 
 class EventFields(RequestSchema):
@@ -11,6 +18,10 @@ class EventFields(RequestSchema):
     end_at: Instant
     is_all_day: bool = False
     time_zone: TimeZoneName
+    team_id: UUID | None = None
+    contact_id: UUID | None = None
+    reminder_lead_minutes: list[LeadMinutes] = Field(default=[], max_length=6)
+    reminder_channels: ContactChannels = Field(default=[])
 
 
 class EventCreate(EventFields):
@@ -29,3 +40,7 @@ class EventRecord(ResponseSchema):
     end_at: datetime
     is_all_day: bool
     time_zone: str
+    team_id: UUID | None
+    contact_id: UUID | None
+    reminder_lead_minutes: list[int]
+    reminder_channels: list[Channel]

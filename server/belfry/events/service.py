@@ -1,7 +1,11 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
+
 from belfry.errors import ApiError
+from belfry.events.attendee_reminders import delete_attendee_reminders, schedule_attendee_reminders
 from belfry.events.models import Event
 from belfry.events.schemas import EventCreate, EventUpdate
 from belfry.records import apply_update, get_owned_record
@@ -15,19 +19,37 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
     event = Event(owner_id=owner_id, **fields.model_dump())
     _validate_duration(event)
     transaction.session.add(event)
+    schedule_attendee_reminders(transaction, event)
     return event
 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    previous_booking = (event.start_at, event.team_id, event.contact_id)
     apply_update(event, update)
     _validate_duration(event)
+    # A confirmation is valid only for the time and the attendees that it was given for.
+    is_rebooked = (event.start_at, event.team_id, event.contact_id) != previous_booking
+    schedule_attendee_reminders(transaction, event, discards_history=is_rebooked)
 
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
     delete_source_reminders(transaction, owner_id, event_id)
     transaction.session.delete(event)
+
+
+def lock_events(transaction: Transaction, *conditions: ColumnElement[bool]) -> Sequence[Event]:
+    query = select(Event).where(*conditions).order_by(Event.id).with_for_update(key_share=True)
+    return transaction.session.scalars(query).all()
+
+
+def detach_attendees(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    """Make the matching events personal, before their team or client is deleted."""
+    for event in lock_events(transaction, condition):
+        event.team_id = event.contact_id = None
+        event.reminder_lead_minutes = []
+        delete_attendee_reminders(transaction, event)
 
 
 def _validate_duration(event: Event) -> None:

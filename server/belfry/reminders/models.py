@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -22,7 +22,7 @@ class ReminderSource(StrEnum):
     NOTE = "note"
     DEBT = "debt"
     TEAM_ALERT = "team_alert"
-    CLIENT = "client"
+    TEAM_EVENT = "team_event"
     APPOINTMENT = "appointment"
 
 
@@ -54,6 +54,8 @@ class Reminder(OwnedRecord):
     """Replaces the owner's name in messages, for a business."""
     event_at: Mapped[datetime | None]
     """Replaces the occurrence's time in messages, for a reminder that precedes its event."""
+    event_date: Mapped[date | None]
+    """Replaces `event_at` in messages, for an all-day event."""
 
     owner: Mapped[User] = relationship(lazy="raise")
 

@@ -8,6 +8,7 @@ from belfry.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, Snooz
 from belfry.dependencies import RequestTransaction
 from belfry.records import get_owned_record
 from belfry.reminders import service
+from belfry.reminders.managed import reject_managed_source
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
 from belfry.sync.mutations import MutatingUser
@@ -24,6 +25,7 @@ OwnedReminder = Annotated[Reminder, Depends(get_reminder)]
 
 @router.post("", status_code=204)
 def create_reminder(transaction: RequestTransaction, user: MutatingUser, body: ReminderCreate) -> None:
+    reject_managed_source(body.source_kind)
     service.create_reminder(transaction, user, body)
 
 
@@ -31,11 +33,13 @@ def create_reminder(transaction: RequestTransaction, user: MutatingUser, body: R
 def update_reminder(
     transaction: RequestTransaction, user: MutatingUser, reminder: OwnedReminder, body: ReminderUpdate
 ) -> None:
+    reject_managed_source(reminder.source_kind)
     service.update_reminder(transaction, user, reminder, body)
 
 
 @router.delete("/{reminder_id}", status_code=204)
 def delete_reminder(transaction: RequestTransaction, reminder: OwnedReminder) -> None:
+    reject_managed_source(reminder.source_kind)
     service.delete_reminder(transaction, reminder)
 
 

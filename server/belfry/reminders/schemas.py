@@ -11,6 +11,8 @@ from belfry.reminders.repeat_rules import RepeatRule
 from belfry.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName, Title
 
 MAX_RECIPIENT_COUNT = 200
+MIN_ESCALATION_MINUTES = 5
+MAX_ESCALATION_MINUTES = 60
 
 
 def _truncate_to_seconds(instant: datetime) -> datetime:
@@ -20,7 +22,7 @@ def _truncate_to_seconds(instant: datetime) -> datetime:
 # Recurrence expansion has a resolution of one second.
 ScheduledInstant = Annotated[Instant, AfterValidator(_truncate_to_seconds)]
 ReminderBody = Annotated[Line, StringConstraints(max_length=600)]
-EscalationMinutes = Annotated[int, Field(ge=5, le=60)]
+EscalationMinutes = Annotated[int, Field(ge=MIN_ESCALATION_MINUTES, le=MAX_ESCALATION_MINUTES)]
 
 
 class ReminderFields(RequestSchema):

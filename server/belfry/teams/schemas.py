@@ -3,9 +3,8 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
-from pydantic_core import PydanticCustomError
 
-from belfry.channels.schemas import ChannelList
+from belfry.channels.schemas import ContactChannels
 from belfry.channels.sender import Channel
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT, EscalationMinutes, ReminderBody, ScheduledInstant
 from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
@@ -16,15 +15,9 @@ def _remove_duplicates(contact_ids: list[UUID]) -> list[UUID]:
     return list(dict.fromkeys(contact_ids))
 
 
-def _reject_push(channels: list[Channel]) -> list[Channel]:
-    if Channel.PUSH in channels:
-        raise PydanticCustomError("push_only_for_contacts", "channel=push cannot reach a team member")
-    return channels
-
-
 MemberIds = Annotated[list[UUID], Field(max_length=MAX_RECIPIENT_COUNT), AfterValidator(_remove_duplicates)]
 AlertMessage = Annotated[ReminderBody, StringConstraints(min_length=1)]
-AlertChannels = Annotated[ChannelList, AfterValidator(_reject_push)]
+AlertChannels = Annotated[ContactChannels, Field(min_length=1)]
 
 
 class TeamFields(RequestSchema):

@@ -85,11 +85,11 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
-        sa.CheckConstraint("id = owner_id", name=op.f("business_profiles_one_per_owner_check")),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("business_profiles_owner_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("business_profiles_pkey")),
+        sa.UniqueConstraint("owner_id", name=op.f("business_profiles_owner_id_key")),
     )
     op.create_index(op.f("business_profiles_owner_id_index"), "business_profiles", ["owner_id"], unique=False)
     op.create_table(
@@ -122,22 +122,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("device_sessions_pkey")),
     )
     op.create_index(op.f("device_sessions_owner_id_index"), "device_sessions", ["owner_id"], unique=False)
-    op.create_table(
-        "events",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("location", sa.Text(), nullable=True),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_all_day", sa.Boolean(), nullable=False),
-        sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["users.id"], name=op.f("events_owner_id_fkey"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("events_pkey")),
-    )
-    op.create_index(op.f("events_owner_id_index"), "events", ["owner_id"], unique=False)
     op.create_table(
         "habits",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -320,7 +304,7 @@ def upgrade() -> None:
                 "note",
                 "debt",
                 "team_alert",
-                "client",
+                "team_event",
                 "appointment",
                 name="remindersource",
                 native_enum=False,
@@ -331,6 +315,7 @@ def upgrade() -> None:
         sa.Column("source_id", sa.Uuid(), nullable=True),
         sa.Column("sender_name", sa.Text(), nullable=True),
         sa.Column("event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("event_date", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("reminders_owner_id_fkey"), ondelete="CASCADE"
         ),
@@ -477,6 +462,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("categories_pkey")),
     )
     op.create_index(op.f("categories_space_id_index"), "categories", ["space_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_all_day", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("reminder_lead_minutes", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column(
+            "reminder_channels",
+            sa.ARRAY(
+                sa.Enum(
+                    "push", "sms", "whatsapp", "email", "voice", name="channel", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("events_contact_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("events_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("events_team_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("events_pkey")),
+    )
+    op.create_index(op.f("events_contact_id_index"), "events", ["contact_id"], unique=False)
+    op.create_index(op.f("events_owner_id_index"), "events", ["owner_id"], unique=False)
+    op.create_index(op.f("events_team_id_index"), "events", ["team_id"], unique=False)
     op.create_table(
         "note_collaborators",
         sa.Column("note_id", sa.Uuid(), nullable=False),

@@ -1,10 +1,10 @@
-"""Stands in for the Cloud API: checks sends against the templates in deploy/, and posts signed events."""
+"""Stands in for the Cloud API: checks sends against the message templates, and posts signed events."""
 
 import hmac
 import json
 import re
 
-from tests.channels.helpers import DEPLOY_DIRECTORY
+from belfry.channels.whatsapp.payloads import TEMPLATE_DIRECTORY
 
 PHONE_NUMBER_ID = "100000000000000"
 APP_SECRET = b"CHANGE_ME_WHATSAPP_APP_SECRET"
@@ -20,7 +20,7 @@ def build_message_id(payload):
 
 
 def load_template_components(payload):
-    template = json.loads((DEPLOY_DIRECTORY / "whatsapp" / f"{payload['template']['name']}.json").read_text())
+    template = json.loads((TEMPLATE_DIRECTORY / f"{payload['template']['name']}.json").read_text())
     return {component["type"]: component for component in template["components"]}
 
 

@@ -1,9 +1,13 @@
-"""Request bodies of the Cloud API. The templates that they fill are in deploy/whatsapp/."""
+"""Request bodies of the Cloud API. The templates that they fill are in templates/."""
 
+import json
+import re
+from pathlib import Path
 from typing import Any
 
 from belfry.channels.sender import OutboundMessage, ReminderContent
 
+TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 BUTTON_KEYWORDS = ("done", "snooze", "stop")
 # With the longest name and title, this keeps the filled template under the limit of 1,024 characters.
 MAX_PARAMETER_LENGTH = 600
@@ -21,6 +25,16 @@ def build_payload(message: OutboundMessage, template_language: str) -> dict[str,
         # Status events repeat this value, and can arrive before the response that holds WhatsApp's own id.
         "biz_opaque_callback_data": str(message.id),
     }
+
+
+def render_template_message(reminder: ReminderContent) -> tuple[str, list[str]]:
+    """Return the text and the button labels that WhatsApp shows for `reminder`."""
+    request = _build_template(reminder, language="en")
+    template = json.loads((TEMPLATE_DIRECTORY / f"{request['name']}.json").read_text())
+    body, footer, buttons = template["components"]
+    parameters = request["components"][0]["parameters"]
+    text = re.sub(r"{{(\d)}}", lambda match: parameters[int(match[1]) - 1]["text"], body["text"])
+    return f"{text}\n\n{footer['text']}", [button["text"] for button in buttons["buttons"]]
 
 
 def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:

@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.accounts.models import User
+from belfry.contacts.models import Contact
+from belfry.events.attendee_reminders import schedule_attendee_reminders
+from belfry.events.models import Event
+from belfry.events.service import detach_attendees, lock_events
+from belfry.records import apply_update, get_owned_records
+from belfry.runtime import Transaction
+from belfry.teams import alerts
+from belfry.teams.models import Team, TeamAlert
+from belfry.teams.schemas import TeamCreate, TeamUpdate
+
+
+def create_team(transaction: Transaction, owner: User, fields: TeamCreate) -> Team:
+    get_owned_records(transaction.session, Contact, owner.id, fields.member_ids, "member_ids")
+    team = Team(owner_id=owner.id, **fields.model_dump())
+    transaction.session.add(team)
+    return team
+
+
+def update_team(transaction: Transaction, owner: User, team: Team, update: TeamUpdate) -> None:
+    apply_update(team, update)
+    get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
+    alerts.update_unfinished_alerts(transaction, owner, team)
+    for event in lock_events(transaction, Event.team_id == team.id, Event.end_at > transaction.now):
+        schedule_attendee_reminders(transaction, event)
+
+
+def delete_team(transaction: Transaction, team: Team) -> None:
+    """Delete the team and its alerts. Its members remain contacts, and its events become personal."""
+    session = transaction.session
+    for alert in session.scalars(select(TeamAlert).filter_by(team_id=team.id)).all():
+        alerts.delete_alert(transaction, alert)
+    detach_attendees(transaction, Event.team_id == team.id)
+    session.delete(team)
+
+
+def remove_contact_from_teams(transaction: Transaction, owner: User, contact_id: UUID) -> None:
+    query = select(Team).where(Team.owner_id == owner.id, Team.member_ids.contains([contact_id]))
+    for team in transaction.session.scalars(query.order_by(Team.id).with_for_update(key_share=True)).all():
+        member_ids = [member_id for member_id in team.member_ids if member_id != contact_id]
+        update_team(transaction, owner, team, TeamUpdate.model_validate({"member_ids": member_ids}))

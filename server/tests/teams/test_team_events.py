@@ -1,0 +1,42 @@
+import pytest
+
+from tests.teams.helpers import SMS_TO_ANA, SMS_TO_BEN
+
+
+@pytest.fixture(autouse=True)
+def event_id(account, team_id):
+    return account.create_record(
+        "/events",
+        title="Training",
+        start_at="2027-01-08T18:00:00Z",
+        end_at="2027-01-08T19:00:00Z",
+        time_zone="Europe/London",
+        team_id=team_id,
+        reminder_lead_minutes=[60],
+        reminder_channels=["sms"],
+    )
+
+
+def test_team_is_alerted_before_the_event(engine):
+    engine.expect_messages("17:00", SMS_TO_ANA, SMS_TO_BEN)
+
+
+def test_removed_member_is_not_alerted(account, engine, team_id, ana_id):
+    account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
+
+    engine.expect_messages("17:00", SMS_TO_ANA)
+
+
+def test_member_added_to_an_empty_team_is_alerted(account, engine, team_id, ben_id):
+    account.patch(f"/teams/{team_id}", {"member_ids": []})
+
+    account.patch(f"/teams/{team_id}", {"member_ids": [ben_id]})
+
+    engine.expect_messages("17:00", SMS_TO_BEN)
+
+
+def test_event_of_a_deleted_team_becomes_personal(account, engine, team_id, event_id):
+    account.delete(f"/teams/{team_id}")
+
+    assert account.get_record("events", event_id)["team_id"] is None
+    engine.expect_messages("17:00")
