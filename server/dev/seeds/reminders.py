@@ -6,15 +6,14 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel, FailureReason
+from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
-from belfry.delivery import lifecycle
-from belfry.delivery.models import AcknowledgementMethod, AttemptResult, DeliveryStatus, OccurrenceStatus
-from belfry.delivery.steps import add_attempt
+from belfry.delivery.models import AcknowledgementMethod
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import create_reminder
 from belfry.runtime import Transaction
+from dev.delivery_history import add_past_occurrence
 
 PAST_ACKNOWLEDGEMENTS = [AcknowledgementMethod.REPLY, None, AcknowledgementMethod.LINK]
 
@@ -41,7 +40,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
         includes_owner=False,
     )
     for day_count, method in enumerate(PAST_ACKNOWLEDGEMENTS, start=1):
-        _add_past_occurrence(transaction, tablets, dad, now - timedelta(days=day_count), method)
+        add_past_occurrence(transaction, tablets, now - timedelta(days=day_count), {dad: method})
 
     add_reminder("Call the plumber", this_hour + timedelta(hours=4), [Channel.PUSH, Channel.SMS])
     add_reminder(
@@ -49,26 +48,3 @@ def seed_records(transaction: Transaction, user: User) -> None:
     )
     add_reminder("Renew parking permit", tomorrow.replace(hour=9), [Channel.PUSH, Channel.EMAIL])
     add_reminder("Water the plants", tomorrow.replace(hour=18), [Channel.PUSH], repeat_rule="FREQ=WEEKLY")
-
-
-def _add_past_occurrence(
-    transaction: Transaction,
-    reminder: Reminder,
-    contact: Contact,
-    scheduled_at: datetime,
-    method: AcknowledgementMethod | None,
-) -> None:
-    occurrence = lifecycle.create_occurrence(transaction, reminder, scheduled_at, [contact])
-    [delivery] = occurrence.deliveries
-    gap = lifecycle.get_escalation_gap(delivery)
-    if method:
-        add_attempt(delivery, Channel.SMS, AttemptResult.ACKNOWLEDGED, scheduled_at)
-        lifecycle.end_delivery(delivery, DeliveryStatus.ACKNOWLEDGED, scheduled_at + gap / 2)
-        delivery.acknowledgement_method = method
-        occurrence.status, occurrence.acknowledged_at = OccurrenceStatus.ACKNOWLEDGED, delivery.ended_at
-    else:
-        add_attempt(delivery, Channel.SMS, AttemptResult.DELIVERED, scheduled_at)
-        call = add_attempt(delivery, Channel.VOICE, AttemptResult.FAILED, scheduled_at + gap)
-        call.failure_reason = FailureReason.NO_ANSWER
-        lifecycle.end_delivery(delivery, DeliveryStatus.EXHAUSTED, scheduled_at + 2 * gap)
-        occurrence.status = OccurrenceStatus.EXHAUSTED

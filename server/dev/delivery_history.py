@@ -1,0 +1,57 @@
+"""Finished deliveries for the sample account. They are stored directly, so nothing is sent."""
+
+from collections.abc import Mapping
+from datetime import datetime
+
+from belfry.channels.sender import Channel, FailureReason
+from belfry.contacts.models import Contact
+from belfry.delivery import lifecycle
+from belfry.delivery.models import (
+    AcknowledgementMethod,
+    AttemptResult,
+    Delivery,
+    DeliveryStatus,
+    OccurrenceStatus,
+)
+from belfry.delivery.steps import add_attempt
+from belfry.reminders.models import Reminder
+from belfry.runtime import Transaction
+
+
+def add_past_occurrence(
+    transaction: Transaction,
+    reminder: Reminder,
+    scheduled_at: datetime,
+    methods: Mapping[Contact, AcknowledgementMethod | None],
+) -> None:
+    """`methods` holds how each recipient confirmed, or `None` for one who did not answer."""
+    occurrence = lifecycle.create_occurrence(transaction, reminder, scheduled_at, methods)
+    for delivery, method in zip(occurrence.deliveries, methods.values(), strict=True):
+        if method:
+            _record_acknowledgement(delivery, method, scheduled_at)
+        else:
+            _record_exhaustion(delivery, scheduled_at)
+    if all(methods.values()):
+        occurrence.status = OccurrenceStatus.ACKNOWLEDGED
+        occurrence.acknowledged_at = occurrence.deliveries[0].ended_at
+    else:
+        occurrence.status = OccurrenceStatus.EXHAUSTED
+    if reminder.repeat_rule is None:
+        reminder.next_due_at = None
+
+
+def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:
+    add_attempt(delivery, lifecycle.list_remaining_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
+    lifecycle.end_delivery(
+        delivery, DeliveryStatus.ACKNOWLEDGED, sent_at + lifecycle.get_escalation_gap(delivery) / 2
+    )
+    delivery.acknowledgement_method = method
+
+
+def _record_exhaustion(delivery: Delivery, sent_at: datetime) -> None:
+    for channel in lifecycle.list_remaining_channels(delivery):
+        attempt = add_attempt(delivery, channel, AttemptResult.DELIVERED, sent_at)
+        if channel is Channel.VOICE:
+            attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.NO_ANSWER
+        sent_at += lifecycle.get_escalation_gap(delivery)
+    lifecycle.end_delivery(delivery, DeliveryStatus.EXHAUSTED, sent_at)
