@@ -3,7 +3,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
-from belfry.notes.models import Note, NoteCollaborator
+from belfry.errors import NotFoundError
+from belfry.images import usage
+from belfry.images.models import Image
+from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
+from belfry.notes.schemas import NoteContent, NoteRecord
 
 RECORD_LOAD_OPTIONS = (joinedload(Note.owner), selectinload(Note.collaborators), selectinload(Note.conflicts))
 
@@ -12,3 +16,33 @@ def list_member_ids(session: Session, note: Note) -> list[UUID]:
     """Return the ids of the owner and the collaborators."""
     collaborator_ids = select(NoteCollaborator.user_id).where(NoteCollaborator.note_id == note.id)
     return [note.owner_id, *session.scalars(collaborator_ids)]
+
+
+def find_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note | None:
+    """Return the note, locked until the transaction ends. Whoever may read a note may edit it."""
+    return session.scalar(
+        select(Note)
+        .where(Note.id == note_id, build_note_read_filter(user_id))
+        .with_for_update(key_share=True, of=Note)
+    )
+
+
+def get_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note:
+    note = find_readable_note(session, user_id, note_id)
+    if note is None:
+        raise NotFoundError("note_id", note_id)
+    return note
+
+
+def remove_unreadable_images(session: Session, user_id: UUID, content: NoteContent) -> NoteContent:
+    """A reference would grant access to the image, and refusing the write would refuse its text too."""
+    if not content.image_ids:
+        return content
+    statement = select(Image.id).where(Image.id.in_(content.image_ids), usage.build_read_filter(user_id))
+    readable_ids = session.scalars(statement.with_for_update(read=True, key_share=True, of=Image))
+    return content.model_copy(update={"image_ids": sorted(readable_ids, key=content.image_ids.index)})
+
+
+def load_note_record(session: Session, note_id: UUID) -> NoteRecord:
+    statement = select(Note).where(Note.id == note_id).options(*RECORD_LOAD_OPTIONS)
+    return NoteRecord.model_validate(session.scalar(statement.execution_options(populate_existing=True)))

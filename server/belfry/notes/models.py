@@ -27,6 +27,7 @@ class NoteVersion(NoteContentColumns, Record):
     version: Mapped[int]
     editor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     edited_at: Mapped[datetime]
+    replaced_at: Mapped[datetime]
     is_open_conflict: Mapped[bool]
 
     editor: Mapped[User | None] = relationship(lazy="joined")
@@ -46,11 +47,11 @@ class Note(NoteContentColumns, OwnedRecord):
     __table_args__ = (
         Index(None, "updated_at", postgresql_where=text("embedded_version <> version")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
-        Index(None, "image_ids", postgresql_using="gin"),
     )
 
     version: Mapped[int] = mapped_column(default=1)
     editor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     """When the note was moved to the trash."""

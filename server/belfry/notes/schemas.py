@@ -1,18 +1,20 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
+from belfry.ai.schemas import LocalizedRequest
 from belfry.notes.models import ActionItemState
-from belfry.schemas import RequestSchema, ResponseSchema, Text, Title
+from belfry.schemas import Line, RequestSchema, ResponseSchema, Text, Title
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000
 MAX_ITEM_LENGTH = 300
 MAX_ITEM_COUNT = 200
 MAX_IMAGE_COUNT = 20
+MAX_QUERY_LENGTH = 200
 
 
 class ChecklistItem(RequestSchema):
@@ -39,6 +41,13 @@ class NoteContent(RequestSchema):
     ]
     image_ids: list[UUID] = Field(max_length=MAX_IMAGE_COUNT)
 
+    def join_text(self) -> str:
+        return "\n".join([self.title, self.body, *(item.text for item in self.checklist)])
+
+    def dump_columns(self) -> dict[str, Any]:
+        checklist = [item.model_dump(mode="json") for item in self.checklist]
+        return {"title": self.title, "body": self.body, "checklist": checklist, "image_ids": self.image_ids}
+
 
 class NoteCreate(NoteContent):
     id: UUID
@@ -47,6 +56,7 @@ class NoteCreate(NoteContent):
 class NoteEdit(RequestSchema):
     base: NoteContent = Field(description="The content that the user saw before this edit.")
     content: NoteContent
+    saves_version: bool = Field(default=False, description="Keeps the replaced content in the history.")
 
 
 class NotePerson(ResponseSchema):
@@ -75,6 +85,26 @@ class NoteRecord(NoteContentRecord):
     editor_id: UUID | None
     updated_at: datetime
     deleted_at: datetime | None
+
+
+class NoteSearchRequest(RequestSchema):
+    query: Annotated[Line, StringConstraints(min_length=1, max_length=MAX_QUERY_LENGTH)]
+
+
+class NoteSearchResult(ResponseSchema):
+    note_id: UUID
+    line: str
+
+
+class ActionItemRequest(LocalizedRequest):
+    content: NoteContent
+
+
+class ActionItemSuggestion(ResponseSchema):
+    text: str = Field(description="The sentence as it is written in the note.")
+    title: str
+    due_at: datetime | None
+    repeat_rule: str | None
 
 
 class NotePinCreate(RequestSchema):

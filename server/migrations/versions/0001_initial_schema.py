@@ -177,6 +177,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("embedding", sa.LargeBinary(), nullable=True),
@@ -201,9 +202,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(op.f("notes_editor_id_index"), "notes", ["editor_id"], unique=False)
-    op.create_index(
-        op.f("notes_image_ids_index"), "notes", ["image_ids"], unique=False, postgresql_using="gin"
-    )
     op.create_index(op.f("notes_owner_id_index"), "notes", ["owner_id"], unique=False)
     op.create_index(
         op.f("notes_updated_at_index"),
@@ -533,6 +531,7 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("editor_id", sa.Uuid(), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_open_conflict", sa.Boolean(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),

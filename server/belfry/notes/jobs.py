@@ -1,0 +1,66 @@
+from datetime import datetime, timedelta
+from functools import partial
+
+from sqlalchemy import ColumnElement, and_, exists, func, select, update
+
+from belfry.notes.models import Note
+from belfry.notes.schemas import NoteContent
+from belfry.notes.service import delete_note
+from belfry.runtime import Runtime, Transaction
+from belfry.scheduling.job import Job, create_periodic_job, process_all_batches
+
+TRASH_RETENTION = timedelta(days=30)
+EMBEDDING_DELAY = timedelta(seconds=2)
+"""A note is not embedded while someone is typing in it."""
+BATCH_SIZE = 50
+
+
+def _build_embedding_due_filter(now: datetime) -> ColumnElement[bool]:
+    return and_(Note.embedded_version != Note.version, Note.updated_at <= now - EMBEDDING_DELAY)
+
+
+def _count_embedding_tasks(transaction: Transaction) -> int:
+    is_due = exists().where(_build_embedding_due_filter(transaction.now))
+    return int(transaction.runtime.ai.is_available and transaction.session.scalars(select(is_due)).one())
+
+
+def _embed_batch(runtime: Runtime) -> int:
+    """No lock is held while the encoder runs, so saving never waits for it."""
+    with runtime.begin_transaction() as transaction:
+        statement = select(Note).where(_build_embedding_due_filter(transaction.now)).limit(BATCH_SIZE)
+        notes = transaction.session.scalars(statement.order_by(Note.updated_at.desc())).all()
+    for note in notes:
+        embedding = runtime.ai.embed_note(NoteContent.model_validate(note).join_text())
+        with runtime.begin_transaction() as transaction:
+            transaction.session.execute(
+                update(Note)
+                .where(Note.id == note.id, Note.version == note.version)
+                .values(embedding=embedding, embedded_version=note.version)
+            )
+    return len(notes)
+
+
+def _embed_batch_exclusively(runtime: Runtime) -> int:
+    """The scheduler enqueues a task every second during a backlog, and they would embed the same notes."""
+    with runtime.begin_transaction() as transaction:
+        has_lock = transaction.session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext(__name__))))
+        return _embed_batch(runtime) if has_lock else 0
+
+
+def _delete_trash_batch(runtime: Runtime) -> int:
+    with runtime.begin_transaction() as transaction:
+        statement = select(Note).where(Note.deleted_at < transaction.now - TRASH_RETENTION).limit(BATCH_SIZE)
+        notes = transaction.session.scalars(statement.with_for_update(skip_locked=True)).all()
+        for note in notes:
+            delete_note(transaction.session, note)
+        return len(notes)
+
+
+def delete_expired_trash(runtime: Runtime) -> None:
+    process_all_batches(_delete_trash_batch, runtime)
+
+
+EMBEDDING_JOB = Job(
+    "embed_notes", partial(process_all_batches, _embed_batch_exclusively), _count_embedding_tasks
+)
+JOBS = [EMBEDDING_JOB, create_periodic_job(delete_expired_trash, timedelta(hours=1))]

@@ -1,0 +1,81 @@
+"""Three-way merge of a note's content. docs/notes.md states the rules."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from pydantic import ValidationError
+
+from belfry.notes.schemas import ChecklistItem, NoteContent
+from belfry.notes.text_merge import merge_text
+
+
+@dataclass(frozen=True)
+class ContentMerge:
+    content: NoteContent
+    conflicting_content: NoteContent | None
+    """The stored side of a conflict, which the user can choose instead."""
+
+
+def merge_content(base: NoteContent, stored: NoteContent, incoming: NoteContent) -> ContentMerge:
+    title = merge_text(base.title, stored.title, incoming.title)
+    body = merge_text(base.body, stored.body, incoming.body)
+    try:
+        content = NoteContent(
+            title=_join_lines(title.text),
+            body=body.text,
+            checklist=list(_merge_checklists(base.checklist, stored.checklist, incoming.checklist)),
+            image_ids=_merge_image_ids(base.image_ids, stored.image_ids, incoming.image_ids),
+        )
+    except ValidationError:
+        # Each side is within the size limits, but their union is not.
+        return ContentMerge(incoming, stored)
+    other_content = content.model_copy(
+        update={"title": _join_lines(title.other_text), "body": body.other_text}
+    )
+    return ContentMerge(content, None if other_content == content else other_content)
+
+
+def _join_lines(text: str) -> str:
+    return text.replace("\n", " ")
+
+
+def _merge_order(base: list[UUID], stored: list[UUID], incoming: list[UUID]) -> list[UUID]:
+    """Return the union of both sides, in the incoming order if that side moved anything."""
+    kept_ids = set(base) & set(incoming)
+    has_moves = [key for key in incoming if key in kept_ids] != [key for key in base if key in kept_ids]
+    ordered_ids, other_ids = (list(incoming), stored) if has_moves else (list(stored), incoming)
+    next_index = 0
+    for key in other_ids:
+        if key not in ordered_ids:
+            ordered_ids.insert(next_index, key)
+        next_index = ordered_ids.index(key) + 1
+    return ordered_ids
+
+
+def _merge_image_ids(base: list[UUID], stored: list[UUID], incoming: list[UUID]) -> list[UUID]:
+    removed_ids = set(base) - (set(stored) & set(incoming))
+    return [image_id for image_id in _merge_order(base, stored, incoming) if image_id not in removed_ids]
+
+
+def _merge_checklists(
+    base: list[ChecklistItem], stored: list[ChecklistItem], incoming: list[ChecklistItem]
+) -> Iterator[ChecklistItem]:
+    sides = [{item.id: item for item in items} for items in (base, stored, incoming)]
+    for item_id in _merge_order(*map(list, sides)):
+        base_item, stored_item, incoming_item = (items.get(item_id) for items in sides)
+        if stored_item and incoming_item:
+            yield from _merge_item(base_item or stored_item, stored_item, incoming_item)
+        # A deletion wins unless the other side typed in the item.
+        elif (item := stored_item or incoming_item) and (base_item is None or item.text != base_item.text):
+            yield item
+
+
+def _merge_item(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> list[ChecklistItem]:
+    """Return one item, or one for each side if their texts conflict."""
+    merge = merge_text(base.text, stored.text, incoming.text)
+    is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
+    items = [ChecklistItem(id=base.id, text=_join_lines(merge.text), is_done=is_done)]
+    if merge.other_text != merge.text:
+        items.append(stored.model_copy(update={"id": uuid4()}))
+    return items

@@ -1,0 +1,27 @@
+"""Who has a note open, in a Redis sorted set of connections that every API process shares."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from belfry.notes.access import list_member_ids
+from belfry.notes.events import publish_note_event
+from belfry.notes.models import Note
+from belfry.runtime import Transaction
+
+PRESENCE_TIMEOUT = timedelta(seconds=45)
+"""Removes the connections of a killed process or a silent phone. The app sends `presence` more often."""
+
+
+def update_presence(
+    transaction: Transaction, note: Note, user_id: UUID, connection_id: UUID, *, is_present: bool
+) -> None:
+    key = transaction.runtime.build_redis_key(f"presence:{note.id.hex}")
+    expires_at = transaction.now + PRESENCE_TIMEOUT if is_present else transaction.now
+    pipeline = transaction.runtime.redis.pipeline()
+    pipeline.zadd(key, {f"{user_id}:{connection_id}": expires_at.timestamp()})
+    pipeline.zremrangebyscore(key, 0, transaction.now.timestamp())
+    pipeline.expire(key, PRESENCE_TIMEOUT)
+    pipeline.zrange(key, 0, -1)
+    *_, connections = pipeline.execute()
+    event = {"type": "presence", "user_ids": sorted({name.partition(":")[0] for name in connections})}
+    publish_note_event(transaction, note.id, list_member_ids(transaction.session, note), event)

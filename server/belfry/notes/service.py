@@ -1,0 +1,61 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from belfry.errors import ForbiddenError
+from belfry.notes.access import list_member_ids, remove_unreadable_images
+from belfry.notes.events import publish_note_event
+from belfry.notes.models import ActionItemDecision, Note, NoteCollaborator, NotePin
+from belfry.notes.schemas import NoteCreate
+from belfry.realtime.publisher import CLOSE_EVENT
+from belfry.runtime import Transaction
+from belfry.sync.tracking import track_records
+
+
+def create_note(transaction: Transaction, owner_id: UUID, fields: NoteCreate) -> Note:
+    note = Note(
+        id=fields.id,
+        owner_id=owner_id,
+        editor_id=owner_id,
+        created_at=transaction.now,
+        updated_at=transaction.now,
+        **remove_unreadable_images(transaction.session, owner_id, fields).dump_columns(),
+    )
+    transaction.session.add(note)
+    return note
+
+
+def delete_note(session: Session, note: Note) -> None:
+    _delete_reader_records(session, note, list_member_ids(session, note))
+    session.delete(note)
+
+
+def add_collaborator(session: Session, note: Note, user_id: UUID) -> None:
+    session.execute(
+        insert(NoteCollaborator).values(note_id=note.id, user_id=user_id).on_conflict_do_nothing()
+    )
+    track_records(session, [note])
+
+
+def remove_collaborator(transaction: Transaction, caller_id: UUID, note: Note, user_id: UUID) -> None:
+    """The owner removes anyone; a collaborator can only leave."""
+    if caller_id not in (note.owner_id, user_id) or user_id == note.owner_id:
+        raise ForbiddenError("owner_only", f"user_id={user_id} cannot be removed by {caller_id}", "user_id")
+    session = transaction.session
+    track_records(session, [note])
+    session.execute(
+        delete(NoteCollaborator).where(
+            NoteCollaborator.note_id == note.id, NoteCollaborator.user_id == user_id
+        )
+    )
+    _delete_reader_records(session, note, [user_id])
+    publish_note_event(transaction, note.id, [user_id], CLOSE_EVENT)
+
+
+def _delete_reader_records(session: Session, note: Note, user_ids: Iterable[UUID]) -> None:
+    for model in (NotePin, ActionItemDecision):
+        statement = delete(model).where(model.note_id == note.id, model.owner_id.in_(user_ids))
+        track_records(session, session.scalars(statement.returning(model)).all())

@@ -1,0 +1,74 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.orm import Session
+
+from belfry.notes.models import Note, NoteVersion
+from belfry.notes.schemas import NoteContent
+from belfry.runtime import Transaction
+
+VERSION_INTERVAL = timedelta(minutes=5)
+"""The longest editing time without a new version."""
+EDITOR_CHANGE_INTERVAL = timedelta(minutes=1)
+"""The shortest time between versions while several people type at once."""
+MIN_DELETION_LENGTH = 20
+MAX_VERSION_COUNT = 100
+NEWEST_FIRST = (NoteVersion.version.desc(), NoteVersion.id)
+
+
+def list_versions(session: Session, note: Note) -> Sequence[NoteVersion]:
+    statement = select(NoteVersion).where(NoteVersion.note_id == note.id).order_by(*NEWEST_FIRST)
+    return session.scalars(statement).all()
+
+
+def is_version_due(transaction: Transaction, note: Note, editor_id: UUID, new_content: NoteContent) -> bool:
+    """Return whether the stored content must be kept before `new_content` replaces it."""
+    stored_text = NoteContent.model_validate(note).join_text()
+    deleted_length = len(stored_text) - len(new_content.join_text())
+    if not stored_text.strip() and not note.image_ids:
+        return False
+    if deleted_length >= MIN_DELETION_LENGTH or set(note.image_ids) - set(new_content.image_ids):
+        return True
+    last_saved_at = transaction.session.scalar(
+        select(func.max(NoteVersion.replaced_at)).where(NoteVersion.note_id == note.id)
+    )
+    if editor_id != note.editor_id:
+        return last_saved_at is None or transaction.now - last_saved_at >= EDITOR_CHANGE_INTERVAL
+    return transaction.now - (last_saved_at or note.created_at) >= VERSION_INTERVAL
+
+
+def save_version(
+    transaction: Transaction, note: Note, content: NoteContent, *, is_open_conflict: bool = False
+) -> None:
+    """Keep `content` under the note's current version number, editor and time."""
+    session = transaction.session
+    session.add(
+        NoteVersion(
+            note_id=note.id,
+            version=note.version,
+            editor_id=note.editor_id,
+            edited_at=note.updated_at,
+            replaced_at=transaction.now,
+            is_open_conflict=is_open_conflict,
+            **content.dump_columns(),
+        )
+    )
+    oldest_ids = (
+        select(NoteVersion.id)
+        .where(NoteVersion.note_id == note.id, ~NoteVersion.is_open_conflict)
+        .order_by(*NEWEST_FIRST)
+        .offset(MAX_VERSION_COUNT)
+    )
+    session.execute(delete(NoteVersion).where(NoteVersion.id.in_(oldest_ids)))
+
+
+def close_conflict(session: Session, note: Note, conflict_id: UUID) -> None:
+    """The conflicting content stays in the history."""
+    session.execute(
+        update(NoteVersion)
+        .where(NoteVersion.id == conflict_id, NoteVersion.note_id == note.id)
+        .values(is_open_conflict=False)
+    )
+    note.version += 1

@@ -1,0 +1,90 @@
+from uuid import uuid4
+
+import pytest
+
+from belfry.notes.schemas import MAX_BODY_LENGTH, MAX_ITEM_COUNT
+from tests.notes.helpers import build_content, build_edit, build_item, create_note, edit_body, list_bodies
+
+
+def list_version_bodies(account, note_id):
+    return [version["body"] for version in account.get(f"/notes/{note_id}/versions").json()]
+
+
+@pytest.fixture
+def conflict(account, note_id):
+    edit_body(account, note_id, "Bread", "Rolls")
+    edit_body(account, note_id, "Bread", "Toast")
+    [conflict] = account.get_record("notes", note_id)["conflicts"]
+    return conflict
+
+
+def test_offline_addition_and_another_devices_addition_both_survive(account, note_id):
+    edit_body(account, note_id, "Bread", "Bread\neggs")
+    edit_body(account, note_id, "Bread", "Bread\nmilk")
+
+    assert list_bodies(account) == ["Bread\nmilk\neggs"]
+
+
+def test_replayed_edit_is_applied_once(account, note_id):
+    headers = {"Mutation-Id": str(uuid4())}
+    edit_body(account, note_id, "Bread", "Bread\nmilk", headers=headers)
+    edit_body(account, note_id, "Bread\nmilk", "Bread\nmilk\neggs")
+    edit_body(account, note_id, "Bread", "Bread\nmilk", headers=headers)
+
+    assert list_bodies(account) == ["Bread\nmilk\neggs"]
+
+
+def test_conflict_keeps_both_bodies(account, conflict):
+    assert (list_bodies(account), conflict["body"]) == (["Toast"], "Rolls")
+
+
+def test_closed_conflict_stays_in_the_history(account, note_id, conflict):
+    account.delete(f"/notes/{note_id}/conflicts/{conflict['id']}")
+
+    assert account.get_record("notes", note_id)["conflicts"] == []
+    assert list_version_bodies(account, note_id) == ["Rolls"]
+
+
+def test_continuous_typing_saves_one_version(account, note_id, clock):
+    clock.advance_time(hours=1)
+    edit_body(account, note_id, "Bread", "Bread a")
+    edit_body(account, note_id, "Bread a", "Bread an")
+    edit_body(account, note_id, "Bread an", "Bread and")
+
+    assert list_version_bodies(account, note_id) == ["Bread"]
+
+
+def test_large_deletion_saves_a_version(account):
+    body = "The door code is 4821, then the bell"
+    note_id = create_note(account, body)
+
+    edit_body(account, note_id, body, "")
+
+    assert list_version_bodies(account, note_id) == [body]
+
+
+def test_another_persons_edit_saves_a_version(account, other_account, shared_note_id):
+    edit_body(other_account, shared_note_id, "Bread", "Rolls")
+
+    assert list_version_bodies(account, shared_note_id) == ["Bread"]
+
+
+def test_edit_can_request_a_version(account, note_id):
+    account.post(f"/notes/{note_id}/edits", build_edit("Bread", "Rolls") | {"saves_version": True})
+
+    assert list_version_bodies(account, note_id) == ["Bread"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("body", "x" * (MAX_BODY_LENGTH + 1)),
+        ("checklist", [build_item("x") for _ in range(MAX_ITEM_COUNT + 1)]),
+        ("checklist", [build_item("x")] * 2),
+    ],
+    ids=["long body", "too many items", "duplicate item id"],
+)
+def test_invalid_content_is_refused_with_its_field(account, field, value):
+    response = account.post("/notes", {"id": str(uuid4()), **build_content(**{field: value})})
+
+    assert (response.status_code, response.json()["field"]) == (422, field)

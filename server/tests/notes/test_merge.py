@@ -1,0 +1,71 @@
+from uuid import uuid4
+
+from belfry.notes.merge import ContentMerge, merge_content
+from belfry.notes.schemas import MAX_BODY_LENGTH, NoteContent
+from tests.notes.helpers import build_content, build_item
+
+BREAD, MILK, EGGS = map(build_item, ["Bread", "Milk", "Eggs"])
+
+
+def build_contents(field, *values):
+    return [NoteContent(**build_content(**{field: value})) for value in values]
+
+
+def merge_checklists(base, stored, incoming):
+    return merge_content(*build_contents("checklist", base, stored, incoming)).content.checklist
+
+
+def merge_item_texts(base, stored, incoming):
+    return [item.text for item in merge_checklists(base, stored, incoming)]
+
+
+def test_added_items_are_unioned():
+    assert merge_item_texts([BREAD], [BREAD, EGGS], [BREAD, MILK]) == ["Bread", "Milk", "Eggs"]
+
+
+def test_item_deleted_on_the_stored_side_stays_deleted():
+    assert merge_item_texts([BREAD, MILK], [BREAD], [BREAD, MILK, EGGS]) == ["Bread", "Eggs"]
+
+
+def test_item_deleted_on_the_incoming_side_stays_deleted():
+    assert merge_item_texts([BREAD, MILK], [BREAD, MILK, EGGS], [BREAD]) == ["Bread", "Eggs"]
+
+
+def test_typing_in_an_item_wins_over_its_deletion():
+    assert merge_item_texts([MILK], [], [MILK | {"text": "Oat milk"}]) == ["Oat milk"]
+
+
+def test_check_and_text_change_of_one_item_both_apply():
+    [item] = merge_checklists([MILK], [MILK | {"is_done": True}], [MILK | {"text": "Oat milk"}])
+
+    assert (item.text, item.is_done) == ("Oat milk", True)
+
+
+def test_conflicting_item_texts_become_two_items():
+    texts = merge_item_texts([MILK], [MILK | {"text": "Cream"}], [MILK | {"text": "Butter"}])
+
+    assert texts == ["Butter", "Cream"]
+
+
+def test_move_and_addition_both_apply():
+    assert merge_item_texts([BREAD, MILK], [EGGS, BREAD, MILK], [MILK, BREAD]) == ["Eggs", "Milk", "Bread"]
+
+
+def test_image_addition_and_removal_both_apply():
+    removed_id, added_id = uuid4(), uuid4()
+
+    merge = merge_content(*build_contents("image_ids", [removed_id], [], [removed_id, added_id]))
+
+    assert merge.content.image_ids == [added_id]
+
+
+def test_conflicting_titles_are_both_kept():
+    merge = merge_content(*build_contents("title", "Trip", "Lisbon", "Porto"))
+
+    assert (merge.content.title, merge.conflicting_content.title) == ("Porto", "Lisbon")
+
+
+def test_union_above_the_size_limit_is_a_conflict():
+    base, stored, incoming = build_contents("body", "", "a" * MAX_BODY_LENGTH, "b")
+
+    assert merge_content(base, stored, incoming) == ContentMerge(incoming, stored)

@@ -1,0 +1,62 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from belfry.notes.text_merge import TextMerge, merge_text
+
+CLEAN_MERGES = {
+    "different lines": ("a\nb", "A\nb", "a\nB", "A\nB"),
+    "different words": ("Meet Monday at 5", "Meet Friday at 5", "Meet Monday at 6", "Meet Friday at 6"),
+    "both append a line": ("Bread", "Bread\neggs", "Bread\nmilk", "Bread\nmilk\neggs"),
+    "both start an empty note": ("", "eggs", "milk", "milk\neggs"),
+    "both add a word": ("Buy ", "Buy eggs", "Buy milk", "Buy milk eggs"),
+    "same correction": ("teh tap\nx", "the tap\nx", "the tap\nx!", "the tap\nx!"),
+    "overlapping deletions": ("a b c d e", "a d e", "a b e", "a e"),
+    "deletion beside an insertion": ("a\nb", "b", "a\nb\nc", "b\nc"),
+    "text without spaces": ("买牛奶", "今天买牛奶", "买牛奶和鸡蛋", "今天买牛奶和鸡蛋"),
+    "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
+}
+CONFLICTS = {
+    "same word": ("Meet Monday", "Meet Tuesday", "Meet Friday"),
+    "different digits of one number": ("Pay 150", "Pay 250", "Pay 155"),
+    "edit inside a deleted sentence": ("Hi. Call the vet today.", "Hi.", "Hi. Call the new vet today."),
+    "rewritten phrase": ("We leave at noon", "They arrive by noon", "We depart at noon"),
+}
+
+
+@pytest.mark.parametrize(("base", "stored", "incoming", "expected"), CLEAN_MERGES.values(), ids=CLEAN_MERGES)
+def test_independent_changes_merge(base, stored, incoming, expected):
+    assert merge_text(base, stored, incoming) == TextMerge(expected, expected)
+
+
+@pytest.mark.parametrize(("base", "stored", "incoming"), CONFLICTS.values(), ids=CONFLICTS)
+def test_conflict_keeps_both_texts(base, stored, incoming):
+    assert merge_text(base, stored, incoming) == TextMerge(incoming, stored)
+
+
+def test_both_sides_of_a_conflict_have_the_independent_changes():
+    merge = merge_text("a\nMonday\nb", "A\nTuesday\nb", "a\nFriday\nB")
+
+    assert merge == TextMerge("A\nFriday\nB", "A\nTuesday\nB")
+
+
+def test_alternating_keystrokes_at_the_same_offset_do_not_interleave():
+    stored = "List"
+    for length in range(1, 12):
+        for typed_text in ("\nfresh milk", "\nbrown eggs"):
+            base = "List" + typed_text[: length - 1]
+            stored = merge_text(base, stored, "List" + typed_text[:length]).text
+
+    assert sorted(stored.splitlines()) == ["List", "brown eggs", "fresh milk"]
+
+
+@settings(deadline=None, max_examples=500)
+@given(st.text("ab \n.", max_size=30), st.data())
+def test_no_inserted_text_is_lost(base, data):
+    def replace_range(marker):
+        start, end = sorted(data.draw(st.integers(0, len(base))) for _ in range(2))
+        return base[:start] + marker + base[end:]
+
+    merge = merge_text(base, replace_range("S"), replace_range("I"))
+
+    assert (merge.text.count("I"), merge.other_text.count("S")) == (1, 1)
