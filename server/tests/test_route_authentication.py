@@ -10,6 +10,10 @@ PUBLIC_ROUTES = {
     "GET /ack/{token}/stop",
     "POST /ack/{token}/stop",
     "POST /ack/{token}/start",
+    "GET /invite/{code}",
+    "GET /invite/{code}/stop",
+    "POST /invite/{code}/stop",
+    "POST /invite/{code}/start",
 }
 
 

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { VerificationRoutes } from '../screens/Auth/routes';
 import type { ContactRoutes } from '../screens/Contacts/routes';
+import type { InvitationRoutes } from '../screens/Invitations/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
 
 export type AuthRoutes = {
@@ -17,6 +18,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & ContactRoutes &
+  InvitationRoutes &
   ReminderRoutes &
   VerificationRoutes;
 

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
 import { CONTACT_SCREENS } from '../screens/Contacts/routes';
+import { INVITATION_SCREENS } from '../screens/Invitations/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
 import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
@@ -17,6 +18,7 @@ export const TAB_SCREENS: Record<
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...CONTACT_SCREENS,
+  ...INVITATION_SCREENS,
   ...REMINDER_SCREENS,
   ...VERIFICATION_SCREENS,
 };

@@ -172,6 +172,30 @@ def upgrade() -> None:
     op.create_index(op.f("images_unused_since_index"), "images", ["unused_since"], unique=False)
     op.create_index(op.f("images_uploader_id_index"), "images", ["uploader_id"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_kind",
+            sa.Enum("space", "note", name="invitationtargetkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("accepted_user_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("invitations_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("invitations_pkey")),
+        sa.UniqueConstraint("code", name=op.f("invitations_code_key")),
+    )
+    op.create_index(op.f("invitations_expires_at_index"), "invitations", ["expires_at"], unique=False)
+    op.create_index(op.f("invitations_owner_id_index"), "invitations", ["owner_id"], unique=False)
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),

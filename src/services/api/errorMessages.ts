@@ -10,20 +10,28 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   duplicate_category: 'There is already a category with this name.',
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
-  expense_conflict: 'Someone changed the amount or split at the same time.',
   event_ends_before_start: 'It has to end after it starts.',
   event_too_long: 'An event can last up to a year.',
+  expense_conflict: 'Someone changed the amount or split at the same time.',
   expired_code: 'That code has expired. Ask for a new one.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
   invalid_email: 'That doesn’t look like an e-mail address.',
   invalid_image: 'This photo can’t be read. Attach it again.',
+  invalid_invitation:
+    'It has expired, been used or been withdrawn. Ask for a new one.',
   invalid_phone:
     'Check the number. For another country, start with its code, like +44.',
   invalid_repeat_rule: 'This repeat would never happen. Check its end date.',
+  member_has_account:
+    'They have their own account now, so only they can change this.',
+  member_not_claimable:
+    'Someone else has just taken that name. Choose another.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
   not_found: 'This was deleted, or is no longer shared with you.',
+  opted_out:
+    'They opted out of these messages. Share a link with them instead.',
   phone_not_verified: 'Verify your phone number first.',
   push_only_for_contacts:
     'Notifications only reach you. Add a text, call or e-mail for the others.',

@@ -1,0 +1,122 @@
+import Link from 'lucide-react-native/icons/link';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { formatAddress } from '../../domain/addresses';
+import {
+  findReusableLink,
+  listOpenInvitations,
+} from '../../domain/invitations';
+import { useNow } from '../../hooks/useNow';
+import { useRequest } from '../../hooks/useRequest';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import { invitationSelectors } from '../../redux/invitations';
+import type { Schemas } from '../../services/api/types';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Sheet, type SheetProps } from '../Sheet';
+import { FieldError, TextField } from '../TextField';
+import { showToast } from '../Toast';
+import { OpenInvitations } from './OpenInvitations';
+
+interface InviteSheetProps extends Pick<
+  SheetProps,
+  'title' | 'message' | 'onClose'
+> {
+  targetKind: Schemas['InvitationTargetKind'];
+  targetId: string;
+  /** Precedes the link in the share sheet, such as "Join Flat 4B on Belfry". */
+  shareText: string;
+  /** Content below the form, such as the people who have access. */
+  children?: ReactNode;
+}
+
+/** Invites people to a space or a note by link, phone or e-mail, and lists the open invitations. */
+export function InviteSheet({
+  targetKind,
+  targetId,
+  shareText,
+  children,
+  ...sheet
+}: InviteSheetProps) {
+  const { api, platform } = useServices();
+  const now = useNow();
+  const invitations = listOpenInvitations(
+    useAppSelector(invitationSelectors.selectAll),
+    targetId,
+    now,
+  );
+  const createInvitation = (address?: string) =>
+    api.call('post', '/invitations', {
+      body: {
+        target_kind: targetKind,
+        target_id: targetId,
+        region: platform.device.region,
+        address,
+      },
+    });
+  const linkRequest = useRequest(async () => {
+    const { url } =
+      findReusableLink(invitations, now) ?? (await createInvitation());
+    await platform.shareSheet.shareText(`${shareText}: ${url}`);
+  });
+
+  return (
+    <Sheet {...sheet}>
+      <AddressField onSend={createInvitation} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Link}
+        label="Share an invite link"
+        disabled={linkRequest.isRateLimited}
+        isLoading={linkRequest.isRunning}
+        onPress={() => linkRequest.run()}
+      />
+      <FieldError message={linkRequest.errorMessage} />
+      {children}
+      <OpenInvitations invitations={invitations} />
+    </Sheet>
+  );
+}
+
+function AddressField({
+  onSend,
+}: {
+  onSend(address: string): Promise<{ address: string | null }>;
+}) {
+  const [text, setText] = useState('');
+  const request = useRequest(async () => {
+    const { address } = await onSend(text);
+    setText('');
+    showToast(`Invitation sent to ${formatAddress(address ?? text)}`);
+  });
+  const canSend =
+    text.trim() !== '' && !request.isRunning && !request.isRateLimited;
+
+  return (
+    <TextField
+      label="E-mail or phone number"
+      value={text}
+      onChangeText={value => {
+        setText(value);
+        request.clearError();
+      }}
+      onSubmitEditing={() => canSend && request.run()}
+      error={request.errorMessage}
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="send"
+      trailing={
+        <IconButton
+          icon={Send}
+          variant="plain"
+          label="Send invitation"
+          disabled={!canSend}
+          onPress={() => request.run()}
+        />
+      }
+    />
+  );
+}
