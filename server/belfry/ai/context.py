@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from belfry.ai.assistant.commands import UnsupportedCommandError
 from belfry.ai.dates.context import DateContext
 from belfry.channels.sender import Channel
 
@@ -25,6 +24,7 @@ class KnownSpace(NamedRecord):
     is_personal: bool
     currency: str
     categories: Sequence[NamedRecord]
+    own_member_id: UUID
     other_members: Sequence[NamedRecord] = ()
 
 
@@ -36,7 +36,6 @@ class PastExpense:
 
 @dataclass(frozen=True)
 class UserContext:
-    user_id: UUID
     dates: DateContext
     default_channels: Sequence[Channel]
     contacts: Sequence[KnownContact] = ()
@@ -47,10 +46,7 @@ class UserContext:
 
     @property
     def personal_space(self) -> KnownSpace:
-        for space in self.spaces:
-            if space.is_personal:
-                return space
-        raise UnsupportedCommandError("Your account has no space for expenses yet.")
+        return next(space for space in self.spaces if space.is_personal)
 
     @property
     def shared_spaces(self) -> list[KnownSpace]:

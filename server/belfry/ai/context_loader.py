@@ -1,15 +1,21 @@
 """The AI package's only database access. It reads names and ids, and writes nothing."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.ai.context import KnownContact, UserContext
+from belfry.ai.context import KnownContact, KnownSpace, NamedRecord, PastExpense, UserContext
 from belfry.ai.dates.context import DateContext
 from belfry.contacts.models import Contact
+from belfry.expenses.models import Category, Expense
+from belfry.spaces.access import build_membership_filter
+from belfry.spaces.models import Space, SpaceKind, SpaceMember
+from belfry.teams.models import Team
+
+MAX_HISTORY_COUNT = 1500
 
 
 def _load_contacts(session: Session, user_id: UUID) -> list[KnownContact]:
@@ -28,10 +34,66 @@ def _load_contacts(session: Session, user_id: UUID) -> list[KnownContact]:
     ]
 
 
+def _load_teams(session: Session, user_id: UUID) -> list[NamedRecord]:
+    rows = session.execute(select(Team.id, Team.name).where(Team.owner_id == user_id).order_by(Team.name))
+    return [NamedRecord(*row) for row in rows]
+
+
+def load_categories(session: Session, user_id: UUID) -> dict[UUID, list[NamedRecord]]:
+    """Return the categories of the user's spaces by space id. Any other space has none."""
+    categories = defaultdict(list)
+    for space_id, category_id, name in session.execute(
+        select(Category.space_id, Category.id, Category.name).where(
+            build_membership_filter(Category.space_id, user_id)
+        )
+    ):
+        categories[space_id].append(NamedRecord(category_id, name))
+    return categories
+
+
+def _load_spaces(session: Session, user_id: UUID) -> list[KnownSpace]:
+    members_by_space = defaultdict(list)
+    for space, member in session.execute(
+        select(Space, SpaceMember)
+        .join(SpaceMember)
+        .where(build_membership_filter(Space.id, user_id), SpaceMember.is_active)
+        .order_by(SpaceMember.created_at, SpaceMember.name)
+    ):
+        members_by_space[space].append(member)
+    categories = load_categories(session, user_id)
+    return [
+        KnownSpace(
+            id=space.id,
+            name=space.name,
+            is_personal=space.kind is SpaceKind.PERSONAL,
+            currency=space.currency,
+            categories=categories[space.id],
+            own_member_id=next(member.id for member in members if member.user_id == user_id),
+            other_members=[
+                NamedRecord(member.id, member.name) for member in members if member.user_id != user_id
+            ],
+        )
+        for space, members in members_by_space.items()
+    ]
+
+
+def load_expense_history(session: Session, user_id: UUID) -> list[PastExpense]:
+    rows = session.execute(
+        select(Expense.note, Category.name)
+        .join(Category, Expense.category_id == Category.id)
+        .where(build_membership_filter(Expense.space_id, user_id), Expense.note != "")
+        .order_by(Expense.created_at.desc())
+        .limit(MAX_HISTORY_COUNT)
+    )
+    return [PastExpense(*row) for row in dict.fromkeys(rows)]
+
+
 def load_user_context(session: Session, user: User, dates: DateContext) -> UserContext:
     return UserContext(
-        user_id=user.id,
         dates=dates,
         default_channels=user.default_channels,
         contacts=_load_contacts(session, user.id),
+        teams=_load_teams(session, user.id),
+        spaces=_load_spaces(session, user.id),
+        expense_history=load_expense_history(session, user.id),
     )

@@ -1,12 +1,11 @@
 from fastapi import APIRouter
 
-from belfry.ai.context_loader import load_user_context
+from belfry.ai.assistant.schemas import AssistantReply, AssistantRequest
+from belfry.ai.context_loader import load_categories, load_expense_history, load_user_context
 from belfry.ai.dates.context import create_date_context
 from belfry.ai.schemas import (
     AlertDraftRequest,
     AlertDrafts,
-    AssistantReply,
-    AssistantRequest,
     CategoryRequest,
     CategoryResponse,
     TitleTimeRequest,
@@ -14,7 +13,7 @@ from belfry.ai.schemas import (
 )
 from belfry.auth.dependencies import CurrentUser
 from belfry.dependencies import RequestTransaction
-from belfry.errors import ErrorResponse, NotFoundError
+from belfry.errors import ErrorResponse
 
 router = APIRouter(prefix="/ai", tags=["ai"], responses={503: {"model": ErrorResponse}})
 
@@ -41,17 +40,9 @@ def parse_title_time(
 def propose_expense_category(
     transaction: RequestTransaction, user: CurrentUser, body: CategoryRequest
 ) -> CategoryResponse:
-    context = load_user_context(
-        transaction.session, user, create_date_context(transaction.now, user.time_zone, "en")
-    )
-    for space in context.spaces:
-        if space.id == body.space_id:
-            return CategoryResponse(
-                proposal=transaction.runtime.ai.propose_category(
-                    body.note, space.categories, context.expense_history
-                )
-            )
-    raise NotFoundError("space_id", body.space_id)
+    categories = load_categories(transaction.session, user.id)[body.space_id]
+    history = load_expense_history(transaction.session, user.id)
+    return CategoryResponse(proposal=transaction.runtime.ai.propose_category(body.note, categories, history))
 
 
 @router.post("/alert-drafts")

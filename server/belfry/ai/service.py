@@ -8,6 +8,7 @@ from belfry.ai import action_items, note_search, title_times
 from belfry.ai.action_items import ActionItem
 from belfry.ai.assistant.cards import Card
 from belfry.ai.assistant.interpreter import Interpreter
+from belfry.ai.assistant.schemas import AssistantQuestion, AssistantReply
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import NamedRecord, PastExpense, UserContext
 from belfry.ai.dates.context import DateContext, create_date_context
@@ -17,7 +18,7 @@ from belfry.ai.drafts.prompts import read_prompt
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.locales import DEFAULT_LOCALE
 from belfry.ai.note_search import NoteMatch, SearchableNote
-from belfry.ai.schemas import AlertDrafts, AssistantQuestion, AssistantReply, CategoryProposal, TitleTime
+from belfry.ai.schemas import AlertDrafts, CategoryProposal, TitleTime
 from belfry.errors import UnavailableError
 
 

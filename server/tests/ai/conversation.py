@@ -19,16 +19,20 @@ CATEGORY_NAMES = [
     "Shopping",
     "Travel",
 ]
-USER_ID = uuid4()
+OWN_MEMBER_ID = uuid4()
 DAD, SAM_LEE, SAM_ROY = (
     KnownContact(uuid4(), name, "Europe/London") for name in ["Dad", "Sam Lee", "Sam Roy"]
 )
 ZOE = KnownContact(uuid4(), "Zoë Park", "America/New_York")
 FAMILY, STUDIO = create_records("Family", "Design studio")
 JONAS, PRIYA = create_records("Jonas Berg", "Priya")
-PERSONAL = KnownSpace(uuid4(), "Personal", True, "EUR", create_records(*CATEGORY_NAMES))
-FLAT = KnownSpace(uuid4(), "Flat 4B", False, "EUR", create_records(*CATEGORY_NAMES), [JONAS, PRIYA])
-SKI_TRIP = KnownSpace(uuid4(), "Ski trip", False, "CHF", create_records(*CATEGORY_NAMES), [JONAS])
+PERSONAL = KnownSpace(uuid4(), "Personal", True, "EUR", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID)
+FLAT = KnownSpace(
+    uuid4(), "Flat 4B", False, "EUR", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID, [JONAS, PRIYA]
+)
+SKI_TRIP = KnownSpace(
+    uuid4(), "Ski trip", False, "CHF", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID, [JONAS]
+)
 
 
 def get_category_id(space, name):
@@ -37,7 +41,6 @@ def get_category_id(space, name):
 
 def create_user_context(dates):
     return UserContext(
-        USER_ID,
         dates,
         [Channel.PUSH],
         [DAD, SAM_LEE, SAM_ROY, ZOE],

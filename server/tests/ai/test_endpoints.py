@@ -1,9 +1,19 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
 from belfry.database import Record
 
 LOCALIZATION = {"locale": "en-GB", "time_zone": "Europe/Berlin"}
+MESSAGES_BY_KIND = {
+    "reminder": "Remind Dad every day at 9 to take his tablets, text then call",
+    "task": "add a task to water the plants every sunday",
+    "event": "holiday 3-7 march",
+    "note": "packing list: boots, map",
+    "expense": "Paid 60 for pizza yesterday, split 60/40 with the flat",
+    "team_alert": "tell the family that dinner is at 7",
+}
 
 
 def send_message(account, message, **fields):
@@ -27,29 +37,64 @@ def read_all_rows(runtime):
         }
 
 
-def test_no_endpoint_changes_a_row(account, runtime):
-    create_contact(account, "Dad", "+447400123456")
+def confirm_card(account, card):
+    fields = omit_fields(card, "kind", "prompt", "tone")
+    if card["kind"] == "expense":
+        fields |= {"rate": "1", "base_currency": card["currency"]}
+    return account.post(f"/{card['kind'].replace('_', '-')}s", fields)
+
+
+def propose_category(account, space_id, note):
+    return account.post("/ai/expense-category", {"space_id": space_id, "note": note})
+
+
+@pytest.fixture
+def flat_id(account):
+    """Gives the account a contact, a team and a shared space, and returns the space's id."""
+    contact_id = create_contact(account, "Dad", "+447400123456")
+    account.create_record("/teams", name="Family", kind="family", member_ids=[contact_id])
+    space_id = account.create_record("/spaces", name="Flat 4B", currency="EUR", member_id=str(uuid4()))
+    account.create_record("/space-members", space_id=space_id, name="Priya")
+    return space_id
+
+
+def test_no_endpoint_changes_a_row(account, runtime, flat_id):
     rows_before = read_all_rows(runtime)
 
-    reply = send_message(account, "Remind Dad to rest at 5pm. Add a task to shop. Note: call back")
-    send_message(account, "yes, save it", open_card=reply["cards"][0])
+    for message in MESSAGES_BY_KIND.values():
+        send_message(account, "yes, save it", open_card=send_message(account, message)["cards"][0])
     responses = [
+        propose_category(account, flat_id, "pizza"),
         account.post("/ai/title-time", {"title": "dentist tomorrow 3pm", **LOCALIZATION}),
         account.post("/ai/alert-drafts", {"team_name": "Family", "prompt": "dinner at 7", **LOCALIZATION}),
     ]
 
-    assert len(reply["cards"]) == 3
     assert {response.status_code for response in responses} == {200}
     assert read_all_rows(runtime) == rows_before
 
 
-def test_reminder_card_is_a_valid_create_request(account):
-    contact_id = create_contact(account, "Dad", "+447400123456")
-    (card,) = send_message(account, "Remind Dad every day at 9 to take his tablets, text then call")["cards"]
+@pytest.mark.usefixtures("flat_id")
+@pytest.mark.parametrize(("kind", "message"), MESSAGES_BY_KIND.items())
+def test_card_is_a_valid_create_request(account, kind, message):
+    (card,) = send_message(account, message)["cards"]
 
-    account.post("/reminders", omit_fields(card, "kind"))
+    response = confirm_card(account, card)
 
-    assert account.get_record("reminders", card["id"])["recipient_ids"] == [contact_id]
+    assert (card["kind"], response.status_code) == (kind, 204), response.text
+
+
+def test_corrected_category_is_proposed_next_time(account, flat_id):
+    groceries_id = propose_category(account, flat_id, "groceries").json()["proposal"]["category_id"]
+    (card,) = send_message(account, MESSAGES_BY_KIND["expense"])["cards"]
+    confirm_card(account, card | {"category_id": groceries_id})
+
+    proposal = propose_category(account, flat_id, "pizza").json()["proposal"]
+
+    assert proposal == {"category_id": groceries_id, "confidence": 1, "source": "history"}
+
+
+def test_space_of_another_account_gets_no_proposal(other_account, flat_id):
+    assert propose_category(other_account, flat_id, "pizza").json() == {"proposal": None}
 
 
 def test_contacts_of_another_account_are_unknown(account, other_account):

@@ -3,7 +3,11 @@ from dataclasses import replace
 import pytest
 
 from belfry.ai.locales import parse_locale
-from tests.ai.conversation import FLAT, JONAS, PERSONAL, PRIYA, USER_ID, get_category_id
+from tests.ai.conversation import FLAT, JONAS, OWN_MEMBER_ID, PERSONAL, PRIYA, get_category_id
+
+
+def get_weights(card):
+    return {share.member_id: share.weight for share in card.shares}
 
 
 def test_one_sentence_fills_every_field(conversation):
@@ -11,7 +15,8 @@ def test_one_sentence_fills_every_field(conversation):
 
     assert (card.amount, card.currency, str(card.date), card.note) == (6000, "EUR", "2027-01-07", "Pizza")
     assert (card.space_id, card.category_id) == (FLAT.id, get_category_id(FLAT, "Dining"))
-    assert (card.payer_id, card.participant_ids) == (USER_ID, [USER_ID, JONAS.id, PRIYA.id])
+    assert (card.payments[0].member_id, card.payments[0].amount) == (OWN_MEMBER_ID, 6000)
+    assert get_weights(card) == {OWN_MEMBER_ID: 1, JONAS.id: 1, PRIYA.id: 1}
 
 
 @pytest.mark.parametrize(
@@ -53,7 +58,7 @@ def test_several_items_become_several_cards(conversation):
 def test_percentage_split_with_a_member(conversation):
     card = conversation.get_card("dinner 100 split 60/40 with Priya")
 
-    assert (card.space_id, card.participant_ids, card.percentages) == (FLAT.id, [USER_ID, PRIYA.id], [60, 40])
+    assert (card.split_mode, get_weights(card)) == ("percent", {OWN_MEMBER_ID: 6000, PRIYA.id: 4000})
 
 
 def test_percentages_must_total_100(conversation):
@@ -66,7 +71,7 @@ def test_percentages_must_total_100(conversation):
 def test_debt_is_paid_by_one_member_and_shared_by_the_other(conversation):
     card = conversation.get_card("I owe Priya 15 for lunch")
 
-    assert (card.payer_id, card.participant_ids) == (PRIYA.id, [USER_ID])
+    assert (card.payments[0].member_id, get_weights(card)) == (PRIYA.id, {OWN_MEMBER_ID: 1})
 
 
 @pytest.mark.parametrize("message", ["paid 4 for a flat white", "dinner with Priya 80"])

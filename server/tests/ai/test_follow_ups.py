@@ -1,9 +1,13 @@
 import pytest
 
-from tests.ai.conversation import FLAT, PERSONAL, PRIYA, SAM_ROY, get_category_id
+from tests.ai.conversation import FLAT, OWN_MEMBER_ID, PERSONAL, PRIYA, SAM_ROY, get_category_id
 
 REMINDER = "remind me tomorrow at 5pm to call mum"
 EXPENSE = "paid 60 for pizza"
+
+
+def build_payments(member_id, amount):
+    return [{"member_id": str(member_id), "amount": amount}]
 
 
 @pytest.mark.parametrize(
@@ -85,17 +89,23 @@ def test_new_command_is_not_taken_as_an_answer(conversation):
         (REMINDER, "call it Ring home", {"title": "Ring home"}),
         ("add a task to buy milk", "low priority", {"priority": "low"}),
         ("dentist tomorrow 3pm", "make it 2 hours", {"end_at": "2027-01-09T17:00:00Z"}),
-        (EXPENSE, "make it 65", {"amount": 6500}),
-        (EXPENSE, "in yen", {"amount": 60, "currency": "JPY"}),
+        (EXPENSE, "make it 65", {"amount": 6500, "payments": build_payments(OWN_MEMBER_ID, 6500)}),
+        (EXPENSE, "in yen", {"amount": 60, "currency": "JPY", "payments": build_payments(OWN_MEMBER_ID, 60)}),
         (EXPENSE, "it was on monday", {"date": "2027-01-04"}),
-        (f"{EXPENSE}, split with the flat", "Priya paid", {"payer_id": str(PRIYA.id)}),
-        ("shopping list: milk", "add eggs and jam", {"checklist_texts": ["Milk", "Eggs", "Jam"]}),
+        (f"{EXPENSE}, split with the flat", "Priya paid", {"payments": build_payments(PRIYA.id, 6000)}),
+        ("add a task to shop on monday", "at 5", {"due_date": None, "due_at": "2027-01-11T17:00:00Z"}),
     ],
 )
 def test_amendment_changes_only_what_it_names(conversation, message, amendment, expected_changes):
     original = conversation.get_card(message).model_dump(mode="json")
 
     assert conversation.get_card(amendment).model_dump(mode="json") == original | expected_changes
+
+
+def test_items_are_added_to_an_open_checklist(conversation):
+    card = conversation.get_card("shopping list: milk", "add eggs and jam")
+
+    assert [item.text for item in card.checklist] == ["Milk", "Eggs", "Jam"]
 
 
 def test_category_follows_an_expense_to_another_space(conversation):

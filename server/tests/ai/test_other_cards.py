@@ -8,13 +8,13 @@ from tests.ai.conversation import FAMILY, STUDIO
 def test_task_with_deadline_and_priority(conversation):
     card = conversation.get_card("add a task to finish the report by monday, high priority")
 
-    assert (card.title, f"{card.due_at:%d %R}", card.priority) == ("Finish the report", "11 17:00", "high")
+    assert (card.title, str(card.due_date), card.priority) == ("Finish the report", "2027-01-11", "high")
 
 
 def test_task_needs_no_deadline(conversation):
     card = conversation.get_card("put clean the oven on my to-do list")
 
-    assert (card.kind, card.title, card.due_at) == ("task", "Clean the oven", None)
+    assert (card.kind, card.title, card.due_date) == ("task", "Clean the oven", None)
 
 
 @pytest.mark.parametrize(
@@ -31,6 +31,16 @@ def test_event(conversation, message, expected):
     assert f"{card.title}, {card.start_at:%d %R}-{card.end_at:%R}" == expected
 
 
+def test_range_of_days_is_an_all_day_event(conversation):
+    card = conversation.get_card("holiday 3-7 march")
+
+    assert (card.is_all_day, f"{card.start_at:%d %R}", f"{card.end_at:%d %R}") == (
+        True,
+        "03 00:00",
+        "08 00:00",
+    )
+
+
 def test_note_keeps_its_text_unchanged(conversation):
     card = conversation.get_card("note that Dad's blood pressure was 130/85 on Monday, and tell the nurse")
 
@@ -40,7 +50,10 @@ def test_note_keeps_its_text_unchanged(conversation):
 def test_list_becomes_a_checklist(conversation):
     card = conversation.get_card("make a shopping list with milk, eggs and bread")
 
-    assert (card.title, card.checklist_texts) == ("Shopping list", ["Milk", "Eggs", "Bread"])
+    assert (card.title, [item.text for item in card.checklist]) == (
+        "Shopping list",
+        ["Milk", "Eggs", "Bread"],
+    )
 
 
 def test_reminding_a_team_drafts_an_alert(conversation):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.ai.conversation import FLAT, JONAS, PERSONAL, get_category_id
+from tests.ai.conversation import FLAT, PERSONAL, PRIYA, get_category_id
 
 
 def get_query(conversation, message):
@@ -40,7 +40,7 @@ def test_period(conversation, message, expected):
             "am i over budget on groceries",
             {"kind": "budget", "category_id": get_category_id(PERSONAL, "Groceries")},
         ),
-        ("what do I owe jonas", {"kind": "balances", "space_id": None, "user_id": JONAS.id}),
+        ("what do I owe priya", {"kind": "balances", "space_id": None, "member_ids": [PRIYA.id]}),
         ("find my note about the boiler pressure", {"kind": "note_search", "search_text": "boiler pressure"}),
     ],
 )

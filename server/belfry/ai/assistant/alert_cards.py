@@ -2,7 +2,7 @@ import re
 from datetime import datetime
 from uuid import uuid4
 
-from belfry.ai.assistant.cards import TeamAlertCard, Tone
+from belfry.ai.assistant.cards import TeamAlertCard
 from belfry.ai.assistant.channels import extract_delivery_options, list_channels
 from belfry.ai.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
 from belfry.ai.assistant.details import extract_schedule, require_future_schedule
@@ -11,7 +11,7 @@ from belfry.ai.assistant.reminder_cards import choose_channels
 from belfry.ai.context import NamedRecord, UserContext
 from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.drafts.prompts import Addressee, extract_content, find_addressee, find_unknown_addressee
-from belfry.ai.schemas import MAX_PROMPT_LENGTH
+from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
 from belfry.ai.text import MASK, compile_words, mask_spans
 
 TONE_PATTERN = compile_words(
@@ -95,6 +95,8 @@ def build_alert_card(command: Command, context: UserContext) -> TeamAlertCard:
         message=compose_drafts(content, team.name, context.dates).get_message(tone),
         channels=choose_channels(options.channels or list_channels(opening), True, False, context),
         send_at=send_at,
+        is_urgent=tone == "urgent",
+        is_ai_drafted=True,
         prompt=content,
         tone=tone,
     )

@@ -9,7 +9,6 @@ from typing import Any
 from belfry.ai.assistant.alert_cards import TONE_PATTERN, find_tone
 from belfry.ai.assistant.amounts import (
     CURRENCY_PATTERN,
-    convert_to_major_units,
     convert_to_minor_units,
     find_amounts,
     resolve_currency,
@@ -27,7 +26,7 @@ from belfry.ai.assistant.channels import CHANNEL_PATTERN, extract_delivery_optio
 from belfry.ai.assistant.details import remove_filler
 from belfry.ai.assistant.expense_cards import extract_expense_date
 from belfry.ai.assistant.names import find_mentioned_records, match_name
-from belfry.ai.assistant.note_cards import split_list_items
+from belfry.ai.assistant.note_cards import build_checklist
 from belfry.ai.assistant.planner_cards import extract_priority
 from belfry.ai.assistant.reminder_cards import choose_channels
 from belfry.ai.assistant.rescheduling import read_schedule_changes
@@ -42,6 +41,8 @@ from belfry.ai.text import (
     mask_matches,
     mask_spans,
 )
+from belfry.expenses.money import convert_to_major_units
+from belfry.expenses.schemas import PaymentInput
 
 Changes = dict[str, Any]
 
@@ -101,8 +102,8 @@ def _read_note_changes(card: NoteCard, text: str) -> tuple[Changes, str]:
     )
     if addition is None:
         return {}, text
-    if card.checklist_texts:
-        return {"checklist_texts": card.checklist_texts + split_list_items(addition[1])}, ""
+    if card.checklist:
+        return {"checklist": card.checklist + build_checklist(addition[1])}, ""
     return {"body": f"{card.body}\n{addition[1]}".strip()}, ""
 
 
@@ -119,7 +120,7 @@ def _read_alert_changes(card: TeamAlertCard, text: str, context: UserContext) ->
         teams, remainder = named_teams, ""
     if teams and (tone, teams[0].id) != (card.tone, card.team_id):
         message = compose_drafts(card.prompt, teams[0].name, context.dates).get_message(tone)
-        changes |= {"team_id": teams[0].id, "tone": tone, "message": message}
+        changes |= {"team_id": teams[0].id, "tone": tone, "is_urgent": tone == "urgent", "message": message}
     return changes | {"channels": choose_channels(channels or card.channels, True, False, context)}, remainder
 
 
@@ -130,9 +131,10 @@ def _read_sharing_changes(card: ExpenseCard, text: str, context: UserContext) ->
     sharing = extract_sharing(remainder, percentages, "", context)
     if sharing.remainder == text:
         return {}, text
+    payments = [PaymentInput(member_id=sharing.payer_id, amount=card.amount)]
     is_same_space = sharing.space.id == card.space_id
-    if is_same_space and sharing.payer_id != context.user_id:
-        return {"payer_id": sharing.payer_id}, sharing.remainder
+    if is_same_space and sharing.payer_id != sharing.space.own_member_id:
+        return {"payments": payments}, sharing.remainder
     category_names = [
         category.name
         for space in context.spaces
@@ -144,9 +146,9 @@ def _read_sharing_changes(card: ExpenseCard, text: str, context: UserContext) ->
         "space_id": sharing.space.id,
         "category_id": category_ids[0] if category_ids else None,
         "ai_category_confidence": card.ai_category_confidence if category_ids else None,
-        "payer_id": card.payer_id if is_same_space else sharing.payer_id,
-        "participant_ids": sharing.participant_ids,
-        "percentages": sharing.percentages,
+        "payments": card.payments if is_same_space else payments,
+        "split_mode": sharing.split_mode,
+        "shares": sharing.shares,
     }, sharing.remainder
 
 
@@ -157,11 +159,9 @@ def _read_expense_changes(card: ExpenseCard, text: str, context: UserContext) ->
     unit, text = extract_match(CURRENCY_PATTERN, mask_spans(text, [amount.span for amount in amounts]))
     currency = resolve_currency(unit[0] if unit else amounts[0].unit if amounts else None, card.currency)
     value = amounts[0].value if amounts else convert_to_major_units(card.amount, card.currency)
-    changes |= {
-        "date": day or card.date,
-        "currency": currency,
-        "amount": convert_to_minor_units(value, currency),
-    }
+    minor_units = convert_to_minor_units(value, currency)
+    payment = {"member_id": changes.get("payments", card.payments)[0].member_id, "amount": minor_units}
+    changes |= {"date": day or card.date, "currency": currency, "amount": minor_units, "payments": [payment]}
 
     space_id = changes.get("space_id", card.space_id)
     categories = [

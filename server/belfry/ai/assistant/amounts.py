@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from babel import Locale
-from babel.numbers import get_currency_name, get_currency_precision, get_decimal_symbol
+from babel.numbers import get_currency_name, get_decimal_symbol
 
 from belfry.ai.text import Span
+from belfry.expenses.money import get_exponent
+from belfry.expenses.schemas import MAX_AMOUNT
 from belfry.schemas import CURRENCY_CODES
 
-MAX_MINOR_UNITS = 10**12
 # The name of each unit, and the currency that it means unless the space's own currency has that name.
 UNITS_BY_PATTERN = {
     r"\$|dollars?|bucks?": ("dollar", "USD"),
@@ -73,12 +74,8 @@ def resolve_currency(unit: str | None, default_currency: str) -> str:
 
 def convert_to_minor_units(value: Decimal, currency: str) -> int | None:
     """Return None unless `value` is a positive amount that `currency` can express."""
-    minor_units = value.scaleb(get_currency_precision(currency))
-    return int(minor_units) if 0 < minor_units < MAX_MINOR_UNITS and minor_units % 1 == 0 else None
-
-
-def convert_to_major_units(minor_units: int, currency: str) -> Decimal:
-    return Decimal(minor_units).scaleb(-get_currency_precision(currency))
+    minor_units = value.scaleb(get_exponent(currency))
+    return int(minor_units) if 0 < minor_units <= MAX_AMOUNT and minor_units % 1 == 0 else None
 
 
 def _parse_number(text: str, locale: Locale) -> Decimal | None:

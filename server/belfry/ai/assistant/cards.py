@@ -1,18 +1,20 @@
-"""Proposed records. Apart from `kind`, a card's fields are named as in the record's create schema."""
+"""Proposed records. Apart from `kind`, a card's fields are those of the record's create schema."""
 
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
+from belfry.ai.schemas import Tone
 from belfry.channels.schemas import ChannelList
+from belfry.expenses.models import SplitMode
+from belfry.expenses.schemas import PaymentInput, PositiveAmount, ShareInput
+from belfry.notes.schemas import NoteContent
 from belfry.reminders.repeat_rules import RepeatRule
 from belfry.reminders.schemas import EscalationMinutes
 from belfry.schemas import CalendarDate, CurrencyCode, Instant, RequestSchema, TimeZoneName, Title
-
-Priority = Literal["high", "medium", "low"]
-Tone = Literal["friendly", "formal", "urgent"]
-CardText = Annotated[str, StringConstraints(max_length=600)]
+from belfry.tasks.models import TaskPriority
+from belfry.teams.schemas import AlertChannels, AlertMessage
 
 
 class BaseCard(RequestSchema):
@@ -35,8 +37,10 @@ class ReminderCard(BaseCard):
 class TaskCard(BaseCard):
     kind: Literal["task"]
     title: Title
+    due_date: CalendarDate | None
     due_at: Instant | None
-    priority: Priority
+    repeat_rule: RepeatRule | None
+    priority: TaskPriority
 
 
 class EventCard(BaseCard):
@@ -44,36 +48,41 @@ class EventCard(BaseCard):
     title: Title
     start_at: Instant
     end_at: Instant
+    is_all_day: bool
+    time_zone: TimeZoneName
 
 
-class NoteCard(BaseCard):
+class NoteCard(NoteContent, BaseCard):
     kind: Literal["note"]
-    title: CardText
-    body: CardText
-    checklist_texts: list[CardText]
 
 
 class ExpenseCard(BaseCard):
+    """To create the expense, add `rate` and `base_currency`."""
+
     kind: Literal["expense"]
     space_id: UUID
-    amount: int = Field(gt=0, description="In minor units of `currency`.")
+    amount: PositiveAmount = Field(description="In minor units of `currency`.")
     currency: CurrencyCode
     date: CalendarDate
-    note: CardText | None
+    note: str
     category_id: UUID | None
-    ai_category_confidence: float | None
-    payer_id: UUID
-    participant_ids: list[UUID] = Field(description="The users who share the expense.")
-    percentages: list[int] | None = Field(description="One per participant, or null for an equal split.")
+    ai_category_confidence: float | None = Field(ge=0, le=1)
+    split_mode: SplitMode
+    payments: list[PaymentInput] = Field(min_length=1, max_length=1)
+    shares: list[ShareInput]
 
 
 class TeamAlertCard(BaseCard):
+    """To create the alert, leave out `prompt` and `tone`, which are kept for redrafting `message`."""
+
     kind: Literal["team_alert"]
     team_id: UUID
-    message: CardText
-    channels: ChannelList
+    message: AlertMessage
+    channels: AlertChannels
     send_at: Instant | None = Field(description="Null sends the alert on confirmation.")
-    prompt: CardText = Field(description="What `message` was drafted from, for a change of tone.")
+    is_urgent: bool
+    is_ai_drafted: Literal[True]
+    prompt: AlertMessage
     tone: Tone
 
 

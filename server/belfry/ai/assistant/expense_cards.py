@@ -14,6 +14,7 @@ from belfry.ai.context import KnownSpace, NamedRecord, UserContext
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans
+from belfry.expenses.schemas import PaymentInput
 
 FRAME_PATTERN = compile_words(
     rf"^\W*{COURTESY}(?:(?:{CREATION_VERB}|track) (?:an? )?(?:new )?(?:expense|payment|purchase)(?: of)?"
@@ -105,12 +106,12 @@ def _build_card(
         amount=amount,
         currency=currency,
         date=day,
-        note=note or None,
+        note=note,
         category_id=category.id if category else proposal.category_id if proposal else None,
         ai_category_confidence=proposal.confidence if proposal else None,
-        payer_id=sharing.payer_id,
-        participant_ids=sharing.participant_ids,
-        percentages=sharing.percentages,
+        split_mode=sharing.split_mode,
+        payments=[PaymentInput(member_id=sharing.payer_id, amount=amount)],
+        shares=sharing.shares,
     )
 
 

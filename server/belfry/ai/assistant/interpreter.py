@@ -18,14 +18,14 @@ from belfry.ai.assistant.commands import (
 from belfry.ai.assistant.expense_cards import build_expense_cards
 from belfry.ai.assistant.intents import classify_command, create_intent_classifier
 from belfry.ai.assistant.note_cards import build_note_card
-from belfry.ai.assistant.planner_cards import build_event_cards, build_task_cards
+from belfry.ai.assistant.planner_cards import build_event_cards, build_task_card
 from belfry.ai.assistant.query_builder import build_query
 from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.assistant.replies import ReplyBuilder
+from belfry.ai.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import UserContext
 from belfry.ai.embeddings.encoder import SentenceEncoder
-from belfry.ai.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 from belfry.ai.text import normalize_punctuation
 
 CAPABILITIES = (
@@ -144,6 +144,10 @@ class Interpreter:
                 reply.add_unfinished_command(command, error)
             except UnsupportedCommandError as error:
                 reply.sentences.append(error.explanation)
+            except ValidationError:
+                reply.sentences.append(
+                    "Part of that is too long or out of range. Please check it and try again."
+                )
         return reply
 
     def _run_command(self, command: Command, context: UserContext, reply: ReplyBuilder) -> None:
@@ -153,7 +157,7 @@ class Interpreter:
             case Intent.CREATE_REMINDER:
                 reply.cards.extend(build_reminder_cards(command, context))
             case Intent.CREATE_TASK:
-                reply.cards.extend(build_task_cards(command, context))
+                reply.cards.append(build_task_card(command, context))
             case Intent.CREATE_EVENT:
                 reply.cards.extend(build_event_cards(command, context))
             case Intent.CREATE_NOTE:

@@ -5,6 +5,7 @@ from belfry.ai.assistant.cards import NoteCard
 from belfry.ai.assistant.clauses import COURTESY, CREATION_VERB
 from belfry.ai.assistant.commands import Command, MissingDetailError
 from belfry.ai.text import build_title, capitalize_first
+from belfry.notes.schemas import ChecklistItem
 
 OPENING = rf"^{COURTESY}(?:(?:{CREATION_VERB}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
 LIST_PATTERN = re.compile(
@@ -22,19 +23,24 @@ LEAD_IN_PATTERN = re.compile(
 )
 
 
-def split_list_items(text: str) -> list[str]:
+def build_checklist(text: str) -> list[ChecklistItem]:
     items = (item.strip(" .-") for item in re.split(r"[;\n]|,(?!\d)|\band\b(?!.*,)", text))
-    return [capitalize_first(item) for item in items if item]
+    return [ChecklistItem(id=uuid4(), text=capitalize_first(item), is_done=False) for item in items if item]
 
 
 def build_note_card(command: Command) -> NoteCard:
     answer = command.answers.get("content", "")
     if checklist := LIST_PATTERN.match(command.text):
-        items = split_list_items(checklist["items"]) or split_list_items(answer)
+        items = build_checklist(checklist["items"]) or build_checklist(answer)
         if not items:
             raise MissingDetailError("content", "What goes on the list?")
         return NoteCard(
-            kind="note", id=uuid4(), title=build_title(checklist["title"]), body="", checklist_texts=items
+            kind="note",
+            id=uuid4(),
+            title=build_title(checklist["title"]),
+            body="",
+            checklist=items,
+            image_ids=[],
         )
 
     lead_in = LEAD_IN_PATTERN.match(command.text)
@@ -42,4 +48,4 @@ def build_note_card(command: Command) -> NoteCard:
     body = LEAD_IN_PATTERN.sub("", command.text).strip() or answer
     if not body and not title:
         raise MissingDetailError("content", "What should the note say?")
-    return NoteCard(kind="note", id=uuid4(), title=title, body=body, checklist_texts=[])
+    return NoteCard(kind="note", id=uuid4(), title=title, body=body, checklist=[], image_ids=[])

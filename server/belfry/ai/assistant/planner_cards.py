@@ -1,9 +1,9 @@
 """Cards for tasks and events."""
 
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 
-from belfry.ai.assistant.cards import EventCard, Priority, ReminderCard, TaskCard
+from belfry.ai.assistant.cards import EventCard, ReminderCard, TaskCard
 from belfry.ai.assistant.clauses import COURTESY, CREATION_VERB
 from belfry.ai.assistant.commands import Command, MissingDetailError
 from belfry.ai.assistant.details import (
@@ -17,10 +17,9 @@ from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.context import UserContext
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.text import MASK, compile_words, extract_match, mask_matches
+from belfry.tasks.models import TaskPriority
 
 DEFAULT_EVENT_DURATION = timedelta(hours=1)
-END_OF_WORKING_DAY = time(17)
-END_OF_DAY = time(23, 59)
 PRIORITY_PATTERN = compile_words(
     r"(?:(?:with|as|at|it'?s) )?(?:(?P<low>low(?:est)?[ -]pri(?:o|ority)?|priority:? low"
     r"|not (?:urgent|important)|no rush|p3)"
@@ -46,38 +45,30 @@ LEADING_DURATION_PATTERN = compile_words(r"^\W*(\d+)[ -]?(hour|hr|min(?:ute)?)s?
 ALL_DAY_PATTERN = compile_words("all[ -]day")
 
 
-def extract_priority(text: str) -> tuple[Priority | None, str]:
+def extract_priority(text: str) -> tuple[TaskPriority | None, str]:
     match, remainder = extract_match(PRIORITY_PATTERN, text)
     if match is None:
         return None, text
-    return "low" if match["low"] else "medium" if match["medium"] else "high", remainder
+    return TaskPriority(match.lastgroup or "high"), remainder
 
 
-def get_deadline(phrase: DatePhrase, now: datetime) -> datetime:
-    """Without a stated time, a task is due at the end of the last working day that the phrase covers."""
-    if phrase.has_time:
-        return phrase.start_at
-    day = (phrase.end_at or phrase.start_at).date()
-    deadline = datetime.combine(day, END_OF_WORKING_DAY, now.tzinfo)
-    return deadline if deadline > now else datetime.combine(day, END_OF_DAY, now.tzinfo)
+def get_due_date(phrase: DatePhrase) -> date:
+    """A task for "this week" is due on the period's last day."""
+    return (phrase.end_at or phrase.start_at).date()
 
 
-def build_task_cards(command: Command, context: UserContext) -> list[TaskCard] | list[ReminderCard]:
-    """Tasks do not repeat, so a repeating one is proposed as a reminder."""
-    priority, text = extract_priority(command.text)
-    text = mask_matches(TASK_FRAME_PATTERN, text)
-    phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
-    if phrase and phrase.repeat_rule:
-        return build_reminder_cards(command.model_copy(update={"text": text}), context)
-    return [
-        TaskCard(
-            kind="task",
-            id=uuid4(),
-            title=require_title(remainder, "What is the task?"),
-            due_at=get_deadline(phrase, context.dates.now) if phrase else None,
-            priority=priority or "medium",
-        )
-    ]
+def build_task_card(command: Command, context: UserContext) -> TaskCard:
+    priority, text = extract_priority(append_title_answer(command.text, command))
+    phrase, remainder = extract_schedule(mask_matches(TASK_FRAME_PATTERN, text), command, context.dates)
+    return TaskCard(
+        kind="task",
+        id=uuid4(),
+        title=require_title(remainder, "What is the task?"),
+        due_date=get_due_date(phrase) if phrase and not phrase.has_time else None,
+        due_at=phrase.start_at if phrase and phrase.has_time else None,
+        repeat_rule=phrase.repeat_rule if phrase else None,
+        priority=priority or TaskPriority.MEDIUM,
+    )
 
 
 def build_event_cards(command: Command, context: UserContext) -> list[EventCard] | list[ReminderCard]:
@@ -97,5 +88,15 @@ def build_event_cards(command: Command, context: UserContext) -> list[EventCard]
         if not is_all_day and last_day == start_at.date():
             raise MissingDetailError("time_of_day", f"What time is “{title}”?", [*TIME_ANSWERS, "All day"])
         start_at = datetime.combine(start_at, time.min, start_at.tzinfo)
-        end_at = datetime.combine(last_day, END_OF_DAY, start_at.tzinfo)
-    return [EventCard(kind="event", id=uuid4(), title=title, start_at=start_at, end_at=end_at)]
+        end_at = datetime.combine(last_day + timedelta(days=1), time.min, start_at.tzinfo)
+    return [
+        EventCard(
+            kind="event",
+            id=uuid4(),
+            title=title,
+            start_at=start_at,
+            end_at=end_at,
+            is_all_day=not phrase.has_time,
+            time_zone=str(start_at.tzinfo),
+        )
+    ]

@@ -43,7 +43,7 @@ class BudgetQuery(ResponseSchema):
 class BalancesQuery(ResponseSchema):
     kind: Literal["balances"]
     space_id: UUID | None = Field(description="Null asks about every shared space.")
-    user_id: UUID | None = Field(description="The other member that the question names.")
+    member_ids: list[UUID] = Field(description="The members that the question names. Empty means everyone.")
 
 
 class NoteSearchQuery(ResponseSchema):

@@ -80,12 +80,11 @@ def _find_category_id(
 
 def _build_balances_query(text: str, context: UserContext) -> BalancesQuery:
     spaces = find_mentioned_records(text, context.shared_spaces)
-    members = {member for space in spaces or context.shared_spaces for member in space.other_members}
-    named_members = find_mentioned_records(text, list(members))
+    members = [member for space in spaces or context.shared_spaces for member in space.other_members]
     return BalancesQuery(
         kind="balances",
         space_id=spaces[0].id if len(spaces) == 1 else None,
-        user_id=named_members[0].id if len(named_members) == 1 else None,
+        member_ids=[member.id for member in find_mentioned_records(text, members)],
     )
 
 

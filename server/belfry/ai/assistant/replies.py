@@ -6,8 +6,8 @@ from uuid import UUID
 from belfry.ai.assistant.cards import Card
 from belfry.ai.assistant.commands import Command, Intent, MissingDetailError
 from belfry.ai.assistant.queries import Query
+from belfry.ai.assistant.schemas import AssistantQuestion, AssistantReply
 from belfry.ai.dates.vocabulary import NUMBER_WORDS
-from belfry.ai.schemas import AssistantQuestion, AssistantReply
 
 EXAMPLE_MESSAGES = [
     "Remind me to pay rent on the 1st by text, then call",

@@ -1,14 +1,14 @@
 """Changes the time of an open card, keeping the parts that the follow-up does not mention."""
 
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
 from belfry.ai.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
 from belfry.ai.assistant.commands import UnsupportedCommandError
 from belfry.ai.assistant.details import BARE_HOUR_PATTERN
-from belfry.ai.assistant.planner_cards import get_deadline
+from belfry.ai.assistant.planner_cards import DEFAULT_EVENT_DURATION, get_due_date
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.recognizer import find_mentions
@@ -57,16 +57,27 @@ def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -
 def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
     if phrase := parse_date_phrase(text, dates):
         start_at = _merge_start(card.start_at, phrase, dates)
-        duration = (
-            phrase.end_at - phrase.start_at
-            if phrase.end_at and phrase.has_time
-            else card.end_at - card.start_at
-        )
-        return {"start_at": start_at, "end_at": start_at + duration}, mask_spans(text, phrase.spans)
+        is_all_day = card.is_all_day and not phrase.has_time
+        duration = card.end_at.astimezone(start_at.tzinfo) - card.start_at.astimezone(start_at.tzinfo)
+        if phrase.has_time and (phrase.end_at or card.is_all_day):
+            duration = phrase.end_at - phrase.start_at if phrase.end_at else DEFAULT_EVENT_DURATION
+        if is_all_day:
+            start_at = start_at.replace(hour=0, minute=0)
+        changes = {"start_at": start_at, "end_at": start_at + duration, "is_all_day": is_all_day}
+        return changes, mask_spans(text, phrase.spans)
     for mention in find_mentions(text, dates):
-        if mention.duration:
+        if mention.duration and not (card.is_all_day and mention.duration.seconds):
             return {"end_at": card.start_at + mention.duration}, mask_spans(text, [mention.span])
     return {}, text
+
+
+def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> dict[str, Any]:
+    repeat_rule = phrase.repeat_rule or card.repeat_rule
+    if not (card.due_at or phrase.has_time):
+        keeps_date = card.due_date and not phrase.has_date
+        return {"due_date": card.due_date if keeps_date else get_due_date(phrase), "repeat_rule": repeat_rule}
+    current = datetime.combine(card.due_date, time(12), dates.now.tzinfo) if card.due_date else card.due_at
+    return {"due_date": None, "due_at": _merge_start(current, phrase, dates), "repeat_rule": repeat_rule}
 
 
 def read_schedule_changes(
@@ -79,11 +90,8 @@ def read_schedule_changes(
     if isinstance(card, EventCard):
         return _read_event_schedule(card, text, dates)
     phrase = parse_date_phrase(text, dates)
-    if phrase is None or phrase.repeat_rule:
-        return {}, text
-    remainder = mask_spans(text, phrase.spans)
-    if isinstance(card, TeamAlertCard):
-        return {"send_at": _merge_start(card.send_at, phrase, dates)}, remainder
-    return {
-        "due_at": _merge_start(card.due_at, phrase, dates) if card.due_at else get_deadline(phrase, dates.now)
-    }, remainder
+    if phrase and isinstance(card, TaskCard):
+        return _read_task_schedule(card, phrase, dates), mask_spans(text, phrase.spans)
+    if phrase and isinstance(card, TeamAlertCard) and not phrase.repeat_rule:
+        return {"send_at": _merge_start(card.send_at, phrase, dates)}, mask_spans(text, phrase.spans)
+    return {}, text

@@ -8,6 +8,8 @@ from belfry.ai.assistant.commands import MissingDetailError, UnsupportedCommandE
 from belfry.ai.assistant.names import match_leading_name, match_name
 from belfry.ai.context import KnownSpace, UserContext
 from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, extract_match, mask_matches, mask_spans
+from belfry.expenses.models import SplitMode
+from belfry.expenses.schemas import ShareInput
 
 SPLIT_PATTERN = compile_words(
     r"(?:split|shared?|divided?)(?: it| this| that| the bill| the cost)?(?: equally| evenly"
@@ -37,6 +39,22 @@ class Sharing:
     participant_ids: list[UUID]
     percentages: list[int] | None
     remainder: str
+
+    @property
+    def split_mode(self) -> SplitMode:
+        return SplitMode.PERCENT if self.percentages else SplitMode.EQUAL
+
+    @property
+    def shares(self) -> list[ShareInput]:
+        return [
+            ShareInput(member_id=member_id, weight=self.percentages[index] * 100 if self.percentages else 1)
+            for index, member_id in enumerate(self.participant_ids)
+        ]
+
+
+def _build_personal_sharing(text: str, context: UserContext) -> Sharing:
+    space = context.personal_space
+    return Sharing(space, space.own_member_id, [space.own_member_id], None, text)
 
 
 def extract_percentages(text: str) -> tuple[list[int] | None, str]:
@@ -93,7 +111,9 @@ def _read_debt(debt: re.Match[str], answer: str, context: UserContext) -> Sharin
         raise UnsupportedCommandError(f"To track what you owe each other, first share a space with {name}.")
     space = _choose_space(context.shared_spaces, [name], answer, context)
     member_id = _get_member_id(name, space)
-    creditor_id, debtor_id = (context.user_id, member_id) if debt["debtor"] else (member_id, context.user_id)
+    creditor_id, debtor_id = (
+        (space.own_member_id, member_id) if debt["debtor"] else (member_id, space.own_member_id)
+    )
     return Sharing(space, creditor_id, [debtor_id], None, mask_spans(debt.string, [debt.span()]))
 
 
@@ -106,7 +126,7 @@ def extract_sharing(text: str, percentages: list[int] | None, answer: str, conte
     payer_names = [payer[1] or payer[2]] if payer else []
     named_spaces, text = _extract_spaces(text, is_split, context)
     if not (is_split or payer or named_spaces):
-        return Sharing(context.personal_space, context.user_id, [context.user_id], None, text)
+        return _build_personal_sharing(text, context)
 
     listed_names: list[str] = []
     includes_owner = True
@@ -125,13 +145,13 @@ def extract_sharing(text: str, percentages: list[int] | None, answer: str, conte
     ]
     space = _choose_space(named_spaces or context.shared_spaces, payer_names + names, answer, context)
     if space.is_personal:
-        return Sharing(space, context.user_id, [context.user_id], None, text)
+        return _build_personal_sharing(text, context)
 
-    participant_ids = [context.user_id, *(member.id for member in space.other_members)]
+    participant_ids = [space.own_member_id, *(member.id for member in space.other_members)]
     if names and _has_members(space, names):
         member_ids = dict.fromkeys(_get_member_id(name, space) for name in names)
-        participant_ids = [context.user_id, *member_ids] if includes_owner else list(member_ids)
+        participant_ids = [space.own_member_id, *member_ids] if includes_owner else list(member_ids)
     if percentages and (sum(percentages) != 100 or len(percentages) != len(participant_ids)):
         raise UnsupportedCommandError("A split needs one percentage per person, and they must total 100%.")
-    payer_id = _get_member_id(payer_names[0], space) if payer else context.user_id
+    payer_id = _get_member_id(payer_names[0], space) if payer else space.own_member_id
     return Sharing(space, payer_id, participant_ids, percentages, text)
