@@ -1,0 +1,32 @@
+import type {
+  NotificationPermission,
+  NotificationPermissions,
+} from '../../src/platform/notifications';
+
+/** Set this key of `localStorage` to `denied` or `undetermined`; the default is `granted`. */
+const STATUS_KEY = 'notificationPermission';
+/** Set this key of `localStorage` to any value to try a revoked exact-alarm permission. */
+const ALARM_DENIAL_KEY = 'deniesExactAlarms';
+
+export function getPermissionStatus(): NotificationPermission['status'] {
+  return (localStorage.getItem(STATUS_KEY) ??
+    'granted') as NotificationPermission['status'];
+}
+
+/** Behaves like a user who allows whatever the prompt or the settings page offers. */
+export const notificationPermissions: NotificationPermissions = {
+  checkPermission: async () => ({
+    status: getPermissionStatus(),
+    allowsExactAlarms: !localStorage.getItem(ALARM_DENIAL_KEY),
+  }),
+  async requestPermission() {
+    if (getPermissionStatus() === 'undetermined') {
+      localStorage.setItem(STATUS_KEY, 'granted');
+    }
+  },
+  async openSettings(page) {
+    localStorage.removeItem(page === 'alarms' ? ALARM_DENIAL_KEY : STATUS_KEY);
+    // The return from the system's settings.
+    document.dispatchEvent(new Event('visibilitychange'));
+  },
+};
