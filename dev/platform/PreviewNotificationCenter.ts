@@ -40,7 +40,9 @@ export class PreviewNotificationCenter extends MemoryNotificationCenter {
     const cards = [...this.displayedNotifications.values()].map(notification =>
       this.createCard(notification),
     );
-    document.getElementById('notifications')?.replaceChildren(...cards.reverse());
+    document
+      .getElementById('notifications')
+      ?.replaceChildren(...cards.reverse());
   }
 
   private createCard(notification: DeviceNotification): HTMLElement {

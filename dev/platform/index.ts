@@ -6,23 +6,30 @@ import { device } from './device';
 import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { ImageView } from './ImageView';
+import { links } from './links';
 import { network } from './network';
+import { notificationPermissions } from './notificationPermissions';
+import { PreviewNotificationCenter } from './PreviewNotificationCenter';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 
 export async function createPreviewPlatform(
   apiUrl: string,
 ): Promise<PlatformServices> {
+  const clock = await createDevClock(apiUrl);
   return {
     apiUrl,
-    clock: await createDevClock(apiUrl),
+    clock,
     credentialStore,
     DateTimePicker,
     device,
     imagePicker,
     imageStore,
     ImageView,
+    links,
     network,
+    notificationCenter: new PreviewNotificationCenter(clock),
+    notificationPermissions,
     shareSheet,
     storage,
   };

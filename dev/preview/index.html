@@ -45,8 +45,8 @@
           border-radius: 36px;
         }
         aside {
-          display: grid;
-          grid-template-rows: auto 1fr;
+          display: flex;
+          flex-direction: column;
           gap: 12px;
           width: 460px;
         }
@@ -59,9 +59,36 @@
           font-weight: 700;
           cursor: pointer;
         }
-        iframe {
+        #notifications {
+          display: grid;
+          gap: 8px;
+          max-height: 40%;
+          overflow-y: auto;
+        }
+        #notifications:empty {
+          display: none;
+        }
+        #notifications article {
+          padding: 0 4px;
+          border-radius: 20px;
+          background: white;
+        }
+        #notifications button {
+          color: #047857;
+        }
+        #notifications button:first-child {
           width: 100%;
-          height: 100%;
+          padding-bottom: 0;
+          color: #111827;
+          font-weight: 400;
+          text-align: left;
+          white-space: pre-line;
+        }
+        #notifications button::first-line {
+          font-weight: 700;
+        }
+        iframe {
+          flex: 1;
           border: 0;
           border-radius: 24px;
         }
@@ -72,6 +99,7 @@
     <div id="root"></div>
     <aside>
       <button id="test-login">Sign in to the sample account</button>
+      <section id="notifications" aria-label="System notifications"></section>
       <iframe title="Outbox" src="/api/dev/outbox" loading="lazy"></iframe>
     </aside>
     <script type="module" src="./main.tsx"></script>

@@ -4,7 +4,12 @@ import type { CredentialStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
 import type { ImagePicker, ImageStore, ImageViewProps } from './images';
+import type { Links } from './links';
 import type { Network } from './network';
+import type {
+  NotificationCenter,
+  NotificationPermissions,
+} from './notifications';
 import type { ShareSheet } from './shareSheet';
 import type { KeyValueStorage } from './storage';
 
@@ -18,7 +23,10 @@ export interface PlatformServices {
   imagePicker: ImagePicker;
   imageStore: ImageStore;
   ImageView: ComponentType<ImageViewProps>;
+  links: Links;
   network: Network;
+  notificationCenter: NotificationCenter;
+  notificationPermissions: NotificationPermissions;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
 }

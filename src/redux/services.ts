@@ -1,9 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import type { PlatformServices } from '../platform';
 import { ApiClient } from '../services/api/ApiClient';
 import { AccountSync } from '../services/sync/AccountSync';
 import { connectionChanged } from '../services/sync/connectionSlice';
 import { configureLocale } from '../text/locale';
+import { checkNotificationPermission } from './notificationPermission';
 import { loadPreferences } from './preferences';
 import { endSession, restoreSession } from './session';
 import { createStore, type AppStore, type ThunkServices } from './store';
@@ -29,9 +31,12 @@ export class Services implements ThunkServices {
     platform.network.addConnectivityListener(isOnline =>
       dispatch(connectionChanged({ isOnline })),
     );
-    this.ready = dispatch(loadPreferences()).then(() =>
-      dispatch(restoreSession()),
-    );
+    const checkPermission = () => dispatch(checkNotificationPermission());
+    AppState.addEventListener('change', checkPermission);
+    this.ready = Promise.all([
+      dispatch(loadPreferences()),
+      checkPermission(),
+    ]).then(() => dispatch(restoreSession()));
   }
 }
 

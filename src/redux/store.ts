@@ -10,6 +10,7 @@ import type { AccountSync } from '../services/sync/AccountSync';
 import { cacheSlice } from '../services/sync/cacheSlice';
 import { connectionSlice } from '../services/sync/connectionSlice';
 import { exchangeRatesSlice } from './exchangeRates';
+import { notificationPermissionSlice } from './notificationPermission';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
@@ -23,6 +24,7 @@ const rootReducer = combineSlices(
   cacheSlice,
   connectionSlice,
   exchangeRatesSlice,
+  notificationPermissionSlice,
   preferencesSlice,
   sessionSlice,
 );

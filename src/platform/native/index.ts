@@ -6,7 +6,10 @@ import { device } from './device';
 import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { ImageView } from './ImageView';
+import { links } from './links';
 import { network } from './network';
+import { notificationCenter } from './notificationCenter';
+import { notificationPermissions } from './notificationPermissions';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 
@@ -23,7 +26,10 @@ export const nativePlatform: PlatformServices = {
   imagePicker,
   imageStore,
   ImageView,
+  links,
   network,
+  notificationCenter,
+  notificationPermissions,
   shareSheet,
   storage,
 };
