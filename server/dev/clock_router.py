@@ -3,7 +3,8 @@ from datetime import timedelta
 from fastapi import APIRouter
 from pydantic import AwareDatetime, BaseModel
 
-from dev.runtime import clock
+from belfry.exchange_rates.jobs import import_exchange_rates
+from dev.runtime import clock, runtime
 
 router = APIRouter(prefix="/clock")
 
@@ -25,6 +26,7 @@ def get_offset_seconds() -> float:
 @router.put("", status_code=204)
 def set_time(body: ClockState) -> None:
     clock.set_time(body.now)
+    import_exchange_rates(runtime)
 
 
 @router.post("/advance", status_code=204)

@@ -19,7 +19,8 @@ from belfry.expenses.schemas import (
     ExpenseUpdate,
 )
 from belfry.expenses.splits import ComputedCost, compute_cost, validate_cost
-from belfry.expenses.unusual_charges import check_unusual_charge
+from belfry.expenses.unusual_charges import check_unusual_charge, recheck_duplicates
+from belfry.images.service import validate_image_references
 from belfry.runtime import Transaction
 from belfry.spaces.access import lock_space_as_member, lock_space_record
 from belfry.spaces.activity import ActivityDetails, log_activity
@@ -34,6 +35,7 @@ def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreat
     session = transaction.session
     space, actor = lock_space_as_member(session, user_id, fields.space_id)
     validate_category_id(session, space.id, fields.category_id)
+    _validate_receipt(transaction, user_id, fields)
     expense = Expense(
         id=fields.id,
         space_id=space.id,
@@ -53,6 +55,7 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
     session = transaction.session
     expense, actor = lock_space_record(session, Expense, user_id, expense_id)
     validate_category_id(session, expense.space_id, update.category_id)
+    _validate_receipt(transaction, user_id, update)
     values = update.model_dump(exclude_unset=True, exclude={"cost"})
     if "cost" in update.model_fields_set:
         values |= _compute_cost_update(session, expense, update.cost)
@@ -73,7 +76,8 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
     if changed_fields & UNUSUAL_CHARGE_FIELDS:
         check_unusual_charge(transaction, expense)
         check_budget(transaction, expense.category_id, expense.date)
-        # A refund that moves away raises the total that it leaves.
+        recheck_duplicates(transaction, expense.space_id, previous_date)
+        # Moving a refund raises the total of its previous category and month.
         check_budget(transaction, previous_category_id, previous_date)
 
 
@@ -81,7 +85,13 @@ def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) ->
     expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
     transaction.session.delete(expense)
     log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
+    recheck_duplicates(transaction, expense.space_id, expense.date)
     check_budget(transaction, expense.category_id, expense.date)
+
+
+def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseDetails) -> None:
+    if details.receipt_image_id:
+        validate_image_references(transaction, user_id, [details.receipt_image_id], "receipt_image_id")
 
 
 def _compute_cost_update(session: Session, expense: Expense, cost: ExpenseCostUpdate) -> dict[str, Any]:

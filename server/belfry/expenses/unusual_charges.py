@@ -1,6 +1,7 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from fractions import Fraction
 from statistics import median
+from uuid import UUID
 
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import Session
@@ -35,6 +36,19 @@ def check_unusual_charge(transaction: Transaction, expense: Expense) -> None:
             body=_describe_reason(transaction.session, expense),
             link=f"expenses/{expense.id}",
         )
+
+
+def recheck_duplicates(transaction: Transaction, space_id: UUID, day: date) -> None:
+    """Check again the expenses that may have duplicated one of `day` that was edited or deleted."""
+    duplicates = transaction.session.scalars(
+        select(Expense).where(
+            Expense.space_id == space_id,
+            Expense.date.between(day - DUPLICATE_WINDOW, day + DUPLICATE_WINDOW),
+            Expense.unusual_reason == UnusualReason.DUPLICATE,
+        )
+    ).all()
+    for expense in duplicates:
+        check_unusual_charge(transaction, expense)
 
 
 def _classify_expense(session: Session, expense: Expense) -> tuple[UnusualReason | None, int | None]:
