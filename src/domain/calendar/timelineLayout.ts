@@ -1,0 +1,80 @@
+import { sortByNumber } from '../collections';
+import { DAY_MS, MINUTE_MS, toWallClock } from '../time';
+import { getOverlapMs } from './conflicts';
+import type { Interval } from './dateRanges';
+
+/** A shorter item is drawn at this length, so that it can be read and tapped. */
+export const MIN_BLOCK_MS = 30 * MINUTE_MS;
+
+/** `startAt` and `endAt` are wall-clock milliseconds since midnight. */
+export interface TimelineBlock<Item> extends Interval {
+  item: Item;
+  columnIndex: number;
+  columnCount: number;
+}
+
+export function getTimeOfDayMs(instant: number, date: string): number {
+  return Math.min(Math.max(toWallClock(instant) - Date.parse(date), 0), DAY_MS);
+}
+
+/** Puts overlapping items side by side. Items that occupy time get a column before the others do. */
+export function layOutTimeline<Item extends Interval & { isBusy?: boolean }>(
+  items: Item[],
+  date: string,
+  maxColumnCount: number,
+): { blocks: TimelineBlock<Item>[]; hiddenBlocks: TimelineBlock<Item>[] } {
+  const columns = Array.from(
+    { length: maxColumnCount },
+    (): TimelineBlock<Item>[] => [],
+  );
+  const hiddenBlocks: TimelineBlock<Item>[] = [];
+  const candidates = sortByNumber(
+    items.map(item => createBlock(item, date)),
+    block => block.startAt + (block.item.isBusy ? 0 : DAY_MS),
+  );
+  for (const block of candidates) {
+    const freeColumn = columns.find(column =>
+      column.every(other => getOverlapMs(other, block) === 0),
+    );
+    if (freeColumn) {
+      freeColumn.push({ ...block, columnIndex: columns.indexOf(freeColumn) });
+    } else {
+      hiddenBlocks.push(block);
+    }
+  }
+  const blocks = groupOverlappingBlocks(columns.flat()).flatMap(group => {
+    const columnCount = Math.max(...group.map(block => block.columnIndex)) + 1;
+    return group.map(block => ({ ...block, columnCount }));
+  });
+  return { blocks, hiddenBlocks };
+}
+
+function createBlock<Item extends Interval>(
+  item: Item,
+  date: string,
+): TimelineBlock<Item> {
+  const startAt = Math.min(
+    getTimeOfDayMs(item.startAt, date),
+    DAY_MS - MIN_BLOCK_MS,
+  );
+  const endAt = Math.max(
+    getTimeOfDayMs(item.endAt, date),
+    startAt + MIN_BLOCK_MS,
+  );
+  return { item, startAt, endAt, columnIndex: 0, columnCount: 1 };
+}
+
+function groupOverlappingBlocks<Block extends Interval>(
+  blocks: Block[],
+): Block[][] {
+  const groups: Block[][] = [];
+  for (const block of sortByNumber(blocks, ({ startAt }) => startAt)) {
+    const group = groups.at(-1);
+    if (group?.some(other => other.endAt > block.startAt)) {
+      group.push(block);
+    } else {
+      groups.push([block]);
+    }
+  }
+  return groups;
+}

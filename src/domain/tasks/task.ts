@@ -1,0 +1,72 @@
+import type { EntityRecord } from '../../services/api/types';
+import type { DateRange } from '../calendar/dateRanges';
+import { DAY_MS, getLocalDate, toWallClock } from '../time';
+
+export type Task = EntityRecord<'tasks'>;
+export type TaskPriority = Task['priority'];
+export type TaskDue = Pick<Task, 'due_date' | 'due_at'>;
+
+export const PRIORITY_WEIGHTS: Record<TaskPriority, number> = {
+  high: 3,
+  medium: 2,
+  low: 1,
+};
+export const PRIORITIES = Object.keys(PRIORITY_WEIGHTS) as TaskPriority[];
+
+export function getDueDate(task: TaskDue): string | null {
+  return task.due_at ? getLocalDate(Date.parse(task.due_at)) : task.due_date;
+}
+
+/** Returns a sort key in which a date without a time ends its day, and no date comes last. */
+export function getDueSortKey(task: TaskDue): number {
+  if (task.due_at) {
+    return toWallClock(Date.parse(task.due_at));
+  }
+  return task.due_date
+    ? Date.parse(task.due_date) + DAY_MS - 1
+    : Number.MAX_SAFE_INTEGER;
+}
+
+/** Returns a test for a deadline before `instant`. A task without a time is due at the end of its day. */
+export function createDueBeforePredicate(
+  instant: number,
+): (task: TaskDue) => boolean {
+  const date = getLocalDate(instant);
+  return ({ due_at, due_date }) =>
+    due_at
+      ? Date.parse(due_at) < instant
+      : due_date !== null && due_date < date;
+}
+
+export function isDueInRange(task: TaskDue, range: DateRange): boolean {
+  return task.due_date
+    ? task.due_date >= range.firstDate && task.due_date <= range.lastDate
+    : isInstantInRange(task.due_at, range);
+}
+
+export function isDoneInRange(task: Task, range: DateRange): boolean {
+  return isInstantInRange(task.done_at, range);
+}
+
+function isInstantInRange(
+  isoInstant: string | null,
+  range: DateRange,
+): boolean {
+  if (isoInstant === null) {
+    return false;
+  }
+  const instant = Date.parse(isoInstant);
+  return instant >= range.startAt && instant < range.endAt;
+}
+
+/** Returns how far a deadline moved on the wall clock: in whole days, unless both have a time. */
+export function getDueShiftMs(previous: TaskDue, current: TaskDue): number {
+  if (previous.due_at && current.due_at) {
+    return getDueSortKey(current) - getDueSortKey(previous);
+  }
+  const previousDate = getDueDate(previous);
+  const currentDate = getDueDate(current);
+  return previousDate && currentDate
+    ? Date.parse(currentDate) - Date.parse(previousDate)
+    : 0;
+}
