@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { VerificationRoutes } from '../screens/Auth/routes';
 import type { ContactRoutes } from '../screens/Contacts/routes';
 import type { InvitationRoutes } from '../screens/Invitations/routes';
+import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
 
 export type AuthRoutes = {
@@ -12,13 +13,16 @@ export type AuthRoutes = {
 };
 
 export type TabRoutes = {
+  Home: undefined;
   Reminders: undefined;
+  Plan: PlanParams;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & ContactRoutes &
   InvitationRoutes &
+  PlanRoutes &
   ReminderRoutes &
   VerificationRoutes;
 

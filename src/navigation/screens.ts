@@ -1,10 +1,15 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookUser from 'lucide-react-native/icons/book-user';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
 import { CONTACT_SCREENS } from '../screens/Contacts/routes';
+import { HomeScreen } from '../screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '../screens/Invitations/routes';
+import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { PLAN_SCREENS } from '../screens/Plan/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
 import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
@@ -13,12 +18,15 @@ export const TAB_SCREENS: Record<
   keyof TabRoutes,
   { component: ComponentType; icon: IconComponent; path: string }
 > = {
+  Home: { component: HomeScreen, icon: House, path: '' },
   Reminders: { component: RemindersScreen, icon: BellRing, path: 'reminders' },
+  Plan: { component: PlanScreen, icon: CalendarDays, path: 'plan' },
 };
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...CONTACT_SCREENS,
   ...INVITATION_SCREENS,
+  ...PLAN_SCREENS,
   ...REMINDER_SCREENS,
   ...VERIFICATION_SCREENS,
 };

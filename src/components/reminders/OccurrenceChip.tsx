@@ -4,12 +4,12 @@ import { Chip, type ChipProps } from '..';
 import type { Occurrence } from '../../services/api/types';
 import { describeLastSend, describeNextStep } from '../../text/deliveries';
 
-function getChipProps(occurrence: Occurrence, now: number): ChipProps {
+export function getStatusChipProps(occurrence: Occurrence): ChipProps {
   switch (occurrence.status) {
     case 'scheduled':
       return { label: 'Snoozed', tone: 'warning', icon: AlarmClock };
     case 'sending':
-      return { label: describeNextStep(occurrence, now), tone: 'warning' };
+      return { label: 'Waiting', tone: 'warning' };
     case 'acknowledged':
       return { label: 'Confirmed', tone: 'green', icon: Check };
     case 'exhausted':
@@ -31,5 +31,10 @@ export function OccurrenceChip({
   occurrence: Occurrence;
   now: number;
 }) {
-  return <Chip {...getChipProps(occurrence, now)} />;
+  const chip = getStatusChipProps(occurrence);
+  const label =
+    occurrence.status === 'sending'
+      ? describeNextStep(occurrence, now)
+      : chip.label;
+  return <Chip {...chip} label={label} />;
 }

@@ -1,0 +1,49 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { getOverlapMs } from '../../../domain/calendar/conflicts';
+import {
+  getEventInterval,
+  type CalendarEvent,
+} from '../../../domain/calendar/events';
+import { toIsoInstant } from '../../../domain/time';
+import { eventSelectors, updateEvent } from '../../../redux/events';
+import { joinDetails } from '../../../text/phrases';
+import {
+  selectQuery,
+  type CalendarItem,
+  type CalendarQuery,
+  type CalendarSource,
+} from '../calendarItem';
+
+const createEventItem = weakMapMemoize(
+  (event: CalendarEvent, query: CalendarQuery): CalendarItem | null => {
+    const interval = getEventInterval(event);
+    if (getOverlapMs(interval, query) === 0) {
+      return null;
+    }
+    return {
+      ...interval,
+      kind: 'event',
+      recordId: event.id,
+      title: event.title,
+      caption: joinDetails(event.is_all_day && 'All day', event.location),
+      icon: CalendarClock,
+      tone: 'blue',
+      isAllDay: event.is_all_day,
+      isBusy: !event.is_all_day,
+      open: navigation =>
+        navigation.navigate('EventEditor', { eventId: event.id }),
+      moveTo: slot =>
+        updateEvent(event.id, {
+          start_at: toIsoInstant(slot.startAt),
+          end_at: toIsoInstant(slot.endAt),
+        }),
+    };
+  },
+);
+
+export const selectEventItems: CalendarSource = createSelector(
+  [eventSelectors.selectAll, selectQuery],
+  (events, query) =>
+    events.flatMap(event => createEventItem(event, query) ?? []),
+);

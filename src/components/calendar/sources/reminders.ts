@@ -1,0 +1,100 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import {
+  getDayStart,
+  type Interval,
+} from '../../../domain/calendar/dateRanges';
+import { listReminderItemsInInterval } from '../../../domain/calendar/reminderOccurrences';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import { getLocalDate } from '../../../domain/time';
+import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
+import { reminderSelectors } from '../../../redux/reminders';
+import type { Occurrence, Reminder } from '../../../services/api/types';
+import { describeReminderRepeat } from '../../../text/repeatRules';
+import { getStatusChipProps } from '../../reminders/OccurrenceChip';
+import {
+  selectQuery,
+  type CalendarItem,
+  type CalendarSource,
+} from '../calendarItem';
+
+/** The calendar shows these records themselves, so their reminders would repeat them. */
+const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
+  'event',
+  'appointment',
+  'bill',
+];
+
+function toCalendarItem({
+  reminder,
+  occurrence,
+  dueAt,
+}: ReminderItem): CalendarItem {
+  const hasEnded =
+    occurrence?.status === 'acknowledged' || occurrence?.status === 'cancelled';
+  return {
+    kind: 'reminder',
+    recordId: reminder.id,
+    title: reminder.title,
+    caption: describeReminderRepeat(reminder),
+    icon: BellRing,
+    tone: 'green',
+    chip: occurrence && getStatusChipProps(occurrence),
+    startAt: dueAt,
+    endAt: dueAt,
+    isDone: hasEnded || undefined,
+    open: navigation =>
+      navigation.navigate('ReminderDetail', { reminderId: reminder.id }),
+  };
+}
+
+/** Takes the occurrences as separate arguments, because their array is rebuilt when any reminder is sent. */
+const listItems = weakMapMemoize(
+  (reminder: Reminder, interval: Interval, ...occurrences: Occurrence[]) =>
+    listReminderItemsInInterval(reminder, interval, occurrences).map(
+      toCalendarItem,
+    ),
+);
+
+/** Expanding every repeat over a month is slow, so each is expanded only up to the last day without an item. */
+function listOneItemPerDay(
+  reminders: Reminder[],
+  occurrencesByReminderId: Map<string, Occurrence[]>,
+  interval: Interval,
+): CalendarItem[] {
+  const itemsByDate = new Map<string, ReminderItem>();
+  const remainder = { ...interval };
+  for (const reminder of reminders) {
+    const items = listReminderItemsInInterval(
+      reminder,
+      remainder,
+      occurrencesByReminderId.get(reminder.id),
+    );
+    items.forEach(item => itemsByDate.set(getLocalDate(item.dueAt), item));
+    while (
+      items.length > 0 &&
+      itemsByDate.has(getLocalDate(remainder.endAt - 1))
+    ) {
+      remainder.endAt = getDayStart(getLocalDate(remainder.endAt - 1));
+    }
+  }
+  return [...itemsByDate.values()].map(toCalendarItem);
+}
+
+export const selectReminderItems: CalendarSource = createSelector(
+  [reminderSelectors.selectAll, selectOccurrencesByReminderId, selectQuery],
+  (allReminders, occurrencesByReminderId, query) => {
+    const reminders = allReminders.filter(
+      reminder => !HIDDEN_SOURCE_KINDS.includes(reminder.source_kind),
+    );
+    return query.isOverview
+      ? listOneItemPerDay(reminders, occurrencesByReminderId, query)
+      : reminders.flatMap(reminder =>
+          listItems(
+            reminder,
+            query,
+            ...(occurrencesByReminderId.get(reminder.id) ?? []),
+          ),
+        );
+  },
+);

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { Checkbox, Chip, Column, Row, SyncedRow } from '..';
+import { createDueBeforePredicate, type Task } from '../../domain/tasks/task';
+import { getLocalDate } from '../../domain/time';
+import { joinDetails } from '../../text/phrases';
+import { describeTask, PRIORITY_NAMES } from '../../text/tasks';
+import { PRIORITY_TONES } from './taskAppearance';
+import { useToggleTask } from './useToggleTask';
+
+export interface TaskRowProps {
+  task: Task;
+  now: number;
+  /** For a list whose section titles name the priority. */
+  hidesPriority?: boolean;
+}
+
+export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
+  const navigation = useNavigation();
+  const today = getLocalDate(now);
+  const toggleTask = useToggleTask(today);
+  const isDone = task.done_at !== null;
+  const isOverdue = !isDone && createDueBeforePredicate(now)(task);
+  const editTask = () => navigation.navigate('TaskEditor', { taskId: task.id });
+  return (
+    <Row>
+      <Checkbox
+        label={task.title}
+        isChecked={isDone}
+        tone={PRIORITY_TONES[task.priority]}
+        onPress={() => toggleTask(task)}
+      />
+      <Column flex={1} gap={0}>
+        <SyncedRow
+          recordId={task.id}
+          title={task.title}
+          subtitle={joinDetails(
+            !hidesPriority && PRIORITY_NAMES[task.priority],
+            describeTask(task, today),
+          )}
+          detail={isOverdue && <Chip label="Overdue" tone="danger" />}
+          onPress={editTask}
+          onEdit={editTask}
+        />
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  FirstSyncBoundary,
+  Screen,
+  ScrollArea,
+  SyncBanner,
+} from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { EscalatingReminders } from './components/EscalatingReminders';
+import { HomeHeader } from './components/HomeHeader';
+import { NextStepCard } from './components/NextStepCard';
+import { ProgressCards } from './components/ProgressCards';
+import { TodaySection } from './components/TodaySection';
+
+export function HomeScreen() {
+  const now = useNow();
+  return (
+    <Screen>
+      <HomeHeader now={now} />
+      <ScrollArea>
+        <SyncBanner />
+        <FirstSyncBoundary>
+          <EscalatingReminders now={now} />
+          <NextStepCard now={now} />
+          <ProgressCards now={now} />
+          <TodaySection now={now} />
+        </FirstSyncBoundary>
+      </ScrollArea>
+    </Screen>
+  );
+}

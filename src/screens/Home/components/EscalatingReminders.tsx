@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { Banner } from '../../../components';
+import { ReminderCard } from '../../../components/reminders/ReminderCard';
+import { SnoozeSheet } from '../../../components/reminders/SnoozeSheet';
+import {
+  listReminderItems,
+  type ReminderItem,
+} from '../../../domain/reminders/reminderList';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
+import { reminderSelectors } from '../../../redux/reminders';
+
+const MAX_CARD_COUNT = 2;
+
+export function EscalatingReminders({ now }: { now: number }) {
+  const navigation = useNavigation();
+  const reminders = useAppSelector(reminderSelectors.selectAll);
+  const occurrences = useAppSelector(selectOccurrencesByReminderId);
+  const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+  const items = useMemo(
+    () => listReminderItems(reminders, occurrences, 'sent', now),
+    [reminders, occurrences, now],
+  );
+  return (
+    <>
+      {items.slice(0, MAX_CARD_COUNT).map(item => (
+        <ReminderCard
+          key={item.occurrence?.id}
+          {...item}
+          now={now}
+          onSnooze={setSnoozedItem}
+        />
+      ))}
+      {items.length > MAX_CARD_COUNT && (
+        <Banner
+          title={`${items.length - MAX_CARD_COUNT} more waiting for an answer`}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Reminders' })}
+        />
+      )}
+      {snoozedItem && (
+        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+      )}
+    </>
+  );
+}

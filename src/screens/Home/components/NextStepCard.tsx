@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
+import { Button } from '../../../components';
+import { PRIORITY_TONES } from '../../../components/tasks/taskAppearance';
+import { useToggleTask } from '../../../components/tasks/useToggleTask';
+import { createId } from '../../../domain/ids';
+import { suggestReminderTime } from '../../../domain/tasks/reminderTime';
+import type { Task } from '../../../domain/tasks/task';
+import { getLocalDate, toIsoInstant } from '../../../domain/time';
+import { useNextTask } from '../../../hooks/useNextTask';
+import { useAppSelector } from '../../../hooks/useStore';
+import { reminderSelectors } from '../../../redux/reminders';
+import { selectSourceReminder } from '../../../redux/sourceReminders';
+import { describeSuggestionReason, PRIORITY_NAMES } from '../../../text/tasks';
+import { HeroCard } from './HeroCard';
+
+/** Shows the suggested task or, without one, leads to the first reminder or a new task. */
+export function NextStepCard({ now }: { now: number }) {
+  const navigation = useNavigation();
+  const task = useNextTask(now);
+  const hasReminders = useAppSelector(
+    state => reminderSelectors.selectAll(state).length > 0,
+  );
+  const addTask = () =>
+    navigation.navigate('TaskEditor', { taskId: createId() });
+  const addReminder = () =>
+    navigation.navigate('ReminderEditor', { reminderId: createId() });
+
+  if (task) {
+    return <SuggestedTaskCard task={task} now={now} />;
+  }
+  return hasReminders ? (
+    <HeroCard
+      label="All clear"
+      title="No tasks left"
+      message="Add one and Belfry will tell you what to do next."
+      onPress={addTask}
+    >
+      <Button isCompact icon={Plus} label="Add a task" onPress={addTask} />
+    </HeroCard>
+  ) : (
+    <HeroCard
+      label="Start here"
+      title="What mustn’t be forgotten?"
+      message="Belfry can notify, text and call, for you or someone you look after, until it’s confirmed."
+      onPress={addReminder}
+    >
+      <Button
+        isCompact
+        icon={BellRing}
+        label="Set your first reminder"
+        onPress={addReminder}
+      />
+    </HeroCard>
+  );
+}
+
+function SuggestedTaskCard({ task, now }: { task: Task; now: number }) {
+  const navigation = useNavigation();
+  const toggleTask = useToggleTask(getLocalDate(now));
+  const reminder = useAppSelector(state =>
+    selectSourceReminder(state, { kind: 'task', id: task.id }),
+  );
+  const editReminder = () =>
+    navigation.navigate('ReminderEditor', {
+      reminderId: reminder?.id ?? createId(),
+      draft: {
+        title: task.title,
+        due_at: toIsoInstant(suggestReminderTime(task, now)),
+        source_kind: 'task',
+        source_id: task.id,
+      },
+    });
+  return (
+    <HeroCard
+      label="Do this next"
+      chip={{
+        icon: Flag,
+        label: PRIORITY_NAMES[task.priority],
+        tone: PRIORITY_TONES[task.priority],
+      }}
+      title={task.title}
+      message={describeSuggestionReason(task, now)}
+      onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+    >
+      <Button
+        isCompact
+        icon={Check}
+        label="Mark done"
+        onPress={() => toggleTask(task)}
+      />
+      <Button
+        variant="text"
+        label={reminder?.next_due_at ? 'Edit reminder' : 'Remind me'}
+        onPress={editReminder}
+      />
+    </HeroCard>
+  );
+}

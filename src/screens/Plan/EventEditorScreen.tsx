@@ -1,0 +1,153 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import {
+  Card,
+  EditorScreen,
+  FieldError,
+  FormTextField,
+  showToast,
+  SwitchRow,
+} from '../../components';
+import type { Interval } from '../../domain/calendar/dateRanges';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { pickChangedFields } from '../../redux/entityWrites';
+import {
+  createEvent,
+  deleteEvent,
+  eventSelectors,
+  updateEvent,
+} from '../../redux/events';
+import {
+  selectSourceReminder,
+  setSourceReminder,
+} from '../../redux/sourceReminders';
+import { IntervalFields } from './components/IntervalFields';
+import { LeadTimePicker } from './components/LeadTimePicker';
+import { RemindMeCard } from './components/RemindMeCard';
+import { styles } from './EventEditorScreen.styles';
+import {
+  createEventFormValues,
+  createEventSchema,
+  getDefaultLeadMinutes,
+  getEventReminderTime,
+  toEventFields,
+  toScheduleFields,
+  type EventFormValues,
+} from './eventForm';
+
+export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
+  const { eventId, draft = {} } = route.params;
+  const source = { kind: 'event', id: eventId } as const;
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const timeZone = useServices().platform.device.getTimeZone();
+  const event = useAppSelector(state =>
+    eventSelectors.selectById(state, eventId),
+  );
+  const reminder = useAppSelector(state => selectSourceReminder(state, source));
+  const hasReminder = Boolean(reminder);
+  const [initialValues] = useState(() =>
+    createEventFormValues(event ?? draft, { hasReminder, now, timeZone }),
+  );
+  const { form, values, setField, bindField } = useEditorForm(
+    initialValues,
+    createEventSchema(now, hasReminder),
+  );
+  const { errors } = form.formState;
+
+  function changeAllDay(isAllDay: boolean): void {
+    setField('isAllDay', isAllDay);
+    setField('reminderLeadMinutes', getDefaultLeadMinutes(isAllDay));
+  }
+
+  function changeInterval({ startAt, endAt }: Interval): void {
+    setField('startAt', startAt);
+    setField('endAt', endAt);
+  }
+
+  function saveEvent(validValues: EventFormValues): void {
+    const fields = toEventFields(validValues);
+    const schedule = toScheduleFields(validValues, timeZone);
+    if (event) {
+      const edits = pickChangedFields(toEventFields(initialValues), fields);
+      const isRescheduled = !shallowEqual(
+        schedule,
+        toScheduleFields(initialValues, timeZone),
+      );
+      dispatch(
+        updateEvent(eventId, isRescheduled ? { ...edits, ...schedule } : edits),
+      );
+    } else {
+      dispatch(createEvent({ ...draft, ...fields, ...schedule, id: eventId }));
+    }
+    if (validValues.hasReminder !== initialValues.hasReminder) {
+      const dueAt = getEventReminderTime(validValues);
+      dispatch(
+        setSourceReminder(
+          source,
+          validValues.hasReminder ? { title: fields.title, dueAt } : null,
+        ),
+      );
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={event ? 'Edit event' : 'New event'}
+      saveLabel="Save event"
+      form={form}
+      onSave={saveEvent}
+      onDelete={
+        event &&
+        (() => showToast('Event deleted', dispatch(deleteEvent(event))))
+      }
+    >
+      <Card>
+        <FormTextField
+          hidesLabel
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="What’s happening?"
+          autoFocus={!initialValues.title}
+        />
+        <FormTextField
+          hidesLabel
+          control={form.control}
+          name="location"
+          label="Location"
+          variant="body"
+          icon={MapPin}
+        />
+      </Card>
+      <Card style={styles.scheduleCard}>
+        <SwitchRow
+          title="All day"
+          value={values.isAllDay}
+          onChange={changeAllDay}
+        />
+        <IntervalFields
+          value={values}
+          hasTimes={!values.isAllDay}
+          onChange={changeInterval}
+        />
+        <FieldError message={errors.endAt?.message} />
+      </Card>
+      <RemindMeCard
+        reminder={reminder}
+        error={errors.hasReminder?.message}
+        {...bindField('hasReminder')}
+      >
+        <LeadTimePicker
+          isAllDay={values.isAllDay}
+          {...bindField('reminderLeadMinutes')}
+        />
+      </RemindMeCard>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { Screen } from '../../components';
+import { CalendarView } from './components/CalendarView';
+import { HabitsView } from './components/HabitsView';
+import { TasksView } from './components/TasksView';
+import { usePlanParams } from './usePlanParams';
+
+const VIEWS = { calendar: CalendarView, tasks: TasksView, habits: HabitsView };
+
+export function PlanScreen() {
+  const SelectedView = VIEWS[usePlanParams().view];
+  return (
+    <Screen>
+      <SelectedView />
+    </Screen>
+  );
+}

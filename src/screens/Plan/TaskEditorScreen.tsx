@@ -1,0 +1,200 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import {
+  Card,
+  Checkbox,
+  Column,
+  DateTimeField,
+  EditorScreen,
+  FormTextField,
+  Icon,
+  OptionRow,
+  Row,
+  RowCard,
+  showToast,
+} from '../../components';
+import { RepeatRow } from '../../components/reminders/RepeatRow';
+import { PRIORITY_TONES } from '../../components/tasks/taskAppearance';
+import { useToggleTask } from '../../components/tasks/useToggleTask';
+import {
+  combineDateAndTime,
+  getLocalDate,
+  getLocalTime,
+} from '../../domain/time';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { pickChangedFields } from '../../redux/entityWrites';
+import {
+  selectSourceReminder,
+  setSourceReminder,
+} from '../../redux/sourceReminders';
+import {
+  createTask,
+  deleteTask,
+  taskSelectors,
+  updateTask,
+} from '../../redux/tasks';
+import { formatDuration } from '../../text/dates';
+import { DueFields } from './components/DueFields';
+import { PriorityPicker } from './components/PriorityPicker';
+import { RemindMeCard } from './components/RemindMeCard';
+import {
+  createTaskFormValues,
+  createTaskSchema,
+  getTaskReminderTime,
+  toTaskFields,
+  type DueValue,
+  type TaskFormValues,
+} from './taskForm';
+
+const ESTIMATE_OPTIONS = [
+  null,
+  5,
+  10,
+  15,
+  30,
+  45,
+  60,
+  90,
+  120,
+  180,
+  240,
+  480,
+].map(value => ({
+  value,
+  title: describeEstimate(value),
+}));
+
+function describeEstimate(minutes: number | null): string {
+  return minutes === null ? 'None' : formatDuration(minutes);
+}
+
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
+  const { taskId, draft = {} } = route.params;
+  const source = { kind: 'task', id: taskId } as const;
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const today = getLocalDate(now);
+  const toggleTask = useToggleTask(today);
+  const task = useAppSelector(state => taskSelectors.selectById(state, taskId));
+  const reminder = useAppSelector(state => selectSourceReminder(state, source));
+  const [initialValues] = useState(() =>
+    createTaskFormValues(task ?? draft, Boolean(reminder)),
+  );
+  const { form, values, setField, bindField } = useEditorForm(
+    initialValues,
+    createTaskSchema(now),
+  );
+  const reminderAt = getTaskReminderTime(values, now);
+  const setReminderTime = (date: string, time: string) =>
+    setField('reminderAt', combineDateAndTime(date, time));
+
+  function changeDue(due: DueValue | null): void {
+    setField('due', due);
+    if (!due) {
+      setField('repeatRule', null);
+    }
+  }
+
+  function changeRepeatRule(rule: string | null): void {
+    setField('repeatRule', rule);
+    if (rule && !values.due) {
+      setField('due', { date: today, time: null });
+    }
+  }
+
+  function saveTask(validValues: TaskFormValues): void {
+    const fields = toTaskFields(validValues);
+    dispatch(
+      task
+        ? updateTask(
+            taskId,
+            pickChangedFields(toTaskFields(initialValues), fields),
+          )
+        : createTask({ ...draft, ...fields, id: taskId }),
+    );
+    if (validValues.hasReminder !== initialValues.hasReminder) {
+      dispatch(
+        setSourceReminder(
+          source,
+          validValues.hasReminder
+            ? { title: fields.title, dueAt: reminderAt }
+            : null,
+        ),
+      );
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={task ? 'Edit task' : 'New task'}
+      saveLabel="Save task"
+      form={form}
+      onSave={saveTask}
+      onDelete={
+        task && (() => showToast('Task deleted', dispatch(deleteTask(task))))
+      }
+    >
+      <Card>
+        <Row>
+          {task && (
+            <Checkbox
+              label="Done"
+              isChecked={task.done_at !== null}
+              tone={PRIORITY_TONES[values.priority]}
+              onPress={() => toggleTask(task)}
+            />
+          )}
+          <Column flex={1}>
+            <FormTextField
+              hidesLabel
+              control={form.control}
+              name="title"
+              label="Title"
+              placeholder="What needs doing?"
+              autoFocus={!initialValues.title}
+            />
+          </Column>
+        </Row>
+        <PriorityPicker {...bindField('priority')} />
+        <DueFields value={values.due} now={now} onChange={changeDue} />
+      </Card>
+      <RowCard>
+        <OptionRow
+          title="Estimate"
+          leading={<Icon icon={Timer} />}
+          options={ESTIMATE_OPTIONS}
+          valueText={describeEstimate(values.estimateMinutes)}
+          {...bindField('estimateMinutes')}
+        />
+        <RepeatRow
+          startDate={values.due?.date ?? today}
+          value={values.repeatRule}
+          onChange={changeRepeatRule}
+        />
+      </RowCard>
+      {!task?.done_at && (
+        <RemindMeCard
+          reminder={reminder}
+          error={form.formState.errors.hasReminder?.message}
+          {...bindField('hasReminder')}
+        >
+          <DateTimeField
+            mode="date"
+            label="Reminder date"
+            value={getLocalDate(reminderAt)}
+            onChange={date => setReminderTime(date, getLocalTime(reminderAt))}
+          />
+          <DateTimeField
+            mode="time"
+            label="Reminder time"
+            value={getLocalTime(reminderAt)}
+            onChange={time => setReminderTime(getLocalDate(reminderAt), time)}
+          />
+        </RemindMeCard>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  IconTile,
+  ListRow,
+  Row,
+  Sheet,
+  showToast,
+  Text,
+} from '../../../components';
+import type { CalendarItem } from '../../../components/calendar/calendarItem';
+import type { CalendarDay } from '../../../components/calendar/useCalendarItems';
+import {
+  getOverlapMs,
+  SUGGESTED_SLOT_COUNT,
+  suggestSlots,
+  type Conflict,
+} from '../../../domain/calendar/conflicts';
+import {
+  createDateRange,
+  type Interval,
+} from '../../../domain/calendar/dateRanges';
+import { MINUTE_MS } from '../../../domain/time';
+import { useNow } from '../../../hooks/useNow';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { formatInterval } from '../../../text/calendar';
+import { formatDuration, formatTime } from '../../../text/dates';
+import { formatCount } from '../../../text/phrases';
+
+interface ConflictSheetProps {
+  day: CalendarDay;
+  conflict: Conflict<CalendarItem>;
+  onClose(): void;
+}
+
+export function ConflictSheet({
+  day,
+  conflict: { earlierItem, laterItem },
+  onClose,
+}: ConflictSheetProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const [item, setItem] = useState(laterItem);
+  const otherItem = item === laterItem ? earlierItem : laterItem;
+  const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
+  const busyItems = day.items.filter(
+    ({ isBusy, recordId }) => isBusy && recordId !== item.recordId,
+  );
+  const slots = suggestSlots(item, busyItems, createDateRange(day.date), now);
+
+  function moveItem(slot: Interval): void {
+    if (item.moveTo) {
+      dispatch(item.moveTo(slot));
+    }
+  }
+
+  function chooseSlot(slot: Interval): void {
+    onClose();
+    moveItem(slot);
+    showToast(`Moved to ${formatTime(slot.startAt)}`, () => moveItem(item));
+  }
+
+  function editItem(): void {
+    onClose();
+    item.open(navigation);
+  }
+
+  return (
+    <Sheet
+      title={`Move ${item.title}?`}
+      message={`It overlaps ${otherItem.title} by ${formatDuration(overlapMinutes)}.`}
+      onClose={onClose}
+    >
+      <View>
+        {slots.map(slot => (
+          <ListRow
+            key={slot.startAt}
+            title={formatInterval(slot)}
+            value="Move here"
+            leading={<IconTile icon={Clock} size={40} />}
+            onPress={() => chooseSlot(slot)}
+          />
+        ))}
+        {slots.length < SUGGESTED_SLOT_COUNT && (
+          <Text color="muted">
+            {slots.length === 0
+              ? 'No free slot is'
+              : `Only ${formatCount(slots.length, 'free slot is', 'free slots are')}`}{' '}
+            left on this day.
+          </Text>
+        )}
+      </View>
+      <Row wraps>
+        <Button
+          isCompact
+          grows
+          variant="secondary"
+          label="Move the other"
+          onPress={() => setItem(otherItem)}
+        />
+        <Button
+          isCompact
+          grows
+          variant="secondary"
+          label="Pick a time"
+          onPress={editItem}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import {
+  Button,
+  ChipButton,
+  ChipRow,
+  Column,
+  DateTimeField,
+  IconButton,
+  Row,
+  Text,
+} from '../../../components';
+import { getWeekRange } from '../../../domain/calendar/dateRanges';
+import { suggestReminderTime } from '../../../domain/tasks/reminderTime';
+import { addDays, getLocalDate, getLocalTime } from '../../../domain/time';
+import { toDueFields, type DueValue } from '../taskForm';
+
+interface DueFieldsProps {
+  value: DueValue | null;
+  now: number;
+  onChange(due: DueValue | null): void;
+}
+
+export function DueFields({ value, now, onChange }: DueFieldsProps) {
+  const today = getLocalDate(now);
+  const tomorrow = addDays(today, 1);
+  const presets = [
+    { label: 'None', date: undefined },
+    { label: 'Today', date: today },
+    { label: 'Tomorrow', date: tomorrow },
+    { label: 'Next week', date: addDays(getWeekRange(tomorrow).lastDate, 1) },
+  ];
+  const changeDate = (date: string | undefined) =>
+    onChange(date ? { date, time: value?.time ?? null } : null);
+  const changeTime = (time: string | null) =>
+    onChange(value && { ...value, time });
+  return (
+    <Column gap={0}>
+      <Text variant="label" color="muted">
+        Due date
+      </Text>
+      <ChipRow>
+        {presets.map(({ label, date }) => (
+          <ChipButton
+            key={label}
+            label={label}
+            isSelected={date === value?.date}
+            onPress={() => changeDate(date)}
+          />
+        ))}
+      </ChipRow>
+      {value && (
+        <Row wraps gap={8}>
+          <DateTimeField
+            mode="date"
+            label="Due date"
+            value={value.date}
+            onChange={changeDate}
+          />
+          {value.time ? (
+            <Row gap={0}>
+              <DateTimeField
+                mode="time"
+                label="Due time"
+                value={value.time}
+                onChange={changeTime}
+              />
+              <IconButton
+                icon={X}
+                variant="plain"
+                label="Remove time"
+                onPress={() => changeTime(null)}
+              />
+            </Row>
+          ) : (
+            <Button
+              isCompact
+              variant="secondary"
+              icon={Clock}
+              label="Add time"
+              onPress={() =>
+                changeTime(
+                  getLocalTime(suggestReminderTime(toDueFields(value), now)),
+                )
+              }
+            />
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}

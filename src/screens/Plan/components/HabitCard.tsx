@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Flame from 'lucide-react-native/icons/flame';
+import { memo } from 'react';
+import {
+  Card,
+  Checkbox,
+  Chip,
+  Column,
+  IconTile,
+  Row,
+  SyncedRow,
+} from '../../../components';
+import { getWeekRange, listDates } from '../../../domain/calendar/dateRanges';
+import { getCheckInStatus, type Habit } from '../../../domain/habits/habit';
+import { computeStreaks } from '../../../domain/habits/streaks';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { setCheckIn } from '../../../redux/habits';
+import { describeHabitSchedule } from '../../../text/habits';
+import { formatCount } from '../../../text/phrases';
+import { HABIT_APPEARANCE } from './habitAppearance';
+import { styles } from './HabitCard.styles';
+import { HabitDay } from './HabitDay';
+import { WeekdayLabels } from './WeekdayLabels';
+
+export const HabitCard = memo(function HabitCard({
+  habit,
+  today,
+}: {
+  habit: Habit;
+  today: string;
+}) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { current, unit } = computeStreaks(habit, today);
+  const isDoneOn = (date: string) => getCheckInStatus(habit, date) === 'done';
+  const toggleDate = (date: string) =>
+    dispatch(setCheckIn(habit, date, isDoneOn(date) ? null : 'done'));
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Column flex={1} gap={0}>
+          <SyncedRow
+            recordId={habit.id}
+            title={habit.name}
+            subtitle={describeHabitSchedule(habit)}
+            leading={<IconTile {...HABIT_APPEARANCE[habit.icon]} />}
+            detail={
+              current > 0 && (
+                <Chip
+                  icon={Flame}
+                  tone="warning"
+                  label={formatCount(current, unit)}
+                />
+              )
+            }
+            onPress={() =>
+              navigation.navigate('HabitDetail', { habitId: habit.id })
+            }
+            onEdit={() =>
+              navigation.navigate('HabitEditor', { habitId: habit.id })
+            }
+          />
+        </Column>
+        <Checkbox
+          label={`${habit.name} today`}
+          isChecked={isDoneOn(today)}
+          onPress={() => toggleDate(today)}
+        />
+      </Row>
+      <Column gap={0} style={styles.week}>
+        <WeekdayLabels today={today} />
+        <Row gap={0}>
+          {listDates(getWeekRange(today)).map(date => (
+            <HabitDay
+              key={date}
+              habit={habit}
+              date={date}
+              today={today}
+              onPress={toggleDate}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Card>
+  );
+});

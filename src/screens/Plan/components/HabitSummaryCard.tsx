@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import { Button, Card, Column, Row, Text } from '../../../components';
+import {
+  getCheckInStatus,
+  type CheckInStatus,
+  type Habit,
+} from '../../../domain/habits/habit';
+import { computeStreaks } from '../../../domain/habits/streaks';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { setCheckIn } from '../../../redux/habits';
+import { formatCount } from '../../../text/phrases';
+
+export function HabitSummaryCard({
+  habit,
+  today,
+}: {
+  habit: Habit;
+  today: string;
+}) {
+  const dispatch = useAppDispatch();
+  const { current, best, unit } = computeStreaks(habit, today);
+  const status = getCheckInStatus(habit, today);
+  const setStatus = (newStatus: CheckInStatus) =>
+    dispatch(setCheckIn(habit, today, newStatus));
+  return (
+    <Card>
+      <Row wraps justify="space-around">
+        <Statistic label="Current streak" value={formatCount(current, unit)} />
+        <Statistic label="Best streak" value={formatCount(best, unit)} />
+        <Statistic label="Check-ins" value={String(habit.done_dates.length)} />
+      </Row>
+      {status ? (
+        <Button
+          isCompact
+          variant="secondary"
+          label={
+            status === 'done' ? 'Undo today’s check-in' : 'Undo today’s skip'
+          }
+          onPress={() => setStatus(null)}
+        />
+      ) : (
+        <Row wraps>
+          <Button
+            isCompact
+            grows
+            icon={Check}
+            label="Done today"
+            onPress={() => setStatus('done')}
+          />
+          <Button
+            isCompact
+            grows
+            variant="secondary"
+            label="Skip today"
+            onPress={() => setStatus('skipped')}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Statistic({ label, value }: { label: string; value: string }) {
+  return (
+    <Column accessible align="center" gap={0}>
+      <Text variant="section" isTabular>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}

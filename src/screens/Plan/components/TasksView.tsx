@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  Button,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  OptionSheet,
+  RecordList,
+  SearchField,
+  type Option,
+} from '../../../components';
+import { createDateRange } from '../../../domain/calendar/dateRanges';
+import { createId } from '../../../domain/ids';
+import { computeProgress } from '../../../domain/tasks/progress';
+import { groupTasks, type TaskOrder } from '../../../domain/tasks/sections';
+import { isDoneInRange, type Task } from '../../../domain/tasks/task';
+import { getLocalDate } from '../../../domain/time';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useNow } from '../../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { updatePreferences } from '../../../redux/preferences';
+import { taskSelectors } from '../../../redux/tasks';
+import { filterByQuery } from '../../../text/search';
+import {
+  describeDailyProgress,
+  TASK_SECTION_TITLES,
+} from '../../../text/tasks';
+import { PlanHeader } from './PlanHeader';
+import { TaskListRow, type TaskListEntry } from './TaskListRow';
+
+const ORDER_OPTIONS: Option<TaskOrder>[] = [
+  { value: 'priority', title: 'Priority', subtitle: 'Then by due date' },
+  { value: 'dueDate', title: 'Due date', subtitle: 'Then by priority' },
+];
+
+type ListEntry = TaskListEntry | { hiddenCount: number };
+
+function listEntries(
+  tasks: Task[],
+  order: TaskOrder,
+  showsDoneEarlier: boolean,
+  now: number,
+): (ListEntry | string)[] {
+  const today = createDateRange(getLocalDate(now));
+  const visibleTasks = tasks.filter(
+    task => showsDoneEarlier || !task.done_at || isDoneInRange(task, today),
+  );
+  const hiddenCount = tasks.length - visibleTasks.length;
+  const entries = [...groupTasks(visibleTasks, order, now)].flatMap(
+    ([section, sectionTasks]) => [
+      TASK_SECTION_TITLES[section],
+      ...sectionTasks.map((task, index) => ({
+        task,
+        isFirst: index === 0,
+        isLast: index === sectionTasks.length - 1,
+      })),
+    ],
+  );
+  return hiddenCount > 0 ? [...entries, { hiddenCount }] : entries;
+}
+
+export function TasksView() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const tasks = useAppSelector(taskSelectors.selectAll);
+  const order = useAppSelector(state => state.preferences.taskOrder);
+  const orderSheet = useDisclosure();
+  const [showsDoneEarlier, setShowsDoneEarlier] = useState(false);
+  const [query, setQuery] = useState<string | null>(null);
+  const searchText = useDeferredValue(query?.trim() ?? '');
+  const isSearchOpen = query !== null;
+
+  const entries = useMemo(
+    () =>
+      listEntries(
+        filterByQuery(tasks, searchText, task => task.title),
+        order,
+        showsDoneEarlier || searchText !== '',
+        now,
+      ),
+    [tasks, searchText, order, showsDoneEarlier, now],
+  );
+  const progress = useMemo(
+    () => computeProgress(tasks, createDateRange(getLocalDate(now))),
+    [tasks, now],
+  );
+  const addTask = () =>
+    navigation.navigate('TaskEditor', { taskId: createId() });
+  const emptyState = {
+    icon: ListTodo,
+    title: 'Nothing to do',
+    message: 'Add your tasks and Belfry will suggest which to do next.',
+    action: { label: 'Add a task', onPress: addTask },
+  };
+
+  function renderEntry(entry: ListEntry) {
+    if ('task' in entry) {
+      return (
+        <TaskListRow
+          {...entry}
+          now={now}
+          hidesPriority={order === 'priority'}
+        />
+      );
+    }
+    return (
+      <>
+        {entries.length === 1 && <EmptyState {...emptyState} />}
+        <Button
+          variant="text"
+          label={`Show ${entry.hiddenCount} done earlier`}
+          onPress={() => setShowsDoneEarlier(true)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PlanHeader
+        subtitle={describeDailyProgress(progress)}
+        actions={
+          <>
+            <IconButton
+              icon={isSearchOpen ? X : Search}
+              label={isSearchOpen ? 'Close search' : 'Search'}
+              onPress={() => setQuery(isSearchOpen ? null : '')}
+            />
+            <IconButton
+              icon={ArrowDownWideNarrow}
+              label="Sort"
+              onPress={orderSheet.open}
+            />
+          </>
+        }
+      >
+        {isSearchOpen && (
+          <SearchField
+            autoFocus
+            label="Search tasks"
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+      </PlanHeader>
+      <RecordList<ListEntry>
+        items={entries}
+        getKey={entry => ('task' in entry ? entry.task.id : 'hiddenCount')}
+        renderItem={renderEntry}
+        emptyState={
+          searchText
+            ? {
+                icon: SearchX,
+                title: 'No tasks found',
+                message: 'Try other words.',
+              }
+            : emptyState
+        }
+      />
+      <FloatingButton label="New task" onPress={addTask} />
+      {orderSheet.isOpen && (
+        <OptionSheet
+          title="Sort by"
+          options={ORDER_OPTIONS}
+          value={order}
+          onChange={taskOrder => dispatch(updatePreferences({ taskOrder }))}
+          onClose={orderSheet.close}
+        />
+      )}
+    </>
+  );
+}

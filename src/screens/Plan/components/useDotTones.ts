@@ -1,0 +1,37 @@
+import { useCalendarItems } from '../../../components/calendar/useCalendarItems';
+import {
+  createDateRange,
+  listDates,
+  type DateRange,
+} from '../../../domain/calendar/dateRanges';
+import { groupBy } from '../../../domain/collections';
+import type { ToneName } from '../../../theme';
+
+const MAX_DOT_COUNT = 3;
+
+/** Returns the distinct tones of each date's items. */
+export function useDotTones(range: DateRange): Map<string, ToneName[]> {
+  const itemsByTone = [
+    ...groupBy(
+      useCalendarItems(range, { isOverview: true }),
+      item => item.tone,
+    ),
+  ];
+
+  function listTones(date: string): ToneName[] {
+    const day = createDateRange(date);
+    return itemsByTone
+      .filter(([, items]) =>
+        items.some(
+          ({ startAt, endAt }) =>
+            startAt < day.endAt &&
+            (startAt >= day.startAt || endAt > day.startAt),
+        ),
+      )
+      .map(([tone]) => tone)
+      .sort()
+      .slice(0, MAX_DOT_COUNT);
+  }
+
+  return new Map(listDates(range).map(date => [date, listTones(date)]));
+}

@@ -1,0 +1,35 @@
+import type { ScreenTable } from '../../navigation/routes';
+import type { EventDraft } from '../../redux/events';
+import type { HabitDraft } from '../../redux/habits';
+import type { TaskDraft } from '../../redux/tasks';
+import { EventEditorScreen } from './EventEditorScreen';
+import { HabitDetailScreen } from './HabitDetailScreen';
+import { HabitEditorScreen } from './HabitEditorScreen';
+import { TaskEditorScreen } from './TaskEditorScreen';
+
+export type PlanView = 'calendar' | 'tasks' | 'habits';
+
+/** `date` is the calendar's selected day; it defaults to today. */
+export type PlanParams = { view?: PlanView; date?: string } | undefined;
+
+export type PlanRoutes = {
+  EventEditor: { eventId: string; draft?: EventDraft };
+  HabitDetail: { habitId: string };
+  HabitEditor: { habitId: string; draft?: HabitDraft };
+  TaskEditor: { taskId: string; draft?: TaskDraft };
+};
+
+export const PLAN_SCREENS: ScreenTable<PlanRoutes> = {
+  EventEditor: {
+    component: EventEditorScreen,
+    path: 'events/:eventId',
+    isEditor: true,
+  },
+  HabitDetail: { component: HabitDetailScreen, path: 'habits/:habitId' },
+  HabitEditor: { component: HabitEditorScreen, isEditor: true },
+  TaskEditor: {
+    component: TaskEditorScreen,
+    path: 'tasks/:taskId',
+    isEditor: true,
+  },
+};
