@@ -21,6 +21,8 @@ interface EditorScreenProps<Values extends FieldValues> {
   onSave(values: Values): boolean | void;
   /** The editor then closes, unless this returns false. */
   onDelete?(): boolean | void;
+  /** Disables Save, and is shown above it to say why. */
+  saveBlocker?: ReactNode;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function EditorScreen<Values extends FieldValues>({
   form,
   onSave,
   onDelete,
+  saveBlocker,
   children,
 }: EditorScreenProps<Values>) {
   const navigation = useNavigation();
@@ -64,8 +67,10 @@ export function EditorScreen<Values extends FieldValues>({
               hasErrors ? 'Something above needs another look.' : undefined
             }
           />
+          {saveBlocker}
           <Button
             label={saveLabel}
+            disabled={Boolean(saveBlocker)}
             onPress={() =>
               form.handleSubmit(values => finishEditing(() => onSave(values)))()
             }

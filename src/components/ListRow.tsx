@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, useTheme } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, type ForegroundColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const MIN_TITLE_WIDTH = 110;
@@ -14,8 +14,9 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string | null;
-  /** The current value of a setting, in the accent colour. */
+  /** The current value of a setting, or an amount. */
   value?: string;
+  valueColor?: ForegroundColor;
   leading?: ReactNode;
   /** Wraps below the title when the row is too narrow. It must not be a control if the row has `onPress`. */
   detail?: ReactNode;
@@ -28,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  valueColor = 'accent',
   leading,
   detail,
   trailing,
@@ -52,7 +54,7 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <Text variant="button" color="accent" style={styles.value}>
+          <Text variant="button" color={valueColor} style={styles.value}>
             {value}
           </Text>
         ) : null}

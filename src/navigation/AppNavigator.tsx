@@ -6,6 +6,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { useExchangeRatePrefetch } from '../hooks/useExchangeRates';
 import { useSyncOnAppStateChange } from '../hooks/useSyncOnAppStateChange';
 import { DrawerMenu } from './DrawerMenu';
 import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';
@@ -25,6 +26,7 @@ const EDITOR_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator() {
   useSyncOnAppStateChange();
+  useExchangeRatePrefetch();
   return (
     <Drawer.Navigator
       drawerContent={props => <DrawerMenu {...props} />}

@@ -9,7 +9,12 @@ import { formatMoney } from '../text/money';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites, pickChangedFields } from './entityWrites';
 import type { AppThunk, RootState } from './store';
-import { queueWrite, selectUnsentWrites } from './writeQueue';
+import {
+  queueUndoableWrite,
+  queueWrite,
+  selectUnsentWrites,
+  type UndoWrite,
+} from './writeQueue';
 
 export const expenseSelectors = createEntitySelectors('expenses');
 
@@ -132,9 +137,9 @@ export function saveExpense(
   };
 }
 
-export function setUnusualDismissed(expense: Expense, isDismissed: boolean) {
-  const fields = { is_unusual_dismissed: isDismissed };
-  return queueWrite({
+export function dismissUnusualCharge(expense: Expense): AppThunk<UndoWrite> {
+  const fields = { is_unusual_dismissed: true };
+  return queueUndoableWrite({
     label: getLabel(expense),
     request: buildRequest('patch', '/expenses/{expense_id}', {
       path: { expense_id: expense.id },

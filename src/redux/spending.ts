@@ -8,12 +8,17 @@ import {
   listCategoryTotals,
   sortExpenses,
   sumExpenses,
+  sumMemberShares,
 } from '../domain/money/totals';
 import type { Expense } from '../domain/money/types';
 import { selectSpaceCategories } from './categories';
 import { expenseSelectors } from './expenses';
 import { selectSpaceSettlements } from './settlements';
-import { getSpaceIdArgument, selectOwnMember } from './spaces';
+import {
+  getSpaceIdArgument,
+  selectOwnMember,
+  selectSharedSpaces,
+} from './spaces';
 import type { RootState } from './store';
 
 const NO_EXPENSES: Expense[] = [];
@@ -86,4 +91,24 @@ export const selectBalances = createSelector(
 export function selectOwnBalance(state: RootState, spaceId: string): number {
   const member = selectOwnMember(state, spaceId);
   return (member && selectBalances(state, spaceId).get(member.id)) ?? 0;
+}
+
+const selectOwnShare = createSelector(
+  [selectMonthExpenses, selectOwnMember],
+  (expenses, member) => sumMemberShares(expenses, member?.id),
+);
+
+/** Returns the user's part of the month's shared expenses, by currency. */
+export function selectOwnSharedTotals(
+  state: RootState,
+  month: string,
+): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { id, currency } of selectSharedSpaces(state)) {
+    const share = selectOwnShare(state, id, month);
+    if (share !== 0) {
+      totals.set(currency, (totals.get(currency) ?? 0) + share);
+    }
+  }
+  return totals;
 }

@@ -22,7 +22,17 @@ export function convertAmount(
   return applySign(magnitude.toNumber(), amount);
 }
 
-/** Returns the latest rate published on `date` or up to `MAX_RATE_AGE_DAYS` before it. */
+/** Returns the rates published on `date` and up to `MAX_RATE_AGE_DAYS` before it, latest first. */
+function listApplicableRates(
+  table: RateTable,
+  date: string,
+): RateTable[string][] {
+  return Array.from(
+    { length: MAX_RATE_AGE_DAYS + 1 },
+    (_, ageDays) => table[addDays(date, -ageDays)] ?? {},
+  );
+}
+
 export function findRate(
   table: RateTable,
   source: string,
@@ -32,9 +42,8 @@ export function findRate(
   if (source === target) {
     return '1';
   }
-  for (let ageDays = 0; ageDays <= MAX_RATE_AGE_DAYS; ageDays++) {
-    const { [source]: sourceRate, [target]: targetRate } =
-      table[addDays(date, -ageDays)] ?? {};
+  for (const rates of listApplicableRates(table, date)) {
+    const { [source]: sourceRate, [target]: targetRate } = rates;
     if (sourceRate && targetRate) {
       return Big(targetRate)
         .div(sourceRate)
@@ -43,4 +52,16 @@ export function findRate(
     }
   }
   return null;
+}
+
+/** Returns the targets for which `findRate` has a rate. */
+export function listConvertibleCurrencies(
+  table: RateTable,
+  source: string,
+  date: string,
+): Set<string> {
+  const targets = listApplicableRates(table, date).flatMap(rates =>
+    rates[source] ? Object.keys(rates) : [],
+  );
+  return new Set([source, ...targets]);
 }

@@ -1,6 +1,10 @@
 /** A month is `YYYY-MM`. */
 import dayjs from 'dayjs';
 
+export function isMonth(text: string): boolean {
+  return /^\d{4}-(0[1-9]|1[0-2])$/.test(text);
+}
+
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }

@@ -7,6 +7,7 @@ const WARNING_PERCENT = 80;
 export interface CategoryTotal {
   /** Undefined for the expenses without a category. */
   category: Category | undefined;
+  expenses: Expense[];
   amount: number;
 }
 
@@ -46,7 +47,11 @@ export function listCategoryTotals(
   );
   const totals = [
     ...groupBy(expenses, expense => categoriesById.get(expense.category_id)),
-  ].map(([category, group]) => ({ category, amount: sumExpenses(group) }));
+  ].map(([category, group]) => ({
+    category,
+    expenses: group,
+    amount: sumExpenses(group),
+  }));
   return sortByNumber(totals, total => -total.amount);
 }
 

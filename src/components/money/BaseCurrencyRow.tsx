@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useRequest } from '../../hooks/useRequest';
+import { useServices } from '../../hooks/useServices';
+import { useUser } from '../../hooks/useUser';
+import { ApiError } from '../../services/api/ApiError';
+import { parseRateInput } from '../../text/amountInput';
+import { Button } from '../Button';
+import { CurrencyRow } from '../CurrencyRow';
+import { Sheet } from '../Sheet';
+import { FieldError } from '../TextField';
+import { RateField } from './RateField';
+
+/** Changes the base currency. This needs a connection, because the server converts every personal expense. */
+export function BaseCurrencyRow() {
+  const currency = useUser().base_currency;
+  const [targetCurrency, setTargetCurrency] = useState<string | null>(null);
+  return (
+    <>
+      <CurrencyRow
+        title="Base currency"
+        value={currency}
+        onChange={setTargetCurrency}
+      />
+      {targetCurrency && targetCurrency !== currency && (
+        <ConversionSheet
+          currency={currency}
+          targetCurrency={targetCurrency}
+          onClose={() => setTargetCurrency(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ConversionSheetProps {
+  currency: string;
+  targetCurrency: string;
+  onClose(): void;
+}
+
+function ConversionSheet({
+  currency,
+  targetCurrency,
+  onClose,
+}: ConversionSheetProps) {
+  const { api, accountSync } = useServices();
+  const [isRateRequired, setIsRateRequired] = useState(false);
+  const [rateText, setRateText] = useState('');
+  const fallbackRate = parseRateInput(rateText);
+  const request = useRequest(async () => {
+    try {
+      await api.call('put', '/account/base-currency', {
+        body: { currency: targetCurrency, fallback_rate: fallbackRate },
+      });
+      await accountSync.syncNow();
+      onClose();
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'rate_required')) {
+        throw error;
+      }
+      setIsRateRequired(true);
+    }
+  });
+  return (
+    <Sheet
+      title={`Switch to ${targetCurrency}?`}
+      message="Your totals and budgets are converted at each day’s rate. What you paid, and your shared spaces, stay as they are."
+      onClose={onClose}
+    >
+      {isRateRequired && (
+        <RateField
+          currency={currency}
+          targetCurrency={targetCurrency}
+          hint="Some days have no daily rate. Enter the one to use for those."
+          value={rateText}
+          onChangeText={setRateText}
+        />
+      )}
+      <FieldError message={request.errorMessage} />
+      <Button
+        label={`Convert to ${targetCurrency}`}
+        disabled={isRateRequired && !fallbackRate}
+        isLoading={request.isRunning}
+        onPress={() => request.run()}
+      />
+    </Sheet>
+  );
+}
