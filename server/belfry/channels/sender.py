@@ -49,6 +49,13 @@ class ReminderContent:
 
 
 @dataclass(frozen=True, slots=True)
+class InvitationContent:
+    url: str
+    opt_out_url: str
+    validity_days: int
+
+
+@dataclass(frozen=True, slots=True)
 class OutboundMessage:
     channel: Channel
     address: str
@@ -56,6 +63,7 @@ class OutboundMessage:
     text: str
     """The complete plain text, with any link and STOP line."""
     reminder: ReminderContent | None = None
+    invitation: InvitationContent | None = None
     one_time_code: str | None = None
     validity_minutes: int = 120
     id: UUID = field(default_factory=uuid4)

@@ -4,7 +4,7 @@ from sqlalchemy import or_, select
 
 from belfry.accounts.models import User
 from belfry.channels.addresses import get_default_channel
-from belfry.channels.sender import OutboundMessage
+from belfry.channels.sender import InvitationContent, OutboundMessage
 from belfry.channels.sending import send_message
 from belfry.contacts.opt_outs import is_opted_out
 from belfry.errors import ApiError, NotFoundError
@@ -63,6 +63,7 @@ def _send_invitation(runtime: Runtime, invitation: Invitation, address: str, hea
         address=address,
         subject=headline,
         text=f"Belfry: {headline}.\nJoin: {invitation.url}\nReply STOP to opt out.",
+        invitation=InvitationContent(invitation.url, f"{invitation.url}/stop", VALIDITY_DAYS),
     )
     send_message(runtime, message)
 

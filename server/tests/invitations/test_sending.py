@@ -1,3 +1,4 @@
+from belfry.channels.email.rendering import render_body
 from belfry.channels.sender import Channel, FailureReason, SendError
 
 ADDRESS = "ana@example.com"
@@ -11,6 +12,15 @@ def test_text_message_names_the_inviter_and_offers_stop(invite, senders):
     assert message.text == (
         f'Belfry: Maya invited you to share expenses in "Flat <4B>".\nJoin: {url}\nReply STOP to opt out.'
     )
+
+
+def test_email_links_to_the_invitation_and_the_opt_out(invite, senders):
+    url = invite(address=" Ana@Example.COM ").json()["url"]
+
+    html = render_body(senders[Channel.EMAIL].messages[0], accepts_replies=False).html
+
+    assert f'href="{url}"' in html
+    assert f'href="{url}/stop"' in html
 
 
 def test_invitee_with_an_account_is_notified_in_the_app(other_account, invite, push_sender):

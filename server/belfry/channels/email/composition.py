@@ -31,8 +31,8 @@ def compose_email(
     email["Message-ID"] = f"<belfry.{message.id}@{from_address.partition('@')[2]}>"
     email["Auto-Submitted"] = "auto-generated"
     email["X-Auto-Response-Suppress"] = "OOF, AutoReply"
-    if message.reminder:
-        email["List-Unsubscribe"] = f"<{message.reminder.opt_out_url}>"
+    if content := message.reminder or message.invitation:
+        email["List-Unsubscribe"] = f"<{content.opt_out_url}>"
         email["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     if message.reminder and mailbox_address:
         reply_address = build_reply_address(mailbox_address, message.reminder.token)

@@ -23,6 +23,12 @@ def render_body(message: OutboundMessage, accepts_replies: bool) -> EmailBody:
             text=render_template(f"{TEMPLATE_DIRECTORY}/reminder.txt", **context),
             html=render_template(f"{TEMPLATE_DIRECTORY}/reminder.html", **context),
         )
+    if message.invitation:
+        context = {"subject": message.subject, "invitation": message.invitation}
+        return EmailBody(
+            text=render_template(f"{TEMPLATE_DIRECTORY}/invitation.txt", **context),
+            html=render_template(f"{TEMPLATE_DIRECTORY}/invitation.html", **context),
+        )
     if message.one_time_code:
         html = render_template(f"{TEMPLATE_DIRECTORY}/code.html", subject=message.subject, message=message)
         return EmailBody(message.text, html)

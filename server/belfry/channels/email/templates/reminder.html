@@ -1,4 +1,5 @@
 {% extends "channels/email/templates/layout.html" %}
+{% from "channels/email/templates/button.html" import render_button %}
 
 {% block preview %}{{ reminder.time_text }} · {{ reminder.body or "Please confirm this reminder." }}{% endblock %}
 
@@ -13,15 +14,7 @@
       {% for line in reminder.body.splitlines() %}{{ line }}<br />{% endfor %}
     </p>
   {% endif %}
-  <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-top: 24px">
-    <tr>
-      <td class="button" align="center" height="56" style="border-radius: 16px; background: #047857">
-        <a class="button" href="{{ reminder.acknowledge_url }}"
-          style="display: block; padding: 15px; border-radius: 16px; color: #ffffff; font-size: 17px;
-            font-weight: 700; text-decoration: none">Confirm or snooze</a>
-      </td>
-    </tr>
-  </table>
+  {{ render_button("Confirm or snooze", reminder.acknowledge_url) }}
   {% if accepts_replies %}
     <p class="muted" style="margin: 16px 0 0; color: #5b6472; font-size: 15px; text-align: center">
       Or just reply <strong>DONE</strong> to this e-mail.
