@@ -17,6 +17,7 @@ from tests.account_client import AccountClient
 from tests.delivery_driver import DeliveryDriver
 from tests.fakes.channel_sender import FakeChannelSender
 from tests.fakes.clock import FakeClock
+from tests.space_client import SpaceClient
 
 
 @pytest.fixture(scope="session")
@@ -109,3 +110,13 @@ def other_account(create_account):
 @pytest.fixture
 def engine(runtime):
     return DeliveryDriver(runtime)
+
+
+@pytest.fixture
+def personal(account):
+    return SpaceClient.open_personal_space(account)
+
+
+@pytest.fixture
+def flat(account):
+    return SpaceClient.create_shared_space(account)
