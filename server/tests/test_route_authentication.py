@@ -10,6 +10,7 @@ PUBLIC_ROUTES = {
     "GET /ack/{token}/stop",
     "POST /ack/{token}/stop",
     "POST /ack/{token}/start",
+    "GET /exports/{token}",
     "GET /invite/{code}",
     "GET /invite/{code}/stop",
     "POST /invite/{code}/stop",

@@ -80,6 +80,25 @@ def upgrade() -> None:
         op.f("applied_mutations_applied_at_index"), "applied_mutations", ["applied_at"], unique=False
     )
     op.create_table(
+        "bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("space_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("first_due_date", sa.Date(), nullable=False),
+        sa.Column("repeat_rule", sa.Text(), nullable=True),
+        sa.Column("paid_through", sa.Date(), nullable=True),
+        sa.Column("reminder_lead_days", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("bills_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("bills_pkey")),
+    )
+    op.create_index(op.f("bills_owner_id_index"), "bills", ["owner_id"], unique=False)
+    op.create_table(
         "business_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -122,6 +141,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("device_sessions_pkey")),
     )
     op.create_index(op.f("device_sessions_owner_id_index"), "device_sessions", ["owner_id"], unique=False)
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("media_type", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("exports_owner_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("exports_pkey")),
+        sa.UniqueConstraint("token", name=op.f("exports_token_key")),
+    )
+    op.create_index(op.f("exports_expires_at_index"), "exports", ["expires_at"], unique=False)
+    op.create_index(op.f("exports_owner_id_index"), "exports", ["owner_id"], unique=False)
     op.create_table(
         "habits",
         sa.Column("id", sa.Uuid(), nullable=False),
