@@ -72,6 +72,7 @@ export function toNotifeeNotification(
       smallIcon: 'ic_notification',
       color: ICON_COLOR,
       showTimestamp: true,
+      onlyAlertOnce: true,
       pressAction: { id: TAP_ACTION_ID },
       ...(body ? { style: { type: AndroidStyle.BIGTEXT, text: body } } : {}),
       ...options.android,

@@ -1,0 +1,77 @@
+import {
+  DrawerActions,
+  findFocusedRoute,
+  getStateFromPath,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { showToast } from '../components';
+import { useServices } from '../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { linkOpened, linkReceived } from '../redux/pendingLink';
+import { linking, URL_PREFIX } from './linking';
+import { TAB_SCREENS } from './screens';
+
+/** Stores each link from the system as the pending link. Call it in a component that is always mounted. */
+export function useIncomingLinks(): void {
+  const { platform, store } = useServices();
+  useEffect(
+    () =>
+      platform.links.addUrlListener(url =>
+        store.dispatch(linkReceived(url.slice(URL_PREFIX.length))),
+      ),
+    [platform, store],
+  );
+}
+
+/** Opens the pending link once. Call it in the first screen of the signed-in stack. */
+export function usePendingLink(): void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const path = useAppSelector(state => state.pendingLink);
+  // The lock can replace the navigator when the app resumes, so a link waits for that.
+  const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
+
+  useEffect(() => {
+    if (path === null || !isActive) {
+      return;
+    }
+    dispatch(linkOpened());
+    const route = findRoute(path);
+    if (!route) {
+      showToast('Belfry can’t open that link');
+      return;
+    }
+    const { name, params } = route;
+    const topRoute = navigation.getState()?.routes.at(-1);
+    navigation.dispatch(DrawerActions.closeDrawer());
+    if (name in TAB_SCREENS) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: name, params }));
+    } else if (name !== topRoute?.name || !shallowEqual(params, topRoute.params)) {
+      // `navigate` would give an open editor another record's id.
+      navigation.dispatch(StackActions.push(name, params));
+    }
+  }, [path, isActive, dispatch, navigation]);
+}
+
+function findRoute(path: string): ReturnType<typeof findFocusedRoute> {
+  try {
+    const state = getStateFromPath(path, linking.config);
+    return state && findFocusedRoute(state);
+  } catch {
+    // The parser throws on malformed percent-encoding.
+    return undefined;
+  }
+}
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function isAppActive(): boolean {
+  return AppState.currentState === 'active';
+}

@@ -1,0 +1,75 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Receipt from 'lucide-react-native/icons/receipt';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { memo } from 'react';
+import { View } from 'react-native';
+import {
+  IconTile,
+  ListRow,
+  RowCard,
+  Text,
+  type IconComponent,
+} from '../../../components';
+import { useAppDispatch } from '../../../hooks/useStore';
+import {
+  markNotificationsRead,
+  type NotificationRecord,
+} from '../../../redux/notifications';
+import { linkReceived } from '../../../redux/pendingLink';
+import { formatTime } from '../../../text/dates';
+import type { ToneName } from '../../../theme';
+import { useStyles } from './NotificationCard.styles';
+
+const KIND_APPEARANCE: Record<
+  NotificationRecord['kind'],
+  { icon: IconComponent; tone: ToneName }
+> = {
+  reminder: { icon: BellRing, tone: 'blue' },
+  confirmation: { icon: CircleCheck, tone: 'green' },
+  delivery_problem: { icon: TriangleAlert, tone: 'danger' },
+  budget_warning: { icon: Wallet, tone: 'warning' },
+  unusual_charge: { icon: Receipt, tone: 'orange' },
+  sharing: { icon: Users, tone: 'purple' },
+};
+
+export const NotificationCard = memo(function NotificationCard({
+  record,
+  isUnread,
+}: {
+  record: NotificationRecord;
+  isUnread: boolean;
+}) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const time = formatTime(record.created_at);
+
+  function openNotification(): void {
+    dispatch(markNotificationsRead([record]));
+    if (record.link) {
+      dispatch(linkReceived(record.link));
+    }
+  }
+
+  return (
+    <RowCard>
+      <ListRow
+        label={[record.title, record.body, time, isUnread && 'unread']
+          .filter(Boolean)
+          .join(', ')}
+        title={record.title}
+        subtitle={record.body}
+        leading={<IconTile {...KIND_APPEARANCE[record.kind]} />}
+        detail={
+          <Text variant="caption" color={isUnread ? 'accent' : 'muted'} isTabular>
+            {time}
+          </Text>
+        }
+        trailing={isUnread && <View style={styles.unreadDot} />}
+        onPress={openNotification}
+      />
+    </RowCard>
+  );
+});
