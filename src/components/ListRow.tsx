@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<
   TouchableProps,
   'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'disabled'
 > {
+  /** Replaces the label that is built from the row's texts. */
+  label?: string;
   title: string;
   subtitle?: string | null;
   /** The current value of a setting, or an amount. */

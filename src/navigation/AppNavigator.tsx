@@ -12,6 +12,7 @@ import { DrawerMenu } from './DrawerMenu';
 import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
+import { usePendingLink } from './usePendingLink';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -59,6 +60,7 @@ function StackNavigator() {
 }
 
 function TabNavigator() {
+  usePendingLink();
   return (
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}

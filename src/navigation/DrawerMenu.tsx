@@ -1,9 +1,11 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconTile, ListRow, Text } from '../components';
+import { Chip, Column, IconTile, ListRow, Text } from '../components';
 import { formatAddress } from '../domain/addresses';
+import { useAppSelector } from '../hooks/useStore';
 import { useUser } from '../hooks/useUser';
+import { selectUnreadCount } from '../redux/notifications';
 import { createStyles, GAP, GUTTER, RADII } from '../theme';
 import { DRAWER_ITEMS } from './screens';
 
@@ -11,6 +13,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
   const styles = useStyles();
   const user = useUser();
   const insets = useSafeAreaInsets();
+  const unreadCount = useAppSelector(selectUnreadCount);
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
       <Column style={[styles.header, { paddingTop: insets.top + GUTTER }]}>
@@ -32,6 +35,11 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
             key={title}
             title={title}
             leading={<IconTile icon={icon} size={40} />}
+            {...(screen === 'Notifications' &&
+              unreadCount > 0 && {
+                label: `${title}, ${unreadCount} unread`,
+                trailing: <Chip tone="danger" label={String(unreadCount)} />,
+              })}
             hasChevron
             onPress={() => {
               navigation.closeDrawer();

@@ -13,13 +13,14 @@ import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
+import { linking } from './linking';
 import type { DrawerRoutes } from './routes';
-import { useDeferredLinking } from './useDeferredLinking';
+import { useIncomingLinks } from './usePendingLink';
 
 export function RootNavigator() {
   const { isRestored, userId } = useAppSelector(state => state.session);
   const user = useAppSelector(selectUser);
-  const linking = useDeferredLinking(Boolean(user?.name));
+  useIncomingLinks();
 
   if (isRestored && !userId) {
     return (

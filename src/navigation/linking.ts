@@ -2,6 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { DrawerRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
+export const URL_PREFIX = 'belfry://';
+
 function getPaths(
   screens: Record<string, { path?: string }>,
 ): Record<string, string> {
@@ -13,7 +15,10 @@ function getPaths(
 }
 
 export const linking: LinkingOptions<DrawerRoutes> = {
-  prefixes: ['belfry://'],
+  prefixes: [URL_PREFIX],
+  // The system's links go through usePendingLink.ts, which also keeps those that arrive while no navigator is mounted.
+  getInitialURL: () => null,
+  subscribe: () => undefined,
   config: {
     screens: {
       Stack: {

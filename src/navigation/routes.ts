@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { VerificationRoutes } from '../screens/Auth/routes';
 import type { ContactRoutes } from '../screens/Contacts/routes';
 import type { InvitationRoutes } from '../screens/Invitations/routes';
+import type { NotificationRoutes } from '../screens/Notifications/routes';
 import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
 
@@ -22,6 +23,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & ContactRoutes &
   InvitationRoutes &
+  NotificationRoutes &
   PlanRoutes &
   ReminderRoutes &
   VerificationRoutes;

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -8,6 +9,7 @@ import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
 import { CONTACT_SCREENS } from '../screens/Contacts/routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '../screens/Invitations/routes';
+import { NOTIFICATION_SCREENS } from '../screens/Notifications/routes';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { PLAN_SCREENS } from '../screens/Plan/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
@@ -26,6 +28,7 @@ export const TAB_SCREENS: Record<
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...CONTACT_SCREENS,
   ...INVITATION_SCREENS,
+  ...NOTIFICATION_SCREENS,
   ...PLAN_SCREENS,
   ...REMINDER_SCREENS,
   ...VERIFICATION_SCREENS,
@@ -35,4 +38,7 @@ export const DRAWER_ITEMS: {
   title: string;
   icon: IconComponent;
   screen: keyof StackRoutes;
-}[] = [{ title: 'Contacts', icon: BookUser, screen: 'Contacts' }];
+}[] = [
+  { title: 'Contacts', icon: BookUser, screen: 'Contacts' },
+  { title: 'Notifications', icon: Bell, screen: 'Notifications' },
+];

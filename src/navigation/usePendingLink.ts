@@ -50,7 +50,10 @@ export function usePendingLink(): void {
     navigation.dispatch(DrawerActions.closeDrawer());
     if (name in TAB_SCREENS) {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: name, params }));
-    } else if (name !== topRoute?.name || !shallowEqual(params, topRoute.params)) {
+    } else if (
+      name !== topRoute?.name ||
+      !shallowEqual(params, topRoute.params)
+    ) {
       // `navigate` would give an open editor another record's id.
       navigation.dispatch(StackActions.push(name, params));
     }

@@ -35,6 +35,13 @@ interface EntityWriteOptions<
     changedFields: object,
     now: number,
   ): Partial<EntityRecord<Entity>>;
+  /** Returns the changes that the server makes to other records after an update of `changedFields`. */
+  listRelatedChanges?(
+    state: RootState,
+    id: string,
+    changedFields: object,
+    now: number,
+  ): RecordChange[];
   getLabel(record: EntityRecord<Entity>): string;
 }
 
@@ -104,17 +111,17 @@ export function createEntityWrites<
       }
       const body = pickChangedFields(record, fields);
       const updatedRecord = { ...record, ...body };
-      const derivedFields = options.deriveFields?.(
-        updatedRecord,
-        body,
-        platform.clock.now(),
-      );
+      const now = platform.clock.now();
+      const derivedFields = options.deriveFields?.(updatedRecord, body, now);
       const changes = toChanges({
         entity,
         id,
         kind: 'update',
         fields: { ...body, ...derivedFields } as Partial<EntityRecord<Entity>>,
       });
+      changes.push(
+        ...(options.listRelatedChanges?.(getState(), id, body, now) ?? []),
+      );
       const rejectedSave = findRejectedSave(getState(), id);
       if (rejectedSave) {
         const request = {

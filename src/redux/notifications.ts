@@ -29,7 +29,8 @@ const selectUnansweredOccurrenceIds = createSelector(
       occurrences
         .filter(
           occurrence =>
-            occurrence.status !== 'acknowledged' && hasUnansweredPush(occurrence),
+            occurrence.status !== 'acknowledged' &&
+            hasUnansweredPush(occurrence),
         )
         .map(({ id }) => id),
     ),

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../domain/collections';
 import { findFirstDueTime } from '../domain/reminders/schedule';
+import type { Occurrence } from '../services/api/types';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites } from './entityWrites';
+import { selectOccurrencesByReminderId } from './occurrences';
 
 export const REMINDER_DEFAULTS = {
   body: null,
@@ -38,8 +40,31 @@ export const {
     return { ...reminder, next_due_at: findFirstDueTime(reminder, now) };
   },
   deriveFields: (reminder, changedFields, now) =>
-    SCHEDULE_FIELDS.some(name => name in changedFields)
+    changesSchedule(changedFields)
       ? { next_due_at: findFirstDueTime(reminder, now) }
       : {},
+  // A new schedule ends escalations and snoozes.
+  listRelatedChanges: (state, reminderId, changedFields, now) =>
+    (selectOccurrencesByReminderId(state).get(reminderId) ?? [])
+      .filter(
+        occurrence =>
+          changesSchedule(changedFields) && isUnfinished(occurrence, now),
+      )
+      .map(({ id }) => ({ entity: 'occurrences', id, kind: 'delete' })),
   getLabel: reminder => reminder.title,
 });
+
+function changesSchedule(changedFields: object): boolean {
+  return SCHEDULE_FIELDS.some(name => name in changedFields);
+}
+
+function isUnfinished(
+  { status, scheduled_at }: Occurrence,
+  now: number,
+): boolean {
+  return (
+    status === 'scheduled' ||
+    status === 'sending' ||
+    Date.parse(scheduled_at) > now
+  );
+}

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import type { PlatformServices } from '../platform';
 import { ApiClient } from '../services/api/ApiClient';
 import { AccountSync } from '../services/sync/AccountSync';
 import { connectionChanged } from '../services/sync/connectionSlice';
 import { configureLocale } from '../text/locale';
 import { checkNotificationPermission } from './notificationPermission';
+import { NotificationSync } from './NotificationSync';
 import { loadPreferences } from './preferences';
 import { endSession, restoreSession } from './session';
 import { createStore, type AppStore, type ThunkServices } from './store';
@@ -31,12 +31,11 @@ export class Services implements ThunkServices {
     platform.network.addConnectivityListener(isOnline =>
       dispatch(connectionChanged({ isOnline })),
     );
-    const checkPermission = () => dispatch(checkNotificationPermission());
-    AppState.addEventListener('change', checkPermission);
     this.ready = Promise.all([
       dispatch(loadPreferences()),
-      checkPermission(),
+      dispatch(checkNotificationPermission()),
     ]).then(() => dispatch(restoreSession()));
+    new NotificationSync(this).start();
   }
 }
 

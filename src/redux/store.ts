@@ -11,6 +11,7 @@ import { cacheSlice } from '../services/sync/cacheSlice';
 import { connectionSlice } from '../services/sync/connectionSlice';
 import { exchangeRatesSlice } from './exchangeRates';
 import { notificationPermissionSlice } from './notificationPermission';
+import { pendingLinkSlice } from './pendingLink';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   exchangeRatesSlice,
   notificationPermissionSlice,
+  pendingLinkSlice,
   preferencesSlice,
   sessionSlice,
 );

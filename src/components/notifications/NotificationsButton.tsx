@@ -11,7 +11,9 @@ export function NotificationsButton() {
     <IconButton
       icon={Bell}
       label={
-        unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'
+        unreadCount > 0
+          ? `Notifications, ${unreadCount} unread`
+          : 'Notifications'
       }
       badgeCount={unreadCount}
       onPress={() => navigation.navigate('Notifications')}

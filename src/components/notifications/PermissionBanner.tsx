@@ -13,7 +13,9 @@ export function PermissionBanner() {
         icon={BellOff}
         title="Notifications are off"
         message={`Texts, e-mails and calls still arrive. ${
-          status === 'denied' ? 'Turn notifications on in Settings.' : 'Tap to allow notifications.'
+          status === 'denied'
+            ? 'Turn notifications on in Settings.'
+            : 'Tap to allow notifications.'
         }`}
         onPress={changePermission}
       />

@@ -93,7 +93,9 @@ function findOpenStep(
   if (!delivery?.due_at || stepIndex === -1) {
     return undefined;
   }
-  const lastAttempt = delivery.is_snoozed ? undefined : delivery.attempts.at(-1);
+  const lastAttempt = delivery.is_snoozed
+    ? undefined
+    : delivery.attempts.at(-1);
   return {
     reminder,
     scheduledAt: Date.parse(occurrence.scheduled_at),
@@ -111,7 +113,11 @@ function findNextStep(
   occurrences: Occurrence[],
   now: number,
 ): PushStep | undefined {
-  const time = findNextTime(reminder, occurrences, now - getPushDelayMs(reminder));
+  const time = findNextTime(
+    reminder,
+    occurrences,
+    now - getPushDelayMs(reminder),
+  );
   return time === undefined ? undefined : createPlannedStep(reminder, time);
 }
 

@@ -49,7 +49,10 @@ export function findNextTime(
   return time;
 }
 
-function hasOccurrenceAt(occurrences: Occurrence[], time: number): boolean {
+export function hasOccurrenceAt(
+  occurrences: Occurrence[],
+  time: number,
+): boolean {
   const scheduledAt = toIsoInstant(time);
   return occurrences.some(
     occurrence => occurrence.scheduled_at === scheduledAt,

@@ -56,7 +56,10 @@ export function NotificationsScreen() {
         items={rows}
         getKey={record => record.id}
         renderItem={record => (
-          <NotificationCard record={record} isUnread={unreadIds.has(record.id)} />
+          <NotificationCard
+            record={record}
+            isUnread={unreadIds.has(record.id)}
+          />
         )}
         emptyState={{
           icon: Bell,

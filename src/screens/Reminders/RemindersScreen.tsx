@@ -18,6 +18,7 @@ import {
   TintedHeader,
   type EmptyStateProps,
 } from '../../components';
+import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { createId } from '../../domain/ids';
 import {
   listReminderItems,
@@ -150,6 +151,7 @@ export function RemindersScreen() {
             : emptyStates[filter]
         }
       >
+        <PermissionBanner />
         <TimeZoneChangeCard />
       </RecordList>
       <FloatingButton label="New reminder" onPress={addReminder} />

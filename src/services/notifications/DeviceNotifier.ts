@@ -135,7 +135,10 @@ export class DeviceNotifier {
       : { triggerTimes: {}, messageTimes: getMessageTimes(plan) };
   }
 
-  private writeHistory(history: History, plan: NotificationPlan): Promise<void> {
+  private writeHistory(
+    history: History,
+    plan: NotificationPlan,
+  ): Promise<void> {
     const removeExpiredTimes = (times: InstantsById) =>
       Object.fromEntries(
         Object.entries(times).filter(

@@ -63,7 +63,11 @@ export const NotificationCard = memo(function NotificationCard({
         subtitle={record.body}
         leading={<IconTile {...KIND_APPEARANCE[record.kind]} />}
         detail={
-          <Text variant="caption" color={isUnread ? 'accent' : 'muted'} isTabular>
+          <Text
+            variant="caption"
+            color={isUnread ? 'accent' : 'muted'}
+            isTabular
+          >
             {time}
           </Text>
         }
