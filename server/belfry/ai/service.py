@@ -3,6 +3,7 @@ from datetime import datetime
 from functools import cache, cached_property
 from pathlib import Path
 from threading import Thread
+from uuid import uuid4
 
 from belfry.ai import action_items, note_search, title_times
 from belfry.ai.action_items import ActionItem
@@ -52,10 +53,14 @@ class AiService:
         return Interpreter(self._encoder, self._category_proposer)
 
     def start_warm_up(self) -> None:
-        """Load the models in the background, so that neither start-up nor the first request waits for it."""
-        Thread(target=load_recognizer, daemon=True).start()
+        """Load the models in the background, so that start-up does not wait for them."""
+        Thread(target=self._load_models, daemon=True).start()
+
+    def _load_models(self) -> None:
+        load_recognizer().parse("tomorrow at 6")
         if self.is_available:
-            Thread(target=lambda: self._interpreter, daemon=True).start()
+            self.search_notes("groceries", [SearchableNote(uuid4(), "milk", None)])
+            _ = self._interpreter
 
     def embed_note(self, text: str) -> bytes:
         """Return the value to store for `SearchableNote.embedding`: 512 bytes per line of `text`."""

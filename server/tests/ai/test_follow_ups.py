@@ -127,6 +127,18 @@ def test_new_command_is_not_taken_as_an_amendment(conversation, message, next_me
     assert conversation.get_card(message).id != conversation.get_card(next_message).id
 
 
+@pytest.mark.parametrize(("clock_time", "expected"), [("3pm", "09 15:00"), ("10am", "09 10:00")])
+def test_card_is_converted_to_another_kind(conversation, clock_time, expected):
+    event = conversation.get_card(f"dentist tomorrow {clock_time}")
+
+    reply = conversation.send_message("no, make it a reminder")
+
+    assert reply.dismissed_card_id == event.id
+    assert [(card.kind, card.title, f"{card.due_at:%d %R}") for card in reply.cards] == [
+        ("reminder", "Dentist", expected)
+    ]
+
+
 def test_unclear_amendment_leaves_the_card(conversation):
     conversation.send_message(REMINDER)
 

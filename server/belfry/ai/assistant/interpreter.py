@@ -15,6 +15,7 @@ from belfry.ai.assistant.commands import (
     MissingDetailError,
     UnsupportedCommandError,
 )
+from belfry.ai.assistant.conversions import find_conversion
 from belfry.ai.assistant.expense_cards import build_expense_cards
 from belfry.ai.assistant.intents import classify_command, create_intent_classifier
 from belfry.ai.assistant.note_cards import build_note_card
@@ -108,6 +109,9 @@ class Interpreter:
         reply = _reply_to_small_talk(message, open_card, open_question)
         if not reply and open_question:
             reply = self._reply_to_answer(message, open_question, context)
+        if not reply and open_card and (conversion := find_conversion(open_card, message, context.dates)):
+            reply = self._run_commands([conversion], context)
+            reply.dismissed_card_id = open_card.id
         if not reply and open_card:
             reply = _reply_to_amendment(message, open_card, context)
         return (reply or self._run_message(message, context)).build_reply()

@@ -37,4 +37,4 @@ class AssistantReply(ResponseSchema):
     queries: list[Query]
     question: AssistantQuestion | None
     examples: list[str] = Field(description="Messages to offer after one that is not supported.")
-    dismissed_card_id: UUID | None = Field(description='The id of `open_card` after "never mind".')
+    dismissed_card_id: UUID | None = Field(description="The id of `open_card`, if the message discards it.")
