@@ -1,13 +1,14 @@
 import math
 from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from belfry.channels.sender import Channel
 from belfry.delivery import dispatch, opening, owner_notices, steps
-from belfry.delivery.models import OwnerNotice
+from belfry.delivery.models import Delivery, OwnerNotice
 from belfry.delivery.queries import build_due_condition
 from belfry.reminders.models import Reminder
 from belfry.runtime import Runtime, Transaction
@@ -18,52 +19,55 @@ ROWS_PER_TASK = 250
 MAX_TASK_COUNT = 8
 
 
-def _create_batch_job(
-    name: str,
-    queue: str,
-    process_batch: Callable[[Runtime], int],
-    build_condition: Callable[[datetime], ColumnElement[bool]],
-    poll_interval: timedelta = SEND_POLL_INTERVAL,
-) -> Job:
-    def count_due_tasks(transaction: Transaction) -> int:
-        due_rows = (
-            select(literal(1)).where(build_condition(transaction.now)).limit(ROWS_PER_TASK * MAX_TASK_COUNT)
-        )
-        row_count = transaction.session.scalars(select(func.count()).select_from(due_rows.subquery())).one()
-        return math.ceil(row_count / ROWS_PER_TASK)
+def _count_tasks(
+    transaction: Transaction, due_at: SQLColumnExpression[Any], is_due: ColumnElement[bool]
+) -> int:
+    # Without ORDER BY, statistics from a burst make the planner scan the whole table for the limit.
+    due_rows = select(due_at).where(is_due).order_by(due_at).limit(ROWS_PER_TASK * MAX_TASK_COUNT)
+    row_count = transaction.session.scalars(select(func.count()).select_from(due_rows.subquery())).one()
+    return math.ceil(row_count / ROWS_PER_TASK)
 
-    return Job(name, partial(process_all_batches, process_batch), count_due_tasks, poll_interval, queue)
+
+def _count_opening_tasks(transaction: Transaction) -> int:
+    return _count_tasks(transaction, Reminder.next_due_at, Reminder.next_due_at <= transaction.now)
+
+
+def _count_notice_tasks(transaction: Transaction) -> int:
+    return _count_tasks(transaction, OwnerNotice.due_at, OwnerNotice.due_at <= transaction.now)
+
+
+def _count_step_tasks(channel: Channel | None, transaction: Transaction) -> int:
+    return _count_tasks(transaction, Delivery.due_at, build_due_condition(channel, transaction.now))
+
+
+def _create_send_job(channel: Channel, send_steps: Callable[[Runtime], int], queue: str) -> Job:
+    run = partial(process_all_batches, send_steps)
+    return Job(f"send_{channel}", run, partial(_count_step_tasks, channel), SEND_POLL_INTERVAL, queue)
 
 
 JOBS = [
-    _create_batch_job(
-        "open_occurrences", "delivery", opening.open_due_occurrences, lambda now: Reminder.next_due_at <= now
+    Job(
+        "open_occurrences",
+        partial(process_all_batches, opening.open_due_occurrences),
+        _count_opening_tasks,
+        SEND_POLL_INTERVAL,
+        queue="delivery",
     ),
-    _create_batch_job(
-        "send_push", "delivery", steps.send_push_steps, partial(build_due_condition, Channel.PUSH)
-    ),
-    _create_batch_job(
+    _create_send_job(Channel.PUSH, steps.send_push_steps, queue="delivery"),
+    Job(
         "expire_deliveries",
-        "delivery",
-        steps.expire_unanswered_deliveries,
-        partial(build_due_condition, None),
-        poll_interval=timedelta(milliseconds=500),
+        partial(process_all_batches, steps.expire_unanswered_deliveries),
+        partial(_count_step_tasks, None),
+        queue="delivery",
     ),
-    _create_batch_job(
+    Job(
         "send_owner_notices",
-        "background",
-        owner_notices.send_owner_notices,
-        lambda now: OwnerNotice.due_at <= now,
-        poll_interval=timedelta(seconds=1),
+        partial(process_all_batches, owner_notices.send_owner_notices),
+        _count_notice_tasks,
     ),
     # One queue per gateway, so that a slow gateway cannot delay another channel.
     *(
-        _create_batch_job(
-            f"send_{channel}",
-            channel.value,
-            partial(dispatch.send_due_steps, channel=channel),
-            partial(build_due_condition, channel),
-        )
+        _create_send_job(channel, partial(dispatch.send_due_steps, channel=channel), queue=channel.value)
         for channel in Channel
         if channel is not Channel.PUSH
     ),

@@ -12,7 +12,7 @@ logger = logging.getLogger(__name__)
 
 RUN_JOB_TASK = "run_job"
 BROKER_KEY_PREFIX = "celery:"
-ALLOCATIONS_PER_COLLECTION = 50_000
+COLLECTION_THRESHOLDS = (50_000, 1, 1)
 
 
 def create_celery_app(runtime: Runtime) -> Celery:
@@ -47,6 +47,6 @@ def is_queue_empty(runtime: Runtime, queue: str) -> bool:
 
 @worker_process_init.connect
 def tune_garbage_collector(**_arguments: object) -> None:
-    """With the default threshold, the collector scans a batch's live ORM objects many times."""
+    """With the default thresholds, the collector scans a batch's live ORM objects many times."""
     gc.freeze()
-    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)
+    gc.set_threshold(*COLLECTION_THRESHOLDS)
