@@ -2,12 +2,9 @@
 
 import asyncio
 import logging
-from collections.abc import Callable
 from contextlib import AbstractAsyncContextManager, nullcontext, suppress
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import partial
-from typing import TypeVar
 
 import tenacity
 from sqlalchemy.exc import OperationalError
@@ -15,18 +12,25 @@ from sqlalchemy.exc import OperationalError
 from belfry.channels.sender import Channel, ChannelSender, SendError, SendMessage
 from belfry.channels.sending import send_batch
 from belfry.delivery import steps
-from belfry.delivery.leases import Lease, SendOutcome, find_valid_leases, lease_deliveries, release_leases
-from belfry.runtime import Runtime, Transaction
+from belfry.delivery.lease_validation import find_valid_leases
+from belfry.delivery.leases import Lease, SendOutcome, lease_deliveries, release_leases
+from belfry.runtime import Runtime
 from belfry.scheduling.shutdown import is_shutting_down
 
 logger = logging.getLogger(__name__)
 
 LEASES_PER_CONNECTION = 5
 LEASE_MARGIN = timedelta(seconds=15)
-POLL_SECONDS = 0.1
+POLL_SECONDS = 0.2
 DATABASE_RETRY_SECONDS = 60
 
-ResultT = TypeVar("ResultT")
+# Results must survive a database restart, or their messages would be sent again.
+retry_on_database_error = tenacity.retry(
+    retry=tenacity.retry_if_exception_type(OperationalError),
+    wait=tenacity.wait_fixed(0.5),
+    stop=tenacity.stop_after_delay(DATABASE_RETRY_SECONDS),
+    reraise=True,
+)
 
 
 def send_due_steps(runtime: Runtime, channel: Channel) -> int:
@@ -73,7 +77,7 @@ class Dispatcher:
         self._needs_leases = asyncio.Event()
 
     async def run(self) -> int:
-        await self._claim_leases()
+        await self._add_leases()
         if not self._waiting_leases:
             return self._claimed_count
         async with self._sender.connect() as send, asyncio.TaskGroup() as tasks:
@@ -84,54 +88,44 @@ class Dispatcher:
         return self._claimed_count
 
     async def _exchange_leases(self) -> None:
-        """Claim new leases and release the finished ones, until none is left."""
+        """Release the finished leases and claim new ones, until none is left."""
         can_claim = True
         while self._waiting_leases or self._active_count or self._outcomes:
-            with suppress(TimeoutError):
-                await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
-            self._needs_leases.clear()
+            if self._waiting_leases or self._active_count:
+                self._needs_leases.clear()
+                with suppress(TimeoutError):
+                    await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
             if self._outcomes:
                 outcomes, self._outcomes = self._outcomes, {}
-                await _retry_transaction(self._runtime, partial(release_leases, outcomes=outcomes))
+                await asyncio.to_thread(self._release_leases, outcomes)
             if can_claim and self._has_few_waiting_leases() and not is_shutting_down():
                 try:
-                    await self._claim_leases()
+                    await self._add_leases()
                 except Exception:
                     # Raising would cancel the sends in flight, which would then be repeated.
                     logger.exception("claim failed", extra={"channel": self._channel})
                     can_claim = False
 
-    async def _claim_leases(self) -> None:
-        def claim_leases(limit: int) -> list[Lease]:
-            with self._runtime.begin_transaction() as transaction:
-                deliveries = steps.claim_steps(transaction, self._channel, limit)
-                self._claimed_count += len(deliveries)
-                if not deliveries:
-                    return []
-                return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
-
+    async def _add_leases(self) -> None:
         if limit := self._max_lease_count - len(self._waiting_leases) - self._active_count:
-            leases = await asyncio.to_thread(claim_leases, limit)
-            self._waiting_leases += leases
+            self._waiting_leases.extend(await asyncio.to_thread(self._claim_leases, limit))
             self._can_send.set()
 
     async def _start_sends(self, sender: ChannelSender, tasks: asyncio.TaskGroup) -> None:
         """Give each free connection a waiting lease, unless it was revoked while it waited."""
         while await self._can_send.wait():
-            leases = self._waiting_leases[: sender.max_concurrency - self._active_count]
-            if not leases:
-                self._can_send.clear()
-                continue
-            valid_leases = await _retry_transaction(
-                self._runtime, partial(find_valid_leases, leases=leases, min_validity=self._send_timeout)
-            )
-            del self._waiting_leases[: len(leases)]
-            self._active_count += len(valid_leases)
-            for lease in leases:
-                if lease in valid_leases:
-                    tasks.create_task(self._send_message(sender, lease))
-                else:
-                    self._outcomes[lease] = None
+            self._can_send.clear()
+            while leases := self._waiting_leases[: sender.max_concurrency - self._active_count]:
+                valid_leases = await asyncio.to_thread(self._find_valid_leases, leases)
+                del self._waiting_leases[: len(leases)]
+                self._active_count += len(valid_leases)
+                for lease in leases:
+                    if lease in valid_leases:
+                        tasks.create_task(self._send_message(sender, lease))
+                    else:
+                        self._outcomes[lease] = None
+            if self._has_few_waiting_leases():
+                self._needs_leases.set()
 
     async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
         [outcome] = await send_batch(sender, [lease.message])
@@ -141,24 +135,23 @@ class Dispatcher:
         self._outcomes[lease] = outcome
         self._active_count -= 1
         self._can_send.set()
-        if self._has_few_waiting_leases():
-            self._needs_leases.set()
 
     def _has_few_waiting_leases(self) -> bool:
         return len(self._waiting_leases) <= self._sender.max_concurrency
 
+    def _claim_leases(self, limit: int) -> list[Lease]:
+        with self._runtime.begin_transaction() as transaction:
+            deliveries = steps.claim_steps(transaction, self._channel, limit)
+            self._claimed_count += len(deliveries)
+            if not deliveries:
+                return []
+            return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
 
-async def _retry_transaction(runtime: Runtime, function: Callable[[Transaction], ResultT]) -> ResultT:
-    """Run `function` in a thread, with retries, so that a database restart causes no duplicate send."""
+    @retry_on_database_error
+    def _find_valid_leases(self, leases: list[Lease]) -> set[Lease]:
+        return find_valid_leases(self._runtime, leases, self._send_timeout)
 
-    def run_transaction() -> ResultT:
-        with runtime.begin_transaction() as transaction:
-            return function(transaction)
-
-    retrying = tenacity.Retrying(
-        retry=tenacity.retry_if_exception_type(OperationalError),
-        wait=tenacity.wait_fixed(0.5),
-        stop=tenacity.stop_after_delay(DATABASE_RETRY_SECONDS),
-        reraise=True,
-    )
-    return await asyncio.to_thread(lambda: retrying(run_transaction))
+    @retry_on_database_error
+    def _release_leases(self, outcomes: dict[Lease, SendOutcome | None]) -> None:
+        with self._runtime.begin_transaction() as transaction:
+            release_leases(transaction, outcomes)

@@ -6,8 +6,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
-
 from belfry.accounts.models import User
 from belfry.channels.sender import (
     Channel,
@@ -25,7 +23,7 @@ from belfry.delivery.queries import lock_attempts
 from belfry.delivery.recipient_actions import apply_recipient_action
 from belfry.delivery.recipients import get_address, get_recipient
 from belfry.delivery.reply_numbers import assign_reply_numbers
-from belfry.delivery.skip_rules import OptOutSet, find_skip_reasons
+from belfry.delivery.skip_rules import find_skip_reasons
 from belfry.runtime import Runtime, Transaction
 
 TOKEN_BYTES = 9
@@ -73,25 +71,6 @@ def lease_deliveries(
         lifecycle.refresh_occurrence(transaction, delivery.occurrence)
         leases.append(lease)
     return leases
-
-
-def find_valid_leases(
-    transaction: Transaction, leases: Sequence[Lease], min_validity: timedelta
-) -> set[Lease]:
-    """Return the `leases` that last for `min_validity` and whose recipient may still be messaged."""
-    query = select(Delivery.id, Delivery.lease_expires_at).where(
-        Delivery.id.in_([lease.delivery_id for lease in leases]),
-        Delivery.lease_expires_at > transaction.now + min_validity,
-        or_(Delivery.is_owner, Delivery.contact_id.is_not(None)),
-    )
-    expiry_times = {row.id: row.lease_expires_at for row in transaction.session.execute(query)}
-    opt_outs = OptOutSet(transaction, [lease.message.address for lease in leases])
-    return {
-        lease
-        for lease in leases
-        if expiry_times.get(lease.delivery_id) == lease.expires_at
-        and not opt_outs.is_opted_out(lease.message.address, lease.owner_id)
-    }
 
 
 def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcome | None]) -> None:
