@@ -1,0 +1,15 @@
+"""The production worker (as Celery's `--app`) and scheduler (as the main module), on the test's clock."""
+
+from dataclasses import replace
+from pathlib import Path
+
+from belfry.entrypoints.production import create_production_runtime
+from belfry.scheduling.celery_app import create_celery_app
+from belfry.scheduling.scheduler import run_scheduler
+from tests.faults.clock import FileClock
+
+runtime = replace(create_production_runtime(), clock=FileClock(Path.cwd()))
+app = create_celery_app(runtime)
+
+if __name__ == "__main__":
+    run_scheduler(runtime)
