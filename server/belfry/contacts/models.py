@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, UniqueConstraint, exists, false, or_
+from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, UniqueConstraint, exists, false, or_
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from belfry.database import OwnedRecord, Record
@@ -16,7 +16,7 @@ class OptOut(Record):
 
 
 def build_opt_out_condition(
-    address: Mapped[str | None] | str, owner_id: Mapped[UUID] | UUID
+    address: SQLColumnExpression[str | None] | str, owner_id: SQLColumnExpression[UUID] | UUID
 ) -> ColumnElement[bool]:
     return exists().where(
         OptOut.address == address, or_(OptOut.owner_id.is_(None), OptOut.owner_id == owner_id)
