@@ -15,6 +15,17 @@ export interface DateRange extends Interval {
   lastDate: string;
 }
 
+/** Returns whether any part of `item`, which may have no duration, is in `interval`. */
+export function intersectsInterval(
+  item: Interval,
+  interval: Interval,
+): boolean {
+  return (
+    item.startAt < interval.endAt &&
+    (item.startAt >= interval.startAt || item.endAt > interval.startAt)
+  );
+}
+
 export function getDayStart(date: string, timeZone?: string): number {
   return combineDateAndTime(date, '00:00', timeZone);
 }

@@ -3,10 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import {
   createDateRange,
+  intersectsInterval,
   type Interval,
 } from '../../../domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '../../../domain/tasks/task';
-import { MINUTE_MS, toIsoInstant } from '../../../domain/time';
+import { addDays, MINUTE_MS, toIsoInstant } from '../../../domain/time';
 import { taskSelectors, updateTask } from '../../../redux/tasks';
 import { PRIORITY_NAMES } from '../../../text/tasks';
 import {
@@ -25,7 +26,11 @@ function getTaskInterval(task: Task): Interval {
 }
 
 const createTaskItem = weakMapMemoize(
-  (task: Task, startAt: number, endAt: number): CalendarItem => {
+  (task: Task, range: Interval): CalendarItem | null => {
+    const { startAt, endAt } = getTaskInterval(task);
+    if (!intersectsInterval({ startAt, endAt }, range)) {
+      return null;
+    }
     const isDone = task.done_at !== null;
     const isAllDay = task.due_date !== null;
     return {
@@ -51,11 +56,15 @@ const createTaskItem = weakMapMemoize(
 
 export const selectTaskItems: CalendarSource = createSelector(
   [taskSelectors.selectAll, selectQuery],
-  (tasks, query) =>
-    tasks
-      .filter(task => isDueInRange(task, query))
-      .map(task => {
-        const { startAt, endAt } = getTaskInterval(task);
-        return createTaskItem(task, startAt, endAt);
-      }),
+  (tasks, query) => {
+    // An estimate can extend a task of the previous day past midnight.
+    const dueRange = createDateRange(
+      addDays(query.firstDate, -1),
+      query.lastDate,
+    );
+    return tasks
+      .filter(task => isDueInRange(task, dueRange))
+      .map(task => createTaskItem(task, query))
+      .filter(item => item !== null);
+  },
 );

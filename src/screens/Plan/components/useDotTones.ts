@@ -2,6 +2,7 @@ import { useCalendarItems } from '../../../components/calendar/useCalendarItems'
 import {
   createDateRange,
   listDates,
+  intersectsInterval,
   type DateRange,
 } from '../../../domain/calendar/dateRanges';
 import { groupBy } from '../../../domain/collections';
@@ -21,13 +22,7 @@ export function useDotTones(range: DateRange): Map<string, ToneName[]> {
   function listTones(date: string): ToneName[] {
     const day = createDateRange(date);
     return itemsByTone
-      .filter(([, items]) =>
-        items.some(
-          ({ startAt, endAt }) =>
-            startAt < day.endAt &&
-            (startAt >= day.startAt || endAt > day.startAt),
-        ),
-      )
+      .filter(([, items]) => items.some(item => intersectsInterval(item, day)))
       .map(([tone]) => tone)
       .sort()
       .slice(0, MAX_DOT_COUNT);

@@ -1,0 +1,100 @@
+import { expect, test } from '../support/fixtures';
+
+const LONG_TITLE =
+  'Go through the insurance renewal, compare the three quotes from last week, and tell the broker which one we will take.';
+
+test('accessibility: Home and calendar', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(await server.createAccount({ hasSampleData: true }));
+  await expect(app.getText(/Calls in \d min/)).toBeVisible();
+  await inspectScreen('home');
+
+  await app.pressButton('Open timeline');
+  await inspectScreen('calendar-day');
+
+  await app.pressButton(/^Overlap, Dentist/);
+  await inspectScreen('calendar-overlap');
+
+  await app.pressButton('Pick a time');
+  await app.page.getByRole('switch', { name: 'Remind me' }).click();
+  await inspectScreen('event-editor');
+
+  await app.pressButton('Save event');
+  await app.pressButton(/^\d (done|more)$/);
+  await inspectScreen('calendar-more-items');
+
+  await app.pressButton('Close');
+  await app.pressButton('Show month');
+  await inspectScreen('calendar-month');
+});
+
+test('accessibility: tasks and habits', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/plan?view=tasks',
+  );
+  await app.waitForSync();
+  await inspectScreen('tasks');
+
+  await app.pressButton('Sort');
+  await inspectScreen('tasks-sort');
+
+  await app.chooseOption('Due date');
+  await app.pressButton('Send the invoices');
+  await app.page.getByRole('switch', { name: 'Remind me' }).click();
+  await inspectScreen('task-editor');
+
+  await app.pressButton('Save task');
+  await inspectScreen('tasks-by-due-date');
+
+  await app.selectTab('Habits');
+  await inspectScreen('habits');
+
+  await app.pressButton('Read 20 pages');
+  await inspectScreen('habit-detail');
+
+  await app.pressButton(/^Thursday,? 7 January/);
+  await inspectScreen('habit-correction');
+
+  await app.pressButton('Skip this day');
+  await app.pressButton('Edit');
+  await app.chooseOption('On certain days');
+  await inspectScreen('habit-editor');
+});
+
+test('accessibility: empty Home and Plan', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(await server.createAccount());
+  await app.waitForSync();
+  await inspectScreen('home-first-run');
+
+  await app.selectTab('Plan');
+  await app.selectTab('Habits');
+  await inspectScreen('habits-empty');
+
+  await app.selectTab('Tasks');
+  await inspectScreen('tasks-empty');
+
+  await app.goOffline();
+  await app.pressButton('Add a task');
+  await app.pressButton('Save task');
+  await inspectScreen('task-editor-error');
+
+  await app.getField('Title').fill(LONG_TITLE);
+  await app.chooseOption('Today', 'checkbox');
+  await app.pressButton('Save task');
+  await inspectScreen('tasks-offline');
+
+  await app.selectTab('Home');
+  await inspectScreen('home-offline');
+});
