@@ -14,6 +14,7 @@ export const REMINDER_DEFAULTS = {
   includes_owner: true,
   is_one_acknowledgement_enough: false,
   is_urgent: false,
+  includes_task_summary: false,
   source_kind: null,
   source_id: null,
 };

@@ -32,6 +32,19 @@ class FailureReason(StrEnum):
 
 
 @dataclass(frozen=True, slots=True)
+class TaskSummaryRow:
+    title: str
+    caption: str
+
+
+@dataclass(frozen=True, slots=True)
+class TaskSummary:
+    open_count: int
+    rows: list[TaskSummaryRow]
+    """The first of the `open_count` tasks."""
+
+
+@dataclass(frozen=True, slots=True)
 class ReminderContent:
     """The parts of a reminder, for the channels that do their own layout (e-mail, WhatsApp, voice)."""
 
@@ -44,6 +57,7 @@ class ReminderContent:
     token: str
     acknowledge_url: str
     opt_out_url: str
+    task_summary: TaskSummary | None = None
     is_body_spoken: bool = False
     """True for a team alert, whose message is its body."""
 

@@ -1,15 +1,17 @@
 """The text of reminder messages."""
 
+from dataclasses import replace
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from belfry.channels.sender import OutboundMessage, ReminderContent
+from belfry.channels.sender import Channel, OutboundMessage, ReminderContent
 from belfry.delivery.models import Attempt, Delivery
 from belfry.delivery.recipients import get_recipient
 from belfry.notifications.models import NotificationKind
 from belfry.notifications.push import PushMessage
 from belfry.reminders.models import Reminder, ReminderSource
 from belfry.runtime import Transaction
+from belfry.tasks.summary import build_task_summary
 
 
 def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
@@ -52,6 +54,9 @@ def build_outbound_message(
 ) -> OutboundMessage:
     assert attempt.address is not None
     content = build_reminder_content(transaction, attempt)
+    reminder = attempt.delivery.occurrence.reminder
+    if reminder.includes_task_summary and attempt.delivery.is_owner and attempt.channel is Channel.EMAIL:
+        content = replace(content, task_summary=build_task_summary(transaction, reminder.owner))
     subject = f"{content.sender_name or 'Belfry'}: {content.title}"
     keyword = f"DONE {attempt.reply_number}" if shows_reply_number else "DONE"
     lines = [

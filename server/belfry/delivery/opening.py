@@ -9,6 +9,7 @@ from belfry.contacts.models import Contact
 from belfry.delivery import lifecycle
 from belfry.delivery.models import Occurrence
 from belfry.delivery.queries import IS_OPEN, lock_occurrences
+from belfry.habits.reminders import find_checked_in_reminder_ids
 from belfry.reminders.models import Reminder
 from belfry.runtime import Runtime, Transaction
 
@@ -48,6 +49,7 @@ def _create_occurrences(transaction: Transaction, reminders: Sequence[Reminder])
     handled_ids = set(
         session.scalars(select(Occurrence.reminder_id).where(Occurrence.id.in_(occurrence_ids)))
     )
+    handled_ids |= find_checked_in_reminder_ids(session, due_times)
     contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
     contacts = {
         contact.id: contact for contact in session.scalars(select(Contact).where(Contact.id.in_(contact_ids)))

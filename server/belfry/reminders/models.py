@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, Uuid, text
+from sqlalchemy import Index, Uuid, false, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -47,6 +47,7 @@ class Reminder(OwnedRecord):
     includes_owner: Mapped[bool]
     is_one_acknowledgement_enough: Mapped[bool]
     is_urgent: Mapped[bool]
+    includes_task_summary: Mapped[bool] = mapped_column(server_default=false())
 
     source_kind: Mapped[ReminderSource | None]
     source_id: Mapped[UUID | None]

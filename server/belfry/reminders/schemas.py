@@ -37,6 +37,7 @@ class ReminderFields(RequestSchema):
     includes_owner: bool = True
     is_one_acknowledgement_enough: bool = False
     is_urgent: bool = False
+    includes_task_summary: bool = False
 
 
 class ReminderCreate(ReminderFields):
@@ -63,5 +64,6 @@ class ReminderRecord(ResponseSchema):
     includes_owner: bool
     is_one_acknowledgement_enough: bool
     is_urgent: bool
+    includes_task_summary: bool
     source_kind: ReminderSource | None
     source_id: UUID | None

@@ -351,6 +351,7 @@ def upgrade() -> None:
         sa.Column("includes_owner", sa.Boolean(), nullable=False),
         sa.Column("is_one_acknowledgement_enough", sa.Boolean(), nullable=False),
         sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("includes_task_summary", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "source_kind",
             sa.Enum(

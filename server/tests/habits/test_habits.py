@@ -33,3 +33,22 @@ def test_habit_needs_a_weekday(account, habit_id):
 
 def test_habit_of_another_account_cannot_be_checked_off(other_account, habit_id):
     assert set_check_in(other_account, habit_id, "2027-01-08", "done").status_code == 404
+
+
+@pytest.mark.parametrize("status", ["done", "skipped"])
+def test_reminder_is_sent_only_on_a_day_without_a_check_in(engine, account, habit_id, status):
+    account.create_record(
+        "/reminders",
+        title="Read",
+        due_at="2027-01-08T20:00:00Z",
+        time_zone="Europe/London",
+        repeat_rule="FREQ=DAILY",
+        channels=["sms"],
+        source_kind="habit",
+        source_id=habit_id,
+    )
+
+    set_check_in(account, habit_id, "2027-01-08", status)
+
+    engine.expect_messages("20:00")
+    engine.expect_messages("2027-01-09T20:00:00Z", ("sms", account.user.phone))

@@ -195,6 +195,14 @@ export function ReminderEditorScreen({
             {...bindField('isOneAcknowledgementEnough')}
           />
         )}
+        {values.recipients.includesOwner &&
+          values.channels.includes('email') && (
+            <SwitchRow
+              title="Include my open tasks"
+              subtitle="Listed in your own e-mail only"
+              {...bindField('includesTaskSummary')}
+            />
+          )}
         <SwitchRow
           title="Urgent"
           subtitle={`Also call between ${formatClockTime(CALLING_HOURS.end)} and ${formatClockTime(CALLING_HOURS.start)}`}

@@ -36,6 +36,7 @@ export interface ReminderFormValues {
   escalationMinutes: number;
   isOneAcknowledgementEnough: boolean;
   isUrgent: boolean;
+  includesTaskSummary: boolean;
 }
 
 export interface ReminderFormContext {
@@ -127,6 +128,7 @@ export function createFormValues(
     escalationMinutes: fields.escalation_minutes,
     isOneAcknowledgementEnough: fields.is_one_acknowledgement_enough,
     isUrgent: fields.is_urgent,
+    includesTaskSummary: fields.includes_task_summary,
   };
 }
 
@@ -156,6 +158,7 @@ export function toReminderFields(values: ReminderFormValues) {
     escalation_minutes: values.escalationMinutes,
     is_one_acknowledgement_enough: values.isOneAcknowledgementEnough,
     is_urgent: values.isUrgent,
+    includes_task_summary: values.includesTaskSummary,
   };
 }
 

@@ -20,6 +20,23 @@
       Or just reply <strong>DONE</strong> to this e-mail.
     </p>
   {% endif %}
+  {% if reminder.task_summary %}
+    {% set summary = reminder.task_summary %}
+    <h2 style="margin: 28px 0 4px; font-size: 20px; font-weight: 800">Your open tasks</h2>
+    {% for row in summary.rows %}
+      <p class="inset" dir="auto" style="margin: 8px 0 0; padding: 10px 16px; border-radius: 14px; background: #eff2f0">
+        <strong>{{ row.title }}</strong><br />
+        <span class="muted" style="color: #5b6472; font-size: 14px">{{ row.caption }}</span>
+      </p>
+    {% else %}
+      <p class="muted" style="margin: 0; color: #5b6472">Everything is done.</p>
+    {% endfor %}
+    {% if summary.open_count > summary.rows | length %}
+      <p class="muted" style="margin: 12px 0 0; color: #5b6472; font-size: 15px">
+        And {{ summary.open_count - summary.rows | length }} more in Belfry.
+      </p>
+    {% endif %}
+  {% endif %}
 {% endblock %}
 
 {% block footer %}
