@@ -6,6 +6,7 @@ import type { ContactRoutes } from '../screens/Contacts/routes';
 import type { InvitationRoutes } from '../screens/Invitations/routes';
 import type { NotificationRoutes } from '../screens/Notifications/routes';
 import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
+import type { NoteRoutes } from '../screens/Notes/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
 
 export type AuthRoutes = {
@@ -17,11 +18,13 @@ export type TabRoutes = {
   Home: undefined;
   Reminders: undefined;
   Plan: PlanParams;
+  Notes: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & ContactRoutes &
+  NoteRoutes &
   InvitationRoutes &
   NotificationRoutes &
   PlanRoutes &

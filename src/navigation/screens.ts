@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
@@ -10,6 +11,8 @@ import { CONTACT_SCREENS } from '../screens/Contacts/routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '../screens/Invitations/routes';
 import { NOTIFICATION_SCREENS } from '../screens/Notifications/routes';
+import { NotesScreen } from '../screens/Notes/NotesScreen';
+import { NOTE_SCREENS } from '../screens/Notes/routes';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { PLAN_SCREENS } from '../screens/Plan/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
@@ -23,10 +26,12 @@ export const TAB_SCREENS: Record<
   Home: { component: HomeScreen, icon: House, path: '' },
   Reminders: { component: RemindersScreen, icon: BellRing, path: 'reminders' },
   Plan: { component: PlanScreen, icon: CalendarDays, path: 'plan' },
+  Notes: { component: NotesScreen, icon: NotebookPen, path: 'notes' },
 };
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...CONTACT_SCREENS,
+  ...NOTE_SCREENS,
   ...INVITATION_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PLAN_SCREENS,

@@ -56,7 +56,7 @@ def _create_private_copy(
         user_id,
         NotificationKind.SHARING,
         "Your changes were saved as a copy",
-        f"“{content.title.strip() or 'Untitled note'}” was deleted or is no longer shared with you.",
+        f"“{content.display_title}” was deleted or is no longer shared with you.",
         link=f"notes/{copy_id}",
     )
     transaction.runtime.push_sender.send(transaction, [message])

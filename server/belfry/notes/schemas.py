@@ -41,6 +41,10 @@ class NoteContent(RequestSchema):
     ]
     image_ids: list[UUID] = Field(max_length=MAX_IMAGE_COUNT)
 
+    @property
+    def display_title(self) -> str:
+        return " ".join(self.title.split()) or "Untitled note"
+
     def join_text(self) -> str:
         return "\n".join([self.title, self.body, *(item.text for item in self.checklist)])
 

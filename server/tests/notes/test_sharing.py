@@ -59,3 +59,19 @@ def test_collaborator_cannot_remove_another(runtime, create_account, other_accou
     share_note(runtime, shared_note_id, third_account)
 
     assert remove_collaborator(other_account, shared_note_id, third_account).status_code == 403
+
+
+def post_invitation(account, note_id):
+    return account.post("/invitations", {"target_kind": "note", "target_id": note_id})
+
+
+def test_accepted_invitation_brings_the_note(account, other_account, note_id):
+    url = post_invitation(account, note_id).json()["url"]
+
+    other_account.post(f"{url}/accept", {}).raise_for_status()
+
+    assert list_bodies(other_account) == ["Bread"]
+
+
+def test_only_the_owner_invites(other_account, shared_note_id):
+    assert post_invitation(other_account, shared_note_id).status_code == 404

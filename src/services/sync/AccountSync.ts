@@ -4,7 +4,7 @@ import { openSocket, type Socket } from '../realtime/openSocket';
 import { cacheReplaced, EMPTY_CACHE, heldWriteReleased } from './cacheSlice';
 import { CacheStorage } from './CacheStorage';
 import { connectionChanged } from './connectionSlice';
-import { SyncEngine } from './SyncEngine';
+import { SyncEngine, type WriteTransport } from './SyncEngine';
 import type { SyncStore } from './syncStore';
 import { findNextWrite } from './writes';
 
@@ -17,6 +17,8 @@ interface ActiveAccount {
 
 /** Keeps the signed-in account's cache stored on the device and in sync with the server. */
 export class AccountSync {
+  /** By request URL. A write that its transport does not confirm is sent over HTTP with the same mutation id. */
+  readonly transports = new Map<string, WriteTransport>();
   private readonly store: SyncStore;
   private readonly api: ApiClient;
   private readonly storage: KeyValueStorage;
@@ -34,7 +36,7 @@ export class AccountSync {
     this.store.dispatch(cacheReplaced(await cacheStorage.loadCache()));
     this.store.dispatch(heldWriteReleased());
 
-    const engine = new SyncEngine(this.store, this.api);
+    const engine = new SyncEngine(this.store, this.api, this.transports);
     const requestSync = () => engine.requestSync();
     // A disconnection can mean that the session was revoked, which the sync request then detects.
     const socket = openSocket(this.api, '/sync/events', {

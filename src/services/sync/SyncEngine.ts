@@ -6,19 +6,28 @@ import { connectionChanged } from './connectionSlice';
 import type { SyncStore } from './syncStore';
 import { findNextWrite, type Write } from './writes';
 
+/** Sends a write by other means than HTTP. Resolves with false if the server has not confirmed it. */
+export type WriteTransport = (write: Write) => Promise<boolean>;
+
 /** Sends the write queue and then pulls changes, one cycle at a time, for one signed-in account. */
 export class SyncEngine {
   private readonly store: SyncStore;
   private readonly api: ApiClient;
+  private readonly transports: ReadonlyMap<string, WriteTransport>;
   private lastCycle: Promise<void> = Promise.resolve();
   private isCycleQueued = false;
   private isStopped = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(store: SyncStore, api: ApiClient) {
+  constructor(
+    store: SyncStore,
+    api: ApiClient,
+    transports: ReadonlyMap<string, WriteTransport>,
+  ) {
     this.store = store;
     this.api = api;
+    this.transports = transports;
   }
 
   /** Resolves after a cycle that starts after this call. A failed cycle retries by itself. */
@@ -69,7 +78,14 @@ export class SyncEngine {
     write: Write,
   ): Promise<Pick<Write, 'status' | 'errorCode'>> {
     try {
-      await this.api.sendRequest(write.request, write.id);
+      const transport = this.transports.get(write.request.url);
+      const isConfirmed = transport && (await transport(write));
+      if (this.isStopped) {
+        return { status: 'pending' };
+      }
+      if (!isConfirmed) {
+        await this.api.sendRequest(write.request, write.id);
+      }
       return { status: 'sent' };
     } catch (error) {
       if (!(error instanceof ApiError && error.isRejection)) {

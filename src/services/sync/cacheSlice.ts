@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Channel, EntityName, Schemas } from '../api/types';
-import { TableBuilder, type Tables } from './tables';
+import { TableBuilder, type CachedRecord, type Tables } from './tables';
 import { removeObsoleteRejections, removeWrite, type Write } from './writes';
 
 export interface CacheState {
@@ -19,6 +19,21 @@ export const EMPTY_CACHE: CacheState = {
   hasSynced: false,
   availableChannels: ['push'],
 };
+
+function getVersionNumber(
+  record: (CachedRecord & { version?: unknown }) | undefined,
+): number {
+  return typeof record?.version === 'number' ? record.version : 0;
+}
+
+/** Keeps a higher version number, which a WebSocket can deliver while a pull is in flight. */
+function storeRecord(builder: TableBuilder, record: CachedRecord): void {
+  if (
+    getVersionNumber(record) >= getVersionNumber(builder.getRecord(record.id))
+  ) {
+    builder.setRecord(record.id, record);
+  }
+}
 
 function releaseHeldWrite(state: CacheState): void {
   const heldWrite = state.writes.find(write => write.status === 'held');
@@ -46,7 +61,7 @@ export const cacheSlice = createSlice({
       const tables = original(state.tables);
       for (const [entity, changes] of Object.entries(page.changes)) {
         const builder = new TableBuilder(tables?.[entity as EntityName]);
-        changes.records.forEach(record => builder.setRecord(record.id, record));
+        changes.records.forEach(record => storeRecord(builder, record));
         changes.deleted_ids.forEach(id => builder.setRecord(id, undefined));
         state.tables[entity as EntityName] = builder.table;
       }
@@ -56,6 +71,16 @@ export const cacheSlice = createSlice({
         state.hasSynced = true;
         state.writes = state.writes.filter(write => write.status !== 'sent');
       }
+    },
+    recordReceived(
+      state,
+      { payload }: PayloadAction<{ entity: EntityName; record: CachedRecord }>,
+    ) {
+      const builder = new TableBuilder(
+        original(state.tables)?.[payload.entity],
+      );
+      storeRecord(builder, payload.record);
+      state.tables[payload.entity] = builder.table;
     },
     writeQueued(state, action: PayloadAction<Write>) {
       releaseHeldWrite(state);
@@ -83,6 +108,7 @@ export const {
   cursorInvalidated,
   heldWriteReleased,
   pageReceived,
+  recordReceived,
   writeDiscarded,
   writeQueued,
   writeUpdated,

@@ -1,0 +1,40 @@
+import type { EntityRecord, Schemas } from '../../services/api/types';
+
+export type Note = EntityRecord<'notes'>;
+export type NoteContent = Schemas['NoteContent'];
+export type NoteVersion = Schemas['NoteVersionRecord'];
+export type ChecklistItem = Schemas['ChecklistItem'];
+
+export const NOTE_LIMITS = {
+  titleLength: 200,
+  bodyLength: 50_000,
+  itemLength: 300,
+  itemCount: 200,
+  imageCount: 20,
+};
+
+export const TRASH_RETENTION_DAYS = 30;
+
+export const EMPTY_CONTENT: NoteContent = {
+  title: '',
+  body: '',
+  checklist: [],
+  image_ids: [],
+};
+
+export function pickContent({
+  title,
+  body,
+  checklist,
+  image_ids,
+}: NoteContent): NoteContent {
+  return { title, body, checklist, image_ids };
+}
+
+export function joinNoteText({ title, body, checklist }: NoteContent): string {
+  return [title, body, ...checklist.map(item => item.text)].join('\n');
+}
+
+export function isBlankContent(content: NoteContent): boolean {
+  return joinNoteText(content).trim() === '' && content.image_ids.length === 0;
+}

@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import Image from 'lucide-react-native/icons/image';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import {
+  ChipButton,
+  ChipRow,
+  FloatingButton,
+  IconButton,
+  insertSectionTitles,
+  RecordList,
+  Screen,
+  SearchField,
+  Text,
+  TintedHeader,
+} from '../../components';
+import { toggleItem } from '../../domain/collections';
+import { createId } from '../../domain/ids';
+import type { Note } from '../../domain/notes/content';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectActiveNotes, selectPinsByNoteId } from '../../redux/notes';
+import type { Schemas } from '../../services/api/types';
+import { formatCount } from '../../text/phrases';
+import { NoteCard } from './components/NoteCard';
+import { styles } from './NotesScreen.styles';
+import { useFocusedSelector } from './useFocusedSelector';
+import { useNoteSearch } from './useNoteSearch';
+
+const MAX_QUERY_LENGTH = 200;
+
+const FILTERS = [
+  {
+    label: 'Shared',
+    icon: Users,
+    matchesNote: (note: Note) => note.collaborators.length > 0,
+  },
+  {
+    label: 'Checklists',
+    icon: ListChecks,
+    matchesNote: (note: Note) => note.checklist.length > 0,
+  },
+  {
+    label: 'Images',
+    icon: Image,
+    matchesNote: (note: Note) => note.image_ids.length > 0,
+  },
+];
+
+interface NoteRow {
+  note: Note;
+  matchingLine?: string;
+}
+
+function listSearchRows(
+  notes: Note[],
+  results: Schemas['NoteSearchResult'][],
+): NoteRow[] {
+  const notesById = new Map(notes.map(note => [note.id, note]));
+  return results.flatMap(result => {
+    const note = notesById.get(result.note_id);
+    return note ? [{ note, matchingLine: result.line }] : [];
+  });
+}
+
+function listPinnedFirst(
+  notes: Note[],
+  isPinned: (row: NoteRow) => boolean,
+): (NoteRow | string)[] {
+  const rows = notes.map(note => ({ note }));
+  const pinnedRows = rows.filter(isPinned);
+  return pinnedRows.length === 0
+    ? rows
+    : insertSectionTitles(
+        [...pinnedRows, ...rows.filter(row => !isPinned(row))],
+        row => (isPinned(row) ? 'Pinned' : 'Recent'),
+      );
+}
+
+export function NotesScreen() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const notes = useFocusedSelector(selectActiveNotes);
+  const pinsByNoteId = useAppSelector(selectPinsByNoteId);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<typeof FILTERS>([]);
+  const search = useNoteSearch(notes, query);
+
+  const rows = useMemo(() => {
+    const filteredNotes = notes.filter(note =>
+      filters.every(filter => filter.matchesNote(note)),
+    );
+    return search
+      ? listSearchRows(filteredNotes, search.results)
+      : listPinnedFirst(filteredNotes, row => pinsByNoteId.has(row.note.id));
+  }, [notes, pinsByNoteId, filters, search]);
+
+  const addNote = () =>
+    navigation.navigate('NoteEditor', { noteId: createId() });
+
+  return (
+    <Screen>
+      <TintedHeader
+        title="Notes"
+        subtitle={formatCount(notes.length, 'note')}
+        actions={
+          <IconButton
+            icon={Trash}
+            label="Trash"
+            onPress={() => navigation.navigate('NoteTrash')}
+          />
+        }
+      >
+        <SearchField
+          label="Search notes"
+          placeholder="Search by meaning"
+          maxLength={MAX_QUERY_LENGTH}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </TintedHeader>
+      <RecordList
+        key={search ? 'results' : 'all'}
+        items={rows}
+        getKey={row => row.note.id}
+        renderItem={row => (
+          <NoteCard
+            {...row}
+            isPinned={pinsByNoteId.has(row.note.id)}
+            now={now}
+          />
+        )}
+        emptyState={
+          search || filters.length > 0
+            ? {
+                icon: SearchX,
+                title: 'No notes found',
+                message: 'Try other words, or fewer filters.',
+              }
+            : {
+                icon: NotebookPen,
+                title: 'No notes yet',
+                message:
+                  'Keep ideas, lists and receipts here, and find them again by what they mean.',
+                action: { label: 'Write a note', onPress: addNote },
+              }
+        }
+      >
+        {notes.length > 0 && (
+          <View style={styles.filters}>
+            <ChipRow>
+              {FILTERS.map(filter => (
+                <ChipButton
+                  key={filter.label}
+                  label={filter.label}
+                  icon={filter.icon}
+                  isSelected={filters.includes(filter)}
+                  onPress={() => setFilters(toggleItem(filters, filter))}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        )}
+        {search?.isKeywordOnly && (
+          <Text role="status" variant="caption" color="muted">
+            Matching exact words only. Search by meaning needs a connection to
+            Belfry.
+          </Text>
+        )}
+      </RecordList>
+      <FloatingButton label="New note" onPress={addNote} />
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import { Button, Column, Row, Sheet, Text } from '../../../components';
+import { compareBodies } from '../../../domain/notes/conflicts';
+import {
+  NOTE_LIMITS,
+  type Note,
+  type NoteContent,
+  type NoteVersion,
+} from '../../../domain/notes/content';
+import { useNow } from '../../../hooks/useNow';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { replaceNoteContent } from '../../../redux/noteEdits';
+import { closeConflict } from '../../../redux/notes';
+import {
+  findMemberName,
+  formatEditTime,
+  getPersonName,
+} from '../../../text/notes';
+import { joinDetails } from '../../../text/phrases';
+import { createStyles, RADII } from '../../../theme';
+
+const COMMON_LINE_COUNT = 3;
+
+interface ConflictSheetProps {
+  note: Note;
+  conflict: NoteVersion;
+  onClose(): void;
+}
+
+export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const blocks = compareBodies(note.body, conflict.body);
+  const combined = {
+    title: [...new Set([note.title, conflict.title])]
+      .filter(Boolean)
+      .join(' / '),
+    body: blocks.map(block => block.text).join('\n'),
+  };
+  const canKeepBoth =
+    combined.title.length <= NOTE_LIMITS.titleLength &&
+    combined.body.length <= NOTE_LIMITS.bodyLength;
+  const columns = [
+    {
+      side: 'current',
+      content: note,
+      editorName: findMemberName(note, note.editor_id),
+      editedAt: note.updated_at,
+    },
+    {
+      side: 'other',
+      content: conflict,
+      editorName: getPersonName(conflict.editor),
+      editedAt: conflict.edited_at,
+    },
+  ];
+
+  function keepText({
+    title,
+    body,
+  }: Pick<NoteContent, 'title' | 'body'>): void {
+    if (title !== note.title || body !== note.body) {
+      dispatch(replaceNoteContent(note, { title, body }));
+    }
+    dispatch(closeConflict(note, conflict.id));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Choose what to keep"
+      message="The other one stays in the version history."
+      onClose={onClose}
+    >
+      <Row align="stretch" gap={8}>
+        {columns.map(({ side, content, editorName, editedAt }) => (
+          <Column key={side} flex={1} gap={8} style={styles.column}>
+            <Column gap={0}>
+              <Text variant="label">{side}</Text>
+              <Text variant="caption" color="muted">
+                {joinDetails(editorName, formatEditTime(editedAt, now))}
+              </Text>
+            </Column>
+            <Column gap={4} style={styles.text}>
+              {note.title !== conflict.title && (
+                <Text variant="row" color="warning" style={styles.difference}>
+                  {content.title}
+                </Text>
+              )}
+              {blocks.map((block, index) =>
+                block.side === 'both' ? (
+                  <Text
+                    key={index}
+                    color="muted"
+                    numberOfLines={COMMON_LINE_COUNT}
+                  >
+                    {block.text}
+                  </Text>
+                ) : (
+                  block.side === side && (
+                    <Text key={index} color="warning" style={styles.difference}>
+                      {block.text}
+                    </Text>
+                  )
+                ),
+              )}
+            </Column>
+            <Button
+              isCompact
+              variant="secondary"
+              label={`Keep ${side}`}
+              onPress={() => keepText(content)}
+            />
+          </Column>
+        ))}
+      </Row>
+      {canKeepBoth && (
+        <Button label="Keep both" onPress={() => keepText(combined)} />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  column: {
+    padding: 10,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.border,
+  },
+  text: { flexGrow: 1 },
+  difference: {
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 8,
+    backgroundColor: tones.warning.tint,
+  },
+}));

@@ -1,0 +1,43 @@
+import Split from 'lucide-react-native/icons/split';
+import Trash from 'lucide-react-native/icons/trash';
+import { Banner, RejectionNotice } from '../../../components';
+import type { Note } from '../../../domain/notes/content';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { restoreNote } from '../../../redux/notes';
+import { ConflictSheet } from './ConflictSheet';
+
+export function NoteBanners({ note }: { note: Note }) {
+  const dispatch = useAppDispatch();
+  const conflictSheet = useDisclosure();
+  const conflict = note.conflicts.at(-1);
+  return (
+    <>
+      <RejectionNotice recordId={note.id} />
+      {note.deleted_at && (
+        <Banner
+          tone="neutral"
+          icon={Trash}
+          title="This note is in the trash"
+          message="Tap here, or edit it, to restore it."
+          onPress={() => dispatch(restoreNote(note))}
+        />
+      )}
+      {conflict && (
+        <Banner
+          icon={Split}
+          title="There are two versions"
+          message="The same words were changed twice. Choose what to keep."
+          onPress={conflictSheet.open}
+        />
+      )}
+      {conflict && conflictSheet.isOpen && (
+        <ConflictSheet
+          note={note}
+          conflict={conflict}
+          onClose={conflictSheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../redux/store';
+
+/** Keeps the last value while another screen covers this one, so that typing there does no work here. */
+export function useFocusedSelector<Value extends object>(
+  selectValue: (state: RootState) => Value,
+): Value {
+  const isFocused = useIsFocused();
+  const valueRef = useRef<Value>(null);
+  return useAppSelector(state => {
+    if (isFocused || !valueRef.current) {
+      valueRef.current = selectValue(state);
+    }
+    return valueRef.current;
+  });
+}

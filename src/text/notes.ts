@@ -1,0 +1,111 @@
+import {
+  joinNoteText,
+  TRASH_RETENTION_DAYS,
+  type Note,
+  type NoteContent,
+} from '../domain/notes/content';
+import { DAY_MS, getLocalDate, MINUTE_MS } from '../domain/time';
+import type { Schemas } from '../services/api/types';
+import { formatRelativeDate, formatTime } from './dates';
+import { formatCount, joinDetails } from './phrases';
+import { filterByQuery } from './search';
+
+const PREVIEW_LENGTH = 300;
+const PREVIEW_ITEM_COUNT = 8;
+
+/** A note without a title is named by its first line, which the preview then leaves out. */
+export function summarizeNote({ title, body, checklist }: NoteContent): {
+  title: string;
+  preview: string;
+} {
+  const openItemTexts = checklist
+    .filter(item => !item.is_done && item.text.trim())
+    .slice(0, PREVIEW_ITEM_COUNT)
+    .map(item => item.text);
+  const [firstLine, ...otherLines] = [
+    title,
+    ...body.trimStart().slice(0, PREVIEW_LENGTH).split('\n'),
+  ]
+    .map(line => line.trim())
+    .filter(Boolean);
+  return {
+    title: firstLine ?? (checklist.length > 0 ? 'Checklist' : 'Untitled note'),
+    preview: otherLines.join('\n') || openItemTexts.join(', '),
+  };
+}
+
+export function getPersonName(
+  person: Schemas['NotePerson'] | null | undefined,
+): string {
+  return person?.name ?? 'Someone';
+}
+
+export function findMemberName(note: Note, userId: string | null): string {
+  return getPersonName(
+    [note.owner, ...note.collaborators].find(({ id }) => id === userId),
+  );
+}
+
+/** Returns "shared by Priya", "shared with Priya" or "shared with 2 people", or null for a private note. */
+export function describeSharing(
+  { owner, collaborators }: Note,
+  userId: string,
+): string | null {
+  if (owner.id !== userId) {
+    return `shared by ${getPersonName(owner)}`;
+  }
+  if (collaborators.length === 0) {
+    return null;
+  }
+  return `shared with ${collaborators.length === 1 ? getPersonName(collaborators[0]) : `${collaborators.length} people`}`;
+}
+
+/** Returns "just now", today's time, "yesterday" or the date. */
+export function formatEditTime(isoInstant: string, now: number): string {
+  const instant = Date.parse(isoInstant);
+  if (now - instant < MINUTE_MS) {
+    return 'just now';
+  }
+  const [date, today] = [getLocalDate(instant), getLocalDate(now)];
+  return date === today
+    ? formatTime(instant)
+    : formatRelativeDate(date, today).replace('Yesterday', 'yesterday');
+}
+
+export function formatTrashExpiry(deletedAt: string, now: number): string {
+  const elapsedDays = Math.max(
+    0,
+    Math.floor((now - Date.parse(deletedAt)) / DAY_MS),
+  );
+  return `${formatCount(Math.max(1, TRASH_RETENTION_DAYS - elapsedDays), 'day')} left`;
+}
+
+export function searchNotesByKeyword(
+  notes: Note[],
+  query: string,
+): Schemas['NoteSearchResult'][] {
+  const [firstWord = ''] = query.trim().split(/\s+/);
+  return filterByQuery(notes, query, joinNoteText).map(note => {
+    const lines = filterByQuery(
+      joinNoteText(note).split('\n'),
+      firstWord,
+      String,
+    );
+    return {
+      note_id: note.id,
+      line: filterByQuery(lines, query, String)[0] ?? lines[0] ?? '',
+    };
+  });
+}
+
+export function describeSize({
+  body,
+  checklist,
+  image_ids,
+}: NoteContent): string {
+  return joinDetails(
+    formatCount(body.match(/\S+/g)?.length ?? 0, 'word'),
+    checklist.length > 0 && formatCount(checklist.length, 'item'),
+    image_ids.length > 0 && formatCount(image_ids.length, 'photo'),
+  );
+}
