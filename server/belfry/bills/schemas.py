@@ -9,7 +9,7 @@ from belfry.schemas import CalendarDate, CurrencyCode, Name, PartialSchema, Requ
 
 # Only a plain interval can be shifted to give the rule of a reminder that precedes the due date.
 BillRepeatRule = Annotated[
-    str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY|YEARLY)(;INTERVAL=[1-9][0-9]?)?$")
+    str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")
 ]
 
 

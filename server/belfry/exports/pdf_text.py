@@ -59,7 +59,7 @@ def draw_line(
 def wrap_text(text: str, style: TextStyle, max_width: float) -> list[str]:
     """Break between words, or between the characters of a word that is wider than `max_width`."""
     lines, line_width = [""], 0.0
-    for word in re.findall(r"[^ ]+ ?", unicodedata.normalize("NFC", text)):
+    for word in re.findall(r"[^ ]+ ?", _replace_missing_letters(text, style)):
         for piece in [word] if _measure_text(word, style) <= max_width else word:
             piece_width = _measure_text(piece, style)
             if line_width + piece_width > max_width:
@@ -68,6 +68,14 @@ def wrap_text(text: str, style: TextStyle, max_width: float) -> list[str]:
             lines[-1] += piece
             line_width += piece_width
     return [line.strip() for line in lines]
+
+
+def _replace_missing_letters(text: str, style: TextStyle) -> str:
+    """Text in a script that no font covers must not look like an empty cell."""
+    return "".join(
+        "?" if character.isalnum() and _find_font(character, style.font_name) is None else character
+        for character in unicodedata.normalize("NFC", text)
+    )
 
 
 def _shape_run(visual_text: str, font_name: str, size: float) -> str:

@@ -17,6 +17,7 @@ def read_pages(space):
         ("김치 Ψωμί", "김치 Ψωμί"),
         ("=1+1 lunch <b> Sam", "=1+1 lunch <b> Sam"),
         ("tea\vcake", "tea cake"),
+        ("tea அட", "tea ??"),
         ("pizza🍕night", "pizzanight"),
         ("שלום", "שלום"),
     ],

@@ -1,0 +1,53 @@
+from datetime import datetime, time, timedelta
+from uuid import uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from belfry.accounts.models import User
+from belfry.bills.models import Bill
+from belfry.bills.schemas import BillCreate
+from belfry.bills.service import create_bill
+from belfry.expenses.budget_warnings import get_local_date
+from belfry.expenses.models import Category
+from belfry.expenses.money import format_money
+from belfry.reminders.models import ReminderSource
+from belfry.reminders.schemas import ReminderCreate
+from belfry.reminders.service import create_reminder
+from belfry.runtime import Transaction
+from belfry.spaces.access import get_personal_space
+
+
+def seed_records(transaction: Transaction, user: User) -> None:
+    space = get_personal_space(transaction.session, user.id)
+
+    def add_bill(name: str, amount: int, category_name: str, days_until_due: int, interval: str = "") -> Bill:
+        category_query = select(Category.id).filter_by(space_id=space.id, name=category_name)
+        fields = BillCreate(
+            id=uuid4(),
+            name=name,
+            amount=amount,
+            currency=space.currency,
+            space_id=space.id,
+            category_id=transaction.session.scalar(category_query),
+            first_due_date=get_local_date(transaction, user) + timedelta(days=days_until_due),
+            repeat_rule=f"FREQ=MONTHLY{interval}",
+            paid_through=None,
+            reminder_lead_days=0,
+        )
+        return create_bill(transaction, user.id, fields)
+
+    add_bill("Electricity", 6420, "Utilities", days_until_due=0)
+    add_bill("Home insurance", 18600, "Housing", days_until_due=40, interval=";INTERVAL=12")
+    gym = add_bill("Gym", 2900, "Health", days_until_due=5)
+    reminder = ReminderCreate(
+        id=uuid4(),
+        title=f"Pay {gym.name} ({format_money(gym.amount, gym.currency)})",
+        due_at=datetime.combine(gym.first_due_date, time(9), ZoneInfo(user.time_zone)),
+        time_zone=user.time_zone,
+        repeat_rule=gym.repeat_rule,
+        channels=user.default_channels,
+        source_kind=ReminderSource.BILL,
+        source_id=gym.id,
+    )
+    create_reminder(transaction, user, reminder)
