@@ -5,4 +5,4 @@ from belfry.monitoring.access_log import AccessLogMiddleware
 runtime = create_production_runtime()
 app = create_app(runtime)
 runtime.ai.start_warm_up()
-app.add_middleware(AccessLogMiddleware)
+app.add_middleware(AccessLogMiddleware, routes=app.routes)

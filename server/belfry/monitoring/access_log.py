@@ -1,7 +1,10 @@
 import logging
 import time
+from collections.abc import Sequence
 from http import HTTPStatus
 
+from fastapi.routing import iter_route_contexts
+from starlette.routing import BaseRoute
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger(__name__)
@@ -12,8 +15,12 @@ PROBE_ROUTES = {"/health", "/ready", "/metrics"}
 class AccessLogMiddleware:
     """Logs each request by its route template, because paths and query strings hold tokens and replies."""
 
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, routes: Sequence[BaseRoute]) -> None:
         self._app = app
+        # A route's own `path` lacks the prefixes of the routers that include it.
+        self._templates = {
+            id(context.original_route): context.path for context in iter_route_contexts(routes)
+        }
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -31,7 +38,7 @@ class AccessLogMiddleware:
         try:
             await self._app(scope, receive, send_and_record_status)
         finally:
-            route = scope["route"].path if "route" in scope else None
+            route = self._templates.get(id(scope.get("route")))
             if route not in PROBE_ROUTES or status != HTTPStatus.OK:
                 duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
                 fields = {

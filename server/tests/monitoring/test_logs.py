@@ -2,9 +2,11 @@ import json
 import logging
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import text
 from sqlalchemy.exc import DataError
 
+from belfry.monitoring.access_log import AccessLogMiddleware
 from belfry.monitoring.logs import LogFormatter
 
 
@@ -29,3 +31,19 @@ def test_database_error_is_logged_without_the_value_that_it_quotes(runtime):
 
     assert "psycopg.errors.InvalidTextRepresentation" in entry
     assert "private text" not in entry
+
+
+@pytest.mark.parametrize(
+    ("url", "expected_route"),
+    [
+        ("/ack/linktoken", "/ack/{token}"),
+        ("/webhooks/whatsapp?hub.verify_token=secret", "/webhooks/whatsapp"),
+        ("/unknown/linktoken", None),
+    ],
+)
+def test_request_is_logged_by_its_route_template(client, caplog, url, expected_route):
+    caplog.set_level("INFO", logger="belfry")
+
+    TestClient(AccessLogMiddleware(client.app, client.app.routes)).get(url)
+
+    assert [record.route for record in caplog.records] == [expected_route]
