@@ -14,6 +14,7 @@ export const TASK_DEFAULTS = {
   priority: 'medium',
   estimate_minutes: null,
   repeat_rule: null,
+  note_id: null,
   done_at: null,
   next_task_id: null,
 } as const;

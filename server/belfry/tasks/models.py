@@ -25,6 +25,8 @@ class Task(OwnedRecord):
     priority: Mapped[TaskPriority]
     estimate_minutes: Mapped[int | None]
     repeat_rule: Mapped[str | None]
+    note_id: Mapped[UUID | None]
+    """Grants no access. The app shows the link while the owner can read that note."""
     done_at: Mapped[datetime | None]
     next_task_id: Mapped[UUID | None]
     """The task that the completion of this repeating task created. It may have been deleted since."""

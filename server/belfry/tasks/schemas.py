@@ -18,6 +18,7 @@ class TaskFields(RequestSchema):
     priority: TaskPriority = TaskPriority.MEDIUM
     estimate_minutes: EstimateMinutes | None = None
     repeat_rule: RepeatRule | None = None
+    note_id: UUID | None = None
 
 
 class TaskCreate(TaskFields):
@@ -41,5 +42,6 @@ class TaskRecord(ResponseSchema):
     priority: TaskPriority
     estimate_minutes: int | None
     repeat_rule: str | None
+    note_id: UUID | None
     done_at: datetime | None
     next_task_id: UUID | None

@@ -3,7 +3,10 @@ from typing import Any
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
+
 from belfry.accounts.models import User
+from belfry.notes.models import Note
 from belfry.runtime import Transaction
 from belfry.tasks.models import Task, TaskPriority
 from belfry.tasks.schemas import TaskCreate
@@ -27,7 +30,10 @@ def seed_records(transaction: Transaction, user: User) -> None:
 
     noon = now.replace(hour=12, minute=0)
     add_task("Send the invoices", priority=TaskPriority.HIGH, due_at=noon, estimate_minutes=30)
-    add_task("Renew passport", priority=TaskPriority.HIGH, due_date=get_date(3))
+    packing_note_id = transaction.session.scalar(
+        select(Note.id).filter_by(owner_id=user.id, title="Lisbon packing")
+    )
+    add_task("Renew passport", note_id=packing_note_id, priority=TaskPriority.HIGH, due_date=get_date(3))
     add_task("Return library books", due_date=get_date(-1))
     add_task("Book the car service", due_date=get_date(0))
     add_task("Take out the recycling", due_date=get_date(2), repeat_rule="FREQ=WEEKLY")

@@ -430,6 +430,7 @@ def upgrade() -> None:
         ),
         sa.Column("estimate_minutes", sa.Integer(), nullable=True),
         sa.Column("repeat_rule", sa.Text(), nullable=True),
+        sa.Column("note_id", sa.Uuid(), nullable=True),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_task_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(

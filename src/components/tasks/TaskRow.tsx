@@ -4,6 +4,7 @@ import { createDueBeforePredicate, type Task } from '../../domain/tasks/task';
 import { getLocalDate } from '../../domain/time';
 import { joinDetails } from '../../text/phrases';
 import { describeTask, PRIORITY_NAMES } from '../../text/tasks';
+import { NoteLinkChip } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
 import { useToggleTask } from './useToggleTask';
 
@@ -42,6 +43,7 @@ export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
           onEdit={editTask}
         />
       </Column>
+      {task.note_id && <NoteLinkChip noteId={task.note_id} />}
     </Row>
   );
 }

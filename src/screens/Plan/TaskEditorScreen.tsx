@@ -13,6 +13,7 @@ import {
   RowCard,
   showToast,
 } from '../../components';
+import { NoteLinkRow } from '../../components/notes/NoteLink';
 import { RepeatRow } from '../../components/reminders/RepeatRow';
 import { PRIORITY_TONES } from '../../components/tasks/taskAppearance';
 import { useToggleTask } from '../../components/tasks/useToggleTask';
@@ -174,6 +175,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           value={values.repeatRule}
           onChange={changeRepeatRule}
         />
+        <NoteLinkRow {...bindField('noteId')} />
       </RowCard>
       {!task?.done_at && (
         <RemindMeCard

@@ -24,6 +24,7 @@ export interface TaskFormValues {
   priority: TaskPriority;
   estimateMinutes: number | null;
   repeatRule: string | null;
+  noteId: string | null;
   hasReminder: boolean;
   /** Null until the user picks a time, so that a new reminder follows the due date. */
   reminderAt: number | null;
@@ -43,6 +44,7 @@ export function createTaskFormValues(
     priority: task.priority,
     estimateMinutes: task.estimate_minutes,
     repeatRule: task.repeat_rule,
+    noteId: task.note_id,
     hasReminder,
     reminderAt: null,
   };
@@ -64,6 +66,7 @@ export function toTaskFields(values: TaskFormValues) {
     priority: values.priority,
     estimate_minutes: values.estimateMinutes,
     repeat_rule: values.repeatRule,
+    note_id: values.noteId,
   };
 }
 
