@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { PlainHeader } from './Headers';
 import { IconButton } from './IconButton';
+import { Row } from './Layout';
 import { Screen, ScrollArea } from './Screen';
 import { FieldError } from './TextField';
 
@@ -21,6 +22,10 @@ interface EditorScreenProps<Values extends FieldValues> {
   onSave(values: Values): boolean | void;
   /** The editor then closes, unless this returns false. */
   onDelete?(): boolean | void;
+  /** Adds a "Save draft" button, which behaves like Save. */
+  onSaveDraft?(values: Values): boolean | void;
+  /** Replaces going back after Save. */
+  closeAfterSave?(): void;
   /** Disables Save, and is shown above it to say why. */
   saveBlocker?: ReactNode;
   children: ReactNode;
@@ -33,6 +38,8 @@ export function EditorScreen<Values extends FieldValues>({
   form,
   onSave,
   onDelete,
+  onSaveDraft,
+  closeAfterSave,
   saveBlocker,
   children,
 }: EditorScreenProps<Values>) {
@@ -51,10 +58,13 @@ export function EditorScreen<Values extends FieldValues>({
     }
   });
 
-  function finishEditing(applyChange: () => boolean | void): void {
+  function finishEditing(
+    applyChange: () => boolean | void,
+    closeEditor = navigation.goBack,
+  ): void {
     if (!isFinishedRef.current && applyChange() !== false) {
       isFinishedRef.current = true;
-      navigation.goBack();
+      closeEditor();
     }
   }
 
@@ -68,13 +78,29 @@ export function EditorScreen<Values extends FieldValues>({
             }
           />
           {saveBlocker}
-          <Button
-            label={saveLabel}
-            disabled={Boolean(saveBlocker)}
-            onPress={() =>
-              form.handleSubmit(values => finishEditing(() => onSave(values)))()
-            }
-          />
+          <Row wraps gap={8}>
+            {onSaveDraft && (
+              <Button
+                variant="secondary"
+                label="Save draft"
+                onPress={() =>
+                  form.handleSubmit(values =>
+                    finishEditing(() => onSaveDraft(values)),
+                  )()
+                }
+              />
+            )}
+            <Button
+              grows
+              label={saveLabel}
+              disabled={Boolean(saveBlocker)}
+              onPress={() =>
+                form.handleSubmit(values =>
+                  finishEditing(() => onSave(values), closeAfterSave),
+                )()
+              }
+            />
+          </Row>
         </>
       }
     >

@@ -18,6 +18,7 @@ export * from './IconTile';
 export * from './Illustration';
 export * from './Layout';
 export * from './ListRow';
+export * from './MissingRecordScreen';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RecordList';

@@ -1,13 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AttendanceRoutes } from '../screens/Attendance/routes';
 import type { VerificationRoutes } from '../screens/Auth/routes';
+import type { BusinessRoutes } from '../screens/Business/routes';
 import type { ContactRoutes } from '../screens/Contacts/routes';
 import type { InvitationRoutes } from '../screens/Invitations/routes';
 import type { NotificationRoutes } from '../screens/Notifications/routes';
 import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
 import type { NoteRoutes } from '../screens/Notes/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
+import type { TeamRoutes } from '../screens/Teams/routes';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -23,12 +26,15 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & ContactRoutes &
+} & AttendanceRoutes &
+  BusinessRoutes &
+  ContactRoutes &
   NoteRoutes &
   InvitationRoutes &
   NotificationRoutes &
   PlanRoutes &
   ReminderRoutes &
+  TeamRoutes &
   VerificationRoutes;
 
 export type DrawerRoutes = { Stack: NavigatorScreenParams<StackRoutes> };

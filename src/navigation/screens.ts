@@ -4,9 +4,13 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Store from 'lucide-react-native/icons/store';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
+import { ATTENDANCE_SCREENS } from '../screens/Attendance/routes';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
+import { BUSINESS_SCREENS } from '../screens/Business/routes';
 import { CONTACT_SCREENS } from '../screens/Contacts/routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '../screens/Invitations/routes';
@@ -17,6 +21,7 @@ import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { PLAN_SCREENS } from '../screens/Plan/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
+import { TEAM_SCREENS } from '../screens/Teams/routes';
 import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
 
 export const TAB_SCREENS: Record<
@@ -30,12 +35,15 @@ export const TAB_SCREENS: Record<
 };
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
+  ...ATTENDANCE_SCREENS,
+  ...BUSINESS_SCREENS,
   ...CONTACT_SCREENS,
   ...NOTE_SCREENS,
   ...INVITATION_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PLAN_SCREENS,
   ...REMINDER_SCREENS,
+  ...TEAM_SCREENS,
   ...VERIFICATION_SCREENS,
 };
 
@@ -44,6 +52,8 @@ export const DRAWER_ITEMS: {
   icon: IconComponent;
   screen: keyof StackRoutes;
 }[] = [
+  { title: 'Teams', icon: UsersRound, screen: 'Teams' },
+  { title: 'Business', icon: Store, screen: 'Business' },
   { title: 'Contacts', icon: BookUser, screen: 'Contacts' },
   { title: 'Notifications', icon: Bell, screen: 'Notifications' },
 ];

@@ -1,5 +1,5 @@
 // The delivery log in the user's words.
-import type { Delivery } from '../domain/reminders/occurrences';
+import { wasAttemptSent, type Delivery } from '../domain/reminders/occurrences';
 import { MINUTE_MS } from '../domain/time';
 import type {
   Channel,
@@ -164,12 +164,4 @@ export function describeOutcome(occurrence: Occurrence): string {
   return deliveries.length > 1
     ? 'Nobody has confirmed'
     : `${CHANNEL_TEXTS[attempt.channel].shortName} · ${describeAttempt(attempt)}`;
-}
-
-function wasAttemptSent({ skip_reason, failure_reason }: Attempt): boolean {
-  return (
-    !skip_reason &&
-    failure_reason !== 'rejected' &&
-    failure_reason !== 'gateway_unavailable'
-  );
 }

@@ -14,12 +14,10 @@ import {
   SyncedRow,
   type SwipeAction,
 } from '..';
-import {
-  CHANNEL_APPEARANCE,
-  ChannelSequence,
-} from './channelAppearance';
+import { CHANNEL_APPEARANCE, ChannelSequence } from './channelAppearance';
 import { OccurrenceChip } from './OccurrenceChip';
 import type { ReminderItem } from '../../domain/reminders/reminderList';
+import { isManagedReminder } from '../../domain/reminders/sources';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectContactsById } from '../../redux/contacts';
 import { deleteReminder } from '../../redux/reminders';
@@ -32,6 +30,7 @@ import {
 import { capitalizeText, joinDetails } from '../../text/phrases';
 import { describeReminderRepeat } from '../../text/repeatRules';
 import { OccurrenceButtons } from './OccurrenceButtons';
+import { openReminder } from './sourceRoute';
 
 interface ReminderCardProps extends ReminderItem {
   now: number;
@@ -51,7 +50,9 @@ export const ReminderCard = memo(function ReminderCard({
   );
   const rowProps = {
     recordId: reminder.id,
-    title: reminder.title,
+    title:
+      (reminder.source_kind === 'team_alert' && reminder.body) ||
+      reminder.title,
     detail: occurrence ? (
       <PendingMarker recordId={occurrence.id}>
         <OccurrenceChip occurrence={occurrence} now={now} />
@@ -59,8 +60,7 @@ export const ReminderCard = memo(function ReminderCard({
     ) : (
       <ChannelSequence channels={reminder.channels} />
     ),
-    onPress: () =>
-      navigation.navigate('ReminderDetail', { reminderId: reminder.id }),
+    onPress: () => openReminder(navigation, reminder),
     onEdit: () =>
       navigation.navigate('ReminderEditor', { reminderId: reminder.id }),
   };
@@ -103,6 +103,22 @@ export const ReminderCard = memo(function ReminderCard({
     );
   }
 
+  const card = (
+    <RowCard>
+      <SyncedRow
+        {...rowProps}
+        subtitle={joinDetails(
+          formatTime(item.dueAt),
+          describeReminderRepeat(reminder),
+          recipients,
+        )}
+      />
+    </RowCard>
+  );
+  if (isManagedReminder(reminder)) {
+    return card;
+  }
+
   const deleteAction: SwipeAction = {
     label: 'Delete',
     icon: Trash,
@@ -122,16 +138,7 @@ export const ReminderCard = memo(function ReminderCard({
       leftAction={deleteAction}
       rightAction={snoozeAction}
     >
-      <RowCard>
-        <SyncedRow
-          {...rowProps}
-          subtitle={joinDetails(
-            formatTime(item.dueAt),
-            describeReminderRepeat(reminder),
-            recipients,
-          )}
-        />
-      </RowCard>
+      {card}
     </SwipeRow>
   );
 });

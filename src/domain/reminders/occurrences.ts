@@ -44,6 +44,17 @@ export function isConfirmed(delivery: Delivery): boolean {
   return delivery.status === 'acknowledged' || delivery.status === 'stopped';
 }
 
+export function wasAttemptSent({
+  skip_reason,
+  failure_reason,
+}: Schemas['AttemptRecord']): boolean {
+  return (
+    !skip_reason &&
+    failure_reason !== 'rejected' &&
+    failure_reason !== 'gateway_unavailable'
+  );
+}
+
 export function predictAcknowledgement(
   occurrence: Occurrence,
   now: number,

@@ -1,17 +1,20 @@
 import {
-  Banner,
   Card,
   EditorScreen,
   FormTextField,
   RowCard,
   showToast,
+  SwitchRow,
   TimeZoneRow,
 } from '../../components';
+import { OptOutBanners } from '../../components/contacts/OptOutBanners';
 import { formatAddress } from '../../domain/addresses';
+import { isTeamReminder } from '../../domain/reminders/sources';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectBusinessProfile } from '../../redux/business';
 import {
   contactSelectors,
   createContact,
@@ -24,7 +27,7 @@ import type { Contact } from '../../services/api/types';
 import { createContactSchema } from './contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
-  const { contactId } = route.params;
+  const { contactId, draft = {} } = route.params;
   const { device } = useServices().platform;
   const dispatch = useAppDispatch();
   const contacts = useAppSelector(contactSelectors.selectAll);
@@ -34,15 +37,21 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       .selectAll(state)
       .some(
         reminder =>
-          reminder.next_due_at && reminder.recipient_ids.includes(contactId),
+          reminder.next_due_at &&
+          !isTeamReminder(reminder) &&
+          reminder.recipient_ids.includes(contactId),
       ),
   );
+  const business = useAppSelector(selectBusinessProfile);
+  const initialFields = contact ?? draft;
   const defaultValues = {
-    name: contact?.name ?? '',
-    phone: formatAddress(contact?.phone ?? ''),
-    email: contact?.email ?? '',
-    time_zone: contact?.time_zone ?? device.getTimeZone(),
+    name: initialFields.name ?? '',
+    phone: formatAddress(initialFields.phone ?? ''),
+    email: initialFields.email ?? '',
+    time_zone: initialFields.time_zone ?? device.getTimeZone(),
+    is_client: initialFields.is_client ?? false,
   };
+  const noun = defaultValues.is_client ? 'client' : 'contact';
   const { form, bindField } = useEditorForm(
     defaultValues,
     createContactSchema(
@@ -75,24 +84,13 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
 
   return (
     <EditorScreen
-      title={contact ? 'Edit contact' : 'New contact'}
-      saveLabel="Save contact"
+      title={`${contact ? 'Edit' : 'New'} ${noun}`}
+      saveLabel={`Save ${noun}`}
       form={form}
       onSave={saveContact}
       onDelete={contact && (() => removeContact(contact))}
     >
-      {contact?.is_phone_opted_out && (
-        <Banner
-          title="Opted out of texts, WhatsApp and calls"
-          message="They can text START to get them again."
-        />
-      )}
-      {contact?.is_email_opted_out && (
-        <Banner
-          title="Opted out of e-mails"
-          message="They can reply START to get them again."
-        />
-      )}
+      {contact && <OptOutBanners contact={contact} />}
       <Card>
         <FormTextField
           control={form.control}
@@ -119,6 +117,13 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       </Card>
       <RowCard>
         <TimeZoneRow {...bindField('time_zone')} />
+        {business && (
+          <SwitchRow
+            title="Client"
+            subtitle={`Their messages come from ${business.name}`}
+            {...bindField('is_client')}
+          />
+        )}
       </RowCard>
     </EditorScreen>
   );

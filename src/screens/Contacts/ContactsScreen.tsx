@@ -1,29 +1,29 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import {
-  Avatar,
   FloatingButton,
   RecordList,
-  RowCard,
   Screen,
   SearchField,
-  SyncedRow,
   TintedHeader,
 } from '../../components';
+import { ContactCard } from '../../components/contacts/ContactCard';
 import { createId } from '../../domain/ids';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSortedContacts } from '../../redux/contacts';
-import { describeContact } from '../../text/contacts';
-import { filterByQuery } from '../../text/search';
+import { searchContacts } from '../../text/contacts';
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const contacts = useAppSelector(selectSortedContacts);
   const [query, setQuery] = useState('');
-  const openEditor = (contactId: string) =>
-    navigation.navigate('ContactEditor', { contactId });
-  const addContact = () => openEditor(createId());
+  const openEditor = useCallback(
+    ({ id }: { id: string }) =>
+      navigation.navigate('ContactEditor', { contactId: id }),
+    [navigation],
+  );
+  const addContact = () => openEditor({ id: createId() });
 
   return (
     <Screen>
@@ -39,22 +39,10 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         />
       </TintedHeader>
       <RecordList
-        items={filterByQuery(contacts, query, ({ name, phone, email }) =>
-          [name, phone, email].join(' '),
-        )}
+        items={searchContacts(contacts, query)}
         getKey={contact => contact.id}
         renderItem={contact => (
-          <RowCard>
-            <SyncedRow
-              recordId={contact.id}
-              title={contact.name}
-              subtitle={describeContact(contact)}
-              leading={<Avatar name={contact.name} />}
-              hasChevron
-              onPress={() => openEditor(contact.id)}
-              onEdit={() => openEditor(contact.id)}
-            />
-          </RowCard>
+          <ContactCard contact={contact} onPress={openEditor} />
         )}
         emptyState={
           query

@@ -9,7 +9,9 @@ import {
   showToast,
   SwitchRow,
 } from '../../components';
+import { AttendeesCard } from '../../components/attendance/AttendeesCard';
 import type { Interval } from '../../domain/calendar/dateRanges';
+import { useChannelVerification } from '../../hooks/useChannelVerification';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
@@ -35,6 +37,7 @@ import {
   createEventSchema,
   getDefaultLeadMinutes,
   getEventReminderTime,
+  isAttendeeRemindedOnSave,
   toEventFields,
   toScheduleFields,
   type EventFormValues,
@@ -44,6 +47,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const { eventId, draft = {} } = route.params;
   const source = { kind: 'event', id: eventId } as const;
   const dispatch = useAppDispatch();
+  const verifyChannels = useChannelVerification();
   const now = useNow();
   const timeZone = useServices().platform.device.getTimeZone();
   const event = useAppSelector(state =>
@@ -70,7 +74,14 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     setField('endAt', endAt);
   }
 
-  function saveEvent(validValues: EventFormValues): void {
+  function saveEvent(validValues: EventFormValues): boolean {
+    const { reminder_lead_minutes, reminder_channels } = validValues.attendees;
+    if (
+      reminder_lead_minutes.length > 0 &&
+      !verifyChannels(reminder_channels)
+    ) {
+      return false;
+    }
     const fields = toEventFields(validValues);
     const schedule = toScheduleFields(validValues, timeZone);
     if (event) {
@@ -94,6 +105,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         ),
       );
     }
+    return true;
   }
 
   return (
@@ -138,6 +150,15 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         />
         <FieldError message={errors.endAt?.message} />
       </Card>
+      <AttendeesCard
+        sendsOnSave={isAttendeeRemindedOnSave(
+          values,
+          event && initialValues,
+          now,
+        )}
+        error={errors.attendees?.message}
+        {...bindField('attendees')}
+      />
       <RemindMeCard
         reminder={reminder}
         error={errors.hasReminder?.message}

@@ -1,4 +1,4 @@
-import { boolean, number, object } from 'yup';
+import { boolean, mixed, number, object } from 'yup';
 import { getEventInterval } from '../../domain/calendar/events';
 import { getNextFullHour, MORNING_TIME } from '../../domain/tasks/reminderTime';
 import {
@@ -15,6 +15,7 @@ import {
   createDateRange,
   type Interval,
 } from '../../domain/calendar/dateRanges';
+import { getAttendeeId, type AttendeeFields } from '../../redux/attendance';
 import { EVENT_DEFAULTS, type EventDraft } from '../../redux/events';
 import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import { createTextSchema, titleSchema } from '../../text/fieldSchemas';
@@ -29,6 +30,7 @@ export interface EventFormValues extends Interval {
   isAllDay: boolean;
   hasReminder: boolean;
   reminderLeadMinutes: number;
+  attendees: AttendeeFields;
 }
 
 export function getDefaultLeadMinutes(isAllDay: boolean): number {
@@ -66,6 +68,12 @@ export function createEventFormValues(
     endAt: event.is_all_day ? getMorningTime(endAt - 1) + HOUR_MS : endAt,
     hasReminder,
     reminderLeadMinutes: getDefaultLeadMinutes(event.is_all_day),
+    attendees: {
+      team_id: event.team_id,
+      contact_id: event.contact_id,
+      reminder_lead_minutes: event.reminder_lead_minutes,
+      reminder_channels: event.reminder_channels,
+    },
   };
 }
 
@@ -76,7 +84,11 @@ function getFormInterval(values: EventFormValues): Interval {
 }
 
 export function toEventFields(values: EventFormValues) {
-  return { title: values.title, location: values.location || null };
+  return {
+    title: values.title,
+    location: values.location || null,
+    ...values.attendees,
+  };
 }
 
 /** These fields are valid only together, so an edit of one saves all. */
@@ -99,6 +111,27 @@ export function getEventReminderTime(values: EventFormValues): number {
   );
 }
 
+/** The server sends one reminder at once for a new booking whose lead times have all passed. */
+export function isAttendeeRemindedOnSave(
+  values: EventFormValues,
+  storedValues: EventFormValues | undefined,
+  now: number,
+): boolean {
+  const leadTimes = values.attendees.reminder_lead_minutes;
+  const hasPassed = (reminderLeadMinutes: number) =>
+    getEventReminderTime({ ...values, reminderLeadMinutes }) <= now;
+  const isSameBooking =
+    storedValues?.startAt === values.startAt &&
+    getAttendeeId(storedValues.attendees) === getAttendeeId(values.attendees) &&
+    storedValues.attendees.reminder_lead_minutes.length > 0;
+  return (
+    !isSameBooking &&
+    !hasPassed(0) &&
+    leadTimes.length > 0 &&
+    leadTimes.every(hasPassed)
+  );
+}
+
 function getDurationMs(values: EventFormValues): number {
   const { startAt, endAt } = getFormInterval(values);
   return endAt - startAt;
@@ -118,6 +151,15 @@ export function createEventSchema(now: number, hasStoredReminder: boolean) {
         'maxDuration',
         getErrorCodeMessage('event_too_long'),
         (_endAt, { parent }) => getDurationMs(parent) <= MAX_DURATION_MS,
+      ),
+    attendees: mixed<AttendeeFields>()
+      .defined()
+      .test(
+        'hasChannel',
+        getErrorCodeMessage('channel_required'),
+        attendees =>
+          attendees.reminder_lead_minutes.length === 0 ||
+          attendees.reminder_channels.length > 0,
       ),
     hasReminder: boolean().test(
       'future',

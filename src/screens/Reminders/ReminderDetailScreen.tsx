@@ -4,10 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import {
   Card,
-  EmptyState,
-  FirstSyncBoundary,
   IconButton,
-  PlainHeader,
+  MissingRecordScreen,
   RejectionNotice,
   Screen,
   ScrollArea,
@@ -51,18 +49,12 @@ export function ReminderDetailScreen({
 
   if (!reminder) {
     return (
-      <Screen>
-        <PlainHeader title="Reminder" />
-        <ScrollArea>
-          <FirstSyncBoundary>
-            <EmptyState
-              icon={BellOff}
-              title="This reminder is gone"
-              message="It was deleted, so nothing more will be sent."
-            />
-          </FirstSyncBoundary>
-        </ScrollArea>
-      </Screen>
+      <MissingRecordScreen
+        headerTitle="Reminder"
+        icon={BellOff}
+        title="This reminder is gone"
+        message="It was deleted, so nothing more will be sent."
+      />
     );
   }
 

@@ -14,23 +14,24 @@ import {
   TimeZoneRow,
 } from '../../components';
 import {
+  EscalationCard,
+  UrgentRow,
+} from '../../components/reminders/EscalationCard';
+import {
   RecipientsRow,
   type Recipients,
 } from '../../components/reminders/RecipientsRow';
 import { RepeatRow } from '../../components/reminders/RepeatRow';
-import {
-  CALLING_HOURS,
-  findMissingAddressKind,
-} from '../../domain/reminders/escalation';
+import { SenderNote } from '../../components/reminders/SenderNote';
 import {
   addDays,
   combineDateAndTime,
   getLocalDate,
   getOffsetMs,
 } from '../../domain/time';
+import { useChannelVerification } from '../../hooks/useChannelVerification';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 import { pickChangedFields } from '../../redux/entityWrites';
 import { selectOccurrencesByReminderId } from '../../redux/occurrences';
@@ -39,8 +40,7 @@ import {
   reminderSelectors,
   updateReminder,
 } from '../../redux/reminders';
-import { formatClockTime, formatDateAndTime } from '../../text/dates';
-import { EscalationCard } from './components/EscalationCard';
+import { formatDateAndTime } from '../../text/dates';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { styles } from './ReminderEditorScreen.styles';
 import {
@@ -49,18 +49,16 @@ import {
   createReminderSchema,
   getFormSchedule,
   getRecipientsTimeZone,
+  listRecipientContacts,
   toReminderFields,
   type ReminderFormValues,
 } from './reminderForm';
 import { useReminderFormContext } from './useReminderFormContext';
 
-export function ReminderEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'ReminderEditor'>) {
+export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const { reminderId, draft = {} } = route.params;
   const dispatch = useAppDispatch();
-  const user = useUser();
+  const verifyChannels = useChannelVerification();
   const context = useReminderFormContext();
   const reminder = useAppSelector(state =>
     reminderSelectors.selectById(state, reminderId),
@@ -87,6 +85,7 @@ export function ReminderEditorScreen({
   const { startAt } = getFormSchedule(values);
   const isInOtherZone =
     getOffsetMs(startAt, values.timeZone) !== getOffsetMs(startAt);
+  const contacts = listRecipientContacts(values.recipients, context);
   const recipientCount =
     values.recipients.contactIds.length +
     Number(values.recipients.includesOwner);
@@ -110,9 +109,7 @@ export function ReminderEditorScreen({
   }
 
   function saveReminder(validValues: ReminderFormValues): boolean {
-    const unverifiedKind = findMissingAddressKind(user, validValues.channels);
-    if (unverifiedKind) {
-      navigation.navigate('VerifyAddress', { kind: unverifiedKind });
+    if (!verifyChannels(validValues.channels)) {
       return false;
     }
     const fields = toReminderFields(validValues);
@@ -186,7 +183,17 @@ export function ReminderEditorScreen({
           <FieldError message={errors.recipients?.message} />
         </View>
       </Card>
-      <EscalationCard editor={editor} context={context} />
+      <SenderNote contacts={contacts} />
+      <EscalationCard
+        contacts={contacts}
+        includesOwner={values.recipients.includesOwner}
+        startAt={startAt}
+        timeZone={values.timeZone}
+        channels={bindField('channels')}
+        channelsError={errors.channels?.message}
+        escalationMinutes={bindField('escalationMinutes')}
+        isUrgent={bindField('isUrgent')}
+      />
       <RowCard>
         {recipientCount > 1 && (
           <SwitchRow
@@ -203,11 +210,7 @@ export function ReminderEditorScreen({
               {...bindField('includesTaskSummary')}
             />
           )}
-        <SwitchRow
-          title="Urgent"
-          subtitle={`Also call between ${formatClockTime(CALLING_HOURS.end)} and ${formatClockTime(CALLING_HOURS.start)}`}
-          {...bindField('isUrgent')}
-        />
+        <UrgentRow {...bindField('isUrgent')} />
       </RowCard>
       <Card>
         <FormTextField

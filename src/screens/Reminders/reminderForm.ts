@@ -196,7 +196,7 @@ export function createReminderSchema(
       ),
     channels: array()
       .defined()
-      .min(1, 'Choose at least one way to send it.')
+      .min(1, getErrorCodeMessage('channel_required'))
       .test(
         'reachesContacts',
         getErrorCodeMessage('push_only_for_contacts'),

@@ -2,6 +2,7 @@ import type { ScreenTable } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/types';
 import { ReminderDetailScreen } from './ReminderDetailScreen';
 import { ReminderEditorScreen } from './ReminderEditorScreen';
+import { withSourceRedirect } from './withSourceRedirect';
 
 export type ReminderDraft = Partial<Omit<Schemas['ReminderCreate'], 'id'>>;
 
@@ -13,8 +14,11 @@ export type ReminderRoutes = {
 
 export const REMINDER_SCREENS: ScreenTable<ReminderRoutes> = {
   ReminderDetail: {
-    component: ReminderDetailScreen,
+    component: withSourceRedirect(ReminderDetailScreen),
     path: 'reminders/:reminderId',
   },
-  ReminderEditor: { component: ReminderEditorScreen, isEditor: true },
+  ReminderEditor: {
+    component: withSourceRedirect(ReminderEditorScreen),
+    isEditor: true,
+  },
 };

@@ -3,7 +3,10 @@ import { ApiError } from './ApiError';
 const MESSAGES_BY_CODE: Record<string, string> = {
   address_in_use: 'Another Belfry account already uses this.',
   address_required: 'Add a phone number or an e-mail address.',
+  alert_already_sent:
+    'This alert has already gone out, so it can’t be changed.',
   blocked_number: 'Belfry can’t send to this number.',
+  channel_required: 'Choose at least one way to send it.',
   channel_unavailable: 'That way of sending isn’t available on this server.',
   contact_in_use:
     'This person has upcoming reminders. Remove them there first.',
@@ -29,6 +32,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'Someone else has just taken that name. Choose another.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
+  nobody_to_remind: 'They got it less than a minute ago. Give them a moment.',
   not_found: 'This was deleted, or is no longer shared with you.',
   opted_out:
     'They opted out of these messages. Share a link with them instead.',
@@ -43,6 +47,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   snooze_past_next_occurrence:
     'It repeats before then. Choose an earlier time.',
   space_full: 'A space can have up to 50 people.',
+  team_is_empty: 'This team has no members yet. Add someone first.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

@@ -22,6 +22,7 @@ import {
 const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
   'event',
   'appointment',
+  'team_event',
   'bill',
 ];
 

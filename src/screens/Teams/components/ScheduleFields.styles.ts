@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { GAP } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  card: { gap: 2, paddingBottom: 2 },
+  fields: { paddingBottom: GAP },
 });

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Chip, IconTile, RowCard, SyncedRow } from '..';
+import type { CalendarEvent } from '../../domain/calendar/events';
+import { useAppSelector } from '../../hooks/useStore';
+import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
+import { selectProgressBySourceId } from '../../redux/recipientProgress';
+import { joinDetails } from '../../text/phrases';
+import { describeEventStart } from '../../text/teams';
+import { getAttendanceAppearance } from './attendanceAppearance';
+
+interface AttendedEventCardProps {
+  event: CalendarEvent;
+  now: number;
+  /** Makes the team's or the client's name the title, for a list of several attendees' events. */
+  showsAttendee?: boolean;
+}
+
+export const AttendedEventCard = memo(function AttendedEventCard({
+  event,
+  now,
+  showsAttendee,
+}: AttendedEventCardProps) {
+  const navigation = useNavigation();
+  const recipients = useAppSelector(state =>
+    selectProgressBySourceId(state).get(event.id),
+  );
+  const attendeeName = useAppSelector(
+    state =>
+      showsAttendee && selectAttendeeNamesById(state).get(getAttendeeId(event)),
+  );
+  const { chip, ...tile } = getAttendanceAppearance(event, recipients);
+  return (
+    <RowCard>
+      <SyncedRow
+        recordId={event.id}
+        title={attendeeName || event.title}
+        subtitle={joinDetails(
+          describeEventStart(event, now),
+          attendeeName && event.title,
+        )}
+        leading={<IconTile {...tile} />}
+        detail={chip && <Chip {...chip} />}
+        onPress={() =>
+          navigation.navigate('EventAttendance', { eventId: event.id })
+        }
+        onEdit={() => navigation.navigate('EventEditor', { eventId: event.id })}
+      />
+    </RowCard>
+  );
+});

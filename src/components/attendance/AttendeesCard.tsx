@@ -1,0 +1,176 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { StyleSheet } from 'react-native';
+import { shallowEqual, useStore } from 'react-redux';
+import {
+  Avatar,
+  ChipButton,
+  ChipRow,
+  Column,
+  FieldError,
+  Icon,
+  IconTile,
+  OptionRow,
+  RowCard,
+  Text,
+  type Option,
+} from '..';
+import { toggleItem } from '../../domain/collections';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  getAttendeeId,
+  selectAttendeeContacts,
+  selectAttendeeNamesById,
+  selectDefaultAttendeeFields,
+  type AttendeeFields,
+} from '../../redux/attendance';
+import { selectClients } from '../../redux/business';
+import type { RootState } from '../../redux/store';
+import { selectSortedTeams } from '../../redux/teams';
+import { UnreachableBanner } from '../contacts/UnreachableBanner';
+import { ChannelListEditor } from '../reminders/ChannelListEditor';
+import { SenderNote } from '../reminders/SenderNote';
+
+const DAY_MINUTES = 24 * 60;
+const LEAD_TIME_OPTIONS = [
+  { minutes: 7 * DAY_MINUTES, label: '1 week' },
+  { minutes: 2 * DAY_MINUTES, label: '2 days' },
+  { minutes: DAY_MINUTES, label: '1 day' },
+  { minutes: 120, label: '2 hours' },
+  { minutes: 60, label: '1 hour' },
+  { minutes: 15, label: '15 min' },
+];
+
+interface AttendeesCardProps {
+  value: AttendeeFields;
+  onChange(fields: AttendeeFields): void;
+  /** Every chosen lead time has passed, so saving sends a reminder. */
+  sendsOnSave: boolean;
+  error?: string;
+}
+
+/** Chooses an event's team or client and their reminders. It renders nothing for a user who has neither. */
+export function AttendeesCard({
+  value,
+  onChange,
+  sendsOnSave,
+  error,
+}: AttendeesCardProps) {
+  const store = useStore<RootState>();
+  const teams = useAppSelector(selectSortedTeams);
+  const clients = useAppSelector(selectClients);
+  const contacts = useAppSelector(
+    state => selectAttendeeContacts(state, value),
+    shallowEqual,
+  );
+  const attendeeId = getAttendeeId(value);
+  const attendeeName = useAppSelector(selectAttendeeNamesById).get(attendeeId);
+  const hasReminders = value.reminder_lead_minutes.length > 0;
+
+  if (!attendeeId && teams.length + clients.length === 0) {
+    return null;
+  }
+
+  const options: Option<string | null>[] = [
+    {
+      value: null,
+      title: 'Just me',
+      leading: <IconTile icon={UserRound} tone="neutral" />,
+    },
+    ...teams.map(({ id, name }) => ({
+      value: id,
+      title: name,
+      subtitle: 'Team',
+      leading: <IconTile icon={UsersRound} tone="pink" />,
+    })),
+    ...clients.map(({ id, name }) => ({
+      value: id,
+      title: name,
+      subtitle: 'Client',
+      leading: <Avatar name={name} />,
+    })),
+  ];
+
+  function changeAttendee(id: string | null): void {
+    if (id !== attendeeId) {
+      const isTeam = teams.some(team => team.id === id);
+      onChange(
+        selectDefaultAttendeeFields(
+          store.getState(),
+          isTeam ? { team_id: id } : { contact_id: id },
+        ),
+      );
+    }
+  }
+
+  return (
+    <>
+      <RowCard>
+        <OptionRow
+          title="With"
+          leading={<Icon icon={UsersRound} />}
+          options={options}
+          value={attendeeId}
+          valueText={attendeeName}
+          onChange={changeAttendee}
+        />
+        {attendeeId !== null && (
+          <Column gap={2} style={styles.reminders}>
+            <Text variant="label" color="muted">
+              Remind them beforehand
+            </Text>
+            <ChipRow>
+              {LEAD_TIME_OPTIONS.map(({ minutes, label }) => (
+                <ChipButton
+                  key={minutes}
+                  label={label}
+                  accessibilityLabel={`${label} beforehand`}
+                  isSelected={value.reminder_lead_minutes.includes(minutes)}
+                  onPress={() =>
+                    onChange({
+                      ...value,
+                      reminder_lead_minutes: toggleItem(
+                        value.reminder_lead_minutes,
+                        minutes,
+                      ),
+                    })
+                  }
+                />
+              ))}
+            </ChipRow>
+            {sendsOnSave && (
+              <Text variant="caption" color="warning">
+                It starts sooner than that, so one reminder goes out when you
+                save.
+              </Text>
+            )}
+            {hasReminders && (
+              <ChannelListEditor
+                allowsPush={false}
+                value={value.reminder_channels}
+                onChange={channels =>
+                  onChange({ ...value, reminder_channels: channels })
+                }
+                describeStep={(_channel, stepIndex) =>
+                  stepIndex === 0 ? 'First' : 'If there is no answer'
+                }
+              />
+            )}
+            <FieldError message={error} />
+          </Column>
+        )}
+      </RowCard>
+      {hasReminders && (
+        <UnreachableBanner
+          contacts={contacts}
+          channels={value.reminder_channels}
+        />
+      )}
+      {hasReminders && <SenderNote contacts={contacts} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reminders: { paddingTop: 14, paddingBottom: 6 },
+});

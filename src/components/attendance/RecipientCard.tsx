@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { Avatar, Chip, ListRow, RowCard, type ChipProps } from '..';
+import type {
+  RecipientProgress,
+  RecipientStatus,
+} from '../../domain/teams/recipientProgress';
+import { describeProgress } from '../../text/teams';
+import { DeliveryLog } from '../reminders/DeliveryLog';
+
+export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {
+  confirmed: { label: 'Confirmed', tone: 'green', icon: Check },
+  stopped: { label: 'Marked done' },
+  waiting: { label: 'Waiting', tone: 'warning' },
+  unanswered: { label: 'No answer', tone: 'danger' },
+  unreached: { label: 'Not reached', tone: 'danger' },
+};
+
+interface RecipientCardProps {
+  recipient: RecipientProgress;
+  showsLog: boolean;
+  onPress?(recipientId: string): void;
+}
+
+export const RecipientCard = memo(function RecipientCard({
+  recipient,
+  showsLog,
+  onPress,
+}: RecipientCardProps) {
+  return (
+    <RowCard>
+      <ListRow
+        title={recipient.name}
+        subtitle={describeProgress(recipient)}
+        leading={<Avatar name={recipient.name} />}
+        detail={<Chip {...RECIPIENT_CHIPS[recipient.status]} />}
+        onPress={onPress && (() => onPress(recipient.id))}
+      />
+      {showsLog &&
+        recipient.deliveries.map(delivery => (
+          <DeliveryLog key={delivery.id} delivery={delivery} />
+        ))}
+    </RowCard>
+  );
+});

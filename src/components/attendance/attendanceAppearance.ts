@@ -1,0 +1,47 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ChipProps, IconComponent } from '..';
+import type { CalendarEvent } from '../../domain/calendar/events';
+import {
+  countConfirmations,
+  type RecipientProgress,
+} from '../../domain/teams/recipientProgress';
+import { describeConfirmations } from '../../text/teams';
+import type { ToneName } from '../../theme';
+import { RECIPIENT_CHIPS } from './RecipientCard';
+
+interface AttendanceAppearance {
+  icon: IconComponent;
+  tone: ToneName;
+  chip?: ChipProps;
+}
+
+/** `recipients` is undefined until the event's first reminder has been sent. */
+export function getAttendanceAppearance(
+  event: CalendarEvent,
+  recipients: RecipientProgress[] | undefined,
+): AttendanceAppearance {
+  if (event.team_id) {
+    return {
+      icon: UsersRound,
+      tone: 'pink',
+      chip: recipients && getTeamChip(recipients),
+    };
+  }
+  const client = recipients?.[0];
+  return {
+    icon: BriefcaseBusiness,
+    tone: 'orange',
+    chip: client ? RECIPIENT_CHIPS[client.status] : { label: 'Not asked yet' },
+  };
+}
+
+function getTeamChip(recipients: RecipientProgress[]): ChipProps {
+  return {
+    label: describeConfirmations(recipients),
+    tone:
+      countConfirmations(recipients) === recipients.length
+        ? 'green'
+        : 'warning',
+  };
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  ChoiceRow,
+  IconTile,
+  ListRow,
+  SearchField,
+  Sheet,
+  Text,
+} from '..';
+import { createId } from '../../domain/ids';
+import type { Disclosure } from '../../hooks/useDisclosure';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSortedContacts } from '../../redux/contacts';
+import { describeContact, searchContacts } from '../../text/contacts';
+
+const MAX_CONTACTS_WITHOUT_SEARCH = 8;
+const MAX_LISTED_CONTACTS = 50;
+
+interface ContactPickerProps {
+  sheet: Disclosure;
+  title: string;
+  selectedIds: string[];
+  onToggle(contactId: string): void;
+  /** Rows above the contacts. */
+  children?: ReactNode;
+}
+
+/** A multiple choice of contacts. It stays mounted while `sheet` is closed, to select a contact that it creates. */
+export function ContactPicker({
+  sheet,
+  title,
+  selectedIds,
+  onToggle,
+  children,
+}: ContactPickerProps) {
+  const navigation = useNavigation();
+  const contacts = useAppSelector(selectSortedContacts);
+  const [query, setQuery] = useState('');
+  const [newContactId, setNewContactId] = useState<string>();
+
+  function openContactEditor(): void {
+    const contactId = createId();
+    setNewContactId(contactId);
+    setQuery('');
+    sheet.close();
+    navigation.navigate('ContactEditor', { contactId });
+  }
+
+  const savedContactId = contacts.find(
+    contact => contact.id === newContactId,
+  )?.id;
+  const addSavedContact = useEffectEvent(onToggle);
+  useEffect(() => {
+    if (savedContactId) {
+      addSavedContact(savedContactId);
+    }
+  }, [savedContactId]);
+
+  if (!sheet.isOpen) {
+    return null;
+  }
+  const matches = searchContacts(contacts, query);
+  return (
+    <Sheet
+      title={title}
+      message="They don’t need the app."
+      onClose={sheet.close}
+    >
+      {contacts.length > MAX_CONTACTS_WITHOUT_SEARCH && (
+        <SearchField
+          label="Search contacts"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <View>
+        <ListRow
+          title="New contact"
+          leading={<IconTile icon={UserPlus} />}
+          hasChevron
+          onPress={openContactEditor}
+        />
+        {children}
+        {matches.slice(0, MAX_LISTED_CONTACTS).map(contact => (
+          <ChoiceRow
+            key={contact.id}
+            role="checkbox"
+            title={contact.name}
+            subtitle={describeContact(contact)}
+            leading={<Avatar name={contact.name} />}
+            isChecked={selectedIds.includes(contact.id)}
+            onPress={() => onToggle(contact.id)}
+          />
+        ))}
+      </View>
+      {matches.length > MAX_LISTED_CONTACTS && (
+        <Text variant="caption" color="muted">
+          Search to find the other {matches.length - MAX_LISTED_CONTACTS}.
+        </Text>
+      )}
+      <Button label="Done" onPress={sheet.close} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Reminder } from '../../services/api/types';
+
+/** A team's reminder follows its members. */
+export function isTeamReminder({ source_kind }: Reminder): boolean {
+  return source_kind === 'team_alert' || source_kind === 'team_event';
+}
+
+/** The server derives a managed reminder from its alert or event, and refuses direct edits. */
+export function isManagedReminder(reminder: Reminder): boolean {
+  return isTeamReminder(reminder) || reminder.source_kind === 'appointment';
+}

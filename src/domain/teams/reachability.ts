@@ -1,0 +1,34 @@
+import type { Channel, Contact } from '../../services/api/types';
+import { isContactReachable } from '../reminders/escalation';
+
+const PREFERRED_CHANNELS: Channel[] = ['sms', 'whatsapp', 'email'];
+
+export function listUnreachableContacts(
+  contacts: Contact[],
+  channels: Channel[],
+): Contact[] {
+  return contacts.filter(
+    contact => !channels.some(channel => isContactReachable(contact, channel)),
+  );
+}
+
+/** Adds a channel only if it reaches a contact that the earlier ones do not. */
+export function chooseDefaultChannels(
+  contacts: Contact[],
+  availableChannels: Channel[],
+): Channel[] {
+  const candidates = PREFERRED_CHANNELS.filter(channel =>
+    availableChannels.includes(channel),
+  );
+  const channels: Channel[] = [];
+  for (const channel of candidates) {
+    if (
+      listUnreachableContacts(contacts, channels).some(contact =>
+        isContactReachable(contact, channel),
+      )
+    ) {
+      channels.push(channel);
+    }
+  }
+  return channels.length > 0 ? channels : candidates.slice(0, 1);
+}

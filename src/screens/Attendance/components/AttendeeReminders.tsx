@@ -1,0 +1,77 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
+import { ChannelSequence } from '../../../components/reminders/channelAppearance';
+import { sortByNumber } from '../../../domain/collections';
+import { isManagedReminder } from '../../../domain/reminders/sources';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
+import { selectRemindersBySourceId } from '../../../redux/reminders';
+import { selectUnsentWrite } from '../../../redux/writeQueue';
+import { formatDateAndTime } from '../../../text/dates';
+import { describeOutcome } from '../../../text/deliveries';
+
+interface AttendeeRemindersProps {
+  eventId: string;
+  now: number;
+  onEdit(): void;
+}
+
+export function AttendeeReminders({
+  eventId,
+  now,
+  onEdit,
+}: AttendeeRemindersProps) {
+  const sourceReminders =
+    useAppSelector(selectRemindersBySourceId).get(eventId) ?? [];
+  const occurrencesByReminderId = useAppSelector(selectOccurrencesByReminderId);
+  const hasUnsentWrite = useAppSelector(
+    state => selectUnsentWrite(state, eventId) !== undefined,
+  );
+  const reminders = sortByNumber(
+    sourceReminders.filter(isManagedReminder),
+    reminder => Date.parse(reminder.due_at),
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title="Reminders"
+        action={{ label: 'Change', onPress: onEdit }}
+      />
+      <RowCard>
+        {hasUnsentWrite && (
+          <ListRow
+            title="Waiting to sync"
+            subtitle="The reminders are set once your change is saved."
+            leading={<IconTile icon={CloudOff} tone="neutral" />}
+          />
+        )}
+        {!hasUnsentWrite && reminders.length === 0 && (
+          <ListRow
+            title="Nobody is reminded"
+            leading={<IconTile icon={BellOff} tone="neutral" />}
+          />
+        )}
+        {reminders.map(reminder => {
+          const occurrence = occurrencesByReminderId.get(reminder.id)?.[0];
+          return (
+            <ListRow
+              key={reminder.id}
+              title={formatDateAndTime(Date.parse(reminder.due_at), now)}
+              subtitle={occurrence ? describeOutcome(occurrence) : 'Scheduled'}
+              leading={
+                <IconTile
+                  icon={BellRing}
+                  tone={occurrence ? 'neutral' : 'accent'}
+                />
+              }
+              detail={<ChannelSequence channels={reminder.channels} />}
+            />
+          );
+        })}
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { memo } from 'react';
+import { IconTile, RowCard, SyncedRow } from '../../../components';
+import { ChannelSequence } from '../../../components/reminders/channelAppearance';
+import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import { openReminder } from '../../../components/reminders/sourceRoute';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import { formatDateAndTime } from '../../../text/dates';
+import { joinDetails } from '../../../text/phrases';
+import { describeReminderRepeat } from '../../../text/repeatRules';
+
+export const ClientReminderCard = memo(function ClientReminderCard({
+  reminder,
+  occurrence,
+  dueAt,
+  now,
+}: ReminderItem & { now: number }) {
+  const navigation = useNavigation();
+  return (
+    <RowCard>
+      <SyncedRow
+        recordId={reminder.id}
+        title={reminder.title}
+        subtitle={joinDetails(
+          formatDateAndTime(dueAt, now),
+          describeReminderRepeat(reminder),
+        )}
+        leading={
+          <IconTile icon={BellRing} tone={occurrence ? 'neutral' : 'accent'} />
+        }
+        detail={
+          occurrence ? (
+            <OccurrenceChip occurrence={occurrence} now={now} />
+          ) : (
+            <ChannelSequence channels={reminder.channels} />
+          )
+        }
+        onPress={() => openReminder(navigation, reminder)}
+        onEdit={() =>
+          navigation.navigate('ReminderEditor', { reminderId: reminder.id })
+        }
+      />
+    </RowCard>
+  );
+});

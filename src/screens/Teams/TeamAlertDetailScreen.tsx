@@ -1,0 +1,114 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  Card,
+  Chip,
+  IconButton,
+  MissingRecordScreen,
+  RejectionNotice,
+  Row,
+  Screen,
+  showToast,
+  Text,
+  TintedHeader,
+} from '../../components';
+import { RecipientList } from '../../components/attendance/RecipientList';
+import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
+import { ChannelSequence } from '../../components/reminders/channelAppearance';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectProgressBySourceId } from '../../redux/recipientProgress';
+import { deleteTeamAlert, teamAlertSelectors } from '../../redux/teamAlerts';
+import { selectTeamMembers, teamSelectors } from '../../redux/teams';
+import { formatDateAndTime } from '../../text/dates';
+import { joinDetails } from '../../text/phrases';
+import { AlertStatusCard } from './components/AlertStatusCard';
+
+export function TeamAlertDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TeamAlertDetail'>) {
+  const { teamAlertId } = route.params;
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const alert = useAppSelector(state =>
+    teamAlertSelectors.selectById(state, teamAlertId),
+  );
+  const team = useAppSelector(state =>
+    teamSelectors.selectById(state, alert?.team_id),
+  );
+  const members = useAppSelector(state =>
+    selectTeamMembers(state, alert?.team_id),
+  );
+  const recipients = useAppSelector(state =>
+    selectProgressBySourceId(state).get(teamAlertId),
+  );
+
+  if (!alert || !team) {
+    return (
+      <MissingRecordScreen
+        headerTitle="Alert"
+        icon={Megaphone}
+        title="This alert is gone"
+        message="It was deleted, so nothing more will be sent."
+      />
+    );
+  }
+
+  const openEditor = () =>
+    navigation.navigate('TeamAlertEditor', { teamAlertId });
+  const removeAlert = () => {
+    navigation.goBack();
+    showToast('Alert deleted', dispatch(deleteTeamAlert(alert)));
+  };
+  const header = (
+    <TintedHeader
+      hasBackButton
+      title={team.name}
+      subtitle={joinDetails(
+        'Alert',
+        recipients &&
+          alert.send_at &&
+          formatDateAndTime(Date.parse(alert.send_at), now),
+      )}
+      actions={
+        <IconButton icon={Trash} label="Delete alert" onPress={removeAlert} />
+      }
+    >
+      <AlertStatusCard
+        alert={alert}
+        members={members}
+        recipients={recipients}
+        now={now}
+        onEdit={openEditor}
+      />
+    </TintedHeader>
+  );
+
+  return (
+    <Screen>
+      <RecipientList header={header} recipients={recipients}>
+        <RejectionNotice recordId={teamAlertId} onEdit={openEditor} />
+        <Card>
+          <Row justify="space-between">
+            <Text variant="label" color="muted">
+              Message
+            </Text>
+            <ChannelSequence channels={alert.channels} />
+          </Row>
+          <Text selectable>{alert.message}</Text>
+          {alert.is_ai_drafted && (
+            <Row>
+              <Chip icon={Sparkles} label="Drafted with AI" />
+            </Row>
+          )}
+        </Card>
+        {!recipients && (
+          <UnreachableBanner contacts={members} channels={alert.channels} />
+        )}
+      </RecipientList>
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { Banner, EditorScreen, RowCard, showToast } from '../../components';
+import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
+import {
+  EscalationCard,
+  UrgentRow,
+} from '../../components/reminders/EscalationCard';
+import { SenderNote } from '../../components/reminders/SenderNote';
+import { useChannelVerification } from '../../hooks/useChannelVerification';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectProgressBySourceId } from '../../redux/recipientProgress';
+import {
+  createTeamAlert,
+  deleteTeamAlert,
+  teamAlertSelectors,
+  updateTeamAlert,
+} from '../../redux/teamAlerts';
+import {
+  selectDefaultAlertChannels,
+  selectTeamMembers,
+} from '../../redux/teams';
+import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {
+  createAlertFormValues,
+  createAlertSchema,
+  getScheduledTime,
+  toAlertFields,
+  type AlertFormValues,
+} from './alertForm';
+import { MessageCard } from './components/MessageCard';
+import { ScheduleFields } from './components/ScheduleFields';
+
+export function TeamAlertEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'TeamAlertEditor'>) {
+  const { teamAlertId, draft = {} } = route.params;
+  const dispatch = useAppDispatch();
+  const verifyChannels = useChannelVerification();
+  const now = useNow();
+  const isOnline = useAppSelector(state => state.connection.isOnline);
+  const alert = useAppSelector(state =>
+    teamAlertSelectors.selectById(state, teamAlertId),
+  );
+  const wasSent = useAppSelector(state =>
+    selectProgressBySourceId(state).has(teamAlertId),
+  );
+  const defaultChannels = useAppSelector(
+    state => selectDefaultAlertChannels(state, draft.team_id ?? ''),
+    shallowEqual,
+  );
+  const [initialValues] = useState(() =>
+    createAlertFormValues(alert ?? draft, defaultChannels, now),
+  );
+  const editor = useEditorForm(initialValues, createAlertSchema(now));
+  const { form, values, bindField } = editor;
+  const members = useAppSelector(state =>
+    selectTeamMembers(state, values.teamId),
+  );
+
+  function saveAlert(validValues: AlertFormValues, isDraft: boolean): boolean {
+    if (wasSent || (!isDraft && members.length === 0)) {
+      showToast(
+        getErrorCodeMessage(wasSent ? 'alert_already_sent' : 'team_is_empty'),
+      );
+      return false;
+    }
+    if (!isDraft && !verifyChannels(validValues.channels)) {
+      return false;
+    }
+    const fields = { ...toAlertFields(validValues), is_draft: isDraft };
+    dispatch(
+      alert
+        ? updateTeamAlert(alert, fields)
+        : createTeamAlert({ ...fields, id: teamAlertId }),
+    );
+    return true;
+  }
+
+  return (
+    <EditorScreen
+      title={alert ? 'Edit alert' : 'New alert'}
+      saveLabel={values.isScheduled ? 'Schedule' : 'Send now'}
+      form={form}
+      onSave={validValues => saveAlert(validValues, false)}
+      onSaveDraft={validValues => saveAlert(validValues, true)}
+      closeAfterSave={() =>
+        navigation.popTo('TeamAlertDetail', { teamAlertId })
+      }
+      onDelete={
+        alert?.is_draft
+          ? () => showToast('Draft deleted', dispatch(deleteTeamAlert(alert)))
+          : undefined
+      }
+    >
+      {!isOnline && (
+        <Banner
+          tone="neutral"
+          icon={CloudOff}
+          title="You’re offline"
+          message="Nothing goes out until you reconnect. An alert that is over two hours late by then isn’t sent."
+        />
+      )}
+      <MessageCard editor={editor} />
+      <SenderNote contacts={members} />
+      <UnreachableBanner contacts={members} channels={values.channels} />
+      <EscalationCard
+        contacts={members}
+        includesOwner={false}
+        startAt={getScheduledTime(values) ?? now}
+        channels={bindField('channels')}
+        channelsError={form.formState.errors.channels?.message}
+        escalationMinutes={bindField('escalationMinutes')}
+        isUrgent={bindField('isUrgent')}
+      />
+      <RowCard>
+        <ScheduleFields editor={editor} />
+        {values.channels.includes('voice') && (
+          <UrgentRow {...bindField('isUrgent')} />
+        )}
+      </RowCard>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import {
+  IconButton,
+  MissingRecordScreen,
+  Screen,
+  SegmentedControl,
+  showToast,
+  TintedHeader,
+} from '../../components';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  deleteTeam,
+  selectTeamMembers,
+  teamSelectors,
+} from '../../redux/teams';
+import { describeTeam } from '../../text/teams';
+import { AlertsTab } from './components/AlertsTab';
+import { EventsTab } from './components/EventsTab';
+import { MembersTab } from './components/MembersTab';
+import { TeamSummaryCard } from './components/TeamSummaryCard';
+
+const TAB_LABELS = { alerts: 'Alerts', members: 'Members', events: 'Events' };
+const TAB_COMPONENTS = {
+  alerts: AlertsTab,
+  members: MembersTab,
+  events: EventsTab,
+};
+
+export function TeamDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TeamDetail'>) {
+  const { teamId } = route.params;
+  const dispatch = useAppDispatch();
+  const team = useAppSelector(state => teamSelectors.selectById(state, teamId));
+  const members = useAppSelector(state => selectTeamMembers(state, teamId));
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('alerts');
+
+  if (!team) {
+    return (
+      <MissingRecordScreen
+        headerTitle="Team"
+        icon={UsersRound}
+        title="This team is gone"
+        message="It was deleted. Its members are still in your contacts."
+      />
+    );
+  }
+
+  const removeTeam = () => {
+    navigation.goBack();
+    showToast('Team and its alerts deleted', dispatch(deleteTeam(team)));
+  };
+  const header = (
+    <TintedHeader
+      hasBackButton
+      title={team.name}
+      subtitle={describeTeam(team, members)}
+      actions={
+        <>
+          <IconButton icon={Trash} label="Delete team" onPress={removeTeam} />
+          <IconButton
+            icon={Pencil}
+            label="Edit team"
+            onPress={() => navigation.navigate('TeamEditor', { teamId })}
+          />
+        </>
+      }
+    >
+      <TeamSummaryCard team={team} members={members} />
+      <SegmentedControl<typeof tab>
+        labels={TAB_LABELS}
+        value={tab}
+        onChange={setTab}
+      />
+    </TintedHeader>
+  );
+  const Tab = TAB_COMPONENTS[tab];
+
+  return (
+    <Screen>
+      <Tab team={team} members={members} header={header} />
+    </Screen>
+  );
+}

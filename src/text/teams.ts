@@ -1,0 +1,81 @@
+import {
+  getEventInterval,
+  type CalendarEvent,
+} from '../domain/calendar/events';
+import { wasAttemptSent } from '../domain/reminders/occurrences';
+import { getAddressKind } from '../domain/reminders/escalation';
+import {
+  countConfirmations,
+  type RecipientProgress,
+} from '../domain/teams/recipientProgress';
+import { MAX_MEMBER_COUNT, type Team } from '../domain/teams/teams';
+import { getLocalDate } from '../domain/time';
+import type { Channel, Contact } from '../services/api/types';
+import { formatDateAndTime, formatRelativeDate, formatTime } from './dates';
+import {
+  CHANNEL_TEXTS,
+  describeAcknowledgement,
+  describeAttempt,
+} from './deliveries';
+import { formatCount, joinDetails } from './phrases';
+
+export const FULL_TEAM_MESSAGE = `A team can have up to ${MAX_MEMBER_COUNT} members.`;
+
+export const TEAM_KIND_LABELS: Record<Team['kind'], string> = {
+  family: 'Family',
+  business: 'Business',
+  project: 'Project',
+};
+
+export function describeTeam(team: Team, members: Contact[]): string {
+  return joinDetails(
+    TEAM_KIND_LABELS[team.kind],
+    formatCount(members.length, 'member'),
+  );
+}
+
+export function describeEventStart(event: CalendarEvent, now: number): string {
+  const { startAt } = getEventInterval(event);
+  return event.is_all_day
+    ? formatRelativeDate(getLocalDate(startAt), getLocalDate(now))
+    : formatDateAndTime(startAt, now);
+}
+
+export function describeConfirmations(recipients: RecipientProgress[]): string {
+  return `${countConfirmations(recipients)} of ${recipients.length} confirmed`;
+}
+
+/** Summarises a recipient's log by its most informative entry. */
+export function describeProgress({
+  status,
+  bestDelivery,
+}: RecipientProgress): string {
+  const { attempts, ended_at } = bestDelivery;
+  if (status === 'confirmed' && ended_at) {
+    return `${describeAcknowledgement(bestDelivery)} at ${formatTime(ended_at)}`;
+  }
+  const attempt =
+    attempts.filter(wasAttemptSent).at(-1) ??
+    attempts.find(({ skip_reason }) => skip_reason !== 'no_address') ??
+    attempts[0];
+  if (!attempt) {
+    return bestDelivery.status === 'missed'
+      ? 'It was too late to send'
+      : 'Nothing sent yet';
+  }
+  return joinDetails(
+    CHANNEL_TEXTS[attempt.channel].shortName,
+    describeAttempt(attempt),
+  );
+}
+
+/** Says why none of `channels` can reach `contact`. */
+export function describeUnreachability(
+  contact: Contact,
+  channels: Channel[],
+): string {
+  if (channels.map(getAddressKind).some(kind => kind && contact[kind])) {
+    return 'Opted out';
+  }
+  return contact.phone ? 'No e-mail address' : 'No phone number';
+}
