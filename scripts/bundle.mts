@@ -1,6 +1,7 @@
-// Builds the release bundle of each platform with Metro and compiles it to Hermes bytecode.
+// Builds the release bundle of each platform with Metro, checks its sources and compiles it to Hermes bytecode.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { relative, sep } from 'node:path';
 
 const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin',
@@ -8,6 +9,25 @@ const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+const DEVELOPMENT_SOURCE = /^(dev|e2e|src\/testing)\/|^src\/.*\.test\.tsx?$/;
+
+function checkSources(sourceMapPath: string): void {
+  const { sources }: { sources: string[] } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  const paths = sources.map(source =>
+    relative('.', source).replaceAll(sep, '/'),
+  );
+  if (!paths.includes('src/App.tsx')) {
+    throw new Error(`${sourceMapPath} does not list src/App.tsx`);
+  }
+  const developmentPaths = paths.filter(path => DEVELOPMENT_SOURCE.test(path));
+  if (developmentPaths.length > 0) {
+    throw new Error(
+      `${sourceMapPath} lists development code: ${developmentPaths.join(', ')}`,
+    );
+  }
+}
 
 for (const platform of ['android', 'ios']) {
   const outputDirectory = `build/${platform}`;
@@ -29,6 +49,7 @@ for (const platform of ['android', 'ios']) {
     ],
     { stdio: 'inherit' },
   );
+  checkSources(`${bundlePath}.map`);
   execFileSync(
     HERMESC_PATH,
     ['-O', '-w', '-emit-binary', `-out=${bytecodePath}`, bundlePath],

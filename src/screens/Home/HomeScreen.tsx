@@ -4,6 +4,7 @@ import {
   ScrollArea,
   SyncBanner,
 } from '../../components';
+import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { useNow } from '../../hooks/useNow';
 import { EscalatingReminders } from './components/EscalatingReminders';
 import { HomeHeader } from './components/HomeHeader';
@@ -18,6 +19,7 @@ export function HomeScreen() {
       <HomeHeader now={now} />
       <ScrollArea>
         <SyncBanner />
+        <PermissionBanner />
         <FirstSyncBoundary>
           <EscalatingReminders now={now} />
           <NextStepCard now={now} />
