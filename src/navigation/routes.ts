@@ -9,6 +9,7 @@ import type { InvitationRoutes } from '../screens/Invitations/routes';
 import type { NotificationRoutes } from '../screens/Notifications/routes';
 import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
 import type { NoteRoutes } from '../screens/Notes/routes';
+import type { MoneyRoutes } from '../screens/Money/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
 import type { TeamRoutes } from '../screens/Teams/routes';
 
@@ -21,6 +22,7 @@ export type TabRoutes = {
   Home: undefined;
   Reminders: undefined;
   Plan: PlanParams;
+  Money: undefined;
   Notes: undefined;
 };
 
@@ -33,6 +35,7 @@ export type StackRoutes = {
   InvitationRoutes &
   NotificationRoutes &
   PlanRoutes &
+  MoneyRoutes &
   ReminderRoutes &
   TeamRoutes &
   VerificationRoutes;

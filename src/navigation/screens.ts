@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
 import { ATTENDANCE_SCREENS } from '../screens/Attendance/routes';
@@ -19,6 +20,8 @@ import { NotesScreen } from '../screens/Notes/NotesScreen';
 import { NOTE_SCREENS } from '../screens/Notes/routes';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { PLAN_SCREENS } from '../screens/Plan/routes';
+import { MoneyScreen } from '../screens/Money/MoneyScreen';
+import { MONEY_SCREENS } from '../screens/Money/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
 import { TEAM_SCREENS } from '../screens/Teams/routes';
@@ -31,6 +34,7 @@ export const TAB_SCREENS: Record<
   Home: { component: HomeScreen, icon: House, path: '' },
   Reminders: { component: RemindersScreen, icon: BellRing, path: 'reminders' },
   Plan: { component: PlanScreen, icon: CalendarDays, path: 'plan' },
+  Money: { component: MoneyScreen, icon: Wallet, path: 'money' },
   Notes: { component: NotesScreen, icon: NotebookPen, path: 'notes' },
 };
 
@@ -42,6 +46,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...INVITATION_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PLAN_SCREENS,
+  ...MONEY_SCREENS,
   ...REMINDER_SCREENS,
   ...TEAM_SCREENS,
   ...VERIFICATION_SCREENS,

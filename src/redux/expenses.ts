@@ -1,5 +1,5 @@
 import { createId } from '../domain/ids';
-import { computeCost, extractCost } from '../domain/money/splits';
+import { computeCost, extractCost, isSameCost } from '../domain/money/splits';
 import type { Expense, ExpenseCreate } from '../domain/money/types';
 import { toIsoInstant } from '../domain/time';
 import { buildRequest } from '../services/api/requests';
@@ -73,9 +73,10 @@ function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
   return dispatch => {
     const details = pickChangedFields(original, extractDetails(body));
     const cost = extractCost(body, body.base_currency);
-    const isCostChanged =
-      JSON.stringify(cost) !==
-      JSON.stringify(extractCost(original, body.base_currency));
+    const isCostChanged = !isSameCost(
+      cost,
+      extractCost(original, body.base_currency),
+    );
     if (!isCostChanged && Object.keys(details).length === 0) {
       return;
     }

@@ -150,3 +150,13 @@ export function extractCost(
     })),
   };
 }
+
+function serializeCost({ payments, shares, ...fields }: ExpenseCost): string {
+  const parts = [...payments, ...shares].map(part => JSON.stringify(part));
+  return JSON.stringify([fields, parts.sort()]);
+}
+
+/** Compares two results of `extractCost`. Each device lists the members in its own order, which is ignored. */
+export function isSameCost(first: ExpenseCost, second: ExpenseCost): boolean {
+  return serializeCost(first) === serializeCost(second);
+}

@@ -5,6 +5,7 @@ import {
   SyncBanner,
 } from '../../components';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
+import { BudgetWarnings } from '../../components/money/BudgetWarnings';
 import { useNow } from '../../hooks/useNow';
 import { EscalatingReminders } from './components/EscalatingReminders';
 import { HomeHeader } from './components/HomeHeader';
@@ -24,6 +25,7 @@ export function HomeScreen() {
           <EscalatingReminders now={now} />
           <NextStepCard now={now} />
           <ProgressCards now={now} />
+          <BudgetWarnings />
           <TodaySection now={now} />
         </FirstSyncBoundary>
       </ScrollArea>

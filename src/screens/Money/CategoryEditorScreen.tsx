@@ -1,0 +1,125 @@
+import { object } from 'yup';
+import { Card, EditorScreen, FormTextField, showToast } from '../../components';
+import { AmountField } from '../../components/money/AmountField';
+import type { Category, Space } from '../../domain/money/types';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  categorySelectors,
+  createCategory,
+  deleteCategory,
+  selectSpaceCategories,
+  updateCategory,
+} from '../../redux/categories';
+import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import {
+  createAmountSchema,
+  formatAmountInput,
+  parseAmountInput,
+} from '../../text/amountInput';
+import { nameSchema } from '../../text/fieldSchemas';
+import { compareText } from '../../text/search';
+import { CategoryIconPicker } from './components/CategoryIconPicker';
+import { SpaceBoundary } from './components/SpaceBoundary';
+
+export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
+  const { categoryId, spaceId } = route.params;
+  const category = useAppSelector(state =>
+    categorySelectors.selectById(state, categoryId),
+  );
+  return (
+    <SpaceBoundary spaceId={category?.space_id ?? spaceId}>
+      {space => (
+        <CategoryEditor
+          key={categoryId}
+          categoryId={categoryId}
+          category={category}
+          space={space}
+        />
+      )}
+    </SpaceBoundary>
+  );
+}
+
+interface CategoryEditorProps {
+  categoryId: string;
+  category: Category | undefined;
+  space: Space;
+}
+
+function CategoryEditor({ categoryId, category, space }: CategoryEditorProps) {
+  const dispatch = useAppDispatch();
+  const categories = useAppSelector(state =>
+    selectSpaceCategories(state, space.id),
+  );
+  const defaultValues = {
+    name: category?.name ?? '',
+    icon: category?.icon ?? 'other',
+    budget: category?.monthly_budget
+      ? formatAmountInput(category.monthly_budget, space.currency)
+      : '',
+  };
+  const { form, bindField } = useEditorForm(
+    defaultValues,
+    object({
+      name: nameSchema.test(
+        'unique',
+        getErrorCodeMessage('duplicate_category'),
+        name =>
+          categories.every(
+            other =>
+              other.id === categoryId || compareText(other.name, name) !== 0,
+          ),
+      ),
+      budget: createAmountSchema(space.currency, { isOptional: true }),
+    }),
+  );
+
+  function saveCategory({ budget, ...values }: typeof defaultValues): void {
+    const fields = {
+      ...values,
+      monthly_budget: parseAmountInput(budget, space.currency),
+    };
+    dispatch(
+      category
+        ? updateCategory(categoryId, fields)
+        : createCategory({ id: categoryId, space_id: space.id, ...fields }),
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={category ? 'Edit category' : 'New category'}
+      saveLabel="Save category"
+      form={form}
+      onSave={saveCategory}
+      onDelete={
+        category &&
+        (() =>
+          showToast(
+            'Category deleted. Its expenses stay.',
+            dispatch(deleteCategory(category)),
+          ))
+      }
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          autoFocus={!category}
+        />
+        <AmountField
+          label="Monthly budget"
+          placeholder="No budget"
+          hint="Belfry warns you at 80% and at 100%."
+          currency={space.currency}
+          error={form.formState.errors.budget?.message}
+          {...bindField('budget')}
+        />
+      </Card>
+      <CategoryIconPicker {...bindField('icon')} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  RecordList,
+  Screen,
+  SearchField,
+  TintedHeader,
+} from '../../components';
+import { getExpenseListProps } from '../../components/money/ExpenseRow';
+import { sortExpenses, sumExpenses } from '../../domain/money/totals';
+import type { Space } from '../../domain/money/types';
+import { useToday } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectSpaceCategories } from '../../redux/categories';
+import { selectSpaceExpenses } from '../../redux/spending';
+import { formatMoney } from '../../text/money';
+import { formatCount, joinDetails } from '../../text/phrases';
+import { SpaceBoundary } from './components/SpaceBoundary';
+import { searchExpenses } from './expenseSearch';
+
+export function ExpenseSearchScreen({ route }: ScreenProps<'ExpenseSearch'>) {
+  return (
+    <SpaceBoundary spaceId={route.params.spaceId}>
+      {space => <ExpenseSearch space={space} />}
+    </SpaceBoundary>
+  );
+}
+
+function ExpenseSearch({ space }: { space: Space }) {
+  const today = useToday();
+  const expenses = useAppSelector(state =>
+    selectSpaceExpenses(state, space.id),
+  );
+  const categories = useAppSelector(state =>
+    selectSpaceCategories(state, space.id),
+  );
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const sortedExpenses = useMemo(() => sortExpenses(expenses), [expenses]);
+  const matches = useMemo(
+    () => searchExpenses(sortedExpenses, categories, deferredQuery),
+    [sortedExpenses, categories, deferredQuery],
+  );
+  const listProps = useMemo(
+    () => getExpenseListProps(matches, space, today),
+    [matches, space, today],
+  );
+
+  return (
+    <Screen>
+      <TintedHeader
+        hasBackButton
+        title={space.name}
+        subtitle={joinDetails(
+          formatCount(matches.length, 'expense'),
+          formatMoney(sumExpenses(matches), space.currency),
+        )}
+      >
+        <SearchField
+          label="Search expenses"
+          autoFocus
+          value={query}
+          onChangeText={setQuery}
+        />
+      </TintedHeader>
+      <RecordList
+        {...listProps}
+        emptyState={
+          expenses.length > 0
+            ? {
+                icon: SearchX,
+                title: 'Nothing found',
+                message: 'Try another word, a category or an amount.',
+              }
+            : {
+                icon: Search,
+                title: 'No expenses yet',
+                message: 'Once you add some, you can find any of them here.',
+              }
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+import {
+  Card,
+  FloatingButton,
+  IconButton,
+  RecordList,
+  Screen,
+  TintedHeader,
+} from '../../components';
+import { SpaceWarnings } from '../../components/money/BudgetWarnings';
+import { getExpenseListProps } from '../../components/money/ExpenseRow';
+import { createId } from '../../domain/ids';
+import { convertAmount, findRate } from '../../domain/money/conversion';
+import { getMonth } from '../../domain/money/months';
+import { sumExpenses } from '../../domain/money/totals';
+import type { Space } from '../../domain/money/types';
+import { useToday } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { spaceSelectors } from '../../redux/spaces';
+import { selectMonthExpenses } from '../../redux/spending';
+import { formatMonthName } from '../../text/expenses';
+import { formatMoney, formatRoundedMoney } from '../../text/money';
+import { BudgetSection } from './components/BudgetSection';
+import { CategoryChart } from './components/CategoryChart';
+import {
+  DashboardSelectors,
+  type Selection,
+} from './components/DashboardSelectors';
+import { SharedSection } from './components/SharedSection';
+import { SpaceBoundary } from './components/SpaceBoundary';
+import { TrendSection } from './components/TrendSection';
+import type { DashboardView } from './dashboardView';
+import { styles } from './MoneyScreen.styles';
+
+export function MoneyScreen() {
+  const [selection, setSelection] = useState<Partial<Selection>>({});
+  const selectedSpace = useAppSelector(state =>
+    spaceSelectors.selectById(state, selection.spaceId),
+  );
+  return (
+    <SpaceBoundary
+      spaceId={selectedSpace?.id}
+      header={<TintedHeader title="Money" />}
+    >
+      {space => (
+        <Dashboard
+          space={space}
+          selection={selection}
+          onSelect={changes => setSelection({ ...selection, ...changes })}
+        />
+      )}
+    </SpaceBoundary>
+  );
+}
+
+interface DashboardProps {
+  space: Space;
+  selection: Partial<Selection>;
+  onSelect(changes: Partial<Selection>): void;
+}
+
+function Dashboard({ space, selection, onSelect }: DashboardProps) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const {
+    month = getMonth(today),
+    currency: selectedCurrency = space.currency,
+  } = selection;
+  const expenses = useAppSelector(state =>
+    selectMonthExpenses(state, space.id, month),
+  );
+  const rates = useAppSelector(state => state.exchangeRates);
+  const rate = findRate(rates, space.currency, selectedCurrency, today);
+  const currency = rate ? selectedCurrency : space.currency;
+  const convertTotal = (amount: number) =>
+    rate ? convertAmount(amount, space.currency, rate, currency) : amount;
+  const view: DashboardView = {
+    space,
+    month,
+    formatTotal: amount => formatRoundedMoney(convertTotal(amount), currency),
+  };
+  const monthName = formatMonthName(month, today);
+
+  function addExpense(): void {
+    navigation.navigate('ExpenseEditor', {
+      expenseId: createId(),
+      draft: { space_id: space.id },
+    });
+  }
+
+  return (
+    <Screen>
+      <RecordList
+        {...getExpenseListProps(expenses, space, today)}
+        header={
+          <TintedHeader
+            title="Money"
+            subtitle={`${formatMoney(convertTotal(sumExpenses(expenses)), currency)} in ${monthName}`}
+            actions={
+              <>
+                <IconButton
+                  icon={Search}
+                  label="Search expenses"
+                  onPress={() =>
+                    navigation.navigate('ExpenseSearch', { spaceId: space.id })
+                  }
+                />
+              </>
+            }
+          >
+            <Card style={styles.summary}>
+              <DashboardSelectors
+                space={space}
+                month={month}
+                currency={currency}
+                onSelect={onSelect}
+              />
+              <CategoryChart view={view} />
+            </Card>
+          </TintedHeader>
+        }
+        emptyState={{
+          icon: Wallet,
+          title: `No expenses in ${monthName}`,
+          message: 'Add what you spend and see where it goes.',
+          action: { label: 'Add an expense', onPress: addExpense },
+        }}
+      >
+        <SpaceWarnings space={space} month={month} />
+        <BudgetSection view={view} />
+        <SharedSection view={view} />
+        <TrendSection
+          view={view}
+          onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}
+        />
+      </RecordList>
+      <FloatingButton label="New expense" onPress={addExpense} />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { RADII, TOUCH_TARGET } from '../../../theme';
+
+export const CHART_RADIUS = 68;
+export const HOLE_RADIUS = 50;
+export const MIN_LEGEND_WIDTH = 150;
+
+export const styles = StyleSheet.create({
+  chart: { paddingVertical: 8 },
+  hole: { position: 'absolute', inset: CHART_RADIUS - HOLE_RADIUS + 4 },
+  legend: { flexGrow: 1, flexShrink: 1 },
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+  },
+  dot: { width: 10, height: 10, borderRadius: RADII.pill },
+  name: { flex: 1 },
+});

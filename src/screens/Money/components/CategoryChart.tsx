@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+import { Button, Column, Row, Text, Touchable } from '../../../components';
+import { CATEGORY_APPEARANCES } from '../../../components/money/CategoryTile';
+import { sumAmounts } from '../../../domain/money/amounts';
+import type { CategoryTotal } from '../../../domain/money/totals';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectCategoryTotals } from '../../../redux/spending';
+import { NO_CATEGORY_NAME } from '../../../text/expenses';
+import { useTheme, type ToneName } from '../../../theme';
+import { ACCENT_NAMES } from '../../../theme/colors';
+import type { DashboardView } from '../dashboardView';
+import {
+  CHART_RADIUS,
+  HOLE_RADIUS,
+  MIN_LEGEND_WIDTH,
+  styles,
+} from './CategoryChart.styles';
+
+const COLLAPSED_ROW_COUNT = 4;
+const MAX_LARGE_TOTAL_LENGTH = 7;
+
+interface Slice extends CategoryTotal {
+  tone: ToneName;
+}
+
+/** Gives each slice its category's tone, or a free one if a larger slice has taken that. */
+function assignTones(totals: CategoryTotal[]): Slice[] {
+  const freeTones = new Set<ToneName>([...ACCENT_NAMES, 'danger']);
+  return totals.map(total => {
+    const ownTone = total.category
+      ? CATEGORY_APPEARANCES[total.category.icon].tone
+      : 'neutral';
+    const [freeTone = 'neutral'] = freeTones;
+    const tone =
+      ownTone === 'neutral' || freeTones.has(ownTone) ? ownTone : freeTone;
+    freeTones.delete(tone);
+    return { ...total, tone };
+  });
+}
+
+export function CategoryChart({
+  view: { space, month, formatTotal },
+}: {
+  view: DashboardView;
+}) {
+  const navigation = useNavigation();
+  const { colors, tones, textScale } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const slices = assignTones(
+    useAppSelector(state => selectCategoryTotals(state, space.id, month)),
+  );
+  const totalText = formatTotal(sumAmounts(slices.map(slice => slice.amount)));
+  const chartData = slices
+    .filter(slice => slice.amount > 0)
+    .map(slice => ({ value: slice.amount, color: tones[slice.tone].base }));
+
+  function renderLegendRow({ category, amount, tone }: Slice) {
+    const name = category?.name ?? NO_CATEGORY_NAME;
+    return (
+      <Touchable
+        key={category?.id ?? name}
+        label={`${name}, ${formatTotal(amount)} spent`}
+        style={styles.legendRow}
+        onPress={() =>
+          navigation.navigate('CategorySpending', {
+            spaceId: space.id,
+            month,
+            categoryId: category?.id,
+          })
+        }
+      >
+        <View style={[styles.dot, { backgroundColor: tones[tone].base }]} />
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Text variant="button" isTabular>
+          {formatTotal(amount)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  if (slices.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Row wraps justify="center" gap={16}>
+        <View style={styles.chart}>
+          <View aria-hidden>
+            <PieChart
+              donut
+              data={
+                chartData.length > 0
+                  ? chartData
+                  : [{ value: 1, color: colors.inset }]
+              }
+              radius={CHART_RADIUS}
+              innerRadius={HOLE_RADIUS}
+              innerCircleColor={colors.surface}
+            />
+          </View>
+          <Column gap={0} align="center" justify="center" style={styles.hole}>
+            <Text
+              variant={
+                totalText.length * textScale > MAX_LARGE_TOTAL_LENGTH
+                  ? 'button'
+                  : 'section'
+              }
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {totalText}
+            </Text>
+            <Text variant="caption" color="muted">
+              spent
+            </Text>
+          </Column>
+        </View>
+        <View
+          style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * textScale }]}
+        >
+          {slices
+            .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
+            .map(renderLegendRow)}
+        </View>
+      </Row>
+      {slices.length > COLLAPSED_ROW_COUNT && (
+        <Button
+          variant="text"
+          label={
+            isExpanded ? 'Show fewer' : `Show all ${slices.length} categories`
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}

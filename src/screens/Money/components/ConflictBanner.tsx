@@ -1,0 +1,26 @@
+import { Banner } from '../../../components';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectSyncedExpense } from '../../../redux/expenses';
+import { selectUnsentWrite } from '../../../redux/writeQueue';
+import { formatMoney } from '../../../text/money';
+import { formatCount } from '../../../text/phrases';
+
+export function ConflictBanner({ expenseId }: { expenseId: string }) {
+  const hasConflict = useAppSelector(
+    state =>
+      selectUnsentWrite(state, expenseId)?.errorCode === 'expense_conflict',
+  );
+  const syncedExpense = useAppSelector(state =>
+    selectSyncedExpense(state, expenseId),
+  );
+  if (!hasConflict || !syncedExpense) {
+    return null;
+  }
+  const { amount, currency, shares } = syncedExpense;
+  return (
+    <Banner
+      title="Someone else changed this expense"
+      message={`Theirs is ${formatMoney(amount, currency)} for ${formatCount(shares.length, 'person', 'people')}. Saving replaces it with yours.`}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { ChipRow, CURRENCY_OPTIONS } from '../../../components';
+import { listConvertibleCurrencies } from '../../../domain/money/conversion';
+import { getMonth } from '../../../domain/money/months';
+import type { Space } from '../../../domain/money/types';
+import { useToday } from '../../../hooks/useNow';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectSortedSpaces } from '../../../redux/spaces';
+import { selectExpenseMonths } from '../../../redux/spending';
+import { formatMonthName } from '../../../text/expenses';
+import { OptionChip } from './OptionChip';
+
+export interface Selection {
+  spaceId: string;
+  month: string;
+  currency: string;
+}
+
+interface DashboardSelectorsProps extends Omit<Selection, 'spaceId'> {
+  space: Space;
+  onSelect(changes: Partial<Selection>): void;
+}
+
+export function DashboardSelectors({
+  space,
+  month,
+  currency,
+  onSelect,
+}: DashboardSelectorsProps) {
+  const today = useToday();
+  const spaces = useAppSelector(selectSortedSpaces);
+  const expenseMonths = useAppSelector(state =>
+    selectExpenseMonths(state, space.id),
+  );
+  const rates = useAppSelector(state => state.exchangeRates);
+  const months = [...new Set([...expenseMonths, month, getMonth(today)])]
+    .sort()
+    .reverse();
+  const currencyOptions = useMemo(() => {
+    const currencies = listConvertibleCurrencies(rates, space.currency, today);
+    return CURRENCY_OPTIONS.filter(option => currencies.has(option.value));
+  }, [rates, space.currency, today]);
+
+  return (
+    <ChipRow>
+      <OptionChip
+        title="Space"
+        options={spaces.map(({ id, name }) => ({ value: id, title: name }))}
+        value={space.id}
+        onChange={spaceId => onSelect({ spaceId, currency: undefined })}
+      />
+      <OptionChip
+        title="Month"
+        options={months.map(value => ({
+          value,
+          title: formatMonthName(value, today),
+        }))}
+        value={month}
+        onChange={value => onSelect({ month: value })}
+      />
+      <OptionChip
+        title="Currency"
+        message="Shows the totals at today’s rate. Your expenses stay as they are."
+        options={currencyOptions}
+        value={currency}
+        onChange={value => onSelect({ currency: value })}
+      />
+    </ChipRow>
+  );
+}

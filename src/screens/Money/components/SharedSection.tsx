@@ -1,0 +1,61 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Users from 'lucide-react-native/icons/users';
+import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
+import type { Space } from '../../../domain/money/types';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectSharedSpaces } from '../../../redux/spaces';
+import {
+  selectOwnBalance,
+  selectOwnSharedTotals,
+} from '../../../redux/spending';
+import { describeBalance, formatMoney } from '../../../text/money';
+import type { DashboardView } from '../dashboardView';
+
+/** The user's balance in the selected shared space, or in all of them on the personal dashboard. */
+export function SharedSection({
+  view: { space, month },
+}: {
+  view: DashboardView;
+}) {
+  const sharedSpaces = useAppSelector(selectSharedSpaces);
+  const ownShareText = useAppSelector(state =>
+    [...selectOwnSharedTotals(state, month)]
+      .map(([currency, amount]) => formatMoney(amount, currency))
+      .join(' + '),
+  );
+  const isPersonal = space.kind === 'personal';
+
+  if (sharedSpaces.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title="Shared" />
+      <RowCard>
+        {(isPersonal ? sharedSpaces : [space]).map(sharedSpace => (
+          <BalanceRow key={sharedSpace.id} space={sharedSpace} />
+        ))}
+        {isPersonal && ownShareText ? (
+          <ListRow
+            title="Your share of shared spaces"
+            subtitle="On top of your own spending"
+            value={ownShareText}
+            valueColor="text"
+            leading={<IconTile icon={ChartPie} tone="neutral" />}
+          />
+        ) : null}
+      </RowCard>
+    </>
+  );
+}
+
+function BalanceRow({ space }: { space: Space }) {
+  const balance = useAppSelector(state => selectOwnBalance(state, space.id));
+  return (
+    <ListRow
+      title={space.name}
+      subtitle={describeBalance(balance, space.currency)}
+      leading={<IconTile icon={Users} tone="purple" />}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  ChoiceRow,
+  ListRow,
+  Stepper,
+  Text,
+  TextField,
+} from '../../../components';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useUser } from '../../../hooks/useUser';
+import { memberSelectors } from '../../../redux/spaces';
+import { getMemberName } from '../../../text/expenses';
+import { formatMoney } from '../../../text/money';
+import { useTheme } from '../../../theme';
+import type { SplitEntry } from '../splitForm';
+
+const MAX_SHARE_COUNT = 99;
+const PERCENT_FIELD_WIDTH = 100;
+const AMOUNT_FIELD_WIDTH = 132;
+
+interface SplitEntryRowProps {
+  entry: SplitEntry;
+  field: Exclude<keyof SplitEntry, 'memberId'>;
+  currency: string;
+  owedAmount: number | undefined;
+  onChange(entry: SplitEntry): void;
+}
+
+export function SplitEntryRow({
+  entry,
+  field,
+  currency,
+  owedAmount,
+  onChange,
+}: SplitEntryRowProps) {
+  const user = useUser();
+  const { textScale } = useTheme();
+  const member = useAppSelector(state =>
+    memberSelectors.selectById(state, entry.memberId),
+  );
+  if (!member) {
+    return null;
+  }
+  const owedText =
+    owedAmount === undefined
+      ? 'Not included'
+      : formatMoney(owedAmount, currency);
+  const row = {
+    title: getMemberName(member, user.id),
+    subtitle: field === 'paid' ? undefined : owedText,
+    leading: <Avatar name={member.name} size={40} />,
+  };
+
+  if (field === 'equal') {
+    return (
+      <ChoiceRow
+        {...row}
+        role="checkbox"
+        isChecked={entry.equal}
+        onPress={() => onChange({ ...entry, equal: !entry.equal })}
+      />
+    );
+  }
+  if (field === 'shares') {
+    return (
+      <ListRow
+        {...row}
+        detail={
+          <Stepper
+            label={`shares for ${member.name}`}
+            value={entry.shares}
+            valueText={String(entry.shares)}
+            min={0}
+            max={MAX_SHARE_COUNT}
+            onChange={shares => onChange({ ...entry, shares })}
+          />
+        }
+      />
+    );
+  }
+  const isPercent = field === 'percent';
+  return (
+    <ListRow
+      {...row}
+      detail={
+        <View
+          style={{
+            width:
+              (isPercent ? PERCENT_FIELD_WIDTH : AMOUNT_FIELD_WIDTH) *
+              textScale,
+          }}
+        >
+          <TextField
+            label={`${isPercent ? 'Percentage' : 'Amount'} for ${member.name}`}
+            hidesLabel
+            placeholder="0"
+            inputMode="decimal"
+            selectTextOnFocus
+            style={styles.input}
+            value={entry[field]}
+            onChangeText={text => onChange({ ...entry, [field]: text })}
+            trailing={
+              <Text variant="chip" color="muted">
+                {isPercent ? '%' : currency}
+              </Text>
+            }
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { textAlign: 'right' } });

@@ -1,0 +1,51 @@
+import { createId } from '../domain/ids';
+import { buildEqualSplit } from '../domain/money/splits';
+import type {
+  Category,
+  ExpenseCreate,
+  SpaceMember,
+} from '../domain/money/types';
+
+export const SPACE_ID = createId();
+
+export function buildMember(fields: Partial<SpaceMember> = {}): SpaceMember {
+  return {
+    id: createId(),
+    space_id: SPACE_ID,
+    user_id: null,
+    name: 'Jonas',
+    is_active: true,
+    created_at: '2027-01-01T09:00:00Z',
+    ...fields,
+  };
+}
+
+export function buildCategory(fields: Partial<Category> = {}): Category {
+  return {
+    id: createId(),
+    space_id: SPACE_ID,
+    name: 'Dining',
+    icon: 'dining',
+    monthly_budget: null,
+    ...fields,
+  };
+}
+
+/** By default member "a" pays and shares equally with "b". */
+export function buildExpenseCreate(
+  amount: number,
+  fields: Partial<ExpenseCreate> = {},
+): ExpenseCreate {
+  return {
+    id: createId(),
+    space_id: SPACE_ID,
+    date: '2027-01-08',
+    note: 'Lunch',
+    amount,
+    currency: 'EUR',
+    rate: '1',
+    base_currency: 'EUR',
+    ...buildEqualSplit(amount, 'a', ['a', 'b']),
+    ...fields,
+  };
+}
