@@ -12,6 +12,9 @@ test('accessibility: Home and calendar', async ({
   await expect(app.getText(/Calls in \d min/)).toBeVisible();
   await inspectScreen('home');
 
+  await app.chooseOption('Run', 'checkbox');
+  await inspectScreen('home-habits');
+
   await app.pressButton('Open timeline');
   await inspectScreen('calendar-day');
 

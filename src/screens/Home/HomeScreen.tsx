@@ -8,6 +8,7 @@ import { PermissionBanner } from '../../components/notifications/PermissionBanne
 import { BudgetWarnings } from '../../components/money/BudgetWarnings';
 import { useNow } from '../../hooks/useNow';
 import { EscalatingReminders } from './components/EscalatingReminders';
+import { HabitsSection } from './components/HabitsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NextStepCard } from './components/NextStepCard';
 import { ProgressCards } from './components/ProgressCards';
@@ -27,6 +28,7 @@ export function HomeScreen() {
           <ProgressCards now={now} />
           <BudgetWarnings />
           <TodaySection now={now} />
+          <HabitsSection now={now} />
         </FirstSyncBoundary>
       </ScrollArea>
     </Screen>

@@ -123,7 +123,7 @@ export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
         <FieldError message={form.formState.errors.weekdays?.message} />
       </Card>
       <RemindMeCard
-        subtitle="Only on days you haven’t checked it off"
+        subtitle="Unless it’s already done"
         reminder={reminder}
         {...bindField('hasReminder')}
       >

@@ -9,8 +9,9 @@ import { TaskEditorScreen } from './TaskEditorScreen';
 
 export type PlanView = 'calendar' | 'tasks' | 'habits';
 
-/** `date` is the calendar's selected day; it defaults to today. */
-export type PlanParams = { view?: PlanView; date?: string } | undefined;
+/** `date` and `period` select what the calendar shows; the default is today's timeline. */
+export type PlanParams =
+  { view?: PlanView; date?: string; period?: 'day' | 'month' } | undefined;
 
 export type PlanRoutes = {
   EventEditor: { eventId: string; draft?: EventDraft };

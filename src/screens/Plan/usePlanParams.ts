@@ -17,10 +17,12 @@ export const VIEW_LABELS: Record<PlanView, string> = {
 /** Returns the Plan tab's parameters, without the invalid values that a deep link can contain. */
 export function usePlanParams() {
   const { setParams } = useNavigation<NavigationProp<TabRoutes, 'Plan'>>();
-  const { view, date } = useRoute<RouteProp<TabRoutes, 'Plan'>>().params ?? {};
+  const { view, date, period } =
+    useRoute<RouteProp<TabRoutes, 'Plan'>>().params ?? {};
   return {
     view: view && Object.hasOwn(VIEW_LABELS, view) ? view : 'calendar',
     date: date && isValidDate(date) ? date : undefined,
+    showsMonth: period === 'month',
     setParams,
   };
 }

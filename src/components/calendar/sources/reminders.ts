@@ -11,7 +11,7 @@ import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
 import { reminderSelectors } from '../../../redux/reminders';
 import type { Occurrence, Reminder } from '../../../services/api/types';
 import { describeReminderRepeat } from '../../../text/repeatRules';
-import { getStatusChipProps } from '../../reminders/OccurrenceChip';
+import { getStatusChipProps } from '../../reminders/occurrenceAppearance';
 import {
   selectQuery,
   type CalendarItem,

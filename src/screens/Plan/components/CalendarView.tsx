@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { FloatingButton, IconButton } from '../../../components';
 import { createId } from '../../../domain/ids';
 import {
@@ -22,9 +22,9 @@ export function CalendarView() {
   const navigation = useNavigation();
   const { clock } = useServices().platform;
   const today = useToday();
-  const { date: selectedDate = today, setParams } = usePlanParams();
-  const [showsMonth, setShowsMonth] = useState(false);
-  const SelectedView = showsMonth ? MonthView : DayView;
+  const { date: selectedDate = today, showsMonth, setParams } = usePlanParams();
+  const togglePeriod = () =>
+    setParams({ period: showsMonth ? 'day' : 'month' });
 
   // Today is stored as no date, so that the selection advances at midnight.
   const selectDate = (date: string) =>
@@ -43,6 +43,7 @@ export function CalendarView() {
         ? getNextFullHour(clock.now())
         : combineDateAndTime(selectedDate, MORNING_TIME),
     );
+  const selection = { selectedDate, today, onSelect: selectDate };
 
   return (
     <>
@@ -60,17 +61,16 @@ export function CalendarView() {
             <IconButton
               icon={showsMonth ? Rows3 : CalendarDays}
               label={showsMonth ? 'Show day' : 'Show month'}
-              onPress={() => setShowsMonth(!showsMonth)}
+              onPress={togglePeriod}
             />
           </>
         }
       />
-      <SelectedView
-        selectedDate={selectedDate}
-        today={today}
-        onSelect={selectDate}
-        onPressSlot={addEventAt}
-      />
+      {showsMonth ? (
+        <MonthView {...selection} onOpenTimeline={togglePeriod} />
+      ) : (
+        <DayView {...selection} onPressSlot={addEventAt} />
+      )}
       <FloatingButton label="New event" onPress={addEvent} />
     </>
   );

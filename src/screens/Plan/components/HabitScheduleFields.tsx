@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import {
   ChipButton,
-  ChipRow,
   ChoiceRow,
   Column,
   ListRow,
+  Row,
   Stepper,
   Text,
 } from '../../../components';
@@ -70,11 +70,11 @@ export function HabitScheduleFields({
       {renderModeRow('daily')}
       {renderModeRow('weekdays')}
       {selectedMode === 'weekdays' && (
-        <ChipRow>
+        <Row wraps gap={1}>
           {ALL_WEEKDAYS.map(weekday => (
             <ChipButton
               key={weekday}
-              label={formatWeekday(weekday, 'short')}
+              label={formatWeekday(weekday, 'narrow')}
               accessibilityLabel={formatWeekday(weekday, 'long')}
               isSelected={value.weekdays.includes(weekday)}
               onPress={() =>
@@ -85,7 +85,7 @@ export function HabitScheduleFields({
               }
             />
           ))}
-        </ChipRow>
+        </Row>
       )}
       {renderModeRow('weeklyTarget')}
       {value.times_per_week !== null && (

@@ -27,7 +27,6 @@ export function HabitSummaryCard({
       <Row wraps justify="space-around">
         <Statistic label="Current streak" value={formatCount(current, unit)} />
         <Statistic label="Best streak" value={formatCount(best, unit)} />
-        <Statistic label="Check-ins" value={String(habit.done_dates.length)} />
       </Row>
       {status ? (
         <Button

@@ -4,18 +4,22 @@ import { getItemKey } from '../../../components/calendar/calendarItem';
 import { CalendarItemRow } from '../../../components/calendar/CalendarItemRow';
 import { useCalendarDay } from '../../../components/calendar/useCalendarItems';
 import { getMonthRange } from '../../../domain/calendar/dateRanges';
+import { sortByNumber } from '../../../domain/collections';
 import { formatLongDate } from '../../../text/calendar';
 import { DayCell, type DateSelection } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { useDotTones } from './useDotTones';
 
-export function MonthView(selection: DateSelection) {
+export function MonthView({
+  onOpenTimeline,
+  ...selection
+}: DateSelection & { onOpenTimeline(): void }) {
   const { selectedDate, onSelect } = selection;
   const dotTones = useDotTones(getMonthRange(selectedDate));
   const { items, conflictingItems } = useCalendarDay(selectedDate);
   return (
     <RecordList
-      items={items}
+      items={sortByNumber(items, item => (item.isDone ? 1 : 0))}
       getKey={getItemKey}
       renderItem={item => (
         <RowCard>
@@ -43,7 +47,10 @@ export function MonthView(selection: DateSelection) {
           />
         )}
       />
-      <SectionHeader title={formatLongDate(selectedDate)} />
+      <SectionHeader
+        title={formatLongDate(selectedDate)}
+        action={{ label: 'Timeline', onPress: onOpenTimeline }}
+      />
     </RecordList>
   );
 }

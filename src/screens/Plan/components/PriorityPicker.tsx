@@ -23,7 +23,7 @@ export function PriorityPicker({ value, onChange }: PriorityPickerProps) {
       <Text variant="label" color="muted">
         Priority
       </Text>
-      <Row wraps gap={8} role="radiogroup" aria-label="Priority">
+      <Row wraps gap={6} role="radiogroup" aria-label="Priority">
         {PRIORITIES.map(priority => (
           <Touchable
             key={priority}
@@ -33,9 +33,9 @@ export function PriorityPicker({ value, onChange }: PriorityPickerProps) {
             onPress={() => onChange(priority)}
             style={[styles.option, priority === value && selectedStyle]}
           >
-            <Icon icon={Flag} size={16} color={PRIORITY_TONES[priority]} />
+            <Icon icon={Flag} size={14} color={PRIORITY_TONES[priority]} />
             <Text
-              variant="button"
+              variant="caption"
               color={priority === value ? PRIORITY_TONES[priority] : 'muted'}
             >
               {PRIORITY_NAMES[priority]}

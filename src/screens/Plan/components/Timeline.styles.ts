@@ -1,5 +1,5 @@
 import { MIN_BLOCK_MS } from '../../../domain/calendar/timelineLayout';
-import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '../../../theme';
+import { createStyles, RADII, TOUCH_TARGET } from '../../../theme';
 
 export const SLOT_HEIGHT = TOUCH_TARGET;
 const LABEL_OFFSET = 9;
@@ -10,8 +10,7 @@ export function getTimelineHeight(durationMs: number): number {
 }
 
 export const useStyles = createStyles(({ colors, tones }) => ({
-  scrollView: { marginHorizontal: -GUTTER },
-  content: { paddingHorizontal: GUTTER, paddingTop: LABEL_OFFSET },
+  content: { paddingTop: LABEL_OFFSET },
   hour: { height: 2 * SLOT_HEIGHT, top: -LABEL_OFFSET },
   slot: { height: SLOT_HEIGHT },
   fullHourSlot: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -50,7 +50,6 @@ export function Timeline({
     <ScrollView
       ref={scrollRef}
       onContentSizeChange={scrollToInitialTime}
-      style={styles.scrollView}
       {...useSyncedScrollProps()}
     >
       <Row align="flex-start" style={styles.content}>

@@ -1,0 +1,25 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import type { ChipProps } from '..';
+import type { Occurrence } from '../../services/api/types';
+import { describeLastSend } from '../../text/deliveries';
+
+export function getStatusChipProps(occurrence: Occurrence): ChipProps {
+  switch (occurrence.status) {
+    case 'scheduled':
+      return { label: 'Snoozed', tone: 'warning', icon: AlarmClock };
+    case 'sending':
+      return { label: 'Waiting', tone: 'warning' };
+    case 'acknowledged':
+      return { label: 'Confirmed', tone: 'green', icon: Check };
+    case 'exhausted':
+      return {
+        label: describeLastSend(occurrence) ? 'No answer' : 'Not sent',
+        tone: 'danger',
+      };
+    case 'missed':
+      return { label: 'Missed', tone: 'danger' };
+    case 'cancelled':
+      return { label: 'Skipped' };
+  }
+}
