@@ -21,3 +21,7 @@ class User(Record):
         ARRAY(create_enum_type(Channel)), default=lambda: [Channel.PUSH]
     )
     created_at: Mapped[datetime]
+
+    @property
+    def addresses(self) -> list[str]:
+        return [address for address in (self.email, self.phone) if address]

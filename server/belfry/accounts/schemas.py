@@ -3,7 +3,7 @@ from uuid import UUID
 
 from belfry.channels.schemas import ChannelList
 from belfry.channels.sender import Channel
-from belfry.schemas import CurrencyCode, Name, PartialSchema, ResponseSchema, TimeZoneName
+from belfry.schemas import CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
 
 
 class UserRecord(ResponseSchema):
@@ -22,3 +22,8 @@ class AccountUpdate(PartialSchema):
     base_currency: CurrencyCode
     time_zone: TimeZoneName
     default_channels: ChannelList
+
+
+class ChannelTestCreate(RequestSchema):
+    reminder_id: UUID
+    channel: Channel

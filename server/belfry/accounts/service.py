@@ -6,6 +6,7 @@ from belfry.channels.addresses import is_email_address
 from belfry.errors import ConflictError
 from belfry.expenses.base_currency import change_base_currency
 from belfry.records import apply_update
+from belfry.reminders.validation import validate_channels
 from belfry.runtime import Transaction
 from belfry.spaces.members import rename_user_members
 from belfry.spaces.service import create_personal_space
@@ -40,4 +41,6 @@ def update_account(transaction: Transaction, user: User, update: AccountUpdate) 
         change_base_currency(transaction, user, update.base_currency)
     if "name" in update.model_fields_set:
         rename_user_members(transaction.session, user.id, update.name)
+    if "default_channels" in update.model_fields_set:
+        validate_channels(transaction, user, set(update.default_channels) - set(user.default_channels))
     apply_update(user, update)

@@ -4,11 +4,13 @@ from datetime import timedelta
 from passlib.hash import pbkdf2_sha256
 from sqlalchemy.dialects.postgresql import insert
 
+from belfry.accounts.models import User
 from belfry.auth.models import OneTimeCode
+from belfry.auth.schemas import CodeSubmission
 from belfry.channels.addresses import get_default_channel
 from belfry.channels.sender import OutboundMessage
 from belfry.channels.sending import send_message
-from belfry.errors import ApiError
+from belfry.errors import ApiError, ForbiddenError
 from belfry.runtime import Runtime, Transaction
 from belfry.settings import Settings
 
@@ -58,6 +60,16 @@ def consume_code(transaction: Transaction, address: str, code: str, client_host:
 
     transaction.session.delete(stored_code)
     limiter.reset_limit("code_guesses_per_address", settings.code_guesses_per_address, address)
+
+
+def consume_account_code(
+    transaction: Transaction, user: User, submission: CodeSubmission, client_host: str
+) -> None:
+    """Reauthenticate `user` with a code that was sent to one of their own addresses."""
+    if submission.address not in user.addresses:
+        detail = f"address={submission.address} is not an address of this account"
+        raise ForbiddenError("foreign_address", detail, "address")
+    consume_code(transaction, submission.address, submission.code, client_host)
 
 
 def _append_secret_key(code: str, settings: Settings) -> str:

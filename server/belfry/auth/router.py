@@ -1,9 +1,20 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from belfry.auth import codes, service, sessions
-from belfry.auth.dependencies import CurrentDeviceSession
-from belfry.auth.schemas import CodeRequest, CodeRequestResponse, SignInRequest, SignInResponse
+from belfry.auth.dependencies import CurrentDeviceSession, CurrentUser
+from belfry.auth.models import DeviceSession
+from belfry.auth.schemas import (
+    CodeRequest,
+    CodeRequestResponse,
+    DeviceSessionList,
+    DeviceSessionRecord,
+    SignInRequest,
+    SignInResponse,
+)
 from belfry.dependencies import ClientHost, CurrentRuntime, RequestTransaction
+from belfry.records import get_owned_record
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -21,4 +32,21 @@ def sign_in(transaction: RequestTransaction, client_host: ClientHost, body: Sign
 
 @router.delete("/session", status_code=204)
 def sign_out(transaction: RequestTransaction, device_session: CurrentDeviceSession) -> None:
+    sessions.revoke_session(transaction, device_session)
+
+
+@router.get("/sessions")
+def list_sessions(transaction: RequestTransaction, device_session: CurrentDeviceSession) -> DeviceSessionList:
+    records = sessions.list_sessions(transaction, device_session.owner_id)
+    return DeviceSessionList(
+        current=DeviceSessionRecord.model_validate(device_session),
+        others=[
+            DeviceSessionRecord.model_validate(record) for record in records if record is not device_session
+        ],
+    )
+
+
+@router.delete("/sessions/{session_id}", status_code=204)
+def revoke_session(transaction: RequestTransaction, user: CurrentUser, session_id: UUID) -> None:
+    device_session = get_owned_record(transaction.session, DeviceSession, user.id, session_id)
     sessions.revoke_session(transaction, device_session)

@@ -1,11 +1,13 @@
 import re
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, StringConstraints
 
 from belfry.accounts.schemas import UserRecord
 from belfry.channels.addresses import Address, RegionCode
-from belfry.schemas import Name, RequestSchema
+from belfry.schemas import Name, RequestSchema, ResponseSchema
 
 
 def _remove_separators(code: str) -> str:
@@ -37,3 +39,15 @@ class SignInRequest(CodeSubmission):
 class SignInResponse(BaseModel):
     token: str
     user: UserRecord
+
+
+class DeviceSessionRecord(ResponseSchema):
+    id: UUID
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime
+
+
+class DeviceSessionList(BaseModel):
+    current: DeviceSessionRecord
+    others: list[DeviceSessionRecord]

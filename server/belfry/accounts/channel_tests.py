@@ -1,0 +1,23 @@
+from belfry.accounts.models import User
+from belfry.accounts.schemas import ChannelTestCreate
+from belfry.channels.sender import Channel
+from belfry.reminders.schemas import ReminderCreate
+from belfry.reminders.service import create_reminder
+from belfry.runtime import Transaction
+
+CHANNEL_TESTS_PER_ACCOUNT = "5 per 15 minutes"
+
+
+def create_test_reminder(transaction: Transaction, user: User, fields: ChannelTestCreate) -> None:
+    """A test is an ordinary reminder, so it meets the same gateways, quotas and opt-outs, and has a log."""
+    transaction.runtime.rate_limiter.enforce_limit("channel_tests", CHANNEL_TESTS_PER_ACCOUNT, str(user.id))
+    reminder = ReminderCreate(
+        id=fields.reminder_id,
+        title="Test reminder",
+        due_at=transaction.now,
+        time_zone=user.time_zone,
+        channels=[fields.channel],
+        # The user expects the call now, also outside calling hours.
+        is_urgent=fields.channel is Channel.VOICE,
+    )
+    create_reminder(transaction, user, reminder)

@@ -1,0 +1,66 @@
+"""Deletes an account's rows in one transaction.
+
+Foreign keys cascade to everything that the account owns. The clean-up jobs of `images` and `exports` then
+delete its files. A STOP reply from its phone number stays in force.
+"""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import any_, delete, func, or_, select, update
+from sqlalchemy.orm import Session
+
+from belfry.accounts.models import User
+from belfry.auth.models import OneTimeCode
+from belfry.auth.sessions import list_sessions, revoke_session
+from belfry.channels.models import ProcessedReply
+from belfry.delivery.models import Occurrence
+from belfry.invitations.models import Invitation
+from belfry.notes.models import Note, NoteCollaborator
+from belfry.notes.service import delete_note, remove_collaborator
+from belfry.reminders.models import Reminder
+from belfry.runtime import Transaction
+from belfry.spaces.members import anonymize_user_members
+
+
+def delete_account(transaction: Transaction, user: User) -> None:
+    session = transaction.session
+    _lock_scheduled_sends(session, user.id)
+    anonymize_user_members(transaction, user.id)
+    _remove_from_shared_notes(transaction, user.id)
+    _anonymize_accepted_invitations(session, user.id)
+    for device_session in list_sessions(transaction, user.id):
+        revoke_session(transaction, device_session)
+    session.flush()
+    session.execute(delete(OneTimeCode).where(OneTimeCode.address.in_(user.addresses)))
+    session.execute(delete(ProcessedReply).where(ProcessedReply.address.in_(user.addresses)))
+    session.execute(delete(User).where(User.id == user.id))
+
+
+def _lock_scheduled_sends(session: Session, user_id: UUID) -> None:
+    """Lock in the workers' order. The cascade's own order could deadlock with them."""
+    for model in (Reminder, Occurrence):
+        session.execute(select(model.id).filter_by(owner_id=user_id).order_by(model.id).with_for_update())
+
+
+def _remove_from_shared_notes(transaction: Transaction, user_id: UUID) -> None:
+    """A cascade would not reach the devices of the notes' other members."""
+    shared_note_ids = (
+        select(NoteCollaborator.note_id)
+        .join(Note)
+        .where(or_(Note.owner_id == user_id, NoteCollaborator.user_id == user_id))
+    )
+    query = select(Note).where(Note.id.in_(shared_note_ids)).order_by(Note.id).with_for_update(key_share=True)
+    for note in transaction.session.scalars(query).all():
+        if note.owner_id == user_id:
+            delete_note(transaction.session, note)
+        else:
+            remove_collaborator(transaction, user_id, note, user_id)
+
+
+def _anonymize_accepted_invitations(session: Session, user_id: UUID) -> None:
+    """Removing the id instead would make a single-use invitation valid again."""
+    session.execute(
+        update(Invitation)
+        .where(any_(Invitation.accepted_user_ids) == user_id)
+        .values(accepted_user_ids=func.array_replace(Invitation.accepted_user_ids, user_id, uuid4()))
+    )
