@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../src/platform';
+import { biometrics } from './biometrics';
 import { createDevClock } from './clock';
 import { credentialStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
@@ -19,6 +20,7 @@ export async function createPreviewPlatform(
   const clock = await createDevClock(apiUrl);
   return {
     apiUrl,
+    biometrics,
     clock,
     credentialStore,
     DateTimePicker,

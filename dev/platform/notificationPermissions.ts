@@ -2,15 +2,20 @@ import type {
   NotificationPermission,
   NotificationPermissions,
 } from '../../src/platform/notifications';
+import { CREDENTIALS_KEY } from './credentialStore';
 
-/** Set this key of `localStorage` to `denied` or `undetermined`; the default is `granted`. */
+/** Set this key of `localStorage` to `granted`, `denied` or `undetermined`. */
 const STATUS_KEY = 'notificationPermission';
 /** Set this key of `localStorage` to any value to try a revoked exact-alarm permission. */
 const ALARM_DENIAL_KEY = 'deniesExactAlarms';
+/** A test login skips the first run, in which the permission is granted. */
+const DEFAULT_STATUS = localStorage.getItem(CREDENTIALS_KEY)
+  ? 'granted'
+  : 'undetermined';
 
 export function getPermissionStatus(): NotificationPermission['status'] {
   return (localStorage.getItem(STATUS_KEY) ??
-    'granted') as NotificationPermission['status'];
+    DEFAULT_STATUS) as NotificationPermission['status'];
 }
 
 /** Behaves like a user who allows whatever the prompt or the settings page offers. */

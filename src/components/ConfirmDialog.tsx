@@ -1,8 +1,8 @@
-import { Modal, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { createStyles, GUTTER, RADII } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -25,13 +25,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <Card style={styles.dialog}>
           <Text role="heading" variant="section">

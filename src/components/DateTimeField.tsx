@@ -3,6 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useToday } from '../hooks/useNow';
 import { useServices } from '../hooks/useServices';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsContentHidden } from '../redux/lock';
 import { formatClockTime, formatRelativeDate } from '../text/dates';
 import { createStyles, RADII } from '../theme';
 import { Icon } from './Icon';
@@ -26,6 +28,8 @@ export function DateTimeField({
   const styles = useStyles();
   const { DateTimePicker } = useServices().platform;
   const picker = useDisclosure();
+  // Android's picker is a window of its own, which would show above the lock screen.
+  const isHidden = useAppSelector(selectIsContentHidden);
   const today = useToday();
   const valueText =
     mode === 'date' ? formatRelativeDate(value, today) : formatClockTime(value);
@@ -47,7 +51,7 @@ export function DateTimeField({
           {valueText}
         </Text>
       </Touchable>
-      {picker.isOpen && (
+      {picker.isOpen && !isHidden && (
         <DateTimePicker
           mode={mode}
           title={label}

@@ -1,6 +1,8 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsContentHidden } from '../redux/lock';
 import { UNDO_TIMEOUT_MS } from '../redux/writeQueue';
 import {
   createStyles,
@@ -22,8 +24,11 @@ interface ToastProps {
 }
 
 export function showToast(message: string, undo?: ToastProps['undo']): void {
-  Toast.show({ type: 'message', props: { message, undo } });
-  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'message',
+    props: { message, undo },
+    onShow: () => AccessibilityInfo.announceForAccessibility(message),
+  });
 }
 
 function ToastContent({ message, undo }: ToastProps) {
@@ -63,11 +68,12 @@ const CONFIG: ToastConfig = {
   success: () => null,
 };
 
-/** Positions toasts above the tab bar and beside the floating button. */
+/** Positions toasts above the tab bar and beside the floating button. A locked app shows none. */
 export function ToastHost() {
   const bottomOffset =
     Math.max(useSafeAreaInsets().bottom, TAB_BAR.inset) + TAB_BAR.height + GAP;
-  return (
+  const isHidden = useAppSelector(selectIsContentHidden);
+  return isHidden ? null : (
     <Toast
       config={CONFIG}
       position="bottom"

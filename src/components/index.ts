@@ -19,6 +19,7 @@ export * from './Illustration';
 export * from './Layout';
 export * from './ListRow';
 export * from './MissingRecordScreen';
+export * from './Modal';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RecordList';

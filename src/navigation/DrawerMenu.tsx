@@ -1,12 +1,13 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip, Column, IconTile, ListRow, Text } from '../components';
+import { Chip, IconTile, ListRow, Text, Touchable } from '../components';
 import { formatAddress } from '../domain/addresses';
 import { useAppSelector } from '../hooks/useStore';
 import { useUser } from '../hooks/useUser';
 import { selectUnreadCount } from '../redux/notifications';
 import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import type { StackRoutes } from './routes';
 import { DRAWER_ITEMS } from './screens';
 
 export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
@@ -14,9 +15,19 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
   const user = useUser();
   const insets = useSafeAreaInsets();
   const unreadCount = useAppSelector(selectUnreadCount);
+
+  function openScreen(screen: keyof StackRoutes): void {
+    navigation.closeDrawer();
+    navigation.navigate('Stack', { screen });
+  }
+
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-      <Column style={[styles.header, { paddingTop: insets.top + GUTTER }]}>
+      <Touchable
+        label={`Your account, ${user.name}`}
+        onPress={() => openScreen('Settings')}
+        style={[styles.header, { paddingTop: insets.top + GUTTER }]}
+      >
         <View aria-hidden style={styles.avatar}>
           <Text variant="title" color="onStrong">
             {[...(user.name ?? '')][0]?.toUpperCase()}
@@ -28,7 +39,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
             {formatAddress(user.email ?? user.phone ?? '')}
           </Text>
         </View>
-      </Column>
+      </Touchable>
       <View style={styles.items}>
         {DRAWER_ITEMS.map(({ title, icon, screen }) => (
           <ListRow
@@ -41,10 +52,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
                 trailing: <Chip tone="danger" label={String(unreadCount)} />,
               })}
             hasChevron
-            onPress={() => {
-              navigation.closeDrawer();
-              navigation.navigate('Stack', { screen });
-            }}
+            onPress={() => openScreen(screen)}
           />
         ))}
       </View>
@@ -54,6 +62,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
 
 const useStyles = createStyles(({ tones }) => ({
   header: {
+    gap: GAP,
     padding: GUTTER,
     borderBottomRightRadius: RADII.header,
     backgroundColor: tones.accent.tint,

@@ -11,6 +11,7 @@ import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
 import type { NoteRoutes } from '../screens/Notes/routes';
 import type { MoneyRoutes } from '../screens/Money/routes';
 import type { ReminderRoutes } from '../screens/Reminders/routes';
+import type { SettingsRoutes } from '../screens/Settings/routes';
 import type { TeamRoutes } from '../screens/Teams/routes';
 
 export type AuthRoutes = {
@@ -37,6 +38,7 @@ export type StackRoutes = {
   PlanRoutes &
   MoneyRoutes &
   ReminderRoutes &
+  SettingsRoutes &
   TeamRoutes &
   VerificationRoutes;
 

@@ -4,6 +4,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -24,6 +25,7 @@ import { MoneyScreen } from '../screens/Money/MoneyScreen';
 import { MONEY_SCREENS } from '../screens/Money/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
+import { SETTINGS_SCREENS } from '../screens/Settings/routes';
 import { TEAM_SCREENS } from '../screens/Teams/routes';
 import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
 
@@ -48,6 +50,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...PLAN_SCREENS,
   ...MONEY_SCREENS,
   ...REMINDER_SCREENS,
+  ...SETTINGS_SCREENS,
   ...TEAM_SCREENS,
   ...VERIFICATION_SCREENS,
 };
@@ -61,4 +64,5 @@ export const DRAWER_ITEMS: {
   { title: 'Business', icon: Store, screen: 'Business' },
   { title: 'Contacts', icon: BookUser, screen: 'Contacts' },
   { title: 'Notifications', icon: Bell, screen: 'Notifications' },
+  { title: 'Settings', icon: Settings, screen: 'Settings' },
 ];

@@ -5,12 +5,12 @@ import {
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { showToast } from '../components';
 import { useServices } from '../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { selectIsContentHidden } from '../redux/lock';
 import { linkOpened, linkReceived } from '../redux/pendingLink';
 import { linking, URL_PREFIX } from './linking';
 import { TAB_SCREENS } from './screens';
@@ -32,11 +32,10 @@ export function usePendingLink(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const path = useAppSelector(state => state.pendingLink);
-  // The lock can replace the navigator when the app resumes, so a link waits for that.
-  const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
+  const isHidden = useAppSelector(selectIsContentHidden);
 
   useEffect(() => {
-    if (path === null || !isActive) {
+    if (path === null || isHidden) {
       return;
     }
     dispatch(linkOpened());
@@ -57,7 +56,7 @@ export function usePendingLink(): void {
       // `navigate` would give an open editor another record's id.
       navigation.dispatch(StackActions.push(name, params));
     }
-  }, [path, isActive, dispatch, navigation]);
+  }, [path, isHidden, dispatch, navigation]);
 }
 
 function findRoute(path: string): ReturnType<typeof findFocusedRoute> {
@@ -68,13 +67,4 @@ function findRoute(path: string): ReturnType<typeof findFocusedRoute> {
     // The parser throws on malformed percent-encoding.
     return undefined;
   }
-}
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function isAppActive(): boolean {
-  return AppState.currentState === 'active';
 }

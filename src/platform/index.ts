@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { CredentialStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -16,6 +17,7 @@ import type { KeyValueStorage } from './storage';
 /** Every native capability that the app uses. The entry point supplies the implementations. */
 export interface PlatformServices {
   apiUrl: string;
+  biometrics: Biometrics;
   clock: Clock;
   credentialStore: CredentialStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;

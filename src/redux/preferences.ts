@@ -2,11 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AccentName } from '../theme/colors';
 import type { AppThunk } from './store';
 
+export type SetupStep = 'notifications' | 'biometrics';
+
 /** Settings of this device, which are not synced. */
 export interface Preferences {
   colorScheme: 'system' | 'light' | 'dark';
   accentName: AccentName;
   textScale: number;
+  hasSeenIntro: boolean;
+  /** The step that is open after a sign-in. */
+  setupStep: SetupStep | null;
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
   taskOrder: 'priority' | 'dueDate';
@@ -18,6 +23,8 @@ const initialState: Preferences = {
   colorScheme: 'system',
   accentName: 'green',
   textScale: 1,
+  hasSeenIntro: false,
+  setupStep: null,
   declinedTimeZone: null,
   taskOrder: 'priority',
 };

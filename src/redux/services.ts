@@ -1,9 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import type { PlatformServices } from '../platform';
 import { ApiClient } from '../services/api/ApiClient';
 import { AccountSync } from '../services/sync/AccountSync';
 import { connectionChanged } from '../services/sync/connectionSlice';
 import { configureLocale } from '../text/locale';
+import { applyAppState } from './lock';
 import { checkNotificationPermission } from './notificationPermission';
 import { NotificationSync } from './NotificationSync';
 import { loadPreferences } from './preferences';
@@ -23,13 +25,17 @@ export class Services implements ThunkServices {
     this.platform = platform;
     this.store = createStore(this);
     const { dispatch } = this.store;
-    // After a 401 the cache stays, so that its queued writes are sent when the same account signs in again.
-    this.api = new ApiClient(platform.apiUrl, platform.imageStore, () =>
-      dispatch(endSession({ deletesCache: false })),
+    // After a 401 the cache of an existing account stays, so that its queued writes are sent at its next sign-in.
+    this.api = new ApiClient(platform.apiUrl, platform.imageStore, errorCode =>
+      dispatch(endSession({ deletesCache: errorCode === 'account_deleted' })),
     );
     this.accountSync = new AccountSync(this.store, this.api, platform.storage);
     platform.network.addConnectivityListener(isOnline =>
       dispatch(connectionChanged({ isOnline })),
+    );
+    dispatch(applyAppState(AppState.currentState));
+    AppState.addEventListener('change', status =>
+      dispatch(applyAppState(status)),
     );
     this.ready = Promise.all([
       dispatch(loadPreferences()),

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Credentials } from '../platform/credentialStore';
 import { deleteUnqueuedImages } from './images';
+import { lockRestored } from './lock';
+import { updatePreferences } from './preferences';
 import type { AppThunk } from './store';
 
 interface SessionState {
@@ -26,6 +28,7 @@ const { userChanged } = sessionSlice.actions;
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform, api, accountSync }) => {
     const credentials = await platform.credentialStore.readCredentials();
+    dispatch(lockRestored(credentials?.lock));
     if (credentials) {
       api.token = credentials.token;
       await accountSync.start(credentials.userId);
@@ -39,6 +42,7 @@ export function startSession(
   credentials: Credentials,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform }) => {
+    await dispatch(updatePreferences({ setupStep: 'notifications' }));
     await platform.credentialStore.writeCredentials(credentials);
     await dispatch(restoreSession());
   };
@@ -52,7 +56,9 @@ export function endSession(options: {
     const { userId } = getState().session;
     api.token = null;
     dispatch(userChanged(null));
+    dispatch(lockRestored(undefined));
     await Promise.all([
+      dispatch(updatePreferences({ hasSeenIntro: true })),
       accountSync.stop(options),
       platform.credentialStore.deleteCredentials(),
     ]);
@@ -63,13 +69,25 @@ export function endSession(options: {
   };
 }
 
-/** Revokes the session if the server is reachable, and removes the account's data from the device. */
-export function signOut(): AppThunk<Promise<void>> {
+/** Revokes the session if the server is reachable, and by default removes the account's data from the device. */
+export function signOut(
+  options = { deletesCache: true },
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
     const revocation = Promise.allSettled([
       api.call('delete', '/auth/session', {}),
     ]);
-    await dispatch(endSession({ deletesCache: true }));
+    await dispatch(endSession(options));
     await revocation;
+  };
+}
+
+export function deleteAccount(
+  address: string,
+  code: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    await api.call('post', '/account/deletion', { body: { address, code } });
+    await dispatch(endSession({ deletesCache: true }));
   };
 }

@@ -10,6 +10,7 @@ import type { AccountSync } from '../services/sync/AccountSync';
 import { cacheSlice } from '../services/sync/cacheSlice';
 import { connectionSlice } from '../services/sync/connectionSlice';
 import { exchangeRatesSlice } from './exchangeRates';
+import { lockSlice } from './lock';
 import { notificationPermissionSlice } from './notificationPermission';
 import { pendingLinkSlice } from './pendingLink';
 import { preferencesSlice } from './preferences';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   cacheSlice,
   connectionSlice,
   exchangeRatesSlice,
+  lockSlice,
   notificationPermissionSlice,
   pendingLinkSlice,
   preferencesSlice,

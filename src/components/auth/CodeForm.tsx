@@ -12,10 +12,19 @@ const RESEND_DELAY_MS = 30_000;
 interface CodeFormProps {
   /** The address that a code has just been sent to. */
   address: string;
+  /** Replaces the address in the text. */
+  addressText?: string;
+  /** The label of an action that cannot be undone. The code is then submitted only by that button. */
+  destructiveLabel?: string;
   submitCode(code: string): Promise<unknown>;
 }
 
-export function CodeForm({ address, submitCode }: CodeFormProps) {
+export function CodeForm({
+  address,
+  addressText = formatAddress(address),
+  destructiveLabel,
+  submitCode,
+}: CodeFormProps) {
   const { api, platform } = useServices();
   const [code, setCode] = useState('');
   const [sentAt, setSentAt] = useState(() => platform.clock.now());
@@ -32,6 +41,7 @@ export function CodeForm({ address, submitCode }: CodeFormProps) {
     setCode(digits);
     submission.clearError();
     if (
+      !destructiveLabel &&
       digits.length === CODE_LENGTH &&
       digits !== code &&
       !submission.isRateLimited
@@ -43,7 +53,7 @@ export function CodeForm({ address, submitCode }: CodeFormProps) {
   return (
     <>
       <Text color="muted">
-        We sent it to {formatAddress(address)}. It works for 10 minutes.
+        We sent it to {addressText}. It works for 10 minutes.
       </Text>
       <TextField
         autoFocus
@@ -57,7 +67,8 @@ export function CodeForm({ address, submitCode }: CodeFormProps) {
         style={styles.code}
       />
       <Button
-        label="Continue"
+        variant={destructiveLabel ? 'danger' : 'primary'}
+        label={destructiveLabel ?? 'Continue'}
         disabled={code.length < CODE_LENGTH || submission.isRateLimited}
         isLoading={submission.isRunning}
         onPress={() => submission.run(code)}

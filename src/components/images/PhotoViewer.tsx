@@ -3,14 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { createStyles, GAP, GUTTER } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
+import { Modal } from '../Modal';
 import { Text } from '../Text';
 import { Photo } from './Photo';
 
@@ -38,13 +38,7 @@ export function PhotoViewer({
     imageIds.length > 1 ? `Photo ${index + 1} of ${imageIds.length}` : 'Photo';
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView
         style={[
           styles.screen,
@@ -77,7 +71,7 @@ export function PhotoViewer({
             <Gallery
               ref={galleryRef}
               data={imageIds}
-              initialIndex={initialIndex}
+              initialIndex={index}
               keyExtractor={id => id}
               renderItem={id => (
                 <View style={size}>

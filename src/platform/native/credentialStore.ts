@@ -6,11 +6,13 @@ const service = 'app.belfry.session';
 export const credentialStore: CredentialStore = {
   async readCredentials() {
     const entry = await Keychain.getGenericPassword({ service });
-    return entry ? { userId: entry.username, token: entry.password } : null;
+    return entry
+      ? { userId: entry.username, ...JSON.parse(entry.password) }
+      : null;
   },
-  async writeCredentials({ userId, token }) {
+  async writeCredentials({ userId, ...secrets }) {
     // A notification's buttons need the token while the phone is locked.
-    await Keychain.setGenericPassword(userId, token, {
+    await Keychain.setGenericPassword(userId, JSON.stringify(secrets), {
       service,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });

@@ -1,5 +1,6 @@
 import Config from 'react-native-config';
 import type { PlatformServices } from '..';
+import { biometrics } from './biometrics';
 import { credentialStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
@@ -19,6 +20,7 @@ if (!Config.API_URL) {
 
 export const nativePlatform: PlatformServices = {
   apiUrl: Config.API_URL,
+  biometrics,
   clock: { now: Date.now },
   credentialStore,
   DateTimePicker,

@@ -30,10 +30,8 @@ export function SignInScreen({
       title="Belfry"
       message="Reminders that keep trying until someone answers."
       headerExtra={channelIcons}
+      cardTitle="Sign in or create an account"
     >
-      <Text role="heading" variant="section">
-        Sign in or create an account
-      </Text>
       <AddressForm
         kind="any"
         onCodeSent={address => navigation.navigate('Code', { address })}

@@ -11,18 +11,22 @@ import {
 } from '../../components';
 import { AddressForm } from '../../components/auth/AddressForm';
 import { CodeForm } from '../../components/auth/CodeForm';
+import { formatAddress } from '../../domain/addresses';
 import { useServices } from '../../hooks/useServices';
+import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 
 const TEXTS = {
   phone: {
     title: 'Verify your phone',
+    replacementTitle: 'Change your phone',
     reason: 'Texts, WhatsApp and calls need your own number to be verified.',
     change: 'Use another number',
     success: 'Your phone number is verified.',
   },
   email: {
     title: 'Verify your e-mail',
+    replacementTitle: 'Change your e-mail',
     reason: 'E-mail reminders need your own address to be verified.',
     change: 'Use another address',
     success: 'Your e-mail address is verified.',
@@ -35,6 +39,7 @@ export function VerifyAddressScreen({
 }: ScreenProps<'VerifyAddress'>) {
   const { kind } = route.params;
   const { api, accountSync } = useServices();
+  const [previousAddress] = useState(useUser()[kind]);
   const [address, setAddress] = useState('');
 
   async function verifyAddress(code: string): Promise<void> {
@@ -46,13 +51,25 @@ export function VerifyAddressScreen({
 
   return (
     <Screen>
-      <PlainHeader title={TEXTS[kind].title} />
+      <PlainHeader
+        title={
+          previousAddress ? TEXTS[kind].replacementTitle : TEXTS[kind].title
+        }
+      />
       <ScrollArea isForm>
         <Banner
           tone="accent"
           icon={ShieldCheck}
-          title="It keeps spam out of Belfry"
-          message={TEXTS[kind].reason}
+          title={
+            previousAddress
+              ? `It replaces ${formatAddress(previousAddress)}`
+              : 'It keeps spam out of Belfry'
+          }
+          message={
+            previousAddress
+              ? 'You’ll sign in with the new one, and your reminders will go there.'
+              : TEXTS[kind].reason
+          }
         />
         <Card>
           {address ? (

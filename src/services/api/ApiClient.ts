@@ -18,12 +18,12 @@ export class ApiClient {
   token: string | null = null;
   private readonly http: AxiosInstance;
   private readonly imageStore: ImageStore;
-  private readonly onUnauthorized: () => void;
+  private readonly onUnauthorized: (errorCode: string) => void;
 
   constructor(
     baseUrl: string,
     imageStore: ImageStore,
-    onUnauthorized: () => void,
+    onUnauthorized: (errorCode: string) => void,
   ) {
     this.baseUrl = baseUrl;
     this.http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -69,13 +69,14 @@ export class ApiClient {
       if (!axios.isAxiosError(error)) {
         throw error;
       }
-      if (error.response?.status === 401 && token && token === this.token) {
-        this.onUnauthorized();
-      }
-      throw new ApiError(
+      const apiError = new ApiError(
         error.response?.status || null,
         error.response?.data || {},
       );
+      if (apiError.status === 401 && token && token === this.token) {
+        this.onUnauthorized(apiError.code);
+      }
+      throw apiError;
     }
   }
 

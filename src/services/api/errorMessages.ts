@@ -17,6 +17,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   event_too_long: 'An event can last up to a year.',
   expense_conflict: 'Someone changed the amount or split at the same time.',
   expired_code: 'That code has expired. Ask for a new one.',
+  foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
   invalid_email: 'That doesn’t look like an e-mail address.',

@@ -18,4 +18,8 @@ export const useStyles = createStyles(({ tones }) => ({
   },
   message: { maxWidth: 250 },
   card: { marginTop: -CARD_OVERLAP, padding: GUTTER, borderRadius: RADII.hero },
+  compactHeader: { paddingBottom: CARD_OVERLAP + 10 },
+  compactLogo: { padding: 8, borderRadius: 12 },
+  compactTitle: { flex: 1 },
+  compactCard: { paddingVertical: 16 },
 }));

@@ -5,33 +5,61 @@ import {
   Card,
   Column,
   Icon,
+  Row,
   Screen,
   ScrollArea,
   Text,
   type IconComponent,
 } from '../../../components';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useStyles } from './AuthLayout.styles';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 interface AuthLayoutProps {
   icon: IconComponent;
   title: string;
   message: string;
   headerExtra?: ReactNode;
+  cardTitle?: string;
   children: ReactNode;
 }
 
+/** The hero shrinks on a small phone and above the keyboard, so that the form stays in view. */
 export function AuthLayout({
   icon,
   title,
   message,
   headerExtra,
+  cardTitle,
   children,
 }: AuthLayoutProps) {
   const styles = useStyles();
-  const header = (
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const header = isCompact ? (
+    <Column
+      gap={8}
+      style={[
+        styles.header,
+        styles.compactHeader,
+        { paddingTop: insets.top + 8 },
+      ]}
+    >
+      <Row>
+        <View style={[styles.logo, styles.compactLogo]}>
+          <Icon icon={icon} color="onStrong" />
+        </View>
+        <Text role="heading" variant="section" style={styles.compactTitle}>
+          {title}
+        </Text>
+      </Row>
+      {!isKeyboardOpen && <Text color="muted">{message}</Text>}
+    </Column>
+  ) : (
     <Column
       align="center"
-      style={[styles.header, { paddingTop: useSafeAreaInsets().top + 36 }]}
+      style={[styles.header, { paddingTop: insets.top + 36 }]}
     >
       <LogoTile icon={icon} />
       <Text role="heading" variant="title" align="center">
@@ -46,7 +74,14 @@ export function AuthLayout({
   return (
     <Screen>
       <ScrollArea isForm header={header}>
-        <Card style={styles.card}>{children}</Card>
+        <Card style={[styles.card, isCompact && styles.compactCard]}>
+          {cardTitle && !isKeyboardOpen ? (
+            <Text role="heading" variant="section">
+              {cardTitle}
+            </Text>
+          ) : null}
+          {children}
+        </Card>
       </ScrollArea>
     </Screen>
   );

@@ -1,0 +1,17 @@
+import { Modal as NativeModal, type ModalProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsContentHidden } from '../redux/lock';
+
+/** Use this instead of React Native's modal, whose own window would show above the lock screen. */
+export function Modal(props: ModalProps) {
+  const isHidden = useAppSelector(selectIsContentHidden);
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  return isHidden ? null : (
+    <NativeModal
+      statusBarTranslucent
+      animationType={animationType}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useCallback, useEffect } from 'react';
+import { Button, Screen } from '../../components';
+import { useBiometricSensor, useEnableLock } from '../../hooks/useBiometrics';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useRequest } from '../../hooks/useRequest';
+import { useAppDispatch } from '../../hooks/useStore';
+import { LOCK_TIMEOUT_MINUTES } from '../../redux/lock';
+import { updatePreferences, type SetupStep } from '../../redux/preferences';
+import { LockScene, NotificationScene } from './components/SetupScenes';
+import { Slide, type SlideProps } from './components/Slide';
+import { StepDots } from './components/StepDots';
+import { LaunchScreen } from './LaunchScreen';
+
+const STEPS: SetupStep[] = ['notifications', 'biometrics'];
+
+/** What follows a sign-in. A step that this phone doesn't need, or can't do, is skipped. */
+export function DeviceSetupScreen({ step }: { step: SetupStep }) {
+  return step === 'notifications' ? <NotificationOffer /> : <BiometricOffer />;
+}
+
+function NotificationOffer() {
+  const { status, requestPermission } = useNotificationPermission();
+  return (
+    <Offer
+      step="notifications"
+      isSkipped={status !== 'undetermined'}
+      scene={<NotificationScene />}
+      title="Hear it here first"
+      message="Belfry starts with a notification. Answer it, and there’s no need for a text or a call."
+      acceptLabel="Allow notifications"
+      acceptOffer={() => requestPermission().then(() => true)}
+    />
+  );
+}
+
+function BiometricOffer() {
+  const sensor = useBiometricSensor();
+  const enableLock = useEnableLock();
+  if (sensor.status === undefined) {
+    return <LaunchScreen isWaitingForServer={false} />;
+  }
+  return (
+    <Offer
+      step="biometrics"
+      isSkipped={sensor.status !== 'available'}
+      scene={<LockScene icon={sensor.icon} />}
+      title="For your eyes only"
+      message={`Belfry can ask for ${sensor.name} when it opens, and after ${LOCK_TIMEOUT_MINUTES} minutes away.`}
+      acceptLabel={`Use ${sensor.name}`}
+      acceptOffer={enableLock}
+    />
+  );
+}
+
+interface OfferProps extends SlideProps {
+  step: SetupStep;
+  isSkipped: boolean;
+  acceptLabel: string;
+  /** Resolves to whether the step is finished. */
+  acceptOffer(): Promise<boolean>;
+}
+
+function Offer({
+  step,
+  isSkipped,
+  acceptLabel,
+  acceptOffer,
+  ...slide
+}: OfferProps) {
+  const dispatch = useAppDispatch();
+  const stepIndex = STEPS.indexOf(step);
+  const finishStep = useCallback(
+    () =>
+      dispatch(updatePreferences({ setupStep: STEPS[stepIndex + 1] ?? null })),
+    [dispatch, stepIndex],
+  );
+  const acceptance = useRequest(async () => {
+    if (await acceptOffer()) {
+      await finishStep();
+    }
+  });
+
+  useEffect(() => {
+    if (isSkipped) {
+      finishStep();
+    }
+  }, [isSkipped, finishStep]);
+
+  if (isSkipped) {
+    return <LaunchScreen isWaitingForServer={false} />;
+  }
+  return (
+    <Screen
+      footer={
+        <>
+          <StepDots index={stepIndex} count={STEPS.length} />
+          <Button label={acceptLabel} onPress={acceptance.run} />
+          <Button variant="text" label="Not now" onPress={finishStep} />
+        </>
+      }
+    >
+      <Slide {...slide} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsContentHidden } from '../../redux/lock';
+import { LaunchScreen } from './LaunchScreen';
+import { styles } from './LockGate.styles';
+import { LockScreen } from './LockScreen';
+
+/** Mounts `children` at the first unlock. A later lock only hides them, so an editor keeps its draft. */
+export function LockGate({ children }: { children: ReactNode }) {
+  const isLocked = useAppSelector(state => state.lock.isLocked);
+  const isHidden = useAppSelector(selectIsContentHidden);
+  const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
+  if (!isLocked && !hasUnlocked) {
+    setHasUnlocked(true);
+  }
+
+  // Neither typing nor Android's back button may reach the hidden screen.
+  useEffect(() => {
+    if (isLocked && hasUnlocked) {
+      Keyboard.dismiss();
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => true,
+      );
+      return () => subscription.remove();
+    }
+  }, [isLocked, hasUnlocked]);
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.content, isHidden && styles.hidden]}
+      >
+        {hasUnlocked && children}
+      </View>
+      {isHidden && (
+        <View style={StyleSheet.absoluteFill}>
+          {isLocked ? (
+            <LockScreen />
+          ) : (
+            <LaunchScreen isWaitingForServer={false} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

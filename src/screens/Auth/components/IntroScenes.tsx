@@ -1,0 +1,156 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
+import Flame from 'lucide-react-native/icons/flame';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Utensils from 'lucide-react-native/icons/utensils';
+import {
+  Avatar,
+  Card,
+  Chip,
+  Icon,
+  ProgressBar,
+  Row,
+  Text,
+  type IconComponent,
+} from '../../../components';
+import { CHANNEL_APPEARANCE } from '../../../components/reminders/channelAppearance';
+import { formatClockTime } from '../../../text/dates';
+import { SceneCard } from './SceneCard';
+import { useStyles } from './Scenes.styles';
+
+export function EscalationScene() {
+  return (
+    <>
+      <SceneCard
+        side="left"
+        {...CHANNEL_APPEARANCE.push}
+        title="Notification"
+        subtitle="No answer"
+        trailing={<Chip label={formatClockTime('09:00')} />}
+      />
+      <SceneCard
+        side="right"
+        {...CHANNEL_APPEARANCE.sms}
+        title="Text message"
+        subtitle="No reply"
+        trailing={<Chip label={formatClockTime('09:05')} />}
+      />
+      <SceneCard
+        side="left"
+        {...CHANNEL_APPEARANCE.voice}
+        title="Phone call"
+        subtitle="Answered"
+        trailing={<Chip label={formatClockTime('09:10')} />}
+      />
+      <Badge icon={Check} label="Tablets taken" />
+    </>
+  );
+}
+
+export function ReplyScene() {
+  const styles = useStyles();
+  return (
+    <>
+      <Card style={[styles.card, styles.incomingBubble]}>
+        <Text variant="label" color="blue">
+          Text to Dad
+        </Text>
+        <Text>Time for your morning tablets. Reply DONE to confirm.</Text>
+      </Card>
+      <Card style={[styles.card, styles.outgoingBubble]}>
+        <Text variant="section" color="onStrong">
+          DONE
+        </Text>
+      </Card>
+      <SceneCard
+        side="left"
+        icon={CircleCheck}
+        tone="accent"
+        title="Dad confirmed"
+        subtitle="Just now"
+      />
+    </>
+  );
+}
+
+export function DayScene() {
+  return (
+    <>
+      <SceneCard
+        side="right"
+        icon={ListChecks}
+        tone="orange"
+        title="Send invoices"
+        subtitle="Do this next"
+        trailing={<Chip tone="danger" icon={Flag} label="High" />}
+      />
+      <SceneCard
+        side="left"
+        icon={BookOpen}
+        tone="blue"
+        title="Read 20 pages"
+        subtitle="Every day"
+        trailing={<Chip tone="warning" icon={Flame} label="12" />}
+      />
+      <SceneCard
+        side="right"
+        icon={CalendarDays}
+        tone="purple"
+        title="Dentist"
+        subtitle={`Friday, ${formatClockTime('15:00')}`}
+      />
+      <Badge icon={Sparkles} label="“Dentist on Friday at 3”" />
+    </>
+  );
+}
+
+export function MoneyScene() {
+  return (
+    <>
+      <SceneCard
+        side="left"
+        icon={ShoppingBasket}
+        tone="green"
+        title="Weekly shop"
+        subtitle="Split three ways"
+      >
+        <Row justify="space-between">
+          {['You', 'Ana', 'Sam'].map(name => (
+            <Row key={name} gap={6}>
+              <Avatar name={name} size={32} />
+              <Text variant="caption">{name}</Text>
+            </Row>
+          ))}
+        </Row>
+      </SceneCard>
+      <SceneCard
+        side="right"
+        icon={Utensils}
+        tone="orange"
+        title="Dining"
+        subtitle="Monthly budget"
+        trailing={<Chip tone="warning" label="80%" />}
+      >
+        <ProgressBar label="Dining budget" tone="warning" fraction={0.8} />
+      </SceneCard>
+      <Badge icon={Check} label="All settled up" />
+    </>
+  );
+}
+
+function Badge({ icon, label }: { icon: IconComponent; label: string }) {
+  const styles = useStyles();
+  return (
+    <Row gap={8} style={[styles.card, styles.badge]}>
+      <Icon icon={icon} color="onStrong" />
+      <Text variant="button" color="onStrong">
+        {label}
+      </Text>
+    </Row>
+  );
+}

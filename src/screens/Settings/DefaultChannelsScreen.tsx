@@ -1,0 +1,72 @@
+import { array, object } from 'yup';
+import { Card, EditorScreen, FieldError, Text } from '../../components';
+import { ChannelListEditor } from '../../components/reminders/ChannelListEditor';
+import { findMissingAddressKind } from '../../domain/reminders/escalation';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useUser } from '../../hooks/useUser';
+import type { ScreenProps } from '../../navigation/routes';
+import { updateAccount } from '../../redux/account';
+import type { Channel } from '../../services/api/types';
+import { ChannelTestCard } from './components/ChannelTestCard';
+
+const channelsSchema = object({
+  channels: array().min(1, 'Choose at least one way to reach you.'),
+});
+
+export function DefaultChannelsScreen({
+  navigation,
+}: ScreenProps<'DefaultChannels'>) {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const { form, values, bindField } = useEditorForm(
+    { channels: user.default_channels },
+    channelsSchema,
+  );
+
+  /** Returns false, and opens the verification, if `channels` need an address that the user lacks. */
+  function requireAddresses(channels: Channel[]): boolean {
+    const kind = findMissingAddressKind(user, channels);
+    if (kind) {
+      navigation.navigate('VerifyAddress', { kind });
+    }
+    return kind === null;
+  }
+
+  function saveChannels({ channels }: typeof values): boolean {
+    if (!requireAddresses(channels)) {
+      return false;
+    }
+    dispatch(updateAccount(user, { default_channels: channels }));
+    return true;
+  }
+
+  return (
+    <EditorScreen
+      title="Default channels"
+      saveLabel="Save channels"
+      form={form}
+      onSave={saveChannels}
+    >
+      <Card>
+        <Text variant="label" color="muted">
+          New reminders start with
+        </Text>
+        <ChannelListEditor
+          {...bindField('channels')}
+          allowsPush
+          describeStep={(_channel, stepIndex) =>
+            stepIndex === 0 ? 'First' : 'If there is no answer'
+          }
+        />
+        <FieldError message={form.formState.errors.channels?.message} />
+      </Card>
+      {values.channels.length > 0 && (
+        <ChannelTestCard
+          channels={values.channels}
+          requireAddresses={requireAddresses}
+        />
+      )}
+    </EditorScreen>
+  );
+}

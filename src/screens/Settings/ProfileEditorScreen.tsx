@@ -1,0 +1,48 @@
+import { object } from 'yup';
+import {
+  Avatar,
+  Card,
+  Column,
+  EditorScreen,
+  FormTextField,
+} from '../../components';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useUser } from '../../hooks/useUser';
+import { updateAccount } from '../../redux/account';
+import { nameSchema } from '../../text/fieldSchemas';
+
+const profileSchema = object({ name: nameSchema });
+
+export function ProfileEditorScreen() {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const { form, values } = useEditorForm(
+    { name: user.name ?? '' },
+    profileSchema,
+  );
+  return (
+    <EditorScreen
+      title="Your profile"
+      saveLabel="Save profile"
+      form={form}
+      onSave={profile => {
+        dispatch(updateAccount(user, profile));
+      }}
+    >
+      <Card>
+        <Column align="center">
+          <Avatar name={values.name.trim()} size={72} />
+        </Column>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Your name"
+          hint="It appears in the reminders you send, and in shared spaces and notes."
+          autoCapitalize="words"
+          autoComplete="given-name"
+        />
+      </Card>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ScreenTable } from '../../navigation/routes';
+import { AppearanceScreen } from './AppearanceScreen';
+import { DefaultChannelsScreen } from './DefaultChannelsScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { DevicesScreen } from './DevicesScreen';
+import { ProfileEditorScreen } from './ProfileEditorScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+  Appearance: undefined;
+  DefaultChannels: undefined;
+  DeleteAccount: undefined;
+  Devices: undefined;
+  ProfileEditor: undefined;
+};
+
+export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
+  Settings: { component: SettingsScreen, path: 'settings' },
+  Appearance: { component: AppearanceScreen, path: 'settings/appearance' },
+  DefaultChannels: {
+    component: DefaultChannelsScreen,
+    path: 'settings/channels',
+    isEditor: true,
+  },
+  DeleteAccount: {
+    component: DeleteAccountScreen,
+    path: 'settings/delete-account',
+  },
+  Devices: { component: DevicesScreen, path: 'settings/devices' },
+  ProfileEditor: {
+    component: ProfileEditorScreen,
+    path: 'settings/profile',
+    isEditor: true,
+  },
+};
