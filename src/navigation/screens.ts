@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
@@ -12,8 +13,10 @@ import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
 import { ATTENDANCE_SCREENS } from '../screens/Attendance/routes';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
+import { BILL_SCREENS } from '../screens/Bills/routes';
 import { BUSINESS_SCREENS } from '../screens/Business/routes';
 import { CONTACT_SCREENS } from '../screens/Contacts/routes';
+import { EXPORT_SCREENS } from '../screens/Export/routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '../screens/Invitations/routes';
 import { NOTIFICATION_SCREENS } from '../screens/Notifications/routes';
@@ -26,6 +29,7 @@ import { MONEY_SCREENS } from '../screens/Money/routes';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '../screens/Reminders/routes';
 import { SETTINGS_SCREENS } from '../screens/Settings/routes';
+import { SPACE_SCREENS } from '../screens/Spaces/routes';
 import { TEAM_SCREENS } from '../screens/Teams/routes';
 import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
 
@@ -42,15 +46,18 @@ export const TAB_SCREENS: Record<
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...ATTENDANCE_SCREENS,
+  ...BILL_SCREENS,
   ...BUSINESS_SCREENS,
   ...CONTACT_SCREENS,
-  ...NOTE_SCREENS,
+  ...EXPORT_SCREENS,
   ...INVITATION_SCREENS,
+  ...MONEY_SCREENS,
+  ...NOTE_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...PLAN_SCREENS,
-  ...MONEY_SCREENS,
   ...REMINDER_SCREENS,
   ...SETTINGS_SCREENS,
+  ...SPACE_SCREENS,
   ...TEAM_SCREENS,
   ...VERIFICATION_SCREENS,
 };
@@ -60,6 +67,7 @@ export const DRAWER_ITEMS: {
   icon: IconComponent;
   screen: keyof StackRoutes;
 }[] = [
+  { title: 'Shared spaces', icon: HandCoins, screen: 'Spaces' },
   { title: 'Teams', icon: UsersRound, screen: 'Teams' },
   { title: 'Business', icon: Store, screen: 'Business' },
   { title: 'Contacts', icon: BookUser, screen: 'Contacts' },

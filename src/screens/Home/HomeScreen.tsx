@@ -4,6 +4,7 @@ import {
   ScrollArea,
   SyncBanner,
 } from '../../components';
+import { OverdueBills } from '../../components/bills/OverdueBills';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { BudgetWarnings } from '../../components/money/BudgetWarnings';
 import { useNow } from '../../hooks/useNow';
@@ -26,6 +27,7 @@ export function HomeScreen() {
           <EscalatingReminders now={now} />
           <NextStepCard now={now} />
           <ProgressCards now={now} />
+          <OverdueBills />
           <BudgetWarnings />
           <TodaySection now={now} />
           <HabitsSection now={now} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import {
@@ -10,6 +11,7 @@ import {
   Screen,
   TintedHeader,
 } from '../../components';
+import { UpcomingBills } from '../../components/bills/UpcomingBills';
 import { SpaceWarnings } from '../../components/money/BudgetWarnings';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
 import { createId } from '../../domain/ids';
@@ -108,6 +110,13 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
                     navigation.navigate('ExpenseSearch', { spaceId: space.id })
                   }
                 />
+                <IconButton
+                  icon={Share}
+                  label="Export"
+                  onPress={() =>
+                    navigation.navigate('Export', { spaceId: space.id, month })
+                  }
+                />
               </>
             }
           >
@@ -132,6 +141,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         <SpaceWarnings space={space} month={month} />
         <BudgetSection view={view} />
         <SharedSection view={view} />
+        <UpcomingBills space={space} />
         <TrendSection
           view={view}
           onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
@@ -17,6 +18,7 @@ export function SharedSection({
 }: {
   view: DashboardView;
 }) {
+  const navigation = useNavigation();
   const sharedSpaces = useAppSelector(selectSharedSpaces);
   const ownShareText = useAppSelector(state =>
     [...selectOwnSharedTotals(state, month)]
@@ -25,13 +27,19 @@ export function SharedSection({
   );
   const isPersonal = space.kind === 'personal';
 
-  if (sharedSpaces.length === 0) {
-    return null;
-  }
   return (
     <>
       <SectionHeader title="Shared" />
       <RowCard>
+        {sharedSpaces.length === 0 && (
+          <ListRow
+            title="Split costs with others"
+            subtitle="For a home, a couple or a trip"
+            leading={<IconTile icon={Users} tone="purple" />}
+            hasChevron
+            onPress={() => navigation.navigate('Spaces')}
+          />
+        )}
         {(isPersonal ? sharedSpaces : [space]).map(sharedSpace => (
           <BalanceRow key={sharedSpace.id} space={sharedSpace} />
         ))}
@@ -50,12 +58,15 @@ export function SharedSection({
 }
 
 function BalanceRow({ space }: { space: Space }) {
+  const navigation = useNavigation();
   const balance = useAppSelector(state => selectOwnBalance(state, space.id));
   return (
     <ListRow
       title={space.name}
       subtitle={describeBalance(balance, space.currency)}
       leading={<IconTile icon={Users} tone="purple" />}
+      hasChevron
+      onPress={() => navigation.navigate('SpaceDetail', { spaceId: space.id })}
     />
   );
 }

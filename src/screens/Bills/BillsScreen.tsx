@@ -1,0 +1,106 @@
+import Receipt from 'lucide-react-native/icons/receipt';
+import {
+  FloatingButton,
+  insertSectionTitles,
+  RecordList,
+  RowCard,
+  Screen,
+  TintedHeader,
+} from '../../components';
+import { BillRow } from '../../components/bills/BillRow';
+import type { Bill, DueBill } from '../../domain/bills';
+import { groupBy } from '../../domain/collections';
+import { createId } from '../../domain/ids';
+import { sumAmounts } from '../../domain/money/amounts';
+import { addDays } from '../../domain/time';
+import { useToday } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { billSelectors, selectDueBills } from '../../redux/bills';
+import { formatMoney } from '../../text/money';
+import { PaymentSheet } from './components/PaymentSheet';
+
+const SOON_DAY_COUNT = 7;
+
+function getSectionTitle(dueDate: string | undefined, today: string): string {
+  if (!dueDate) {
+    return 'Done';
+  }
+  if (dueDate < today) {
+    return 'Overdue';
+  }
+  return dueDate <= addDays(today, SOON_DAY_COUNT) ? 'Due soon' : 'Later';
+}
+
+function describeAmountDueSoon(dueBills: DueBill[], today: string): string {
+  const bills = dueBills
+    .filter(({ dueDate }) => dueDate <= addDays(today, SOON_DAY_COUNT))
+    .map(({ bill }) => bill);
+  const totals = [...groupBy(bills, bill => bill.currency)].map(
+    ([currency, group]) =>
+      formatMoney(sumAmounts(group.map(bill => bill.amount)), currency),
+  );
+  return `${totals.join(' + ') || 'Nothing'} to pay in the next ${SOON_DAY_COUNT} days`;
+}
+
+export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
+  const today = useToday();
+  const dueBills = useAppSelector(selectDueBills);
+  const unpaidBills = new Set(dueBills.map(({ bill }) => bill));
+  const paidItems = useAppSelector(billSelectors.selectAll)
+    .filter(bill => !unpaidBills.has(bill))
+    .map(bill => ({ bill }));
+  const items: { bill: Bill; dueDate?: string }[] = [...dueBills, ...paidItems];
+  const selectedBill = dueBills.find(
+    ({ bill }) => bill.id === route.params?.billId,
+  );
+  const selectBill = (billId?: string) => navigation.setParams({ billId });
+  const openEditor = (billId: string) =>
+    navigation.navigate('BillEditor', { billId });
+  const addBill = () => openEditor(createId());
+
+  return (
+    <Screen>
+      <RecordList
+        header={
+          <TintedHeader
+            hasBackButton
+            title="Bills"
+            subtitle={describeAmountDueSoon(dueBills, today)}
+          />
+        }
+        items={insertSectionTitles(items, item =>
+          getSectionTitle(item.dueDate, today),
+        )}
+        getKey={item => item.bill.id}
+        renderItem={({ bill, dueDate }) => (
+          <RowCard>
+            <BillRow
+              bill={bill}
+              dueDate={dueDate}
+              today={today}
+              onPress={() =>
+                dueDate ? selectBill(bill.id) : openEditor(bill.id)
+              }
+            />
+          </RowCard>
+        )}
+        emptyState={{
+          icon: Receipt,
+          title: 'No bills yet',
+          message:
+            'Add rent, energy or a subscription, and get reminded before it’s due.',
+          action: { label: 'Add a bill', onPress: addBill },
+        }}
+      />
+      <FloatingButton label="New bill" onPress={addBill} />
+      {selectedBill && (
+        <PaymentSheet
+          dueBill={selectedBill}
+          onEdit={() => openEditor(selectedBill.bill.id)}
+          onClose={() => selectBill()}
+        />
+      )}
+    </Screen>
+  );
+}

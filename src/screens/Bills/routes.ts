@@ -1,0 +1,20 @@
+import type { Bill } from '../../domain/bills';
+import type { ScreenTable } from '../../navigation/routes';
+import { BillEditorScreen } from './BillEditorScreen';
+import { BillsScreen } from './BillsScreen';
+
+export type BillRoutes = {
+  /** `billId` opens that bill's payment sheet. */
+  Bills: { billId?: string } | undefined;
+  /** Creates the bill with this id, prefilled from `draft`, if it does not exist. */
+  BillEditor: { billId: string; draft?: Partial<Bill> };
+};
+
+export const BILL_SCREENS: ScreenTable<BillRoutes> = {
+  Bills: { component: BillsScreen, path: 'bills' },
+  BillEditor: {
+    component: BillEditorScreen,
+    path: 'bills/:billId',
+    isEditor: true,
+  },
+};

@@ -1,0 +1,123 @@
+import { object, string } from 'yup';
+import {
+  Card,
+  CurrencyRow,
+  EditorScreen,
+  FormTextField,
+  RowCard,
+  Text,
+} from '../../components';
+import { createId } from '../../domain/ids';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useUser } from '../../hooks/useUser';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  createMember,
+  createSpace,
+  renameSpace,
+  spaceSelectors,
+} from '../../redux/spaces';
+import { nameSchema } from '../../text/fieldSchemas';
+import { getMemberNameError } from './memberNameError';
+
+function splitNames(text: string): string[] {
+  return text
+    .split(/[,;\n]|\s(?:and|&)\s/)
+    .map(name => name.trim())
+    .filter(Boolean);
+}
+
+const spaceSchema = object({
+  name: nameSchema,
+  memberNames: string().test((text = '', context) => {
+    const message = splitNames(text)
+      .map((name, index, names) =>
+        getMemberNameError(name, names.slice(0, index)),
+      )
+      .find(Boolean);
+    return !message || context.createError({ message });
+  }),
+});
+
+export function SpaceEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'SpaceEditor'>) {
+  const { spaceId } = route.params;
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const space = useAppSelector(state =>
+    spaceSelectors.selectById(state, spaceId),
+  );
+  const defaultValues = {
+    name: space?.name ?? '',
+    memberNames: '',
+    currency: user.base_currency,
+  };
+  const { form, bindField } = useEditorForm(defaultValues, spaceSchema);
+
+  function saveSpace({
+    name,
+    memberNames,
+    currency,
+  }: typeof defaultValues): void {
+    if (space) {
+      if (name !== space.name) {
+        dispatch(renameSpace(spaceId, name));
+      }
+      return;
+    }
+    dispatch(
+      createSpace(user, { id: spaceId, name, currency, member_id: createId() }),
+    );
+    for (const memberName of splitNames(memberNames)) {
+      dispatch(
+        createMember({ id: createId(), space_id: spaceId, name: memberName }),
+      );
+    }
+    // The editor closes when this function returns, and the new space must open after that.
+    setTimeout(() => navigation.navigate('SpaceDetail', { spaceId }), 0);
+  }
+
+  return (
+    <EditorScreen
+      title={space ? 'Rename space' : 'New space'}
+      saveLabel={space ? 'Save name' : 'Create space'}
+      form={form}
+      onSave={saveSpace}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          placeholder="Our flat, Lisbon trip…"
+          autoFocus
+        />
+        {!space && (
+          <FormTextField
+            control={form.control}
+            name="memberNames"
+            label="Who else is in it?"
+            placeholder="Names, with commas between"
+            hint="They don’t need Belfry. You can invite them afterwards."
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
+      </Card>
+      {!space && (
+        <>
+          <RowCard>
+            <CurrencyRow {...bindField('currency')} />
+          </RowCard>
+          <Text variant="caption" color="muted">
+            Balances are kept in this currency, and it can’t be changed later.
+            Each expense can still be in any currency.
+          </Text>
+        </>
+      )}
+    </EditorScreen>
+  );
+}

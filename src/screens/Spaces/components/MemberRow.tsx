@@ -1,0 +1,49 @@
+import { Avatar, RowCard, SyncedRow } from '../../../components';
+import type { Space, SpaceMember } from '../../../domain/money/types';
+import { useAppSelector } from '../../../hooks/useStore';
+import { useUser } from '../../../hooks/useUser';
+import { selectBalances } from '../../../redux/spending';
+import { formatMoney } from '../../../text/money';
+import { getBalanceColor } from '../balanceColor';
+
+interface MemberRowProps {
+  member: SpaceMember;
+  space: Space;
+  onOpenMenu(memberId: string): void;
+}
+
+function describeMembership(member: SpaceMember): string {
+  if (!member.is_active) {
+    return 'No longer here';
+  }
+  return member.user_id ? 'On Belfry' : 'Not on Belfry yet';
+}
+
+function describeMemberBalance(balance: number, currency: string): string {
+  if (balance === 0) {
+    return 'settled up';
+  }
+  return `${balance > 0 ? 'gets' : 'owes'} ${formatMoney(Math.abs(balance), currency)}`;
+}
+
+export function MemberRow({ member, space, onOpenMenu }: MemberRowProps) {
+  const isUser = member.user_id === useUser().id;
+  const balance = useAppSelector(
+    state => selectBalances(state, space.id).get(member.id) ?? 0,
+  );
+  // A former member with an account can only come back by an invitation.
+  const hasMenu = !isUser && (member.is_active || !member.user_id);
+  return (
+    <RowCard>
+      <SyncedRow
+        recordId={member.id}
+        title={member.name}
+        subtitle={isUser ? 'You' : describeMembership(member)}
+        value={describeMemberBalance(balance, space.currency)}
+        valueColor={getBalanceColor(balance)}
+        leading={<Avatar name={member.name} />}
+        onPress={hasMenu ? () => onOpenMenu(member.id) : undefined}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { memo } from 'react';
+import { IconTile, RowCard, SyncedRow } from '../../../components';
+import type { Settlement, Space } from '../../../domain/money/types';
+import { formatMoney } from '../../../text/money';
+import { useMembers } from '../useMembers';
+
+export const SettlementRow = memo(function SettlementRow({
+  settlement,
+  space,
+}: {
+  settlement: Settlement;
+  space: Space;
+}) {
+  const navigation = useNavigation();
+  const { names } = useMembers(space.id);
+  return (
+    <RowCard>
+      <SyncedRow
+        recordId={settlement.id}
+        title={`${names.getSubject(settlement.from_member_id)} paid ${names.getObject(settlement.to_member_id)}`}
+        subtitle="Repayment"
+        value={formatMoney(settlement.amount, space.currency)}
+        valueColor="green"
+        leading={<IconTile icon={HandCoins} tone="green" />}
+        onPress={() =>
+          navigation.navigate('SettlementEditor', {
+            settlementId: settlement.id,
+            spaceId: space.id,
+          })
+        }
+      />
+    </RowCard>
+  );
+});

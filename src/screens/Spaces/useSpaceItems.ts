@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { insertSectionTitles } from '../../components';
+import { sortByNumber } from '../../domain/collections';
+import type { SpaceActivity, SpaceMember } from '../../domain/money/types';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  selectLedgerMonths,
+  selectMonthLedger,
+  selectSpaceActivities,
+  type LedgerEntry,
+} from '../../redux/spaceLedger';
+import { selectSpaceMembers } from '../../redux/spaces';
+import type { RootState } from '../../redux/store';
+import { formatRelativeDate } from '../../text/dates';
+
+export const TAB_LABELS = {
+  expenses: 'Expenses',
+  people: 'People',
+  activity: 'Activity',
+};
+
+const MONTHS_PER_PAGE = 3;
+const EARLIER_MONTHS_ITEM = { id: 'earlier-months' } as const;
+
+export type SpaceTab = keyof typeof TAB_LABELS;
+export type SpaceItem =
+  LedgerEntry | SpaceMember | SpaceActivity | typeof EARLIER_MONTHS_ITEM;
+
+interface SpaceItems {
+  /** A string is a section title. */
+  items: (SpaceItem | string)[];
+  showEarlierMonths(): void;
+}
+
+const insertDateTitles = weakMapMemoize(
+  (entries: LedgerEntry[], today: string) =>
+    insertSectionTitles(
+      entries,
+      entry => entry.date,
+      date => formatRelativeDate(date, today),
+    ),
+);
+
+export function useSpaceItems(
+  spaceId: string,
+  tab: SpaceTab,
+  today: string,
+): SpaceItems {
+  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
+
+  function selectItems(state: RootState): SpaceItems['items'] {
+    if (tab === 'activity') {
+      return selectSpaceActivities(state, spaceId);
+    }
+    if (tab === 'people') {
+      return sortByNumber(selectSpaceMembers(state, spaceId), member =>
+        member.is_active ? 0 : 1,
+      );
+    }
+    const months = selectLedgerMonths(state, spaceId);
+    const entries = months
+      .slice(0, monthCount)
+      .flatMap(month =>
+        insertDateTitles(selectMonthLedger(state, spaceId, month), today),
+      );
+    return months.length > monthCount
+      ? [...entries, EARLIER_MONTHS_ITEM]
+      : entries;
+  }
+
+  return {
+    items: useAppSelector(selectItems, shallowEqual),
+    showEarlierMonths: () => setMonthCount(monthCount + MONTHS_PER_PAGE),
+  };
+}
