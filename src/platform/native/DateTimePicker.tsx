@@ -1,6 +1,8 @@
-import SystemPicker from '@react-native-community/datetimepicker';
+import SystemPicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Sheet } from '../../components';
 import { useTheme } from '../../theme';
@@ -24,11 +26,11 @@ export function DateTimePicker({
 
   if (Platform.OS === 'android') {
     return (
-      <SystemPicker
+      <AndroidDialog
         mode={mode}
-        value={date}
-        onValueChange={(_event, selectedDate) => selectDate(selectedDate)}
-        onDismiss={onClose}
+        date={date}
+        onSelect={selectDate}
+        onClose={onClose}
       />
     );
   }
@@ -46,6 +48,32 @@ export function DateTimePicker({
       <Button label="Done" onPress={() => selectDate(date)} />
     </Sheet>
   );
+}
+
+/** The library's component resets its open dialog whenever a render passes new callbacks. */
+function AndroidDialog({
+  mode,
+  date,
+  onSelect,
+  onClose,
+}: Pick<DateTimePickerProps, 'mode' | 'onClose'> & {
+  date: Date;
+  onSelect(date: Date): void;
+}) {
+  const handleSelect = useEffectEvent(onSelect);
+  const handleClose = useEffectEvent(onClose);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: date,
+      onValueChange: (_event, selectedDate) => handleSelect(selectedDate),
+      onDismiss: () => handleClose(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode, date]);
+  return null;
 }
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
