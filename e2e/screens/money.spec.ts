@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
-import { createFlat } from '../support/spaces';
+import { createFlat, loadSpace } from '../support/spaces';
 
 function scrollToText(app: AppDriver, text: string): Promise<void> {
   return app.getText(text).evaluate(element => element.scrollIntoView());
@@ -31,10 +31,17 @@ test('accessibility: money dashboard', async ({
 
   await app.pressButton('Space');
   await app.chooseOption('Flat 4B');
+  await app.pressButton('Currency');
+  await app.chooseOption('JPY');
   await inspectScreen('money-shared');
 
   await app.pressButton('Search expenses');
   await inspectScreen('money-search');
+  await app.pressButton('Back');
+
+  await app.selectTab('Home');
+  await scrollToText(app, 'Dining is at 82% of its budget');
+  await inspectScreen('home-budget-warnings');
 });
 
 test('accessibility: budgets', async ({ app, server, inspectScreen }) => {
@@ -47,6 +54,27 @@ test('accessibility: budgets', async ({ app, server, inspectScreen }) => {
 
   await app.pressButton('Dining');
   await inspectScreen('category-editor');
+});
+
+test('accessibility: base currency without a daily rate', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  await (await loadSpace(account)).createExpense('Shoes', 8000);
+  await app.signIn(account, '/settings');
+  await app.pressButton('Base currency');
+  await app.chooseOption('AED');
+  await app.pressButton('Convert to AED');
+  await app.getField('1 EUR in AED').fill('4');
+  await inspectScreen('base-currency');
+
+  await app.pressButton('Convert to AED');
+  await expect(app.getButton('Base currency, AED')).toBeVisible();
+  await app.pressButton('Back');
+  await app.selectTab('Money');
+  await expect(app.getText('AED 320.00 in January')).toBeVisible();
 });
 
 test('accessibility: expense editor', async ({
@@ -67,6 +95,24 @@ test('accessibility: expense editor', async ({
   await app.chooseOption('AED');
   await app.pressButton('Save expense');
   await inspectScreen('expense-editor-errors');
+
+  await app.getField('Amount').fill('1.659,84');
+  await app.getField('1 AED in EUR').fill('0.25');
+  await app.pressButton('Add receipt');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Choose from photos');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'receipt.png',
+    mimeType: 'image/png',
+    buffer: await app.page.screenshot(),
+  });
+  await expect(app.getButton('Open photo 1')).toBeVisible();
+  await app.pressButton('Save expense');
+  await app.pressButton(/^Travel, AED/);
+  await expect(app.getButton('Open photo 1')).toBeVisible();
+  await inspectScreen('expense-editor-receipt');
 });
 
 test('accessibility: split editor', async ({ app, server, inspectScreen }) => {

@@ -9,7 +9,7 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function addMonths(month: string, monthCount: number): string {
+function addMonths(month: string, monthCount: number): string {
   return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
 }
 

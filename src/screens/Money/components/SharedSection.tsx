@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
@@ -19,6 +20,7 @@ export function SharedSection({
   view: DashboardView;
 }) {
   const navigation = useNavigation();
+  const navigation = useNavigation();
   const sharedSpaces = useAppSelector(selectSharedSpaces);
   const ownShareText = useAppSelector(state =>
     [...selectOwnSharedTotals(state, month)]
@@ -26,10 +28,14 @@ export function SharedSection({
       .join(' + '),
   );
   const isPersonal = space.kind === 'personal';
+  const openSpaces = () => navigation.navigate('Spaces');
 
   return (
     <>
-      <SectionHeader title="Shared" />
+      <SectionHeader
+        title="Shared"
+        action={{ label: 'See all', onPress: openSpaces }}
+      />
       <RowCard>
         {sharedSpaces.length === 0 && (
           <ListRow
@@ -58,6 +64,7 @@ export function SharedSection({
 }
 
 function BalanceRow({ space }: { space: Space }) {
+  const navigation = useNavigation();
   const navigation = useNavigation();
   const balance = useAppSelector(state => selectOwnBalance(state, space.id));
   return (
