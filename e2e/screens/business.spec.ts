@@ -1,0 +1,53 @@
+import { expect, test } from '../support/fixtures';
+
+test('accessibility: a new business', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(await server.createAccount(), '/business');
+  await expect(app.getButton('Set up your business')).toBeVisible();
+  await inspectScreen('business-setup');
+
+  await app.pressButton('Set up your business');
+  await app
+    .getField('Business name')
+    .fill('Harbour Street Physiotherapy and Sports Injury Clinic');
+  await app.chooseOption('Health', 'checkbox');
+  await inspectScreen('business-editor');
+
+  await app.pressButton('Save business');
+  await inspectScreen('business-empty');
+});
+
+test('accessibility: clients and appointments', async ({
+  app,
+  server,
+  page,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/business',
+  );
+  await app.waitForSync();
+  await inspectScreen('business-clients');
+
+  await app.pressButton('Elena Rossi');
+  await inspectScreen('client-detail');
+
+  await app.pressButton('Back');
+  await app.selectTab('Appointments');
+  await inspectScreen('business-appointments');
+
+  await app.pressButton('Elena Rossi');
+  await inspectScreen('appointment-detail');
+
+  await app.pressButton('Edit event');
+  await app.getText('Sent as Fern Studio').scrollIntoViewIfNeeded();
+  await inspectScreen('appointment-editor');
+
+  await page.goto('/plan?date=2027-01-09');
+  await expect(app.getButton('Portrait session')).toBeVisible();
+  await inspectScreen('appointment-calendar');
+});
