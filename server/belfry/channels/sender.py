@@ -58,7 +58,7 @@ class ReminderContent:
     acknowledge_url: str
     opt_out_url: str
     task_summary: TaskSummary | None = None
-    is_body_spoken: bool = False
+    is_alert: bool = False
     """True for a team alert, whose message is its body."""
 
 

@@ -37,15 +37,18 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
     delivery = attempt.delivery
     reminder = delivery.occurrence.reminder
     acknowledge_url = f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{attempt.token}"
+    is_alert = reminder.source_kind is ReminderSource.TEAM_ALERT
+    time_text = _format_delivery_time(delivery, transaction.now)
     return ReminderContent(
         sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
         title=reminder.title,
         body=reminder.body,
-        time_text=_format_delivery_time(delivery, transaction.now),
+        # A bare time would read as the time of whatever the alert announces.
+        time_text=f"Sent {time_text}" if is_alert else time_text,
         token=attempt.token,
         acknowledge_url=acknowledge_url,
         opt_out_url=f"{acknowledge_url}/stop",
-        is_body_spoken=reminder.source_kind is ReminderSource.TEAM_ALERT,
+        is_alert=is_alert,
     )
 
 

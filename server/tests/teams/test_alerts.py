@@ -24,7 +24,7 @@ def test_message_names_the_sender_and_offers_an_opt_out(engine, create_alert):
 
     message, _ = engine.run_at("09:00")
 
-    assert message.text.startswith(f"Maya: Message for Squad (09:00)\n{MESSAGE}\n")
+    assert message.text.startswith(f"Maya: Message for Squad (Sent 09:00)\n{MESSAGE}\n")
     assert message.text.endswith("STOP to opt out")
 
 

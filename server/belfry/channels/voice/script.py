@@ -23,8 +23,9 @@ def build_opening_prompt(reminder: ReminderContent) -> Prompt:
     source, spoken_time = reminder.sender_name or "Belfry", _format_spoken_time(reminder.time_text)
     announcement = f"This is a reminder from {source}, for {spoken_time}. {reminder.title}."
     menu = "Press 1 to confirm, or 2 to be reminded again later."
-    details = f" {reminder.body}" if reminder.is_body_spoken else ""
-    return Prompt(f"Hello. {announcement}{details} {menu} {announcement} {menu} To opt out, press 9.")
+    if reminder.is_alert:
+        return Prompt(f"Hello. This is an alert from {source}. {reminder.body} {menu} To opt out, press 9.")
+    return Prompt(f"Hello. {announcement} {menu} {announcement} {menu} To opt out, press 9.")
 
 
 def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | None) -> Prompt:

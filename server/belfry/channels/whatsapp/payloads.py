@@ -50,10 +50,16 @@ def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
         for index, keyword in enumerate(BUTTON_KEYWORDS)
     ]
     return {
-        "name": "belfry_reminder_with_note" if reminder.body else "belfry_reminder",
+        "name": _get_template_name(reminder),
         "language": {"code": language},
         "components": [body, *buttons],
     }
+
+
+def _get_template_name(reminder: ReminderContent) -> str:
+    if reminder.is_alert:
+        return "belfry_alert"
+    return "belfry_reminder_with_note" if reminder.body else "belfry_reminder"
 
 
 def _build_text_parameter(value: str) -> dict[str, str]:
