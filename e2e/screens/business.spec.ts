@@ -44,6 +44,8 @@ test('accessibility: clients and appointments', async ({
   await inspectScreen('appointment-detail');
 
   await app.pressButton('Edit event');
+  await app.pickDateOrTime('Start time', '11:00');
+  await expect(app.getText('They were sent the old time')).toBeVisible();
   await app.getText('Sent as Fern Studio').scrollIntoViewIfNeeded();
   await inspectScreen('appointment-editor');
 

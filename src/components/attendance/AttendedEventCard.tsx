@@ -5,7 +5,6 @@ import type { CalendarEvent } from '../../domain/calendar/events';
 import { useAppSelector } from '../../hooks/useStore';
 import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
 import { selectProgressBySourceId } from '../../redux/recipientProgress';
-import { joinDetails } from '../../text/phrases';
 import { describeEventStart } from '../../text/teams';
 import { getAttendanceAppearance } from './attendanceAppearance';
 
@@ -30,15 +29,13 @@ export const AttendedEventCard = memo(function AttendedEventCard({
       showsAttendee && selectAttendeeNamesById(state).get(getAttendeeId(event)),
   );
   const { chip, ...tile } = getAttendanceAppearance(event, recipients);
+  const startText = describeEventStart(event, now);
   return (
     <RowCard>
       <SyncedRow
         recordId={event.id}
         title={attendeeName || event.title}
-        subtitle={joinDetails(
-          describeEventStart(event, now),
-          attendeeName && event.title,
-        )}
+        subtitle={attendeeName ? `${event.title}\n${startText}` : startText}
         leading={<IconTile {...tile} />}
         detail={chip && <Chip {...chip} />}
         onPress={() =>

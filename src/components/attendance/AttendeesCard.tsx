@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual, useStore } from 'react-redux';
 import {
   Avatar,
+  Banner,
   ChipButton,
   ChipRow,
   Column,
@@ -46,6 +47,8 @@ interface AttendeesCardProps {
   onChange(fields: AttendeeFields): void;
   /** Every chosen lead time has passed, so saving sends a reminder. */
   sendsOnSave: boolean;
+  /** The attendees have been sent a start time that the edit changes. */
+  changesSentTime: boolean;
   error?: string;
 }
 
@@ -54,6 +57,7 @@ export function AttendeesCard({
   value,
   onChange,
   sendsOnSave,
+  changesSentTime,
   error,
 }: AttendeesCardProps) {
   const store = useStore<RootState>();
@@ -105,6 +109,12 @@ export function AttendeesCard({
 
   return (
     <>
+      {changesSentTime && (
+        <Banner
+          title="They were sent the old time"
+          message="They get the new one with their next reminder, so tell them yourself if that is too late."
+        />
+      )}
       <RowCard>
         <OptionRow
           title="With"

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
-import { Avatar, Chip, ListRow, RowCard, type ChipProps } from '..';
+import { Avatar, Chip, Icon, ListRow, RowCard, type ChipProps } from '..';
 import type {
   RecipientProgress,
   RecipientStatus,
@@ -34,6 +36,15 @@ export const RecipientCard = memo(function RecipientCard({
         subtitle={describeProgress(recipient)}
         leading={<Avatar name={recipient.name} />}
         detail={<Chip {...RECIPIENT_CHIPS[recipient.status]} />}
+        trailing={
+          onPress && (
+            <Icon
+              icon={showsLog ? ChevronUp : ChevronDown}
+              size={16}
+              color="muted"
+            />
+          )
+        }
         onPress={onPress && (() => onPress(recipient.id))}
       />
       {showsLog &&

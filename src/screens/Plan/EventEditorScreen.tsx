@@ -24,6 +24,7 @@ import {
   eventSelectors,
   updateEvent,
 } from '../../redux/events';
+import { selectProgressBySourceId } from '../../redux/recipientProgress';
 import {
   selectSourceReminder,
   setSourceReminder,
@@ -54,6 +55,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     eventSelectors.selectById(state, eventId),
   );
   const reminder = useAppSelector(state => selectSourceReminder(state, source));
+  const wereAttendeesReminded = useAppSelector(state =>
+    selectProgressBySourceId(state).has(eventId),
+  );
   const hasReminder = Boolean(reminder);
   const [initialValues] = useState(() =>
     createEventFormValues(event ?? draft, { hasReminder, now, timeZone }),
@@ -156,6 +160,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           event && initialValues,
           now,
         )}
+        changesSentTime={
+          wereAttendeesReminded && values.startAt !== initialValues.startAt
+        }
         error={errors.attendees?.message}
         {...bindField('attendees')}
       />

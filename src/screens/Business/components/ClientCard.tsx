@@ -27,7 +27,7 @@ export function ClientCard({ client }: { client: Contact }) {
             </Text>
           ) : null}
           {client.email ? (
-            <Text selectable color="muted">
+            <Text selectable variant="caption" color="muted">
               {client.email}
             </Text>
           ) : null}

@@ -1,4 +1,3 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import {
   Button,
   Card,
@@ -113,7 +112,6 @@ function ResendButton({ alertId }: { alertId: string }) {
     <>
       <Button
         isCompact
-        icon={BellRing}
         label="Remind those who haven’t confirmed"
         isLoading={request.isRunning}
         onPress={() => request.run()}
