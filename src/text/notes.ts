@@ -30,7 +30,9 @@ export function summarizeNote({ title, body, checklist }: NoteContent): {
     .filter(Boolean);
   return {
     title: firstLine ?? (checklist.length > 0 ? 'Checklist' : 'Untitled note'),
-    preview: otherLines.join('\n') || openItemTexts.join(', '),
+    preview:
+      otherLines.join('\n').replace(/([.!?])\n/g, '$1 ') ||
+      openItemTexts.join(', '),
   };
 }
 

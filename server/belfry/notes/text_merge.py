@@ -4,7 +4,7 @@ import re
 from bisect import bisect_left, bisect_right
 from dataclasses import dataclass
 
-from rapidfuzz.distance import LCSseq, Postfix, Prefix
+from rapidfuzz.distance import Levenshtein, Postfix, Prefix
 
 TOKEN_PATTERN = re.compile(r"\w+|.", re.DOTALL)
 
@@ -52,7 +52,7 @@ def _find_changes(base: str, edited: str) -> list[_Change]:
     base_tokens, edited_tokens = TOKEN_PATTERN.findall(base), TOKEN_PATTERN.findall(edited)
     ranges: list[tuple[slice, slice]] = []
     base_end = edited_end = 0
-    for opcode in LCSseq.opcodes(base_tokens, edited_tokens):
+    for opcode in Levenshtein.opcodes(base_tokens, edited_tokens, score_hint=1):
         base_start, edited_start = base_end, edited_end
         base_end += sum(map(len, base_tokens[opcode.src_start : opcode.src_end]))
         edited_end += sum(map(len, edited_tokens[opcode.dest_start : opcode.dest_end]))

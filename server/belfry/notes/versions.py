@@ -15,6 +15,7 @@ EDITOR_CHANGE_INTERVAL = timedelta(minutes=1)
 """The shortest time between versions while several people type at once."""
 MIN_DELETION_LENGTH = 20
 MAX_VERSION_COUNT = 100
+MAX_OPEN_CONFLICT_COUNT = 3
 NEWEST_FIRST = (NoteVersion.version.desc(), NoteVersion.id)
 
 
@@ -55,12 +56,12 @@ def save_version(
             **content.dump_columns(),
         )
     )
-    oldest_ids = (
-        select(NoteVersion.id)
-        .where(NoteVersion.note_id == note.id, ~NoteVersion.is_open_conflict)
-        .order_by(*NEWEST_FIRST)
-        .offset(MAX_VERSION_COUNT)
-    )
+    version_ids = select(NoteVersion.id).where(NoteVersion.note_id == note.id).order_by(*NEWEST_FIRST)
+    if is_open_conflict:
+        conflict_ids = version_ids.where(NoteVersion.is_open_conflict).offset(MAX_OPEN_CONFLICT_COUNT)
+        for conflict_id in session.scalars(conflict_ids).all():
+            close_conflict(session, note, conflict_id)
+    oldest_ids = version_ids.where(~NoteVersion.is_open_conflict).offset(MAX_VERSION_COUNT)
     session.execute(delete(NoteVersion).where(NoteVersion.id.in_(oldest_ids)))
 
 

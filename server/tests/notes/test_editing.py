@@ -45,6 +45,14 @@ def test_closed_conflict_stays_in_the_history(account, note_id, conflict):
     assert list_version_bodies(account, note_id) == ["Rolls"]
 
 
+def test_only_the_latest_three_conflicts_stay_open(account, note_id):
+    for body in ("Rolls", "Toast", "Pitta", "Naan", "Wraps"):
+        edit_body(account, note_id, "Bread", body)
+
+    conflicts = account.get_record("notes", note_id)["conflicts"]
+    assert [conflict["body"] for conflict in conflicts] == ["Toast", "Pitta", "Naan"]
+
+
 def test_continuous_typing_saves_one_version(account, note_id, clock):
     clock.advance_time(hours=1)
     edit_body(account, note_id, "Bread", "Bread a")

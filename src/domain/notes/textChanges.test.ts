@@ -35,13 +35,13 @@ test('keystrokes in a range that someone else rewrote are left to the server', (
 });
 
 test('a keystroke on a value that the input had not shown yet keeps the other change', () => {
-  expect(reconcileKeystroke('a\nmil', 'apples\nmil', 'a\nmilk')).toBe(
-    'apples\nmilk',
-  );
+  expect(
+    reconcileKeystroke(['a\nmil', 'app\nmil'], 'apples\nmil', 'a\nmilk'),
+  ).toBe('apples\nmilk');
 });
 
 test('a keystroke on the current value is unchanged', () => {
-  expect(reconcileKeystroke('a\nmil', 'apples\nmil', 'apples\nmilk')).toBe(
-    'apples\nmilk',
-  );
+  expect(
+    reconcileKeystroke(['a\nmil', 'app\nmil'], 'apples\nmil', 'apples\nmilk'),
+  ).toBe('apples\nmilk');
 });

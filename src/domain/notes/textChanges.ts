@@ -84,19 +84,23 @@ function measureSplice(before: string, after: string): number {
 }
 
 /**
- * A native input ignores a new value while it has a keystroke that JavaScript has not seen. `typed` is then
- * an edit of `previous`, and saving it as an edit of `current` would undo the other person's change.
+ * A native input ignores new values while it has a keystroke that JavaScript has not seen. `typed` is then an
+ * edit of one of `previousTexts`, and saving it as an edit of `current` would undo other people's changes.
  */
 export function reconcileKeystroke(
-  previous: string,
+  previousTexts: string[],
   current: string,
   typed: string,
 ): string {
-  const isEditOfPrevious =
-    typed !== previous &&
-    measureSplice(previous, typed) < measureSplice(current, typed);
-  return (
-    (isEditOfPrevious ? rebaseKeystrokes(previous, typed, current) : null) ??
-    typed
+  const base = previousTexts.reduce(
+    (nearest, text) =>
+      text !== typed &&
+      measureSplice(text, typed) < measureSplice(nearest, typed)
+        ? text
+        : nearest,
+    current,
   );
+  return base === current
+    ? typed
+    : (rebaseKeystrokes(base, typed, current) ?? typed);
 }

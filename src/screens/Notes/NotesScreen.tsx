@@ -145,8 +145,7 @@ export function NotesScreen() {
             : {
                 icon: NotebookPen,
                 title: 'No notes yet',
-                message:
-                  'Keep ideas, lists and receipts here, and find them again by what they mean.',
+                message: 'Keep ideas, lists and receipts here.',
                 action: { label: 'Write a note', onPress: addNote },
               }
         }

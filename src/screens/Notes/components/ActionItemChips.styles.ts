@@ -3,6 +3,7 @@ import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '../../../theme';
 export const useStyles = createStyles(({ tones }) => ({
   scroller: { marginHorizontal: -GUTTER },
   chips: { gap: 8, paddingHorizontal: GUTTER },
+  chip: { maxWidth: 245 },
   background: {
     position: 'absolute',
     top: 5,

@@ -105,12 +105,14 @@ export function ActionItemChips({
     return (
       <>
         <View style={styles.background} />
-        <ChipButton
-          tone="accent"
-          icon={BellPlus}
-          label={joinDetails(item.title, dueDate)}
-          onPress={() => convertItem(item)}
-        />
+        <View style={styles.chip}>
+          <ChipButton
+            tone="accent"
+            icon={BellPlus}
+            label={joinDetails(item.title, dueDate)}
+            onPress={() => convertItem(item)}
+          />
+        </View>
         <Touchable
           label={`Dismiss ${item.title}`}
           style={styles.dismissButton}

@@ -14,9 +14,10 @@ import {
   IconButton,
   ReorderableRow,
   Row,
+  showToast,
 } from '../../../components';
 import { moveItem } from '../../../domain/collections';
-import { splitItem } from '../../../domain/notes/checklist';
+import { createItem, splitItem } from '../../../domain/notes/checklist';
 import type { ChecklistItem } from '../../../domain/notes/content';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { ChangeContent } from '../useNoteContent';
@@ -109,6 +110,19 @@ const ChecklistRow = memo(function ChecklistRow({
     }
   }
 
+  function deleteItem(): void {
+    replaceItem([]);
+    showToast('Item deleted', () =>
+      changeContent(({ checklist }) => ({
+        checklist: moveItem(
+          [createItem(item.text, item.is_done), ...checklist],
+          0,
+          index,
+        ),
+      })),
+    );
+  }
+
   function handleKey(key: string): void {
     if (key === 'Backspace' && item.text === '') {
       // After this keystroke, which would otherwise delete a character of the previous item.
@@ -169,7 +183,7 @@ const ChecklistRow = memo(function ChecklistRow({
               title: 'Delete item',
               icon: Trash,
               tone: 'danger',
-              run: () => replaceItem([]),
+              run: deleteItem,
             },
           ]}
         />

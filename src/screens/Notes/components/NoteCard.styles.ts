@@ -2,6 +2,7 @@ import { createStyles, RADII } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, tones }) => ({
   content: { gap: 10, margin: -16, padding: 16 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   match: { backgroundColor: tones.accent.tint },
   editTime: { flexGrow: 1 },
   thumbnail: {

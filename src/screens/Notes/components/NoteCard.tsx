@@ -96,25 +96,27 @@ export const NoteCard = memo(function NoteCard({
           style={styles.content}
           onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
         >
-          <Column gap={3}>
-            <Text variant="row" numberOfLines={2}>
-              {title}
-            </Text>
-            {match || preview ? (
-              <Text color="muted" numberOfLines={2}>
-                {match ? (
-                  <Text color="accent" style={styles.match}>
-                    {match}
-                  </Text>
-                ) : (
-                  preview
-                )}
+          <Row wraps align="flex-start">
+            <Column gap={3} style={styles.texts}>
+              <Text variant="row" numberOfLines={2}>
+                {title}
               </Text>
-            ) : null}
-          </Column>
-          {note.image_ids.length > 0 && (
-            <Thumbnails imageIds={note.image_ids} />
-          )}
+              {match || preview ? (
+                <Text color="muted" numberOfLines={2}>
+                  {match ? (
+                    <Text color="accent" style={styles.match}>
+                      {match}
+                    </Text>
+                  ) : (
+                    preview
+                  )}
+                </Text>
+              ) : null}
+            </Column>
+            {note.image_ids.length > 0 && (
+              <Thumbnails imageIds={note.image_ids} />
+            )}
+          </Row>
           {progress && (
             <Row aria-hidden>
               <Column flex={1}>

@@ -1,0 +1,203 @@
+import { NOTE_LIMITS } from '../src/domain/notes/content';
+import { expect, test } from './support/fixtures';
+import { createNote, editNoteBody, listStoredNotes } from './support/notes';
+
+test('acceptance 07: "groceries" finds a note that says "buy milk and eggs"', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createNote(account, { body: 'Passport renewal takes ten weeks' });
+  await app.signIn(account, '/notes');
+  await app.pressButton('New note');
+  await app.getField('Note text').fill('buy milk and eggs');
+  await app.pressButton('Back');
+  await expect
+    .poll(
+      () =>
+        account.api.call('post', '/notes/search', {
+          body: { query: 'groceries' },
+        }),
+      'the background embedding',
+    )
+    .not.toEqual([]);
+
+  await app.getField('Search notes').fill('groceries');
+
+  await expect(app.getButton('Passport renewal takes ten weeks')).toBeHidden();
+  await expect(app.getButton('buy milk and eggs')).toBeVisible();
+});
+
+test('acceptance 08: the chip of "call plumber Friday" prefills a reminder', async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.createAccount(), '/notes');
+  await app.pressButton('New note');
+  await app.getField('Note text').pressSequentially('call plumber Friday');
+
+  await app.pressButton(/^Call plumber · Fri/);
+
+  await expect(app.getField('Title')).toHaveValue('Call plumber');
+  await expect(app.getButton('Date')).toContainText(/Fri,? 15 Jan/);
+});
+
+test('action items stay converted and dismissed', async ({ app, server }) => {
+  const account = await server.createAccount();
+  const noteId = await createNote(account, {
+    body: 'call plumber Friday\nbook the train',
+  });
+  await app.signIn(account, `/notes/${noteId}`);
+  await app.pressButton(/^Call plumber/);
+  await app.pressButton('Save reminder');
+  await app.pressButton('Dismiss Book the train');
+
+  await app.restartApp();
+
+  await expect(app.getButton('Call plumber · Reminder set')).toBeVisible();
+  await expect(app.getButton('Book the train')).toBeHidden();
+});
+
+test('offline typing survives a kill and merges with another device', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const noteId = await createNote(account, { body: 'Bread' });
+  await app.signIn(account, `/notes/${noteId}`);
+  await app.goOffline();
+  await app.getField('Note text').press('Control+End');
+  await app.page.keyboard.type('\nmilk', { delay: 50 });
+  await editNoteBody(account, noteId, 'Bread', 'Bread\neggs');
+
+  await app.page.reload();
+  await expect(app.getField('Note text')).toHaveValue('Bread\nmilk');
+  await app.goOnline();
+
+  await expect(app.getField('Note text')).toHaveValue('Bread\nmilk\neggs');
+});
+
+test('offline search matches keywords and says so', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Saturday', body: 'Walk\nCafé at ten' });
+  await app.signIn(account, '/notes');
+  await app.goOffline();
+
+  await app.getField('Search notes').fill(' CAFE ');
+
+  await expect(app.getText(/^Matching exact words only/)).toBeVisible();
+  await expect(app.getButton('Saturday, Café at ten')).toBeVisible();
+});
+
+test('the version that loses a conflict can be restored from the history', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const noteId = await createNote(account, { body: 'Meet Monday' });
+  await editNoteBody(account, noteId, 'Meet Monday', 'Meet Tuesday');
+  await editNoteBody(account, noteId, 'Meet Monday', 'Meet Friday');
+  await app.signIn(account, `/notes/${noteId}`);
+
+  await app.pressButton('There are two versions');
+  await app.pressButton('Keep other');
+  await expect(app.getField('Note text')).toHaveValue('Meet Tuesday');
+  await app.waitForSync();
+  await app.pressButton('More');
+  await app.pressButton('Version history');
+  await app.getButton('Today').first().click();
+  await app.pressButton('Restore this version');
+
+  await app.waitForSync();
+  expect(await listStoredNotes(account)).toMatchObject([
+    { body: 'Meet Friday', conflicts: [] },
+  ]);
+});
+
+test('a checklist is typed, checked and reordered', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await app.signIn(account, '/notes');
+  await app.pressButton('New note');
+  await app.pressButton('Add checklist item');
+  await app.page.keyboard.type('Bread\nMilk\nEggs\n', { delay: 30 });
+  await app.page.keyboard.press('Backspace');
+  await expect(app.getField('Item 3')).toBeFocused();
+
+  await app.pressButton('Move or delete item');
+  await app.pressButton('Move up');
+  await app.chooseOption('Milk', 'checkbox');
+  await app.dragElement(app.page.getByTestId('drag-handle').first(), 0, 100);
+
+  await app.waitForSync();
+  expect((await listStoredNotes(account))[0]?.checklist).toMatchObject([
+    { text: 'Eggs', is_done: false },
+    { text: 'Milk', is_done: true },
+    { text: 'Bread', is_done: false },
+  ]);
+});
+
+test('a photo is attached and opens in the viewer', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await app.signIn(account, '/notes');
+  await app.pressButton('New note');
+  const buffer = await app.page.screenshot();
+  app.page.once('filechooser', chooser =>
+    chooser.setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer }),
+  );
+
+  await app.pressButton('Choose from photos');
+  await app.pressButton('Open photo 1');
+
+  await expect(app.getButton('Close photo')).toBeVisible();
+  await app.waitForSync();
+  expect((await listStoredNotes(account))[0]?.image_ids).toHaveLength(1);
+});
+
+test('an oversized paste is refused and leaves the text', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await app.signIn(
+    account,
+    `/notes/${await createNote(account, { body: 'Bread' })}`,
+  );
+
+  await app.getField('Note text').fill('x'.repeat(NOTE_LIMITS.bodyLength + 1));
+
+  await expect(app.getText(/holds up to 50,000 characters/)).toBeVisible();
+  await expect(app.getField('Note text')).toHaveValue('Bread');
+});
+
+test('a swiped note goes to the trash, from where it is restored', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Ideas' });
+  await app.signIn(account, '/notes');
+
+  await app.swipeRow('Ideas', 'left');
+  await app.pressButton('Trash');
+  await expect(app.getButton('Ideas, 30 days left')).toBeVisible();
+  await app.pressButton('Restore');
+  await app.pressButton('Back');
+
+  await expect(app.getButton('Ideas')).toBeVisible();
+});
+
+test('the chip of a task opens its linked note', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Photo rules' });
+  await account.createRecord('/tasks', { title: 'Renew passport' });
+  await app.signIn(account, '/plan');
+  await app.selectTab('Tasks');
+  await app.pressButton('Renew passport');
+  await app.pressButton('Linked note');
+  await app.chooseOption('Photo rules');
+  await app.pressButton('Save task');
+
+  await app.pressButton('Note, Photo rules');
+
+  await expect(app.getField('Note title')).toHaveValue('Photo rules');
+});

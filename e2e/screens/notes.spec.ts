@@ -1,0 +1,89 @@
+import { expect, test } from '../support/fixtures';
+import { createCollaborator, createNote, editNoteBody } from '../support/notes';
+
+test('accessibility: notes and the editor', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/notes',
+  );
+  await expect(app.getButton('Kitchen repairs')).toBeVisible();
+  await inspectScreen('notes');
+
+  await app.pressButton('Kitchen repairs');
+  await expect(app.getButton(/^Call plumber/)).toBeVisible();
+  await inspectScreen('note-editor');
+
+  await app.pressButton('Share');
+  await inspectScreen('note-sharing');
+
+  await app.pressButton('Close');
+  await app.pressButton('More');
+  await inspectScreen('note-menu');
+
+  await app.pressButton('Version history');
+  await expect(app.getButton('Yesterday')).toBeVisible();
+  await inspectScreen('note-history');
+
+  await app.pressButton('Yesterday');
+  await inspectScreen('note-version');
+});
+
+test('accessibility: note search and trash', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/notes',
+  );
+  await app.goOffline();
+  await app.getField('Search notes').fill('dad');
+  await expect(app.getText(/^Matching exact words/)).toBeVisible();
+  await inspectScreen('notes-search-offline');
+
+  await app.goOnline();
+  await app.pressButton('Trash');
+  await inspectScreen('notes-trash');
+});
+
+test('accessibility: note states', async ({ app, server, inspectScreen }) => {
+  const account = await server.createAccount();
+  await app.signIn(account, '/notes');
+  await expect(app.getText('No notes yet')).toBeVisible();
+  await inspectScreen('notes-empty');
+
+  await app.pressButton('New note');
+  await inspectScreen('note-new');
+
+  const buildBody = (day: string) =>
+    `Cabin by the lake.\nWe are leaving on ${day}.\nJonas drives.`;
+  const noteId = await createNote(account, {
+    title:
+      'Everything that we agreed about the long weekend at the lake, including who drives, who cooks and who brings the boat',
+    body: buildBody('Monday'),
+  });
+  const collaborator = await createCollaborator(server, account, noteId);
+  await editNoteBody(account, noteId, buildBody('Monday'), buildBody('Friday'));
+  await app.page.goto(`/notes/${noteId}`);
+  await expect(app.getField('Note text')).toBeVisible();
+  await editNoteBody(
+    collaborator,
+    noteId,
+    buildBody('Monday'),
+    buildBody('Thursday'),
+  );
+  await expect(app.getButton('There are two versions')).toBeVisible();
+  await inspectScreen('note-conflict-banner');
+
+  await app.pressButton('There are two versions');
+  await inspectScreen('note-conflict');
+
+  await app.page.goto(`/notes/${crypto.randomUUID()}`);
+  await expect(app.getText('This note isn’t available')).toBeVisible();
+  await inspectScreen('note-unavailable');
+});
