@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input on a phone grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         height: 100%;

@@ -1,7 +1,8 @@
 import reprlib
+from contextlib import suppress
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, WebSocket, WebSocketDisconnect, WebSocketException
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse, Response
 from psycopg.errors import UniqueViolation
@@ -38,6 +39,12 @@ def register_error_handlers(app: FastAPI) -> None:
         response = build_error_response(api_error)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(WebSocketException)
+    async def handle_socket_error(socket: WebSocket, error: WebSocketException) -> None:
+        # The client may already have disconnected, as when a note is closed right after it was opened.
+        with suppress(WebSocketDisconnect):
+            await socket.close(error.code, error.reason)
 
     @app.exception_handler(IntegrityError)
     async def handle_integrity_error(_request: Request, error: IntegrityError) -> Response:
