@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
-import Share from 'lucide-react-native/icons/share';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
@@ -9,10 +7,7 @@ import {
   Card,
   FloatingButton,
   IconButton,
-  IconTile,
-  ListRow,
   RecordList,
-  RowCard,
   Screen,
   TintedHeader,
 } from '../../components';
@@ -122,13 +117,6 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
                     navigation.navigate('Export', { spaceId: space.id, month })
                   }
                 />
-                <IconButton
-                  icon={Share}
-                  label="Export"
-                  onPress={() =>
-                    navigation.navigate('Export', { spaceId: space.id, month })
-                  }
-                />
               </>
             }
           >
@@ -152,15 +140,6 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
       >
         <SpaceWarnings space={space} month={month} />
         <BudgetSection view={view} />
-        <RowCard>
-          <ListRow
-            title="Bills"
-            subtitle="What’s due, with reminders"
-            leading={<IconTile icon={ReceiptText} tone="warning" />}
-            hasChevron
-            onPress={() => navigation.navigate('Bills')}
-          />
-        </RowCard>
         <SharedSection view={view} />
         <UpcomingBills space={space} />
         <TrendSection

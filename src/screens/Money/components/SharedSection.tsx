@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
@@ -19,7 +18,6 @@ export function SharedSection({
 }: {
   view: DashboardView;
 }) {
-  const navigation = useNavigation();
   const navigation = useNavigation();
   const sharedSpaces = useAppSelector(selectSharedSpaces);
   const ownShareText = useAppSelector(state =>
@@ -43,7 +41,7 @@ export function SharedSection({
             subtitle="For a home, a couple or a trip"
             leading={<IconTile icon={Users} tone="purple" />}
             hasChevron
-            onPress={() => navigation.navigate('Spaces')}
+            onPress={openSpaces}
           />
         )}
         {(isPersonal ? sharedSpaces : [space]).map(sharedSpace => (
@@ -64,7 +62,6 @@ export function SharedSection({
 }
 
 function BalanceRow({ space }: { space: Space }) {
-  const navigation = useNavigation();
   const navigation = useNavigation();
   const balance = useAppSelector(state => selectOwnBalance(state, space.id));
   return (
