@@ -32,7 +32,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (credentials) {
       api.token = credentials.token;
       await accountSync.start(credentials.userId);
-      dispatch(deleteUnqueuedImages(credentials.userId));
+      // It ends before a screen can use one of the files, and its failure must not prevent the start.
+      await Promise.allSettled([
+        dispatch(deleteUnqueuedImages(credentials.userId)),
+      ]);
     }
     dispatch(userChanged(credentials?.userId ?? null));
   };

@@ -117,6 +117,8 @@ const useStyles = createStyles(({ colors }) => ({
     width: 96,
     height: 96,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.button,
     backgroundColor: colors.inset,
   },

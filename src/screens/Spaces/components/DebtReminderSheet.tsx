@@ -8,7 +8,10 @@ import type { Space, SpaceMember } from '../../../domain/money/types';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import { contactSelectors } from '../../../redux/contacts';
-import { selectRemindersBySourceId } from '../../../redux/reminders';
+import {
+  getDebtReminderTitle,
+  selectDebtReminder,
+} from '../../../redux/debtReminders';
 import { ApiError } from '../../../services/api/ApiError';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import { formatMoney } from '../../../text/money';
@@ -33,9 +36,7 @@ export function DebtReminderSheet({
     .filter(({ name }) => name.toLowerCase() === debtor.name.toLowerCase())
     .map(contact => contact.id);
   const scheduledReminder = useAppSelector(state =>
-    selectRemindersBySourceId(state)
-      .get(debtor.id)
-      ?.find(reminder => reminder.next_due_at),
+    selectDebtReminder(state, debtor.id),
   );
 
   async function notifyDebtor(): Promise<void> {
@@ -57,7 +58,7 @@ export function DebtReminderSheet({
     navigation.navigate('ReminderEditor', {
       reminderId: scheduledReminder?.id ?? createId(),
       draft: {
-        title: `Pay back ${amountText} for ${space.name}`,
+        title: getDebtReminderTitle(amount, space),
         includes_owner: false,
         recipient_ids: contactIds.length === 1 ? contactIds : [],
         source_kind: 'debt',
