@@ -11,7 +11,7 @@ import {
   getHabitRepeatRule,
   type HabitSchedule,
 } from '../../domain/habits/habit';
-import { MORNING_TIME } from '../../domain/tasks/reminderTime';
+import { MORNING_TIME } from '../../domain/calendar/defaultTimes';
 import { addDays, combineDateAndTime, getLocalDate } from '../../domain/time';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useNow } from '../../hooks/useNow';

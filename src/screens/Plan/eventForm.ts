@@ -1,6 +1,9 @@
 import { boolean, mixed, number, object } from 'yup';
 import { getEventInterval } from '../../domain/calendar/events';
-import { getNextFullHour, MORNING_TIME } from '../../domain/tasks/reminderTime';
+import {
+  getNextFullHour,
+  MORNING_TIME,
+} from '../../domain/calendar/defaultTimes';
 import {
   combineDateAndTime,
   DAY_MS,

@@ -1,5 +1,5 @@
 import { boolean, object } from 'yup';
-import { suggestReminderTime } from '../../domain/tasks/reminderTime';
+import { suggestReminderTime } from '../../domain/calendar/defaultTimes';
 import {
   getDueDate,
   type TaskDue,

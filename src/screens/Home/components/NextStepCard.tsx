@@ -7,7 +7,7 @@ import { Button } from '../../../components';
 import { PRIORITY_TONES } from '../../../components/tasks/taskAppearance';
 import { useToggleTask } from '../../../components/tasks/useToggleTask';
 import { createId } from '../../../domain/ids';
-import { suggestReminderTime } from '../../../domain/tasks/reminderTime';
+import { suggestReminderTime } from '../../../domain/calendar/defaultTimes';
 import type { Task } from '../../../domain/tasks/task';
 import { getLocalDate, toIsoInstant } from '../../../domain/time';
 import { useNextTask } from '../../../hooks/useNextTask';

@@ -8,7 +8,7 @@ import { createId } from '../../../domain/ids';
 import {
   getNextFullHour,
   MORNING_TIME,
-} from '../../../domain/tasks/reminderTime';
+} from '../../../domain/calendar/defaultTimes';
 import { combineDateAndTime, toIsoInstant } from '../../../domain/time';
 import { useToday } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';

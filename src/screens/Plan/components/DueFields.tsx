@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { getWeekRange } from '../../../domain/calendar/dateRanges';
-import { suggestReminderTime } from '../../../domain/tasks/reminderTime';
+import { suggestReminderTime } from '../../../domain/calendar/defaultTimes';
 import { addDays, getLocalDate, getLocalTime } from '../../../domain/time';
 import { toDueFields, type DueValue } from '../taskForm';
 

@@ -4,7 +4,7 @@ import {
   HOUR_MS,
   toWallClock,
 } from '../time';
-import type { TaskDue } from './task';
+import type { TaskDue } from '../tasks/task';
 
 export const MORNING_TIME = '09:00';
 
