@@ -141,7 +141,7 @@ class Dispatcher:
 
     def _claim_leases(self, limit: int) -> list[Lease]:
         with self._runtime.begin_transaction() as transaction:
-            deliveries = steps.claim_steps(transaction, self._channel, limit)
+            deliveries = steps.claim_steps(transaction, self._channel, min(limit, steps.BATCH_SIZE))
             self._claimed_count += len(deliveries)
             if not deliveries:
                 return []
