@@ -19,7 +19,9 @@ from belfry.scheduling.shutdown import is_shutting_down
 
 logger = logging.getLogger(__name__)
 
-LEASES_PER_CONNECTION = 5
+LEASES_PER_CONNECTION = 8
+MIN_WAITING_LEASES_PER_CONNECTION = 3
+"""These keep the connections busy during the next claim."""
 LEASE_MARGIN = timedelta(seconds=15)
 POLL_SECONDS = 0.2
 DATABASE_RETRY_SECONDS = 60
@@ -137,7 +139,7 @@ class Dispatcher:
         self._can_send.set()
 
     def _has_few_waiting_leases(self) -> bool:
-        return len(self._waiting_leases) <= self._sender.max_concurrency
+        return len(self._waiting_leases) <= self._sender.max_concurrency * MIN_WAITING_LEASES_PER_CONNECTION
 
     def _claim_leases(self, limit: int) -> list[Lease]:
         with self._runtime.begin_transaction() as transaction:

@@ -1,5 +1,6 @@
 import gc
 import logging
+import sys
 
 from celery import Celery
 from celery.signals import worker_process_init
@@ -13,6 +14,7 @@ logger = logging.getLogger(__name__)
 RUN_JOB_TASK = "run_job"
 BROKER_KEY_PREFIX = "celery:"
 COLLECTION_THRESHOLDS = (50_000, 1, 1)
+THREAD_SWITCH_SECONDS = 0.001
 
 
 def create_celery_app(runtime: Runtime) -> Celery:
@@ -50,3 +52,9 @@ def tune_garbage_collector(**_arguments: object) -> None:
     """With the default thresholds, the collector scans a batch's live ORM objects many times."""
     gc.freeze()
     gc.set_threshold(*COLLECTION_THRESHOLDS)
+
+
+@worker_process_init.connect
+def shorten_thread_switch_interval(**_arguments: object) -> None:
+    """A free gateway connection waits for the GIL while another thread claims or records a batch."""
+    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
