@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { attachReceipt } from '../support/photos';
 import { createFlat, loadSpace } from '../support/spaces';
 
 function scrollToText(app: AppDriver, text: string): Promise<void> {
@@ -98,17 +99,7 @@ test('accessibility: expense editor', async ({
 
   await app.getField('Amount').fill('1.659,84');
   await app.getField('1 AED in EUR').fill('0.25');
-  await app.pressButton('Add receipt');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose from photos');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'receipt.png',
-    mimeType: 'image/png',
-    buffer: await app.page.screenshot(),
-  });
-  await expect(app.getButton('Open photo 1')).toBeVisible();
+  await attachReceipt(app);
   await app.pressButton('Save expense');
   await app.pressButton(/^Travel, AED/);
   await expect(app.getButton('Open photo 1')).toBeVisible();

@@ -3,9 +3,9 @@ import { shallowEqual } from 'react-redux';
 import type { EntityName, EntityRecord } from '../services/api/types';
 import {
   getChunkKey,
-  TableBuilder,
   type CachedRecord,
   type Chunk,
+  type Table,
 } from '../services/sync/tables';
 import type { RecordChange } from '../services/sync/writes';
 import type { RootState } from './store';
@@ -38,6 +38,20 @@ const applyChange = weakMapMemoize(
   },
 );
 
+/** Memoized, so that a new write does not replace the chunks of the writes queued before it. */
+const applyChangeToChunk = weakMapMemoize(
+  (change: RecordChange, chunk: Chunk | undefined): Chunk => {
+    const changedChunk = { ...chunk };
+    const record = applyChange(change, changedChunk[change.id]);
+    if (record) {
+      changedChunk[change.id] = record;
+    } else {
+      delete changedChunk[change.id];
+    }
+    return changedChunk;
+  },
+);
+
 const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
 
 /** Creates selectors for the server's records with the queued writes applied. Call it once per entity. */
@@ -58,14 +72,12 @@ export function createEntitySelectors<Entity extends EntityName>(
   const selectTable = createSelector(
     [(state: RootState) => state.cache.tables[entity], selectChanges],
     (table, changes) => {
-      const builder = new TableBuilder(table);
+      const changedTable: Table = { ...table };
       for (const change of changes) {
-        builder.setRecord(
-          change.id,
-          applyChange(change, builder.getRecord(change.id)),
-        );
+        const key = getChunkKey(change.id);
+        changedTable[key] = applyChangeToChunk(change, changedTable[key]);
       }
-      return builder.table;
+      return changedTable;
     },
   );
   const selectChunks = createSelector([selectTable], table =>

@@ -10,6 +10,7 @@ import {
   TintedHeader,
 } from '../../components';
 import { CategoryTile } from '../../components/money/CategoryTile';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import { sortByNumber } from '../../domain/collections';
 import { createId } from '../../domain/ids';
 import { sumAmounts } from '../../domain/money/amounts';
@@ -22,7 +23,6 @@ import { selectSpaceCategories } from '../../redux/categories';
 import { selectCategoryTotals } from '../../redux/spending';
 import { formatMoney } from '../../text/money';
 import { joinDetails } from '../../text/phrases';
-import { SpaceBoundary } from './components/SpaceBoundary';
 
 export function BudgetsScreen({ route }: ScreenProps<'Budgets'>) {
   return (

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { Card, EditorScreen, FormTextField, showToast } from '../../components';
 import { AmountField } from '../../components/money/AmountField';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import type { Category, Space } from '../../domain/money/types';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -21,7 +22,6 @@ import {
 import { nameSchema } from '../../text/fieldSchemas';
 import { compareText } from '../../text/search';
 import { CategoryIconPicker } from './components/CategoryIconPicker';
-import { SpaceBoundary } from './components/SpaceBoundary';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { categoryId, spaceId } = route.params;

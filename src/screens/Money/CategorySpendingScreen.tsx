@@ -9,6 +9,7 @@ import {
   TintedHeader,
 } from '../../components';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import { createId } from '../../domain/ids';
 import { getMonth, isMonth } from '../../domain/money/months';
 import { useToday } from '../../hooks/useNow';
@@ -27,7 +28,6 @@ import {
 import { formatMoney, formatRoundedMoney } from '../../text/money';
 import { joinDetails } from '../../text/phrases';
 import { BudgetBar } from './components/BudgetBar';
-import { SpaceBoundary } from './components/SpaceBoundary';
 
 export function CategorySpendingScreen({
   route,

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { Attachments } from '../../components/images/Attachments';
 import { CategoryRow } from '../../components/money/CategoryRow';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import type { Expense, Space } from '../../domain/money/types';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useToday } from '../../hooks/useNow';
@@ -26,7 +27,6 @@ import { selectSpaceMembers } from '../../redux/spaces';
 import { AmountFields } from './components/AmountFields';
 import { ConflictBanner } from './components/ConflictBanner';
 import { SharingCard } from './components/SharingCard';
-import { SpaceBoundary } from './components/SpaceBoundary';
 import {
   buildExpenseBody,
   buildExpenseValues,

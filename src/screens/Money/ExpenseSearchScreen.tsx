@@ -8,6 +8,7 @@ import {
   TintedHeader,
 } from '../../components';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import { sortExpenses, sumExpenses } from '../../domain/money/totals';
 import type { Space } from '../../domain/money/types';
 import { useToday } from '../../hooks/useNow';
@@ -17,7 +18,6 @@ import { selectSpaceCategories } from '../../redux/categories';
 import { selectSpaceExpenses } from '../../redux/spending';
 import { formatMoney } from '../../text/money';
 import { formatCount, joinDetails } from '../../text/phrases';
-import { SpaceBoundary } from './components/SpaceBoundary';
 import { searchExpenses } from './expenseSearch';
 
 export function ExpenseSearchScreen({ route }: ScreenProps<'ExpenseSearch'>) {

@@ -14,6 +14,7 @@ import {
 import { UpcomingBills } from '../../components/bills/UpcomingBills';
 import { SpaceWarnings } from '../../components/money/BudgetWarnings';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
+import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import { createId } from '../../domain/ids';
 import { convertAmount, findRate } from '../../domain/money/conversion';
 import { getMonth } from '../../domain/money/months';
@@ -32,7 +33,6 @@ import {
   type Selection,
 } from './components/DashboardSelectors';
 import { SharedSection } from './components/SharedSection';
-import { SpaceBoundary } from './components/SpaceBoundary';
 import { TrendSection } from './components/TrendSection';
 import type { DashboardView } from './dashboardView';
 import { styles } from './MoneyScreen.styles';
