@@ -15,7 +15,7 @@ from belfry.database import Base
 from belfry.exports.models import Export
 from belfry.file_storage import FileStorage
 from belfry.images import usage
-from belfry.notes.models import build_note_read_filter
+from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
 from belfry.runtime import Transaction
 from belfry.spaces.access import build_membership_filter
 from belfry.spaces.models import Space
@@ -53,6 +53,9 @@ def _load_rows(transaction: Transaction, user: User) -> RowsByTable:
         "users": User.id == user.id,
         "spaces": build_membership_filter(Space.id, user.id),
         "notes": build_note_read_filter(user.id),
+        "note_collaborators": NoteCollaborator.note_id.in_(
+            select(Note.id).where(build_note_read_filter(user.id))
+        ),
         "images": usage.build_read_filter(user.id),
         "exports": Export.owner_id == user.id,
         "processed_replies": ProcessedReply.address.in_(user.addresses),

@@ -1,10 +1,8 @@
-from belfry.channels.sender import Channel
+from tests.accounts.helpers import request_code
 
 
 def verify_phone(account, senders, phone):
-    account.post("/auth/request", {"address": phone})
-    code = senders[Channel.SMS].messages[-1].one_time_code
-    return account.post("/account/addresses", {"address": phone, "code": code})
+    return account.post("/account/addresses", request_code(account, senders, phone))
 
 
 def test_update_changes_only_the_given_fields(account):
@@ -34,3 +32,22 @@ def test_phone_is_not_added_without_its_code(account):
 
 def test_phone_of_another_account_is_refused(account, other_account, senders):
     assert verify_phone(account, senders, other_account.user.phone).json()["code"] == "address_in_use"
+
+
+def test_default_channel_needs_a_verified_address(create_account):
+    response = create_account("Ana", phone=None).patch("/account", {"default_channels": ["push", "sms"]})
+
+    assert response.json()["code"] == "phone_not_verified"
+
+
+def test_reauthentication_code_works_once(account, senders):
+    submission = request_code(account, senders, account.user.phone)
+
+    assert account.post("/account/reauthentication", submission).status_code == 204
+    assert account.post("/account/reauthentication", submission).json()["code"] == "incorrect_code"
+
+
+def test_reauthentication_refuses_the_code_of_another_account(account, other_account, senders):
+    submission = request_code(account, senders, other_account.user.email)
+
+    assert account.post("/account/reauthentication", submission).json()["code"] == "foreign_address"
