@@ -1,25 +1,71 @@
+import {
+  enterLatestCode,
+  requestSignInCode,
+  setSensorStatus,
+  signUp,
+} from './support/authentication';
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(async ({ app, page }) => {
-  await page.goto('/');
-  await app.getField('E-mail or phone number').fill(' Ana@Example.COM ');
-  await app.pressButton('Send me a code');
-});
+const SMALL_PHONE_ABOVE_KEYBOARD = { width: 320, height: 568 - 260 };
 
-test('a new user signs in with a code and sets up a profile', async ({
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('a new user signs up, allows notifications and enables the lock', async ({
   app,
   page,
   server,
 }) => {
-  const message = await server.waitForMessage({ address: 'ana@example.com' });
-  await app.getField('6-digit code').fill(message.one_time_code!);
-  await app.getField('Your name').fill('Ana');
-  await app.pressButton('Continue');
+  await signUp(app, server);
+  await app.pressButton('Allow notifications');
+  await app.pressButton('Use Face ID');
+  await app.pressButton('Matching face');
+  await expect(page.getByRole('tab', { name: 'Reminders' })).toBeVisible();
+
+  await app.restartApp();
+
+  await expect(app.getText('Belfry is locked')).toBeVisible();
+});
+
+test('a phone without a sensor gets no biometric offer', async ({
+  app,
+  page,
+  server,
+}) => {
+  await setSensorStatus(app, 'unavailable');
+  await signUp(app, server);
+
+  await app.pressButton('Not now');
 
   await expect(page.getByRole('tab', { name: 'Reminders' })).toBeVisible();
 });
 
+test('the intro shows only once', async ({ app }) => {
+  await app.pressButton('Skip');
+
+  await app.restartApp();
+
+  await expect(app.getField('E-mail or phone number')).toBeVisible();
+});
+
+test('the forms fit above the keyboard of a small phone', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.pressButton('Skip');
+  await page.setViewportSize(SMALL_PHONE_ABOVE_KEYBOARD);
+  await expect(app.getButton('Send me a code')).toBeInViewport();
+
+  await requestSignInCode(app, 'ana@example.com');
+  await expect(app.getField('6-digit code')).toBeInViewport({ ratio: 1 });
+
+  await enterLatestCode(app, server);
+  await expect(app.getField('Your name')).toBeInViewport({ ratio: 1 });
+});
+
 test('too many incorrect codes show a countdown', async ({ app }) => {
+  await app.pressButton('Skip');
+  await requestSignInCode(app, 'ana@example.com');
   for (const code of ['000001', '000002', '000003', '000004', '000005']) {
     await app.getField('6-digit code').fill(code);
     await expect(app.getText(/That code isn’t right/)).toBeVisible();

@@ -1,7 +1,17 @@
 import { expect, test } from '../support/fixtures';
 
+test('accessibility: intro', async ({ app, page, inspectScreen }) => {
+  await page.goto('/');
+  for (const step of [1, 2, 3, 4]) {
+    await expect(page.getByLabel(`Step ${step} of 4`)).toBeVisible();
+    await inspectScreen(`intro-${step}`);
+    await app.pressButton(/^(Next|Get started)$/);
+  }
+});
+
 test('accessibility: sign-in', async ({ app, page, server, inspectScreen }) => {
   await page.goto('/');
+  await app.pressButton('Skip');
   await app.getField('E-mail or phone number').fill('maya@example.com');
   await inspectScreen('sign-in');
 
@@ -18,6 +28,15 @@ test('accessibility: sign-in', async ({ app, page, server, inspectScreen }) => {
 
   await app.pressButton('Time zone');
   await inspectScreen('sign-in-time-zones');
+
+  await app.pressButton('Close');
+  await app.pressButton('Continue');
+  await expect(app.getButton('Allow notifications')).toBeVisible();
+  await inspectScreen('setup-notifications');
+
+  await app.pressButton('Not now');
+  await expect(app.getButton('Use Face ID')).toBeVisible();
+  await inspectScreen('setup-biometrics');
 });
 
 test('accessibility: first sync', async ({

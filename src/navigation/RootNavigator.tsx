@@ -6,9 +6,12 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useStore';
-import { UserContext } from '../hooks/useUser';
+import { UserContext, useUser } from '../hooks/useUser';
 import { selectUser } from '../redux/account';
+import { DeviceSetupScreen } from '../screens/Auth/DeviceSetupScreen';
+import { IntroScreen } from '../screens/Auth/IntroScreen';
 import { LaunchScreen } from '../screens/Auth/LaunchScreen';
+import { LockGate } from '../screens/Auth/LockGate';
 import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
@@ -23,27 +26,49 @@ export function RootNavigator() {
   useIncomingLinks();
 
   if (isRestored && !userId) {
-    return (
-      <NavigationRoot>
-        <AuthNavigator />
-      </NavigationRoot>
-    );
+    return <SignedOutApp />;
   }
   if (!user) {
     return <LaunchScreen isWaitingForServer={isRestored} />;
   }
   return (
     <UserContext value={user}>
-      {user.name === null ? (
-        <BottomSheetModalProvider>
-          <ProfileSetupScreen />
-        </BottomSheetModalProvider>
-      ) : (
-        <NavigationRoot linking={linking}>
-          <AppNavigator />
-        </NavigationRoot>
-      )}
+      <LockGate>
+        <SignedInApp />
+      </LockGate>
     </UserContext>
+  );
+}
+
+function SignedOutApp() {
+  const hasSeenIntro = useAppSelector(state => state.preferences.hasSeenIntro);
+  if (!hasSeenIntro) {
+    return <IntroScreen />;
+  }
+  return (
+    <NavigationRoot>
+      <AuthNavigator />
+    </NavigationRoot>
+  );
+}
+
+function SignedInApp() {
+  const { name } = useUser();
+  const setupStep = useAppSelector(state => state.preferences.setupStep);
+  if (name === null) {
+    return (
+      <BottomSheetModalProvider>
+        <ProfileSetupScreen />
+      </BottomSheetModalProvider>
+    );
+  }
+  if (setupStep) {
+    return <DeviceSetupScreen step={setupStep} />;
+  }
+  return (
+    <NavigationRoot linking={linking}>
+      <AppNavigator />
+    </NavigationRoot>
   );
 }
 

@@ -53,7 +53,7 @@ export function CodeForm({
   return (
     <>
       <Text color="muted">
-        We sent it to {addressText}. It works for 10 minutes.
+        We sent a code to {addressText}. It works for 10 minutes.
       </Text>
       <TextField
         autoFocus

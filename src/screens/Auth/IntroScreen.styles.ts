@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { GUTTER } from '../../theme';
+import { createStyles, GAP, RADII } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createStyles(({ colors }) => ({
   pages: { height: '100%' },
   page: { height: '100%' },
-  skip: { position: 'absolute', right: GUTTER },
-});
+  skip: { position: 'absolute', right: GAP, paddingHorizontal: 18, borderRadius: RADII.pill, backgroundColor: colors.surface },
+}));

@@ -13,14 +13,14 @@ import {
 } from './components/IntroScenes';
 import { Slide, type SlideProps } from './components/Slide';
 import { StepDots } from './components/StepDots';
-import { styles } from './IntroScreen.styles';
+import { useStyles } from './IntroScreen.styles';
 
 const SLIDES: SlideProps[] = [
   {
     scene: <EscalationScene />,
     title: 'Reminders that don’t give up',
     message:
-      'A notification, then a text, then a call. Belfry keeps trying until someone answers.',
+      'A notification, then a text, then a call, until someone answers.',
   },
   {
     scene: <ReplyScene />,
@@ -43,6 +43,7 @@ const SLIDES: SlideProps[] = [
 ];
 
 export function IntroScreen() {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -100,12 +101,7 @@ export function IntroScreen() {
           ))}
       </ScrollView>
       {!isLastSlide && (
-        <Button
-          variant="text"
-          label="Skip"
-          onPress={finishIntro}
-          style={[styles.skip, { top: insets.top }]}
-        />
+<Button variant="text" label="Skip" onPress={finishIntro} style={[styles.skip, { top: insets.top + 4 }]} />
       )}
     </Screen>
   );

@@ -20,7 +20,7 @@ export const useStyles = createStyles(({ tones }) => ({
     opacity: 0.09,
     backgroundColor: tones.accent.base,
   },
-  scene: { position: 'absolute', width: SCENE_WIDTH, gap: GAP },
+  scene: { position: 'absolute', width: SCENE_WIDTH, gap: 16 },
   texts: { paddingHorizontal: GUTTER, paddingTop: 28, paddingBottom: GAP },
   compactTexts: { paddingTop: 16, paddingBottom: 0 },
   text: { maxWidth: 300 },

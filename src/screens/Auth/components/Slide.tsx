@@ -19,7 +19,7 @@ export interface SlideProps {
 export function Slide({ scene, title, message }: SlideProps) {
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
-  const paddingTop = useSafeAreaInsets().top + TOUCH_TARGET;
+  const paddingTop = useSafeAreaInsets().top + TOUCH_TARGET + 8;
   return (
     <View style={styles.slide}>
       <View aria-hidden style={[styles.header, { paddingTop }]}>
