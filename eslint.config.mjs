@@ -32,6 +32,11 @@ const ICON_INDEX = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the index adds 1.9 MB.',
 };
+const NATIVE_WINDOWS = {
+  regex: '^react-native$',
+  importNames: ['Alert', 'Modal'],
+  message: 'It would show above the lock screen; use src/components instead.',
+};
 
 function restrictImports(
   files,
@@ -54,6 +59,7 @@ function restrictImports(
           patterns: [
             DEVELOPMENT_CODE,
             ICON_INDEX,
+            NATIVE_WINDOWS,
             ...patterns,
             ...layerPatterns,
           ],

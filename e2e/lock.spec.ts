@@ -30,12 +30,14 @@ async function resumeAfterTimeout(page: Page, server: ServerDriver) {
 }
 
 async function expectOnlyLockScreen(page: Page) {
-  await expect.poll(async () => (await page.locator('body').ariaSnapshot()).split('\n')).toEqual([
-'- heading "Belfry is locked" [level=1]',
-'- text: Your reminders still go out.',
-'- button "Unlock with Face ID"',
-'- button "Use a code instead"',
-]);
+  await expect
+    .poll(async () => (await page.locator('body').ariaSnapshot()).split('\n'))
+    .toEqual([
+      '- heading "Belfry is locked" [level=1]',
+      '- text: Your reminders still go out.',
+      '- button "Unlock with Face ID"',
+      '- button "Use a code instead"',
+    ]);
 }
 
 test.beforeEach(async ({ app, server }) => {

@@ -187,6 +187,7 @@ test('a link that arrives while signed out opens after sign-in', async ({
   await app.pressButton('Send me a code');
   const message = await server.waitForMessage({ channel: 'email' });
   await app.getField('6-digit code').fill(message.one_time_code!);
+  await app.pressButton('Not now');
 
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
 });

@@ -6,7 +6,9 @@ import {
   setSensorStatus,
 } from './support/authentication';
 import { expect, test } from './support/fixtures';
-import type { Account } from './support/ServerDriver';
+import { createInvitation } from './support/invitations';
+import type { Account, ServerDriver } from './support/ServerDriver';
+import { createFlat } from './support/spaces';
 
 let account: Account;
 
@@ -15,6 +17,15 @@ async function fetchUser() {
     query: { cursor: 0 },
   });
   return changes.users?.records[0];
+}
+
+async function deleteAccountByApi(server: ServerDriver) {
+  const address = account.user.email!;
+  await account.api.call('post', '/auth/request', { body: { address } });
+  const code = (await server.waitForMessage({ address })).one_time_code!;
+  await account.api.call('post', '/account/deletion', {
+    body: { address, code },
+  });
 }
 
 function readStorage(page: Page) {
@@ -177,15 +188,31 @@ test('a deletion on another device clears this phone', async ({
   page,
   server,
 }) => {
-  const address = 'maya@example.com';
-  await expect.poll(() => readStorage(page)).toContain(address);
-  await account.api.call('post', '/auth/request', { body: { address } });
-  const code = (await server.waitForMessage({ address })).one_time_code!;
+  await expect.poll(() => readStorage(page)).toContain('Maya');
 
-  await account.api.call('post', '/account/deletion', {
-    body: { address, code },
-  });
+  await deleteAccountByApi(server);
 
   await expect(app.getField('E-mail or phone number')).toBeVisible();
-  await expect.poll(() => readStorage(page)).not.toContain(address);
+  await expect.poll(() => readStorage(page)).not.toContain('Maya');
+});
+
+test('a debt to a deleted account stays, under “Former member”', async ({
+  app,
+  server,
+}) => {
+  const flat = await createFlat(account);
+  await flat.createExpense('Dinner', 9000);
+  const debtor = await server.createAccount({
+    name: 'Jonas',
+    email: 'jonas@example.com',
+    phone: null,
+  });
+  await app.signIn(debtor, (await createInvitation(account, flat.id)).pathname);
+  await app.chooseOption('I’m Jonas');
+  await app.pressButton('Accept invitation');
+  await expect(app.getButton('You owe Maya, €30.00')).toBeVisible();
+
+  await deleteAccountByApi(server);
+
+  await expect(app.getButton('You owe Former member, €30.00')).toBeVisible();
 });

@@ -15,7 +15,7 @@ test('a new user signs up, allows notifications and enables the lock', async ({
   page,
   server,
 }) => {
-  await signUp(app, server);
+  await signUp(app, server, 'Ana');
   await app.pressButton('Allow notifications');
   await app.pressButton('Use Face ID');
   await app.pressButton('Matching face');
@@ -32,7 +32,7 @@ test('a phone without a sensor gets no biometric offer', async ({
   server,
 }) => {
   await setSensorStatus(app, 'unavailable');
-  await signUp(app, server);
+  await signUp(app, server, 'Ana');
 
   await app.pressButton('Not now');
 

@@ -1,3 +1,4 @@
+import { signUp } from './support/authentication';
 import { expect, test } from './support/fixtures';
 import { createInvitation } from './support/invitations';
 import { createFlat } from './support/spaces';
@@ -73,12 +74,10 @@ test('an invitee signs up and takes over their name and debt', async ({
   await flat.createExpense('Dinner', 9000);
 
   await page.goto((await createInvitation(account, flat.id)).pathname);
-  await app.getField('E-mail or phone number').fill('jonas@example.com');
-  await app.pressButton('Send me a code');
-  const message = await server.waitForMessage({ address: 'jonas@example.com' });
-  await app.getField('6-digit code').fill(message.one_time_code!);
-  await app.getField('Your name').fill('Jonas');
-  await app.pressButton('Continue');
+  await signUp(app, server, 'Jonas');
+  await app.pressButton('Allow notifications');
+  await app.pressButton('Use Face ID');
+  await app.pressButton('Matching face');
   await app.chooseOption('I’m Jonas');
   await app.pressButton('Accept invitation');
 

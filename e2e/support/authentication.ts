@@ -22,15 +22,16 @@ export async function enterLatestCode(
   await field.fill(message.one_time_code!);
 }
 
-/** Goes from the intro to the notification offer, as Ana. */
+/** Goes from the intro to the notification offer. */
 export async function signUp(
   app: AppDriver,
   server: ServerDriver,
+  name: string,
 ): Promise<void> {
   await app.pressButton('Skip');
-  await requestSignInCode(app, ' Ana@Example.COM ');
+  await requestSignInCode(app, ` ${name}@Example.COM `);
   await enterLatestCode(app, server);
-  await app.getField('Your name').fill('Ana');
+  await app.getField('Your name').fill(name);
   await app.pressButton('Continue');
 }
 

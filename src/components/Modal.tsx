@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import { Modal as NativeModal, type ModalProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../hooks/useStore';

@@ -19,8 +19,7 @@ const SLIDES: SlideProps[] = [
   {
     scene: <EscalationScene />,
     title: 'Reminders that don’t give up',
-    message:
-      'A notification, then a text, then a call, until someone answers.',
+    message: 'A notification, then a text, then a call, until someone answers.',
   },
   {
     scene: <ReplyScene />,
@@ -101,7 +100,12 @@ export function IntroScreen() {
           ))}
       </ScrollView>
       {!isLastSlide && (
-<Button variant="text" label="Skip" onPress={finishIntro} style={[styles.skip, { top: insets.top + 4 }]} />
+        <Button
+          variant="text"
+          label="Skip"
+          onPress={finishIntro}
+          style={[styles.skip, { top: insets.top + 4 }]}
+        />
       )}
     </Screen>
   );
