@@ -1,5 +1,5 @@
 export interface NotificationPermission {
-  /** Android reports `denied`, not `undetermined`, before the first request. */
+  /** `undetermined` until the first request. */
   status: 'granted' | 'denied' | 'undetermined';
   /** Without this Android permission, the system can delay a trigger. */
   allowsExactAlarms: boolean;

@@ -2,9 +2,13 @@ import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
 } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'react-native-permissions';
 import type { NotificationPermissions } from '../notifications';
 import { REMINDERS_CHANNEL } from './notifeeContent';
+
+/** Android reports a permission that was never requested as denied. */
+const REQUEST_KEY = 'hasRequestedNotifications';
 
 const STATUSES = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -18,13 +22,16 @@ export const notificationPermissions: NotificationPermissions = {
     const { authorizationStatus, android } =
       await notifee.getNotificationSettings();
     const isBlocked = await notifee.isChannelBlocked(REMINDERS_CHANNEL.id);
+    const status = isBlocked ? 'denied' : STATUSES[authorizationStatus];
+    const hasRequested = (await AsyncStorage.getItem(REQUEST_KEY)) !== null;
     return {
-      status: isBlocked ? 'denied' : STATUSES[authorizationStatus],
+      status: status === 'denied' && !hasRequested ? 'undetermined' : status,
       allowsExactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
     };
   },
   async requestPermission() {
     await notifee.requestPermission();
+    await AsyncStorage.setItem(REQUEST_KEY, 'true');
   },
   openSettings,
 };
