@@ -99,7 +99,7 @@ test('Snooze alerts a second time after ten minutes', async ({
   server,
 }) => {
   await server.setTime(DUE_AT);
-  await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
+  await expect(app.getButton('Notifications, 1 unread').last()).toBeVisible();
 
   await getSystemButton(page, 'Snooze').click();
   await expect
@@ -108,7 +108,7 @@ test('Snooze alerts a second time after ten minutes', async ({
   await app.waitForSync();
   await server.advanceTime(10);
 
-  await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
+  await expect(app.getButton('Notifications, 1 unread').last()).toBeVisible();
   await expect
     .poll(() => readCounts(page))
     .toEqual({ alertCount: 2, triggerCount: 0 });
@@ -146,7 +146,7 @@ test('the server sends all of 100 reminders while the phone schedules 50', async
 
   await server.setTime(DUE_AT);
 
-  await expect(app.getButton('Notifications, 100 unread')).toBeVisible();
+  await expect(app.getButton('Notifications, 100 unread').last()).toBeVisible();
   await expect
     .poll(() => readCounts(page))
     .toEqual({ alertCount: 100, triggerCount: 0 });
@@ -164,7 +164,7 @@ for (const { key, title } of [
     await page.evaluate(name => localStorage.setItem(name, 'denied'), key);
     await app.restartApp();
     await server.setTime(DUE_AT);
-    await expect(app.getButton('Notifications, 1 unread')).toBeVisible();
+    await expect(app.getButton('Notifications, 1 unread').last()).toBeVisible();
     await server.advanceTime(30);
     await server.waitForMessage({ channel: 'sms', containing: TITLE });
 

@@ -2,13 +2,15 @@ import { expect, test } from '../support/fixtures';
 
 test('accessibility: notifications', async ({ app, server, inspectScreen }) => {
   await app.signIn(await server.createAccount({ hasSampleData: true }));
-  await expect(app.getButton(/^Notifications, \d+ unread/)).toBeVisible();
+  await expect(
+    app.getButton(/^Notifications, \d+ unread/).last(),
+  ).toBeVisible();
   await inspectScreen('notifications-bell');
 
   await app.pressButton('Menu');
   await inspectScreen('notifications-drawer');
 
-  await app.pressButton('Notifications');
+  await app.getButton('Notifications').first().click();
   await inspectScreen('notifications');
 
   await app.pressButton('Mark all as read');
