@@ -170,8 +170,12 @@
         button.onclick = () =>
           postJson(`clock/advance?minutes=${button.dataset.minutes}`);
       }
-      refreshPage();
-      setInterval(refreshPage, REFRESH_INTERVAL_MS);
+      const pollServer = () =>
+        refreshPage().catch(() => {
+          document.querySelector('#clock').textContent = 'No connection';
+        });
+      pollServer();
+      setInterval(pollServer, REFRESH_INTERVAL_MS);
     </script>
   </body>
 </html>
