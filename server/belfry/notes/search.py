@@ -2,9 +2,9 @@ from threading import Lock
 from uuid import UUID
 
 from cachetools import LRUCache
-from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy import Text, and_, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session
 
 from belfry.ai.note_search import NoteMatch, SearchableNote
 from belfry.notes.models import Note, build_note_read_filter
@@ -13,11 +13,12 @@ from belfry.runtime import Transaction
 
 MAX_CACHE_BYTES = 128 * 1024 * 1024
 # Clients choose ids, so `created_at` tells a new note from a deleted one with the same id.
-KEY_COLUMNS = (Note.id, Note.created_at, Note.version, Note.embedded_version)
+CACHE_KEY = func.concat_ws("/", Note.id, Note.created_at, Note.version, Note.embedded_version, type_=Text)
+CONTENT_COLUMNS = (Note.title, Note.body, Note.checklist, Note.image_ids)
 
 # Reading 2,000 embeddings from PostgreSQL takes longer than ranking them. Each search reads the keys
 # together with the access check, so no entry is ever stale.
-_cache: LRUCache[tuple[object, ...], SearchableNote] = LRUCache(
+_cache: LRUCache[str, SearchableNote] = LRUCache(
     MAX_CACHE_BYTES, getsizeof=lambda note: len(note.text) + len(note.embedding or b"")
 )
 _cache_lock = Lock()
@@ -28,25 +29,23 @@ def search_notes(transaction: Transaction, user_id: UUID, query: str) -> list[No
 
 
 def _list_searchable_notes(session: Session, user_id: UUID) -> list[SearchableNote]:
-    rows = session.execute(
-        select(*KEY_COLUMNS).where(build_note_read_filter(user_id), Note.deleted_at.is_(None))
-    ).all()
+    is_searchable = and_(build_note_read_filter(user_id), Note.deleted_at.is_(None))
+    keys = session.scalar(select(func.array_agg(CACHE_KEY)).where(is_searchable)) or []
     with _cache_lock:
-        cached_notes = [_cache.get(tuple(row)) for row in rows]
-    missing_ids = [row.id for row, note in zip(rows, cached_notes, strict=True) if note is None]
-    return [*filter(None, cached_notes), *_load_searchable_notes(session, missing_ids)]
+        notes = [_cache[key] for key in keys if key in _cache]
+        missing_keys = [key for key in keys if key not in _cache]
+    if not missing_keys:
+        return notes
 
-
-def _load_searchable_notes(session: Session, note_ids: list[UUID]) -> list[SearchableNote]:
-    notes = session.scalars(
-        select(Note).where(Note.id == any_(literal(note_ids, ARRAY(Uuid)))).options(undefer(Note.embedding))
-    )
-    entries = {
-        tuple(getattr(note, column.key) for column in KEY_COLUMNS): SearchableNote(
-            note.id, NoteContent.model_validate(note).join_text(), note.embedding
+    rows = session.execute(
+        select(CACHE_KEY.label("cache_key"), Note.id, Note.embedding, *CONTENT_COLUMNS).where(
+            is_searchable, any_(literal(missing_keys, ARRAY(Text))) == CACHE_KEY
         )
-        for note in notes
+    )
+    loaded_notes = {
+        row.cache_key: SearchableNote(row.id, NoteContent.model_validate(row).join_text(), row.embedding)
+        for row in rows
     }
     with _cache_lock:
-        _cache.update(entries)
-    return list(entries.values())
+        _cache.update(loaded_notes)
+    return [*notes, *loaded_notes.values()]
