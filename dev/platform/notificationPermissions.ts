@@ -8,14 +8,14 @@ import { CREDENTIALS_KEY } from './credentialStore';
 const STATUS_KEY = 'notificationPermission';
 /** Set this key of `localStorage` to any value to try a revoked exact-alarm permission. */
 const ALARM_DENIAL_KEY = 'deniesExactAlarms';
-/** A test login skips the first run, in which the permission is granted. */
-const DEFAULT_STATUS = localStorage.getItem(CREDENTIALS_KEY)
+
+// A test that starts signed in skips the first run, in which the permission is granted.
+localStorage[STATUS_KEY] ??= localStorage.getItem(CREDENTIALS_KEY)
   ? 'granted'
   : 'undetermined';
 
 export function getPermissionStatus(): NotificationPermission['status'] {
-  return (localStorage.getItem(STATUS_KEY) ??
-    DEFAULT_STATUS) as NotificationPermission['status'];
+  return localStorage[STATUS_KEY];
 }
 
 /** Behaves like a user who allows whatever the prompt or the settings page offers. */
@@ -30,7 +30,11 @@ export const notificationPermissions: NotificationPermissions = {
     }
   },
   async openSettings(page) {
-    localStorage.removeItem(page === 'alarms' ? ALARM_DENIAL_KEY : STATUS_KEY);
+    if (page === 'alarms') {
+      localStorage.removeItem(ALARM_DENIAL_KEY);
+    } else {
+      localStorage.setItem(STATUS_KEY, 'granted');
+    }
     // The return from the system's settings.
     document.dispatchEvent(new Event('visibilitychange'));
   },

@@ -13,5 +13,6 @@ export async function signInToSampleAccount(
     userId: data.user.id,
     token: data.token,
   });
+  await platform.notificationPermissions.requestPermission();
   location.assign('/');
 }

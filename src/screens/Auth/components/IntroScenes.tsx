@@ -20,33 +20,29 @@ import {
 } from '../../../components';
 import { CHANNEL_APPEARANCE } from '../../../components/reminders/channelAppearance';
 import { formatClockTime } from '../../../text/dates';
+import { CHANNEL_TEXTS } from '../../../text/deliveries';
 import { SceneCard } from './SceneCard';
 import { useStyles } from './Scenes.styles';
+
+const ESCALATION_STEPS = [
+  { channel: 'push', time: '09:00', outcome: 'No answer', side: 'left' },
+  { channel: 'sms', time: '09:05', outcome: 'No reply', side: 'right' },
+  { channel: 'voice', time: '09:10', outcome: 'Answered', side: 'left' },
+] as const;
 
 export function EscalationScene() {
   return (
     <>
-      <SceneCard
-        side="left"
-        {...CHANNEL_APPEARANCE.push}
-        title="Notification"
-        subtitle="No answer"
-        trailing={<Chip label={formatClockTime('09:00')} />}
-      />
-      <SceneCard
-        side="right"
-        {...CHANNEL_APPEARANCE.sms}
-        title="Text message"
-        subtitle="No reply"
-        trailing={<Chip label={formatClockTime('09:05')} />}
-      />
-      <SceneCard
-        side="left"
-        {...CHANNEL_APPEARANCE.voice}
-        title="Phone call"
-        subtitle="Answered"
-        trailing={<Chip label={formatClockTime('09:10')} />}
-      />
+      {ESCALATION_STEPS.map(({ channel, time, outcome, side }) => (
+        <SceneCard
+          key={channel}
+          side={side}
+          {...CHANNEL_APPEARANCE[channel]}
+          title={CHANNEL_TEXTS[channel].name}
+          subtitle={outcome}
+          trailing={<Chip label={formatClockTime(time)} />}
+        />
+      ))}
       <Badge icon={Check} label="Tablets taken" />
     </>
   );
