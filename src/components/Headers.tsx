@@ -68,7 +68,7 @@ export function TintedHeader({
 }: TintedHeaderProps) {
   const styles = useStyles();
   const titles = (
-    <Column gap={2}>
+    <Column gap={2} flex={hasBackButton ? undefined : 1}>
       <Text
         role="heading"
         variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}

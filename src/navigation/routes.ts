@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AssistantRoutes } from '../screens/Assistant/routes';
 import type { AttendanceRoutes } from '../screens/Attendance/routes';
 import type { VerificationRoutes } from '../screens/Auth/routes';
 import type { BillRoutes } from '../screens/Bills/routes';
@@ -32,7 +33,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & AttendanceRoutes &
+} & AssistantRoutes &
+  AttendanceRoutes &
   BillRoutes &
   BusinessRoutes &
   ContactRoutes &

@@ -11,6 +11,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../components';
+import { ASSISTANT_SCREENS } from '../screens/Assistant/routes';
 import { ATTENDANCE_SCREENS } from '../screens/Attendance/routes';
 import { VERIFICATION_SCREENS } from '../screens/Auth/routes';
 import { BILL_SCREENS } from '../screens/Bills/routes';
@@ -45,6 +46,7 @@ export const TAB_SCREENS: Record<
 };
 
 export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
+  ...ASSISTANT_SCREENS,
   ...ATTENDANCE_SCREENS,
   ...BILL_SCREENS,
   ...BUSINESS_SCREENS,

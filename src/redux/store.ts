@@ -9,6 +9,7 @@ import type { ApiClient } from '../services/api/ApiClient';
 import type { AccountSync } from '../services/sync/AccountSync';
 import { cacheSlice } from '../services/sync/cacheSlice';
 import { connectionSlice } from '../services/sync/connectionSlice';
+import { assistantSlice } from './assistant';
 import { exchangeRatesSlice } from './exchangeRates';
 import { lockSlice } from './lock';
 import { notificationPermissionSlice } from './notificationPermission';
@@ -23,6 +24,7 @@ export interface ThunkServices {
 }
 
 const rootReducer = combineSlices(
+  assistantSlice,
   cacheSlice,
   connectionSlice,
   exchangeRatesSlice,

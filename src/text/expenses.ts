@@ -15,7 +15,7 @@ export function formatMonthName(month: string, today: string): string {
 }
 
 export function getExpenseTitle(
-  expense: Expense,
+  expense: Pick<Expense, 'note'>,
   category: Category | undefined,
 ): string {
   return expense.note || category?.name || 'Expense';

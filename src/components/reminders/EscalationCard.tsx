@@ -1,7 +1,5 @@
-import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet } from 'react-native';
 import {
-  Banner,
   Card,
   Divider,
   FieldError,
@@ -14,14 +12,12 @@ import {
   CALLING_HOURS,
   getStepTime,
   isContactReachable,
-  isOutsideCallingHours,
-  listRecipientChannels,
 } from '../../domain/reminders/escalation';
-import { useUser } from '../../hooks/useUser';
 import type { Channel, Contact } from '../../services/api/types';
 import { formatClockTime, formatTime } from '../../text/dates';
 import { formatNames, joinDetails } from '../../text/phrases';
 import { ChannelListEditor } from './ChannelListEditor';
+import { NightCallBanner } from './NightCallBanner';
 
 interface BoundField<Value> {
   value: Value;
@@ -49,7 +45,6 @@ export function EscalationCard({
   escalationMinutes,
   isUrgent,
 }: EscalationCardProps) {
-  const user = useUser();
   const names = [
     ...(includesOwner ? ['you'] : []),
     ...contacts.map(contact => contact.name),
@@ -67,23 +62,6 @@ export function EscalationCard({
       skippedNames.length > 0 && `can’t reach ${formatNames(skippedNames)}`,
     );
   }
-
-  function isCalledAtNight(
-    recipientTimeZone: string,
-    isOwner: boolean,
-  ): boolean {
-    const stepIndex = listRecipientChannels(channels.value, isOwner).indexOf(
-      'voice',
-    );
-    return (
-      stepIndex >= 0 &&
-      isOutsideCallingHours(getTimeOfStep(stepIndex), recipientTimeZone)
-    );
-  }
-
-  const hasNightCall =
-    (includesOwner && isCalledAtNight(user.time_zone, true)) ||
-    contacts.some(contact => isCalledAtNight(contact.time_zone, false));
 
   return (
     <>
@@ -112,14 +90,15 @@ export function EscalationCard({
           }
         />
       </Card>
-      {hasNightCall && !isUrgent.value && (
-        <Banner
-          icon={Moon}
-          title="The call would be at night, so it will be skipped"
-          message="Tap to make this urgent and call anyway."
-          onPress={() => isUrgent.onChange(true)}
-        />
-      )}
+      <NightCallBanner
+        contacts={contacts}
+        includesOwner={includesOwner}
+        startAt={startAt}
+        channels={channels.value}
+        escalationMinutes={escalationMinutes.value}
+        isUrgent={isUrgent.value}
+        onMakeUrgent={() => isUrgent.onChange(true)}
+      />
     </>
   );
 }

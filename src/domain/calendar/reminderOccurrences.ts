@@ -1,5 +1,6 @@
 import type { Occurrence, Reminder } from '../../services/api/types';
-import { listOccurrences } from '../recurrence';
+import { sortByNumber } from '../collections';
+import { findOccurrenceFrom, listOccurrences } from '../recurrence';
 import {
   createReminderItem,
   type ReminderItem,
@@ -24,15 +25,35 @@ export function listReminderItemsInInterval(
   );
 }
 
-function listPlannedTimes(
+/** Returns the first planned occurrence in `interval`, or else the latest stored one. */
+export function findNextReminderItem(
   reminder: Reminder,
-  { startAt, endAt }: Interval,
-): number[] {
-  const nextDueAt = reminder.next_due_at
-    ? Date.parse(reminder.next_due_at)
-    : Infinity;
-  const from = Math.max(startAt, nextDueAt);
-  return from < endAt
-    ? listOccurrences(getReminderSchedule(reminder), from, endAt)
+  interval: Interval,
+  occurrences?: Occurrence[],
+): ReminderItem | undefined {
+  const from = getPlanningStart(reminder, interval);
+  const firstTime =
+    from < interval.endAt
+      ? findOccurrenceFrom(getReminderSchedule(reminder), from)
+      : undefined;
+  const endAt = Math.min(interval.endAt, (firstTime ?? Infinity) + 1);
+  return sortByNumber(
+    listReminderItemsInInterval(reminder, { ...interval, endAt }, occurrences),
+    item => item.dueAt,
+  ).at(-1);
+}
+
+/** Returns Infinity for a reminder with no further occurrence. */
+function getPlanningStart(
+  { next_due_at }: Reminder,
+  { startAt }: Interval,
+): number {
+  return next_due_at ? Math.max(startAt, Date.parse(next_due_at)) : Infinity;
+}
+
+function listPlannedTimes(reminder: Reminder, interval: Interval): number[] {
+  const from = getPlanningStart(reminder, interval);
+  return from < interval.endAt
+    ? listOccurrences(getReminderSchedule(reminder), from, interval.endAt)
     : [];
 }

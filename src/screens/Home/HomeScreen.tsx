@@ -4,6 +4,7 @@ import {
   ScrollArea,
   SyncBanner,
 } from '../../components';
+import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { OverdueBills } from '../../components/bills/OverdueBills';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { BudgetWarnings } from '../../components/money/BudgetWarnings';
@@ -33,6 +34,7 @@ export function HomeScreen() {
           <HabitsSection now={now} />
         </FirstSyncBoundary>
       </ScrollArea>
+      <AssistantButton isFloating />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   Screen,
   TintedHeader,
 } from '../../components';
+import { BudgetBar } from '../../components/money/BudgetBar';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
 import { SpaceBoundary } from '../../components/money/SpaceBoundary';
 import { createId } from '../../domain/ids';
@@ -27,7 +28,6 @@ import {
 } from '../../text/expenses';
 import { formatMoney, formatRoundedMoney } from '../../text/money';
 import { joinDetails } from '../../text/phrases';
-import { BudgetBar } from './components/BudgetBar';
 
 export function CategorySpendingScreen({
   route,

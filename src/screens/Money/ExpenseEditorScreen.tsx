@@ -33,6 +33,7 @@ import {
   createExpenseSchema,
   type ExpenseValues,
 } from './expenseForm';
+import { useCategoryProposal } from './useCategoryProposal';
 
 export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
   const { expenseId, draft } = props.route.params;
@@ -75,6 +76,11 @@ function ExpenseEditor({
   );
   const editor = useEditorForm(defaultValues, createExpenseSchema(rates));
   const { form, values, setField, bindField } = editor;
+  const chooseCategory = useCategoryProposal(
+    editor,
+    defaultValues,
+    !openedExpense,
+  );
 
   useEffect(() => {
     if (editedSplit) {
@@ -90,11 +96,6 @@ function ExpenseEditor({
     const body = buildExpenseBody(expenseId, validValues, rates);
     dispatch(saveExpense(body, openedExpense));
     showToast(validValues.isRefund ? 'Refund saved' : 'Expense saved');
-  }
-
-  function chooseCategory(categoryId: string | null): void {
-    setField('categoryId', categoryId);
-    setField('aiCategoryConfidence', null);
   }
 
   return (
@@ -123,6 +124,9 @@ function ExpenseEditor({
       <RowCard>
         <CategoryRow
           spaceId={values.spaceId}
+          subtitle={
+            values.aiCategoryConfidence === null ? undefined : 'Suggested'
+          }
           value={values.categoryId}
           onChange={chooseCategory}
         />

@@ -11,6 +11,7 @@ import {
   Screen,
   TintedHeader,
 } from '../../components';
+import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { UpcomingBills } from '../../components/bills/UpcomingBills';
 import { SpaceWarnings } from '../../components/money/BudgetWarnings';
 import { getExpenseListProps } from '../../components/money/ExpenseRow';
@@ -117,6 +118,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
                     navigation.navigate('Export', { spaceId: space.id, month })
                   }
                 />
+                <AssistantButton />
               </>
             }
           >

@@ -100,16 +100,20 @@ export function createExpenseSchema(rates: RateTable) {
         (_rate, { parent }) => resolveRate(parent, rates) !== null,
       ),
     note: createTextSchema(200),
-    split: mixed().test((_split, { parent }) => {
-      const total = parseTotal(parent);
-      return (
-        !total.amount ||
-        !(
-          findSplitProblem(parent.split, 'payments', total) ??
-          findSplitProblem(parent.split, 'shares', total)
-        )
-      );
-    }),
+    split: mixed().test(
+      'split',
+      'The split doesn’t add up.',
+      (_split, { parent }) => {
+        const total = parseTotal(parent);
+        return (
+          !total.amount ||
+          !(
+            findSplitProblem(parent.split, 'payments', total) ??
+            findSplitProblem(parent.split, 'shares', total)
+          )
+        );
+      },
+    ),
   });
 }
 

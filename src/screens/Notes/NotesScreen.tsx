@@ -19,9 +19,11 @@ import {
   Text,
   TintedHeader,
 } from '../../components';
+import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { toggleItem } from '../../domain/collections';
 import { createId } from '../../domain/ids';
 import type { Note } from '../../domain/notes/content';
+import { useNoteSearch } from '../../hooks/useNoteSearch';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveNotes, selectPinsByNoteId } from '../../redux/notes';
@@ -30,7 +32,6 @@ import { formatCount } from '../../text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
 import { useFocusedSelector } from './useFocusedSelector';
-import { useNoteSearch } from './useNoteSearch';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -109,11 +110,14 @@ export function NotesScreen() {
         title="Notes"
         subtitle={formatCount(notes.length, 'note')}
         actions={
-          <IconButton
-            icon={Trash}
-            label="Trash"
-            onPress={() => navigation.navigate('NoteTrash')}
-          />
+          <>
+            <IconButton
+              icon={Trash}
+              label="Trash"
+              onPress={() => navigation.navigate('NoteTrash')}
+            />
+            <AssistantButton />
+          </>
         }
       >
         <SearchField

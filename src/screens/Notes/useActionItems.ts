@@ -8,10 +8,10 @@ import {
   pickContent,
   type NoteContent,
 } from '../../domain/notes/content';
+import { useDebouncedResult } from '../../hooks/useDebouncedResult';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActionItemDecisions } from '../../redux/notes';
-import { useDebouncedResult } from './useDebouncedResult';
 
 const DETECTION_DELAY_MS = 500;
 

@@ -13,6 +13,10 @@ import {
   RowCard,
   showToast,
 } from '../../components';
+import {
+  TitleTimeChip,
+  type ParsedTitle,
+} from '../../components/assistant/TitleTimeChip';
 import { NoteLinkRow } from '../../components/notes/NoteLink';
 import { RepeatRow } from '../../components/reminders/RepeatRow';
 import { PRIORITY_TONES } from '../../components/tasks/taskAppearance';
@@ -106,6 +110,17 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
     }
   }
 
+  function applyParsedTitle({
+    title,
+    date,
+    time,
+    repeatRule,
+  }: ParsedTitle): void {
+    setField('title', title);
+    setField('due', { date, time });
+    setField('repeatRule', repeatRule ?? values.repeatRule);
+  }
+
   function saveTask(validValues: TaskFormValues): void {
     const fields = toTaskFields(validValues);
     dispatch(
@@ -159,6 +174,11 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
             />
           </Column>
         </Row>
+        <TitleTimeChip
+          title={values.title}
+          savedTitle={task?.title}
+          onApply={applyParsedTitle}
+        />
         <PriorityPicker {...bindField('priority')} />
         <DueFields value={values.due} now={now} onChange={changeDue} />
       </Card>

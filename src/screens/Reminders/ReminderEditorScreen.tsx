@@ -14,6 +14,10 @@ import {
   TimeZoneRow,
 } from '../../components';
 import {
+  TitleTimeChip,
+  type ParsedTitle,
+} from '../../components/assistant/TitleTimeChip';
+import {
   EscalationCard,
   UrgentRow,
 } from '../../components/reminders/EscalationCard';
@@ -102,6 +106,13 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     }
   }
 
+  function applyParsedTitle(parsedTitle: ParsedTitle): void {
+    setField('title', parsedTitle.title);
+    setField('date', parsedTitle.date);
+    setField('time', parsedTitle.time ?? values.time);
+    setField('repeatRule', parsedTitle.repeatRule ?? values.repeatRule);
+  }
+
   function changeRecipients(recipients: Recipients): void {
     setField('recipients', recipients);
     setField('timeZone', getRecipientsTimeZone(recipients, context));
@@ -146,6 +157,12 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           label="Title"
           placeholder="What’s the reminder?"
           autoFocus={!initialValues.title}
+        />
+        <TitleTimeChip
+          title={values.title}
+          savedTitle={reminder?.title}
+          timeZone={values.timeZone}
+          onApply={applyParsedTitle}
         />
         <Row wraps>
           <DateTimeField mode="date" label="Date" {...bindField('date')} />

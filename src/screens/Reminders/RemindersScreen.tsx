@@ -18,6 +18,7 @@ import {
   TintedHeader,
   type EmptyStateProps,
 } from '../../components';
+import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { createId } from '../../domain/ids';
 import {
@@ -113,11 +114,14 @@ export function RemindersScreen() {
         title="Reminders"
         subtitle={`${waitingCount || 'None'} waiting for an answer`}
         actions={
-          <IconButton
-            icon={query === null ? Search : X}
-            label={query === null ? 'Search' : 'Close search'}
-            onPress={() => setQuery(query === null ? '' : null)}
-          />
+          <>
+            <IconButton
+              icon={query === null ? Search : X}
+              label={query === null ? 'Search' : 'Close search'}
+              onPress={() => setQuery(query === null ? '' : null)}
+            />
+            <AssistantButton />
+          </>
         }
       >
         <SegmentedControl

@@ -4,7 +4,10 @@ import {
   getDayStart,
   type Interval,
 } from '../../../domain/calendar/dateRanges';
-import { listReminderItemsInInterval } from '../../../domain/calendar/reminderOccurrences';
+import {
+  findNextReminderItem,
+  listReminderItemsInInterval,
+} from '../../../domain/calendar/reminderOccurrences';
 import type { ReminderItem } from '../../../domain/reminders/reminderList';
 import { getLocalDate } from '../../../domain/time';
 import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
@@ -82,13 +85,18 @@ function listOneItemPerDay(
   return [...itemsByDate.values()].map(toCalendarItem);
 }
 
-export const selectReminderItems: CalendarSource = createSelector(
-  [reminderSelectors.selectAll, selectOccurrencesByReminderId, selectQuery],
-  (allReminders, occurrencesByReminderId, query) => {
-    const reminders = allReminders.filter(
+const selectVisibleReminders = createSelector(
+  [reminderSelectors.selectAll],
+  reminders =>
+    reminders.filter(
       reminder => !HIDDEN_SOURCE_KINDS.includes(reminder.source_kind),
-    );
-    return query.isOverview
+    ),
+);
+
+export const selectReminderItems: CalendarSource = createSelector(
+  [selectVisibleReminders, selectOccurrencesByReminderId, selectQuery],
+  (reminders, occurrencesByReminderId, query) =>
+    query.isOverview
       ? listOneItemPerDay(reminders, occurrencesByReminderId, query)
       : reminders.flatMap(reminder =>
           listItems(
@@ -96,6 +104,26 @@ export const selectReminderItems: CalendarSource = createSelector(
             query,
             ...(occurrencesByReminderId.get(reminder.id) ?? []),
           ),
-        );
+        ),
+);
+
+const findNextItem = weakMapMemoize(
+  (reminder: Reminder, interval: Interval, ...occurrences: Occurrence[]) => {
+    const item = findNextReminderItem(reminder, interval, occurrences);
+    return item && toCalendarItem(item);
   },
+);
+
+/** Returns at most one item for each reminder, however often it repeats. */
+export const selectNextReminderItems: CalendarSource = createSelector(
+  [selectVisibleReminders, selectOccurrencesByReminderId, selectQuery],
+  (reminders, occurrencesByReminderId, query) =>
+    reminders.flatMap(
+      reminder =>
+        findNextItem(
+          reminder,
+          query,
+          ...(occurrencesByReminderId.get(reminder.id) ?? []),
+        ) ?? [],
+    ),
 );

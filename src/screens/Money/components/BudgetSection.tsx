@@ -7,10 +7,10 @@ import {
   RowCard,
   SectionHeader,
 } from '../../../components';
+import { BudgetBar } from '../../../components/money/BudgetBar';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectBudgetStatuses } from '../../../redux/spending';
 import type { DashboardView } from '../dashboardView';
-import { BudgetBar } from './BudgetBar';
 
 export function BudgetSection({
   view: { space, month, formatTotal },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { SegmentedControl, TintedHeader } from '../../../components';
+import { AssistantButton } from '../../../components/assistant/AssistantButton';
 import { usePlanParams, VIEW_LABELS } from '../usePlanParams';
 
 interface PlanHeaderProps {
@@ -11,7 +12,16 @@ interface PlanHeaderProps {
 export function PlanHeader({ subtitle, actions, children }: PlanHeaderProps) {
   const { view, setParams } = usePlanParams();
   return (
-    <TintedHeader title="Plan" subtitle={subtitle} actions={actions}>
+    <TintedHeader
+      title="Plan"
+      subtitle={subtitle}
+      actions={
+        <>
+          {actions}
+          <AssistantButton />
+        </>
+      }
+    >
       <SegmentedControl
         labels={VIEW_LABELS}
         value={view}

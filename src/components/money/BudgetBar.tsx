@@ -1,6 +1,8 @@
-import { Column, ProgressBar, Row, Text } from '../../../components';
-import { BUDGET_TONES } from '../../../components/money/BudgetWarnings';
-import type { BudgetStatus } from '../../../domain/money/totals';
+import type { BudgetStatus } from '../../domain/money/totals';
+import { Column, Row } from '../Layout';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { BUDGET_TONES } from './BudgetWarnings';
 
 interface BudgetBarProps {
   title: string;

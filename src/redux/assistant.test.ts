@@ -1,0 +1,135 @@
+import { createId } from '../domain/ids';
+import { EMPTY_CONTENT } from '../domain/notes/content';
+import { ApiError } from '../services/api/ApiError';
+import { TEST_NOW } from '../testing/store';
+import {
+  cardDismissed,
+  confirmCard,
+  MAX_TURN_COUNT,
+  selectCardStatus,
+  sendMessage,
+  textTyped,
+  type AssistantCard,
+  type AssistantReply,
+} from './assistant';
+import { createNote } from './notes';
+import { sessionSlice } from './session';
+import { createStore, type AppStore, type ThunkServices } from './store';
+
+const CARD: AssistantCard = {
+  ...EMPTY_CONTENT,
+  kind: 'note',
+  id: createId(),
+  title: 'Gate code',
+};
+const callApi = jest.fn();
+let store: AppStore;
+
+function buildReply(fields: Partial<AssistantReply> = {}): AssistantReply {
+  return {
+    text: '',
+    intents: [],
+    cards: [],
+    queries: [],
+    question: null,
+    examples: [],
+    dismissed_card_id: null,
+    ...fields,
+  };
+}
+
+function exchangeMessage(replyFields?: Partial<AssistantReply>) {
+  callApi.mockResolvedValueOnce(buildReply(replyFields));
+  return store.dispatch(sendMessage('note: gate code'));
+}
+
+function getLastRequestBody() {
+  return callApi.mock.lastCall[2].body;
+}
+
+beforeEach(() => {
+  callApi.mockReset();
+  store = createStore({
+    api: { call: callApi },
+    platform: {
+      clock: { now: () => TEST_NOW },
+      device: { locale: 'en-GB', getTimeZone: () => 'Europe/London' },
+    },
+  } as unknown as ThunkServices);
+});
+
+test('confirming twice queues one write', async () => {
+  await exchangeMessage({ cards: [CARD] });
+  const createRecord = createNote(
+    CARD.id,
+    { id: createId(), name: 'Maya' },
+    EMPTY_CONTENT,
+  );
+
+  store.dispatch(confirmCard(CARD.id, createRecord));
+  store.dispatch(confirmCard(CARD.id, createRecord));
+
+  expect(store.getState().cache.writes).toHaveLength(1);
+});
+
+test('the latest card that is still open is sent with a message', async () => {
+  const laterCard = { ...CARD, id: createId() };
+  await exchangeMessage({ cards: [CARD, laterCard] });
+  store.dispatch(cardDismissed(laterCard.id));
+
+  await exchangeMessage();
+
+  expect(getLastRequestBody().open_card).toEqual(CARD);
+});
+
+test('an amended card replaces the earlier one', async () => {
+  const amendedCard = { ...CARD, title: 'Door code' };
+  await exchangeMessage({ cards: [CARD] });
+
+  await exchangeMessage({ cards: [amendedCard] });
+
+  expect(
+    store.getState().assistant.turns.map(turn => turn.reply?.cards),
+  ).toEqual([[], [amendedCard]]);
+});
+
+test('a reply can dismiss the open card', async () => {
+  await exchangeMessage({ cards: [CARD] });
+
+  await exchangeMessage({ dismissed_card_id: CARD.id });
+
+  expect(selectCardStatus(store.getState(), CARD.id)).toBe('dismissed');
+});
+
+test('a failure keeps the message and the text typed meanwhile', async () => {
+  callApi.mockRejectedValueOnce(new ApiError(null));
+
+  const request = store.dispatch(sendMessage('buy milk'));
+  store.dispatch(textTyped('and eggs'));
+  await request;
+
+  expect(store.getState().assistant).toMatchObject({
+    turns: [],
+    typedText: 'buy milk and eggs',
+    errorCode: 'network_error',
+  });
+});
+
+test('sign-out clears the conversation, including a reply that arrives later', async () => {
+  const emptyState = store.getState().assistant;
+  await exchangeMessage({ cards: [CARD] });
+
+  const request = exchangeMessage();
+  store.dispatch(sessionSlice.actions.userChanged(null));
+  await request;
+
+  expect(store.getState().assistant).toEqual(emptyState);
+});
+
+test('the conversation is limited to MAX_TURN_COUNT turns', async () => {
+  for (let index = 0; index <= MAX_TURN_COUNT; index++) {
+    await exchangeMessage();
+  }
+
+  expect(store.getState().assistant.turns).toHaveLength(MAX_TURN_COUNT);
+});

@@ -1,0 +1,176 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createId } from '../domain/ids';
+import { ApiError } from '../services/api/ApiError';
+import type { Schemas } from '../services/api/types';
+import { writeQueued } from '../services/sync/cacheSlice';
+import { sessionSlice } from './session';
+import type { AppThunk, RootState } from './store';
+
+export const MAX_TURN_COUNT = 20;
+
+export type AssistantReply = Schemas['AssistantReply'];
+export type AssistantCard = AssistantReply['cards'][number];
+export type AssistantQuery = AssistantReply['queries'][number];
+export type CardStatus = 'open' | 'saved' | 'dismissed';
+
+export interface Turn {
+  id: string;
+  message: string;
+  /** Null while the request is running, which only the last turn's can be. */
+  reply: AssistantReply | null;
+}
+
+interface AssistantState {
+  turns: Turn[];
+  /** By card id. A card without an entry is open. */
+  cardStatuses: Record<string, CardStatus>;
+  typedText: string;
+  errorCode: string | null;
+}
+
+const initialState: AssistantState = {
+  turns: [],
+  cardStatuses: {},
+  typedText: '',
+  errorCode: null,
+};
+
+/** The conversation is held in memory only. */
+export const assistantSlice = createSlice({
+  name: 'assistant',
+  initialState,
+  reducers: {
+    textTyped(state, action: PayloadAction<string>) {
+      state.typedText = action.payload;
+    },
+    messageSent(state, action: PayloadAction<Omit<Turn, 'reply'>>) {
+      state.turns.push({ ...action.payload, reply: null });
+      state.errorCode = null;
+    },
+    replyReceived(
+      state,
+      action: PayloadAction<{ id: string; reply: AssistantReply }>,
+    ) {
+      const { id, reply } = action.payload;
+      const turn = state.turns.at(-1);
+      if (turn?.id !== id) {
+        return;
+      }
+      // An amended card moves to the end of the conversation.
+      for (const { reply: earlierReply } of state.turns) {
+        if (earlierReply?.cards.some(card => hasCard(reply, card.id))) {
+          earlierReply.cards = earlierReply.cards.filter(
+            card => !hasCard(reply, card.id),
+          );
+        }
+      }
+      if (reply.dismissed_card_id) {
+        state.cardStatuses[reply.dismissed_card_id] = 'dismissed';
+      }
+      turn.reply = reply;
+      state.turns = state.turns.slice(-MAX_TURN_COUNT);
+    },
+    messageFailed(
+      state,
+      action: PayloadAction<{ id: string; errorCode: string }>,
+    ) {
+      const turn = state.turns.at(-1);
+      if (turn?.id === action.payload.id) {
+        state.turns.pop();
+        state.typedText = `${turn.message} ${state.typedText}`.trim();
+        state.errorCode = action.payload.errorCode;
+      }
+    },
+    cardChanged(state, { payload }: PayloadAction<AssistantCard>) {
+      const card = listCards(state).find(({ id }) => id === payload.id);
+      if (card) {
+        Object.assign(card, payload);
+      }
+    },
+    cardDismissed(state, action: PayloadAction<string>) {
+      state.cardStatuses[action.payload] = 'dismissed';
+    },
+    cardRestored(state, action: PayloadAction<string>) {
+      delete state.cardStatuses[action.payload];
+    },
+    conversationCleared: ({ typedText }) => ({ ...initialState, typedText }),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionSlice.actions.userChanged, () => initialState)
+      // This covers Confirm and the editor's Save, and keeps the card closed if its record is deleted later.
+      .addCase(writeQueued, (state, { payload: write }) => {
+        const recordId = write.changes[0]?.id;
+        const card = listCards(state).find(({ id }) => id === recordId);
+        if (card) {
+          state.cardStatuses[card.id] = 'saved';
+        }
+      }),
+});
+
+const { messageFailed, messageSent, replyReceived } = assistantSlice.actions;
+export const {
+  cardChanged,
+  cardDismissed,
+  cardRestored,
+  conversationCleared,
+  textTyped,
+} = assistantSlice.actions;
+
+function hasCard(reply: AssistantReply, cardId: string): boolean {
+  return reply.cards.some(card => card.id === cardId);
+}
+
+function listCards({ turns }: AssistantState): AssistantCard[] {
+  return turns.flatMap(turn => turn.reply?.cards ?? []);
+}
+
+export function selectCardStatus(state: RootState, cardId: string): CardStatus {
+  return state.assistant.cardStatuses[cardId] ?? 'open';
+}
+
+/** Returns the card that the next message can amend. */
+export function selectOpenCard(state: RootState): AssistantCard | undefined {
+  return listCards(state.assistant)
+    .filter(card => selectCardStatus(state, card.id) === 'open')
+    .at(-1);
+}
+
+export function selectIsAwaitingReply(state: RootState): boolean {
+  return state.assistant.turns.at(-1)?.reply === null;
+}
+
+/** After a failure, `message` is back in the text field. */
+export function sendMessage(message: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, platform }) => {
+    const state = getState();
+    if (selectIsAwaitingReply(state)) {
+      return;
+    }
+    const id = createId();
+    const body = {
+      message,
+      open_card: selectOpenCard(state),
+      open_question: state.assistant.turns.at(-1)?.reply?.question,
+      locale: platform.device.locale,
+      time_zone: platform.device.getTimeZone(),
+    };
+    dispatch(messageSent({ id, message }));
+    try {
+      const reply = await api.call('post', '/ai/assistant', { body });
+      dispatch(replyReceived({ id, reply }));
+    } catch (error) {
+      const errorCode = error instanceof ApiError ? error.code : 'unknown';
+      dispatch(messageFailed({ id, errorCode }));
+    }
+  };
+}
+
+/** Dispatches `createRecord` only while the card is open, so that a second tap writes nothing. */
+export function confirmCard(cardId: string, createRecord: AppThunk): AppThunk {
+  return (dispatch, getState) => {
+    if (selectCardStatus(getState(), cardId) === 'open') {
+      dispatch(createRecord);
+    }
+  };
+}

@@ -1,0 +1,63 @@
+import type { Schemas } from '../../services/api/types';
+import { buildTask } from '../../testing/planRecords';
+import { buildReminder } from '../../testing/records';
+import { createTestStore, TEST_NOW } from '../../testing/store';
+import { selectAgendaEntries } from './agenda';
+
+const store = createTestStore({
+  reminders: [
+    buildReminder({ title: 'Tablets', repeat_rule: 'FREQ=DAILY' }),
+    buildReminder({
+      title: 'Pay rent',
+      due_at: '2027-02-01T09:00:00Z',
+      repeat_rule: 'FREQ=MONTHLY',
+    }),
+  ],
+  tasks: [
+    buildTask({ title: 'Undated' }),
+    buildTask({ title: 'Overdue', due_date: '2027-01-05' }),
+    buildTask({ title: 'Due earlier today', due_at: '2027-01-08T08:00:00Z' }),
+    buildTask({
+      title: 'Done',
+      due_date: '2027-01-08',
+      done_at: '2027-01-08T08:00:00Z',
+    }),
+  ],
+});
+
+function listTitles(fields: Partial<Schemas['AgendaQuery']>) {
+  const query = {
+    kind: 'agenda',
+    period: null,
+    item_kind: null,
+    search_text: null,
+    ...fields,
+  } as const;
+  return selectAgendaEntries(store.getState(), query, TEST_NOW).map(
+    entry => entry.title,
+  );
+}
+
+test('a short period lists every occurrence of a repeat', () => {
+  const period = { first_day: '2027-01-09', last_day: '2027-01-10' };
+
+  expect(listTitles({ period })).toEqual(['Tablets', 'Tablets']);
+});
+
+test('a later month lists each repeat once', () => {
+  const period = { first_day: '2027-03-01', last_day: '2027-03-31' };
+
+  expect(listTitles({ period })).toEqual(['Pay rent', 'Tablets']);
+});
+
+test('without a period, open tasks run from overdue to undated', () => {
+  expect(listTitles({ item_kind: 'task' })).toEqual([
+    'Overdue',
+    'Due earlier today',
+    'Undated',
+  ]);
+});
+
+test('search text matches titles', () => {
+  expect(listTitles({ search_text: 'RENT' })).toEqual(['Pay rent']);
+});

@@ -1,0 +1,105 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type {
+  CalendarItem,
+  CalendarQuery,
+  CalendarSource,
+} from '../../components/calendar/calendarItem';
+import { CALENDAR_SOURCES } from '../../components/calendar/sources';
+import {
+  selectNextReminderItems,
+  selectReminderItems,
+} from '../../components/calendar/sources/reminders';
+import { selectCalendarItems } from '../../components/calendar/useCalendarItems';
+import {
+  createDateRange,
+  DAYS_PER_WEEK,
+} from '../../domain/calendar/dateRanges';
+import { sortByNumber } from '../../domain/collections';
+import { groupTasks } from '../../domain/tasks/sections';
+import { getDueDate, type Task } from '../../domain/tasks/task';
+import { addDays, getLocalDate } from '../../domain/time';
+import type { RootState } from '../../redux/store';
+import { taskSelectors } from '../../redux/tasks';
+import type { Schemas } from '../../services/api/types';
+import { filterByQuery } from '../../text/search';
+
+const UPCOMING_DAY_COUNT = 366;
+
+type AgendaQuery = Schemas['AgendaQuery'];
+
+/** A task is listed by itself if it is overdue or has no date. */
+export type AgendaEntry = CalendarItem | Task;
+
+export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
+  return 'recordId' in entry;
+}
+
+const createCalendarQuery = weakMapMemoize(
+  (firstDate: string, lastDate: string): CalendarQuery => ({
+    ...createDateRange(firstDate, lastDate),
+    isOverview: false,
+  }),
+);
+
+const selectItemsWithoutRepeats: CalendarSource = createSelector(
+  CALENDAR_SOURCES.map(source =>
+    source === selectReminderItems ? selectNextReminderItems : source,
+  ),
+  (...itemsBySource) =>
+    sortByNumber(itemsBySource.flat(), item => item.startAt),
+);
+
+/** A period longer than a week lists a repeating reminder once. */
+function selectDatedItems(
+  state: RootState,
+  { period }: AgendaQuery,
+  now: number,
+): CalendarItem[] {
+  const firstDate = period?.first_day ?? getLocalDate(now);
+  const lastDate = period?.last_day ?? addDays(firstDate, UPCOMING_DAY_COUNT);
+  const selectItems =
+    lastDate < addDays(firstDate, DAYS_PER_WEEK)
+      ? selectCalendarItems
+      : selectItemsWithoutRepeats;
+  return selectItems(state, createCalendarQuery(firstDate, lastDate));
+}
+
+function listOpenEntries(
+  items: CalendarItem[],
+  tasks: Task[],
+  now: number,
+): AgendaEntry[] {
+  const today = getLocalDate(now);
+  const sections = groupTasks(tasks, 'dueDate', now);
+  return [
+    ...(sections.get('overdue') ?? []).filter(
+      task => getDueDate(task) !== today,
+    ),
+    ...items.filter(item => !(item.isDone ?? item.endAt < now)),
+    ...(sections.get('undated') ?? []),
+  ];
+}
+
+/** Takes `(state, query, now)` and returns the entries in order of time. */
+export const selectAgendaEntries = createSelector(
+  [
+    selectDatedItems,
+    taskSelectors.selectAll,
+    (_state: RootState, query: AgendaQuery) => query,
+    (_state: RootState, _query: AgendaQuery, now: number) => now,
+  ],
+  (items, tasks, { period, item_kind, search_text }, now) => {
+    const entries: AgendaEntry[] = period
+      ? items
+      : listOpenEntries(items, tasks, now);
+    return filterByQuery(
+      entries.filter(
+        entry =>
+          !item_kind ||
+          item_kind === (isCalendarItem(entry) ? entry.kind : 'task'),
+      ),
+      search_text ?? '',
+      entry => entry.title,
+    );
+  },
+);

@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useNow } from '../../../hooks/useNow';
+import type { Turn } from '../../../redux/assistant';
+import { TurnView } from './TurnView';
+
+/** Scrolls to the start of the latest turn, so that a long reply is read from its top. */
+export function Conversation({ turns }: { turns: Turn[] }) {
+  const now = useNow();
+  const isAnimated = !useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [scrollTarget, setScrollTarget] = useState<{ turn: Turn; y: number }>();
+  const latestTurn = turns.at(-1);
+
+  useEffect(() => {
+    if (scrollTarget && viewportHeight > 0) {
+      scrollViewRef.current?.scrollTo({
+        y: scrollTarget.y,
+        animated: isAnimated,
+      });
+    }
+  }, [scrollTarget, viewportHeight, isAnimated]);
+
+  function updateScrollTarget(turn: Turn, event: LayoutChangeEvent): void {
+    if (turn === latestTurn && turn !== scrollTarget?.turn) {
+      setScrollTarget({ turn, y: event.nativeEvent.layout.y });
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+    >
+      {turns.map(turn => (
+        <View key={turn.id} onLayout={event => updateScrollTarget(turn, event)}>
+          <TurnView turn={turn} isLatest={turn === latestTurn} now={now} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { Text } from '../../../../components';
+import { getItemKey } from '../../../../components/calendar/calendarItem';
+import { CalendarItemRow } from '../../../../components/calendar/CalendarItemRow';
+import { TaskRow } from '../../../../components/tasks/TaskRow';
+import { getDueDate } from '../../../../domain/tasks/task';
+import { getLocalDate } from '../../../../domain/time';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { formatRelativeDate } from '../../../../text/dates';
+import { describePeriod } from '../../../../text/periods';
+import { formatCount } from '../../../../text/phrases';
+import { TASK_SECTION_TITLES } from '../../../../text/tasks';
+import {
+  isCalendarItem,
+  selectAgendaEntries,
+  type AgendaEntry,
+} from '../../agenda';
+import { useStyles } from '../../AssistantScreen.styles';
+import { AnswerList, type AnswerProps } from './AnswerList';
+
+export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
+  const styles = useStyles();
+  const entries = useAppSelector(state =>
+    selectAgendaEntries(state, query, now),
+  );
+  const { period, item_kind: itemKind, search_text: searchText } = query;
+  const today = getLocalDate(now);
+  const isOneDay = period !== null && period.first_day === period.last_day;
+
+  function summarizeEntries(): string {
+    const noun = itemKind ?? 'thing';
+    const noneText = itemKind ? `no ${noun}s` : 'nothing';
+    const openText = itemKind === 'task' ? 'to do' : 'coming up';
+    const parts = [
+      entries.length > 0 ? formatCount(entries.length, noun) : noneText,
+      period ? describePeriod(period, today) : openText,
+      searchText && `matching “${searchText}”`,
+    ];
+    return `You have ${parts.filter(Boolean).join(' ')}.`;
+  }
+
+  function getSectionTitle(entry: AgendaEntry): string {
+    return isCalendarItem(entry)
+      ? formatRelativeDate(getLocalDate(entry.startAt), today)
+      : TASK_SECTION_TITLES[getDueDate(entry) ? 'overdue' : 'undated'];
+  }
+
+  function renderEntry(entry: AgendaEntry, index: number) {
+    const previousEntry = entries[index - 1];
+    const sectionTitle = getSectionTitle(entry);
+    const startsSection =
+      !previousEntry || getSectionTitle(previousEntry) !== sectionTitle;
+    return (
+      <View key={isCalendarItem(entry) ? getItemKey(entry) : entry.id}>
+        {startsSection && !isOneDay && (
+          <Text variant="label" color="muted" style={styles.sectionTitle}>
+            {sectionTitle}
+          </Text>
+        )}
+        {isCalendarItem(entry) ? (
+          <CalendarItemRow item={entry} />
+        ) : (
+          <TaskRow task={entry} now={now} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <AnswerList
+      summary={summarizeEntries()}
+      items={entries}
+      renderItem={renderEntry}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, Text, Touchable } from '../../../../components';
+import { BudgetBar } from '../../../../components/money/BudgetBar';
+import { getMonth } from '../../../../domain/money/months';
+import type { BudgetStatus } from '../../../../domain/money/totals';
+import { getLocalDate } from '../../../../domain/time';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { spaceSelectors } from '../../../../redux/spaces';
+import { selectBudgetStatuses } from '../../../../redux/spending';
+import { getErrorCodeMessage } from '../../../../services/api/errorMessages';
+import {
+  describeBudgetWarning,
+  describeRemainingBudget,
+} from '../../../../text/expenses';
+import { formatRoundedMoney } from '../../../../text/money';
+import { formatNames } from '../../../../text/phrases';
+import { useStyles } from '../../AssistantScreen.styles';
+import { AnswerList, type AnswerProps } from './AnswerList';
+
+/** `statuses` must not be empty. */
+function summarizeBudgets(statuses: BudgetStatus[]): string {
+  const exceededNames = statuses
+    .filter(({ spent, budget }) => spent > budget)
+    .map(({ category }) => category.name);
+  if (exceededNames.length > 0) {
+    return `You’re over budget on ${formatNames(exceededNames)}.`;
+  }
+  return `You’re within budget this month. ${describeBudgetWarning(statuses[0]!)}.`;
+}
+
+export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
+  const { space_id: spaceId, category_id: categoryId } = query;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = getLocalDate(now);
+  const month = getMonth(today);
+  const currency = useAppSelector(
+    state => spaceSelectors.selectById(state, spaceId)?.currency,
+  );
+  const statuses = useAppSelector(state =>
+    selectBudgetStatuses(state, spaceId, month),
+  ).filter(({ category }) => !categoryId || category.id === categoryId);
+
+  if (!currency) {
+    return <Text>{getErrorCodeMessage('not_found')}</Text>;
+  }
+  if (statuses.length === 0) {
+    return (
+      <>
+        <Text>You haven’t set a budget{categoryId && ' for that'} yet.</Text>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Set a budget"
+          onPress={() => navigation.navigate('Budgets', { spaceId })}
+        />
+      </>
+    );
+  }
+  return (
+    <AnswerList
+      summary={summarizeBudgets(statuses)}
+      items={statuses}
+      renderItem={status => {
+        const { id, name } = status.category;
+        const remainderText = describeRemainingBudget(
+          status,
+          currency,
+          month,
+          today,
+        );
+        return (
+          <Touchable
+            key={id}
+            label={`${name}, ${remainderText}`}
+            style={styles.budgetRow}
+            onPress={() =>
+              navigation.navigate('CategorySpending', {
+                spaceId,
+                month,
+                categoryId: id,
+              })
+            }
+          >
+            <BudgetBar
+              title={name}
+              status={status}
+              formatTotal={amount => formatRoundedMoney(amount, currency)}
+            />
+            <Text variant="caption" color="muted">
+              {remainderText}
+            </Text>
+          </Touchable>
+        );
+      }}
+    />
+  );
+}

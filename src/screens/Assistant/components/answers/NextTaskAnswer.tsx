@@ -1,0 +1,19 @@
+import { TaskRow } from '../../../../components/tasks/TaskRow';
+import { useNextTask } from '../../../../hooks/useNextTask';
+import { describeSuggestionReason } from '../../../../text/tasks';
+import { AnswerList } from './AnswerList';
+
+export function NextTaskAnswer({ now }: { now: number }) {
+  const nextTask = useNextTask(now);
+  return (
+    <AnswerList
+      summary={
+        nextTask
+          ? `Do this next. ${describeSuggestionReason(nextTask, now)}.`
+          : 'You have no tasks left to do.'
+      }
+      items={nextTask ? [nextTask] : []}
+      renderItem={task => <TaskRow key={task.id} task={task} now={now} />}
+    />
+  );
+}

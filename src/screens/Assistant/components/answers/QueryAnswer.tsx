@@ -1,0 +1,25 @@
+import { AgendaAnswer } from './AgendaAnswer';
+import type { AnswerProps } from './AnswerList';
+import { BalancesAnswer } from './BalancesAnswer';
+import { BudgetAnswer } from './BudgetAnswer';
+import { NextTaskAnswer } from './NextTaskAnswer';
+import { NoteSearchAnswer } from './NoteSearchAnswer';
+import { SpendingAnswer } from './SpendingAnswer';
+
+/** Answers from the store, so an answer follows later changes to the records. */
+export function QueryAnswer({ query, now }: AnswerProps) {
+  switch (query.kind) {
+    case 'agenda':
+      return <AgendaAnswer query={query} now={now} />;
+    case 'next_task':
+      return <NextTaskAnswer now={now} />;
+    case 'spending':
+      return <SpendingAnswer query={query} now={now} />;
+    case 'budget':
+      return <BudgetAnswer query={query} now={now} />;
+    case 'balances':
+      return <BalancesAnswer query={query} />;
+    case 'note_search':
+      return <NoteSearchAnswer searchText={query.search_text} />;
+  }
+}

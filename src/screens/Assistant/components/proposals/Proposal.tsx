@@ -1,0 +1,24 @@
+import { EventProposal } from './EventProposal';
+import { ExpenseProposal } from './ExpenseProposal';
+import { NoteProposal } from './NoteProposal';
+import type { ProposalProps } from './ProposalCard';
+import { ReminderProposal } from './ReminderProposal';
+import { TaskProposal } from './TaskProposal';
+import { TeamAlertProposal } from './TeamAlertProposal';
+
+export function Proposal({ card, now }: ProposalProps) {
+  switch (card.kind) {
+    case 'reminder':
+      return <ReminderProposal card={card} now={now} />;
+    case 'task':
+      return <TaskProposal card={card} now={now} />;
+    case 'event':
+      return <EventProposal card={card} now={now} />;
+    case 'note':
+      return <NoteProposal card={card} now={now} />;
+    case 'expense':
+      return <ExpenseProposal card={card} now={now} />;
+    case 'team_alert':
+      return <TeamAlertProposal card={card} now={now} />;
+  }
+}

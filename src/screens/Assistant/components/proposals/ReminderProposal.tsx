@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { UnreachableBanner } from '../../../../components/contacts/UnreachableBanner';
+import { NightCallBanner } from '../../../../components/reminders/NightCallBanner';
+import { SenderNote } from '../../../../components/reminders/SenderNote';
+import { getOffsetMs } from '../../../../domain/time';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { cardChanged } from '../../../../redux/assistant';
+import { createReminder, reminderSelectors } from '../../../../redux/reminders';
+import {
+  formatClockTime,
+  formatDateAndTime,
+  formatTimeZone,
+} from '../../../../text/dates';
+import { formatNames } from '../../../../text/phrases';
+import {
+  createFormValues,
+  createReminderSchema,
+  getFormSchedule,
+  listRecipientContacts,
+  toReminderFields,
+} from '../../../Reminders/reminderForm';
+import { useReminderFormContext } from '../../../Reminders/useReminderFormContext';
+import { buildDateChip, buildRepeatChip, URGENT_CHIP } from './detailChips';
+import { findValidationError } from './findValidationError';
+import { ProposalCard, type ProposalProps } from './ProposalCard';
+
+export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
+  const { kind, id: reminderId, ...draft } = card;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const context = useReminderFormContext();
+  const reminder = useAppSelector(state =>
+    reminderSelectors.selectById(state, reminderId),
+  );
+  const values = createFormValues(reminder ?? draft, context);
+  const { channels, recipients, timeZone } = values;
+  const { startAt } = getFormSchedule(values);
+  const contacts = listRecipientContacts(recipients, context);
+  const names = contacts.map(contact => contact.name);
+
+  return (
+    <ProposalCard
+      card={card}
+      hasRecord={Boolean(reminder)}
+      title={values.title}
+      details={[
+        buildDateChip(formatDateAndTime(startAt, now)),
+        getOffsetMs(startAt, timeZone) !== getOffsetMs(startAt) && {
+          icon: Globe,
+          label: `${formatClockTime(values.time)} in ${formatTimeZone(timeZone)}`,
+        },
+        buildRepeatChip(values.repeatRule, values.date),
+        contacts.length > 0 && {
+          icon: UserRound,
+          tone: 'purple',
+          label: formatNames(
+            recipients.includesOwner ? ['You', ...names] : names,
+          ),
+        },
+        values.isUrgent && URGENT_CHIP,
+      ]}
+      channels={channels}
+      error={findValidationError(createReminderSchema(now, undefined), values)}
+      buildCreateAction={() =>
+        createReminder({ ...toReminderFields(values), id: reminderId })
+      }
+      onEdit={() =>
+        navigation.navigate('ReminderEditor', { reminderId, draft })
+      }
+      onOpen={() => navigation.navigate('ReminderDetail', { reminderId })}
+    >
+      <SenderNote contacts={contacts} />
+      <UnreachableBanner contacts={contacts} channels={channels} />
+      <NightCallBanner
+        contacts={contacts}
+        includesOwner={recipients.includesOwner}
+        startAt={startAt}
+        channels={channels}
+        escalationMinutes={values.escalationMinutes}
+        isUrgent={values.isUrgent}
+        onMakeUrgent={() => dispatch(cardChanged({ ...card, is_urgent: true }))}
+      />
+    </ProposalCard>
+  );
+}

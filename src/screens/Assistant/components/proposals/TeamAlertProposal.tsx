@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { Text } from '../../../../components';
+import { UnreachableBanner } from '../../../../components/contacts/UnreachableBanner';
+import { NightCallBanner } from '../../../../components/reminders/NightCallBanner';
+import { SenderNote } from '../../../../components/reminders/SenderNote';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { cardChanged } from '../../../../redux/assistant';
+import {
+  createTeamAlert,
+  teamAlertSelectors,
+} from '../../../../redux/teamAlerts';
+import { selectTeamMembers, teamSelectors } from '../../../../redux/teams';
+import { getErrorCodeMessage } from '../../../../services/api/errorMessages';
+import { formatDateAndTime } from '../../../../text/dates';
+import { formatCount } from '../../../../text/phrases';
+import {
+  createAlertFormValues,
+  createAlertSchema,
+  getScheduledTime,
+  toAlertFields,
+} from '../../../Teams/alertForm';
+import { buildDateChip, URGENT_CHIP } from './detailChips';
+import { findValidationError } from './findValidationError';
+import { ProposalCard, type ProposalProps } from './ProposalCard';
+
+export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
+  const { kind, id: teamAlertId, prompt, tone, ...draft } = card;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const alert = useAppSelector(state =>
+    teamAlertSelectors.selectById(state, teamAlertId),
+  );
+  const values = createAlertFormValues(alert ?? draft, draft.channels, now);
+  const team = useAppSelector(state =>
+    teamSelectors.selectById(state, values.teamId),
+  );
+  const members = useAppSelector(state =>
+    selectTeamMembers(state, values.teamId),
+  );
+  const sendAt = alert?.send_at
+    ? Date.parse(alert.send_at)
+    : getScheduledTime(values);
+  const timeText =
+    sendAt === null ? 'Sends when you confirm' : formatDateAndTime(sendAt, now);
+
+  return (
+    <ProposalCard
+      card={card}
+      hasRecord={Boolean(alert)}
+      title={`To ${team?.name ?? 'a deleted team'}`}
+      details={[
+        buildDateChip(alert?.is_draft ? 'Draft' : timeText),
+        {
+          icon: UsersRound,
+          tone: 'purple',
+          label: formatCount(members.length, 'person', 'people'),
+        },
+        values.isUrgent && URGENT_CHIP,
+      ]}
+      channels={values.channels}
+      error={
+        members.length === 0
+          ? getErrorCodeMessage('team_is_empty')
+          : findValidationError(createAlertSchema(now), values)
+      }
+      buildCreateAction={() =>
+        createTeamAlert({ ...toAlertFields(values), id: teamAlertId })
+      }
+      onEdit={() =>
+        navigation.navigate('TeamAlertEditor', { teamAlertId, draft })
+      }
+      onOpen={() => navigation.navigate('TeamAlertDetail', { teamAlertId })}
+    >
+      <Text>{values.message}</Text>
+      <SenderNote contacts={members} />
+      <UnreachableBanner contacts={members} channels={values.channels} />
+      <NightCallBanner
+        contacts={members}
+        includesOwner={false}
+        startAt={sendAt ?? now}
+        channels={values.channels}
+        escalationMinutes={values.escalationMinutes}
+        isUrgent={values.isUrgent}
+        onMakeUrgent={() => dispatch(cardChanged({ ...card, is_urgent: true }))}
+      />
+    </ProposalCard>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  getMonthRange,
+  getWeekRange,
+  type DateRange,
+} from '../domain/calendar/dateRanges';
+import { getMonth } from '../domain/money/months';
+import { addDays } from '../domain/time';
+import type { Schemas } from '../services/api/types';
+import { formatRelativeDate } from './dates';
+import { formatMonthName } from './expenses';
+
+export type Period = Schemas['QueryPeriod'];
+
+const WEEK_NAMES = [
+  { dayOffset: -7, name: 'last week' },
+  { dayOffset: 0, name: 'this week' },
+  { dayOffset: 7, name: 'next week' },
+];
+
+/** Returns a label such as "Tomorrow" or "Wed 3 Mar – Sun 7 Mar". */
+export function formatPeriod(
+  { first_day, last_day }: Period,
+  today: string,
+): string {
+  return [...new Set([first_day, last_day])]
+    .map(date => formatRelativeDate(date, today))
+    .join(' – ');
+}
+
+/** Returns the end of a sentence, such as "today", "on Fri 15 Jan", "last week" or "in January". */
+export function describePeriod(
+  { first_day, last_day }: Period,
+  today: string,
+): string {
+  const equalsRange = ({ firstDate, lastDate }: DateRange) =>
+    firstDate === first_day && lastDate === last_day;
+  const isAdjacentDay = (date: string) =>
+    date >= addDays(today, -1) && date <= addDays(today, 1);
+  const describeDay = (date: string) =>
+    isAdjacentDay(date)
+      ? formatRelativeDate(date, today).toLowerCase()
+      : formatRelativeDate(date, today);
+  const year = first_day.slice(0, 4);
+
+  if (first_day === last_day) {
+    return `${isAdjacentDay(first_day) ? '' : 'on '}${describeDay(first_day)}`;
+  }
+  if (equalsRange(getMonthRange(first_day))) {
+    return `in ${formatMonthName(getMonth(first_day), today)}`;
+  }
+  if (first_day === `${year}-01-01` && last_day === `${year}-12-31`) {
+    return `in ${year}`;
+  }
+  const week = WEEK_NAMES.find(({ dayOffset }) =>
+    equalsRange(getWeekRange(addDays(today, dayOffset))),
+  );
+  return (
+    week?.name ?? `from ${describeDay(first_day)} to ${describeDay(last_day)}`
+  );
+}
