@@ -148,10 +148,10 @@ test('completing a repeating task passes its reminder to the next one', async ({
   await app.chooseOption('Recycling', 'checkbox');
   await app.waitForSync();
 
-  await expect(app.getButton('Recycling')).toContainText([
-    '16 Jan',
-    'Tomorrow',
-  ]);
+  await expect(app.getButton(/^Recycling, Sat,? 16 Jan/)).toBeVisible();
+  await expect(
+    page.getByRole('checkbox', { name: 'Recycling', checked: true }),
+  ).toBeVisible();
   expect((await fetchRecords(account)).reminders?.records).toMatchObject([
     { next_due_at: '2027-01-16T09:00:00Z' },
   ]);
