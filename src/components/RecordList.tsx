@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupBy } from '../domain/collections';
 import { GAP, GUTTER } from '../theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FirstSyncBoundary } from './FirstSyncBoundary';
@@ -21,18 +20,6 @@ interface RecordListProps<Item extends object> {
   header?: ReactNode;
   /** Content above the first item. */
   children?: ReactNode;
-}
-
-/** Groups `items` in order of first appearance and puts each group's title before it. */
-export function insertSectionTitles<Item>(
-  items: Item[],
-  getSectionKey: (item: Item) => string,
-  formatTitle = (key: string) => key,
-): (Item | string)[] {
-  return [...groupBy(items, getSectionKey)].flatMap(([key, group]) => [
-    formatTitle(key),
-    ...group,
-  ]);
 }
 
 /** A virtualised list of synced records, with its loading, empty, error and offline states. */

@@ -15,6 +15,18 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+/** Groups `items` in order of first appearance and puts each group's title before it. */
+export function insertSectionTitles<Item>(
+  items: Item[],
+  getSectionKey: (item: Item) => string,
+  formatTitle = (key: string) => key,
+): (Item | string)[] {
+  return [...groupBy(items, getSectionKey)].flatMap(([key, group]) => [
+    formatTitle(key),
+    ...group,
+  ]);
+}
+
 /** Returns a copy in ascending order of `getKey`, which runs once per item. */
 export function sortByNumber<Item>(
   items: readonly Item[],

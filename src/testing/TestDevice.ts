@@ -1,10 +1,9 @@
-import type { PlatformServices } from '../platform';
 import type { NotificationPermission } from '../platform/notifications';
 import { Services } from '../redux/services';
 import { pageReceived } from '../services/sync/cacheSlice';
-import { MemoryImageStore } from './MemoryImageStore';
 import { MemoryNotificationCenter } from './MemoryNotificationCenter';
 import { MemoryStorage } from './MemoryStorage';
+import { createTestPlatform } from './platform';
 import { buildSyncPage, TEST_NOW } from './store';
 
 /** A signed-in phone without a connection. Its storage and notifications outlive a process. */
@@ -20,23 +19,16 @@ export class TestDevice {
 
   /** Returns without waiting for `services.ready`. */
   startProcess(): void {
-    const platform: {
-      [Name in keyof PlatformServices]?: Partial<PlatformServices[Name]>;
-    } = {
-      apiUrl: 'http://localhost',
-      clock: { now: () => this.now },
-      credentialStore: {
-        readCredentials: async () => ({ userId: 'maya', token: 'token' }),
-        deleteCredentials: async () => {},
-      },
-      device: { locale: 'en-GB', region: 'GB', uses24HourClock: true },
-      imageStore: new MemoryImageStore(),
-      network: { addConnectivityListener: listener => listener(false) },
-      notificationCenter: this.center,
-      notificationPermissions: { checkPermission: async () => this.permission },
-      storage: this.storage,
-    };
-    this.services = new Services(platform as PlatformServices);
+    this.services = new Services(
+      createTestPlatform({
+        clock: { now: () => this.now },
+        notificationCenter: this.center,
+        notificationPermissions: {
+          checkPermission: async () => this.permission,
+        },
+        storage: this.storage,
+      }),
+    );
   }
 
   receiveRecords(records: Parameters<typeof buildSyncPage>[0]): Promise<void> {

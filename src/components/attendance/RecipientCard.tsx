@@ -1,22 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
-import { Avatar, Chip, Icon, ListRow, RowCard, type ChipProps } from '..';
-import type {
-  RecipientProgress,
-  RecipientStatus,
-} from '../../domain/teams/recipientProgress';
+import { Avatar, Chip, Icon, ListRow, RowCard } from '..';
+import type { RecipientProgress } from '../../domain/teams/recipientProgress';
 import { describeProgress } from '../../text/teams';
 import { DeliveryLog } from '../reminders/DeliveryLog';
-
-export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {
-  confirmed: { label: 'Confirmed', tone: 'green', icon: Check },
-  stopped: { label: 'Marked done' },
-  waiting: { label: 'Waiting', tone: 'warning' },
-  unanswered: { label: 'No answer', tone: 'danger' },
-  unreached: { label: 'Not reached', tone: 'danger' },
-};
+import { RECIPIENT_CHIPS } from './attendanceAppearance';
 
 interface RecipientCardProps {
   recipient: RecipientProgress;

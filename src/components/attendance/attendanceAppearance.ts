@@ -1,14 +1,23 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ChipProps, IconComponent } from '..';
 import type { CalendarEvent } from '../../domain/calendar/events';
 import {
   countConfirmations,
   type RecipientProgress,
+  type RecipientStatus,
 } from '../../domain/teams/recipientProgress';
 import { describeConfirmations } from '../../text/teams';
 import type { ToneName } from '../../theme';
-import { RECIPIENT_CHIPS } from './RecipientCard';
+
+export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {
+  confirmed: { label: 'Confirmed', tone: 'green', icon: Check },
+  stopped: { label: 'Marked done' },
+  waiting: { label: 'Waiting', tone: 'warning' },
+  unanswered: { label: 'No answer', tone: 'danger' },
+  unreached: { label: 'Not reached', tone: 'danger' },
+};
 
 interface AttendanceAppearance {
   icon: IconComponent;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import { insertSectionTitles } from '../../domain/collections';
 import type { Expense, Space } from '../../domain/money/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
@@ -16,7 +17,6 @@ import {
 import { formatMoney } from '../../text/money';
 import { joinDetails } from '../../text/phrases';
 import { RowCard } from '../Card';
-import { insertSectionTitles } from '../RecordList';
 import { SwipeRow } from '../SwipeRow';
 import { SyncedRow } from '../SyncState';
 import { showToast } from '../Toast';

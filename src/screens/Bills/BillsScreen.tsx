@@ -1,7 +1,6 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import {
   FloatingButton,
-  insertSectionTitles,
   RecordList,
   RowCard,
   Screen,
@@ -9,7 +8,7 @@ import {
 } from '../../components';
 import { BillRow } from '../../components/bills/BillRow';
 import type { Bill, DueBill } from '../../domain/bills';
-import { groupBy } from '../../domain/collections';
+import { groupBy, insertSectionTitles } from '../../domain/collections';
 import { createId } from '../../domain/ids';
 import { sumAmounts } from '../../domain/money/amounts';
 import { addDays } from '../../domain/time';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import {
   FloatingButton,
-  insertSectionTitles,
   RecordList,
   RowCard,
   Screen,
@@ -11,7 +10,7 @@ import {
 } from '../../components';
 import { CategoryTile } from '../../components/money/CategoryTile';
 import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { sortByNumber } from '../../domain/collections';
+import { insertSectionTitles, sortByNumber } from '../../domain/collections';
 import { createId } from '../../domain/ids';
 import { sumAmounts } from '../../domain/money/amounts';
 import { getMonth } from '../../domain/money/months';

@@ -12,7 +12,6 @@ import {
   ChipRow,
   FloatingButton,
   IconButton,
-  insertSectionTitles,
   RecordList,
   Screen,
   SearchField,
@@ -27,10 +26,10 @@ import { useNoteSearch } from '../../hooks/useNoteSearch';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveNotes, selectPinsByNoteId } from '../../redux/notes';
-import type { Schemas } from '../../services/api/types';
 import { formatCount } from '../../text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
+import { listPinnedFirst, listSearchRows } from './noteRows';
 import { useFocusedSelector } from './useFocusedSelector';
 
 const MAX_QUERY_LENGTH = 200;
@@ -52,36 +51,6 @@ const FILTERS = [
     matchesNote: (note: Note) => note.image_ids.length > 0,
   },
 ];
-
-interface NoteRow {
-  note: Note;
-  matchingLine?: string;
-}
-
-function listSearchRows(
-  notes: Note[],
-  results: Schemas['NoteSearchResult'][],
-): NoteRow[] {
-  const notesById = new Map(notes.map(note => [note.id, note]));
-  return results.flatMap(result => {
-    const note = notesById.get(result.note_id);
-    return note ? [{ note, matchingLine: result.line }] : [];
-  });
-}
-
-function listPinnedFirst(
-  notes: Note[],
-  isPinned: (row: NoteRow) => boolean,
-): (NoteRow | string)[] {
-  const rows = notes.map(note => ({ note }));
-  const pinnedRows = rows.filter(isPinned);
-  return pinnedRows.length === 0
-    ? rows
-    : insertSectionTitles(
-        [...pinnedRows, ...rows.filter(row => !isPinned(row))],
-        row => (isPinned(row) ? 'Pinned' : 'Recent'),
-      );
-}
 
 export function NotesScreen() {
   const navigation = useNavigation();

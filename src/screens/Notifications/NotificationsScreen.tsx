@@ -1,14 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo } from 'react';
-import {
-  IconButton,
-  insertSectionTitles,
-  RecordList,
-  Screen,
-  TintedHeader,
-} from '../../components';
+import { IconButton, RecordList, Screen, TintedHeader } from '../../components';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
+import { insertSectionTitles } from '../../domain/collections';
 import { getLocalDate } from '../../domain/time';
 import { useToday } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';

@@ -10,7 +10,6 @@ import { useMemo, useState } from 'react';
 import {
   FloatingButton,
   IconButton,
-  insertSectionTitles,
   RecordList,
   Screen,
   SearchField,
@@ -32,12 +31,12 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectContactsById } from '../../redux/contacts';
 import { selectOccurrencesByReminderId } from '../../redux/occurrences';
 import { reminderSelectors } from '../../redux/reminders';
-import { formatRelativeDate } from '../../text/dates';
 import { describeRecipients } from '../../text/deliveries';
 import { filterByQuery } from '../../text/search';
 import { ReminderCard } from '../../components/reminders/ReminderCard';
 import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
 import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
+import { listReminderRows } from './reminderRows';
 
 const FILTER_LABELS: Record<ReminderFilter, string> = {
   upcoming: 'Upcoming',
@@ -45,9 +44,6 @@ const FILTER_LABELS: Record<ReminderFilter, string> = {
   done: 'Done',
   failed: 'Failed',
 };
-
-const isEscalating = (item: ReminderItem) =>
-  item.occurrence?.status === 'sending';
 
 export function RemindersScreen() {
   const navigation = useNavigation();
@@ -74,12 +70,7 @@ export function RemindersScreen() {
           describeRecipients(reminder, contactsById),
         ].join(' '),
     );
-    const sections = insertSectionTitles(
-      items.filter(item => !isEscalating(item)),
-      item => getLocalDate(item.dueAt),
-      date => formatRelativeDate(date, getLocalDate(now)),
-    );
-    return [...items.filter(isEscalating), ...sections];
+    return listReminderRows(items, getLocalDate(now));
   }, [reminders, occurrences, contactsById, filter, query, now]);
 
   const addReminder = () =>

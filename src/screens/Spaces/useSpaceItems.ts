@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { insertSectionTitles } from '../../components';
-import { sortByNumber } from '../../domain/collections';
+import { insertSectionTitles, sortByNumber } from '../../domain/collections';
 import type { SpaceActivity, SpaceMember } from '../../domain/money/types';
 import { useAppSelector } from '../../hooks/useStore';
 import {

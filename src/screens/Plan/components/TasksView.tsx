@@ -18,8 +18,7 @@ import {
 import { createDateRange } from '../../../domain/calendar/dateRanges';
 import { createId } from '../../../domain/ids';
 import { computeProgress } from '../../../domain/tasks/progress';
-import { groupTasks, type TaskOrder } from '../../../domain/tasks/sections';
-import { isDoneInRange, type Task } from '../../../domain/tasks/task';
+import type { TaskOrder } from '../../../domain/tasks/sections';
 import { getLocalDate } from '../../../domain/time';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNow } from '../../../hooks/useNow';
@@ -27,43 +26,15 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../redux/preferences';
 import { taskSelectors } from '../../../redux/tasks';
 import { filterByQuery } from '../../../text/search';
-import {
-  describeDailyProgress,
-  TASK_SECTION_TITLES,
-} from '../../../text/tasks';
+import { describeDailyProgress } from '../../../text/tasks';
+import { listTaskEntries, type ListEntry } from '../taskEntries';
 import { PlanHeader } from './PlanHeader';
-import { TaskListRow, type TaskListEntry } from './TaskListRow';
+import { TaskListRow } from './TaskListRow';
 
 const ORDER_OPTIONS: Option<TaskOrder>[] = [
   { value: 'priority', title: 'Priority', subtitle: 'Then by due date' },
   { value: 'dueDate', title: 'Due date', subtitle: 'Then by priority' },
 ];
-
-type ListEntry = TaskListEntry | { hiddenCount: number };
-
-function listEntries(
-  tasks: Task[],
-  order: TaskOrder,
-  showsDoneEarlier: boolean,
-  now: number,
-): (ListEntry | string)[] {
-  const today = createDateRange(getLocalDate(now));
-  const visibleTasks = tasks.filter(
-    task => showsDoneEarlier || !task.done_at || isDoneInRange(task, today),
-  );
-  const hiddenCount = tasks.length - visibleTasks.length;
-  const entries = [...groupTasks(visibleTasks, order, now)].flatMap(
-    ([section, sectionTasks]) => [
-      TASK_SECTION_TITLES[section],
-      ...sectionTasks.map((task, index) => ({
-        task,
-        isFirst: index === 0,
-        isLast: index === sectionTasks.length - 1,
-      })),
-    ],
-  );
-  return hiddenCount > 0 ? [...entries, { hiddenCount }] : entries;
-}
 
 export function TasksView() {
   const navigation = useNavigation();
@@ -79,7 +50,7 @@ export function TasksView() {
 
   const entries = useMemo(
     () =>
-      listEntries(
+      listTaskEntries(
         filterByQuery(tasks, searchText, task => task.title),
         order,
         showsDoneEarlier || searchText !== '',

@@ -1,3 +1,4 @@
+import type { CalendarItem } from '../../../components/calendar/calendarItem';
 import { useCalendarItems } from '../../../components/calendar/useCalendarItems';
 import {
   createDateRange,
@@ -10,14 +11,16 @@ import type { ToneName } from '../../../theme';
 
 const MAX_DOT_COUNT = 3;
 
-/** Returns the distinct tones of each date's items. */
 export function useDotTones(range: DateRange): Map<string, ToneName[]> {
-  const itemsByTone = [
-    ...groupBy(
-      useCalendarItems(range, { isOverview: true }),
-      item => item.tone,
-    ),
-  ];
+  return groupDotTones(useCalendarItems(range, { isOverview: true }), range);
+}
+
+/** Returns the distinct tones of each date's items. */
+export function groupDotTones(
+  calendarItems: CalendarItem[],
+  range: DateRange,
+): Map<string, ToneName[]> {
+  const itemsByTone = [...groupBy(calendarItems, item => item.tone)];
 
   function listTones(date: string): ToneName[] {
     const day = createDateRange(date);

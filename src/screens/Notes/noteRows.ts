@@ -1,0 +1,33 @@
+import { insertSectionTitles } from '../../domain/collections';
+import type { Note } from '../../domain/notes/content';
+import type { Schemas } from '../../services/api/types';
+
+interface NoteRow {
+  note: Note;
+  matchingLine?: string;
+}
+
+export function listSearchRows(
+  notes: Note[],
+  results: Schemas['NoteSearchResult'][],
+): NoteRow[] {
+  const notesById = new Map(notes.map(note => [note.id, note]));
+  return results.flatMap(result => {
+    const note = notesById.get(result.note_id);
+    return note ? [{ note, matchingLine: result.line }] : [];
+  });
+}
+
+export function listPinnedFirst(
+  notes: Note[],
+  isPinned: (row: NoteRow) => boolean,
+): (NoteRow | string)[] {
+  const rows = notes.map(note => ({ note }));
+  const pinnedRows = rows.filter(isPinned);
+  return pinnedRows.length === 0
+    ? rows
+    : insertSectionTitles(
+        [...pinnedRows, ...rows.filter(row => !isPinned(row))],
+        row => (isPinned(row) ? 'Pinned' : 'Recent'),
+      );
+}

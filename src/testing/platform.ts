@@ -1,0 +1,43 @@
+import type { PlatformServices } from '../platform';
+import { MemoryImageStore } from './MemoryImageStore';
+import { MemoryNotificationCenter } from './MemoryNotificationCenter';
+import { MemoryStorage } from './MemoryStorage';
+import { TEST_NOW } from './store';
+
+export const TEST_USER_ID = 'maya';
+
+type PartialPlatform = {
+  [Name in keyof PlatformServices]?: Partial<PlatformServices[Name]>;
+};
+
+/** Creates what `Services` needs of a phone. By default it is signed in and has no connection. */
+export function createTestPlatform(
+  overrides: PartialPlatform = {},
+): PlatformServices {
+  const platform: PartialPlatform = {
+    apiUrl: 'http://localhost',
+    clock: { now: () => TEST_NOW },
+    credentialStore: {
+      readCredentials: async () => ({ userId: TEST_USER_ID, token: 'token' }),
+      deleteCredentials: async () => {},
+    },
+    device: {
+      locale: 'en-GB',
+      region: 'GB',
+      uses24HourClock: true,
+      getTimeZone: () => 'Europe/London',
+    },
+    imageStore: new MemoryImageStore(),
+    network: { addConnectivityListener: listener => listener(false) },
+    notificationCenter: new MemoryNotificationCenter(),
+    notificationPermissions: {
+      checkPermission: async () => ({
+        status: 'granted',
+        allowsExactAlarms: true,
+      }),
+    },
+    storage: new MemoryStorage(),
+    ...overrides,
+  };
+  return platform as PlatformServices;
+}
