@@ -20,6 +20,8 @@ async function emulatePhone(
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An open sheet reads the insets only when the viewport changes, so they must be applied first.
+  await waitForRendering(page);
   await page.setViewportSize(viewport);
   await page.evaluate(
     payload =>
@@ -36,8 +38,24 @@ async function emulateColorScheme(
   colorScheme: 'light' | 'dark',
 ): Promise<void> {
   await page.emulateMedia({ colorScheme });
+  await waitForRendering(page);
+}
+
+async function waitForRendering(page: Page): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForTimeout(RENDER_DELAY_MS);
+}
+
+/** The preview displays a string that is outside a Text component, but a phone does not. */
+function listUnwrappedStrings(page: Page): Promise<string[]> {
+  return page.locator('#root div[class]:not([dir])').evaluateAll(views =>
+    views
+      .flatMap(view => [...view.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .map(
+        node => `"${node.textContent}" in "${node.parentElement?.textContent}"`,
+      ),
+  );
 }
 
 /** Saves the screen in both themes, and on the smallest phone at the largest text size. */
@@ -58,6 +76,7 @@ export async function expectNoAccessibilityViolations(
   page: Page,
   name: string,
 ): Promise<void> {
+  expect.soft(await listUnwrappedStrings(page), name).toEqual([]);
   for (const colorScheme of ['dark', 'light'] as const) {
     await emulateColorScheme(page, colorScheme);
     const { violations } = await new AxeBuilder({ page })

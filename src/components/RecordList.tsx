@@ -5,7 +5,7 @@ import { GAP, GUTTER } from '../theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FirstSyncBoundary } from './FirstSyncBoundary';
 import { Column } from './Layout';
-import { useSyncedScrollProps } from './Screen';
+import { StatusBarBackdrop, useSyncedScrollProps } from './Screen';
 import { SectionHeader } from './SectionHeader';
 import { SyncBanner } from './SyncBanner';
 
@@ -32,42 +32,45 @@ export function RecordList<Item extends object>({
   children,
 }: RecordListProps<Item>) {
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
-      getItemType={item => typeof item}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          {typeof item === 'string' ? (
-            <SectionHeader title={item} />
-          ) : (
-            renderItem(item)
-          )}
-        </View>
-      )}
-      ListHeaderComponent={
-        <>
-          {header}
-          <Column style={styles.gutters}>
-            <SyncBanner />
-            {children}
-            {/* Adds a gap below the content above, and none if there is no content. */}
-            <View />
-          </Column>
-        </>
-      }
-      ListEmptyComponent={
-        <View style={styles.gutters}>
-          <FirstSyncBoundary>
-            <EmptyState {...emptyState} />
-          </FirstSyncBoundary>
-        </View>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      {...useSyncedScrollProps()}
-    />
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
+        getItemType={item => typeof item}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            {typeof item === 'string' ? (
+              <SectionHeader title={item} />
+            ) : (
+              renderItem(item)
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            <Column style={styles.gutters}>
+              <SyncBanner />
+              {children}
+              {/* Adds a gap below the content above, and none if there is no content. */}
+              <View />
+            </Column>
+          </>
+        }
+        ListEmptyComponent={
+          <View style={styles.gutters}>
+            <FirstSyncBoundary>
+              <EmptyState {...emptyState} />
+            </FirstSyncBoundary>
+          </View>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        {...useSyncedScrollProps()}
+      />
+      {header ? <StatusBarBackdrop /> : null}
+    </>
   );
 }
 

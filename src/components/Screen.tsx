@@ -5,6 +5,7 @@ import {
   ScrollView,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useServices } from '../hooks/useServices';
 import { createStyles, GAP, GUTTER, useTheme } from '../theme';
@@ -78,18 +79,37 @@ export function ScrollArea({ header, isForm, children }: ScrollAreaProps) {
     contentContainerStyle: { paddingBottom: useBottomInset() },
   };
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      {...(isForm ? formScrollProps : syncedScrollProps)}
-    >
-      {header}
-      <View style={styles.content}>{children}</View>
-    </ScrollView>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        {...(isForm ? formScrollProps : syncedScrollProps)}
+      >
+        {header}
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {header ? <StatusBarBackdrop /> : null}
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+/** Keeps the tint behind the status bar after a header has scrolled away. */
+export function StatusBarBackdrop() {
+  return (
+    <View
+      style={[useStyles().statusBar, { height: useSafeAreaInsets().top }]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: tones.accent.tint,
+  },
   screen: { flex: 1, backgroundColor: colors.background },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GAP },
   content: { gap: GAP, paddingHorizontal: GUTTER },
