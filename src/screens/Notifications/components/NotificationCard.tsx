@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -31,7 +31,7 @@ const KIND_APPEARANCE: Record<
   confirmation: { icon: CircleCheck, tone: 'green' },
   delivery_problem: { icon: TriangleAlert, tone: 'danger' },
   budget_warning: { icon: Wallet, tone: 'warning' },
-  unusual_charge: { icon: Receipt, tone: 'orange' },
+  unusual_charge: { icon: ScanSearch, tone: 'danger' },
   sharing: { icon: Users, tone: 'purple' },
 };
 
