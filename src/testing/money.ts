@@ -5,6 +5,8 @@ import type {
   ExpenseCreate,
   SpaceMember,
 } from '../domain/money/types';
+import { selectOwnMember, selectPersonalSpace } from '../redux/spaces';
+import type { RootState } from '../redux/store';
 
 export const SPACE_ID = createId();
 
@@ -48,4 +50,19 @@ export function buildExpenseCreate(
     ...buildEqualSplit(amount, 'a', ['a', 'b']),
     ...fields,
   };
+}
+
+/** `state` must have synced the personal space. */
+export function buildPersonalExpense(
+  state: RootState,
+  amount: number,
+  fields: Partial<ExpenseCreate> = {},
+): ExpenseCreate {
+  const spaceId = selectPersonalSpace(state)!.id;
+  const memberId = selectOwnMember(state, spaceId)!.id;
+  return buildExpenseCreate(amount, {
+    space_id: spaceId,
+    ...buildEqualSplit(amount, memberId, [memberId]),
+    ...fields,
+  });
 }

@@ -2,9 +2,8 @@ import type { PlatformServices } from '../platform';
 import { MemoryImageStore } from './MemoryImageStore';
 import { MemoryNotificationCenter } from './MemoryNotificationCenter';
 import { MemoryStorage } from './MemoryStorage';
+import { TEST_USER } from './records';
 import { TEST_NOW } from './store';
-
-export const TEST_USER_ID = 'maya';
 
 type PartialPlatform = {
   [Name in keyof PlatformServices]?: Partial<PlatformServices[Name]>;
@@ -18,7 +17,7 @@ export function createTestPlatform(
     apiUrl: 'http://localhost',
     clock: { now: () => TEST_NOW },
     credentialStore: {
-      readCredentials: async () => ({ userId: TEST_USER_ID, token: 'token' }),
+      readCredentials: async () => ({ userId: TEST_USER.id, token: 'token' }),
       deleteCredentials: async () => {},
     },
     device: {

@@ -1,6 +1,18 @@
 import { createId } from '../domain/ids';
+import { EMPTY_CONTENT, type Note } from '../domain/notes/content';
 import { REMINDER_DEFAULTS } from '../redux/reminders';
-import type { Contact, Reminder } from '../services/api/types';
+import type { Contact, Reminder, User } from '../services/api/types';
+
+export const TEST_USER: User = {
+  id: 'maya',
+  name: 'Maya',
+  email: 'maya@example.com',
+  phone: null,
+  base_currency: 'EUR',
+  time_zone: 'Europe/London',
+  default_channels: ['push'],
+  created_at: '2024-01-08T09:00:00Z',
+};
 
 export function buildContact(fields: Partial<Contact> = {}): Contact {
   return {
@@ -26,6 +38,21 @@ export function buildReminder(fields: Partial<Reminder> = {}): Reminder {
     next_due_at: dueAt,
     time_zone: 'Europe/London',
     channels: ['push'],
+    ...fields,
+  };
+}
+
+export function buildNote(fields: Partial<Note> = {}): Note {
+  return {
+    ...EMPTY_CONTENT,
+    id: createId(),
+    version: 1,
+    owner: { id: TEST_USER.id, name: TEST_USER.name },
+    collaborators: [],
+    conflicts: [],
+    editor_id: TEST_USER.id,
+    updated_at: '2027-01-08T08:00:00Z',
+    deleted_at: null,
     ...fields,
   };
 }

@@ -5,7 +5,9 @@ import { pageReceived } from '../services/sync/cacheSlice';
 /** A Friday morning in London, the time zone of the Jest run. */
 export const TEST_NOW = Date.parse('2027-01-08T09:00:00Z');
 
-type RecordsByEntity = { [Entity in EntityName]?: EntityRecord<Entity>[] };
+export type RecordsByEntity = {
+  [Entity in EntityName]?: EntityRecord<Entity>[];
+};
 
 export function buildSyncPage(
   recordsByEntity: RecordsByEntity = {},
