@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
+import { listServerCommands } from '../../dev/serverCommands';
 import { AppDriver } from './AppDriver';
 import { expectNoAccessibilityViolations, saveScreenshots } from './inspection';
 import { ServerDriver } from './ServerDriver';
@@ -16,12 +17,23 @@ interface Fixtures {
   inspectScreen(name: string): Promise<void>;
 }
 
-export const test = base.extend<Fixtures, { stack: Stack }>({
+interface WorkerFixtures {
+  /** Environment variables of the server's processes. */
+  serverSettings: Record<string, string>;
+  stack: Stack;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverSettings: [{}, { scope: 'worker' }],
   stack: [
-    async ({}, use) => {
+    async ({ serverSettings }, use) => {
       const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
       runManageCommand(instanceName, 'prepare');
-      const stack = await startStack(instanceName);
+      const stack = await startStack(
+        instanceName,
+        listServerCommands,
+        serverSettings,
+      );
       await use(stack);
       await stack.stop();
       runManageCommand(instanceName, 'drop');

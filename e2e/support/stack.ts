@@ -27,6 +27,7 @@ export function runManageCommand(
 export async function startStack(
   instanceName: string,
   listCommands = listServerCommands,
+  settings: Record<string, string> = {},
 ): Promise<Stack> {
   const [{ default: getPort }, { preview }] = await Promise.all([
     import('get-port'),
@@ -37,7 +38,12 @@ export async function startStack(
     await getPort({ host: '127.0.0.1' }),
   ];
   const apiUrl = `http://127.0.0.1:${apiPort}`;
-  const env = { INSTANCE_NAME: instanceName, PUBLIC_URL: apiUrl };
+  const env = {
+    INSTANCE_NAME: instanceName,
+    PUBLIC_URL: apiUrl,
+    GATEWAY_CHANNELS: '[]',
+    ...settings,
+  };
   const { commands, result } = concurrently(
     listCommands(apiPort).map(command => ({ ...command, env })),
     { raw: true },

@@ -9,7 +9,13 @@ from dev.fake_rate_source import FakeRateSource
 from dev.outbox import Outbox
 from dev.settings import DevSettings
 
-_base_runtime = create_runtime(DevSettings())
+_settings = DevSettings()
+_base_runtime = create_runtime(_settings)
+_gateway_senders = {
+    channel: sender
+    for channel, sender in _base_runtime.channel_senders.items()
+    if channel in _settings.gateway_channels
+}
 
 clock = DevClock(_base_runtime.redis, _base_runtime.build_redis_key("clock_offset"))
 outbox = Outbox(_base_runtime.redis, _base_runtime.build_redis_key("outbox"), clock)
@@ -18,8 +24,6 @@ runtime = replace(
     clock=clock,
     rate_source=FakeRateSource(clock),
     channel_senders={
-        channel: _base_runtime.channel_senders.get(channel, outbox)
-        for channel in Channel
-        if channel is not Channel.PUSH
+        channel: _gateway_senders.get(channel, outbox) for channel in Channel if channel is not Channel.PUSH
     },
 )
