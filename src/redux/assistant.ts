@@ -148,10 +148,12 @@ export function sendMessage(message: string): AppThunk<Promise<void>> {
       return;
     }
     const id = createId();
+    const previousReply = state.assistant.turns.at(-1)?.reply;
     const body = {
       message,
       open_card: selectOpenCard(state),
-      open_question: state.assistant.turns.at(-1)?.reply?.question,
+      open_question: previousReply?.question,
+      previous_query: previousReply?.queries.at(-1),
       locale: platform.device.locale,
       time_zone: platform.device.getTimeZone(),
     };

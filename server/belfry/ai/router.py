@@ -25,7 +25,9 @@ def interpret_message(
     """Propose cards and typed queries for a message. To confirm a card, create its record."""
     dates = create_date_context(transaction.now, body.time_zone, body.locale)
     context = load_user_context(transaction.session, user, dates)
-    return transaction.runtime.ai.interpret_message(body.message, context, body.open_card, body.open_question)
+    return transaction.runtime.ai.interpret_message(
+        body.message, context, body.open_card, body.open_question, body.previous_query
+    )
 
 
 @router.post("/title-time")

@@ -9,6 +9,7 @@ from belfry.ai import action_items, note_search, title_times
 from belfry.ai.action_items import ActionItem
 from belfry.ai.assistant.cards import Card
 from belfry.ai.assistant.interpreter import Interpreter
+from belfry.ai.assistant.queries import Query
 from belfry.ai.assistant.schemas import AssistantQuestion, AssistantReply
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import NamedRecord, PastExpense, UserContext
@@ -94,8 +95,9 @@ class AiService:
         context: UserContext,
         open_card: Card | None = None,
         open_question: AssistantQuestion | None = None,
+        previous_query: Query | None = None,
     ) -> AssistantReply:
-        return self._interpreter.interpret_message(message, context, open_card, open_question)
+        return self._interpreter.interpret_message(message, context, open_card, open_question, previous_query)
 
 
 @cache

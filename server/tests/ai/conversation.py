@@ -50,18 +50,22 @@ def create_user_context(dates):
 
 
 class Conversation:
-    """Sends the open card and question back with each message, as the app does."""
+    """Sends the open card, the question and the last query back with each message, as the app does."""
 
     def __init__(self, ai, context):
         self._ai = ai
         self.context = context
         self._open_card = None
         self._open_question = None
+        self._previous_query = None
 
     def send_message(self, message):
-        reply = self._ai.interpret_message(message, self.context, self._open_card, self._open_question)
+        reply = self._ai.interpret_message(
+            message, self.context, self._open_card, self._open_question, self._previous_query
+        )
         self._open_card = reply.cards[-1] if reply.cards else self._open_card
         self._open_question = reply.question
+        self._previous_query = reply.queries[-1] if reply.queries else None
         return reply
 
     def get_card(self, *messages):

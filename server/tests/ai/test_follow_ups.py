@@ -149,3 +149,39 @@ def test_never_mind_dismisses_the_card(conversation):
     card = conversation.get_card(REMINDER)
 
     assert conversation.send_message("never mind").dismissed_card_id == card.id
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_first_day", "expected_category"),
+    [("and last month?", "2026-12-01", "Dining"), ("what about groceries?", "2027-01-01", "Groceries")],
+)
+def test_follow_up_changes_one_part_of_a_spending_query(
+    conversation, message, expected_first_day, expected_category
+):
+    conversation.send_message("how much did I spend on dining")
+
+    [query] = conversation.send_message(message).queries
+
+    assert query.period.first_day.isoformat() == expected_first_day
+    assert query.category_id == get_category_id(PERSONAL, expected_category)
+
+
+def test_follow_up_to_a_query_does_not_amend_an_earlier_card(conversation):
+    conversation.send_message("Dentist on Tuesday at 3pm")
+    conversation.send_message("what's on today")
+
+    reply = conversation.send_message("and tomorrow?")
+
+    assert reply.cards == []
+    assert reply.queries[0].period.first_day.isoformat() == "2027-01-09"
+
+
+@pytest.mark.parametrize("message", ["make it tomorrow", "tomorrow 4pm instead"])
+def test_card_can_be_amended_after_a_query(conversation, message):
+    card = conversation.get_card("Dentist on Tuesday at 3pm", "what's on tomorrow", message)
+
+    assert card.start_at.day == 9
+
+
+def test_expense_after_a_spending_query_is_not_a_follow_up(conversation):
+    assert conversation.get_card("how much did I spend", "groceries 30").amount == 3000

@@ -46,3 +46,11 @@ def test_period(conversation, message, expected):
 )
 def test_fields(conversation, message, expected_fields):
     assert get_query(conversation, message).model_dump(include=set(expected_fields)) == expected_fields
+
+
+def test_question_about_overdue_tasks_excludes_the_others(conversation):
+    assert conversation.send_message("what's overdue").queries[0].is_overdue_only
+
+
+def test_question_about_bills_excludes_other_items(conversation):
+    assert conversation.send_message("what bills are due this month").queries[0].item_kind == "bill"

@@ -31,6 +31,7 @@ function listTitles(fields: Partial<Schemas['AgendaQuery']>) {
     period: null,
     item_kind: null,
     search_text: null,
+    is_overdue_only: false,
     ...fields,
   } as const;
   return selectAgendaEntries(store.getState(), query, TEST_NOW).map(
@@ -55,6 +56,13 @@ test('without a period, open tasks run from overdue to undated', () => {
     'Overdue',
     'Due earlier today',
     'Undated',
+  ]);
+});
+
+test('an overdue query lists only tasks whose deadline has passed', () => {
+  expect(listTitles({ is_overdue_only: true })).toEqual([
+    'Overdue',
+    'Due earlier today',
   ]);
 });
 

@@ -88,7 +88,15 @@ export const selectAgendaEntries = createSelector(
     (_state: RootState, query: AgendaQuery) => query,
     (_state: RootState, _query: AgendaQuery, now: number) => now,
   ],
-  (items, tasks, { period, item_kind, search_text }, now) => {
+  (
+    items,
+    tasks,
+    { period, item_kind, search_text, is_overdue_only },
+    now,
+  ): AgendaEntry[] => {
+    if (is_overdue_only) {
+      return groupTasks(tasks, 'dueDate', now).get('overdue') ?? [];
+    }
     const entries: AgendaEntry[] = period
       ? items
       : listOpenEntries(items, tasks, now);

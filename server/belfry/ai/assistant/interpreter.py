@@ -20,7 +20,8 @@ from belfry.ai.assistant.expense_cards import build_expense_cards
 from belfry.ai.assistant.intents import classify_command, create_intent_classifier
 from belfry.ai.assistant.note_cards import build_note_card
 from belfry.ai.assistant.planner_cards import build_event_cards, build_task_card
-from belfry.ai.assistant.query_builder import build_query
+from belfry.ai.assistant.queries import Query
+from belfry.ai.assistant.query_builder import build_query, refine_query
 from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.assistant.replies import ReplyBuilder
 from belfry.ai.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
@@ -44,6 +45,7 @@ AGREEMENT_PATTERN = re.compile(
     r"|thanks|thank you|thx|cheers)\b\W*)+",
     re.IGNORECASE,
 )
+QUERY_FOLLOW_UP_PATTERN = re.compile(r"(?:and|what about|how about|same)\b", re.IGNORECASE)
 GREETING_PATTERN = re.compile(
     r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
     re.IGNORECASE,
@@ -78,6 +80,11 @@ def _reply_to_small_talk(
     return None
 
 
+def _reply_to_query_follow_up(message: str, query: Query, context: UserContext) -> ReplyBuilder | None:
+    refined_query = refine_query(query, message, context)
+    return ReplyBuilder(intents=[Intent.QUERY], queries=[refined_query]) if refined_query else None
+
+
 def _reply_to_amendment(message: str, card: Card, context: UserContext) -> ReplyBuilder | None:
     try:
         if amended_card := amend_card(card, message, context):
@@ -104,11 +111,14 @@ class Interpreter:
         context: UserContext,
         open_card: Card | None,
         open_question: AssistantQuestion | None,
+        previous_query: Query | None,
     ) -> AssistantReply:
         message = re.sub(" +", " ", normalize_punctuation(message))
         reply = _reply_to_small_talk(message, open_card, open_question)
         if not reply and open_question:
             reply = self._reply_to_answer(message, open_question, context)
+        if not reply and previous_query and (not open_card or QUERY_FOLLOW_UP_PATTERN.match(message)):
+            reply = _reply_to_query_follow_up(message, previous_query, context)
         if not reply and open_card and (conversion := find_conversion(open_card, message, context.dates)):
             reply = self._run_commands([conversion], context)
             reply.dismissed_card_id = open_card.id

@@ -8,7 +8,7 @@ from pydantic import Field
 
 from belfry.schemas import ResponseSchema
 
-AgendaItemKind = Literal["reminder", "task", "event"]
+AgendaItemKind = Literal["reminder", "task", "event", "bill"]
 
 
 class QueryPeriod(ResponseSchema):
@@ -21,6 +21,7 @@ class AgendaQuery(ResponseSchema):
     period: QueryPeriod | None = Field(description="Null asks for everything that is open or upcoming.")
     item_kind: AgendaItemKind | None
     search_text: str | None = Field(description="Words to look for in the items' titles.")
+    is_overdue_only: bool
 
 
 class NextTaskQuery(ResponseSchema):

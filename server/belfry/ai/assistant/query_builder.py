@@ -6,7 +6,9 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 
-from belfry.ai.assistant.names import find_mentioned_records
+from belfry.ai.assistant.amounts import find_amounts
+from belfry.ai.assistant.details import remove_filler
+from belfry.ai.assistant.names import find_mentioned_records, match_name
 from belfry.ai.assistant.queries import (
     AgendaItemKind,
     AgendaQuery,
@@ -22,14 +24,24 @@ from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import KnownSpace, UserContext
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.recognizer import find_mentions
-from belfry.ai.text import DATA_DIRECTORY, compile_words, mask_spans, split_keywords, split_words
+from belfry.ai.text import (
+    DATA_DIRECTORY,
+    compile_words,
+    mask_matches,
+    mask_spans,
+    split_keywords,
+    split_words,
+)
 
 QUESTION_WORDS = split_keywords((DATA_DIRECTORY / "question_words.txt").read_text())
 ITEM_KIND_PATTERNS: dict[AgendaItemKind, re.Pattern[str]] = {
     "reminder": compile_words("reminders?|reminded|to remind|remember|forget"),
-    "task": compile_words("tasks?|to-?dos?|to do list|chores?|overdue"),
+    "task": compile_words("tasks?|to-?dos?|to do list|chores?"),
     "event": compile_words("events?|meetings?|appointments?"),
+    "bill": compile_words("bills"),
 }
+OVERDUE_PATTERN = compile_words("overdue|past due|behind on")
+FOLLOW_UP_PATTERN = compile_words("(?:what|how) about|(?:the )?same")
 PAST_TENSE_PATTERN = compile_words("did i have|was on|happened|since")
 ITEM_SEARCH_PATTERN = compile_words(
     r"(?:when(?:'?s| is| are| do| does| am)|what time|about|reminder (?:for|to))\b(.*)"
@@ -58,12 +70,22 @@ def _build_agenda_query(text: str, dates: DateContext) -> AgendaQuery:
     )
     search = ITEM_SEARCH_PATTERN.search(remainder)
     search_text = _extract_subject(search[1]) if search else ""
+    if OVERDUE_PATTERN.search(text) and not ITEM_KIND_PATTERNS["bill"].search(text):
+        return AgendaQuery(
+            kind="agenda", period=None, item_kind="task", search_text=None, is_overdue_only=True
+        )
     item_kinds = [kind for kind, pattern in ITEM_KIND_PATTERNS.items() if pattern.search(text)]
     if not (period or item_kinds or search_text or {"upcoming", "coming", "next"} & set(split_words(text))):
         period = QueryPeriod(first_day=dates.today, last_day=dates.today)
     # "My dentist appointment" may have been saved as any kind of item.
     item_kind = item_kinds[0] if len(item_kinds) == 1 and not search_text else None
-    return AgendaQuery(kind="agenda", period=period, item_kind=item_kind, search_text=search_text or None)
+    return AgendaQuery(
+        kind="agenda",
+        period=period,
+        item_kind=item_kind,
+        search_text=search_text or None,
+        is_overdue_only=False,
+    )
 
 
 def _find_category_id(
@@ -108,3 +130,23 @@ def build_query(text: str, kind: str, context: UserContext, proposer: CategoryPr
     return SpendingQuery(
         kind="spending", period=period or this_month, space_id=space.id, category_id=category_id
     )
+
+
+def refine_query(query: Query, text: str, context: UserContext) -> Query | None:
+    """Apply a follow-up such as "and last month?". Return None unless `text` is a period or a category."""
+    if not isinstance(query, AgendaQuery | SpendingQuery):
+        return None
+    dates = replace(context.dates, prefers_past=isinstance(query, SpendingQuery))
+    period, remainder = _extract_period(text, dates)
+    subject = remove_filler(mask_matches(FOLLOW_UP_PATTERN, remainder))
+    if not split_words(subject):
+        return query.model_copy(update={"period": period}) if period else None
+    if isinstance(query, AgendaQuery) or find_amounts(subject, dates.locale):
+        return None
+    categories = match_name(
+        subject,
+        [category for space in context.spaces if space.id == query.space_id for category in space.categories],
+    )
+    if len(categories) != 1:
+        return None
+    return query.model_copy(update={"period": period or query.period, "category_id": categories[0].id})

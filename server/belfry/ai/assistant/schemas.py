@@ -28,6 +28,7 @@ class AssistantRequest(LocalizedRequest):
     open_question: AssistantQuestion | None = Field(
         default=None, description="The previous reply's question."
     )
+    previous_query: Query | None = Field(default=None, description="The previous reply's last query.")
 
 
 class AssistantReply(ResponseSchema):

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { ChipButton } from '../../../components';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { sendMessage } from '../../../redux/assistant';
 import { useStyles } from '../AssistantScreen.styles';
 
@@ -12,10 +12,17 @@ const SUGGESTED_MESSAGES = [
   'Spending this month',
   'Am I over budget?',
 ];
+const CANCELLATION_MESSAGES = ['Never mind'];
 
 export function Suggestions() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  // Any other suggestion could be taken as the answer to the question.
+  const messages = useAppSelector(state =>
+    state.assistant.turns.at(-1)?.reply?.question
+      ? CANCELLATION_MESSAGES
+      : SUGGESTED_MESSAGES,
+  );
   return (
     <ScrollView
       horizontal
@@ -24,7 +31,7 @@ export function Suggestions() {
       style={styles.suggestions}
       contentContainerStyle={styles.suggestionsContent}
     >
-      {SUGGESTED_MESSAGES.map(message => (
+      {messages.map(message => (
         <ChipButton
           key={message}
           label={message}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../../../../components';
+import { OverdueBills } from '../../../../components/bills/OverdueBills';
 import { getItemKey } from '../../../../components/calendar/calendarItem';
 import { CalendarItemRow } from '../../../../components/calendar/CalendarItemRow';
 import { TaskRow } from '../../../../components/tasks/TaskRow';
@@ -28,6 +29,11 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const isOneDay = period !== null && period.first_day === period.last_day;
 
   function summarizeEntries(): string {
+    if (query.is_overdue_only) {
+      return entries.length > 0
+        ? `You have ${formatCount(entries.length, 'overdue task')}.`
+        : 'You have no overdue tasks.';
+    }
     const noun = itemKind ?? 'thing';
     const noneText = itemKind ? `no ${noun}s` : 'nothing';
     const openText = itemKind === 'task' ? 'to do' : 'coming up';
@@ -67,10 +73,13 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   }
 
   return (
-    <AnswerList
-      summary={summarizeEntries()}
-      items={entries}
-      renderItem={renderEntry}
-    />
+    <>
+      <AnswerList
+        summary={summarizeEntries()}
+        items={entries}
+        renderItem={renderEntry}
+      />
+      {(itemKind === 'bill' || query.is_overdue_only) && <OverdueBills />}
+    </>
   );
 }
