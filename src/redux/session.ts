@@ -26,10 +26,14 @@ export const sessionSlice = createSlice({
 const { userChanged } = sessionSlice.actions;
 
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { platform, api, accountSync }) => {
+  return async (dispatch, getState, { platform, api, accountSync }) => {
     const credentials = await platform.credentialStore.readCredentials();
     dispatch(lockRestored(credentials?.lock));
     if (credentials) {
+      // On iOS the credentials survive a reinstall, and the preferences don't.
+      if (!getState().preferences.hasSeenIntro) {
+        await dispatch(updatePreferences({ hasSeenIntro: true }));
+      }
       api.token = credentials.token;
       await accountSync.start(credentials.userId);
       // It ends before a screen can use one of the files, and its failure must not prevent the start.
@@ -61,7 +65,6 @@ export function endSession(options: {
     dispatch(userChanged(null));
     dispatch(lockRestored(undefined));
     await Promise.all([
-      dispatch(updatePreferences({ hasSeenIntro: true })),
       accountSync.stop(options),
       platform.credentialStore.deleteCredentials(),
     ]);
