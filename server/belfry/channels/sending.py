@@ -2,7 +2,7 @@ import asyncio
 import logging
 import time
 import traceback
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.sender import (
@@ -20,9 +20,11 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAYS_SECONDS = (0.25, 0.5, 1.0)
 
+RetryCheck = Callable[[], Awaitable[bool]]
+
 
 async def send_batch(
-    sender: ChannelSender, messages: Sequence[OutboundMessage]
+    sender: ChannelSender, messages: Sequence[OutboundMessage], can_retry: RetryCheck | None = None
 ) -> list[SendResult | SendError]:
     """Send `messages` concurrently and return one outcome per message, in the same order."""
     semaphore = asyncio.Semaphore(sender.max_concurrency)
@@ -32,7 +34,7 @@ async def send_batch(
             try:
                 async with semaphore, asyncio.timeout(sender.timeout_seconds):
                     # A late retry could be interrupted, which would turn a known outcome into a timeout.
-                    return await _send_with_retries(send, message, retry_seconds=sender.timeout_seconds / 3)
+                    return await _send_with_retries(send, message, sender.timeout_seconds / 3, can_retry)
             except TimeoutError:
                 return SendError(FailureReason.TIMEOUT, f"no response in {sender.timeout_seconds} seconds")
             except SendError as error:
@@ -46,8 +48,10 @@ async def send_batch(
         return await asyncio.gather(*(send_with_timeout(message) for message in messages))
 
 
-async def _send_with_retries(send: SendMessage, message: OutboundMessage, retry_seconds: float) -> SendResult:
-    """Repeat the send after each transient failure that occurs in the first `retry_seconds`."""
+async def _send_with_retries(
+    send: SendMessage, message: OutboundMessage, retry_seconds: float, can_retry: RetryCheck | None
+) -> SendResult:
+    """Repeat the send after each transient failure in the first `retry_seconds`, while `can_retry` holds."""
     retry_deadline = time.monotonic() + retry_seconds
     for delay_seconds in RETRY_DELAYS_SECONDS:
         try:
@@ -55,7 +59,9 @@ async def _send_with_retries(send: SendMessage, message: OutboundMessage, retry_
         except SendError as error:
             if error.reason is not FailureReason.GATEWAY_UNAVAILABLE or time.monotonic() > retry_deadline:
                 raise
-        await asyncio.sleep(delay_seconds)
+            await asyncio.sleep(delay_seconds)
+            if can_retry and not await can_retry():
+                raise
     return await send(message)
 
 

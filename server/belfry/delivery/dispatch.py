@@ -118,7 +118,7 @@ class Dispatcher:
         while await self._can_send.wait():
             self._can_send.clear()
             while leases := self._waiting_leases[: sender.max_concurrency - self._active_count]:
-                valid_leases = await asyncio.to_thread(self._find_valid_leases, leases)
+                valid_leases = await asyncio.to_thread(self._find_valid_leases, leases, self._send_timeout)
                 del self._waiting_leases[: len(leases)]
                 self._active_count += len(valid_leases)
                 for lease in leases:
@@ -130,13 +130,16 @@ class Dispatcher:
                 self._needs_leases.set()
 
     async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
-        [outcome] = await send_batch(sender, [lease.message])
+        [outcome] = await send_batch(sender, [lease.message], can_retry=lambda: self._is_lease_valid(lease))
         if isinstance(outcome, SendError):
             fields = {"channel": self._channel, "attempt_id": lease.message.id, "reason": outcome.reason}
             logger.warning("send failed: %s", outcome, extra=fields)
         self._outcomes[lease] = outcome
         self._active_count -= 1
         self._can_send.set()
+
+    async def _is_lease_valid(self, lease: Lease) -> bool:
+        return lease in await asyncio.to_thread(self._find_valid_leases, [lease], timedelta(0))
 
     def _has_few_waiting_leases(self) -> bool:
         return len(self._waiting_leases) <= self._sender.max_concurrency * MIN_WAITING_LEASES_PER_CONNECTION
@@ -150,8 +153,8 @@ class Dispatcher:
             return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
 
     @retry_on_database_error
-    def _find_valid_leases(self, leases: list[Lease]) -> set[Lease]:
-        return find_valid_leases(self._runtime, leases, self._send_timeout)
+    def _find_valid_leases(self, leases: list[Lease], min_validity: timedelta) -> set[Lease]:
+        return find_valid_leases(self._runtime, leases, min_validity)
 
     @retry_on_database_error
     def _release_leases(self, outcomes: dict[Lease, SendOutcome | None]) -> None:

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 import pytest
 
-from belfry.channels.sender import Channel, RecipientAction, SendResult
+from belfry.channels.sender import Channel, FailureReason, RecipientAction, SendError, SendResult
 from belfry.delivery.opening import open_due_occurrences
 from benchmarks.harness.processes import wait_until
 from tests.delivery.helpers import (
@@ -19,6 +19,8 @@ from tests.delivery.helpers import (
     list_attempts,
 )
 from tests.fakes.channel_sender import FakeChannelSender
+
+TRANSIENT_ERROR = SendError(FailureReason.GATEWAY_UNAVAILABLE, "status=503")
 
 
 class SlowSender(FakeChannelSender):
@@ -105,6 +107,23 @@ def test_waiting_message_is_skipped_after_its_contact_is_deleted(
     engine.expect_messages("09:00", SMS_TO_MUM)
 
     assert list_attempts(account)[0] == ("sms", "skipped", "no_address")
+
+
+def test_transient_error_is_retried(engine, senders, create_reminder):
+    create_reminder()
+    senders[Channel.SMS].next_outcomes = [TRANSIENT_ERROR]
+
+    engine.expect_messages("09:00", SMS_TO_DAD)
+
+
+def test_transient_error_is_not_retried_after_an_acknowledgement(engine, account, senders, create_reminder):
+    reminder_id = create_reminder()
+    senders[Channel.SMS] = SlowSender(
+        lambda: account.post(f"/reminders/{reminder_id}/acknowledge", {"scheduled_at": DUE_AT})
+    )
+    senders[Channel.SMS].next_outcomes = [TRANSIENT_ERROR]
+
+    engine.expect_messages("09:00")
 
 
 def test_slow_send_does_not_delay_the_result_of_another(engine, account, senders, waiting_reminder_id):
