@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type ToneName } from '../theme';
-import { ACCENT_NAMES } from '../theme/colors';
+import { getAvatarTone } from '../theme/avatarTone';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -41,12 +41,8 @@ export function Avatar({
   name: string;
   size?: number;
 }) {
-  const characters = [...name];
-  const tone =
-    ACCENT_NAMES[
-      characters.reduce((sum, character) => sum + character.charCodeAt(0), 0) %
-        ACCENT_NAMES.length
-    ] ?? 'accent';
+  const [initial] = name;
+  const tone = getAvatarTone(name);
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <View
@@ -57,7 +53,7 @@ export function Avatar({
       ]}
     >
       <Text variant={size > DEFAULT_SIZE ? 'section' : 'button'} color={tone}>
-        {characters[0]?.toUpperCase()}
+        {initial?.toUpperCase()}
       </Text>
     </View>
   );
