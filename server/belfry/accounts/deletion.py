@@ -24,8 +24,9 @@ from belfry.spaces.members import anonymize_user_members
 
 def delete_account(transaction: Transaction, user: User) -> None:
     session = transaction.session
-    _lock_scheduled_sends(session, user.id)
+    # Spaces are locked before reminders, as in a write to an expense.
     anonymize_user_members(transaction, user.id)
+    _lock_scheduled_sends(session, user.id)
     _remove_from_shared_notes(transaction, user.id)
     _anonymize_accepted_invitations(session, user.id)
     for device_session in list_sessions(transaction, user.id):

@@ -8,9 +8,7 @@ from belfry.expenses.schemas import ExpenseCreate, PositiveAmount
 from belfry.schemas import CalendarDate, CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema
 
 # Only a plain interval can be shifted to give the rule of a reminder that precedes the due date.
-BillRepeatRule = Annotated[
-    str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")
-]
+BillRepeatRule = Annotated[str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")]
 
 
 class BillFields(RequestSchema):

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from belfry.debt_reminders.scheduled import refresh_debt_reminders
 from belfry.errors import ConflictError
 from belfry.exchange_rates.service import load_rate_table
 from belfry.expenses.base_currency import rebase_cost
@@ -28,7 +29,8 @@ from belfry.spaces.members import validate_member_ids
 from belfry.spaces.models import ActivityKind, Space
 
 UNUSUAL_CHARGE_FIELDS = {"amount", "currency", "rate", "date", "note", "category_id"}
-LOGGED_FIELDS = UNUSUAL_CHARGE_FIELDS | {"payments", "shares", "receipt_image_id"}
+BALANCE_FIELDS = {"payments", "shares"}
+LOGGED_FIELDS = UNUSUAL_CHARGE_FIELDS | BALANCE_FIELDS | {"receipt_image_id"}
 
 
 def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreate) -> Expense:
@@ -48,6 +50,7 @@ def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreat
     log_activity(transaction, actor, ActivityKind.EXPENSE_CREATED, _describe_expense(expense))
     check_unusual_charge(transaction, expense)
     check_budget(transaction, expense.category_id, expense.date)
+    refresh_debt_reminders(transaction, space.id)
     return expense
 
 
@@ -79,6 +82,8 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
         recheck_duplicates(transaction, expense.space_id, previous_date)
         # Moving a refund raises the total of its previous category and month.
         check_budget(transaction, previous_category_id, previous_date)
+    if changed_fields & BALANCE_FIELDS:
+        refresh_debt_reminders(transaction, expense.space_id)
 
 
 def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) -> None:
@@ -87,6 +92,7 @@ def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) ->
     log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
     recheck_duplicates(transaction, expense.space_id, expense.date)
     check_budget(transaction, expense.category_id, expense.date)
+    refresh_debt_reminders(transaction, expense.space_id)
 
 
 def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseDetails) -> None:

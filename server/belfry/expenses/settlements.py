@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from belfry.debt_reminders.scheduled import refresh_debt_reminders
 from belfry.errors import ApiError
 from belfry.expenses.models import Settlement
 from belfry.expenses.schemas import SettlementCreate
@@ -19,6 +20,7 @@ def create_settlement(transaction: Transaction, user_id: UUID, fields: Settlemen
     settlement = Settlement(created_at=transaction.now, **fields.model_dump())
     transaction.session.add(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_CREATED, settlement)
+    refresh_debt_reminders(transaction, space.id)
     return settlement
 
 
@@ -26,6 +28,7 @@ def delete_settlement(transaction: Transaction, user_id: UUID, settlement_id: UU
     settlement, actor = lock_space_record(transaction.session, Settlement, user_id, settlement_id)
     transaction.session.delete(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_DELETED, settlement)
+    refresh_debt_reminders(transaction, settlement.space_id)
 
 
 def _log_settlement(

@@ -1,5 +1,7 @@
 """Validates an expense's cost and computes each member's part, before and after conversion."""
 
+from collections import Counter
+from collections.abc import Iterable
 from decimal import Decimal
 from typing import TypedDict
 
@@ -69,6 +71,13 @@ def compute_cost(cost: ExpenseCost) -> ComputedCost:
             for share, owed, base in zip(cost.shares, owed_amounts, owed_base_amounts, strict=True)
         ],
     )
+
+
+def sum_by_member(parts: Iterable[StoredPayment]) -> Counter[str]:
+    totals: Counter[str] = Counter()
+    for part in parts:
+        totals[part["member_id"]] += part["base_amount"]
+    return totals
 
 
 def _are_weights_valid(cost: ExpenseCost) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -11,7 +11,8 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from belfry.expenses.models import Category, Expense, StoredPayment
+from belfry.expenses.models import Category, Expense
+from belfry.expenses.splits import sum_by_member
 from belfry.spaces.members import list_members
 from belfry.spaces.models import Space, SpaceKind
 
@@ -82,13 +83,6 @@ def load_report(session: Session, space: Space, month: date) -> Report:
     ]
     member_totals = _list_member_totals(expenses, member_names) if space.kind is SpaceKind.SHARED else []
     return Report(_clean_text(space.name), space.currency, month, rows, member_totals)
-
-
-def sum_by_member(parts: Iterable[StoredPayment]) -> Counter[str]:
-    totals: Counter[str] = Counter()
-    for part in parts:
-        totals[part["member_id"]] += part["base_amount"]
-    return totals
 
 
 def _list_member_totals(expenses: Sequence[Expense], member_names: dict[str, str]) -> list[MemberTotal]:

@@ -10,7 +10,8 @@ from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.worksheet import Worksheet
 
 from belfry.expenses.money import convert_to_major_units, get_exponent
-from belfry.exports.report import Report, sum_by_member
+from belfry.expenses.splits import sum_by_member
+from belfry.exports.report import Report
 
 FormattedValue = tuple[Any, str]
 """A cell's value and number format."""

@@ -1,3 +1,4 @@
+// The server has the same rule; test-vectors/debts.json tests both.
 import type { Balances } from '../money/balances';
 
 export interface Debt {

@@ -24,7 +24,6 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useToday } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { applyRepaymentToReminder } from '../../redux/debtReminders';
 import {
   createSettlement,
   deleteSettlement,
@@ -108,9 +107,6 @@ function SettlementEditor({
   function saveSettlement(): void {
     const fields = { ...values, amount, space_id: space.id };
     if (!settlement) {
-      if (debt) {
-        dispatch(applyRepaymentToReminder(space, debt, amount));
-      }
       dispatch(createSettlement({ ...fields, id: settlementId }));
     } else if (isDirty) {
       dispatch(deleteSettlement(settlement));
