@@ -1,11 +1,23 @@
 import type { KeyValueStorage } from '../../platform/storage';
 import type { EntityName } from '../api/types';
-import { EMPTY_CACHE, type CacheState } from './cacheSlice';
-import { DocumentStorage } from './DocumentStorage';
+import {
+  cacheSlice,
+  cursorInvalidated,
+  EMPTY_CACHE,
+  type CacheState,
+} from './cacheSlice';
+import { DocumentStorage, type Documents } from './DocumentStorage';
 import type { Chunk, Tables } from './tables';
+import type { Write } from './writes';
 
 const FORMAT_VERSION = 1;
 const METADATA_NAME = 'metadata';
+
+/** Each write is a value of its own, so that corruption of one leaves the others readable. */
+type Metadata = [
+  syncState?: Omit<CacheState, 'tables' | 'writes'>,
+  ...writes: (Write | undefined)[],
+];
 
 /** Stores one account's cache as one document per chunk, plus one for the cursor and the write queue. */
 export class CacheStorage {
@@ -21,18 +33,29 @@ export class CacheStorage {
     );
   }
 
+  /** If anything is corrupt, the readable writes are kept and the records are left to be pulled again. */
   async loadCache(): Promise<CacheState> {
     const documents = await this.documents.readDocuments();
-    const metadata = documents.get(METADATA_NAME) as
-      Omit<CacheState, 'tables'> | undefined;
+    const isCorrupt = [...documents.values()].some(values =>
+      values.includes(undefined),
+    );
+    const [syncState, ...writes] = (documents.get(METADATA_NAME) ??
+      []) as Metadata;
     documents.delete(METADATA_NAME);
     const tables: Tables = {};
-    for (const [name, chunk] of documents) {
+    for (const [name, [chunk = {}]] of documents) {
       const [entity, chunkKey] = name.split(':') as [EntityName, string];
       (tables[entity] ??= {})[chunkKey] = chunk as Chunk;
     }
-    this.storedCache = { ...EMPTY_CACHE, ...metadata, tables };
-    return this.storedCache;
+    this.storedCache = {
+      ...EMPTY_CACHE,
+      ...syncState,
+      tables,
+      writes: writes.filter(write => write !== undefined),
+    };
+    return isCorrupt
+      ? cacheSlice.reducer(this.storedCache, cursorInvalidated())
+      : this.storedCache;
   }
 
   /** Resolves once `cache` or a later state is stored. Calls during a write are combined. */
@@ -54,19 +77,19 @@ export class CacheStorage {
     if (cache === this.storedCache) {
       return;
     }
-    const { tables, ...metadata } = cache;
-    const documents = new Map<string, unknown>();
+    const { tables, writes, ...syncState } = cache;
+    const documents: Documents = new Map();
     for (const [entity, table] of Object.entries(tables)) {
       for (const [chunkKey, chunk] of Object.entries(table)) {
         if (
           chunk !== this.storedCache.tables[entity as EntityName]?.[chunkKey]
         ) {
-          documents.set(`${entity}:${chunkKey}`, chunk);
+          documents.set(`${entity}:${chunkKey}`, [chunk]);
         }
       }
     }
     // Last, so that an interrupted write leaves the cursor behind the records, which are then pulled again.
-    documents.set(METADATA_NAME, metadata);
+    documents.set(METADATA_NAME, [syncState, ...writes] satisfies Metadata);
     await this.documents.writeDocuments(documents);
     this.storedCache = cache;
   }

@@ -8,7 +8,7 @@ let documents: DocumentStorage;
 beforeEach(async () => {
   storage = new MemoryStorage();
   documents = new DocumentStorage(storage, 'test:');
-  await documents.writeDocuments(new Map([['note', LONG_TEXT]]));
+  await documents.writeDocuments(new Map([['note', [LONG_TEXT]]]));
 });
 
 test('no entry exceeds the size limit', () => {
@@ -28,13 +28,13 @@ test('no entry ends inside a surrogate pair', () => {
 test('a split document is read back whole', async () => {
   expect(
     (await new DocumentStorage(storage, 'test:').readDocuments()).get('note'),
-  ).toBe(LONG_TEXT);
+  ).toEqual([LONG_TEXT]);
 });
 
 test('a shorter version leaves nothing of the longer one', async () => {
-  await documents.writeDocuments(new Map([['note', 'short']]));
+  await documents.writeDocuments(new Map([['note', ['short']]]));
 
   expect(
     (await new DocumentStorage(storage, 'test:').readDocuments()).get('note'),
-  ).toBe('short');
+  ).toEqual(['short']);
 });

@@ -3,7 +3,10 @@ import type { KeyValueStorage, StorageEntry } from '../../platform/storage';
 // Android cannot read an entry above about 2 MB, and a UTF-16 code unit takes up to 3 bytes.
 export const MAX_ENTRY_LENGTH = 500_000;
 
-/** Stores named JSON documents under a key prefix, each split into entries of bounded size. */
+/** Each document is a list of values, by name. */
+export type Documents = Map<string, unknown[]>;
+
+/** Stores documents as JSON Lines under a key prefix, each split into entries of bounded size. */
 export class DocumentStorage {
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
@@ -14,7 +17,8 @@ export class DocumentStorage {
     this.keyPrefix = keyPrefix;
   }
 
-  async readDocuments(): Promise<Map<string, unknown>> {
+  /** The value of a corrupt line is undefined. */
+  async readDocuments(): Promise<Documents> {
     const partsByName: Record<string, string[]> = {};
     for (const [key, part] of await this.storage.readEntries(this.keyPrefix)) {
       const [name = '', partIndex] = key
@@ -22,18 +26,20 @@ export class DocumentStorage {
         .split('#');
       (partsByName[name] ??= [])[Number(partIndex)] = part;
     }
-    const documents = new Map<string, unknown>();
+    const documents: Documents = new Map();
     for (const [name, parts] of Object.entries(partsByName)) {
       this.partCounts.set(name, parts.length);
-      documents.set(name, JSON.parse(parts.join('')));
+      documents.set(name, parts.join('').split('\n').map(parseLine));
     }
     return documents;
   }
 
-  async writeDocuments(documents: Map<string, unknown>): Promise<void> {
+  async writeDocuments(documents: Documents): Promise<void> {
     const entries: StorageEntry[] = [];
-    for (const [name, document] of documents) {
-      const parts = splitText(JSON.stringify(document));
+    for (const [name, values] of documents) {
+      const parts = splitText(
+        values.map(value => JSON.stringify(value)).join('\n'),
+      );
       // Empty parts overwrite those of a longer earlier version within the same write.
       const partCount = Math.max(parts.length, this.partCounts.get(name) ?? 0);
       this.partCounts.set(name, partCount);
@@ -49,6 +55,14 @@ export class DocumentStorage {
 
   deleteDocuments(): Promise<void> {
     return this.storage.deleteEntries(this.keyPrefix);
+  }
+}
+
+function parseLine(line: string): unknown {
+  try {
+    return JSON.parse(line);
+  } catch {
+    return undefined;
   }
 }
 
