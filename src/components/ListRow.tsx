@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, useTheme } from '../theme';
+import { Chip, type ChipProps } from './Chip';
 import { Icon } from './Icon';
 import { Text, type ForegroundColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -20,6 +21,8 @@ export interface ListRowProps extends Pick<
   value?: string;
   valueColor?: ForegroundColor;
   leading?: ReactNode;
+  /** A status in the position of `detail`. Unlike `detail`, it is announced with a row that has `onPress`. */
+  chip?: ChipProps | false;
   /** Wraps below the title when the row is too narrow. It must not be a control if the row has `onPress`. */
   detail?: ReactNode;
   /** Stays at the end of the row. It must not be a control if the row has `onPress`. */
@@ -33,6 +36,7 @@ export function ListRow({
   value,
   valueColor = 'accent',
   leading,
+  chip,
   detail,
   trailing,
   hasChevron,
@@ -60,7 +64,7 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
-        {detail}
+        {chip ? <Chip {...chip} /> : detail}
       </View>
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
@@ -72,6 +76,7 @@ export function ListRow({
   return (
     <Touchable
       label={[title, subtitle, value].filter(Boolean).join(', ')}
+      accessibilityValue={chip ? { text: chip.label } : undefined}
       style={styles.row}
       {...touchableProps}
     >

@@ -7,7 +7,7 @@ import { writeDiscarded, writeUpdated } from '../services/sync/cacheSlice';
 import type { Write } from '../services/sync/writes';
 import { createStyles, GAP, RADII } from '../theme';
 import { Button } from './Button';
-import { Chip } from './Chip';
+import { Chip, type ChipProps } from './Chip';
 import { Column, Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Text } from './Text';
@@ -16,15 +16,13 @@ import { Text } from './Text';
 export function SyncedRow({
   recordId,
   onEdit,
-  detail,
+  chip,
   ...row
 }: ListRowProps & { recordId: string; onEdit?(): void }) {
+  const pendingChip = usePendingChip(recordId);
   return (
     <>
-      <ListRow
-        {...row}
-        detail={<PendingMarker recordId={recordId}>{detail}</PendingMarker>}
-      />
+      <ListRow {...row} chip={pendingChip ?? chip} />
       <RejectionNotice recordId={recordId} onEdit={onEdit} />
     </>
   );
@@ -38,16 +36,18 @@ export function PendingMarker({
   recordId: string;
   children?: ReactNode;
 }) {
+  const chip = usePendingChip(recordId);
+  return chip ? <Chip {...chip} /> : children;
+}
+
+/** Returns the "Waiting to sync" chip while a write to the record cannot be sent. */
+export function usePendingChip(recordId: string): ChipProps | undefined {
   const isWaiting = useAppSelector(
     state =>
       selectUnsentWrite(state, recordId)?.status === 'pending' &&
       (!state.connection.isOnline || state.connection.hasSyncFailed),
   );
-  return isWaiting ? (
-    <Chip icon={CloudOff} label="Waiting to sync" />
-  ) : (
-    children
-  );
+  return isWaiting ? { icon: CloudOff, label: 'Waiting to sync' } : undefined;
 }
 
 export function RejectionNotice({

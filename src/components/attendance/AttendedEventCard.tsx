@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Chip, IconTile, RowCard, SyncedRow } from '..';
+import { IconTile, RowCard, SyncedRow } from '..';
 import type { CalendarEvent } from '../../domain/calendar/events';
 import { useAppSelector } from '../../hooks/useStore';
 import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
@@ -37,7 +37,7 @@ export const AttendedEventCard = memo(function AttendedEventCard({
         title={attendeeName || event.title}
         subtitle={attendeeName ? `${event.title}\n${startText}` : startText}
         leading={<IconTile {...tile} />}
-        detail={chip && <Chip {...chip} />}
+        chip={chip}
         onPress={() =>
           navigation.navigate('EventAttendance', { eventId: event.id })
         }

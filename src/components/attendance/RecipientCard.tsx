@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
-import { Avatar, Chip, Icon, ListRow, RowCard } from '..';
+import { Avatar, Icon, ListRow, RowCard } from '..';
 import type { RecipientProgress } from '../../domain/teams/recipientProgress';
 import { describeProgress } from '../../text/teams';
 import { DeliveryLog } from '../reminders/DeliveryLog';
@@ -24,7 +24,7 @@ export const RecipientCard = memo(function RecipientCard({
         title={recipient.name}
         subtitle={describeProgress(recipient)}
         leading={<Avatar name={recipient.name} />}
-        detail={<Chip {...RECIPIENT_CHIPS[recipient.status]} />}
+        chip={RECIPIENT_CHIPS[recipient.status]}
         trailing={
           onPress && (
             <Icon

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Chip, IconTile, SyncedRow, type ChipProps } from '..';
+import { IconTile, SyncedRow, type ChipProps } from '..';
 import { describeItem, type CalendarItem } from './calendarItem';
 
 const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
@@ -33,7 +33,7 @@ export const CalendarItemRow = memo(function CalendarItemRow({
       leading={
         <IconTile icon={item.icon} tone={item.isDone ? 'neutral' : item.tone} />
       }
-      detail={chip && <Chip {...chip} />}
+      chip={chip}
       onPress={openItem}
       onEdit={openItem}
     />

@@ -7,15 +7,15 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   IconTile,
-  PendingMarker,
   RowCard,
   showToast,
   SwipeRow,
   SyncedRow,
+  usePendingChip,
   type SwipeAction,
 } from '..';
 import { CHANNEL_APPEARANCE, ChannelSequence } from './channelAppearance';
-import { OccurrenceChip } from './OccurrenceChip';
+import { getProgressChipProps } from './occurrenceAppearance';
 import type { ReminderItem } from '../../domain/reminders/reminderList';
 import { isManagedReminder } from '../../domain/reminders/sources';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -48,18 +48,14 @@ export const ReminderCard = memo(function ReminderCard({
   const recipients = useAppSelector(state =>
     describeRecipients(reminder, selectContactsById(state)),
   );
+  const pendingChip = usePendingChip((occurrence ?? reminder).id);
   const rowProps = {
     recordId: reminder.id,
     title:
       (reminder.source_kind === 'team_alert' && reminder.body) ||
       reminder.title,
-    detail: occurrence ? (
-      <PendingMarker recordId={occurrence.id}>
-        <OccurrenceChip occurrence={occurrence} now={now} />
-      </PendingMarker>
-    ) : (
-      <ChannelSequence channels={reminder.channels} />
-    ),
+    chip: occurrence && (pendingChip ?? getProgressChipProps(occurrence, now)),
+    detail: <ChannelSequence channels={reminder.channels} />,
     onPress: () => openReminder(navigation, reminder),
     onEdit: () =>
       navigation.navigate('ReminderEditor', { reminderId: reminder.id }),

@@ -2,7 +2,18 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
 import type { ChipProps } from '..';
 import type { Occurrence } from '../../services/api/types';
-import { describeLastSend } from '../../text/deliveries';
+import { describeLastSend, describeNextStep } from '../../text/deliveries';
+
+/** The status, or the next step of an occurrence that is escalating. */
+export function getProgressChipProps(
+  occurrence: Occurrence,
+  now: number,
+): ChipProps {
+  const chip = getStatusChipProps(occurrence);
+  return occurrence.status === 'sending'
+    ? { ...chip, label: describeNextStep(occurrence, now) }
+    : chip;
+}
 
 export function getStatusChipProps(occurrence: Occurrence): ChipProps {
   switch (occurrence.status) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Checkbox, Chip, Column, Row, SyncedRow } from '..';
+import { Checkbox, Column, Row, SyncedRow } from '..';
 import { createDueBeforePredicate, type Task } from '../../domain/tasks/task';
 import { getLocalDate } from '../../domain/time';
 import { joinDetails } from '../../text/phrases';
@@ -38,7 +38,7 @@ export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
             !hidesPriority && PRIORITY_NAMES[task.priority],
             describeTask(task, today),
           )}
-          detail={isOverdue && <Chip label="Overdue" tone="danger" />}
+          chip={isOverdue && { label: 'Overdue', tone: 'danger' }}
           onPress={editTask}
           onEdit={editTask}
         />

@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {
-  Chip,
   IconButton,
   IconTile,
   ListRow,
@@ -87,7 +86,7 @@ export function EventAttendanceScreen({
             title={attendeeName}
             subtitle={event.team_id ? 'Team' : 'Client'}
             leading={<IconTile {...tile} />}
-            detail={chip && <Chip {...chip} />}
+            chip={chip}
             onPress={openAttendee}
             onEdit={openEditor}
           />

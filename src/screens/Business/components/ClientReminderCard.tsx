@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { memo } from 'react';
 import { IconTile, RowCard, SyncedRow } from '../../../components';
 import { ChannelSequence } from '../../../components/reminders/channelAppearance';
-import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
 import { openReminder } from '../../../components/reminders/sourceRoute';
 import type { ReminderItem } from '../../../domain/reminders/reminderList';
 import { formatDateAndTime } from '../../../text/dates';
@@ -29,13 +29,8 @@ export const ClientReminderCard = memo(function ClientReminderCard({
         leading={
           <IconTile icon={BellRing} tone={occurrence ? 'neutral' : 'accent'} />
         }
-        detail={
-          occurrence ? (
-            <OccurrenceChip occurrence={occurrence} now={now} />
-          ) : (
-            <ChannelSequence channels={reminder.channels} />
-          )
-        }
+        chip={occurrence && getProgressChipProps(occurrence, now)}
+        detail={<ChannelSequence channels={reminder.channels} />}
         onPress={() => openReminder(navigation, reminder)}
         onEdit={() =>
           navigation.navigate('ReminderEditor', { reminderId: reminder.id })

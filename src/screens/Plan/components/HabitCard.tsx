@@ -4,7 +4,6 @@ import { memo } from 'react';
 import {
   Card,
   Checkbox,
-  Chip,
   Column,
   IconTile,
   Row,
@@ -44,14 +43,12 @@ export const HabitCard = memo(function HabitCard({
             title={habit.name}
             subtitle={describeHabitSchedule(habit)}
             leading={<IconTile {...HABIT_APPEARANCE[habit.icon]} />}
-            detail={
-              current > 0 && (
-                <Chip
-                  icon={Flame}
-                  tone="warning"
-                  label={formatCount(current, unit)}
-                />
-              )
+            chip={
+              current > 0 && {
+                icon: Flame,
+                tone: 'warning',
+                label: formatCount(current, unit),
+              }
             }
             onPress={() =>
               navigation.navigate('HabitDetail', { habitId: habit.id })

@@ -6,7 +6,7 @@ import {
   SectionHeader,
   Sheet,
 } from '../../../components';
-import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
 import type { Occurrence } from '../../../services/api/types';
 import { formatDateAndTime } from '../../../text/dates';
 import { describeOutcome } from '../../../text/deliveries';
@@ -39,7 +39,7 @@ export function EarlierOccurrences({
             key={occurrence.id}
             title={formatTitle(occurrence)}
             subtitle={describeOutcome(occurrence)}
-            detail={<OccurrenceChip occurrence={occurrence} now={now} />}
+            chip={getProgressChipProps(occurrence, now)}
             onPress={() => setSelectedOccurrence(occurrence)}
           />
         ))}

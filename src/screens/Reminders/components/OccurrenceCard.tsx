@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Card, PendingMarker, Row, Text } from '../../../components';
+import { Card, Chip, PendingMarker, Row, Text } from '../../../components';
 import { DeliveryLog } from '../../../components/reminders/DeliveryLog';
-import { OccurrenceChip } from '../../../components/reminders/OccurrenceChip';
+import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
 import {
   createReminderItem,
   type ReminderItem,
@@ -33,7 +33,7 @@ export function OccurrenceCard({
           {formatDateAndTime(item.scheduledAt, now)}
         </Text>
         <PendingMarker recordId={occurrence.id}>
-          <OccurrenceChip occurrence={occurrence} now={now} />
+          <Chip {...getProgressChipProps(occurrence, now)} />
         </PendingMarker>
       </Row>
       <OccurrenceLog occurrence={occurrence} />

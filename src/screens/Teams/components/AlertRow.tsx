@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Chip, SyncedRow } from '../../../components';
+import { SyncedRow } from '../../../components';
 import { getAlertStatus, type TeamAlert } from '../../../domain/teams/teams';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectProgressBySourceId } from '../../../redux/recipientProgress';
@@ -34,7 +34,7 @@ export const AlertRow = memo(function AlertRow({
               recipients && describeConfirmations(recipients),
             )
       }
-      detail={<Chip {...ALERT_CHIPS[getAlertStatus(alert, recipients, now)]} />}
+      chip={ALERT_CHIPS[getAlertStatus(alert, recipients, now)]}
       onPress={
         alert.is_draft
           ? openEditor
