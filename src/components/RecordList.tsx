@@ -67,7 +67,7 @@ export function RecordList<Item extends object>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        {...useSyncedScrollProps()}
+        {...useSyncedScrollProps({ isUnderStatusBar: Boolean(header) })}
       />
       {header ? <StatusBarBackdrop /> : null}
     </>

@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useServices } from '../hooks/useServices';
 import { createStyles, GAP, GUTTER, useTheme } from '../theme';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
@@ -21,24 +18,28 @@ interface ScreenProps {
 export function Screen({ children, footer }: ScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  // KeyboardAvoidingView ignores a keyboard that stays open from the previous screen.
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={footer ? GAP - bottomInset : 0}
-      style={styles.screen}
-    >
+    <View style={[styles.screen, { paddingBottom: keyboardHeight }]}>
       {children}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: keyboardHeight > 0 ? GAP : bottomInset },
+          ]}
+        >
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 /** Returns the props of a scroll view that shows synced records: pull to refresh, and room for floating controls. */
-export function useSyncedScrollProps() {
+export function useSyncedScrollProps({ isUnderStatusBar = false } = {}) {
+  const insets = useSafeAreaInsets();
   const { accountSync } = useServices();
   const color = useTheme().tones.accent.strong;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -56,6 +57,7 @@ export function useSyncedScrollProps() {
         onRefresh={refreshRecords}
         tintColor={color}
         colors={[color]}
+        progressViewOffset={isUnderStatusBar ? insets.top : 0}
       />
     ),
     contentContainerStyle: {
@@ -74,7 +76,10 @@ interface ScrollAreaProps {
 
 export function ScrollArea({ header, isForm, children }: ScrollAreaProps) {
   const styles = useStyles();
-  const syncedScrollProps = useSyncedScrollProps();
+  const focusScrollProps = useScrollToFocusedInput();
+  const syncedScrollProps = useSyncedScrollProps({
+    isUnderStatusBar: Boolean(header),
+  });
   const formScrollProps = {
     contentContainerStyle: { paddingBottom: useBottomInset() },
   };
@@ -83,6 +88,7 @@ export function ScrollArea({ header, isForm, children }: ScrollAreaProps) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
+        {...focusScrollProps}
         {...(isForm ? formScrollProps : syncedScrollProps)}
       >
         {header}

@@ -7,11 +7,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import { createStyles, GAP, GUTTER, RADII } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 export const IsInSheetContext = createContext(false);
@@ -44,16 +47,9 @@ export function Sheet({
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useSheetRegistration();
+  useBackHandler(onClose);
+  useCloseOnBlur(onClose);
 
   const content = (
     <View

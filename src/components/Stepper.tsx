@@ -29,6 +29,7 @@ export function Stepper({
         icon={Minus}
         variant="inset"
         label={`Decrease ${label}`}
+        accessibilityValue={{ text: valueText }}
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
@@ -39,6 +40,7 @@ export function Stepper({
         icon={Plus}
         variant="inset"
         label={`Increase ${label}`}
+        accessibilityValue={{ text: valueText }}
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
       />

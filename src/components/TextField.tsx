@@ -1,18 +1,47 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Search from 'lucide-react-native/icons/search';
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { createStyles, RADII, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Column } from './Layout';
 import { IsInSheetContext } from './Sheet';
 import { Text, useTextProps, type TextVariant } from './Text';
+
+const SELECTION_ALPHA = '59';
+
+/** Returns the props that give a native text input the theme's colours. */
+export function useInputColorProps(): TextInputProps {
+  const { colors, colorScheme, tones } = useTheme();
+  const { base } = tones.accent;
+  return {
+    placeholderTextColor: colors.mutedText,
+    keyboardAppearance: colorScheme,
+    cursorColor: base,
+    selectionHandleColor: base,
+    // Only iOS makes the selection translucent by itself.
+    selectionColor: Platform.OS === 'android' ? base + SELECTION_ALPHA : base,
+  };
+}
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,7 +69,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors, colorScheme, tones } = useTheme();
+  const colorProps = useInputColorProps();
   const textProps = useTextProps(variant);
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(IsInSheetContext)
@@ -64,12 +93,15 @@ export function TextField({
         <Input
           aria-label={label}
           placeholder={hidesLabel ? label : undefined}
-          placeholderTextColor={colors.mutedText}
-          selectionColor={tones.accent.base}
-          keyboardAppearance={colorScheme}
+          {...colorProps}
           {...textProps}
           {...props}
-          style={[textProps.style, styles.input, style]}
+          style={[
+            textProps.style,
+            styles.input,
+            !props.multiline && styles.singleLine,
+            style,
+          ]}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -132,6 +164,17 @@ export function SearchField(props: TextFieldProps) {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // Only the error's appearance is announced, because a countdown changes `message` every second.
+  const hasError = Boolean(message);
+  const announceError = useEffectEvent(() =>
+    AccessibilityInfo.announceForAccessibility(message!),
+  );
+  useEffect(() => {
+    if (hasError) {
+      announceError();
+    }
+  }, [hasError]);
+
   return message ? (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">
       {message}
@@ -159,4 +202,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
     paddingHorizontal: 0,
     paddingVertical: 12,
   },
+  // On iOS, a line height moves the text of a single-line input off its centre.
+  singleLine: { lineHeight: undefined },
 }));

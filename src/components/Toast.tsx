@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsContentHidden } from '../redux/lock';
 import { UNDO_TIMEOUT_MS } from '../redux/writeQueue';
@@ -68,16 +69,21 @@ const CONFIG: ToastConfig = {
   success: () => null,
 };
 
-/** Positions toasts above the tab bar and beside the floating button. A locked app shows none. */
+/** Positions toasts above the tab bar or a footer, and beside the floating button. A locked app shows none. */
 export function ToastHost() {
-  const bottomOffset =
-    Math.max(useSafeAreaInsets().bottom, TAB_BAR.inset) + TAB_BAR.height + GAP;
+  // The library avoids the keyboard on iOS only.
+  const coveredHeight = Math.max(
+    useKeyboardHeight(),
+    useSafeAreaInsets().bottom,
+    TAB_BAR.inset,
+  );
   const isHidden = useAppSelector(selectIsContentHidden);
   return isHidden ? null : (
     <Toast
       config={CONFIG}
       position="bottom"
-      bottomOffset={bottomOffset}
+      avoidKeyboard={false}
+      bottomOffset={coveredHeight + TAB_BAR.height + GAP}
       visibilityTime={UNDO_TIMEOUT_MS}
     />
   );

@@ -28,6 +28,7 @@ export * from './Screen';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './Skeleton';
 export * from './Stepper';
 export * from './SwipeRow';

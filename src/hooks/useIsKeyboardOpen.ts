@@ -1,14 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export function useIsKeyboardOpen(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-}
-
-function subscribeToKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
+  return useKeyboardHeight() > 0;
 }

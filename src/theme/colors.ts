@@ -18,6 +18,9 @@ export const ACCENT_NAMES: AccentName[] = [
   'pink',
 ];
 
+/** Android reads `transparent`, whose value is 0, as no colour, and then draws the text in black. */
+export const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
+
 export const COLORS = {
   light: {
     background: '#F9FAF9',

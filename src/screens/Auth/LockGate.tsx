@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsContentHidden } from '../../redux/lock';
 import { LaunchScreen } from './LaunchScreen';
@@ -16,16 +17,13 @@ export function LockGate({ children }: { children: ReactNode }) {
   }
 
   // Neither typing nor Android's back button may reach the hidden screen.
+  const coversScreen = isLocked && hasUnlocked;
+  useBackHandler(() => {}, coversScreen);
   useEffect(() => {
-    if (isLocked && hasUnlocked) {
+    if (coversScreen) {
       Keyboard.dismiss();
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => true,
-      );
-      return () => subscription.remove();
     }
-  }, [isLocked, hasUnlocked]);
+  }, [coversScreen]);
 
   return (
     <>

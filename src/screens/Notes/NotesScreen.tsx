@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -22,6 +22,7 @@ import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { toggleItem } from '../../domain/collections';
 import { createId } from '../../domain/ids';
 import type { Note } from '../../domain/notes/content';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useNoteSearch } from '../../hooks/useNoteSearch';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
@@ -60,6 +61,7 @@ export function NotesScreen() {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<typeof FILTERS>([]);
   const search = useNoteSearch(notes, query);
+  useBackHandler(() => setQuery(''), useIsFocused() && query !== '');
 
   const rows = useMemo(() => {
     const filteredNotes = notes.filter(note =>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
@@ -26,6 +26,7 @@ import {
   type ReminderItem,
 } from '../../domain/reminders/reminderList';
 import { getLocalDate } from '../../domain/time';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectContactsById } from '../../redux/contacts';
@@ -54,6 +55,7 @@ export function RemindersScreen() {
   const [filter, setFilter] = useState<ReminderFilter>('upcoming');
   const [query, setQuery] = useState<string | null>(null);
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+  useBackHandler(() => setQuery(null), useIsFocused() && query !== null);
 
   const waitingCount = useMemo(
     () => listReminderItems(reminders, occurrences, 'sent', now).length,

@@ -6,12 +6,12 @@ import {
   type TextInputProps,
 } from 'react-native';
 import {
+  useInputColorProps,
   useTextProps,
   type ForegroundColor,
   type TextVariant,
 } from '../../../components';
 import { splitAtSentences } from '../../../domain/notes/actionItems';
-import { useTheme } from '../../../theme';
 import { useCaretTracking } from '../useCaretTracking';
 import { useStyles } from './SharedTextInput.styles';
 
@@ -38,7 +38,7 @@ export function SharedTextInput({
   ...props
 }: SharedTextInputProps) {
   const styles = useStyles();
-  const { colors, colorScheme, tones } = useTheme();
+  const colorProps = useInputColorProps();
   const textProps = useTextProps(variant, color);
   // The server cannot store NUL, which pasted text can contain.
   const caretProps = useCaretTracking(value, text =>
@@ -67,9 +67,7 @@ export function SharedTextInput({
         value={value}
         scrollEnabled={false}
         textBreakStrategy="simple"
-        placeholderTextColor={colors.mutedText}
-        selectionColor={tones.accent.base}
-        keyboardAppearance={colorScheme}
+        {...colorProps}
         {...textProps}
         {...props}
         {...caretProps}

@@ -33,7 +33,12 @@ export function MonthGrid({ date, onChangeMonth, renderDay }: MonthGridProps) {
             label="Previous month"
             onPress={() => moveMonth(-1)}
           />
-          <Text role="heading" variant="row">
+          <Text
+            role="heading"
+            variant="row"
+            align="center"
+            style={styles.title}
+          >
             {formatMonthAndYear(date)}
           </Text>
           <IconButton

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Search from 'lucide-react-native/icons/search';
@@ -20,6 +20,7 @@ import { createId } from '../../../domain/ids';
 import { computeProgress } from '../../../domain/tasks/progress';
 import type { TaskOrder } from '../../../domain/tasks/sections';
 import { getLocalDate } from '../../../domain/time';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNow } from '../../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -47,6 +48,7 @@ export function TasksView() {
   const [query, setQuery] = useState<string | null>(null);
   const searchText = useDeferredValue(query?.trim() ?? '');
   const isSearchOpen = query !== null;
+  useBackHandler(() => setQuery(null), useIsFocused() && isSearchOpen);
 
   const entries = useMemo(
     () =>
