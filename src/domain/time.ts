@@ -3,25 +3,25 @@
  * A wall-clock value is a local date and time encoded as if it were UTC.
  * Without a `timeZone` argument, a function uses the phone's zone.
  */
+import { createZoneFormatter } from './zoneFormatter';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 const offsetsByZoneAndDay = new Map<string, number>();
+let phoneTimeZoneOverride: string | undefined;
+
+/** Call it when the phone's zone changes: on Hermes, `Date` keeps the zone in which the process started. */
+export function overridePhoneTimeZone(timeZone: string | undefined): void {
+  phoneTimeZoneOverride = timeZone;
+}
 
 function computeOffsetMs(instant: number, timeZone: string): number {
   let formatter = formattersByZone.get(timeZone);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
+    formatter = createZoneFormatter(timeZone);
     formattersByZone.set(timeZone, formatter);
   }
   const [month = 1, day, year = 0, hour = 0, minute] = formatter
@@ -42,7 +42,10 @@ function getMidnightOffsetMs(dayIndex: number, timeZone: string): number {
   return offsetMs;
 }
 
-export function getOffsetMs(instant: number, timeZone?: string): number {
+export function getOffsetMs(
+  instant: number,
+  timeZone = phoneTimeZoneOverride,
+): number {
   if (!timeZone) {
     return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
   }

@@ -1,18 +1,21 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
   type LinkingOptions,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../hooks/useStore';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SheetProvider } from '../components';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { UserContext, useUser } from '../hooks/useUser';
 import { selectUser } from '../redux/account';
+import { restoreSession } from '../redux/session';
 import { DeviceSetupScreen } from '../screens/Auth/DeviceSetupScreen';
 import { IntroScreen } from '../screens/Auth/IntroScreen';
 import { LaunchScreen } from '../screens/Auth/LaunchScreen';
 import { LockGate } from '../screens/Auth/LockGate';
 import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
+import { RecoveryScreen } from '../screens/Auth/RecoveryScreen';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -21,10 +24,30 @@ import type { DrawerRoutes } from './routes';
 import { useIncomingLinks } from './usePendingLink';
 
 export function RootNavigator() {
-  const { isRestored, userId } = useAppSelector(state => state.session);
-  const user = useAppSelector(selectUser);
+  const session = useAppSelector(state => state.session);
+  // Outside the boundary, so that a retry does not open the launch link again.
   useIncomingLinks();
+  return (
+    <ErrorBoundary
+      resetKeys={[session]}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <RecoveryScreen onRetry={resetErrorBoundary} />
+      )}
+    >
+      <SessionGate />
+    </ErrorBoundary>
+  );
+}
 
+function SessionGate() {
+  const dispatch = useAppDispatch();
+  const { status, userId } = useAppSelector(state => state.session);
+  const user = useAppSelector(selectUser);
+  const isRestored = status === 'restored';
+
+  if (status === 'failed') {
+    return <RecoveryScreen onRetry={() => dispatch(restoreSession())} />;
+  }
   if (isRestored && !userId) {
     return <SignedOutApp />;
   }
@@ -57,9 +80,9 @@ function SignedInApp() {
   const setupStep = useAppSelector(state => state.preferences.setupStep);
   if (name === null) {
     return (
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <ProfileSetupScreen />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     );
   }
   if (setupStep) {
@@ -91,7 +114,7 @@ function NavigationRoot({
   };
   return (
     <NavigationContainer theme={theme} {...props}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 }

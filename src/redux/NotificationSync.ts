@@ -74,7 +74,7 @@ export class NotificationSync {
     this.isUpdateQueued = false;
     const { platform, store } = this.services;
     const state = store.getState();
-    if (state.session.userId === null) {
+    if (state.session.status === 'restored' && state.session.userId === null) {
       await this.notifier.clearNotifications();
     } else if (state.cache.hasSynced) {
       await this.notifier.applyPlan(

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
+import { overridePhoneTimeZone } from '../domain/time';
 import type { PlatformServices } from '../platform';
 import { ApiClient } from '../services/api/ApiClient';
 import { AccountSync } from '../services/sync/AccountSync';
@@ -17,12 +18,14 @@ export class Services implements ThunkServices {
   readonly store: AppStore;
   readonly api: ApiClient;
   readonly accountSync: AccountSync;
-  /** Resolves once the preferences, the session and its cache are loaded. */
+  /** Resolves once the preferences, the session and its cache are loaded, or have failed to load. */
   readonly ready: Promise<void>;
+  private timeZone: string;
 
   constructor(platform: PlatformServices) {
     configureLocale(platform.device);
     this.platform = platform;
+    this.timeZone = platform.device.getTimeZone();
     this.store = createStore(this);
     const { dispatch } = this.store;
     // After a 401 the cache of an existing account stays, so that its queued writes are sent at its next sign-in.
@@ -34,14 +37,32 @@ export class Services implements ThunkServices {
       dispatch(connectionChanged({ isOnline })),
     );
     dispatch(applyAppState(AppState.currentState));
-    AppState.addEventListener('change', status =>
-      dispatch(applyAppState(status)),
-    );
-    this.ready = Promise.all([
+    AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        this.refreshDeviceState();
+      }
+      dispatch(applyAppState(status));
+    });
+    // The app can start with the defaults of both.
+    this.ready = Promise.allSettled([
       dispatch(loadPreferences()),
       dispatch(checkNotificationPermission()),
     ]).then(() => dispatch(restoreSession()));
     new NotificationSync(this).start();
+  }
+
+  /** Reads again what can change while the app is in the background. */
+  private refreshDeviceState(): void {
+    const { device } = this.platform;
+    configureLocale(device);
+    if (device.getTimeZone() !== this.timeZone) {
+      this.timeZone = device.getTimeZone();
+      overridePhoneTimeZone(this.timeZone);
+    }
+    // iOS can start the process before the phone's first unlock, when the keychain is unreadable.
+    if (this.store.getState().session.status === 'failed') {
+      this.store.dispatch(restoreSession());
+    }
   }
 }
 

@@ -6,26 +6,46 @@ import { updatePreferences } from './preferences';
 import type { AppThunk } from './store';
 
 interface SessionState {
-  isRestored: boolean;
+  status: 'restoring' | 'restored' | 'failed';
   userId: string | null;
 }
 
-const initialState: SessionState = { isRestored: false, userId: null };
+const initialState: SessionState = { status: 'restoring', userId: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    userChanged: (_state, action: PayloadAction<string | null>) => ({
-      isRestored: true,
+    restoreStarted: () => initialState,
+    restoreFailed(state) {
+      state.status = 'failed';
+    },
+    userChanged: (
+      _state,
+      action: PayloadAction<string | null>,
+    ): SessionState => ({
+      status: 'restored',
       userId: action.payload,
     }),
   },
 });
 
-const { userChanged } = sessionSlice.actions;
+const { restoreFailed, restoreStarted, userChanged } = sessionSlice.actions;
 
+/** Never rejects: a failure sets the status to `failed` and leaves the stored data unchanged. */
 export function restoreSession(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(restoreStarted());
+    try {
+      await dispatch(loadSession());
+    } catch (error) {
+      console.error('session restore failed', error);
+      dispatch(restoreFailed());
+    }
+  };
+}
+
+function loadSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform, api, accountSync }) => {
     const credentials = await platform.credentialStore.readCredentials();
     dispatch(lockRestored(credentials?.lock));
@@ -51,7 +71,7 @@ export function startSession(
   return async (dispatch, _getState, { platform }) => {
     await dispatch(updatePreferences({ setupStep: 'notifications' }));
     await platform.credentialStore.writeCredentials(credentials);
-    await dispatch(restoreSession());
+    await dispatch(loadSession());
   };
 }
 

@@ -1,14 +1,18 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Sheet } from '../../components';
+import {
+  combineDateAndTime,
+  getLocalDate,
+  getLocalTime,
+} from '../../domain/time';
 import { useTheme } from '../../theme';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
-const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+const VALUE_FORMATTERS = { date: getLocalDate, time: getLocalTime };
 
 export function DateTimePicker({
   mode,
@@ -18,11 +22,16 @@ export function DateTimePicker({
   onClose,
 }: DateTimePickerProps) {
   const { tones, colorScheme } = useTheme();
-  const [date, setDate] = useState(() =>
-    dayjs(mode === 'date' ? `${value}T12:00` : `2025-01-15T${value}`).toDate(),
+  const [date, setDate] = useState(
+    () =>
+      new Date(
+        mode === 'date'
+          ? combineDateAndTime(value, '12:00')
+          : combineDateAndTime('2025-01-15', value),
+      ),
   );
   const selectDate = (selectedDate: Date) =>
-    onSelect(dayjs(selectedDate).format(VALUE_FORMATS[mode]));
+    onSelect(VALUE_FORMATTERS[mode](selectedDate.getTime()));
 
   if (Platform.OS === 'android') {
     return (

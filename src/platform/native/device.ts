@@ -10,9 +10,13 @@ import type { Device } from '../device';
 
 export const device: Device = {
   name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
-  locale: getLocales()[0]?.languageTag ?? 'en',
+  get locale() {
+    return getLocales()[0]?.languageTag ?? 'en';
+  },
   region: getCountry(),
   currency: getCurrencies()[0] ?? 'USD',
-  uses24HourClock: uses24HourClock(),
+  get uses24HourClock() {
+    return uses24HourClock();
+  },
   getTimeZone,
 };

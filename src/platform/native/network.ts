@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Network } from '../network';
 
 // The default reachability check polls a third-party host; the sync requests already test the API.
@@ -7,5 +8,10 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const network: Network = {
   addConnectivityListener(listener) {
     NetInfo.addEventListener(state => listener(state.isConnected !== false));
+    // iOS reports no change while the app is in the background.
+    AppState.addEventListener(
+      'change',
+      status => status === 'active' && NetInfo.refresh(),
+    );
   },
 };

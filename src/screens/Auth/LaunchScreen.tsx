@@ -7,8 +7,9 @@ import {
   ScrollArea,
   TintedHeader,
 } from '../../components';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { signOut } from '../../redux/session';
+import { selectUnsentWrites } from '../../redux/writeQueue';
 import { LogoTile } from './components/AuthLayout';
 
 /** Shows while the cache loads, and after a sign-in until the account arrives from the server. */
@@ -18,6 +19,7 @@ export function LaunchScreen({
   isWaitingForServer: boolean;
 }) {
   const dispatch = useAppDispatch();
+  const isQueueEmpty = useAppSelector(selectUnsentWrites).length === 0;
   return (
     <Screen>
       {isWaitingForServer ? (
@@ -30,7 +32,7 @@ export function LaunchScreen({
           <Button
             variant="text"
             label="Sign out"
-            onPress={() => dispatch(signOut())}
+            onPress={() => dispatch(signOut({ deletesCache: isQueueEmpty }))}
           />
         </ScrollArea>
       ) : (
