@@ -17,7 +17,16 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // Metro also resolves these to their sources, whose worklets the Babel plugin can compile.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   testTimeout: 30_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

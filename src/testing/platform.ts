@@ -6,7 +6,8 @@ import { TEST_USER } from './records';
 import { TEST_NOW } from './store';
 
 type PartialPlatform = {
-  [Name in keyof PlatformServices]?: Partial<PlatformServices[Name]>;
+  [Name in keyof PlatformServices]?:
+    PlatformServices[Name] | Partial<PlatformServices[Name]>;
 };
 
 /** Creates what `Services` needs of a phone. By default it is signed in and has no connection. */
