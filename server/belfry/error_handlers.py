@@ -5,11 +5,13 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request, WebSocket, WebSocketDisconnect, WebSocketException
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse, Response
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
+from fastapi.websockets import WebSocketState
+from psycopg.errors import DeadlockDetected, ForeignKeyViolation, UniqueViolation
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from belfry.errors import ApiError, ConflictError, ErrorResponse
+from belfry.errors import ApiError, ConflictError, ErrorResponse, UnavailableError
 from belfry.sync.mutations import MutationReplayedError
 
 
@@ -17,6 +19,21 @@ def build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse.model_validate(error, from_attributes=True)
     headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
     return JSONResponse(body.model_dump(), error.status_code, headers)
+
+
+def _convert_database_error(error: DBAPIError) -> ApiError:
+    """Raise `error` again unless the request's ids or a concurrent request explain it."""
+    match error.orig:
+        case UniqueViolation(diag=diagnostic):
+            return ConflictError("already_exists", f"unique constraint {diagnostic.constraint_name} violated")
+        case ForeignKeyViolation(diag=diagnostic):
+            return ConflictError("not_found", f"foreign key {diagnostic.constraint_name} matches no record")
+        case DeadlockDetected():
+            # The app's write queue retries a 503, and would give up after a 409.
+            return UnavailableError(
+                "deadlock", "transaction rolled back after a deadlock; repeat the request"
+            )
+    raise error
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -43,15 +60,17 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(WebSocketException)
     async def handle_socket_error(socket: WebSocket, error: WebSocketException) -> None:
         # The client may already have disconnected, as when a note is closed right after it was opened.
-        with suppress(WebSocketDisconnect):
-            await socket.close(error.code, error.reason)
+        if socket.client_state is WebSocketState.CONNECTED:
+            with suppress(WebSocketDisconnect):
+                await socket.close(error.code, error.reason)
 
-    @app.exception_handler(IntegrityError)
-    async def handle_integrity_error(_request: Request, error: IntegrityError) -> Response:
-        if not isinstance(error.orig, UniqueViolation):
-            raise error
-        detail = f"unique constraint {error.orig.diag.constraint_name} violated"
-        return build_error_response(ConflictError("already_exists", detail))
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(_request: Request, error: DBAPIError) -> Response:
+        return build_error_response(_convert_database_error(error))
+
+    @app.exception_handler(StaleDataError)
+    async def handle_stale_data_error(_request: Request, _error: StaleDataError) -> Response:
+        return build_error_response(ConflictError("not_found", "another request deleted the updated record"))
 
     @app.exception_handler(MutationReplayedError)
     async def handle_replayed_mutation(_request: Request, _error: MutationReplayedError) -> Response:
