@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from belfry.errors import ApiError
 from belfry.records import apply_update, get_owned_record
 from belfry.reminders.service import delete_source_reminders
@@ -59,7 +61,9 @@ def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None
 
 
 def _delete_open_successor(transaction: Transaction, task: Task) -> None:
-    if next_task := transaction.session.get(Task, task.next_task_id, with_for_update=True):
+    # The id of a deleted successor may since have been taken by another account's task.
+    query = select(Task).filter_by(id=task.next_task_id, owner_id=task.owner_id)
+    if next_task := transaction.session.scalar(query.with_for_update()):
         if next_task.done_at:
             return
         reminders.transfer_reminders(transaction, next_task, task)
