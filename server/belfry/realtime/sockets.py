@@ -52,6 +52,8 @@ async def serve_socket(
     await hub.connected.wait()
     with hub.subscribe_to_topics({*topics, get_session_topic(device_session.id)}) as events:
         events.put_nowait({"type": "ready"})
+        # A revocation between authentication and subscription publishes its event to no subscriber.
+        await run_in_threadpool(_validate_session, socket.app.state.runtime, device_session)
         tasks = [
             asyncio.create_task(_forward_events(socket, events)),
             asyncio.create_task(_receive_messages(socket, handle_message)),
@@ -62,6 +64,12 @@ async def serve_socket(
         finally:
             for task in tasks:
                 task.cancel()
+
+
+def _validate_session(runtime: Runtime, device_session: DeviceSession) -> None:
+    with runtime.begin_transaction() as transaction:
+        if transaction.session.get(DeviceSession, device_session.id) is None:
+            raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "session is revoked")
 
 
 async def _forward_events(socket: WebSocket, events: asyncio.Queue[Event]) -> None:

@@ -3,9 +3,13 @@ import re
 
 import httpx2
 import pytest
+from websockets.exceptions import ConnectionClosedError
+from websockets.sync.client import connect
 
-from benchmarks.harness.processes import find_free_port, wait_until
+from benchmarks.harness.processes import find_free_port
 from benchmarks.harness.services import POSTGRES_IMMEDIATE_SHUTDOWN
+
+MAX_FRAME_BYTES = 1024
 
 
 @pytest.fixture
@@ -15,16 +19,14 @@ def api_port():
 
 @pytest.fixture
 def api_process(deployment, api_port):
-    return deployment.start_module("uvicorn", "belfry.entrypoints.api:app", f"--port={api_port}")
+    return deployment.start_module(
+        "uvicorn", "belfry.entrypoints.api:app", f"--port={api_port}", f"--ws-max-size={MAX_FRAME_BYTES}"
+    )
 
 
 @pytest.fixture
 def api(api_process, api_port):
-    def is_listening():
-        [process] = api_process.list_processes()
-        return any(connection.laddr.port == api_port for connection in process.net_connections())
-
-    wait_until(is_listening, "the API listens")
+    api_process.wait_for_port(api_port)
     with httpx2.Client(base_url=f"http://127.0.0.1:{api_port}", timeout=60, trust_env=False) as client:
         yield client
 
@@ -51,3 +53,15 @@ def test_log_holds_route_templates_and_no_secret(deployment, api_process, api):
     routes = [json.loads(line)["route"] for line in log.splitlines()]
     assert routes == ["/auth/request", "/auth/verify", "/ack/{token}"]
     assert [secret for secret in (code, token, "linktoken", "querytext") if secret in log] == []
+
+
+def test_oversized_first_socket_message_logs_no_error(api_process, api_port):
+    api_process.wait_for_port(api_port)
+
+    with connect(f"ws://127.0.0.1:{api_port}/sync/events", proxy=None, open_timeout=60) as socket:
+        socket.send("x" * (MAX_FRAME_BYTES + 1))
+        with pytest.raises(ConnectionClosedError, match="1009"):
+            socket.recv()
+    api_process.stop()
+
+    assert "ERROR" not in api_process.log_path.read_text()
