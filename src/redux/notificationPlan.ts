@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByNumber } from '../domain/collections';
 import { findOccurrenceFrom } from '../domain/recurrence';
 import { getOccurrenceId } from '../domain/reminders/occurrences';
@@ -69,12 +70,17 @@ export function getDeviceNotificationId(record: NotificationRecord): string {
   return record.device_key ?? record.id;
 }
 
+/** Memoized, because each id is a SHA-1 hash. */
+const getTriggerId = weakMapMemoize((reminder: Reminder, scheduledAt: number) =>
+  getOccurrenceId(reminder.id, scheduledAt),
+);
+
 function buildReminderNotification(
   reminder: Reminder,
   scheduledAt: number,
 ): DeviceNotification {
   return {
-    id: getOccurrenceId(reminder.id, scheduledAt),
+    id: getTriggerId(reminder, scheduledAt),
     title: reminder.title,
     body: [formatTime(scheduledAt), reminder.body].filter(Boolean).join(' · '),
     link: `reminders/${reminder.id}`,

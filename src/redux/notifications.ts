@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { sortByNumber } from '../domain/collections';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy, sortByNumber } from '../domain/collections';
 import { hasUnansweredPush } from '../domain/reminders/pushSteps';
 import { toIsoInstant } from '../domain/time';
 import { buildRequest } from '../services/api/requests';
-import type { EntityRecord } from '../services/api/types';
+import type { EntityRecord, Occurrence } from '../services/api/types';
 import { createEntitySelectors } from './entitySelectors';
 import { occurrenceSelectors } from './occurrences';
 import type { AppThunk, RootState } from './store';
@@ -22,28 +22,30 @@ export const selectSortedNotifications = createSelector(
   records => sortByNumber(records, record => -Date.parse(record.created_at)),
 );
 
-const selectUnansweredOccurrenceIds = createSelector(
-  [occurrenceSelectors.selectAll],
-  occurrences =>
-    new Set(
-      occurrences
-        .filter(
-          occurrence =>
-            occurrence.status !== 'acknowledged' &&
-            hasUnansweredPush(occurrence),
-        )
-        .map(({ id }) => id),
+const listUnansweredIds = weakMapMemoize((occurrences: Occurrence[]) =>
+  occurrences
+    .filter(
+      occurrence =>
+        occurrence.status !== 'acknowledged' && hasUnansweredPush(occurrence),
+    )
+    .map(({ id }) => id),
+);
+
+const selectUnreadByDeviceKey = createSelector(
+  [notificationSelectors.selectAll],
+  records =>
+    groupBy(
+      records.filter(record => record.read_at === null),
+      record => record.device_key,
     ),
 );
 
 /** A reminder's notification also counts as read once the reminder is answered, on any channel. */
 export const selectUnreadNotifications = createSelector(
-  [notificationSelectors.selectAll, selectUnansweredOccurrenceIds],
-  (records, unansweredIds) =>
-    records.filter(
-      ({ read_at, device_key }) =>
-        read_at === null &&
-        (device_key === null || unansweredIds.has(device_key)),
+  [selectUnreadByDeviceKey, occurrenceSelectors.selectChunks],
+  (recordsByDeviceKey, chunks) =>
+    [null, ...chunks.flatMap(chunk => listUnansweredIds(chunk))].flatMap(
+      deviceKey => recordsByDeviceKey.get(deviceKey) ?? [],
     ),
 );
 

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { groupBy, sortByNumber } from '../domain/collections';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { sortByNumber } from '../domain/collections';
 import {
   createPlannedOccurrence,
   getOccurrenceId,
@@ -10,23 +10,30 @@ import { toIsoInstant } from '../domain/time';
 import { buildRequest, type ApiRequest } from '../services/api/requests';
 import type { Occurrence, Reminder } from '../services/api/types';
 import type { RecordChange } from '../services/sync/writes';
+import { createStableGroupBy } from './createStableGroupBy';
 import { createEntitySelectors } from './entitySelectors';
 import type { AppThunk } from './store';
 import { queueWrite } from './writeQueue';
 
 export const occurrenceSelectors = createEntitySelectors('occurrences');
 
-/** Groups occurrences by reminder, newest first. */
+const groupByReminderId = createStableGroupBy(
+  (occurrence: Occurrence) => occurrence.reminder_id,
+);
+const sortNewestFirst = weakMapMemoize((occurrences: Occurrence[]) =>
+  sortByNumber(occurrences, ({ scheduled_at }) => -Date.parse(scheduled_at)),
+);
+
+/** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
 export const selectOccurrencesByReminderId = createSelector(
   [occurrenceSelectors.selectAll],
-  occurrences =>
-    groupBy(
-      sortByNumber(
-        occurrences,
-        occurrence => -Date.parse(occurrence.scheduled_at),
-      ),
-      occurrence => occurrence.reminder_id,
-    ),
+  occurrences => {
+    const sortedGroups = new Map<string, Occurrence[]>();
+    groupByReminderId(occurrences).forEach((group, reminderId) =>
+      sortedGroups.set(reminderId, sortNewestFirst(group)),
+    );
+    return sortedGroups;
+  },
 );
 
 export interface OccurrenceTarget {

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { isManagedReminder } from '../domain/reminders/sources';
 import {
   listRecipientProgress,
@@ -12,6 +12,16 @@ import { selectRemindersBySourceId } from './reminders';
 const listMemoizedProgress = weakMapMemoize((...occurrences: Occurrence[]) =>
   listRecipientProgress(occurrences),
 );
+
+function hasSameEntries(
+  first: Map<string, unknown>,
+  second: Map<string, unknown>,
+): boolean {
+  return (
+    first.size === second.size &&
+    [...first].every(([key, value]) => second.get(key) === value)
+  );
+}
 
 /** Maps the id of each alert or event for which something has been sent to its recipients. */
 export const selectProgressBySourceId = createSelector(
@@ -27,5 +37,10 @@ export const selectProgressBySourceId = createSelector(
       }
     }
     return progressBySourceId;
+  },
+  // Most changes concern other reminders, and must not recompute every event of the calendar.
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: hasSameEntries },
   },
 );

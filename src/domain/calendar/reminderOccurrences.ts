@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '../../services/api/types';
 import { sortByNumber } from '../collections';
 import { findOccurrenceFrom, listOccurrences } from '../recurrence';
@@ -8,15 +9,18 @@ import {
 import { getReminderSchedule } from '../reminders/schedule';
 import type { Interval } from './dateRanges';
 
+const listStoredItems = weakMapMemoize(
+  (reminder: Reminder, occurrences: Occurrence[] = []) =>
+    occurrences.map(occurrence => createReminderItem(reminder, occurrence)),
+);
+
 /** Returns the stored and the planned occurrences that are due in `interval`. */
 export function listReminderItemsInInterval(
   reminder: Reminder,
   interval: Interval,
-  occurrences: Occurrence[] = [],
+  occurrences?: Occurrence[],
 ): ReminderItem[] {
-  const storedItems = occurrences.map(occurrence =>
-    createReminderItem(reminder, occurrence),
-  );
+  const storedItems = listStoredItems(reminder, occurrences);
   const plannedItems = listPlannedTimes(reminder, interval)
     .filter(time => !storedItems.some(item => item.scheduledAt === time))
     .map(time => ({ reminder, scheduledAt: time, dueAt: time }));

@@ -3,7 +3,13 @@ import { sortByNumber } from '../collections';
 import { listOccurrences } from '../recurrence';
 import { getStepTime } from './escalation';
 import type { Delivery } from './occurrences';
-import { findNextTime, getReminderSchedule, hasOccurrenceAt } from './schedule';
+import { filterOccurrences } from './reminderList';
+import {
+  findNextTime,
+  findTimeFrom,
+  getReminderSchedule,
+  hasOccurrenceAt,
+} from './schedule';
 
 /** iOS keeps at most 64 pending triggers per app. */
 export const MAX_FUTURE_STEP_COUNT = 50;
@@ -29,9 +35,10 @@ export function listPushSteps(
     reminder => reminder.includes_owner && reminder.channels.includes('push'),
   );
   const openSteps = pushReminders.flatMap(reminder =>
-    getOccurrences(reminder).flatMap(
-      occurrence => findOpenStep(reminder, occurrence) ?? [],
-    ),
+    filterOccurrences(
+      'upcoming',
+      occurrencesByReminderId.get(reminder.id),
+    ).flatMap(occurrence => findOpenStep(reminder, occurrence) ?? []),
   );
   const nextSteps = keepNearestSteps(
     pushReminders.flatMap(
@@ -126,6 +133,9 @@ function listRepeatedSteps(
   occurrences: Occurrence[],
   until: number,
 ): PushStep[] {
+  if ((findTimeFrom(reminder, scheduledAt + 1) ?? Infinity) >= until) {
+    return [];
+  }
   // Twice the limit leaves room for the times that are overdue or already answered.
   return listOccurrences(
     getReminderSchedule(reminder),

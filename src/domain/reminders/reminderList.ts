@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '../../services/api/types';
 import { sortByNumber } from '../collections';
 import { findNextTime } from './schedule';
@@ -34,6 +35,14 @@ export function createReminderItem(
   };
 }
 
+/** Memoized, so that a reminder's history is read again only when it changes. */
+export const filterOccurrences = weakMapMemoize(
+  (filter: ReminderFilter, occurrences: Occurrence[] = []) =>
+    occurrences.filter(({ status }) =>
+      FILTERS_BY_STATUS[status].includes(filter),
+    ),
+);
+
 /** Returns upcoming items with the soonest first, and the others with the latest first. */
 export function listReminderItems(
   reminders: Reminder[],
@@ -43,15 +52,13 @@ export function listReminderItems(
 ): ReminderItem[] {
   const items: ReminderItem[] = [];
   for (const reminder of reminders) {
-    const occurrences = occurrencesByReminderId.get(reminder.id) ?? [];
-    for (const occurrence of occurrences) {
-      if (FILTERS_BY_STATUS[occurrence.status].includes(filter)) {
-        items.push(createReminderItem(reminder, occurrence));
-      }
+    const occurrences = occurrencesByReminderId.get(reminder.id);
+    for (const occurrence of filterOccurrences(filter, occurrences)) {
+      items.push(createReminderItem(reminder, occurrence));
     }
     const nextTime =
       filter === 'upcoming'
-        ? findNextTime(reminder, occurrences, now)
+        ? findNextTime(reminder, occurrences ?? [], now)
         : undefined;
     if (nextTime !== undefined) {
       items.push({ reminder, scheduledAt: nextTime, dueAt: nextTime });

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '../../services/api/types';
 import { findOccurrenceFrom, type Schedule } from '../recurrence';
 import { HOUR_MS, toIsoInstant } from '../time';
@@ -27,6 +28,11 @@ export function findFirstDueTime(
   return dueTime === undefined ? null : toIsoInstant(dueTime);
 }
 
+/** The entries are released with the record, which the server replaces whenever the reminder is sent. */
+export const findTimeFrom = weakMapMemoize((reminder: Reminder, from: number) =>
+  findOccurrenceFrom(getReminderSchedule(reminder), from),
+);
+
 /** Returns the first time that has not been sent, snoozed, skipped or acknowledged. Offline, it can be in the past. */
 export function findNextTime(
   reminder: Reminder,
@@ -37,24 +43,28 @@ export function findNextTime(
     return undefined;
   }
   let time: number | undefined = Date.parse(reminder.next_due_at);
-  if (reminder.repeat_rule !== null && time < now - MAX_LATENESS_MS) {
-    time = findOccurrenceFrom(
-      getReminderSchedule(reminder),
-      now - MAX_LATENESS_MS,
-    );
+  const earliestTime =
+    reminder.repeat_rule === null ? time : now - MAX_LATENESS_MS;
+  if (time < earliestTime) {
+    // A whole hour, so that the memoized result stays valid while `now` advances.
+    time = findTimeFrom(reminder, earliestTime - (earliestTime % HOUR_MS));
   }
-  while (time !== undefined && hasOccurrenceAt(occurrences, time)) {
-    time = findOccurrenceFrom(getReminderSchedule(reminder), time + 1);
+  while (
+    time !== undefined &&
+    (time < earliestTime || hasOccurrenceAt(occurrences, time))
+  ) {
+    time = findTimeFrom(reminder, time + 1);
   }
   return time;
 }
 
+/** `occurrences` must be sorted newest first, so that the search ends before the history. */
 export function hasOccurrenceAt(
   occurrences: Occurrence[],
   time: number,
 ): boolean {
-  const scheduledAt = toIsoInstant(time);
-  return occurrences.some(
-    occurrence => occurrence.scheduled_at === scheduledAt,
+  const latest = occurrences.find(
+    ({ scheduled_at }) => Date.parse(scheduled_at) <= time,
   );
+  return latest !== undefined && Date.parse(latest.scheduled_at) === time;
 }

@@ -34,11 +34,15 @@ export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
   return 'recordId' in entry;
 }
 
+/** Garbage collection does not release a cache entry whose key is a date or an instant. */
+const CACHE_OPTIONS = { maxSize: 100 };
+
 const createCalendarQuery = weakMapMemoize(
   (firstDate: string, lastDate: string): CalendarQuery => ({
     ...createDateRange(firstDate, lastDate),
     isOverview: false,
   }),
+  CACHE_OPTIONS,
 );
 
 const selectItemsWithoutRepeats: CalendarSource = createSelector(
@@ -110,4 +114,5 @@ export const selectAgendaEntries = createSelector(
       entry => entry.title,
     );
   },
+  { memoizeOptions: CACHE_OPTIONS, argsMemoizeOptions: CACHE_OPTIONS },
 );

@@ -52,9 +52,8 @@ function toCalendarItem({
   };
 }
 
-/** Takes the occurrences as separate arguments, because their array is rebuilt when any reminder is sent. */
 const listItems = weakMapMemoize(
-  (reminder: Reminder, interval: Interval, ...occurrences: Occurrence[]) =>
+  (interval: Interval, reminder: Reminder, occurrences?: Occurrence[]) =>
     listReminderItemsInInterval(reminder, interval, occurrences).map(
       toCalendarItem,
     ),
@@ -81,6 +80,9 @@ function listOneItemPerDay(
     ) {
       remainder.endAt = getDayStart(getLocalDate(remainder.endAt - 1));
     }
+    if (remainder.endAt <= remainder.startAt) {
+      break;
+    }
   }
   return [...itemsByDate.values()].map(toCalendarItem);
 }
@@ -99,16 +101,12 @@ export const selectReminderItems: CalendarSource = createSelector(
     query.isOverview
       ? listOneItemPerDay(reminders, occurrencesByReminderId, query)
       : reminders.flatMap(reminder =>
-          listItems(
-            reminder,
-            query,
-            ...(occurrencesByReminderId.get(reminder.id) ?? []),
-          ),
+          listItems(query, reminder, occurrencesByReminderId.get(reminder.id)),
         ),
 );
 
 const findNextItem = weakMapMemoize(
-  (reminder: Reminder, interval: Interval, ...occurrences: Occurrence[]) => {
+  (reminder: Reminder, interval: Interval, occurrences: Occurrence[] = []) => {
     const item = findNextReminderItem(reminder, interval, occurrences);
     return item && toCalendarItem(item);
   },
@@ -123,7 +121,7 @@ export const selectNextReminderItems: CalendarSource = createSelector(
         findNextItem(
           reminder,
           query,
-          ...(occurrencesByReminderId.get(reminder.id) ?? []),
+          occurrencesByReminderId.get(reminder.id),
         ) ?? [],
     ),
 );
