@@ -6,11 +6,14 @@ import { listServerCommands, MANAGE_COMMAND } from '../../dev/serverCommands';
 
 const STARTUP_TIMEOUT_MS = 90_000;
 
-export interface Stack {
-  instanceName: string;
+export interface Server {
   apiUrl: string;
-  previewUrl: string;
   stop(): Promise<void>;
+}
+
+export interface Stack extends Server {
+  instanceName: string;
+  previewUrl: string;
 }
 
 export function runManageCommand(
@@ -23,20 +26,13 @@ export function runManageCommand(
   });
 }
 
-/** Starts server processes on the database `instanceName`, and a preview that calls their API. */
-export async function startStack(
+/** Starts server processes on the database `instanceName`. */
+export async function startServer(
   instanceName: string,
-  listCommands = listServerCommands,
+  listCommands: typeof listServerCommands,
   settings: Record<string, string> = {},
-): Promise<Stack> {
-  const [{ default: getPort }, { preview }] = await Promise.all([
-    import('get-port'),
-    import('vite'),
-  ]);
-  const [apiPort, previewPort] = [
-    await getPort({ host: '127.0.0.1' }),
-    await getPort({ host: '127.0.0.1' }),
-  ];
+): Promise<Server> {
+  const apiPort = await findFreePort();
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const env = {
     INSTANCE_NAME: instanceName,
@@ -49,6 +45,30 @@ export async function startStack(
     { raw: true },
   );
   const exited = Promise.allSettled([result]);
+  await expect(() => fetch(`${apiUrl}/dev/clock`)).toPass({
+    timeout: STARTUP_TIMEOUT_MS,
+  });
+
+  return {
+    apiUrl,
+    async stop() {
+      commands.forEach(command => command.kill('SIGKILL'));
+      await exited;
+    },
+  };
+}
+
+/** Starts a server, and a preview that calls its API. */
+export async function startStack(
+  instanceName: string,
+  listCommands = listServerCommands,
+  settings?: Record<string, string>,
+): Promise<Stack> {
+  const [server, { preview }] = await Promise.all([
+    startServer(instanceName, listCommands, settings),
+    import('vite'),
+  ]);
+  const previewPort = await findFreePort();
   const previewServer = await preview({
     configFile: false,
     logLevel: 'silent',
@@ -57,20 +77,21 @@ export async function startStack(
       host: '127.0.0.1',
       port: previewPort,
       strictPort: true,
-      proxy: createApiProxy(apiUrl),
+      proxy: createApiProxy(server.apiUrl),
     },
-  });
-  await expect(() => fetch(`${apiUrl}/dev/clock`)).toPass({
-    timeout: STARTUP_TIMEOUT_MS,
   });
 
   return {
     instanceName,
-    apiUrl,
+    apiUrl: server.apiUrl,
     previewUrl: `http://127.0.0.1:${previewPort}`,
     async stop() {
-      commands.forEach(command => command.kill('SIGKILL'));
-      await Promise.all([exited, previewServer.close()]);
+      await Promise.all([server.stop(), previewServer.close()]);
     },
   };
+}
+
+async function findFreePort(): Promise<number> {
+  const { default: getPort } = await import('get-port');
+  return getPort({ host: '127.0.0.1' });
 }
