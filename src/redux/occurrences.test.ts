@@ -51,3 +51,18 @@ test('undo makes an acknowledged occurrence upcoming again', () => {
 
   expect(listDueTimes(store, 'upcoming')).toEqual([reminder.due_at]);
 });
+
+test("an acknowledgement keeps the identity of another reminder's occurrences", () => {
+  const store = createTestStore();
+  const getOccurrences = () =>
+    selectOccurrencesByReminderId(store.getState()).get(reminder.id);
+  store.dispatch(acknowledgeOccurrence(target));
+  const occurrences = getOccurrences();
+
+  store.dispatch(
+    acknowledgeOccurrence({ ...target, reminder: buildReminder() }),
+  );
+
+  expect(occurrences).toHaveLength(1);
+  expect(getOccurrences()).toBe(occurrences);
+});
