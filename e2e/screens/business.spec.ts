@@ -45,7 +45,7 @@ test('accessibility: clients and appointments', async ({
 
   await app.pressButton('Edit event');
   await app.pickDateOrTime('Start time', '11:00');
-  await expect(app.getText('They were sent the old time')).toBeVisible();
+  await expect(app.getText('They’ll be told the new time')).toBeVisible();
   await app.getText('Sent as Fern Studio').scrollIntoViewIfNeeded();
   await inspectScreen('appointment-editor');
 

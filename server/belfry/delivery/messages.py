@@ -19,7 +19,7 @@ def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
     local_time = instant.astimezone(ZoneInfo(time_zone))
     if local_time.date() == now.astimezone(local_time.tzinfo).date():
         return f"{local_time:%H:%M}"
-    return f"{_format_date(local_time)}, {local_time:%H:%M}"
+    return f"{format_date(local_time)}, {local_time:%H:%M}"
 
 
 def get_reminder_link(reminder: Reminder) -> str:
@@ -90,13 +90,13 @@ def build_push_message(delivery: Delivery, now: datetime) -> PushMessage:
     )
 
 
-def _format_date(day: date) -> str:
+def format_date(day: date) -> str:
     return f"{day:%a} {day.day} {day:%b}"
 
 
 def _format_delivery_time(delivery: Delivery, now: datetime) -> str:
     occurrence = delivery.occurrence
     if occurrence.reminder.event_date:
-        return _format_date(occurrence.reminder.event_date)
+        return format_date(occurrence.reminder.event_date)
     time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
     return format_time(occurrence.reminder.event_at or occurrence.scheduled_at, time_zone, now)

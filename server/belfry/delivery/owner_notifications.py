@@ -75,7 +75,7 @@ def _describe_confirmation(delivery: Delivery) -> str | None:
 
 def _find_confirmed_attendee_ids(transaction: Transaction, reminder: Reminder) -> set[UUID | None]:
     """Return the contacts who have confirmed any reminder of the same event."""
-    if reminder.event_at is None:
+    if reminder.event_at is None or reminder.source_id is None:
         return set()
     query = (
         select(Delivery.contact_id)

@@ -2,15 +2,16 @@
 
 from datetime import datetime, timedelta
 from uuid import UUID, uuid5
-from zoneinfo import ZoneInfo
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
+from belfry.delivery.reminder_changes import update_open_deliveries
 from belfry.errors import ApiError
+from belfry.events.change_notices import get_move_notice_id
 from belfry.events.models import Event
 from belfry.records import get_owned_records
 from belfry.reminders.managed import MANAGED_SOURCES, save_managed_reminder
-from belfry.reminders.models import Reminder, ReminderSource
+from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import MAX_ESCALATION_MINUTES, MIN_ESCALATION_MINUTES, ReminderCreate
 from belfry.reminders.service import delete_reminder, lock_source_reminders
 from belfry.runtime import Transaction
@@ -20,39 +21,36 @@ ALL_DAY_START_OFFSET = timedelta(hours=9)
 """The lead times of an all-day event count back from 09:00, so that nobody is messaged at midnight."""
 
 
-def schedule_attendee_reminders(
-    transaction: Transaction, event: Event, discards_history: bool = False
-) -> None:
+def schedule_attendee_reminders(transaction: Transaction, event: Event) -> None:
     """Create, update and delete reminders to match the event's lead times and attendees."""
-    attendee_ids = _list_attendee_ids(transaction, event)
-    if discards_history:
-        delete_attendee_reminders(transaction, event)
-    reminders = _lock_attendee_reminders(transaction, event)
+    attendee_ids = list_attendee_ids(transaction, event)
+    reminders = lock_attendee_reminders(transaction, event)
     due_times = _plan_due_times(event, reminders, transaction.now) if attendee_ids else {}
     owner = transaction.session.get_one(User, event.owner_id)
     for lead_minutes, due_at in due_times.items():
         fields = _build_reminder_fields(event, attendee_ids, lead_minutes, due_at)
         reminder = save_managed_reminder(transaction, owner, fields)
         reminder.event_at = event.start_at
-        reminder.event_date = (
-            event.start_at.astimezone(ZoneInfo(event.time_zone)).date() if event.is_all_day else None
-        )
+        reminder.event_date = event.all_day_date
         reminders.pop(reminder.id, None)
+    if attendee_ids and (move_notice := reminders.pop(get_move_notice_id(event), None)):
+        move_notice.recipient_ids = attendee_ids
+        update_open_deliveries(transaction, move_notice)
     for reminder in reminders.values():
         delete_reminder(transaction, reminder)
 
 
 def delete_attendee_reminders(transaction: Transaction, event: Event) -> None:
-    for reminder in _lock_attendee_reminders(transaction, event).values():
+    for reminder in lock_attendee_reminders(transaction, event).values():
         delete_reminder(transaction, reminder)
 
 
-def _lock_attendee_reminders(transaction: Transaction, event: Event) -> dict[UUID, Reminder]:
+def lock_attendee_reminders(transaction: Transaction, event: Event) -> dict[UUID, Reminder]:
     reminders = lock_source_reminders(transaction, event.owner_id, event.id)
     return {reminder.id: reminder for reminder in reminders if reminder.source_kind in MANAGED_SOURCES}
 
 
-def _list_attendee_ids(transaction: Transaction, event: Event) -> list[UUID]:
+def list_attendee_ids(transaction: Transaction, event: Event) -> list[UUID]:
     session = transaction.session
     if event.team_id and event.contact_id:
         raise ApiError("conflicting_attendees", "team_id and contact_id are mutually exclusive", "contact_id")
@@ -79,7 +77,8 @@ def _plan_due_times(event: Event, reminders: dict[UUID, Reminder], now: datetime
             due_times[lead_minutes] = reminder.due_at
         elif (due_at := start_at - timedelta(minutes=lead_minutes)) >= now:
             due_times[lead_minutes] = due_at
-    if event.reminder_lead_minutes and not due_times and start_at > now:
+    has_reminder = bool(due_times) or get_move_notice_id(event) in reminders
+    if event.reminder_lead_minutes and not has_reminder and start_at > now:
         due_times[min(event.reminder_lead_minutes)] = now
     return due_times
 
@@ -103,6 +102,6 @@ def _build_reminder_fields(
         escalation_minutes=min(max(gap_minutes, MIN_ESCALATION_MINUTES), MAX_ESCALATION_MINUTES),
         recipient_ids=attendee_ids,
         includes_owner=False,
-        source_kind=ReminderSource.TEAM_EVENT if event.team_id else ReminderSource.APPOINTMENT,
+        source_kind=event.reminder_source,
         source_id=event.id,
     )

@@ -1,11 +1,13 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY, ForeignKey, Integer
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.channels.sender import Channel
 from belfry.database import OwnedRecord, create_enum_type
+from belfry.reminders.models import ReminderSource
 
 
 class Event(OwnedRecord):
@@ -28,3 +30,11 @@ class Event(OwnedRecord):
     reminder_lead_minutes: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     """How long before the start the team or the client is reminded."""
     reminder_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
+
+    @property
+    def all_day_date(self) -> date | None:
+        return self.start_at.astimezone(ZoneInfo(self.time_zone)).date() if self.is_all_day else None
+
+    @property
+    def reminder_source(self) -> ReminderSource:
+        return ReminderSource.TEAM_EVENT if self.team_id else ReminderSource.APPOINTMENT

@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from belfry.errors import ApiError
-from belfry.events.attendee_reminders import delete_attendee_reminders, schedule_attendee_reminders
+from belfry.events.attendee_reminders import (
+    delete_attendee_reminders,
+    list_attendee_ids,
+    lock_attendee_reminders,
+    schedule_attendee_reminders,
+)
+from belfry.events.change_notices import create_cancellation_notice, create_move_notice, find_announcement
 from belfry.events.models import Event
 from belfry.events.schemas import EventCreate, EventUpdate
 from belfry.records import apply_update, get_owned_record
@@ -25,16 +31,27 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
-    previous_booking = (event.start_at, event.team_id, event.contact_id)
+    announcement = find_announcement(transaction, event, lock_attendee_reminders(transaction, event))
+    previous_start_at, previous_attendee = event.start_at, (event.team_id, event.contact_id)
     apply_update(event, update)
     _validate_duration(event)
-    # A confirmation is valid only for the time and the attendees that it was given for.
-    is_rebooked = (event.start_at, event.team_id, event.contact_id) != previous_booking
-    schedule_attendee_reminders(transaction, event, discards_history=is_rebooked)
+    attendee_ids = list_attendee_ids(transaction, event)
+    is_moved = event.start_at != previous_start_at
+    is_reassigned = (event.team_id, event.contact_id) != previous_attendee
+    if is_moved or is_reassigned:
+        # A confirmation is valid only for the time and the attendees that it was given for.
+        delete_attendee_reminders(transaction, event)
+    if announcement and is_reassigned:
+        create_cancellation_notice(transaction, owner_id, announcement)
+    elif announcement and is_moved:
+        create_move_notice(transaction, event, announcement, attendee_ids)
+    schedule_attendee_reminders(transaction, event)
 
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    if announcement := find_announcement(transaction, event, lock_attendee_reminders(transaction, event)):
+        create_cancellation_notice(transaction, owner_id, announcement)
     delete_source_reminders(transaction, owner_id, event_id)
     transaction.session.delete(event)
 

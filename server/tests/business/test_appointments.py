@@ -1,29 +1,8 @@
 from uuid import uuid4
 
-import pytest
-
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
 
 NEXT_DAY = {"start_at": "2027-01-16T15:00:00Z", "end_at": "2027-01-16T16:00:00Z"}
-
-
-@pytest.fixture
-def appointment_fields(client_id):
-    """15:00 in London for a client in New York, with reminders a day and two hours before."""
-    return {
-        "title": "Portrait session",
-        "start_at": "2027-01-15T15:00:00Z",
-        "end_at": "2027-01-15T16:00:00Z",
-        "time_zone": "Europe/London",
-        "contact_id": client_id,
-        "reminder_lead_minutes": [1440, 120],
-        "reminder_channels": ["sms"],
-    }
-
-
-@pytest.fixture
-def create_appointment(account, appointment_fields):
-    return lambda **fields: account.create_record("/events", **appointment_fields | fields)
 
 
 def test_reminders_state_the_start_in_the_time_zone_of_the_client(engine, create_appointment):

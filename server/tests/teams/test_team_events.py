@@ -40,3 +40,14 @@ def test_event_of_a_deleted_team_becomes_personal(account, engine, team_id, even
 
     assert account.get_record("events", event_id)["team_id"] is None
     engine.expect_messages("17:00")
+
+
+def test_cancellation_skips_a_member_who_was_removed_after_the_reminder(
+    account, engine, team_id, event_id, ana_id
+):
+    engine.run_at("17:00")
+    account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
+
+    account.delete(f"/events/{event_id}")
+
+    engine.expect_messages("17:01", SMS_TO_ANA)

@@ -31,6 +31,7 @@ import { selectSortedTeams } from '../../redux/teams';
 import { UnreachableBanner } from '../contacts/UnreachableBanner';
 import { ChannelListEditor } from '../reminders/ChannelListEditor';
 import { SenderNote } from '../reminders/SenderNote';
+import { MoveNoticeBanner } from './MoveNoticeBanner';
 
 const DAY_MINUTES = 24 * 60;
 const LEAD_TIME_OPTIONS = [
@@ -49,6 +50,8 @@ interface AttendeesCardProps {
   sendsOnSave: boolean;
   /** The attendees have been sent a start time that the edit changes. */
   changesSentTime: boolean;
+  /** The edit removes a team or client who has been sent the event. */
+  replacesInformedAttendees: boolean;
   error?: string;
 }
 
@@ -58,6 +61,7 @@ export function AttendeesCard({
   onChange,
   sendsOnSave,
   changesSentTime,
+  replacesInformedAttendees,
   error,
 }: AttendeesCardProps) {
   const store = useStore<RootState>();
@@ -109,10 +113,11 @@ export function AttendeesCard({
 
   return (
     <>
-      {changesSentTime && (
+      {changesSentTime && <MoveNoticeBanner />}
+      {replacesInformedAttendees && (
         <Banner
-          title="They were sent the old time"
-          message="They get the new one with their next reminder, so tell them yourself if that is too late."
+          title="The earlier booking will be cancelled"
+          message="Belfry tells whoever it was with, because they already have its time."
         />
       )}
       <RowCard>
@@ -148,7 +153,7 @@ export function AttendeesCard({
                 />
               ))}
             </ChipRow>
-            {sendsOnSave && (
+            {sendsOnSave && !changesSentTime && (
               <Text variant="caption" color="warning">
                 It starts sooner than that, so one reminder goes out when you
                 save.

@@ -6,10 +6,10 @@ import {
   EditorScreen,
   FieldError,
   FormTextField,
-  showToast,
   SwitchRow,
 } from '../../components';
 import { AttendeesCard } from '../../components/attendance/AttendeesCard';
+import { useDeleteEvent } from '../../components/attendance/useDeleteEvent';
 import type { Interval } from '../../domain/calendar/dateRanges';
 import { useChannelVerification } from '../../hooks/useChannelVerification';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -17,14 +17,10 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { getAttendeeId } from '../../redux/attendance';
 import { pickChangedFields } from '../../redux/entityWrites';
-import {
-  createEvent,
-  deleteEvent,
-  eventSelectors,
-  updateEvent,
-} from '../../redux/events';
-import { selectProgressBySourceId } from '../../redux/recipientProgress';
+import { selectIsEventAnnounced } from '../../redux/eventAnnouncements';
+import { createEvent, eventSelectors, updateEvent } from '../../redux/events';
 import {
   selectSourceReminder,
   setSourceReminder,
@@ -49,14 +45,15 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const source = { kind: 'event', id: eventId } as const;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
+  const deleteEvent = useDeleteEvent();
   const now = useNow();
   const timeZone = useServices().platform.device.getTimeZone();
   const event = useAppSelector(state =>
     eventSelectors.selectById(state, eventId),
   );
   const reminder = useAppSelector(state => selectSourceReminder(state, source));
-  const wereAttendeesReminded = useAppSelector(state =>
-    selectProgressBySourceId(state).has(eventId),
+  const isAnnounced = useAppSelector(state =>
+    selectIsEventAnnounced(state, eventId, now),
   );
   const hasReminder = Boolean(reminder);
   const [initialValues] = useState(() =>
@@ -67,6 +64,11 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     createEventSchema(now, hasReminder),
   );
   const { errors } = form.formState;
+  const hasSameAttendees =
+    getAttendeeId(values.attendees) === getAttendeeId(initialValues.attendees);
+  const isMoved =
+    toScheduleFields(values, timeZone).start_at !==
+    toScheduleFields(initialValues, timeZone).start_at;
 
   function changeAllDay(isAllDay: boolean): void {
     setField('isAllDay', isAllDay);
@@ -118,10 +120,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       saveLabel="Save event"
       form={form}
       onSave={saveEvent}
-      onDelete={
-        event &&
-        (() => showToast('Event deleted', dispatch(deleteEvent(event))))
-      }
+      onDelete={event && (() => deleteEvent(event))}
     >
       <Card>
         <FormTextField
@@ -160,9 +159,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           event && initialValues,
           now,
         )}
-        changesSentTime={
-          wereAttendeesReminded && values.startAt !== initialValues.startAt
-        }
+        changesSentTime={isAnnounced && hasSameAttendees && isMoved}
+        replacesInformedAttendees={isAnnounced && !hasSameAttendees}
         error={errors.attendees?.message}
         {...bindField('attendees')}
       />

@@ -11,6 +11,7 @@ import {
   showToast,
   Text,
 } from '../../../components';
+import { MoveNoticeBanner } from '../../../components/attendance/MoveNoticeBanner';
 import type { CalendarItem } from '../../../components/calendar/calendarItem';
 import type { CalendarDay } from '../../../components/calendar/useCalendarItems';
 import {
@@ -25,7 +26,8 @@ import {
 } from '../../../domain/calendar/dateRanges';
 import { MINUTE_MS } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectIsEventAnnounced } from '../../../redux/eventAnnouncements';
 import { formatInterval } from '../../../text/calendar';
 import { formatDuration, formatTime } from '../../../text/dates';
 import { formatCount } from '../../../text/phrases';
@@ -45,6 +47,9 @@ export function ConflictSheet({
   const dispatch = useAppDispatch();
   const now = useNow();
   const [item, setItem] = useState(laterItem);
+  const isAnnounced = useAppSelector(state =>
+    selectIsEventAnnounced(state, item.recordId, now),
+  );
   const otherItem = item === laterItem ? earlierItem : laterItem;
   const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
   const busyItems = day.items.filter(
@@ -75,6 +80,7 @@ export function ConflictSheet({
       message={`It overlaps ${otherItem.title} by ${formatDuration(overlapMinutes)}.`}
       onClose={onClose}
     >
+      {isAnnounced && <MoveNoticeBanner />}
       <View>
         {slots.map(slot => (
           <ListRow
