@@ -118,6 +118,19 @@ function buildStandardRule(parts: RuleParts, start: Date): string {
   return joinRule(standardParts);
 }
 
+/** Whether `updated` starts at the start or an occurrence of `previous`, by instant or wall-clock time. */
+export function keepsTime(previous: Schedule, updated: Schedule): boolean {
+  const sameWallClock = fromWallClock(
+    toWallClock(updated.startAt, updated.timeZone),
+    previous.timeZone,
+  );
+  return [updated.startAt, sameWallClock].some(
+    instant =>
+      instant === previous.startAt ||
+      findOccurrenceFrom(previous, instant) === instant,
+  );
+}
+
 /** Returns a schedule that starts at the first occurrence from `from` and has the same later occurrences. */
 export function moveStartToNextOccurrence(
   schedule: Schedule,

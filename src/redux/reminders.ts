@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../domain/collections';
-import { findFirstDueTime } from '../domain/reminders/schedule';
+import { keepsTime } from '../domain/recurrence';
+import {
+  findFirstDueTime,
+  getReminderSchedule,
+} from '../domain/reminders/schedule';
 import type { Occurrence } from '../services/api/types';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites } from './entityWrites';
@@ -44,14 +48,22 @@ export const {
     changesSchedule(changedFields)
       ? { next_due_at: findFirstDueTime(reminder, now) }
       : {},
-  // A new schedule ends escalations and snoozes.
-  listRelatedChanges: (state, reminderId, changedFields, now) =>
-    (selectOccurrencesByReminderId(state).get(reminderId) ?? [])
-      .filter(
-        occurrence =>
-          changesSchedule(changedFields) && isUnfinished(occurrence, now),
+  // A new time ends escalations and snoozes.
+  listRelatedChanges(state, reminderId, changedFields, now) {
+    const reminder = reminderSelectors.selectById(state, reminderId);
+    if (
+      !reminder ||
+      keepsTime(
+        getReminderSchedule(reminder),
+        getReminderSchedule({ ...reminder, ...changedFields }),
       )
-      .map(({ id }) => ({ entity: 'occurrences', id, kind: 'delete' })),
+    ) {
+      return [];
+    }
+    return (selectOccurrencesByReminderId(state).get(reminderId) ?? [])
+      .filter(occurrence => isUnfinished(occurrence, now))
+      .map(({ id }) => ({ entity: 'occurrences', id, kind: 'delete' }));
+  },
   getLabel: reminder => reminder.title,
 });
 

@@ -64,7 +64,7 @@ def _lock_or_create_occurrence(
     session = transaction.session
     has_id = Occurrence.id == lifecycle.get_occurrence_id(reminder.id, scheduled_at)
     if session.scalar(select(Occurrence.id).where(has_id)) is None:
-        if reminder.schedule.find_occurrence_from(scheduled_at) != scheduled_at:
+        if not reminder.schedule.has_occurrence(scheduled_at):
             detail = f"scheduled_at={scheduled_at.isoformat()} is not an occurrence of reminder {reminder.id}"
             raise ApiError("unknown_occurrence", detail, "scheduled_at")
         contacts = session.scalars(select(Contact).where(Contact.id.in_(reminder.recipient_ids))).all()

@@ -29,6 +29,21 @@ def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> Non
             transaction.session.delete(occurrence)
 
 
+def delete_unscheduled_occurrences(transaction: Transaction, reminder: Reminder) -> None:
+    """Forget what the owner did with future occurrences that the schedule no longer has."""
+    for occurrence in lock_occurrences(
+        transaction.session, Occurrence.reminder_id == reminder.id, Occurrence.scheduled_at > transaction.now
+    ):
+        if not reminder.schedule.has_occurrence(occurrence.scheduled_at):
+            transaction.session.delete(occurrence)
+
+
+def has_recent_occurrence(transaction: Transaction, reminder: Reminder) -> bool:
+    is_recent = Occurrence.scheduled_at.between(transaction.now - lifecycle.MAX_LATENESS, transaction.now)
+    query = select(Occurrence.id).where(Occurrence.reminder_id == reminder.id, is_recent)
+    return transaction.session.scalar(query) is not None
+
+
 def update_open_deliveries(transaction: Transaction, reminder: Reminder) -> None:
     """Make escalating and snoozed occurrences follow the reminder's recipients and channels."""
     for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, IS_OPEN):

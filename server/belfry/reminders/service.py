@@ -36,6 +36,13 @@ def update_reminder(
     assign_sender_names(transaction.session, owner.id, [reminder])
     if reminder.schedule == previous_schedule:
         reminder_changes.update_open_deliveries(transaction, reminder)
+    elif reminder.schedule.keeps_time_of(previous_schedule):
+        reminder_changes.delete_unscheduled_occurrences(transaction, reminder)
+        reminder_changes.update_open_deliveries(transaction, reminder)
+        reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
+        if reminder_changes.has_recent_occurrence(transaction, reminder):
+            # In another zone, the occurrence that was just sent has another instant and would be sent again.
+            reminder.next_due_at = reminder.schedule.find_occurrence_after(transaction.now)
     else:
         reminder_changes.cancel_open_occurrences(transaction, reminder)
         reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
