@@ -5,14 +5,12 @@ import {
   NOTIFICATION_SNOOZE_MINUTES,
   type NotificationEvent,
 } from '../platform/notifications';
+import { heldWriteReleased } from '../services/sync/cacheSlice';
 import { getDeviceNotificationId } from './notificationPlan';
 import { markNotificationsRead, notificationSelectors } from './notifications';
-import {
-  acknowledgeOccurrence,
-  snoozeOccurrence,
-  type OccurrenceTarget,
-} from './occurrences';
+import { snoozeOccurrence, type OccurrenceTarget } from './occurrences';
 import { linkReceived } from './pendingLink';
+import { confirmOccurrence } from './reminderConfirmation';
 import { reminderSelectors } from './reminders';
 import type { AppThunk } from './store';
 
@@ -35,7 +33,9 @@ export function applyNotificationEvent({
     if (type === 'tap') {
       dispatch(linkReceived(link));
     } else if (type === 'done' && target) {
-      dispatch(acknowledgeOccurrence(target));
+      dispatch(confirmOccurrence(target));
+      // A notification offers no undo, and its background task ends before the undo timeout.
+      dispatch(heldWriteReleased());
     } else if (type === 'snooze' && target) {
       dispatch(snoozeFromNotification(target));
     }

@@ -7,6 +7,7 @@ from belfry.contacts import opt_outs
 from belfry.delivery import lifecycle
 from belfry.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
 from belfry.delivery.queries import lock_attempts
+from belfry.delivery.source_completion import complete_source
 from belfry.runtime import Transaction
 
 RECIPIENT_SNOOZE_MINUTES = 15
@@ -37,3 +38,5 @@ def apply_recipient_action(
         case RecipientAction.OPT_IN:
             opt_outs.remove_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+    if action is RecipientAction.ACKNOWLEDGE and is_open and delivery.is_owner:
+        complete_source(transaction, delivery.occurrence)

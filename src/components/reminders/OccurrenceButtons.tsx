@@ -1,7 +1,7 @@
 import { Button, Row, showToast } from '..';
 import type { ReminderItem } from '../../domain/reminders/reminderList';
 import { useAppDispatch } from '../../hooks/useStore';
-import { acknowledgeOccurrence } from '../../redux/occurrences';
+import { confirmOccurrence } from '../../redux/reminderConfirmation';
 
 export function OccurrenceButtons({
   item,
@@ -21,7 +21,7 @@ export function OccurrenceButtons({
         grows
         label="Mark done"
         onPress={() =>
-          showToast('Marked done', dispatch(acknowledgeOccurrence(item)))
+          showToast('Marked done', dispatch(confirmOccurrence(item)))
         }
       />
       <Button

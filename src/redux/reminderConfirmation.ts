@@ -1,0 +1,52 @@
+import { getCheckInStatus } from '../domain/habits/habit';
+import { getLocalDate } from '../domain/time';
+import { habitSelectors, setCheckIn } from './habits';
+import { acknowledgeOccurrence, type OccurrenceTarget } from './occurrences';
+import type { AppThunk } from './store';
+import { completeTask } from './taskCompletion';
+import { taskSelectors } from './tasks';
+
+type Undo = () => void;
+
+/** Acknowledges the occurrence, and completes the task or checks off the habit that it is for. */
+export function confirmOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
+  return dispatch => {
+    const undoAcknowledgement = dispatch(acknowledgeOccurrence(target));
+    const undoCompletion =
+      dispatch(completeSourceTask(target)) ??
+      dispatch(checkInSourceHabit(target));
+    return () => {
+      undoCompletion?.();
+      undoAcknowledgement();
+    };
+  };
+}
+
+function completeSourceTask({
+  reminder,
+  scheduledAt,
+}: OccurrenceTarget): AppThunk<Undo | undefined> {
+  return (dispatch, getState) => {
+    const task = taskSelectors.selectById(getState(), reminder.source_id);
+    // An occurrence before `due_at` was sent for the task that the reminder was transferred from.
+    return task && !task.done_at && scheduledAt >= Date.parse(reminder.due_at)
+      ? dispatch(completeTask(task)).undo
+      : undefined;
+  };
+}
+
+function checkInSourceHabit({
+  reminder,
+  scheduledAt,
+}: OccurrenceTarget): AppThunk<Undo | undefined> {
+  return (dispatch, getState) => {
+    const habit = habitSelectors.selectById(getState(), reminder.source_id);
+    if (!habit) {
+      return undefined;
+    }
+    const date = getLocalDate(scheduledAt, reminder.time_zone);
+    dispatch(setCheckIn(habit, date, 'done'));
+    return () =>
+      dispatch(setCheckIn(habit, date, getCheckInStatus(habit, date)));
+  };
+}
