@@ -19,6 +19,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Channel } from '../../services/api/types';
 import { CHANNEL_TEXTS } from '../../text/deliveries';
 import { ALL_CHANNELS, CHANNEL_APPEARANCE } from './channelAppearance';
+import { VerificationBanner } from './VerificationBanner';
 
 interface ChannelListEditorProps {
   value: Channel[];
@@ -65,6 +66,7 @@ export function ChannelListEditor({
           />
         </ReorderableRow>
       ))}
+      <VerificationBanner channels={channels} />
       <ChipRow>
         {unusedChannels
           .filter(channel => availableChannels.includes(channel))

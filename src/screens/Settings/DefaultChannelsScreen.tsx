@@ -1,37 +1,25 @@
 import { array, object } from 'yup';
 import { Card, EditorScreen, FieldError, Text } from '../../components';
 import { ChannelListEditor } from '../../components/reminders/ChannelListEditor';
-import { findMissingAddressKind } from '../../domain/reminders/escalation';
+import { useChannelVerification } from '../../hooks/useChannelVerification';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
 import { updateAccount } from '../../redux/account';
-import type { Channel } from '../../services/api/types';
 import { ChannelTestCard } from './components/ChannelTestCard';
 
 const channelsSchema = object({
   channels: array().min(1, 'Choose at least one way to reach you.'),
 });
 
-export function DefaultChannelsScreen({
-  navigation,
-}: ScreenProps<'DefaultChannels'>) {
+export function DefaultChannelsScreen() {
   const dispatch = useAppDispatch();
+  const requireAddresses = useChannelVerification();
   const user = useUser();
   const { form, values, bindField } = useEditorForm(
     { channels: user.default_channels },
     channelsSchema,
   );
-
-  /** Returns false, and opens the verification, if `channels` need an address that the user lacks. */
-  function requireAddresses(channels: Channel[]): boolean {
-    const kind = findMissingAddressKind(user, channels);
-    if (kind) {
-      navigation.navigate('VerifyAddress', { kind });
-    }
-    return kind === null;
-  }
 
   function saveChannels({ channels }: typeof values): boolean {
     if (!requireAddresses(channels)) {
