@@ -5,10 +5,11 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useExchangeRatePrefetch } from '../hooks/useExchangeRates';
 import { useSyncOnAppStateChange } from '../hooks/useSyncOnAppStateChange';
 import { DrawerMenu } from './DrawerMenu';
+import { EditorBoundary } from './EditorBoundary';
 import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
@@ -43,6 +44,10 @@ export function AppNavigator() {
   );
 }
 
+function renderEditorLayout({ children }: { children: ReactNode }) {
+  return <EditorBoundary>{children}</EditorBoundary>;
+}
+
 function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -52,6 +57,7 @@ function StackNavigator() {
           key={name}
           name={name as keyof StackRoutes}
           component={component as ComponentType}
+          layout={isEditor ? renderEditorLayout : undefined}
           options={isEditor ? EDITOR_OPTIONS : undefined}
         />
       ))}

@@ -12,8 +12,15 @@ import { useServices } from '../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectIsContentHidden } from '../redux/lock';
 import { linkOpened, linkReceived } from '../redux/pendingLink';
+import { selectHasRecord } from '../redux/recordLookup';
 import { linking, URL_PREFIX } from './linking';
-import { TAB_SCREENS } from './screens';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+
+const EDITOR_NAMES = new Set(
+  Object.entries(STACK_SCREENS).flatMap(([name, { isEditor }]) =>
+    isEditor ? name : [],
+  ),
+);
 
 /** Stores each link from the system as the pending link. Call it in a component that is always mounted. */
 export function useIncomingLinks(): void {
@@ -31,6 +38,7 @@ export function useIncomingLinks(): void {
 export function usePendingLink(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { accountSync, store } = useServices();
   const path = useAppSelector(state => state.pendingLink);
   const isHidden = useAppSelector(selectIsContentHidden);
 
@@ -54,9 +62,26 @@ export function usePendingLink(): void {
       !shallowEqual(params, topRoute.params)
     ) {
       // `navigate` would give an open editor another record's id.
-      navigation.dispatch(StackActions.push(name, params));
+      const openScreen = () =>
+        navigation.dispatch(StackActions.push(name, params));
+      const hasRecords = () =>
+        Object.values(params ?? {}).every(id =>
+          selectHasRecord(store.getState(), id),
+        );
+      if (!EDITOR_NAMES.has(name) || hasRecords()) {
+        openScreen();
+      } else {
+        // An editor would treat an id that has not synced as a new record.
+        accountSync
+          .syncNow()
+          .then(() =>
+            hasRecords()
+              ? openScreen()
+              : showToast('That was deleted, or hasn’t reached this phone yet'),
+          );
+      }
     }
-  }, [path, isHidden, dispatch, navigation]);
+  }, [path, isHidden, dispatch, navigation, accountSync, store]);
 }
 
 function findRoute(path: string): ReturnType<typeof findFocusedRoute> {
