@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
+import { createId } from '../../../domain/ids';
 import type { Space } from '../../../domain/money/types';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectSharedSpaces } from '../../../redux/spaces';
@@ -41,7 +42,9 @@ export function SharedSection({
             subtitle="For a home, a couple or a trip"
             leading={<IconTile icon={Users} tone="purple" />}
             hasChevron
-            onPress={openSpaces}
+            onPress={() =>
+              navigation.navigate('SpaceEditor', { spaceId: createId() })
+            }
           />
         )}
         {(isPersonal ? sharedSpaces : [space]).map(sharedSpace => (
