@@ -6,6 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from belfry.errors import ForbiddenError
+from belfry.invitations.models import InvitationTargetKind
+from belfry.invitations.revocation import revoke_usable_invitations
 from belfry.notes.access import list_member_ids, remove_unreadable_images
 from belfry.notes.events import publish_note_event
 from belfry.notes.models import ActionItemDecision, Note, NoteCollaborator, NotePin
@@ -45,6 +47,8 @@ def remove_collaborator(transaction: Transaction, caller_id: UUID, note: Note, u
     if caller_id not in (note.owner_id, user_id) or user_id == note.owner_id:
         raise ForbiddenError("owner_only", f"user_id={user_id} cannot be removed by {caller_id}", "user_id")
     session = transaction.session
+    if user_id not in list_member_ids(session, note):
+        return
     track_records(session, [note])
     session.execute(
         delete(NoteCollaborator).where(
@@ -52,6 +56,8 @@ def remove_collaborator(transaction: Transaction, caller_id: UUID, note: Note, u
         )
     )
     _delete_reader_records(session, note, [user_id])
+    if caller_id != user_id:
+        revoke_usable_invitations(session, InvitationTargetKind.NOTE, note.id, user_id)
     publish_note_event(transaction, note.id, [user_id], CLOSE_EVENT)
 
 

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
+from belfry.invitations.models import InvitationTargetKind
+from belfry.invitations.revocation import revoke_usable_invitations
 from belfry.records import apply_update
 from belfry.runtime import Transaction
 from belfry.spaces.access import (
@@ -115,6 +117,8 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
     log_activity(transaction, actor, kind, ActivityDetails(member_ids=[member.id]))
     if member.user_id:
         track_space_history(session, space.id, member.user_id)
+        if member is not actor:
+            revoke_usable_invitations(session, InvitationTargetKind.SPACE, space.id, member.user_id)
     if not list_user_ids(session, space.id):
         session.delete(space)
 

@@ -99,6 +99,40 @@ def test_removed_member_cannot_return_by_the_same_link(account, other_account, u
     assert accept_invitation(other_account, url).json()["code"] == "invalid_invitation"
 
 
+def test_removed_member_cannot_return_by_another_link(account, other_account, invite, url, space_id):
+    accept_invitation(other_account, url)
+    other_url = invite().json()["url"]
+
+    remove_member(account, other_account, space_id)
+
+    assert accept_invitation(other_account, other_url).json()["code"] == "invalid_invitation"
+
+
+def test_removed_collaborator_cannot_return_by_another_link(account, other_account, invite):
+    note_id = account.create_record("/notes", title="Shopping", body="", checklist=[], image_ids=[])
+    url, other_url = (invite(target_kind="note", target_id=note_id).json()["url"] for _ in range(2))
+    accept_invitation(other_account, url)
+
+    account.delete(f"/notes/{note_id}/collaborators/{other_account.user.id}")
+
+    assert accept_invitation(other_account, other_url).json()["code"] == "invalid_invitation"
+
+
+def test_removed_member_can_be_invited_again(account, other_account, invite, url, space_id):
+    accept_invitation(other_account, url)
+    remove_member(account, other_account, space_id)
+
+    assert accept_invitation(other_account, invite().json()["url"]).is_success
+
+
+def test_link_stays_valid_after_a_member_leaves(create_account, other_account, url, space_id):
+    accept_invitation(other_account, url)
+
+    remove_member(other_account, other_account, space_id)
+
+    assert accept_invitation(create_account("Priya"), url).is_success
+
+
 def test_invitation_ends_when_its_inviter_is_removed(account, other_account, url, space_id):
     accept_invitation(other_account, url)
 
