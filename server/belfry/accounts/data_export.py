@@ -23,7 +23,7 @@ from belfry.spaces.models import Space
 DATA_EXPORTS_PER_ACCOUNT = "5 per 15 minutes"
 CHUNK_SIZE = 1024 * 1024
 EXCLUDED_TABLES = {"applied_mutations", "daily_rates", "one_time_codes", "sync_changes", "sync_counters"}
-"""Public data, credentials and sync bookkeeping."""
+"""Public data, credentials and sync metadata."""
 EXCLUDED_COLUMNS = {
     "attempts.token",
     "exports.token",

@@ -1,4 +1,5 @@
-from datetime import datetime
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
@@ -25,3 +26,6 @@ class User(Record):
     @property
     def addresses(self) -> list[str]:
         return [address for address in (self.email, self.phone) if address]
+
+    def get_local_date(self, instant: datetime) -> date:
+        return instant.astimezone(ZoneInfo(self.time_zone)).date()

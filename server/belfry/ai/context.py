@@ -1,4 +1,4 @@
-"""What the interpreter knows about a user. `context_loader` reads it from the database."""
+"""The user's data that the interpreter takes as input. `context_loader` reads it from the database."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

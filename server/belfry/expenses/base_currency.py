@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 from belfry.accounts.models import User
 from belfry.errors import ApiError
 from belfry.exchange_rates.service import RATE_CONTEXT, RateTable, load_rate_table
-from belfry.expenses.budget_warnings import get_local_date
 from belfry.expenses.models import Category, Expense
 from belfry.expenses.money import convert_amount
 from belfry.expenses.schemas import MAX_AMOUNT, ExpenseCost, PaymentInput, ShareInput
@@ -27,7 +26,7 @@ def change_base_currency(
     space = lock_space(session, get_personal_space(session, user.id).id)
     if space.currency != currency:
         _convert_expenses(session, space, currency, fallback_rate)
-        _convert_budgets(session, space, currency, fallback_rate, get_local_date(transaction, user))
+        _convert_budgets(session, space, currency, fallback_rate, user.get_local_date(transaction.now))
     space.currency = user.base_currency = currency
 
 

@@ -1,12 +1,10 @@
 from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from belfry.accounts.models import User
 from belfry.expenses.models import BudgetWarning, Category, Expense
 from belfry.expenses.money import format_money
 from belfry.notifications.models import NotificationKind
@@ -15,10 +13,6 @@ from belfry.spaces.models import Space
 from belfry.spaces.notifications import notify_members
 
 THRESHOLD_PERCENTS = (80, 100)
-
-
-def get_local_date(transaction: Transaction, user: User) -> date:
-    return transaction.now.astimezone(ZoneInfo(user.time_zone)).date()
 
 
 def check_budget(transaction: Transaction, category_id: UUID | None, day: date) -> None:

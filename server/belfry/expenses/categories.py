@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.errors import ConflictError, NotFoundError
-from belfry.expenses.budget_warnings import check_budget, get_local_date
+from belfry.expenses.budget_warnings import check_budget
 from belfry.expenses.models import Category, CategoryIcon, Expense
 from belfry.expenses.schemas import CategoryCreate, CategoryUpdate
 from belfry.records import apply_update
@@ -55,7 +55,7 @@ def update_category(transaction: Transaction, user: User, category_id: UUID, fie
     category, _actor = lock_space_record(transaction.session, Category, user.id, category_id)
     apply_update(category, fields)
     _validate_unique_name(transaction.session, category)
-    check_budget(transaction, category.id, get_local_date(transaction, user))
+    check_budget(transaction, category.id, user.get_local_date(transaction.now))
 
 
 def delete_category(transaction: Transaction, user_id: UUID, category_id: UUID) -> None:

@@ -3,6 +3,7 @@ from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from belfry.errors import ApiError, NotFoundError
 from belfry.images.encoding import encode_clean_jpeg
@@ -26,6 +27,19 @@ def read_image(transaction: Transaction, user_id: UUID, image_id: UUID) -> bytes
     return transaction.runtime.file_storage.read_file(image_id)
 
 
+def lock_readable_images(session: Session, user_id: UUID, image_ids: Collection[UUID]) -> set[UUID]:
+    """Return the `image_ids` that `user_id` may read, locked against deletion by the clean-up job."""
+    if not image_ids:
+        return set()
+    readable_ids = session.scalars(
+        select(Image.id)
+        .where(Image.id.in_(image_ids), build_read_filter(user_id))
+        .with_for_update(read=True, key_share=True, of=Image)
+        .execution_options(autoflush=False)
+    )
+    return set(readable_ids)
+
+
 def validate_image_references(
     transaction: Transaction, user_id: UUID, image_ids: Collection[UUID], field: str
 ) -> None:
@@ -33,14 +47,5 @@ def validate_image_references(
 
     Call it before the ids are assigned to a record, because that record would itself grant the access.
     """
-    if not image_ids:
-        return
-    # The lock keeps the clean-up job away until the reference is committed.
-    readable_ids = transaction.session.scalars(
-        select(Image.id)
-        .where(Image.id.in_(image_ids), build_read_filter(user_id))
-        .with_for_update(read=True, key_share=True, of=Image)
-        .execution_options(autoflush=False)
-    )
-    if missing_ids := set(image_ids) - set(readable_ids):
+    if missing_ids := set(image_ids) - lock_readable_images(transaction.session, user_id, image_ids):
         raise ApiError("image_not_found", f"{field}={min(missing_ids)} matches no image", field)

@@ -23,7 +23,7 @@ async def get_health() -> dict[str, str]:
 @router.get("/ready")
 def get_readiness(runtime: CurrentRuntime) -> dict[str, str]:
     try:
-        # The pool pings a connection before it hands it out.
+        # The pool pings a connection on checkout.
         runtime.engine.connect().close()
         runtime.redis.ping()
     except SQLAlchemyError as error:

@@ -4,8 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from belfry.errors import NotFoundError
-from belfry.images import usage
-from belfry.images.models import Image
+from belfry.images.service import lock_readable_images
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
 from belfry.notes.schemas import NoteContent, NoteRecord
 
@@ -36,10 +35,7 @@ def get_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note:
 
 def remove_unreadable_images(session: Session, user_id: UUID, content: NoteContent) -> NoteContent:
     """A reference would grant access to the image, and refusing the write would refuse its text too."""
-    if not content.image_ids:
-        return content
-    statement = select(Image.id).where(Image.id.in_(content.image_ids), usage.build_read_filter(user_id))
-    readable_ids = session.scalars(statement.with_for_update(read=True, key_share=True, of=Image))
+    readable_ids = lock_readable_images(session, user_id, content.image_ids)
     return content.model_copy(update={"image_ids": sorted(readable_ids, key=content.image_ids.index)})
 
 

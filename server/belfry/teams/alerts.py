@@ -1,4 +1,4 @@
-"""Keeps each alert's reminder in step with the alert and its team."""
+"""Synchronizes each alert's reminder with the alert and its team."""
 
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4

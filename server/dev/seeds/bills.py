@@ -8,7 +8,6 @@ from belfry.accounts.models import User
 from belfry.bills.models import Bill
 from belfry.bills.schemas import BillCreate
 from belfry.bills.service import create_bill
-from belfry.expenses.budget_warnings import get_local_date
 from belfry.expenses.models import Category
 from belfry.expenses.money import format_money
 from belfry.reminders.models import ReminderSource
@@ -30,7 +29,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
             currency=space.currency,
             space_id=space.id,
             category_id=transaction.session.scalar(category_query),
-            first_due_date=get_local_date(transaction, user) + timedelta(days=days_until_due),
+            first_due_date=user.get_local_date(transaction.now) + timedelta(days=days_until_due),
             repeat_rule=f"FREQ=MONTHLY{interval}",
             paid_through=None,
             reminder_lead_days=0,

@@ -1,7 +1,6 @@
 from datetime import timedelta
 from typing import Any
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from belfry.accounts.models import User
 from belfry.habits.models import Habit, HabitIcon
@@ -11,7 +10,7 @@ from belfry.runtime import Transaction
 
 
 def seed_records(transaction: Transaction, user: User) -> None:
-    today = transaction.now.astimezone(ZoneInfo(user.time_zone)).date()
+    today = user.get_local_date(transaction.now)
     past_dates = [today - timedelta(days=days_ago) for days_ago in range(90, 0, -1)]
 
     def add_habit(name: str, icon: HabitIcon, **fields: Any) -> Habit:

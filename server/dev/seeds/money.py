@@ -10,7 +10,7 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import insert, select
 
 from belfry.accounts.models import User
-from belfry.expenses.budget_warnings import check_budget, get_local_date
+from belfry.expenses.budget_warnings import check_budget
 from belfry.expenses.models import Category, Expense, SplitMode
 from belfry.expenses.schemas import ExpenseCreate, PaymentInput, SettlementCreate, ShareInput
 from belfry.expenses.service import create_expense
@@ -81,7 +81,7 @@ class SeedSpace:
 
 
 def seed_records(transaction: Transaction, user: User) -> None:
-    today = get_local_date(transaction, user)
+    today = user.get_local_date(transaction.now)
     _seed_personal_space(transaction, user, today)
     _seed_flat(transaction, user, today)
 
