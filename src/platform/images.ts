@@ -1,6 +1,6 @@
 export type ImageOrigin = 'camera' | 'library';
 
-export type PickFailure = 'permission_denied' | 'unavailable';
+type PickFailure = 'permission_denied' | 'unavailable';
 
 export interface PickResult {
   /** Temporary files. Empty if the user cancelled. */

@@ -1,4 +1,4 @@
-export interface FileDownload {
+interface FileDownload {
   url: string;
   headers?: Record<string, string>;
   fileName: string;

@@ -1,14 +1,11 @@
-import { addDays, DAY_MS } from '../domain/time';
-import { formatRelativeDate } from './dates';
+import { countDaysBetween } from '../domain/calendar/dateRanges';
+import { formatDateInSentence } from './dates';
 import { formatCount } from './phrases';
 
 export function describeDueDate(dueDate: string, today: string): string {
-  if (dueDate < today) {
-    const dayCount = (Date.parse(today) - Date.parse(dueDate)) / DAY_MS;
-    return `${formatCount(dayCount, 'day')} overdue`;
-  }
-  const dateText = formatRelativeDate(dueDate, today);
-  return `Due ${dueDate <= addDays(today, 1) ? dateText.toLowerCase() : dateText}`;
+  return dueDate < today
+    ? `${formatCount(countDaysBetween(dueDate, today), 'day')} overdue`
+    : `Due ${formatDateInSentence(dueDate, today)}`;
 }
 
 export const BILL_REPEAT_OPTIONS = [

@@ -30,6 +30,10 @@ export function formatDate(
   return formatWallClock(Date.parse(date), options);
 }
 
+export function formatDateWithYear(date: string): string {
+  return formatDate(date, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
 /** Formats an `HH:mm` time on the phone's 12-hour or 24-hour clock. */
 export function formatClockTime(time: string): string {
   const options: Intl.DateTimeFormatOptions = localeSettings.uses24HourClock
@@ -55,14 +59,18 @@ export function formatRelativeDate(date: string, today: string): string {
   };
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return (
-    names[date] ??
-    formatDate(
-      date,
-      isThisYear
-        ? undefined
-        : { day: 'numeric', month: 'short', year: 'numeric' },
-    )
+    names[date] ?? (isThisYear ? formatDate(date) : formatDateWithYear(date))
   );
+}
+
+/** Like `formatRelativeDate`, with "today", "tomorrow" and "yesterday" in lower case. */
+export function formatDateInSentence(date: string, today: string): string {
+  const text = formatRelativeDate(date, today);
+  return hasRelativeName(date, today) ? text.toLowerCase() : text;
+}
+
+export function hasRelativeName(date: string, today: string): boolean {
+  return date >= addDays(today, -1) && date <= addDays(today, 1);
 }
 
 /** Returns text such as "Tomorrow, 09:00". */

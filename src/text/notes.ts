@@ -6,7 +6,7 @@ import {
 } from '../domain/notes/content';
 import { DAY_MS, getLocalDate, MINUTE_MS } from '../domain/time';
 import type { Schemas } from '../services/api/types';
-import { formatRelativeDate, formatTime } from './dates';
+import { formatDateInSentence, formatTime } from './dates';
 import { formatCount, joinDetails } from './phrases';
 import { filterByQuery } from './search';
 
@@ -71,7 +71,7 @@ export function formatEditTime(isoInstant: string, now: number): string {
   const [date, today] = [getLocalDate(instant), getLocalDate(now)];
   return date === today
     ? formatTime(instant)
-    : formatRelativeDate(date, today).replace('Yesterday', 'yesterday');
+    : formatDateInSentence(date, today);
 }
 
 export function formatTrashExpiry(deletedAt: string, now: number): string {

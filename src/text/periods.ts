@@ -6,7 +6,11 @@ import {
 import { getMonth } from '../domain/money/months';
 import { addDays } from '../domain/time';
 import type { Schemas } from '../services/api/types';
-import { formatRelativeDate } from './dates';
+import {
+  formatDateInSentence,
+  formatRelativeDate,
+  hasRelativeName,
+} from './dates';
 import { formatMonthName } from './expenses';
 
 export type Period = Schemas['QueryPeriod'];
@@ -34,16 +38,11 @@ export function describePeriod(
 ): string {
   const equalsRange = ({ firstDate, lastDate }: DateRange) =>
     firstDate === first_day && lastDate === last_day;
-  const isAdjacentDay = (date: string) =>
-    date >= addDays(today, -1) && date <= addDays(today, 1);
-  const describeDay = (date: string) =>
-    isAdjacentDay(date)
-      ? formatRelativeDate(date, today).toLowerCase()
-      : formatRelativeDate(date, today);
+  const describeDay = (date: string) => formatDateInSentence(date, today);
   const year = first_day.slice(0, 4);
 
   if (first_day === last_day) {
-    return `${isAdjacentDay(first_day) ? '' : 'on '}${describeDay(first_day)}`;
+    return `${hasRelativeName(first_day, today) ? '' : 'on '}${describeDay(first_day)}`;
   }
   if (equalsRange(getMonthRange(first_day))) {
     return `in ${formatMonthName(getMonth(first_day), today)}`;

@@ -7,8 +7,8 @@ import {
 import { getLocalDate, getOffsetMs, getWeekdayIndex } from '../domain/time';
 import type { Reminder } from '../services/api/types';
 import {
-  formatDate,
   formatDateAndTime,
+  formatDateWithYear,
   formatTime,
   formatTimeZone,
   formatWeekday,
@@ -51,7 +51,7 @@ export function describeRepeatRule(rule: string, startDate: string): string {
   const pattern = describePattern(parts, startDate);
   const untilDate = getUntilDate(parts);
   if (untilDate) {
-    return `${pattern} until ${formatDate(untilDate, { day: 'numeric', month: 'short', year: 'numeric' })}`;
+    return `${pattern} until ${formatDateWithYear(untilDate)}`;
   }
   return parts.COUNT
     ? `${pattern}, ${formatCount(Number(parts.COUNT), 'time')}`

@@ -60,8 +60,12 @@ export function getMonthRange(date: string): DateRange {
   );
 }
 
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
 export function listDates({ firstDate, lastDate }: DateRange): string[] {
-  const length = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+  const length = countDaysBetween(firstDate, lastDate) + 1;
   return Array.from({ length }, (_, index) => addDays(firstDate, index));
 }
 

@@ -1,5 +1,6 @@
 /** A month is `YYYY-MM`. */
 import dayjs from 'dayjs';
+import { getMonthStart } from '../calendar/dateRanges';
 
 export function isMonth(text: string): boolean {
   return /^\d{4}-(0[1-9]|1[0-2])$/.test(text);
@@ -9,14 +10,10 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-function addMonths(month: string, monthCount: number): string {
-  return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
-}
-
 /** Returns `monthCount` months that end with `lastMonth`, earliest first. */
 export function listMonths(lastMonth: string, monthCount: number): string[] {
   return Array.from({ length: monthCount }, (_, index) =>
-    addMonths(lastMonth, index + 1 - monthCount),
+    getMonth(getMonthStart(`${lastMonth}-01`, index + 1 - monthCount)),
   );
 }
 

@@ -3,7 +3,7 @@ import Share from 'react-native-share';
 import type { ShareSheet } from '../shareSheet';
 
 const { fs } = BlobUtil;
-// On Android, react-native-share can hand over files from the cache directory only.
+// On Android, react-native-share can share files from the cache directory only.
 const DOWNLOAD_DIRECTORY = `${fs.dirs.CacheDir}/shared`;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 

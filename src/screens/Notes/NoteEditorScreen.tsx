@@ -1,11 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import {
-  EmptyState,
-  FirstSyncBoundary,
-  PlainHeader,
-  Screen,
-  ScrollArea,
-} from '../../components';
+import { MissingRecordScreen } from '../../components';
 import type { NoteContent } from '../../domain/notes/content';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoteEditor } from './components/NoteEditor';
@@ -39,17 +33,11 @@ function OpenNote({
     );
   }
   return (
-    <Screen>
-      <PlainHeader title="Note" />
-      <ScrollArea>
-        <FirstSyncBoundary>
-          <EmptyState
-            icon={FileX}
-            title="This note isn’t available"
-            message="It was deleted, or is no longer shared with you. If you were still typing, you’ll find your own copy in Notes."
-          />
-        </FirstSyncBoundary>
-      </ScrollArea>
-    </Screen>
+    <MissingRecordScreen
+      headerTitle="Note"
+      icon={FileX}
+      title="This note isn’t available"
+      message="It was deleted, or is no longer shared with you. If you were still typing, you’ll find your own copy in Notes."
+    />
   );
 }

@@ -2,10 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import {
-  EmptyState,
-  FirstSyncBoundary,
   IconButton,
-  PlainHeader,
+  MissingRecordScreen,
   Screen,
   ScrollArea,
   SectionHeader,
@@ -41,18 +39,12 @@ export function HabitDetailScreen({
 
   if (!habit) {
     return (
-      <Screen>
-        <PlainHeader title="Habit" />
-        <ScrollArea>
-          <FirstSyncBoundary>
-            <EmptyState
-              icon={SearchX}
-              title="This habit is gone"
-              message="It was deleted, here or on another device."
-            />
-          </FirstSyncBoundary>
-        </ScrollArea>
-      </Screen>
+      <MissingRecordScreen
+        headerTitle="Habit"
+        icon={SearchX}
+        title="This habit is gone"
+        message="It was deleted, here or on another device."
+      />
     );
   }
 

@@ -13,7 +13,7 @@ export interface PlannedTrigger {
   sequenceStartAt: number;
 }
 
-export interface ServerMessage {
+interface ServerMessage {
   recordId: string;
   notification: DeviceNotification;
 }

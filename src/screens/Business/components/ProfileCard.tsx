@@ -1,4 +1,5 @@
-import { Card, Column, RejectionNotice, Row, Text } from '../../../components';
+import { Card, RejectionNotice, Row } from '../../../components';
+import { Statistic } from '../../../components/Statistic';
 import { splitUpcomingEvents } from '../../../domain/teams/attendedEvents';
 import { countConfirmations } from '../../../domain/teams/recipientProgress';
 import { useNow } from '../../../hooks/useNow';
@@ -27,26 +28,13 @@ export function ProfileCard({
     <Card>
       <Row wraps justify="space-around" gap={6}>
         <Statistic
-          count={clientCount}
+          value={clientCount}
           label={clientCount === 1 ? 'Client' : 'Clients'}
         />
-        <Statistic count={upcomingEvents.length} label="Booked" />
-        <Statistic count={confirmedCount} label="Confirmed" />
+        <Statistic value={upcomingEvents.length} label="Booked" />
+        <Statistic value={confirmedCount} label="Confirmed" />
       </Row>
       <RejectionNotice recordId={profileId} onEdit={onEdit} />
     </Card>
-  );
-}
-
-function Statistic({ count, label }: { count: number; label: string }) {
-  return (
-    <Column accessible align="center" gap={0}>
-      <Text isTabular variant="title">
-        {count}
-      </Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </Column>
   );
 }

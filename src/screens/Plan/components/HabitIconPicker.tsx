@@ -1,8 +1,8 @@
-import { IconTile, Row, Touchable } from '../../../components';
+import { IconTile, Row } from '../../../components';
+import { IconOption } from '../../../components/IconOption';
 import type { Habit } from '../../../domain/habits/habit';
 import { capitalizeText } from '../../../text/phrases';
 import { HABIT_APPEARANCE } from './habitAppearance';
-import { useStyles } from './HabitIconPicker.styles';
 
 const ICON_NAMES = Object.keys(HABIT_APPEARANCE) as Habit['icon'][];
 
@@ -12,20 +12,17 @@ interface HabitIconPickerProps {
 }
 
 export function HabitIconPicker({ value, onChange }: HabitIconPickerProps) {
-  const styles = useStyles();
   return (
     <Row wraps gap={3} justify="center" role="radiogroup" aria-label="Icon">
       {ICON_NAMES.map(name => (
-        <Touchable
+        <IconOption
           key={name}
-          role="radio"
           label={capitalizeText(name)}
-          aria-checked={name === value}
+          isSelected={name === value}
           onPress={() => onChange(name)}
-          style={[styles.option, name === value && styles.selected]}
         >
           <IconTile {...HABIT_APPEARANCE[name]} size={42} />
-        </Touchable>
+        </IconOption>
       ))}
     </Row>
   );

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { Button, Card, Column, Row, Text } from '../../../components';
+import { Button, Card, Row } from '../../../components';
+import { Statistic } from '../../../components/Statistic';
 import {
   getCheckInStatus,
   type CheckInStatus,
@@ -25,8 +26,16 @@ export function HabitSummaryCard({
   return (
     <Card>
       <Row wraps justify="space-around">
-        <Statistic label="Current streak" value={formatCount(current, unit)} />
-        <Statistic label="Best streak" value={formatCount(best, unit)} />
+        <Statistic
+          variant="section"
+          label="Current streak"
+          value={formatCount(current, unit)}
+        />
+        <Statistic
+          variant="section"
+          label="Best streak"
+          value={formatCount(best, unit)}
+        />
       </Row>
       {status ? (
         <Button
@@ -56,18 +65,5 @@ export function HabitSummaryCard({
         </Row>
       )}
     </Card>
-  );
-}
-
-function Statistic({ label, value }: { label: string; value: string }) {
-  return (
-    <Column accessible align="center" gap={0}>
-      <Text variant="section" isTabular>
-        {value}
-      </Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </Column>
   );
 }
