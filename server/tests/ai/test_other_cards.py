@@ -113,3 +113,11 @@ def test_every_offered_example_works(conversation):
     replies = [conversation.send_message(example) for example in conversation.send_message("help").examples]
 
     assert [len(reply.cards + reply.queries) for reply in replies] == [1, 1, 1, 1]
+
+
+def test_commands_joined_by_and_are_split_when_each_names_a_day(conversation):
+    reply = conversation.send_message(
+        "add a task to send the quote by Monday and schedule a call today 2-3pm"
+    )
+
+    assert [card.kind for card in reply.cards] == ["task", "event"]

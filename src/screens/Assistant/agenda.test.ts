@@ -45,6 +45,12 @@ test('a short period lists every occurrence of a repeat', () => {
   expect(listTitles({ period })).toEqual(['Tablets', 'Tablets']);
 });
 
+test('today leaves out done items', () => {
+  const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
+
+  expect(listTitles({ period })).toEqual(['Due earlier today', 'Tablets']);
+});
+
 test('a later month lists each repeat once', () => {
   const period = { first_day: '2027-03-01', last_day: '2027-03-31' };
 

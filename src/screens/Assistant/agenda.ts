@@ -27,7 +27,7 @@ const UPCOMING_DAY_COUNT = 366;
 
 type AgendaQuery = Schemas['AgendaQuery'];
 
-/** A task is listed by itself if it is overdue or has no date. */
+/** A query without a period lists tasks as themselves, because they may have no date. */
 export type AgendaEntry = CalendarItem | Task;
 
 export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
@@ -74,17 +74,20 @@ function listOpenEntries(
   now: number,
 ): AgendaEntry[] {
   const today = getLocalDate(now);
+  const tasksById = new Map(tasks.map(task => [task.id, task]));
   const sections = groupTasks(tasks, 'dueDate', now);
   return [
     ...(sections.get('overdue') ?? []).filter(
       task => getDueDate(task) !== today,
     ),
-    ...items.filter(item => !(item.isDone ?? item.endAt < now)),
+    ...items
+      .filter(item => !(item.isDone ?? item.endAt < now))
+      .map(item => tasksById.get(item.recordId) ?? item),
     ...(sections.get('undated') ?? []),
   ];
 }
 
-/** Takes `(state, query, now)` and returns the entries in order of time. */
+/** Takes `(state, query, now)` and returns the entries in order of time. Only a past period includes done items. */
 export const selectAgendaEntries = createSelector(
   [
     selectDatedItems,
@@ -101,8 +104,9 @@ export const selectAgendaEntries = createSelector(
     if (is_overdue_only) {
       return groupTasks(tasks, 'dueDate', now).get('overdue') ?? [];
     }
+    const isPastPeriod = period && period.last_day < getLocalDate(now);
     const entries: AgendaEntry[] = period
-      ? items
+      ? items.filter(item => isPastPeriod || !item.isDone)
       : listOpenEntries(items, tasks, now);
     return filterByQuery(
       entries.filter(

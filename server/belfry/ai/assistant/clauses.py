@@ -2,6 +2,7 @@
 
 import re
 
+from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.text import compile_words
 
 COURTESY = (
@@ -31,6 +32,7 @@ DICTATION_PATTERN = compile_words(
     "note|list|checklist|(?:write|jot) down|tell|know|alert|notify|announce|message"
 )
 OPEN_TITLE_PATTERN = compile_words("to|task|to-?do")
+DAY_PATTERN = compile_words(DAY_WORD)
 SEPARATOR_PATTERN = re.compile(
     r"(?:(?P<stop>(?<!\bdr)(?<!\bmr)(?<!\bmrs)(?<!\.m)[.!?;] +|\s*\n\s*)|, *"
     r"| (?=(?:and|also|then|plus) ))(?:(?:and|also|then|plus),? )*",
@@ -48,8 +50,9 @@ def _starts_new_command(before: str, separator: re.Match[str], after: str) -> bo
         return False
     if POSSIBLE_OPENING_PATTERN.match(after):
         is_joined = separator[0].strip() != ","
+        has_separate_days = all(DAY_PATTERN.search(part) for part in (before, after))
         return bool(separator["stop"]) or (
-            is_joined and ("," in separator[0] or not OPEN_TITLE_PATTERN.search(before))
+            is_joined and ("," in separator[0] or has_separate_days or not OPEN_TITLE_PATTERN.search(before))
         )
     return bool(separator["stop"] and re.search(r"\d", before) and re.search(r"\d(?!\d* ?min)", after))
 

@@ -10,22 +10,24 @@ export function Conversation({ turns }: { turns: Turn[] }) {
   const now = useNow();
   const isAnimated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
+  const latestOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [scrollTarget, setScrollTarget] = useState<{ turn: Turn; y: number }>();
+  const [measuredTurn, setMeasuredTurn] = useState<Turn>();
   const latestTurn = turns.at(-1);
 
   useEffect(() => {
-    if (scrollTarget && viewportHeight > 0) {
+    if (measuredTurn && viewportHeight > 0) {
       scrollViewRef.current?.scrollTo({
-        y: scrollTarget.y,
+        y: latestOffsetRef.current,
         animated: isAnimated,
       });
     }
-  }, [scrollTarget, viewportHeight, isAnimated]);
+  }, [measuredTurn, viewportHeight, isAnimated]);
 
-  function updateScrollTarget(turn: Turn, event: LayoutChangeEvent): void {
-    if (turn === latestTurn && turn !== scrollTarget?.turn) {
-      setScrollTarget({ turn, y: event.nativeEvent.layout.y });
+  function measureTurn(turn: Turn, event: LayoutChangeEvent): void {
+    if (turn === latestTurn) {
+      latestOffsetRef.current = event.nativeEvent.layout.y;
+      setMeasuredTurn(turn);
     }
   }
 
@@ -37,7 +39,7 @@ export function Conversation({ turns }: { turns: Turn[] }) {
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
     >
       {turns.map(turn => (
-        <View key={turn.id} onLayout={event => updateScrollTarget(turn, event)}>
+        <View key={turn.id} onLayout={event => measureTurn(turn, event)}>
           <TurnView turn={turn} isLatest={turn === latestTurn} now={now} />
         </View>
       ))}

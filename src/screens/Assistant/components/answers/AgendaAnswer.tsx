@@ -42,13 +42,18 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
       period ? describePeriod(period, today) : openText,
       searchText && `matching “${searchText}”`,
     ];
-    return `You have ${parts.filter(Boolean).join(' ')}.`;
+    const verb = period && period.last_day < today ? 'had' : 'have';
+    return `You ${verb} ${parts.filter(Boolean).join(' ')}.`;
   }
 
   function getSectionTitle(entry: AgendaEntry): string {
-    return isCalendarItem(entry)
-      ? formatRelativeDate(getLocalDate(entry.startAt), today)
-      : TASK_SECTION_TITLES[getDueDate(entry) ? 'overdue' : 'undated'];
+    if (isCalendarItem(entry)) {
+      return formatRelativeDate(getLocalDate(entry.startAt), today);
+    }
+    const dueDate = getDueDate(entry);
+    return dueDate && dueDate >= today
+      ? formatRelativeDate(dueDate, today)
+      : TASK_SECTION_TITLES[dueDate ? 'overdue' : 'undated'];
   }
 
   function renderEntry(entry: AgendaEntry, index: number) {

@@ -1,0 +1,14 @@
+import type { EntityName, EntityRecord } from '../../src/services/api/types';
+import type { AppDriver } from './AppDriver';
+import type { Account } from './ServerDriver';
+
+/** Returns the server's records once the app has sent its queued writes. */
+export async function listSavedRecords<Entity extends EntityName>(
+  app: AppDriver,
+  account: Account,
+  entity: Entity,
+): Promise<EntityRecord<Entity>[]> {
+  await app.waitForSync();
+  const { changes } = await account.api.call('get', '/sync', {});
+  return changes[entity]?.records ?? [];
+}
