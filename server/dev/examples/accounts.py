@@ -1,0 +1,20 @@
+from dev.examples.example import Example
+
+CODE_SUBMISSION = {"address": "{phone}", "code": "{one_time_code}"}
+
+REQUEST_CODE = Example("POST", "/auth/request", {"address": "{phone}"})
+PUBLIC_EXAMPLES = [REQUEST_CODE, Example("POST", "/auth/verify", CODE_SUBMISSION)]
+EXAMPLES = [
+    Example("GET", "/sync?cursor={sync_cursor}"),
+    Example("POST", "/notifications/read", {"notification_ids": ["{notification_id}"]}),
+    Example("GET", "/auth/sessions"),
+    Example("DELETE", "/auth/sessions/{session_id}"),
+    Example("DELETE", "/auth/session"),
+    Example("PATCH", "/account", {"name": "Maya {new_id}"}),
+    Example("POST", "/account/addresses", CODE_SUBMISSION),
+    Example("POST", "/account/reauthentication", CODE_SUBMISSION),
+    Example("POST", "/account/channel-tests", {"reminder_id": "{new_id}", "channel": "sms"}),
+    Example("PUT", "/account/base-currency", {"currency": "GBP", "fallback_rate": "0.85"}),
+    Example("GET", "/account/data"),
+    Example("POST", "/account/deletion", CODE_SUBMISSION),
+]

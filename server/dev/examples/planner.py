@@ -1,0 +1,33 @@
+from dev.examples.example import Example
+
+TASK = {"id": "{new_id}", "title": "Water the plants", "due_date": "2099-01-15", "note_id": "{note_id}"}
+EVENT = {
+    "id": "{new_id}",
+    "title": "Rehearsal",
+    "start_at": "2099-01-15T18:00:00Z",
+    "end_at": "2099-01-15T19:00:00Z",
+    "time_zone": "Europe/London",
+    "team_id": "{team_id}",
+    "reminder_lead_minutes": [60],
+    "reminder_channels": ["sms"],
+}
+
+COMPLETE_TASK = Example(
+    "POST", "/tasks/{task_id}/complete", {"done_at": "2027-01-08T09:00:00Z", "next_task": TASK}
+)
+EXAMPLES = [
+    Example("POST", "/tasks", TASK, creates="task_id"),
+    Example("PATCH", "/tasks/{task_id}", {"priority": "high", "note_id": "{note_id}"}),
+    COMPLETE_TASK,
+    Example("POST", "/tasks/{completed_task_id}/reopen"),
+    Example("DELETE", "/tasks/{task_id}"),
+    Example(
+        "POST", "/habits", {"id": "{new_id}", "name": "Read", "start_date": "2027-01-01"}, creates="habit_id"
+    ),
+    Example("PATCH", "/habits/{habit_id}", {"times_per_week": 3}),
+    Example("POST", "/habits/{habit_id}/check-ins", {"date": "2027-01-08", "status": "done"}),
+    Example("DELETE", "/habits/{habit_id}"),
+    Example("POST", "/events", EVENT, creates="event_id"),
+    Example("PATCH", "/events/{event_id}", {"team_id": None, "contact_id": "{contact_id}"}),
+    Example("DELETE", "/events/{event_id}"),
+]

@@ -1,0 +1,218 @@
+from collections.abc import Callable, Iterator, Mapping
+from dataclasses import dataclass, field
+from functools import cached_property
+from itertools import count
+from uuid import UUID, uuid4, uuid5
+
+from httpx2 import Client, Request, Response
+from sqlalchemy import delete, select
+
+from belfry.accounts.models import User
+from belfry.auth.sessions import authenticate_token, create_session_token
+from belfry.business.models import BusinessProfile
+from belfry.channels.sender import Channel
+from belfry.database import Record
+from belfry.delivery.models import Attempt, AttemptResult, Delivery
+from belfry.expenses.models import Category
+from belfry.notes.models import Note, NoteVersion
+from belfry.notes.schemas import NoteContent
+from belfry.notes.service import add_collaborator
+from belfry.notes.versions import save_version
+from belfry.notifications.models import Notification, NotificationKind
+from belfry.runtime import Runtime
+from belfry.spaces.members import add_user_to_space
+from belfry.spaces.models import SpaceMember
+from belfry.sync.models import SyncCounter
+from dev.accounts import AccountProfile, create_verified_user
+from dev.examples import accounts, links, money, planner, reminders
+from dev.examples.catalogue import SESSION_EXAMPLES
+from dev.examples.example import Example
+
+CREATING_EXAMPLES = {example.creates: example for example in SESSION_EXAMPLES if example.creates}
+
+
+@dataclass(frozen=True)
+class ExampleServer:
+    client: Client
+    runtime: Runtime
+    """Shares the server's database and secret key."""
+    get_last_sms_text: Callable[[], str]
+    _phone_indexes: Iterator[int] = field(default_factory=count)
+
+    def generate_phone(self) -> str:
+        return f"+4474002{next(self._phone_indexes):05}"
+
+    def create_user(self) -> User:
+        profile = AccountProfile(email=None, phone=self.generate_phone())
+        with self.runtime.begin_transaction() as transaction:
+            return create_verified_user(transaction, profile)
+
+
+class SampleRecords:
+    """Sends examples in a new session of `user`, and creates the record of a placeholder on its first use.
+
+    A placeholder that no example `creates` has a `_create_<placeholder>` method.
+    """
+
+    def __init__(self, server: ExampleServer, user: User, values: Mapping[str, str] | None = None) -> None:
+        self._server = server
+        self._begin_transaction = server.runtime.begin_transaction
+        self.user = user
+        self.values = {"phone": str(user.phone), **(values or {})}
+        with self._begin_transaction() as transaction:
+            self.token = create_session_token(transaction, user, "Phone")
+
+    def start_new_session(self) -> "SampleRecords":
+        """Return the same user with another session and other records."""
+        return SampleRecords(self._server, self.user)
+
+    def get_value(self, placeholder: str) -> str:
+        if placeholder not in self.values:
+            self.values[placeholder] = self._create_value(placeholder)
+        return self.values[placeholder]
+
+    def build_request(self, example: Example, **overrides: str) -> Request:
+        if example.creates == "profile_id":
+            self._delete_business_profile()
+        values = {"new_id": str(uuid4()), "new_phone": self._server.generate_phone(), **overrides}
+        path, body = example.fill_placeholders(lambda name: values.get(name) or self.get_value(name))
+        headers = {"Authorization": f"Bearer {self.token}", "Mutation-Id": str(uuid4()), **example.headers}
+        return self._server.client.build_request(
+            example.method, path, json=body, files=example.files, headers=headers
+        )
+
+    def send_example(self, example: Example, **overrides: str) -> Response:
+        return self._server.client.send(self.build_request(example, **overrides))
+
+    def _create_value(self, placeholder: str) -> str:
+        if placeholder not in CREATING_EXAMPLES:
+            return str(getattr(self, f"_create_{placeholder}")())
+        record_id = str(uuid4())
+        self.send_example(CREATING_EXAMPLES[placeholder], new_id=record_id).raise_for_status()
+        return record_id
+
+    def _find_id(self, model: type[Record], **columns: object) -> UUID:
+        with self._begin_transaction() as transaction:
+            return transaction.session.scalars(select(model.id).filter_by(**columns)).one()
+
+    def _insert_record(self, record: Record) -> UUID:
+        with self._begin_transaction() as transaction:
+            transaction.session.add(record)
+        return record.id
+
+    def _delete_business_profile(self) -> None:
+        """An account has at most one."""
+        with self._begin_transaction() as transaction:
+            transaction.session.execute(delete(BusinessProfile).filter_by(owner_id=self.user.id))
+
+    def _open_occurrence(self, reminder_id: str) -> None:
+        snooze = Example("POST", f"/reminders/{reminder_id}/snooze", reminders.SNOOZE)
+        self.send_example(snooze).raise_for_status()
+
+    @cached_property
+    def _partner(self) -> "SampleRecords":
+        return SampleRecords(self._server, self._server.create_user())
+
+    @cached_property
+    def _invitation(self) -> dict[str, str]:
+        return dict(self.send_example(links.INVITE_TO_SPACE).raise_for_status().json())
+
+    def _create_one_time_code(self) -> str:
+        self.send_example(accounts.REQUEST_CODE).raise_for_status()
+        return self._server.get_last_sms_text().split()[0]
+
+    def _create_session_id(self) -> UUID:
+        with self._begin_transaction() as transaction:
+            return authenticate_token(transaction, create_session_token(transaction, self.user, "Tablet")).id
+
+    def _create_sync_cursor(self) -> int:
+        """Return the cursor of a device that lacks one record of each of the largest entities."""
+        with self._begin_transaction() as transaction:
+            cursor = transaction.session.get_one(SyncCounter, self.user.id).sequence
+        for placeholder in ("expense_id", "note_id", "task_id", "reminder_id"):
+            self.get_value(placeholder)
+        return cursor
+
+    def _create_notification_id(self) -> UUID:
+        now = self._server.runtime.clock.now()
+        return self._insert_record(
+            Notification(
+                owner_id=self.user.id, kind=NotificationKind.SHARING, title="Hello", body="", created_at=now
+            )
+        )
+
+    def _create_attempt_id(self) -> UUID:
+        return self._find_id(Attempt, token=self.get_value("link_token"))
+
+    def _create_link_token(self) -> str:
+        self._open_occurrence(self.get_value("reminder_id"))
+        token = uuid4().hex
+        attempt = Attempt(
+            delivery_id=self._find_id(Delivery, contact_id=self.get_value("contact_id")),
+            step=0,
+            channel=Channel.SMS,
+            address=self._server.generate_phone(),
+            attempted_at=self._server.runtime.clock.now(),
+            result=AttemptResult.DELIVERED,
+            token=token,
+        )
+        self._insert_record(attempt)
+        return token
+
+    def _create_unconfirmed_alert_id(self) -> str:
+        alert_id = self._create_value("alert_id")
+        self._open_occurrence(alert_id)
+        return alert_id
+
+    def _create_completed_task_id(self) -> str:
+        task_id = self._create_value("task_id")
+        self.send_example(planner.COMPLETE_TASK, task_id=task_id).raise_for_status()
+        return task_id
+
+    def _create_trashed_note_id(self) -> str:
+        note_id = self._create_value("note_id")
+        self.send_example(Example("PUT", f"/notes/{note_id}/trash")).raise_for_status()
+        return note_id
+
+    def _create_conflict_id(self) -> UUID:
+        note_id = self.get_value("note_id")
+        with self._begin_transaction() as transaction:
+            note = transaction.session.get_one(Note, note_id)
+            save_version(transaction, note, NoteContent.model_validate(note), is_open_conflict=True)
+        return self._find_id(NoteVersion, note_id=note_id, is_open_conflict=True)
+
+    def _create_collaborator_id(self) -> UUID:
+        note_id, user_id = self.get_value("note_id"), self._partner.user.id
+        with self._begin_transaction() as transaction:
+            add_collaborator(transaction.session, transaction.session.get_one(Note, note_id), user_id)
+        return user_id
+
+    def _create_own_member_id(self) -> UUID:
+        return self._find_id(SpaceMember, space_id=self.get_value("space_id"), user_id=self.user.id)
+
+    def _create_partner_member_id(self) -> UUID:
+        space_id, user = UUID(self.get_value("space_id")), self._partner.user
+        with self._begin_transaction() as transaction:
+            return add_user_to_space(transaction, space_id, user).id
+
+    def _create_default_category_id(self) -> UUID:
+        return self._find_id(Category, space_id=self.get_value("space_id"), name="Groceries")
+
+    def _create_bill_payment_uuid(self) -> UUID:
+        return uuid5(UUID(self.get_value("bill_id")), money.DATE)
+
+    def _create_export_token(self) -> str:
+        url: str = self.send_example(money.CREATE_EXPORT).raise_for_status().json()["url"]
+        return url.rpartition("/")[2]
+
+    def _create_invitation_id(self) -> str:
+        return self._invitation["id"]
+
+    def _create_invitation_code(self) -> str:
+        return self._invitation["url"].rpartition("/")[2]
+
+    def _create_received_code(self) -> str:
+        return self._partner.get_value("invitation_code")
+
+    def _create_claimable_member_id(self) -> str:
+        return self._partner.get_value("member_id")
