@@ -1,4 +1,5 @@
 import type { EntityRecord } from '../services/api/types';
+import { getDayStart } from './calendar/dateRanges';
 import { sortByNumber } from './collections';
 import { listOccurrences, type Schedule } from './recurrence';
 import { addDays, combineDateAndTime, getLocalDate } from './time';
@@ -88,16 +89,11 @@ export function findReminderTime(
   dueDate: string,
   leadDays: number,
 ): number | undefined {
-  const getDayStart = (dayOffset: number) =>
-    combineDateAndTime(
-      addDays(dueDate, dayOffset),
-      '00:00',
-      reminderSchedule.timeZone,
-    );
+  const { timeZone } = reminderSchedule;
   return listOccurrences(
     reminderSchedule,
-    getDayStart(-leadDays),
-    getDayStart(1),
+    getDayStart(addDays(dueDate, -leadDays), timeZone),
+    getDayStart(addDays(dueDate, 1), timeZone),
     1,
   )[0];
 }

@@ -55,7 +55,7 @@ export type DrawerRoutes = { Stack: NavigatorScreenParams<StackRoutes> };
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
 
-export interface ScreenDefinition<Name extends keyof StackRoutes> {
+interface ScreenDefinition<Name extends keyof StackRoutes> {
   component: ComponentType<ScreenProps<Name>>;
   /** The deep link after `belfry://`. */
   path?: string;

@@ -9,6 +9,7 @@ import type { DeviceNotification } from '../platform/notifications';
 import type { Reminder } from '../services/api/types';
 import type { NotificationPlan } from '../services/notifications/DeviceNotifier';
 import { formatTime } from '../text/dates';
+import { joinDetails } from '../text/phrases';
 import {
   notificationSelectors,
   selectUnreadNotifications,
@@ -82,7 +83,7 @@ function buildReminderNotification(
   return {
     id: getTriggerId(reminder, scheduledAt),
     title: reminder.title,
-    body: [formatTime(scheduledAt), reminder.body].filter(Boolean).join(' · '),
+    body: joinDetails(formatTime(scheduledAt), reminder.body),
     link: `reminders/${reminder.id}`,
     occurrence: { reminderId: reminder.id, scheduledAt },
   };

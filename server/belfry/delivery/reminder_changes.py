@@ -16,7 +16,7 @@ from belfry.sync.tracking import track_changes
 
 
 def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> None:
-    """Stop escalations and snoozes, and forget what the owner did with occurrences that are not due yet."""
+    """Stop escalations and snoozes, and discard the owner's actions on occurrences that are not due yet."""
     is_unfinished = or_(IS_OPEN, Occurrence.scheduled_at > transaction.now)
     for occurrence in lock_occurrences(
         transaction.session, Occurrence.reminder_id == reminder.id, is_unfinished

@@ -18,7 +18,7 @@ def _delete_batch(model: type[Record], condition: ColumnElement[bool], runtime: 
     with runtime.begin_transaction() as transaction:
         statement = delete(model).where(model.id.in_(batch)).returning(model.id)
         file_ids = transaction.session.scalars(statement).all()
-        # The files go before the commit, so that a crash cannot leave a file without its row.
+        # The files are deleted before the commit, so that a crash cannot leave a file without its row.
         for file_id in file_ids:
             runtime.file_storage.delete_file(file_id)
         return len(file_ids)

@@ -12,7 +12,7 @@ import {
 } from './schedule';
 
 /** iOS keeps at most 64 pending triggers per app. */
-export const MAX_FUTURE_STEP_COUNT = 50;
+const MAX_FUTURE_STEP_COUNT = 50;
 
 /** A push to the owner that the server has not reported as sent. */
 export interface PushStep {
