@@ -67,7 +67,7 @@ export const TONES: Record<
     blue: { base: '#93C5FD', tint: '#1E3A8A', strong: '#93C5FD' },
     purple: { base: '#C4B5FD', tint: '#4C1D95', strong: '#C4B5FD' },
     orange: { base: '#FBBF24', tint: '#5C2A0C', strong: '#FBBF24' },
-    pink: { base: '#F9A8D4', tint: '#831843', strong: '#F9A8D4' },
+    pink: { base: '#F9A8D4', tint: '#7A163E', strong: '#F9A8D4' },
     neutral: { base: '#6B7280', tint: '#1D2B23', strong: '#A9B2BD' },
     warning: { base: '#F59E0B', tint: '#3B2A0B', strong: '#FCD34D' },
     danger: { base: '#EF4444', tint: '#401616', strong: '#FCA5A5' },
