@@ -1,5 +1,11 @@
-import { addDays, getLocalDate, getLocalTime } from '../domain/time';
+import { addDays, DAY_MS, getLocalDate, getLocalTime } from '../domain/time';
 import { localeSettings } from './locale';
+
+const DAY_NAMES_BY_OFFSET: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -52,14 +58,11 @@ export function formatTime(
 
 /** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not the current one. */
 export function formatRelativeDate(date: string, today: string): string {
-  const names = {
-    [addDays(today, -1)]: 'Yesterday',
-    [today]: 'Today',
-    [addDays(today, 1)]: 'Tomorrow',
-  };
+  const dayOffset = (Date.parse(date) - Date.parse(today)) / DAY_MS;
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return (
-    names[date] ?? (isThisYear ? formatDate(date) : formatDateWithYear(date))
+    DAY_NAMES_BY_OFFSET[dayOffset] ??
+    (isThisYear ? formatDate(date) : formatDateWithYear(date))
   );
 }
 

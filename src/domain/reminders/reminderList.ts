@@ -23,6 +23,10 @@ const FILTERS_BY_STATUS: Record<Occurrence['status'], ReminderFilter[]> = {
   missed: ['failed'],
 };
 
+export function getDueTime(occurrence: Occurrence): number {
+  return Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at);
+}
+
 export function createReminderItem(
   reminder: Reminder,
   occurrence: Occurrence,
@@ -31,7 +35,7 @@ export function createReminderItem(
     reminder,
     occurrence,
     scheduledAt: Date.parse(occurrence.scheduled_at),
-    dueAt: Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at),
+    dueAt: getDueTime(occurrence),
   };
 }
 

@@ -1,6 +1,11 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Channel, EntityName, Schemas } from '../api/types';
-import { TableBuilder, type CachedRecord, type Tables } from './tables';
+import {
+  TableBuilder,
+  type CachedRecord,
+  type Table,
+  type Tables,
+} from './tables';
 import { removeObsoleteRejections, removeWrite, type Write } from './writes';
 
 export interface CacheState {
@@ -35,6 +40,11 @@ function storeRecord(builder: TableBuilder, record: CachedRecord): void {
   }
 }
 
+/** Immer skips a frozen object, and otherwise traverses every record to freeze it. */
+function freezeTable(table: Table): Table {
+  return Object.freeze(table);
+}
+
 function releaseHeldWrite(state: CacheState): void {
   const heldWrite = state.writes.find(write => write.status === 'held');
   if (heldWrite) {
@@ -47,8 +57,10 @@ export const cacheSlice = createSlice({
   name: 'cache',
   initialState: EMPTY_CACHE,
   reducers: {
-    cacheReplaced: (_state, action: PayloadAction<CacheState>) =>
-      action.payload,
+    cacheReplaced(_state, { payload: cache }: PayloadAction<CacheState>) {
+      Object.values(cache.tables).forEach(freezeTable);
+      return cache;
+    },
     cursorInvalidated(state) {
       // Emptied instead of removed, so that the stored chunks are overwritten.
       for (const table of Object.values(state.tables)) {
@@ -63,7 +75,7 @@ export const cacheSlice = createSlice({
         const builder = new TableBuilder(tables?.[entity as EntityName]);
         changes.records.forEach(record => storeRecord(builder, record));
         changes.deleted_ids.forEach(id => builder.setRecord(id, undefined));
-        state.tables[entity as EntityName] = builder.table;
+        state.tables[entity as EntityName] = freezeTable(builder.table);
       }
       state.cursor = page.cursor;
       state.availableChannels = page.available_channels;
@@ -80,7 +92,7 @@ export const cacheSlice = createSlice({
         original(state.tables)?.[payload.entity],
       );
       storeRecord(builder, payload.record);
-      state.tables[payload.entity] = builder.table;
+      state.tables[payload.entity] = freezeTable(builder.table);
     },
     writeQueued(state, action: PayloadAction<Write>) {
       releaseHeldWrite(state);

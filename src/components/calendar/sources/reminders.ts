@@ -8,9 +8,15 @@ import {
   findNextReminderItem,
   listReminderItemsInInterval,
 } from '../../../domain/calendar/reminderOccurrences';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
+import {
+  getDueTime,
+  type ReminderItem,
+} from '../../../domain/reminders/reminderList';
 import { getLocalDate } from '../../../domain/time';
-import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
+import {
+  occurrenceSelectors,
+  selectOccurrencesByReminderId,
+} from '../../../redux/occurrences';
 import { reminderSelectors } from '../../../redux/reminders';
 import type { Occurrence, Reminder } from '../../../services/api/types';
 import { describeReminderRepeat } from '../../../text/repeatRules';
@@ -87,12 +93,30 @@ function listOneItemPerDay(
   return [...itemsByDate.values()].map(toCalendarItem);
 }
 
+const listDueReminderIds = weakMapMemoize(
+  ({ startAt, endAt }: Interval, occurrences: Occurrence[]) =>
+    occurrences
+      .filter(occurrence => {
+        const dueAt = getDueTime(occurrence);
+        return dueAt >= startAt && dueAt < endAt;
+      })
+      .map(occurrence => occurrence.reminder_id),
+);
+
+/** Returns the reminders that have a stored occurrence in the query's range, or can have a planned one. */
 const selectVisibleReminders = createSelector(
-  [reminderSelectors.selectAll],
-  reminders =>
-    reminders.filter(
-      reminder => !HIDDEN_SOURCE_KINDS.includes(reminder.source_kind),
-    ),
+  [reminderSelectors.selectAll, occurrenceSelectors.selectChunks, selectQuery],
+  (reminders, occurrenceChunks, query) => {
+    const dueIds = new Set(
+      occurrenceChunks.flatMap(chunk => listDueReminderIds(query, chunk)),
+    );
+    return reminders.filter(
+      ({ id, next_due_at, source_kind }) =>
+        (dueIds.has(id) ||
+          (next_due_at && Date.parse(next_due_at) < query.endAt)) &&
+        !HIDDEN_SOURCE_KINDS.includes(source_kind),
+    );
+  },
 );
 
 export const selectReminderItems: CalendarSource = createSelector(
