@@ -41,9 +41,14 @@ def complete_task(
     if task.done_at:
         return
     task.done_at = completion.done_at
+    next_task = None
     if completion.next_task and task.next_task_id is None:
-        next_task = create_task(transaction, owner_id, completion.next_task)
+        # Successor ids are derived, so a task that was deleted and created again can already have one.
+        next_task = _lock_successor(transaction, task, completion.next_task.id) or create_task(
+            transaction, owner_id, completion.next_task
+        )
         task.next_task_id = next_task.id
+    if next_task and next_task.done_at is None:
         reminders.transfer_reminders(transaction, task, next_task)
     else:
         reminders.cancel_reminders(transaction, task)
@@ -56,14 +61,18 @@ def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None
         return
     task.done_at = None
     if task.next_task_id:
-        _delete_open_successor(transaction, task)
+        _delete_open_successor(transaction, task, task.next_task_id)
     reminders.resume_reminders(transaction, task)
 
 
-def _delete_open_successor(transaction: Transaction, task: Task) -> None:
+def _lock_successor(transaction: Transaction, task: Task, successor_id: UUID) -> Task | None:
     # The id of a deleted successor may since have been taken by another account's task.
-    query = select(Task).filter_by(id=task.next_task_id, owner_id=task.owner_id)
-    if next_task := transaction.session.scalar(query.with_for_update()):
+    query = select(Task).filter_by(id=successor_id, owner_id=task.owner_id)
+    return transaction.session.scalar(query.with_for_update())
+
+
+def _delete_open_successor(transaction: Transaction, task: Task, successor_id: UUID) -> None:
+    if next_task := _lock_successor(transaction, task, successor_id):
         if next_task.done_at:
             return
         reminders.transfer_reminders(transaction, next_task, task)

@@ -101,6 +101,14 @@ def test_task_with_a_completed_successor_creates_no_second_one(account, task_id)
     assert len(account.list_records("tasks")) == 2
 
 
+def test_completion_links_a_successor_that_already_exists(account, task_id):
+    next_task = {"id": account.create_record("/tasks", title="Glass"), "title": "Recycling"}
+
+    account.post(f"/tasks/{task_id}/complete", {"done_at": DONE_AT, "next_task": next_task})
+
+    assert account.get_record("tasks", task_id)["next_task_id"] == next_task["id"]
+
+
 @pytest.mark.usefixtures("reminder_id")
 def test_deletion_deletes_the_reminder(account, task_id):
     account.delete(f"/tasks/{task_id}")
