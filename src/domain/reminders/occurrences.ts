@@ -13,6 +13,10 @@ export function getOccurrenceId(
   return deriveId(reminderId, String(Math.floor(scheduledAt / 1000)));
 }
 
+export function getDueTime(occurrence: Occurrence): number {
+  return Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at);
+}
+
 export function createPlannedOccurrence(
   reminder: Reminder,
   scheduledAt: number,

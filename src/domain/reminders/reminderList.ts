@@ -23,10 +23,6 @@ const FILTERS_BY_STATUS: Record<Occurrence['status'], ReminderFilter[]> = {
   missed: ['failed'],
 };
 
-export function getDueTime(occurrence: Occurrence): number {
-  return Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at);
-}
-
 export function createReminderItem(
   reminder: Reminder,
   occurrence: Occurrence,
@@ -35,7 +31,7 @@ export function createReminderItem(
     reminder,
     occurrence,
     scheduledAt: Date.parse(occurrence.scheduled_at),
-    dueAt: getDueTime(occurrence),
+    dueAt: Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at),
   };
 }
 

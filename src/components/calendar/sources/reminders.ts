@@ -8,10 +8,8 @@ import {
   findNextReminderItem,
   listReminderItemsInInterval,
 } from '../../../domain/calendar/reminderOccurrences';
-import {
-  getDueTime,
-  type ReminderItem,
-} from '../../../domain/reminders/reminderList';
+import { getDueTime } from '../../../domain/reminders/occurrences';
+import type { ReminderItem } from '../../../domain/reminders/reminderList';
 import { getLocalDate } from '../../../domain/time';
 import {
   occurrenceSelectors,
