@@ -15,7 +15,8 @@ interface RecordListProps<Item extends object> {
   getKey(item: Item): string;
   /** Rows are recycled, so a row must not keep state of its own. */
   renderItem(item: Item): ReactElement;
-  emptyState: EmptyStateProps;
+  /** Null if the header shows the empty state. */
+  emptyState: EmptyStateProps | null;
   /** Scrolls with the list, without the side gutters. */
   header?: ReactNode;
   /** Content above the first item. */
@@ -60,7 +61,7 @@ export function RecordList<Item extends object>({
         ListEmptyComponent={
           <View style={styles.gutters}>
             <FirstSyncBoundary>
-              <EmptyState {...emptyState} />
+              {emptyState && <EmptyState {...emptyState} />}
             </FirstSyncBoundary>
           </View>
         }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import {
   Card,
@@ -33,6 +32,7 @@ import {
   DashboardSelectors,
   type Selection,
 } from './components/DashboardSelectors';
+import { EmptyMonth } from './components/EmptyMonth';
 import { SharedSection } from './components/SharedSection';
 import { TrendSection } from './components/TrendSection';
 import type { DashboardView } from './dashboardView';
@@ -130,15 +130,13 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
                 onSelect={onSelect}
               />
               <CategoryChart view={view} />
+              {expenses.length === 0 && (
+                <EmptyMonth monthName={monthName} onAddExpense={addExpense} />
+              )}
             </Card>
           </TintedHeader>
         }
-        emptyState={{
-          icon: Wallet,
-          title: `No expenses in ${monthName}`,
-          message: 'Add what you spend and see where it goes.',
-          action: { label: 'Add an expense', onPress: addExpense },
-        }}
+        emptyState={null}
       >
         <SpaceWarnings space={space} month={month} />
         <BudgetSection view={view} />
