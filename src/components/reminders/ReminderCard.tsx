@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -21,7 +22,7 @@ import { isManagedReminder } from '../../domain/reminders/sources';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectContactsById } from '../../redux/contacts';
 import { deleteReminder } from '../../redux/reminders';
-import { formatTime } from '../../text/dates';
+import { formatDateAndTime, formatTime } from '../../text/dates';
 import {
   describeLastSend,
   describeOutcome,
@@ -34,11 +35,14 @@ import { openReminder } from './sourceRoute';
 
 interface ReminderCardProps extends ReminderItem {
   now: number;
+  /** Gives an unanswered or missed occurrence the outline and buttons of an escalating one. */
+  isProminent?: boolean;
   onSnooze(item: ReminderItem): void;
 }
 
 export const ReminderCard = memo(function ReminderCard({
   now,
+  isProminent = false,
   onSnooze,
   ...item
 }: ReminderCardProps) {
@@ -66,7 +70,7 @@ export const ReminderCard = memo(function ReminderCard({
       delivery => delivery.due_at,
     )?.next_channel;
     return (
-      <Card outline="warning" style={styles.escalatingCard}>
+      <Card outline="warning" style={styles.outlinedCard}>
         <SyncedRow
           {...rowProps}
           subtitle={capitalizeText(
@@ -87,7 +91,19 @@ export const ReminderCard = memo(function ReminderCard({
   }
 
   if (occurrence && occurrence.status !== 'scheduled') {
-    return (
+    return isProminent ? (
+      <Card outline="danger" style={styles.outlinedCard}>
+        <SyncedRow
+          {...rowProps}
+          subtitle={joinDetails(
+            formatDateAndTime(item.scheduledAt, now),
+            recipients,
+          )}
+          leading={<IconTile tone="danger" icon={TriangleAlert} />}
+        />
+        <OccurrenceButtons item={item} onSnooze={onSnooze} />
+      </Card>
+    ) : (
       <RowCard>
         <SyncedRow
           {...rowProps}
@@ -140,5 +156,5 @@ export const ReminderCard = memo(function ReminderCard({
 });
 
 const styles = StyleSheet.create({
-  escalatingCard: { gap: 2, paddingTop: 6 },
+  outlinedCard: { gap: 2, paddingTop: 6 },
 });

@@ -9,12 +9,12 @@ import { OverdueBills } from '../../components/bills/OverdueBills';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { BudgetWarnings } from '../../components/money/BudgetWarnings';
 import { useNow } from '../../hooks/useNow';
-import { EscalatingReminders } from './components/EscalatingReminders';
 import { HabitsSection } from './components/HabitsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NextStepCard } from './components/NextStepCard';
 import { ProgressCards } from './components/ProgressCards';
 import { TodaySection } from './components/TodaySection';
+import { UnconfirmedReminders } from './components/UnconfirmedReminders';
 
 export function HomeScreen() {
   const now = useNow();
@@ -25,7 +25,7 @@ export function HomeScreen() {
         <SyncBanner />
         <PermissionBanner />
         <FirstSyncBoundary>
-          <EscalatingReminders now={now} />
+          <UnconfirmedReminders now={now} />
           <NextStepCard now={now} />
           <ProgressCards now={now} />
           <OverdueBills />

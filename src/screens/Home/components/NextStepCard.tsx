@@ -34,8 +34,8 @@ export function NextStepCard({ now }: { now: number }) {
   }
   return hasReminders ? (
     <HeroCard
-      label="All clear"
-      title="No tasks left"
+      label="Tasks"
+      title="No open tasks"
       message="Add one and Belfry will tell you what to do next."
       onPress={addTask}
     >

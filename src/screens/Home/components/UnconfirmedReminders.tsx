@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { Banner } from '../../../components';
 import { ReminderCard } from '../../../components/reminders/ReminderCard';
 import { SnoozeSheet } from '../../../components/reminders/SnoozeSheet';
+import { listRecentFailures } from '../../../domain/reminders/recentFailures';
 import {
   listReminderItems,
   type ReminderItem,
@@ -13,13 +14,16 @@ import { reminderSelectors } from '../../../redux/reminders';
 
 const MAX_CARD_COUNT = 2;
 
-export function EscalatingReminders({ now }: { now: number }) {
+export function UnconfirmedReminders({ now }: { now: number }) {
   const navigation = useNavigation();
   const reminders = useAppSelector(reminderSelectors.selectAll);
   const occurrences = useAppSelector(selectOccurrencesByReminderId);
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
   const items = useMemo(
-    () => listReminderItems(reminders, occurrences, 'sent', now),
+    () => [
+      ...listReminderItems(reminders, occurrences, 'sent', now),
+      ...listRecentFailures(reminders, occurrences, now),
+    ],
     [reminders, occurrences, now],
   );
   return (
@@ -28,13 +32,14 @@ export function EscalatingReminders({ now }: { now: number }) {
         <ReminderCard
           key={item.occurrence?.id}
           {...item}
+          isProminent
           now={now}
           onSnooze={setSnoozedItem}
         />
       ))}
       {items.length > MAX_CARD_COUNT && (
         <Banner
-          title={`${items.length - MAX_CARD_COUNT} more waiting for an answer`}
+          title={`${items.length - MAX_CARD_COUNT} more not confirmed`}
           onPress={() => navigation.navigate('Tabs', { screen: 'Reminders' })}
         />
       )}
