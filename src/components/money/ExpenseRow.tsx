@@ -61,9 +61,9 @@ export const ExpenseRow = memo(function ExpenseRow({
             space.kind === 'shared'
               ? describePayers(expense, members, user.id)
               : expense.note && category?.name,
-            ownMember && describeOwnPart(expense, ownMember.id, space.currency),
             expense.currency !== space.currency &&
               formatMoney(expense.amount, expense.currency),
+            ownMember && describeOwnPart(expense, ownMember.id, space.currency),
           )}
           value={formatMoney(expense.base_amount, space.currency)}
           valueColor={isRefund ? 'green' : 'text'}

@@ -104,6 +104,8 @@ function DebtRow({ debt, space, onPress }: DebtRowProps) {
   const { members, names } = useMembers(space.id);
   const ownMember = useAppSelector(state => selectOwnMember(state, space.id));
   const debtor = members.find(member => member.id === debt.debtorId);
+  const creditor = members.find(member => member.id === debt.creditorId);
+  const otherMember = debt.debtorId === ownMember?.id ? creditor : debtor;
   const reminderSheet = useDisclosure();
   return (
     <Row gap={8}>
@@ -112,7 +114,7 @@ function DebtRow({ debt, space, onPress }: DebtRowProps) {
           title={describeDebt(debt.debtorId, debt.creditorId, names)}
           value={formatMoney(debt.amount, space.currency)}
           valueColor="text"
-          leading={<Avatar name={debtor?.name ?? ''} size={36} />}
+          leading={<Avatar name={otherMember?.name ?? ''} size={36} />}
           onPress={onPress}
         />
       </Column>
