@@ -99,7 +99,7 @@ describe('without an error', () => {
   test.each([
     ['Every day at 09:00', `reminders/${reminders[0].id}`],
     ['Edit task', `tasks/${tasks[0].id}`],
-    ['Edit event', `events/${events[0].id}`],
+    ['Edit appointment', `events/${events[0].id}`],
     ['Nobody is reminded', `events/${events[0].id}/attendance`],
     ['Current streak', `habits/${habits[0].id}`],
     ['Timeline', 'plan?period=month'],

@@ -9,17 +9,17 @@ import {
   MissingRecordScreen,
   RowCard,
   Screen,
-  showToast,
   SyncedRow,
   TintedHeader,
 } from '../../components';
 import { getAttendanceAppearance } from '../../components/attendance/attendanceAppearance';
 import { RecipientList } from '../../components/attendance/RecipientList';
+import { useDeleteEvent } from '../../components/attendance/useDeleteEvent';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
-import { deleteEvent, eventSelectors } from '../../redux/events';
+import { eventSelectors } from '../../redux/events';
 import { selectProgressBySourceId } from '../../redux/recipientProgress';
 import { describeEventStart } from '../../text/teams';
 import { AttendeeReminders } from './components/AttendeeReminders';
@@ -30,7 +30,7 @@ export function EventAttendanceScreen({
   route,
 }: ScreenProps<'EventAttendance'>) {
   const { eventId } = route.params;
-  const dispatch = useAppDispatch();
+  const deleteEvent = useDeleteEvent();
   const now = useNow();
   const event = useAppSelector(state =>
     eventSelectors.selectById(state, eventId),
@@ -64,7 +64,7 @@ export function EventAttendanceScreen({
   };
   const removeEvent = () => {
     navigation.goBack();
-    showToast('Deleted, with its reminders', dispatch(deleteEvent(event)));
+    deleteEvent(event);
   };
   const header = (
     <TintedHeader

@@ -33,7 +33,10 @@ export function useClientActivity(
       listReminderItems(reminders, occurrences, filter, now);
     const sections = {
       Appointments: upcomingEvents,
-      'Upcoming reminders': listItems('upcoming'),
+      'Waiting for an answer': listItems('sent'),
+      'Upcoming reminders': listItems('upcoming').filter(
+        item => item.occurrence?.status !== 'sending',
+      ),
       'Past reminders': sortByNumber(
         [...listItems('done'), ...listItems('failed')],
         item => -item.dueAt,

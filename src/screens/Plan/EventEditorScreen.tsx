@@ -116,7 +116,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
 
   return (
     <EditorScreen
-      title={event ? 'Edit event' : 'New event'}
+      title={`${event ? 'Edit' : 'New'} ${values.attendees.contact_id ? 'appointment' : 'event'}`}
       saveLabel="Save event"
       form={form}
       onSave={saveEvent}
