@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { MemoryNotificationCenter } from '../src/testing/MemoryNotificationCenter';
 import { expect, test } from './support/fixtures';
+import { openUrl } from './support/links';
 import type { Account } from './support/ServerDriver';
 
 const DUE_AT = '2027-01-08T09:30:00Z';
@@ -24,12 +25,6 @@ const readCounts = (page: Page) =>
       triggerCount: center.triggers.size,
     };
   });
-
-const openUrl = (page: Page, url: string) =>
-  page.evaluate(
-    detail => dispatchEvent(new CustomEvent('openurl', { detail })),
-    url,
-  );
 
 async function listServerOccurrences() {
   const { changes } = await account.api.call('get', '/sync', {

@@ -1,0 +1,62 @@
+import { expect, test } from './support/fixtures';
+
+test('marking a task’s reminder done completes the task', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await account.createRecord('/reminders', {
+    title: 'Put the bins out',
+    due_at: '2027-01-08T09:00:00Z',
+    time_zone: 'Europe/London',
+    channels: ['sms'],
+    source_kind: 'task',
+    source_id: await account.createRecord('/tasks', { title: 'Recycling' }),
+  });
+  await app.signIn(account, '/reminders');
+
+  await app.pressButton('Mark done');
+  await app.waitForSync();
+
+  await app.selectTab('Home');
+  await expect(app.getText('No open tasks')).toBeVisible();
+});
+
+test('the overlap sheet warns before it moves an appointment, and the client is told', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const phone = '+447400200001';
+  const time_zone = 'Europe/London';
+  await account.createRecord('/events', {
+    title: 'Dentist',
+    start_at: '2027-01-08T10:00:00Z',
+    end_at: '2027-01-08T11:00:00Z',
+    time_zone,
+  });
+  await account.createRecord('/events', {
+    title: 'Portraits',
+    start_at: '2027-01-08T10:30:00Z',
+    end_at: '2027-01-08T11:30:00Z',
+    time_zone,
+    contact_id: await account.createRecord('/contacts', {
+      name: 'Elena',
+      phone,
+      time_zone,
+    }),
+    reminder_lead_minutes: [120],
+    reminder_channels: ['sms'],
+  });
+  await server.waitForMessage({ address: phone });
+  await app.signIn(account, '/plan');
+
+  await app.pressButton('Overlap');
+  await expect(app.getText('They’ll be told the new time')).toBeVisible();
+  await app.pressButton('11:00 – 12:00');
+
+  await server.waitForMessage({
+    address: phone,
+    containing: 'New time: Portraits (11:00)',
+  });
+});
