@@ -6,7 +6,9 @@ import {
   TextInput,
 } from 'react-native';
 import { DateTimePicker } from './platform/native/DateTimePicker';
+import { lockSlice } from './redux/lock';
 import { restoreSession } from './redux/session';
+import { changeAppState } from './testing/changeAppState';
 import { finishTransitions, launchApp } from './testing/launchApp';
 import { TEST_USER } from './testing/records';
 import { SAMPLE_ACCOUNT } from './testing/sampleAccount';
@@ -42,14 +44,14 @@ function listStringsOutsideText(node: typeof screen.root | string): string[] {
   if (typeof node === 'string') {
     return [node];
   }
-  return node.type === 'Text'
+  return String(node.type) === 'Text'
     ? []
     : node.children.flatMap(listStringsOutsideText);
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  consoleError = jest.spyOn(console, 'error').mockClear().mockImplementation();
+  jest.useFakeTimers().clearAllMocks();
+  consoleError = jest.spyOn(console, 'error').mockImplementation();
 });
 
 describe('without an error', () => {
@@ -178,6 +180,15 @@ describe('without an error', () => {
       expect(screen.getByText('Reaching you')).toBeOnTheScreen();
     });
   });
+});
+
+test('the lock hides the content from the app switcher', async () => {
+  const { store } = await launchApp();
+  await act(async () => store.dispatch(lockSlice.actions.lockToggled(true)));
+
+  await act(() => changeAppState('inactive'));
+
+  expect(screen.queryByText(GREETING)).toBeNull();
 });
 
 describe('with an unreadable keychain', () => {

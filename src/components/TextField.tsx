@@ -1,26 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Search from 'lucide-react-native/icons/search';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {
-  AccessibilityInfo,
-  Platform,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, RADII, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Column } from './Layout';
@@ -164,16 +152,7 @@ export function SearchField(props: TextFieldProps) {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
-  // Only the error's appearance is announced, because a countdown changes `message` every second.
-  const hasError = Boolean(message);
-  const announceError = useEffectEvent(() =>
-    AccessibilityInfo.announceForAccessibility(message!),
-  );
-  useEffect(() => {
-    if (hasError) {
-      announceError();
-    }
-  }, [hasError]);
+  useAnnouncement(message);
 
   return message ? (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">

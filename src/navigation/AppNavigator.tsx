@@ -19,6 +19,12 @@ const Drawer = createDrawerNavigator<DrawerRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+// From iOS 26 the back gesture would start anywhere, and compete with swipes on rows and month grids.
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  fullScreenGestureEnabled: false,
+};
+
 // A native modal would cover the app's sheets and toasts on iOS, so an editor is only animated like one.
 const EDITOR_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
@@ -50,7 +56,7 @@ function renderEditorLayout({ children }: { children: ReactNode }) {
 
 function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(STACK_SCREENS).map(([name, { component, isEditor }]) => (
         <Stack.Screen

@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
 import { overridePhoneTimeZone } from '../domain/time';
 import type { PlatformServices } from '../platform';
+import { changeAppState } from '../testing/changeAppState';
 import { disableWebSockets } from '../testing/disableWebSockets';
 import { createTestPlatform } from '../testing/platform';
 import { TEST_USER } from '../testing/records';
@@ -16,14 +16,6 @@ async function startProcess() {
   return store;
 }
 
-async function resumeApp() {
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-    .calls) {
-    listener('active');
-  }
-  await jest.advanceTimersByTimeAsync(0);
-}
-
 beforeEach(() => {
   jest.useFakeTimers().clearAllMocks();
   disableWebSockets();
@@ -35,7 +27,7 @@ test('times follow a zone that changed in the background', async () => {
   await startProcess();
   platform.device.getTimeZone = () => 'Asia/Tokyo';
 
-  await resumeApp();
+  await changeAppState('active');
 
   expect(formatTime(TEST_NOW)).toBe('18:00');
 });
@@ -44,7 +36,7 @@ test('times follow a clock format that changed in the background', async () => {
   await startProcess();
   platform.device.uses24HourClock = false;
 
-  await resumeApp();
+  await changeAppState('active');
 
   expect(formatTime(TEST_NOW)).toMatch(/^9:00\sam$/);
 });
@@ -82,7 +74,7 @@ describe('if the keychain is unreadable at the start', () => {
   test('resuming restores the session', async () => {
     const store = await startProcess();
 
-    await resumeApp();
+    await changeAppState('active');
 
     expect(store.getState().session.userId).toBe(TEST_USER.id);
   });

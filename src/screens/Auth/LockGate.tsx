@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsAppInactive } from '../../hooks/useIsAppInactive';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsContentHidden } from '../../redux/lock';
 import { LaunchScreen } from './LaunchScreen';
@@ -10,7 +11,12 @@ import { LockScreen } from './LockScreen';
 /** Mounts `children` at the first unlock. A later lock only hides them, so an editor keeps its draft. */
 export function LockGate({ children }: { children: ReactNode }) {
   const isLocked = useAppSelector(state => state.lock.isLocked);
-  const isHidden = useAppSelector(selectIsContentHidden);
+  // iOS takes the app switcher's snapshot before the app can render its move to the background.
+  const isInactive = useIsAppInactive();
+  const isHidden = useAppSelector(
+    state =>
+      selectIsContentHidden(state) || (state.lock.isEnabled && isInactive),
+  );
   const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
   if (!isLocked && !hasUnlocked) {
     setHasUnlocked(true);

@@ -5,6 +5,7 @@ import {
   IconButton,
   Row,
   Text,
+  useInputColorProps,
   useTextProps,
 } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -14,7 +15,6 @@ import {
   textTyped,
 } from '../../../redux/assistant';
 import { formatCount } from '../../../text/phrases';
-import { useTheme } from '../../../theme';
 import { useStyles } from '../AssistantScreen.styles';
 
 const MAX_MESSAGE_LENGTH = 500;
@@ -24,7 +24,7 @@ const PLACEHOLDER = 'Ask or add anything';
 export function Composer() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { colors, colorScheme, tones } = useTheme();
+  const colorProps = useInputColorProps();
   const textProps = useTextProps('body');
   const typedText = useAppSelector(state => state.assistant.typedText);
   const isReady = useAppSelector(
@@ -63,9 +63,7 @@ export function Composer() {
             blurOnSubmit
             aria-label="Message"
             placeholder={PLACEHOLDER}
-            placeholderTextColor={colors.mutedText}
-            selectionColor={tones.accent.base}
-            keyboardAppearance={colorScheme}
+            {...colorProps}
             returnKeyType="send"
             value={typedText}
             onChangeText={text => dispatch(textTyped(text))}

@@ -7,6 +7,7 @@ import {
   FirstSyncBoundary,
   Text,
 } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../../hooks/useStore';
 import {
   sendMessage,
@@ -31,6 +32,7 @@ export const TurnView = memo(function TurnView({
   now,
 }: TurnViewProps) {
   const styles = useStyles();
+  useAnnouncement(isLatest && reply ? 'The assistant has replied' : undefined);
   return (
     <Column style={styles.turn} aria-live={isLatest ? 'polite' : 'off'}>
       <View style={styles.messageBubble}>

@@ -10,13 +10,13 @@ import {
   Card,
   Chip,
   Column,
-  PendingMarker,
   ProgressBar,
   RejectionNotice,
   Row,
   SwipeRow,
   Text,
   Touchable,
+  usePendingChip,
 } from '../../../components';
 import { Photo } from '../../../components/images/Photo';
 import type { Note } from '../../../domain/notes/content';
@@ -52,6 +52,7 @@ export const NoteCard = memo(function NoteCard({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const userId = useUser().id;
+  const pendingChip = usePendingChip(note.id);
   const { title, preview } = summarizeNote(note);
   const match = matchingLine === title ? undefined : matchingLine;
   const sharing = describeSharing(note, userId);
@@ -93,6 +94,7 @@ export const NoteCard = memo(function NoteCard({
           ]
             .filter(Boolean)
             .join(', ')}
+          accessibilityValue={{ text: pendingChip?.label }}
           style={styles.content}
           onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
         >
@@ -135,15 +137,17 @@ export const NoteCard = memo(function NoteCard({
               {editTime}
             </Text>
             {conflict && <Chip tone="warning" icon={Split} label={conflict} />}
-            <PendingMarker recordId={note.id}>
-              {sharing && (
+            {pendingChip ? (
+              <Chip {...pendingChip} />
+            ) : (
+              sharing && (
                 <Chip
                   tone="purple"
                   icon={Users}
                   label={capitalizeText(sharing)}
                 />
-              )}
-            </PendingMarker>
+              )
+            )}
           </Row>
         </Touchable>
         <RejectionNotice recordId={note.id} />

@@ -110,9 +110,7 @@ export function ProposalCard({
           title={title}
           subtitle={joinDetails(...chips.map(chip => chip.label))}
           leading={tile}
-          detail={
-            !isRejected && <Chip icon={Check} tone="accent" label="Added" />
-          }
+          chip={!isRejected && { icon: Check, tone: 'accent', label: 'Added' }}
           onPress={onOpen}
           onEdit={onEdit}
         />
