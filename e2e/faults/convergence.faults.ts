@@ -1,0 +1,182 @@
+import { randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { expect, test } from '@playwright/test';
+import { createApiCommand } from '../../dev/serverCommands';
+import { groupBy } from '../../src/domain/collections';
+import { selectRejectedWrites } from '../../src/redux/writeQueue';
+import type { EntityName } from '../../src/services/api/types';
+import {
+  heldWriteReleased,
+  writeDiscarded,
+} from '../../src/services/sync/cacheSlice';
+import type { Write } from '../../src/services/sync/writes';
+import { disableWebSockets } from '../../src/testing/disableWebSockets';
+import { SeededRandom } from '../../src/testing/SeededRandom';
+import { TEST_NOW } from '../../src/testing/store';
+import { ServerDriver, type Account } from '../support/ServerDriver';
+import { runManageCommand, startServer, type Server } from '../support/stack';
+import { listChangedIds, RandomEditor, type TextEdit } from './RandomEditor';
+import { RECORD_ACTIONS } from './recordActions';
+import { UnreliableDevice } from './UnreliableDevice';
+
+const SEEDS = (process.env.SEEDS ?? '1,2,3').split(',').map(Number);
+const STEP_COUNT = 160;
+const DROP_PERCENT = 15;
+const CONFLICT_CODES = ['contact_in_use', 'expense_conflict'];
+const TEXT_FIELDS: Partial<Record<EntityName, string>> = {
+  contacts: 'name',
+  reminders: 'title',
+  tasks: 'title',
+  expenses: 'note',
+  notes: 'body',
+};
+
+type RecordsById = Record<string, Record<string, unknown>>;
+
+const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
+let server: Server;
+
+test.beforeAll(async () => {
+  disableWebSockets();
+  runManageCommand(instanceName, 'prepare');
+  server = await startServer(instanceName, port => [createApiCommand(port)]);
+});
+
+test.afterAll(async () => {
+  await server.stop();
+  runManageCommand(instanceName, 'drop');
+});
+
+for (const seed of SEEDS) {
+  test(`two devices converge with the server: seed ${seed}`, async () => {
+    const driver = new ServerDriver(server.apiUrl);
+    await driver.deleteAllAccounts();
+    await driver.setTime(new Date(TEST_NOW).toISOString());
+    const account = await driver.createAccount({ base_currency: 'EUR' });
+    const random = new SeededRandom(seed);
+    const devices = [
+      await startDevice(account, random),
+      await startDevice(account, random),
+    ];
+
+    const editor = await runRandomSteps(devices, random);
+    const discardedWrites = (await Promise.all(devices.map(drainQueue))).flat();
+    const newDevice = await startDevice(account, random);
+    await Promise.all(
+      [...devices, newDevice].map(device => device.runSyncCycle()),
+    );
+
+    const serverRecords = readRecords(newDevice);
+    for (const device of devices) {
+      expect(device.droppedWriteCount).toBeGreaterThan(0);
+      await restartDevice(device);
+      expect(readRecords(device)).toEqual(serverRecords);
+    }
+    const unexpectedRejections = discardedWrites.filter(
+      write => write.status === 'rejected' && !isConflict(write, editor),
+    );
+    expect(unexpectedRejections).toEqual([]);
+    // Discarding a completion also removes the successor that it would have created.
+    const removedIds = new Set([
+      ...editor.deletedIds,
+      ...listChangedIds(discardedWrites, 'create'),
+    ]);
+    expectNoLostEdits(
+      editor.textEdits.filter(edit => !removedIds.has(edit.recordId)),
+      serverRecords,
+    );
+  });
+}
+
+async function startDevice(
+  account: Account,
+  random: SeededRandom,
+): Promise<UnreliableDevice> {
+  const device = new UnreliableDevice(account, random.generateInteger(1, 1e9));
+  await device.startProcess();
+  await device.runSyncCycle();
+  return device;
+}
+
+async function restartDevice(device: UnreliableDevice): Promise<void> {
+  await device.killProcess();
+  await device.startProcess();
+}
+
+async function runRandomSteps(
+  devices: UnreliableDevice[],
+  random: SeededRandom,
+): Promise<RandomEditor> {
+  const editor = new RandomEditor(random);
+  devices.forEach(device => (device.dropPercent = DROP_PERCENT));
+  for (let step = 0; step < STEP_COUNT; step++) {
+    const device = random.pickItem(devices);
+    const percentile = random.generateInteger(1, 100);
+    if (percentile <= 70) {
+      editor.applyEdit(device.store, devices.indexOf(device));
+    } else if (percentile <= 85) {
+      await device.runSyncCycle();
+    } else if (percentile <= 92) {
+      device.setOnline(false);
+    } else {
+      await restartDevice(device);
+    }
+    await setTimeout(random.generateInteger(0, 10));
+  }
+  return editor;
+}
+
+/** Syncs until the queue is empty. Discards the rejected writes as the user can, and returns them with their dependants. */
+async function drainQueue(device: UnreliableDevice): Promise<Write[]> {
+  const { dispatch, getState } = device.store;
+  const discardedWrites: Write[] = [];
+  device.dropPercent = 0;
+  dispatch(heldWriteReleased());
+  await expect(async () => {
+    await device.runSyncCycle();
+    const { writes } = getState().cache;
+    selectRejectedWrites(getState()).forEach(({ id }) =>
+      dispatch(writeDiscarded(id)),
+    );
+    discardedWrites.push(
+      ...writes.filter(write => !getState().cache.writes.includes(write)),
+    );
+    expect(getState().cache.writes).toEqual([]);
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  return discardedWrites;
+}
+
+function readRecords({ store }: UnreliableDevice): RecordsById {
+  const records = RECORD_ACTIONS.flatMap(({ selectors }) =>
+    selectors.selectAll(store.getState()),
+  );
+  return Object.fromEntries(records.map(record => [record.id, record]));
+}
+
+/** Returns whether another edit explains the rejection of `write`. */
+function isConflict(write: Write, { deletedIds }: RandomEditor): boolean {
+  const requestText = JSON.stringify(write.request);
+  return write.errorCode === 'not_found'
+    ? [...deletedIds].some(id => requestText.includes(id))
+    : CONFLICT_CODES.some(code => code === write.errorCode);
+}
+
+/** A note has each added line once; another record has the last text that one of the devices gave it. */
+function expectNoLostEdits(textEdits: TextEdit[], records: RecordsById): void {
+  for (const [id, edits] of groupBy(textEdits, edit => edit.recordId)) {
+    const { entity } = edits[0]!;
+    const actualText = String(records[id]?.[TEXT_FIELDS[entity]!]);
+    if (entity === 'notes') {
+      expect(actualText.split('\n').sort()).toEqual(
+        edits.map(edit => edit.text).sort(),
+      );
+    } else {
+      const lastTexts = new Map(
+        edits.map(edit => [edit.deviceIndex, edit.text]),
+      );
+      expect([...lastTexts.values()], `${entity} id=${id}`).toContain(
+        actualText,
+      );
+    }
+  }
+}

@@ -1,0 +1,167 @@
+import { EMPTY_CONTENT } from '../../src/domain/notes/content';
+import { HOUR_MS, toIsoInstant } from '../../src/domain/time';
+import { selectUser } from '../../src/redux/account';
+import {
+  contactSelectors,
+  createContact,
+  deleteContact,
+  updateContact,
+} from '../../src/redux/contacts';
+import type { EntitySelectors } from '../../src/redux/entitySelectors';
+import {
+  deleteExpense,
+  expenseSelectors,
+  saveExpense,
+} from '../../src/redux/expenses';
+import { editNote } from '../../src/redux/noteEdits';
+import {
+  createNote,
+  moveNoteToTrash,
+  noteSelectors,
+} from '../../src/redux/notes';
+import {
+  createReminder,
+  deleteReminder,
+  reminderSelectors,
+  updateReminder,
+} from '../../src/redux/reminders';
+import type { AppThunk, RootState } from '../../src/redux/store';
+import { completeTask, reopenTask } from '../../src/redux/taskCompletion';
+import {
+  createTask,
+  deleteTask,
+  taskSelectors,
+  updateTask,
+} from '../../src/redux/tasks';
+import type { EntityName, EntityRecord } from '../../src/services/api/types';
+import { buildPersonalExpense } from '../../src/testing/money';
+import type { SeededRandom } from '../../src/testing/SeededRandom';
+import { TEST_NOW } from '../../src/testing/store';
+
+type Action = AppThunk<unknown>;
+
+interface EditContext {
+  /** Unique to this edit. */
+  text: string;
+  state: RootState;
+  random: SeededRandom;
+}
+
+export interface RecordActions<Entity extends EntityName = EntityName> {
+  selectors: EntitySelectors<Entity>;
+  createRecord(id: string, context: EditContext): Action;
+  writeText(record: EntityRecord<Entity>, context: EditContext): Action;
+  /** Leaves the text as it is. */
+  changeDetails(record: EntityRecord<Entity>, context: EditContext): Action;
+  deleteRecord(record: EntityRecord<Entity>): Action;
+  /** Returns the record that the server may delete for `changeDetails`. */
+  getDependentId?(record: EntityRecord<Entity>): string | null;
+}
+
+function generateDueTime(random: SeededRandom): string {
+  return toIsoInstant(TEST_NOW + random.generateInteger(1, 200) * HOUR_MS);
+}
+
+const contactActions: RecordActions<'contacts'> = {
+  selectors: contactSelectors,
+  createRecord: (id, { text }) =>
+    createContact({
+      id,
+      name: text,
+      email: `${text}@example.com`,
+      time_zone: 'Europe/London',
+    }),
+  writeText: ({ id }, { text }) => updateContact(id, { name: text }),
+  changeDetails: ({ id }, { text }) =>
+    updateContact(id, { email: `${text}@example.com` }),
+  deleteRecord: deleteContact,
+};
+
+const reminderActions: RecordActions<'reminders'> = {
+  selectors: reminderSelectors,
+  createRecord: (id, { text, random }) =>
+    createReminder({
+      id,
+      title: text,
+      due_at: generateDueTime(random),
+      time_zone: 'Europe/London',
+      channels: ['push', 'email'],
+    }),
+  writeText: ({ id }, { text }) => updateReminder(id, { title: text }),
+  changeDetails: ({ id }, { state, random }) =>
+    updateReminder(id, {
+      due_at: generateDueTime(random),
+      repeat_rule: random.pickItem([null, 'FREQ=DAILY']),
+      recipient_ids: contactSelectors
+        .selectAll(state)
+        .map(contact => contact.id),
+    }),
+  deleteRecord: deleteReminder,
+};
+
+const taskActions: RecordActions<'tasks'> = {
+  selectors: taskSelectors,
+  createRecord: (id, { text, random }) =>
+    createTask({
+      id,
+      title: text,
+      due_date: '2027-01-09',
+      repeat_rule: random.pickItem([null, 'FREQ=WEEKLY']),
+    }),
+  writeText: ({ id }, { text }) => updateTask(id, { title: text }),
+  changeDetails: task =>
+    task.done_at ? reopenTask(task.id) : completeTask(task),
+  deleteRecord: deleteTask,
+  // Reopening deletes the successor if it is open on the server, whatever this device shows.
+  getDependentId: task => task.done_at && task.next_task_id,
+};
+
+const expenseActions: RecordActions<'expenses'> = {
+  selectors: expenseSelectors,
+  createRecord: (id, { text, state }) =>
+    saveExpense(
+      buildPersonalExpense(state, 1200, { id, note: text }),
+      undefined,
+    ),
+  writeText: (expense, { text, state }) =>
+    saveExpense(
+      buildPersonalExpense(state, expense.amount, {
+        id: expense.id,
+        note: text,
+      }),
+      expense,
+    ),
+  changeDetails: (expense, { state, random }) =>
+    saveExpense(
+      buildPersonalExpense(state, random.generateInteger(1, 9000), {
+        id: expense.id,
+        note: expense.note,
+      }),
+      expense,
+    ),
+  deleteRecord: deleteExpense,
+};
+
+const noteActions: RecordActions<'notes'> = {
+  selectors: noteSelectors,
+  createRecord: (id, { text, state }) =>
+    createNote(id, selectUser(state)!, { ...EMPTY_CONTENT, body: text }),
+  writeText: ({ id, body }, { text }) =>
+    editNote(id, { body: `${body}\n${text}` }),
+  changeDetails: ({ id, checklist }, { text, random }) =>
+    editNote(id, {
+      checklist: [
+        ...checklist,
+        { id: random.generateId(), text, is_done: false },
+      ],
+    }),
+  deleteRecord: moveNoteToTrash,
+};
+
+export const RECORD_ACTIONS: RecordActions[] = [
+  contactActions,
+  reminderActions,
+  taskActions,
+  expenseActions,
+  noteActions,
+];
