@@ -1,6 +1,7 @@
 """Proposes an expense's category: from the user's own history first, then by meaning and merchant."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import Literal
 
 from belfry.ai.context import NamedRecord, PastExpense
@@ -15,6 +16,9 @@ MIN_HISTORY_SIMILARITY = 0.8
 MIN_NAME_CONFIDENCE = 0.6
 MIN_CONFIDENCE = 0.25
 NAMED_CATEGORY_CONFIDENCE = 0.95
+
+# The editor asks again as the user types, and splitting the history takes longer than the proposal itself.
+_split_past_keywords = lru_cache(maxsize=20_000)(split_keywords)
 
 
 def _build_proposal(
@@ -48,7 +52,7 @@ class CategoryProposer:
         keywords = split_keywords(note)
         latest_by_keywords: dict[frozenset[str], PastExpense] = {}
         for expense in history:
-            past_keywords = split_keywords(expense.note)
+            past_keywords = _split_past_keywords(expense.note)
             if keywords & past_keywords and expense.category_name in categories_by_name:
                 latest_by_keywords.setdefault(past_keywords, expense)
         if keywords in latest_by_keywords:

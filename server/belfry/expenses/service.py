@@ -81,7 +81,8 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
         check_budget(transaction, expense.category_id, expense.date)
         recheck_duplicates(transaction, expense.space_id, previous_date)
         # Moving a refund raises the total of its previous category and month.
-        check_budget(transaction, previous_category_id, previous_date)
+        if changed_fields & {"category_id", "date"}:
+            check_budget(transaction, previous_category_id, previous_date)
     if changed_fields & BALANCE_FIELDS:
         refresh_debt_reminders(transaction, expense.space_id)
 

@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 from fractions import Fraction
-from statistics import median
+from statistics import median_high, median_low
 from uuid import UUID
 
 from sqlalchemy import and_, or_, select
@@ -95,7 +95,9 @@ def _get_category_median(session: Session, expense: Expense) -> Fraction | None:
             Expense.date.between(expense.date - MEDIAN_WINDOW, expense.date),
         )
     ).all()
-    return median(map(Fraction, amounts)) if len(amounts) >= MIN_SAMPLE_COUNT else None
+    if len(amounts) < MIN_SAMPLE_COUNT:
+        return None
+    return Fraction(median_low(amounts) + median_high(amounts), 2)
 
 
 def _describe_reason(session: Session, expense: Expense) -> str:

@@ -47,6 +47,8 @@ def lock_space(session: Session, space_id: UUID) -> Space:
     space = session.get(Space, space_id, with_for_update={"key_share": True}, populate_existing=True)
     if space is None:
         raise NotFoundError("space_id", space_id)
+    # The identity map's references are weak. This one saves each later `session.get` its query.
+    session.info.setdefault("locked_spaces", set()).add(space)
     return space
 
 
