@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+import sqlalchemy
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from belfry.accounts.models import User
 from belfry.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
@@ -21,6 +22,7 @@ from belfry.spaces.access import (
 from belfry.spaces.activity import ActivityDetails, log_activity
 from belfry.spaces.models import ActivityKind, Space, SpaceKind, SpaceMember
 from belfry.spaces.schemas import SpaceMemberCreate, SpaceMemberUpdate
+from belfry.sync.tracking import track_changes
 
 MAX_ACTIVE_MEMBER_COUNT = 50
 FORMER_MEMBER_NAME = "Former member"
@@ -124,8 +126,15 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
 
 
 def rename_user_members(session: Session, user_id: UUID, name: str) -> None:
-    for member in _list_user_members(session, user_id):
-        member.name = name
+    session.execute(sqlalchemy.update(SpaceMember).filter_by(user_id=user_id).values(name=name))
+    reader = aliased(SpaceMember)
+    rows = session.execute(
+        select(reader.user_id, SpaceMember.id)
+        .join_from(SpaceMember, reader, reader.space_id == SpaceMember.space_id)
+        .where(SpaceMember.user_id == user_id, reader.is_active)
+    )
+    changes = [(reader_id, member_id) for reader_id, member_id in rows if reader_id]
+    track_changes(session, SpaceMember, changes)
 
 
 def anonymize_user_members(transaction: Transaction, user_id: UUID) -> None:
