@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '../../services/api/types';
 import { sortByNumber } from '../collections';
+import { getDueTime } from './occurrences';
 import { findNextTime } from './schedule';
 
 export type ReminderFilter = 'upcoming' | 'sent' | 'done' | 'failed';
@@ -31,7 +32,7 @@ export function createReminderItem(
     reminder,
     occurrence,
     scheduledAt: Date.parse(occurrence.scheduled_at),
-    dueAt: Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at),
+    dueAt: getDueTime(occurrence),
   };
 }
 
