@@ -11,6 +11,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 const offsetsByZoneAndDay = new Map<string, number>();
+const datesByDayIndex = new Map<number, string>();
 let phoneTimeZoneOverride: string | undefined;
 
 /** Call it when the phone's zone changes: on Hermes, `Date` keeps the zone in which the process started. */
@@ -74,7 +75,13 @@ export function fromWallClock(wallClock: number, timeZone?: string): number {
 }
 
 export function getLocalDate(instant: number, timeZone?: string): string {
-  return new Date(toWallClock(instant, timeZone)).toISOString().slice(0, 10);
+  const dayIndex = Math.floor(toWallClock(instant, timeZone) / DAY_MS);
+  let date = datesByDayIndex.get(dayIndex);
+  if (!date) {
+    date = new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
+    datesByDayIndex.set(dayIndex, date);
+  }
+  return date;
 }
 
 export function getLocalTime(instant: number, timeZone?: string): string {

@@ -1,5 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { sortByNumber } from '../domain/collections';
+import { createSelector } from '@reduxjs/toolkit';
 import {
   createPlannedOccurrence,
   getOccurrenceId,
@@ -10,30 +9,20 @@ import { toIsoInstant } from '../domain/time';
 import { buildRequest, type ApiRequest } from '../services/api/requests';
 import type { Occurrence, Reminder } from '../services/api/types';
 import type { RecordChange } from '../services/sync/writes';
-import { createStableGroupBy } from './createStableGroupBy';
+import { createIncrementalGroupBy } from './createIncrementalGroupBy';
 import { createEntitySelectors } from './entitySelectors';
 import type { AppThunk } from './store';
 import { queueWrite } from './writeQueue';
 
 export const occurrenceSelectors = createEntitySelectors('occurrences');
 
-const groupByReminderId = createStableGroupBy(
-  (occurrence: Occurrence) => occurrence.reminder_id,
-);
-const sortNewestFirst = weakMapMemoize((occurrences: Occurrence[]) =>
-  sortByNumber(occurrences, ({ scheduled_at }) => -Date.parse(scheduled_at)),
-);
-
 /** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
 export const selectOccurrencesByReminderId = createSelector(
-  [occurrenceSelectors.selectAll],
-  occurrences => {
-    const sortedGroups = new Map<string, Occurrence[]>();
-    groupByReminderId(occurrences).forEach((group, reminderId) =>
-      sortedGroups.set(reminderId, sortNewestFirst(group)),
-    );
-    return sortedGroups;
-  },
+  [occurrenceSelectors.selectChunks],
+  createIncrementalGroupBy(
+    (occurrence: Occurrence) => occurrence.reminder_id,
+    occurrence => -Date.parse(occurrence.scheduled_at),
+  ),
 );
 
 export interface OccurrenceTarget {

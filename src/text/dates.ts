@@ -8,12 +8,13 @@ const DAY_NAMES_BY_OFFSET: Record<number, string> = {
 };
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
+/** Intl is slow on Hermes. There is one entry per displayed date, or minute of the day, and format. */
+const formattedTexts = new Map<string, string>();
 
-function formatWallClock(
-  wallClock: number,
+function getFormatter(
+  key: string,
   options: Intl.DateTimeFormatOptions,
-): string {
-  const key = localeSettings.locale + JSON.stringify(options);
+): Intl.DateTimeFormat {
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat(localeSettings.locale, {
@@ -21,7 +22,19 @@ function formatWallClock(
       timeZone: 'UTC',
     });
   formatters.set(key, formatter);
-  return formatter.format(wallClock);
+  return formatter;
+}
+
+function formatWallClock(
+  wallClock: number,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const key = localeSettings.locale + JSON.stringify(options);
+  const text =
+    formattedTexts.get(key + wallClock) ??
+    getFormatter(key, options).format(wallClock);
+  formattedTexts.set(key + wallClock, text);
+  return text;
 }
 
 /** Formats a `YYYY-MM-DD` date, by default as "Fri 8 Jan". */

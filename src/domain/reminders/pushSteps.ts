@@ -34,25 +34,27 @@ export function listPushSteps(
   const pushReminders = reminders.filter(
     reminder => reminder.includes_owner && reminder.channels.includes('push'),
   );
-  const openSteps = pushReminders.flatMap(reminder =>
-    filterOccurrences(
-      'upcoming',
-      occurrencesByReminderId.get(reminder.id),
-    ).flatMap(occurrence => findOpenStep(reminder, occurrence) ?? []),
-  );
+  const openSteps = pushReminders
+    .filter(reminder => occurrencesByReminderId.has(reminder.id))
+    .flatMap(reminder =>
+      filterOccurrences('upcoming', getOccurrences(reminder)).flatMap(
+        occurrence => findOpenStep(reminder, occurrence) ?? [],
+      ),
+    );
   const nextSteps = keepNearestSteps(
-    pushReminders.flatMap(
-      reminder => findNextStep(reminder, getOccurrences(reminder), now) ?? [],
-    ),
+    pushReminders
+      .map(reminder => findNextStep(reminder, getOccurrences(reminder), now))
+      .filter(step => step !== undefined),
     now,
   );
 
   let steps = keepNearestSteps([...openSteps, ...nextSteps], now);
   for (const step of nextSteps) {
+    const lastFireAt = steps[getStepLimit(steps, now) - 1]?.fireAt ?? Infinity;
     const repeatedSteps = listRepeatedSteps(
       step,
       getOccurrences(step.reminder),
-      steps[getStepLimit(steps, now) - 1]?.fireAt ?? Infinity,
+      lastFireAt,
     );
     if (repeatedSteps.length > 0) {
       steps = keepNearestSteps([...steps, ...repeatedSteps], now);
@@ -160,14 +162,14 @@ function getPushDelayMs({ channels, escalation_minutes }: Reminder): number {
   return getStepTime(0, channels.indexOf('push'), escalation_minutes);
 }
 
-function getStepLimit(steps: PushStep[], now: number): number {
-  const overdueCount = steps.filter(step => step.fireAt <= now).length;
+function getStepLimit(sortedSteps: PushStep[], now: number): number {
+  const firstFutureIndex = sortedSteps.findIndex(step => step.fireAt > now);
+  const overdueCount =
+    firstFutureIndex === -1 ? sortedSteps.length : firstFutureIndex;
   return overdueCount + MAX_FUTURE_STEP_COUNT;
 }
 
 function keepNearestSteps(steps: PushStep[], now: number): PushStep[] {
-  return sortByNumber(steps, step => step.fireAt).slice(
-    0,
-    getStepLimit(steps, now),
-  );
+  const sortedSteps = sortByNumber(steps, step => step.fireAt);
+  return sortedSteps.slice(0, getStepLimit(sortedSteps, now));
 }

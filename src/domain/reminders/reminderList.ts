@@ -37,12 +37,22 @@ export function createReminderItem(
 }
 
 /** Memoized, so that a reminder's history is read again only when it changes. */
-export const filterOccurrences = weakMapMemoize(
-  (filter: ReminderFilter, occurrences: Occurrence[] = []) =>
-    occurrences.filter(({ status }) =>
-      FILTERS_BY_STATUS[status].includes(filter),
-    ),
-);
+const partitionOccurrences = weakMapMemoize((occurrences: Occurrence[]) => {
+  const partition: Partial<Record<ReminderFilter, Occurrence[]>> = {};
+  for (const occurrence of occurrences) {
+    for (const filter of FILTERS_BY_STATUS[occurrence.status]) {
+      (partition[filter] ??= []).push(occurrence);
+    }
+  }
+  return partition;
+});
+
+export function filterOccurrences(
+  filter: ReminderFilter,
+  occurrences: Occurrence[] | undefined,
+): Occurrence[] {
+  return (occurrences && partitionOccurrences(occurrences)[filter]) ?? [];
+}
 
 /** Returns upcoming items with the soonest first, and the others with the latest first. */
 export function listReminderItems(

@@ -63,8 +63,11 @@ export function hasOccurrenceAt(
   occurrences: Occurrence[],
   time: number,
 ): boolean {
-  const latest = occurrences.find(
-    ({ scheduled_at }) => Date.parse(scheduled_at) <= time,
-  );
-  return latest !== undefined && Date.parse(latest.scheduled_at) === time;
+  for (const occurrence of occurrences) {
+    const scheduledAt = Date.parse(occurrence.scheduled_at);
+    if (scheduledAt <= time) {
+      return scheduledAt === time;
+    }
+  }
+  return false;
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../domain/calendar/reminderOccurrences';
 import { getDueTime } from '../../../domain/reminders/occurrences';
 import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { getLocalDate } from '../../../domain/time';
+import { getLocalDate, toIsoInstant } from '../../../domain/time';
 import {
   occurrenceSelectors,
   selectOccurrencesByReminderId,
@@ -108,10 +108,11 @@ const selectVisibleReminders = createSelector(
     const dueIds = new Set(
       occurrenceChunks.flatMap(chunk => listDueReminderIds(query, chunk)),
     );
+    // ISO instants in UTC sort as text, which is faster than parsing each one.
+    const endInstant = toIsoInstant(query.endAt);
     return reminders.filter(
       ({ id, next_due_at, source_kind }) =>
-        (dueIds.has(id) ||
-          (next_due_at && Date.parse(next_due_at) < query.endAt)) &&
+        (dueIds.has(id) || (next_due_at && next_due_at < endInstant)) &&
         !HIDDEN_SOURCE_KINDS.includes(source_kind),
     );
   },
