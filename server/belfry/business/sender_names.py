@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from belfry.business.models import BusinessProfile
 from belfry.contacts.models import Contact
@@ -21,13 +21,17 @@ def assign_sender_names(session: Session, owner_id: UUID, reminders: Sequence[Re
     client_ids = {client.id for client in clients}
     for reminder in reminders:
         is_for_clients = reminder.recipient_ids and client_ids.issuperset(reminder.recipient_ids)
-        reminder.sender_name = clients[0].business_name if is_for_clients else None
+        sender_name = clients[0].business_name if is_for_clients else None
+        # Any assignment makes the reminder part of the next sync, even one of the same value.
+        if reminder.sender_name != sender_name:
+            reminder.sender_name = sender_name
 
 
 def update_upcoming_sender_names(session: Session, owner_id: UUID) -> None:
     reminders = session.scalars(
         select(Reminder)
         .where(Reminder.owner_id == owner_id, Reminder.next_due_at.is_not(None), Reminder.recipient_ids != [])
+        .options(load_only(Reminder.owner_id, Reminder.recipient_ids, Reminder.sender_name))
         .order_by(Reminder.id)
         .with_for_update(key_share=True)
     ).all()
