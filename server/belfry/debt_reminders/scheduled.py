@@ -20,7 +20,9 @@ AMOUNT_PATTERN = r"[^\d ]{0,4} ?\d+(\W\d+)* ?[^\d ]{0,4}"
 """The app writes the amount in the phone's locale, with the currency's symbol before or after it."""
 
 
-def refresh_debt_reminders(transaction: Transaction, space_id: UUID) -> None:
+def refresh_debt_reminders(
+    transaction: Transaction, space_id: UUID, previous_space_name: str | None = None
+) -> None:
     """Delete each reminder whose debt is cleared, and put the current debt in the others' default titles."""
     session = transaction.session
     creditor_ids = _lock_pending_reminders(session, space_id)
@@ -28,7 +30,8 @@ def refresh_debt_reminders(transaction: Transaction, space_id: UUID) -> None:
         return
     space = session.get_one(Space, space_id)
     debts = simplify_debts(load_balances(session, space_id))
-    default_title_pattern = DEFAULT_TITLE.format(amount=AMOUNT_PATTERN, space_name=re.escape(space.name))
+    name_pattern = re.escape(previous_space_name or space.name)
+    default_title_pattern = DEFAULT_TITLE.format(amount=AMOUNT_PATTERN, space_name=name_pattern)
     for reminder, creditor_id in creditor_ids.items():
         amount = debts.get((str(reminder.source_id), str(creditor_id)))
         if amount is None:

@@ -104,3 +104,11 @@ def test_title_that_the_user_wrote_is_kept(account, flat, debtor, reminder_id, t
     record_repayment(debtor, flat.member_id, 1250)
 
     assert list_titles(account) == [title]
+
+
+def test_amount_is_updated_after_the_space_is_renamed(account, flat, debtor):
+    account.patch(f"/spaces/{flat.id}", {"name": "Home"})
+
+    record_repayment(debtor, flat.member_id, 1250)
+
+    assert list_titles(account) == ["Pay back €17.50 for Home"]
