@@ -44,6 +44,11 @@ test('accessibility: reminder editor', async ({
   await app.pressButton('Repeat');
   await app.chooseOption('Custom…');
   await inspectScreen('reminder-custom-repeat');
+
+  await app.pressButton('Set repeat');
+  await expect(app.getButton('Set repeat')).toBeHidden();
+  await app.pressButton('Close');
+  await inspectScreen('discard-dialog');
 });
 
 test('accessibility: reminder states', async ({
@@ -68,6 +73,9 @@ test('accessibility: reminder states', async ({
   await app.goOnline();
   await expect(app.getButton('Discard')).toBeVisible();
   await inspectScreen('reminders-rejected');
+
+  await app.pressButton('1 change wasn’t saved');
+  await inspectScreen('rejected-writes');
 });
 
 test('accessibility: contacts', async ({ app, server, inspectScreen }) => {

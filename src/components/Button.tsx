@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
+    maxWidth: '100%',
     minHeight: 54,
     paddingHorizontal: 18,
     paddingVertical: 8,

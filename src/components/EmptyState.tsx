@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
 import { Illustration } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+/** On a shorter screen, the illustration would push the text and the action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 export interface EmptyStateProps {
   icon: IconComponent;
@@ -13,9 +16,11 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const hasRoomForIllustration =
+    useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <Column align="center" gap={16} style={styles.container}>
-      <Illustration icon={icon} />
+      {hasRoomForIllustration && <Illustration icon={icon} />}
       <Column gap={4}>
         <Text variant="section" align="center">
           {title}

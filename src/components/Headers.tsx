@@ -42,7 +42,7 @@ export function PlainHeader({
       <Text
         role="heading"
         variant="section"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}

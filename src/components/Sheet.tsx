@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useSheetRegistration } from './SheetProvider';
@@ -26,6 +27,8 @@ export interface SheetProps {
   message?: string;
   /** Fills the screen and leaves scrolling to `children`, for a virtualised list. */
   isFullHeight?: boolean;
+  /** Replaces the close icon, for a sheet whose choices apply at once. */
+  hasDoneButton?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -35,6 +38,7 @@ export function Sheet({
   title,
   message,
   isFullHeight,
+  hasDoneButton,
   onClose,
   children,
 }: SheetProps) {
@@ -70,7 +74,16 @@ export function Sheet({
             </Text>
           ) : null}
         </Column>
-        <IconButton icon={X} variant="inset" label="Close" onPress={onClose} />
+        {hasDoneButton ? (
+          <Button isCompact label="Done" onPress={onClose} />
+        ) : (
+          <IconButton
+            icon={X}
+            variant="inset"
+            label="Close"
+            onPress={onClose}
+          />
+        )}
       </Row>
       <IsInSheetContext value>{children}</IsInSheetContext>
     </View>

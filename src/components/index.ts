@@ -40,3 +40,4 @@ export * from './TextField';
 export * from './TimeZoneRow';
 export * from './Toast';
 export * from './Touchable';
+export * from './WeekdayPicker';

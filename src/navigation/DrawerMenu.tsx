@@ -51,7 +51,6 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
                 label: `${title}, ${unreadCount} unread`,
                 trailing: <Chip tone="danger" label={String(unreadCount)} />,
               })}
-            hasChevron
             onPress={() => openScreen(screen)}
           />
         ))}

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
-  Button,
   ChoiceRow,
   IconTile,
   ListRow,
@@ -67,6 +66,7 @@ export function ContactPicker({
   const matches = searchContacts(contacts, query);
   return (
     <Sheet
+      hasDoneButton
       title={title}
       message="They don’t need the app."
       onClose={sheet.close}
@@ -103,7 +103,6 @@ export function ContactPicker({
           Search to find the other {matches.length - MAX_LISTED_CONTACTS}.
         </Text>
       )}
-      <Button label="Done" onPress={sheet.close} />
     </Sheet>
   );
 }

@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   Button,
-  ChipButton,
   ChoiceRow,
   DateTimeField,
   ListRow,
-  Row,
   SegmentedControl,
   Sheet,
   Stepper,
   SwitchRow,
+  WeekdayPicker,
 } from '..';
-import { toggleItem } from '../../domain/collections';
 import {
   getUntilDate,
   joinRule,
@@ -21,7 +19,6 @@ import {
   type RuleParts,
 } from '../../domain/recurrence';
 import { addDays, getWeekdayIndex } from '../../domain/time';
-import { formatWeekday } from '../../text/dates';
 import { capitalizeText, formatCount } from '../../text/phrases';
 import {
   describeMonthDay,
@@ -144,27 +141,18 @@ export function CustomRepeatSheet({
 }
 
 function WeekdayChoices({ parts, startDate, updateParts }: PartsProps) {
-  const selectedCodes = parts.BYDAY
-    ? parts.BYDAY.split(',')
-    : [WEEKDAY_CODES[getWeekdayIndex(startDate)]];
-  const toggleWeekday = (code: string) =>
-    updateParts({
-      BYDAY: WEEKDAY_CODES.filter(other =>
-        toggleItem(selectedCodes, code).includes(other),
-      ).join(),
-    });
+  const weekdays = parts.BYDAY
+    ? parts.BYDAY.split(',').map(code => WEEKDAY_CODES.indexOf(code))
+    : [getWeekdayIndex(startDate)];
   return (
-    <Row wraps gap={4} justify="space-between">
-      {WEEKDAY_CODES.map((code, index) => (
-        <ChipButton
-          key={code}
-          label={formatWeekday(index, 'narrow')}
-          accessibilityLabel={formatWeekday(index, 'long')}
-          isSelected={selectedCodes.includes(code)}
-          onPress={() => toggleWeekday(code)}
-        />
-      ))}
-    </Row>
+    <WeekdayPicker
+      value={weekdays}
+      onChange={indexes =>
+        updateParts({
+          BYDAY: indexes.map(index => WEEKDAY_CODES[index]).join(),
+        })
+      }
+    />
   );
 }
 

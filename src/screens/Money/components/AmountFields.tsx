@@ -58,7 +58,7 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
     <>
       <AmountField
         label="Amount"
-        variant="display"
+        variant="title"
         placeholder="0"
         hint={formatMoney(0, currency)}
         autoFocus={autoFocus}

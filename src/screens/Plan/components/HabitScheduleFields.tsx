@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import {
-  ChipButton,
   ChoiceRow,
   Column,
   ListRow,
-  Row,
   Stepper,
   Text,
+  WeekdayPicker,
 } from '../../../components';
 import { DAYS_PER_WEEK } from '../../../domain/calendar/dateRanges';
-import { toggleItem } from '../../../domain/collections';
 import { ALL_WEEKDAYS, type HabitSchedule } from '../../../domain/habits/habit';
-import { formatWeekday } from '../../../text/dates';
 
 const MODES = {
   daily: {
@@ -70,22 +67,10 @@ export function HabitScheduleFields({
       {renderModeRow('daily')}
       {renderModeRow('weekdays')}
       {selectedMode === 'weekdays' && (
-        <Row wraps gap={1}>
-          {ALL_WEEKDAYS.map(weekday => (
-            <ChipButton
-              key={weekday}
-              label={formatWeekday(weekday, 'narrow')}
-              accessibilityLabel={formatWeekday(weekday, 'long')}
-              isSelected={value.weekdays.includes(weekday)}
-              onPress={() =>
-                onChange({
-                  ...value,
-                  weekdays: toggleItem(value.weekdays, weekday).sort(),
-                })
-              }
-            />
-          ))}
-        </Row>
+        <WeekdayPicker
+          value={value.weekdays}
+          onChange={weekdays => onChange({ ...value, weekdays })}
+        />
       )}
       {renderModeRow('weeklyTarget')}
       {value.times_per_week !== null && (
