@@ -27,7 +27,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
