@@ -29,7 +29,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
     this_hour, tomorrow = now.replace(minute=0), now.replace(hour=0, minute=0) + timedelta(days=1)
     dad = transaction.session.scalars(select(Contact).filter_by(owner_id=user.id, name="Dad")).one()
 
-    # Due now, so that an escalation is in progress as soon as the server starts.
+    # Due now and urgent, so that a text and then a call go out whenever the server starts.
     tablets = add_reminder(
         "Blood pressure tablets",
         now,
@@ -38,6 +38,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
         escalation_minutes=5,
         recipient_ids=[dad.id],
         includes_owner=False,
+        is_urgent=True,
     )
     for day_count, method in enumerate(PAST_ACKNOWLEDGEMENTS, start=1):
         add_past_occurrence(transaction, tablets, now - timedelta(days=day_count), {dad: method})
