@@ -4,8 +4,12 @@ import type { Clock } from '../../src/platform/clock';
 const OFFSET_KEY = 'clockOffsetMs';
 const POLL_INTERVAL_MS = 1000;
 
+export interface DevClock extends Clock {
+  updateOffset(): Promise<void>;
+}
+
 /** Follows the development server's clock, and keeps the last offset while offline. */
-export async function createDevClock(apiUrl: string): Promise<Clock> {
+export async function createDevClock(apiUrl: string): Promise<DevClock> {
   let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
 
   async function updateOffset(): Promise<void> {
@@ -20,5 +24,5 @@ export async function createDevClock(apiUrl: string): Promise<Clock> {
 
   await updateOffset();
   setInterval(updateOffset, POLL_INTERVAL_MS);
-  return { now: () => Date.now() + offsetMs };
+  return { now: () => Date.now() + offsetMs, updateOffset };
 }

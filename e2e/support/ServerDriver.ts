@@ -38,8 +38,10 @@ export interface Account {
 export class ServerDriver {
   private readonly apiUrl: string;
   private readonly http: AxiosInstance;
+  private readonly onTimeChange: () => Promise<void>;
 
-  constructor(apiUrl: string) {
+  constructor(apiUrl: string, onTimeChange = async () => {}) {
+    this.onTimeChange = onTimeChange;
     this.apiUrl = apiUrl;
     this.http = axios.create({
       baseURL: `${apiUrl}/dev`,
@@ -76,10 +78,12 @@ export class ServerDriver {
 
   async setTime(isoInstant: string): Promise<void> {
     await this.http.put('/clock', { now: isoInstant });
+    await this.onTimeChange();
   }
 
   async advanceTime(minutes: number): Promise<void> {
     await this.http.post('/clock/advance', null, { params: { minutes } });
+    await this.onTimeChange();
   }
 
   /** Returns the matching messages, newest first. */

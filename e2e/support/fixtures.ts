@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Browser } from '@playwright/test';
+import type { DevClock } from '../../dev/platform/clock';
 import { listServerCommands } from '../../dev/serverCommands';
 import { AppDriver } from './AppDriver';
 import { expectNoAccessibilityViolations, saveScreenshots } from './inspection';
@@ -23,6 +24,18 @@ interface WorkerFixtures {
   stack: Stack;
 }
 
+/** Without this, an app would act on the previous time until its next poll of the server's clock. */
+async function updateAppClocks(browser: Browser): Promise<void> {
+  const pages = browser.contexts().flatMap(context => context.pages());
+  await Promise.allSettled(
+    pages.map(page =>
+      page.evaluate(() =>
+        (window.belfry?.platform.clock as DevClock | undefined)?.updateOffset(),
+      ),
+    ),
+  );
+}
+
 export const test = base.extend<Fixtures, WorkerFixtures>({
   serverSettings: [{}, { scope: 'worker' }],
   stack: [
@@ -42,8 +55,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   ],
   baseURL: ({ stack }, use) => use(stack.previewUrl),
   server: [
-    async ({ stack }, use) => {
-      const server = new ServerDriver(stack.apiUrl);
+    async ({ browser, stack }, use) => {
+      const server = new ServerDriver(stack.apiUrl, () =>
+        updateAppClocks(browser),
+      );
       await server.deleteAllAccounts();
       await server.setTime(START_TIME);
       await use(server);
