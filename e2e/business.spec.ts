@@ -23,7 +23,7 @@ test('a client confirms an appointment from the link on a phone-sized page', asy
   await app.pressButton('Book');
   await app.getField('Title').fill('Portrait session');
   await app.pickDateOrTime('Start time', '15:00');
-  await app.pressButton('Save event');
+  await app.pressButton('Save appointment');
   await expect(app.getText('Today, 13:00')).toBeVisible();
   await server.setTime('2027-01-08T13:00:00Z');
   const message = await server.waitForMessage({

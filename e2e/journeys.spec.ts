@@ -203,7 +203,7 @@ test('journey: a freelancer confirming client appointments', async ({
     await app.getField('Title').fill('Portraits');
     await app.pickDateOrTime('Start time', '15:00');
     await verifyPhoneNumber(app, server);
-    await app.pressButton('Save event');
+    await app.pressButton('Save appointment');
     await expect(app.getText('Today, 13:00')).toBeVisible();
   });
 
@@ -221,7 +221,7 @@ test('journey: a freelancer confirming client appointments', async ({
     await app.pressButton('Edit event');
     await app.pickDateOrTime('Start time', '17:00');
     await expect(app.getText('They’ll be told the new time')).toBeVisible();
-    await app.pressButton('Save event');
+    await app.pressButton('Save appointment');
     await expect(app.getText('Today, 15:00')).toBeVisible();
     await app.waitForSync();
     await server.advanceTime(1);

@@ -1,9 +1,10 @@
 import { wasAttemptSent } from '../domain/reminders/occurrences';
+import { selectEventsByAttendeeId } from './attendance';
 import { eventSelectors } from './events';
 import { selectProgressBySourceId } from './recipientProgress';
 import type { RootState } from './store';
 
-/** True for an upcoming event whose attendees were sent its time. The server tells them of a move or a deletion. */
+/** True for an upcoming event whose attendees were sent its time. The server tells them of a change or a deletion. */
 export function selectIsEventAnnounced(
   state: RootState,
   eventId: string,
@@ -18,4 +19,13 @@ export function selectIsEventAnnounced(
       .flatMap(recipient => recipient.deliveries)
       .some(delivery => delivery.attempts.some(wasAttemptSent))
   );
+}
+
+export function selectHasAnnouncedEvent(
+  state: RootState,
+  teamId: string,
+  now: number,
+): boolean {
+  const events = selectEventsByAttendeeId(state).get(teamId) ?? [];
+  return events.some(event => selectIsEventAnnounced(state, event.id, now));
 }

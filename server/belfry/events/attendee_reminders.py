@@ -7,7 +7,7 @@ from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.delivery.reminder_changes import update_open_deliveries
 from belfry.errors import ApiError
-from belfry.events.change_notices import get_move_notice_id
+from belfry.events.change_notices import format_location, get_location_notice_id, get_move_notice_id
 from belfry.events.models import Event
 from belfry.records import get_owned_records
 from belfry.reminders.managed import MANAGED_SOURCES, save_managed_reminder
@@ -33,9 +33,10 @@ def schedule_attendee_reminders(transaction: Transaction, event: Event) -> None:
         reminder.event_at = event.start_at
         reminder.event_date = event.all_day_date
         reminders.pop(reminder.id, None)
-    if attendee_ids and (move_notice := reminders.pop(get_move_notice_id(event), None)):
-        move_notice.recipient_ids = attendee_ids
-        update_open_deliveries(transaction, move_notice)
+    for notice_id in (get_move_notice_id(event), get_location_notice_id(event)):
+        if attendee_ids and (notice := reminders.pop(notice_id, None)):
+            notice.recipient_ids = attendee_ids
+            update_open_deliveries(transaction, notice)
     for reminder in reminders.values():
         delete_reminder(transaction, reminder)
 
@@ -95,7 +96,7 @@ def _build_reminder_fields(
     return ReminderCreate(
         id=_get_reminder_id(event, lead_minutes),
         title=event.title,
-        body=event.location and f"Where: {event.location}",
+        body=format_location(event),
         due_at=due_at,
         time_zone="UTC",
         channels=event.reminder_channels,

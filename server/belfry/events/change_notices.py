@@ -1,4 +1,4 @@
-"""Tells attendees that an event which they were sent has moved or is cancelled. A notice is a reminder."""
+"""Tells attendees that an event which they were sent has changed or is cancelled. A notice is a reminder."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -25,6 +25,7 @@ class Announcement:
     contact_ids: list[UUID]
     channels: list[Channel]
     title: str
+    location: str | None
     start_at: datetime
     all_day_date: date | None
     previous_time_note: str
@@ -33,6 +34,14 @@ class Announcement:
 
 def get_move_notice_id(event: Event) -> UUID:
     return uuid5(event.id, "move")
+
+
+def get_location_notice_id(event: Event) -> UUID:
+    return uuid5(event.id, "location")
+
+
+def format_location(event: Event) -> str | None:
+    return event.location and f"Where: {event.location}"
 
 
 def find_announcement(
@@ -58,11 +67,13 @@ def find_announcement(
         return None
     # After two moves in a row, the attendees still have the time from before the first one.
     sent_reminder_ids = {message.reminder_id for message in sent_messages}
-    unsent_note = move_notice.body if move_notice and move_notice.id not in sent_reminder_ids else None
+    unsent_body = move_notice.body if move_notice and move_notice.id not in sent_reminder_ids else None
+    unsent_note = unsent_body and unsent_body.splitlines()[0]
     return Announcement(
         contact_ids=sorted(informed_ids),
         channels=event.reminder_channels or next(iter(reminders.values())).channels,
         title=event.title,
+        location=event.location,
         start_at=event.start_at,
         all_day_date=event.all_day_date,
         previous_time_note=unsent_note or f"Previously {_format_start(transaction, event, informed_ids)}",
@@ -73,19 +84,26 @@ def find_announcement(
 def create_move_notice(
     transaction: Transaction, event: Event, announcement: Announcement, attendee_ids: list[UUID]
 ) -> None:
+    """The notice states the location too, so that one message covers a change of both."""
     notice = Reminder(
         id=get_move_notice_id(event),
-        owner_id=event.owner_id,
         title=f"New time: {event.title}",
-        body=announcement.previous_time_note,
-        channels=event.reminder_channels or announcement.channels,
+        body="\n".join(filter(None, [announcement.previous_time_note, format_location(event)])),
         recipient_ids=attendee_ids,
-        event_at=event.start_at,
-        event_date=event.all_day_date,
-        source_kind=event.reminder_source,
-        source_id=event.id,
     )
-    _schedule_notice(transaction, notice)
+    _schedule_event_notice(transaction, event, announcement, notice)
+
+
+def create_location_notice(
+    transaction: Transaction, event: Event, announcement: Announcement, attendee_ids: list[UUID]
+) -> None:
+    notice = Reminder(
+        id=get_location_notice_id(event),
+        title=f"Change of location: {event.title}",
+        body=format_location(event) or f"No longer at {announcement.location}",
+        recipient_ids=attendee_ids,
+    )
+    _schedule_event_notice(transaction, event, announcement, notice)
 
 
 def create_cancellation_notice(transaction: Transaction, owner_id: UUID, announcement: Announcement) -> None:
@@ -100,6 +118,17 @@ def create_cancellation_notice(transaction: Transaction, owner_id: UUID, announc
         event_at=announcement.start_at,
         event_date=announcement.all_day_date,
     )
+    _schedule_notice(transaction, notice)
+
+
+def _schedule_event_notice(
+    transaction: Transaction, event: Event, announcement: Announcement, notice: Reminder
+) -> None:
+    """Attach `notice` to `event`, so that confirming it confirms the event."""
+    notice.owner_id = event.owner_id
+    notice.channels = event.reminder_channels or announcement.channels
+    notice.event_at, notice.event_date = event.start_at, event.all_day_date
+    notice.source_kind, notice.source_id = event.reminder_source, event.id
     _schedule_notice(transaction, notice)
 
 

@@ -11,11 +11,17 @@ from belfry.events.attendee_reminders import (
     lock_attendee_reminders,
     schedule_attendee_reminders,
 )
-from belfry.events.change_notices import create_cancellation_notice, create_move_notice, find_announcement
+from belfry.events.change_notices import (
+    create_cancellation_notice,
+    create_location_notice,
+    create_move_notice,
+    find_announcement,
+    get_location_notice_id,
+)
 from belfry.events.models import Event
 from belfry.events.schemas import EventCreate, EventUpdate
 from belfry.records import apply_update, get_owned_record
-from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.service import delete_reminder, delete_source_reminders
 from belfry.runtime import Transaction
 
 MAX_DURATION = timedelta(days=366)
@@ -31,12 +37,17 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
-    announcement = find_announcement(transaction, event, lock_attendee_reminders(transaction, event))
-    previous_start_at, previous_attendee = event.start_at, (event.team_id, event.contact_id)
+    reminders = lock_attendee_reminders(transaction, event)
+    announcement = find_announcement(transaction, event, reminders)
+    previous_start_at, previous_location = event.start_at, event.location
+    previous_attendee = (event.team_id, event.contact_id)
     apply_update(event, update)
     _validate_duration(event)
     attendee_ids = list_attendee_ids(transaction, event)
-    is_moved = event.start_at != previous_start_at
+    is_relocated = event.location != previous_location
+    # An unsent move notice is created again with the new location.
+    has_outdated_move_notice = is_relocated and announcement is not None and announcement.has_unsent_move
+    is_moved = event.start_at != previous_start_at or has_outdated_move_notice
     is_reassigned = (event.team_id, event.contact_id) != previous_attendee
     if is_moved or is_reassigned:
         # A confirmation is valid only for the time and the attendees that it was given for.
@@ -45,15 +56,23 @@ def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, updat
         create_cancellation_notice(transaction, owner_id, announcement)
     elif announcement and is_moved:
         create_move_notice(transaction, event, announcement, attendee_ids)
+    elif announcement and is_relocated:
+        if previous_notice := reminders.get(get_location_notice_id(event)):
+            delete_reminder(transaction, previous_notice)
+        create_location_notice(transaction, event, announcement, attendee_ids)
     schedule_attendee_reminders(transaction, event)
 
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
-    if announcement := find_announcement(transaction, event, lock_attendee_reminders(transaction, event)):
-        create_cancellation_notice(transaction, owner_id, announcement)
+    announce_cancellation(transaction, event)
     delete_source_reminders(transaction, owner_id, event_id)
     transaction.session.delete(event)
+
+
+def announce_cancellation(transaction: Transaction, event: Event) -> None:
+    if announcement := find_announcement(transaction, event, lock_attendee_reminders(transaction, event)):
+        create_cancellation_notice(transaction, event.owner_id, announcement)
 
 
 def lock_events(transaction: Transaction, *conditions: ColumnElement[bool]) -> Sequence[Event]:

@@ -6,7 +6,7 @@ from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.events.attendee_reminders import schedule_attendee_reminders
 from belfry.events.models import Event
-from belfry.events.service import detach_attendees, lock_events
+from belfry.events.service import announce_cancellation, detach_attendees, lock_events
 from belfry.records import apply_update, get_owned_records
 from belfry.runtime import Transaction
 from belfry.teams import alerts
@@ -34,6 +34,8 @@ def delete_team(transaction: Transaction, team: Team) -> None:
     session = transaction.session
     for alert in session.scalars(select(TeamAlert).filter_by(team_id=team.id)).all():
         alerts.delete_alert(transaction, alert)
+    for event in lock_events(transaction, Event.team_id == team.id):
+        announce_cancellation(transaction, event)
     detach_attendees(transaction, Event.team_id == team.id)
     session.delete(team)
 

@@ -63,6 +63,65 @@ def test_renaming_keeps_an_unsent_notice(account, engine, event_path):
     engine.expect_messages("15:00", SMS_TO_ANA)
 
 
+def test_new_location_is_sent_at_once(account, engine, event_path):
+    account.patch(event_path, {"location": "Studio 2"})
+
+    [message] = engine.expect_messages("15:00", SMS_TO_ANA)
+    assert message.text.splitlines()[:2] == [
+        "Fern Studio: Change of location: Portrait session (Fri 15 Jan, 10:00)",
+        "Where: Studio 2",
+    ]
+
+
+def test_new_location_keeps_the_confirmation(account, event_path):
+    account.patch(event_path, {"location": "Studio 2"})
+
+    assert [occurrence["status"] for occurrence in account.list_records("occurrences")] == ["acknowledged"]
+
+
+def test_removed_location_is_named(account, engine, event_path):
+    account.patch(event_path, {"location": "Studio 2"})
+    engine.run_at("15:00")
+
+    account.patch(event_path, {"location": None})
+
+    [message] = engine.run_at("15:01")
+    assert message.reminder.body == "No longer at Studio 2"
+
+
+def test_two_locations_in_a_row_send_only_the_second(account, engine, event_path):
+    account.patch(event_path, {"location": "Studio 2"})
+    account.patch(event_path, {"location": "Studio 3"})
+
+    [message] = engine.run_at("15:00")
+    assert message.reminder.body == "Where: Studio 3"
+
+
+def test_move_after_an_unsent_location_sends_one_notice_with_both(account, engine, event_path):
+    account.patch(event_path, {"location": "Studio 2"})
+    move_event(account, event_path, day=20)
+
+    [message] = engine.run_at("15:00")
+    assert message.reminder.body == "Previously Fri 15 Jan, 10:00\nWhere: Studio 2"
+
+
+def test_location_after_an_unsent_move_sends_one_notice_with_both(account, engine, event_path):
+    move_event(account, event_path, day=20)
+    account.patch(event_path, {"location": "Studio 2"})
+    account.patch(event_path, {"location": "Studio 3"})
+
+    [message] = engine.run_at("15:00")
+    assert message.reminder.body == "Previously Fri 15 Jan, 10:00\nWhere: Studio 3"
+
+
+def test_client_who_was_sent_nothing_is_not_told_of_a_new_location(account, engine, create_appointment):
+    engine.run_at("09:00")
+
+    account.patch(f"/events/{create_appointment()}", {"location": "Studio 2"})
+
+    engine.expect_messages("09:00")
+
+
 def test_deletion_is_sent_at_once(account, engine, event_path):
     account.delete(event_path)
 

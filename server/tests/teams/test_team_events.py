@@ -51,3 +51,32 @@ def test_cancellation_skips_a_member_who_was_removed_after_the_reminder(
     account.delete(f"/events/{event_id}")
 
     engine.expect_messages("17:01", SMS_TO_ANA)
+
+
+def test_deleting_the_team_cancels_an_event_that_it_was_sent(account, engine, team_id):
+    engine.run_at("17:00")
+
+    account.delete(f"/teams/{team_id}")
+
+    messages = engine.expect_messages("17:01", SMS_TO_ANA, SMS_TO_BEN)
+    assert {message.reminder.title for message in messages} == {"Cancelled: Training"}
+
+
+def test_deleting_the_team_sends_nothing_about_a_past_event(account, engine, team_id):
+    engine.run_at("17:00")
+    engine.run_at("19:00")
+
+    account.delete(f"/teams/{team_id}")
+
+    engine.expect_messages("19:00")
+
+
+def test_new_location_is_not_sent_to_a_member_who_is_removed_first(
+    account, engine, team_id, event_id, ana_id
+):
+    engine.run_at("17:00")
+    account.patch(f"/events/{event_id}", {"location": "North pitch"})
+
+    account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
+
+    engine.expect_messages("17:01", SMS_TO_ANA)

@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
@@ -50,6 +51,8 @@ interface AttendeesCardProps {
   sendsOnSave: boolean;
   /** The attendees have been sent a start time that the edit changes. */
   changesSentTime: boolean;
+  /** The attendees have been sent the event, and the edit changes its location. */
+  changesSentLocation: boolean;
   /** The edit removes a team or client who has been sent the event. */
   replacesInformedAttendees: boolean;
   error?: string;
@@ -61,6 +64,7 @@ export function AttendeesCard({
   onChange,
   sendsOnSave,
   changesSentTime,
+  changesSentLocation,
   replacesInformedAttendees,
   error,
 }: AttendeesCardProps) {
@@ -114,6 +118,13 @@ export function AttendeesCard({
   return (
     <>
       {changesSentTime && <MoveNoticeBanner />}
+      {changesSentLocation && !changesSentTime && (
+        <Banner
+          icon={MapPin}
+          title="They’ll be told the location changed"
+          message="They already have a reminder, so Belfry writes to them at once."
+        />
+      )}
       {replacesInformedAttendees && (
         <Banner
           title="The earlier booking will be cancelled"

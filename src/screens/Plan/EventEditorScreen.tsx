@@ -64,11 +64,13 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     createEventSchema(now, hasReminder),
   );
   const { errors } = form.formState;
+  const eventNoun = values.attendees.contact_id ? 'appointment' : 'event';
   const hasSameAttendees =
     getAttendeeId(values.attendees) === getAttendeeId(initialValues.attendees);
   const isMoved =
     toScheduleFields(values, timeZone).start_at !==
     toScheduleFields(initialValues, timeZone).start_at;
+  const isRelocated = values.location.trim() !== initialValues.location;
 
   function changeAllDay(isAllDay: boolean): void {
     setField('isAllDay', isAllDay);
@@ -116,8 +118,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
 
   return (
     <EditorScreen
-      title={`${event ? 'Edit' : 'New'} ${values.attendees.contact_id ? 'appointment' : 'event'}`}
-      saveLabel="Save event"
+      title={`${event ? 'Edit' : 'New'} ${eventNoun}`}
+      saveLabel={`Save ${eventNoun}`}
       form={form}
       onSave={saveEvent}
       onDelete={event && (() => deleteEvent(event))}
@@ -160,6 +162,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           now,
         )}
         changesSentTime={isAnnounced && hasSameAttendees && isMoved}
+        changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
         replacesInformedAttendees={isAnnounced && !hasSameAttendees}
         error={errors.attendees?.message}
         {...bindField('attendees')}

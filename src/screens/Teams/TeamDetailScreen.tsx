@@ -10,8 +10,10 @@ import {
   showToast,
   TintedHeader,
 } from '../../components';
+import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectHasAnnouncedEvent } from '../../redux/eventAnnouncements';
 import {
   deleteTeam,
   selectTeamMembers,
@@ -38,6 +40,10 @@ export function TeamDetailScreen({
   const dispatch = useAppDispatch();
   const team = useAppSelector(state => teamSelectors.selectById(state, teamId));
   const members = useAppSelector(state => selectTeamMembers(state, teamId));
+  const now = useNow();
+  const hasAnnouncedEvent = useAppSelector(state =>
+    selectHasAnnouncedEvent(state, teamId, now),
+  );
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('alerts');
 
   if (!team) {
@@ -53,7 +59,12 @@ export function TeamDetailScreen({
 
   const removeTeam = () => {
     navigation.goBack();
-    showToast('Team and its alerts deleted', dispatch(deleteTeam(team)));
+    showToast(
+      hasAnnouncedEvent
+        ? 'Team deleted. They’ll be told what’s cancelled.'
+        : 'Team and its alerts deleted',
+      dispatch(deleteTeam(team)),
+    );
   };
   const header = (
     <TintedHeader
