@@ -112,7 +112,7 @@ const taskActions: RecordActions<'tasks'> = {
   changeDetails: task =>
     task.done_at ? reopenTask(task.id) : completeTask(task),
   deleteRecord: deleteTask,
-  // Reopening deletes the successor if it is open on the server, whatever this device shows.
+  // Reopening deletes the successor if it is unchanged on the server, whatever this device shows.
   getDependentId: task => task.done_at && task.next_task_id,
 };
 

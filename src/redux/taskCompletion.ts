@@ -65,7 +65,7 @@ export function completeTask(task: Task): AppThunk<Completion> {
   };
 }
 
-/** Restores the task's reminder, and deletes its successor unless that is done too. */
+/** Restores the task's reminder, and deletes its successor unless that is edited or done. */
 export function reopenTask(id: string): AppThunk {
   return (dispatch, getState, { platform }) => {
     const task = taskSelectors.selectById(getState(), id);
@@ -73,7 +73,8 @@ export function reopenTask(id: string): AppThunk {
       return;
     }
     const successor = taskSelectors.selectById(getState(), task.next_task_id);
-    const openSuccessor = successor?.done_at ? undefined : successor;
+    const keepsSuccessor = successor?.is_edited || successor?.done_at;
+    const deletedSuccessor = keepsSuccessor ? undefined : successor;
     const changes: RecordChange[] = [
       {
         entity: 'tasks',
@@ -81,18 +82,22 @@ export function reopenTask(id: string): AppThunk {
         kind: 'update',
         fields: {
           done_at: null,
-          next_task_id: successor?.done_at ? successor.id : null,
+          next_task_id: keepsSuccessor ? task.next_task_id : null,
         },
       },
       ...predictReminderChanges(
         getState(),
-        openSuccessor ?? task,
+        deletedSuccessor ?? task,
         task,
         platform.clock.now(),
       ),
     ];
-    if (openSuccessor) {
-      changes.push({ entity: 'tasks', id: openSuccessor.id, kind: 'delete' });
+    if (deletedSuccessor) {
+      changes.push({
+        entity: 'tasks',
+        id: deletedSuccessor.id,
+        kind: 'delete',
+      });
     }
     const request = buildRequest('post', '/tasks/{task_id}/reopen', {
       path: { task_id: id },
@@ -104,6 +109,7 @@ export function reopenTask(id: string): AppThunk {
 function toCreateBody({
   done_at,
   next_task_id,
+  is_edited,
   ...body
 }: Task): Schemas['TaskCreate'] {
   return body;

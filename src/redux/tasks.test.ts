@@ -45,6 +45,28 @@ test.each([null, 'FREQ=WEEKLY'])(
   },
 );
 
+test('reopening keeps an edited successor with its reminder', () => {
+  const { store, task, getReminder } = createScenario('FREQ=WEEKLY');
+  const { id } = store.dispatch(completeTask(task)).successor!;
+  store.dispatch(updateTask(id, { title: 'Glass' }));
+
+  store.dispatch(reopenTask(task.id));
+
+  expect(taskSelectors.selectById(store.getState(), id)?.title).toBe('Glass');
+  expect(getReminder()?.source_id).toBe(id);
+});
+
+test('reopening an edited task deletes its unedited successor', () => {
+  const { store, task } = createScenario('FREQ=WEEKLY');
+  store.dispatch(updateTask(task.id, { title: 'Glass' }));
+  const editedTask = taskSelectors.selectById(store.getState(), task.id)!;
+  store.dispatch(completeTask(editedTask));
+
+  store.dispatch(reopenTask(task.id));
+
+  expect(taskSelectors.selectAll(store.getState())).toEqual([editedTask]);
+});
+
 test('undo reopens a task whose completion was already released', () => {
   const { store, task } = createScenario();
   const { undo } = store.dispatch(completeTask(task));

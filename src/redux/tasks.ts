@@ -17,6 +17,7 @@ export const TASK_DEFAULTS = {
   note_id: null,
   done_at: null,
   next_task_id: null,
+  is_edited: false,
 } as const;
 
 export const taskSelectors = createEntitySelectors('tasks');
@@ -25,6 +26,7 @@ const taskWrites = createEntityWrites({
   selectors: taskSelectors,
   path: '/tasks',
   buildRecord: body => ({ ...TASK_DEFAULTS, ...body }),
+  deriveFields: () => ({ is_edited: true }),
   getLabel: task => task.title,
 });
 

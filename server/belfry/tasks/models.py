@@ -3,7 +3,8 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import false
+from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.database import OwnedRecord
 
@@ -30,6 +31,8 @@ class Task(OwnedRecord):
     done_at: Mapped[datetime | None]
     next_task_id: Mapped[UUID | None]
     """The task that the completion of this repeating task created. It may have been deleted since."""
+    is_edited: Mapped[bool] = mapped_column(server_default=false())
+    """True after any update. Reopening the preceding task then keeps this one."""
 
     def get_due_date(self, time_zone: str) -> date | None:
         return self.due_at.astimezone(ZoneInfo(time_zone)).date() if self.due_at else self.due_date

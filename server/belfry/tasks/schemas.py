@@ -45,3 +45,4 @@ class TaskRecord(ResponseSchema):
     note_id: UUID | None
     done_at: datetime | None
     next_task_id: UUID | None
+    is_edited: bool

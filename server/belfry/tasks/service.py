@@ -25,6 +25,7 @@ def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update:
     if update.due_date or update.due_at:
         task.due_date = task.due_at = None
     apply_update(task, update)
+    task.is_edited = True
 
 
 def delete_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
@@ -55,13 +56,13 @@ def complete_task(
 
 
 def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
-    """Undo the completion. A successor is deleted unless it has been completed too."""
+    """Undo the completion. A successor is deleted unless it has been edited or completed."""
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     if task.done_at is None:
         return
     task.done_at = None
     if task.next_task_id:
-        _delete_open_successor(transaction, task, task.next_task_id)
+        _delete_unchanged_successor(transaction, task, task.next_task_id)
     reminders.resume_reminders(transaction, task)
 
 
@@ -71,9 +72,9 @@ def _lock_successor(transaction: Transaction, task: Task, successor_id: UUID) ->
     return transaction.session.scalar(query.with_for_update())
 
 
-def _delete_open_successor(transaction: Transaction, task: Task, successor_id: UUID) -> None:
+def _delete_unchanged_successor(transaction: Transaction, task: Task, successor_id: UUID) -> None:
     if next_task := _lock_successor(transaction, task, successor_id):
-        if next_task.done_at:
+        if next_task.is_edited or next_task.done_at:
             return
         reminders.transfer_reminders(transaction, next_task, task)
         transaction.session.delete(next_task)

@@ -91,6 +91,17 @@ def test_reopening_deletes_the_open_successor(account, task_id):
     assert [task["id"] for task in account.list_records("tasks")] == [task_id]
 
 
+def test_reopening_keeps_an_edited_successor_with_its_reminder(account, task_id, reminder_id):
+    complete_task(account, task_id, "2027-01-15")
+    successor_id = account.get_record("tasks", task_id)["next_task_id"]
+    account.patch(f"/tasks/{successor_id}", {"title": "Glass"})
+
+    account.post(f"/tasks/{task_id}/reopen")
+
+    assert {task["title"] for task in account.list_records("tasks")} == {"Recycling", "Glass"}
+    assert account.get_record("reminders", reminder_id)["source_id"] == successor_id
+
+
 def test_task_with_a_completed_successor_creates_no_second_one(account, task_id):
     complete_task(account, task_id, "2027-01-15")
     complete_task(account, account.get_record("tasks", task_id)["next_task_id"])

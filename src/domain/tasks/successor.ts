@@ -39,5 +39,6 @@ export function createSuccessor(task: Task, today: string): Task | undefined {
     due_at: task.due_at && toIsoInstant(fromWallClock(wallClock)),
     due_date: task.due_date && getLocalDate(wallClock, 'UTC'),
     repeat_rule: repeatRule,
+    is_edited: false,
   };
 }
