@@ -15,6 +15,8 @@ export type EventDraft = Partial<Omit<Schemas['EventCreate'], 'id'>>;
 export const EVENT_DEFAULTS = {
   location: null,
   is_all_day: false,
+  repeat_rule: null,
+  excluded_dates: [],
   team_id: null,
   contact_id: null,
   reminder_lead_minutes: [],

@@ -2,12 +2,13 @@ from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, ForeignKey, Integer
+from sqlalchemy import ARRAY, Date, ForeignKey, Integer
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.channels.sender import Channel
 from belfry.database import OwnedRecord, create_enum_type
 from belfry.reminders.models import ReminderSource
+from belfry.reminders.recurrence import Schedule
 
 
 class Event(OwnedRecord):
@@ -20,7 +21,10 @@ class Event(OwnedRecord):
     """Exclusive: an all-day event ends at the midnight after its last day."""
     is_all_day: Mapped[bool]
     time_zone: Mapped[str]
-    """The zone in which an all-day event's dates are read, wherever the device is."""
+    """The zone of an all-day event's dates and of a repeat's wall-clock time, wherever the device is."""
+    repeat_rule: Mapped[str | None]
+    excluded_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), server_default="{}")
+    """The start dates, in `time_zone`, of the occurrences that were deleted or replaced."""
 
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id", ondelete="SET NULL"), index=True)
     contact_id: Mapped[UUID | None] = mapped_column(
@@ -30,6 +34,10 @@ class Event(OwnedRecord):
     reminder_lead_minutes: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     """How long before the start the team or the client is reminded."""
     reminder_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(self.start_at, self.time_zone, self.repeat_rule)
 
     @property
     def all_day_date(self) -> date | None:

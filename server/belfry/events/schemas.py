@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +6,18 @@ from pydantic import Field
 
 from belfry.channels.schemas import ContactChannels
 from belfry.channels.sender import Channel
-from belfry.schemas import Instant, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName, Title
+from belfry.reminders.repeat_rules import RepeatRule
+from belfry.schemas import (
+    CalendarDate,
+    Instant,
+    PartialSchema,
+    RequestSchema,
+    ResponseSchema,
+    TimeZoneName,
+    Title,
+)
+
+MAX_EXCLUDED_DATE_COUNT = 5000
 
 LeadMinutes = Annotated[int, Field(ge=0, le=30 * 24 * 60)]
 
@@ -18,6 +29,8 @@ class EventFields(RequestSchema):
     end_at: Instant
     is_all_day: bool = False
     time_zone: TimeZoneName
+    repeat_rule: RepeatRule | None = None
+    excluded_dates: list[CalendarDate] = Field(default=[], max_length=MAX_EXCLUDED_DATE_COUNT)
     team_id: UUID | None = None
     contact_id: UUID | None = None
     reminder_lead_minutes: list[LeadMinutes] = Field(default=[], max_length=6)
@@ -29,7 +42,16 @@ class EventCreate(EventFields):
 
 
 class EventUpdate(EventFields, PartialSchema):
-    pass
+    date_to_exclude: CalendarDate | None = Field(
+        default=None,
+        exclude=True,
+        description="Is added to `excluded_dates`, so that the exclusions of two devices merge.",
+    )
+    replacement_id: UUID | None = Field(
+        default=None,
+        exclude=True,
+        description="The event that replaces the occurrences which this update removes. It must exist.",
+    )
 
 
 class EventRecord(ResponseSchema):
@@ -40,6 +62,8 @@ class EventRecord(ResponseSchema):
     end_at: datetime
     is_all_day: bool
     time_zone: str
+    repeat_rule: str | None
+    excluded_dates: list[date]
     team_id: UUID | None
     contact_id: UUID | None
     reminder_lead_minutes: list[int]

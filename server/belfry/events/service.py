@@ -20,7 +20,8 @@ from belfry.events.change_notices import (
 )
 from belfry.events.models import Event
 from belfry.events.schemas import EventCreate, EventUpdate
-from belfry.records import apply_update, get_owned_record
+from belfry.records import apply_update, get_owned_record, get_owned_records
+from belfry.reminders.repeat_rules import split_rule
 from belfry.reminders.service import delete_reminder, delete_source_reminders
 from belfry.runtime import Transaction
 
@@ -30,6 +31,7 @@ MAX_DURATION = timedelta(days=366)
 def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) -> Event:
     event = Event(owner_id=owner_id, **fields.model_dump())
     _validate_duration(event)
+    _validate_repeat(event)
     transaction.session.add(event)
     schedule_attendee_reminders(transaction, event)
     return event
@@ -37,12 +39,17 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    if update.replacement_id:
+        get_owned_records(transaction.session, Event, owner_id, [update.replacement_id], "replacement_id")
     reminders = lock_attendee_reminders(transaction, event)
     announcement = find_announcement(transaction, event, reminders)
     previous_start_at, previous_location = event.start_at, event.location
     previous_attendee = (event.team_id, event.contact_id)
     apply_update(event, update)
+    if update.date_to_exclude:
+        event.excluded_dates = sorted({*event.excluded_dates, update.date_to_exclude})
     _validate_duration(event)
+    _validate_repeat(event)
     attendee_ids = list_attendee_ids(transaction, event)
     is_relocated = event.location != previous_location
     # An unsent move notice is created again with the new location.
@@ -95,3 +102,16 @@ def _validate_duration(event: Event) -> None:
     if event.end_at - event.start_at > MAX_DURATION:
         detail = f"{end_text} is more than {MAX_DURATION.days} days after {start_text}"
         raise ApiError("event_too_long", detail, "end_at")
+
+
+def _validate_repeat(event: Event) -> None:
+    if event.repeat_rule is None:
+        return
+    rule_text = f"repeat_rule={event.repeat_rule}"
+    if event.team_id or event.contact_id:
+        detail = f"{rule_text} cannot be combined with team_id or contact_id"
+        raise ApiError("repeat_with_attendees", detail, "repeat_rule")
+    if split_rule(event.repeat_rule)["FREQ"] == "HOURLY":
+        raise ApiError("invalid_repeat_rule", f"{rule_text}: an event repeats daily at most", "repeat_rule")
+    if event.schedule.find_occurrence_from(event.start_at) is None:
+        raise ApiError("invalid_repeat_rule", f"{rule_text} ends before its first occurrence", "repeat_rule")

@@ -44,6 +44,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   rate_required:
     'There is no daily exchange rate for this. Enter one yourself.',
   recipient_required: 'Choose at least one person.',
+  repeat_with_attendees: 'An event with a team or a client can’t repeat.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
   snooze_past_next_occurrence:
     'It repeats before then. Choose an earlier time.',

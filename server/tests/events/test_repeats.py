@@ -1,0 +1,75 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.teams.helpers import ANA_PHONE, create_contact
+
+YOGA = {
+    "title": "Yoga",
+    "start_at": "2027-01-12T18:00:00Z",
+    "end_at": "2027-01-12T19:00:00Z",
+    "time_zone": "Europe/London",
+}
+
+
+@pytest.fixture
+def series_id(account):
+    return account.create_record("/events", **YOGA, repeat_rule="FREQ=WEEKLY", excluded_dates=["2027-01-26"])
+
+
+def test_repeat_and_excluded_dates_are_synced(account, series_id):
+    series = account.get_record("events", series_id)
+
+    assert (series["repeat_rule"], series["excluded_dates"]) == ("FREQ=WEEKLY", ["2027-01-26"])
+
+
+def test_exclusion_is_added_to_the_stored_dates(account, series_id):
+    account.patch(f"/events/{series_id}", {"date_to_exclude": "2027-01-19"})
+
+    assert account.get_record("events", series_id)["excluded_dates"] == ["2027-01-19", "2027-01-26"]
+
+
+def test_date_that_is_excluded_twice_is_stored_once(account, series_id):
+    account.patch(f"/events/{series_id}", {"date_to_exclude": "2027-01-26"})
+
+    assert account.get_record("events", series_id)["excluded_dates"] == ["2027-01-26"]
+
+
+def test_occurrence_is_excluded_once_its_replacement_exists(account, series_id):
+    update = {"date_to_exclude": "2027-01-12", "replacement_id": account.create_record("/events", **YOGA)}
+
+    account.patch(f"/events/{series_id}", update)
+
+    assert "2027-01-12" in account.get_record("events", series_id)["excluded_dates"]
+
+
+def test_occurrence_is_kept_if_its_replacement_is_missing(account, series_id):
+    update = {"date_to_exclude": "2027-01-12", "replacement_id": str(uuid4())}
+
+    response = account.patch(f"/events/{series_id}", update)
+
+    assert (response.status_code, response.json()["field"]) == (404, "replacement_id")
+    assert account.get_record("events", series_id)["excluded_dates"] == ["2027-01-26"]
+
+
+@pytest.mark.parametrize("repeat_rule", ["FREQ=HOURLY", "FREQ=WEEKLY;UNTIL=20270111", "weekly"])
+def test_invalid_repeat_is_refused(account, series_id, repeat_rule):
+    error = account.patch(f"/events/{series_id}", {"repeat_rule": repeat_rule}).json()
+
+    assert (error["code"], error["field"]) == ("invalid_repeat_rule", "repeat_rule")
+
+
+def test_appointment_cannot_be_created_with_a_repeat(account):
+    fields = {"repeat_rule": "FREQ=WEEKLY", "contact_id": create_contact(account, "Ana", ANA_PHONE)}
+
+    response = account.post("/events", {"id": str(uuid4()), **YOGA, **fields})
+
+    assert response.json()["code"] == "repeat_with_attendees"
+
+
+def test_repeating_event_cannot_be_given_a_team(account, series_id):
+    team_id = account.create_record("/teams", name="Class", kind="project", member_ids=[])
+
+    response = account.patch(f"/events/{series_id}", {"team_id": team_id})
+
+    assert response.json()["code"] == "repeat_with_attendees"
