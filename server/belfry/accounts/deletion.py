@@ -12,21 +12,26 @@ from sqlalchemy.orm import Session
 from belfry.accounts.models import User
 from belfry.auth.models import OneTimeCode
 from belfry.auth.sessions import list_sessions, revoke_session
+from belfry.bills.models import Bill
 from belfry.channels.models import ProcessedReply
+from belfry.database import OwnedRecord
 from belfry.delivery.models import Occurrence
+from belfry.habits.models import Habit
 from belfry.invitations.models import Invitation
 from belfry.notes.models import Note, NoteCollaborator
 from belfry.notes.service import delete_note, remove_collaborator
 from belfry.reminders.models import Reminder
 from belfry.runtime import Transaction
 from belfry.spaces.members import anonymize_user_members
+from belfry.tasks.models import Task
 
 
 def delete_account(transaction: Transaction, user: User) -> None:
     session = transaction.session
-    # Spaces are locked before reminders, as in a write to an expense.
+    # The lock order of every other write. The cascade's own order could deadlock with them.
+    _lock_owned_records(session, user.id, Task, Habit, Bill)
     anonymize_user_members(transaction, user.id)
-    _lock_scheduled_sends(session, user.id)
+    _lock_owned_records(session, user.id, Reminder, Occurrence)
     _remove_from_shared_notes(transaction, user.id)
     _anonymize_accepted_invitations(session, user.id)
     for device_session in list_sessions(transaction, user.id):
@@ -37,9 +42,8 @@ def delete_account(transaction: Transaction, user: User) -> None:
     session.execute(delete(User).where(User.id == user.id))
 
 
-def _lock_scheduled_sends(session: Session, user_id: UUID) -> None:
-    """Lock in the workers' order. The cascade's own order could deadlock with them."""
-    for model in (Reminder, Occurrence):
+def _lock_owned_records(session: Session, user_id: UUID, *models: type[OwnedRecord]) -> None:
+    for model in models:
         session.execute(select(model.id).filter_by(owner_id=user_id).order_by(model.id).with_for_update())
 
 

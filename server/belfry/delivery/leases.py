@@ -24,6 +24,7 @@ from belfry.delivery.recipient_actions import apply_recipient_action
 from belfry.delivery.recipients import get_address, get_recipient
 from belfry.delivery.reply_numbers import assign_reply_numbers
 from belfry.delivery.skip_rules import find_skip_reasons
+from belfry.delivery.source_locks import lock_attempt_sources
 from belfry.runtime import Runtime, Transaction
 
 TOKEN_BYTES = 9
@@ -76,6 +77,12 @@ def lease_deliveries(
 def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcome | None]) -> None:
     """Record the outcome of each lease, which is `None` if its message was not sent."""
     leases_by_attempt_id = {lease.message.id: lease for lease in outcomes}
+    if confirmed_ids := [
+        lease.message.id
+        for lease, outcome in outcomes.items()
+        if isinstance(outcome, SendResult) and outcome.action is RecipientAction.ACKNOWLEDGE
+    ]:
+        lock_attempt_sources(transaction.session, Attempt.id.in_(confirmed_ids))
     for attempt in lock_attempts(transaction.session, Attempt.id.in_(leases_by_attempt_id)):
         lease = leases_by_attempt_id.pop(attempt.id)
         if outcome := outcomes[lease]:

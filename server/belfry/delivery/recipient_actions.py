@@ -8,22 +8,28 @@ from belfry.delivery import lifecycle
 from belfry.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
 from belfry.delivery.queries import lock_attempts
 from belfry.delivery.source_completion import complete_source
+from belfry.delivery.source_locks import lock_attempt_sources
 from belfry.runtime import Transaction
 
 RECIPIENT_SNOOZE_MINUTES = 15
 
 
 def find_attempt_by_token(transaction: Transaction, token: str) -> Attempt | None:
-    """Return the attempt with its occurrence locked."""
+    """Return the attempt with its occurrence and source locked."""
     if not token.isalnum():
         return None
-    return next(iter(lock_attempts(transaction.session, Attempt.token == token.lower())), None)
+    has_token = Attempt.token == token.lower()
+    lock_attempt_sources(transaction.session, has_token)
+    return next(iter(lock_attempts(transaction.session, has_token)), None)
 
 
 def apply_recipient_action(
     transaction: Transaction, attempt: Attempt, action: RecipientAction, method: AcknowledgementMethod
 ) -> None:
-    """Apply `action` to the delivery of `attempt`. Acknowledging or snoozing a closed one has no effect."""
+    """Apply `action` to the delivery of `attempt`. Acknowledging or snoozing a closed one has no effect.
+
+    The caller has called `lock_attempt_sources`, then `lock_attempts`.
+    """
     assert attempt.address is not None
     delivery = attempt.delivery
     is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)

@@ -12,6 +12,7 @@ from belfry.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
 from belfry.delivery.queries import lock_attempts
 from belfry.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, apply_recipient_action
 from belfry.delivery.reply_numbers import build_recent_message_condition
+from belfry.delivery.source_locks import lock_attempt_sources
 from belfry.runtime import Transaction
 
 ACTIONS_BY_KEYWORD = {
@@ -74,9 +75,9 @@ def handle_reply(transaction: Transaction, address: str, text: str) -> str | Non
 
 def _find_referenced_attempts(transaction: Transaction, address: str, number: int | None) -> list[Attempt]:
     """Return one attempt for each delivery that the reply may mean."""
-    recent_attempts = lock_attempts(
-        transaction.session, Attempt.address == address, build_recent_message_condition(transaction.now)
-    )
+    conditions = (Attempt.address == address, build_recent_message_condition(transaction.now))
+    lock_attempt_sources(transaction.session, *conditions)
+    recent_attempts = lock_attempts(transaction.session, *conditions)
     # The reply is logged on the delivery's latest attempt that did not fail.
     recent_attempts.sort(
         key=lambda attempt: (attempt.result is not AttemptResult.FAILED, attempt.attempted_at)
