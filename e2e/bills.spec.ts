@@ -28,7 +28,7 @@ test('a bill on Home that is marked paid offline records one expense', async ({
   await expect(app.getText('€70.00 in January')).toBeVisible();
 });
 
-test('a bill is announced on its channels the day before it is due', async ({
+test('a bill is announced the day before it is due, and DONE pays it', async ({
   app,
   server,
 }) => {
@@ -43,4 +43,27 @@ test('a bill is announced on its channels the day before it is due', async ({
 
   const message = await server.waitForMessage({ channel: 'sms' });
   expect(message.text).toContain('Pay Electricity (€64.20)');
+
+  await server.replyToMessage(message, 'done');
+
+  await expect(app.getText('€64.20 in January')).toBeVisible();
+});
+
+test('a bill is paid from its escalating reminder, with an adjusted amount', async ({
+  app,
+  server,
+}) => {
+  await app.pressButton('Save bill');
+  await app.selectTab('Reminders');
+  await app.waitForSync();
+  await server.setTime('2027-01-14T09:00:00Z');
+
+  await app.pressButton('Mark paid');
+  await app.getField('Amount paid').fill('70');
+  await app.pressButton('Mark paid');
+  await app.pressButton('Back');
+
+  await expect(app.getButton(/^Mark (paid|done)/)).toBeHidden();
+  await app.selectTab('Money');
+  await expect(app.getText('€70.00 in January')).toBeVisible();
 });

@@ -97,3 +97,15 @@ export function findReminderTime(
     1,
   )[0];
 }
+
+/** Returns the due date that a reminder on `reminderDate` announces, if there is one. */
+export function findAnnouncedDueDate(
+  bill: BillTiming,
+  reminderDate: string,
+): string | undefined {
+  return listDueDates(
+    bill,
+    reminderDate,
+    addDays(reminderDate, bill.reminder_lead_days),
+  ).at(-1);
+}

@@ -7,6 +7,7 @@ import { payBill } from './billPayments';
 import { selectDueBills } from './bills';
 import { expenseSelectors } from './expenses';
 import { occurrenceSelectors } from './occurrences';
+import { confirmOccurrence } from './reminderConfirmation';
 import { sessionSlice } from './session';
 import type { AppStore } from './store';
 
@@ -42,6 +43,10 @@ let store: AppStore;
 const markPaid = () =>
   store.dispatch(
     payBill(dueBill, { space, amount: 7001, rate: '1', date: '2027-01-08' }),
+  );
+const confirmReminder = (scheduledAt: string) =>
+  store.dispatch(
+    confirmOccurrence({ reminder, scheduledAt: Date.parse(scheduledAt) }),
   );
 const listExpenses = () => expenseSelectors.selectAll(store.getState());
 const listOccurrences = () => occurrenceSelectors.selectAll(store.getState());
@@ -105,4 +110,26 @@ test('a skip moves to the next due date without an expense', () => {
   store.dispatch(payBill(dueBill, null));
 
   expect([getDueDate(), listExpenses()]).toEqual(['2027-02-10', []]);
+});
+
+test('confirming the reminder pays its due date with the bill’s amount', () => {
+  confirmReminder(reminder.due_at);
+
+  expect(getDueDate()).toBe('2027-02-10');
+  expect(listExpenses()).toMatchObject([{ amount: 6420 }]);
+});
+
+test('confirming the reminder of a paid due date keeps the paid amount', () => {
+  markPaid();
+
+  confirmReminder(reminder.due_at);
+
+  expect(getDueDate()).toBe('2027-02-10');
+  expect(listExpenses()).toMatchObject([{ amount: 7001 }]);
+});
+
+test('confirming a later reminder leaves an overdue date unpaid', () => {
+  confirmReminder('2027-02-09T09:00:00Z');
+
+  expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
 });

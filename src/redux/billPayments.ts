@@ -1,6 +1,8 @@
 import {
+  findAnnouncedDueDate,
   findNextDueDate,
   findReminderTime,
+  type Bill,
   type DueBill,
 } from '../domain/bills';
 import { deriveId } from '../domain/ids';
@@ -8,12 +10,17 @@ import { buildEqualSplit } from '../domain/money/splits';
 import type { ExpenseCreate, Space } from '../domain/money/types';
 import { getOccurrenceId } from '../domain/reminders/occurrences';
 import { getReminderSchedule } from '../domain/reminders/schedule';
+import { getLocalDate } from '../domain/time';
 import { buildRequest } from '../services/api/requests';
 import type { RecordChange } from '../services/sync/writes';
-import { billSelectors } from './bills';
+import { billSelectors, selectBillSpace } from './bills';
 import { selectSpaceCategories } from './categories';
 import { buildExpense } from './expenses';
-import { acknowledgeOccurrence, occurrenceSelectors } from './occurrences';
+import {
+  acknowledgeOccurrence,
+  occurrenceSelectors,
+  type OccurrenceTarget,
+} from './occurrences';
 import { selectSourceReminder } from './sourceReminders';
 import { selectOwnMember, selectSpaceMembers } from './spaces';
 import type { AppThunk, RootState } from './store';
@@ -91,7 +98,7 @@ export function payBill(
   dueBill: DueBill,
   payment: BillPayment | null,
 ): AppThunk<UndoWrite> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { platform }) => {
     const { bill, dueDate } = dueBill;
     const currentBill = billSelectors.selectById(getState(), bill.id);
     if (!currentBill || findNextDueDate(currentBill) !== dueDate) {
@@ -100,7 +107,14 @@ export function payBill(
     const expense =
       payment && buildPaymentExpense(getState(), dueBill, payment);
     const restoreReminder = dispatch(acknowledgeBillReminder(dueBill));
-    const undoPayment = dispatch(queuePayment(dueBill, expense));
+    const request = buildRequest('post', '/bills/{bill_id}/payments', {
+      path: { bill_id: bill.id },
+      body: { due_date: dueDate, expense },
+    });
+    const changes = predictPayment(dueBill, expense, platform.clock.now());
+    const undoPayment = dispatch(
+      queueUndoableWrite({ label: bill.name, request, changes }),
+    );
     return () => {
       const isUndone = undoPayment();
       if (isUndone) {
@@ -111,32 +125,89 @@ export function payBill(
   };
 }
 
-function queuePayment(
-  { bill, dueDate }: DueBill,
-  expense: ExpenseCreate | null,
-): AppThunk<UndoWrite> {
-  return (dispatch, _getState, { platform }) => {
-    const changes: RecordChange[] = [
-      {
-        entity: 'bills',
-        id: bill.id,
-        kind: 'update',
-        fields: { paid_through: dueDate },
-      },
-    ];
-    if (expense) {
-      const record = buildExpense(expense, platform.clock.now());
-      changes.push({
-        entity: 'expenses',
-        id: record.id,
-        kind: 'create',
-        record,
-      });
+/** Returns the bill of the reminder `target` while the due date that it announces is unpaid. */
+export function selectAnnouncedBill(
+  state: RootState,
+  target: OccurrenceTarget,
+): Bill | undefined {
+  const bill = billSelectors.selectById(state, target.reminder.source_id);
+  const dueDate = bill && findAnnouncedDueDate(bill, getReminderDate(target));
+  return dueDate && dueDate > (bill.paid_through ?? '') ? bill : undefined;
+}
+
+/** Has the server pay the bill of the confirmed reminder `target`, if it has one, with the bill's amount. */
+export function confirmSourceBill(
+  target: OccurrenceTarget,
+): AppThunk<UndoWrite | undefined> {
+  return (dispatch, getState, { platform }) => {
+    const bill = billSelectors.selectById(
+      getState(),
+      target.reminder.source_id,
+    );
+    if (!bill) {
+      return undefined;
     }
-    const request = buildRequest('post', '/bills/{bill_id}/payments', {
+    const now = platform.clock.now();
+    const reminderDate = getReminderDate(target);
+    const request = buildRequest('post', '/bills/{bill_id}/confirmations', {
       path: { bill_id: bill.id },
-      body: { due_date: dueDate, expense },
+      body: { reminder_date: reminderDate, paid_on: getLocalDate(now) },
     });
+    const changes = predictConfirmation(getState(), bill, reminderDate, now);
     return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
   };
+}
+
+function getReminderDate({ reminder, scheduledAt }: OccurrenceTarget): string {
+  return getLocalDate(scheduledAt, reminder.time_zone);
+}
+
+/** Predicts nothing for a foreign currency, because only the server knows whether it has a rate. */
+function predictConfirmation(
+  state: RootState,
+  bill: Bill,
+  reminderDate: string,
+  now: number,
+): RecordChange[] {
+  const dueDate = findAnnouncedDueDate(bill, reminderDate);
+  const space = selectBillSpace(state, bill.space_id);
+  if (
+    !dueDate ||
+    dueDate !== findNextDueDate(bill) ||
+    space?.currency !== bill.currency
+  ) {
+    return [];
+  }
+  const dueBill = { bill, dueDate };
+  const payment = {
+    space,
+    amount: bill.amount,
+    rate: '1',
+    date: getLocalDate(now),
+  };
+  return predictPayment(
+    dueBill,
+    buildPaymentExpense(state, dueBill, payment),
+    now,
+  );
+}
+
+function predictPayment(
+  { bill, dueDate }: DueBill,
+  expense: ExpenseCreate | null,
+  now: number,
+): RecordChange[] {
+  const changes: RecordChange[] = [
+    {
+      entity: 'bills',
+      id: bill.id,
+      kind: 'update',
+      fields: { paid_through: dueDate },
+    },
+  ];
+  if (expense) {
+    const record = buildExpense(expense, now);
+    changes.push({ entity: 'expenses', id: record.id, kind: 'create', record });
+  }
+  return changes;
 }

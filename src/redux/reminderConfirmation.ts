@@ -1,5 +1,6 @@
 import { getCheckInStatus } from '../domain/habits/habit';
 import { getLocalDate } from '../domain/time';
+import { confirmSourceBill } from './billPayments';
 import { habitSelectors, setCheckIn } from './habits';
 import { acknowledgeOccurrence, type OccurrenceTarget } from './occurrences';
 import type { AppThunk } from './store';
@@ -8,13 +9,14 @@ import { taskSelectors } from './tasks';
 
 type Undo = () => void;
 
-/** Acknowledges the occurrence, and completes the task or checks off the habit that it is for. */
+/** Acknowledges the occurrence, and completes the task, checks off the habit or pays the bill that it is for. */
 export function confirmOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
   return dispatch => {
     const undoAcknowledgement = dispatch(acknowledgeOccurrence(target));
     const undoCompletion =
       dispatch(completeSourceTask(target)) ??
-      dispatch(checkInSourceHabit(target));
+      dispatch(checkInSourceHabit(target)) ??
+      dispatch(confirmSourceBill(target));
     return () => {
       undoCompletion?.();
       undoAcknowledgement();

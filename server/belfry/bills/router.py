@@ -2,9 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from belfry.bills import service
-from belfry.bills.schemas import BillCreate, BillPayment, BillUpdate
+from belfry.bills import confirmation, service
+from belfry.bills.models import Bill
+from belfry.bills.schemas import BillConfirmation, BillCreate, BillPayment, BillUpdate
 from belfry.dependencies import RequestTransaction
+from belfry.records import get_owned_record
 from belfry.sync.mutations import MutatingUser
 
 router = APIRouter(prefix="/bills", tags=["bills"])
@@ -28,3 +30,13 @@ def delete_bill(transaction: RequestTransaction, user: MutatingUser, bill_id: UU
 @router.post("/{bill_id}/payments", status_code=204)
 def pay_bill(transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillPayment) -> None:
     service.pay_bill(transaction, user.id, bill_id, body)
+
+
+@router.post("/{bill_id}/confirmations", status_code=204)
+def confirm_bill(
+    transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillConfirmation
+) -> None:
+    """Pay the due date that a confirmed reminder announced, with the bill's amount."""
+    confirmation.confirm_bill(
+        transaction, get_owned_record(transaction.session, Bill, user.id, bill_id), body
+    )

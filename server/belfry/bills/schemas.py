@@ -38,6 +38,11 @@ class BillPayment(RequestSchema):
     )
 
 
+class BillConfirmation(RequestSchema):
+    reminder_date: CalendarDate = Field(description="The confirmed occurrence's date in its reminder's zone.")
+    paid_on: CalendarDate
+
+
 class BillRecord(ResponseSchema):
     id: UUID
     name: str

@@ -1,13 +1,16 @@
+from datetime import date
 from uuid import UUID, uuid5
 
 from belfry.bills.models import Bill
 from belfry.bills.schemas import BillCreate, BillPayment, BillUpdate
 from belfry.errors import ApiError
 from belfry.expenses.models import Expense
-from belfry.expenses.service import create_expense
+from belfry.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
+from belfry.expenses.service import create_expense, update_expense
 from belfry.records import apply_update, get_owned_record
 from belfry.reminders.service import delete_source_reminders
 from belfry.runtime import Transaction
+from belfry.spaces.access import lock_space_as_member
 
 
 def create_bill(transaction: Transaction, owner_id: UUID, fields: BillCreate) -> Bill:
@@ -26,15 +29,36 @@ def delete_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID) -> None
 
 
 def pay_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID, payment: BillPayment) -> None:
-    """Record one expense per due date, also when several devices marked it paid while offline."""
     bill = get_owned_record(transaction.session, Bill, owner_id, bill_id)
-    bill.paid_through = max(payment.due_date, bill.paid_through or payment.due_date)
-    if payment.expense is None:
+    record_payment(transaction, bill, payment.due_date, payment.expense)
+
+
+def record_payment(
+    transaction: Transaction, bill: Bill, due_date: date, fields: ExpenseCreate | None
+) -> None:
+    """Record one expense per due date, also when several devices marked it paid while offline."""
+    bill.paid_through = max(due_date, bill.paid_through or due_date)
+    if fields is None:
         return
-    expense_id = uuid5(bill.id, payment.due_date.isoformat())
-    if payment.expense.id != expense_id:
-        raise ApiError(
-            "invalid_expense_id", f"expense.id={payment.expense.id} is not {expense_id}", "expense"
-        )
-    if transaction.session.get(Expense, expense_id) is None:
-        create_expense(transaction, owner_id, payment.expense)
+    expense_id = get_expense_id(bill, due_date)
+    if fields.id != expense_id:
+        raise ApiError("invalid_expense_id", f"expense.id={fields.id} is not {expense_id}", "expense")
+    space, _payer = lock_space_as_member(transaction.session, bill.owner_id, fields.space_id)
+    expense = transaction.session.get(Expense, expense_id)
+    if expense is None:
+        create_expense(transaction, bill.owner_id, fields)
+    elif expense.space_id == space.id and expense.version == expense.id and expense.amount == bill.amount:
+        # A confirmed reminder recorded the bill's amount before this payment, entered offline, arrived.
+        update_expense(transaction, bill.owner_id, expense_id, _build_correction(fields))
+
+
+def get_expense_id(bill: Bill, due_date: date) -> UUID:
+    return uuid5(bill.id, due_date.isoformat())
+
+
+def _build_correction(fields: ExpenseCreate) -> ExpenseUpdate:
+    # The version stays, because the device's later edits are based on it.
+    cost = ExpenseCostUpdate(
+        base_version=fields.id, version=fields.id, **fields.model_dump(include=set(ExpenseCost.model_fields))
+    )
+    return ExpenseUpdate.model_validate({"date": fields.date, "cost": cost})

@@ -1,9 +1,12 @@
-"""Completes the task or habit of a reminder that its owner confirmed outside the app."""
+"""Completes the task, habit or bill of a reminder that its owner confirmed outside the app."""
 
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from belfry.bills.confirmation import confirm_bill
+from belfry.bills.models import Bill
+from belfry.bills.schemas import BillConfirmation
 from belfry.delivery.models import Occurrence
 from belfry.habits.models import Habit
 from belfry.habits.schemas import HabitCheckIn
@@ -24,6 +27,8 @@ def complete_source(transaction: Transaction, occurrence: Occurrence) -> None:
             _complete_task(transaction, occurrence)
         case ReminderSource.HABIT:
             _check_in_habit(transaction, occurrence)
+        case ReminderSource.BILL:
+            _pay_bill(transaction, occurrence)
 
 
 def _complete_task(transaction: Transaction, occurrence: Occurrence) -> None:
@@ -43,3 +48,14 @@ def _check_in_habit(transaction: Transaction, occurrence: Occurrence) -> None:
     if habit_id := transaction.session.scalar(query):
         due_date = occurrence.scheduled_at.astimezone(ZoneInfo(reminder.time_zone)).date()
         set_check_in(transaction, reminder.owner_id, habit_id, HabitCheckIn(date=due_date, status="done"))
+
+
+def _pay_bill(transaction: Transaction, occurrence: Occurrence) -> None:
+    reminder = occurrence.reminder
+    query = select(Bill).filter_by(id=reminder.source_id, owner_id=reminder.owner_id)
+    if bill := transaction.session.scalar(query):
+        confirmation = BillConfirmation(
+            reminder_date=occurrence.scheduled_at.astimezone(ZoneInfo(reminder.time_zone)).date(),
+            paid_on=transaction.now.astimezone(ZoneInfo(reminder.owner.time_zone)).date(),
+        )
+        confirm_bill(transaction, bill, confirmation)

@@ -1,20 +1,24 @@
-"""Rows are locked in one order: a reminder's source record, the reminder, then its occurrences.
+"""Rows are locked in one order: a reminder's source, a bill's space, the reminder, then its occurrences.
 
 A confirmation starts from an attempt and can complete the source, so it takes the earlier locks here first.
 """
 
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, or_, select, tuple_
 from sqlalchemy.orm import Session
 
+from belfry.bills.confirmation import get_payment_space_id
+from belfry.bills.models import Bill
 from belfry.database import OwnedRecord, Record
 from belfry.delivery.models import Attempt, Delivery, Occurrence
 from belfry.habits.models import Habit
 from belfry.reminders.models import Reminder, ReminderSource
+from belfry.spaces.models import Space, SpaceMember
 from belfry.tasks.models import Task
 
 SOURCE_MODELS: dict[ReminderSource, type[OwnedRecord]] = {
     ReminderSource.TASK: Task,
     ReminderSource.HABIT: Habit,
+    ReminderSource.BILL: Bill,
 }
 
 
@@ -32,7 +36,13 @@ def lock_attempt_sources(session: Session, *conditions: ColumnElement[bool]) -> 
         return
     for model in SOURCE_MODELS.values():
         _lock_rows(session, model, tuple_(model.owner_id, model.id).in_(source_keys))
-    _lock_rows(session, Reminder, tuple_(Reminder.owner_id, Reminder.source_id).in_(source_keys))
+    bills = session.scalars(select(Bill).where(tuple_(Bill.owner_id, Bill.id).in_(source_keys))).all()
+    space_ids = [get_payment_space_id(session, bill) for bill in bills]
+    _lock_rows(session, Space, Space.id.in_(space_ids))
+    # A bill's expense also updates the debt reminders of its space, whose source is a member.
+    member_ids = session.scalars(select(SpaceMember.id).where(SpaceMember.space_id.in_(space_ids))).all()
+    has_source = tuple_(Reminder.owner_id, Reminder.source_id).in_(source_keys)
+    _lock_rows(session, Reminder, or_(has_source, Reminder.source_id.in_(member_ids)))
 
 
 def _lock_rows(session: Session, model: type[Record], condition: ColumnElement[bool]) -> None:

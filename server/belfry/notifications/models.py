@@ -12,6 +12,7 @@ class NotificationKind(StrEnum):
     DELIVERY_PROBLEM = "delivery_problem"
     BUDGET_WARNING = "budget_warning"
     UNUSUAL_CHARGE = "unusual_charge"
+    UNPAID_BILL = "unpaid_bill"
     SHARING = "sharing"
 
 

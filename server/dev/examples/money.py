@@ -72,6 +72,7 @@ EXAMPLES = [
         "/bills/{bill_id}/payments",
         {"due_date": DATE, "expense": {**EXPENSE, "id": "{bill_payment_uuid}"}},
     ),
+    Example("POST", "/bills/{bill_id}/confirmations", {"reminder_date": DATE, "paid_on": DATE}),
     Example("DELETE", "/bills/{bill_id}"),
     Example("POST", "/space-members", {**NEW_SPACE_RECORD, "name": "Priya"}, creates="member_id"),
     Example("PATCH", "/space-members/{member_id}", {"name": "Priya {new_id}"}),

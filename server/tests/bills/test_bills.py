@@ -1,37 +1,6 @@
-from uuid import UUID, uuid4, uuid5
-
-import pytest
+from uuid import uuid4
 
 JANUARY, FEBRUARY = "2027-01-10", "2027-02-10"
-
-
-@pytest.fixture
-def bill_id(account, personal):
-    return account.create_record(
-        "/bills",
-        name="Electricity",
-        amount=6420,
-        currency="EUR",
-        space_id=personal.id,
-        category_id=None,
-        first_due_date=JANUARY,
-        repeat_rule="FREQ=MONTHLY",
-        paid_through=None,
-        reminder_lead_days=1,
-    )
-
-
-@pytest.fixture
-def pay_bill(account, personal, bill_id):
-    def post_payment(due_date, payer=account, **expense_fields):
-        expense = {
-            "id": str(uuid5(UUID(bill_id), due_date)),
-            **personal.build_expense(6420),
-            **expense_fields,
-        }
-        return payer.post(f"/bills/{bill_id}/payments", {"due_date": due_date, "expense": expense})
-
-    return post_payment
 
 
 def test_payment_records_the_expense(account, bill_id, pay_bill):

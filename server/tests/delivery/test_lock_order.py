@@ -8,6 +8,8 @@ import pytest
 from sqlalchemy import text
 
 from belfry.accounts.deletion import delete_account
+from belfry.bills.models import Bill
+from belfry.bills.service import delete_bill
 from belfry.channels.sender import Channel, RecipientAction, SendResult
 from belfry.habits.models import Habit
 from belfry.habits.service import delete_habit
@@ -126,6 +128,19 @@ def test_reply_waits_for_the_deletion_of_its_habit(run_concurrently, account, se
         habit_id,
         lambda transaction, habit: delete_habit(transaction, habit.owner_id, habit.id),
         reply_done,
+    )
+
+    assert answer == "Belfry: No reminder is waiting for that answer."
+
+
+def test_reply_waits_for_the_deletion_of_its_bill(
+    run_concurrently, account, personal, send_reminder, reply_done
+):
+    bill_id = personal.create_bill()
+    send_reminder("bill", bill_id)
+
+    answer = run_concurrently(
+        Bill, bill_id, lambda transaction, bill: delete_bill(transaction, bill.owner_id, bill.id), reply_done
     )
 
     assert answer == "Belfry: No reminder is waiting for that answer."

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button, Row, showToast } from '..';
 import type { ReminderItem } from '../../domain/reminders/reminderList';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectAnnouncedBill } from '../../redux/billPayments';
 import { confirmOccurrence } from '../../redux/reminderConfirmation';
 
 export function OccurrenceButtons({
@@ -11,6 +13,8 @@ export function OccurrenceButtons({
   onSnooze(item: ReminderItem): void;
 }) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const bill = useAppSelector(state => selectAnnouncedBill(state, item));
   const hasEnded =
     item.occurrence?.status === 'exhausted' ||
     item.occurrence?.status === 'missed';
@@ -19,9 +23,11 @@ export function OccurrenceButtons({
       <Button
         isCompact
         grows
-        label="Mark done"
+        label={bill ? 'Mark paid' : 'Mark done'}
         onPress={() =>
-          showToast('Marked done', dispatch(confirmOccurrence(item)))
+          bill
+            ? navigation.navigate('Bills', { billId: bill.id })
+            : showToast('Marked done', dispatch(confirmOccurrence(item)))
         }
       />
       <Button

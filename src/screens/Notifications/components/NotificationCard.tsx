@@ -1,5 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Receipt from 'lucide-react-native/icons/receipt';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
@@ -32,6 +33,7 @@ const KIND_APPEARANCE: Record<
   delivery_problem: { icon: TriangleAlert, tone: 'danger' },
   budget_warning: { icon: Wallet, tone: 'warning' },
   unusual_charge: { icon: ScanSearch, tone: 'danger' },
+  unpaid_bill: { icon: Receipt, tone: 'warning' },
   sharing: { icon: Users, tone: 'purple' },
 };
 

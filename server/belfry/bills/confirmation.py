@@ -1,0 +1,96 @@
+"""Pays a bill whose reminder its owner confirmed, with the amount that the reminder stated."""
+
+from collections.abc import Iterator
+from datetime import UTC, date, datetime, time, timedelta
+from decimal import Decimal
+from itertools import takewhile
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.bills.models import Bill
+from belfry.bills.schemas import BillConfirmation
+from belfry.bills.service import get_expense_id, record_payment
+from belfry.exchange_rates.service import load_rate_table
+from belfry.expenses.models import Category, SplitMode
+from belfry.expenses.money import convert_amount
+from belfry.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInput, ShareInput
+from belfry.notifications.models import NotificationKind
+from belfry.notifications.push import PushMessage
+from belfry.reminders.recurrence import Schedule
+from belfry.runtime import Transaction
+from belfry.spaces.access import find_member, get_personal_space, lock_space_as_member
+from belfry.spaces.models import SpaceMember
+
+
+def confirm_bill(transaction: Transaction, bill: Bill, confirmation: BillConfirmation) -> None:
+    """Pay the announced due date, or ask the owner if that needs a guess. `bill` must be locked."""
+    unpaid_from = bill.paid_through + timedelta(days=1) if bill.paid_through else bill.first_due_date
+    unpaid_date = next(_iterate_due_dates(bill, unpaid_from), None)
+    announced_date = _find_announced_due_date(bill, confirmation.reminder_date)
+    if unpaid_date is None or (announced_date and announced_date < unpaid_date):
+        return
+    if announced_date != unpaid_date:
+        _notify_unpaid_bill(transaction, bill, "Open it to check which due date you paid.")
+    elif expense := _build_expense(transaction.session, bill, unpaid_date, confirmation.paid_on):
+        record_payment(transaction, bill, unpaid_date, expense)
+    else:
+        _notify_unpaid_bill(transaction, bill, "Open it to enter the exchange rate.")
+
+
+def get_payment_space_id(session: Session, bill: Bill) -> UUID:
+    """After the owner has left the bill's space, its payments go to the personal space."""
+    member = find_member(session, bill.owner_id, bill.space_id)
+    return bill.space_id if member and member.is_active else get_personal_space(session, bill.owner_id).id
+
+
+def _iterate_due_dates(bill: Bill, earliest: date) -> Iterator[date]:
+    schedule = Schedule(datetime.combine(bill.first_due_date, time.min, UTC), "UTC", bill.repeat_rule)
+    for instant in schedule.iterate_occurrences(datetime.combine(earliest, time.min, UTC)):
+        yield instant.date()
+
+
+def _find_announced_due_date(bill: Bill, reminder_date: date) -> date | None:
+    latest = reminder_date + timedelta(days=bill.reminder_lead_days)
+    return max(takewhile(lambda day: day <= latest, _iterate_due_dates(bill, reminder_date)), default=None)
+
+
+def _build_expense(session: Session, bill: Bill, due_date: date, paid_on: date) -> ExpenseCreate | None:
+    """The owner pays and the active members share equally. Return `None` without a usable exchange rate."""
+    space, payer = lock_space_as_member(session, bill.owner_id, get_payment_space_id(session, bill))
+    rate = (
+        Decimal(1)
+        if bill.currency == space.currency
+        else load_rate_table(session, paid_on, paid_on).find_rate(bill.currency, space.currency, paid_on)
+    )
+    if rate is None or convert_amount(bill.amount, bill.currency, rate, space.currency) > MAX_AMOUNT:
+        return None
+    member_ids = session.scalars(
+        select(SpaceMember.id).filter_by(space_id=space.id, is_active=True).order_by(SpaceMember.created_at)
+    ).all()
+    return ExpenseCreate(
+        id=get_expense_id(bill, due_date),
+        space_id=space.id,
+        date=paid_on,
+        note=bill.name,
+        category_id=session.scalar(select(Category.id).filter_by(id=bill.category_id, space_id=space.id)),
+        amount=bill.amount,
+        currency=bill.currency,
+        rate=rate,
+        base_currency=space.currency,
+        split_mode=SplitMode.EQUAL,
+        payments=[PaymentInput(member_id=payer.id, amount=bill.amount)],
+        shares=[ShareInput(member_id=member_id, weight=1) for member_id in member_ids],
+    )
+
+
+def _notify_unpaid_bill(transaction: Transaction, bill: Bill, instruction: str) -> None:
+    message = PushMessage(
+        bill.owner_id,
+        NotificationKind.UNPAID_BILL,
+        title=f"{bill.name} isn't marked paid yet",
+        body=instruction,
+        link=f"bills?billId={bill.id}",
+    )
+    transaction.runtime.push_sender.send(transaction, [message])
