@@ -54,6 +54,19 @@ test('the conversation and the typed text survive leaving the screen', async ({
   await expect(app.getField('Message')).toHaveValue('make it');
 });
 
+test('a card can be confirmed after a restart', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await app.signIn(account, '/assistant');
+  await askAssistant(app, 'Spent 12.50 on lunch');
+
+  await app.restartApp();
+  await app.pressButton('Confirm');
+
+  expect(await listSavedRecords(app, account, 'expenses')).toMatchObject([
+    { amount: 1250 },
+  ]);
+});
+
 test('a message can be sent again after a failure', async ({ app, server }) => {
   await app.signIn(await server.createAccount(), '/assistant');
   await failNextAssistantRequest(app);

@@ -1,42 +1,22 @@
 import { createId } from '../domain/ids';
 import { EMPTY_CONTENT } from '../domain/notes/content';
 import { ApiError } from '../services/api/ApiError';
+import { buildReply, CARD } from '../testing/assistant';
 import { TEST_NOW } from '../testing/store';
 import {
   cardDismissed,
   confirmCard,
+  conversationDeleted,
   MAX_TURN_COUNT,
   selectCardStatus,
   sendMessage,
   textTyped,
-  type AssistantCard,
-  type AssistantReply,
 } from './assistant';
 import { createNote } from './notes';
-import { sessionSlice } from './session';
 import { createStore, type AppStore, type ThunkServices } from './store';
 
-const CARD: AssistantCard = {
-  ...EMPTY_CONTENT,
-  kind: 'note',
-  id: createId(),
-  title: 'Gate code',
-};
 const callApi = jest.fn();
 let store: AppStore;
-
-function buildReply(fields: Partial<AssistantReply> = {}): AssistantReply {
-  return {
-    text: '',
-    intents: [],
-    cards: [],
-    queries: [],
-    question: null,
-    examples: [],
-    dismissed_card_id: null,
-    ...fields,
-  };
-}
 
 function exchangeMessage(replyFields?: Partial<AssistantReply>) {
   callApi.mockResolvedValueOnce(buildReply(replyFields));
@@ -115,12 +95,12 @@ test('a failure keeps the message and the text typed meanwhile', async () => {
   });
 });
 
-test('sign-out clears the conversation, including a reply that arrives later', async () => {
+test('a reply that arrives after the conversation was deleted is ignored', async () => {
   const emptyState = store.getState().assistant;
   await exchangeMessage({ cards: [CARD] });
 
   const request = exchangeMessage();
-  store.dispatch(sessionSlice.actions.userChanged(null));
+  store.dispatch(conversationDeleted());
   await request;
 
   expect(store.getState().assistant).toEqual(emptyState);

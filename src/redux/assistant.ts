@@ -3,7 +3,7 @@ import { createId } from '../domain/ids';
 import { ApiError } from '../services/api/ApiError';
 import type { Schemas } from '../services/api/types';
 import { writeQueued } from '../services/sync/cacheSlice';
-import { sessionSlice } from './session';
+import { selectHasRecord } from './recordLookup';
 import type { AppThunk, RootState } from './store';
 
 export const MAX_TURN_COUNT = 20;
@@ -35,7 +35,6 @@ const initialState: AssistantState = {
   errorCode: null,
 };
 
-/** The conversation is held in memory only. */
 export const assistantSlice = createSlice({
   name: 'assistant',
   initialState,
@@ -74,10 +73,8 @@ export const assistantSlice = createSlice({
       state,
       action: PayloadAction<{ id: string; errorCode: string }>,
     ) {
-      const turn = state.turns.at(-1);
-      if (turn?.id === action.payload.id) {
-        state.turns.pop();
-        state.typedText = `${turn.message} ${state.typedText}`.trim();
+      if (state.turns.at(-1)?.id === action.payload.id) {
+        withdrawPendingMessage(state);
         state.errorCode = action.payload.errorCode;
       }
     },
@@ -94,10 +91,14 @@ export const assistantSlice = createSlice({
       delete state.cardStatuses[action.payload];
     },
     conversationCleared: ({ typedText }) => ({ ...initialState, typedText }),
+    conversationDeleted: () => initialState,
+    conversationRestored(state, action: PayloadAction<AssistantState>) {
+      Object.assign(state, action.payload, { errorCode: null });
+      withdrawPendingMessage(state);
+    },
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionSlice.actions.userChanged, () => initialState)
       // This covers Confirm and the editor's Save, and keeps the card closed if its record is deleted later.
       .addCase(writeQueued, (state, { payload: write }) => {
         const recordId = write.changes[0]?.id;
@@ -108,14 +109,25 @@ export const assistantSlice = createSlice({
       }),
 });
 
-const { messageFailed, messageSent, replyReceived } = assistantSlice.actions;
+const { conversationRestored, messageFailed, messageSent, replyReceived } =
+  assistantSlice.actions;
 export const {
   cardChanged,
   cardDismissed,
   cardRestored,
   conversationCleared,
+  conversationDeleted,
   textTyped,
 } = assistantSlice.actions;
+
+/** Moves a message that has no reply back to the text field. */
+function withdrawPendingMessage(state: AssistantState): void {
+  const turn = state.turns.at(-1);
+  if (turn?.reply === null) {
+    state.turns = state.turns.slice(0, -1);
+    state.typedText = `${turn.message} ${state.typedText}`.trim();
+  }
+}
 
 function hasCard(reply: AssistantReply, cardId: string): boolean {
   return reply.cards.some(card => card.id === cardId);
@@ -138,6 +150,19 @@ export function selectOpenCard(state: RootState): AssistantCard | undefined {
 
 export function selectIsAwaitingReply(state: RootState): boolean {
   return state.assistant.turns.at(-1)?.reply === null;
+}
+
+/** Closes each card whose record exists: the process can end between storing a write and the card's status. */
+export function restoreConversation(conversation: AssistantState): AppThunk {
+  return (dispatch, getState) => {
+    const cardStatuses = { ...conversation.cardStatuses };
+    for (const { id } of listCards(conversation)) {
+      if (selectHasRecord(getState(), id)) {
+        cardStatuses[id] = 'saved';
+      }
+    }
+    dispatch(conversationRestored({ ...conversation, cardStatuses }));
+  };
 }
 
 /** After a failure, `message` is back in the text field. */

@@ -6,6 +6,7 @@ import { ApiClient } from '../services/api/ApiClient';
 import { AccountSync } from '../services/sync/AccountSync';
 import { connectionChanged } from '../services/sync/connectionSlice';
 import { configureLocale } from '../text/locale';
+import { saveConversationOnChange } from './conversationStorage';
 import { applyAppState } from './lock';
 import { checkNotificationPermission } from './notificationPermission';
 import { NotificationSync } from './NotificationSync';
@@ -49,6 +50,7 @@ export class Services implements ThunkServices {
       dispatch(checkNotificationPermission()),
     ]).then(() => dispatch(restoreSession()));
     new NotificationSync(this).start();
+    saveConversationOnChange(this.store, platform.storage);
   }
 
   /** Reads again what can change while the app is in the background. */

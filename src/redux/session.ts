@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Credentials } from '../platform/credentialStore';
+import { deleteConversation, loadConversation } from './conversationStorage';
 import { deleteUnqueuedImages } from './images';
 import { lockRestored } from './lock';
 import { updatePreferences } from './preferences';
@@ -56,9 +57,10 @@ function loadSession(): AppThunk<Promise<void>> {
       }
       api.token = credentials.token;
       await accountSync.start(credentials.userId);
-      // It ends before a screen can use one of the files, and its failure must not prevent the start.
+      // These end before a screen can use their data, and a failure must not prevent the start.
       await Promise.allSettled([
         dispatch(deleteUnqueuedImages(credentials.userId)),
+        dispatch(loadConversation(credentials.userId)),
       ]);
     }
     dispatch(userChanged(credentials?.userId ?? null));
@@ -86,6 +88,7 @@ export function endSession(options: {
     dispatch(lockRestored(undefined));
     await Promise.all([
       accountSync.stop(options),
+      dispatch(deleteConversation()),
       platform.credentialStore.deleteCredentials(),
     ]);
     if (options.deletesCache && userId) {
