@@ -96,8 +96,26 @@ export function searchNotesByKeyword(
     return {
       note_id: note.id,
       line: filterByQuery(lines, query, String)[0] ?? lines[0] ?? '',
+      is_confident: true,
     };
   });
+}
+
+export function describeSearchResults(
+  results: Schemas['NoteSearchResult'][],
+  query: string,
+): string {
+  const confidentCount = results.filter(result => result.is_confident).length;
+  const weakCount = results.length - confidentCount;
+  if (results.length === 0) {
+    return `I found no notes for “${query}”.`;
+  }
+  if (confidentCount === 0) {
+    return `I found no close match for “${query}”, but ${formatCount(weakCount, 'note')} may be related.`;
+  }
+  const weakText =
+    weakCount > 0 ? `, and ${weakCount} more that may be related` : '';
+  return `I found ${formatCount(confidentCount, 'note')} for “${query}”${weakText}.`;
 }
 
 export function describeSize({

@@ -21,6 +21,7 @@ from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.locales import DEFAULT_LOCALE
 from belfry.ai.note_search import NoteMatch, SearchableNote
 from belfry.ai.schemas import AlertDrafts, CategoryProposal, TitleTime
+from belfry.ai.search import note_embeddings
 from belfry.errors import UnavailableError
 
 
@@ -65,7 +66,7 @@ class AiService:
 
     def embed_note(self, text: str) -> bytes:
         """Return the value to store for `SearchableNote.embedding`: 512 bytes per line of `text`."""
-        return note_search.embed_note(self._encoder, text)
+        return note_embeddings.embed_note(self._encoder, text)
 
     def search_notes(self, query: str, notes: Sequence[SearchableNote]) -> list[NoteMatch]:
         return note_search.search_notes(self._encoder, query, notes)

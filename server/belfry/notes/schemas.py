@@ -98,6 +98,7 @@ class NoteSearchRequest(RequestSchema):
 class NoteSearchResult(ResponseSchema):
     note_id: UUID
     line: str
+    is_confident: bool = Field(description="False for a weak match, which may be unrelated.")
 
 
 class ActionItemRequest(LocalizedRequest):

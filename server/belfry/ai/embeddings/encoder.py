@@ -49,7 +49,9 @@ class SentenceEncoder:
     def __init__(self, model_directory: Path) -> None:
         # Each API and worker process would otherwise start one BLAS thread per core.
         threadpool_limits(limits=1, user_api="blas")
-        self._tokenizer = UnigramTokenizer(json.loads((model_directory / "vocab.json").read_bytes()))
+        scored_pieces = json.loads((model_directory / "vocab.json").read_bytes())
+        self.vocabulary: list[str] = [piece for piece, _ in scored_pieces]
+        self._tokenizer = UnigramTokenizer(scored_pieces)
         self._tensors = _read_tensors(model_directory)
 
     def embed_texts(self, texts: Sequence[str]) -> FloatArray:

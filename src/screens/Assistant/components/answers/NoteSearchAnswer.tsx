@@ -4,8 +4,7 @@ import type { Note } from '../../../../domain/notes/content';
 import { useNoteSearch } from '../../../../hooks/useNoteSearch';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveNotes } from '../../../../redux/notes';
-import { summarizeNote } from '../../../../text/notes';
-import { formatCount } from '../../../../text/phrases';
+import { describeSearchResults, summarizeNote } from '../../../../text/notes';
 import { CARD_APPEARANCES } from '../../cardAppearance';
 import { TypingIndicator } from '../TypingIndicator';
 import { AnswerList } from './AnswerList';
@@ -33,17 +32,17 @@ export function NoteSearchAnswer({ searchText }: { searchText: string }) {
   }
 
   const notesById = new Map(notes.map(note => [note.id, note]));
-  const matches = search.results.flatMap(({ note_id, line }) => {
-    const note = notesById.get(note_id);
-    return note ? [{ note, line }] : [];
+  const matches = search.results.flatMap(result => {
+    const note = notesById.get(result.note_id);
+    return note ? [{ ...result, note }] : [];
   });
-  const countText =
-    matches.length > 0 ? formatCount(matches.length, 'note') : 'no notes';
   return (
     <AnswerList
-      summary={`I found ${countText} for “${searchText}”.`}
+      summary={describeSearchResults(matches, searchText)}
       items={matches}
-      renderItem={match => <NoteRow key={match.note.id} {...match} />}
+      renderItem={({ note, line }) => (
+        <NoteRow key={note.id} note={note} line={line} />
+      )}
     />
   );
 }

@@ -1,0 +1,19 @@
+import { describeSearchResults } from './notes';
+
+test.each([
+  [[], 'I found no notes for “boiler”.'],
+  [[true, true], 'I found 2 notes for “boiler”.'],
+  [
+    [true, false],
+    'I found 1 note for “boiler”, and 1 more that may be related.',
+  ],
+  [[false], 'I found no close match for “boiler”, but 1 note may be related.'],
+])('weak matches are counted separately: %j', (confidences, expected) => {
+  const results = confidences.map(is_confident => ({
+    note_id: 'note',
+    line: '',
+    is_confident,
+  }));
+
+  expect(describeSearchResults(results, 'boiler')).toBe(expected);
+});
