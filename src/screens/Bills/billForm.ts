@@ -84,13 +84,11 @@ export function buildBillValues(
 
 /** The form shows the next due date. The first one stays unless the user reschedules: it can be a 31st. */
 function buildTiming(values: BillValues, bill: Bill | undefined): BillTiming {
-  const keepsSchedule =
-    bill &&
-    values.dueDate === getShownDueDate(bill) &&
-    values.repeatRule === bill.repeat_rule;
+  const keepsDueDate = bill && values.dueDate === getShownDueDate(bill);
+  const keepsSchedule = keepsDueDate && values.repeatRule === bill.repeat_rule;
   return {
     first_due_date: keepsSchedule ? bill.first_due_date : values.dueDate,
-    paid_through: keepsSchedule ? bill.paid_through : null,
+    paid_through: keepsDueDate ? bill.paid_through : null,
     repeat_rule: values.repeatRule,
     reminder_lead_days: values.leadDays,
   };
