@@ -3,11 +3,12 @@ import { createId } from '../domain/ids';
 import type { Space, SpaceMember } from '../domain/money/types';
 import { buildReminder } from '../testing/records';
 import { createTestStore } from '../testing/store';
-import { payBill } from './billPayments';
+import { acknowledgePaidDueDates, payBill } from './billPayments';
 import { selectDueBills } from './bills';
 import { expenseSelectors } from './expenses';
 import { occurrenceSelectors } from './occurrences';
 import { confirmOccurrence } from './reminderConfirmation';
+import { updateReminder } from './reminders';
 import { sessionSlice } from './session';
 import type { AppStore } from './store';
 
@@ -92,6 +93,21 @@ test('paying early stops the reminder of that due date', () => {
   expect(listOccurrences()).toMatchObject([
     { scheduled_at: reminder.due_at, status: 'acknowledged' },
   ]);
+});
+
+test('a moved reminder is stopped again for a due date that was paid early', () => {
+  const movedTime = '2027-01-09T18:00:00Z';
+  markPaid();
+  store.dispatch(updateReminder(reminder.id, { due_at: movedTime }));
+
+  store.dispatch(acknowledgePaidDueDates(bill.id));
+
+  expect(listOccurrences()).toContainEqual(
+    expect.objectContaining({
+      scheduled_at: movedTime,
+      status: 'acknowledged',
+    }),
+  );
 });
 
 test('undo restores the due date and its reminder, and removes the expense', () => {

@@ -2,6 +2,7 @@ import {
   findAnnouncedDueDate,
   findNextDueDate,
   findReminderTime,
+  listDueDates,
   type Bill,
   type DueBill,
 } from '../domain/bills';
@@ -90,6 +91,19 @@ function acknowledgeBillReminder({
     return occurrence?.status === 'acknowledged'
       ? undefined
       : dispatch(acknowledgeOccurrence({ reminder, scheduledAt }));
+  };
+}
+
+/** Keeps a new or moved reminder from announcing the due dates that were paid early. */
+export function acknowledgePaidDueDates(billId: string): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const bill = billSelectors.selectById(getState(), billId);
+    if (bill?.paid_through) {
+      const today = getLocalDate(platform.clock.now());
+      for (const dueDate of listDueDates(bill, today, bill.paid_through)) {
+        dispatch(acknowledgeBillReminder({ bill, dueDate }));
+      }
+    }
   };
 }
 

@@ -1,14 +1,13 @@
 """Pays a bill whose reminder its owner confirmed, with the amount that the reminder stated."""
 
-from collections.abc import Iterator
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date
 from decimal import Decimal
-from itertools import takewhile
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from belfry.bills.due_dates import find_announced_due_date, find_next_due_date, is_announced_date_paid
 from belfry.bills.models import Bill
 from belfry.bills.schemas import BillConfirmation
 from belfry.bills.service import get_expense_id, record_payment
@@ -18,7 +17,6 @@ from belfry.expenses.money import convert_amount
 from belfry.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInput, ShareInput
 from belfry.notifications.models import NotificationKind
 from belfry.notifications.push import PushMessage
-from belfry.reminders.recurrence import Schedule
 from belfry.runtime import Transaction
 from belfry.spaces.access import find_member, get_personal_space, lock_space_as_member
 from belfry.spaces.models import SpaceMember
@@ -26,15 +24,13 @@ from belfry.spaces.models import SpaceMember
 
 def confirm_bill(transaction: Transaction, bill: Bill, confirmation: BillConfirmation) -> None:
     """Pay the announced due date, or ask the owner if that needs a guess. `bill` must be locked."""
-    unpaid_from = bill.paid_through + timedelta(days=1) if bill.paid_through else bill.first_due_date
-    unpaid_date = next(_iterate_due_dates(bill, unpaid_from), None)
-    announced_date = _find_announced_due_date(bill, confirmation.reminder_date)
-    if unpaid_date is None or (announced_date and announced_date < unpaid_date):
+    if is_announced_date_paid(bill, confirmation.reminder_date):
         return
-    if announced_date != unpaid_date:
+    due_date = find_announced_due_date(bill, confirmation.reminder_date)
+    if due_date is None or due_date != find_next_due_date(bill):
         _notify_unpaid_bill(transaction, bill, "Open it to check which due date you paid.")
-    elif expense := _build_expense(transaction.session, bill, unpaid_date, confirmation.paid_on):
-        record_payment(transaction, bill, unpaid_date, expense)
+    elif expense := _build_expense(transaction.session, bill, due_date, confirmation.paid_on):
+        record_payment(transaction, bill, due_date, expense)
     else:
         _notify_unpaid_bill(transaction, bill, "Open it to enter the exchange rate.")
 
@@ -43,17 +39,6 @@ def get_payment_space_id(session: Session, bill: Bill) -> UUID:
     """After the owner has left the bill's space, its payments go to the personal space."""
     member = find_member(session, bill.owner_id, bill.space_id)
     return bill.space_id if member and member.is_active else get_personal_space(session, bill.owner_id).id
-
-
-def _iterate_due_dates(bill: Bill, earliest: date) -> Iterator[date]:
-    schedule = Schedule(datetime.combine(bill.first_due_date, time.min, UTC), "UTC", bill.repeat_rule)
-    for instant in schedule.iterate_occurrences(datetime.combine(earliest, time.min, UTC)):
-        yield instant.date()
-
-
-def _find_announced_due_date(bill: Bill, reminder_date: date) -> date | None:
-    latest = reminder_date + timedelta(days=bill.reminder_lead_days)
-    return max(takewhile(lambda day: day <= latest, _iterate_due_dates(bill, reminder_date)), default=None)
 
 
 def _build_expense(session: Session, bill: Bill, due_date: date, paid_on: date) -> ExpenseCreate | None:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from belfry.bills.reminders import find_paid_reminder_ids
 from belfry.contacts.models import Contact
 from belfry.delivery import lifecycle
 from belfry.delivery.models import Occurrence
@@ -50,6 +51,7 @@ def _create_occurrences(transaction: Transaction, reminders: Sequence[Reminder])
         session.scalars(select(Occurrence.reminder_id).where(Occurrence.id.in_(occurrence_ids)))
     )
     handled_ids |= find_checked_in_reminder_ids(session, due_times)
+    handled_ids |= find_paid_reminder_ids(session, due_times)
     contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
     contacts = {
         contact.id: contact for contact in session.scalars(select(Contact).where(Contact.id.in_(contact_ids)))

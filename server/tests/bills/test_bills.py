@@ -59,3 +59,20 @@ def test_deletion_removes_the_reminder_and_keeps_the_expenses(account, bill_id, 
 
     assert account.list_records("reminders") == []
     assert len(account.list_records("expenses")) == 1
+
+
+def test_reminder_is_sent_only_for_an_unpaid_due_date(account, engine, bill_id, pay_bill):
+    pay_bill(JANUARY)
+    account.create_record(
+        "/reminders",
+        title="Pay Electricity",
+        due_at="2027-01-09T09:00:00Z",
+        time_zone="UTC",
+        repeat_rule="FREQ=MONTHLY",
+        channels=["sms"],
+        source_kind="bill",
+        source_id=bill_id,
+    )
+
+    engine.expect_messages("2027-01-09T09:00:00Z")
+    engine.expect_messages("2027-02-09T09:00:00Z", ("sms", account.user.phone))

@@ -27,6 +27,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
+import { acknowledgePaidDueDates } from '../../redux/billPayments';
 import {
   billSelectors,
   createBill,
@@ -124,6 +125,7 @@ function BillEditor({ navigation, route, bill, space }: BillEditorProps) {
     );
     if (hasReminder) {
       saveReminder(validValues);
+      dispatch(acknowledgePaidDueDates(billId));
     } else if (reminder) {
       dispatch(deleteReminder(reminder));
     }
