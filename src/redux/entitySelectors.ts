@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { EntityName, EntityRecord } from '../services/api/types';
 import {
@@ -8,6 +8,7 @@ import {
   type Table,
 } from '../services/sync/tables';
 import type { RecordChange } from '../services/sync/writes';
+import { createSingleEntrySelector } from './createSingleEntrySelector';
 import type { RootState } from './store';
 
 export interface EntitySelectors<Entity extends EntityName> {
@@ -58,18 +59,15 @@ const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
 export function createEntitySelectors<Entity extends EntityName>(
   entity: Entity,
 ): EntitySelectors<Entity> {
-  const selectChanges = createSelector(
+  const selectChanges = createSingleEntrySelector(
     [(state: RootState) => state.cache.writes],
     writes =>
       writes
         .flatMap(write => write.changes)
         .filter(change => change.entity === entity),
-    {
-      memoize: lruMemoize,
-      memoizeOptions: { resultEqualityCheck: shallowEqual },
-    },
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
-  const selectTable = createSelector(
+  const selectTable = createSingleEntrySelector(
     [(state: RootState) => state.cache.tables[entity], selectChanges],
     (table, changes) => {
       const changedTable: Table = { ...table };
@@ -80,14 +78,14 @@ export function createEntitySelectors<Entity extends EntityName>(
       return changedTable;
     },
   );
-  const selectChunks = createSelector([selectTable], table =>
+  const selectChunks = createSingleEntrySelector([selectTable], table =>
     Object.values(table).map(
       chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
     ),
   );
   return {
     entity,
-    selectAll: createSelector([selectChunks], chunks =>
+    selectAll: createSingleEntrySelector([selectChunks], chunks =>
       ([] as EntityRecord<Entity>[]).concat(...chunks),
     ),
     selectChunks,

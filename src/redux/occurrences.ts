@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import {
   createPlannedOccurrence,
   getOccurrenceId,
@@ -10,6 +9,7 @@ import { buildRequest, type ApiRequest } from '../services/api/requests';
 import type { Occurrence, Reminder } from '../services/api/types';
 import type { RecordChange } from '../services/sync/writes';
 import { createIncrementalGroupBy } from './createIncrementalGroupBy';
+import { createSingleEntrySelector } from './createSingleEntrySelector';
 import { createEntitySelectors } from './entitySelectors';
 import type { AppThunk } from './store';
 import { queueWrite } from './writeQueue';
@@ -17,7 +17,7 @@ import { queueWrite } from './writeQueue';
 export const occurrenceSelectors = createEntitySelectors('occurrences');
 
 /** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
-export const selectOccurrencesByReminderId = createSelector(
+export const selectOccurrencesByReminderId = createSingleEntrySelector(
   [occurrenceSelectors.selectChunks],
   createIncrementalGroupBy(
     (occurrence: Occurrence) => occurrence.reminder_id,

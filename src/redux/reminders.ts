@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../domain/collections';
 import { keepsTime } from '../domain/recurrence';
 import {
@@ -6,6 +5,7 @@ import {
   getReminderSchedule,
 } from '../domain/reminders/schedule';
 import type { Occurrence } from '../services/api/types';
+import { createSingleEntrySelector } from './createSingleEntrySelector';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites } from './entityWrites';
 import { selectOccurrencesByReminderId } from './occurrences';
@@ -28,9 +28,13 @@ const SCHEDULE_FIELDS = ['due_at', 'time_zone', 'repeat_rule'];
 export const reminderSelectors = createEntitySelectors('reminders');
 
 /** Groups reminders by the record, such as a task or a bill, that they are attached to. */
-export const selectRemindersBySourceId = createSelector(
+export const selectRemindersBySourceId = createSingleEntrySelector(
   [reminderSelectors.selectAll],
-  reminders => groupBy(reminders, reminder => reminder.source_id),
+  reminders =>
+    groupBy(
+      reminders.filter(reminder => reminder.source_id),
+      reminder => reminder.source_id,
+    ),
 );
 
 export const {
