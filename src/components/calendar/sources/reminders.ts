@@ -63,6 +63,15 @@ const listItems = weakMapMemoize(
     ),
 );
 
+const listItemsUntil = weakMapMemoize(
+  (
+    { startAt }: Interval,
+    endAt: number,
+    reminder: Reminder,
+    occurrences?: Occurrence[],
+  ) => listReminderItemsInInterval(reminder, { startAt, endAt }, occurrences),
+);
+
 /** Expanding every repeat over a month is slow, so each is expanded only up to the last day without an item. */
 function listOneItemPerDay(
   reminders: Reminder[],
@@ -70,21 +79,19 @@ function listOneItemPerDay(
   interval: Interval,
 ): CalendarItem[] {
   const itemsByDate = new Map<string, ReminderItem>();
-  const remainder = { ...interval };
+  let { endAt } = interval;
   for (const reminder of reminders) {
-    const items = listReminderItemsInInterval(
+    const items = listItemsUntil(
+      interval,
+      endAt,
       reminder,
-      remainder,
       occurrencesByReminderId.get(reminder.id),
     );
     items.forEach(item => itemsByDate.set(getLocalDate(item.dueAt), item));
-    while (
-      items.length > 0 &&
-      itemsByDate.has(getLocalDate(remainder.endAt - 1))
-    ) {
-      remainder.endAt = getDayStart(getLocalDate(remainder.endAt - 1));
+    while (items.length > 0 && itemsByDate.has(getLocalDate(endAt - 1))) {
+      endAt = getDayStart(getLocalDate(endAt - 1));
     }
-    if (remainder.endAt <= remainder.startAt) {
+    if (endAt <= interval.startAt) {
       break;
     }
   }

@@ -4,6 +4,7 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import {
   createDateRange,
   intersectsInterval,
+  type DateRange,
   type Interval,
 } from '../../../domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '../../../domain/tasks/task';
@@ -54,17 +55,18 @@ const createTaskItem = weakMapMemoize(
   },
 );
 
+const listChunkItems = weakMapMemoize((tasks: Task[], range: DateRange) => {
+  // An estimate can extend a task of the previous day past midnight.
+  const dueRange = createDateRange(
+    addDays(range.firstDate, -1),
+    range.lastDate,
+  );
+  return tasks
+    .filter(task => isDueInRange(task, dueRange))
+    .flatMap(task => createTaskItem(task, range) ?? []);
+});
+
 export const selectTaskItems: CalendarSource = createSelector(
-  [taskSelectors.selectAll, selectQuery],
-  (tasks, query) => {
-    // An estimate can extend a task of the previous day past midnight.
-    const dueRange = createDateRange(
-      addDays(query.firstDate, -1),
-      query.lastDate,
-    );
-    return tasks
-      .filter(task => isDueInRange(task, dueRange))
-      .map(task => createTaskItem(task, query))
-      .filter(item => item !== null);
-  },
+  [taskSelectors.selectChunks, selectQuery],
+  (chunks, query) => chunks.flatMap(chunk => listChunkItems(chunk, query)),
 );
