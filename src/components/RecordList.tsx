@@ -12,6 +12,8 @@ import { SyncBanner } from './SyncBanner';
 interface RecordListProps<Item extends object> {
   /** A string is a section title. */
   items: readonly (Item | string)[];
+  /** Runs only for the section titles on screen. */
+  formatTitle?(title: string): string;
   getKey(item: Item): string;
   /** Rows are recycled, so a row must not keep state of its own. */
   renderItem(item: Item): ReactElement;
@@ -26,6 +28,7 @@ interface RecordListProps<Item extends object> {
 /** A virtualised list of synced records, with its loading, empty, error and offline states. */
 export function RecordList<Item extends object>({
   items,
+  formatTitle = title => title,
   getKey,
   renderItem,
   emptyState,
@@ -41,7 +44,7 @@ export function RecordList<Item extends object>({
         renderItem={({ item }) => (
           <View style={styles.item}>
             {typeof item === 'string' ? (
-              <SectionHeader title={item} />
+              <SectionHeader title={formatTitle(item)} />
             ) : (
               renderItem(item)
             )}

@@ -18,11 +18,10 @@ export function groupBy<Item, Key>(
 /** Groups `items` in order of first appearance and puts each group's title before it. */
 export function insertSectionTitles<Item>(
   items: Item[],
-  getSectionKey: (item: Item) => string,
-  formatTitle = (key: string) => key,
+  getTitle: (item: Item) => string,
 ): (Item | string)[] {
-  return [...groupBy(items, getSectionKey)].flatMap(([key, group]) => [
-    formatTitle(key),
+  return [...groupBy(items, getTitle)].flatMap(([title, group]) => [
+    title,
     ...group,
   ]);
 }
@@ -36,6 +35,26 @@ export function sortByNumber<Item>(
     .map(item => ({ item, key: getKey(item) }))
     .sort((first, second) => first.key - second.key)
     .map(({ item }) => item);
+}
+
+/** Inserts `item` into `sortedItems`, which is in ascending order of `getKey`, after the items with an equal key. */
+export function insertSorted<Item>(
+  sortedItems: Item[],
+  item: Item,
+  getKey: (item: Item) => number,
+): void {
+  const key = getKey(item);
+  let lowIndex = 0;
+  let highIndex = sortedItems.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (getKey(sortedItems[middleIndex]!) <= key) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  sortedItems.splice(lowIndex, 0, item);
 }
 
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {

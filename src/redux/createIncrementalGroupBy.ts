@@ -1,8 +1,24 @@
-import { groupBy, sortByNumber } from '../domain/collections';
+import { groupBy, insertSorted, sortByNumber } from '../domain/collections';
+
+/** Above this, as in a sync page, one sort is faster than a binary search per item. */
+const MAX_INSERTION_COUNT = 4;
 
 function subtractItems<Item>(items: Item[], otherItems: Item[]): Item[] {
   const excludedItems = new Set(otherItems);
   return items.filter(item => !excludedItems.has(item));
+}
+
+function mergeItems<Item>(
+  sortedItems: Item[],
+  addedItems: Item[],
+  getSortKey: (item: Item) => number,
+): Item[] {
+  if (addedItems.length > MAX_INSERTION_COUNT) {
+    return sortByNumber([...sortedItems, ...addedItems], getSortKey);
+  }
+  const items = [...sortedItems];
+  addedItems.forEach(item => insertSorted(items, item, getSortKey));
+  return items;
 }
 
 /** Returns a function that groups and sorts chunked records, and rebuilds only the groups that changed since its last call. */
@@ -33,7 +49,7 @@ export function createIncrementalGroupBy<Item, Key>(
       (addedItems, key) => {
         groups.set(
           key,
-          sortByNumber([...(groups.get(key) ?? []), ...addedItems], getSortKey),
+          mergeItems(groups.get(key) ?? [], addedItems, getSortKey),
         );
       },
     );

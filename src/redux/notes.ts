@@ -6,6 +6,8 @@ import { toIsoInstant } from '../domain/time';
 import { buildRequest, type ApiRequest } from '../services/api/requests';
 import type { User } from '../services/api/types';
 import { summarizeNote } from '../text/notes';
+import { createIncrementalGroupBy } from './createIncrementalGroupBy';
+import { createSingleEntrySelector } from './createSingleEntrySelector';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites } from './entityWrites';
 import { reminderSelectors } from './reminders';
@@ -16,21 +18,24 @@ export const noteSelectors = createEntitySelectors('notes');
 const pinSelectors = createEntitySelectors('note_pins');
 const decisionSelectors = createEntitySelectors('action_item_decisions');
 
-function compareNewestFirst(first: Note, second: Note): number {
-  const firstTime = first.deleted_at ?? first.updated_at;
-  const secondTime = second.deleted_at ?? second.updated_at;
-  return firstTime > secondTime ? -1 : Number(firstTime < secondTime);
+const NO_NOTES: Note[] = [];
+
+/** Each group has the latest edit or deletion first. */
+const selectNotesByStatus = createSingleEntrySelector(
+  [noteSelectors.selectChunks],
+  createIncrementalGroupBy(
+    (note: Note) => (note.deleted_at ? 'trashed' : 'active'),
+    note => -Date.parse(note.deleted_at ?? note.updated_at),
+  ),
+);
+
+export function selectActiveNotes(state: RootState): Note[] {
+  return selectNotesByStatus(state).get('active') ?? NO_NOTES;
 }
 
-export const selectActiveNotes = createSelector(
-  [noteSelectors.selectAll],
-  notes => notes.filter(note => !note.deleted_at).sort(compareNewestFirst),
-);
-
-export const selectTrashedNotes = createSelector(
-  [noteSelectors.selectAll],
-  notes => notes.filter(note => note.deleted_at).sort(compareNewestFirst),
-);
+export function selectTrashedNotes(state: RootState): Note[] {
+  return selectNotesByStatus(state).get('trashed') ?? NO_NOTES;
+}
 
 export const selectPinsByNoteId = createSelector(
   [pinSelectors.selectAll],

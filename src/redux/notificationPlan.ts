@@ -19,6 +19,10 @@ import {
   occurrenceSelectors,
   selectOccurrencesByReminderId,
 } from './occurrences';
+import {
+  selectRemindersWithOccurrence,
+  selectScheduledReminders,
+} from './reminderLists';
 import { reminderSelectors } from './reminders';
 import type { RootState } from './store';
 
@@ -42,8 +46,11 @@ export function buildNotificationPlan(
   now: number,
 ): NotificationPlan {
   const steps = listPushSteps(
-    reminderSelectors.selectAll(state),
-    selectOccurrencesByReminderId(state),
+    {
+      openReminders: selectRemindersWithOccurrence(state, 'upcoming'),
+      scheduledReminders: selectScheduledReminders(state),
+      occurrencesByReminderId: selectOccurrencesByReminderId(state),
+    },
     now,
   );
   const getCreationTime = (record: NotificationRecord) =>
@@ -54,10 +61,13 @@ export function buildNotificationPlan(
   return {
     now,
     permission: state.notificationPermission,
-    triggers: steps.map(({ reminder, scheduledAt, ...times }) => ({
-      notification: buildReminderNotification(reminder, scheduledAt),
-      ...times,
-    })),
+    triggers: steps.map(
+      ({ reminder, scheduledAt, fireAt, sequenceStartAt }) => ({
+        notification: buildReminderNotification(reminder, scheduledAt),
+        fireAt,
+        sequenceStartAt,
+      }),
+    ),
     messages: sortByNumber(recentRecords, getCreationTime).map(record => ({
       recordId: record.id,
       notification: buildRecordNotification(state, record),
@@ -72,16 +82,14 @@ export function getDeviceNotificationId(record: NotificationRecord): string {
 }
 
 /** Memoized, because each id is a SHA-1 hash. */
-const getTriggerId = weakMapMemoize((reminder: Reminder, scheduledAt: number) =>
-  getOccurrenceId(reminder.id, scheduledAt),
-);
+const getTriggerId = weakMapMemoize(getOccurrenceId, { maxSize: 200 });
 
 function buildReminderNotification(
   reminder: Reminder,
   scheduledAt: number,
 ): DeviceNotification {
   return {
-    id: getTriggerId(reminder, scheduledAt),
+    id: getTriggerId(reminder.id, scheduledAt),
     title: reminder.title,
     body: joinDetails(formatTime(scheduledAt), reminder.body),
     link: `reminders/${reminder.id}`,

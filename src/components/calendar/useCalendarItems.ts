@@ -28,18 +28,17 @@ export function useCalendarItems(
   return useAppSelector(state => selectCalendarItems(state, query));
 }
 
-export function useCalendarDay(date: string) {
-  const items = useCalendarItems(createDateRange(date));
-  return useMemo(() => {
-    const conflicts = findConflicts(items.filter(item => item.isBusy));
-    const conflictingItems = new Set(
-      conflicts.flatMap(({ earlierItem, laterItem }) => [
-        earlierItem,
-        laterItem,
-      ]),
-    );
-    return { date, items, conflicts, conflictingItems };
-  }, [date, items]);
+export function buildCalendarDay(date: string, items: CalendarItem[]) {
+  const conflicts = findConflicts(items.filter(item => item.isBusy));
+  const conflictingItems = new Set(
+    conflicts.flatMap(({ earlierItem, laterItem }) => [earlierItem, laterItem]),
+  );
+  return { date, items, conflicts, conflictingItems };
 }
 
-export type CalendarDay = ReturnType<typeof useCalendarDay>;
+export type CalendarDay = ReturnType<typeof buildCalendarDay>;
+
+export function useCalendarDay(date: string): CalendarDay {
+  const items = useCalendarItems(createDateRange(date));
+  return useMemo(() => buildCalendarDay(date, items), [date, items]);
+}

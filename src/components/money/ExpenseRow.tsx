@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { insertSectionTitles } from '../../domain/collections';
 import type { Expense, Space } from '../../domain/money/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useUser } from '../../hooks/useUser';
@@ -21,6 +20,7 @@ import { SwipeRow } from '../SwipeRow';
 import { SyncedRow } from '../SyncState';
 import { showToast } from '../Toast';
 import { CategoryTile } from './CategoryTile';
+import { insertDateTitles } from './dateTitles';
 
 export const ExpenseRow = memo(function ExpenseRow({
   expense,
@@ -83,11 +83,8 @@ export function getExpenseListProps(
   today: string,
 ) {
   return {
-    items: insertSectionTitles(
-      expenses,
-      expense => expense.date,
-      date => formatRelativeDate(date, today),
-    ),
+    items: insertDateTitles(expenses),
+    formatTitle: (date: string) => formatRelativeDate(date, today),
     getKey: (expense: Expense) => expense.id,
     renderItem: (expense: Expense) => (
       <ExpenseRow expense={expense} space={space} />

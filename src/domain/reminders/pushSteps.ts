@@ -1,15 +1,9 @@
 import type { Channel, Occurrence, Reminder } from '../../services/api/types';
-import { sortByNumber } from '../collections';
-import { listOccurrences } from '../recurrence';
+import { insertSorted } from '../collections';
 import { getStepTime } from './escalation';
 import type { Delivery } from './occurrences';
 import { filterOccurrences } from './reminderList';
-import {
-  findNextTime,
-  findTimeFrom,
-  getReminderSchedule,
-  hasOccurrenceAt,
-} from './schedule';
+import { findNextTime, generateTimesAfter, hasOccurrenceAt } from './schedule';
 
 /** iOS keeps at most 64 pending triggers per app. */
 const MAX_FUTURE_STEP_COUNT = 50;
@@ -23,44 +17,58 @@ export interface PushStep {
   sequenceStartAt: number;
 }
 
+type StepSequence = Generator<PushStep, undefined>;
+
+interface PushSources {
+  /** The reminders that have a snoozed or escalating occurrence. */
+  openReminders: Reminder[];
+  /** The reminders that have a `next_due_at`, in ascending order of it. */
+  scheduledReminders: Reminder[];
+  occurrencesByReminderId: Map<string, Occurrence[]>;
+}
+
 /** Returns the overdue steps and the nearest future ones, in order of `fireAt`. */
 export function listPushSteps(
-  reminders: Reminder[],
-  occurrencesByReminderId: Map<string, Occurrence[]>,
+  { openReminders, scheduledReminders, occurrencesByReminderId }: PushSources,
   now: number,
 ): PushStep[] {
+  const steps: PushStep[] = [];
+  const addStep = (step: PushStep) =>
+    insertSorted(steps, step, ({ fireAt }) => fireAt);
+  const getLastFireAt = () =>
+    steps[getStepLimit(steps, now) - 1]?.fireAt ?? Infinity;
   const getOccurrences = (reminder: Reminder) =>
     occurrencesByReminderId.get(reminder.id) ?? [];
-  const pushReminders = reminders.filter(
-    reminder => reminder.includes_owner && reminder.channels.includes('push'),
-  );
-  const openSteps = pushReminders
-    .filter(reminder => occurrencesByReminderId.has(reminder.id))
-    .flatMap(reminder =>
-      filterOccurrences('upcoming', getOccurrences(reminder)).flatMap(
-        occurrence => findOpenStep(reminder, occurrence) ?? [],
-      ),
-    );
-  const nextSteps = keepNearestSteps(
-    pushReminders
-      .map(reminder => findNextStep(reminder, getOccurrences(reminder), now))
-      .filter(step => step !== undefined),
-    now,
-  );
 
-  let steps = keepNearestSteps([...openSteps, ...nextSteps], now);
-  for (const step of nextSteps) {
-    const lastFireAt = steps[getStepLimit(steps, now) - 1]?.fireAt ?? Infinity;
-    const repeatedSteps = listRepeatedSteps(
-      step,
-      getOccurrences(step.reminder),
-      lastFireAt,
-    );
-    if (repeatedSteps.length > 0) {
-      steps = keepNearestSteps([...steps, ...repeatedSteps], now);
+  for (const reminder of openReminders.filter(pushesToOwner)) {
+    filterOccurrences('upcoming', getOccurrences(reminder))
+      .flatMap(occurrence => findOpenStep(reminder, occurrence) ?? [])
+      .forEach(addStep);
+  }
+
+  // The reminders add one step each in turn, so that a repeat is expanded only while it can be among the nearest.
+  const queue: StepSequence[] = [];
+  function addNextStep(sequence: StepSequence): void {
+    const step = sequence.next().value;
+    if (step && step.fireAt < getLastFireAt()) {
+      addStep(step);
+      queue.push(sequence);
     }
   }
-  return steps;
+  for (const reminder of scheduledReminders) {
+    if (Date.parse(reminder.next_due_at!) >= getLastFireAt()) {
+      break;
+    }
+    if (pushesToOwner(reminder)) {
+      addNextStep(
+        generatePlannedSteps(reminder, getOccurrences(reminder), now),
+      );
+    }
+  }
+  while (queue.length > 0) {
+    addNextStep(queue.shift()!);
+  }
+  return steps.slice(0, getStepLimit(steps, now));
 }
 
 /** Returns whether the owner has neither confirmed, skipped nor snoozed `occurrence`. */
@@ -77,6 +85,10 @@ export function hasUnansweredPush(occurrence: Occurrence): boolean {
   return (
     isUnanswered(delivery) && !listRemainingChannels(delivery).includes('push')
   );
+}
+
+function pushesToOwner(reminder: Reminder): boolean {
+  return reminder.includes_owner && reminder.channels.includes('push');
 }
 
 function findOwnDelivery(occurrence: Occurrence): Delivery | undefined {
@@ -117,36 +129,25 @@ function findOpenStep(
   };
 }
 
-function findNextStep(
+function* generatePlannedSteps(
   reminder: Reminder,
   occurrences: Occurrence[],
   now: number,
-): PushStep | undefined {
-  const time = findNextTime(
+): StepSequence {
+  const nextTime = findNextTime(
     reminder,
     occurrences,
     now - getPushDelayMs(reminder),
   );
-  return time === undefined ? undefined : createPlannedStep(reminder, time);
-}
-
-function listRepeatedSteps(
-  { reminder, scheduledAt }: PushStep,
-  occurrences: Occurrence[],
-  until: number,
-): PushStep[] {
-  if ((findTimeFrom(reminder, scheduledAt + 1) ?? Infinity) >= until) {
-    return [];
+  if (nextTime === undefined) {
+    return;
   }
-  // Twice the limit leaves room for the times that are overdue or already answered.
-  return listOccurrences(
-    getReminderSchedule(reminder),
-    scheduledAt + 1,
-    until,
-    2 * MAX_FUTURE_STEP_COUNT,
-  )
-    .filter(time => !hasOccurrenceAt(occurrences, time))
-    .map(time => createPlannedStep(reminder, time));
+  yield createPlannedStep(reminder, nextTime);
+  for (const time of generateTimesAfter(reminder, nextTime)) {
+    if (!hasOccurrenceAt(occurrences, time)) {
+      yield createPlannedStep(reminder, time);
+    }
+  }
 }
 
 function createPlannedStep(reminder: Reminder, scheduledAt: number): PushStep {
@@ -167,9 +168,4 @@ function getStepLimit(sortedSteps: PushStep[], now: number): number {
   const overdueCount =
     firstFutureIndex === -1 ? sortedSteps.length : firstFutureIndex;
   return overdueCount + MAX_FUTURE_STEP_COUNT;
-}
-
-function keepNearestSteps(steps: PushStep[], now: number): PushStep[] {
-  const sortedSteps = sortByNumber(steps, step => step.fireAt);
-  return sortedSteps.slice(0, getStepLimit(sortedSteps, now));
 }

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '../../services/api/types';
-import { findOccurrenceFrom, type Schedule } from '../recurrence';
+import {
+  findOccurrenceFrom,
+  listOccurrences,
+  type Schedule,
+} from '../recurrence';
 import { HOUR_MS, toIsoInstant } from '../time';
 
 /** The server logs an occurrence as missed instead of sending it later than this. */
@@ -29,9 +33,27 @@ export function findFirstDueTime(
 }
 
 /** The entries are released with the record, which the server replaces whenever the reminder is sent. */
-export const findTimeFrom = weakMapMemoize((reminder: Reminder, from: number) =>
-  findOccurrenceFrom(getReminderSchedule(reminder), from),
+const listTimesFrom = weakMapMemoize(
+  (reminder: Reminder, from: number, maxCount: number) =>
+    listOccurrences(getReminderSchedule(reminder), from, Infinity, maxCount),
 );
+
+function findTimeFrom(reminder: Reminder, from: number): number | undefined {
+  return listTimesFrom(reminder, from, 1)[0];
+}
+
+/** Expands the schedule in memoized pages of doubling size, because each expansion has a high fixed cost. */
+export function* generateTimesAfter(
+  reminder: Reminder,
+  time: number,
+): Generator<number, undefined> {
+  let lastTime: number | undefined = time;
+  for (let pageSize = 2; lastTime !== undefined; pageSize *= 2) {
+    const times: number[] = listTimesFrom(reminder, lastTime + 1, pageSize);
+    yield* times;
+    lastTime = times[pageSize - 1];
+  }
+}
 
 /** Returns the first time that has not been sent, snoozed, skipped or acknowledged. Offline, it can be in the past. */
 export function findNextTime(

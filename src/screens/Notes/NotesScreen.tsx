@@ -30,7 +30,7 @@ import { selectActiveNotes, selectPinsByNoteId } from '../../redux/notes';
 import { formatCount } from '../../text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
-import { listPinnedFirst, listSearchRows } from './noteRows';
+import { listNoteRows } from './noteRows';
 import { useFocusedSelector } from './useFocusedSelector';
 
 const MAX_QUERY_LENGTH = 200;
@@ -63,14 +63,10 @@ export function NotesScreen() {
   const search = useNoteSearch(notes, query);
   useBackHandler(() => setQuery(''), useIsFocused() && query !== '');
 
-  const rows = useMemo(() => {
-    const filteredNotes = notes.filter(note =>
-      filters.every(filter => filter.matchesNote(note)),
-    );
-    return search
-      ? listSearchRows(filteredNotes, search.results)
-      : listPinnedFirst(filteredNotes, row => pinsByNoteId.has(row.note.id));
-  }, [notes, pinsByNoteId, filters, search]);
+  const rows = useMemo(
+    () => listNoteRows(notes, pinsByNoteId, filters, search?.results),
+    [notes, pinsByNoteId, filters, search],
+  );
 
   const addNote = () =>
     navigation.navigate('NoteEditor', { noteId: createId() });

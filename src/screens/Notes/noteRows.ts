@@ -7,7 +7,27 @@ interface NoteRow {
   matchingLine?: string;
 }
 
-export function listSearchRows(
+interface NoteFilter {
+  matchesNote(note: Note): boolean;
+}
+
+/** Returns the notes that pass `filters`: in the order of `searchResults`, or else the pinned ones first. */
+export function listNoteRows(
+  notes: Note[],
+  pinsByNoteId: Map<string, unknown>,
+  filters: NoteFilter[],
+  searchResults?: Schemas['NoteSearchResult'][],
+): (NoteRow | string)[] {
+  const filteredNotes = filters.reduce(
+    (remainingNotes, filter) => remainingNotes.filter(filter.matchesNote),
+    notes,
+  );
+  return searchResults
+    ? listSearchRows(filteredNotes, searchResults)
+    : listPinnedFirst(filteredNotes, row => pinsByNoteId.has(row.note.id));
+}
+
+function listSearchRows(
   notes: Note[],
   results: Schemas['NoteSearchResult'][],
 ): NoteRow[] {
@@ -18,7 +38,7 @@ export function listSearchRows(
   });
 }
 
-export function listPinnedFirst(
+function listPinnedFirst(
   notes: Note[],
   isPinned: (row: NoteRow) => boolean,
 ): (NoteRow | string)[] {

@@ -23,12 +23,10 @@ export function NotificationsScreen() {
   const unreadIds = new Set(unreadRecords.map(record => record.id));
   const rows = useMemo(
     () =>
-      insertSectionTitles(
-        records,
-        record => getLocalDate(Date.parse(record.created_at)),
-        date => formatRelativeDate(date, today),
+      insertSectionTitles(records, record =>
+        getLocalDate(Date.parse(record.created_at)),
       ),
-    [records, today],
+    [records],
   );
 
   return (
@@ -49,6 +47,7 @@ export function NotificationsScreen() {
       />
       <RecordList
         items={rows}
+        formatTitle={date => formatRelativeDate(date, today)}
         getKey={record => record.id}
         renderItem={record => (
           <NotificationCard

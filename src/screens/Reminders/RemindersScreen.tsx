@@ -20,24 +20,20 @@ import {
 import { AssistantButton } from '../../components/assistant/AssistantButton';
 import { PermissionBanner } from '../../components/notifications/PermissionBanner';
 import { createId } from '../../domain/ids';
-import {
-  listReminderItems,
-  type ReminderFilter,
-  type ReminderItem,
+import type {
+  ReminderFilter,
+  ReminderItem,
 } from '../../domain/reminders/reminderList';
 import { getLocalDate } from '../../domain/time';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectContactsById } from '../../redux/contacts';
-import { selectOccurrencesByReminderId } from '../../redux/occurrences';
-import { reminderSelectors } from '../../redux/reminders';
-import { describeRecipients } from '../../text/deliveries';
-import { filterByQuery } from '../../text/search';
+import { selectSentItems } from '../../redux/reminderLists';
+import { formatRelativeDate } from '../../text/dates';
 import { ReminderCard } from '../../components/reminders/ReminderCard';
 import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
 import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
-import { listReminderRows } from './reminderRows';
+import { listReminderRows, selectRowSources } from './reminderRows';
 
 const FILTER_LABELS: Record<ReminderFilter, string> = {
   upcoming: 'Upcoming',
@@ -49,31 +45,19 @@ const FILTER_LABELS: Record<ReminderFilter, string> = {
 export function RemindersScreen() {
   const navigation = useNavigation();
   const now = useNow();
-  const reminders = useAppSelector(reminderSelectors.selectAll);
-  const occurrences = useAppSelector(selectOccurrencesByReminderId);
-  const contactsById = useAppSelector(selectContactsById);
+  const sources = useAppSelector(selectRowSources);
+  const waitingCount = useAppSelector(
+    state => selectSentItems(state, now).length,
+  );
   const [filter, setFilter] = useState<ReminderFilter>('upcoming');
   const [query, setQuery] = useState<string | null>(null);
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
   useBackHandler(() => setQuery(null), useIsFocused() && query !== null);
 
-  const waitingCount = useMemo(
-    () => listReminderItems(reminders, occurrences, 'sent', now).length,
-    [reminders, occurrences, now],
+  const rows = useMemo(
+    () => listReminderRows(sources, filter, query ?? '', now),
+    [sources, filter, query, now],
   );
-  const rows = useMemo(() => {
-    const items = filterByQuery(
-      listReminderItems(reminders, occurrences, filter, now),
-      query ?? '',
-      ({ reminder }) =>
-        [
-          reminder.title,
-          reminder.body,
-          describeRecipients(reminder, contactsById),
-        ].join(' '),
-    );
-    return listReminderRows(items, getLocalDate(now));
-  }, [reminders, occurrences, contactsById, filter, query, now]);
 
   const addReminder = () =>
     navigation.navigate('ReminderEditor', { reminderId: createId() });
@@ -134,6 +118,7 @@ export function RemindersScreen() {
       <RecordList
         key={filter}
         items={rows}
+        formatTitle={date => formatRelativeDate(date, getLocalDate(now))}
         getKey={item => `${item.reminder.id}:${item.scheduledAt}`}
         renderItem={item => (
           <ReminderCard {...item} now={now} onSnooze={setSnoozedItem} />

@@ -1,20 +1,53 @@
 import { insertSectionTitles } from '../../domain/collections';
-import type { ReminderItem } from '../../domain/reminders/reminderList';
+import {
+  listReminderItems,
+  type ReminderFilter,
+  type ReminderItem,
+} from '../../domain/reminders/reminderList';
 import { getLocalDate } from '../../domain/time';
-import { formatRelativeDate } from '../../text/dates';
+import { selectContactsById } from '../../redux/contacts';
+import { createSingleEntrySelector } from '../../redux/createSingleEntrySelector';
+import { selectOccurrencesByReminderId } from '../../redux/occurrences';
+import { reminderSelectors } from '../../redux/reminders';
+import { describeRecipients } from '../../text/deliveries';
+import { filterByQuery } from '../../text/search';
 
 const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';
 
-/** Returns the escalating items, then the others under their dates. */
+export const selectRowSources = createSingleEntrySelector(
+  [
+    reminderSelectors.selectAll,
+    selectOccurrencesByReminderId,
+    selectContactsById,
+  ],
+  (reminders, occurrences, contactsById) => ({
+    reminders,
+    occurrences,
+    contactsById,
+  }),
+);
+
+/** Returns the escalating items, then the others, each group after its `YYYY-MM-DD` date. */
 export function listReminderRows(
-  items: ReminderItem[],
-  today: string,
+  { reminders, occurrences, contactsById }: ReturnType<typeof selectRowSources>,
+  filter: ReminderFilter,
+  query: string,
+  now: number,
 ): (ReminderItem | string)[] {
+  const items = filterByQuery(
+    listReminderItems(reminders, occurrences, filter, now),
+    query,
+    ({ reminder }) =>
+      [
+        reminder.title,
+        reminder.body,
+        describeRecipients(reminder, contactsById),
+      ].join(' '),
+  );
   const sections = insertSectionTitles(
     items.filter(item => !isEscalating(item)),
     item => getLocalDate(item.dueAt),
-    date => formatRelativeDate(date, today),
   );
   return [...items.filter(isEscalating), ...sections];
 }

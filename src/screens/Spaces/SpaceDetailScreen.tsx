@@ -16,6 +16,7 @@ import { createId } from '../../domain/ids';
 import type { Space } from '../../domain/money/types';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatRelativeDate } from '../../text/dates';
 import { joinDetails } from '../../text/phrases';
 import { ActivityRow } from './components/ActivityRow';
 import { AddMemberButton } from './components/MemberNameSheet';
@@ -47,7 +48,7 @@ function SpaceDetail({ space }: { space: Space }) {
   const [tab, setTab] = useState<SpaceTab>('expenses');
   const [menuMemberId, setMenuMemberId] = useState<string>();
   const menuMember = members.find(member => member.id === menuMemberId);
-  const { items, showEarlierMonths } = useSpaceItems(space.id, tab, today);
+  const { items, showEarlierMonths } = useSpaceItems(space.id, tab);
   const addExpense = () =>
     navigation.navigate('ExpenseEditor', {
       expenseId: createId(),
@@ -93,6 +94,7 @@ function SpaceDetail({ space }: { space: Space }) {
           </TintedHeader>
         }
         items={items}
+        formatTitle={date => formatRelativeDate(date, today)}
         getKey={item => item.id}
         renderItem={renderItem}
         emptyState={

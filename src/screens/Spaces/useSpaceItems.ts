@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { insertSectionTitles, sortByNumber } from '../../domain/collections';
+import { insertDateTitles } from '../../components/money/dateTitles';
+import { sortByNumber } from '../../domain/collections';
 import type { SpaceActivity, SpaceMember } from '../../domain/money/types';
 import { useAppSelector } from '../../hooks/useStore';
 import {
@@ -12,7 +12,6 @@ import {
 } from '../../redux/spaceLedger';
 import { selectSpaceMembers } from '../../redux/spaces';
 import type { RootState } from '../../redux/store';
-import { formatRelativeDate } from '../../text/dates';
 
 export const TAB_LABELS = {
   expenses: 'Expenses',
@@ -33,20 +32,7 @@ interface SpaceItems {
   showEarlierMonths(): void;
 }
 
-const insertDateTitles = weakMapMemoize(
-  (entries: LedgerEntry[], today: string) =>
-    insertSectionTitles(
-      entries,
-      entry => entry.date,
-      date => formatRelativeDate(date, today),
-    ),
-);
-
-export function useSpaceItems(
-  spaceId: string,
-  tab: SpaceTab,
-  today: string,
-): SpaceItems {
+export function useSpaceItems(spaceId: string, tab: SpaceTab): SpaceItems {
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
 
   function selectItems(state: RootState): SpaceItems['items'] {
@@ -62,7 +48,7 @@ export function useSpaceItems(
     const entries = months
       .slice(0, monthCount)
       .flatMap(month =>
-        insertDateTitles(selectMonthLedger(state, spaceId, month), today),
+        insertDateTitles(selectMonthLedger(state, spaceId, month)),
       );
     return months.length > monthCount
       ? [...entries, EARLIER_MONTHS_ITEM]

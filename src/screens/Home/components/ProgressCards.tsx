@@ -1,26 +1,14 @@
-import { useMemo } from 'react';
 import { Card, ProgressBar, Row, Text } from '../../../components';
-import {
-  createDateRange,
-  getWeekRange,
-} from '../../../domain/calendar/dateRanges';
-import { computeProgress, type Progress } from '../../../domain/tasks/progress';
+import type { Progress } from '../../../domain/tasks/progress';
 import { getLocalDate } from '../../../domain/time';
 import { useAppSelector } from '../../../hooks/useStore';
-import { taskSelectors } from '../../../redux/tasks';
+import { selectTaskProgress } from '../../../redux/taskProgress';
 import { describeProgress } from '../../../text/tasks';
 import { styles } from './ProgressCards.styles';
 
 export function ProgressCards({ now }: { now: number }) {
   const today = getLocalDate(now);
-  const tasks = useAppSelector(taskSelectors.selectAll);
-  const progress = useMemo(
-    () => ({
-      day: computeProgress(tasks, createDateRange(today)),
-      week: computeProgress(tasks, getWeekRange(today)),
-    }),
-    [tasks, today],
-  );
+  const progress = useAppSelector(state => selectTaskProgress(state, today));
   return (
     <Row align="stretch">
       <ProgressCard period="Today" progress={progress.day} />

@@ -15,9 +15,7 @@ import {
   SearchField,
   type Option,
 } from '../../../components';
-import { createDateRange } from '../../../domain/calendar/dateRanges';
 import { createId } from '../../../domain/ids';
-import { computeProgress } from '../../../domain/tasks/progress';
 import type { TaskOrder } from '../../../domain/tasks/sections';
 import { getLocalDate } from '../../../domain/time';
 import { useBackHandler } from '../../../hooks/useBackHandler';
@@ -25,6 +23,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNow } from '../../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { updatePreferences } from '../../../redux/preferences';
+import { selectTaskProgress } from '../../../redux/taskProgress';
 import { taskSelectors } from '../../../redux/tasks';
 import { filterByQuery } from '../../../text/search';
 import { describeDailyProgress } from '../../../text/tasks';
@@ -60,9 +59,8 @@ export function TasksView() {
       ),
     [tasks, searchText, order, showsDoneEarlier, now],
   );
-  const progress = useMemo(
-    () => computeProgress(tasks, createDateRange(getLocalDate(now))),
-    [tasks, now],
+  const progress = useAppSelector(
+    state => selectTaskProgress(state, getLocalDate(now)).day,
   );
   const addTask = () =>
     navigation.navigate('TaskEditor', { taskId: createId() });
