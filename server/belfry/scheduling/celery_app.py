@@ -1,4 +1,3 @@
-import gc
 import logging
 import sys
 
@@ -6,6 +5,7 @@ from celery import Celery
 from celery.signals import worker_process_init
 from kombu import Queue
 
+from belfry.garbage_collection import tune_garbage_collector
 from belfry.runtime import Runtime
 from belfry.scheduling.job import Job, list_jobs
 
@@ -13,7 +13,6 @@ logger = logging.getLogger(__name__)
 
 RUN_JOB_TASK = "run_job"
 BROKER_KEY_PREFIX = "celery:"
-COLLECTION_THRESHOLDS = (50_000, 1, 1)
 THREAD_SWITCH_SECONDS = 0.001
 
 
@@ -48,13 +47,7 @@ def is_queue_empty(runtime: Runtime, queue: str) -> bool:
 
 
 @worker_process_init.connect
-def tune_garbage_collector(**_arguments: object) -> None:
-    """With the default thresholds, the collector scans a batch's live ORM objects many times."""
-    gc.freeze()
-    gc.set_threshold(*COLLECTION_THRESHOLDS)
-
-
-@worker_process_init.connect
-def shorten_thread_switch_interval(**_arguments: object) -> None:
-    """A free gateway connection waits for the GIL while another thread claims or records a batch."""
+def tune_interpreter(**_arguments: object) -> None:
+    tune_garbage_collector()
+    # A free gateway connection waits for the GIL while another thread claims or records a batch.
     sys.setswitchinterval(THREAD_SWITCH_SECONDS)

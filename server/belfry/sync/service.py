@@ -2,7 +2,7 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
 from belfry.channels.sender import Channel
@@ -43,9 +43,11 @@ def get_sync_page(transaction: Transaction, user_id: UUID, cursor: int) -> SyncP
 
 def _load_changes(session: Session, user_id: UUID, entity_name: str, record_ids: set[UUID]) -> dict[str, Any]:
     entity = get_entities()[entity_name]
+    # One array parameter is faster to send than the parameter per id of an IN list.
+    is_changed = entity.model.id == any_(literal(list(record_ids), ARRAY(Uuid)))
     records = session.scalars(
         select(entity.model)
-        .where(entity.model.id.in_(record_ids), entity.build_read_filter(user_id))
+        .where(is_changed, entity.build_read_filter(user_id))
         .options(*entity.load_options)
     ).all()
     return {"records": records, "deleted_ids": record_ids - {record.id for record in records}}
