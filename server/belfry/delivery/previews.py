@@ -4,7 +4,7 @@ import secrets
 from uuid import uuid4
 
 from belfry.accounts.models import User
-from belfry.business.sender_names import assign_sender_names
+from belfry.business.sender_names import assign_sender_name
 from belfry.channels.previews import MessagePreview, render_preview
 from belfry.contacts.models import Contact
 from belfry.delivery.leases import TOKEN_BYTES
@@ -18,7 +18,7 @@ from belfry.runtime import Transaction
 def preview_messages(transaction: Transaction, owner: User, fields: ReminderCreate) -> list[MessagePreview]:
     """Return what a contact in the owner's time zone would receive on each of `fields.channels`."""
     reminder = Reminder(owner=owner, **fields.model_dump())
-    assign_sender_names(transaction.session, owner.id, [reminder])
+    assign_sender_name(transaction.session, owner.id, reminder)
     delivery = Delivery(
         occurrence=Occurrence(reminder=reminder, scheduled_at=reminder.due_at),
         is_owner=False,

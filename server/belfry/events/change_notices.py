@@ -6,7 +6,7 @@ from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import select
 
-from belfry.business.sender_names import assign_sender_names
+from belfry.business.sender_names import assign_sender_name
 from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
 from belfry.delivery.messages import format_date, format_time
@@ -138,7 +138,7 @@ def _schedule_notice(transaction: Transaction, notice: Reminder) -> None:
     notice.time_zone = "UTC"
     notice.escalation_minutes = NOTICE_ESCALATION_MINUTES
     notice.includes_owner = notice.is_one_acknowledgement_enough = notice.is_urgent = False
-    assign_sender_names(transaction.session, notice.owner_id, [notice])
+    assign_sender_name(transaction.session, notice.owner_id, notice)
     transaction.session.add(notice)
 
 

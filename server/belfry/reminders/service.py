@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.business.sender_names import assign_sender_names
+from belfry.business.sender_names import assign_sender_name
 from belfry.delivery import reminder_changes
 from belfry.delivery.lifecycle import MAX_LATENESS
 from belfry.errors import ApiError
@@ -20,7 +20,7 @@ def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreat
     reminder = Reminder(owner_id=owner.id, **fields.model_dump())
     validate_channels(transaction, owner, reminder.channels)
     validate_recipients(transaction, owner, reminder)
-    assign_sender_names(transaction.session, owner.id, [reminder])
+    assign_sender_name(transaction.session, owner.id, reminder)
     reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
     transaction.session.add(reminder)
     return reminder
@@ -33,7 +33,7 @@ def update_reminder(
     apply_update(reminder, update)
     validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
-    assign_sender_names(transaction.session, owner.id, [reminder])
+    assign_sender_name(transaction.session, owner.id, reminder)
     if reminder.schedule == previous_schedule:
         reminder_changes.update_open_deliveries(transaction, reminder)
     elif reminder.schedule.keeps_time_of(previous_schedule):
