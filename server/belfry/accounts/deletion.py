@@ -19,10 +19,11 @@ from belfry.delivery.models import Occurrence
 from belfry.habits.models import Habit
 from belfry.invitations.models import Invitation
 from belfry.notes.models import Note, NoteCollaborator
-from belfry.notes.service import delete_note, remove_collaborator
+from belfry.notes.service import delete_notes
 from belfry.reminders.models import Reminder
 from belfry.runtime import Transaction
 from belfry.spaces.members import anonymize_user_members
+from belfry.sync.tracking import track_records
 from belfry.tasks.models import Task
 
 
@@ -32,7 +33,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     _lock_owned_records(session, user.id, Task, Habit, Bill)
     anonymize_user_members(transaction, user.id)
     _lock_owned_records(session, user.id, Reminder, Occurrence)
-    _remove_from_shared_notes(transaction, user.id)
+    _remove_from_shared_notes(session, user.id)
     _anonymize_accepted_invitations(session, user.id)
     for device_session in list_sessions(transaction, user.id):
         revoke_session(transaction, device_session)
@@ -47,7 +48,7 @@ def _lock_owned_records(session: Session, user_id: UUID, *models: type[OwnedReco
         session.execute(select(model.id).filter_by(owner_id=user_id).order_by(model.id).with_for_update())
 
 
-def _remove_from_shared_notes(transaction: Transaction, user_id: UUID) -> None:
+def _remove_from_shared_notes(session: Session, user_id: UUID) -> None:
     """A cascade would not reach the devices of the notes' other members."""
     shared_note_ids = (
         select(NoteCollaborator.note_id)
@@ -55,11 +56,9 @@ def _remove_from_shared_notes(transaction: Transaction, user_id: UUID) -> None:
         .where(or_(Note.owner_id == user_id, NoteCollaborator.user_id == user_id))
     )
     query = select(Note).where(Note.id.in_(shared_note_ids)).order_by(Note.id).with_for_update(key_share=True)
-    for note in transaction.session.scalars(query).all():
-        if note.owner_id == user_id:
-            delete_note(transaction.session, note)
-        else:
-            remove_collaborator(transaction, user_id, note, user_id)
+    notes = session.scalars(query).all()
+    track_records(session, notes)
+    delete_notes(session, [note for note in notes if note.owner_id == user_id])
 
 
 def _anonymize_accepted_invitations(session: Session, user_id: UUID) -> None:

@@ -7,6 +7,6 @@ ENTITIES = [
         User,
         UserRecord,
         build_read_filter=lambda user_id: User.id == user_id,
-        list_reader_ids=lambda _session, user: [user.id],
+        list_readers=lambda _session, users: [(user.id, user.id) for user in users],
     )
 ]

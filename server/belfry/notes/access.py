@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,14 +8,21 @@ from belfry.errors import NotFoundError
 from belfry.images.service import lock_readable_images
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
 from belfry.notes.schemas import NoteContent, NoteRecord
+from belfry.sync.registry import list_owners
 
 RECORD_LOAD_OPTIONS = (joinedload(Note.owner), selectinload(Note.collaborators), selectinload(Note.conflicts))
 
 
+def list_note_readers(session: Session, notes: Sequence[Note]) -> list[tuple[UUID, UUID]]:
+    """Return `(user_id, note_id)` for each owner and collaborator."""
+    collaborators = select(NoteCollaborator.user_id, NoteCollaborator.note_id).where(
+        NoteCollaborator.note_id.in_([note.id for note in notes])
+    )
+    return [*list_owners(session, notes), *session.execute(collaborators)]
+
+
 def list_member_ids(session: Session, note: Note) -> list[UUID]:
-    """Return the ids of the owner and the collaborators."""
-    collaborator_ids = select(NoteCollaborator.user_id).where(NoteCollaborator.note_id == note.id)
-    return [note.owner_id, *session.scalars(collaborator_ids)]
+    return [user_id for user_id, _note_id in list_note_readers(session, [note])]
 
 
 def find_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note | None:

@@ -1,10 +1,10 @@
-from belfry.notes.access import RECORD_LOAD_OPTIONS, list_member_ids
+from belfry.notes.access import RECORD_LOAD_OPTIONS, list_note_readers
 from belfry.notes.models import ActionItemDecision, Note, NotePin, build_note_read_filter
 from belfry.notes.schemas import ActionItemDecisionRecord, NotePinRecord, NoteRecord
 from belfry.sync.registry import SyncEntity, create_owned_entity
 
 ENTITIES = [
-    SyncEntity(Note, NoteRecord, build_note_read_filter, list_member_ids, RECORD_LOAD_OPTIONS),
+    SyncEntity(Note, NoteRecord, build_note_read_filter, list_note_readers, RECORD_LOAD_OPTIONS),
     create_owned_entity(NotePin, NotePinRecord),
     create_owned_entity(ActionItemDecision, ActionItemDecisionRecord),
 ]

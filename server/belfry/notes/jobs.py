@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, and_, exists, func, select, update
 
 from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent
-from belfry.notes.service import delete_note
+from belfry.notes.service import delete_notes
 from belfry.runtime import Runtime, Transaction
 from belfry.scheduling.job import Job, create_periodic_job, process_all_batches
 
@@ -51,8 +51,7 @@ def _delete_trash_batch(runtime: Runtime) -> int:
     with runtime.begin_transaction() as transaction:
         statement = select(Note).where(Note.deleted_at < transaction.now - TRASH_RETENTION).limit(BATCH_SIZE)
         notes = transaction.session.scalars(statement.with_for_update(skip_locked=True)).all()
-        for note in notes:
-            delete_note(transaction.session, note)
+        delete_notes(transaction.session, notes)
         return len(notes)
 
 

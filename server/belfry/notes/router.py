@@ -51,7 +51,7 @@ def delete_note(transaction: RequestTransaction, user: MutatingUser, note_id: UU
     """Delete a note that is in the trash. One that an edit has restored in the meantime is kept."""
     note = get_owned_record(transaction.session, Note, user.id, note_id)
     if note.deleted_at:
-        service.delete_note(transaction.session, note)
+        service.delete_notes(transaction.session, [note])
 
 
 @router.get("/notes/{note_id}/versions")

@@ -1,14 +1,14 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from belfry.errors import ForbiddenError
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.revocation import revoke_usable_invitations
-from belfry.notes.access import list_member_ids, remove_unreadable_images
+from belfry.notes.access import list_member_ids, list_note_readers, remove_unreadable_images
 from belfry.notes.events import publish_note_event
 from belfry.notes.models import ActionItemDecision, Note, NoteCollaborator, NotePin
 from belfry.notes.schemas import NoteCreate
@@ -30,9 +30,10 @@ def create_note(transaction: Transaction, owner_id: UUID, fields: NoteCreate) ->
     return note
 
 
-def delete_note(session: Session, note: Note) -> None:
-    _delete_reader_records(session, note, list_member_ids(session, note))
-    session.delete(note)
+def delete_notes(session: Session, notes: Sequence[Note]) -> None:
+    _delete_reader_records(session, list_note_readers(session, notes))
+    for note in notes:
+        session.delete(note)
 
 
 def add_collaborator(session: Session, note: Note, user_id: UUID) -> None:
@@ -55,13 +56,13 @@ def remove_collaborator(transaction: Transaction, caller_id: UUID, note: Note, u
             NoteCollaborator.note_id == note.id, NoteCollaborator.user_id == user_id
         )
     )
-    _delete_reader_records(session, note, [user_id])
+    _delete_reader_records(session, [(user_id, note.id)])
     if caller_id != user_id:
         revoke_usable_invitations(session, InvitationTargetKind.NOTE, note.id, user_id)
     publish_note_event(transaction, note.id, [user_id], CLOSE_EVENT)
 
 
-def _delete_reader_records(session: Session, note: Note, user_ids: Iterable[UUID]) -> None:
+def _delete_reader_records(session: Session, readers: Sequence[tuple[UUID, UUID]]) -> None:
     for model in (NotePin, ActionItemDecision):
-        statement = delete(model).where(model.note_id == note.id, model.owner_id.in_(user_ids))
+        statement = delete(model).where(tuple_(model.owner_id, model.note_id).in_(readers))
         track_records(session, session.scalars(statement.returning(model)).all())

@@ -1,6 +1,6 @@
 """Who may read and write a space's records: its active members."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from itertools import product
 from typing import TypeVar
 from uuid import UUID
@@ -25,12 +25,27 @@ def build_membership_filter(space_id: Mapped[UUID], user_id: UUID) -> ColumnElem
     )
 
 
-def list_user_ids(session: Session, space_id: UUID) -> list[UUID]:
-    """Return the accounts of the space's active members."""
-    user_ids = session.scalars(
-        select(SpaceMember.user_id).where(SpaceMember.space_id == space_id, SpaceMember.is_active)
+def list_space_readers(session: Session, space_ids: Iterable[UUID]) -> list[tuple[UUID, UUID]]:
+    """Return `(user_id, space_id)` for each active member with an account."""
+    rows = session.execute(
+        select(SpaceMember.user_id, SpaceMember.space_id).where(
+            SpaceMember.space_id.in_(space_ids), SpaceMember.is_active
+        )
     )
-    return [user_id for user_id in user_ids if user_id]
+    return [(user_id, space_id) for user_id, space_id in rows if user_id]
+
+
+def list_user_ids(session: Session, space_id: UUID) -> list[UUID]:
+    return [user_id for user_id, _space_id in list_space_readers(session, [space_id])]
+
+
+def _list_record_readers(session: Session, records: Sequence[SpaceScopedRecord]) -> list[tuple[UUID, UUID]]:
+    return [
+        (user_id, record.id)
+        for user_id, space_id in list_space_readers(session, {record.space_id for record in records})
+        for record in records
+        if record.space_id == space_id
+    ]
 
 
 def create_space_entity(model: type[SpaceScopedT], schema: type[ResponseSchema]) -> SyncEntity[SpaceScopedT]:
@@ -38,7 +53,7 @@ def create_space_entity(model: type[SpaceScopedT], schema: type[ResponseSchema])
         model,
         schema,
         build_read_filter=lambda user_id: build_membership_filter(model.space_id, user_id),
-        list_reader_ids=lambda session, record: list_user_ids(session, record.space_id),
+        list_readers=_list_record_readers,
     )
 
 

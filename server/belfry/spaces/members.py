@@ -13,7 +13,7 @@ from belfry.records import apply_update
 from belfry.runtime import Transaction
 from belfry.spaces.access import (
     find_member,
-    list_user_ids,
+    list_space_readers,
     lock_space,
     lock_space_as_member,
     lock_space_record,
@@ -121,8 +121,7 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
         track_space_history(session, space.id, member.user_id)
         if member is not actor:
             revoke_usable_invitations(session, InvitationTargetKind.SPACE, space.id, member.user_id)
-    if not list_user_ids(session, space.id):
-        session.delete(space)
+    _delete_spaces_without_accounts(session, [space])
 
 
 def rename_user_members(session: Session, user_id: UUID, name: str) -> None:
@@ -139,17 +138,35 @@ def rename_user_members(session: Session, user_id: UUID, name: str) -> None:
 
 def anonymize_user_members(transaction: Transaction, user_id: UUID) -> None:
     """Call before deleting an account: its shared expenses stay, under `FORMER_MEMBER_NAME`."""
-    for member in _list_user_members(transaction.session, user_id):
-        if lock_space(transaction.session, member.space_id).kind is SpaceKind.SHARED:
-            member.name = FORMER_MEMBER_NAME
-            member.user_id = None
-            deactivate_member(transaction, member, member)
-
-
-def _list_user_members(session: Session, user_id: UUID) -> Sequence[SpaceMember]:
-    return session.scalars(
-        select(SpaceMember).where(SpaceMember.user_id == user_id).order_by(SpaceMember.space_id)
+    session = transaction.session
+    spaces = [space for space in _lock_user_spaces(session, user_id) if space.kind is SpaceKind.SHARED]
+    members = session.scalars(
+        select(SpaceMember).where(
+            SpaceMember.user_id == user_id, SpaceMember.space_id.in_([space.id for space in spaces])
+        )
     ).all()
+    for member in members:
+        if member.is_active:
+            log_activity(
+                transaction, member, ActivityKind.MEMBER_LEFT, ActivityDetails(member_ids=[member.id])
+            )
+        member.name, member.user_id, member.is_active = FORMER_MEMBER_NAME, None, False
+    _delete_spaces_without_accounts(session, spaces)
+
+
+def _lock_user_spaces(session: Session, user_id: UUID) -> Sequence[Space]:
+    space_ids = select(SpaceMember.space_id).filter_by(user_id=user_id)
+    return session.scalars(
+        select(Space).where(Space.id.in_(space_ids)).order_by(Space.id).with_for_update(key_share=True)
+    ).all()
+
+
+def _delete_spaces_without_accounts(session: Session, spaces: Sequence[Space]) -> None:
+    readers = list_space_readers(session, [space.id for space in spaces])
+    readable_space_ids = {space_id for _user_id, space_id in readers}
+    for space in spaces:
+        if space.id not in readable_space_ids:
+            session.delete(space)
 
 
 def _claim_member(session: Session, space_id: UUID, member_id: UUID, user: User) -> SpaceMember:

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
-from belfry.database import Record
+from belfry.database import OwnedRecord, Record
 from belfry.domains import import_domain_modules
 from belfry.records import OwnedT
 from belfry.schemas import ResponseSchema
@@ -24,9 +24,13 @@ class SyncEntity(Generic[RecordT]):
     schema: type[ResponseSchema]
     build_read_filter: Callable[[UUID], ColumnElement[bool]]
     """Return the condition for the records that a user id may read."""
-    list_reader_ids: Callable[[Session, RecordT], Iterable[UUID]]
-    """Return the ids of the users whose devices must pull a change of a record."""
+    list_readers: Callable[[Session, Sequence[RecordT]], Iterable[tuple[UUID, UUID]]]
+    """Return `(user_id, record_id)` for each user whose devices must pull a change of one of the records."""
     load_options: Sequence[ORMOption] = ()
+
+
+def list_owners(_session: Session, records: Sequence[OwnedRecord]) -> list[tuple[UUID, UUID]]:
+    return [(record.owner_id, record.id) for record in records]
 
 
 def create_owned_entity(
@@ -36,7 +40,7 @@ def create_owned_entity(
         model,
         schema,
         build_read_filter=lambda user_id: model.owner_id == user_id,
-        list_reader_ids=lambda _session, record: [record.owner_id],
+        list_readers=list_owners,
         load_options=load_options,
     )
 

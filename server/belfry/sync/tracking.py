@@ -5,6 +5,7 @@ bulk statements, database cascades, and records that a user gains or loses acces
 """
 
 import json
+from collections import defaultdict
 from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
@@ -49,10 +50,12 @@ def track_changes(session: Session, model: type[Record], changes: Iterable[tuple
 
 def track_records(session: Session, records: Iterable[Any]) -> None:
     """Track each synced record of `records` for all its current readers."""
+    records_by_table = defaultdict(list)
     for record in records:
-        if entity := get_entities().get(record.__tablename__):
-            reader_ids = entity.list_reader_ids(session, record)
-            track_changes(session, entity.model, [(user_id, record.id) for user_id in reader_ids])
+        records_by_table[record.__tablename__].append(record)
+    for table_name, table_records in records_by_table.items():
+        if entity := get_entities().get(table_name):
+            track_changes(session, entity.model, entity.list_readers(session, table_records))
 
 
 def write_tracked_changes(session: Session) -> set[UUID]:

@@ -8,6 +8,8 @@ from belfry.exports.jobs import delete_expired_exports
 from belfry.images.jobs import delete_unused_images
 from tests.accounts.helpers import list_populated_tables, request_code
 from tests.notes.helpers import create_note, share_note
+from tests.query_log import record_queries
+from tests.space_client import SpaceClient
 
 TABLES_WITHOUT_ACCOUNT_DATA = {"daily_rates"}
 
@@ -161,3 +163,21 @@ def test_accepted_invitation_stays_used_without_the_user_id(
 
     assert account.list_records("invitations")[0]["acceptance_count"] == 1
     assert list_tables_that_identify(runtime, other_account.user) == set()
+
+
+def test_query_count_does_not_grow_with_the_shared_spaces_and_notes(
+    runtime, create_account, other_account, delete_account
+):
+    def count_deletion_queries(account, record_count):
+        for _ in range(record_count):
+            SpaceClient.create_shared_space(account)
+            SpaceClient.create_shared_space(account).add_account(runtime, other_account)
+            share_note(runtime, create_note(account), other_account)
+            share_note(runtime, create_note(other_account), account)
+        with record_queries(runtime) as statements:
+            delete_account(account)
+        return len(statements)
+
+    small_account_count = count_deletion_queries(create_account("Ana"), record_count=2)
+
+    assert count_deletion_queries(create_account("Sam"), record_count=5) == small_account_count

@@ -1,8 +1,8 @@
 import pytest
-from sqlalchemy import event
 
 from belfry.channels.email.rendering import render_body
 from tests.delivery.helpers import DUE_AT, EMAIL_TO_OWNER
+from tests.query_log import record_queries
 
 
 def create_reminder(account, **fields):
@@ -71,14 +71,9 @@ def test_copy_for_a_contact_has_no_summary(engine, account):
 
 def test_ordinary_reminder_queries_neither_tasks_nor_habits(engine, runtime, account):
     create_reminder(account, includes_task_summary=False)
-    statements = []
 
-    def record_statement(statement, **_arguments):
-        statements.append(statement)
-
-    event.listen(runtime.engine, "before_cursor_execute", record_statement, named=True)
-    engine.expect_messages("09:00", EMAIL_TO_OWNER)
-    event.remove(runtime.engine, "before_cursor_execute", record_statement)
+    with record_queries(runtime) as statements:
+        engine.expect_messages("09:00", EMAIL_TO_OWNER)
 
     sql = " ".join(statements)
     assert [table for table in ("reminders", "tasks", "habits") if f"FROM {table}" in sql] == ["reminders"]
