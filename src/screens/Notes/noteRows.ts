@@ -30,12 +30,23 @@ export function listNoteRows(
 function listSearchRows(
   notes: Note[],
   results: Schemas['NoteSearchResult'][],
-): NoteRow[] {
+): (NoteRow | string)[] {
   const notesById = new Map(notes.map(note => [note.id, note]));
-  return results.flatMap(result => {
-    const note = notesById.get(result.note_id);
-    return note ? [{ note, matchingLine: result.line }] : [];
-  });
+  const listRows = (isConfident: boolean) =>
+    results.flatMap(result => {
+      const note = notesById.get(result.note_id);
+      return note && result.is_confident === isConfident
+        ? [{ note, matchingLine: result.line }]
+        : [];
+    });
+  const [confidentRows, weakRows] = [listRows(true), listRows(false)];
+  const weakTitle =
+    confidentRows.length > 0
+      ? 'Possibly related'
+      : 'No close matches · possibly related';
+  return weakRows.length > 0
+    ? [...confidentRows, weakTitle, ...weakRows]
+    : confidentRows;
 }
 
 function listPinnedFirst(
