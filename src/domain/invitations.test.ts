@@ -1,11 +1,15 @@
+import { buildContact } from '../testing/records';
 import { TEST_NOW } from '../testing/store';
 import {
   findReusableLink,
+  listInvitableContacts,
   listOpenInvitations,
   parseInvitationCode,
   type Invitation,
 } from './invitations';
 
+const EMAIL = 'dad@example.com';
+const PHONE = '+447400123456';
 const LINK: Invitation = {
   id: 'invitation',
   target_id: 'flat',
@@ -49,3 +53,27 @@ test('only an unused link that is not about to expire is shared again', () => {
 
   expect(findReusableLink(invitations, TEST_NOW)).toBe(LINK);
 });
+
+test.each([
+  [{}, [EMAIL]],
+  [{ email: null }, [PHONE]],
+  [{ is_email_opted_out: true }, [PHONE]],
+  [{ email: null, is_phone_opted_out: true }, []],
+])('a contact with %j is invited at %j', (fields, expectedAddresses) => {
+  const contact = buildContact({ email: EMAIL, phone: PHONE, ...fields });
+
+  const contacts = listInvitableContacts([contact], [LINK]);
+
+  expect(contacts.map(({ address }) => address)).toEqual(expectedAddresses);
+});
+
+test.each([EMAIL, PHONE])(
+  'a contact with an open invitation to %s is not invitable',
+  address => {
+    const contact = buildContact({ email: EMAIL, phone: PHONE });
+
+    expect(listInvitableContacts([contact], [{ ...LINK, address }])).toEqual(
+      [],
+    );
+  },
+);

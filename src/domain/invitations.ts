@@ -1,4 +1,4 @@
-import type { EntityRecord } from '../services/api/types';
+import type { Contact, EntityRecord } from '../services/api/types';
 import { sortByNumber } from './collections';
 import { DAY_MS } from './time';
 
@@ -44,4 +44,27 @@ export function findReusableLink(
       acceptance_count === 0 &&
       Date.parse(expires_at) - now > MIN_REMAINING_VALIDITY_MS,
   );
+}
+
+export interface InvitableContact extends Contact {
+  address: string;
+}
+
+/** Returns the contacts without an open invitation, each with an address that has not opted out. */
+export function listInvitableContacts(
+  contacts: Contact[],
+  openInvitations: Invitation[],
+): InvitableContact[] {
+  return contacts.flatMap(contact => {
+    // E-mail comes first because it is free, and a server may have no SMS gateway.
+    const address =
+      (!contact.is_email_opted_out && contact.email) ||
+      (!contact.is_phone_opted_out && contact.phone);
+    const isInvited = openInvitations.some(
+      invitation =>
+        invitation.address !== null &&
+        [contact.email, contact.phone].includes(invitation.address),
+    );
+    return address && !isInvited ? [{ ...contact, address }] : [];
+  });
 }

@@ -1,7 +1,9 @@
 import { formatAddress } from '../domain/addresses';
 import type { Contact } from '../services/api/types';
 import { joinDetails } from './phrases';
-import { filterByQuery } from './search';
+import { compareText, filterByQuery } from './search';
+
+const MAX_SUGGESTION_COUNT = 6;
 
 export function describeContact(contact: Contact): string {
   const hasOptedOut = contact.is_phone_opted_out || contact.is_email_opted_out;
@@ -12,7 +14,10 @@ export function describeContact(contact: Contact): string {
 }
 
 /** Matches names and addresses. A number matches with any punctuation and with a national leading zero. */
-export function searchContacts(contacts: Contact[], query: string): Contact[] {
+export function searchContacts<Item extends Contact>(
+  contacts: Item[],
+  query: string,
+): Item[] {
   const isNumber = /^[\d\s+().-]+$/.test(query);
   const searchText = isNumber
     ? query.replace(/\(0\)|\D/g, '').replace(/^0+/, '')
@@ -20,4 +25,20 @@ export function searchContacts(contacts: Contact[], query: string): Contact[] {
   return filterByQuery(contacts, searchText, ({ name, phone, email }) =>
     [name, phone, email].join(' '),
   );
+}
+
+/** Clients, and contacts with the name of a member, are suggested only for a `query` that matches them. */
+export function suggestInvitees<Item extends Contact>(
+  contacts: Item[],
+  memberNames: string[],
+  query: string,
+): Item[] {
+  const suggestions = query.trim()
+    ? searchContacts(contacts, query)
+    : contacts.filter(
+        contact =>
+          !contact.is_client &&
+          memberNames.every(name => compareText(name, contact.name) !== 0),
+      );
+  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -4,19 +4,24 @@ import { useState, type ReactNode } from 'react';
 import { formatAddress } from '../../domain/addresses';
 import {
   findReusableLink,
+  listInvitableContacts,
   listOpenInvitations,
+  type InvitableContact,
 } from '../../domain/invitations';
 import { useNow } from '../../hooks/useNow';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectSortedContacts } from '../../redux/contacts';
 import { invitationSelectors } from '../../redux/invitations';
 import type { Schemas } from '../../services/api/types';
+import { suggestInvitees } from '../../text/contacts';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Sheet, type SheetProps } from '../Sheet';
 import { FieldError, TextField } from '../TextField';
 import { showToast } from '../Toast';
+import { ContactSuggestions } from './ContactSuggestions';
 import { OpenInvitations } from './OpenInvitations';
 
 interface InviteSheetProps extends Pick<
@@ -27,6 +32,8 @@ interface InviteSheetProps extends Pick<
   targetId: string;
   /** Precedes the link in the share sheet, such as "Join Flat 4B on Belfry". */
   shareText: string;
+  /** The people who already have access. */
+  memberNames: string[];
   /** Content below the form, such as the people who have access. */
   children?: ReactNode;
 }
@@ -36,6 +43,7 @@ export function InviteSheet({
   targetKind,
   targetId,
   shareText,
+  memberNames,
   children,
   ...sheet
 }: InviteSheetProps) {
@@ -45,6 +53,10 @@ export function InviteSheet({
     useAppSelector(invitationSelectors.selectAll),
     targetId,
     now,
+  );
+  const contacts = listInvitableContacts(
+    useAppSelector(selectSortedContacts),
+    invitations,
   );
   const createInvitation = (address?: string) =>
     api.call('post', '/invitations', {
@@ -63,7 +75,10 @@ export function InviteSheet({
 
   return (
     <Sheet {...sheet}>
-      <AddressField onSend={createInvitation} />
+      <AddressField
+        listSuggestions={query => suggestInvitees(contacts, memberNames, query)}
+        onSend={createInvitation}
+      />
       <Button
         isCompact
         variant="secondary"
@@ -81,42 +96,50 @@ export function InviteSheet({
 }
 
 function AddressField({
+  listSuggestions,
   onSend,
 }: {
+  listSuggestions(query: string): InvitableContact[];
   onSend(address: string): Promise<{ address: string | null }>;
 }) {
   const [text, setText] = useState('');
-  const request = useRequest(async () => {
-    const { address } = await onSend(text);
+  const request = useRequest(async (recipient: string) => {
+    const { address } = await onSend(recipient);
     setText('');
-    showToast(`Invitation sent to ${formatAddress(address ?? text)}`);
+    showToast(`Invitation sent to ${formatAddress(address ?? recipient)}`);
   });
   const canSend =
     text.trim() !== '' && !request.isRunning && !request.isRateLimited;
 
   return (
-    <TextField
-      label="E-mail or phone number"
-      value={text}
-      onChangeText={value => {
-        setText(value);
-        request.clearError();
-      }}
-      onSubmitEditing={() => canSend && request.run()}
-      error={request.errorMessage}
-      inputMode="email"
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="send"
-      trailing={
-        <IconButton
-          icon={Send}
-          variant="plain"
-          label="Send invitation"
-          disabled={!canSend}
-          onPress={() => request.run()}
-        />
-      }
-    />
+    <>
+      <TextField
+        label="E-mail or phone number"
+        value={text}
+        onChangeText={value => {
+          setText(value);
+          request.clearError();
+        }}
+        onSubmitEditing={() => canSend && request.run(text)}
+        error={request.errorMessage}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        trailing={
+          <IconButton
+            icon={Send}
+            variant="plain"
+            label="Send invitation"
+            disabled={!canSend}
+            onPress={() => request.run(text)}
+          />
+        }
+      />
+      <ContactSuggestions
+        contacts={listSuggestions(text)}
+        onInvite={request.run}
+      />
+    </>
   );
 }

@@ -83,6 +83,7 @@ export function SharingSheet({ note, viewerIds, onClose }: SharingSheetProps) {
           targetKind="note"
           targetId={note.id}
           shareText={`Edit “${summarizeNote(note).title}” with me on Belfry`}
+          memberNames={note.collaborators.map(getPersonName)}
           onClose={onClose}
         >
           {members}

@@ -20,6 +20,7 @@ export function SpaceActions({ space }: { space: Space }) {
   const inviteSheet = useDisclosure();
   const menu = useDisclosure();
   const leaveDialog = useDisclosure();
+  const { members } = useMembers(space.id);
   const params = { spaceId: space.id };
 
   return (
@@ -37,6 +38,9 @@ export function SpaceActions({ space }: { space: Space }) {
           targetKind="space"
           targetId={space.id}
           shareText={`Join ${space.name} on Belfry`}
+          memberNames={members
+            .filter(member => member.is_active && member.user_id)
+            .map(member => member.name)}
           onClose={inviteSheet.close}
         />
       )}
