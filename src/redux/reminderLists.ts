@@ -1,5 +1,5 @@
 /** Reminders by the state of their occurrences. These selectors spare their callers a pass over every reminder's history. */
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { listRecentFailures } from '../domain/reminders/recentFailures';
 import {
   filterOccurrences,
@@ -9,10 +9,8 @@ import {
 import type { Reminder } from '../services/api/types';
 import { createIncrementalGroupBy } from './createIncrementalGroupBy';
 import { createSingleEntrySelector } from './createSingleEntrySelector';
-import {
-  occurrenceSelectors,
-  selectOccurrencesByReminderId,
-} from './occurrences';
+import { selectOccurrencesByReminderId } from './occurrences';
+import { selectReminderChunks, type ReminderChunk } from './reminderChunks';
 import { reminderSelectors } from './reminders';
 import type { RootState } from './store';
 
@@ -31,21 +29,21 @@ export function selectScheduledReminders(state: RootState): Reminder[] {
   return selectRemindersByStatus(state).get('scheduled') ?? [];
 }
 
+const filterChunk = weakMapMemoize(
+  (
+    { reminders, occurrencesByReminderId }: ReminderChunk,
+    filter: ReminderFilter,
+  ) =>
+    reminders.filter(
+      ({ id }) =>
+        filterOccurrences(filter, occurrencesByReminderId.get(id)).length > 0,
+    ),
+);
+
 /** Takes `(state, filter)` and returns the reminders with a stored occurrence that passes `filter`. */
 export const selectRemindersWithOccurrence = createSelector(
-  [
-    reminderSelectors.selectAll,
-    occurrenceSelectors.selectChunks,
-    (_state: RootState, filter: ReminderFilter) => filter,
-  ],
-  (reminders, occurrenceChunks, filter) => {
-    const reminderIds = new Set(
-      occurrenceChunks
-        .flatMap(chunk => filterOccurrences(filter, chunk))
-        .map(occurrence => occurrence.reminder_id),
-    );
-    return reminders.filter(reminder => reminderIds.has(reminder.id));
-  },
+  [selectReminderChunks, (_state: RootState, filter: ReminderFilter) => filter],
+  (chunks, filter) => chunks.flatMap(chunk => filterChunk(chunk, filter)),
 );
 
 /** Takes `(state, now)` and returns the escalating items, latest first. */

@@ -14,6 +14,13 @@ const listStoredItems = weakMapMemoize(
     occurrences.map(occurrence => createReminderItem(reminder, occurrence)),
 );
 
+/** Home and the calendar expand the same day, and an acknowledgement does not change the schedule. */
+const listTimes = weakMapMemoize(
+  (reminder: Reminder, from: number, to: number) =>
+    listOccurrences(getReminderSchedule(reminder), from, to),
+  { maxSize: 2000 },
+);
+
 /** Returns the stored and the planned occurrences that are due in `interval`. */
 export function listReminderItemsInInterval(
   reminder: Reminder,
@@ -57,7 +64,5 @@ function getPlanningStart(
 
 function listPlannedTimes(reminder: Reminder, interval: Interval): number[] {
   const from = getPlanningStart(reminder, interval);
-  return from < interval.endAt
-    ? listOccurrences(getReminderSchedule(reminder), from, interval.endAt)
-    : [];
+  return from < interval.endAt ? listTimes(reminder, from, interval.endAt) : [];
 }

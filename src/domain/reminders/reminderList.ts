@@ -54,7 +54,6 @@ export function filterOccurrences(
   return (occurrences && partitionOccurrences(occurrences)[filter]) ?? [];
 }
 
-/** Returns upcoming items with the soonest first, and the others with the latest first. */
 export function listReminderItems(
   reminders: Reminder[],
   occurrencesByReminderId: Map<string, Occurrence[]>,
@@ -75,6 +74,14 @@ export function listReminderItems(
       items.push({ reminder, scheduledAt: nextTime, dueAt: nextTime });
     }
   }
+  return sortReminderItems(items, filter);
+}
+
+/** Returns upcoming items with the soonest first, and the others with the latest first. */
+export function sortReminderItems(
+  items: ReminderItem[],
+  filter: ReminderFilter,
+): ReminderItem[] {
   return sortByNumber(items, item =>
     filter === 'upcoming' ? item.dueAt : -item.dueAt,
   );

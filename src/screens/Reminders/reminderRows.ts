@@ -1,14 +1,18 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { insertSectionTitles } from '../../domain/collections';
 import {
   listReminderItems,
+  sortReminderItems,
   type ReminderFilter,
   type ReminderItem,
 } from '../../domain/reminders/reminderList';
 import { getLocalDate } from '../../domain/time';
 import { selectContactsById } from '../../redux/contacts';
 import { createSingleEntrySelector } from '../../redux/createSingleEntrySelector';
-import { selectOccurrencesByReminderId } from '../../redux/occurrences';
-import { reminderSelectors } from '../../redux/reminders';
+import {
+  selectReminderChunks,
+  type ReminderChunk,
+} from '../../redux/reminderChunks';
 import { describeRecipients } from '../../text/deliveries';
 import { filterByQuery } from '../../text/search';
 
@@ -16,27 +20,34 @@ const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';
 
 export const selectRowSources = createSingleEntrySelector(
-  [
-    reminderSelectors.selectAll,
-    selectOccurrencesByReminderId,
-    selectContactsById,
-  ],
-  (reminders, occurrences, contactsById) => ({
-    reminders,
-    occurrences,
-    contactsById,
-  }),
+  [selectReminderChunks, selectContactsById],
+  (chunks, contactsById) => ({ chunks, contactsById }),
+);
+
+/** `maxSize` releases the results for earlier values of `now`. */
+const listChunkItems = weakMapMemoize(
+  (chunk: ReminderChunk, filter: ReminderFilter, now: number) =>
+    listReminderItems(
+      chunk.reminders,
+      chunk.occurrencesByReminderId,
+      filter,
+      now,
+    ),
+  { maxSize: 128 },
 );
 
 /** Returns the escalating items, then the others, each group after its `YYYY-MM-DD` date. */
 export function listReminderRows(
-  { reminders, occurrences, contactsById }: ReturnType<typeof selectRowSources>,
+  { chunks, contactsById }: ReturnType<typeof selectRowSources>,
   filter: ReminderFilter,
   query: string,
   now: number,
 ): (ReminderItem | string)[] {
   const items = filterByQuery(
-    listReminderItems(reminders, occurrences, filter, now),
+    sortReminderItems(
+      chunks.flatMap(chunk => listChunkItems(chunk, filter, now)),
+      filter,
+    ),
     query,
     ({ reminder }) =>
       [

@@ -10,12 +10,11 @@ import {
 } from '../../../domain/calendar/reminderOccurrences';
 import { getDueTime } from '../../../domain/reminders/occurrences';
 import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { getLocalDate, toIsoInstant } from '../../../domain/time';
+import { getLocalDate } from '../../../domain/time';
 import {
-  occurrenceSelectors,
-  selectOccurrencesByReminderId,
-} from '../../../redux/occurrences';
-import { reminderSelectors } from '../../../redux/reminders';
+  selectReminderChunks,
+  type ReminderChunk,
+} from '../../../redux/reminderChunks';
 import type { Occurrence, Reminder } from '../../../services/api/types';
 import { describeReminderRepeat } from '../../../text/repeatRules';
 import { getStatusChipProps } from '../../reminders/occurrenceAppearance';
@@ -56,10 +55,38 @@ function toCalendarItem({
   };
 }
 
+/** Returns the reminders that have a stored occurrence in the interval, or can have a planned one. */
+const listVisibleReminders = weakMapMemoize(
+  ({ startAt, endAt }: Interval, chunk: ReminderChunk) => {
+    const isInInterval = (occurrence: Occurrence) => {
+      const dueAt = getDueTime(occurrence);
+      return dueAt >= startAt && dueAt < endAt;
+    };
+    return chunk.reminders
+      .filter(({ source_kind }) => !HIDDEN_SOURCE_KINDS.includes(source_kind))
+      .map(reminder => ({
+        reminder,
+        occurrences: chunk.occurrencesByReminderId.get(reminder.id),
+      }))
+      .filter(
+        ({ reminder: { next_due_at }, occurrences }) =>
+          (next_due_at && Date.parse(next_due_at) < endAt) ||
+          occurrences?.some(isInInterval),
+      );
+  },
+);
+
 const listItems = weakMapMemoize(
   (interval: Interval, reminder: Reminder, occurrences?: Occurrence[]) =>
     listReminderItemsInInterval(reminder, interval, occurrences).map(
       toCalendarItem,
+    ),
+);
+
+const listChunkItems = weakMapMemoize(
+  (interval: Interval, chunk: ReminderChunk) =>
+    listVisibleReminders(interval, chunk).flatMap(({ reminder, occurrences }) =>
+      listItems(interval, reminder, occurrences),
     ),
 );
 
@@ -74,19 +101,15 @@ const listItemsUntil = weakMapMemoize(
 
 /** Expanding every repeat over a month is slow, so each is expanded only up to the last day without an item. */
 function listOneItemPerDay(
-  reminders: Reminder[],
-  occurrencesByReminderId: Map<string, Occurrence[]>,
   interval: Interval,
+  chunks: ReminderChunk[],
 ): CalendarItem[] {
   const itemsByDate = new Map<string, ReminderItem>();
   let { endAt } = interval;
-  for (const reminder of reminders) {
-    const items = listItemsUntil(
-      interval,
-      endAt,
-      reminder,
-      occurrencesByReminderId.get(reminder.id),
-    );
+  for (const { reminder, occurrences } of chunks.flatMap(chunk =>
+    listVisibleReminders(interval, chunk),
+  )) {
+    const items = listItemsUntil(interval, endAt, reminder, occurrences);
     items.forEach(item => itemsByDate.set(getLocalDate(item.dueAt), item));
     while (items.length > 0 && itemsByDate.has(getLocalDate(endAt - 1))) {
       endAt = getDayStart(getLocalDate(endAt - 1));
@@ -98,41 +121,12 @@ function listOneItemPerDay(
   return [...itemsByDate.values()].map(toCalendarItem);
 }
 
-const listDueReminderIds = weakMapMemoize(
-  ({ startAt, endAt }: Interval, occurrences: Occurrence[]) =>
-    occurrences
-      .filter(occurrence => {
-        const dueAt = getDueTime(occurrence);
-        return dueAt >= startAt && dueAt < endAt;
-      })
-      .map(occurrence => occurrence.reminder_id),
-);
-
-/** Returns the reminders that have a stored occurrence in the query's range, or can have a planned one. */
-const selectVisibleReminders = createSelector(
-  [reminderSelectors.selectAll, occurrenceSelectors.selectChunks, selectQuery],
-  (reminders, occurrenceChunks, query) => {
-    const dueIds = new Set(
-      occurrenceChunks.flatMap(chunk => listDueReminderIds(query, chunk)),
-    );
-    // ISO instants in UTC sort as text, which is faster than parsing each one.
-    const endInstant = toIsoInstant(query.endAt);
-    return reminders.filter(
-      ({ id, next_due_at, source_kind }) =>
-        (dueIds.has(id) || (next_due_at && next_due_at < endInstant)) &&
-        !HIDDEN_SOURCE_KINDS.includes(source_kind),
-    );
-  },
-);
-
 export const selectReminderItems: CalendarSource = createSelector(
-  [selectVisibleReminders, selectOccurrencesByReminderId, selectQuery],
-  (reminders, occurrencesByReminderId, query) =>
+  [selectReminderChunks, selectQuery],
+  (chunks, query) =>
     query.isOverview
-      ? listOneItemPerDay(reminders, occurrencesByReminderId, query)
-      : reminders.flatMap(reminder =>
-          listItems(query, reminder, occurrencesByReminderId.get(reminder.id)),
-        ),
+      ? listOneItemPerDay(query, chunks)
+      : chunks.flatMap(chunk => listChunkItems(query, chunk)),
 );
 
 const findNextItem = weakMapMemoize(
@@ -144,14 +138,12 @@ const findNextItem = weakMapMemoize(
 
 /** Returns at most one item for each reminder, however often it repeats. */
 export const selectNextReminderItems: CalendarSource = createSelector(
-  [selectVisibleReminders, selectOccurrencesByReminderId, selectQuery],
-  (reminders, occurrencesByReminderId, query) =>
-    reminders.flatMap(
-      reminder =>
-        findNextItem(
-          reminder,
-          query,
-          occurrencesByReminderId.get(reminder.id),
-        ) ?? [],
-    ),
+  [selectReminderChunks, selectQuery],
+  (chunks, query) =>
+    chunks
+      .flatMap(chunk => listVisibleReminders(query, chunk))
+      .flatMap(
+        ({ reminder, occurrences }) =>
+          findNextItem(reminder, query, occurrences) ?? [],
+      ),
 );
