@@ -80,10 +80,12 @@ export class CacheStorage {
     const { tables, writes, ...syncState } = cache;
     const documents: Documents = new Map();
     for (const [entity, table] of Object.entries(tables)) {
+      const storedTable = this.storedCache.tables[entity as EntityName];
+      if (table === storedTable) {
+        continue;
+      }
       for (const [chunkKey, chunk] of Object.entries(table)) {
-        if (
-          chunk !== this.storedCache.tables[entity as EntityName]?.[chunkKey]
-        ) {
+        if (chunk !== storedTable?.[chunkKey]) {
           documents.set(`${entity}:${chunkKey}`, [chunk]);
         }
       }
