@@ -1,11 +1,12 @@
 import { createId } from '../domain/ids';
 import { EMPTY_CONTENT, type Note } from '../domain/notes/content';
+import { toIsoInstant } from '../domain/time';
 import { ACK_TIMEOUT_MS } from '../services/realtime/NoteSocket';
 import { openSocket } from '../services/realtime/openSocket';
 import { pageReceived } from '../services/sync/cacheSlice';
 import { connectionChanged } from '../services/sync/connectionSlice';
 import type { WriteTransport } from '../services/sync/SyncEngine';
-import { buildSyncPage, createTestStore } from '../testing/store';
+import { buildSyncPage, createTestStore, TEST_NOW } from '../testing/store';
 import { joinNote, startAutosave } from './liveNotes';
 import { editNote, getEditUrl } from './noteEdits';
 import { noteSelectors } from './notes';
@@ -69,6 +70,14 @@ test('offline typing amends one write', () => {
   expect(listWrites().map(write => write.request.body)).toMatchObject([
     { base: { body: 'Bread' }, content: { body: 'Bread and milk' } },
   ]);
+});
+
+test('an edit carries the time at which it was typed', () => {
+  typeText('!');
+
+  expect(listWrites()[0]!.request.body).toMatchObject({
+    edited_at: toIsoInstant(TEST_NOW),
+  });
 });
 
 test('the held write is released on reconnection', () => {

@@ -49,7 +49,11 @@ function buildEditWrite(
   };
   return {
     label: summarizeNote(edit.content).title,
-    request: { method: 'post', url: getEditUrl(noteId), body: edit },
+    request: {
+      method: 'post',
+      url: getEditUrl(noteId),
+      body: { ...edit, edited_at: fields.updated_at },
+    },
     changes: [{ entity: 'notes', id: noteId, kind: 'update', fields }],
   };
 }

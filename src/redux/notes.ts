@@ -102,7 +102,9 @@ export function createNote(
     dispatch(
       queueWrite({
         label: summarizeNote(content).title,
-        request: buildRequest('post', '/notes', { body: { id, ...content } }),
+        request: buildRequest('post', '/notes', {
+          body: { id, ...content, edited_at: record.updated_at },
+        }),
         changes: [{ entity: 'notes', id, kind: 'create', record }],
       }),
     );

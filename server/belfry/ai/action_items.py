@@ -1,14 +1,16 @@
 """Finds the sentences of a note that say to do something."""
 
 import re
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from datetime import datetime
-from itertools import islice
+from itertools import islice, takewhile
 
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
 from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, normalize_punctuation
 from belfry.ai.title_times import parse_title_time
+from belfry.reminders.recurrence import Schedule
 
 MAX_CANDIDATE_COUNT = 20
 MAX_SENTENCE_LENGTH = 200
@@ -55,6 +57,12 @@ class ActionItem:
 
 
 @dataclass(frozen=True)
+class TextVersion:
+    text: str
+    edited_at: datetime
+
+
+@dataclass(frozen=True)
 class _Candidate:
     span: Span
     action: str
@@ -84,14 +92,40 @@ def _find_candidate(match: re.Match[str]) -> _Candidate | None:
     return None
 
 
-def find_action_items(text: str, context: DateContext) -> list[ActionItem]:
-    """Return instructions ("call plumber"), obligations ("we need to ...") and upcoming appointments."""
+def _find_writing_time(sentence: str, history: Sequence[TextVersion], now: datetime) -> datetime:
+    """Return the time since which the text has contained `sentence` without a break, in the zone of `now`."""
+    versions = takewhile(lambda version: sentence in version.text, history)
+    return min((version.edited_at for version in versions), default=now).astimezone(now.tzinfo)
+
+
+def _build_item(
+    candidate: _Candidate, text: str, context: DateContext, history: Sequence[TextVersion]
+) -> ActionItem | None:
+    """Once its time has passed, a repeat moves on, an instruction loses its date and an appointment ends."""
+    sentence = text[slice(*candidate.span)]
+    written_at = _find_writing_time(sentence, history, context.now)
+    dated = parse_title_time(candidate.action, replace(context, now=written_at.replace(microsecond=0)))
+    title = dated.title if dated else build_title(candidate.action)
+    if dated:
+        schedule = Schedule(dated.due_at, str(context.now.tzinfo), dated.repeat_rule)
+        upcoming = schedule if dated.due_at > context.now else schedule.advance_start(context.now)
+        if upcoming:
+            return ActionItem(sentence, candidate.span, title, upcoming.start_at, upcoming.repeat_rule)
+    if candidate.requires_date or not title:
+        return None
+    return ActionItem(sentence, candidate.span, title, None, None)
+
+
+def find_action_items(
+    text: str, context: DateContext, history: Sequence[TextVersion] = ()
+) -> list[ActionItem]:
+    """Return instructions ("call plumber"), obligations ("we need to ...") and upcoming appointments.
+
+    A relative date counts from when its sentence was written, according to `history`, which is newest first.
+    """
     candidates = filter(None, map(_find_candidate, SENTENCE_PATTERN.finditer(normalize_punctuation(text))))
-    items = []
-    for candidate in islice(candidates, MAX_CANDIDATE_COUNT):
-        sentence = text[slice(*candidate.span)]
-        if dated := parse_title_time(candidate.action, context):
-            items.append(ActionItem(sentence, candidate.span, dated.title, dated.due_at, dated.repeat_rule))
-        elif not candidate.requires_date and (title := build_title(candidate.action)):
-            items.append(ActionItem(sentence, candidate.span, title, None, None))
-    return items
+    return [
+        item
+        for candidate in islice(candidates, MAX_CANDIDATE_COUNT)
+        if (item := _build_item(candidate, text, context, history))
+    ]

@@ -6,7 +6,7 @@ from threading import Thread
 from uuid import uuid4
 
 from belfry.ai import action_items, note_search, title_times
-from belfry.ai.action_items import ActionItem
+from belfry.ai.action_items import ActionItem, TextVersion
 from belfry.ai.assistant.cards import Card
 from belfry.ai.assistant.interpreter import Interpreter
 from belfry.ai.assistant.queries import Query
@@ -72,10 +72,15 @@ class AiService:
         return note_search.search_notes(self._encoder, query, notes)
 
     def find_action_items(
-        self, text: str, now: datetime, time_zone: str, locale: str = DEFAULT_LOCALE
+        self,
+        text: str,
+        now: datetime,
+        time_zone: str,
+        locale: str = DEFAULT_LOCALE,
+        history: Sequence[TextVersion] = (),
     ) -> list[ActionItem]:
         """Works without the encoder."""
-        return action_items.find_action_items(text, create_date_context(now, time_zone, locale))
+        return action_items.find_action_items(text, create_date_context(now, time_zone, locale), history)
 
     def parse_title_time(self, title: str, dates: DateContext) -> TitleTime | None:
         """Works without the encoder."""

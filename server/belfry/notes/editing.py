@@ -36,16 +36,17 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
     stored_content = NoteContent.model_validate(note)
     incoming_content = remove_unreadable_images(transaction.session, user_id, edit.content)
     merge = merge_content(edit.base, stored_content, incoming_content)
+    edited_at = max(edit.get_edit_time(transaction.now), note.updated_at)
     if merge.conflicting_content:
         save_version(transaction, note, merge.conflicting_content, is_open_conflict=True)
-    elif edit.saves_version or is_version_due(transaction, note, user_id, merge.content):
+    elif edit.saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at):
         save_version(transaction, note, stored_content)
 
     for name, value in merge.content.dump_columns().items():
         setattr(note, name, value)
     note.version += 1
     note.editor_id = user_id
-    note.updated_at = transaction.now
+    note.updated_at = edited_at
     note.deleted_at = None
 
 

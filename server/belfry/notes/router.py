@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from belfry.auth.dependencies import CurrentUser
 from belfry.dependencies import RequestTransaction
 from belfry.errors import ErrorResponse
-from belfry.notes import editing, live, search, service, versions
+from belfry.notes import action_items, editing, live, search, service, versions
 from belfry.notes.access import get_readable_note
 from belfry.notes.models import ActionItemDecision, Note, NotePin
 from belfry.notes.schemas import (
@@ -88,11 +88,9 @@ def search_notes(
 
 @router.post("/notes/action-items")
 def find_action_items(
-    transaction: RequestTransaction, _user: CurrentUser, body: ActionItemRequest
+    transaction: RequestTransaction, user: CurrentUser, body: ActionItemRequest
 ) -> list[ActionItemSuggestion]:
-    open_items = [item for item in body.content.checklist if not item.is_done]
-    text = body.content.model_copy(update={"checklist": open_items}).join_text()
-    items = transaction.runtime.ai.find_action_items(text, transaction.now, body.time_zone, body.locale)
+    items = action_items.find_action_items(transaction, user.id, body)
     return list(map(ActionItemSuggestion.model_validate, items))
 
 

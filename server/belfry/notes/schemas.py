@@ -7,7 +7,7 @@ from pydantic_core import PydanticCustomError
 
 from belfry.ai.schemas import LocalizedRequest
 from belfry.notes.models import ActionItemState
-from belfry.schemas import Line, RequestSchema, ResponseSchema, Text, Title
+from belfry.schemas import Instant, Line, RequestSchema, ResponseSchema, Text, Title
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000
@@ -53,11 +53,20 @@ class NoteContent(RequestSchema):
         return {"title": self.title, "body": self.body, "checklist": checklist, "image_ids": self.image_ids}
 
 
-class NoteCreate(NoteContent):
+class NoteWrite(RequestSchema):
+    edited_at: Instant | None = Field(
+        default=None, description="When the user typed it, which is before its arrival if they were offline."
+    )
+
+    def get_edit_time(self, now: datetime) -> datetime:
+        return min(self.edited_at or now, now)
+
+
+class NoteCreate(NoteContent, NoteWrite):
     id: UUID
 
 
-class NoteEdit(RequestSchema):
+class NoteEdit(NoteWrite):
     base: NoteContent = Field(description="The content that the user saw before this edit.")
     content: NoteContent
     saves_version: bool = Field(default=False, description="Keeps the replaced content in the history.")
@@ -102,6 +111,7 @@ class NoteSearchResult(ResponseSchema):
 
 
 class ActionItemRequest(LocalizedRequest):
+    note_id: UUID = Field(description="Its history gives the time at which each sentence was written.")
     content: NoteContent
 
 

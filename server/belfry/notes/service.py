@@ -23,7 +23,7 @@ def create_note(transaction: Transaction, owner_id: UUID, fields: NoteCreate) ->
         owner_id=owner_id,
         editor_id=owner_id,
         created_at=transaction.now,
-        updated_at=transaction.now,
+        updated_at=fields.get_edit_time(transaction.now),
         **remove_unreadable_images(transaction.session, owner_id, fields).dump_columns(),
     )
     transaction.session.add(note)

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
@@ -24,13 +24,17 @@ def list_versions(session: Session, note: Note) -> Sequence[NoteVersion]:
     return session.scalars(statement).all()
 
 
-def is_version_due(transaction: Transaction, note: Note, editor_id: UUID, new_content: NoteContent) -> bool:
+def is_version_due(
+    transaction: Transaction, note: Note, editor_id: UUID, new_content: NoteContent, edited_at: datetime
+) -> bool:
     """Return whether the stored content must be kept before `new_content` replaces it."""
     stored_text = NoteContent.model_validate(note).join_text()
     deleted_length = len(stored_text) - len(new_content.join_text())
     if not stored_text.strip() and not note.image_ids:
         return False
     if deleted_length >= MIN_DELETION_LENGTH or set(note.image_ids) - set(new_content.image_ids):
+        return True
+    if edited_at - note.updated_at >= VERSION_INTERVAL:
         return True
     last_saved_at = transaction.session.scalar(
         select(func.max(NoteVersion.replaced_at)).where(NoteVersion.note_id == note.id)

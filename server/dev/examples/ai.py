@@ -17,5 +17,5 @@ EXAMPLES = [
         {**LOCALE, "team_name": "Choir", "prompt": "Rehearsal moved to Friday at 7"},
     ),
     Example("POST", "/notes/search", {"query": "plumber"}),
-    Example("POST", "/notes/action-items", {**LOCALE, "content": CONTENT}),
+    Example("POST", "/notes/action-items", {**LOCALE, "note_id": "{note_id}", "content": CONTENT}),
 ]

@@ -2,7 +2,14 @@ from datetime import UTC, datetime
 
 import pytest
 
-from belfry.ai.action_items import find_action_items
+from belfry.ai.action_items import TextVersion, find_action_items
+
+MONDAY = datetime(2027, 1, 4, 12, tzinfo=UTC)
+THURSDAY = datetime(2027, 1, 7, 12, tzinfo=UTC)
+
+
+def find_items_on_thursday(ai, text, written_at=MONDAY, time_zone="UTC"):
+    return ai.find_action_items(text, THURSDAY, time_zone, history=[TextVersion(text, written_at)])
 
 
 def test_bare_weekday_is_its_next_occurrence_in_the_users_zone(ai):
@@ -13,6 +20,33 @@ def test_bare_weekday_is_its_next_occurrence_in_the_users_zone(ai):
     )
 
     assert (item.title, item.due_at.isoformat()) == ("Call plumber", "2027-01-08T09:00:00-08:00")
+
+
+@pytest.mark.parametrize("phrase", ["tomorrow", "on Wednesday", "in 20 minutes", "on 6 January"])
+def test_instruction_whose_time_has_passed_has_no_date(ai, phrase):
+    (item,) = find_items_on_thursday(ai, f"call the dentist {phrase}")
+
+    assert (item.title, item.due_at) == ("Call the dentist", None)
+
+
+def test_appointment_whose_time_has_passed_is_not_offered(ai):
+    assert find_items_on_thursday(ai, "Dentist Wednesday 3pm") == []
+
+
+def test_repeat_that_has_started_is_offered_from_its_next_occurrence(ai):
+    (item,) = find_items_on_thursday(ai, "put out the bins every other Tuesday")
+
+    assert item.due_at == datetime(2027, 1, 19, 9, tzinfo=UTC)
+
+
+def test_day_of_writing_is_in_the_users_zone(ai):
+    sunday_evening_in_los_angeles = datetime(2027, 1, 4, 3, tzinfo=UTC)
+
+    (item,) = find_items_on_thursday(
+        ai, "pay the rent in 5 days", sunday_evening_in_los_angeles, "America/Los_Angeles"
+    )
+
+    assert item.due_at.date().isoformat() == "2027-01-08"
 
 
 def test_span_covers_the_sentence(date_context):

@@ -39,6 +39,7 @@ export function useActionItems(
     () =>
       api.call('post', '/notes/action-items', {
         body: {
+          note_id: noteId,
           content: pickContent(content),
           locale: device.locale,
           time_zone: device.getTimeZone(),
