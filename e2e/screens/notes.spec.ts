@@ -1,5 +1,10 @@
 import { expect, test } from '../support/fixtures';
-import { createCollaborator, createNote, editNoteBody } from '../support/notes';
+import {
+  createCollaborator,
+  createNote,
+  editNoteBody,
+  waitForSearchResult,
+} from '../support/notes';
 
 test('accessibility: notes and the editor', async ({
   app,
@@ -18,6 +23,7 @@ test('accessibility: notes and the editor', async ({
   await inspectScreen('note-editor');
 
   await app.pressButton('Share');
+  await expect(app.getButton('Invite Dad')).toBeVisible();
   await inspectScreen('note-sharing');
 
   await app.pressButton('Close');
@@ -49,6 +55,25 @@ test('accessibility: note search and trash', async ({
   await app.goOnline();
   await app.pressButton('Trash');
   await inspectScreen('notes-trash');
+});
+
+test('accessibility: note search by meaning', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount({ hasSampleData: true });
+  await app.signIn(account, '/notes');
+  await waitForSearchResult(account, 'groceries');
+  await waitForSearchResult(account, 'penguins');
+
+  await app.getField('Search notes').fill('groceries');
+  await expect(app.getText('Possibly related')).toBeVisible();
+  await inspectScreen('notes-search');
+
+  await app.getField('Search notes').fill('penguins');
+  await expect(app.getText(/^No close matches/)).toBeVisible();
+  await inspectScreen('notes-search-weak');
 });
 
 test('accessibility: note states', async ({ app, server, inspectScreen }) => {

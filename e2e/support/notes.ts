@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
   EMPTY_CONTENT,
   type Note,
@@ -54,4 +55,19 @@ export async function createCollaborator(
     body: {},
   });
   return collaborator;
+}
+
+export async function waitForSearchResult(
+  account: Account,
+  query: string,
+): Promise<void> {
+  await expect
+    .poll(
+      () =>
+        account.api.call('post', '/notes/search', {
+          body: { query },
+        }),
+      'the background embedding',
+    )
+    .not.toEqual([]);
 }
