@@ -4,6 +4,7 @@ import {
   heldWriteReleased,
   writeDiscarded,
   writeQueued,
+  writeUpdated,
 } from '../services/sync/cacheSlice';
 import type { Write } from '../services/sync/writes';
 import type { AppThunk, RootState } from './store';
@@ -24,13 +25,48 @@ export function queueWrite(write: NewWrite) {
 
 /** Queues a write that is held until the undo timeout, the next write, or the app's move to the background. */
 export function queueUndoableWrite(write: NewWrite): AppThunk<UndoWrite> {
-  return (dispatch, getState) => {
+  return dispatch => {
     const id = createId();
+    dispatch(writeQueued({ ...write, id, status: 'held' }));
+    return dispatch(startUndoTimeout([id]));
+  };
+}
+
+/** Holds the writes that `action` queues, so that they are undone or released together. */
+export function makeUndoable(action: AppThunk<unknown>): AppThunk<UndoWrite> {
+  return dispatch => {
+    const writeIds = dispatch(updateWritesOf(action, { status: 'held' }));
+    return dispatch(startUndoTimeout(writeIds));
+  };
+}
+
+/** Makes the writes that `action` queues wait while the creation of `recordId` is rejected, and be discarded with it. */
+export function makeDependent(action: AppThunk, recordId: string): AppThunk {
+  return updateWritesOf(action, { requiredRecordId: recordId });
+}
+
+/** Runs `action`, sets `fields` on the writes that it queued, and returns their ids. */
+function updateWritesOf(
+  action: AppThunk<unknown>,
+  fields: Partial<Write>,
+): AppThunk<string[]> {
+  return (dispatch, getState) => {
+    const listWriteIds = () => selectWrites(getState()).map(({ id }) => id);
+    const earlierIds = new Set(listWriteIds());
+    dispatch(action);
+    // A sync cycle starts asynchronously, so none of these writes has been sent yet.
+    const writeIds = listWriteIds().filter(id => !earlierIds.has(id));
+    writeIds.forEach(id => dispatch(writeUpdated({ ...fields, id })));
+    return writeIds;
+  };
+}
+
+function startUndoTimeout(writeIds: string[]): AppThunk<UndoWrite> {
+  return (dispatch, getState) => {
     const isHeld = () =>
       selectWrites(getState()).some(
-        queued => queued.id === id && queued.status === 'held',
+        ({ id, status }) => status === 'held' && writeIds.includes(id),
       );
-    dispatch(writeQueued({ ...write, id, status: 'held' }));
     setTimeout(
       () => isHeld() && dispatch(heldWriteReleased()),
       UNDO_TIMEOUT_MS,
@@ -38,7 +74,7 @@ export function queueUndoableWrite(write: NewWrite): AppThunk<UndoWrite> {
     return () => {
       const canUndo = isHeld();
       if (canUndo) {
-        dispatch(writeDiscarded(id));
+        writeIds.forEach(id => dispatch(writeDiscarded(id)));
       }
       return canUndo;
     };

@@ -46,8 +46,8 @@ function freezeTable(table: Table): Table {
 }
 
 function releaseHeldWrite(state: CacheState): void {
-  const heldWrite = state.writes.find(write => write.status === 'held');
-  if (heldWrite) {
+  const heldWrites = state.writes.filter(write => write.status === 'held');
+  for (const heldWrite of heldWrites) {
     heldWrite.status = 'pending';
     state.writes = removeObsoleteRejections(state.writes, heldWrite);
   }

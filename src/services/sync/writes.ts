@@ -25,13 +25,17 @@ export interface Write {
   /** `held` can still be undone; `sent` is stored on the server but not pulled yet. */
   status: 'held' | 'pending' | 'sent' | 'rejected';
   errorCode?: string;
+  /** A record that must exist before this write is sent, although the request does not name it. */
+  requiredRecordId?: string;
 }
 
 /** Returns whether `write` refers to a record that `earlierWrite` creates. */
 function usesCreatedRecord(write: Write, earlierWrite: Write): boolean {
   const requestText = JSON.stringify(write.request);
   return earlierWrite.changes.some(
-    change => change.kind === 'create' && requestText.includes(change.id),
+    change =>
+      change.kind === 'create' &&
+      (change.id === write.requiredRecordId || requestText.includes(change.id)),
   );
 }
 
