@@ -34,6 +34,33 @@ test('accessibility: Home and calendar', async ({
   await inspectScreen('calendar-month');
 });
 
+test('accessibility: repeating events', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/plan?date=2027-01-17&period=month',
+  );
+  await expect(app.getButton('Pottery class')).toContainText('Repeats');
+  await inspectScreen('calendar-repeating-events');
+
+  await app.pressButton('Pottery class');
+  await inspectScreen('event-editor-repeating');
+
+  await app.pressButton('Delete');
+  await inspectScreen('event-delete-scope');
+
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close' })
+    .click();
+  await app.getField('Location').fill('Town hall');
+  await app.pressButton('Save event');
+  await inspectScreen('event-save-scope');
+});
+
 test('accessibility: tasks and habits', async ({
   app,
   server,

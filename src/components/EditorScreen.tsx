@@ -14,14 +14,17 @@ import { Row } from './Layout';
 import { Screen, ScrollArea } from './Screen';
 import { FieldError } from './TextField';
 
+/** Applies a change and closes the editor. It serves a handler that returned false to ask a question first. */
+export type FinishEditing = (applyChange: () => void) => void;
+
 interface EditorScreenProps<Values extends FieldValues> {
   title: string;
   saveLabel: string;
   form: UseFormReturn<Values>;
   /** Receives valid values. The editor then closes, unless this returns false. */
-  onSave(values: Values): boolean | void;
+  onSave(values: Values, finishEditing: FinishEditing): boolean | void;
   /** The editor then closes, unless this returns false. */
-  onDelete?(): boolean | void;
+  onDelete?(finishEditing: FinishEditing): boolean | void;
   /** Adds a "Save draft" button, which behaves like Save. */
   onSaveDraft?(values: Values): boolean | void;
   /** Replaces going back after Save. */
@@ -68,6 +71,10 @@ export function EditorScreen<Values extends FieldValues>({
     }
   }
 
+  function finishSaving(applyChange: () => boolean | void): void {
+    finishEditing(applyChange, closeAfterSave);
+  }
+
   return (
     <Screen
       footer={
@@ -96,7 +103,7 @@ export function EditorScreen<Values extends FieldValues>({
               disabled={Boolean(saveBlocker)}
               onPress={() =>
                 form.handleSubmit(values =>
-                  finishEditing(() => onSave(values), closeAfterSave),
+                  finishSaving(() => onSave(values, finishSaving)),
                 )()
               }
             />
@@ -112,7 +119,7 @@ export function EditorScreen<Values extends FieldValues>({
             <IconButton
               icon={Trash}
               label="Delete"
-              onPress={() => finishEditing(onDelete)}
+              onPress={() => finishEditing(() => onDelete(finishEditing))}
             />
           )
         }

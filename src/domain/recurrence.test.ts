@@ -1,7 +1,11 @@
 import vectors from '../../test-vectors/recurrence.json';
-import { listOccurrences, moveStartToNextOccurrence } from './recurrence';
+import {
+  listOccurrences,
+  moveRuleToDate,
+  moveStartToNextOccurrence,
+} from './recurrence';
 import { getOccurrenceId } from './reminders/occurrences';
-import { toIsoInstant } from './time';
+import { DAY_MS, toIsoInstant } from './time';
 
 test.each(vectors.expansions)('$name', vector => {
   const schedule = {
@@ -43,3 +47,34 @@ test.each(['FREQ=MONTHLY', 'FREQ=WEEKLY;INTERVAL=2;COUNT=5'])(
     ).toEqual(listOccurrences(schedule, from, to));
   },
 );
+
+test.each([
+  ['Pacific/Auckland', '2026-12-31T11:30:00Z'],
+  ['Pacific/Honolulu', '2027-01-01T09:30:00Z'],
+])(
+  'a yearly occurrence in %s is found although its UTC month differs',
+  (timeZone, instant) => {
+    const startAt = Date.parse(instant);
+    const expected = startAt + 365 * DAY_MS;
+
+    expect(
+      listOccurrences(
+        { startAt, timeZone, repeatRule: 'FREQ=YEARLY' },
+        expected,
+        expected + 1,
+      ),
+    ).toEqual([expected]);
+  },
+);
+
+test.each([
+  ['FREQ=WEEKLY;BYDAY=TU', 'FREQ=WEEKLY;BYDAY=WE'],
+  ['FREQ=WEEKLY;BYDAY=MO,TU', 'FREQ=WEEKLY;BYDAY=MO,TU'],
+  ['FREQ=MONTHLY;BYDAY=1TU', 'FREQ=MONTHLY;BYDAY=3WE'],
+  [
+    'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=29',
+    'FREQ=YEARLY;BYMONTH=1;BYMONTHDAY=20',
+  ],
+])('%s moved to Wednesday 20 January is %s', (rule, expected) => {
+  expect(moveRuleToDate(rule, '2027-01-20')).toBe(expected);
+});

@@ -1,6 +1,12 @@
 // The server has the same rules; test-vectors/recurrence.json tests both.
 import { RRule } from 'rrule';
-import { DAY_MS, fromWallClock, HOUR_MS, toWallClock } from './time';
+import {
+  DAY_MS,
+  fromWallClock,
+  getWeekdayIndex,
+  HOUR_MS,
+  toWallClock,
+} from './time';
 
 export interface Schedule {
   startAt: number;
@@ -30,7 +36,7 @@ const FIXED_PERIODS_MS: Record<string, number> = {
   WEEKLY: 7 * DAY_MS,
 };
 const SHORTEST_MONTH_LENGTH = 28;
-const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
+export const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
 
 export function splitRule(rule: string): RuleParts {
   return Object.fromEntries(rule.split(';').map(part => part.split('=')));
@@ -45,6 +51,27 @@ export function joinRule(parts: RuleParts): string {
 
 export function getUntilDate(parts: RuleParts): string | undefined {
   return parts.UNTIL?.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3');
+}
+
+/** Returns the BYDAY value of a monthly rule for `date`, such as `2FR`. A fifth weekday counts as the last. */
+export function getMonthWeekdayCode(date: string): string {
+  const weekNumber = Math.ceil(Number(date.slice(-2)) / 7);
+  return `${weekNumber > 4 ? -1 : weekNumber}${WEEKDAY_CODES[getWeekdayIndex(date)]}`;
+}
+
+/** Makes a rule that names one day per period name that of `date`. A list of weekdays is kept. */
+export function moveRuleToDate(rule: string, date: string): string {
+  const parts = splitRule(rule);
+  const [, month, day] = date.split('-').map(Number);
+  if (parts.BYDAY && !parts.BYDAY.includes(',')) {
+    parts.BYDAY =
+      parts.FREQ === 'WEEKLY'
+        ? WEEKDAY_CODES[getWeekdayIndex(date)]
+        : getMonthWeekdayCode(date);
+  }
+  parts.BYMONTH &&= String(month);
+  parts.BYMONTHDAY &&= String(day);
+  return joinRule(parts);
 }
 
 /** Returns the occurrences from `from` (inclusive) to `to` (exclusive). A repeat keeps its wall-clock time. */
@@ -67,11 +94,22 @@ export function listOccurrences(
   const dtstart = new Date(
     toWallClock(schedule.startAt, schedule.timeZone) + skippedMs,
   );
+  if (
+    parts.FREQ === 'YEARLY' &&
+    !mayIncludeMonth(from, to, getRuleMonth(parts, dtstart))
+  ) {
+    // RRule tests every day of every year since the start, which this avoids for most ranges.
+    return [];
+  }
   const occurrences: number[] = [];
   new RRule(
     { ...RRule.parseString(buildStandardRule(parts, dtstart)), dtstart },
     true,
   ).all(wallClock => {
+    // Converting a time needs Intl, which is slow on Hermes. No zone is a day from UTC.
+    if (wallClock.getTime() < from - DAY_MS) {
+      return true;
+    }
     const instant = fromWallClock(wallClock.getTime(), schedule.timeZone);
     // A wall-clock time in a daylight-saving gap maps to the same instant as the next hour.
     if (instant >= from && instant < to && instant !== occurrences.at(-1)) {
@@ -99,6 +137,19 @@ function getSkippableDurationMs(parts: RuleParts, elapsedMs: number): number {
   return periodMs * Math.max(0, Math.floor(elapsedMs / periodMs));
 }
 
+/** Returns the month of a yearly rule, from 1 to 12. */
+function getRuleMonth(parts: RuleParts, start: Date): number {
+  return Number(parts.BYMONTH ?? start.getUTCMonth() + 1);
+}
+
+/** Returns false only if no instant between `from` and `to` is in `month`, in any zone. */
+function mayIncludeMonth(from: number, to: number, month: number): boolean {
+  const earliest = new Date(from - DAY_MS);
+  const hasPassed = month < earliest.getUTCMonth() + 1;
+  const year = earliest.getUTCFullYear() + Number(hasPassed);
+  return Date.UTC(year, month - 1) < to + DAY_MS;
+}
+
 /** Makes UNTIL include its whole day, and moves the 29th to 31st to a shorter month's last day. */
 function buildStandardRule(parts: RuleParts, start: Date): string {
   const standardParts = {
@@ -106,7 +157,7 @@ function buildStandardRule(parts: RuleParts, start: Date): string {
     UNTIL: parts.UNTIL && `${parts.UNTIL}T235959Z`,
   };
   if (parts.FREQ === 'YEARLY') {
-    standardParts.BYMONTH ??= String(start.getUTCMonth() + 1);
+    standardParts.BYMONTH = String(getRuleMonth(parts, start));
   }
   const monthDay = Number(parts.BYMONTHDAY ?? start.getUTCDate());
   if (repeatsByMonthDay(parts) && monthDay > SHORTEST_MONTH_LENGTH) {

@@ -1,12 +1,21 @@
+import { findReminderSchedule } from '../domain/calendar/eventReminders';
 import {
   getEventInterval,
   type CalendarEvent,
 } from '../domain/calendar/events';
 import { toWallClock } from '../domain/time';
-import type { Schemas } from '../services/api/types';
+import type { Reminder, Schemas } from '../services/api/types';
 import { createEntitySelectors } from './entitySelectors';
 import { createEntityWrites } from './entityWrites';
-import { listReminderDeletions, updateSourceReminder } from './sourceReminders';
+import {
+  rescheduleEventReminder,
+  skipExcludedReminders,
+} from './eventReminders';
+import {
+  listReminderDeletions,
+  setSourceReminder,
+  updateSourceReminder,
+} from './sourceReminders';
 import type { AppThunk } from './store';
 import type { UndoWrite } from './writeQueue';
 
@@ -39,17 +48,58 @@ export function updateEvent(id: string, fields: EventDraft): AppThunk {
   return (dispatch, getState) => {
     const event = eventSelectors.selectById(getState(), id);
     dispatch(eventWrites.updateRecord(id, fields));
-    if (event) {
-      const updatedEvent = { ...event, ...fields };
-      const shiftMs =
-        toWallClock(getEventInterval(updatedEvent).startAt) -
+    if (!event) {
+      return;
+    }
+    const updatedEvent = { ...event, ...fields };
+    const isSeries = Boolean(event.repeat_rule || updatedEvent.repeat_rule);
+    const shiftMs = isSeries
+      ? 0
+      : toWallClock(getEventInterval(updatedEvent).startAt) -
         toWallClock(getEventInterval(event).startAt);
-      dispatch(
-        updateSourceReminder(
-          { kind: 'event', id },
-          { previousTitle: event.title, title: updatedEvent.title, shiftMs },
-        ),
-      );
+    dispatch(
+      updateSourceReminder(
+        { kind: 'event', id },
+        { previousTitle: event.title, title: updatedEvent.title, shiftMs },
+      ),
+    );
+    if (isSeries && ('start_at' in fields || 'repeat_rule' in fields)) {
+      dispatch(rescheduleEventReminder(event, updatedEvent));
+    }
+  };
+}
+
+/** Attaches a reminder at `offsetMs` from each start if the event has none. Null deletes the one it has. */
+export function setEventReminder(
+  id: string,
+  offsetMs: number | null,
+): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const event = eventSelectors.selectById(getState(), id);
+    if (!event) {
+      return;
+    }
+    const schedule =
+      offsetMs !== null &&
+      findReminderSchedule(event, offsetMs, platform.device.getTimeZone());
+    dispatch(
+      setSourceReminder(
+        { kind: 'event', id },
+        schedule
+          ? { ...schedule, title: event.title, dueAt: schedule.startAt }
+          : null,
+      ),
+    );
+    dispatch(skipExcludedReminders(event));
+  };
+}
+
+/** A new time clears a reminder's skips. This restores those for the excluded dates of its event, if it has one. */
+export function restoreExclusionSkips({ source_id }: Reminder): AppThunk {
+  return (dispatch, getState) => {
+    const event = eventSelectors.selectById(getState(), source_id);
+    if (event) {
+      dispatch(skipExcludedReminders(event));
     }
   };
 }

@@ -20,7 +20,9 @@ export interface ReminderSource {
 interface NewReminder {
   title: string;
   dueAt: number;
-  repeatRule?: string;
+  repeatRule?: string | null;
+  /** Defaults to the phone's. */
+  timeZone?: string;
 }
 
 interface SourceChange {
@@ -79,7 +81,7 @@ export function setSourceReminder(
           id: createId(),
           title: newReminder.title,
           due_at: toIsoInstant(newReminder.dueAt),
-          time_zone: platform.device.getTimeZone(),
+          time_zone: newReminder.timeZone ?? platform.device.getTimeZone(),
           repeat_rule: newReminder.repeatRule ?? null,
           channels: user.default_channels,
           source_kind: source.kind,

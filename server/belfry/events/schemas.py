@@ -47,11 +47,6 @@ class EventUpdate(EventFields, PartialSchema):
         exclude=True,
         description="Is added to `excluded_dates`, so that the exclusions of two devices merge.",
     )
-    replacement_id: UUID | None = Field(
-        default=None,
-        exclude=True,
-        description="The event that replaces the occurrences which this update removes. It must exist.",
-    )
 
 
 class EventRecord(ResponseSchema):

@@ -20,7 +20,7 @@ from belfry.events.change_notices import (
 )
 from belfry.events.models import Event
 from belfry.events.schemas import EventCreate, EventUpdate
-from belfry.records import apply_update, get_owned_record, get_owned_records
+from belfry.records import apply_update, get_owned_record
 from belfry.reminders.repeat_rules import split_rule
 from belfry.reminders.service import delete_reminder, delete_source_reminders
 from belfry.runtime import Transaction
@@ -39,8 +39,6 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
-    if update.replacement_id:
-        get_owned_records(transaction.session, Event, owner_id, [update.replacement_id], "replacement_id")
     reminders = lock_attendee_reminders(transaction, event)
     announcement = find_announcement(transaction, event, reminders)
     previous_start_at, previous_location = event.start_at, event.location

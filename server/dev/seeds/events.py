@@ -26,4 +26,8 @@ def seed_records(transaction: Transaction, user: User) -> None:
     add_event("Lunch with Priya", timedelta(days=1, hours=12.5), 1.5, location="Market hall")
     add_event("Night train", timedelta(days=4, hours=22), 9)
     add_event("Design conference", timedelta(days=5), 48, is_all_day=True)
+    add_event(
+        "Pottery class", timedelta(days=2, hours=18.5), 1.5, location="Arts centre", repeat_rule="FREQ=WEEKLY"
+    )
+    add_event("Dad's birthday", timedelta(days=9), 24, is_all_day=True, repeat_rule="FREQ=YEARLY")
     add_event("Family reunion", timedelta(days=12), 24, is_all_day=True)

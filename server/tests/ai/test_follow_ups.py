@@ -3,6 +3,7 @@ import pytest
 from tests.ai.conversation import FLAT, OWN_MEMBER_ID, PERSONAL, PRIYA, SAM_ROY, get_category_id
 
 REMINDER = "remind me tomorrow at 5pm to call mum"
+REPEATING_EVENT = "schedule yoga every tuesday at 6pm"
 EXPENSE = "paid 60 for pizza"
 
 
@@ -66,6 +67,12 @@ def test_second_unfinished_command_is_asked_about_next(conversation):
     assert "Shop" in conversation.send_message("in 1 hour").question.text
 
 
+def test_answer_about_the_time_keeps_the_repeat(conversation):
+    card = conversation.get_card("schedule yoga every tuesday", "6pm")
+
+    assert (f"{card.start_at:%d %R}", card.repeat_rule) == ("12 18:00", "FREQ=WEEKLY;BYDAY=TU")
+
+
 def test_unclear_answer_repeats_the_question(conversation):
     question = conversation.send_message("remind me to stretch").question
 
@@ -89,6 +96,17 @@ def test_new_command_is_not_taken_as_an_answer(conversation):
         (REMINDER, "call it Ring home", {"title": "Ring home"}),
         ("add a task to buy milk", "low priority", {"priority": "low"}),
         ("dentist tomorrow 3pm", "make it 2 hours", {"end_at": "2027-01-09T17:00:00Z"}),
+        ("dentist tomorrow 3pm", "every month", {"repeat_rule": "FREQ=MONTHLY"}),
+        (REPEATING_EVENT, "just once", {"repeat_rule": None}),
+        (
+            REPEATING_EVENT,
+            "every thursday",
+            {
+                "start_at": "2027-01-14T18:00:00Z",
+                "end_at": "2027-01-14T19:00:00Z",
+                "repeat_rule": "FREQ=WEEKLY;BYDAY=TH",
+            },
+        ),
         (EXPENSE, "make it 65", {"amount": 6500, "payments": build_payments(OWN_MEMBER_ID, 6500)}),
         (EXPENSE, "in yen", {"amount": 60, "currency": "JPY", "payments": build_payments(OWN_MEMBER_ID, 60)}),
         (EXPENSE, "it was on monday", {"date": "2027-01-04"}),

@@ -31,6 +31,32 @@ def test_event(conversation, message, expected):
     assert f"{card.title}, {card.start_at:%d %R}-{card.end_at:%R}" == expected
 
 
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        ("yoga class every tuesday at 6pm", "Yoga class, 01-12 18:00, FREQ=WEEKLY;BYDAY=TU"),
+        (
+            "schedule a weekly meeting with Jonas on monday at 10",
+            "Meeting with Jonas, 01-11 10:00, FREQ=WEEKLY",
+        ),
+        ("book club first thursday of every month at 7pm", "Book club, 02-04 19:00, FREQ=MONTHLY;BYDAY=1TH"),
+        ("add a recurring event piano every friday 4-5pm", "Piano, 01-08 16:00, FREQ=WEEKLY;BYDAY=FR"),
+        ("add Nina's birthday on 4 march every year, all day", "Nina's birthday, 03-04 00:00, FREQ=YEARLY"),
+    ],
+)
+def test_repeating_event(conversation, message, expected):
+    card = conversation.get_card(message)
+
+    assert f"{card.title}, {card.start_at:%m-%d %R}, {card.repeat_rule}" == expected
+
+
+def test_hourly_event_is_refused_with_the_reason(conversation):
+    reply = conversation.send_message("schedule a meeting every hour")
+
+    assert reply.cards == []
+    assert reply.text.startswith("An event can repeat once a day at most.")
+
+
 def test_range_of_days_is_an_all_day_event(conversation):
     card = conversation.get_card("holiday 3-7 march")
 

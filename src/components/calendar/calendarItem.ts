@@ -3,6 +3,7 @@ import type { ChipProps, IconComponent } from '..';
 import type { DateRange, Interval } from '../../domain/calendar/dateRanges';
 import type { StackRoutes } from '../../navigation/routes';
 import type { AppThunk, RootState } from '../../redux/store';
+import type { UndoWrite } from '../../redux/writeQueue';
 import { formatInterval } from '../../text/calendar';
 import { joinDetails } from '../../text/phrases';
 import type { ToneName } from '../../theme';
@@ -24,8 +25,8 @@ export interface CalendarItem extends Interval {
   /** Undefined for an item that is over once its time has passed. */
   isDone?: boolean;
   open(navigation: Pick<NavigationProp<StackRoutes>, 'navigate'>): void;
-  /** Returns the action that moves a busy item. */
-  moveTo?(slot: Interval): AppThunk;
+  /** Returns the action that moves a busy item. It returns its own undo if moving back would not restore the item. */
+  moveTo?(slot: Interval): AppThunk<UndoWrite | void>;
 }
 
 export interface CalendarQuery extends DateRange {

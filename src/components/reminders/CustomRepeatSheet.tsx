@@ -12,6 +12,7 @@ import {
   WeekdayPicker,
 } from '..';
 import {
+  getMonthWeekdayCode,
   getUntilDate,
   joinRule,
   splitRule,
@@ -157,12 +158,9 @@ function WeekdayChoices({ parts, startDate, updateParts }: PartsProps) {
 }
 
 function MonthDayChoices({ parts, startDate, updateParts }: PartsProps) {
-  const weekNumber = Math.ceil(Number(startDate.slice(-2)) / 7);
   const choices: RuleParts[] = [
     {},
-    {
-      BYDAY: `${weekNumber > 4 ? -1 : weekNumber}${WEEKDAY_CODES[getWeekdayIndex(startDate)]}`,
-    },
+    { BYDAY: getMonthWeekdayCode(startDate) },
     { BYMONTHDAY: '-1' },
   ];
   return (

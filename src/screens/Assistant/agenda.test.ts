@@ -1,5 +1,5 @@
 import type { Schemas } from '../../services/api/types';
-import { buildTask } from '../../testing/planRecords';
+import { buildEvent, buildTask } from '../../testing/planRecords';
 import { buildReminder } from '../../testing/records';
 import { createTestStore, TEST_NOW } from '../../testing/store';
 import { selectAgendaEntries } from './agenda';
@@ -25,7 +25,10 @@ const store = createTestStore({
   ],
 });
 
-function listTitles(fields: Partial<Schemas['AgendaQuery']>) {
+function listTitles(
+  fields: Partial<Schemas['AgendaQuery']>,
+  state = store.getState(),
+) {
   const query = {
     kind: 'agenda',
     period: null,
@@ -34,9 +37,7 @@ function listTitles(fields: Partial<Schemas['AgendaQuery']>) {
     is_overdue_only: false,
     ...fields,
   } as const;
-  return selectAgendaEntries(store.getState(), query, TEST_NOW).map(
-    entry => entry.title,
-  );
+  return selectAgendaEntries(state, query, TEST_NOW).map(entry => entry.title);
 }
 
 test('a short period lists every occurrence of a repeat', () => {
@@ -74,4 +75,27 @@ test('an overdue query lists only tasks whose deadline has passed', () => {
 
 test('search text matches titles', () => {
   expect(listTitles({ search_text: 'RENT' })).toEqual(['Pay rent']);
+});
+
+describe('a daily event that has ended for today', () => {
+  const state = createTestStore({
+    events: [
+      buildEvent({
+        title: 'Swim',
+        start_at: '2027-01-08T07:00:00Z',
+        end_at: '2027-01-08T08:00:00Z',
+        repeat_rule: 'FREQ=DAILY',
+      }),
+    ],
+  }).getState();
+
+  test('is listed once among what is coming up', () => {
+    expect(listTitles({}, state)).toEqual(['Swim']);
+  });
+
+  test('is listed for each day of a period', () => {
+    const period = { first_day: '2027-02-01', last_day: '2027-02-28' };
+
+    expect(listTitles({ period }, state)).toHaveLength(28);
+  });
 });

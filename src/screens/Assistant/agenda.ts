@@ -14,7 +14,7 @@ import {
   createDateRange,
   DAYS_PER_WEEK,
 } from '../../domain/calendar/dateRanges';
-import { sortByNumber } from '../../domain/collections';
+import { groupBy, sortByNumber } from '../../domain/collections';
 import { groupTasks } from '../../domain/tasks/sections';
 import { getDueDate, type Task } from '../../domain/tasks/task';
 import { addDays, getLocalDate } from '../../domain/time';
@@ -76,12 +76,16 @@ function listOpenEntries(
   const today = getLocalDate(now);
   const tasksById = new Map(tasks.map(task => [task.id, task]));
   const sections = groupTasks(tasks, 'dueDate', now);
+  const openItems = items.filter(item => !(item.isDone ?? item.endAt < now));
+  const itemsByRecordId = groupBy(openItems, item => item.recordId);
+  const isLaterOccurrence = (item: CalendarItem) =>
+    item.kind === 'event' && itemsByRecordId.get(item.recordId)?.[0] !== item;
   return [
     ...(sections.get('overdue') ?? []).filter(
       task => getDueDate(task) !== today,
     ),
-    ...items
-      .filter(item => !(item.isDone ?? item.endAt < now))
+    ...openItems
+      .filter(item => !isLaterOccurrence(item))
       .map(item => tasksById.get(item.recordId) ?? item),
     ...(sections.get('undated') ?? []),
   ];

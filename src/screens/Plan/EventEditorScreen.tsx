@@ -1,16 +1,25 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import {
   Card,
   EditorScreen,
   FieldError,
   FormTextField,
+  showToast,
   SwitchRow,
+  type FinishEditing,
 } from '../../components';
 import { AttendeesCard } from '../../components/attendance/AttendeesCard';
 import { useDeleteEvent } from '../../components/attendance/useDeleteEvent';
 import type { Interval } from '../../domain/calendar/dateRanges';
+import { getReminderOffsetMs } from '../../domain/calendar/eventReminders';
+import { getSeriesFrom } from '../../domain/calendar/eventSeries';
+import {
+  listEditScopes,
+  type OccurrenceReference,
+} from '../../domain/calendar/seriesEdits';
+import { getReminderSchedule } from '../../domain/reminders/schedule';
+import { getLocalDate } from '../../domain/time';
 import { useChannelVerification } from '../../hooks/useChannelVerification';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useNow } from '../../hooks/useNow';
@@ -18,13 +27,19 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { getAttendeeId } from '../../redux/attendance';
-import { pickChangedFields } from '../../redux/entityWrites';
 import { selectIsEventAnnounced } from '../../redux/eventAnnouncements';
-import { createEvent, eventSelectors, updateEvent } from '../../redux/events';
 import {
-  selectSourceReminder,
-  setSourceReminder,
-} from '../../redux/sourceReminders';
+  deleteOccurrences,
+  updateOccurrences,
+} from '../../redux/eventOccurrences';
+import {
+  createEvent,
+  eventSelectors,
+  setEventReminder,
+} from '../../redux/events';
+import { selectSourceReminder } from '../../redux/sourceReminders';
+import { EditScopeSheet } from './components/EditScopeSheet';
+import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
 import { LeadTimePicker } from './components/LeadTimePicker';
 import { RemindMeCard } from './components/RemindMeCard';
@@ -33,15 +48,19 @@ import {
   createEventFormValues,
   createEventSchema,
   getDefaultLeadMinutes,
-  getEventReminderTime,
+  getEventChanges,
+  getNewReminderOffsetMs,
+  getRuleForStart,
   isAttendeeRemindedOnSave,
+  resolveOccurrenceDate,
   toEventFields,
   toScheduleFields,
   type EventFormValues,
 } from './eventForm';
+import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
-  const { eventId, draft = {} } = route.params;
+  const { eventId, date, draft = {} } = route.params;
   const source = { kind: 'event', id: eventId } as const;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
@@ -55,13 +74,27 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const isAnnounced = useAppSelector(state =>
     selectIsEventAnnounced(state, eventId, now),
   );
+  const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
+  const [occurrenceDate] = useState(() =>
+    event ? resolveOccurrenceDate(event, date, now) : getLocalDate(now),
+  );
+  const occurrence = event && { event, date: occurrenceDate };
   const hasReminder = Boolean(reminder);
   const [initialValues] = useState(() =>
-    createEventFormValues(event ?? draft, { hasReminder, now, timeZone }),
+    createEventFormValues(
+      event ? getSeriesFrom(event, occurrenceDate) : draft,
+      { hasReminder, now, timeZone },
+    ),
   );
   const { form, values, setField, bindField } = useEditorForm(
     initialValues,
-    createEventSchema(now, hasReminder),
+    createEventSchema(
+      now,
+      timeZone,
+      event &&
+        reminder &&
+        getReminderOffsetMs(event, getReminderSchedule(reminder)),
+    ),
   );
   const { errors } = form.formState;
   const eventNoun = values.attendees.contact_id ? 'appointment' : 'event';
@@ -78,11 +111,27 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   }
 
   function changeInterval({ startAt, endAt }: Interval): void {
+    setField('repeatRule', getRuleForStart(values, startAt, timeZone));
     setField('startAt', startAt);
     setField('endAt', endAt);
   }
 
-  function saveEvent(validValues: EventFormValues): boolean {
+  function saveReminder(
+    savedEventId: string,
+    validValues: EventFormValues,
+  ): void {
+    if (validValues.hasReminder !== initialValues.hasReminder) {
+      const offsetMs = validValues.hasReminder
+        ? getNewReminderOffsetMs(validValues)
+        : null;
+      dispatch(setEventReminder(savedEventId, offsetMs));
+    }
+  }
+
+  function saveEvent(
+    validValues: EventFormValues,
+    finishEditing: FinishEditing,
+  ): boolean {
     const { reminder_lead_minutes, reminder_channels } = validValues.attendees;
     if (
       reminder_lead_minutes.length > 0 &&
@@ -90,30 +139,55 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     ) {
       return false;
     }
-    const fields = toEventFields(validValues);
-    const schedule = toScheduleFields(validValues, timeZone);
-    if (event) {
-      const edits = pickChangedFields(toEventFields(initialValues), fields);
-      const isRescheduled = !shallowEqual(
-        schedule,
-        toScheduleFields(initialValues, timeZone),
-      );
+    if (!occurrence) {
       dispatch(
-        updateEvent(eventId, isRescheduled ? { ...edits, ...schedule } : edits),
+        createEvent({
+          ...draft,
+          ...toEventFields(validValues),
+          ...toScheduleFields(validValues, timeZone),
+          id: eventId,
+        }),
       );
-    } else {
-      dispatch(createEvent({ ...draft, ...fields, ...schedule, id: eventId }));
+      saveReminder(eventId, validValues);
+      return true;
     }
-    if (validValues.hasReminder !== initialValues.hasReminder) {
-      const dueAt = getEventReminderTime(validValues);
-      dispatch(
-        setSourceReminder(
-          source,
-          validValues.hasReminder ? { title: fields.title, dueAt } : null,
-        ),
-      );
-    }
-    return true;
+    const changes = getEventChanges(validValues, initialValues, timeZone);
+    const isUnchanged =
+      Object.keys(changes).length === 0 &&
+      validValues.hasReminder === initialValues.hasReminder;
+    return requestScope(
+      {
+        action: 'save',
+        scopes: isUnchanged ? ['all'] : listEditScopes(occurrence, changes),
+        applyScope(scope) {
+          const savedEventId = dispatch(
+            updateOccurrences(occurrence, scope, changes),
+          );
+          saveReminder(savedEventId, validValues);
+        },
+      },
+      finishEditing,
+    );
+  }
+
+  function removeOccurrence(
+    target: OccurrenceReference,
+    finishEditing: FinishEditing,
+  ): boolean {
+    return requestScope(
+      {
+        action: 'delete',
+        scopes: listEditScopes(target),
+        applyScope: scope =>
+          target.event.repeat_rule
+            ? showToast(
+                scope === 'one' ? 'Event deleted' : 'Events deleted',
+                dispatch(deleteOccurrences(target, scope)),
+              )
+            : deleteEvent(target.event),
+      },
+      finishEditing,
+    );
   }
 
   return (
@@ -122,7 +196,10 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       saveLabel={`Save ${eventNoun}`}
       form={form}
       onSave={saveEvent}
-      onDelete={event && (() => deleteEvent(event))}
+      onDelete={
+        occurrence &&
+        (finishEditing => removeOccurrence(occurrence, finishEditing))
+      }
     >
       <Card>
         <FormTextField
@@ -155,18 +232,27 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         />
         <FieldError message={errors.endAt?.message} />
       </Card>
-      <AttendeesCard
-        sendsOnSave={isAttendeeRemindedOnSave(
-          values,
-          event && initialValues,
-          now,
-        )}
-        changesSentTime={isAnnounced && hasSameAttendees && isMoved}
-        changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
-        replacesInformedAttendees={isAnnounced && !hasSameAttendees}
-        error={errors.attendees?.message}
-        {...bindField('attendees')}
-      />
+      {!getAttendeeId(values.attendees) && (
+        <EventRepeatCard
+          event={toScheduleFields(values, timeZone)}
+          error={errors.repeatRule?.message}
+          onChange={rule => setField('repeatRule', rule)}
+        />
+      )}
+      {!values.repeatRule && (
+        <AttendeesCard
+          sendsOnSave={isAttendeeRemindedOnSave(
+            values,
+            event && initialValues,
+            now,
+          )}
+          changesSentTime={isAnnounced && hasSameAttendees && isMoved}
+          changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
+          replacesInformedAttendees={isAnnounced && !hasSameAttendees}
+          error={errors.attendees?.message}
+          {...bindField('attendees')}
+        />
+      )}
       <RemindMeCard
         reminder={reminder}
         error={errors.hasReminder?.message}
@@ -177,6 +263,13 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           {...bindField('reminderLeadMinutes')}
         />
       </RemindMeCard>
+      {scopeRequest && (
+        <EditScopeSheet
+          {...scopeRequest}
+          date={getLocalDate(initialValues.startAt)}
+          onClose={cancelScopeRequest}
+        />
+      )}
     </EditorScreen>
   );
 }

@@ -1,5 +1,18 @@
-import { boolean, mixed, number, object } from 'yup';
-import { getEventInterval } from '../../domain/calendar/events';
+import { shallowEqual } from 'react-redux';
+import { boolean, mixed, number, object, string } from 'yup';
+import { findReminderSchedule } from '../../domain/calendar/eventReminders';
+import {
+  getEventInterval,
+  type CalendarEvent,
+} from '../../domain/calendar/events';
+import {
+  findOccurrenceDate,
+  getEventSchedule,
+  getStartDate,
+  type EventTimes,
+} from '../../domain/calendar/eventSeries';
+import type { EventChanges } from '../../domain/calendar/seriesEdits';
+import { findOccurrenceFrom, moveRuleToDate } from '../../domain/recurrence';
 import {
   getNextFullHour,
   MORNING_TIME,
@@ -16,9 +29,11 @@ import {
 } from '../../domain/time';
 import {
   createDateRange,
+  isValidDate,
   type Interval,
 } from '../../domain/calendar/dateRanges';
 import { getAttendeeId, type AttendeeFields } from '../../redux/attendance';
+import { pickChangedFields } from '../../redux/entityWrites';
 import { EVENT_DEFAULTS, type EventDraft } from '../../redux/events';
 import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import { createTextSchema, titleSchema } from '../../text/fieldSchemas';
@@ -31,6 +46,9 @@ export interface EventFormValues extends Interval {
   title: string;
   location: string;
   isAllDay: boolean;
+  repeatRule: string | null;
+  /** The zone of a timed series, which an edit in another zone keeps. */
+  seriesTimeZone: string | null;
   hasReminder: boolean;
   reminderLeadMinutes: number;
   attendees: AttendeeFields;
@@ -42,6 +60,26 @@ export function getDefaultLeadMinutes(isAllDay: boolean): number {
 
 function getMorningTime(instant: number): number {
   return combineDateAndTime(getLocalDate(instant), MORNING_TIME);
+}
+
+/** Returns the date of the occurrence to edit. `requestedDate` can come from a link. */
+export function resolveOccurrenceDate(
+  event: CalendarEvent,
+  requestedDate: string | undefined,
+  now: number,
+): string {
+  if (!event.repeat_rule) {
+    return getStartDate(event);
+  }
+  const fromDate =
+    requestedDate && isValidDate(requestedDate)
+      ? requestedDate
+      : getLocalDate(now);
+  return (
+    findOccurrenceDate(event, fromDate) ??
+    findOccurrenceDate(event) ??
+    getStartDate(event)
+  );
 }
 
 export function createEventFormValues(
@@ -69,6 +107,9 @@ export function createEventFormValues(
     isAllDay: event.is_all_day,
     startAt: event.is_all_day ? getMorningTime(startAt) : startAt,
     endAt: event.is_all_day ? getMorningTime(endAt - 1) + HOUR_MS : endAt,
+    repeatRule: event.repeat_rule,
+    seriesTimeZone:
+      event.repeat_rule && !event.is_all_day ? event.time_zone : null,
     hasReminder,
     reminderLeadMinutes: getDefaultLeadMinutes(event.is_all_day),
     attendees: {
@@ -95,17 +136,57 @@ export function toEventFields(values: EventFormValues) {
 }
 
 /** These fields are valid only together, so an edit of one saves all. */
-export function toScheduleFields(values: EventFormValues, timeZone: string) {
+export function toScheduleFields(
+  values: EventFormValues,
+  timeZone: string,
+): EventTimes {
   const { startAt, endAt } = getFormInterval(values);
   return {
     start_at: toIsoInstant(startAt),
     end_at: toIsoInstant(endAt),
     is_all_day: values.isAllDay,
-    time_zone: timeZone,
+    time_zone: (!values.isAllDay && values.seriesTimeZone) || timeZone,
+    repeat_rule: values.repeatRule,
   };
 }
 
-export function getEventReminderTime(values: EventFormValues): number {
+/** Returns the repeat rule for a new start, so that "every Tuesday" follows a move to Wednesday. */
+export function getRuleForStart(
+  values: EventFormValues,
+  startAt: number,
+  timeZone: string,
+): string | null {
+  const previousDate = getStartDate(toScheduleFields(values, timeZone));
+  const date = getStartDate(toScheduleFields({ ...values, startAt }, timeZone));
+  return values.repeatRule && date !== previousDate
+    ? moveRuleToDate(values.repeatRule, date)
+    : values.repeatRule;
+}
+
+export function getEventChanges(
+  values: EventFormValues,
+  storedValues: EventFormValues,
+  timeZone: string,
+): EventChanges {
+  const edits = pickChangedFields(
+    toEventFields(storedValues),
+    toEventFields(values),
+  );
+  const schedule = toScheduleFields(values, timeZone);
+  return shallowEqual(schedule, toScheduleFields(storedValues, timeZone))
+    ? edits
+    : { ...edits, ...schedule };
+}
+
+/** Returns the wall-clock offset of a new reminder from the event's start. */
+export function getNewReminderOffsetMs(values: EventFormValues): number {
+  return (
+    toWallClock(getEventReminderTime(values)) -
+    toWallClock(getFormInterval(values).startAt)
+  );
+}
+
+function getEventReminderTime(values: EventFormValues): number {
   const startAt = values.isAllDay
     ? getMorningTime(values.startAt)
     : values.startAt;
@@ -140,7 +221,18 @@ function getDurationMs(values: EventFormValues): number {
   return endAt - startAt;
 }
 
-export function createEventSchema(now: number, hasStoredReminder: boolean) {
+/** `storedOffsetMs` is the offset of the event's stored reminder, if it has one. */
+export function createEventSchema(
+  now: number,
+  timeZone: string,
+  storedOffsetMs?: number,
+) {
+  const findSchedule = (values: EventFormValues) =>
+    findReminderSchedule(
+      toScheduleFields(values, timeZone),
+      storedOffsetMs ?? getNewReminderOffsetMs(values),
+      timeZone,
+    );
   return object({
     title: titleSchema,
     location: createTextSchema(120),
@@ -155,6 +247,16 @@ export function createEventSchema(now: number, hasStoredReminder: boolean) {
         getErrorCodeMessage('event_too_long'),
         (_endAt, { parent }) => getDurationMs(parent) <= MAX_DURATION_MS,
       ),
+    repeatRule: string()
+      .nullable()
+      .test(
+        'occurs',
+        getErrorCodeMessage('invalid_repeat_rule'),
+        (_rule, { parent }) => {
+          const schedule = getEventSchedule(toScheduleFields(parent, timeZone));
+          return findOccurrenceFrom(schedule, schedule.startAt) !== undefined;
+        },
+      ),
     attendees: mixed<AttendeeFields>()
       .defined()
       .test(
@@ -164,13 +266,21 @@ export function createEventSchema(now: number, hasStoredReminder: boolean) {
           attendees.reminder_lead_minutes.length === 0 ||
           attendees.reminder_channels.length > 0,
       ),
-    hasReminder: boolean().test(
-      'future',
-      'That time has passed. Choose a later one, or turn the reminder off.',
-      (hasReminder, { parent }) =>
-        !hasReminder ||
-        hasStoredReminder ||
-        getEventReminderTime(parent) >= now,
-    ),
+    hasReminder: boolean()
+      .test(
+        'followsRepeat',
+        'With this repeat, the reminder has to be on the same day. Change it, or turn it off.',
+        (hasReminder, { parent }) =>
+          !hasReminder || findSchedule(parent) !== undefined,
+      )
+      .test(
+        'future',
+        'That time has passed. Choose a later one, or turn the reminder off.',
+        (hasReminder, { parent }) => {
+          const schedule =
+            hasReminder && storedOffsetMs === undefined && findSchedule(parent);
+          return !schedule || findOccurrenceFrom(schedule, now) !== undefined;
+        },
+      ),
   });
 }

@@ -14,7 +14,8 @@ export type PlanParams =
   { view?: PlanView; date?: string; period?: 'day' | 'month' } | undefined;
 
 export type PlanRoutes = {
-  EventEditor: { eventId: string; draft?: EventDraft };
+  /** `date` selects an occurrence of a repeating event; the default is the next one. */
+  EventEditor: { eventId: string; date?: string; draft?: EventDraft };
   HabitDetail: { habitId: string };
   HabitEditor: { habitId: string; draft?: HabitDraft };
   TaskEditor: { taskId: string; draft?: TaskDraft };

@@ -38,6 +38,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { pickChangedFields } from '../../redux/entityWrites';
+import { restoreExclusionSkips } from '../../redux/events';
 import { selectOccurrencesByReminderId } from '../../redux/occurrences';
 import {
   createReminder,
@@ -139,6 +140,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           : edits,
       ),
     );
+    dispatch(restoreExclusionSkips(reminder));
     return true;
   }
 

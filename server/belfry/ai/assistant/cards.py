@@ -50,6 +50,7 @@ class EventCard(BaseCard):
     end_at: Instant
     is_all_day: bool
     time_zone: TimeZoneName
+    repeat_rule: RepeatRule | None
 
 
 class NoteCard(NoteContent, BaseCard):

@@ -27,7 +27,7 @@ def find_conversion(card: Card, message: str, dates: DateContext) -> Command | N
             start = card.due_at
         case TaskCard(repeat_rule=None):
             start = card.due_at or card.due_date
-        case EventCard():
+        case EventCard(repeat_rule=None):
             start = card.start_at.astimezone(dates.now.tzinfo).date() if card.is_all_day else card.start_at
         case _:
             return None

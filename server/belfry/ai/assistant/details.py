@@ -9,6 +9,7 @@ from belfry.ai.assistant.commands import Command, MissingDetailError
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans, remove_masked_text
+from belfry.reminders.recurrence import Schedule
 
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
 TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]
@@ -29,8 +30,21 @@ def _apply_time_answer(phrase: DatePhrase | None, answer: str, dates: DateContex
         return phrase
     if phrase and not answered.has_date and phrase.start_at.date() > dates.today:
         midnight = datetime.combine(phrase.start_at, time.min, dates.now.tzinfo)
-        return parse_date_phrase(text, replace(dates, now=midnight))
+        answered = parse_date_phrase(text, replace(dates, now=midnight))
+    if phrase and phrase.repeat_rule and answered and not answered.repeat_rule:
+        return _apply_repeat(answered, phrase.repeat_rule)
     return answered
+
+
+def _apply_repeat(phrase: DatePhrase, repeat_rule: str) -> DatePhrase | None:
+    """Move `phrase` to the first occurrence of `repeat_rule`. Return `None` if there is none."""
+    zone = phrase.start_at.tzinfo
+    first_time = Schedule(phrase.start_at, str(zone), repeat_rule).find_occurrence_from(phrase.start_at)
+    if first_time is None:
+        return None
+    start_at = first_time.astimezone(zone)
+    end_at = phrase.end_at and start_at + (phrase.end_at - phrase.start_at)
+    return replace(phrase, start_at=start_at, end_at=end_at, repeat_rule=repeat_rule)
 
 
 def remove_filler(text: str) -> str:

@@ -19,7 +19,7 @@ from belfry.ai.assistant.conversions import find_conversion
 from belfry.ai.assistant.expense_cards import build_expense_cards
 from belfry.ai.assistant.intents import classify_command, create_intent_classifier
 from belfry.ai.assistant.note_cards import build_note_card
-from belfry.ai.assistant.planner_cards import build_event_cards, build_task_card
+from belfry.ai.assistant.planner_cards import build_event_card, build_task_card
 from belfry.ai.assistant.queries import Query
 from belfry.ai.assistant.query_builder import build_query, refine_query
 from belfry.ai.assistant.reminder_cards import build_reminder_cards
@@ -173,7 +173,7 @@ class Interpreter:
             case Intent.CREATE_TASK:
                 reply.cards.append(build_task_card(command, context))
             case Intent.CREATE_EVENT:
-                reply.cards.extend(build_event_cards(command, context))
+                reply.cards.append(build_event_card(command, context))
             case Intent.CREATE_NOTE:
                 reply.cards.append(build_note_card(command))
             case Intent.ADD_EXPENSE:

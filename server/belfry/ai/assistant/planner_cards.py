@@ -3,9 +3,9 @@
 from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 
-from belfry.ai.assistant.cards import EventCard, ReminderCard, TaskCard
+from belfry.ai.assistant.cards import EventCard, TaskCard
 from belfry.ai.assistant.clauses import COURTESY, CREATION_VERB
-from belfry.ai.assistant.commands import Command, MissingDetailError
+from belfry.ai.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
 from belfry.ai.assistant.details import (
     TIME_ANSWERS,
     append_title_answer,
@@ -13,10 +13,11 @@ from belfry.ai.assistant.details import (
     require_future_schedule,
     require_title,
 )
-from belfry.ai.assistant.reminder_cards import build_reminder_cards
 from belfry.ai.context import UserContext
 from belfry.ai.dates.parser import DatePhrase
+from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.text import MASK, compile_words, extract_match, mask_matches
+from belfry.reminders.repeat_rules import split_rule
 from belfry.tasks.models import TaskPriority
 
 DEFAULT_EVENT_DURATION = timedelta(hours=1)
@@ -36,12 +37,14 @@ TASK_FRAME_PATTERN = compile_words(
 )
 CALENDAR = r"(?:my |the )?(?:calend[ae]r|diary|schedule|agenda|planner)"
 EVENT_FRAME_PATTERN = compile_words(
-    rf"^\W*{COURTESY}(?:(?:set ?up|set|create|add|make|put|new|schedule|book|arrange|pencil in"
+    rf"^\W*{COURTESY}(?:(?:set ?up|set|create|add|make|put|new|schedule|book(?! club)|arrange|pencil in"
     r"|block(?: out| off)?|mark|i have|i've got|we have)"
-    r"(?: an?)?(?: new)?(?: (?:calendar )?(?:event|entry))?(?: called| named)?|event|calendar)"
+    r"(?: an?)?(?: new)?(?: recurring| repeating)?(?: (?:calendar )?(?:event|entry))?"
+    r"(?: called| named)?|event|calendar)"
     rf"|(?:to|on|in|into) {CALENDAR}|add it"
 )
 LEADING_DURATION_PATTERN = compile_words(r"^\W*(\d+)[ -]?(hour|hr|min(?:ute)?)s?")
+LEADING_FREQUENCY_PATTERN = compile_words(r"^\W*(daily|weekly|biweekly|fortnightly|monthly|yearly)")
 ALL_DAY_PATTERN = compile_words("all[ -]day")
 
 
@@ -71,13 +74,21 @@ def build_task_card(command: Command, context: UserContext) -> TaskCard:
     )
 
 
-def build_event_cards(command: Command, context: UserContext) -> list[EventCard] | list[ReminderCard]:
-    """Events do not repeat, so a repeating one is proposed as a reminder."""
+def reject_hourly_repeat(phrase: DatePhrase | None) -> None:
+    if phrase and phrase.repeat_rule and split_rule(phrase.repeat_rule)["FREQ"] == "HOURLY":
+        raise UnsupportedCommandError(
+            "An event can repeat once a day at most. A reminder can repeat every hour."
+        )
+
+
+def build_event_card(command: Command, context: UserContext) -> EventCard:
     all_day, text = extract_match(ALL_DAY_PATTERN, mask_matches(EVENT_FRAME_PATTERN, command.text))
     text = LEADING_DURATION_PATTERN.sub(rf"for \1 \2 {MASK}", text)
+    if not find_repeat(text):
+        # The mask separates "weekly" from "meeting", so that it is read as the repeat.
+        text = LEADING_FREQUENCY_PATTERN.sub(rf"\1 {MASK}", text)
     phrase, remainder = extract_schedule(append_title_answer(text, command), command, context.dates)
-    if phrase and phrase.repeat_rule:
-        return build_reminder_cards(command.model_copy(update={"text": text}), context)
+    reject_hourly_repeat(phrase)
     title = require_title(remainder, "What is the event called?")
     phrase = require_future_schedule(phrase, f"When is “{title}”?", context.dates)
 
@@ -89,14 +100,13 @@ def build_event_cards(command: Command, context: UserContext) -> list[EventCard]
             raise MissingDetailError("time_of_day", f"What time is “{title}”?", [*TIME_ANSWERS, "All day"])
         start_at = datetime.combine(start_at, time.min, start_at.tzinfo)
         end_at = datetime.combine(last_day + timedelta(days=1), time.min, start_at.tzinfo)
-    return [
-        EventCard(
-            kind="event",
-            id=uuid4(),
-            title=title,
-            start_at=start_at,
-            end_at=end_at,
-            is_all_day=not phrase.has_time,
-            time_zone=str(start_at.tzinfo),
-        )
-    ]
+    return EventCard(
+        kind="event",
+        id=uuid4(),
+        title=title,
+        start_at=start_at,
+        end_at=end_at,
+        is_all_day=not phrase.has_time,
+        time_zone=str(start_at.tzinfo),
+        repeat_rule=phrase.repeat_rule,
+    )

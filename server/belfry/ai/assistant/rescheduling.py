@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from belfry.ai.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
 from belfry.ai.assistant.commands import UnsupportedCommandError
 from belfry.ai.assistant.details import BARE_HOUR_PATTERN
-from belfry.ai.assistant.planner_cards import DEFAULT_EVENT_DURATION, get_due_date
+from belfry.ai.assistant.planner_cards import DEFAULT_EVENT_DURATION, get_due_date, reject_hourly_repeat
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.recognizer import find_mentions
@@ -37,6 +37,15 @@ def _merge_start(current: datetime | None, phrase: DatePhrase, dates: DateContex
     return start_at
 
 
+def _find_first_occurrence(schedule: Schedule, phrase: DatePhrase) -> datetime:
+    first_time = schedule.find_occurrence_from(schedule.start_at)
+    if first_time is None or (phrase.has_date and not phrase.repeat_rule and first_time != schedule.start_at):
+        raise UnsupportedCommandError(
+            "That day isn't part of this repeat. Tell me the new one, such as “every Friday”."
+        )
+    return first_time.astimezone(schedule.start_at.tzinfo)
+
+
 def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
     dates = replace(dates, now=dates.now.astimezone(ZoneInfo(card.time_zone)))
     no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
@@ -46,16 +55,16 @@ def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -
         return {"repeat_rule": rule}, text
     rule = phrase.repeat_rule or rule
     start_at = _merge_start(card.due_at, phrase, dates)
-    due_at = Schedule(start_at, card.time_zone, rule).find_occurrence_from(start_at)
-    if phrase.has_date and not phrase.repeat_rule and due_at != start_at:
-        raise UnsupportedCommandError(
-            "That day isn't part of this repeat. Tell me the new one, such as “every Friday”."
-        )
+    due_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
     return {"due_at": due_at, "repeat_rule": rule}, mask_spans(text, phrase.spans)
 
 
 def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
+    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
+    rule = None if no_repeat else card.repeat_rule
     if phrase := parse_date_phrase(text, dates):
+        reject_hourly_repeat(phrase)
+        rule = phrase.repeat_rule or rule
         start_at = _merge_start(card.start_at, phrase, dates)
         is_all_day = card.is_all_day and not phrase.has_time
         duration = card.end_at.astimezone(start_at.tzinfo) - card.start_at.astimezone(start_at.tzinfo)
@@ -63,12 +72,14 @@ def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tupl
             duration = phrase.end_at - phrase.start_at if phrase.end_at else DEFAULT_EVENT_DURATION
         if is_all_day:
             start_at = start_at.replace(hour=0, minute=0)
+        start_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
         changes = {"start_at": start_at, "end_at": start_at + duration, "is_all_day": is_all_day}
-        return changes, mask_spans(text, phrase.spans)
+        return changes | {"repeat_rule": rule}, mask_spans(text, phrase.spans)
     for mention in find_mentions(text, dates):
         if mention.duration and not (card.is_all_day and mention.duration.seconds):
-            return {"end_at": card.start_at + mention.duration}, mask_spans(text, [mention.span])
-    return {}, text
+            changes = {"end_at": card.start_at + mention.duration, "repeat_rule": rule}
+            return changes, mask_spans(text, [mention.span])
+    return {"repeat_rule": rule}, text
 
 
 def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> dict[str, Any]:

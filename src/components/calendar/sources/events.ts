@@ -1,18 +1,21 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { getOverlapMs } from '../../../domain/calendar/conflicts';
-import {
-  getEventInterval,
-  type CalendarEvent,
-} from '../../../domain/calendar/events';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import type { Interval } from '../../../domain/calendar/dateRanges';
+import type { CalendarEvent } from '../../../domain/calendar/events';
+import { listEventOccurrences } from '../../../domain/calendar/eventSeries';
+import type { OccurrenceReference } from '../../../domain/calendar/seriesEdits';
 import type { RecipientProgress } from '../../../domain/teams/recipientProgress';
 import { toIsoInstant } from '../../../domain/time';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '../../../redux/attendance';
+import { updateOccurrences } from '../../../redux/eventOccurrences';
 import { eventSelectors, updateEvent } from '../../../redux/events';
 import { selectProgressBySourceId } from '../../../redux/recipientProgress';
+import type { AppThunk } from '../../../redux/store';
+import { makeUndoable, type UndoWrite } from '../../../redux/writeQueue';
 import { joinDetails } from '../../../text/phrases';
 import { getAttendanceAppearance } from '../../attendance/attendanceAppearance';
 import {
@@ -22,18 +25,28 @@ import {
   type CalendarSource,
 } from '../calendarItem';
 
-const createEventItem = weakMapMemoize(
+/** Moves one occurrence and leaves the rest of its series in place. */
+function moveOccurrence(
+  occurrence: OccurrenceReference,
+  slot: Interval,
+): AppThunk<UndoWrite | void> {
+  const times = {
+    start_at: toIsoInstant(slot.startAt),
+    end_at: toIsoInstant(slot.endAt),
+  };
+  return occurrence.event.repeat_rule
+    ? makeUndoable(updateOccurrences(occurrence, 'one', times))
+    : updateEvent(occurrence.event.id, times);
+}
+
+const listEventItems = weakMapMemoize(
   (
     event: CalendarEvent,
     query: CalendarQuery,
     attendeeName: string | undefined,
     recipients: RecipientProgress[] | undefined,
-  ): CalendarItem | null => {
-    const interval = getEventInterval(event);
-    if (getOverlapMs(interval, query) === 0) {
-      return null;
-    }
-    return {
+  ): CalendarItem[] =>
+    listEventOccurrences(event, query).map(({ date, ...interval }) => ({
       ...interval,
       kind: 'event',
       recordId: event.id,
@@ -42,23 +55,22 @@ const createEventItem = weakMapMemoize(
         event.is_all_day && 'All day',
         attendeeName,
         event.location,
+        event.repeat_rule && 'Repeats',
       ),
       ...(attendeeName
         ? getAttendanceAppearance(event, recipients)
-        : { icon: CalendarClock, tone: 'blue' }),
+        : {
+            icon: event.repeat_rule ? CalendarSync : CalendarClock,
+            tone: 'blue',
+          }),
       isAllDay: event.is_all_day,
       isBusy: !event.is_all_day,
       open: navigation =>
-        navigation.navigate(attendeeName ? 'EventAttendance' : 'EventEditor', {
-          eventId: event.id,
-        }),
-      moveTo: slot =>
-        updateEvent(event.id, {
-          start_at: toIsoInstant(slot.startAt),
-          end_at: toIsoInstant(slot.endAt),
-        }),
-    };
-  },
+        attendeeName
+          ? navigation.navigate('EventAttendance', { eventId: event.id })
+          : navigation.navigate('EventEditor', { eventId: event.id, date }),
+      moveTo: slot => moveOccurrence({ event, date }, slot),
+    })),
 );
 
 export const selectEventItems: CalendarSource = createSelector(
@@ -69,13 +81,12 @@ export const selectEventItems: CalendarSource = createSelector(
     selectProgressBySourceId,
   ],
   (events, query, attendeeNamesById, progressByEventId) =>
-    events.flatMap(
-      event =>
-        createEventItem(
-          event,
-          query,
-          attendeeNamesById.get(getAttendeeId(event)),
-          progressByEventId.get(event.id),
-        ) ?? [],
+    events.flatMap(event =>
+      listEventItems(
+        event,
+        query,
+        attendeeNamesById.get(getAttendeeId(event)),
+        progressByEventId.get(event.id),
+      ),
     ),
 );

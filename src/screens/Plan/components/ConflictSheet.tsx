@@ -12,7 +12,10 @@ import {
   Text,
 } from '../../../components';
 import { MoveNoticeBanner } from '../../../components/attendance/MoveNoticeBanner';
-import type { CalendarItem } from '../../../components/calendar/calendarItem';
+import {
+  getItemKey,
+  type CalendarItem,
+} from '../../../components/calendar/calendarItem';
 import type { CalendarDay } from '../../../components/calendar/useCalendarItems';
 import {
   getOverlapMs,
@@ -28,6 +31,7 @@ import { MINUTE_MS } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectIsEventAnnounced } from '../../../redux/eventAnnouncements';
+import type { UndoWrite } from '../../../redux/writeQueue';
 import { formatInterval } from '../../../text/calendar';
 import { formatDuration, formatTime } from '../../../text/dates';
 import { formatCount } from '../../../text/phrases';
@@ -53,20 +57,22 @@ export function ConflictSheet({
   const otherItem = item === laterItem ? earlierItem : laterItem;
   const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
   const busyItems = day.items.filter(
-    ({ isBusy, recordId }) => isBusy && recordId !== item.recordId,
+    other => other.isBusy && getItemKey(other) !== getItemKey(item),
   );
   const slots = suggestSlots(item, busyItems, createDateRange(day.date), now);
 
-  function moveItem(slot: Interval): void {
-    if (item.moveTo) {
-      dispatch(item.moveTo(slot));
-    }
+  function moveItem(slot: Interval): UndoWrite | void {
+    return item.moveTo && dispatch(item.moveTo(slot));
+  }
+
+  function moveItemBack(): void {
+    moveItem(item);
   }
 
   function chooseSlot(slot: Interval): void {
     onClose();
-    moveItem(slot);
-    showToast(`Moved to ${formatTime(slot.startAt)}`, () => moveItem(item));
+    const undoMove = moveItem(slot) ?? moveItemBack;
+    showToast(`Moved to ${formatTime(slot.startAt)}`, undoMove);
   }
 
   function editItem(): void {

@@ -1,4 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../../theme';
 
-export const styles = StyleSheet.create({ fields: { paddingVertical: GAP } });
+export const styles = StyleSheet.create({
+  fields: { paddingVertical: GAP },
+  storedError: { paddingBottom: GAP },
+});

@@ -42,7 +42,10 @@ export function RemindMeCard({
       />
       {switchProps.value &&
         (reminder ? (
-          <StoredReminderRow reminder={reminder} />
+          <Column gap={0} style={error ? styles.storedError : undefined}>
+            <StoredReminderRow reminder={reminder} />
+            <FieldError message={error} />
+          </Column>
         ) : (
           <Column gap={6} style={styles.fields}>
             <Row wraps>{children}</Row>

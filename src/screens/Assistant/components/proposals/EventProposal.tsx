@@ -8,6 +8,7 @@ import {
   type Interval,
 } from '../../../../domain/calendar/dateRanges';
 import { getEventInterval } from '../../../../domain/calendar/events';
+import { getStartDate } from '../../../../domain/calendar/eventSeries';
 import { getLocalDate } from '../../../../domain/time';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { createEvent, eventSelectors } from '../../../../redux/events';
@@ -18,7 +19,7 @@ import {
   createEventFormValues,
   createEventSchema,
 } from '../../../Plan/eventForm';
-import { buildDateChip } from './detailChips';
+import { buildDateChip, buildRepeatChip } from './detailChips';
 import { findValidationError } from './findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
@@ -51,8 +52,12 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
           icon: Clock,
           label: fields.is_all_day ? 'All day' : formatInterval(interval),
         },
+        buildRepeatChip(fields.repeat_rule, getStartDate(fields)),
       ]}
-      error={findValidationError(createEventSchema(now, false), values)}
+      error={findValidationError(
+        createEventSchema(now, draft.time_zone),
+        values,
+      )}
       buildCreateAction={() => createEvent({ ...draft, id: eventId })}
       onEdit={() => navigation.navigate('EventEditor', { eventId, draft })}
     >
