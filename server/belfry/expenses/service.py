@@ -46,9 +46,9 @@ def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreat
         **fields.model_dump(include=set(ExpenseDetails.model_fields)),
         **_compute_space_cost(session, space, fields, fields.date),
     )
+    check_unusual_charge(transaction, expense)
     session.add(expense)
     log_activity(transaction, actor, ActivityKind.EXPENSE_CREATED, _describe_expense(expense))
-    check_unusual_charge(transaction, expense)
     check_budget(transaction, expense.category_id, expense.date)
     refresh_debt_reminders(transaction, space.id)
     return expense
