@@ -56,7 +56,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   segment: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 7,
+    paddingHorizontal: 3,
     borderRadius: RADII.input,
     alignItems: 'center',
     justifyContent: 'center',
