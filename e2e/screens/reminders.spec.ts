@@ -107,3 +107,19 @@ test('accessibility: confirmation page', async ({
   await page.goto(message.reminder!.acknowledge_url);
   await inspectScreen('confirmation-page');
 });
+
+test('accessibility: time zone change', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({
+      hasSampleData: true,
+      time_zone: 'America/Argentina/Buenos_Aires',
+    }),
+    '/reminders',
+  );
+  await expect(app.getButton('Keep Buenos Aires time')).toBeVisible();
+  await inspectScreen('reminders-time-zone-change');
+});

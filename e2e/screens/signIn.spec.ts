@@ -1,3 +1,4 @@
+import { CREDENTIALS_KEY } from '../../dev/platform/credentialStore';
 import { expect, test } from '../support/fixtures';
 
 test('accessibility: intro', async ({ app, page, inspectScreen }) => {
@@ -56,4 +57,14 @@ test('accessibility: first sync', async ({
   await page.reload();
   await expect(app.getButton('Try again')).toBeVisible();
   await inspectScreen('first-sync-error');
+});
+
+test('accessibility: recovery', async ({ app, page, inspectScreen }) => {
+  await page.addInitScript(
+    key => localStorage.setItem(key, 'invalid JSON'),
+    CREDENTIALS_KEY,
+  );
+  await page.goto('/');
+  await expect(app.getButton('Sign in again')).toBeVisible();
+  await inspectScreen('recovery');
 });
