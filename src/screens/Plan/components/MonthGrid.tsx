@@ -8,8 +8,10 @@ import {
   listWeeks,
 } from '../../../domain/calendar/dateRanges';
 import { formatMonthAndYear } from '../../../text/calendar';
-import { styles } from './MonthGrid.styles';
+import { GUTTER } from '../../../theme';
+import { CARD_PADDING, styles } from './MonthGrid.styles';
 import { SwipePager } from './SwipePager';
+import { useMaxWeekInset } from './useMaxWeekInset';
 import { WeekdayLabels } from './WeekdayLabels';
 
 interface MonthGridProps {
@@ -23,9 +25,16 @@ export function MonthGrid({ date, onChangeMonth, renderDay }: MonthGridProps) {
   const month = getMonthRange(date);
   const moveMonth = (monthOffset: number) =>
     onChangeMonth(getMonthStart(date, monthOffset));
+  // On a narrow screen, the gutter and the card's padding shrink in proportion.
+  const insetScale = Math.min(1, useMaxWeekInset() / (GUTTER + CARD_PADDING));
   return (
-    <SwipePager onSwipe={moveMonth}>
-      <Card style={styles.card}>
+    <SwipePager
+      style={{ marginHorizontal: GUTTER * (insetScale - 1) }}
+      onSwipe={moveMonth}
+    >
+      <Card
+        style={[styles.card, { paddingHorizontal: CARD_PADDING * insetScale }]}
+      >
         <Row gap={0} justify="space-between">
           <IconButton
             icon={ChevronLeft}

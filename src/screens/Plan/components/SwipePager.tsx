@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const ACTIVATION_DISTANCE = 20;
@@ -8,10 +8,11 @@ const MIN_SWIPE_DISTANCE = 50;
 interface SwipePagerProps {
   /** Receives 1 for a swipe to the next page and -1 for the previous one. */
   onSwipe(pageOffset: number): void;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
-export function SwipePager({ onSwipe, children }: SwipePagerProps) {
+export function SwipePager({ onSwipe, style, children }: SwipePagerProps) {
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -23,7 +24,9 @@ export function SwipePager({ onSwipe, children }: SwipePagerProps) {
     });
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={style}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }
