@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner } from '../../../components';
 import { ReminderCard } from '../../../components/reminders/ReminderCard';
@@ -7,15 +6,16 @@ import type { ReminderItem } from '../../../domain/reminders/reminderList';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectUnconfirmedItems } from '../../../redux/reminderLists';
 
-const MAX_CARD_COUNT = 2;
+const INITIAL_CARD_COUNT = 2;
+const PAGE_SIZE = 10;
 
 export function UnconfirmedReminders({ now }: { now: number }) {
-  const navigation = useNavigation();
   const items = useAppSelector(state => selectUnconfirmedItems(state, now));
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
   return (
     <>
-      {items.slice(0, MAX_CARD_COUNT).map(item => (
+      {items.slice(0, visibleCount).map(item => (
         <ReminderCard
           key={item.occurrence?.id}
           {...item}
@@ -24,10 +24,10 @@ export function UnconfirmedReminders({ now }: { now: number }) {
           onSnooze={setSnoozedItem}
         />
       ))}
-      {items.length > MAX_CARD_COUNT && (
+      {items.length > visibleCount && (
         <Banner
-          title={`${items.length - MAX_CARD_COUNT} more not confirmed`}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Reminders' })}
+          title={`${items.length - visibleCount} more not confirmed`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
       {snoozedItem && (
