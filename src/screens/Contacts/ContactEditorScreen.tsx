@@ -22,7 +22,6 @@ import {
   updateContact,
 } from '../../redux/contacts';
 import { reminderSelectors } from '../../redux/reminders';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import type { Contact } from '../../services/api/types';
 import { createContactSchema } from './contactSchema';
 
@@ -32,10 +31,10 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const dispatch = useAppDispatch();
   const contacts = useAppSelector(contactSelectors.selectAll);
   const contact = contacts.find(({ id }) => id === contactId);
-  const hasUpcomingReminders = useAppSelector(state =>
+  const upcomingReminder = useAppSelector(state =>
     reminderSelectors
       .selectAll(state)
-      .some(
+      .find(
         reminder =>
           reminder.next_due_at &&
           !isTeamReminder(reminder) &&
@@ -74,8 +73,10 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   }
 
   function removeContact(record: Contact): boolean {
-    if (hasUpcomingReminders) {
-      showToast(getErrorCodeMessage('contact_in_use'));
+    if (upcomingReminder) {
+      showToast(
+        `First take them off the reminder “${upcomingReminder.title}”.`,
+      );
       return false;
     }
     showToast('Contact deleted', dispatch(deleteContact(record)));

@@ -5,6 +5,13 @@ import { getErrorCodeMessage } from '../../services/api/errorMessages';
 import type { Contact } from '../../services/api/types';
 import { nameSchema } from '../../text/fieldSchemas';
 
+function describeDuplicate(duplicate: Contact, isClient: boolean): string {
+  const message = `You already have this saved as ${duplicate.name}.`;
+  return isClient && !duplicate.is_client
+    ? `${message} Open them in Contacts and turn on Client.`
+    : message;
+}
+
 /** Normalises the phone number and e-mail address, and refuses those of `otherContacts`. */
 export function createContactSchema(otherContacts: Contact[], region: string) {
   const createUniquenessTest =
@@ -16,7 +23,7 @@ export function createContactSchema(otherContacts: Contact[], region: string) {
       return (
         !duplicate ||
         context.createError({
-          message: () => `You already have this saved as ${duplicate.name}.`,
+          message: () => describeDuplicate(duplicate, context.parent.is_client),
         })
       );
     };

@@ -14,6 +14,7 @@ import {
   Text,
   TintedHeader,
 } from '../../components';
+import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
 import type { ReminderItem } from '../../domain/reminders/reminderList';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -121,6 +122,14 @@ export function ReminderDetailScreen({
       <ScrollArea header={header}>
         <SyncBanner />
         <RejectionNotice recordId={reminderId} onEdit={openEditor} />
+        {reminder.next_due_at !== null && (
+          <UnreachableBanner
+            contacts={reminder.recipient_ids.flatMap(
+              id => contactsById.get(id) ?? [],
+            )}
+            channels={reminder.channels}
+          />
+        )}
         {reminder.body ? (
           <Card>
             <Text selectable>{reminder.body}</Text>

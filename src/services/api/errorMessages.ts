@@ -8,8 +8,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   blocked_number: 'Belfry can’t send to this number.',
   channel_required: 'Choose at least one way to send it.',
   channel_unavailable: 'That way of sending isn’t available on this server.',
-  contact_in_use:
-    'This person has upcoming reminders. Remove them there first.',
+  contact_in_use: 'First take this person off their upcoming reminders.',
   duplicate_category: 'There is already a category with this name.',
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
