@@ -11,6 +11,7 @@ import {
   selectCardStatus,
   sendMessage,
   textTyped,
+  type AssistantReply,
 } from './assistant';
 import { createNote } from './notes';
 import { createStore, type AppStore, type ThunkServices } from './store';
