@@ -44,6 +44,12 @@ test('accessibility: clients and appointments', async ({
   await inspectScreen('appointment-detail');
 
   await app.pressButton('Edit event');
+  await app.getField('Location').fill('Riverside garden');
+  await app
+    .getText('They’ll be told the location changed')
+    .scrollIntoViewIfNeeded();
+  await inspectScreen('appointment-new-location');
+
   await app.pickDateOrTime('Start time', '11:00');
   await expect(app.getText('They’ll be told the new time')).toBeVisible();
   await app.getText('Sent as Fern Studio').scrollIntoViewIfNeeded();
