@@ -91,6 +91,9 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const isInOtherZone =
     getOffsetMs(startAt, values.timeZone) !== getOffsetMs(startAt);
   const contacts = listRecipientContacts(values.recipients, context);
+  const hasContactInOtherZone = contacts.some(
+    contact => getOffsetMs(startAt, contact.time_zone) !== getOffsetMs(startAt),
+  );
   const recipientCount =
     values.recipients.contactIds.length +
     Number(values.recipients.includesOwner);
@@ -116,7 +119,10 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
 
   function changeRecipients(recipients: Recipients): void {
     setField('recipients', recipients);
-    setField('timeZone', getRecipientsTimeZone(recipients, context));
+    // Another zone would move a saved reminder for the recipients that it already has.
+    if (!reminder) {
+      setField('timeZone', getRecipientsTimeZone(recipients, context));
+    }
     setField('channels', adaptChannels(values.channels, recipients, context));
   }
 
@@ -182,7 +188,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           </Text>
         )}
         <View>
-          {isInOtherZone && (
+          {(isInOtherZone || hasContactInOtherZone) && (
             <>
               <TimeZoneRow {...bindField('timeZone')} />
               <Divider />
