@@ -1,11 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useServices } from '../hooks/useServices';
-import { useAppSelector } from '../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectRejectedWrites } from '../redux/writeQueue';
+import { lostWritesDismissed } from '../services/sync/cacheSlice';
 import type { Write } from '../services/sync/writes';
 import { formatCount } from '../text/phrases';
 import { Banner } from './Banner';
+import { Button } from './Button';
 import { Column } from './Layout';
 import { Sheet } from './Sheet';
 import { RejectedWrite } from './SyncState';
@@ -18,6 +20,7 @@ export function SyncBanner() {
     state => state.connection,
   );
   const rejectedWrites = useAppSelector(selectRejectedWrites);
+  const hasLostWrites = useAppSelector(state => state.cache.hasLostWrites);
 
   if (hasStorageFailed) {
     return (
@@ -27,6 +30,9 @@ export function SyncBanner() {
         message="Free up some space, or offline changes may be lost."
       />
     );
+  }
+  if (hasLostWrites) {
+    return <LostWritesBanner />;
   }
   if (rejectedWrites.length > 0) {
     return <RejectedWritesBanner writes={rejectedWrites} />;
@@ -52,6 +58,30 @@ export function SyncBanner() {
     );
   }
   return null;
+}
+
+function LostWritesBanner() {
+  const dispatch = useAppDispatch();
+  const sheet = useDisclosure();
+  const title = 'A recent change may be lost';
+  return (
+    <>
+      <Banner tone="danger" title={title} onPress={sheet.open} />
+      {sheet.isOpen && (
+        <Sheet title={title} onClose={sheet.close}>
+          <Text>
+            Some data on this phone was damaged before it could sync. Check what
+            you last added or changed, and enter anything that’s missing again.
+            Everything that had already synced is safe.
+          </Text>
+          <Button
+            label="Got it"
+            onPress={() => dispatch(lostWritesDismissed())}
+          />
+        </Sheet>
+      )}
+    </>
+  );
 }
 
 function RejectedWritesBanner({ writes }: { writes: Write[] }) {

@@ -32,6 +32,12 @@ test('an intact cache keeps its cursor', async () => {
   expect(await loadCache()).toMatchObject({ cursor: 1, hasSynced: true });
 });
 
+test('a corrupt write keeps the cursor', async () => {
+  corruptText('Ana');
+
+  expect(await loadCache()).toMatchObject({ cursor: 1, hasSynced: true });
+});
+
 test('a corrupt chunk resets the cursor', async () => {
   corruptText('Tablets');
 
@@ -52,6 +58,36 @@ test.each([
     expect(writes.map(write => write.label)).toEqual(expectedLabels);
   },
 );
+
+test.each([
+  ['write', 'Ana', true],
+  ['chunk', 'Tablets', false],
+])(
+  'a corrupt %s (%s) sets hasLostWrites to %s',
+  async (_name, text, expected) => {
+    corruptText(text);
+
+    expect((await loadCache()).hasLostWrites).toBe(expected);
+  },
+);
+
+test('a queue that is unreadable as a whole sets hasLostWrites', async () => {
+  storage.entries.set('cache:maya:v1:metadata#0', '\0\0\0');
+
+  expect((await loadCache()).hasLostWrites).toBe(true);
+});
+
+test('hasLostWrites stays set after the corrupt write is overwritten', async () => {
+  corruptText('Ana');
+  const cacheStorage = new CacheStorage(storage, 'maya');
+
+  await cacheStorage.saveCache({
+    ...(await cacheStorage.loadCache()),
+    cursor: 2,
+  });
+
+  expect((await loadCache()).hasLostWrites).toBe(true);
+});
 
 test('the next save overwrites a corrupt chunk', async () => {
   corruptText('Tablets');

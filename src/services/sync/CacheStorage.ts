@@ -33,14 +33,14 @@ export class CacheStorage {
     );
   }
 
-  /** If anything is corrupt, the readable writes are kept and the records are left to be pulled again. */
+  /** Keeps the readable writes. If a chunk or the cursor is corrupt, the records are left to be pulled again. */
   async loadCache(): Promise<CacheState> {
     const documents = await this.documents.readDocuments();
-    const isCorrupt = [...documents.values()].some(values =>
-      values.includes(undefined),
+    const needsFullSync = [...documents.values()].some(
+      ([chunkOrSyncState]) => chunkOrSyncState === undefined,
     );
-    const [syncState, ...writes] = (documents.get(METADATA_NAME) ??
-      []) as Metadata;
+    const metadata = (documents.get(METADATA_NAME) ?? []) as Metadata;
+    const [syncState, ...writes] = metadata;
     documents.delete(METADATA_NAME);
     const tables: Tables = {};
     for (const [name, [chunk = {}]] of documents) {
@@ -52,8 +52,10 @@ export class CacheStorage {
       ...syncState,
       tables,
       writes: writes.filter(write => write !== undefined),
+      // A corrupt first line can extend over the writes that followed it.
+      hasLostWrites: syncState?.hasLostWrites || metadata.includes(undefined),
     };
-    return isCorrupt
+    return needsFullSync
       ? cacheSlice.reducer(this.storedCache, cursorInvalidated())
       : this.storedCache;
   }

@@ -12,6 +12,8 @@ export interface CacheState {
   /** The server's version of every record. Selectors apply `writes` on top of it. */
   tables: Tables;
   writes: Write[];
+  /** True from loading a corrupt queue until the user dismisses the notice. */
+  hasLostWrites: boolean;
   cursor: number;
   hasSynced: boolean;
   availableChannels: Channel[];
@@ -20,6 +22,7 @@ export interface CacheState {
 export const EMPTY_CACHE: CacheState = {
   tables: {},
   writes: [],
+  hasLostWrites: false,
   cursor: 0,
   hasSynced: false,
   availableChannels: ['push'],
@@ -108,6 +111,9 @@ export const cacheSlice = createSlice({
           : write,
       );
     },
+    lostWritesDismissed(state) {
+      state.hasLostWrites = false;
+    },
     writeDiscarded(state, action: PayloadAction<string>) {
       state.writes = removeWrite(state.writes, action.payload);
     },
@@ -119,6 +125,7 @@ export const {
   cacheReplaced,
   cursorInvalidated,
   heldWriteReleased,
+  lostWritesDismissed,
   pageReceived,
   recordReceived,
   writeDiscarded,
