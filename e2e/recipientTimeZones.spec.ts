@@ -65,3 +65,34 @@ test('a saved reminder can be moved to its recipient’s zone', async ({
     { next_due_at: '2027-01-08T19:00:00Z' },
   ]);
 });
+
+test.describe('a contact moves from New York to Los Angeles', () => {
+  let account: Account;
+
+  test.beforeEach(async ({ app, server }) => {
+    account = await server.createAccount();
+    await createReminderForDad(account, 'America/New_York');
+    await app.signIn(account, '/contacts');
+    await app.pressButton('Dad');
+    await app.pressButton('Time zone');
+    await app.getField('Search').fill('Los Angeles');
+    await app.chooseOption('Los Angeles');
+  });
+
+  test('their repeat keeps its time of day', async ({ app }) => {
+    await app.pressButton('Save contact');
+
+    expect(await listSavedRecords(app, account, 'reminders')).toMatchObject([
+      { next_due_at: '2027-01-08T17:00:00Z' },
+    ]);
+  });
+
+  test('their repeat stays if the move is switched off', async ({ app }) => {
+    await app.chooseOption('Move 1 repeating reminder', 'switch');
+    await app.pressButton('Save contact');
+
+    expect(await listSavedRecords(app, account, 'reminders')).toMatchObject([
+      { next_due_at: '2027-01-08T14:00:00Z' },
+    ]);
+  });
+});

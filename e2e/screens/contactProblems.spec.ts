@@ -69,3 +69,18 @@ test('accessibility: adding a contact again as a client', async ({
   ).toBeVisible();
   await inspectScreen('client-duplicate');
 });
+
+test('accessibility: changing the zone of a contact who has a repeat', async ({
+  app,
+  page,
+  inspectScreen,
+}) => {
+  await page.goto('/contacts');
+  await app.pressButton('Dad');
+  await app.pressButton('Time zone');
+  await app.getField('Search').fill('New York');
+  await app.chooseOption('New York');
+
+  await expect(app.getText('Move 1 repeating reminder')).toBeVisible();
+  await inspectScreen('contact-time-zone-change');
+});

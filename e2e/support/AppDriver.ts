@@ -58,7 +58,7 @@ export class AppDriver {
 
   async chooseOption(
     label: string | RegExp,
-    role: 'radio' | 'checkbox' = 'radio',
+    role: 'radio' | 'checkbox' | 'switch' = 'radio',
   ): Promise<void> {
     await this.page.getByRole(role, { name: toLabelPattern(label) }).click();
   }

@@ -22,7 +22,13 @@ import {
   updateContact,
 } from '../../redux/contacts';
 import { reminderSelectors } from '../../redux/reminders';
+import {
+  moveReminderToTimeZone,
+  selectContactRepeats,
+} from '../../redux/timeZoneChange';
 import type { Contact } from '../../services/api/types';
+import { formatTimeZone } from '../../text/dates';
+import { formatCount } from '../../text/phrases';
 import { createContactSchema } from './contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
@@ -41,6 +47,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
           reminder.recipient_ids.includes(contactId),
       ),
   );
+  const repeats = useAppSelector(state => selectContactRepeats(state, contact));
   const business = useAppSelector(selectBusinessProfile);
   const initialFields = contact ?? draft;
   const defaultValues = {
@@ -49,6 +56,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     email: initialFields.email ?? '',
     time_zone: initialFields.time_zone ?? device.getTimeZone(),
     is_client: initialFields.is_client ?? false,
+    movesRepeats: true,
   };
   const noun = defaultValues.is_client ? 'client' : 'contact';
   const { form, bindField } = useEditorForm(
@@ -58,8 +66,14 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       device.region,
     ),
   );
+  const timeZone = bindField('time_zone');
+  const canMoveRepeats =
+    repeats.length > 0 && timeZone.value !== contact?.time_zone;
 
-  function saveContact(values: typeof defaultValues): void {
+  function saveContact({
+    movesRepeats,
+    ...values
+  }: typeof defaultValues): void {
     const fields = {
       ...values,
       phone: values.phone || null,
@@ -70,6 +84,11 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
         ? updateContact(contactId, fields)
         : createContact({ id: contactId, ...fields }),
     );
+    if (canMoveRepeats && movesRepeats) {
+      for (const reminder of repeats) {
+        dispatch(moveReminderToTimeZone(reminder, values.time_zone));
+      }
+    }
   }
 
   function removeContact(record: Contact): boolean {
@@ -117,7 +136,14 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
         />
       </Card>
       <RowCard>
-        <TimeZoneRow {...bindField('time_zone')} />
+        <TimeZoneRow {...timeZone} />
+        {canMoveRepeats && (
+          <SwitchRow
+            title={`Move ${formatCount(repeats.length, 'repeating reminder')}`}
+            subtitle={`Same time of day, in ${formatTimeZone(timeZone.value)} time`}
+            {...bindField('movesRepeats')}
+          />
+        )}
         {business && (
           <SwitchRow
             title="Client"
