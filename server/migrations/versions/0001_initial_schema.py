@@ -281,6 +281,7 @@ def upgrade() -> None:
                 "delivery_problem",
                 "budget_warning",
                 "unusual_charge",
+                "unpaid_bill",
                 "sharing",
                 name="notificationkind",
                 native_enum=False,
@@ -433,6 +434,7 @@ def upgrade() -> None:
         sa.Column("note_id", sa.Uuid(), nullable=True),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_task_id", sa.Uuid(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("tasks_owner_id_fkey"), ondelete="CASCADE"
         ),
@@ -531,6 +533,8 @@ def upgrade() -> None:
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_all_day", sa.Boolean(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("repeat_rule", sa.Text(), nullable=True),
+        sa.Column("excluded_dates", sa.ARRAY(sa.Date()), server_default="{}", nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column("contact_id", sa.Uuid(), nullable=True),
         sa.Column("reminder_lead_minutes", sa.ARRAY(sa.Integer()), nullable=False),
