@@ -56,8 +56,10 @@ def add_delivery(occurrence: Occurrence, contact: Contact | None) -> Delivery:
     """Add a delivery to `contact`, or to the owner if it is `None`."""
     delivery = Delivery(
         id=uuid4(),
+        occurrence=occurrence,
         is_owner=contact is None,
         contact=contact,
+        contact_id=contact.id if contact else None,
         recipient_name=contact.name if contact else "",
         attempts=[],
     )
@@ -131,11 +133,12 @@ def get_escalation_gap(delivery: Delivery) -> timedelta:
 def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
     """Derive the occurrence's status from its deliveries, sync it, and report a new failure to the owner."""
     previous_status, status = occurrence.status, _derive_status(occurrence)
-    occurrence.status = status
-    due_times = [delivery.due_at for delivery in occurrence.deliveries if delivery.due_at]
-    occurrence.snoozed_until = min(due_times) if status is OccurrenceStatus.SCHEDULED else None
     if status is not previous_status:
+        occurrence.status, occurrence.snoozed_until = status, None
         occurrence.acknowledged_at = transaction.now if status is OccurrenceStatus.ACKNOWLEDGED else None
+    if status is OccurrenceStatus.SCHEDULED:
+        due_times = [delivery.due_at for delivery in occurrence.deliveries if delivery.due_at]
+        occurrence.snoozed_until = min(due_times)
     if status in FAILED_STATUSES and previous_status not in FAILED_STATUSES:
         notify_failure(transaction, occurrence)
     track_records(transaction.session, [occurrence])

@@ -74,7 +74,6 @@ class Occurrence(OwnedRecord):
 
     reminder: Mapped[Reminder] = relationship(lazy="raise")
     deliveries: Mapped[list["Delivery"]] = relationship(
-        back_populates="occurrence",
         order_by="Delivery.recipient_name",
         cascade="all, delete-orphan",
         passive_deletes=True,
@@ -107,10 +106,10 @@ class Delivery(Record):
     ended_at: Mapped[datetime | None]
     acknowledgement_method: Mapped[AcknowledgementMethod | None]
 
-    occurrence: Mapped[Occurrence] = relationship(back_populates="deliveries", lazy="raise_on_sql")
-    contact: Mapped[Contact | None] = relationship(lazy="raise")
+    # View-only relationships cost nothing in a flush. Assigning one does not set its foreign key.
+    occurrence: Mapped[Occurrence] = relationship(viewonly=True, lazy="raise_on_sql")
+    contact: Mapped[Contact | None] = relationship(viewonly=True, lazy="raise")
     attempts: Mapped[list["Attempt"]] = relationship(
-        back_populates="delivery",
         order_by="Attempt.step",
         cascade="all, delete-orphan",
         passive_deletes=True,
@@ -134,7 +133,7 @@ class Attempt(Record):
     token: Mapped[str | None] = mapped_column(unique=True)
     reply_number: Mapped[int | None]
 
-    delivery: Mapped[Delivery] = relationship(back_populates="attempts", lazy="raise_on_sql")
+    delivery: Mapped[Delivery] = relationship(viewonly=True, lazy="raise_on_sql")
 
 
 class OwnerNotice(OwnedRecord):

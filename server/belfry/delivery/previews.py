@@ -23,11 +23,13 @@ def preview_messages(transaction: Transaction, owner: User, fields: ReminderCrea
         occurrence=Occurrence(reminder=reminder, scheduled_at=reminder.due_at),
         is_owner=False,
         contact=Contact(time_zone=owner.time_zone),
-        attempts=[
-            Attempt(id=uuid4(), channel=channel, address="", token=secrets.token_hex(TOKEN_BYTES))
-            for channel in reminder.channels
-        ],
     )
+    delivery.attempts = [
+        Attempt(
+            id=uuid4(), delivery=delivery, channel=channel, address="", token=secrets.token_hex(TOKEN_BYTES)
+        )
+        for channel in reminder.channels
+    ]
     messages = [
         build_outbound_message(transaction, attempt, shows_reply_number=False)
         for attempt in delivery.attempts

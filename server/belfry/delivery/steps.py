@@ -27,7 +27,9 @@ def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[
 
 def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now: datetime) -> Attempt:
     step = delivery.attempts[-1].step + 1 if delivery.attempts else 0
-    attempt = Attempt(id=uuid4(), step=step, channel=channel, attempted_at=now, result=result)
+    attempt = Attempt(
+        id=uuid4(), delivery=delivery, step=step, channel=channel, attempted_at=now, result=result
+    )
     delivery.attempts.append(attempt)
     return attempt
 
