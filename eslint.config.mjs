@@ -37,21 +37,53 @@ const NATIVE_WINDOWS = {
   importNames: ['Alert', 'Modal'],
   message: 'It would show above the lock screen; use src/components instead.',
 };
+const USER_INTERFACE_LIBRARIES = {
+  regex: '^react(-native|-redux)?$',
+  message: 'This layer is pure.',
+};
+const OTHER_SCREENS = {
+  // Feature directories are capitalized; `components` is not.
+  regex: '^(@/screens|(\\.\\./)+[A-Z]\\w*)/',
+  caseSensitive: true,
+  message: 'Move what two features share out of src/screens.',
+};
 
-function restrictImports(
-  files,
-  forbiddenLayers,
-  patterns = [DEVICE_LIBRARIES],
-) {
-  const layerPatterns = forbiddenLayers.map(layer => ({
-    regex: `^(\\.\\./)+${layer}(/|$)`,
-    allowTypeImports: true,
-    message:
-      'Imports point one way: screens, hooks, redux, services, platform.',
-  }));
+/** A directory of src imports values only from its own line and the lines below it. */
+const LAYERS = [
+  ['app'],
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['forms'],
+  ['redux'],
+  ['services'],
+  ['platform', 'theme'],
+  ['text'],
+  ['domain'],
+];
+const RELATIVE_LAYER_PATH = {
+  regex: `^(\\.\\./)+(${LAYERS.flat()
+    .filter(layer => layer !== 'components')
+    .join('|')})(/|$)`,
+  caseSensitive: true,
+  message: 'Use @/ for an import that leaves its feature.',
+};
+
+function restrictHigherLayers(layer) {
+  const layerIndex = LAYERS.findIndex(layers => layers.includes(layer));
+  return LAYERS.slice(0, layerIndex)
+    .flat()
+    .map(higherLayer => ({
+      regex: `^@/${higherLayer}(/|$)`,
+      allowTypeImports: higherLayer !== 'screens',
+      message: `src/${layer} must not import src/${higherLayer}.`,
+    }));
+}
+
+function restrictImports(files, patterns) {
   return {
     files: [files],
-    ignores: ['**/*.test.*', 'src/testing/**'],
+    ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
@@ -60,13 +92,21 @@ function restrictImports(
             DEVELOPMENT_CODE,
             ICON_INDEX,
             NATIVE_WINDOWS,
+            RELATIVE_LAYER_PATH,
             ...patterns,
-            ...layerPatterns,
           ],
         },
       ],
     },
   };
+}
+
+function restrictLayer(layer, patterns = []) {
+  return restrictImports(`src/${layer}/**`, [
+    DEVICE_LIBRARIES,
+    ...restrictHigherLayers(layer),
+    ...patterns,
+  ]);
 }
 
 export default defineConfig(
@@ -102,22 +142,14 @@ export default defineConfig(
   },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
-  restrictImports('src/**', []),
-  restrictImports('src/platform/native/**', ['screens', 'redux'], []),
-  restrictImports('src/{components,hooks}/**', ['screens']),
-  restrictImports('src/redux/**', ['screens', 'components', 'hooks']),
-  restrictImports('src/services/**', [
-    'screens',
-    'components',
-    'hooks',
-    'redux',
-  ]),
-  restrictImports(
-    'src/{domain,text}/**',
-    ['screens', 'components', 'hooks', 'redux', 'services', 'platform'],
-    [
-      DEVICE_LIBRARIES,
-      { regex: '^react(-native|-redux)?$', message: 'This layer is pure.' },
-    ],
+  LAYERS.flat().map(layer => restrictLayer(layer)),
+  restrictLayer('screens', [OTHER_SCREENS]),
+  ['text', 'domain'].map(layer =>
+    restrictLayer(layer, [USER_INTERFACE_LIBRARIES]),
   ),
+  // The native date picker opens in the app's own sheet.
+  restrictImports('src/platform/native/**', [
+    ...restrictHigherLayers('components'),
+    { group: ['@/redux/*'], message: 'An adapter has no access to the store.' },
+  ]),
 );

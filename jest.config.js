@@ -17,8 +17,9 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver',
-  // Metro also resolves these to their sources, whose worklets the Babel plugin can compile.
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro also resolves these to their sources, whose worklets the Babel plugin can compile.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',

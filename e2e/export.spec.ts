@@ -1,5 +1,5 @@
 import { readSheet } from 'read-excel-file/node';
-import { sumAmounts } from '../src/domain/money/amounts';
+import { sumAmounts } from '@/domain/money/amounts';
 import { expect, test } from './support/fixtures';
 import { loadSpace } from './support/spaces';
 

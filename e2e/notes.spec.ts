@@ -1,4 +1,4 @@
-import { NOTE_LIMITS } from '../src/domain/notes/content';
+import { NOTE_LIMITS } from '@/domain/notes/content';
 import { expect, test } from './support/fixtures';
 import {
   createNote,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { MemoryNotificationCenter } from '../src/testing/MemoryNotificationCenter';
+import type { MemoryNotificationCenter } from '@/testing/MemoryNotificationCenter';
 import { expect, test } from './support/fixtures';
 import { openUrl } from './support/links';
 import type { Account } from './support/ServerDriver';

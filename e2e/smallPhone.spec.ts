@@ -1,4 +1,4 @@
-import { TOUCH_TARGET } from '../src/theme/metrics';
+import { TOUCH_TARGET } from '@/theme/metrics';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 320, height: 568 } });

@@ -18,8 +18,8 @@ function checkSources(sourceMapPath: string): void {
   const paths = sources.map(source =>
     relative('.', source).replaceAll(sep, '/'),
   );
-  if (!paths.includes('src/App.tsx')) {
-    throw new Error(`${sourceMapPath} does not list src/App.tsx`);
+  if (!paths.includes('src/app/App.tsx')) {
+    throw new Error(`${sourceMapPath} does not list src/app/App.tsx`);
   }
   const developmentPaths = paths.filter(path => DEVELOPMENT_SOURCE.test(path));
   if (developmentPaths.length > 0) {

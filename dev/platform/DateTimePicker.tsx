@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Button, Sheet } from '../../src/components';
-import type { DateTimePickerProps } from '../../src/platform/dateTimePicker';
-import { useTheme } from '../../src/theme';
+import { Button, Sheet } from '@/components';
+import type { DateTimePickerProps } from '@/platform/dateTimePicker';
+import { useTheme } from '@/theme';
 
 export function DateTimePicker({
   mode,

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import type { ImageViewProps } from '../../src/platform/images';
+import type { ImageViewProps } from '@/platform/images';
 
 export function ImageView({
   uri,

@@ -1,9 +1,9 @@
-import type { Clock } from '../../src/platform/clock';
+import type { Clock } from '@/platform/clock';
 import {
   NOTIFICATION_BUTTONS,
   type DeviceNotification,
-} from '../../src/platform/notifications';
-import { MemoryNotificationCenter } from '../../src/testing/MemoryNotificationCenter';
+} from '@/platform/notifications';
+import { MemoryNotificationCenter } from '@/testing/MemoryNotificationCenter';
 import { getPermissionStatus } from './notificationPermissions';
 
 const POLL_INTERVAL_MS = 250;

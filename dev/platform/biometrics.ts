@@ -2,7 +2,7 @@ import type {
   BiometricResult,
   Biometrics,
   BiometricSensor,
-} from '../../src/platform/biometrics';
+} from '@/platform/biometrics';
 
 /** Set this key of `localStorage` to `notEnrolled` or `unavailable`; the default is `available`. */
 export const SENSOR_STATUS_KEY = 'biometricSensor';

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { Clock } from '../../src/platform/clock';
+import type { Clock } from '@/platform/clock';
 
 const OFFSET_KEY = 'clockOffsetMs';
 const POLL_INTERVAL_MS = 1000;

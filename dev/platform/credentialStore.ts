@@ -1,4 +1,4 @@
-import type { CredentialStore } from '../../src/platform/credentialStore';
+import type { CredentialStore } from '@/platform/credentialStore';
 
 export const CREDENTIALS_KEY = 'credentials';
 

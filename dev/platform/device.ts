@@ -1,4 +1,4 @@
-import type { Device } from '../../src/platform/device';
+import type { Device } from '@/platform/device';
 
 const CURRENCIES_BY_REGION: Record<string, string> = { GB: 'GBP', US: 'USD' };
 

@@ -1,4 +1,4 @@
-import type { ImagePicker } from '../../src/platform/images';
+import type { ImagePicker } from '@/platform/images';
 
 /** Set this key of `localStorage` to any value to try a denied permission. */
 const DENIAL_KEY = 'deniesPhotos';

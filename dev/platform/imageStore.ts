@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { ImageStore } from '../../src/platform/images';
+import type { ImageStore } from '@/platform/images';
 
 const database = createStore('images', 'files');
 

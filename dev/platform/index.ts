@@ -1,4 +1,4 @@
-import type { PlatformServices } from '../../src/platform';
+import type { PlatformServices } from '@/platform';
 import { biometrics } from './biometrics';
 import { createDevClock } from './clock';
 import { credentialStore } from './credentialStore';

@@ -1,4 +1,4 @@
-import type { Links } from '../../src/platform/links';
+import type { Links } from '@/platform/links';
 
 /** Try a link with `dispatchEvent(new CustomEvent('openurl', { detail: 'belfry://contacts' }))`. */
 export const links: Links = {

@@ -1,4 +1,4 @@
-import type { Network } from '../../src/platform/network';
+import type { Network } from '@/platform/network';
 
 export const network: Network = {
   addConnectivityListener(listener) {

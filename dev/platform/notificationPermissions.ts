@@ -1,7 +1,7 @@
 import type {
   NotificationPermission,
   NotificationPermissions,
-} from '../../src/platform/notifications';
+} from '@/platform/notifications';
 import { CREDENTIALS_KEY } from './credentialStore';
 
 /** Set this key of `localStorage` to `granted`, `denied` or `undetermined`. */

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { ShareSheet } from '../../src/platform/shareSheet';
+import type { ShareSheet } from '@/platform/shareSheet';
 
 export const shareSheet: ShareSheet = {
   async shareText(text) {

@@ -1,5 +1,5 @@
 import { delMany, entries, keys, setMany } from 'idb-keyval';
-import type { KeyValueStorage } from '../../src/platform/storage';
+import type { KeyValueStorage } from '@/platform/storage';
 
 export const storage: KeyValueStorage = {
   readEntries: async keyPrefix =>

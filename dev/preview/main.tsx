@@ -1,7 +1,7 @@
 import '@fontsource-variable/inter/index.css';
 import { AppRegistry } from 'react-native';
-import { App } from '../../src/App';
-import { getServices } from '../../src/redux/services';
+import { App } from '@/app/App';
+import { getServices } from '@/app/services';
 import { createPreviewPlatform } from '../platform';
 import './browserCompatibility';
 import { signInToSampleAccount } from './testLogin';

@@ -1,6 +1,6 @@
 import axios from 'axios';
-import type { PlatformServices } from '../../src/platform';
-import type { Schemas } from '../../src/services/api/types';
+import type { PlatformServices } from '@/platform';
+import type { Schemas } from '@/services/api/types';
 
 export async function signInToSampleAccount(
   platform: PlatformServices,

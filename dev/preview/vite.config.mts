@@ -56,6 +56,7 @@ export default defineConfig(({ mode }) => {
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
+      tsconfigPaths: true,
     },
     optimizeDeps: {
       rolldownOptions: {

@@ -1,7 +1,7 @@
-import type { AppStore } from '../../src/redux/store';
-import type { EntityName } from '../../src/services/api/types';
-import type { RecordChange, Write } from '../../src/services/sync/writes';
-import type { SeededRandom } from '../../src/testing/SeededRandom';
+import type { AppStore } from '@/app/store';
+import type { EntityName } from '@/services/api/types';
+import type { RecordChange, Write } from '@/redux/sync/writes';
+import type { SeededRandom } from '@/testing/SeededRandom';
 import { RECORD_ACTIONS } from './recordActions';
 
 const OPERATIONS = [

@@ -1,10 +1,10 @@
-import { Services } from '../../src/redux/services';
-import type { AppStore } from '../../src/redux/store';
-import { ApiError } from '../../src/services/api/ApiError';
-import { connectionChanged } from '../../src/services/sync/connectionSlice';
-import { MemoryStorage } from '../../src/testing/MemoryStorage';
-import { createTestPlatform } from '../../src/testing/platform';
-import { SeededRandom } from '../../src/testing/SeededRandom';
+import { Services } from '@/app/services';
+import type { AppStore } from '@/app/store';
+import { ApiError } from '@/services/api/ApiError';
+import { connectionChanged } from '@/redux/sync/connectionSlice';
+import { MemoryStorage } from '@/testing/MemoryStorage';
+import { createTestPlatform } from '@/testing/platform';
+import { SeededRandom } from '@/testing/SeededRandom';
 import type { Account } from '../support/ServerDriver';
 
 /** The app's services on a connection that drops responses. It starts offline. */

@@ -2,17 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from '@playwright/test';
 import { createApiCommand } from '../../dev/serverCommands';
-import { groupBy } from '../../src/domain/collections';
-import { selectRejectedWrites } from '../../src/redux/writeQueue';
-import type { EntityName } from '../../src/services/api/types';
-import {
-  heldWriteReleased,
-  writeDiscarded,
-} from '../../src/services/sync/cacheSlice';
-import type { Write } from '../../src/services/sync/writes';
-import { disableWebSockets } from '../../src/testing/disableWebSockets';
-import { SeededRandom } from '../../src/testing/SeededRandom';
-import { TEST_NOW } from '../../src/testing/store';
+import { groupBy } from '@/domain/collections';
+import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import type { EntityName } from '@/services/api/types';
+import { heldWriteReleased, writeDiscarded } from '@/redux/cache/cacheSlice';
+import type { Write } from '@/redux/sync/writes';
+import { disableWebSockets } from '@/testing/disableWebSockets';
+import { SeededRandom } from '@/testing/SeededRandom';
+import { TEST_NOW } from '@/testing/store';
 import { ServerDriver, type Account } from '../support/ServerDriver';
 import { runManageCommand, startServer, type Server } from '../support/stack';
 import { listChangedIds, RandomEditor, type TextEdit } from './RandomEditor';

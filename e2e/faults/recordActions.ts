@@ -1,42 +1,42 @@
-import { EMPTY_CONTENT } from '../../src/domain/notes/content';
-import { HOUR_MS, toIsoInstant } from '../../src/domain/time';
-import { selectUser } from '../../src/redux/account';
+import { EMPTY_CONTENT } from '@/domain/notes/content';
+import { HOUR_MS, toIsoInstant } from '@/domain/time';
+import { selectUser } from '@/redux/account/account';
 import {
   contactSelectors,
   createContact,
   deleteContact,
   updateContact,
-} from '../../src/redux/contacts';
-import type { EntitySelectors } from '../../src/redux/entitySelectors';
+} from '@/redux/contacts/contacts';
+import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
-} from '../../src/redux/expenses';
-import { editNote } from '../../src/redux/noteEdits';
+} from '@/redux/money/expenses';
+import { editNote } from '@/redux/notes/noteEdits';
 import {
   createNote,
   moveNoteToTrash,
   noteSelectors,
-} from '../../src/redux/notes';
+} from '@/redux/notes/notes';
 import {
   createReminder,
   deleteReminder,
   reminderSelectors,
   updateReminder,
-} from '../../src/redux/reminders';
-import type { AppThunk, RootState } from '../../src/redux/store';
-import { completeTask, reopenTask } from '../../src/redux/taskCompletion';
+} from '@/redux/reminders/reminders';
+import type { AppThunk, RootState } from '@/app/store';
+import { completeTask, reopenTask } from '@/redux/tasks/taskCompletion';
 import {
   createTask,
   deleteTask,
   taskSelectors,
   updateTask,
-} from '../../src/redux/tasks';
-import type { EntityName, EntityRecord } from '../../src/services/api/types';
-import { buildPersonalExpense } from '../../src/testing/money';
-import type { SeededRandom } from '../../src/testing/SeededRandom';
-import { TEST_NOW } from '../../src/testing/store';
+} from '@/redux/tasks/tasks';
+import type { EntityName, EntityRecord } from '@/services/api/types';
+import { buildPersonalExpense } from '@/testing/money';
+import type { SeededRandom } from '@/testing/SeededRandom';
+import { TEST_NOW } from '@/testing/store';
 
 type Action = AppThunk<unknown>;
 

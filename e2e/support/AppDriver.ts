@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CREDENTIALS_KEY } from '../../dev/platform/credentialStore';
-import type { Services } from '../../src/redux/services';
+import type { Services } from '@/app/services';
 import type { Account } from './ServerDriver';
 
 declare global {

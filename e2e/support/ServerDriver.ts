@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import axios, { type AxiosInstance } from 'axios';
-import { ApiClient } from '../../src/services/api/ApiClient';
-import { MemoryImageStore } from '../../src/testing/MemoryImageStore';
-import type { PathOf, RequestOptions } from '../../src/services/api/requests';
-import type { Channel, Schemas, User } from '../../src/services/api/types';
+import { ApiClient } from '@/services/api/ApiClient';
+import { MemoryImageStore } from '@/testing/MemoryImageStore';
+import type { PathOf, RequestOptions } from '@/services/api/requests';
+import type { Channel, Schemas, User } from '@/services/api/types';
 
 export interface OutboxMessage {
   id: string;

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { SENSOR_STATUS_KEY } from '../../dev/platform/biometrics';
-import type { BiometricSensor } from '../../src/platform/biometrics';
+import type { BiometricSensor } from '@/platform/biometrics';
 import type { AppDriver } from './AppDriver';
 import type { ServerDriver } from './ServerDriver';
 

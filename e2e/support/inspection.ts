@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { MAX_TEXT_SCALE } from '../../src/theme/metrics';
+import { MAX_TEXT_SCALE } from '@/theme/metrics';
 
 const RENDER_DELAY_MS = 300;
 const STANDARD_PHONE = {

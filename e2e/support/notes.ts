@@ -3,7 +3,7 @@ import {
   EMPTY_CONTENT,
   type Note,
   type NoteContent,
-} from '../../src/domain/notes/content';
+} from '@/domain/notes/content';
 import type { Account, ServerDriver } from './ServerDriver';
 
 export function createNote(

@@ -1,4 +1,4 @@
-import type { EntityName, EntityRecord } from '../../src/services/api/types';
+import type { EntityName, EntityRecord } from '@/services/api/types';
 import type { AppDriver } from './AppDriver';
 import type { Account } from './ServerDriver';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildEqualSplit } from '../../src/domain/money/splits';
+import { buildEqualSplit } from '@/domain/money/splits';
 import type { Account } from './ServerDriver';
 
 /** Creates "Flat 4B" with the account, Jonas and Priya. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { ToneName } from '../theme';
+import type { ToneName } from '@/theme';
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { GAP, RADII, useTheme, type ToneName } from '../theme';
+import { GAP, RADII, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';

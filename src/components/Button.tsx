@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADII, TOUCH_TARGET, useTheme, type Theme } from '../theme';
+import { RADII, TOUCH_TARGET, useTheme, type Theme } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { getForegroundColor, Text, type ForegroundColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

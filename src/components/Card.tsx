@@ -7,7 +7,7 @@ import {
   SHADOWS,
   useTheme,
   type ToneName,
-} from '../theme';
+} from '@/theme';
 
 interface CardProps extends ViewProps {
   outline?: ToneName;

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
-import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '../theme';
+import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '../theme';
+import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyles, GUTTER, RADII } from '../theme';
+import { createStyles, GUTTER, RADII } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Modal } from './Modal';

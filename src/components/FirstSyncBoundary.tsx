@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useServices } from '../hooks/useServices';
-import { useAppSelector } from '../hooks/useStore';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 

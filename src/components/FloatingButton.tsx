@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { createStyles, GAP, GUTTER, RADII, SHADOWS } from '../theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { createStyles, GAP, GUTTER, RADII, SHADOWS } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { useTheme } from '../theme';
+import { useTheme } from '@/theme';
 import { getForegroundColor, type ForegroundColor } from './Text';
 
 export type IconComponent = LucideIcon;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyles, RADII, SHADOWS, TOUCH_TARGET } from '../theme';
+import { createStyles, RADII, SHADOWS, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

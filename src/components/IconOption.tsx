@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { createStyles } from '../theme';
+import { createStyles } from '@/theme';
 import { Touchable } from './Touchable';
 
 interface IconOptionProps {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme, type ToneName } from '../theme';
-import { getAvatarTone } from '../theme/avatarTone';
+import { useTheme, type ToneName } from '@/theme';
+import { getAvatarTone } from '@/theme/avatarTone';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 

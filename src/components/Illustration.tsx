@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { createStyles, SHADOWS, useTheme } from '../theme';
+import { createStyles, SHADOWS, useTheme } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 
 /** A tile with `icon` in front of two cards. */

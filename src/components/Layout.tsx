@@ -1,5 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { GAP } from '../theme';
+import { GAP } from '@/theme';
 
 interface LayoutProps extends ViewProps {
   gap?: number;

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, useTheme } from '../theme';
+import { GAP, useTheme } from '@/theme';
 import { Chip, type ChipProps } from './Chip';
 import { Icon } from './Icon';
 import { Text, type ForegroundColor } from './Text';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useTheme, type ToneName } from '../theme';
+import { useTheme, type ToneName } from '@/theme';
 
 interface ProgressBarProps {
   label: string;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, GUTTER } from '../theme';
+import { GAP, GUTTER } from '@/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FirstSyncBoundary } from './FirstSyncBoundary';
 import { Column } from './Layout';

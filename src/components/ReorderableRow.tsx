@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, TOUCH_TARGET } from '../theme';
+import { createStyles, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 
 interface ReorderableRowProps {

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { createStyles, RADII, SHADOWS, TOUCH_TARGET, useTheme } from '../theme';
+import { createStyles, RADII, SHADOWS, TOUCH_TARGET, useTheme } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyles, RADII } from '../theme';
+import { createStyles, RADII } from '@/theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 

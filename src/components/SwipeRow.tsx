@@ -4,7 +4,7 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { GAP, RADII, useTheme, type ToneName } from '../theme';
+import { GAP, RADII, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 

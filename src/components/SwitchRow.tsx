@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { createStyles, RADII } from '../theme';
+import { createStyles, RADII } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 20;

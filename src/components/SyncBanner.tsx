@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useDisclosure } from '../hooks/useDisclosure';
-import { useServices } from '../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectRejectedWrites } from '../redux/writeQueue';
-import { lostWritesDismissed } from '../services/sync/cacheSlice';
-import type { Write } from '../services/sync/writes';
-import { formatCount } from '../text/phrases';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import { lostWritesDismissed } from '@/redux/cache/cacheSlice';
+import type { Write } from '@/redux/sync/writes';
+import { formatCount } from '@/text/phrases';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Column } from './Layout';

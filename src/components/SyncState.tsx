@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectUnsentWrite } from '../redux/writeQueue';
-import { getErrorCodeMessage } from '../services/api/errorMessages';
-import { writeDiscarded, writeUpdated } from '../services/sync/cacheSlice';
-import type { Write } from '../services/sync/writes';
-import { createStyles, GAP, RADII } from '../theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { writeDiscarded, writeUpdated } from '@/redux/cache/cacheSlice';
+import type { Write } from '@/redux/sync/writes';
+import { createStyles, GAP, RADII } from '@/theme';
 import { Button } from './Button';
 import { Chip, type ChipProps } from './Chip';
 import { Column, Row } from './Layout';

@@ -3,7 +3,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { TEXT_STYLES, useTheme, type Theme, type ToneName } from '../theme';
+import { TEXT_STYLES, useTheme, type Theme, type ToneName } from '@/theme';
 
 /** The limit of the system's font scale multiplied by the app's text size. */
 const MAX_COMBINED_SCALE = 1.6;

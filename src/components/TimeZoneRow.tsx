@@ -1,6 +1,6 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import Globe from 'lucide-react-native/icons/globe';
-import { formatTimeZone } from '../text/dates';
+import { formatTimeZone } from '@/text/dates';
 import { Icon } from './Icon';
 import { OptionRow } from './OptionSheet';
 

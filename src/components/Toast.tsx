@@ -1,10 +1,10 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
-import { useAppSelector } from '../hooks/useStore';
-import { selectIsContentHidden } from '../redux/lock';
-import { UNDO_TIMEOUT_MS } from '../redux/writeQueue';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsContentHidden } from '@/redux/account/lock';
+import { UNDO_TIMEOUT_MS } from '@/redux/sync/writeQueue';
 import {
   createStyles,
   GAP,
@@ -13,7 +13,7 @@ import {
   SHADOWS,
   TAB_BAR,
   TOUCH_TARGET,
-} from '../theme';
+} from '@/theme';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { toggleItem } from '../domain/collections';
-import { WEEKDAY_CODES } from '../domain/recurrence';
-import { formatWeekday } from '../text/dates';
-import { createStyles, RADII, TOUCH_TARGET } from '../theme';
+import { toggleItem } from '@/domain/collections';
+import { WEEKDAY_CODES } from '@/domain/recurrence';
+import { formatWeekday } from '@/text/dates';
+import { createStyles, RADII, TOUCH_TARGET } from '@/theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,4 +1,4 @@
-import type { EntityRecord } from '../services/api/types';
+import type { EntityRecord } from '@/services/api/types';
 import { getDayStart } from './calendar/dateRanges';
 import { sortByNumber } from './collections';
 import { listOccurrences, type Schedule } from './recurrence';

@@ -1,5 +1,5 @@
-import { buildContact } from '../testing/records';
-import { TEST_NOW } from '../testing/store';
+import { buildContact } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
 import {
   findReusableLink,
   listInvitableContacts,

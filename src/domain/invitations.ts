@@ -1,4 +1,4 @@
-import type { Contact, EntityRecord } from '../services/api/types';
+import type { Contact, EntityRecord } from '@/services/api/types';
 import { sortByNumber } from './collections';
 import { DAY_MS } from './time';
 

@@ -2,9 +2,9 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { showToast, type IconComponent } from '../components';
-import type { BiometricSensor } from '../platform/biometrics';
-import { enableLock } from '../redux/lock';
+import { showToast, type IconComponent } from '@/components';
+import type { BiometricSensor } from '@/platform/biometrics';
+import { enableLock } from '@/redux/account/lock';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TAB_BAR } from '../theme';
+import { TAB_BAR } from '@/theme';
 
 /** Returns the height at the bottom of the screen that the home indicator and, in a tab, the tab bar cover. */
 export function useBottomInset(): number {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { findMissingAddressKind } from '../domain/reminders/escalation';
-import type { Channel } from '../services/api/types';
+import { findMissingAddressKind } from '@/domain/reminders/escalation';
+import type { Channel } from '@/services/api/types';
 import { useUser } from './useUser';
 
 /** Returns a check that the account has verified what `channels` need. If it has not, the verify screen opens. */

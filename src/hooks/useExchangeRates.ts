@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import type { RateTable } from '../domain/money/conversion';
-import { addDays } from '../domain/time';
+import type { RateTable } from '@/domain/money/conversion';
+import { addDays } from '@/domain/time';
 import {
   fetchExchangeRates,
   restoreExchangeRates,
-} from '../redux/exchangeRates';
+} from '@/redux/money/exchangeRates';
 import { useToday } from './useNow';
 import { useAppDispatch, useAppSelector } from './useStore';
 

@@ -1,7 +1,7 @@
-import type { Note } from '../domain/notes/content';
+import type { Note } from '@/domain/notes/content';
 import { useServices } from './useServices';
 import { useAppSelector } from './useStore';
-import { searchNotesByKeyword } from '../text/notes';
+import { searchNotesByKeyword } from '@/text/notes';
 import { useDebouncedResult } from './useDebouncedResult';
 
 const SEARCH_DELAY_MS = 200;

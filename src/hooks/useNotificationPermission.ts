@@ -1,5 +1,5 @@
-import type { NotificationPermission } from '../platform/notifications';
-import { checkNotificationPermission } from '../redux/notificationPermission';
+import type { NotificationPermission } from '@/platform/notifications';
+import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { floorToMinute, getLocalDate } from '../domain/time';
+import { floorToMinute, getLocalDate } from '@/domain/time';
 import { useServices } from './useServices';
 
 const POLL_INTERVAL_MS = 1000;

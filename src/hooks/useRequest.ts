@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { ApiError } from '../services/api/ApiError';
-import { getErrorMessage } from '../services/api/errorMessages';
+import { ApiError } from '@/services/api/ApiError';
+import { getErrorMessage } from '@/services/api/errorMessages';
 import { useCountdown } from './useNow';
 import { useServices } from './useServices';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { heldWriteReleased } from '../services/sync/cacheSlice';
+import { heldWriteReleased } from '@/redux/cache/cacheSlice';
 import { useServices } from './useServices';
 
 /** Pulls when the app resumes, and sends a held write before the system can suspend it. */

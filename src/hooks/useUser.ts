@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { User } from '../services/api/types';
+import type { User } from '@/services/api/types';
 
 export const UserContext = createContext<User | undefined>(undefined);
 

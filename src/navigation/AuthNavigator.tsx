@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { CodeScreen } from '../screens/Auth/CodeScreen';
-import { SignInScreen } from '../screens/Auth/SignInScreen';
+import { CodeScreen } from '@/screens/Auth/CodeScreen';
+import { SignInScreen } from '@/screens/Auth/SignInScreen';
 import type { AuthRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();

@@ -1,12 +1,12 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip, IconTile, ListRow, Text, Touchable } from '../components';
-import { formatAddress } from '../domain/addresses';
-import { useAppSelector } from '../hooks/useStore';
-import { useUser } from '../hooks/useUser';
-import { selectUnreadCount } from '../redux/notifications';
-import { createStyles, GAP, GUTTER, RADII } from '../theme';
+import { Chip, IconTile, ListRow, Text, Touchable } from '@/components';
+import { formatAddress } from '@/domain/addresses';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectUnreadCount } from '@/redux/notifications/notifications';
+import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 import type { StackRoutes } from './routes';
 import { DRAWER_ITEMS } from './screens';
 

@@ -4,8 +4,8 @@ import {
   PlainHeader,
   Screen,
   ScrollArea,
-} from '../components';
-import { useAppSelector } from '../hooks/useStore';
+} from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
 
 /** An editor reads its record only when it mounts, so it must not mount before the first sync. */
 export function EditorBoundary({ children }: { children: ReactNode }) {

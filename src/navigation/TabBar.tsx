@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Text, View } from 'react-native';
-import { Icon, Touchable } from '../components';
-import { createStyles, RADII, SHADOWS, TAB_BAR } from '../theme';
+import { Icon, Touchable } from '@/components';
+import { createStyles, RADII, SHADOWS, TAB_BAR } from '@/theme';
 import type { TabRoutes } from './routes';
 import { TAB_SCREENS } from './screens';
 

@@ -1,22 +1,22 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { AssistantRoutes } from '../screens/Assistant/routes';
-import type { AttendanceRoutes } from '../screens/Attendance/routes';
-import type { VerificationRoutes } from '../screens/Auth/routes';
-import type { BillRoutes } from '../screens/Bills/routes';
-import type { BusinessRoutes } from '../screens/Business/routes';
-import type { ContactRoutes } from '../screens/Contacts/routes';
-import type { ExportRoutes } from '../screens/Export/routes';
-import type { InvitationRoutes } from '../screens/Invitations/routes';
-import type { NotificationRoutes } from '../screens/Notifications/routes';
-import type { PlanParams, PlanRoutes } from '../screens/Plan/routes';
-import type { NoteRoutes } from '../screens/Notes/routes';
-import type { MoneyRoutes } from '../screens/Money/routes';
-import type { ReminderRoutes } from '../screens/Reminders/routes';
-import type { SettingsRoutes } from '../screens/Settings/routes';
-import type { SpaceRoutes } from '../screens/Spaces/routes';
-import type { TeamRoutes } from '../screens/Teams/routes';
+import type { AssistantRoutes } from '@/screens/Assistant/routes';
+import type { AttendanceRoutes } from '@/screens/Attendance/routes';
+import type { VerificationRoutes } from '@/screens/Auth/routes';
+import type { BillRoutes } from '@/screens/Bills/routes';
+import type { BusinessRoutes } from '@/screens/Business/routes';
+import type { ContactRoutes } from '@/screens/Contacts/routes';
+import type { ExportRoutes } from '@/screens/Export/routes';
+import type { InvitationRoutes } from '@/screens/Invitations/routes';
+import type { NotificationRoutes } from '@/screens/Notifications/routes';
+import type { PlanParams, PlanRoutes } from '@/screens/Plan/routes';
+import type { NoteRoutes } from '@/screens/Notes/routes';
+import type { MoneyRoutes } from '@/screens/Money/routes';
+import type { ReminderRoutes } from '@/screens/Reminders/routes';
+import type { SettingsRoutes } from '@/screens/Settings/routes';
+import type { SpaceRoutes } from '@/screens/Spaces/routes';
+import type { TeamRoutes } from '@/screens/Teams/routes';
 
 export type AuthRoutes = {
   SignIn: undefined;

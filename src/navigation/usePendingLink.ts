@@ -7,12 +7,12 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
-import { showToast } from '../components';
-import { useServices } from '../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { selectIsContentHidden } from '../redux/lock';
-import { linkOpened, linkReceived } from '../redux/pendingLink';
-import { selectHasRecord } from '../redux/recordLookup';
+import { showToast } from '@/components';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectIsContentHidden } from '@/redux/account/lock';
+import { linkOpened, linkReceived } from '@/redux/account/pendingLink';
+import { selectHasRecord } from '@/redux/cache/recordLookup';
 import { linking, URL_PREFIX } from './linking';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 

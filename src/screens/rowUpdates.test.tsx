@@ -1,25 +1,25 @@
 import { act, render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { SwipeRow } from '../components/SwipeRow';
-import { ServicesContext } from '../hooks/useServices';
-import { UserContext } from '../hooks/useUser';
-import { buildExpense, saveExpense } from '../redux/expenses';
-import { editNote } from '../redux/noteEdits';
-import { updateReminder } from '../redux/reminders';
-import { updateTask } from '../redux/tasks';
-import { disableWebSockets } from '../testing/disableWebSockets';
-import { buildExpenseCreate, SPACE_ID } from '../testing/money';
-import { buildTask } from '../testing/planRecords';
-import { buildNote, buildReminder, TEST_USER } from '../testing/records';
-import { TEST_NOW } from '../testing/store';
-import { TestDevice } from '../testing/TestDevice';
-import { MoneyScreen } from './Money/MoneyScreen';
-import { NotesScreen } from './Notes/NotesScreen';
-import { TasksView } from './Plan/components/TasksView';
-import { RemindersScreen } from './Reminders/RemindersScreen';
+import { SwipeRow } from '@/components/SwipeRow';
+import { ServicesContext } from '@/hooks/useServices';
+import { UserContext } from '@/hooks/useUser';
+import { buildExpense, saveExpense } from '@/redux/money/expenses';
+import { editNote } from '@/redux/notes/noteEdits';
+import { updateReminder } from '@/redux/reminders/reminders';
+import { updateTask } from '@/redux/tasks/tasks';
+import { disableWebSockets } from '@/testing/disableWebSockets';
+import { buildExpenseCreate, SPACE_ID } from '@/testing/money';
+import { buildTask } from '@/testing/planRecords';
+import { buildNote, buildReminder, TEST_USER } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
+import { TestDevice } from '@/testing/TestDevice';
+import { MoneyScreen } from '@/screens/Money/MoneyScreen';
+import { NotesScreen } from '@/screens/Notes/NotesScreen';
+import { TasksView } from '@/screens/Plan/components/TasksView';
+import { RemindersScreen } from '@/screens/Reminders/RemindersScreen';
 
 // Each row renders one `SwipeRow`, so its calls count the rows' renders.
-jest.mock('../components/SwipeRow', () => ({ SwipeRow: jest.fn(() => null) }));
+jest.mock('@/components/SwipeRow', () => ({ SwipeRow: jest.fn(() => null) }));
 jest.mock('@shopify/flash-list', () => {
   const { FlatList } = jest.requireActual('react-native');
   return {

@@ -1,4 +1,4 @@
-import type { ImageStore, StoredImage } from '../platform/images';
+import type { ImageStore, StoredImage } from '@/platform/images';
 
 export class MemoryImageStore implements ImageStore {
   private readonly images = new Map<string, StoredImage>();

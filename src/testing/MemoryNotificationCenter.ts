@@ -3,7 +3,7 @@ import type {
   NotificationCenter,
   NotificationEvent,
   Trigger,
-} from '../platform/notifications';
+} from '@/platform/notifications';
 
 type EventHandler = (event: NotificationEvent) => Promise<void>;
 

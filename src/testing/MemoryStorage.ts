@@ -1,4 +1,4 @@
-import type { KeyValueStorage, StorageEntry } from '../platform/storage';
+import type { KeyValueStorage, StorageEntry } from '@/platform/storage';
 
 export class MemoryStorage implements KeyValueStorage {
   readonly entries = new Map<string, string>();

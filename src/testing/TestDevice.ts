@@ -1,6 +1,6 @@
-import type { NotificationPermission } from '../platform/notifications';
-import { Services } from '../redux/services';
-import { pageReceived } from '../services/sync/cacheSlice';
+import type { NotificationPermission } from '@/platform/notifications';
+import { Services } from '@/app/services';
+import { pageReceived } from '@/redux/cache/cacheSlice';
 import { MemoryNotificationCenter } from './MemoryNotificationCenter';
 import { MemoryStorage } from './MemoryStorage';
 import { createTestPlatform } from './platform';

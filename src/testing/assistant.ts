@@ -1,6 +1,9 @@
-import { createId } from '../domain/ids';
-import { EMPTY_CONTENT } from '../domain/notes/content';
-import type { AssistantCard, AssistantReply } from '../redux/assistant';
+import { createId } from '@/domain/ids';
+import { EMPTY_CONTENT } from '@/domain/notes/content';
+import type {
+  AssistantCard,
+  AssistantReply,
+} from '@/redux/assistant/assistant';
 
 export const CARD: AssistantCard = {
   ...EMPTY_CONTENT,

@@ -1,10 +1,10 @@
 import { act, render } from '@testing-library/react-native';
-import { App } from '../App';
-import { linkReceived } from '../redux/pendingLink';
-import { updatePreferences } from '../redux/preferences';
-import { getServices } from '../redux/services';
-import { ApiError } from '../services/api/ApiError';
-import { CacheStorage } from '../services/sync/CacheStorage';
+import { App } from '@/app/App';
+import { linkReceived } from '@/redux/account/pendingLink';
+import { updatePreferences } from '@/redux/account/preferences';
+import { getServices } from '@/app/services';
+import { ApiError } from '@/services/api/ApiError';
+import { CacheStorage } from '@/redux/cache/CacheStorage';
 import { disableWebSockets } from './disableWebSockets';
 import { createTestPlatform } from './platform';
 import { TEST_USER } from './records';

@@ -1,12 +1,12 @@
-import { createId } from '../domain/ids';
-import { buildEqualSplit } from '../domain/money/splits';
+import { createId } from '@/domain/ids';
+import { buildEqualSplit } from '@/domain/money/splits';
 import type {
   Category,
   ExpenseCreate,
   SpaceMember,
-} from '../domain/money/types';
-import { selectOwnMember, selectPersonalSpace } from '../redux/spaces';
-import type { RootState } from '../redux/store';
+} from '@/domain/money/types';
+import { selectOwnMember, selectPersonalSpace } from '@/redux/money/spaces';
+import type { RootState } from '@/app/store';
 
 export const SPACE_ID = createId();
 

@@ -1,10 +1,10 @@
-import type { CalendarEvent } from '../domain/calendar/events';
-import type { Habit } from '../domain/habits/habit';
-import { createId } from '../domain/ids';
-import type { Task } from '../domain/tasks/task';
-import { EVENT_DEFAULTS } from '../redux/events';
-import { HABIT_DEFAULTS } from '../redux/habits';
-import { TASK_DEFAULTS } from '../redux/tasks';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import type { Habit } from '@/domain/habits/habit';
+import { createId } from '@/domain/ids';
+import type { Task } from '@/domain/tasks/task';
+import { EVENT_DEFAULTS } from '@/redux/events/events';
+import { HABIT_DEFAULTS } from '@/redux/habits/habits';
+import { TASK_DEFAULTS } from '@/redux/tasks/tasks';
 
 export function buildTask(fields: Partial<Task> = {}): Task {
   return { ...TASK_DEFAULTS, id: createId(), title: 'Recycling', ...fields };

@@ -1,4 +1,4 @@
-import type { PlatformServices } from '../platform';
+import type { PlatformServices } from '@/platform';
 import { MemoryImageStore } from './MemoryImageStore';
 import { MemoryNotificationCenter } from './MemoryNotificationCenter';
 import { MemoryStorage } from './MemoryStorage';

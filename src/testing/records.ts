@@ -1,7 +1,7 @@
-import { createId } from '../domain/ids';
-import { EMPTY_CONTENT, type Note } from '../domain/notes/content';
-import { REMINDER_DEFAULTS } from '../redux/reminders';
-import type { Contact, Reminder, User } from '../services/api/types';
+import { createId } from '@/domain/ids';
+import { EMPTY_CONTENT, type Note } from '@/domain/notes/content';
+import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
+import type { Contact, Reminder, User } from '@/services/api/types';
 
 export const TEST_USER: User = {
   id: 'maya',

@@ -1,9 +1,9 @@
-import { createId } from '../domain/ids';
-import { buildEqualSplit } from '../domain/money/splits';
-import { createItem } from '../domain/notes/checklist';
-import { createPlannedOccurrence } from '../domain/reminders/occurrences';
-import { buildExpense } from '../redux/expenses';
-import { TEAM_ALERT_DEFAULTS } from '../redux/teamAlerts';
+import { createId } from '@/domain/ids';
+import { buildEqualSplit } from '@/domain/money/splits';
+import { createItem } from '@/domain/notes/checklist';
+import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
+import { buildExpense } from '@/redux/money/expenses';
+import { TEAM_ALERT_DEFAULTS } from '@/redux/teams/teamAlerts';
 import {
   buildCategory,
   buildExpenseCreate,

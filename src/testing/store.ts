@@ -1,6 +1,6 @@
-import { createStore, type AppStore, type ThunkServices } from '../redux/store';
-import type { EntityName, EntityRecord, Schemas } from '../services/api/types';
-import { pageReceived } from '../services/sync/cacheSlice';
+import { createStore, type AppStore, type ThunkServices } from '@/app/store';
+import type { EntityName, EntityRecord, Schemas } from '@/services/api/types';
+import { pageReceived } from '@/redux/cache/cacheSlice';
 
 /** A Friday morning in London, the time zone of the Jest run. */
 export const TEST_NOW = Date.parse('2027-01-08T09:00:00Z');

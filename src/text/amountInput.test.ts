@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_AMOUNT } from '../domain/money/amounts';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
 import {
   formatAmountInput,
   getAmountError,

@@ -5,8 +5,8 @@ import {
   getExponent,
   MAX_AMOUNT,
   scaleToInteger,
-} from '../domain/money/amounts';
-import { parseDecimal } from '../domain/money/parsing';
+} from '@/domain/money/amounts';
+import { parseDecimal } from '@/domain/money/parsing';
 import { getDecimalSeparator } from './money';
 
 const CURRENCY_SYMBOL = '[$¢£¥฿\\u20a0-\\u20c0]';

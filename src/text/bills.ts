@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../domain/calendar/dateRanges';
+import { countDaysBetween } from '@/domain/calendar/dateRanges';
 import { formatDateInSentence } from './dates';
 import { formatCount } from './phrases';
 

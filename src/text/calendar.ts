@@ -1,5 +1,5 @@
-import type { Interval } from '../domain/calendar/dateRanges';
-import { getLocalDate } from '../domain/time';
+import type { Interval } from '@/domain/calendar/dateRanges';
+import { getLocalDate } from '@/domain/time';
 import { formatDate, formatTime } from './dates';
 
 /** Returns text such as "Friday 8 January". */

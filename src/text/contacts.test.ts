@@ -1,4 +1,4 @@
-import { buildContact } from '../testing/records';
+import { buildContact } from '@/testing/records';
 import { searchContacts, suggestInvitees } from './contacts';
 
 const ZOE = buildContact({ name: 'Zoë', phone: '+447400200001' });

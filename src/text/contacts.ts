@@ -1,5 +1,5 @@
-import { formatAddress } from '../domain/addresses';
-import type { Contact } from '../services/api/types';
+import { formatAddress } from '@/domain/addresses';
+import type { Contact } from '@/services/api/types';
 import { joinDetails } from './phrases';
 import { compareText, filterByQuery } from './search';
 

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, getLocalDate, getLocalTime } from '../domain/time';
+import { addDays, DAY_MS, getLocalDate, getLocalTime } from '@/domain/time';
 import { localeSettings } from './locale';
 
 const DAY_NAMES_BY_OFFSET: Record<number, string> = {

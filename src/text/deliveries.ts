@@ -1,13 +1,13 @@
 // The delivery log in the user's words.
-import { wasAttemptSent, type Delivery } from '../domain/reminders/occurrences';
-import { MINUTE_MS } from '../domain/time';
+import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
+import { MINUTE_MS } from '@/domain/time';
 import type {
   Channel,
   Contact,
   Occurrence,
   Reminder,
   Schemas,
-} from '../services/api/types';
+} from '@/services/api/types';
 import { formatDuration, formatTime } from './dates';
 import { formatNames } from './phrases';
 

@@ -1,7 +1,7 @@
-import { computeBalances } from '../domain/money/balances';
-import { countRemainingDays, getMonth } from '../domain/money/months';
-import type { BudgetStatus } from '../domain/money/totals';
-import type { Category, Expense, SpaceMember } from '../domain/money/types';
+import { computeBalances } from '@/domain/money/balances';
+import { countRemainingDays, getMonth } from '@/domain/money/months';
+import type { BudgetStatus } from '@/domain/money/totals';
+import type { Category, Expense, SpaceMember } from '@/domain/money/types';
 import { formatDate } from './dates';
 import { formatMoney } from './money';
 import { formatCount, formatNames } from './phrases';

@@ -3,7 +3,7 @@ import {
   getHabitRepeatRule,
   isDueOn,
   type Habit,
-} from '../domain/habits/habit';
+} from '@/domain/habits/habit';
 import { formatCount } from './phrases';
 import { describeRepeatRule } from './repeatRules';
 

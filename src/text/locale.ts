@@ -1,4 +1,4 @@
-import type { Device } from '../platform/device';
+import type { Device } from '@/platform/device';
 
 export const localeSettings: Pick<Device, 'locale' | 'uses24HourClock'> = {
   locale: 'en-GB',

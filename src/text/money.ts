@@ -1,5 +1,5 @@
-import { getExponent } from '../domain/money/amounts';
-import type { DecimalSeparator } from '../domain/money/parsing';
+import { getExponent } from '@/domain/money/amounts';
+import type { DecimalSeparator } from '@/domain/money/parsing';
 import { localeSettings } from './locale';
 
 const formatters = new Map<string, Intl.NumberFormat>();

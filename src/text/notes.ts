@@ -3,9 +3,9 @@ import {
   TRASH_RETENTION_DAYS,
   type Note,
   type NoteContent,
-} from '../domain/notes/content';
-import { DAY_MS, getLocalDate, MINUTE_MS } from '../domain/time';
-import type { Schemas } from '../services/api/types';
+} from '@/domain/notes/content';
+import { DAY_MS, getLocalDate, MINUTE_MS } from '@/domain/time';
+import type { Schemas } from '@/services/api/types';
 import { formatDateInSentence, formatTime } from './dates';
 import { formatCount, joinDetails } from './phrases';
 import { filterByQuery } from './search';

@@ -2,10 +2,10 @@ import {
   getMonthRange,
   getWeekRange,
   type DateRange,
-} from '../domain/calendar/dateRanges';
-import { getMonth } from '../domain/money/months';
-import { addDays } from '../domain/time';
-import type { Schemas } from '../services/api/types';
+} from '@/domain/calendar/dateRanges';
+import { getMonth } from '@/domain/money/months';
+import { addDays } from '@/domain/time';
+import type { Schemas } from '@/services/api/types';
 import {
   formatDateInSentence,
   formatRelativeDate,

@@ -3,9 +3,9 @@ import {
   splitRule,
   WEEKDAY_CODES,
   type RuleParts,
-} from '../domain/recurrence';
-import { getLocalDate, getOffsetMs, getWeekdayIndex } from '../domain/time';
-import type { Reminder } from '../services/api/types';
+} from '@/domain/recurrence';
+import { getLocalDate, getOffsetMs, getWeekdayIndex } from '@/domain/time';
+import type { Reminder } from '@/services/api/types';
 import {
   formatDateAndTime,
   formatDateWithYear,

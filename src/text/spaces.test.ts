@@ -1,4 +1,4 @@
-import type { SpaceActivity, SpaceMember } from '../domain/money/types';
+import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
 import { createMemberNames, describeActivity, describeDebt } from './spaces';
 
 const names = createMemberNames(

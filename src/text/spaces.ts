@@ -1,4 +1,4 @@
-import type { SpaceActivity, SpaceMember } from '../domain/money/types';
+import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
 import { getMemberName } from './expenses';
 import { formatMoney } from './money';
 import { formatNames } from './phrases';

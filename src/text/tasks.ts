@@ -1,13 +1,13 @@
-import type { Progress } from '../domain/tasks/progress';
-import type { TaskSection } from '../domain/tasks/sections';
+import type { Progress } from '@/domain/tasks/progress';
+import type { TaskSection } from '@/domain/tasks/sections';
 import {
   createDueBeforePredicate,
   getDueDate,
   type Task,
   type TaskDue,
   type TaskPriority,
-} from '../domain/tasks/task';
-import { addDays, getLocalDate } from '../domain/time';
+} from '@/domain/tasks/task';
+import { addDays, getLocalDate } from '@/domain/time';
 import { formatDuration, formatRelativeDate, formatTime } from './dates';
 import { joinDetails } from './phrases';
 import { describeRepeatRule } from './repeatRules';

@@ -1,16 +1,13 @@
-import {
-  getEventInterval,
-  type CalendarEvent,
-} from '../domain/calendar/events';
-import { wasAttemptSent } from '../domain/reminders/occurrences';
-import { getAddressKind } from '../domain/reminders/escalation';
+import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
+import { wasAttemptSent } from '@/domain/reminders/occurrences';
+import { getAddressKind } from '@/domain/reminders/escalation';
 import {
   countConfirmations,
   type RecipientProgress,
-} from '../domain/teams/recipientProgress';
-import { MAX_MEMBER_COUNT, type Team } from '../domain/teams/teams';
-import { getLocalDate } from '../domain/time';
-import type { Channel, Contact } from '../services/api/types';
+} from '@/domain/teams/recipientProgress';
+import { MAX_MEMBER_COUNT, type Team } from '@/domain/teams/teams';
+import { getLocalDate } from '@/domain/time';
+import type { Channel, Contact } from '@/services/api/types';
 import { formatDateAndTime, formatRelativeDate, formatTime } from './dates';
 import {
   CHANNEL_TEXTS,

@@ -1,11 +1,11 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { getLocalDate, getLocalTime } from '../../domain/time';
-import { useDebouncedResult } from '../../hooks/useDebouncedResult';
-import { useToday } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
-import { formatClockTime, formatRelativeDate } from '../../text/dates';
-import { joinDetails } from '../../text/phrases';
-import { describeRepeatRule } from '../../text/repeatRules';
+import { getLocalDate, getLocalTime } from '@/domain/time';
+import { useDebouncedResult } from '@/hooks/useDebouncedResult';
+import { useToday } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { formatClockTime, formatRelativeDate } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import { describeRepeatRule } from '@/text/repeatRules';
 import { ChipButton, ChipRow } from '../Chip';
 
 const PARSE_DELAY_MS = 300;

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { IconTile, RowCard, SyncedRow } from '..';
-import type { CalendarEvent } from '../../domain/calendar/events';
-import { useAppSelector } from '../../hooks/useStore';
-import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
-import { selectProgressBySourceId } from '../../redux/recipientProgress';
-import { describeEventStart } from '../../text/teams';
-import { getAttendanceAppearance } from './attendanceAppearance';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { useAppSelector } from '@/hooks/useStore';
+import {
+  getAttendeeId,
+  selectAttendeeNamesById,
+} from '@/redux/teams/attendance';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { describeEventStart } from '@/text/teams';
+import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 
 interface AttendedEventCardProps {
   event: CalendarEvent;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { RecordList, type EmptyStateProps } from '..';
-import type { CalendarEvent } from '../../domain/calendar/events';
-import { splitUpcomingEvents } from '../../domain/teams/attendedEvents';
-import { useNow } from '../../hooks/useNow';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { splitUpcomingEvents } from '@/domain/teams/attendedEvents';
+import { useNow } from '@/hooks/useNow';
 import { AttendedEventCard } from './AttendedEventCard';
 
 interface AttendedEventListProps {

@@ -17,18 +17,18 @@ import {
   Text,
   type Option,
 } from '..';
-import { toggleItem } from '../../domain/collections';
-import { useAppSelector } from '../../hooks/useStore';
+import { toggleItem } from '@/domain/collections';
+import { useAppSelector } from '@/hooks/useStore';
 import {
   getAttendeeId,
   selectAttendeeContacts,
   selectAttendeeNamesById,
   selectDefaultAttendeeFields,
   type AttendeeFields,
-} from '../../redux/attendance';
-import { selectClients } from '../../redux/business';
-import type { RootState } from '../../redux/store';
-import { selectSortedTeams } from '../../redux/teams';
+} from '@/redux/teams/attendance';
+import { selectClients } from '@/redux/teams/business';
+import type { RootState } from '@/app/store';
+import { selectSortedTeams } from '@/redux/teams/teams';
 import { UnreachableBanner } from '../contacts/UnreachableBanner';
 import { ChannelListEditor } from '../reminders/ChannelListEditor';
 import { SenderNote } from '../reminders/SenderNote';

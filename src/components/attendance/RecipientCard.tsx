@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
 import { Avatar, Icon, ListRow, RowCard } from '..';
-import type { RecipientProgress } from '../../domain/teams/recipientProgress';
-import { describeProgress } from '../../text/teams';
+import type { RecipientProgress } from '@/domain/teams/recipientProgress';
+import { describeProgress } from '@/text/teams';
 import { DeliveryLog } from '../reminders/DeliveryLog';
-import { RECIPIENT_CHIPS } from './attendanceAppearance';
+import { RECIPIENT_CHIPS } from '@/theme/appearance/attendanceAppearance';
 
 interface RecipientCardProps {
   recipient: RecipientProgress;

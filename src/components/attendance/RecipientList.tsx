@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { RecordList, ScrollArea, SyncBanner } from '..';
-import { toggleItem } from '../../domain/collections';
-import type { RecipientProgress } from '../../domain/teams/recipientProgress';
+import { toggleItem } from '@/domain/collections';
+import type { RecipientProgress } from '@/domain/teams/recipientProgress';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { RecipientCard } from './RecipientCard';
 

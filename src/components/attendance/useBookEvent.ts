@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { createId } from '../../domain/ids';
+import { createId } from '@/domain/ids';
 import {
   selectDefaultAttendeeFields,
   type Attendee,
-} from '../../redux/attendance';
-import type { RootState } from '../../redux/store';
+} from '@/redux/teams/attendance';
+import type { RootState } from '@/app/store';
 
 /** Returns a function that opens the editor of a new event for a team or a client. */
 export function useBookEvent(): (attendee: Partial<Attendee>) => void {

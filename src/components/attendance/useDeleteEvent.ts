@@ -1,8 +1,8 @@
 import { showToast } from '..';
-import type { CalendarEvent } from '../../domain/calendar/events';
-import { useServices } from '../../hooks/useServices';
-import { deleteEvent } from '../../redux/events';
-import { selectIsEventAnnounced } from '../../redux/eventAnnouncements';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { useServices } from '@/hooks/useServices';
+import { deleteEvent } from '@/redux/events/events';
+import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 
 /** Returns a function that deletes an event, says whether its attendees get a notice, and offers Undo. */
 export function useDeleteEvent(): (event: CalendarEvent) => void {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, TextField, type TextFieldProps } from '..';
-import type { AddressKind } from '../../domain/reminders/escalation';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
+import type { AddressKind } from '@/domain/reminders/escalation';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
 
 const FIELDS: Record<
   AddressKind | 'any',

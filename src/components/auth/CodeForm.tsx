@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, FieldError, Text, TextField } from '..';
-import { formatAddress } from '../../domain/addresses';
-import { useCountdown } from '../../hooks/useNow';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
+import { formatAddress } from '@/domain/addresses';
+import { useCountdown } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_MS = 30_000;

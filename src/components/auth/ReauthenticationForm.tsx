@@ -2,9 +2,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import { Button, FieldError } from '..';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import { useUser } from '../../hooks/useUser';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useUser';
 import { CodeForm } from './CodeForm';
 
 const DESTINATIONS = [

@@ -1,9 +1,9 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import type { Bill } from '../../domain/bills';
-import { BILL_REPEAT_OPTIONS, describeDueDate } from '../../text/bills';
-import { formatMoney } from '../../text/money';
-import { joinDetails } from '../../text/phrases';
-import type { ToneName } from '../../theme';
+import type { Bill } from '@/domain/bills';
+import { BILL_REPEAT_OPTIONS, describeDueDate } from '@/text/bills';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
+import type { ToneName } from '@/theme';
 import { IconTile } from '../IconTile';
 import { SyncedRow } from '../SyncState';
 

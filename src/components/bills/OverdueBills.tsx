@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectDueBills } from '../../redux/bills';
-import { formatCount, formatNames } from '../../text/phrases';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDueBills } from '@/redux/bills/bills';
+import { formatCount, formatNames } from '@/text/phrases';
 import { Banner } from '../Banner';
 
 export function OverdueBills() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { createId } from '../../domain/ids';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectDueBills } from '../../redux/bills';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDueBills } from '@/redux/bills/bills';
 import { RowCard } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';

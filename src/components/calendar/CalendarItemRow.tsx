@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { IconTile, SyncedRow, type ChipProps } from '..';
-import { describeItem, type CalendarItem } from './calendarItem';
+import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
 
 const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Avatar, RowCard, SyncedRow } from '..';
-import type { Contact } from '../../services/api/types';
-import { describeContact } from '../../text/contacts';
+import type { Contact } from '@/services/api/types';
+import { describeContact } from '@/text/contacts';
 
 interface ContactCardProps {
   contact: Contact;

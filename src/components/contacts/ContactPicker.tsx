@@ -11,11 +11,11 @@ import {
   Sheet,
   Text,
 } from '..';
-import { createId } from '../../domain/ids';
-import type { Disclosure } from '../../hooks/useDisclosure';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSortedContacts } from '../../redux/contacts';
-import { describeContact, searchContacts } from '../../text/contacts';
+import { createId } from '@/domain/ids';
+import type { Disclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedContacts } from '@/redux/contacts/contacts';
+import { describeContact, searchContacts } from '@/text/contacts';
 
 const MAX_CONTACTS_WITHOUT_SEARCH = 8;
 const MAX_LISTED_CONTACTS = 50;

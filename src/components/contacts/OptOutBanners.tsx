@@ -1,5 +1,5 @@
 import { Banner } from '..';
-import type { Contact } from '../../services/api/types';
+import type { Contact } from '@/services/api/types';
 
 export function OptOutBanners({ contact }: { contact: Contact }) {
   return (

@@ -1,10 +1,10 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Banner } from '..';
-import { groupBy } from '../../domain/collections';
-import { listUnreachableContacts } from '../../domain/teams/reachability';
-import type { Channel, Contact } from '../../services/api/types';
-import { formatCount, formatNames } from '../../text/phrases';
-import { describeUnreachability } from '../../text/teams';
+import { groupBy } from '@/domain/collections';
+import { listUnreachableContacts } from '@/domain/teams/reachability';
+import type { Channel, Contact } from '@/services/api/types';
+import { formatCount, formatNames } from '@/text/phrases';
+import { describeUnreachability } from '@/text/teams';
 
 export function UnreachableBanner({
   contacts,

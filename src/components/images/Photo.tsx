@@ -1,10 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import type { ImageViewProps } from '../../platform/images';
-import { getImageKey } from '../../redux/images';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import type { ImageViewProps } from '@/platform/images';
+import { getImageKey } from '@/redux/images/images';
 import { Icon } from '../Icon';
 import { Column } from '../Layout';
 import { Text } from '../Text';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { createStyles, GAP, GUTTER } from '../../theme';
+import { createStyles, GAP, GUTTER } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Modal } from '../Modal';

@@ -1,10 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import type { ImageOrigin } from '../../platform/images';
-import { addImage } from '../../redux/images';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import type { ImageOrigin } from '@/platform/images';
+import { addImage } from '@/redux/images/images';
 import { Banner } from '../Banner';
 import { showToast } from '../Toast';
 

@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { View } from 'react-native';
-import { formatAddress } from '../../domain/addresses';
-import type { InvitableContact } from '../../domain/invitations';
+import { formatAddress } from '@/domain/addresses';
+import type { InvitableContact } from '@/domain/invitations';
 import { ChipButton, ChipRow } from '../Chip';
 import { Text } from '../Text';
 

@@ -1,21 +1,21 @@
 import Link from 'lucide-react-native/icons/link';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
-import { formatAddress } from '../../domain/addresses';
+import { formatAddress } from '@/domain/addresses';
 import {
   findReusableLink,
   listInvitableContacts,
   listOpenInvitations,
   type InvitableContact,
-} from '../../domain/invitations';
-import { useNow } from '../../hooks/useNow';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSortedContacts } from '../../redux/contacts';
-import { invitationSelectors } from '../../redux/invitations';
-import type { Schemas } from '../../services/api/types';
-import { suggestInvitees } from '../../text/contacts';
+} from '@/domain/invitations';
+import { useNow } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedContacts } from '@/redux/contacts/contacts';
+import { invitationSelectors } from '@/redux/invitations/invitations';
+import type { Schemas } from '@/services/api/types';
+import { suggestInvitees } from '@/text/contacts';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Sheet, type SheetProps } from '../Sheet';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import { useUser } from '../../hooks/useUser';
-import { ApiError } from '../../services/api/ApiError';
-import { parseRateInput } from '../../text/amountInput';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useUser';
+import { ApiError } from '@/services/api/ApiError';
+import { parseRateInput } from '@/text/amountInput';
 import { Button } from '../Button';
 import { CurrencyRow } from '../CurrencyRow';
 import { Sheet } from '../Sheet';

@@ -1,4 +1,4 @@
-import type { BudgetStatus } from '../../domain/money/totals';
+import type { BudgetStatus } from '@/domain/money/totals';
 import { Column, Row } from '../Layout';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';

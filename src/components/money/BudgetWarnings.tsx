@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMonth } from '../../domain/money/months';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSortedSpaces } from '../../redux/spaces';
+import { getMonth } from '@/domain/money/months';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedSpaces } from '@/redux/money/spaces';
 import {
   selectBudgetStatuses,
   selectMonthExpenses,
-} from '../../redux/spending';
+} from '@/redux/money/spending';
 import {
   describeBudgetWarning,
   describeRemainingBudget,
-} from '../../text/expenses';
-import { joinDetails } from '../../text/phrases';
+} from '@/text/expenses';
+import { joinDetails } from '@/text/phrases';
 import { Banner } from '../Banner';
 import { UnusualCharge } from './UnusualCharge';
 

@@ -1,7 +1,7 @@
 import Tag from 'lucide-react-native/icons/tag';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSpaceCategories } from '../../redux/categories';
-import { NO_CATEGORY_NAME } from '../../text/expenses';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSpaceCategories } from '@/redux/money/categories';
+import { NO_CATEGORY_NAME } from '@/text/expenses';
 import { Icon } from '../Icon';
 import { OptionRow } from '../OptionSheet';
 import { CategoryTile } from './CategoryTile';

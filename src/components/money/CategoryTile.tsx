@@ -17,8 +17,8 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Tag from 'lucide-react-native/icons/tag';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
-import type { CategoryIcon } from '../../domain/money/types';
-import type { ToneName } from '../../theme';
+import type { CategoryIcon } from '@/domain/money/types';
+import type { ToneName } from '@/theme';
 import type { IconComponent } from '../Icon';
 import { IconTile } from '../IconTile';
 

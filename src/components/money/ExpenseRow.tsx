@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import type { Expense, Space } from '../../domain/money/types';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { categorySelectors } from '../../redux/categories';
-import { deleteExpense } from '../../redux/expenses';
-import { selectSpaceMembers } from '../../redux/spaces';
-import { formatRelativeDate } from '../../text/dates';
+import type { Expense, Space } from '@/domain/money/types';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { categorySelectors } from '@/redux/money/categories';
+import { deleteExpense } from '@/redux/money/expenses';
+import { selectSpaceMembers } from '@/redux/money/spaces';
+import { formatRelativeDate } from '@/text/dates';
 import {
   describeOwnPart,
   describePayers,
   getExpenseTitle,
-} from '../../text/expenses';
-import { formatMoney } from '../../text/money';
-import { joinDetails } from '../../text/phrases';
+} from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
 import { RowCard } from '../Card';
 import { SwipeRow } from '../SwipeRow';
 import { SyncedRow } from '../SyncState';

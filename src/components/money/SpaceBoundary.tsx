@@ -7,10 +7,10 @@ import {
   Screen,
   ScrollArea,
 } from '..';
-import type { Space } from '../../domain/money/types';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectPersonalSpace, spaceSelectors } from '../../redux/spaces';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+import type { Space } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectPersonalSpace, spaceSelectors } from '@/redux/money/spaces';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 
 interface SpaceBoundaryProps {
   /** Undefined selects the personal space. */

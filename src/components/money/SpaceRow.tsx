@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSortedSpaces } from '../../redux/spaces';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedSpaces } from '@/redux/money/spaces';
 import { Icon } from '../Icon';
 import { OptionRow } from '../OptionSheet';
 

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { insertSectionTitles } from '../../domain/collections';
+import { insertSectionTitles } from '@/domain/collections';
 
 /** Puts each date before its entries, as a section title of a `RecordList`. */
 export const insertDateTitles = weakMapMemoize(

@@ -11,10 +11,10 @@ import {
   OptionSheet,
   Row,
 } from '..';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useAppSelector } from '../../hooks/useStore';
-import { noteSelectors, selectActiveNotes } from '../../redux/notes';
-import { summarizeNote } from '../../text/notes';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { noteSelectors, selectActiveNotes } from '@/redux/notes/notes';
+import { summarizeNote } from '@/text/notes';
 
 interface NoteChoiceProps {
   value: string | null;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { IconButton } from '..';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectUnreadCount } from '../../redux/notifications';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectUnreadCount } from '@/redux/notifications/notifications';
 
 export function NotificationsButton() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { Banner } from '..';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 /** Shows while the notification or exact-alarm permission is missing, and leads to its setting. */
 export function PermissionBanner() {

@@ -13,11 +13,11 @@ import {
   ReorderableRow,
   Text,
 } from '..';
-import { moveItem, toggleItem } from '../../domain/collections';
-import { listRecipientChannels } from '../../domain/reminders/escalation';
-import { useAppSelector } from '../../hooks/useStore';
-import type { Channel } from '../../services/api/types';
-import { CHANNEL_TEXTS } from '../../text/deliveries';
+import { moveItem, toggleItem } from '@/domain/collections';
+import { listRecipientChannels } from '@/domain/reminders/escalation';
+import { useAppSelector } from '@/hooks/useStore';
+import type { Channel } from '@/services/api/types';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { ALL_CHANNELS, CHANNEL_APPEARANCE } from './channelAppearance';
 import { VerificationBanner } from './VerificationBanner';
 

@@ -18,14 +18,14 @@ import {
   splitRule,
   WEEKDAY_CODES,
   type RuleParts,
-} from '../../domain/recurrence';
-import { addDays, getWeekdayIndex } from '../../domain/time';
-import { capitalizeText, formatCount } from '../../text/phrases';
+} from '@/domain/recurrence';
+import { addDays, getWeekdayIndex } from '@/domain/time';
+import { capitalizeText, formatCount } from '@/text/phrases';
 import {
   describeMonthDay,
   describeRepeatRule,
   UNITS_BY_FREQUENCY,
-} from '../../text/repeatRules';
+} from '@/text/repeatRules';
 
 const DEFAULT_DURATION_DAYS = 28;
 

@@ -1,13 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '..';
-import { isConfirmed, type Delivery } from '../../domain/reminders/occurrences';
-import { formatTime } from '../../text/dates';
+import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
+import { formatTime } from '@/text/dates';
 import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
   describeAttempt,
-} from '../../text/deliveries';
+} from '@/text/deliveries';
 import { CHANNEL_APPEARANCE } from './channelAppearance';
 
 /** One recipient's attempts, then their confirmation or the step that comes next. */

@@ -12,10 +12,10 @@ import {
   CALLING_HOURS,
   getStepTime,
   isContactReachable,
-} from '../../domain/reminders/escalation';
-import type { Channel, Contact } from '../../services/api/types';
-import { formatClockTime, formatTime } from '../../text/dates';
-import { formatNames, joinDetails } from '../../text/phrases';
+} from '@/domain/reminders/escalation';
+import type { Channel, Contact } from '@/services/api/types';
+import { formatClockTime, formatTime } from '@/text/dates';
+import { formatNames, joinDetails } from '@/text/phrases';
 import { ChannelListEditor } from './ChannelListEditor';
 import { NightCallBanner } from './NightCallBanner';
 

@@ -3,9 +3,9 @@ import {
   getStepTime,
   isOutsideCallingHours,
   listRecipientChannels,
-} from '../../domain/reminders/escalation';
-import { useUser } from '../../hooks/useUser';
-import type { Channel, Contact } from '../../services/api/types';
+} from '@/domain/reminders/escalation';
+import { useUser } from '@/hooks/useUser';
+import type { Channel, Contact } from '@/services/api/types';
 import { Banner } from '../Banner';
 
 interface NightCallBannerProps {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Row, showToast } from '..';
-import type { ReminderItem } from '../../domain/reminders/reminderList';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectAnnouncedBill } from '../../redux/billPayments';
-import { confirmOccurrence } from '../../redux/reminderConfirmation';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectAnnouncedBill } from '@/redux/bills/billPayments';
+import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 
 export function OccurrenceButtons({
   item,

@@ -1,17 +1,13 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Avatar, ChoiceRow, Icon, ListRow } from '..';
-import { toggleItem } from '../../domain/collections';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { selectSortedContacts } from '../../redux/contacts';
-import { formatNames } from '../../text/phrases';
+import { toggleItem } from '@/domain/collections';
+import type { Recipients } from '@/forms/reminderForm';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectSortedContacts } from '@/redux/contacts/contacts';
+import { formatNames } from '@/text/phrases';
 import { ContactPicker } from '../contacts/ContactPicker';
-
-export interface Recipients {
-  includesOwner: boolean;
-  contactIds: string[];
-}
 
 export function RecipientsRow({
   value,

@@ -16,20 +16,20 @@ import {
   type SwipeAction,
 } from '..';
 import { CHANNEL_APPEARANCE, ChannelSequence } from './channelAppearance';
-import { getProgressChipProps } from './occurrenceAppearance';
-import type { ReminderItem } from '../../domain/reminders/reminderList';
-import { isManagedReminder } from '../../domain/reminders/sources';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectContactsById } from '../../redux/contacts';
-import { deleteReminder } from '../../redux/reminders';
-import { formatDateAndTime, formatTime } from '../../text/dates';
+import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { isManagedReminder } from '@/domain/reminders/sources';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { deleteReminder } from '@/redux/reminders/reminders';
+import { formatDateAndTime, formatTime } from '@/text/dates';
 import {
   describeLastSend,
   describeOutcome,
   describeRecipients,
-} from '../../text/deliveries';
-import { capitalizeText, joinDetails } from '../../text/phrases';
-import { describeReminderRepeat } from '../../text/repeatRules';
+} from '@/text/deliveries';
+import { capitalizeText, joinDetails } from '@/text/phrases';
+import { describeReminderRepeat } from '@/text/repeatRules';
 import { OccurrenceButtons } from './OccurrenceButtons';
 import { openReminder } from './sourceRoute';
 

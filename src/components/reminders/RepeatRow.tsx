@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Icon, OptionRow } from '..';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { describeRepeatRule } from '../../text/repeatRules';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { describeRepeatRule } from '@/text/repeatRules';
 import { CustomRepeatSheet } from './CustomRepeatSheet';
 
 const PRESET_RULES = [

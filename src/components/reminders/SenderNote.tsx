@@ -1,8 +1,8 @@
 import Store from 'lucide-react-native/icons/store';
 import { Banner } from '..';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectBusinessProfile } from '../../redux/business';
-import type { Contact } from '../../services/api/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBusinessProfile } from '@/redux/teams/business';
+import type { Contact } from '@/services/api/types';
 
 /** Says so if messages to `contacts` carry the business's name instead of the user's. */
 export function SenderNote({ contacts }: { contacts: Contact[] }) {

@@ -10,9 +10,9 @@ import {
   showToast,
   Text,
 } from '..';
-import { findOccurrenceFrom } from '../../domain/recurrence';
-import type { ReminderItem } from '../../domain/reminders/reminderList';
-import { getReminderSchedule } from '../../domain/reminders/schedule';
+import { findOccurrenceFrom } from '@/domain/recurrence';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { getReminderSchedule } from '@/domain/reminders/schedule';
 import {
   addDays,
   combineDateAndTime,
@@ -20,12 +20,12 @@ import {
   getLocalTime,
   HOUR_MS,
   MINUTE_MS,
-} from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch } from '../../hooks/useStore';
-import { snoozeOccurrence } from '../../redux/occurrences';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
-import { formatDateAndTime } from '../../text/dates';
+} from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch } from '@/hooks/useStore';
+import { snoozeOccurrence } from '@/redux/reminders/occurrences';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatDateAndTime } from '@/text/dates';
 
 export function SnoozeSheet({
   item,

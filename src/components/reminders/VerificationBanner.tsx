@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '..';
-import { findMissingAddressKind } from '../../domain/reminders/escalation';
-import { useChannelVerification } from '../../hooks/useChannelVerification';
-import { useUser } from '../../hooks/useUser';
-import type { Channel } from '../../services/api/types';
+import { findMissingAddressKind } from '@/domain/reminders/escalation';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useUser } from '@/hooks/useUser';
+import type { Channel } from '@/services/api/types';
 
 const TEXTS = {
   phone: {

@@ -6,8 +6,8 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment } from 'react';
 import { Icon, Row, type IconComponent } from '..';
-import type { Channel } from '../../services/api/types';
-import type { ToneName } from '../../theme';
+import type { Channel } from '@/services/api/types';
+import type { ToneName } from '@/theme';
 
 export const CHANNEL_APPEARANCE: Record<
   Channel,

@@ -1,6 +1,6 @@
 import { CommonActions, type NavigationProp } from '@react-navigation/native';
-import type { StackRoutes } from '../../navigation/routes';
-import type { Reminder } from '../../services/api/types';
+import type { StackRoutes } from '@/navigation/routes';
+import type { Reminder } from '@/services/api/types';
 
 type Route<Name extends keyof StackRoutes> = [Name, StackRoutes[Name]];
 

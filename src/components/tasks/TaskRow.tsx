@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Checkbox, Column, Row, SyncedRow } from '..';
-import { createDueBeforePredicate, type Task } from '../../domain/tasks/task';
-import { getLocalDate } from '../../domain/time';
-import { joinDetails } from '../../text/phrases';
-import { describeTask, PRIORITY_NAMES } from '../../text/tasks';
+import { createDueBeforePredicate, type Task } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { joinDetails } from '@/text/phrases';
+import { describeTask, PRIORITY_NAMES } from '@/text/tasks';
 import { NoteLinkChip } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
 import { useToggleTask } from './useToggleTask';

@@ -1,5 +1,5 @@
-import type { TaskPriority } from '../../domain/tasks/task';
-import type { ToneName } from '../../theme';
+import type { TaskPriority } from '@/domain/tasks/task';
+import type { ToneName } from '@/theme';
 
 export const PRIORITY_TONES: Record<TaskPriority, ToneName> = {
   high: 'danger',

@@ -1,8 +1,8 @@
 import { showToast } from '..';
-import type { Task } from '../../domain/tasks/task';
-import { useAppDispatch } from '../../hooks/useStore';
-import { completeTask, reopenTask } from '../../redux/taskCompletion';
-import { describeDue } from '../../text/tasks';
+import type { Task } from '@/domain/tasks/task';
+import { useAppDispatch } from '@/hooks/useStore';
+import { completeTask, reopenTask } from '@/redux/tasks/taskCompletion';
+import { describeDue } from '@/text/tasks';
 
 /** Returns a function that completes an open task, with Undo in a toast, or reopens a done one. */
 export function useToggleTask(today: string): (task: Task) => void {

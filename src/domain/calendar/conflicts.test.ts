@@ -1,5 +1,5 @@
-import { buildInterval } from '../../testing/planRecords';
-import { TEST_NOW } from '../../testing/store';
+import { buildInterval } from '@/testing/planRecords';
+import { TEST_NOW } from '@/testing/store';
 import { findConflicts, suggestSlots } from './conflicts';
 import { createDateRange } from './dateRanges';
 

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../testing/planRecords';
+import { buildEvent } from '@/testing/planRecords';
 import { DAY_MS, HOUR_MS } from '../time';
 import { findReminderSchedule, getReminderOffsetMs } from './eventReminders';
 

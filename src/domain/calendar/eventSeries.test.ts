@@ -1,4 +1,4 @@
-import { buildEvent } from '../../testing/planRecords';
+import { buildEvent } from '@/testing/planRecords';
 import { toIsoInstant } from '../time';
 import { createDateRange } from './dateRanges';
 import type { CalendarEvent } from './events';

@@ -1,4 +1,4 @@
-import type { EntityRecord } from '../../services/api/types';
+import type { EntityRecord } from '@/services/api/types';
 import { getLocalDate } from '../time';
 import { createDateRange, type Interval } from './dateRanges';
 

@@ -1,4 +1,4 @@
-import { buildEvent } from '../../testing/planRecords';
+import { buildEvent } from '@/testing/planRecords';
 import { listEditScopes } from './seriesEdits';
 
 const event = buildEvent({ repeat_rule: 'FREQ=WEEKLY' });

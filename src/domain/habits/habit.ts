@@ -1,4 +1,4 @@
-import type { EntityRecord, Schemas } from '../../services/api/types';
+import type { EntityRecord, Schemas } from '@/services/api/types';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
 import { WEEKDAY_CODES } from '../recurrence';
 import { getWeekdayIndex } from '../time';

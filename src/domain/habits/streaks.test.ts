@@ -1,4 +1,4 @@
-import { buildHabit } from '../../testing/planRecords';
+import { buildHabit } from '@/testing/planRecords';
 import { createDateRange, listDates } from '../calendar/dateRanges';
 import { getLocalDate } from '../time';
 import { computeStreaks } from './streaks';

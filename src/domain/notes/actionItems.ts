@@ -1,4 +1,4 @@
-import type { EntityRecord, Schemas } from '../../services/api/types';
+import type { EntityRecord, Schemas } from '@/services/api/types';
 
 export type ActionItemDecision = EntityRecord<'action_item_decisions'>;
 

@@ -1,4 +1,4 @@
-import type { Channel, Contact } from '../../services/api/types';
+import type { Channel, Contact } from '@/services/api/types';
 import { getLocalTime, MINUTE_MS } from '../time';
 
 export const CALLING_HOURS = { start: '07:00', end: '22:00' };

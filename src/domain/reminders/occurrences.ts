@@ -1,5 +1,5 @@
 // Predicts the result of the owner's actions, which screens show until the server's record arrives.
-import type { Occurrence, Reminder, Schemas } from '../../services/api/types';
+import type { Occurrence, Reminder, Schemas } from '@/services/api/types';
 import { deriveId } from '../ids';
 import { toIsoInstant } from '../time';
 import { listRecipientChannels } from './escalation';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import type { Occurrence, Reminder } from '../../services/api/types';
-import { buildReminder } from '../../testing/records';
-import { TEST_NOW } from '../../testing/store';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import { buildReminder } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
 import { groupBy, sortByNumber } from '../collections';
 import { listOccurrences } from '../recurrence';
 import { DAY_MS, MINUTE_MS, toIsoInstant } from '../time';

@@ -1,4 +1,4 @@
-import type { Channel, Occurrence, Reminder } from '../../services/api/types';
+import type { Channel, Occurrence, Reminder } from '@/services/api/types';
 import { insertSorted } from '../collections';
 import { getStepTime } from './escalation';
 import type { Delivery } from './occurrences';

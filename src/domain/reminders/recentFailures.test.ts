@@ -1,6 +1,6 @@
-import type { Occurrence } from '../../services/api/types';
-import { buildReminder } from '../../testing/records';
-import { TEST_NOW } from '../../testing/store';
+import type { Occurrence } from '@/services/api/types';
+import { buildReminder } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
 import { HOUR_MS } from '../time';
 import { createPlannedOccurrence } from './occurrences';
 import { listRecentFailures } from './recentFailures';

@@ -1,4 +1,4 @@
-import type { Occurrence, Reminder } from '../../services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { sortByNumber } from '../collections';
 import { DAY_MS } from '../time';
 import {

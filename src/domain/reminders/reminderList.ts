@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Occurrence, Reminder } from '../../services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { sortByNumber } from '../collections';
 import { getDueTime } from './occurrences';
 import { findNextTime } from './schedule';

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Occurrence, Reminder } from '../../services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import {
   findOccurrenceFrom,
   listOccurrences,

@@ -1,4 +1,4 @@
-import type { Reminder } from '../../services/api/types';
+import type { Reminder } from '@/services/api/types';
 
 /** A team's reminder follows its members. */
 export function isTeamReminder({ source_kind }: Reminder): boolean {

@@ -1,5 +1,5 @@
-import { buildTask } from '../../testing/planRecords';
-import { describeProgress } from '../../text/tasks';
+import { buildTask } from '@/testing/planRecords';
+import { describeProgress } from '@/text/tasks';
 import { createDateRange, getWeekRange } from '../calendar/dateRanges';
 import { computeProgress } from './progress';
 

@@ -1,5 +1,5 @@
-import { buildTask } from '../../testing/planRecords';
-import { TEST_NOW } from '../../testing/store';
+import { buildTask } from '@/testing/planRecords';
+import { TEST_NOW } from '@/testing/store';
 import { groupTasks, type TaskOrder } from './sections';
 
 const tasks = [

@@ -1,5 +1,5 @@
 import vectors from '../../../test-vectors/task-successors.json';
-import { buildTask } from '../../testing/planRecords';
+import { buildTask } from '@/testing/planRecords';
 import { createSuccessor } from './successor';
 
 const TODAY = vectors.today;

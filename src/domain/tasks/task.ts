@@ -1,4 +1,4 @@
-import type { EntityRecord } from '../../services/api/types';
+import type { EntityRecord } from '@/services/api/types';
 import type { DateRange } from '../calendar/dateRanges';
 import { DAY_MS, getLocalDate, toWallClock } from '../time';
 

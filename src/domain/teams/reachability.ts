@@ -1,4 +1,4 @@
-import type { Channel, Contact } from '../../services/api/types';
+import type { Channel, Contact } from '@/services/api/types';
 import { isContactReachable } from '../reminders/escalation';
 
 const PREFERRED_CHANNELS: Channel[] = ['sms', 'whatsapp', 'email'];

@@ -1,4 +1,4 @@
-import type { Occurrence } from '../../services/api/types';
+import type { Occurrence } from '@/services/api/types';
 import { groupBy, sortByNumber } from '../collections';
 import { wasAttemptSent, type Delivery } from '../reminders/occurrences';
 

@@ -1,6 +1,6 @@
-import type { Occurrence, Schemas } from '../../services/api/types';
-import { buildContact, buildReminder } from '../../testing/records';
-import { TEST_NOW } from '../../testing/store';
+import type { Occurrence, Schemas } from '@/services/api/types';
+import { buildContact, buildReminder } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
 import {
   createPlannedOccurrence,
   type Delivery,

@@ -1,4 +1,4 @@
-import type { Contact, EntityRecord } from '../../services/api/types';
+import type { Contact, EntityRecord } from '@/services/api/types';
 import { isConfirmed } from '../reminders/occurrences';
 import { floorToMinute } from '../time';
 import { listUnreachableContacts } from './reachability';

@@ -3,13 +3,9 @@ import SystemPicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Button, Sheet } from '../../components';
-import {
-  combineDateAndTime,
-  getLocalDate,
-  getLocalTime,
-} from '../../domain/time';
-import { useTheme } from '../../theme';
+import { Button, Sheet } from '@/components';
+import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
+import { useTheme } from '@/theme';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 const VALUE_FORMATTERS = { date: getLocalDate, time: getLocalTime };

@@ -8,7 +8,7 @@ import {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
-import { getTheme } from '../../theme';
+import { getTheme } from '@/theme';
 import {
   NOTIFICATION_BUTTONS,
   type DeviceNotification,

@@ -1,6 +1,6 @@
 // Runs Notifee's own JavaScript, including its validation, over a mock of its native module.
 import type * as ReactNative from 'react-native';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '@/domain/time';
 import type { DeviceNotification, NotificationCenter } from '../notifications';
 
 const notification: DeviceNotification = {

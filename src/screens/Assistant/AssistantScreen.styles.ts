@@ -1,4 +1,4 @@
-import { createStyles, GAP, GUTTER, RADII } from '../../theme';
+import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 
 const COMPOSER_HEIGHT = 48;
 

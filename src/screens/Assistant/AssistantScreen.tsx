@@ -1,13 +1,8 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import {
-  ConfirmDialog,
-  IconButton,
-  PlainHeader,
-  Screen,
-} from '../../components';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { conversationCleared } from '../../redux/assistant';
+import { ConfirmDialog, IconButton, PlainHeader, Screen } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { conversationCleared } from '@/redux/assistant/assistant';
 import { Composer } from './components/Composer';
 import { Conversation } from './components/Conversation';
 import { Introduction } from './components/Introduction';

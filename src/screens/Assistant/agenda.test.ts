@@ -1,7 +1,7 @@
-import type { Schemas } from '../../services/api/types';
-import { buildEvent, buildTask } from '../../testing/planRecords';
-import { buildReminder } from '../../testing/records';
-import { createTestStore, TEST_NOW } from '../../testing/store';
+import type { Schemas } from '@/services/api/types';
+import { buildEvent, buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
+import { createTestStore, TEST_NOW } from '@/testing/store';
 import { selectAgendaEntries } from './agenda';
 
 const store = createTestStore({

@@ -3,25 +3,22 @@ import type {
   CalendarItem,
   CalendarQuery,
   CalendarSource,
-} from '../../components/calendar/calendarItem';
-import { CALENDAR_SOURCES } from '../../components/calendar/sources';
+} from '@/redux/calendar/calendarItem';
+import { CALENDAR_SOURCES } from '@/redux/calendar/sources';
 import {
   selectNextReminderItems,
   selectReminderItems,
-} from '../../components/calendar/sources/reminders';
-import { selectCalendarItems } from '../../components/calendar/useCalendarItems';
-import {
-  createDateRange,
-  DAYS_PER_WEEK,
-} from '../../domain/calendar/dateRanges';
-import { groupBy, sortByNumber } from '../../domain/collections';
-import { groupTasks } from '../../domain/tasks/sections';
-import { getDueDate, type Task } from '../../domain/tasks/task';
-import { addDays, getLocalDate } from '../../domain/time';
-import type { RootState } from '../../redux/store';
-import { taskSelectors } from '../../redux/tasks';
-import type { Schemas } from '../../services/api/types';
-import { filterByQuery } from '../../text/search';
+} from '@/redux/calendar/sources/reminders';
+import { selectCalendarItems } from '@/redux/calendar/calendarItems';
+import { createDateRange, DAYS_PER_WEEK } from '@/domain/calendar/dateRanges';
+import { groupBy, sortByNumber } from '@/domain/collections';
+import { groupTasks } from '@/domain/tasks/sections';
+import { getDueDate, type Task } from '@/domain/tasks/task';
+import { addDays, getLocalDate } from '@/domain/time';
+import type { RootState } from '@/app/store';
+import { taskSelectors } from '@/redux/tasks/tasks';
+import type { Schemas } from '@/services/api/types';
+import { filterByQuery } from '@/text/search';
 
 const UPCOMING_DAY_COUNT = 366;
 

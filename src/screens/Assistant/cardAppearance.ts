@@ -4,9 +4,9 @@ import ListTodo from 'lucide-react-native/icons/list-todo';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { IconComponent } from '../../components';
-import type { AssistantCard } from '../../redux/assistant';
-import type { ToneName } from '../../theme';
+import type { IconComponent } from '@/components';
+import type { AssistantCard } from '@/redux/assistant/assistant';
+import type { ToneName } from '@/theme';
 
 export const CARD_APPEARANCES: Record<
   AssistantCard['kind'],

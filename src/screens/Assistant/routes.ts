@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { AssistantScreen } from './AssistantScreen';
 
 export type AssistantRoutes = { Assistant: undefined };

@@ -11,17 +11,20 @@ import {
   Screen,
   SyncedRow,
   TintedHeader,
-} from '../../components';
-import { getAttendanceAppearance } from '../../components/attendance/attendanceAppearance';
-import { RecipientList } from '../../components/attendance/RecipientList';
-import { useDeleteEvent } from '../../components/attendance/useDeleteEvent';
-import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { getAttendeeId, selectAttendeeNamesById } from '../../redux/attendance';
-import { eventSelectors } from '../../redux/events';
-import { selectProgressBySourceId } from '../../redux/recipientProgress';
-import { describeEventStart } from '../../text/teams';
+} from '@/components';
+import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
+import { RecipientList } from '@/components/attendance/RecipientList';
+import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import {
+  getAttendeeId,
+  selectAttendeeNamesById,
+} from '@/redux/teams/attendance';
+import { eventSelectors } from '@/redux/events/events';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { describeEventStart } from '@/text/teams';
 import { AttendeeReminders } from './components/AttendeeReminders';
 
 /** A team event or an appointment: its reminders and who has confirmed. */

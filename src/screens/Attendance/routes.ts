@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { EventAttendanceScreen } from './EventAttendanceScreen';
 
 export type AttendanceRoutes = {

@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Button } from '../../components';
-import { CodeForm } from '../../components/auth/CodeForm';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { AuthRoutes } from '../../navigation/routes';
-import { startSession } from '../../redux/session';
+import { Button } from '@/components';
+import { CodeForm } from '@/components/auth/CodeForm';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { AuthRoutes } from '@/navigation/routes';
+import { startSession } from '@/redux/account/session';
 import { AuthLayout } from './components/AuthLayout';
 
 export function CodeScreen({

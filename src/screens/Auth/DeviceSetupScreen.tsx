@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from 'react';
-import { Button, Screen } from '../../components';
-import { useBiometricSensor, useEnableLock } from '../../hooks/useBiometrics';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useRequest } from '../../hooks/useRequest';
-import { useAppDispatch } from '../../hooks/useStore';
-import { LOCK_TIMEOUT_MINUTES } from '../../redux/lock';
-import { updatePreferences, type SetupStep } from '../../redux/preferences';
+import { Button, Screen } from '@/components';
+import { useBiometricSensor, useEnableLock } from '@/hooks/useBiometrics';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch } from '@/hooks/useStore';
+import { LOCK_TIMEOUT_MINUTES } from '@/redux/account/lock';
+import { updatePreferences, type SetupStep } from '@/redux/account/preferences';
 import { LockScene, NotificationScene } from './components/SetupScenes';
 import { Slide, type SlideProps } from './components/Slide';
 import { StepDots } from './components/StepDots';

@@ -1,4 +1,4 @@
-import { createStyles, GAP, RADII } from '../../theme';
+import { createStyles, GAP, RADII } from '@/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   pages: { height: '100%' },

@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Screen } from '../../components';
-import { useAppDispatch } from '../../hooks/useStore';
-import { updatePreferences } from '../../redux/preferences';
+import { Button, Screen } from '@/components';
+import { useAppDispatch } from '@/hooks/useStore';
+import { updatePreferences } from '@/redux/account/preferences';
 import {
   DayScene,
   EscalationScene,

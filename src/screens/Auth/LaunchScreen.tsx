@@ -6,10 +6,10 @@ import {
   Screen,
   ScrollArea,
   TintedHeader,
-} from '../../components';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { signOut } from '../../redux/session';
-import { selectUnsentWrites } from '../../redux/writeQueue';
+} from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { signOut } from '@/redux/account/session';
+import { selectUnsentWrites } from '@/redux/sync/writeQueue';
 import { LogoTile } from './components/AuthLayout';
 
 /** Shows while the cache loads, and after a sign-in until the account arrives from the server. */

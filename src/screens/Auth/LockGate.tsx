@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useIsAppInactive } from '../../hooks/useIsAppInactive';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsContentHidden } from '../../redux/lock';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsAppInactive } from '@/hooks/useIsAppInactive';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsContentHidden } from '@/redux/account/lock';
 import { LaunchScreen } from './LaunchScreen';
 import { styles } from './LockGate.styles';
 import { LockScreen } from './LockScreen';

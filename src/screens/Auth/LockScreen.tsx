@@ -1,18 +1,18 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useRef, useState } from 'react';
-import { Button, FieldError } from '../../components';
-import { ReauthenticationForm } from '../../components/auth/ReauthenticationForm';
-import { useBiometricSensor } from '../../hooks/useBiometrics';
-import { useRequest } from '../../hooks/useRequest';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { Button, FieldError } from '@/components';
+import { ReauthenticationForm } from '@/components/auth/ReauthenticationForm';
+import { useBiometricSensor } from '@/hooks/useBiometrics';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   MAX_FAILURE_COUNT,
   unlockWithBiometrics,
   unlockWithCode,
-} from '../../redux/lock';
-import { signOut } from '../../redux/session';
-import { formatCount } from '../../text/phrases';
+} from '@/redux/account/lock';
+import { signOut } from '@/redux/account/session';
+import { formatCount } from '@/text/phrases';
 import { AuthLayout } from './components/AuthLayout';
 import { LaunchScreen } from './LaunchScreen';
 

@@ -7,13 +7,13 @@ import {
   Divider,
   FormTextField,
   TimeZoneRow,
-} from '../../components';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { updateAccount } from '../../redux/account';
-import { nameSchema } from '../../text/fieldSchemas';
+} from '@/components';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { updateAccount } from '@/redux/account/account';
+import { nameSchema } from '@/forms/fieldSchemas';
 import { AuthLayout } from './components/AuthLayout';
 
 const profileSchema = object({ name: nameSchema });

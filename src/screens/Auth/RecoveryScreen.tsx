@@ -1,8 +1,8 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { Button, Text } from '../../components';
-import { useRequest } from '../../hooks/useRequest';
-import { useAppDispatch } from '../../hooks/useStore';
-import { signOut } from '../../redux/session';
+import { Button, Text } from '@/components';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch } from '@/hooks/useStore';
+import { signOut } from '@/redux/account/session';
 import { AuthLayout } from './components/AuthLayout';
 
 /** Shows after a render error, or a failure to restore the session. Both of its actions keep the write queue. */

@@ -1,4 +1,4 @@
-import { createStyles, RADII } from '../../theme';
+import { createStyles, RADII } from '@/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   channel: {

@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { View } from 'react-native';
-import { Icon, Row, Text } from '../../components';
-import { AddressForm } from '../../components/auth/AddressForm';
+import { Icon, Row, Text } from '@/components';
+import { AddressForm } from '@/components/auth/AddressForm';
 import {
   ALL_CHANNELS,
   CHANNEL_APPEARANCE,
-} from '../../components/reminders/channelAppearance';
-import type { AuthRoutes } from '../../navigation/routes';
+} from '@/components/reminders/channelAppearance';
+import type { AuthRoutes } from '@/navigation/routes';
 import { AuthLayout } from './components/AuthLayout';
 import { useStyles } from './SignInScreen.styles';
 

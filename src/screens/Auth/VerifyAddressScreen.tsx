@@ -8,13 +8,13 @@ import {
   Screen,
   ScrollArea,
   showToast,
-} from '../../components';
-import { AddressForm } from '../../components/auth/AddressForm';
-import { CodeForm } from '../../components/auth/CodeForm';
-import { formatAddress } from '../../domain/addresses';
-import { useServices } from '../../hooks/useServices';
-import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { AddressForm } from '@/components/auth/AddressForm';
+import { CodeForm } from '@/components/auth/CodeForm';
+import { formatAddress } from '@/domain/addresses';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/routes';
 
 const TEXTS = {
   phone: {

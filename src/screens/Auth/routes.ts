@@ -1,5 +1,5 @@
-import type { AddressKind } from '../../domain/reminders/escalation';
-import type { ScreenTable } from '../../navigation/routes';
+import type { AddressKind } from '@/domain/reminders/escalation';
+import type { ScreenTable } from '@/navigation/routes';
 import { VerifyAddressScreen } from './VerifyAddressScreen';
 
 export type VerificationRoutes = {

@@ -12,43 +12,43 @@ import {
   RowCard,
   showToast,
   Text,
-} from '../../components';
-import { AmountField } from '../../components/money/AmountField';
-import { CategoryRow } from '../../components/money/CategoryRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { SpaceRow } from '../../components/money/SpaceRow';
-import type { Bill } from '../../domain/bills';
-import { createId } from '../../domain/ids';
-import type { Space } from '../../domain/money/types';
-import { findMissingAddressKind } from '../../domain/reminders/escalation';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useNow } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
-import { acknowledgePaidDueDates } from '../../redux/billPayments';
+} from '@/components';
+import { AmountField } from '@/components/money/AmountField';
+import { CategoryRow } from '@/components/money/CategoryRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { SpaceRow } from '@/components/money/SpaceRow';
+import type { Bill } from '@/domain/bills';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { findMissingAddressKind } from '@/domain/reminders/escalation';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/routes';
+import { acknowledgePaidDueDates } from '@/redux/bills/billPayments';
 import {
   billSelectors,
   createBill,
   deleteBill,
   selectBillSpace,
   updateBill,
-} from '../../redux/bills';
+} from '@/redux/bills/bills';
 import {
   createReminder,
   deleteReminder,
   updateReminder,
-} from '../../redux/reminders';
-import { selectSourceReminder } from '../../redux/sourceReminders';
-import { BILL_REPEAT_OPTIONS } from '../../text/bills';
+} from '@/redux/reminders/reminders';
+import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
+import { BILL_REPEAT_OPTIONS } from '@/text/bills';
 import {
   buildBillFields,
   buildBillValues,
   buildReminderFields,
   createBillSchema,
   type BillValues,
-} from './billForm';
+} from '@/forms/billForm';
 import { BillReminderCard } from './components/BillReminderCard';
 
 export function BillEditorScreen(props: ScreenProps<'BillEditor'>) {

@@ -5,18 +5,18 @@ import {
   RowCard,
   Screen,
   TintedHeader,
-} from '../../components';
-import { BillRow } from '../../components/bills/BillRow';
-import type { Bill, DueBill } from '../../domain/bills';
-import { groupBy, insertSectionTitles } from '../../domain/collections';
-import { createId } from '../../domain/ids';
-import { sumAmounts } from '../../domain/money/amounts';
-import { addDays } from '../../domain/time';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { billSelectors, selectDueBills } from '../../redux/bills';
-import { formatMoney } from '../../text/money';
+} from '@/components';
+import { BillRow } from '@/components/bills/BillRow';
+import type { Bill, DueBill } from '@/domain/bills';
+import { groupBy, insertSectionTitles } from '@/domain/collections';
+import { createId } from '@/domain/ids';
+import { sumAmounts } from '@/domain/money/amounts';
+import { addDays } from '@/domain/time';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { billSelectors, selectDueBills } from '@/redux/bills/bills';
+import { formatMoney } from '@/text/money';
 import { PaymentSheet } from './components/PaymentSheet';
 
 const SOON_DAY_COUNT = 7;

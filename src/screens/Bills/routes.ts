@@ -1,5 +1,5 @@
-import type { Bill } from '../../domain/bills';
-import type { ScreenTable } from '../../navigation/routes';
+import type { Bill } from '@/domain/bills';
+import type { ScreenTable } from '@/navigation/routes';
 import { BillEditorScreen } from './BillEditorScreen';
 import { BillsScreen } from './BillsScreen';
 

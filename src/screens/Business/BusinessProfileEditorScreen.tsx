@@ -6,17 +6,17 @@ import {
   EditorScreen,
   FormTextField,
   showToast,
-} from '../../components';
-import { createId } from '../../domain/ids';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+} from '@/components';
+import { createId } from '@/domain/ids';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   createBusinessProfile,
   deleteBusinessProfile,
   selectBusinessProfile,
   updateBusinessProfile,
-} from '../../redux/business';
-import { createTextSchema, nameSchema } from '../../text/fieldSchemas';
+} from '@/redux/teams/business';
+import { createTextSchema, nameSchema } from '@/forms/fieldSchemas';
 
 const SUGGESTED_CATEGORIES = [
   'Hair and beauty',

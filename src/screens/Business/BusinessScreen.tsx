@@ -7,10 +7,10 @@ import {
   Screen,
   SegmentedControl,
   TintedHeader,
-} from '../../components';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectBusinessProfile } from '../../redux/business';
+} from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectBusinessProfile } from '@/redux/teams/business';
 import { AppointmentsTab } from './components/AppointmentsTab';
 import { ClientsTab } from './components/ClientsTab';
 import { ProfileCard } from './components/ProfileCard';

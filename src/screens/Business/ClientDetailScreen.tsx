@@ -8,16 +8,16 @@ import {
   RejectionNotice,
   Screen,
   TintedHeader,
-} from '../../components';
-import { AttendedEventCard } from '../../components/attendance/AttendedEventCard';
-import { OptOutBanners } from '../../components/contacts/OptOutBanners';
-import { getOffsetMs } from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { contactSelectors } from '../../redux/contacts';
-import { formatTime, formatTimeZone } from '../../text/dates';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { AttendedEventCard } from '@/components/attendance/AttendedEventCard';
+import { OptOutBanners } from '@/components/contacts/OptOutBanners';
+import { getOffsetMs } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { contactSelectors } from '@/redux/contacts/contacts';
+import { formatTime, formatTimeZone } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { ClientCard } from './components/ClientCard';
 import { ClientReminderCard } from './components/ClientReminderCard';
 import { useClientActivity } from './useClientActivity';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { BusinessProfileEditorScreen } from './BusinessProfileEditorScreen';
 import { BusinessScreen } from './BusinessScreen';
 import { ClientDetailScreen } from './ClientDetailScreen';

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
-import type { CalendarEvent } from '../../domain/calendar/events';
-import { sortByNumber } from '../../domain/collections';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { sortByNumber } from '@/domain/collections';
 import {
   listReminderItems,
   type ReminderFilter,
   type ReminderItem,
-} from '../../domain/reminders/reminderList';
-import { splitUpcomingEvents } from '../../domain/teams/attendedEvents';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectEventsByAttendeeId } from '../../redux/attendance';
-import { selectOccurrencesByReminderId } from '../../redux/occurrences';
-import { reminderSelectors } from '../../redux/reminders';
+} from '@/domain/reminders/reminderList';
+import { splitUpcomingEvents } from '@/domain/teams/attendedEvents';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { reminderSelectors } from '@/redux/reminders/reminders';
 
 /** Returns a client's appointments and reminders, with a title before each section that is not empty. */
 export function useClientActivity(

@@ -6,30 +6,30 @@ import {
   showToast,
   SwitchRow,
   TimeZoneRow,
-} from '../../components';
-import { OptOutBanners } from '../../components/contacts/OptOutBanners';
-import { formatAddress } from '../../domain/addresses';
-import { isTeamReminder } from '../../domain/reminders/sources';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectBusinessProfile } from '../../redux/business';
+} from '@/components';
+import { OptOutBanners } from '@/components/contacts/OptOutBanners';
+import { formatAddress } from '@/domain/addresses';
+import { isTeamReminder } from '@/domain/reminders/sources';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectBusinessProfile } from '@/redux/teams/business';
 import {
   contactSelectors,
   createContact,
   deleteContact,
   updateContact,
-} from '../../redux/contacts';
-import { reminderSelectors } from '../../redux/reminders';
+} from '@/redux/contacts/contacts';
+import { reminderSelectors } from '@/redux/reminders/reminders';
 import {
   moveReminderToTimeZone,
   selectContactRepeats,
-} from '../../redux/timeZoneChange';
-import type { Contact } from '../../services/api/types';
-import { formatTimeZone } from '../../text/dates';
-import { formatCount } from '../../text/phrases';
-import { createContactSchema } from './contactSchema';
+} from '@/redux/reminders/timeZoneChange';
+import type { Contact } from '@/services/api/types';
+import { formatTimeZone } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
+import { createContactSchema } from '@/forms/contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const { contactId, draft = {} } = route.params;

@@ -7,13 +7,13 @@ import {
   Screen,
   SearchField,
   TintedHeader,
-} from '../../components';
-import { ContactCard } from '../../components/contacts/ContactCard';
-import { createId } from '../../domain/ids';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSortedContacts } from '../../redux/contacts';
-import { searchContacts } from '../../text/contacts';
+} from '@/components';
+import { ContactCard } from '@/components/contacts/ContactCard';
+import { createId } from '@/domain/ids';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectSortedContacts } from '@/redux/contacts/contacts';
+import { searchContacts } from '@/text/contacts';
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const contacts = useAppSelector(selectSortedContacts);

@@ -1,5 +1,5 @@
-import type { ScreenTable } from '../../navigation/routes';
-import type { Schemas } from '../../services/api/types';
+import type { ScreenTable } from '@/navigation/routes';
+import type { Schemas } from '@/services/api/types';
 import { ContactEditorScreen } from './ContactEditorScreen';
 import { ContactsScreen } from './ContactsScreen';
 

@@ -19,22 +19,25 @@ import {
   Screen,
   ScrollArea,
   Text,
-} from '../../components';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { SpaceRow } from '../../components/money/SpaceRow';
-import { getMonth } from '../../domain/money/months';
-import { sumExpenses } from '../../domain/money/totals';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useRequest } from '../../hooks/useRequest';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { shareExport } from '../../redux/exports';
-import { selectExpenseMonths, selectMonthExpenses } from '../../redux/spending';
-import type { Schemas } from '../../services/api/types';
-import { formatMonthName } from '../../text/expenses';
-import { formatMoney } from '../../text/money';
-import { formatCount } from '../../text/phrases';
+} from '@/components';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { SpaceRow } from '@/components/money/SpaceRow';
+import { getMonth } from '@/domain/money/months';
+import { sumExpenses } from '@/domain/money/totals';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { shareExport } from '@/redux/account/exports';
+import {
+  selectExpenseMonths,
+  selectMonthExpenses,
+} from '@/redux/money/spending';
+import type { Schemas } from '@/services/api/types';
+import { formatMonthName } from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { formatCount } from '@/text/phrases';
 
 const FORMATS = [
   {

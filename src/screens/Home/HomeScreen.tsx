@@ -3,12 +3,12 @@ import {
   Screen,
   ScrollArea,
   SyncBanner,
-} from '../../components';
-import { AssistantButton } from '../../components/assistant/AssistantButton';
-import { OverdueBills } from '../../components/bills/OverdueBills';
-import { PermissionBanner } from '../../components/notifications/PermissionBanner';
-import { BudgetWarnings } from '../../components/money/BudgetWarnings';
-import { useNow } from '../../hooks/useNow';
+} from '@/components';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
+import { OverdueBills } from '@/components/bills/OverdueBills';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import { BudgetWarnings } from '@/components/money/BudgetWarnings';
+import { useNow } from '@/hooks/useNow';
 import { HabitsSection } from './components/HabitsSection';
 import { HomeHeader } from './components/HomeHeader';
 import { NextStepCard } from './components/NextStepCard';

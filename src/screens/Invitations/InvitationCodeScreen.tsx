@@ -6,9 +6,9 @@ import {
   Screen,
   ScrollArea,
   TextField,
-} from '../../components';
-import { parseInvitationCode } from '../../domain/invitations';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { parseInvitationCode } from '@/domain/invitations';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function InvitationCodeScreen({
   navigation,

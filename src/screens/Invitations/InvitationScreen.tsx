@@ -12,13 +12,13 @@ import {
   Screen,
   ScrollArea,
   Skeleton,
-} from '../../components';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../navigation/routes';
-import type { ApiError } from '../../services/api/ApiError';
-import { getErrorMessage } from '../../services/api/errorMessages';
-import type { Schemas } from '../../services/api/types';
+} from '@/components';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigation/routes';
+import type { ApiError } from '@/services/api/ApiError';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import type { Schemas } from '@/services/api/types';
 import { MemberClaim } from './components/MemberClaim';
 
 const TARGETS = {

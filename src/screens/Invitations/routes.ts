@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { InvitationCodeScreen } from './InvitationCodeScreen';
 import { InvitationScreen } from './InvitationScreen';
 

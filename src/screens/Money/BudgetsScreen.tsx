@@ -7,21 +7,21 @@ import {
   Screen,
   SyncedRow,
   TintedHeader,
-} from '../../components';
-import { CategoryTile } from '../../components/money/CategoryTile';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { insertSectionTitles, sortByNumber } from '../../domain/collections';
-import { createId } from '../../domain/ids';
-import { sumAmounts } from '../../domain/money/amounts';
-import { getMonth } from '../../domain/money/months';
-import type { Category, Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSpaceCategories } from '../../redux/categories';
-import { selectCategoryTotals } from '../../redux/spending';
-import { formatMoney } from '../../text/money';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { CategoryTile } from '@/components/money/CategoryTile';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { insertSectionTitles, sortByNumber } from '@/domain/collections';
+import { createId } from '@/domain/ids';
+import { sumAmounts } from '@/domain/money/amounts';
+import { getMonth } from '@/domain/money/months';
+import type { Category, Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectSpaceCategories } from '@/redux/money/categories';
+import { selectCategoryTotals } from '@/redux/money/spending';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
 
 export function BudgetsScreen({ route }: ScreenProps<'Budgets'>) {
   return (

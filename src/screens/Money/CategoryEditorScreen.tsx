@@ -1,26 +1,26 @@
 import { object } from 'yup';
-import { Card, EditorScreen, FormTextField, showToast } from '../../components';
-import { AmountField } from '../../components/money/AmountField';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import type { Category, Space } from '../../domain/money/types';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+import { Card, EditorScreen, FormTextField, showToast } from '@/components';
+import { AmountField } from '@/components/money/AmountField';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import type { Category, Space } from '@/domain/money/types';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   categorySelectors,
   createCategory,
   deleteCategory,
   selectSpaceCategories,
   updateCategory,
-} from '../../redux/categories';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+} from '@/redux/money/categories';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import {
   createAmountSchema,
   formatAmountInput,
   parseAmountInput,
-} from '../../text/amountInput';
-import { nameSchema } from '../../text/fieldSchemas';
-import { compareText } from '../../text/search';
+} from '@/text/amountInput';
+import { nameSchema } from '@/forms/fieldSchemas';
+import { compareText } from '@/text/search';
 import { CategoryIconPicker } from './components/CategoryIconPicker';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {

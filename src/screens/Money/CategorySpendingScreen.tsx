@@ -7,27 +7,27 @@ import {
   RecordList,
   Screen,
   TintedHeader,
-} from '../../components';
-import { BudgetBar } from '../../components/money/BudgetBar';
-import { getExpenseListProps } from '../../components/money/ExpenseRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { createId } from '../../domain/ids';
-import { getMonth, isMonth } from '../../domain/money/months';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { categorySelectors } from '../../redux/categories';
+} from '@/components';
+import { BudgetBar } from '@/components/money/BudgetBar';
+import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { createId } from '@/domain/ids';
+import { getMonth, isMonth } from '@/domain/money/months';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { categorySelectors } from '@/redux/money/categories';
 import {
   selectBudgetStatuses,
   selectCategoryTotals,
-} from '../../redux/spending';
+} from '@/redux/money/spending';
 import {
   describeRemainingBudget,
   formatMonthName,
   NO_CATEGORY_NAME,
-} from '../../text/expenses';
-import { formatMoney, formatRoundedMoney } from '../../text/money';
-import { joinDetails } from '../../text/phrases';
+} from '@/text/expenses';
+import { formatMoney, formatRoundedMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
 
 export function CategorySpendingScreen({
   route,

@@ -9,21 +9,21 @@ import {
   showToast,
   Icon,
   SwitchRow,
-} from '../../components';
-import { Attachments } from '../../components/images/Attachments';
-import { CategoryRow } from '../../components/money/CategoryRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import type { Expense, Space } from '../../domain/money/types';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useToday } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { Attachments } from '@/components/images/Attachments';
+import { CategoryRow } from '@/components/money/CategoryRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import type { Expense, Space } from '@/domain/money/types';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
-} from '../../redux/expenses';
-import { selectSpaceMembers } from '../../redux/spaces';
+} from '@/redux/money/expenses';
+import { selectSpaceMembers } from '@/redux/money/spaces';
 import { AmountFields } from './components/AmountFields';
 import { ConflictBanner } from './components/ConflictBanner';
 import { SharingCard } from './components/SharingCard';
@@ -32,7 +32,7 @@ import {
   buildExpenseValues,
   createExpenseSchema,
   type ExpenseValues,
-} from './expenseForm';
+} from '@/forms/expenseForm';
 import { useCategoryProposal } from './useCategoryProposal';
 
 export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {

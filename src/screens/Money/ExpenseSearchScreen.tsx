@@ -1,23 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import {
-  RecordList,
-  Screen,
-  SearchField,
-  TintedHeader,
-} from '../../components';
-import { getExpenseListProps } from '../../components/money/ExpenseRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { sortExpenses, sumExpenses } from '../../domain/money/totals';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSpaceCategories } from '../../redux/categories';
-import { selectSpaceExpenses } from '../../redux/spending';
-import { formatMoney } from '../../text/money';
-import { formatCount, joinDetails } from '../../text/phrases';
+import { RecordList, Screen, SearchField, TintedHeader } from '@/components';
+import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { sortExpenses, sumExpenses } from '@/domain/money/totals';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectSpaceCategories } from '@/redux/money/categories';
+import { selectSpaceExpenses } from '@/redux/money/spending';
+import { formatMoney } from '@/text/money';
+import { formatCount, joinDetails } from '@/text/phrases';
 import { searchExpenses } from './expenseSearch';
 
 export function ExpenseSearchScreen({ route }: ScreenProps<'ExpenseSearch'>) {

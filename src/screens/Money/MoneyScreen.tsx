@@ -9,23 +9,23 @@ import {
   RecordList,
   Screen,
   TintedHeader,
-} from '../../components';
-import { AssistantButton } from '../../components/assistant/AssistantButton';
-import { UpcomingBills } from '../../components/bills/UpcomingBills';
-import { SpaceWarnings } from '../../components/money/BudgetWarnings';
-import { getExpenseListProps } from '../../components/money/ExpenseRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { createId } from '../../domain/ids';
-import { convertAmount, findRate } from '../../domain/money/conversion';
-import { getMonth } from '../../domain/money/months';
-import { sumExpenses } from '../../domain/money/totals';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { spaceSelectors } from '../../redux/spaces';
-import { selectMonthExpenses } from '../../redux/spending';
-import { formatMonthName } from '../../text/expenses';
-import { formatMoney, formatRoundedMoney } from '../../text/money';
+} from '@/components';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
+import { UpcomingBills } from '@/components/bills/UpcomingBills';
+import { SpaceWarnings } from '@/components/money/BudgetWarnings';
+import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { createId } from '@/domain/ids';
+import { convertAmount, findRate } from '@/domain/money/conversion';
+import { getMonth } from '@/domain/money/months';
+import { sumExpenses } from '@/domain/money/totals';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { spaceSelectors } from '@/redux/money/spaces';
+import { selectMonthExpenses } from '@/redux/money/spending';
+import { formatMonthName } from '@/text/expenses';
+import { formatMoney, formatRoundedMoney } from '@/text/money';
 import { BudgetSection } from './components/BudgetSection';
 import { CategoryChart } from './components/CategoryChart';
 import {

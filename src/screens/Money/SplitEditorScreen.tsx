@@ -10,11 +10,11 @@ import {
   RowCard,
   SegmentedControl,
   Text,
-} from '../../components';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { formatMoney } from '../../text/money';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
 import { SplitEntryRow } from './components/SplitEntryRow';
 import { styles } from './SplitEditorScreen.styles';
 import {
@@ -24,7 +24,7 @@ import {
   type SplitEntry,
   type SplitProblem,
   type SplitValues,
-} from './splitForm';
+} from '@/forms/splitForm';
 
 /** On a shorter screen a pinned banner and the keyboard would hide the fields. */
 const MIN_HEIGHT_FOR_BANNER = 700;

@@ -1,4 +1,4 @@
-import type { Space } from '../../domain/money/types';
+import type { Space } from '@/domain/money/types';
 
 /** The choice of the dashboard's selectors. */
 export interface DashboardView {

@@ -1,6 +1,6 @@
-import { buildExpense } from '../../redux/expenses';
-import { buildCategory, buildExpenseCreate } from '../../testing/money';
-import { TEST_NOW } from '../../testing/store';
+import { buildExpense } from '@/redux/money/expenses';
+import { buildCategory, buildExpenseCreate } from '@/testing/money';
+import { TEST_NOW } from '@/testing/store';
 import { searchExpenses } from './expenseSearch';
 
 const dining = buildCategory();

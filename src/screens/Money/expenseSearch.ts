@@ -1,6 +1,6 @@
-import type { Category, Expense } from '../../domain/money/types';
-import { parseAmountInput } from '../../text/amountInput';
-import { filterByQuery } from '../../text/search';
+import type { Category, Expense } from '@/domain/money/types';
+import { parseAmountInput } from '@/text/amountInput';
+import { filterByQuery } from '@/text/search';
 
 /** Each distinct note and currency is examined once, because they repeat across thousands of expenses. */
 function filterByWord(

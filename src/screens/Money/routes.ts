@@ -1,12 +1,12 @@
-import type { ExpenseCreate } from '../../domain/money/types';
-import type { ScreenTable } from '../../navigation/routes';
+import type { ExpenseCreate } from '@/domain/money/types';
+import type { ScreenTable } from '@/navigation/routes';
 import { BudgetsScreen } from './BudgetsScreen';
 import { CategoryEditorScreen } from './CategoryEditorScreen';
 import { CategorySpendingScreen } from './CategorySpendingScreen';
 import { ExpenseEditorScreen } from './ExpenseEditorScreen';
 import { ExpenseSearchScreen } from './ExpenseSearchScreen';
 import { SplitEditorScreen } from './SplitEditorScreen';
-import type { SplitSide, SplitValues } from './splitForm';
+import type { SplitSide, SplitValues } from '@/forms/splitForm';
 
 export type MoneyRoutes = {
   /** Shows the personal space by default. */

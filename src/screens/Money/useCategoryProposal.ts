@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDebouncedResult } from '../../hooks/useDebouncedResult';
-import type { EditorForm } from '../../hooks/useEditorForm';
-import { useServices } from '../../hooks/useServices';
-import type { ExpenseValues } from './expenseForm';
+import { useDebouncedResult } from '@/hooks/useDebouncedResult';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import { useServices } from '@/hooks/useServices';
+import type { ExpenseValues } from '@/forms/expenseForm';
 
 const PROPOSAL_DELAY_MS = 250;
 

@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { MissingRecordScreen } from '../../components';
-import type { NoteContent } from '../../domain/notes/content';
-import type { ScreenProps } from '../../navigation/routes';
+import { MissingRecordScreen } from '@/components';
+import type { NoteContent } from '@/domain/notes/content';
+import type { ScreenProps } from '@/navigation/routes';
 import { NoteEditor } from './components/NoteEditor';
 import { useNoteContent } from './useNoteContent';
 

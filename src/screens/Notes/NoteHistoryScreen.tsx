@@ -11,18 +11,18 @@ import {
   ScrollArea,
   showToast,
   Skeleton,
-} from '../../components';
-import { pickContent, type NoteVersion } from '../../domain/notes/content';
-import { useNow } from '../../hooks/useNow';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { replaceNoteContent } from '../../redux/noteEdits';
-import { noteSelectors } from '../../redux/notes';
-import { formatDateAndTime } from '../../text/dates';
-import { describeSize, getPersonName } from '../../text/notes';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { pickContent, type NoteVersion } from '@/domain/notes/content';
+import { useNow } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { replaceNoteContent } from '@/redux/notes/noteEdits';
+import { noteSelectors } from '@/redux/notes/notes';
+import { formatDateAndTime } from '@/text/dates';
+import { describeSize, getPersonName } from '@/text/notes';
+import { joinDetails } from '@/text/phrases';
 import { VersionSheet } from './components/VersionSheet';
 
 export function NoteHistoryScreen({

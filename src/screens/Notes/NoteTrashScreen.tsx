@@ -12,18 +12,18 @@ import {
   showToast,
   Text,
   Touchable,
-} from '../../components';
-import { TRASH_RETENTION_DAYS, type Note } from '../../domain/notes/content';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { TRASH_RETENTION_DAYS, type Note } from '@/domain/notes/content';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   deleteNotePermanently,
   restoreNote,
   selectTrashedNotes,
-} from '../../redux/notes';
-import { formatTrashExpiry, summarizeNote } from '../../text/notes';
-import { formatCount } from '../../text/phrases';
+} from '@/redux/notes/notes';
+import { formatTrashExpiry, summarizeNote } from '@/text/notes';
+import { formatCount } from '@/text/phrases';
 
 export function NoteTrashScreen({ navigation }: ScreenProps<'NoteTrash'>) {
   const dispatch = useAppDispatch();

@@ -17,17 +17,17 @@ import {
   SearchField,
   Text,
   TintedHeader,
-} from '../../components';
-import { AssistantButton } from '../../components/assistant/AssistantButton';
-import { toggleItem } from '../../domain/collections';
-import { createId } from '../../domain/ids';
-import type { Note } from '../../domain/notes/content';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useNoteSearch } from '../../hooks/useNoteSearch';
-import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectActiveNotes, selectPinsByNoteId } from '../../redux/notes';
-import { formatCount } from '../../text/phrases';
+} from '@/components';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
+import { toggleItem } from '@/domain/collections';
+import { createId } from '@/domain/ids';
+import type { Note } from '@/domain/notes/content';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useNoteSearch } from '@/hooks/useNoteSearch';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectActiveNotes, selectPinsByNoteId } from '@/redux/notes/notes';
+import { formatCount } from '@/text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
 import { listNoteRows } from './noteRows';

@@ -1,4 +1,4 @@
-import { buildNote } from '../../testing/records';
+import { buildNote } from '@/testing/records';
 import { listNoteRows } from './noteRows';
 
 function listSearchTitles(confidences: Record<string, boolean>) {

@@ -1,6 +1,6 @@
-import { insertSectionTitles } from '../../domain/collections';
-import type { Note } from '../../domain/notes/content';
-import type { Schemas } from '../../services/api/types';
+import { insertSectionTitles } from '@/domain/collections';
+import type { Note } from '@/domain/notes/content';
+import type { Schemas } from '@/services/api/types';
 
 interface NoteRow {
   note: Note;

@@ -1,5 +1,5 @@
-import type { NoteContent } from '../../domain/notes/content';
-import type { ScreenTable } from '../../navigation/routes';
+import type { NoteContent } from '@/domain/notes/content';
+import type { ScreenTable } from '@/navigation/routes';
 import { NoteDetailScreen, NoteEditorScreen } from './NoteEditorScreen';
 import { NoteHistoryScreen } from './NoteHistoryScreen';
 import { NoteTrashScreen } from './NoteTrashScreen';

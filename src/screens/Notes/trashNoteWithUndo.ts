@@ -1,7 +1,7 @@
-import { showToast } from '../../components';
-import type { Note } from '../../domain/notes/content';
-import { moveNoteToTrash, restoreNote } from '../../redux/notes';
-import type { AppThunk } from '../../redux/store';
+import { showToast } from '@/components';
+import type { Note } from '@/domain/notes/content';
+import { moveNoteToTrash, restoreNote } from '@/redux/notes/notes';
+import type { AppThunk } from '@/app/store';
 
 export function trashNoteWithUndo(note: Note): AppThunk {
   return dispatch => {

@@ -1,17 +1,14 @@
 import { shallowEqual } from 'react-redux';
-import {
-  applyDecisions,
-  type ActionItem,
-} from '../../domain/notes/actionItems';
+import { applyDecisions, type ActionItem } from '@/domain/notes/actionItems';
 import {
   joinNoteText,
   pickContent,
   type NoteContent,
-} from '../../domain/notes/content';
-import { useDebouncedResult } from '../../hooks/useDebouncedResult';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectActionItemDecisions } from '../../redux/notes';
+} from '@/domain/notes/content';
+import { useDebouncedResult } from '@/hooks/useDebouncedResult';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectActionItemDecisions } from '@/redux/notes/notes';
 
 const DETECTION_DELAY_MS = 500;
 

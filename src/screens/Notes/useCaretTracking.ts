@@ -4,8 +4,8 @@ import {
   findSplice,
   mapOffset,
   reconcileKeystroke,
-} from '../../domain/notes/textChanges';
-import { useServices } from '../../hooks/useServices';
+} from '@/domain/notes/textChanges';
+import { useServices } from '@/hooks/useServices';
 
 /** The longest time that a keystroke takes from the native input to JavaScript. */
 const KEYSTROKE_LATENCY_MS = 300;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useAppSelector } from '../../hooks/useStore';
-import type { RootState } from '../../redux/store';
+import { useAppSelector } from '@/hooks/useStore';
+import type { RootState } from '@/app/store';
 
 /** Keeps the last value while another screen covers this one, so that typing there does no work here. */
 export function useFocusedSelector<Value extends object>(

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { joinNote, startAutosave } from '../../redux/liveNotes';
-import { getChunkKey } from '../../services/sync/tables';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { joinNote, startAutosave } from '@/redux/notes/liveNotes';
+import { getChunkKey } from '@/redux/cache/tables';
 
 const EDITING_TIMEOUT_MS = 4000;
 const LIVE_SAVE_DELAY_MS = 50;

@@ -1,18 +1,22 @@
 import { useCallback, useEffect, useState } from 'react';
-import { showToast } from '../../components';
+import { showToast } from '@/components';
 import {
   EMPTY_CONTENT,
   isBlankContent,
   NOTE_LIMITS,
   pickContent,
   type NoteContent,
-} from '../../domain/notes/content';
-import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { editNote } from '../../redux/noteEdits';
-import { createNote, moveNoteToTrash, noteSelectors } from '../../redux/notes';
-import { localeSettings } from '../../text/locale';
+} from '@/domain/notes/content';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { editNote } from '@/redux/notes/noteEdits';
+import {
+  createNote,
+  moveNoteToTrash,
+  noteSelectors,
+} from '@/redux/notes/notes';
+import { localeSettings } from '@/text/locale';
 
 /** Applies the fields that `getFields` returns for the latest content. Returns false if they exceed a limit. */
 export type ChangeContent = (

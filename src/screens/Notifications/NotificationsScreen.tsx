@@ -1,18 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useMemo } from 'react';
-import { IconButton, RecordList, Screen, TintedHeader } from '../../components';
-import { PermissionBanner } from '../../components/notifications/PermissionBanner';
-import { insertSectionTitles } from '../../domain/collections';
-import { getLocalDate } from '../../domain/time';
-import { useToday } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { IconButton, RecordList, Screen, TintedHeader } from '@/components';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import { insertSectionTitles } from '@/domain/collections';
+import { getLocalDate } from '@/domain/time';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   markNotificationsRead,
   selectSortedNotifications,
   selectUnreadNotifications,
-} from '../../redux/notifications';
-import { formatRelativeDate } from '../../text/dates';
+} from '@/redux/notifications/notifications';
+import { formatRelativeDate } from '@/text/dates';
 import { NotificationCard } from './components/NotificationCard';
 
 export function NotificationsScreen() {

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { NotificationsScreen } from './NotificationsScreen';
 
 export type NotificationRoutes = { Notifications: undefined };

@@ -8,36 +8,36 @@ import {
   showToast,
   SwitchRow,
   type FinishEditing,
-} from '../../components';
-import { AttendeesCard } from '../../components/attendance/AttendeesCard';
-import { useDeleteEvent } from '../../components/attendance/useDeleteEvent';
-import type { Interval } from '../../domain/calendar/dateRanges';
-import { getReminderOffsetMs } from '../../domain/calendar/eventReminders';
-import { getSeriesFrom } from '../../domain/calendar/eventSeries';
+} from '@/components';
+import { AttendeesCard } from '@/components/attendance/AttendeesCard';
+import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
+import type { Interval } from '@/domain/calendar/dateRanges';
+import { getReminderOffsetMs } from '@/domain/calendar/eventReminders';
+import { getSeriesFrom } from '@/domain/calendar/eventSeries';
 import {
   listEditScopes,
   type OccurrenceReference,
-} from '../../domain/calendar/seriesEdits';
-import { getReminderSchedule } from '../../domain/reminders/schedule';
-import { getLocalDate } from '../../domain/time';
-import { useChannelVerification } from '../../hooks/useChannelVerification';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useNow } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { getAttendeeId } from '../../redux/attendance';
-import { selectIsEventAnnounced } from '../../redux/eventAnnouncements';
+} from '@/domain/calendar/seriesEdits';
+import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { getLocalDate } from '@/domain/time';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { getAttendeeId } from '@/redux/teams/attendance';
+import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 import {
   deleteOccurrences,
   updateOccurrences,
-} from '../../redux/eventOccurrences';
+} from '@/redux/events/eventOccurrences';
 import {
   createEvent,
   eventSelectors,
   setEventReminder,
-} from '../../redux/events';
-import { selectSourceReminder } from '../../redux/sourceReminders';
+} from '@/redux/events/events';
+import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
 import { EditScopeSheet } from './components/EditScopeSheet';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
@@ -56,7 +56,7 @@ import {
   toEventFields,
   toScheduleFields,
   type EventFormValues,
-} from './eventForm';
+} from '@/forms/eventForm';
 import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {

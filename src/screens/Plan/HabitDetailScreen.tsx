@@ -10,13 +10,13 @@ import {
   showToast,
   SyncBanner,
   TintedHeader,
-} from '../../components';
-import type { Habit } from '../../domain/habits/habit';
-import { useToday } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { deleteHabit, habitSelectors } from '../../redux/habits';
-import { describeHabitSchedule } from '../../text/habits';
+} from '@/components';
+import type { Habit } from '@/domain/habits/habit';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { deleteHabit, habitSelectors } from '@/redux/habits/habits';
+import { describeHabitSchedule } from '@/text/habits';
 import { HabitHeatMap } from './components/HabitHeatMap';
 import { HabitMonth } from './components/HabitMonth';
 import { HabitSummaryCard } from './components/HabitSummaryCard';

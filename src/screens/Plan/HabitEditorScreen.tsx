@@ -6,30 +6,27 @@ import {
   EditorScreen,
   FieldError,
   FormTextField,
-} from '../../components';
-import {
-  getHabitRepeatRule,
-  type HabitSchedule,
-} from '../../domain/habits/habit';
-import { MORNING_TIME } from '../../domain/calendar/defaultTimes';
-import { addDays, combineDateAndTime, getLocalDate } from '../../domain/time';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { pickChangedFields } from '../../redux/entityWrites';
+} from '@/components';
+import { getHabitRepeatRule, type HabitSchedule } from '@/domain/habits/habit';
+import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
+import { addDays, combineDateAndTime, getLocalDate } from '@/domain/time';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
   createHabit,
   endCheckedInReminder,
   HABIT_DEFAULTS,
   habitSelectors,
   updateHabit,
-} from '../../redux/habits';
+} from '@/redux/habits/habits';
 import {
   selectSourceReminder,
   setSourceReminder,
-} from '../../redux/sourceReminders';
-import { titleSchema } from '../../text/fieldSchemas';
+} from '@/redux/reminders/sourceReminders';
+import { titleSchema } from '@/forms/fieldSchemas';
 import { HabitIconPicker } from './components/HabitIconPicker';
 import { HabitScheduleFields } from './components/HabitScheduleFields';
 import { RemindMeCard } from './components/RemindMeCard';

@@ -1,4 +1,4 @@
-import { Screen } from '../../components';
+import { Screen } from '@/components';
 import { CalendarView } from './components/CalendarView';
 import { HabitsView } from './components/HabitsView';
 import { TasksView } from './components/TasksView';

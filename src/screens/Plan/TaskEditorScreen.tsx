@@ -12,36 +12,32 @@ import {
   Row,
   RowCard,
   showToast,
-} from '../../components';
+} from '@/components';
 import {
   TitleTimeChip,
   type ParsedTitle,
-} from '../../components/assistant/TitleTimeChip';
-import { NoteLinkRow } from '../../components/notes/NoteLink';
-import { RepeatRow } from '../../components/reminders/RepeatRow';
-import { PRIORITY_TONES } from '../../components/tasks/taskAppearance';
-import { useToggleTask } from '../../components/tasks/useToggleTask';
-import {
-  combineDateAndTime,
-  getLocalDate,
-  getLocalTime,
-} from '../../domain/time';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { pickChangedFields } from '../../redux/entityWrites';
+} from '@/components/assistant/TitleTimeChip';
+import { NoteLinkRow } from '@/components/notes/NoteLink';
+import { RepeatRow } from '@/components/reminders/RepeatRow';
+import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
+import { useToggleTask } from '@/components/tasks/useToggleTask';
+import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
   selectSourceReminder,
   setSourceReminder,
-} from '../../redux/sourceReminders';
+} from '@/redux/reminders/sourceReminders';
 import {
   createTask,
   deleteTask,
   taskSelectors,
   updateTask,
-} from '../../redux/tasks';
-import { formatDuration } from '../../text/dates';
+} from '@/redux/tasks/tasks';
+import { formatDuration } from '@/text/dates';
 import { DueFields } from './components/DueFields';
 import { PriorityPicker } from './components/PriorityPicker';
 import { RemindMeCard } from './components/RemindMeCard';
@@ -52,7 +48,7 @@ import {
   toTaskFields,
   type DueValue,
   type TaskFormValues,
-} from './taskForm';
+} from '@/forms/taskForm';
 
 const ESTIMATE_OPTIONS = [
   null,

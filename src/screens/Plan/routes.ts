@@ -1,7 +1,7 @@
-import type { ScreenTable } from '../../navigation/routes';
-import type { EventDraft } from '../../redux/events';
-import type { HabitDraft } from '../../redux/habits';
-import type { TaskDraft } from '../../redux/tasks';
+import type { ScreenTable } from '@/navigation/routes';
+import type { EventDraft } from '@/redux/events/events';
+import type { HabitDraft } from '@/redux/habits/habits';
+import type { TaskDraft } from '@/redux/tasks/tasks';
 import { EventEditorScreen } from './EventEditorScreen';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitEditorScreen } from './HabitEditorScreen';

@@ -1,8 +1,8 @@
-import { createDateRange } from '../../domain/calendar/dateRanges';
-import { groupTasks, type TaskOrder } from '../../domain/tasks/sections';
-import { isDoneInRange, type Task } from '../../domain/tasks/task';
-import { getLocalDate } from '../../domain/time';
-import { TASK_SECTION_TITLES } from '../../text/tasks';
+import { createDateRange } from '@/domain/calendar/dateRanges';
+import { groupTasks, type TaskOrder } from '@/domain/tasks/sections';
+import { isDoneInRange, type Task } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { TASK_SECTION_TITLES } from '@/text/tasks';
 import type { TaskListEntry } from './components/TaskListRow';
 
 export type ListEntry = TaskListEntry | { hiddenCount: number };

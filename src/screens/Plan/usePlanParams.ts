@@ -4,8 +4,8 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { isValidDate } from '../../domain/calendar/dateRanges';
-import type { TabRoutes } from '../../navigation/routes';
+import { isValidDate } from '@/domain/calendar/dateRanges';
+import type { TabRoutes } from '@/navigation/routes';
 import type { PlanView } from './routes';
 
 export const VIEW_LABELS: Record<PlanView, string> = {

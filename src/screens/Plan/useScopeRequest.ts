@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { FinishEditing } from '../../components';
-import type { EditScope } from '../../domain/calendar/seriesEdits';
+import type { FinishEditing } from '@/components';
+import type { EditScope } from '@/domain/calendar/seriesEdits';
 
 export interface ScopeRequest {
   action: 'save' | 'delete';

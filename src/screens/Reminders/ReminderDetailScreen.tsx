@@ -13,25 +13,25 @@ import {
   SyncBanner,
   Text,
   TintedHeader,
-} from '../../components';
-import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
-import type { ReminderItem } from '../../domain/reminders/reminderList';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectContactsById } from '../../redux/contacts';
-import { selectOccurrencesByReminderId } from '../../redux/occurrences';
-import { deleteReminder, reminderSelectors } from '../../redux/reminders';
-import { describeRecipients } from '../../text/deliveries';
-import { joinDetails } from '../../text/phrases';
-import { describeReminderSchedule } from '../../text/repeatRules';
+} from '@/components';
+import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { deleteReminder, reminderSelectors } from '@/redux/reminders/reminders';
+import { describeRecipients } from '@/text/deliveries';
+import { joinDetails } from '@/text/phrases';
+import { describeReminderSchedule } from '@/text/repeatRules';
 import { EarlierOccurrences } from './components/EarlierOccurrences';
 import {
   NextOccurrenceCard,
   SkippedOccurrences,
 } from './components/FutureOccurrences';
 import { OccurrenceCard } from './components/OccurrenceCard';
-import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
+import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
 
 export function ReminderDetailScreen({
   navigation,

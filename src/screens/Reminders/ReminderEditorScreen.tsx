@@ -12,40 +12,37 @@ import {
   SwitchRow,
   Text,
   TimeZoneRow,
-} from '../../components';
+} from '@/components';
 import {
   TitleTimeChip,
   type ParsedTitle,
-} from '../../components/assistant/TitleTimeChip';
+} from '@/components/assistant/TitleTimeChip';
 import {
   EscalationCard,
   UrgentRow,
-} from '../../components/reminders/EscalationCard';
-import {
-  RecipientsRow,
-  type Recipients,
-} from '../../components/reminders/RecipientsRow';
-import { RepeatRow } from '../../components/reminders/RepeatRow';
-import { SenderNote } from '../../components/reminders/SenderNote';
+} from '@/components/reminders/EscalationCard';
+import { RecipientsRow } from '@/components/reminders/RecipientsRow';
+import { RepeatRow } from '@/components/reminders/RepeatRow';
+import { SenderNote } from '@/components/reminders/SenderNote';
 import {
   addDays,
   combineDateAndTime,
   getLocalDate,
   getOffsetMs,
-} from '../../domain/time';
-import { useChannelVerification } from '../../hooks/useChannelVerification';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { pickChangedFields } from '../../redux/entityWrites';
-import { restoreExclusionSkips } from '../../redux/events';
-import { selectOccurrencesByReminderId } from '../../redux/occurrences';
+} from '@/domain/time';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
+import { restoreExclusionSkips } from '@/redux/events/events';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import {
   createReminder,
   reminderSelectors,
   updateReminder,
-} from '../../redux/reminders';
-import { formatDateAndTime } from '../../text/dates';
+} from '@/redux/reminders/reminders';
+import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { styles } from './ReminderEditorScreen.styles';
 import {
@@ -57,8 +54,9 @@ import {
   listRecipientContacts,
   toReminderFields,
   type ReminderFormValues,
-} from './reminderForm';
-import { useReminderFormContext } from './useReminderFormContext';
+  type Recipients,
+} from '@/forms/reminderForm';
+import { useReminderFormContext } from '@/hooks/useReminderFormContext';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const { reminderId, draft = {} } = route.params;

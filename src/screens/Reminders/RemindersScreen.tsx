@@ -16,22 +16,22 @@ import {
   SegmentedControl,
   TintedHeader,
   type EmptyStateProps,
-} from '../../components';
-import { AssistantButton } from '../../components/assistant/AssistantButton';
-import { PermissionBanner } from '../../components/notifications/PermissionBanner';
-import { createId } from '../../domain/ids';
+} from '@/components';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import { createId } from '@/domain/ids';
 import type {
   ReminderFilter,
   ReminderItem,
-} from '../../domain/reminders/reminderList';
-import { getLocalDate } from '../../domain/time';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectSentItems } from '../../redux/reminderLists';
-import { formatRelativeDate } from '../../text/dates';
-import { ReminderCard } from '../../components/reminders/ReminderCard';
-import { SnoozeSheet } from '../../components/reminders/SnoozeSheet';
+} from '@/domain/reminders/reminderList';
+import { getLocalDate } from '@/domain/time';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSentItems } from '@/redux/reminders/reminderLists';
+import { formatRelativeDate } from '@/text/dates';
+import { ReminderCard } from '@/components/reminders/ReminderCard';
+import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
 import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
 import { listReminderRows, selectRowSources } from './reminderRows';
 

@@ -1,19 +1,19 @@
-import { listReminderItems } from '../../domain/reminders/reminderList';
-import { HOUR_MS, toIsoInstant } from '../../domain/time';
+import { listReminderItems } from '@/domain/reminders/reminderList';
+import { HOUR_MS, toIsoInstant } from '@/domain/time';
 import {
   acknowledgeOccurrence,
   selectOccurrencesByReminderId,
   snoozeOccurrence,
-} from '../../redux/occurrences';
+} from '@/redux/reminders/occurrences';
 import {
   deleteReminder,
   reminderSelectors,
   updateReminder,
-} from '../../redux/reminders';
-import type { AppThunk } from '../../redux/store';
-import { buildReminder } from '../../testing/records';
-import { SeededRandom } from '../../testing/SeededRandom';
-import { createTestStore, TEST_NOW } from '../../testing/store';
+} from '@/redux/reminders/reminders';
+import type { AppThunk } from '@/app/store';
+import { buildReminder } from '@/testing/records';
+import { SeededRandom } from '@/testing/SeededRandom';
+import { createTestStore, TEST_NOW } from '@/testing/store';
 import { listReminderRows, selectRowSources } from './reminderRows';
 
 // A deletion starts the timer of its undo period.

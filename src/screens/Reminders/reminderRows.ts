@@ -1,20 +1,20 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { insertSectionTitles } from '../../domain/collections';
+import { insertSectionTitles } from '@/domain/collections';
 import {
   listReminderItems,
   sortReminderItems,
   type ReminderFilter,
   type ReminderItem,
-} from '../../domain/reminders/reminderList';
-import { getLocalDate } from '../../domain/time';
-import { selectContactsById } from '../../redux/contacts';
-import { createSingleEntrySelector } from '../../redux/createSingleEntrySelector';
+} from '@/domain/reminders/reminderList';
+import { getLocalDate } from '@/domain/time';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import {
   selectReminderChunks,
   type ReminderChunk,
-} from '../../redux/reminderChunks';
-import { describeRecipients } from '../../text/deliveries';
-import { filterByQuery } from '../../text/search';
+} from '@/redux/reminders/reminderChunks';
+import { describeRecipients } from '@/text/deliveries';
+import { filterByQuery } from '@/text/search';
 
 const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';

@@ -1,10 +1,8 @@
-import type { ScreenTable } from '../../navigation/routes';
-import type { Schemas } from '../../services/api/types';
+import type { ScreenTable } from '@/navigation/routes';
+import type { ReminderDraft } from '@/forms/reminderForm';
 import { ReminderDetailScreen } from './ReminderDetailScreen';
 import { ReminderEditorScreen } from './ReminderEditorScreen';
 import { withSourceRedirect } from './withSourceRedirect';
-
-export type ReminderDraft = Partial<Omit<Schemas['ReminderCreate'], 'id'>>;
 
 export type ReminderRoutes = {
   ReminderDetail: { reminderId: string };

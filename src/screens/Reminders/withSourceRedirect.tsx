@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ComponentType } from 'react';
-import { getSourceRoute } from '../../components/reminders/sourceRoute';
-import { useAppSelector } from '../../hooks/useStore';
-import { reminderSelectors } from '../../redux/reminders';
+import { getSourceRoute } from '@/components/reminders/sourceRoute';
+import { useAppSelector } from '@/hooks/useStore';
+import { reminderSelectors } from '@/redux/reminders/reminders';
 
 /** Replaces `ReminderScreen` with the alert's or the event's screen if its reminder is managed. */
 export function withSourceRedirect<

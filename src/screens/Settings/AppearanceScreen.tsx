@@ -11,10 +11,10 @@ import {
   SegmentedControl,
   Stepper,
   TintedHeader,
-} from '../../components';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { updatePreferences } from '../../redux/preferences';
-import { MAX_TEXT_SCALE } from '../../theme';
+} from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { updatePreferences } from '@/redux/account/preferences';
+import { MAX_TEXT_SCALE } from '@/theme';
 import { AccentPicker } from './components/AccentPicker';
 
 const THEME_LABELS = { system: 'Automatic', light: 'Light', dark: 'Dark' };

@@ -1,11 +1,11 @@
 import { array, object } from 'yup';
-import { Card, EditorScreen, FieldError, Text } from '../../components';
-import { ChannelListEditor } from '../../components/reminders/ChannelListEditor';
-import { useChannelVerification } from '../../hooks/useChannelVerification';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { updateAccount } from '../../redux/account';
+import { Card, EditorScreen, FieldError, Text } from '@/components';
+import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { updateAccount } from '@/redux/account/account';
 import { ChannelTestCard } from './components/ChannelTestCard';
 
 const channelsSchema = object({

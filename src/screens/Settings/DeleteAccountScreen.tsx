@@ -14,10 +14,10 @@ import {
   ScrollArea,
   showToast,
   Text,
-} from '../../components';
-import { ReauthenticationForm } from '../../components/auth/ReauthenticationForm';
-import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAccount } from '../../redux/session';
+} from '@/components';
+import { ReauthenticationForm } from '@/components/auth/ReauthenticationForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { deleteAccount } from '@/redux/account/session';
 import { DataDownloadRow } from './components/DataDownloadRow';
 
 const CONSEQUENCES = [

@@ -16,13 +16,13 @@ import {
   Skeleton,
   Text,
   TintedHeader,
-} from '../../components';
-import { getLocalDate } from '../../domain/time';
-import { useToday } from '../../hooks/useNow';
-import { useRequest } from '../../hooks/useRequest';
-import { useServices } from '../../hooks/useServices';
-import type { Schemas } from '../../services/api/types';
-import { formatRelativeDate } from '../../text/dates';
+} from '@/components';
+import { getLocalDate } from '@/domain/time';
+import { useToday } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import type { Schemas } from '@/services/api/types';
+import { formatRelativeDate } from '@/text/dates';
 
 type DeviceSession = Schemas['DeviceSessionRecord'];
 

@@ -5,12 +5,12 @@ import {
   Column,
   EditorScreen,
   FormTextField,
-} from '../../components';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { updateAccount } from '../../redux/account';
-import { nameSchema } from '../../text/fieldSchemas';
+} from '@/components';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { updateAccount } from '@/redux/account/account';
+import { nameSchema } from '@/forms/fieldSchemas';
 
 const profileSchema = object({ name: nameSchema });
 

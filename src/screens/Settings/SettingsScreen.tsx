@@ -15,12 +15,12 @@ import {
   SectionHeader,
   SyncedRow,
   TintedHeader,
-} from '../../components';
-import { BaseCurrencyRow } from '../../components/money/BaseCurrencyRow';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
-import { CHANNEL_TEXTS } from '../../text/deliveries';
+} from '@/components';
+import { BaseCurrencyRow } from '@/components/money/BaseCurrencyRow';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/routes';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { AccountTimeZoneRow } from './components/AccountTimeZoneRow';
 import { AddressRow } from './components/AddressRow';
 import { DataDownloadRow } from './components/DataDownloadRow';

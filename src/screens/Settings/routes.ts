@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../../navigation/routes';
+import type { ScreenTable } from '@/navigation/routes';
 import { AppearanceScreen } from './AppearanceScreen';
 import { DefaultChannelsScreen } from './DefaultChannelsScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';

@@ -15,28 +15,28 @@ import {
   RowCard,
   showToast,
   Text,
-} from '../../components';
-import { AmountField } from '../../components/money/AmountField';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { createId } from '../../domain/ids';
-import type { Space } from '../../domain/money/types';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useToday } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { AmountField } from '@/components/money/AmountField';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   createSettlement,
   deleteSettlement,
   settlementSelectors,
-} from '../../redux/settlements';
-import { selectDebts } from '../../redux/spaceLedger';
+} from '@/redux/money/settlements';
+import { selectDebts } from '@/redux/money/spaceLedger';
 import {
   createAmountSchema,
   formatAmountInput,
   parseAmountInput,
-} from '../../text/amountInput';
-import { formatMoney } from '../../text/money';
-import { describeDebt } from '../../text/spaces';
+} from '@/text/amountInput';
+import { formatMoney } from '@/text/money';
+import { describeDebt } from '@/text/spaces';
 import type { SpaceRoutes } from './routes';
 import { useMembers } from './useMembers';
 

@@ -9,15 +9,15 @@ import {
   Screen,
   SegmentedControl,
   TintedHeader,
-} from '../../components';
-import { ExpenseRow } from '../../components/money/ExpenseRow';
-import { SpaceBoundary } from '../../components/money/SpaceBoundary';
-import { createId } from '../../domain/ids';
-import type { Space } from '../../domain/money/types';
-import { useToday } from '../../hooks/useNow';
-import type { ScreenProps } from '../../navigation/routes';
-import { formatRelativeDate } from '../../text/dates';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { ExpenseRow } from '@/components/money/ExpenseRow';
+import { SpaceBoundary } from '@/components/money/SpaceBoundary';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatRelativeDate } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { ActivityRow } from './components/ActivityRow';
 import { AddMemberButton } from './components/MemberNameSheet';
 import { BalanceCard } from './components/BalanceCard';

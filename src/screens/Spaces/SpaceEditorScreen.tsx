@@ -6,20 +6,20 @@ import {
   FormTextField,
   RowCard,
   Text,
-} from '../../components';
-import { createId } from '../../domain/ids';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/routes';
+} from '@/components';
+import { createId } from '@/domain/ids';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   createMember,
   createSpace,
   renameSpace,
   spaceSelectors,
-} from '../../redux/spaces';
-import { nameSchema } from '../../text/fieldSchemas';
-import { getMemberNameError } from './memberNameError';
+} from '@/redux/money/spaces';
+import { nameSchema } from '@/forms/fieldSchemas';
+import { getMemberNameError } from '@/forms/memberNameError';
 
 function splitNames(text: string): string[] {
   return text

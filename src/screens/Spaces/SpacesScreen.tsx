@@ -10,14 +10,14 @@ import {
   Screen,
   SyncedRow,
   TintedHeader,
-} from '../../components';
-import { createId } from '../../domain/ids';
-import type { Space } from '../../domain/money/types';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSharedSpaces } from '../../redux/spaces';
-import { selectOwnBalance } from '../../redux/spending';
-import { describeBalance } from '../../text/money';
+} from '@/components';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectSharedSpaces } from '@/redux/money/spaces';
+import { selectOwnBalance } from '@/redux/money/spending';
+import { describeBalance } from '@/text/money';
 import { getBalanceColor } from './balanceColor';
 import { useMembers } from './useMembers';
 

@@ -1,4 +1,4 @@
-import type { ForegroundColor } from '../../components';
+import type { ForegroundColor } from '@/components';
 
 export function getBalanceColor(balance: number): ForegroundColor {
   if (balance === 0) {

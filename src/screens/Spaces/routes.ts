@@ -1,5 +1,5 @@
-import type { ScreenTable } from '../../navigation/routes';
-import type { Schemas } from '../../services/api/types';
+import type { ScreenTable } from '@/navigation/routes';
+import type { Schemas } from '@/services/api/types';
 import { SettlementEditorScreen } from './SettlementEditorScreen';
 import { SpaceDetailScreen } from './SpaceDetailScreen';
 import { SpaceEditorScreen } from './SpaceEditorScreen';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import type { SpaceMember } from '../../domain/money/types';
-import { useAppSelector } from '../../hooks/useStore';
-import { useUser } from '../../hooks/useUser';
-import { selectSpaceMembers } from '../../redux/spaces';
-import { formatNames } from '../../text/phrases';
-import { createMemberNames, type MemberNames } from '../../text/spaces';
+import type { SpaceMember } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectSpaceMembers } from '@/redux/money/spaces';
+import { formatNames } from '@/text/phrases';
+import { createMemberNames, type MemberNames } from '@/text/spaces';
 
 interface Members {
   /** Includes the inactive members. */

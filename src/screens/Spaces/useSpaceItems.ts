@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { insertDateTitles } from '../../components/money/dateTitles';
-import { sortByNumber } from '../../domain/collections';
-import type { SpaceActivity, SpaceMember } from '../../domain/money/types';
-import { useAppSelector } from '../../hooks/useStore';
+import { insertDateTitles } from '@/components/money/dateTitles';
+import { sortByNumber } from '@/domain/collections';
+import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
 import {
   selectLedgerMonths,
   selectMonthLedger,
   selectSpaceActivities,
   type LedgerEntry,
-} from '../../redux/spaceLedger';
-import { selectSpaceMembers } from '../../redux/spaces';
-import type { RootState } from '../../redux/store';
+} from '@/redux/money/spaceLedger';
+import { selectSpaceMembers } from '@/redux/money/spaces';
+import type { RootState } from '@/app/store';
 
 export const TAB_LABELS = {
   expenses: 'Expenses',

@@ -12,18 +12,18 @@ import {
   showToast,
   Text,
   TintedHeader,
-} from '../../components';
-import { RecipientList } from '../../components/attendance/RecipientList';
-import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
-import { ChannelSequence } from '../../components/reminders/channelAppearance';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectProgressBySourceId } from '../../redux/recipientProgress';
-import { deleteTeamAlert, teamAlertSelectors } from '../../redux/teamAlerts';
-import { selectTeamMembers, teamSelectors } from '../../redux/teams';
-import { formatDateAndTime } from '../../text/dates';
-import { joinDetails } from '../../text/phrases';
+} from '@/components';
+import { RecipientList } from '@/components/attendance/RecipientList';
+import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import { ChannelSequence } from '@/components/reminders/channelAppearance';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { deleteTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
+import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
+import { formatDateAndTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { AlertStatusCard } from './components/AlertStatusCard';
 
 export function TeamAlertDetailScreen({

@@ -1,29 +1,29 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Banner, EditorScreen, RowCard, showToast } from '../../components';
-import { UnreachableBanner } from '../../components/contacts/UnreachableBanner';
+import { Banner, EditorScreen, RowCard, showToast } from '@/components';
+import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import {
   EscalationCard,
   UrgentRow,
-} from '../../components/reminders/EscalationCard';
-import { SenderNote } from '../../components/reminders/SenderNote';
-import { useChannelVerification } from '../../hooks/useChannelVerification';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectProgressBySourceId } from '../../redux/recipientProgress';
+} from '@/components/reminders/EscalationCard';
+import { SenderNote } from '@/components/reminders/SenderNote';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
 import {
   createTeamAlert,
   deleteTeamAlert,
   teamAlertSelectors,
   updateTeamAlert,
-} from '../../redux/teamAlerts';
+} from '@/redux/teams/teamAlerts';
 import {
   selectDefaultAlertChannels,
   selectTeamMembers,
-} from '../../redux/teams';
-import { getErrorCodeMessage } from '../../services/api/errorMessages';
+} from '@/redux/teams/teams';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
   createAlertFormValues,
@@ -31,7 +31,7 @@ import {
   getScheduledTime,
   toAlertFields,
   type AlertFormValues,
-} from './alertForm';
+} from '@/forms/alertForm';
 import { MessageCard } from './components/MessageCard';
 import { ScheduleFields } from './components/ScheduleFields';
 

@@ -9,17 +9,17 @@ import {
   SegmentedControl,
   showToast,
   TintedHeader,
-} from '../../components';
-import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectHasAnnouncedEvent } from '../../redux/eventAnnouncements';
+} from '@/components';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectHasAnnouncedEvent } from '@/redux/teams/eventAnnouncements';
 import {
   deleteTeam,
   selectTeamMembers,
   teamSelectors,
-} from '../../redux/teams';
-import { describeTeam } from '../../text/teams';
+} from '@/redux/teams/teams';
+import { describeTeam } from '@/text/teams';
 import { AlertsTab } from './components/AlertsTab';
 import { EventsTab } from './components/EventsTab';
 import { MembersTab } from './components/MembersTab';

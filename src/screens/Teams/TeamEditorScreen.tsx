@@ -14,25 +14,25 @@ import {
   RowCard,
   SectionHeader,
   SegmentedControl,
-} from '../../components';
-import { ContactPicker } from '../../components/contacts/ContactPicker';
-import { toggleItem } from '../../domain/collections';
-import { MAX_MEMBER_COUNT, type Team } from '../../domain/teams/teams';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useEditorForm } from '../../hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectContactsById } from '../../redux/contacts';
-import { pickChangedFields } from '../../redux/entityWrites';
+} from '@/components';
+import { ContactPicker } from '@/components/contacts/ContactPicker';
+import { toggleItem } from '@/domain/collections';
+import { MAX_MEMBER_COUNT, type Team } from '@/domain/teams/teams';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
   createTeam,
   selectTeamMembers,
   teamSelectors,
   updateTeam,
-} from '../../redux/teams';
-import { describeContact } from '../../text/contacts';
-import { nameSchema } from '../../text/fieldSchemas';
-import { FULL_TEAM_MESSAGE, TEAM_KIND_LABELS } from '../../text/teams';
+} from '@/redux/teams/teams';
+import { describeContact } from '@/text/contacts';
+import { nameSchema } from '@/forms/fieldSchemas';
+import { FULL_TEAM_MESSAGE, TEAM_KIND_LABELS } from '@/text/teams';
 
 type TeamFormValues = Omit<Team, 'id'>;
 

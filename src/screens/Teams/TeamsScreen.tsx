@@ -1,15 +1,10 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {
-  FloatingButton,
-  RecordList,
-  Screen,
-  TintedHeader,
-} from '../../components';
-import { createId } from '../../domain/ids';
-import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
-import { selectSortedTeams } from '../../redux/teams';
+import { FloatingButton, RecordList, Screen, TintedHeader } from '@/components';
+import { createId } from '@/domain/ids';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectSortedTeams } from '@/redux/teams/teams';
 import { TeamCard } from './components/TeamCard';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {

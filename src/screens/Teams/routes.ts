@@ -1,5 +1,5 @@
-import type { ScreenTable } from '../../navigation/routes';
-import type { TeamAlertDraft } from '../../redux/teamAlerts';
+import type { ScreenTable } from '@/navigation/routes';
+import type { TeamAlertDraft } from '@/redux/teams/teamAlerts';
 import { TeamAlertDetailScreen } from './TeamAlertDetailScreen';
 import { TeamAlertEditorScreen } from './TeamAlertEditorScreen';
 import { TeamDetailScreen } from './TeamDetailScreen';

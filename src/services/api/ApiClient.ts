@@ -1,5 +1,5 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import type { ImageStore } from '../../platform/images';
+import type { ImageStore } from '@/platform/images';
 import { ApiError } from './ApiError';
 import {
   buildRequest,

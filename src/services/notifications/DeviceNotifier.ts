@@ -1,10 +1,10 @@
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '@/domain/time';
 import type {
   DeviceNotification,
   NotificationCenter,
   NotificationPermission,
-} from '../../platform/notifications';
-import type { KeyValueStorage } from '../../platform/storage';
+} from '@/platform/notifications';
+import type { KeyValueStorage } from '@/platform/storage';
 
 export interface PlannedTrigger {
   notification: DeviceNotification;

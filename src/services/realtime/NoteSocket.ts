@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { EntityRecord } from '../api/types';
-import type { Write } from '../sync/writes';
+import type { Write } from '@/redux/sync/writes';
 import { openSocket, type Socket } from './openSocket';
 
 const PRESENCE_INTERVAL_MS = 15_000;

@@ -7,14 +7,14 @@ import {
   Text,
   useInputColorProps,
   useTextProps,
-} from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+} from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   selectIsAwaitingReply,
   sendMessage,
   textTyped,
-} from '../../../redux/assistant';
-import { formatCount } from '../../../text/phrases';
+} from '@/redux/assistant/assistant';
+import { formatCount } from '@/text/phrases';
 import { useStyles } from '../AssistantScreen.styles';
 
 const MAX_MESSAGE_LENGTH = 500;

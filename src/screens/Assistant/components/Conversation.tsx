@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useNow } from '../../../hooks/useNow';
-import type { Turn } from '../../../redux/assistant';
+import { useNow } from '@/hooks/useNow';
+import type { Turn } from '@/redux/assistant/assistant';
 import { TurnView } from './TurnView';
 
 /** Scrolls to the start of the latest turn, so that a long reply is read from its top. */

@@ -7,9 +7,9 @@ import {
   RowCard,
   ScrollArea,
   Text,
-} from '../../../components';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { textTyped } from '../../../redux/assistant';
+} from '@/components';
+import { useAppDispatch } from '@/hooks/useStore';
+import { textTyped } from '@/redux/assistant/assistant';
 import { CARD_APPEARANCES } from '../cardAppearance';
 
 const EXAMPLES = [

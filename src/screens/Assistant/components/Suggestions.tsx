@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
-import { ChipButton } from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { sendMessage } from '../../../redux/assistant';
+import { ChipButton } from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { sendMessage } from '@/redux/assistant/assistant';
 import { useStyles } from '../AssistantScreen.styles';
 
 const SUGGESTED_MESSAGES = [

@@ -6,15 +6,15 @@ import {
   Column,
   FirstSyncBoundary,
   Text,
-} from '../../../components';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useAppDispatch } from '../../../hooks/useStore';
+} from '@/components';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppDispatch } from '@/hooks/useStore';
 import {
   sendMessage,
   textTyped,
   type AssistantReply,
   type Turn,
-} from '../../../redux/assistant';
+} from '@/redux/assistant/assistant';
 import { useStyles } from '../AssistantScreen.styles';
 import { QueryAnswer } from './answers/QueryAnswer';
 import { Proposal } from './proposals/Proposal';

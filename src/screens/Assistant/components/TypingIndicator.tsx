@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Row } from '../../../components';
+import { Row } from '@/components';
 import { useStyles } from '../AssistantScreen.styles';
 
 const DOT_DELAYS_MS = [0, 150, 300];

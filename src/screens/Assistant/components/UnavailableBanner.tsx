@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { ActionSheet, Banner } from '../../../components';
-import { createId } from '../../../domain/ids';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppSelector } from '../../../hooks/useStore';
+import { ActionSheet, Banner } from '@/components';
+import { createId } from '@/domain/ids';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
 import { CARD_APPEARANCES } from '../cardAppearance';
 
 /** Says why the assistant cannot answer, and offers the editors instead. */

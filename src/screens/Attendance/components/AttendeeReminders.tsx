@@ -1,16 +1,16 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
-import { ChannelSequence } from '../../../components/reminders/channelAppearance';
-import { sortByNumber } from '../../../domain/collections';
-import { isManagedReminder } from '../../../domain/reminders/sources';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectOccurrencesByReminderId } from '../../../redux/occurrences';
-import { selectRemindersBySourceId } from '../../../redux/reminders';
-import { selectUnsentWrite } from '../../../redux/writeQueue';
-import { formatDateAndTime } from '../../../text/dates';
-import { describeOutcome } from '../../../text/deliveries';
+import { IconTile, ListRow, RowCard, SectionHeader } from '@/components';
+import { ChannelSequence } from '@/components/reminders/channelAppearance';
+import { sortByNumber } from '@/domain/collections';
+import { isManagedReminder } from '@/domain/reminders/sources';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { formatDateAndTime } from '@/text/dates';
+import { describeOutcome } from '@/text/deliveries';
 
 interface AttendeeRemindersProps {
   eventId: string;

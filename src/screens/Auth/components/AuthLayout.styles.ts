@@ -1,4 +1,4 @@
-import { createStyles, GUTTER, RADII } from '../../../theme';
+import { createStyles, GUTTER, RADII } from '@/theme';
 
 const CARD_OVERLAP = 28;
 

@@ -10,8 +10,8 @@ import {
   ScrollArea,
   Text,
   type IconComponent,
-} from '../../../components';
-import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
+} from '@/components';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useStyles } from './AuthLayout.styles';
 import { useIsCompactHeight } from './useIsCompactHeight';
 

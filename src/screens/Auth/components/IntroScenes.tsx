@@ -17,10 +17,10 @@ import {
   Row,
   Text,
   type IconComponent,
-} from '../../../components';
-import { CHANNEL_APPEARANCE } from '../../../components/reminders/channelAppearance';
-import { formatClockTime } from '../../../text/dates';
-import { CHANNEL_TEXTS } from '../../../text/deliveries';
+} from '@/components';
+import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
+import { formatClockTime } from '@/text/dates';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { SceneCard } from './SceneCard';
 import { useStyles } from './Scenes.styles';
 

@@ -6,8 +6,8 @@ import {
   Row,
   Text,
   type IconComponent,
-} from '../../../components';
-import type { ToneName } from '../../../theme';
+} from '@/components';
+import type { ToneName } from '@/theme';
 import { useStyles } from './Scenes.styles';
 
 interface SceneCardProps {

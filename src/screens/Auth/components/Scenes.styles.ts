@@ -1,4 +1,4 @@
-import { createStyles, RADII, SHADOWS } from '../../../theme';
+import { createStyles, RADII, SHADOWS } from '@/theme';
 
 export const useStyles = createStyles(({ colors, tones }) => ({
   card: { padding: 14, boxShadow: SHADOWS.floating },

@@ -3,13 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
-import {
-  Card,
-  Chip,
-  IconTile,
-  Row,
-  type IconComponent,
-} from '../../../components';
+import { Card, Chip, IconTile, Row, type IconComponent } from '@/components';
 import { LogoTile } from './AuthLayout';
 import { SceneCard } from './SceneCard';
 import { useStyles } from './Scenes.styles';

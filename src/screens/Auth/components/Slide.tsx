@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Text } from '../../../components';
-import { useAppSelector } from '../../../hooks/useStore';
-import { getTheme, ThemeContext, TOUCH_TARGET, useTheme } from '../../../theme';
+import { Column, Text } from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
+import { getTheme, ThemeContext, TOUCH_TARGET, useTheme } from '@/theme';
 import { SCENE_WIDTH, useStyles } from './Slide.styles';
 import { useIsCompactHeight } from './useIsCompactHeight';
 

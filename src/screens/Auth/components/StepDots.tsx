@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Row } from '../../../components';
+import { Row } from '@/components';
 import { useStyles } from './StepDots.styles';
 
 export function StepDots({ index, count }: { index: number; count: number }) {

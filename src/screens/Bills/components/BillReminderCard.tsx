@@ -9,15 +9,15 @@ import {
   OptionRow,
   RowCard,
   SwitchRow,
-} from '../../../components';
-import { ChannelListEditor } from '../../../components/reminders/ChannelListEditor';
-import type { EditorForm } from '../../../hooks/useEditorForm';
-import { formatDateAndTime } from '../../../text/dates';
+} from '@/components';
+import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import { formatDateAndTime } from '@/text/dates';
 import {
   findNextReminderTime,
   type BillFormContext,
   type BillValues,
-} from '../billForm';
+} from '@/forms/billForm';
 
 const LEAD_OPTIONS = [
   { value: 0, title: 'On the day' },

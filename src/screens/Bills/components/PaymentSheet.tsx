@@ -7,25 +7,25 @@ import {
   Sheet,
   showToast,
   Text,
-} from '../../../components';
-import { AmountField } from '../../../components/money/AmountField';
-import { RateField } from '../../../components/money/RateField';
-import type { DueBill } from '../../../domain/bills';
-import { findRate } from '../../../domain/money/conversion';
-import type { Space } from '../../../domain/money/types';
-import { useExchangeRates } from '../../../hooks/useExchangeRates';
-import { useToday } from '../../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { payBill } from '../../../redux/billPayments';
-import { selectBillSpace } from '../../../redux/bills';
+} from '@/components';
+import { AmountField } from '@/components/money/AmountField';
+import { RateField } from '@/components/money/RateField';
+import type { DueBill } from '@/domain/bills';
+import { findRate } from '@/domain/money/conversion';
+import type { Space } from '@/domain/money/types';
+import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { payBill } from '@/redux/bills/billPayments';
+import { selectBillSpace } from '@/redux/bills/bills';
 import {
   formatAmountInput,
   formatDecimalInput,
   getAmountError,
   parseAmountInput,
   parseRateInput,
-} from '../../../text/amountInput';
-import { describeDueDate } from '../../../text/bills';
+} from '@/text/amountInput';
+import { describeDueDate } from '@/text/bills';
 
 interface PaymentSheetProps {
   dueBill: DueBill;

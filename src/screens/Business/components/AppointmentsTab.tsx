@@ -1,12 +1,12 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { Avatar, FloatingButton, OptionSheet } from '../../../components';
-import { AttendedEventList } from '../../../components/attendance/AttendedEventList';
-import { useBookEvent } from '../../../components/attendance/useBookEvent';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectAppointments } from '../../../redux/attendance';
-import { selectClients } from '../../../redux/business';
+import { Avatar, FloatingButton, OptionSheet } from '@/components';
+import { AttendedEventList } from '@/components/attendance/AttendedEventList';
+import { useBookEvent } from '@/components/attendance/useBookEvent';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAppointments } from '@/redux/teams/attendance';
+import { selectClients } from '@/redux/teams/business';
 import { useAddClient } from './useAddClient';
 
 export function AppointmentsTab({ header }: { header: ReactNode }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { Avatar, Button, Card, Column, Row, Text } from '../../../components';
-import { useBookEvent } from '../../../components/attendance/useBookEvent';
-import { formatAddress } from '../../../domain/addresses';
-import { createId } from '../../../domain/ids';
-import type { Contact } from '../../../services/api/types';
+import { Avatar, Button, Card, Column, Row, Text } from '@/components';
+import { useBookEvent } from '@/components/attendance/useBookEvent';
+import { formatAddress } from '@/domain/addresses';
+import { createId } from '@/domain/ids';
+import type { Contact } from '@/services/api/types';
 
 export function ClientCard({ client }: { client: Contact }) {
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { memo } from 'react';
-import { IconTile, RowCard, SyncedRow } from '../../../components';
-import { ChannelSequence } from '../../../components/reminders/channelAppearance';
-import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
-import { openReminder } from '../../../components/reminders/sourceRoute';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { formatDateAndTime } from '../../../text/dates';
-import { joinDetails } from '../../../text/phrases';
-import { describeReminderRepeat } from '../../../text/repeatRules';
+import { IconTile, RowCard, SyncedRow } from '@/components';
+import { ChannelSequence } from '@/components/reminders/channelAppearance';
+import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import { openReminder } from '@/components/reminders/sourceRoute';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { formatDateAndTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import { describeReminderRepeat } from '@/text/repeatRules';
 
 export const ClientReminderCard = memo(function ClientReminderCard({
   reminder,

@@ -3,12 +3,12 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useCallback, useState, type ReactNode } from 'react';
-import { FloatingButton, RecordList, SearchField } from '../../../components';
-import { ContactCard } from '../../../components/contacts/ContactCard';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectClients } from '../../../redux/business';
-import type { Contact } from '../../../services/api/types';
-import { searchContacts } from '../../../text/contacts';
+import { FloatingButton, RecordList, SearchField } from '@/components';
+import { ContactCard } from '@/components/contacts/ContactCard';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectClients } from '@/redux/teams/business';
+import type { Contact } from '@/services/api/types';
+import { searchContacts } from '@/text/contacts';
 import { useAddClient } from './useAddClient';
 
 export function ClientsTab({ header }: { header: ReactNode }) {

@@ -1,12 +1,12 @@
-import { Card, RejectionNotice, Row } from '../../../components';
-import { Statistic } from '../../../components/Statistic';
-import { splitUpcomingEvents } from '../../../domain/teams/attendedEvents';
-import { countConfirmations } from '../../../domain/teams/recipientProgress';
-import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectAppointments } from '../../../redux/attendance';
-import { selectClients } from '../../../redux/business';
-import { selectProgressBySourceId } from '../../../redux/recipientProgress';
+import { Card, RejectionNotice, Row } from '@/components';
+import { Statistic } from '@/components/Statistic';
+import { splitUpcomingEvents } from '@/domain/teams/attendedEvents';
+import { countConfirmations } from '@/domain/teams/recipientProgress';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAppointments } from '@/redux/teams/attendance';
+import { selectClients } from '@/redux/teams/business';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
 
 export function ProfileCard({
   profileId,

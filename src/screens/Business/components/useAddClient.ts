@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createId } from '../../../domain/ids';
+import { createId } from '@/domain/ids';
 
 export function useAddClient(): () => void {
   const navigation = useNavigation();

@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import {
-  ChipButton,
-  ChipRow,
-  RowCard,
-  SectionHeader,
-} from '../../../components';
-import { getCheckInStatus, isDueOn } from '../../../domain/habits/habit';
-import { getLocalDate } from '../../../domain/time';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectSortedHabits, setCheckIn } from '../../../redux/habits';
+import { ChipButton, ChipRow, RowCard, SectionHeader } from '@/components';
+import { getCheckInStatus, isDueOn } from '@/domain/habits/habit';
+import { getLocalDate } from '@/domain/time';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectSortedHabits, setCheckIn } from '@/redux/habits/habits';
 
 export function HabitsSection({ now }: { now: number }) {
   const navigation = useNavigation();

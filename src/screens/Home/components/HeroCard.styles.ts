@@ -1,4 +1,4 @@
-import { createStyles, GUTTER, RADII } from '../../../theme';
+import { createStyles, GUTTER, RADII } from '@/theme';
 
 export const useStyles = createStyles(({ tones }) => ({
   card: {

@@ -6,7 +6,7 @@ import {
   Text,
   Touchable,
   type ChipProps,
-} from '../../../components';
+} from '@/components';
 import { useStyles } from './HeroCard.styles';
 
 interface HeroCardProps {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GAP, GUTTER } from '../../../theme';
+import { GAP, GUTTER } from '@/theme';
 
 export const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingBottom: GAP },

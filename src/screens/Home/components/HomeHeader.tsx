@@ -1,12 +1,12 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Row, Text } from '../../../components';
-import { NotificationsButton } from '../../../components/notifications/NotificationsButton';
-import { getLocalDate, getLocalTime } from '../../../domain/time';
-import { useUser } from '../../../hooks/useUser';
-import { formatLongDate } from '../../../text/calendar';
-import { GAP } from '../../../theme';
+import { Column, IconButton, Row, Text } from '@/components';
+import { NotificationsButton } from '@/components/notifications/NotificationsButton';
+import { getLocalDate, getLocalTime } from '@/domain/time';
+import { useUser } from '@/hooks/useUser';
+import { formatLongDate } from '@/text/calendar';
+import { GAP } from '@/theme';
 import { styles } from './HomeHeader.styles';
 
 function getGreeting(time: string): string {

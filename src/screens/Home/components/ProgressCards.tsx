@@ -1,9 +1,9 @@
-import { Card, ProgressBar, Row, Text } from '../../../components';
-import type { Progress } from '../../../domain/tasks/progress';
-import { getLocalDate } from '../../../domain/time';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectTaskProgress } from '../../../redux/taskProgress';
-import { describeProgress } from '../../../text/tasks';
+import { Card, ProgressBar, Row, Text } from '@/components';
+import type { Progress } from '@/domain/tasks/progress';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTaskProgress } from '@/redux/tasks/taskProgress';
+import { describeProgress } from '@/text/tasks';
 import { styles } from './ProgressCards.styles';
 
 export function ProgressCards({ now }: { now: number }) {

@@ -6,12 +6,12 @@ import {
   ListRow,
   RowCard,
   SectionHeader,
-} from '../../../components';
-import { getItemKey } from '../../../components/calendar/calendarItem';
-import { CalendarItemRow } from '../../../components/calendar/CalendarItemRow';
-import { useCalendarDay } from '../../../components/calendar/useCalendarItems';
-import { sortByNumber } from '../../../domain/collections';
-import { getLocalDate } from '../../../domain/time';
+} from '@/components';
+import { getItemKey } from '@/redux/calendar/calendarItem';
+import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
+import { useCalendarDay } from '@/hooks/useCalendarItems';
+import { sortByNumber } from '@/domain/collections';
+import { getLocalDate } from '@/domain/time';
 
 const MAX_ROW_COUNT = 6;
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Banner } from '../../../components';
-import { ReminderCard } from '../../../components/reminders/ReminderCard';
-import { SnoozeSheet } from '../../../components/reminders/SnoozeSheet';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectUnconfirmedItems } from '../../../redux/reminderLists';
+import { Banner } from '@/components';
+import { ReminderCard } from '@/components/reminders/ReminderCard';
+import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectUnconfirmedItems } from '@/redux/reminders/reminderLists';
 
 const INITIAL_CARD_COUNT = 2;
 const PAGE_SIZE = 10;

@@ -6,8 +6,8 @@ import {
   RowCard,
   SectionHeader,
   Text,
-} from '../../../components';
-import type { Schemas } from '../../../services/api/types';
+} from '@/components';
+import type { Schemas } from '@/services/api/types';
 
 interface MemberClaimProps {
   members: Schemas['ClaimableMember'][];

@@ -1,19 +1,19 @@
-import { Button, CURRENCY_OPTIONS } from '../../../components';
-import { AmountField } from '../../../components/money/AmountField';
-import { RateField } from '../../../components/money/RateField';
-import { convertAmount } from '../../../domain/money/conversion';
-import type { EditorForm } from '../../../hooks/useEditorForm';
-import { useExchangeRates } from '../../../hooks/useExchangeRates';
-import { getErrorCodeMessage } from '../../../services/api/errorMessages';
-import { formatDecimalInput } from '../../../text/amountInput';
-import { formatMoney } from '../../../text/money';
-import { joinDetails } from '../../../text/phrases';
+import { Button, CURRENCY_OPTIONS } from '@/components';
+import { AmountField } from '@/components/money/AmountField';
+import { RateField } from '@/components/money/RateField';
+import { convertAmount } from '@/domain/money/conversion';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatDecimalInput } from '@/text/amountInput';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
 import {
   findDailyRate,
   parseTotal,
   resolveRate,
   type ExpenseValues,
-} from '../expenseForm';
+} from '@/forms/expenseForm';
 import { OptionChip } from './OptionChip';
 
 interface AmountFieldsProps {

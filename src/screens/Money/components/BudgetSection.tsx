@@ -1,15 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import {
-  Card,
-  IconTile,
-  ListRow,
-  RowCard,
-  SectionHeader,
-} from '../../../components';
-import { BudgetBar } from '../../../components/money/BudgetBar';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectBudgetStatuses } from '../../../redux/spending';
+import { Card, IconTile, ListRow, RowCard, SectionHeader } from '@/components';
+import { BudgetBar } from '@/components/money/BudgetBar';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBudgetStatuses } from '@/redux/money/spending';
 import type { DashboardView } from '../dashboardView';
 
 export function BudgetSection({

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADII, TOUCH_TARGET } from '../../../theme';
+import { RADII, TOUCH_TARGET } from '@/theme';
 
 export const CHART_RADIUS = 68;
 export const HOLE_RADIUS = 50;

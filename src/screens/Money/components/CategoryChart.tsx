@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { Button, Column, Row, Text, Touchable } from '../../../components';
-import { CATEGORY_APPEARANCES } from '../../../components/money/CategoryTile';
-import { sumAmounts } from '../../../domain/money/amounts';
-import type { CategoryTotal } from '../../../domain/money/totals';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectCategoryTotals } from '../../../redux/spending';
-import { NO_CATEGORY_NAME } from '../../../text/expenses';
-import { useTheme, type ToneName } from '../../../theme';
-import { ACCENT_NAMES } from '../../../theme/colors';
+import { Button, Column, Row, Text, Touchable } from '@/components';
+import { CATEGORY_APPEARANCES } from '@/components/money/CategoryTile';
+import { sumAmounts } from '@/domain/money/amounts';
+import type { CategoryTotal } from '@/domain/money/totals';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCategoryTotals } from '@/redux/money/spending';
+import { NO_CATEGORY_NAME } from '@/text/expenses';
+import { useTheme, type ToneName } from '@/theme';
+import { ACCENT_NAMES } from '@/theme/colors';
 import type { DashboardView } from '../dashboardView';
 import {
   CHART_RADIUS,

@@ -1,10 +1,10 @@
-import { Card, Row, Text } from '../../../components';
-import { IconOption } from '../../../components/IconOption';
+import { Card, Row, Text } from '@/components';
+import { IconOption } from '@/components/IconOption';
 import {
   CATEGORY_APPEARANCES,
   CategoryTile,
-} from '../../../components/money/CategoryTile';
-import type { CategoryIcon } from '../../../domain/money/types';
+} from '@/components/money/CategoryTile';
+import type { CategoryIcon } from '@/domain/money/types';
 
 const ICONS = Object.keys(CATEGORY_APPEARANCES) as CategoryIcon[];
 

@@ -1,9 +1,9 @@
-import { Banner } from '../../../components';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectSyncedExpense } from '../../../redux/expenses';
-import { selectUnsentWrite } from '../../../redux/writeQueue';
-import { formatMoney } from '../../../text/money';
-import { formatCount } from '../../../text/phrases';
+import { Banner } from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSyncedExpense } from '@/redux/money/expenses';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { formatMoney } from '@/text/money';
+import { formatCount } from '@/text/phrases';
 
 export function ConflictBanner({ expenseId }: { expenseId: string }) {
   const hasConflict = useAppSelector(

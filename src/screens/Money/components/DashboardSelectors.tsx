@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { ChipRow, CURRENCY_OPTIONS } from '../../../components';
-import { listConvertibleCurrencies } from '../../../domain/money/conversion';
-import { getMonth } from '../../../domain/money/months';
-import type { Space } from '../../../domain/money/types';
-import { useToday } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectSortedSpaces } from '../../../redux/spaces';
-import { selectExpenseMonths } from '../../../redux/spending';
-import { formatMonthName } from '../../../text/expenses';
+import { ChipRow, CURRENCY_OPTIONS } from '@/components';
+import { listConvertibleCurrencies } from '@/domain/money/conversion';
+import { getMonth } from '@/domain/money/months';
+import type { Space } from '@/domain/money/types';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedSpaces } from '@/redux/money/spaces';
+import { selectExpenseMonths } from '@/redux/money/spending';
+import { formatMonthName } from '@/text/expenses';
 import { OptionChip } from './OptionChip';
 
 export interface Selection {

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Button, IconTile, ListRow } from '../../../components';
+import { Button, IconTile, ListRow } from '@/components';
 
 interface EmptyMonthProps {
   monthName: string;

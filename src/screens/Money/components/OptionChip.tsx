@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { ChipButton, OptionSheet, type Option } from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+import { ChipButton, OptionSheet, type Option } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
 
 interface OptionChipProps {
   title: string;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
-import { IconTile, ListRow, RowCard, SectionHeader } from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { Space } from '../../../domain/money/types';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectSharedSpaces } from '../../../redux/spaces';
+import { IconTile, ListRow, RowCard, SectionHeader } from '@/components';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSharedSpaces } from '@/redux/money/spaces';
 import {
   selectOwnBalance,
   selectOwnSharedTotals,
-} from '../../../redux/spending';
-import { describeBalance, formatMoney } from '../../../text/money';
+} from '@/redux/money/spending';
+import { describeBalance, formatMoney } from '@/text/money';
 import type { DashboardView } from '../dashboardView';
 
 /** The user's balance in the selected shared space, or in all of them on the personal dashboard. */

@@ -10,27 +10,27 @@ import {
   ListRow,
   OptionRow,
   RowCard,
-} from '../../../components';
-import type { EditorForm } from '../../../hooks/useEditorForm';
-import { useServices } from '../../../hooks/useServices';
-import { useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
+} from '@/components';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
 import {
   categorySelectors,
   selectSpaceCategories,
-} from '../../../redux/categories';
-import { selectSortedSpaces, selectSpaceMembers } from '../../../redux/spaces';
-import { getMemberName } from '../../../text/expenses';
-import { formatMoney } from '../../../text/money';
-import { joinDetails } from '../../../text/phrases';
-import { parseTotal, type ExpenseValues } from '../expenseForm';
+} from '@/redux/money/categories';
+import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
+import { getMemberName } from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
+import { parseTotal, type ExpenseValues } from '@/forms/expenseForm';
 import {
   buildSplitValues,
   findSplitProblem,
   previewOwedAmounts,
   SPLIT_MODE_LABELS,
   type SplitSide,
-} from '../splitForm';
+} from '@/forms/splitForm';
 
 const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
 

@@ -6,14 +6,14 @@ import {
   Stepper,
   Text,
   TextField,
-} from '../../../components';
-import { useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { memberSelectors } from '../../../redux/spaces';
-import { getMemberName } from '../../../text/expenses';
-import { formatMoney } from '../../../text/money';
-import { useTheme } from '../../../theme';
-import type { SplitEntry } from '../splitForm';
+} from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { memberSelectors } from '@/redux/money/spaces';
+import { getMemberName } from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { useTheme } from '@/theme';
+import type { SplitEntry } from '@/forms/splitForm';
 
 const MAX_SHARE_COUNT = 99;
 const PERCENT_FIELD_WIDTH = 100;

@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme';
+import { createStyles } from '@/theme';
 
 export const MAX_BAR_HEIGHT = 96;
 

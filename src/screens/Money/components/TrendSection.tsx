@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Card, Row, SectionHeader, Text, Touchable } from '../../../components';
-import { getMonth, listMonths } from '../../../domain/money/months';
-import { useToday } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectMonthTotal } from '../../../redux/spending';
-import { formatDate } from '../../../text/dates';
-import { formatMonthName } from '../../../text/expenses';
-import { sumAmounts } from '../../../domain/money/amounts';
+import { Card, Row, SectionHeader, Text, Touchable } from '@/components';
+import { getMonth, listMonths } from '@/domain/money/months';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectMonthTotal } from '@/redux/money/spending';
+import { formatDate } from '@/text/dates';
+import { formatMonthName } from '@/text/expenses';
+import { sumAmounts } from '@/domain/money/amounts';
 import type { DashboardView } from '../dashboardView';
 import { MAX_BAR_HEIGHT, useStyles } from './TrendSection.styles';
 

@@ -1,4 +1,4 @@
-import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '../../../theme';
+import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '@/theme';
 
 export const useStyles = createStyles(({ tones }) => ({
   scroller: { marginHorizontal: -GUTTER },

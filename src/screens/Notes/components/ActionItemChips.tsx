@@ -11,22 +11,22 @@ import {
   showToast,
   Text,
   Touchable,
-} from '../../../components';
-import { createId } from '../../../domain/ids';
+} from '@/components';
+import { createId } from '@/domain/ids';
 import type {
   ActionItem,
   ActionItemDecision,
-} from '../../../domain/notes/actionItems';
-import { getLocalDate } from '../../../domain/time';
-import { useToday } from '../../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+} from '@/domain/notes/actionItems';
+import { getLocalDate } from '@/domain/time';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   createActionItemDecision,
   deleteActionItemDecision,
-} from '../../../redux/notes';
-import { reminderSelectors } from '../../../redux/reminders';
-import { formatRelativeDate } from '../../../text/dates';
-import { joinDetails } from '../../../text/phrases';
+} from '@/redux/notes/notes';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { formatRelativeDate } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { useStyles } from './ActionItemChips.styles';
 
 export function ActionItemChips({

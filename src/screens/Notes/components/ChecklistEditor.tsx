@@ -15,11 +15,11 @@ import {
   ReorderableRow,
   Row,
   showToast,
-} from '../../../components';
-import { moveItem } from '../../../domain/collections';
-import { createItem, splitItem } from '../../../domain/notes/checklist';
-import type { ChecklistItem } from '../../../domain/notes/content';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+} from '@/components';
+import { moveItem } from '@/domain/collections';
+import { createItem, splitItem } from '@/domain/notes/checklist';
+import type { ChecklistItem } from '@/domain/notes/content';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ChangeContent } from '../useNoteContent';
 import { styles } from './ChecklistEditor.styles';
 import { SharedTextInput } from './SharedTextInput';

@@ -1,22 +1,18 @@
-import { Button, Column, Row, Sheet, Text } from '../../../components';
-import { compareBodies } from '../../../domain/notes/conflicts';
+import { Button, Column, Row, Sheet, Text } from '@/components';
+import { compareBodies } from '@/domain/notes/conflicts';
 import {
   NOTE_LIMITS,
   type Note,
   type NoteContent,
   type NoteVersion,
-} from '../../../domain/notes/content';
-import { useNow } from '../../../hooks/useNow';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { replaceNoteContent } from '../../../redux/noteEdits';
-import { closeConflict } from '../../../redux/notes';
-import {
-  findMemberName,
-  formatEditTime,
-  getPersonName,
-} from '../../../text/notes';
-import { joinDetails } from '../../../text/phrases';
-import { createStyles, RADII } from '../../../theme';
+} from '@/domain/notes/content';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch } from '@/hooks/useStore';
+import { replaceNoteContent } from '@/redux/notes/noteEdits';
+import { closeConflict } from '@/redux/notes/notes';
+import { findMemberName, formatEditTime, getPersonName } from '@/text/notes';
+import { joinDetails } from '@/text/phrases';
+import { createStyles, RADII } from '@/theme';
 
 const COMMON_LINE_COUNT = 3;
 

@@ -1,10 +1,10 @@
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
-import { Banner, RejectionNotice } from '../../../components';
-import type { Note } from '../../../domain/notes/content';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { restoreNote } from '../../../redux/notes';
+import { Banner, RejectionNotice } from '@/components';
+import type { Note } from '@/domain/notes/content';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch } from '@/hooks/useStore';
+import { restoreNote } from '@/redux/notes/notes';
 import { ConflictSheet } from './ConflictSheet';
 
 export function NoteBanners({ note }: { note: Note }) {

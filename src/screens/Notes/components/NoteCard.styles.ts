@@ -1,4 +1,4 @@
-import { createStyles, RADII } from '../../../theme';
+import { createStyles, RADII } from '@/theme';
 
 export const useStyles = createStyles(({ colors, tones }) => ({
   content: { gap: 10, margin: -16, padding: 16 },

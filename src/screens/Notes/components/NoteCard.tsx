@@ -17,18 +17,14 @@ import {
   Text,
   Touchable,
   usePendingChip,
-} from '../../../components';
-import { Photo } from '../../../components/images/Photo';
-import type { Note } from '../../../domain/notes/content';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { togglePin } from '../../../redux/notes';
-import {
-  describeSharing,
-  formatEditTime,
-  summarizeNote,
-} from '../../../text/notes';
-import { capitalizeText } from '../../../text/phrases';
+} from '@/components';
+import { Photo } from '@/components/images/Photo';
+import type { Note } from '@/domain/notes/content';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { togglePin } from '@/redux/notes/notes';
+import { describeSharing, formatEditTime, summarizeNote } from '@/text/notes';
+import { capitalizeText } from '@/text/phrases';
 import { trashNoteWithUndo } from '../trashNoteWithUndo';
 import { useStyles } from './NoteCard.styles';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET } from '../../../theme';
+import { TOUCH_TARGET } from '@/theme';
 
 export const styles = StyleSheet.create({
   title: { paddingVertical: 4 },

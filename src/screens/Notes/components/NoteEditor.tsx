@@ -1,22 +1,16 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import {
-  Button,
-  Column,
-  Screen,
-  ScrollArea,
-  showToast,
-} from '../../../components';
-import { Attachments } from '../../../components/images/Attachments';
-import { usePhotoPicker } from '../../../components/images/usePhotoPicker';
-import { createItem } from '../../../domain/notes/checklist';
+import { Button, Column, Screen, ScrollArea, showToast } from '@/components';
+import { Attachments } from '@/components/images/Attachments';
+import { usePhotoPicker } from '@/components/images/usePhotoPicker';
+import { createItem } from '@/domain/notes/checklist';
 import {
   isBlankContent,
   NOTE_LIMITS,
   type Note,
   type NoteContent,
-} from '../../../domain/notes/content';
-import type { ImageOrigin } from '../../../platform/images';
+} from '@/domain/notes/content';
+import type { ImageOrigin } from '@/platform/images';
 import { useActionItems } from '../useActionItems';
 import { useLiveNote } from '../useLiveNote';
 import type { ChangeContent } from '../useNoteContent';

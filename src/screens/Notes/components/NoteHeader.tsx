@@ -3,27 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  BackButton,
-  Chip,
-  Column,
-  IconButton,
-  Row,
-  Text,
-} from '../../../components';
-import type { Note } from '../../../domain/notes/content';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { selectUnsentWrite } from '../../../redux/writeQueue';
-import {
-  describeSharing,
-  findMemberName,
-  formatEditTime,
-} from '../../../text/notes';
-import { joinDetails } from '../../../text/phrases';
-import { GAP, GUTTER } from '../../../theme';
+import { BackButton, Chip, Column, IconButton, Row, Text } from '@/components';
+import type { Note } from '@/domain/notes/content';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { describeSharing, findMemberName, formatEditTime } from '@/text/notes';
+import { joinDetails } from '@/text/phrases';
+import { GAP, GUTTER } from '@/theme';
 import type { Presence } from '../useLiveNote';
 import { SharingSheet } from './SharingSheet';
 

@@ -8,20 +8,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pin from 'lucide-react-native/icons/pin';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import { ActionSheet, IconButton, Row, showToast } from '../../../components';
-import { createId } from '../../../domain/ids';
-import { pickContent, type Note } from '../../../domain/notes/content';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import type { ImageOrigin } from '../../../platform/images';
-import { editNote } from '../../../redux/noteEdits';
-import {
-  createNote,
-  selectPinsByNoteId,
-  togglePin,
-} from '../../../redux/notes';
-import { createStyles, RADII, SHADOWS } from '../../../theme';
+import { ActionSheet, IconButton, Row, showToast } from '@/components';
+import { createId } from '@/domain/ids';
+import { pickContent, type Note } from '@/domain/notes/content';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import type { ImageOrigin } from '@/platform/images';
+import { editNote } from '@/redux/notes/noteEdits';
+import { createNote, selectPinsByNoteId, togglePin } from '@/redux/notes/notes';
+import { createStyles, RADII, SHADOWS } from '@/theme';
 import { trashNoteWithUndo } from '../trashNoteWithUndo';
 
 interface NoteToolbarProps {

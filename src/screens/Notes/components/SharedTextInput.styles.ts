@@ -1,5 +1,5 @@
-import { createStyles } from '../../../theme';
-import { INVISIBLE_TEXT_COLOR } from '../../../theme/colors';
+import { createStyles } from '@/theme';
+import { INVISIBLE_TEXT_COLOR } from '@/theme/colors';
 
 // The input lies over an invisible copy of its text, and the taller of the two sets the height.
 export const useStyles = createStyles(({ tones }) => ({

@@ -10,8 +10,8 @@ import {
   useTextProps,
   type ForegroundColor,
   type TextVariant,
-} from '../../../components';
-import { splitAtSentences } from '../../../domain/notes/actionItems';
+} from '@/components';
+import { splitAtSentences } from '@/domain/notes/actionItems';
 import { useCaretTracking } from '../useCaretTracking';
 import { useStyles } from './SharedTextInput.styles';
 

@@ -10,18 +10,14 @@ import {
   ListRow,
   Sheet,
   Text,
-} from '../../../components';
-import { InviteSheet } from '../../../components/invitations/InviteSheet';
-import type { Note } from '../../../domain/notes/content';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { removeCollaborator } from '../../../redux/notes';
-import {
-  findMemberName,
-  getPersonName,
-  summarizeNote,
-} from '../../../text/notes';
-import { joinDetails } from '../../../text/phrases';
+} from '@/components';
+import { InviteSheet } from '@/components/invitations/InviteSheet';
+import type { Note } from '@/domain/notes/content';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { removeCollaborator } from '@/redux/notes/notes';
+import { findMemberName, getPersonName, summarizeNote } from '@/text/notes';
+import { joinDetails } from '@/text/phrases';
 
 interface SharingSheetProps {
   note: Note;

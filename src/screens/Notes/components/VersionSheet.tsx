@@ -1,13 +1,6 @@
-import {
-  Button,
-  CheckMark,
-  Column,
-  Row,
-  Sheet,
-  Text,
-} from '../../../components';
-import { Attachments } from '../../../components/images/Attachments';
-import { NOTE_LIMITS, type NoteVersion } from '../../../domain/notes/content';
+import { Button, CheckMark, Column, Row, Sheet, Text } from '@/components';
+import { Attachments } from '@/components/images/Attachments';
+import { NOTE_LIMITS, type NoteVersion } from '@/domain/notes/content';
 
 interface VersionSheetProps {
   title: string;

@@ -13,15 +13,15 @@ import {
   RowCard,
   Text,
   type IconComponent,
-} from '../../../components';
-import { useAppDispatch } from '../../../hooks/useStore';
+} from '@/components';
+import { useAppDispatch } from '@/hooks/useStore';
 import {
   markNotificationsRead,
   type NotificationRecord,
-} from '../../../redux/notifications';
-import { linkReceived } from '../../../redux/pendingLink';
-import { formatTime } from '../../../text/dates';
-import type { ToneName } from '../../../theme';
+} from '@/redux/notifications/notifications';
+import { linkReceived } from '@/redux/account/pendingLink';
+import { formatTime } from '@/text/dates';
+import type { ToneName } from '@/theme';
 import { useStyles } from './NotificationCard.styles';
 
 const KIND_APPEARANCE: Record<

@@ -3,16 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useCallback } from 'react';
-import { FloatingButton, IconButton } from '../../../components';
-import { createId } from '../../../domain/ids';
-import {
-  getNextFullHour,
-  MORNING_TIME,
-} from '../../../domain/calendar/defaultTimes';
-import { combineDateAndTime, toIsoInstant } from '../../../domain/time';
-import { useToday } from '../../../hooks/useNow';
-import { useServices } from '../../../hooks/useServices';
-import { formatMonthAndYear } from '../../../text/calendar';
+import { FloatingButton, IconButton } from '@/components';
+import { createId } from '@/domain/ids';
+import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
+import { combineDateAndTime, toIsoInstant } from '@/domain/time';
+import { useToday } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { formatMonthAndYear } from '@/text/calendar';
 import { usePlanParams } from '../usePlanParams';
 import { DayView } from './DayView';
 import { MonthView } from './MonthView';

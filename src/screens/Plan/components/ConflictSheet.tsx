@@ -10,31 +10,25 @@ import {
   Sheet,
   showToast,
   Text,
-} from '../../../components';
-import { MoveNoticeBanner } from '../../../components/attendance/MoveNoticeBanner';
-import {
-  getItemKey,
-  type CalendarItem,
-} from '../../../components/calendar/calendarItem';
-import type { CalendarDay } from '../../../components/calendar/useCalendarItems';
+} from '@/components';
+import { MoveNoticeBanner } from '@/components/attendance/MoveNoticeBanner';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import type { CalendarDay } from '@/redux/calendar/calendarItems';
 import {
   getOverlapMs,
   SUGGESTED_SLOT_COUNT,
   suggestSlots,
   type Conflict,
-} from '../../../domain/calendar/conflicts';
-import {
-  createDateRange,
-  type Interval,
-} from '../../../domain/calendar/dateRanges';
-import { MINUTE_MS } from '../../../domain/time';
-import { useNow } from '../../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectIsEventAnnounced } from '../../../redux/eventAnnouncements';
-import type { UndoWrite } from '../../../redux/writeQueue';
-import { formatInterval } from '../../../text/calendar';
-import { formatDuration, formatTime } from '../../../text/dates';
-import { formatCount } from '../../../text/phrases';
+} from '@/domain/calendar/conflicts';
+import { createDateRange, type Interval } from '@/domain/calendar/dateRanges';
+import { MINUTE_MS } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import type { UndoWrite } from '@/redux/sync/writeQueue';
+import { formatInterval } from '@/text/calendar';
+import { formatDuration, formatTime } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
 
 interface ConflictSheetProps {
   day: CalendarDay;

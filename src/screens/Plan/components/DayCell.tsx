@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Row, Text, Touchable } from '../../../components';
-import { formatDayOfMonth, formatLongDate } from '../../../text/calendar';
-import { useTheme, type ToneName } from '../../../theme';
+import { Row, Text, Touchable } from '@/components';
+import { formatDayOfMonth, formatLongDate } from '@/text/calendar';
+import { useTheme, type ToneName } from '@/theme';
 import { useStyles } from './DayCell.styles';
 
 export interface DateSelection {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GUTTER } from '../../../theme';
+import { GUTTER } from '@/theme';
 
 export const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native';
-import { ChipButton } from '../../../components';
-import {
-  getItemKey,
-  type CalendarItem,
-} from '../../../components/calendar/calendarItem';
-import type { CalendarDay } from '../../../components/calendar/useCalendarItems';
-import type { Conflict } from '../../../domain/calendar/conflicts';
-import { formatCount } from '../../../text/phrases';
+import { ChipButton } from '@/components';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import type { CalendarDay } from '@/redux/calendar/calendarItems';
+import type { Conflict } from '@/domain/calendar/conflicts';
+import { formatCount } from '@/text/phrases';
 import { styles } from './DayChips.styles';
 
 const MAX_CHIP_COUNT = 4;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Column, FirstSyncBoundary, SyncBanner } from '../../../components';
-import type { CalendarItem } from '../../../components/calendar/calendarItem';
-import { useCalendarDay } from '../../../components/calendar/useCalendarItems';
-import type { Conflict } from '../../../domain/calendar/conflicts';
+import { Column, FirstSyncBoundary, SyncBanner } from '@/components';
+import type { CalendarItem } from '@/redux/calendar/calendarItem';
+import { useCalendarDay } from '@/hooks/useCalendarItems';
+import type { Conflict } from '@/domain/calendar/conflicts';
 import { ConflictSheet } from './ConflictSheet';
 import type { DateSelection } from './DayCell';
 import { DayChips } from './DayChips';

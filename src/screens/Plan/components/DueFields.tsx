@@ -9,11 +9,11 @@ import {
   IconButton,
   Row,
   Text,
-} from '../../../components';
-import { getWeekRange } from '../../../domain/calendar/dateRanges';
-import { suggestReminderTime } from '../../../domain/calendar/defaultTimes';
-import { addDays, getLocalDate, getLocalTime } from '../../../domain/time';
-import { toDueFields, type DueValue } from '../taskForm';
+} from '@/components';
+import { getWeekRange } from '@/domain/calendar/dateRanges';
+import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
+import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
+import { toDueFields, type DueValue } from '@/forms/taskForm';
 
 interface DueFieldsProps {
   value: DueValue | null;

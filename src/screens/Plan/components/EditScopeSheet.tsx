@@ -1,8 +1,8 @@
 import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import { ActionSheet } from '../../../components';
-import { formatLongDate } from '../../../text/calendar';
+import { ActionSheet } from '@/components';
+import { formatLongDate } from '@/text/calendar';
 import type { ScopeRequest } from '../useScopeRequest';
 
 interface EditScopeSheetProps extends ScopeRequest {

@@ -1,11 +1,8 @@
-import { Column, FieldError, RowCard, Text } from '../../../components';
-import { RepeatRow } from '../../../components/reminders/RepeatRow';
-import {
-  getStartDate,
-  type EventTimes,
-} from '../../../domain/calendar/eventSeries';
-import { getOffsetMs } from '../../../domain/time';
-import { formatTime, formatTimeZone } from '../../../text/dates';
+import { Column, FieldError, RowCard, Text } from '@/components';
+import { RepeatRow } from '@/components/reminders/RepeatRow';
+import { getStartDate, type EventTimes } from '@/domain/calendar/eventSeries';
+import { getOffsetMs } from '@/domain/time';
+import { formatTime, formatTimeZone } from '@/text/dates';
 
 interface EventRepeatCardProps {
   event: EventTimes;

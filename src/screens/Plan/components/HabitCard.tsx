@@ -1,21 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
-import {
-  Card,
-  Checkbox,
-  Column,
-  IconTile,
-  Row,
-  SyncedRow,
-} from '../../../components';
-import { getWeekRange, listDates } from '../../../domain/calendar/dateRanges';
-import { getCheckInStatus, type Habit } from '../../../domain/habits/habit';
-import { computeStreaks } from '../../../domain/habits/streaks';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { setCheckIn } from '../../../redux/habits';
-import { describeHabitSchedule } from '../../../text/habits';
-import { formatCount } from '../../../text/phrases';
+import { Card, Checkbox, Column, IconTile, Row, SyncedRow } from '@/components';
+import { getWeekRange, listDates } from '@/domain/calendar/dateRanges';
+import { getCheckInStatus, type Habit } from '@/domain/habits/habit';
+import { computeStreaks } from '@/domain/habits/streaks';
+import { useAppDispatch } from '@/hooks/useStore';
+import { setCheckIn } from '@/redux/habits/habits';
+import { describeHabitSchedule } from '@/text/habits';
+import { formatCount } from '@/text/phrases';
 import { HABIT_APPEARANCE } from './habitAppearance';
 import { styles } from './HabitCard.styles';
 import { HabitDay } from './HabitDay';

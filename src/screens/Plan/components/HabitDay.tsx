@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components';
+import { Icon, Text, Touchable } from '@/components';
 import {
   getCheckInStatus,
   isScheduledOn,
   type Habit,
-} from '../../../domain/habits/habit';
-import { formatDayOfMonth, formatLongDate } from '../../../text/calendar';
+} from '@/domain/habits/habit';
+import { formatDayOfMonth, formatLongDate } from '@/text/calendar';
 import { useStyles } from './HabitDay.styles';
 
 interface HabitDayProps {

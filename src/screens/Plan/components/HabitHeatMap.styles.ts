@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme';
+import { createStyles } from '@/theme';
 
 export const useStyles = createStyles(({ colors, tones }) => ({
   card: { gap: 8 },

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Card, Column, Row, Text } from '../../../components';
+import { Card, Column, Row, Text } from '@/components';
 import {
   createDateRange,
   DAYS_PER_WEEK,
   listWeeks,
-} from '../../../domain/calendar/dateRanges';
-import { getCheckInStatus, type Habit } from '../../../domain/habits/habit';
-import { addDays } from '../../../domain/time';
-import { formatDate } from '../../../text/dates';
-import { formatCount } from '../../../text/phrases';
+} from '@/domain/calendar/dateRanges';
+import { getCheckInStatus, type Habit } from '@/domain/habits/habit';
+import { addDays } from '@/domain/time';
+import { formatDate } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
 import { useStyles } from './HabitHeatMap.styles';
 
 const WEEK_COUNT = 20;

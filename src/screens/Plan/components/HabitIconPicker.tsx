@@ -1,7 +1,7 @@
-import { IconTile, Row } from '../../../components';
-import { IconOption } from '../../../components/IconOption';
-import type { Habit } from '../../../domain/habits/habit';
-import { capitalizeText } from '../../../text/phrases';
+import { IconTile, Row } from '@/components';
+import { IconOption } from '@/components/IconOption';
+import type { Habit } from '@/domain/habits/habit';
+import { capitalizeText } from '@/text/phrases';
 import { HABIT_APPEARANCE } from './habitAppearance';
 
 const ICON_NAMES = Object.keys(HABIT_APPEARANCE) as Habit['icon'][];

@@ -2,15 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState } from 'react';
-import { ActionSheet, Text } from '../../../components';
+import { ActionSheet, Text } from '@/components';
 import {
   getCheckInStatus,
   type CheckInStatus,
   type Habit,
-} from '../../../domain/habits/habit';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { setCheckIn } from '../../../redux/habits';
-import { formatLongDate } from '../../../text/calendar';
+} from '@/domain/habits/habit';
+import { useAppDispatch } from '@/hooks/useStore';
+import { setCheckIn } from '@/redux/habits/habits';
+import { formatLongDate } from '@/text/calendar';
 import { HabitDay } from './HabitDay';
 import { MonthGrid } from './MonthGrid';
 

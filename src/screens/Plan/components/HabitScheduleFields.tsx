@@ -6,9 +6,9 @@ import {
   Stepper,
   Text,
   WeekdayPicker,
-} from '../../../components';
-import { DAYS_PER_WEEK } from '../../../domain/calendar/dateRanges';
-import { ALL_WEEKDAYS, type HabitSchedule } from '../../../domain/habits/habit';
+} from '@/components';
+import { DAYS_PER_WEEK } from '@/domain/calendar/dateRanges';
+import { ALL_WEEKDAYS, type HabitSchedule } from '@/domain/habits/habit';
 
 const MODES = {
   daily: {

@@ -1,15 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
-import { Button, Card, Row } from '../../../components';
-import { Statistic } from '../../../components/Statistic';
+import { Button, Card, Row } from '@/components';
+import { Statistic } from '@/components/Statistic';
 import {
   getCheckInStatus,
   type CheckInStatus,
   type Habit,
-} from '../../../domain/habits/habit';
-import { computeStreaks } from '../../../domain/habits/streaks';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { setCheckIn } from '../../../redux/habits';
-import { formatCount } from '../../../text/phrases';
+} from '@/domain/habits/habit';
+import { computeStreaks } from '@/domain/habits/streaks';
+import { useAppDispatch } from '@/hooks/useStore';
+import { setCheckIn } from '@/redux/habits/habits';
+import { formatCount } from '@/text/phrases';
 
 export function HabitSummaryCard({
   habit,

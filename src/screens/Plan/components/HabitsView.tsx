@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
-import { FloatingButton, RecordList } from '../../../components';
-import { createId } from '../../../domain/ids';
-import { useToday } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectSortedHabits } from '../../../redux/habits';
-import { describeHabitProgress } from '../../../text/habits';
+import { FloatingButton, RecordList } from '@/components';
+import { createId } from '@/domain/ids';
+import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedHabits } from '@/redux/habits/habits';
+import { describeHabitProgress } from '@/text/habits';
 import { HabitCard } from './HabitCard';
 import { PlanHeader } from './PlanHeader';
 

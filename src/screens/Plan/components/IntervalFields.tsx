@@ -1,12 +1,12 @@
-import { Column, DateTimeField, Row, Text } from '../../../components';
-import type { Interval } from '../../../domain/calendar/dateRanges';
+import { Column, DateTimeField, Row, Text } from '@/components';
+import type { Interval } from '@/domain/calendar/dateRanges';
 import {
   addDays,
   combineDateAndTime,
   DAY_MS,
   getLocalDate,
   getLocalTime,
-} from '../../../domain/time';
+} from '@/domain/time';
 
 interface IntervalFieldsProps {
   value: Interval;

@@ -1,11 +1,8 @@
 import { View } from 'react-native';
-import { Sheet } from '../../../components';
-import {
-  getItemKey,
-  type CalendarItem,
-} from '../../../components/calendar/calendarItem';
-import { CalendarItemRow } from '../../../components/calendar/CalendarItemRow';
-import { formatLongDate } from '../../../text/calendar';
+import { Sheet } from '@/components';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
+import { formatLongDate } from '@/text/calendar';
 
 interface ItemListSheetProps {
   date: string;

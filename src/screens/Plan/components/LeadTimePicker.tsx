@@ -1,4 +1,4 @@
-import { ChipButton, ChipRow, Column } from '../../../components';
+import { ChipButton, ChipRow, Column } from '@/components';
 
 const DAY_MINUTES = 24 * 60;
 const TIMED_OPTIONS = [

@@ -1,14 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Card, Column, IconButton, Row, Text } from '../../../components';
+import { Card, Column, IconButton, Row, Text } from '@/components';
 import {
   getMonthRange,
   getMonthStart,
   listWeeks,
-} from '../../../domain/calendar/dateRanges';
-import { formatMonthAndYear } from '../../../text/calendar';
-import { GUTTER } from '../../../theme';
+} from '@/domain/calendar/dateRanges';
+import { formatMonthAndYear } from '@/text/calendar';
+import { GUTTER } from '@/theme';
 import { CARD_PADDING, styles } from './MonthGrid.styles';
 import { SwipePager } from './SwipePager';
 import { useMaxWeekInset } from './useMaxWeekInset';

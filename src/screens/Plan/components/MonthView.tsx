@@ -1,11 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { RecordList, RowCard, SectionHeader } from '../../../components';
-import { getItemKey } from '../../../components/calendar/calendarItem';
-import { CalendarItemRow } from '../../../components/calendar/CalendarItemRow';
-import { useCalendarDay } from '../../../components/calendar/useCalendarItems';
-import { getMonthRange } from '../../../domain/calendar/dateRanges';
-import { sortByNumber } from '../../../domain/collections';
-import { formatLongDate } from '../../../text/calendar';
+import { RecordList, RowCard, SectionHeader } from '@/components';
+import { getItemKey } from '@/redux/calendar/calendarItem';
+import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
+import { useCalendarDay } from '@/hooks/useCalendarItems';
+import { getMonthRange } from '@/domain/calendar/dateRanges';
+import { sortByNumber } from '@/domain/collections';
+import { formatLongDate } from '@/text/calendar';
 import { DayCell, type DateSelection } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { useDotTones } from './useDotTones';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { SegmentedControl, TintedHeader } from '../../../components';
-import { AssistantButton } from '../../../components/assistant/AssistantButton';
+import { SegmentedControl, TintedHeader } from '@/components';
+import { AssistantButton } from '@/components/assistant/AssistantButton';
 import { usePlanParams, VIEW_LABELS } from '../usePlanParams';
 
 interface PlanHeaderProps {

@@ -1,4 +1,4 @@
-import { createStyles, RADII, TOUCH_TARGET } from '../../../theme';
+import { createStyles, RADII, TOUCH_TARGET } from '@/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   option: {

@@ -9,11 +9,11 @@ import {
   RowCard,
   SwitchRow,
   SyncedRow,
-} from '../../../components';
-import { ChannelSequence } from '../../../components/reminders/channelAppearance';
-import { useNow } from '../../../hooks/useNow';
-import type { Reminder } from '../../../services/api/types';
-import { describeReminderSchedule } from '../../../text/repeatRules';
+} from '@/components';
+import { ChannelSequence } from '@/components/reminders/channelAppearance';
+import { useNow } from '@/hooks/useNow';
+import type { Reminder } from '@/services/api/types';
+import { describeReminderSchedule } from '@/text/repeatRules';
 import { styles } from './RemindMeCard.styles';
 
 interface RemindMeCardProps {

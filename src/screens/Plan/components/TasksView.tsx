@@ -14,19 +14,19 @@ import {
   RecordList,
   SearchField,
   type Option,
-} from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { TaskOrder } from '../../../domain/tasks/sections';
-import { getLocalDate } from '../../../domain/time';
-import { useBackHandler } from '../../../hooks/useBackHandler';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useNow } from '../../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { updatePreferences } from '../../../redux/preferences';
-import { selectTaskProgress } from '../../../redux/taskProgress';
-import { taskSelectors } from '../../../redux/tasks';
-import { filterByQuery } from '../../../text/search';
-import { describeDailyProgress } from '../../../text/tasks';
+} from '@/components';
+import { createId } from '@/domain/ids';
+import type { TaskOrder } from '@/domain/tasks/sections';
+import { getLocalDate } from '@/domain/time';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { updatePreferences } from '@/redux/account/preferences';
+import { selectTaskProgress } from '@/redux/tasks/taskProgress';
+import { taskSelectors } from '@/redux/tasks/tasks';
+import { filterByQuery } from '@/text/search';
+import { describeDailyProgress } from '@/text/tasks';
 import { listTaskEntries, type ListEntry } from '../taskEntries';
 import { PlanHeader } from './PlanHeader';
 import { TaskListRow } from './TaskListRow';

@@ -1,5 +1,5 @@
-import { MIN_BLOCK_MS } from '../../../domain/calendar/timelineLayout';
-import { createStyles, RADII, TOUCH_TARGET } from '../../../theme';
+import { MIN_BLOCK_MS } from '@/domain/calendar/timelineLayout';
+import { createStyles, RADII, TOUCH_TARGET } from '@/theme';
 
 export const SLOT_HEIGHT = TOUCH_TARGET;
 const LABEL_OFFSET = 9;

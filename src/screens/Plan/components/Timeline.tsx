@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Column, Row, useSyncedScrollProps } from '../../../components';
-import { getItemKey } from '../../../components/calendar/calendarItem';
+import { Column, Row, useSyncedScrollProps } from '@/components';
+import { getItemKey } from '@/redux/calendar/calendarItem';
 import {
   getTimeOfDayMs,
   layOutTimeline,
-} from '../../../domain/calendar/timelineLayout';
-import { HOUR_MS } from '../../../domain/time';
-import { useNow } from '../../../hooks/useNow';
+} from '@/domain/calendar/timelineLayout';
+import { HOUR_MS } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
 import type { DayProps } from './DayChips';
 import { getTimelineHeight, useStyles } from './Timeline.styles';
 import { HourLabels, SlotButtons } from './TimelineGrid';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ChipButton, Text, Touchable } from '../../../components';
-import type { CalendarItem } from '../../../components/calendar/calendarItem';
-import type { TimelineBlock } from '../../../domain/calendar/timelineLayout';
-import { groupBy } from '../../../domain/collections';
-import { combineDateAndTime, HOUR_MS } from '../../../domain/time';
-import { formatClockTime } from '../../../text/dates';
+import { ChipButton, Text, Touchable } from '@/components';
+import type { CalendarItem } from '@/redux/calendar/calendarItem';
+import type { TimelineBlock } from '@/domain/calendar/timelineLayout';
+import { groupBy } from '@/domain/collections';
+import { combineDateAndTime, HOUR_MS } from '@/domain/time';
+import { formatClockTime } from '@/text/dates';
 import { useStyles } from './Timeline.styles';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) =>

@@ -2,22 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import {
-  Chip,
-  Icon,
-  IconTile,
-  Row,
-  Text,
-  Touchable,
-} from '../../../components';
-import {
-  describeItem,
-  type CalendarItem,
-} from '../../../components/calendar/calendarItem';
-import type { Conflict } from '../../../domain/calendar/conflicts';
-import type { TimelineBlock } from '../../../domain/calendar/timelineLayout';
-import { joinDetails } from '../../../text/phrases';
-import { useTheme } from '../../../theme';
+import { Chip, Icon, IconTile, Row, Text, Touchable } from '@/components';
+import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
+import type { Conflict } from '@/domain/calendar/conflicts';
+import type { TimelineBlock } from '@/domain/calendar/timelineLayout';
+import { joinDetails } from '@/text/phrases';
+import { useTheme } from '@/theme';
 import { getTimelineHeight, SLOT_HEIGHT } from './Timeline.styles';
 import { useStyles } from './TimelineItem.styles';
 

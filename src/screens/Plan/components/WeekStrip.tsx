@@ -1,11 +1,11 @@
-import { Column, Row } from '../../../components';
+import { Column, Row } from '@/components';
 import {
   DAYS_PER_WEEK,
   getWeekRange,
   listDates,
-} from '../../../domain/calendar/dateRanges';
-import { addDays } from '../../../domain/time';
-import { GUTTER } from '../../../theme';
+} from '@/domain/calendar/dateRanges';
+import { addDays } from '@/domain/time';
+import { GUTTER } from '@/theme';
 import { DayCell, type DateSelection } from './DayCell';
 import { SwipePager } from './SwipePager';
 import { useDotTones } from './useDotTones';

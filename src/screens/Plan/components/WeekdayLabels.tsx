@@ -1,7 +1,7 @@
-import { Column, Row, Text } from '../../../components';
-import { ALL_WEEKDAYS } from '../../../domain/habits/habit';
-import { getWeekdayIndex } from '../../../domain/time';
-import { formatWeekday } from '../../../text/dates';
+import { Column, Row, Text } from '@/components';
+import { ALL_WEEKDAYS } from '@/domain/habits/habit';
+import { getWeekdayIndex } from '@/domain/time';
+import { formatWeekday } from '@/text/dates';
 
 /** The initials above a row of days. The weekday of `today` is emphasized. */
 export function WeekdayLabels({ today }: { today?: string }) {

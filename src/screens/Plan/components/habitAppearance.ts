@@ -10,9 +10,9 @@ import Music from 'lucide-react-native/icons/music';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pill from 'lucide-react-native/icons/pill';
 import Target from 'lucide-react-native/icons/target';
-import type { IconComponent } from '../../../components';
-import type { Habit } from '../../../domain/habits/habit';
-import type { ToneName } from '../../../theme';
+import type { IconComponent } from '@/components';
+import type { Habit } from '@/domain/habits/habit';
+import type { ToneName } from '@/theme';
 
 export const HABIT_APPEARANCE: Record<
   Habit['icon'],

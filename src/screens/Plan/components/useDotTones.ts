@@ -1,13 +1,13 @@
-import type { CalendarItem } from '../../../components/calendar/calendarItem';
-import { useCalendarItems } from '../../../components/calendar/useCalendarItems';
+import type { CalendarItem } from '@/redux/calendar/calendarItem';
+import { useCalendarItems } from '@/hooks/useCalendarItems';
 import {
   createDateRange,
   listDates,
   intersectsInterval,
   type DateRange,
-} from '../../../domain/calendar/dateRanges';
-import { groupBy } from '../../../domain/collections';
-import type { ToneName } from '../../../theme';
+} from '@/domain/calendar/dateRanges';
+import { groupBy } from '@/domain/collections';
+import type { ToneName } from '@/theme';
 
 const MAX_DOT_COUNT = 3;
 

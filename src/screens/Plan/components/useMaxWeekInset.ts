@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { DAYS_PER_WEEK } from '../../../domain/calendar/dateRanges';
-import { TOUCH_TARGET } from '../../../theme';
+import { DAYS_PER_WEEK } from '@/domain/calendar/dateRanges';
+import { TOUCH_TARGET } from '@/theme';
 
 /** Returns the largest distance from the screen's edges that leaves each day of a week a full touch target. */
 export function useMaxWeekInset(): number {

@@ -1,15 +1,9 @@
 import { useState } from 'react';
-import {
-  Button,
-  ListRow,
-  RowCard,
-  SectionHeader,
-  Sheet,
-} from '../../../components';
-import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
-import type { Occurrence } from '../../../services/api/types';
-import { formatDateAndTime } from '../../../text/dates';
-import { describeOutcome } from '../../../text/deliveries';
+import { Button, ListRow, RowCard, SectionHeader, Sheet } from '@/components';
+import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import type { Occurrence } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
+import { describeOutcome } from '@/text/deliveries';
 import { OccurrenceLog } from './OccurrenceCard';
 
 const PAGE_SIZE = 10;

@@ -7,16 +7,19 @@ import {
   ListRow,
   RowCard,
   showToast,
-} from '../../../components';
-import type { ReminderItem } from '../../../domain/reminders/reminderList';
-import { findNextTime } from '../../../domain/reminders/schedule';
-import { getLocalDate } from '../../../domain/time';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { restoreOccurrence, skipOccurrence } from '../../../redux/occurrences';
-import type { Occurrence, Reminder } from '../../../services/api/types';
-import { formatDateAndTime } from '../../../text/dates';
-import { CHANNEL_TEXTS } from '../../../text/deliveries';
-import { OccurrenceButtons } from '../../../components/reminders/OccurrenceButtons';
+} from '@/components';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { findNextTime } from '@/domain/reminders/schedule';
+import { getLocalDate } from '@/domain/time';
+import { useAppDispatch } from '@/hooks/useStore';
+import {
+  restoreOccurrence,
+  skipOccurrence,
+} from '@/redux/reminders/occurrences';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
 
 interface FutureOccurrencesProps {
   reminder: Reminder;

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Card, Chip, PendingMarker, Row, Text } from '../../../components';
-import { DeliveryLog } from '../../../components/reminders/DeliveryLog';
-import { getProgressChipProps } from '../../../components/reminders/occurrenceAppearance';
+import { Card, Chip, PendingMarker, Row, Text } from '@/components';
+import { DeliveryLog } from '@/components/reminders/DeliveryLog';
+import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
 import {
   createReminderItem,
   type ReminderItem,
-} from '../../../domain/reminders/reminderList';
-import type { Occurrence, Reminder } from '../../../services/api/types';
-import { formatDateAndTime } from '../../../text/dates';
-import { OccurrenceButtons } from '../../../components/reminders/OccurrenceButtons';
+} from '@/domain/reminders/reminderList';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
+import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
 
 interface OccurrenceCardProps {
   reminder: Reminder;

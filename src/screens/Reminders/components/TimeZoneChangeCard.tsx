@@ -1,12 +1,12 @@
-import { Button, Card, Row, Text } from '../../../components';
-import { getOffsetMs } from '../../../domain/time';
-import { useNow } from '../../../hooks/useNow';
-import { useServices } from '../../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { updatePreferences } from '../../../redux/preferences';
-import { moveToTimeZone } from '../../../redux/timeZoneChange';
-import { formatTimeZone } from '../../../text/dates';
+import { Button, Card, Row, Text } from '@/components';
+import { getOffsetMs } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { updatePreferences } from '@/redux/account/preferences';
+import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
+import { formatTimeZone } from '@/text/dates';
 
 /** Offers to move the user's own repeats when the phone's time differs from that of the account's zone. */
 export function TimeZoneChangeCard() {

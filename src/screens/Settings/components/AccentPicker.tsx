@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { Icon, Row, Touchable } from '../../../components';
-import { capitalizeText } from '../../../text/phrases';
-import { useTheme } from '../../../theme';
-import { ACCENT_NAMES, type AccentName } from '../../../theme/colors';
+import { Icon, Row, Touchable } from '@/components';
+import { capitalizeText } from '@/text/phrases';
+import { useTheme } from '@/theme';
+import { ACCENT_NAMES, type AccentName } from '@/theme/colors';
 import { styles } from './AccentPicker.styles';
 
 interface AccentPickerProps {

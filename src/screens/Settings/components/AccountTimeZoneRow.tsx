@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
-import { ActionSheet, TimeZoneRow } from '../../../components';
-import { useServices } from '../../../hooks/useServices';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { updateAccount } from '../../../redux/account';
-import { updatePreferences } from '../../../redux/preferences';
-import { moveToTimeZone } from '../../../redux/timeZoneChange';
-import { formatTimeZone } from '../../../text/dates';
+import { ActionSheet, TimeZoneRow } from '@/components';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { updateAccount } from '@/redux/account/account';
+import { updatePreferences } from '@/redux/account/preferences';
+import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
+import { formatTimeZone } from '@/text/dates';
 
 export function AccountTimeZoneRow() {
   const { device } = useServices().platform;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import { Icon, ListRow } from '../../../components';
-import { formatAddress } from '../../../domain/addresses';
-import type { AddressKind } from '../../../domain/reminders/escalation';
-import { useUser } from '../../../hooks/useUser';
+import { Icon, ListRow } from '@/components';
+import { formatAddress } from '@/domain/addresses';
+import type { AddressKind } from '@/domain/reminders/escalation';
+import { useUser } from '@/hooks/useUser';
 
 const APPEARANCE = {
   phone: {

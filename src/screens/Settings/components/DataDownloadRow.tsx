@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import { ActivityIndicator } from 'react-native';
-import { Icon, ListRow, showToast } from '../../../components';
-import { useToday } from '../../../hooks/useNow';
-import { useRequest } from '../../../hooks/useRequest';
-import { useServices } from '../../../hooks/useServices';
-import { buildRequest } from '../../../services/api/requests';
-import { useTheme } from '../../../theme';
+import { Icon, ListRow, showToast } from '@/components';
+import { useToday } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { buildRequest } from '@/services/api/requests';
+import { useTheme } from '@/theme';
 
 export function DataDownloadRow() {
   const { accountSync, api, platform } = useServices();

@@ -1,11 +1,8 @@
-import { Icon, SwitchRow } from '../../../components';
-import {
-  useBiometricSensor,
-  useEnableLock,
-} from '../../../hooks/useBiometrics';
-import { useRequest } from '../../../hooks/useRequest';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { disableLock, LOCK_TIMEOUT_MINUTES } from '../../../redux/lock';
+import { Icon, SwitchRow } from '@/components';
+import { useBiometricSensor, useEnableLock } from '@/hooks/useBiometrics';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { disableLock, LOCK_TIMEOUT_MINUTES } from '@/redux/account/lock';
 
 const SUBTITLES = {
   available: `At launch and after ${LOCK_TIMEOUT_MINUTES} minutes away`,

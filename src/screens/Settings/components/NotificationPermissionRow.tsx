@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { Icon, ListRow, type ListRowProps } from '../../../components';
-import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
-import type { NotificationPermission } from '../../../platform/notifications';
+import { Icon, ListRow, type ListRowProps } from '@/components';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import type { NotificationPermission } from '@/platform/notifications';
 
 export function NotificationPermissionRow() {
   const permission = useNotificationPermission();

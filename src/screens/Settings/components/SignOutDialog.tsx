@@ -1,7 +1,7 @@
-import { ConfirmDialog } from '../../../components';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { signOut } from '../../../redux/session';
-import { formatCount } from '../../../text/phrases';
+import { ConfirmDialog } from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { signOut } from '@/redux/account/session';
+import { formatCount } from '@/text/phrases';
 
 export function SignOutDialog({ onCancel }: { onCancel(): void }) {
   const dispatch = useAppDispatch();

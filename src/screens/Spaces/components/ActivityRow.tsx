@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { Avatar, Card, Column, Row, Text } from '../../../components';
-import type { SpaceActivity } from '../../../domain/money/types';
-import { getLocalDate } from '../../../domain/time';
-import { formatRelativeDate, formatTime } from '../../../text/dates';
-import { describeActivity } from '../../../text/spaces';
+import { Avatar, Card, Column, Row, Text } from '@/components';
+import type { SpaceActivity } from '@/domain/money/types';
+import { getLocalDate } from '@/domain/time';
+import { formatRelativeDate, formatTime } from '@/text/dates';
+import { describeActivity } from '@/text/spaces';
 import { useMembers } from '../useMembers';
 
 export const ActivityRow = memo(function ActivityRow({

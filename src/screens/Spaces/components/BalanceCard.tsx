@@ -15,17 +15,17 @@ import {
   Row,
   RowCard,
   Text,
-} from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { Space } from '../../../domain/money/types';
-import type { Debt } from '../../../domain/spaces/debts';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectDebts } from '../../../redux/spaceLedger';
-import { selectOwnMember } from '../../../redux/spaces';
-import { selectOwnBalance } from '../../../redux/spending';
-import { describeBalance, formatMoney } from '../../../text/money';
-import { describeDebt } from '../../../text/spaces';
+} from '@/components';
+import { createId } from '@/domain/ids';
+import type { Space } from '@/domain/money/types';
+import type { Debt } from '@/domain/spaces/debts';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDebts } from '@/redux/money/spaceLedger';
+import { selectOwnMember } from '@/redux/money/spaces';
+import { selectOwnBalance } from '@/redux/money/spending';
+import { describeBalance, formatMoney } from '@/text/money';
+import { describeDebt } from '@/text/spaces';
 import { getBalanceColor } from '../balanceColor';
 import { useMembers } from '../useMembers';
 import { styles } from './BalanceCard.styles';

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Share from 'lucide-react-native/icons/share';
-import { ActionSheet, showToast } from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { Space, SpaceMember } from '../../../domain/money/types';
-import { useServices } from '../../../hooks/useServices';
-import { useAppSelector } from '../../../hooks/useStore';
-import { contactSelectors } from '../../../redux/contacts';
+import { ActionSheet, showToast } from '@/components';
+import { createId } from '@/domain/ids';
+import type { Space, SpaceMember } from '@/domain/money/types';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { contactSelectors } from '@/redux/contacts/contacts';
 import {
   getDebtReminderTitle,
   selectDebtReminder,
-} from '../../../redux/debtReminders';
-import { ApiError } from '../../../services/api/ApiError';
-import { getErrorMessage } from '../../../services/api/errorMessages';
-import { formatMoney } from '../../../text/money';
+} from '@/redux/money/debtReminders';
+import { ApiError } from '@/services/api/ApiError';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import { formatMoney } from '@/text/money';
 
 interface DebtReminderSheetProps {
   space: Space;

@@ -1,9 +1,9 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { Button, ConfirmDialog } from '../../../components';
-import type { SpaceMember } from '../../../domain/money/types';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { updateMember } from '../../../redux/spaces';
+import { Button, ConfirmDialog } from '@/components';
+import type { SpaceMember } from '@/domain/money/types';
+import { useAppDispatch } from '@/hooks/useStore';
+import { updateMember } from '@/redux/money/spaces';
 import { MemberNameSheet } from './MemberNameSheet';
 
 /** A member with an account can only be removed. One without can also be renamed and added back. */

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Button, Sheet, TextField } from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { SpaceMember } from '../../../domain/money/types';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { createMember, updateMember } from '../../../redux/spaces';
-import { getMemberNameError } from '../memberNameError';
+import { Button, Sheet, TextField } from '@/components';
+import { createId } from '@/domain/ids';
+import type { SpaceMember } from '@/domain/money/types';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch } from '@/hooks/useStore';
+import { createMember, updateMember } from '@/redux/money/spaces';
+import { getMemberNameError } from '@/forms/memberNameError';
 import { useMembers } from '../useMembers';
 
 interface MemberNameProps {

@@ -1,9 +1,9 @@
-import { Avatar, RowCard, SyncedRow } from '../../../components';
-import type { Space, SpaceMember } from '../../../domain/money/types';
-import { useAppSelector } from '../../../hooks/useStore';
-import { useUser } from '../../../hooks/useUser';
-import { selectBalances } from '../../../redux/spending';
-import { formatMoney } from '../../../text/money';
+import { Avatar, RowCard, SyncedRow } from '@/components';
+import type { Space, SpaceMember } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectBalances } from '@/redux/money/spending';
+import { formatMoney } from '@/text/money';
 import { getBalanceColor } from '../balanceColor';
 
 interface MemberRowProps {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
-import { IconTile, RowCard, SyncedRow } from '../../../components';
-import type { Settlement, Space } from '../../../domain/money/types';
-import { formatMoney } from '../../../text/money';
+import { IconTile, RowCard, SyncedRow } from '@/components';
+import type { Settlement, Space } from '@/domain/money/types';
+import { formatMoney } from '@/text/money';
 import { useMembers } from '../useMembers';
 
 export const SettlementRow = memo(function SettlementRow({

@@ -5,14 +5,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Share from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { ActionSheet, ConfirmDialog, IconButton } from '../../../components';
-import { InviteSheet } from '../../../components/invitations/InviteSheet';
-import type { Space } from '../../../domain/money/types';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { leaveSpace, selectOwnMember } from '../../../redux/spaces';
-import { selectOwnBalance } from '../../../redux/spending';
-import { describeBalance } from '../../../text/money';
+import { ActionSheet, ConfirmDialog, IconButton } from '@/components';
+import { InviteSheet } from '@/components/invitations/InviteSheet';
+import type { Space } from '@/domain/money/types';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { leaveSpace, selectOwnMember } from '@/redux/money/spaces';
+import { selectOwnBalance } from '@/redux/money/spending';
+import { describeBalance } from '@/text/money';
 import { useMembers } from '../useMembers';
 
 export function SpaceActions({ space }: { space: Space }) {

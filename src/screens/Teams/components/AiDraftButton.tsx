@@ -13,12 +13,12 @@ import {
   TextField,
   Touchable,
   type ChipProps,
-} from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useRequest } from '../../../hooks/useRequest';
-import { useServices } from '../../../hooks/useServices';
-import { useAppSelector } from '../../../hooks/useStore';
-import type { Schemas } from '../../../services/api/types';
+} from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import type { Schemas } from '@/services/api/types';
 import { useStyles } from './AiDraftButton.styles';
 
 type Drafts = Schemas['AlertDrafts'];

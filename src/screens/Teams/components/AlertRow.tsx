@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { SyncedRow } from '../../../components';
-import { getAlertStatus, type TeamAlert } from '../../../domain/teams/teams';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectProgressBySourceId } from '../../../redux/recipientProgress';
-import { formatDateAndTime } from '../../../text/dates';
-import { joinDetails } from '../../../text/phrases';
-import { describeConfirmations } from '../../../text/teams';
+import { SyncedRow } from '@/components';
+import { getAlertStatus, type TeamAlert } from '@/domain/teams/teams';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { formatDateAndTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import { describeConfirmations } from '@/text/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 export const AlertRow = memo(function AlertRow({

@@ -8,24 +8,24 @@ import {
   Row,
   showToast,
   Text,
-} from '../../../components';
+} from '@/components';
 import {
   countConfirmations,
   type RecipientProgress,
-} from '../../../domain/teams/recipientProgress';
+} from '@/domain/teams/recipientProgress';
 import {
   canResendAlert,
   getAlertStatus,
   type TeamAlert,
-} from '../../../domain/teams/teams';
-import { useRequest } from '../../../hooks/useRequest';
-import { useServices } from '../../../hooks/useServices';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { updateTeamAlert } from '../../../redux/teamAlerts';
-import type { Contact } from '../../../services/api/types';
-import { formatDateAndTime } from '../../../text/dates';
-import { formatNames } from '../../../text/phrases';
-import { describeConfirmations } from '../../../text/teams';
+} from '@/domain/teams/teams';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { updateTeamAlert } from '@/redux/teams/teamAlerts';
+import type { Contact } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
+import { formatNames } from '@/text/phrases';
+import { describeConfirmations } from '@/text/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 interface AlertStatusCardProps {

@@ -1,8 +1,8 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { RecordList, RowCard } from '../../../components';
-import { useNow } from '../../../hooks/useNow';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectAlertsByTeamId } from '../../../redux/teamAlerts';
+import { RecordList, RowCard } from '@/components';
+import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAlertsByTeamId } from '@/redux/teams/teamAlerts';
 import { AlertRow } from './AlertRow';
 import type { TeamTabProps } from './teamTab';
 

@@ -1,9 +1,9 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { FloatingButton } from '../../../components';
-import { AttendedEventList } from '../../../components/attendance/AttendedEventList';
-import { useBookEvent } from '../../../components/attendance/useBookEvent';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectEventsByAttendeeId } from '../../../redux/attendance';
+import { FloatingButton } from '@/components';
+import { AttendedEventList } from '@/components/attendance/AttendedEventList';
+import { useBookEvent } from '@/components/attendance/useBookEvent';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import type { TeamTabProps } from './teamTab';
 
 export function EventsTab({ team, header }: TeamTabProps) {

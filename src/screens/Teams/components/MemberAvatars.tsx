@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Avatar, Row } from '../../../components';
-import type { Contact } from '../../../services/api/types';
+import { Avatar, Row } from '@/components';
+import type { Contact } from '@/services/api/types';
 import { useStyles } from './MemberAvatars.styles';
 
 interface MemberAvatarsProps {

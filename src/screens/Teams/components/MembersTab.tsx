@@ -9,16 +9,16 @@ import {
   FloatingButton,
   RecordList,
   showToast,
-} from '../../../components';
-import { ContactCard } from '../../../components/contacts/ContactCard';
-import { ContactPicker } from '../../../components/contacts/ContactPicker';
-import { MAX_MEMBER_COUNT } from '../../../domain/teams/teams';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { setTeamMembership } from '../../../redux/teams';
-import type { Contact } from '../../../services/api/types';
-import { describeContact } from '../../../text/contacts';
-import { FULL_TEAM_MESSAGE } from '../../../text/teams';
+} from '@/components';
+import { ContactCard } from '@/components/contacts/ContactCard';
+import { ContactPicker } from '@/components/contacts/ContactPicker';
+import { MAX_MEMBER_COUNT } from '@/domain/teams/teams';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch } from '@/hooks/useStore';
+import { setTeamMembership } from '@/redux/teams/teams';
+import type { Contact } from '@/services/api/types';
+import { describeContact } from '@/text/contacts';
+import { FULL_TEAM_MESSAGE } from '@/text/teams';
 import type { TeamTabProps } from './teamTab';
 
 export function MembersTab({ team, members, header }: TeamTabProps) {

@@ -11,13 +11,13 @@ import {
   OptionRow,
   showToast,
   Text,
-} from '../../../components';
-import { MAX_MESSAGE_LENGTH } from '../../../domain/teams/teams';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import type { EditorForm } from '../../../hooks/useEditorForm';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectSortedTeams } from '../../../redux/teams';
-import { toAlertFields, type AlertFormValues } from '../alertForm';
+} from '@/components';
+import { MAX_MESSAGE_LENGTH } from '@/domain/teams/teams';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedTeams } from '@/redux/teams/teams';
+import { toAlertFields, type AlertFormValues } from '@/forms/alertForm';
 import { AiDraftButton } from './AiDraftButton';
 import { styles } from './MessageCard.styles';
 import { PreviewSheet } from './PreviewSheet';

@@ -8,12 +8,12 @@ import {
   Sheet,
   Skeleton,
   Text,
-} from '../../../components';
-import { CHANNEL_APPEARANCE } from '../../../components/reminders/channelAppearance';
-import { useRequest } from '../../../hooks/useRequest';
-import { useServices } from '../../../hooks/useServices';
-import type { Schemas } from '../../../services/api/types';
-import { CHANNEL_TEXTS } from '../../../text/deliveries';
+} from '@/components';
+import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import type { Schemas } from '@/services/api/types';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { useStyles } from './PreviewSheet.styles';
 
 type MessagePreview = Schemas['MessagePreview'];

@@ -6,9 +6,9 @@ import {
   Icon,
   Row,
   SwitchRow,
-} from '../../../components';
-import type { EditorForm } from '../../../hooks/useEditorForm';
-import type { AlertFormValues } from '../alertForm';
+} from '@/components';
+import type { EditorForm } from '@/hooks/useEditorForm';
+import type { AlertFormValues } from '@/forms/alertForm';
 import { styles } from './ScheduleFields.styles';
 
 export function ScheduleFields({

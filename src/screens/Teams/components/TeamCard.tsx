@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { IconTile, RowCard, SyncedRow } from '../../../components';
-import type { Team } from '../../../domain/teams/teams';
-import { useAppSelector } from '../../../hooks/useStore';
-import { selectAlertsByTeamId } from '../../../redux/teamAlerts';
-import { selectTeamMembers } from '../../../redux/teams';
-import { describeTeam } from '../../../text/teams';
+import { IconTile, RowCard, SyncedRow } from '@/components';
+import type { Team } from '@/domain/teams/teams';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectAlertsByTeamId } from '@/redux/teams/teamAlerts';
+import { selectTeamMembers } from '@/redux/teams/teams';
+import { describeTeam } from '@/text/teams';
 import { AlertRow } from './AlertRow';
 import { MemberAvatars } from './MemberAvatars';
 import { TEAM_APPEARANCE } from './teamAppearance';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { Button, Card, Column, Text } from '../../../components';
-import { createId } from '../../../domain/ids';
-import type { Team } from '../../../domain/teams/teams';
-import type { Contact } from '../../../services/api/types';
-import { formatNames } from '../../../text/phrases';
+import { Button, Card, Column, Text } from '@/components';
+import { createId } from '@/domain/ids';
+import type { Team } from '@/domain/teams/teams';
+import type { Contact } from '@/services/api/types';
+import { formatNames } from '@/text/phrases';
 import { MemberAvatars } from './MemberAvatars';
 
 export function TeamSummaryCard({

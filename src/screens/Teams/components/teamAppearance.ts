@@ -2,9 +2,9 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
-import type { ChipProps, IconComponent } from '../../../components';
-import type { AlertStatus, Team } from '../../../domain/teams/teams';
-import type { ToneName } from '../../../theme';
+import type { ChipProps, IconComponent } from '@/components';
+import type { AlertStatus, Team } from '@/domain/teams/teams';
+import type { ToneName } from '@/theme';
 
 export const TEAM_APPEARANCE: Record<
   Team['kind'],

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { Text } from '../../../../components';
-import { OverdueBills } from '../../../../components/bills/OverdueBills';
-import { getItemKey } from '../../../../components/calendar/calendarItem';
-import { CalendarItemRow } from '../../../../components/calendar/CalendarItemRow';
-import { TaskRow } from '../../../../components/tasks/TaskRow';
-import { getDueDate } from '../../../../domain/tasks/task';
-import { getLocalDate } from '../../../../domain/time';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { formatRelativeDate } from '../../../../text/dates';
-import { describePeriod } from '../../../../text/periods';
-import { formatCount } from '../../../../text/phrases';
-import { TASK_SECTION_TITLES } from '../../../../text/tasks';
+import { Text } from '@/components';
+import { OverdueBills } from '@/components/bills/OverdueBills';
+import { getItemKey } from '@/redux/calendar/calendarItem';
+import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { getDueDate } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatRelativeDate } from '@/text/dates';
+import { describePeriod } from '@/text/periods';
+import { formatCount } from '@/text/phrases';
+import { TASK_SECTION_TITLES } from '@/text/tasks';
 import {
   isCalendarItem,
   selectAgendaEntries,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, RowCard, Text } from '../../../../components';
-import type { AssistantQuery } from '../../../../redux/assistant';
+import { Button, RowCard, Text } from '@/components';
+import type { AssistantQuery } from '@/redux/assistant/assistant';
 
 const INITIAL_ROW_COUNT = 6;
 const PAGE_SIZE = 20;

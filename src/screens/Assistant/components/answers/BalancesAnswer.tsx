@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Button, ListRow, Text } from '../../../../components';
-import type { Space } from '../../../../domain/money/types';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { useUser } from '../../../../hooks/useUser';
-import { selectDebts } from '../../../../redux/spaceLedger';
+import { Avatar, Button, ListRow, Text } from '@/components';
+import type { Space } from '@/domain/money/types';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { selectDebts } from '@/redux/money/spaceLedger';
 import {
   selectOwnMember,
   selectSharedSpaces,
   selectSpaceMembers,
-} from '../../../../redux/spaces';
-import { selectOwnBalance } from '../../../../redux/spending';
-import type { Schemas } from '../../../../services/api/types';
-import { describeBalance, formatMoney } from '../../../../text/money';
-import { formatNames } from '../../../../text/phrases';
-import { createMemberNames, describeDebt } from '../../../../text/spaces';
+} from '@/redux/money/spaces';
+import { selectOwnBalance } from '@/redux/money/spending';
+import type { Schemas } from '@/services/api/types';
+import { describeBalance, formatMoney } from '@/text/money';
+import { formatNames } from '@/text/phrases';
+import { createMemberNames, describeDebt } from '@/text/spaces';
 import { AnswerList } from './AnswerList';
 
 export function BalancesAnswer({ query }: { query: Schemas['BalancesQuery'] }) {

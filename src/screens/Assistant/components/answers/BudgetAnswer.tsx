@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Text, Touchable } from '../../../../components';
-import { BudgetBar } from '../../../../components/money/BudgetBar';
-import { getMonth } from '../../../../domain/money/months';
-import type { BudgetStatus } from '../../../../domain/money/totals';
-import { getLocalDate } from '../../../../domain/time';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { spaceSelectors } from '../../../../redux/spaces';
-import { selectBudgetStatuses } from '../../../../redux/spending';
-import { getErrorCodeMessage } from '../../../../services/api/errorMessages';
+import { Button, Text, Touchable } from '@/components';
+import { BudgetBar } from '@/components/money/BudgetBar';
+import { getMonth } from '@/domain/money/months';
+import type { BudgetStatus } from '@/domain/money/totals';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { spaceSelectors } from '@/redux/money/spaces';
+import { selectBudgetStatuses } from '@/redux/money/spending';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import {
   describeBudgetWarning,
   describeRemainingBudget,
-} from '../../../../text/expenses';
-import { formatRoundedMoney } from '../../../../text/money';
-import { formatNames } from '../../../../text/phrases';
+} from '@/text/expenses';
+import { formatRoundedMoney } from '@/text/money';
+import { formatNames } from '@/text/phrases';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 

@@ -1,6 +1,6 @@
-import { TaskRow } from '../../../../components/tasks/TaskRow';
-import { useNextTask } from '../../../../hooks/useNextTask';
-import { describeSuggestionReason } from '../../../../text/tasks';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { useNextTask } from '@/hooks/useNextTask';
+import { describeSuggestionReason } from '@/text/tasks';
 import { AnswerList } from './AnswerList';
 
 export function NextTaskAnswer({ now }: { now: number }) {

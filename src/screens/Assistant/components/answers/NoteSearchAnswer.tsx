@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconTile, ListRow } from '../../../../components';
-import type { Note } from '../../../../domain/notes/content';
-import { useNoteSearch } from '../../../../hooks/useNoteSearch';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { selectActiveNotes } from '../../../../redux/notes';
-import { describeSearchResults, summarizeNote } from '../../../../text/notes';
+import { IconTile, ListRow } from '@/components';
+import type { Note } from '@/domain/notes/content';
+import { useNoteSearch } from '@/hooks/useNoteSearch';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectActiveNotes } from '@/redux/notes/notes';
+import { describeSearchResults, summarizeNote } from '@/text/notes';
 import { CARD_APPEARANCES } from '../../cardAppearance';
 import { TypingIndicator } from '../TypingIndicator';
 import { AnswerList } from './AnswerList';

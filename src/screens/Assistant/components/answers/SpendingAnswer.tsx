@@ -2,40 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import {
-  Button,
-  IconTile,
-  ListRow,
-  RowCard,
-  Text,
-} from '../../../../components';
-import { CategoryTile } from '../../../../components/money/CategoryTile';
+import { Button, IconTile, ListRow, RowCard, Text } from '@/components';
+import { CategoryTile } from '@/components/money/CategoryTile';
 import {
   listCategoryTotals,
   sortExpenses,
   sumExpenses,
   sumMemberShares,
-} from '../../../../domain/money/totals';
-import type { Space } from '../../../../domain/money/types';
-import { getLocalDate } from '../../../../domain/time';
-import { useAppSelector } from '../../../../hooks/useStore';
+} from '@/domain/money/totals';
+import type { Space } from '@/domain/money/types';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
 import {
   categorySelectors,
   selectSpaceCategories,
-} from '../../../../redux/categories';
+} from '@/redux/money/categories';
 import {
   selectOwnMember,
   selectSharedSpaces,
   spaceSelectors,
-} from '../../../../redux/spaces';
-import { selectSpaceExpenses } from '../../../../redux/spending';
-import type { RootState } from '../../../../redux/store';
-import { getErrorCodeMessage } from '../../../../services/api/errorMessages';
-import { formatRelativeDate } from '../../../../text/dates';
-import { getExpenseTitle, NO_CATEGORY_NAME } from '../../../../text/expenses';
-import { formatMoney } from '../../../../text/money';
-import { describePeriod, type Period } from '../../../../text/periods';
-import { formatCount } from '../../../../text/phrases';
+} from '@/redux/money/spaces';
+import { selectSpaceExpenses } from '@/redux/money/spending';
+import type { RootState } from '@/app/store';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatRelativeDate } from '@/text/dates';
+import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { describePeriod, type Period } from '@/text/periods';
+import { formatCount } from '@/text/phrases';
 import { AnswerList, type AnswerProps } from './AnswerList';
 
 /** Takes `(state, spaceId, period)`. A category's name identifies it across spaces. */

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { Banner } from '../../../../components';
-import { useCalendarItems } from '../../../../components/calendar/useCalendarItems';
+import { Banner } from '@/components';
+import { useCalendarItems } from '@/hooks/useCalendarItems';
 import {
   createDateRange,
   intersectsInterval,
   type Interval,
-} from '../../../../domain/calendar/dateRanges';
-import { getEventInterval } from '../../../../domain/calendar/events';
-import { getStartDate } from '../../../../domain/calendar/eventSeries';
-import { getLocalDate } from '../../../../domain/time';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { createEvent, eventSelectors } from '../../../../redux/events';
-import { formatInterval } from '../../../../text/calendar';
-import { formatPeriod } from '../../../../text/periods';
-import { formatNames } from '../../../../text/phrases';
-import {
-  createEventFormValues,
-  createEventSchema,
-} from '../../../Plan/eventForm';
+} from '@/domain/calendar/dateRanges';
+import { getEventInterval } from '@/domain/calendar/events';
+import { getStartDate } from '@/domain/calendar/eventSeries';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { createEvent, eventSelectors } from '@/redux/events/events';
+import { formatInterval } from '@/text/calendar';
+import { formatPeriod } from '@/text/periods';
+import { formatNames } from '@/text/phrases';
+import { createEventFormValues, createEventSchema } from '@/forms/eventForm';
 import { buildDateChip, buildRepeatChip } from './detailChips';
-import { findValidationError } from './findValidationError';
+import { findValidationError } from '@/forms/findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function EventProposal({ card, now }: ProposalProps<'event'>) {

@@ -2,22 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Banner, Column, Row, Text } from '../../../../components';
-import { CategoryTile } from '../../../../components/money/CategoryTile';
-import { convertAmount } from '../../../../domain/money/conversion';
-import type { SpaceMember } from '../../../../domain/money/types';
-import { getLocalDate } from '../../../../domain/time';
-import { useExchangeRates } from '../../../../hooks/useExchangeRates';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { useUser } from '../../../../hooks/useUser';
-import { categorySelectors } from '../../../../redux/categories';
-import { createExpense, expenseSelectors } from '../../../../redux/expenses';
-import { selectSpaceMembers, spaceSelectors } from '../../../../redux/spaces';
-import { formatRelativeDate } from '../../../../text/dates';
-import { getExpenseTitle, NO_CATEGORY_NAME } from '../../../../text/expenses';
-import { formatMoney } from '../../../../text/money';
-import { joinDetails } from '../../../../text/phrases';
-import { createMemberNames } from '../../../../text/spaces';
+import { Banner, Column, Row, Text } from '@/components';
+import { CategoryTile } from '@/components/money/CategoryTile';
+import { convertAmount } from '@/domain/money/conversion';
+import type { SpaceMember } from '@/domain/money/types';
+import { getLocalDate } from '@/domain/time';
+import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { categorySelectors } from '@/redux/money/categories';
+import { createExpense, expenseSelectors } from '@/redux/money/expenses';
+import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
+import { formatRelativeDate } from '@/text/dates';
+import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/expenses';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
+import { createMemberNames } from '@/text/spaces';
 import {
   buildExpenseBody,
   buildExpenseValues,
@@ -25,10 +25,10 @@ import {
   parseTotal,
   resolveRate,
   type ExpenseValues,
-} from '../../../Money/expenseForm';
-import { previewOwedAmounts } from '../../../Money/splitForm';
+} from '@/forms/expenseForm';
+import { previewOwedAmounts } from '@/forms/splitForm';
 import { buildDateChip } from './detailChips';
-import { findValidationError } from './findValidationError';
+import { findValidationError } from '@/forms/findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function ExpenseProposal({ card, now }: ProposalProps<'expense'>) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { Column, Icon, Row, Text } from '../../../../components';
-import { pickContent } from '../../../../domain/notes/content';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { useUser } from '../../../../hooks/useUser';
-import { createNote, noteSelectors } from '../../../../redux/notes';
-import { summarizeNote } from '../../../../text/notes';
-import { formatCount } from '../../../../text/phrases';
+import { Column, Icon, Row, Text } from '@/components';
+import { pickContent } from '@/domain/notes/content';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { createNote, noteSelectors } from '@/redux/notes/notes';
+import { summarizeNote } from '@/text/notes';
+import { formatCount } from '@/text/phrases';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function NoteProposal({ card }: ProposalProps<'note'>) {

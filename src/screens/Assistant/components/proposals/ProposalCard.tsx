@@ -15,8 +15,8 @@ import {
   SyncedRow,
   Text,
   type ChipProps,
-} from '../../../../components';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+} from '@/components';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   cardDismissed,
   cardRestored,
@@ -25,16 +25,16 @@ import {
   selectIsAwaitingReply,
   selectOpenCard,
   type AssistantCard,
-} from '../../../../redux/assistant';
-import type { AppThunk } from '../../../../redux/store';
-import { selectUnsentWrite } from '../../../../redux/writeQueue';
-import { joinDetails } from '../../../../text/phrases';
+} from '@/redux/assistant/assistant';
+import type { AppThunk } from '@/app/store';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { joinDetails } from '@/text/phrases';
 import { useStyles } from '../../AssistantScreen.styles';
 import { CARD_APPEARANCES } from '../../cardAppearance';
-import { CHANNEL_APPEARANCE } from '../../../../components/reminders/channelAppearance';
-import { useChannelVerification } from '../../../../hooks/useChannelVerification';
-import type { Channel } from '../../../../services/api/types';
-import { CHANNEL_TEXTS } from '../../../../text/deliveries';
+import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import type { Channel } from '@/services/api/types';
+import { CHANNEL_TEXTS } from '@/text/deliveries';
 
 const LONG_TITLE_LENGTH = 32;
 

@@ -1,29 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { UnreachableBanner } from '../../../../components/contacts/UnreachableBanner';
-import { NightCallBanner } from '../../../../components/reminders/NightCallBanner';
-import { SenderNote } from '../../../../components/reminders/SenderNote';
-import { getOffsetMs } from '../../../../domain/time';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { cardChanged } from '../../../../redux/assistant';
-import { createReminder, reminderSelectors } from '../../../../redux/reminders';
+import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import { NightCallBanner } from '@/components/reminders/NightCallBanner';
+import { SenderNote } from '@/components/reminders/SenderNote';
+import { getOffsetMs } from '@/domain/time';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { cardChanged } from '@/redux/assistant/assistant';
+import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
 import {
   formatClockTime,
   formatDateAndTime,
   formatTimeZone,
-} from '../../../../text/dates';
-import { formatNames } from '../../../../text/phrases';
+} from '@/text/dates';
+import { formatNames } from '@/text/phrases';
 import {
   createFormValues,
   createReminderSchema,
   getFormSchedule,
   listRecipientContacts,
   toReminderFields,
-} from '../../../Reminders/reminderForm';
-import { useReminderFormContext } from '../../../Reminders/useReminderFormContext';
+} from '@/forms/reminderForm';
+import { useReminderFormContext } from '@/hooks/useReminderFormContext';
 import { buildDateChip, buildRepeatChip, URGENT_CHIP } from './detailChips';
-import { findValidationError } from './findValidationError';
+import { findValidationError } from '@/forms/findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {

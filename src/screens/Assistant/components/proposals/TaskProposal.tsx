@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import { PRIORITY_TONES } from '../../../../components/tasks/taskAppearance';
-import { getDueDate } from '../../../../domain/tasks/task';
-import { getLocalDate } from '../../../../domain/time';
-import { useAppSelector } from '../../../../hooks/useStore';
-import { createTask, taskSelectors } from '../../../../redux/tasks';
-import { describeDue, PRIORITY_NAMES } from '../../../../text/tasks';
+import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
+import { getDueDate } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { createTask, taskSelectors } from '@/redux/tasks/tasks';
+import { describeDue, PRIORITY_NAMES } from '@/text/tasks';
 import { buildDateChip, buildRepeatChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 

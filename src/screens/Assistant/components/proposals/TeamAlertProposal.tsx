@@ -1,27 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { Text } from '../../../../components';
-import { UnreachableBanner } from '../../../../components/contacts/UnreachableBanner';
-import { NightCallBanner } from '../../../../components/reminders/NightCallBanner';
-import { SenderNote } from '../../../../components/reminders/SenderNote';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { cardChanged } from '../../../../redux/assistant';
-import {
-  createTeamAlert,
-  teamAlertSelectors,
-} from '../../../../redux/teamAlerts';
-import { selectTeamMembers, teamSelectors } from '../../../../redux/teams';
-import { getErrorCodeMessage } from '../../../../services/api/errorMessages';
-import { formatDateAndTime } from '../../../../text/dates';
-import { formatCount } from '../../../../text/phrases';
+import { Text } from '@/components';
+import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import { NightCallBanner } from '@/components/reminders/NightCallBanner';
+import { SenderNote } from '@/components/reminders/SenderNote';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { cardChanged } from '@/redux/assistant/assistant';
+import { createTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
+import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatDateAndTime } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
 import {
   createAlertFormValues,
   createAlertSchema,
   getScheduledTime,
   toAlertFields,
-} from '../../../Teams/alertForm';
+} from '@/forms/alertForm';
 import { buildDateChip, URGENT_CHIP } from './detailChips';
-import { findValidationError } from './findValidationError';
+import { findValidationError } from '@/forms/findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {

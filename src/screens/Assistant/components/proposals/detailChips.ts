@@ -1,8 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Siren from 'lucide-react-native/icons/siren';
-import type { ChipProps } from '../../../../components';
-import { describeRepeatRule } from '../../../../text/repeatRules';
+import type { ChipProps } from '@/components';
+import { describeRepeatRule } from '@/text/repeatRules';
 
 export const URGENT_CHIP: ChipProps = {
   icon: Siren,

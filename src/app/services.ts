@@ -1,0 +1,74 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { overridePhoneTimeZone } from '@/domain/time';
+import type { PlatformServices } from '@/platform';
+import { ApiClient } from '@/services/api/ApiClient';
+import { AccountSync } from '@/redux/sync/AccountSync';
+import { connectionChanged } from '@/redux/sync/connectionSlice';
+import { configureLocale } from '@/text/locale';
+import { saveConversationOnChange } from '@/redux/assistant/conversationStorage';
+import { applyAppState } from '@/redux/account/lock';
+import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
+import { NotificationSync } from '@/redux/notifications/NotificationSync';
+import { loadPreferences } from '@/redux/account/preferences';
+import { endSession, restoreSession } from '@/redux/account/session';
+import { createStore, type AppStore, type ThunkServices } from './store';
+
+export class Services implements ThunkServices {
+  readonly platform: PlatformServices;
+  readonly store: AppStore;
+  readonly api: ApiClient;
+  readonly accountSync: AccountSync;
+  /** Resolves once the preferences, the session and its cache are loaded, or have failed to load. */
+  readonly ready: Promise<void>;
+  private timeZone: string;
+
+  constructor(platform: PlatformServices) {
+    configureLocale(platform.device);
+    this.platform = platform;
+    this.timeZone = platform.device.getTimeZone();
+    this.store = createStore(this);
+    const { dispatch } = this.store;
+    // After a 401 the cache of an existing account stays, so that its queued writes are sent at its next sign-in.
+    this.api = new ApiClient(platform.apiUrl, platform.imageStore, errorCode =>
+      dispatch(endSession({ deletesCache: errorCode === 'account_deleted' })),
+    );
+    this.accountSync = new AccountSync(this.store, this.api, platform.storage);
+    platform.network.addConnectivityListener(isOnline =>
+      dispatch(connectionChanged({ isOnline })),
+    );
+    dispatch(applyAppState(AppState.currentState));
+    AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        this.refreshDeviceState();
+      }
+      dispatch(applyAppState(status));
+    });
+    // The app can start with the defaults of both.
+    this.ready = Promise.allSettled([
+      dispatch(loadPreferences()),
+      dispatch(checkNotificationPermission()),
+    ]).then(() => dispatch(restoreSession()));
+    new NotificationSync(this).start();
+    saveConversationOnChange(this.store, platform.storage);
+  }
+
+  /** Reads again what can change while the app is in the background. */
+  private refreshDeviceState(): void {
+    const { device } = this.platform;
+    configureLocale(device);
+    if (device.getTimeZone() !== this.timeZone) {
+      this.timeZone = device.getTimeZone();
+      overridePhoneTimeZone(this.timeZone);
+    }
+    // iOS can start the process before the phone's first unlock, when the keychain is unreadable.
+    if (this.store.getState().session.status === 'failed') {
+      this.store.dispatch(restoreSession());
+    }
+  }
+}
+
+/** Returns the one instance per process, which the user interface and background tasks share. */
+export const getServices = weakMapMemoize(
+  (platform: PlatformServices) => new Services(platform),
+);

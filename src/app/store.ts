@@ -1,0 +1,58 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { PlatformServices } from '@/platform';
+import type { ApiClient } from '@/services/api/ApiClient';
+import type { AccountSync } from '@/redux/sync/AccountSync';
+import { cacheSlice } from '@/redux/cache/cacheSlice';
+import { connectionSlice } from '@/redux/sync/connectionSlice';
+import { assistantSlice } from '@/redux/assistant/assistant';
+import { exchangeRatesSlice } from '@/redux/money/exchangeRates';
+import { lockSlice } from '@/redux/account/lock';
+import { notificationPermissionSlice } from '@/redux/notifications/notificationPermission';
+import { pendingLinkSlice } from '@/redux/account/pendingLink';
+import { preferencesSlice } from '@/redux/account/preferences';
+import { sessionSlice } from '@/redux/account/session';
+
+export interface ThunkServices {
+  platform: PlatformServices;
+  api: ApiClient;
+  accountSync: AccountSync;
+}
+
+const rootReducer = combineSlices(
+  assistantSlice,
+  cacheSlice,
+  connectionSlice,
+  exchangeRatesSlice,
+  lockSlice,
+  notificationPermissionSlice,
+  pendingLinkSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+export function createStore(services: ThunkServices) {
+  return configureStore({
+    reducer: rootReducer,
+    // The development checks traverse the whole cache on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = ReturnType<typeof createStore>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkServices,
+  UnknownAction
+>;

@@ -1,0 +1,45 @@
+import { findNextDueDate, type Bill } from '@/domain/bills';
+import type { Space } from '@/domain/money/types';
+import { TEST_NOW } from '@/testing/store';
+import {
+  buildBillFields,
+  buildBillValues,
+  type BillFormContext,
+  type BillValues,
+} from './billForm';
+
+const space = { id: 'personal', currency: 'EUR' } as Space;
+const paidBill: Bill = {
+  id: 'electricity',
+  name: 'Electricity',
+  amount: 6420,
+  currency: 'EUR',
+  space_id: space.id,
+  category_id: null,
+  first_due_date: '2027-01-05',
+  repeat_rule: null,
+  paid_through: '2027-01-05',
+  reminder_lead_days: 1,
+};
+const context: BillFormContext = {
+  bill: paidBill,
+  reminder: undefined,
+  now: TEST_NOW,
+  timeZone: 'Europe/London',
+  defaultChannels: ['push'],
+};
+
+function findDueDateAfterEdit(edits: Partial<BillValues>) {
+  const values = { ...buildBillValues({}, space, context), ...edits };
+  return findNextDueDate(buildBillFields(values, context));
+}
+
+test('a paid due date stays paid when the bill is made to repeat', () => {
+  expect(findDueDateAfterEdit({ repeatRule: 'FREQ=MONTHLY' })).toBe(
+    '2027-02-05',
+  );
+});
+
+test('a newly chosen due date is unpaid, even before the paid one', () => {
+  expect(findDueDateAfterEdit({ dueDate: '2027-01-04' })).toBe('2027-01-04');
+});

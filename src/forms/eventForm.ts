@@ -1,0 +1,280 @@
+import { shallowEqual } from 'react-redux';
+import { boolean, mixed, number, object, string } from 'yup';
+import { findReminderSchedule } from '@/domain/calendar/eventReminders';
+import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
+import {
+  findOccurrenceDate,
+  getEventSchedule,
+  getStartDate,
+  type EventTimes,
+} from '@/domain/calendar/eventSeries';
+import type { EventChanges } from '@/domain/calendar/seriesEdits';
+import { findOccurrenceFrom, moveRuleToDate } from '@/domain/recurrence';
+import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
+import {
+  combineDateAndTime,
+  DAY_MS,
+  fromWallClock,
+  getLocalDate,
+  HOUR_MS,
+  MINUTE_MS,
+  toIsoInstant,
+  toWallClock,
+} from '@/domain/time';
+import {
+  createDateRange,
+  isValidDate,
+  type Interval,
+} from '@/domain/calendar/dateRanges';
+import { getAttendeeId, type AttendeeFields } from '@/redux/teams/attendance';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
+import { EVENT_DEFAULTS, type EventDraft } from '@/redux/events/events';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { createTextSchema, titleSchema } from './fieldSchemas';
+
+const MAX_DURATION_MS = 366 * DAY_MS;
+const DEFAULT_LEAD_MINUTES = 30;
+
+/** For an all-day event, `startAt` and `endAt` are any times on its first and last day. */
+export interface EventFormValues extends Interval {
+  title: string;
+  location: string;
+  isAllDay: boolean;
+  repeatRule: string | null;
+  /** The zone of a timed series, which an edit in another zone keeps. */
+  seriesTimeZone: string | null;
+  hasReminder: boolean;
+  reminderLeadMinutes: number;
+  attendees: AttendeeFields;
+}
+
+export function getDefaultLeadMinutes(isAllDay: boolean): number {
+  return isAllDay ? 0 : DEFAULT_LEAD_MINUTES;
+}
+
+function getMorningTime(instant: number): number {
+  return combineDateAndTime(getLocalDate(instant), MORNING_TIME);
+}
+
+/** Returns the date of the occurrence to edit. `requestedDate` can come from a link. */
+export function resolveOccurrenceDate(
+  event: CalendarEvent,
+  requestedDate: string | undefined,
+  now: number,
+): string {
+  if (!event.repeat_rule) {
+    return getStartDate(event);
+  }
+  const fromDate =
+    requestedDate && isValidDate(requestedDate)
+      ? requestedDate
+      : getLocalDate(now);
+  return (
+    findOccurrenceDate(event, fromDate) ??
+    findOccurrenceDate(event) ??
+    getStartDate(event)
+  );
+}
+
+export function createEventFormValues(
+  draft: EventDraft,
+  {
+    hasReminder,
+    now,
+    timeZone,
+  }: { hasReminder: boolean; now: number; timeZone: string },
+): EventFormValues {
+  const defaultStartAt = draft.start_at
+    ? Date.parse(draft.start_at)
+    : getNextFullHour(now);
+  const event = {
+    ...EVENT_DEFAULTS,
+    start_at: toIsoInstant(defaultStartAt),
+    end_at: toIsoInstant(defaultStartAt + HOUR_MS),
+    time_zone: timeZone,
+    ...draft,
+  };
+  const { startAt, endAt } = getEventInterval(event);
+  return {
+    title: event.title ?? '',
+    location: event.location ?? '',
+    isAllDay: event.is_all_day,
+    startAt: event.is_all_day ? getMorningTime(startAt) : startAt,
+    endAt: event.is_all_day ? getMorningTime(endAt - 1) + HOUR_MS : endAt,
+    repeatRule: event.repeat_rule,
+    seriesTimeZone:
+      event.repeat_rule && !event.is_all_day ? event.time_zone : null,
+    hasReminder,
+    reminderLeadMinutes: getDefaultLeadMinutes(event.is_all_day),
+    attendees: {
+      team_id: event.team_id,
+      contact_id: event.contact_id,
+      reminder_lead_minutes: event.reminder_lead_minutes,
+      reminder_channels: event.reminder_channels,
+    },
+  };
+}
+
+function getFormInterval(values: EventFormValues): Interval {
+  return values.isAllDay
+    ? createDateRange(getLocalDate(values.startAt), getLocalDate(values.endAt))
+    : values;
+}
+
+export function toEventFields(values: EventFormValues) {
+  return {
+    title: values.title,
+    location: values.location || null,
+    ...values.attendees,
+  };
+}
+
+/** These fields are valid only together, so an edit of one saves all. */
+export function toScheduleFields(
+  values: EventFormValues,
+  timeZone: string,
+): EventTimes {
+  const { startAt, endAt } = getFormInterval(values);
+  return {
+    start_at: toIsoInstant(startAt),
+    end_at: toIsoInstant(endAt),
+    is_all_day: values.isAllDay,
+    time_zone: (!values.isAllDay && values.seriesTimeZone) || timeZone,
+    repeat_rule: values.repeatRule,
+  };
+}
+
+/** Returns the repeat rule for a new start, so that "every Tuesday" follows a move to Wednesday. */
+export function getRuleForStart(
+  values: EventFormValues,
+  startAt: number,
+  timeZone: string,
+): string | null {
+  const previousDate = getStartDate(toScheduleFields(values, timeZone));
+  const date = getStartDate(toScheduleFields({ ...values, startAt }, timeZone));
+  return values.repeatRule && date !== previousDate
+    ? moveRuleToDate(values.repeatRule, date)
+    : values.repeatRule;
+}
+
+export function getEventChanges(
+  values: EventFormValues,
+  storedValues: EventFormValues,
+  timeZone: string,
+): EventChanges {
+  const edits = pickChangedFields(
+    toEventFields(storedValues),
+    toEventFields(values),
+  );
+  const schedule = toScheduleFields(values, timeZone);
+  return shallowEqual(schedule, toScheduleFields(storedValues, timeZone))
+    ? edits
+    : { ...edits, ...schedule };
+}
+
+/** Returns the wall-clock offset of a new reminder from the event's start. */
+export function getNewReminderOffsetMs(values: EventFormValues): number {
+  return (
+    toWallClock(getEventReminderTime(values)) -
+    toWallClock(getFormInterval(values).startAt)
+  );
+}
+
+function getEventReminderTime(values: EventFormValues): number {
+  const startAt = values.isAllDay
+    ? getMorningTime(values.startAt)
+    : values.startAt;
+  return fromWallClock(
+    toWallClock(startAt) - values.reminderLeadMinutes * MINUTE_MS,
+  );
+}
+
+/** The server sends one reminder at once for a new booking whose lead times have all passed. */
+export function isAttendeeRemindedOnSave(
+  values: EventFormValues,
+  storedValues: EventFormValues | undefined,
+  now: number,
+): boolean {
+  const leadTimes = values.attendees.reminder_lead_minutes;
+  const hasPassed = (reminderLeadMinutes: number) =>
+    getEventReminderTime({ ...values, reminderLeadMinutes }) <= now;
+  const isSameBooking =
+    storedValues?.startAt === values.startAt &&
+    getAttendeeId(storedValues.attendees) === getAttendeeId(values.attendees) &&
+    storedValues.attendees.reminder_lead_minutes.length > 0;
+  return (
+    !isSameBooking &&
+    !hasPassed(0) &&
+    leadTimes.length > 0 &&
+    leadTimes.every(hasPassed)
+  );
+}
+
+function getDurationMs(values: EventFormValues): number {
+  const { startAt, endAt } = getFormInterval(values);
+  return endAt - startAt;
+}
+
+/** `storedOffsetMs` is the offset of the event's stored reminder, if it has one. */
+export function createEventSchema(
+  now: number,
+  timeZone: string,
+  storedOffsetMs?: number,
+) {
+  const findSchedule = (values: EventFormValues) =>
+    findReminderSchedule(
+      toScheduleFields(values, timeZone),
+      storedOffsetMs ?? getNewReminderOffsetMs(values),
+      timeZone,
+    );
+  return object({
+    title: titleSchema,
+    location: createTextSchema(120),
+    endAt: number()
+      .test(
+        'afterStart',
+        getErrorCodeMessage('event_ends_before_start'),
+        (_endAt, { parent }) => getDurationMs(parent) > 0,
+      )
+      .test(
+        'maxDuration',
+        getErrorCodeMessage('event_too_long'),
+        (_endAt, { parent }) => getDurationMs(parent) <= MAX_DURATION_MS,
+      ),
+    repeatRule: string()
+      .nullable()
+      .test(
+        'occurs',
+        getErrorCodeMessage('invalid_repeat_rule'),
+        (_rule, { parent }) => {
+          const schedule = getEventSchedule(toScheduleFields(parent, timeZone));
+          return findOccurrenceFrom(schedule, schedule.startAt) !== undefined;
+        },
+      ),
+    attendees: mixed<AttendeeFields>()
+      .defined()
+      .test(
+        'hasChannel',
+        getErrorCodeMessage('channel_required'),
+        attendees =>
+          attendees.reminder_lead_minutes.length === 0 ||
+          attendees.reminder_channels.length > 0,
+      ),
+    hasReminder: boolean()
+      .test(
+        'followsRepeat',
+        'With this repeat, the reminder has to be on the same day. Change it, or turn it off.',
+        (hasReminder, { parent }) =>
+          !hasReminder || findSchedule(parent) !== undefined,
+      )
+      .test(
+        'future',
+        'That time has passed. Choose a later one, or turn the reminder off.',
+        (hasReminder, { parent }) => {
+          const schedule =
+            hasReminder && storedOffsetMs === undefined && findSchedule(parent);
+          return !schedule || findOccurrenceFrom(schedule, now) !== undefined;
+        },
+      ),
+  });
+}

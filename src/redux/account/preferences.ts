@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AccentName } from '@/theme/colors';
+import type { AppThunk } from '@/app/store';
+
+export type SetupStep = 'notifications' | 'biometrics';
+
+/** Settings of this device, which are not synced. */
+export interface Preferences {
+  colorScheme: 'system' | 'light' | 'dark';
+  accentName: AccentName;
+  textScale: number;
+  hasSeenIntro: boolean;
+  /** The step that is open after a sign-in. */
+  setupStep: SetupStep | null;
+  /** The phone's zone for which the user chose not to move their reminders. */
+  declinedTimeZone: string | null;
+  taskOrder: 'priority' | 'dueDate';
+}
+
+const STORAGE_KEY = 'preferences';
+
+const initialState: Preferences = {
+  colorScheme: 'system',
+  accentName: 'green',
+  textScale: 1,
+  hasSeenIntro: false,
+  setupStep: null,
+  declinedTimeZone: null,
+  taskOrder: 'priority',
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      action: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...state, ...action.payload }),
+  },
+});
+
+const { preferencesChanged } = preferencesSlice.actions;
+
+export function loadPreferences(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform }) => {
+    for (const [, json] of await platform.storage.readEntries(STORAGE_KEY)) {
+      dispatch(preferencesChanged(JSON.parse(json)));
+    }
+  };
+}
+
+export function updatePreferences(
+  changes: Partial<Preferences>,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { platform }) => {
+    dispatch(preferencesChanged(changes));
+    return platform.storage.writeEntries([
+      [STORAGE_KEY, JSON.stringify(getState().preferences)],
+    ]);
+  };
+}

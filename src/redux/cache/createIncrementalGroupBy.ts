@@ -1,0 +1,60 @@
+import { groupBy, insertSorted, sortByNumber } from '@/domain/collections';
+
+/** Above this, as in a sync page, one sort is faster than a binary search per item. */
+const MAX_INSERTION_COUNT = 4;
+
+function subtractItems<Item>(items: Item[], otherItems: Item[]): Item[] {
+  const excludedItems = new Set(otherItems);
+  return items.filter(item => !excludedItems.has(item));
+}
+
+function mergeItems<Item>(
+  sortedItems: Item[],
+  addedItems: Item[],
+  getSortKey: (item: Item) => number,
+): Item[] {
+  if (addedItems.length > MAX_INSERTION_COUNT) {
+    return sortByNumber([...sortedItems, ...addedItems], getSortKey);
+  }
+  const items = [...sortedItems];
+  addedItems.forEach(item => insertSorted(items, item, getSortKey));
+  return items;
+}
+
+/** Returns a function that groups and sorts chunked records, and rebuilds only the groups that changed since its last call. */
+export function createIncrementalGroupBy<Item, Key>(
+  getGroupKey: (item: Item) => Key,
+  getSortKey: (item: Item) => number,
+): (chunks: Item[][]) => Map<Key, Item[]> {
+  let previousChunks: Item[][] = [];
+  let previousGroups = new Map<Key, Item[]>();
+  return chunks => {
+    const oldItems = subtractItems(previousChunks, chunks).flat();
+    const newItems = subtractItems(chunks, previousChunks).flat();
+    const groups = new Map(previousGroups);
+    groupBy(subtractItems(oldItems, newItems), getGroupKey).forEach(
+      (removedItems, key) => {
+        const remainingItems = subtractItems(
+          groups.get(key) ?? [],
+          removedItems,
+        );
+        if (remainingItems.length > 0) {
+          groups.set(key, remainingItems);
+        } else {
+          groups.delete(key);
+        }
+      },
+    );
+    groupBy(subtractItems(newItems, oldItems), getGroupKey).forEach(
+      (addedItems, key) => {
+        groups.set(
+          key,
+          mergeItems(groups.get(key) ?? [], addedItems, getSortKey),
+        );
+      },
+    );
+    previousChunks = chunks;
+    previousGroups = groups;
+    return groups;
+  };
+}

@@ -1,0 +1,98 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { EntityName, EntityRecord } from '@/services/api/types';
+import {
+  getChunkKey,
+  type CachedRecord,
+  type Chunk,
+  type Table,
+} from './tables';
+import type { RecordChange } from '@/redux/sync/writes';
+import { createSingleEntrySelector } from './createSingleEntrySelector';
+import type { RootState } from '@/app/store';
+
+export interface EntitySelectors<Entity extends EntityName> {
+  entity: Entity;
+  /** Returns the records in no particular order. An unchanged record keeps its identity. */
+  selectAll(state: RootState): EntityRecord<Entity>[];
+  /** Returns the records in chunks. An unchanged chunk keeps its identity, so results can be memoized per chunk. */
+  selectChunks(state: RootState): EntityRecord<Entity>[][];
+  selectById(
+    state: RootState,
+    id: string | null | undefined,
+  ): EntityRecord<Entity> | undefined;
+}
+
+const applyChange = weakMapMemoize(
+  (
+    change: RecordChange,
+    record: CachedRecord | undefined,
+  ): CachedRecord | undefined => {
+    switch (change.kind) {
+      case 'create':
+        return change.record;
+      case 'update':
+        return record && { ...record, ...change.fields };
+      case 'delete':
+        return undefined;
+    }
+  },
+);
+
+/** Memoized, so that a new write does not replace the chunks of the writes queued before it. */
+const applyChangeToChunk = weakMapMemoize(
+  (change: RecordChange, chunk: Chunk | undefined): Chunk => {
+    const changedChunk = { ...chunk };
+    const record = applyChange(change, changedChunk[change.id]);
+    if (record) {
+      changedChunk[change.id] = record;
+    } else {
+      delete changedChunk[change.id];
+    }
+    return changedChunk;
+  },
+);
+
+const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
+
+/** Creates selectors for the server's records with the queued writes applied. Call it once per entity. */
+export function createEntitySelectors<Entity extends EntityName>(
+  entity: Entity,
+): EntitySelectors<Entity> {
+  const selectChanges = createSingleEntrySelector(
+    [(state: RootState) => state.cache.writes],
+    writes =>
+      writes
+        .flatMap(write => write.changes)
+        .filter(change => change.entity === entity),
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+  const selectTable = createSingleEntrySelector(
+    [(state: RootState) => state.cache.tables[entity], selectChanges],
+    (table, changes) => {
+      const changedTable: Table = { ...table };
+      for (const change of changes) {
+        const key = getChunkKey(change.id);
+        changedTable[key] = applyChangeToChunk(change, changedTable[key]);
+      }
+      return changedTable;
+    },
+  );
+  const selectChunks = createSingleEntrySelector([selectTable], table =>
+    Object.values(table).map(
+      chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
+    ),
+  );
+  return {
+    entity,
+    selectAll: createSingleEntrySelector([selectChunks], chunks =>
+      ([] as EntityRecord<Entity>[]).concat(...chunks),
+    ),
+    selectChunks,
+    selectById: (state, id) =>
+      id
+        ? (selectTable(state)[getChunkKey(id)]?.[id] as
+            EntityRecord<Entity> | undefined)
+        : undefined,
+  };
+}

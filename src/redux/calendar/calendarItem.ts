@@ -1,0 +1,57 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { ChipProps, IconComponent } from '@/components';
+import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
+import type { StackRoutes } from '@/navigation/routes';
+import type { AppThunk, RootState } from '@/app/store';
+import type { UndoWrite } from '@/redux/sync/writeQueue';
+import { formatInterval } from '@/text/calendar';
+import { joinDetails } from '@/text/phrases';
+import type { ToneName } from '@/theme';
+
+/** Anything that the calendar and Home show. An item without a duration has equal `startAt` and `endAt`. */
+export interface CalendarItem extends Interval {
+  kind: string;
+  recordId: string;
+  title: string;
+  /** Follows the time in a row. An all-day item shows only this. */
+  caption?: string | null;
+  icon: IconComponent;
+  tone: ToneName;
+  chip?: ChipProps;
+  /** The interval covers whole days in the phone's zone, as `createDateRange` returns it. */
+  isAllDay?: boolean;
+  /** The item occupies its interval, so it can conflict with another busy item. */
+  isBusy?: boolean;
+  /** Undefined for an item that is over once its time has passed. */
+  isDone?: boolean;
+  open(navigation: Pick<NavigationProp<StackRoutes>, 'navigate'>): void;
+  /** Returns the action that moves a busy item. It returns its own undo if moving back would not restore the item. */
+  moveTo?(slot: Interval): AppThunk<UndoWrite | void>;
+}
+
+export interface CalendarQuery extends DateRange {
+  /** Only the days that have an item matter, so a source may omit further items of such a day. */
+  isOverview: boolean;
+}
+
+/** A memoized selector of the items that touch the days of `query`. */
+export type CalendarSource = (
+  state: RootState,
+  query: CalendarQuery,
+) => CalendarItem[];
+
+export function getItemKey(item: CalendarItem): string {
+  return `${item.recordId}:${item.startAt}`;
+}
+
+export function describeItem(item: CalendarItem): string {
+  return joinDetails(!item.isAllDay && formatInterval(item), item.caption);
+}
+
+/** The input selector that passes a source its query. */
+export function selectQuery(
+  _state: RootState,
+  query: CalendarQuery,
+): CalendarQuery {
+  return query;
+}

@@ -1,0 +1,124 @@
+import { createDateRange, getMonthRange } from '@/domain/calendar/dateRanges';
+import { getLocalDate } from '@/domain/time';
+import type { AppStore } from '@/app/store';
+import { updateTask } from '@/redux/tasks/tasks';
+import { buildEvent, buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
+import { createTestStore } from '@/testing/store';
+import { selectCalendarItems } from './calendarItems';
+
+function listItems(store: AppStore, date: string) {
+  return selectCalendarItems(store.getState(), {
+    ...createDateRange(date),
+    isOverview: false,
+  });
+}
+
+function countItemsPerDay(store: AppStore) {
+  return ['07', '08', '09', '10'].map(
+    day => listItems(store, `2027-01-${day}`).length,
+  );
+}
+
+test('a day lists every kind in order of start', () => {
+  const store = createTestStore({
+    tasks: [buildTask({ due_at: '2027-01-08T12:00:00Z' })],
+    events: [buildEvent()],
+    reminders: [buildReminder()],
+  });
+
+  expect(listItems(store, '2027-01-08').map(item => item.kind)).toEqual([
+    'reminder',
+    'event',
+    'task',
+  ]);
+});
+
+test.each([
+  [
+    'event',
+    {
+      events: [
+        buildEvent({
+          start_at: '2027-01-08T22:00:00Z',
+          end_at: '2027-01-09T07:00:00Z',
+        }),
+      ],
+    },
+  ],
+  [
+    'task',
+    {
+      tasks: [
+        buildTask({ due_at: '2027-01-08T23:00:00Z', estimate_minutes: 120 }),
+      ],
+    },
+  ],
+])('an overnight %s is on both days', (_kind, records) => {
+  expect(countItemsPerDay(createTestStore(records))).toEqual([0, 1, 1, 0]);
+});
+
+test('an all-day event from another zone keeps its date', () => {
+  const event = buildEvent({
+    is_all_day: true,
+    time_zone: 'Asia/Tokyo',
+    start_at: '2027-01-07T15:00:00Z',
+    end_at: '2027-01-08T15:00:00Z',
+  });
+
+  expect(countItemsPerDay(createTestStore({ events: [event] }))).toEqual([
+    0, 1, 0, 0,
+  ]);
+});
+
+test('a repeating reminder is on each day from its start', () => {
+  const store = createTestStore({
+    reminders: [buildReminder({ repeat_rule: 'FREQ=DAILY' })],
+  });
+
+  expect(countItemsPerDay(store)).toEqual([0, 1, 1, 1]);
+});
+
+test.each([
+  [{ due_at: '2027-01-08T12:00:00Z', estimate_minutes: 30 }, true],
+  [{ due_at: '2027-01-08T12:00:00Z' }, false],
+  [{ due_date: '2027-01-08', estimate_minutes: 30 }, false],
+])('a task with %j can conflict: %s', (fields, expected) => {
+  const store = createTestStore({ tasks: [buildTask(fields)] });
+
+  expect(listItems(store, '2027-01-08')[0]?.isBusy).toBe(expected);
+});
+
+test('an overview covers the same days as the full list', () => {
+  const rules = [
+    'FREQ=WEEKLY',
+    'FREQ=DAILY;INTERVAL=2',
+    'FREQ=WEEKLY;BYDAY=SA,SU',
+    null,
+  ];
+  const state = createTestStore({
+    reminders: rules.map(rule => buildReminder({ repeat_rule: rule })),
+  }).getState();
+  const listDates = (isOverview: boolean) =>
+    new Set(
+      selectCalendarItems(state, {
+        ...getMonthRange('2027-01-08'),
+        isOverview,
+      }).map(item => getLocalDate(item.startAt)),
+    );
+
+  expect(listDates(true)).toEqual(listDates(false));
+});
+
+test('an edit keeps the identity of the other items', () => {
+  const tasks = ['10', '11'].map(hour =>
+    buildTask({ due_at: `2027-01-08T${hour}:00:00Z` }),
+  );
+  const store = createTestStore({ tasks });
+  const query = { ...createDateRange('2027-01-08'), isOverview: false };
+  const [firstItem] = selectCalendarItems(store.getState(), query);
+
+  store.dispatch(updateTask(tasks[1]!.id, { title: 'Glass' }));
+
+  expect(selectCalendarItems(store.getState(), query)[0]).toBe(firstItem);
+});

@@ -1,0 +1,72 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import Check from 'lucide-react-native/icons/check';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import {
+  createDateRange,
+  intersectsInterval,
+  type DateRange,
+  type Interval,
+} from '@/domain/calendar/dateRanges';
+import { isDueInRange, type Task } from '@/domain/tasks/task';
+import { addDays, MINUTE_MS, toIsoInstant } from '@/domain/time';
+import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
+import { PRIORITY_NAMES } from '@/text/tasks';
+import {
+  selectQuery,
+  type CalendarItem,
+  type CalendarSource,
+} from '../calendarItem';
+
+/** `task` must have a due date or a due time. */
+function getTaskInterval(task: Task): Interval {
+  if (task.due_date) {
+    return createDateRange(task.due_date);
+  }
+  const startAt = Date.parse(task.due_at!);
+  return { startAt, endAt: startAt + (task.estimate_minutes ?? 0) * MINUTE_MS };
+}
+
+const createTaskItem = weakMapMemoize(
+  (task: Task, range: Interval): CalendarItem | null => {
+    const { startAt, endAt } = getTaskInterval(task);
+    if (!intersectsInterval({ startAt, endAt }, range)) {
+      return null;
+    }
+    const isDone = task.done_at !== null;
+    const isAllDay = task.due_date !== null;
+    return {
+      kind: 'task',
+      recordId: task.id,
+      title: task.title,
+      caption: `${PRIORITY_NAMES[task.priority]} priority`,
+      icon: ListTodo,
+      tone: 'purple',
+      chip: isDone ? { label: 'Done', tone: 'green', icon: Check } : undefined,
+      startAt,
+      endAt,
+      isAllDay,
+      isBusy: !isDone && !isAllDay && endAt > startAt,
+      isDone,
+      open: navigation =>
+        navigation.navigate('TaskEditor', { taskId: task.id }),
+      moveTo: slot =>
+        updateTask(task.id, { due_at: toIsoInstant(slot.startAt) }),
+    };
+  },
+);
+
+const listChunkItems = weakMapMemoize((tasks: Task[], range: DateRange) => {
+  // An estimate can extend a task of the previous day past midnight.
+  const dueRange = createDateRange(
+    addDays(range.firstDate, -1),
+    range.lastDate,
+  );
+  return tasks
+    .filter(task => isDueInRange(task, dueRange))
+    .flatMap(task => createTaskItem(task, range) ?? []);
+});
+
+export const selectTaskItems: CalendarSource = createSelector(
+  [taskSelectors.selectChunks, selectQuery],
+  (chunks, query) => chunks.flatMap(chunk => listChunkItems(chunk, query)),
+);

@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareText } from '@/text/search';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { createEntityWrites } from '@/redux/sync/entityWrites';
+
+export const contactSelectors = createEntitySelectors('contacts');
+
+export const selectSortedContacts = createSelector(
+  [contactSelectors.selectAll],
+  contacts =>
+    [...contacts].sort((first, second) => compareText(first.name, second.name)),
+);
+
+export const selectContactsById = createSelector(
+  [contactSelectors.selectAll],
+  contacts => new Map(contacts.map(contact => [contact.id, contact])),
+);
+
+export const {
+  createRecord: createContact,
+  updateRecord: updateContact,
+  deleteRecord: deleteContact,
+} = createEntityWrites({
+  selectors: contactSelectors,
+  path: '/contacts',
+  buildRecord: body => ({
+    phone: null,
+    email: null,
+    is_client: false,
+    ...body,
+    is_phone_opted_out: false,
+    is_email_opted_out: false,
+  }),
+  getLabel: contact => contact.name,
+});

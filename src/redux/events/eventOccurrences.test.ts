@@ -1,0 +1,205 @@
+import { createDateRange } from '@/domain/calendar/dateRanges';
+import { listEventOccurrences } from '@/domain/calendar/eventSeries';
+import type { EditScope, EventChanges } from '@/domain/calendar/seriesEdits';
+import { listOccurrences } from '@/domain/recurrence';
+import { getOccurrenceId } from '@/domain/reminders/occurrences';
+import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { toIsoInstant } from '@/domain/time';
+import { writeDiscarded, writeUpdated } from '@/redux/cache/cacheSlice';
+import { findNextWrite } from '@/redux/sync/writes';
+import { buildEvent } from '@/testing/planRecords';
+import { buildReminder, TEST_USER } from '@/testing/records';
+import { createTestStore } from '@/testing/store';
+import { deleteOccurrences, updateOccurrences } from './eventOccurrences';
+import { eventSelectors, restoreExclusionSkips } from './events';
+import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
+import type { AppStore } from '@/app/store';
+import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
+import { UNDO_TIMEOUT_MS } from '@/redux/sync/writeQueue';
+
+const JANUARY = createDateRange('2027-01-01', '2027-01-31');
+const series = buildEvent({ repeat_rule: 'FREQ=WEEKLY' });
+const reminder = buildReminder({
+  title: series.title,
+  due_at: '2027-01-08T10:00:00Z',
+  repeat_rule: 'FREQ=WEEKLY',
+  source_kind: 'event',
+  source_id: series.id,
+});
+let store: AppStore;
+
+const getWrites = () => store.getState().cache.writes;
+const formatInstant = (instant: number) => toIsoInstant(instant).slice(8, 16);
+const getOccurrence = (day: string) => ({
+  event: eventSelectors.selectById(store.getState(), series.id)!,
+  date: `2027-01-${day}`,
+});
+const buildAfternoon = (day: string) => ({
+  start_at: `2027-01-${day}T14:30:00Z`,
+  end_at: `2027-01-${day}T15:30:00Z`,
+});
+const updateOnDay = (day: string, scope: EditScope, changes: EventChanges) =>
+  store.dispatch(updateOccurrences(getOccurrence(day), scope, changes));
+const deleteOnDay = (day: string, scope: EditScope) =>
+  store.dispatch(deleteOccurrences(getOccurrence(day), scope));
+
+function listStartTimes() {
+  return eventSelectors
+    .selectAll(store.getState())
+    .flatMap(event => listEventOccurrences(event, JANUARY))
+    .map(({ startAt }) => formatInstant(startAt))
+    .sort();
+}
+
+function listReminderTimes() {
+  const state = store.getState();
+  return reminderSelectors
+    .selectAll(state)
+    .flatMap(record =>
+      listOccurrences(
+        getReminderSchedule(record),
+        JANUARY.startAt,
+        JANUARY.endAt,
+      ).filter(
+        time =>
+          occurrenceSelectors.selectById(
+            state,
+            getOccurrenceId(record.id, time),
+          )?.status !== 'cancelled',
+      ),
+    )
+    .map(formatInstant)
+    .sort();
+}
+
+/** Expects occurrences at `startTimes`, each with one reminder 30 minutes earlier. */
+function expectOccurrences(...startTimes: string[]) {
+  expect(listStartTimes()).toEqual(startTimes);
+  expect(listReminderTimes()).toEqual(
+    startTimes.map(time => time.replace(':30', ':00')),
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  store = createTestStore({
+    users: [TEST_USER],
+    events: [series],
+    reminders: [reminder],
+  });
+});
+
+test.each([
+  ['one', ['08T10:30', '15T14:30', '22T10:30', '29T10:30']],
+  ['following', ['08T10:30', '15T14:30', '22T14:30', '29T14:30']],
+  ['all', ['08T14:30', '15T14:30', '22T14:30', '29T14:30']],
+] as const)('a new time with the scope %s', (scope, expected) => {
+  updateOnDay('15', scope, buildAfternoon('15'));
+
+  expectOccurrences(...expected);
+});
+
+describe.each([
+  ['one', ['08T10:30', '22T10:30', '29T10:30']],
+  ['following', ['08T10:30']],
+  ['all', []],
+] as const)('a deletion with the scope %s', (scope, expected) => {
+  test('removes its occurrences', () => {
+    deleteOnDay('15', scope);
+
+    expectOccurrences(...expected);
+  });
+
+  test('leaves no write after undo', () => {
+    const undo = deleteOnDay('15', scope);
+
+    undo();
+
+    expect(getWrites()).toEqual([]);
+  });
+});
+
+test('the writes of a deletion are released together after the undo timeout', () => {
+  deleteOnDay('15', 'one');
+  expect(findNextWrite(getWrites())).toBeUndefined();
+
+  jest.advanceTimersByTime(UNDO_TIMEOUT_MS);
+
+  expect(getWrites().map(write => write.status)).toEqual([
+    'pending',
+    'pending',
+  ]);
+});
+
+test.each([
+  ['following', ['08T10:30', '15T14:30', '29T14:30']],
+  ['all', ['08T14:30', '15T14:30', '29T14:30']],
+] as const)(
+  'a deleted occurrence stays deleted after a new time with the scope %s',
+  (scope, expected) => {
+    deleteOnDay('22', 'one');
+
+    updateOnDay('15', scope, buildAfternoon('15'));
+
+    expectOccurrences(...expected);
+  },
+);
+
+test('a new date for the first occurrence moves the whole series', () => {
+  updateOnDay('08', 'all', buildAfternoon('12'));
+
+  expectOccurrences('12T14:30', '19T14:30', '26T14:30');
+});
+
+test('a series can be moved to start on a date that was deleted', () => {
+  deleteOnDay('22', 'one');
+
+  updateOnDay('08', 'all', buildAfternoon('22'));
+
+  expectOccurrences('22T14:30', '29T14:30');
+});
+
+test('turning the repeat off keeps the edited occurrence', () => {
+  deleteOnDay('08', 'one');
+
+  updateOnDay('15', 'all', { repeat_rule: null });
+
+  expectOccurrences('15T10:30');
+});
+
+describe('after a rejected replacement', () => {
+  beforeEach(() => {
+    updateOnDay('15', 'one', buildAfternoon('15'));
+    store.dispatch(
+      writeUpdated({ id: getWrites()[0]!.id, status: 'rejected' }),
+    );
+  });
+
+  test('no other write of the edit is sent', () => {
+    expect(findNextWrite(getWrites())).toBeUndefined();
+  });
+
+  test('discarding it restores the occurrence', () => {
+    store.dispatch(writeDiscarded(getWrites()[0]!.id));
+
+    expectOccurrences('08T10:30', '15T10:30', '22T10:30', '29T10:30');
+  });
+});
+
+test('a reminder with a new time still skips a deleted occurrence', () => {
+  deleteOnDay('15', 'one');
+
+  store.dispatch(
+    updateReminder(reminder.id, { due_at: '2027-01-08T09:15:00Z' }),
+  );
+  store.dispatch(restoreExclusionSkips(reminder));
+
+  expect(listReminderTimes()).toEqual(['08T09:15', '22T09:15', '29T09:15']);
+});
+
+test('the reminder stays with its event when the account moves to another zone', () => {
+  store.dispatch(moveToTimeZone(TEST_USER, 'Asia/Tokyo'));
+
+  expectOccurrences('08T10:30', '15T10:30', '22T10:30', '29T10:30');
+});

@@ -1,0 +1,49 @@
+import { createId } from '@/domain/ids';
+import { buildRequest } from '@/services/api/requests';
+import type { AppThunk } from '@/app/store';
+import { queueWrite } from '@/redux/sync/writeQueue';
+
+const MAX_IMAGE_SIZE = 2048;
+
+/** Returns the key in the image store, which can hold the unsent images of several accounts. */
+export function getImageKey(userId: string, imageId: string): string {
+  return `${userId}_${imageId}`;
+}
+
+/** Stores a resized copy of `sourceUri`, queues its upload and returns the id for a record to reference. */
+export function addImage(
+  userId: string,
+  sourceUri: string,
+): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { platform }) => {
+    const imageId = createId();
+    const imageKey = getImageKey(userId, imageId);
+    await platform.imageStore.saveImage(imageKey, sourceUri, MAX_IMAGE_SIZE);
+    const request = buildRequest('put', '/images/{image_id}', {
+      path: { image_id: imageId },
+    });
+    dispatch(
+      queueWrite({
+        label: 'Photo',
+        request: { ...request, imageKey },
+        changes: [],
+      }),
+    );
+    return imageId;
+  };
+}
+
+/** Deletes the stored images of `userId` that no write in the queue needs. */
+export function deleteUnqueuedImages(userId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { platform: { imageStore } }) => {
+    const keys = await imageStore.listImageKeys();
+    const queuedKeys = getState().cache.writes.map(
+      write => write.request.imageKey,
+    );
+    await Promise.all(
+      keys
+        .filter(key => key.startsWith(userId) && !queuedKeys.includes(key))
+        .map(key => imageStore.deleteImage(key)),
+    );
+  };
+}

@@ -1,0 +1,97 @@
+import { writeUpdated } from '@/redux/cache/cacheSlice';
+import { buildExpenseCreate } from '@/testing/money';
+import { createTestStore, TEST_NOW } from '@/testing/store';
+import { buildExpense, saveExpense } from './expenses';
+import type { AppStore } from '@/app/store';
+
+const body = buildExpenseCreate(1000);
+const expense = buildExpense(body, TEST_NOW);
+const editedBody = buildExpenseCreate(1200, { id: body.id });
+
+const listRequests = (store: AppStore) =>
+  store.getState().cache.writes.map(write => write.request);
+
+function rejectFirstWrite(store: AppStore): void {
+  store.dispatch(
+    writeUpdated({
+      id: store.getState().cache.writes[0]!.id,
+      status: 'rejected',
+    }),
+  );
+}
+
+test('saving without a change sends nothing', () => {
+  const store = createTestStore({ expenses: [expense] });
+
+  store.dispatch(saveExpense(body, expense));
+
+  expect(listRequests(store)).toEqual([]);
+});
+
+test('a note edit does not send the cost', () => {
+  const store = createTestStore({ expenses: [expense] });
+
+  store.dispatch(saveExpense({ ...body, note: 'Brunch' }, expense));
+
+  expect(listRequests(store)[0]?.body).toEqual({ note: 'Brunch' });
+});
+
+test('the same participants in another order are not a change', () => {
+  const store = createTestStore({ expenses: [expense] });
+
+  store.dispatch(
+    saveExpense({ ...body, shares: [...body.shares].reverse() }, expense),
+  );
+
+  expect(listRequests(store)).toEqual([]);
+});
+
+test('an amount edit is based on the version that the editor opened', () => {
+  const store = createTestStore({
+    expenses: [{ ...expense, version: 'newer' }],
+  });
+
+  store.dispatch(saveExpense(editedBody, expense));
+
+  expect(listRequests(store)).toMatchObject([
+    { body: { cost: { amount: 1200, base_version: expense.version } } },
+  ]);
+});
+
+test('saving after a conflict replaces the rejected write', () => {
+  const store = createTestStore({
+    expenses: [{ ...expense, version: 'newer' }],
+  });
+  store.dispatch(saveExpense(editedBody, expense));
+  rejectFirstWrite(store);
+
+  store.dispatch(saveExpense(editedBody, expense));
+
+  expect(listRequests(store)).toMatchObject([
+    { body: { cost: { amount: 1200, base_version: 'newer' } } },
+  ]);
+});
+
+test('saving after a rejected create sends a corrected create', () => {
+  const store = createTestStore();
+  store.dispatch(saveExpense(body, undefined));
+  rejectFirstWrite(store);
+
+  store.dispatch(saveExpense(editedBody, expense));
+
+  expect(listRequests(store)).toMatchObject([
+    { method: 'post', body: editedBody },
+  ]);
+});
+
+test('moving to another space creates a copy and then deletes the original', () => {
+  jest.useFakeTimers();
+  const store = createTestStore({ expenses: [expense] });
+
+  store.dispatch(saveExpense({ ...body, space_id: 'other' }, expense));
+
+  expect(listRequests(store)).toMatchObject([
+    { method: 'post', body: { space_id: 'other' } },
+    { method: 'delete', url: `/expenses/${expense.id}` },
+  ]);
+});

@@ -1,0 +1,154 @@
+import { createId } from '@/domain/ids';
+import { computeCost, extractCost, isSameCost } from '@/domain/money/splits';
+import type { Expense, ExpenseCreate } from '@/domain/money/types';
+import { toIsoInstant } from '@/domain/time';
+import { buildRequest } from '@/services/api/requests';
+import { writeDiscarded } from '@/redux/cache/cacheSlice';
+import { getChunkKey } from '@/redux/cache/tables';
+import { formatMoney } from '@/text/money';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import {
+  createEntityWrites,
+  pickChangedFields,
+} from '@/redux/sync/entityWrites';
+import type { AppThunk, RootState } from '@/app/store';
+import {
+  queueUndoableWrite,
+  queueWrite,
+  selectUnsentWrites,
+  type UndoWrite,
+} from '@/redux/sync/writeQueue';
+
+export const expenseSelectors = createEntitySelectors('expenses');
+
+/** Returns the expense as the server has it, without the queued writes. */
+export function selectSyncedExpense(
+  state: RootState,
+  id: string,
+): Expense | undefined {
+  return state.cache.tables.expenses?.[getChunkKey(id)]?.[id] as
+    Expense | undefined;
+}
+
+function getLabel({
+  note,
+  amount,
+  currency,
+}: Pick<Expense, 'note' | 'amount' | 'currency'>): string {
+  return note || formatMoney(amount, currency);
+}
+
+function extractDetails(body: ExpenseCreate) {
+  return {
+    date: body.date,
+    note: body.note,
+    category_id: body.category_id ?? null,
+    ai_category_confidence: body.ai_category_confidence ?? null,
+    receipt_image_id: body.receipt_image_id ?? null,
+  };
+}
+
+/** Returns the record that the server will create from `body`, before it checks for an unusual charge. */
+export function buildExpense(body: ExpenseCreate, now: number): Expense {
+  return {
+    id: body.id,
+    space_id: body.space_id,
+    version: body.id,
+    ...extractDetails(body),
+    ...computeCost(body),
+    unusual_reason: null,
+    median_multiple: null,
+    is_unusual_dismissed: false,
+    created_at: toIsoInstant(now),
+  };
+}
+
+export const { createRecord: createExpense, deleteRecord: deleteExpense } =
+  createEntityWrites({
+    selectors: expenseSelectors,
+    path: '/expenses',
+    buildRecord: buildExpense,
+    getLabel,
+  });
+
+/** Sends the details that differ from `original`, and the whole cost if any part of it differs. */
+function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
+  return dispatch => {
+    const details = pickChangedFields(original, extractDetails(body));
+    const cost = extractCost(body, body.base_currency);
+    const isCostChanged = !isSameCost(
+      cost,
+      extractCost(original, body.base_currency),
+    );
+    if (!isCostChanged && Object.keys(details).length === 0) {
+      return;
+    }
+    const version = createId();
+    const costUpdate = { ...cost, base_version: original.version, version };
+    const fields = isCostChanged
+      ? { ...details, ...computeCost(cost), version }
+      : details;
+    dispatch(
+      queueWrite({
+        label: getLabel(body),
+        request: buildRequest('patch', '/expenses/{expense_id}', {
+          path: { expense_id: original.id },
+          body: isCostChanged ? { ...details, cost: costUpdate } : details,
+        }),
+        changes: [
+          { entity: 'expenses', id: original.id, kind: 'update', fields },
+        ],
+      }),
+    );
+  };
+}
+
+/** Discards the expense's rejected save and the saves behind it. Returns whether there was one. */
+function discardRejectedSaves(expenseId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const saves = selectUnsentWrites(getState()).filter(
+      write => write.changes[0]?.id === expenseId,
+    );
+    const isRejected = saves[0]?.status === 'rejected';
+    if (isRejected) {
+      saves.forEach(write => dispatch(writeDiscarded(write.id)));
+    }
+    return isRejected;
+  };
+}
+
+/**
+ * Saves an editor's values. `openedExpense` is the record when the editor opened, so that the server detects a
+ * change made meanwhile. Saving again after a rejection overwrites the server's version.
+ */
+export function saveExpense(
+  body: ExpenseCreate,
+  openedExpense: Expense | undefined,
+): AppThunk {
+  return (dispatch, getState) => {
+    const wasRejected = dispatch(discardRejectedSaves(body.id));
+    const original = wasRejected
+      ? expenseSelectors.selectById(getState(), body.id)
+      : openedExpense;
+    if (!original) {
+      dispatch(createExpense(body));
+    } else if (original.space_id === body.space_id) {
+      dispatch(updateExpense(original, body));
+    } else {
+      dispatch(createExpense({ ...body, id: createId() }));
+      dispatch(deleteExpense(original));
+    }
+  };
+}
+
+export function dismissUnusualCharge(expense: Expense): AppThunk<UndoWrite> {
+  const fields = { is_unusual_dismissed: true };
+  return queueUndoableWrite({
+    label: getLabel(expense),
+    request: buildRequest('patch', '/expenses/{expense_id}', {
+      path: { expense_id: expense.id },
+      body: fields,
+    }),
+    changes: [{ entity: 'expenses', id: expense.id, kind: 'update', fields }],
+  });
+}

@@ -1,0 +1,73 @@
+/** What a shared space's screen lists: its debts, its expenses and repayments, and its activity. */
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy, sortByNumber } from '@/domain/collections';
+import { getMonth } from '@/domain/money/months';
+import type { Expense, Settlement } from '@/domain/money/types';
+import { simplifyDebts } from '@/domain/spaces/debts';
+import { selectSpaceSettlements } from './settlements';
+import {
+  activitySelectors,
+  getSpaceIdArgument,
+  selectOwnMember,
+} from './spaces';
+import {
+  selectBalances,
+  selectExpenseMonths,
+  selectMonthExpenses,
+} from './spending';
+import type { RootState } from '@/app/store';
+
+export type LedgerEntry = Expense | Settlement;
+
+const getCreationTime = weakMapMemoize((record: { created_at: string }) =>
+  Date.parse(record.created_at),
+);
+
+/** Takes `(state, spaceId)` and returns the debts that involve the user first. */
+export const selectDebts = createSelector(
+  [selectBalances, selectOwnMember],
+  (balances, ownMember) =>
+    sortByNumber(simplifyDebts(balances), ({ debtorId, creditorId }) =>
+      debtorId === ownMember?.id || creditorId === ownMember?.id ? 0 : 1,
+    ),
+);
+
+const selectSettlementsByMonth = createSelector(
+  [selectSpaceSettlements],
+  settlements => groupBy(settlements, ({ date }) => getMonth(date)),
+);
+
+/** Takes `(state, spaceId)` and returns the months that have an entry, latest first. */
+export const selectLedgerMonths = createSelector(
+  [selectExpenseMonths, selectSettlementsByMonth],
+  (expenseMonths, settlementsByMonth) =>
+    [...new Set([...expenseMonths, ...settlementsByMonth.keys()])]
+      .sort()
+      .reverse(),
+);
+
+/** Takes `(state, spaceId, month)` and returns the latest entry first. */
+export const selectMonthLedger = createSelector(
+  [
+    selectMonthExpenses,
+    (state: RootState, spaceId: string, month: string) =>
+      selectSettlementsByMonth(state, spaceId).get(month),
+  ],
+  (expenses, settlements = []): LedgerEntry[] =>
+    [...expenses, ...settlements].sort((first, second) => {
+      if (first.date === second.date) {
+        return getCreationTime(second) - getCreationTime(first);
+      }
+      return first.date < second.date ? 1 : -1;
+    }),
+);
+
+/** Takes `(state, spaceId)` and returns the latest activity first. */
+export const selectSpaceActivities = createSelector(
+  [activitySelectors.selectAll, getSpaceIdArgument],
+  (activities, spaceId) =>
+    sortByNumber(
+      activities.filter(activity => activity.space_id === spaceId),
+      activity => -getCreationTime(activity),
+    ),
+);

@@ -1,0 +1,145 @@
+import {
+  createPlannedOccurrence,
+  getOccurrenceId,
+  predictAcknowledgement,
+  predictSnooze,
+} from '@/domain/reminders/occurrences';
+import { toIsoInstant } from '@/domain/time';
+import { buildRequest, type ApiRequest } from '@/services/api/requests';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import type { RecordChange } from '@/redux/sync/writes';
+import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import type { AppThunk } from '@/app/store';
+import { queueWrite } from '@/redux/sync/writeQueue';
+
+export const occurrenceSelectors = createEntitySelectors('occurrences');
+
+/** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
+export const selectOccurrencesByReminderId = createSingleEntrySelector(
+  [occurrenceSelectors.selectChunks],
+  createIncrementalGroupBy(
+    (occurrence: Occurrence) => occurrence.reminder_id,
+    occurrence => -Date.parse(occurrence.scheduled_at),
+  ),
+);
+
+export interface OccurrenceTarget {
+  reminder: Reminder;
+  scheduledAt: number;
+  /** Act as one recipient, as a notification's buttons do, instead of for all recipients. */
+  isOwnDeliveryOnly?: boolean;
+}
+
+type Undo = () => void;
+
+export function acknowledgeOccurrence(
+  target: OccurrenceTarget,
+): AppThunk<Undo> {
+  const { path, body } = getRequestOptions(target);
+  const request = buildRequest('post', '/reminders/{reminder_id}/acknowledge', {
+    path,
+    body: { ...body, is_own_delivery_only: target.isOwnDeliveryOnly },
+  });
+  return queueOccurrenceWrite(target, request, (occurrence, now) =>
+    predictAcknowledgement(occurrence, now, target.isOwnDeliveryOnly),
+  );
+}
+
+export function snoozeOccurrence(
+  target: OccurrenceTarget,
+  until: number,
+): AppThunk {
+  const { path, body } = getRequestOptions(target);
+  const request = buildRequest('post', '/reminders/{reminder_id}/snooze', {
+    path,
+    body: {
+      ...body,
+      until: toIsoInstant(until),
+      is_own_delivery_only: target.isOwnDeliveryOnly,
+    },
+  });
+  return queueOccurrenceWrite(target, request, occurrence =>
+    predictSnooze(occurrence, target.reminder, until, target.isOwnDeliveryOnly),
+  );
+}
+
+export function skipOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
+  const request = buildRequest(
+    'post',
+    '/reminders/{reminder_id}/skip',
+    getRequestOptions(target),
+  );
+  return queueOccurrenceWrite(target, request, occurrence => ({
+    ...occurrence,
+    status: 'cancelled',
+    deliveries: [],
+  }));
+}
+
+/** Undoes a skip or an acknowledgement. `previousOccurrence` is undefined if it had not been sent or snoozed. */
+export function restoreOccurrence(
+  target: OccurrenceTarget,
+  previousOccurrence?: Occurrence,
+) {
+  const id = getOccurrenceId(target.reminder.id, target.scheduledAt);
+  const change: RecordChange = previousOccurrence
+    ? { entity: 'occurrences', id, kind: 'create', record: previousOccurrence }
+    : { entity: 'occurrences', id, kind: 'delete' };
+  const request = buildRequest(
+    'post',
+    '/reminders/{reminder_id}/restore',
+    getRequestOptions(target),
+  );
+  return queueWrite({
+    label: target.reminder.title,
+    request,
+    changes: [change],
+  });
+}
+
+function getRequestOptions({ reminder, scheduledAt }: OccurrenceTarget) {
+  return {
+    path: { reminder_id: reminder.id },
+    body: { scheduled_at: toIsoInstant(scheduledAt) },
+  };
+}
+
+function queueOccurrenceWrite(
+  target: OccurrenceTarget,
+  request: ApiRequest,
+  predictResult: (occurrence: Occurrence, now: number) => Occurrence,
+): AppThunk<Undo> {
+  return (dispatch, getState, { platform }) => {
+    const plannedOccurrence = createPlannedOccurrence(
+      target.reminder,
+      target.scheduledAt,
+    );
+    const storedOccurrence = occurrenceSelectors.selectById(
+      getState(),
+      plannedOccurrence.id,
+    );
+    const record = predictResult(
+      storedOccurrence ?? plannedOccurrence,
+      platform.clock.now(),
+    );
+    dispatch(
+      queueWrite({
+        label: target.reminder.title,
+        request,
+        changes: [
+          { entity: 'occurrences', id: record.id, kind: 'create', record },
+        ],
+      }),
+    );
+    return () => {
+      dispatch(restoreOccurrence(target, storedOccurrence));
+      if (storedOccurrence?.snoozed_until) {
+        dispatch(
+          snoozeOccurrence(target, Date.parse(storedOccurrence.snoozed_until)),
+        );
+      }
+    };
+  };
+}

@@ -1,0 +1,73 @@
+import { buildHabit, buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
+import { createTestStore } from '@/testing/store';
+import { habitSelectors } from '@/redux/habits/habits';
+import { confirmOccurrence } from './reminderConfirmation';
+import type { ReminderSource } from './sourceReminders';
+import { taskSelectors } from '@/redux/tasks/tasks';
+
+const DUE_AT = '2027-01-07T20:00:00Z';
+const task = buildTask();
+const habit = buildHabit();
+
+function confirmReminderOf({ kind, id }: ReminderSource, scheduledAt = DUE_AT) {
+  const reminder = buildReminder({
+    due_at: DUE_AT,
+    source_kind: kind,
+    source_id: id,
+  });
+  const store = createTestStore({
+    tasks: [task],
+    habits: [habit],
+    reminders: [reminder],
+  });
+  const undo = store.dispatch(
+    confirmOccurrence({ reminder, scheduledAt: Date.parse(scheduledAt) }),
+  );
+  return {
+    undo,
+    getDoneAt: () => taskSelectors.selectById(store.getState(), id)!.done_at,
+    getDoneDates: () =>
+      habitSelectors.selectById(store.getState(), id)!.done_dates,
+  };
+}
+
+test('confirming a task’s reminder completes the task', () => {
+  const { getDoneAt } = confirmReminderOf({ kind: 'task', id: task.id });
+
+  expect(getDoneAt()).toBe('2027-01-08T09:00:00Z');
+});
+
+test('undo reopens the task', () => {
+  const { undo, getDoneAt } = confirmReminderOf({ kind: 'task', id: task.id });
+
+  undo();
+
+  expect(getDoneAt()).toBeNull();
+});
+
+test('an occurrence of the preceding task leaves its successor open', () => {
+  const { getDoneAt } = confirmReminderOf(
+    { kind: 'task', id: task.id },
+    '2027-01-06T20:00:00Z',
+  );
+
+  expect(getDoneAt()).toBeNull();
+});
+
+test('confirming a habit’s reminder checks off the day that it was due', () => {
+  const { getDoneDates } = confirmReminderOf({ kind: 'habit', id: habit.id });
+
+  expect(getDoneDates()).toEqual(['2027-01-07']);
+});
+
+test('undo clears the check-in', () => {
+  const { undo, getDoneDates } = confirmReminderOf({
+    kind: 'habit',
+    id: habit.id,
+  });
+
+  undo();
+
+  expect(getDoneDates()).toEqual([]);
+});

@@ -1,0 +1,104 @@
+import type { KeyValueStorage } from '@/platform/storage';
+import type { ApiClient } from '@/services/api/ApiClient';
+import { openSocket, type Socket } from '@/services/realtime/openSocket';
+import {
+  cacheReplaced,
+  EMPTY_CACHE,
+  heldWriteReleased,
+} from '@/redux/cache/cacheSlice';
+import { CacheStorage } from '@/redux/cache/CacheStorage';
+import { connectionChanged } from './connectionSlice';
+import { SyncEngine, type WriteTransport } from './SyncEngine';
+import type { SyncStore } from './syncStore';
+import { findNextWrite } from './writes';
+
+interface ActiveAccount {
+  cacheStorage: CacheStorage;
+  engine: SyncEngine;
+  socket: Socket;
+  unsubscribe(): void;
+}
+
+/** Keeps the signed-in account's cache stored on the device and in sync with the server. */
+export class AccountSync {
+  /** By request URL. A write that its transport does not confirm is sent over HTTP with the same mutation id. */
+  readonly transports = new Map<string, WriteTransport>();
+  private readonly store: SyncStore;
+  private readonly api: ApiClient;
+  private readonly storage: KeyValueStorage;
+  private account: ActiveAccount | null = null;
+
+  constructor(store: SyncStore, api: ApiClient, storage: KeyValueStorage) {
+    this.store = store;
+    this.api = api;
+    this.storage = storage;
+  }
+
+  /** Resolves once the stored cache is loaded; the first sync continues in the background. */
+  async start(userId: string): Promise<void> {
+    const cacheStorage = new CacheStorage(this.storage, userId);
+    this.store.dispatch(cacheReplaced(await cacheStorage.loadCache()));
+    this.store.dispatch(heldWriteReleased());
+
+    const engine = new SyncEngine(this.store, this.api, this.transports);
+    const requestSync = () => engine.requestSync();
+    // A disconnection can mean that the session was revoked, which the sync request then detects.
+    const socket = openSocket(this.api, '/sync/events', {
+      onEvent: requestSync,
+      onDisconnect: requestSync,
+    });
+    this.account = {
+      cacheStorage,
+      engine,
+      socket,
+      unsubscribe: this.subscribeToStore(engine),
+    };
+    requestSync();
+  }
+
+  /** Resolves once a sync cycle has run, or has failed, and the cache is stored. */
+  async syncNow(): Promise<void> {
+    await this.account?.engine.requestSync();
+    await this.saveCache();
+  }
+
+  async stop({ deletesCache }: { deletesCache: boolean }): Promise<void> {
+    const account = this.account;
+    this.account = null;
+    account?.unsubscribe();
+    account?.engine.stop();
+    account?.socket.close();
+    this.store.dispatch(cacheReplaced(EMPTY_CACHE));
+    if (deletesCache) {
+      await account?.cacheStorage.deleteCache();
+    }
+  }
+
+  private subscribeToStore(engine: SyncEngine): () => void {
+    let state = this.store.getState();
+    return this.store.subscribe(() => {
+      const previousState = state;
+      state = this.store.getState();
+      if (state.cache !== previousState.cache) {
+        this.saveCache();
+      }
+      const hasReconnected =
+        state.connection.isOnline && !previousState.connection.isOnline;
+      const hasWriteToSend =
+        state.cache.writes !== previousState.cache.writes &&
+        findNextWrite(state.cache.writes);
+      if (hasReconnected || hasWriteToSend) {
+        engine.requestSync();
+      }
+    });
+  }
+
+  private async saveCache(): Promise<void> {
+    const [result] = await Promise.allSettled([
+      this.account?.cacheStorage.saveCache(this.store.getState().cache),
+    ]);
+    this.store.dispatch(
+      connectionChanged({ hasStorageFailed: result.status === 'rejected' }),
+    );
+  }
+}

@@ -1,0 +1,164 @@
+import type { PathOf, RequestOptions } from '@/services/api/requests';
+import type { EntityName, EntityRecord } from '@/services/api/types';
+import { writeUpdated } from '@/redux/cache/cacheSlice';
+import type { EntityChange, RecordChange, Write } from './writes';
+import type { EntitySelectors } from '@/redux/cache/entitySelectors';
+import type { AppThunk, RootState } from '@/app/store';
+import {
+  queueUndoableWrite,
+  queueWrite,
+  selectRejectedWrites,
+  type UndoWrite,
+} from './writeQueue';
+
+type CreateBody<Path extends PathOf<'post'>> = RequestOptions<
+  'post',
+  Path
+>['body'] & { id: string };
+
+interface EntityWriteOptions<
+  Entity extends EntityName,
+  Path extends PathOf<'post'>,
+> {
+  selectors: EntitySelectors<Entity>;
+  /** The collection: POST to it creates; PATCH and DELETE on `<path>/<id>` update and delete. */
+  path: Path;
+  /** Returns the record that the server will create from `body`. */
+  buildRecord(body: CreateBody<Path>, now: number): EntityRecord<Entity>;
+  /** Returns the fields that the server will recompute after an update of `changedFields`. */
+  deriveFields?(
+    record: EntityRecord<Entity>,
+    changedFields: object,
+    now: number,
+  ): Partial<EntityRecord<Entity>>;
+  /** Returns the changes that the server makes to other records after an update of `changedFields`. */
+  listRelatedChanges?(
+    state: RootState,
+    id: string,
+    changedFields: object,
+    now: number,
+  ): RecordChange[];
+  getLabel(record: EntityRecord<Entity>): string;
+}
+
+/** Returns the entries of `fields` that differ from those of `record`. */
+export function pickChangedFields<Fields extends object>(
+  record: object,
+  fields: Fields,
+): Partial<Fields> {
+  const entries = Object.entries(fields).filter(
+    ([name, value]) =>
+      value !== undefined &&
+      JSON.stringify(value) !== JSON.stringify(record[name as keyof object]),
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}
+
+/** Creates the offline create, update and delete actions of an entity. */
+export function createEntityWrites<
+  Entity extends EntityName,
+  Path extends PathOf<'post'>,
+>(options: EntityWriteOptions<Entity, Path>) {
+  const { entity, selectById } = options.selectors;
+  const toChanges = (change: EntityChange<Entity>) => [
+    change as unknown as RecordChange,
+  ];
+  const getRecordUrl = (id: string) => `${options.path}/${id}`;
+
+  function findRejectedSave(state: RootState, id: string): Write | undefined {
+    return selectRejectedWrites(state).find(
+      ({ request, changes }) =>
+        changes[0]?.id === id &&
+        [options.path, getRecordUrl(id)].includes(request.url),
+    );
+  }
+
+  function createRecord(body: CreateBody<Path>): AppThunk {
+    return (dispatch, getState, { platform }) => {
+      if (selectById(getState(), body.id)) {
+        return;
+      }
+      const record = options.buildRecord(body, platform.clock.now());
+      const changes = toChanges({
+        entity,
+        id: body.id,
+        kind: 'create',
+        record,
+      });
+      dispatch(
+        queueWrite({
+          label: options.getLabel(record),
+          request: { method: 'post', url: options.path, body },
+          changes,
+        }),
+      );
+    };
+  }
+
+  /** Sends the changed fields only. If the record's last save was rejected, corrects and retries that save. */
+  function updateRecord(
+    id: string,
+    fields: Partial<Omit<CreateBody<Path>, 'id'>>,
+  ): AppThunk {
+    return (dispatch, getState, { platform }) => {
+      const record = selectById(getState(), id);
+      if (!record) {
+        return;
+      }
+      const body = pickChangedFields(record, fields);
+      const updatedRecord = { ...record, ...body };
+      const now = platform.clock.now();
+      const derivedFields = options.deriveFields?.(updatedRecord, body, now);
+      const changes = toChanges({
+        entity,
+        id,
+        kind: 'update',
+        fields: { ...body, ...derivedFields } as Partial<EntityRecord<Entity>>,
+      });
+      changes.push(
+        ...(options.listRelatedChanges?.(getState(), id, body, now) ?? []),
+      );
+      const rejectedSave = findRejectedSave(getState(), id);
+      if (rejectedSave) {
+        const request = {
+          ...rejectedSave.request,
+          body: { ...(rejectedSave.request.body as object), ...body },
+        };
+        dispatch(
+          writeUpdated({
+            id: rejectedSave.id,
+            status: 'pending',
+            request,
+            changes: [...rejectedSave.changes, ...changes],
+          }),
+        );
+      } else if (Object.keys(body).length > 0) {
+        dispatch(
+          queueWrite({
+            label: options.getLabel(updatedRecord),
+            request: { method: 'patch', url: getRecordUrl(id), body },
+            changes,
+          }),
+        );
+      }
+    };
+  }
+
+  /** `relatedChanges` are the changes that the server makes to other records as a result. */
+  function deleteRecord(
+    record: EntityRecord<Entity>,
+    relatedChanges: RecordChange[] = [],
+  ): AppThunk<UndoWrite> {
+    const changes = [
+      ...toChanges({ entity, id: record.id, kind: 'delete' }),
+      ...relatedChanges,
+    ];
+    return queueUndoableWrite({
+      label: options.getLabel(record),
+      request: { method: 'delete', url: getRecordUrl(record.id) },
+      changes,
+    });
+  }
+
+  return { createRecord, updateRecord, deleteRecord };
+}

@@ -1,0 +1,108 @@
+import { buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
+import { createTestStore } from '@/testing/store';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { completeTask, reopenTask } from './taskCompletion';
+import { deleteTask, taskSelectors, updateTask } from './tasks';
+
+jest.useFakeTimers();
+
+function createScenario(repeatRule: string | null = null) {
+  const task = buildTask({
+    due_at: '2027-01-08T12:00:00Z',
+    repeat_rule: repeatRule,
+  });
+  const reminder = buildReminder({
+    title: task.title,
+    due_at: '2027-01-08T11:00:00Z',
+    source_kind: 'task',
+    source_id: task.id,
+  });
+  const store = createTestStore({ tasks: [task], reminders: [reminder] });
+  const getReminder = () =>
+    reminderSelectors.selectById(store.getState(), reminder.id);
+  return { store, task, reminder, getReminder };
+}
+
+test('completing a task cancels its reminder', () => {
+  const { store, task, getReminder } = createScenario();
+
+  store.dispatch(completeTask(task));
+
+  expect(getReminder()?.next_due_at).toBeNull();
+});
+
+test.each([null, 'FREQ=WEEKLY'])(
+  'reopening restores the task and its reminder (repeat rule %s)',
+  repeatRule => {
+    const { store, task, reminder, getReminder } = createScenario(repeatRule);
+    store.dispatch(completeTask(task));
+
+    store.dispatch(reopenTask(task.id));
+
+    expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
+    expect(getReminder()).toEqual(reminder);
+  },
+);
+
+test('reopening keeps an edited successor with its reminder', () => {
+  const { store, task, getReminder } = createScenario('FREQ=WEEKLY');
+  const { id } = store.dispatch(completeTask(task)).successor!;
+  store.dispatch(updateTask(id, { title: 'Glass' }));
+
+  store.dispatch(reopenTask(task.id));
+
+  expect(taskSelectors.selectById(store.getState(), id)?.title).toBe('Glass');
+  expect(getReminder()?.source_id).toBe(id);
+});
+
+test('reopening an edited task deletes its unedited successor', () => {
+  const { store, task } = createScenario('FREQ=WEEKLY');
+  store.dispatch(updateTask(task.id, { title: 'Glass' }));
+  const editedTask = taskSelectors.selectById(store.getState(), task.id)!;
+  store.dispatch(completeTask(editedTask));
+
+  store.dispatch(reopenTask(task.id));
+
+  expect(taskSelectors.selectAll(store.getState())).toEqual([editedTask]);
+});
+
+test('undo reopens a task whose completion was already released', () => {
+  const { store, task } = createScenario();
+  const { undo } = store.dispatch(completeTask(task));
+  jest.runAllTimers();
+
+  undo();
+
+  expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
+});
+
+test('the reminder follows a new title and due time', () => {
+  const { store, task, getReminder } = createScenario();
+
+  store.dispatch(
+    updateTask(task.id, { title: 'Glass', due_at: '2027-01-09T15:00:00Z' }),
+  );
+
+  expect(getReminder()).toMatchObject({
+    title: 'Glass',
+    next_due_at: '2027-01-09T14:00:00Z',
+  });
+});
+
+test('moving a done task does not reschedule its reminder', () => {
+  const { store, task, getReminder } = createScenario();
+  store.dispatch(completeTask(task));
+
+  store.dispatch(updateTask(task.id, { due_at: '2027-01-09T15:00:00Z' }));
+
+  expect(getReminder()?.next_due_at).toBeNull();
+});
+
+test('deleting a task deletes its reminder', () => {
+  const { store, task, getReminder } = createScenario();
+
+  store.dispatch(deleteTask(task));
+
+  expect(getReminder()).toBeUndefined();
+});

@@ -1,0 +1,64 @@
+import { getDueShiftMs, type Task } from '@/domain/tasks/task';
+import type { Schemas } from '@/services/api/types';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { createEntityWrites } from '@/redux/sync/entityWrites';
+import {
+  listReminderDeletions,
+  updateSourceReminder,
+} from '@/redux/reminders/sourceReminders';
+import type { AppThunk } from '@/app/store';
+import type { UndoWrite } from '@/redux/sync/writeQueue';
+
+export type TaskDraft = Partial<Omit<Schemas['TaskCreate'], 'id'>>;
+
+export const TASK_DEFAULTS = {
+  due_date: null,
+  due_at: null,
+  priority: 'medium',
+  estimate_minutes: null,
+  repeat_rule: null,
+  note_id: null,
+  done_at: null,
+  next_task_id: null,
+  is_edited: false,
+} as const;
+
+export const taskSelectors = createEntitySelectors('tasks');
+
+const taskWrites = createEntityWrites({
+  selectors: taskSelectors,
+  path: '/tasks',
+  buildRecord: body => ({ ...TASK_DEFAULTS, ...body }),
+  deriveFields: () => ({ is_edited: true }),
+  getLabel: task => task.title,
+});
+
+export const createTask = taskWrites.createRecord;
+
+/** Also moves and renames the task's reminder. */
+export function updateTask(id: string, fields: TaskDraft): AppThunk {
+  return (dispatch, getState) => {
+    const task = taskSelectors.selectById(getState(), id);
+    dispatch(taskWrites.updateRecord(id, fields));
+    if (task && !task.done_at) {
+      const updatedTask = { ...task, ...fields };
+      dispatch(
+        updateSourceReminder(
+          { kind: 'task', id },
+          {
+            previousTitle: task.title,
+            title: updatedTask.title,
+            shiftMs: getDueShiftMs(task, updatedTask),
+          },
+        ),
+      );
+    }
+  };
+}
+
+export function deleteTask(task: Task): AppThunk<UndoWrite> {
+  return (dispatch, getState) =>
+    dispatch(
+      taskWrites.deleteRecord(task, listReminderDeletions(getState(), task.id)),
+    );
+}

@@ -1,0 +1,78 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy, sortByNumber } from '@/domain/collections';
+import type { TeamAlert } from '@/domain/teams/teams';
+import { toIsoInstant } from '@/domain/time';
+import type { Schemas } from '@/services/api/types';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { createEntityWrites } from '@/redux/sync/entityWrites';
+import type { AppThunk } from '@/app/store';
+import type { UndoWrite } from '@/redux/sync/writeQueue';
+
+export type TeamAlertDraft = Partial<Omit<Schemas['TeamAlertCreate'], 'id'>>;
+
+export const TEAM_ALERT_DEFAULTS = {
+  escalation_minutes: 10,
+  is_urgent: false,
+  send_at: null,
+  is_draft: false,
+  is_ai_drafted: false,
+};
+
+export const teamAlertSelectors = createEntitySelectors('team_alerts');
+
+/** Groups alerts by team: drafts first, then the latest send time first. */
+export const selectAlertsByTeamId = createSelector(
+  [teamAlertSelectors.selectAll],
+  alerts =>
+    groupBy(
+      sortByNumber(alerts, ({ is_draft, send_at }) =>
+        is_draft || !send_at ? Number.MIN_SAFE_INTEGER : -Date.parse(send_at),
+      ),
+      alert => alert.team_id,
+    ),
+);
+
+const alertWrites = createEntityWrites({
+  selectors: teamAlertSelectors,
+  path: '/team-alerts',
+  buildRecord: body => ({ ...TEAM_ALERT_DEFAULTS, ...body }),
+  getLabel: alert => alert.message,
+});
+
+/** "At once" becomes the current time, so that the server does not send an alert that was queued offline for hours. */
+function resolveSendTime(
+  { send_at = null, is_draft }: TeamAlertDraft,
+  now: number,
+): string | null {
+  return is_draft ? send_at : (send_at ?? toIsoInstant(now));
+}
+
+/** Sends the alert at `body.send_at`, or at once, unless it is a draft. */
+export function createTeamAlert(body: Schemas['TeamAlertCreate']): AppThunk {
+  return (dispatch, _getState, { platform }) =>
+    dispatch(
+      alertWrites.createRecord({
+        ...body,
+        send_at: resolveSendTime(body, platform.clock.now()),
+      }),
+    );
+}
+
+export function updateTeamAlert(
+  alert: TeamAlert,
+  fields: TeamAlertDraft,
+): AppThunk {
+  return (dispatch, _getState, { platform }) =>
+    dispatch(
+      alertWrites.updateRecord(alert.id, {
+        ...fields,
+        send_at: resolveSendTime({ ...alert, ...fields }, platform.clock.now()),
+      }),
+    );
+}
+
+export function deleteTeamAlert(alert: TeamAlert): AppThunk<UndoWrite> {
+  return alertWrites.deleteRecord(alert, [
+    { entity: 'reminders', id: alert.id, kind: 'delete' },
+  ]);
+}

@@ -1,0 +1,36 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import type { ChipProps } from '@/components';
+import type { Occurrence } from '@/services/api/types';
+import { describeLastSend, describeNextStep } from '@/text/deliveries';
+
+/** The status, or the next step of an occurrence that is escalating. */
+export function getProgressChipProps(
+  occurrence: Occurrence,
+  now: number,
+): ChipProps {
+  const chip = getStatusChipProps(occurrence);
+  return occurrence.status === 'sending'
+    ? { ...chip, label: describeNextStep(occurrence, now) }
+    : chip;
+}
+
+export function getStatusChipProps(occurrence: Occurrence): ChipProps {
+  switch (occurrence.status) {
+    case 'scheduled':
+      return { label: 'Snoozed', tone: 'warning', icon: AlarmClock };
+    case 'sending':
+      return { label: 'Waiting', tone: 'warning' };
+    case 'acknowledged':
+      return { label: 'Confirmed', tone: 'green', icon: Check };
+    case 'exhausted':
+      return {
+        label: describeLastSend(occurrence) ? 'No answer' : 'Not sent',
+        tone: 'danger',
+      };
+    case 'missed':
+      return { label: 'Missed', tone: 'danger' };
+    case 'cancelled':
+      return { label: 'Skipped' };
+  }
+}
