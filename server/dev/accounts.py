@@ -3,7 +3,7 @@ from pydantic import BaseModel
 from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
 from belfry.accounts.service import create_user, set_verified_address, update_account
-from belfry.runtime import Transaction
+from belfry.core.runtime import Transaction
 
 
 class AccountProfile(BaseModel):

@@ -2,11 +2,11 @@
 
 from fastapi import APIRouter
 
+from belfry.accounts.auth.schemas import SignInResponse
+from belfry.accounts.auth.sessions import create_session_token
 from belfry.accounts.schemas import UserRecord
 from belfry.accounts.service import find_user_by_address
-from belfry.auth.schemas import SignInResponse
-from belfry.auth.sessions import create_session_token
-from belfry.dependencies import CurrentRuntime, RequestTransaction
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from dev.accounts import AccountProfile, create_verified_user
 from dev.databases import delete_all_rows, delete_redis_keys
 from dev.seeding import seed_account

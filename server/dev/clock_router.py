@@ -3,7 +3,7 @@ from datetime import timedelta
 from fastapi import APIRouter
 from pydantic import AwareDatetime, BaseModel
 
-from belfry.exchange_rates.jobs import import_exchange_rates
+from belfry.money.exchange_rates.jobs import import_exchange_rates
 from dev.runtime import clock, runtime
 
 router = APIRouter(prefix="/clock")

@@ -10,9 +10,9 @@ from alembic.config import Config
 from redis import Redis
 from sqlalchemy import Connection, Engine, make_url, text
 
-from belfry.database import Base, create_database_engine
+from belfry.core.database import Base, create_database_engine
+from belfry.core.settings import Settings
 from belfry.entrypoints.startup import check_connections
-from belfry.settings import Settings
 from dev.settings import SERVER_DIRECTORY, DevSettings, replace_database_name
 
 

@@ -3,19 +3,19 @@
 from collections.abc import Mapping
 from datetime import datetime
 
-from belfry.channels.sender import Channel, FailureReason
 from belfry.contacts.models import Contact
-from belfry.delivery import lifecycle
-from belfry.delivery.models import (
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     AttemptResult,
     Delivery,
     DeliveryStatus,
     OccurrenceStatus,
 )
-from belfry.delivery.steps import add_attempt
+from belfry.reminders.delivery.steps import add_attempt
 from belfry.reminders.models import Reminder
-from belfry.runtime import Transaction
 
 
 def add_past_occurrence(

@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 
-from belfry.database import run_after_commit
-from belfry.notifications.push import PushMessage
-from belfry.runtime import Transaction
+from belfry.core.database import run_after_commit
+from belfry.core.push_sender import PushMessage
+from belfry.core.runtime import Transaction
 
 
 class FakePushSender:

@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from belfry.clock import Clock
-from belfry.exchange_rates.schemas import DailyRatesRecord
+from belfry.core.clock import Clock
+from belfry.core.rate_source import DailyRatesRecord
 
 HISTORY_DAYS = 200
 SATURDAY = 5

@@ -7,13 +7,13 @@ from uuid import UUID
 from fastapi import APIRouter, Body
 from fastapi.responses import FileResponse
 
-from belfry.channels.sender import Channel, OutboundMessage, RecipientAction
 from belfry.channels.sending import send_message
-from belfry.delivery.models import AcknowledgementMethod
-from belfry.delivery.receipts import record_receipt
-from belfry.delivery.recipient_actions import apply_recipient_action, find_attempt_by_token
-from belfry.delivery.replies import handle_reply, parse_reply
-from belfry.errors import NotFoundError
+from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
+from belfry.core.errors import NotFoundError
+from belfry.reminders.delivery.models import AcknowledgementMethod
+from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.delivery.recipient_actions import apply_recipient_action, find_attempt_by_token
+from belfry.reminders.replies.text_replies import handle_reply, parse_reply
 from dev.outbox import OutboxEntry
 from dev.runtime import outbox, runtime
 

@@ -1,4 +1,4 @@
-from belfry.scheduling.scheduler import run_scheduler
+from belfry.entrypoints.scheduling.scheduler import run_scheduler
 from dev.runtime import runtime
 
 if __name__ == "__main__":

@@ -2,7 +2,7 @@ import pkgutil
 from importlib import import_module
 
 from belfry.accounts.models import User
-from belfry.runtime import Transaction
+from belfry.core.runtime import Transaction
 from dev import seeds
 
 

@@ -1,4 +1,4 @@
-from belfry.scheduling.celery_app import create_celery_app
+from belfry.entrypoints.scheduling.celery_app import create_celery_app
 from dev.runtime import runtime
 
 app = create_celery_app(runtime)

@@ -1,18 +1,24 @@
 from dataclasses import replace
+from datetime import datetime
 from itertools import count
+from zoneinfo import ZoneInfo
 
 import pytest
 from fastapi.testclient import TestClient
 
-from belfry.app import create_app
-from belfry.auth.sessions import create_session_token
-from belfry.channels.sender import Channel
+from belfry.accounts.auth.sessions import create_session_token
+from belfry.ai.dates.context import DateContext
+from belfry.ai.locales import parse_locale
+from belfry.ai.service import get_ai_service
+from belfry.core.channel_sender import Channel
+from belfry.core.file_storage import DirectoryFileStorage
+from belfry.entrypoints.app import create_app
 from belfry.entrypoints.production import create_runtime
-from belfry.file_storage import DirectoryFileStorage
 from dev.accounts import AccountProfile, create_verified_user
 from dev.databases import create_temporary_instance, delete_all_rows, delete_redis_keys
 from dev.fake_push_sender import FakePushSender
 from dev.fake_rate_source import FakeRateSource
+from dev.settings import DevSettings
 from tests.account_client import AccountClient
 from tests.delivery_driver import DeliveryDriver
 from tests.fakes.channel_sender import FakeChannelSender
@@ -108,15 +114,26 @@ def other_account(create_account):
 
 
 @pytest.fixture
-def engine(runtime):
+def delivery_driver(runtime):
     return DeliveryDriver(runtime)
 
 
 @pytest.fixture
-def personal(account):
+def personal_space(account):
     return SpaceClient.open_personal_space(account)
 
 
 @pytest.fixture
-def flat(account):
+def shared_space(account):
     return SpaceClient.create_shared_space(account)
+
+
+@pytest.fixture(scope="session")
+def ai():
+    return get_ai_service(DevSettings())
+
+
+@pytest.fixture
+def date_context():
+    """Friday 8 January 2027, 10:20 in London."""
+    return DateContext(datetime(2027, 1, 8, 10, 20, tzinfo=ZoneInfo("Europe/London")), parse_locale("en-GB"))

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, time
 
-from belfry.delivery.receipts import record_receipt
-from belfry.delivery.replies import handle_reply
+from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.replies.text_replies import handle_reply
 from tests.jobs import run_due_jobs
 
 

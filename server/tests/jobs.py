@@ -1,4 +1,4 @@
-from belfry.delivery.jobs import JOBS as DELIVERY_JOBS
+from belfry.reminders.delivery.jobs import JOBS as DELIVERY_JOBS
 
 MAX_POLL_COUNT = 100
 

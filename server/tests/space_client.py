@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from belfry.spaces.members import add_user_to_space
+from belfry.money.spaces.members import add_user_to_space
 
 
 class SpaceClient:

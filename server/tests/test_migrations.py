@@ -1,7 +1,7 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from belfry.database import Base
+from belfry.core.database import Base
 
 
 def test_migrations_produce_the_schema_of_the_models(runtime):

@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.channels.sender import Channel
-from belfry.database import Record, create_enum_type
+from belfry.core.channel_sender import Channel
+from belfry.core.database import Record, create_enum_type
 
 
 class User(Record):

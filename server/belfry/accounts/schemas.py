@@ -2,8 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from belfry.channels.schemas import ChannelList
-from belfry.channels.sender import Channel
-from belfry.schemas import CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
+from belfry.core.channel_sender import Channel
+from belfry.core.schemas import CurrencyCode, Name, PartialSchema, ResponseSchema, TimeZoneName
 
 
 class UserRecord(ResponseSchema):
@@ -22,8 +22,3 @@ class AccountUpdate(PartialSchema):
     base_currency: CurrencyCode
     time_zone: TimeZoneName
     default_channels: ChannelList
-
-
-class ChannelTestCreate(RequestSchema):
-    reminder_id: UUID
-    channel: Channel

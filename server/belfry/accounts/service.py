@@ -1,16 +1,21 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
 from sqlalchemy import or_, select
 
 from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
 from belfry.channels.addresses import is_email_address
-from belfry.errors import ConflictError
-from belfry.expenses.base_currency import change_base_currency
-from belfry.records import apply_update
-from belfry.reminders.validation import validate_channels
-from belfry.runtime import Transaction
-from belfry.spaces.members import rename_user_members
-from belfry.spaces.service import create_personal_space
+from belfry.core.errors import ConflictError
+from belfry.core.records import apply_update
+from belfry.core.runtime import Transaction
 from belfry.sync.models import SyncCounter
+
+
+@dataclass(frozen=True)
+class AccountHooks:
+    after_create: Callable[[Transaction, User], object]
+    before_update: Sequence[Callable[[Transaction, User, AccountUpdate], None]]
 
 
 def find_user_by_address(transaction: Transaction, address: str) -> User | None:
@@ -23,7 +28,7 @@ def create_user(transaction: Transaction, verified_address: str) -> User:
     transaction.session.add(user)
     transaction.session.flush()
     transaction.session.add(SyncCounter(user_id=user.id))
-    create_personal_space(transaction, user)
+    transaction.runtime.get_hooks(AccountHooks).after_create(transaction, user)
     return user
 
 
@@ -37,10 +42,6 @@ def set_verified_address(transaction: Transaction, user: User, address: str) -> 
 
 
 def update_account(transaction: Transaction, user: User, update: AccountUpdate) -> None:
-    if "base_currency" in update.model_fields_set:
-        change_base_currency(transaction, user, update.base_currency)
-    if "name" in update.model_fields_set:
-        rename_user_members(transaction.session, user.id, update.name)
-    if "default_channels" in update.model_fields_set:
-        validate_channels(transaction, user, set(update.default_channels) - set(user.default_channels))
+    for hook in transaction.runtime.get_hooks(AccountHooks).before_update:
+        hook(transaction, user, update)
     apply_update(user, update)

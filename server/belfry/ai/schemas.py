@@ -4,12 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from belfry.ai.assistant.commands import Message
-from belfry.schemas import Line, Name, RequestSchema, ResponseSchema, TimeZoneName
+from belfry.core.schemas import Line, Name, RequestSchema, ResponseSchema, TimeZoneName
 
 Tone = Literal["friendly", "formal", "urgent"]
 
+MAX_MESSAGE_LENGTH = 500
 MAX_PROMPT_LENGTH = 400
+
+Message = Annotated[Line, StringConstraints(min_length=1, max_length=MAX_MESSAGE_LENGTH)]
 
 
 class LocalizedRequest(RequestSchema):

@@ -2,17 +2,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from functools import cache, cached_property
 from pathlib import Path
-from threading import Thread
 from uuid import uuid4
 
 from belfry.ai import action_items, note_search, title_times
 from belfry.ai.action_items import ActionItem, TextVersion
-from belfry.ai.assistant.cards import Card
-from belfry.ai.assistant.interpreter import Interpreter
-from belfry.ai.assistant.queries import Query
-from belfry.ai.assistant.schemas import AssistantQuestion, AssistantReply
 from belfry.ai.categories import CategoryProposer
-from belfry.ai.context import NamedRecord, PastExpense, UserContext
+from belfry.ai.context import NamedRecord, PastExpense
 from belfry.ai.dates.context import DateContext, create_date_context
 from belfry.ai.dates.recognizer import load_recognizer
 from belfry.ai.drafts.composer import compose_drafts
@@ -22,7 +17,8 @@ from belfry.ai.locales import DEFAULT_LOCALE
 from belfry.ai.note_search import NoteMatch, SearchableNote
 from belfry.ai.schemas import AlertDrafts, CategoryProposal, TitleTime
 from belfry.ai.search import note_embeddings
-from belfry.errors import UnavailableError
+from belfry.core.errors import UnavailableError
+from belfry.core.settings import Settings
 
 
 class AiService:
@@ -39,7 +35,7 @@ class AiService:
         return self._model_directory is not None and (self._model_directory / "model.json").is_file()
 
     @cached_property
-    def _encoder(self) -> SentenceEncoder:
+    def encoder(self) -> SentenceEncoder:
         if self._model_directory is None or not self.is_available:
             raise UnavailableError(
                 "ai_unavailable", "EMBEDDING_MODEL_DIRECTORY is unset or has no model.json"
@@ -47,29 +43,20 @@ class AiService:
         return SentenceEncoder(self._model_directory)
 
     @cached_property
-    def _category_proposer(self) -> CategoryProposer:
-        return CategoryProposer(self._encoder)
+    def category_proposer(self) -> CategoryProposer:
+        return CategoryProposer(self.encoder)
 
-    @cached_property
-    def _interpreter(self) -> Interpreter:
-        return Interpreter(self._encoder, self._category_proposer)
-
-    def start_warm_up(self) -> None:
-        """Load the models in the background, so that start-up does not wait for them."""
-        Thread(target=self._load_models, daemon=True).start()
-
-    def _load_models(self) -> None:
+    def load_models(self) -> None:
         load_recognizer().parse("tomorrow at 6")
         if self.is_available:
             self.search_notes("groceries", [SearchableNote(uuid4(), "milk", None)])
-            _ = self._interpreter
 
     def embed_note(self, text: str) -> bytes:
         """Return the value to store for `SearchableNote.embedding`: 512 bytes per line of `text`."""
-        return note_embeddings.embed_note(self._encoder, text)
+        return note_embeddings.embed_note(self.encoder, text)
 
     def search_notes(self, query: str, notes: Sequence[SearchableNote]) -> list[NoteMatch]:
-        return note_search.search_notes(self._encoder, query, notes)
+        return note_search.search_notes(self.encoder, query, notes)
 
     def find_action_items(
         self,
@@ -93,20 +80,12 @@ class AiService:
     def propose_category(
         self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]
     ) -> CategoryProposal | None:
-        return self._category_proposer.propose_category(note, categories, history)
-
-    def interpret_message(
-        self,
-        message: str,
-        context: UserContext,
-        open_card: Card | None = None,
-        open_question: AssistantQuestion | None = None,
-        previous_query: Query | None = None,
-    ) -> AssistantReply:
-        return self._interpreter.interpret_message(message, context, open_card, open_question, previous_query)
+        return self.category_proposer.propose_category(note, categories, history)
 
 
-@cache
-def get_ai_service(model_directory: Path | None) -> AiService:
-    """Return the process's service for `model_directory`, so that the weights are loaded once."""
-    return AiService(model_directory)
+def get_ai_service(settings: Settings) -> AiService:
+    """Return the process's service for `settings`, so that the weights are loaded once."""
+    return _create_ai_service(settings.embedding_model_directory)
+
+
+_create_ai_service = cache(AiService)

@@ -1,6 +1,6 @@
 import secrets
 
-from belfry.errors import UnauthorizedError
+from belfry.core.errors import UnauthorizedError
 
 
 def verify_credential(name: str, value: str | None, expected_value: str) -> None:

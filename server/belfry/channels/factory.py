@@ -1,12 +1,12 @@
 from belfry.channels.email.sender import EmailSender
 from belfry.channels.email.settings import ImapSettings, SmtpSettings
-from belfry.channels.sender import Channel, ChannelSender
 from belfry.channels.sms.sender import KannelSender
 from belfry.channels.sms.settings import KannelSettings
 from belfry.channels.voice.sender import VoiceSender
 from belfry.channels.voice.settings import SipSettings
 from belfry.channels.whatsapp.sender import WhatsAppSender
 from belfry.channels.whatsapp.settings import WhatsAppSettings
+from belfry.core.channel_sender import Channel, ChannelSender
 
 
 def create_channel_senders() -> dict[Channel, ChannelSender]:

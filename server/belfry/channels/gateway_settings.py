@@ -3,7 +3,7 @@ from typing import Self
 from pydantic import ValidationError
 from pydantic_settings import DotEnvSettingsSource, EnvSettingsSource
 
-from belfry.settings import EnvironmentSettings
+from belfry.core.settings import EnvironmentSettings
 
 
 class GatewaySettings(EnvironmentSettings):

@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 import aiohttp
 
-from belfry.channels.sender import FailureReason, SendError
+from belfry.core.channel_sender import FailureReason, SendError
 
 CONNECT_TIMEOUT_SECONDS = 3
 

@@ -1,8 +1,7 @@
 from datetime import timedelta
 
 from belfry.channels.email.mailbox import find_imap_settings, read_email_replies
-from belfry.channels.reply_order import delete_processed_replies
-from belfry.scheduling.job import Job, create_periodic_job
+from belfry.core.job import Job
 
 JOBS = [
     Job(
@@ -11,5 +10,4 @@ JOBS = [
         count_due_tasks=lambda transaction: 1 if find_imap_settings(transaction.runtime) else 0,
         poll_interval=timedelta(seconds=20),
     ),
-    create_periodic_job(delete_processed_replies, timedelta(hours=1)),
 ]

@@ -2,7 +2,7 @@ import phonenumbers
 from phonenumbers import PhoneNumberType
 
 from belfry.channels.addresses import is_email_address
-from belfry.settings import Settings
+from belfry.core.settings import Settings
 
 SURCHARGED_NUMBER_TYPES = {PhoneNumberType.PREMIUM_RATE, PhoneNumberType.SHARED_COST}
 

@@ -1,11 +1,11 @@
 from belfry.channels.email.mailbox import find_imap_settings
 from belfry.channels.email.rendering import render_body
-from belfry.channels.sender import Channel, OutboundMessage
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.whatsapp.payloads import render_template_message
-from belfry.runtime import Runtime
-from belfry.schemas import ResponseSchema
+from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.runtime import Runtime
+from belfry.core.schemas import ResponseSchema
 
 
 class MessagePreview(ResponseSchema):

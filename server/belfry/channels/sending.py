@@ -5,7 +5,7 @@ import traceback
 from collections.abc import Awaitable, Callable, Sequence
 
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.channels.sender import (
+from belfry.core.channel_sender import (
     ChannelSender,
     FailureReason,
     OutboundMessage,
@@ -13,11 +13,12 @@ from belfry.channels.sender import (
     SendMessage,
     SendResult,
 )
-from belfry.errors import ApiError, UnavailableError
-from belfry.runtime import Runtime
+from belfry.core.errors import ApiError, UnavailableError
+from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)
 
+ANSWERS_PER_ADDRESS = "20 per hour"
 RETRY_DELAYS_SECONDS = (0.25, 0.5, 1.0)
 
 RetryCheck = Callable[[], Awaitable[bool]]
@@ -76,3 +77,12 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
     if isinstance(outcome, SendError):
         logger.warning("message=%s channel=%s failed: %s", message.id, message.channel, outcome)
         raise UnavailableError("send_failed", f"channel={message.channel} failed: {outcome.reason}")
+
+
+def send_answer(runtime: Runtime, answer: OutboundMessage) -> None:
+    """Send `answer`. A failure is only logged, because the reply has already taken effect."""
+    try:
+        runtime.rate_limiter.enforce_limit("answers_per_address", ANSWERS_PER_ADDRESS, answer.address)
+        send_message(runtime, answer)
+    except ApiError as error:
+        logger.warning("answer on channel=%s was not sent: %s", answer.channel, error.code)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, UniqueConstraint, exists, false, or_
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
-from belfry.database import OwnedRecord, Record
+from belfry.core.database import OwnedRecord, Record
 
 
 class OptOut(Record):

@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlalchemy import delete, or_, select
 
 from belfry.contacts.models import Contact, OptOut, build_opt_out_condition
-from belfry.notifications.models import NotificationKind
-from belfry.notifications.push import PushMessage
-from belfry.runtime import Transaction
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.runtime import Transaction
 from belfry.sync.tracking import track_records
 
 
@@ -46,7 +45,7 @@ def remove_opt_out(transaction: Transaction, address: str, owner_id: UUID | None
     track_records(transaction.session, _list_contacts(transaction, address))
 
 
-def remove_widest_opt_outs(transaction: Transaction, address: str) -> None:
+def opt_in_address(transaction: Transaction, address: str) -> None:
     """Reverse a STOP reply if there was one, and otherwise the opt-outs from single accounts."""
     owner_ids = set(transaction.session.scalars(select(OptOut.owner_id).filter_by(address=address)))
     for owner_id in {None} if None in owner_ids else owner_ids:

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.contacts import service
 from belfry.contacts.schemas import ContactCreate, ContactUpdate
-from belfry.dependencies import RequestTransaction
-from belfry.sync.mutations import MutatingUser
+from belfry.core.dependencies import RequestTransaction
 
 router = APIRouter(prefix="/contacts", tags=["contacts"])
 

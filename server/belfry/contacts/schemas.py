@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from belfry.channels.addresses import EmailAddress, PhoneNumber
-from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
+from belfry.core.schemas import Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
 
 
 class ContactFields(RequestSchema):

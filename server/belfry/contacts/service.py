@@ -1,19 +1,22 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from belfry.accounts.models import User
-from belfry.business.sender_names import update_upcoming_sender_names
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate, ContactUpdate
-from belfry.errors import ApiError, ConflictError
-from belfry.events.models import Event
-from belfry.events.service import detach_attendees
-from belfry.records import apply_update, get_owned_record
-from belfry.reminders.models import Reminder
-from belfry.runtime import Transaction
-from belfry.teams.service import remove_contact_from_teams
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.records import apply_update, get_owned_record
+from belfry.core.runtime import Transaction
+
+
+@dataclass(frozen=True)
+class ContactHooks:
+    after_client_change: Callable[[Session, UUID], None]
+    """Takes the id of the contact's owner."""
+    before_delete: Sequence[Callable[[Transaction, Contact], None]]
 
 
 def create_contact(transaction: Transaction, owner_id: UUID, fields: ContactCreate) -> Contact:
@@ -28,24 +31,13 @@ def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, u
     apply_update(contact, update)
     _validate_addresses(transaction.session, contact)
     if "is_client" in update.model_fields_set:
-        update_upcoming_sender_names(transaction.session, owner_id)
+        transaction.runtime.get_hooks(ContactHooks).after_client_change(transaction.session, owner_id)
 
 
 def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:
     contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
-    remove_contact_from_teams(transaction, transaction.session.get_one(User, owner_id), contact_id)
-    reminder_id = transaction.session.scalar(
-        select(Reminder.id).where(
-            Reminder.owner_id == owner_id,
-            Reminder.recipient_ids.contains([contact_id]),
-            Reminder.next_due_at.is_not(None),
-        )
-    )
-    if reminder_id:
-        raise ConflictError(
-            "contact_in_use", f"id={contact_id} is a recipient of reminder {reminder_id}", "id"
-        )
-    detach_attendees(transaction, Event.contact_id == contact_id)
+    for hook in transaction.runtime.get_hooks(ContactHooks).before_delete:
+        hook(transaction, contact)
     transaction.session.delete(contact)
 
 

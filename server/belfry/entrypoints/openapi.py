@@ -3,7 +3,7 @@
 import json
 from pathlib import Path
 
-from belfry.app import create_api
+from belfry.entrypoints.app import create_api
 
 if __name__ == "__main__":
     Path("openapi.json").write_text(json.dumps(create_api().openapi(), indent=2) + "\n")

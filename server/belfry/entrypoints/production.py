@@ -1,12 +1,15 @@
 from belfry.channels.factory import create_channel_senders
-from belfry.clock import SystemClock
+from belfry.core.clock import SystemClock
+from belfry.core.file_storage import DirectoryFileStorage
+from belfry.core.runtime import Runtime
+from belfry.core.settings import Settings
+from belfry.entrypoints.entities import ENTITIES
+from belfry.entrypoints.hooks import HOOKS
+from belfry.entrypoints.monitoring.logs import configure_logging
 from belfry.entrypoints.startup import check_connections, load_settings
-from belfry.exchange_rates.source import EcbRateSource
-from belfry.file_storage import DirectoryFileStorage
-from belfry.monitoring.logs import configure_logging
-from belfry.notifications.push import SyncPushSender
-from belfry.runtime import Runtime
-from belfry.settings import Settings
+from belfry.money.exchange_rates.source import EcbRateSource
+from belfry.notifications.sender import SyncPushSender
+from belfry.sync.tracking import SyncLog
 
 
 def create_runtime(settings: Settings) -> Runtime:
@@ -17,6 +20,8 @@ def create_runtime(settings: Settings) -> Runtime:
         push_sender=SyncPushSender(),
         file_storage=DirectoryFileStorage(settings.storage_directory),
         rate_source=EcbRateSource(settings.exchange_rate_url),
+        change_log=SyncLog(ENTITIES),
+        hooks=HOOKS,
     )
 
 

@@ -4,8 +4,8 @@ from pydantic import ValidationError
 from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 
-from belfry.database import create_database_engine
-from belfry.settings import Settings
+from belfry.core.database import create_database_engine
+from belfry.core.settings import Settings
 
 
 def load_settings() -> Settings:

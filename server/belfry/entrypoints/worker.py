@@ -1,7 +1,7 @@
 from celery.signals import setup_logging
 
 from belfry.entrypoints.production import create_production_runtime
-from belfry.scheduling.celery_app import create_celery_app
+from belfry.entrypoints.scheduling.celery_app import create_celery_app
 
 app = create_celery_app(create_production_runtime())
 

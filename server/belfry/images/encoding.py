@@ -3,7 +3,7 @@ from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
-from belfry.errors import ApiError
+from belfry.core.errors import ApiError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000

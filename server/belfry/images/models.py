@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.database import Record
+from belfry.core.database import Record
 
 
 class Image(Record):

@@ -2,10 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
 
-from belfry.auth.dependencies import CurrentUser
-from belfry.dependencies import RequestTransaction
+from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
+from belfry.core.dependencies import RequestTransaction
 from belfry.images import service
-from belfry.sync.mutations import MutatingUser
 
 IMAGE_HEADERS = {
     "Cache-Control": "private, max-age=31536000, immutable",

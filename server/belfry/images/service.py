@@ -3,13 +3,12 @@ from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
 
-from belfry.errors import ApiError, NotFoundError
+from belfry.core.errors import ApiError, NotFoundError
+from belfry.core.runtime import Transaction
 from belfry.images.encoding import encode_clean_jpeg
 from belfry.images.models import Image
 from belfry.images.usage import build_read_filter
-from belfry.runtime import Transaction
 
 
 def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, file: BinaryIO) -> None:
@@ -21,19 +20,19 @@ def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, fi
 
 
 def read_image(transaction: Transaction, user_id: UUID, image_id: UUID) -> bytes:
-    query = select(Image.id).where(Image.id == image_id, build_read_filter(user_id))
+    query = select(Image.id).where(Image.id == image_id, build_read_filter(transaction.runtime, user_id))
     if transaction.session.scalar(query) is None:
         raise NotFoundError("image_id", image_id)
     return transaction.runtime.file_storage.read_file(image_id)
 
 
-def lock_readable_images(session: Session, user_id: UUID, image_ids: Collection[UUID]) -> set[UUID]:
+def lock_readable_images(transaction: Transaction, user_id: UUID, image_ids: Collection[UUID]) -> set[UUID]:
     """Return the `image_ids` that `user_id` may read, locked against deletion by the clean-up job."""
     if not image_ids:
         return set()
-    readable_ids = session.scalars(
+    readable_ids = transaction.session.scalars(
         select(Image.id)
-        .where(Image.id.in_(image_ids), build_read_filter(user_id))
+        .where(Image.id.in_(image_ids), build_read_filter(transaction.runtime, user_id))
         .with_for_update(read=True, key_share=True, of=Image)
         .execution_options(autoflush=False)
     )
@@ -47,5 +46,5 @@ def validate_image_references(
 
     Call it before the ids are assigned to a record, because that record would itself grant the access.
     """
-    if missing_ids := set(image_ids) - lock_readable_images(transaction.session, user_id, image_ids):
+    if missing_ids := set(image_ids) - lock_readable_images(transaction, user_id, image_ids):
         raise ApiError("image_not_found", f"{field}={min(missing_ids)} matches no image", field)

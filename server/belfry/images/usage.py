@@ -1,18 +1,17 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, or_, select, true
 
-from belfry.domains import import_domain_modules
+from belfry.core.runtime import Runtime
 from belfry.images.models import Image
 
 
 @dataclass(frozen=True)
 class ImageUsage:
-    """A table whose records reference images. A domain lists these in `image_usages.IMAGE_USAGES`."""
+    """A table whose records reference images."""
 
     image_id: SQLColumnExpression[Any]
     """The column of the image id, or `func.unnest` of an array column."""
@@ -20,19 +19,21 @@ class ImageUsage:
     """Return the condition for the records that a user id may read."""
 
 
-@cache
-def list_image_usages() -> list[ImageUsage]:
-    return [usage for module in import_domain_modules("image_usages") for usage in module.IMAGE_USAGES]
+@dataclass(frozen=True)
+class ImageHooks:
+    usages: Sequence[ImageUsage]
 
 
-def build_in_use_filter() -> ColumnElement[bool]:
-    return or_(false(), *(_build_reference_filter(usage, true()) for usage in list_image_usages()))
+def build_in_use_filter(runtime: Runtime) -> ColumnElement[bool]:
+    usages = runtime.get_hooks(ImageHooks).usages
+    return or_(false(), *(_build_reference_filter(usage, true()) for usage in usages))
 
 
-def build_read_filter(user_id: UUID) -> ColumnElement[bool]:
+def build_read_filter(runtime: Runtime, user_id: UUID) -> ColumnElement[bool]:
+    usages = runtime.get_hooks(ImageHooks).usages
     return or_(
         Image.uploader_id == user_id,
-        *(_build_reference_filter(usage, usage.build_read_filter(user_id)) for usage in list_image_usages()),
+        *(_build_reference_filter(usage, usage.build_read_filter(user_id)) for usage in usages),
     )
 
 

@@ -4,18 +4,17 @@ from sqlalchemy import or_, select
 
 from belfry.accounts.models import User
 from belfry.channels.addresses import get_default_channel
-from belfry.channels.sender import InvitationContent, OutboundMessage
 from belfry.channels.sending import send_message
 from belfry.contacts.opt_outs import is_opted_out
-from belfry.errors import ApiError, NotFoundError
+from belfry.core.channel_sender import InvitationContent, OutboundMessage
+from belfry.core.errors import ApiError, NotFoundError
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.runtime import Runtime, Transaction
 from belfry.invitations.codes import generate_code
-from belfry.invitations.handlers import get_handlers
+from belfry.invitations.handlers import get_handler
 from belfry.invitations.models import Invitation
 from belfry.invitations.schemas import InvitationCreate
 from belfry.invitations.service import get_display_name
-from belfry.notifications.models import NotificationKind
-from belfry.notifications.push import PushMessage
-from belfry.runtime import Runtime, Transaction
 
 VALIDITY_DAYS = 7
 INVITATIONS_PER_ACCOUNT = "30 per hour"
@@ -26,7 +25,7 @@ MESSAGES_PER_ADDRESS = "5 per hour"
 def create_invitation(runtime: Runtime, inviter: User, fields: InvitationCreate) -> Invitation:
     """Send the invitation if it has an address, then store it. No transaction is open during the send."""
     with runtime.begin_transaction() as transaction:
-        target = get_handlers()[fields.target_kind].find_target(
+        target = get_handler(transaction, fields.target_kind).find_target(
             transaction.session, fields.target_id, inviter.id
         )
         if target is None:

@@ -1,15 +1,13 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from functools import cache
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.domains import import_domain_modules
+from belfry.core.runtime import Transaction
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.schemas import ClaimableMember
-from belfry.runtime import Transaction
 
 
 @dataclass(frozen=True)
@@ -25,7 +23,7 @@ class InvitationTarget:
 
 @dataclass(frozen=True)
 class InvitationHandler:
-    """Connects invitations to one kind of target. A domain defines it as `invitations.INVITATION_HANDLER`."""
+    """Connects invitations to one kind of target."""
 
     target_kind: InvitationTargetKind
     find_target: Callable[[Session, UUID, UUID], InvitationTarget | None]
@@ -36,7 +34,11 @@ class InvitationHandler:
     """Given the target id and the invitee's id, return the members without an account."""
 
 
-@cache
-def get_handlers() -> dict[InvitationTargetKind, InvitationHandler]:
-    handlers = [module.INVITATION_HANDLER for module in import_domain_modules("invitations")]
-    return {handler.target_kind: handler for handler in handlers}
+@dataclass(frozen=True)
+class InvitationHooks:
+    handlers: Sequence[InvitationHandler]
+
+
+def get_handler(transaction: Transaction, target_kind: InvitationTargetKind) -> InvitationHandler:
+    handlers = transaction.runtime.get_hooks(InvitationHooks).handlers
+    return next(handler for handler in handlers if handler.target_kind == target_kind)

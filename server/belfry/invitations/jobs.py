@@ -1,9 +1,9 @@
 from datetime import timedelta
 
+from belfry.core.job import create_periodic_job
+from belfry.core.runtime import Runtime
 from belfry.invitations.models import Invitation
-from belfry.retention.deletion import delete_rows
-from belfry.runtime import Runtime
-from belfry.scheduling.job import create_periodic_job
+from belfry.sync.deletion import delete_rows
 
 EXPIRED_INVITATION_RETENTION = timedelta(days=30)
 """The opt-out link in an invitation's message works until the row is deleted."""

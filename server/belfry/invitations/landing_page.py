@@ -2,10 +2,10 @@ from fastapi.responses import HTMLResponse
 
 from belfry.accounts.models import User
 from belfry.contacts.opt_outs import add_opt_out, has_opt_out, remove_opt_out
+from belfry.core.runtime import Transaction
+from belfry.core.templating import render_page
 from belfry.invitations.codes import format_code
 from belfry.invitations.service import find_open_target, get_display_name, lock_invitation
-from belfry.runtime import Transaction
-from belfry.templating import render_page
 
 TEMPLATE_PATH = "invitations/templates/landing.html"
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.database import OwnedRecord
+from belfry.core.database import OwnedRecord
 
 
 class InvitationTargetKind(StrEnum):

@@ -4,9 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.responses import HTMLResponse
 
+from belfry.accounts.auth.dependencies import BearerCredentials, CurrentUser, MutatingUser, get_device_session
 from belfry.accounts.models import User
-from belfry.auth.dependencies import BearerCredentials, CurrentUser, get_device_session
-from belfry.dependencies import CurrentRuntime, RequestTransaction
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.invitations import creation, service
 from belfry.invitations.landing_page import render_landing_page, set_opt_out
 from belfry.invitations.schemas import (
@@ -15,7 +15,6 @@ from belfry.invitations.schemas import (
     InvitationPreview,
     InvitationRecord,
 )
-from belfry.sync.mutations import MutatingUser
 
 router = APIRouter(tags=["invitations"])
 

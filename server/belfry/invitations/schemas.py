@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from belfry.channels.addresses import Address, RegionCode
+from belfry.core.schemas import RequestSchema, ResponseSchema
 from belfry.invitations.models import InvitationTargetKind
-from belfry.schemas import RequestSchema, ResponseSchema
 
 
 class InvitationCreate(RequestSchema):

@@ -4,15 +4,14 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.errors import ApiError
+from belfry.core.errors import ApiError
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.records import get_owned_record
+from belfry.core.runtime import Transaction
 from belfry.invitations.codes import normalize_code
-from belfry.invitations.handlers import InvitationTarget, get_handlers
+from belfry.invitations.handlers import InvitationTarget, get_handler
 from belfry.invitations.models import Invitation
 from belfry.invitations.schemas import InvitationPreview
-from belfry.notifications.models import NotificationKind
-from belfry.notifications.push import PushMessage
-from belfry.records import get_owned_record
-from belfry.runtime import Transaction
 
 LOOKUPS_PER_ACCOUNT = "30 per 10 minutes"
 
@@ -29,7 +28,7 @@ def find_open_target(
     transaction: Transaction, invitation: Invitation, user_id: UUID | None = None
 ) -> InvitationTarget | None:
     """Return the target if `user_id` has access to it, or may gain access through `invitation`."""
-    handler = get_handlers()[invitation.target_kind]
+    handler = get_handler(transaction, invitation.target_kind)
     target = handler.find_target(transaction.session, invitation.target_id, invitation.owner_id)
     if target is None or user_id in target.user_ids:
         return target
@@ -41,7 +40,7 @@ def find_open_target(
 def preview_invitation(transaction: Transaction, user: User, code: str) -> InvitationPreview:
     session = transaction.session
     invitation, target = _get_open_invitation(transaction, user, code)
-    list_members = get_handlers()[invitation.target_kind].list_claimable_members
+    list_members = get_handler(transaction, invitation.target_kind).list_claimable_members
     return InvitationPreview(
         inviter_name=get_display_name(session.get_one(User, invitation.owner_id)),
         target_kind=invitation.target_kind,
@@ -58,7 +57,7 @@ def accept_invitation(
     invitation, target = _get_open_invitation(transaction, user, code)
     if user.id in target.user_ids:
         return
-    get_handlers()[invitation.target_kind].add_user(
+    get_handler(transaction, invitation.target_kind).add_user(
         transaction, invitation.target_id, user, claimed_member_id
     )
     invitation.accepted_user_ids = [*invitation.accepted_user_ids, user.id]

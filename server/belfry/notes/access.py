@@ -4,7 +4,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
-from belfry.errors import NotFoundError
+from belfry.core.errors import NotFoundError
+from belfry.core.runtime import Transaction
 from belfry.images.service import lock_readable_images
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
 from belfry.notes.schemas import NoteContent, NoteRecord
@@ -41,9 +42,9 @@ def get_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note:
     return note
 
 
-def remove_unreadable_images(session: Session, user_id: UUID, content: NoteContent) -> NoteContent:
+def remove_unreadable_images(transaction: Transaction, user_id: UUID, content: NoteContent) -> NoteContent:
     """A reference would grant access to the image, and refusing the write would refuse its text too."""
-    readable_ids = lock_readable_images(session, user_id, content.image_ids)
+    readable_ids = lock_readable_images(transaction, user_id, content.image_ids)
     return content.model_copy(update={"image_ids": sorted(readable_ids, key=content.image_ids.index)})
 
 

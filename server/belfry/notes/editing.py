@@ -1,5 +1,7 @@
 from uuid import UUID, uuid5
 
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.runtime import Transaction
 from belfry.notes.access import (
     find_readable_note,
     list_member_ids,
@@ -12,9 +14,6 @@ from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent, NoteCreate, NoteEdit, NoteRecord
 from belfry.notes.service import create_note
 from belfry.notes.versions import is_version_due, save_version
-from belfry.notifications.models import NotificationKind
-from belfry.notifications.push import PushMessage
-from belfry.runtime import Transaction
 
 
 def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> NoteRecord:
@@ -34,7 +33,7 @@ def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: Note
 
 def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteEdit) -> None:
     stored_content = NoteContent.model_validate(note)
-    incoming_content = remove_unreadable_images(transaction.session, user_id, edit.content)
+    incoming_content = remove_unreadable_images(transaction, user_id, edit.content)
     merge = merge_content(edit.base, stored_content, incoming_content)
     edited_at = max(edit.get_edit_time(transaction.now), note.updated_at)
     if merge.conflicting_content:

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
 
-from belfry.database import run_after_commit
-from belfry.realtime.publisher import Event
-from belfry.runtime import Transaction
+from belfry.core.database import run_after_commit
+from belfry.core.publisher import Event
+from belfry.core.runtime import Transaction
 
 
 def get_note_topic(note_id: UUID, user_id: UUID) -> str:

@@ -4,13 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
+from belfry.core.runtime import Transaction
 from belfry.invitations.handlers import InvitationHandler, InvitationTarget
 from belfry.invitations.models import InvitationTargetKind
 from belfry.notes.access import list_member_ids
 from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent
 from belfry.notes.service import add_collaborator
-from belfry.runtime import Transaction
 
 
 def _find_target(session: Session, note_id: UUID, inviter_id: UUID) -> InvitationTarget | None:

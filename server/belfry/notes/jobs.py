@@ -3,11 +3,12 @@ from functools import partial
 
 from sqlalchemy import ColumnElement, and_, exists, func, select, update
 
+from belfry.ai.service import get_ai_service
+from belfry.core.job import Job, create_periodic_job, process_all_batches
+from belfry.core.runtime import Runtime, Transaction
 from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent
 from belfry.notes.service import delete_notes
-from belfry.runtime import Runtime, Transaction
-from belfry.scheduling.job import Job, create_periodic_job, process_all_batches
 
 TRASH_RETENTION = timedelta(days=30)
 EMBEDDING_DELAY = timedelta(seconds=2)
@@ -21,7 +22,10 @@ def _build_embedding_due_filter(now: datetime) -> ColumnElement[bool]:
 
 def _count_embedding_tasks(transaction: Transaction) -> int:
     is_due = exists().where(_build_embedding_due_filter(transaction.now))
-    return int(transaction.runtime.ai.is_available and transaction.session.scalars(select(is_due)).one())
+    return int(
+        get_ai_service(transaction.runtime.settings).is_available
+        and transaction.session.scalars(select(is_due)).one()
+    )
 
 
 def _embed_batch(runtime: Runtime) -> int:
@@ -30,7 +34,7 @@ def _embed_batch(runtime: Runtime) -> int:
         statement = select(Note).where(_build_embedding_due_filter(transaction.now)).limit(BATCH_SIZE)
         notes = transaction.session.scalars(statement.order_by(Note.updated_at.desc())).all()
     for note in notes:
-        embedding = runtime.ai.embed_note(NoteContent.model_validate(note).join_text())
+        embedding = get_ai_service(runtime.settings).embed_note(NoteContent.model_validate(note).join_text())
         with runtime.begin_transaction() as transaction:
             transaction.session.execute(
                 update(Note)

@@ -7,17 +7,17 @@ from fastapi import APIRouter, WebSocket, WebSocketException, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import Field, TypeAdapter, ValidationError
 
-from belfry.dependencies import CurrentRuntime
-from belfry.errors import ApiError
+from belfry.accounts.auth.sockets import authenticate_socket, serve_socket
+from belfry.core.dependencies import CurrentRuntime
+from belfry.core.errors import ApiError
+from belfry.core.runtime import Runtime
+from belfry.core.schemas import RequestSchema, ResponseSchema
 from belfry.notes.access import get_readable_note, load_note_record
 from belfry.notes.editing import edit_note
 from belfry.notes.events import get_note_topic
 from belfry.notes.models import Note
 from belfry.notes.presence import update_presence
 from belfry.notes.schemas import NoteEdit, NoteRecord
-from belfry.realtime.sockets import authenticate_socket, serve_socket
-from belfry.runtime import Runtime
-from belfry.schemas import RequestSchema, ResponseSchema
 from belfry.sync.mutations import register_mutation
 
 router = APIRouter()

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
-from belfry.database import Base, OwnedRecord, Record
+from belfry.core.database import Base, OwnedRecord, Record
 
 
 class NoteContentColumns:

@@ -3,10 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
+from belfry.core.runtime import Transaction
 from belfry.notes.access import list_member_ids
 from belfry.notes.events import publish_note_event
 from belfry.notes.models import Note
-from belfry.runtime import Transaction
 
 PRESENCE_TIMEOUT = timedelta(seconds=45)
 """Removes the connections of a killed process or a silent phone. The app sends `presence` more often."""

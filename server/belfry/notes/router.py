@@ -2,9 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from belfry.auth.dependencies import CurrentUser
-from belfry.dependencies import RequestTransaction
-from belfry.errors import ErrorResponse
+from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
+from belfry.core.dependencies import RequestTransaction
+from belfry.core.errors import ErrorResponse
+from belfry.core.records import get_owned_record
 from belfry.notes import action_items, editing, live, search, service, versions
 from belfry.notes.access import get_readable_note
 from belfry.notes.models import ActionItemDecision, Note, NotePin
@@ -19,8 +20,6 @@ from belfry.notes.schemas import (
     NoteSearchResult,
     NoteVersionRecord,
 )
-from belfry.records import get_owned_record
-from belfry.sync.mutations import MutatingUser
 
 router = APIRouter(tags=["notes"])
 router.include_router(live.router)

@@ -6,8 +6,8 @@ from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from belfry.ai.schemas import LocalizedRequest
+from belfry.core.schemas import Instant, Line, RequestSchema, ResponseSchema, Text, Title
 from belfry.notes.models import ActionItemState
-from belfry.schemas import Instant, Line, RequestSchema, ResponseSchema, Text, Title
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000

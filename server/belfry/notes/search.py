@@ -7,9 +7,10 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from belfry.ai.note_search import NoteMatch, SearchableNote
+from belfry.ai.service import get_ai_service
+from belfry.core.runtime import Transaction
 from belfry.notes.models import Note, build_note_read_filter
 from belfry.notes.schemas import NoteContent
-from belfry.runtime import Transaction
 
 MAX_CACHE_BYTES = 128 * 1024 * 1024
 # Clients choose ids, so `created_at` tells a new note from a deleted one with the same id.
@@ -25,7 +26,9 @@ _cache_lock = Lock()
 
 
 def search_notes(transaction: Transaction, user_id: UUID, query: str) -> list[NoteMatch]:
-    return transaction.runtime.ai.search_notes(query, _list_searchable_notes(transaction.session, user_id))
+    return get_ai_service(transaction.runtime.settings).search_notes(
+        query, _list_searchable_notes(transaction.session, user_id)
+    )
 
 
 def _list_searchable_notes(session: Session, user_id: UUID) -> list[SearchableNote]:

@@ -5,15 +5,15 @@ from sqlalchemy import delete, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from belfry.errors import ForbiddenError
+from belfry.core.errors import ForbiddenError
+from belfry.core.publisher import CLOSE_EVENT
+from belfry.core.runtime import Transaction
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.revocation import revoke_usable_invitations
 from belfry.notes.access import list_member_ids, list_note_readers, remove_unreadable_images
 from belfry.notes.events import publish_note_event
 from belfry.notes.models import ActionItemDecision, Note, NoteCollaborator, NotePin
 from belfry.notes.schemas import NoteCreate
-from belfry.realtime.publisher import CLOSE_EVENT
-from belfry.runtime import Transaction
 from belfry.sync.tracking import track_records
 
 
@@ -24,7 +24,7 @@ def create_note(transaction: Transaction, owner_id: UUID, fields: NoteCreate) ->
         editor_id=owner_id,
         created_at=transaction.now,
         updated_at=fields.get_edit_time(transaction.now),
-        **remove_unreadable_images(transaction.session, owner_id, fields).dump_columns(),
+        **remove_unreadable_images(transaction, owner_id, fields).dump_columns(),
     )
     transaction.session.add(note)
     return note

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
+from belfry.core.runtime import Transaction
 from belfry.notes.models import Note, NoteVersion
 from belfry.notes.schemas import NoteContent
-from belfry.runtime import Transaction
 
 VERSION_INTERVAL = timedelta(minutes=5)
 """The longest editing time without a new version."""

@@ -1,19 +1,9 @@
 from datetime import datetime
-from enum import StrEnum
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.database import OwnedRecord
-
-
-class NotificationKind(StrEnum):
-    REMINDER = "reminder"
-    CONFIRMATION = "confirmation"
-    DELIVERY_PROBLEM = "delivery_problem"
-    BUDGET_WARNING = "budget_warning"
-    UNUSUAL_CHARGE = "unusual_charge"
-    UNPAID_BILL = "unpaid_bill"
-    SHARING = "sharing"
+from belfry.core.database import OwnedRecord
+from belfry.core.push_sender import NotificationKind
 
 
 class Notification(OwnedRecord):

@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from belfry.dependencies import RequestTransaction
+from belfry.accounts.auth.dependencies import MutatingUser
+from belfry.core.dependencies import RequestTransaction
 from belfry.notifications import service
 from belfry.notifications.schemas import MarkReadRequest
-from belfry.sync.mutations import MutatingUser
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from belfry.notifications.models import NotificationKind
-from belfry.schemas import RequestSchema, ResponseSchema
+from belfry.core.push_sender import NotificationKind
+from belfry.core.schemas import RequestSchema, ResponseSchema
 
 
 class NotificationRecord(ResponseSchema):

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
-from belfry.runtime import Transaction
 
 
 def mark_notifications_read(transaction: Transaction, owner_id: UUID, notification_ids: list[UUID]) -> None:

@@ -3,21 +3,21 @@
 from sqlalchemy import exists, or_
 
 from belfry.accounts.models import User
-from belfry.delivery.models import Occurrence
-from belfry.delivery.queries import IS_OPEN
-from belfry.errors import ConflictError
+from belfry.core.errors import ConflictError
+from belfry.core.runtime import Transaction
 from belfry.reminders import service
-from belfry.reminders.models import Reminder, ReminderSource
+from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
-from belfry.runtime import Transaction
 
-MANAGED_SOURCES = {ReminderSource.TEAM_ALERT, ReminderSource.TEAM_EVENT, ReminderSource.APPOINTMENT}
+MANAGED_SOURCES = {SourceKind.TEAM_ALERT, SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT}
 IS_UNFINISHED = or_(
     Reminder.next_due_at.is_not(None), exists().where(Occurrence.reminder_id == Reminder.id, IS_OPEN)
 )
 
 
-def reject_managed_source(source_kind: ReminderSource | None) -> None:
+def reject_managed_source(source_kind: SourceKind | None) -> None:
     if source_kind in MANAGED_SOURCES:
         detail = f"a reminder with source_kind={source_kind} changes only through its source record"
         raise ConflictError("managed_reminder", detail, "source_kind")

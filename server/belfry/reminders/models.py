@@ -7,12 +7,12 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel
-from belfry.database import OwnedRecord, create_enum_type
-from belfry.reminders.recurrence import Schedule
+from belfry.core.channel_sender import Channel
+from belfry.core.database import OwnedRecord, create_enum_type
+from belfry.core.recurrence import Schedule
 
 
-class ReminderSource(StrEnum):
+class SourceKind(StrEnum):
     """The kind of record that a reminder is attached to."""
 
     TASK = "task"
@@ -49,7 +49,7 @@ class Reminder(OwnedRecord):
     is_urgent: Mapped[bool]
     includes_task_summary: Mapped[bool] = mapped_column(server_default=false())
 
-    source_kind: Mapped[ReminderSource | None]
+    source_kind: Mapped[SourceKind | None]
     source_id: Mapped[UUID | None]
     sender_name: Mapped[str | None]
     """Replaces the owner's name in messages, for a business."""

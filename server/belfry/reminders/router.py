@@ -3,15 +3,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from belfry.delivery import owner_actions
-from belfry.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, SnoozeRequest
-from belfry.dependencies import RequestTransaction
-from belfry.records import get_owned_record
+from belfry.accounts.auth.dependencies import MutatingUser
+from belfry.core.dependencies import RequestTransaction
+from belfry.core.records import get_owned_record
 from belfry.reminders import service
+from belfry.reminders.delivery import owner_actions
+from belfry.reminders.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, SnoozeRequest
 from belfry.reminders.managed import reject_managed_source
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
-from belfry.sync.mutations import MutatingUser
 
 router = APIRouter(prefix="/reminders", tags=["reminders"])
 

@@ -5,10 +5,18 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from belfry.channels.schemas import ChannelList
-from belfry.channels.sender import Channel
-from belfry.reminders.models import ReminderSource
-from belfry.reminders.repeat_rules import RepeatRule
-from belfry.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName, Title
+from belfry.core.channel_sender import Channel
+from belfry.core.repeat_rules import RepeatRule
+from belfry.core.schemas import (
+    Instant,
+    Line,
+    PartialSchema,
+    RequestSchema,
+    ResponseSchema,
+    TimeZoneName,
+    Title,
+)
+from belfry.reminders.models import SourceKind
 
 MAX_RECIPIENT_COUNT = 200
 MIN_ESCALATION_MINUTES = 5
@@ -42,7 +50,7 @@ class ReminderFields(RequestSchema):
 
 class ReminderCreate(ReminderFields):
     id: UUID
-    source_kind: ReminderSource | None = None
+    source_kind: SourceKind | None = None
     source_id: UUID | None = None
 
 
@@ -65,5 +73,10 @@ class ReminderRecord(ResponseSchema):
     is_one_acknowledgement_enough: bool
     is_urgent: bool
     includes_task_summary: bool
-    source_kind: ReminderSource | None
+    source_kind: SourceKind | None
     source_id: UUID | None
+
+
+class ChannelTestCreate(RequestSchema):
+    reminder_id: UUID
+    channel: Channel

@@ -5,22 +5,22 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.business.sender_names import assign_sender_name
-from belfry.delivery import reminder_changes
-from belfry.delivery.lifecycle import MAX_LATENESS
-from belfry.errors import ApiError
-from belfry.records import apply_update
+from belfry.core.errors import ApiError
+from belfry.core.records import apply_update
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import reminder_changes
+from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
+from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import validate_channels, validate_recipients
-from belfry.runtime import Transaction
 
 
 def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreate) -> Reminder:
     reminder = Reminder(owner_id=owner.id, **fields.model_dump())
     validate_channels(transaction, owner, reminder.channels)
     validate_recipients(transaction, owner, reminder)
-    assign_sender_name(transaction.session, owner.id, reminder)
+    transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
     reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
     transaction.session.add(reminder)
     return reminder
@@ -33,7 +33,7 @@ def update_reminder(
     apply_update(reminder, update)
     validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
-    assign_sender_name(transaction.session, owner.id, reminder)
+    transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
     if reminder.schedule == previous_schedule:
         reminder_changes.update_open_deliveries(transaction, reminder)
     elif reminder.schedule.keeps_time_of(previous_schedule):

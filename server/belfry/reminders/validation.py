@@ -1,13 +1,16 @@
 from collections.abc import Iterable
 
+from sqlalchemy import select
+
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel
+from belfry.accounts.schemas import AccountUpdate
 from belfry.contacts.models import Contact
-from belfry.delivery.recipients import get_address
-from belfry.errors import ApiError
-from belfry.records import get_owned_records
+from belfry.core.channel_sender import Channel
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.records import get_owned_records
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.models import Reminder
-from belfry.runtime import Transaction
 
 
 def validate_channels(transaction: Transaction, owner: User, channels: Iterable[Channel]) -> None:
@@ -33,3 +36,22 @@ def validate_recipients(transaction: Transaction, owner: User, reminder: Reminde
         raise ApiError("push_only_for_contacts", "channels=[push] cannot reach recipient_ids", "channels")
     if owner.name is None:
         raise ApiError("name_required", "messages to recipient_ids need the account's name", "recipient_ids")
+
+
+def validate_default_channels(transaction: Transaction, user: User, update: AccountUpdate) -> None:
+    if "default_channels" in update.model_fields_set:
+        validate_channels(transaction, user, set(update.default_channels) - set(user.default_channels))
+
+
+def reject_contact_in_use(transaction: Transaction, contact: Contact) -> None:
+    reminder_id = transaction.session.scalar(
+        select(Reminder.id).where(
+            Reminder.owner_id == contact.owner_id,
+            Reminder.recipient_ids.contains([contact.id]),
+            Reminder.next_due_at.is_not(None),
+        )
+    )
+    if reminder_id:
+        raise ConflictError(
+            "contact_in_use", f"id={contact.id} is a recipient of reminder {reminder_id}", "id"
+        )

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.database import Base
+from belfry.core.database import Base
 
 
 class SyncCounter(Base):

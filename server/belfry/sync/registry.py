@@ -1,6 +1,5 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
-from functools import cache
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
@@ -8,17 +7,16 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
-from belfry.database import OwnedRecord, Record
-from belfry.domains import import_domain_modules
-from belfry.records import OwnedT
-from belfry.schemas import ResponseSchema
+from belfry.core.database import OwnedRecord, Record
+from belfry.core.records import OwnedT
+from belfry.core.schemas import ResponseSchema
 
 RecordT = TypeVar("RecordT", bound=Record)
 
 
 @dataclass(frozen=True)
 class SyncEntity(Generic[RecordT]):
-    """A model that devices cache under its table name. A domain lists these in `entities.ENTITIES`."""
+    """A model that devices cache under its table name. `entrypoints.entities` lists them."""
 
     model: type[RecordT]
     schema: type[ResponseSchema]
@@ -45,10 +43,7 @@ def create_owned_entity(
     )
 
 
-@cache
-def get_entities() -> dict[str, SyncEntity[Any]]:
-    return {
-        entity.model.__tablename__: entity
-        for module in import_domain_modules("entities")
-        for entity in module.ENTITIES
-    }
+def get_entities(session: Session) -> dict[str, SyncEntity[Any]]:
+    """Return the synced entities by table name."""
+    entities: dict[str, SyncEntity[Any]] = session.info["sync_entities"]
+    return entities

@@ -1,21 +1,27 @@
 from collections import defaultdict
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
-from belfry.channels.sender import Channel
-from belfry.errors import ConflictError
-from belfry.runtime import Transaction
+from belfry.core.errors import ConflictError
+from belfry.core.runtime import Transaction
 from belfry.sync.models import SyncChange, SyncCounter
 from belfry.sync.registry import get_entities
-from belfry.sync.schemas import SyncChanges, SyncPage
 
 PAGE_SIZE = 2000
 
 
-def get_sync_page(transaction: Transaction, user_id: UUID, cursor: int) -> SyncPage:
+@dataclass(frozen=True)
+class ChangePage:
+    changes: dict[str, dict[str, Any]]
+    cursor: int
+    has_more: bool
+
+
+def load_change_page(transaction: Transaction, user_id: UUID, cursor: int) -> ChangePage:
     session = transaction.session
     last_sequence = session.get_one(SyncCounter, user_id).sequence
     if cursor > last_sequence:
@@ -33,16 +39,15 @@ def get_sync_page(transaction: Transaction, user_id: UUID, cursor: int) -> SyncP
         ids_by_entity[entry.entity].add(entry.record_id)
     changes = {name: _load_changes(session, user_id, name, ids) for name, ids in ids_by_entity.items()}
 
-    return SyncPage(
-        changes=SyncChanges.model_validate(changes),
+    return ChangePage(
+        changes=changes,
         cursor=log_entries[-1].sequence if log_entries else cursor,
         has_more=len(log_entries) == PAGE_SIZE,
-        available_channels=[Channel.PUSH, *transaction.runtime.channel_senders],
     )
 
 
 def _load_changes(session: Session, user_id: UUID, entity_name: str, record_ids: set[UUID]) -> dict[str, Any]:
-    entity = get_entities()[entity_name]
+    entity = get_entities(session)[entity_name]
     # One array parameter is faster to send than the parameter per id of an IN list.
     is_changed = entity.model.id == any_(literal(list(record_ids), ARRAY(Uuid)))
     records = session.scalars(

@@ -6,15 +6,16 @@ bulk statements, database cascades, and records that a user gains or loses acces
 
 import json
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import event, text
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
-from belfry.database import Record
-from belfry.sync.registry import get_entities
+from belfry.core.database import Record
+from belfry.sync.registry import SyncEntity, get_entities
 
 # The counter rows stay locked until the commit, so a user's sequence numbers are in commit order and a
 # cursor cannot skip a transaction that commits late. Locking in user_id order prevents deadlocks.
@@ -54,28 +55,36 @@ def track_records(session: Session, records: Iterable[Any]) -> None:
     for record in records:
         records_by_table[record.__tablename__].append(record)
     for table_name, table_records in records_by_table.items():
-        if entity := get_entities().get(table_name):
+        if entity := get_entities(session).get(table_name):
             track_changes(session, entity.model, entity.list_readers(session, table_records))
 
 
-def write_tracked_changes(session: Session) -> set[UUID]:
-    """Append the tracked changes to the sync logs and return the ids of the affected users."""
-    session.flush()
-    changes = session.info.pop("sync_changes", set())
-    if changes:
-        rows = [
-            {"user_id": user_id.hex, "entity": entity, "record_id": record_id.hex}
-            for user_id, entity, record_id in changes
-        ]
-        session.execute(APPEND_CHANGES, {"changes": json.dumps(rows)})
-    return {user_id for user_id, _entity, _record_id in changes}
-
-
-@event.listens_for(Session, "before_flush")
 def _track_deleted_records(session: Session, *_arguments: object) -> None:
     track_records(session, session.deleted)
 
 
-@event.listens_for(Session, "after_flush")
 def _track_written_records(session: Session, *_arguments: object) -> None:
     track_records(session, [*session.new, *session.dirty])
+
+
+@dataclass(frozen=True)
+class SyncLog:
+    entities: Sequence[SyncEntity[Any]]
+
+    def track_sessions(self, session_factory: sessionmaker[Session]) -> None:
+        entities = {entity.model.__tablename__: entity for entity in self.entities}
+        session_factory.configure(info={"sync_entities": entities})
+        event.listen(session_factory, "before_flush", _track_deleted_records)
+        event.listen(session_factory, "after_flush", _track_written_records)
+
+    def write_changes(self, session: Session) -> set[UUID]:
+        """Append the tracked changes to the sync logs and return the ids of the affected users."""
+        session.flush()
+        changes = session.info.pop("sync_changes", set())
+        if changes:
+            rows = [
+                {"user_id": user_id.hex, "entity": entity, "record_id": record_id.hex}
+                for user_id, entity, record_id in changes
+            ]
+            session.execute(APPEND_CHANGES, {"changes": json.dumps(rows)})
+        return {user_id for user_id, _entity, _record_id in changes}

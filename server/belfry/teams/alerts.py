@@ -7,17 +7,17 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.channels.previews import MessagePreview
-from belfry.delivery import lifecycle
-from belfry.delivery.models import Delivery, Occurrence
-from belfry.delivery.previews import preview_messages
-from belfry.delivery.queries import lock_occurrences
-from belfry.errors import ApiError, ConflictError
-from belfry.records import apply_update, get_owned_record, get_owned_records
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.records import apply_update, get_owned_record, get_owned_records
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.delivery.previews import preview_messages
+from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.managed import IS_UNFINISHED, save_managed_reminder
-from belfry.reminders.models import Reminder, ReminderSource
+from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import delete_source_reminders, lock_source_reminders
-from belfry.runtime import Transaction
 from belfry.teams.models import Team, TeamAlert
 from belfry.teams.schemas import TeamAlertCreate, TeamAlertFields, TeamAlertUpdate
 
@@ -92,7 +92,7 @@ def _build_reminder_fields(alert: TeamAlert, team: Team) -> ReminderCreate:
         recipient_ids=team.member_ids,
         includes_owner=False,
         is_urgent=alert.is_urgent,
-        source_kind=ReminderSource.TEAM_ALERT,
+        source_kind=SourceKind.TEAM_ALERT,
         source_id=alert.id,
     )
 

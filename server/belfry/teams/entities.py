@@ -1,5 +1,10 @@
-from belfry.sync.registry import create_owned_entity
+from typing import Any
+
+from belfry.sync.registry import SyncEntity, create_owned_entity
 from belfry.teams.models import Team, TeamAlert
 from belfry.teams.schemas import TeamAlertRecord, TeamRecord
 
-ENTITIES = [create_owned_entity(Team, TeamRecord), create_owned_entity(TeamAlert, TeamAlertRecord)]
+ENTITIES: list[SyncEntity[Any]] = [
+    create_owned_entity(Team, TeamRecord),
+    create_owned_entity(TeamAlert, TeamAlertRecord),
+]

@@ -2,11 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from belfry.auth.dependencies import CurrentUser
+from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
 from belfry.channels.previews import MessagePreview
-from belfry.dependencies import RequestTransaction
-from belfry.records import get_owned_record
-from belfry.sync.mutations import MutatingUser
+from belfry.core.dependencies import RequestTransaction
+from belfry.core.records import get_owned_record
 from belfry.teams import alerts, service
 from belfry.teams.models import Team, TeamAlert
 from belfry.teams.schemas import TeamAlertCreate, TeamAlertFields, TeamAlertUpdate, TeamCreate, TeamUpdate

@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from belfry.channels.schemas import ContactChannels
-from belfry.channels.sender import Channel
+from belfry.core.channel_sender import Channel
+from belfry.core.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT, EscalationMinutes, ReminderBody, ScheduledInstant
-from belfry.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
 from belfry.teams.models import TeamKind
 
 

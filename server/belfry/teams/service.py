@@ -1,15 +1,14 @@
-from uuid import UUID
-
 from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
-from belfry.events.attendee_reminders import schedule_attendee_reminders
-from belfry.events.models import Event
-from belfry.events.service import announce_cancellation, detach_attendees, lock_events
-from belfry.records import apply_update, get_owned_records
-from belfry.runtime import Transaction
+from belfry.core.records import apply_update, get_owned_records
+from belfry.core.runtime import Transaction
+from belfry.planner.events.models import Event
+from belfry.planner.events.service import lock_events
 from belfry.teams import alerts
+from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
+from belfry.teams.attendance.event_changes import announce_cancellation, detach_attendees
 from belfry.teams.models import Team, TeamAlert
 from belfry.teams.schemas import TeamCreate, TeamUpdate
 
@@ -40,8 +39,9 @@ def delete_team(transaction: Transaction, team: Team) -> None:
     session.delete(team)
 
 
-def remove_contact_from_teams(transaction: Transaction, owner: User, contact_id: UUID) -> None:
-    query = select(Team).where(Team.owner_id == owner.id, Team.member_ids.contains([contact_id]))
+def remove_contact_from_teams(transaction: Transaction, contact: Contact) -> None:
+    owner = transaction.session.get_one(User, contact.owner_id)
+    query = select(Team).where(Team.owner_id == owner.id, Team.member_ids.contains([contact.id]))
     for team in transaction.session.scalars(query.order_by(Team.id).with_for_update(key_share=True)).all():
-        member_ids = [member_id for member_id in team.member_ids if member_id != contact_id]
+        member_ids = [member_id for member_id in team.member_ids if member_id != contact.id]
         update_team(transaction, owner, team, TeamUpdate.model_validate({"member_ids": member_ids}))

@@ -7,22 +7,23 @@ from uuid import UUID, uuid4, uuid5
 from httpx2 import Client, Request, Response
 from sqlalchemy import delete, select
 
+from belfry.accounts.auth.sessions import authenticate_token, create_session_token
 from belfry.accounts.models import User
-from belfry.auth.sessions import authenticate_token, create_session_token
-from belfry.business.models import BusinessProfile
-from belfry.channels.sender import Channel
-from belfry.database import Record
-from belfry.delivery.models import Attempt, AttemptResult, Delivery
-from belfry.expenses.models import Category
+from belfry.core.channel_sender import Channel
+from belfry.core.database import Record
+from belfry.core.push_sender import NotificationKind
+from belfry.core.runtime import Runtime
+from belfry.money.expenses.models import Category
+from belfry.money.spaces.members import add_user_to_space
+from belfry.money.spaces.models import SpaceMember
 from belfry.notes.models import Note, NoteVersion
 from belfry.notes.schemas import NoteContent
 from belfry.notes.service import add_collaborator
 from belfry.notes.versions import save_version
-from belfry.notifications.models import Notification, NotificationKind
-from belfry.runtime import Runtime
-from belfry.spaces.members import add_user_to_space
-from belfry.spaces.models import SpaceMember
+from belfry.notifications.models import Notification
+from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery
 from belfry.sync.models import SyncCounter
+from belfry.teams.business.models import BusinessProfile
 from dev.accounts import AccountProfile, create_verified_user
 from dev.examples import accounts, links, money, planner, reminders
 from dev.examples.catalogue import SESSION_EXAMPLES

@@ -5,16 +5,16 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.bills.models import Bill
-from belfry.bills.schemas import BillCreate
-from belfry.bills.service import create_bill
-from belfry.expenses.models import Category
-from belfry.expenses.money import format_money
-from belfry.reminders.models import ReminderSource
+from belfry.core.runtime import Transaction
+from belfry.money.bills.models import Bill
+from belfry.money.bills.schemas import BillCreate
+from belfry.money.bills.service import create_bill
+from belfry.money.expenses.models import Category
+from belfry.money.expenses.money import format_money
+from belfry.money.spaces.access import get_personal_space
+from belfry.reminders.models import SourceKind
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import create_reminder
-from belfry.runtime import Transaction
-from belfry.spaces.access import get_personal_space
 
 
 def seed_records(transaction: Transaction, user: User) -> None:
@@ -46,7 +46,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
         time_zone=user.time_zone,
         repeat_rule=gym.repeat_rule,
         channels=user.default_channels,
-        source_kind=ReminderSource.BILL,
+        source_kind=SourceKind.BILL,
         source_id=gym.id,
     )
     create_reminder(transaction, user, reminder)

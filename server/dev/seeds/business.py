@@ -4,17 +4,17 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from belfry.accounts.models import User
-from belfry.business.schemas import BusinessProfileCreate
-from belfry.business.service import create_profile
-from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate
 from belfry.contacts.service import create_contact
-from belfry.delivery.models import AcknowledgementMethod
-from belfry.events.schemas import EventCreate
-from belfry.events.service import create_event
+from belfry.core.channel_sender import Channel
+from belfry.core.runtime import Transaction
+from belfry.planner.events.schemas import EventCreate
+from belfry.planner.events.service import create_event
+from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.service import lock_source_reminders
-from belfry.runtime import Transaction
+from belfry.teams.business.schemas import BusinessProfileCreate
+from belfry.teams.business.service import create_profile
 from dev.delivery_history import add_past_occurrence
 
 CLIENTS = [

@@ -3,7 +3,7 @@ from uuid import uuid4
 from belfry.accounts.models import User
 from belfry.contacts.schemas import ContactCreate
 from belfry.contacts.service import create_contact
-from belfry.runtime import Transaction
+from belfry.core.runtime import Transaction
 
 # 555-01xx numbers and example.com are reserved, so a real gateway cannot reach anyone through them.
 CONTACTS = [

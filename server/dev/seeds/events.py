@@ -4,9 +4,9 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from belfry.accounts.models import User
-from belfry.events.schemas import EventCreate
-from belfry.events.service import create_event
-from belfry.runtime import Transaction
+from belfry.core.runtime import Transaction
+from belfry.planner.events.schemas import EventCreate
+from belfry.planner.events.service import create_event
 
 
 def seed_records(transaction: Transaction, user: User) -> None:

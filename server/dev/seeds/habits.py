@@ -3,10 +3,10 @@ from typing import Any
 from uuid import uuid4
 
 from belfry.accounts.models import User
-from belfry.habits.models import Habit, HabitIcon
-from belfry.habits.schemas import HabitCreate
-from belfry.habits.service import create_habit
-from belfry.runtime import Transaction
+from belfry.core.runtime import Transaction
+from belfry.planner.habits.models import Habit, HabitIcon
+from belfry.planner.habits.schemas import HabitCreate
+from belfry.planner.habits.service import create_habit
 
 
 def seed_records(transaction: Transaction, user: User) -> None:

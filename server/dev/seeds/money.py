@@ -10,18 +10,18 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import insert, select
 
 from belfry.accounts.models import User
-from belfry.expenses.budget_warnings import check_budget
-from belfry.expenses.models import Category, Expense, SplitMode
-from belfry.expenses.schemas import ExpenseCreate, PaymentInput, SettlementCreate, ShareInput
-from belfry.expenses.service import create_expense
-from belfry.expenses.settlements import create_settlement
-from belfry.expenses.splits import compute_cost
-from belfry.runtime import Transaction
-from belfry.spaces.access import get_active_member, get_personal_space, track_bulk_change
-from belfry.spaces.members import create_member
-from belfry.spaces.models import Space, SpaceMember
-from belfry.spaces.schemas import SpaceCreate, SpaceMemberCreate
-from belfry.spaces.service import create_shared_space
+from belfry.core.runtime import Transaction
+from belfry.money.expenses.budget_warnings import check_budget
+from belfry.money.expenses.models import Category, Expense, SplitMode
+from belfry.money.expenses.schemas import ExpenseCreate, PaymentInput, SettlementCreate, ShareInput
+from belfry.money.expenses.service import create_expense
+from belfry.money.expenses.settlements import create_settlement
+from belfry.money.expenses.splits import compute_cost
+from belfry.money.spaces.access import get_active_member, get_personal_space, track_bulk_change
+from belfry.money.spaces.members import create_member
+from belfry.money.spaces.models import Space, SpaceMember
+from belfry.money.spaces.schemas import SpaceCreate, SpaceMemberCreate
+from belfry.money.spaces.service import create_shared_space
 
 
 class Purchase(NamedTuple):

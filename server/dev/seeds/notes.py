@@ -7,12 +7,12 @@ from PIL import Image, ImageDraw
 
 from belfry.accounts.models import User
 from belfry.accounts.service import find_user_by_address
+from belfry.core.runtime import Transaction
 from belfry.images.service import create_image
 from belfry.notes.models import Note, NotePin
 from belfry.notes.schemas import ChecklistItem, NoteContent, NoteCreate
 from belfry.notes.service import add_collaborator, create_note
 from belfry.notes.versions import save_version
-from belfry.runtime import Transaction
 from dev.accounts import AccountProfile, create_verified_user
 
 COLLABORATOR_NAMES = ["Jonas", "Priya"]

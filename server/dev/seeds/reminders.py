@@ -6,13 +6,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
-from belfry.delivery.models import AcknowledgementMethod
+from belfry.core.channel_sender import Channel
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import create_reminder
-from belfry.runtime import Transaction
 from dev.delivery_history import add_past_occurrence
 
 PAST_ACKNOWLEDGEMENTS = [AcknowledgementMethod.REPLY, None, AcknowledgementMethod.LINK]

@@ -5,11 +5,12 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.delivery.messages import get_reminder_link
-from belfry.delivery.models import Delivery, DeliveryStatus, Occurrence
-from belfry.notifications.models import Notification, NotificationKind
+from belfry.core.push_sender import NotificationKind
+from belfry.core.runtime import Transaction
+from belfry.notifications.models import Notification
+from belfry.reminders.delivery.messages import get_reminder_link
+from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.models import Reminder
-from belfry.runtime import Transaction
 
 MAX_UNREAD_AGE = timedelta(days=1)
 

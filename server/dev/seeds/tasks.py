@@ -6,11 +6,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from belfry.accounts.models import User
+from belfry.core.runtime import Transaction
 from belfry.notes.models import Note
-from belfry.runtime import Transaction
-from belfry.tasks.models import Task, TaskPriority
-from belfry.tasks.schemas import TaskCreate
-from belfry.tasks.service import create_task
+from belfry.planner.tasks.models import Task, TaskPriority
+from belfry.planner.tasks.schemas import TaskCreate
+from belfry.planner.tasks.service import create_task
 
 DONE_TITLES_BY_DAYS_AGO = [
     ["Reply to the landlord", "Order printer ink", "Confirm the venue"],

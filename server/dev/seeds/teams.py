@@ -6,15 +6,15 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate
 from belfry.contacts.service import create_contact
-from belfry.delivery.models import AcknowledgementMethod
-from belfry.events.schemas import EventCreate
-from belfry.events.service import create_event
+from belfry.core.channel_sender import Channel
+from belfry.core.runtime import Transaction
+from belfry.planner.events.schemas import EventCreate
+from belfry.planner.events.service import create_event
+from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.models import Reminder
-from belfry.runtime import Transaction
 from belfry.teams.alerts import create_alert
 from belfry.teams.models import Team, TeamAlert, TeamKind
 from belfry.teams.schemas import TeamAlertCreate, TeamCreate

@@ -10,7 +10,7 @@ from hypothesis import strategies
 from schemathesis.checks import not_a_server_error
 
 from belfry.accounts.models import User
-from belfry.app import create_app
+from belfry.entrypoints.app import create_app
 from dev.databases import delete_redis_keys
 from dev.examples.catalogue import ALL_EXAMPLES
 from dev.examples.sample_records import SampleRecords

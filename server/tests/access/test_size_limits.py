@@ -4,9 +4,9 @@ from uuid import uuid4
 import httpx2
 import pytest
 
-from belfry.body_limit import MAX_BODY_BYTES, MAX_IMAGE_BYTES
+from belfry.accounts.auth.sockets import MAX_MESSAGE_LENGTH
+from belfry.core.body_limit import MAX_BODY_BYTES, MAX_IMAGE_BYTES
 from belfry.notes import schemas
-from belfry.realtime.sockets import MAX_MESSAGE_LENGTH
 from tests.notes.helpers import build_content, build_item, create_note
 
 CHUNK = b"x" * 65536

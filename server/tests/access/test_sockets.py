@@ -6,9 +6,9 @@ from fastapi.routing import iter_route_contexts
 from starlette.routing import WebSocketRoute
 from starlette.websockets import WebSocketDisconnect
 
-from belfry.auth.sessions import authenticate_token, revoke_session
+from belfry.accounts.auth import sockets
+from belfry.accounts.auth.sessions import authenticate_token, revoke_session
 from belfry.notes.live import CLIENT_MESSAGE_ADAPTER
-from belfry.realtime import sockets
 from dev.examples.notes import EDIT
 from tests.access.helpers import SIGN_OUT, list_synced_records
 

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from belfry.channels.addresses import get_default_channel
-from belfry.database import Base
+from belfry.core.database import Base
 
 
 def request_code(account, senders, address):

@@ -1,7 +1,7 @@
 import pytest
 
 from belfry.ai.context import PastExpense
-from tests.ai.conversation import CATEGORY_NAMES, create_records
+from tests.assistant.conversation import CATEGORY_NAMES, create_records
 
 
 def propose_name(ai, note, names=CATEGORY_NAMES, history=()):

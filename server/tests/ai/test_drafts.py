@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.errors import ApiError
+from belfry.core.errors import ApiError
 
 
 def test_three_tones_say_the_same(ai, date_context):

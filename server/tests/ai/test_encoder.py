@@ -5,7 +5,7 @@ import pytest
 
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.service import AiService
-from belfry.errors import UnavailableError
+from belfry.core.errors import UnavailableError
 
 # The first 16 components of each text's vector, from TensorFlow.js (@energetic-ai/embeddings 0.2.0).
 REFERENCE_VECTORS = json.loads(Path(__file__).with_name("reference_embeddings.json").read_text())

@@ -6,10 +6,10 @@ from pathlib import Path
 from dotenv import dotenv_values
 
 from belfry.channels.factory import create_channel_senders
-from belfry.channels.sender import Channel, OutboundMessage, ReminderContent
 from belfry.channels.sending import send_batch
-from tests.delivery.helpers import DAD_PHONE
+from belfry.core.channel_sender import Channel, OutboundMessage, ReminderContent
 from tests.jobs import run_due_jobs
+from tests.reminders.helpers import DAD_PHONE
 
 DEPLOY_DIRECTORY = Path(__file__).parents[3] / "deploy"
 DAD_EMAIL = "dad@example.com"

@@ -4,7 +4,7 @@ from imap_tools import MailMessage
 from belfry.channels.email.mailbox import handle_email
 from tests.channels.email_replies import build_bounce, build_reply
 from tests.channels.helpers import DAD_EMAIL, TOKEN, ReminderDriver
-from tests.delivery.helpers import get_status, list_attempts
+from tests.reminders.helpers import get_status, list_attempts
 
 
 @pytest.fixture

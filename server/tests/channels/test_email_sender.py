@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from belfry.channels.sender import Channel, FailureReason, SendError
+from belfry.core.channel_sender import Channel, FailureReason, SendError
 from tests.channels.helpers import (
     ACKNOWLEDGE_URL,
     DAD_EMAIL,
@@ -13,7 +13,7 @@ from tests.channels.helpers import (
     reserve_closed_port,
     send_messages,
 )
-from tests.delivery.helpers import list_attempts
+from tests.reminders.helpers import list_attempts
 
 
 def get_body(email, subtype):

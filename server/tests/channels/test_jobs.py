@@ -1,13 +1,13 @@
 import pytest
 from sqlalchemy import func, select
 
-from belfry.channels.inbound_reply import InboundReply
-from belfry.channels.models import ProcessedReply
-from belfry.channels.receiving import receive_reply
-from belfry.channels.reply_order import delete_processed_replies
-from belfry.channels.sender import Channel
-from belfry.scheduling.job import list_jobs
-from tests.delivery.helpers import DAD_PHONE
+from belfry.channels.inbound import InboundReply
+from belfry.core.channel_sender import Channel
+from belfry.entrypoints.jobs import JOBS
+from belfry.reminders.replies.models import ProcessedReply
+from belfry.reminders.replies.receiving import receive_reply
+from belfry.reminders.replies.reply_order import delete_processed_replies
+from tests.reminders.helpers import DAD_PHONE
 
 
 @pytest.mark.parametrize(("age_days", "expected_row_count"), [(7, 1), (9, 0)])
@@ -22,7 +22,7 @@ def test_reply_is_stored_only_while_a_gateway_can_repeat_it(runtime, clock, age_
 
 
 def count_mailbox_tasks(runtime):
-    [job] = [job for job in list_jobs() if job.name == "read_email_replies"]
+    [job] = [job for job in JOBS if job.name == "read_email_replies"]
     with runtime.begin_transaction() as transaction:
         return job.count_due_tasks(transaction)
 

@@ -5,7 +5,7 @@ import re
 
 import pytest
 
-from tests.delivery.helpers import DAD_PHONE
+from tests.reminders.helpers import DAD_PHONE
 
 TITLE = "Collect the biopsy result"
 

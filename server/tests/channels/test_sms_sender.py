@@ -1,9 +1,9 @@
 import pytest
 
-from belfry.channels.sender import Channel, FailureReason
+from belfry.core.channel_sender import Channel, FailureReason
 from tests.channels.helpers import build_message, create_sample_senders, reserve_closed_port, send_messages
 from tests.channels.http_gateway import DISCONNECT
-from tests.delivery.helpers import DAD_PHONE, list_attempts
+from tests.reminders.helpers import DAD_PHONE, list_attempts
 
 GSM_SEGMENT_LENGTH = 160
 

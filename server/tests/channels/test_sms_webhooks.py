@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.delivery.helpers import DAD_PHONE, get_status, list_attempts
+from tests.reminders.helpers import DAD_PHONE, get_status, list_attempts
 
 CREDENTIALS = ("kannel", "CHANGE_ME_KANNEL_WEBHOOK_SECRET")
 DELIVERED, UNDELIVERED, ACCEPTED, REJECTED = 1, 2, 8, 16

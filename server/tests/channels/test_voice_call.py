@@ -2,11 +2,11 @@ import asyncio
 
 import pytest
 
-from belfry.channels.sender import FailureReason, RecipientAction, SendError
 from belfry.channels.voice.baresip import CallEvent
 from belfry.channels.voice.call import run_conversation, wait_for_answer
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.voice.speech import split_by_voice
+from belfry.core.channel_sender import FailureReason, RecipientAction, SendError
 from tests.channels.helpers import build_reminder
 
 

@@ -2,10 +2,10 @@ import json
 
 import pytest
 
-from belfry.channels.sender import Channel, FailureReason, SendResult
+from belfry.core.channel_sender import Channel, FailureReason, SendResult
 from tests.channels.helpers import build_message, build_reminder, send_messages
 from tests.channels.whatsapp_api import build_error_response, render_template_body
-from tests.delivery.helpers import list_attempts
+from tests.reminders.helpers import list_attempts
 
 
 def test_reminder_fills_the_registered_template(whatsapp, reminders, account):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.channels.whatsapp_api import build_button_reply, build_message_id, post_event
-from tests.delivery.helpers import get_status, list_attempts
+from tests.reminders.helpers import get_status, list_attempts
 
 
 @pytest.fixture

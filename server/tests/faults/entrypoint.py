@@ -4,8 +4,8 @@ from dataclasses import replace
 from pathlib import Path
 
 from belfry.entrypoints.production import create_production_runtime
-from belfry.scheduling.celery_app import create_celery_app
-from belfry.scheduling.scheduler import run_scheduler
+from belfry.entrypoints.scheduling.celery_app import create_celery_app
+from belfry.entrypoints.scheduling.scheduler import run_scheduler
 from tests.faults.clock import FileClock
 
 runtime = replace(create_production_runtime(), clock=FileClock(Path.cwd()))

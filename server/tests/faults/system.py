@@ -5,11 +5,11 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.channels.sender import Channel
-from belfry.delivery.models import AttemptResult
-from belfry.delivery.owner_actions import acknowledge_occurrence
-from belfry.delivery.schemas import AcknowledgeRequest
+from belfry.core.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
+from belfry.reminders.delivery.models import AttemptResult
+from belfry.reminders.delivery.owner_actions import acknowledge_occurrence
+from belfry.reminders.delivery.schemas import AcknowledgeRequest
 from belfry.reminders.models import Reminder
 from benchmarks.harness.dataset import count_attempts, get_phone, insert_accounts, insert_reminders
 from benchmarks.harness.processes import wait_until

@@ -5,7 +5,7 @@ import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Mailbox
 
-from belfry.channels.sender import Channel
+from belfry.core.channel_sender import Channel
 from benchmarks.harness.processes import find_free_port
 from tests.faults.system import ANSWERED_BEFORE_FAULT
 

@@ -1,7 +1,7 @@
 import signal
 from collections import Counter
 
-from belfry.delivery.models import AttemptResult
+from belfry.reminders.delivery.models import AttemptResult
 
 LEASE_EXPIRY_MINUTES = 5
 

@@ -9,7 +9,7 @@ from threading import Thread
 import pytest
 import uvicorn
 
-from belfry.app import create_app
+from belfry.entrypoints.app import create_app
 from tests.channels.helpers import ReminderDriver, create_sample_senders
 from tests.channels.smtp_server import run_smtp_server
 from tests.gateways.processes import copy_sample_configuration, run_process, wait_until

@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError
 from belfry.channels.email.mailbox import read_email_replies
 from tests.channels.email_replies import build_bounce, build_reply
 from tests.channels.helpers import DAD_EMAIL
-from tests.delivery.helpers import get_status, list_attempts
+from tests.reminders.helpers import get_status, list_attempts
 
 
 def count_unseen_messages():

@@ -1,5 +1,5 @@
-from tests.delivery.helpers import DAD_PHONE, get_status, list_attempts
 from tests.gateways.processes import wait_until
+from tests.reminders.helpers import DAD_PHONE, get_status, list_attempts
 
 
 def test_unanswered_sms_is_followed_by_a_call_that_key_1_confirms(carrier, trunk, reminders, account):

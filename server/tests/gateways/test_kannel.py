@@ -1,8 +1,8 @@
-from belfry.channels.sender import Channel
+from belfry.core.channel_sender import Channel
 from tests.channels.helpers import build_message, send_messages
-from tests.delivery.helpers import DAD_PHONE, list_attempts
 from tests.gateways.processes import wait_until
 from tests.gateways.smpp_carrier import join_segments
+from tests.reminders.helpers import DAD_PHONE, list_attempts
 
 
 def wait_for_segments(carrier, segment_count):

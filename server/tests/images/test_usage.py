@@ -20,21 +20,21 @@ def run_clean_up(runtime, clock):
     return run_after_days
 
 
-def test_member_who_left_cannot_read_a_receipt(flat, runtime, other_account, image_id):
-    flat.create_expense(100, receipt_image_id=image_id)
+def test_member_who_left_cannot_read_a_receipt(shared_space, runtime, other_account, image_id):
+    shared_space.create_expense(100, receipt_image_id=image_id)
 
-    flat.deactivate_member(flat.add_account(runtime, other_account).member_id)
+    shared_space.deactivate_member(shared_space.add_account(runtime, other_account).member_id)
 
     assert other_account.get(f"/images/{image_id}").status_code == 404
 
 
 def test_shared_receipt_survives_the_account_of_its_uploader(
-    flat, runtime, other_account, image_id, run_clean_up
+    shared_space, runtime, other_account, image_id, run_clean_up
 ):
-    flat.add_account(runtime, other_account)
-    flat.create_expense(100, receipt_image_id=image_id)
+    shared_space.add_account(runtime, other_account)
+    shared_space.create_expense(100, receipt_image_id=image_id)
     with runtime.begin_transaction() as transaction:
-        transaction.session.execute(delete(User).filter_by(id=flat.account.user.id))
+        transaction.session.execute(delete(User).filter_by(id=shared_space.account.user.id))
 
     run_clean_up(15)
 
@@ -43,9 +43,9 @@ def test_shared_receipt_survives_the_account_of_its_uploader(
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(13, 200), (15, 404)])
 def test_retention_starts_when_the_last_reference_is_removed(
-    account, personal, image_id, run_clean_up, day_count, expected_status
+    account, personal_space, image_id, run_clean_up, day_count, expected_status
 ):
-    expense_id = personal.create_expense(100, receipt_image_id=image_id)
+    expense_id = personal_space.create_expense(100, receipt_image_id=image_id)
     run_clean_up(15)
     account.delete(f"/expenses/{expense_id}")
     run_clean_up(0)

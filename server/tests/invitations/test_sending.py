@@ -1,5 +1,5 @@
 from belfry.channels.email.rendering import render_body
-from belfry.channels.sender import Channel, FailureReason, SendError
+from belfry.core.channel_sender import Channel, FailureReason, SendError
 
 ADDRESS = "ana@example.com"
 

@@ -1,7 +1,7 @@
 import pytest
 
-from belfry.notifications.models import NotificationKind
-from belfry.notifications.push import PushMessage, SyncPushSender
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.notifications.sender import SyncPushSender
 
 
 @pytest.fixture

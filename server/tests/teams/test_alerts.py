@@ -13,42 +13,42 @@ from tests.teams.helpers import (
 )
 
 
-def test_alert_without_a_time_is_sent_at_once(engine, clock, create_alert):
+def test_alert_without_a_time_is_sent_at_once(delivery_driver, clock, create_alert):
     create_alert(send_at=None)
 
-    engine.expect_messages(clock.now().isoformat(), SMS_TO_ANA, SMS_TO_BEN)
+    delivery_driver.expect_messages(clock.now().isoformat(), SMS_TO_ANA, SMS_TO_BEN)
 
 
-def test_message_names_the_sender_and_offers_an_opt_out(engine, create_alert):
+def test_message_names_the_sender_and_offers_an_opt_out(delivery_driver, create_alert):
     create_alert()
 
-    message, _ = engine.run_at("09:00")
+    message, _ = delivery_driver.run_at("09:00")
 
     assert message.text.startswith(f"Maya: Message for Squad (Sent 09:00)\n{MESSAGE}\n")
     assert message.text.endswith("STOP to opt out")
 
 
-def test_each_member_escalates_separately(engine, create_alert):
+def test_each_member_escalates_separately(delivery_driver, create_alert):
     create_alert(channels=["sms", "voice"])
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
-    engine.send_reply(ANA_PHONE, "DONE")
+    delivery_driver.send_reply(ANA_PHONE, "DONE")
 
-    engine.expect_messages("09:10", ("voice", BEN_PHONE))
+    delivery_driver.expect_messages("09:10", ("voice", BEN_PHONE))
 
 
-def test_opted_out_member_is_skipped_and_logged(account, engine, create_alert):
+def test_opted_out_member_is_skipped_and_logged(account, delivery_driver, create_alert):
     create_alert()
-    engine.send_reply(BEN_PHONE, "STOP")
+    delivery_driver.send_reply(BEN_PHONE, "STOP")
 
-    engine.expect_messages("09:00", SMS_TO_ANA)
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA)
 
     assert get_delivery(account, "Ben")["attempts"][0]["skip_reason"] == "opted_out"
 
 
-def test_member_sees_nothing_of_another_member(client, engine, create_alert):
+def test_member_sees_nothing_of_another_member(client, delivery_driver, create_alert):
     create_alert()
-    message, _ = engine.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
+    message, _ = delivery_driver.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
 
     visible_text = message.text + client.get(f"/ack/{message.reminder.token}").text
 
@@ -56,89 +56,91 @@ def test_member_sees_nothing_of_another_member(client, engine, create_alert):
     assert BEN_PHONE not in visible_text
 
 
-def test_draft_is_not_sent(engine, create_alert):
+def test_draft_is_not_sent(delivery_driver, create_alert):
     create_alert(is_draft=True)
 
-    engine.expect_messages("09:00")
+    delivery_driver.expect_messages("09:00")
 
 
-def test_draft_can_be_scheduled(account, engine, create_alert):
+def test_draft_can_be_scheduled(account, delivery_driver, create_alert):
     account.patch(f"/team-alerts/{create_alert(is_draft=True)}", {"is_draft": False})
 
-    engine.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
 
 
-def test_cancelled_alert_is_not_sent(account, engine, create_alert):
+def test_cancelled_alert_is_not_sent(account, delivery_driver, create_alert):
     account.patch(f"/team-alerts/{create_alert()}", {"is_draft": True})
 
-    engine.expect_messages("09:00")
+    delivery_driver.expect_messages("09:00")
 
 
-def test_rescheduled_alert_is_sent_only_at_the_new_time(account, engine, create_alert):
+def test_rescheduled_alert_is_sent_only_at_the_new_time(account, delivery_driver, create_alert):
     account.patch(f"/team-alerts/{create_alert()}", {"send_at": "2027-01-08T10:00:00Z"})
 
-    engine.expect_messages("09:00")
-    engine.expect_messages("10:00", SMS_TO_ANA, SMS_TO_BEN)
+    delivery_driver.expect_messages("09:00")
+    delivery_driver.expect_messages("10:00", SMS_TO_ANA, SMS_TO_BEN)
 
 
-def test_sent_alert_cannot_be_edited(account, engine, create_alert):
+def test_sent_alert_cannot_be_edited(account, delivery_driver, create_alert):
     alert_id = create_alert()
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     response = account.patch(f"/team-alerts/{alert_id}", {"message": "Pitch 3"})
 
     assert response.json()["code"] == "alert_already_sent"
 
 
-def test_deleting_an_alert_stops_its_escalation(account, engine, create_alert):
+def test_deleting_an_alert_stops_its_escalation(account, delivery_driver, create_alert):
     alert_id = create_alert(channels=["sms", "voice"])
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     account.delete(f"/team-alerts/{alert_id}")
 
-    engine.expect_messages("09:10")
+    delivery_driver.expect_messages("09:10")
 
 
-def test_resend_reaches_only_unconfirmed_members(account, engine, create_alert):
+def test_resend_reaches_only_unconfirmed_members(account, delivery_driver, create_alert):
     alert_id = create_alert()
-    engine.run_at("09:00")
-    engine.send_reply(ANA_PHONE, "DONE")
-    engine.run_at("09:10")
-    engine.run_at("15:00")
+    delivery_driver.run_at("09:00")
+    delivery_driver.send_reply(ANA_PHONE, "DONE")
+    delivery_driver.run_at("09:10")
+    delivery_driver.run_at("15:00")
 
     account.post(f"/team-alerts/{alert_id}/resend")
 
-    engine.expect_messages("15:00", SMS_TO_BEN)
+    delivery_driver.expect_messages("15:00", SMS_TO_BEN)
 
 
-def test_resend_omits_a_removed_member(account, engine, team_id, ana_id, create_alert):
+def test_resend_omits_a_removed_member(account, delivery_driver, team_id, ana_id, create_alert):
     alert_id = create_alert()
-    engine.run_at("09:00")
-    engine.run_at("09:10")
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:10")
     account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
 
     account.post(f"/team-alerts/{alert_id}/resend")
 
-    engine.expect_messages("09:10", SMS_TO_ANA)
+    delivery_driver.expect_messages("09:10", SMS_TO_ANA)
 
 
-def test_resend_within_a_minute_is_refused(account, engine, create_alert):
+def test_resend_within_a_minute_is_refused(account, delivery_driver, create_alert):
     alert_id = create_alert()
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     assert account.post(f"/team-alerts/{alert_id}/resend").json()["code"] == "nobody_to_remind"
 
 
-def test_large_team_causes_one_confirmation_notification(account, engine, push_sender, team_id, create_alert):
+def test_large_team_causes_one_confirmation_notification(
+    account, delivery_driver, push_sender, team_id, create_alert
+):
     phones = [f"+4474003000{index:02}" for index in range(12)]
     account.patch(
         f"/teams/{team_id}", {"member_ids": [create_contact(account, "Player", phone) for phone in phones]}
     )
     alert_id = create_alert()
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     for phone in phones:
-        engine.send_reply(phone, "DONE")
+        delivery_driver.send_reply(phone, "DONE")
 
     assert [(message.title, message.link) for message in push_sender.messages] == [
         ("All 12 confirmed", f"team-alerts/{alert_id}")

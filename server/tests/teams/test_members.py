@@ -15,32 +15,32 @@ def test_contact_of_another_account_cannot_be_a_member(other_account, ana_id):
     assert other_account.post("/teams", body).status_code == 404
 
 
-def test_scheduled_alert_goes_to_the_current_members(account, engine, team_id, ana_id, create_alert):
+def test_scheduled_alert_goes_to_the_current_members(account, delivery_driver, team_id, ana_id, create_alert):
     create_alert()
 
     account.patch(
         f"/teams/{team_id}", {"member_ids": [ana_id, create_contact(account, "Cleo", "+447400200003")]}
     )
 
-    engine.expect_messages("09:00", SMS_TO_ANA, ("sms", "+447400200003"))
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA, ("sms", "+447400200003"))
 
 
-def test_removing_a_member_stops_their_escalation(account, engine, team_id, ana_id, create_alert):
+def test_removing_a_member_stops_their_escalation(account, delivery_driver, team_id, ana_id, create_alert):
     create_alert(channels=["sms", "voice"])
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
 
-    engine.expect_messages("09:10", ("voice", ANA_PHONE))
+    delivery_driver.expect_messages("09:10", ("voice", ANA_PHONE))
 
 
-def test_removing_all_members_stops_the_escalation(account, engine, team_id, create_alert):
+def test_removing_all_members_stops_the_escalation(account, delivery_driver, team_id, create_alert):
     create_alert(channels=["sms", "voice"])
-    engine.run_at("09:00")
+    delivery_driver.run_at("09:00")
 
     account.patch(f"/teams/{team_id}", {"member_ids": []})
 
-    engine.expect_messages("09:10")
+    delivery_driver.expect_messages("09:10")
 
 
 def test_scheduled_alert_of_an_emptied_team_becomes_a_draft(account, team_id, create_alert):
@@ -60,20 +60,20 @@ def test_empty_team_cannot_be_alerted(account, team_id, alert_fields):
 
 
 def test_deleted_contact_leaves_the_team_and_its_alerts(
-    account, engine, team_id, ana_id, ben_id, create_alert
+    account, delivery_driver, team_id, ana_id, ben_id, create_alert
 ):
     create_alert()
 
     account.delete(f"/contacts/{ben_id}")
 
     assert account.get_record("teams", team_id)["member_ids"] == [ana_id]
-    engine.expect_messages("09:00", SMS_TO_ANA)
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA)
 
 
-def test_deleting_a_team_deletes_its_alerts(account, engine, team_id, create_alert):
+def test_deleting_a_team_deletes_its_alerts(account, delivery_driver, team_id, create_alert):
     create_alert()
 
     account.delete(f"/teams/{team_id}")
 
     assert account.list_records("team_alerts") == []
-    engine.expect_messages("09:00")
+    delivery_driver.expect_messages("09:00")

@@ -16,11 +16,11 @@ def remove_token(text):
     return re.sub(r"/ack/\w+", "/ack/", text)
 
 
-def test_sms_preview_equals_the_sent_message(engine, create_alert, get_preview):
+def test_sms_preview_equals_the_sent_message(delivery_driver, create_alert, get_preview):
     preview = get_preview("sms")
     create_alert()
 
-    message, _ = engine.run_at("09:00")
+    message, _ = delivery_driver.run_at("09:00")
 
     assert remove_token(preview["text"]) == remove_token(message.text)
 

@@ -17,66 +17,66 @@ def event_id(account, team_id):
     )
 
 
-def test_team_is_alerted_before_the_event(engine):
-    engine.expect_messages("17:00", SMS_TO_ANA, SMS_TO_BEN)
+def test_team_is_alerted_before_the_event(delivery_driver):
+    delivery_driver.expect_messages("17:00", SMS_TO_ANA, SMS_TO_BEN)
 
 
-def test_removed_member_is_not_alerted(account, engine, team_id, ana_id):
+def test_removed_member_is_not_alerted(account, delivery_driver, team_id, ana_id):
     account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
 
-    engine.expect_messages("17:00", SMS_TO_ANA)
+    delivery_driver.expect_messages("17:00", SMS_TO_ANA)
 
 
-def test_member_added_to_an_empty_team_is_alerted(account, engine, team_id, ben_id):
+def test_member_added_to_an_empty_team_is_alerted(account, delivery_driver, team_id, ben_id):
     account.patch(f"/teams/{team_id}", {"member_ids": []})
 
     account.patch(f"/teams/{team_id}", {"member_ids": [ben_id]})
 
-    engine.expect_messages("17:00", SMS_TO_BEN)
+    delivery_driver.expect_messages("17:00", SMS_TO_BEN)
 
 
-def test_event_of_a_deleted_team_becomes_personal(account, engine, team_id, event_id):
+def test_event_of_a_deleted_team_becomes_personal(account, delivery_driver, team_id, event_id):
     account.delete(f"/teams/{team_id}")
 
     assert account.get_record("events", event_id)["team_id"] is None
-    engine.expect_messages("17:00")
+    delivery_driver.expect_messages("17:00")
 
 
 def test_cancellation_skips_a_member_who_was_removed_after_the_reminder(
-    account, engine, team_id, event_id, ana_id
+    account, delivery_driver, team_id, event_id, ana_id
 ):
-    engine.run_at("17:00")
+    delivery_driver.run_at("17:00")
     account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
 
     account.delete(f"/events/{event_id}")
 
-    engine.expect_messages("17:01", SMS_TO_ANA)
+    delivery_driver.expect_messages("17:01", SMS_TO_ANA)
 
 
-def test_deleting_the_team_cancels_an_event_that_it_was_sent(account, engine, team_id):
-    engine.run_at("17:00")
+def test_deleting_the_team_cancels_an_event_that_it_was_sent(account, delivery_driver, team_id):
+    delivery_driver.run_at("17:00")
 
     account.delete(f"/teams/{team_id}")
 
-    messages = engine.expect_messages("17:01", SMS_TO_ANA, SMS_TO_BEN)
+    messages = delivery_driver.expect_messages("17:01", SMS_TO_ANA, SMS_TO_BEN)
     assert {message.reminder.title for message in messages} == {"Cancelled: Training"}
 
 
-def test_deleting_the_team_sends_nothing_about_a_past_event(account, engine, team_id):
-    engine.run_at("17:00")
-    engine.run_at("19:00")
+def test_deleting_the_team_sends_nothing_about_a_past_event(account, delivery_driver, team_id):
+    delivery_driver.run_at("17:00")
+    delivery_driver.run_at("19:00")
 
     account.delete(f"/teams/{team_id}")
 
-    engine.expect_messages("19:00")
+    delivery_driver.expect_messages("19:00")
 
 
 def test_new_location_is_not_sent_to_a_member_who_is_removed_first(
-    account, engine, team_id, event_id, ana_id
+    account, delivery_driver, team_id, event_id, ana_id
 ):
-    engine.run_at("17:00")
+    delivery_driver.run_at("17:00")
     account.patch(f"/events/{event_id}", {"location": "North pitch"})
 
     account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
 
-    engine.expect_messages("17:01", SMS_TO_ANA)
+    delivery_driver.expect_messages("17:01", SMS_TO_ANA)

@@ -13,7 +13,7 @@ import {
 import type { AppThunk, RootState } from '@/app/store';
 
 export interface ReminderSource {
-  kind: Schemas['ReminderSource'];
+  kind: Schemas['SourceKind'];
   id: string;
 }
 

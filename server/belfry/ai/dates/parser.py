@@ -13,8 +13,8 @@ from belfry.ai.dates.repeats import Repeat, find_repeat
 from belfry.ai.dates.vocabulary import MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
 from belfry.ai.dates.zones import find_stated_zone
 from belfry.ai.text import MASK, Span, compile_words, extract_match, mask_spans, normalize_punctuation
-from belfry.reminders.recurrence import Schedule
-from belfry.reminders.repeat_rules import RepeatRule
+from belfry.core.recurrence import Schedule
+from belfry.core.repeat_rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import uuid4
 
-from belfry.ai.assistant.names import match_leading_name
 from belfry.ai.context import NamedRecord
+from belfry.ai.names import match_leading_name
 from belfry.ai.text import MASK, Span, compile_words, normalize_punctuation
-from belfry.errors import ApiError
+from belfry.core.errors import ApiError
 
 MESSAGE_NOUN = (
     r"(?:an? )?(?:(?:urgent|formal|friendly|quick|polite|team) )*(?:alert|message|reminder|note|notice"

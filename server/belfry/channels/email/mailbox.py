@@ -16,12 +16,10 @@ from belfry.channels.email.parsing import extract_first_line, find_bounced_attem
 from belfry.channels.email.reply_addresses import find_reply_token
 from belfry.channels.email.sender import EmailSender
 from belfry.channels.email.settings import ImapSettings
-from belfry.channels.inbound_reply import InboundReply
-from belfry.channels.receiving import receive_reply, send_answer
-from belfry.channels.sender import Channel
-from belfry.delivery.receipts import record_receipt
-from belfry.delivery.recipient_actions import find_attempt_by_token
-from belfry.runtime import Runtime
+from belfry.channels.inbound import InboundHooks, InboundReply
+from belfry.channels.sending import send_answer
+from belfry.core.channel_sender import Channel
+from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)
 
@@ -56,9 +54,9 @@ def read_email_replies(runtime: Runtime) -> None:
 def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> None:
     if attempt_id := find_bounced_attempt_id(email.obj):
         with runtime.begin_transaction() as transaction:
-            record_receipt(transaction, attempt_id, is_delivered=False)
+            runtime.get_hooks(InboundHooks).record_receipt(transaction, attempt_id, False)
     elif (reply := _build_reply(runtime, email, mailbox_address)) and (
-        answer := receive_reply(runtime, reply)
+        answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply)
     ):
         send_answer(runtime, answer)
 
@@ -68,14 +66,14 @@ def _build_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> 
     if token is None or is_automatic(email.obj):
         return None
     with runtime.begin_transaction() as transaction:
-        attempt = find_attempt_by_token(transaction, token)
-    if attempt is None or attempt.address is None:
+        address = runtime.get_hooks(InboundHooks).find_token_address(transaction, token)
+    if address is None:
         return None
     return InboundReply(
         channel=Channel.EMAIL,
         message_id=f"{token}:{email.obj.get('Message-ID', email.uid)}",
         # The token authenticates the reply. The From and Date headers can hold anything, so neither is used.
-        address=attempt.address,
+        address=address,
         sent_at=runtime.clock.now(),
         text=extract_first_line(email),
         token=token,

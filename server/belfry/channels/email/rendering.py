@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 
-from belfry.channels.sender import OutboundMessage
-from belfry.templating import render_template
+from belfry.core.channel_sender import OutboundMessage
+from belfry.core.templating import render_template
 
 TEMPLATE_DIRECTORY = "channels/email/templates"
 

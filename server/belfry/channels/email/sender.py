@@ -6,7 +6,7 @@ from email_validator import validate_email
 
 from belfry.channels.email.composition import compose_email
 from belfry.channels.email.settings import ImapSettings, SmtpSettings
-from belfry.channels.sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
+from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
 
 CONNECTION_TIMEOUT_SECONDS = 8
 

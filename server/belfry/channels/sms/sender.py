@@ -7,9 +7,9 @@ from http import HTTPStatus
 from aiohttp import ClientSession
 
 from belfry.channels.http_client import classify_status, create_http_session, post_request
-from belfry.channels.sender import OutboundMessage, SendError, SendMessage, SendResult
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.sms.settings import KannelSettings
+from belfry.core.channel_sender import OutboundMessage, SendError, SendMessage, SendResult
 
 
 class ReceiptStatus(IntFlag):

@@ -8,17 +8,16 @@ from fastapi.responses import PlainTextResponse
 from fastapi.security import HTTPBasic, HTTPBasicCredentials
 
 from belfry.channels.credentials import verify_credential
-from belfry.channels.inbound_reply import InboundReply
-from belfry.channels.receiving import receive_reply, send_answer
-from belfry.channels.sender import Channel
+from belfry.channels.inbound import InboundHooks, InboundReply
 from belfry.channels.sender_numbers import normalize_sender_number
+from belfry.channels.sending import send_answer
 from belfry.channels.sms.encoding import SmsCoding
 from belfry.channels.sms.sender import FINAL_RECEIPT_STATUSES, KannelSender, ReceiptStatus
 from belfry.channels.sms.settings import KannelSettings
-from belfry.delivery.receipts import record_receipt
-from belfry.dependencies import CurrentRuntime, RequestTransaction
-from belfry.errors import UnauthorizedError
-from belfry.schemas import Instant
+from belfry.core.channel_sender import Channel
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction
+from belfry.core.errors import UnauthorizedError
+from belfry.core.schemas import Instant
 
 
 async def authenticate_kannel(
@@ -46,7 +45,8 @@ router = APIRouter(
 @router.get("/receipts/{attempt_id}")
 def receive_sms_receipt(transaction: RequestTransaction, attempt_id: UUID, status: int) -> None:
     if status & FINAL_RECEIPT_STATUSES.value:
-        record_receipt(transaction, attempt_id, is_delivered=status == ReceiptStatus.DELIVERED)
+        is_delivered = status == ReceiptStatus.DELIVERED
+        transaction.runtime.get_hooks(InboundHooks).record_receipt(transaction, attempt_id, is_delivered)
 
 
 @router.post("/replies")
@@ -62,5 +62,7 @@ def receive_sms_reply(
     address = normalize_sender_number(sender_number, settings.region)
     if address is None:
         return
-    if answer := receive_reply(runtime, InboundReply(Channel.SMS, str(message_id), address, text, sent_at)):
+    if answer := runtime.get_hooks(InboundHooks).receive_reply(
+        runtime, InboundReply(Channel.SMS, str(message_id), address, text, sent_at)
+    ):
         background_tasks.add_task(send_answer, runtime, answer)

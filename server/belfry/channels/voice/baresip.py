@@ -11,11 +11,11 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import uuid4
 
-from belfry.channels.sender import FailureReason, SendError
 from belfry.channels.voice.script import Prompt
 from belfry.channels.voice.settings import SipSettings
 from belfry.channels.voice.speech import write_silence, write_speech
-from belfry.templating import render_template
+from belfry.core.channel_sender import FailureReason, SendError
+from belfry.core.templating import render_template
 
 # baresip exits by itself after this time, so a killed worker leaves no call open.
 MAX_PROCESS_SECONDS = 180

@@ -1,9 +1,9 @@
 import asyncio
 from contextlib import suppress
 
-from belfry.channels.sender import FailureReason, RecipientAction, ReminderContent, SendError
 from belfry.channels.voice.baresip import Softphone
 from belfry.channels.voice.script import build_key_prompt, build_opening_prompt
+from belfry.core.channel_sender import FailureReason, RecipientAction, ReminderContent, SendError
 
 MAX_CONVERSATION_SECONDS = 100
 FAILURE_REASONS_BY_SIP_STATUS = {

@@ -4,7 +4,7 @@ import calendar
 import re
 from dataclasses import dataclass
 
-from belfry.channels.sender import RecipientAction, ReminderContent
+from belfry.core.channel_sender import RecipientAction, ReminderContent
 
 SECONDS_FOR_KEYPRESS = 8
 NAMES_BY_ABBREVIATION = {name[:3]: name for name in [*calendar.day_name, *calendar.month_name]}

@@ -8,9 +8,9 @@ from asyncio.subprocess import DEVNULL, PIPE
 from itertools import groupby
 from pathlib import Path
 
-from belfry.channels.sender import FailureReason, SendError
 from belfry.channels.voice.script import Prompt
 from belfry.channels.voice.settings import SipSettings
+from belfry.core.channel_sender import FailureReason, SendError
 
 SAMPLE_RATE = 8000
 SAMPLE_BYTES = 2

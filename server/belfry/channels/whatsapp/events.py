@@ -1,16 +1,11 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import select
-
-from belfry.channels.inbound_reply import InboundReply
-from belfry.channels.receiving import receive_reply
-from belfry.channels.sender import Channel, OutboundMessage
+from belfry.channels.inbound import InboundHooks, InboundReply
 from belfry.channels.sender_numbers import normalize_sender_number
 from belfry.channels.whatsapp.schemas import WhatsAppEvent, WhatsAppMessage, WhatsAppStatus
-from belfry.delivery.models import Attempt
-from belfry.delivery.receipts import record_receipt
-from belfry.runtime import Runtime
+from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.runtime import Runtime
 
 # WhatsApp omits "delivered" when the recipient has the chat open, so "read" is a receipt too.
 IS_DELIVERED_BY_STATUS = {"delivered": True, "read": True, "failed": False}
@@ -25,7 +20,9 @@ def handle_event(runtime: Runtime, event: WhatsAppEvent, phone_number_id: str) -
         for status in value.statuses:
             _record_status(runtime, status)
         for message in value.messages:
-            if (reply := _build_reply(runtime, message)) and (answer := receive_reply(runtime, reply)):
+            if (reply := _build_reply(runtime, message)) and (
+                answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply)
+            ):
                 answers.append(answer)
     return answers
 
@@ -39,7 +36,9 @@ def _record_status(runtime: Runtime, status: WhatsAppStatus) -> None:
         # The status of an answer, or of a message that another system sent from the same number.
         return
     with runtime.begin_transaction() as transaction:
-        record_receipt(transaction, attempt_id, IS_DELIVERED_BY_STATUS[status.status])
+        runtime.get_hooks(InboundHooks).record_receipt(
+            transaction, attempt_id, IS_DELIVERED_BY_STATUS[status.status]
+        )
 
 
 def _build_reply(runtime: Runtime, message: WhatsAppMessage) -> InboundReply | None:
@@ -67,5 +66,4 @@ def _convert_to_phone_number(whatsapp_id: str) -> str | None:
 
 def _find_quoted_token(runtime: Runtime, address: str, provider_ref: str) -> str | None:
     with runtime.begin_transaction() as transaction:
-        query = select(Attempt.token).filter_by(address=address, provider_ref=provider_ref)
-        return transaction.session.scalar(query)
+        return runtime.get_hooks(InboundHooks).find_quoted_token(transaction, address, provider_ref)

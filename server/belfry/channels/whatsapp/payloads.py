@@ -5,7 +5,7 @@ import re
 from pathlib import Path
 from typing import Any
 
-from belfry.channels.sender import OutboundMessage, ReminderContent
+from belfry.core.channel_sender import OutboundMessage, ReminderContent
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 BUTTON_KEYWORDS = ("done", "snooze", "stop")

@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel, Field
 
-from belfry.schemas import Instant, Text
+from belfry.core.schemas import Instant, Text
 
 
 class WhatsAppText(BaseModel):

@@ -7,9 +7,9 @@ from aiohttp import ClientSession
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from belfry.channels.http_client import classify_status, create_http_session, post_request
-from belfry.channels.sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
 from belfry.channels.whatsapp.payloads import build_payload
 from belfry.channels.whatsapp.settings import WhatsAppSettings
+from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
 
 RATE_LIMIT_ERROR_CODES = {4, 80007, 130429, 131056}
 OUTAGE_ERROR_CODES = {2, 131000, 131016, 131057}

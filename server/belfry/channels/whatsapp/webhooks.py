@@ -5,14 +5,14 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Header, Query, Request
 from fastapi.responses import PlainTextResponse
 
 from belfry.channels.credentials import verify_credential
-from belfry.channels.receiving import send_answer
-from belfry.channels.sender import Channel
+from belfry.channels.sending import send_answer
 from belfry.channels.whatsapp.events import handle_event
 from belfry.channels.whatsapp.schemas import WhatsAppEvent
 from belfry.channels.whatsapp.sender import WhatsAppSender
 from belfry.channels.whatsapp.settings import WhatsAppSettings
-from belfry.dependencies import CurrentRuntime
-from belfry.errors import UnauthorizedError
+from belfry.core.channel_sender import Channel
+from belfry.core.dependencies import CurrentRuntime
+from belfry.core.errors import UnauthorizedError
 
 
 async def get_whatsapp_settings(runtime: CurrentRuntime) -> WhatsAppSettings:

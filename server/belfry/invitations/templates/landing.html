@@ -1,4 +1,4 @@
-{% extends "templates/page.html" %}
+{% extends "core/templates/page.html" %}
 {% block content %}
   {% if target %}
     <p class="label">Invitation</p>

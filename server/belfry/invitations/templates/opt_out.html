@@ -1,4 +1,4 @@
-{% extends "templates/page.html" %}
+{% extends "core/templates/page.html" %}
 {% block content %}
   {% if is_opted_out %}
     <h1>You've opted out</h1>

@@ -1,0 +1,70 @@
+"""Deletes an account's rows in one transaction.
+
+Foreign keys cascade to everything that the account owns. The clean-up jobs of `images` and `exports` then
+delete its files. A STOP reply from its phone number stays in force.
+"""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import any_, delete, func, or_, select, update
+from sqlalchemy.orm import Session
+
+from belfry.accounts.auth.models import OneTimeCode
+from belfry.accounts.auth.sessions import list_sessions, revoke_session
+from belfry.accounts.models import User
+from belfry.core.database import OwnedRecord
+from belfry.core.runtime import Transaction
+from belfry.invitations.models import Invitation
+from belfry.money.bills.models import Bill
+from belfry.money.spaces.members import anonymize_user_members
+from belfry.notes.models import Note, NoteCollaborator
+from belfry.notes.service import delete_notes
+from belfry.planner.habits.models import Habit
+from belfry.planner.tasks.models import Task
+from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.models import Reminder
+from belfry.reminders.replies.models import ProcessedReply
+from belfry.sync.tracking import track_records
+
+
+def delete_account(transaction: Transaction, user: User) -> None:
+    session = transaction.session
+    # The lock order of every other write. The cascade's own order could deadlock with them.
+    _lock_owned_records(session, user.id, Task, Habit, Bill)
+    anonymize_user_members(transaction, user.id)
+    _lock_owned_records(session, user.id, Reminder, Occurrence)
+    _remove_from_shared_notes(session, user.id)
+    _anonymize_accepted_invitations(session, user.id)
+    for device_session in list_sessions(transaction, user.id):
+        revoke_session(transaction, device_session)
+    session.flush()
+    session.execute(delete(OneTimeCode).where(OneTimeCode.address.in_(user.addresses)))
+    session.execute(delete(ProcessedReply).where(ProcessedReply.address.in_(user.addresses)))
+    session.execute(delete(User).where(User.id == user.id))
+
+
+def _lock_owned_records(session: Session, user_id: UUID, *models: type[OwnedRecord]) -> None:
+    for model in models:
+        session.execute(select(model.id).filter_by(owner_id=user_id).order_by(model.id).with_for_update())
+
+
+def _remove_from_shared_notes(session: Session, user_id: UUID) -> None:
+    """A cascade would not reach the devices of the notes' other members."""
+    shared_note_ids = (
+        select(NoteCollaborator.note_id)
+        .join(Note)
+        .where(or_(Note.owner_id == user_id, NoteCollaborator.user_id == user_id))
+    )
+    query = select(Note).where(Note.id.in_(shared_note_ids)).order_by(Note.id).with_for_update(key_share=True)
+    notes = session.scalars(query).all()
+    track_records(session, notes)
+    delete_notes(session, [note for note in notes if note.owner_id == user_id])
+
+
+def _anonymize_accepted_invitations(session: Session, user_id: UUID) -> None:
+    """Removing the id instead would make a single-use invitation valid again."""
+    session.execute(
+        update(Invitation)
+        .where(any_(Invitation.accepted_user_ids) == user_id)
+        .values(accepted_user_ids=func.array_replace(Invitation.accepted_user_ids, user_id, uuid4()))
+    )

@@ -1,0 +1,63 @@
+"""Hourly clean-up, which bounds the database and the devices' caches."""
+
+from datetime import timedelta
+
+from sqlalchemy import and_, exists
+from sqlalchemy.orm import aliased
+
+from belfry.accounts.auth.models import DeviceSession, OneTimeCode
+from belfry.accounts.auth.sessions import IDLE_TIMEOUT
+from belfry.core.job import create_periodic_job
+from belfry.core.runtime import Runtime
+from belfry.notifications.models import Notification
+from belfry.reminders.delivery.leases import fail_abandoned_attempts
+from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.sync.deletion import delete_rows
+from belfry.sync.models import AppliedMutation
+
+EXPIRED_CODE_RETENTION = timedelta(hours=1)
+"""Until it is deleted, an expired code is reported as expired instead of incorrect."""
+HISTORY_RETENTION = timedelta(days=90)
+
+
+def delete_expired_codes(runtime: Runtime) -> None:
+    delete_rows(runtime, OneTimeCode, OneTimeCode.expires_at < runtime.clock.now() - EXPIRED_CODE_RETENTION)
+
+
+def delete_idle_sessions(runtime: Runtime) -> None:
+    delete_rows(runtime, DeviceSession, DeviceSession.last_used_at < runtime.clock.now() - IDLE_TIMEOUT)
+
+
+def delete_old_mutations(runtime: Runtime) -> None:
+    """A device can replay a write for as long as its session is valid."""
+    delete_rows(runtime, AppliedMutation, AppliedMutation.applied_at < runtime.clock.now() - IDLE_TIMEOUT)
+
+
+def delete_old_notifications(runtime: Runtime) -> None:
+    delete_rows(runtime, Notification, Notification.created_at < runtime.clock.now() - HISTORY_RETENTION)
+
+
+def delete_old_occurrences(runtime: Runtime) -> None:
+    """Keep each reminder's latest due occurrence, which gives the reminder its status."""
+    now, later = runtime.clock.now(), aliased(Occurrence)
+    is_superseded = exists().where(
+        later.reminder_id == Occurrence.reminder_id,
+        later.scheduled_at > Occurrence.scheduled_at,
+        later.scheduled_at <= now,
+    )
+    is_old = Occurrence.scheduled_at < now - HISTORY_RETENTION
+    delete_rows(runtime, Occurrence, and_(is_old, is_superseded, ~IS_OPEN))
+
+
+JOBS = [
+    create_periodic_job(run, timedelta(hours=1))
+    for run in (
+        delete_expired_codes,
+        delete_idle_sessions,
+        delete_old_mutations,
+        delete_old_notifications,
+        delete_old_occurrences,
+        fail_abandoned_attempts,
+    )
+]

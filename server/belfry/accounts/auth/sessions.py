@@ -1,0 +1,77 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from belfry.accounts.auth.models import DeviceSession
+from belfry.accounts.models import User
+from belfry.core.database import run_after_commit
+from belfry.core.errors import UnauthorizedError
+from belfry.core.publisher import CLOSE_EVENT, get_session_topic
+from belfry.core.runtime import Transaction
+
+TOKEN_ALGORITHM = "HS256"
+IDLE_TIMEOUT = timedelta(days=180)
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+
+class AccountDeletedError(UnauthorizedError):
+    """Tells a device to delete its cache, which it keeps after any other 401."""
+
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"user_id={user_id} is deleted")
+        self.code = "account_deleted"
+
+
+def create_session_token(transaction: Transaction, user: User, device_name: str) -> str:
+    device_session = DeviceSession(
+        id=uuid4(),
+        owner_id=user.id,
+        device_name=device_name,
+        created_at=transaction.now,
+        last_used_at=transaction.now,
+    )
+    transaction.session.add(device_session)
+    claims = {"sid": str(device_session.id), "sub": str(user.id)}
+    return jwt.encode(claims, _load_signing_key(transaction), TOKEN_ALGORITHM)
+
+
+def authenticate_token(transaction: Transaction, token: str) -> DeviceSession:
+    """Return the session of `token`, with its `owner` loaded, or raise `UnauthorizedError`."""
+    try:
+        claims = jwt.decode(
+            token, _load_signing_key(transaction), [TOKEN_ALGORITHM], options={"require": ["sid", "sub"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("bearer token is invalid") from error
+
+    device_session = transaction.session.get(
+        DeviceSession, UUID(claims["sid"]), options=[joinedload(DeviceSession.owner)]
+    )
+    user_id = UUID(claims["sub"])
+    if device_session is None and transaction.session.get(User, user_id) is None:
+        raise AccountDeletedError(user_id)
+    if device_session is None or transaction.now - device_session.last_used_at > IDLE_TIMEOUT:
+        raise UnauthorizedError("session is revoked or expired")
+    if transaction.now - device_session.last_used_at > LAST_USE_RESOLUTION:
+        device_session.last_used_at = transaction.now
+    return device_session
+
+
+def list_sessions(transaction: Transaction, user_id: UUID) -> Sequence[DeviceSession]:
+    query = select(DeviceSession).filter_by(owner_id=user_id).order_by(DeviceSession.last_used_at.desc())
+    return transaction.session.scalars(query).all()
+
+
+def revoke_session(transaction: Transaction, device_session: DeviceSession) -> None:
+    transaction.session.delete(device_session)
+    topics = [get_session_topic(device_session.id)]
+    publisher = transaction.runtime.publisher
+    run_after_commit(transaction.session, lambda: publisher.publish_event(topics, CLOSE_EVENT))
+
+
+def _load_signing_key(transaction: Transaction) -> jwt.Key:
+    return jwt.Key.load(transaction.runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -1,0 +1,98 @@
+"""What every WebSocket route shares: authentication by the first message, and forwarding of events."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
+from fastapi.concurrency import run_in_threadpool
+from pydantic import BaseModel, ValidationError
+
+from belfry.accounts.auth.models import DeviceSession
+from belfry.accounts.auth.sessions import authenticate_token
+from belfry.core.errors import UnauthorizedError
+from belfry.core.publisher import CLOSE_EVENT, Event, get_session_topic
+from belfry.core.runtime import Runtime
+from belfry.sync.hub import EventHub
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+MAX_MESSAGE_LENGTH = 512 * 1024
+
+MessageHandler = Callable[[str], Awaitable[None]]
+
+
+class AuthenticationMessage(BaseModel):
+    token: str
+
+
+async def authenticate_socket(socket: WebSocket, runtime: Runtime) -> DeviceSession:
+    """Accept `socket` and read `{"token": ...}`, which keeps the token out of URLs and access logs."""
+
+    def load_device_session(token: str) -> DeviceSession:
+        with runtime.begin_transaction() as transaction:
+            return authenticate_token(transaction, token)
+
+    await socket.accept()
+    try:
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            message = AuthenticationMessage.model_validate_json(await _receive_text(socket) or "")
+        return await run_in_threadpool(load_device_session, message.token)
+    except (TimeoutError, ValidationError, UnauthorizedError) as error:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "token is missing or invalid") from error
+
+
+async def serve_socket(
+    socket: WebSocket,
+    device_session: DeviceSession,
+    topics: set[str],
+    handle_message: MessageHandler | None = None,
+) -> None:
+    """Send `ready`, then forward the events of `topics` until a disconnection or a revocation."""
+    hub: EventHub = socket.app.state.event_hub
+    await hub.connected.wait()
+    with hub.subscribe_to_topics({*topics, get_session_topic(device_session.id)}) as events:
+        events.put_nowait({"type": "ready"})
+        # A revocation between authentication and subscription publishes its event to no subscriber.
+        await run_in_threadpool(_validate_session, socket.app.state.runtime, device_session)
+        tasks = [
+            asyncio.create_task(_forward_events(socket, events)),
+            asyncio.create_task(_receive_messages(socket, handle_message)),
+        ]
+        try:
+            with suppress(WebSocketDisconnect):
+                await next(iter(asyncio.as_completed(tasks)))
+        finally:
+            for task in tasks:
+                task.cancel()
+
+
+def _validate_session(runtime: Runtime, device_session: DeviceSession) -> None:
+    with runtime.begin_transaction() as transaction:
+        if transaction.session.get(DeviceSession, device_session.id) is None:
+            raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "session is revoked")
+
+
+async def _forward_events(socket: WebSocket, events: asyncio.Queue[Event]) -> None:
+    while (event := await events.get()) != CLOSE_EVENT:
+        await socket.send_json(event)
+    await socket.close()
+
+
+async def _receive_messages(socket: WebSocket, handle_message: MessageHandler | None) -> None:
+    while (text := await _receive_text(socket)) is not None:
+        if handle_message:
+            await handle_message(text)
+
+
+async def _receive_text(socket: WebSocket) -> str | None:
+    """Return the next text message, or `None` once the client has disconnected."""
+    message = await socket.receive()
+    if message["type"] == "websocket.disconnect":
+        return None
+    text: str | None = message.get("text")
+    if text is None:
+        raise WebSocketException(status.WS_1003_UNSUPPORTED_DATA, "expected a text message")
+    if len(text) > MAX_MESSAGE_LENGTH:
+        reason = f"message exceeds {MAX_MESSAGE_LENGTH} characters"
+        raise WebSocketException(status.WS_1009_MESSAGE_TOO_BIG, reason)
+    return text

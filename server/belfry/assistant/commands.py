@@ -1,0 +1,47 @@
+"""One request within a message, and the ways in which interpreting it can stop."""
+
+from collections.abc import Iterable
+from enum import StrEnum
+from typing import Literal
+
+from belfry.ai.schemas import Message
+from belfry.core.schemas import RequestSchema
+
+MAX_ANSWER_COUNT = 6
+
+Detail = Literal["intent", "title", "time", "time_of_day", "recipient", "amount", "space", "team", "content"]
+
+
+class Intent(StrEnum):
+    CREATE_REMINDER = "create_reminder"
+    CREATE_TASK = "create_task"
+    CREATE_EVENT = "create_event"
+    CREATE_NOTE = "create_note"
+    ADD_EXPENSE = "add_expense"
+    DRAFT_TEAM_ALERT = "draft_team_alert"
+    QUERY = "query"
+    UNSUPPORTED = "unsupported"
+
+
+class Command(RequestSchema):
+    text: Message
+    answers: dict[Detail, Message]
+    """The user's answers to the questions that were asked about `text`."""
+
+
+class MissingDetailError(Exception):
+    """The command needs an answer to `question` before it can become a card."""
+
+    def __init__(self, detail: Detail, question: str, answers: Iterable[str] = ()) -> None:
+        super().__init__(f"command lacks detail={detail}")
+        self.detail = detail
+        self.question = question
+        self.answers = list(dict.fromkeys(answers))[:MAX_ANSWER_COUNT]
+
+
+class UnsupportedCommandError(Exception):
+    """The command cannot become a card. `explanation` is shown to the user."""
+
+    def __init__(self, explanation: str) -> None:
+        super().__init__(explanation)
+        self.explanation = explanation

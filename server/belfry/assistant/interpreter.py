@@ -1,0 +1,183 @@
+"""Turns a message into a reply. It keeps no state: the app sends back the open card or question."""
+
+import re
+
+from pydantic import ValidationError
+
+from belfry.ai.categories import CategoryProposer
+from belfry.ai.embeddings.encoder import SentenceEncoder
+from belfry.ai.schemas import MAX_MESSAGE_LENGTH
+from belfry.ai.text import normalize_punctuation
+from belfry.assistant.alert_cards import build_alert_card
+from belfry.assistant.amendments import AMENDMENT_OPENING_PATTERN, amend_card
+from belfry.assistant.cards import Card
+from belfry.assistant.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
+from belfry.assistant.commands import Command, Intent, MissingDetailError, UnsupportedCommandError
+from belfry.assistant.context import UserContext
+from belfry.assistant.conversions import find_conversion
+from belfry.assistant.expense_cards import build_expense_cards
+from belfry.assistant.intents import classify_command, create_intent_classifier
+from belfry.assistant.note_cards import build_note_card
+from belfry.assistant.planner_cards import build_event_card, build_task_card
+from belfry.assistant.queries import Query
+from belfry.assistant.query_builder import build_query, refine_query
+from belfry.assistant.reminder_cards import build_reminder_cards
+from belfry.assistant.replies import ReplyBuilder
+from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
+
+CAPABILITIES = (
+    "I can add reminders, tasks, events, notes and expenses, draft team alerts, and answer questions "
+    "about your plans and money."
+)
+UNCLEAR_AMENDMENT = "I couldn't work out that change. Try “make it 6pm”, or tap Edit on the card."
+CANCELLATION_PATTERN = re.compile(
+    r"(?:(?:no|oh|actually)\W+)?(?:no|nope|never ?mind|nvm"
+    r"|(?:cancel|forget|scrap|dismiss|delete|skip)(?: it| that)?)(?:\W+thanks)?\W*",
+    re.IGNORECASE,
+)
+AGREEMENT_PATTERN = re.compile(
+    r"(?:(?:yes|yep|yeah|ok|okay|sure|confirm|do it|save(?: it)?|send(?: it)?|please|great|perfect"
+    r"|thanks|thank you|thx|cheers)\b\W*)+",
+    re.IGNORECASE,
+)
+QUERY_FOLLOW_UP_PATTERN = re.compile(r"(?:and|what about|how about|same)\b", re.IGNORECASE)
+GREETING_PATTERN = re.compile(
+    r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
+    re.IGNORECASE,
+)
+
+
+def _apply_answer(question: AssistantQuestion, answer: str) -> list[Command]:
+    command, *waiting_commands = question.commands
+    if question.detail == "recipient" and "recipient" in command.answers:
+        # A command can have several unclear names, so these answers accumulate.
+        answer = f"{command.answers['recipient']}\n{answer}"[-MAX_MESSAGE_LENGTH:]
+    return [
+        Command(text=command.text, answers=command.answers | {question.detail: answer}),
+        *waiting_commands,
+    ]
+
+
+def _reply_to_small_talk(
+    message: str, open_card: Card | None, open_question: AssistantQuestion | None
+) -> ReplyBuilder | None:
+    if (open_card or open_question) and CANCELLATION_PATTERN.fullmatch(message):
+        dismissed_card_id = open_card.id if open_card and not open_question else None
+        return ReplyBuilder(["OK, I've dropped that."], dismissed_card_id=dismissed_card_id)
+    if open_question:
+        return None
+    if AGREEMENT_PATTERN.fullmatch(message):
+        return ReplyBuilder(
+            ["Tap Confirm on the card to save it." if open_card else "Anything else I can do?"]
+        )
+    if GREETING_PATTERN.fullmatch(message):
+        return ReplyBuilder([f"Hello! {CAPABILITIES}"], intents=[Intent.UNSUPPORTED])
+    return None
+
+
+def _reply_to_query_follow_up(message: str, query: Query, context: UserContext) -> ReplyBuilder | None:
+    refined_query = refine_query(query, message, context)
+    return ReplyBuilder(intents=[Intent.QUERY], queries=[refined_query]) if refined_query else None
+
+
+def _reply_to_amendment(message: str, card: Card, context: UserContext) -> ReplyBuilder | None:
+    try:
+        if amended_card := amend_card(card, message, context):
+            return ReplyBuilder(
+                ["Updated." if amended_card != card else "The card already says that."],
+                amended_card=amended_card,
+            )
+        explanation = UNCLEAR_AMENDMENT
+    except UnsupportedCommandError as error:
+        explanation = error.explanation
+    except (MissingDetailError, ValidationError):
+        explanation = UNCLEAR_AMENDMENT
+    return ReplyBuilder([explanation]) if AMENDMENT_OPENING_PATTERN.match(message) else None
+
+
+class Interpreter:
+    def __init__(self, encoder: SentenceEncoder, category_proposer: CategoryProposer) -> None:
+        self._classifier = create_intent_classifier(encoder)
+        self._category_proposer = category_proposer
+
+    def interpret_message(
+        self,
+        message: str,
+        context: UserContext,
+        open_card: Card | None = None,
+        open_question: AssistantQuestion | None = None,
+        previous_query: Query | None = None,
+    ) -> AssistantReply:
+        message = re.sub(" +", " ", normalize_punctuation(message))
+        reply = _reply_to_small_talk(message, open_card, open_question)
+        if not reply and open_question:
+            reply = self._reply_to_answer(message, open_question, context)
+        if not reply and previous_query and (not open_card or QUERY_FOLLOW_UP_PATTERN.match(message)):
+            reply = _reply_to_query_follow_up(message, previous_query, context)
+        if not reply and open_card and (conversion := find_conversion(open_card, message, context.dates)):
+            reply = self._run_commands([conversion], context)
+            reply.dismissed_card_id = open_card.id
+        if not reply and open_card:
+            reply = _reply_to_amendment(message, open_card, context)
+        return (reply or self._run_message(message, context)).build_reply()
+
+    def _reply_to_answer(
+        self, message: str, question: AssistantQuestion, context: UserContext
+    ) -> ReplyBuilder:
+        """A message that does not answer `question` is a new command, or gets the question again."""
+        if message not in question.answers and EXPLICIT_OPENING_PATTERN.match(message):
+            return self._run_message(message, context)
+        reply = self._run_commands(_apply_answer(question, message), context)
+        if reply.cards or not reply.question or reply.question.text != question.text:
+            return reply
+        new_reply = self._run_message(message, context)
+        if new_reply.cards or new_reply.queries:
+            return new_reply
+        return ReplyBuilder(["Sorry, I didn't catch that."], question=question)
+
+    def _run_message(self, message: str, context: UserContext) -> ReplyBuilder:
+        return self._run_commands(
+            [Command(text=clause, answers={}) for clause in split_clauses(message)], context
+        )
+
+    def _run_commands(self, commands: list[Command], context: UserContext) -> ReplyBuilder:
+        if len(commands) > MAX_COMMAND_COUNT:
+            return ReplyBuilder(
+                [f"That's a lot at once. Send me up to {MAX_COMMAND_COUNT} things at a time."]
+            )
+        reply = ReplyBuilder()
+        for command in commands:
+            try:
+                self._run_command(command, context, reply)
+            except MissingDetailError as error:
+                reply.add_unfinished_command(command, error)
+            except UnsupportedCommandError as error:
+                reply.sentences.append(error.explanation)
+            except ValidationError:
+                reply.sentences.append(
+                    "Part of that is too long or out of range. Please check it and try again."
+                )
+        return reply
+
+    def _run_command(self, command: Command, context: UserContext, reply: ReplyBuilder) -> None:
+        classification = classify_command(command, context, self._classifier)
+        reply.intents.append(classification.intent)
+        match classification.intent:
+            case Intent.CREATE_REMINDER:
+                reply.cards.extend(build_reminder_cards(command, context))
+            case Intent.CREATE_TASK:
+                reply.cards.append(build_task_card(command, context))
+            case Intent.CREATE_EVENT:
+                reply.cards.append(build_event_card(command, context))
+            case Intent.CREATE_NOTE:
+                reply.cards.append(build_note_card(command))
+            case Intent.ADD_EXPENSE:
+                reply.cards.extend(build_expense_cards(command, context, self._category_proposer))
+            case Intent.DRAFT_TEAM_ALERT:
+                reply.cards.append(build_alert_card(command, context))
+            case Intent.QUERY:
+                reply.queries.append(
+                    build_query(command.text, classification.query_kind, context, self._category_proposer)
+                )
+            case Intent.UNSUPPORTED:
+                reply.sentences.append(f"I can't do that. {CAPABILITIES}")

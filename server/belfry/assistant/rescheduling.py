@@ -1,0 +1,108 @@
+"""Changes the time of an open card, keeping the parts that the follow-up does not mention."""
+
+from dataclasses import replace
+from datetime import datetime, time, timedelta
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.dates.recognizer import find_mentions
+from belfry.ai.text import compile_words, extract_match, mask_spans
+from belfry.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
+from belfry.assistant.commands import UnsupportedCommandError
+from belfry.assistant.details import BARE_HOUR_PATTERN
+from belfry.assistant.planner_cards import DEFAULT_EVENT_DURATION, get_due_date, reject_hourly_repeat
+from belfry.core.recurrence import Schedule
+
+HALF_DAY = timedelta(hours=12)
+NO_REPEAT_PATTERN = compile_words("once(?! an? )|one[ -]off|(?:don'?t|do not|no) repeat")
+
+
+def _merge_start(current: datetime | None, phrase: DatePhrase, dates: DateContext) -> datetime:
+    start_at = phrase.start_at
+    if current:
+        current = current.astimezone(dates.now.tzinfo)
+        day = (phrase.start_at if phrase.has_date else current).date()
+        start_at = datetime.combine(day, (phrase.start_at if phrase.has_time else current).timetz())
+        if phrase.is_meridiem_guessed and not phrase.has_date:
+            # After 18:00, "make it 7" means 19:00. Readings in the small hours are left out.
+            morning = start_at.replace(hour=start_at.hour % 12)
+            readings = [morning + HALF_DAY, *([morning] if morning.hour >= 5 else [])]
+            start_at = min(readings, key=lambda reading: abs(reading - current))
+    if start_at < dates.now:
+        start_at = phrase.start_at
+    if start_at < dates.now:
+        raise UnsupportedCommandError("That time has passed, so I left the card as it was.")
+    return start_at
+
+
+def _find_first_occurrence(schedule: Schedule, phrase: DatePhrase) -> datetime:
+    first_time = schedule.find_occurrence_from(schedule.start_at)
+    if first_time is None or (phrase.has_date and not phrase.repeat_rule and first_time != schedule.start_at):
+        raise UnsupportedCommandError(
+            "That day isn't part of this repeat. Tell me the new one, such as “every Friday”."
+        )
+    return first_time.astimezone(schedule.start_at.tzinfo)
+
+
+def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
+    dates = replace(dates, now=dates.now.astimezone(ZoneInfo(card.time_zone)))
+    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
+    rule = None if no_repeat else card.repeat_rule
+    phrase = parse_date_phrase(text, dates)
+    if phrase is None:
+        return {"repeat_rule": rule}, text
+    rule = phrase.repeat_rule or rule
+    start_at = _merge_start(card.due_at, phrase, dates)
+    due_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
+    return {"due_at": due_at, "repeat_rule": rule}, mask_spans(text, phrase.spans)
+
+
+def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
+    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
+    rule = None if no_repeat else card.repeat_rule
+    if phrase := parse_date_phrase(text, dates):
+        reject_hourly_repeat(phrase)
+        rule = phrase.repeat_rule or rule
+        start_at = _merge_start(card.start_at, phrase, dates)
+        is_all_day = card.is_all_day and not phrase.has_time
+        duration = card.end_at.astimezone(start_at.tzinfo) - card.start_at.astimezone(start_at.tzinfo)
+        if phrase.has_time and (phrase.end_at or card.is_all_day):
+            duration = phrase.end_at - phrase.start_at if phrase.end_at else DEFAULT_EVENT_DURATION
+        if is_all_day:
+            start_at = start_at.replace(hour=0, minute=0)
+        start_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
+        changes = {"start_at": start_at, "end_at": start_at + duration, "is_all_day": is_all_day}
+        return changes | {"repeat_rule": rule}, mask_spans(text, phrase.spans)
+    for mention in find_mentions(text, dates):
+        if mention.duration and not (card.is_all_day and mention.duration.seconds):
+            changes = {"end_at": card.start_at + mention.duration, "repeat_rule": rule}
+            return changes, mask_spans(text, [mention.span])
+    return {"repeat_rule": rule}, text
+
+
+def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> dict[str, Any]:
+    repeat_rule = phrase.repeat_rule or card.repeat_rule
+    if not (card.due_at or phrase.has_time):
+        keeps_date = card.due_date and not phrase.has_date
+        return {"due_date": card.due_date if keeps_date else get_due_date(phrase), "repeat_rule": repeat_rule}
+    current = datetime.combine(card.due_date, time(12), dates.now.tzinfo) if card.due_date else card.due_at
+    return {"due_date": None, "due_at": _merge_start(current, phrase, dates), "repeat_rule": repeat_rule}
+
+
+def read_schedule_changes(
+    card: ReminderCard | TaskCard | EventCard | TeamAlertCard, text: str, dates: DateContext
+) -> tuple[dict[str, Any], str]:
+    """Return the changed fields of `card`, and `text` with the date phrase masked."""
+    text = BARE_HOUR_PATTERN.sub("at ", text)
+    if isinstance(card, ReminderCard):
+        return _read_reminder_schedule(card, text, dates)
+    if isinstance(card, EventCard):
+        return _read_event_schedule(card, text, dates)
+    phrase = parse_date_phrase(text, dates)
+    if phrase and isinstance(card, TaskCard):
+        return _read_task_schedule(card, phrase, dates), mask_spans(text, phrase.spans)
+    if phrase and isinstance(card, TeamAlertCard) and not phrase.repeat_rule:
+        return {"send_at": _merge_start(card.send_at, phrase, dates)}, mask_spans(text, phrase.spans)
+    return {}, text

@@ -1,0 +1,22 @@
+from functools import cache
+from threading import Thread
+
+from belfry.ai.service import AiService
+from belfry.assistant.interpreter import Interpreter
+
+
+@cache
+def get_interpreter(ai: AiService) -> Interpreter:
+    """Raise `UnavailableError` unless `ai.is_available`."""
+    return Interpreter(ai.encoder, ai.category_proposer)
+
+
+def start_warm_up(ai: AiService) -> None:
+    """Load the models in the background, so that start-up does not wait for them."""
+    Thread(target=_load_models, args=[ai], daemon=True).start()
+
+
+def _load_models(ai: AiService) -> None:
+    ai.load_models()
+    if ai.is_available:
+        get_interpreter(ai)

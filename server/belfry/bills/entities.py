@@ -1,5 +1,0 @@
-from belfry.bills.models import Bill
-from belfry.bills.schemas import BillRecord
-from belfry.sync.registry import create_owned_entity
-
-ENTITIES = [create_owned_entity(Bill, BillRecord)]

@@ -1,0 +1,71 @@
+from collections.abc import Callable
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store an enum's values as text, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_index",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text,
+        StrEnum: create_enum_type(StrEnum),
+    }
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
+
+
+class OwnedRecord(Record):
+    """A record that belongs to one account and is deleted with it."""
+
+    __abstract__ = True
+
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True, sort_order=-1
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        # With stale statistics during a burst, JIT compilation takes far longer than the queries themselves.
+        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the transaction of `session` commits; a rollback discards it."""
+    session.info.setdefault("commit_callbacks", []).append(callback)
+
+
+def run_commit_callbacks(session: Session) -> None:
+    for callback in session.info.pop("commit_callbacks", []):
+        callback()

@@ -1,5 +1,0 @@
-{% extends "templates/page.html" %}
-{% block content %}
-  <h1>This link doesn't work any more</h1>
-  <p class="muted">The reminder may have been deleted. There is nothing you need to do.</p>
-{% endblock %}

@@ -1,0 +1,61 @@
+"""Connects each package to the code that it calls in the layers above it, through `Runtime.get_hooks`."""
+
+from belfry.accounts.service import AccountHooks
+from belfry.channels.inbound import InboundHooks
+from belfry.contacts.service import ContactHooks
+from belfry.images.usage import ImageHooks
+from belfry.invitations.handlers import InvitationHooks
+from belfry.money.account_changes import apply_account_update
+from belfry.money.bills.reminder_source import BillReminderSource
+from belfry.money.expenses import image_usages as expense_images
+from belfry.money.spaces import invitations as space_invitations
+from belfry.money.spaces.service import create_personal_space
+from belfry.notes import image_usages as note_images
+from belfry.notes import invitations as note_invitations
+from belfry.planner.events.service import EventHooks
+from belfry.planner.habits.reminder_source import HabitReminderSource
+from belfry.planner.tasks.reminder_source import TaskReminderSource
+from belfry.planner.tasks.summary import build_task_summary
+from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.models import SourceKind
+from belfry.reminders.replies.receiving import receive_reply
+from belfry.reminders.replies.sent_messages import find_quoted_token, find_token_address
+from belfry.reminders.sources import ReminderHooks
+from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
+from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
+from belfry.teams.attendance.event_changes import announce_cancellation, announce_update, detach_client
+from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
+from belfry.teams.service import remove_contact_from_teams
+
+HOOKS = [
+    AccountHooks(
+        after_create=create_personal_space,
+        before_update=[apply_account_update, validate_default_channels],
+    ),
+    ContactHooks(
+        after_client_change=update_upcoming_sender_names,
+        before_delete=[remove_contact_from_teams, reject_contact_in_use, detach_client],
+    ),
+    EventHooks(
+        after_create=schedule_attendee_reminders,
+        around_update=announce_update,
+        before_delete=announce_cancellation,
+    ),
+    ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),
+    InboundHooks(
+        receive_reply=receive_reply,
+        record_receipt=record_receipt,
+        find_token_address=find_token_address,
+        find_quoted_token=find_quoted_token,
+    ),
+    InvitationHooks(handlers=[note_invitations.INVITATION_HANDLER, space_invitations.INVITATION_HANDLER]),
+    ReminderHooks(
+        sources={
+            SourceKind.TASK: TaskReminderSource(),
+            SourceKind.HABIT: HabitReminderSource(),
+            SourceKind.BILL: BillReminderSource(),
+        },
+        assign_sender_name=assign_sender_name,
+        build_task_summary=build_task_summary,
+    ),
+]

@@ -1,0 +1,80 @@
+import logging
+import signal
+import threading
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from celery import Celery
+
+from belfry.core.job import Job
+from belfry.core.runtime import Runtime
+from belfry.entrypoints.jobs import JOBS
+from belfry.entrypoints.scheduling.celery_app import RUN_JOB_TASK, create_celery_app, is_queue_empty
+
+logger = logging.getLogger(__name__)
+
+TICK_SECONDS = 0.025
+QUEUED_MARKER_SECONDS = 30
+MAX_RETRY_INTERVAL = timedelta(seconds=5)
+
+
+class Scheduler:
+    """Enqueues Celery tasks for due jobs. A task that Redis loses is enqueued again by a later poll."""
+
+    def __init__(self, runtime: Runtime, celery_app: Celery, jobs: Sequence[Job]) -> None:
+        self._runtime = runtime
+        self._celery_app = celery_app
+        self._jobs = jobs
+        self._last_poll_times: dict[str, datetime] = {}
+        self._failing_job_names: set[str] = set()
+
+    def poll_jobs(self) -> None:
+        now = self._runtime.clock.now()
+        for job in self._jobs:
+            if self._is_poll_due(job, now):
+                self._last_poll_times[job.name] = now
+                self._poll_job(job)
+
+    def _is_poll_due(self, job: Job, now: datetime) -> bool:
+        last_poll_time = self._last_poll_times.get(job.name)
+        is_failing = job.name in self._failing_job_names
+        interval = min(job.poll_interval, MAX_RETRY_INTERVAL) if is_failing else job.poll_interval
+        return last_poll_time is None or abs(now - last_poll_time) >= interval
+
+    def _poll_job(self, job: Job) -> None:
+        """Log only the first of consecutive failures, so that an outage does not flood the log."""
+        try:
+            self._enqueue_due_tasks(job)
+        except Exception:
+            if job.name not in self._failing_job_names:
+                self._failing_job_names.add(job.name)
+                logger.exception("poll failed", extra={"job": job.name})
+        else:
+            if job.name in self._failing_job_names:
+                self._failing_job_names.remove(job.name)
+                logger.info("poll recovered", extra={"job": job.name})
+
+    def _enqueue_due_tasks(self, job: Job) -> None:
+        with self._runtime.begin_transaction() as transaction:
+            task_count = job.count_due_tasks(transaction)
+        if not task_count:
+            return
+        # A marker exists until a worker starts its task, which bounds the queue while workers are busy.
+        # With an empty queue, a marker belongs to a task that a killed or busy worker has taken.
+        ignores_markers = is_queue_empty(self._runtime, job.queue)
+        for task_index in range(task_count):
+            marker_key = self._runtime.build_redis_key(f"queued:{job.name}:{task_index}")
+            if self._runtime.redis.set(marker_key, 1, nx=not ignores_markers, ex=QUEUED_MARKER_SECONDS):
+                self._celery_app.send_task(RUN_JOB_TASK, (job.name, marker_key), queue=job.queue)
+
+
+def run_scheduler(runtime: Runtime) -> None:
+    """Poll all jobs until SIGINT or SIGTERM."""
+    stop_event = threading.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda _signal_number, _frame: stop_event.set())
+    scheduler = Scheduler(runtime, create_celery_app(runtime), JOBS)
+    logger.info("scheduler started")
+    while not stop_event.wait(TICK_SECONDS):
+        scheduler.poll_jobs()
+    logger.info("scheduler stopped")

@@ -1,5 +1,0 @@
-from belfry.events.models import Event
-from belfry.events.schemas import EventRecord
-from belfry.sync.registry import create_owned_entity
-
-ENTITIES = [create_owned_entity(Event, EventRecord)]

@@ -1,5 +1,0 @@
-from belfry.habits.models import Habit
-from belfry.habits.schemas import HabitRecord
-from belfry.sync.registry import create_owned_entity
-
-ENTITIES = [create_owned_entity(Habit, HabitRecord)]

@@ -1,0 +1,56 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from belfry.core.schemas import CalendarDate, CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema
+from belfry.money.expenses.schemas import ExpenseCreate, PositiveAmount
+
+# Only a plain interval can be shifted to give the rule of a reminder that precedes the due date.
+BillRepeatRule = Annotated[str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")]
+
+
+class BillFields(RequestSchema):
+    name: Name
+    amount: PositiveAmount
+    currency: CurrencyCode
+    space_id: UUID
+    category_id: UUID | None
+    first_due_date: CalendarDate
+    repeat_rule: BillRepeatRule | None
+    paid_through: CalendarDate | None
+    reminder_lead_days: Annotated[int, Field(ge=0, le=7)]
+
+
+class BillCreate(BillFields):
+    id: UUID
+
+
+class BillUpdate(BillFields, PartialSchema):
+    pass
+
+
+class BillPayment(RequestSchema):
+    due_date: CalendarDate
+    expense: ExpenseCreate | None = Field(
+        description="Null skips the due date. Its id is the UUID version 5 of due_date in the bill's id."
+    )
+
+
+class BillConfirmation(RequestSchema):
+    reminder_date: CalendarDate = Field(description="The confirmed occurrence's date in its reminder's zone.")
+    paid_on: CalendarDate
+
+
+class BillRecord(ResponseSchema):
+    id: UUID
+    name: str
+    amount: int
+    currency: str
+    space_id: UUID
+    category_id: UUID | None
+    first_due_date: date
+    repeat_rule: str | None
+    paid_through: date | None
+    reminder_lead_days: int

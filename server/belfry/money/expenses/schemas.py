@@ -1,0 +1,150 @@
+import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from belfry.core.rate_source import Rate
+from belfry.core.schemas import (
+    CalendarDate,
+    CurrencyCode,
+    Line,
+    Name,
+    PartialSchema,
+    RequestSchema,
+    ResponseSchema,
+)
+from belfry.money.expenses.models import CategoryIcon, SplitMode, UnusualReason
+
+MAX_AMOUNT = 10**12 - 1
+
+SignedAmount = Annotated[int, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT)]
+PositiveAmount = Annotated[int, Field(gt=0, le=MAX_AMOUNT)]
+
+
+class CategoryFields(RequestSchema):
+    name: Name
+    icon: CategoryIcon
+    monthly_budget: PositiveAmount | None = None
+
+
+class CategoryCreate(CategoryFields):
+    id: UUID
+    space_id: UUID
+
+
+class CategoryUpdate(CategoryFields, PartialSchema):
+    pass
+
+
+class CategoryRecord(ResponseSchema):
+    id: UUID
+    space_id: UUID
+    name: str
+    icon: CategoryIcon
+    monthly_budget: int | None
+
+
+class PaymentInput(RequestSchema):
+    member_id: UUID
+    amount: SignedAmount
+
+
+class ShareInput(RequestSchema):
+    member_id: UUID
+    weight: PositiveAmount = Field(
+        description="By split_mode: 1, hundredths of a percent, minor units, or a number of shares."
+    )
+
+
+class ExpenseCost(RequestSchema):
+    """The fields of an expense that determine balances. Amounts are minor units, negative for a refund."""
+
+    amount: SignedAmount
+    currency: CurrencyCode
+    rate: Rate
+    base_currency: CurrencyCode = Field(description="The currency that rate converts to.")
+    split_mode: SplitMode
+    payments: list[PaymentInput] = Field(min_length=1, max_length=100)
+    shares: list[ShareInput] = Field(min_length=1, max_length=100)
+
+
+class ExpenseCostUpdate(ExpenseCost):
+    base_version: UUID = Field(description="The version that was edited. A new expense's version is its id.")
+    version: UUID
+
+
+class ExpenseDetails(RequestSchema):
+    date: CalendarDate
+    note: Annotated[Line, StringConstraints(max_length=200)]
+    category_id: UUID | None = None
+    ai_category_confidence: Annotated[float, Field(ge=0, le=1)] | None = None
+    receipt_image_id: UUID | None = None
+
+
+class ExpenseCreate(ExpenseDetails, ExpenseCost):
+    id: UUID
+    space_id: UUID
+
+
+class ExpenseUpdate(ExpenseDetails, PartialSchema):
+    cost: ExpenseCostUpdate
+    is_unusual_dismissed: bool
+
+
+class PaymentRecord(ResponseSchema):
+    member_id: UUID
+    amount: int
+    base_amount: int
+
+
+class ShareRecord(PaymentRecord):
+    weight: int
+
+
+class ExpenseRecord(ResponseSchema):
+    id: UUID
+    space_id: UUID
+    date: datetime.date
+    note: str
+    category_id: UUID | None
+    ai_category_confidence: float | None
+    receipt_image_id: UUID | None
+    version: UUID
+    amount: int
+    currency: str
+    rate: Rate
+    base_amount: int
+    split_mode: SplitMode
+    payments: list[PaymentRecord]
+    shares: list[ShareRecord]
+    unusual_reason: UnusualReason | None
+    median_multiple: int | None
+    is_unusual_dismissed: bool
+    created_at: datetime.datetime
+
+
+class SettlementCreate(RequestSchema):
+    id: UUID
+    space_id: UUID
+    from_member_id: UUID
+    to_member_id: UUID
+    amount: PositiveAmount
+    date: CalendarDate
+
+
+class SettlementRecord(ResponseSchema):
+    id: UUID
+    space_id: UUID
+    from_member_id: UUID
+    to_member_id: UUID
+    amount: int
+    date: datetime.date
+    created_at: datetime.datetime
+
+
+class BaseCurrencyChange(RequestSchema):
+    currency: CurrencyCode
+    fallback_rate: Rate | None = Field(
+        None, description="Converts the current base currency on dates without a daily rate."
+    )

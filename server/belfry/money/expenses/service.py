@@ -1,0 +1,128 @@
+from dataclasses import replace
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from belfry.core.errors import ConflictError
+from belfry.core.runtime import Transaction
+from belfry.images.service import validate_image_references
+from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.exchange_rates.service import load_rate_table
+from belfry.money.expenses.base_currency import rebase_cost
+from belfry.money.expenses.budget_warnings import check_budget
+from belfry.money.expenses.categories import validate_category_id
+from belfry.money.expenses.models import Expense
+from belfry.money.expenses.schemas import (
+    ExpenseCost,
+    ExpenseCostUpdate,
+    ExpenseCreate,
+    ExpenseDetails,
+    ExpenseUpdate,
+)
+from belfry.money.expenses.splits import ComputedCost, compute_cost, validate_cost
+from belfry.money.expenses.unusual_charges import check_unusual_charge, recheck_duplicates
+from belfry.money.spaces.access import lock_space_as_member, lock_space_record
+from belfry.money.spaces.activity import ActivityDetails, log_activity
+from belfry.money.spaces.members import validate_member_ids
+from belfry.money.spaces.models import ActivityKind, Space
+
+UNUSUAL_CHARGE_FIELDS = {"amount", "currency", "rate", "date", "note", "category_id"}
+BALANCE_FIELDS = {"payments", "shares"}
+LOGGED_FIELDS = UNUSUAL_CHARGE_FIELDS | BALANCE_FIELDS | {"receipt_image_id"}
+
+
+def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreate) -> Expense:
+    session = transaction.session
+    space, actor = lock_space_as_member(session, user_id, fields.space_id)
+    validate_category_id(session, space.id, fields.category_id)
+    _validate_receipt(transaction, user_id, fields)
+    expense = Expense(
+        id=fields.id,
+        space_id=space.id,
+        version=fields.id,
+        created_at=transaction.now,
+        **fields.model_dump(include=set(ExpenseDetails.model_fields)),
+        **_compute_space_cost(session, space, fields, fields.date),
+    )
+    check_unusual_charge(transaction, expense)
+    session.add(expense)
+    log_activity(transaction, actor, ActivityKind.EXPENSE_CREATED, _describe_expense(expense))
+    check_budget(transaction, expense.category_id, expense.date)
+    refresh_debt_reminders(transaction, space.id)
+    return expense
+
+
+def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, update: ExpenseUpdate) -> None:
+    session = transaction.session
+    expense, actor = lock_space_record(session, Expense, user_id, expense_id)
+    validate_category_id(session, expense.space_id, update.category_id)
+    _validate_receipt(transaction, user_id, update)
+    values = update.model_dump(exclude_unset=True, exclude={"cost"})
+    if "cost" in update.model_fields_set:
+        values |= _compute_cost_update(session, expense, update.cost)
+    changed_fields = {name for name, value in values.items() if getattr(expense, name) != value}
+    previous_amount, previous_currency = expense.amount, expense.currency
+    previous_category_id, previous_date = expense.category_id, expense.date
+    for name in changed_fields:
+        setattr(expense, name, values[name])
+
+    if logged_fields := changed_fields & LOGGED_FIELDS:
+        details = replace(
+            _describe_expense(expense),
+            previous_amount=previous_amount,
+            previous_currency=previous_currency,
+            changed_fields=sorted(logged_fields),
+        )
+        log_activity(transaction, actor, ActivityKind.EXPENSE_UPDATED, details)
+    if changed_fields & UNUSUAL_CHARGE_FIELDS:
+        check_unusual_charge(transaction, expense)
+        check_budget(transaction, expense.category_id, expense.date)
+        recheck_duplicates(transaction, expense.space_id, previous_date)
+        # Moving a refund raises the total of its previous category and month.
+        if changed_fields & {"category_id", "date"}:
+            check_budget(transaction, previous_category_id, previous_date)
+    if changed_fields & BALANCE_FIELDS:
+        refresh_debt_reminders(transaction, expense.space_id)
+
+
+def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) -> None:
+    expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
+    transaction.session.delete(expense)
+    log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
+    recheck_duplicates(transaction, expense.space_id, expense.date)
+    check_budget(transaction, expense.category_id, expense.date)
+    refresh_debt_reminders(transaction, expense.space_id)
+
+
+def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseDetails) -> None:
+    if details.receipt_image_id:
+        validate_image_references(transaction, user_id, [details.receipt_image_id], "receipt_image_id")
+
+
+def _compute_cost_update(session: Session, expense: Expense, cost: ExpenseCostUpdate) -> dict[str, Any]:
+    if cost.base_version != expense.version:
+        detail = f"base_version={cost.base_version} is not the current version {expense.version}"
+        raise ConflictError("expense_conflict", detail, "cost")
+    space = session.get_one(Space, expense.space_id)
+    return {"version": cost.version, **_compute_space_cost(session, space, cost, expense.date)}
+
+
+def _compute_space_cost(session: Session, space: Space, cost: ExpenseCost, day: date) -> ComputedCost:
+    validate_cost(cost)
+    validate_member_ids(
+        session,
+        space.id,
+        {payment.member_id for payment in cost.payments} | {share.member_id for share in cost.shares},
+    )
+    if cost.base_currency != space.currency:
+        # The write was queued on a device before the base currency changed.
+        cost = rebase_cost(cost, space.currency, day, load_rate_table(session, day, day))
+    return compute_cost(cost)
+
+
+def _describe_expense(expense: Expense) -> ActivityDetails:
+    return ActivityDetails(
+        record_id=expense.id, label=expense.note, amount=expense.amount, currency=expense.currency
+    )

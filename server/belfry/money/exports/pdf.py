@@ -1,0 +1,146 @@
+from io import BytesIO
+from textwrap import shorten
+from threading import Lock
+
+from reportlab.lib.colors import HexColor, white
+from reportlab.pdfgen.canvas import Canvas
+
+from belfry.money.expenses.money import format_money
+from belfry.money.exports.pdf_layout import CONTENT_WIDTH, MARGIN, PAGE_HEIGHT, PAGE_WIDTH, Column, PageLayout
+from belfry.money.exports.pdf_text import BOLD_FONT, TextStyle, draw_line, wrap_text
+from belfry.money.exports.report import Report, ReportRow
+
+HEADER_COLOR = HexColor("#D1FAE5")
+LABEL_STYLE = TextStyle(10, BOLD_FONT, HexColor("#047857"))
+TITLE_STYLE = TextStyle(24, BOLD_FONT)
+SUBTITLE_STYLE = TextStyle(11)
+TOTAL_STYLE = TextStyle(9, BOLD_FONT)
+SLICE_COLORS = [
+    HexColor(code)
+    for code in ("#3B82F6", "#10B981", "#F59E0B", "#8B5CF6", "#EC4899", "#06B6D4", "#F97316", "#9CA3AF")
+]
+CHART_RADIUS = 68
+CHART_HOLE_RADIUS = 44
+MAX_PAYER_TEXT_LENGTH = 120
+
+# ReportLab's registered fonts hold mutable state that all documents share.
+_render_lock = Lock()
+
+
+def render_pdf(report: Report) -> bytes:
+    output = BytesIO()
+    with _render_lock:
+        canvas = Canvas(output, pagesize=(PAGE_WIDTH, PAGE_HEIGHT))
+        canvas.setTitle(report.title)
+        canvas.setAuthor("Belfry")
+        layout = PageLayout(canvas, footer_text=f"Belfry · {report.month:%B %Y}")
+        _draw_header(layout, report)
+        if report.rows:
+            _draw_categories(layout, report)
+        if report.member_totals:
+            _draw_members(layout, report)
+        _draw_expenses(layout, report)
+        layout.end_page()
+        canvas.save()
+    return output.getvalue()
+
+
+def _draw_header(layout: PageLayout, report: Report) -> None:
+    canvas, right_x = layout.canvas, PAGE_WIDTH - MARGIN
+    title_lines = wrap_text(report.space_name, TITLE_STYLE, CONTENT_WIDTH / 2)
+    layout.y = PAGE_HEIGHT - 96 - len(title_lines) * TITLE_STYLE.line_height
+    canvas.setFillColor(HEADER_COLOR)
+    canvas.roundRect(0, layout.y, PAGE_WIDTH, PAGE_HEIGHT, radius=28, stroke=0, fill=1)
+
+    label_y, title_y, subtitle_y = PAGE_HEIGHT - 48, PAGE_HEIGHT - 78, layout.y + 30
+    draw_line(canvas, MARGIN, label_y, "Expense report", LABEL_STYLE)
+    for line_index, line in enumerate(title_lines):
+        draw_line(canvas, MARGIN, title_y - line_index * TITLE_STYLE.line_height, line, TITLE_STYLE)
+    draw_line(canvas, MARGIN, subtitle_y, f"{report.month:%B %Y}", SUBTITLE_STYLE)
+
+    total_text = format_money(report.total_amount, report.currency)
+    count_text = "1 expense" if len(report.rows) == 1 else f"{len(report.rows):,} expenses"
+    draw_line(canvas, right_x, label_y, "Total spent", LABEL_STYLE, is_right_aligned=True)
+    draw_line(canvas, right_x, title_y, total_text, TITLE_STYLE, is_right_aligned=True)
+    draw_line(canvas, right_x, subtitle_y, count_text, SUBTITLE_STYLE, is_right_aligned=True)
+
+
+def _list_slices(report: Report) -> list[tuple[str, int]]:
+    """The categories beyond the available colours share the last slice."""
+    totals = report.list_category_totals()
+    if len(totals) <= len(SLICE_COLORS):
+        return totals
+    last_index = len(SLICE_COLORS) - 1
+    remainder = totals[last_index:]
+    return [*totals[:last_index], (f"{len(remainder)} more", sum(amount for _name, amount in remainder))]
+
+
+def _draw_categories(layout: PageLayout, report: Report) -> None:
+    layout.draw_heading("By category")
+    canvas, slices = layout.canvas, _list_slices(report)
+    chart_top = layout.y - 6
+    chart_bottom = chart_top - 2 * CHART_RADIUS
+    columns = [Column("Category", 170), Column("Share", 50, True), Column("Amount", 100, True)]
+    # A category whose refunds exceed its expenses has a row but no slice.
+    positive_total = sum(amount for _name, amount in slices if amount > 0)
+    angle = 90.0
+    for (name, amount), color in zip(slices, SLICE_COLORS, strict=False):
+        fraction = amount / positive_total if amount > 0 else 0
+        canvas.setFillColor(color)
+        canvas.circle(MARGIN + 175, layout.y - 11, 4, stroke=0, fill=1)
+        if fraction:
+            chart_right = MARGIN + 2 * CHART_RADIUS
+            canvas.wedge(
+                MARGIN, chart_bottom, chart_right, chart_top, angle, -360 * fraction, stroke=0, fill=1
+            )
+            angle -= 360 * fraction
+        layout.draw_row(columns, [name, f"{fraction:.0%}", format_money(amount, report.currency)])
+    canvas.setFillColor(white)
+    canvas.circle(MARGIN + CHART_RADIUS, chart_top - CHART_RADIUS, CHART_HOLE_RADIUS, stroke=0, fill=1)
+    layout.y = min(layout.y, chart_bottom)
+
+
+def _draw_members(layout: PageLayout, report: Report) -> None:
+    layout.draw_heading("By person")
+    layout.draw_table(
+        [Column("Person", CONTENT_WIDTH - 220), Column("Paid", 110, True), Column("Their share", 110, True)],
+        [
+            [
+                member.name,
+                format_money(member.paid_amount, report.currency),
+                format_money(member.share_amount, report.currency),
+            ]
+            for member in report.member_totals
+        ],
+    )
+
+
+def _format_row(row: ReportRow, base_currency: str) -> dict[str, str]:
+    """Return the row's texts by column title."""
+    expense = row.expense
+    return {
+        "Date": f"{expense.date.day} {expense.date:%b}",
+        "Description": row.description,
+        "Category": row.category_name,
+        "Paid by": shorten(row.payer_names, MAX_PAYER_TEXT_LENGTH, placeholder=" and others"),
+        "Original": ""
+        if expense.currency == base_currency
+        else format_money(expense.amount, expense.currency),
+        "Amount": format_money(expense.base_amount, base_currency),
+    }
+
+
+def _draw_expenses(layout: PageLayout, report: Report) -> None:
+    columns = [Column("Date", 44), Column("Category", 82)]
+    if report.member_totals:
+        columns.append(Column("Paid by", 70))
+    if any(row.expense.currency != report.currency for row in report.rows):
+        columns.append(Column("Original", 88, True))
+    columns.append(Column("Amount", 88, True))
+    columns.insert(1, Column("Description", CONTENT_WIDTH - sum(column.width for column in columns)))
+
+    rows = [_format_row(row, report.currency) for row in report.rows]
+    total_row = {"Date": "Total", "Amount": format_money(report.total_amount, report.currency)}
+    layout.draw_heading("Expenses")
+    layout.draw_table(columns, ([row[column.title] for column in columns] for row in rows))
+    layout.draw_row(columns, [total_row.get(column.title, "") for column in columns], TOTAL_STYLE)

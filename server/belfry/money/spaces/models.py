@@ -1,0 +1,85 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Text, UniqueConstraint, Uuid
+from sqlalchemy.orm import Mapped, mapped_column
+
+from belfry.core.database import Record
+
+
+class SpaceKind(StrEnum):
+    PERSONAL = "personal"
+    SHARED = "shared"
+
+
+class Space(Record):
+    __tablename__ = "spaces"
+
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    """Null for a shared space, which outlives each of its members' accounts."""
+    name: Mapped[str]
+    currency: Mapped[str]
+    """The base currency of the space's expenses, and the currency of its budgets and settlements."""
+    created_at: Mapped[datetime]
+
+    @property
+    def kind(self) -> SpaceKind:
+        return SpaceKind.PERSONAL if self.owner_id else SpaceKind.SHARED
+
+
+class SpaceScopedRecord(Record):
+    """A record that every active member of its space may read and write."""
+
+    __abstract__ = True
+
+    space_id: Mapped[UUID] = mapped_column(
+        ForeignKey("spaces.id", ondelete="CASCADE"), index=True, sort_order=-1
+    )
+
+
+class SpaceMember(SpaceScopedRecord):
+    """Deactivated instead of deleted, because payments, shares and settlements refer to it."""
+
+    __tablename__ = "space_members"
+    __table_args__ = (UniqueConstraint("user_id", "space_id"),)
+
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    name: Mapped[str]
+    is_active: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+
+class ActivityKind(StrEnum):
+    SPACE_CREATED = "space_created"
+    SPACE_RENAMED = "space_renamed"
+    MEMBER_ADDED = "member_added"
+    MEMBER_JOINED = "member_joined"
+    MEMBER_LEFT = "member_left"
+    MEMBER_REMOVED = "member_removed"
+    EXPENSE_CREATED = "expense_created"
+    EXPENSE_UPDATED = "expense_updated"
+    EXPENSE_DELETED = "expense_deleted"
+    SETTLEMENT_CREATED = "settlement_created"
+    SETTLEMENT_DELETED = "settlement_deleted"
+
+
+class SpaceActivity(SpaceScopedRecord):
+    """Refers to people by member id only, so that no name remains after an account's deletion."""
+
+    __tablename__ = "space_activities"
+
+    actor_member_id: Mapped[UUID]
+    kind: Mapped[ActivityKind]
+    record_id: Mapped[UUID | None]
+    """The expense or settlement."""
+    member_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    """The added or removed member, or a settlement's payer and recipient."""
+    label: Mapped[str]
+    """The space's name or the expense's note."""
+    amount: Mapped[int | None] = mapped_column(BigInteger)
+    currency: Mapped[str | None]
+    previous_amount: Mapped[int | None] = mapped_column(BigInteger)
+    previous_currency: Mapped[str | None]
+    changed_fields: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    created_at: Mapped[datetime]

@@ -1,0 +1,42 @@
+from uuid import UUID, uuid4
+
+from belfry.accounts.models import User
+from belfry.core.runtime import Transaction
+from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.expenses.categories import create_default_categories
+from belfry.money.spaces.access import lock_space_as_member
+from belfry.money.spaces.activity import ActivityDetails, log_activity
+from belfry.money.spaces.members import build_user_member
+from belfry.money.spaces.models import ActivityKind, Space
+from belfry.money.spaces.schemas import SpaceCreate, SpaceUpdate
+from belfry.sync.tracking import track_changes
+
+
+def create_personal_space(transaction: Transaction, user: User) -> Space:
+    space = Space(owner_id=user.id, name="Personal", currency=user.base_currency)
+    return _add_space(transaction, space, user, member_id=uuid4())
+
+
+def create_shared_space(transaction: Transaction, user: User, fields: SpaceCreate) -> Space:
+    space = Space(id=fields.id, name=fields.name, currency=fields.currency)
+    return _add_space(transaction, space, user, fields.member_id)
+
+
+def rename_space(transaction: Transaction, user_id: UUID, space_id: UUID, update: SpaceUpdate) -> None:
+    space, actor = lock_space_as_member(transaction.session, user_id, space_id)
+    previous_name, space.name = space.name, update.name
+    refresh_debt_reminders(transaction, space_id, previous_name)
+    log_activity(transaction, actor, ActivityKind.SPACE_RENAMED, ActivityDetails(label=space.name))
+
+
+def _add_space(transaction: Transaction, space: Space, user: User, member_id: UUID) -> Space:
+    session = transaction.session
+    space.created_at = transaction.now
+    session.add(space)
+    session.flush()
+    track_changes(session, Space, [(user.id, space.id)])
+    member = build_user_member(transaction, space.id, user, member_id)
+    session.add(member)
+    create_default_categories(session, space.id)
+    log_activity(transaction, member, ActivityKind.SPACE_CREATED, ActivityDetails(label=space.name))
+    return space

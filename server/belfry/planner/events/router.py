@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from belfry.accounts.auth.dependencies import MutatingUser
+from belfry.core.dependencies import RequestTransaction
+from belfry.planner.events import service
+from belfry.planner.events.schemas import EventCreate, EventUpdate
+
+router = APIRouter(prefix="/events", tags=["events"])
+
+
+@router.post("", status_code=204)
+def create_event(transaction: RequestTransaction, user: MutatingUser, body: EventCreate) -> None:
+    service.create_event(transaction, user.id, body)
+
+
+@router.patch("/{event_id}", status_code=204)
+def update_event(
+    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: EventUpdate
+) -> None:
+    service.update_event(transaction, user.id, event_id, body)
+
+
+@router.delete("/{event_id}", status_code=204)
+def delete_event(transaction: RequestTransaction, user: MutatingUser, event_id: UUID) -> None:
+    service.delete_event(transaction, user.id, event_id)

@@ -1,0 +1,77 @@
+from collections.abc import Callable, Sequence
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from belfry.core.errors import ApiError
+from belfry.core.records import apply_update, get_owned_record
+from belfry.core.repeat_rules import split_rule
+from belfry.core.runtime import Transaction
+from belfry.planner.events.models import Event
+from belfry.planner.events.schemas import EventCreate, EventUpdate
+from belfry.reminders.service import delete_source_reminders
+
+MAX_DURATION = timedelta(days=366)
+
+
+@dataclass(frozen=True)
+class EventHooks:
+    after_create: Callable[[Transaction, Event], None]
+    around_update: Callable[[Transaction, Event], AbstractContextManager[None]]
+    before_delete: Callable[[Transaction, Event], None]
+
+
+def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) -> Event:
+    event = Event(owner_id=owner_id, **fields.model_dump())
+    _validate_duration(event)
+    _validate_repeat(event)
+    transaction.session.add(event)
+    transaction.runtime.get_hooks(EventHooks).after_create(transaction, event)
+    return event
+
+
+def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
+    event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    with transaction.runtime.get_hooks(EventHooks).around_update(transaction, event):
+        apply_update(event, update)
+        if update.date_to_exclude:
+            event.excluded_dates = sorted({*event.excluded_dates, update.date_to_exclude})
+        _validate_duration(event)
+        _validate_repeat(event)
+
+
+def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
+    event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    transaction.runtime.get_hooks(EventHooks).before_delete(transaction, event)
+    delete_source_reminders(transaction, owner_id, event_id)
+    transaction.session.delete(event)
+
+
+def lock_events(transaction: Transaction, *conditions: ColumnElement[bool]) -> Sequence[Event]:
+    query = select(Event).where(*conditions).order_by(Event.id).with_for_update(key_share=True)
+    return transaction.session.scalars(query).all()
+
+
+def _validate_duration(event: Event) -> None:
+    start_text, end_text = f"start_at={event.start_at.isoformat()}", f"end_at={event.end_at.isoformat()}"
+    if event.end_at <= event.start_at:
+        raise ApiError("event_ends_before_start", f"{end_text} is not after {start_text}", "end_at")
+    if event.end_at - event.start_at > MAX_DURATION:
+        detail = f"{end_text} is more than {MAX_DURATION.days} days after {start_text}"
+        raise ApiError("event_too_long", detail, "end_at")
+
+
+def _validate_repeat(event: Event) -> None:
+    if event.repeat_rule is None:
+        return
+    rule_text = f"repeat_rule={event.repeat_rule}"
+    if event.team_id or event.contact_id:
+        detail = f"{rule_text} cannot be combined with team_id or contact_id"
+        raise ApiError("repeat_with_attendees", detail, "repeat_rule")
+    if split_rule(event.repeat_rule)["FREQ"] == "HOURLY":
+        raise ApiError("invalid_repeat_rule", f"{rule_text}: an event repeats daily at most", "repeat_rule")
+    if event.schedule.find_occurrence_from(event.start_at) is None:
+        raise ApiError("invalid_repeat_rule", f"{rule_text} ends before its first occurrence", "repeat_rule")

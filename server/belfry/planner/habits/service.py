@@ -1,0 +1,35 @@
+from datetime import date
+from uuid import UUID
+
+from belfry.core.records import apply_update, get_owned_record
+from belfry.core.runtime import Transaction
+from belfry.planner.habits.models import Habit
+from belfry.planner.habits.schemas import HabitCheckIn, HabitCreate, HabitUpdate
+from belfry.reminders.service import delete_source_reminders
+
+
+def create_habit(transaction: Transaction, owner_id: UUID, fields: HabitCreate) -> Habit:
+    habit = Habit(owner_id=owner_id, **fields.model_dump())
+    transaction.session.add(habit)
+    return habit
+
+
+def update_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID, update: HabitUpdate) -> None:
+    apply_update(get_owned_record(transaction.session, Habit, owner_id, habit_id), update)
+
+
+def delete_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID) -> None:
+    habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
+    delete_source_reminders(transaction, owner_id, habit_id)
+    transaction.session.delete(habit)
+
+
+def set_check_in(transaction: Transaction, owner_id: UUID, habit_id: UUID, check_in: HabitCheckIn) -> None:
+    """Change one date, so that check-ins from several devices do not overwrite each other."""
+    habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
+    habit.done_dates = _set_membership(habit.done_dates, check_in.date, check_in.status == "done")
+    habit.skipped_dates = _set_membership(habit.skipped_dates, check_in.date, check_in.status == "skipped")
+
+
+def _set_membership(dates: list[date], day: date, is_member: bool) -> list[date]:
+    return sorted({*dates, day} if is_member else set(dates) - {day})

@@ -1,0 +1,38 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import false
+from sqlalchemy.orm import Mapped, mapped_column
+
+from belfry.core.database import OwnedRecord
+
+
+class TaskPriority(StrEnum):
+    HIGH = "high"
+    MEDIUM = "medium"
+    LOW = "low"
+
+
+class Task(OwnedRecord):
+    """A task has `due_at` if it is due at a time, `due_date` if it is due on a day, or neither."""
+
+    __tablename__ = "tasks"
+
+    title: Mapped[str]
+    due_date: Mapped[date | None]
+    due_at: Mapped[datetime | None]
+    priority: Mapped[TaskPriority]
+    estimate_minutes: Mapped[int | None]
+    repeat_rule: Mapped[str | None]
+    note_id: Mapped[UUID | None]
+    """Grants no access. The app shows the link while the owner can read that note."""
+    done_at: Mapped[datetime | None]
+    next_task_id: Mapped[UUID | None]
+    """The task that the completion of this repeating task created. It may have been deleted since."""
+    is_edited: Mapped[bool] = mapped_column(server_default=false())
+    """True after any update. Reopening the preceding task then keeps this one."""
+
+    def get_due_date(self, time_zone: str) -> date | None:
+        return self.due_at.astimezone(ZoneInfo(time_zone)).date() if self.due_at else self.due_date

@@ -1,0 +1,87 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.core.errors import ApiError
+from belfry.core.records import apply_update, get_owned_record
+from belfry.core.runtime import Transaction
+from belfry.planner.tasks import reminders
+from belfry.planner.tasks.models import Task
+from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
+from belfry.reminders.service import delete_source_reminders
+
+
+def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
+    _validate_due_fields(fields)
+    task = Task(owner_id=owner_id, **fields.model_dump())
+    transaction.session.add(task)
+    return task
+
+
+def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
+    _validate_due_fields(update)
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    # Another device may have set the other due field since this one last synced.
+    if update.due_date or update.due_at:
+        task.due_date = task.due_at = None
+    apply_update(task, update)
+    task.is_edited = True
+
+
+def delete_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    delete_source_reminders(transaction, owner_id, task_id)
+    transaction.session.delete(task)
+
+
+def complete_task(
+    transaction: Transaction, owner_id: UUID, task_id: UUID, completion: TaskCompletion
+) -> None:
+    """Has no effect on a completed task, so two devices that both complete it create one successor."""
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    if task.done_at:
+        return
+    task.done_at = completion.done_at
+    next_task = None
+    if completion.next_task and task.next_task_id is None:
+        # Successor ids are derived, so a task that was deleted and created again can already have one.
+        next_task = _lock_successor(transaction, task, completion.next_task.id) or create_task(
+            transaction, owner_id, completion.next_task
+        )
+        task.next_task_id = next_task.id
+    if next_task and next_task.done_at is None:
+        reminders.transfer_reminders(transaction, task, next_task)
+    else:
+        reminders.cancel_reminders(transaction, task)
+
+
+def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
+    """Undo the completion. A successor is deleted unless it has been edited or completed."""
+    task = get_owned_record(transaction.session, Task, owner_id, task_id)
+    if task.done_at is None:
+        return
+    task.done_at = None
+    if task.next_task_id:
+        _delete_unchanged_successor(transaction, task, task.next_task_id)
+    reminders.resume_reminders(transaction, task)
+
+
+def _lock_successor(transaction: Transaction, task: Task, successor_id: UUID) -> Task | None:
+    # The id of a deleted successor may since have been taken by another account's task.
+    query = select(Task).filter_by(id=successor_id, owner_id=task.owner_id)
+    return transaction.session.scalar(query.with_for_update())
+
+
+def _delete_unchanged_successor(transaction: Transaction, task: Task, successor_id: UUID) -> None:
+    if next_task := _lock_successor(transaction, task, successor_id):
+        if next_task.is_edited or next_task.done_at:
+            return
+        reminders.transfer_reminders(transaction, next_task, task)
+        transaction.session.delete(next_task)
+    task.next_task_id = None
+
+
+def _validate_due_fields(fields: TaskFields) -> None:
+    if fields.due_date and fields.due_at:
+        detail = f"due_date={fields.due_date} and due_at={fields.due_at.isoformat()} are mutually exclusive"
+        raise ApiError("conflicting_due_fields", detail, "due_at")

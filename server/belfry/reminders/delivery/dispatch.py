@@ -1,0 +1,162 @@
+"""Sends one channel's due steps. Claiming and recording run in batches, concurrently with the sends."""
+
+import asyncio
+import logging
+from contextlib import AbstractAsyncContextManager, nullcontext, suppress
+from dataclasses import dataclass
+from datetime import timedelta
+
+import tenacity
+from sqlalchemy.exc import OperationalError
+
+from belfry.channels.sending import send_batch
+from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage
+from belfry.core.runtime import Runtime
+from belfry.core.shutdown import is_shutting_down
+from belfry.reminders.delivery import steps
+from belfry.reminders.delivery.lease_validation import find_valid_leases
+from belfry.reminders.delivery.leases import Lease, SendOutcome, lease_deliveries, release_leases
+
+logger = logging.getLogger(__name__)
+
+LEASES_PER_CONNECTION = 8
+MIN_WAITING_LEASES_PER_CONNECTION = 3
+"""These keep the connections busy during the next claim."""
+LEASE_MARGIN = timedelta(seconds=15)
+POLL_SECONDS = 0.2
+DATABASE_RETRY_SECONDS = 60
+
+# Results must survive a database restart, or their messages would be sent again.
+retry_on_database_error = tenacity.retry(
+    retry=tenacity.retry_if_exception_type(OperationalError),
+    wait=tenacity.wait_fixed(0.5),
+    stop=tenacity.stop_after_delay(DATABASE_RETRY_SECONDS),
+    reraise=True,
+)
+
+
+def send_due_steps(runtime: Runtime, channel: Channel) -> int:
+    """Send until no lease is left, and return the number of claimed steps."""
+    if sender := runtime.channel_senders.get(channel):
+        return asyncio.run(Dispatcher(runtime, channel, sender).run())
+    with runtime.begin_transaction() as transaction:
+        deliveries = steps.claim_steps(transaction, channel, steps.BATCH_SIZE)
+        # Without a gateway, the skip rules finish every step and none gets a lease.
+        lease_deliveries(transaction, channel, deliveries, duration=timedelta(0))
+        return len(deliveries)
+
+
+@dataclass
+class ConnectedSender:
+    """A `ChannelSender` whose connections stay open between batches."""
+
+    send: SendMessage
+    max_concurrency: int
+    timeout_seconds: float
+
+    def connect(self) -> AbstractAsyncContextManager[SendMessage]:
+        return nullcontext(self.send)
+
+
+class Dispatcher:
+    """Keeps one sender's connections busy. A slow send occupies only its own connection."""
+
+    def __init__(self, runtime: Runtime, channel: Channel, sender: ChannelSender) -> None:
+        self._runtime = runtime
+        self._channel = channel
+        self._sender = sender
+        self._send_timeout = timedelta(seconds=sender.timeout_seconds)
+        # A call lasts too long for another to wait behind it while a different worker has a free line.
+        leases_per_connection = 1 if channel is Channel.VOICE else LEASES_PER_CONNECTION
+        self._max_lease_count = sender.max_concurrency * leases_per_connection
+        self._lease_duration = self._send_timeout * leases_per_connection + LEASE_MARGIN
+
+        self._claimed_count = 0
+        self._waiting_leases: list[Lease] = []
+        self._active_count = 0
+        self._outcomes: dict[Lease, SendOutcome | None] = {}
+        self._can_send = asyncio.Event()
+        self._needs_leases = asyncio.Event()
+
+    async def run(self) -> int:
+        await self._add_leases()
+        if not self._waiting_leases:
+            return self._claimed_count
+        async with self._sender.connect() as send, asyncio.TaskGroup() as tasks:
+            sender = ConnectedSender(send, self._sender.max_concurrency, self._sender.timeout_seconds)
+            starter = tasks.create_task(self._start_sends(sender, tasks))
+            await self._exchange_leases()
+            starter.cancel()
+        return self._claimed_count
+
+    async def _exchange_leases(self) -> None:
+        """Release the finished leases and claim new ones, until none is left."""
+        can_claim = True
+        while self._waiting_leases or self._active_count or self._outcomes:
+            if self._waiting_leases or self._active_count:
+                self._needs_leases.clear()
+                with suppress(TimeoutError):
+                    await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
+            if self._outcomes:
+                outcomes, self._outcomes = self._outcomes, {}
+                await asyncio.to_thread(self._release_leases, outcomes)
+            if can_claim and self._has_few_waiting_leases() and not is_shutting_down():
+                try:
+                    await self._add_leases()
+                except Exception:
+                    # Raising would cancel the sends in flight, which would then be repeated.
+                    logger.exception("claim failed", extra={"channel": self._channel})
+                    can_claim = False
+
+    async def _add_leases(self) -> None:
+        if limit := self._max_lease_count - len(self._waiting_leases) - self._active_count:
+            self._waiting_leases.extend(await asyncio.to_thread(self._claim_leases, limit))
+            self._can_send.set()
+
+    async def _start_sends(self, sender: ChannelSender, tasks: asyncio.TaskGroup) -> None:
+        """Give each free connection a waiting lease, unless it was revoked while it waited."""
+        while await self._can_send.wait():
+            self._can_send.clear()
+            while leases := self._waiting_leases[: sender.max_concurrency - self._active_count]:
+                valid_leases = await asyncio.to_thread(self._find_valid_leases, leases, self._send_timeout)
+                del self._waiting_leases[: len(leases)]
+                self._active_count += len(valid_leases)
+                for lease in leases:
+                    if lease in valid_leases:
+                        tasks.create_task(self._send_message(sender, lease))
+                    else:
+                        self._outcomes[lease] = None
+            if self._has_few_waiting_leases():
+                self._needs_leases.set()
+
+    async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
+        [outcome] = await send_batch(sender, [lease.message], can_retry=lambda: self._is_lease_valid(lease))
+        if isinstance(outcome, SendError):
+            fields = {"channel": self._channel, "attempt_id": lease.message.id, "reason": outcome.reason}
+            logger.warning("send failed: %s", outcome, extra=fields)
+        self._outcomes[lease] = outcome
+        self._active_count -= 1
+        self._can_send.set()
+
+    async def _is_lease_valid(self, lease: Lease) -> bool:
+        return lease in await asyncio.to_thread(self._find_valid_leases, [lease], timedelta(0))
+
+    def _has_few_waiting_leases(self) -> bool:
+        return len(self._waiting_leases) <= self._sender.max_concurrency * MIN_WAITING_LEASES_PER_CONNECTION
+
+    def _claim_leases(self, limit: int) -> list[Lease]:
+        with self._runtime.begin_transaction() as transaction:
+            deliveries = steps.claim_steps(transaction, self._channel, min(limit, steps.BATCH_SIZE))
+            self._claimed_count += len(deliveries)
+            if not deliveries:
+                return []
+            return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
+
+    @retry_on_database_error
+    def _find_valid_leases(self, leases: list[Lease], min_validity: timedelta) -> set[Lease]:
+        return find_valid_leases(self._runtime, leases, min_validity)
+
+    @retry_on_database_error
+    def _release_leases(self, outcomes: dict[Lease, SendOutcome | None]) -> None:
+        with self._runtime.begin_transaction() as transaction:
+            release_leases(transaction, outcomes)

@@ -1,0 +1,43 @@
+"""The last check before a send. A gateway connection is idle while it runs, so it is a single query."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import ARRAY, Text, Uuid, bindparam, func, or_, select
+
+from belfry.contacts.models import build_opt_out_condition
+from belfry.core.runtime import Runtime
+from belfry.reminders.delivery.leases import Lease
+from belfry.reminders.delivery.models import Delivery
+
+_leases = (
+    func.unnest(
+        bindparam("delivery_ids", type_=ARRAY(Uuid)),
+        bindparam("owner_ids", type_=ARRAY(Uuid)),
+        bindparam("addresses", type_=ARRAY(Text)),
+    )
+    .table_valued("delivery_id", "owner_id", "address")
+    .render_derived()
+)
+SELECT_SENDABLE_DELIVERIES = select(Delivery.id, Delivery.lease_expires_at).where(
+    Delivery.id == _leases.c.delivery_id,
+    or_(Delivery.is_owner, Delivery.contact_id.is_not(None)),
+    ~build_opt_out_condition(_leases.c.address, _leases.c.owner_id),
+)
+
+
+def find_valid_leases(runtime: Runtime, leases: Sequence[Lease], min_validity: timedelta) -> set[Lease]:
+    """Return the `leases` that last for `min_validity` and whose recipient may still be messaged."""
+    parameters = {
+        "delivery_ids": [lease.delivery_id for lease in leases],
+        "owner_ids": [lease.owner_id for lease in leases],
+        "addresses": [lease.message.address for lease in leases],
+    }
+    with runtime.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        current_leases = set(connection.execute(SELECT_SENDABLE_DELIVERIES, parameters))
+    min_expiry_time = runtime.clock.now() + min_validity
+    return {
+        lease
+        for lease in leases
+        if (lease.delivery_id, lease.expires_at) in current_leases and lease.expires_at > min_expiry_time
+    }

@@ -1,0 +1,164 @@
+"""The transactions around a gateway send: claim a lease, verify it just before the send, and release it."""
+
+import secrets
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from belfry.accounts.models import User
+from belfry.contacts.opt_outs import add_opt_out
+from belfry.core.channel_sender import (
+    Channel,
+    FailureReason,
+    OutboundMessage,
+    RecipientAction,
+    SendError,
+    SendResult,
+)
+from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery import lifecycle, steps
+from belfry.reminders.delivery.messages import build_outbound_message
+from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult, Delivery
+from belfry.reminders.delivery.queries import lock_attempts
+from belfry.reminders.delivery.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.recipients import get_address, get_recipient
+from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
+from belfry.reminders.delivery.skip_rules import find_skip_reasons
+from belfry.reminders.delivery.source_locks import lock_attempt_sources
+
+TOKEN_BYTES = 9
+
+SendOutcome = SendResult | SendError
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Lease:
+    """One worker's exclusive right to send `message`. Ending or snoozing the delivery revokes it."""
+
+    message: OutboundMessage
+    delivery_id: UUID
+    owner_id: UUID
+    expires_at: datetime
+    is_retry: bool
+    """True if an earlier lease of the same attempt expired, so the message may have been sent."""
+
+
+def lease_deliveries(
+    transaction: Transaction, channel: Channel, deliveries: Sequence[Delivery], duration: timedelta
+) -> list[Lease]:
+    """Log an attempt for each delivery, finish the steps that need no send, and lease the others."""
+    attempts = [_start_attempt(delivery, channel, transaction.now) for delivery in deliveries]
+    for attempt, reason in find_skip_reasons(transaction, _filter_unsent(attempts)).items():
+        attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, reason
+    for attempt in attempts:
+        if attempt.result is not AttemptResult.SENDING:
+            steps.finish_step(transaction, attempt)
+
+    unsent_attempts = _filter_unsent(attempts)
+    ambiguous_addresses = assign_reply_numbers(transaction, unsent_attempts)
+    leases = []
+    for attempt in unsent_attempts:
+        delivery = attempt.delivery
+        lease = Lease(
+            message=build_outbound_message(transaction, attempt, attempt.address in ambiguous_addresses),
+            delivery_id=delivery.id,
+            owner_id=delivery.occurrence.owner_id,
+            expires_at=transaction.now + duration,
+            is_retry=delivery.lease_expires_at is not None,
+        )
+        attempt.attempted_at = transaction.now
+        delivery.lease_expires_at, delivery.is_snoozed = lease.expires_at, False
+        lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+        leases.append(lease)
+    return leases
+
+
+def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcome | None]) -> None:
+    """Record the outcome of each lease, which is `None` if its message was not sent."""
+    leases_by_attempt_id = {lease.message.id: lease for lease in outcomes}
+    if confirmed_ids := [
+        lease.message.id
+        for lease, outcome in outcomes.items()
+        if isinstance(outcome, SendResult) and outcome.action is RecipientAction.ACKNOWLEDGE
+    ]:
+        lock_attempt_sources(transaction, Attempt.id.in_(confirmed_ids))
+    for attempt in lock_attempts(transaction.session, Attempt.id.in_(leases_by_attempt_id)):
+        lease = leases_by_attempt_id.pop(attempt.id)
+        if outcome := outcomes[lease]:
+            _record_outcome(transaction, attempt, lease, outcome)
+        else:
+            _withdraw_attempt(transaction, attempt, lease)
+    for lease in leases_by_attempt_id.values():
+        _record_opt_out_without_attempt(transaction, lease, outcomes[lease])
+
+
+def fail_abandoned_attempts(runtime: Runtime) -> None:
+    """Log a timeout for each attempt whose worker crashed and whose delivery ended before a retry."""
+    with runtime.begin_transaction() as transaction:
+        for attempt in lock_attempts(
+            transaction.session,
+            Attempt.result == AttemptResult.SENDING,
+            Attempt.attempted_at < transaction.now - lifecycle.MAX_LATENESS,
+        ):
+            attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.TIMEOUT
+            lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
+
+
+def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attempt:
+    # An expired lease means that a worker crashed: its attempt is sent again, unless a receipt has arrived.
+    if delivery.lease_expires_at:
+        return delivery.attempts[-1]
+    attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
+    recipient = get_recipient(delivery)
+    attempt.address = get_address(recipient, channel) if recipient else None
+    attempt.token = secrets.token_hex(TOKEN_BYTES)
+    return attempt
+
+
+def _filter_unsent(attempts: Sequence[Attempt]) -> list[Attempt]:
+    return [attempt for attempt in attempts if attempt.result is AttemptResult.SENDING]
+
+
+def _record_outcome(transaction: Transaction, attempt: Attempt, lease: Lease, outcome: SendOutcome) -> None:
+    if isinstance(outcome, SendError):
+        result, failure_reason, action = AttemptResult.FAILED, outcome.reason, None
+    else:
+        attempt.provider_ref = outcome.provider_ref
+        result = AttemptResult.DELIVERED if outcome.is_delivered else AttemptResult.QUEUED
+        failure_reason, action = None, outcome.action
+
+    # A receipt, an acknowledgement or a snooze can arrive before the send returns, and takes precedence.
+    if attempt.result is AttemptResult.SENDING:
+        attempt.result, attempt.failure_reason = result, failure_reason
+    if attempt.delivery.lease_expires_at == lease.expires_at:
+        steps.finish_step(transaction, attempt)
+    else:
+        lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
+    if action:
+        apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.KEYPAD)
+
+
+def _record_opt_out_without_attempt(
+    transaction: Transaction, lease: Lease, outcome: SendOutcome | None
+) -> None:
+    """Keep an opt-out by keypad although the reminder was deleted during the call."""
+    is_opt_out = isinstance(outcome, SendResult) and outcome.action is RecipientAction.OPT_OUT
+    if is_opt_out and transaction.session.get(User, lease.owner_id) is not None:
+        add_opt_out(transaction, lease.message.address, lease.owner_id)
+
+
+def _withdraw_attempt(transaction: Transaction, attempt: Attempt, lease: Lease) -> None:
+    delivery = attempt.delivery
+    if delivery.lease_expires_at == lease.expires_at:
+        # The next claim applies the skip rules again.
+        delivery.lease_expires_at = transaction.now
+        return
+    is_leased_again = delivery.lease_expires_at and attempt is delivery.attempts[-1]
+    if is_leased_again or attempt.result is not AttemptResult.SENDING:
+        return
+    if lease.is_retry:
+        attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.TIMEOUT
+    else:
+        delivery.attempts.remove(attempt)
+    lifecycle.refresh_occurrence(transaction, delivery.occurrence)

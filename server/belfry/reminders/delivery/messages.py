@@ -1,0 +1,106 @@
+"""The text of reminder messages."""
+
+from dataclasses import replace
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from belfry.core.channel_sender import Channel, OutboundMessage, ReminderContent
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import Attempt, Delivery
+from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.sources import ReminderHooks
+
+
+def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
+    """Return "09:00", or "Fri 15 Jan, 09:00" if `instant` is not today in `time_zone`."""
+    local_time = instant.astimezone(ZoneInfo(time_zone))
+    if local_time.date() == now.astimezone(local_time.tzinfo).date():
+        return f"{local_time:%H:%M}"
+    return f"{format_date(local_time)}, {local_time:%H:%M}"
+
+
+def get_reminder_link(reminder: Reminder) -> str:
+    match reminder.source_kind:
+        case SourceKind.TEAM_ALERT:
+            return f"team-alerts/{reminder.source_id}"
+        case SourceKind.TEAM_EVENT | SourceKind.APPOINTMENT:
+            return f"events/{reminder.source_id}/attendance"
+        case _:
+            return f"reminders/{reminder.id}"
+
+
+def build_reminder_content(transaction: Transaction, attempt: Attempt) -> ReminderContent:
+    assert attempt.token is not None
+    delivery = attempt.delivery
+    reminder = delivery.occurrence.reminder
+    acknowledge_url = f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{attempt.token}"
+    is_alert = reminder.source_kind is SourceKind.TEAM_ALERT
+    time_text = _format_delivery_time(delivery, transaction.now)
+    return ReminderContent(
+        sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
+        title=reminder.title,
+        body=reminder.body,
+        # A bare time would read as the time of whatever the alert announces.
+        time_text=f"Sent {time_text}" if is_alert else time_text,
+        token=attempt.token,
+        acknowledge_url=acknowledge_url,
+        opt_out_url=f"{acknowledge_url}/stop",
+        is_alert=is_alert,
+    )
+
+
+def build_outbound_message(
+    transaction: Transaction, attempt: Attempt, shows_reply_number: bool
+) -> OutboundMessage:
+    assert attempt.address is not None
+    content = build_reminder_content(transaction, attempt)
+    reminder = attempt.delivery.occurrence.reminder
+    if reminder.includes_task_summary and attempt.delivery.is_owner and attempt.channel is Channel.EMAIL:
+        content = replace(
+            content,
+            task_summary=transaction.runtime.get_hooks(ReminderHooks).build_task_summary(
+                transaction, reminder.owner
+            ),
+        )
+    subject = f"{content.sender_name or 'Belfry'}: {content.title}"
+    keyword = f"DONE {attempt.reply_number}" if shows_reply_number else "DONE"
+    lines = [
+        f"{subject} ({content.time_text})",
+        content.body,
+        f"Reply {keyword} or tap {content.acknowledge_url}",
+        "STOP to opt out",
+    ]
+    return OutboundMessage(
+        id=attempt.id,
+        channel=attempt.channel,
+        address=attempt.address,
+        subject=subject,
+        text="\n".join(filter(None, lines)),
+        reminder=content,
+    )
+
+
+def build_push_message(delivery: Delivery, now: datetime) -> PushMessage:
+    reminder = delivery.occurrence.reminder
+    return PushMessage(
+        reminder.owner_id,
+        NotificationKind.REMINDER,
+        title=reminder.title,
+        body=" · ".join(filter(None, [_format_delivery_time(delivery, now), reminder.body])),
+        link=get_reminder_link(reminder),
+        device_key=str(delivery.occurrence.id),
+    )
+
+
+def format_date(day: date) -> str:
+    return f"{day:%a} {day.day} {day:%b}"
+
+
+def _format_delivery_time(delivery: Delivery, now: datetime) -> str:
+    occurrence = delivery.occurrence
+    if occurrence.reminder.event_date:
+        return format_date(occurrence.reminder.event_date)
+    time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
+    return format_time(occurrence.reminder.event_at or occurrence.scheduled_at, time_zone, now)

@@ -1,0 +1,146 @@
+"""Reminder -> occurrence -> one delivery per recipient -> one attempt per step."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from belfry.contacts.models import Contact
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.database import OwnedRecord, Record, create_enum_type
+from belfry.reminders.models import Reminder
+
+
+class OccurrenceStatus(StrEnum):
+    SCHEDULED = "scheduled"
+    """Snoozed for every remaining recipient."""
+    SENDING = "sending"
+    ACKNOWLEDGED = "acknowledged"
+    EXHAUSTED = "exhausted"
+    MISSED = "missed"
+    CANCELLED = "cancelled"
+
+
+class DeliveryStatus(StrEnum):
+    ACTIVE = "active"
+    ACKNOWLEDGED = "acknowledged"
+    STOPPED = "stopped"
+    """Ended by the acknowledgement of the owner or of another recipient."""
+    EXHAUSTED = "exhausted"
+    MISSED = "missed"
+    CANCELLED = "cancelled"
+
+
+class AcknowledgementMethod(StrEnum):
+    APP = "app"
+    REPLY = "reply"
+    LINK = "link"
+    KEYPAD = "keypad"
+
+
+class AttemptResult(StrEnum):
+    SENDING = "sending"
+    QUEUED = "queued"
+    """Accepted by the gateway, with no receipt yet."""
+    DELIVERED = "delivered"
+    FAILED = "failed"
+    SKIPPED = "skipped"
+    ACKNOWLEDGED = "acknowledged"
+
+
+class SkipReason(StrEnum):
+    NO_ADDRESS = "no_address"
+    OPTED_OUT = "opted_out"
+    OUTSIDE_CALLING_HOURS = "outside_calling_hours"
+    CHANNEL_UNAVAILABLE = "channel_unavailable"
+    BLOCKED_NUMBER = "blocked_number"
+    DAILY_QUOTA = "daily_quota"
+    RECIPIENT_LIMIT = "recipient_limit"
+
+
+class Occurrence(OwnedRecord):
+    """One time at which a reminder is due. Its row lock guards its deliveries and their attempts."""
+
+    __tablename__ = "occurrences"
+    __table_args__ = (UniqueConstraint("reminder_id", "scheduled_at"),)
+
+    reminder_id: Mapped[UUID] = mapped_column(ForeignKey("reminders.id", ondelete="CASCADE"))
+    scheduled_at: Mapped[datetime] = mapped_column(index=True)
+    status: Mapped[OccurrenceStatus]
+    snoozed_until: Mapped[datetime | None]
+    acknowledged_at: Mapped[datetime | None]
+
+    reminder: Mapped[Reminder] = relationship(lazy="raise")
+    deliveries: Mapped[list["Delivery"]] = relationship(
+        order_by="Delivery.recipient_name",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        lazy="raise",
+    )
+
+
+class Delivery(Record):
+    __tablename__ = "deliveries"
+    __table_args__ = (
+        Index(None, "next_channel", "due_at", postgresql_where=text("due_at IS NOT NULL")),
+        Index(None, "contact_id", postgresql_where=text("contact_id IS NOT NULL")),
+    )
+
+    occurrence_id: Mapped[UUID] = mapped_column(ForeignKey("occurrences.id", ondelete="CASCADE"), index=True)
+    is_owner: Mapped[bool]
+    contact_id: Mapped[UUID | None] = mapped_column(ForeignKey("contacts.id", ondelete="SET NULL"))
+    recipient_name: Mapped[str]
+    status: Mapped[DeliveryStatus]
+
+    due_at: Mapped[datetime | None]
+    """The time of the next step; null unless the delivery is active."""
+    next_channel: Mapped[Channel | None]
+    """Null after the last channel: the next step then ends the delivery as exhausted."""
+    later_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
+    lease_expires_at: Mapped[datetime | None]
+    """Set while a worker sends the last attempt."""
+    is_snoozed: Mapped[bool]
+
+    ended_at: Mapped[datetime | None]
+    acknowledgement_method: Mapped[AcknowledgementMethod | None]
+
+    # View-only relationships cost nothing in a flush. Assigning one does not set its foreign key.
+    occurrence: Mapped[Occurrence] = relationship(viewonly=True, lazy="raise_on_sql")
+    contact: Mapped[Contact | None] = relationship(viewonly=True, lazy="raise")
+    attempts: Mapped[list["Attempt"]] = relationship(
+        order_by="Attempt.step",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        lazy="raise",
+    )
+
+
+class Attempt(Record):
+    __tablename__ = "attempts"
+    __table_args__ = (UniqueConstraint("delivery_id", "step"), Index(None, "address", "attempted_at"))
+
+    delivery_id: Mapped[UUID] = mapped_column(ForeignKey("deliveries.id", ondelete="CASCADE"))
+    step: Mapped[int]
+    channel: Mapped[Channel]
+    address: Mapped[str | None]
+    attempted_at: Mapped[datetime]
+    result: Mapped[AttemptResult]
+    skip_reason: Mapped[SkipReason | None]
+    failure_reason: Mapped[FailureReason | None]
+    provider_ref: Mapped[str | None]
+    token: Mapped[str | None] = mapped_column(unique=True)
+    reply_number: Mapped[int | None]
+
+    delivery: Mapped[Delivery] = relationship(viewonly=True, lazy="raise_on_sql")
+
+
+class OwnerNotice(OwnedRecord):
+    """A delivery problem that has not reached the owner by e-mail or SMS yet."""
+
+    __tablename__ = "owner_notices"
+
+    text: Mapped[str]
+    due_at: Mapped[datetime] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)

@@ -1,0 +1,87 @@
+"""Sends each owner's queued notices as one e-mail or SMS, outside the quotas."""
+
+import asyncio
+from collections import defaultdict
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select
+
+from belfry.accounts.models import User
+from belfry.channels.sending import send_batch
+from belfry.contacts.opt_outs import is_opted_out
+from belfry.core.channel_sender import Channel, OutboundMessage, SendResult
+from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery.models import OwnerNotice
+from belfry.reminders.delivery.recipients import get_address
+
+BATCH_SIZE = 50
+RETRY_DELAY = timedelta(minutes=5)
+MAX_ATTEMPT_COUNT = 8
+MAX_LISTED_NOTICES = 5
+
+
+def send_owner_notices(runtime: Runtime) -> int:
+    """Send one batch and return its size."""
+    with runtime.begin_transaction() as transaction:
+        notice_ids_by_message = _claim_notices(transaction)
+
+    sent_ids = []
+    for channel in {message.channel for message in notice_ids_by_message}:
+        messages = [message for message in notice_ids_by_message if message.channel is channel]
+        outcomes = asyncio.run(send_batch(runtime.channel_senders[channel], messages))
+        for message, outcome in zip(messages, outcomes, strict=True):
+            if isinstance(outcome, SendResult):
+                sent_ids += notice_ids_by_message[message]
+
+    with runtime.begin_transaction() as transaction:
+        transaction.session.execute(delete(OwnerNotice).where(OwnerNotice.id.in_(sent_ids)))
+    return len(notice_ids_by_message)
+
+
+def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]]:
+    """Postpone the claimed notices to their retry time, so that a failed or interrupted send is repeated."""
+    session = transaction.session
+    is_due = OwnerNotice.due_at <= transaction.now
+    notices_by_owner_id = defaultdict(list)
+    for notice in session.scalars(
+        select(OwnerNotice)
+        .where(OwnerNotice.owner_id.in_(select(OwnerNotice.owner_id).where(is_due).limit(BATCH_SIZE)))
+        .where(or_(is_due, OwnerNotice.attempt_count == 0))
+        .order_by(OwnerNotice.due_at)
+        .with_for_update(skip_locked=True)
+    ):
+        notices_by_owner_id[notice.owner_id].append(notice)
+
+    notice_ids_by_message = {}
+    for owner in session.scalars(select(User).where(User.id.in_(notices_by_owner_id))).all():
+        notices = notices_by_owner_id[owner.id]
+        if message := _build_message(transaction, owner, notices):
+            notice_ids_by_message[message] = [notice.id for notice in notices]
+        for notice in notices:
+            notice.due_at = transaction.now + RETRY_DELAY * 2**notice.attempt_count
+            notice.attempt_count += 1
+            if message is None or notice.attempt_count == MAX_ATTEMPT_COUNT:
+                session.delete(notice)
+    return notice_ids_by_message
+
+
+def _build_message(
+    transaction: Transaction, owner: User, notices: list[OwnerNotice]
+) -> OutboundMessage | None:
+    """Use e-mail first and alternate with SMS on retries. Return `None` if neither can be used."""
+    routes = [
+        (channel, address)
+        for channel in (Channel.EMAIL, Channel.SMS)
+        if channel in transaction.runtime.channel_senders
+        and (address := get_address(owner, channel))
+        and not is_opted_out(transaction, address, owner.id)
+    ]
+    if not routes:
+        return None
+    channel, address = routes[notices[0].attempt_count % len(routes)]
+    lines = [notice.text for notice in notices[:MAX_LISTED_NOTICES]]
+    if len(notices) > MAX_LISTED_NOTICES:
+        lines.append(f"Open Belfry to see {len(notices) - MAX_LISTED_NOTICES} more.")
+    subject = lines[0] if len(notices) == 1 else f"{len(notices)} reminders need your attention"
+    return OutboundMessage(channel, address, subject, text="Belfry: " + "\n".join(lines))

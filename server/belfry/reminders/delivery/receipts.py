@@ -1,0 +1,36 @@
+"""Delivery receipts from gateways. They can repeat, and arrive in any order or before the send returns."""
+
+from uuid import UUID
+
+from belfry.core.channel_sender import FailureReason
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.lifecycle import refresh_occurrence
+from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus
+from belfry.reminders.delivery.queries import lock_attempts
+
+
+def record_receipt(transaction: Transaction, attempt_id: UUID, is_delivered: bool) -> None:
+    """Record the final result of an attempt. The first final result stays, and an unknown id is ignored."""
+    for attempt in lock_attempts(transaction.session, Attempt.id == attempt_id):
+        if _has_final_result(attempt):
+            return
+        attempt.result = AttemptResult.DELIVERED if is_delivered else AttemptResult.FAILED
+        attempt.failure_reason = None if is_delivered else FailureReason.REJECTED
+        if not is_delivered and _is_gap_running(attempt):
+            attempt.delivery.due_at = transaction.now
+        refresh_occurrence(transaction, attempt.delivery.occurrence)
+
+
+def _has_final_result(attempt: Attempt) -> bool:
+    is_pending = attempt.result in (AttemptResult.SENDING, AttemptResult.QUEUED)
+    return not is_pending and attempt.failure_reason is not FailureReason.TIMEOUT
+
+
+def _is_gap_running(attempt: Attempt) -> bool:
+    delivery = attempt.delivery
+    return (
+        delivery.status is DeliveryStatus.ACTIVE
+        and attempt is delivery.attempts[-1]
+        and delivery.lease_expires_at is None
+        and not delivery.is_snoozed
+    )

@@ -1,0 +1,60 @@
+from datetime import datetime
+from uuid import UUID
+
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.schemas import Instant, RequestSchema, ResponseSchema
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    AttemptResult,
+    DeliveryStatus,
+    OccurrenceStatus,
+    SkipReason,
+)
+from belfry.reminders.schemas import ScheduledInstant
+
+
+class OccurrenceRequest(RequestSchema):
+    scheduled_at: ScheduledInstant
+
+
+class AcknowledgeRequest(OccurrenceRequest):
+    is_own_delivery_only: bool = False
+    """Act as one recipient, as a notification's buttons do, instead of for all recipients."""
+
+
+class SnoozeRequest(AcknowledgeRequest):
+    until: Instant
+
+
+class AttemptRecord(ResponseSchema):
+    id: UUID
+    channel: Channel
+    attempted_at: datetime
+    result: AttemptResult
+    skip_reason: SkipReason | None
+    failure_reason: FailureReason | None
+
+
+class DeliveryRecord(ResponseSchema):
+    id: UUID
+    is_owner: bool
+    contact_id: UUID | None
+    recipient_name: str
+    status: DeliveryStatus
+    due_at: datetime | None
+    next_channel: Channel | None
+    later_channels: list[Channel]
+    is_snoozed: bool
+    ended_at: datetime | None
+    acknowledgement_method: AcknowledgementMethod | None
+    attempts: list[AttemptRecord]
+
+
+class OccurrenceRecord(ResponseSchema):
+    id: UUID
+    reminder_id: UUID
+    scheduled_at: datetime
+    status: OccurrenceStatus
+    snoozed_until: datetime | None
+    acknowledged_at: datetime | None
+    deliveries: list[DeliveryRecord]

@@ -1,0 +1,42 @@
+from uuid import uuid4
+
+import pytest
+
+from belfry.accounts.models import User
+from belfry.contacts.models import OptOut
+from belfry.core.channel_sender import RecipientAction
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.notifications.sender import SyncPushSender
+from belfry.reminders.delivery.models import OwnerNotice
+from belfry.reminders.replies.models import ProcessedReply
+from dev.seeding import seed_account
+from tests.accounts.helpers import request_code
+
+
+@pytest.fixture
+def populated_account(runtime, account, senders):
+    """The sample account, with a row in each table that its seeds leave empty."""
+    with runtime.begin_transaction() as transaction:
+        user = transaction.session.get_one(User, account.user.id)
+        seed_account(transaction, user)
+        transaction.session.add_all(
+            [
+                OptOut(address="client@example.com", owner_id=user.id),
+                OwnerNotice(owner_id=user.id, text="Nobody confirmed", due_at=transaction.now),
+                ProcessedReply(address=user.phone, action=RecipientAction.SNOOZE, sent_at=transaction.now),
+            ]
+        )
+        SyncPushSender().send(
+            transaction, [PushMessage(user.id, NotificationKind.DELIVERY_PROBLEM, "No answer", "")]
+        )
+
+    note_id = account.list_records("note_pins")[0]["note_id"]
+    space_id = account.list_records("spaces")[0]["id"]
+    account.create_record(
+        "/action-item-decisions", note_id=note_id, title="Call plumber", state="dismissed", reminder_id=None
+    )
+    account.post("/invitations", {"target_kind": "note", "target_id": note_id})
+    account.post("/exports", {"space_id": space_id, "month": "2027-01", "format": "xlsx"})
+    account.patch("/account", {"name": "Maya"}, headers={"Mutation-Id": str(uuid4())})
+    request_code(account, senders, user.phone)
+    return account

@@ -1,0 +1,77 @@
+from uuid import uuid4
+
+from belfry.ai.context import NamedRecord
+from belfry.assistant.context import KnownContact, KnownSpace, UserContext
+from belfry.assistant.service import get_interpreter
+from belfry.core.channel_sender import Channel
+
+
+def create_records(*names):
+    return [NamedRecord(uuid4(), name) for name in names]
+
+
+CATEGORY_NAMES = [
+    "Groceries",
+    "Dining",
+    "Transport",
+    "Housing",
+    "Utilities",
+    "Health",
+    "Entertainment",
+    "Shopping",
+    "Travel",
+]
+OWN_MEMBER_ID = uuid4()
+DAD, SAM_LEE, SAM_ROY = (
+    KnownContact(uuid4(), name, "Europe/London") for name in ["Dad", "Sam Lee", "Sam Roy"]
+)
+ZOE = KnownContact(uuid4(), "Zoë Park", "America/New_York")
+FAMILY, STUDIO = create_records("Family", "Design studio")
+JONAS, PRIYA = create_records("Jonas Berg", "Priya")
+PERSONAL = KnownSpace(uuid4(), "Personal", True, "EUR", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID)
+FLAT = KnownSpace(
+    uuid4(), "Flat 4B", False, "EUR", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID, [JONAS, PRIYA]
+)
+SKI_TRIP = KnownSpace(
+    uuid4(), "Ski trip", False, "CHF", create_records(*CATEGORY_NAMES), OWN_MEMBER_ID, [JONAS]
+)
+
+
+def get_category_id(space, name):
+    return next(category.id for category in space.categories if category.name == name)
+
+
+def create_user_context(dates):
+    return UserContext(
+        dates,
+        [Channel.PUSH],
+        [DAD, SAM_LEE, SAM_ROY, ZOE],
+        [FAMILY, STUDIO],
+        [PERSONAL, FLAT, SKI_TRIP],
+    )
+
+
+class Conversation:
+    """Sends the open card, the question and the last query back with each message, as the app does."""
+
+    def __init__(self, ai, context):
+        self._interpreter = get_interpreter(ai)
+        self.context = context
+        self._open_card = None
+        self._open_question = None
+        self._previous_query = None
+
+    def send_message(self, message):
+        reply = self._interpreter.interpret_message(
+            message, self.context, self._open_card, self._open_question, self._previous_query
+        )
+        self._open_card = reply.cards[-1] if reply.cards else self._open_card
+        self._open_question = reply.question
+        self._previous_query = reply.queries[-1] if reply.queries else None
+        return reply
+
+    def get_card(self, *messages):
+        """Send `messages` in turn and return the only card of the last reply."""
+        reply = [self.send_message(message) for message in messages][-1]
+        assert len(reply.cards) == 1, reply
+        return reply.cards[0]

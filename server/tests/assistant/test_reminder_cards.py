@@ -1,0 +1,96 @@
+import pytest
+
+from tests.assistant.conversation import DAD, ZOE
+
+
+def test_one_sentence_fills_every_field(conversation):
+    card = conversation.get_card("Remind Dad every day at 9 to take his tablets, text then call")
+
+    assert card.model_dump(mode="json", exclude={"id"}) == {
+        "kind": "reminder",
+        "title": "Take his tablets",
+        "due_at": "2027-01-09T09:00:00Z",
+        "time_zone": "Europe/London",
+        "repeat_rule": "FREQ=DAILY",
+        "channels": ["sms", "voice"],
+        "escalation_minutes": 10,
+        "recipient_ids": [str(DAD.id)],
+        "includes_owner": False,
+        "is_urgent": False,
+    }
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_title", "expected_channels"),
+    [
+        ("text me at 5 to leave", "Leave", ["sms"]),
+        ("remind me at 5 to leave via WhatsApp, then e-mail", "Leave", ["whatsapp", "email"]),
+        ("tomorrow at 9, remind me to text Ana", "Text Ana", ["push"]),
+        ("remind me to email and call the bank on monday", "Email and call the bank", ["push"]),
+        ("remind me on monday to send the report by email", "Send the report by email", ["push"]),
+    ],
+)
+def test_channels_are_told_apart_from_the_title(conversation, message, expected_title, expected_channels):
+    card = conversation.get_card(message)
+
+    assert (card.title, card.channels) == (expected_title, expected_channels)
+
+
+def test_gap_between_channels(conversation):
+    card = conversation.get_card(
+        "remind dad at 8pm to lock up by sms, then call if he doesn’t answer after 15 minutes"
+    )
+
+    assert (card.title, card.escalation_minutes) == ("Lock up", 15)
+
+
+def test_contact_gets_a_channel_other_than_push(conversation):
+    assert conversation.get_card("remind my dad to lock up at 8pm").channels == ["sms"]
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_ids"),
+    [
+        ("set a reminder for dad to lock up at 9pm", [DAD.id]),
+        ("set a reminder for dad's birthday on 4 June", []),
+    ],
+)
+def test_contact_is_told_apart_from_the_topic(conversation, message, expected_ids):
+    assert conversation.get_card(message).recipient_ids == expected_ids
+
+
+def test_owner_and_contact_together(conversation):
+    card = conversation.get_card("remind me and Dad about the match on Saturday")
+
+    assert (card.includes_owner, card.recipient_ids) == (True, [DAD.id])
+
+
+def test_repeat_for_one_contact_uses_their_zone(conversation):
+    card = conversation.get_card("remind zoe every monday at 9 to file her hours")
+
+    assert (card.recipient_ids, card.time_zone, card.due_at.hour) == ([ZOE.id], "America/New_York", 14)
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_times"),
+    [
+        ("remind me to take pills at 8 and 8 every day", ["09 08:00", "08 20:00"]),
+        ("remind me on monday and wednesday to take pills", ["11 09:00", "13 09:00"]),
+        ("remind me 15 minutes before my meeting at 3pm", ["08 14:45"]),
+        ("I have a meeting tomorrow at 3, remind me at 2", ["09 14:00"]),
+        ("remind me on the last day of the month to invoice", ["31 09:00"]),
+        ("remind me at 3pm EST to join the call", ["08 20:00"]),
+    ],
+)
+def test_due_times(conversation, message, expected_times):
+    assert [f"{card.due_at:%d %R}" for card in conversation.send_message(message).cards] == expected_times
+
+
+def test_repeat_below_an_hour_is_refused_with_the_reason(conversation):
+    reply = conversation.send_message("remind me every 30 minutes to stand up")
+
+    assert (reply.cards, reply.text) == ([], "A reminder can repeat every hour at most.")
+
+
+def test_markup_stays_text(conversation):
+    assert conversation.get_card("remind me to <b>stretch</b> at 5pm").title == "<b>stretch</b>"

@@ -1,0 +1,78 @@
+from uuid import uuid4
+
+JANUARY, FEBRUARY = "2027-01-10", "2027-02-10"
+
+
+def test_payment_records_the_expense(account, bill_id, pay_bill):
+    pay_bill(JANUARY)
+
+    assert [expense["amount"] for expense in account.list_records("expenses")] == [6420]
+    assert account.get_record("bills", bill_id)["paid_through"] == JANUARY
+
+
+def test_payments_from_two_devices_record_one_expense(account, pay_bill):
+    assert [pay_bill(JANUARY).status_code for _ in range(2)] == [204, 204]
+    assert len(account.list_records("expenses")) == 1
+
+
+def test_late_payment_of_an_earlier_date_keeps_the_later_one_paid(account, bill_id, pay_bill):
+    pay_bill(FEBRUARY)
+
+    pay_bill(JANUARY)
+
+    assert account.get_record("bills", bill_id)["paid_through"] == FEBRUARY
+
+
+def test_skip_records_no_expense(account, bill_id):
+    account.post(f"/bills/{bill_id}/payments", {"due_date": JANUARY, "expense": None})
+
+    assert account.list_records("expenses") == []
+    assert account.get_record("bills", bill_id)["paid_through"] == JANUARY
+
+
+def test_refused_expense_leaves_the_bill_unpaid(account, bill_id, pay_bill):
+    assert pay_bill(JANUARY, space_id=str(uuid4())).status_code == 404
+    assert account.get_record("bills", bill_id)["paid_through"] is None
+
+
+def test_expense_id_must_be_derived_from_the_due_date(pay_bill):
+    assert pay_bill(JANUARY, id=str(uuid4())).json()["code"] == "invalid_expense_id"
+
+
+def test_another_account_cannot_pay_the_bill(other_account, pay_bill):
+    assert pay_bill(JANUARY, payer=other_account).status_code == 404
+
+
+def test_deletion_removes_the_reminder_and_keeps_the_expenses(account, bill_id, pay_bill):
+    account.create_record(
+        "/reminders",
+        title="Pay Electricity",
+        due_at="2027-01-09T09:00:00Z",
+        time_zone="UTC",
+        channels=["push"],
+        source_kind="bill",
+        source_id=bill_id,
+    )
+    pay_bill(JANUARY)
+
+    account.delete(f"/bills/{bill_id}")
+
+    assert account.list_records("reminders") == []
+    assert len(account.list_records("expenses")) == 1
+
+
+def test_reminder_is_sent_only_for_an_unpaid_due_date(account, delivery_driver, bill_id, pay_bill):
+    pay_bill(JANUARY)
+    account.create_record(
+        "/reminders",
+        title="Pay Electricity",
+        due_at="2027-01-09T09:00:00Z",
+        time_zone="UTC",
+        repeat_rule="FREQ=MONTHLY",
+        channels=["sms"],
+        source_kind="bill",
+        source_id=bill_id,
+    )
+
+    delivery_driver.expect_messages("2027-01-09T09:00:00Z")
+    delivery_driver.expect_messages("2027-02-09T09:00:00Z", ("sms", account.user.phone))

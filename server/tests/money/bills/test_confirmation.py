@@ -1,0 +1,155 @@
+from datetime import date
+
+import pytest
+
+from belfry.money.exchange_rates.models import DailyRates
+from belfry.money.expenses.schemas import MAX_AMOUNT
+
+DUE_DATE = "2027-01-10"
+
+
+@pytest.fixture
+def reply_done(account, delivery_driver, bill_id):
+    account.create_record(
+        "/reminders",
+        title="Pay Electricity (€64.20)",
+        due_at="2027-01-09T09:00:00Z",
+        time_zone="Europe/London",
+        channels=["sms"],
+        source_kind="bill",
+        source_id=bill_id,
+    )
+    delivery_driver.run_at("2027-01-09T09:00:00Z")
+    return lambda: delivery_driver.send_reply(account.user.phone, "DONE")
+
+
+@pytest.fixture
+def confirm_in_app(account, bill_id):
+    def confirm(reminder_date="2027-01-09"):
+        body = {"reminder_date": reminder_date, "paid_on": "2027-01-09"}
+        assert account.post(f"/bills/{bill_id}/confirmations", body).status_code == 204
+
+    return confirm
+
+
+@pytest.fixture
+def update_bill(account, bill_id):
+    def update(**fields):
+        assert account.patch(f"/bills/{bill_id}", fields).status_code == 204
+
+    return update
+
+
+@pytest.fixture(autouse=True)
+def daily_rates(runtime):
+    with runtime.begin_transaction() as transaction:
+        transaction.session.add(DailyRates(date=date(2027, 1, 8), rates={"EUR": "1", "GBP": "0.8"}))
+
+
+def list_amounts(account):
+    return [expense["base_amount"] for expense in account.list_records("expenses")]
+
+
+def test_reply_pays_the_bill(account, bill_id, reply_done):
+    reply_done()
+
+    assert list_amounts(account) == [6420]
+    assert account.get_record("bills", bill_id)["paid_through"] == DUE_DATE
+
+
+def test_reply_and_notification_record_one_expense(account, reply_done, confirm_in_app):
+    reply_done()
+
+    confirm_in_app()
+
+    assert list_amounts(account) == [6420]
+
+
+def test_reply_keeps_the_amount_that_another_device_paid(account, pay_bill, reply_done):
+    pay_bill(DUE_DATE, amount=7000)
+
+    reply_done()
+
+    assert list_amounts(account) == [7000]
+
+
+def test_amount_entered_offline_replaces_that_of_a_reply(account, pay_bill, reply_done):
+    reply_done()
+
+    pay_bill(DUE_DATE, amount=7000)
+
+    assert list_amounts(account) == [7000]
+
+
+def test_default_amount_does_not_replace_an_adjusted_one(account, pay_bill):
+    pay_bill(DUE_DATE, amount=7000)
+
+    pay_bill(DUE_DATE)
+
+    assert list_amounts(account) == [7000]
+
+
+def test_skipped_due_date_gets_no_expense(account, bill_id, reply_done):
+    account.post(f"/bills/{bill_id}/payments", {"due_date": DUE_DATE, "expense": None})
+
+    reply_done()
+
+    assert list_amounts(account) == []
+
+
+def test_active_members_share_equally(shared_space, update_bill, reply_done):
+    shared_space.create_member("Jonas")
+    shared_space.deactivate_member(shared_space.create_member("Priya"))
+    update_bill(space_id=shared_space.id)
+
+    reply_done()
+
+    [expense] = shared_space.list_records("expenses")
+    assert [share["amount"] for share in expense["shares"]] == [3210, 3210]
+
+
+def test_bill_of_a_space_without_membership_is_a_personal_expense(
+    other_account, personal_space, update_bill, reply_done
+):
+    [category, *_] = other_account.list_records("categories")
+    update_bill(space_id=category["space_id"], category_id=category["id"])
+
+    reply_done()
+
+    assert [expense["category_id"] for expense in personal_space.list_records("expenses")] == [None]
+
+
+def test_foreign_currency_converts_at_the_daily_rate(account, update_bill, reply_done):
+    update_bill(currency="GBP")
+
+    reply_done()
+
+    assert list_amounts(account) == [8025]
+
+
+def test_reminder_on_a_due_date_pays_the_one_that_it_announces(account, bill_id, update_bill, confirm_in_app):
+    update_bill(repeat_rule="FREQ=WEEKLY", reminder_lead_days=7, paid_through=DUE_DATE)
+
+    confirm_in_app(reminder_date=DUE_DATE)
+
+    assert account.get_record("bills", bill_id)["paid_through"] == "2027-01-17"
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        pytest.param({"currency": "AED"}, id="no exchange rate"),
+        pytest.param({"currency": "GBP", "amount": MAX_AMOUNT}, id="converted amount too large"),
+        pytest.param({"first_due_date": "2026-12-10"}, id="earlier due date unpaid"),
+        pytest.param({"first_due_date": "2027-01-20"}, id="no due date announced"),
+    ],
+)
+def test_owner_is_asked_for_a_payment_that_cannot_be_derived(
+    account, bill_id, update_bill, reply_done, push_sender, fields
+):
+    update_bill(**fields)
+
+    reply_done()
+
+    assert (list_amounts(account), account.get_record("bills", bill_id)["paid_through"]) == ([], None)
+    assert [message.link for message in push_sender.messages] == [f"bills?billId={bill_id}"]

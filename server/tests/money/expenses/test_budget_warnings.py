@@ -1,0 +1,78 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from belfry.core.push_sender import NotificationKind
+
+
+@pytest.fixture
+def dining_id(personal_space):
+    return personal_space.set_budget("Dining", 20000)
+
+
+def list_warnings(push_sender):
+    return [message for message in push_sender.messages if message.kind is NotificationKind.BUDGET_WARNING]
+
+
+@pytest.mark.parametrize(
+    ("amounts", "expected_titles"),
+    [
+        ([15999], []),
+        ([16000], ["Dining is at 80% of its budget"]),
+        ([15000, 1500, 1000], ["Dining is at 82% of its budget"]),
+        ([16000, 4000, 100], ["Dining is at 80% of its budget", "Dining is at 100% of its budget"]),
+        ([25000], ["Dining is over budget"]),
+        ([17000, -5000, 5000], ["Dining is at 85% of its budget"]),
+    ],
+)
+def test_each_threshold_warns_once(personal_space, dining_id, push_sender, amounts, expected_titles):
+    for amount in amounts:
+        personal_space.create_expense(amount, category_id=dining_id)
+
+    assert [warning.title for warning in list_warnings(push_sender)] == expected_titles
+
+
+def test_next_month_warns_again(personal_space, dining_id, push_sender):
+    for date in ("2027-01-31", "2027-02-01"):
+        personal_space.create_expense(16000, category_id=dining_id, date=date)
+
+    bodies = [warning.body for warning in list_warnings(push_sender)]
+    assert bodies == ["€160.00 of €200.00 in January", "€160.00 of €200.00 in February"]
+
+
+def test_foreign_expense_counts_with_its_base_amount(personal_space, push_sender):
+    category_id = personal_space.set_budget("Travel", 8000)
+
+    personal_space.create_expense(50000, currency="CNY", rate="0.13", category_id=category_id)
+
+    assert [warning.body for warning in list_warnings(push_sender)] == ["€65.00 of €80.00 in January"]
+
+
+def test_concurrent_expenses_warn_once(personal_space, dining_id, push_sender):
+    with ThreadPoolExecutor(8) as executor:
+        list(
+            executor.map(
+                lambda amount: personal_space.create_expense(amount, category_id=dining_id), [2000] * 8
+            )
+        )
+
+    assert len(list_warnings(push_sender)) == 1
+
+
+def test_lowered_budget_warns(personal_space, dining_id, push_sender):
+    personal_space.create_expense(9000, category_id=dining_id)
+
+    personal_space.set_budget("Dining", 10000)
+
+    assert len(list_warnings(push_sender)) == 1
+
+
+def test_every_member_with_an_account_is_warned(shared_space, runtime, account, other_account, push_sender):
+    shared_space.add_account(runtime, other_account)
+
+    shared_space.create_expense(9000, category_id=shared_space.set_budget("Groceries", 10000))
+
+    assert {warning.owner_id for warning in list_warnings(push_sender)} == {
+        account.user.id,
+        other_account.user.id,
+    }

@@ -1,0 +1,32 @@
+import pytest
+
+from tests.reminders.helpers import DAD_PHONE, DUE_AT, MUM_PHONE
+
+
+@pytest.fixture
+def dad_id(account):
+    return account.create_record("/contacts", name="Dad", phone=DAD_PHONE, time_zone="Europe/London")
+
+
+@pytest.fixture
+def mum_id(account):
+    return account.create_record("/contacts", name="Mum", phone=MUM_PHONE, time_zone="Europe/London")
+
+
+@pytest.fixture
+def create_reminder(account, dad_id):
+    """Create "Tablets" for Dad at 09:00, by SMS and then by voice after 5 minutes."""
+
+    def create(**fields):
+        defaults = {
+            "title": "Tablets",
+            "due_at": DUE_AT,
+            "time_zone": "Europe/London",
+            "channels": ["sms", "voice"],
+            "escalation_minutes": 5,
+            "recipient_ids": [dad_id],
+            "includes_owner": False,
+        }
+        return account.create_record("/reminders", **defaults | fields)
+
+    return create

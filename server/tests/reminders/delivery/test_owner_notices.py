@@ -1,0 +1,79 @@
+from belfry.core.channel_sender import Channel, FailureReason, SendError
+from tests.reminders.helpers import (
+    EMAIL_TO_OWNER,
+)
+
+
+def exhaust_reminders(delivery_driver):
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:05")
+
+
+def test_owner_gets_an_email_when_a_contact_does_not_confirm(delivery_driver, create_reminder):
+    create_reminder(channels=["sms"])
+    exhaust_reminders(delivery_driver)
+
+    [notice] = delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+
+    assert notice.subject == "Dad didn't confirm: Tablets (09:00)"
+
+
+def test_owner_is_notified_in_the_app(delivery_driver, push_sender, create_reminder):
+    create_reminder(channels=["sms"])
+
+    exhaust_reminders(delivery_driver)
+
+    assert [message.title for message in push_sender.messages] == ["Dad didn't confirm"]
+
+
+def test_notices_are_bundled(delivery_driver, create_reminder):
+    create_reminder(channels=["sms"])
+    create_reminder(channels=["sms"], title="Bins")
+    exhaust_reminders(delivery_driver)
+
+    [notice] = delivery_driver.run_at("09:06")
+
+    assert notice.subject == "2 reminders need your attention"
+
+
+def test_sent_notice_is_not_repeated(delivery_driver, create_reminder):
+    create_reminder(channels=["sms"])
+    exhaust_reminders(delivery_driver)
+    delivery_driver.run_at("09:06")
+
+    assert delivery_driver.run_at("12:00") == []
+
+
+def test_failed_email_notice_is_retried_by_sms(delivery_driver, account, senders, create_reminder):
+    senders[Channel.EMAIL].next_outcomes = [SendError(FailureReason.REJECTED, "status 550")]
+    create_reminder(channels=["sms"])
+    exhaust_reminders(delivery_driver)
+
+    delivery_driver.expect_messages("09:06")
+    delivery_driver.expect_messages("09:11", ("sms", account.user.phone))
+
+
+def test_owner_is_told_about_a_missed_reminder(delivery_driver, create_reminder):
+    create_reminder()
+    delivery_driver.run_at("14:00")
+
+    [notice] = delivery_driver.run_at("14:01")
+
+    assert notice.subject == "A reminder was too late to send: Tablets (09:00)"
+
+
+def test_owner_is_told_when_their_own_reminder_cannot_be_sent(delivery_driver, senders, create_reminder):
+    senders[Channel.SMS].next_outcomes = [SendError(FailureReason.REJECTED, "status 403")]
+    create_reminder(channels=["sms"], recipient_ids=[], includes_owner=True)
+    delivery_driver.run_at("09:00")
+
+    [notice] = delivery_driver.run_at("09:01")
+
+    assert notice.subject == "A reminder couldn't be sent: Tablets (09:00)"
+
+
+def test_own_unanswered_reminder_sends_no_notice(delivery_driver, create_reminder):
+    create_reminder(channels=["sms"], recipient_ids=[], includes_owner=True)
+    exhaust_reminders(delivery_driver)
+
+    assert delivery_driver.run_at("09:06") == []

@@ -1,0 +1,63 @@
+import pytest
+
+from tests.reminders.helpers import DAD_PHONE
+
+
+@pytest.fixture
+def send_reminder(delivery_driver, create_reminder):
+    """Send a text about the source record to both the owner and Dad."""
+
+    def send(source_kind, source_id):
+        create_reminder(source_kind=source_kind, source_id=source_id, includes_owner=True, channels=["sms"])
+        delivery_driver.run_at("09:00")
+
+    return send
+
+
+def test_reply_of_the_owner_completes_the_task(account, delivery_driver, send_reminder):
+    task_id = account.create_record("/tasks", title="Recycling")
+    send_reminder("task", task_id)
+
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    assert account.get_record("tasks", task_id)["done_at"] == "2027-01-08T09:00:00Z"
+
+
+def test_reply_of_a_contact_leaves_the_task_open(account, delivery_driver, send_reminder):
+    task_id = account.create_record("/tasks", title="Recycling")
+    send_reminder("task", task_id)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    assert account.get_record("tasks", task_id)["done_at"] is None
+
+
+def test_reminder_of_a_repeating_task_moves_to_its_successor(account, delivery_driver, send_reminder):
+    task_id = account.create_record(
+        "/tasks", title="Recycling", due_date="2027-01-08", repeat_rule="FREQ=WEEKLY"
+    )
+    send_reminder("task", task_id)
+
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    [reminder] = account.list_records("reminders")
+    assert account.get_record("tasks", reminder["source_id"])["due_date"] == "2027-01-15"
+    assert reminder["next_due_at"] == "2027-01-15T09:00:00Z"
+
+
+def test_task_of_another_account_stays_open(account, other_account, delivery_driver, send_reminder):
+    task_id = other_account.create_record("/tasks", title="Recycling")
+    send_reminder("task", task_id)
+
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    assert other_account.get_record("tasks", task_id)["done_at"] is None
+
+
+def test_reply_of_the_owner_checks_off_the_habit(account, delivery_driver, send_reminder):
+    habit_id = account.create_record("/habits", name="Read", start_date="2027-01-01")
+    send_reminder("habit", habit_id)
+
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    assert account.get_record("habits", habit_id)["done_dates"] == ["2027-01-08"]
