@@ -41,6 +41,11 @@ const USER_INTERFACE_LIBRARIES = {
   regex: '^react(-native|-redux)?$',
   message: 'This layer is pure.',
 };
+const SELECTOR_FACTORIES = {
+  regex: 'redux',
+  importNames: ['createSelector', 'createSingleEntrySelector'],
+  message: 'Define selectors in src/redux.',
+};
 const OTHER_SCREENS = {
   // Feature directories are capitalized; `components` is not.
   regex: '^(@/screens|(\\.\\./)+[A-Z]\\w*)/',
@@ -142,7 +147,24 @@ export default defineConfig(
   },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['src/**'],
+    ignores: ['src/redux/cache/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(chunks|getChunkKey)$/]',
+          message:
+            'Outside src/redux/cache, use the methods of RecordCollection.',
+        },
+      ],
+    },
+  },
   LAYERS.flat().map(layer => restrictLayer(layer)),
+  ['components', 'hooks'].map(layer =>
+    restrictLayer(layer, [SELECTOR_FACTORIES]),
+  ),
   restrictLayer('screens', [OTHER_SCREENS]),
   ['text', 'domain'].map(layer =>
     restrictLayer(layer, [USER_INTERFACE_LIBRARIES]),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { createIncrementalGroupBy } from './createIncrementalGroupBy';
+import { RecordCollection } from './RecordCollection';
 
 const CHUNK_COUNT = 3;
 
@@ -21,7 +22,7 @@ test('any sequence of chunk replacements gives the same groups as a full regroup
           : chunk,
       );
 
-      expect(groupChunks(chunks)).toEqual(
+      expect(groupChunks(new RecordCollection(chunks))).toEqual(
         groupBy(sortByNumber(chunks.flat(), getSortKey), getGroupKey),
       );
     }
@@ -33,7 +34,9 @@ test('any sequence of chunk replacements gives the same groups as a full regroup
 test('an unchanged group keeps its identity', () => {
   const groupChunks = createIncrementalGroupBy(getGroupKey, getSortKey);
   const item = { value: 1 };
-  const group = groupChunks([[item]]).get(1);
+  const group = groupChunks(new RecordCollection([[item]])).get(1);
 
-  expect(groupChunks([[item, { value: 2 }]]).get(1)).toBe(group);
+  expect(groupChunks(new RecordCollection([[item, { value: 2 }]])).get(1)).toBe(
+    group,
+  );
 });

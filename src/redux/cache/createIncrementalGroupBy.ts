@@ -1,4 +1,5 @@
 import { groupBy, insertSorted, sortByNumber } from '@/domain/collections';
+import type { RecordCollection } from './RecordCollection';
 
 /** Above this, as in a sync page, one sort is faster than a binary search per item. */
 const MAX_INSERTION_COUNT = 4;
@@ -21,14 +22,14 @@ function mergeItems<Item>(
   return items;
 }
 
-/** Returns a function that groups and sorts chunked records, and rebuilds only the groups that changed since its last call. */
+/** Returns a function that groups and sorts records, and rebuilds only the groups that changed since its last call. */
 export function createIncrementalGroupBy<Item, Key>(
   getGroupKey: (item: Item) => Key,
   getSortKey: (item: Item) => number,
-): (chunks: Item[][]) => Map<Key, Item[]> {
+): (collection: RecordCollection<Item>) => Map<Key, Item[]> {
   let previousChunks: Item[][] = [];
   let previousGroups = new Map<Key, Item[]>();
-  return chunks => {
+  return ({ chunks }) => {
     const oldItems = subtractItems(previousChunks, chunks).flat();
     const newItems = subtractItems(chunks, previousChunks).flat();
     const groups = new Map(previousGroups);

@@ -9,14 +9,20 @@ import {
 } from './tables';
 import type { RecordChange } from '@/redux/sync/writes';
 import { createSingleEntrySelector } from './createSingleEntrySelector';
+import { RecordCollection } from './RecordCollection';
 import type { RootState } from '@/app/store';
 
 export interface EntitySelectors<Entity extends EntityName> {
   entity: Entity;
   /** Returns the records in no particular order. An unchanged record keeps its identity. */
   selectAll(state: RootState): EntityRecord<Entity>[];
-  /** Returns the records in chunks. An unchanged chunk keeps its identity, so results can be memoized per chunk. */
-  selectChunks(state: RootState): EntityRecord<Entity>[][];
+  /** Returns the records in a form whose derived results are updated incrementally. */
+  selectCollection(state: RootState): RecordCollection<EntityRecord<Entity>>;
+  /** Returns the server's version, without the queued writes. */
+  selectServerRecord(
+    state: RootState,
+    id: string,
+  ): EntityRecord<Entity> | undefined;
   selectById(
     state: RootState,
     id: string | null | undefined,
@@ -78,17 +84,24 @@ export function createEntitySelectors<Entity extends EntityName>(
       return changedTable;
     },
   );
-  const selectChunks = createSingleEntrySelector([selectTable], table =>
-    Object.values(table).map(
-      chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
-    ),
+  const selectCollection = createSingleEntrySelector(
+    [selectTable],
+    table =>
+      new RecordCollection(
+        Object.values(table).map(
+          chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
+        ),
+      ),
   );
   return {
     entity,
-    selectAll: createSingleEntrySelector([selectChunks], chunks =>
-      ([] as EntityRecord<Entity>[]).concat(...chunks),
+    selectAll: createSingleEntrySelector([selectCollection], records =>
+      records.toArray(),
     ),
-    selectChunks,
+    selectCollection,
+    selectServerRecord: (state, id) =>
+      state.cache.tables[entity]?.[getChunkKey(id)]?.[id] as
+        EntityRecord<Entity> | undefined,
     selectById: (state, id) =>
       id
         ? (selectTable(state)[getChunkKey(id)]?.[id] as

@@ -4,7 +4,6 @@ import type { Expense, ExpenseCreate } from '@/domain/money/types';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import { writeDiscarded } from '@/redux/cache/cacheSlice';
-import { getChunkKey } from '@/redux/cache/tables';
 import { formatMoney } from '@/text/money';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import {
@@ -26,8 +25,7 @@ export function selectSyncedExpense(
   state: RootState,
   id: string,
 ): Expense | undefined {
-  return state.cache.tables.expenses?.[getChunkKey(id)]?.[id] as
-    Expense | undefined;
+  return expenseSelectors.selectServerRecord(state, id);
 }
 
 function getLabel({

@@ -1,4 +1,4 @@
-/** Totals and balances. They are memoized per cache chunk, so an edit recomputes one chunk of the expenses. */
+/** Totals and balances. */
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
 import { computeBalances, mergeBalances } from '@/domain/money/balances';
@@ -29,44 +29,49 @@ const groupBySpace = weakMapMemoize((expenses: Expense[]) =>
 const groupByMonth = weakMapMemoize((expenses: Expense[]) =>
   groupBy(expenses, expense => getMonth(expense.date)),
 );
-const sumChunk = weakMapMemoize(sumExpenses);
-const computeChunkBalances = weakMapMemoize(computeBalances);
+const filterBySpace = (expenses: Expense[], spaceId: string) =>
+  groupBySpace(expenses).get(spaceId) ?? NO_EXPENSES;
+const filterByMonth = (expenses: Expense[], month: string) =>
+  groupByMonth(expenses).get(month) ?? NO_EXPENSES;
+const listMonths = (expenses: Expense[]) => [...groupByMonth(expenses).keys()];
 
-const selectSpaceChunks = createSelector(
-  [expenseSelectors.selectChunks, getSpaceIdArgument],
-  (chunks, spaceId) =>
-    chunks.map(chunk => groupBySpace(chunk).get(spaceId) ?? NO_EXPENSES),
+const selectSpaceCollection = createSelector(
+  [expenseSelectors.selectCollection, getSpaceIdArgument],
+  (expenses, spaceId) => expenses.deriveItems(filterBySpace, spaceId),
 );
 
-const selectMonthChunks = createSelector(
+const selectMonthCollection = createSelector(
   [
-    selectSpaceChunks,
+    selectSpaceCollection,
     (_state: RootState, _spaceId: string, month: string) => month,
   ],
-  (chunks, month) =>
-    chunks.map(chunk => groupByMonth(chunk).get(month) ?? NO_EXPENSES),
+  (expenses, month) => expenses.deriveItems(filterByMonth, month),
 );
 
 /** Takes `(state, spaceId)` and returns the expenses in no particular order. */
-export const selectSpaceExpenses = createSelector([selectSpaceChunks], chunks =>
-  NO_EXPENSES.concat(...chunks),
+export const selectSpaceExpenses = createSelector(
+  [selectSpaceCollection],
+  expenses => expenses.toArray(),
 );
 
 /** Takes `(state, spaceId)` and returns the months that have expenses, in no particular order. */
 export const selectExpenseMonths = createSelector(
-  [selectSpaceChunks],
-  chunks => [
-    ...new Set(chunks.flatMap(chunk => [...groupByMonth(chunk).keys()])),
-  ],
+  [selectSpaceCollection],
+  expenses => [...new Set(expenses.deriveItems(listMonths).toArray())],
 );
 
 /** Takes `(state, spaceId, month)` and returns the latest expense first. */
-export const selectMonthExpenses = createSelector([selectMonthChunks], chunks =>
-  sortExpenses(chunks.flat()),
+export const selectMonthExpenses = createSelector(
+  [selectMonthCollection],
+  expenses => sortExpenses(expenses.toArray()),
 );
 
-export const selectMonthTotal = createSelector([selectMonthChunks], chunks =>
-  chunks.reduce((total, chunk) => total + sumChunk(chunk), 0),
+export const selectMonthTotal = createSelector(
+  [selectMonthCollection],
+  expenses =>
+    expenses
+      .computeSubtotals(sumExpenses)
+      .reduce((total, subtotal) => total + subtotal, 0),
 );
 
 export const selectCategoryTotals = createSelector(
@@ -80,10 +85,10 @@ export const selectBudgetStatuses = createSelector(
 );
 
 export const selectBalances = createSelector(
-  [selectSpaceChunks, selectSpaceSettlements],
-  (chunks, settlements) =>
+  [selectSpaceCollection, selectSpaceSettlements],
+  (expenses, settlements) =>
     mergeBalances([
-      ...chunks.map(chunk => computeChunkBalances(chunk)),
+      ...expenses.computeSubtotals(computeBalances),
       computeBalances([], settlements),
     ]),
 );

@@ -22,7 +22,7 @@ const NO_NOTES: Note[] = [];
 
 /** Each group has the latest edit or deletion first. */
 const selectNotesByStatus = createSingleEntrySelector(
-  [noteSelectors.selectChunks],
+  [noteSelectors.selectCollection],
   createIncrementalGroupBy(
     (note: Note) => (note.deleted_at ? 'trashed' : 'active'),
     note => -Date.parse(note.deleted_at ?? note.updated_at),

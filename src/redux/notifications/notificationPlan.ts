@@ -35,9 +35,9 @@ export function selectPlanInputs(state: RootState): unknown[] {
     state.session.userId,
     state.cache.hasSynced,
     state.notificationPermission,
-    reminderSelectors.selectChunks(state),
-    occurrenceSelectors.selectChunks(state),
-    notificationSelectors.selectChunks(state),
+    reminderSelectors.selectCollection(state),
+    occurrenceSelectors.selectCollection(state),
+    notificationSelectors.selectCollection(state),
   ];
 }
 

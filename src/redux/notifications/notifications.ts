@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { hasUnansweredPush } from '@/domain/reminders/pushSteps';
 import { toIsoInstant } from '@/domain/time';
@@ -22,14 +22,13 @@ export const selectSortedNotifications = createSelector(
   records => sortByNumber(records, record => -Date.parse(record.created_at)),
 );
 
-const listUnansweredIds = weakMapMemoize((occurrences: Occurrence[]) =>
+const listUnansweredIds = (occurrences: Occurrence[]) =>
   occurrences
     .filter(
       occurrence =>
         occurrence.status !== 'acknowledged' && hasUnansweredPush(occurrence),
     )
-    .map(({ id }) => id),
-);
+    .map(({ id }) => id);
 
 const selectUnreadByDeviceKey = createSelector(
   [notificationSelectors.selectAll],
@@ -42,9 +41,9 @@ const selectUnreadByDeviceKey = createSelector(
 
 /** A reminder's notification also counts as read once the reminder is answered, on any channel. */
 export const selectUnreadNotifications = createSelector(
-  [selectUnreadByDeviceKey, occurrenceSelectors.selectChunks],
-  (recordsByDeviceKey, chunks) =>
-    [null, ...chunks.flatMap(chunk => listUnansweredIds(chunk))].flatMap(
+  [selectUnreadByDeviceKey, occurrenceSelectors.selectCollection],
+  (recordsByDeviceKey, occurrences) =>
+    [null, ...occurrences.deriveItems(listUnansweredIds).toArray()].flatMap(
       deviceKey => recordsByDeviceKey.get(deviceKey) ?? [],
     ),
 );

@@ -18,7 +18,7 @@ export const occurrenceSelectors = createEntitySelectors('occurrences');
 
 /** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
 export const selectOccurrencesByReminderId = createSingleEntrySelector(
-  [occurrenceSelectors.selectChunks],
+  [occurrenceSelectors.selectCollection],
   createIncrementalGroupBy(
     (occurrence: Occurrence) => occurrence.reminder_id,
     occurrence => -Date.parse(occurrence.scheduled_at),

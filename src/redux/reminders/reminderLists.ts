@@ -6,18 +6,21 @@ import {
   listReminderItems,
   type ReminderFilter,
 } from '@/domain/reminders/reminderList';
-import type { Reminder } from '@/services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import {
+  createIncrementalJoin,
+  type JoinedRecord,
+} from '@/redux/cache/RecordCollection';
 import { selectOccurrencesByReminderId } from './occurrences';
-import { selectReminderChunks, type ReminderChunk } from './reminderChunks';
 import { reminderSelectors } from './reminders';
 import type { RootState } from '@/app/store';
 
 const getNowArgument = (_state: RootState, now: number) => now;
 
 const selectRemindersByStatus = createSingleEntrySelector(
-  [reminderSelectors.selectChunks],
+  [reminderSelectors.selectCollection],
   createIncrementalGroupBy(
     (reminder: Reminder) => (reminder.next_due_at ? 'scheduled' : 'ended'),
     reminder => Date.parse(reminder.next_due_at ?? reminder.due_at),
@@ -29,21 +32,33 @@ export function selectScheduledReminders(state: RootState): Reminder[] {
   return selectRemindersByStatus(state).get('scheduled') ?? [];
 }
 
-const filterChunk = weakMapMemoize(
-  (
-    { reminders, occurrencesByReminderId }: ReminderChunk,
-    filter: ReminderFilter,
-  ) =>
-    reminders.filter(
-      ({ id }) =>
-        filterOccurrences(filter, occurrencesByReminderId.get(id)).length > 0,
-    ),
+export type ReminderHistory = JoinedRecord<Reminder, Occurrence>;
+
+/** Pairs each reminder with its stored occurrences. */
+export const selectReminderHistories = createSingleEntrySelector(
+  [reminderSelectors.selectCollection, selectOccurrencesByReminderId],
+  createIncrementalJoin<Reminder, Occurrence>(),
 );
+
+function filterReminders(
+  histories: ReminderHistory[],
+  filter: ReminderFilter,
+): Reminder[] {
+  return histories
+    .filter(
+      ([, occurrences]) => filterOccurrences(filter, occurrences).length > 0,
+    )
+    .map(([reminder]) => reminder);
+}
 
 /** Takes `(state, filter)` and returns the reminders with a stored occurrence that passes `filter`. */
 export const selectRemindersWithOccurrence = createSelector(
-  [selectReminderChunks, (_state: RootState, filter: ReminderFilter) => filter],
-  (chunks, filter) => chunks.flatMap(chunk => filterChunk(chunk, filter)),
+  [
+    selectReminderHistories,
+    (_state: RootState, filter: ReminderFilter) => filter,
+  ],
+  (histories, filter) =>
+    histories.deriveItems(filterReminders, filter).toArray(),
 );
 
 /** Takes `(state, now)` and returns the escalating items, latest first. */

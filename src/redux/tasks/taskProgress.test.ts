@@ -5,7 +5,7 @@ import { updateTask } from './tasks';
 
 const TODAY = '2027-01-08';
 
-test('the progress sums the tasks of all chunks', () => {
+test('the progress counts every task', () => {
   const buildTasks = (count: number, due_date: string) =>
     Array.from({ length: count }, () => buildTask({ due_date }));
   const store = createTestStore({

@@ -1,4 +1,4 @@
-import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import {
   createDateRange,
   getWeekRange,
@@ -7,20 +7,23 @@ import {
 import { computeProgress, type Progress } from '@/domain/tasks/progress';
 import type { Task } from '@/domain/tasks/task';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import type { RecordCollection } from '@/redux/cache/RecordCollection';
 import type { RootState } from '@/app/store';
 import { taskSelectors } from './tasks';
 
-/** Memoized, because `computeChunkProgress` compares ranges by identity. */
+/** Memoized, because `computeSubtotals` compares ranges by identity. */
 const getRanges = lruMemoize((date: string) => ({
   day: createDateRange(date),
   week: getWeekRange(date),
 }));
-const computeChunkProgress = weakMapMemoize(computeProgress);
 
-function sumProgress(chunks: Task[][], range: DateRange): Progress {
+function sumProgress(
+  tasks: RecordCollection<Task>,
+  range: DateRange,
+): Progress {
   const total = { doneCount: 0, dueCount: 0 };
-  for (const chunk of chunks) {
-    const { doneCount, dueCount } = computeChunkProgress(chunk, range);
+  const subtotals = tasks.computeSubtotals(computeProgress, range);
+  for (const { doneCount, dueCount } of subtotals) {
     total.doneCount += doneCount;
     total.dueCount += dueCount;
   }
@@ -30,11 +33,11 @@ function sumProgress(chunks: Task[][], range: DateRange): Progress {
 /** Takes `(state, date)` and returns the progress of that day and of its week. */
 export const selectTaskProgress = createSingleEntrySelector(
   [
-    taskSelectors.selectChunks,
+    taskSelectors.selectCollection,
     (_state: RootState, date: string) => getRanges(date),
   ],
-  (chunks, { day, week }) => ({
-    day: sumProgress(chunks, day),
-    week: sumProgress(chunks, week),
+  (tasks, { day, week }) => ({
+    day: sumProgress(tasks, day),
+    week: sumProgress(tasks, week),
   }),
 );

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { joinNote, startAutosave } from '@/redux/notes/liveNotes';
-import { getChunkKey } from '@/redux/cache/tables';
+import { noteSelectors } from '@/redux/notes/notes';
 
 const EDITING_TIMEOUT_MS = 4000;
 const LIVE_SAVE_DELAY_MS = 50;
@@ -23,10 +23,10 @@ export function useLiveNote(noteId: string): Presence {
   const userId = useUser().id;
   const isFocused = useIsFocused();
   const canJoin = useAppSelector(
-    ({ cache, connection }) =>
+    state =>
       isFocused &&
-      connection.isOnline &&
-      Boolean(cache.tables.notes?.[getChunkKey(noteId)]?.[noteId]),
+      state.connection.isOnline &&
+      Boolean(noteSelectors.selectServerRecord(state, noteId)),
   );
   const [viewerIds, setViewerIds] = useState<string[]>([]);
   const [editorId, setEditorId] = useState<string | null>(null);

@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { insertSectionTitles } from '@/domain/collections';
 import {
   listReminderItems,
@@ -10,9 +10,9 @@ import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import {
-  selectReminderChunks,
-  type ReminderChunk,
-} from '@/redux/reminders/reminderChunks';
+  selectReminderHistories,
+  type ReminderHistory,
+} from '@/redux/reminders/reminderLists';
 import { describeRecipients } from '@/text/deliveries';
 import { filterByQuery } from '@/text/search';
 
@@ -20,32 +20,31 @@ const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';
 
 export const selectRowSources = createSingleEntrySelector(
-  [selectReminderChunks, selectContactsById],
-  (chunks, contactsById) => ({ chunks, contactsById }),
+  [selectReminderHistories, selectContactsById],
+  (histories, contactsById) => ({ histories, contactsById }),
 );
 
-/** `maxSize` releases the results for earlier values of `now`. */
-const listChunkItems = weakMapMemoize(
-  (chunk: ReminderChunk, filter: ReminderFilter, now: number) =>
+/** Returns one function per value of `now`, so that the results memoized for earlier values are released. */
+const createItemLister = lruMemoize(
+  (now: number) => (histories: ReminderHistory[], filter: ReminderFilter) =>
     listReminderItems(
-      chunk.reminders,
-      chunk.occurrencesByReminderId,
+      histories.map(([reminder]) => reminder),
+      new Map(histories.map(([{ id }, occurrences = []]) => [id, occurrences])),
       filter,
       now,
     ),
-  { maxSize: 128 },
 );
 
 /** Returns the escalating items, then the others, each group after its `YYYY-MM-DD` date. */
 export function listReminderRows(
-  { chunks, contactsById }: ReturnType<typeof selectRowSources>,
+  { histories, contactsById }: ReturnType<typeof selectRowSources>,
   filter: ReminderFilter,
   query: string,
   now: number,
 ): (ReminderItem | string)[] {
   const items = filterByQuery(
     sortReminderItems(
-      chunks.flatMap(chunk => listChunkItems(chunk, filter, now)),
+      histories.deriveItems(createItemLister(now), filter).toArray(),
       filter,
     ),
     query,

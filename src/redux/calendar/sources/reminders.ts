@@ -9,9 +9,9 @@ import { getDueTime } from '@/domain/reminders/occurrences';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
 import {
-  selectReminderChunks,
-  type ReminderChunk,
-} from '@/redux/reminders/reminderChunks';
+  selectReminderHistories,
+  type ReminderHistory,
+} from '@/redux/reminders/reminderLists';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { describeReminderRepeat } from '@/text/repeatRules';
 import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
@@ -53,25 +53,22 @@ function toCalendarItem({
 }
 
 /** Returns the reminders that have a stored occurrence in the interval, or can have a planned one. */
-const listVisibleReminders = weakMapMemoize(
-  ({ startAt, endAt }: Interval, chunk: ReminderChunk) => {
-    const isInInterval = (occurrence: Occurrence) => {
-      const dueAt = getDueTime(occurrence);
-      return dueAt >= startAt && dueAt < endAt;
-    };
-    return chunk.reminders
-      .filter(({ source_kind }) => !HIDDEN_SOURCE_KINDS.includes(source_kind))
-      .map(reminder => ({
-        reminder,
-        occurrences: chunk.occurrencesByReminderId.get(reminder.id),
-      }))
-      .filter(
-        ({ reminder: { next_due_at }, occurrences }) =>
-          (next_due_at && Date.parse(next_due_at) < endAt) ||
-          occurrences?.some(isInInterval),
-      );
-  },
-);
+function filterVisibleReminders(
+  histories: ReminderHistory[],
+  { startAt, endAt }: Interval,
+): ReminderHistory[] {
+  const isInInterval = (occurrence: Occurrence) => {
+    const dueAt = getDueTime(occurrence);
+    return dueAt >= startAt && dueAt < endAt;
+  };
+  return histories
+    .filter(([{ source_kind }]) => !HIDDEN_SOURCE_KINDS.includes(source_kind))
+    .filter(
+      ([{ next_due_at }, occurrences]) =>
+        (next_due_at && Date.parse(next_due_at) < endAt) ||
+        occurrences?.some(isInInterval),
+    );
+}
 
 const listItems = weakMapMemoize(
   (interval: Interval, reminder: Reminder, occurrences?: Occurrence[]) =>
@@ -80,12 +77,14 @@ const listItems = weakMapMemoize(
     ),
 );
 
-const listChunkItems = weakMapMemoize(
-  (interval: Interval, chunk: ReminderChunk) =>
-    listVisibleReminders(interval, chunk).flatMap(({ reminder, occurrences }) =>
-      listItems(interval, reminder, occurrences),
-    ),
-);
+function listAllItems(
+  histories: ReminderHistory[],
+  interval: Interval,
+): CalendarItem[] {
+  return histories.flatMap(([reminder, occurrences]) =>
+    listItems(interval, reminder, occurrences),
+  );
+}
 
 const listItemsUntil = weakMapMemoize(
   (
@@ -99,13 +98,11 @@ const listItemsUntil = weakMapMemoize(
 /** Expanding every repeat over a month is slow, so each is expanded only up to the last day without an item. */
 function listOneItemPerDay(
   interval: Interval,
-  chunks: ReminderChunk[],
+  histories: ReminderHistory[],
 ): CalendarItem[] {
   const itemsByDate = new Map<string, ReminderItem>();
   let { endAt } = interval;
-  for (const { reminder, occurrences } of chunks.flatMap(chunk =>
-    listVisibleReminders(interval, chunk),
-  )) {
+  for (const [reminder, occurrences] of histories) {
     const items = listItemsUntil(interval, endAt, reminder, occurrences);
     items.forEach(item => itemsByDate.set(getLocalDate(item.dueAt), item));
     while (items.length > 0 && itemsByDate.has(getLocalDate(endAt - 1))) {
@@ -118,12 +115,17 @@ function listOneItemPerDay(
   return [...itemsByDate.values()].map(toCalendarItem);
 }
 
+const selectVisibleHistories = createSelector(
+  [selectReminderHistories, selectQuery],
+  (histories, query) => histories.deriveItems(filterVisibleReminders, query),
+);
+
 export const selectReminderItems: CalendarSource = createSelector(
-  [selectReminderChunks, selectQuery],
-  (chunks, query) =>
+  [selectVisibleHistories, selectQuery],
+  (histories, query) =>
     query.isOverview
-      ? listOneItemPerDay(query, chunks)
-      : chunks.flatMap(chunk => listChunkItems(query, chunk)),
+      ? listOneItemPerDay(query, histories.toArray())
+      : histories.deriveItems(listAllItems, query).toArray(),
 );
 
 const findNextItem = weakMapMemoize(
@@ -135,12 +137,12 @@ const findNextItem = weakMapMemoize(
 
 /** Returns at most one item for each reminder, however often it repeats. */
 export const selectNextReminderItems: CalendarSource = createSelector(
-  [selectReminderChunks, selectQuery],
-  (chunks, query) =>
-    chunks
-      .flatMap(chunk => listVisibleReminders(query, chunk))
+  [selectVisibleHistories, selectQuery],
+  (histories, query) =>
+    histories
+      .toArray()
       .flatMap(
-        ({ reminder, occurrences }) =>
+        ([reminder, occurrences]) =>
           findNextItem(reminder, query, occurrences) ?? [],
       ),
 );

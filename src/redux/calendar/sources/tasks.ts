@@ -55,7 +55,7 @@ const createTaskItem = weakMapMemoize(
   },
 );
 
-const listChunkItems = weakMapMemoize((tasks: Task[], range: DateRange) => {
+function listTaskItems(tasks: Task[], range: DateRange): CalendarItem[] {
   // An estimate can extend a task of the previous day past midnight.
   const dueRange = createDateRange(
     addDays(range.firstDate, -1),
@@ -64,9 +64,9 @@ const listChunkItems = weakMapMemoize((tasks: Task[], range: DateRange) => {
   return tasks
     .filter(task => isDueInRange(task, dueRange))
     .flatMap(task => createTaskItem(task, range) ?? []);
-});
+}
 
 export const selectTaskItems: CalendarSource = createSelector(
-  [taskSelectors.selectChunks, selectQuery],
-  (chunks, query) => chunks.flatMap(chunk => listChunkItems(chunk, query)),
+  [taskSelectors.selectCollection, selectQuery],
+  (tasks, query) => tasks.deriveItems(listTaskItems, query).toArray(),
 );
