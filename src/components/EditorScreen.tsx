@@ -6,6 +6,8 @@ import {
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { RecordStatus } from '@/hooks/useEditedRecord';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { PlainHeader } from './Headers';
@@ -21,6 +23,8 @@ interface EditorScreenProps<Values extends FieldValues> {
   title: string;
   saveLabel: string;
   form: UseFormReturn<Values>;
+  /** From `useEditedRecord`, if the editor's record can be deleted. */
+  recordStatus?: RecordStatus;
   /** Receives valid values. The editor then closes, unless this returns false. */
   onSave(values: Values, finishEditing: FinishEditing): boolean | void;
   /** The editor then closes, unless this returns false. */
@@ -39,6 +43,7 @@ export function EditorScreen<Values extends FieldValues>({
   title,
   saveLabel,
   form,
+  recordStatus,
   onSave,
   onDelete,
   onSaveDraft,
@@ -51,6 +56,11 @@ export function EditorScreen<Values extends FieldValues>({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
+  const [initialTitle] = useState(title);
+  // The editor's own Delete removes the record while the editor closes.
+  const isDeletedElsewhere =
+    recordStatus === 'deleted' && !isFinishedRef.current;
+  const isLoading = recordStatus === 'loading';
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
@@ -84,6 +94,15 @@ export function EditorScreen<Values extends FieldValues>({
               hasErrors ? 'Something above needs another look.' : undefined
             }
           />
+          {isDeletedElsewhere && (
+            <Banner
+              title="This was deleted while you were editing"
+              message="Save a copy to keep what’s here."
+            />
+          )}
+          {isLoading && (
+            <Banner tone="neutral" title="Syncing. You can save in a moment." />
+          )}
           {saveBlocker}
           <Row wraps gap={8}>
             {onSaveDraft && (
@@ -99,8 +118,8 @@ export function EditorScreen<Values extends FieldValues>({
             )}
             <Button
               grows
-              label={saveLabel}
-              disabled={Boolean(saveBlocker)}
+              label={isDeletedElsewhere ? `${saveLabel} as a copy` : saveLabel}
+              disabled={isLoading || Boolean(saveBlocker)}
               onPress={() =>
                 form.handleSubmit(values =>
                   finishSaving(() => onSave(values, finishSaving)),
@@ -113,7 +132,7 @@ export function EditorScreen<Values extends FieldValues>({
     >
       <PlainHeader
         isModal
-        title={title}
+        title={recordStatus === 'deleted' || isLoading ? initialTitle : title}
         actions={
           onDelete && (
             <IconButton

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -9,14 +10,25 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
+import { diffSets, type SetChange } from '@/domain/setChanges';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
 
-/** Creates an editor's form. `schema` needs rules only for the fields that can be invalid. */
+type Changes<Fields, SetName extends keyof Fields> = Partial<
+  Omit<Fields, SetName>
+> & {
+  [Name in SetName]?: Fields[Name] extends (infer Item)[]
+    ? SetChange<Item>
+    : never;
+};
+
+/** Creates an editor's form. It reads `defaultValues` once. `schema` needs rules only for the fields that can be invalid. */
 export function useEditorForm<Values extends FieldValues>(
-  defaultValues: Values,
+  defaultValues: Values | (() => Values),
   schema: AnyObjectSchema,
 ) {
+  const [initialValues] = useState(defaultValues);
   const form = useForm<Values>({
-    defaultValues: defaultValues as DefaultValues<Values>,
+    defaultValues: initialValues as DefaultValues<Values>,
     resolver: yupResolver(schema) as Resolver<Values>,
   });
   const values = useWatch({ control: form.control }) as Values;
@@ -39,7 +51,35 @@ export function useEditorForm<Values extends FieldValues>(
     };
   }
 
-  return { form, values, setField, bindField };
+  /**
+   * Returns the fields that the user changed since the editor opened, so that Save keeps what changed elsewhere meanwhile.
+   * Each of `setFieldNames` becomes its added and removed items.
+   */
+  function pickChanges<
+    Fields extends object,
+    SetName extends keyof Fields = never,
+  >(
+    toFields: (values: Values) => Fields,
+    setFieldNames: SetName[] = [],
+  ): Changes<Fields, SetName> {
+    // The schema trims and normalizes, which is no change by the user.
+    const castFields = (rawValues: Values) =>
+      toFields(schema.cast(rawValues, { assert: false }) as Values);
+    const initialFields = castFields(initialValues);
+    const changes = pickChangedFields(
+      initialFields,
+      castFields(form.getValues()),
+    );
+    const setChanges = setFieldNames
+      .filter(name => name in changes)
+      .map(name => [
+        name,
+        diffSets(initialFields[name] as unknown[], changes[name] as unknown[]),
+      ]);
+    return { ...changes, ...Object.fromEntries(setChanges) };
+  }
+
+  return { form, values, initialValues, setField, bindField, pickChanges };
 }
 
 export type EditorForm<Values extends FieldValues> = ReturnType<

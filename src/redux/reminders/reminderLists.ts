@@ -1,5 +1,5 @@
 /** Reminders by the state of their occurrences. These selectors spare their callers a pass over every reminder's history. */
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { listRecentFailures } from '@/domain/reminders/recentFailures';
 import {
   filterOccurrences,

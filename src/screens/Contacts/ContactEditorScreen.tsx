@@ -10,6 +10,7 @@ import {
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { formatAddress } from '@/domain/addresses';
 import { isTeamReminder } from '@/domain/reminders/sources';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -32,11 +33,15 @@ import { formatCount } from '@/text/phrases';
 import { createContactSchema } from '@/forms/contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
-  const { contactId, draft = {} } = route.params;
+  const { draft = {} } = route.params;
   const { device } = useServices().platform;
   const dispatch = useAppDispatch();
   const contacts = useAppSelector(contactSelectors.selectAll);
-  const contact = contacts.find(({ id }) => id === contactId);
+  const {
+    record: contact,
+    recordId: contactId,
+    recordStatus,
+  } = useEditedRecord(contactSelectors, route.params.contactId);
   const upcomingReminder = useAppSelector(state =>
     reminderSelectors
       .selectAll(state)
@@ -59,7 +64,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     movesRepeats: true,
   };
   const noun = defaultValues.is_client ? 'client' : 'contact';
-  const { form, bindField } = useEditorForm(
+  const { form, bindField, pickChanges } = useEditorForm(
     defaultValues,
     createContactSchema(
       contacts.filter(other => other !== contact),
@@ -70,21 +75,21 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const canMoveRepeats =
     repeats.length > 0 && timeZone.value !== contact?.time_zone;
 
-  function saveContact({
-    movesRepeats,
-    ...values
-  }: typeof defaultValues): void {
-    const fields = {
+  function toContactFields({ movesRepeats, ...values }: typeof defaultValues) {
+    return {
       ...values,
       phone: values.phone || null,
       email: values.email || null,
     };
+  }
+
+  function saveContact(values: typeof defaultValues): void {
     dispatch(
       contact
-        ? updateContact(contactId, fields)
-        : createContact({ id: contactId, ...fields }),
+        ? updateContact(contactId, pickChanges(toContactFields))
+        : createContact({ id: contactId, ...toContactFields(values) }),
     );
-    if (canMoveRepeats && movesRepeats) {
+    if (canMoveRepeats && values.movesRepeats) {
       for (const reminder of repeats) {
         dispatch(moveReminderToTimeZone(reminder, values.time_zone));
       }
@@ -107,6 +112,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       title={`${contact ? 'Edit' : 'New'} ${noun}`}
       saveLabel={`Save ${noun}`}
       form={form}
+      recordStatus={recordStatus}
       onSave={saveContact}
       onDelete={contact && (() => removeContact(contact))}
     >

@@ -3,6 +3,7 @@ import { Card, EditorScreen, FormTextField, showToast } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Category, Space } from '@/domain/money/types';
+import { useEditedRecord, type RecordStatus } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,17 +25,19 @@ import { compareText } from '@/text/search';
 import { CategoryIconPicker } from './components/CategoryIconPicker';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
-  const { categoryId, spaceId } = route.params;
-  const category = useAppSelector(state =>
-    categorySelectors.selectById(state, categoryId),
-  );
+  const {
+    record: category,
+    initialRecord,
+    recordId,
+    recordStatus,
+  } = useEditedRecord(categorySelectors, route.params.categoryId);
   return (
-    <SpaceBoundary spaceId={category?.space_id ?? spaceId}>
+    <SpaceBoundary spaceId={initialRecord?.space_id ?? route.params.spaceId}>
       {space => (
         <CategoryEditor
-          key={categoryId}
-          categoryId={categoryId}
+          categoryId={recordId}
           category={category}
+          recordStatus={recordStatus}
           space={space}
         />
       )}
@@ -45,10 +48,16 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
 interface CategoryEditorProps {
   categoryId: string;
   category: Category | undefined;
+  recordStatus: RecordStatus;
   space: Space;
 }
 
-function CategoryEditor({ categoryId, category, space }: CategoryEditorProps) {
+function CategoryEditor({
+  categoryId,
+  category,
+  recordStatus,
+  space,
+}: CategoryEditorProps) {
   const dispatch = useAppDispatch();
   const categories = useAppSelector(state =>
     selectSpaceCategories(state, space.id),
@@ -60,7 +69,7 @@ function CategoryEditor({ categoryId, category, space }: CategoryEditorProps) {
       ? formatAmountInput(category.monthly_budget, space.currency)
       : '',
   };
-  const { form, bindField } = useEditorForm(
+  const { form, bindField, pickChanges } = useEditorForm(
     defaultValues,
     object({
       name: nameSchema.test(
@@ -76,15 +85,22 @@ function CategoryEditor({ categoryId, category, space }: CategoryEditorProps) {
     }),
   );
 
-  function saveCategory({ budget, ...values }: typeof defaultValues): void {
-    const fields = {
+  function toCategoryFields({ budget, ...values }: typeof defaultValues) {
+    return {
       ...values,
       monthly_budget: parseAmountInput(budget, space.currency),
     };
+  }
+
+  function saveCategory(values: typeof defaultValues): void {
     dispatch(
       category
-        ? updateCategory(categoryId, fields)
-        : createCategory({ id: categoryId, space_id: space.id, ...fields }),
+        ? updateCategory(categoryId, pickChanges(toCategoryFields))
+        : createCategory({
+            id: categoryId,
+            space_id: space.id,
+            ...toCategoryFields(values),
+          }),
     );
   }
 
@@ -93,6 +109,7 @@ function CategoryEditor({ categoryId, category, space }: CategoryEditorProps) {
       title={category ? 'Edit category' : 'New category'}
       saveLabel="Save category"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveCategory}
       onDelete={
         category &&
