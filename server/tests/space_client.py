@@ -78,16 +78,16 @@ class SpaceClient:
         cost = self.build_cost(amount, base_version=base_version or expense_id, version=str(uuid4()))
         return self.account.patch(f"/expenses/{expense_id}", {"cost": cost})
 
-    def create_bill(self):
-        return self.account.create_record(
-            "/bills",
-            name="Electricity",
-            amount=6420,
-            currency="EUR",
-            space_id=self.id,
-            category_id=None,
-            first_due_date="2027-01-10",
-            repeat_rule="FREQ=MONTHLY",
-            paid_through=None,
-            reminder_lead_days=1,
-        )
+    def create_bill(self, **fields):
+        defaults = {
+            "name": "Electricity",
+            "amount": 6420,
+            "currency": "EUR",
+            "space_id": self.id,
+            "category_id": None,
+            "first_due_date": "2027-01-10",
+            "repeat_rule": "FREQ=MONTHLY",
+            "paid_through": None,
+            "reminder_lead_days": 1,
+        }
+        return self.account.create_record("/bills", **defaults | fields)

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import vectors from '../../test-vectors/bill-dates.json';
 import {
   findNextDueDate,
   findReminderTime,
@@ -16,26 +17,18 @@ const RENT: BillTiming = {
   reminder_lead_days: 1,
 };
 
-test('a bill on the 31st is due on the last day of a short month', () => {
-  expect(listDueDates(RENT, '2027-02-01', '2027-03-31')).toEqual([
-    '2027-02-28',
-    '2027-03-31',
-  ]);
-});
+describe.each(vectors.cases)('$name', ({ bill, expected }) => {
+  test('due dates', () => {
+    expect(
+      listDueDates({ ...RENT, ...bill }, vectors.first_date, vectors.last_date),
+    ).toEqual(expected.due_dates);
+  });
 
-test.each([
-  [null, '2027-01-31'],
-  ['2027-02-28', '2027-03-31'],
-])('paid through %s, the next due date is %s', (paidThrough, expected) => {
-  expect(findNextDueDate({ ...RENT, paid_through: paidThrough })).toBe(
-    expected,
-  );
-});
-
-test('a paid bill that does not repeat has no next due date', () => {
-  expect(
-    findNextDueDate({ ...RENT, repeat_rule: null, paid_through: '2027-01-31' }),
-  ).toBeUndefined();
+  test('next due date', () => {
+    expect(findNextDueDate({ ...RENT, ...bill }) ?? null).toBe(
+      expected.next_due_date,
+    );
+  });
 });
 
 test('the day before the 1st is the last day of each month', () => {

@@ -1,3 +1,4 @@
+import type { Bill } from '@/domain/bills';
 import { createId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import type {
@@ -29,6 +30,22 @@ export function buildCategory(fields: Partial<Category> = {}): Category {
     name: 'Dining',
     icon: 'dining',
     monthly_budget: null,
+    ...fields,
+  };
+}
+
+export function buildBill(fields: Partial<Bill> = {}): Bill {
+  return {
+    id: createId(),
+    name: 'Electricity',
+    amount: 6420,
+    currency: 'EUR',
+    space_id: SPACE_ID,
+    category_id: null,
+    first_due_date: '2027-01-10',
+    repeat_rule: 'FREQ=MONTHLY',
+    paid_through: null,
+    reminder_lead_days: 1,
     ...fields,
   };
 }

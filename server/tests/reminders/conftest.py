@@ -30,3 +30,20 @@ def create_reminder(account, dad_id):
         return account.create_record("/reminders", **defaults | fields)
 
     return create
+
+
+@pytest.fixture
+def create_source(account, personal_space):
+    """Create a record of the source kind `kind`, and return its id."""
+    defaults = {
+        "task": {"title": "Recycling"},
+        "habit": {"name": "Read", "start_date": "2027-01-01"},
+        "event": {"title": "Dentist", "time_zone": "Europe/London"},
+    }
+
+    def create(kind, **fields):
+        if kind == "bill":
+            return personal_space.create_bill(**fields)
+        return account.create_record(f"/{kind}s", **defaults[kind] | fields)
+
+    return create

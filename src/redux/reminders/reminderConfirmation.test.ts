@@ -1,7 +1,9 @@
+import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildHabit, buildTask } from '@/testing/planRecords';
 import { buildReminder } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import { createTestStore, TEST_NOW } from '@/testing/store';
 import { habitSelectors } from '@/redux/habits/habits';
+import vectors from '../../../test-vectors/source-completion.json';
 import { confirmOccurrence } from './reminderConfirmation';
 import type { ReminderSource } from './sourceReminders';
 import { taskSelectors } from '@/redux/tasks/tasks';
@@ -32,10 +34,14 @@ function confirmReminderOf({ kind, id }: ReminderSource, scheduledAt = DUE_AT) {
   };
 }
 
-test('confirming a task’s reminder completes the task', () => {
-  const { getDoneAt } = confirmReminderOf({ kind: 'task', id: task.id });
+test.each(vectors.cases)('$name', ({ kind, source, expected }) => {
+  const { store, getReminder, getSource } = createLinkedStore(kind, source, {});
 
-  expect(getDoneAt()).toBe('2027-01-08T09:00:00Z');
+  store.dispatch(
+    confirmOccurrence({ reminder: getReminder(), scheduledAt: TEST_NOW }),
+  );
+
+  expect(getSource()).toMatchObject(expected);
 });
 
 test('undo reopens the task', () => {

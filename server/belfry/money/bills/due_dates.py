@@ -9,12 +9,12 @@ from belfry.money.bills.models import Bill
 def find_next_due_date(bill: Bill) -> date | None:
     """Return the earliest unpaid due date, which can be in the past."""
     earliest = bill.paid_through + timedelta(days=1) if bill.paid_through else bill.first_due_date
-    return next(_iterate_due_dates(bill, earliest), None)
+    return next(iterate_due_dates(bill, earliest), None)
 
 
 def find_announced_due_date(bill: Bill, reminder_date: date) -> date | None:
     latest = reminder_date + timedelta(days=bill.reminder_lead_days)
-    return max(takewhile(lambda day: day <= latest, _iterate_due_dates(bill, reminder_date)), default=None)
+    return max(takewhile(lambda day: day <= latest, iterate_due_dates(bill, reminder_date)), default=None)
 
 
 def is_announced_date_paid(bill: Bill, reminder_date: date) -> bool:
@@ -22,7 +22,7 @@ def is_announced_date_paid(bill: Bill, reminder_date: date) -> bool:
     return next_date is None or (announced_date is not None and announced_date < next_date)
 
 
-def _iterate_due_dates(bill: Bill, earliest: date) -> Iterator[date]:
+def iterate_due_dates(bill: Bill, earliest: date) -> Iterator[date]:
     schedule = Schedule(datetime.combine(bill.first_due_date, time.min, UTC), "UTC", bill.repeat_rule)
     for instant in schedule.iterate_occurrences(datetime.combine(earliest, time.min, UTC)):
         yield instant.date()
