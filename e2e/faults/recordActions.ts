@@ -110,7 +110,7 @@ const taskActions: RecordActions<'tasks'> = {
     }),
   writeText: ({ id }, { text }) => updateTask(id, { title: text }),
   changeDetails: task =>
-    task.done_at ? reopenTask(task.id) : completeTask(task),
+    task.done_at ? reopenTask(task.id) : completeTask(task.id),
   deleteRecord: deleteTask,
   // Reopening deletes the successor if it is unchanged on the server, whatever this device shows.
   getDependentId: task => task.done_at && task.next_task_id,

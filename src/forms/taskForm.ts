@@ -1,18 +1,19 @@
-import { boolean, object } from 'yup';
+import { boolean, object, string } from 'yup';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
+import { getUntilDate, splitRule } from '@/domain/recurrence';
+import { canRepeatFromCompletion } from '@/domain/tasks/successor';
 import {
-  getDueDate,
-  type TaskDue,
+  getScheduledDue,
+  toDueFields,
+  toDueValue,
+  toScheduledFields,
+  type DueValue,
+  type Task,
   type TaskPriority,
 } from '@/domain/tasks/task';
-import { combineDateAndTime, getLocalTime, toIsoInstant } from '@/domain/time';
 import { TASK_DEFAULTS, type TaskDraft } from '@/redux/tasks/tasks';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { titleSchema } from './fieldSchemas';
-
-export interface DueValue {
-  date: string;
-  time: string | null;
-}
 
 export interface TaskFormValues {
   title: string;
@@ -20,6 +21,11 @@ export interface TaskFormValues {
   priority: TaskPriority;
   estimateMinutes: number | null;
   repeatRule: string | null;
+  repeatsFromCompletion: boolean;
+  /** The start of a stored task's repeat, which `due` replaces only with `movesRepeats`. */
+  scheduledDue: DueValue | null;
+  movesRepeats: boolean;
+  isDone: boolean;
   noteId: string | null;
   hasReminder: boolean;
   /** Null until the user picks a time, so that a new reminder follows the due date. */
@@ -27,32 +33,30 @@ export interface TaskFormValues {
 }
 
 export function createTaskFormValues(
-  draft: TaskDraft,
+  draft: TaskDraft | Task,
   hasReminder: boolean,
 ): TaskFormValues {
   const task = { ...TASK_DEFAULTS, ...draft };
-  const date = getDueDate(task);
   return {
     title: task.title ?? '',
-    due: date
-      ? { date, time: task.due_at && getLocalTime(Date.parse(task.due_at)) }
-      : null,
+    due: toDueValue(task),
     priority: task.priority,
     estimateMinutes: task.estimate_minutes,
     repeatRule: task.repeat_rule,
+    repeatsFromCompletion: task.repeats_from_completion,
+    scheduledDue:
+      'id' in draft && task.repeat_rule ? getScheduledDue(task) : null,
+    movesRepeats: false,
+    isDone: task.done_at !== null,
     noteId: task.note_id,
     hasReminder,
     reminderAt: null,
   };
 }
 
-export function toDueFields(due: DueValue | null): TaskDue {
-  return due?.time
-    ? {
-        due_date: null,
-        due_at: toIsoInstant(combineDateAndTime(due.date, due.time)),
-      }
-    : { due_date: due?.date ?? null, due_at: null };
+/** Returns the date and time from which the task repeats. */
+export function getRepeatStart(values: TaskFormValues): DueValue | null {
+  return (!values.movesRepeats && values.scheduledDue) || values.due;
 }
 
 export function toTaskFields(values: TaskFormValues) {
@@ -62,6 +66,10 @@ export function toTaskFields(values: TaskFormValues) {
     priority: values.priority,
     estimate_minutes: values.estimateMinutes,
     repeat_rule: values.repeatRule,
+    repeats_from_completion:
+      values.repeatsFromCompletion &&
+      canRepeatFromCompletion(values.repeatRule),
+    ...toScheduledFields(values.repeatRule ? getRepeatStart(values) : null),
     note_id: values.noteId,
   };
 }
@@ -76,6 +84,18 @@ export function getTaskReminderTime(
 export function createTaskSchema(now: number) {
   return object({
     title: titleSchema,
+    repeatRule: string()
+      .nullable()
+      .test(
+        'endsAfterDueDate',
+        getErrorCodeMessage('repeat_ends_before_due_date'),
+        (rule, { parent }) => {
+          const untilDate = rule && getUntilDate(splitRule(rule));
+          return (
+            !untilDate || untilDate >= (getRepeatStart(parent)?.date ?? '')
+          );
+        },
+      ),
     hasReminder: boolean().test(
       'future',
       'That time has passed. Choose a later one.',

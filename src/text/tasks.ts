@@ -1,16 +1,18 @@
+import { splitRule } from '@/domain/recurrence';
 import type { Progress } from '@/domain/tasks/progress';
 import type { TaskSection } from '@/domain/tasks/sections';
 import {
   createDueBeforePredicate,
   getDueDate,
+  getScheduledDue,
   type Task,
   type TaskDue,
   type TaskPriority,
 } from '@/domain/tasks/task';
 import { addDays, getLocalDate } from '@/domain/time';
 import { formatDuration, formatRelativeDate, formatTime } from './dates';
-import { joinDetails } from './phrases';
-import { describeRepeatRule } from './repeatRules';
+import { formatCount, joinDetails } from './phrases';
+import { describeRepeatRule, UNITS_BY_FREQUENCY } from './repeatRules';
 
 export const PRIORITY_NAMES: Record<TaskPriority, string> = {
   high: 'High',
@@ -44,9 +46,26 @@ export function describeTask(task: Task, today: string): string {
   return joinDetails(
     describeDue(task, today),
     task.estimate_minutes !== null && formatDuration(task.estimate_minutes),
-    task.repeat_rule &&
-      describeRepeatRule(task.repeat_rule, getDueDate(task) ?? today),
+    describeTaskRepeat(task, today),
   );
+}
+
+function describeTaskRepeat(task: Task, today: string): string | null {
+  if (!task.repeat_rule) {
+    return null;
+  }
+  return task.repeats_from_completion
+    ? describeCompletionRepeat(task.repeat_rule)
+    : describeRepeatRule(
+        task.repeat_rule,
+        getScheduledDue(task)?.date ?? today,
+      );
+}
+
+/** Returns text such as "3 days after it’s done". */
+export function describeCompletionRepeat(rule: string): string {
+  const { FREQ = '', INTERVAL = 1 } = splitRule(rule);
+  return `${formatCount(Number(INTERVAL), UNITS_BY_FREQUENCY[FREQ]!)} after it’s done`;
 }
 
 /** Returns why `task` is suggested, such as "High priority, and due today at 12:00". */
@@ -67,16 +86,9 @@ export function describeSuggestionReason(task: Task, now: number): string {
 }
 
 export function describeProgress({ doneCount, dueCount }: Progress): string {
-  if (dueCount === 0) {
-    return 'Nothing due';
-  }
-  return doneCount > dueCount
-    ? `${doneCount} done`
-    : `${doneCount} of ${dueCount}`;
+  return dueCount === 0 ? 'Nothing due' : `${doneCount} of ${dueCount}`;
 }
 
 export function describeDailyProgress(progress: Progress): string {
-  const isFraction =
-    progress.dueCount > 0 && progress.doneCount <= progress.dueCount;
-  return `${describeProgress(progress)}${isFraction ? ' done' : ''} today`;
+  return `${describeProgress(progress)}${progress.dueCount > 0 ? ' done' : ''} today`;
 }

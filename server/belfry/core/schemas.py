@@ -62,5 +62,6 @@ Instant = Annotated[
     AfterValidator(_convert_to_utc),
 ]
 CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
+TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
 CurrencyCode = Annotated[Line, StringConstraints(to_upper=True), AfterValidator(_validate_currency)]

@@ -6,7 +6,7 @@ import { joinDetails } from '@/text/phrases';
 import { describeTask, PRIORITY_NAMES } from '@/text/tasks';
 import { NoteLinkChip } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
-import { useToggleTask } from './useToggleTask';
+import { useSetTaskDone } from './useSetTaskDone';
 
 export interface TaskRowProps {
   task: Task;
@@ -18,7 +18,7 @@ export interface TaskRowProps {
 export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
   const navigation = useNavigation();
   const today = getLocalDate(now);
-  const toggleTask = useToggleTask(today);
+  const setTaskDone = useSetTaskDone(today);
   const isDone = task.done_at !== null;
   const isOverdue = !isDone && createDueBeforePredicate(now)(task);
   const editTask = () => navigation.navigate('TaskEditor', { taskId: task.id });
@@ -28,7 +28,7 @@ export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
         label={task.title}
         isChecked={isDone}
         tone={PRIORITY_TONES[task.priority]}
-        onPress={() => toggleTask(task)}
+        onPress={() => setTaskDone(task.id, !isDone)}
       />
       <Column flex={1} gap={0}>
         <SyncedRow

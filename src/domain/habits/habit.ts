@@ -1,7 +1,7 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
 import { WEEKDAY_CODES } from '../recurrence';
-import { getWeekdayIndex } from '../time';
+import { addDays, getWeekdayIndex } from '../time';
 
 export type Habit = EntityRecord<'habits'>;
 export type HabitSchedule = Pick<Habit, 'weekdays' | 'times_per_week'>;
@@ -31,28 +31,53 @@ export function applyCheckIn(
   };
 }
 
+/** Returns the schedule that the habit had on `date`. */
+export function getScheduleOn(habit: Habit, date: string): HabitSchedule {
+  return (
+    habit.past_schedules.find(({ last_date }) => date <= last_date) ?? habit
+  );
+}
+
+/** Returns `past_schedules` after the habit's schedule is replaced on `today`. */
+export function archiveSchedule(
+  { weekdays, times_per_week, past_schedules }: Habit,
+  today: string,
+): Habit['past_schedules'] {
+  const last_date = addDays(today, -1);
+  return past_schedules.every(past => past.last_date < last_date)
+    ? [...past_schedules, { weekdays, times_per_week, last_date }]
+    : past_schedules;
+}
+
 /** With a weekly target, every day is eligible. */
-export function isScheduledOn(schedule: HabitSchedule, date: string): boolean {
+export function isScheduledOn(habit: Habit, date: string): boolean {
+  const schedule = getScheduleOn(habit, date);
   return (
     schedule.times_per_week !== null ||
     schedule.weekdays.includes(getWeekdayIndex(date))
   );
 }
 
-/** Returns whether the habit is done on `date` or still waits for a check-in on it. */
-export function isDueOn(habit: Habit, date: string): boolean {
-  const status = getCheckInStatus(habit, date);
-  if (status) {
-    return status === 'done';
+/** Returns whether `date` is done or skipped, or its week has reached the weekly target. */
+export function isCompletedOn(habit: Habit, date: string): boolean {
+  if (getCheckInStatus(habit, date)) {
+    return true;
   }
   if (habit.times_per_week === null) {
-    return isScheduledOn(habit, date);
+    return false;
   }
   const { firstDate, lastDate } = getWeekRange(date);
+  const weekDates = habit.done_dates.filter(
+    doneDate => doneDate >= firstDate && doneDate <= lastDate,
+  );
+  return weekDates.length >= habit.times_per_week;
+}
+
+/** Returns whether the habit is done on `date` or still waits for a check-in on it. */
+export function isDueOn(habit: Habit, date: string): boolean {
   return (
-    habit.done_dates.filter(
-      doneDate => doneDate >= firstDate && doneDate <= lastDate,
-    ).length < habit.times_per_week
+    getCheckInStatus(habit, date) === 'done' ||
+    (isScheduledOn(habit, date) && !isCompletedOn(habit, date))
   );
 }
 

@@ -82,3 +82,26 @@ test.each([
     });
   },
 );
+
+test('past weeks keep their target when it is raised', () => {
+  const habit = buildHabit({
+    times_per_week: 4,
+    past_schedules: [
+      { weekdays: [0], times_per_week: 3, last_date: '2027-01-20' },
+    ],
+    done_dates: listJanuaryDates(4, 5, 6, 11, 12, 13),
+  });
+
+  expect(computeStreaks(habit, FRIDAY)).toMatchObject({ current: 2, best: 2 });
+});
+
+test('a weekday that is added does not end a past streak', () => {
+  const habit = buildHabit({
+    past_schedules: [
+      { weekdays: [0, 3], times_per_week: null, last_date: '2027-01-21' },
+    ],
+    done_dates: listJanuaryDates(14, 18, 21),
+  });
+
+  expect(computeStreaks(habit, FRIDAY).current).toBe(3);
+});

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from '../calendar/dateRanges';
 import { groupBy } from '../collections';
-import { DAY_MS } from '../time';
-import type { Habit } from './habit';
+import { DAY_MS, toIsoInstant } from '../time';
+import { getScheduleOn, type Habit } from './habit';
 
 export interface Streaks {
   current: number;
@@ -14,11 +14,11 @@ const FIRST_DAY = Date.parse('1969-12-29');
 
 /**
  * Counts consecutive days, or weeks for a habit with a weekly target. A period neither extends nor ends a
- * streak if it is unscheduled, is not over yet, or reaches its target only with skipped days.
+ * streak if it is unscheduled, is not over yet, or reaches its target only with skipped days. Its target is
+ * that of the schedule on its last day.
  */
 export function computeStreaks(habit: Habit, today: string): Streaks {
   const unit = habit.times_per_week === null ? 'day' : 'week';
-  const targetCount = habit.times_per_week ?? 1;
   const periodMs = unit === 'day' ? DAY_MS : DAYS_PER_WEEK * DAY_MS;
   const getPeriodIndex = (date: string) =>
     Math.floor((Date.parse(date) - FIRST_DAY) / periodMs);
@@ -40,8 +40,16 @@ export function computeStreaks(habit: Habit, today: string): Streaks {
   ) {
     const doneCount = doneDatesByPeriod.get(index)?.length ?? 0;
     const skippedCount = skippedDatesByPeriod.get(index)?.length ?? 0;
+    const lastDate = toIsoInstant(FIRST_DAY + (index + 1) * periodMs - 1).slice(
+      0,
+      10,
+    );
+    const { times_per_week, weekdays } = getScheduleOn(habit, lastDate);
+    const targetCount =
+      unit === 'day' ? 1 : (times_per_week ?? weekdays.length);
     const isScheduled =
-      unit === 'week' || habit.weekdays.includes(index % DAYS_PER_WEEK);
+      unit === 'week' ||
+      (times_per_week === null && weekdays.includes(index % DAYS_PER_WEEK));
     if (doneCount >= targetCount) {
       current += 1;
       best = Math.max(best, current);

@@ -31,3 +31,16 @@ test('a task that was done the day before leaves nothing due', () => {
 
   expect(describeProgress(computeProgress([task], today))).toBe('Nothing due');
 });
+
+test('a task that is done today also counts as due today', () => {
+  const openTasks = Array.from({ length: 3 }, () =>
+    buildTask({ due_date: '2027-01-08' }),
+  );
+  const doneTasks = ['2027-01-07', '2027-01-09', null].map(due_date =>
+    buildTask({ due_date, done_at: '2027-01-08T08:00:00Z' }),
+  );
+
+  const progress = computeProgress([...openTasks, ...doneTasks], today);
+
+  expect(describeProgress(progress)).toBe('3 of 6');
+});

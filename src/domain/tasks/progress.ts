@@ -2,19 +2,17 @@ import type { DateRange } from '../calendar/dateRanges';
 import { isDoneInRange, isDueInRange, type Task } from './task';
 
 export interface Progress {
-  /** Exceeds `dueCount` when tasks of other days were done too. */
   doneCount: number;
   dueCount: number;
 }
 
-/** A task that was done before `range` is no longer due in it. */
+/** A task that is done in `range` counts as due in it, and one that was done earlier does not. */
 export function computeProgress(tasks: Task[], range: DateRange): Progress {
-  const wasDoneEarlier = ({ done_at }: Task) =>
-    done_at !== null && Date.parse(done_at) < range.startAt;
-  return {
-    doneCount: tasks.filter(task => isDoneInRange(task, range)).length,
-    dueCount: tasks.filter(
-      task => isDueInRange(task, range) && !wasDoneEarlier(task),
-    ).length,
-  };
+  const isOpenAtEnd = ({ done_at }: Task) =>
+    done_at === null || Date.parse(done_at) >= range.endAt;
+  const doneCount = tasks.filter(task => isDoneInRange(task, range)).length;
+  const openCount = tasks.filter(
+    task => isDueInRange(task, range) && isOpenAtEnd(task),
+  ).length;
+  return { doneCount, dueCount: doneCount + openCount };
 }

@@ -7,18 +7,11 @@ const TODAY = vectors.today;
 test.each(vectors.cases)('$name', ({ task, expected }) => {
   expect(
     createSuccessor(buildTask({ ...task, id: vectors.task_id }), TODAY),
-  ).toMatchObject({ ...expected, id: vectors.successor_id });
-});
-
-test('the last task of a counted repeat has no successor', () => {
-  const firstTask = buildTask({
-    due_date: TODAY,
-    repeat_rule: 'FREQ=DAILY;COUNT=2',
-  });
-
-  expect(
-    createSuccessor(createSuccessor(firstTask, TODAY)!, TODAY),
-  ).toBeUndefined();
+  ).toEqual(
+    expected
+      ? expect.objectContaining({ ...expected, id: vectors.successor_id })
+      : undefined,
+  );
 });
 
 test('two devices derive the same successor id', () => {

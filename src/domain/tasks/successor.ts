@@ -1,44 +1,90 @@
+import dayjs, { type ManipulateType } from 'dayjs';
 import { deriveId } from '../ids';
-import { moveStartToNextOccurrence } from '../recurrence';
 import {
-  DAY_MS,
-  fromWallClock,
-  getLocalDate,
-  toIsoInstant,
-  toWallClock,
-} from '../time';
-import { getDueDate, type Task } from './task';
+  getUntilDate,
+  joinRule,
+  moveStartToNextOccurrence,
+  splitRule,
+} from '../recurrence';
+import { DAY_MS, getLocalDate } from '../time';
+import {
+  getScheduledDue,
+  toDueFields,
+  toScheduledFields,
+  type Task,
+} from './task';
+
+const INTERVAL_UNITS: Record<string, ManipulateType> = {
+  DAILY: 'day',
+  WEEKLY: 'week',
+  MONTHLY: 'month',
+  YEARLY: 'year',
+};
+
+/** A due date, and what remains of the rule from that date. */
+interface Repeat {
+  date: string;
+  rule: string | null;
+}
 
 /**
- * Returns the task that follows a repeating one: its first repeat after both its due date and today.
+ * Returns the task that follows a repeating one that is completed on `today`.
  * The id depends only on `task`, so every device derives the same successor.
  */
 export function createSuccessor(task: Task, today: string): Task | undefined {
-  const dueDate = getDueDate(task);
-  if (!task.repeat_rule || !dueDate || task.next_task_id) {
+  const start = getScheduledDue(task);
+  if (!task.repeat_rule || !start || task.next_task_id) {
     return undefined;
   }
-  const earliestWallClock =
-    Math.max(Date.parse(dueDate), Date.parse(today)) + DAY_MS;
-  const { startAt: wallClock, repeatRule } = moveStartToNextOccurrence(
-    {
-      startAt: task.due_at
-        ? toWallClock(Date.parse(task.due_at))
-        : Date.parse(dueDate),
-      timeZone: 'UTC',
-      repeatRule: task.repeat_rule,
-    },
-    earliestWallClock,
-  );
-  if (wallClock < earliestWallClock) {
+  const repeat = task.repeats_from_completion
+    ? addInterval(task.repeat_rule, today)
+    : findNextRepeat(task.repeat_rule, start.date, today);
+  if (!repeat) {
     return undefined;
   }
+  const due = { date: repeat.date, time: start.time };
   return {
     ...task,
+    ...toDueFields(due),
+    ...toScheduledFields(due),
     id: deriveId(task.id, 'successor'),
-    due_at: task.due_at && toIsoInstant(fromWallClock(wallClock)),
-    due_date: task.due_date && getLocalDate(wallClock, 'UTC'),
-    repeat_rule: repeatRule,
+    repeat_rule: repeat.rule,
     is_edited: false,
   };
+}
+
+/** A rule that lists several days has no single interval to count from a completion. */
+export function canRepeatFromCompletion(rule: string | null): boolean {
+  return rule !== null && !rule.includes(',');
+}
+
+/** Returns the first repeat after both `startDate` and `today`. */
+function findNextRepeat(
+  rule: string,
+  startDate: string,
+  today: string,
+): Repeat | undefined {
+  const from = Math.max(Date.parse(startDate), Date.parse(today)) + DAY_MS;
+  const { startAt, repeatRule } = moveStartToNextOccurrence(
+    { startAt: Date.parse(startDate), timeZone: 'UTC', repeatRule: rule },
+    from,
+  );
+  return startAt < from
+    ? undefined
+    : { date: getLocalDate(startAt, 'UTC'), rule: repeatRule };
+}
+
+function addInterval(rule: string, today: string): Repeat | undefined {
+  const parts = splitRule(rule);
+  const unit = INTERVAL_UNITS[parts.FREQ ?? ''];
+  if (!unit || parts.COUNT === '1') {
+    return undefined;
+  }
+  const date = dayjs(today)
+    .add(Number(parts.INTERVAL ?? 1), unit)
+    .format('YYYY-MM-DD');
+  parts.COUNT &&= String(Number(parts.COUNT) - 1);
+  return date > (getUntilDate(parts) ?? date)
+    ? undefined
+    : { date, rule: joinRule(parts) };
 }

@@ -1,10 +1,24 @@
 import type { EntityRecord } from '@/services/api/types';
 import type { DateRange } from '../calendar/dateRanges';
-import { DAY_MS, getLocalDate, toWallClock } from '../time';
+import {
+  combineDateAndTime,
+  DAY_MS,
+  getLocalDate,
+  getLocalTime,
+  toIsoInstant,
+  toWallClock,
+} from '../time';
 
 export type Task = EntityRecord<'tasks'>;
 export type TaskPriority = Task['priority'];
 export type TaskDue = Pick<Task, 'due_date' | 'due_at'>;
+type ScheduledFields = Pick<Task, 'scheduled_date' | 'scheduled_time'>;
+
+/** A deadline on the phone's wall clock. */
+export interface DueValue {
+  date: string;
+  time: string | null;
+}
 
 export const PRIORITY_WEIGHTS: Record<TaskPriority, number> = {
   high: 3,
@@ -15,6 +29,42 @@ export const PRIORITIES = Object.keys(PRIORITY_WEIGHTS) as TaskPriority[];
 
 export function getDueDate(task: TaskDue): string | null {
   return task.due_at ? getLocalDate(Date.parse(task.due_at)) : task.due_date;
+}
+
+export function toDueValue(task: TaskDue, timeZone?: string): DueValue | null {
+  if (!task.due_at) {
+    return task.due_date ? { date: task.due_date, time: null } : null;
+  }
+  const dueAt = Date.parse(task.due_at);
+  return {
+    date: getLocalDate(dueAt, timeZone),
+    time: getLocalTime(dueAt, timeZone),
+  };
+}
+
+export function toDueFields(due: DueValue | null, timeZone?: string): TaskDue {
+  return due?.time
+    ? {
+        due_date: null,
+        due_at: toIsoInstant(combineDateAndTime(due.date, due.time, timeZone)),
+      }
+    : { due_date: due?.date ?? null, due_at: null };
+}
+
+/** Returns the start of the task's repeat: when it was due before any postponement. */
+export function getScheduledDue(
+  task: TaskDue & ScheduledFields,
+): DueValue | null {
+  return task.scheduled_date
+    ? { date: task.scheduled_date, time: task.scheduled_time }
+    : toDueValue(task);
+}
+
+export function toScheduledFields(due: DueValue | null): ScheduledFields {
+  return {
+    scheduled_date: due?.date ?? null,
+    scheduled_time: due?.time ?? null,
+  };
 }
 
 /** Returns a sort key in which a date without a time ends its day, and no date comes last. */

@@ -4,12 +4,14 @@ import { listReminderItemsInInterval } from '@/domain/calendar/reminderOccurrenc
 import {
   ALL_WEEKDAYS,
   applyCheckIn,
+  archiveSchedule,
   getCheckInStatus,
   getHabitRepeatRule,
   type CheckInStatus,
   type Habit,
 } from '@/domain/habits/habit';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { getLocalDate } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
 import { compareText } from '@/text/search';
@@ -35,6 +37,7 @@ export const HABIT_DEFAULTS = {
   icon: 'goal' as const,
   weekdays: ALL_WEEKDAYS,
   times_per_week: null,
+  past_schedules: [],
   done_dates: [],
   skipped_dates: [],
 };
@@ -51,6 +54,19 @@ const habitWrites = createEntityWrites({
   selectors: habitSelectors,
   path: '/habits',
   buildRecord: body => ({ ...HABIT_DEFAULTS, ...body }),
+  listRelatedChanges(state, id, changedFields, now) {
+    const habit = habitSelectors.selectById(state, id);
+    if (
+      !habit ||
+      !('weekdays' in changedFields || 'times_per_week' in changedFields)
+    ) {
+      return [];
+    }
+    const fields = {
+      past_schedules: archiveSchedule(habit, getLocalDate(now)),
+    };
+    return [{ entity: 'habits', id, kind: 'update', fields }];
+  },
   getLabel: habit => habit.name,
 });
 

@@ -32,7 +32,7 @@ function completeSourceTask({
     const task = taskSelectors.selectById(getState(), reminder.source_id);
     // An occurrence before `due_at` was sent for the task that the reminder was transferred from.
     return task && !task.done_at && scheduledAt >= Date.parse(reminder.due_at)
-      ? dispatch(completeTask(task)).undo
+      ? dispatch(completeTask(task.id)).undo
       : undefined;
   };
 }

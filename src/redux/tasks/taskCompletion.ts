@@ -14,13 +14,17 @@ import { taskSelectors } from './tasks';
 import { queueUndoableWrite, queueWrite } from '@/redux/sync/writeQueue';
 
 interface Completion {
-  successor: Task | undefined;
-  undo(): void;
+  successor?: Task;
+  undo?(): void;
 }
 
 /** Cancels the task's reminder, or moves it to the successor of a repeating task. */
-export function completeTask(task: Task): AppThunk<Completion> {
+export function completeTask(id: string): AppThunk<Completion> {
   return (dispatch, getState, { platform }) => {
+    const task = taskSelectors.selectById(getState(), id);
+    if (!task || task.done_at) {
+      return {};
+    }
     const now = platform.clock.now();
     const doneAt = toIsoInstant(now);
     const successor = createSuccessor(task, getLocalDate(now));

@@ -27,7 +27,7 @@ function createScenario(repeatRule: string | null = null) {
 test('completing a task cancels its reminder', () => {
   const { store, task, getReminder } = createScenario();
 
-  store.dispatch(completeTask(task));
+  store.dispatch(completeTask(task.id));
 
   expect(getReminder()?.next_due_at).toBeNull();
 });
@@ -36,7 +36,7 @@ test.each([null, 'FREQ=WEEKLY'])(
   'reopening restores the task and its reminder (repeat rule %s)',
   repeatRule => {
     const { store, task, reminder, getReminder } = createScenario(repeatRule);
-    store.dispatch(completeTask(task));
+    store.dispatch(completeTask(task.id));
 
     store.dispatch(reopenTask(task.id));
 
@@ -47,7 +47,7 @@ test.each([null, 'FREQ=WEEKLY'])(
 
 test('reopening keeps an edited successor with its reminder', () => {
   const { store, task, getReminder } = createScenario('FREQ=WEEKLY');
-  const { id } = store.dispatch(completeTask(task)).successor!;
+  const { id } = store.dispatch(completeTask(task.id)).successor!;
   store.dispatch(updateTask(id, { title: 'Glass' }));
 
   store.dispatch(reopenTask(task.id));
@@ -60,7 +60,7 @@ test('reopening an edited task deletes its unedited successor', () => {
   const { store, task } = createScenario('FREQ=WEEKLY');
   store.dispatch(updateTask(task.id, { title: 'Glass' }));
   const editedTask = taskSelectors.selectById(store.getState(), task.id)!;
-  store.dispatch(completeTask(editedTask));
+  store.dispatch(completeTask(editedTask.id));
 
   store.dispatch(reopenTask(task.id));
 
@@ -69,10 +69,10 @@ test('reopening an edited task deletes its unedited successor', () => {
 
 test('undo reopens a task whose completion was already released', () => {
   const { store, task } = createScenario();
-  const { undo } = store.dispatch(completeTask(task));
+  const { undo } = store.dispatch(completeTask(task.id));
   jest.runAllTimers();
 
-  undo();
+  undo!();
 
   expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
 });
@@ -92,7 +92,7 @@ test('the reminder follows a new title and due time', () => {
 
 test('moving a done task does not reschedule its reminder', () => {
   const { store, task, getReminder } = createScenario();
-  store.dispatch(completeTask(task));
+  store.dispatch(completeTask(task.id));
 
   store.dispatch(updateTask(task.id, { due_at: '2027-01-09T15:00:00Z' }));
 
@@ -105,4 +105,13 @@ test('deleting a task deletes its reminder', () => {
   store.dispatch(deleteTask(task));
 
   expect(getReminder()).toBeUndefined();
+});
+
+test('a postponed task repeats on its scheduled day', () => {
+  const { store, task } = createScenario('FREQ=MONTHLY');
+  store.dispatch(updateTask(task.id, { due_at: '2027-01-09T15:00:00Z' }));
+
+  const { successor } = store.dispatch(completeTask(task.id));
+
+  expect(successor?.due_at).toBe('2027-02-08T12:00:00Z');
 });

@@ -1,4 +1,9 @@
-import { getDueShiftMs, type Task } from '@/domain/tasks/task';
+import {
+  getDueShiftMs,
+  getScheduledDue,
+  toScheduledFields,
+  type Task,
+} from '@/domain/tasks/task';
 import type { Schemas } from '@/services/api/types';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
@@ -17,6 +22,9 @@ export const TASK_DEFAULTS = {
   priority: 'medium',
   estimate_minutes: null,
   repeat_rule: null,
+  repeats_from_completion: false,
+  scheduled_date: null,
+  scheduled_time: null,
   note_id: null,
   done_at: null,
   next_task_id: null,
@@ -35,11 +43,15 @@ const taskWrites = createEntityWrites({
 
 export const createTask = taskWrites.createRecord;
 
-/** Also moves and renames the task's reminder. */
+/** Also moves and renames the task's reminder. A new due date alone does not move later repeats. */
 export function updateTask(id: string, fields: TaskDraft): AppThunk {
   return (dispatch, getState) => {
     const task = taskSelectors.selectById(getState(), id);
-    dispatch(taskWrites.updateRecord(id, fields));
+    const scheduledFields =
+      task?.repeat_rule && (fields.due_date || fields.due_at)
+        ? toScheduledFields(getScheduledDue(task))
+        : {};
+    dispatch(taskWrites.updateRecord(id, { ...scheduledFields, ...fields }));
     if (task && !task.done_at) {
       const updatedTask = { ...task, ...fields };
       dispatch(

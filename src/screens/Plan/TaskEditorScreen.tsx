@@ -18,9 +18,9 @@ import {
   type ParsedTitle,
 } from '@/components/assistant/TitleTimeChip';
 import { NoteLinkRow } from '@/components/notes/NoteLink';
-import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
-import { useToggleTask } from '@/components/tasks/useToggleTask';
+import { useSetTaskDone } from '@/components/tasks/useSetTaskDone';
+import type { DueValue } from '@/domain/tasks/task';
 import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useNow } from '@/hooks/useNow';
@@ -46,9 +46,9 @@ import {
   createTaskSchema,
   getTaskReminderTime,
   toTaskFields,
-  type DueValue,
   type TaskFormValues,
 } from '@/forms/taskForm';
+import { TaskRepeatCard } from './components/TaskRepeatCard';
 
 const ESTIMATE_OPTIONS = [
   null,
@@ -78,31 +78,28 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const dispatch = useAppDispatch();
   const now = useNow();
   const today = getLocalDate(now);
-  const toggleTask = useToggleTask(today);
+  const setTaskDone = useSetTaskDone(today);
   const task = useAppSelector(state => taskSelectors.selectById(state, taskId));
   const reminder = useAppSelector(state => selectSourceReminder(state, source));
   const [initialValues] = useState(() =>
     createTaskFormValues(task ?? draft, Boolean(reminder)),
   );
-  const { form, values, setField, bindField } = useEditorForm(
-    initialValues,
-    createTaskSchema(now),
-  );
+  const editor = useEditorForm(initialValues, createTaskSchema(now));
+  const { form, values, setField, bindField } = editor;
   const reminderAt = getTaskReminderTime(values, now);
   const setReminderTime = (date: string, time: string) =>
     setField('reminderAt', combineDateAndTime(date, time));
 
   function changeDue(due: DueValue | null): void {
     setField('due', due);
+    if (
+      due?.date === values.scheduledDue?.date &&
+      due?.time !== values.due?.time
+    ) {
+      setField('movesRepeats', true);
+    }
     if (!due) {
       setField('repeatRule', null);
-    }
-  }
-
-  function changeRepeatRule(rule: string | null): void {
-    setField('repeatRule', rule);
-    if (rule && !values.due) {
-      setField('due', { date: today, time: null });
     }
   }
 
@@ -137,6 +134,9 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
         ),
       );
     }
+    if (validValues.isDone !== initialValues.isDone) {
+      setTaskDone(taskId, validValues.isDone);
+    }
   }
 
   return (
@@ -154,9 +154,9 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           {task && (
             <Checkbox
               label="Done"
-              isChecked={task.done_at !== null}
+              isChecked={values.isDone}
               tone={PRIORITY_TONES[values.priority]}
-              onPress={() => toggleTask(task)}
+              onPress={() => setField('isDone', !values.isDone)}
             />
           )}
           <Column flex={1}>
@@ -178,6 +178,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
         <PriorityPicker {...bindField('priority')} />
         <DueFields value={values.due} now={now} onChange={changeDue} />
       </Card>
+      <TaskRepeatCard editor={editor} today={today} />
       <RowCard>
         <OptionRow
           title="Estimate"
@@ -186,14 +187,9 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           valueText={describeEstimate(values.estimateMinutes)}
           {...bindField('estimateMinutes')}
         />
-        <RepeatRow
-          startDate={values.due?.date ?? today}
-          value={values.repeatRule}
-          onChange={changeRepeatRule}
-        />
         <NoteLinkRow {...bindField('noteId')} />
       </RowCard>
-      {!task?.done_at && (
+      {!values.isDone && (
         <RemindMeCard
           reminder={reminder}
           error={form.formState.errors.hasReminder?.message}

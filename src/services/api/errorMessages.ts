@@ -25,6 +25,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'It has expired, been used or been withdrawn. Ask for a new one.',
   invalid_phone:
     'Check the number. For another country, start with its code, like +44.',
+  repeat_ends_before_due_date:
+    'The repeat ends before the task is due. Choose a later end.',
   invalid_repeat_rule: 'This repeat would never happen. Check its end date.',
   member_has_account:
     'They have their own account now, so only they can change this.',

@@ -1,8 +1,9 @@
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import Date, Integer
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.database import OwnedRecord
@@ -32,6 +33,17 @@ class Habit(OwnedRecord):
     """The scheduled days, from 0 for Monday to 6 for Sunday."""
     times_per_week: Mapped[int | None]
     """If set, replaces `weekdays` with a weekly target that any day counts towards."""
+    past_schedules: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
+    """`PastHabitSchedule` values, oldest first. Streaks judge each day by the schedule that it had."""
     start_date: Mapped[date]
     done_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), default=list)
     skipped_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), default=list)
+
+    def is_completed_on(self, day: date) -> bool:
+        """Whether `day` is done or skipped, or its week has reached `times_per_week`."""
+        if day in self.done_dates or day in self.skipped_dates:
+            return True
+        if self.times_per_week is None:
+            return False
+        week_dates = {day + timedelta(days=weekday - day.weekday()) for weekday in range(7)}
+        return len(week_dates.intersection(self.done_dates)) >= self.times_per_week

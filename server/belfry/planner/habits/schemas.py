@@ -37,12 +37,19 @@ class HabitCheckIn(RequestSchema):
     status: Literal["done", "skipped"] | None = Field(description="Null clears the date.")
 
 
+class PastHabitSchedule(ResponseSchema):
+    weekdays: list[int]
+    times_per_week: int | None
+    last_date: date
+
+
 class HabitRecord(ResponseSchema):
     id: UUID
     name: str
     icon: HabitIcon
     weekdays: list[int]
     times_per_week: int | None
+    past_schedules: list[PastHabitSchedule]
     start_date: date
     done_dates: list[date]
     skipped_dates: list[date]

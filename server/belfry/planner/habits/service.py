@@ -1,10 +1,11 @@
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
+from belfry.accounts.models import User
 from belfry.core.records import apply_update, get_owned_record
 from belfry.core.runtime import Transaction
 from belfry.planner.habits.models import Habit
-from belfry.planner.habits.schemas import HabitCheckIn, HabitCreate, HabitUpdate
+from belfry.planner.habits.schemas import HabitCheckIn, HabitCreate, HabitUpdate, PastHabitSchedule
 from belfry.reminders.service import delete_source_reminders
 
 
@@ -15,7 +16,14 @@ def create_habit(transaction: Transaction, owner_id: UUID, fields: HabitCreate) 
 
 
 def update_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID, update: HabitUpdate) -> None:
-    apply_update(get_owned_record(transaction.session, Habit, owner_id, habit_id), update)
+    habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
+    today = transaction.session.get_one(User, owner_id).get_local_date(transaction.now)
+    previous = PastHabitSchedule(
+        weekdays=habit.weekdays, times_per_week=habit.times_per_week, last_date=today - timedelta(days=1)
+    )
+    apply_update(habit, update)
+    if (habit.weekdays, habit.times_per_week) != (previous.weekdays, previous.times_per_week):
+        _add_past_schedule(habit, previous)
 
 
 def delete_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID) -> None:
@@ -29,6 +37,13 @@ def set_check_in(transaction: Transaction, owner_id: UUID, habit_id: UUID, check
     habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
     habit.done_dates = _set_membership(habit.done_dates, check_in.date, check_in.status == "done")
     habit.skipped_dates = _set_membership(habit.skipped_dates, check_in.date, check_in.status == "skipped")
+
+
+def _add_past_schedule(habit: Habit, schedule: PastHabitSchedule) -> None:
+    """Ignore a schedule that was set and replaced on the same day."""
+    entry = schedule.model_dump(mode="json")
+    if all(past["last_date"] < entry["last_date"] for past in habit.past_schedules):
+        habit.past_schedules = [*habit.past_schedules, entry]
 
 
 def _set_membership(dates: list[date], day: date, is_member: bool) -> list[date]:

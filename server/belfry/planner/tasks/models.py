@@ -26,6 +26,10 @@ class Task(OwnedRecord):
     priority: Mapped[TaskPriority]
     estimate_minutes: Mapped[int | None]
     repeat_rule: Mapped[str | None]
+    repeats_from_completion: Mapped[bool] = mapped_column(server_default=false())
+    scheduled_date: Mapped[date | None]
+    """With `scheduled_time`, the wall-clock start of `repeat_rule`. If null, the due date is the start."""
+    scheduled_time: Mapped[str | None]
     note_id: Mapped[UUID | None]
     """Grants no access. The app shows the link while the owner can read that note."""
     done_at: Mapped[datetime | None]
@@ -36,3 +40,10 @@ class Task(OwnedRecord):
 
     def get_due_date(self, time_zone: str) -> date | None:
         return self.due_at.astimezone(ZoneInfo(time_zone)).date() if self.due_at else self.due_date
+
+    def get_scheduled_due(self, time_zone: str) -> tuple[date | None, str | None]:
+        """Return the date and the "HH:MM" time at which the task was due before any postponement."""
+        if self.scheduled_date:
+            return self.scheduled_date, self.scheduled_time
+        due_time = f"{self.due_at.astimezone(ZoneInfo(time_zone)):%H:%M}" if self.due_at else None
+        return self.get_due_date(time_zone), due_time

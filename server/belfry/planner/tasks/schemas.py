@@ -5,7 +5,15 @@ from uuid import UUID
 from pydantic import Field
 
 from belfry.core.repeat_rules import RepeatRule
-from belfry.core.schemas import CalendarDate, Instant, PartialSchema, RequestSchema, ResponseSchema, Title
+from belfry.core.schemas import (
+    CalendarDate,
+    Instant,
+    PartialSchema,
+    RequestSchema,
+    ResponseSchema,
+    TimeOfDay,
+    Title,
+)
 from belfry.planner.tasks.models import TaskPriority
 
 EstimateMinutes = Annotated[int, Field(ge=1, le=24 * 60)]
@@ -18,6 +26,11 @@ class TaskFields(RequestSchema):
     priority: TaskPriority = TaskPriority.MEDIUM
     estimate_minutes: EstimateMinutes | None = None
     repeat_rule: RepeatRule | None = None
+    repeats_from_completion: bool = False
+    scheduled_date: CalendarDate | None = Field(
+        default=None, description="The start of `repeat_rule`. A new due date alone does not move it."
+    )
+    scheduled_time: TimeOfDay | None = None
     note_id: UUID | None = None
 
 
@@ -42,6 +55,9 @@ class TaskRecord(ResponseSchema):
     priority: TaskPriority
     estimate_minutes: int | None
     repeat_rule: str | None
+    repeats_from_completion: bool
+    scheduled_date: date | None
+    scheduled_time: str | None
     note_id: UUID | None
     done_at: datetime | None
     next_task_id: UUID | None

@@ -1,9 +1,12 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
 
+from belfry.accounts.models import User
 from belfry.core.errors import ApiError
 from belfry.core.records import apply_update, get_owned_record
+from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks import reminders
 from belfry.planner.tasks.models import Task
@@ -14,6 +17,7 @@ from belfry.reminders.service import delete_source_reminders
 def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
     _validate_due_fields(fields)
     task = Task(owner_id=owner_id, **fields.model_dump())
+    _validate_repeat_end(task, _get_time_zone(transaction, task))
     transaction.session.add(task)
     return task
 
@@ -21,10 +25,15 @@ def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) ->
 def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
     _validate_due_fields(update)
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
-    # Another device may have set the other due field since this one last synced.
+    time_zone = _get_time_zone(transaction, task)
     if update.due_date or update.due_at:
+        if task.repeat_rule:
+            task.scheduled_date, task.scheduled_time = task.get_scheduled_due(time_zone)
+        # Another device may have set the other due field since this one last synced.
         task.due_date = task.due_at = None
     apply_update(task, update)
+    if update.repeat_rule or update.scheduled_date:
+        _validate_repeat_end(task, time_zone)
     task.is_edited = True
 
 
@@ -85,3 +94,15 @@ def _validate_due_fields(fields: TaskFields) -> None:
     if fields.due_date and fields.due_at:
         detail = f"due_date={fields.due_date} and due_at={fields.due_at.isoformat()} are mutually exclusive"
         raise ApiError("conflicting_due_fields", detail, "due_at")
+
+
+def _get_time_zone(transaction: Transaction, task: Task) -> str:
+    return transaction.session.get_one(User, task.owner_id).time_zone
+
+
+def _validate_repeat_end(task: Task, time_zone: str) -> None:
+    start_date, _time = task.get_scheduled_due(time_zone)
+    until = split_rule(task.repeat_rule or "").get("UNTIL")
+    if start_date and until and date.fromisoformat(until) < start_date:
+        detail = f"repeat_rule={task.repeat_rule} ends before the due date {start_date}"
+        raise ApiError("repeat_ends_before_due_date", detail, "repeat_rule")

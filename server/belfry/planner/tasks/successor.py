@@ -4,29 +4,64 @@ from datetime import UTC, date, datetime, time, timedelta
 from uuid import uuid5
 from zoneinfo import ZoneInfo
 
+from dateutil.relativedelta import relativedelta
+
 from belfry.core.recurrence import Schedule
+from belfry.core.repeat_rules import split_rule
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCreate
 
+INTERVAL_UNITS = {
+    "DAILY": relativedelta(days=1),
+    "WEEKLY": relativedelta(weeks=1),
+    "MONTHLY": relativedelta(months=1),
+    "YEARLY": relativedelta(years=1),
+}
+
 
 def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | None:
-    """Return the first repeat after both the due date and `today`, if there is one."""
-    due_date = task.get_due_date(time_zone)
-    if task.repeat_rule is None or due_date is None:
+    """Return the task that follows `task` if it is completed on `today`."""
+    start_date, due_time = task.get_scheduled_due(time_zone)
+    if task.repeat_rule is None or start_date is None:
         return None
-    zone = ZoneInfo(time_zone)
-    start_at = task.due_at or datetime.combine(due_date, time.min, zone)
-    earliest = datetime.combine(max(due_date, today) + timedelta(days=1), time.min, zone)
-    schedule = Schedule(start_at, time_zone, task.repeat_rule).advance_start(earliest.astimezone(UTC))
+    if task.repeats_from_completion:
+        schedule = _add_interval(task.repeat_rule, today)
+    else:
+        earliest = _to_midnight(max(start_date, today) + timedelta(days=1))
+        schedule = Schedule(_to_midnight(start_date), "UTC", task.repeat_rule).advance_start(earliest)
     if schedule is None:
         return None
+    due_date = schedule.start_at.date()
     return TaskCreate(
         id=uuid5(task.id, "successor"),
         title=task.title,
-        due_at=task.due_at and schedule.start_at,
-        due_date=task.due_date and schedule.local_start.date(),
+        due_at=datetime.combine(due_date, time.fromisoformat(due_time), ZoneInfo(time_zone))
+        if due_time
+        else None,
+        due_date=None if due_time else due_date,
         priority=task.priority,
         estimate_minutes=task.estimate_minutes,
         repeat_rule=schedule.repeat_rule,
+        repeats_from_completion=task.repeats_from_completion,
+        scheduled_date=due_date,
+        scheduled_time=due_time,
         note_id=task.note_id,
     )
+
+
+def _add_interval(rule: str, day: date) -> Schedule | None:
+    """Return what remains of `rule` one interval after `day`, unless it has ended by then."""
+    parts = split_rule(rule)
+    unit = INTERVAL_UNITS.get(parts["FREQ"])
+    if unit is None or parts.get("COUNT") == "1":
+        return None
+    next_date = day + unit * int(parts.get("INTERVAL", 1))
+    if "UNTIL" in parts and next_date > date.fromisoformat(parts["UNTIL"]):
+        return None
+    if count := parts.get("COUNT"):
+        rule = rule.replace(f"COUNT={count}", f"COUNT={int(count) - 1}")
+    return Schedule(_to_midnight(next_date), "UTC", rule)
+
+
+def _to_midnight(day: date) -> datetime:
+    return datetime.combine(day, time.min, UTC)

@@ -52,3 +52,12 @@ def test_reminder_is_sent_only_on_a_day_without_a_check_in(delivery_driver, acco
 
     delivery_driver.expect_messages("20:00")
     delivery_driver.expect_messages("2027-01-09T20:00:00Z", ("sms", account.user.phone))
+
+
+def test_past_days_keep_the_schedule_that_they_had(account, habit_id):
+    for times_per_week in [3, 4]:
+        account.patch(f"/habits/{habit_id}", {"times_per_week": times_per_week})
+
+    assert account.get_record("habits", habit_id)["past_schedules"] == [
+        {"weekdays": [0, 1, 2, 3, 4, 5, 6], "times_per_week": None, "last_date": "2027-01-07"}
+    ]

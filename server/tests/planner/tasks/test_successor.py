@@ -17,10 +17,10 @@ def build_successor_of(**fields):
 
 @pytest.mark.parametrize("case", VECTORS["cases"], ids=lambda case: case["name"])
 def test_successor_matches_the_vector(case):
-    expected = TaskCreate(id=VECTORS["successor_id"], title="Recycling", **case["expected"])
+    expected = case["expected"] and TaskCreate(
+        id=VECTORS["successor_id"], title="Recycling", **case["expected"]
+    )
 
-    assert build_successor_of(**case["task"]).model_dump() == expected.model_dump()
+    successor = build_successor_of(**case["task"])
 
-
-def test_last_task_of_a_counted_repeat_has_no_successor():
-    assert build_successor_of(due_date="2027-01-08", repeat_rule="FREQ=DAILY;COUNT=1") is None
+    assert (successor and successor.model_dump()) == (expected and expected.model_dump())

@@ -129,3 +129,24 @@ def test_deletion_deletes_the_reminder(account, task_id):
 
 def test_task_of_another_account_cannot_be_completed(other_account, task_id):
     assert other_account.post(f"/tasks/{task_id}/complete", {"done_at": DONE_AT}).status_code == 404
+
+
+def test_postponing_a_repeating_task_twice_keeps_its_scheduled_date(account, task_id):
+    account.patch(f"/tasks/{task_id}", {"repeat_rule": "FREQ=MONTHLY"})
+
+    for due_date in ["2027-01-09", "2027-01-10"]:
+        account.patch(f"/tasks/{task_id}", {"due_date": due_date})
+
+    assert account.get_record("tasks", task_id)["scheduled_date"] == "2027-01-08"
+
+
+def test_repeat_that_ends_before_the_due_date_is_refused(account, task_id):
+    response = account.patch(f"/tasks/{task_id}", {"repeat_rule": "FREQ=DAILY;UNTIL=20270107"})
+
+    assert response.json()["code"] == "repeat_ends_before_due_date"
+
+
+def test_last_repeat_can_be_postponed_past_the_end(account, task_id):
+    account.patch(f"/tasks/{task_id}", {"repeat_rule": "FREQ=DAILY;UNTIL=20270108"})
+
+    assert account.patch(f"/tasks/{task_id}", {"due_date": "2027-01-09"}).status_code == 204

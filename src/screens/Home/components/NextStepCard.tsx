@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '@/components';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
-import { useToggleTask } from '@/components/tasks/useToggleTask';
+import { useSetTaskDone } from '@/components/tasks/useSetTaskDone';
 import { createId } from '@/domain/ids';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
 import type { Task } from '@/domain/tasks/task';
@@ -60,7 +60,7 @@ export function NextStepCard({ now }: { now: number }) {
 
 function SuggestedTaskCard({ task, now }: { task: Task; now: number }) {
   const navigation = useNavigation();
-  const toggleTask = useToggleTask(getLocalDate(now));
+  const setTaskDone = useSetTaskDone(getLocalDate(now));
   const reminder = useAppSelector(state =>
     selectSourceReminder(state, { kind: 'task', id: task.id }),
   );
@@ -90,7 +90,7 @@ function SuggestedTaskCard({ task, now }: { task: Task; now: number }) {
         isCompact
         icon={Check}
         label="Mark done"
-        onPress={() => toggleTask(task)}
+        onPress={() => setTaskDone(task.id, true)}
       />
       <Button
         variant="text"

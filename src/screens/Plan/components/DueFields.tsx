@@ -12,8 +12,8 @@ import {
 } from '@/components';
 import { getWeekRange } from '@/domain/calendar/dateRanges';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
+import { toDueFields, type DueValue } from '@/domain/tasks/task';
 import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
-import { toDueFields, type DueValue } from '@/forms/taskForm';
 
 interface DueFieldsProps {
   value: DueValue | null;

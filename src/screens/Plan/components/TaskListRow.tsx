@@ -4,11 +4,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Divider, showToast, SwipeRow, type SwipeAction } from '@/components';
 import { TaskRow, type TaskRowProps } from '@/components/tasks/TaskRow';
-import type { Task } from '@/domain/tasks/task';
+import { toDueFields, type Task } from '@/domain/tasks/task';
 import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
 import { deleteTask, updateTask } from '@/redux/tasks/tasks';
-import { toDueFields } from '@/forms/taskForm';
 import { useStyles } from './TaskListRow.styles';
 
 /** `isFirst` and `isLast` give the position in the section, whose rows are drawn as one card. */
