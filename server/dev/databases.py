@@ -20,13 +20,13 @@ def create_alembic_config(settings: Settings) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": settings.database_url})
 
 
-def prepare_database(settings: Settings) -> None:
-    """Create the database if it is missing, and migrate it."""
+def prepare_database(settings: Settings, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
     name = make_url(settings.database_url).database
     with _connect_to_cluster(settings) as connection:
         if not connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}):
             connection.execute(text(f"CREATE DATABASE \"{name}\" TEMPLATE template0 ENCODING 'UTF8'"))
-    command.upgrade(create_alembic_config(settings), "head")
+    command.upgrade(create_alembic_config(settings), revision)
 
 
 def delete_instance_data(settings: Settings) -> None:

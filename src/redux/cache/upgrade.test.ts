@@ -1,0 +1,122 @@
+import { Services } from '@/app/services';
+import { contactSelectors } from '@/redux/contacts/contacts';
+import { expenseSelectors } from '@/redux/money/expenses';
+import { noteSelectors } from '@/redux/notes/notes';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import { taskSelectors } from '@/redux/tasks/tasks';
+import { disableWebSockets } from '@/testing/disableWebSockets';
+import { createTestPlatform } from '@/testing/platform';
+import { createReleasedStorage, RELEASED_USER_ID } from '@/testing/released';
+
+/** Starts the app without a connection and returns its state. */
+async function startApp(storage = createReleasedStorage()) {
+  const services = new Services(
+    createTestPlatform({
+      credentialStore: {
+        readCredentials: async () => ({
+          userId: RELEASED_USER_ID,
+          token: 'token',
+        }),
+      },
+      storage,
+    }),
+  );
+  await services.ready;
+  await services.accountSync.syncNow();
+  return services.store.getState();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  disableWebSockets();
+});
+
+test('the preferences are kept', async () => {
+  expect((await startApp()).preferences).toMatchObject({
+    colorScheme: 'dark',
+    textScale: 1.15,
+    taskOrder: 'dueDate',
+  });
+});
+
+test('synced and queued contacts are shown', async () => {
+  const contacts = contactSelectors.selectAll(await startApp());
+
+  expect(contacts.map(contact => contact.name).sort()).toEqual([
+    'Alto',
+    'Aunt',
+    'Bass',
+    'Client',
+    'Dad',
+    'Mum',
+    'Neighbour',
+    'Tenor',
+  ]);
+});
+
+test('reminders are shown with their queued edits and deletions', async () => {
+  const reminders = reminderSelectors
+    .selectAll(await startApp())
+    .filter(reminder => !reminder.source_id);
+
+  expect(reminders.map(reminder => reminder.title).sort()).toEqual([
+    'Bins out',
+    'Eye drops',
+    'Parcel',
+    'Pharmacy',
+    'Physio',
+    'Spare key',
+    'Tablets',
+    'Walk',
+  ]);
+});
+
+test('a queued completion shows the successor of its task', async () => {
+  const tasks = taskSelectors.selectAll(await startApp());
+
+  expect(
+    tasks.filter(task => task.title === 'Water plants' && !task.done_at),
+  ).toMatchObject([{ due_date: '2027-01-12' }]);
+});
+
+test('expenses are shown with their queued amounts', async () => {
+  const expenses = expenseSelectors.selectAll(await startApp());
+
+  expect(
+    expenses.map(({ note, amount }) => `${note} ${amount}`).sort(),
+  ).toEqual([
+    'Electricity 6420',
+    'Groceries 6600',
+    'Internet 3500',
+    'Lamp 2400',
+    'Seeds 1500',
+    'Soap 900',
+    'Taxi 1800',
+  ]);
+});
+
+test('a note keeps its unsent text', async () => {
+  const [note] = noteSelectors.selectAll(await startApp());
+
+  expect(note?.body).toBe(
+    'Book the plumber\nReturn the drill\nCafé at 11 ☕\nBuy stamps',
+  );
+});
+
+test('rejected writes keep their reasons', async () => {
+  const rejections = selectRejectedWrites(await startApp());
+
+  expect(rejections.map(({ errorCode }) => errorCode)).toEqual([
+    'expense_conflict',
+    'not_found',
+    'invalid_phone',
+  ]);
+});
+
+test('the second start has the same records and queue', async () => {
+  const storage = createReleasedStorage();
+  const { cache } = await startApp(storage);
+
+  expect((await startApp(storage)).cache).toEqual(cache);
+});
