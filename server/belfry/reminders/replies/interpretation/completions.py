@@ -1,0 +1,134 @@
+"""Patterns of statements that a reminder's action is complete, such as "took them" or "fed the cat"."""
+
+import re
+
+from belfry.reminders.replies.interpretation.phrases import CLOCK_TIME, DURATION, join_alternatives
+from belfry.reminders.replies.interpretation.tokens import APPROVAL, split_tokens
+from belfry.reminders.replies.interpretation.vocabulary import SIGNIFICANT_WORDS
+
+PAST_FORMS_BY_VERB = {
+    "take": "took|taken",
+    "pay": "paid|sent|transferred|settled|(?<=payment )made|made(?= the payment)",
+    "book": "booked",
+    "bring": "brought",
+    "brush": "brushed",
+    "buy": "bought|got",
+    "call": "called|rang|rung|phoned|spoke to|spoken to",
+    "change": "changed",
+    "charge": "charged",
+    "check": "checked|measured|tested",
+    "clean": "cleaned",
+    "collect": "collected|picked|got",
+    "drink": "drank|had",
+    "drop": "dropped off",
+    "eat": "ate|eaten|had",
+    "email": "emailed|sent",
+    "empty": "emptied",
+    "feed": "fed",
+    "get": "got|bought|collected",
+    "give": "gave|given",
+    "lock": "locked",
+    "measure": "measured|checked",
+    "order": "ordered",
+    "pack": "packed",
+    "phone": "called|rang|rung|phoned",
+    "pick": "picked|collected|got",
+    "post": "posted|sent",
+    "put": "put|took|taken",
+    "read": "read",
+    "renew": "renewed",
+    "return": "returned",
+    "ring": "called|rang|rung|phoned",
+    "send": "sent",
+    "sign": "signed",
+    "submit": "submitted|sent",
+    "test": "tested|checked",
+    "use": "used|took|taken|had",
+    "walk": "walked",
+    "wash": "washed",
+    "water": "watered",
+}
+MEDICATION = (
+    "((morning|evening|night|lunchtime|bedtime|blood pressure|heart|water|pain|eye) )?"
+    "(tablets?|pills?|meds|medicines?|medications?|dose|vitamins?|capsules?|antibiotics?|insulin|drops"
+    "|inhaler|injection)"
+)
+PAYMENT = "(bill|rent|money|payment|invoice|fees?|subs)"
+# "all the" is absent: "took all the pills" can report an overdose.
+DETERMINER = "((my|me|the|his|her|our|todays|both|both my|both of my|both the|all my|all of my) )?"
+PRONOUN = "(it|them|that|those|these|mine|both|all|it all|them all|them both|(both|all) of them)"
+ADVERB = "((just|already|now|all|both|finally|definitely) )*"
+ACTIVE_SUBJECT = f"((i|we) )?{ADVERB}(have )?{ADVERB}"
+PASSIVE_VERB = f"((is|are|has been|have been|is been) )?{ADVERB}"
+PAST_TIME = join_alternatives(
+    "now|just now|already|earlier( on)?|today",
+    "for (today|the day|tonight)|this (morning|afternoon|evening|am)",
+    f"first thing|on time|as (usual|always|promised|requested|instructed)|at (about )?{CLOCK_TIME}",
+    f"(about )?({DURATION}|a few minutes|a while|a moment|ages|hours) ago",
+    "(with|after|before|at) (my |a |some )?"
+    "(breakfast|lunch|lunchtime|dinner|tea|supper|food|coffee|water|cuppa)",
+)
+
+
+def _join_statements(*statements: str) -> str:
+    return f"(and )?{join_alternatives(*statements)}( {PAST_TIME}){{0,3}}"
+
+
+GENERIC_COMPLETION = _join_statements(
+    f"{ACTIVE_SUBJECT}(done|sorted|completed|handled|(dealt with|seen to|taken care of))( {PRONOUN})?",
+    f"{ACTIVE_SUBJECT}((did|took care of) {PRONOUN}|finished( it| that)?|got (it|that|them) done)",
+    f"(it is|that is|they are|i am|it has been|everything is|everythings|that is (it|me|them|that)) {ADVERB}"
+    "(done|sorted|complete|completed|handled|dealt with|taken care of)",
+    "(i|we) (just |already )?(did|have)|(just|already) (did|have)",
+    "(job|task|everything) (done|complete|completed)",
+    "complete|done and dusted|done deal|mission accomplished|ticked off",
+)
+
+
+def build_completion_patterns(title: str) -> list[str]:
+    """A statement about another action than that of `title` matches none of the patterns."""
+    title_words = [token for token in split_tokens(title) if token.isalpha()]
+    verb = title_words[0] if title_words and title_words[0] in PAST_FORMS_BY_VERB else None
+    statement_lists = [_build_title_statements(verb, title_words[1:] if verb else title_words)]
+    if verb in (None, "take", "use", "give"):
+        statement_lists.append(_build_medication_statements())
+    if verb in (None, "pay"):
+        statement_lists.append(
+            _build_statements(PAST_FORMS_BY_VERB["pay"], PAYMENT, "( in full| yesterday)?")
+        )
+    return [_join_statements(*statements) for statements in statement_lists]
+
+
+def _build_medication_statements() -> list[str]:
+    return [
+        *_build_statements("taken|swallowed", MEDICATION),
+        # "I've had it" can be a complaint.
+        f"{ACTIVE_SUBJECT}(took|popped|had(?! it$)) ({PRONOUN}|{DETERMINER}{MEDICATION})",
+        "(just|already) had it|(all |both |already )?took|down the hatch",
+    ]
+
+
+def _build_title_statements(verb: str | None, object_words: list[str]) -> list[str]:
+    nouns = [re.escape(word) for word in object_words if word not in SIGNIFICANT_WORDS]
+    title_object = " ".join(word for word in object_words if word not in ("your", "the", "my", "out", "up"))
+    # The whole object is safe even if one of its words is significant, as in "blood pressure".
+    is_compound = " " in title_object
+    noun = join_alternatives(*nouns, *([re.escape(title_object)] if is_compound else []), "him|her")
+    noun_phrase = f"{noun}s?( {noun}){{0,3}}"
+    particle = "( out)?" if "out" in object_words else "( up)?"
+    statements = _build_statements(
+        f"({PAST_FORMS_BY_VERB.get(verb or '', 'done')}){particle}", noun_phrase, particle
+    )
+    if "out" in object_words:
+        statements.append(f"{DETERMINER}{noun_phrase} {PASSIVE_VERB}out")
+    return statements
+
+
+def _build_statements(past_forms: str, noun_phrase: str, suffix: str = "") -> list[str]:
+    """Return the active and passive patterns: "I've paid the rent", "did the rent", "rent is paid"."""
+    noun_phrase = f"{DETERMINER}{noun_phrase}"
+    return [
+        f"{ACTIVE_SUBJECT}({past_forms})( {PRONOUN}| {noun_phrase})?{suffix}",
+        f"{ACTIVE_SUBJECT}(did|done|sorted) {noun_phrase}",
+        f"({noun_phrase}|it|that|they) {PASSIVE_VERB}({past_forms}|done|sorted|{APPROVAL}){suffix}",
+    ]

@@ -1,0 +1,82 @@
+"""Removes a signature, but only if each of its lines is recognised: a postscript is part of the message."""
+
+import re
+from collections.abc import Set
+
+from belfry.reminders.replies.interpretation.tokens import split_words
+from belfry.reminders.replies.interpretation.vocabulary import SIGNIFICANT_WORDS
+
+PRODUCT_WORD = (
+    r"(iphone|ipad|ios|android|samsung|galaxy|pixel|huawei|xperia|blackberry|motorola|apple|watch|outlook|yahoo"
+    r"|gmail|aol|proton|sky|bt|e?mail|windows|verizon|at&t|t-mobile|vodafone|o2|ee|smartphone|phone|mobile"
+    r"|tablet|device|wireless|app|secure|lte|pro|ultra|for|on|an?|[a-z]?[0-9]+[a-z+]?)"
+)
+# Some mail programs append this without a line break: "DoneSent from my Galaxy".
+DEVICE_FOOTER_PATTERN = re.compile(
+    rf"(sent (from|via|with|using)( my| the)?|get(?= outlook))(,? {PRODUCT_WORD})+"
+    r"\.?( ?<https?://\S+>)?[ \t]*$",
+    re.IGNORECASE | re.MULTILINE,
+)
+DISCLAIMER_PATTERN = re.compile(
+    r"^\W*(confidentiality notice|disclaimer:|please consider the environment"
+    r"|(this|the information (contained )?in this) (e-?mail|message)\b.{0,120}\b(confidential|privileged)).*",
+    re.IGNORECASE | re.MULTILINE | re.DOTALL,
+)
+CLOSING_PATTERN = re.compile(
+    r"--+|__+|(((kind|kindest|best|warm) )?regards|best( wishes)?|(yours )?(sincerely|faithfully))[,.]?"
+    r"|((many )?thanks|thank you|cheers|love),",
+    re.IGNORECASE,
+)
+CONTACT_DETAIL_PATTERN = re.compile(
+    r"(\b(tel|telephone|phone|mobile|mob|cell|office|fax|e-?mail|web|[tmpefw])\b[.:]? *)?"
+    r"(\+?\(?[0-9][0-9 ().-]{7,}[0-9]|\S+@\S+|(https?://|www\.)\S+)|\(?\b(she/her|he/him|they/them)\b\)?",
+    re.IGNORECASE,
+)
+TRAILING_NAME_PATTERN = re.compile(r"(?<=[.,!~\u2013\u2014-]) *((?:[^\W\d_][\w'\u2019-]*\.? ?){1,3})$")
+# C, K, N and Y are answers, and I starts a sentence.
+INITIAL_PATTERN = re.compile(r"(?![CIKNY])[A-Z]\.?( x+)?")
+HONORIFICS = frozenset(("mr", "mrs", "ms", "mx", "dr", "prof", "rev"))
+CONNECTIVES = frozenset(("of", "and", "at", "for", "the", "de", "van", "von"))
+MAX_NAME_WORD_COUNT = 4
+
+
+def remove_signature(text: str, given_names: Set[str]) -> str:
+    text = DEVICE_FOOTER_PATTERN.sub("", DISCLAIMER_PATTERN.sub("", text))
+    lines = [line.strip() for line in text.splitlines() if line.strip()]
+    for index in range(1, len(lines)):
+        if _is_signature(lines[index:], given_names):
+            return "\n".join(lines[:index])
+    text = "\n".join(lines)
+    match = TRAILING_NAME_PATTERN.search(text)
+    return text[: match.start()] if match and _is_full_name(match[1], given_names) else text
+
+
+def _is_signature(lines: list[str], given_names: Set[str]) -> bool:
+    if CLOSING_PATTERN.fullmatch(lines[0]):
+        return all(map(_is_signature_line, lines[1:]))
+    has_name = _is_full_name(re.split(r"[|,(]", lines[0])[0], given_names)
+    has_contact_details = any(map(CONTACT_DETAIL_PATTERN.search, lines[1:]))
+    return (has_name or has_contact_details) and all(map(_is_signature_line, lines))
+
+
+def _is_full_name(text: str, given_names: Set[str]) -> bool:
+    if INITIAL_PATTERN.fullmatch(text):
+        return True
+    words = split_words(text)
+    # Capitals identify no surname in a text that has no lower case.
+    if not 0 < len(words) <= MAX_NAME_WORD_COUNT or text.isupper() or not _is_signature_line(text):
+        return False
+    has_initial = re.match(r"[A-Z]\. ?[A-Z]", text) is not None
+    return words[0] in given_names or (len(words) > 1 and (words[0] in HONORIFICS or has_initial))
+
+
+def _is_signature_line(line: str) -> bool:
+    """Return whether `line` has only contact details and capitalised words, like a job title or address."""
+    line = CONTACT_DETAIL_PATTERN.sub("", line)
+    if re.search(r"[^\w\s.,:|&()/'\u2019\u2013·•-]", line) or SIGNIFICANT_WORDS.intersection(
+        split_words(line)
+    ):
+        return False
+    words = [word for word in re.findall(r"\w[\w'\u2019]*", line) if not re.fullmatch("x+", word)]
+    is_sentence = line.isupper() and len(words) > 2
+    return not is_sentence and all(not word[0].islower() or word in CONNECTIVES for word in words)
