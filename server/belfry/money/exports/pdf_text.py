@@ -19,7 +19,7 @@ REGULAR_FONT = "NotoSans"
 BOLD_FONT = "NotoSans-Bold"
 SHAPED_FONT = "FiraGO"
 """For Arabic, Devanagari, Georgian, Hebrew and Thai."""
-CJK_FONT = "WenQuanYi"
+CJK_FONTS = ("NotoSansSC", "NotoSansKR", "NotoSansJP")
 PYMUPDF_FONT_CODES = {REGULAR_FONT: "notos", BOLD_FONT: "notosbo", SHAPED_FONT: "figo"}
 TEXT_COLOR = HexColor("#111827")
 
@@ -99,15 +99,15 @@ def _measure_character(character: str, preferred_font: str) -> float:
 
 @cache
 def _find_font(character: str, preferred_font: str) -> str | None:
-    font_names = (preferred_font, SHAPED_FONT, CJK_FONT)
+    font_names = (preferred_font, SHAPED_FONT, *CJK_FONTS)
     return next((name for name in font_names if ord(character) in _register_font(name)), None)
 
 
 @cache
 def _register_font(font_name: str) -> frozenset[int]:
     """Register the font on first use and return its code points."""
-    if font_name == CJK_FONT:
-        content = files("paperang_p2_fonts_cjk").joinpath("fonts/wqy-microhei.ttc").read_bytes()
+    if font_name in CJK_FONTS:
+        content = (files("rendercv_fonts") / "Noto Sans" / f"{font_name}-Regular.ttf").read_bytes()
     else:
         content = pymupdf_fonts.myfont(PYMUPDF_FONT_CODES[font_name])
     font = TTFont(font_name, BytesIO(content))

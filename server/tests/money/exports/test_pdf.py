@@ -14,6 +14,7 @@ def read_pages(space):
     ("note", "expected_text"),
     [
         ("Łódź Привет 寿司 ₹500", "Łódź Привет 寿司 ₹500"),
+        ("买菜，電費、ラーメンとお茶", "买菜，電費、ラーメンとお茶"),
         ("김치 Ψωμί", "김치 Ψωμί"),
         ("=1+1 lunch <b> Sam", "=1+1 lunch <b> Sam"),
         ("tea\vcake", "tea cake"),
