@@ -4,13 +4,13 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@gorhom',
+  '@noble',
   '@shopify',
   '@reduxjs',
   'expo',
   'immer',
   'lucide-react-native',
   'react-redux',
-  'uuid',
 ];
 
 module.exports = {

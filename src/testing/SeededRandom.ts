@@ -3,7 +3,7 @@ import {
   mersenne,
   type RandomGenerator,
 } from 'pure-rand';
-import { v4 as uuidV4 } from 'uuid';
+import uuid from 'react-native-uuid';
 
 const WORDS =
   'call book pay renew order collect send check dentist tablets passport boiler garden tickets invoice groceries lunch train birthday insurance school parcel recipe meeting'.split(
@@ -31,7 +31,7 @@ export class SeededRandom {
     const words = Uint32Array.from({ length: 4 }, () =>
       this.generator.unsafeNext(),
     );
-    return uuidV4({ random: new Uint8Array(words.buffer) });
+    return uuid.v4({ random: [...new Uint8Array(words.buffer)] });
   }
 
   generateText(minWordCount: number, maxWordCount: number): string {
