@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 import aiohttp
 
-from belfry.core.channel_sender import FailureReason, SendError
+from belfry.core.channel_sender import FailureReason, SendError, ThrottledError
 
 CONNECT_TIMEOUT_SECONDS = 3
 
@@ -33,9 +33,12 @@ async def post_request(
         raise SendError(FailureReason.TIMEOUT, type(error).__name__) from error
 
 
-def classify_status(status: int) -> FailureReason:
+def build_status_error(gateway_name: str, status: int) -> SendError:
+    detail = f"{gateway_name} responded with status={status}"
+    if status == HTTPStatus.TOO_MANY_REQUESTS:
+        return ThrottledError(detail)
     if status == HTTPStatus.GATEWAY_TIMEOUT:
-        return FailureReason.TIMEOUT
+        return SendError(FailureReason.TIMEOUT, detail)
     if status >= HTTPStatus.INTERNAL_SERVER_ERROR:
-        return FailureReason.GATEWAY_UNAVAILABLE
-    return FailureReason.REJECTED
+        return SendError(FailureReason.GATEWAY_UNAVAILABLE, detail)
+    return SendError(FailureReason.REJECTED, detail)

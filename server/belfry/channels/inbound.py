@@ -1,10 +1,19 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
+
+
+class MediaKind(StrEnum):
+    IMAGE = "image"
+    AUDIO = "audio"
+    VIDEO = "video"
+    FILE = "file"
+    LOCATION = "location"
 
 
 @dataclass(frozen=True, slots=True)
@@ -12,11 +21,22 @@ class InboundReply:
     channel: Channel
     message_id: str
     """The gateway's id, which is the same when it repeats the event."""
-    address: str
+    address: str | None
+    """The most likely reading of the sender, or `None` if only a token or the provider's ids identify it."""
     text: str
+    """The unquoted text, a reaction's emoji, a caption or a button's keyword. It can be empty."""
     sent_at: datetime
     token: str | None = None
-    """The token of the attempt that the reply answers, if the channel identifies it."""
+    """The token of the message that the reply answers, if the channel identifies it."""
+    alternative_addresses: tuple[str, ...] = ()
+    """The other readings of a number that has no "+"."""
+    provider_address: str | None = None
+    quoted_provider_ref: str | None = None
+    """The `provider_ref` of the message that the reply quotes or reacts to."""
+    media_kind: MediaKind | None = None
+    is_automatic: bool = False
+    """True if the headers say that a program sent it."""
+    is_from_page: bool = False
 
 
 @dataclass(frozen=True)
@@ -27,7 +47,5 @@ class InboundHooks:
     """Returns the answer to send, if any."""
     record_receipt: Callable[[Transaction, UUID, bool], None]
     """Takes the id of the sent message and whether it was delivered."""
-    find_token_address: Callable[[Transaction, str], str | None]
-    """Returns the address that the message with a token was sent to."""
-    find_quoted_token: Callable[[Transaction, str, str], str | None]
-    """Returns the token of the message with an address and a `provider_ref`."""
+    find_message_id: Callable[[Transaction, str], UUID | None]
+    """Returns the id of the sent message with a token."""

@@ -4,6 +4,13 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_BODY_BYTES = 1024 * 1024
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
+MAX_WHATSAPP_EVENT_BYTES = 3 * 1024 * 1024
+
+
+def get_body_limit(path: str) -> int:
+    if path.startswith("/images/"):
+        return MAX_IMAGE_BYTES
+    return MAX_WHATSAPP_EVENT_BYTES if path == "/webhooks/whatsapp" else MAX_BODY_BYTES
 
 
 class BodyLimitMiddleware:
@@ -16,7 +23,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        limit = MAX_IMAGE_BYTES if scope["path"].startswith("/images/") else MAX_BODY_BYTES
+        limit = get_body_limit(scope["path"])
         declared_size = int(Headers(scope=scope).get("content-length", 0))
         received_size = 0
 

@@ -16,6 +16,7 @@ class Channel(StrEnum):
 
 class RecipientAction(StrEnum):
     ACKNOWLEDGE = "acknowledge"
+    DECLINE = "decline"
     SNOOZE = "snooze"
     OPT_OUT = "opt_out"
     OPT_IN = "opt_in"
@@ -60,6 +61,16 @@ class ReminderContent:
     task_summary: TaskSummary | None = None
     is_alert: bool = False
     """True for a team alert, whose message is its body."""
+    introduction: str | None = None
+    """Explains Belfry in the first message to an address."""
+
+
+@dataclass(frozen=True, slots=True)
+class ConversationContent:
+    """Lets the recipient answer a free-text message or opt out from it."""
+
+    token: str
+    opt_out_url: str
 
 
 @dataclass(frozen=True, slots=True)
@@ -78,6 +89,7 @@ class OutboundMessage:
     """The complete plain text, with any link and STOP line."""
     reminder: ReminderContent | None = None
     invitation: InvitationContent | None = None
+    conversation: ConversationContent | None = None
     one_time_code: str | None = None
     validity_minutes: int = 120
     id: UUID = field(default_factory=uuid4)
@@ -91,12 +103,23 @@ class SendResult:
     """True only with proof of delivery, such as an answered call."""
     action: RecipientAction | None = None
     """The recipient's response during a call."""
+    provider_address: str | None = None
+    """The gateway's own id of the recipient: WhatsApp's `wa_id`, which can differ from the number."""
+    is_delayed: bool = False
+    """True if the gateway has queued the message because its link to the carrier is down."""
 
 
 class SendError(Exception):
     def __init__(self, reason: FailureReason, detail: str) -> None:
         super().__init__(detail)
         self.reason = reason
+
+
+class ThrottledError(SendError):
+    """The gateway works, but asks for the message to be sent later."""
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(FailureReason.GATEWAY_UNAVAILABLE, detail)
 
 
 SendMessage = Callable[[OutboundMessage], Awaitable[SendResult]]

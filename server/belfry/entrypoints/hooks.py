@@ -19,7 +19,7 @@ from belfry.planner.tasks.summary import build_task_summary
 from belfry.reminders.delivery.receipts import record_receipt
 from belfry.reminders.models import SourceKind
 from belfry.reminders.replies.receiving import receive_reply
-from belfry.reminders.replies.sent_messages import find_quoted_token, find_token_address
+from belfry.reminders.replies.sent_messages import find_message_id
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
@@ -45,8 +45,7 @@ HOOKS = [
     InboundHooks(
         receive_reply=receive_reply,
         record_receipt=record_receipt,
-        find_token_address=find_token_address,
-        find_quoted_token=find_quoted_token,
+        find_message_id=find_message_id,
     ),
     InvitationHooks(handlers=[note_invitations.INVITATION_HANDLER, space_invitations.INVITATION_HANDLER]),
     ReminderHooks(

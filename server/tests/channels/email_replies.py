@@ -41,6 +41,7 @@ Action: {action}
 Content-Type: text/rfc822-headers
 
 Message-ID: {original["Message-ID"]}
+Reply-To: {original["Reply-To"]}
 
 --part--
 """.encode()

@@ -46,7 +46,7 @@ def test_done_acknowledges(original, receive_email, account, text, subtype):
         ("<p>Done\nnothing yet</p>", "html"),
     ],
 )
-def test_keyword_outside_the_first_unquoted_line_is_ignored(original, receive_email, account, text, subtype):
+def test_quoted_or_qualified_keyword_does_not_acknowledge(original, receive_email, account, text, subtype):
     receive_email(build_reply(original, text, subtype))
 
     assert get_status(account) == "sending"
@@ -124,3 +124,11 @@ def test_only_a_permanent_bounce_starts_the_next_channel(
     reminders.run_after(seconds=1)
 
     assert list_attempts(account) == expected_attempts
+
+
+def test_bounce_with_a_replaced_message_id_is_matched_by_its_reply_address(original, receive_email, account):
+    original.replace_header("Message-ID", "<0100018c@provider.example>")
+
+    receive_email(build_bounce(original, "failed"))
+
+    assert list_attempts(account) == [("email", "failed", "rejected")]

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.channel_sender import Channel, FailureReason, ThrottledError
 from tests.channels.helpers import build_message, create_sample_senders, reserve_closed_port, send_messages
 from tests.channels.http_gateway import DISCONNECT
 from tests.reminders.helpers import DAD_PHONE, list_attempts
@@ -55,7 +55,7 @@ def test_sign_in_code_expires_in_the_gateway_too(kannel, client):
     ("response", "expected_reason", "expected_request_count"),
     [
         ((403, b"Authorization failed for sendsms"), FailureReason.REJECTED, 1),
-        ((503, b"Temporal failure, try again later."), FailureReason.GATEWAY_UNAVAILABLE, 4),
+        ((503, b"Service Unavailable"), FailureReason.GATEWAY_UNAVAILABLE, 4),
         ((504, b"Gateway Timeout"), FailureReason.TIMEOUT, 1),
         (DISCONNECT, FailureReason.TIMEOUT, 1),
     ],
@@ -75,3 +75,22 @@ def test_refused_connection_is_transient(monkeypatch):
         [outcome] = send_messages(senders["sms"], build_message(Channel.SMS))
 
     assert outcome.reason is FailureReason.GATEWAY_UNAVAILABLE
+
+
+def test_full_queue_is_throttling(kannel, senders):
+    kannel.fixed_response = (503, b"Temporal failure, try again later.")
+
+    [outcome] = send_messages(senders["sms"], build_message(Channel.SMS))
+
+    assert isinstance(outcome, ThrottledError)
+
+
+@pytest.mark.parametrize(
+    ("body", "is_delayed"), [(b"0: Accepted for delivery", False), (b"3: Queued for later delivery", True)]
+)
+def test_message_is_delayed_only_if_kannel_queued_it(kannel, senders, body, is_delayed):
+    kannel.fixed_response = (202, body)
+
+    [outcome] = send_messages(senders["sms"], build_message(Channel.SMS))
+
+    assert outcome.is_delayed is is_delayed

@@ -11,10 +11,10 @@ from tests.channels.helpers import build_reminder
 
 
 class FakeSoftphone:
-    def __init__(self, keys="", close_reason="end of file"):
+    def __init__(self, keys="", close_reason="end of file", final_event_type="CALL_CLOSED"):
         self._events = [
             *(CallEvent("CALL_DTMF_START", key) for key in keys),
-            CallEvent("CALL_CLOSED", close_reason),
+            CallEvent(final_event_type, close_reason),
         ]
         self.spoken_texts = []
 
@@ -52,6 +52,12 @@ def test_keys_select_the_action(keys, expected_action):
     assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder())) is expected_action
 
 
+def test_conversation_ends_with_its_audio_although_the_call_is_open():
+    softphone = FakeSoftphone("1", final_event_type="END_OF_FILE")
+
+    assert asyncio.run(run_conversation(softphone, build_reminder())) is RecipientAction.ACKNOWLEDGE
+
+
 def test_first_9_asks_for_a_second():
     softphone = FakeSoftphone("9")
 
@@ -80,7 +86,13 @@ def test_call_that_ends_before_an_answer_is_classified(close_reason, expected_re
 
 @pytest.mark.parametrize(
     ("time_text", "expected_text"),
-    [("09:00", "9 A.M"), ("00:30", "12:30 A.M"), ("Fri 15 Jan, 19:05", "Friday 15 January, 7:05 P.M")],
+    [
+        ("09:00", "9 A.M"),
+        ("00:30", "12:30 A.M"),
+        ("10:00 PM", "10 P.M"),
+        ("12:15 AM", "12:15 A.M"),
+        ("Fri 15 Jan, 19:05", "Friday 15 January, 7:05 P.M"),
+    ],
 )
 def test_time_is_spoken_without_abbreviations(time_text, expected_text):
     assert f"for {expected_text}." in build_opening_prompt(build_reminder(time_text=time_text)).text

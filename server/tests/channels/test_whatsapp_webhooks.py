@@ -83,6 +83,20 @@ def test_statuses_set_the_result_in_any_order(client, payload, account, statuses
     assert list_attempts(account) == [expected_attempt]
 
 
+def test_failed_status_logs_its_error_code(client, payload, caplog):
+    status = {"status": "failed", "biz_opaque_callback_data": payload["biz_opaque_callback_data"]}
+
+    post_event(client, statuses=[status | {"errors": [{"code": 131042, "title": "Payment issue"}]}])
+
+    assert "error code=131042" in caplog.text
+
+
+def test_event_of_three_megabytes_is_applied(tap_button, account):
+    tap_button("Done", contacts=[{"profile": {"name": "x" * 3_000_000}}])
+
+    assert get_status(account) == "acknowledged"
+
+
 def test_events_that_concern_no_reminder_are_accepted(whatsapp, client, build_inbound_message):
     sticker = build_inbound_message(type="sticker", sticker={"id": "1"})
 

@@ -16,7 +16,7 @@ def build_error_response(code):
 
 
 def build_message_id(payload):
-    return f"wamid.{payload.get('biz_opaque_callback_data', 'answer')}"
+    return f"wamid.{payload['biz_opaque_callback_data']}"
 
 
 def load_template_components(payload):
@@ -55,7 +55,9 @@ def respond_like_cloud_api(request):
             return build_error_response(132018)
         if len(render_template_body(payload)) > MAX_BODY_LENGTH:
             return build_error_response(132005)
-    return 200, json.dumps({"messages": [{"id": build_message_id(payload)}]}).encode()
+    # WhatsApp ids of Argentina have the mobile prefix 9, whether or not the number was given with it.
+    contact = {"input": payload["to"], "wa_id": re.sub(r"^549?", "549", payload["to"].removeprefix("+"))}
+    return 200, json.dumps({"contacts": [contact], "messages": [{"id": build_message_id(payload)}]}).encode()
 
 
 def post_event(client, app_secret=APP_SECRET, phone_number_id=PHONE_NUMBER_ID, **fields):

@@ -31,11 +31,11 @@ def compose_email(
     email["Message-ID"] = f"<belfry.{message.id}@{from_address.partition('@')[2]}>"
     email["Auto-Submitted"] = "auto-generated"
     email["X-Auto-Response-Suppress"] = "OOF, AutoReply"
-    if content := message.reminder or message.invitation:
+    if content := message.reminder or message.conversation or message.invitation:
         email["List-Unsubscribe"] = f"<{content.opt_out_url}>"
         email["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
-    if message.reminder and mailbox_address:
-        reply_address = build_reply_address(mailbox_address, message.reminder.token)
+    if mailbox_address and (answerable_content := message.reminder or message.conversation):
+        reply_address = build_reply_address(mailbox_address, answerable_content.token)
         email["Reply-To"] = formataddr(("Belfry", reply_address))
     return email.as_bytes(policy=email.policy.clone(max_line_length=None))
 

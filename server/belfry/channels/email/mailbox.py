@@ -2,6 +2,7 @@
 
 import logging
 import ssl
+from email.message import Message
 from imaplib import IMAP4
 
 from imap_tools.consts import MailMessageFlags
@@ -12,8 +13,9 @@ from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from belfry.channels.email.parsing import extract_first_line, find_bounced_attempt_id, is_automatic
+from belfry.channels.email import parsing
 from belfry.channels.email.reply_addresses import find_reply_token
+from belfry.channels.email.reply_text import extract_reply_text
 from belfry.channels.email.sender import EmailSender
 from belfry.channels.email.settings import ImapSettings
 from belfry.channels.inbound import InboundHooks, InboundReply
@@ -52,31 +54,40 @@ def read_email_replies(runtime: Runtime) -> None:
 
 
 def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> None:
-    if attempt_id := find_bounced_attempt_id(email.obj):
-        with runtime.begin_transaction() as transaction:
-            runtime.get_hooks(InboundHooks).record_receipt(transaction, attempt_id, False)
-    elif (reply := _build_reply(runtime, email, mailbox_address)) and (
+    if parsing.is_report(email.obj):
+        if parsing.reports_permanent_failure(email.obj):
+            _record_bounce(runtime, email.obj, mailbox_address)
+    elif (reply := _parse_reply(runtime, email, mailbox_address)) and (
         answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply)
     ):
         send_answer(runtime, answer)
 
 
-def _build_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> InboundReply | None:
-    token = find_reply_token(mailbox_address, [*email.to, *email.cc])
-    if token is None or is_automatic(email.obj):
-        return None
+def _record_bounce(runtime: Runtime, report: Message, mailbox_address: str) -> None:
+    hooks = runtime.get_hooks(InboundHooks)
+    token = find_reply_token(mailbox_address, parsing.list_original_reply_addresses(report))
     with runtime.begin_transaction() as transaction:
-        address = runtime.get_hooks(InboundHooks).find_token_address(transaction, token)
-    if address is None:
+        message_id = parsing.find_original_message_id(report)
+        if message_id is None and token:
+            message_id = hooks.find_message_id(transaction, token)
+        if message_id:
+            hooks.record_receipt(transaction, message_id, False)
+
+
+def _parse_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> InboundReply | None:
+    token = find_reply_token(mailbox_address, [*email.to, *email.cc])
+    if token is None:
         return None
     return InboundReply(
         channel=Channel.EMAIL,
         message_id=f"{token}:{email.obj.get('Message-ID', email.uid)}",
         # The token authenticates the reply. The From and Date headers can hold anything, so neither is used.
-        address=address,
+        address=None,
         sent_at=runtime.clock.now(),
-        text=extract_first_line(email),
+        text=extract_reply_text(email),
         token=token,
+        media_kind=parsing.find_attachment_kind(email.obj),
+        is_automatic=parsing.is_automatic(email.obj),
     )
 
 

@@ -4,13 +4,13 @@ import re
 from email.message import Message
 from uuid import UUID
 
-from imap_tools.message import MailMessage
-
-from belfry.channels.email.html_text import convert_html_to_text
+from belfry.channels.inbound import MediaKind
 
 AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
 AUTO_REPLY_PRECEDENCES = {"auto_reply", "bulk", "junk", "list"}
 MESSAGE_ID_PATTERN = re.compile(rb"<belfry\.([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@")
+REPLY_TO_PATTERN = re.compile(rb"^Reply-To:[^<]{0,100}<([!-=?-~]{1,300})>", re.IGNORECASE | re.MULTILINE)
+MEDIA_KINDS_BY_MAIN_TYPE = {"image": MediaKind.IMAGE, "audio": MediaKind.AUDIO, "video": MediaKind.VIDEO}
 
 
 def is_automatic(email: Message) -> bool:
@@ -23,22 +23,29 @@ def is_automatic(email: Message) -> bool:
     )
 
 
-def find_bounced_attempt_id(email: Message) -> UUID | None:
-    """Return the attempt whose permanent failure `email` reports, in the format of RFC 3464."""
-    if email.get_content_type() != "multipart/report":
-        return None
-    if not any(str(part.get("Action", "")).lower().startswith("failed") for part in email.walk()):
-        return None
-    match = MESSAGE_ID_PATTERN.search(email.as_bytes())
+def is_report(email: Message) -> bool:
+    """Return whether `email` is a delivery status or read receipt, in the format of RFC 6522."""
+    return email.get_content_type() == "multipart/report"
+
+
+def reports_permanent_failure(report: Message) -> bool:
+    return any(str(part.get("Action", "")).lower().startswith("failed") for part in report.walk())
+
+
+def find_original_message_id(report: Message) -> UUID | None:
+    match = MESSAGE_ID_PATTERN.search(report.as_bytes())
     return UUID(match[1].decode()) if match else None
 
 
-def extract_first_line(email: MailMessage) -> str:
-    """Return the first line that the sender wrote. The quoted reminder contains both DONE and STOP."""
-    text = email.text if email.text.strip() else convert_html_to_text(email.html)
-    lines = [line for line in map(str.strip, text.splitlines()) if line]
-    for line, next_line in zip(lines, [*lines[1:], ""], strict=False):
-        is_attribution = line.endswith(":") and next_line.startswith(">")
-        if not line.startswith(">") and not is_attribution:
-            return line
-    return ""
+def list_original_reply_addresses(report: Message) -> list[str]:
+    """Reply-To identifies the original if the provider replaced its Message-ID, as Amazon SES does."""
+    return [address.decode("ascii") for address in REPLY_TO_PATTERN.findall(report.as_bytes())]
+
+
+def find_attachment_kind(email: Message) -> MediaKind | None:
+    """Images that the HTML embeds, such as the logos of a signature or quotation, are not attachments."""
+    for part in email.walk():
+        is_embedded = "Content-ID" in part and part.get_content_disposition() != "attachment"
+        if part.get_filename() and not is_embedded and "signature" not in part.get_content_subtype():
+            return MEDIA_KINDS_BY_MAIN_TYPE.get(part.get_content_maintype(), MediaKind.FILE)
+    return None

@@ -14,21 +14,11 @@ class EmailBody:
 
 def render_body(message: OutboundMessage, accepts_replies: bool) -> EmailBody:
     if message.reminder:
-        context = {
-            "subject": message.subject,
-            "reminder": message.reminder,
-            "accepts_replies": accepts_replies,
-        }
-        return EmailBody(
-            text=render_template(f"{TEMPLATE_DIRECTORY}/reminder.txt", **context),
-            html=render_template(f"{TEMPLATE_DIRECTORY}/reminder.html", **context),
+        return _render_templates(
+            "reminder", subject=message.subject, reminder=message.reminder, accepts_replies=accepts_replies
         )
     if message.invitation:
-        context = {"subject": message.subject, "invitation": message.invitation}
-        return EmailBody(
-            text=render_template(f"{TEMPLATE_DIRECTORY}/invitation.txt", **context),
-            html=render_template(f"{TEMPLATE_DIRECTORY}/invitation.html", **context),
-        )
+        return _render_templates("invitation", subject=message.subject, invitation=message.invitation)
     if message.one_time_code:
         html = render_template(f"{TEMPLATE_DIRECTORY}/code.html", subject=message.subject, message=message)
         return EmailBody(message.text, html)
@@ -36,5 +26,20 @@ def render_body(message: OutboundMessage, accepts_replies: bool) -> EmailBody:
     # The prefix identifies the sender of an SMS; an e-mail has a From header for that.
     text = message.text.removeprefix("Belfry: ")
     lines = [line for line in text.splitlines() if line != message.subject]
+    if message.conversation:
+        return _render_templates(
+            "conversation",
+            subject=message.subject,
+            lines=lines,
+            conversation=message.conversation,
+            accepts_replies=accepts_replies,
+        )
     html = render_template(f"{TEMPLATE_DIRECTORY}/notice.html", subject=message.subject, lines=lines)
     return EmailBody(text, html)
+
+
+def _render_templates(name: str, **context: object) -> EmailBody:
+    return EmailBody(
+        text=render_template(f"{TEMPLATE_DIRECTORY}/{name}.txt", **context),
+        html=render_template(f"{TEMPLATE_DIRECTORY}/{name}.html", **context),
+    )

@@ -1,4 +1,4 @@
-"""The Reply-To address of a reminder carries the token of its attempt: `name+token@domain`."""
+"""The Reply-To address of a message carries its token: `name+token@domain`."""
 
 from collections.abc import Iterable
 

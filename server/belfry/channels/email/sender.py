@@ -6,7 +6,15 @@ from email_validator import validate_email
 
 from belfry.channels.email.composition import compose_email
 from belfry.channels.email.settings import ImapSettings, SmtpSettings
-from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
+from belfry.channels.rate_limiting import limit_rate
+from belfry.core.channel_sender import (
+    FailureReason,
+    OutboundMessage,
+    SendError,
+    SendMessage,
+    SendResult,
+    ThrottledError,
+)
 
 CONNECTION_TIMEOUT_SECONDS = 8
 
@@ -17,11 +25,11 @@ class EmailSender:
     def __init__(self, settings: SmtpSettings, imap_settings: ImapSettings | None = None) -> None:
         self._settings = settings
         self.imap_settings = imap_settings
-        self.max_concurrency = settings.max_connections
+        self.max_concurrency = settings.max_concurrency
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[SendMessage]:
-        yield self._send_message
+        yield limit_rate(self._send_message, self._settings.max_messages_per_second)
 
     async def _send_message(self, message: OutboundMessage) -> SendResult:
         from_address = self._settings.from_address
@@ -70,5 +78,5 @@ def _build_send_error(error: Exception, reason_without_response: FailureReason) 
         return SendError(FailureReason.REJECTED, type(error).__name__)
     if not isinstance(error, SMTPResponseException):
         return SendError(reason_without_response, type(error).__name__)
-    reason = FailureReason.GATEWAY_UNAVAILABLE if 400 <= error.code < 500 else FailureReason.REJECTED
-    return SendError(reason, f"{type(error).__name__} with code={error.code}")
+    detail = f"{type(error).__name__} with code={error.code}"
+    return ThrottledError(detail) if 400 <= error.code < 500 else SendError(FailureReason.REJECTED, detail)

@@ -4,13 +4,13 @@ from pydantic import Field, SecretStr, StringConstraints, ValidationInfo, field_
 from pydantic_core import PydanticCustomError
 from pydantic_settings import SettingsConfigDict
 
-from belfry.channels.gateway_settings import GatewaySettings
+from belfry.channels.gateway_settings import GatewaySettings, RateLimitedSettings
 
 Security = Literal["starttls", "tls", "none"]
 MailboxAddress = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9._+-]+@[A-Za-z0-9.-]+$")]
 
 
-class SmtpSettings(GatewaySettings):
+class SmtpSettings(RateLimitedSettings):
     model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str

@@ -6,10 +6,11 @@ from http import HTTPStatus
 
 from aiohttp import ClientSession
 
-from belfry.channels.http_client import classify_status, create_http_session, post_request
+from belfry.channels.http_client import build_status_error, create_http_session, post_request
+from belfry.channels.rate_limiting import limit_rate
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.sms.settings import KannelSettings
-from belfry.core.channel_sender import OutboundMessage, SendError, SendMessage, SendResult
+from belfry.core.channel_sender import OutboundMessage, SendMessage, SendResult, ThrottledError
 
 
 class ReceiptStatus(IntFlag):
@@ -21,6 +22,8 @@ class ReceiptStatus(IntFlag):
 
 
 FINAL_RECEIPT_STATUSES = ReceiptStatus.DELIVERED | ReceiptStatus.UNDELIVERED | ReceiptStatus.REJECTED
+QUEUE_FULL_RESPONSE = b"Temporal failure"
+LINK_DOWN_RESPONSE = b"3: Queued"
 
 
 class KannelSender:
@@ -28,7 +31,7 @@ class KannelSender:
 
     def __init__(self, settings: KannelSettings) -> None:
         self.settings = settings
-        self.max_concurrency = settings.max_connections
+        self.max_concurrency = settings.max_concurrency
         self._send_url = str(settings.send_url)
         # Kannel sends the credentials of a URL in an Authorization header, which access logs omit.
         api_url = str(settings.callback_url).replace("://", f"://kannel:{settings.webhook_secret}@", 1)
@@ -43,7 +46,7 @@ class KannelSender:
             "X-Kannel-From": self.settings.from_number,
         }
         async with create_http_session(self.max_concurrency, headers) as session:
-            yield partial(self._send_message, session)
+            yield limit_rate(partial(self._send_message, session), self.settings.max_messages_per_second)
 
     async def _send_message(self, session: ClientSession, message: OutboundMessage) -> SendResult:
         text, coding = select_coding(message.text)
@@ -56,7 +59,9 @@ class KannelSender:
             # Kannel's response holds no message id, so the report's URL identifies the attempt.
             headers["X-Kannel-DLR-URL"] = f"{self._receipts_url}/{message.id}?status=%d"
             headers["X-Kannel-DLR-Mask"] = str(FINAL_RECEIPT_STATUSES.value)
-        status, _ = await post_request(session, self._send_url, text.encode(), headers)
+        status, body = await post_request(session, self._send_url, text.encode(), headers)
+        if body.startswith(QUEUE_FULL_RESPONSE):
+            raise ThrottledError("Kannel has reached its sms-outgoing-queue-limit")
         if status != HTTPStatus.ACCEPTED:
-            raise SendError(classify_status(status), f"Kannel responded with status={status}")
-        return SendResult(provider_ref=str(message.id))
+            raise build_status_error("Kannel", status)
+        return SendResult(provider_ref=str(message.id), is_delayed=body.startswith(LINK_DOWN_RESPONSE))

@@ -2,10 +2,10 @@ import phonenumbers
 from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from belfry.channels.gateway_settings import GatewaySettings
+from belfry.channels.gateway_settings import RateLimitedSettings
 
 
-class KannelSettings(GatewaySettings):
+class KannelSettings(RateLimitedSettings):
     model_config = SettingsConfigDict(env_prefix="KANNEL_")
 
     send_url: HttpUrl

@@ -9,7 +9,7 @@ from fastapi.security import HTTPBasic, HTTPBasicCredentials
 
 from belfry.channels.credentials import verify_credential
 from belfry.channels.inbound import InboundHooks, InboundReply
-from belfry.channels.sender_numbers import normalize_sender_number
+from belfry.channels.sender_numbers import list_number_readings
 from belfry.channels.sending import send_answer
 from belfry.channels.sms.encoding import SmsCoding
 from belfry.channels.sms.sender import FINAL_RECEIPT_STATUSES, KannelSender, ReceiptStatus
@@ -59,10 +59,11 @@ def receive_sms_reply(
     message_id: Annotated[UUID, Query(alias="id")],
     sent_at: Annotated[Instant, Query()],
 ) -> None:
-    address = normalize_sender_number(sender_number, settings.region)
-    if address is None:
+    addresses = list_number_readings(sender_number, settings.region)
+    if not addresses:
         return
-    if answer := runtime.get_hooks(InboundHooks).receive_reply(
-        runtime, InboundReply(Channel.SMS, str(message_id), address, text, sent_at)
-    ):
+    reply = InboundReply(
+        Channel.SMS, str(message_id), addresses[0], text, sent_at, alternative_addresses=tuple(addresses[1:])
+    )
+    if answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply):
         background_tasks.add_task(send_answer, runtime, answer)

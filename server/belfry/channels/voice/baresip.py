@@ -46,7 +46,7 @@ class Softphone:
         self._send_command("dial", f"sip:{number}@{self._settings.host}")
 
     async def play_prompt(self, prompt: Prompt) -> None:
-        """Replace the current audio with `prompt`. baresip ends the call when the audio ends."""
+        """Replace the current audio with `prompt`."""
         path = self._directory / f"{uuid4().hex}.wav"
         await write_speech(path, prompt, self._settings)
         self._send_command("ausrc", f"aufile,{path}")

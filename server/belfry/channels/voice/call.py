@@ -6,6 +6,8 @@ from belfry.channels.voice.script import build_key_prompt, build_opening_prompt
 from belfry.core.channel_sender import FailureReason, RecipientAction, ReminderContent, SendError
 
 MAX_CONVERSATION_SECONDS = 100
+# From version 3.7, baresip keeps a call open after its audio has ended.
+FINAL_EVENT_TYPES = {"CALL_CLOSED", "END_OF_FILE"}
 FAILURE_REASONS_BY_SIP_STATUS = {
     "408": FailureReason.NO_ANSWER,
     "480": FailureReason.NO_ANSWER,
@@ -37,7 +39,7 @@ async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> R
     # A choice is kept even if the time limit, a failed prompt or baresip's exit ends the call.
     with suppress(TimeoutError, SendError, asyncio.IncompleteReadError):
         async with asyncio.timeout(MAX_CONVERSATION_SECONDS):
-            while (event := await softphone.read_event()).type != "CALL_CLOSED":
+            while (event := await softphone.read_event()).type not in FINAL_EVENT_TYPES:
                 if event.type == "CALL_DTMF_START" and prompt.action is None:
                     prompt = build_key_prompt(reminder, event.parameter, previous_key)
                     previous_key = event.parameter

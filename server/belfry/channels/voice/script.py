@@ -52,7 +52,8 @@ def _format_spoken_time(time_text: str) -> str:
 
     def format_clock_time(match: re.Match[str]) -> str:
         hour, minutes = int(match[1]), match[2].removesuffix(":00")
-        return f"{hour % 12 or 12}{minutes} {'A.M' if hour < 12 else 'P.M'}"
+        is_afternoon = match[3].upper() == "PM" if match[3] else hour >= 12
+        return f"{hour % 12 or 12}{minutes} {'P.M' if is_afternoon else 'A.M'}"
 
     text = re.sub(r"[A-Za-z]+", lambda match: NAMES_BY_ABBREVIATION.get(match[0], match[0]), time_text)
-    return re.sub(r"([0-9]{2})(:[0-9]{2})", format_clock_time, text)
+    return re.sub(r"([0-9]{1,2})(:[0-9]{2})(?:\s([AaPp][Mm]))?", format_clock_time, text)

@@ -1,11 +1,13 @@
-import re
+import logging
 from uuid import UUID
 
-from belfry.channels.inbound import InboundHooks, InboundReply
-from belfry.channels.sender_numbers import normalize_sender_number
-from belfry.channels.whatsapp.schemas import WhatsAppEvent, WhatsAppMessage, WhatsAppStatus
-from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.channels.inbound import InboundHooks
+from belfry.channels.whatsapp.parsing import parse_message
+from belfry.channels.whatsapp.schemas import WhatsAppEvent, WhatsAppStatus
+from belfry.core.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime
+
+logger = logging.getLogger(__name__)
 
 # WhatsApp omits "delivered" when the recipient has the chat open, so "read" is a receipt too.
 IS_DELIVERED_BY_STATUS = {"delivered": True, "read": True, "failed": False}
@@ -20,7 +22,7 @@ def handle_event(runtime: Runtime, event: WhatsAppEvent, phone_number_id: str) -
         for status in value.statuses:
             _record_status(runtime, status)
         for message in value.messages:
-            if (reply := _build_reply(runtime, message)) and (
+            if (reply := parse_message(message)) and (
                 answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply)
             ):
                 answers.append(answer)
@@ -28,42 +30,18 @@ def handle_event(runtime: Runtime, event: WhatsAppEvent, phone_number_id: str) -
 
 
 def _record_status(runtime: Runtime, status: WhatsAppStatus) -> None:
+    for error in status.errors:
+        logger.warning(
+            "WhatsApp failed message=%s with error code=%d", status.biz_opaque_callback_data, error.code
+        )
     if status.status not in IS_DELIVERED_BY_STATUS:
         return
     try:
-        attempt_id = UUID(status.biz_opaque_callback_data)
+        message_id = UUID(status.biz_opaque_callback_data)
     except ValueError:
-        # The status of an answer, or of a message that another system sent from the same number.
+        # The status of a message that another system sent from the same number.
         return
     with runtime.begin_transaction() as transaction:
         runtime.get_hooks(InboundHooks).record_receipt(
-            transaction, attempt_id, IS_DELIVERED_BY_STATUS[status.status]
+            transaction, message_id, IS_DELIVERED_BY_STATUS[status.status]
         )
-
-
-def _build_reply(runtime: Runtime, message: WhatsAppMessage) -> InboundReply | None:
-    address = _convert_to_phone_number(message.sender_id)
-    if address is None:
-        return None
-    token: str | None = None
-    if message.button:
-        text, _, token = message.button.payload.partition(":")
-    elif message.text:
-        text = message.text.body
-        if message.context and message.context.id:
-            token = _find_quoted_token(runtime, address, message.context.id)
-    else:
-        return None
-    return InboundReply(Channel.WHATSAPP, message.id, address, text, message.timestamp, token)
-
-
-def _convert_to_phone_number(whatsapp_id: str) -> str | None:
-    """WhatsApp ids keep two retired formats: Mexico's mobile prefix 1, and Brazil's eight-digit mobiles."""
-    digits = re.sub(r"^521(?=[0-9]{10}$)", "52", whatsapp_id)
-    digits = re.sub(r"^(55[0-9]{2})(?=[6-9][0-9]{7}$)", r"\g<1>9", digits)
-    return normalize_sender_number(digits)
-
-
-def _find_quoted_token(runtime: Runtime, address: str, provider_ref: str) -> str | None:
-    with runtime.begin_transaction() as transaction:
-        return runtime.get_hooks(InboundHooks).find_quoted_token(transaction, address, provider_ref)

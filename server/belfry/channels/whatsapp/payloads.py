@@ -14,17 +14,16 @@ MAX_PARAMETER_LENGTH = 600
 
 
 def build_payload(message: OutboundMessage, template_language: str) -> dict[str, Any]:
-    payload = {"messaging_product": "whatsapp", "to": message.address}
-    if message.reminder is None:
-        # An answer to a reply. Free text is allowed for 24 hours after the recipient's last message.
-        return {**payload, "type": "text", "text": {"body": message.text}}
-    return {
-        **payload,
-        "type": "template",
-        "template": _build_template(message.reminder, template_language),
+    payload = {
+        "messaging_product": "whatsapp",
+        "to": message.address,
         # Status events repeat this value, and can arrive before the response that holds WhatsApp's own id.
         "biz_opaque_callback_data": str(message.id),
     }
+    if message.reminder is None:
+        # Free text is allowed for 24 hours after the recipient's last message.
+        return {**payload, "type": "text", "text": {"body": message.text}}
+    return {**payload, "type": "template", "template": _build_template(message.reminder, template_language)}
 
 
 def render_template_message(reminder: ReminderContent) -> tuple[str, list[str]]:

@@ -18,18 +18,46 @@ class WhatsAppContext(BaseModel):
     """The id of the quoted message. A forwarded message has a context without one."""
 
 
+class WhatsAppReaction(BaseModel):
+    message_id: Text
+    emoji: str = ""
+    """Empty when the sender removes a reaction."""
+
+
+class WhatsAppMedia(BaseModel):
+    caption: str = ""
+
+
+class WhatsAppLocation(BaseModel):
+    latitude: float
+    longitude: float
+    name: str = ""
+    address: str = ""
+
+
 class WhatsAppMessage(BaseModel):
     id: str
-    sender_id: str = Field(alias="from", default="")
+    sender_id: Text | None = Field(alias="from", default=None)
     timestamp: Instant
+    type: str = ""
     text: WhatsAppText | None = None
     button: WhatsAppButton | None = None
+    reaction: WhatsAppReaction | None = None
+    image: WhatsAppMedia | None = None
+    video: WhatsAppMedia | None = None
+    document: WhatsAppMedia | None = None
+    location: WhatsAppLocation | None = None
     context: WhatsAppContext | None = None
+
+
+class WhatsAppError(BaseModel):
+    code: int
 
 
 class WhatsAppStatus(BaseModel):
     status: str
     biz_opaque_callback_data: str = ""
+    errors: list[WhatsAppError] = []
 
 
 class WhatsAppMetadata(BaseModel):

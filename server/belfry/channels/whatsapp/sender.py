@@ -2,16 +2,25 @@ import json
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
+from http import HTTPStatus
 
 from aiohttp import ClientSession
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
-from belfry.channels.http_client import classify_status, create_http_session, post_request
+from belfry.channels.http_client import build_status_error, create_http_session, post_request
+from belfry.channels.rate_limiting import limit_rate
 from belfry.channels.whatsapp.payloads import build_payload
 from belfry.channels.whatsapp.settings import WhatsAppSettings
-from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendMessage, SendResult
+from belfry.core.channel_sender import (
+    FailureReason,
+    OutboundMessage,
+    SendError,
+    SendMessage,
+    SendResult,
+    ThrottledError,
+)
 
-RATE_LIMIT_ERROR_CODES = {4, 80007, 130429, 131056}
+THROTTLING_ERROR_CODES = {4, 80007, 130429, 131056, 133004}
 OUTAGE_ERROR_CODES = {2, 131000, 131016, 131057}
 
 
@@ -19,12 +28,17 @@ class CloudApiError(BaseModel):
     code: int = Field(validation_alias=AliasPath("error", "code"))
 
 
+class CloudApiResult(BaseModel):
+    message_id: str = Field(validation_alias=AliasPath("messages", 0, "id"))
+    whatsapp_id: str | None = Field(default=None, validation_alias=AliasPath("contacts", 0, "wa_id"))
+
+
 class WhatsAppSender:
     timeout_seconds = 20.0
 
     def __init__(self, settings: WhatsAppSettings) -> None:
         self.settings = settings
-        self.max_concurrency = settings.max_connections
+        self.max_concurrency = settings.max_concurrency
         self._messages_url = f"{str(settings.api_url).rstrip('/')}/{settings.phone_number_id}/messages"
 
     @asynccontextmanager
@@ -34,21 +48,24 @@ class WhatsAppSender:
             "Content-Type": "application/json",
         }
         async with create_http_session(self.max_concurrency, headers) as session:
-            yield partial(self._send_message, session)
+            yield limit_rate(partial(self._send_message, session), self.settings.max_messages_per_second)
 
     async def _send_message(self, session: ClientSession, message: OutboundMessage) -> SendResult:
         payload = build_payload(message, self.settings.template_language)
         status, body = await post_request(session, self._messages_url, json.dumps(payload).encode())
         if status != 200:
             raise _build_send_error(status, body)
-        return SendResult(provider_ref=json.loads(body)["messages"][0]["id"])
+        result = CloudApiResult.model_validate_json(body)
+        return SendResult(provider_ref=result.message_id, provider_address=result.whatsapp_id)
 
 
 def _build_send_error(status: int, body: bytes) -> SendError:
     try:
         code = CloudApiError.model_validate_json(body).code
     except ValidationError:
-        return SendError(classify_status(status), f"WhatsApp responded with status={status}")
-    is_transient = code in RATE_LIMIT_ERROR_CODES | OUTAGE_ERROR_CODES
-    reason = FailureReason.GATEWAY_UNAVAILABLE if is_transient else FailureReason.REJECTED
-    return SendError(reason, f"WhatsApp responded with error code={code}")
+        return build_status_error("WhatsApp", status)
+    detail = f"WhatsApp responded with error code={code}"
+    if code in THROTTLING_ERROR_CODES or status == HTTPStatus.TOO_MANY_REQUESTS:
+        return ThrottledError(detail)
+    is_outage = code in OUTAGE_ERROR_CODES
+    return SendError(FailureReason.GATEWAY_UNAVAILABLE if is_outage else FailureReason.REJECTED, detail)

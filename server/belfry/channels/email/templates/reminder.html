@@ -40,7 +40,7 @@
 {% endblock %}
 
 {% block footer %}
-  {{ reminder.sender_name or "You" }} set this reminder in Belfry.<br />
+  {{ reminder.introduction or (reminder.sender_name or "You") ~ " set this reminder in Belfry." }}<br />
   <a class="muted" href="{{ reminder.opt_out_url }}" style="color: #5b6472">Stop these e-mails</a>
   {%- if accepts_replies %} or reply STOP.{% endif %}
 {% endblock %}
