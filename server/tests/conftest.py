@@ -34,7 +34,10 @@ def instance_settings():
 
 @pytest.fixture(scope="session")
 def base_runtime(instance_settings):
-    return create_runtime(instance_settings)
+    """All tests share its engine, which keeps its connections and compiled statements."""
+    runtime = create_runtime(instance_settings)
+    yield runtime
+    runtime.engine.dispose()
 
 
 @pytest.fixture(scope="session")
@@ -78,7 +81,6 @@ def runtime(base_runtime, settings, clock, senders, push_sender, tmp_path):
     yield runtime
     delete_all_rows(runtime.engine)
     delete_redis_keys(settings)
-    runtime.engine.dispose()
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from belfry.core.channel_sender import Channel, ChannelSender
 from belfry.core.clock import Clock
-from belfry.core.database import create_database_engine, run_commit_callbacks
+from belfry.core.database import run_commit_callbacks
 from belfry.core.file_storage import FileStorage
 from belfry.core.publisher import EventPublisher, get_user_topic
 from belfry.core.push_sender import PushSender
@@ -36,6 +36,7 @@ class Runtime:
     """The dependencies of one process. Production, development and tests each pass their own."""
 
     settings: Settings
+    engine: Engine
     clock: Clock
     channel_senders: Mapping[Channel, ChannelSender]
     push_sender: PushSender
@@ -44,10 +45,6 @@ class Runtime:
     change_log: ChangeLog
     hooks: Sequence[object]
     """A package declares what it needs from the layers above it as a `Hooks` dataclass, listed here once."""
-
-    @cached_property
-    def engine(self) -> Engine:
-        return create_database_engine(self.settings.database_url)
 
     @cached_property
     def _session_factory(self) -> sessionmaker[Session]:

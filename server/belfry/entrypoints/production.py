@@ -1,5 +1,6 @@
 from belfry.channels.factory import create_channel_senders
 from belfry.core.clock import SystemClock
+from belfry.core.database import create_database_engine
 from belfry.core.file_storage import DirectoryFileStorage
 from belfry.core.runtime import Runtime
 from belfry.core.settings import Settings
@@ -15,6 +16,7 @@ from belfry.sync.tracking import SyncLog
 def create_runtime(settings: Settings) -> Runtime:
     return Runtime(
         settings=settings,
+        engine=create_database_engine(settings.database_url),
         clock=SystemClock(),
         channel_senders=create_channel_senders(),
         push_sender=SyncPushSender(),

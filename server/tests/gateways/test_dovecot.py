@@ -7,6 +7,7 @@ from imap_tools import MailBox
 from sqlalchemy.exc import OperationalError
 
 from belfry.channels.email.mailbox import read_email_replies
+from belfry.core.database import create_database_engine
 from tests.channels.email_replies import build_bounce, build_reply
 from tests.channels.helpers import DAD_EMAIL
 from tests.reminders.helpers import get_status, list_attempts
@@ -87,9 +88,9 @@ def test_untrusted_certificate_is_refused(smtp_server, runtime, monkeypatch):
 
 def test_reply_survives_a_database_outage(original, deliver_email, runtime, account, tmp_path):
     deliver_email(build_reply(original, "DONE"))
-    outage_settings = runtime.settings.model_copy(update={"database_url": f"postgresql:///?host={tmp_path}"})
+    unreachable_engine = create_database_engine(f"postgresql:///?host={tmp_path}")
     with pytest.raises(OperationalError):
-        read_email_replies(replace(runtime, settings=outage_settings))
+        read_email_replies(replace(runtime, engine=unreachable_engine))
 
     read_email_replies(runtime)
 

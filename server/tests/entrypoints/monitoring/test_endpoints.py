@@ -1,9 +1,8 @@
-from dataclasses import replace
-
 import pytest
 from prometheus_client.parser import text_string_to_metric_families
 from pydantic import SecretStr
 
+from belfry.entrypoints.production import create_runtime
 from belfry.reminders.delivery.opening import open_due_occurrences
 
 
@@ -38,7 +37,7 @@ def test_probe_succeeds_without_a_session(client, path):
 )
 def test_readiness_names_the_unreachable_service(client, runtime, tmp_path, setting_name, url_template):
     settings = runtime.settings.model_copy(update={setting_name: url_template.format(tmp_path)})
-    client.app.state.runtime = replace(runtime, settings=settings)
+    client.app.state.runtime = create_runtime(settings)
 
     response = client.get("/ready")
 
