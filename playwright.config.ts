@@ -13,7 +13,11 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        // The full browser builds its own window and toolbar for every test.
+        which.sync('chromium-headless-shell', { nothrow: true }) ??
+        which.sync('chromium'),
       args: ['--disable-gpu', '--disable-quic'],
     },
     contextOptions: { reducedMotion: 'reduce' },

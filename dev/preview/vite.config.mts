@@ -1,6 +1,6 @@
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { createApiProxy } from './apiProxy.mts';
+import { workletsPlugin } from './workletsPlugin.mts';
 
 // The `.web.*` extensions select the libraries' own browser files; the app has none.
 const EXTENSIONS = [
@@ -14,31 +14,6 @@ const EXTENSIONS = [
   '.js',
   '.json',
 ];
-const WORKLET_PATTERN =
-  /['"]worklet['"]|react-native-reanimated|useAnimated|useDerivedValue|Gesture\./;
-
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: /\.[jt]sx?$/, code: WORKLET_PATTERN },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        compact: false,
-        parserOpts: { plugins: ['jsx', 'typescript'] },
-        plugins: [
-          [
-            'react-native-worklets/plugin',
-            { omitNativeOnlyData: true, disableSourceMaps: true },
-          ],
-        ],
-      });
-      return result?.code;
-    },
-  },
-};
 
 export default defineConfig(({ mode }) => {
   const define = {

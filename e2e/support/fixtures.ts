@@ -41,12 +41,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   stack: [
     async ({ serverSettings }, use) => {
       const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
-      runManageCommand(instanceName, 'prepare');
-      const stack = await startStack(
-        instanceName,
-        listServerCommands,
-        serverSettings,
-      );
+      runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
+      const stack = await startStack(instanceName, listServerCommands, {
+        MIN_POLL_SECONDS: '0.4',
+        ...serverSettings,
+      });
       await use(stack);
       await stack.stop();
       runManageCommand(instanceName, 'drop');

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { MAX_TEXT_SCALE } from '@/theme/metrics';
 
 const RENDER_DELAY_MS = 300;
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 const STANDARD_PHONE = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
@@ -81,7 +82,11 @@ export async function expectNoAccessibilityViolations(
     await emulateColorScheme(page, colorScheme);
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
+      .options({
+        resultTypes: ['violations'],
+        // The themes differ only in colour.
+        runOnly: colorScheme === 'dark' ? COLOR_RULES : undefined,
+      })
       .analyze();
     const problems = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -19,9 +19,10 @@ export interface Stack extends Server {
 export function runManageCommand(
   instanceName: string,
   command: 'prepare' | 'drop',
+  settings: Record<string, string> = {},
 ): void {
   execSync(`${MANAGE_COMMAND} ${command}`, {
-    env: { ...process.env, INSTANCE_NAME: instanceName },
+    env: { ...process.env, INSTANCE_NAME: instanceName, ...settings },
     stdio: 'inherit',
   });
 }

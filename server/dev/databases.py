@@ -20,12 +20,14 @@ def create_alembic_config(settings: Settings) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": settings.database_url})
 
 
-def prepare_database(settings: Settings, revision: str = "head") -> None:
+def prepare_database(settings: DevSettings, revision: str = "head") -> None:
     """Create the database if it is missing, and migrate it to `revision`."""
     name = make_url(settings.database_url).database
     with _connect_to_cluster(settings) as connection:
         if not connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}):
             connection.execute(text(f"CREATE DATABASE \"{name}\" TEMPLATE template0 ENCODING 'UTF8'"))
+        if not settings.is_durable:
+            connection.execute(text(f'ALTER DATABASE "{name}" SET synchronous_commit = off'))
     command.upgrade(create_alembic_config(settings), revision)
 
 
@@ -53,7 +55,7 @@ def delete_redis_keys(settings: Settings, pattern: str = "*") -> None:
 @contextmanager
 def create_temporary_instance(name_prefix: str) -> Iterator[DevSettings]:
     """Yield the settings of a new, migrated database, and delete its data on exit."""
-    settings = DevSettings(instance_name=f"{name_prefix}_{uuid4().hex[:8]}")
+    settings = DevSettings(instance_name=f"{name_prefix}_{uuid4().hex[:8]}", is_durable=False)
     try:
         prepare_database(settings)
         yield settings

@@ -15,7 +15,7 @@ from dev.databases import (
     delete_instance_data,
     prepare_database,
 )
-from dev.runtime import runtime
+from dev.runtime import runtime, settings
 from dev.seeding import seed_account
 
 
@@ -43,10 +43,10 @@ def main() -> None:
 
     match arguments.command:
         case "prepare":
-            prepare_database(runtime.settings)
+            prepare_database(settings)
             seed_empty_database()
         case "drop":
-            delete_instance_data(runtime.settings)
+            delete_instance_data(settings)
         case "revision":
             generate_migration(arguments.message)
 

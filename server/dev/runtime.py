@@ -9,12 +9,12 @@ from dev.fake_rate_source import FakeRateSource
 from dev.outbox import Outbox
 from dev.settings import DevSettings
 
-_settings = DevSettings()
-_base_runtime = create_runtime(_settings)
+settings = DevSettings()
+_base_runtime = create_runtime(settings)
 _gateway_senders = {
     channel: sender
     for channel, sender in _base_runtime.channel_senders.items()
-    if channel in _settings.gateway_channels
+    if channel in settings.gateway_channels
 }
 
 clock = DevClock(_base_runtime.redis, _base_runtime.build_redis_key("clock_offset"))

@@ -31,6 +31,12 @@ class DevSettings(Settings):
     instance_name: str | None = None
     """Gives a test run its own database, Redis keys and storage directory."""
 
+    is_durable: bool = True
+    """Whether a commit waits for the disk. Tests clear it; benchmarks and fault tests do not."""
+
+    min_poll_seconds: float = 0
+    """End-to-end tests raise it, because at production's intervals an idle scheduler slows them down."""
+
     @model_validator(mode="after")
     def _apply_instance_name(self) -> Self:
         if self.instance_name:

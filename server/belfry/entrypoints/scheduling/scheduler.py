@@ -68,13 +68,13 @@ class Scheduler:
                 self._celery_app.send_task(RUN_JOB_TASK, (job.name, marker_key), queue=job.queue)
 
 
-def run_scheduler(runtime: Runtime) -> None:
+def run_scheduler(runtime: Runtime, tick_seconds: float = TICK_SECONDS) -> None:
     """Poll all jobs until SIGINT or SIGTERM."""
     stop_event = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda _signal_number, _frame: stop_event.set())
     scheduler = Scheduler(runtime, create_celery_app(runtime), JOBS)
     logger.info("scheduler started")
-    while not stop_event.wait(TICK_SECONDS):
+    while not stop_event.wait(tick_seconds):
         scheduler.poll_jobs()
     logger.info("scheduler stopped")
