@@ -88,6 +88,21 @@ function listOccurrenceDates(
     .slice(0, maxCount);
 }
 
+/** Returns the occurrences that start from `from` (inclusive) to `to` (exclusive) in the event's zone. */
+export function listEventStarts(
+  event: CalendarEvent,
+  from: number,
+  to: number,
+  maxCount = Infinity,
+): Pick<EventOccurrence, 'date' | 'startAt'>[] {
+  return listOccurrenceDates(event, { startAt: from, endAt: to }, maxCount).map(
+    date => ({
+      date,
+      startAt: Date.parse(getTimesOnDate(event, date).start_at),
+    }),
+  );
+}
+
 /** Returns the occurrences that overlap `interval`. An event without a repeat rule has one at most. */
 export function listEventOccurrences(
   event: CalendarEvent,

@@ -1,4 +1,6 @@
-from datetime import date, datetime
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -9,6 +11,12 @@ from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
 from belfry.core.recurrence import Schedule
 from belfry.reminders.models import SourceKind
+
+
+@dataclass(frozen=True)
+class EventOccurrence:
+    original_date: date
+    start_at: datetime
 
 
 class Event(OwnedRecord):
@@ -46,3 +54,15 @@ class Event(OwnedRecord):
     @property
     def reminder_source(self) -> SourceKind:
         return SourceKind.TEAM_EVENT if self.team_id else SourceKind.APPOINTMENT
+
+    def iterate_occurrences(self, earliest: datetime) -> Iterator[EventOccurrence]:
+        """Yield the occurrences that start at or after `earliest` and are not excluded."""
+        for start_at in self.schedule.iterate_occurrences(earliest):
+            original_date = start_at.astimezone(ZoneInfo(self.time_zone)).date()
+            if original_date not in self.excluded_dates:
+                yield EventOccurrence(original_date, start_at)
+
+    def find_occurrence(self, original_date: date) -> EventOccurrence | None:
+        day_start = datetime.combine(original_date, time(), ZoneInfo(self.time_zone))
+        occurrence = next(self.iterate_occurrences(day_start), None)
+        return occurrence if occurrence and occurrence.original_date == original_date else None
