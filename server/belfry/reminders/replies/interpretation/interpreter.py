@@ -88,7 +88,9 @@ def _interpret_text(text: str, context: ReplyContext) -> Interpretation:
         if key_phrases := _find_key_phrases(
             tokens, key_patterns, [phrases.COURTESY, *filler_patterns], names
         ):
-            return _build_interpretation(intent, key_phrases)
+            is_statement = intent in (ReplyIntent.CONFIRM, ReplyIntent.DECLINE)
+            if not (is_statement and _has_third_person_subject(tokens, key_phrases, names)):
+                return _build_interpretation(intent, key_phrases)
     return Interpretation(ReplyIntent.MESSAGE)
 
 
@@ -146,6 +148,17 @@ def _find_key_phrases(
                 key_phrases_by_end[end] = key_phrases
                 break
     return key_phrases_by_end.get(len(tokens), [])
+
+
+def _has_third_person_subject(tokens: list[str], key_phrases: list[str], names: frozenset[str]) -> bool:
+    """Distinguish "Mum took them" from "Mum, took them", "hi Mum took them" and "Mum I took them"."""
+    first_tokens = {phrase.split()[0] for phrase in key_phrases if not re.fullmatch(phrases.CLAUSE, phrase)}
+    return any(
+        next_token in first_tokens
+        and (token in names or re.fullmatch(phrases.PERSON, token))
+        and previous_token not in phrases.TOKENS_BEFORE_ADDRESSEE
+        for previous_token, token, next_token in zip(["", *tokens], tokens, tokens[1:], strict=False)
+    )
 
 
 def _build_interpretation(intent: ReplyIntent, key_phrases: list[str]) -> Interpretation:

@@ -36,6 +36,12 @@ COURTESY = join_alternatives(SEPARATOR, RELATIVE, ENDEARMENT, GREETING, GRATITUD
 APOLOGY = "(i am )?(so |very |really )?sorry"
 FRIENDLY_EMOJI = join_alternatives(HEART, SMILE)
 
+# A person before a phrase is its subject, unless the phrase is a clause or the person is being addressed.
+
+PERSON = f"{RELATIVE}|doc|coach|boss|baby|kiddo|boy|girl|man|mate|team|everyone"
+CLAUSE = f"(i|we|it|that|they|all|yes) .*|yes|done|{APPROVAL}|{HEART}"
+TOKENS_BEFORE_ADDRESSEE = frozenset(("hi", "hello", "hey", "hiya", "morning", "thanks", "you"))
+
 # Confirmations. completions.py has those that name the action.
 
 REPLY_NUMBER = "(# |number )?[0-9]{1,4}"

@@ -38,12 +38,14 @@ INITIAL_PATTERN = re.compile(r"(?![CIKNY])[A-Z]\.?( x+)?")
 HONORIFICS = frozenset(("mr", "mrs", "ms", "mx", "dr", "prof", "rev"))
 CONNECTIVES = frozenset(("of", "and", "at", "for", "the", "de", "van", "von"))
 MAX_NAME_WORD_COUNT = 4
+MAX_SIGNATURE_LINE_COUNT = 15
+MAX_SIGNATURE_LINE_LENGTH = 200
 
 
 def remove_signature(text: str, given_names: Set[str]) -> str:
     text = DEVICE_FOOTER_PATTERN.sub("", DISCLAIMER_PATTERN.sub("", text))
     lines = [line.strip() for line in text.splitlines() if line.strip()]
-    for index in range(1, len(lines)):
+    for index in range(max(1, len(lines) - MAX_SIGNATURE_LINE_COUNT), len(lines)):
         if _is_signature(lines[index:], given_names):
             return "\n".join(lines[:index])
     text = "\n".join(lines)
@@ -72,6 +74,8 @@ def _is_full_name(text: str, given_names: Set[str]) -> bool:
 
 def _is_signature_line(line: str) -> bool:
     """Return whether `line` has only contact details and capitalised words, like a job title or address."""
+    if len(line) > MAX_SIGNATURE_LINE_LENGTH:
+        return False
     line = CONTACT_DETAIL_PATTERN.sub("", line)
     if re.search(r"[^\w\s.,:|&()/'\u2019\u2013·•-]", line) or SIGNIFICANT_WORDS.intersection(
         split_words(line)
