@@ -121,7 +121,7 @@ test('a foreign expense gets the daily rate offline, after a restart', async ({
   await expect(app.getText('€10.00 in January')).toBeVisible();
 });
 
-test('a currency without a daily rate asks for one', async ({
+test('a currency without a daily rate asks for one, then offers it again', async ({
   app,
   server,
 }) => {
@@ -134,6 +134,11 @@ test('a currency without a daily rate asks for one', async ({
   await app.pressButton('Save expense');
 
   await expect(app.getText('€125.00 in January')).toBeVisible();
+
+  await startExpense(app, '100', { Currency: 'AED' });
+  await app.pressButton('Use the last rate of 0.25');
+
+  await expect(app.getText('Counts as €25.00')).toBeVisible();
 });
 
 test('a refund lowers the total', async ({ app, server }) => {

@@ -1,17 +1,16 @@
-import { data as currencies } from 'currency-codes';
 import Coins from 'lucide-react-native/icons/coins';
+import { CURRENT_CURRENCIES } from '@/domain/money/currencies';
 import { Icon } from './Icon';
 import { OptionRow } from './OptionSheet';
 
-// ISO 4217 lists metals, bond units and test codes under the placeholder countries "Zz01" and so on.
-export const CURRENCY_OPTIONS = currencies
-  .filter(({ countries }) => !/^zz/i.test(countries[0] ?? ''))
-  .map(({ code, currency, countries }) => ({
+export const CURRENCY_OPTIONS = CURRENT_CURRENCIES.map(
+  ({ code, currency, countries }) => ({
     value: code,
     title: code,
     subtitle: currency,
     keywords: countries.join(' '),
-  }));
+  }),
+);
 
 export function CurrencyRow({
   title = 'Currency',

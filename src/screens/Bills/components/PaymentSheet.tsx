@@ -9,6 +9,7 @@ import {
   Text,
 } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
+import { LastRateButton } from '@/components/money/LastRateButton';
 import { RateField } from '@/components/money/RateField';
 import type { DueBill } from '@/domain/bills';
 import { findRate } from '@/domain/money/conversion';
@@ -107,6 +108,13 @@ function PaymentForm({
           value={rateText}
           onChangeText={setEditedRateText}
           error={rate ? undefined : 'Enter the exchange rate.'}
+        />
+      )}
+      {!dailyRate && !rate && (
+        <LastRateButton
+          currency={currency}
+          targetCurrency={space.currency}
+          onSelect={setEditedRateText}
         />
       )}
       <DateTimeField

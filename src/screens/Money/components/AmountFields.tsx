@@ -1,5 +1,6 @@
 import { Button, CURRENCY_OPTIONS } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
+import { LastRateButton } from '@/components/money/LastRateButton';
 import { RateField } from '@/components/money/RateField';
 import { convertAmount } from '@/domain/money/conversion';
 import type { EditorForm } from '@/hooks/useEditorForm';
@@ -40,7 +41,9 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
 
   function describeRate(): string | undefined {
     if (!rate) {
-      return dailyRate ? undefined : getErrorCodeMessage('rate_required');
+      return dailyRate
+        ? undefined
+        : `${getErrorCodeMessage('rate_required')} Only about 30 major currencies have daily rates.`;
     }
     const baseAmount = convertAmount(
       parseTotal(values).amount,
@@ -82,6 +85,13 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
           hint={describeRate()}
           error={errors.rate?.message}
           onChangeText={text => setField('rate', text)}
+        />
+      )}
+      {!dailyRate && !rate && (
+        <LastRateButton
+          currency={currency}
+          targetCurrency={baseCurrency}
+          onSelect={text => setField('rate', text)}
         />
       )}
       {dailyRate && rate !== dailyRate && (
