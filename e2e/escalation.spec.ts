@@ -13,7 +13,8 @@ test.beforeEach(async ({ app, server }) => {
   await app.getField('Phone number').fill('07400 123456');
   await app.pressButton('Save contact');
   await app.pressButton('Add Phone call');
-  await app.pressButton('Decrease the wait');
+  await app.pressButton('Wait for an answer');
+  await app.chooseOption('5 minutes');
   await app.pressButton('Save reminder');
   await expect(app.getButton('Morning tablets')).toBeVisible();
   await app.waitForSync();

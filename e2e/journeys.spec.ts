@@ -78,6 +78,7 @@ test('journey: reminding a parent of daily medication', async ({
     await app.pickDateOrTime('Time', '09:30');
     await app.pressButton('Repeat');
     await app.chooseOption('Every day');
+    await app.pressButton('Done');
     await app.pressButton('Remind');
     await app.pressButton('New contact');
     await app.getField('Name').fill('Dad');

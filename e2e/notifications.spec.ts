@@ -118,7 +118,7 @@ test('an acknowledgement on another device removes the notification', async ({
 
   await account.api.call('post', '/reminders/{reminder_id}/acknowledge', {
     path: { reminder_id: reminderId },
-    body: { scheduled_at: DUE_AT },
+    body: { local_date: '2027-01-08' },
   });
 
   await expect(getSystemButton(page, TITLE)).toBeHidden();

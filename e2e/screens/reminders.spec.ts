@@ -20,6 +20,20 @@ test('accessibility: reminder list and detail', async ({
 
   await app.pressButton('Snooze');
   await inspectScreen('reminder-snooze');
+
+  await app.pressButton('Close');
+  await app.pressButton('Mark done');
+  await app.pressButton('Edit reminder');
+  await app.pickDateOrTime('Time', '17:00');
+  await inspectScreen('reminder-editor-today');
+
+  await app.pressButton('Remind');
+  await app.chooseOption('Me', 'checkbox');
+  await app.pressButton('Done');
+  await app.pressButton('Add Notification');
+  await app.pressButton('Try again');
+  await app.getButton('Add WhatsApp').scrollIntoViewIfNeeded();
+  await inspectScreen('reminder-editor-steps');
 });
 
 test('accessibility: reminder editor', async ({
@@ -39,14 +53,24 @@ test('accessibility: reminder editor', async ({
 
   await app.pressButton('Done');
   await app.pressButton('Add Phone call');
+  await app.pickDateOrTime('Time', '08:00');
+  await app.pickDateOrTime('Add a time', '14:00');
+  await app.pickDateOrTime('Add a time', '20:00');
+  await app.pressButton('Repeat');
+  await app.chooseOption('Every day');
+  await app.chooseOption('After days', 'checkbox');
+  await inspectScreen('reminder-repeat');
+
+  await app.pressButton('Done');
   await inspectScreen('reminder-editor');
 
   await app.pressButton('Repeat');
   await app.chooseOption('Custom…');
+  await app.selectTab('Month');
   await inspectScreen('reminder-custom-repeat');
 
-  await app.pressButton('Set repeat');
-  await expect(app.getButton('Set repeat')).toBeHidden();
+  await app.pressButton('Done');
+  await expect(app.getButton('Done')).toBeHidden();
   await app.pressButton('Close');
   await inspectScreen('discard-dialog');
 });

@@ -25,7 +25,9 @@ def add_past_occurrence(
     methods: Mapping[Contact, AcknowledgementMethod | None],
 ) -> None:
     """`methods` holds how each recipient confirmed, or `None` for one who did not answer."""
-    occurrence = lifecycle.create_occurrence(transaction, reminder, scheduled_at, methods)
+    planned = next(reminder.schedule.iterate_occurrences(scheduled_at))
+    expires_at = reminder.schedule.find_due_time_after(scheduled_at)
+    occurrence = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, methods)
     for delivery, method in zip(occurrence.deliveries, methods.values(), strict=True):
         if method:
             _record_acknowledgement(delivery, method, scheduled_at)
@@ -41,7 +43,7 @@ def add_past_occurrence(
 
 
 def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:
-    add_attempt(delivery, lifecycle.list_remaining_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
+    add_attempt(delivery, lifecycle.list_unused_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
     lifecycle.end_delivery(
         delivery, DeliveryStatus.ACKNOWLEDGED, sent_at + lifecycle.get_escalation_gap(delivery) / 2
     )
@@ -49,7 +51,7 @@ def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, s
 
 
 def _record_exhaustion(delivery: Delivery, sent_at: datetime) -> None:
-    for channel in lifecycle.list_remaining_channels(delivery):
+    for channel in lifecycle.list_unused_channels(delivery):
         attempt = add_attempt(delivery, channel, AttemptResult.DELIVERED, sent_at)
         if channel is Channel.VOICE:
             attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.NO_ANSWER

@@ -10,24 +10,39 @@ export interface ChipProps {
   tone?: ToneName;
   icon?: IconComponent;
   isSelected?: boolean;
+  isLarge?: boolean;
 }
 
-export function Chip({ label, tone = 'neutral', icon, isSelected }: ChipProps) {
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  isSelected,
+  isLarge,
+}: ChipProps) {
   const { tones } = useTheme();
   const color = isSelected ? 'onStrong' : tone;
   return (
     <View
       style={[
         styles.chip,
+        isLarge && styles.large,
         {
           backgroundColor: isSelected ? tones.accent.strong : tones[tone].tint,
         },
       ]}
     >
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {label !== '' && (
+        <Text
+          variant={isLarge ? 'button' : 'chip'}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
@@ -68,6 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.pill,
   },
+  large: { minHeight: 36, paddingHorizontal: 12 },
   label: { flexShrink: 1 },
   touchTarget: {
     minWidth: TOUCH_TARGET,

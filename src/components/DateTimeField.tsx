@@ -26,18 +26,10 @@ export function DateTimeField({
   onChange,
 }: DateTimeFieldProps) {
   const styles = useStyles();
-  const { DateTimePicker } = useServices().platform;
   const picker = useDisclosure();
-  // Android's picker is a window of its own, which would show above the lock screen.
-  const isHidden = useAppSelector(selectIsContentHidden);
   const today = useToday();
   const valueText =
     mode === 'date' ? formatRelativeDate(value, today) : formatClockTime(value);
-
-  function selectValue(selectedValue: string): void {
-    picker.close();
-    onChange(selectedValue);
-  }
 
   return (
     <>
@@ -51,16 +43,44 @@ export function DateTimeField({
           {valueText}
         </Text>
       </Touchable>
-      {picker.isOpen && !isHidden && (
-        <DateTimePicker
+      {picker.isOpen && (
+        <DateTimeDialog
           mode={mode}
-          title={label}
+          label={label}
           value={value}
-          onSelect={selectValue}
+          onChange={onChange}
           onClose={picker.close}
         />
       )}
     </>
+  );
+}
+
+/** The platform's picker, which is open while this is mounted. */
+export function DateTimeDialog({
+  mode,
+  label,
+  value,
+  onChange,
+  onClose,
+}: DateTimeFieldProps & { onClose(): void }) {
+  const { DateTimePicker } = useServices().platform;
+  // Android's picker is a window of its own, which would show above the lock screen.
+  const isHidden = useAppSelector(selectIsContentHidden);
+
+  function selectValue(selectedValue: string): void {
+    onClose();
+    onChange(selectedValue);
+  }
+
+  return isHidden ? null : (
+    <DateTimePicker
+      mode={mode}
+      title={label}
+      value={value}
+      onSelect={selectValue}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import vectors from '../../test-vectors/recurrence.json';
 import {
+  expandSchedule,
   listOccurrences,
   moveRuleToDate,
   moveStartToNextOccurrence,
@@ -23,10 +24,32 @@ test.each(vectors.expansions)('$name', vector => {
   ).toEqual(vector.expected);
 });
 
-test('an occurrence has the id that the server derives', () => {
-  const { reminder_id, scheduled_at, expected } = vectors.occurrence_id;
+test.each(vectors.keys)('$name', vector => {
+  const schedule = {
+    startAt: Date.parse(vector.start_at),
+    timeZone: vector.time_zone,
+    repeatRule: vector.repeat_rule,
+    timesOfDay: vector.times_of_day,
+  };
 
-  expect(getOccurrenceId(reminder_id, Date.parse(scheduled_at))).toBe(expected);
+  const occurrences = expandSchedule(
+    schedule,
+    Date.parse(vector.from),
+    Infinity,
+  );
+
+  expect(
+    occurrences.map(({ key, scheduledAt }) => [
+      `${key.local_date}/${key.slot}`,
+      toIsoInstant(scheduledAt),
+    ]),
+  ).toEqual(Object.entries(vector.expected));
+});
+
+test('an occurrence has the id that the server derives', () => {
+  const { reminder_id, expected, ...key } = vectors.occurrence_id;
+
+  expect(getOccurrenceId(reminder_id, key)).toBe(expected);
 });
 
 test.each(['FREQ=MONTHLY', 'FREQ=WEEKLY;INTERVAL=2;COUNT=5'])(

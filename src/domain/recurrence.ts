@@ -1,8 +1,11 @@
 // The server has the same rules; test-vectors/recurrence.json tests both.
 import { RRule } from 'rrule';
+import { sortByNumber } from './collections';
 import {
+  combineDateAndTime,
   DAY_MS,
   fromWallClock,
+  getLocalDate,
   getWeekdayIndex,
   HOUR_MS,
   toWallClock,
@@ -12,6 +15,25 @@ export interface Schedule {
   startAt: number;
   timeZone: string;
   repeatRule: string | null;
+  /** The wall-clock times of each date. If there are none, the time is that of `startAt`. */
+  timesOfDay?: TimeSlot[];
+}
+
+/** `slot` stays the same when `time` changes. */
+export interface TimeSlot {
+  slot: number;
+  time: string;
+}
+
+/** Identifies an occurrence within its schedule, whatever its time and zone. */
+export interface OccurrenceKey {
+  local_date: string;
+  slot: number;
+}
+
+export interface PlannedOccurrence {
+  key: OccurrenceKey;
+  scheduledAt: number;
 }
 
 export type RuleParts = Partial<
@@ -21,7 +43,6 @@ export type RuleParts = Partial<
     | 'BYDAY'
     | 'BYMONTH'
     | 'BYMONTHDAY'
-    | 'BYSETPOS'
     | 'COUNT'
     | 'UNTIL',
     string
@@ -35,7 +56,9 @@ const FIXED_PERIODS_MS: Record<string, number> = {
   DAILY: DAY_MS,
   WEEKLY: 7 * DAY_MS,
 };
-const SHORTEST_MONTH_LENGTH = 28;
+export const LAST_MONTH_DAY = -1;
+export const MAX_INTERVAL = 365;
+export const MAX_COUNT = 999;
 export const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
 
 export function splitRule(rule: string): RuleParts {
@@ -49,6 +72,10 @@ export function joinRule(parts: RuleParts): string {
     .join(';');
 }
 
+export function isHourlyRule(rule: string | null): boolean {
+  return rule !== null && splitRule(rule).FREQ === 'HOURLY';
+}
+
 export function getUntilDate(parts: RuleParts): string | undefined {
   return parts.UNTIL?.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3');
 }
@@ -59,7 +86,7 @@ export function getMonthWeekdayCode(date: string): string {
   return `${weekNumber > 4 ? -1 : weekNumber}${WEEKDAY_CODES[getWeekdayIndex(date)]}`;
 }
 
-/** Makes a rule that names one day per period name that of `date`. A list of weekdays is kept. */
+/** Makes a rule that names one day per period name that of `date`. A list of days is kept. */
 export function moveRuleToDate(rule: string, date: string): string {
   const parts = splitRule(rule);
   const [, month, day] = date.split('-').map(Number);
@@ -70,7 +97,9 @@ export function moveRuleToDate(rule: string, date: string): string {
         : getMonthWeekdayCode(date);
   }
   parts.BYMONTH &&= String(month);
-  parts.BYMONTHDAY &&= String(day);
+  if (!parts.BYMONTHDAY?.includes(',')) {
+    parts.BYMONTHDAY &&= String(day);
+  }
   return joinRule(parts);
 }
 
@@ -81,43 +110,96 @@ export function listOccurrences(
   to: number,
   maxCount = Infinity,
 ): number[] {
-  if (schedule.repeatRule === null || schedule.startAt >= to) {
-    return schedule.startAt >= from && schedule.startAt < to
-      ? [schedule.startAt]
-      : [];
-  }
-  const parts = splitRule(schedule.repeatRule);
-  const skippedMs = getSkippableDurationMs(
-    parts,
-    from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
+  return expandSchedule(schedule, from, to, maxCount).map(
+    ({ scheduledAt }) => scheduledAt,
   );
-  const dtstart = new Date(
-    toWallClock(schedule.startAt, schedule.timeZone) + skippedMs,
-  );
-  if (
-    parts.FREQ === 'YEARLY' &&
-    !mayIncludeMonth(from, to, getRuleMonth(parts, dtstart))
-  ) {
-    // RRule tests every day of every year since the start, which this avoids for most ranges.
+}
+
+/** Like `listOccurrences`, with the key of each occurrence. */
+export function expandSchedule(
+  schedule: Schedule,
+  from: number,
+  to: number,
+  maxCount = Infinity,
+): PlannedOccurrence[] {
+  if (schedule.startAt >= to) {
     return [];
   }
-  const occurrences: number[] = [];
-  new RRule(
-    { ...RRule.parseString(buildStandardRule(parts, dtstart)), dtstart },
-    true,
-  ).all(wallClock => {
+  const start = toWallClock(schedule.startAt, schedule.timeZone);
+  const { COUNT, ...parts } = schedule.repeatRule
+    ? splitRule(schedule.repeatRule)
+    : ({} as RuleParts);
+  const occurrences: PlannedOccurrence[] = [];
+  let remainingCount = Number(COUNT ?? Infinity);
+
+  /** Returns whether a later wall-clock time can add more. */
+  function addOccurrences(wallClock: number): boolean {
     // Converting a time needs Intl, which is slow on Hermes. No zone is a day from UTC.
-    if (wallClock.getTime() < from - DAY_MS) {
-      return true;
+    if (wallClock !== start && wallClock < from - 2 * DAY_MS) {
+      remainingCount -= schedule.timesOfDay?.length || 1;
+      return remainingCount > 0;
     }
-    const instant = fromWallClock(wallClock.getTime(), schedule.timeZone);
-    // A wall-clock time in a daylight-saving gap maps to the same instant as the next hour.
-    if (instant >= from && instant < to && instant !== occurrences.at(-1)) {
-      occurrences.push(instant);
-    }
-    return instant < to && occurrences.length < maxCount;
-  });
+    return expandWallClock(schedule, parts, wallClock).every(occurrence => {
+      const { scheduledAt } = occurrence;
+      // A wall-clock time in a daylight-saving gap maps to the same instant as the next hour.
+      if (
+        scheduledAt >= from &&
+        scheduledAt < to &&
+        scheduledAt !== occurrences.at(-1)?.scheduledAt
+      ) {
+        occurrences.push(occurrence);
+      }
+      remainingCount -= 1;
+      return (
+        scheduledAt < to && occurrences.length < maxCount && remainingCount > 0
+      );
+    });
+  }
+
+  if (schedule.repeatRule === null) {
+    addOccurrences(start);
+  } else if (
+    // RRule tests every day of every year since the start, which this avoids for most ranges.
+    parts.FREQ !== 'YEARLY' ||
+    mayIncludeMonth(from, to, getRuleMonth(parts, new Date(start)))
+  ) {
+    const skippedMs = COUNT
+      ? 0
+      : getSkippableDurationMs(
+          parts,
+          from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
+        );
+    visitWallClockTimes(parts, new Date(start + skippedMs), addOccurrences);
+  }
   return occurrences;
+}
+
+function expandWallClock(
+  { startAt, timeZone, repeatRule, timesOfDay = [] }: Schedule,
+  parts: RuleParts,
+  wallClock: number,
+): PlannedOccurrence[] {
+  const date = getLocalDate(wallClock, 'UTC');
+  if (timesOfDay.length === 0) {
+    const slot =
+      parts.FREQ === 'HOURLY'
+        ? Math.floor(
+            new Date(wallClock).getUTCHours() / Number(parts.INTERVAL ?? 1),
+          )
+        : 0;
+    const scheduledAt = repeatRule
+      ? fromWallClock(wallClock, timeZone)
+      : startAt;
+    return [{ key: { local_date: date, slot }, scheduledAt }];
+  }
+  const occurrences = timesOfDay.map(({ slot, time }) => ({
+    key: { local_date: date, slot },
+    scheduledAt: combineDateAndTime(date, time, timeZone),
+  }));
+  return sortByNumber(
+    occurrences.filter(({ scheduledAt }) => scheduledAt >= startAt),
+    ({ scheduledAt }) => scheduledAt,
+  );
 }
 
 export function findOccurrenceFrom(
@@ -130,7 +212,7 @@ export function findOccurrenceFrom(
 /** Returns the whole periods in `elapsedMs`, so that expansion costs the same for an old rule. */
 function getSkippableDurationMs(parts: RuleParts, elapsedMs: number): number {
   const unitMs = FIXED_PERIODS_MS[parts.FREQ ?? ''];
-  if (parts.COUNT || !unitMs) {
+  if (!unitMs) {
     return 0;
   }
   const periodMs = unitMs * Number(parts.INTERVAL ?? 1);
@@ -150,35 +232,36 @@ function mayIncludeMonth(from: number, to: number, month: number): boolean {
   return Date.UTC(year, month - 1) < to + DAY_MS;
 }
 
-/** Makes UNTIL include its whole day, and moves the 29th to 31st to a shorter month's last day. */
-function buildStandardRule(parts: RuleParts, start: Date): string {
+/**
+ * Calls `visit` with each time of the rule until it returns false.
+ * Unlike RFC 5545, UNTIL includes its whole day, and a day that a month lacks becomes its last day.
+ */
+function visitWallClockTimes(
+  parts: RuleParts,
+  dtstart: Date,
+  visit: (wallClock: number) => boolean,
+): void {
   const standardParts = {
     ...parts,
     UNTIL: parts.UNTIL && `${parts.UNTIL}T235959Z`,
   };
   if (parts.FREQ === 'YEARLY') {
-    standardParts.BYMONTH = String(getRuleMonth(parts, start));
+    standardParts.BYMONTH = String(getRuleMonth(parts, dtstart));
   }
-  const monthDay = Number(parts.BYMONTHDAY ?? start.getUTCDate());
-  if (repeatsByMonthDay(parts) && monthDay > SHORTEST_MONTH_LENGTH) {
-    standardParts.BYMONTHDAY = [28, 29, 30, 31]
-      .filter(day => day <= monthDay)
-      .join();
-    standardParts.BYSETPOS = '-1';
+  let maxMonthDay = Infinity;
+  if (repeatsByMonthDay(parts)) {
+    const days = parts.BYMONTHDAY?.split(',').map(Number) ?? [
+      dtstart.getUTCDate(),
+    ];
+    standardParts.BYMONTHDAY = [...days, LAST_MONTH_DAY].join();
+    maxMonthDay = days.includes(LAST_MONTH_DAY) ? Infinity : Math.max(...days);
   }
-  return joinRule(standardParts);
-}
-
-/** Whether `updated` starts at the start or an occurrence of `previous`, by instant or wall-clock time. */
-export function keepsTime(previous: Schedule, updated: Schedule): boolean {
-  const sameWallClock = fromWallClock(
-    toWallClock(updated.startAt, updated.timeZone),
-    previous.timeZone,
-  );
-  return [updated.startAt, sameWallClock].some(
-    instant =>
-      instant === previous.startAt ||
-      findOccurrenceFrom(previous, instant) === instant,
+  new RRule(
+    { ...RRule.parseString(joinRule(standardParts)), dtstart },
+    true,
+  ).all(
+    wallClock =>
+      wallClock.getUTCDate() > maxMonthDay || visit(wallClock.getTime()),
   );
 }
 

@@ -1,18 +1,15 @@
-import { array, mixed, object, string } from 'yup';
-import {
-  findOccurrenceFrom,
-  moveStartToNextOccurrence,
-  type Schedule,
-} from '@/domain/recurrence';
+import { array, mixed, object } from 'yup';
 import {
   isContactReachable,
   listRecipientChannels,
 } from '@/domain/reminders/escalation';
 import {
-  combineDateAndTime,
+  findPlannedOccurrenceFrom,
+  listPlannedOccurrences,
+  type ScheduleFields,
+} from '@/domain/reminders/schedule';
+import {
   fromWallClock,
-  getLocalDate,
-  getLocalTime,
   HOUR_MS,
   toIsoInstant,
   toWallClock,
@@ -21,6 +18,16 @@ import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Channel, Contact, Schemas } from '@/services/api/types';
 import { createTextSchema, titleSchema } from './fieldSchemas';
+import {
+  createScheduleValues,
+  hasPassedTime,
+  toScheduleFields,
+  type ScheduleContext,
+  type ScheduleValues,
+} from './reminderSchedule';
+
+/** A day of an hourly repeat. */
+const PREVIEWED_OCCURRENCE_COUNT = 24;
 
 export type ReminderDraft = Partial<Omit<Schemas['ReminderCreate'], 'id'>>;
 
@@ -32,13 +39,11 @@ export interface Recipients {
 export interface ReminderFormValues {
   title: string;
   body: string;
-  date: string;
-  time: string;
-  timeZone: string;
-  repeatRule: string | null;
+  schedule: ScheduleValues;
   recipients: Recipients;
   channels: Channel[];
   escalationMinutes: number;
+  retryCount: number;
   isOneAcknowledgementEnough: boolean;
   isUrgent: boolean;
   includesTaskSummary: boolean;
@@ -112,18 +117,14 @@ export function createFormValues(
     (Math.floor(toWallClock(context.now, timeZone) / HOUR_MS) + 1) * HOUR_MS,
     timeZone,
   );
-  const startAt = fields.due_at ? Date.parse(fields.due_at) : nextFullHour;
-  const schedule = moveStartToNextOccurrence(
-    { startAt, timeZone, repeatRule: fields.repeat_rule },
-    context.now + 1,
-  );
   return {
     title: fields.title ?? '',
     body: fields.body ?? '',
-    date: getLocalDate(schedule.startAt, timeZone),
-    time: getLocalTime(schedule.startAt, timeZone),
-    timeZone,
-    repeatRule: schedule.repeatRule,
+    schedule: createScheduleValues({
+      ...fields,
+      due_at: fields.due_at ?? toIsoInstant(nextFullHour),
+      time_zone: timeZone,
+    }),
     recipients,
     channels: adaptChannels(
       fields.channels ?? context.defaultChannels,
@@ -131,65 +132,66 @@ export function createFormValues(
       context,
     ),
     escalationMinutes: fields.escalation_minutes,
+    retryCount: fields.retry_count,
     isOneAcknowledgementEnough: fields.is_one_acknowledgement_enough,
     isUrgent: fields.is_urgent,
     includesTaskSummary: fields.includes_task_summary,
   };
 }
 
-export function getFormSchedule({
-  date,
-  time,
-  timeZone,
-  repeatRule,
-}: ReminderFormValues): Schedule {
-  return {
-    startAt: combineDateAndTime(date, time, timeZone),
-    timeZone,
-    repeatRule,
-  };
+/** Returns when each of the next occurrences starts and is superseded, or the start of a schedule that has ended. */
+export function listPreviewPeriods(fields: ScheduleFields, now: number) {
+  const upcoming = listPlannedOccurrences(
+    fields,
+    now,
+    Infinity,
+    PREVIEWED_OCCURRENCE_COUNT + 1,
+  );
+  const periods = upcoming
+    .slice(0, PREVIEWED_OCCURRENCE_COUNT)
+    .map(({ scheduledAt }, index) => ({
+      startAt: scheduledAt,
+      expiresAt: upcoming[index + 1]?.scheduledAt,
+    }));
+  return periods.length > 0
+    ? periods
+    : [{ startAt: Date.parse(fields.due_at) }];
 }
 
-export function toReminderFields(values: ReminderFormValues) {
+export function toReminderFields(
+  values: ReminderFormValues,
+  context: ScheduleContext,
+) {
   return {
     title: values.title,
     body: values.body || null,
-    due_at: toIsoInstant(getFormSchedule(values).startAt),
-    time_zone: values.timeZone,
-    repeat_rule: values.repeatRule,
+    ...toScheduleFields(values.schedule, context),
     recipient_ids: values.recipients.contactIds,
     includes_owner: values.recipients.includesOwner,
     channels: values.channels,
     escalation_minutes: values.escalationMinutes,
+    retry_count: values.retryCount,
     is_one_acknowledgement_enough: values.isOneAcknowledgementEnough,
     is_urgent: values.isUrgent,
     includes_task_summary: values.includesTaskSummary,
   };
 }
 
-/** `storedStartAt` is the time of the reminder being edited, which may stay in the past. */
-export function createReminderSchema(
-  now: number,
-  storedStartAt: number | undefined,
-) {
+export function createReminderSchema(context: ScheduleContext) {
   return object({
     title: titleSchema,
     body: createTextSchema(600),
-    time: string().test(
-      'future',
-      'That time has passed. Choose a later one.',
-      (_time, { parent }) => {
-        const { startAt } = getFormSchedule(parent);
-        return startAt >= now || startAt === storedStartAt;
-      },
-    ),
-    repeatRule: string()
-      .nullable()
+    schedule: mixed<ScheduleValues>()
+      .defined()
       .test(
-        'occurs',
-        getErrorCodeMessage('invalid_repeat_rule'),
-        (_rule, { parent }) =>
-          findOccurrenceFrom(getFormSchedule(parent), 0) !== undefined,
+        'future',
+        'That time has passed. Choose a later one.',
+        values => !hasPassedTime(values, context),
+      )
+      .test('occurs', getErrorCodeMessage('invalid_repeat_rule'), values =>
+        Boolean(
+          findPlannedOccurrenceFrom(toScheduleFields(values, context), 0),
+        ),
       ),
     recipients: mixed<Recipients>()
       .defined()

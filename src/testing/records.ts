@@ -1,7 +1,9 @@
 import { createId } from '@/domain/ids';
 import { EMPTY_CONTENT, type Note } from '@/domain/notes/content';
+import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
+import { getLocalDate, MINUTE_MS, toIsoInstant } from '@/domain/time';
 import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
-import type { Contact, Reminder, User } from '@/services/api/types';
+import type { Contact, Occurrence, Reminder, User } from '@/services/api/types';
 
 export const TEST_USER: User = {
   id: 'maya',
@@ -40,6 +42,49 @@ export function buildReminder(fields: Partial<Reminder> = {}): Reminder {
     channels: ['push'],
     ...fields,
   };
+}
+
+/** Returns the occurrence at `time` of a reminder that has one time of day. */
+export function buildOccurrenceTarget(
+  reminder: Reminder,
+  time: number | string = reminder.due_at,
+) {
+  const scheduledAt = new Date(time).getTime();
+  const key = {
+    local_date: getLocalDate(scheduledAt, reminder.time_zone),
+    slot: 0,
+  };
+  return { reminder, key, scheduledAt };
+}
+
+export function buildOccurrence(
+  reminder: Reminder,
+  time?: number | string,
+): Occurrence {
+  return createPlannedOccurrence(
+    reminder,
+    buildOccurrenceTarget(reminder, time),
+  );
+}
+
+/** Returns the first occurrence of `reminder` just after its first step. */
+export function buildSentOccurrence(reminder: Reminder): Occurrence {
+  const occurrence = buildOccurrence(reminder);
+  const nextStepAt =
+    Date.parse(reminder.due_at) + reminder.escalation_minutes * MINUTE_MS;
+  for (const delivery of occurrence.deliveries) {
+    delivery.attempts.push({
+      id: createId(),
+      channel: delivery.next_channel!,
+      attempted_at: reminder.due_at,
+      result: 'queued',
+      skip_reason: null,
+      failure_reason: null,
+    });
+    delivery.next_channel = delivery.later_channels.shift() ?? null;
+    delivery.due_at = toIsoInstant(nextStepAt);
+  }
+  return occurrence;
 }
 
 export function buildNote(fields: Partial<Note> = {}): Note {

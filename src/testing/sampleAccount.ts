@@ -1,7 +1,6 @@
 import { createId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import { createItem } from '@/domain/notes/checklist';
-import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
 import { buildExpense } from '@/redux/money/expenses';
 import { TEAM_ALERT_DEFAULTS } from '@/redux/teams/teamAlerts';
 import {
@@ -11,7 +10,13 @@ import {
   SPACE_ID,
 } from './money';
 import { buildEvent, buildHabit, buildTask } from './planRecords';
-import { buildContact, buildNote, buildReminder, TEST_USER } from './records';
+import {
+  buildContact,
+  buildNote,
+  buildOccurrence,
+  buildReminder,
+  TEST_USER,
+} from './records';
 import { TEST_NOW, type RecordsByEntity } from './store';
 
 const { created_at } = TEST_USER;
@@ -33,7 +38,7 @@ export const SAMPLE_ACCOUNT = {
   users: [TEST_USER],
   contacts: [contact],
   reminders: [reminder],
-  occurrences: [createPlannedOccurrence(reminder, TEST_NOW)],
+  occurrences: [buildOccurrence(reminder, TEST_NOW)],
   tasks: [buildTask({ due_date: '2027-01-07' })],
   habits: [buildHabit({ done_dates: ['2027-01-07'] })],
   events: [buildEvent({ contact_id: contact.id })],

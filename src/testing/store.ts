@@ -31,9 +31,10 @@ export function buildSyncPage(
 /** Creates a store that has synced `recordsByEntity`. Its writes stay in the queue. */
 export function createTestStore(
   recordsByEntity: RecordsByEntity = {},
+  now = TEST_NOW,
 ): AppStore {
   const store = createStore({
-    platform: { clock: { now: () => TEST_NOW } },
+    platform: { clock: { now: () => now } },
   } as ThunkServices);
   store.dispatch(pageReceived(buildSyncPage(recordsByEntity)));
   return store;

@@ -1,5 +1,6 @@
 // The delivery log in the user's words.
 import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
+import type { Step } from '@/domain/reminders/stepPlan';
 import { MINUTE_MS } from '@/domain/time';
 import type {
   Channel,
@@ -49,17 +50,18 @@ export const CHANNEL_TEXTS: Record<
   },
 };
 
-const REASON_TEXTS: Record<
-  Schemas['SkipReason'] | Schemas['FailureReason'],
-  string
-> = {
-  no_address: 'Skipped: no number or address for this',
-  opted_out: 'Skipped: opted out',
-  outside_calling_hours: 'Skipped: no calls at night',
-  channel_unavailable: 'Skipped: not available on this server',
-  blocked_number: 'Skipped: Belfry can’t send to this number',
-  daily_quota: 'Skipped: your daily limit was reached',
-  recipient_limit: 'Skipped: too many messages to them this hour',
+export const SKIP_REASON_TEXTS: Record<Schemas['SkipReason'], string> = {
+  no_address: 'no number or address for this',
+  opted_out: 'opted out',
+  outside_calling_hours: 'no calls at night',
+  channel_unavailable: 'not available on this server',
+  blocked_number: 'Belfry can’t send to this number',
+  daily_quota: 'your daily limit was reached',
+  recipient_limit: 'too many messages to them this hour',
+  superseded: 'the next reminder is due by then',
+};
+
+const FAILURE_REASON_TEXTS: Record<Schemas['FailureReason'], string> = {
   timeout: 'May not have arrived',
   gateway_unavailable: 'Couldn’t be sent',
   rejected: 'Couldn’t be delivered',
@@ -75,9 +77,11 @@ const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
 };
 
 export function describeAttempt(attempt: Attempt): string {
-  const reason = attempt.skip_reason ?? attempt.failure_reason;
-  if (reason) {
-    return REASON_TEXTS[reason];
+  if (attempt.skip_reason) {
+    return `Skipped: ${SKIP_REASON_TEXTS[attempt.skip_reason]}`;
+  }
+  if (attempt.failure_reason) {
+    return FAILURE_REASON_TEXTS[attempt.failure_reason];
   }
   const isCall = attempt.channel === 'voice';
   switch (attempt.result) {
@@ -126,14 +130,7 @@ export function describeLastSend(occurrence: Occurrence): string | null {
 }
 
 /** Returns text such as "Calls in 3 min". */
-export function describeNextStep(occurrence: Occurrence, now: number): string {
-  const [step] = occurrence.deliveries
-    .flatMap(({ due_at, next_channel }) =>
-      due_at && next_channel
-        ? { dueAt: Date.parse(due_at), channel: next_channel }
-        : [],
-    )
-    .sort((first, second) => first.dueAt - second.dueAt);
+export function describeNextStep(step: Step | undefined, now: number): string {
   if (!step) {
     return 'Waiting';
   }

@@ -2,13 +2,18 @@ const MAX_LISTED_NAMES = 3;
 
 /** Returns "Ana", "Ana and Sam", or "Ana, Sam and 4 others". */
 export function formatNames(names: string[]): string {
-  const parts =
+  return formatList(
     names.length > MAX_LISTED_NAMES
       ? [
           ...names.slice(0, MAX_LISTED_NAMES - 1),
           `${names.length - MAX_LISTED_NAMES + 1} others`,
         ]
-      : names;
+      : names,
+  );
+}
+
+/** Returns "08:00, 14:00 and 20:00". */
+export function formatList(parts: string[]): string {
   return [parts.slice(0, -1).join(', '), parts.at(-1)]
     .filter(Boolean)
     .join(' and ');

@@ -1,19 +1,25 @@
 import {
-  getUntilDate,
+  isHourlyRule,
+  LAST_MONTH_DAY,
   splitRule,
   WEEKDAY_CODES,
   type RuleParts,
 } from '@/domain/recurrence';
+import { getRepeatEnd } from '@/domain/repeatEnd';
 import { getLocalDate, getOffsetMs, getWeekdayIndex } from '@/domain/time';
 import type { Reminder } from '@/services/api/types';
 import {
+  formatClockTime,
+  formatDate,
   formatDateAndTime,
+  formatDateInSentence,
   formatDateWithYear,
+  formatRelativeDate,
   formatTime,
   formatTimeZone,
   formatWeekday,
 } from './dates';
-import { formatCount } from './phrases';
+import { capitalizeText, formatCount, formatList } from './phrases';
 
 export const UNITS_BY_FREQUENCY: Record<string, string> = {
   HOURLY: 'hour',
@@ -47,18 +53,39 @@ const ORDINAL_SUFFIXES: Record<number, string> = {
 
 /** Describes `rule` in the user's words. `startDate` supplies the day that the rule leaves out. */
 export function describeRepeatRule(rule: string, startDate: string): string {
-  const parts = splitRule(rule);
-  const pattern = describePattern(parts, startDate);
-  const untilDate = getUntilDate(parts);
-  if (untilDate) {
-    return `${pattern} until ${formatDateWithYear(untilDate)}`;
-  }
-  return parts.COUNT
-    ? `${pattern}, ${formatCount(Number(parts.COUNT), 'time')}`
-    : pattern;
+  const pattern = describeRepeatPattern(rule, startDate);
+  const end = describeRepeatEnd(rule, startDate);
+  return end ? `${pattern}${splitRule(rule).COUNT ? ',' : ''} ${end}` : pattern;
 }
 
-function describePattern(parts: RuleParts, startDate: string): string {
+/** Returns text such as "From tomorrow, for 10 days". */
+export function describeRepeatPeriod(
+  rule: string,
+  startDate: string,
+  today: string,
+): string {
+  const start = `${startDate < today ? 'since' : 'from'} ${formatDateInSentence(startDate, today)}`;
+  return capitalizeText(
+    [start, describeRepeatEnd(rule, startDate)].filter(Boolean).join(', '),
+  );
+}
+
+function describeRepeatEnd(rule: string, startDate: string): string | null {
+  const end = getRepeatEnd(rule, startDate);
+  switch (end.kind) {
+    case 'never':
+      return null;
+    case 'date':
+      return `until ${formatDateWithYear(end.date)}`;
+    case 'days':
+      return `for ${formatCount(end.count, 'day')}`;
+    case 'times':
+      return formatCount(end.count, 'time');
+  }
+}
+
+export function describeRepeatPattern(rule: string, startDate: string): string {
+  const parts = splitRule(rule);
   const interval = Number(parts.INTERVAL ?? 1);
   const unit = UNITS_BY_FREQUENCY[parts.FREQ ?? ''];
   const period =
@@ -72,6 +99,10 @@ function describePattern(parts: RuleParts, startDate: string): string {
     }
     case 'MONTHLY':
       return `${period} on the ${describeMonthDay(parts, startDate)}`;
+    case 'YEARLY':
+      return parts.BYDAY
+        ? `${period} on the ${describeYearDay(parts, startDate)}`
+        : period;
     default:
       return period;
   }
@@ -93,8 +124,22 @@ export function describeMonthDay(parts: RuleParts, startDate: string): string {
   if (parts.BYDAY) {
     return `${POSITION_NAMES[parts.BYDAY.slice(0, -2)]} ${describeWeekdays(parts.BYDAY.slice(-2), startDate)}`;
   }
-  const day = Number(parts.BYMONTHDAY ?? startDate.slice(-2));
-  return day === -1 ? 'last day' : `${day}${ORDINAL_SUFFIXES[day] ?? 'th'}`;
+  const days = (parts.BYMONTHDAY ?? startDate.slice(-2)).split(',');
+  return formatList(days.map(day => formatMonthDay(Number(day))));
+}
+
+/** Returns text such as "second Sunday of May". */
+export function describeYearDay(parts: RuleParts, startDate: string): string {
+  const date = parts.BYMONTH
+    ? `2000-${parts.BYMONTH.padStart(2, '0')}-01`
+    : startDate;
+  return `${describeMonthDay(parts, startDate)} of ${formatDate(date, { month: 'long' })}`;
+}
+
+export function formatMonthDay(day: number): string {
+  return day === LAST_MONTH_DAY
+    ? 'last day'
+    : `${day}${ORDINAL_SUFFIXES[day] ?? 'th'}`;
 }
 
 export function describeReminderRepeat({
@@ -113,12 +158,20 @@ export function describeReminderSchedule(
   reminder: Reminder,
   now: number,
 ): string {
-  if (reminder.repeat_rule === null) {
-    return formatDateAndTime(Date.parse(reminder.due_at), now);
+  const { due_at, time_zone, repeat_rule, times_of_day } = reminder;
+  if (repeat_rule === null && times_of_day.length <= 1) {
+    return formatDateAndTime(Date.parse(due_at), now);
   }
-  const preposition =
-    splitRule(reminder.repeat_rule).FREQ === 'HOURLY' ? 'from' : 'at';
-  const text = `${describeReminderRepeat(reminder)} ${preposition} ${formatTime(reminder.due_at, reminder.time_zone)}`;
+  const days =
+    describeReminderRepeat(reminder) ??
+    formatRelativeDate(
+      getLocalDate(Date.parse(due_at), time_zone),
+      getLocalDate(now, time_zone),
+    );
+  const times =
+    formatList(times_of_day.map(({ time }) => formatClockTime(time))) ||
+    formatTime(due_at, time_zone);
+  const text = `${days} ${isHourlyRule(repeat_rule) ? 'from' : 'at'} ${times}`;
   return getOffsetMs(now, reminder.time_zone) === getOffsetMs(now)
     ? text
     : `${text}, ${formatTimeZone(reminder.time_zone)} time`;

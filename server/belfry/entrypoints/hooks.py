@@ -20,6 +20,7 @@ from belfry.reminders.delivery.receipts import record_receipt
 from belfry.reminders.models import SourceKind
 from belfry.reminders.replies.receiving import receive_reply
 from belfry.reminders.replies.sent_messages import find_message_id
+from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
@@ -34,7 +35,7 @@ HOOKS = [
     ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
-        before_delete=[remove_contact_from_teams, reject_contact_in_use, detach_client],
+        before_delete=[remove_contact_from_teams, reject_contact_in_use, detach_client, remove_recipient],
     ),
     EventHooks(
         after_create=schedule_attendee_reminders,

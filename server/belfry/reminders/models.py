@@ -1,15 +1,17 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import Index, Uuid, false, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
 from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
 from belfry.core.recurrence import Schedule
+from belfry.reminders.schedules.reminder_schedule import OwnSchedule, ReminderSchedule
 
 
 class SourceKind(StrEnum):
@@ -26,6 +28,11 @@ class SourceKind(StrEnum):
     APPOINTMENT = "appointment"
 
 
+class StoredTimeSlot(TypedDict):
+    slot: int
+    time: str
+
+
 class Reminder(OwnedRecord):
     __tablename__ = "reminders"
     __table_args__ = (
@@ -36,13 +43,18 @@ class Reminder(OwnedRecord):
     title: Mapped[str]
     body: Mapped[str | None]
     due_at: Mapped[datetime]
+    """The start of the schedule: no occurrence precedes it."""
     time_zone: Mapped[str]
     repeat_rule: Mapped[str | None]
+    times_of_day: Mapped[list[StoredTimeSlot]] = mapped_column(JSONB, default=list, server_default="[]")
+    """Wall-clock times that replace the time of `due_at`, which otherwise is slot 0."""
     next_due_at: Mapped[datetime | None]
     """The first occurrence that the delivery engine has not reached yet."""
 
     channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
     escalation_minutes: Mapped[int]
+    retry_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    """How often `channels` are tried again after the last one."""
     recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     includes_owner: Mapped[bool]
     is_one_acknowledgement_enough: Mapped[bool]
@@ -61,5 +73,6 @@ class Reminder(OwnedRecord):
     owner: Mapped[User] = relationship(lazy="raise")
 
     @property
-    def schedule(self) -> Schedule:
-        return Schedule(self.due_at, self.time_zone, self.repeat_rule)
+    def schedule(self) -> ReminderSchedule:
+        times_by_slot = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in self.times_of_day}
+        return OwnSchedule(Schedule(self.due_at, self.time_zone, self.repeat_rule, times_by_slot))

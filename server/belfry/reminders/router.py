@@ -59,7 +59,7 @@ def snooze_occurrence(transaction: RequestTransaction, reminder: OwnedReminder, 
 def skip_occurrence(
     transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
 ) -> None:
-    owner_actions.skip_occurrence(transaction, reminder, body.scheduled_at)
+    owner_actions.skip_occurrence(transaction, reminder, body.key)
 
 
 @router.post("/{reminder_id}/restore", status_code=204)
@@ -67,4 +67,4 @@ def restore_occurrence(
     transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
 ) -> None:
     """Undo the owner's acknowledgement or skip."""
-    owner_actions.restore_occurrence(transaction, reminder, body.scheduled_at)
+    owner_actions.restore_occurrence(transaction, reminder, body.key)

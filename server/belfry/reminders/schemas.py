@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
+from pydantic_core import PydanticCustomError
 
 from belfry.channels.schemas import ChannelList
 from belfry.core.channel_sender import Channel
@@ -13,6 +14,7 @@ from belfry.core.schemas import (
     PartialSchema,
     RequestSchema,
     ResponseSchema,
+    TimeOfDay,
     TimeZoneName,
     Title,
 )
@@ -21,6 +23,9 @@ from belfry.reminders.models import SourceKind
 MAX_RECIPIENT_COUNT = 200
 MIN_ESCALATION_MINUTES = 5
 MAX_ESCALATION_MINUTES = 60
+MAX_RETRY_COUNT = 3
+MAX_TIMES_PER_DAY = 12
+MAX_SLOT = 9999
 
 
 def _truncate_to_seconds(instant: datetime) -> datetime:
@@ -29,8 +34,29 @@ def _truncate_to_seconds(instant: datetime) -> datetime:
 
 # Recurrence expansion has a resolution of one second.
 ScheduledInstant = Annotated[Instant, AfterValidator(_truncate_to_seconds)]
+Slot = Annotated[int, Field(ge=0, le=MAX_SLOT)]
 ReminderBody = Annotated[Line, StringConstraints(max_length=600)]
 EscalationMinutes = Annotated[int, Field(ge=MIN_ESCALATION_MINUTES, le=MAX_ESCALATION_MINUTES)]
+
+
+class TimeSlot(RequestSchema):
+    """One time of day. `slot` stays the same when `time` changes, and identifies its occurrences."""
+
+    slot: Slot
+    time: TimeOfDay
+
+
+def _validate_times_of_day(entries: list[TimeSlot]) -> list[TimeSlot]:
+    if len({entry.slot for entry in entries}) < len(entries) or len({entry.time for entry in entries}) < len(
+        entries
+    ):
+        raise PydanticCustomError("duplicate_time_of_day", "expected distinct slots and distinct times")
+    return sorted(entries, key=lambda entry: entry.time)
+
+
+TimesOfDay = Annotated[
+    list[TimeSlot], Field(max_length=MAX_TIMES_PER_DAY), AfterValidator(_validate_times_of_day)
+]
 
 
 class ReminderFields(RequestSchema):
@@ -39,13 +65,17 @@ class ReminderFields(RequestSchema):
     due_at: ScheduledInstant
     time_zone: TimeZoneName
     repeat_rule: RepeatRule | None = None
+    times_of_day: TimesOfDay = Field(default=[])
     channels: ChannelList
     escalation_minutes: EscalationMinutes = 10
+    retry_count: int = Field(default=0, ge=0, le=MAX_RETRY_COUNT)
     recipient_ids: list[UUID] = Field(default=[], max_length=MAX_RECIPIENT_COUNT)
     includes_owner: bool = True
     is_one_acknowledgement_enough: bool = False
     is_urgent: bool = False
     includes_task_summary: bool = False
+    saved_at: Instant | None = Field(default=None, exclude=True)
+    """When a queued write was saved. Occurrences since then are sent late or logged as missed."""
 
 
 class ReminderCreate(ReminderFields):
@@ -65,9 +95,11 @@ class ReminderRecord(ResponseSchema):
     due_at: datetime
     time_zone: str
     repeat_rule: str | None
+    times_of_day: list[TimeSlot]
     next_due_at: datetime | None
     channels: list[Channel]
     escalation_minutes: int
+    retry_count: int
     recipient_ids: list[UUID]
     includes_owner: bool
     is_one_acknowledgement_enough: bool

@@ -1,11 +1,11 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.core.errors import ApiError
+from belfry.contacts.models import Contact
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import reminder_changes
@@ -13,7 +13,10 @@ from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
 from belfry.reminders.sources import ReminderHooks
-from belfry.reminders.validation import validate_channels, validate_recipients
+from belfry.reminders.validation import validate_channels, validate_recipients, validate_schedule
+
+MAX_QUEUE_DELAY = timedelta(days=1)
+"""A write that was queued for longer logs only this period's occurrences as missed."""
 
 
 def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreate) -> Reminder:
@@ -21,7 +24,9 @@ def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreat
     validate_channels(transaction, owner, reminder.channels)
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
-    reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
+    validate_schedule(reminder)
+    earliest = _find_earliest_time(reminder, fields.saved_at, transaction.now)
+    reminder.next_due_at = reminder.schedule.find_due_time_from(earliest)
     transaction.session.add(reminder)
     return reminder
 
@@ -34,18 +39,14 @@ def update_reminder(
     validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
-    if reminder.schedule == previous_schedule:
-        reminder_changes.update_open_deliveries(transaction, reminder)
-    elif reminder.schedule.keeps_time_of(previous_schedule):
-        reminder_changes.delete_unscheduled_occurrences(transaction, reminder)
-        reminder_changes.update_open_deliveries(transaction, reminder)
-        reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
-        if reminder_changes.has_recent_occurrence(transaction, reminder):
-            # In another zone, the occurrence that was just sent has another instant and would be sent again.
-            reminder.next_due_at = reminder.schedule.find_occurrence_after(transaction.now)
-    else:
-        reminder_changes.cancel_open_occurrences(transaction, reminder)
-        reminder.next_due_at = _find_first_due_time(reminder, transaction.now)
+    if reminder.schedule != previous_schedule:
+        validate_schedule(reminder)
+        earliest = _find_earliest_time(reminder, update.saved_at, transaction.now)
+        # An occurrence that is due but not opened yet must survive the edit.
+        reminder_changes.align_occurrences(
+            transaction, reminder, min(earliest, reminder.next_due_at or earliest)
+        )
+    reminder_changes.update_open_deliveries(transaction, reminder)
 
 
 def cancel_reminder(transaction: Transaction, reminder: Reminder) -> None:
@@ -59,6 +60,20 @@ def delete_reminder(transaction: Transaction, reminder: Reminder) -> None:
     transaction.session.delete(reminder)
 
 
+def remove_recipient(transaction: Transaction, contact: Contact) -> None:
+    """Take a contact that is being deleted off its past and open reminders."""
+    query = (
+        select(Reminder)
+        .filter_by(owner_id=contact.owner_id)
+        .where(Reminder.recipient_ids.contains([contact.id]))
+    )
+    for reminder in transaction.session.scalars(
+        query.order_by(Reminder.id).with_for_update(key_share=True)
+    ).all():
+        reminder.recipient_ids = [other_id for other_id in reminder.recipient_ids if other_id != contact.id]
+        reminder_changes.update_open_deliveries(transaction, reminder)
+
+
 def lock_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> Sequence[Reminder]:
     """Return the reminders that are attached to the record `source_id`."""
     query = select(Reminder).filter_by(owner_id=owner_id, source_id=source_id)
@@ -70,12 +85,10 @@ def delete_source_reminders(transaction: Transaction, owner_id: UUID, source_id:
         delete_reminder(transaction, reminder)
 
 
-def _find_first_due_time(reminder: Reminder, now: datetime) -> datetime | None:
-    first_time = reminder.schedule.find_occurrence_from(reminder.due_at)
-    if first_time is None:
-        detail = f"repeat_rule={reminder.repeat_rule} ends before its first occurrence"
-        raise ApiError("invalid_repeat_rule", detail, "repeat_rule")
-    # A reminder saved offline can arrive after its time; the engine then sends it late or logs it as missed.
-    if reminder.repeat_rule is None or now - first_time <= MAX_LATENESS:
-        return first_time
-    return reminder.schedule.find_occurrence_from(now)
+def _find_earliest_time(reminder: Reminder, saved_at: datetime | None, now: datetime) -> datetime:
+    """Return the time from which a saved schedule applies."""
+    if reminder.repeat_rule is None:
+        return reminder.due_at
+    if saved_at:
+        return max(min(saved_at, now), now - MAX_QUEUE_DELAY)
+    return reminder.due_at if now - reminder.due_at <= MAX_LATENESS else now

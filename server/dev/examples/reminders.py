@@ -1,7 +1,7 @@
 from dev.examples.example import Example
 
 DUE_AT = "2099-01-15T09:00:00Z"
-OCCURRENCE = {"scheduled_at": DUE_AT}
+OCCURRENCE = {"local_date": "2099-01-15", "slot": 0}
 SNOOZE = {**OCCURRENCE, "until": "2099-01-15T10:00:00Z"}
 CONTACT = {"name": "Dad", "phone": "{new_phone}", "time_zone": "Europe/London", "is_client": True}
 REMINDER = {
@@ -9,7 +9,9 @@ REMINDER = {
     "due_at": DUE_AT,
     "time_zone": "Europe/London",
     "repeat_rule": "FREQ=DAILY",
+    "times_of_day": [{"slot": 0, "time": "09:00"}, {"slot": 1, "time": "21:00"}],
     "channels": ["push", "sms"],
+    "retry_count": 1,
     "recipient_ids": ["{contact_id}"],
     "source_kind": "habit",
     "source_id": "{habit_id}",

@@ -32,13 +32,14 @@ def seed_records(transaction: Transaction, user: User) -> None:
     # Due now and urgent, so that a text and then a call go out whenever the server starts.
     tablets = add_reminder(
         "Blood pressure tablets",
-        now,
+        now - timedelta(days=len(PAST_ACKNOWLEDGEMENTS)),
         [Channel.SMS, Channel.VOICE],
         repeat_rule="FREQ=DAILY",
         escalation_minutes=5,
         recipient_ids=[dad.id],
         includes_owner=False,
         is_urgent=True,
+        saved_at=now,
     )
     for day_count, method in enumerate(PAST_ACKNOWLEDGEMENTS, start=1):
         add_past_occurrence(transaction, tablets, now - timedelta(days=day_count), {dad: method})

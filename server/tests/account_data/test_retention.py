@@ -104,7 +104,7 @@ def test_old_occurrences_are_deleted_except_the_latest(
 def test_skipped_future_occurrence_does_not_replace_the_latest(account, delivery_driver, clean_up_after):
     reminder_id = create_reminder(account, repeat_rule="FREQ=YEARLY")
     delivery_driver.run_at("12:00")
-    account.post(f"/reminders/{reminder_id}/skip", {"scheduled_at": "2028-01-08T09:00:00Z"})
+    account.post(f"/reminders/{reminder_id}/skip", {"local_date": "2028-01-08"})
 
     clean_up_after(days=100)
 

@@ -6,6 +6,11 @@ SMS_TO_MUM = ("sms", MUM_PHONE)
 CALL_TO_MUM = ("voice", MUM_PHONE)
 EMAIL_TO_OWNER = ("email", "maya@example.com")
 DUE_AT = "2027-01-08T09:00:00Z"
+DUE_DATE = "2027-01-08"
+
+
+def apply_action(account, reminder_id, action, **fields):
+    return account.post(f"/reminders/{reminder_id}/{action}", {"local_date": DUE_DATE, **fields})
 
 
 def get_latest_occurrence(account):

@@ -21,6 +21,9 @@ def post_reminder(account, **fields):
         ("channels", ["sms", "sms"]),
         ("escalation_minutes", 4),
         ("escalation_minutes", 61),
+        ("retry_count", 4),
+        ("times_of_day", [{"slot": 0, "time": "08:00"}, {"slot": 1, "time": "08:00"}]),
+        ("times_of_day", [{"slot": 0, "time": "08:00"}, {"slot": 0, "time": "20:00"}]),
     ],
 )
 def test_invalid_field_is_refused(account, field, value):
@@ -33,6 +36,7 @@ def test_invalid_field_is_refused(account, field, value):
         ("FREQ=SECONDLY", "FREQ=SECONDLY is not one of"),
         ("FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30", "never occurs"),
         ("FREQ=DAILY;INTERVAL=0", "INTERVAL=0 is not supported"),
+        ("FREQ=DAILY;INTERVAL=366", "exceeds 365"),
         ("FREQ=DAILY;UNTIL=20200101", "ends before its first occurrence"),
     ],
 )
@@ -57,6 +61,12 @@ def test_channel_without_a_gateway_is_refused(account, senders):
     del senders[Channel.VOICE]
 
     assert post_reminder(account, channels=["voice"]).json()["code"] == "channel_unavailable"
+
+
+def test_hourly_rule_with_times_of_day_is_refused(account):
+    response = post_reminder(account, repeat_rule="FREQ=HOURLY", times_of_day=[{"slot": 0, "time": "10:00"}])
+
+    assert response.json()["field"] == "times_of_day"
 
 
 def test_reminder_needs_a_recipient(account):

@@ -38,7 +38,11 @@ export const RecipientCard = memo(function RecipientCard({
       />
       {showsLog &&
         recipient.deliveries.map(delivery => (
-          <DeliveryLog key={delivery.id} delivery={delivery} />
+          <DeliveryLog
+            key={delivery.id}
+            occurrence={delivery.occurrence}
+            delivery={delivery}
+          />
         ))}
     </RowCard>
   );

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   ActionSheet,
@@ -19,6 +19,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { Channel } from '@/services/api/types';
 import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { ALL_CHANNELS, CHANNEL_APPEARANCE } from './channelAppearance';
+import { StepRow } from './StepRow';
 import { VerificationBanner } from './VerificationBanner';
 
 interface ChannelListEditorProps {
@@ -26,6 +27,10 @@ interface ChannelListEditorProps {
   onChange(channels: Channel[]): void;
   allowsPush: boolean;
   describeStep(channel: Channel, stepIndex: number): string;
+  /** Leads each row with its time in place of an icon. Null means that the step is not sent. */
+  getStepTime?(channel: Channel): string | null;
+  lastRow?: ReactNode;
+  lastChip?: ReactNode;
 }
 
 /** Edits which channels are tried, and in which order. */
@@ -34,6 +39,9 @@ export function ChannelListEditor({
   onChange,
   allowsPush,
   describeStep,
+  getStepTime,
+  lastRow,
+  lastChip,
 }: ChannelListEditorProps) {
   const availableChannels = useAppSelector(
     state => state.cache.availableChannels,
@@ -51,6 +59,22 @@ export function ChannelListEditor({
     onChange(moveItem(channels, index, index + offset));
   }
 
+  function renderStep(channel: Channel, index: number): ReactNode {
+    const row = {
+      title: CHANNEL_TEXTS[channel].name,
+      subtitle: describeStep(channel, index),
+      onPress: () => setMenuChannel(channel),
+    };
+    return getStepTime ? (
+      <StepRow {...row} time={getStepTime(channel)} />
+    ) : (
+      <ListRow
+        {...row}
+        leading={<IconTile {...CHANNEL_APPEARANCE[channel]} />}
+      />
+    );
+  }
+
   return (
     <View>
       {channels.map((channel, index) => (
@@ -58,14 +82,10 @@ export function ChannelListEditor({
           key={channel}
           onMove={offset => moveChannel(channel, offset)}
         >
-          <ListRow
-            title={CHANNEL_TEXTS[channel].name}
-            subtitle={describeStep(channel, index)}
-            leading={<IconTile {...CHANNEL_APPEARANCE[channel]} />}
-            onPress={() => setMenuChannel(channel)}
-          />
+          {renderStep(channel, index)}
         </ReorderableRow>
       ))}
+      {lastRow}
       <VerificationBanner channels={channels} />
       <ChipRow>
         {unusedChannels
@@ -79,6 +99,7 @@ export function ChannelListEditor({
               onPress={() => onChange([...channels, channel])}
             />
           ))}
+        {lastChip}
       </ChipRow>
       {unavailableChannels.length > 0 && (
         <Text variant="caption" color="muted">

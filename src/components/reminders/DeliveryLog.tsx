@@ -2,6 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '..';
 import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import type { Occurrence } from '@/services/api/types';
 import { formatTime } from '@/text/dates';
 import {
   CHANNEL_TEXTS,
@@ -10,9 +12,15 @@ import {
 } from '@/text/deliveries';
 import { CHANNEL_APPEARANCE } from './channelAppearance';
 
-/** One recipient's attempts, then their confirmation or the step that comes next. */
-export function DeliveryLog({ delivery }: { delivery: Delivery }) {
-  const isSending = delivery.attempts.at(-1)?.result === 'sending';
+/** One recipient's attempts, then their confirmation or the steps that come next. */
+export function DeliveryLog({
+  occurrence,
+  delivery,
+}: {
+  occurrence: Occurrence;
+  delivery: Delivery;
+}) {
+  const steps = useRemainingSteps(occurrence, delivery);
   const confirmationTitle = delivery.is_owner
     ? 'You confirmed'
     : `${delivery.recipient_name} confirmed`;
@@ -34,23 +42,24 @@ export function DeliveryLog({ delivery }: { delivery: Delivery }) {
           trailing={<LogTime instant={attempt.attempted_at} />}
         />
       ))}
-      {delivery.due_at && delivery.next_channel && !isSending && (
+      {steps.map((step, index) => (
         <ListRow
-          title={CHANNEL_TEXTS[delivery.next_channel].name}
+          key={step.dueAt}
+          title={CHANNEL_TEXTS[step.channel].name}
           subtitle={
-            delivery.is_snoozed
-              ? 'After the snooze'
-              : 'Next, if there is no answer'
+            index > 0
+              ? 'If there is no answer'
+              : describeFirstStep(occurrence, delivery)
           }
           leading={
             <IconTile
-              icon={CHANNEL_APPEARANCE[delivery.next_channel].icon}
+              icon={CHANNEL_APPEARANCE[step.channel].icon}
               tone="neutral"
             />
           }
-          trailing={<LogTime instant={delivery.due_at} />}
+          trailing={<LogTime instant={step.dueAt} />}
         />
-      )}
+      ))}
       {isConfirmed(delivery) && delivery.ended_at && (
         <ListRow
           title={
@@ -69,7 +78,16 @@ export function DeliveryLog({ delivery }: { delivery: Delivery }) {
   );
 }
 
-function LogTime({ instant }: { instant: string }) {
+function describeFirstStep(occurrence: Occurrence, delivery: Delivery): string {
+  if (delivery.is_snoozed) {
+    return 'After the snooze';
+  }
+  return occurrence.status === 'scheduled'
+    ? 'At the new time'
+    : 'Next, if there is no answer';
+}
+
+function LogTime({ instant }: { instant: string | number }) {
   return (
     <Text variant="caption" color="muted" isTabular>
       {formatTime(instant)}

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Row, showToast } from '..';
-import type { ReminderItem } from '@/domain/reminders/reminderList';
+import {
+  getItemExpiryTime,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
+import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectAnnouncedBill } from '@/redux/bills/billPayments';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
@@ -15,6 +19,7 @@ export function OccurrenceButtons({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const bill = useAppSelector(state => selectAnnouncedBill(state, item));
+  const canSnooze = useNow() < getItemExpiryTime(item);
   const hasEnded =
     item.occurrence?.status === 'exhausted' ||
     item.occurrence?.status === 'missed';
@@ -30,13 +35,15 @@ export function OccurrenceButtons({
             : showToast('Marked done', dispatch(confirmOccurrence(item)))
         }
       />
-      <Button
-        isCompact
-        grows
-        variant="secondary"
-        label={hasEnded ? 'Try again' : 'Snooze'}
-        onPress={() => onSnooze(item)}
-      />
+      {canSnooze && (
+        <Button
+          isCompact
+          grows
+          variant="secondary"
+          label={hasEnded ? 'Try again' : 'Snooze'}
+          onPress={() => onSnooze(item)}
+        />
+      )}
     </Row>
   );
 }

@@ -1,5 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Avatar, ChoiceRow, Icon, ListRow } from '..';
+import { StyleSheet } from 'react-native';
+import { Avatar, Chip, ChoiceRow, Icon, ListRow, Row } from '..';
 import { toggleItem } from '@/domain/collections';
 import type { Recipients } from '@/forms/reminderForm';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -8,6 +10,8 @@ import { useUser } from '@/hooks/useUser';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
 import { formatNames } from '@/text/phrases';
 import { ContactPicker } from '../contacts/ContactPicker';
+
+const MAX_CHIP_COUNT = 3;
 
 export function RecipientsRow({
   value,
@@ -19,9 +23,11 @@ export function RecipientsRow({
   const user = useUser();
   const contacts = useAppSelector(selectSortedContacts);
   const sheet = useDisclosure();
-  const names = contacts
+  const contactNames = contacts
     .filter(contact => value.contactIds.includes(contact.id))
     .map(contact => contact.name);
+  const names = value.includesOwner ? ['Me', ...contactNames] : contactNames;
+  const hiddenCount = names.length - MAX_CHIP_COUNT;
 
   /** The first contact replaces the owner, and the owner replaces the last contact. */
   function toggleContact(contactId: string): void {
@@ -39,9 +45,17 @@ export function RecipientsRow({
       <ListRow
         title="Remind"
         leading={<Icon icon={UserRound} />}
-        value={
-          formatNames(value.includesOwner ? ['Me', ...names] : names) ||
-          'Choose'
+        label={`Remind, ${formatNames(names) || 'Choose'}`}
+        detail={
+          <Row wraps gap={6} style={styles.chips}>
+            {names.slice(0, MAX_CHIP_COUNT).map((name, index) => (
+              <Chip key={index} tone="purple" label={name} />
+            ))}
+            <Chip
+              icon={Plus}
+              label={hiddenCount > 0 ? `${hiddenCount} more` : 'Add'}
+            />
+          </Row>
         }
         onPress={sheet.open}
       />
@@ -64,3 +78,7 @@ export function RecipientsRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexShrink: 1 },
+});

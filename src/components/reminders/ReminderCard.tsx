@@ -22,6 +22,7 @@ import { isManagedReminder } from '@/domain/reminders/sources';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { deleteReminder } from '@/redux/reminders/reminders';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { formatDateAndTime, formatTime } from '@/text/dates';
 import {
   describeLastSend,
@@ -33,7 +34,8 @@ import { describeReminderRepeat } from '@/text/repeatRules';
 import { OccurrenceButtons } from './OccurrenceButtons';
 import { openReminder } from './sourceRoute';
 
-interface ReminderCardProps extends ReminderItem {
+interface ReminderCardProps {
+  item: ReminderItem;
   now: number;
   /** Gives an unanswered or missed occurrence the outline and buttons of an escalating one. */
   isProminent?: boolean;
@@ -44,7 +46,7 @@ export const ReminderCard = memo(function ReminderCard({
   now,
   isProminent = false,
   onSnooze,
-  ...item
+  item,
 }: ReminderCardProps) {
   const { reminder, occurrence } = item;
   const navigation = useNavigation();
@@ -52,13 +54,16 @@ export const ReminderCard = memo(function ReminderCard({
   const recipients = useAppSelector(state =>
     describeRecipients(reminder, selectContactsById(state)),
   );
+  const steps = useRemainingSteps(occurrence);
   const pendingChip = usePendingChip((occurrence ?? reminder).id);
   const rowProps = {
     recordId: reminder.id,
     title:
       (reminder.source_kind === 'team_alert' && reminder.body) ||
       reminder.title,
-    chip: occurrence && (pendingChip ?? getProgressChipProps(occurrence, now)),
+    chip:
+      occurrence &&
+      (pendingChip ?? getProgressChipProps(occurrence, steps, now)),
     detail: <ChannelSequence channels={reminder.channels} />,
     onPress: () => openReminder(navigation, reminder),
     onEdit: () =>

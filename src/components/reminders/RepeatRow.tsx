@@ -4,7 +4,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { describeRepeatRule } from '@/text/repeatRules';
 import { CustomRepeatSheet } from './CustomRepeatSheet';
 
-const PRESET_RULES = [
+export const PRESET_RULES = [
   'FREQ=DAILY',
   'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR',
   'FREQ=WEEKLY',
@@ -16,16 +16,10 @@ const CUSTOM = 'custom';
 interface RepeatRowProps {
   value: string | null;
   startDate: string;
-  allowsHourly?: boolean;
   onChange(rule: string | null): void;
 }
 
-export function RepeatRow({
-  value,
-  startDate,
-  allowsHourly = false,
-  onChange,
-}: RepeatRowProps) {
+export function RepeatRow({ value, startDate, onChange }: RepeatRowProps) {
   const customSheet = useDisclosure();
   const describeRule = (rule: string | null) =>
     rule ? describeRepeatRule(rule, startDate) : 'Never';
@@ -47,9 +41,8 @@ export function RepeatRow({
       />
       {customSheet.isOpen && (
         <CustomRepeatSheet
-          rule={value ?? 'FREQ=WEEKLY'}
+          initialRule={value ?? 'FREQ=WEEKLY'}
           startDate={startDate}
-          allowsHourly={allowsHourly}
           onChange={onChange}
           onClose={customSheet.close}
         />

@@ -10,11 +10,12 @@ import {
   showToast,
   Text,
 } from '..';
-import { findOccurrenceFrom } from '@/domain/recurrence';
-import type { ReminderItem } from '@/domain/reminders/reminderList';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
 import {
-  addDays,
+  getItemExpiryTime,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
+import { getNextMorning } from '@/domain/reminders/snooze';
+import {
   combineDateAndTime,
   getLocalDate,
   getLocalTime,
@@ -37,19 +38,12 @@ export function SnoozeSheet({
   const dispatch = useAppDispatch();
   const now = useNow();
   const startAt = Math.max(now, item.dueAt);
-  const nextOccurrenceAt =
-    findOccurrenceFrom(
-      getReminderSchedule(item.reminder),
-      item.scheduledAt + 1,
-    ) ?? Infinity;
+  const nextOccurrenceAt = getItemExpiryTime(item);
   const presets = [
     { title: '10 minutes', until: startAt + 10 * MINUTE_MS },
     { title: '1 hour', until: startAt + HOUR_MS },
     { title: '3 hours', until: startAt + 3 * HOUR_MS },
-    {
-      title: 'Next morning',
-      until: combineDateAndTime(addDays(getLocalDate(startAt), 1), '09:00'),
-    },
+    { title: 'Next morning', until: getNextMorning(startAt) },
   ].filter(preset => preset.until < nextOccurrenceAt);
 
   const [date, setDate] = useState(getLocalDate(startAt + HOUR_MS / 2));

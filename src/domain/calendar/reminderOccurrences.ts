@@ -1,12 +1,17 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { sortByNumber } from '../collections';
-import { findOccurrenceFrom, listOccurrences } from '../recurrence';
+import type { PlannedOccurrence } from '../recurrence';
 import {
+  createPlannedItem,
   createReminderItem,
   type ReminderItem,
 } from '../reminders/reminderList';
-import { getReminderSchedule } from '../reminders/schedule';
+import {
+  findPlannedOccurrenceFrom,
+  findStoredOccurrence,
+  listPlannedOccurrences,
+} from '../reminders/schedule';
 import type { Interval } from './dateRanges';
 
 const listStoredItems = weakMapMemoize(
@@ -15,9 +20,9 @@ const listStoredItems = weakMapMemoize(
 );
 
 /** Home and the calendar expand the same day, and an acknowledgement does not change the schedule. */
-const listTimes = weakMapMemoize(
+const listOccurrencesInRange = weakMapMemoize(
   (reminder: Reminder, from: number, to: number) =>
-    listOccurrences(getReminderSchedule(reminder), from, to),
+    listPlannedOccurrences(reminder, from, to),
   { maxSize: 2000 },
 );
 
@@ -28,9 +33,9 @@ export function listReminderItemsInInterval(
   occurrences?: Occurrence[],
 ): ReminderItem[] {
   const storedItems = listStoredItems(reminder, occurrences);
-  const plannedItems = listPlannedTimes(reminder, interval)
-    .filter(time => !storedItems.some(item => item.scheduledAt === time))
-    .map(time => ({ reminder, scheduledAt: time, dueAt: time }));
+  const plannedItems = listUpcomingOccurrences(reminder, interval)
+    .filter(({ key }) => !findStoredOccurrence(occurrences, key))
+    .map(planned => createPlannedItem(reminder, planned));
   return [...storedItems, ...plannedItems].filter(
     ({ dueAt }) => dueAt >= interval.startAt && dueAt < interval.endAt,
   );
@@ -45,7 +50,7 @@ export function findNextReminderItem(
   const from = getPlanningStart(reminder, interval);
   const firstTime =
     from < interval.endAt
-      ? findOccurrenceFrom(getReminderSchedule(reminder), from)
+      ? findPlannedOccurrenceFrom(reminder, from)?.scheduledAt
       : undefined;
   const endAt = Math.min(interval.endAt, (firstTime ?? Infinity) + 1);
   return sortByNumber(
@@ -62,7 +67,12 @@ function getPlanningStart(
   return next_due_at ? Math.max(startAt, Date.parse(next_due_at)) : Infinity;
 }
 
-function listPlannedTimes(reminder: Reminder, interval: Interval): number[] {
+function listUpcomingOccurrences(
+  reminder: Reminder,
+  interval: Interval,
+): PlannedOccurrence[] {
   const from = getPlanningStart(reminder, interval);
-  return from < interval.endAt ? listTimes(reminder, from, interval.endAt) : [];
+  return from < interval.endAt
+    ? listOccurrencesInRange(reminder, from, interval.endAt)
+    : [];
 }

@@ -1,5 +1,5 @@
-import type { Channel, Contact } from '@/services/api/types';
-import { getLocalTime, MINUTE_MS } from '../time';
+import type { Channel, Contact, Reminder } from '@/services/api/types';
+import { getLocalTime } from '../time';
 
 export const CALLING_HOURS = { start: '07:00', end: '22:00' };
 
@@ -20,12 +20,14 @@ export function listRecipientChannels(
   return channels.filter(channel => isOwner || channel !== 'push');
 }
 
-export function getStepTime(
-  startAt: number,
-  stepIndex: number,
-  escalationMinutes: number,
-): number {
-  return startAt + stepIndex * escalationMinutes * MINUTE_MS;
+/** Returns a recipient's channels with their retries. */
+export function listChannelSequence(
+  { channels, retry_count }: Pick<Reminder, 'channels' | 'retry_count'>,
+  isOwner: boolean,
+): Channel[] {
+  return Array.from({ length: 1 + retry_count }, () =>
+    listRecipientChannels(channels, isOwner),
+  ).flat();
 }
 
 export function isOutsideCallingHours(

@@ -1,34 +1,59 @@
 // Predicts the result of the owner's actions, which screens show until the server's record arrives.
 import type { Occurrence, Reminder, Schemas } from '@/services/api/types';
 import { deriveId } from '../ids';
+import type { OccurrenceKey, PlannedOccurrence } from '../recurrence';
 import { toIsoInstant } from '../time';
-import { listRecipientChannels } from './escalation';
+import { listChannelSequence } from './escalation';
+import { findDueTimeFrom } from './schedule';
 
 export type Delivery = Schemas['DeliveryRecord'];
 
 export function getOccurrenceId(
   reminderId: string,
-  scheduledAt: number,
+  { local_date, slot }: OccurrenceKey,
 ): string {
-  return deriveId(reminderId, String(Math.floor(scheduledAt / 1000)));
+  return deriveId(reminderId, `${local_date}/${slot}`);
 }
 
 export function getDueTime(occurrence: Occurrence): number {
   return Date.parse(occurrence.snoozed_until ?? occurrence.scheduled_at);
 }
 
+/** Returns the time from which nothing is sent for `occurrence`, or Infinity. */
+export function getExpiryTime({ expires_at }: Occurrence): number {
+  return expires_at ? Date.parse(expires_at) : Infinity;
+}
+
+export function hasExpired(occurrence: Occurrence, instant: number): boolean {
+  return getExpiryTime(occurrence) <= instant;
+}
+
+export function isOpen({ status }: Occurrence): boolean {
+  return status === 'scheduled' || status === 'sending';
+}
+
+export function needsAnswer({ status }: Occurrence): boolean {
+  return status !== 'acknowledged' && status !== 'cancelled';
+}
+
+export function hasAttempts({ deliveries }: Occurrence): boolean {
+  return deliveries.some(delivery => delivery.attempts.length > 0);
+}
+
 export function createPlannedOccurrence(
   reminder: Reminder,
-  scheduledAt: number,
+  { key, scheduledAt }: PlannedOccurrence,
 ): Occurrence {
-  const id = getOccurrenceId(reminder.id, scheduledAt);
+  const id = getOccurrenceId(reminder.id, key);
   const contactIds = reminder.includes_owner
     ? [null, ...reminder.recipient_ids]
     : reminder.recipient_ids;
   return {
     id,
     reminder_id: reminder.id,
+    ...key,
     scheduled_at: toIsoInstant(scheduledAt),
+    expires_at: findDueTimeFrom(reminder, scheduledAt + 1),
     status: 'sending',
     snoozed_until: null,
     acknowledged_at: null,
@@ -46,6 +71,10 @@ export function createPlannedOccurrence(
 
 export function isConfirmed(delivery: Delivery): boolean {
   return delivery.status === 'acknowledged' || delivery.status === 'stopped';
+}
+
+export function isUnconfirmed(delivery: Delivery): boolean {
+  return ['active', 'exhausted', 'missed'].includes(delivery.status);
 }
 
 export function wasAttemptSent({
@@ -111,9 +140,44 @@ export function predictSnooze(
     : { ...occurrence, deliveries };
 }
 
+export function predictSkip(occurrence: Occurrence): Occurrence {
+  const { deliveries } = updateOpenDeliveries(occurrence, false, () => ({
+    status: 'cancelled',
+    due_at: null,
+    is_snoozed: false,
+  }));
+  return {
+    ...occurrence,
+    deliveries,
+    status: 'cancelled',
+    snoozed_until: null,
+  };
+}
+
+/** Starts the unanswered deliveries again at `scheduled_at`. A confirmation, skip or snooze stays. */
+export function predictRestart(
+  occurrence: Occurrence,
+  reminder: Reminder,
+  now: number,
+): Occurrence {
+  const scheduledAt = Date.parse(occurrence.scheduled_at);
+  const { deliveries, affectsAll } = updateOpenDeliveries(
+    occurrence,
+    false,
+    delivery =>
+      delivery.is_snoozed
+        ? {}
+        : getFirstStep(reminder, delivery.is_owner, scheduledAt),
+  );
+  const isWaiting = scheduledAt > now || occurrence.snoozed_until !== null;
+  return affectsAll
+    ? { ...occurrence, deliveries, status: isWaiting ? 'scheduled' : 'sending' }
+    : occurrence;
+}
+
 function getFirstStep(reminder: Reminder, isOwner: boolean, dueAt: number) {
-  const [nextChannel = null, ...laterChannels] = listRecipientChannels(
-    reminder.channels,
+  const [nextChannel = null, ...laterChannels] = listChannelSequence(
+    reminder,
     isOwner,
   );
   return {
@@ -131,9 +195,7 @@ function updateOpenDeliveries(
   isOwnDeliveryOnly: boolean,
   getChanges: (delivery: Delivery) => Partial<Delivery>,
 ) {
-  const openDeliveries = occurrence.deliveries.filter(
-    delivery => !isConfirmed(delivery) && delivery.status !== 'cancelled',
-  );
+  const openDeliveries = occurrence.deliveries.filter(isUnconfirmed);
   const affectedDeliveries = openDeliveries.filter(
     delivery => delivery.is_owner || !isOwnDeliveryOnly,
   );

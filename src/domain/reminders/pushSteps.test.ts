@@ -1,16 +1,23 @@
 import fc from 'fast-check';
 import type { Occurrence, Reminder } from '@/services/api/types';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrence, buildReminder, TEST_USER } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { groupBy, sortByNumber } from '../collections';
 import { listOccurrences } from '../recurrence';
 import { DAY_MS, MINUTE_MS, toIsoInstant } from '../time';
-import { createPlannedOccurrence } from './occurrences';
 import { listPushSteps } from './pushSteps';
 import { getReminderSchedule } from './schedule';
+import type { StepContext } from './stepPlan';
+
+const CONTEXT: StepContext = {
+  owner: { ...TEST_USER, phone: '+447400100000' },
+  contactsById: new Map(),
+  availableChannels: ['push', 'sms', 'email'],
+};
 
 function listFireTimes(reminders: Reminder[], occurrences: Occurrence[] = []) {
   const sources = {
+    context: CONTEXT,
     openReminders: [],
     scheduledReminders: sortByNumber(reminders, reminder =>
       Date.parse(reminder.next_due_at!),
@@ -34,6 +41,31 @@ test('push as the third channel fires after two gaps', () => {
   expect(listFireTimes([reminder])).toEqual(['2027-01-08T10:30:00Z']);
 });
 
+test('push moves up when the step before it is skipped', () => {
+  expect(
+    listFireTimes([buildReminder({ channels: ['voice', 'push'] })]),
+  ).toEqual(['2027-01-08T10:00:00Z']);
+});
+
+test('each retry has a push', () => {
+  const reminder = buildReminder({ channels: ['push', 'sms'], retry_count: 1 });
+
+  expect(listFireTimes([reminder])).toEqual([
+    '2027-01-08T10:00:00Z',
+    '2027-01-08T10:20:00Z',
+  ]);
+});
+
+test('a push that the next occurrence supersedes has no step', () => {
+  const reminder = buildReminder({
+    repeat_rule: 'FREQ=HOURLY',
+    channels: ['sms', 'push'],
+    escalation_minutes: 60,
+  });
+
+  expect(listFireTimes([reminder])).toEqual([]);
+});
+
 test('a reminder for other people only has no step', () => {
   expect(listFireTimes([buildReminder({ includes_owner: false })])).toEqual([]);
 });
@@ -52,7 +84,7 @@ test('skipped times do not count towards the 50 steps', () => {
   const getTime = (dayIndex: number) =>
     Date.parse(reminder.due_at) + dayIndex * DAY_MS;
   const skippedOccurrences = Array.from({ length: 60 }, (_, index) => ({
-    ...createPlannedOccurrence(reminder, getTime(60 - index)),
+    ...buildOccurrence(reminder, getTime(60 - index)),
     status: 'cancelled' as const,
   }));
 

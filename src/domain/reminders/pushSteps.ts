@@ -1,23 +1,45 @@
-import type { Channel, Occurrence, Reminder } from '@/services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { insertSorted } from '../collections';
-import { getStepTime } from './escalation';
+import type { PlannedOccurrence } from '../recurrence';
+import { MINUTE_MS } from '../time';
 import type { Delivery } from './occurrences';
-import { filterOccurrences } from './reminderList';
-import { findNextTime, generateTimesAfter, hasOccurrenceAt } from './schedule';
+import {
+  createPlannedItem,
+  createReminderItem,
+  filterOccurrences,
+  type ReminderItem,
+} from './reminderList';
+import {
+  findNextOccurrence,
+  findStoredOccurrence,
+  generateOccurrencesAfter,
+} from './schedule';
+import {
+  OWNER,
+  planRemainingSteps,
+  planSteps,
+  type Step,
+  type StepContext,
+} from './stepPlan';
 
 /** iOS keeps at most 64 pending triggers per app. */
 const MAX_FUTURE_STEP_COUNT = 50;
 
+/** The next occurrence can supersede a push. After a day's worth of these in a row, it always will. */
+const MAX_SUPERSEDED_COUNT = 24;
+
 /** A push to the owner that the server has not reported as sent. */
 export interface PushStep {
-  reminder: Reminder;
-  scheduledAt: number;
+  item: ReminderItem;
   fireAt: number;
+  /** 0 for the first run through the channels. */
+  retryIndex: number;
   /** A trigger that fired before this instant belongs to an earlier sequence, which a snooze restarted. */
   sequenceStartAt: number;
 }
 
-type StepSequence = Generator<PushStep, undefined>;
+/** Yields the pushes of one occurrence at a time. */
+type StepSequence = Generator<PushStep[], undefined>;
 
 interface PushSources {
   /** The reminders that have a snoozed or escalating occurrence. */
@@ -25,11 +47,17 @@ interface PushSources {
   /** The reminders that have a `next_due_at`, in ascending order of it. */
   scheduledReminders: Reminder[];
   occurrencesByReminderId: Map<string, Occurrence[]>;
+  context: StepContext;
 }
 
 /** Returns the overdue steps and the nearest future ones, in order of `fireAt`. */
 export function listPushSteps(
-  { openReminders, scheduledReminders, occurrencesByReminderId }: PushSources,
+  {
+    openReminders,
+    scheduledReminders,
+    occurrencesByReminderId,
+    context,
+  }: PushSources,
   now: number,
 ): PushStep[] {
   const steps: PushStep[] = [];
@@ -42,16 +70,16 @@ export function listPushSteps(
 
   for (const reminder of openReminders.filter(pushesToOwner)) {
     filterOccurrences('upcoming', getOccurrences(reminder))
-      .flatMap(occurrence => findOpenStep(reminder, occurrence) ?? [])
+      .flatMap(occurrence => listOpenSteps(reminder, occurrence, context))
       .forEach(addStep);
   }
 
-  // The reminders add one step each in turn, so that a repeat is expanded only while it can be among the nearest.
+  // The reminders add one occurrence each in turn, so that a repeat is expanded only while it can be among the nearest.
   const queue: StepSequence[] = [];
-  function addNextStep(sequence: StepSequence): void {
-    const step = sequence.next().value;
-    if (step && step.fireAt < getLastFireAt()) {
-      addStep(step);
+  function addNextSteps(sequence: StepSequence): void {
+    const nextSteps = sequence.next().value;
+    if (nextSteps && (nextSteps[0]?.fireAt ?? now) < getLastFireAt()) {
+      nextSteps.forEach(addStep);
       queue.push(sequence);
     }
   }
@@ -60,13 +88,13 @@ export function listPushSteps(
       break;
     }
     if (pushesToOwner(reminder)) {
-      addNextStep(
-        generatePlannedSteps(reminder, getOccurrences(reminder), now),
+      addNextSteps(
+        generatePlannedSteps(reminder, getOccurrences(reminder), context, now),
       );
     }
   }
   while (queue.length > 0) {
-    addNextStep(queue.shift()!);
+    addNextSteps(queue.shift()!);
   }
   return steps.slice(0, getStepLimit(steps, now));
 }
@@ -74,7 +102,7 @@ export function listPushSteps(
 /** Returns whether the owner has neither confirmed, skipped nor snoozed `occurrence`. */
 export function isAwaitingOwner(occurrence: Occurrence, now: number): boolean {
   const delivery = findOwnDelivery(occurrence);
-  return delivery?.is_snoozed && delivery.due_at
+  return delivery?.due_at && isWaiting(occurrence, delivery)
     ? Date.parse(delivery.due_at) <= now
     : isUnanswered(delivery);
 }
@@ -82,9 +110,21 @@ export function isAwaitingOwner(occurrence: Occurrence, now: number): boolean {
 /** Returns whether the server has sent the owner a push for `occurrence` that they have not answered. */
 export function hasUnansweredPush(occurrence: Occurrence): boolean {
   const delivery = findOwnDelivery(occurrence);
+  if (!delivery || !isUnanswered(delivery) || isWaiting(occurrence, delivery)) {
+    return false;
+  }
+  const hasPushLeft = [
+    delivery.next_channel,
+    ...delivery.later_channels,
+  ].includes('push');
   return (
-    isUnanswered(delivery) && !listRemainingChannels(delivery).includes('push')
+    !hasPushLeft || delivery.attempts.some(({ channel }) => channel === 'push')
   );
+}
+
+/** Returns whether `delivery` waits for its first channel, after a snooze or a change of time. */
+function isWaiting(occurrence: Occurrence, delivery: Delivery): boolean {
+  return delivery.is_snoozed || occurrence.status === 'scheduled';
 }
 
 function pushesToOwner(reminder: Reminder): boolean {
@@ -99,68 +139,85 @@ function isUnanswered(delivery: Delivery | undefined): boolean {
   return delivery?.status === 'active' || delivery?.status === 'exhausted';
 }
 
-function listRemainingChannels(delivery: Delivery | undefined): Channel[] {
-  return delivery?.status === 'active' && delivery.next_channel
-    ? [delivery.next_channel, ...delivery.later_channels]
-    : [];
-}
-
-function findOpenStep(
+function listOpenSteps(
   reminder: Reminder,
   occurrence: Occurrence,
-): PushStep | undefined {
+  context: StepContext,
+): PushStep[] {
   const delivery = findOwnDelivery(occurrence);
-  const stepIndex = listRemainingChannels(delivery).indexOf('push');
-  if (!delivery?.due_at || stepIndex === -1) {
-    return undefined;
+  if (!delivery?.due_at) {
+    return [];
   }
-  const lastAttempt = delivery.is_snoozed
+  const lastAttempt = isWaiting(occurrence, delivery)
     ? undefined
     : delivery.attempts.at(-1);
-  return {
-    reminder,
-    scheduledAt: Date.parse(occurrence.scheduled_at),
-    fireAt: getStepTime(
-      Date.parse(delivery.due_at),
-      stepIndex,
-      reminder.escalation_minutes,
-    ),
-    sequenceStartAt: Date.parse(lastAttempt?.attempted_at ?? delivery.due_at),
-  };
+  return toPushSteps(
+    createReminderItem(reminder, occurrence),
+    planRemainingSteps(reminder, occurrence, delivery, context),
+    Date.parse(lastAttempt?.attempted_at ?? delivery.due_at),
+  );
 }
 
 function* generatePlannedSteps(
   reminder: Reminder,
   occurrences: Occurrence[],
+  context: StepContext,
   now: number,
 ): StepSequence {
-  const nextTime = findNextTime(
+  const stepCount = reminder.channels.length * (1 + reminder.retry_count);
+  const sequenceDurationMs =
+    (stepCount - 1) * reminder.escalation_minutes * MINUTE_MS;
+  let planned = findNextOccurrence(
     reminder,
     occurrences,
-    now - getPushDelayMs(reminder),
+    now - sequenceDurationMs,
   );
-  if (nextTime === undefined) {
+  if (!planned) {
     return;
   }
-  yield createPlannedStep(reminder, nextTime);
-  for (const time of generateTimesAfter(reminder, nextTime)) {
-    if (!hasOccurrenceAt(occurrences, time)) {
-      yield createPlannedStep(reminder, time);
+  const laterOccurrences = generateOccurrencesAfter(
+    reminder,
+    planned.scheduledAt,
+  );
+  let supersededCount = 0;
+  while (planned && supersededCount < MAX_SUPERSEDED_COUNT) {
+    const next: PlannedOccurrence | undefined = laterOccurrences.next().value;
+    if (!findStoredOccurrence(occurrences, planned.key)) {
+      const sequence = {
+        recipient: OWNER,
+        startAt: planned.scheduledAt,
+        expiresAt: next?.scheduledAt ?? Infinity,
+      };
+      const item = createPlannedItem(reminder, planned);
+      const steps = toPushSteps(
+        item,
+        planSteps(reminder, sequence, context),
+        planned.scheduledAt,
+      );
+      supersededCount = steps.length > 0 ? 0 : supersededCount + 1;
+      yield steps;
     }
+    planned = next;
   }
 }
 
-function createPlannedStep(reminder: Reminder, scheduledAt: number): PushStep {
-  return {
-    reminder,
-    scheduledAt,
-    fireAt: scheduledAt + getPushDelayMs(reminder),
-    sequenceStartAt: scheduledAt,
-  };
-}
-
-function getPushDelayMs({ channels, escalation_minutes }: Reminder): number {
-  return getStepTime(0, channels.indexOf('push'), escalation_minutes);
+function toPushSteps(
+  item: ReminderItem,
+  steps: Step[],
+  sequenceStartAt: number,
+): PushStep[] {
+  const pushes = steps.filter(step => step.channel === 'push');
+  const firstIndex = 1 + item.reminder.retry_count - pushes.length;
+  return pushes.flatMap((step, index) =>
+    step.skipReason
+      ? []
+      : {
+          item,
+          fireAt: step.dueAt,
+          retryIndex: firstIndex + index,
+          sequenceStartAt,
+        },
+  );
 }
 
 function getStepLimit(sortedSteps: PushStep[], now: number): number {

@@ -1,8 +1,7 @@
 import type { Occurrence } from '@/services/api/types';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrence, buildReminder } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { HOUR_MS } from '../time';
-import { createPlannedOccurrence } from './occurrences';
 import { listRecentFailures } from './recentFailures';
 
 function countFailures(
@@ -11,7 +10,7 @@ function countFailures(
   reminder = buildReminder(),
 ) {
   const occurrence = {
-    ...createPlannedOccurrence(reminder, TEST_NOW - ageHours * HOUR_MS),
+    ...buildOccurrence(reminder, TEST_NOW - ageHours * HOUR_MS),
     status,
   };
   return listRecentFailures(

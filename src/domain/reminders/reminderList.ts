@@ -1,16 +1,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { sortByNumber } from '../collections';
-import { getDueTime } from './occurrences';
-import { findNextTime } from './schedule';
+import type { PlannedOccurrence } from '../recurrence';
+import { getDueTime, getExpiryTime } from './occurrences';
+import { findNextOccurrence, findPlannedOccurrenceFrom } from './schedule';
 
 export type ReminderFilter = 'upcoming' | 'sent' | 'done' | 'failed';
 
 /** One occurrence of a reminder. `occurrence` is undefined until it is sent or the owner acts on it. */
-export interface ReminderItem {
+export interface ReminderItem extends PlannedOccurrence {
   reminder: Reminder;
   occurrence?: Occurrence;
-  scheduledAt: number;
   /** `scheduledAt`, or the end of the snooze. */
   dueAt: number;
 }
@@ -24,16 +24,35 @@ const FILTERS_BY_STATUS: Record<Occurrence['status'], ReminderFilter[]> = {
   missed: ['failed'],
 };
 
-export function createReminderItem(
-  reminder: Reminder,
-  occurrence: Occurrence,
-): ReminderItem {
-  return {
+// An item keeps its identity while its inputs do, so that its memoized row is not rendered again.
+export const createReminderItem = weakMapMemoize(
+  (reminder: Reminder, occurrence: Occurrence): ReminderItem => ({
     reminder,
     occurrence,
+    key: { local_date: occurrence.local_date, slot: occurrence.slot },
     scheduledAt: Date.parse(occurrence.scheduled_at),
     dueAt: getDueTime(occurrence),
-  };
+  }),
+);
+
+export const createPlannedItem = weakMapMemoize(
+  (reminder: Reminder, planned: PlannedOccurrence): ReminderItem => ({
+    reminder,
+    ...planned,
+    dueAt: planned.scheduledAt,
+  }),
+);
+
+/** Returns the time of the next occurrence, before which a snooze of `item` must end, or Infinity. */
+export function getItemExpiryTime({
+  reminder,
+  occurrence,
+  scheduledAt,
+}: ReminderItem): number {
+  return occurrence
+    ? getExpiryTime(occurrence)
+    : (findPlannedOccurrenceFrom(reminder, scheduledAt + 1)?.scheduledAt ??
+        Infinity);
 }
 
 /** Memoized, so that a reminder's history is read again only when it changes. */
@@ -66,12 +85,12 @@ export function listReminderItems(
     for (const occurrence of filterOccurrences(filter, occurrences)) {
       items.push(createReminderItem(reminder, occurrence));
     }
-    const nextTime =
+    const next =
       filter === 'upcoming'
-        ? findNextTime(reminder, occurrences ?? [], now)
+        ? findNextOccurrence(reminder, occurrences ?? [], now)
         : undefined;
-    if (nextTime !== undefined) {
-      items.push({ reminder, scheduledAt: nextTime, dueAt: nextTime });
+    if (next) {
+      items.push(createPlannedItem(reminder, next));
     }
   }
   return sortReminderItems(items, filter);

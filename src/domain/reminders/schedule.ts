@@ -1,23 +1,84 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import {
-  findOccurrenceFrom,
-  listOccurrences,
+  expandSchedule,
+  type OccurrenceKey,
+  type PlannedOccurrence,
   type Schedule,
 } from '../recurrence';
-import { HOUR_MS, toIsoInstant } from '../time';
+import { combineDateAndTime, DAY_MS, HOUR_MS, toIsoInstant } from '../time';
 
 /** The server logs an occurrence as missed instead of sending it later than this. */
-const MAX_LATENESS_MS = 2 * HOUR_MS;
+export const MAX_LATENESS_MS = 2 * HOUR_MS;
 
-type ScheduleFields = Pick<Reminder, 'due_at' | 'time_zone' | 'repeat_rule'>;
+export type ScheduleFields = Pick<
+  Reminder,
+  'due_at' | 'time_zone' | 'repeat_rule' | 'times_of_day'
+>;
 
 export function getReminderSchedule(reminder: ScheduleFields): Schedule {
   return {
     startAt: Date.parse(reminder.due_at),
     timeZone: reminder.time_zone,
     repeatRule: reminder.repeat_rule,
+    timesOfDay: reminder.times_of_day,
   };
+}
+
+/** Returns the occurrences that are due from `from` (inclusive) to `to` (exclusive). */
+export function listPlannedOccurrences(
+  reminder: ScheduleFields,
+  from: number,
+  to: number,
+  maxCount = Infinity,
+): PlannedOccurrence[] {
+  return expandSchedule(getReminderSchedule(reminder), from, to, maxCount);
+}
+
+export function findPlannedOccurrence(
+  reminder: ScheduleFields,
+  key: OccurrenceKey,
+): PlannedOccurrence | undefined {
+  const from = combineDateAndTime(key.local_date, '00:00', reminder.time_zone);
+  return listPlannedOccurrences(reminder, from, from + 2 * DAY_MS).find(
+    occurrence => isSameKey(occurrence.key, key),
+  );
+}
+
+export function isSameKey(
+  first: OccurrenceKey,
+  second: OccurrenceKey,
+): boolean {
+  return first.local_date === second.local_date && first.slot === second.slot;
+}
+
+export function findStoredOccurrence(
+  occurrences: Occurrence[] | undefined,
+  key: OccurrenceKey,
+): Occurrence | undefined {
+  return occurrences?.find(occurrence => isSameKey(occurrence, key));
+}
+
+/** The entries are released with the record, which the server replaces whenever the reminder is sent. */
+const listOccurrencesFrom = weakMapMemoize(
+  (reminder: ScheduleFields, from: number, maxCount: number) =>
+    listPlannedOccurrences(reminder, from, Infinity, maxCount),
+);
+
+export function findPlannedOccurrenceFrom(
+  reminder: ScheduleFields,
+  from: number,
+): PlannedOccurrence | undefined {
+  return listOccurrencesFrom(reminder, from, 1)[0];
+}
+
+/** Returns the first due time at or after `from`, in the format of a record. */
+export function findDueTimeFrom(
+  reminder: ScheduleFields,
+  from: number,
+): string | null {
+  const occurrence = findPlannedOccurrenceFrom(reminder, from);
+  return occurrence ? toIsoInstant(occurrence.scheduledAt) : null;
 }
 
 /** Predicts the `next_due_at` of a reminder that the server has not received yet. */
@@ -25,71 +86,49 @@ export function findFirstDueTime(
   reminder: ScheduleFields,
   now: number,
 ): string | null {
-  if (reminder.repeat_rule === null) {
-    return reminder.due_at;
-  }
-  const dueTime = findOccurrenceFrom(getReminderSchedule(reminder), now);
-  return dueTime === undefined ? null : toIsoInstant(dueTime);
-}
-
-/** The entries are released with the record, which the server replaces whenever the reminder is sent. */
-const listTimesFrom = weakMapMemoize(
-  (reminder: Reminder, from: number, maxCount: number) =>
-    listOccurrences(getReminderSchedule(reminder), from, Infinity, maxCount),
-);
-
-function findTimeFrom(reminder: Reminder, from: number): number | undefined {
-  return listTimesFrom(reminder, from, 1)[0];
+  return findDueTimeFrom(reminder, reminder.repeat_rule === null ? 0 : now);
 }
 
 /** Expands the schedule in memoized pages of doubling size, because each expansion has a high fixed cost. */
-export function* generateTimesAfter(
+export function* generateOccurrencesAfter(
   reminder: Reminder,
   time: number,
-): Generator<number, undefined> {
+): Generator<PlannedOccurrence, undefined> {
   let lastTime: number | undefined = time;
   for (let pageSize = 2; lastTime !== undefined; pageSize *= 2) {
-    const times: number[] = listTimesFrom(reminder, lastTime + 1, pageSize);
-    yield* times;
-    lastTime = times[pageSize - 1];
+    const page: PlannedOccurrence[] = listOccurrencesFrom(
+      reminder,
+      lastTime + 1,
+      pageSize,
+    );
+    yield* page;
+    lastTime = page[pageSize - 1]?.scheduledAt;
   }
 }
 
-/** Returns the first time that has not been sent, snoozed, skipped or acknowledged. Offline, it can be in the past. */
-export function findNextTime(
+/** Returns the first occurrence that has not been sent, snoozed, skipped or acknowledged. Offline, it can be in the past. */
+export function findNextOccurrence(
   reminder: Reminder,
   occurrences: Occurrence[],
   now: number,
-): number | undefined {
+): PlannedOccurrence | undefined {
   if (reminder.next_due_at === null) {
     return undefined;
   }
-  let time: number | undefined = Date.parse(reminder.next_due_at);
   const earliestTime =
-    reminder.repeat_rule === null ? time : now - MAX_LATENESS_MS;
-  if (time < earliestTime) {
-    // A whole hour, so that the memoized result stays valid while `now` advances.
-    time = findTimeFrom(reminder, earliestTime - (earliestTime % HOUR_MS));
-  }
+    reminder.repeat_rule === null ? 0 : now - MAX_LATENESS_MS;
+  // A whole hour, so that the memoized result stays valid while `now` advances.
+  const from = Math.max(
+    Date.parse(reminder.next_due_at),
+    earliestTime - (earliestTime % HOUR_MS),
+  );
+  let next = findPlannedOccurrenceFrom(reminder, from);
   while (
-    time !== undefined &&
-    (time < earliestTime || hasOccurrenceAt(occurrences, time))
+    next &&
+    (next.scheduledAt < earliestTime ||
+      findStoredOccurrence(occurrences, next.key))
   ) {
-    time = findTimeFrom(reminder, time + 1);
+    next = findPlannedOccurrenceFrom(reminder, next.scheduledAt + 1);
   }
-  return time;
-}
-
-/** `occurrences` must be sorted newest first, so that the search ends before the history. */
-export function hasOccurrenceAt(
-  occurrences: Occurrence[],
-  time: number,
-): boolean {
-  for (const occurrence of occurrences) {
-    const scheduledAt = Date.parse(occurrence.scheduled_at);
-    if (scheduledAt <= time) {
-      return scheduledAt === time;
-    }
-  }
-  return false;
+  return next;
 }

@@ -22,7 +22,7 @@ export interface RecipientProgress {
   /** The delivery that determines `status`. */
   bestDelivery: Delivery;
   /** Oldest first. */
-  deliveries: Delivery[];
+  deliveries: (Delivery & { occurrence: Occurrence })[];
 }
 
 function getDeliveryStatus({
@@ -49,7 +49,9 @@ export function listRecipientProgress(
 ): RecipientProgress[] {
   const deliveriesByRecipientId = groupBy(
     sortByNumber(occurrences, occurrence => Date.parse(occurrence.scheduled_at))
-      .flatMap(occurrence => occurrence.deliveries)
+      .flatMap(occurrence =>
+        occurrence.deliveries.map(delivery => ({ ...delivery, occurrence })),
+      )
       .filter(delivery => delivery.status !== 'cancelled'),
     delivery => delivery.contact_id ?? delivery.id,
   );

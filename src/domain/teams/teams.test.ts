@@ -1,10 +1,11 @@
 import type { Occurrence, Schemas } from '@/services/api/types';
-import { buildContact, buildReminder } from '@/testing/records';
-import { TEST_NOW } from '@/testing/store';
 import {
-  createPlannedOccurrence,
-  type Delivery,
-} from '../reminders/occurrences';
+  buildContact,
+  buildOccurrence,
+  buildReminder,
+} from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
+import { type Delivery } from '../reminders/occurrences';
 import { HOUR_MS, toIsoInstant } from '../time';
 import { chooseDefaultChannels } from './reachability';
 import { listRecipientProgress } from './recipientProgress';
@@ -40,13 +41,15 @@ const SKIPPED: Partial<Delivery> = {
 };
 
 /** Each delivery's contact id is its index. */
-function buildOccurrence(...deliveries: Partial<Delivery>[]): Occurrence {
+function buildContactOccurrence(
+  ...deliveries: Partial<Delivery>[]
+): Occurrence {
   const reminder = buildReminder({
     includes_owner: false,
     recipient_ids: Object.keys(deliveries),
     channels: ['sms'],
   });
-  const occurrence = createPlannedOccurrence(reminder, TEST_NOW);
+  const occurrence = buildOccurrence(reminder, TEST_NOW);
   return {
     ...occurrence,
     deliveries: occurrence.deliveries.map((delivery, index) => ({
@@ -57,7 +60,7 @@ function buildOccurrence(...deliveries: Partial<Delivery>[]): Occurrence {
 }
 
 function buildRecipients(...deliveries: Partial<Delivery>[]) {
-  return listRecipientProgress([buildOccurrence(...deliveries)]);
+  return listRecipientProgress([buildContactOccurrence(...deliveries)]);
 }
 
 describe('getAlertStatus', () => {
@@ -92,8 +95,8 @@ describe('getAlertStatus', () => {
 describe('listRecipientProgress', () => {
   test('keeps a confirmation when a later reminder is ignored', () => {
     const recipients = listRecipientProgress([
-      buildOccurrence(CONFIRMED),
-      buildOccurrence(UNANSWERED),
+      buildContactOccurrence(CONFIRMED),
+      buildContactOccurrence(UNANSWERED),
     ]);
 
     expect(recipients).toMatchObject([{ status: 'confirmed' }]);

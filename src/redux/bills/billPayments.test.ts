@@ -1,7 +1,7 @@
 import type { Bill } from '@/domain/bills';
 import { createId } from '@/domain/ids';
 import type { Space, SpaceMember } from '@/domain/money/types';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
 import { createTestStore } from '@/testing/store';
 import { acknowledgePaidDueDates, payBill } from './billPayments';
 import { selectDueBills } from './bills';
@@ -47,7 +47,7 @@ const markPaid = () =>
   );
 const confirmReminder = (scheduledAt: string) =>
   store.dispatch(
-    confirmOccurrence({ reminder, scheduledAt: Date.parse(scheduledAt) }),
+    confirmOccurrence(buildOccurrenceTarget(reminder, scheduledAt)),
   );
 const listExpenses = () => expenseSelectors.selectAll(store.getState());
 const listOccurrences = () => occurrenceSelectors.selectAll(store.getState());

@@ -9,7 +9,6 @@ import {
 import { deriveId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import type { ExpenseCreate, Space } from '@/domain/money/types';
-import { getOccurrenceId } from '@/domain/reminders/occurrences';
 import { getReminderSchedule } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
@@ -19,7 +18,7 @@ import { selectSpaceCategories } from '@/redux/money/categories';
 import { buildExpense } from '@/redux/money/expenses';
 import {
   acknowledgeOccurrence,
-  occurrenceSelectors,
+  selectStoredOccurrence,
   type OccurrenceTarget,
 } from '@/redux/reminders/occurrences';
 import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
@@ -84,13 +83,14 @@ function acknowledgeBillReminder({
     if (!scheduledAt) {
       return undefined;
     }
-    const occurrence = occurrenceSelectors.selectById(
-      getState(),
-      getOccurrenceId(reminder.id, scheduledAt),
-    );
+    const key = {
+      local_date: getLocalDate(scheduledAt, reminder.time_zone),
+      slot: 0,
+    };
+    const occurrence = selectStoredOccurrence(getState(), reminder.id, key);
     return occurrence?.status === 'acknowledged'
       ? undefined
-      : dispatch(acknowledgeOccurrence({ reminder, scheduledAt }));
+      : dispatch(acknowledgeOccurrence({ reminder, key, scheduledAt }));
   };
 }
 

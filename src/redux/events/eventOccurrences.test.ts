@@ -8,7 +8,11 @@ import { toIsoInstant } from '@/domain/time';
 import { writeDiscarded, writeUpdated } from '@/redux/cache/cacheSlice';
 import { findNextWrite } from '@/redux/sync/writes';
 import { buildEvent } from '@/testing/planRecords';
-import { buildReminder, TEST_USER } from '@/testing/records';
+import {
+  buildOccurrenceTarget,
+  buildReminder,
+  TEST_USER,
+} from '@/testing/records';
 import { createTestStore } from '@/testing/store';
 import { deleteOccurrences, updateOccurrences } from './eventOccurrences';
 import { eventSelectors, restoreExclusionSkips } from './events';
@@ -65,7 +69,7 @@ function listReminderTimes() {
         time =>
           occurrenceSelectors.selectById(
             state,
-            getOccurrenceId(record.id, time),
+            getOccurrenceId(record.id, buildOccurrenceTarget(record, time).key),
           )?.status !== 'cancelled',
       ),
     )

@@ -7,12 +7,14 @@ import type { CalendarEvent } from '@/domain/calendar/events';
 import { getTimesOnDate, type EventTimes } from '@/domain/calendar/eventSeries';
 import { createId } from '@/domain/ids';
 import { findOccurrenceFrom, type Schedule } from '@/domain/recurrence';
-import { getOccurrenceId } from '@/domain/reminders/occurrences';
+import { createReminderItem } from '@/domain/reminders/reminderList';
 import { getReminderSchedule } from '@/domain/reminders/schedule';
-import { toIsoInstant } from '@/domain/time';
+import { getLocalDate, toIsoInstant } from '@/domain/time';
 import type { Reminder } from '@/services/api/types';
 import {
-  occurrenceSelectors,
+  restoreOccurrence,
+  selectOccurrencesByReminderId,
+  selectStoredOccurrence,
   skipOccurrence,
 } from '@/redux/reminders/occurrences';
 import {
@@ -56,10 +58,15 @@ export function skipExcludedReminders(event: CalendarEvent): AppThunk {
       return;
     }
     const schedule = getReminderSchedule(reminder);
+    const getKey = (scheduledAt: number) => ({
+      local_date: getLocalDate(scheduledAt, reminder.time_zone),
+      slot: 0,
+    });
     const isUnfinished = (scheduledAt: number) => {
-      const status = occurrenceSelectors.selectById(
+      const status = selectStoredOccurrence(
         getState(),
-        getOccurrenceId(reminder.id, scheduledAt),
+        reminder.id,
+        getKey(scheduledAt),
       )?.status;
       return status
         ? status === 'scheduled' || status === 'sending'
@@ -73,9 +80,23 @@ export function skipExcludedReminders(event: CalendarEvent): AppThunk {
         repeat_rule: null,
       })?.startAt;
       if (scheduledAt !== undefined && isUnfinished(scheduledAt)) {
-        dispatch(skipOccurrence({ reminder, scheduledAt }));
+        dispatch(
+          skipOccurrence({ reminder, key: getKey(scheduledAt), scheduledAt }),
+        );
       }
     }
+  };
+}
+
+function restoreSkippedReminders(reminder: Reminder): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const occurrences =
+      selectOccurrencesByReminderId(getState()).get(reminder.id) ?? [];
+    occurrences
+      .filter(({ status }) => status === 'cancelled')
+      .map(occurrence => createReminderItem(reminder, occurrence))
+      .filter(item => item.scheduledAt > platform.clock.now())
+      .forEach(item => dispatch(restoreOccurrence(item)));
   };
 }
 
@@ -93,6 +114,7 @@ export function rescheduleEventReminder(
     }
     if (schedule.repeatRule || schedule.startAt >= platform.clock.now()) {
       dispatch(updateReminder(reminder.id, toScheduleFields(schedule)));
+      dispatch(restoreSkippedReminders(reminder));
       dispatch(skipExcludedReminders(updatedEvent));
     } else {
       dispatch(deleteReminder(reminder));

@@ -1,4 +1,4 @@
-import { findNextTime } from '@/domain/reminders/schedule';
+import { findNextOccurrence } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
 import { buildHabit } from '@/testing/planRecords';
 import { buildReminder } from '@/testing/records';
@@ -18,11 +18,11 @@ const records = { habits: [habit], reminders: [reminder] };
 
 function getNextReminderDate(store: AppStore) {
   return getLocalDate(
-    findNextTime(
+    findNextOccurrence(
       reminder,
       occurrenceSelectors.selectAll(store.getState()),
       TEST_NOW,
-    )!,
+    )!.scheduledAt,
   );
 }
 

@@ -1,11 +1,10 @@
 import { createId } from '@/domain/ids';
 import {
-  createPlannedOccurrence,
   predictAcknowledgement,
   type Delivery,
 } from '@/domain/reminders/occurrences';
 import type { NotificationEvent } from '@/platform/notifications';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrence, buildReminder, TEST_USER } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
 import { selectUnreadCount, type NotificationRecord } from './notifications';
@@ -16,7 +15,7 @@ jest.mock('@/services/realtime/openSocket', () => ({
 }));
 
 const reminder = buildReminder({ due_at: '2027-01-08T10:00:00Z' });
-const sentOccurrence = buildOccurrence({ next_channel: null });
+const sentOccurrence = buildOwnOccurrence({ next_channel: null });
 const reminderRecord = buildRecord({
   kind: 'reminder',
   title: reminder.title,
@@ -37,11 +36,8 @@ const pressNotification = (type: NotificationEvent['type']) =>
     notification: device.center.alerts[0]!,
   });
 
-function buildOccurrence(deliveryFields: Partial<Delivery>) {
-  const occurrence = createPlannedOccurrence(
-    reminder,
-    Date.parse(reminder.due_at),
-  );
+function buildOwnOccurrence(deliveryFields: Partial<Delivery>) {
+  const occurrence = buildOccurrence(reminder, Date.parse(reminder.due_at));
   return {
     ...occurrence,
     deliveries: [{ ...occurrence.deliveries[0]!, ...deliveryFields }],
@@ -127,6 +123,7 @@ describe('after the first sync', () => {
 
   test('a fired trigger is not repeated when the server is behind', async () => {
     await device.receiveRecords({
+      users: [{ ...TEST_USER, phone: '+447400100000' }],
       reminders: [{ ...reminder, channels: ['sms', 'push'] }],
     });
     await device.setTime('2027-01-08T10:10:00Z');
@@ -136,7 +133,7 @@ describe('after the first sync', () => {
 
     await device.receiveRecords({
       occurrences: [
-        buildOccurrence({ due_at: '2027-01-08T10:11:00Z', attempts }),
+        buildOwnOccurrence({ due_at: '2027-01-08T10:11:00Z', attempts }),
       ],
     });
     await device.setTime('2027-01-08T10:11:00Z');

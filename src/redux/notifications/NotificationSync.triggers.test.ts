@@ -1,9 +1,10 @@
-import {
-  createPlannedOccurrence,
-  predictAcknowledgement,
-} from '@/domain/reminders/occurrences';
+import { predictAcknowledgement } from '@/domain/reminders/occurrences';
 import { HOUR_MS, toIsoInstant } from '@/domain/time';
-import { buildReminder } from '@/testing/records';
+import {
+  buildOccurrence,
+  buildOccurrenceTarget,
+  buildReminder,
+} from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
 import { checkNotificationPermission } from './notificationPermission';
@@ -20,7 +21,7 @@ jest.mock('@/services/realtime/openSocket', () => ({
 }));
 
 const reminder = buildReminder({ due_at: '2027-01-08T17:00:00Z' });
-const target = { reminder, scheduledAt: Date.parse(reminder.due_at) };
+const target = buildOccurrenceTarget(reminder);
 const hundredReminders = Array.from({ length: 100 }, (_, index) =>
   buildReminder({ due_at: toIsoInstant(TEST_NOW + (index + 1) * HOUR_MS) }),
 );
@@ -97,7 +98,7 @@ test('a trigger follows an edit of the title', async () => {
   expect(listTriggers()).toMatchObject([{ notification: { title: 'Drops' } }]);
 });
 
-test('a snoozed reminder that is then moved offline fires at the new time only', async () => {
+test('a snoozed reminder that is then moved offline keeps its snooze', async () => {
   await device.receiveRecords({ reminders: [reminder] });
   await dispatchAction(snoozeOccurrence(target, target.scheduledAt + HOUR_MS));
 
@@ -105,7 +106,7 @@ test('a snoozed reminder that is then moved offline fires at the new time only',
     updateReminder(reminder.id, { due_at: '2027-01-08T17:02:00Z' }),
   );
 
-  expect(listFireTimes()).toEqual(['2027-01-08T17:02:00Z']);
+  expect(listFireTimes()).toEqual(['2027-01-08T18:00:00Z']);
 });
 
 test.each([
@@ -123,7 +124,7 @@ test.each([
 
 test('an acknowledgement on another device cancels the trigger', async () => {
   await device.receiveRecords({ reminders: [reminder] });
-  const occurrence = createPlannedOccurrence(reminder, target.scheduledAt);
+  const occurrence = buildOccurrence(reminder, target.scheduledAt);
 
   await device.receiveRecords({
     occurrences: [predictAcknowledgement(occurrence, TEST_NOW)],

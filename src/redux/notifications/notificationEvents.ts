@@ -1,12 +1,17 @@
-import { findOccurrenceFrom } from '@/domain/recurrence';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import {
+  getItemExpiryTime,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
 import { MINUTE_MS } from '@/domain/time';
 import {
   NOTIFICATION_SNOOZE_MINUTES,
   type NotificationEvent,
 } from '@/platform/notifications';
 import { heldWriteReleased } from '@/redux/cache/cacheSlice';
-import { getDeviceNotificationId } from './notificationPlan';
+import {
+  getDeviceNotificationId,
+  selectNotificationItem,
+} from './notificationPlan';
 import { markNotificationsRead, notificationSelectors } from './notifications';
 import {
   snoozeOccurrence,
@@ -14,27 +19,18 @@ import {
 } from '@/redux/reminders/occurrences';
 import { linkReceived } from '@/redux/account/pendingLink';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
-import { reminderSelectors } from '@/redux/reminders/reminders';
 import type { AppThunk } from '@/app/store';
 
 /** Opens a tapped notification's link, or queues the write of its pressed button. */
 export function applyNotificationEvent({
   type,
-  notification: { link, occurrence },
+  notification,
 }: NotificationEvent): AppThunk {
   return (dispatch, getState) => {
-    const reminder = reminderSelectors.selectById(
-      getState(),
-      occurrence?.reminderId,
-    );
-    const target = reminder &&
-      occurrence && {
-        reminder,
-        scheduledAt: occurrence.scheduledAt,
-        isOwnDeliveryOnly: true,
-      };
+    const item = selectNotificationItem(getState(), notification);
+    const target = item && { ...item, isOwnDeliveryOnly: true };
     if (type === 'tap') {
-      dispatch(linkReceived(link));
+      dispatch(linkReceived(notification.link));
     } else if (type === 'done' && target) {
       dispatch(confirmOccurrence(target));
       // A notification offers no undo, and its background task ends before the undo timeout.
@@ -55,16 +51,14 @@ export function markDeviceNotificationRead(id: string): AppThunk {
 }
 
 /** The server refuses a snooze that reaches the next occurrence, so it ends a minute before that at the latest. */
-function snoozeFromNotification(target: OccurrenceTarget): AppThunk {
+function snoozeFromNotification(
+  target: ReminderItem & OccurrenceTarget,
+): AppThunk {
   return (dispatch, _getState, { platform }) => {
     const now = platform.clock.now();
-    const nextOccurrenceAt = findOccurrenceFrom(
-      getReminderSchedule(target.reminder),
-      target.scheduledAt + 1,
-    );
     const until = Math.min(
       now + NOTIFICATION_SNOOZE_MINUTES * MINUTE_MS,
-      (nextOccurrenceAt ?? Infinity) - MINUTE_MS,
+      getItemExpiryTime(target) - MINUTE_MS,
     );
     if (until > now) {
       dispatch(snoozeOccurrence(target, until));

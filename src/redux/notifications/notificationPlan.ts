@@ -1,12 +1,22 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByNumber } from '@/domain/collections';
-import { findOccurrenceFrom } from '@/domain/recurrence';
 import { getOccurrenceId } from '@/domain/reminders/occurrences';
-import { isAwaitingOwner, listPushSteps } from '@/domain/reminders/pushSteps';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import {
+  isAwaitingOwner,
+  listPushSteps,
+  type PushStep,
+} from '@/domain/reminders/pushSteps';
+import {
+  createPlannedItem,
+  createReminderItem,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
+import {
+  findPlannedOccurrenceFrom,
+  findStoredOccurrence,
+} from '@/domain/reminders/schedule';
 import { HOUR_MS } from '@/domain/time';
 import type { DeviceNotification } from '@/platform/notifications';
-import type { Reminder } from '@/services/api/types';
 import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
 import { formatTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
@@ -24,6 +34,7 @@ import {
   selectScheduledReminders,
 } from '@/redux/reminders/reminderLists';
 import { reminderSelectors } from '@/redux/reminders/reminders';
+import { selectStepContext } from '@/redux/reminders/stepContext';
 import type { RootState } from '@/app/store';
 
 /** An older message appears on the Notifications screen only. */
@@ -35,6 +46,7 @@ export function selectPlanInputs(state: RootState): unknown[] {
     state.session.userId,
     state.cache.hasSynced,
     state.notificationPermission,
+    selectStepContext(state),
     reminderSelectors.selectCollection(state),
     occurrenceSelectors.selectCollection(state),
     notificationSelectors.selectCollection(state),
@@ -50,6 +62,7 @@ export function buildNotificationPlan(
       openReminders: selectRemindersWithOccurrence(state, 'upcoming'),
       scheduledReminders: selectScheduledReminders(state),
       occurrencesByReminderId: selectOccurrencesByReminderId(state),
+      context: selectStepContext(state),
     },
     now,
   );
@@ -61,13 +74,11 @@ export function buildNotificationPlan(
   return {
     now,
     permission: state.notificationPermission,
-    triggers: steps.map(
-      ({ reminder, scheduledAt, fireAt, sequenceStartAt }) => ({
-        notification: buildReminderNotification(reminder, scheduledAt),
-        fireAt,
-        sequenceStartAt,
-      }),
-    ),
+    triggers: steps.map(step => ({
+      notification: buildStepNotification(step),
+      fireAt: step.fireAt,
+      sequenceStartAt: step.sequenceStartAt,
+    })),
     messages: sortByNumber(recentRecords, getCreationTime).map(record => ({
       recordId: record.id,
       notification: buildRecordNotification(state, record),
@@ -82,14 +93,21 @@ export function getDeviceNotificationId(record: NotificationRecord): string {
 }
 
 /** Memoized, because each id is a SHA-1 hash. */
-const getTriggerId = weakMapMemoize(getOccurrenceId, { maxSize: 200 });
+const getTriggerId = weakMapMemoize(
+  (reminderId: string, date: string, slot: number) =>
+    getOccurrenceId(reminderId, { local_date: date, slot }),
+  { maxSize: 200 },
+);
 
-function buildReminderNotification(
-  reminder: Reminder,
-  scheduledAt: number,
-): DeviceNotification {
+function buildStepNotification({
+  item: { reminder, occurrence, key, scheduledAt },
+  retryIndex,
+}: PushStep): DeviceNotification {
+  const id =
+    occurrence?.id ?? getTriggerId(reminder.id, key.local_date, key.slot);
   return {
-    id: getTriggerId(reminder.id, scheduledAt),
+    // A trigger replaces a pending one with the same id.
+    id: retryIndex > 0 ? `${id}:${retryIndex}` : id,
     title: reminder.title,
     body: joinDetails(formatTime(scheduledAt), reminder.body),
     link: `reminders/${reminder.id}`,
@@ -114,21 +132,39 @@ function buildRecordNotification(
   };
 }
 
-function isObsolete(
+/** Returns the occurrence that `notification` is for, unless it no longer exists. */
+export function selectNotificationItem(
   state: RootState,
   { id, occurrence: target }: DeviceNotification,
+): ReminderItem | undefined {
+  const reminder = reminderSelectors.selectById(state, target?.reminderId);
+  if (!reminder || !target) {
+    return undefined;
+  }
+  const next = findPlannedOccurrenceFrom(reminder, target.scheduledAt);
+  const planned = next?.scheduledAt === target.scheduledAt ? next : undefined;
+  const occurrence =
+    occurrenceSelectors.selectById(state, id.split(':')[0]) ??
+    (planned &&
+      findStoredOccurrence(
+        selectOccurrencesByReminderId(state).get(reminder.id),
+        planned.key,
+      ));
+  return occurrence
+    ? createReminderItem(reminder, occurrence)
+    : planned && createPlannedItem(reminder, planned);
+}
+
+function isObsolete(
+  state: RootState,
+  notification: DeviceNotification,
   now: number,
 ): boolean {
-  if (!target) {
-    return notificationSelectors.selectById(state, id)?.read_at !== null;
+  if (!notification.occurrence) {
+    return (
+      notificationSelectors.selectById(state, notification.id)?.read_at !== null
+    );
   }
-  const reminder = reminderSelectors.selectById(state, target.reminderId);
-  if (!reminder) {
-    return true;
-  }
-  const occurrence = occurrenceSelectors.selectById(state, id);
-  return occurrence
-    ? !isAwaitingOwner(occurrence, now)
-    : findOccurrenceFrom(getReminderSchedule(reminder), target.scheduledAt) !==
-        target.scheduledAt;
+  const item = selectNotificationItem(state, notification);
+  return item?.occurrence ? !isAwaitingOwner(item.occurrence, now) : !item;
 }

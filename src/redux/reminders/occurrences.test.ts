@@ -3,7 +3,7 @@ import {
   type ReminderFilter,
 } from '@/domain/reminders/reminderList';
 import { toIsoInstant } from '@/domain/time';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
 import {
   acknowledgeOccurrence,
@@ -13,7 +13,7 @@ import {
 import type { AppStore } from '@/app/store';
 
 const reminder = buildReminder({ repeat_rule: 'FREQ=WEEKLY' });
-const target = { reminder, scheduledAt: Date.parse(reminder.due_at) };
+const target = buildOccurrenceTarget(reminder);
 
 function listDueTimes(store: AppStore, filter: ReminderFilter) {
   return listReminderItems(

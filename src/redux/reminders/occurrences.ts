@@ -1,9 +1,11 @@
 import {
   createPlannedOccurrence,
-  getOccurrenceId,
   predictAcknowledgement,
+  predictSkip,
   predictSnooze,
 } from '@/domain/reminders/occurrences';
+import type { OccurrenceKey, PlannedOccurrence } from '@/domain/recurrence';
+import { findStoredOccurrence } from '@/domain/reminders/schedule';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { Occurrence, Reminder } from '@/services/api/types';
@@ -11,7 +13,7 @@ import type { RecordChange } from '@/redux/sync/writes';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
-import type { AppThunk } from '@/app/store';
+import type { AppThunk, RootState } from '@/app/store';
 import { queueWrite } from '@/redux/sync/writeQueue';
 
 export const occurrenceSelectors = createEntitySelectors('occurrences');
@@ -25,9 +27,19 @@ export const selectOccurrencesByReminderId = createSingleEntrySelector(
   ),
 );
 
-export interface OccurrenceTarget {
+export function selectStoredOccurrence(
+  state: RootState,
+  reminderId: string,
+  key: OccurrenceKey,
+): Occurrence | undefined {
+  return findStoredOccurrence(
+    selectOccurrencesByReminderId(state).get(reminderId),
+    key,
+  );
+}
+
+export interface OccurrenceTarget extends PlannedOccurrence {
   reminder: Reminder;
-  scheduledAt: number;
   /** Act as one recipient, as a notification's buttons do, instead of for all recipients. */
   isOwnDeliveryOnly?: boolean;
 }
@@ -71,38 +83,46 @@ export function skipOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
     '/reminders/{reminder_id}/skip',
     getRequestOptions(target),
   );
-  return queueOccurrenceWrite(target, request, occurrence => ({
-    ...occurrence,
-    status: 'cancelled',
-    deliveries: [],
-  }));
+  return queueOccurrenceWrite(target, request, predictSkip);
 }
 
 /** Undoes a skip or an acknowledgement. `previousOccurrence` is undefined if it had not been sent or snoozed. */
 export function restoreOccurrence(
   target: OccurrenceTarget,
   previousOccurrence?: Occurrence,
-) {
-  const id = getOccurrenceId(target.reminder.id, target.scheduledAt);
-  const change: RecordChange = previousOccurrence
-    ? { entity: 'occurrences', id, kind: 'create', record: previousOccurrence }
-    : { entity: 'occurrences', id, kind: 'delete' };
-  const request = buildRequest(
-    'post',
-    '/reminders/{reminder_id}/restore',
-    getRequestOptions(target),
-  );
-  return queueWrite({
-    label: target.reminder.title,
-    request,
-    changes: [change],
-  });
+): AppThunk {
+  return (dispatch, getState) => {
+    const id = selectStoredOccurrence(
+      getState(),
+      target.reminder.id,
+      target.key,
+    )?.id;
+    if (!id) {
+      return;
+    }
+    const change: RecordChange = previousOccurrence
+      ? {
+          entity: 'occurrences',
+          id,
+          kind: 'create',
+          record: previousOccurrence,
+        }
+      : { entity: 'occurrences', id, kind: 'delete' };
+    const request = buildRequest(
+      'post',
+      '/reminders/{reminder_id}/restore',
+      getRequestOptions(target),
+    );
+    dispatch(
+      queueWrite({ label: target.reminder.title, request, changes: [change] }),
+    );
+  };
 }
 
-function getRequestOptions({ reminder, scheduledAt }: OccurrenceTarget) {
+function getRequestOptions({ reminder, key }: OccurrenceTarget) {
   return {
     path: { reminder_id: reminder.id },
-    body: { scheduled_at: toIsoInstant(scheduledAt) },
+    body: key,
   };
 }
 
@@ -112,16 +132,13 @@ function queueOccurrenceWrite(
   predictResult: (occurrence: Occurrence, now: number) => Occurrence,
 ): AppThunk<Undo> {
   return (dispatch, getState, { platform }) => {
-    const plannedOccurrence = createPlannedOccurrence(
-      target.reminder,
-      target.scheduledAt,
-    );
-    const storedOccurrence = occurrenceSelectors.selectById(
+    const storedOccurrence = selectStoredOccurrence(
       getState(),
-      plannedOccurrence.id,
+      target.reminder.id,
+      target.key,
     );
     const record = predictResult(
-      storedOccurrence ?? plannedOccurrence,
+      storedOccurrence ?? createPlannedOccurrence(target.reminder, target),
       platform.clock.now(),
     );
     dispatch(
@@ -133,13 +150,6 @@ function queueOccurrenceWrite(
         ],
       }),
     );
-    return () => {
-      dispatch(restoreOccurrence(target, storedOccurrence));
-      if (storedOccurrence?.snoozed_until) {
-        dispatch(
-          snoozeOccurrence(target, Date.parse(storedOccurrence.snoozed_until)),
-        );
-      }
-    };
+    return () => dispatch(restoreOccurrence(target, storedOccurrence));
   };
 }

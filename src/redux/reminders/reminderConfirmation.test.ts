@@ -1,6 +1,6 @@
 import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildHabit, buildTask } from '@/testing/planRecords';
-import { buildReminder } from '@/testing/records';
+import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
 import { habitSelectors } from '@/redux/habits/habits';
 import vectors from '../../../test-vectors/source-completion.json';
@@ -24,7 +24,7 @@ function confirmReminderOf({ kind, id }: ReminderSource, scheduledAt = DUE_AT) {
     reminders: [reminder],
   });
   const undo = store.dispatch(
-    confirmOccurrence({ reminder, scheduledAt: Date.parse(scheduledAt) }),
+    confirmOccurrence(buildOccurrenceTarget(reminder, scheduledAt)),
   );
   return {
     undo,
@@ -38,7 +38,7 @@ test.each(vectors.cases)('$name', ({ kind, source, expected }) => {
   const { store, getReminder, getSource } = createLinkedStore(kind, source, {});
 
   store.dispatch(
-    confirmOccurrence({ reminder: getReminder(), scheduledAt: TEST_NOW }),
+    confirmOccurrence(buildOccurrenceTarget(getReminder(), TEST_NOW)),
   );
 
   expect(getSource()).toMatchObject(expected);

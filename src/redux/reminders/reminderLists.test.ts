@@ -1,6 +1,9 @@
-import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { buildReminder } from '@/testing/records';
+import {
+  buildOccurrence,
+  buildOccurrenceTarget,
+  buildReminder,
+} from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
 import { acknowledgeOccurrence } from './occurrences';
 import {
@@ -50,9 +53,9 @@ describe('selectUnconfirmedItems', () => {
     createTestStore({
       reminders: [missed, escalating],
       occurrences: [
-        createPlannedOccurrence(escalating, scheduledAt),
+        buildOccurrence(escalating, scheduledAt),
         {
-          ...createPlannedOccurrence(missed, TEST_NOW - MINUTE_MS),
+          ...buildOccurrence(missed, TEST_NOW - MINUTE_MS),
           status: 'missed',
         },
       ],
@@ -77,7 +80,7 @@ describe('selectUnconfirmedItems', () => {
     const store = createStore();
 
     store.dispatch(
-      acknowledgeOccurrence({ reminder: escalating, scheduledAt }),
+      acknowledgeOccurrence(buildOccurrenceTarget(escalating, scheduledAt)),
     );
 
     expect(listTitles(store)).toEqual(['Missed']);

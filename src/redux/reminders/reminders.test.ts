@@ -1,33 +1,62 @@
-import { buildReminder } from '@/testing/records';
+import { toIsoInstant } from '@/domain/time';
+import {
+  buildOccurrenceTarget,
+  buildReminder,
+  buildSentOccurrence,
+} from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
-import { occurrenceSelectors, snoozeOccurrence } from './occurrences';
-import { updateReminder } from './reminders';
+import vectors from '../../../test-vectors/schedule-changes.json';
+import {
+  acknowledgeOccurrence,
+  occurrenceSelectors,
+  skipOccurrence,
+  snoozeOccurrence,
+} from './occurrences';
+import { createReminder, updateReminder } from './reminders';
 
-const reminder = buildReminder({
-  due_at: '2027-01-08T09:00:00Z',
-  time_zone: 'Europe/London',
-  repeat_rule: 'FREQ=DAILY',
-});
+const reminder = buildReminder(vectors.reminder);
 
-function countSnoozesAfterUpdate(fields: Parameters<typeof updateReminder>[1]) {
-  const store = createTestStore({ reminders: [reminder] });
+test.each(vectors.cases)(
+  '$name',
+  ({ now, action, action_fields, update, expected }) => {
+    const occurrences =
+      now >= reminder.due_at ? [buildSentOccurrence(reminder)] : [];
+    const store = createTestStore(
+      { reminders: [reminder], occurrences },
+      Date.parse(now),
+    );
+    const target = buildOccurrenceTarget(reminder);
+    if (action_fields) {
+      store.dispatch(snoozeOccurrence(target, Date.parse(action_fields.until)));
+    } else if (action) {
+      store.dispatch(
+        action === 'skip'
+          ? skipOccurrence(target)
+          : acknowledgeOccurrence(target),
+      );
+    }
+
+    store.dispatch(updateReminder(reminder.id, update));
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject(
+      expected,
+    );
+  },
+);
+
+test('a queued schedule tells the server when it was saved', () => {
+  const store = createTestStore();
+
   store.dispatch(
-    snoozeOccurrence(
-      { reminder, scheduledAt: TEST_NOW },
-      Date.parse('2027-01-08T10:00:00Z'),
-    ),
+    createReminder({
+      ...vectors.reminder,
+      id: reminder.id,
+      title: 'Tablets',
+      channels: ['push'],
+    }),
   );
-  store.dispatch(updateReminder(reminder.id, fields));
-  return occurrenceSelectors.selectAll(store.getState()).length;
-}
 
-test.each([
-  { due_at: '2027-01-09T09:00:00Z', repeat_rule: 'FREQ=WEEKLY' },
-  { due_at: '2027-01-09T08:00:00Z', time_zone: 'Europe/Paris' },
-])('a snooze survives the update %j', fields => {
-  expect(countSnoozesAfterUpdate(fields)).toBe(1);
-});
-
-test('a changed time clears the snooze', () => {
-  expect(countSnoozesAfterUpdate({ due_at: '2027-01-09T09:30:00Z' })).toBe(0);
+  expect(store.getState().cache.writes[0]?.request.body).toMatchObject({
+    saved_at: toIsoInstant(TEST_NOW),
+  });
 });

@@ -1,19 +1,26 @@
 import { groupBy } from '@/domain/collections';
-import { keepsTime } from '@/domain/recurrence';
+import { findFirstDueTime } from '@/domain/reminders/schedule';
 import {
-  findFirstDueTime,
-  getReminderSchedule,
-} from '@/domain/reminders/schedule';
-import type { Occurrence } from '@/services/api/types';
+  listChangeableOccurrences,
+  predictAlignment,
+} from '@/domain/reminders/scheduleChanges';
+import { toIsoInstant } from '@/domain/time';
+import type { AppThunk } from '@/app/store';
+import type { Schemas } from '@/services/api/types';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
-import { createEntityWrites } from '@/redux/sync/entityWrites';
+import {
+  createEntityWrites,
+  pickChangedFields,
+} from '@/redux/sync/entityWrites';
 import { selectOccurrencesByReminderId } from './occurrences';
 
 export const REMINDER_DEFAULTS = {
   body: null,
   repeat_rule: null,
+  times_of_day: [],
   escalation_minutes: 10,
+  retry_count: 0,
   recipient_ids: [],
   includes_owner: true,
   is_one_acknowledgement_enough: false,
@@ -23,7 +30,7 @@ export const REMINDER_DEFAULTS = {
   source_id: null,
 };
 
-const SCHEDULE_FIELDS = ['due_at', 'time_zone', 'repeat_rule'];
+const SCHEDULE_FIELDS = ['due_at', 'time_zone', 'repeat_rule', 'times_of_day'];
 
 export const reminderSelectors = createEntitySelectors('reminders');
 
@@ -37,14 +44,10 @@ export const selectRemindersBySourceId = createSingleEntrySelector(
     ),
 );
 
-export const {
-  createRecord: createReminder,
-  updateRecord: updateReminder,
-  deleteRecord: deleteReminder,
-} = createEntityWrites({
+const writes = createEntityWrites({
   selectors: reminderSelectors,
   path: '/reminders',
-  buildRecord(body, now) {
+  buildRecord({ saved_at, ...body }, now) {
     const reminder = { ...REMINDER_DEFAULTS, ...body };
     return { ...reminder, next_due_at: findFirstDueTime(reminder, now) };
   },
@@ -52,36 +55,50 @@ export const {
     changesSchedule(changedFields)
       ? { next_due_at: findFirstDueTime(reminder, now) }
       : {},
-  // A new time ends escalations and snoozes.
   listRelatedChanges(state, reminderId, changedFields, now) {
     const reminder = reminderSelectors.selectById(state, reminderId);
-    if (
-      !reminder ||
-      keepsTime(
-        getReminderSchedule(reminder),
-        getReminderSchedule({ ...reminder, ...changedFields }),
-      )
-    ) {
+    if (!reminder || !changesSchedule(changedFields)) {
       return [];
     }
-    return (selectOccurrencesByReminderId(state).get(reminderId) ?? [])
-      .filter(occurrence => isUnfinished(occurrence, now))
-      .map(({ id }) => ({ entity: 'occurrences', id, kind: 'delete' }));
+    const updated = { ...reminder, ...changedFields };
+    const occurrences = selectOccurrencesByReminderId(state).get(reminderId);
+    return listChangeableOccurrences(occurrences ?? [], now).map(occurrence => {
+      const { id } = occurrence;
+      const record = predictAlignment(occurrence, updated, now);
+      return record
+        ? { entity: 'occurrences', id, kind: 'create', record }
+        : { entity: 'occurrences', id, kind: 'delete' };
+    });
   },
   getLabel: reminder => reminder.title,
 });
 
-function changesSchedule(changedFields: object): boolean {
-  return SCHEDULE_FIELDS.some(name => name in changedFields);
+export const deleteReminder = writes.deleteRecord;
+
+// A schedule carries the time of its save, so that the server sends or logs what fell due while it was queued.
+export function createReminder(body: Schemas['ReminderCreate']): AppThunk {
+  return (dispatch, _getState, { platform }) =>
+    dispatch(
+      writes.createRecord({
+        ...body,
+        saved_at: toIsoInstant(platform.clock.now()),
+      }),
+    );
 }
 
-function isUnfinished(
-  { status, scheduled_at }: Occurrence,
-  now: number,
-): boolean {
-  return (
-    status === 'scheduled' ||
-    status === 'sending' ||
-    Date.parse(scheduled_at) > now
-  );
+export const updateReminder: typeof writes.updateRecord =
+  (id, fields) =>
+  (dispatch, getState, { platform }) => {
+    const reminder = reminderSelectors.selectById(getState(), id);
+    const isRescheduled = changesSchedule(
+      pickChangedFields(reminder ?? {}, fields),
+    );
+    const saved_at = isRescheduled
+      ? toIsoInstant(platform.clock.now())
+      : undefined;
+    dispatch(writes.updateRecord(id, { ...fields, saved_at }));
+  };
+
+function changesSchedule(changedFields: object): boolean {
+  return SCHEDULE_FIELDS.some(name => name in changedFields);
 }

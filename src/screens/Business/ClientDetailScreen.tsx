@@ -75,7 +75,7 @@ export function ClientDetailScreen({
         }
         renderItem={item =>
           'reminder' in item ? (
-            <ClientReminderCard {...item} now={now} />
+            <ClientReminderCard item={item} now={now} />
           ) : (
             <AttendedEventCard event={item} now={now} />
           )

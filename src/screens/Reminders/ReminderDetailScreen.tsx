@@ -15,6 +15,8 @@ import {
   TintedHeader,
 } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import { needsAnswer } from '@/domain/reminders/occurrences';
+import { findPlannedOccurrence } from '@/domain/reminders/schedule';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -70,6 +72,9 @@ export function ReminderDetailScreen({
     <NextOccurrenceCard
       reminder={reminder}
       occurrences={occurrences}
+      hasUnansweredOccurrence={
+        latestOccurrence !== undefined && needsAnswer(latestOccurrence)
+      }
       now={now}
       onSnooze={setSnoozedItem}
     />
@@ -138,7 +143,9 @@ export function ReminderDetailScreen({
         {latestOccurrence && nextCard}
         <SkippedOccurrences
           reminder={reminder}
-          occurrences={skippedOccurrences}
+          occurrences={skippedOccurrences.filter(occurrence =>
+            findPlannedOccurrence(reminder, occurrence),
+          )}
           now={now}
         />
         <EarlierOccurrences occurrences={earlierOccurrences} now={now} />

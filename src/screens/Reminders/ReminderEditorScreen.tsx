@@ -1,17 +1,13 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import {
   Card,
-  DateTimeField,
   Divider,
   EditorScreen,
   FieldError,
   FormTextField,
-  Row,
   RowCard,
   SwitchRow,
   Text,
-  TimeZoneRow,
 } from '@/components';
 import {
   TitleTimeChip,
@@ -22,19 +18,24 @@ import {
   UrgentRow,
 } from '@/components/reminders/EscalationCard';
 import { RecipientsRow } from '@/components/reminders/RecipientsRow';
-import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
+import { isHourlyRule } from '@/domain/recurrence';
+import { hasAttempts } from '@/domain/reminders/occurrences';
 import {
-  addDays,
-  combineDateAndTime,
-  getLocalDate,
-  getOffsetMs,
-} from '@/domain/time';
+  listTodayChanges,
+  type TodayChange,
+} from '@/domain/reminders/todayChanges';
+import {
+  changeRepeatRule,
+  replaceWithheldSlots,
+  toScheduleFields,
+  type ScheduleValues,
+} from '@/forms/reminderSchedule';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { restoreExclusionSkips } from '@/redux/events/events';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import {
@@ -44,13 +45,15 @@ import {
 } from '@/redux/reminders/reminders';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceLog } from './components/OccurrenceCard';
+import { ScheduleRows } from './components/ScheduleRows';
+import { TodayChangesBanner } from './components/TodayChangesBanner';
 import { styles } from './ReminderEditorScreen.styles';
 import {
   adaptChannels,
   createFormValues,
   createReminderSchema,
-  getFormSchedule,
   getRecipientsTimeZone,
+  listPreviewPeriods,
   listRecipientContacts,
   toReminderFields,
   type ReminderFormValues,
@@ -59,67 +62,89 @@ import {
 import { useReminderFormContext } from '@/hooks/useReminderFormContext';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
-  const { reminderId, draft = {} } = route.params;
+  const { draft = {} } = route.params;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
   const context = useReminderFormContext();
-  const reminder = useAppSelector(state =>
-    reminderSelectors.selectById(state, reminderId),
-  );
-  const lastSentOccurrence = useAppSelector(state =>
-    selectOccurrencesByReminderId(state)
-      .get(reminderId)
-      ?.find(({ deliveries }) =>
-        deliveries.some(delivery => delivery.attempts.length > 0),
-      ),
-  );
-  const [initialValues] = useState(() =>
-    createFormValues(reminder ?? draft, context),
-  );
+  const {
+    record: reminder,
+    initialRecord,
+    recordId: reminderId,
+    recordStatus,
+  } = useEditedRecord(reminderSelectors, route.params.reminderId);
+  const occurrences =
+    useAppSelector(selectOccurrencesByReminderId).get(reminderId) ?? [];
+  const lastSentOccurrence = occurrences.find(hasAttempts);
+  const scheduleContext = { now: context.now, savedSchedule: initialRecord };
   const editor = useEditorForm(
-    initialValues,
-    createReminderSchema(
-      context.now,
-      reminder && getFormSchedule(initialValues).startAt,
-    ),
+    () => createFormValues(reminder ?? draft, context),
+    createReminderSchema(scheduleContext),
   );
-  const { form, values, setField, bindField } = editor;
+  const { form, values, initialValues, setField, bindField } = editor;
   const { errors } = form.formState;
-  const { startAt } = getFormSchedule(values);
-  const isInOtherZone =
-    getOffsetMs(startAt, values.timeZone) !== getOffsetMs(startAt);
-  const contacts = listRecipientContacts(values.recipients, context);
-  const hasContactInOtherZone = contacts.some(
-    contact => getOffsetMs(startAt, contact.time_zone) !== getOffsetMs(startAt),
+  const { schedule } = values;
+  const periods = listPreviewPeriods(
+    toScheduleFields(schedule, scheduleContext),
+    context.now,
   );
+  const contacts = listRecipientContacts(values.recipients, context);
   const recipientCount =
     values.recipients.contactIds.length +
     Number(values.recipients.includesOwner);
 
-  /** As in an alarm clock, a time that has passed today means tomorrow. */
-  function changeTime(time: string): void {
-    setField('time', time);
-    const today = getLocalDate(context.now, values.timeZone);
-    if (
-      values.date === today &&
-      combineDateAndTime(today, time, values.timeZone) < context.now
-    ) {
-      setField('date', addDays(today, 1));
-    }
+  function listChanges(updated: ScheduleValues): TodayChange[] {
+    const fields = toScheduleFields(updated, scheduleContext);
+    const isEdited =
+      JSON.stringify(updated) !== JSON.stringify(initialValues.schedule);
+    return reminder && isEdited
+      ? listTodayChanges(
+          reminder,
+          { ...reminder, ...fields },
+          occurrences,
+          context.now,
+        )
+      : [];
   }
 
-  function applyParsedTitle(parsedTitle: ParsedTitle): void {
-    setField('title', parsedTitle.title);
-    setField('date', parsedTitle.date);
-    setField('time', parsedTitle.time ?? values.time);
-    setField('repeatRule', parsedTitle.repeatRule ?? values.repeatRule);
+  /** Moving a finished reminder that does not repeat can only mean that it should be sent again. */
+  function changeSchedule(updated: ScheduleValues): void {
+    const pastChanges = updated.repeatRule
+      ? []
+      : listChanges(updated).filter(
+          change => change.scheduledAt <= context.now,
+        );
+    setField(
+      'schedule',
+      replaceWithheldSlots(updated, pastChanges, occurrences),
+    );
+  }
+
+  function applyParsedTitle({
+    title,
+    date,
+    time,
+    repeatRule,
+  }: ParsedTitle): void {
+    const timesOfDay = time
+      ? [{ ...schedule.timesOfDay[0]!, time }]
+      : schedule.timesOfDay;
+    setField('title', title);
+    changeSchedule(
+      changeRepeatRule(
+        { ...schedule, date, timesOfDay },
+        repeatRule ?? schedule.repeatRule,
+      ),
+    );
   }
 
   function changeRecipients(recipients: Recipients): void {
     setField('recipients', recipients);
     // Another zone would move a saved reminder for the recipients that it already has.
     if (!reminder) {
-      setField('timeZone', getRecipientsTimeZone(recipients, context));
+      setField('schedule', {
+        ...schedule,
+        timeZone: getRecipientsTimeZone(recipients, context),
+      });
     }
     setField('channels', adaptChannels(values.channels, recipients, context));
   }
@@ -128,31 +153,25 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     if (!verifyChannels(validValues.channels)) {
       return false;
     }
-    const fields = toReminderFields(validValues);
+    const fields = toReminderFields(validValues, scheduleContext);
     if (!reminder) {
       dispatch(createReminder({ ...draft, ...fields, id: reminderId }));
       return true;
     }
-    // The form starts a repeat at its next occurrence, so its start and rule are only valid together.
-    const edits = pickChangedFields(toReminderFields(initialValues), fields);
-    const isRescheduled = 'due_at' in edits || 'repeat_rule' in edits;
-    dispatch(
-      updateReminder(
-        reminderId,
-        isRescheduled
-          ? { ...edits, due_at: fields.due_at, repeat_rule: fields.repeat_rule }
-          : edits,
-      ),
+    const changes = editor.pickChanges(version =>
+      toReminderFields(version, scheduleContext),
     );
+    dispatch(updateReminder(reminderId, changes));
     dispatch(restoreExclusionSkips(reminder));
     return true;
   }
 
   return (
     <EditorScreen
-      title={reminder ? 'Edit reminder' : 'New reminder'}
+      title={initialRecord ? 'Edit reminder' : 'New reminder'}
       saveLabel="Save reminder"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveReminder}
     >
       <Card style={styles.mainCard}>
@@ -167,37 +186,18 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         <TitleTimeChip
           title={values.title}
           savedTitle={reminder?.title}
-          timeZone={values.timeZone}
+          timeZone={schedule.timeZone}
           onApply={applyParsedTitle}
         />
-        <Row wraps>
-          <DateTimeField mode="date" label="Date" {...bindField('date')} />
-          <DateTimeField
-            mode="time"
-            label="Time"
-            value={values.time}
-            onChange={changeTime}
-          />
-        </Row>
-        <FieldError message={errors.time?.message} />
-        {isInOtherZone && (
-          <Text variant="caption" color="muted">
-            Your time: {formatDateAndTime(startAt, context.now)}
-          </Text>
-        )}
         <View>
-          {(isInOtherZone || hasContactInOtherZone) && (
-            <>
-              <TimeZoneRow {...bindField('timeZone')} />
-              <Divider />
-            </>
-          )}
-          <RepeatRow
-            allowsHourly
-            startDate={values.date}
-            {...bindField('repeatRule')}
+          <ScheduleRows
+            value={schedule}
+            context={scheduleContext}
+            nextAt={periods[0]!.startAt}
+            contacts={contacts}
+            error={errors.schedule?.message}
+            onChange={changeSchedule}
           />
-          <FieldError message={errors.repeatRule?.message} />
           <Divider />
           <RecipientsRow
             value={values.recipients}
@@ -206,15 +206,34 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           <FieldError message={errors.recipients?.message} />
         </View>
       </Card>
+      <TodayChangesBanner
+        changes={listChanges(schedule)}
+        previousZone={initialValues.schedule.timeZone}
+        timeZone={schedule.timeZone}
+        onSendAnyway={
+          isHourlyRule(schedule.repeatRule)
+            ? undefined
+            : () =>
+                setField(
+                  'schedule',
+                  replaceWithheldSlots(
+                    schedule,
+                    listChanges(schedule),
+                    occurrences,
+                  ),
+                )
+        }
+      />
       <SenderNote contacts={contacts} />
       <EscalationCard
         contacts={contacts}
         includesOwner={values.recipients.includesOwner}
-        startAt={startAt}
-        timeZone={values.timeZone}
+        periods={periods}
+        timeZone={schedule.timeZone}
         channels={bindField('channels')}
         channelsError={errors.channels?.message}
         escalationMinutes={bindField('escalationMinutes')}
+        retryCount={bindField('retryCount')}
         isUrgent={bindField('isUrgent')}
       />
       <RowCard>

@@ -119,9 +119,11 @@ export function RemindersScreen() {
         key={filter}
         items={rows}
         formatTitle={date => formatRelativeDate(date, getLocalDate(now))}
-        getKey={item => `${item.reminder.id}:${item.scheduledAt}`}
+        getKey={item =>
+          `${item.reminder.id}:${item.key.local_date}:${item.key.slot}`
+        }
         renderItem={item => (
-          <ReminderCard {...item} now={now} onSnooze={setSnoozedItem} />
+          <ReminderCard item={item} now={now} onSnooze={setSnoozedItem} />
         )}
         emptyState={
           query

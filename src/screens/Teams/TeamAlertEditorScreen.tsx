@@ -112,7 +112,7 @@ export function TeamAlertEditorScreen({
       <EscalationCard
         contacts={members}
         includesOwner={false}
-        startAt={getScheduledTime(values) ?? now}
+        periods={[{ startAt: getScheduledTime(values) ?? now }]}
         channels={bindField('channels')}
         channelsError={form.formState.errors.channels?.message}
         escalationMinutes={bindField('escalationMinutes')}

@@ -1,24 +1,30 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
 import type { ChipProps } from '@/components';
+import type { Step } from '@/domain/reminders/stepPlan';
 import type { Occurrence } from '@/services/api/types';
 import { describeLastSend, describeNextStep } from '@/text/deliveries';
 
 /** The status, or the next step of an occurrence that is escalating. */
 export function getProgressChipProps(
   occurrence: Occurrence,
+  [nextStep]: Step[],
   now: number,
 ): ChipProps {
   const chip = getStatusChipProps(occurrence);
   return occurrence.status === 'sending'
-    ? { ...chip, label: describeNextStep(occurrence, now) }
+    ? { ...chip, label: describeNextStep(nextStep, now) }
     : chip;
 }
 
 export function getStatusChipProps(occurrence: Occurrence): ChipProps {
   switch (occurrence.status) {
     case 'scheduled':
-      return { label: 'Snoozed', tone: 'warning', icon: AlarmClock };
+      return {
+        label: occurrence.snoozed_until ? 'Snoozed' : 'Moved',
+        tone: 'warning',
+        icon: AlarmClock,
+      };
     case 'sending':
       return { label: 'Waiting', tone: 'warning' };
     case 'acknowledged':

@@ -21,15 +21,15 @@ def resume_reminders(transaction: Transaction, task: Task) -> None:
     """Schedule the future sends again, and continue an escalation that was cancelled recently."""
     now = transaction.now
     for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
-        reminder.next_due_at = reminder.schedule.find_occurrence_after(now)
-        cancelled_time = transaction.session.scalar(
-            select(Occurrence.scheduled_at)
+        reminder.next_due_at = reminder.schedule.find_due_time_after(now)
+        occurrence = transaction.session.scalar(
+            select(Occurrence)
             .filter_by(reminder_id=reminder.id, status=OccurrenceStatus.CANCELLED)
             .where(Occurrence.scheduled_at.between(max(reminder.due_at, now - MAX_LATENESS), now))
             .order_by(Occurrence.scheduled_at.desc())
         )
-        if cancelled_time:
-            restore_occurrence(transaction, reminder, cancelled_time)
+        if occurrence:
+            restore_occurrence(transaction, reminder, occurrence.key)
 
 
 def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> None:
@@ -42,4 +42,4 @@ def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> 
         if source_date and target_date:
             local_time = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone))
             reminder.due_at = local_time + (target_date - source_date)
-        reminder.next_due_at = reminder.schedule.find_occurrence_after(transaction.now)
+        reminder.next_due_at = reminder.schedule.find_due_time_after(transaction.now)

@@ -22,7 +22,7 @@ from belfry.reminders.delivery.messages import build_outbound_message
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult, Delivery
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
-from belfry.reminders.delivery.recipients import get_address, get_recipient
+from belfry.reminders.delivery.recipients import find_delivery_address
 from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
 from belfry.reminders.delivery.skip_rules import find_skip_reasons
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
@@ -110,8 +110,7 @@ def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attem
     if delivery.lease_expires_at:
         return delivery.attempts[-1]
     attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
-    recipient = get_recipient(delivery)
-    attempt.address = get_address(recipient, channel) if recipient else None
+    attempt.address = find_delivery_address(delivery, channel)
     attempt.token = secrets.token_hex(TOKEN_BYTES)
     return attempt
 

@@ -8,10 +8,14 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4, uuid5
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import (
+    OPEN_STATUSES,
     AcknowledgementMethod,
+    Attempt,
+    AttemptResult,
     Delivery,
     DeliveryStatus,
     Occurrence,
@@ -25,22 +29,30 @@ from belfry.sync.tracking import track_records
 MAX_LATENESS = timedelta(hours=2)
 LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
 CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED}
+WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED}
 FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
 
 
-def get_occurrence_id(reminder_id: UUID, scheduled_at: datetime) -> UUID:
+def get_occurrence_id(reminder_id: UUID, key: OccurrenceKey) -> UUID:
     """The app derives the same id, so that it can act on an occurrence offline."""
-    return uuid5(reminder_id, str(int(scheduled_at.timestamp())))
+    return uuid5(reminder_id, f"{key.local_date}/{key.slot}")
 
 
 def create_occurrence(
-    transaction: Transaction, reminder: Reminder, scheduled_at: datetime, contacts: Iterable[Contact]
+    transaction: Transaction,
+    reminder: Reminder,
+    planned: PlannedOccurrence,
+    expires_at: datetime | None,
+    contacts: Iterable[Contact],
 ) -> Occurrence:
     occurrence = Occurrence(
-        id=get_occurrence_id(reminder.id, scheduled_at),
+        id=get_occurrence_id(reminder.id, planned.key),
         owner_id=reminder.owner_id,
         reminder=reminder,
-        scheduled_at=scheduled_at,
+        local_date=planned.key.local_date,
+        slot=planned.key.slot,
+        scheduled_at=planned.due_at,
+        expires_at=expires_at,
         status=OccurrenceStatus.SENDING,
         deliveries=[],
     )
@@ -64,30 +76,52 @@ def add_delivery(occurrence: Occurrence, contact: Contact | None) -> Delivery:
         attempts=[],
     )
     occurrence.deliveries.append(delivery)
-    schedule_step(delivery, occurrence.scheduled_at, list_recipient_channels(delivery))
+    start_delivery(delivery)
     return delivery
+
+
+def start_delivery(delivery: Delivery, start_at: datetime | None = None) -> None:
+    """Schedule the first channel for `start_at`, or for the occurrence's own time."""
+    delivery.sequence_start_at = start_at
+    schedule_step(delivery, _get_sequence_start(delivery), list_recipient_channels(delivery))
 
 
 def schedule_step(delivery: Delivery, due_at: datetime, remaining_channels: Sequence[Channel]) -> None:
     delivery.status = DeliveryStatus.ACTIVE
     delivery.due_at = due_at
-    delivery.next_channel = remaining_channels[0] if remaining_channels else None
-    delivery.later_channels = list(remaining_channels[1:])
+    set_remaining_channels(delivery, remaining_channels)
     delivery.lease_expires_at = None
+    delivery.throttled_since = None
     delivery.is_snoozed = False
     delivery.ended_at = None
     delivery.acknowledgement_method = None
 
 
+def set_remaining_channels(delivery: Delivery, channels: Sequence[Channel]) -> None:
+    delivery.next_channel = channels[0] if channels else None
+    delivery.later_channels = list(channels[1:])
+
+
 def snooze_delivery(delivery: Delivery, until: datetime) -> None:
-    schedule_step(delivery, until, list_recipient_channels(delivery))
+    start_delivery(delivery, until)
     delivery.is_snoozed = True
+
+
+def resume_delivery(delivery: Delivery, now: datetime) -> None:
+    """Undo the end of `delivery`: it continues its snooze or its channels, or is unanswered again."""
+    attempts = _list_sequence_attempts(delivery)
+    due_at = get_next_step_time(attempts[-1]) if attempts else _get_sequence_start(delivery)
+    schedule_step(delivery, due_at, list_unused_channels(delivery))
+    delivery.is_snoozed = delivery.sequence_start_at is not None and delivery.sequence_start_at > now
+    if is_stale(delivery, now) or (delivery.next_channel is None and due_at <= now):
+        expire_delivery(delivery, now)
 
 
 def end_delivery(delivery: Delivery, status: DeliveryStatus, now: datetime) -> None:
     delivery.status = status
     delivery.due_at = None
     delivery.lease_expires_at = None
+    delivery.throttled_since = None
     delivery.is_snoozed = False
     delivery.ended_at = now
 
@@ -107,10 +141,23 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
         notify_confirmation(transaction, delivery)
 
 
+def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
+    for delivery in list_active_deliveries(occurrence):
+        end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
+    refresh_occurrence(transaction, occurrence)
+
+
 def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:
     if ended_at is None:
         return True
-    return status is DeliveryStatus.EXHAUSTED and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
+    is_unconfirmed = status in (DeliveryStatus.EXHAUSTED, DeliveryStatus.DECLINED)
+    return is_unconfirmed and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
+
+
+def is_stale(delivery: Delivery, now: datetime) -> bool:
+    """Return whether the next step is too late to send, or the reminder's next occurrence is due."""
+    is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
+    return is_late or delivery.occurrence.has_expired(now)
 
 
 def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
@@ -118,12 +165,24 @@ def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
 
 
 def list_unconfirmed_deliveries(occurrence: Occurrence) -> list[Delivery]:
-    ignored_statuses = {*CONFIRMED_STATUSES, DeliveryStatus.CANCELLED}
+    ignored_statuses = CONFIRMED_STATUSES | WITHDRAWN_STATUSES
     return [delivery for delivery in occurrence.deliveries if delivery.status not in ignored_statuses]
 
 
-def list_remaining_channels(delivery: Delivery) -> list[Channel]:
-    return [delivery.next_channel, *delivery.later_channels] if delivery.next_channel else []
+def list_unused_channels(delivery: Delivery) -> list[Channel]:
+    channels = list_recipient_channels(delivery)
+    for attempt in _list_sequence_attempts(delivery):
+        if attempt.channel in channels:
+            channels.remove(attempt.channel)
+    return channels
+
+
+def get_next_step_time(attempt: Attempt) -> datetime:
+    """The next step follows after the gap if the recipient may have been reached, otherwise at once."""
+    is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
+    if attempt.result is AttemptResult.SKIPPED or is_refused:
+        return attempt.attempted_at
+    return attempt.attempted_at + get_escalation_gap(attempt.delivery)
 
 
 def get_escalation_gap(delivery: Delivery) -> timedelta:
@@ -132,23 +191,41 @@ def get_escalation_gap(delivery: Delivery) -> timedelta:
 
 def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
     """Derive the occurrence's status from its deliveries, sync it, and report a new failure to the owner."""
-    previous_status, status = occurrence.status, _derive_status(occurrence)
+    previous_status, status = occurrence.status, _derive_status(occurrence, transaction.now)
     if status is not previous_status:
         occurrence.status, occurrence.snoozed_until = status, None
         occurrence.acknowledged_at = transaction.now if status is OccurrenceStatus.ACKNOWLEDGED else None
     if status is OccurrenceStatus.SCHEDULED:
-        due_times = [delivery.due_at for delivery in occurrence.deliveries if delivery.due_at]
-        occurrence.snoozed_until = min(due_times)
-    if status in FAILED_STATUSES and previous_status not in FAILED_STATUSES:
+        snooze_ends = [
+            delivery.due_at for delivery in occurrence.deliveries if delivery.due_at and delivery.is_snoozed
+        ]
+        occurrence.snoozed_until = min(snooze_ends, default=None)
+    if status in FAILED_STATUSES and previous_status in OPEN_STATUSES:
         notify_failure(transaction, occurrence)
     track_records(transaction.session, [occurrence])
 
 
-def _derive_status(occurrence: Occurrence) -> OccurrenceStatus:
+def _get_sequence_start(delivery: Delivery) -> datetime:
+    return delivery.sequence_start_at or delivery.occurrence.scheduled_at
+
+
+def _list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
+    """Return the finished attempts since the channels last started."""
+    start_at = _get_sequence_start(delivery)
+    return [
+        attempt
+        for attempt in delivery.attempts
+        if attempt.attempted_at >= start_at and attempt.result is not AttemptResult.SENDING
+    ]
+
+
+def _derive_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
     if active_deliveries := list_active_deliveries(occurrence):
-        is_snoozed = all(delivery.is_snoozed for delivery in active_deliveries)
-        return OccurrenceStatus.SCHEDULED if is_snoozed else OccurrenceStatus.SENDING
-    statuses = {delivery.status for delivery in occurrence.deliveries} - {DeliveryStatus.CANCELLED}
+        is_waiting = all(
+            delivery.is_snoozed or _get_sequence_start(delivery) > now for delivery in active_deliveries
+        )
+        return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
+    statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
     if not statuses:
         return OccurrenceStatus.CANCELLED
     if statuses <= CONFIRMED_STATUSES:

@@ -1,6 +1,6 @@
 """Reminder -> occurrence -> one delivery per recipient -> one attempt per step."""
 
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -10,12 +10,13 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.database import OwnedRecord, Record, create_enum_type
+from belfry.core.recurrence import OccurrenceKey
 from belfry.reminders.models import Reminder
 
 
 class OccurrenceStatus(StrEnum):
     SCHEDULED = "scheduled"
-    """Snoozed for every remaining recipient."""
+    """Every remaining recipient waits for the end of a snooze, or for `scheduled_at`."""
     SENDING = "sending"
     ACKNOWLEDGED = "acknowledged"
     EXHAUSTED = "exhausted"
@@ -23,11 +24,16 @@ class OccurrenceStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+OPEN_STATUSES = (OccurrenceStatus.SCHEDULED, OccurrenceStatus.SENDING)
+
+
 class DeliveryStatus(StrEnum):
     ACTIVE = "active"
     ACKNOWLEDGED = "acknowledged"
     STOPPED = "stopped"
     """Ended by the acknowledgement of the owner or of another recipient."""
+    DECLINED = "declined"
+    """The recipient refused an event. That is an answer, but not a confirmation."""
     EXHAUSTED = "exhausted"
     MISSED = "missed"
     CANCELLED = "cancelled"
@@ -58,16 +64,22 @@ class SkipReason(StrEnum):
     BLOCKED_NUMBER = "blocked_number"
     DAILY_QUOTA = "daily_quota"
     RECIPIENT_LIMIT = "recipient_limit"
+    SUPERSEDED = "superseded"
+    """The reminder's next occurrence is due by then."""
 
 
 class Occurrence(OwnedRecord):
     """One time at which a reminder is due. Its row lock guards its deliveries and their attempts."""
 
     __tablename__ = "occurrences"
-    __table_args__ = (UniqueConstraint("reminder_id", "scheduled_at"),)
+    __table_args__ = (UniqueConstraint("reminder_id", "local_date", "slot"),)
 
     reminder_id: Mapped[UUID] = mapped_column(ForeignKey("reminders.id", ondelete="CASCADE"))
+    local_date: Mapped[date]
+    slot: Mapped[int]
     scheduled_at: Mapped[datetime] = mapped_column(index=True)
+    expires_at: Mapped[datetime | None]
+    """The time of the next occurrence, from which nothing is sent for this one."""
     status: Mapped[OccurrenceStatus]
     snoozed_until: Mapped[datetime | None]
     acknowledged_at: Mapped[datetime | None]
@@ -79,6 +91,21 @@ class Occurrence(OwnedRecord):
         passive_deletes=True,
         lazy="raise",
     )
+
+    @property
+    def key(self) -> OccurrenceKey:
+        return OccurrenceKey(self.local_date, self.slot)
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_STATUSES
+
+    @property
+    def has_attempts(self) -> bool:
+        return any(delivery.attempts for delivery in self.deliveries)
+
+    def has_expired(self, instant: datetime) -> bool:
+        return self.expires_at is not None and self.expires_at <= instant
 
 
 class Delivery(Record):
@@ -101,7 +128,11 @@ class Delivery(Record):
     later_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
     lease_expires_at: Mapped[datetime | None]
     """Set while a worker sends the last attempt."""
+    throttled_since: Mapped[datetime | None]
+    """When the gateway first throttled the current step."""
     is_snoozed: Mapped[bool]
+    sequence_start_at: Mapped[datetime | None]
+    """When the first channel is due after a snooze or a late join; null for the occurrence's own time."""
 
     ended_at: Mapped[datetime | None]
     acknowledgement_method: Mapped[AcknowledgementMethod | None]

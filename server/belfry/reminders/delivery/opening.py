@@ -1,11 +1,14 @@
 """Turns due reminders into occurrences with one delivery per recipient."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from belfry.contacts.models import Contact
+from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import Occurrence
@@ -34,56 +37,71 @@ def open_due_occurrences(runtime: Runtime) -> int:
 
 def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
     """Create the next occurrence of each reminder. The caller holds the reminders' locks."""
-    occurrences = _create_occurrences(transaction, reminders)
-    _expire_superseded_occurrences(transaction, occurrences)
+    _expire_superseded_occurrences(transaction, reminders)
+    due_occurrences = {
+        reminder: planned
+        for reminder in reminders
+        if (planned := _advance_reminder(reminder, transaction.now))
+    }
+    handled_ids = _find_handled_reminder_ids(transaction, due_occurrences)
+    contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
+    query = select(Contact).where(Contact.id.in_(contact_ids))
+    contacts = {contact.id: contact for contact in transaction.session.scalars(query)}
+
+    occurrences = []
+    for reminder, planned in due_occurrences.items():
+        if reminder.id not in handled_ids:
+            recipients = [contacts[contact_id] for contact_id in contacts.keys() & reminder.recipient_ids]
+            occurrences.append(
+                lifecycle.create_occurrence(transaction, reminder, planned, reminder.next_due_at, recipients)
+            )
     return occurrences
 
 
-def _create_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
+def _advance_reminder(reminder: Reminder, now: datetime) -> PlannedOccurrence | None:
+    """Return the occurrence that is due, if any, and set `next_due_at` to the one after it."""
+    assert reminder.next_due_at is not None
+    occurrences = reminder.schedule.iterate_occurrences(reminder.next_due_at)
+    due, following = None, next(occurrences, None)
+    if following and following.due_at <= now:
+        due, following = following, next(occurrences, None)
+    reminder.next_due_at = following.due_at if following else None
+    return due
+
+
+def _find_handled_reminder_ids(
+    transaction: Transaction, due_occurrences: Mapping[Reminder, PlannedOccurrence]
+) -> set[UUID]:
+    """Return the reminders whose due occurrence is already stored, or whose source is completed."""
     session = transaction.session
-    due_times = {reminder: reminder.next_due_at for reminder in reminders if reminder.next_due_at}
-    occurrence_ids = [
-        lifecycle.get_occurrence_id(reminder.id, due_at) for reminder, due_at in due_times.items()
-    ]
-    # The owner may have snoozed, skipped or acknowledged an occurrence before it was due.
-    handled_ids = set(
-        session.scalars(select(Occurrence.reminder_id).where(Occurrence.id.in_(occurrence_ids)))
+    keys = {reminder.id: planned.key for reminder, planned in due_occurrences.items()}
+    stored_keys = session.execute(
+        select(Occurrence.reminder_id, Occurrence.local_date, Occurrence.slot).where(
+            Occurrence.reminder_id.in_(keys),
+            Occurrence.local_date.in_({key.local_date for key in keys.values()}),
+        )
     )
+    handled_ids = {
+        row.reminder_id for row in stored_keys if keys[row.reminder_id] == (row.local_date, row.slot)
+    }
     for source_kind, source in transaction.runtime.get_hooks(ReminderHooks).sources.items():
         source_times = {
-            reminder: due_at for reminder, due_at in due_times.items() if reminder.source_kind is source_kind
+            reminder: planned.due_at
+            for reminder, planned in due_occurrences.items()
+            if reminder.source_kind is source_kind
         }
         if source_times:
             handled_ids |= source.find_completed_reminder_ids(session, source_times)
-    contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
-    contacts = {
-        contact.id: contact for contact in session.scalars(select(Contact).where(Contact.id.in_(contact_ids)))
-    }
-
-    occurrences = []
-    for reminder, due_at in due_times.items():
-        reminder.next_due_at = reminder.schedule.find_occurrence_after(due_at)
-        if reminder.id not in handled_ids:
-            recipients = [contacts[contact_id] for contact_id in contacts.keys() & reminder.recipient_ids]
-            occurrences.append(lifecycle.create_occurrence(transaction, reminder, due_at, recipients))
-    return occurrences
+    return handled_ids
 
 
-def _expire_superseded_occurrences(transaction: Transaction, new_occurrences: list[Occurrence]) -> None:
-    new_times = {
-        occurrence.reminder.id: occurrence.scheduled_at
-        for occurrence in new_occurrences
-        if occurrence.reminder.repeat_rule
-    }
-    if not new_times:
-        return
+def _expire_superseded_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> None:
     for occurrence in lock_occurrences(
         transaction.session,
         IS_OPEN,
-        Occurrence.reminder_id.in_(new_times),
-        Occurrence.id.not_in([occurrence.id for occurrence in new_occurrences]),
+        Occurrence.reminder_id.in_([reminder.id for reminder in reminders]),
+        Occurrence.expires_at <= transaction.now,
     ):
-        if occurrence.scheduled_at < new_times[occurrence.reminder_id]:
-            for delivery in lifecycle.list_active_deliveries(occurrence):
-                lifecycle.expire_delivery(delivery, transaction.now)
-            lifecycle.refresh_occurrence(transaction, occurrence)
+        for delivery in lifecycle.list_active_deliveries(occurrence):
+            lifecycle.expire_delivery(delivery, transaction.now)
+        lifecycle.refresh_occurrence(transaction, occurrence)

@@ -1,22 +1,22 @@
 """What the owner can do with one occurrence, also before it is due. The caller holds the reminder's lock."""
 
-from datetime import datetime
-
 from sqlalchemy import select
 
 from belfry.contacts.models import Contact
 from belfry.core.errors import ApiError
+from belfry.core.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
+from belfry.reminders.delivery.reminder_changes import update_deliveries
 from belfry.reminders.delivery.schemas import AcknowledgeRequest, SnoozeRequest
 from belfry.reminders.models import Reminder
 
 
 def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request: AcknowledgeRequest) -> None:
-    occurrence = _lock_or_create_occurrence(transaction, reminder, request.scheduled_at)
+    occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
     for delivery in _list_affected_deliveries(occurrence, request):
         if delivery.is_owner:
             lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
@@ -26,50 +26,43 @@ def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request
 
 
 def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: SnoozeRequest) -> None:
-    next_time = reminder.schedule.find_occurrence_after(request.scheduled_at)
-    occurrence = _lock_or_create_occurrence(transaction, reminder, request.scheduled_at)
-    if next_time and request.until >= next_time:
-        detail = (
-            f"until={request.until.isoformat()} is not before the next occurrence at {next_time.isoformat()}"
-        )
+    occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
+    if occurrence.has_expired(request.until):
+        detail = f"until={request.until} is not before the next occurrence at {occurrence.expires_at}"
         raise ApiError("snooze_past_next_occurrence", detail, "until")
     for delivery in _list_affected_deliveries(occurrence, request):
         lifecycle.snooze_delivery(delivery, request.until)
-    lifecycle.refresh_occurrence(transaction, occurrence)
+    update_deliveries(transaction, occurrence)
 
 
-def skip_occurrence(transaction: Transaction, reminder: Reminder, scheduled_at: datetime) -> None:
-    occurrence = _lock_or_create_occurrence(transaction, reminder, scheduled_at)
-    for delivery in lifecycle.list_active_deliveries(occurrence):
-        lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-    lifecycle.refresh_occurrence(transaction, occurrence)
+def skip_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
+    lifecycle.cancel_deliveries(transaction, _lock_or_create_occurrence(transaction, reminder, key))
 
 
-def restore_occurrence(transaction: Transaction, reminder: Reminder, scheduled_at: datetime) -> None:
-    occurrence = _lock_or_create_occurrence(transaction, reminder, scheduled_at)
-    if reminder.next_due_at and reminder.next_due_at <= scheduled_at:
+def restore_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
+    occurrence = _lock_or_create_occurrence(transaction, reminder, key)
+    if _can_delete_occurrence(occurrence):
         transaction.session.delete(occurrence)
         return
-    for delivery in occurrence.deliveries:
-        if _was_ended_by_owner(delivery):
-            lifecycle.schedule_step(
-                delivery, _get_resume_time(delivery), lifecycle.list_remaining_channels(delivery)
-            )
-    lifecycle.refresh_occurrence(transaction, occurrence)
+    for delivery in filter(_was_ended_by_owner, occurrence.deliveries):
+        lifecycle.resume_delivery(delivery, transaction.now)
+    update_deliveries(transaction, occurrence)
 
 
 def _lock_or_create_occurrence(
-    transaction: Transaction, reminder: Reminder, scheduled_at: datetime
+    transaction: Transaction, reminder: Reminder, key: OccurrenceKey
 ) -> Occurrence:
-    session = transaction.session
-    has_id = Occurrence.id == lifecycle.get_occurrence_id(reminder.id, scheduled_at)
-    if session.scalar(select(Occurrence.id).where(has_id)) is None:
-        if not reminder.schedule.has_occurrence(scheduled_at):
-            detail = f"scheduled_at={scheduled_at.isoformat()} is not an occurrence of reminder {reminder.id}"
-            raise ApiError("unknown_occurrence", detail, "scheduled_at")
+    session, schedule = transaction.session, reminder.schedule
+    occurrence_id = session.scalar(select(Occurrence.id).filter_by(reminder_id=reminder.id, **key._asdict()))
+    if occurrence_id is None:
+        planned = schedule.find_occurrence(key)
+        if planned is None:
+            detail = f"local_date={key.local_date} with slot={key.slot} is not an occurrence of the reminder"
+            raise ApiError("unknown_occurrence", detail, "local_date")
         contacts = session.scalars(select(Contact).where(Contact.id.in_(reminder.recipient_ids))).all()
-        lifecycle.create_occurrence(transaction, reminder, scheduled_at, contacts)
-    return lock_occurrences(session, has_id)[0]
+        expires_at = schedule.find_due_time_after(planned.due_at)
+        occurrence_id = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, contacts).id
+    return lock_occurrences(session, Occurrence.id == occurrence_id)[0]
 
 
 def _list_affected_deliveries(occurrence: Occurrence, request: AcknowledgeRequest) -> list[Delivery]:
@@ -77,14 +70,19 @@ def _list_affected_deliveries(occurrence: Occurrence, request: AcknowledgeReques
     return [delivery for delivery in deliveries if delivery.is_owner or not request.is_own_delivery_only]
 
 
+def _can_delete_occurrence(occurrence: Occurrence) -> bool:
+    """Return whether the row holds only an early confirmation or skip, and the engine has not passed it."""
+    reminder = occurrence.reminder
+    if occurrence.has_attempts:
+        return False
+    if reminder.schedule.find_occurrence(occurrence.key) is None:
+        return True
+    is_upcoming = reminder.next_due_at is not None and reminder.next_due_at <= occurrence.scheduled_at
+    return is_upcoming and not any(delivery.sequence_start_at for delivery in occurrence.deliveries)
+
+
 def _was_ended_by_owner(delivery: Delivery) -> bool:
     return is_current_recipient(delivery) and (
         delivery.status in (DeliveryStatus.STOPPED, DeliveryStatus.CANCELLED)
         or delivery.acknowledgement_method is AcknowledgementMethod.APP
     )
-
-
-def _get_resume_time(delivery: Delivery) -> datetime:
-    if not delivery.attempts:
-        return delivery.occurrence.scheduled_at
-    return delivery.attempts[-1].attempted_at + lifecycle.get_escalation_gap(delivery)

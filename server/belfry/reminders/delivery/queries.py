@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence, OccurrenceStatus
+from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, Occurrence
 from belfry.reminders.models import Reminder
 
-IS_OPEN = Occurrence.status.in_([OccurrenceStatus.SCHEDULED, OccurrenceStatus.SENDING])
+IS_OPEN = Occurrence.status.in_(OPEN_STATUSES)
 
 
 def lock_occurrences(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Occurrence]:

@@ -15,10 +15,16 @@ def get_address(recipient: Recipient, channel: Channel) -> str | None:
     return recipient.email if channel is Channel.EMAIL else recipient.phone
 
 
+def find_delivery_address(delivery: Delivery, channel: Channel) -> str | None:
+    recipient = get_recipient(delivery)
+    return get_address(recipient, channel) if recipient else None
+
+
 def list_recipient_channels(delivery: Delivery) -> list[Channel]:
-    """Return the reminder's channels, without push for a contact."""
-    channels = delivery.occurrence.reminder.channels
-    return [channel for channel in channels if delivery.is_owner or channel is not Channel.PUSH]
+    """Return the reminder's channels and their retries, without push for a contact."""
+    reminder = delivery.occurrence.reminder
+    channels = [channel for channel in reminder.channels if delivery.is_owner or channel is not Channel.PUSH]
+    return channels * (1 + reminder.retry_count)
 
 
 def is_current_recipient(delivery: Delivery) -> bool:

@@ -1,60 +1,75 @@
-"""Applies an edit or deletion of a reminder to its occurrences. The caller holds the reminder's lock."""
+"""Applies an edit or deletion of a reminder to its occurrences. The caller holds the reminder's lock.
 
-from datetime import datetime
+The app predicts the same changes; `test-vectors/schedule-changes.json` tests both.
+"""
+
+from datetime import datetime, timedelta
 
 from sqlalchemy import delete, or_, select
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
-from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
-from belfry.reminders.delivery.recipients import is_current_recipient, list_recipient_channels
+from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.models import Reminder
 from belfry.sync.tracking import track_changes
 
+MAX_TIME_CHANGE = timedelta(hours=50)
+"""From the start of a local date in the easternmost zone to its end in the westernmost."""
+
+
+def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: datetime) -> None:
+    """Make the stored occurrences follow a changed schedule, which applies from `earliest` on."""
+    schedule, now = reminder.schedule, transaction.now
+    can_change = or_(
+        Occurrence.scheduled_at > now - MAX_TIME_CHANGE,
+        Occurrence.expires_at > now,
+        Occurrence.expires_at.is_(None),
+    )
+    for occurrence in lock_occurrences(
+        transaction.session, Occurrence.reminder_id == reminder.id, can_change
+    ):
+        planned = schedule.find_occurrence(occurrence.key)
+        due_at = planned.due_at if planned else occurrence.scheduled_at
+        # A move between two past times changes nothing that was or will be sent.
+        is_moved = due_at != occurrence.scheduled_at and max(due_at, occurrence.scheduled_at) > now
+        if is_moved or not occurrence.has_expired(now):
+            occurrence.expires_at = schedule.find_due_time_after(max(due_at, earliest))
+        if planned is None:
+            _cancel_occurrence(transaction, occurrence)
+        elif is_moved:
+            _move_occurrence(transaction, occurrence, due_at)
+    reminder.next_due_at = schedule.find_due_time_from(earliest)
+
 
 def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> None:
-    """Stop escalations and snoozes, and discard the owner's actions on occurrences that are not due yet."""
-    is_unfinished = or_(IS_OPEN, Occurrence.scheduled_at > transaction.now)
-    for occurrence in lock_occurrences(
-        transaction.session, Occurrence.reminder_id == reminder.id, is_unfinished
-    ):
-        if any(delivery.attempts for delivery in occurrence.deliveries):
-            for delivery in lifecycle.list_active_deliveries(occurrence):
-                lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-            lifecycle.refresh_occurrence(transaction, occurrence)
-        else:
-            transaction.session.delete(occurrence)
-
-
-def delete_unscheduled_occurrences(transaction: Transaction, reminder: Reminder) -> None:
-    """Forget what the owner did with future occurrences that the schedule no longer has."""
-    for occurrence in lock_occurrences(
-        transaction.session, Occurrence.reminder_id == reminder.id, Occurrence.scheduled_at > transaction.now
-    ):
-        if not reminder.schedule.has_occurrence(occurrence.scheduled_at):
-            transaction.session.delete(occurrence)
-
-
-def has_recent_occurrence(transaction: Transaction, reminder: Reminder) -> bool:
-    is_recent = Occurrence.scheduled_at.between(transaction.now - lifecycle.MAX_LATENESS, transaction.now)
-    query = select(Occurrence.id).where(Occurrence.reminder_id == reminder.id, is_recent)
-    return transaction.session.scalar(query) is not None
+    for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, IS_OPEN):
+        _cancel_occurrence(transaction, occurrence)
 
 
 def update_open_deliveries(transaction: Transaction, reminder: Reminder) -> None:
-    """Make escalating and snoozed occurrences follow the reminder's recipients and channels."""
     for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, IS_OPEN):
-        for delivery in lifecycle.list_active_deliveries(occurrence):
-            if is_current_recipient(delivery):
+        update_deliveries(transaction, occurrence)
+
+
+def update_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Refresh `occurrence` and, if it is then open, give it the reminder's recipients and channels."""
+    lifecycle.refresh_occurrence(transaction, occurrence)
+    if not occurrence.is_open:
+        return
+    for delivery in occurrence.deliveries:
+        match delivery.status, is_current_recipient(delivery):
+            case DeliveryStatus.ACTIVE, True:
                 _update_channels(delivery)
-            else:
+            case DeliveryStatus.ACTIVE, False:
                 lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-        if occurrence.snoozed_until:
-            _add_missing_recipients(transaction, occurrence, occurrence.snoozed_until)
-        lifecycle.refresh_occurrence(transaction, occurrence)
+            case DeliveryStatus.CANCELLED, True:
+                _join_occurrence(delivery, transaction.now)
+    for contact in _list_missing_recipients(transaction, occurrence):
+        _join_occurrence(lifecycle.add_delivery(occurrence, contact), transaction.now)
+    lifecycle.refresh_occurrence(transaction, occurrence)
 
 
 def delete_occurrences(transaction: Transaction, reminder: Reminder) -> None:
@@ -67,27 +82,54 @@ def delete_occurrences(transaction: Transaction, reminder: Reminder) -> None:
     )
 
 
-def _update_channels(delivery: Delivery) -> None:
-    assert delivery.due_at is not None
-    if delivery.is_snoozed:
-        lifecycle.snooze_delivery(delivery, delivery.due_at)
-    elif delivery.lease_expires_at:
-        delivery.later_channels = _list_unused_channels(delivery, delivery.later_channels)
+def _cancel_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Stop an open occurrence. It is kept only if it has a delivery log."""
+    if not occurrence.is_open:
+        return
+    if occurrence.has_attempts:
+        lifecycle.cancel_deliveries(transaction, occurrence)
     else:
-        channels = _list_unused_channels(delivery, lifecycle.list_remaining_channels(delivery))
-        lifecycle.schedule_step(delivery, delivery.due_at, channels)
+        transaction.session.delete(occurrence)
 
 
-def _list_unused_channels(delivery: Delivery, pending_channels: list[Channel]) -> list[Channel]:
-    """Return the channels without an attempt. An attempt on one of `pending_channels` preceded a snooze."""
-    used_channels = {attempt.channel for attempt in delivery.attempts} - set(pending_channels)
-    return [channel for channel in list_recipient_channels(delivery) if channel not in used_channels]
+def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
+    """Start the unanswered deliveries again at `due_at`. A confirmation, skip or snooze stays."""
+    deliveries = lifecycle.list_unconfirmed_deliveries(occurrence)
+    if deliveries or not occurrence.has_attempts:
+        occurrence.scheduled_at = due_at
+    for delivery in deliveries:
+        if not delivery.is_snoozed:
+            lifecycle.start_delivery(delivery)
+    update_deliveries(transaction, occurrence)
 
 
-def _add_missing_recipients(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
+def _update_channels(delivery: Delivery) -> None:
+    channels = lifecycle.list_unused_channels(delivery)
+    if delivery.lease_expires_at is None:
+        lifecycle.set_remaining_channels(delivery, channels)
+        return
+    if delivery.next_channel in channels:
+        channels.remove(delivery.next_channel)
+    delivery.later_channels = channels
+
+
+def _join_occurrence(delivery: Delivery, now: datetime) -> None:
+    """A new recipient starts at the first channel, and one who returns continues where they were."""
+    occurrence = delivery.occurrence
+    if occurrence.snoozed_until:
+        lifecycle.snooze_delivery(delivery, occurrence.snoozed_until)
+    elif occurrence.status is OccurrenceStatus.SCHEDULED:
+        lifecycle.start_delivery(delivery)
+    elif delivery.attempts:
+        lifecycle.resume_delivery(delivery, now)
+    else:
+        lifecycle.start_delivery(delivery, now)
+
+
+def _list_missing_recipients(transaction: Transaction, occurrence: Occurrence) -> list[Contact | None]:
+    """Return the recipients without a delivery, with `None` for the owner."""
     reminder, deliveries = occurrence.reminder, occurrence.deliveries
     missing_ids = set(reminder.recipient_ids) - {delivery.contact_id for delivery in deliveries}
-    if reminder.includes_owner and not any(delivery.is_owner for delivery in deliveries):
-        lifecycle.snooze_delivery(lifecycle.add_delivery(occurrence, contact=None), due_at)
-    for contact in transaction.session.scalars(select(Contact).where(Contact.id.in_(missing_ids))):
-        lifecycle.snooze_delivery(lifecycle.add_delivery(occurrence, contact), due_at)
+    contacts = transaction.session.scalars(select(Contact).where(Contact.id.in_(missing_ids)))
+    is_owner_missing = reminder.includes_owner and not any(delivery.is_owner for delivery in deliveries)
+    return [None, *contacts] if is_owner_missing else [*contacts]

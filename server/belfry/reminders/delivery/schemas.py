@@ -1,8 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from belfry.core.channel_sender import Channel, FailureReason
-from belfry.core.schemas import Instant, RequestSchema, ResponseSchema
+from belfry.core.recurrence import OccurrenceKey
+from belfry.core.schemas import CalendarDate, Instant, RequestSchema, ResponseSchema
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     AttemptResult,
@@ -10,11 +11,16 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
     SkipReason,
 )
-from belfry.reminders.schemas import ScheduledInstant
+from belfry.reminders.schemas import Slot
 
 
 class OccurrenceRequest(RequestSchema):
-    scheduled_at: ScheduledInstant
+    local_date: CalendarDate
+    slot: Slot = 0
+
+    @property
+    def key(self) -> OccurrenceKey:
+        return OccurrenceKey(self.local_date, self.slot)
 
 
 class AcknowledgeRequest(OccurrenceRequest):
@@ -53,7 +59,10 @@ class DeliveryRecord(ResponseSchema):
 class OccurrenceRecord(ResponseSchema):
     id: UUID
     reminder_id: UUID
+    local_date: date
+    slot: int
     scheduled_at: datetime
+    expires_at: datetime | None
     status: OccurrenceStatus
     snoozed_until: datetime | None
     acknowledged_at: datetime | None

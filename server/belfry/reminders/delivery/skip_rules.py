@@ -1,7 +1,7 @@
 """Decides which attempts must not be sent."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,7 +11,7 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.contacts.models import OptOut
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Attempt, SkipReason
+from belfry.reminders.delivery.models import Attempt, Delivery, SkipReason
 from belfry.reminders.delivery.recipients import get_recipient
 
 CALLING_HOURS = range(7, 22)
@@ -34,7 +34,11 @@ def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> 
     reasons = {
         attempt: reason
         for attempt in attempts
-        if (reason := _find_rule_violation(transaction, attempt, opt_outs))
+        if (
+            reason := find_rule_violation(
+                transaction, attempt.delivery, attempt.channel, attempt.address, transaction.now, opt_outs
+            )
+        )
     }
     # An attempt whose lease has expired was counted when it was first claimed.
     new_attempts = [attempt for attempt in attempts if attempt.delivery.lease_expires_at is None]
@@ -45,20 +49,26 @@ def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> 
     return reasons
 
 
-def _find_rule_violation(
-    transaction: Transaction, attempt: Attempt, opt_outs: OptOutSet
+def find_rule_violation(
+    transaction: Transaction,
+    delivery: Delivery,
+    channel: Channel,
+    address: str | None,
+    send_at: datetime,
+    opt_outs: OptOutSet,
 ) -> SkipReason | None:
-    recipient, reminder = get_recipient(attempt.delivery), attempt.delivery.occurrence.reminder
-    if recipient is None or attempt.address is None:
+    """Apply the rules that are known in advance, which are all but the quotas."""
+    recipient, reminder = get_recipient(delivery), delivery.occurrence.reminder
+    if recipient is None or address is None:
         return SkipReason.NO_ADDRESS
-    if opt_outs.is_opted_out(attempt.address, reminder.owner_id):
+    if opt_outs.is_opted_out(address, reminder.owner_id):
         return SkipReason.OPTED_OUT
-    if attempt.channel not in transaction.runtime.channel_senders:
+    if channel not in transaction.runtime.channel_senders:
         return SkipReason.CHANNEL_UNAVAILABLE
-    if is_address_blocked(attempt.address, transaction.runtime.settings):
+    if is_address_blocked(address, transaction.runtime.settings):
         return SkipReason.BLOCKED_NUMBER
-    local_hour = transaction.now.astimezone(ZoneInfo(recipient.time_zone)).hour
-    if attempt.channel is Channel.VOICE and not reminder.is_urgent and local_hour not in CALLING_HOURS:
+    local_hour = send_at.astimezone(ZoneInfo(recipient.time_zone)).hour
+    if channel is Channel.VOICE and not reminder.is_urgent and local_hour not in CALLING_HOURS:
         return SkipReason.OUTSIDE_CALLING_HOURS
     return None
 

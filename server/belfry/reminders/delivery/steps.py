@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import uuid4
 
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.messages import build_push_message
@@ -17,7 +17,7 @@ def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[
     """Lock the deliveries that are due on `channel`, expire the stale ones and return the others."""
     current_deliveries = []
     for delivery in claim_due_deliveries(transaction.session, channel, transaction.now, limit):
-        if _is_stale(delivery, transaction.now):
+        if lifecycle.is_stale(delivery, transaction.now):
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
         else:
@@ -35,14 +35,8 @@ def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now
 
 
 def finish_step(transaction: Transaction, attempt: Attempt) -> None:
-    """Schedule the next step: after the gap if the recipient may have been reached, otherwise at once."""
     delivery = attempt.delivery
-    is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
-    if attempt.result is AttemptResult.SKIPPED or is_refused:
-        due_at = transaction.now
-    else:
-        due_at = attempt.attempted_at + lifecycle.get_escalation_gap(delivery)
-    lifecycle.schedule_step(delivery, due_at, delivery.later_channels)
+    lifecycle.schedule_step(delivery, lifecycle.get_next_step_time(attempt), delivery.later_channels)
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)
 
 
@@ -68,11 +62,3 @@ def expire_unanswered_deliveries(runtime: Runtime) -> int:
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
         return len(deliveries)
-
-
-def _is_stale(delivery: Delivery, now: datetime) -> bool:
-    """Return whether the step is too late to send, or the reminder's next occurrence is due."""
-    if delivery.due_at and now - delivery.due_at > lifecycle.MAX_LATENESS:
-        return True
-    next_time = delivery.occurrence.reminder.schedule.find_occurrence_after(delivery.occurrence.scheduled_at)
-    return next_time is not None and next_time <= now

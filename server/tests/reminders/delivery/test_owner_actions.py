@@ -3,19 +3,16 @@ import pytest
 from tests.reminders.helpers import (
     CALL_TO_DAD,
     DAD_PHONE,
-    DUE_AT,
+    EMAIL_TO_OWNER,
     SMS_TO_DAD,
     SMS_TO_MUM,
+    apply_action,
     get_status,
 )
 
 
 def snooze_reminder(account, reminder_id, until):
-    return account.post(f"/reminders/{reminder_id}/snooze", {"scheduled_at": DUE_AT, "until": until})
-
-
-def apply_action(account, reminder_id, action, **fields):
-    return account.post(f"/reminders/{reminder_id}/{action}", {"scheduled_at": DUE_AT, **fields})
+    return apply_action(account, reminder_id, "snooze", until=until)
 
 
 def test_mark_done_stops_every_recipient(delivery_driver, account, dad_id, mum_id, create_reminder):
@@ -69,17 +66,6 @@ def test_snooze_past_the_next_occurrence_is_refused(account, create_reminder):
     assert response.json()["code"] == "snooze_past_next_occurrence"
 
 
-def test_editing_the_time_clears_the_snooze(delivery_driver, account, create_reminder):
-    reminder_id = create_reminder(channels=["sms"], escalation_minutes=60)
-    delivery_driver.run_at("09:00")
-    snooze_reminder(account, reminder_id, "2027-01-08T10:00:00Z")
-
-    account.patch(f"/reminders/{reminder_id}", {"due_at": "2027-01-08T09:02:00Z"})
-
-    delivery_driver.expect_messages("09:02", SMS_TO_DAD)
-    delivery_driver.expect_messages("10:00")
-
-
 def test_snoozed_occurrence_follows_a_change_of_recipient(delivery_driver, account, mum_id, create_reminder):
     reminder_id = create_reminder()
     snooze_reminder(account, reminder_id, "2027-01-08T10:00:00Z")
@@ -125,8 +111,36 @@ def test_restore_resumes_the_escalation_after_mark_done(delivery_driver, account
     delivery_driver.expect_messages("09:05", CALL_TO_DAD)
 
 
-def test_time_that_is_not_an_occurrence_is_refused(account, create_reminder):
-    response = apply_action(account, create_reminder(), "skip", scheduled_at="2027-01-08T09:30:00Z")
+def test_restore_resumes_the_snooze_after_mark_done(delivery_driver, account, create_reminder):
+    reminder_id = create_reminder()
+    delivery_driver.run_at("09:00")
+    snooze_reminder(account, reminder_id, "2027-01-08T12:00:00Z")
+    apply_action(account, reminder_id, "acknowledge")
+
+    apply_action(account, reminder_id, "restore")
+
+    delivery_driver.expect_messages("11:59")
+    delivery_driver.expect_messages("12:00", SMS_TO_DAD)
+
+
+def test_restore_of_an_unanswered_occurrence_sends_no_second_notice(
+    delivery_driver, account, create_reminder
+):
+    reminder_id = create_reminder(channels=["sms"])
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:05")
+    delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+    apply_action(account, reminder_id, "acknowledge")
+
+    apply_action(account, reminder_id, "restore")
+
+    assert get_status(account) == "exhausted"
+    delivery_driver.expect_messages("09:07")
+    delivery_driver.expect_messages("09:10")
+
+
+def test_date_that_is_not_an_occurrence_is_refused(account, create_reminder):
+    response = apply_action(account, create_reminder(), "skip", local_date="2027-01-09")
 
     assert response.json()["code"] == "unknown_occurrence"
 

@@ -8,7 +8,7 @@ from belfry.reminders.delivery.leases import fail_abandoned_attempts
 from tests.jobs import run_due_jobs
 from tests.reminders.helpers import (
     CALL_TO_DAD,
-    DUE_AT,
+    DUE_DATE,
     SMS_TO_DAD,
     get_status,
     list_attempts,
@@ -91,7 +91,7 @@ def test_attempt_of_a_crashed_worker_does_not_stay_in_progress(
 ):
     reminder_id = create_reminder()
     crash_worker_after_claim(delivery_driver)
-    account.post(f"/reminders/{reminder_id}/acknowledge", {"scheduled_at": DUE_AT})
+    account.post(f"/reminders/{reminder_id}/acknowledge", {"local_date": DUE_DATE})
     delivery_driver.expect_messages("12:00")
 
     fail_abandoned_attempts(runtime)

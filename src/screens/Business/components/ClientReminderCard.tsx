@@ -6,17 +6,20 @@ import { ChannelSequence } from '@/components/reminders/channelAppearance';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
 import { openReminder } from '@/components/reminders/sourceRoute';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 import { describeReminderRepeat } from '@/text/repeatRules';
 
 export const ClientReminderCard = memo(function ClientReminderCard({
-  reminder,
-  occurrence,
-  dueAt,
+  item: { reminder, occurrence, dueAt },
   now,
-}: ReminderItem & { now: number }) {
+}: {
+  item: ReminderItem;
+  now: number;
+}) {
   const navigation = useNavigation();
+  const steps = useRemainingSteps(occurrence);
   return (
     <RowCard>
       <SyncedRow
@@ -29,7 +32,7 @@ export const ClientReminderCard = memo(function ClientReminderCard({
         leading={
           <IconTile icon={BellRing} tone={occurrence ? 'neutral' : 'accent'} />
         }
-        chip={occurrence && getProgressChipProps(occurrence, now)}
+        chip={occurrence && getProgressChipProps(occurrence, steps, now)}
         detail={<ChannelSequence channels={reminder.channels} />}
         onPress={() => openReminder(navigation, reminder)}
         onEdit={() =>

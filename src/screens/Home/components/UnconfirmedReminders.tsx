@@ -18,7 +18,7 @@ export function UnconfirmedReminders({ now }: { now: number }) {
       {items.slice(0, visibleCount).map(item => (
         <ReminderCard
           key={item.occurrence?.id}
-          {...item}
+          item={item}
           isProminent
           now={now}
           onSnooze={setSnoozedItem}

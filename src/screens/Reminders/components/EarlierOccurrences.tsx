@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, ListRow, RowCard, SectionHeader, Sheet } from '@/components';
-import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
 import type { Occurrence } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { describeOutcome } from '@/text/deliveries';
@@ -33,7 +33,7 @@ export function EarlierOccurrences({
             key={occurrence.id}
             title={formatTitle(occurrence)}
             subtitle={describeOutcome(occurrence)}
-            chip={getProgressChipProps(occurrence, now)}
+            chip={getStatusChipProps(occurrence)}
             onPress={() => setSelectedOccurrence(occurrence)}
           />
         ))}

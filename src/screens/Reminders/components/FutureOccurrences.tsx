@@ -8,8 +8,12 @@ import {
   RowCard,
   showToast,
 } from '@/components';
-import type { ReminderItem } from '@/domain/reminders/reminderList';
-import { findNextTime } from '@/domain/reminders/schedule';
+import {
+  createPlannedItem,
+  createReminderItem,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
+import { findNextOccurrence } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
 import {
@@ -31,17 +35,21 @@ export function NextOccurrenceCard({
   reminder,
   occurrences,
   now,
+  hasUnansweredOccurrence,
   onSnooze,
-}: FutureOccurrencesProps & { onSnooze(item: ReminderItem): void }) {
+}: FutureOccurrencesProps & {
+  hasUnansweredOccurrence: boolean;
+  onSnooze(item: ReminderItem): void;
+}) {
   const dispatch = useAppDispatch();
-  const nextTime = findNextTime(reminder, occurrences, now);
-  if (nextTime === undefined) {
+  const next = findNextOccurrence(reminder, occurrences, now);
+  if (!next) {
     return null;
   }
-  const item = { reminder, scheduledAt: nextTime, dueAt: nextTime };
+  const item = createPlannedItem(reminder, next);
   const row = (
     <ListRow
-      title={`Next: ${formatDateAndTime(nextTime, now)}`}
+      title={`Next: ${formatDateAndTime(item.dueAt, now)}`}
       subtitle={reminder.channels
         .map(channel => CHANNEL_TEXTS[channel].shortName)
         .join(' › ')}
@@ -59,11 +67,11 @@ export function NextOccurrenceCard({
       }
     />
   );
-  // Confirming a repeat a day early would silently cancel that day's reminder.
-  if (
+  // Confirming a repeat a day early, or in place of the current one, would silently cancel it.
+  const isLaterDay =
     reminder.repeat_rule !== null &&
-    getLocalDate(nextTime) > getLocalDate(now)
-  ) {
+    getLocalDate(item.dueAt) > getLocalDate(now);
+  if (isLaterDay || hasUnansweredOccurrence) {
     return <RowCard>{row}</RowCard>;
   }
   return (
@@ -80,21 +88,19 @@ export function SkippedOccurrences({
   now,
 }: FutureOccurrencesProps) {
   const dispatch = useAppDispatch();
-  return occurrences.map(({ id, scheduled_at }) => {
-    const scheduledAt = Date.parse(scheduled_at);
+  return occurrences.map(occurrence => {
+    const item = createReminderItem(reminder, occurrence);
     return (
-      <RowCard key={id}>
+      <RowCard key={occurrence.id}>
         <ListRow
-          title={formatDateAndTime(scheduledAt, now)}
+          title={formatDateAndTime(item.scheduledAt, now)}
           subtitle="Skipped"
           leading={<IconTile icon={CalendarOff} tone="neutral" />}
           trailing={
             <Button
               variant="text"
               label="Restore"
-              onPress={() =>
-                dispatch(restoreOccurrence({ reminder, scheduledAt }))
-              }
+              onPress={() => dispatch(restoreOccurrence(item))}
             />
           }
         />

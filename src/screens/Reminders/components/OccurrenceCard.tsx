@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { Card, Chip, PendingMarker, Row, Text } from '@/components';
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import { needsAnswer } from '@/domain/reminders/occurrences';
 import {
   createReminderItem,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
 import type { Occurrence, Reminder } from '@/services/api/types';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
 
@@ -24,8 +26,7 @@ export function OccurrenceCard({
   onSnooze,
 }: OccurrenceCardProps) {
   const item = createReminderItem(reminder, occurrence);
-  const needsAnswer =
-    occurrence.status !== 'acknowledged' && occurrence.status !== 'cancelled';
+  const steps = useRemainingSteps(occurrence);
   return (
     <Card>
       <Row wraps justify="space-between" gap={6}>
@@ -33,11 +34,13 @@ export function OccurrenceCard({
           {formatDateAndTime(item.scheduledAt, now)}
         </Text>
         <PendingMarker recordId={occurrence.id}>
-          <Chip {...getProgressChipProps(occurrence, now)} />
+          <Chip {...getProgressChipProps(occurrence, steps, now)} />
         </PendingMarker>
       </Row>
       <OccurrenceLog occurrence={occurrence} />
-      {needsAnswer && <OccurrenceButtons item={item} onSnooze={onSnooze} />}
+      {needsAnswer(occurrence) && (
+        <OccurrenceButtons item={item} onSnooze={onSnooze} />
+      )}
     </Card>
   );
 }
@@ -58,7 +61,7 @@ export function OccurrenceLog({ occurrence }: { occurrence: Occurrence }) {
           {delivery.is_owner ? 'You' : delivery.recipient_name}
         </Text>
       )}
-      <DeliveryLog delivery={delivery} />
+      <DeliveryLog occurrence={occurrence} delivery={delivery} />
     </View>
   ));
 }

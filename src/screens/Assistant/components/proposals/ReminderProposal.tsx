@@ -2,22 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
-import { NightCallBanner } from '@/components/reminders/NightCallBanner';
+import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { getOffsetMs } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
 import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
-import {
-  formatClockTime,
-  formatDateAndTime,
-  formatTimeZone,
-} from '@/text/dates';
+import { formatDateAndTime, formatTime, formatTimeZone } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 import {
   createFormValues,
   createReminderSchema,
-  getFormSchedule,
+  listPreviewPeriods,
   listRecipientContacts,
   toReminderFields,
 } from '@/forms/reminderForm';
@@ -35,8 +31,11 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
     reminderSelectors.selectById(state, reminderId),
   );
   const values = createFormValues(reminder ?? draft, context);
-  const { channels, recipients, timeZone } = values;
-  const { startAt } = getFormSchedule(values);
+  const { channels, recipients } = values;
+  const { date, timeZone, repeatRule } = values.schedule;
+  const fields = toReminderFields(values, { now });
+  const periods = listPreviewPeriods(fields, now);
+  const { startAt } = periods[0]!;
   const contacts = listRecipientContacts(recipients, context);
   const names = contacts.map(contact => contact.name);
 
@@ -49,9 +48,9 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
         buildDateChip(formatDateAndTime(startAt, now)),
         getOffsetMs(startAt, timeZone) !== getOffsetMs(startAt) && {
           icon: Globe,
-          label: `${formatClockTime(values.time)} in ${formatTimeZone(timeZone)}`,
+          label: `${formatTime(startAt, timeZone)} in ${formatTimeZone(timeZone)}`,
         },
-        buildRepeatChip(values.repeatRule, values.date),
+        buildRepeatChip(repeatRule, date),
         contacts.length > 0 && {
           icon: UserRound,
           tone: 'purple',
@@ -62,10 +61,8 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
         values.isUrgent && URGENT_CHIP,
       ]}
       channels={channels}
-      error={findValidationError(createReminderSchema(now, undefined), values)}
-      buildCreateAction={() =>
-        createReminder({ ...toReminderFields(values), id: reminderId })
-      }
+      error={findValidationError(createReminderSchema({ now }), values)}
+      buildCreateAction={() => createReminder({ ...fields, id: reminderId })}
       onEdit={() =>
         navigation.navigate('ReminderEditor', { reminderId, draft })
       }
@@ -73,13 +70,11 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
     >
       <SenderNote contacts={contacts} />
       <UnreachableBanner contacts={contacts} channels={channels} />
-      <NightCallBanner
+      <SkippedStepBanners
         contacts={contacts}
         includesOwner={recipients.includesOwner}
-        startAt={startAt}
-        channels={channels}
-        escalationMinutes={values.escalationMinutes}
-        isUrgent={values.isUrgent}
+        periods={periods}
+        escalation={fields}
         onMakeUrgent={() => dispatch(cardChanged({ ...card, is_urgent: true }))}
       />
     </ProposalCard>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
-import { NightCallBanner } from '@/components/reminders/NightCallBanner';
+import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
@@ -72,13 +72,16 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
       <Text>{values.message}</Text>
       <SenderNote contacts={members} />
       <UnreachableBanner contacts={members} channels={values.channels} />
-      <NightCallBanner
+      <SkippedStepBanners
         contacts={members}
         includesOwner={false}
-        startAt={sendAt ?? now}
-        channels={values.channels}
-        escalationMinutes={values.escalationMinutes}
-        isUrgent={values.isUrgent}
+        periods={[{ startAt: sendAt ?? now }]}
+        escalation={{
+          channels: values.channels,
+          escalation_minutes: values.escalationMinutes,
+          retry_count: 0,
+          is_urgent: values.isUrgent,
+        }}
         onMakeUrgent={() => dispatch(cardChanged({ ...card, is_urgent: true }))}
       />
     </ProposalCard>

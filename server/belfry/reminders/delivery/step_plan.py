@@ -1,0 +1,46 @@
+"""What a recipient will be sent if they do not answer.
+
+The app plans the same steps; `test-vectors/step-plans.json` tests both, and the engine's sends.
+"""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from belfry.core.channel_sender import Channel
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.lifecycle import get_escalation_gap
+from belfry.reminders.delivery.models import Delivery, SkipReason
+from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
+from belfry.reminders.delivery.skip_rules import OptOutSet, find_rule_violation
+
+
+@dataclass(frozen=True, slots=True)
+class Step:
+    channel: Channel
+    due_at: datetime
+    skip_reason: SkipReason | None
+
+
+def plan_delivery_steps(transaction: Transaction, delivery: Delivery, start_at: datetime) -> list[Step]:
+    """Return the steps of the recipient's whole sequence. A skipped step takes no time."""
+    channels = list_recipient_channels(delivery)
+    addresses = {channel: find_delivery_address(delivery, channel) for channel in channels}
+    opt_outs = OptOutSet(transaction, list(addresses.values()))
+    steps, due_at = [], start_at
+    for channel in channels:
+        skip_reason = None
+        if delivery.occurrence.has_expired(due_at):
+            skip_reason = SkipReason.SUPERSEDED
+        elif channel is not Channel.PUSH:
+            skip_reason = find_rule_violation(
+                transaction, delivery, channel, addresses[channel], due_at, opt_outs
+            )
+        steps.append(Step(channel, due_at, skip_reason))
+        if skip_reason is None:
+            due_at += get_escalation_gap(delivery)
+    return steps
+
+
+def can_snooze(transaction: Transaction, delivery: Delivery, until: datetime) -> bool:
+    """Return whether the recipient would be sent anything after a snooze that ends at `until`."""
+    return any(step.skip_reason is None for step in plan_delivery_steps(transaction, delivery, until))

@@ -1,0 +1,65 @@
+from datetime import datetime
+
+import pytest
+
+from belfry.core.channel_sender import Channel
+from belfry.reminders.delivery.opening import open_due_occurrences
+from belfry.reminders.delivery.queries import lock_occurrences
+from belfry.reminders.delivery.step_plan import plan_delivery_steps
+from tests.reminders.helpers import apply_action, get_latest_occurrence
+from tests.vectors import load_test_vectors
+
+VECTORS = load_test_vectors("step-plans")
+
+
+@pytest.fixture(params=VECTORS["cases"], ids=lambda case: case["name"])
+def expected_steps(request, account, delivery_driver, runtime, senders):
+    """Open the first occurrence of a test vector's reminder, and return the vector's steps."""
+    case = request.param
+    fields = VECTORS["reminder"] | case["reminder"]
+    if not case.get("is_owner"):
+        contact_id = account.create_record(
+            "/contacts", name="Dad", **VECTORS["recipient"] | case["recipient"]
+        )
+        fields |= {"recipient_ids": [contact_id], "includes_owner": False}
+    runtime.clock.set_time(fields["due_at"])
+    reminder_id = account.create_record("/reminders", title="Tablets", **fields)
+    open_due_occurrences(runtime)
+    if case.get("is_phone_opted_out"):
+        delivery_driver.send_reply(VECTORS["recipient"]["phone"], "STOP")
+    if "unavailable_channel" in case:
+        del senders[Channel(case["unavailable_channel"])]
+    if "snoozed_until" in case:
+        slot = get_latest_occurrence(account)["slot"]
+        apply_action(account, reminder_id, "snooze", slot=slot, until=case["snoozed_until"])
+    return case["expected"]
+
+
+def test_plan_matches_the_test_vector(runtime, expected_steps):
+    with runtime.begin_transaction() as transaction:
+        [delivery] = lock_occurrences(transaction.session)[0].deliveries
+
+        steps = plan_delivery_steps(transaction, delivery, delivery.due_at)
+
+    actual = [
+        {"channel": step.channel, "time": f"{step.due_at:%H:%M}", "skip_reason": step.skip_reason}
+        for step in steps
+    ]
+    assert actual == expected_steps
+
+
+def test_engine_runs_the_steps_of_the_test_vector(account, delivery_driver, expected_steps):
+    for step in expected_steps:
+        delivery_driver.run_at(step["time"])
+    delivery_driver.run_at(f"{int(expected_steps[-1]['time'][:2]) + 1}:00")
+
+    occurrence = min(account.list_records("occurrences"), key=lambda record: record["scheduled_at"])
+    actual = [
+        {
+            "channel": attempt["channel"],
+            "time": f"{datetime.fromisoformat(attempt['attempted_at']):%H:%M}",
+            "skip_reason": attempt["skip_reason"],
+        }
+        for attempt in occurrence["deliveries"][0]["attempts"]
+    ]
+    assert actual == [step for step in expected_steps if step["skip_reason"] != "superseded"]

@@ -1,0 +1,40 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Moon from 'lucide-react-native/icons/moon';
+import { Banner } from '..';
+import type { EscalationFields } from '@/domain/reminders/stepPlan';
+import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
+
+interface SkippedStepBannersProps extends StepPreviewInput {
+  escalation: EscalationFields;
+  onMakeUrgent(): void;
+}
+
+/** Warns of calls at night, and of steps that the next occurrence supersedes. */
+export function SkippedStepBanners({
+  escalation,
+  onMakeUrgent,
+  ...input
+}: SkippedStepBannersProps) {
+  const reasons = useStepPreview(escalation, input)
+    .flat()
+    .flatMap(({ steps }) => steps.map(step => step.skipReason));
+  return (
+    <>
+      {reasons.includes('outside_calling_hours') && (
+        <Banner
+          icon={Moon}
+          title="The call would be at night, so it will be skipped"
+          message="Tap to make this urgent and call anyway."
+          onPress={onMakeUrgent}
+        />
+      )}
+      {reasons.includes('superseded') && (
+        <Banner
+          icon={Hourglass}
+          title="Not every step fits before the next reminder"
+          message="Shorten the wait or remove a step."
+        />
+      )}
+    </>
+  );
+}

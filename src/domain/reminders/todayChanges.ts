@@ -1,0 +1,111 @@
+import type { Occurrence, Reminder } from '@/services/api/types';
+import type { OccurrenceKey } from '../recurrence';
+import { addDays, combineDateAndTime, getLocalDate } from '../time';
+import { getDueTime, hasExpired, isOpen } from './occurrences';
+import {
+  findPlannedOccurrence,
+  findStoredOccurrence,
+  isSameKey,
+  listPlannedOccurrences,
+} from './schedule';
+import { listChangeableOccurrences, predictAlignment } from './scheduleChanges';
+
+/** How an edit of the schedule affects one of today's occurrences. */
+export type TodayChange =
+  | { kind: 'added' | 'dropped' | 'stopped'; scheduledAt: number }
+  | {
+      kind: 'moved' | 'restarted' | 'snoozed';
+      scheduledAt: number;
+      dueAt: number;
+    }
+  | WithheldOccurrence;
+
+/** It is not sent at its new time, because it was confirmed or skipped. */
+export interface WithheldOccurrence {
+  kind: 'confirmed' | 'skipped';
+  scheduledAt: number;
+  dueAt: number;
+  key: OccurrenceKey;
+}
+
+export function isWithheld(change: TodayChange): change is WithheldOccurrence {
+  return change.kind === 'confirmed' || change.kind === 'skipped';
+}
+
+/** Returns what saving `updated` over `reminder` changes until midnight in the reminder's zone. */
+export function listTodayChanges(
+  reminder: Reminder,
+  updated: Reminder,
+  occurrences: Occurrence[],
+  now: number,
+): TodayChange[] {
+  const midnight = combineDateAndTime(
+    addDays(getLocalDate(now, updated.time_zone), 1),
+    '00:00',
+    updated.time_zone,
+  );
+  const [previous = [], planned = []] = [reminder, updated].map(version =>
+    listPlannedOccurrences(version, now, midnight).filter(
+      ({ key }) => !findStoredOccurrence(occurrences, key),
+    ),
+  );
+  const changes = listChangeableOccurrences(occurrences, now)
+    .filter(({ scheduled_at }) => Date.parse(scheduled_at) < midnight)
+    .flatMap(
+      occurrence => findStoredChange(occurrence, reminder, updated, now) ?? [],
+    );
+  for (const { key, scheduledAt } of previous) {
+    const dueAt = planned.find(other => isSameKey(other.key, key))?.scheduledAt;
+    if (dueAt === undefined) {
+      changes.push({ kind: 'dropped', scheduledAt });
+    } else if (dueAt !== scheduledAt) {
+      changes.push({ kind: 'moved', scheduledAt, dueAt });
+    }
+  }
+  for (const { key, scheduledAt } of planned) {
+    if (!previous.some(other => isSameKey(other.key, key))) {
+      changes.push({ kind: 'added', scheduledAt });
+    }
+  }
+  return changes;
+}
+
+function findStoredChange(
+  occurrence: Occurrence,
+  reminder: Reminder,
+  updated: Reminder,
+  now: number,
+): TodayChange | undefined {
+  const scheduledAt = Date.parse(occurrence.scheduled_at);
+  const aligned = predictAlignment(occurrence, updated, now);
+  const willRun = (version: Occurrence) =>
+    isOpen(version) && !hasExpired(version, getDueTime(version));
+  if (!aligned || (willRun(occurrence) && !willRun(aligned))) {
+    return { kind: 'stopped', scheduledAt };
+  }
+  const planned = findPlannedOccurrence(updated, occurrence);
+  if (
+    !planned ||
+    planned.scheduledAt ===
+      findPlannedOccurrence(reminder, occurrence)?.scheduledAt
+  ) {
+    return undefined;
+  }
+  if (occurrence.snoozed_until) {
+    return { kind: 'snoozed', scheduledAt, dueAt: getDueTime(occurrence) };
+  }
+  const times = { scheduledAt, dueAt: planned.scheduledAt };
+  if (occurrence.status === 'scheduled') {
+    return { kind: 'moved', ...times };
+  }
+  if (planned.scheduledAt <= now) {
+    return undefined;
+  }
+  return isOpen(aligned)
+    ? { kind: 'restarted', ...times }
+    : {
+        kind: occurrence.status === 'cancelled' ? 'skipped' : 'confirmed',
+        ...times,
+        key: planned.key,
+      };
+}
