@@ -51,6 +51,14 @@ export async function loadSpace(account: Account, spaceName = 'Personal') {
         category_id: getCategoryId(categoryName),
         ...buildCost(amount),
       }),
+    recordRepayment: (memberName: string, amount: number) =>
+      account.createRecord('/settlements', {
+        space_id: space.id,
+        from_member_id: members.find(({ name }) => name === memberName)!.id,
+        to_member_id: payerId,
+        amount,
+        date: '2027-01-08',
+      }),
     updateAmount: (expenseId: string, amount: number) =>
       account.api.call('patch', '/expenses/{expense_id}', {
         path: { expense_id: expenseId },

@@ -17,8 +17,8 @@ class SpaceClient:
         return cls(account, next(space["id"] for space in spaces if space["kind"] == "personal"))
 
     @classmethod
-    def create_shared_space(cls, account):
-        space_id = account.create_record("/spaces", name="Flat 4B", currency="EUR", member_id=str(uuid4()))
+    def create_shared_space(cls, account, name="Flat 4B"):
+        space_id = account.create_record("/spaces", name=name, currency="EUR", member_id=str(uuid4()))
         return cls(account, space_id)
 
     def add_account(self, runtime, account, claimed_member_id=None):

@@ -61,7 +61,7 @@ export function useEditorForm<Values extends FieldValues>(
   >(
     toFields: (values: Values) => Fields,
     setFieldNames: SetName[] = [],
-  ): Changes<Fields, SetName> {
+  ): NoInfer<Changes<Fields, SetName>> {
     // The schema trims and normalizes, which is no change by the user.
     const castFields = (rawValues: Values) =>
       toFields(schema.cast(rawValues, { assert: false }) as Values);

@@ -1,4 +1,9 @@
-import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
+import type {
+  Settlement,
+  SpaceActivity,
+  SpaceMember,
+} from '@/domain/money/types';
+import { formatDate } from './dates';
 import { getMemberName } from './expenses';
 import { formatMoney } from './money';
 import { formatNames } from './phrases';
@@ -47,6 +52,15 @@ export function describeDebt(
 ): string {
   const verb = names.getObject(debtorId) === 'you' ? 'owe' : 'owes';
   return `${names.getSubject(debtorId)} ${verb} ${names.getObject(creditorId)}`;
+}
+
+/** Returns text such as "Jonas paid you €30.00 on Fri 8 Jan". */
+export function describeSettlement(
+  { from_member_id, to_member_id, amount, date }: Settlement,
+  currency: string,
+  names: MemberNames,
+): string {
+  return `${names.getSubject(from_member_id)} paid ${names.getObject(to_member_id)} ${formatMoney(amount, currency)} on ${formatDate(date)}`;
 }
 
 function formatLoggedAmount(
@@ -98,8 +112,16 @@ function describeAction(activity: SpaceActivity, names: MemberNames): string {
       return describeExpenseUpdate(activity, title);
     case 'expense_deleted':
       return `deleted ${title} for ${amount}`;
+    case 'expense_moved_in':
+      return `moved ${title} for ${amount} into this space`;
+    case 'expense_moved_out':
+      return `moved ${title} for ${amount} out of this space`;
     case 'settlement_created':
       return `recorded ${amount} from ${firstName} to ${secondName}`;
+    case 'settlement_updated':
+      return activity.previous_amount === activity.amount
+        ? `corrected the ${amount} from ${firstName} to ${secondName}`
+        : `corrected the repayment from ${firstName} to ${secondName}: ${amount}, not ${formatLoggedAmount(activity.previous_amount, activity.currency)}`;
     case 'settlement_deleted':
       return `deleted the ${amount} from ${firstName} to ${secondName}`;
   }

@@ -1,11 +1,12 @@
 import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
 import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { getAddressKind } from '@/domain/reminders/escalation';
+import type { RecipientProgress } from '@/domain/teams/recipientProgress';
 import {
-  countConfirmations,
-  type RecipientProgress,
-} from '@/domain/teams/recipientProgress';
-import { MAX_MEMBER_COUNT, type Team } from '@/domain/teams/teams';
+  MAX_MEMBER_COUNT,
+  type DeliverySummary,
+  type Team,
+} from '@/domain/teams/teams';
 import { getLocalDate } from '@/domain/time';
 import type { Channel, Contact } from '@/services/api/types';
 import { formatDateAndTime, formatRelativeDate, formatTime } from './dates';
@@ -17,6 +18,8 @@ import {
 import { formatCount, joinDetails } from './phrases';
 
 export const FULL_TEAM_MESSAGE = `A team can have up to ${MAX_MEMBER_COUNT} members.`;
+
+export const PENDING_CANCELLATION_TEXT = 'Cancels when you’re online';
 
 export const TEAM_KIND_LABELS: Record<Team['kind'], string> = {
   family: 'Family',
@@ -38,8 +41,8 @@ export function describeEventStart(event: CalendarEvent, now: number): string {
     : formatDateAndTime(startAt, now);
 }
 
-export function describeConfirmations(recipients: RecipientProgress[]): string {
-  return `${countConfirmations(recipients)} of ${recipients.length} confirmed`;
+export function describeConfirmations(summary: DeliverySummary): string {
+  return `${summary.confirmed_count} of ${summary.recipient_count} confirmed`;
 }
 
 /** Summarises a recipient's log by its most informative entry. */

@@ -13,6 +13,7 @@ from belfry.notifications.models import Notification
 from belfry.reminders.delivery.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.reminders.delivery.summaries import resync_summarized_occurrences
 from belfry.sync.deletion import delete_rows
 from belfry.sync.models import AppliedMutation
 
@@ -59,5 +60,6 @@ JOBS = [
         delete_old_notifications,
         delete_old_occurrences,
         fail_abandoned_attempts,
+        resync_summarized_occurrences,
     )
 ]

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from belfry.core.database import OwnedRecord, Record
 from belfry.core.errors import NotFoundError
 from belfry.core.schemas import PartialSchema
+from belfry.core.set_changes import SetChange
 
 OwnedT = TypeVar("OwnedT", bound=OwnedRecord)
 
@@ -40,7 +41,10 @@ def get_owned_record(
 
 def apply_update(record: Record, update: PartialSchema) -> None:
     for name, value in update.model_dump(exclude_unset=True).items():
-        setattr(record, name, value)
+        if isinstance(change := getattr(update, name), SetChange):
+            setattr(record, name, change.apply_to(getattr(record, name)))
+        else:
+            setattr(record, name, value)
 
 
 def lock_rows(session: Session, model: type[Record], condition: ColumnElement[bool]) -> None:

@@ -22,6 +22,7 @@ from belfry.planner.events.router import router as events_router
 from belfry.planner.habits.router import router as habits_router
 from belfry.planner.tasks.router import router as tasks_router
 from belfry.reminders.channel_tests import router as channel_tests_router
+from belfry.reminders.delivery.router import router as delivery_router
 from belfry.reminders.replies.page_router import router as recipient_page_router
 from belfry.reminders.router import router as reminders_router
 from belfry.teams.business.router import router as business_router
@@ -38,6 +39,7 @@ ROUTERS = [
     channels_router,
     contacts_router,
     debt_reminders_router,
+    delivery_router,
     events_router,
     exchange_rates_router,
     expenses_router,

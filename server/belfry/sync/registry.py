@@ -1,14 +1,15 @@
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Select
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
 from belfry.core.database import OwnedRecord, Record
 from belfry.core.records import OwnedT
+from belfry.core.runtime import Transaction
 from belfry.core.schemas import ResponseSchema
 
 RecordT = TypeVar("RecordT", bound=Record)
@@ -25,6 +26,8 @@ class SyncEntity(Generic[RecordT]):
     list_readers: Callable[[Session, Sequence[RecordT]], Iterable[tuple[UUID, UUID]]]
     """Return `(user_id, record_id)` for each user whose devices must pull a change of one of the records."""
     load_options: Sequence[ORMOption] = ()
+    load_records: Callable[[Transaction, Select[Any]], Mapping[UUID, ResponseSchema]] | None = None
+    """Run a query for `model` and return the records by id, if `schema` needs more than the rows."""
 
 
 def list_owners(_session: Session, records: Sequence[OwnedRecord]) -> list[tuple[UUID, UUID]]:

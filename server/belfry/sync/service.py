@@ -1,17 +1,24 @@
 from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
-from sqlalchemy.orm import Session
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Row, Uuid, any_, literal, select
 
 from belfry.core.errors import ConflictError
 from belfry.core.runtime import Transaction
+from belfry.core.schemas import ResponseSchema
 from belfry.sync.models import SyncChange, SyncCounter
 from belfry.sync.registry import get_entities
 
 PAGE_SIZE = 2000
+MAX_RECORD_BYTES_PER_PAGE = 950_000
+"""With its separators and keys, a page stays under 1 MB."""
+LOAD_BATCH_SIZE = 250
+
+LogEntry = Row[str, UUID, int]
 
 
 @dataclass(frozen=True)
@@ -34,25 +41,48 @@ def load_change_page(transaction: Transaction, user_id: UUID, cursor: int) -> Ch
         .order_by(SyncChange.sequence)
         .limit(PAGE_SIZE)
     ).all()
-    ids_by_entity: dict[str, set[UUID]] = defaultdict(set)
-    for entry in log_entries:
-        ids_by_entity[entry.entity].add(entry.record_id)
-    changes = {name: _load_changes(session, user_id, name, ids) for name, ids in ids_by_entity.items()}
+    changes: dict[str, dict[str, Any]] = defaultdict(lambda: {"records": [], "deleted_ids": []})
+    page_bytes = 0
+    has_more = len(log_entries) == PAGE_SIZE
+    for entry, record in _iterate_records(transaction, user_id, log_entries):
+        page_bytes += len(to_json(record or entry.record_id))
+        # A page holds at least one record, so that the cursor always advances.
+        if changes and page_bytes > MAX_RECORD_BYTES_PER_PAGE:
+            has_more = True
+            break
+        if record:
+            changes[entry.entity]["records"].append(record)
+        else:
+            changes[entry.entity]["deleted_ids"].append(entry.record_id)
+        cursor = entry.sequence
 
-    return ChangePage(
-        changes=changes,
-        cursor=log_entries[-1].sequence if log_entries else cursor,
-        has_more=len(log_entries) == PAGE_SIZE,
-    )
+    return ChangePage(changes=dict(changes), cursor=cursor, has_more=has_more)
 
 
-def _load_changes(session: Session, user_id: UUID, entity_name: str, record_ids: set[UUID]) -> dict[str, Any]:
-    entity = get_entities(session)[entity_name]
+def _iterate_records(
+    transaction: Transaction, user_id: UUID, log_entries: Sequence[LogEntry]
+) -> Iterator[tuple[LogEntry, ResponseSchema | None]]:
+    """Yield each entry with its record, or with None for a tombstone. Batches load lazily."""
+    for start_index in range(0, len(log_entries), LOAD_BATCH_SIZE):
+        batch = log_entries[start_index : start_index + LOAD_BATCH_SIZE]
+        ids_by_entity = defaultdict(list)
+        for entry in batch:
+            ids_by_entity[entry.entity].append(entry.record_id)
+        records = {
+            name: _load_records(transaction, user_id, name, ids) for name, ids in ids_by_entity.items()
+        }
+        for entry in batch:
+            yield entry, records[entry.entity].get(entry.record_id)
+
+
+def _load_records(
+    transaction: Transaction, user_id: UUID, entity_name: str, record_ids: list[UUID]
+) -> Mapping[UUID, ResponseSchema]:
+    entity = get_entities(transaction.session)[entity_name]
     # One array parameter is faster to send than the parameter per id of an IN list.
-    is_changed = entity.model.id == any_(literal(list(record_ids), ARRAY(Uuid)))
-    records = session.scalars(
-        select(entity.model)
-        .where(is_changed, entity.build_read_filter(user_id))
-        .options(*entity.load_options)
-    ).all()
-    return {"records": records, "deleted_ids": record_ids - {record.id for record in records}}
+    is_changed = entity.model.id == any_(literal(record_ids, ARRAY(Uuid)))
+    query = select(entity.model).where(is_changed, entity.build_read_filter(user_id))
+    if entity.load_records:
+        return entity.load_records(transaction, query)
+    rows = transaction.session.scalars(query.options(*entity.load_options))
+    return {row.id: entity.schema.model_validate(row) for row in rows}

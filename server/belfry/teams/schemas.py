@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from belfry.channels.schemas import ContactChannels
 from belfry.core.channel_sender import Channel
 from belfry.core.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
+from belfry.core.set_changes import SetChange
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT, EscalationMinutes, ReminderBody, ScheduledInstant
 from belfry.teams.models import TeamKind
 
@@ -23,15 +24,15 @@ AlertChannels = Annotated[ContactChannels, Field(min_length=1)]
 class TeamFields(RequestSchema):
     name: Name
     kind: TeamKind
-    member_ids: MemberIds = Field(default=[])
 
 
 class TeamCreate(TeamFields):
     id: UUID
+    member_ids: MemberIds = Field(default=[])
 
 
 class TeamUpdate(TeamFields, PartialSchema):
-    pass
+    member_ids: SetChange | MemberIds
 
 
 class TeamRecord(ResponseSchema):

@@ -2,10 +2,12 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
+from belfry.core.errors import ApiError
 from belfry.core.records import apply_update, get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.service import lock_events
+from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 from belfry.teams import alerts
 from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
 from belfry.teams.attendance.event_changes import announce_cancellation, detach_attendees
@@ -22,6 +24,9 @@ def create_team(transaction: Transaction, owner: User, fields: TeamCreate) -> Te
 
 def update_team(transaction: Transaction, owner: User, team: Team, update: TeamUpdate) -> None:
     apply_update(team, update)
+    if len(team.member_ids) > MAX_RECIPIENT_COUNT:
+        detail = f"member_ids would have {len(team.member_ids)} ids; the limit is {MAX_RECIPIENT_COUNT}"
+        raise ApiError("team_full", detail, "member_ids")
     get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
     alerts.update_unfinished_alerts(transaction, owner, team)
     for event in lock_events(transaction, Event.team_id == team.id, Event.end_at > transaction.now):
@@ -43,5 +48,6 @@ def remove_contact_from_teams(transaction: Transaction, contact: Contact) -> Non
     owner = transaction.session.get_one(User, contact.owner_id)
     query = select(Team).where(Team.owner_id == owner.id, Team.member_ids.contains([contact.id]))
     for team in transaction.session.scalars(query.order_by(Team.id).with_for_update(key_share=True)).all():
-        member_ids = [member_id for member_id in team.member_ids if member_id != contact.id]
-        update_team(transaction, owner, team, TeamUpdate.model_validate({"member_ids": member_ids}))
+        update_team(
+            transaction, owner, team, TeamUpdate.model_validate({"member_ids": {"remove": [contact.id]}})
+        )

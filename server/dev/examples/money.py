@@ -18,6 +18,12 @@ DETAILS = {
 }
 NEW_SPACE_RECORD = {"id": "{new_id}", "space_id": "{space_id}"}
 EXPENSE = {**NEW_SPACE_RECORD, **DETAILS, **COST}
+SETTLEMENT = {
+    "from_member_id": "{member_id}",
+    "to_member_id": "{own_member_id}",
+    "amount": "{new_amount}",
+    "date": DATE,
+}
 BILL = {
     "name": "Broadband",
     "amount": 2400,
@@ -40,7 +46,10 @@ EXAMPLES = [
     Example(
         "PATCH",
         "/expenses/{expense_id}",
-        {**DETAILS, "cost": {**COST, "base_version": "{expense_id}", "version": "{new_id}"}},
+        {
+            **DETAILS,
+            "cost": {**COST, "space_id": "{space_id}", "base_version": "{expense_id}", "version": "{new_id}"},
+        },
     ),
     Example("DELETE", "/expenses/{expense_id}"),
     Example(
@@ -51,17 +60,11 @@ EXAMPLES = [
     ),
     Example("PATCH", "/categories/{category_id}", {"monthly_budget": 5000}),
     Example("DELETE", "/categories/{category_id}"),
+    Example("POST", "/settlements", {**NEW_SPACE_RECORD, **SETTLEMENT}, creates="settlement_id"),
     Example(
-        "POST",
-        "/settlements",
-        {
-            **NEW_SPACE_RECORD,
-            "from_member_id": "{member_id}",
-            "to_member_id": "{own_member_id}",
-            "amount": 1200,
-            "date": DATE,
-        },
-        creates="settlement_id",
+        "PATCH",
+        "/settlements/{settlement_id}",
+        {**SETTLEMENT, "base_version": "{settlement_id}", "version": "{new_id}"},
     ),
     Example("DELETE", "/settlements/{settlement_id}"),
     Example("POST", "/debt-reminders", {"debtor_member_id": "{partner_member_id}", "amount": 1200}),

@@ -21,7 +21,7 @@ from belfry.notes.schemas import NoteContent
 from belfry.notes.service import add_collaborator
 from belfry.notes.versions import save_version
 from belfry.notifications.models import Notification
-from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery
+from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
 from belfry.sync.models import SyncCounter
 from belfry.teams.business.models import BusinessProfile
 from dev.accounts import AccountProfile, create_verified_user
@@ -39,6 +39,10 @@ class ExampleServer:
     """Shares the server's database and secret key."""
     get_last_sms_text: Callable[[], str]
     _phone_indexes: Iterator[int] = field(default_factory=count)
+    _amounts: Iterator[int] = field(default_factory=lambda: count(1200))
+
+    def generate_amount(self) -> int:
+        return next(self._amounts)
 
     def generate_phone(self) -> str:
         return f"+4474002{next(self._phone_indexes):05}"
@@ -75,7 +79,12 @@ class SampleRecords:
     def build_request(self, example: Example, **overrides: str) -> Request:
         if example.creates == "profile_id":
             self._delete_business_profile()
-        values = {"new_id": str(uuid4()), "new_phone": self._server.generate_phone(), **overrides}
+        values = {
+            "new_id": str(uuid4()),
+            "new_phone": self._server.generate_phone(),
+            "new_amount": str(self._server.generate_amount()),
+            **overrides,
+        }
         path, body = example.fill_placeholders(lambda name: values.get(name) or self.get_value(name))
         headers = {"Authorization": f"Bearer {self.token}", "Mutation-Id": str(uuid4()), **example.headers}
         return self._server.client.build_request(
@@ -164,6 +173,9 @@ class SampleRecords:
         alert_id = self._create_value("alert_id")
         self._open_occurrence(alert_id)
         return alert_id
+
+    def _create_occurrence_id(self) -> UUID:
+        return self._find_id(Occurrence, reminder_id=self.get_value("unconfirmed_alert_id"))
 
     def _create_completed_task_id(self) -> str:
         task_id = self._create_value("task_id")

@@ -9,6 +9,30 @@ def test_repeated_member_is_stored_once(account, team_id, ana_id):
     assert account.get_record("teams", team_id)["member_ids"] == [ana_id]
 
 
+def test_removal_and_addition_from_two_devices_both_apply(account, team_id, ana_id, ben_id):
+    cleo_id = create_contact(account, "Cleo", "+447400200003")
+
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [cleo_id]}})
+
+    assert account.get_record("teams", team_id)["member_ids"] == [ana_id, cleo_id]
+
+
+def test_adding_a_current_member_changes_nothing(account, team_id, ana_id, ben_id):
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [ana_id]}})
+
+    assert account.get_record("teams", team_id)["member_ids"] == [ana_id, ben_id]
+
+
+def test_addition_to_a_full_team_is_refused(account, team_id, monkeypatch):
+    monkeypatch.setattr("belfry.teams.service.MAX_RECIPIENT_COUNT", 2)
+    cleo_id = create_contact(account, "Cleo", "+447400200003")
+
+    assert (
+        account.patch(f"/teams/{team_id}", {"member_ids": {"add": [cleo_id]}}).json()["code"] == "team_full"
+    )
+
+
 def test_contact_of_another_account_cannot_be_a_member(other_account, ana_id):
     body = {"id": str(uuid4()), "name": "Squad", "kind": "project", "member_ids": [ana_id]}
 

@@ -14,5 +14,5 @@ export type ExpenseCreate = Schemas['ExpenseCreate'];
 /** The fields of an expense that determine balances. They change as one versioned unit. */
 export type ExpenseCost = Omit<
   Schemas['ExpenseCostUpdate'],
-  'base_version' | 'version'
+  'base_version' | 'version' | 'space_id'
 >;

@@ -9,7 +9,12 @@ import { type Delivery } from '../reminders/occurrences';
 import { HOUR_MS, toIsoInstant } from '../time';
 import { chooseDefaultChannels } from './reachability';
 import { listRecipientProgress } from './recipientProgress';
-import { canResendAlert, getAlertStatus, type TeamAlert } from './teams';
+import {
+  canResendAlert,
+  getAlertStatus,
+  summarizeRecipients,
+  type TeamAlert,
+} from './teams';
 
 const ALERT: TeamAlert = {
   id: 'alert',
@@ -87,7 +92,11 @@ describe('getAlertStatus', () => {
     ['failed', 'every member was skipped', [SKIPPED, SKIPPED]],
   ])('is %s if %s', (expectedStatus, _description, deliveries) => {
     expect(
-      getAlertStatus(ALERT, buildRecipients(...deliveries), TEST_NOW),
+      getAlertStatus(
+        ALERT,
+        summarizeRecipients(buildRecipients(...deliveries)),
+        TEST_NOW,
+      ),
     ).toBe(expectedStatus);
   });
 });

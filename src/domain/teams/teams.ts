@@ -1,11 +1,15 @@
-import type { Contact, EntityRecord } from '@/services/api/types';
+import type { Contact, EntityRecord, Schemas } from '@/services/api/types';
 import { isConfirmed } from '../reminders/occurrences';
 import { floorToMinute } from '../time';
 import { listUnreachableContacts } from './reachability';
-import type { RecipientProgress } from './recipientProgress';
+import {
+  countConfirmations,
+  type RecipientProgress,
+} from './recipientProgress';
 
 export type Team = EntityRecord<'teams'>;
 export type TeamAlert = EntityRecord<'team_alerts'>;
+export type DeliverySummary = Schemas['DeliverySummary'];
 
 export const MAX_MEMBER_COUNT = 200;
 export const MAX_MESSAGE_LENGTH = 600;
@@ -14,27 +18,37 @@ export const MAX_MESSAGE_LENGTH = 600;
 export type AlertStatus =
   'draft' | 'scheduled' | 'sending' | 'sent' | 'partial' | 'failed';
 
-/** `recipients` is undefined until the server has started to send the alert. */
+export function summarizeRecipients(
+  recipients: RecipientProgress[],
+): DeliverySummary {
+  return {
+    recipient_count: recipients.length,
+    confirmed_count: countConfirmations(recipients),
+    unreached_count: recipients.filter(({ status }) => status === 'unreached')
+      .length,
+  };
+}
+
+/** `summary` is undefined until the server has started to send the alert. */
 export function getAlertStatus(
   alert: TeamAlert,
-  recipients: RecipientProgress[] | undefined,
+  summary: DeliverySummary | undefined,
   now: number,
 ): AlertStatus {
   if (alert.is_draft || alert.send_at === null) {
     return 'draft';
   }
-  if (!recipients) {
+  if (!summary) {
     return floorToMinute(Date.parse(alert.send_at)) > now
       ? 'scheduled'
       : 'sending';
   }
-  const unreachedCount = recipients.filter(
-    ({ status }) => status === 'unreached',
-  ).length;
-  if (unreachedCount === 0) {
+  if (summary.unreached_count === 0) {
     return 'sent';
   }
-  return unreachedCount < recipients.length ? 'partial' : 'failed';
+  return summary.unreached_count < summary.recipient_count
+    ? 'partial'
+    : 'failed';
 }
 
 /** Returns whether an unconfirmed recipient is still a member whom the alert's channels reach. */

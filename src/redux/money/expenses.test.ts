@@ -84,14 +84,16 @@ test('saving after a rejected create sends a corrected create', () => {
   ]);
 });
 
-test('moving to another space creates a copy and then deletes the original', () => {
-  jest.useFakeTimers();
+test('a move is one versioned update of the same record', () => {
   const store = createTestStore({ expenses: [expense] });
 
   store.dispatch(saveExpense({ ...body, space_id: 'other' }, expense));
 
   expect(listRequests(store)).toMatchObject([
-    { method: 'post', body: { space_id: 'other' } },
-    { method: 'delete', url: `/expenses/${expense.id}` },
+    {
+      method: 'patch',
+      url: `/expenses/${expense.id}`,
+      body: { cost: { space_id: 'other', base_version: expense.version } },
+    },
   ]);
 });

@@ -69,22 +69,27 @@ export const { createRecord: createExpense, deleteRecord: deleteExpense } =
     getLabel,
   });
 
-/** Sends the details that differ from `original`, and the whole cost if any part of it differs. */
+/** Sends the details that differ from `original`, and the whole cost if the space or any part of it differs. */
 function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
   return dispatch => {
     const details = pickChangedFields(original, extractDetails(body));
     const cost = extractCost(body, body.base_currency);
-    const isCostChanged = !isSameCost(
-      cost,
-      extractCost(original, body.base_currency),
-    );
+    const move = pickChangedFields(original, { space_id: body.space_id });
+    const isCostChanged =
+      'space_id' in move ||
+      !isSameCost(cost, extractCost(original, body.base_currency));
     if (!isCostChanged && Object.keys(details).length === 0) {
       return;
     }
     const version = createId();
-    const costUpdate = { ...cost, base_version: original.version, version };
+    const costUpdate = {
+      ...cost,
+      ...move,
+      base_version: original.version,
+      version,
+    };
     const fields = isCostChanged
-      ? { ...details, ...computeCost(cost), version }
+      ? { ...details, ...computeCost(cost), ...move, version }
       : details;
     dispatch(
       queueWrite({
@@ -102,7 +107,7 @@ function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
 }
 
 /** Discards the expense's rejected save and the saves behind it. Returns whether there was one. */
-function discardRejectedSaves(expenseId: string): AppThunk<boolean> {
+export function discardRejectedSaves(expenseId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
     const saves = selectUnsentWrites(getState()).filter(
       write => write.changes[0]?.id === expenseId,
@@ -130,11 +135,8 @@ export function saveExpense(
       : openedExpense;
     if (!original) {
       dispatch(createExpense(body));
-    } else if (original.space_id === body.space_id) {
-      dispatch(updateExpense(original, body));
     } else {
-      dispatch(createExpense({ ...body, id: createId() }));
-      dispatch(deleteExpense(original));
+      dispatch(updateExpense(original, body));
     }
   };
 }

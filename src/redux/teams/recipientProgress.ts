@@ -4,6 +4,11 @@ import {
   listRecipientProgress,
   type RecipientProgress,
 } from '@/domain/teams/recipientProgress';
+import {
+  summarizeRecipients,
+  type DeliverySummary,
+} from '@/domain/teams/teams';
+import type { RootState } from '@/app/store';
 import type { Occurrence } from '@/services/api/types';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
@@ -44,3 +49,24 @@ export const selectProgressBySourceId = createSelector(
     memoizeOptions: { resultEqualityCheck: hasSameEntries },
   },
 );
+
+const summarizeMemoized = weakMapMemoize(summarizeRecipients);
+
+export function selectAlertOccurrence(
+  state: RootState,
+  alertId: string,
+): Occurrence | undefined {
+  return selectOccurrencesByReminderId(state).get(alertId)?.[0];
+}
+
+/** Returns undefined until the server has started to send the alert. */
+export function selectAlertSummary(
+  state: RootState,
+  alertId: string,
+): DeliverySummary | undefined {
+  const recipients = selectProgressBySourceId(state).get(alertId);
+  return (
+    selectAlertOccurrence(state, alertId)?.delivery_summary ??
+    (recipients && summarizeMemoized(recipients))
+  );
+}

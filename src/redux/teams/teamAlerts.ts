@@ -5,8 +5,8 @@ import { toIsoInstant } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
-import type { AppThunk } from '@/app/store';
-import type { UndoWrite } from '@/redux/sync/writeQueue';
+import type { AppThunk, RootState } from '@/app/store';
+import { selectUnsentWrite, type UndoWrite } from '@/redux/sync/writeQueue';
 
 export type TeamAlertDraft = Partial<Omit<Schemas['TeamAlertCreate'], 'id'>>;
 
@@ -31,6 +31,29 @@ export const selectAlertsByTeamId = createSelector(
       alert => alert.team_id,
     ),
 );
+
+/** Returns whether the server would go on sending the alert, because this device cannot tell it to stop. */
+export function selectIsAlertUnstoppable(
+  state: RootState,
+  alertId: string,
+): boolean {
+  const { isOnline, hasSyncFailed } = state.connection;
+  return (
+    (!isOnline || hasSyncFailed) &&
+    teamAlertSelectors.selectServerRecord(state, alertId)?.is_draft === false
+  );
+}
+
+export function selectIsCancellationPending(
+  state: RootState,
+  alert: TeamAlert,
+): boolean {
+  return (
+    alert.is_draft &&
+    selectIsAlertUnstoppable(state, alert.id) &&
+    selectUnsentWrite(state, alert.id)?.status === 'pending'
+  );
+}
 
 const alertWrites = createEntityWrites({
   selectors: teamAlertSelectors,

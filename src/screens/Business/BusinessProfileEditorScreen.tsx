@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { object } from 'yup';
 import {
   Card,
@@ -7,13 +8,14 @@ import {
   FormTextField,
   showToast,
 } from '@/components';
-import { createId } from '@/domain/ids';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   createBusinessProfile,
   deleteBusinessProfile,
-  selectBusinessProfile,
+  profileSelectors,
+  selectBusinessProfileId,
   updateBusinessProfile,
 } from '@/redux/teams/business';
 import { createTextSchema, nameSchema } from '@/forms/fieldSchemas';
@@ -36,8 +38,13 @@ const profileSchema = object({
 
 export function BusinessProfileEditorScreen() {
   const dispatch = useAppDispatch();
-  const profile = useAppSelector(selectBusinessProfile);
-  const { form, values, setField } = useEditorForm(
+  const [initialProfileId] = useState(useAppSelector(selectBusinessProfileId));
+  const {
+    record: profile,
+    recordId,
+    recordStatus,
+  } = useEditedRecord(profileSelectors, initialProfileId);
+  const { form, values, setField, pickChanges } = useEditorForm(
     { name: profile?.name ?? '', category: profile?.category ?? '' },
     profileSchema,
   );
@@ -47,11 +54,15 @@ export function BusinessProfileEditorScreen() {
       title="Your business"
       saveLabel="Save business"
       form={form}
+      recordStatus={recordStatus}
       onSave={fields =>
         dispatch(
           profile
-            ? updateBusinessProfile(profile.id, fields)
-            : createBusinessProfile({ ...fields, id: createId() }),
+            ? updateBusinessProfile(
+                profile.id,
+                pickChanges(edits => edits),
+              )
+            : createBusinessProfile({ ...fields, id: recordId }),
         )
       }
       onDelete={

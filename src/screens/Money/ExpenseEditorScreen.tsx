@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState } from 'react';
 import {
   Card,
+  ConfirmDialog,
   DateTimeField,
   EditorScreen,
   FormTextField,
@@ -9,13 +10,16 @@ import {
   showToast,
   Icon,
   SwitchRow,
+  type FinishEditing,
 } from '@/components';
 import { Attachments } from '@/components/images/Attachments';
 import { CategoryRow } from '@/components/money/CategoryRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Expense, Space } from '@/domain/money/types';
+import { useEditedRecord, type RecordStatus } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useToday } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -23,6 +27,7 @@ import {
   expenseSelectors,
   saveExpense,
 } from '@/redux/money/expenses';
+import { selectMoveQuestion } from '@/redux/money/expenseMoves';
 import { selectSpaceMembers } from '@/redux/money/spaces';
 import { AmountFields } from './components/AmountFields';
 import { ConflictBanner } from './components/ConflictBanner';
@@ -37,16 +42,18 @@ import { useCategoryProposal } from './useCategoryProposal';
 
 export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
   const { expenseId, draft } = props.route.params;
-  const expense = useAppSelector(state =>
-    expenseSelectors.selectById(state, expenseId),
+  const { initialRecord, recordId, recordStatus } = useEditedRecord(
+    expenseSelectors,
+    expenseId,
   );
   return (
-    <SpaceBoundary spaceId={expense?.space_id ?? draft?.space_id}>
+    <SpaceBoundary spaceId={initialRecord?.space_id ?? draft?.space_id}>
       {space => (
         <ExpenseEditor
-          key={expenseId}
           {...props}
-          expense={expense}
+          expenseId={recordId}
+          openedExpense={recordStatus === 'deleted' ? undefined : initialRecord}
+          recordStatus={recordStatus}
           space={space}
         />
       )}
@@ -55,32 +62,39 @@ export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
 }
 
 interface ExpenseEditorProps extends ScreenProps<'ExpenseEditor'> {
-  expense: Expense | undefined;
+  expenseId: string;
+  openedExpense: Expense | undefined;
+  recordStatus: RecordStatus;
   space: Space;
+}
+
+interface MoveConfirmation {
+  title: string;
+  message: string;
+  onConfirm(): void;
 }
 
 function ExpenseEditor({
   route,
   navigation,
-  expense,
+  expenseId,
+  openedExpense,
+  recordStatus,
   space,
 }: ExpenseEditorProps) {
-  const { expenseId, draft = {}, editedSplit } = route.params;
+  const { draft = {}, editedSplit } = route.params;
+  const { store } = useServices();
   const dispatch = useAppDispatch();
   const today = useToday();
   const members = useAppSelector(state => selectSpaceMembers(state, space.id));
   const rates = useAppSelector(state => state.exchangeRates);
-  const [openedExpense] = useState(expense);
-  const [defaultValues] = useState(() =>
-    buildExpenseValues(expense ?? draft, space, members, today),
+  const [moveConfirmation, setMoveConfirmation] = useState<MoveConfirmation>();
+  const editor = useEditorForm(
+    () => buildExpenseValues(openedExpense ?? draft, space, members, today),
+    createExpenseSchema(rates),
   );
-  const editor = useEditorForm(defaultValues, createExpenseSchema(rates));
-  const { form, values, setField, bindField } = editor;
-  const chooseCategory = useCategoryProposal(
-    editor,
-    defaultValues,
-    !openedExpense,
-  );
+  const { form, values, initialValues, setField, bindField } = editor;
+  const chooseCategory = useCategoryProposal(editor, !openedExpense);
 
   useEffect(() => {
     if (editedSplit) {
@@ -92,10 +106,28 @@ function ExpenseEditor({
     }
   }, [editedSplit, form, navigation]);
 
-  function saveValues(validValues: ExpenseValues): void {
+  function saveValues(
+    validValues: ExpenseValues,
+    finishEditing: FinishEditing,
+  ): boolean {
     const body = buildExpenseBody(expenseId, validValues, rates);
-    dispatch(saveExpense(body, openedExpense));
-    showToast(validValues.isRefund ? 'Refund saved' : 'Expense saved');
+    const saveBody = () => {
+      setMoveConfirmation(undefined);
+      dispatch(saveExpense(body, openedExpense));
+      showToast(validValues.isRefund ? 'Refund saved' : 'Expense saved');
+    };
+    const question =
+      openedExpense &&
+      selectMoveQuestion(store.getState(), openedExpense, body);
+    if (question) {
+      setMoveConfirmation({
+        ...question,
+        onConfirm: () => finishEditing(saveBody),
+      });
+      return false;
+    }
+    saveBody();
+    return true;
   }
 
   return (
@@ -103,6 +135,7 @@ function ExpenseEditor({
       title={openedExpense ? 'Edit expense' : 'New expense'}
       saveLabel={values.isRefund ? 'Save refund' : 'Save expense'}
       form={form}
+      recordStatus={recordStatus}
       onSave={saveValues}
       onDelete={
         openedExpense &&
@@ -112,7 +145,7 @@ function ExpenseEditor({
     >
       <ConflictBanner expenseId={expenseId} />
       <Card>
-        <AmountFields editor={editor} autoFocus={!defaultValues.amount} />
+        <AmountFields editor={editor} autoFocus={!initialValues.amount} />
         <FormTextField
           control={form.control}
           name="note"
@@ -136,7 +169,11 @@ function ExpenseEditor({
           {...bindField('isRefund')}
         />
       </RowCard>
-      <SharingCard editorKey={route.key} editor={editor} />
+      <SharingCard
+        editorKey={route.key}
+        editor={editor}
+        keepsSplit={recordStatus !== 'new'}
+      />
       <Attachments
         addLabel="Add receipt"
         maxCount={1}
@@ -144,6 +181,14 @@ function ExpenseEditor({
         onAdd={([imageId]) => setField('receiptImageId', imageId ?? null)}
         onRemove={() => setField('receiptImageId', null)}
       />
+      {moveConfirmation && (
+        <ConfirmDialog
+          {...moveConfirmation}
+          confirmLabel="Move expense"
+          cancelLabel="Keep editing"
+          onCancel={() => setMoveConfirmation(undefined)}
+        />
+      )}
     </EditorScreen>
   );
 }

@@ -13,8 +13,7 @@ type CategoryFields = Pick<
 
 /** Fills in the category from the note until the user chooses one. Returns the function that records their choice. */
 export function useCategoryProposal(
-  { values, setField }: EditorForm<ExpenseValues>,
-  initialValues: ExpenseValues,
+  { values, initialValues, setField }: EditorForm<ExpenseValues>,
   isNewExpense: boolean,
 ): (categoryId: string | null) => void {
   const { api } = useServices();

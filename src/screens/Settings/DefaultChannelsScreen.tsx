@@ -16,7 +16,7 @@ export function DefaultChannelsScreen() {
   const dispatch = useAppDispatch();
   const requireAddresses = useChannelVerification();
   const user = useUser();
-  const { form, values, bindField } = useEditorForm(
+  const { form, values, bindField, pickChanges } = useEditorForm(
     { channels: user.default_channels },
     channelsSchema,
   );
@@ -25,7 +25,12 @@ export function DefaultChannelsScreen() {
     if (!requireAddresses(channels)) {
       return false;
     }
-    dispatch(updateAccount(user, { default_channels: channels }));
+    dispatch(
+      updateAccount(
+        user,
+        pickChanges(edits => ({ default_channels: edits.channels })),
+      ),
+    );
     return true;
   }
 

@@ -17,7 +17,7 @@ const profileSchema = object({ name: nameSchema });
 export function ProfileEditorScreen() {
   const dispatch = useAppDispatch();
   const user = useUser();
-  const { form, values } = useEditorForm(
+  const { form, values, pickChanges } = useEditorForm(
     { name: user.name ?? '' },
     profileSchema,
   );
@@ -26,8 +26,13 @@ export function ProfileEditorScreen() {
       title="Your profile"
       saveLabel="Save profile"
       form={form}
-      onSave={profile => {
-        dispatch(updateAccount(user, profile));
+      onSave={() => {
+        dispatch(
+          updateAccount(
+            user,
+            pickChanges(profile => profile),
+          ),
+        );
       }}
     >
       <Card>

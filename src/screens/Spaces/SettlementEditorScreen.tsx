@@ -1,11 +1,8 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { useState } from 'react';
 import { object, ref, string } from 'yup';
 import {
   Avatar,
-  Banner,
   Card,
   DateTimeField,
   EditorScreen,
@@ -18,25 +15,25 @@ import {
 } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { createId } from '@/domain/ids';
 import type { Space } from '@/domain/money/types';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import {
-  createSettlement,
   deleteSettlement,
+  saveSettlement,
+  selectDuplicateSettlements,
   settlementSelectors,
 } from '@/redux/money/settlements';
-import { selectDebts } from '@/redux/money/spaceLedger';
+import { selectUnsentWrite } from '@/redux/sync/writeQueue';
 import {
   createAmountSchema,
   formatAmountInput,
   parseAmountInput,
 } from '@/text/amountInput';
-import { formatMoney } from '@/text/money';
-import { describeDebt } from '@/text/spaces';
+import { SettlementBanner } from './components/SettlementBanner';
 import type { SpaceRoutes } from './routes';
 import { useMembers } from './useMembers';
 
@@ -50,16 +47,6 @@ export function SettlementEditorScreen({
   );
 }
 
-function describeRemainder(remainder: number, currency: string): string {
-  if (remainder === 0) {
-    return 'This settles it.';
-  }
-  const amount = formatMoney(Math.abs(remainder), currency);
-  return remainder > 0
-    ? `${amount} will be left to pay.`
-    : `This is ${amount} more than that.`;
-}
-
 function SettlementEditor({
   settlementId,
   draft = {},
@@ -69,12 +56,12 @@ function SettlementEditor({
   const dispatch = useAppDispatch();
   const today = useToday();
   const { members, names } = useMembers(space.id);
-  const debts = useAppSelector(state => selectDebts(state, space.id));
-  const [settlement] = useState(
-    useAppSelector(state =>
-      settlementSelectors.selectById(state, settlementId),
-    ),
-  );
+  const {
+    record: settlement,
+    initialRecord,
+    recordId,
+    recordStatus,
+  } = useEditedRecord(settlementSelectors, settlementId);
   const source = settlement ?? draft;
   const { form, values, bindField } = useEditorForm(
     {
@@ -91,35 +78,37 @@ function SettlementEditor({
         .notOneOf([ref('from_member_id')], 'Choose two different people.'),
     }),
   );
-  const { errors, isDirty } = form.formState;
-  const amount = parseAmountInput(values.amount, currency) ?? 0;
-  const debt = debts.find(
-    ({ debtorId, creditorId }) =>
-      debtorId === values.from_member_id && creditorId === values.to_member_id,
+  const { errors } = form.formState;
+  const body = {
+    ...values,
+    id: recordId,
+    space_id: space.id,
+    amount: parseAmountInput(values.amount, currency) ?? 0,
+  };
+  const errorCode = useAppSelector(
+    state => selectUnsentWrite(state, recordId)?.errorCode,
   );
+  const serverVersion = useAppSelector(state =>
+    settlementSelectors.selectServerRecord(state, recordId),
+  );
+  const isNew = !settlement || errorCode === 'settlement_already_recorded';
+  const duplicate = useAppSelector(state =>
+    isNew ? selectDuplicateSettlements(state, body)[0] : undefined,
+  );
+  const createLabel = duplicate ? 'Record another' : 'Record repayment';
   const memberOptions = members.map(member => ({
     value: member.id,
     title: names.getSubject(member.id),
     leading: <Avatar name={member.name} size={36} />,
   }));
 
-  /** A settlement is immutable on the server, so an edit replaces it. */
-  function saveSettlement(): void {
-    const fields = { ...values, amount, space_id: space.id };
-    if (!settlement) {
-      dispatch(createSettlement({ ...fields, id: settlementId }));
-    } else if (isDirty) {
-      dispatch(deleteSettlement(settlement));
-      dispatch(createSettlement({ ...fields, id: createId() }));
-    }
-  }
-
   return (
     <EditorScreen
       title={settlement ? 'Edit repayment' : 'Settle up'}
-      saveLabel={settlement ? 'Save repayment' : 'Record repayment'}
+      saveLabel={isNew ? createLabel : 'Save repayment'}
       form={form}
-      onSave={saveSettlement}
+      recordStatus={recordStatus}
+      onSave={() => dispatch(saveSettlement(body, settlement && initialRecord))}
       onDelete={
         settlement &&
         (() =>
@@ -157,14 +146,15 @@ function SettlementEditor({
         />
         <DateTimeField mode="date" label="Date" {...bindField('date')} />
       </Card>
-      {debt && !settlement && (
-        <Banner
-          icon={HandCoins}
-          tone={amount > debt.amount ? 'warning' : 'accent'}
-          title={`${describeDebt(debt.debtorId, debt.creditorId, names)} ${formatMoney(debt.amount, currency)}`}
-          message={describeRemainder(debt.amount - amount, currency)}
-        />
-      )}
+      <SettlementBanner
+        space={space}
+        fields={body}
+        isNew={isNew}
+        duplicate={duplicate}
+        conflictingVersion={
+          errorCode === 'settlement_conflict' ? serverVersion : undefined
+        }
+      />
       <Text variant="caption" color="muted">
         This records money that was paid another way. Belfry doesn’t move any.
       </Text>

@@ -8,8 +8,9 @@ import {
   Text,
 } from '@/components';
 import { createId } from '@/domain/ids';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -44,18 +45,22 @@ export function SpaceEditorScreen({
   navigation,
   route,
 }: ScreenProps<'SpaceEditor'>) {
-  const { spaceId } = route.params;
   const dispatch = useAppDispatch();
   const user = useUser();
-  const space = useAppSelector(state =>
-    spaceSelectors.selectById(state, spaceId),
-  );
+  const {
+    record: space,
+    recordId: spaceId,
+    recordStatus,
+  } = useEditedRecord(spaceSelectors, route.params.spaceId);
   const defaultValues = {
     name: space?.name ?? '',
     memberNames: '',
     currency: user.base_currency,
   };
-  const { form, bindField } = useEditorForm(defaultValues, spaceSchema);
+  const { form, initialValues, bindField } = useEditorForm(
+    defaultValues,
+    spaceSchema,
+  );
 
   function saveSpace({
     name,
@@ -63,7 +68,7 @@ export function SpaceEditorScreen({
     currency,
   }: typeof defaultValues): void {
     if (space) {
-      if (name !== space.name) {
+      if (name !== initialValues.name) {
         dispatch(renameSpace(spaceId, name));
       }
       return;
@@ -85,6 +90,7 @@ export function SpaceEditorScreen({
       title={space ? 'Rename space' : 'New space'}
       saveLabel={space ? 'Save name' : 'Create space'}
       form={form}
+      recordStatus={recordStatus}
       onSave={saveSpace}
     >
       <Card>

@@ -16,14 +16,23 @@ import {
 import { RecipientList } from '@/components/attendance/RecipientList';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { ChannelSequence } from '@/components/reminders/channelAppearance';
+import { DeliveryDetailsLoader } from '@/components/reminders/DeliveryDetailsLoader';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
-import { deleteTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
+import {
+  selectAlertOccurrence,
+  selectProgressBySourceId,
+} from '@/redux/teams/recipientProgress';
+import {
+  deleteTeamAlert,
+  selectIsAlertUnstoppable,
+  teamAlertSelectors,
+} from '@/redux/teams/teamAlerts';
 import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
+import { PENDING_CANCELLATION_TEXT } from '@/text/teams';
 import { AlertStatusCard } from './components/AlertStatusCard';
 
 export function TeamAlertDetailScreen({
@@ -45,6 +54,12 @@ export function TeamAlertDetailScreen({
   const recipients = useAppSelector(state =>
     selectProgressBySourceId(state).get(teamAlertId),
   );
+  const occurrence = useAppSelector(state =>
+    selectAlertOccurrence(state, teamAlertId),
+  );
+  const isUnstoppable = useAppSelector(state =>
+    selectIsAlertUnstoppable(state, teamAlertId),
+  );
 
   if (!alert || !team) {
     return (
@@ -61,7 +76,13 @@ export function TeamAlertDetailScreen({
     navigation.navigate('TeamAlertEditor', { teamAlertId });
   const removeAlert = () => {
     navigation.goBack();
-    showToast('Alert deleted', dispatch(deleteTeamAlert(alert)));
+    const isUnfinished = !occurrence || occurrence.status === 'sending';
+    showToast(
+      isUnstoppable && isUnfinished
+        ? PENDING_CANCELLATION_TEXT
+        : 'Alert deleted',
+      dispatch(deleteTeamAlert(alert)),
+    );
   };
   const header = (
     <TintedHeader
@@ -89,7 +110,10 @@ export function TeamAlertDetailScreen({
 
   return (
     <Screen>
-      <RecipientList header={header} recipients={recipients}>
+      <RecipientList
+        header={header}
+        recipients={occurrence?.delivery_summary ? undefined : recipients}
+      >
         <RejectionNotice recordId={teamAlertId} onEdit={openEditor} />
         <Card>
           <Row justify="space-between">
@@ -107,6 +131,9 @@ export function TeamAlertDetailScreen({
         </Card>
         {!recipients && (
           <UnreachableBanner contacts={members} channels={alert.channels} />
+        )}
+        {occurrence?.delivery_summary && (
+          <DeliveryDetailsLoader occurrenceId={occurrence.id} />
         )}
       </RecipientList>
     </Screen>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Banner, EditorScreen, RowCard, showToast } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
@@ -8,6 +7,7 @@ import {
 } from '@/components/reminders/EscalationCard';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -39,14 +39,16 @@ export function TeamAlertEditorScreen({
   navigation,
   route,
 }: ScreenProps<'TeamAlertEditor'>) {
-  const { teamAlertId, draft = {} } = route.params;
+  const { draft = {} } = route.params;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
   const now = useNow();
   const isOnline = useAppSelector(state => state.connection.isOnline);
-  const alert = useAppSelector(state =>
-    teamAlertSelectors.selectById(state, teamAlertId),
-  );
+  const {
+    record: alert,
+    recordId: teamAlertId,
+    recordStatus,
+  } = useEditedRecord(teamAlertSelectors, route.params.teamAlertId);
   const wasSent = useAppSelector(state =>
     selectProgressBySourceId(state).has(teamAlertId),
   );
@@ -54,11 +56,11 @@ export function TeamAlertEditorScreen({
     state => selectDefaultAlertChannels(state, draft.team_id ?? ''),
     shallowEqual,
   );
-  const [initialValues] = useState(() =>
-    createAlertFormValues(alert ?? draft, defaultChannels, now),
+  const editor = useEditorForm(
+    () => createAlertFormValues(alert ?? draft, defaultChannels, now),
+    createAlertSchema(now),
   );
-  const editor = useEditorForm(initialValues, createAlertSchema(now));
-  const { form, values, bindField } = editor;
+  const { form, values, bindField, pickChanges } = editor;
   const members = useAppSelector(state =>
     selectTeamMembers(state, values.teamId),
   );
@@ -74,9 +76,15 @@ export function TeamAlertEditorScreen({
       return false;
     }
     const fields = { ...toAlertFields(validValues), is_draft: isDraft };
+    // A draft can hold a time that has passed, which the form shows as not scheduled.
+    const sendTime = validValues.isScheduled ? {} : { send_at: null };
     dispatch(
       alert
-        ? updateTeamAlert(alert, fields)
+        ? updateTeamAlert(alert, {
+            ...pickChanges(toAlertFields),
+            ...sendTime,
+            is_draft: isDraft,
+          })
         : createTeamAlert({ ...fields, id: teamAlertId }),
     );
     return true;
@@ -87,6 +95,7 @@ export function TeamAlertEditorScreen({
       title={alert ? 'Edit alert' : 'New alert'}
       saveLabel={values.isScheduled ? 'Schedule' : 'Send now'}
       form={form}
+      recordStatus={recordStatus}
       onSave={validValues => saveAlert(validValues, false)}
       onSaveDraft={validValues => saveAlert(validValues, true)}
       closeAfterSave={() =>

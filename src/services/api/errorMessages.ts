@@ -14,7 +14,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   email_not_verified: 'Verify your e-mail address first.',
   event_ends_before_start: 'It has to end after it starts.',
   event_too_long: 'An event can last up to a year.',
-  expense_conflict: 'Someone changed the amount or split at the same time.',
+  expense_conflict:
+    'Someone changed the amount, split or space at the same time.',
   expired_code: 'That code has expired. Ask for a new one.',
   foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
@@ -47,9 +48,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   recipient_required: 'Choose at least one person.',
   repeat_with_attendees: 'An event with a team or a client can’t repeat.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
+  settlement_already_recorded: 'This repayment is already recorded.',
+  settlement_conflict: 'Someone corrected this repayment at the same time.',
   snooze_past_next_occurrence:
     'It repeats before then. Choose an earlier time.',
   space_full: 'A space can have up to 50 people.',
+  team_full: 'A team can have up to 200 members.',
   team_is_empty: 'This team has no members yet. Add someone first.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };

@@ -8,6 +8,7 @@ import {
   type RecipientProgress,
   type RecipientStatus,
 } from '@/domain/teams/recipientProgress';
+import { summarizeRecipients } from '@/domain/teams/teams';
 import { describeConfirmations } from '@/text/teams';
 import type { ToneName } from '..';
 
@@ -47,7 +48,7 @@ export function getAttendanceAppearance(
 
 function getTeamChip(recipients: RecipientProgress[]): ChipProps {
   return {
-    label: describeConfirmations(recipients),
+    label: describeConfirmations(summarizeRecipients(recipients)),
     tone:
       countConfirmations(recipients) === recipients.length
         ? 'green'

@@ -76,7 +76,7 @@ class Expense(SpaceScopedRecord):
     receipt_image_id: Mapped[UUID | None] = mapped_column(index=True)
 
     version: Mapped[UUID]
-    """Identifies the state of the fields from `amount` to `shares`, which change as one unit."""
+    """Covers `space_id` and the fields from `amount` to `shares`, which change as one unit."""
     amount: Mapped[int] = mapped_column(BigInteger)
     currency: Mapped[str]
     rate: Mapped[Decimal]
@@ -97,6 +97,7 @@ class Settlement(SpaceScopedRecord):
 
     __tablename__ = "settlements"
 
+    version: Mapped[UUID]
     from_member_id: Mapped[UUID] = mapped_column(
         ForeignKey("space_members.id", ondelete="CASCADE"), index=True
     )

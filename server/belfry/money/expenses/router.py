@@ -12,6 +12,7 @@ from belfry.money.expenses.schemas import (
     ExpenseCreate,
     ExpenseUpdate,
     SettlementCreate,
+    SettlementUpdate,
 )
 
 router = APIRouter(tags=["expenses"])
@@ -54,6 +55,14 @@ def delete_category(transaction: RequestTransaction, user: MutatingUser, categor
 @router.post("/settlements", status_code=204)
 def create_settlement(transaction: RequestTransaction, user: MutatingUser, body: SettlementCreate) -> None:
     settlements.create_settlement(transaction, user.id, body)
+
+
+@router.patch("/settlements/{settlement_id}", status_code=204)
+def update_settlement(
+    transaction: RequestTransaction, user: MutatingUser, settlement_id: UUID, body: SettlementUpdate
+) -> None:
+    """The people, amount and date change as one versioned unit."""
+    settlements.update_settlement(transaction, user.id, settlement_id, body)
 
 
 @router.delete("/settlements/{settlement_id}", status_code=204)

@@ -69,9 +69,15 @@ class ExpenseCost(RequestSchema):
     shares: list[ShareInput] = Field(min_length=1, max_length=100)
 
 
-class ExpenseCostUpdate(ExpenseCost):
-    base_version: UUID = Field(description="The version that was edited. A new expense's version is its id.")
+class VersionedUpdate(RequestSchema):
+    base_version: UUID = Field(description="The version that was edited. A new record's version is its id.")
     version: UUID
+
+
+class ExpenseCostUpdate(ExpenseCost, VersionedUpdate):
+    space_id: UUID | None = Field(
+        default=None, description="Moves the expense. The payments and shares name members of this space."
+    )
 
 
 class ExpenseDetails(RequestSchema):
@@ -124,18 +130,29 @@ class ExpenseRecord(ResponseSchema):
     created_at: datetime.datetime
 
 
-class SettlementCreate(RequestSchema):
-    id: UUID
-    space_id: UUID
+class SettlementFields(RequestSchema):
     from_member_id: UUID
     to_member_id: UUID
     amount: PositiveAmount
     date: CalendarDate
 
 
+class SettlementCreate(SettlementFields):
+    id: UUID
+    space_id: UUID
+    known_duplicate_ids: list[UUID] = Field(
+        default=[], max_length=100, description="The matching repayments that the user has seen."
+    )
+
+
+class SettlementUpdate(SettlementFields, VersionedUpdate):
+    pass
+
+
 class SettlementRecord(ResponseSchema):
     id: UUID
     space_id: UUID
+    version: UUID
     from_member_id: UUID
     to_member_id: UUID
     amount: int

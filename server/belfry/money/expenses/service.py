@@ -3,9 +3,11 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from belfry.core.errors import ConflictError
+from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.images.service import validate_image_references
 from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
@@ -14,6 +16,7 @@ from belfry.money.expenses.base_currency import rebase_cost
 from belfry.money.expenses.budget_warnings import check_budget
 from belfry.money.expenses.categories import validate_category_id
 from belfry.money.expenses.models import Expense
+from belfry.money.expenses.move_notifications import list_participant_user_ids, notify_of_move
 from belfry.money.expenses.schemas import (
     ExpenseCost,
     ExpenseCostUpdate,
@@ -23,10 +26,16 @@ from belfry.money.expenses.schemas import (
 )
 from belfry.money.expenses.splits import ComputedCost, compute_cost, validate_cost
 from belfry.money.expenses.unusual_charges import check_unusual_charge, recheck_duplicates
-from belfry.money.spaces.access import lock_space_as_member, lock_space_record
+from belfry.money.spaces.access import (
+    build_membership_filter,
+    get_active_member,
+    lock_space_as_member,
+    lock_space_record,
+    track_bulk_change,
+)
 from belfry.money.spaces.activity import ActivityDetails, log_activity
 from belfry.money.spaces.members import validate_member_ids
-from belfry.money.spaces.models import ActivityKind, Space
+from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
 UNUSUAL_CHARGE_FIELDS = {"amount", "currency", "rate", "date", "note", "category_id"}
 BALANCE_FIELDS = {"payments", "shares"}
@@ -56,12 +65,65 @@ def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreat
 
 def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, update: ExpenseUpdate) -> None:
     session = transaction.session
+    if "cost" in update.model_fields_set and update.cost.space_id:
+        _lock_move_spaces(session, user_id, expense_id, update.cost.space_id)
     expense, actor = lock_space_record(session, Expense, user_id, expense_id)
-    validate_category_id(session, expense.space_id, update.category_id)
-    _validate_receipt(transaction, user_id, update)
     values = update.model_dump(exclude_unset=True, exclude={"cost"})
     if "cost" in update.model_fields_set:
-        values |= _compute_cost_update(session, expense, update.cost)
+        values |= _compute_cost_update(session, user_id, expense, update.cost)
+    space_id = values.get("space_id", expense.space_id)
+    validate_category_id(session, space_id, update.category_id)
+    _validate_receipt(transaction, user_id, update)
+    if space_id == expense.space_id:
+        _edit_expense(transaction, actor, expense, values)
+    else:
+        _move_expense(transaction, actor, get_active_member(session, user_id, space_id), expense, values)
+
+
+def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) -> None:
+    expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
+    transaction.session.delete(expense)
+    log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
+    _recheck_after_removal(transaction, expense.space_id, expense.category_id, expense.date)
+
+
+def _lock_move_spaces(session: Session, user_id: UUID, expense_id: UUID, target_id: UUID) -> None:
+    """Locking both spaces in id order prevents a deadlock between moves in opposite directions."""
+    source_id = select(Expense.space_id).filter_by(id=expense_id).scalar_subquery()
+    lock_rows(
+        session, Space, and_(Space.id.in_([source_id, target_id]), build_membership_filter(Space.id, user_id))
+    )
+
+
+def _move_expense(
+    transaction: Transaction,
+    source_actor: SpaceMember,
+    target_actor: SpaceMember,
+    expense: Expense,
+    values: dict[str, Any],
+) -> None:
+    session, source_id = transaction.session, expense.space_id
+    previous_category_id, previous_date = expense.category_id, expense.date
+    previous_user_ids = list_participant_user_ids(session, expense)
+    log_activity(transaction, source_actor, ActivityKind.EXPENSE_MOVED_OUT, _describe_expense(expense))
+    # The members who are not in the target space need a tombstone.
+    track_bulk_change(session, Expense, source_id, [expense.id])
+
+    for name, value in ({"category_id": None} | values).items():
+        setattr(expense, name, value)
+    log_activity(transaction, target_actor, ActivityKind.EXPENSE_MOVED_IN, _describe_expense(expense))
+    notify_of_move(
+        transaction, source_actor, expense, previous_user_ids | list_participant_user_ids(session, expense)
+    )
+    check_unusual_charge(transaction, expense)
+    check_budget(transaction, expense.category_id, expense.date)
+    refresh_debt_reminders(transaction, expense.space_id)
+    _recheck_after_removal(transaction, source_id, previous_category_id, previous_date)
+
+
+def _edit_expense(
+    transaction: Transaction, actor: SpaceMember, expense: Expense, values: dict[str, Any]
+) -> None:
     changed_fields = {name for name, value in values.items() if getattr(expense, name) != value}
     previous_amount, previous_currency = expense.amount, expense.currency
     previous_category_id, previous_date = expense.category_id, expense.date
@@ -87,13 +149,12 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
         refresh_debt_reminders(transaction, expense.space_id)
 
 
-def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) -> None:
-    expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
-    transaction.session.delete(expense)
-    log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
-    recheck_duplicates(transaction, expense.space_id, expense.date)
-    check_budget(transaction, expense.category_id, expense.date)
-    refresh_debt_reminders(transaction, expense.space_id)
+def _recheck_after_removal(
+    transaction: Transaction, space_id: UUID, category_id: UUID | None, day: date
+) -> None:
+    recheck_duplicates(transaction, space_id, day)
+    check_budget(transaction, category_id, day)
+    refresh_debt_reminders(transaction, space_id)
 
 
 def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseDetails) -> None:
@@ -101,12 +162,20 @@ def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseD
         validate_image_references(transaction, user_id, [details.receipt_image_id], "receipt_image_id")
 
 
-def _compute_cost_update(session: Session, expense: Expense, cost: ExpenseCostUpdate) -> dict[str, Any]:
+def _compute_cost_update(
+    session: Session, user_id: UUID, expense: Expense, cost: ExpenseCostUpdate
+) -> dict[str, Any]:
     if cost.base_version != expense.version:
         detail = f"base_version={cost.base_version} is not the current version {expense.version}"
         raise ConflictError("expense_conflict", detail, "cost")
     space = session.get_one(Space, expense.space_id)
-    return {"version": cost.version, **_compute_space_cost(session, space, cost, expense.date)}
+    if cost.space_id and cost.space_id != space.id:
+        space, _member = lock_space_as_member(session, user_id, cost.space_id)
+    return {
+        "version": cost.version,
+        "space_id": space.id,
+        **_compute_space_cost(session, space, cost, expense.date),
+    }
 
 
 def _compute_space_cost(session: Session, space: Space, cost: ExpenseCost, day: date) -> ComputedCost:

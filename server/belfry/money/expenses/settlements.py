@@ -1,27 +1,60 @@
+from datetime import timedelta
 from uuid import UUID
 
-from belfry.core.errors import ApiError
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
 from belfry.money.expenses.models import Settlement
-from belfry.money.expenses.schemas import SettlementCreate
+from belfry.money.expenses.schemas import SettlementCreate, SettlementFields, SettlementUpdate
 from belfry.money.spaces.access import lock_space_as_member, lock_space_record
 from belfry.money.spaces.activity import ActivityDetails, log_activity
 from belfry.money.spaces.members import validate_member_ids
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
+DUPLICATE_WINDOW = timedelta(days=3)
+"""The payer and the recipient may record one repayment under different dates."""
+FIELD_NAMES = set(SettlementFields.model_fields)
+
 
 def create_settlement(transaction: Transaction, user_id: UUID, fields: SettlementCreate) -> Settlement:
     space, actor = lock_space_as_member(transaction.session, user_id, fields.space_id)
-    if fields.from_member_id == fields.to_member_id:
-        detail = f"to_member_id={fields.to_member_id} equals from_member_id"
-        raise ApiError("duplicate_member", detail, "to_member_id")
-    validate_member_ids(transaction.session, space.id, {fields.from_member_id, fields.to_member_id})
-    settlement = Settlement(created_at=transaction.now, **fields.model_dump())
+    _validate_members(transaction.session, space.id, fields)
+    _reject_unknown_duplicate(transaction.session, fields)
+    settlement = Settlement(
+        id=fields.id,
+        space_id=space.id,
+        version=fields.id,
+        created_at=transaction.now,
+        **fields.model_dump(include=FIELD_NAMES),
+    )
     transaction.session.add(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_CREATED, settlement)
     refresh_debt_reminders(transaction, space.id)
     return settlement
+
+
+def update_settlement(
+    transaction: Transaction, user_id: UUID, settlement_id: UUID, update: SettlementUpdate
+) -> None:
+    """A correction that another member has already made is no conflict."""
+    settlement, actor = lock_space_record(transaction.session, Settlement, user_id, settlement_id)
+    changed_fields = sorted(
+        name for name in FIELD_NAMES if getattr(update, name) != getattr(settlement, name)
+    )
+    if not changed_fields:
+        return
+    if update.base_version != settlement.version:
+        detail = f"base_version={update.base_version} is not the current version {settlement.version}"
+        raise ConflictError("settlement_conflict", detail, "base_version")
+    _validate_members(transaction.session, settlement.space_id, update)
+    previous_amount = settlement.amount
+    for name in [*changed_fields, "version"]:
+        setattr(settlement, name, getattr(update, name))
+    _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_UPDATED, settlement, previous_amount)
+    refresh_debt_reminders(transaction, settlement.space_id)
 
 
 def delete_settlement(transaction: Transaction, user_id: UUID, settlement_id: UUID) -> None:
@@ -31,13 +64,39 @@ def delete_settlement(transaction: Transaction, user_id: UUID, settlement_id: UU
     refresh_debt_reminders(transaction, settlement.space_id)
 
 
+def _validate_members(session: Session, space_id: UUID, fields: SettlementFields) -> None:
+    if fields.from_member_id == fields.to_member_id:
+        detail = f"to_member_id={fields.to_member_id} equals from_member_id"
+        raise ApiError("duplicate_member", detail, "to_member_id")
+    validate_member_ids(session, space_id, {fields.from_member_id, fields.to_member_id})
+
+
+def _reject_unknown_duplicate(session: Session, fields: SettlementCreate) -> None:
+    duplicate_id = session.scalar(
+        select(Settlement.id)
+        .filter_by(**fields.model_dump(include={"from_member_id", "to_member_id", "amount"}))
+        .where(
+            Settlement.date.between(fields.date - DUPLICATE_WINDOW, fields.date + DUPLICATE_WINDOW),
+            Settlement.id.not_in(fields.known_duplicate_ids),
+        )
+    )
+    if duplicate_id:
+        detail = f"settlement {duplicate_id} matches and is not in known_duplicate_ids"
+        raise ConflictError("settlement_already_recorded", detail, "known_duplicate_ids")
+
+
 def _log_settlement(
-    transaction: Transaction, actor: SpaceMember, kind: ActivityKind, settlement: Settlement
+    transaction: Transaction,
+    actor: SpaceMember,
+    kind: ActivityKind,
+    settlement: Settlement,
+    previous_amount: int | None = None,
 ) -> None:
     details = ActivityDetails(
         record_id=settlement.id,
         member_ids=[settlement.from_member_id, settlement.to_member_id],
         amount=settlement.amount,
         currency=transaction.session.get_one(Space, settlement.space_id).currency,
+        previous_amount=previous_amount,
     )
     log_activity(transaction, actor, kind, details)

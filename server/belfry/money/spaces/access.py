@@ -99,10 +99,13 @@ def lock_space_record(
     if space_id is None:
         raise NotFoundError("id", record_id)
     _space, member = lock_space_as_member(session, user_id, space_id)
-    # The transaction that held the lock may have deleted the record.
+    # The transaction that held the lock may have deleted or moved the record.
     record = session.get(model, record_id)
     if record is None:
         raise NotFoundError("id", record_id)
+    if record.space_id != space_id:
+        session.expire(record)
+        return lock_space_record(session, model, user_id, record_id)
     return record, member
 
 

@@ -60,7 +60,10 @@ class ActivityKind(StrEnum):
     EXPENSE_CREATED = "expense_created"
     EXPENSE_UPDATED = "expense_updated"
     EXPENSE_DELETED = "expense_deleted"
+    EXPENSE_MOVED_IN = "expense_moved_in"
+    EXPENSE_MOVED_OUT = "expense_moved_out"
     SETTLEMENT_CREATED = "settlement_created"
+    SETTLEMENT_UPDATED = "settlement_updated"
     SETTLEMENT_DELETED = "settlement_deleted"
 
 

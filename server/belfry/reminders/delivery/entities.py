@@ -1,11 +1,9 @@
-from sqlalchemy.orm import selectinload
+from dataclasses import replace
 
-from belfry.reminders.delivery.models import Delivery, Occurrence
-from belfry.reminders.delivery.schemas import OccurrenceRecord
+from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.summaries import SyncedOccurrenceRecord, load_synced_occurrences
 from belfry.sync.registry import create_owned_entity
 
 ENTITIES = [
-    create_owned_entity(
-        Occurrence, OccurrenceRecord, [selectinload(Occurrence.deliveries).joinedload(Delivery.attempts)]
-    )
+    replace(create_owned_entity(Occurrence, SyncedOccurrenceRecord), load_records=load_synced_occurrences)
 ]

@@ -1,6 +1,9 @@
 from uuid import UUID
 
-from belfry.core.records import apply_update, get_owned_record
+from sqlalchemy import select
+
+from belfry.accounts.models import User
+from belfry.core.records import apply_update, get_owned_record, lock_rows
 from belfry.core.runtime import Transaction
 from belfry.teams.business.models import BusinessProfile
 from belfry.teams.business.schemas import BusinessProfileCreate, BusinessProfileUpdate
@@ -8,8 +11,14 @@ from belfry.teams.business.sender_names import update_upcoming_sender_names
 
 
 def create_profile(transaction: Transaction, owner_id: UUID, fields: BusinessProfileCreate) -> None:
-    transaction.session.add(BusinessProfile(owner_id=owner_id, **fields.model_dump()))
-    update_upcoming_sender_names(transaction.session, owner_id)
+    """If another device has created the account's profile meanwhile, update that one."""
+    session = transaction.session
+    lock_rows(session, User, User.id == owner_id)
+    if profile := session.scalar(select(BusinessProfile).filter_by(owner_id=owner_id)):
+        profile.name, profile.category = fields.name, fields.category
+    else:
+        session.add(BusinessProfile(owner_id=owner_id, **fields.model_dump()))
+    update_upcoming_sender_names(session, owner_id)
 
 
 def update_profile(

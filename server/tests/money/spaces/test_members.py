@@ -9,16 +9,6 @@ from belfry.money.spaces.models import Space
 from tests.space_client import SpaceClient
 
 
-@pytest.fixture
-def shared_space(account):
-    return SpaceClient.create_shared_space(account)
-
-
-@pytest.fixture
-def jonas(shared_space, runtime, other_account):
-    return shared_space.add_account(runtime, other_account)
-
-
 def test_new_account_has_a_personal_space_with_the_default_categories(account):
     categories = SpaceClient.open_personal_space(account).list_records("categories")
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Split from 'lucide-react-native/icons/split';
 import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
 import {
   Avatar,
   Banner,
@@ -11,6 +12,8 @@ import {
   OptionRow,
   RowCard,
 } from '@/components';
+import type { Space } from '@/domain/money/types';
+import { moveSplitValues } from '@/forms/movedSplit';
 import type { EditorForm } from '@/hooks/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
@@ -19,7 +22,11 @@ import {
   categorySelectors,
   selectSpaceCategories,
 } from '@/redux/money/categories';
-import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
+import {
+  selectSortedSpaces,
+  selectSpaceMembers,
+  spaceSelectors,
+} from '@/redux/money/spaces';
 import { getMemberName } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
@@ -30,6 +37,7 @@ import {
   previewOwedAmounts,
   SPLIT_MODE_LABELS,
   type SplitSide,
+  type SplitValues,
 } from '@/forms/splitForm';
 
 const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
@@ -37,17 +45,22 @@ const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
 interface SharingCardProps {
   editorKey: string;
   editor: EditorForm<ExpenseValues>;
+  /** Whether the payer and the split follow the expense to another shared space. */
+  keepsSplit: boolean;
 }
 
 /** The expense's space and, in a shared one, who paid and who owes. */
 export function SharingCard({
   editorKey,
-  editor: { form, values, setField },
+  editor: { form, values, initialValues, setField },
+  keepsSplit,
 }: SharingCardProps) {
   const navigation = useNavigation();
   const { store } = useServices();
   const user = useUser();
   const { spaceId, split } = values;
+  // The split in the original space, so that choosing several spaces in turn loses nobody.
+  const sourceSplitRef = useRef(split);
   const spaces = useAppSelector(selectSortedSpaces);
   const members = useAppSelector(state =>
     selectSpaceMembers(state, spaceId),
@@ -62,6 +75,26 @@ export function SharingCard({
     leading: <Avatar name={member.name} size={36} />,
   }));
 
+  function buildMovedSplit(target: Space): SplitValues {
+    const state = store.getState();
+    const sourceId = initialValues.spaceId;
+    const targetMembers = selectSpaceMembers(state, target.id);
+    const isBetweenSharedSpaces =
+      target.kind === 'shared' &&
+      spaceSelectors.selectById(state, sourceId)?.kind === 'shared';
+    if (target.id === sourceId) {
+      return sourceSplitRef.current;
+    }
+    return keepsSplit && isBetweenSharedSpaces
+      ? moveSplitValues(
+          sourceSplitRef.current,
+          values.currency,
+          selectSpaceMembers(state, sourceId),
+          targetMembers,
+        )
+      : buildSplitValues(targetMembers, values.currency);
+  }
+
   function chooseSpace(chosenId: string): void {
     const space = spaces.find(({ id }) => id === chosenId);
     if (!space || space.id === spaceId) {
@@ -75,12 +108,12 @@ export function SharingCard({
     const category = selectSpaceCategories(state, space.id).find(
       ({ name }) => name === categoryName,
     );
+    if (spaceId === initialValues.spaceId) {
+      sourceSplitRef.current = split;
+    }
     setField('spaceId', space.id);
     setField('categoryId', category?.id ?? null);
-    setField(
-      'split',
-      buildSplitValues(selectSpaceMembers(state, space.id), values.currency),
-    );
+    setField('split', buildMovedSplit(space));
     if (space.currency !== values.baseCurrency) {
       setField('baseCurrency', space.currency);
       setField('currency', values.amount ? values.currency : space.currency);

@@ -15,6 +15,11 @@ export const SettlementRow = memo(function SettlementRow({
 }) {
   const navigation = useNavigation();
   const { names } = useMembers(space.id);
+  const openEditor = () =>
+    navigation.navigate('SettlementEditor', {
+      settlementId: settlement.id,
+      spaceId: space.id,
+    });
   return (
     <RowCard>
       <SyncedRow
@@ -24,12 +29,8 @@ export const SettlementRow = memo(function SettlementRow({
         value={formatMoney(settlement.amount, space.currency)}
         valueColor="green"
         leading={<IconTile icon={HandCoins} tone="green" />}
-        onPress={() =>
-          navigation.navigate('SettlementEditor', {
-            settlementId: settlement.id,
-            spaceId: space.id,
-          })
-        }
+        onPress={openEditor}
+        onEdit={openEditor}
       />
     </RowCard>
   );

@@ -3,10 +3,11 @@ import { memo } from 'react';
 import { SyncedRow } from '@/components';
 import { getAlertStatus, type TeamAlert } from '@/domain/teams/teams';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { selectAlertSummary } from '@/redux/teams/recipientProgress';
+import { selectIsCancellationPending } from '@/redux/teams/teamAlerts';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
-import { describeConfirmations } from '@/text/teams';
+import { describeConfirmations, PENDING_CANCELLATION_TEXT } from '@/text/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 export const AlertRow = memo(function AlertRow({
@@ -17,8 +18,11 @@ export const AlertRow = memo(function AlertRow({
   now: number;
 }) {
   const navigation = useNavigation();
-  const recipients = useAppSelector(state =>
-    selectProgressBySourceId(state).get(alert.id),
+  const summary = useAppSelector(state => selectAlertSummary(state, alert.id));
+  const draftText = useAppSelector(state =>
+    selectIsCancellationPending(state, alert)
+      ? PENDING_CANCELLATION_TEXT
+      : 'Not sent yet',
   );
   const params = { teamAlertId: alert.id };
   const openEditor = () => navigation.navigate('TeamAlertEditor', params);
@@ -28,13 +32,13 @@ export const AlertRow = memo(function AlertRow({
       title={alert.message}
       subtitle={
         alert.is_draft || !alert.send_at
-          ? 'Not sent yet'
+          ? draftText
           : joinDetails(
               formatDateAndTime(Date.parse(alert.send_at), now),
-              recipients && describeConfirmations(recipients),
+              summary && describeConfirmations(summary),
             )
       }
-      chip={ALERT_CHIPS[getAlertStatus(alert, recipients, now)]}
+      chip={ALERT_CHIPS[getAlertStatus(alert, summary, now)]}
       onPress={
         alert.is_draft
           ? openEditor

@@ -1,4 +1,5 @@
 import {
+  Banner,
   Button,
   Card,
   Chip,
@@ -9,10 +10,7 @@ import {
   showToast,
   Text,
 } from '@/components';
-import {
-  countConfirmations,
-  type RecipientProgress,
-} from '@/domain/teams/recipientProgress';
+import type { RecipientProgress } from '@/domain/teams/recipientProgress';
 import {
   canResendAlert,
   getAlertStatus,
@@ -20,12 +18,17 @@ import {
 } from '@/domain/teams/teams';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
-import { updateTeamAlert } from '@/redux/teams/teamAlerts';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectAlertSummary } from '@/redux/teams/recipientProgress';
+import {
+  selectIsAlertUnstoppable,
+  selectIsCancellationPending,
+  updateTeamAlert,
+} from '@/redux/teams/teamAlerts';
 import type { Contact } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
-import { describeConfirmations } from '@/text/teams';
+import { describeConfirmations, PENDING_CANCELLATION_TEXT } from '@/text/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 interface AlertStatusCardProps {
@@ -44,16 +47,26 @@ export function AlertStatusCard({
   onEdit,
 }: AlertStatusCardProps) {
   const dispatch = useAppDispatch();
-  const status = getAlertStatus(alert, recipients, now);
+  const summary = useAppSelector(state => selectAlertSummary(state, alert.id));
+  const isUnstoppable = useAppSelector(state =>
+    selectIsAlertUnstoppable(state, alert.id),
+  );
+  const isCancelling = useAppSelector(state =>
+    selectIsCancellationPending(state, alert),
+  );
+  const status = getAlertStatus(alert, summary, now);
   const timeText =
-    alert.send_at && status !== 'draft'
+    alert.send_at && (status !== 'draft' || isCancelling)
       ? formatDateAndTime(Date.parse(alert.send_at), now)
       : 'Not scheduled';
 
   function cancelAlert(): void {
     dispatch(updateTeamAlert(alert, { is_draft: true }));
-    showToast('Cancelled and kept as a draft', () =>
-      dispatch(updateTeamAlert(alert, { is_draft: false })),
+    showToast(
+      isUnstoppable
+        ? PENDING_CANCELLATION_TEXT
+        : 'Cancelled and kept as a draft',
+      () => dispatch(updateTeamAlert(alert, { is_draft: false })),
     );
   }
 
@@ -61,17 +74,23 @@ export function AlertStatusCard({
     <Card>
       <Row wraps justify="space-between" gap={6}>
         <Text role="heading" aria-live="polite" variant="section">
-          {recipients ? describeConfirmations(recipients) : timeText}
+          {summary ? describeConfirmations(summary) : timeText}
         </Text>
         <PendingMarker recordId={alert.id}>
           <Chip {...ALERT_CHIPS[status]} />
         </PendingMarker>
       </Row>
-      {recipients ? (
+      {isCancelling && (
+        <Banner
+          title={PENDING_CANCELLATION_TEXT}
+          message="If you don’t reconnect before its time, it is still sent."
+        />
+      )}
+      {summary ? (
         <ProgressBar
           label="Confirmed"
           fraction={
-            countConfirmations(recipients) / Math.max(recipients.length, 1)
+            summary.confirmed_count / Math.max(summary.recipient_count, 1)
           }
         />
       ) : (
