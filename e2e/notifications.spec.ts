@@ -27,9 +27,7 @@ const readCounts = (page: Page) =>
   });
 
 async function listServerOccurrences() {
-  const { changes } = await account.api.call('get', '/sync', {
-    query: { cursor: 0 },
-  });
+  const { changes } = await account.api.call('get', '/sync', {});
   return changes.occurrences?.records ?? [];
 }
 

@@ -16,7 +16,7 @@ function createEvent(
 }
 
 async function fetchRecords(account: Account) {
-  const page = await account.api.call('get', '/sync', { query: { cursor: 0 } });
+  const page = await account.api.call('get', '/sync', {});
   return page.changes;
 }
 

@@ -30,7 +30,7 @@ async function createSeriesWithReminder(account: Account) {
 }
 
 async function fetchRecords(account: Account) {
-  const page = await account.api.call('get', '/sync', { query: { cursor: 0 } });
+  const page = await account.api.call('get', '/sync', {});
   return page.changes;
 }
 

@@ -13,9 +13,7 @@ import { createFlat } from './support/spaces';
 let account: Account;
 
 async function fetchUser() {
-  const { changes } = await account.api.call('get', '/sync', {
-    query: { cursor: 0 },
-  });
+  const { changes } = await account.api.call('get', '/sync', {});
   return changes.users?.records[0];
 }
 

@@ -1,6 +1,10 @@
 import type { AppStore } from '@/app/store';
 import type { EntityName } from '@/services/api/types';
-import type { RecordChange, Write } from '@/redux/sync/writes';
+import {
+  listChanges,
+  type Mutation,
+  type RecordChange,
+} from '@/redux/sync/writes';
 import type { SeededRandom } from '@/testing/SeededRandom';
 import { RECORD_ACTIONS } from './recordActions';
 
@@ -58,18 +62,18 @@ export class RandomEditor {
     } else {
       store.dispatch(actions.deleteRecord(random.pickItem(records)));
     }
-    listChangedIds(store.getState().cache.writes, 'delete').forEach(id =>
+    listChangedIds(store.getState().cache.mutations, 'delete').forEach(id =>
       this.deletedIds.add(id),
     );
   }
 }
 
 export function listChangedIds(
-  writes: Write[],
+  mutations: Mutation[],
   kind: RecordChange['kind'],
 ): string[] {
-  return writes
-    .flatMap(write => write.changes)
+  return mutations
+    .flatMap(listChanges)
     .filter(change => change.kind === kind)
     .map(change => change.id);
 }

@@ -3,10 +3,13 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from '@playwright/test';
 import { createApiCommand } from '../../dev/serverCommands';
 import { groupBy } from '@/domain/collections';
-import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import type { EntityName } from '@/services/api/types';
-import { heldWriteReleased, writeDiscarded } from '@/redux/cache/cacheSlice';
-import type { Write } from '@/redux/sync/writes';
+import {
+  heldMutationsReleased,
+  mutationDiscarded,
+} from '@/redux/cache/cacheSlice';
+import type { Mutation } from '@/redux/sync/writes';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { SeededRandom } from '@/testing/SeededRandom';
 import { TEST_NOW } from '@/testing/store';
@@ -124,21 +127,21 @@ async function runRandomSteps(
 }
 
 /** Syncs until the queue is empty. Discards the rejected writes as the user can, and returns them with their dependants. */
-async function drainQueue(device: UnreliableDevice): Promise<Write[]> {
+async function drainQueue(device: UnreliableDevice): Promise<Mutation[]> {
   const { dispatch, getState } = device.store;
-  const discardedWrites: Write[] = [];
+  const discardedWrites: Mutation[] = [];
   device.dropPercent = 0;
-  dispatch(heldWriteReleased());
+  dispatch(heldMutationsReleased());
   await expect(async () => {
     await device.runSyncCycle();
-    const { writes } = getState().cache;
-    selectRejectedWrites(getState()).forEach(({ id }) =>
-      dispatch(writeDiscarded(id)),
+    const { mutations: writes } = getState().cache;
+    selectRejectedMutations(getState()).forEach(({ id }) =>
+      dispatch(mutationDiscarded(id)),
     );
     discardedWrites.push(
-      ...writes.filter(write => !getState().cache.writes.includes(write)),
+      ...writes.filter(write => !getState().cache.mutations.includes(write)),
     );
-    expect(getState().cache.writes).toEqual([]);
+    expect(getState().cache.mutations).toEqual([]);
   }).toPass({ intervals: [0], timeout: 60_000 });
   return discardedWrites;
 }
@@ -151,8 +154,8 @@ function readRecords({ store }: UnreliableDevice): RecordsById {
 }
 
 /** Returns whether another edit explains the rejection of `write`. */
-function isConflict(write: Write, { deletedIds }: RandomEditor): boolean {
-  const requestText = JSON.stringify(write.request);
+function isConflict(write: Mutation, { deletedIds }: RandomEditor): boolean {
+  const requestText = JSON.stringify(write.writes);
   return write.errorCode === 'not_found'
     ? [...deletedIds].some(id => requestText.includes(id))
     : CONFLICT_CODES.some(code => code === write.errorCode);

@@ -5,7 +5,8 @@ import { Services } from '@/app/services';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
 import { connectionChanged } from '@/redux/sync/connectionSlice';
-import { selectUnsentWrites } from '@/redux/sync/writeQueue';
+import { selectUnsentMutations } from '@/redux/sync/writeQueue';
+import { getMutationLabel } from '@/redux/sync/writes';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 import { createTestPlatform } from '@/testing/platform';
@@ -38,9 +39,9 @@ test('the queue of version 0.1.0 has the same effect after the upgrade', async (
   const serverState = await syncDevice(account, new MemoryStorage());
 
   expect(
-    selectUnsentWrites(upgradedState).map(write => [
-      write.label,
-      write.errorCode,
+    selectUnsentMutations(upgradedState).map(mutation => [
+      getMutationLabel(mutation),
+      mutation.errorCode,
     ]),
   ).toEqual([
     ['Internet', 'expense_conflict'],

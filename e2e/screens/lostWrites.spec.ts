@@ -19,7 +19,7 @@ test('accessibility: a corrupt write queue', async ({
   await page.evaluate(async () => {
     const { accountSync, platform } = window.belfry;
     await accountSync.syncNow();
-    const entries = await platform.storage.readEntries('cache:');
+    const entries = await platform.storage.readEntries('queue:');
     await platform.storage.writeEntries(
       entries.map(([key, json]) => [key, json.replace('Bins', '"')]),
     );

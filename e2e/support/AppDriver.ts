@@ -102,7 +102,7 @@ export class AppDriver {
       const cache = window.belfry?.store.getState().cache;
       return (
         cache?.hasSynced &&
-        cache.writes.every(write => write.status === 'rejected')
+        cache.mutations.every(mutation => mutation.status === 'rejected')
       );
     });
   }

@@ -1,3 +1,4 @@
+import { listQueuedWrites } from '@/testing/store';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   BackHandler,
@@ -239,6 +240,6 @@ describe('after a render error', () => {
     await pressControl('Sign in again');
     await act(() => app.store.dispatch(restoreSession()));
 
-    expect(app.store.getState().cache.writes).toHaveLength(1);
+    expect(listQueuedWrites(app.store)).toHaveLength(1);
   });
 });

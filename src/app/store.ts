@@ -9,6 +9,7 @@ import type { ApiClient } from '@/services/api/ApiClient';
 import type { AccountSync } from '@/redux/sync/AccountSync';
 import { cacheSlice } from '@/redux/cache/cacheSlice';
 import { connectionSlice } from '@/redux/sync/connectionSlice';
+import { mutationMiddleware } from '@/redux/sync/mutationMiddleware';
 import { assistantSlice } from '@/redux/assistant/assistant';
 import { exchangeRatesSlice } from '@/redux/money/exchangeRates';
 import { lockSlice } from '@/redux/account/lock';
@@ -44,7 +45,7 @@ export function createStore(services: ThunkServices) {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(mutationMiddleware),
   });
 }
 

@@ -6,6 +6,8 @@ import {
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useAppDispatch } from '@/hooks/useStore';
+import { groupWrites } from '@/redux/sync/writeQueue';
 import type { RecordStatus } from '@/hooks/useEditedRecord';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -52,6 +54,7 @@ export function EditorScreen<Values extends FieldValues>({
   children,
 }: EditorScreenProps<Values>) {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const isFinishedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -75,7 +78,10 @@ export function EditorScreen<Values extends FieldValues>({
     applyChange: () => boolean | void,
     closeEditor = navigation.goBack,
   ): void {
-    if (!isFinishedRef.current && applyChange() !== false) {
+    if (
+      !isFinishedRef.current &&
+      dispatch(groupWrites(applyChange)) !== false
+    ) {
       isFinishedRef.current = true;
       closeEditor();
     }

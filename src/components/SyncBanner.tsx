@@ -2,16 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import { selectMutationsWithErrors } from '@/redux/sync/writeQueue';
 import { lostWritesDismissed } from '@/redux/cache/cacheSlice';
-import type { Write } from '@/redux/sync/writes';
-import { formatCount } from '@/text/phrases';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { Column } from './Layout';
 import { Sheet } from './Sheet';
-import { RejectedWrite } from './SyncState';
 import { Text } from './Text';
+import { UnsavedChangesBanner } from './UnsavedChangesBanner';
 
 /** States the most serious problem with saving or syncing, if there is one. */
 export function SyncBanner() {
@@ -19,7 +16,7 @@ export function SyncBanner() {
   const { isOnline, hasSyncFailed, hasStorageFailed } = useAppSelector(
     state => state.connection,
   );
-  const rejectedWrites = useAppSelector(selectRejectedWrites);
+  const unsavedMutations = useAppSelector(selectMutationsWithErrors);
   const hasLostWrites = useAppSelector(state => state.cache.hasLostWrites);
 
   if (hasStorageFailed) {
@@ -34,8 +31,8 @@ export function SyncBanner() {
   if (hasLostWrites) {
     return <LostWritesBanner />;
   }
-  if (rejectedWrites.length > 0) {
-    return <RejectedWritesBanner writes={rejectedWrites} />;
+  if (unsavedMutations.length > 0) {
+    return <UnsavedChangesBanner mutations={unsavedMutations} />;
   }
   if (!isOnline) {
     return (
@@ -78,26 +75,6 @@ function LostWritesBanner() {
             label="Got it"
             onPress={() => dispatch(lostWritesDismissed())}
           />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-function RejectedWritesBanner({ writes }: { writes: Write[] }) {
-  const sheet = useDisclosure();
-  const title = `${formatCount(writes.length, 'change wasn’t', 'changes weren’t')} saved`;
-  return (
-    <>
-      <Banner tone="danger" title={title} onPress={sheet.open} />
-      {sheet.isOpen && (
-        <Sheet title={title} onClose={sheet.close}>
-          {writes.map(write => (
-            <Column key={write.id} gap={6}>
-              <Text variant="row">{write.label}</Text>
-              <RejectedWrite write={write} />
-            </Column>
-          ))}
         </Sheet>
       )}
     </>

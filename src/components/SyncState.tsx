@@ -1,16 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { writeDiscarded, writeUpdated } from '@/redux/cache/cacheSlice';
-import type { Write } from '@/redux/sync/writes';
-import { createStyles, GAP, RADII } from '@/theme';
-import { Button } from './Button';
+import { useAppSelector } from '@/hooks/useStore';
+import { collectBlockedIds } from '@/redux/sync/dependencies';
+import { selectMutations, selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { Chip, type ChipProps } from './Chip';
-import { Column, Row } from './Layout';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Text } from './Text';
+import { UnsavedChange } from './UnsavedChange';
 
 /** A record's row: marks it while its write waits for a connection, and explains a rejection below it. */
 export function SyncedRow({
@@ -42,11 +37,17 @@ export function PendingMarker({
 
 /** Returns the "Waiting to sync" chip while a write to the record cannot be sent. */
 export function usePendingChip(recordId: string): ChipProps | undefined {
-  const isWaiting = useAppSelector(
-    state =>
-      selectUnsentWrite(state, recordId)?.status === 'pending' &&
-      (!state.connection.isOnline || state.connection.hasSyncFailed),
-  );
+  const isWaiting = useAppSelector(state => {
+    const mutation = selectUnsentMutation(state, recordId);
+    const { isOnline, hasSyncFailed } = state.connection;
+    return (
+      mutation !== undefined &&
+      !['held', 'rejected'].includes(mutation.status) &&
+      (!isOnline ||
+        hasSyncFailed ||
+        collectBlockedIds(selectMutations(state)).has(mutation.id))
+    );
+  });
   return isWaiting ? { icon: CloudOff, label: 'Waiting to sync' } : undefined;
 }
 
@@ -57,52 +58,10 @@ export function RejectionNotice({
   recordId: string;
   onEdit?(): void;
 }) {
-  const write = useAppSelector(state => selectUnsentWrite(state, recordId));
-  return write?.status === 'rejected' ? (
-    <RejectedWrite write={write} onEdit={onEdit} />
+  const mutation = useAppSelector(state =>
+    selectUnsentMutation(state, recordId),
+  );
+  return mutation?.status === 'rejected' ? (
+    <UnsavedChange mutation={mutation} onEdit={onEdit} />
   ) : null;
 }
-
-/** Offers to edit the record, or to retry if there is no `onEdit`, and to discard the write. */
-export function RejectedWrite({
-  write,
-  onEdit,
-}: {
-  write: Write;
-  onEdit?(): void;
-}) {
-  const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const retryWrite = () =>
-    dispatch(writeUpdated({ id: write.id, status: 'pending' }));
-  return (
-    <Column gap={0} style={styles.rejection}>
-      <Text role="alert" variant="caption" color="danger">
-        Not saved. {getErrorCodeMessage(write.errorCode ?? 'unknown')}
-      </Text>
-      <Row>
-        <Button
-          variant="text"
-          label={onEdit ? 'Edit' : 'Try again'}
-          onPress={onEdit ?? retryWrite}
-        />
-        <Button
-          variant="text"
-          label="Discard"
-          onPress={() => dispatch(writeDiscarded(write.id))}
-        />
-      </Row>
-    </Column>
-  );
-}
-
-const useStyles = createStyles(({ tones }) => ({
-  rejection: {
-    marginBottom: GAP,
-    paddingHorizontal: GAP,
-    paddingTop: 10,
-    borderWidth: 1,
-    borderRadius: RADII.input,
-    borderColor: tones.danger.base,
-  },
-}));

@@ -2,9 +2,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
-import { UNDO_TIMEOUT_MS } from '@/redux/sync/writeQueue';
+import { groupWrites } from '@/redux/sync/writeQueue';
 import {
   createStyles,
   GAP,
@@ -18,10 +18,11 @@ import { FLOATING_BUTTON_SIZE } from './FloatingButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const VISIBILITY_TIME_MS = 5000;
+
 interface ToastProps {
   message: string;
-  /** Returns false if it is too late to undo. */
-  undo?: () => boolean | void;
+  undo?: () => void;
 }
 
 export function showToast(message: string, undo?: ToastProps['undo']): void {
@@ -34,13 +35,11 @@ export function showToast(message: string, undo?: ToastProps['undo']): void {
 
 function ToastContent({ message, undo }: ToastProps) {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
 
   function undoAction(): void {
-    if (undo?.() === false) {
-      showToast('That can’t be undone any more.');
-    } else {
-      Toast.hide();
-    }
+    Toast.hide();
+    dispatch(groupWrites(() => undo?.()));
   }
 
   return (
@@ -84,7 +83,7 @@ export function ToastHost() {
       position="bottom"
       avoidKeyboard={false}
       bottomOffset={coveredHeight + TAB_BAR.height + GAP}
-      visibilityTime={UNDO_TIMEOUT_MS}
+      visibilityTime={VISIBILITY_TIME_MS}
     />
   );
 }

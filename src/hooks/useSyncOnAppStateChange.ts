@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { heldWriteReleased } from '@/redux/cache/cacheSlice';
+import { heldMutationsReleased } from '@/redux/cache/cacheSlice';
 import { useServices } from './useServices';
 
 /** Pulls when the app resumes, and sends a held write before the system can suspend it. */
@@ -8,7 +8,7 @@ export function useSyncOnAppStateChange(): void {
   const { store, accountSync } = useServices();
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => {
-      store.dispatch(heldWriteReleased());
+      store.dispatch(heldMutationsReleased());
       accountSync.syncNow();
     });
     return () => subscription.remove();

@@ -1,6 +1,7 @@
 import { createStore, type AppStore, type ThunkServices } from '@/app/store';
 import type { EntityName, EntityRecord, Schemas } from '@/services/api/types';
-import { pageReceived } from '@/redux/cache/cacheSlice';
+import { mutationsUpdated, pageReceived } from '@/redux/cache/cacheSlice';
+import type { Mutation, Write } from '@/redux/sync/writes';
 
 /** A Friday morning in London, the time zone of the Jest run. */
 export const TEST_NOW = Date.parse('2027-01-08T09:00:00Z');
@@ -21,7 +22,7 @@ export function buildSyncPage(
   );
   return {
     changes,
-    cursor: 1,
+    cursor: 'epoch.1',
     has_more: false,
     available_channels: ['push', 'sms', 'whatsapp', 'email', 'voice'],
     ...fields,
@@ -38,4 +39,17 @@ export function createTestStore(
   } as ThunkServices);
   store.dispatch(pageReceived(buildSyncPage(recordsByEntity)));
   return store;
+}
+
+export function listQueuedWrites(store: Pick<AppStore, 'getState'>): Write[] {
+  return store.getState().cache.mutations.flatMap(mutation => mutation.writes);
+}
+
+export function rejectFirstMutation(
+  store: AppStore,
+  fields: Partial<Mutation> = {},
+): string {
+  const { id } = store.getState().cache.mutations[0]!;
+  store.dispatch(mutationsUpdated([{ id, status: 'rejected', ...fields }]));
+  return id;
 }

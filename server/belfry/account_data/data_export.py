@@ -22,7 +22,17 @@ from belfry.reminders.replies.models import ProcessedReply
 
 DATA_EXPORTS_PER_ACCOUNT = "5 per 15 minutes"
 CHUNK_SIZE = 1024 * 1024
-EXCLUDED_TABLES = {"applied_mutations", "daily_rates", "one_time_codes", "sync_changes", "sync_counters"}
+EXCLUDED_TABLES = {
+    "applied_mutations",
+    "daily_rates",
+    "one_time_codes",
+    "staged_batches",
+    "sync_changes",
+    "sync_counters",
+    "sync_epochs",
+    "undo_logs",
+    "undo_rows",
+}
 """Public data, credentials and sync metadata."""
 EXCLUDED_COLUMNS = {
     "attempts.token",

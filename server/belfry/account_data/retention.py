@@ -14,12 +14,17 @@ from belfry.reminders.delivery.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
+from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
-from belfry.sync.models import AppliedMutation
+from belfry.sync.models import AppliedMutation, StagedBatch, SyncEpoch, UndoLog
 
 EXPIRED_CODE_RETENTION = timedelta(hours=1)
 """Until it is deleted, an expired code is reported as expired instead of incorrect."""
 HISTORY_RETENTION = timedelta(days=90)
+TOMBSTONE_RETENTION = timedelta(days=90)
+STAGED_BATCH_RETENTION = timedelta(hours=1)
+UNDO_RETENTION = timedelta(days=7)
+"""A phone can lose its connection between a deletion and its Undo."""
 
 
 def delete_expired_codes(runtime: Runtime) -> None:
@@ -33,6 +38,22 @@ def delete_idle_sessions(runtime: Runtime) -> None:
 def delete_old_mutations(runtime: Runtime) -> None:
     """A device can replay a write for as long as its session is valid."""
     delete_rows(runtime, AppliedMutation, AppliedMutation.applied_at < runtime.clock.now() - IDLE_TIMEOUT)
+
+
+def delete_old_undo_logs(runtime: Runtime) -> None:
+    delete_rows(runtime, UndoLog, UndoLog.created_at < runtime.clock.now() - UNDO_RETENTION)
+
+
+def delete_abandoned_batches(runtime: Runtime) -> None:
+    delete_rows(runtime, StagedBatch, StagedBatch.staged_at < runtime.clock.now() - STAGED_BATCH_RETENTION)
+
+
+def delete_idle_epochs(runtime: Runtime) -> None:
+    delete_rows(runtime, SyncEpoch, SyncEpoch.used_on < (runtime.clock.now() - IDLE_TIMEOUT).date())
+
+
+def delete_old_tombstones(runtime: Runtime) -> None:
+    prune_tombstones(runtime, runtime.clock.now() - TOMBSTONE_RETENTION)
 
 
 def delete_old_notifications(runtime: Runtime) -> None:
@@ -57,6 +78,10 @@ JOBS = [
         delete_expired_codes,
         delete_idle_sessions,
         delete_old_mutations,
+        delete_old_undo_logs,
+        delete_abandoned_batches,
+        delete_idle_epochs,
+        delete_old_tombstones,
         delete_old_notifications,
         delete_old_occurrences,
         fail_abandoned_attempts,

@@ -1,4 +1,6 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from copy import copy
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
@@ -69,3 +71,17 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
 def run_commit_callbacks(session: Session) -> None:
     for callback in session.info.pop("commit_callbacks", []):
         callback()
+
+
+@contextmanager
+def begin_savepoint(session: Session) -> Iterator[None]:
+    """A rollback also reverts `session.info`, which holds the commit callbacks and the tracked changes."""
+    session.flush()
+    previous_info = {key: copy(value) for key, value in session.info.items()}
+    try:
+        with session.begin_nested():
+            yield
+    except Exception:
+        session.info.clear()
+        session.info.update(previous_info)
+        raise

@@ -1,11 +1,15 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from fastapi.requests import HTTPConnection
 
 from belfry.core.runtime import Runtime, Transaction
+
+BATCH_TRANSACTION_KEY = "belfry.batch_transaction"
+"""The key in the ASGI scope of a request that is part of a mutation."""
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
@@ -16,9 +20,8 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_request_transaction(
-    connection: HTTPConnection, runtime: CurrentRuntime
-) -> AsyncIterator[Transaction]:
+@asynccontextmanager
+async def open_transaction(connection: HTTPConnection, runtime: Runtime) -> AsyncIterator[Transaction]:
     # Requests wait for a connection on the event loop. If they waited in the thread pool, they could
     # occupy every thread and deadlock with the requests that hold a connection and need a thread.
     async with (
@@ -26,6 +29,19 @@ async def begin_request_transaction(
         contextmanager_in_threadpool(runtime.begin_transaction()) as transaction,
     ):
         yield transaction
+
+
+async def begin_request_transaction(
+    connection: HTTPConnection, runtime: CurrentRuntime
+) -> AsyncIterator[Transaction]:
+    if batch_transaction := connection.scope.get(BATCH_TRANSACTION_KEY):
+        # Like a request with a session of its own, it must not find an earlier request's stale objects.
+        batch_transaction.session.expunge_all()
+        yield batch_transaction
+        await run_in_threadpool(batch_transaction.session.flush)
+    else:
+        async with open_transaction(connection, runtime) as transaction:
+            yield transaction
 
 
 # The "function" scope commits before the response is sent, so a 2xx status means that the write is stored.

@@ -27,7 +27,7 @@ class ChangeLog(Protocol):
     def track_sessions(self, session_factory: sessionmaker[Session]) -> None:
         """Collect the changed records of every session that `session_factory` creates."""
 
-    def write_changes(self, session: Session) -> set[UUID]:
+    def write_changes(self, session: Session, now: datetime) -> set[UUID]:
         """Store the collected changes and return the ids of the users who must pull them."""
 
 
@@ -74,8 +74,9 @@ class Runtime:
     def begin_transaction(self) -> Iterator["Transaction"]:
         """Commit on exit, with the sync log of the changed records, then signal their users' devices."""
         with self._session_factory() as session, session.begin():
-            yield Transaction(self, session, self.clock.now())
-            user_ids = self.change_log.write_changes(session)
+            now = self.clock.now()
+            yield Transaction(self, session, now)
+            user_ids = self.change_log.write_changes(session, now)
         run_commit_callbacks(session)
         if user_ids:
             self.publisher.publish_event([get_user_topic(user_id) for user_id in user_ids], {"type": "sync"})

@@ -15,13 +15,22 @@ from belfry.core.errors import ApiError, ConflictError, ErrorResponse, Unavailab
 from belfry.sync.mutations import MutationReplayedError
 
 
+class DeadlockError(UnavailableError):
+    """The app's queue retries a 503, and would give up after a 409."""
+
+    CODE = "deadlock"
+
+    def __init__(self) -> None:
+        super().__init__(self.CODE, "transaction rolled back after a deadlock; repeat the request")
+
+
 def build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse.model_validate(error, from_attributes=True)
     headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
     return JSONResponse(body.model_dump(), error.status_code, headers)
 
 
-def _convert_database_error(error: DBAPIError) -> ApiError:
+def convert_database_error(error: DBAPIError) -> ApiError:
     """Raise `error` again unless the request's ids or a concurrent request explain it."""
     match error.orig:
         case UniqueViolation(diag=diagnostic):
@@ -29,10 +38,7 @@ def _convert_database_error(error: DBAPIError) -> ApiError:
         case ForeignKeyViolation(diag=diagnostic):
             return ConflictError("not_found", f"foreign key {diagnostic.constraint_name} matches no record")
         case DeadlockDetected():
-            # The app's write queue retries a 503, and would give up after a 409.
-            return UnavailableError(
-                "deadlock", "transaction rolled back after a deadlock; repeat the request"
-            )
+            return DeadlockError()
     raise error
 
 
@@ -66,7 +72,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(_request: Request, error: DBAPIError) -> Response:
-        return build_error_response(_convert_database_error(error))
+        return build_error_response(convert_database_error(error))
 
     @app.exception_handler(StaleDataError)
     async def handle_stale_data_error(_request: Request, _error: StaleDataError) -> Response:

@@ -1,17 +1,21 @@
 """Connects each package to the code that it calls in the layers above it, through `Runtime.get_hooks`."""
 
+from belfry.accounts.models import User
 from belfry.accounts.service import AccountHooks
 from belfry.channels.inbound import InboundHooks
 from belfry.contacts.service import ContactHooks
 from belfry.images.usage import ImageHooks
 from belfry.invitations.handlers import InvitationHooks
+from belfry.invitations.models import Invitation
 from belfry.money.account_changes import apply_account_update
 from belfry.money.bills.reminder_source import BillReminderSource
 from belfry.money.expenses import image_usages as expense_images
 from belfry.money.spaces import invitations as space_invitations
+from belfry.money.spaces.models import Space, SpaceMember
 from belfry.money.spaces.service import create_personal_space
 from belfry.notes import image_usages as note_images
 from belfry.notes import invitations as note_invitations
+from belfry.notes.models import Note
 from belfry.planner.events.service import EventHooks
 from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.reminder_source import TaskReminderSource
@@ -23,6 +27,7 @@ from belfry.reminders.replies.sent_messages import find_message_id
 from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
+from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
 from belfry.teams.attendance.event_changes import announce_cancellation, announce_update, detach_client
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
@@ -58,4 +63,5 @@ HOOKS = [
         assign_sender_name=assign_sender_name,
         build_task_summary=build_task_summary,
     ),
+    UndoHooks(irreversible_models={Invitation, Note, Space, SpaceMember, User}),
 ]

@@ -7,6 +7,7 @@ from belfry.assistant.router import router as assistant_router
 from belfry.channels.router import router as channels_router
 from belfry.contacts.router import router as contacts_router
 from belfry.entrypoints.monitoring.router import router as monitoring_router
+from belfry.entrypoints.sync_api.mutations_router import router as mutations_router
 from belfry.entrypoints.sync_api.router import router as sync_router
 from belfry.images.router import router as images_router
 from belfry.invitations.router import router as invitations_router
@@ -54,6 +55,7 @@ ROUTERS = [
     reminders_router,
     spaces_router,
     sync_router,
+    mutations_router,
     tasks_router,
     teams_router,
 ]

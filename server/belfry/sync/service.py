@@ -7,10 +7,10 @@ from uuid import UUID
 from pydantic_core import to_json
 from sqlalchemy import ARRAY, Row, Uuid, any_, literal, select
 
-from belfry.core.errors import ConflictError
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import ResponseSchema
-from belfry.sync.models import SyncChange, SyncCounter
+from belfry.sync.cursors import issue_cursor, parse_cursor
+from belfry.sync.models import SyncChange
 from belfry.sync.registry import get_entities
 
 PAGE_SIZE = 2000
@@ -24,20 +24,16 @@ LogEntry = Row[str, UUID, int]
 @dataclass(frozen=True)
 class ChangePage:
     changes: dict[str, dict[str, Any]]
-    cursor: int
+    cursor: str
     has_more: bool
 
 
-def load_change_page(transaction: Transaction, user_id: UUID, cursor: int) -> ChangePage:
+def load_change_page(transaction: Transaction, user_id: UUID, cursor: str) -> ChangePage:
     session = transaction.session
-    last_sequence = session.get_one(SyncCounter, user_id).sequence
-    if cursor > last_sequence:
-        detail = f"cursor={cursor} is past the end of the sync log at {last_sequence}"
-        raise ConflictError("invalid_cursor", detail, "cursor")
-
+    epoch, sequence = parse_cursor(transaction, user_id, cursor)
     log_entries = session.execute(
         select(SyncChange.entity, SyncChange.record_id, SyncChange.sequence)
-        .where(SyncChange.user_id == user_id, SyncChange.sequence > cursor)
+        .where(SyncChange.user_id == user_id, SyncChange.sequence > sequence)
         .order_by(SyncChange.sequence)
         .limit(PAGE_SIZE)
     ).all()
@@ -54,9 +50,9 @@ def load_change_page(transaction: Transaction, user_id: UUID, cursor: int) -> Ch
             changes[entry.entity]["records"].append(record)
         else:
             changes[entry.entity]["deleted_ids"].append(entry.record_id)
-        cursor = entry.sequence
+        sequence = entry.sequence
 
-    return ChangePage(changes=dict(changes), cursor=cursor, has_more=has_more)
+    return ChangePage(dict(changes), issue_cursor(transaction, epoch, sequence), has_more)
 
 
 def _iterate_records(

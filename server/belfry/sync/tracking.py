@@ -6,8 +6,10 @@ bulk statements, database cascades, and records that a user gains or loses acces
 
 import json
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -34,9 +36,10 @@ APPEND_CHANGES = text("""
         FROM locked_counters WHERE sync_counters.user_id = locked_counters.user_id
         RETURNING sync_counters.user_id, sequence
     )
-    INSERT INTO sync_changes (user_id, entity, record_id, sequence)
-    SELECT user_id, entity, record_id, sequence - change_index FROM changes JOIN counters USING (user_id)
-    ON CONFLICT (user_id, entity, record_id) DO UPDATE SET sequence = excluded.sequence
+    INSERT INTO sync_changes (user_id, entity, record_id, sequence, changed_at)
+    SELECT user_id, entity, record_id, sequence - change_index, :now
+    FROM changes JOIN counters USING (user_id)
+    ON CONFLICT (user_id, entity, record_id) DO UPDATE SET sequence = excluded.sequence, changed_at = :now
 """)
 
 
@@ -59,6 +62,15 @@ def track_records(session: Session, records: Iterable[Any]) -> None:
             track_changes(session, entity.model, entity.list_readers(session, table_records))
 
 
+@contextmanager
+def collect_changes(session: Session) -> Iterator[set[tuple[UUID, str, UUID]]]:
+    """Yield the set that receives the `(user_id, entity, record_id)` entries tracked within the block."""
+    earlier_changes = session.info.get("sync_changes", set())
+    session.info["sync_changes"] = set()
+    yield session.info["sync_changes"]
+    session.info["sync_changes"] = earlier_changes | session.info["sync_changes"]
+
+
 def _track_deleted_records(session: Session, *_arguments: object) -> None:
     track_records(session, session.deleted)
 
@@ -77,7 +89,7 @@ class SyncLog:
         event.listen(session_factory, "before_flush", _track_deleted_records)
         event.listen(session_factory, "after_flush", _track_written_records)
 
-    def write_changes(self, session: Session) -> set[UUID]:
+    def write_changes(self, session: Session, now: datetime) -> set[UUID]:
         """Append the tracked changes to the sync logs and return the ids of the affected users."""
         session.flush()
         changes = session.info.pop("sync_changes", set())
@@ -86,5 +98,5 @@ class SyncLog:
                 {"user_id": user_id.hex, "entity": entity, "record_id": record_id.hex}
                 for user_id, entity, record_id in changes
             ]
-            session.execute(APPEND_CHANGES, {"changes": json.dumps(rows)})
+            session.execute(APPEND_CHANGES, {"changes": json.dumps(rows), "now": now})
         return {user_id for user_id, _entity, _record_id in changes}

@@ -3,9 +3,17 @@ from dev.examples.example import Example
 CODE_SUBMISSION = {"address": "{phone}", "code": "{one_time_code}"}
 
 REQUEST_CODE = Example("POST", "/auth/request", {"address": "{phone}"})
+CREATE_TASK = {"method": "post", "url": "/tasks", "body": {"id": "{new_id}", "title": "Bins"}}
+APPLY_MUTATION = Example(
+    "POST",
+    "/sync/mutations",
+    {"mutations": [{"id": "{new_id}", "requests": [CREATE_TASK], "is_undoable": True}]},
+)
 PUBLIC_EXAMPLES = [REQUEST_CODE, Example("POST", "/auth/verify", CODE_SUBMISSION)]
 EXAMPLES = [
     Example("GET", "/sync?cursor={sync_cursor}"),
+    APPLY_MUTATION,
+    Example("POST", "/sync/mutations/{mutation_id}/undo"),
     Example("POST", "/notifications/read", {"notification_ids": ["{notification_id}"]}),
     Example("GET", "/auth/sessions"),
     Example("DELETE", "/auth/sessions/{session_id}"),

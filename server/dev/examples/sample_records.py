@@ -22,6 +22,7 @@ from belfry.notes.service import add_collaborator
 from belfry.notes.versions import save_version
 from belfry.notifications.models import Notification
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
+from belfry.sync.cursors import INITIAL_CURSOR, issue_cursor, parse_cursor
 from belfry.sync.models import SyncCounter
 from belfry.teams.business.models import BusinessProfile
 from dev.accounts import AccountProfile, create_verified_user
@@ -135,10 +136,18 @@ class SampleRecords:
         with self._begin_transaction() as transaction:
             return authenticate_token(transaction, create_session_token(transaction, self.user, "Tablet")).id
 
-    def _create_sync_cursor(self) -> int:
+    def _create_mutation_id(self) -> str:
+        mutation_id = str(uuid4())
+        self.send_example(accounts.APPLY_MUTATION, new_id=mutation_id).raise_for_status()
+        return mutation_id
+
+    def _create_sync_cursor(self) -> str:
         """Return the cursor of a device that lacks one record of each of the largest entities."""
         with self._begin_transaction() as transaction:
-            cursor = transaction.session.get_one(SyncCounter, self.user.id).sequence
+            epoch, _sequence = parse_cursor(transaction, self.user.id, INITIAL_CURSOR)
+            cursor = issue_cursor(
+                transaction, epoch, transaction.session.get_one(SyncCounter, self.user.id).sequence
+            )
         for placeholder in ("expense_id", "note_id", "task_id", "reminder_id"):
             self.get_value(placeholder)
         return cursor

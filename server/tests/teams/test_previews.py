@@ -45,4 +45,4 @@ def test_preview_stores_nothing(account, get_preview):
 
     get_preview("email")
 
-    assert account.get_sync_page()["cursor"] == cursor
+    assert account.get_sync_page(cursor)["changes"] == {}

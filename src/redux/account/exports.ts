@@ -1,6 +1,6 @@
 import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
-import { heldWriteReleased } from '@/redux/cache/cacheSlice';
+import { heldMutationsReleased } from '@/redux/cache/cacheSlice';
 import type { AppThunk } from '@/app/store';
 
 /** Has the server build a report, and opens the share sheet with it. */
@@ -9,7 +9,7 @@ export function shareExport(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { accountSync, api, platform }) => {
     // Without the queued writes, the file would differ from what the app shows.
-    dispatch(heldWriteReleased());
+    dispatch(heldMutationsReleased());
     await accountSync.syncNow();
     if (getState().connection.hasSyncFailed) {
       throw new ApiError(null);

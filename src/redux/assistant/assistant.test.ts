@@ -2,7 +2,7 @@ import { createId } from '@/domain/ids';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
 import { ApiError } from '@/services/api/ApiError';
 import { buildReply, CARD } from '@/testing/assistant';
-import { TEST_NOW } from '@/testing/store';
+import { TEST_NOW, listQueuedWrites } from '@/testing/store';
 import {
   cardDismissed,
   confirmCard,
@@ -50,7 +50,7 @@ test('confirming twice queues one write', async () => {
   store.dispatch(confirmCard(CARD.id, createRecord));
   store.dispatch(confirmCard(CARD.id, createRecord));
 
-  expect(store.getState().cache.writes).toHaveLength(1);
+  expect(listQueuedWrites(store)).toHaveLength(1);
 });
 
 test('the latest card that is still open is sent with a message', async () => {

@@ -100,7 +100,7 @@ export const assistantSlice = createSlice({
   extraReducers: builder =>
     builder
       // This covers Confirm and the editor's Save, and keeps the card closed if its record is deleted later.
-      .addCase(writeQueued, (state, { payload: write }) => {
+      .addCase(writeQueued, (state, { payload: { write } }) => {
         const recordId = write.changes[0]?.id;
         const card = listCards(state).find(({ id }) => id === recordId);
         if (card) {

@@ -1,3 +1,4 @@
+import { listQueuedWrites } from '@/testing/store';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
 import type { PlatformServices } from '@/platform';
 import { ApiClient } from '@/services/api/ApiClient';
@@ -72,7 +73,7 @@ test('confirming a restored card twice queues one write', async () => {
   confirmNote();
   confirmNote();
 
-  expect(store.getState().cache.writes).toHaveLength(1);
+  expect(listQueuedWrites(store)).toHaveLength(1);
 });
 
 test('a card is closed if its write was stored and its status was not', async () => {
@@ -83,7 +84,7 @@ test('a card is closed if its write was stored and its status was not', async ()
 
   confirmNote();
 
-  expect(store.getState().cache.writes).toHaveLength(1);
+  expect(listQueuedWrites(store)).toHaveLength(1);
 });
 
 test('sign-out deletes the conversation from memory and storage', async () => {

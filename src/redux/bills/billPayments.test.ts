@@ -80,11 +80,11 @@ test('a deleted category is left out of the expense', () => {
 
 test('a second tap queues nothing', () => {
   markPaid();
-  const { writes } = store.getState().cache;
+  const { mutations } = store.getState().cache;
 
   markPaid();
 
-  expect(store.getState().cache.writes).toBe(writes);
+  expect(store.getState().cache.mutations).toBe(mutations);
 });
 
 test('paying early stops the reminder of that due date', () => {

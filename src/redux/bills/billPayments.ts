@@ -116,26 +116,17 @@ export function payBill(
     const { bill, dueDate } = dueBill;
     const currentBill = billSelectors.selectById(getState(), bill.id);
     if (!currentBill || findNextDueDate(currentBill) !== dueDate) {
-      return () => false;
+      return () => {};
     }
     const expense =
       payment && buildPaymentExpense(getState(), dueBill, payment);
-    const restoreReminder = dispatch(acknowledgeBillReminder(dueBill));
+    dispatch(acknowledgeBillReminder(dueBill));
     const request = buildRequest('post', '/bills/{bill_id}/payments', {
       path: { bill_id: bill.id },
       body: { due_date: dueDate, expense },
     });
     const changes = predictPayment(dueBill, expense, platform.clock.now());
-    const undoPayment = dispatch(
-      queueUndoableWrite({ label: bill.name, request, changes }),
-    );
-    return () => {
-      const isUndone = undoPayment();
-      if (isUndone) {
-        restoreReminder?.();
-      }
-      return isUndone;
-    };
+    return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
   };
 }
 

@@ -31,7 +31,7 @@ beforeEach(async () => {
 test('a queued edit rewrites no chunk', async () => {
   store.dispatch(updateTask(task.id, { title: 'Glass' }));
 
-  expect(await saveCache()).toEqual(['metadata']);
+  expect(await saveCache()).toEqual(['mutations']);
 });
 
 test("the server's version of an edit rewrites one chunk", async () => {

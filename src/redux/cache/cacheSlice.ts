@@ -1,4 +1,9 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  discardMutation,
+  removeSupersededMutations,
+} from '@/redux/sync/dependencies';
+import type { Mutation, Write } from '@/redux/sync/writes';
 import type { Channel, EntityName, Schemas } from '@/services/api/types';
 import {
   TableBuilder,
@@ -6,31 +11,35 @@ import {
   type Table,
   type Tables,
 } from './tables';
-import {
-  removeObsoleteRejections,
-  removeWrite,
-  type Write,
-} from '@/redux/sync/writes';
+
+export const INITIAL_CURSOR = '0';
 
 export interface CacheState {
-  /** The server's version of every record. Selectors apply `writes` on top of it. */
+  /** The server's version of every record. Selectors apply `mutations` on top of it. */
   tables: Tables;
-  writes: Write[];
+  mutations: Mutation[];
   /** True from loading a corrupt queue until the user dismisses the notice. */
   hasLostWrites: boolean;
-  cursor: number;
+  /** Makes a second Undo of the same mutation harmless. It is not stored. */
+  lastUndoneId?: string;
+  /** Null if a full pull must replace `tables`, which are shown until it has ended. */
+  cursor: string | null;
   hasSynced: boolean;
   availableChannels: Channel[];
 }
 
 export const EMPTY_CACHE: CacheState = {
   tables: {},
-  writes: [],
+  mutations: [],
   hasLostWrites: false,
-  cursor: 0,
+  cursor: INITIAL_CURSOR,
   hasSynced: false,
   availableChannels: ['push'],
 };
+
+export type MutationUpdate = Pick<Mutation, 'id'> & Partial<Mutation>;
+
+type WriteAction = PayloadAction<{ id: string; write: Write }>;
 
 function getVersionNumber(
   record: (CachedRecord & { version?: unknown }) | undefined,
@@ -52,12 +61,52 @@ function freezeTable(table: Table): Table {
   return Object.freeze(table);
 }
 
-function releaseHeldWrite(state: CacheState): void {
-  const heldWrites = state.writes.filter(write => write.status === 'held');
-  for (const heldWrite of heldWrites) {
-    heldWrite.status = 'pending';
-    state.writes = removeObsoleteRejections(state.writes, heldWrite);
+/** Empties the chunks instead of removing them, so that the stored ones are overwritten. */
+export function emptyTables(tables: Tables): Tables {
+  return Object.fromEntries(
+    Object.entries(tables).map(([entity, table]) => [
+      entity,
+      Object.fromEntries(Object.keys(table).map(chunkKey => [chunkKey, {}])),
+    ]),
+  );
+}
+
+function applyPages(
+  state: CacheState,
+  baseTables: Tables,
+  pages: Schemas['SyncPage'][],
+): void {
+  const tables = { ...baseTables };
+  for (const [entity, changes] of pages.flatMap(page =>
+    Object.entries(page.changes),
+  )) {
+    const builder = new TableBuilder(tables[entity as EntityName]);
+    changes.records.forEach(record => storeRecord(builder, record));
+    changes.deleted_ids.forEach(id => builder.setRecord(id, undefined));
+    tables[entity as EntityName] = freezeTable(builder.table);
+    state.tables = tables;
   }
+  const lastPage = pages.at(-1)!;
+  state.cursor = lastPage.cursor;
+  state.availableChannels = lastPage.available_channels;
+  if (!lastPage.has_more) {
+    state.hasSynced = true;
+    const mutations = getMutations(state);
+    if (mutations.some(({ status }) => status === 'sent')) {
+      state.mutations = mutations.filter(({ status }) => status !== 'sent');
+    }
+  }
+}
+
+/** Returns plain objects, because the functions of `dependencies.ts` are memoized by identity. */
+function getMutations(state: CacheState): Mutation[] {
+  return original(state)!.mutations;
+}
+
+function releaseMutation(mutation: Mutation): Mutation {
+  return mutation.status === 'held'
+    ? { ...mutation, status: 'pending' }
+    : mutation;
 }
 
 export const cacheSlice = createSlice({
@@ -69,27 +118,18 @@ export const cacheSlice = createSlice({
       return cache;
     },
     cursorInvalidated(state) {
-      // Emptied instead of removed, so that the stored chunks are overwritten.
-      for (const table of Object.values(state.tables)) {
-        Object.keys(table).forEach(chunkKey => (table[chunkKey] = {}));
-      }
-      state.cursor = 0;
-      state.hasSynced = false;
+      state.cursor = null;
     },
     pageReceived(state, { payload: page }: PayloadAction<Schemas['SyncPage']>) {
-      const tables = original(state.tables);
-      for (const [entity, changes] of Object.entries(page.changes)) {
-        const builder = new TableBuilder(tables?.[entity as EntityName]);
-        changes.records.forEach(record => storeRecord(builder, record));
-        changes.deleted_ids.forEach(id => builder.setRecord(id, undefined));
-        state.tables[entity as EntityName] = freezeTable(builder.table);
-      }
-      state.cursor = page.cursor;
-      state.availableChannels = page.available_channels;
-      if (!page.has_more) {
-        state.hasSynced = true;
-        state.writes = state.writes.filter(write => write.status !== 'sent');
-      }
+      applyPages(state, original(state)!.tables, [page]);
+    },
+    fullPullReceived(
+      state,
+      { payload: pages }: PayloadAction<Schemas['SyncPage'][]>,
+    ) {
+      const tables = emptyTables(original(state)!.tables);
+      state.tables = tables;
+      applyPages(state, tables, pages);
     },
     recordReceived(
       state,
@@ -101,38 +141,88 @@ export const cacheSlice = createSlice({
       storeRecord(builder, payload.record);
       state.tables[payload.entity] = freezeTable(builder.table);
     },
-    writeQueued(state, action: PayloadAction<Write>) {
-      releaseHeldWrite(state);
-      state.writes.push(action.payload);
+    /** Adds `write` to the mutation `id`, which `mutationMiddleware` chooses. */
+    writeQueued(state, { payload: { id, write } }: WriteAction) {
+      const mutations = getMutations(state).map(releaseMutation);
+      const mutation: Mutation = mutations.find(other => other.id === id) ?? {
+        id,
+        status: 'pending',
+        writes: [],
+      };
+      state.mutations = removeSupersededMutations([
+        ...mutations.filter(other => other !== mutation),
+        { ...mutation, writes: [...mutation.writes, write] },
+      ]);
     },
-    writeUpdated(
-      state,
-      action: PayloadAction<Pick<Write, 'id'> & Partial<Write>>,
-    ) {
-      state.writes = state.writes.map(write =>
-        write.id === action.payload.id
-          ? { ...write, ...action.payload }
-          : write,
+    /** Makes `write` the only write of the held mutation `id`. Any other mutation that is queued releases it. */
+    writeHeld(state, { payload: { id, write } }: WriteAction) {
+      state.mutations = [
+        ...getMutations(state)
+          .filter(other => other.id !== id)
+          .map(releaseMutation),
+        { id, status: 'held', writes: [write] },
+      ];
+    },
+    heldMutationsReleased(state) {
+      if (state.mutations.at(-1)?.status === 'held') {
+        state.mutations = getMutations(state).map(releaseMutation);
+      }
+    },
+    mutationsUpdated(state, action: PayloadAction<MutationUpdate[]>) {
+      const updates = new Map(
+        action.payload.map(update => [update.id, update]),
       );
+      state.mutations = removeSupersededMutations(
+        getMutations(state).map(mutation =>
+          updates.has(mutation.id)
+            ? { ...mutation, ...updates.get(mutation.id) }
+            : mutation,
+        ),
+      );
+    },
+    /** Also removes the mutations that need its records, and clears optional references to them. */
+    mutationDiscarded(state, { payload: id }: PayloadAction<string>) {
+      state.mutations = discardMutation(getMutations(state), id);
+    },
+    mutationRemoved(state, { payload: id }: PayloadAction<string>) {
+      state.mutations = getMutations(state).filter(other => other.id !== id);
+    },
+    mutationUndone(
+      state,
+      {
+        payload: { undo, supersededMutations },
+      }: PayloadAction<{ undo: Mutation; supersededMutations: Mutation[] }>,
+    ) {
+      if (state.lastUndoneId === undo.undoneId) {
+        return;
+      }
+      const mutations = getMutations(state).map(releaseMutation);
+      const last = mutations.at(-1);
+      const isUnsent = last?.id === undo.undoneId && last?.status === 'pending';
+      state.lastUndoneId = undo.undoneId;
+      state.mutations = removeSupersededMutations([
+        ...(isUnsent ? mutations.slice(0, -1) : [...mutations, undo]),
+        ...supersededMutations,
+      ]);
     },
     lostWritesDismissed(state) {
       state.hasLostWrites = false;
     },
-    writeDiscarded(state, action: PayloadAction<string>) {
-      state.writes = removeWrite(state.writes, action.payload);
-    },
-    heldWriteReleased: releaseHeldWrite,
   },
 });
 
 export const {
   cacheReplaced,
   cursorInvalidated,
-  heldWriteReleased,
+  fullPullReceived,
+  heldMutationsReleased,
   lostWritesDismissed,
+  mutationDiscarded,
+  mutationRemoved,
+  mutationsUpdated,
+  mutationUndone,
   pageReceived,
   recordReceived,
-  writeDiscarded,
+  writeHeld,
   writeQueued,
-  writeUpdated,
 } = cacheSlice.actions;

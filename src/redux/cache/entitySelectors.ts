@@ -1,13 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { EntityName, EntityRecord } from '@/services/api/types';
+import { getChunkKey, type Chunk, type Table } from './tables';
 import {
-  getChunkKey,
-  type CachedRecord,
-  type Chunk,
-  type Table,
-} from './tables';
-import type { RecordChange } from '@/redux/sync/writes';
+  listChanges,
+  type Mutation,
+  type RecordChange,
+} from '@/redux/sync/writes';
+import { applyChange } from './recordChanges';
 import { createSingleEntrySelector } from './createSingleEntrySelector';
 import { RecordCollection } from './RecordCollection';
 import type { RootState } from '@/app/store';
@@ -29,22 +29,6 @@ export interface EntitySelectors<Entity extends EntityName> {
   ): EntityRecord<Entity> | undefined;
 }
 
-const applyChange = weakMapMemoize(
-  (
-    change: RecordChange,
-    record: CachedRecord | undefined,
-  ): CachedRecord | undefined => {
-    switch (change.kind) {
-      case 'create':
-        return change.record;
-      case 'update':
-        return record && { ...record, ...change.fields };
-      case 'delete':
-        return undefined;
-    }
-  },
-);
-
 /** Memoized, so that a new write does not replace the chunks of the writes queued before it. */
 const applyChangeToChunk = weakMapMemoize(
   (change: RecordChange, chunk: Chunk | undefined): Chunk => {
@@ -59,18 +43,21 @@ const applyChangeToChunk = weakMapMemoize(
   },
 );
 
+const listQueuedChanges = weakMapMemoize((mutations: Mutation[]) =>
+  mutations.flatMap(listChanges),
+);
+
 const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
 
 /** Creates selectors for the server's records with the queued writes applied. Call it once per entity. */
 export function createEntitySelectors<Entity extends EntityName>(
   entity: Entity,
+  selectMutations = (state: RootState) => state.cache.mutations,
 ): EntitySelectors<Entity> {
   const selectChanges = createSingleEntrySelector(
-    [(state: RootState) => state.cache.writes],
-    writes =>
-      writes
-        .flatMap(write => write.changes)
-        .filter(change => change.entity === entity),
+    [selectMutations],
+    mutations =>
+      listQueuedChanges(mutations).filter(change => change.entity === entity),
     { memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   const selectTable = createSingleEntrySelector(

@@ -15,6 +15,10 @@ export function getChunkKey(recordId: string): string {
   return String(parseInt(recordId.slice(-2), 16) % CHUNK_COUNT);
 }
 
+export function hasRecord(tables: Tables, id: string): boolean {
+  return Object.values(tables).some(table => table[getChunkKey(id)]?.[id]);
+}
+
 /** Applies changes to a table without mutating it, and copies each affected chunk once. */
 export class TableBuilder {
   readonly table: Table;

@@ -3,7 +3,7 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { selectRejectedWrites } from '@/redux/sync/writeQueue';
+import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { createTestPlatform } from '@/testing/platform';
@@ -105,7 +105,7 @@ test('a note keeps its unsent text', async () => {
 });
 
 test('rejected writes keep their reasons', async () => {
-  const rejections = selectRejectedWrites(await startApp());
+  const rejections = selectRejectedMutations(await startApp());
 
   expect(rejections.map(({ errorCode }) => errorCode)).toEqual([
     'expense_conflict',

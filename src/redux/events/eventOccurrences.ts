@@ -13,7 +13,6 @@ import { copyEventReminder, skipExcludedReminders } from './eventReminders';
 import { createEvent, deleteEvent, updateEvent } from './events';
 import type { AppThunk } from '@/app/store';
 import {
-  makeDependent,
   makeUndoable,
   queueWrite,
   type UndoWrite,
@@ -40,9 +39,7 @@ export function updateOccurrences(
     };
     dispatch(createEvent(replacement));
     dispatch(copyEventReminder(event, replacement));
-    dispatch(
-      makeDependent(removeOccurrences(occurrence, scope), replacement.id),
-    );
+    dispatch(removeOccurrences(occurrence, scope));
     return replacement.id;
   };
 }

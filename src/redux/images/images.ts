@@ -2,6 +2,7 @@ import { createId } from '@/domain/ids';
 import { buildRequest } from '@/services/api/requests';
 import type { AppThunk } from '@/app/store';
 import { queueWrite } from '@/redux/sync/writeQueue';
+import { findUpload } from '@/redux/sync/writes';
 
 const MAX_IMAGE_SIZE = 2048;
 
@@ -27,6 +28,7 @@ export function addImage(
         label: 'Photo',
         request: { ...request, imageKey },
         changes: [],
+        createdIds: [imageId],
       }),
     );
     return imageId;
@@ -37,8 +39,8 @@ export function addImage(
 export function deleteUnqueuedImages(userId: string): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { platform: { imageStore } }) => {
     const keys = await imageStore.listImageKeys();
-    const queuedKeys = getState().cache.writes.map(
-      write => write.request.imageKey,
+    const queuedKeys = getState().cache.mutations.map(
+      mutation => findUpload(mutation)?.imageKey,
     );
     await Promise.all(
       keys

@@ -1,6 +1,10 @@
-import { writeUpdated } from '@/redux/cache/cacheSlice';
 import { buildExpenseCreate } from '@/testing/money';
-import { createTestStore, TEST_NOW } from '@/testing/store';
+import {
+  createTestStore,
+  rejectFirstMutation,
+  TEST_NOW,
+  listQueuedWrites,
+} from '@/testing/store';
 import { buildExpense, saveExpense } from './expenses';
 import type { AppStore } from '@/app/store';
 
@@ -9,16 +13,7 @@ const expense = buildExpense(body, TEST_NOW);
 const editedBody = buildExpenseCreate(1200, { id: body.id });
 
 const listRequests = (store: AppStore) =>
-  store.getState().cache.writes.map(write => write.request);
-
-function rejectFirstWrite(store: AppStore): void {
-  store.dispatch(
-    writeUpdated({
-      id: store.getState().cache.writes[0]!.id,
-      status: 'rejected',
-    }),
-  );
-}
+  listQueuedWrites(store).map(write => write.request);
 
 test('saving without a change sends nothing', () => {
   const store = createTestStore({ expenses: [expense] });
@@ -63,7 +58,7 @@ test('saving after a conflict replaces the rejected write', () => {
     expenses: [{ ...expense, version: 'newer' }],
   });
   store.dispatch(saveExpense(editedBody, expense));
-  rejectFirstWrite(store);
+  rejectFirstMutation(store);
 
   store.dispatch(saveExpense(editedBody, expense));
 
@@ -75,7 +70,7 @@ test('saving after a conflict replaces the rejected write', () => {
 test('saving after a rejected create sends a corrected create', () => {
   const store = createTestStore();
   store.dispatch(saveExpense(body, undefined));
-  rejectFirstWrite(store);
+  rejectFirstMutation(store);
 
   store.dispatch(saveExpense(editedBody, expense));
 

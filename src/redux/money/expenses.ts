@@ -3,7 +3,6 @@ import { computeCost, extractCost, isSameCost } from '@/domain/money/splits';
 import type { Expense, ExpenseCreate } from '@/domain/money/types';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
-import { writeDiscarded } from '@/redux/cache/cacheSlice';
 import { formatMoney } from '@/text/money';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import {
@@ -14,7 +13,7 @@ import type { AppThunk, RootState } from '@/app/store';
 import {
   queueUndoableWrite,
   queueWrite,
-  selectUnsentWrites,
+  removeRejectedSaves,
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
 
@@ -106,20 +105,6 @@ function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
   };
 }
 
-/** Discards the expense's rejected save and the saves behind it. Returns whether there was one. */
-export function discardRejectedSaves(expenseId: string): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    const saves = selectUnsentWrites(getState()).filter(
-      write => write.changes[0]?.id === expenseId,
-    );
-    const isRejected = saves[0]?.status === 'rejected';
-    if (isRejected) {
-      saves.forEach(write => dispatch(writeDiscarded(write.id)));
-    }
-    return isRejected;
-  };
-}
-
 /**
  * Saves an editor's values. `openedExpense` is the record when the editor opened, so that the server detects a
  * change made meanwhile. Saving again after a rejection overwrites the server's version.
@@ -129,7 +114,7 @@ export function saveExpense(
   openedExpense: Expense | undefined,
 ): AppThunk {
   return (dispatch, getState) => {
-    const wasRejected = dispatch(discardRejectedSaves(body.id));
+    const wasRejected = dispatch(removeRejectedSaves(body.id));
     const original = wasRejected
       ? expenseSelectors.selectById(getState(), body.id)
       : openedExpense;

@@ -12,9 +12,8 @@ import {
   createEntityWrites,
   pickChangedFields,
 } from '@/redux/sync/entityWrites';
-import { queueWrite } from '@/redux/sync/writeQueue';
+import { queueWrite, removeRejectedSaves } from '@/redux/sync/writeQueue';
 import { buildRequest } from '@/services/api/requests';
-import { discardRejectedSaves } from './expenses';
 import { getSpaceIdArgument } from './spaces';
 
 const LABEL = 'Repayment';
@@ -85,7 +84,7 @@ export function saveSettlement(
   openedSettlement: Settlement | undefined,
 ): AppThunk {
   return (dispatch, getState) => {
-    const wasRejected = dispatch(discardRejectedSaves(body.id));
+    const wasRejected = dispatch(removeRejectedSaves(body.id));
     const original = wasRejected
       ? settlementSelectors.selectById(getState(), body.id)
       : openedSettlement;

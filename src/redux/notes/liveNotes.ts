@@ -1,6 +1,6 @@
 import { NoteSocket } from '@/services/realtime/NoteSocket';
-import { heldWriteReleased, writeDiscarded } from '@/redux/cache/cacheSlice';
-import { getEditUrl, receiveNote, selectEditWrites } from './noteEdits';
+import { heldMutationsReleased } from '@/redux/cache/cacheSlice';
+import { receiveNote, selectEditWrites } from './noteEdits';
 import type { AppStore, AppThunk } from '@/app/store';
 
 interface LiveNoteListeners {
@@ -8,12 +8,12 @@ interface LiveNoteListeners {
   onEdit(editorId: string | null): void;
 }
 
-/** Exchanges the note's edits over its WebSocket until the returned function is called. */
+/** Receives the note's edits over its WebSocket until the returned function is called. */
 export function joinNote(
   noteId: string,
   listeners: LiveNoteListeners,
 ): AppThunk<() => void> {
-  return (dispatch, _getState, { api, accountSync }) => {
+  return (dispatch, _getState, { api }) => {
     const socket = new NoteSocket(api, noteId, {
       onJoin: note => dispatch(receiveNote(note)),
       onEdit(note) {
@@ -22,19 +22,7 @@ export function joinNote(
       },
       onPresence: listeners.onPresence,
     });
-    accountSync.transports.set(getEditUrl(noteId), async write => {
-      const note = await socket.sendEdit(write);
-      // Another id means that the edit went to a private copy, which the next pull brings.
-      if (note?.id === noteId) {
-        dispatch(writeDiscarded(write.id));
-        dispatch(receiveNote(note));
-      }
-      return note !== null;
-    });
-    return () => {
-      accountSync.transports.delete(getEditUrl(noteId));
-      socket.close();
-    };
+    return () => socket.close();
   };
 }
 
@@ -55,7 +43,7 @@ export function startAutosave(
     clearTimeout(timer);
     timer = undefined;
     if (listStatuses().includes('held')) {
-      store.dispatch(heldWriteReleased());
+      store.dispatch(heldMutationsReleased());
     }
   }
 

@@ -11,11 +11,7 @@ import {
 import { rebaseKeystrokes } from '@/domain/notes/textChanges';
 import { toIsoInstant } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
-import {
-  recordReceived,
-  writeQueued,
-  writeUpdated,
-} from '@/redux/cache/cacheSlice';
+import { recordReceived, writeHeld } from '@/redux/cache/cacheSlice';
 import type { Write } from '@/redux/sync/writes';
 import { summarizeNote } from '@/text/notes';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
@@ -30,17 +26,15 @@ export function getEditUrl(noteId: string): string {
 }
 
 /** Returns the note's edits that are in the write queue, oldest first. Only the last can be held. */
-export function selectEditWrites(state: RootState, noteId: string): Write[] {
-  return state.cache.writes.filter(
-    write => write.request.url === getEditUrl(noteId),
+export function selectEditWrites(state: RootState, noteId: string) {
+  return state.cache.mutations.flatMap(({ id, status, writes }) =>
+    writes
+      .filter(write => write.request.url === getEditUrl(noteId))
+      .map(write => ({ ...write, id, status })),
   );
 }
 
-function buildEditWrite(
-  noteId: string,
-  edit: NoteEdit,
-  now: number,
-): Pick<Write, 'label' | 'request' | 'changes'> {
+function buildEditWrite(noteId: string, edit: NoteEdit, now: number): Write {
   // Other people's changes to the remaining fields stay visible while this write is queued.
   const fields = {
     ...pickChangedFields(edit.base, edit.content),
@@ -80,11 +74,7 @@ export function editNote(
       content: { ...pickContent(note), ...fields },
     };
     const write = buildEditWrite(noteId, edit, platform.clock.now());
-    dispatch(
-      heldWrite
-        ? writeUpdated({ ...write, id: heldWrite.id })
-        : writeQueued({ ...write, id: createId(), status: 'held' }),
-    );
+    dispatch(writeHeld({ id: heldWrite?.id ?? createId(), write }));
   };
 }
 
@@ -120,8 +110,8 @@ export function receiveNote(note: Note): AppThunk {
         content: { ...content, body },
       };
       dispatch(
-        writeUpdated({
-          ...buildEditWrite(note.id, edit, platform.clock.now()),
+        writeHeld({
+          write: buildEditWrite(note.id, edit, platform.clock.now()),
           id: oldestWrite.id,
         }),
       );

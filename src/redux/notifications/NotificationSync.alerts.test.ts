@@ -5,7 +5,7 @@ import {
 } from '@/domain/reminders/occurrences';
 import type { NotificationEvent } from '@/platform/notifications';
 import { buildOccurrence, buildReminder, TEST_USER } from '@/testing/records';
-import { TEST_NOW } from '@/testing/store';
+import { listQueuedWrites, TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
 import { selectUnreadCount, type NotificationRecord } from './notifications';
 import { endSession } from '@/redux/account/session';
@@ -149,7 +149,9 @@ describe('after the first sync', () => {
 
     device.startProcess();
     await device.services.ready;
-    expect(getState().cache.writes.map(write => write.request)).toMatchObject([
+    expect(
+      listQueuedWrites({ getState }).map(write => write.request),
+    ).toMatchObject([
       {
         url: `/reminders/${reminder.id}/acknowledge`,
         body: { is_own_delivery_only: true },
@@ -174,7 +176,7 @@ describe('after the first sync', () => {
 
     await pressNotification('snooze');
 
-    expect(getState().cache.writes[0]?.request.body).toMatchObject({
+    expect(listQueuedWrites({ getState })[0]?.request.body).toMatchObject({
       until: '2027-01-08T10:59:00Z',
     });
   });

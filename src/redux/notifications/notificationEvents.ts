@@ -7,7 +7,6 @@ import {
   NOTIFICATION_SNOOZE_MINUTES,
   type NotificationEvent,
 } from '@/platform/notifications';
-import { heldWriteReleased } from '@/redux/cache/cacheSlice';
 import {
   getDeviceNotificationId,
   selectNotificationItem,
@@ -33,8 +32,6 @@ export function applyNotificationEvent({
       dispatch(linkReceived(notification.link));
     } else if (type === 'done' && target) {
       dispatch(confirmOccurrence(target));
-      // A notification offers no undo, and its background task ends before the undo timeout.
-      dispatch(heldWriteReleased());
     } else if (type === 'snooze' && target) {
       dispatch(snoozeFromNotification(target));
     }

@@ -4,7 +4,7 @@ import {
   buildReminder,
   buildSentOccurrence,
 } from '@/testing/records';
-import { createTestStore, TEST_NOW } from '@/testing/store';
+import { createTestStore, TEST_NOW, listQueuedWrites } from '@/testing/store';
 import vectors from '../../../test-vectors/schedule-changes.json';
 import {
   acknowledgeOccurrence,
@@ -56,7 +56,7 @@ test('a queued schedule tells the server when it was saved', () => {
     }),
   );
 
-  expect(store.getState().cache.writes[0]?.request.body).toMatchObject({
+  expect(listQueuedWrites(store)[0]?.request.body).toMatchObject({
     saved_at: toIsoInstant(TEST_NOW),
   });
 });

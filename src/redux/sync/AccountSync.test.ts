@@ -1,4 +1,8 @@
-import { contactSelectors, createContact } from '@/redux/contacts/contacts';
+import {
+  contactSelectors,
+  createContact,
+  updateContact,
+} from '@/redux/contacts/contacts';
 import type { AppStore } from '@/app/store';
 import { MemoryImageStore } from '@/testing/MemoryImageStore';
 import { MemoryStorage } from '@/testing/MemoryStorage';
@@ -6,7 +10,14 @@ import { buildContact } from '@/testing/records';
 import { buildSyncPage, createTestStore } from '@/testing/store';
 import { ApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiError';
+import { createId } from '@/domain/ids';
+import { createExpense } from '@/redux/money/expenses';
+import { FakeSyncServer } from '@/testing/FakeSyncServer';
+import { buildExpenseCreate } from '@/testing/money';
 import { AccountSync } from './AccountSync';
+import { MAX_REQUEST_COUNT } from './batches';
+import { queueWrite } from './writeQueue';
+import { getMutationLabel } from './writes';
 
 jest.mock('@/services/realtime/openSocket', () => ({
   openSocket: () => ({ close() {} }),
@@ -17,11 +28,10 @@ const sendRequest = jest.spyOn(api, 'sendRequest');
 let storage: MemoryStorage;
 let store: AppStore;
 let accountSync: AccountSync;
+let server: FakeSyncServer;
 
-const getWrites = () => store.getState().cache.writes;
+const getMutations = () => store.getState().cache.mutations;
 const listContacts = () => contactSelectors.selectAll(store.getState());
-const listMutationIds = () =>
-  sendRequest.mock.calls.flatMap(([, mutationId]) => mutationId ?? []);
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 async function startProcess(userId = 'maya') {
@@ -32,16 +42,27 @@ async function startProcess(userId = 'maya') {
   await flushPromises();
 }
 
+function connectServer() {
+  server = new FakeSyncServer();
+  sendRequest
+    .mockReset()
+    .mockImplementation((...args) => server.handleRequest(...args));
+}
+
+function queueContacts(...names: string[]) {
+  names.forEach(name => store.dispatch(createContact(buildContact({ name }))));
+}
+
 async function queueContactOffline() {
   sendRequest.mockRejectedValue(new ApiError(null));
   store.dispatch(createContact(buildContact()));
   await flushPromises();
-  sendRequest.mockReset().mockResolvedValue(buildSyncPage());
+  connectServer();
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  sendRequest.mockReset().mockResolvedValue(buildSyncPage());
+  connectServer();
   storage = new MemoryStorage();
   await startProcess();
 });
@@ -51,26 +72,150 @@ test.each([null, 408, 429, 500, 503])(
   async status => {
     sendRequest.mockRejectedValueOnce(new ApiError(status));
     store.dispatch(createContact(buildContact()));
-    const mutationId = getWrites()[0]?.id;
+    const mutationId = getMutations()[0]?.id;
 
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(listMutationIds()).toEqual([mutationId, mutationId]);
-    expect(getWrites()).toEqual([]);
+    expect(server.appliedIds).toEqual([mutationId]);
+    expect(getMutations()).toEqual([]);
   },
 );
 
 test('another 4xx status marks the write as rejected, with its code', async () => {
-  sendRequest.mockRejectedValueOnce(
+  server.errorsByText.set(
+    'Dad',
     new ApiError(409, { code: 'duplicate_contact' }),
   );
   store.dispatch(createContact(buildContact()));
 
   await flushPromises();
 
-  expect(getWrites()).toMatchObject([
+  expect(getMutations()).toMatchObject([
     { status: 'rejected', errorCode: 'duplicate_contact' },
   ]);
+});
+
+test('200 mutations are sent in one request', async () => {
+  queueContacts(...Array<string>(200).fill('Ana'));
+
+  await flushPromises();
+
+  expect(server.batches.map(batch => batch.mutations.length)).toEqual([200]);
+});
+
+test.each([
+  ['requests', Array<string>(MAX_REQUEST_COUNT + 1).fill('Ana')],
+  ['bytes', Array<string>(2).fill('🔔'.repeat(150_000))],
+])(
+  'a queue with too many %s for one batch is sent in parts',
+  async (_limit, names) => {
+    queueContacts(...names);
+
+    await flushPromises();
+
+    expect(server.batches.map(batch => batch.part)).toMatchObject([
+      { index: 0, is_last: false },
+      { index: 1, is_last: true, queue_id: server.batches[0]?.part?.queue_id },
+    ]);
+  },
+);
+
+describe.each([false, true])(
+  'with a mutation that keeps getting status 500 (failsWholeBatch=%s)',
+  failsWholeBatch => {
+    const ana = buildContact({ name: 'Ana' });
+
+    beforeEach(async () => {
+      server.failsWholeBatch = failsWholeBatch;
+      server.errorsByText.set('Ana', new ApiError(500));
+      server.records = { contacts: [buildContact({ name: 'Pulled' })] };
+      store.dispatch(createContact(ana));
+      store.dispatch(updateContact(ana.id, { name: 'Renamed' }));
+      queueContacts('Sam');
+      await flushPromises();
+    });
+
+    test('only its dependants wait', () => {
+      expect(getMutations().map(getMutationLabel)).toEqual(['Ana', 'Renamed']);
+    });
+
+    test('the pull goes on', () => {
+      expect(listContacts().map(contact => contact.name)).toContain('Pulled');
+      expect(store.getState().connection.hasSyncFailed).toBe(false);
+    });
+
+    test('it is retried until it succeeds', async () => {
+      server.errorsByText.clear();
+
+      await jest.advanceTimersByTimeAsync(30_000);
+
+      expect(server.appliedIds).toHaveLength(3);
+    });
+  },
+);
+
+test('an expense whose category was deleted is saved without a category', async () => {
+  const categoryId = createId();
+  server.errorsByText.set(
+    categoryId,
+    new ApiError(404, { code: 'not_found', field: 'category_id' }),
+  );
+  store.dispatch(
+    createExpense(buildExpenseCreate(1000, { category_id: categoryId })),
+  );
+
+  await flushPromises();
+
+  expect(getMutations()).toEqual([]);
+  expect(server.batches.at(-1)?.mutations[0]?.requests).toMatchObject([
+    { body: { category_id: null } },
+  ]);
+});
+
+test('only the records with a photo wait for its upload', async () => {
+  const imageId = createId();
+  const request = {
+    method: 'put' as const,
+    url: `/images/${imageId}`,
+    imageKey: imageId,
+  };
+  store.dispatch(
+    queueWrite({ label: 'Photo', request, changes: [], createdIds: [imageId] }),
+  );
+  store.dispatch(
+    createExpense(buildExpenseCreate(1000, { receipt_image_id: imageId })),
+  );
+  queueContacts('Ana');
+  const [upload, expense, contact] = getMutations().map(({ id }) => id);
+
+  await flushPromises();
+
+  expect(server.appliedIds).toEqual([contact, upload, expense]);
+});
+
+describe('after the server refuses the cursor', () => {
+  beforeEach(async () => {
+    server.records = { contacts: [buildContact({ name: 'Lost' })] };
+    await accountSync.syncNow();
+    server.records = { contacts: [buildContact({ name: 'Restored' })] };
+    sendRequest.mockRejectedValueOnce(
+      new ApiError(409, { code: 'invalid_cursor' }),
+    );
+  });
+
+  test('a full pull replaces the records', async () => {
+    await accountSync.syncNow();
+
+    expect(listContacts()).toMatchObject([{ name: 'Restored' }]);
+  });
+
+  test('the records stay until the full pull has succeeded', async () => {
+    sendRequest.mockRejectedValueOnce(new ApiError(null));
+
+    await accountSync.syncNow();
+
+    expect(listContacts()).toMatchObject([{ name: 'Lost' }]);
+  });
 });
 
 test('the queue of an expired session is sent when the same account signs in again', async () => {
@@ -79,7 +224,7 @@ test('the queue of an expired session is sent when the same account signs in aga
 
   await startProcess();
 
-  expect(listMutationIds()).toHaveLength(1);
+  expect(server.appliedIds).toHaveLength(1);
 });
 
 test('another account neither shows nor sends the records of the previous one', async () => {
@@ -90,7 +235,7 @@ test('another account neither shows nor sends the records of the previous one', 
   await flushPromises();
 
   expect(listContacts()).toEqual([]);
-  expect(listMutationIds()).toEqual([]);
+  expect(server.appliedIds).toEqual([]);
 });
 
 test('a response that arrives after sign-out is discarded', async () => {
@@ -128,7 +273,7 @@ describe('after the process is killed during a sync', () => {
     sendRequest
       .mockRejectedValue(new ApiError(null))
       .mockResolvedValueOnce(
-        buildSyncPage({ contacts }, { cursor: 1000, has_more: true }),
+        buildSyncPage({ contacts }, { cursor: 'epoch.1000', has_more: true }),
       );
     await accountSync.syncNow();
     for (let index = 0; index < 20; index++) {
@@ -143,12 +288,12 @@ describe('after the process is killed during a sync', () => {
   });
 
   test('the sync resumes from the stored cursor', async () => {
-    sendRequest
-      .mockReset()
-      .mockResolvedValue(buildSyncPage({}, { cursor: 1020 }));
+    connectServer();
 
     await accountSync.syncNow();
 
-    expect(sendRequest.mock.calls[20]?.[0].query).toEqual({ cursor: 1000 });
+    expect(sendRequest.mock.calls[1]?.[0].query).toEqual({
+      cursor: 'epoch.1000',
+    });
   });
 });

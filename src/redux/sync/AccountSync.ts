@@ -4,13 +4,14 @@ import { openSocket, type Socket } from '@/services/realtime/openSocket';
 import {
   cacheReplaced,
   EMPTY_CACHE,
-  heldWriteReleased,
+  heldMutationsReleased,
 } from '@/redux/cache/cacheSlice';
 import { CacheStorage } from '@/redux/cache/CacheStorage';
 import { connectionChanged } from './connectionSlice';
-import { SyncEngine, type WriteTransport } from './SyncEngine';
+import { SyncEngine } from './SyncEngine';
 import type { SyncStore } from './syncStore';
-import { findNextWrite } from './writes';
+import { listSendableMutations } from './dependencies';
+import { findUpload, type Mutation } from './writes';
 
 interface ActiveAccount {
   cacheStorage: CacheStorage;
@@ -21,8 +22,6 @@ interface ActiveAccount {
 
 /** Keeps the signed-in account's cache stored on the device and in sync with the server. */
 export class AccountSync {
-  /** By request URL. A write that its transport does not confirm is sent over HTTP with the same mutation id. */
-  readonly transports = new Map<string, WriteTransport>();
   private readonly store: SyncStore;
   private readonly api: ApiClient;
   private readonly storage: KeyValueStorage;
@@ -38,9 +37,9 @@ export class AccountSync {
   async start(userId: string): Promise<void> {
     const cacheStorage = new CacheStorage(this.storage, userId);
     this.store.dispatch(cacheReplaced(await cacheStorage.loadCache()));
-    this.store.dispatch(heldWriteReleased());
+    this.store.dispatch(heldMutationsReleased());
 
-    const engine = new SyncEngine(this.store, this.api, this.transports);
+    const engine = new SyncEngine(this.store, this.api);
     const requestSync = () => engine.requestSync();
     // A disconnection can mean that the session was revoked, which the sync request then detects.
     const socket = openSocket(this.api, '/sync/events', {
@@ -62,7 +61,13 @@ export class AccountSync {
     await this.saveCache();
   }
 
-  async stop({ deletesCache }: { deletesCache: boolean }): Promise<void> {
+  async stop({
+    deletesCache,
+    keepsQueue,
+  }: {
+    deletesCache: boolean;
+    keepsQueue?: boolean;
+  }): Promise<void> {
     const account = this.account;
     this.account = null;
     account?.unsubscribe();
@@ -70,7 +75,7 @@ export class AccountSync {
     account?.socket.close();
     this.store.dispatch(cacheReplaced(EMPTY_CACHE));
     if (deletesCache) {
-      await account?.cacheStorage.deleteCache();
+      await account?.cacheStorage.deleteCache({ keepsQueue });
     }
   }
 
@@ -84,10 +89,10 @@ export class AccountSync {
       }
       const hasReconnected =
         state.connection.isOnline && !previousState.connection.isOnline;
-      const hasWriteToSend =
-        state.cache.writes !== previousState.cache.writes &&
-        findNextWrite(state.cache.writes);
-      if (hasReconnected || hasWriteToSend) {
+      const hasNewMutation =
+        state.cache.mutations !== previousState.cache.mutations &&
+        hasMutationToSend(state.cache.mutations);
+      if (hasReconnected || hasNewMutation) {
         engine.requestSync();
       }
     });
@@ -101,4 +106,11 @@ export class AccountSync {
       connectionChanged({ hasStorageFailed: result.status === 'rejected' }),
     );
   }
+}
+
+function hasMutationToSend(mutations: Mutation[]): boolean {
+  return [
+    ...listSendableMutations(mutations),
+    ...mutations.filter(findUpload),
+  ].some(({ status }) => status === 'pending');
 }

@@ -1,37 +1,34 @@
-import type { ApiClient } from '@/services/api/ApiClient';
-import { ApiError } from '@/services/api/ApiError';
-import { getBackoffDelayMs } from '@/services/backoff';
 import {
   cursorInvalidated,
+  fullPullReceived,
+  INITIAL_CURSOR,
+  mutationsUpdated,
   pageReceived,
-  writeUpdated,
 } from '@/redux/cache/cacheSlice';
+import type { ApiClient } from '@/services/api/ApiClient';
+import { ApiError } from '@/services/api/ApiError';
+import type { Schemas } from '@/services/api/types';
+import { getBackoffDelayMs } from '@/services/backoff';
 import { connectionChanged } from './connectionSlice';
+import { clearMissingReferences } from './missingReferences';
+import { isDeferred, isRequestError, MutationSender } from './MutationSender';
 import type { SyncStore } from './syncStore';
-import { findNextWrite, type Write } from './writes';
-
-/** Sends a write by other means than HTTP. Resolves with false if the server has not confirmed it. */
-export type WriteTransport = (write: Write) => Promise<boolean>;
 
 /** Sends the write queue and then pulls changes, one cycle at a time, for one signed-in account. */
 export class SyncEngine {
   private readonly store: SyncStore;
   private readonly api: ApiClient;
-  private readonly transports: ReadonlyMap<string, WriteTransport>;
+  private readonly sender: MutationSender;
   private lastCycle: Promise<void> = Promise.resolve();
   private isCycleQueued = false;
   private isStopped = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(
-    store: SyncStore,
-    api: ApiClient,
-    transports: ReadonlyMap<string, WriteTransport>,
-  ) {
+  constructor(store: SyncStore, api: ApiClient) {
     this.store = store;
     this.api = api;
-    this.transports = transports;
+    this.sender = new MutationSender(store, api);
   }
 
   /** Resolves after a cycle that starts after this call. A failed cycle retries by itself. */
@@ -46,6 +43,7 @@ export class SyncEngine {
   /** Discards the responses that are still in flight, which must not reach another account's cache. */
   stop(): void {
     this.isStopped = true;
+    this.sender.stop();
     clearTimeout(this.retryTimer);
   }
 
@@ -55,80 +53,97 @@ export class SyncEngine {
     if (this.isStopped || !this.store.getState().connection.isOnline) {
       return;
     }
+    let hasSyncFailed = false;
     try {
-      await this.pushWrites();
+      await this.exchangeChanges();
+    } catch (error) {
+      hasSyncFailed = true;
+      if (!(error instanceof ApiError)) {
+        console.error('sync cycle failed', error);
+      }
+    }
+    if (!this.isStopped) {
+      this.store.dispatch(connectionChanged({ hasSyncFailed }));
+      this.scheduleRetry(hasSyncFailed);
+    }
+  }
+
+  /** Pulls whatever happens to the queue, and before the uploads and retries, which can be slow. */
+  private async exchangeChanges(): Promise<void> {
+    const [push] = await Promise.allSettled([this.sender.sendQueue()]);
+    await this.pullChanges();
+    if (push.status === 'rejected') {
+      if (!isRequestError(push.reason)) {
+        throw push.reason;
+      }
+      await this.sender.isolateErrors();
       await this.pullChanges();
-      this.failureCount = 0;
-    } catch (error) {
-      this.scheduleRetry(error);
+    } else if (this.store.getState().cache.mutations.some(isDeferred)) {
+      await this.sender.sendDeferredMutations();
+      await this.pullChanges();
     }
-    this.store.dispatch(
-      connectionChanged({ hasSyncFailed: this.failureCount > 0 }),
-    );
-  }
-
-  private async pushWrites(): Promise<void> {
-    let write: Write | undefined;
-    while (
-      !this.isStopped &&
-      (write = findNextWrite(this.store.getState().cache.writes))
-    ) {
-      const outcome = await this.sendWrite(write);
-      this.store.dispatch(writeUpdated({ id: write.id, ...outcome }));
-    }
-  }
-
-  private async sendWrite(
-    write: Write,
-  ): Promise<Pick<Write, 'status' | 'errorCode'>> {
-    try {
-      const transport = this.transports.get(write.request.url);
-      const isConfirmed = transport && (await transport(write));
-      if (this.isStopped) {
-        return { status: 'pending' };
-      }
-      if (!isConfirmed) {
-        await this.api.sendRequest(write.request, write.id);
-      }
-      return { status: 'sent' };
-    } catch (error) {
-      if (!(error instanceof ApiError && error.isRejection)) {
-        throw error;
-      }
-      const isAlreadyDeleted =
-        write.request.method === 'delete' && error.code === 'not_found';
-      return isAlreadyDeleted
-        ? { status: 'sent' }
-        : { status: 'rejected', errorCode: error.code };
+    const updates = clearMissingReferences(this.store.getState().cache);
+    if (updates.length > 0 && !this.isStopped) {
+      this.store.dispatch(mutationsUpdated(updates));
     }
   }
 
   private async pullChanges(): Promise<void> {
-    let hasMore = !this.isStopped;
-    while (hasMore) {
-      const page = await this.api.call('get', '/sync', {
-        query: { cursor: this.store.getState().cache.cursor },
-      });
-      if (this.isStopped) {
-        return;
+    const { cursor } = this.store.getState().cache;
+    if (cursor === null) {
+      return this.pullEverything();
+    }
+    try {
+      await this.pullPages(cursor, page =>
+        this.store.dispatch(pageReceived(page)),
+      );
+    } catch (error) {
+      if (
+        this.isStopped ||
+        !(error instanceof ApiError && error.code === 'invalid_cursor')
+      ) {
+        throw error;
       }
-      this.store.dispatch(pageReceived(page));
-      hasMore = page.has_more;
+      this.store.dispatch(cursorInvalidated());
+      await this.pullEverything();
     }
   }
 
-  private scheduleRetry(error: unknown): void {
-    if (this.isStopped) {
-      return;
+  private pullEverything(): Promise<void> {
+    const pages: Schemas['SyncPage'][] = [];
+    return this.pullPages(INITIAL_CURSOR, page => {
+      pages.push(page);
+      if (!page.has_more) {
+        this.store.dispatch(fullPullReceived(pages));
+      }
+    });
+  }
+
+  private async pullPages(
+    firstCursor: string,
+    receivePage: (page: Schemas['SyncPage']) => void,
+  ): Promise<void> {
+    let cursor: string | null = firstCursor;
+    while (cursor !== null && !this.isStopped) {
+      const page: Schemas['SyncPage'] = await this.api.call('get', '/sync', {
+        query: { cursor },
+      });
+      if (!this.isStopped) {
+        receivePage(page);
+      }
+      cursor = page.has_more ? page.cursor : null;
     }
-    if (!(error instanceof ApiError)) {
-      console.error('sync cycle failed', error);
-    } else if (error.code === 'invalid_cursor') {
-      this.store.dispatch(cursorInvalidated());
+  }
+
+  private scheduleRetry(hasSyncFailed: boolean): void {
+    const { mutations } = this.store.getState().cache;
+    if (hasSyncFailed || mutations.some(({ status }) => status === 'failed')) {
+      this.retryTimer = setTimeout(
+        () => this.requestSync(),
+        getBackoffDelayMs(this.failureCount++),
+      );
+    } else {
+      this.failureCount = 0;
     }
-    this.retryTimer = setTimeout(
-      () => this.requestSync(),
-      getBackoffDelayMs(this.failureCount++),
-    );
   }
 }

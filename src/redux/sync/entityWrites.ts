@@ -1,13 +1,13 @@
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
-import { writeUpdated } from '@/redux/cache/cacheSlice';
-import type { EntityChange, RecordChange, Write } from './writes';
+import { mutationsUpdated } from '@/redux/cache/cacheSlice';
+import type { EntityChange, Mutation, RecordChange, Write } from './writes';
 import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
 import {
   queueUndoableWrite,
   queueWrite,
-  selectRejectedWrites,
+  selectMutations,
   type UndoWrite,
 } from './writeQueue';
 
@@ -65,11 +65,22 @@ export function createEntityWrites<
   ];
   const getRecordUrl = (id: string) => `${options.path}/${id}`;
 
-  function findRejectedSave(state: RootState, id: string): Write | undefined {
-    return selectRejectedWrites(state).find(
-      ({ request, changes }) =>
-        changes[0]?.id === id &&
-        [options.path, getRecordUrl(id)].includes(request.url),
+  function isSave({ request, changes }: Write, id: string): boolean {
+    return (
+      changes[0]?.id === id &&
+      [options.path, getRecordUrl(id)].includes(request.url)
+    );
+  }
+
+  /** A mutation stays correctable until it is sent again, because one Save can correct several of its writes. */
+  function findRejectedSave(
+    state: RootState,
+    id: string,
+  ): Mutation | undefined {
+    return selectMutations(state).find(
+      ({ status, errorCode, writes }) =>
+        (status === 'rejected' || (status === 'pending' && errorCode)) &&
+        writes.some(write => isSave(write, id)),
     );
   }
 
@@ -120,17 +131,21 @@ export function createEntityWrites<
       );
       const rejectedSave = findRejectedSave(getState(), id);
       if (rejectedSave) {
-        const request = {
-          ...rejectedSave.request,
-          body: { ...(rejectedSave.request.body as object), ...body },
-        };
+        const correctWrite = (write: Write): Write => ({
+          ...write,
+          request: {
+            ...write.request,
+            body: { ...(write.request.body as object), ...body },
+          },
+          changes: [...write.changes, ...changes],
+        });
+        const writes = rejectedSave.writes.map(write =>
+          isSave(write, id) ? correctWrite(write) : write,
+        );
         dispatch(
-          writeUpdated({
-            id: rejectedSave.id,
-            status: 'pending',
-            request,
-            changes: [...rejectedSave.changes, ...changes],
-          }),
+          mutationsUpdated([
+            { id: rejectedSave.id, status: 'pending', writes },
+          ]),
         );
       } else if (Object.keys(body).length > 0) {
         dispatch(

@@ -1,110 +1,139 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, type UnknownAction } from '@reduxjs/toolkit';
+import type { AppThunk, RootState } from '@/app/store';
 import { createId } from '@/domain/ids';
 import {
-  heldWriteReleased,
-  writeDiscarded,
+  mutationRemoved,
+  mutationsUpdated,
+  mutationUndone,
   writeQueued,
-  writeUpdated,
 } from '@/redux/cache/cacheSlice';
-import type { Write } from './writes';
-import type { AppThunk, RootState } from '@/app/store';
+import { listReversingChanges } from '@/redux/cache/recordChanges';
+import { buildRequest } from '@/services/api/requests';
+import { hasError } from './dependencies';
+import {
+  getMutationLabel,
+  listChanges,
+  type Mutation,
+  type Write,
+} from './writes';
 
-export const UNDO_TIMEOUT_MS = 5000;
+/** Reverts a whole mutation, also after the server has applied it. */
+export type UndoWrite = () => void;
 
-type NewWrite = Pick<Write, 'label' | 'request' | 'changes'>;
+export const selectMutations = (state: RootState) => state.cache.mutations;
 
-/** Cancels a held write. Returns false if it has already been released. */
-export type UndoWrite = () => boolean;
-
-const selectWrites = (state: RootState) => state.cache.writes;
-
-/** Applies `write.changes` at once and sends `write.request` when the server is reachable. */
-export function queueWrite(write: NewWrite) {
-  return writeQueued({ ...write, id: createId(), status: 'pending' });
+/**
+ * Applies `write.changes` at once and sends `write.request` when the server is reachable. All the writes of one
+ * outermost `dispatch` form one mutation.
+ */
+export function queueWrite(write: Write) {
+  return writeQueued({ id: createId(), write });
 }
 
-/** Queues a write that is held until the undo timeout, the next write, or the app's move to the background. */
-export function queueUndoableWrite(write: NewWrite): AppThunk<UndoWrite> {
-  return dispatch => {
-    const id = createId();
-    dispatch(writeQueued({ ...write, id, status: 'held' }));
-    return dispatch(startUndoTimeout([id]));
-  };
+/** Makes one mutation of the writes of an event handler that calls `dispatch` several times. */
+export function groupWrites<Result>(
+  dispatchActions: () => Result,
+): AppThunk<Result> {
+  return () => dispatchActions();
 }
 
-/** Holds the writes that `action` queues, so that they are undone or released together. */
-export function makeUndoable(action: AppThunk<unknown>): AppThunk<UndoWrite> {
-  return dispatch => {
-    const writeIds = dispatch(updateWritesOf(action, { status: 'held' }));
-    return dispatch(startUndoTimeout(writeIds));
-  };
+export function queueUndoableWrite(write: Write): AppThunk<UndoWrite> {
+  return makeUndoable(queueWrite(write));
 }
 
-/** Makes the writes that `action` queues wait while the creation of `recordId` is rejected, and be discarded with it. */
-export function makeDependent(action: AppThunk, recordId: string): AppThunk {
-  return updateWritesOf(action, { requiredRecordId: recordId });
-}
-
-/** Runs `action`, sets `fields` on the writes that it queued, and returns their ids. */
-function updateWritesOf(
-  action: AppThunk<unknown>,
-  fields: Partial<Write>,
-): AppThunk<string[]> {
+/** Dispatches `action`, and returns the Undo of the mutation that its writes belong to. */
+export function makeUndoable(
+  action: AppThunk<unknown> | UnknownAction,
+): AppThunk<UndoWrite> {
   return (dispatch, getState) => {
-    const listWriteIds = () => selectWrites(getState()).map(({ id }) => id);
-    const earlierIds = new Set(listWriteIds());
+    const earlierMutations = selectMutations(getState());
     dispatch(action);
-    // A sync cycle starts asynchronously, so none of these writes has been sent yet.
-    const writeIds = listWriteIds().filter(id => !earlierIds.has(id));
-    writeIds.forEach(id => dispatch(writeUpdated({ ...fields, id })));
-    return writeIds;
-  };
-}
-
-function startUndoTimeout(writeIds: string[]): AppThunk<UndoWrite> {
-  return (dispatch, getState) => {
-    const isHeld = () =>
-      selectWrites(getState()).some(
-        ({ id, status }) => status === 'held' && writeIds.includes(id),
-      );
-    setTimeout(
-      () => isHeld() && dispatch(heldWriteReleased()),
-      UNDO_TIMEOUT_MS,
-    );
+    const { tables, mutations } = getState().cache;
+    const mutation = mutations.at(-1);
+    // Correcting a rejected mutation queues nothing, and keeps its `errorCode`.
+    if (
+      !mutation ||
+      mutation.errorCode ||
+      mutation.writes === earlierMutations.at(-1)?.writes
+    ) {
+      return () => {};
+    }
+    dispatch(mutationsUpdated([{ id: mutation.id, isUndoable: true }]));
     return () => {
-      const canUndo = isHeld();
-      if (canUndo) {
-        writeIds.forEach(id => dispatch(writeDiscarded(id)));
-      }
-      return canUndo;
+      const write = {
+        label: getMutationLabel(mutation),
+        request: buildRequest('post', '/sync/mutations/{undone_id}/undo', {
+          path: { undone_id: mutation.id },
+        }),
+        changes: listReversingChanges(
+          tables,
+          mutations.slice(0, -1).flatMap(listChanges),
+          listChanges(mutation),
+        ),
+      };
+      const remainingIds = new Set(mutations.map(({ id }) => id));
+      dispatch(
+        mutationUndone({
+          undo: {
+            id: createId(),
+            status: 'pending',
+            writes: [write],
+            undoneId: mutation.id,
+          },
+          supersededMutations: earlierMutations.filter(
+            ({ id }) => !remainingIds.has(id),
+          ),
+        }),
+      );
     };
   };
 }
 
-export const selectUnsentWrites = createSelector([selectWrites], writes =>
-  writes.filter(write => write.status !== 'sent'),
+/** Removes a record's rejected save and the saves behind it, to save it anew. Returns whether there was one. */
+export function removeRejectedSaves(recordId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const saves = selectUnsentMutations(getState()).filter(
+      mutation => listChanges(mutation)[0]?.id === recordId,
+    );
+    const isRejected = saves[0]?.status === 'rejected';
+    if (isRejected) {
+      saves.forEach(({ id }) => dispatch(mutationRemoved(id)));
+    }
+    return isRejected;
+  };
+}
+
+export const selectUnsentMutations = createSelector(
+  [selectMutations],
+  mutations => mutations.filter(mutation => mutation.status !== 'sent'),
 );
 
-export const selectRejectedWrites = createSelector([selectWrites], writes =>
-  writes.filter(write => write.status === 'rejected'),
+export const selectRejectedMutations = createSelector(
+  [selectMutations],
+  mutations => mutations.filter(mutation => mutation.status === 'rejected'),
 );
 
-const selectUnsentWritesByRecordId = createSelector(
-  [selectUnsentWrites],
-  writes =>
+export const selectMutationsWithErrors = createSelector(
+  [selectMutations],
+  mutations => mutations.filter(hasError),
+);
+
+const selectUnsentMutationsByRecordId = createSelector(
+  [selectUnsentMutations],
+  mutations =>
     new Map(
-      writes
-        .flatMap(write =>
-          write.changes.map(change => [change.id, write] as const),
+      mutations
+        .flatMap(mutation =>
+          listChanges(mutation).map(change => [change.id, mutation] as const),
         )
         .reverse(),
     ),
 );
 
-/** Returns the oldest write to the record that the server does not have. */
-export function selectUnsentWrite(
+/** Returns the oldest mutation of the record that the server has not confirmed. */
+export function selectUnsentMutation(
   state: RootState,
   recordId: string,
-): Write | undefined {
-  return selectUnsentWritesByRecordId(state).get(recordId);
+): Mutation | undefined {
+  return selectUnsentMutationsByRecordId(state).get(recordId);
 }

@@ -15,87 +15,50 @@ export type RecordChange = {
   [Entity in EntityName]: EntityChange<Entity>;
 }[EntityName];
 
+/** One request of a mutation. */
 export interface Write {
-  /** The mutation id, which makes a replay harmless. */
-  id: string;
-  /** Names the item in the list of rejected writes. */
+  /** Names the item in the list of unsaved changes. */
   label: string;
   request: ApiRequest;
+  /** The first is the record that the request is about; the others are its side effects. */
   changes: RecordChange[];
-  /** `held` can still be undone; `sent` is stored on the server but not pulled yet. */
-  status: 'held' | 'pending' | 'sent' | 'rejected';
+  /** Records that must exist, besides those that `references.ts` finds in `changes`. */
+  requiredIds?: string[];
+  /** What the request creates outside the cache, such as an image. */
+  createdIds?: string[];
+}
+
+/** The writes of one action of the user, which the server applies wholly or not at all. */
+export interface Mutation {
+  /** Makes a replay harmless. */
+  id: string;
+  writes: Write[];
+  /**
+   * - `held`: still being amended
+   * - `pending`: not applied
+   * - `sending`: without a response, so it may have been applied
+   * - `sent`: applied, but not pulled yet
+   * - `failed`: rolled back after a server error, and retried
+   * - `rejected`: refused, until the user corrects or discards it
+   */
+  status: 'held' | 'pending' | 'sending' | 'sent' | 'failed' | 'rejected';
   errorCode?: string;
-  /** A record that must exist before this write is sent, although the request does not name it. */
-  requiredRecordId?: string;
+  errorField?: string | null;
+  errorStatus?: number | null;
+  isUndoable?: boolean;
+  /** The mutation that this one undoes. */
+  undoneId?: string;
 }
 
-/** Returns whether `write` refers to a record that `earlierWrite` creates. */
-function usesCreatedRecord(write: Write, earlierWrite: Write): boolean {
-  const requestText = JSON.stringify(write.request);
-  return earlierWrite.changes.some(
-    change =>
-      change.kind === 'create' &&
-      (change.id === write.requiredRecordId || requestText.includes(change.id)),
-  );
+export function listChanges({ writes }: Mutation): RecordChange[] {
+  return writes.flatMap(write => write.changes);
 }
 
-function changesRecord(write: Write, recordId: string): boolean {
-  return write.changes.some(change => change.id === recordId);
+export function getMutationLabel({ writes }: Mutation): string {
+  return writes[0]!.label;
 }
 
-function dependsOnWrite(write: Write, earlierWrite: Write): boolean {
-  return (
-    usesCreatedRecord(write, earlierWrite) ||
-    write.changes.some(change => changesRecord(earlierWrite, change.id))
-  );
-}
-
-/** Returns the oldest pending write that does not depend on a rejected one. */
-export function findNextWrite(writes: Write[]): Write | undefined {
-  const blockedWrites: Write[] = [];
-  for (const write of writes) {
-    if (
-      write.status === 'rejected' ||
-      blockedWrites.some(blocked => dependsOnWrite(write, blocked))
-    ) {
-      blockedWrites.push(write);
-    } else if (write.status === 'pending') {
-      return write;
-    }
-  }
-  return undefined;
-}
-
-/** Removes a write, and the later writes that need a record that it would have created. */
-export function removeWrite(writes: Write[], writeId: string): Write[] {
-  const removedWrites: Write[] = [];
-  for (const write of writes) {
-    if (
-      write.id === writeId ||
-      removedWrites.some(removed => usesCreatedRecord(write, removed))
-    ) {
-      removedWrites.push(write);
-    }
-  }
-  return writes.filter(write => !removedWrites.includes(write));
-}
-
-/** Removes the rejected writes to the records that `deletion` deletes, which would otherwise block it. */
-export function removeObsoleteRejections(
-  writes: Write[],
-  deletion: Write,
-): Write[] {
-  const deletedIds = deletion.changes
-    .filter(change => change.kind === 'delete')
-    .map(change => change.id);
-  return writes
-    .filter(
-      write =>
-        write.status === 'rejected' &&
-        deletedIds.some(id => changesRecord(write, id)),
-    )
-    .reduce(
-      (remainingWrites, write) => removeWrite(remainingWrites, write.id),
-      writes,
-    );
+/** Returns the image upload of `mutation`. It is the only write, because a batch carries only JSON. */
+export function findUpload({ writes }: Mutation): ApiRequest | undefined {
+  return writes.find(write => write.request.imageKey)?.request;
 }

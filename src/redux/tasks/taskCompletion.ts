@@ -55,17 +55,10 @@ export function completeTask(id: string): AppThunk<Completion> {
         next_task: successor && toCreateBody(successor),
       },
     });
-    const discardWrite = dispatch(
+    const undo = dispatch(
       queueUndoableWrite({ label: task.title, request, changes }),
     );
-    return {
-      successor,
-      undo() {
-        if (!discardWrite()) {
-          dispatch(reopenTask(task.id));
-        }
-      },
-    };
+    return { successor, undo };
   };
 }
 

@@ -1,6 +1,6 @@
 import { createId } from '@/domain/ids';
 import { toIsoInstant } from '@/domain/time';
-import { createTestStore, TEST_NOW } from '@/testing/store';
+import { createTestStore, TEST_NOW, listQueuedWrites } from '@/testing/store';
 import { createTeamAlert } from './teamAlerts';
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
     }),
   );
 
-  expect(store.getState().cache.writes[0]?.request.body).toMatchObject({
+  expect(listQueuedWrites(store)[0]?.request.body).toMatchObject({
     send_at: expectedSendAt,
   });
 });

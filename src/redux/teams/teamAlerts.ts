@@ -6,7 +6,7 @@ import type { Schemas } from '@/services/api/types';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import type { AppThunk, RootState } from '@/app/store';
-import { selectUnsentWrite, type UndoWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation, type UndoWrite } from '@/redux/sync/writeQueue';
 
 export type TeamAlertDraft = Partial<Omit<Schemas['TeamAlertCreate'], 'id'>>;
 
@@ -48,10 +48,12 @@ export function selectIsCancellationPending(
   state: RootState,
   alert: TeamAlert,
 ): boolean {
+  const status = selectUnsentMutation(state, alert.id)?.status;
   return (
     alert.is_draft &&
     selectIsAlertUnstoppable(state, alert.id) &&
-    selectUnsentWrite(state, alert.id)?.status === 'pending'
+    status !== undefined &&
+    status !== 'rejected'
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { signOut } from '@/redux/account/session';
-import { selectUnsentWrites } from '@/redux/sync/writeQueue';
+import { selectUnsentMutations } from '@/redux/sync/writeQueue';
 import { LogoTile } from './components/AuthLayout';
 
 /** Shows while the cache loads, and after a sign-in until the account arrives from the server. */
@@ -19,7 +19,7 @@ export function LaunchScreen({
   isWaitingForServer: boolean;
 }) {
   const dispatch = useAppDispatch();
-  const isQueueEmpty = useAppSelector(selectUnsentWrites).length === 0;
+  const isQueueEmpty = useAppSelector(selectUnsentMutations).length === 0;
   return (
     <Screen>
       {isWaitingForServer ? (

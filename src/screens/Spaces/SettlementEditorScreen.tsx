@@ -27,7 +27,7 @@ import {
   selectDuplicateSettlements,
   settlementSelectors,
 } from '@/redux/money/settlements';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import {
   createAmountSchema,
   formatAmountInput,
@@ -86,7 +86,7 @@ function SettlementEditor({
     amount: parseAmountInput(values.amount, currency) ?? 0,
   };
   const errorCode = useAppSelector(
-    state => selectUnsentWrite(state, recordId)?.errorCode,
+    state => selectUnsentMutation(state, recordId)?.errorCode,
   );
   const serverVersion = useAppSelector(state =>
     settlementSelectors.selectServerRecord(state, recordId),

@@ -55,6 +55,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   space_full: 'A space can have up to 50 people.',
   team_full: 'A team can have up to 200 members.',
   team_is_empty: 'This team has no members yet. Add someone first.',
+  undo_conflict: 'This has changed since, so it can’t be undone.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

@@ -1,10 +1,8 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { EntityRecord } from '../api/types';
-import type { Write } from '@/redux/sync/writes';
 import { openSocket, type Socket } from './openSocket';
 
 const PRESENCE_INTERVAL_MS = 15_000;
-export const ACK_TIMEOUT_MS = 5000;
 
 type Note = EntityRecord<'notes'>;
 
@@ -25,10 +23,6 @@ export class NoteSocket {
   private readonly listeners: NoteSocketListeners;
   private readonly socket: Socket;
   private readonly presenceTimer: ReturnType<typeof setInterval>;
-  private readonly ackResolvers = new Map<
-    string,
-    (note: Note | null) => void
-  >();
   private isJoined = false;
 
   constructor(api: ApiClient, noteId: string, listeners: NoteSocketListeners) {
@@ -41,25 +35,6 @@ export class NoteSocket {
       () => this.socket.send({ type: this.isJoined ? 'presence' : 'join' }),
       PRESENCE_INTERVAL_MS,
     );
-  }
-
-  /** Resolves with the merged note, or with null if no `ack` arrives. */
-  async sendEdit({ id, request }: Write): Promise<Note | null> {
-    if (!this.isJoined) {
-      return null;
-    }
-    const timer = setTimeout(() => this.handleDisconnect(), ACK_TIMEOUT_MS);
-    const note = await new Promise<Note | null>(resolve => {
-      this.ackResolvers.set(id, resolve);
-      this.socket.send({
-        type: 'edit',
-        mutation_id: id,
-        ...(request.body as object),
-      });
-    });
-    clearTimeout(timer);
-    this.ackResolvers.delete(id);
-    return note;
   }
 
   close(): void {
@@ -78,15 +53,12 @@ export class NoteSocket {
         return this.listeners.onEdit(event.note);
       case 'ack':
         this.isJoined = true;
-        return event.mutation_id
-          ? this.ackResolvers.get(event.mutation_id)?.(event.note)
-          : this.listeners.onJoin(event.note);
+        return this.listeners.onJoin(event.note);
     }
   }
 
   private handleDisconnect(): void {
     this.isJoined = false;
-    this.ackResolvers.forEach(resolve => resolve(null));
     this.listeners.onPresence([]);
   }
 }

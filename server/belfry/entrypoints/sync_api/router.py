@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, WebSocket
+from fastapi import APIRouter, WebSocket
 
 from belfry.accounts.auth.dependencies import CurrentUser
 from belfry.accounts.auth.sockets import authenticate_socket, serve_socket
@@ -9,13 +7,14 @@ from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.core.publisher import get_user_topic
 from belfry.entrypoints.sync_api.schemas import SyncChanges, SyncPage
 from belfry.sync import service
+from belfry.sync.cursors import INITIAL_CURSOR
 
 router = APIRouter(tags=["sync"])
 
 
 @router.get("/sync", response_model_exclude_unset=True)
 def get_sync_page(
-    transaction: RequestTransaction, user: CurrentUser, cursor: Annotated[int, Query(ge=0)] = 0
+    transaction: RequestTransaction, user: CurrentUser, cursor: str = INITIAL_CURSOR
 ) -> SyncPage:
     page = service.load_change_page(transaction, user.id, cursor)
     return SyncPage(

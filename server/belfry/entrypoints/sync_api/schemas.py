@@ -24,6 +24,6 @@ SyncChanges = create_model("SyncChanges", **_entity_fields)
 
 class SyncPage(BaseModel):
     changes: SyncChanges
-    cursor: int
+    cursor: str
     has_more: bool
     available_channels: list[Channel]

@@ -16,6 +16,7 @@ from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCost, PaymentInput,
 from belfry.money.expenses.splits import compute_cost
 from belfry.money.spaces.access import get_personal_space, lock_space, track_bulk_change
 from belfry.money.spaces.models import Space
+from belfry.sync.undo import delete_undo_logs
 
 
 def change_base_currency(
@@ -27,6 +28,7 @@ def change_base_currency(
     if space.currency != currency:
         _convert_expenses(session, space, currency, fallback_rate)
         _convert_budgets(session, space, currency, fallback_rate, user.get_local_date(transaction.now))
+        delete_undo_logs(session, user.id)
     space.currency = user.base_currency = currency
 
 

@@ -8,7 +8,7 @@ import { isManagedReminder } from '@/domain/reminders/sources';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { formatDateAndTime } from '@/text/dates';
 import { describeOutcome } from '@/text/deliveries';
 
@@ -27,7 +27,7 @@ export function AttendeeReminders({
     useAppSelector(selectRemindersBySourceId).get(eventId) ?? [];
   const occurrencesByReminderId = useAppSelector(selectOccurrencesByReminderId);
   const hasUnsentWrite = useAppSelector(
-    state => selectUnsentWrite(state, eventId) !== undefined,
+    state => selectUnsentMutation(state, eventId) !== undefined,
   );
   const reminders = sortByNumber(
     sourceReminders.filter(isManagedReminder),

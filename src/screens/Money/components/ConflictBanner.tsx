@@ -1,14 +1,14 @@
 import { Banner } from '@/components';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSyncedExpense } from '@/redux/money/expenses';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { formatMoney } from '@/text/money';
 import { formatCount } from '@/text/phrases';
 
 export function ConflictBanner({ expenseId }: { expenseId: string }) {
   const hasConflict = useAppSelector(
     state =>
-      selectUnsentWrite(state, expenseId)?.errorCode === 'expense_conflict',
+      selectUnsentMutation(state, expenseId)?.errorCode === 'expense_conflict',
   );
   const syncedExpense = useAppSelector(state =>
     selectSyncedExpense(state, expenseId),

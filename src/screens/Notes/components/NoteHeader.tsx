@@ -9,7 +9,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { describeSharing, findMemberName, formatEditTime } from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { GAP, GUTTER } from '@/theme';
@@ -77,7 +77,7 @@ export function SaveStatus({ note }: { note: Note | undefined }) {
   const userId = useUser().id;
   const problem = useAppSelector(state => {
     const { isOnline, hasSyncFailed, hasStorageFailed } = state.connection;
-    const write = note && selectUnsentWrite(state, note.id);
+    const write = note && selectUnsentMutation(state, note.id);
     const isWaiting = write && (!isOnline || hasSyncFailed);
     if (write?.status === 'rejected' || (isWaiting && hasStorageFailed)) {
       return 'Not saved';

@@ -1,13 +1,12 @@
 import { ConfirmDialog } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { signOut } from '@/redux/account/session';
+import { selectUnsentMutations } from '@/redux/sync/writeQueue';
 import { formatCount } from '@/text/phrases';
 
 export function SignOutDialog({ onCancel }: { onCancel(): void }) {
   const dispatch = useAppDispatch();
-  const unsyncedCount = useAppSelector(
-    state => state.cache.writes.filter(write => write.status !== 'sent').length,
-  );
+  const unsyncedCount = useAppSelector(selectUnsentMutations).length;
   const texts =
     unsyncedCount > 0
       ? {

@@ -27,7 +27,7 @@ import {
   type AssistantCard,
 } from '@/redux/assistant/assistant';
 import type { AppThunk } from '@/app/store';
-import { selectUnsentWrite } from '@/redux/sync/writeQueue';
+import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { joinDetails } from '@/text/phrases';
 import { useStyles } from '../../AssistantScreen.styles';
 import { CARD_APPEARANCES } from '../../cardAppearance';
@@ -82,7 +82,7 @@ export function ProposalCard({
   const verifyChannels = useChannelVerification();
   const status = useAppSelector(state => selectCardStatus(state, card.id));
   const isRejected = useAppSelector(
-    state => selectUnsentWrite(state, card.id)?.status === 'rejected',
+    state => selectUnsentMutation(state, card.id)?.status === 'rejected',
   );
   const mayBeAmended = useAppSelector(
     state => selectIsAwaitingReply(state) && selectOpenCard(state) === card,

@@ -1,0 +1,87 @@
+"""Undo of a mutation: the database logs the rows that it changes, and they are put back as they were."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from belfry.core.database import Record
+from belfry.core.errors import NotFoundError
+from belfry.core.runtime import Transaction
+from belfry.sync.models import AppliedMutation, UndoLog
+from belfry.sync.registry import get_entities
+from belfry.sync.tracking import collect_changes, track_changes, track_records
+from belfry.sync.undo_rows import UndoConflictError, revert_rows, set_undo_log
+
+
+@dataclass(frozen=True)
+class UndoHooks:
+    irreversible_models: Collection[type[Record]]
+    """A mutation that changes one of these cannot be undone, because they decide who has access."""
+
+
+@contextmanager
+def write_undo_log(transaction: Transaction, user_id: UUID, mutation_id: UUID) -> Iterator[None]:
+    session = transaction.session
+    log = UndoLog(owner_id=user_id, mutation_id=mutation_id, sync_changes=[], created_at=transaction.now)
+    session.add(log)
+    session.flush()
+    with collect_changes(session) as changes:
+        set_undo_log(session, log.id)
+        yield
+        set_undo_log(session, None)
+    session.add(log)
+    log.sync_changes = [[str(reader_id), entity, str(record_id)] for reader_id, entity, record_id in changes]
+
+
+def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) -> None:
+    session = transaction.session
+    log = _lock_log(session, user_id, mutation_id)
+    hooks = transaction.runtime.get_hooks(UndoHooks)
+    readable_ids_by_entity: dict[str, list[UUID]] = defaultdict(list)
+    for reader_id, entity_name, record_id in log.sync_changes:
+        model = get_entities(session)[entity_name].model
+        if model in hooks.irreversible_models:
+            raise UndoConflictError(f"a change of entity={entity_name} cannot be undone")
+        track_changes(session, model, [(UUID(reader_id), UUID(record_id))])
+        if UUID(reader_id) == user_id:
+            readable_ids_by_entity[entity_name].append(UUID(record_id))
+
+    _track_readable_records(session, user_id, readable_ids_by_entity)
+    revert_rows(session, log.id)
+    _track_readable_records(session, user_id, readable_ids_by_entity)
+    session.delete(log)
+
+
+def delete_undo_logs(session: Session, user_id: UUID) -> None:
+    """Make the user's earlier mutations final, after a change that their logged rows would contradict."""
+    session.execute(delete(UndoLog).filter_by(owner_id=user_id))
+
+
+def _lock_log(session: Session, user_id: UUID, mutation_id: UUID) -> UndoLog:
+    log = session.scalar(
+        select(UndoLog).filter_by(owner_id=user_id, mutation_id=mutation_id).with_for_update()
+    )
+    if log:
+        return log
+    if session.get(AppliedMutation, (user_id, mutation_id)):
+        raise UndoConflictError(f"mutation_id={mutation_id} has no undo log")
+    raise NotFoundError("mutation_id", mutation_id)
+
+
+def _track_readable_records(session: Session, user_id: UUID, ids_by_entity: dict[str, list[UUID]]) -> None:
+    """Track the existing records for their current readers, or raise unless `user_id` is one of them."""
+    for entity_name, record_ids in ids_by_entity.items():
+        entity = get_entities(session)[entity_name]
+        rows = session.execute(
+            select(entity.model, entity.build_read_filter(user_id))
+            .where(entity.model.id.in_(record_ids))
+            .execution_options(populate_existing=True)
+        ).all()
+        if not all(is_readable for _record, is_readable in rows):
+            raise UndoConflictError(f"a record of entity={entity_name} is no longer readable")
+        track_records(session, [record for record, _is_readable in rows])

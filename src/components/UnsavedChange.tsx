@@ -1,0 +1,116 @@
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { mutationDiscarded, mutationsUpdated } from '@/redux/cache/cacheSlice';
+import { listDiscardedMutations } from '@/redux/sync/dependencies';
+import { selectMutations } from '@/redux/sync/writeQueue';
+import { getMutationLabel, type Mutation } from '@/redux/sync/writes';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatCount } from '@/text/phrases';
+import { createStyles, GAP, RADII } from '@/theme';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+const CONFLICT_STATUS = 409;
+const MAX_LISTED_LABEL_COUNT = 4;
+
+interface UnsavedChangeProps {
+  /** A rejected or failed mutation. */
+  mutation: Mutation;
+  onEdit?(): void;
+}
+
+/** Says why a mutation is not saved, and offers to edit or retry it, and to discard it. */
+export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isRejected = mutation.status === 'rejected';
+  const isEditable =
+    isRejected && mutation.writes[0]!.request.method !== 'delete';
+  const retryMutation = () =>
+    dispatch(mutationsUpdated([{ id: mutation.id, status: 'pending' }]));
+  const action =
+    isEditable && onEdit
+      ? {
+          label: mutation.errorStatus === CONFLICT_STATUS ? 'Review' : 'Edit',
+          onPress: onEdit,
+        }
+      : { label: 'Try again', onPress: retryMutation };
+  return (
+    <Column
+      gap={0}
+      style={[styles.box, isRejected ? styles.rejected : styles.failed]}
+    >
+      <Text
+        role="alert"
+        variant="caption"
+        color={isRejected ? 'danger' : 'warning'}
+      >
+        {isRejected
+          ? `Not saved. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
+          : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
+      </Text>
+      <Row>
+        {!(isRejected && mutation.undoneId) && (
+          <Button variant="text" {...action} />
+        )}
+        <DiscardButton mutation={mutation} />
+      </Row>
+    </Column>
+  );
+}
+
+function DiscardButton({ mutation }: { mutation: Mutation }) {
+  const dispatch = useAppDispatch();
+  const dialog = useDisclosure();
+  const [, ...dependants] = listDiscardedMutations(
+    useAppSelector(selectMutations),
+    mutation.id,
+  );
+  const discardMutation = () => dispatch(mutationDiscarded(mutation.id));
+  return (
+    <>
+      <Button
+        variant="text"
+        label="Discard"
+        onPress={dependants.length > 0 ? dialog.open : discardMutation}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          title={`Also discard ${formatCount(dependants.length, 'later change', 'later changes')}?`}
+          message={describeDependants(mutation, dependants)}
+          confirmLabel="Discard all"
+          cancelLabel="Keep them"
+          onConfirm={discardMutation}
+          onCancel={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
+function describeDependants(
+  mutation: Mutation,
+  dependants: Mutation[],
+): string {
+  const labels = [...new Set(dependants.map(getMutationLabel))];
+  const hiddenCount = labels.length - MAX_LISTED_LABEL_COUNT;
+  return [
+    `Without “${getMutationLabel(mutation)}”, Belfry can’t save:`,
+    ...labels.slice(0, MAX_LISTED_LABEL_COUNT).map(label => `• ${label}`),
+    ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : []),
+  ].join('\n');
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  box: {
+    marginBottom: GAP,
+    paddingHorizontal: GAP,
+    paddingTop: 10,
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  rejected: { borderColor: tones.danger.base },
+  failed: { borderColor: tones.warning.base },
+}));

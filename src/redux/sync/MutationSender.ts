@@ -1,0 +1,145 @@
+import {
+  mutationsUpdated,
+  type MutationUpdate,
+} from '@/redux/cache/cacheSlice';
+import type { ApiClient } from '@/services/api/ApiClient';
+import { ApiError } from '@/services/api/ApiError';
+import { sendMutations } from './batches';
+import { listSendableMutations } from './dependencies';
+import type { SyncStore } from './syncStore';
+import { findUpload, type Mutation } from './writes';
+
+const BLOCKED_STATUS = 424;
+
+/** Whether the request itself can have caused `error`, as opposed to the connection or an overloaded server. */
+export function isRequestError(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && (error.isRejection || error.status === 500)
+  );
+}
+
+function toUpdate(id: string, error?: ApiError): MutationUpdate {
+  if (!error || error.status === BLOCKED_STATUS) {
+    return { id, status: error ? 'pending' : 'sent', errorCode: undefined };
+  }
+  return {
+    id,
+    status: error.isRejection ? 'rejected' : 'failed',
+    errorCode: error.code,
+    errorField: error.field,
+    errorStatus: error.status,
+  };
+}
+
+/** Sends one account's queue and records the results. A method rejects if a request gets no results. */
+export class MutationSender {
+  private readonly store: SyncStore;
+  private readonly api: ApiClient;
+  private isStopped = false;
+
+  constructor(store: SyncStore, api: ApiClient) {
+    this.store = store;
+    this.api = api;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  /** Sends the mutations that wait for nothing. */
+  async sendQueue(): Promise<void> {
+    let mutations: Mutation[];
+    while (
+      (mutations = listSendableMutations(this.getMutations())).length > 0
+    ) {
+      await this.sendBatch(mutations);
+    }
+  }
+
+  /** After `sendQueue` has failed on a server that is up, finds the mutations that make a whole batch fail. */
+  async isolateErrors(): Promise<void> {
+    if (!(await catchRequestError(this.sendQueue()))) {
+      return;
+    }
+    for (const { id } of listSendableMutations(this.getMutations())) {
+      const batch = listSendableMutations(this.getMutations()).filter(
+        mutation => mutation.id === id,
+      );
+      const error = await catchRequestError(this.sendBatch(batch));
+      if (error) {
+        this.updateMutations([toUpdate(id, error)]);
+      }
+    }
+  }
+
+  /** Sends the uploads and retries the failed mutations, each apart from the rest of the queue. */
+  async sendDeferredMutations(): Promise<void> {
+    for (const { id } of this.getMutations().filter(isDeferred)) {
+      const mutation = this.getMutations().find(other => other.id === id);
+      const error =
+        mutation &&
+        (await catchRequestError(this.sendDeferredMutation(mutation)));
+      if (error) {
+        this.updateMutations([toUpdate(id, error)]);
+      }
+      await this.sendQueue();
+    }
+  }
+
+  private async sendDeferredMutation(mutation: Mutation): Promise<void> {
+    const upload = findUpload(mutation);
+    if (upload) {
+      await this.api.sendRequest(upload, mutation.id);
+      this.updateMutations([toUpdate(mutation.id)]);
+    } else {
+      await this.sendBatch(
+        listSendableMutations(this.getMutations(), mutation.id),
+      );
+    }
+  }
+
+  private async sendBatch(mutations: Mutation[]): Promise<void> {
+    this.updateMutations(
+      mutations
+        .filter(({ status }) => status === 'pending')
+        .map(({ id }) => ({ id, status: 'sending' })),
+    );
+    const results = await sendMutations(this.api, mutations);
+    this.updateMutations(
+      results.map(({ id, status, error }) =>
+        toUpdate(id, error ? new ApiError(status, error) : undefined),
+      ),
+    );
+  }
+
+  private getMutations(): Mutation[] {
+    return this.isStopped ? [] : this.store.getState().cache.mutations;
+  }
+
+  private updateMutations(updates: MutationUpdate[]): void {
+    if (!this.isStopped && updates.length > 0) {
+      this.store.dispatch(mutationsUpdated(updates));
+    }
+  }
+}
+
+export function isDeferred(mutation: Mutation): boolean {
+  return (
+    mutation.status === 'failed' ||
+    (mutation.status === 'pending' && findUpload(mutation) !== undefined)
+  );
+}
+
+async function catchRequestError(
+  request: Promise<void>,
+): Promise<ApiError | undefined> {
+  try {
+    await request;
+    return undefined;
+  } catch (error) {
+    if (isRequestError(error)) {
+      return error;
+    }
+    throw error;
+  }
+}

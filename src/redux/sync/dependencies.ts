@@ -1,0 +1,193 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { clearReferences, listReferences } from './references';
+import {
+  findUpload,
+  listChanges,
+  type Mutation,
+  type RecordChange,
+} from './writes';
+
+/**
+ * A mutation waits for the one that creates a record which it needs (`required`) or refers to (`optional`), and
+ * an update waits for the previous write to its record (`order`).
+ */
+type DependencyKind = 'required' | 'optional' | 'order';
+
+interface Dependency {
+  id: string;
+  kind: DependencyKind;
+}
+
+const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
+  ...listChanges(mutation)
+    .filter(change => change.kind === 'create')
+    .map(change => change.id),
+  ...mutation.writes.flatMap(write => write.createdIds ?? []),
+]);
+
+const listTargets = ({ writes }: Mutation) =>
+  writes.flatMap(write => write.changes[0] ?? []);
+
+/** Returns the dependencies of `mutation` with the ids of records. */
+const listRecordDependencies = weakMapMemoize(
+  (mutation: Mutation): Dependency[] => {
+    const targets = listTargets(mutation);
+    const requiredIds = [
+      ...targets.filter(({ kind }) => kind !== 'create').map(({ id }) => id),
+      ...mutation.writes.flatMap(write => write.requiredIds ?? []),
+    ];
+    return [
+      ...mutation.writes.flatMap(listReferences),
+      ...requiredIds.map(id => ({ id, kind: 'required' as const })),
+      ...targets
+        .filter(({ kind }) => kind === 'update')
+        .map(({ id }) => ({ id, kind: 'order' as const })),
+    ];
+  },
+);
+
+/** Returns the earlier mutations that each mutation directly depends on, by its id. */
+export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
+  const dependenciesById = new Map<string, Dependency[]>();
+  const creatorIds = new Map<string, string>();
+  const lastWriterIds = new Map<string, string>();
+  for (const mutation of mutations) {
+    const dependencies = listRecordDependencies(mutation).flatMap(
+      ({ id: recordId, kind }) => {
+        const id = (kind === 'order' ? lastWriterIds : creatorIds).get(
+          recordId,
+        );
+        return id ? [{ id, kind }] : [];
+      },
+    );
+    if (mutation.undoneId) {
+      dependencies.push({ id: mutation.undoneId, kind: 'required' });
+    }
+    dependenciesById.set(mutation.id, dependencies);
+    listCreatedIds(mutation).forEach(id => creatorIds.set(id, mutation.id));
+    listTargets(mutation).forEach(({ id }) =>
+      lastWriterIds.set(id, mutation.id),
+    );
+  }
+  return dependenciesById;
+});
+
+/** Returns the ids of the mutations that match `isRoot`, and of their direct and indirect dependants. */
+function collectDependantIds(
+  mutations: Mutation[],
+  isRoot: (mutation: Mutation) => boolean,
+  kinds: DependencyKind[] = ['required', 'optional', 'order'],
+): Set<string> {
+  const ids = new Set(mutations.filter(isRoot).map(({ id }) => id));
+  if (ids.size > 0) {
+    for (const [mutationId, dependencies] of mapDependencies(mutations)) {
+      if (
+        dependencies.some(({ id, kind }) => ids.has(id) && kinds.includes(kind))
+      ) {
+        ids.add(mutationId);
+      }
+    }
+  }
+  return ids;
+}
+
+export function hasError({ status }: Mutation): boolean {
+  return status === 'rejected' || status === 'failed';
+}
+
+/** Returns the ids of the rejected and failed mutations, and of those that wait for them. */
+export const collectBlockedIds = weakMapMemoize((mutations: Mutation[]) =>
+  collectDependantIds(mutations, hasError),
+);
+
+/** Returns the mutations for the next batch. Of the failed ones, it includes only `retriedId`. */
+export function listSendableMutations(
+  mutations: Mutation[],
+  retriedId?: string,
+): Mutation[] {
+  const waitingIds = collectDependantIds(
+    mutations,
+    mutation =>
+      mutation.status === 'held' ||
+      findUpload(mutation) !== undefined ||
+      (hasError(mutation) && mutation.id !== retriedId),
+  );
+  return mutations.filter(
+    ({ id, status }) => status !== 'sent' && !waitingIds.has(id),
+  );
+}
+
+/** Leaves out the rejected mutations and those that build on them. */
+export const listAcceptedMutations = weakMapMemoize((mutations: Mutation[]) => {
+  const rejectedIds = collectDependantIds(
+    mutations,
+    ({ status }) => status === 'rejected',
+    ['required', 'order'],
+  );
+  return mutations.filter(({ id }) => !rejectedIds.has(id));
+});
+
+/** Returns the mutation `discardedId` and those that cannot be applied without it. */
+export function listDiscardedMutations(
+  mutations: Mutation[],
+  discardedId: string,
+): Mutation[] {
+  const ids = collectDependantIds(mutations, ({ id }) => id === discardedId, [
+    'required',
+  ]);
+  return mutations.filter(({ id }) => ids.has(id));
+}
+
+export function discardMutation(
+  mutations: Mutation[],
+  discardedId: string,
+): Mutation[] {
+  const discardedMutations = listDiscardedMutations(mutations, discardedId);
+  const missingIds = new Set(
+    discardedMutations.flatMap(mutation => listCreatedIds(mutation)),
+  );
+  return mutations
+    .filter(mutation => !discardedMutations.includes(mutation))
+    .map(mutation => ({
+      ...mutation,
+      writes: mutation.writes.map(write => clearReferences(write, missingIds)),
+    }));
+}
+
+/** Returns the ids of the records whose earlier state does not matter after `mutation`. */
+function listReplacedIds({ writes }: Mutation): string[] {
+  return writes
+    .flatMap(({ changes }): RecordChange[] =>
+      changes[0]?.kind === 'delete'
+        ? changes.filter(change => change.kind === 'delete')
+        : changes.slice(0, 1).filter(change => change.kind === 'create'),
+    )
+    .map(change => change.id);
+}
+
+/** Removes each blocked mutation that a later one undoes, or whose records a later one deletes or replaces. */
+export function removeSupersededMutations(mutations: Mutation[]): Mutation[] {
+  const blockedIds = collectBlockedIds(mutations);
+  if (blockedIds.size === 0) {
+    return mutations;
+  }
+  const undoneIds = new Set(mutations.map(mutation => mutation.undoneId));
+  const replacedIds = new Set<string>();
+  const removedIds = new Set<string>();
+  for (const mutation of [...mutations].reverse()) {
+    const recordIds = [
+      ...listTargets(mutation).map(({ id }) => id),
+      ...listCreatedIds(mutation),
+    ];
+    const isReplaced =
+      recordIds.length > 0 && recordIds.every(id => replacedIds.has(id));
+    if (mutation.undoneId && blockedIds.has(mutation.undoneId)) {
+      removedIds.add(mutation.id).add(mutation.undoneId);
+    } else if (blockedIds.has(mutation.id) && isReplaced) {
+      removedIds.add(mutation.id);
+    } else if (!mutation.undoneId && !undoneIds.has(mutation.id)) {
+      listReplacedIds(mutation).forEach(id => replacedIds.add(id));
+    }
+  }
+  return mutations.filter(({ id }) => !removedIds.has(id));
+}
