@@ -20,9 +20,9 @@ function createSeries(account: Account) {
 async function createSeriesWithReminder(account: Account) {
   await account.createRecord('/reminders', {
     title: 'Yoga',
-    due_at: '2027-01-08T17:30:00Z',
+    due_at: '2027-01-08T09:00:00Z',
     time_zone: TIME_ZONE,
-    repeat_rule: 'FREQ=WEEKLY',
+    lead: { minutes: 30 },
     channels: ['sms'],
     source_kind: 'event',
     source_id: await createSeries(account),
@@ -75,7 +75,7 @@ test('a new weekly event and its reminder repeat', async ({
 
   await expectStartTimes(app, { 8: '18:00', 9: null, 29: '18:00' });
   expect((await fetchRecords(account)).reminders?.records).toMatchObject([
-    { due_at: '2027-01-08T17:30:00Z', repeat_rule: 'FREQ=WEEKLY' },
+    { next_due_at: '2027-01-08T17:30:00Z', lead: { minutes: 30 } },
   ]);
 });
 

@@ -25,8 +25,8 @@ def add_past_occurrence(
     methods: Mapping[Contact, AcknowledgementMethod | None],
 ) -> None:
     """`methods` holds how each recipient confirmed, or `None` for one who did not answer."""
-    planned = next(reminder.schedule.iterate_occurrences(scheduled_at))
-    expires_at = reminder.schedule.find_due_time_after(scheduled_at)
+    planned = next(reminder.own_schedule.iterate_occurrences(scheduled_at))
+    expires_at = reminder.own_schedule.find_due_time_after(scheduled_at)
     occurrence = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, methods)
     for delivery, method in zip(occurrence.deliveries, methods.values(), strict=True):
         if method:

@@ -121,6 +121,24 @@ def delivery_driver(runtime):
 
 
 @pytest.fixture
+def create_linked_reminder(account, clock):
+    """Attach a text to the owner, with `lead`, to the record `source_id`."""
+
+    def create(source_kind, source_id, lead, **fields):
+        defaults = {
+            "title": "Reminder",
+            "due_at": clock.now().isoformat(),
+            "time_zone": "Europe/London",
+            "channels": ["sms"],
+        }
+        return account.create_record(
+            "/reminders", source_kind=source_kind, source_id=source_id, lead=lead, **defaults | fields
+        )
+
+    return create
+
+
+@pytest.fixture
 def personal_space(account):
     return SpaceClient.open_personal_space(account)
 

@@ -88,6 +88,5 @@ class SpaceClient:
             "first_due_date": "2027-01-10",
             "repeat_rule": "FREQ=MONTHLY",
             "paid_through": None,
-            "reminder_lead_days": 1,
         }
         return self.account.create_record("/bills", **defaults | fields)

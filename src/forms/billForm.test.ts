@@ -1,12 +1,7 @@
 import { findNextDueDate, type Bill } from '@/domain/bills';
 import type { Space } from '@/domain/money/types';
 import { TEST_NOW } from '@/testing/store';
-import {
-  buildBillFields,
-  buildBillValues,
-  type BillFormContext,
-  type BillValues,
-} from './billForm';
+import { buildBillFields, buildBillValues, type BillValues } from './billForm';
 
 const space = { id: 'personal', currency: 'EUR' } as Space;
 const paidBill: Bill = {
@@ -19,19 +14,18 @@ const paidBill: Bill = {
   first_due_date: '2027-01-05',
   repeat_rule: null,
   paid_through: '2027-01-05',
-  reminder_lead_days: 1,
-};
-const context: BillFormContext = {
-  bill: paidBill,
-  reminder: undefined,
-  now: TEST_NOW,
-  timeZone: 'Europe/London',
-  defaultChannels: ['push'],
 };
 
 function findDueDateAfterEdit(edits: Partial<BillValues>) {
-  const values = { ...buildBillValues({}, space, context), ...edits };
-  return findNextDueDate(buildBillFields(values, context));
+  const values = {
+    ...buildBillValues({}, space, {
+      bill: paidBill,
+      now: TEST_NOW,
+      channels: [],
+    }),
+    ...edits,
+  };
+  return findNextDueDate(buildBillFields(values, paidBill));
 }
 
 test('a paid due date stays paid when the bill is made to repeat', () => {

@@ -1,6 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { boolean, mixed, number, object, string } from 'yup';
-import { findReminderSchedule } from '@/domain/calendar/eventReminders';
+import { mixed, number, object, string } from 'yup';
 import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
 import {
   findOccurrenceDate,
@@ -11,6 +10,8 @@ import {
 import type { EventChanges } from '@/domain/calendar/seriesEdits';
 import { findOccurrenceFrom, moveRuleToDate } from '@/domain/recurrence';
 import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
+import type { Lead } from '@/domain/reminders/leads';
+import type { Timing } from '@/domain/reminders/timings';
 import {
   combineDateAndTime,
   DAY_MS,
@@ -43,13 +44,15 @@ export interface EventFormValues extends Interval {
   repeatRule: string | null;
   /** The zone of a timed series, which an edit in another zone keeps. */
   seriesTimeZone: string | null;
-  hasReminder: boolean;
-  reminderLeadMinutes: number;
+  /** Null until the user changes the stored reminders. */
+  timings: Timing[] | null;
   attendees: AttendeeFields;
 }
 
-export function getDefaultLeadMinutes(isAllDay: boolean): number {
-  return isAllDay ? 0 : DEFAULT_LEAD_MINUTES;
+export function getDefaultLead(isAllDay: boolean): Lead {
+  return isAllDay
+    ? { days: 0, time: MORNING_TIME }
+    : { minutes: DEFAULT_LEAD_MINUTES };
 }
 
 function getMorningTime(instant: number): number {
@@ -78,11 +81,7 @@ export function resolveOccurrenceDate(
 
 export function createEventFormValues(
   draft: EventDraft,
-  {
-    hasReminder,
-    now,
-    timeZone,
-  }: { hasReminder: boolean; now: number; timeZone: string },
+  { now, timeZone }: { now: number; timeZone: string },
 ): EventFormValues {
   const defaultStartAt = draft.start_at
     ? Date.parse(draft.start_at)
@@ -104,8 +103,7 @@ export function createEventFormValues(
     repeatRule: event.repeat_rule,
     seriesTimeZone:
       event.repeat_rule && !event.is_all_day ? event.time_zone : null,
-    hasReminder,
-    reminderLeadMinutes: getDefaultLeadMinutes(event.is_all_day),
+    timings: null,
     attendees: {
       team_id: event.team_id,
       contact_id: event.contact_id,
@@ -172,21 +170,14 @@ export function getEventChanges(
     : { ...edits, ...schedule };
 }
 
-/** Returns the wall-clock offset of a new reminder from the event's start. */
-export function getNewReminderOffsetMs(values: EventFormValues): number {
-  return (
-    toWallClock(getEventReminderTime(values)) -
-    toWallClock(getFormInterval(values).startAt)
-  );
-}
-
-function getEventReminderTime(values: EventFormValues): number {
+function getEventReminderTime(
+  values: EventFormValues,
+  leadMinutes: number,
+): number {
   const startAt = values.isAllDay
     ? getMorningTime(values.startAt)
     : values.startAt;
-  return fromWallClock(
-    toWallClock(startAt) - values.reminderLeadMinutes * MINUTE_MS,
-  );
+  return fromWallClock(toWallClock(startAt) - leadMinutes * MINUTE_MS);
 }
 
 /** The server sends one reminder at once for a new booking whose lead times have all passed. */
@@ -196,8 +187,8 @@ export function isAttendeeRemindedOnSave(
   now: number,
 ): boolean {
   const leadTimes = values.attendees.reminder_lead_minutes;
-  const hasPassed = (reminderLeadMinutes: number) =>
-    getEventReminderTime({ ...values, reminderLeadMinutes }) <= now;
+  const hasPassed = (leadMinutes: number) =>
+    getEventReminderTime(values, leadMinutes) <= now;
   const isSameBooking =
     storedValues?.startAt === values.startAt &&
     getAttendeeId(storedValues.attendees) === getAttendeeId(values.attendees) &&
@@ -215,18 +206,7 @@ function getDurationMs(values: EventFormValues): number {
   return endAt - startAt;
 }
 
-/** `storedOffsetMs` is the offset of the event's stored reminder, if it has one. */
-export function createEventSchema(
-  now: number,
-  timeZone: string,
-  storedOffsetMs?: number,
-) {
-  const findSchedule = (values: EventFormValues) =>
-    findReminderSchedule(
-      toScheduleFields(values, timeZone),
-      storedOffsetMs ?? getNewReminderOffsetMs(values),
-      timeZone,
-    );
+export function createEventSchema(timeZone: string) {
   return object({
     title: titleSchema,
     location: createTextSchema(120),
@@ -259,22 +239,6 @@ export function createEventSchema(
         attendees =>
           attendees.reminder_lead_minutes.length === 0 ||
           attendees.reminder_channels.length > 0,
-      ),
-    hasReminder: boolean()
-      .test(
-        'followsRepeat',
-        'With this repeat, the reminder has to be on the same day. Change it, or turn it off.',
-        (hasReminder, { parent }) =>
-          !hasReminder || findSchedule(parent) !== undefined,
-      )
-      .test(
-        'future',
-        'That time has passed. Choose a later one, or turn the reminder off.',
-        (hasReminder, { parent }) => {
-          const schedule =
-            hasReminder && storedOffsetMs === undefined && findSchedule(parent);
-          return !schedule || findOccurrenceFrom(schedule, now) !== undefined;
-        },
       ),
   });
 }

@@ -3,11 +3,13 @@ import {
   isContactReachable,
   listRecipientChannels,
 } from '@/domain/reminders/escalation';
+import type { Lead } from '@/domain/reminders/leads';
 import {
   findPlannedOccurrenceFrom,
   listPlannedOccurrences,
   type ScheduleFields,
 } from '@/domain/reminders/schedule';
+import { toTimingFields } from '@/domain/reminders/timings';
 import {
   fromWallClock,
   HOUR_MS,
@@ -40,6 +42,8 @@ export interface ReminderFormValues {
   title: string;
   body: string;
   schedule: ScheduleValues;
+  /** Replaces `schedule`, except for its zone. */
+  lead: Lead | null;
   recipients: Recipients;
   channels: Channel[];
   escalationMinutes: number;
@@ -125,6 +129,7 @@ export function createFormValues(
       due_at: fields.due_at ?? toIsoInstant(nextFullHour),
       time_zone: timeZone,
     }),
+    lead: fields.lead,
     recipients,
     channels: adaptChannels(
       fields.channels ?? context.defaultChannels,
@@ -166,6 +171,7 @@ export function toReminderFields(
     title: values.title,
     body: values.body || null,
     ...toScheduleFields(values.schedule, context),
+    ...(values.lead && toTimingFields(values.lead, context.now)),
     recipient_ids: values.recipients.contactIds,
     includes_owner: values.recipients.includesOwner,
     channels: values.channels,
@@ -186,7 +192,8 @@ export function createReminderSchema(context: ScheduleContext) {
       .test(
         'future',
         'That time has passed. Choose a later one.',
-        values => !hasPassedTime(values, context),
+        (values, { parent }) =>
+          parent.lead !== null || !hasPassedTime(values, context),
       )
       .test('occurs', getErrorCodeMessage('invalid_repeat_rule'), values =>
         Boolean(

@@ -1,6 +1,7 @@
-import { boolean, object, string } from 'yup';
+import { mixed, object, string } from 'yup';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
 import { getUntilDate, splitRule } from '@/domain/recurrence';
+import { isLead, isSameTiming, type Timing } from '@/domain/reminders/timings';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
 import {
   getScheduledDue,
@@ -11,6 +12,7 @@ import {
   type Task,
   type TaskPriority,
 } from '@/domain/tasks/task';
+import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
 import { TASK_DEFAULTS, type TaskDraft } from '@/redux/tasks/tasks';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { titleSchema } from './fieldSchemas';
@@ -27,15 +29,11 @@ export interface TaskFormValues {
   movesRepeats: boolean;
   isDone: boolean;
   noteId: string | null;
-  hasReminder: boolean;
-  /** Null until the user picks a time, so that a new reminder follows the due date. */
-  reminderAt: number | null;
+  /** Null until the user changes the stored reminders. */
+  timings: Timing[] | null;
 }
 
-export function createTaskFormValues(
-  draft: TaskDraft | Task,
-  hasReminder: boolean,
-): TaskFormValues {
+export function createTaskFormValues(draft: TaskDraft | Task): TaskFormValues {
   const task = { ...TASK_DEFAULTS, ...draft };
   return {
     title: task.title ?? '',
@@ -49,8 +47,7 @@ export function createTaskFormValues(
     movesRepeats: false,
     isDone: task.done_at !== null,
     noteId: task.note_id,
-    hasReminder,
-    reminderAt: null,
+    timings: null,
   };
 }
 
@@ -74,11 +71,33 @@ export function toTaskFields(values: TaskFormValues) {
   };
 }
 
-export function getTaskReminderTime(
+/** Returns a lead if the task is due later, and otherwise the next full hour. */
+export function suggestTaskTiming(due: DueValue | null, now: number): Timing {
+  const dueAt = suggestReminderTime(toDueFields(due), now);
+  if (due?.time) {
+    return dueAt === combineDateAndTime(due.date, due.time)
+      ? { minutes: 0 }
+      : { dueAt };
+  }
+  return getLocalDate(dueAt) === due?.date
+    ? { days: 0, time: getLocalTime(dueAt) }
+    : { dueAt };
+}
+
+/** Returns the timings for a new due date. A lead needs one, and an unsaved suggestion follows it. */
+export function adaptTimings(
   values: TaskFormValues,
+  timings: Timing[],
+  due: DueValue | null,
   now: number,
-): number {
-  return values.reminderAt ?? suggestReminderTime(toDueFields(values.due), now);
+): Timing[] | null {
+  const suggestion = suggestTaskTiming(values.due, now);
+  const isSuggested = values.timings?.some(timing =>
+    isSameTiming(timing, suggestion),
+  );
+  return isSuggested || (!due && timings.some(isLead))
+    ? [suggestTaskTiming(due, now)]
+    : values.timings;
 }
 
 export function createTaskSchema(now: number) {
@@ -96,11 +115,15 @@ export function createTaskSchema(now: number) {
           );
         },
       ),
-    hasReminder: boolean().test(
-      'future',
-      'That time has passed. Choose a later one.',
-      (hasReminder, { parent }) =>
-        !hasReminder || getTaskReminderTime(parent, now) >= now,
-    ),
+    timings: mixed<Timing[]>()
+      .nullable()
+      .test(
+        'future',
+        'That time has passed. Choose a later one.',
+        (timings, { parent }) =>
+          parent.isDone ||
+          !timings ||
+          timings.every(timing => isLead(timing) || timing.dueAt >= now),
+      ),
   });
 }

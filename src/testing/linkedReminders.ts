@@ -1,4 +1,5 @@
 import type { Space } from '@/domain/money/types';
+import { findPlannedOccurrenceFrom } from '@/domain/reminders/schedule';
 import { sessionSlice } from '@/redux/account/session';
 import { billSelectors } from '@/redux/bills/bills';
 import { eventSelectors } from '@/redux/events/events';
@@ -9,7 +10,7 @@ import type { Reminder } from '@/services/api/types';
 import { buildBill, buildMember, SPACE_ID } from './money';
 import { buildEvent, buildHabit, buildTask } from './planRecords';
 import { buildReminder, TEST_USER } from './records';
-import { createTestStore } from './store';
+import { createTestStore, TEST_NOW } from './store';
 
 const SOURCES = {
   task: { buildRecord: buildTask, selectors: taskSelectors },
@@ -46,6 +47,14 @@ export function createLinkedStore(
   return {
     store,
     sourceId: source.id,
+    /** Returns the next occurrence of the first reminder, or the one at or after `from`. */
+    getTarget(from = TEST_NOW) {
+      const reminder = reminderSelectors.selectById(
+        store.getState(),
+        reminders[0]!.id,
+      )!;
+      return { reminder, ...findPlannedOccurrenceFrom(reminder, from)! };
+    },
     getSource: () => selectors.selectById(store.getState(), source.id),
     getReminder: (index = 0) =>
       reminderSelectors.selectById(store.getState(), reminders[index]!.id)!,

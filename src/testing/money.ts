@@ -45,7 +45,6 @@ export function buildBill(fields: Partial<Bill> = {}): Bill {
     first_due_date: '2027-01-10',
     repeat_rule: 'FREQ=MONTHLY',
     paid_through: null,
-    reminder_lead_days: 1,
     ...fields,
   };
 }

@@ -95,7 +95,6 @@ export const SAMPLE_ACCOUNT = {
       first_due_date: '2027-01-01',
       repeat_rule: 'FREQ=MONTHLY',
       paid_through: null,
-      reminder_lead_days: 0,
     },
   ],
   teams: [

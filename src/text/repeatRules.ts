@@ -19,6 +19,7 @@ import {
   formatTimeZone,
   formatWeekday,
 } from './dates';
+import { describeLead, describeLeadDuration } from './leads';
 import { capitalizeText, formatCount, formatList } from './phrases';
 
 export const UNITS_BY_FREQUENCY: Record<string, string> = {
@@ -146,7 +147,14 @@ export function describeReminderRepeat({
   repeat_rule,
   due_at,
   time_zone,
+  lead,
+  source,
 }: Reminder): string | null {
+  if (lead) {
+    return source?.hasDeadlines
+      ? describeLeadDuration(lead, source.kind)
+      : 'Habit';
+  }
   return (
     repeat_rule &&
     describeRepeatRule(repeat_rule, getLocalDate(Date.parse(due_at), time_zone))
@@ -158,7 +166,10 @@ export function describeReminderSchedule(
   reminder: Reminder,
   now: number,
 ): string {
-  const { due_at, time_zone, repeat_rule, times_of_day } = reminder;
+  const { due_at, time_zone, repeat_rule, times_of_day, lead } = reminder;
+  if (lead) {
+    return describeLead(lead, reminder.source?.kind);
+  }
   if (repeat_rule === null && times_of_day.length <= 1) {
     return formatDateAndTime(Date.parse(due_at), now);
   }

@@ -9,6 +9,7 @@ from belfry.invitations.handlers import InvitationHooks
 from belfry.invitations.models import Invitation
 from belfry.money.account_changes import apply_account_update
 from belfry.money.bills.reminder_source import BillReminderSource
+from belfry.money.debt_reminders.reminder_source import DebtReminderSource
 from belfry.money.expenses import image_usages as expense_images
 from belfry.money.spaces import invitations as space_invitations
 from belfry.money.spaces.models import Space, SpaceMember
@@ -16,6 +17,7 @@ from belfry.money.spaces.service import create_personal_space
 from belfry.notes import image_usages as note_images
 from belfry.notes import invitations as note_invitations
 from belfry.notes.models import Note
+from belfry.planner.events.reminder_source import EventReminderSource
 from belfry.planner.events.service import EventHooks
 from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.reminder_source import TaskReminderSource
@@ -56,9 +58,13 @@ HOOKS = [
     InvitationHooks(handlers=[note_invitations.INVITATION_HANDLER, space_invitations.INVITATION_HANDLER]),
     ReminderHooks(
         sources={
-            SourceKind.TASK: TaskReminderSource(),
-            SourceKind.HABIT: HabitReminderSource(),
-            SourceKind.BILL: BillReminderSource(),
+            SourceKind.TASK: TaskReminderSource,
+            SourceKind.HABIT: HabitReminderSource,
+            SourceKind.BILL: BillReminderSource,
+            SourceKind.DEBT: DebtReminderSource,
+            SourceKind.EVENT: EventReminderSource,
+            SourceKind.TEAM_EVENT: EventReminderSource,
+            SourceKind.APPOINTMENT: EventReminderSource,
         },
         assign_sender_name=assign_sender_name,
         build_task_summary=build_task_summary,

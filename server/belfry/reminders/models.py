@@ -48,6 +48,8 @@ class Reminder(OwnedRecord):
     repeat_rule: Mapped[str | None]
     times_of_day: Mapped[list[StoredTimeSlot]] = mapped_column(JSONB, default=list, server_default="[]")
     """Wall-clock times that replace the time of `due_at`, which otherwise is slot 0."""
+    lead: Mapped[dict[str, int | str] | None] = mapped_column(JSONB(none_as_null=True))
+    """A `Lead`. If set, the source's occurrences replace `repeat_rule` and the times of day."""
     next_due_at: Mapped[datetime | None]
     """The first occurrence that the delivery engine has not reached yet."""
 
@@ -73,6 +75,7 @@ class Reminder(OwnedRecord):
     owner: Mapped[User] = relationship(lazy="raise")
 
     @property
-    def schedule(self) -> ReminderSchedule:
+    def own_schedule(self) -> ReminderSchedule:
+        """Ignores `lead`; `load_schedule` does not."""
         times_by_slot = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in self.times_of_day}
         return OwnSchedule(Schedule(self.due_at, self.time_zone, self.repeat_rule, times_by_slot))

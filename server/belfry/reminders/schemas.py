@@ -19,6 +19,7 @@ from belfry.core.schemas import (
     Title,
 )
 from belfry.reminders.models import SourceKind
+from belfry.reminders.schedules.lead_schedule import Lead
 
 MAX_RECIPIENT_COUNT = 200
 MIN_ESCALATION_MINUTES = 5
@@ -66,6 +67,9 @@ class ReminderFields(RequestSchema):
     time_zone: TimeZoneName
     repeat_rule: RepeatRule | None = None
     times_of_day: TimesOfDay = Field(default=[])
+    lead: Lead | None = Field(
+        default=None, description="Times the reminder by its source. `due_at` is then the time of the save."
+    )
     channels: ChannelList
     escalation_minutes: EscalationMinutes = 10
     retry_count: int = Field(default=0, ge=0, le=MAX_RETRY_COUNT)
@@ -96,6 +100,7 @@ class ReminderRecord(ResponseSchema):
     time_zone: str
     repeat_rule: str | None
     times_of_day: list[TimeSlot]
+    lead: Lead | None
     next_due_at: datetime | None
     channels: list[Channel]
     escalation_minutes: int

@@ -12,7 +12,7 @@ from belfry.reminders.delivery import reminder_changes
 from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
-from belfry.reminders.sources import ReminderHooks
+from belfry.reminders.sources import ReminderHooks, load_schedule, lock_source_record
 from belfry.reminders.validation import validate_channels, validate_recipients, validate_schedule
 
 MAX_QUEUE_DELAY = timedelta(days=1)
@@ -24,9 +24,12 @@ def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreat
     validate_channels(transaction, owner, reminder.channels)
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
-    validate_schedule(reminder)
+    validate_schedule(transaction, reminder)
+    if reminder.lead:
+        lock_source_record(transaction, reminder)
+        _set_lead_start(transaction, reminder)
     earliest = _find_earliest_time(reminder, fields.saved_at, transaction.now)
-    reminder.next_due_at = reminder.schedule.find_due_time_from(earliest)
+    reminder.next_due_at = load_schedule(transaction, reminder).find_due_time_from(earliest)
     transaction.session.add(reminder)
     return reminder
 
@@ -34,19 +37,28 @@ def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreat
 def update_reminder(
     transaction: Transaction, owner: User, reminder: Reminder, update: ReminderUpdate
 ) -> None:
-    previous_schedule, previous_channels = reminder.schedule, reminder.channels
+    previous_schedule, previous_channels = (reminder.own_schedule, reminder.lead), reminder.channels
     apply_update(reminder, update)
     validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
-    if reminder.schedule != previous_schedule:
-        validate_schedule(reminder)
-        earliest = _find_earliest_time(reminder, update.saved_at, transaction.now)
-        # An occurrence that is due but not opened yet must survive the edit.
-        reminder_changes.align_occurrences(
-            transaction, reminder, min(earliest, reminder.next_due_at or earliest)
-        )
+    if (reminder.own_schedule, reminder.lead) != previous_schedule:
+        validate_schedule(transaction, reminder)
+        reschedule_reminder(transaction, reminder, update.saved_at)
     reminder_changes.update_open_deliveries(transaction, reminder)
+
+
+def reschedule_reminder(
+    transaction: Transaction, reminder: Reminder, saved_at: datetime | None = None
+) -> None:
+    """Apply a change of the reminder's schedule, or of its source if it has a lead."""
+    now = transaction.now.replace(microsecond=0)
+    earliest = now if reminder.lead else _find_earliest_time(reminder, saved_at, now)
+    # An occurrence that is due but not opened yet must survive the edit.
+    earliest = min(earliest, reminder.next_due_at or earliest)
+    if reminder.lead:
+        reminder.due_at = earliest
+    reminder_changes.align_occurrences(transaction, reminder, earliest)
 
 
 def cancel_reminder(transaction: Transaction, reminder: Reminder) -> None:
@@ -83,6 +95,14 @@ def lock_source_reminders(transaction: Transaction, owner_id: UUID, source_id: U
 def delete_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
     for reminder in lock_source_reminders(transaction, owner_id, source_id):
         delete_reminder(transaction, reminder)
+
+
+def _set_lead_start(transaction: Transaction, reminder: Reminder) -> None:
+    """Start at the time of the save, so that a missed lead is logged, unless one can still be sent now."""
+    saved_at, now = reminder.due_at, transaction.now.replace(microsecond=0)
+    reminder.due_at = now
+    if saved_at < now and load_schedule(transaction, reminder).find_due_time_from(now) != now:
+        reminder.due_at = max(saved_at, now - MAX_QUEUE_DELAY)
 
 
 def _find_earliest_time(reminder: Reminder, saved_at: datetime | None, now: datetime) -> datetime:

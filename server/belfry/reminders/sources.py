@@ -1,41 +1,113 @@
 """What the engine needs from the features that reminders are attached to."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import datetime
-from typing import Protocol
+from datetime import date
+from functools import cache
+from typing import ClassVar, Protocol, Self
 from uuid import UUID
 
+from pydantic import TypeAdapter
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.core.channel_sender import TaskSummary
+from belfry.core.database import Record
+from belfry.core.records import OwnedT, lock_rows
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.schedules.lead_schedule import Lead, LeadSchedule, LeadSource, SourceOccurrence
+from belfry.reminders.schedules.reminder_schedule import EmptySchedule, ReminderSchedule
 
 SourceKey = tuple[UUID, UUID | None]
 """A reminder's `owner_id` and `source_id`."""
 
 
-class ReminderSource(Protocol):
-    """One kind of record that a confirmation of its reminder completes."""
+LEAD_ADAPTER: TypeAdapter[Lead] = TypeAdapter(Lead)
 
-    def lock_records(self, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
-        """Lock what `complete_record` changes; return the source ids of other reminders it updates."""
 
-    def find_completed_reminder_ids(
-        self, session: Session, due_times: Mapping[Reminder, datetime]
-    ) -> set[UUID]:
-        """Return the ids of the reminders that have nothing left to announce at their due time."""
+class ReminderSource(LeadSource, Protocol):
+    """The record that a reminder is attached to. The defaults suit one without dates or completion."""
 
-    def complete_record(self, transaction: Transaction, occurrence: Occurrence) -> None:
-        """Complete the record whose `occurrence` the owner confirmed outside the app."""
+    model: ClassVar[type[Record]]
+
+    @classmethod
+    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+        """Return the source of `reminder`, unless it is deleted or its owner may not read it."""
+
+    @classmethod
+    def lock_records(cls, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
+        """Lock what `complete_record` changes. Return the `source_id` of other reminders that it updates."""
+        return []
+
+    def iterate_occurrences(self, first_date: date) -> Iterator[SourceOccurrence]:
+        return iter(())
+
+    def is_completed(self, day: date) -> bool:
+        return False
+
+    def complete_record(self, transaction: Transaction, day: date) -> None:
+        """Complete the occurrence on `day`, whose reminder the owner confirmed outside the app."""
+        return
+
+    def render_title(self, title: str) -> str:
+        """Add the record's current state to the reminder's `title`, for a message."""
+        return title
 
 
 @dataclass(frozen=True)
 class ReminderHooks:
-    sources: Mapping[SourceKind | None, ReminderSource]
+    sources: Mapping[SourceKind | None, type[ReminderSource]]
     """In lock order."""
     assign_sender_name: Callable[[Session, UUID, Reminder], None]
     build_task_summary: Callable[[Transaction, User], TaskSummary]
+
+
+def find_source(transaction: Transaction, reminder: Reminder) -> ReminderSource | None:
+    source_class = transaction.runtime.get_hooks(ReminderHooks).sources.get(reminder.source_kind)
+    return (
+        source_class.find_source(transaction.session, reminder)
+        if source_class and reminder.source_id
+        else None
+    )
+
+
+def find_source_record(session: Session, model: type[OwnedT], reminder: Reminder) -> OwnedT | None:
+    record = session.get(model, reminder.source_id)
+    return record if record and record.owner_id == reminder.owner_id else None
+
+
+def lock_source_record(transaction: Transaction, reminder: Reminder) -> None:
+    """Keep the source of a new `reminder` from being changed or deleted without it."""
+    if source_class := transaction.runtime.get_hooks(ReminderHooks).sources.get(reminder.source_kind):
+        lock_rows(transaction.session, source_class.model, source_class.model.id == reminder.source_id)
+
+
+def preload_sources(transaction: Transaction, reminders: Sequence[Reminder]) -> None:
+    """Keep the source records of `reminders` in the session's identity map, with one query per kind."""
+    records = transaction.session.info.setdefault("source_records", [])
+    for source_kind, source_class in transaction.runtime.get_hooks(ReminderHooks).sources.items():
+        if source_ids := {
+            reminder.source_id for reminder in reminders if reminder.source_kind is source_kind
+        }:
+            model = source_class.model
+            records += transaction.session.scalars(select(model).where(model.id.in_(source_ids)))
+
+
+def load_schedule(transaction: Transaction, reminder: Reminder) -> ReminderSchedule:
+    if reminder.lead is None:
+        return reminder.own_schedule
+    source = find_source(transaction, reminder)
+    if source is None:
+        return EmptySchedule()
+
+    @cache
+    def list_source_leads() -> list[Lead]:
+        query = select(Reminder.lead).filter_by(
+            owner_id=reminder.owner_id, source_kind=reminder.source_kind, source_id=reminder.source_id
+        )
+        return [LEAD_ADAPTER.validate_python(lead) for lead in transaction.session.scalars(query) if lead]
+
+    lead = LEAD_ADAPTER.validate_python(reminder.lead)
+    return LeadSchedule(source, lead, reminder.due_at, reminder.time_zone, list_source_leads)

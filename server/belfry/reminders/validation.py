@@ -6,19 +6,29 @@ from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
-from belfry.core.errors import ApiError, ConflictError
+from belfry.core.errors import ApiError, ConflictError, NotFoundError
 from belfry.core.records import get_owned_records
 from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.models import Reminder
+from belfry.reminders.sources import find_source
 
 
-def validate_schedule(reminder: Reminder) -> None:
+def validate_schedule(transaction: Transaction, reminder: Reminder) -> None:
+    if reminder.lead is None:
+        _validate_own_schedule(reminder)
+    elif reminder.repeat_rule or reminder.times_of_day:
+        raise ApiError("conflicting_schedule", "lead excludes repeat_rule and times_of_day", "lead")
+    elif find_source(transaction, reminder) is None:
+        raise NotFoundError("source_id", reminder.source_id)
+
+
+def _validate_own_schedule(reminder: Reminder) -> None:
     if reminder.times_of_day and split_rule(reminder.repeat_rule or "").get("FREQ") == "HOURLY":
         detail = f"repeat_rule={reminder.repeat_rule} and times_of_day are mutually exclusive"
         raise ApiError("invalid_repeat_rule", detail, "times_of_day")
-    if reminder.schedule.find_due_time_from(reminder.due_at) is None:
+    if reminder.own_schedule.find_due_time_from(reminder.due_at) is None:
         detail = f"repeat_rule={reminder.repeat_rule} ends before its first occurrence"
         raise ApiError("invalid_repeat_rule", detail, "repeat_rule")
 

@@ -33,7 +33,6 @@ BILL = {
     "first_due_date": DATE,
     "repeat_rule": "FREQ=MONTHLY",
     "paid_through": None,
-    "reminder_lead_days": 1,
 }
 EXPORT = {"space_id": "{space_id}", "month": DATE[:7]}
 

@@ -1,6 +1,5 @@
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -10,9 +9,9 @@ from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillCreate
 from belfry.money.bills.service import create_bill
 from belfry.money.expenses.models import Category
-from belfry.money.expenses.money import format_money
 from belfry.money.spaces.access import get_personal_space
 from belfry.reminders.models import SourceKind
+from belfry.reminders.schedules.lead_schedule import DayLead
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import create_reminder
 
@@ -32,7 +31,6 @@ def seed_records(transaction: Transaction, user: User) -> None:
             first_due_date=user.get_local_date(transaction.now) + timedelta(days=days_until_due),
             repeat_rule=f"FREQ=MONTHLY{interval}",
             paid_through=None,
-            reminder_lead_days=0,
         )
         return create_bill(transaction, user.id, fields)
 
@@ -41,10 +39,10 @@ def seed_records(transaction: Transaction, user: User) -> None:
     gym = add_bill("Gym", 2900, "Health", days_until_due=5)
     reminder = ReminderCreate(
         id=uuid4(),
-        title=f"Pay {gym.name} ({format_money(gym.amount, gym.currency)})",
-        due_at=datetime.combine(gym.first_due_date, time(9), ZoneInfo(user.time_zone)),
+        title=gym.reminder_title,
+        due_at=transaction.now,
         time_zone=user.time_zone,
-        repeat_rule=gym.repeat_rule,
+        lead=DayLead(days=0, time="09:00"),
         channels=user.default_channels,
         source_kind=SourceKind.BILL,
         source_id=gym.id,

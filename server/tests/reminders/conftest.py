@@ -41,9 +41,13 @@ def create_source(account, personal_space):
         "event": {"title": "Dentist", "time_zone": "Europe/London"},
     }
 
-    def create(kind, **fields):
+    def create(kind, done_dates=(), skipped_dates=(), **fields):
         if kind == "bill":
             return personal_space.create_bill(**fields)
-        return account.create_record(f"/{kind}s", **defaults[kind] | fields)
+        source_id = account.create_record(f"/{kind}s", **defaults[kind] | fields)
+        for status, dates in [("done", done_dates), ("skipped", skipped_dates)]:
+            for date in dates:
+                account.post(f"/habits/{source_id}/check-ins", {"date": date, "status": status})
+        return source_id
 
     return create

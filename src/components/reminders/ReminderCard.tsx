@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { getMessageTitle } from '@/text/leads';
 import {
   Card,
   IconTile,
@@ -60,7 +61,7 @@ export const ReminderCard = memo(function ReminderCard({
     recordId: reminder.id,
     title:
       (reminder.source_kind === 'team_alert' && reminder.body) ||
-      reminder.title,
+      getMessageTitle(reminder),
     chip:
       occurrence &&
       (pendingChip ?? getProgressChipProps(occurrence, steps, now)),

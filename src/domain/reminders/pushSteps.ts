@@ -11,7 +11,7 @@ import {
 } from './reminderList';
 import {
   findNextOccurrence,
-  findStoredOccurrence,
+  isHandled,
   generateOccurrencesAfter,
 } from './schedule';
 import {
@@ -182,7 +182,7 @@ function* generatePlannedSteps(
   let supersededCount = 0;
   while (planned && supersededCount < MAX_SUPERSEDED_COUNT) {
     const next: PlannedOccurrence | undefined = laterOccurrences.next().value;
-    if (!findStoredOccurrence(occurrences, planned.key)) {
+    if (!isHandled(reminder, occurrences, planned.key)) {
       const sequence = {
         recipient: OWNER,
         startAt: planned.scheduledAt,

@@ -7,6 +7,11 @@ import {
   type Schedule,
 } from '../recurrence';
 import { combineDateAndTime, DAY_MS, HOUR_MS, toIsoInstant } from '../time';
+import {
+  expandLeadSchedule,
+  findLeadOccurrence,
+  type LeadSchedule,
+} from './leads';
 
 /** The server logs an occurrence as missed instead of sending it later than this. */
 export const MAX_LATENESS_MS = 2 * HOUR_MS;
@@ -14,7 +19,8 @@ export const MAX_LATENESS_MS = 2 * HOUR_MS;
 export type ScheduleFields = Pick<
   Reminder,
   'due_at' | 'time_zone' | 'repeat_rule' | 'times_of_day'
->;
+> &
+  Partial<Pick<Reminder, 'lead' | 'source'>>;
 
 export function getReminderSchedule(reminder: ScheduleFields): Schedule {
   return {
@@ -25,6 +31,17 @@ export function getReminderSchedule(reminder: ScheduleFields): Schedule {
   };
 }
 
+function getLeadSchedule({
+  lead,
+  source,
+  due_at,
+  time_zone,
+}: ScheduleFields): LeadSchedule | undefined {
+  return lead && source
+    ? { lead, source, startAt: Date.parse(due_at), timeZone: time_zone }
+    : undefined;
+}
+
 /** Returns the occurrences that are due from `from` (inclusive) to `to` (exclusive). */
 export function listPlannedOccurrences(
   reminder: ScheduleFields,
@@ -32,6 +49,10 @@ export function listPlannedOccurrences(
   to: number,
   maxCount = Infinity,
 ): PlannedOccurrence[] {
+  if (reminder.lead) {
+    const schedule = getLeadSchedule(reminder);
+    return schedule ? expandLeadSchedule(schedule, from, to, maxCount) : [];
+  }
   return expandSchedule(getReminderSchedule(reminder), from, to, maxCount);
 }
 
@@ -39,6 +60,10 @@ export function findPlannedOccurrence(
   reminder: ScheduleFields,
   key: OccurrenceKey,
 ): PlannedOccurrence | undefined {
+  if (reminder.lead) {
+    const schedule = getLeadSchedule(reminder);
+    return schedule && findLeadOccurrence(schedule, key);
+  }
   const from = combineDateAndTime(key.local_date, '00:00', reminder.time_zone);
   return listPlannedOccurrences(reminder, from, from + 2 * DAY_MS).find(
     occurrence => isSameKey(occurrence.key, key),
@@ -57,6 +82,18 @@ export function findStoredOccurrence(
   key: OccurrenceKey,
 ): Occurrence | undefined {
   return occurrences?.find(occurrence => isSameKey(occurrence, key));
+}
+
+/** Returns whether the occurrence `key` is stored, or falls on a day that the reminder's habit has completed. */
+export function isHandled(
+  { source }: Reminder,
+  occurrences: Occurrence[],
+  key: OccurrenceKey,
+): boolean {
+  return (
+    findStoredOccurrence(occurrences, key) !== undefined ||
+    (source?.kind === 'habit' && source.isCompleted(key.local_date))
+  );
 }
 
 /** The entries are released with the record, which the server replaces whenever the reminder is sent. */
@@ -116,7 +153,7 @@ export function findNextOccurrence(
     return undefined;
   }
   const earliestTime =
-    reminder.repeat_rule === null ? 0 : now - MAX_LATENESS_MS;
+    reminder.repeat_rule || reminder.lead ? now - MAX_LATENESS_MS : 0;
   // A whole hour, so that the memoized result stays valid while `now` advances.
   const from = Math.max(
     Date.parse(reminder.next_due_at),
@@ -126,7 +163,7 @@ export function findNextOccurrence(
   while (
     next &&
     (next.scheduledAt < earliestTime ||
-      findStoredOccurrence(occurrences, next.key))
+      isHandled(reminder, occurrences, next.key))
   ) {
     next = findPlannedOccurrenceFrom(reminder, next.scheduledAt + 1);
   }

@@ -108,15 +108,3 @@ function isInstantInRange(
   const instant = Date.parse(isoInstant);
   return instant >= range.startAt && instant < range.endAt;
 }
-
-/** Returns how far a deadline moved on the wall clock: in whole days, unless both have a time. */
-export function getDueShiftMs(previous: TaskDue, current: TaskDue): number {
-  if (previous.due_at && current.due_at) {
-    return getDueSortKey(current) - getDueSortKey(previous);
-  }
-  const previousDate = getDueDate(previous);
-  const currentDate = getDueDate(current);
-  return previousDate && currentDate
-    ? Date.parse(currentDate) - Date.parse(previousDate)
-    : 0;
-}

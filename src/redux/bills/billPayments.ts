@@ -1,27 +1,21 @@
 import {
-  findAnnouncedDueDate,
+  findDueDateFrom,
   findNextDueDate,
-  findReminderTime,
-  listDueDates,
   type Bill,
   type DueBill,
 } from '@/domain/bills';
 import { deriveId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import type { ExpenseCreate, Space } from '@/domain/money/types';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { RecordChange } from '@/redux/sync/writes';
 import { billSelectors, selectBillSpace } from './bills';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import { buildExpense } from '@/redux/money/expenses';
-import {
-  acknowledgeOccurrence,
-  selectStoredOccurrence,
-  type OccurrenceTarget,
-} from '@/redux/reminders/occurrences';
-import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
+import type { OccurrenceTarget } from '@/redux/reminders/occurrences';
+import { listSourceChanges } from '@/redux/reminders/sourceReminders';
 import { selectOwnMember, selectSpaceMembers } from '@/redux/money/spaces';
 import type { AppThunk, RootState } from '@/app/store';
 import { queueUndoableWrite, type UndoWrite } from '@/redux/sync/writeQueue';
@@ -63,50 +57,6 @@ function buildPaymentExpense(
   };
 }
 
-/** Stops the reminder of one due date. Returns a function that undoes this, if anything changed. */
-function acknowledgeBillReminder({
-  bill,
-  dueDate,
-}: DueBill): AppThunk<(() => void) | undefined> {
-  return (dispatch, getState) => {
-    const reminder = selectSourceReminder(getState(), {
-      kind: 'bill',
-      id: bill.id,
-    });
-    const scheduledAt =
-      reminder &&
-      findReminderTime(
-        getReminderSchedule(reminder),
-        dueDate,
-        bill.reminder_lead_days,
-      );
-    if (!scheduledAt) {
-      return undefined;
-    }
-    const key = {
-      local_date: getLocalDate(scheduledAt, reminder.time_zone),
-      slot: 0,
-    };
-    const occurrence = selectStoredOccurrence(getState(), reminder.id, key);
-    return occurrence?.status === 'acknowledged'
-      ? undefined
-      : dispatch(acknowledgeOccurrence({ reminder, key, scheduledAt }));
-  };
-}
-
-/** Keeps a new or moved reminder from announcing the due dates that were paid early. */
-export function acknowledgePaidDueDates(billId: string): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const bill = billSelectors.selectById(getState(), billId);
-    if (bill?.paid_through) {
-      const today = getLocalDate(platform.clock.now());
-      for (const dueDate of listDueDates(bill, today, bill.paid_through)) {
-        dispatch(acknowledgeBillReminder({ bill, dueDate }));
-      }
-    }
-  };
-}
-
 /** Marks the bill's next due date as paid, or as skipped if `payment` is null. */
 export function payBill(
   dueBill: DueBill,
@@ -120,12 +70,16 @@ export function payBill(
     }
     const expense =
       payment && buildPaymentExpense(getState(), dueBill, payment);
-    dispatch(acknowledgeBillReminder(dueBill));
     const request = buildRequest('post', '/bills/{bill_id}/payments', {
       path: { bill_id: bill.id },
       body: { due_date: dueDate, expense },
     });
-    const changes = predictPayment(dueBill, expense, platform.clock.now());
+    const changes = predictPayment(
+      getState(),
+      dueBill,
+      expense,
+      platform.clock.now(),
+    );
     return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
   };
 }
@@ -136,7 +90,7 @@ export function selectAnnouncedBill(
   target: OccurrenceTarget,
 ): Bill | undefined {
   const bill = billSelectors.selectById(state, target.reminder.source_id);
-  const dueDate = bill && findAnnouncedDueDate(bill, getReminderDate(target));
+  const dueDate = bill && findDueDateFrom(bill, target.key.local_date);
   return dueDate && dueDate > (bill.paid_through ?? '') ? bill : undefined;
 }
 
@@ -153,7 +107,7 @@ export function confirmSourceBill(
       return undefined;
     }
     const now = platform.clock.now();
-    const reminderDate = getReminderDate(target);
+    const reminderDate = target.key.local_date;
     const request = buildRequest('post', '/bills/{bill_id}/confirmations', {
       path: { bill_id: bill.id },
       body: { reminder_date: reminderDate, paid_on: getLocalDate(now) },
@@ -163,10 +117,6 @@ export function confirmSourceBill(
   };
 }
 
-function getReminderDate({ reminder, scheduledAt }: OccurrenceTarget): string {
-  return getLocalDate(scheduledAt, reminder.time_zone);
-}
-
 /** Predicts nothing for a foreign currency, because only the server knows whether it has a rate. */
 function predictConfirmation(
   state: RootState,
@@ -174,7 +124,7 @@ function predictConfirmation(
   reminderDate: string,
   now: number,
 ): RecordChange[] {
-  const dueDate = findAnnouncedDueDate(bill, reminderDate);
+  const dueDate = findDueDateFrom(bill, reminderDate);
   const space = selectBillSpace(state, bill.space_id);
   if (
     !dueDate ||
@@ -191,6 +141,7 @@ function predictConfirmation(
     date: getLocalDate(now),
   };
   return predictPayment(
+    state,
     dueBill,
     buildPaymentExpense(state, dueBill, payment),
     now,
@@ -198,6 +149,7 @@ function predictConfirmation(
 }
 
 function predictPayment(
+  state: RootState,
   { bill, dueDate }: DueBill,
   expense: ExpenseCreate | null,
   now: number,
@@ -209,6 +161,11 @@ function predictPayment(
       kind: 'update',
       fields: { paid_through: dueDate },
     },
+    ...listSourceChanges(
+      state,
+      createBillSource({ ...bill, paid_through: dueDate }),
+      now,
+    ),
   ];
   if (expense) {
     const record = buildExpense(expense, now);

@@ -1,14 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listDueBills, type Bill } from '@/domain/bills';
 import type { Space } from '@/domain/money/types';
-import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { createBillSource } from '@/domain/reminders/reminderSource';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
-import { listReminderDeletions } from '@/redux/reminders/sourceReminders';
+import {
+  listReminderDeletions,
+  listSourceChanges,
+} from '@/redux/reminders/sourceReminders';
 import { selectPersonalSpace, spaceSelectors } from '@/redux/money/spaces';
 import type { AppThunk, RootState } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
+import { billSelectors } from './billSelectors';
 
-export const billSelectors = createEntitySelectors('bills');
+export { billSelectors };
 
 export const selectDueBills = createSelector(
   [billSelectors.selectAll],
@@ -29,6 +33,12 @@ const billWrites = createEntityWrites({
   selectors: billSelectors,
   path: '/bills',
   buildRecord: body => body,
+  listRelatedChanges: (state, id, fields, now) =>
+    listSourceChanges(
+      state,
+      createBillSource({ ...billSelectors.selectById(state, id)!, ...fields }),
+      now,
+    ),
   getLabel: bill => bill.name,
 });
 

@@ -63,3 +63,28 @@ export function createIncrementalJoin<Parent extends { id: string }, Child>() {
       parents.chunks.map(chunk => joinChunk(chunk, childrenById)),
     );
 }
+
+/** Returns a function that replaces the items that have a replacement, and keeps the chunks in which nothing changed. */
+export function createIncrementalReplacement<Item extends { id: string }>() {
+  const replacedChunks = new WeakMap<Item[], Item[]>();
+
+  return (
+    items: RecordCollection<Item>,
+    replacementsById: Map<string, Item>,
+  ) => {
+    const replaceItem = (item: Item) => replacementsById.get(item.id) ?? item;
+    return new RecordCollection(
+      items.chunks.map(chunk => {
+        const previous = replacedChunks.get(chunk) ?? chunk;
+        const isCurrent = chunk.every(
+          (item, index) => replaceItem(item) === previous[index],
+        );
+        replacedChunks.set(
+          chunk,
+          isCurrent ? previous : chunk.map(replaceItem),
+        );
+        return replacedChunks.get(chunk)!;
+      }),
+    );
+  };
+}

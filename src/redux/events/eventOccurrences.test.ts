@@ -1,25 +1,18 @@
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { EditScope, EventChanges } from '@/domain/calendar/seriesEdits';
-import { listOccurrences } from '@/domain/recurrence';
-import { getOccurrenceId } from '@/domain/reminders/occurrences';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { toIsoInstant } from '@/domain/time';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
 import { buildEvent } from '@/testing/planRecords';
-import {
-  buildOccurrenceTarget,
-  buildReminder,
-  TEST_USER,
-} from '@/testing/records';
+import { buildReminder, TEST_USER } from '@/testing/records';
 import {
   createTestStore,
   listQueuedWrites,
   rejectFirstMutation,
 } from '@/testing/store';
 import { deleteOccurrences, updateOccurrences } from './eventOccurrences';
-import { eventSelectors, restoreExclusionSkips } from './events';
-import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { eventSelectors } from './events';
 import { reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
 import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
@@ -29,7 +22,7 @@ const series = buildEvent({ repeat_rule: 'FREQ=WEEKLY' });
 const reminder = buildReminder({
   title: series.title,
   due_at: '2027-01-08T10:00:00Z',
-  repeat_rule: 'FREQ=WEEKLY',
+  lead: { minutes: 30 },
   source_kind: 'event',
   source_id: series.id,
 });
@@ -63,19 +56,9 @@ function listReminderTimes() {
   return reminderSelectors
     .selectAll(state)
     .flatMap(record =>
-      listOccurrences(
-        getReminderSchedule(record),
-        JANUARY.startAt,
-        JANUARY.endAt,
-      ).filter(
-        time =>
-          occurrenceSelectors.selectById(
-            state,
-            getOccurrenceId(record.id, buildOccurrenceTarget(record, time).key),
-          )?.status !== 'cancelled',
-      ),
+      listPlannedOccurrences(record, JANUARY.startAt, JANUARY.endAt),
     )
-    .map(formatInstant)
+    .map(({ scheduledAt }) => formatInstant(scheduledAt))
     .sort();
 }
 
@@ -179,10 +162,7 @@ test('discarding a rejected replacement restores the occurrence', () => {
 test('a reminder with a new time still skips a deleted occurrence', () => {
   deleteOnDay('15', 'one');
 
-  store.dispatch(
-    updateReminder(reminder.id, { due_at: '2027-01-08T09:15:00Z' }),
-  );
-  store.dispatch(restoreExclusionSkips(reminder));
+  store.dispatch(updateReminder(reminder.id, { lead: { minutes: 75 } }));
 
   expect(listReminderTimes()).toEqual(['08T09:15', '22T09:15', '29T09:15']);
 });

@@ -8,8 +8,10 @@ import {
   type OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
 import { createId } from '@/domain/ids';
+import { createEventSource } from '@/domain/reminders/reminderSource';
+import { copyLinkedReminders } from '@/redux/reminders/linkedReminders';
+import { listSourceChanges } from '@/redux/reminders/sourceReminders';
 import { buildRequest } from '@/services/api/requests';
-import { copyEventReminder, skipExcludedReminders } from './eventReminders';
 import { createEvent, deleteEvent, updateEvent } from './events';
 import type { AppThunk } from '@/app/store';
 import {
@@ -38,7 +40,12 @@ export function updateOccurrences(
       id: createId(),
     };
     dispatch(createEvent(replacement));
-    dispatch(copyEventReminder(event, replacement));
+    dispatch(
+      copyLinkedReminders(
+        event.id,
+        createEventSource({ ...event, ...replacement }),
+      ),
+    );
     dispatch(removeOccurrences(occurrence, scope));
     return replacement.id;
   };
@@ -67,7 +74,7 @@ function removeOccurrences(
 }
 
 function excludeOccurrence({ event, date }: OccurrenceReference): AppThunk {
-  return dispatch => {
+  return (dispatch, getState, { platform }) => {
     const fields = { excluded_dates: [...event.excluded_dates, date] };
     dispatch(
       queueWrite({
@@ -76,9 +83,15 @@ function excludeOccurrence({ event, date }: OccurrenceReference): AppThunk {
           path: { event_id: event.id },
           body: { date_to_exclude: date },
         }),
-        changes: [{ entity: 'events', id: event.id, kind: 'update', fields }],
+        changes: [
+          { entity: 'events', id: event.id, kind: 'update', fields },
+          ...listSourceChanges(
+            getState(),
+            createEventSource({ ...event, ...fields }),
+            platform.clock.now(),
+          ),
+        ],
       }),
     );
-    dispatch(skipExcludedReminders({ ...event, ...fields }));
   };
 }

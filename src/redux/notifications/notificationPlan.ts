@@ -18,7 +18,7 @@ import {
 import { HOUR_MS } from '@/domain/time';
 import type { DeviceNotification } from '@/platform/notifications';
 import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
-import { formatTime } from '@/text/dates';
+import { formatAnnouncedTime, getMessageTitle } from '@/text/leads';
 import { joinDetails } from '@/text/phrases';
 import {
   notificationSelectors,
@@ -108,8 +108,11 @@ function buildStepNotification({
   return {
     // A trigger replaces a pending one with the same id.
     id: retryIndex > 0 ? `${id}:${retryIndex}` : id,
-    title: reminder.title,
-    body: joinDetails(formatTime(scheduledAt), reminder.body),
+    title: getMessageTitle(reminder),
+    body: joinDetails(
+      formatAnnouncedTime(reminder, { key, scheduledAt }),
+      reminder.body,
+    ),
     link: `reminders/${reminder.id}`,
     occurrence: { reminderId: reminder.id, scheduledAt },
   };

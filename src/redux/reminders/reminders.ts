@@ -5,20 +5,22 @@ import {
   predictAlignment,
 } from '@/domain/reminders/scheduleChanges';
 import { toIsoInstant } from '@/domain/time';
-import type { AppThunk } from '@/app/store';
-import type { Schemas } from '@/services/api/types';
+import type { AppThunk, RootState } from '@/app/store';
+import type { RecordChange } from '@/redux/sync/writes';
+import type { Reminder, Schemas } from '@/services/api/types';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
-import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import {
   createEntityWrites,
   pickChangedFields,
 } from '@/redux/sync/entityWrites';
 import { selectOccurrencesByReminderId } from './occurrences';
+import { reminderSelectors } from './reminderSelectors';
 
 export const REMINDER_DEFAULTS = {
   body: null,
   repeat_rule: null,
   times_of_day: [],
+  lead: null,
   escalation_minutes: 10,
   retry_count: 0,
   recipient_ids: [],
@@ -30,9 +32,15 @@ export const REMINDER_DEFAULTS = {
   source_id: null,
 };
 
-const SCHEDULE_FIELDS = ['due_at', 'time_zone', 'repeat_rule', 'times_of_day'];
+const SCHEDULE_FIELDS = [
+  'due_at',
+  'time_zone',
+  'repeat_rule',
+  'times_of_day',
+  'lead',
+];
 
-export const reminderSelectors = createEntitySelectors('reminders');
+export { reminderSelectors };
 
 /** Groups reminders by the record, such as a task or a bill, that they are attached to. */
 export const selectRemindersBySourceId = createSingleEntrySelector(
@@ -60,15 +68,7 @@ const writes = createEntityWrites({
     if (!reminder || !changesSchedule(changedFields)) {
       return [];
     }
-    const updated = { ...reminder, ...changedFields };
-    const occurrences = selectOccurrencesByReminderId(state).get(reminderId);
-    return listChangeableOccurrences(occurrences ?? [], now).map(occurrence => {
-      const { id } = occurrence;
-      const record = predictAlignment(occurrence, updated, now);
-      return record
-        ? { entity: 'occurrences', id, kind: 'create', record }
-        : { entity: 'occurrences', id, kind: 'delete' };
-    });
+    return listAlignmentChanges(state, { ...reminder, ...changedFields }, now);
   },
   getLabel: reminder => reminder.title,
 });
@@ -96,8 +96,26 @@ export const updateReminder: typeof writes.updateRecord =
     const saved_at = isRescheduled
       ? toIsoInstant(platform.clock.now())
       : undefined;
-    dispatch(writes.updateRecord(id, { ...fields, saved_at }));
+    const { lead } = { ...reminder, ...fields };
+    const due_at = lead ? saved_at : fields.due_at;
+    dispatch(writes.updateRecord(id, { ...fields, due_at, saved_at }));
   };
+
+/** Predicts what the new schedule of `reminder` does to its occurrences. */
+export function listAlignmentChanges(
+  state: RootState,
+  reminder: Reminder,
+  now: number,
+): RecordChange[] {
+  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id);
+  return listChangeableOccurrences(occurrences ?? [], now).map(occurrence => {
+    const { id } = occurrence;
+    const record = predictAlignment(occurrence, reminder, now);
+    return record
+      ? { entity: 'occurrences', id, kind: 'create', record }
+      : { entity: 'occurrences', id, kind: 'delete' };
+  });
+}
 
 function changesSchedule(changedFields: object): boolean {
   return SCHEDULE_FIELDS.some(name => name in changedFields);

@@ -1,48 +1,25 @@
-// The reminder that is attached to a task, a habit or an event.
-import { createId } from '@/domain/ids';
-import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
-import type { Reminder, Schemas } from '@/services/api/types';
-import type { RecordChange } from '@/redux/sync/writes';
-import { selectUser } from '@/redux/account/account';
+// Predicts what the server does to the reminders of a task, habit, event or bill when that record changes.
+import type { RootState } from '@/app/store';
 import {
-  createReminder,
-  deleteReminder,
-  selectRemindersBySourceId,
-  updateReminder,
-} from './reminders';
-import type { AppThunk, RootState } from '@/app/store';
+  needsAnswer,
+  predictAcknowledgement,
+} from '@/domain/reminders/occurrences';
+import type { ReminderSource } from '@/domain/reminders/reminderSource';
+import { toIsoInstant } from '@/domain/time';
+import type { RecordChange } from '@/redux/sync/writes';
+import type { Reminder } from '@/services/api/types';
+import { selectOccurrencesByReminderId } from './occurrences';
+import { listAlignmentChanges, selectRemindersBySourceId } from './reminders';
 
-export interface ReminderSource {
-  kind: Schemas['SourceKind'];
-  id: string;
-}
-
-interface NewReminder {
-  title: string;
-  dueAt: number;
-  repeatRule?: string | null;
-  /** Defaults to the phone's. */
-  timeZone?: string;
-}
-
-interface SourceChange {
-  previousTitle: string;
-  title: string;
-  /** How far the source moved on the wall clock. */
-  shiftMs?: number;
-  repeatRule?: string;
-}
-
-export function selectSourceReminder(
+/** Omits the reminders of an event's attendees. */
+export function selectSourceReminders(
   state: RootState,
-  { kind, id }: ReminderSource,
-): Reminder | undefined {
-  return selectRemindersBySourceId(state)
-    .get(id)
-    ?.find(reminder => reminder.source_kind === kind);
+  { kind, id }: Pick<ReminderSource, 'kind' | 'id'>,
+): Reminder[] {
+  const reminders = selectRemindersBySourceId(state).get(id) ?? [];
+  return reminders.filter(reminder => reminder.source_kind === kind);
 }
 
-/** Returns the deletions that the server makes when the record `sourceId` is deleted. */
 export function listReminderDeletions(
   state: RootState,
   sourceId: string,
@@ -55,66 +32,58 @@ export function listReminderDeletions(
   }));
 }
 
-export function getShiftedDueTime(
-  { due_at, time_zone }: Reminder,
-  shiftMs: number,
-): number {
-  return fromWallClock(
-    toWallClock(Date.parse(due_at), time_zone) + shiftMs,
-    time_zone,
+/** `source` is the record after its change. A title that the user gave a reminder is kept. */
+export function listSourceChanges(
+  state: RootState,
+  source: ReminderSource,
+  now: number,
+): RecordChange[] {
+  return selectSourceReminders(state, source).flatMap(
+    (reminder): RecordChange[] => {
+      const title =
+        reminder.title === reminder.source?.title
+          ? source.title
+          : reminder.title;
+      const fields = {
+        title,
+        ...(reminder.lead && restartLead(reminder, now)),
+      };
+      const updated = {
+        ...reminder,
+        ...fields,
+        source: { leads: [], ...reminder.source, ...source },
+      };
+      return [
+        { entity: 'reminders', id: reminder.id, kind: 'update', fields },
+        ...(reminder.lead ? listAlignmentChanges(state, updated, now) : []),
+        ...listCompletionChanges(state, updated, now),
+      ];
+    },
   );
 }
 
-/** Attaches `newReminder` on the default channels if `source` has no reminder. Null deletes the one it has. */
-export function setSourceReminder(
-  source: ReminderSource,
-  newReminder: NewReminder | null,
-): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const reminder = selectSourceReminder(getState(), source);
-    const user = selectUser(getState());
-    if (reminder && !newReminder) {
-      dispatch(deleteReminder(reminder));
-    } else if (!reminder && newReminder && user) {
-      dispatch(
-        createReminder({
-          id: createId(),
-          title: newReminder.title,
-          due_at: toIsoInstant(newReminder.dueAt),
-          time_zone: newReminder.timeZone ?? platform.device.getTimeZone(),
-          repeat_rule: newReminder.repeatRule ?? null,
-          channels: user.default_channels,
-          source_kind: source.kind,
-          source_id: source.id,
-        }),
-      );
-    }
-  };
+/** Returns the fields that make a lead apply from `now`, or from an occurrence that is due and not sent yet. */
+export function restartLead({ next_due_at }: Reminder, now: number) {
+  const startAt = toIsoInstant(
+    Math.min(now, next_due_at ? Date.parse(next_due_at) : now),
+  );
+  return { due_at: startAt, next_due_at: startAt };
 }
 
-/** Makes the reminder follow an edit of its source. A title that the user gave the reminder is kept. */
-export function updateSourceReminder(
-  source: ReminderSource,
-  { previousTitle, title, shiftMs = 0, repeatRule }: SourceChange,
-): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const reminder = selectSourceReminder(getState(), source);
-    if (!reminder) {
-      return;
-    }
-    const now = platform.clock.now();
-    const dueAt = getShiftedDueTime(reminder, shiftMs);
-    // An unsent reminder that would move into the past is sent at once; a sent one is not repeated.
-    const isMoved =
-      shiftMs !== 0 &&
-      !reminder.repeat_rule &&
-      (dueAt > now || reminder.next_due_at !== null);
-    dispatch(
-      updateReminder(reminder.id, {
-        title: reminder.title === previousTitle ? title : undefined,
-        due_at: isMoved ? toIsoInstant(Math.max(dueAt, now)) : undefined,
-        repeat_rule: repeatRule,
-      }),
-    );
-  };
+function listCompletionChanges(
+  state: RootState,
+  { id, source }: Reminder,
+  now: number,
+): RecordChange[] {
+  return (selectOccurrencesByReminderId(state).get(id) ?? [])
+    .filter(
+      occurrence =>
+        needsAnswer(occurrence) && source?.isCompleted(occurrence.local_date),
+    )
+    .map(occurrence => ({
+      entity: 'occurrences',
+      id: occurrence.id,
+      kind: 'create',
+      record: predictAcknowledgement(occurrence, now),
+    }));
 }

@@ -1,8 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import {
+  toDueFields,
+  toDueValue,
+  toScheduledFields,
+} from '@/domain/tasks/task';
 import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
+import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import type { Contact, Reminder, User } from '@/services/api/types';
 import { updateAccount } from '@/redux/account/account';
-import { eventSelectors, restoreExclusionSkips } from '@/redux/events/events';
 import { reminderSelectors, updateReminder } from './reminders';
 import type { AppThunk, RootState } from '@/app/store';
 
@@ -23,20 +28,38 @@ export const selectContactRepeats = createSelector(
     ),
 );
 
-/** Sets the account's zone, and moves the user's own repeats to it. */
+/** Sets the account's zone, and moves the user's own repeats, leads and open tasks to the same wall-clock time in it. */
 export function moveToTimeZone(user: User, timeZone: string): AppThunk {
   return (dispatch, getState) => {
+    const isOpenTask = (id: string | null) =>
+      taskSelectors.selectById(getState(), id)?.done_at === null;
     dispatch(updateAccount(user, { time_zone: timeZone }));
-    for (const reminder of reminderSelectors.selectAll(getState())) {
-      const event = eventSelectors.selectById(getState(), reminder.source_id);
-      // A timed event stays in its zone, so its reminder must too.
-      const precedesTimedEvent = event !== undefined && !event.is_all_day;
-      if (
-        !precedesTimedEvent &&
-        isUpcomingRepeat(reminder) &&
-        reminder.recipient_ids.length === 0
-      ) {
+    const reminders = reminderSelectors.selectAll(getState());
+    for (const task of taskSelectors.selectAll(getState())) {
+      if (task.due_at && !task.done_at) {
+        const due = toDueValue(task, user.time_zone);
+        const scheduledFields =
+          task.repeat_rule && !task.scheduled_date
+            ? toScheduledFields(due)
+            : {};
+        dispatch(
+          updateTask(task.id, {
+            ...toDueFields(due, timeZone),
+            ...scheduledFields,
+          }),
+        );
+      }
+    }
+    for (const reminder of reminders.filter(
+      ({ recipient_ids }) => recipient_ids.length === 0,
+    )) {
+      if (isUpcomingRepeat(reminder)) {
         dispatch(moveReminderToTimeZone(reminder, timeZone));
+      } else if (
+        reminder.lead &&
+        (reminder.next_due_at || isOpenTask(reminder.source_id))
+      ) {
+        dispatch(updateReminder(reminder.id, { time_zone: timeZone }));
       }
     }
   };
@@ -58,7 +81,6 @@ export function moveReminderToTimeZone(
         due_at: toIsoInstant(fromWallClock(wallClock, timeZone)),
       }),
     );
-    dispatch(restoreExclusionSkips(reminder));
   };
 }
 

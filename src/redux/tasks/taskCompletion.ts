@@ -1,14 +1,21 @@
-import { findOccurrenceFrom } from '@/domain/recurrence';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { createTaskSource } from '@/domain/reminders/reminderSource';
+import { findDueTimeFrom } from '@/domain/reminders/schedule';
 import { createSuccessor } from '@/domain/tasks/successor';
-import { getDueShiftMs, type Task } from '@/domain/tasks/task';
-import { getLocalDate, toIsoInstant } from '@/domain/time';
+import { getDueDate, type Task } from '@/domain/tasks/task';
+import {
+  fromWallClock,
+  getLocalDate,
+  toIsoInstant,
+  toWallClock,
+} from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { Reminder, Schemas } from '@/services/api/types';
 import type { RecordChange } from '@/redux/sync/writes';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
-import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
-import { getShiftedDueTime } from '@/redux/reminders/sourceReminders';
+import {
+  listSourceChanges,
+  restartLead,
+  selectSourceReminders,
+} from '@/redux/reminders/sourceReminders';
 import type { AppThunk, RootState } from '@/app/store';
 import { taskSelectors } from './tasks';
 import { queueUndoableWrite, queueWrite } from '@/redux/sync/writeQueue';
@@ -18,7 +25,7 @@ interface Completion {
   undo?(): void;
 }
 
-/** Cancels the task's reminder, or moves it to the successor of a repeating task. */
+/** Closes the task's reminder, and moves it to the successor of a repeating task. */
 export function completeTask(id: string): AppThunk<Completion> {
   return (dispatch, getState, { platform }) => {
     const task = taskSelectors.selectById(getState(), id);
@@ -38,7 +45,12 @@ export function completeTask(id: string): AppThunk<Completion> {
           next_task_id: successor?.id ?? task.next_task_id,
         },
       },
-      ...predictReminderChanges(getState(), task, successor, now),
+      ...listSourceChanges(
+        getState(),
+        createTaskSource({ ...task, done_at: doneAt }),
+        now,
+      ),
+      ...listTransferChanges(getState(), task, successor, now),
     ];
     if (successor) {
       changes.push({
@@ -82,7 +94,7 @@ export function reopenTask(id: string): AppThunk {
           next_task_id: keepsSuccessor ? task.next_task_id : null,
         },
       },
-      ...predictReminderChanges(
+      ...listTransferChanges(
         getState(),
         deletedSuccessor ?? task,
         task,
@@ -112,55 +124,51 @@ function toCreateBody({
   return body;
 }
 
-/** Predicts that the reminders of `source` stop escalating, and are scheduled for `target` if there is one. */
-function predictReminderChanges(
+/** Predicts that the reminders of `source` are scheduled for `target`, or end if there is none. */
+function listTransferChanges(
   state: RootState,
   source: Task,
   target: Task | undefined,
   now: number,
 ): RecordChange[] {
-  const changes: RecordChange[] = [];
-  for (const reminder of selectRemindersBySourceId(state).get(source.id) ??
-    []) {
-    const fields = target
-      ? getTransferredFields(reminder, source, target, now)
-      : { next_due_at: null };
-    changes.push({
+  return selectSourceReminders(state, { kind: 'task', id: source.id }).map(
+    reminder => ({
       entity: 'reminders',
       id: reminder.id,
       kind: 'update',
-      fields,
-    });
-    for (const { id, status } of selectOccurrencesByReminderId(state).get(
-      reminder.id,
-    ) ?? []) {
-      if (status === 'sending' || status === 'scheduled') {
-        changes.push({
-          entity: 'occurrences',
-          id,
-          kind: 'update',
-          fields: { status: 'cancelled', deliveries: [] },
-        });
-      }
-    }
-  }
-  return changes;
+      fields: target
+        ? {
+            source_id: target.id,
+            ...(reminder.lead
+              ? restartLead(reminder, now)
+              : shiftOwnTime(reminder, source, target, now)),
+          }
+        : { next_due_at: null },
+    }),
+  );
 }
 
-function getTransferredFields(
+/** Moves a reminder without a lead by the days between the due dates of `source` and `target`. */
+function shiftOwnTime(
   reminder: Reminder,
   source: Task,
   target: Task,
   now: number,
-): Partial<Reminder> {
-  const startAt = getShiftedDueTime(reminder, getDueShiftMs(source, target));
-  const nextTime = findOccurrenceFrom(
-    { ...getReminderSchedule(reminder), startAt },
-    now + 1,
+) {
+  const [sourceDate, targetDate] = [source, target].map(getDueDate);
+  const shiftMs =
+    sourceDate && targetDate
+      ? Date.parse(targetDate) - Date.parse(sourceDate)
+      : 0;
+  const wallClock = toWallClock(
+    Date.parse(reminder.due_at),
+    reminder.time_zone,
+  );
+  const due_at = toIsoInstant(
+    fromWallClock(wallClock + shiftMs, reminder.time_zone),
   );
   return {
-    source_id: target.id,
-    due_at: toIsoInstant(startAt),
-    next_due_at: nextTime === undefined ? null : toIsoInstant(nextTime),
+    due_at,
+    next_due_at: findDueTimeFrom({ ...reminder, due_at }, now + 1),
   };
 }

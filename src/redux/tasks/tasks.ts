@@ -1,18 +1,18 @@
+import { createTaskSource } from '@/domain/reminders/reminderSource';
 import {
-  getDueShiftMs,
   getScheduledDue,
   toScheduledFields,
   type Task,
 } from '@/domain/tasks/task';
 import type { Schemas } from '@/services/api/types';
-import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import {
   listReminderDeletions,
-  updateSourceReminder,
+  listSourceChanges,
 } from '@/redux/reminders/sourceReminders';
 import type { AppThunk } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
+import { taskSelectors } from './taskSelectors';
 
 export type TaskDraft = Partial<Omit<Schemas['TaskCreate'], 'id'>>;
 
@@ -31,19 +31,25 @@ export const TASK_DEFAULTS = {
   is_edited: false,
 } as const;
 
-export const taskSelectors = createEntitySelectors('tasks');
+export { taskSelectors };
 
 const taskWrites = createEntityWrites({
   selectors: taskSelectors,
   path: '/tasks',
   buildRecord: body => ({ ...TASK_DEFAULTS, ...body }),
   deriveFields: () => ({ is_edited: true }),
+  listRelatedChanges: (state, id, fields, now) =>
+    listSourceChanges(
+      state,
+      createTaskSource({ ...taskSelectors.selectById(state, id)!, ...fields }),
+      now,
+    ),
   getLabel: task => task.title,
 });
 
 export const createTask = taskWrites.createRecord;
 
-/** Also moves and renames the task's reminder. A new due date alone does not move later repeats. */
+/** A new due date alone does not move later repeats. */
 export function updateTask(id: string, fields: TaskDraft): AppThunk {
   return (dispatch, getState) => {
     const task = taskSelectors.selectById(getState(), id);
@@ -52,19 +58,6 @@ export function updateTask(id: string, fields: TaskDraft): AppThunk {
         ? toScheduledFields(getScheduledDue(task))
         : {};
     dispatch(taskWrites.updateRecord(id, { ...scheduledFields, ...fields }));
-    if (task && !task.done_at) {
-      const updatedTask = { ...task, ...fields };
-      dispatch(
-        updateSourceReminder(
-          { kind: 'task', id },
-          {
-            previousTitle: task.title,
-            title: updatedTask.title,
-            shiftMs: getDueShiftMs(task, updatedTask),
-          },
-        ),
-      );
-    }
   };
 }
 

@@ -1,5 +1,4 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
 import {
   Card,
   Column,
@@ -17,17 +16,19 @@ import { AmountField } from '@/components/money/AmountField';
 import { CategoryRow } from '@/components/money/CategoryRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import { SpaceRow } from '@/components/money/SpaceRow';
+import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
+import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Bill } from '@/domain/bills';
-import { createId } from '@/domain/ids';
 import type { Space } from '@/domain/money/types';
-import { findMissingAddressKind } from '@/domain/reminders/escalation';
+import { createBillSource } from '@/domain/reminders/reminderSource';
+import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
-import { acknowledgePaidDueDates } from '@/redux/bills/billPayments';
 import {
   billSelectors,
   createBill,
@@ -35,60 +36,63 @@ import {
   selectBillSpace,
   updateBill,
 } from '@/redux/bills/bills';
-import {
-  createReminder,
-  deleteReminder,
-  updateReminder,
-} from '@/redux/reminders/reminders';
-import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
+import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { BILL_REPEAT_OPTIONS } from '@/text/bills';
 import {
   buildBillFields,
   buildBillValues,
-  buildReminderFields,
-  createBillSchema,
+  billSchema,
+  DEFAULT_BILL_LEAD,
   type BillValues,
 } from '@/forms/billForm';
-import { BillReminderCard } from './components/BillReminderCard';
 
-export function BillEditorScreen(props: ScreenProps<'BillEditor'>) {
-  const { billId, draft } = props.route.params;
-  const bill = useAppSelector(state => billSelectors.selectById(state, billId));
+export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
+  const { billId, draft = {} } = route.params;
+  const edited = useEditedRecord(billSelectors, billId);
   const spaceId = useAppSelector(
-    state => selectBillSpace(state, (bill ?? draft)?.space_id)?.id,
+    state =>
+      selectBillSpace(state, (edited.initialRecord ?? draft).space_id)?.id,
   );
   return (
     <SpaceBoundary spaceId={spaceId}>
-      {space => <BillEditor {...props} bill={bill} space={space} />}
+      {space => <BillEditor edited={edited} draft={draft} space={space} />}
     </SpaceBoundary>
   );
 }
 
-interface BillEditorProps extends ScreenProps<'BillEditor'> {
-  bill: Bill | undefined;
+interface BillEditorProps {
+  edited: ReturnType<typeof useEditedRecord<'bills'>>;
+  draft: Partial<Bill>;
   space: Space;
 }
 
-function BillEditor({ navigation, route, bill, space }: BillEditorProps) {
-  const { billId, draft = {} } = route.params;
-  const { device } = useServices().platform;
+function BillEditor({ edited, draft, space }: BillEditorProps) {
+  const {
+    record: bill,
+    recordId: billId,
+    initialRecord,
+    recordStatus,
+  } = edited;
   const dispatch = useAppDispatch();
+  const verifyChannels = useChannelVerification();
   const user = useUser();
-  const reminder = useAppSelector(state =>
-    selectSourceReminder(state, { kind: 'bill', id: billId }),
+  const now = useNow();
+  const channels = useAppSelector(
+    state =>
+      selectSourceReminders(state, { kind: 'bill', id: billId })[0]?.channels ??
+      user.default_channels,
   );
-  const context = {
-    bill,
-    reminder,
-    now: useNow(),
-    timeZone: reminder?.time_zone ?? device.getTimeZone(),
-    defaultChannels: user.default_channels,
-  };
-  const [defaultValues] = useState(() =>
-    buildBillValues(draft, space, context),
-  );
-  const editor = useEditorForm(defaultValues, createBillSchema(context));
-  const { form, values, setField, bindField } = editor;
+  const { form, values, initialValues, setField, bindField, pickChanges } =
+    useEditorForm(
+      () => buildBillValues(draft, space, { bill, now, channels }),
+      billSchema,
+    );
+  const toFields = (version: BillValues) =>
+    buildBillFields(version, initialRecord);
+  const toSource = (version: BillValues) =>
+    createBillSource({ ...toFields(version), id: billId });
+  const reminders = useLinkedReminders(toSource(values), values.timings, now);
 
   function changeSpace(spaceId: string): void {
     if (spaceId !== values.spaceId) {
@@ -97,46 +101,31 @@ function BillEditor({ navigation, route, bill, space }: BillEditorProps) {
     }
   }
 
-  function saveReminder(validValues: BillValues): void {
-    const fields = buildReminderFields(validValues, context);
-    dispatch(
-      reminder
-        ? updateReminder(reminder.id, fields)
-        : createReminder({
-            ...fields,
-            id: createId(),
-            source_kind: 'bill',
-            source_id: billId,
-          }),
-    );
-  }
-
   function saveBill(validValues: BillValues): boolean {
-    const { hasReminder, channels } = validValues;
-    const unverifiedKind =
-      hasReminder && findMissingAddressKind(user, channels);
-    if (unverifiedKind) {
-      navigation.navigate('VerifyAddress', { kind: unverifiedKind });
+    if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
       return false;
     }
-    const fields = buildBillFields(validValues, context);
     dispatch(
-      bill ? updateBill(billId, fields) : createBill({ id: billId, ...fields }),
+      bill
+        ? updateBill(billId, pickChanges(toFields))
+        : createBill({ ...toFields(validValues), id: billId }),
     );
-    if (hasReminder) {
-      saveReminder(validValues);
-      dispatch(acknowledgePaidDueDates(billId));
-    } else if (reminder) {
-      dispatch(deleteReminder(reminder));
-    }
+    dispatch(
+      saveLinkedReminders(
+        toSource(validValues),
+        validValues.timings,
+        pickChanges(version => ({ channels: version.channels })).channels,
+      ),
+    );
     return true;
   }
 
   return (
     <EditorScreen
-      title={bill ? 'Edit bill' : 'New bill'}
+      title={initialRecord ? 'Edit bill' : 'New bill'}
       saveLabel="Save bill"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveBill}
       onDelete={
         bill && (() => showToast('Bill deleted', dispatch(deleteBill(bill))))
@@ -148,7 +137,7 @@ function BillEditor({ navigation, route, bill, space }: BillEditorProps) {
           name="name"
           label="Name"
           placeholder="Rent, electricity…"
-          autoFocus={!defaultValues.name}
+          autoFocus={!initialValues.name}
         />
         <AmountField
           label="Amount"
@@ -179,7 +168,21 @@ function BillEditor({ navigation, route, bill, space }: BillEditorProps) {
         <SpaceRow value={values.spaceId} onChange={changeSpace} />
         <CategoryRow spaceId={values.spaceId} {...bindField('categoryId')} />
       </RowCard>
-      <BillReminderCard editor={editor} context={context} />
+      <RemindMeCard
+        reminders={reminders}
+        defaultTiming={DEFAULT_BILL_LEAD}
+        now={now}
+        error={form.formState.errors.channels?.message}
+        onChange={timings => setField('timings', timings)}
+      >
+        <ChannelListEditor
+          allowsPush
+          describeStep={(_channel, stepIndex) =>
+            stepIndex === 0 ? 'First' : 'If there is no answer'
+          }
+          {...bindField('channels')}
+        />
+      </RemindMeCard>
     </EditorScreen>
   );
 }

@@ -11,21 +11,24 @@ import {
 } from '@/components';
 import { AttendeesCard } from '@/components/attendance/AttendeesCard';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
+import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import { getReminderOffsetMs } from '@/domain/calendar/eventReminders';
 import { getSeriesFrom } from '@/domain/calendar/eventSeries';
 import {
   listEditScopes,
   type OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
-import { getReminderSchedule } from '@/domain/reminders/schedule';
+import { createEventSource } from '@/domain/reminders/reminderSource';
+import { toDistinctDayLeads } from '@/domain/reminders/timings';
 import { getLocalDate } from '@/domain/time';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { getAttendeeId } from '@/redux/teams/attendance';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 import {
@@ -34,22 +37,18 @@ import {
 } from '@/redux/events/eventOccurrences';
 import {
   createEvent,
+  EVENT_DEFAULTS,
   eventSelectors,
-  setEventReminder,
 } from '@/redux/events/events';
-import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
 import { EditScopeSheet } from './components/EditScopeSheet';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
-import { LeadTimePicker } from './components/LeadTimePicker';
-import { RemindMeCard } from './components/RemindMeCard';
 import { styles } from './EventEditorScreen.styles';
 import {
   createEventFormValues,
   createEventSchema,
-  getDefaultLeadMinutes,
+  getDefaultLead,
   getEventChanges,
-  getNewReminderOffsetMs,
   getRuleForStart,
   isAttendeeRemindedOnSave,
   resolveOccurrenceDate,
@@ -61,7 +60,6 @@ import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const { eventId, date, draft = {} } = route.params;
-  const source = { kind: 'event', id: eventId } as const;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
   const deleteEvent = useDeleteEvent();
@@ -70,7 +68,6 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const event = useAppSelector(state =>
     eventSelectors.selectById(state, eventId),
   );
-  const reminder = useAppSelector(state => selectSourceReminder(state, source));
   const isAnnounced = useAppSelector(state =>
     selectIsEventAnnounced(state, eventId, now),
   );
@@ -79,23 +76,25 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     event ? resolveOccurrenceDate(event, date, now) : getLocalDate(now),
   );
   const occurrence = event && { event, date: occurrenceDate };
-  const hasReminder = Boolean(reminder);
   const [initialValues] = useState(() =>
     createEventFormValues(
       event ? getSeriesFrom(event, occurrenceDate) : draft,
-      { hasReminder, now, timeZone },
+      { now, timeZone },
     ),
   );
   const { form, values, setField, bindField } = useEditorForm(
     initialValues,
-    createEventSchema(
-      now,
-      timeZone,
-      event &&
-        reminder &&
-        getReminderOffsetMs(event, getReminderSchedule(reminder)),
-    ),
+    createEventSchema(timeZone),
   );
+  const toSource = (version: EventFormValues, id = eventId) =>
+    createEventSource({
+      ...EVENT_DEFAULTS,
+      ...event,
+      ...toEventFields(version),
+      ...toScheduleFields(version, timeZone),
+      id,
+    });
+  const reminders = useLinkedReminders(toSource(values), values.timings, now);
   const { errors } = form.formState;
   const eventNoun = values.attendees.contact_id ? 'appointment' : 'event';
   const hasSameAttendees =
@@ -107,25 +106,15 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
 
   function changeAllDay(isAllDay: boolean): void {
     setField('isAllDay', isAllDay);
-    setField('reminderLeadMinutes', getDefaultLeadMinutes(isAllDay));
+    if (isAllDay && reminders.timings.length > 1) {
+      setField('timings', toDistinctDayLeads(reminders.timings));
+    }
   }
 
   function changeInterval({ startAt, endAt }: Interval): void {
     setField('repeatRule', getRuleForStart(values, startAt, timeZone));
     setField('startAt', startAt);
     setField('endAt', endAt);
-  }
-
-  function saveReminder(
-    savedEventId: string,
-    validValues: EventFormValues,
-  ): void {
-    if (validValues.hasReminder !== initialValues.hasReminder) {
-      const offsetMs = validValues.hasReminder
-        ? getNewReminderOffsetMs(validValues)
-        : null;
-      dispatch(setEventReminder(savedEventId, offsetMs));
-    }
   }
 
   function saveEvent(
@@ -148,13 +137,12 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           id: eventId,
         }),
       );
-      saveReminder(eventId, validValues);
+      dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
       return true;
     }
     const changes = getEventChanges(validValues, initialValues, timeZone);
     const isUnchanged =
-      Object.keys(changes).length === 0 &&
-      validValues.hasReminder === initialValues.hasReminder;
+      Object.keys(changes).length === 0 && validValues.timings === null;
     return requestScope(
       {
         action: 'save',
@@ -163,7 +151,12 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           const savedEventId = dispatch(
             updateOccurrences(occurrence, scope, changes),
           );
-          saveReminder(savedEventId, validValues);
+          dispatch(
+            saveLinkedReminders(
+              toSource(validValues, savedEventId),
+              validValues.timings,
+            ),
+          );
         },
       },
       finishEditing,
@@ -254,15 +247,11 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         />
       )}
       <RemindMeCard
-        reminder={reminder}
-        error={errors.hasReminder?.message}
-        {...bindField('hasReminder')}
-      >
-        <LeadTimePicker
-          isAllDay={values.isAllDay}
-          {...bindField('reminderLeadMinutes')}
-        />
-      </RemindMeCard>
+        reminders={reminders}
+        defaultTiming={getDefaultLead(values.isAllDay)}
+        now={now}
+        onChange={timings => setField('timings', timings)}
+      />
       {scopeRequest && (
         <EditScopeSheet
           {...scopeRequest}

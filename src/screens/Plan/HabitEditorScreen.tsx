@@ -1,107 +1,81 @@
-import { useState } from 'react';
-import { array, object } from 'yup';
-import {
-  Card,
-  DateTimeField,
-  EditorScreen,
-  FieldError,
-  FormTextField,
-} from '@/components';
-import { getHabitRepeatRule, type HabitSchedule } from '@/domain/habits/habit';
+import { Card, EditorScreen, FieldError, FormTextField } from '@/components';
+import { RemindMeCard } from '@/components/reminders/RemindMeCard';
+import type { HabitSchedule } from '@/domain/habits/habit';
 import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
-import { addDays, combineDateAndTime, getLocalDate } from '@/domain/time';
+import { createHabitSource } from '@/domain/reminders/reminderSource';
+import { getLocalDate } from '@/domain/time';
+import {
+  habitSchema,
+  toHabitFields,
+  type HabitFormValues,
+} from '@/forms/habitForm';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
   createHabit,
-  endCheckedInReminder,
   HABIT_DEFAULTS,
   habitSelectors,
   updateHabit,
 } from '@/redux/habits/habits';
-import {
-  selectSourceReminder,
-  setSourceReminder,
-} from '@/redux/reminders/sourceReminders';
-import { titleSchema } from '@/forms/fieldSchemas';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { HabitIconPicker } from './components/HabitIconPicker';
 import { HabitScheduleFields } from './components/HabitScheduleFields';
-import { RemindMeCard } from './components/RemindMeCard';
-
-const habitSchema = object({
-  name: titleSchema.required('Enter a name.'),
-  weekdays: array().min(1, 'Choose at least one day.'),
-});
 
 export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
-  const { habitId, draft } = route.params;
-  const source = { kind: 'habit', id: habitId } as const;
+  const { draft } = route.params;
   const dispatch = useAppDispatch();
   const now = useNow();
   const today = getLocalDate(now);
-  const habit = useAppSelector(state =>
-    habitSelectors.selectById(state, habitId),
-  );
-  const reminder = useAppSelector(state => selectSourceReminder(state, source));
-  const [initialValues] = useState(() => {
-    const {
-      name = '',
-      icon,
-      weekdays,
-      times_per_week,
-    } = habit ?? { ...HABIT_DEFAULTS, ...draft };
-    return {
-      name,
-      icon,
-      weekdays,
-      times_per_week,
-      hasReminder: Boolean(reminder),
-      reminderTime: MORNING_TIME,
-    };
-  });
-  const { form, values, setField, bindField } = useEditorForm(
-    initialValues,
-    habitSchema,
-  );
+  const {
+    record: habit,
+    recordId: habitId,
+    initialRecord,
+    recordStatus,
+  } = useEditedRecord(habitSelectors, route.params.habitId);
+  const baseHabit = habit ?? {
+    ...HABIT_DEFAULTS,
+    name: '',
+    ...draft,
+    id: habitId,
+    start_date: today,
+  };
+  const { form, values, initialValues, setField, bindField, pickChanges } =
+    useEditorForm<HabitFormValues>(
+      { ...toHabitFields(baseHabit), timings: null },
+      habitSchema,
+    );
+  const toSource = (version: HabitFormValues) =>
+    createHabitSource({ ...baseHabit, ...toHabitFields(version) });
+  const reminders = useLinkedReminders(toSource(values), values.timings, now);
 
   function changeSchedule(schedule: HabitSchedule): void {
     setField('weekdays', schedule.weekdays);
     setField('times_per_week', schedule.times_per_week);
   }
 
-  function saveHabit({
-    hasReminder,
-    reminderTime,
-    ...fields
-  }: typeof initialValues): void {
+  function saveHabit(validValues: HabitFormValues): void {
     dispatch(
       habit
-        ? updateHabit(habitId, pickChangedFields(initialValues, fields))
-        : createHabit({ ...fields, id: habitId, start_date: today }),
+        ? updateHabit(habitId, pickChanges(toHabitFields, []))
+        : createHabit({
+            ...toHabitFields(validValues),
+            id: habitId,
+            start_date: today,
+          }),
     );
-    if (hasReminder !== initialValues.hasReminder) {
-      const firstDate =
-        combineDateAndTime(today, reminderTime) > now
-          ? today
-          : addDays(today, 1);
-      const newReminder = {
-        title: fields.name,
-        dueAt: combineDateAndTime(firstDate, reminderTime),
-        repeatRule: getHabitRepeatRule(fields),
-      };
-      dispatch(setSourceReminder(source, hasReminder ? newReminder : null));
-    }
-    dispatch(endCheckedInReminder(habitId, today));
+    dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
   }
 
   return (
     <EditorScreen
-      title={habit ? 'Edit habit' : 'New habit'}
+      title={initialRecord ? 'Edit habit' : 'New habit'}
       saveLabel="Save habit"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveHabit}
     >
       <Card>
@@ -120,16 +94,11 @@ export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
         <FieldError message={form.formState.errors.weekdays?.message} />
       </Card>
       <RemindMeCard
-        subtitle="Unless it’s already done"
-        reminder={reminder}
-        {...bindField('hasReminder')}
-      >
-        <DateTimeField
-          mode="time"
-          label="Reminder time"
-          {...bindField('reminderTime')}
-        />
-      </RemindMeCard>
+        reminders={reminders}
+        defaultTiming={{ days: 0, time: MORNING_TIME }}
+        now={now}
+        onChange={timings => setField('timings', timings)}
+      />
     </EditorScreen>
   );
 }

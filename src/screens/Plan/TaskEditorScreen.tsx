@@ -1,10 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
 import {
   Card,
   Checkbox,
   Column,
-  DateTimeField,
   EditorScreen,
   FormTextField,
   Icon,
@@ -18,19 +16,19 @@ import {
   type ParsedTitle,
 } from '@/components/assistant/TitleTimeChip';
 import { NoteLinkRow } from '@/components/notes/NoteLink';
+import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import { useSetTaskDone } from '@/components/tasks/useSetTaskDone';
+import { createTaskSource } from '@/domain/reminders/reminderSource';
 import type { DueValue } from '@/domain/tasks/task';
-import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
+import { getLocalDate } from '@/domain/time';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { pickChangedFields } from '@/redux/sync/entityWrites';
-import {
-  selectSourceReminder,
-  setSourceReminder,
-} from '@/redux/reminders/sourceReminders';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import {
   createTask,
   deleteTask,
@@ -40,11 +38,11 @@ import {
 import { formatDuration } from '@/text/dates';
 import { DueFields } from './components/DueFields';
 import { PriorityPicker } from './components/PriorityPicker';
-import { RemindMeCard } from './components/RemindMeCard';
 import {
   createTaskFormValues,
   createTaskSchema,
-  getTaskReminderTime,
+  adaptTimings,
+  suggestTaskTiming,
   toTaskFields,
   type TaskFormValues,
 } from '@/forms/taskForm';
@@ -73,24 +71,28 @@ function describeEstimate(minutes: number | null): string {
 }
 
 export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
-  const { taskId, draft = {} } = route.params;
-  const source = { kind: 'task', id: taskId } as const;
+  const { draft = {} } = route.params;
   const dispatch = useAppDispatch();
   const now = useNow();
   const today = getLocalDate(now);
   const setTaskDone = useSetTaskDone(today);
-  const task = useAppSelector(state => taskSelectors.selectById(state, taskId));
-  const reminder = useAppSelector(state => selectSourceReminder(state, source));
-  const [initialValues] = useState(() =>
-    createTaskFormValues(task ?? draft, Boolean(reminder)),
+  const {
+    record: task,
+    recordId: taskId,
+    initialRecord,
+    recordStatus,
+  } = useEditedRecord(taskSelectors, route.params.taskId);
+  const editor = useEditorForm(
+    () => createTaskFormValues(task ?? draft),
+    createTaskSchema(now),
   );
-  const editor = useEditorForm(initialValues, createTaskSchema(now));
-  const { form, values, setField, bindField } = editor;
-  const reminderAt = getTaskReminderTime(values, now);
-  const setReminderTime = (date: string, time: string) =>
-    setField('reminderAt', combineDateAndTime(date, time));
+  const { form, values, initialValues, setField, bindField } = editor;
+  const toSource = (version: TaskFormValues) =>
+    createTaskSource({ ...toTaskFields(version), id: taskId, done_at: null });
+  const reminders = useLinkedReminders(toSource(values), values.timings, now);
 
   function changeDue(due: DueValue | null): void {
+    setField('timings', adaptTimings(values, reminders.timings, due, now));
     setField('due', due);
     if (
       due?.date === values.scheduledDue?.date &&
@@ -115,25 +117,12 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   }
 
   function saveTask(validValues: TaskFormValues): void {
-    const fields = toTaskFields(validValues);
     dispatch(
       task
-        ? updateTask(
-            taskId,
-            pickChangedFields(toTaskFields(initialValues), fields),
-          )
-        : createTask({ ...draft, ...fields, id: taskId }),
+        ? updateTask(taskId, editor.pickChanges(toTaskFields))
+        : createTask({ ...draft, ...toTaskFields(validValues), id: taskId }),
     );
-    if (validValues.hasReminder !== initialValues.hasReminder) {
-      dispatch(
-        setSourceReminder(
-          source,
-          validValues.hasReminder
-            ? { title: fields.title, dueAt: reminderAt }
-            : null,
-        ),
-      );
-    }
+    dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
     if (validValues.isDone !== initialValues.isDone) {
       setTaskDone(taskId, validValues.isDone);
     }
@@ -141,9 +130,10 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
 
   return (
     <EditorScreen
-      title={task ? 'Edit task' : 'New task'}
+      title={initialRecord ? 'Edit task' : 'New task'}
       saveLabel="Save task"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveTask}
       onDelete={
         task && (() => showToast('Task deleted', dispatch(deleteTask(task))))
@@ -191,23 +181,12 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
       </RowCard>
       {!values.isDone && (
         <RemindMeCard
-          reminder={reminder}
-          error={form.formState.errors.hasReminder?.message}
-          {...bindField('hasReminder')}
-        >
-          <DateTimeField
-            mode="date"
-            label="Reminder date"
-            value={getLocalDate(reminderAt)}
-            onChange={date => setReminderTime(date, getLocalTime(reminderAt))}
-          />
-          <DateTimeField
-            mode="time"
-            label="Reminder time"
-            value={getLocalTime(reminderAt)}
-            onChange={time => setReminderTime(getLocalDate(reminderAt), time)}
-          />
-        </RemindMeCard>
+          reminders={reminders}
+          defaultTiming={suggestTaskTiming(values.due, now)}
+          now={now}
+          error={form.formState.errors.timings?.message}
+          onChange={timings => setField('timings', timings)}
+        />
       )}
     </EditorScreen>
   );

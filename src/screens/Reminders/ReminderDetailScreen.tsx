@@ -25,6 +25,7 @@ import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { deleteReminder, reminderSelectors } from '@/redux/reminders/reminders';
 import { describeRecipients } from '@/text/deliveries';
+import { getMessageTitle } from '@/text/leads';
 import { joinDetails } from '@/text/phrases';
 import { describeReminderSchedule } from '@/text/repeatRules';
 import { EarlierOccurrences } from './components/EarlierOccurrences';
@@ -89,7 +90,7 @@ export function ReminderDetailScreen({
   const header = (
     <TintedHeader
       hasBackButton
-      title={reminder.title}
+      title={getMessageTitle(reminder)}
       subtitle={joinDetails(
         describeReminderSchedule(reminder, now),
         describeRecipients(reminder, contactsById),

@@ -17,10 +17,12 @@ import {
   EscalationCard,
   UrgentRow,
 } from '@/components/reminders/EscalationCard';
+import { LeadFields } from '@/components/reminders/LeadFields';
 import { RecipientsRow } from '@/components/reminders/RecipientsRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { isHourlyRule } from '@/domain/recurrence';
 import { hasAttempts } from '@/domain/reminders/occurrences';
+import { createTaskSource } from '@/domain/reminders/reminderSource';
 import {
   listTodayChanges,
   type TodayChange,
@@ -36,13 +38,13 @@ import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { restoreExclusionSkips } from '@/redux/events/events';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import {
   createReminder,
   reminderSelectors,
   updateReminder,
 } from '@/redux/reminders/reminders';
+import { taskSelectors } from '@/redux/tasks/tasks';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { ScheduleRows } from './components/ScheduleRows';
@@ -83,8 +85,17 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const { form, values, initialValues, setField, bindField } = editor;
   const { errors } = form.formState;
   const { schedule } = values;
+  const storedSource = useAppSelector(
+    state => reminderSelectors.selectById(state, reminderId)?.source,
+  );
+  const draftTask = useAppSelector(state =>
+    taskSelectors.selectById(state, draft.source_id),
+  );
+  const source =
+    storedSource ??
+    (draftTask && { ...createTaskSource(draftTask), leads: [] });
   const periods = listPreviewPeriods(
-    toScheduleFields(schedule, scheduleContext),
+    { ...toReminderFields(values, scheduleContext), source },
     context.now,
   );
   const contacts = listRecipientContacts(values.recipients, context);
@@ -155,14 +166,22 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     }
     const fields = toReminderFields(validValues, scheduleContext);
     if (!reminder) {
-      dispatch(createReminder({ ...draft, ...fields, id: reminderId }));
+      const { source_kind = null, source_id = null } = initialRecord ?? draft;
+      dispatch(
+        createReminder({
+          ...draft,
+          ...fields,
+          source_kind,
+          source_id,
+          id: reminderId,
+        }),
+      );
       return true;
     }
     const changes = editor.pickChanges(version =>
       toReminderFields(version, scheduleContext),
     );
     dispatch(updateReminder(reminderId, changes));
-    dispatch(restoreExclusionSkips(reminder));
     return true;
   }
 
@@ -183,21 +202,33 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           placeholder="What’s the reminder?"
           autoFocus={!initialValues.title}
         />
-        <TitleTimeChip
-          title={values.title}
-          savedTitle={reminder?.title}
-          timeZone={schedule.timeZone}
-          onApply={applyParsedTitle}
-        />
-        <View>
-          <ScheduleRows
-            value={schedule}
-            context={scheduleContext}
-            nextAt={periods[0]!.startAt}
-            contacts={contacts}
-            error={errors.schedule?.message}
-            onChange={changeSchedule}
+        {!values.lead && (
+          <TitleTimeChip
+            title={values.title}
+            savedTitle={reminder?.title}
+            timeZone={schedule.timeZone}
+            onApply={applyParsedTitle}
           />
+        )}
+        <View>
+          {values.lead && source ? (
+            <View style={styles.leadFields}>
+              <LeadFields
+                source={source}
+                value={[values.lead]}
+                onChange={([lead]) => setField('lead', lead!)}
+              />
+            </View>
+          ) : (
+            <ScheduleRows
+              value={schedule}
+              context={scheduleContext}
+              nextAt={periods[0]!.startAt}
+              contacts={contacts}
+              error={errors.schedule?.message}
+              onChange={changeSchedule}
+            />
+          )}
           <Divider />
           <RecipientsRow
             value={values.recipients}

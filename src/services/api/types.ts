@@ -1,3 +1,4 @@
+import type { LinkedSource } from '@/domain/reminders/leads';
 import type { components } from './generated';
 
 export type Schemas = components['schemas'];
@@ -12,5 +13,6 @@ export type EntityRecord<Entity extends EntityName> =
 export type Channel = Schemas['Channel'];
 export type Contact = EntityRecord<'contacts'>;
 export type Occurrence = EntityRecord<'occurrences'>;
-export type Reminder = EntityRecord<'reminders'>;
+/** `reminderSelectors` add `source` to the reminder of a task, habit, event or bill. */
+export type Reminder = EntityRecord<'reminders'> & { source?: LinkedSource };
 export type User = EntityRecord<'users'>;

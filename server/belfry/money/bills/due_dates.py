@@ -1,6 +1,5 @@
 from collections.abc import Iterator
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import takewhile
 
 from belfry.core.recurrence import Schedule
 from belfry.money.bills.models import Bill
@@ -13,8 +12,8 @@ def find_next_due_date(bill: Bill) -> date | None:
 
 
 def find_announced_due_date(bill: Bill, reminder_date: date) -> date | None:
-    latest = reminder_date + timedelta(days=bill.reminder_lead_days)
-    return max(takewhile(lambda day: day <= latest, iterate_due_dates(bill, reminder_date)), default=None)
+    """Return the first due date on or after the `local_date` of a reminder's occurrence."""
+    return next(iterate_due_dates(bill, reminder_date), None)
 
 
 def is_announced_date_paid(bill: Bill, reminder_date: date) -> bool:

@@ -21,4 +21,7 @@ class Bill(OwnedRecord):
     repeat_rule: Mapped[str | None]
     paid_through: Mapped[date | None]
     """The latest due date that was paid or skipped."""
-    reminder_lead_days: Mapped[int]
+
+    @property
+    def reminder_title(self) -> str:
+        return f"Pay {self.name}"

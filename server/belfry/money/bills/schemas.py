@@ -7,7 +7,6 @@ from pydantic import Field, StringConstraints
 from belfry.core.schemas import CalendarDate, CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema
 from belfry.money.expenses.schemas import ExpenseCreate, PositiveAmount
 
-# Only a plain interval can be shifted to give the rule of a reminder that precedes the due date.
 BillRepeatRule = Annotated[str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")]
 
 
@@ -20,7 +19,6 @@ class BillFields(RequestSchema):
     first_due_date: CalendarDate
     repeat_rule: BillRepeatRule | None
     paid_through: CalendarDate | None
-    reminder_lead_days: Annotated[int, Field(ge=0, le=7)]
 
 
 class BillCreate(BillFields):
@@ -39,7 +37,7 @@ class BillPayment(RequestSchema):
 
 
 class BillConfirmation(RequestSchema):
-    reminder_date: CalendarDate = Field(description="The confirmed occurrence's date in its reminder's zone.")
+    reminder_date: CalendarDate = Field(description="The `local_date` of the confirmed occurrence.")
     paid_on: CalendarDate
 
 
@@ -53,4 +51,3 @@ class BillRecord(ResponseSchema):
     first_due_date: date
     repeat_rule: str | None
     paid_through: date | None
-    reminder_lead_days: int

@@ -11,6 +11,7 @@ from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, Expens
 from belfry.money.expenses.service import create_expense, update_expense
 from belfry.money.spaces.access import lock_space_as_member
 from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 
 def create_bill(transaction: Transaction, owner_id: UUID, fields: BillCreate) -> Bill:
@@ -20,7 +21,11 @@ def create_bill(transaction: Transaction, owner_id: UUID, fields: BillCreate) ->
 
 
 def update_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID, update: BillUpdate) -> None:
-    apply_update(get_owned_record(transaction.session, Bill, owner_id, bill_id), update)
+    bill = get_owned_record(transaction.session, Bill, owner_id, bill_id)
+    previous_title = bill.reminder_title
+    apply_update(bill, update)
+    rename_source_reminders(transaction, owner_id, bill_id, previous_title, bill.reminder_title)
+    reschedule_source_reminders(transaction, owner_id, bill_id)
 
 
 def delete_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID) -> None:
@@ -38,8 +43,12 @@ def record_payment(
 ) -> None:
     """Record one expense per due date, also when several devices marked it paid while offline."""
     bill.paid_through = max(due_date, bill.paid_through or due_date)
-    if fields is None:
-        return
+    if fields:
+        _record_expense(transaction, bill, due_date, fields)
+    reschedule_source_reminders(transaction, bill.owner_id, bill.id)
+
+
+def _record_expense(transaction: Transaction, bill: Bill, due_date: date, fields: ExpenseCreate) -> None:
     expense_id = get_expense_id(bill, due_date)
     if fields.id != expense_id:
         raise ApiError("invalid_expense_id", f"expense.id={fields.id} is not {expense_id}", "expense")

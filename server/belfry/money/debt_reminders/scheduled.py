@@ -1,6 +1,5 @@
 """Keeps scheduled debt reminders current. Their owner is the creditor and their `source_id` the debtor."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy import exists, or_, select
@@ -8,37 +7,38 @@ from sqlalchemy.orm import Session
 
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.debts import load_balances, simplify_debts
-from belfry.money.expenses.money import format_money
+from belfry.money.expenses.models import Settlement
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.reminders.delivery.reminder_changes import cancel_open_occurrences
 from belfry.reminders.models import Reminder
 from belfry.reminders.service import delete_reminder
 
-DEFAULT_TITLE = "Pay back {amount} for {space_name}"
-AMOUNT_PATTERN = r"[^\d ]{0,4} ?\d+(\W\d+)* ?[^\d ]{0,4}"
-"""The app writes the amount in the phone's locale, with the currency's symbol before or after it."""
+DEFAULT_TITLE = "Settle up in {}"
 
 
 def refresh_debt_reminders(
-    transaction: Transaction, space_id: UUID, previous_space_name: str | None = None
+    transaction: Transaction, space_id: UUID, repayment: Settlement | None = None
 ) -> None:
-    """Delete each reminder whose debt is cleared, and put the current debt in the others' default titles."""
-    session = transaction.session
-    creditor_ids = _lock_pending_reminders(session, space_id)
+    """Stop escalating cleared debts. Only `repayment` deletes a reminder, as an expense can be a mistake."""
+    creditor_ids = _lock_pending_reminders(transaction.session, space_id)
     if not creditor_ids:
         return
-    space = session.get_one(Space, space_id)
-    debts = simplify_debts(load_balances(session, space_id))
-    name_pattern = re.escape(previous_space_name or space.name)
-    default_title_pattern = DEFAULT_TITLE.format(amount=AMOUNT_PATTERN, space_name=name_pattern)
+    debts = simplify_debts(load_balances(transaction.session, space_id))
     for reminder, creditor_id in creditor_ids.items():
-        amount = debts.get((str(reminder.source_id), str(creditor_id)))
-        if amount is None:
+        if (str(reminder.source_id), str(creditor_id)) in debts:
+            continue
+        if repayment and repayment.from_member_id == reminder.source_id:
             delete_reminder(transaction, reminder)
-        elif re.fullmatch(default_title_pattern, reminder.title):
-            amount_text = format_money(amount, space.currency)
-            reminder.title = DEFAULT_TITLE.format(amount=amount_text, space_name=space.name)
+        else:
+            cancel_open_occurrences(transaction, reminder)
+
+
+def rename_debt_reminders(transaction: Transaction, space: Space, space_name: str) -> None:
+    for reminder in _lock_pending_reminders(transaction.session, space.id):
+        if reminder.title == DEFAULT_TITLE.format(space.name):
+            reminder.title = DEFAULT_TITLE.format(space_name)
 
 
 def _lock_pending_reminders(session: Session, space_id: UUID) -> dict[Reminder, UUID]:

@@ -32,7 +32,7 @@ def create_settlement(transaction: Transaction, user_id: UUID, fields: Settlemen
     )
     transaction.session.add(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_CREATED, settlement)
-    refresh_debt_reminders(transaction, space.id)
+    refresh_debt_reminders(transaction, space.id, settlement)
     return settlement
 
 

@@ -2,7 +2,7 @@ from uuid import UUID, uuid4
 
 from belfry.accounts.models import User
 from belfry.core.runtime import Transaction
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.debt_reminders.scheduled import rename_debt_reminders
 from belfry.money.expenses.categories import create_default_categories
 from belfry.money.spaces.access import lock_space_as_member
 from belfry.money.spaces.activity import ActivityDetails, log_activity
@@ -24,8 +24,8 @@ def create_shared_space(transaction: Transaction, user: User, fields: SpaceCreat
 
 def rename_space(transaction: Transaction, user_id: UUID, space_id: UUID, update: SpaceUpdate) -> None:
     space, actor = lock_space_as_member(transaction.session, user_id, space_id)
-    previous_name, space.name = space.name, update.name
-    refresh_debt_reminders(transaction, space_id, previous_name)
+    rename_debt_reminders(transaction, space, update.name)
+    space.name = update.name
     log_activity(transaction, actor, ActivityKind.SPACE_RENAMED, ActivityDetails(label=space.name))
 
 

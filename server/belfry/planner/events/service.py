@@ -13,6 +13,7 @@ from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.schemas import EventCreate, EventUpdate
 from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 MAX_DURATION = timedelta(days=366)
 
@@ -35,12 +36,15 @@ def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    previous_title = event.title
     with transaction.runtime.get_hooks(EventHooks).around_update(transaction, event):
         apply_update(event, update)
         if update.date_to_exclude:
             event.excluded_dates = sorted({*event.excluded_dates, update.date_to_exclude})
         _validate_duration(event)
         _validate_repeat(event)
+    rename_source_reminders(transaction, owner_id, event_id, previous_title, event.title)
+    reschedule_source_reminders(transaction, owner_id, event_id)
 
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:

@@ -7,6 +7,7 @@ from belfry.core.runtime import Transaction
 from belfry.planner.habits.models import Habit
 from belfry.planner.habits.schemas import HabitCheckIn, HabitCreate, HabitUpdate, PastHabitSchedule
 from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 
 def create_habit(transaction: Transaction, owner_id: UUID, fields: HabitCreate) -> Habit:
@@ -21,9 +22,12 @@ def update_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID, updat
     previous = PastHabitSchedule(
         weekdays=habit.weekdays, times_per_week=habit.times_per_week, last_date=today - timedelta(days=1)
     )
+    previous_name = habit.name
     apply_update(habit, update)
     if (habit.weekdays, habit.times_per_week) != (previous.weekdays, previous.times_per_week):
         _add_past_schedule(habit, previous)
+    rename_source_reminders(transaction, owner_id, habit_id, previous_name, habit.name)
+    reschedule_source_reminders(transaction, owner_id, habit_id)
 
 
 def delete_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID) -> None:
@@ -37,6 +41,7 @@ def set_check_in(transaction: Transaction, owner_id: UUID, habit_id: UUID, check
     habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
     habit.done_dates = _set_membership(habit.done_dates, check_in.date, check_in.status == "done")
     habit.skipped_dates = _set_membership(habit.skipped_dates, check_in.date, check_in.status == "skipped")
+    reschedule_source_reminders(transaction, owner_id, habit_id)
 
 
 def _add_past_schedule(habit: Habit, schedule: PastHabitSchedule) -> None:

@@ -1,42 +1,50 @@
-from collections.abc import Mapping, Sequence
-from datetime import datetime
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import date
+from typing import Self
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import tuple_
 from sqlalchemy.orm import Session
 
+from belfry.accounts.models import User
 from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCompletion
 from belfry.planner.tasks.service import complete_task
 from belfry.planner.tasks.successor import build_successor
-from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.models import Reminder
-from belfry.reminders.sources import SourceKey
+from belfry.reminders.schedules.lead_schedule import SourceOccurrence
+from belfry.reminders.sources import ReminderSource, SourceKey, find_source_record
 
 
-class TaskReminderSource:
-    def lock_records(self, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
+@dataclass(frozen=True)
+class TaskReminderSource(ReminderSource):
+    model = Task
+    task: Task
+    time_zone: str
+
+    @classmethod
+    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+        task = find_source_record(session, Task, reminder)
+        return cls(task, reminder.time_zone) if task else None
+
+    @classmethod
+    def lock_records(cls, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
         lock_rows(session, Task, tuple_(Task.owner_id, Task.id).in_(keys))
         return []
 
-    def find_completed_reminder_ids(
-        self, session: Session, due_times: Mapping[Reminder, datetime]
-    ) -> set[UUID]:
-        """Completing a task cancels its reminders, so none of them falls due."""
-        return set()
+    def iterate_occurrences(self, first_date: date) -> Iterator[SourceOccurrence]:
+        due_date = self.task.get_due_date(self.time_zone)
+        if due_date and due_date >= first_date:
+            yield SourceOccurrence(due_date, self.task.due_at)
 
-    def complete_record(self, transaction: Transaction, occurrence: Occurrence) -> None:
-        # An occurrence before `due_at` was sent for the task that the reminder was transferred from.
-        if occurrence.scheduled_at < occurrence.reminder.due_at:
-            return
-        owner = occurrence.reminder.owner
-        query = select(Task).filter_by(id=occurrence.reminder.source_id, owner_id=owner.id)
-        if task := transaction.session.scalar(query.with_for_update(key_share=True)):
-            today = transaction.now.astimezone(ZoneInfo(owner.time_zone)).date()
-            successor = build_successor(task, today, owner.time_zone)
-            complete_task(
-                transaction, owner.id, task.id, TaskCompletion(done_at=transaction.now, next_task=successor)
-            )
+    def is_completed(self, day: date) -> bool:
+        return self.task.done_at is not None
+
+    def complete_record(self, transaction: Transaction, day: date) -> None:
+        owner = transaction.session.get_one(User, self.task.owner_id)
+        successor = build_successor(self.task, owner.get_local_date(transaction.now), owner.time_zone)
+        completion = TaskCompletion(done_at=transaction.now, next_task=successor)
+        complete_task(transaction, owner.id, self.task.id, completion)

@@ -1,4 +1,4 @@
-"""Makes a task's reminders follow its completion."""
+"""Makes a task's reminders follow its completion. That of an undated task has a time of its own."""
 
 from zoneinfo import ZoneInfo
 
@@ -7,39 +7,48 @@ from sqlalchemy import select
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task
 from belfry.reminders.delivery.lifecycle import MAX_LATENESS
-from belfry.reminders.delivery.models import Occurrence, OccurrenceStatus
+from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.owner_actions import restore_occurrence
-from belfry.reminders.service import cancel_reminder, lock_source_reminders
+from belfry.reminders.models import Reminder
+from belfry.reminders.service import lock_source_reminders, reschedule_reminder
+from belfry.reminders.source_changes import close_completed_occurrences
+from belfry.reminders.sources import load_schedule
 
 
-def cancel_reminders(transaction: Transaction, task: Task) -> None:
+def close_reminders(transaction: Transaction, task: Task) -> None:
     for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
-        cancel_reminder(transaction, reminder)
+        close_completed_occurrences(transaction, reminder)
+        reminder.next_due_at = None
 
 
 def resume_reminders(transaction: Transaction, task: Task) -> None:
-    """Schedule the future sends again, and continue an escalation that was cancelled recently."""
-    now = transaction.now
+    """Schedule the future sends again, and continue an escalation that the completion ended recently."""
     for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
-        reminder.next_due_at = reminder.schedule.find_due_time_after(now)
-        occurrence = transaction.session.scalar(
-            select(Occurrence)
-            .filter_by(reminder_id=reminder.id, status=OccurrenceStatus.CANCELLED)
-            .where(Occurrence.scheduled_at.between(max(reminder.due_at, now - MAX_LATENESS), now))
-            .order_by(Occurrence.scheduled_at.desc())
+        _schedule_reminder(transaction, reminder)
+        schedule = load_schedule(transaction, reminder)
+        query = select(Occurrence).where(
+            Occurrence.reminder_id == reminder.id,
+            Occurrence.acknowledged_at >= transaction.now - MAX_LATENESS,
         )
-        if occurrence:
-            restore_occurrence(transaction, reminder, occurrence.key)
+        for key in [occurrence.key for occurrence in transaction.session.scalars(query)]:
+            if schedule.find_occurrence(key):
+                restore_occurrence(transaction, reminder, key)
 
 
 def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> None:
-    """Attach the reminders of `source` to `target`, moved by the days between the two due dates."""
+    """Attach the reminders of `source` to `target`. An own time moves by the days between their due dates."""
     for reminder in lock_source_reminders(transaction, source.owner_id, source.id):
-        cancel_reminder(transaction, reminder)
         reminder.source_id = target.id
         source_date = source.get_due_date(reminder.time_zone)
         target_date = target.get_due_date(reminder.time_zone)
-        if source_date and target_date:
+        if reminder.lead is None and source_date and target_date:
             local_time = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone))
             reminder.due_at = local_time + (target_date - source_date)
-        reminder.next_due_at = reminder.schedule.find_due_time_after(transaction.now)
+        _schedule_reminder(transaction, reminder)
+
+
+def _schedule_reminder(transaction: Transaction, reminder: Reminder) -> None:
+    if reminder.lead:
+        reschedule_reminder(transaction, reminder)
+    else:
+        reminder.next_due_at = reminder.own_schedule.find_due_time_after(transaction.now)

@@ -12,6 +12,7 @@ from belfry.planner.tasks import reminders
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
 from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 
 def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
@@ -31,10 +32,13 @@ def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update:
             task.scheduled_date, task.scheduled_time = task.get_scheduled_due(time_zone)
         # Another device may have set the other due field since this one last synced.
         task.due_date = task.due_at = None
+    previous_title = task.title
     apply_update(task, update)
     if update.repeat_rule or update.scheduled_date:
         _validate_repeat_end(task, time_zone)
     task.is_edited = True
+    rename_source_reminders(transaction, owner_id, task_id, previous_title, task.title)
+    reschedule_source_reminders(transaction, owner_id, task_id)
 
 
 def delete_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
@@ -51,17 +55,15 @@ def complete_task(
     if task.done_at:
         return
     task.done_at = completion.done_at
-    next_task = None
+    reminders.close_reminders(transaction, task)
     if completion.next_task and task.next_task_id is None:
         # Successor ids are derived, so a task that was deleted and created again can already have one.
         next_task = _lock_successor(transaction, task, completion.next_task.id) or create_task(
             transaction, owner_id, completion.next_task
         )
         task.next_task_id = next_task.id
-    if next_task and next_task.done_at is None:
-        reminders.transfer_reminders(transaction, task, next_task)
-    else:
-        reminders.cancel_reminders(transaction, task)
+        if next_task.done_at is None:
+            reminders.transfer_reminders(transaction, task, next_task)
 
 
 def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:

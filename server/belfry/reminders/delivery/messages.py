@@ -7,10 +7,11 @@ from zoneinfo import ZoneInfo
 from belfry.core.channel_sender import Channel, OutboundMessage, ReminderContent
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Attempt, Delivery
+from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.models import Reminder, SourceKind
-from belfry.reminders.sources import ReminderHooks
+from belfry.reminders.schedules.lead_schedule import find_source_occurrence
+from belfry.reminders.sources import ReminderHooks, find_source
 
 
 def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
@@ -37,10 +38,10 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
     reminder = delivery.occurrence.reminder
     acknowledge_url = f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{attempt.token}"
     is_alert = reminder.source_kind is SourceKind.TEAM_ALERT
-    time_text = _format_delivery_time(delivery, transaction.now)
+    time_text = _format_delivery_time(transaction, delivery)
     return ReminderContent(
         sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
-        title=reminder.title,
+        title=render_title(transaction, reminder),
         body=reminder.body,
         # A bare time would read as the time of whatever the alert announces.
         time_text=f"Sent {time_text}" if is_alert else time_text,
@@ -82,13 +83,13 @@ def build_outbound_message(
     )
 
 
-def build_push_message(delivery: Delivery, now: datetime) -> PushMessage:
+def build_push_message(transaction: Transaction, delivery: Delivery) -> PushMessage:
     reminder = delivery.occurrence.reminder
     return PushMessage(
         reminder.owner_id,
         NotificationKind.REMINDER,
-        title=reminder.title,
-        body=" · ".join(filter(None, [_format_delivery_time(delivery, now), reminder.body])),
+        title=render_title(transaction, reminder),
+        body=" · ".join(filter(None, [_format_delivery_time(transaction, delivery), reminder.body])),
         link=get_reminder_link(reminder),
         device_key=str(delivery.occurrence.id),
     )
@@ -98,9 +99,25 @@ def format_date(day: date) -> str:
     return f"{day:%a} {day.day} {day:%b}"
 
 
-def _format_delivery_time(delivery: Delivery, now: datetime) -> str:
+def render_title(transaction: Transaction, reminder: Reminder) -> str:
+    source = find_source(transaction, reminder)
+    return source.render_title(reminder.title) if source else reminder.title
+
+
+def find_announced_time(transaction: Transaction, occurrence: Occurrence) -> datetime | date:
+    """Return the current time of what `occurrence` announces, or its date if it lasts all day."""
+    reminder = occurrence.reminder
+    source = find_source(transaction, reminder) if reminder.lead else None
+    announced = source and find_source_occurrence(source, occurrence.local_date)
+    if announced and announced.is_deadline:
+        return announced.start_at or announced.local_date
+    return reminder.event_date or reminder.event_at or occurrence.scheduled_at
+
+
+def _format_delivery_time(transaction: Transaction, delivery: Delivery) -> str:
     occurrence = delivery.occurrence
-    if occurrence.reminder.event_date:
-        return format_date(occurrence.reminder.event_date)
+    announced_time = find_announced_time(transaction, occurrence)
+    if not isinstance(announced_time, datetime):
+        return format_date(announced_time)
     time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
-    return format_time(occurrence.reminder.event_at or occurrence.scheduled_at, time_zone, now)
+    return format_time(announced_time, time_zone, transaction.now)

@@ -1,7 +1,6 @@
 """Turns due reminders into occurrences with one delivery per recipient."""
 
 from collections.abc import Mapping, Sequence
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,7 +13,7 @@ from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.models import Reminder
-from belfry.reminders.sources import ReminderHooks
+from belfry.reminders.sources import find_source, load_schedule, preload_sources
 
 BATCH_SIZE = 200
 
@@ -38,10 +37,9 @@ def open_due_occurrences(runtime: Runtime) -> int:
 def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
     """Create the next occurrence of each reminder. The caller holds the reminders' locks."""
     _expire_superseded_occurrences(transaction, reminders)
+    preload_sources(transaction, reminders)
     due_occurrences = {
-        reminder: planned
-        for reminder in reminders
-        if (planned := _advance_reminder(reminder, transaction.now))
+        reminder: planned for reminder in reminders if (planned := _advance_reminder(transaction, reminder))
     }
     handled_ids = _find_handled_reminder_ids(transaction, due_occurrences)
     contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
@@ -58,12 +56,12 @@ def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) ->
     return occurrences
 
 
-def _advance_reminder(reminder: Reminder, now: datetime) -> PlannedOccurrence | None:
+def _advance_reminder(transaction: Transaction, reminder: Reminder) -> PlannedOccurrence | None:
     """Return the occurrence that is due, if any, and set `next_due_at` to the one after it."""
     assert reminder.next_due_at is not None
-    occurrences = reminder.schedule.iterate_occurrences(reminder.next_due_at)
+    occurrences = load_schedule(transaction, reminder).iterate_occurrences(reminder.next_due_at)
     due, following = None, next(occurrences, None)
-    if following and following.due_at <= now:
+    if following and following.due_at <= transaction.now:
         due, following = following, next(occurrences, None)
     reminder.next_due_at = following.due_at if following else None
     return due
@@ -84,14 +82,9 @@ def _find_handled_reminder_ids(
     handled_ids = {
         row.reminder_id for row in stored_keys if keys[row.reminder_id] == (row.local_date, row.slot)
     }
-    for source_kind, source in transaction.runtime.get_hooks(ReminderHooks).sources.items():
-        source_times = {
-            reminder: planned.due_at
-            for reminder, planned in due_occurrences.items()
-            if reminder.source_kind is source_kind
-        }
-        if source_times:
-            handled_ids |= source.find_completed_reminder_ids(session, source_times)
+    for reminder, planned in due_occurrences.items():
+        if (source := find_source(transaction, reminder)) and source.is_completed(planned.key.local_date):
+            handled_ids.add(reminder.id)
     return handled_ids
 
 

@@ -13,11 +13,18 @@ from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.delivery.reminder_changes import update_deliveries
 from belfry.reminders.delivery.schemas import AcknowledgeRequest, SnoozeRequest
 from belfry.reminders.models import Reminder
+from belfry.reminders.sources import load_schedule
 
 
 def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request: AcknowledgeRequest) -> None:
     occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
-    for delivery in _list_affected_deliveries(occurrence, request):
+    acknowledge_deliveries(transaction, occurrence, _list_affected_deliveries(occurrence, request))
+
+
+def acknowledge_deliveries(
+    transaction: Transaction, occurrence: Occurrence, deliveries: list[Delivery]
+) -> None:
+    for delivery in deliveries:
         if delivery.is_owner:
             lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
         else:
@@ -41,7 +48,7 @@ def skip_occurrence(transaction: Transaction, reminder: Reminder, key: Occurrenc
 
 def restore_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
     occurrence = _lock_or_create_occurrence(transaction, reminder, key)
-    if _can_delete_occurrence(occurrence):
+    if _can_delete_occurrence(transaction, occurrence):
         transaction.session.delete(occurrence)
         return
     for delivery in filter(_was_ended_by_owner, occurrence.deliveries):
@@ -52,7 +59,7 @@ def restore_occurrence(transaction: Transaction, reminder: Reminder, key: Occurr
 def _lock_or_create_occurrence(
     transaction: Transaction, reminder: Reminder, key: OccurrenceKey
 ) -> Occurrence:
-    session, schedule = transaction.session, reminder.schedule
+    session, schedule = transaction.session, load_schedule(transaction, reminder)
     occurrence_id = session.scalar(select(Occurrence.id).filter_by(reminder_id=reminder.id, **key._asdict()))
     if occurrence_id is None:
         planned = schedule.find_occurrence(key)
@@ -70,12 +77,12 @@ def _list_affected_deliveries(occurrence: Occurrence, request: AcknowledgeReques
     return [delivery for delivery in deliveries if delivery.is_owner or not request.is_own_delivery_only]
 
 
-def _can_delete_occurrence(occurrence: Occurrence) -> bool:
+def _can_delete_occurrence(transaction: Transaction, occurrence: Occurrence) -> bool:
     """Return whether the row holds only an early confirmation or skip, and the engine has not passed it."""
     reminder = occurrence.reminder
     if occurrence.has_attempts:
         return False
-    if reminder.schedule.find_occurrence(occurrence.key) is None:
+    if load_schedule(transaction, reminder).find_occurrence(occurrence.key) is None:
         return True
     is_upcoming = reminder.next_due_at is not None and reminder.next_due_at <= occurrence.scheduled_at
     return is_upcoming and not any(delivery.sequence_start_at for delivery in occurrence.deliveries)

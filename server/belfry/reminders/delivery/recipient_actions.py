@@ -9,7 +9,7 @@ from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
-from belfry.reminders.sources import ReminderHooks
+from belfry.reminders.sources import find_source
 
 RECIPIENT_SNOOZE_MINUTES = 15
 
@@ -44,8 +44,7 @@ def apply_recipient_action(
         case RecipientAction.OPT_IN:
             opt_outs.remove_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-    source = transaction.runtime.get_hooks(ReminderHooks).sources.get(
-        delivery.occurrence.reminder.source_kind
-    )
-    if source and action is RecipientAction.ACKNOWLEDGE and is_open and delivery.is_owner:
-        source.complete_record(transaction, delivery.occurrence)
+    if action is RecipientAction.ACKNOWLEDGE and is_open and delivery.is_owner:
+        source = find_source(transaction, delivery.occurrence.reminder)
+        if source:
+            source.complete_record(transaction, delivery.occurrence.local_date)

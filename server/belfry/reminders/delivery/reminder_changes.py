@@ -14,6 +14,7 @@ from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrenc
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.models import Reminder
+from belfry.reminders.sources import load_schedule
 from belfry.sync.tracking import track_changes
 
 MAX_TIME_CHANGE = timedelta(hours=50)
@@ -22,7 +23,7 @@ MAX_TIME_CHANGE = timedelta(hours=50)
 
 def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: datetime) -> None:
     """Make the stored occurrences follow a changed schedule, which applies from `earliest` on."""
-    schedule, now = reminder.schedule, transaction.now
+    schedule, now = load_schedule(transaction, reminder), transaction.now
     can_change = or_(
         Occurrence.scheduled_at > now - MAX_TIME_CHANGE,
         Occurrence.expires_at > now,

@@ -9,6 +9,7 @@ from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery
 from belfry.reminders.delivery.queries import claim_due_deliveries
+from belfry.reminders.sources import preload_sources
 
 BATCH_SIZE = 500
 
@@ -22,6 +23,7 @@ def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
         else:
             current_deliveries.append(delivery)
+    preload_sources(transaction, [delivery.occurrence.reminder for delivery in current_deliveries])
     return current_deliveries
 
 
@@ -45,7 +47,7 @@ def send_push_steps(runtime: Runtime) -> int:
     with runtime.begin_transaction() as transaction:
         deliveries = claim_steps(transaction, Channel.PUSH, BATCH_SIZE)
         runtime.push_sender.send(
-            transaction, [build_push_message(delivery, transaction.now) for delivery in deliveries]
+            transaction, [build_push_message(transaction, delivery) for delivery in deliveries]
         )
         for delivery in deliveries:
             finish_step(

@@ -41,3 +41,13 @@ class OwnSchedule(ReminderSchedule):
             self.iterate_occurrences(midnight.astimezone(UTC)),
         )
         return next((occurrence for occurrence in occurrences if occurrence.key == key), None)
+
+
+class EmptySchedule(ReminderSchedule):
+    """The schedule of a lead whose source does not exist."""
+
+    def iterate_occurrences(self, earliest: datetime) -> Iterator[PlannedOccurrence]:
+        return iter(())
+
+    def find_occurrence(self, key: OccurrenceKey) -> PlannedOccurrence | None:
+        return None

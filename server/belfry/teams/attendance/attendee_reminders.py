@@ -12,6 +12,7 @@ from belfry.planner.events.models import Event
 from belfry.reminders.delivery.reminder_changes import update_open_deliveries
 from belfry.reminders.managed import MANAGED_SOURCES, save_managed_reminder
 from belfry.reminders.models import Reminder
+from belfry.reminders.schedules.lead_schedule import DayLead, Lead, MinuteLead
 from belfry.reminders.schemas import MAX_ESCALATION_MINUTES, MIN_ESCALATION_MINUTES, ReminderCreate
 from belfry.reminders.service import delete_reminder, lock_source_reminders
 from belfry.teams.attendance.change_notices import format_location, get_location_notice_id, get_move_notice_id
@@ -25,10 +26,12 @@ def schedule_attendee_reminders(transaction: Transaction, event: Event) -> None:
     """Create, update and delete reminders to match the event's lead times and attendees."""
     attendee_ids = list_attendee_ids(transaction, event)
     reminders = lock_attendee_reminders(transaction, event)
-    due_times = _plan_due_times(event, reminders, transaction.now) if attendee_ids else {}
+    leads = _list_lead_minutes(event, reminders, transaction.now) if attendee_ids else []
     owner = transaction.session.get_one(User, event.owner_id)
-    for lead_minutes, due_at in due_times.items():
-        fields = _build_reminder_fields(event, attendee_ids, lead_minutes, due_at)
+    for lead_minutes in leads:
+        stored = reminders.get(_get_reminder_id(event, lead_minutes))
+        saved_at = stored.due_at if stored else transaction.now
+        fields = _build_reminder_fields(event, attendee_ids, lead_minutes, saved_at)
         reminder = save_managed_reminder(transaction, owner, fields)
         reminder.event_at = event.start_at
         reminder.event_date = event.all_day_date
@@ -69,23 +72,29 @@ def _get_reminder_id(event: Event, lead_minutes: int) -> UUID:
     return uuid5(event.id, str(lead_minutes))
 
 
-def _plan_due_times(event: Event, reminders: dict[UUID, Reminder], now: datetime) -> dict[int, datetime]:
-    """Omit new lead times that have passed. If that leaves none for an upcoming event, one is due now."""
+def _list_lead_minutes(event: Event, reminders: dict[UUID, Reminder], now: datetime) -> list[int]:
+    """Omit new leads that have passed. If that leaves none for an upcoming event, keep the shortest."""
     start_at = event.start_at + ALL_DAY_START_OFFSET if event.is_all_day else event.start_at
-    due_times = {}
-    for lead_minutes in event.reminder_lead_minutes:
-        if reminder := reminders.get(_get_reminder_id(event, lead_minutes)):
-            due_times[lead_minutes] = reminder.due_at
-        elif (due_at := start_at - timedelta(minutes=lead_minutes)) >= now:
-            due_times[lead_minutes] = due_at
-    has_reminder = bool(due_times) or get_move_notice_id(event) in reminders
-    if event.reminder_lead_minutes and not has_reminder and start_at > now:
-        due_times[min(event.reminder_lead_minutes)] = now
-    return due_times
+    leads = [
+        minutes
+        for minutes in dict.fromkeys(event.reminder_lead_minutes)
+        if _get_reminder_id(event, minutes) in reminders or start_at - timedelta(minutes=minutes) >= now
+    ]
+    if leads or get_move_notice_id(event) in reminders or start_at <= now:
+        return leads
+    return sorted(event.reminder_lead_minutes)[:1]
+
+
+def _build_lead(event: Event, lead_minutes: int) -> Lead:
+    if not event.is_all_day:
+        return MinuteLead(minutes=lead_minutes)
+    offset = ALL_DAY_START_OFFSET - timedelta(minutes=lead_minutes)
+    hour, minute = divmod(offset.seconds // 60, 60)
+    return DayLead(days=-offset.days, time=f"{hour:02}:{minute:02}")
 
 
 def _build_reminder_fields(
-    event: Event, attendee_ids: list[UUID], lead_minutes: int, due_at: datetime
+    event: Event, attendee_ids: list[UUID], lead_minutes: int, saved_at: datetime
 ) -> ReminderCreate:
     if not event.reminder_channels:
         raise ApiError(
@@ -97,8 +106,9 @@ def _build_reminder_fields(
         id=_get_reminder_id(event, lead_minutes),
         title=event.title,
         body=format_location(event),
-        due_at=due_at,
-        time_zone="UTC",
+        due_at=saved_at,
+        time_zone=event.time_zone,
+        lead=_build_lead(event, lead_minutes),
         channels=event.reminder_channels,
         escalation_minutes=min(max(gap_minutes, MIN_ESCALATION_MINUTES), MAX_ESCALATION_MINUTES),
         recipient_ids=attendee_ids,

@@ -83,7 +83,7 @@ def test_reply_waits_for_the_completion_of_its_task(run_concurrently, task_id, s
 
     answer = run_concurrently(Task, task_id, complete_in_app, reply_done)
 
-    assert answer.endswith("no longer needs an answer.")
+    assert answer.endswith("is already done.")
 
 
 def test_link_waits_for_the_deletion_of_its_task(run_concurrently, client, task_id, send_reminder):

@@ -8,8 +8,10 @@ from tests.vectors import load_test_vectors
 def send_reminder(delivery_driver, create_reminder):
     """Send a text about the source record to both the owner and Dad."""
 
-    def send(source_kind, source_id):
-        create_reminder(source_kind=source_kind, source_id=source_id, includes_owner=True, channels=["sms"])
+    def send(source_kind, source_id, lead=None):
+        create_reminder(
+            source_kind=source_kind, source_id=source_id, lead=lead, includes_owner=True, channels=["sms"]
+        )
         delivery_driver.run_at("09:00")
 
     return send
@@ -20,7 +22,7 @@ def send_reminder(delivery_driver, create_reminder):
 )
 def test_reply_of_the_owner_matches_the_vector(account, delivery_driver, create_source, send_reminder, case):
     source_id = create_source(case["kind"], **case["source"])
-    send_reminder(case["kind"], source_id)
+    send_reminder(case["kind"], source_id, case["lead"])
 
     delivery_driver.send_reply(account.user.phone, "DONE")
 

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
+import type { Reminder } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { describeOutcome } from '@/text/deliveries';
 
@@ -29,9 +30,15 @@ export function AttendeeReminders({
   const hasUnsentWrite = useAppSelector(
     state => selectUnsentMutation(state, eventId) !== undefined,
   );
+  const getSendTime = ({ id, next_due_at, due_at }: Reminder) =>
+    Date.parse(
+      occurrencesByReminderId.get(id)?.[0]?.scheduled_at ??
+        next_due_at ??
+        due_at,
+    );
   const reminders = sortByNumber(
     sourceReminders.filter(isManagedReminder),
-    reminder => Date.parse(reminder.due_at),
+    getSendTime,
   );
 
   return (
@@ -59,7 +66,7 @@ export function AttendeeReminders({
           return (
             <ListRow
               key={reminder.id}
-              title={formatDateAndTime(Date.parse(reminder.due_at), now)}
+              title={formatDateAndTime(getSendTime(reminder), now)}
               subtitle={occurrence ? describeOutcome(occurrence) : 'Scheduled'}
               leading={
                 <IconTile

@@ -7,13 +7,14 @@ import { Button } from '@/components';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import { useSetTaskDone } from '@/components/tasks/useSetTaskDone';
 import { createId } from '@/domain/ids';
-import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
-import type { Task } from '@/domain/tasks/task';
-import { getLocalDate, toIsoInstant } from '@/domain/time';
+import { toTimingFields } from '@/domain/reminders/timings';
+import { toDueValue, type Task } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { suggestTaskTiming } from '@/forms/taskForm';
 import { useNextTask } from '@/hooks/useNextTask';
 import { useAppSelector } from '@/hooks/useStore';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { selectSourceReminder } from '@/redux/reminders/sourceReminders';
+import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { describeSuggestionReason, PRIORITY_NAMES } from '@/text/tasks';
 import { HeroCard } from './HeroCard';
 
@@ -61,15 +62,15 @@ export function NextStepCard({ now }: { now: number }) {
 function SuggestedTaskCard({ task, now }: { task: Task; now: number }) {
   const navigation = useNavigation();
   const setTaskDone = useSetTaskDone(getLocalDate(now));
-  const reminder = useAppSelector(state =>
-    selectSourceReminder(state, { kind: 'task', id: task.id }),
+  const reminder = useAppSelector(
+    state => selectSourceReminders(state, { kind: 'task', id: task.id })[0],
   );
   const editReminder = () =>
     navigation.navigate('ReminderEditor', {
       reminderId: reminder?.id ?? createId(),
       draft: {
         title: task.title,
-        due_at: toIsoInstant(suggestReminderTime(task, now)),
+        ...toTimingFields(suggestTaskTiming(toDueValue(task), now), now),
         source_kind: 'task',
         source_id: task.id,
       },

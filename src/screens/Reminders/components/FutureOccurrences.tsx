@@ -13,7 +13,10 @@ import {
   createReminderItem,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
-import { findNextOccurrence } from '@/domain/reminders/schedule';
+import {
+  findNextOccurrence,
+  findPlannedOccurrenceFrom,
+} from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
 import {
@@ -47,6 +50,11 @@ export function NextOccurrenceCard({
     return null;
   }
   const item = createPlannedItem(reminder, next);
+  const repeats = Boolean(
+    reminder.lead
+      ? findPlannedOccurrenceFrom(reminder, next.scheduledAt + 1)
+      : reminder.repeat_rule,
+  );
   const row = (
     <ListRow
       title={`Next: ${formatDateAndTime(item.dueAt, now)}`}
@@ -55,7 +63,7 @@ export function NextOccurrenceCard({
         .join(' › ')}
       leading={<IconTile icon={CalendarClock} tone="neutral" />}
       trailing={
-        reminder.repeat_rule !== null && (
+        repeats && (
           <Button
             variant="text"
             label="Skip"
@@ -68,9 +76,7 @@ export function NextOccurrenceCard({
     />
   );
   // Confirming a repeat a day early, or in place of the current one, would silently cancel it.
-  const isLaterDay =
-    reminder.repeat_rule !== null &&
-    getLocalDate(item.dueAt) > getLocalDate(now);
+  const isLaterDay = repeats && getLocalDate(item.dueAt) > getLocalDate(now);
   if (isLaterDay || hasUnansweredOccurrence) {
     return <RowCard>{row}</RowCard>;
   }

@@ -30,8 +30,8 @@ export function TimeZoneChangeCard() {
         Your phone is on {formatTimeZone(phoneZone)} time
       </Text>
       <Text color="muted">
-        Move your own repeating reminders to local time? Those for other people
-        stay as they are.
+        Move your tasks and your own repeating reminders to local time?
+        Reminders for other people stay as they are.
       </Text>
       <Row wraps>
         <Button

@@ -58,7 +58,7 @@ export function DebtReminderSheet({
     navigation.navigate('ReminderEditor', {
       reminderId: scheduledReminder?.id ?? createId(),
       draft: {
-        title: getDebtReminderTitle(amount, space),
+        title: getDebtReminderTitle(space),
         includes_owner: false,
         recipient_ids: contactIds.length === 1 ? contactIds : [],
         source_kind: 'debt',
@@ -85,7 +85,7 @@ export function DebtReminderSheet({
           title: scheduledReminder
             ? 'Edit the reminder'
             : 'Schedule a reminder',
-          subtitle: 'By text, WhatsApp, e-mail or call',
+          subtitle: 'Each message says what they still owe',
           icon: AlarmClock,
           tone: 'warning',
           run: openReminderEditor,

@@ -33,7 +33,6 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
     last_day: getLocalDate(interval.endAt - 1),
   };
   const values = createEventFormValues(draft, {
-    hasReminder: false,
     now,
     timeZone: draft.time_zone,
   });
@@ -51,10 +50,7 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
         },
         buildRepeatChip(fields.repeat_rule, getStartDate(fields)),
       ]}
-      error={findValidationError(
-        createEventSchema(now, draft.time_zone),
-        values,
-      )}
+      error={findValidationError(createEventSchema(draft.time_zone), values)}
       buildCreateAction={() => createEvent({ ...draft, id: eventId })}
       onEdit={() => navigation.navigate('EventEditor', { eventId, draft })}
     >

@@ -1,0 +1,38 @@
+from dataclasses import dataclass
+from datetime import date
+from typing import Self
+
+from sqlalchemy.orm import Session
+
+from belfry.money.debt_reminders.debts import load_balances, simplify_debts
+from belfry.money.expenses.money import format_money
+from belfry.money.spaces.access import find_member
+from belfry.money.spaces.models import Space, SpaceMember
+from belfry.reminders.models import Reminder
+from belfry.reminders.sources import ReminderSource
+
+
+@dataclass(frozen=True)
+class DebtReminderSource(ReminderSource):
+    """What the member `source_id` owes the reminder's owner. A debt has no date to lead from."""
+
+    model = SpaceMember
+    amount: int
+    currency: str
+
+    @classmethod
+    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+        debtor = session.get(SpaceMember, reminder.source_id)
+        creditor = debtor and find_member(session, reminder.owner_id, debtor.space_id)
+        if debtor is None or creditor is None:
+            return None
+        # A member who has left may no longer read the space's balances.
+        debts = simplify_debts(load_balances(session, debtor.space_id)) if creditor.is_active else {}
+        amount = debts.get((str(debtor.id), str(creditor.id)), 0)
+        return cls(amount, session.get_one(Space, debtor.space_id).currency)
+
+    def is_completed(self, day: date) -> bool:
+        return self.amount == 0
+
+    def render_title(self, title: str) -> str:
+        return f"{title} ({format_money(self.amount, self.currency)} owed)" if self.amount else title

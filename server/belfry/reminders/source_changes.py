@@ -1,0 +1,48 @@
+"""Makes reminders follow their source. The caller holds the source's lock."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
+from belfry.reminders.delivery.owner_actions import acknowledge_deliveries
+from belfry.reminders.delivery.queries import lock_occurrences
+from belfry.reminders.managed import MANAGED_SOURCES
+from belfry.reminders.models import Reminder
+from belfry.reminders.service import lock_source_reminders, reschedule_reminder
+from belfry.reminders.sources import find_source
+
+
+def reschedule_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
+    """Call it after any change of the record `source_id`."""
+    for reminder in lock_source_reminders(transaction, owner_id, source_id):
+        if reminder.source_kind in MANAGED_SOURCES:
+            continue
+        close_completed_occurrences(transaction, reminder)
+        if reminder.lead:
+            reschedule_reminder(transaction, reminder)
+
+
+def rename_source_reminders(
+    transaction: Transaction, owner_id: UUID, source_id: UUID, previous_title: str, title: str
+) -> None:
+    """A title that the user gave a reminder is kept."""
+    if title != previous_title:
+        for reminder in lock_source_reminders(transaction, owner_id, source_id):
+            if reminder.title == previous_title:
+                reminder.title = title
+
+
+def close_completed_occurrences(transaction: Transaction, reminder: Reminder) -> None:
+    """Confirm the open and the unanswered occurrences for which the source is completed."""
+    query = select(Occurrence.id, Occurrence.local_date).where(
+        Occurrence.reminder_id == reminder.id,
+        Occurrence.status.in_([*OPEN_STATUSES, *lifecycle.FAILED_STATUSES]),
+    )
+    rows = transaction.session.execute(query).all()
+    source = find_source(transaction, reminder)
+    if completed_ids := [row.id for row in rows if source and source.is_completed(row.local_date)]:
+        for occurrence in lock_occurrences(transaction.session, Occurrence.id.in_(completed_ids)):
+            acknowledge_deliveries(transaction, occurrence, lifecycle.list_unconfirmed_deliveries(occurrence))

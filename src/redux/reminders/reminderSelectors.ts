@@ -1,0 +1,123 @@
+// Joins each reminder with its task, habit, event or bill, so that a lead follows an offline edit of it.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { RootState } from '@/app/store';
+import { groupBy } from '@/domain/collections';
+import type { Lead } from '@/domain/reminders/leads';
+import {
+  createBillSource,
+  createEventSource,
+  createHabitSource,
+  createTaskSource,
+  type ReminderSource,
+} from '@/domain/reminders/reminderSource';
+import { findDueTimeFrom } from '@/domain/reminders/schedule';
+import { billSelectors } from '@/redux/bills/billSelectors';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import {
+  createEntitySelectors,
+  type EntitySelectors,
+} from '@/redux/cache/entitySelectors';
+import { createIncrementalReplacement } from '@/redux/cache/RecordCollection';
+import { eventSelectors } from '@/redux/events/eventSelectors';
+import { habitSelectors } from '@/redux/habits/habitSelectors';
+import { taskSelectors } from '@/redux/tasks/taskSelectors';
+import type { EntityName, EntityRecord, Reminder } from '@/services/api/types';
+
+const recordSelectors = createEntitySelectors('reminders');
+
+function filterLinkedRecords(reminders: Reminder[]): Reminder[] {
+  return reminders.filter(reminder => reminder.source_id);
+}
+
+const selectLinkedRecords = createSingleEntrySelector(
+  [recordSelectors.selectCollection],
+  reminders => reminders.deriveItems(filterLinkedRecords).toArray(),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+const selectRecordsBySourceId = createSingleEntrySelector(
+  [selectLinkedRecords],
+  reminders => groupBy(reminders, reminder => reminder.source_id),
+);
+
+/** Returns a selector of the sources of one entity that have reminders. */
+function createSourcesSelector<Entity extends EntityName>(
+  selectors: EntitySelectors<Entity>,
+  createSource: (record: EntityRecord<Entity>) => ReminderSource,
+) {
+  const getSource = weakMapMemoize(createSource);
+  const listSources = (
+    records: EntityRecord<Entity>[],
+    remindersBySourceId: Map<string | null, Reminder[]>,
+  ) =>
+    records
+      .filter(({ id }) => remindersBySourceId.has(id))
+      .map(record => getSource(record));
+  return createSingleEntrySelector(
+    [selectors.selectCollection, selectRecordsBySourceId],
+    (records, remindersBySourceId) =>
+      records.deriveItems(listSources, remindersBySourceId).toArray(),
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+}
+
+const joinSource = weakMapMemoize(
+  (record: Reminder, source: ReminderSource, ...leads: Lead[]): Reminder => {
+    const reminder = { ...record, source: { ...source, leads } };
+    return record.lead && record.next_due_at
+      ? {
+          ...reminder,
+          next_due_at: findDueTimeFrom(
+            reminder,
+            Date.parse(record.next_due_at),
+          ),
+        }
+      : reminder;
+  },
+);
+
+const selectJoinedRemindersById = createSingleEntrySelector(
+  [
+    selectRecordsBySourceId,
+    createSourcesSelector(taskSelectors, createTaskSource),
+    createSourcesSelector(habitSelectors, createHabitSource),
+    createSourcesSelector(eventSelectors, createEventSource),
+    createSourcesSelector(billSelectors, createBillSource),
+  ],
+  (recordsBySourceId, ...sourceLists) => {
+    const reminders = sourceLists.flat().flatMap(source => {
+      const records = recordsBySourceId.get(source.id) ?? [];
+      return records.map(record => {
+        const siblings = records.filter(
+          ({ source_kind }) => source_kind === record.source_kind,
+        );
+        return joinSource(
+          record,
+          source,
+          ...siblings.flatMap(({ lead }) => lead ?? []),
+        );
+      });
+    });
+    return new Map(reminders.map(reminder => [reminder.id, reminder]));
+  },
+);
+
+const selectCollection = createSingleEntrySelector(
+  [recordSelectors.selectCollection, selectJoinedRemindersById],
+  createIncrementalReplacement<Reminder>(),
+);
+
+export const reminderSelectors = {
+  ...recordSelectors,
+  selectCollection,
+  selectAll: createSingleEntrySelector([selectCollection], reminders =>
+    reminders.toArray(),
+  ),
+  selectById: (
+    state: RootState,
+    id: string | null | undefined,
+  ): Reminder | undefined =>
+    selectJoinedRemindersById(state).get(id ?? '') ??
+    recordSelectors.selectById(state, id),
+};

@@ -1,0 +1,3 @@
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+
+export const taskSelectors = createEntitySelectors('tasks');
