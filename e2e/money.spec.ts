@@ -161,7 +161,9 @@ test('deleting an expense can be undone', async ({ app, server }) => {
   await app.pressButton('Shoes');
   await app.pressButton('Delete');
   await expect(app.getButton('Shoes')).toBeHidden();
+  await app.waitForSync();
   await app.pressButton('Undo');
+  await app.waitForSync();
 
   await expect(app.getButton('Shoes')).toBeVisible();
 });

@@ -1,6 +1,10 @@
-import type { CredentialStore } from '@/platform/credentialStore';
+import type {
+  CredentialStore,
+  RevocationStore,
+} from '@/platform/credentialStore';
 
 export const CREDENTIALS_KEY = 'credentials';
+const REVOCATIONS_KEY = 'revocations';
 
 export const credentialStore: CredentialStore = {
   readCredentials: async () =>
@@ -8,4 +12,11 @@ export const credentialStore: CredentialStore = {
   writeCredentials: async credentials =>
     localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
   deleteCredentials: async () => localStorage.removeItem(CREDENTIALS_KEY),
+};
+
+export const revocationStore: RevocationStore = {
+  readTokens: async () =>
+    JSON.parse(localStorage.getItem(REVOCATIONS_KEY) ?? '[]'),
+  writeTokens: async tokens =>
+    localStorage.setItem(REVOCATIONS_KEY, JSON.stringify(tokens)),
 };

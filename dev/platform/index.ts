@@ -1,7 +1,7 @@
 import type { PlatformServices } from '@/platform';
 import { biometrics } from './biometrics';
 import { createDevClock } from './clock';
-import { credentialStore } from './credentialStore';
+import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
 import { imagePicker } from './imagePicker';
@@ -32,6 +32,7 @@ export async function createPreviewPlatform(
     network,
     notificationCenter: new PreviewNotificationCenter(clock),
     notificationPermissions,
+    revocationStore,
     shareSheet,
     storage,
   };

@@ -43,6 +43,10 @@ test('accessibility: clients and appointments', async ({
   await app.pressButton('Elena Rossi');
   await inspectScreen('appointment-detail');
 
+  await app.pressButton('Delete event');
+  await inspectScreen('appointment-cancellation');
+  await app.pressButton('Keep it');
+
   await app.pressButton('Edit event');
   await app.getField('Location').fill('Riverside garden');
   await app

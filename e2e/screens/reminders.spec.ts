@@ -91,7 +91,7 @@ test('accessibility: reminder states', async ({
   await app.pressButton('Save reminder');
   await inspectScreen('reminders-offline');
 
-  await page.route('**/api/reminders', route =>
+  await page.route('**/api/sync/mutations', route =>
     route.fulfill({ status: 422, json: { code: 'channel_unavailable' } }),
   );
   await app.goOnline();

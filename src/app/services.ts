@@ -11,6 +11,7 @@ import { applyAppState } from '@/redux/account/lock';
 import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
 import { NotificationSync } from '@/redux/notifications/NotificationSync';
 import { loadPreferences } from '@/redux/account/preferences';
+import { retryRevocations } from '@/redux/account/revocations';
 import { endSession, restoreSession } from '@/redux/account/session';
 import { createStore, type AppStore, type ThunkServices } from './store';
 
@@ -29,18 +30,28 @@ export class Services implements ThunkServices {
     this.timeZone = platform.device.getTimeZone();
     this.store = createStore(this);
     const { dispatch } = this.store;
-    // After a 401 the cache of an existing account stays, so that its queued writes are sent at its next sign-in.
+    // After a 401 the queue of an existing account stays, so that it is sent at its next sign-in.
     this.api = new ApiClient(platform.apiUrl, platform.imageStore, errorCode =>
-      dispatch(endSession({ deletesCache: errorCode === 'account_deleted' })),
+      dispatch(
+        endSession(
+          errorCode === 'account_deleted'
+            ? { deletesQueue: true, reason: 'accountDeleted' }
+            : { deletesQueue: false, reason: 'sessionEnded' },
+        ),
+      ),
     );
     this.accountSync = new AccountSync(this.store, this.api, platform.storage);
-    platform.network.addConnectivityListener(isOnline =>
-      dispatch(connectionChanged({ isOnline })),
-    );
+    platform.network.addConnectivityListener(isOnline => {
+      dispatch(connectionChanged({ isOnline }));
+      if (isOnline) {
+        dispatch(retryRevocations());
+      }
+    });
     dispatch(applyAppState(AppState.currentState));
     AppState.addEventListener('change', status => {
       if (status === 'active') {
         this.refreshDeviceState();
+        dispatch(retryRevocations());
       }
       dispatch(applyAppState(status));
     });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createStyles, GUTTER, RADII } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -31,7 +31,9 @@ export function ConfirmDialog({
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text color="muted">{message}</Text>
+          <ScrollView>
+            <Text color="muted">{message}</Text>
+          </ScrollView>
           <Button
             isCompact
             variant="danger"
@@ -61,6 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
   dialog: {
     width: '100%',
     maxWidth: 340,
+    maxHeight: '90%',
     padding: 24,
     borderRadius: RADII.hero,
   },

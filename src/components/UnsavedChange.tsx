@@ -13,7 +13,6 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const CONFLICT_STATUS = 409;
-const MAX_LISTED_LABEL_COUNT = 4;
 
 interface UnsavedChangeProps {
   /** A rejected or failed mutation. */
@@ -26,17 +25,15 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isRejected = mutation.status === 'rejected';
-  const isEditable =
-    isRejected && mutation.writes[0]!.request.method !== 'delete';
+  const isDeletion = mutation.writes[0]!.request.method === 'delete';
+  const isRefusedUndo = isRejected && mutation.undoneId !== undefined;
+  const isRefusedSave = isRejected && !isDeletion && !isRefusedUndo;
+  const isConflict = isRefusedSave && mutation.errorStatus === CONFLICT_STATUS;
+  const canEdit = isRefusedSave && onEdit !== undefined;
+  // The server would refuse these again.
+  const canRetry = !canEdit && !isConflict && !isRefusedUndo;
   const retryMutation = () =>
     dispatch(mutationsUpdated([{ id: mutation.id, status: 'pending' }]));
-  const action =
-    isEditable && onEdit
-      ? {
-          label: mutation.errorStatus === CONFLICT_STATUS ? 'Review' : 'Edit',
-          onPress: onEdit,
-        }
-      : { label: 'Try again', onPress: retryMutation };
   return (
     <Column
       gap={0}
@@ -52,8 +49,15 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
           : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
       </Text>
       <Row>
-        {!(isRejected && mutation.undoneId) && (
-          <Button variant="text" {...action} />
+        {canEdit && (
+          <Button
+            variant="text"
+            label={isConflict ? 'Review' : 'Edit'}
+            onPress={onEdit}
+          />
+        )}
+        {canRetry && (
+          <Button variant="text" label="Try again" onPress={retryMutation} />
         )}
         <DiscardButton mutation={mutation} />
       </Row>
@@ -81,7 +85,7 @@ function DiscardButton({ mutation }: { mutation: Mutation }) {
           title={`Also discard ${formatCount(dependants.length, 'later change', 'later changes')}?`}
           message={describeDependants(mutation, dependants)}
           confirmLabel="Discard all"
-          cancelLabel="Keep them"
+          cancelLabel="Go back"
           onConfirm={discardMutation}
           onCancel={dialog.close}
         />
@@ -95,11 +99,9 @@ function describeDependants(
   dependants: Mutation[],
 ): string {
   const labels = [...new Set(dependants.map(getMutationLabel))];
-  const hiddenCount = labels.length - MAX_LISTED_LABEL_COUNT;
   return [
     `Without “${getMutationLabel(mutation)}”, Belfry can’t save:`,
-    ...labels.slice(0, MAX_LISTED_LABEL_COUNT).map(label => `• ${label}`),
-    ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : []),
+    ...labels.map(label => `• ${label}`),
   ].join('\n');
 }
 

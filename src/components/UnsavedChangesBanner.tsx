@@ -1,6 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { RootState } from '@/app/store';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useServices } from '@/hooks/useServices';
 import type { StackRoutes } from '@/navigation/routes';
+import { settlementSelectors } from '@/redux/money/settlements';
 import {
   getMutationLabel,
   listChanges,
@@ -18,7 +21,9 @@ type Route = {
   [Name in keyof StackRoutes]: [Name, StackRoutes[Name]];
 }[keyof StackRoutes];
 
-const EDITOR_ROUTES: Partial<Record<EntityName, (id: string) => Route>> = {
+const EDITOR_ROUTES: Partial<
+  Record<EntityName, (id: string, state: RootState) => Route | undefined>
+> = {
   bills: billId => ['BillEditor', { billId }],
   categories: categoryId => ['CategoryEditor', { categoryId }],
   contacts: contactId => ['ContactEditor', { contactId }],
@@ -26,21 +31,36 @@ const EDITOR_ROUTES: Partial<Record<EntityName, (id: string) => Route>> = {
   expenses: expenseId => ['ExpenseEditor', { expenseId }],
   habits: habitId => ['HabitEditor', { habitId }],
   reminders: reminderId => ['ReminderEditor', { reminderId }],
+  settlements(settlementId, state) {
+    const settlement = settlementSelectors.selectById(state, settlementId);
+    return (
+      settlement && [
+        'SettlementEditor',
+        { settlementId, spaceId: settlement.space_id },
+      ]
+    );
+  },
   tasks: taskId => ['TaskEditor', { taskId }],
+  team_alerts: teamAlertId => ['TeamAlertDetail', { teamAlertId }],
+  teams: teamId => ['TeamEditor', { teamId }],
 };
 
-function findEditorRoute(mutation: Mutation): Route | undefined {
+function findEditorRoute(
+  state: RootState,
+  mutation: Mutation,
+): Route | undefined {
   const [change] = listChanges(mutation);
   const isRecordMissing =
     mutation.errorCode === 'not_found' && change?.kind === 'update';
   return change && !isRecordMissing
-    ? EDITOR_ROUTES[change.entity]?.(change.id)
+    ? EDITOR_ROUTES[change.entity]?.(change.id, state)
     : undefined;
 }
 
 /** Opens the list of the rejected and failed `mutations`. */
 export function UnsavedChangesBanner({ mutations }: { mutations: Mutation[] }) {
   const navigation = useNavigation();
+  const { store } = useServices();
   const sheet = useDisclosure();
   const hasRejection = mutations.some(({ status }) => status === 'rejected');
   const title = hasRejection
@@ -62,7 +82,7 @@ export function UnsavedChangesBanner({ mutations }: { mutations: Mutation[] }) {
       {sheet.isOpen && (
         <Sheet title={title} onClose={sheet.close}>
           {mutations.map(mutation => {
-            const route = findEditorRoute(mutation);
+            const route = findEditorRoute(store.getState(), mutation);
             return (
               <Column key={mutation.id} gap={6}>
                 <Text variant="row">{getMutationLabel(mutation)}</Text>

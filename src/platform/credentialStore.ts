@@ -14,3 +14,9 @@ export interface CredentialStore {
   writeCredentials(credentials: Credentials): Promise<void>;
   deleteCredentials(): Promise<void>;
 }
+
+/** Holds the tokens of signed-out sessions until the server has revoked them. */
+export interface RevocationStore {
+  readTokens(): Promise<string[]>;
+  writeTokens(tokens: string[]): Promise<void>;
+}

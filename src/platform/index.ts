@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
-import type { CredentialStore } from './credentialStore';
+import type { CredentialStore, RevocationStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
 import type { ImagePicker, ImageStore, ImageViewProps } from './images';
@@ -29,6 +29,7 @@ export interface PlatformServices {
   network: Network;
   notificationCenter: NotificationCenter;
   notificationPermissions: NotificationPermissions;
+  revocationStore: RevocationStore;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
 }

@@ -14,11 +14,13 @@ type PartialPlatform = {
 export function createTestPlatform(
   overrides: PartialPlatform = {},
 ): PlatformServices {
+  let revokedTokens: string[] = [];
   const platform: PartialPlatform = {
     apiUrl: 'http://localhost',
     clock: { now: () => TEST_NOW },
     credentialStore: {
       readCredentials: async () => ({ userId: TEST_USER.id, token: 'token' }),
+      writeCredentials: async () => {},
       deleteCredentials: async () => {},
     },
     device: {
@@ -35,6 +37,12 @@ export function createTestPlatform(
         status: 'granted',
         allowsExactAlarms: true,
       }),
+    },
+    revocationStore: {
+      readTokens: async () => revokedTokens,
+      async writeTokens(tokens) {
+        revokedTokens = tokens;
+      },
     },
     storage: new MemoryStorage(),
     ...overrides,

@@ -25,6 +25,7 @@ from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.models import ProcessedReply
 from belfry.sync.tracking import track_records
+from belfry.sync.undo import delete_undo_logs
 
 
 def delete_account(transaction: Transaction, user: User) -> None:
@@ -40,6 +41,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     session.flush()
     session.execute(delete(OneTimeCode).where(OneTimeCode.address.in_(user.addresses)))
     session.execute(delete(ProcessedReply).where(ProcessedReply.address.in_(user.addresses)))
+    delete_undo_logs(session, user.id)
     session.execute(delete(User).where(User.id == user.id))
 
 

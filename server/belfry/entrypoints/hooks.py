@@ -22,7 +22,9 @@ from belfry.planner.events.service import EventHooks
 from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.reminder_source import TaskReminderSource
 from belfry.planner.tasks.summary import build_task_summary
+from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.delivery.undo import reopen_passed_occurrence
 from belfry.reminders.models import SourceKind
 from belfry.reminders.replies.receiving import receive_reply
 from belfry.reminders.replies.sent_messages import find_message_id
@@ -69,5 +71,8 @@ HOOKS = [
         assign_sender_name=assign_sender_name,
         build_task_summary=build_task_summary,
     ),
-    UndoHooks(irreversible_models={Invitation, Note, Space, SpaceMember, User}),
+    UndoHooks(
+        irreversible_models={Invitation, Note, Space, SpaceMember, User},
+        after_delete={Occurrence: reopen_passed_occurrence},
+    ),
 ]

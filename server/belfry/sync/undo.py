@@ -1,9 +1,10 @@
 """Undo of a mutation: the database logs the rows that it changes, and they are put back as they were."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterator
+from collections.abc import Callable, Collection, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -22,6 +23,8 @@ from belfry.sync.undo_rows import UndoConflictError, revert_rows, set_undo_log
 class UndoHooks:
     irreversible_models: Collection[type[Record]]
     """A mutation that changes one of these cannot be undone, because they decide who has access."""
+    after_delete: Mapping[type[Record], Callable[[Transaction, Any], None]]
+    """By model: receives a synced record that the undone mutation had created."""
 
 
 @contextmanager
@@ -51,15 +54,17 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
         if UUID(reader_id) == user_id:
             readable_ids_by_entity[entity_name].append(UUID(record_id))
 
-    _track_readable_records(session, user_id, readable_ids_by_entity)
+    previous_records = _track_readable_records(session, user_id, readable_ids_by_entity)
     revert_rows(session, log.id)
-    _track_readable_records(session, user_id, readable_ids_by_entity)
+    for record in previous_records - _track_readable_records(session, user_id, readable_ids_by_entity):
+        if after_delete := hooks.after_delete.get(type(record)):
+            after_delete(transaction, record)
     session.delete(log)
 
 
 def delete_undo_logs(session: Session, user_id: UUID) -> None:
-    """Make the user's earlier mutations final, after a change that their logged rows would contradict."""
-    session.execute(delete(UndoLog).filter_by(owner_id=user_id))
+    """Make final every mutation of records that `user_id` could read."""
+    session.execute(delete(UndoLog).where(UndoLog.sync_changes.contains([[str(user_id)]])))
 
 
 def _lock_log(session: Session, user_id: UUID, mutation_id: UUID) -> UndoLog:
@@ -73,8 +78,11 @@ def _lock_log(session: Session, user_id: UUID, mutation_id: UUID) -> UndoLog:
     raise NotFoundError("mutation_id", mutation_id)
 
 
-def _track_readable_records(session: Session, user_id: UUID, ids_by_entity: dict[str, list[UUID]]) -> None:
-    """Track the existing records for their current readers, or raise unless `user_id` is one of them."""
+def _track_readable_records(
+    session: Session, user_id: UUID, ids_by_entity: dict[str, list[UUID]]
+) -> set[Record]:
+    """Track and return the records that exist, or raise if `user_id` may not read one of them."""
+    records: set[Record] = set()
     for entity_name, record_ids in ids_by_entity.items():
         entity = get_entities(session)[entity_name]
         rows = session.execute(
@@ -84,4 +92,6 @@ def _track_readable_records(session: Session, user_id: UUID, ids_by_entity: dict
         ).all()
         if not all(is_readable for _record, is_readable in rows):
             raise UndoConflictError(f"a record of entity={entity_name} is no longer readable")
-        track_records(session, [record for record, _is_readable in rows])
+        records.update(record for record, _is_readable in rows)
+    track_records(session, records)
+    return records

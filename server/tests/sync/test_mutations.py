@@ -3,10 +3,13 @@ from threading import Barrier
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import func, select
 
 from belfry.core.database import run_after_commit
 from belfry.planner.tasks import service as task_service
+from belfry.planner.tasks.models import Task
 from belfry.sync.batches import MAX_REQUEST_COUNT
+from tests.reminders.helpers import SMS_TO_DAD
 from tests.sync.helpers import (
     build_mutation,
     build_request,
@@ -177,6 +180,41 @@ def test_deadlocked_batch_is_repeated(account, after_service_call):
             [204],
             [204],
         ]
+
+
+def test_offline_queue_sends_only_the_final_state_of_its_reminders(
+    account, reminder_body, delivery_driver, clock
+):
+    bodies = [reminder_body | {"id": str(uuid4())} for _ in range(3)]
+    moved_path, deleted_path, done_path = (f"/reminders/{body['id']}" for body in bodies)
+    requests = [
+        *(build_request("post", "/reminders", body) for body in bodies),
+        build_request("patch", moved_path, {"due_at": "2027-01-08T15:00:00Z"}),
+        build_request("delete", deleted_path),
+        build_request("post", f"{done_path}/acknowledge", {"local_date": "2027-01-08", "slot": 0}),
+    ]
+    clock.advance_time(minutes=30)
+
+    send_mutations(account, *map(build_mutation, requests))
+
+    delivery_driver.expect_messages("09:30")
+    delivery_driver.expect_messages("15:00", SMS_TO_DAD)
+
+
+def test_mutation_is_invisible_until_its_batch_commits(account, runtime, after_service_call):
+    visible_counts = []
+
+    def count_visible_tasks(_transaction):
+        with runtime.begin_transaction() as other_transaction:
+            visible_counts.append(other_transaction.session.scalar(select(func.count(Task.id))))
+
+    after_service_call("create_task", count_visible_tasks)
+
+    send_mutations(
+        account, build_mutation(build_task_creation("Bins")), build_mutation(build_task_creation("Glass"))
+    )
+
+    assert visible_counts == [0, 0]
 
 
 def test_reminder_that_a_later_part_deletes_is_never_sent(account, reminder_body, delivery_driver):

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from belfry.account_data.deletion import delete_account
 from belfry.account_data.retention import delete_old_undo_logs
 from tests.reminders.helpers import CALL_TO_DAD, SMS_TO_DAD
 from tests.sync.helpers import (
@@ -11,6 +12,8 @@ from tests.sync.helpers import (
     send_mutations,
     send_undoable_request,
 )
+
+OCCURRENCE_KEY = {"local_date": "2027-01-08", "slot": 0}
 
 
 @pytest.fixture
@@ -35,6 +38,36 @@ def test_link_of_a_restored_reminder_confirms_it(account, client, reminder_path,
     client.post(message.reminder.acknowledge_url)
 
     delivery_driver.expect_messages("09:10")
+
+
+def test_deletion_a_second_before_a_call_stops_it(account, reminder_path, delivery_driver, clock):
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    clock.advance_time(minutes=9, seconds=59)
+
+    send_undoable_request(account, "delete", reminder_path)
+
+    delivery_driver.expect_messages("09:10")
+
+
+def test_undo_of_a_confirmation_keeps_the_snooze(account, reminder_path, delivery_driver):
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    account.post(f"{reminder_path}/snooze", {**OCCURRENCE_KEY, "until": "2027-01-08T12:00:00Z"})
+
+    account.post(send_undoable_request(account, "post", f"{reminder_path}/acknowledge", OCCURRENCE_KEY))
+
+    delivery_driver.expect_messages("11:59")
+    delivery_driver.expect_messages("12:00", SMS_TO_DAD)
+
+
+def test_reminder_that_fell_due_between_a_confirmation_and_its_undo_is_sent(
+    account, reminder_path, delivery_driver
+):
+    undo_path = send_undoable_request(account, "post", f"{reminder_path}/acknowledge", OCCURRENCE_KEY)
+    delivery_driver.expect_messages("09:00")
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:01", SMS_TO_DAD)
 
 
 def test_undo_in_the_same_batch_restores_the_record(account):
@@ -114,6 +147,16 @@ def test_leaving_a_space_cannot_be_undone(other_account, shared_space, runtime):
     )
 
     assert other_account.post(undo_path).json()["code"] == "undo_conflict"
+
+
+def test_deletion_of_an_account_deletes_the_logs_that_name_it(account, other_account, shared_space, runtime):
+    shared_space.add_account(runtime, other_account)
+    undo_path = send_undoable_request(account, "delete", f"/expenses/{shared_space.create_expense(1500)}")
+
+    with runtime.begin_transaction() as transaction:
+        delete_account(transaction, other_account.user)
+
+    assert account.post(undo_path).json()["code"] == "undo_conflict"
 
 
 def test_expense_is_not_restored_in_the_previous_base_currency(account, personal_space):

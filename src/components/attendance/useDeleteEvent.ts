@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { deleteEvent } from '@/redux/events/events';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 
-/** Returns a function that deletes an event, says whether its attendees get a notice, and offers Undo. */
+/** Returns a function that deletes an event. It offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
 export function useDeleteEvent(): (event: CalendarEvent) => void {
   const { platform, store } = useServices();
   return event => {
@@ -13,9 +13,11 @@ export function useDeleteEvent(): (event: CalendarEvent) => void {
       event.id,
       platform.clock.now(),
     );
-    showToast(
-      isAnnounced ? 'Cancelled. They’ll be told.' : 'Event deleted',
-      store.dispatch(deleteEvent(event)),
-    );
+    const undo = store.dispatch(deleteEvent(event));
+    if (isAnnounced) {
+      showToast('Cancelled. They’ll be told.');
+    } else {
+      showToast('Event deleted', undo);
+    }
   };
 }

@@ -1,7 +1,8 @@
 import * as Keychain from 'react-native-keychain';
-import type { CredentialStore } from '../credentialStore';
+import type { CredentialStore, RevocationStore } from '../credentialStore';
 
 const service = 'app.belfry.session';
+const REVOCATION_SERVICE = 'app.belfry.revocations';
 
 export const credentialStore: CredentialStore = {
   async readCredentials() {
@@ -19,5 +20,20 @@ export const credentialStore: CredentialStore = {
   },
   async deleteCredentials() {
     await Keychain.resetGenericPassword({ service });
+  },
+};
+
+export const revocationStore: RevocationStore = {
+  async readTokens() {
+    const entry = await Keychain.getGenericPassword({
+      service: REVOCATION_SERVICE,
+    });
+    return entry ? JSON.parse(entry.password) : [];
+  },
+  async writeTokens(tokens) {
+    await Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
+      service: REVOCATION_SERVICE,
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
   },
 };

@@ -1,7 +1,7 @@
 import Config from 'react-native-config';
 import type { PlatformServices } from '..';
 import { biometrics } from './biometrics';
-import { credentialStore } from './credentialStore';
+import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
 import { imagePicker } from './imagePicker';
@@ -32,6 +32,7 @@ export const nativePlatform: PlatformServices = {
   network,
   notificationCenter,
   notificationPermissions,
+  revocationStore,
   shareSheet,
   storage,
 };

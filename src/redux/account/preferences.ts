@@ -3,6 +3,7 @@ import type { AccentName } from '@/theme/colors';
 import type { AppThunk } from '@/app/store';
 
 export type SetupStep = 'notifications' | 'biometrics';
+export type SignOutReason = 'sessionEnded' | 'accountDeleted';
 
 /** Settings of this device, which are not synced. */
 export interface Preferences {
@@ -12,6 +13,8 @@ export interface Preferences {
   hasSeenIntro: boolean;
   /** The step that is open after a sign-in. */
   setupStep: SetupStep | null;
+  /** Why the last session ended, if the user did not end it on this device. */
+  signOutReason: SignOutReason | null;
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
   taskOrder: 'priority' | 'dueDate';
@@ -25,6 +28,7 @@ const initialState: Preferences = {
   textScale: 1,
   hasSeenIntro: false,
   setupStep: null,
+  signOutReason: null,
   declinedTimeZone: null,
   taskOrder: 'priority',
 };

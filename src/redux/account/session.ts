@@ -6,7 +6,8 @@ import {
 } from '@/redux/assistant/conversationStorage';
 import { deleteUnqueuedImages } from '@/redux/images/images';
 import { lockRestored } from './lock';
-import { updatePreferences } from './preferences';
+import { updatePreferences, type SignOutReason } from './preferences';
+import { revokeSession } from './revocations';
 import type { AppThunk } from '@/app/store';
 
 interface SessionState {
@@ -74,15 +75,21 @@ export function startSession(
   credentials: Credentials,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform }) => {
-    await dispatch(updatePreferences({ setupStep: 'notifications' }));
+    await dispatch(
+      updatePreferences({ setupStep: 'notifications', signOutReason: null }),
+    );
     await platform.credentialStore.writeCredentials(credentials);
     await dispatch(loadSession());
   };
 }
 
-/** Ends the session on this device only. */
-export function endSession(options: {
-  deletesCache: boolean;
+/** Ends the session on this device only, and deletes the account's records from it. */
+export function endSession({
+  deletesQueue,
+  reason,
+}: {
+  deletesQueue: boolean;
+  reason?: SignOutReason;
 }): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform, api, accountSync }) => {
     const { userId } = getState().session;
@@ -90,25 +97,24 @@ export function endSession(options: {
     dispatch(userChanged(null));
     dispatch(lockRestored(undefined));
     await Promise.all([
-      accountSync.stop(options),
+      accountSync.stop({ deletesCache: true, keepsQueue: !deletesQueue }),
+      dispatch(updatePreferences({ signOutReason: reason ?? null })),
+      platform.imageStore.clearDownloadCache(),
       dispatch(deleteConversation()),
       platform.credentialStore.deleteCredentials(),
     ]);
-    if (options.deletesCache && userId) {
+    if (deletesQueue && userId) {
       await dispatch(deleteUnqueuedImages(userId));
-      await platform.imageStore.clearDownloadCache();
     }
   };
 }
 
-/** Revokes the session if the server is reachable, and by default removes the account's data from the device. */
+/** Ends the session on this device and, as soon as it can be reached, on the server. */
 export function signOut(
-  options = { deletesCache: true },
+  options = { deletesQueue: true },
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
-    const revocation = Promise.allSettled([
-      api.call('delete', '/auth/session', {}),
-    ]);
+    const revocation = api.token && dispatch(revokeSession(api.token));
     await dispatch(endSession(options));
     await revocation;
   };
@@ -120,6 +126,6 @@ export function deleteAccount(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
     await api.call('post', '/account/deletion', { body: { address, code } });
-    await dispatch(endSession({ deletesCache: true }));
+    await dispatch(endSession({ deletesQueue: true }));
   };
 }

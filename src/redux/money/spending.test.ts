@@ -3,13 +3,19 @@ import { createId } from '@/domain/ids';
 import { sumAmounts } from '@/domain/money/amounts';
 import type { ExpenseCreate } from '@/domain/money/types';
 import { buildCategory, buildExpenseCreate, SPACE_ID } from '@/testing/money';
-import { createTestStore, TEST_NOW } from '@/testing/store';
+import {
+  createTestStore,
+  rejectFirstMutation,
+  TEST_NOW,
+} from '@/testing/store';
 import { buildExpense, expenseSelectors, saveExpense } from './expenses';
 import { createSettlement } from './settlements';
 import {
   selectBalances,
   selectBudgetStatuses,
   selectCategoryTotals,
+  selectMonthExpenses,
+  selectMonthTotal,
 } from './spending';
 
 const EXPENSE_IDS = Array.from({ length: 5 }, createId);
@@ -148,4 +154,30 @@ test('expenses of a deleted category count with those that have none', () => {
   expect(
     selectCategoryTotals(store.getState(), SPACE_ID, '2027-01'),
   ).toMatchObject([{ category: undefined, amount: 300 }]);
+});
+
+describe('after an edit is rejected', () => {
+  const body = buildExpenseCreate(6000);
+  const store = createStoreWithExpenses(body);
+
+  beforeAll(() => {
+    store.dispatch(
+      saveExpense(
+        buildExpenseCreate(9000, { id: body.id }),
+        buildExpense(body, TEST_NOW),
+      ),
+    );
+    rejectFirstMutation(store);
+  });
+
+  test('totals and balances have the server’s amount', () => {
+    expect(selectMonthTotal(store.getState(), SPACE_ID, '2027-01')).toBe(6000);
+    expect(selectBalances(store.getState(), SPACE_ID).get('a')).toBe(3000);
+  });
+
+  test('the list has the edited amount', () => {
+    expect(
+      selectMonthExpenses(store.getState(), SPACE_ID, '2027-01'),
+    ).toMatchObject([{ amount: 9000 }]);
+  });
 });

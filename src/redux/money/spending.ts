@@ -1,4 +1,4 @@
-/** Totals and balances. */
+/** Lists show a rejected edit, so that it can be corrected. Totals and balances count only accepted ones. */
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
 import { computeBalances, mergeBalances } from '@/domain/money/balances';
@@ -11,9 +11,10 @@ import {
   sumMemberShares,
 } from '@/domain/money/totals';
 import type { Expense } from '@/domain/money/types';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { selectAcceptedMutations } from '@/redux/sync/writeQueue';
 import { selectSpaceCategories } from './categories';
 import { expenseSelectors } from './expenses';
-import { selectSpaceSettlements } from './settlements';
 import {
   getSpaceIdArgument,
   selectOwnMember,
@@ -35,16 +36,16 @@ const filterByMonth = (expenses: Expense[], month: string) =>
   groupByMonth(expenses).get(month) ?? NO_EXPENSES;
 const listMonths = (expenses: Expense[]) => [...groupByMonth(expenses).keys()];
 
+const getMonthArgument = (_state: RootState, _spaceId: string, month: string) =>
+  month;
+
 const selectSpaceCollection = createSelector(
   [expenseSelectors.selectCollection, getSpaceIdArgument],
   (expenses, spaceId) => expenses.deriveItems(filterBySpace, spaceId),
 );
 
 const selectMonthCollection = createSelector(
-  [
-    selectSpaceCollection,
-    (_state: RootState, _spaceId: string, month: string) => month,
-  ],
+  [selectSpaceCollection, getMonthArgument],
   (expenses, month) => expenses.deriveItems(filterByMonth, month),
 );
 
@@ -66,8 +67,50 @@ export const selectMonthExpenses = createSelector(
   expenses => sortExpenses(expenses.toArray()),
 );
 
+const acceptedExpenseSelectors = createEntitySelectors(
+  'expenses',
+  selectAcceptedMutations,
+);
+const acceptedSettlementSelectors = createEntitySelectors(
+  'settlements',
+  selectAcceptedMutations,
+);
+
+const selectAcceptedCollection = createSelector(
+  [acceptedExpenseSelectors.selectCollection, getSpaceIdArgument],
+  (expenses, spaceId) => expenses.deriveItems(filterBySpace, spaceId),
+);
+
+const selectAcceptedMonthCollection = createSelector(
+  [selectAcceptedCollection, getMonthArgument],
+  (expenses, month) => expenses.deriveItems(filterByMonth, month),
+);
+
+/** Takes `(state, spaceId)` and returns the expenses in no particular order. */
+export const selectAcceptedExpenses = createSelector(
+  [selectAcceptedCollection],
+  expenses => expenses.toArray(),
+);
+
+/** Takes `(state, spaceId, month)` and returns the expenses in no particular order. */
+export const selectAcceptedMonthExpenses = createSelector(
+  [selectAcceptedMonthCollection],
+  expenses => expenses.toArray(),
+);
+
+export const selectAcceptedTotal = createSelector(
+  [
+    acceptedExpenseSelectors.selectAll,
+    (_state: RootState, listedExpenses: Expense[]) => listedExpenses,
+  ],
+  (expenses, listedExpenses) => {
+    const listedIds = new Set(listedExpenses.map(({ id }) => id));
+    return sumExpenses(expenses.filter(({ id }) => listedIds.has(id)));
+  },
+);
+
 export const selectMonthTotal = createSelector(
-  [selectMonthCollection],
+  [selectAcceptedMonthCollection],
   expenses =>
     expenses
       .computeSubtotals(sumExpenses)
@@ -75,7 +118,7 @@ export const selectMonthTotal = createSelector(
 );
 
 export const selectCategoryTotals = createSelector(
-  [selectMonthExpenses, selectSpaceCategories],
+  [selectAcceptedMonthExpenses, selectSpaceCategories],
   listCategoryTotals,
 );
 
@@ -85,11 +128,18 @@ export const selectBudgetStatuses = createSelector(
 );
 
 export const selectBalances = createSelector(
-  [selectSpaceCollection, selectSpaceSettlements],
-  (expenses, settlements) =>
+  [
+    selectAcceptedCollection,
+    acceptedSettlementSelectors.selectAll,
+    getSpaceIdArgument,
+  ],
+  (expenses, settlements, spaceId) =>
     mergeBalances([
       ...expenses.computeSubtotals(computeBalances),
-      computeBalances([], settlements),
+      computeBalances(
+        [],
+        settlements.filter(settlement => settlement.space_id === spaceId),
+      ),
     ]),
 );
 
@@ -99,7 +149,7 @@ export function selectOwnBalance(state: RootState, spaceId: string): number {
 }
 
 const selectOwnShare = createSelector(
-  [selectMonthExpenses, selectOwnMember],
+  [selectAcceptedMonthExpenses, selectOwnMember],
   (expenses, member) => sumMemberShares(expenses, member?.id),
 );
 

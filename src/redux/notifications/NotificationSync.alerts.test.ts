@@ -205,7 +205,7 @@ describe('after the first sync', () => {
     await device.setTime(reminder.due_at);
     expect(device.center.displayedNotifications.size).toBe(1);
 
-    await device.services.store.dispatch(endSession({ deletesCache: true }));
+    await device.services.store.dispatch(endSession({ deletesQueue: true }));
     await device.flushPromises();
 
     expect(device.center.displayedNotifications.size).toBe(0);

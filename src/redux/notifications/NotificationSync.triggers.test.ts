@@ -113,7 +113,7 @@ test.each([
   ['a deletion', deleteReminder(reminder)],
   ['a skip', skipOccurrence(target)],
   ['the removal of push', updateReminder(reminder.id, { channels: ['sms'] })],
-  ['sign-out', endSession({ deletesCache: true })],
+  ['sign-out', endSession({ deletesQueue: true })],
 ])('%s cancels the trigger', async (_name, action) => {
   await device.receiveRecords({ reminders: [reminder] });
 

@@ -9,7 +9,7 @@ import {
 } from '@/redux/cache/cacheSlice';
 import { listReversingChanges } from '@/redux/cache/recordChanges';
 import { buildRequest } from '@/services/api/requests';
-import { hasError } from './dependencies';
+import { hasError, listAcceptedMutations } from './dependencies';
 import {
   getMutationLabel,
   listChanges,
@@ -101,6 +101,11 @@ export function removeRejectedSaves(recordId: string): AppThunk<boolean> {
     }
     return isRejected;
   };
+}
+
+/** Leaves out what the server has refused, for totals that must agree with its own. */
+export function selectAcceptedMutations(state: RootState): Mutation[] {
+  return listAcceptedMutations(selectMutations(state));
 }
 
 export const selectUnsentMutations = createSelector(

@@ -13,8 +13,10 @@ import {
   TintedHeader,
 } from '@/components';
 import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
+import { CancellationDialog } from '@/components/attendance/CancellationDialog';
 import { RecipientList } from '@/components/attendance/RecipientList';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,6 +25,7 @@ import {
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import { eventSelectors } from '@/redux/events/events';
+import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
 import { describeEventStart } from '@/text/teams';
 import { AttendeeReminders } from './components/AttendeeReminders';
@@ -35,6 +38,10 @@ export function EventAttendanceScreen({
   const { eventId } = route.params;
   const deleteEvent = useDeleteEvent();
   const now = useNow();
+  const cancellationDialog = useDisclosure();
+  const isAnnounced = useAppSelector(state =>
+    selectIsEventAnnounced(state, eventId, now),
+  );
   const event = useAppSelector(state =>
     eventSelectors.selectById(state, eventId),
   );
@@ -76,7 +83,11 @@ export function EventAttendanceScreen({
       subtitle={describeEventStart(event, now)}
       actions={
         <>
-          <IconButton icon={Trash} label="Delete event" onPress={removeEvent} />
+          <IconButton
+            icon={Trash}
+            label="Delete event"
+            onPress={isAnnounced ? cancellationDialog.open : removeEvent}
+          />
           <IconButton icon={Pencil} label="Edit event" onPress={openEditor} />
         </>
       }
@@ -114,6 +125,13 @@ export function EventAttendanceScreen({
       <RecipientList header={header} recipients={recipients}>
         <AttendeeReminders eventId={eventId} now={now} onEdit={openEditor} />
       </RecipientList>
+      {cancellationDialog.isOpen && (
+        <CancellationDialog
+          event={event}
+          onConfirm={removeEvent}
+          onCancel={cancellationDialog.close}
+        />
+      )}
     </Screen>
   );
 }

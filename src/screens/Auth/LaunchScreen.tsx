@@ -32,7 +32,7 @@ export function LaunchScreen({
           <Button
             variant="text"
             label="Sign out"
-            onPress={() => dispatch(signOut({ deletesCache: isQueueEmpty }))}
+            onPress={() => dispatch(signOut({ deletesQueue: isQueueEmpty }))}
           />
         </ScrollArea>
       ) : (

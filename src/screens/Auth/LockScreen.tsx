@@ -81,7 +81,7 @@ export function LockScreen() {
         <Button
           variant="text"
           label="Sign out"
-          onPress={() => dispatch(signOut({ deletesCache: false }))}
+          onPress={() => dispatch(signOut({ deletesQueue: false }))}
         />
       )}
     </AuthLayout>

@@ -9,7 +9,7 @@ import { AuthLayout } from './components/AuthLayout';
 export function RecoveryScreen({ onRetry }: { onRetry(): void }) {
   const dispatch = useAppDispatch();
   const signOutRequest = useRequest(() =>
-    dispatch(signOut({ deletesCache: false })),
+    dispatch(signOut({ deletesQueue: false })),
   );
   return (
     <AuthLayout

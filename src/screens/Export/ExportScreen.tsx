@@ -32,7 +32,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { shareExport } from '@/redux/account/exports';
 import {
   selectExpenseMonths,
-  selectMonthExpenses,
+  selectAcceptedMonthExpenses,
 } from '@/redux/money/spending';
 import type { Schemas } from '@/services/api/types';
 import { formatMonthName } from '@/text/expenses';
@@ -73,7 +73,7 @@ function ExportForm({
   const [format, setFormat] = useState<Schemas['ExportFormat']>('pdf');
   const isOnline = useAppSelector(state => state.connection.isOnline);
   const expenses = useAppSelector(state =>
-    selectMonthExpenses(state, space.id, month),
+    selectAcceptedMonthExpenses(state, space.id, month),
   );
   const expenseMonths = useAppSelector(state =>
     selectExpenseMonths(state, space.id),

@@ -4,13 +4,16 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { RecordList, Screen, SearchField, TintedHeader } from '@/components';
 import { getExpenseListProps } from '@/components/money/ExpenseRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { sortExpenses, sumExpenses } from '@/domain/money/totals';
+import { sortExpenses } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSpaceCategories } from '@/redux/money/categories';
-import { selectSpaceExpenses } from '@/redux/money/spending';
+import {
+  selectAcceptedTotal,
+  selectSpaceExpenses,
+} from '@/redux/money/spending';
 import { formatMoney } from '@/text/money';
 import { formatCount, joinDetails } from '@/text/phrases';
 import { searchExpenses } from './expenseSearch';
@@ -38,6 +41,7 @@ function ExpenseSearch({ space }: { space: Space }) {
     () => searchExpenses(sortedExpenses, categories, deferredQuery),
     [sortedExpenses, categories, deferredQuery],
   );
+  const total = useAppSelector(state => selectAcceptedTotal(state, matches));
   const listProps = useMemo(
     () => getExpenseListProps(matches, space, today),
     [matches, space, today],
@@ -50,7 +54,7 @@ function ExpenseSearch({ space }: { space: Space }) {
         title={space.name}
         subtitle={joinDetails(
           formatCount(matches.length, 'expense'),
-          formatMoney(sumExpenses(matches), space.currency),
+          formatMoney(total, space.currency),
         )}
       >
         <SearchField

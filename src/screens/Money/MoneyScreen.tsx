@@ -18,12 +18,11 @@ import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import { createId } from '@/domain/ids';
 import { convertAmount, findRate } from '@/domain/money/conversion';
 import { getMonth } from '@/domain/money/months';
-import { sumExpenses } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { spaceSelectors } from '@/redux/money/spaces';
-import { selectMonthExpenses } from '@/redux/money/spending';
+import { selectMonthExpenses, selectMonthTotal } from '@/redux/money/spending';
 import { formatMonthName } from '@/text/expenses';
 import { formatMoney, formatRoundedMoney } from '@/text/money';
 import { BudgetSection } from './components/BudgetSection';
@@ -75,6 +74,9 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
   const expenses = useAppSelector(state =>
     selectMonthExpenses(state, space.id, month),
   );
+  const total = useAppSelector(state =>
+    selectMonthTotal(state, space.id, month),
+  );
   const rates = useAppSelector(state => state.exchangeRates);
   const rate = findRate(rates, space.currency, selectedCurrency, today);
   const currency = rate ? selectedCurrency : space.currency;
@@ -101,7 +103,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         header={
           <TintedHeader
             title="Money"
-            subtitle={`${formatMoney(convertTotal(sumExpenses(expenses)), currency)} in ${monthName}`}
+            subtitle={`${formatMoney(convertTotal(total), currency)} in ${monthName}`}
             actions={
               <>
                 <IconButton

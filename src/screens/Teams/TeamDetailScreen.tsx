@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import {
+  ConfirmDialog,
   IconButton,
   MissingRecordScreen,
   Screen,
@@ -10,6 +11,7 @@ import {
   showToast,
   TintedHeader,
 } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -44,6 +46,7 @@ export function TeamDetailScreen({
   const hasAnnouncedEvent = useAppSelector(state =>
     selectHasAnnouncedEvent(state, teamId, now),
   );
+  const deletionDialog = useDisclosure();
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('alerts');
 
   if (!team) {
@@ -59,12 +62,12 @@ export function TeamDetailScreen({
 
   const removeTeam = () => {
     navigation.goBack();
-    showToast(
-      hasAnnouncedEvent
-        ? 'Team deleted. They’ll be told what’s cancelled.'
-        : 'Team and its alerts deleted',
-      dispatch(deleteTeam(team)),
-    );
+    const undo = dispatch(deleteTeam(team));
+    if (hasAnnouncedEvent) {
+      showToast('Team deleted. They’ll be told what’s cancelled.');
+    } else {
+      showToast('Team and its alerts deleted', undo);
+    }
   };
   const header = (
     <TintedHeader
@@ -73,7 +76,11 @@ export function TeamDetailScreen({
       subtitle={describeTeam(team, members)}
       actions={
         <>
-          <IconButton icon={Trash} label="Delete team" onPress={removeTeam} />
+          <IconButton
+            icon={Trash}
+            label="Delete team"
+            onPress={hasAnnouncedEvent ? deletionDialog.open : removeTeam}
+          />
           <IconButton
             icon={Pencil}
             label="Edit team"
@@ -95,6 +102,16 @@ export function TeamDetailScreen({
   return (
     <Screen>
       <Tab team={team} members={members} header={header} />
+      {deletionDialog.isOpen && (
+        <ConfirmDialog
+          title={`Delete ${team.name}?`}
+          message="Its members will be told straight away that its upcoming events are cancelled. This can’t be undone."
+          confirmLabel="Delete and tell them"
+          cancelLabel="Keep it"
+          onConfirm={removeTeam}
+          onCancel={deletionDialog.close}
+        />
+      )}
     </Screen>
   );
 }

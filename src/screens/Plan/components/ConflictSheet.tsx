@@ -66,7 +66,11 @@ export function ConflictSheet({
   function chooseSlot(slot: Interval): void {
     onClose();
     const undoMove = moveItem(slot) ?? moveItemBack;
-    showToast(`Moved to ${formatTime(slot.startAt)}`, undoMove);
+    // The sheet has said that attendees are told at once, which no Undo can take back.
+    showToast(
+      `Moved to ${formatTime(slot.startAt)}`,
+      isAnnounced ? undefined : undoMove,
+    );
   }
 
   function editItem(): void {

@@ -22,7 +22,7 @@ import {
   selectSharedSpaces,
   spaceSelectors,
 } from '@/redux/money/spaces';
-import { selectSpaceExpenses } from '@/redux/money/spending';
+import { selectAcceptedExpenses } from '@/redux/money/spending';
 import type { RootState } from '@/app/store';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatRelativeDate } from '@/text/dates';
@@ -35,7 +35,7 @@ import { AnswerList, type AnswerProps } from './AnswerList';
 /** Takes `(state, spaceId, period)`. A category's name identifies it across spaces. */
 const selectPeriodTotals = createSelector(
   [
-    selectSpaceExpenses,
+    selectAcceptedExpenses,
     selectSpaceCategories,
     (_state: RootState, _spaceId: string, period: Period) => period,
   ],
