@@ -100,7 +100,7 @@ test('they converge when a connection drops between an edit and its ack', async 
   let dropCount = 0;
   await otherApp.page.routeWebSocket(/\/live$/, socket => {
     socket.connectToServer().onMessage(message => {
-      if (JSON.parse(String(message)).mutation_id) {
+      if (JSON.parse(String(message)).state === null) {
         dropCount++;
         socket.close();
       } else {

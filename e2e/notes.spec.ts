@@ -1,3 +1,4 @@
+import { createItem } from '@/domain/notes/checklist';
 import { NOTE_LIMITS } from '@/domain/notes/content';
 import { expect, test } from './support/fixtures';
 import {
@@ -93,6 +94,72 @@ test('action items stay converted and dismissed', async ({ app, server }) => {
 
   await expect(app.getButton('Call plumber · Reminder set')).toBeVisible();
   await expect(app.getButton('Book the train')).toBeHidden();
+});
+
+test('a changed date offers to move the reminder', async ({ app, server }) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Flat', body: 'call plumber Friday' });
+  await app.signIn(account, '/notes');
+  await app.pressButton('Flat');
+  await app.pressButton(/^Call plumber/);
+  await app.pressButton('Save reminder');
+  await app.getField('Note text').fill('call plumber Monday');
+
+  await app.pressButton(/^Move to Mon/);
+
+  await expect(app.getButton('Call plumber · Reminder set')).toBeVisible();
+  await app.waitForSync();
+  await app.pressButton('Back');
+  await expect(app.getButton(/^Flat.*reminder Mon,? 11 Jan/)).toBeVisible();
+});
+
+test('an open search follows an edited and an added note', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Trip', body: 'Łódź in May' });
+  await app.signIn(account, '/notes');
+  await app.getField('Search notes').fill('lodz');
+
+  await app.pressButton('Trip');
+  await app.getField('Note text').fill('Łódź in June');
+  await app.pressButton('Back');
+  await app.pressButton('New note');
+  await app.getField('Note title').fill('Hotels in Łódź');
+  await app.pressButton('Back');
+
+  await expect(app.getButton('Hotels in Łódź')).toBeVisible();
+  await expect(app.getButton('Trip, Łódź in June')).toBeVisible();
+});
+
+test('ticked items sink, and are deleted and restored together', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const checklist = [
+    createItem('Bread', true),
+    createItem('Milk'),
+    createItem('Eggs', true),
+  ];
+  await app.signIn(
+    account,
+    `/notes/${await createNote(account, { checklist })}`,
+  );
+
+  await app.pressButton('2 ticked');
+  await app.pressButton('Move to the bottom');
+  await expect(app.getField('Item 1')).toHaveValue('Milk');
+  await app.pressButton('2 ticked');
+  await app.pressButton('Delete ticked items');
+  await expect(app.getField('Item 2')).toBeHidden();
+  await app.pressButton('Undo');
+
+  await app.waitForSync();
+  expect(await listStoredNotes(account)).toMatchObject([
+    { checklist, sorts_done_items_last: true },
+  ]);
 });
 
 test('offline typing survives a kill and merges with another device', async ({

@@ -8,4 +8,7 @@ export const links: Links = {
     window.addEventListener('openurl', handleEvent);
     return () => window.removeEventListener('openurl', handleEvent);
   },
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener');
+  },
 };

@@ -13,7 +13,7 @@ import {
   expenseSelectors,
   saveExpense,
 } from '@/redux/money/expenses';
-import { editNote } from '@/redux/notes/noteEdits';
+import { replaceNoteContent } from '@/redux/notes/noteEdits';
 import {
   createNote,
   moveNoteToTrash,
@@ -146,12 +146,12 @@ const noteActions: RecordActions<'notes'> = {
   selectors: noteSelectors,
   createRecord: (id, { text, state }) =>
     createNote(id, selectUser(state)!, { ...EMPTY_CONTENT, body: text }),
-  writeText: ({ id, body }, { text }) =>
-    editNote(id, { body: `${body}\n${text}` }),
-  changeDetails: ({ id, checklist }, { text, random }) =>
-    editNote(id, {
+  writeText: (note, { text }) =>
+    replaceNoteContent(note, { body: `${note.body}\n${text}` }),
+  changeDetails: (note, { text, random }) =>
+    replaceNoteContent(note, {
       checklist: [
-        ...checklist,
+        ...note.checklist,
         { id: random.generateId(), text, is_done: false },
       ],
     }),

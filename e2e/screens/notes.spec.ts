@@ -38,6 +38,33 @@ test('accessibility: notes and the editor', async ({
   await inspectScreen('note-version');
 });
 
+test('accessibility: note colours, links and ticked items', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/notes',
+  );
+  await app.pressButton('Venue');
+  await expect(app.getButton('Call 020 7946 0018')).toBeVisible();
+  await inspectScreen('note-links');
+
+  await app.pressButton('More');
+  await app.pressButton('Colour');
+  await inspectScreen('note-colors');
+
+  await app.chooseOption('Pink');
+  await app.pressButton('Back');
+  await app.pressButton('Show one column');
+  await inspectScreen('notes-one-column');
+
+  await app.pressButton('Lisbon packing');
+  await app.pressButton('3 ticked');
+  await inspectScreen('note-ticked-items');
+});
+
 test('accessibility: note search and trash', async ({
   app,
   server,

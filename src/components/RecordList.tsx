@@ -17,6 +17,8 @@ interface RecordListProps<Item extends object> {
   getKey(item: Item): string;
   /** Rows are recycled, so a row must not keep state of its own. */
   renderItem(item: Item): ReactElement;
+  /** With two columns, each item goes to the shorter one. */
+  columnCount?: 1 | 2;
   /** Null if the header shows the empty state. */
   emptyState: EmptyStateProps | null;
   /** Scrolls with the list, without the side gutters. */
@@ -31,14 +33,23 @@ export function RecordList<Item extends object>({
   formatTitle = title => title,
   getKey,
   renderItem,
+  columnCount = 1,
   emptyState,
   header,
   children,
 }: RecordListProps<Item>) {
+  const { refreshControl, contentContainerStyle } = useSyncedScrollProps({
+    isUnderStatusBar: Boolean(header),
+  });
   return (
     <>
       <FlashList
         data={items}
+        masonry={columnCount > 1}
+        numColumns={columnCount}
+        overrideItemLayout={(layout, item) => {
+          layout.span = typeof item === 'string' ? columnCount : 1;
+        }}
         keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
         getItemType={item => typeof item}
         renderItem={({ item }) => (
@@ -51,7 +62,7 @@ export function RecordList<Item extends object>({
           </View>
         )}
         ListHeaderComponent={
-          <>
+          <View style={styles.fullWidth}>
             {header}
             <Column style={styles.gutters}>
               <SyncBanner />
@@ -59,10 +70,10 @@ export function RecordList<Item extends object>({
               {/* Adds a gap below the content above, and none if there is no content. */}
               <View />
             </Column>
-          </>
+          </View>
         }
         ListEmptyComponent={
-          <View style={styles.gutters}>
+          <View style={styles.item}>
             <FirstSyncBoundary>
               {emptyState && <EmptyState {...emptyState} />}
             </FirstSyncBoundary>
@@ -71,7 +82,8 @@ export function RecordList<Item extends object>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        {...useSyncedScrollProps({ isUnderStatusBar: Boolean(header) })}
+        refreshControl={refreshControl}
+        contentContainerStyle={[contentContainerStyle, styles.content]}
       />
       {header ? <StatusBarBackdrop /> : null}
     </>
@@ -80,5 +92,7 @@ export function RecordList<Item extends object>({
 
 const styles = StyleSheet.create({
   gutters: { paddingHorizontal: GUTTER },
-  item: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+  content: { paddingHorizontal: GUTTER - GAP / 2 },
+  fullWidth: { marginHorizontal: GAP / 2 - GUTTER },
+  item: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
 });

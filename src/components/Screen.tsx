@@ -12,16 +12,23 @@ interface ScreenProps {
   children: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  backgroundColor?: string;
 }
 
 /** The root of every screen. */
-export function Screen({ children, footer }: ScreenProps) {
+export function Screen({ children, footer, backgroundColor }: ScreenProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   // KeyboardAvoidingView ignores a keyboard that stays open from the previous screen.
   const keyboardHeight = useKeyboardHeight();
   return (
-    <View style={[styles.screen, { paddingBottom: keyboardHeight }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingBottom: keyboardHeight },
+        Boolean(backgroundColor) && { backgroundColor },
+      ]}
+    >
       {children}
       {footer ? (
         <View

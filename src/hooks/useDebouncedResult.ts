@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
  * A failure keeps the previous result; a null key clears it.
  */
 export function useDebouncedResult<Result>(
-  key: string | null,
+  key: string | object | null,
   delayMs: number,
   loadResult: () => Promise<Result>,
 ): Result | undefined {

@@ -1,32 +1,38 @@
+import { useMemo } from 'react';
 import type { Note } from '@/domain/notes/content';
-import { useServices } from './useServices';
-import { useAppSelector } from './useStore';
 import { searchNotesByKeyword } from '@/text/notes';
 import { useDebouncedResult } from './useDebouncedResult';
+import { useDebouncedValue } from './useDebouncedValue';
+import { useServices } from './useServices';
+import { useAppSelector } from './useStore';
 
 const SEARCH_DELAY_MS = 200;
+/** The time after an edit by which the server has embedded the note, so that it matches by meaning again. */
+const EMBEDDING_DELAY_MS = 5000;
 
-/** Searches by meaning on the server, or by keyword on the device if that is not possible. */
+/** Searches by meaning on the server, or else by keyword on the device, and again when `notes` changes. */
 export function useNoteSearch(notes: Note[], typedQuery: string) {
   const { api } = useServices();
   const isReachable = useAppSelector(
     ({ connection }) => connection.isOnline && !connection.hasSyncFailed,
   );
   const query = typedQuery.trim();
-
-  return useDebouncedResult(
-    query ? `${isReachable}:${query}` : null,
-    SEARCH_DELAY_MS,
-    async () => {
-      const results = isReachable
-        ? await api
-            .call('post', '/notes/search', { body: { query } })
-            .catch(() => null)
-        : null;
-      return {
-        isKeywordOnly: results === null,
-        results: results ?? searchNotesByKeyword(notes, query),
-      };
-    },
+  const editedNotes = useDebouncedValue(notes, SEARCH_DELAY_MS);
+  const embeddedNotes = useDebouncedValue(notes, EMBEDDING_DELAY_MS);
+  const searchKey = useMemo(
+    () => (query ? { query, isReachable, editedNotes, embeddedNotes } : null),
+    [query, isReachable, editedNotes, embeddedNotes],
   );
+
+  return useDebouncedResult(searchKey, SEARCH_DELAY_MS, async () => {
+    const results = isReachable
+      ? await api
+          .call('post', '/notes/search', { body: { query } })
+          .catch(() => null)
+      : null;
+    return {
+      isKeywordOnly: results === null,
+      results: results ?? searchNotesByKeyword(notes, query),
+    };
+  });
 }

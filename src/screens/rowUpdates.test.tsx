@@ -4,7 +4,7 @@ import { SwipeRow } from '@/components/SwipeRow';
 import { ServicesContext } from '@/hooks/useServices';
 import { UserContext } from '@/hooks/useUser';
 import { buildExpense, saveExpense } from '@/redux/money/expenses';
-import { editNote } from '@/redux/notes/noteEdits';
+import { replaceNoteContent } from '@/redux/notes/noteEdits';
 import { updateReminder } from '@/redux/reminders/reminders';
 import { updateTask } from '@/redux/tasks/tasks';
 import { disableWebSockets } from '@/testing/disableWebSockets';
@@ -23,8 +23,9 @@ jest.mock('@/components/SwipeRow', () => ({ SwipeRow: jest.fn(() => null) }));
 jest.mock('@shopify/flash-list', () => {
   const { FlatList } = jest.requireActual('react-native');
   return {
+    // Unlike FlashList, FlatList remounts an item that moves to another column.
     FlashList: (props: object) => (
-      <FlatList {...props} ListHeaderComponent={null} />
+      <FlatList {...props} numColumns={1} ListHeaderComponent={null} />
     ),
   };
 });
@@ -93,7 +94,7 @@ describe.each([
     entity: 'notes',
     Screen: NotesScreen,
     id: note.id,
-    edit: editNote(note.id, { body: 'Milk' }),
+    edit: replaceNoteContent(note, { body: 'Milk' }),
   },
   {
     entity: 'reminders',

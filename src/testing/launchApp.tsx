@@ -27,7 +27,7 @@ export async function launchApp(
     biometrics: {
       checkSensor: async () => ({ status: 'available', kind: 'faceId' }),
     },
-    links: { addUrlListener: () => () => {} },
+    links: { addUrlListener: () => () => {}, openUrl: async () => {} },
     ...overrides,
   });
   disableWebSockets();

@@ -95,6 +95,8 @@ export function buildNote(fields: Partial<Note> = {}): Note {
     owner: { id: TEST_USER.id, name: TEST_USER.name },
     collaborators: [],
     conflicts: [],
+    color: null,
+    sorts_done_items_last: false,
     editor_id: TEST_USER.id,
     updated_at: '2027-01-08T08:00:00Z',
     deleted_at: null,

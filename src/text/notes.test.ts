@@ -1,4 +1,6 @@
-import { describeSearchResults } from './notes';
+import { createItem } from '@/domain/notes/checklist';
+import { EMPTY_CONTENT } from '@/domain/notes/content';
+import { describeSearchResults, formatNoteAsText } from './notes';
 
 test.each([
   [[], 'I found no notes for “boiler”.'],
@@ -16,4 +18,16 @@ test.each([
   }));
 
   expect(describeSearchResults(results, 'boiler')).toBe(expected);
+});
+
+test('a note is sent as its title, its body and a line per item', () => {
+  const checklist = [
+    createItem('Milk', true),
+    createItem(),
+    createItem('Eggs'),
+  ];
+
+  expect(formatNoteAsText({ ...EMPTY_CONTENT, title: 'Shop', checklist })).toBe(
+    'Shop\n\n☑ Milk\n☐ Eggs',
+  );
 });

@@ -1,5 +1,6 @@
 import {
   joinNoteText,
+  NOTE_LIMITS,
   TRASH_RETENTION_DAYS,
   type Note,
   type NoteContent,
@@ -7,15 +8,25 @@ import {
 import { DAY_MS, getLocalDate, MINUTE_MS } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
 import { formatDateInSentence, formatTime } from './dates';
+import { localeSettings } from './locale';
 import { formatCount, joinDetails } from './phrases';
 import { filterByQuery } from './search';
 
 const PREVIEW_LENGTH = 300;
 const PREVIEW_ITEM_COUNT = 8;
 
+/** Cuts between words where possible, because a part of a link would open another page. */
+export function truncatePreview(text: string): string {
+  return text.length > PREVIEW_LENGTH
+    ? `${text.slice(0, PREVIEW_LENGTH).replace(/\s\S*$/, '')} …`
+    : text;
+}
+
 /** A note without a title is named by its first line, which the preview then leaves out. */
 export function summarizeNote({ title, body, checklist }: NoteContent): {
   title: string;
+  bodyPreview: string;
+  /** The start of the body, or else the first open items. */
   preview: string;
 } {
   const openItemTexts = checklist
@@ -24,12 +35,13 @@ export function summarizeNote({ title, body, checklist }: NoteContent): {
     .map(item => item.text);
   const [firstLine, ...otherLines] = [
     title,
-    ...body.trimStart().slice(0, PREVIEW_LENGTH).split('\n'),
+    ...truncatePreview(body.trimStart()).split('\n'),
   ]
     .map(line => line.trim())
     .filter(Boolean);
   return {
     title: firstLine ?? (checklist.length > 0 ? 'Checklist' : 'Untitled note'),
+    bodyPreview: otherLines.join('\n'),
     preview:
       otherLines.join('\n').replace(/([.!?])\n/g, '$1 ') ||
       openItemTexts.join(', '),
@@ -48,18 +60,23 @@ export function findMemberName(note: Note, userId: string | null): string {
   );
 }
 
-/** Returns "shared by Priya", "shared with Priya" or "shared with 2 people", or null for a private note. */
-export function describeSharing(
+/** Names the owner of someone else's note, and otherwise the collaborators: "Priya" or "2 people". */
+export function describeMembers(
   { owner, collaborators }: Note,
   userId: string,
-): string | null {
-  if (owner.id !== userId) {
-    return `shared by ${getPersonName(owner)}`;
-  }
-  if (collaborators.length === 0) {
-    return null;
-  }
-  return `shared with ${collaborators.length === 1 ? getPersonName(collaborators[0]) : `${collaborators.length} people`}`;
+): string {
+  const people = owner.id === userId ? collaborators : [owner];
+  return people.length === 1
+    ? getPersonName(people[0])
+    : `${people.length} people`;
+}
+
+/** Returns "shared by Priya", "shared with Priya" or "shared with 2 people", or null for a private note. */
+export function describeSharing(note: Note, userId: string): string | null {
+  const preposition = note.owner.id === userId ? 'with' : 'by';
+  return note.collaborators.length > 0
+    ? `shared ${preposition} ${describeMembers(note, userId)}`
+    : null;
 }
 
 /** Returns "just now", today's time, "yesterday" or the date. */
@@ -127,5 +144,46 @@ export function describeSize({
     formatCount(body.match(/\S+/g)?.length ?? 0, 'word'),
     checklist.length > 0 && formatCount(checklist.length, 'item'),
     image_ids.length > 0 && formatCount(image_ids.length, 'photo'),
+  );
+}
+
+export function formatNoteAsText({
+  title,
+  body,
+  checklist,
+}: NoteContent): string {
+  const itemLines = checklist
+    .filter(item => item.text.trim())
+    .map(item => `${item.is_done ? '☑' : '☐'} ${item.text}`);
+  return [title.trim(), body.trim(), itemLines.join('\n')]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export function findLimitMessage({
+  title = '',
+  body = '',
+  checklist = [],
+  image_ids = [],
+}: Partial<NoteContent>): string | undefined {
+  const { titleLength, bodyLength, itemLength, itemCount, imageCount } =
+    NOTE_LIMITS;
+  const checks = [
+    [title.length, titleLength, 'A title', 'characters'],
+    [body.length, bodyLength, 'A note', 'characters'],
+    [
+      Math.max(...checklist.map(item => item.text.length)),
+      itemLength,
+      'An item',
+      'characters',
+    ],
+    [checklist.length, itemCount, 'A checklist', 'items'],
+    [image_ids.length, imageCount, 'A note', 'photos'],
+  ] as const;
+  const [, limit, subject, unit] =
+    checks.find(([size, maxSize]) => size > maxSize) ?? [];
+  return (
+    subject &&
+    `That wasn’t added. ${subject} holds up to ${limit?.toLocaleString(localeSettings.locale)} ${unit}.`
   );
 }

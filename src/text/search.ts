@@ -7,12 +7,35 @@ export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
 }
 
+/** The characters that Unicode does not decompose, as people type them on a keyboard that lacks them. */
+const PLAIN_SPELLINGS: Record<string, string> = {
+  '’': "'",
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+const FOLDED_CHARACTER_PATTERN = new RegExp(
+  `[\u0300-\u036f${Object.keys(PLAIN_SPELLINGS).join('')}]`,
+  'g',
+);
+
+/** The server also runs test-vectors/search-folding.json. */
 function normalizeText(text: string): string {
   return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('’', "'")
-    .toLowerCase();
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(
+      FOLDED_CHARACTER_PATTERN,
+      character => PLAIN_SPELLINGS[character] ?? '',
+    );
 }
 
 /** Keeps the items whose text contains every word of `query`, ignoring case and accents. */

@@ -48,6 +48,24 @@ export const COLORS = {
   },
 };
 
+/** Backgrounds for `text` and `mutedText`. */
+export const NOTE_COLORS = {
+  light: {
+    yellow: '#FEF3C7',
+    green: '#ECFCCB',
+    blue: '#DBEAFE',
+    purple: '#F3E8FF',
+    pink: '#FFE4E6',
+  },
+  dark: {
+    yellow: '#3B2F0B',
+    green: '#23330E',
+    blue: '#172A4D',
+    purple: '#2E1F4F',
+    pink: '#451A2B',
+  },
+};
+
 export const TONES: Record<
   ColorScheme,
   Record<AccentName | 'neutral' | 'warning' | 'danger', Tone>

@@ -1,7 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { COLORS, TONES, type AccentName, type ColorScheme } from './colors';
+import {
+  COLORS,
+  NOTE_COLORS,
+  TONES,
+  type AccentName,
+  type ColorScheme,
+} from './colors';
 
 export * from './metrics';
 
@@ -10,6 +16,7 @@ export const getTheme = weakMapMemoize(
     colorScheme,
     textScale,
     colors: COLORS[colorScheme],
+    noteColors: NOTE_COLORS[colorScheme],
     tones: { ...TONES[colorScheme], accent: TONES[colorScheme][accentName] },
   }),
 );

@@ -41,6 +41,7 @@ export const TEXT_STYLES = {
   row: { fontSize: 16, lineHeight: 21, fontWeight: '600', letterSpacing: -0.1 },
   button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  preview: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   chip: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
   label: {

@@ -39,9 +39,10 @@ EXCLUDED_COLUMNS = {
     "exports.token",
     "invitations.code",
     "invitations.url",
+    "notes.document",
     "notes.embedding",
 }
-"""Values that grant access to whoever has the archive, and the search index."""
+"""Values that grant access to whoever has the archive, and those derived from a note's text."""
 README_TEXT = """Your Belfry data
 
 Each JSON file lists one kind of record, including those of the spaces and notes that are shared with you.

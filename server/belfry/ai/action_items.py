@@ -1,7 +1,7 @@
 """Finds the sentences of a note that say to do something."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from itertools import islice, takewhile
@@ -44,6 +44,10 @@ DEADLINE_PATTERN = compile_words("due|deadline|expires?|renews?|appointment")
 DATE_HINT_PATTERN = compile_words(
     rf"{DAY_WORD}|{MONTH}|next \w+|[\d:.]+ ?{MERIDIEM}|\d+{ORDINAL_SUFFIX}|\d+/\d+"
 )
+REMARK_PATTERN = re.compile(rf" (?:- |\()(?=\w+.* {STATEMENT_PATTERN.pattern})", re.IGNORECASE)
+NEXT_INSTRUCTION_PATTERN = re.compile(
+    rf"(?:,? (?:and then|and|then|[&+-])|,) (?={ACTION_VERB} )", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -54,6 +58,7 @@ class ActionItem:
     title: str
     due_at: datetime | None
     repeat_rule: str | None
+    has_time: bool = False
 
 
 @dataclass(frozen=True)
@@ -69,17 +74,34 @@ class _Candidate:
     requires_date: bool
 
 
-def _find_candidate(match: re.Match[str]) -> _Candidate | None:
-    marker = LIST_MARKER_PATTERN.match(match[0])
-    marker_length = marker.end() if marker else 0
-    sentence = match[0][marker_length:].rstrip()
-    if (
-        len(sentence) > MAX_SENTENCE_LENGTH
-        or sentence.endswith(("?", ":"))
-        or sentence.lower().startswith("x]")
-    ):
+def _split_clauses(sentence: str, offset: int) -> Iterator[tuple[str, int]]:
+    """Yield each clause that can be an action item, without its list marker, and its offset in the text."""
+    clause = LIST_MARKER_PATTERN.sub("", sentence, count=1)
+    start = offset + len(sentence) - len(clause)
+    if separator := _find_clause_separator(clause):
+        yield clause[: separator.start()], start
+        yield from _split_clauses(clause[separator.end() :], start + separator.end())
+    else:
+        yield clause, start
+
+
+def _find_clause_separator(sentence: str) -> re.Match[str] | None:
+    """Find the start of an instruction with its own date, or of a remark ("... - the sink is leaking")."""
+    for separator in NEXT_INSTRUCTION_PATTERN.finditer(sentence):
+        sides = (sentence[: separator.start()], sentence[separator.end() :])
+        if _is_instruction(sides[0]) and all(map(DATE_HINT_PATTERN.search, sides)):
+            return separator
+    remark = REMARK_PATTERN.search(sentence)
+    return remark if remark and _is_instruction(sentence[: remark.start()]) else None
+
+
+def _is_instruction(clause: str) -> bool:
+    return bool(IMPERATIVE_PATTERN.match(clause) or OBLIGATION_PATTERN.search(clause))
+
+
+def _find_candidate(sentence: str, start: int) -> _Candidate | None:
+    if sentence.endswith(("?", ":")) or sentence.lower().startswith("x]"):
         return None
-    start = match.start() + marker_length
     span = (start, start + len(sentence))
     if obligation := OBLIGATION_PATTERN.search(sentence):
         return _Candidate(span, sentence[obligation.end() :], requires_date=False)
@@ -110,7 +132,9 @@ def _build_item(
         schedule = Schedule(dated.due_at, str(context.now.tzinfo), dated.repeat_rule)
         upcoming = schedule if dated.due_at > context.now else schedule.advance_start(context.now)
         if upcoming:
-            return ActionItem(sentence, candidate.span, title, upcoming.start_at, upcoming.repeat_rule)
+            return ActionItem(
+                sentence, candidate.span, title, upcoming.start_at, upcoming.repeat_rule, dated.has_time
+            )
     if candidate.requires_date or not title:
         return None
     return ActionItem(sentence, candidate.span, title, None, None)
@@ -123,7 +147,13 @@ def find_action_items(
 
     A relative date counts from when its sentence was written, according to `history`, which is newest first.
     """
-    candidates = filter(None, map(_find_candidate, SENTENCE_PATTERN.finditer(normalize_punctuation(text))))
+    candidates = (
+        candidate
+        for sentence in SENTENCE_PATTERN.finditer(normalize_punctuation(text))
+        if len(sentence[0].strip()) <= MAX_SENTENCE_LENGTH
+        for clause, offset in _split_clauses(sentence[0].rstrip(), sentence.start())
+        if (candidate := _find_candidate(clause, offset))
+    )
     return [
         item
         for candidate in islice(candidates, MAX_CANDIDATE_COUNT)

@@ -18,7 +18,7 @@ from belfry.ai.search.note_embeddings import (
     score_meanings,
     split_lines,
 )
-from belfry.ai.search.topics import embed_topics
+from belfry.ai.search.topics import embed_topics, has_latin_letter
 from belfry.ai.text import fold_text
 
 KEYWORD_WEIGHT = 0.5
@@ -58,8 +58,8 @@ def _find_best_line(
 
 
 def _embed_query(encoder: SentenceEncoder, query: str) -> FloatArray:
-    """Gibberish gets a zero vector, so that it matches by keyword only."""
-    if is_gibberish(encoder, query):
+    """Gibberish and other scripts get a zero vector, so that they match by keyword only."""
+    if not has_latin_letter(query) or is_gibberish(encoder, query):
         return np.zeros(DIMENSION_COUNT, dtype=np.float32)
     return embed_topics(encoder, [query]).ravel()
 

@@ -21,6 +21,19 @@ DANGLING_WORDS_PATTERN = re.compile(
 LIST_SEPARATOR_PATTERN = re.compile(r",? and |, ?| ?[&+] ?", re.IGNORECASE)
 ASCII_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014\u00a0\u202f\t", "''\"\"--   ")
 
+# The Latin letters that Unicode does not decompose, as people type them on a keyboard that lacks them.
+ASCII_SPELLINGS = {
+    "æ": "ae",
+    "ð": "d",
+    "đ": "d",
+    "ħ": "h",
+    "\N{LATIN SMALL LETTER DOTLESS I}": "i",
+    "ł": "l",
+    "ø": "o",
+    "œ": "oe",
+    "þ": "th",
+}
+
 
 def compile_words(pattern: str) -> re.Pattern[str]:
     """Compile a case-insensitive pattern that matches whole words only."""
@@ -33,11 +46,13 @@ def normalize_punctuation(text: str) -> str:
 
 
 def fold_text(text: str) -> str:
-    """Remove case and accents, for comparison."""
+    """Remove case and accents, for comparison. The app also runs test-vectors/search-folding.json."""
     if text.isascii():
         return text.lower()
-    text = text.replace("\N{LATIN SMALL LETTER DOTLESS I}", "i")
-    return re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFKD", text.casefold()))
+    text = re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFKD", text.casefold()))
+    for letter, spelling in ASCII_SPELLINGS.items():
+        text = text.replace(letter, spelling)
+    return text
 
 
 def split_words(text: str) -> list[str]:

@@ -8,7 +8,7 @@ from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
 from belfry.images.service import lock_readable_images
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
-from belfry.notes.schemas import NoteContent, NoteRecord
+from belfry.notes.schemas import NoteContent
 from belfry.sync.registry import list_owners
 
 RECORD_LOAD_OPTIONS = (joinedload(Note.owner), selectinload(Note.collaborators), selectinload(Note.conflicts))
@@ -26,17 +26,14 @@ def list_member_ids(session: Session, note: Note) -> list[UUID]:
     return [user_id for user_id, _note_id in list_note_readers(session, [note])]
 
 
-def find_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note | None:
-    """Return the note, locked until the transaction ends. Whoever may read a note may edit it."""
-    return session.scalar(
-        select(Note)
-        .where(Note.id == note_id, build_note_read_filter(user_id))
-        .with_for_update(key_share=True, of=Note)
-    )
+def find_readable_note(session: Session, user_id: UUID, note_id: UUID, *, locks: bool = True) -> Note | None:
+    """With `locks`, the note is locked until the transaction ends. Whoever may read a note may edit it."""
+    statement = select(Note).where(Note.id == note_id, build_note_read_filter(user_id))
+    return session.scalar(statement.with_for_update(key_share=True, of=Note) if locks else statement)
 
 
-def get_readable_note(session: Session, user_id: UUID, note_id: UUID) -> Note:
-    note = find_readable_note(session, user_id, note_id)
+def get_readable_note(session: Session, user_id: UUID, note_id: UUID, *, locks: bool = True) -> Note:
+    note = find_readable_note(session, user_id, note_id, locks=locks)
     if note is None:
         raise NotFoundError("note_id", note_id)
     return note
@@ -46,8 +43,3 @@ def remove_unreadable_images(transaction: Transaction, user_id: UUID, content: N
     """A reference would grant access to the image, and refusing the write would refuse its text too."""
     readable_ids = lock_readable_images(transaction, user_id, content.image_ids)
     return content.model_copy(update={"image_ids": sorted(readable_ids, key=content.image_ids.index)})
-
-
-def load_note_record(session: Session, note_id: UUID) -> NoteRecord:
-    statement = select(Note).where(Note.id == note_id).options(*RECORD_LOAD_OPTIONS)
-    return NoteRecord.model_validate(session.scalar(statement.execution_options(populate_existing=True)))

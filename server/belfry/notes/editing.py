@@ -1,22 +1,52 @@
+from base64 import b64encode
+from datetime import datetime
 from uuid import UUID, uuid5
 
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from belfry.core.errors import ConflictError
+from belfry.core.publisher import CLOSE_EVENT
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.notes.access import (
-    find_readable_note,
-    list_member_ids,
-    load_note_record,
-    remove_unreadable_images,
-)
+from belfry.notes.access import find_readable_note, list_member_ids, remove_unreadable_images
+from belfry.notes.document import NoteDocument
 from belfry.notes.events import publish_note_event
-from belfry.notes.merge import merge_content
+from belfry.notes.merge import ContentMerge, merge_content
 from belfry.notes.models import Note
-from belfry.notes.schemas import NoteContent, NoteCreate, NoteEdit, NoteRecord
+from belfry.notes.operations import merge_operations
+from belfry.notes.schemas import NoteContent, NoteCreate, NoteEdit, NoteOperations
 from belfry.notes.service import create_note
 from belfry.notes.versions import is_version_due, save_version
 
+MAX_DOCUMENT_SIZE = 2 * 1024 * 1024
+"""A document grows with every deletion. Above this size in bytes, it is rebuilt from the plain text."""
 
-def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> NoteRecord:
+
+def load_document_state(session: Session, note: Note) -> bytes:
+    """Create the document from the plain text if `note`, which must be locked, has none."""
+    if note.document:
+        return note.document
+    state = NoteDocument.from_content(NoteContent.model_validate(note)).encode_state()
+    # Unlike an assignment, a statement does not make every member's devices pull the note.
+    session.execute(update(Note).where(Note.id == note.id).values(document=state))
+    return state
+
+
+def apply_live_operations(
+    transaction: Transaction, user_id: UUID, note: Note, operations: NoteOperations
+) -> None:
+    """Raise `ConflictError` for operations that the client must send to `edit_note` instead."""
+    document = NoteDocument(load_document_state(transaction.session, note))
+    content = document.apply_update(operations.update) if operations.document_id == document.id else None
+    if content is None or not set(content.image_ids) <= set(note.image_ids):
+        detail = f"update does not apply to document_id={document.id}"
+        raise ConflictError("inapplicable_update", detail, "update")
+    _save_content(transaction, user_id, note, ContentMerge(content, None), transaction.now)
+    _save_document(transaction, note, document)
+
+
+def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
     """Merge `edit` into the note, or into a private copy if the user can no longer read `note_id`."""
     session = transaction.session
     copy_id = uuid5(note_id, str(user_id))
@@ -24,22 +54,44 @@ def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: Note
     if note:
         _merge_edit(transaction, user_id, note, edit)
     else:
-        note = _create_private_copy(transaction, user_id, copy_id, edit.content)
-    record = load_note_record(session, note.id)
-    event = {"type": "edit", "note": record.model_dump(mode="json")}
-    publish_note_event(transaction, note.id, list_member_ids(session, note), event)
-    return record
+        _create_private_copy(transaction, user_id, copy_id, edit.content)
 
 
 def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteEdit) -> None:
     stored_content = NoteContent.model_validate(note)
-    incoming_content = remove_unreadable_images(transaction, user_id, edit.content)
-    merge = merge_content(edit.base, stored_content, incoming_content)
-    edited_at = max(edit.get_edit_time(transaction.now), note.updated_at)
+    document = NoteDocument(note.document) if note.document else None
+    document_merge = merge_operations(document, stored_content, edit) if document else None
+    merge = document_merge or merge_content(edit.base, stored_content, edit.content)
+    content = remove_unreadable_images(transaction, user_id, merge.content)
+    _save_content(
+        transaction,
+        user_id,
+        note,
+        ContentMerge(content, merge.conflicting_content),
+        edit.get_edit_time(transaction.now),
+        saves_version=edit.saves_version,
+    )
+    if document and document_merge:
+        document.write_content(content)
+        _save_document(transaction, note, document)
+    elif document:
+        _discard_document(transaction, note)
+
+
+def _save_content(
+    transaction: Transaction,
+    user_id: UUID,
+    note: Note,
+    merge: ContentMerge,
+    edited_at: datetime,
+    *,
+    saves_version: bool = False,
+) -> None:
+    edited_at = max(edited_at, note.updated_at)
     if merge.conflicting_content:
         save_version(transaction, note, merge.conflicting_content, is_open_conflict=True)
-    elif edit.saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at):
-        save_version(transaction, note, stored_content)
+    elif saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at):
+        save_version(transaction, note, NoteContent.model_validate(note))
 
     for name, value in merge.content.dump_columns().items():
         setattr(note, name, value)
@@ -49,9 +101,29 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
     note.deleted_at = None
 
 
+def _save_document(transaction: Transaction, note: Note, document: NoteDocument) -> None:
+    note.document = document.encode_state()
+    if len(note.document) > MAX_DOCUMENT_SIZE:
+        _discard_document(transaction, note)
+        return
+    event = {
+        "type": "edit",
+        "update": b64encode(document.encode_changes()).decode(),
+        "version": note.version,
+        "editor_id": str(note.editor_id),
+    }
+    publish_note_event(transaction, note.id, list_member_ids(transaction.session, note), event)
+
+
+def _discard_document(transaction: Transaction, note: Note) -> None:
+    """The clients reconnect, and the first `join` creates a new document."""
+    note.document = None
+    publish_note_event(transaction, note.id, list_member_ids(transaction.session, note), CLOSE_EVENT)
+
+
 def _create_private_copy(
     transaction: Transaction, user_id: UUID, copy_id: UUID, content: NoteContent
-) -> Note:
+) -> None:
     message = PushMessage(
         user_id,
         NotificationKind.SHARING,
@@ -60,4 +132,4 @@ def _create_private_copy(
         link=f"notes/{copy_id}",
     )
     transaction.runtime.push_sender.send(transaction, [message])
-    return create_note(transaction, user_id, NoteCreate(id=copy_id, **content.model_dump()))
+    create_note(transaction, user_id, NoteCreate(id=copy_id, **content.model_dump()))

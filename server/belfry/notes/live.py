@@ -1,5 +1,6 @@
 """The WebSocket of an open note. docs/notes.md lists its messages."""
 
+from base64 import b64encode
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
@@ -12,13 +13,12 @@ from belfry.core.dependencies import CurrentRuntime
 from belfry.core.errors import ApiError
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import RequestSchema, ResponseSchema
-from belfry.notes.access import get_readable_note, load_note_record
-from belfry.notes.editing import edit_note
+from belfry.notes.access import get_readable_note
+from belfry.notes.editing import apply_live_operations, load_document_state
 from belfry.notes.events import get_note_topic
 from belfry.notes.models import Note
 from belfry.notes.presence import update_presence
-from belfry.notes.schemas import NoteEdit, NoteRecord
-from belfry.sync.mutations import register_mutation
+from belfry.notes.schemas import NoteOperations
 
 router = APIRouter()
 
@@ -27,15 +27,15 @@ class PresenceMessage(RequestSchema):
     type: Literal["join", "presence"]
 
 
-class EditMessage(NoteEdit):
+class EditMessage(NoteOperations):
     type: Literal["edit"]
-    mutation_id: UUID
 
 
 class AckMessage(ResponseSchema):
     type: Literal["ack"] = "ack"
-    mutation_id: UUID | None
-    note: NoteRecord
+    version: int
+    state: str | None = None
+    """The whole document in Base64, in reply to `join`."""
 
 
 CLIENT_MESSAGE_ADAPTER: TypeAdapter[PresenceMessage | EditMessage] = TypeAdapter(
@@ -56,18 +56,15 @@ class NoteConnection:
         message = CLIENT_MESSAGE_ADAPTER.validate_json(text)
         with self._runtime.begin_transaction() as transaction:
             session = transaction.session
+            note = get_readable_note(session, self._user_id, self._note_id, locks=message.type != "presence")
             if isinstance(message, EditMessage):
-                if register_mutation(transaction, self._user_id, message.mutation_id):
-                    record = edit_note(transaction, self._user_id, self._note_id, message)
-                else:
-                    note = get_readable_note(session, self._user_id, self._note_id)
-                    record = load_note_record(session, note.id)
-                return AckMessage(mutation_id=message.mutation_id, note=record)
+                apply_live_operations(transaction, self._user_id, note, message)
+                return AckMessage(version=note.version)
 
-            note = get_readable_note(session, self._user_id, self._note_id)
             update_presence(transaction, note, self._user_id, self._id, is_present=True)
             if message.type == "join":
-                return AckMessage(mutation_id=None, note=load_note_record(session, note.id))
+                state = load_document_state(session, note)
+                return AckMessage(version=note.version, state=b64encode(state).decode())
             return None
 
     def leave_note(self) -> None:

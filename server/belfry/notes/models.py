@@ -42,6 +42,14 @@ class NoteCollaborator(Base):
     )
 
 
+class NoteColor(StrEnum):
+    YELLOW = "yellow"
+    GREEN = "green"
+    BLUE = "blue"
+    PURPLE = "purple"
+    PINK = "pink"
+
+
 class Note(NoteContentColumns, OwnedRecord):
     __tablename__ = "notes"
     __table_args__ = (
@@ -55,6 +63,10 @@ class Note(NoteContentColumns, OwnedRecord):
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
     """When the note was moved to the trash."""
+    color: Mapped[NoteColor | None]
+    sorts_done_items_last: Mapped[bool] = mapped_column(default=False)
+    document: Mapped[bytes | None] = mapped_column(deferred=True)
+    """The content as a Yjs update. It is made from the content columns when the note is first opened."""
     embedding: Mapped[bytes | None] = mapped_column(deferred=True)
     embedded_version: Mapped[int] = mapped_column(default=0)
 
@@ -90,6 +102,7 @@ class ActionItemDecision(OwnedRecord):
 
     note_id: Mapped[UUID] = mapped_column(ForeignKey("notes.id", ondelete="CASCADE"), index=True)
     title: Mapped[str]
+    sentence: Mapped[str | None]
     state: Mapped[ActionItemState]
     reminder_id: Mapped[UUID | None]
 

@@ -18,6 +18,7 @@ from belfry.notes.schemas import (
     NotePinCreate,
     NoteSearchRequest,
     NoteSearchResult,
+    NoteUpdate,
     NoteVersionRecord,
 )
 
@@ -28,6 +29,13 @@ router.include_router(live.router)
 @router.post("/notes", status_code=204)
 def create_note(transaction: RequestTransaction, user: MutatingUser, body: NoteCreate) -> None:
     service.create_note(transaction, user.id, body)
+
+
+@router.patch("/notes/{note_id}", status_code=204)
+def update_note(transaction: RequestTransaction, user: MutatingUser, note_id: UUID, body: NoteUpdate) -> None:
+    note = get_readable_note(transaction.session, user.id, note_id)
+    for name, value in body.model_dump(exclude_unset=True).items():
+        setattr(note, name, value)
 
 
 @router.post("/notes/{note_id}/edits", status_code=204)
@@ -57,7 +65,7 @@ def delete_note(transaction: RequestTransaction, user: MutatingUser, note_id: UU
 def list_note_versions(
     transaction: RequestTransaction, user: CurrentUser, note_id: UUID
 ) -> list[NoteVersionRecord]:
-    note = get_readable_note(transaction.session, user.id, note_id)
+    note = get_readable_note(transaction.session, user.id, note_id, locks=False)
     return list(map(NoteVersionRecord.model_validate, versions.list_versions(transaction.session, note)))
 
 

@@ -2,12 +2,14 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
+from pycrdt import get_state
+from pydantic import AfterValidator, Base64Bytes, ConfigDict, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
+from belfry.ai.action_items import MAX_SENTENCE_LENGTH
 from belfry.ai.schemas import LocalizedRequest
-from belfry.core.schemas import Instant, Line, RequestSchema, ResponseSchema, Text, Title
-from belfry.notes.models import ActionItemState
+from belfry.core.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, Text, Title
+from belfry.notes.models import ActionItemState, NoteColor
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000
@@ -66,9 +68,31 @@ class NoteCreate(NoteContent, NoteWrite):
     id: UUID
 
 
+class NoteUpdate(PartialSchema):
+    color: NoteColor | None
+    sorts_done_items_last: bool
+
+
+def _validate_update(update: bytes) -> bytes:
+    """Decoding raises `ValueError` for a malformed update."""
+    get_state(update)
+    return update
+
+
+class NoteOperations(RequestSchema):
+    document_id: str = Field(max_length=36)
+    update: Annotated[Base64Bytes, AfterValidator(_validate_update)] = Field(description="A Yjs update.")
+
+
 class NoteEdit(NoteWrite):
     base: NoteContent = Field(description="The content that the user saw before this edit.")
     content: NoteContent
+    operations: NoteOperations | None = Field(
+        default=None, description="The same edit in the note's document, if the client has it."
+    )
+    is_live: bool = Field(
+        default=False, description="Applies `operations` as the WebSocket does, without a conflict check."
+    )
     saves_version: bool = Field(default=False, description="Keeps the replaced content in the history.")
 
 
@@ -95,6 +119,8 @@ class NoteRecord(NoteContentRecord):
     owner: NotePerson
     collaborators: list[NotePerson]
     conflicts: list[NoteVersionRecord]
+    color: NoteColor | None
+    sorts_done_items_last: bool
     editor_id: UUID | None
     updated_at: datetime
     deleted_at: datetime | None
@@ -120,6 +146,7 @@ class ActionItemSuggestion(ResponseSchema):
     title: str
     due_at: datetime | None
     repeat_rule: str | None
+    has_time: bool = Field(description="False if the sentence names no time of day.")
 
 
 class NotePinCreate(RequestSchema):
@@ -136,6 +163,9 @@ class ActionItemDecisionCreate(RequestSchema):
     id: UUID
     note_id: UUID
     title: Title
+    sentence: Annotated[Text, StringConstraints(max_length=MAX_SENTENCE_LENGTH)] | None = Field(
+        default=None, description="The suggestion's `text`, by which a later change of its date is noticed."
+    )
     state: ActionItemState
     reminder_id: UUID | None
 
@@ -144,5 +174,6 @@ class ActionItemDecisionRecord(ResponseSchema):
     id: UUID
     note_id: UUID
     title: str
+    sentence: str | None
     state: ActionItemState
     reminder_id: UUID | None

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from belfry.core.runtime import Transaction
 from belfry.notes.models import Note, NoteVersion
 from belfry.notes.schemas import NoteContent
+from belfry.sync.tracking import track_records
 
 VERSION_INTERVAL = timedelta(minutes=5)
 """The longest editing time without a new version."""
@@ -76,4 +77,4 @@ def close_conflict(session: Session, note: Note, conflict_id: UUID) -> None:
         .where(NoteVersion.id == conflict_id, NoteVersion.note_id == note.id)
         .values(is_open_conflict=False)
     )
-    note.version += 1
+    track_records(session, [note])

@@ -23,6 +23,7 @@ EXAMPLES = [
         "/notes/{note_id}/edits",
         {**EDIT, "content": {**EDIT["content"], "image_ids": ["{image_id}"]}},
     ),
+    Example("PATCH", "/notes/{note_id}", {"color": "yellow"}),
     Example("GET", "/notes/{note_id}/versions"),
     Example("PUT", "/notes/{note_id}/trash"),
     Example("DELETE", "/notes/{trashed_note_id}/trash"),

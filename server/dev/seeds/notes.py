@@ -9,7 +9,7 @@ from belfry.accounts.models import User
 from belfry.accounts.service import find_user_by_address
 from belfry.core.runtime import Transaction
 from belfry.images.service import create_image
-from belfry.notes.models import Note, NotePin
+from belfry.notes.models import Note, NoteColor, NotePin
 from belfry.notes.schemas import ChecklistItem, NoteContent, NoteCreate
 from belfry.notes.service import add_collaborator, create_note
 from belfry.notes.versions import save_version
@@ -27,10 +27,13 @@ LEAK_TEXT = "The tap is dripping again and the drain is slow."
 
 
 def seed_records(transaction: Transaction, user: User) -> None:
-    def add_note(title: str, body: str, hours_ago: int, **fields: Any) -> Note:
+    def add_note(
+        title: str, body: str, hours_ago: int, color: NoteColor | None = None, **fields: Any
+    ) -> Note:
         fields = {"checklist": [], "image_ids": [], **fields}
         note = create_note(transaction, user.id, NoteCreate(id=uuid4(), title=title, body=body, **fields))
         note.created_at = note.updated_at = transaction.now - timedelta(hours=hours_ago)
+        note.color = color
         transaction.session.flush()
         return note
 
@@ -56,10 +59,17 @@ def seed_records(transaction: Transaction, user: User) -> None:
         "Lisbon packing",
         "",
         hours_ago=26,
+        color=NoteColor.YELLOW,
         checklist=_build_checklist(["Passport", "Charger", "Sunglasses"], ["Walking shoes", "Sun cream"]),
     )
     add_note("Dad's check-up", "Blood pressure was 135 over 85.\nAsk the doctor about the evening dose.", 75)
-    add_note("Gift ideas", "A pottery class for Priya\nA bird feeder for Dad", hours_ago=200)
+    add_note(
+        "Gift ideas",
+        "A pottery class for Priya\nA bird feeder for Dad",
+        hours_ago=200,
+        color=NoteColor.PURPLE,
+    )
+    add_note("Venue", "12 Harbour Street\n020 7946 0018\nexample.com/quote", 320, NoteColor.BLUE)
     add_note("Old bus times", "07:42, 08:12 and 08:47 from the corner.", 900).deleted_at = (
         transaction.now - timedelta(days=4)
     )

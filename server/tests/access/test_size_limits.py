@@ -1,4 +1,4 @@
-import json
+from base64 import b64encode
 from uuid import uuid4
 
 import httpx2
@@ -7,6 +7,8 @@ import pytest
 from belfry.accounts.auth.sockets import MAX_MESSAGE_LENGTH
 from belfry.core.body_limit import MAX_BODY_BYTES, MAX_IMAGE_BYTES
 from belfry.notes import schemas
+from belfry.notes.document import NoteDocument
+from belfry.notes.schemas import NoteContent
 from tests.notes.helpers import build_content, build_item, create_note
 
 CHUNK = b"x" * 65536
@@ -78,6 +80,6 @@ def test_edit_of_the_largest_note_fits_in_a_request(account):
 
 
 def test_edit_of_the_largest_note_fits_in_a_socket_message():
-    content = build_largest_content('"')
+    document = NoteDocument.from_content(NoteContent(**build_largest_content("鈴")))
 
-    assert len(json.dumps({"base": content, "content": content})) < MAX_MESSAGE_LENGTH
+    assert len(b64encode(document.encode_state())) < MAX_MESSAGE_LENGTH

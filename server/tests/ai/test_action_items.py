@@ -73,6 +73,26 @@ def test_undated_item(date_context, text, expected_title):
     ]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_items"),
+    [
+        ("call plumber Friday - sink is leaking", [("Call plumber", "Fri")]),
+        ("call plumber Friday (the sink is leaking)", [("Call plumber", "Fri")]),
+        ("call plumber Friday and pay rent Monday", [("Call plumber", "Fri"), ("Pay rent", "Mon")]),
+        (
+            "- call plumber Friday, pay rent Monday – it is late",
+            [("Call plumber", "Fri"), ("Pay rent", "Mon")],
+        ),
+        ("call Sam and book the hall Friday", [("Call Sam and book the hall", "Fri")]),
+        ("Friday, call plumber at 3pm", [("Call plumber", "Fri")]),
+    ],
+)
+def test_each_dated_instruction_of_a_sentence_is_an_item(date_context, text, expected_items):
+    items = find_action_items(text, date_context)
+
+    assert [(item.title, f"{item.due_at:%a}") for item in items] == expected_items
+
+
 def test_appointment_needs_no_verb(date_context):
     (item,) = find_action_items("Dentist Tuesday 3pm", date_context)
 
@@ -85,6 +105,7 @@ def test_appointment_needs_no_verb(date_context):
         "we may need sun cream",
         "room 204",
         "Water bill was high",
+        "Water bill - was high",
         "Call with Sam went well",
         "Met Ana on Monday",
         "[x] Buy milk",

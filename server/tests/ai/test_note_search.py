@@ -4,6 +4,7 @@ import pytest
 
 from belfry.ai.note_search import SearchableNote
 from belfry.ai.search.note_embeddings import MAX_LINE_COUNT
+from tests.vectors import load_test_vectors
 
 NOTE_TEXTS = [
     "buy milk and eggs",
@@ -38,6 +39,17 @@ def test_keywords_match_whatever_their_case_accents_or_completeness(ai, notes, q
 @pytest.mark.parametrize("query", ["quantum physics", "giraffe", "asdfgh", "", "(*"])
 def test_unrelated_query_matches_nothing(ai, notes, query):
     assert ai.search_notes(query, notes) == []
+
+
+@pytest.mark.parametrize("vector", load_test_vectors("search-folding"))
+def test_folded_keyword_decides_the_match(ai, vector):
+    matches = ai.search_notes(vector["query"], build_notes(ai, [vector["text"]]))
+
+    assert [match.is_confident for match in matches] == ([True] if vector["is_match"] else [])
+
+
+def test_english_query_does_not_match_other_scripts_by_meaning(ai):
+    assert ai.search_notes("weird symbols", build_notes(ai, ["明天下午开会", "Позвонить врачу"])) == []
 
 
 def test_code_does_not_match_other_codes_by_meaning(ai):

@@ -112,5 +112,7 @@ def test_decision_syncs_to_its_author_only(account, other_account, shared_note_i
 
     decision_id = account.create_record("/action-item-decisions", **decision)
 
-    assert account.list_records("action_item_decisions") == [{"id": decision_id, **decision}]
+    assert account.list_records("action_item_decisions") == [
+        {"id": decision_id, "sentence": None, **decision}
+    ]
     assert other_account.list_records("action_item_decisions") == []

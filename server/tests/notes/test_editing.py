@@ -96,3 +96,9 @@ def test_invalid_content_is_refused_with_its_field(account, field, value):
     response = account.post("/notes", {"id": str(uuid4()), **build_content(**{field: value})})
 
     assert (response.status_code, response.json()["field"]) == (422, field)
+
+
+def test_collaborators_color_reaches_the_owner(account, other_account, shared_note_id):
+    other_account.patch(f"/notes/{shared_note_id}", {"color": "yellow"})
+
+    assert account.get_record("notes", shared_note_id)["color"] == "yellow"

@@ -1,54 +1,21 @@
-from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
-from starlette.websockets import WebSocketDisconnect
+from pycrdt import Array, Map
 
-from tests.notes.helpers import build_edit, edit_body, list_bodies
-
-
-@contextmanager
-def connect_socket(client, account, note_id):
-    with client.websocket_connect(f"/notes/{note_id}/live") as socket:
-        socket.send_json({"token": account.token})
-        assert socket.receive_json() == {"type": "ready"}
-        yield socket
-
-
-def receive_event(socket, event_type):
-    while (event := socket.receive_json())["type"] != event_type:
-        pass
-    return event
+from belfry.notes.schemas import MAX_BODY_LENGTH
+from tests.notes.helpers import edit_body, list_bodies
+from tests.notes.live_client import (
+    ClientDocument,
+    connect_socket,
+    receive_close_code,
+    receive_event,
+    send_operations,
+)
 
 
-def receive_close_code(socket):
-    with pytest.raises(WebSocketDisconnect) as disconnect:
-        socket.receive_json()
-    return disconnect.value.code
-
-
-def send_edit(socket, base_body, body):
-    mutation_id = str(uuid4())
-    socket.send_json({"type": "edit", "mutation_id": mutation_id, **build_edit(base_body, body)})
-    return mutation_id
-
-
-@pytest.fixture
-def socket(client, account, shared_note_id):
-    with connect_socket(client, account, shared_note_id) as socket:
-        yield socket
-
-
-@pytest.fixture
-def other_socket(client, other_account, shared_note_id):
-    with connect_socket(client, other_account, shared_note_id) as socket:
-        yield socket
-
-
-def test_join_is_acknowledged_with_the_note(socket):
-    socket.send_json({"type": "join"})
-
-    assert receive_event(socket, "ack")["note"]["body"] == "Bread"
+def test_join_is_acknowledged_with_the_document(socket):
+    assert str(ClientDocument(socket).body) == "Bread"
 
 
 def test_join_is_announced(socket, other_socket, other_account):
@@ -76,29 +43,56 @@ def test_silent_connection_leaves_the_presence_list(socket, other_socket, accoun
     assert receive_event(socket, "presence")["user_ids"] == [str(account.user.id)]
 
 
-def test_edit_is_acknowledged_with_the_merged_note(socket, other_account, shared_note_id):
-    edit_body(other_account, shared_note_id, "Bread", "Rye Bread")
-
-    mutation_id = send_edit(socket, "Bread", "Bread\nmilk")
+def test_acknowledged_edit_is_stored_as_plain_text(socket, account, shared_note_id):
+    send_operations(socket, ClientDocument(socket).append_text("\nmilk"))
 
     ack = receive_event(socket, "ack")
-    assert (ack["mutation_id"], ack["note"]["body"]) == (mutation_id, "Rye Bread\nmilk")
+    note = account.get_record("notes", shared_note_id)
+    assert (note["body"], note["version"]) == ("Bread\nmilk", ack["version"])
 
 
 def test_edit_reaches_the_collaborator(socket, other_socket):
-    send_edit(socket, "Bread", "Bread\nmilk")
+    other_document = ClientDocument(other_socket)
 
-    assert receive_event(other_socket, "edit")["note"]["body"] == "Bread\nmilk"
+    send_operations(socket, ClientDocument(socket).append_text("\nmilk"))
+
+    other_document.receive_edit(other_socket)
+    assert str(other_document.body) == "Bread\nmilk"
 
 
-def test_edit_replayed_over_http_is_applied_once(socket, account, shared_note_id):
-    mutation_id = send_edit(socket, "Bread", "Bread\nmilk")
-    receive_event(socket, "ack")
-    edit_body(account, shared_note_id, "Bread\nmilk", "Bread\nmilk\neggs")
+def test_offline_edit_reaches_the_live_session(socket, other_account, shared_note_id):
+    document = ClientDocument(socket)
 
-    edit_body(account, shared_note_id, "Bread", "Bread\nmilk", headers={"Mutation-Id": mutation_id})
+    edit_body(other_account, shared_note_id, "Bread", "Rye Bread")
 
-    assert list_bodies(account) == ["Bread\nmilk\neggs"]
+    document.receive_edit(socket)
+    assert str(document.body) == "Rye Bread"
+
+
+def test_another_persons_live_edit_saves_a_version(other_socket, account, shared_note_id):
+    send_operations(other_socket, ClientDocument(other_socket).append_text("s"))
+    receive_event(other_socket, "ack")
+
+    [version] = account.get(f"/notes/{shared_note_id}/versions").json()
+    assert version["body"] == "Bread"
+
+
+INVALID_CHANGES = {
+    "long body": lambda document: document.body.insert(0, "x" * MAX_BODY_LENGTH),
+    "NUL": lambda document: document.body.insert(0, "\0"),
+    "item without a text": lambda document: document.items.update({str(uuid4()): Map()}),
+    "new image": lambda document: document.doc.get("image_ids", type=Array).append(str(uuid4())),
+}
+
+
+@pytest.mark.parametrize("change_document", INVALID_CHANGES.values(), ids=INVALID_CHANGES)
+def test_invalid_edit_closes_the_socket_and_changes_nothing(socket, account, change_document):
+    document = ClientDocument(socket)
+    change_document(document)
+
+    send_operations(socket, document.append_text("!"))
+
+    assert (receive_close_code(socket), list_bodies(account)) == (1008, ["Bread"])
 
 
 def test_revocation_closes_the_live_session(other_socket, account, other_account, shared_note_id):
@@ -109,7 +103,7 @@ def test_revocation_closes_the_live_session(other_socket, account, other_account
 
 def test_stranger_receives_no_edit_and_cannot_join(client, create_account, socket, shared_note_id):
     with connect_socket(client, create_account("Priya"), shared_note_id) as stranger_socket:
-        send_edit(socket, "Bread", "Bread\nmilk")
+        send_operations(socket, ClientDocument(socket).append_text("\nmilk"))
         receive_event(socket, "edit")
 
         stranger_socket.send_json({"type": "join"})

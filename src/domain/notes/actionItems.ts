@@ -1,29 +1,68 @@
-import type { EntityRecord, Schemas } from '@/services/api/types';
+import type { EntityRecord, Reminder, Schemas } from '@/services/api/types';
+import { createId } from '../ids';
+import { combineDateAndTime, getLocalDate, getLocalTime } from '../time';
+
+type Suggestion = Schemas['ActionItemSuggestion'];
 
 export type ActionItemDecision = EntityRecord<'action_item_decisions'>;
 
-export interface ActionItem extends Readonly<Schemas['ActionItemSuggestion']> {
-  /** The reminder that the item was converted to, or null while it is offered. */
-  reminderId: string | null;
+export interface ActionItem extends Suggestion {
+  /** The conversion to a reminder. Undefined while the item is offered. */
+  decision?: ActionItemDecision;
 }
 
-/** Leaves out dismissed items. A decision is matched by title, so it outlasts a change of the date. */
+/** Returns a conversion to `reminderId`, or a dismissal if that is null. */
+export function buildDecision(
+  noteId: string,
+  { title, text }: Suggestion,
+  reminderId: string | null,
+): ActionItemDecision {
+  return {
+    id: createId(),
+    note_id: noteId,
+    title,
+    sentence: text,
+    state: reminderId ? 'converted' : 'dismissed',
+    reminder_id: reminderId,
+  };
+}
+
+/** Leaves out dismissed items. A decision whose sentence has been edited is matched by its title. */
 export function applyDecisions(
-  suggestions: Schemas['ActionItemSuggestion'][],
+  suggestions: Suggestion[],
   decisions: ActionItemDecision[],
 ): ActionItem[] {
-  const decisionsByTitle = new Map(
-    decisions.map(decision => [decision.title.toLowerCase(), decision]),
-  );
-  const suggestionsByText = new Map(
+  const suggestionsByText = new Map<string | null, Suggestion>(
     suggestions.map(suggestion => [suggestion.text, suggestion]),
   );
   return [...suggestionsByText.values()].flatMap(suggestion => {
-    const decision = decisionsByTitle.get(suggestion.title.toLowerCase());
-    return decision?.state === 'dismissed'
-      ? []
-      : [{ ...suggestion, reminderId: decision?.reminder_id ?? null }];
+    const decision =
+      decisions.find(({ sentence }) => sentence === suggestion.text) ??
+      decisions.find(
+        ({ sentence, title }) =>
+          !suggestionsByText.has(sentence) &&
+          title.toLowerCase() === suggestion.title.toLowerCase(),
+      );
+    return decision?.state === 'dismissed' ? [] : [{ ...suggestion, decision }];
   });
+}
+
+/** Returns the time to which `reminder` should move because its sentence now has another date, or else null. */
+export function findChangedDueTime(
+  { text, due_at, has_time, decision }: ActionItem,
+  reminder: Reminder,
+): number | null {
+  if (!due_at || text === decision?.sentence) {
+    return null;
+  }
+  const reminderTime = Date.parse(reminder.next_due_at ?? reminder.due_at);
+  const dueTime = has_time
+    ? Date.parse(due_at)
+    : combineDateAndTime(
+        getLocalDate(Date.parse(due_at)),
+        getLocalTime(reminderTime),
+      );
+  return dueTime === reminderTime ? null : dueTime;
 }
 
 /** Splits `text` so that the parts at odd indexes are the `sentences` that it contains, in their order. */

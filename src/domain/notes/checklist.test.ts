@@ -1,4 +1,4 @@
-import { createItem, splitItem } from './checklist';
+import { createItem, restoreItems, splitItem } from './checklist';
 
 test('Return starts an empty item below', () => {
   const item = createItem('Milk', true);
@@ -7,6 +7,23 @@ test('Return starts an empty item below', () => {
     item,
     { text: '', is_done: false },
   ]);
+});
+
+test('Return at the start of a ticked item leaves the tick with its text', () => {
+  const item = createItem('Milk', true);
+
+  expect(splitItem(item, '\nMilk')).toMatchObject([
+    { text: '', is_done: false },
+    item,
+  ]);
+});
+
+test('undoing a deletion restores each item with its id and index', () => {
+  const items = ['Bread', 'Milk', 'Eggs'].map(text => createItem(text));
+
+  expect(restoreItems([items[1]!], [items[0]!, items[2]!], items)).toEqual(
+    items,
+  );
 });
 
 test('a pasted list becomes items without its markers or blank lines', () => {

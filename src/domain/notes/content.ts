@@ -38,3 +38,10 @@ export function joinNoteText({ title, body, checklist }: NoteContent): string {
 export function isBlankContent(content: NoteContent): boolean {
   return joinNoteText(content).trim() === '' && content.image_ids.length === 0;
 }
+
+export function isSameContent(
+  first: NoteContent,
+  second: NoteContent,
+): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Links } from '../links';
 
 export const links: Links = {
@@ -9,4 +9,11 @@ export const links: Links = {
     );
     return () => subscription.remove();
   },
+  // iOS has no handler for `geo:`.
+  openUrl: url =>
+    Linking.openURL(
+      Platform.OS === 'ios'
+        ? url.replace(/^geo:0,0/, 'https://maps.apple.com/')
+        : url,
+    ),
 };

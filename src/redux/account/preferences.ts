@@ -18,6 +18,7 @@ export interface Preferences {
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
   taskOrder: 'priority' | 'dueDate';
+  noteColumnCount: 1 | 2;
 }
 
 const STORAGE_KEY = 'preferences';
@@ -31,6 +32,7 @@ const initialState: Preferences = {
   signOutReason: null,
   declinedTimeZone: null,
   taskOrder: 'priority',
+  noteColumnCount: 2,
 };
 
 export const preferencesSlice = createSlice({

@@ -104,6 +104,12 @@ test('a note keeps its unsent text', async () => {
   );
 });
 
+test('a note has no colour and keeps its items in place', async () => {
+  expect(noteSelectors.selectAll(await startApp())).toMatchObject([
+    { color: null, sorts_done_items_last: false },
+  ]);
+});
+
 test('rejected writes keep their reasons', async () => {
   const rejections = selectRejectedMutations(await startApp());
 

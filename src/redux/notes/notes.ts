@@ -4,19 +4,17 @@ import { createId } from '@/domain/ids';
 import type { Note, NoteContent } from '@/domain/notes/content';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
-import type { User } from '@/services/api/types';
+import type { Schemas, User } from '@/services/api/types';
 import { summarizeNote } from '@/text/notes';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
-import { reminderSelectors } from '@/redux/reminders/reminders';
 import type { AppThunk, RootState } from '@/app/store';
 import { queueWrite } from '@/redux/sync/writeQueue';
 
 export const noteSelectors = createEntitySelectors('notes');
 const pinSelectors = createEntitySelectors('note_pins');
-const decisionSelectors = createEntitySelectors('action_item_decisions');
 
 const NO_NOTES: Note[] = [];
 
@@ -41,28 +39,6 @@ export const selectPinsByNoteId = createSelector(
   [pinSelectors.selectAll],
   pins => groupBy(pins, pin => pin.note_id),
 );
-
-/** Leaves out a conversion whose reminder was deleted, so that its item is offered again. */
-export function selectActionItemDecisions(state: RootState, noteId: string) {
-  return decisionSelectors
-    .selectAll(state)
-    .filter(
-      decision =>
-        decision.note_id === noteId &&
-        (decision.state === 'dismissed' ||
-          reminderSelectors.selectById(state, decision.reminder_id)),
-    );
-}
-
-export const {
-  createRecord: createActionItemDecision,
-  deleteRecord: deleteActionItemDecision,
-} = createEntityWrites({
-  selectors: decisionSelectors,
-  path: '/action-item-decisions',
-  buildRecord: body => body,
-  getLabel: decision => decision.title,
-});
 
 const pinWrites = createEntityWrites({
   selectors: pinSelectors,
@@ -95,6 +71,8 @@ export function createNote(
       owner: { id: owner.id, name: owner.name },
       collaborators: [],
       conflicts: [],
+      color: null,
+      sorts_done_items_last: false,
       editor_id: owner.id,
       updated_at: toIsoInstant(platform.clock.now()),
       deleted_at: null,
@@ -127,6 +105,14 @@ function queueNoteWrite(
         : { ...target, kind: 'delete' },
     ],
   });
+}
+
+export function updateNote(note: Note, body: Schemas['NoteUpdate']) {
+  const request = buildRequest('patch', '/notes/{note_id}', {
+    path: { note_id: note.id },
+    body,
+  });
+  return queueNoteWrite(note, request, body);
 }
 
 export function moveNoteToTrash(note: Note): AppThunk {

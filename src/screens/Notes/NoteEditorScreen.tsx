@@ -1,9 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
+import { useState } from 'react';
 import { MissingRecordScreen } from '@/components';
 import type { NoteContent } from '@/domain/notes/content';
+import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { noteSelectors } from '@/redux/notes/notes';
 import { NoteEditor } from './components/NoteEditor';
-import { useNoteContent } from './useNoteContent';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { noteId, draft = {} } = route.params;
@@ -21,16 +23,13 @@ function OpenNote({
   noteId: string;
   draft?: Partial<NoteContent>;
 }) {
-  const { note, content, changeContent } = useNoteContent(noteId, draft);
-  if (content) {
-    return (
-      <NoteEditor
-        noteId={noteId}
-        note={note}
-        content={content}
-        changeContent={changeContent}
-      />
-    );
+  const note = useAppSelector(state => noteSelectors.selectById(state, noteId));
+  const [unsavedDraft, setUnsavedDraft] = useState(draft);
+  if (note && unsavedDraft) {
+    setUnsavedDraft(undefined);
+  }
+  if (note || unsavedDraft) {
+    return <NoteEditor noteId={noteId} note={note} draft={unsavedDraft} />;
   }
   return (
     <MissingRecordScreen

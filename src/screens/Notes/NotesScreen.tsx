@@ -1,5 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -23,15 +25,16 @@ import { toggleItem } from '@/domain/collections';
 import { createId } from '@/domain/ids';
 import type { Note } from '@/domain/notes/content';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useNoteSearch } from '@/hooks/useNoteSearch';
-import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { updatePreferences } from '@/redux/account/preferences';
 import { selectActiveNotes, selectPinsByNoteId } from '@/redux/notes/notes';
 import { formatCount } from '@/text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
 import { listNoteRows } from './noteRows';
-import { useFocusedSelector } from './useFocusedSelector';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -55,7 +58,11 @@ const FILTERS = [
 
 export function NotesScreen() {
   const navigation = useNavigation();
-  const now = useNow();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const columnCount = useAppSelector(
+    state => state.preferences.noteColumnCount,
+  );
   const notes = useFocusedSelector(selectActiveNotes);
   const pinsByNoteId = useAppSelector(selectPinsByNoteId);
   const [query, setQuery] = useState('');
@@ -83,6 +90,17 @@ export function NotesScreen() {
               label="Trash"
               onPress={() => navigation.navigate('NoteTrash')}
             />
+            <IconButton
+              icon={columnCount === 2 ? LayoutList : LayoutGrid}
+              label={columnCount === 2 ? 'Show one column' : 'Show two columns'}
+              onPress={() =>
+                dispatch(
+                  updatePreferences({
+                    noteColumnCount: columnCount === 2 ? 1 : 2,
+                  }),
+                )
+              }
+            />
             <AssistantButton />
           </>
         }
@@ -96,14 +114,15 @@ export function NotesScreen() {
         />
       </TintedHeader>
       <RecordList
-        key={search ? 'results' : 'all'}
+        key={`${search ? 'results' : 'all'}:${columnCount}`}
+        columnCount={columnCount}
         items={rows}
         getKey={row => row.note.id}
         renderItem={row => (
           <NoteCard
             {...row}
             isPinned={pinsByNoteId.has(row.note.id)}
-            now={now}
+            today={today}
           />
         )}
         emptyState={

@@ -1,5 +1,5 @@
 import { insertSectionTitles } from '@/domain/collections';
-import type { Note } from '@/domain/notes/content';
+import { joinNoteText, type Note } from '@/domain/notes/content';
 import type { Schemas } from '@/services/api/types';
 
 interface NoteRow {
@@ -36,7 +36,7 @@ function listSearchRows(
     results.flatMap(result => {
       const note = notesById.get(result.note_id);
       return note && result.is_confident === isConfident
-        ? [{ note, matchingLine: result.line }]
+        ? [buildSearchRow(note, result.line)]
         : [];
     });
   const [confidentRows, weakRows] = [listRows(true), listRows(false)];
@@ -47,6 +47,13 @@ function listSearchRows(
   return weakRows.length > 0
     ? [...confidentRows, weakTitle, ...weakRows]
     : confidentRows;
+}
+
+/** Leaves out a `line` that has been edited since the search. */
+function buildSearchRow(note: Note, line: string): NoteRow {
+  return joinNoteText(note).includes(line)
+    ? { note, matchingLine: line }
+    : { note };
 }
 
 function listPinnedFirst(

@@ -8,7 +8,7 @@ import {
 import { useDebouncedResult } from '@/hooks/useDebouncedResult';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectActionItemDecisions } from '@/redux/notes/notes';
+import { selectActionItemDecisions } from '@/redux/notes/noteReminders';
 
 const DETECTION_DELAY_MS = 500;
 

@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 
 import numpy as np
+import regex
 from rapidfuzz.distance import OSA
 
 from belfry.ai.embeddings.vectors import FloatArray
@@ -14,10 +15,12 @@ MAX_TERM_COUNT = 8
 MIN_PREFIX_LENGTH = 4
 MIN_ONE_TYPO_LENGTH = 5
 MIN_TWO_TYPO_LENGTH = 9
+# Unlike in `re`, a word includes its combining marks, such as the vowels of Devanagari.
+TERM_PATTERN = regex.compile(r"[\p{L}\p{N}_]\w*|\p{Extended_Pictographic}")
 
 
 def split_terms(query: str) -> list[str]:
-    words = list(dict.fromkeys(re.findall(r"\w+", fold_text(query))))
+    words = list(dict.fromkeys(TERM_PATTERN.findall(fold_text(query))))
     return ([word for word in words if word not in STOP_WORDS] or words)[:MAX_TERM_COUNT]
 
 

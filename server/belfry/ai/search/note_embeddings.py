@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 
 from belfry.ai.embeddings.encoder import DIMENSION_COUNT, SentenceEncoder
 from belfry.ai.embeddings.vectors import FloatArray, normalize_rows
-from belfry.ai.search.topics import embed_topics
+from belfry.ai.search.topics import embed_topics, has_latin_letter
 
 QuantizedVectors = NDArray[np.int8]
 
@@ -36,6 +36,7 @@ def embed_note(encoder: SentenceEncoder, text: str) -> bytes:
     vectors = embed_topics(encoder, passages)
     word_counts = np.array([len(passage.split()) for passage in passages], dtype=np.float32)
     vectors = normalize_rows(vectors * word_counts[:, np.newaxis] + vectors[-1:] * CONTEXT_WORD_COUNT)
+    vectors[[not has_latin_letter(passage) for passage in passages]] = 0
     quantized_vectors = (vectors * QUANTIZATION_SCALE).round().clip(-127, 127).astype(np.int8)
     return _compute_checksum(text) + quantized_vectors.tobytes()
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from functools import cache
 
 import numpy as np
+import regex
 
 from belfry.ai.embeddings.encoder import DIMENSION_COUNT, SentenceEncoder
 from belfry.ai.embeddings.vectors import FloatArray, normalize_rows
@@ -17,6 +18,9 @@ TOPICLESS_WORD_GROUPS = [
     "make take keep turn bring seem hold become include provide remain appear continue follow",
     "xqz brv klmn wprt zzyx aeiou qwop fjdk vunt glarb snee oxlu trm iddy",
 ]
+# The encoder's vocabulary is English, so all texts in other scripts would have the same meaning.
+OTHER_SCRIPT_PATTERN = regex.compile(r"[^\p{Latin}\p{Common}\p{Inherited}]+")
+LATIN_LETTER_PATTERN = regex.compile(r"\p{Latin}")
 
 
 def _embed_in_templates(encoder: SentenceEncoder, texts: Sequence[str]) -> FloatArray:
@@ -34,8 +38,15 @@ def _compute_topicless_basis(encoder: SentenceEncoder) -> FloatArray:
     return np.linalg.qr(np.transpose(means)).Q.astype(np.float32)
 
 
+def has_latin_letter(text: str) -> bool:
+    return LATIN_LETTER_PATTERN.search(text) is not None
+
+
 def embed_topics(encoder: SentenceEncoder, texts: Sequence[str]) -> FloatArray:
-    """Return one unit vector per text, without the components shared by the templates and short texts."""
-    vectors = _embed_in_templates(encoder, texts)
+    """Return one unit vector per text, without the components shared by the templates and short texts.
+
+    The vector is meaningful only if the text has a Latin letter.
+    """
+    vectors = _embed_in_templates(encoder, [OTHER_SCRIPT_PATTERN.sub(" ", text) for text in texts])
     basis = _compute_topicless_basis(encoder)
     return normalize_rows(vectors - vectors @ basis @ basis.T)

@@ -1,4 +1,5 @@
 import type { StorageMigration } from './migrateCache';
+import { NOTE_FIELDS_MIGRATION } from './noteFields';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
-export const STORAGE_MIGRATIONS: StorageMigration[] = [];
+export const STORAGE_MIGRATIONS: StorageMigration[] = [NOTE_FIELDS_MIGRATION];

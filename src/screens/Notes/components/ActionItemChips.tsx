@@ -1,32 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import BellPlus from 'lucide-react-native/icons/bell-plus';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  ChipButton,
-  Icon,
-  Row,
-  showToast,
-  Text,
-  Touchable,
-} from '@/components';
+import { Text } from '@/components';
 import { createId } from '@/domain/ids';
-import type {
-  ActionItem,
-  ActionItemDecision,
-} from '@/domain/notes/actionItems';
-import { getLocalDate } from '@/domain/time';
-import { useToday } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
-  createActionItemDecision,
-  deleteActionItemDecision,
-} from '@/redux/notes/notes';
+  buildDecision,
+  type ActionItem,
+  type ActionItemDecision,
+} from '@/domain/notes/actionItems';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { createActionItemDecision } from '@/redux/notes/noteReminders';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { formatRelativeDate } from '@/text/dates';
-import { joinDetails } from '@/text/phrases';
+import { ActionItemChip } from './ActionItemChip';
 import { useStyles } from './ActionItemChips.styles';
 
 export function ActionItemChips({
@@ -39,7 +24,6 @@ export function ActionItemChips({
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const today = useToday();
   const isOnline = useAppSelector(state => state.connection.isOnline);
   const [conversion, setConversion] = useState<ActionItemDecision>();
   const isReminderSaved = useAppSelector(state =>
@@ -52,22 +36,9 @@ export function ActionItemChips({
     }
   }, [dispatch, conversion, isReminderSaved]);
 
-  function buildDecision(
-    { title }: ActionItem,
-    reminderId: string | null,
-  ): ActionItemDecision {
-    return {
-      id: createId(),
-      note_id: noteId,
-      title,
-      state: reminderId ? 'converted' : 'dismissed',
-      reminder_id: reminderId,
-    };
-  }
-
   function convertItem(item: ActionItem): void {
     const reminderId = createId();
-    setConversion(buildDecision(item, reminderId));
+    setConversion(buildDecision(noteId, item, reminderId));
     navigation.navigate('ReminderEditor', {
       reminderId,
       draft: {
@@ -78,50 +49,6 @@ export function ActionItemChips({
         source_id: noteId,
       },
     });
-  }
-
-  function dismissItem(item: ActionItem): void {
-    const decision = buildDecision(item, null);
-    dispatch(createActionItemDecision(decision));
-    showToast('Suggestion dismissed', () => {
-      dispatch(deleteActionItemDecision(decision));
-    });
-  }
-
-  function renderChip(item: ActionItem) {
-    const { reminderId } = item;
-    if (reminderId) {
-      return (
-        <ChipButton
-          icon={Check}
-          label={joinDetails(item.title, 'Reminder set')}
-          onPress={() => navigation.navigate('ReminderDetail', { reminderId })}
-        />
-      );
-    }
-    const dueDate =
-      item.due_at &&
-      formatRelativeDate(getLocalDate(Date.parse(item.due_at)), today);
-    return (
-      <>
-        <View style={styles.background} />
-        <View style={styles.chip}>
-          <ChipButton
-            tone="accent"
-            icon={BellPlus}
-            label={joinDetails(item.title, dueDate)}
-            onPress={() => convertItem(item)}
-          />
-        </View>
-        <Touchable
-          label={`Dismiss ${item.title}`}
-          style={styles.dismissButton}
-          onPress={() => dismissItem(item)}
-        >
-          <Icon icon={X} size={15} color="accent" />
-        </Touchable>
-      </>
-    );
   }
 
   if (!isOnline) {
@@ -145,9 +72,12 @@ export function ActionItemChips({
           contentContainerStyle={styles.chips}
         >
           {items.map(item => (
-            <Row key={item.text} gap={0}>
-              {renderChip(item)}
-            </Row>
+            <ActionItemChip
+              key={item.text}
+              noteId={noteId}
+              item={item}
+              onConvert={() => convertItem(item)}
+            />
           ))}
         </ScrollView>
       </View>

@@ -14,59 +14,82 @@ import {
   IconButton,
   ReorderableRow,
   Row,
-  showToast,
 } from '@/components';
 import { moveItem } from '@/domain/collections';
-import { createItem, splitItem } from '@/domain/notes/checklist';
-import type { ChecklistItem } from '@/domain/notes/content';
+import { sortDoneLast, splitItem } from '@/domain/notes/checklist';
+import type { ChecklistItem, Note } from '@/domain/notes/content';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { ChangeContent } from '../useNoteContent';
+import type { NoteSession } from '@/redux/notes/NoteSession';
+import {
+  changeContent,
+  deleteItemsWithUndo,
+  setItemsDone,
+} from '../contentChanges';
 import { styles } from './ChecklistEditor.styles';
+import { DoneItemsMenu } from './DoneItemsMenu';
 import { SharedTextInput } from './SharedTextInput';
 
-interface ChecklistCallbacks {
-  changeContent: ChangeContent;
-  /** Makes an item the active one, which focuses its input. */
-  activateItem(itemId: string | undefined): void;
-}
-
-interface ChecklistEditorProps extends ChecklistCallbacks {
+interface ChecklistEditorProps {
+  note: Note | undefined;
+  session: NoteSession;
   items: ChecklistItem[];
   activeItemId: string | undefined;
+  /** Makes an item the active one, which focuses its input. */
+  activateItem(itemId: string | undefined): void;
   onAddItem(): void;
 }
 
 export function ChecklistEditor({
+  note,
+  session,
   items,
   activeItemId,
+  activateItem,
   onAddItem,
-  ...callbacks
 }: ChecklistEditorProps) {
+  const sortsDoneLast = Boolean(note?.sorts_done_items_last);
+  const shownItems = sortsDoneLast ? sortDoneLast(items) : items;
+  const doneItemIds = items.filter(item => item.is_done).map(item => item.id);
   return (
     <Card style={styles.card}>
-      {items.map((item, index) => (
+      {shownItems.map((item, index) => (
         <ChecklistRow
           key={item.id}
           {...item}
-          {...callbacks}
+          session={session}
+          activateItem={activateItem}
+          sortsDoneLast={sortsDoneLast}
           index={index}
-          previousItemId={items[index - 1]?.id}
+          previousItemId={shownItems[index - 1]?.id}
           isLast={index === items.length - 1}
           isActive={item.id === activeItemId}
         />
       ))}
-      <Button
-        variant="text"
-        icon={Plus}
-        label="Add item"
-        style={styles.addButton}
-        onPress={onAddItem}
-      />
+      <Row wraps gap={0} justify="space-between">
+        <Button
+          variant="text"
+          icon={Plus}
+          label="Add item"
+          style={styles.addButton}
+          onPress={onAddItem}
+        />
+        {note && doneItemIds.length > 0 && (
+          <DoneItemsMenu
+            note={note}
+            session={session}
+            doneItemIds={doneItemIds}
+          />
+        )}
+      </Row>
     </Card>
   );
 }
 
-interface ChecklistRowProps extends ChecklistItem, ChecklistCallbacks {
+interface ChecklistRowProps
+  extends
+    ChecklistItem,
+    Pick<ChecklistEditorProps, 'session' | 'activateItem'> {
+  sortsDoneLast: boolean;
   index: number;
   previousItemId: string | undefined;
   isLast: boolean;
@@ -78,7 +101,8 @@ const ChecklistRow = memo(function ChecklistRow({
   previousItemId,
   isLast,
   isActive,
-  changeContent,
+  sortsDoneLast,
+  session,
   activateItem,
   ...item
 }: ChecklistRowProps) {
@@ -93,34 +117,25 @@ const ChecklistRow = memo(function ChecklistRow({
   }, [isActive]);
 
   const replaceItem = (replacements: ChecklistItem[]) =>
-    changeContent(({ checklist }) => ({
+    changeContent(session, ({ checklist }) => ({
       checklist: checklist.flatMap(other =>
         other.id === item.id ? replacements : [other],
       ),
     }));
   const moveBy = (offset: number) =>
-    changeContent(({ checklist }) => ({
-      checklist: moveItem(checklist, index, index + offset),
+    changeContent(session, ({ checklist }) => ({
+      checklist: moveItem(
+        sortsDoneLast ? sortDoneLast(checklist) : checklist,
+        index,
+        index + offset,
+      ),
     }));
 
-  function changeText(text: string): void {
+  function splitText(text: string): void {
     const items = splitItem(item, text);
     if (replaceItem(items)) {
       activateItem(items.at(-1)?.id);
     }
-  }
-
-  function deleteItem(): void {
-    replaceItem([]);
-    showToast('Item deleted', () =>
-      changeContent(({ checklist }) => ({
-        checklist: moveItem(
-          [createItem(item.text, item.is_done), ...checklist],
-          0,
-          index,
-        ),
-      })),
-    );
   }
 
   function handleKey(key: string): void {
@@ -139,17 +154,19 @@ const ChecklistRow = memo(function ChecklistRow({
         <Checkbox
           label={name}
           isChecked={item.is_done}
-          onPress={() => replaceItem([{ ...item, is_done: !item.is_done }])}
+          onPress={() => setItemsDone(session, [item.id], !item.is_done)}
         />
         <Column flex={1}>
           <SharedTextInput
             ref={inputRef}
+            session={session}
+            textKey={item.id}
             label={`Item ${index + 1}`}
             placeholder="List item"
             value={item.text}
             color={item.is_done ? 'muted' : 'text'}
             style={[styles.text, item.is_done && styles.doneText]}
-            onChangeText={changeText}
+            onLineBreak={splitText}
             onFocus={() => activateItem(item.id)}
             onKeyPress={event => handleKey(event.nativeEvent.key)}
           />
@@ -183,7 +200,8 @@ const ChecklistRow = memo(function ChecklistRow({
               title: 'Delete item',
               icon: Trash,
               tone: 'danger',
-              run: deleteItem,
+              run: () =>
+                deleteItemsWithUndo(session, ({ id }) => id === item.id),
             },
           ]}
         />

@@ -8,8 +8,7 @@ import {
 } from '@/domain/notes/content';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { replaceNoteContent } from '@/redux/notes/noteEdits';
-import { closeConflict } from '@/redux/notes/notes';
+import { resolveConflict } from '@/redux/notes/noteEdits';
 import { findMemberName, formatEditTime, getPersonName } from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { createStyles, RADII } from '@/theme';
@@ -55,10 +54,7 @@ export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
     title,
     body,
   }: Pick<NoteContent, 'title' | 'body'>): void {
-    if (title !== note.title || body !== note.body) {
-      dispatch(replaceNoteContent(note, { title, body }));
-    }
-    dispatch(closeConflict(note, conflict.id));
+    dispatch(resolveConflict(note, conflict.id, { title, body }));
     onClose();
   }
 

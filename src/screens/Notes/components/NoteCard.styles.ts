@@ -1,15 +1,9 @@
-import { createStyles, RADII } from '@/theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = createStyles(({ colors, tones }) => ({
-  content: { gap: 10, margin: -16, padding: 16 },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
-  match: { backgroundColor: tones.accent.tint },
-  editTime: { flexGrow: 1 },
-  thumbnail: {
-    width: 64,
-    height: 64,
-    overflow: 'hidden',
-    borderRadius: RADII.input,
-    backgroundColor: colors.inset,
-  },
-}));
+const PADDING = 14;
+
+export const styles = StyleSheet.create({
+  card: { padding: PADDING },
+  content: { gap: 6, margin: -PADDING, padding: PADDING },
+  title: { fontWeight: '700' },
+});

@@ -1,62 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
-import { View } from 'react-native';
 import {
   Card,
   Chip,
-  Column,
-  ProgressBar,
   RejectionNotice,
   Row,
   SwipeRow,
   Text,
   Touchable,
   usePendingChip,
+  type ChipProps,
 } from '@/components';
-import { Photo } from '@/components/images/Photo';
 import type { Note } from '@/domain/notes/content';
-import { useAppDispatch } from '@/hooks/useStore';
+import { getLocalDate } from '@/domain/time';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { selectNextReminderTime } from '@/redux/notes/noteReminders';
 import { togglePin } from '@/redux/notes/notes';
-import { describeSharing, formatEditTime, summarizeNote } from '@/text/notes';
-import { capitalizeText } from '@/text/phrases';
+import { formatRelativeDate } from '@/text/dates';
+import {
+  describeMembers,
+  describeSharing,
+  summarizeNote,
+  truncatePreview,
+} from '@/text/notes';
+import { useTheme } from '@/theme';
 import { trashNoteWithUndo } from '../trashNoteWithUndo';
-import { useStyles } from './NoteCard.styles';
-
-const MAX_THUMBNAIL_COUNT = 3;
+import { styles } from './NoteCard.styles';
+import { ChecklistPreview, ImagePreview, TextPreview } from './NotePreview';
 
 interface NoteCardProps {
   note: Note;
   isPinned: boolean;
   /** The line that matched a search, which replaces the preview. */
   matchingLine?: string;
-  now: number;
+  today: string;
 }
 
 export const NoteCard = memo(function NoteCard({
   note,
   isPinned,
   matchingLine,
-  now,
+  today,
 }: NoteCardProps) {
-  const styles = useStyles();
+  const { noteColors } = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const userId = useUser().id;
   const pendingChip = usePendingChip(note.id);
-  const { title, preview } = summarizeNote(note);
-  const match = matchingLine === title ? undefined : matchingLine;
+  const reminderTime = useAppSelector(state =>
+    selectNextReminderTime(state, note.id),
+  );
+  const { title, preview, bodyPreview } = summarizeNote(note);
+  const match =
+    matchingLine && matchingLine !== title && truncatePreview(matchingLine);
+  const text = match || bodyPreview;
   const sharing = describeSharing(note, userId);
-  const editTime = capitalizeText(formatEditTime(note.updated_at, now));
-  const itemCount = note.checklist.length;
-  const doneCount = note.checklist.filter(item => item.is_done).length;
-  const progress = itemCount > 0 && `${doneCount} of ${itemCount} done`;
   const conflict = note.conflicts.length > 0 && 'Two versions';
+  const reminderDate =
+    reminderTime && formatRelativeDate(getLocalDate(reminderTime), today);
+  const chips = [
+    reminderDate && { tone: 'accent', icon: Bell, label: reminderDate },
+    conflict && { tone: 'warning', icon: Split, label: conflict },
+    sharing && {
+      tone: 'purple',
+      icon: Users,
+      label: describeMembers(note, userId),
+    },
+    pendingChip,
+  ].filter((chip): chip is ChipProps => Boolean(chip));
 
   return (
     <SwipeRow
@@ -78,13 +96,17 @@ export const NoteCard = memo(function NoteCard({
           : undefined
       }
     >
-      <Card>
+      <Card
+        style={[
+          styles.card,
+          note.color && { backgroundColor: noteColors[note.color] },
+        ]}
+      >
         <Touchable
           label={[
             title,
-            match ?? preview,
-            progress,
-            editTime,
+            match || preview,
+            reminderDate && `reminder ${reminderDate}`,
             sharing,
             conflict,
           ]
@@ -94,78 +116,24 @@ export const NoteCard = memo(function NoteCard({
           style={styles.content}
           onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
         >
-          <Row wraps align="flex-start">
-            <Column gap={3} style={styles.texts}>
-              <Text variant="row" numberOfLines={2}>
-                {title}
-              </Text>
-              {match || preview ? (
-                <Text color="muted" numberOfLines={2}>
-                  {match ? (
-                    <Text color="accent" style={styles.match}>
-                      {match}
-                    </Text>
-                  ) : (
-                    preview
-                  )}
-                </Text>
-              ) : null}
-            </Column>
-            {note.image_ids.length > 0 && (
-              <Thumbnails imageIds={note.image_ids} />
-            )}
-          </Row>
-          {progress && (
-            <Row aria-hidden>
-              <Column flex={1}>
-                <ProgressBar
-                  label="Checklist"
-                  fraction={doneCount / itemCount}
-                />
-              </Column>
-              <Text variant="chip" color="muted" isTabular>
-                {progress}
-              </Text>
+          <Text variant="row" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          <ImagePreview imageIds={note.image_ids} />
+          {text ? <TextPreview text={text} isMatch={Boolean(match)} /> : null}
+          {!match && note.checklist.length > 0 && (
+            <ChecklistPreview items={note.checklist} />
+          )}
+          {chips.length > 0 && (
+            <Row wraps gap={6}>
+              {chips.map(chip => (
+                <Chip key={chip.label} {...chip} />
+              ))}
             </Row>
           )}
-          <Row wraps gap={8}>
-            <Text variant="caption" color="muted" style={styles.editTime}>
-              {editTime}
-            </Text>
-            {conflict && <Chip tone="warning" icon={Split} label={conflict} />}
-            {pendingChip ? (
-              <Chip {...pendingChip} />
-            ) : (
-              sharing && (
-                <Chip
-                  tone="purple"
-                  icon={Users}
-                  label={capitalizeText(sharing)}
-                />
-              )
-            )}
-          </Row>
         </Touchable>
         <RejectionNotice recordId={note.id} />
       </Card>
     </SwipeRow>
   );
 });
-
-function Thumbnails({ imageIds }: { imageIds: string[] }) {
-  const styles = useStyles();
-  return (
-    <Row gap={8}>
-      {imageIds.slice(0, MAX_THUMBNAIL_COUNT).map(imageId => (
-        <View key={imageId} style={styles.thumbnail}>
-          <Photo imageId={imageId} fit="cover" />
-        </View>
-      ))}
-      {imageIds.length > MAX_THUMBNAIL_COUNT && (
-        <Text variant="button" color="muted">
-          +{imageIds.length - MAX_THUMBNAIL_COUNT}
-        </Text>
-      )}
-    </Row>
-  );
-}

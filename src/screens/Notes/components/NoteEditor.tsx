@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, useSyncExternalStore } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, Column, Screen, ScrollArea, showToast } from '@/components';
 import { Attachments } from '@/components/images/Attachments';
@@ -11,11 +11,14 @@ import {
   type NoteContent,
 } from '@/domain/notes/content';
 import type { ImageOrigin } from '@/platform/images';
+import { useTheme } from '@/theme';
+import { changeContent } from '../contentChanges';
 import { useActionItems } from '../useActionItems';
-import { useLiveNote } from '../useLiveNote';
-import type { ChangeContent } from '../useNoteContent';
+import { useNoteSession } from '../useNoteSession';
+import { usePresence } from '../usePresence';
 import { ActionItemChips } from './ActionItemChips';
 import { ChecklistEditor } from './ChecklistEditor';
+import { LinkChips } from './LinkChips';
 import { NoteBanners } from './NoteBanners';
 import { styles } from './NoteEditor.styles';
 import { NoteHeader, SaveStatus } from './NoteHeader';
@@ -28,17 +31,17 @@ interface NoteEditorProps {
   noteId: string;
   /** Undefined until the first change of a new note. */
   note: Note | undefined;
-  content: NoteContent;
-  changeContent: ChangeContent;
+  draft: Partial<NoteContent> | undefined;
 }
 
-export function NoteEditor({
-  noteId,
-  note,
-  content,
-  changeContent,
-}: NoteEditorProps) {
-  const presence = useLiveNote(noteId);
+export function NoteEditor({ noteId, note, draft }: NoteEditorProps) {
+  const { noteColors } = useTheme();
+  const session = useNoteSession(noteId, draft);
+  const content = useSyncExternalStore(
+    session.subscribe,
+    () => session.document.content,
+  );
+  const presence = usePresence(session);
   const actionItems = useActionItems(noteId, content);
   const { pickPhotos, isPicking, denialBanner } = usePhotoPicker();
   const bodyRef = useRef<TextInput>(null);
@@ -48,25 +51,27 @@ export function NoteEditor({
   const isUnsavedDraft = !note && !isBlankContent(content);
 
   /** Return moves on to the body, and the further lines of pasted text go there. */
-  function changeTitle(text: string): void {
+  function splitTitle(text: string): void {
     const [title = '', ...otherLines] = text.split(/\r?\n/);
-    const isChanged = changeContent(({ body }) => ({
+    const isChanged = changeContent(session, ({ body }) => ({
       title,
       body: [otherLines.join('\n'), body].filter(Boolean).join('\n'),
     }));
-    if (isChanged && otherLines.length > 0) {
+    if (isChanged) {
       bodyRef.current?.focus();
     }
   }
 
   function addItem(): void {
     const item = createItem();
-    changeContent(({ checklist }) => ({ checklist: [...checklist, item] }));
+    changeContent(session, ({ checklist }) => ({
+      checklist: [...checklist, item],
+    }));
     setActiveItemId(item.id);
   }
 
   const appendImages = (imageIds: string[]) =>
-    changeContent(({ image_ids }) => ({
+    changeContent(session, ({ image_ids }) => ({
       image_ids: [...image_ids, ...imageIds],
     }));
 
@@ -82,7 +87,7 @@ export function NoteEditor({
   }
 
   function removePhoto(imageId: string): void {
-    changeContent(({ image_ids }) => ({
+    changeContent(session, ({ image_ids }) => ({
       image_ids: image_ids.filter(id => id !== imageId),
     }));
     showToast('Photo removed', () => appendImages([imageId]));
@@ -90,6 +95,7 @@ export function NoteEditor({
 
   return (
     <Screen
+      backgroundColor={note?.color ? noteColors[note.color] : undefined}
       footer={
         <>
           {denialBanner}
@@ -97,11 +103,12 @@ export function NoteEditor({
           {isUnsavedDraft && (
             <Button
               label="Save note"
-              onPress={() => changeContent(() => ({}))}
+              onPress={() => session.writeContent({})}
             />
           )}
           <NoteToolbar
             note={note}
+            session={session}
             isPicking={isPicking}
             onAddItem={addItem}
             onAddPhotos={addPhotos}
@@ -113,6 +120,8 @@ export function NoteEditor({
       <ScrollArea isForm>
         <Column gap={0}>
           <SharedTextInput
+            session={session}
+            textKey="title"
             label="Note title"
             placeholder="Title"
             variant={
@@ -121,7 +130,7 @@ export function NoteEditor({
             autoFocus={!note && !isUnsavedDraft}
             value={content.title}
             style={styles.title}
-            onChangeText={changeTitle}
+            onLineBreak={splitTitle}
             onFocus={() => setActiveItemId(undefined)}
           />
           <SaveStatus note={note} />
@@ -129,23 +138,26 @@ export function NoteEditor({
         {note && <NoteBanners note={note} />}
         <SharedTextInput
           ref={bodyRef}
+          session={session}
+          textKey="body"
           label="Note text"
           placeholder="Start writing"
           value={content.body}
           highlightedSentences={actionItems.map(item => item.text)}
           style={hasChecklist || hasImages ? styles.body : styles.soleBody}
-          onChangeText={body => changeContent(() => ({ body }))}
           onFocus={() => setActiveItemId(undefined)}
         />
         {hasChecklist && (
           <ChecklistEditor
+            session={session}
+            note={note}
             items={content.checklist}
             activeItemId={activeItemId}
             activateItem={setActiveItemId}
-            changeContent={changeContent}
             onAddItem={addItem}
           />
         )}
+        <LinkChips content={content} />
         {hasImages && (
           <Attachments
             imageIds={content.image_ids}

@@ -13,7 +13,7 @@ import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { describeSharing, findMemberName, formatEditTime } from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { GAP, GUTTER } from '@/theme';
-import type { Presence } from '../useLiveNote';
+import type { Presence } from '../usePresence';
 import { SharingSheet } from './SharingSheet';
 
 export function NoteHeader({

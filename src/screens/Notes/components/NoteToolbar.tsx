@@ -1,27 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Clock from 'lucide-react-native/icons/clock';
 import Image from 'lucide-react-native/icons/image';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pin from 'lucide-react-native/icons/pin';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
-import { ActionSheet, IconButton, Row, showToast } from '@/components';
-import { createId } from '@/domain/ids';
-import { pickContent, type Note } from '@/domain/notes/content';
+import { IconButton, Row } from '@/components';
+import type { Note } from '@/domain/notes/content';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { useUser } from '@/hooks/useUser';
 import type { ImageOrigin } from '@/platform/images';
-import { editNote } from '@/redux/notes/noteEdits';
-import { createNote, selectPinsByNoteId, togglePin } from '@/redux/notes/notes';
+import { selectPinsByNoteId, togglePin } from '@/redux/notes/notes';
+import type { NoteSession } from '@/redux/notes/NoteSession';
 import { createStyles, RADII, SHADOWS } from '@/theme';
-import { trashNoteWithUndo } from '../trashNoteWithUndo';
+import { ColorSheet } from './ColorSheet';
+import { NoteMenu } from './NoteMenu';
 
 interface NoteToolbarProps {
   note: Note | undefined;
+  session: NoteSession;
   isPicking: boolean;
   onAddItem(): void;
   onAddPhotos(origin: ImageOrigin): void;
@@ -29,6 +24,7 @@ interface NoteToolbarProps {
 
 export function NoteToolbar({
   note,
+  session,
   isPicking,
   onAddItem,
   onAddPhotos,
@@ -38,6 +34,7 @@ export function NoteToolbar({
     state => note !== undefined && selectPinsByNoteId(state).has(note.id),
   );
   const menu = useDisclosure();
+  const colorSheet = useDisclosure();
   return (
     <Row justify="space-between" gap={0} style={useStyles().toolbar}>
       <IconButton
@@ -74,62 +71,18 @@ export function NoteToolbar({
         disabled={!note}
         onPress={menu.open}
       />
-      {note && menu.isOpen && <NoteMenu note={note} onClose={menu.close} />}
+      {note && menu.isOpen && (
+        <NoteMenu
+          note={note}
+          session={session}
+          onChooseColor={colorSheet.open}
+          onClose={menu.close}
+        />
+      )}
+      {note && colorSheet.isOpen && (
+        <ColorSheet note={note} onClose={colorSheet.close} />
+      )}
     </Row>
-  );
-}
-
-function NoteMenu({ note, onClose }: { note: Note; onClose(): void }) {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const user = useUser();
-  return (
-    <ActionSheet
-      title="Note"
-      onClose={onClose}
-      actions={[
-        {
-          title: 'Version history',
-          icon: Clock,
-          run: () => navigation.navigate('NoteHistory', { noteId: note.id }),
-        },
-        note.checklist.some(item => item.is_done) && {
-          title: 'Uncheck all items',
-          icon: RotateCcw,
-          run: () =>
-            dispatch(
-              editNote(note.id, {
-                checklist: note.checklist.map(item => ({
-                  ...item,
-                  is_done: false,
-                })),
-              }),
-            ),
-        },
-        {
-          title: 'Make a copy',
-          icon: Copy,
-          run() {
-            dispatch(createNote(createId(), user, pickContent(note)));
-            showToast('A private copy is in your notes');
-          },
-        },
-        note.owner.id === user.id &&
-          !note.deleted_at && {
-            title: 'Move to trash',
-            subtitle:
-              note.collaborators.length > 0
-                ? 'For everyone it’s shared with'
-                : undefined,
-            icon: Trash,
-            tone: 'danger',
-            run() {
-              dispatch(trashNoteWithUndo(note));
-              navigation.goBack();
-            },
-          },
-      ]}
-    />
   );
 }
 

@@ -12,38 +12,53 @@ import {
   type TextVariant,
 } from '@/components';
 import { splitAtSentences } from '@/domain/notes/actionItems';
-import { useCaretTracking } from '../useCaretTracking';
+import type { Splice, TextKey } from '@/domain/notes/NoteDocument';
+import type { NoteSession } from '@/redux/notes/NoteSession';
+import { spliceText } from '../contentChanges';
+import { useTextBinding } from '../useTextBinding';
 import { useStyles } from './SharedTextInput.styles';
 
 interface SharedTextInputProps extends TextInputProps {
+  session: NoteSession;
+  textKey: TextKey;
   label: string;
   value: string;
   variant?: TextVariant;
   color?: ForegroundColor;
   highlightedSentences?: string[];
-  onChangeText(text: string): void;
+  /** For a text of one line: receives the text with a typed or pasted line break, which is then not saved. */
+  onLineBreak?(text: string): void;
   ref?: Ref<TextInput>;
 }
 
 /** A borderless input that grows with its text, for a value that other people edit at the same time. */
 export function SharedTextInput({
+  session,
+  textKey,
   label,
   value,
   variant = 'body',
   color,
   highlightedSentences = [],
   style,
-  onChangeText,
+  onLineBreak,
   onFocus,
   ...props
 }: SharedTextInputProps) {
   const styles = useStyles();
   const colorProps = useInputColorProps();
   const textProps = useTextProps(variant, color);
-  // The server cannot store NUL, which pasted text can contain.
-  const caretProps = useCaretTracking(value, text =>
-    onChangeText(text.replaceAll('\0', '')),
-  );
+  const bindingProps = useTextBinding(session, textKey, value, applySplice);
+
+  function applySplice(splice: Splice): boolean {
+    const { index, remove, insert } = splice;
+    const text = value.slice(0, index) + insert + value.slice(index + remove);
+    if (onLineBreak && insert.includes('\n')) {
+      onLineBreak(text);
+      return false;
+    }
+    return spliceText(session, textKey, splice, text);
+  }
 
   return (
     <View style={styles.container}>
@@ -70,10 +85,10 @@ export function SharedTextInput({
         {...colorProps}
         {...textProps}
         {...props}
-        {...caretProps}
+        {...bindingProps}
         style={[textProps.style, styles.input, style]}
         onFocus={event => {
-          caretProps.onFocus();
+          bindingProps.onFocus();
           onFocus?.(event);
         }}
       />

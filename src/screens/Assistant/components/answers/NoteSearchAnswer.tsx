@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { IconTile, ListRow } from '@/components';
 import type { Note } from '@/domain/notes/content';
 import { useNoteSearch } from '@/hooks/useNoteSearch';
-import { useAppSelector } from '@/hooks/useStore';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { selectActiveNotes } from '@/redux/notes/notes';
 import { describeSearchResults, summarizeNote } from '@/text/notes';
 import { CARD_APPEARANCES } from '../../cardAppearance';
@@ -11,7 +11,7 @@ import { AnswerList } from './AnswerList';
 
 /** An empty `searchText` lists the latest notes. */
 export function NoteSearchAnswer({ searchText }: { searchText: string }) {
-  const notes = useAppSelector(selectActiveNotes);
+  const notes = useFocusedSelector(selectActiveNotes);
   const search = useNoteSearch(notes, searchText);
 
   if (!searchText) {

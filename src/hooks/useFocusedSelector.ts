@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from './useStore';
 import type { RootState } from '@/app/store';
 
 /** Keeps the last value while another screen covers this one, so that typing there does no work here. */

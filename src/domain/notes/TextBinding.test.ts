@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { SimulatedInput } from '@/testing/SimulatedInput';
+import { EMPTY_CONTENT } from './content';
+import { NoteDocument } from './NoteDocument';
+
+function createClients(body: string) {
+  const state = NoteDocument.fromContent({
+    ...EMPTY_CONTENT,
+    body,
+  }).encodeUpdate();
+
+  function createClient() {
+    const document = NoteDocument.fromState(state);
+    const spliceText = document.spliceText.bind(document);
+    return { document, input: new SimulatedInput({ document, spliceText }) };
+  }
+  return [createClient(), createClient()] as const;
+}
+
+type Client = ReturnType<typeof createClients>[0];
+
+function sendUpdate(sender: Client, receiver: Client, options = {}) {
+  receiver.document.applyUpdate(sender.document.encodeUpdate());
+  receiver.input.renderText(options);
+}
+
+test.each(['Shop', 'Shop\nbuy bread'])(
+  'two lines typed at one position of %j stay whole in any message order',
+  body => {
+    const lines = ['buy milk and eggs', 'buy beer and wine'] as const;
+    fc.assert(
+      fc.property(fc.infiniteStream(fc.boolean()), deliveries => {
+        const [first, second] = createClients(body);
+        [first, second].forEach(({ input }) => input.moveCaret(4));
+
+        for (let index = 0; index <= lines[0].length; index++) {
+          first.input.typeText(`\n${lines[0]}`[index]!);
+          if (deliveries.next().value) {
+            sendUpdate(first, second);
+          }
+          second.input.typeText(`\n${lines[1]}`[index]!);
+          if (deliveries.next().value) {
+            sendUpdate(second, first);
+          }
+        }
+        sendUpdate(second, first);
+
+        expect(first.input.text.split('\n').sort()).toEqual(
+          [...body.split('\n'), ...lines].sort(),
+        );
+      }),
+    );
+  },
+);
+
+test('the caret stays beside its character when text changes on both sides of it', () => {
+  const [local, remote] = createClients('one two three');
+  local.input.moveCaret(7);
+
+  remote.document.writeContent({ body: 'zero one two four' });
+  sendUpdate(remote, local);
+  local.input.typeText('!');
+
+  expect(local.document.content.body).toBe('zero one two! four');
+});
+
+test('an autocorrection keeps the text that another person added after the word', () => {
+  const [local, remote] = createClients('recieve');
+  remote.input.typeText(' post');
+  sendUpdate(remote, local);
+
+  local.input.replaceBeforeCaret(7, 'receive');
+  local.input.typeText('d');
+
+  expect(local.document.content.body).toBe('received post');
+});
+
+test('a keystroke in an input that missed a render keeps the other person’s text', () => {
+  const [local, remote] = createClients('tea\nmil');
+  remote.document.writeContent({ body: 'green tea\nmil\neggs' });
+  sendUpdate(remote, local, { isIgnored: true });
+
+  local.input.typeText('k');
+  local.input.renderText({ isIgnored: true });
+  local.input.typeText('s');
+
+  expect(local.document.content.body).toBe('green tea\nmilks\neggs');
+});
+
+test('replacing an emoji does not split its surrogate pair', () => {
+  const [local, remote] = createClients('😀');
+
+  local.input.replaceBeforeCaret(2, '😁');
+  sendUpdate(local, remote);
+
+  expect(remote.input.text).toBe('😁');
+});

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import {
+  ChipButton,
+  Icon,
+  Row,
+  showToast,
+  Touchable,
+  type ChipProps,
+} from '@/components';
+import {
+  buildDecision,
+  findChangedDueTime,
+  type ActionItem,
+} from '@/domain/notes/actionItems';
+import { getLocalDate, toIsoInstant } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import {
+  createActionItemDecision,
+  deleteActionItemDecision,
+  renewConversion,
+} from '@/redux/notes/noteReminders';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { makeUndoable } from '@/redux/sync/writeQueue';
+import { formatDateAndTime, formatRelativeDate } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import { useStyles } from './ActionItemChips.styles';
+
+interface ActionItemChipProps {
+  noteId: string;
+  item: ActionItem;
+  onConvert(): void;
+}
+
+export function ActionItemChip({
+  noteId,
+  item,
+  onConvert,
+}: ActionItemChipProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const { decision } = item;
+  const reminder = useAppSelector(state =>
+    reminderSelectors.selectById(state, decision?.reminder_id),
+  );
+  const dueDate =
+    item.due_at &&
+    formatRelativeDate(
+      getLocalDate(Date.parse(item.due_at)),
+      getLocalDate(now),
+    );
+
+  function dismissItem(): void {
+    const dismissal = buildDecision(noteId, item, null);
+    dispatch(createActionItemDecision(dismissal));
+    showToast('Suggestion dismissed', () => {
+      dispatch(deleteActionItemDecision(dismissal));
+    });
+  }
+
+  if (!decision || !reminder) {
+    return (
+      <OfferChip
+        icon={BellPlus}
+        label={joinDetails(item.title, dueDate)}
+        dismissLabel={`Dismiss ${item.title}`}
+        onAccept={onConvert}
+        onDismiss={dismissItem}
+      />
+    );
+  }
+  const dueTime = findChangedDueTime(item, reminder);
+  if (dueTime === null) {
+    return (
+      <ChipButton
+        icon={Check}
+        label={joinDetails(item.title, 'Reminder set')}
+        onPress={() =>
+          navigation.navigate('ReminderDetail', { reminderId: reminder.id })
+        }
+      />
+    );
+  }
+  const dateAndTime = formatDateAndTime(dueTime, now);
+  return (
+    <OfferChip
+      icon={CalendarClock}
+      label={joinDetails(
+        `Move to ${item.has_time ? dateAndTime : dueDate}`,
+        item.title,
+      )}
+      dismissLabel={`Don’t move ${item.title}`}
+      onAccept={() => {
+        const undoMove = dispatch(
+          makeUndoable(
+            renewConversion(decision, item.text, {
+              due_at: toIsoInstant(dueTime),
+              repeat_rule: item.repeat_rule ?? reminder.repeat_rule,
+            }),
+          ),
+        );
+        showToast(`Reminder moved to ${dateAndTime}`, undoMove);
+      }}
+      onDismiss={() => dispatch(renewConversion(decision, item.text))}
+    />
+  );
+}
+
+interface OfferChipProps extends ChipProps {
+  dismissLabel: string;
+  onAccept(): void;
+  onDismiss(): void;
+}
+
+function OfferChip({
+  dismissLabel,
+  onAccept,
+  onDismiss,
+  ...chip
+}: OfferChipProps) {
+  const styles = useStyles();
+  return (
+    <Row gap={0}>
+      <View style={styles.background} />
+      <View style={styles.chip}>
+        <ChipButton tone="accent" {...chip} onPress={onAccept} />
+      </View>
+      <Touchable
+        label={dismissLabel}
+        style={styles.dismissButton}
+        onPress={onDismiss}
+      >
+        <Icon icon={X} size={15} color="accent" />
+      </Touchable>
+    </Row>
+  );
+}
