@@ -2,18 +2,17 @@
 
 from pathlib import Path
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Body
 from fastapi.responses import FileResponse
 
-from belfry.channels.sending import send_message
+from belfry.channels.inbound import InboundHooks, InboundReply
+from belfry.channels.sending import send_answer
 from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
 from belfry.core.errors import NotFoundError
 from belfry.reminders.delivery.models import AcknowledgementMethod
-from belfry.reminders.delivery.receipts import record_receipt
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action, find_attempt_by_token
-from belfry.reminders.replies.text_replies import handle_reply, parse_reply
 from dev.outbox import OutboxEntry
 from dev.runtime import outbox, runtime
 
@@ -33,14 +32,11 @@ def list_entries() -> list[OutboxEntry]:
 @router.post("/entries/{message_id}/reply", status_code=204)
 def reply_to_message(message_id: UUID, text: Annotated[str, Body(embed=True)]) -> None:
     message = _get_message(message_id)
-    if message.channel is Channel.EMAIL:
-        if reply := parse_reply(text):
-            _apply_action(message, reply.action, AcknowledgementMethod.REPLY)
-        return
-    with runtime.begin_transaction() as transaction:
-        answer = handle_reply(transaction, message.address, text)
-    if answer:
-        send_message(runtime, OutboundMessage(message.channel, message.address, "Belfry", answer))
+    # As with the real gateways, only an e-mail's reply carries the token, in its Reply-To address.
+    token = message.reminder.token if message.reminder and message.channel is Channel.EMAIL else None
+    reply = InboundReply(message.channel, str(uuid4()), message.address, text, runtime.clock.now(), token)
+    if answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply):
+        send_answer(runtime, answer)
 
 
 @router.post("/entries/{message_id}/keypad", status_code=204)
@@ -51,7 +47,7 @@ def press_key(message_id: UUID, action: Annotated[RecipientAction, Body(embed=Tr
 @router.post("/entries/{message_id}/receipt", status_code=204)
 def report_receipt(message_id: UUID, is_delivered: Annotated[bool, Body(embed=True)]) -> None:
     with runtime.begin_transaction() as transaction:
-        record_receipt(transaction, message_id, is_delivered)
+        runtime.get_hooks(InboundHooks).record_receipt(transaction, message_id, is_delivered)
 
 
 def _get_message(message_id: UUID) -> OutboundMessage:

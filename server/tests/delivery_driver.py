@@ -1,7 +1,8 @@
 from datetime import UTC, datetime, time
+from uuid import uuid4
 
-from belfry.reminders.delivery.receipts import record_receipt
-from belfry.reminders.replies.text_replies import handle_reply
+from belfry.channels.inbound import InboundHooks, InboundReply
+from belfry.core.channel_sender import Channel
 from tests.jobs import run_due_jobs
 
 
@@ -10,6 +11,7 @@ class DeliveryDriver:
 
     def __init__(self, runtime):
         self._runtime = runtime
+        self._inbound_hooks = runtime.get_hooks(InboundHooks)
 
     def run_at(self, time_text):
         """Set the clock to an ISO instant or to "HH:MM" UTC today, and return the new messages."""
@@ -30,10 +32,13 @@ class DeliveryDriver:
         assert sorted((message.channel, message.address) for message in messages) == sorted(expected_routes)
         return sorted(messages, key=lambda message: expected_routes.index((message.channel, message.address)))
 
-    def send_reply(self, address, text):
-        with self._runtime.begin_transaction() as transaction:
-            return handle_reply(transaction, address, text)
+    def send_reply(self, address, text, **fields):
+        """Deliver an SMS, unless `fields` of `InboundReply` differ, and return the text of the answer."""
+        defaults = {"channel": Channel.SMS, "message_id": str(uuid4()), "sent_at": self._runtime.clock.now()}
+        reply = InboundReply(address=address, text=text, **defaults | fields)
+        answer = self._inbound_hooks.receive_reply(self._runtime, reply)
+        return answer.text if answer else None
 
     def send_receipt(self, message, is_delivered):
         with self._runtime.begin_transaction() as transaction:
-            record_receipt(transaction, message.id, is_delivered)
+            self._inbound_hooks.record_receipt(transaction, message.id, is_delivered)
