@@ -78,18 +78,18 @@
       <article>
         <p class="summary"></p>
         <p class="text"></p>
-        <p data-channels="sms whatsapp email">
+        <p data-channels="sms whatsapp email" data-reminder>
           <a target="_blank">Open the link</a>
         </p>
         <form data-channels="sms whatsapp email">
-          <input name="reply" value="DONE" size="10" aria-label="Reply text" />
+          <input name="reply" value="DONE" size="24" aria-label="Reply text" />
           <button>Reply</button>
         </form>
         <span data-channels="sms whatsapp">
           <button data-delivered="true">Report delivered</button>
           <button data-delivered="false">Report failed</button>
         </span>
-        <span data-channels="voice">
+        <span data-channels="voice" data-reminder>
           <button data-action="acknowledge">Press 1 to confirm</button>
           <button data-action="snooze">Press 2 to snooze</button>
           <button data-action="opt_out">Press 9 twice to opt out</button>
@@ -144,7 +144,7 @@
         };
         for (const control of card.querySelectorAll('[data-channels]')) {
           if (
-            !message.reminder ||
+            ('reminder' in control.dataset && !message.reminder) ||
             !control.dataset.channels.includes(message.channel)
           )
             control.remove();

@@ -33,7 +33,8 @@ def list_entries() -> list[OutboxEntry]:
 def reply_to_message(message_id: UUID, text: Annotated[str, Body(embed=True)]) -> None:
     message = _get_message(message_id)
     # As with the real gateways, only an e-mail's reply carries the token, in its Reply-To address.
-    token = message.reminder.token if message.reminder and message.channel is Channel.EMAIL else None
+    content = message.reminder or message.conversation
+    token = content.token if content and message.channel is Channel.EMAIL else None
     reply = InboundReply(message.channel, str(uuid4()), message.address, text, runtime.clock.now(), token)
     if answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply):
         send_answer(runtime, answer)

@@ -9,7 +9,7 @@ from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Table, and_, or_, select
 
 from belfry.accounts.models import User
-from belfry.contacts.models import OptOut
+from belfry.channels.models import OptOut
 from belfry.core.database import Base
 from belfry.core.file_storage import FileStorage
 from belfry.core.runtime import Transaction
@@ -18,7 +18,8 @@ from belfry.money.exports.models import Export
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
-from belfry.reminders.replies.models import ProcessedReply
+from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.replies.models import Reply
 
 DATA_EXPORTS_PER_ACCOUNT = "5 per 15 minutes"
 CHUNK_SIZE = 1024 * 1024
@@ -36,11 +37,13 @@ EXCLUDED_TABLES = {
 """Public data, credentials and sync metadata."""
 EXCLUDED_COLUMNS = {
     "attempts.token",
+    "direct_messages.token",
     "exports.token",
     "invitations.code",
     "invitations.url",
     "notes.document",
     "notes.embedding",
+    "sent_messages.token",
 }
 """Values that grant access to whoever has the archive, and those derived from a note's text."""
 README_TEXT = """Your Belfry data
@@ -69,7 +72,10 @@ def _load_rows(transaction: Transaction, user: User) -> RowsByTable:
         ),
         "images": usage.build_read_filter(transaction.runtime, user.id),
         "exports": Export.owner_id == user.id,
-        "processed_replies": ProcessedReply.address.in_(user.addresses),
+        "replies": or_(
+            Reply.owner_id == user.id, and_(Reply.owner_id.is_(None), Reply.address.in_(user.addresses))
+        ),
+        "sent_messages": SentMessage.owner_id == user.id,
         "opt_outs": or_(
             OptOut.owner_id == user.id, and_(OptOut.owner_id.is_(None), OptOut.address.in_(user.addresses))
         ),

@@ -22,8 +22,9 @@ from belfry.notes.service import delete_notes
 from belfry.planner.habits.models import Habit
 from belfry.planner.tasks.models import Task
 from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.sent_messages import anonymize_sent_messages
 from belfry.reminders.models import Reminder
-from belfry.reminders.replies.models import ProcessedReply
+from belfry.reminders.replies.models import Reply
 from belfry.sync.tracking import track_records
 from belfry.sync.undo import delete_undo_logs
 
@@ -40,7 +41,8 @@ def delete_account(transaction: Transaction, user: User) -> None:
         revoke_session(transaction, device_session)
     session.flush()
     session.execute(delete(OneTimeCode).where(OneTimeCode.address.in_(user.addresses)))
-    session.execute(delete(ProcessedReply).where(ProcessedReply.address.in_(user.addresses)))
+    session.execute(delete(Reply).where(Reply.owner_id.is_(None), Reply.address.in_(user.addresses)))
+    anonymize_sent_messages(session, user.id)
     delete_undo_logs(session, user.id)
     session.execute(delete(User).where(User.id == user.id))
 

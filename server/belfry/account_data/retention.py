@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import and_, exists
+from sqlalchemy import and_, case, exists
 from sqlalchemy.orm import aliased
 
 from belfry.accounts.auth.models import DeviceSession, OneTimeCode
@@ -13,7 +13,9 @@ from belfry.notifications.models import Notification
 from belfry.reminders.delivery.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
+from belfry.reminders.replies.models import DirectMessage, Reply
 from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
 from belfry.sync.models import AppliedMutation, StagedBatch, SyncEpoch, UndoLog
@@ -25,6 +27,8 @@ TOMBSTONE_RETENTION = timedelta(days=90)
 STAGED_BATCH_RETENTION = timedelta(hours=1)
 UNDO_RETENTION = timedelta(days=7)
 """A phone can lose its connection between a deletion and its Undo."""
+OWNERLESS_MESSAGE_RETENTION = timedelta(days=8)
+"""WhatsApp repeats a webhook for up to 7 days, and a reply is matched against the messages of 7 days."""
 
 
 def delete_expired_codes(runtime: Runtime) -> None:
@@ -60,6 +64,17 @@ def delete_old_notifications(runtime: Runtime) -> None:
     delete_rows(runtime, Notification, Notification.created_at < runtime.clock.now() - HISTORY_RETENTION)
 
 
+def delete_old_messages(runtime: Runtime) -> None:
+    now = runtime.clock.now()
+    delete_rows(runtime, DirectMessage, DirectMessage.created_at < now - HISTORY_RETENTION)
+    for model, owner_id, created_at in (
+        (Reply, Reply.owner_id, Reply.received_at),
+        (SentMessage, SentMessage.owner_id, SentMessage.sent_at),
+    ):
+        cutoff = case((owner_id.is_(None), now - OWNERLESS_MESSAGE_RETENTION), else_=now - HISTORY_RETENTION)
+        delete_rows(runtime, model, created_at < cutoff)
+
+
 def delete_old_occurrences(runtime: Runtime) -> None:
     """Keep each reminder's latest due occurrence, which gives the reminder its status."""
     now, later = runtime.clock.now(), aliased(Occurrence)
@@ -77,6 +92,7 @@ JOBS = [
     for run in (
         delete_expired_codes,
         delete_idle_sessions,
+        delete_old_messages,
         delete_old_mutations,
         delete_old_undo_logs,
         delete_abandoned_batches,

@@ -2,8 +2,9 @@ from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
+from belfry.channels.models import build_opt_out_condition
 from belfry.core.channel_sender import Channel
 from belfry.core.database import Record, create_enum_type
 
@@ -22,6 +23,16 @@ class User(Record):
         ARRAY(create_enum_type(Channel)), default=lambda: [Channel.PUSH]
     )
     created_at: Mapped[datetime]
+
+    @declared_attr
+    @classmethod
+    def is_phone_opted_out(cls) -> Mapped[bool]:
+        return column_property(build_opt_out_condition(cls.phone, cls.id), deferred=True)
+
+    @declared_attr
+    @classmethod
+    def is_email_opted_out(cls) -> Mapped[bool]:
+        return column_property(build_opt_out_condition(cls.email, cls.id), deferred=True)
 
     @property
     def addresses(self) -> list[str]:

@@ -15,6 +15,8 @@ class UserRecord(ResponseSchema):
     time_zone: str
     default_channels: list[Channel]
     created_at: datetime
+    is_phone_opted_out: bool
+    is_email_opted_out: bool
 
 
 class AccountUpdate(PartialSchema):

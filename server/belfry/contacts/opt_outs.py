@@ -3,7 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, or_, select
 
-from belfry.contacts.models import Contact, OptOut, build_opt_out_condition
+from belfry.accounts.models import User
+from belfry.channels.models import OptOut, build_opt_out_condition
+from belfry.contacts.models import Contact
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.sync.tracking import track_records
@@ -26,14 +28,14 @@ def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -
     contacts = [
         contact for contact in _list_contacts(transaction, address) if owner_id in (None, contact.owner_id)
     ]
-    track_records(transaction.session, contacts)
+    track_records(transaction.session, [*contacts, *_list_users(transaction, address)])
     messages = [
         PushMessage(
             contact.owner_id,
             NotificationKind.DELIVERY_PROBLEM,
             title=f"{contact.name} opted out",
             body=f"Nothing more goes to {address} unless they reply START.",
-            link=f"contacts/{contact.id}",
+            link=f"messages/{contact.id}",
         )
         for contact in contacts
     ]
@@ -42,7 +44,9 @@ def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -
 
 def remove_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> None:
     transaction.session.execute(delete(OptOut).filter_by(address=address, owner_id=owner_id))
-    track_records(transaction.session, _list_contacts(transaction, address))
+    track_records(
+        transaction.session, [*_list_contacts(transaction, address), *_list_users(transaction, address)]
+    )
 
 
 def opt_in_address(transaction: Transaction, address: str) -> None:
@@ -55,3 +59,9 @@ def opt_in_address(transaction: Transaction, address: str) -> None:
 def _list_contacts(transaction: Transaction, address: str) -> Sequence[Contact]:
     query = select(Contact).where(or_(Contact.phone == address, Contact.email == address))
     return transaction.session.scalars(query).all()
+
+
+def _list_users(transaction: Transaction, address: str) -> Sequence[User]:
+    return transaction.session.scalars(
+        select(User).where(or_(User.phone == address, User.email == address))
+    ).all()

@@ -11,6 +11,7 @@ if TYPE_CHECKING:
 class NotificationKind(StrEnum):
     REMINDER = "reminder"
     CONFIRMATION = "confirmation"
+    REPLY = "reply"
     DELIVERY_PROBLEM = "delivery_problem"
     BUDGET_WARNING = "budget_warning"
     UNUSUAL_CHARGE = "unusual_charge"

@@ -30,6 +30,8 @@ class Settings(EnvironmentSettings):
     embedding_model_directory: Path | None = None
     """The sentence encoder's TensorFlow.js files. Without them the AI features report `ai_unavailable`."""
     exchange_rate_url: str = "https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"
+    kannel_from_number: str | None = None
+    """Shown as the number to text START to. `KannelSettings` validates the same variable."""
 
     code_requests_per_address: str = "5 per 15 minutes"
     code_requests_per_client: str = "30 per hour"

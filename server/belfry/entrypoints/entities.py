@@ -15,6 +15,7 @@ from belfry.planner.habits import entities as habits_entities
 from belfry.planner.tasks import entities as tasks_entities
 from belfry.reminders import entities as reminders_entities
 from belfry.reminders.delivery import entities as delivery_entities
+from belfry.reminders.replies import entities as replies_entities
 from belfry.sync.registry import SyncEntity
 from belfry.teams import entities as teams_entities
 from belfry.teams.business import entities as business_entities
@@ -32,6 +33,7 @@ ENTITIES: list[SyncEntity[Any]] = [
     *notes_entities.ENTITIES,
     *notifications_entities.ENTITIES,
     *reminders_entities.ENTITIES,
+    *replies_entities.ENTITIES,
     *spaces_entities.ENTITIES,
     *tasks_entities.ENTITIES,
     *teams_entities.ENTITIES,

@@ -23,11 +23,10 @@ from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.reminder_source import TaskReminderSource
 from belfry.planner.tasks.summary import build_task_summary
 from belfry.reminders.delivery.models import Occurrence
-from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.delivery.sent_messages import find_message_id
 from belfry.reminders.delivery.undo import reopen_passed_occurrence
 from belfry.reminders.models import SourceKind
-from belfry.reminders.replies.receiving import receive_reply
-from belfry.reminders.replies.sent_messages import find_message_id
+from belfry.reminders.replies.receiving import receive_receipt, receive_reply
 from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
@@ -54,8 +53,8 @@ HOOKS = [
     ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),
     InboundHooks(
         receive_reply=receive_reply,
-        record_receipt=record_receipt,
         find_message_id=find_message_id,
+        record_receipt=receive_receipt,
     ),
     InvitationHooks(handlers=[note_invitations.INVITATION_HANDLER, space_invitations.INVITATION_HANDLER]),
     ReminderHooks(

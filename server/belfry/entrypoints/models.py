@@ -2,6 +2,7 @@
 
 from belfry.accounts import models as accounts_models
 from belfry.accounts.auth import models as auth_models
+from belfry.channels import models as channels_models
 from belfry.contacts import models as contacts_models
 from belfry.core.database import Base
 from belfry.images import models as images_models
@@ -18,6 +19,7 @@ from belfry.planner.habits import models as habits_models
 from belfry.planner.tasks import models as tasks_models
 from belfry.reminders import models as reminders_models
 from belfry.reminders.delivery import models as delivery_models
+from belfry.reminders.delivery import sent_messages
 from belfry.reminders.replies import models as replies_models
 from belfry.sync import models as sync_models
 from belfry.teams import models as teams_models
@@ -28,6 +30,7 @@ MODEL_MODULES = [
     auth_models,
     bills_models,
     business_models,
+    channels_models,
     contacts_models,
     delivery_models,
     events_models,
@@ -41,6 +44,7 @@ MODEL_MODULES = [
     notifications_models,
     reminders_models,
     replies_models,
+    sent_messages,
     spaces_models,
     sync_models,
     tasks_models,

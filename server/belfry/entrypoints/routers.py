@@ -25,6 +25,7 @@ from belfry.planner.tasks.router import router as tasks_router
 from belfry.reminders.channel_tests import router as channel_tests_router
 from belfry.reminders.delivery.router import router as delivery_router
 from belfry.reminders.replies.page_router import router as recipient_page_router
+from belfry.reminders.replies.router import router as replies_router
 from belfry.reminders.router import router as reminders_router
 from belfry.teams.business.router import router as business_router
 from belfry.teams.router import router as teams_router
@@ -53,6 +54,7 @@ ROUTERS = [
     notifications_router,
     recipient_page_router,
     reminders_router,
+    replies_router,
     spaces_router,
     sync_router,
     mutations_router,

@@ -9,6 +9,7 @@ from sqlalchemy import delete, select
 
 from belfry.accounts.auth.sessions import authenticate_token, create_session_token
 from belfry.accounts.models import User
+from belfry.channels.inbound import InboundReply
 from belfry.core.channel_sender import Channel
 from belfry.core.database import Record
 from belfry.core.push_sender import NotificationKind
@@ -22,6 +23,9 @@ from belfry.notes.service import add_collaborator
 from belfry.notes.versions import save_version
 from belfry.notifications.models import Notification
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
+from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.replies.models import Reply
+from belfry.reminders.replies.receiving import receive_reply
 from belfry.sync.cursors import INITIAL_CURSOR, issue_cursor, parse_cursor
 from belfry.sync.models import SyncCounter
 from belfry.teams.business.models import BusinessProfile
@@ -160,6 +164,13 @@ class SampleRecords:
             )
         )
 
+    def _create_reply_id(self) -> UUID:
+        runtime, token = self._server.runtime, self.get_value("link_token")
+        receive_reply(
+            runtime, InboundReply(Channel.SMS, token, None, f"Question {token}?", runtime.clock.now(), token)
+        )
+        return self._find_id(Reply, text=f"Question {token}?")
+
     def _create_attempt_id(self) -> UUID:
         return self._find_id(Attempt, token=self.get_value("link_token"))
 
@@ -176,6 +187,17 @@ class SampleRecords:
             token=token,
         )
         self._insert_record(attempt)
+        shared_columns = ("id", "channel", "address", "token", "delivery_id")
+        self._insert_record(
+            SentMessage(
+                owner_id=self.user.id,
+                sender_name=self.user.name,
+                is_to_owner=False,
+                first_line="",
+                sent_at=attempt.attempted_at,
+                **{name: getattr(attempt, name) for name in shared_columns},
+            )
+        )
         return token
 
     def _create_unconfirmed_alert_id(self) -> str:

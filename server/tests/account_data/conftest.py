@@ -3,12 +3,12 @@ from uuid import uuid4
 import pytest
 
 from belfry.accounts.models import User
-from belfry.contacts.models import OptOut
-from belfry.core.channel_sender import RecipientAction
+from belfry.channels.models import OptOut
+from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.notifications.sender import SyncPushSender
 from belfry.reminders.delivery.models import OwnerNotice
-from belfry.reminders.replies.models import ProcessedReply
+from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_messages
 from dev.seeding import seed_account
 from tests.accounts.helpers import request_code
 from tests.sync.helpers import send_mutations, send_undoable_request
@@ -24,8 +24,17 @@ def populated_account(runtime, account, senders):
             [
                 OptOut(address="client@example.com", owner_id=user.id),
                 OwnerNotice(owner_id=user.id, text="Nobody confirmed", due_at=transaction.now),
-                ProcessedReply(address=user.phone, action=RecipientAction.SNOOZE, sent_at=transaction.now),
             ]
+        )
+        log_sent_messages(
+            transaction,
+            [
+                (OutboundMessage(Channel.SMS, address, "", "Maya: Tablets"), origin)
+                for address, origin in [
+                    (user.phone, MessageOrigin(user.id, is_to_owner=True)),
+                    ("+12025550101", MessageOrigin(user.id, sender_name=user.name)),
+                ]
+            ],
         )
         SyncPushSender().send(
             transaction, [PushMessage(user.id, NotificationKind.DELIVERY_PROBLEM, "No answer", "")]

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from belfry.account_data import deletion
+from belfry.account_data.retention import delete_old_messages
 from belfry.accounts.models import User
 from belfry.core.database import Base
 from belfry.images.jobs import delete_unused_images
@@ -27,6 +28,7 @@ def run_clean_up_for_30_days(runtime):
     for _ in range(30):
         delete_unused_images(runtime)
         delete_expired_exports(runtime)
+        delete_old_messages(runtime)
         runtime.clock.advance_time(days=1)
 
 

@@ -97,7 +97,7 @@ def test_delayed_done_does_not_acknowledge_a_later_reminder(post_reply, reminder
     post_reply("DONE", age_seconds=29 * 60)
 
     assert reminders.list_statuses() == ["exhausted", "sending"]
-    assert b"changed nothing" in kannel.requests[-1].body
+    assert b"passed your message on" in kannel.requests[-1].body
 
 
 def test_delayed_done_acknowledges_when_no_reminder_followed(post_reply, reminders):
@@ -127,13 +127,19 @@ def test_delayed_start_does_not_reverse_a_later_stop(post_reply, reminders, acco
 
 @pytest.mark.parametrize(
     ("sender", "body"),
-    [(DAD_PHONE, "I'm driving"), (DAD_PHONE, b"\xff\x00"), ("MyBank", "STOP"), ("+449098790000", "STOP")],
-    ids=["no keyword", "binary", "sender name", "premium rate"],
+    [(DAD_PHONE, "I'm driving with Focus turned on."), ("MyBank", "STOP"), ("+449098790000", "STOP")],
+    ids=["automatic reply", "sender name", "premium rate"],
 )
 def test_message_gets_no_answer(post_reply, kannel, sender, body):
     response = post_reply(body, sender=sender)
 
     assert (response.status_code, kannel.requests[1:]) == (200, [])
+
+
+def test_binary_message_is_forwarded(post_reply, account):
+    post_reply(b"\xff\x00")
+
+    assert [reply["outcome"] for reply in account.list_records("replies")] == ["forwarded"]
 
 
 def test_answers_to_one_number_are_limited(post_reply, kannel):

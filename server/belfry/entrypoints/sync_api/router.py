@@ -22,6 +22,7 @@ def get_sync_page(
         cursor=page.cursor,
         has_more=page.has_more,
         available_channels=[Channel.PUSH, *transaction.runtime.channel_senders],
+        sms_number=transaction.runtime.settings.kannel_from_number,
     )
 
 

@@ -27,3 +27,4 @@ class SyncPage(BaseModel):
     cursor: str
     has_more: bool
     available_channels: list[Channel]
+    sms_number: str | None

@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import ARRAY, Text, Uuid, bindparam, func, or_, select
 
-from belfry.contacts.models import build_opt_out_condition
+from belfry.channels.models import build_opt_out_condition
 from belfry.core.runtime import Runtime
 from belfry.reminders.delivery.leases import Lease
 from belfry.reminders.delivery.models import Delivery

@@ -18,12 +18,12 @@ from belfry.core.channel_sender import (
 )
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, steps
-from belfry.reminders.delivery.messages import build_outbound_message
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult, Delivery
+from belfry.reminders.delivery.preparation import prepare_messages
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.recipients import find_delivery_address
-from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
+from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
 from belfry.reminders.delivery.skip_rules import find_skip_reasons
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 
@@ -56,12 +56,11 @@ def lease_deliveries(
             steps.finish_step(transaction, attempt)
 
     unsent_attempts = _filter_unsent(attempts)
-    ambiguous_addresses = assign_reply_numbers(transaction, unsent_attempts)
     leases = []
-    for attempt in unsent_attempts:
+    for attempt, message in zip(unsent_attempts, prepare_messages(transaction, unsent_attempts), strict=True):
         delivery = attempt.delivery
         lease = Lease(
-            message=build_outbound_message(transaction, attempt, attempt.address in ambiguous_addresses),
+            message=message,
             delivery_id=delivery.id,
             owner_id=delivery.occurrence.owner_id,
             expires_at=transaction.now + duration,
@@ -91,6 +90,9 @@ def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcom
             _withdraw_attempt(transaction, attempt, lease)
     for lease in leases_by_attempt_id.values():
         _record_opt_out_without_attempt(transaction, lease, outcomes[lease])
+    log_send_outcomes(
+        transaction.session, [(lease.message, outcome) for lease, outcome in outcomes.items() if outcome]
+    )
 
 
 def fail_abandoned_attempts(runtime: Runtime) -> None:
@@ -160,4 +162,5 @@ def _withdraw_attempt(transaction: Transaction, attempt: Attempt, lease: Lease) 
         attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.TIMEOUT
     else:
         delivery.attempts.remove(attempt)
+        mark_messages_failed(transaction.session, [attempt.id])
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)

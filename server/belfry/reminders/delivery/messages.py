@@ -2,24 +2,21 @@
 
 from dataclasses import replace
 from datetime import date, datetime
-from zoneinfo import ZoneInfo
 
-from belfry.core.channel_sender import Channel, OutboundMessage, ReminderContent
+from belfry.core.channel_sender import Channel, ConversationContent, OutboundMessage, ReminderContent
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.time_formats import format_date, format_time
 from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence
 from belfry.reminders.sources import ReminderHooks, find_source
 
 
-def format_time(instant: datetime, time_zone: str, now: datetime) -> str:
-    """Return "09:00", or "Fri 15 Jan, 09:00" if `instant` is not today in `time_zone`."""
-    local_time = instant.astimezone(ZoneInfo(time_zone))
-    if local_time.date() == now.astimezone(local_time.tzinfo).date():
-        return f"{local_time:%H:%M}"
-    return f"{format_date(local_time)}, {local_time:%H:%M}"
+def is_event_reminder(reminder: Reminder) -> bool:
+    """Return whether the recipients of `reminder` are asked to attend, and so can decline."""
+    return reminder.source_kind in (SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
 
 
 def get_reminder_link(reminder: Reminder) -> str:
@@ -36,7 +33,7 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
     assert attempt.token is not None
     delivery = attempt.delivery
     reminder = delivery.occurrence.reminder
-    acknowledge_url = f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{attempt.token}"
+    acknowledge_url = _build_page_url(transaction, attempt.token)
     is_alert = reminder.source_kind is SourceKind.TEAM_ALERT
     time_text = _format_delivery_time(transaction, delivery)
     return ReminderContent(
@@ -53,7 +50,7 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
 
 
 def build_outbound_message(
-    transaction: Transaction, attempt: Attempt, shows_reply_number: bool
+    transaction: Transaction, attempt: Attempt, shows_reply_number: bool, is_first_message: bool = False
 ) -> OutboundMessage:
     assert attempt.address is not None
     content = build_reminder_content(transaction, attempt)
@@ -65,13 +62,15 @@ def build_outbound_message(
                 transaction, reminder.owner
             ),
         )
+    if is_first_message and content.sender_name:
+        content = replace(content, introduction=build_introduction(content.sender_name))
     subject = f"{content.sender_name or 'Belfry'}: {content.title}"
     keyword = f"DONE {attempt.reply_number}" if shows_reply_number else "DONE"
     lines = [
         f"{subject} ({content.time_text})",
         content.body,
         f"Reply {keyword} or tap {content.acknowledge_url}",
-        "STOP to opt out",
+        content.introduction or "STOP to opt out",
     ]
     return OutboundMessage(
         id=attempt.id,
@@ -80,6 +79,7 @@ def build_outbound_message(
         subject=subject,
         text="\n".join(filter(None, lines)),
         reminder=content,
+        validity_minutes=reminder.escalation_minutes,
     )
 
 
@@ -95,8 +95,16 @@ def build_push_message(transaction: Transaction, delivery: Delivery) -> PushMess
     )
 
 
-def format_date(day: date) -> str:
-    return f"{day:%a} {day.day} {day:%b}"
+def build_introduction(sender_name: str) -> str:
+    return f"{sender_name} uses Belfry to write to you. Reply HELP for help, STOP to opt out."
+
+
+def build_conversation_content(transaction: Transaction, token: str) -> ConversationContent:
+    return ConversationContent(token, opt_out_url=f"{_build_page_url(transaction, token)}/stop")
+
+
+def _build_page_url(transaction: Transaction, token: str) -> str:
+    return f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{token}"
 
 
 def render_title(transaction: Transaction, reminder: Reminder) -> str:
@@ -119,5 +127,6 @@ def _format_delivery_time(transaction: Transaction, delivery: Delivery) -> str:
     announced_time = find_announced_time(transaction, occurrence)
     if not isinstance(announced_time, datetime):
         return format_date(announced_time)
-    time_zone = (get_recipient(delivery) or occurrence.reminder).time_zone
-    return format_time(announced_time, time_zone, transaction.now)
+    recipient = get_recipient(delivery)
+    time_zone, phone = (recipient or occurrence.reminder).time_zone, recipient.phone if recipient else None
+    return format_time(announced_time, time_zone, transaction.now, phone)

@@ -168,10 +168,11 @@ class Attempt(Record):
 
 
 class OwnerNotice(OwnedRecord):
-    """A delivery problem that has not reached the owner by e-mail or SMS yet."""
+    """A delivery problem or a reply that has not reached the owner by e-mail or SMS yet."""
 
     __tablename__ = "owner_notices"
 
     text: Mapped[str]
     due_at: Mapped[datetime] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    is_reply: Mapped[bool] = mapped_column(server_default="false")

@@ -14,6 +14,7 @@ from belfry.core.channel_sender import Channel, OutboundMessage, SendResult
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.models import OwnerNotice
 from belfry.reminders.delivery.recipients import get_address
+from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_messages
 
 BATCH_SIZE = 50
 RETRY_DELAY = timedelta(minutes=5)
@@ -58,6 +59,8 @@ def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]
         notices = notices_by_owner_id[owner.id]
         if message := _build_message(transaction, owner, notices):
             notice_ids_by_message[message] = [notice.id for notice in notices]
+            # Otherwise an "ok" to this notice would confirm the owner's latest reminder.
+            log_sent_messages(transaction, [(message, MessageOrigin(owner.id, is_to_owner=True))])
         for notice in notices:
             notice.due_at = transaction.now + RETRY_DELAY * 2**notice.attempt_count
             notice.attempt_count += 1
@@ -69,10 +72,12 @@ def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]
 def _build_message(
     transaction: Transaction, owner: User, notices: list[OwnerNotice]
 ) -> OutboundMessage | None:
-    """Use e-mail first and alternate with SMS on retries. Return `None` if neither can be used."""
+    """Start with e-mail, or with SMS for a reply, and alternate on retries. Return `None` without either."""
+    notices = sorted(notices, key=lambda notice: not notice.is_reply)
+    channels = (Channel.SMS, Channel.EMAIL) if notices[0].is_reply else (Channel.EMAIL, Channel.SMS)
     routes = [
         (channel, address)
-        for channel in (Channel.EMAIL, Channel.SMS)
+        for channel in channels
         if channel in transaction.runtime.channel_senders
         and (address := get_address(owner, channel))
         and not is_opted_out(transaction, address, owner.id)
@@ -83,5 +88,6 @@ def _build_message(
     lines = [notice.text for notice in notices[:MAX_LISTED_NOTICES]]
     if len(notices) > MAX_LISTED_NOTICES:
         lines.append(f"Open Belfry to see {len(notices) - MAX_LISTED_NOTICES} more.")
-    subject = lines[0] if len(notices) == 1 else f"{len(notices)} reminders need your attention"
+    noun = "messages" if notices[0].is_reply else "reminders"
+    subject = lines[0] if len(notices) == 1 else f"{len(notices)} {noun} need your attention"
     return OutboundMessage(channel, address, subject, text="Belfry: " + "\n".join(lines))

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from belfry.core.channel_sender import FailureReason
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.messages import format_time, get_reminder_link
+from belfry.reminders.delivery.messages import get_reminder_link
 from belfry.reminders.delivery.models import (
     AttemptResult,
     Delivery,
@@ -18,6 +18,7 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
     OwnerNotice,
 )
+from belfry.reminders.delivery.time_formats import format_time
 from belfry.reminders.models import Reminder
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
@@ -47,7 +48,9 @@ def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     if title is None:
         return
     reminder = occurrence.reminder
-    time_text = format_time(occurrence.scheduled_at, reminder.owner.time_zone, transaction.now)
+    time_text = format_time(
+        occurrence.scheduled_at, reminder.owner.time_zone, transaction.now, reminder.owner.phone
+    )
     body = f"{reminder.title} ({time_text})"
     message = PushMessage(
         reminder.owner_id, NotificationKind.DELIVERY_PROBLEM, title, body, get_reminder_link(reminder)

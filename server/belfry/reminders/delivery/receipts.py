@@ -7,6 +7,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import refresh_occurrence
 from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus
 from belfry.reminders.delivery.queries import lock_attempts
+from belfry.reminders.delivery.sent_messages import mark_messages_failed
 
 
 def record_receipt(transaction: Transaction, attempt_id: UUID, is_delivered: bool) -> None:
@@ -16,6 +17,8 @@ def record_receipt(transaction: Transaction, attempt_id: UUID, is_delivered: boo
             return
         attempt.result = AttemptResult.DELIVERED if is_delivered else AttemptResult.FAILED
         attempt.failure_reason = None if is_delivered else FailureReason.REJECTED
+        if not is_delivered:
+            mark_messages_failed(transaction.session, [attempt.id])
         if not is_delivered and _is_gap_running(attempt):
             attempt.delivery.due_at = transaction.now
         refresh_occurrence(transaction, attempt.delivery.occurrence)

@@ -6,9 +6,19 @@ from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
-from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult
+from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    AttemptResult,
+    Delivery,
+    DeliveryStatus,
+    Occurrence,
+)
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
+from belfry.reminders.delivery.step_plan import can_snooze
+from belfry.reminders.models import SourceKind
 from belfry.reminders.sources import find_source
 
 RECIPIENT_SNOOZE_MINUTES = 15
@@ -24,27 +34,51 @@ def find_attempt_by_token(transaction: Transaction, token: str) -> Attempt | Non
 
 
 def apply_recipient_action(
-    transaction: Transaction, attempt: Attempt, action: RecipientAction, method: AcknowledgementMethod
-) -> None:
-    """Apply `action` to the delivery of `attempt`. Acknowledging or snoozing a closed one has no effect.
+    transaction: Transaction,
+    attempt: Attempt,
+    action: RecipientAction,
+    method: AcknowledgementMethod,
+    snooze_minutes: int = RECIPIENT_SNOOZE_MINUTES,
+) -> bool:
+    """Apply `action` to the delivery of `attempt`, and return False if its state does not allow that.
 
     The caller has called `lock_attempt_sources`, then `lock_attempts`.
     """
     assert attempt.address is not None
     delivery = attempt.delivery
     is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
+    snooze_end = transaction.now + timedelta(minutes=snooze_minutes)
     match action:
         case RecipientAction.ACKNOWLEDGE if is_open:
             attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
             lifecycle.acknowledge_delivery(transaction, delivery, method)
-        case RecipientAction.SNOOZE if is_open:
-            lifecycle.snooze_delivery(delivery, transaction.now + timedelta(minutes=RECIPIENT_SNOOZE_MINUTES))
+        case RecipientAction.DECLINE if can_decline(delivery):
+            lifecycle.end_delivery(delivery, DeliveryStatus.DECLINED, transaction.now)
+            delivery.acknowledgement_method = None
+        case RecipientAction.SNOOZE if is_open and can_snooze(transaction, delivery, snooze_end):
+            lifecycle.snooze_delivery(delivery, snooze_end)
         case RecipientAction.OPT_OUT:
             opt_outs.add_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
         case RecipientAction.OPT_IN:
             opt_outs.remove_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
+        case _:
+            return False
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-    if action is RecipientAction.ACKNOWLEDGE and is_open and delivery.is_owner:
+    if action is RecipientAction.ACKNOWLEDGE and delivery.is_owner:
         source = find_source(transaction, delivery.occurrence.reminder)
         if source:
             source.complete_record(transaction, delivery.occurrence.local_date)
+    return True
+
+
+def can_decline(delivery: Delivery) -> bool:
+    """A refusal can follow a confirmation."""
+    is_withdrawn = delivery.status in lifecycle.WITHDRAWN_STATUSES
+    return is_event_reminder(delivery.occurrence.reminder) and not delivery.is_owner and not is_withdrawn
+
+
+def is_bill_unpaid(transaction: Transaction, occurrence: Occurrence) -> bool:
+    """Confirming a bill's reminder does not pay the bill if that needs input, such as an exchange rate."""
+    is_bill = occurrence.reminder.source_kind is SourceKind.BILL
+    source = find_source(transaction, occurrence.reminder) if is_bill else None
+    return source is not None and not source.is_completed(occurrence.local_date)

@@ -1,17 +1,18 @@
 """Decides which attempts must not be sent."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from belfry.channels.models import OptOut
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.contacts.models import OptOut
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, Delivery, SkipReason
+from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas
 from belfry.reminders.delivery.recipients import get_recipient
 
 CALLING_HOURS = range(7, 22)
@@ -41,12 +42,13 @@ def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> 
         )
     }
     # An attempt whose lease has expired was counted when it was first claimed.
-    new_attempts = [attempt for attempt in attempts if attempt.delivery.lease_expires_at is None]
-    for consume_limits in (_consume_recipient_limits, _consume_daily_quotas):
-        reasons |= consume_limits(
-            transaction, [attempt for attempt in new_attempts if attempt not in reasons]
-        )
-    return reasons
+    quota_requests = [
+        QuotaRequest(attempt.id, attempt.delivery.occurrence.owner_id, attempt.channel, attempt.address)
+        for attempt in attempts
+        if attempt.delivery.lease_expires_at is None and attempt not in reasons
+    ]
+    limits = consume_quotas(transaction, quota_requests)
+    return reasons | {attempt: limits[attempt.id] for attempt in attempts if attempt.id in limits}
 
 
 def find_rule_violation(
@@ -71,47 +73,3 @@ def find_rule_violation(
     if channel is Channel.VOICE and not reminder.is_urgent and local_hour not in CALLING_HOURS:
         return SkipReason.OUTSIDE_CALLING_HOURS
     return None
-
-
-def _consume_recipient_limits(
-    transaction: Transaction, attempts: Sequence[Attempt]
-) -> dict[Attempt, SkipReason]:
-    # Counted per sender, so that one account cannot use up a recipient's limit for everyone else.
-    keys = [f"{attempt.delivery.occurrence.owner_id}:{attempt.address}" for attempt in attempts]
-    counts = _increment_counters(transaction, keys, timedelta(hours=1))
-    limit = transaction.runtime.settings.hourly_recipient_limit
-    return {
-        attempt: SkipReason.RECIPIENT_LIMIT
-        for attempt, count in zip(attempts, counts, strict=True)
-        if count > limit
-    }
-
-
-def _consume_daily_quotas(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
-    settings = transaction.runtime.settings
-    quotas = {
-        Channel.SMS: settings.daily_sms_quota,
-        Channel.WHATSAPP: settings.daily_whatsapp_quota,
-        Channel.EMAIL: settings.daily_email_quota,
-        Channel.VOICE: settings.daily_voice_quota,
-    }
-    keys = [f"{attempt.delivery.occurrence.owner_id}:{attempt.channel}" for attempt in attempts]
-    counts = _increment_counters(transaction, keys, timedelta(days=1))
-    return {
-        attempt: SkipReason.DAILY_QUOTA
-        for attempt, count in zip(attempts, counts, strict=True)
-        if count > quotas[attempt.channel]
-    }
-
-
-def _increment_counters(transaction: Transaction, keys: Sequence[str], window: timedelta) -> list[int]:
-    """Increment each key's counter for the current fixed window, in one round trip, and return the counts."""
-    window_seconds = int(window.total_seconds())
-    window_index = int(transaction.now.timestamp()) // window_seconds
-    hash_key = transaction.runtime.build_redis_key(f"limits:sends:{window_seconds}:{window_index}")
-    pipeline = transaction.runtime.redis.pipeline(transaction=False)
-    for key in keys:
-        pipeline.hincrby(hash_key, key)
-    pipeline.expire(hash_key, window)
-    counts: list[int] = pipeline.execute()[: len(keys)]
-    return counts

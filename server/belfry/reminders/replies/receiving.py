@@ -1,39 +1,108 @@
-"""Applies the replies of all channels once, and answers them."""
+"""Stores each inbound message once, gives it one outcome, and answers it."""
+
+from datetime import datetime, timedelta
+from uuid import NAMESPACE_URL, UUID, uuid5
+
+from sqlalchemy import func, select
 
 from belfry.channels.inbound import InboundReply
-from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
+from belfry.core.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.replies import reply_order
-from belfry.reminders.replies.interpretation.interpreter import ReplyIntent, interpret_reply
-from belfry.reminders.replies.sent_messages import resolve_sender
-from belfry.reminders.replies.text_replies import Reply, handle_reply, parse_reply
-from belfry.reminders.replies.token_replies import handle_token_reply
+from belfry.reminders.delivery.messages import build_conversation_content
+from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.replies import matching, unmatched
+from belfry.reminders.replies.direct_sending import record_direct_receipt
+from belfry.reminders.replies.interpretation.interpreter import ReplyIntent
+from belfry.reminders.replies.matching import Match
+from belfry.reminders.replies.models import Reply, ReplyOutcome
+from belfry.reminders.replies.outcomes import apply_matched_reply, interpret_stored_reply
+
+MAX_TEXT_LENGTH = 5000
 
 
-def receive_reply(runtime: Runtime, reply: InboundReply) -> OutboundMessage | None:
-    """Apply `reply` in its own transaction and return the answer to send, if any."""
-    parsed_reply = parse_reply(reply.text)
-    if reply.token and interpret_reply(reply.text).intent is ReplyIntent.CONFIRM:
-        parsed_reply = Reply(RecipientAction.ACKNOWLEDGE, number=None)
-    if parsed_reply is None or reply.is_automatic or reply.media_kind:
-        return None
+def receive_reply(runtime: Runtime, inbound: InboundReply) -> OutboundMessage | None:
+    """Apply `inbound` in its own transaction and return the answer to send, if any."""
     with runtime.begin_transaction() as transaction:
-        reply = resolve_sender(transaction, reply)
-        if reply.address is None:
-            return None
-        is_new = reply_order.register_reply(transaction, reply, parsed_reply.action)
-        text = _apply_reply(transaction, reply, parsed_reply) if is_new else None
-    return OutboundMessage(reply.channel, reply.address, "We got your reply", text) if text else None
+        return apply_reply(transaction, inbound)
 
 
-def _apply_reply(transaction: Transaction, reply: InboundReply, parsed_reply: Reply) -> str | None:
-    # STOP and START from a phone apply to every sender, whichever message they answer.
-    if parsed_reply.action in reply_order.CONSENT_ACTIONS and reply.channel is not Channel.EMAIL:
-        if reply_order.has_later_consent_change(transaction, reply):
-            return None
-    elif reply.token is not None:
-        return handle_token_reply(transaction, reply.token, parsed_reply.action)
-    elif reply_order.has_later_delivery(transaction, reply, parsed_reply.number):
-        return "Belfry: Your reply only reached us after a newer reminder, so we changed nothing."
-    assert reply.address is not None
-    return handle_reply(transaction, reply.address, reply.text)
+def apply_reply(transaction: Transaction, inbound: InboundReply) -> OutboundMessage | None:
+    referenced_message = matching.find_referenced_message(transaction, inbound)
+    address = (
+        referenced_message.address
+        if referenced_message
+        else matching.resolve_sender_address(transaction.session, inbound)
+    )
+    reply = _store_reply(transaction, inbound, address or "")
+    if reply is None or address is None:
+        return None
+    answer = _route_reply(transaction, reply, inbound, referenced_message)
+    if answer is None or inbound.is_from_page:
+        return None
+    token = referenced_message.token if referenced_message else None
+    return OutboundMessage(
+        channel=inbound.channel,
+        address=address,
+        subject="We got your reply",
+        text=f"Belfry: {answer}",
+        conversation=build_conversation_content(transaction, token) if token else None,
+    )
+
+
+def receive_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
+    record_receipt(transaction, message_id, is_delivered)
+    record_direct_receipt(transaction, message_id, is_delivered)
+
+
+def _store_reply(transaction: Transaction, inbound: InboundReply, address: str) -> Reply | None:
+    """Return `None` if the gateway repeated `inbound`. `address` stays locked until the transaction ends."""
+    session = transaction.session
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"reply:{address}", 0))))
+    reply_id = uuid5(NAMESPACE_URL, f"{inbound.channel}:{inbound.message_id}")
+    if session.get(Reply, reply_id):
+        return None
+    reply = Reply(
+        id=reply_id,
+        channel=inbound.channel,
+        address=address,
+        text=_sanitize_text(inbound.text),
+        media_kind=inbound.media_kind,
+        is_from_page=inbound.is_from_page,
+        sent_at=inbound.sent_at,
+        received_at=_get_arrival_time(transaction, address),
+        outcome=ReplyOutcome.AUTOMATIC if inbound.is_automatic else ReplyOutcome.UNMATCHED,
+    )
+    session.add(reply)
+    return reply
+
+
+def _get_arrival_time(transaction: Transaction, address: str) -> datetime:
+    """Keep an address's replies in the order of their processing, even if their transactions overlap."""
+    latest_time = transaction.session.scalar(select(func.max(Reply.received_at)).filter_by(address=address))
+    return max(transaction.now, latest_time + timedelta.resolution) if latest_time else transaction.now
+
+
+def _sanitize_text(text: str) -> str:
+    """PostgreSQL can store neither NUL nor a lone surrogate."""
+    text = text.replace("\x00", "").encode(errors="replace").decode().strip()
+    return text if len(text) <= MAX_TEXT_LENGTH else f"{text[: MAX_TEXT_LENGTH - 1]}…"
+
+
+def _route_reply(
+    transaction: Transaction, reply: Reply, inbound: InboundReply, referenced_message: SentMessage | None
+) -> str | None:
+    if referenced_message and referenced_message.owner_id:
+        return apply_matched_reply(transaction, reply, Match(referenced_message, is_explicit=True))
+    interpretation = interpret_stored_reply(reply)
+    if interpretation.intent is ReplyIntent.MESSAGE and (choice := unmatched.find_choice(transaction, reply)):
+        reply.outcome = ReplyOutcome.NAMED_ACCOUNT
+        answer = apply_matched_reply(transaction, choice.reply, Match(choice.message), must_answer=True)
+        return "\n".join(filter(None, [answer, unmatched.build_next_question(transaction, reply.address)]))
+    messages = matching.list_recent_messages(transaction.session, reply.address, transaction.now)
+    match = matching.match_message(
+        messages, interpretation, has_unknown_reference=bool(inbound.token or inbound.quoted_provider_ref)
+    )
+    if match and match.message.owner_id:
+        return apply_matched_reply(transaction, reply, match)
+    return unmatched.apply_unmatched_reply(transaction, reply, interpretation.intent, messages)

@@ -10,8 +10,8 @@ from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
-from belfry.reminders.delivery.messages import format_date, format_time
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
+from belfry.reminders.delivery.time_formats import format_date, format_time
 from belfry.reminders.models import Reminder
 from belfry.teams.business.sender_names import assign_sender_name
 
@@ -146,9 +146,9 @@ def _format_start(transaction: Transaction, event: Event, contact_ids: set[UUID]
     """Use the contacts' time zone if they share one; otherwise name the event's."""
     if event.all_day_date:
         return format_date(event.all_day_date)
-    time_zones = set(
-        transaction.session.scalars(select(Contact.time_zone).where(Contact.id.in_(contact_ids)))
-    )
+    contacts = transaction.session.scalars(select(Contact).where(Contact.id.in_(contact_ids))).all()
+    time_zones = {contact.time_zone for contact in contacts}
+    phone = next((contact.phone for contact in contacts if contact.phone), None)
     if len(time_zones) == 1:
-        return format_time(event.start_at, time_zones.pop(), transaction.now)
-    return f"{format_time(event.start_at, event.time_zone, transaction.now)} ({event.time_zone})"
+        return format_time(event.start_at, time_zones.pop(), transaction.now, phone)
+    return f"{format_time(event.start_at, event.time_zone, transaction.now, phone)} ({event.time_zone})"

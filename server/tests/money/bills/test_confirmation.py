@@ -111,6 +111,16 @@ def test_bill_of_a_space_without_membership_is_a_personal_expense(
     assert [expense["category_id"] for expense in personal_space.list_records("expenses")] == [None]
 
 
+def test_answer_says_that_a_bill_without_a_rate_is_not_paid(update_bill, reply_done):
+    update_bill(currency="AED")
+
+    assert "isn't marked paid yet" in reply_done()
+
+
+def test_answer_says_that_a_paid_bill_is_done(reply_done):
+    assert reply_done().endswith("is marked done.")
+
+
 def test_foreign_currency_converts_at_the_daily_rate(account, update_bill, reply_done):
     update_bill(currency="GBP")
 

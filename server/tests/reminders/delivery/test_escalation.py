@@ -37,10 +37,11 @@ def test_message_names_the_sender_and_carries_the_link_and_stop(delivery_driver,
 
     [message] = delivery_driver.run_at("09:00")
 
-    assert (
-        message.text
-        == f"Maya: Tablets (09:00)\nReply DONE or tap {message.reminder.acknowledge_url}\nSTOP to opt out"
-    )
+    assert message.text.splitlines() == [
+        "Maya: Tablets (09:00)",
+        f"Reply DONE or tap {message.reminder.acknowledge_url}",
+        "Maya uses Belfry to write to you. Reply HELP for help, STOP to opt out.",
+    ]
 
 
 def test_message_states_the_time_in_the_zone_of_the_recipient(

@@ -5,6 +5,7 @@ from tests.reminders.helpers import (
     DAD_PHONE,
     get_status,
 )
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 
 
 @pytest.fixture
@@ -33,7 +34,7 @@ def test_other_reply_does_not_acknowledge(delivery_driver, create_reminder, text
 
     delivery_driver.send_reply(DAD_PHONE, text)
 
-    delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+    delivery_driver.expect_messages("09:05", CALL_TO_DAD, SMS_TO_MAYA)
 
 
 def test_message_shows_its_number_while_another_is_open(second_message):

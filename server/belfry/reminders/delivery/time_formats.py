@@ -1,0 +1,45 @@
+"""Dates and times in messages."""
+
+from datetime import date, datetime
+from functools import cache, lru_cache
+from zoneinfo import ZoneInfo
+
+import phonenumbers
+from babel import Locale, UnknownLocaleError
+from babel.core import get_global
+
+
+def format_date(day: date) -> str:
+    return f"{day:%a} {day.day} {day:%b}"
+
+
+def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | None = None) -> str:
+    """Return "15:00" or "3:00 PM", after the date if `instant` is not today in `time_zone`."""
+    local_time = instant.astimezone(ZoneInfo(time_zone))
+    if uses_12_hour_clock(phone, time_zone):
+        clock_time = f"{local_time.hour % 12 or 12}:{local_time:%M} {'AM' if local_time.hour < 12 else 'PM'}"
+    else:
+        clock_time = f"{local_time:%H:%M}"
+    is_today = local_time.date() == now.astimezone(local_time.tzinfo).date()
+    return clock_time if is_today else f"{format_date(local_time)}, {clock_time}"
+
+
+@lru_cache(maxsize=10_000)
+def uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
+    """Return CLDR's convention for the country of `phone`, or of `time_zone` if there is no number."""
+    if phone:
+        return _is_12_hour_region(phonenumbers.region_code_for_number(phonenumbers.parse(phone)))
+    canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
+    return _is_12_hour_region(get_global("zone_territories").get(canonical_zone))
+
+
+@cache
+def _is_12_hour_region(region: str | None) -> bool:
+    # Zones such as UTC have the region "001" or "ZZ", for which Babel would return the locale en_US.
+    if region not in phonenumbers.SUPPORTED_REGIONS:
+        return False
+    try:
+        locale = Locale.parse(f"und_{region}")
+    except UnknownLocaleError:
+        return False
+    return "H" not in locale.time_formats["short"].pattern

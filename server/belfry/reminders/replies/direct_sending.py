@@ -1,0 +1,130 @@
+"""Sends queued direct messages, under the same opt-outs and quotas as reminders."""
+
+import asyncio
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.accounts.models import User
+from belfry.channels.phone_policy import is_address_blocked
+from belfry.channels.sending import send_batch
+from belfry.contacts.opt_outs import is_opted_out
+from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendResult
+from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery import sent_messages
+from belfry.reminders.delivery.messages import build_conversation_content, build_introduction
+from belfry.reminders.delivery.models import AttemptResult, SkipReason
+from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas
+from belfry.reminders.delivery.sent_messages import MessageOrigin, SentMessage
+from belfry.reminders.replies.models import DirectMessage
+
+BATCH_SIZE = 20
+RETRY_DELAY = timedelta(minutes=1)
+MAX_ATTEMPT_COUNT = 4
+
+
+def send_direct_messages(runtime: Runtime) -> int:
+    """Send one batch and return its size."""
+    with runtime.begin_transaction() as transaction:
+        records = _claim_due_messages(transaction)
+        messages = [_build_message(transaction, record) for record in records if record.due_at]
+        sent_messages.log_sent_messages(transaction, messages)
+
+    for channel in {message.channel for message, _origin in messages}:
+        batch = [message for message, _origin in messages if message.channel is channel]
+        outcomes = list(
+            zip(batch, asyncio.run(send_batch(runtime.channel_senders[channel], batch)), strict=True)
+        )
+        with runtime.begin_transaction() as transaction:
+            _record_outcomes(transaction, {message.id: outcome for message, outcome in outcomes})
+            sent_messages.log_send_outcomes(transaction.session, outcomes)
+    return len(records)
+
+
+def record_direct_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
+    """The first final result stays, and an unknown `message_id` is ignored."""
+    record = transaction.session.get(DirectMessage, message_id, with_for_update=True)
+    if record is None or record.result not in (AttemptResult.SENDING, AttemptResult.QUEUED):
+        return
+    if is_delivered:
+        _finish_message(record, AttemptResult.DELIVERED)
+    else:
+        _finish_message(record, AttemptResult.FAILED, failure_reason=FailureReason.REJECTED)
+        sent_messages.mark_messages_failed(transaction.session, [message_id])
+
+
+def _claim_due_messages(transaction: Transaction) -> Sequence[DirectMessage]:
+    """Skip the messages that must not be sent, and postpone the others to their retry time."""
+    records = transaction.session.scalars(
+        select(DirectMessage)
+        .where(DirectMessage.due_at <= transaction.now)
+        .order_by(DirectMessage.due_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    ).all()
+    for record in records:
+        if reason := _find_skip_reason(transaction, record):
+            _finish_message(record, AttemptResult.SKIPPED, skip_reason=reason)
+        else:
+            record.due_at = transaction.now + RETRY_DELAY * 2**record.attempt_count
+            record.attempt_count += 1
+    return records
+
+
+def _find_skip_reason(transaction: Transaction, record: DirectMessage) -> SkipReason | None:
+    if is_opted_out(transaction, record.address, record.owner_id):
+        return SkipReason.OPTED_OUT
+    if record.channel not in transaction.runtime.channel_senders:
+        return SkipReason.CHANNEL_UNAVAILABLE
+    if is_address_blocked(record.address, transaction.runtime.settings):
+        return SkipReason.BLOCKED_NUMBER
+    if record.attempt_count > 0:
+        return None
+    request = QuotaRequest(record.id, record.owner_id, record.channel, record.address)
+    return consume_quotas(transaction, [request]).get(record.id)
+
+
+def _build_message(transaction: Transaction, record: DirectMessage) -> tuple[OutboundMessage, MessageOrigin]:
+    """Use the name that the contact knows the account by, which for a client is the business's."""
+    known_name = transaction.session.scalar(
+        select(SentMessage.sender_name)
+        .filter_by(address=record.address, owner_id=record.owner_id, has_failed=False)
+        .order_by(SentMessage.sent_at.desc())
+        .limit(1)
+    )
+    name = known_name or transaction.session.get_one(User, record.owner_id).name or "Belfry"
+    lines = [f"{name}: {record.text}", None if known_name else build_introduction(name)]
+    message = OutboundMessage(
+        id=record.id,
+        channel=record.channel,
+        address=record.address,
+        subject=f"Message from {name}",
+        text="\n".join(filter(None, lines)),
+        conversation=build_conversation_content(transaction, record.token),
+    )
+    return message, MessageOrigin(record.owner_id, sender_name=name)
+
+
+def _record_outcomes(transaction: Transaction, outcomes: Mapping[UUID, SendResult | SendError]) -> None:
+    query = select(DirectMessage).where(DirectMessage.id.in_(outcomes), DirectMessage.due_at.is_not(None))
+    for record in transaction.session.scalars(query.order_by(DirectMessage.id).with_for_update()):
+        outcome = outcomes[record.id]
+        if isinstance(outcome, SendResult):
+            _finish_message(record, AttemptResult.QUEUED)
+        elif (
+            outcome.reason is not FailureReason.GATEWAY_UNAVAILABLE
+            or record.attempt_count >= MAX_ATTEMPT_COUNT
+        ):
+            _finish_message(record, AttemptResult.FAILED, failure_reason=outcome.reason)
+
+
+def _finish_message(
+    record: DirectMessage,
+    result: AttemptResult,
+    skip_reason: SkipReason | None = None,
+    failure_reason: FailureReason | None = None,
+) -> None:
+    record.result, record.skip_reason, record.failure_reason = result, skip_reason, failure_reason
+    record.due_at = None

@@ -1,0 +1,112 @@
+"""Decides the outcome of a reply whose account is known. A wrong confirmation is the worst result."""
+
+from sqlalchemy import or_, select
+
+from belfry.contacts.models import Contact
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.replies import answers
+from belfry.reminders.replies.consent import CONSENT_INTENTS, apply_consent_change
+from belfry.reminders.replies.forwarding import forward_reply, was_recipient_told
+from belfry.reminders.replies.interpretation.interpreter import (
+    Interpretation,
+    ReplyContext,
+    ReplyIntent,
+    interpret_reply,
+)
+from belfry.reminders.replies.matching import NUMBERED_INTENTS, Match
+from belfry.reminders.replies.models import Reply, ReplyOutcome
+from belfry.reminders.replies.reminder_commands import ReplyTarget, apply_command, lock_target
+
+
+def interpret_stored_reply(reply: Reply, context: ReplyContext | None = None) -> Interpretation:
+    if reply.outcome is ReplyOutcome.AUTOMATIC:
+        return Interpretation(ReplyIntent.AUTOMATIC)
+    if reply.media_kind:
+        return Interpretation(ReplyIntent.MESSAGE)
+    return interpret_reply(reply.text, context or ReplyContext())
+
+
+def apply_matched_reply(
+    transaction: Transaction, reply: Reply, match: Match, must_answer: bool = False
+) -> str | None:
+    """Give `reply` to the account of `match`, set its outcome, and return the answer to the recipient."""
+    message = match.message
+    target = lock_target(transaction, match)
+    contact = _assign_reply(transaction, reply, target)
+    interpretation = interpret_stored_reply(reply, _build_context(target, contact))
+    intent = interpretation.intent
+
+    if intent is ReplyIntent.AUTOMATIC:
+        reply.outcome = ReplyOutcome.AUTOMATIC
+        return None
+    if intent in CONSENT_INTENTS:
+        refusal = Interpretation(ReplyIntent.DECLINE)
+        answer = interpretation.is_cancellation and _apply_command(transaction, reply, target, refusal)
+        return (
+            " ".join(filter(None, [answer, apply_consent_change(transaction, reply, intent, message)]))
+            or None
+        )
+    if intent in NUMBERED_INTENTS and (answer := _apply_command(transaction, reply, target, interpretation)):
+        return answer
+
+    needs_answer = must_answer or intent is not ReplyIntent.MESSAGE
+    lines = [_forward_unless_own(transaction, reply, message, needs_answer)]
+    if intent is ReplyIntent.HELP:
+        lines.insert(0, answers.describe_senders([message]))
+    if intent is ReplyIntent.CONFIRM and target.open_attempts:
+        lines.append(answers.list_choices(transaction, "To confirm, reply", "DONE", target.open_attempts))
+    return "\n".join(filter(None, lines)) or None
+
+
+def _assign_reply(transaction: Transaction, reply: Reply, target: ReplyTarget) -> Contact | None:
+    message, contact = target.match.message, None
+    if target.attempt:
+        delivery = target.attempt.delivery
+        reply.occurrence_id, reply.delivery_id, contact = (
+            delivery.occurrence_id,
+            delivery.id,
+            delivery.contact,
+        )
+    if contact is None and not message.is_to_owner:
+        has_address = or_(Contact.phone == reply.address, Contact.email == reply.address)
+        query = select(Contact).where(Contact.owner_id == message.owner_id, has_address)
+        contact = transaction.session.scalar(query)
+    reply.owner_id, reply.is_from_owner = message.owner_id, message.is_to_owner
+    reply.contact_id = contact.id if contact else None
+    return contact
+
+
+def _build_context(target: ReplyTarget, contact: Contact | None) -> ReplyContext:
+    names = tuple(filter(None, [target.match.message.sender_name, contact.name if contact else None]))
+    if target.attempt is None:
+        return ReplyContext(names=names)
+    reminder = target.attempt.delivery.occurrence.reminder
+    return ReplyContext(names=names, title=reminder.title, is_event=is_event_reminder(reminder))
+
+
+def _apply_command(
+    transaction: Transaction, reply: Reply, target: ReplyTarget, interpretation: Interpretation
+) -> str | None:
+    result = apply_command(transaction, reply, target, interpretation)
+    if result is None:
+        return None
+    reply.outcome = result.outcome
+    if result.outcome in (ReplyOutcome.CONFIRMED, ReplyOutcome.DECLINED):
+        reply.applied_at = transaction.now
+    if result.outcome is ReplyOutcome.DECLINED:
+        forward_reply(transaction, reply)
+    return result.answer
+
+
+def _forward_unless_own(
+    transaction: Transaction, reply: Reply, message: SentMessage, needs_answer: bool
+) -> str | None:
+    if reply.is_from_owner:
+        reply.outcome = ReplyOutcome.NO_EFFECT
+        return "That changed nothing and went to nobody. To write to someone, open Messages in the app."
+    is_answered = needs_answer or not was_recipient_told(transaction, reply)
+    reply.outcome = ReplyOutcome.FORWARDED
+    forward_reply(transaction, reply)
+    return f"We've passed your message on to {answers.get_sender_name(message)}." if is_answered else None

@@ -1,0 +1,73 @@
+"""The owner reads a reply, and can overrule how it was interpreted."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.core.errors import NotFoundError
+from belfry.core.runtime import Transaction
+from belfry.notifications.models import Notification
+from belfry.notifications.service import mark_notifications_read
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.queries import lock_occurrences
+from belfry.reminders.replies.forwarding import get_thread_link
+from belfry.reminders.replies.models import Reply, ReplyDecision, ReplyOutcome
+
+
+def mark_replies_read(transaction: Transaction, owner_id: UUID, reply_ids: Collection[UUID]) -> None:
+    query = select(Reply).where(Reply.owner_id == owner_id, Reply.id.in_(reply_ids), Reply.is_unread)
+    replies = transaction.session.scalars(query).all()
+    for reply in replies:
+        reply.is_unread = False
+    notification_ids = transaction.session.scalars(
+        select(Notification.id).where(
+            Notification.owner_id == owner_id,
+            Notification.link.in_({get_thread_link(reply) for reply in replies}),
+        )
+    )
+    mark_notifications_read(transaction, owner_id, list(notification_ids))
+
+
+def review_reply(transaction: Transaction, owner_id: UUID, reply_id: UUID, decision: ReplyDecision) -> None:
+    """Apply `decision` to the one delivery that the reply answers."""
+    query = select(Reply).filter_by(id=reply_id, owner_id=owner_id).with_for_update()
+    reply = transaction.session.scalar(query)
+    if reply is None:
+        raise NotFoundError("id", reply_id)
+    for occurrence in lock_occurrences(transaction.session, Occurrence.id == reply.occurrence_id):
+        for delivery in occurrence.deliveries:
+            if delivery.id == reply.delivery_id and not delivery.is_owner:
+                _apply_decision(transaction, reply, delivery, decision)
+        lifecycle.refresh_occurrence(transaction, occurrence)
+    reply.decision = decision
+    mark_replies_read(transaction, owner_id, [reply.id])
+
+
+def _apply_decision(
+    transaction: Transaction, reply: Reply, delivery: Delivery, decision: ReplyDecision
+) -> None:
+    if decision is ReplyDecision.DONE:
+        if delivery.status not in (*lifecycle.CONFIRMED_STATUSES, DeliveryStatus.CANCELLED):
+            lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
+    elif _is_ended_by_reply(delivery, reply):
+        for ended_delivery in [*_list_deliveries_stopped_with(delivery), delivery]:
+            lifecycle.resume_delivery(ended_delivery, transaction.now)
+    elif reply.outcome is ReplyOutcome.SNOOZED and reply.decision is None and delivery.is_snoozed:
+        lifecycle.snooze_delivery(delivery, transaction.now)
+
+
+def _is_ended_by_reply(delivery: Delivery, reply: Reply) -> bool:
+    """An Undo that was queued offline must not reverse a later answer."""
+    if reply.decision is ReplyDecision.DONE:
+        return delivery.acknowledgement_method is AcknowledgementMethod.APP
+    return reply.decision is None and reply.applied_at is not None and delivery.ended_at == reply.applied_at
+
+
+def _list_deliveries_stopped_with(delivery: Delivery) -> list[Delivery]:
+    return [
+        other
+        for other in delivery.occurrence.deliveries
+        if other.status is DeliveryStatus.STOPPED and other.ended_at == delivery.ended_at
+    ]

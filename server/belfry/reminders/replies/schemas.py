@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from belfry.channels.inbound import MediaKind
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.schemas import Line, RequestSchema, ResponseSchema
+from belfry.reminders.delivery.models import AttemptResult, SkipReason
+from belfry.reminders.replies.models import ReplyDecision, ReplyOutcome
+
+
+class ReplyRecord(ResponseSchema):
+    id: UUID
+    contact_id: UUID | None
+    is_from_owner: bool
+    channel: Channel
+    address: str
+    text: str
+    media_kind: MediaKind | None
+    is_from_page: bool
+    sent_at: datetime
+    received_at: datetime
+    outcome: ReplyOutcome
+    decision: ReplyDecision | None
+    is_unread: bool
+    occurrence_id: UUID | None
+    delivery_id: UUID | None
+
+
+class ReplyReview(RequestSchema):
+    decision: ReplyDecision
+
+
+class RepliesRead(RequestSchema):
+    reply_ids: list[UUID] = Field(max_length=5000)
+
+
+class DirectMessageCreate(RequestSchema):
+    id: UUID
+    contact_id: UUID
+    channel: Literal[Channel.SMS, Channel.WHATSAPP, Channel.EMAIL]
+    text: Annotated[Line, StringConstraints(min_length=1, max_length=500)]
+
+
+class DirectMessageRecord(ResponseSchema):
+    id: UUID
+    contact_id: UUID | None
+    channel: Channel
+    address: str
+    text: str
+    created_at: datetime
+    result: AttemptResult
+    skip_reason: SkipReason | None
+    failure_reason: FailureReason | None
