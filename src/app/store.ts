@@ -11,6 +11,7 @@ import { cacheSlice } from '@/redux/cache/cacheSlice';
 import { connectionSlice } from '@/redux/sync/connectionSlice';
 import { mutationMiddleware } from '@/redux/sync/mutationMiddleware';
 import { assistantSlice } from '@/redux/assistant/assistant';
+import { messageDraftsSlice } from '@/redux/messages/drafts';
 import { exchangeRatesSlice } from '@/redux/money/exchangeRates';
 import { lockSlice } from '@/redux/account/lock';
 import { notificationPermissionSlice } from '@/redux/notifications/notificationPermission';
@@ -30,6 +31,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   exchangeRatesSlice,
   lockSlice,
+  messageDraftsSlice,
   notificationPermissionSlice,
   pendingLinkSlice,
   preferencesSlice,

@@ -5,6 +5,7 @@ import { Chip, IconTile, ListRow, Text, Touchable } from '@/components';
 import { formatAddress } from '@/domain/addresses';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { selectUnreadReplies } from '@/redux/messages/messages';
 import { selectUnreadCount } from '@/redux/notifications/notifications';
 import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 import type { StackRoutes } from './routes';
@@ -14,7 +15,10 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
   const styles = useStyles();
   const user = useUser();
   const insets = useSafeAreaInsets();
-  const unreadCount = useAppSelector(selectUnreadCount);
+  const unreadCounts: Partial<Record<keyof StackRoutes, number>> = {
+    Messages: useAppSelector(selectUnreadReplies).length,
+    Notifications: useAppSelector(selectUnreadCount),
+  };
 
   function openScreen(screen: keyof StackRoutes): void {
     navigation.closeDrawer();
@@ -46,11 +50,12 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
             key={title}
             title={title}
             leading={<IconTile icon={icon} size={40} />}
-            {...(screen === 'Notifications' &&
-              unreadCount > 0 && {
-                label: `${title}, ${unreadCount} unread`,
-                trailing: <Chip tone="danger" label={String(unreadCount)} />,
-              })}
+            {...(Boolean(unreadCounts[screen]) && {
+              label: `${title}, ${unreadCounts[screen]} unread`,
+              trailing: (
+                <Chip tone="danger" label={String(unreadCounts[screen])} />
+              ),
+            })}
             onPress={() => openScreen(screen)}
           />
         ))}

@@ -9,6 +9,7 @@ import type { BusinessRoutes } from '@/screens/Business/routes';
 import type { ContactRoutes } from '@/screens/Contacts/routes';
 import type { ExportRoutes } from '@/screens/Export/routes';
 import type { InvitationRoutes } from '@/screens/Invitations/routes';
+import type { MessageRoutes } from '@/screens/Messages/routes';
 import type { NotificationRoutes } from '@/screens/Notifications/routes';
 import type { PlanParams, PlanRoutes } from '@/screens/Plan/routes';
 import type { NoteRoutes } from '@/screens/Notes/routes';
@@ -40,6 +41,7 @@ export type StackRoutes = {
   ContactRoutes &
   ExportRoutes &
   InvitationRoutes &
+  MessageRoutes &
   MoneyRoutes &
   NoteRoutes &
   NotificationRoutes &

@@ -4,6 +4,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
@@ -20,6 +21,7 @@ import { CONTACT_SCREENS } from '@/screens/Contacts/routes';
 import { EXPORT_SCREENS } from '@/screens/Export/routes';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { INVITATION_SCREENS } from '@/screens/Invitations/routes';
+import { MESSAGE_SCREENS } from '@/screens/Messages/routes';
 import { NOTIFICATION_SCREENS } from '@/screens/Notifications/routes';
 import { NotesScreen } from '@/screens/Notes/NotesScreen';
 import { NOTE_SCREENS } from '@/screens/Notes/routes';
@@ -53,6 +55,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...CONTACT_SCREENS,
   ...EXPORT_SCREENS,
   ...INVITATION_SCREENS,
+  ...MESSAGE_SCREENS,
   ...MONEY_SCREENS,
   ...NOTE_SCREENS,
   ...NOTIFICATION_SCREENS,
@@ -69,6 +72,7 @@ export const DRAWER_ITEMS: {
   icon: IconComponent;
   screen: keyof StackRoutes;
 }[] = [
+  { title: 'Messages', icon: MessagesSquare, screen: 'Messages' },
   { title: 'Shared spaces', icon: HandCoins, screen: 'Spaces' },
   { title: 'Teams', icon: UsersRound, screen: 'Teams' },
   { title: 'Business', icon: Store, screen: 'Business' },

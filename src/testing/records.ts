@@ -14,6 +14,8 @@ export const TEST_USER: User = {
   time_zone: 'Europe/London',
   default_channels: ['push'],
   created_at: '2024-01-08T09:00:00Z',
+  is_phone_opted_out: false,
+  is_email_opted_out: false,
 };
 
 export function buildContact(fields: Partial<Contact> = {}): Contact {

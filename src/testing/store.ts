@@ -25,6 +25,7 @@ export function buildSyncPage(
     cursor: 'epoch.1',
     has_more: false,
     available_channels: ['push', 'sms', 'whatsapp', 'email', 'voice'],
+    sms_number: null,
     ...fields,
   };
 }

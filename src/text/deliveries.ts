@@ -71,12 +71,14 @@ const FAILURE_REASON_TEXTS: Record<Schemas['FailureReason'], string> = {
 
 const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
   app: 'Marked done',
-  reply: 'Replied DONE',
+  reply: 'Replied',
   link: 'Tapped the link',
   keypad: 'Pressed 1 during the call',
 };
 
-export function describeAttempt(attempt: Attempt): string {
+export function describeAttempt(
+  attempt: Omit<Attempt, 'id' | 'attempted_at'>,
+): string {
   if (attempt.skip_reason) {
     return `Skipped: ${SKIP_REASON_TEXTS[attempt.skip_reason]}`;
   }
@@ -89,8 +91,6 @@ export function describeAttempt(attempt: Attempt): string {
       return isCall ? 'Calling…' : 'Sending…';
     case 'queued':
       return isCall ? 'Call placed' : 'Sent';
-    case 'delivered':
-      return isCall ? 'Answered' : 'Delivered, no reply';
     default:
       return isCall ? 'Answered' : 'Delivered';
   }

@@ -1,8 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '..';
+import { sortByNumber } from '@/domain/collections';
+import { getPersonKey } from '@/domain/messages/threads';
 import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
 import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectRepliesByDeliveryId } from '@/redux/messages/messages';
 import type { Occurrence } from '@/services/api/types';
 import { formatTime } from '@/text/dates';
 import {
@@ -10,9 +16,11 @@ import {
   describeAcknowledgement,
   describeAttempt,
 } from '@/text/deliveries';
+import { describeReading, getReplyText } from '@/text/messages';
+import { joinDetails } from '@/text/phrases';
 import { CHANNEL_APPEARANCE } from './channelAppearance';
 
-/** One recipient's attempts, then their confirmation or the steps that come next. */
+/** One recipient's attempts and replies, then their confirmation or the steps that come next. */
 export function DeliveryLog({
   occurrence,
   delivery,
@@ -21,27 +29,55 @@ export function DeliveryLog({
   delivery: Delivery;
 }) {
   const steps = useRemainingSteps(occurrence, delivery);
+  const navigation = useNavigation();
+  const replies = useAppSelector(state =>
+    selectRepliesByDeliveryId(state).get(delivery.id),
+  );
+  const rows = [
+    ...delivery.attempts.map(attempt => ({
+      id: attempt.id,
+      instant: attempt.attempted_at,
+      title: CHANNEL_TEXTS[attempt.channel].name,
+      subtitle: describeAttempt(attempt),
+      leading: (
+        <IconTile
+          {...CHANNEL_APPEARANCE[attempt.channel]}
+          {...((attempt.skip_reason || attempt.failure_reason) && {
+            tone: 'danger',
+          })}
+        />
+      ),
+    })),
+    ...(replies ?? []).map(reply => ({
+      id: reply.id,
+      instant: reply.received_at,
+      title: `“${getReplyText(reply)}”`,
+      subtitle: joinDetails(
+        `${delivery.is_owner ? 'You' : delivery.recipient_name} replied`,
+        describeReading(reply),
+      ),
+      leading: (
+        <IconTile
+          icon={MessagesSquare}
+          tone={reply.is_unread ? 'warning' : 'neutral'}
+        />
+      ),
+      onPress: delivery.is_owner
+        ? undefined
+        : () =>
+            navigation.navigate('Thread', { threadId: getPersonKey(reply) }),
+    })),
+  ];
   const confirmationTitle = delivery.is_owner
     ? 'You confirmed'
     : `${delivery.recipient_name} confirmed`;
   return (
     <View>
-      {delivery.attempts.map(attempt => (
-        <ListRow
-          key={attempt.id}
-          title={CHANNEL_TEXTS[attempt.channel].name}
-          subtitle={describeAttempt(attempt)}
-          leading={
-            <IconTile
-              {...CHANNEL_APPEARANCE[attempt.channel]}
-              {...((attempt.skip_reason || attempt.failure_reason) && {
-                tone: 'danger',
-              })}
-            />
-          }
-          trailing={<LogTime instant={attempt.attempted_at} />}
-        />
-      ))}
+      {sortByNumber(rows, row => Date.parse(row.instant)).map(
+        ({ id, instant, ...row }) => (
+          <ListRow key={id} {...row} trailing={<LogTime instant={instant} />} />
+        ),
+      )}
       {steps.map((step, index) => (
         <ListRow
           key={step.dueAt}

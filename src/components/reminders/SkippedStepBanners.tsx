@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import { Banner } from '..';
+import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import type { EscalationFields } from '@/domain/reminders/stepPlan';
 import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
 
@@ -9,7 +10,7 @@ interface SkippedStepBannersProps extends StepPreviewInput {
   onMakeUrgent(): void;
 }
 
-/** Warns of calls at night, and of steps that the next occurrence supersedes. */
+/** Warns of opt-outs, of calls at night, and of steps that the next occurrence supersedes. */
 export function SkippedStepBanners({
   escalation,
   onMakeUrgent,
@@ -20,6 +21,11 @@ export function SkippedStepBanners({
     .flatMap(({ steps }) => steps.map(step => step.skipReason));
   return (
     <>
+      <OptOutBanners
+        contacts={input.contacts}
+        includesOwner={input.includesOwner}
+        channels={escalation.channels}
+      />
       {reasons.includes('outside_calling_hours') && (
         <Banner
           icon={Moon}

@@ -20,7 +20,10 @@ const BASE_VERSION = 2;
 const METADATA_NAME = 'metadata';
 const QUEUE_NAME = 'mutations';
 
-type SyncState = Pick<CacheState, 'cursor' | 'hasSynced' | 'availableChannels'>;
+type SyncState = Pick<
+  CacheState,
+  'cursor' | 'hasSynced' | 'availableChannels' | 'smsNumber'
+>;
 type Queue = Pick<CacheState, 'mutations' | 'hasLostWrites'>;
 
 /**
@@ -186,8 +189,9 @@ function pickSyncState({
   cursor,
   hasSynced,
   availableChannels,
+  smsNumber,
 }: SyncState): SyncState {
-  return { cursor, hasSynced, availableChannels };
+  return { cursor, hasSynced, availableChannels, smsNumber };
 }
 
 function isIntact(documents: Documents): boolean {

@@ -26,6 +26,8 @@ export interface CacheState {
   cursor: string | null;
   hasSynced: boolean;
   availableChannels: Channel[];
+  /** The number that Belfry's texts come from. */
+  smsNumber: string | null;
 }
 
 export const EMPTY_CACHE: CacheState = {
@@ -35,6 +37,7 @@ export const EMPTY_CACHE: CacheState = {
   cursor: INITIAL_CURSOR,
   hasSynced: false,
   availableChannels: ['push'],
+  smsNumber: null,
 };
 
 export type MutationUpdate = Pick<Mutation, 'id'> & Partial<Mutation>;
@@ -89,6 +92,7 @@ function applyPages(
   const lastPage = pages.at(-1)!;
   state.cursor = lastPage.cursor;
   state.availableChannels = lastPage.available_channels;
+  state.smsNumber = lastPage.sms_number;
   if (!lastPage.has_more) {
     state.hasSynced = true;
     const mutations = getMutations(state);

@@ -13,6 +13,7 @@ const REFERENCE_FIELDS: {
   action_item_decisions: { note_id: 'required', reminder_id: 'required' },
   bills: { space_id: 'required', category_id: 'optional' },
   categories: { space_id: 'required' },
+  direct_messages: { contact_id: 'required' },
   events: { team_id: 'optional', contact_id: 'optional' },
   expenses: {
     space_id: 'required',

@@ -1,7 +1,5 @@
 import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 
-const COMPOSER_HEIGHT = 48;
-
 export const useStyles = createStyles(({ colors, tones }) => ({
   turn: { paddingHorizontal: GUTTER, paddingBottom: 18 },
   messageBubble: {
@@ -28,22 +26,6 @@ export const useStyles = createStyles(({ colors, tones }) => ({
   },
   suggestions: { marginHorizontal: -GUTTER, marginTop: -8, marginBottom: -4 },
   suggestionsContent: { gap: 8, paddingHorizontal: GUTTER },
-  inputFrame: {
-    flex: 1,
-    borderWidth: 1,
-    borderRadius: COMPOSER_HEIGHT / 2,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  inputText: { paddingHorizontal: 16, paddingTop: GAP, paddingBottom: GAP },
-  inputSizer: { opacity: 0 },
-  input: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    borderRadius: COMPOSER_HEIGHT / 2,
-  },
-  sendButton: { width: COMPOSER_HEIGHT, height: COMPOSER_HEIGHT },
   dismissButton: { alignSelf: 'flex-start', marginRight: -10 },
   cardButton: { flexBasis: 0 },
   sectionTitle: { paddingTop: GAP },

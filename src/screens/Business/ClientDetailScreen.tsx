@@ -87,7 +87,7 @@ export function ClientDetailScreen({
         }}
       >
         <RejectionNotice recordId={contactId} onEdit={openEditor} />
-        <OptOutBanners contact={client} />
+        <OptOutBanners contacts={[client]} />
       </RecordList>
     </Screen>
   );

@@ -116,7 +116,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       onSave={saveContact}
       onDelete={contact && (() => removeContact(contact))}
     >
-      {contact && <OptOutBanners contact={contact} />}
+      {contact && <OptOutBanners contacts={[contact]} />}
       <Card>
         <FormTextField
           control={form.control}

@@ -15,6 +15,7 @@ import { NextStepCard } from './components/NextStepCard';
 import { ProgressCards } from './components/ProgressCards';
 import { TodaySection } from './components/TodaySection';
 import { UnconfirmedReminders } from './components/UnconfirmedReminders';
+import { UnreadReplies } from './components/UnreadReplies';
 
 export function HomeScreen() {
   const now = useNow();
@@ -23,6 +24,7 @@ export function HomeScreen() {
       <HomeHeader now={now} />
       <ScrollArea>
         <SyncBanner />
+        <UnreadReplies now={now} />
         <PermissionBanner />
         <FirstSyncBoundary>
           <UnconfirmedReminders now={now} />

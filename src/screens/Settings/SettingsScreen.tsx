@@ -16,6 +16,7 @@ import {
   SyncedRow,
   TintedHeader,
 } from '@/components';
+import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { BaseCurrencyRow } from '@/components/money/BaseCurrencyRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useUser } from '@/hooks/useUser';
@@ -51,6 +52,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen>
       <ScrollArea isForm header={header}>
         <SectionHeader title="Reaching you" />
+        <OptOutBanners includesOwner />
         <RowCard>
           <AddressRow kind="phone" />
           <AddressRow kind="email" />

@@ -39,6 +39,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_found: 'This was deleted, or is no longer shared with you.',
   opted_out:
     'They opted out of these messages. Share a link with them instead.',
+  whatsapp_window_closed:
+    'WhatsApp only allows answers within 24 hours of their last message.',
   phone_not_verified: 'Verify your phone number first.',
   push_only_for_contacts:
     'Notifications only reach you. Add a text, call or e-mail for the others.',

@@ -42,12 +42,10 @@ def apply_matched_reply(
         reply.outcome = ReplyOutcome.AUTOMATIC
         return None
     if intent in CONSENT_INTENTS:
-        refusal = Interpretation(ReplyIntent.DECLINE)
-        answer = interpretation.is_cancellation and _apply_command(transaction, reply, target, refusal)
-        return (
-            " ".join(filter(None, [answer, apply_consent_change(transaction, reply, intent, message)]))
-            or None
-        )
+        is_cancellation, refusal = interpretation.is_cancellation, Interpretation(ReplyIntent.DECLINE)
+        refusal_answer = _apply_command(transaction, reply, target, refusal) if is_cancellation else None
+        consent_answer = apply_consent_change(transaction, reply, intent, message)
+        return " ".join(filter(None, [refusal_answer, consent_answer])) or None
     if intent in NUMBERED_INTENTS and (answer := _apply_command(transaction, reply, target, interpretation)):
         return answer
 

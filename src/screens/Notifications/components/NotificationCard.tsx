@@ -1,5 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Receipt from 'lucide-react-native/icons/receipt';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -30,6 +31,7 @@ const KIND_APPEARANCE: Record<
 > = {
   reminder: { icon: BellRing, tone: 'blue' },
   confirmation: { icon: CircleCheck, tone: 'green' },
+  reply: { icon: MessagesSquare, tone: 'warning' },
   delivery_problem: { icon: TriangleAlert, tone: 'danger' },
   budget_warning: { icon: Wallet, tone: 'warning' },
   unusual_charge: { icon: ScanSearch, tone: 'danger' },

@@ -1,0 +1,224 @@
+import type { AppThunk, RootState } from '@/app/store';
+import { groupBy, sortByNumber } from '@/domain/collections';
+import { createId } from '@/domain/ids';
+import type { MessageChannel } from '@/domain/messages/channels';
+import {
+  findReplyDelivery,
+  predictReview,
+  type ReplyDecision,
+} from '@/domain/messages/reviews';
+import {
+  buildThreads,
+  createMessageEntry,
+  getMessageTime,
+  getPersonKey,
+  listReminderEntries,
+  type DirectMessage,
+  type Reply,
+  type ThreadEntry,
+} from '@/domain/messages/threads';
+import { toIsoInstant } from '@/domain/time';
+import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { contactSelectors } from '@/redux/contacts/contacts';
+import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { queueWrite, removeRejectedSaves } from '@/redux/sync/writeQueue';
+import type { RecordChange } from '@/redux/sync/writes';
+import { buildRequest } from '@/services/api/requests';
+import type { Contact } from '@/services/api/types';
+import { draftChanged } from './drafts';
+
+export const replySelectors = createEntitySelectors('replies');
+const directMessageSelectors = createEntitySelectors('direct_messages');
+
+const selectRepliesByPerson = createSingleEntrySelector(
+  [replySelectors.selectCollection],
+  createIncrementalGroupBy(
+    (reply: Reply) => (reply.is_from_owner ? null : getPersonKey(reply)),
+    getMessageTime,
+  ),
+);
+
+const selectDirectMessagesByPerson = createSingleEntrySelector(
+  [directMessageSelectors.selectCollection],
+  createIncrementalGroupBy<DirectMessage, string>(getPersonKey, getMessageTime),
+);
+
+/** The owner's replies to their own reminders have no thread. */
+export const selectThreads = createSingleEntrySelector(
+  [
+    selectRepliesByPerson,
+    selectDirectMessagesByPerson,
+    contactSelectors.selectAll,
+  ],
+  (replies, directMessages, contacts) =>
+    buildThreads(
+      [...replies, ...directMessages]
+        .filter(([key]) => key !== null)
+        .map(([, group]) => group),
+      contacts,
+    ),
+);
+
+const listUnreadReplies = (replies: Reply[]) =>
+  replies.filter(reply => reply.is_unread);
+
+/** Returns the unread replies, oldest first. */
+export const selectUnreadReplies = createSingleEntrySelector(
+  [replySelectors.selectCollection],
+  replies =>
+    sortByNumber(
+      replies.deriveItems(listUnreadReplies).toArray(),
+      getMessageTime,
+    ),
+);
+
+/** Returns threads that hold only their unread replies, so that Home need not group every message. */
+export const selectUnreadThreads = createSingleEntrySelector(
+  [selectUnreadReplies, contactSelectors.selectAll],
+  (replies, contacts) =>
+    buildThreads([...groupBy(replies, getPersonKey).values()], contacts),
+);
+
+export const selectRepliesByDeliveryId = createSingleEntrySelector(
+  [replySelectors.selectCollection],
+  createIncrementalGroupBy((reply: Reply) => reply.delivery_id, getMessageTime),
+);
+
+/** Returns everything that was sent to and received from one person, oldest first. */
+export const selectThreadEntries = createSingleEntrySelector(
+  [
+    selectThreads,
+    occurrenceSelectors.selectAll,
+    (_state: RootState, threadId: string) => threadId,
+  ],
+  (threads, occurrences, threadId) =>
+    sortByNumber<ThreadEntry>(
+      [
+        ...listReminderEntries(occurrences, threadId),
+        ...(threads
+          .find(({ id }) => id === threadId)
+          ?.messages.map(createMessageEntry) ?? []),
+      ],
+      entry => entry.instant,
+    ),
+);
+
+export function selectReplyDelivery(state: RootState, reply: Reply) {
+  return findReplyDelivery(
+    reply,
+    occurrenceSelectors.selectById(state, reply.occurrence_id),
+  );
+}
+
+export function markRepliesRead(replies: Reply[]) {
+  return queueWrite({
+    label: 'Messages',
+    request: buildRequest('post', '/replies/read', {
+      body: { reply_ids: replies.map(({ id }) => id) },
+    }),
+    changes: replies.map(({ id }) => ({
+      entity: 'replies',
+      id,
+      kind: 'update',
+      fields: { is_unread: false },
+    })),
+  });
+}
+
+/** `done` confirms the reminder for the reply's sender. `not_done` undoes the reply's effect, if it had one. */
+export function reviewReply(
+  replyId: string,
+  decision: ReplyDecision,
+): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const reply = replySelectors.selectById(getState(), replyId);
+    if (!reply || reply.decision === decision) {
+      return;
+    }
+    const changes: RecordChange[] = [
+      {
+        entity: 'replies',
+        id: reply.id,
+        kind: 'update',
+        fields: { decision, is_unread: false },
+      },
+    ];
+    const occurrence = occurrenceSelectors.selectById(
+      getState(),
+      reply.occurrence_id,
+    );
+    const fields =
+      occurrence &&
+      predictReview(occurrence, reply, decision, platform.clock.now());
+    if (fields && fields !== occurrence) {
+      changes.push({
+        entity: 'occurrences',
+        id: fields.id,
+        kind: 'update',
+        fields,
+      });
+    }
+    dispatch(
+      queueWrite({
+        label: reply.text || 'Reply',
+        request: buildRequest('post', '/replies/{reply_id}/review', {
+          path: { reply_id: reply.id },
+          body: { decision },
+        }),
+        changes,
+      }),
+    );
+  };
+}
+
+export function sendDirectMessage(
+  contact: Contact,
+  channel: MessageChannel,
+  text: string,
+): AppThunk {
+  return (dispatch, _getState, { platform }) => {
+    const body = { id: createId(), contact_id: contact.id, channel, text };
+    dispatch(
+      queueWrite({
+        label: `Message to ${contact.name}`,
+        request: buildRequest('post', '/direct-messages', { body }),
+        changes: [
+          {
+            entity: 'direct_messages',
+            id: body.id,
+            kind: 'create',
+            record: {
+              ...body,
+              address:
+                (channel === 'email' ? contact.email : contact.phone) ?? '',
+              created_at: toIsoInstant(platform.clock.now()),
+              result: 'sending',
+              skip_reason: null,
+              failure_reason: null,
+            },
+          },
+        ],
+      }),
+    );
+  };
+}
+
+/** Adds the text of a message that was not sent to its thread's draft, and discards it if it was rejected. */
+export function editUnsentMessage({
+  id,
+  contact_id: contactId,
+  text,
+}: DirectMessage): AppThunk {
+  return (dispatch, getState) => {
+    if (!contactId) {
+      return;
+    }
+    const texts = new Set([text, getState().messageDrafts[contactId]]);
+    dispatch(
+      draftChanged({ contactId, text: [...texts].filter(Boolean).join('\n') }),
+    );
+    dispatch(removeRejectedSaves(id));
+  };
+}

@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Phone from 'lucide-react-native/icons/phone';
+import X from 'lucide-react-native/icons/x';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Text,
+} from '@/components';
+import { Bubble } from '@/components/messages/Bubble';
+import {
+  useMarkReplyDone,
+  useStartCall,
+} from '@/components/messages/useReplyActions';
+import { needsDecision } from '@/domain/messages/reviews';
+import { isReply, type Thread } from '@/domain/messages/threads';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import {
+  markRepliesRead,
+  selectReplyDelivery,
+  selectUnreadThreads,
+} from '@/redux/messages/messages';
+import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import type { Schemas } from '@/services/api/types';
+import { formatMessageAge, getReplyText, getThreadName } from '@/text/messages';
+import { formatCount, joinDetails } from '@/text/phrases';
+
+const MAX_CARD_COUNT = 2;
+const MAX_BUBBLE_COUNT = 3;
+const MAX_LINE_COUNT = 5;
+const ACTION_TEXTS: Partial<Record<Schemas['ReplyOutcome'], string>> = {
+  declined: 'can’t come',
+  opted_out: 'opted out',
+};
+
+export function UnreadReplies({ now }: { now: number }) {
+  const navigation = useNavigation();
+  const threads = useAppSelector(selectUnreadThreads);
+  const hiddenCount = threads.length - MAX_CARD_COUNT;
+  return (
+    <>
+      {threads.slice(0, MAX_CARD_COUNT).map(thread => (
+        <UnreadThreadCard key={thread.id} thread={thread} now={now} />
+      ))}
+      {hiddenCount > 0 && (
+        <Banner
+          icon={MessagesSquare}
+          title={`${formatCount(hiddenCount, 'more person', 'more people')} replied`}
+          onPress={() => navigation.navigate('Messages')}
+        />
+      )}
+    </>
+  );
+}
+
+function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const startCall = useStartCall();
+  const markReplyDone = useMarkReplyDone();
+  const replies = thread.messages.filter(isReply);
+  const latestReply = replies.at(-1)!;
+  const delivery = useAppSelector(state =>
+    selectReplyDelivery(state, latestReply),
+  );
+  const reminder = useAppSelector(state =>
+    reminderSelectors.selectById(
+      state,
+      occurrenceSelectors.selectById(state, latestReply.occurrence_id)
+        ?.reminder_id,
+    ),
+  );
+  const name = getThreadName(thread);
+  const phoneNumber = thread.contact?.phone;
+  const visibleReplies = replies.slice(-MAX_BUBBLE_COUNT);
+
+  return (
+    <Card outline="warning">
+      <Row>
+        <Avatar name={name} size={36} />
+        <Column flex={1} gap={0}>
+          <Text variant="row" numberOfLines={2}>
+            {name} {ACTION_TEXTS[latestReply.outcome] ?? 'replied'}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {joinDetails(
+              formatMessageAge(Date.parse(latestReply.received_at), now),
+              replies.length > MAX_BUBBLE_COUNT && `${replies.length} messages`,
+              reminder?.title,
+            )}
+          </Text>
+        </Column>
+        <IconButton
+          icon={X}
+          variant="plain"
+          label="Mark as read"
+          onPress={() => dispatch(markRepliesRead(visibleReplies))}
+        />
+      </Row>
+      <Column gap={6}>
+        {visibleReplies.map(reply => (
+          <Bubble
+            key={reply.id}
+            text={getReplyText(reply)}
+            numberOfLines={MAX_LINE_COUNT}
+          />
+        ))}
+      </Column>
+      <Row wraps gap={8}>
+        {phoneNumber ? (
+          <Button
+            grows
+            isCompact
+            icon={Phone}
+            label="Call"
+            onPress={() => startCall(phoneNumber)}
+          />
+        ) : null}
+        <Button
+          grows
+          isCompact
+          variant={phoneNumber ? 'secondary' : 'primary'}
+          label={latestReply.outcome === 'opted_out' ? 'Open' : 'Reply'}
+          onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+        />
+        {needsDecision(latestReply, delivery) && (
+          <Button
+            grows
+            isCompact
+            variant="secondary"
+            label="Mark done"
+            onPress={() => markReplyDone(latestReply)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import { createStyles, GAP, GUTTER, RADII } from '@/theme';
+
+export const useStyles = createStyles(({ colors, tones }) => ({
+  header: {
+    paddingHorizontal: GUTTER,
+    paddingBottom: 16,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+    backgroundColor: tones.accent.tint,
+  },
+  entry: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
+  question: {
+    padding: 16,
+    borderRadius: RADII.card,
+    backgroundColor: tones.warning.tint,
+  },
+  questionButton: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  ScrollArea,
+  Text,
+  useSyncedScrollProps,
+} from '@/components';
+import { insertSectionTitles } from '@/domain/collections';
+import { listReplies, type ThreadEntry } from '@/domain/messages/threads';
+import { getLocalDate } from '@/domain/time';
+import { formatRelativeDate, formatTime } from '@/text/dates';
+import { describeAcknowledgement } from '@/text/deliveries';
+import { useStyles } from '../ThreadScreen.styles';
+import { DirectMessageBubble } from './DirectMessageBubble';
+import { ReminderBubble } from './ReminderBubble';
+import { ReplyBubble } from './ReplyBubble';
+
+const SCROLL_BEHAVIOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.5,
+  animateAutoScrollToBottom: false,
+};
+
+interface ThreadListProps {
+  name: string;
+  entries: ThreadEntry[];
+  now: number;
+}
+
+export function ThreadList({ name, entries, now }: ThreadListProps) {
+  const styles = useStyles();
+  const { refreshControl } = useSyncedScrollProps();
+  const rows = useMemo(
+    () => insertSectionTitles(entries, entry => getLocalDate(entry.instant)),
+    [entries],
+  );
+  const latestForwardedReplies = useMemo(
+    () =>
+      new Map(
+        listReplies(entries)
+          .filter(reply => reply.outcome === 'forwarded')
+          .map(reply => [reply.delivery_id, reply]),
+      ),
+    [entries],
+  );
+
+  function renderRow(row: ThreadEntry | string) {
+    if (typeof row === 'string') {
+      return <Note text={formatRelativeDate(row, getLocalDate(now))} />;
+    }
+    switch (row.kind) {
+      case 'attempt':
+        return (
+          <ReminderBubble occurrence={row.occurrence} attempt={row.attempt} />
+        );
+      case 'confirmation':
+        return (
+          <Note
+            text={`${describeAcknowledgement(row.delivery)} at ${formatTime(row.instant)}`}
+          />
+        );
+      case 'direct':
+        return <DirectMessageBubble message={row.record} />;
+      case 'reply':
+        return (
+          <ReplyBubble
+            reply={row.record}
+            canAskQuestion={
+              latestForwardedReplies.get(row.record.delivery_id) === row.record
+            }
+          />
+        );
+    }
+  }
+
+  if (rows.length === 0) {
+    return (
+      <ScrollArea isForm>
+        <EmptyState
+          icon={MessagesSquare}
+          title="No messages yet"
+          message={`Reminders to ${name}, and their replies, will show here.`}
+        />
+      </ScrollArea>
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+      getItemType={row => (typeof row === 'string' ? 'date' : row.kind)}
+      renderItem={({ item }) => (
+        <View style={styles.entry}>{renderRow(item)}</View>
+      )}
+      maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    />
+  );
+}
+
+function Note({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="muted" align="center">
+      {text}
+    </Text>
+  );
+}

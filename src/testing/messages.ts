@@ -1,0 +1,23 @@
+import { createId } from '@/domain/ids';
+import type { Reply } from '@/domain/messages/threads';
+
+export function buildReply(fields: Partial<Reply> = {}): Reply {
+  return {
+    id: createId(),
+    contact_id: null,
+    is_from_owner: false,
+    channel: 'sms',
+    address: '+447400123456',
+    text: 'Took them but feel a bit dizzy',
+    media_kind: null,
+    is_from_page: false,
+    sent_at: '2027-01-08T08:55:00Z',
+    received_at: '2027-01-08T08:55:00Z',
+    outcome: 'forwarded',
+    decision: null,
+    is_unread: true,
+    occurrence_id: null,
+    delivery_id: null,
+    ...fields,
+  };
+}
