@@ -112,3 +112,54 @@ test.describe('the sample account', () => {
     await inspectScreen('alert-partial');
   });
 });
+
+test('accessibility: an old alert to a large team', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  const memberIds = [];
+  for (let index = 10; index < 22; index++) {
+    memberIds.push(
+      await account.createRecord('/contacts', {
+        name: `Player ${index}`,
+        phone: `+4474002000${index}`,
+        time_zone: 'Europe/London',
+      }),
+    );
+  }
+  const teamId = await account.createRecord('/teams', {
+    name: 'Squad',
+    kind: 'project',
+    member_ids: memberIds,
+  });
+  await account.createRecord('/team-alerts', {
+    team_id: teamId,
+    message: 'Training is off.',
+    channels: ['sms'],
+  });
+  await server.replyToMessage(
+    await server.waitForMessage({ address: '+447400200010' }),
+    'DONE',
+  );
+  await server.advanceTime(2 * 24 * 60);
+  await expect
+    .poll(
+      async () =>
+        (await account.api.call('get', '/sync', {})).changes.occurrences
+          ?.records[0]?.delivery_summary,
+    )
+    .toBeDefined();
+  await app.signIn(account, `/teams/${teamId}`);
+  await app.goOffline();
+
+  await app.pressButton(/^Training is off/);
+  await expect(app.getText('1 of 12 confirmed')).toBeVisible();
+  await expect(app.getText('Couldn’t load everyone’s answers')).toBeVisible();
+  await inspectScreen('alert-answers-offline');
+
+  await app.goOnline();
+  await app.pressButton('Try again');
+  await expect(app.getButton('Player 11')).toBeVisible();
+});

@@ -9,7 +9,12 @@ import type { EntityName } from '@/services/api/types';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
 import { buildExpenseCreate } from '@/testing/money';
 import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
-import { buildSyncPage, TEST_NOW, type RecordsByEntity } from '@/testing/store';
+import {
+  buildSyncPage,
+  listQueuedWrites,
+  TEST_NOW,
+  type RecordsByEntity,
+} from '@/testing/store';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -158,4 +163,48 @@ test('an alert that is cancelled offline is not reported as cancelled', async ()
     0,
   );
   expect(screen.queryByText(/Cancelled/)).toBeNull();
+});
+
+test('a task editor whose task is deleted keeps its title and offers a copy', async () => {
+  const [task] = SAMPLE_ACCOUNT.tasks;
+  await app.openLink(`tasks/${task.id}`);
+
+  await receiveDeletion('tasks', task.id);
+
+  expect(screen.getByText('Edit task')).toBeOnTheScreen();
+  expect(screen.getByText('Save task as a copy')).toBeOnTheScreen();
+});
+
+test('a bill that is paid while its editor is open stays paid', async () => {
+  const [bill] = SAMPLE_ACCOUNT.bills;
+  await app.openLink(`bills/${bill.id}`);
+  await receiveRecords({ bills: [{ ...bill, paid_through: '2027-01-01' }] });
+
+  fireEvent.changeText(screen.getByDisplayValue(bill.name), 'Flat rent');
+  await pressControl('Save bill');
+
+  expect(
+    listQueuedWrites(app.store).map(({ request }) => request.body),
+  ).toEqual([{ name: 'Flat rent' }]);
+});
+
+test('removing a team member keeps one who was added while the editor was open', async () => {
+  const [team] = SAMPLE_ACCOUNT.teams;
+  const [member] = SAMPLE_ACCOUNT.contacts;
+  const addedId = createId();
+  await app.openLink(`teams/${team.id}`);
+  await pressControl('Edit team');
+  await receiveRecords({
+    teams: [{ ...team, member_ids: [member.id, addedId] }],
+  });
+
+  await pressControl(`Remove ${member.name}`);
+  await pressControl('Save team');
+
+  expect(listQueuedWrites(app.store)).toMatchObject([
+    {
+      request: { body: { member_ids: { add: [], remove: [member.id] } } },
+      changes: [{ fields: { member_ids: [addedId] } }],
+    },
+  ]);
 });

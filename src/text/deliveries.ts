@@ -146,6 +146,10 @@ export function describeOutcome(occurrence: Occurrence): string {
   const confirmations = deliveries.filter(
     delivery => delivery.status === 'acknowledged',
   );
+  const summary = occurrence.delivery_summary;
+  if (summary) {
+    return `${summary.confirmed_count} of ${summary.recipient_count} confirmed`;
+  }
   if (deliveries.length > 1 && confirmations.length > 0) {
     return `${confirmations.length} of ${deliveries.length} confirmed`;
   }

@@ -18,6 +18,7 @@ from belfry.core.schemas import (
     TimeZoneName,
     Title,
 )
+from belfry.core.set_changes import SetChange
 from belfry.reminders.models import SourceKind
 from belfry.reminders.schedules.lead_schedule import Lead
 
@@ -36,6 +37,7 @@ def _truncate_to_seconds(instant: datetime) -> datetime:
 # Recurrence expansion has a resolution of one second.
 ScheduledInstant = Annotated[Instant, AfterValidator(_truncate_to_seconds)]
 Slot = Annotated[int, Field(ge=0, le=MAX_SLOT)]
+RecipientIds = Annotated[list[UUID], Field(max_length=MAX_RECIPIENT_COUNT)]
 ReminderBody = Annotated[Line, StringConstraints(max_length=600)]
 EscalationMinutes = Annotated[int, Field(ge=MIN_ESCALATION_MINUTES, le=MAX_ESCALATION_MINUTES)]
 
@@ -73,7 +75,7 @@ class ReminderFields(RequestSchema):
     channels: ChannelList
     escalation_minutes: EscalationMinutes = 10
     retry_count: int = Field(default=0, ge=0, le=MAX_RETRY_COUNT)
-    recipient_ids: list[UUID] = Field(default=[], max_length=MAX_RECIPIENT_COUNT)
+    recipient_ids: RecipientIds = Field(default=[])
     includes_owner: bool = True
     is_one_acknowledgement_enough: bool = False
     is_urgent: bool = False
@@ -89,7 +91,7 @@ class ReminderCreate(ReminderFields):
 
 
 class ReminderUpdate(ReminderFields, PartialSchema):
-    pass
+    recipient_ids: SetChange | RecipientIds = Field(default=[])  # type: ignore[assignment]
 
 
 class ReminderRecord(ResponseSchema):

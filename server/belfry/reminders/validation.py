@@ -12,6 +12,7 @@ from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.models import Reminder
+from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 from belfry.reminders.sources import find_source
 
 
@@ -51,6 +52,9 @@ def validate_recipients(transaction: Transaction, owner: User, reminder: Reminde
             detail = "recipient_ids is empty and includes_owner is false"
             raise ApiError("recipient_required", detail, "recipient_ids")
         return
+    if len(reminder.recipient_ids) > MAX_RECIPIENT_COUNT:
+        detail = f"recipient_ids would have more than {MAX_RECIPIENT_COUNT} ids"
+        raise ApiError("too_many_recipients", detail, "recipient_ids")
     get_owned_records(transaction.session, Contact, owner.id, reminder.recipient_ids, "recipient_ids")
     if reminder.channels == [Channel.PUSH]:
         raise ApiError("push_only_for_contacts", "channels=[push] cannot reach recipient_ids", "channels")

@@ -1,3 +1,4 @@
+import { resolveSetChanges, type WithSetChanges } from '@/domain/setChanges';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 import { mutationsUpdated } from '@/redux/cache/cacheSlice';
@@ -109,7 +110,7 @@ export function createEntityWrites<
   /** Sends the changed fields only. If the record's last save was rejected, corrects and retries that save. */
   function updateRecord(
     id: string,
-    fields: Partial<Omit<CreateBody<Path>, 'id'>>,
+    fields: Partial<WithSetChanges<Omit<CreateBody<Path>, 'id'>>>,
   ): AppThunk {
     return (dispatch, getState, { platform }) => {
       const record = selectById(getState(), id);
@@ -117,17 +118,20 @@ export function createEntityWrites<
         return;
       }
       const body = pickChangedFields(record, fields);
-      const updatedRecord = { ...record, ...body };
+      const values = resolveSetChanges(record, body);
+      const updatedRecord = { ...record, ...values };
       const now = platform.clock.now();
-      const derivedFields = options.deriveFields?.(updatedRecord, body, now);
+      const derivedFields = options.deriveFields?.(updatedRecord, values, now);
       const changes = toChanges({
         entity,
         id,
         kind: 'update',
-        fields: { ...body, ...derivedFields } as Partial<EntityRecord<Entity>>,
+        fields: { ...values, ...derivedFields } as Partial<
+          EntityRecord<Entity>
+        >,
       });
       changes.push(
-        ...(options.listRelatedChanges?.(getState(), id, body, now) ?? []),
+        ...(options.listRelatedChanges?.(getState(), id, values, now) ?? []),
       );
       const rejectedSave = findRejectedSave(getState(), id);
       if (rejectedSave) {
@@ -135,7 +139,10 @@ export function createEntityWrites<
           ...write,
           request: {
             ...write.request,
-            body: { ...(write.request.body as object), ...body },
+            body: {
+              ...(write.request.body as object),
+              ...resolveSetChanges(write.request.body as object, body),
+            },
           },
           changes: [...write.changes, ...changes],
         });

@@ -58,16 +58,9 @@ export function setTeamMembership(
   contactId: string,
   isMember: boolean,
 ): AppThunk {
-  return (dispatch, getState) => {
-    const otherIds = selectTeamMembers(getState(), teamId)
-      .map(member => member.id)
-      .filter(id => id !== contactId);
-    dispatch(
-      updateTeam(teamId, {
-        member_ids: isMember ? [...otherIds, contactId] : otherIds,
-      }),
-    );
-  };
+  return updateTeam(teamId, {
+    member_ids: isMember ? { add: [contactId] } : { remove: [contactId] },
+  });
 }
 
 export function deleteTeam(team: Team): AppThunk<UndoWrite> {

@@ -178,8 +178,10 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       );
       return true;
     }
-    const changes = editor.pickChanges(version =>
-      toReminderFields(version, scheduleContext),
+    const changes = editor.pickChanges(
+      (version: ReminderFormValues) =>
+        toReminderFields(version, scheduleContext),
+      ['recipient_ids'],
     );
     dispatch(updateReminder(reminderId, changes));
     return true;

@@ -1,6 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { array, object } from 'yup';
 import {
   Avatar,
@@ -19,11 +18,11 @@ import { ContactPicker } from '@/components/contacts/ContactPicker';
 import { toggleItem } from '@/domain/collections';
 import { MAX_MEMBER_COUNT, type Team } from '@/domain/teams/teams';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectContactsById } from '@/redux/contacts/contacts';
-import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
   createTeam,
   selectTeamMembers,
@@ -45,23 +44,26 @@ export function TeamEditorScreen({
   navigation,
   route,
 }: ScreenProps<'TeamEditor'>) {
-  const { teamId } = route.params;
   const dispatch = useAppDispatch();
   const picker = useDisclosure();
-  const team = useAppSelector(state => teamSelectors.selectById(state, teamId));
+  const {
+    record: team,
+    recordId: teamId,
+    recordStatus,
+  } = useEditedRecord(teamSelectors, route.params.teamId);
   const storedMembers = useAppSelector(state =>
     selectTeamMembers(state, teamId),
   );
   const contactsById = useAppSelector(selectContactsById);
-  const [initialValues] = useState<TeamFormValues>({
-    name: team?.name ?? '',
-    kind: team?.kind ?? 'family',
-    member_ids: storedMembers.map(member => member.id),
-  });
-  const { form, values, setField, bindField } = useEditorForm(
-    initialValues,
-    teamSchema,
-  );
+  const { form, values, setField, bindField, pickChanges } =
+    useEditorForm<TeamFormValues>(
+      {
+        name: team?.name ?? '',
+        kind: team?.kind ?? 'family',
+        member_ids: storedMembers.map(member => member.id),
+      },
+      teamSchema,
+    );
   const members = values.member_ids.flatMap(id => contactsById.get(id) ?? []);
   const toggleMember = (contactId: string) =>
     setField('member_ids', toggleItem(values.member_ids, contactId));
@@ -69,7 +71,10 @@ export function TeamEditorScreen({
   function saveTeam(fields: TeamFormValues): void {
     dispatch(
       team
-        ? updateTeam(teamId, pickChangedFields(initialValues, fields))
+        ? updateTeam(
+            teamId,
+            pickChanges((edits: TeamFormValues) => edits, ['member_ids']),
+          )
         : createTeam({ ...fields, id: teamId }),
     );
   }
@@ -79,6 +84,7 @@ export function TeamEditorScreen({
       title={team ? 'Edit team' : 'New team'}
       saveLabel="Save team"
       form={form}
+      recordStatus={recordStatus}
       onSave={saveTeam}
       closeAfterSave={() => navigation.popTo('TeamDetail', { teamId })}
     >

@@ -58,6 +58,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   team_full: 'A team can have up to 200 members.',
   team_is_empty: 'This team has no members yet. Add someone first.',
   undo_conflict: 'This has changed since, so it can’t be undone.',
+  too_many_recipients: 'A reminder can go to up to 200 people.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

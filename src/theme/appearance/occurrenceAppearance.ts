@@ -17,6 +17,13 @@ export function getProgressChipProps(
     : chip;
 }
 
+function wasAnyoneReached(occurrence: Occurrence): boolean {
+  const summary = occurrence.delivery_summary;
+  return summary
+    ? summary.unreached_count < summary.recipient_count
+    : describeLastSend(occurrence) !== null;
+}
+
 export function getStatusChipProps(occurrence: Occurrence): ChipProps {
   switch (occurrence.status) {
     case 'scheduled':
@@ -31,7 +38,7 @@ export function getStatusChipProps(occurrence: Occurrence): ChipProps {
       return { label: 'Confirmed', tone: 'green', icon: Check };
     case 'exhausted':
       return {
-        label: describeLastSend(occurrence) ? 'No answer' : 'Not sent',
+        label: wasAnyoneReached(occurrence) ? 'No answer' : 'Not sent',
         tone: 'danger',
       };
     case 'missed':

@@ -28,7 +28,7 @@ WAS_SENT = and_(
     Attempt.failure_reason.is_distinct_from(FailureReason.GATEWAY_UNAVAILABLE),
 )
 IS_UNREACHED = and_(
-    Delivery.status.not_in([DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED]),
+    Delivery.status.not_in([DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.DECLINED]),
     ~Delivery.attempts.any(WAS_SENT),
 )
 

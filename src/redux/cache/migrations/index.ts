@@ -1,5 +1,9 @@
 import type { StorageMigration } from './migrateCache';
 import { NOTE_FIELDS_MIGRATION } from './noteFields';
+import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
-export const STORAGE_MIGRATIONS: StorageMigration[] = [NOTE_FIELDS_MIGRATION];
+export const STORAGE_MIGRATIONS: StorageMigration[] = [
+  NOTE_FIELDS_MIGRATION,
+  SETTLEMENT_VERSIONS_MIGRATION,
+];

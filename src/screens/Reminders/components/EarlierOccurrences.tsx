@@ -16,8 +16,8 @@ export function EarlierOccurrences({
   now: number;
 }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const [selectedOccurrence, setSelectedOccurrence] =
-    useState<Occurrence | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedOccurrence = occurrences.find(({ id }) => id === selectedId);
   const formatTitle = (occurrence: Occurrence) =>
     formatDateAndTime(Date.parse(occurrence.scheduled_at), now);
 
@@ -34,7 +34,7 @@ export function EarlierOccurrences({
             title={formatTitle(occurrence)}
             subtitle={describeOutcome(occurrence)}
             chip={getStatusChipProps(occurrence)}
-            onPress={() => setSelectedOccurrence(occurrence)}
+            onPress={() => setSelectedId(occurrence.id)}
           />
         ))}
         {occurrences.length > visibleCount && (
@@ -49,7 +49,7 @@ export function EarlierOccurrences({
         <Sheet
           title={formatTitle(selectedOccurrence)}
           message={describeOutcome(selectedOccurrence)}
-          onClose={() => setSelectedOccurrence(null)}
+          onClose={() => setSelectedId(null)}
         >
           <OccurrenceLog occurrence={selectedOccurrence} />
         </Sheet>

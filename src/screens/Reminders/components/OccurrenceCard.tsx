@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Card, Chip, PendingMarker, Row, Text } from '@/components';
+import { DeliveryDetailsLoader } from '@/components/reminders/DeliveryDetailsLoader';
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
 import { needsAnswer } from '@/domain/reminders/occurrences';
@@ -53,6 +54,9 @@ export function OccurrenceLog({ occurrence }: { occurrence: Occurrence }) {
         does the same thing twice.
       </Text>
     );
+  }
+  if (occurrence.delivery_summary) {
+    return <DeliveryDetailsLoader occurrenceId={occurrence.id} />;
   }
   return occurrence.deliveries.map(delivery => (
     <View key={delivery.id}>
