@@ -79,33 +79,57 @@ test('a new weekly event and its reminder repeat', async ({
   ]);
 });
 
-for (const [scope, expectedTimes] of Object.entries({
-  'This event': { 8: '18:00', 15: '20:00', 22: '18:00' },
-  'This and following events': { 8: '18:00', 15: '20:00', 22: '20:00' },
-  'All events': { 8: '20:00', 15: '20:00', 22: '20:00' },
-})) {
-  test(`a new time for “${scope}” is saved offline and syncs`, async ({
-    app,
-    server,
-  }) => {
-    const account = await server.createAccount();
-    await createSeriesWithReminder(account);
-    await app.signIn(account, MONTH_PATH);
-    await app.goOffline();
+test('changes with each scope are saved offline and sync', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createSeriesWithReminder(account);
+  await app.signIn(account, MONTH_PATH);
+  await app.goOffline();
+  const expectedTimes = { 8: '19:00', 15: '20:00', 22: '21:00', 29: '21:00' };
 
-    await openOccurrence(app, 15);
-    await app.pickDateOrTime('Start time', '20:00');
+  for (const [day, scope] of [
+    [15, 'This event'],
+    [8, 'All events'],
+    [22, 'This and following events'],
+  ] as const) {
+    await openOccurrence(app, day);
+    await app.pickDateOrTime('Start time', expectedTimes[day]);
     await app.pressButton('Save event');
     await app.pressButton(scope);
-    await expectStartTimes(app, expectedTimes);
+  }
+  await expectStartTimes(app, expectedTimes);
 
-    await app.goOnline();
-    await app.waitForSync();
-    await expectStartTimes(app, expectedTimes);
-    await server.setTime('2027-01-15T19:30:00Z');
-    await server.waitForMessage({ containing: 'Yoga (19:30)' });
-  });
-}
+  await app.goOnline();
+  await app.waitForSync();
+  await expectStartTimes(app, expectedTimes);
+  await server.setTime('2027-01-15T19:30:00Z');
+  await server.waitForMessage({ containing: 'Yoga (20:00)' });
+});
+
+test('a change of one date’s reminder asks for the scope', async ({
+  app,
+  page,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createSeriesWithReminder(account);
+  await app.signIn(account, MONTH_PATH);
+  const reminderSwitch = page.getByRole('switch', { name: 'Remind me' });
+
+  await openOccurrence(app, 15);
+  await reminderSwitch.click();
+  await app.pressButton('Save event');
+  await app.pressButton('This event');
+  await app.waitForSync();
+
+  await openOccurrence(app, 15);
+  await expect(reminderSwitch).not.toBeChecked();
+  expect((await fetchRecords(account)).reminders?.records).toMatchObject([
+    { next_due_at: '2027-01-08T17:30:00Z' },
+  ]);
+});
 
 test('the following events move to another weekday', async ({
   app,

@@ -1,14 +1,15 @@
 import { shallowEqual } from 'react-redux';
 import { mixed, number, object, string } from 'yup';
 import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
+import { findOccurrenceDate } from '@/domain/calendar/eventSeries';
 import {
-  findOccurrenceDate,
-  getEventSchedule,
+  findRepeatDate,
   getStartDate,
-  type EventTimes,
-} from '@/domain/calendar/eventSeries';
+  type EventInstants,
+} from '@/domain/calendar/eventTimes';
+import { moveRuleStart } from '@/domain/calendar/seriesDates';
 import type { EventChanges } from '@/domain/calendar/seriesEdits';
-import { findOccurrenceFrom, moveRuleToDate } from '@/domain/recurrence';
+import { moveRuleToDate } from '@/domain/recurrence';
 import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import type { Lead } from '@/domain/reminders/leads';
 import type { Timing } from '@/domain/reminders/timings';
@@ -59,14 +60,14 @@ function getMorningTime(instant: number): number {
   return combineDateAndTime(getLocalDate(instant), MORNING_TIME);
 }
 
-/** Returns the date of the occurrence to edit. `requestedDate` can come from a link. */
+/** Returns the original date of the occurrence to edit. `requestedDate` can come from a link. */
 export function resolveOccurrenceDate(
   event: CalendarEvent,
   requestedDate: string | undefined,
   now: number,
 ): string {
   if (!event.repeat_rule) {
-    return getStartDate(event);
+    return event.original_date ?? getStartDate(event);
   }
   const fromDate =
     requestedDate && isValidDate(requestedDate)
@@ -127,11 +128,12 @@ export function toEventFields(values: EventFormValues) {
   };
 }
 
-/** These fields are valid only together, so an edit of one saves all. */
+export type ScheduleFields = EventInstants & Pick<CalendarEvent, 'repeat_rule'>;
+
 export function toScheduleFields(
   values: EventFormValues,
   timeZone: string,
-): EventTimes {
+): ScheduleFields {
   const { startAt, endAt } = getFormInterval(values);
   return {
     start_at: toIsoInstant(startAt),
@@ -142,32 +144,54 @@ export function toScheduleFields(
   };
 }
 
-/** Returns the repeat rule for a new start, so that "every Tuesday" follows a move to Wednesday. */
+/**
+ * Returns the repeat rule for a new start, so that "every Tuesday" follows a move to Wednesday.
+ * `stored` is the occurrence that the editor opened, if any.
+ */
 export function getRuleForStart(
   values: EventFormValues,
   startAt: number,
   timeZone: string,
+  stored?: { values: EventFormValues; originalDate: string },
 ): string | null {
-  const previousDate = getStartDate(toScheduleFields(values, timeZone));
-  const date = getStartDate(toScheduleFields({ ...values, startAt }, timeZone));
-  return values.repeatRule && date !== previousDate
-    ? moveRuleToDate(values.repeatRule, date)
-    : values.repeatRule;
+  const getDate = (version: EventFormValues) =>
+    getStartDate(toScheduleFields(version, timeZone));
+  const date = getDate({ ...values, startAt });
+  if (!values.repeatRule || date === getDate(values)) {
+    return values.repeatRule;
+  }
+  const storedRule = stored?.values.repeatRule;
+  if (storedRule) {
+    // Starting from the stored rule makes the result independent of the dates tried in between.
+    const moveStoredRule = (target: string) =>
+      target === getDate(stored.values)
+        ? storedRule
+        : moveRuleStart(storedRule, stored.originalDate, target);
+    if (values.repeatRule === moveStoredRule(getDate(values))) {
+      return moveStoredRule(date);
+    }
+  }
+  return moveRuleToDate(values.repeatRule, date);
 }
 
+/** The times are valid only together, so an edit of one saves all. A new repeat also saves their zone. */
 export function getEventChanges(
   values: EventFormValues,
   storedValues: EventFormValues,
   timeZone: string,
 ): EventChanges {
-  const edits = pickChangedFields(
-    toEventFields(storedValues),
-    toEventFields(values),
+  const { repeat_rule, ...times } = toScheduleFields(values, timeZone);
+  const { repeat_rule: storedRule, ...storedTimes } = toScheduleFields(
+    storedValues,
+    timeZone,
   );
-  const schedule = toScheduleFields(values, timeZone);
-  return shallowEqual(schedule, toScheduleFields(storedValues, timeZone))
-    ? edits
-    : { ...edits, ...schedule };
+  const edits = pickChangedFields(
+    { ...toEventFields(storedValues), repeat_rule: storedRule },
+    { ...toEventFields(values), repeat_rule },
+  );
+  const savesTimes =
+    !shallowEqual(times, storedTimes) || (repeat_rule && !storedRule);
+  return savesTimes ? { ...edits, ...times } : edits;
 }
 
 function getEventReminderTime(
@@ -226,9 +250,11 @@ export function createEventSchema(timeZone: string) {
       .test(
         'occurs',
         getErrorCodeMessage('invalid_repeat_rule'),
-        (_rule, { parent }) => {
-          const schedule = getEventSchedule(toScheduleFields(parent, timeZone));
-          return findOccurrenceFrom(schedule, schedule.startAt) !== undefined;
+        (rule, { parent }) => {
+          const startDate = getStartDate(toScheduleFields(parent, timeZone));
+          return (
+            findRepeatDate({ startDate, rule: rule ?? null }) !== undefined
+          );
         },
       ),
     attendees: mixed<AttendeeFields>()

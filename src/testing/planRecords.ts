@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@/domain/calendar/events';
 import type { Habit } from '@/domain/habits/habit';
 import { createId } from '@/domain/ids';
 import type { Task } from '@/domain/tasks/task';
-import { EVENT_DEFAULTS } from '@/redux/events/events';
+import { buildEventRecord } from '@/redux/events/events';
 import { HABIT_DEFAULTS } from '@/redux/habits/habits';
 import { TASK_DEFAULTS } from '@/redux/tasks/tasks';
 
@@ -21,15 +21,14 @@ export function buildHabit(fields: Partial<Habit> = {}): Habit {
 }
 
 export function buildEvent(fields: Partial<CalendarEvent> = {}): CalendarEvent {
-  return {
-    ...EVENT_DEFAULTS,
+  return buildEventRecord({
     id: createId(),
     title: 'Dentist',
     start_at: '2027-01-08T10:30:00Z',
     end_at: '2027-01-08T11:30:00Z',
     time_zone: 'Europe/London',
     ...fields,
-  };
+  });
 }
 
 /** Returns the interval between two `HH:mm` times on 8 January 2027. */

@@ -36,7 +36,10 @@ export function createTestStore(
   now = TEST_NOW,
 ): AppStore {
   const store = createStore({
-    platform: { clock: { now: () => now } },
+    platform: {
+      clock: { now: () => now },
+      device: { getTimeZone: () => 'Europe/London' },
+    },
   } as ThunkServices);
   store.dispatch(pageReceived(buildSyncPage(recordsByEntity)));
   return store;

@@ -11,6 +11,8 @@ EVENT = {
     "reminder_lead_minutes": [60],
     "reminder_channels": ["sms"],
 }
+SERIES = EVENT | {"team_id": None, "repeat_rule": "FREQ=WEEKLY"}
+FOLLOWING = {"original_date": "2099-01-22", "scope": "following"}
 
 COMPLETE_TASK = Example(
     "POST", "/tasks/{task_id}/complete", {"done_at": "2027-01-08T09:00:00Z", "next_task": TASK}
@@ -30,4 +32,11 @@ EXAMPLES = [
     Example("POST", "/events", EVENT, creates="event_id"),
     Example("PATCH", "/events/{event_id}", {"team_id": None, "contact_id": "{contact_id}"}),
     Example("DELETE", "/events/{event_id}"),
+    Example("POST", "/events", SERIES, creates="series_id"),
+    Example(
+        "POST",
+        "/events/{series_id}/change-occurrences",
+        FOLLOWING | {"new_event_id": "{new_id}", "changes": {"location": "Town hall"}},
+    ),
+    Example("POST", "/events/{series_id}/delete-occurrences", FOLLOWING),
 ]

@@ -20,3 +20,7 @@ export function getEventInterval(
       )
     : { startAt, endAt };
 }
+
+export function isInSeries(event: CalendarEvent): boolean {
+  return Boolean(event.repeat_rule ?? event.original_date);
+}

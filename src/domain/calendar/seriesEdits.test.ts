@@ -1,56 +1,36 @@
 import { buildEvent } from '@/testing/planRecords';
-import { listEditScopes } from './seriesEdits';
+import vectors from '../../../test-vectors/series-edits.json';
+import { createId } from '../ids';
+import { listEventStarts } from './eventSeries';
+import { getTimesOnDate } from './eventTimes';
+import {
+  changeSeries,
+  deleteFromSeries,
+  type EditScope,
+  type EventChanges,
+} from './seriesEdits';
+import type { Series } from './seriesParts';
 
-const event = buildEvent({ repeat_rule: 'FREQ=WEEKLY' });
+interface Edit {
+  original_date: string;
+  scope: EditScope;
+  changes?: EventChanges;
+}
 
-test.each([
-  ['a title', { title: 'Physio' }, ['one', 'following', 'all']],
-  ['a time', { start_at: '2027-01-15T09:00:00Z' }, ['one', 'following', 'all']],
-  ['a date', { start_at: '2027-01-14T10:30:00Z' }, ['one', 'following']],
-  [
-    'an end date',
-    { repeat_rule: 'FREQ=WEEKLY;UNTIL=20270301' },
-    ['following', 'all'],
-  ],
-  ['a pattern', { repeat_rule: 'FREQ=DAILY' }, ['following']],
-  ['no repeat', { repeat_rule: null }, ['following']],
-])(
-  'the scopes for giving a later occurrence %s',
-  (_name, changes, expected) => {
-    expect(listEditScopes({ event, date: '2027-01-15' }, changes)).toEqual(
-      expected,
-    );
-  },
-);
+function applyEdit(series: Series, { changes, ...selection }: Edit): Series {
+  return changes
+    ? changeSeries(series, { ...selection, changes, new_event_id: createId() })
+    : deleteFromSeries(series, selection);
+}
 
-test('the first remaining occurrence offers all events instead of the following ones', () => {
-  const series = { ...event, excluded_dates: ['2027-01-08'] };
+test.each(vectors)('$name', ({ event, edits, expected }) => {
+  const series = (edits as Edit[]).reduce(applyEdit, [buildEvent(event)]);
 
-  expect(listEditScopes({ event: series, date: '2027-01-15' })).toEqual([
-    'one',
-    'all',
-  ]);
-});
-
-test('the only remaining occurrence stands for its whole series', () => {
-  const series = buildEvent({
-    repeat_rule: 'FREQ=WEEKLY;COUNT=2',
-    excluded_dates: ['2027-01-15'],
-  });
-
-  expect(listEditScopes({ event: series, date: '2027-01-08' })).toEqual([
-    'all',
-  ]);
-});
-
-test('a rule that only follows the new date can still apply to one occurrence', () => {
-  const series = buildEvent({ repeat_rule: 'FREQ=WEEKLY;BYDAY=FR' });
-  const changes = {
-    start_at: '2027-01-14T10:30:00Z',
-    repeat_rule: 'FREQ=WEEKLY;BYDAY=TH',
-  };
-
-  expect(
-    listEditScopes({ event: series, date: '2027-01-15' }, changes),
-  ).toEqual(['one', 'following']);
+  const lines = series.flatMap(record =>
+    listEventStarts(record, 0, Infinity).map(({ date }) => {
+      const times = record.repeat_rule ? getTimesOnDate(record, date) : record;
+      return `${times.start_at.slice(5, 16)}/${times.end_at.slice(5, 16)} ${record.title}`;
+    }),
+  );
+  expect(lines.sort()).toEqual(expected);
 });

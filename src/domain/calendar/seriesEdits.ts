@@ -1,104 +1,134 @@
-import { joinRule, moveRuleToDate, splitRule } from '../recurrence';
+// Edits of a series. The server has the same rules; test-vectors/series-edits.json tests both.
+import type { Schemas } from '@/services/api/types';
 import { addDays } from '../time';
 import type { CalendarEvent } from './events';
 import {
-  findOccurrenceDate,
-  getSeriesFrom,
-  getStartDate,
+  applyTimeChanges,
+  getRepeatDates,
   getTimesOnDate,
-} from './eventSeries';
+  setRuleEnd,
+  TIME_FIELDS,
+  type WallClockTimes,
+} from './eventTimes';
+import { changeSeriesEnd, rescheduleSeries } from './seriesDates';
+import {
+  excludeDate,
+  findPart,
+  getOccurrence,
+  getSeriesRule,
+  getSortDate,
+  splitSeries,
+  truncateSeries,
+  type Series,
+} from './seriesParts';
 
 /** The occurrences that an edit or a deletion applies to. */
-export type EditScope = 'one' | 'following' | 'all';
+export type EditScope = Schemas['EditScope'];
 
-/** The occurrence of `event` on `date`. */
+/** The changed fields of one occurrence. */
+export type EventChanges = Schemas['OccurrenceFields'];
+
+/** The occurrence of `event` whose original date is `date`. */
 export interface OccurrenceReference {
   event: CalendarEvent;
   date: string;
 }
 
-/** The changed fields of one occurrence. */
-export type EventChanges = Partial<Omit<CalendarEvent, 'id'>>;
-
-function isFirstOccurrence({ event, date }: OccurrenceReference): boolean {
-  return findOccurrenceDate(event) === date;
-}
-
-/** Returns `rule` with no end, or with `lastDate` as its end. */
-function setRuleEnd(rule: string, lastDate?: string): string {
-  return joinRule({
-    ...splitRule(rule),
-    COUNT: undefined,
-    UNTIL: lastDate?.replaceAll('-', ''),
-  });
-}
-
-export function endRuleBefore(rule: string, date: string): string {
-  return setRuleEnd(rule, addDays(date, -1));
-}
-
-/**
- * Returns the scopes that `changes` can have; a deletion has no changes. One occurrence has no rule of
- * its own, and a new date or repeat pattern does not rewrite earlier occurrences.
- */
-export function listEditScopes(
-  occurrence: OccurrenceReference,
-  changes: EventChanges = {},
-): EditScope[] {
-  const { event, date } = occurrence;
-  if (!event.repeat_rule) {
-    return ['all'];
+export function deleteFromSeries(
+  series: Series,
+  { scope, original_date }: Schemas['OccurrenceSelection'],
+): Series {
+  switch (scope) {
+    case 'one':
+      return excludeDate(series, original_date);
+    case 'following':
+      return truncateSeries(series, addDays(original_date, -1));
+    case 'all':
+      return [];
   }
-  const original = getSeriesFrom(event, date);
-  const edited = { ...original, ...changes };
-  const editedDate = getStartDate(edited);
-  const getPattern = ({ repeat_rule }: CalendarEvent) =>
-    repeat_rule && setRuleEnd(repeat_rule);
-  const isFirst = isFirstOccurrence(occurrence);
-  const isOnly = isFirst && !findOccurrenceDate(event, addDays(date, 1));
-  // The editor moves the rule along with the start date.
-  const keepsRule =
-    edited.repeat_rule === original.repeat_rule ||
-    (editedDate !== date &&
-      edited.repeat_rule === moveRuleToDate(original.repeat_rule!, editedDate));
-  const keepsDates =
-    editedDate === date && getPattern(edited) === getPattern(original);
-  const scopes: (EditScope | false)[] = [
-    !isOnly && keepsRule && 'one',
-    !isFirst && 'following',
-    (isFirst || keepsDates) && 'all',
-  ];
-  return scopes.filter(scope => scope !== false);
 }
 
-/** Returns the fields of an event that starts with the edited occurrence. */
-export function buildEditedEvent(
-  { event, date }: OccurrenceReference,
-  changes: EventChanges,
-): Required<EventChanges> {
-  const { id, ...edited } = { ...getSeriesFrom(event, date), ...changes };
-  return {
-    ...edited,
-    excluded_dates: edited.repeat_rule
-      ? edited.excluded_dates.filter(
-          excluded => excluded > getStartDate(edited),
-        )
-      : [],
+/** A part of `series` must include `change.original_date`. */
+export function changeSeries(
+  series: Series,
+  change: Schemas['OccurrenceChange'],
+): Series {
+  const { scope, original_date: date, new_event_id, changes } = change;
+  const part = findPart(series, date)!;
+  const occurrence = getOccurrence(series, part, date);
+  const edited = {
+    ...occurrence,
+    ...changes,
+    ...applyTimeChanges(occurrence, changes),
+    id: occurrence.id === part.id ? new_event_id : occurrence.id,
+    repeat_rule: null,
   };
+  if (scope === 'one') {
+    return [...excludeDate(series, date), edited];
+  }
+
+  const previousRule = getSeriesRule(series, part, date);
+  const { repeat_rule: rule = previousRule } = changes;
+  const startDate = change.is_date_changed
+    ? getRepeatDates(edited).startDate
+    : date;
+  const keepsDates = rule === previousRule && startDate === date;
+  const divided =
+    scope === 'following' || !keepsDates
+      ? splitSeries(series, part, date, new_event_id)
+      : series;
+  const moved = getTimesOnDate(occurrence, startDate);
+  const isRetimed = TIME_FIELDS.some(name =>
+    change.is_date_changed ? edited[name] !== moved[name] : name in changes,
+  );
+  const changed = divided
+    .map(event =>
+      scope === 'all' || getSortDate(event) >= date
+        ? applyFields(divided, event, changes, isRetimed ? edited : event)
+        : event,
+    )
+    .map(event => (event.original_date === date ? edited : event));
+  if (keepsDates) {
+    return changed;
+  }
+
+  const changedPart = findPart(changed, date)!;
+  if (rule === null) {
+    const { id } = changedPart;
+    return [
+      ...truncateSeries(changed, addDays(date, -1)),
+      { ...edited, id, series_id: id, original_date: null },
+    ];
+  }
+  return startDate === date && setRuleEnd(rule) === setRuleEnd(previousRule)
+    ? changeSeriesEnd(changed, changedPart, rule)
+    : rescheduleSeries(changed, changedPart, startDate, rule);
 }
 
-/** Converts the changes of one occurrence to those of its whole event. */
-export function toSeriesChanges(
-  occurrence: OccurrenceReference,
+/** An override keeps the values in which it differs from its part. */
+function applyFields(
+  series: Series,
+  event: CalendarEvent,
   changes: EventChanges,
-): EventChanges {
-  const { event } = occurrence;
-  const isRescheduled = 'start_at' in changes || 'repeat_rule' in changes;
-  if (!event.repeat_rule || !isRescheduled) {
-    return changes;
-  }
-  const edited = buildEditedEvent(occurrence, changes);
-  return isFirstOccurrence(occurrence)
-    ? edited
-    : { ...changes, ...getTimesOnDate(edited, getStartDate(event)) };
+  times: WallClockTimes,
+): CalendarEvent {
+  const part =
+    (event.original_date && findPart(series, event.original_date)) || event;
+  const { startDate } = getRepeatDates(event);
+  const inherited = { ...part, ...getTimesOnDate(part, startDate) };
+  const isInherited = (name: keyof EventChanges) =>
+    JSON.stringify(event[name]) === JSON.stringify(inherited[name]);
+  return {
+    ...event,
+    ...Object.fromEntries(
+      Object.entries(changes).filter(([name]) =>
+        isInherited(name as keyof EventChanges),
+      ),
+    ),
+    ...getTimesOnDate(
+      TIME_FIELDS.every(isInherited) ? times : event,
+      startDate,
+    ),
+    repeat_rule: event.repeat_rule,
+  };
 }

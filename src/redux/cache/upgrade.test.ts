@@ -1,5 +1,9 @@
 import { Services } from '@/app/services';
+import { createDateRange } from '@/domain/calendar/dateRanges';
+import { listEventOccurrences } from '@/domain/calendar/eventSeries';
+import { toIsoInstant } from '@/domain/time';
 import { contactSelectors } from '@/redux/contacts/contacts';
+import { eventSelectors } from '@/redux/events/events';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
 import { reminderSelectors } from '@/redux/reminders/reminders';
@@ -78,6 +82,24 @@ test('a queued completion shows the successor of its task', async () => {
   expect(
     tasks.filter(task => task.title === 'Water plants' && !task.done_at),
   ).toMatchObject([{ due_date: '2027-01-12' }]);
+});
+
+test('a split series is shown with its queued move and deletion', async () => {
+  const range = createDateRange('2027-01-09', '2027-01-15');
+
+  const starts = eventSelectors
+    .selectAll(await startApp())
+    .filter(event => event.title === 'Language class')
+    .flatMap(event => listEventOccurrences(event, range))
+    .map(({ startAt }) => toIsoInstant(startAt).slice(8, 16));
+
+  expect(starts.sort()).toEqual([
+    '09T16:00',
+    '11T14:00',
+    '12T18:00',
+    '13T07:00',
+    '15T18:00',
+  ]);
 });
 
 test('expenses are shown with their queued amounts', async () => {

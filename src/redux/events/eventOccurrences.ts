@@ -1,53 +1,95 @@
 // Edits and deletions that start from one occurrence of an event.
+import type { AppThunk, RootState } from '@/app/store';
+import { getEditableOccurrence } from '@/domain/calendar/editScopes';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { getStartDate } from '@/domain/calendar/eventTimes';
 import {
-  buildEditedEvent,
-  endRuleBefore,
-  toSeriesChanges,
+  changeSeries,
+  deleteFromSeries,
   type EditScope,
   type EventChanges,
   type OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
+import {
+  findOverride,
+  findPart,
+  getSortDate,
+  splitSeries,
+  type Series,
+} from '@/domain/calendar/seriesParts';
 import { createId } from '@/domain/ids';
 import { createEventSource } from '@/domain/reminders/reminderSource';
-import { copyLinkedReminders } from '@/redux/reminders/linkedReminders';
-import { listSourceChanges } from '@/redux/reminders/sourceReminders';
-import { buildRequest } from '@/services/api/requests';
-import { createEvent, deleteEvent, updateEvent } from './events';
-import type { AppThunk } from '@/app/store';
 import {
-  makeUndoable,
+  getTiming,
+  isSameTiming,
+  type Timing,
+} from '@/domain/reminders/timings';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
+import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
+import {
+  queueUndoableWrite,
   queueWrite,
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
+import { buildRequest } from '@/services/api/requests';
+import type { Schemas } from '@/services/api/types';
+import { deleteEvent, updateEvent } from './events';
+import { selectSeries } from './eventSelectors';
+import { listSeriesChanges } from './seriesChanges';
 
-/** Returns the id of the event that has the changes, which is a new one unless `scope` is `all`. */
+/** `timings` are those of the event's reminders; null keeps them. */
 export function updateOccurrences(
   occurrence: OccurrenceReference,
   scope: EditScope,
   changes: EventChanges,
-): AppThunk<string> {
-  return dispatch => {
-    const { event } = occurrence;
-    if (scope === 'all') {
-      dispatch(updateEvent(event.id, toSeriesChanges(occurrence, changes)));
-      return event.id;
+  timings: Timing[] | null = null,
+): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const { event, date } = occurrence;
+    const state = getState();
+    const series = selectSeries(state, event.series_id);
+    const part = findPart(series, date);
+    if (!part) {
+      dispatch(updateEvent(event.id, changes));
+      const source = createEventSource({ ...event, ...changes });
+      dispatch(saveLinkedReminders(source, timings));
+      return;
     }
-    const replacement = {
-      ...buildEditedEvent(
-        occurrence,
-        scope === 'one' ? { ...changes, repeat_rule: null } : changes,
-      ),
-      id: createId(),
+
+    const original = getEditableOccurrence(series, occurrence);
+    const edited = { ...original, ...changes };
+    const isDateChanged = getStartDate(edited) !== getStartDate(original);
+    const body = {
+      original_date: date,
+      day_offset: part.day_offset,
+      scope,
+      // A new date is valid only with the rule that the user saw beside it.
+      changes: isDateChanged
+        ? { ...changes, repeat_rule: edited.repeat_rule }
+        : changes,
+      is_date_changed: isDateChanged,
+      new_event_id: createId(),
     };
-    dispatch(createEvent(replacement));
+    const changedSeries = changeSeries(series, body);
     dispatch(
-      copyLinkedReminders(
-        event.id,
-        createEventSource({ ...event, ...replacement }),
-      ),
+      queueWrite({
+        label: edited.title,
+        request: buildRequest('post', '/events/{event_id}/change-occurrences', {
+          path: { event_id: event.series_id },
+          body,
+        }),
+        changes: listSeriesChanges(
+          state,
+          occurrence,
+          changedSeries,
+          platform.clock.now(),
+        ),
+      }),
     );
-    dispatch(removeOccurrences(occurrence, scope));
-    return replacement.id;
+    const ids = timings ? listReminderScopeIds(state, series, part, body) : [];
+    for (const changed of changedSeries.filter(({ id }) => ids.includes(id))) {
+      dispatch(saveLinkedReminders(createEventSource(changed), timings));
+    }
   };
 }
 
@@ -55,43 +97,60 @@ export function deleteOccurrences(
   occurrence: OccurrenceReference,
   scope: EditScope,
 ): AppThunk<UndoWrite> {
-  return scope === 'all'
-    ? deleteEvent(occurrence.event)
-    : makeUndoable(removeOccurrences(occurrence, scope));
-}
-
-function removeOccurrences(
-  occurrence: OccurrenceReference,
-  scope: Exclude<EditScope, 'all'>,
-): AppThunk {
   const { event, date } = occurrence;
-  return scope === 'one'
-    ? excludeOccurrence(occurrence)
-    : updateEvent(event.id, {
-        repeat_rule:
-          event.repeat_rule && endRuleBefore(event.repeat_rule, date),
-      });
+  return (dispatch, getState, { platform }) => {
+    const series = selectSeries(getState(), event.series_id);
+    const part = findPart(series, date);
+    if (!part) {
+      return dispatch(deleteEvent(event));
+    }
+    const body = { original_date: date, day_offset: part.day_offset, scope };
+    const write = {
+      label: event.title,
+      request: buildRequest('post', '/events/{event_id}/delete-occurrences', {
+        path: { event_id: event.series_id },
+        body,
+      }),
+      changes: listSeriesChanges(
+        getState(),
+        occurrence,
+        deleteFromSeries(series, body),
+        platform.clock.now(),
+      ),
+    };
+    return dispatch(queueUndoableWrite(write));
+  };
 }
 
-function excludeOccurrence({ event, date }: OccurrenceReference): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const fields = { excluded_dates: [...event.excluded_dates, date] };
-    dispatch(
-      queueWrite({
-        label: event.title,
-        request: buildRequest('patch', '/events/{event_id}', {
-          path: { event_id: event.id },
-          body: { date_to_exclude: date },
-        }),
-        changes: [
-          { entity: 'events', id: event.id, kind: 'update', fields },
-          ...listSourceChanges(
-            getState(),
-            createEventSource({ ...event, ...fields }),
-            platform.clock.now(),
-          ),
-        ],
-      }),
+/** Returns the events whose reminders `change` sets. Another date's override keeps reminders of its own. */
+function listReminderScopeIds(
+  state: RootState,
+  series: Series,
+  part: CalendarEvent,
+  { scope, original_date: date, new_event_id }: Schemas['OccurrenceChange'],
+): string[] {
+  if (scope === 'one') {
+    return [findOverride(series, date)?.id ?? new_event_id];
+  }
+  const listTimings = ({ id }: CalendarEvent) =>
+    selectSourceReminders(state, { kind: 'event', id }).map(getTiming);
+
+  function inheritsTimings(event: CalendarEvent): boolean {
+    if (!event.original_date || event.original_date === date) {
+      return true;
+    }
+    const timings = listTimings(event);
+    const inherited = listTimings(
+      findPart(series, event.original_date) ?? part,
     );
-  };
+    return (
+      timings.length === inherited.length &&
+      timings.every(own => inherited.some(timing => isSameTiming(own, timing)))
+    );
+  }
+
+  return splitSeries(series, part, date, new_event_id)
+    .filter(event => scope === 'all' || getSortDate(event) >= date)
+    .filter(inheritsTimings)
+    .map(({ id }) => id);
 }

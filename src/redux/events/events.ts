@@ -1,7 +1,14 @@
 import { type CalendarEvent } from '@/domain/calendar/events';
+import {
+  applyTimeChanges,
+  deriveWallClockTimes,
+} from '@/domain/calendar/eventTimes';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import type { Schemas } from '@/services/api/types';
-import { createEntityWrites } from '@/redux/sync/entityWrites';
+import {
+  createEntityWrites,
+  pickChangedFields,
+} from '@/redux/sync/entityWrites';
 import {
   listReminderDeletions,
   listSourceChanges,
@@ -25,19 +32,32 @@ export const EVENT_DEFAULTS = {
 
 export { eventSelectors };
 
+/** Returns the record that the server creates from `body`. */
+export function buildEventRecord(body: Schemas['EventCreate']): CalendarEvent {
+  const fields = { ...EVENT_DEFAULTS, ...body };
+  return {
+    ...fields,
+    ...deriveWallClockTimes(fields),
+    series_id: body.id,
+    original_date: null,
+    day_offset: 0,
+  };
+}
+
 const eventWrites = createEntityWrites({
   selectors: eventSelectors,
   path: '/events',
-  buildRecord: body => ({ ...EVENT_DEFAULTS, ...body }),
-  listRelatedChanges: (state, id, fields, now) =>
-    listSourceChanges(
-      state,
-      createEventSource({
-        ...eventSelectors.selectById(state, id)!,
-        ...fields,
-      }),
-      now,
-    ),
+  buildRecord: buildEventRecord,
+  listRelatedChanges(state, id, fields, now) {
+    const event = eventSelectors.selectById(state, id)!;
+    const times = applyTimeChanges(event, fields);
+    const source = createEventSource({ ...event, ...fields, ...times });
+    const wallClock = pickChangedFields({ ...event, ...fields }, times);
+    return [
+      { entity: 'events', id, kind: 'update', fields: wallClock },
+      ...listSourceChanges(state, source, now),
+    ];
+  },
   getLabel: event => event.title,
 });
 

@@ -9,7 +9,6 @@ import {
   toTimingFields,
   type Timing,
 } from '@/domain/reminders/timings';
-import { toIsoInstant } from '@/domain/time';
 import { selectUser } from '@/redux/account/account';
 import type { Channel, Reminder, Schemas } from '@/services/api/types';
 import { createReminder, deleteReminder, updateReminder } from './reminders';
@@ -55,33 +54,6 @@ export function saveLinkedReminders(
       if (!edits.some(edit => edit.reminder === reminder)) {
         dispatch(deleteReminder(reminder));
       }
-    }
-  };
-}
-
-/** Gives `target` the leads of the record `sourceId`, which is of the same kind. */
-export function copyLinkedReminders(
-  sourceId: string,
-  target: ReminderSource,
-): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const reminders = selectSourceReminders(getState(), {
-      kind: target.kind,
-      id: sourceId,
-    });
-    for (const reminder of reminders.filter(({ lead }) => lead)) {
-      dispatch(
-        createReminder({
-          ...toCreateBody(reminder),
-          id: createId(),
-          title:
-            reminder.title === reminder.source?.title
-              ? target.title
-              : reminder.title,
-          due_at: toIsoInstant(platform.clock.now()),
-          source_id: target.id,
-        }),
-      );
     }
   };
 }

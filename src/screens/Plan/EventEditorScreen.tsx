@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
 import {
   Card,
   EditorScreen,
@@ -13,11 +12,9 @@ import { AttendeesCard } from '@/components/attendance/AttendeesCard';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import { getSeriesFrom } from '@/domain/calendar/eventSeries';
-import {
-  listEditScopes,
-  type OccurrenceReference,
-} from '@/domain/calendar/seriesEdits';
+import { listEditScopes } from '@/domain/calendar/editScopes';
+import { isInSeries } from '@/domain/calendar/events';
+import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import { toDistinctDayLeads } from '@/domain/reminders/timings';
 import { getLocalDate } from '@/domain/time';
@@ -35,11 +32,8 @@ import {
   deleteOccurrences,
   updateOccurrences,
 } from '@/redux/events/eventOccurrences';
-import {
-  createEvent,
-  EVENT_DEFAULTS,
-  eventSelectors,
-} from '@/redux/events/events';
+import { buildEventRecord, createEvent } from '@/redux/events/events';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { EditScopeSheet } from './components/EditScopeSheet';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
@@ -51,11 +45,11 @@ import {
   getEventChanges,
   getRuleForStart,
   isAttendeeRemindedOnSave,
-  resolveOccurrenceDate,
   toEventFields,
   toScheduleFields,
   type EventFormValues,
 } from '@/forms/eventForm';
+import { useEditedOccurrence } from './useEditedOccurrence';
 import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
@@ -65,34 +59,26 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const deleteEvent = useDeleteEvent();
   const now = useNow();
   const timeZone = useServices().platform.device.getTimeZone();
-  const event = useAppSelector(state =>
-    eventSelectors.selectById(state, eventId),
-  );
+  const { series, occurrence, initialEvent, recordId, recordStatus } =
+    useEditedOccurrence(eventId, date, now);
   const isAnnounced = useAppSelector(state =>
     selectIsEventAnnounced(state, eventId, now),
   );
   const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
-  const [occurrenceDate] = useState(() =>
-    event ? resolveOccurrenceDate(event, date, now) : getLocalDate(now),
-  );
-  const occurrence = event && { event, date: occurrenceDate };
-  const [initialValues] = useState(() =>
-    createEventFormValues(
-      event ? getSeriesFrom(event, occurrenceDate) : draft,
-      { now, timeZone },
-    ),
-  );
-  const { form, values, setField, bindField } = useEditorForm(
-    initialValues,
+  const { form, values, initialValues, setField, bindField } = useEditorForm(
+    () => createEventFormValues(initialEvent ?? draft, { now, timeZone }),
     createEventSchema(timeZone),
   );
-  const toSource = (version: EventFormValues, id = eventId) =>
+  const toCreateBody = (version: EventFormValues) => ({
+    ...draft,
+    ...toEventFields(version),
+    ...toScheduleFields(version, timeZone),
+    id: occurrence?.event.id ?? recordId,
+  });
+  const toSource = (version: EventFormValues) =>
     createEventSource({
-      ...EVENT_DEFAULTS,
-      ...event,
-      ...toEventFields(version),
-      ...toScheduleFields(version, timeZone),
-      id,
+      ...buildEventRecord(toCreateBody(version)),
+      excluded_dates: occurrence?.event.excluded_dates ?? [],
     });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
   const { errors } = form.formState;
@@ -112,7 +98,11 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   }
 
   function changeInterval({ startAt, endAt }: Interval): void {
-    setField('repeatRule', getRuleForStart(values, startAt, timeZone));
+    const stored = occurrence && {
+      values: initialValues,
+      originalDate: occurrence.date,
+    };
+    setField('repeatRule', getRuleForStart(values, startAt, timeZone, stored));
     setField('startAt', startAt);
     setField('endAt', endAt);
   }
@@ -129,35 +119,32 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       return false;
     }
     if (!occurrence) {
-      dispatch(
-        createEvent({
-          ...draft,
-          ...toEventFields(validValues),
-          ...toScheduleFields(validValues, timeZone),
-          id: eventId,
-        }),
-      );
+      dispatch(createEvent(toCreateBody(validValues)));
       dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
       return true;
     }
     const changes = getEventChanges(validValues, initialValues, timeZone);
-    const isUnchanged =
-      Object.keys(changes).length === 0 && validValues.timings === null;
+    const { timings } = validValues;
+    if (
+      isInSeries(occurrence.event) &&
+      Object.keys(changes).length === 0 &&
+      !timings
+    ) {
+      return true;
+    }
+    const scopes = listEditScopes(series, occurrence, changes);
+    if (scopes.length === 0) {
+      form.setError('endAt', {
+        message: getErrorCodeMessage('series_overlap'),
+      });
+      return false;
+    }
     return requestScope(
       {
         action: 'save',
-        scopes: isUnchanged ? ['all'] : listEditScopes(occurrence, changes),
-        applyScope(scope) {
-          const savedEventId = dispatch(
-            updateOccurrences(occurrence, scope, changes),
-          );
-          dispatch(
-            saveLinkedReminders(
-              toSource(validValues, savedEventId),
-              validValues.timings,
-            ),
-          );
-        },
+        scopes,
+        applyScope: scope =>
+          dispatch(updateOccurrences(occurrence, scope, changes, timings)),
       },
       finishEditing,
     );
@@ -170,9 +157,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     return requestScope(
       {
         action: 'delete',
-        scopes: listEditScopes(target),
+        scopes: listEditScopes(series, target),
         applyScope: scope =>
-          target.event.repeat_rule
+          isInSeries(target.event)
             ? showToast(
                 scope === 'one' ? 'Event deleted' : 'Events deleted',
                 dispatch(deleteOccurrences(target, scope)),
@@ -185,9 +172,10 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
 
   return (
     <EditorScreen
-      title={`${event ? 'Edit' : 'New'} ${eventNoun}`}
+      title={`${initialEvent ? 'Edit' : 'New'} ${eventNoun}`}
       saveLabel={`Save ${eventNoun}`}
       form={form}
+      recordStatus={recordStatus}
       onSave={saveEvent}
       onDelete={
         occurrence &&
@@ -236,7 +224,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         <AttendeesCard
           sendsOnSave={isAttendeeRemindedOnSave(
             values,
-            event && initialValues,
+            occurrence && initialValues,
             now,
           )}
           changesSentTime={isAnnounced && hasSameAttendees && isMoved}

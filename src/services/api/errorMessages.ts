@@ -50,6 +50,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   recipient_required: 'Choose at least one person.',
   repeat_with_attendees: 'An event with a team or a client can’t repeat.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
+  series_overlap:
+    'To move the following events too, choose a date after the previous one.',
   settlement_already_recorded: 'This repayment is already recorded.',
   settlement_conflict: 'Someone corrected this repayment at the same time.',
   snooze_past_next_occurrence:

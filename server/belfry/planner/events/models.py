@@ -1,15 +1,14 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import UTC, date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Date, ForeignKey, Integer
+from sqlalchemy import ARRAY, Date, DateTime, ForeignKey, Integer
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
-from belfry.core.recurrence import Schedule
+from belfry.planner.events.times import ONE_DAY, EventTimes, RepeatDates
 from belfry.reminders.models import SourceKind
 
 
@@ -30,9 +29,19 @@ class Event(OwnedRecord):
     is_all_day: Mapped[bool]
     time_zone: Mapped[str]
     """The zone of an all-day event's dates and of a repeat's wall-clock time, wherever the device is."""
+    local_start: Mapped[datetime] = mapped_column(DateTime)
+    """The intended wall-clock time, which differs from that of `start_at` if daylight saving skips it."""
+    local_end: Mapped[datetime] = mapped_column(DateTime)
+
+    series_id: Mapped[UUID] = mapped_column(index=True)
+    """Shared by the parts and overrides of a series. An event starts with its own id."""
     repeat_rule: Mapped[str | None]
     excluded_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), server_default="{}")
-    """The start dates, in `time_zone`, of the occurrences that were deleted or replaced."""
+    """The start dates, in `time_zone`, of the occurrences that were deleted or overridden."""
+    original_date: Mapped[date | None]
+    """The date of the occurrence that this event overrides, like RECURRENCE-ID in RFC 5545."""
+    day_offset: Mapped[int] = mapped_column(default=0, server_default="0")
+    """The days by which edits have moved this part's dates, in total."""
 
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id", ondelete="SET NULL"), index=True)
     contact_id: Mapped[UUID | None] = mapped_column(
@@ -44,12 +53,18 @@ class Event(OwnedRecord):
     reminder_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
 
     @property
-    def schedule(self) -> Schedule:
-        return Schedule(self.start_at, self.time_zone, self.repeat_rule)
+    def times(self) -> EventTimes:
+        return EventTimes(
+            self.start_at, self.end_at, self.is_all_day, self.time_zone, self.local_start, self.local_end
+        )
+
+    @property
+    def dates(self) -> RepeatDates:
+        return RepeatDates(self.local_start.date(), self.repeat_rule)
 
     @property
     def all_day_date(self) -> date | None:
-        return self.start_at.astimezone(ZoneInfo(self.time_zone)).date() if self.is_all_day else None
+        return self.local_start.date() if self.is_all_day else None
 
     @property
     def reminder_source(self) -> SourceKind:
@@ -57,12 +72,8 @@ class Event(OwnedRecord):
 
     def iterate_occurrences(self, earliest: datetime) -> Iterator[EventOccurrence]:
         """Yield the occurrences that start at or after `earliest` and are not excluded."""
-        for start_at in self.schedule.iterate_occurrences(earliest):
-            original_date = start_at.astimezone(ZoneInfo(self.time_zone)).date()
-            if original_date not in self.excluded_dates:
-                yield EventOccurrence(original_date, start_at)
-
-    def find_occurrence(self, original_date: date) -> EventOccurrence | None:
-        day_start = datetime.combine(original_date, time(), ZoneInfo(self.time_zone))
-        occurrence = next(self.iterate_occurrences(day_start), None)
-        return occurrence if occurrence and occurrence.original_date == original_date else None
+        times, excluded_dates = self.times, set(self.excluded_dates)
+        for start_date in self.dates.iterate_dates(earliest.astimezone(UTC).date() - ONE_DAY):
+            start_at = times.move_to_date(start_date).start_at
+            if start_at >= earliest and start_date not in excluded_dates:
+                yield EventOccurrence(self.original_date or start_date, start_at)

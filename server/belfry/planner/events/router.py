@@ -4,8 +4,8 @@ from fastapi import APIRouter
 
 from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
-from belfry.planner.events import service
-from belfry.planner.events.schemas import EventCreate, EventUpdate
+from belfry.planner.events import series_service, service
+from belfry.planner.events.schemas import EventCreate, EventUpdate, OccurrenceChange, OccurrenceSelection
 
 router = APIRouter(prefix="/events", tags=["events"])
 
@@ -25,3 +25,17 @@ def update_event(
 @router.delete("/{event_id}", status_code=204)
 def delete_event(transaction: RequestTransaction, user: MutatingUser, event_id: UUID) -> None:
     service.delete_event(transaction, user.id, event_id)
+
+
+@router.post("/{event_id}/change-occurrences", status_code=204)
+def change_occurrences(
+    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: OccurrenceChange
+) -> None:
+    series_service.change_occurrences(transaction, user.id, event_id, body)
+
+
+@router.post("/{event_id}/delete-occurrences", status_code=204)
+def delete_occurrences(
+    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: OccurrenceSelection
+) -> None:
+    series_service.delete_occurrences(transaction, user.id, event_id, body)

@@ -1,8 +1,9 @@
 from datetime import date, datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, NaiveDatetime
 
 from belfry.channels.schemas import ContactChannels
 from belfry.core.channel_sender import Channel
@@ -18,8 +19,10 @@ from belfry.core.schemas import (
 )
 
 MAX_EXCLUDED_DATE_COUNT = 5000
+MAX_DAY_OFFSET = 100_000
 
 LeadMinutes = Annotated[int, Field(ge=0, le=30 * 24 * 60)]
+ExcludedDates = Annotated[list[CalendarDate], Field(max_length=MAX_EXCLUDED_DATE_COUNT)]
 
 
 class EventFields(RequestSchema):
@@ -30,7 +33,6 @@ class EventFields(RequestSchema):
     is_all_day: bool = False
     time_zone: TimeZoneName
     repeat_rule: RepeatRule | None = None
-    excluded_dates: list[CalendarDate] = Field(default=[], max_length=MAX_EXCLUDED_DATE_COUNT)
     team_id: UUID | None = None
     contact_id: UUID | None = None
     reminder_lead_minutes: list[LeadMinutes] = Field(default=[], max_length=6)
@@ -39,14 +41,40 @@ class EventFields(RequestSchema):
 
 class EventCreate(EventFields):
     id: UUID
+    excluded_dates: ExcludedDates = Field(default=[])
 
 
-class EventUpdate(EventFields, PartialSchema):
-    date_to_exclude: CalendarDate | None = Field(
-        default=None,
-        exclude=True,
-        description="Is added to `excluded_dates`, so that the exclusions of two devices merge.",
+class OccurrenceFields(EventFields, PartialSchema):
+    pass
+
+
+class EventUpdate(OccurrenceFields):
+    excluded_dates: ExcludedDates
+
+
+class EditScope(StrEnum):
+    ONE = "one"
+    FOLLOWING = "following"
+    ALL = "all"
+
+
+class OccurrenceSelection(RequestSchema):
+    original_date: CalendarDate
+    scope: EditScope
+    day_offset: int = Field(
+        default=0,
+        ge=-MAX_DAY_OFFSET,
+        le=MAX_DAY_OFFSET,
+        description="That of the part as the caller knows it. It finds a date that has been moved since.",
     )
+
+
+class OccurrenceChange(OccurrenceSelection):
+    changes: OccurrenceFields
+    is_date_changed: bool = Field(
+        default=False, description="Whether the following occurrences move with the date of `start_at`."
+    )
+    new_event_id: UUID = Field(description="The id of the new override or part, if the change needs one.")
 
 
 class EventRecord(ResponseSchema):
@@ -57,8 +85,13 @@ class EventRecord(ResponseSchema):
     end_at: datetime
     is_all_day: bool
     time_zone: str
+    local_start: NaiveDatetime
+    local_end: NaiveDatetime
+    series_id: UUID
     repeat_rule: str | None
     excluded_dates: list[date]
+    original_date: date | None
+    day_offset: int
     team_id: UUID | None
     contact_id: UUID | None
     reminder_lead_minutes: list[int]

@@ -1,17 +1,19 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from contextlib import AbstractContextManager
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
 from belfry.core.errors import ApiError
-from belfry.core.records import apply_update, get_owned_record
+from belfry.core.records import get_owned_record
 from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.schemas import EventCreate, EventUpdate
+from belfry.planner.events.times import EventTimes
 from belfry.reminders.service import delete_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
@@ -26,25 +28,35 @@ class EventHooks:
 
 
 def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) -> Event:
-    event = Event(owner_id=owner_id, **fields.model_dump())
+    times = EventTimes.from_instants(fields.start_at, fields.end_at, fields.is_all_day, fields.time_zone)
+    event = Event(owner_id=owner_id, series_id=fields.id, **fields.model_dump() | asdict(times))
+    add_event(transaction, event)
+    return event
+
+
+def add_event(transaction: Transaction, event: Event) -> None:
     _validate_duration(event)
     _validate_repeat(event)
     transaction.session.add(event)
     transaction.runtime.get_hooks(EventHooks).after_create(transaction, event)
-    return event
 
 
 def update_event(transaction: Transaction, owner_id: UUID, event_id: UUID, update: EventUpdate) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
+    fields = update.model_dump(exclude_unset=True)
+    save_columns(transaction, event, fields | asdict(event.times.apply_changes(fields)))
+
+
+def save_columns(transaction: Transaction, event: Event, columns: Mapping[str, Any]) -> None:
+    """Change the locked `event`, and make its reminders follow."""
     previous_title = event.title
     with transaction.runtime.get_hooks(EventHooks).around_update(transaction, event):
-        apply_update(event, update)
-        if update.date_to_exclude:
-            event.excluded_dates = sorted({*event.excluded_dates, update.date_to_exclude})
+        for name, value in columns.items():
+            setattr(event, name, value)
         _validate_duration(event)
         _validate_repeat(event)
-    rename_source_reminders(transaction, owner_id, event_id, previous_title, event.title)
-    reschedule_source_reminders(transaction, owner_id, event_id)
+    rename_source_reminders(transaction, event.owner_id, event.id, previous_title, event.title)
+    reschedule_source_reminders(transaction, event.owner_id, event.id)
 
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
@@ -77,5 +89,7 @@ def _validate_repeat(event: Event) -> None:
         raise ApiError("repeat_with_attendees", detail, "repeat_rule")
     if split_rule(event.repeat_rule)["FREQ"] == "HOURLY":
         raise ApiError("invalid_repeat_rule", f"{rule_text}: an event repeats daily at most", "repeat_rule")
-    if event.schedule.find_occurrence_from(event.start_at) is None:
+    if event.original_date:
+        raise ApiError("invalid_repeat_rule", f"{rule_text}: an override cannot repeat", "repeat_rule")
+    if event.dates.find_date_from(event.dates.start_date) is None:
         raise ApiError("invalid_repeat_rule", f"{rule_text} ends before its first occurrence", "repeat_rule")

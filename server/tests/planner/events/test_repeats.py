@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.planner.events.helpers import edit_series
 from tests.teams.helpers import ANA_PHONE, create_contact
 
 YOGA = {
@@ -24,13 +25,13 @@ def test_repeat_and_excluded_dates_are_synced(account, series_id):
 
 
 def test_exclusion_is_added_to_the_stored_dates(account, series_id):
-    account.patch(f"/events/{series_id}", {"date_to_exclude": "2027-01-19"})
+    edit_series(account, series_id, original_date="2027-01-19", scope="one")
 
     assert account.get_record("events", series_id)["excluded_dates"] == ["2027-01-19", "2027-01-26"]
 
 
 def test_date_that_is_excluded_twice_is_stored_once(account, series_id):
-    account.patch(f"/events/{series_id}", {"date_to_exclude": "2027-01-26"})
+    edit_series(account, series_id, original_date="2027-01-26", scope="one")
 
     assert account.get_record("events", series_id)["excluded_dates"] == ["2027-01-26"]
 

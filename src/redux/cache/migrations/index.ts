@@ -1,3 +1,4 @@
+import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
 import { NOTE_FIELDS_MIGRATION } from './noteFields';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
@@ -6,4 +7,5 @@ import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
 export const STORAGE_MIGRATIONS: StorageMigration[] = [
   NOTE_FIELDS_MIGRATION,
   SETTLEMENT_VERSIONS_MIGRATION,
+  EVENT_SERIES_MIGRATION,
 ];

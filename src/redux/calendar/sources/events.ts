@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import type { CalendarEvent } from '@/domain/calendar/events';
+import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import type { RecipientProgress } from '@/domain/teams/recipientProgress';
@@ -34,7 +34,7 @@ function moveOccurrence(
     start_at: toIsoInstant(slot.startAt),
     end_at: toIsoInstant(slot.endAt),
   };
-  return occurrence.event.repeat_rule
+  return isInSeries(occurrence.event)
     ? makeUndoable(updateOccurrences(occurrence, 'one', times))
     : updateEvent(occurrence.event.id, times);
 }
@@ -55,12 +55,12 @@ const listEventItems = weakMapMemoize(
         event.is_all_day && 'All day',
         attendeeName,
         event.location,
-        event.repeat_rule && 'Repeats',
+        isInSeries(event) && 'Repeats',
       ),
       ...(attendeeName
         ? getAttendanceAppearance(event, recipients)
         : {
-            icon: event.repeat_rule ? CalendarSync : CalendarClock,
+            icon: isInSeries(event) ? CalendarSync : CalendarClock,
             tone: 'blue',
           }),
       isAllDay: event.is_all_day,

@@ -1,11 +1,12 @@
 import { Column, FieldError, RowCard, Text } from '@/components';
 import { RepeatRow } from '@/components/reminders/RepeatRow';
-import { getStartDate, type EventTimes } from '@/domain/calendar/eventSeries';
+import { getStartDate } from '@/domain/calendar/eventTimes';
 import { getOffsetMs } from '@/domain/time';
+import type { ScheduleFields } from '@/forms/eventForm';
 import { formatTime, formatTimeZone } from '@/text/dates';
 
 interface EventRepeatCardProps {
-  event: EventTimes;
+  event: ScheduleFields;
   error?: string;
   onChange(rule: string | null): void;
 }

@@ -8,7 +8,7 @@ import {
   type Interval,
 } from '@/domain/calendar/dateRanges';
 import { getEventInterval } from '@/domain/calendar/events';
-import { getStartDate } from '@/domain/calendar/eventSeries';
+import { getStartDate } from '@/domain/calendar/eventTimes';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { createEvent, eventSelectors } from '@/redux/events/events';

@@ -1,0 +1,70 @@
+import pytest
+
+from tests.planner.events.helpers import build_times, create_series, edit_series
+
+RENAME = {"original_date": "2027-01-15", "changes": {"title": "Pilates"}}
+SCOPES = ["one", "following"]
+
+
+@pytest.fixture
+def series_id(account, clock):
+    clock.set_time("2027-01-15T09:00Z")
+    series_id = create_series(account)
+    account.create_record(
+        "/reminders",
+        title="Yoga",
+        due_at="2027-01-15T09:00:00Z",
+        time_zone="Europe/London",
+        lead={"minutes": 30},
+        channels=["sms", "voice"],
+        source_kind="event",
+        source_id=series_id,
+    )
+    return series_id
+
+
+@pytest.mark.parametrize("scope", SCOPES)
+def test_changed_date_is_reminded_once_at_its_new_time(account, delivery_driver, series_id, scope):
+    changes = {"title": "Pilates", **build_times("2027-01-15", hour=20)}
+    edit_series(account, series_id, original_date="2027-01-15", scope=scope, changes=changes)
+
+    delivery_driver.expect_messages("17:30")
+    [message] = delivery_driver.run_at("19:30")
+    assert message.reminder.title == "Pilates"
+
+
+@pytest.mark.parametrize("scope", SCOPES)
+def test_confirmed_reminder_is_not_sent_again_after_an_edit(account, delivery_driver, series_id, scope):
+    delivery_driver.run_at("17:30")
+    delivery_driver.send_reply(account.user.phone, "done")
+
+    edit_series(account, series_id, scope=scope, **RENAME).raise_for_status()
+
+    delivery_driver.expect_messages("17:45")
+
+
+@pytest.mark.parametrize("scope", SCOPES)
+def test_escalation_continues_after_an_edit(account, delivery_driver, series_id, scope):
+    delivery_driver.run_at("17:30")
+
+    edit_series(account, series_id, scope=scope, **RENAME).raise_for_status()
+
+    delivery_driver.expect_messages("17:31")
+    delivery_driver.expect_messages("17:40", ("voice", account.user.phone))
+
+
+def test_reply_to_a_message_from_before_an_edit_confirms(account, delivery_driver, series_id):
+    delivery_driver.run_at("17:30")
+    edit_series(account, series_id, scope="one", **RENAME).raise_for_status()
+
+    delivery_driver.send_reply(account.user.phone, "done")
+
+    delivery_driver.expect_messages("17:40")
+
+
+def test_deleting_all_events_deletes_the_reminders_of_every_part(account, series_id):
+    edit_series(account, series_id, scope="following", **RENAME).raise_for_status()
+
+    edit_series(account, series_id, original_date="2027-01-08", scope="all")
+
+    assert account.list_records("reminders") == []
