@@ -1,5 +1,9 @@
 // The schedule part of the reminder editor.
-import { isHourlyRule, type TimeSlot } from '@/domain/recurrence';
+import {
+  isHourlyRule,
+  type OccurrenceKey,
+  type TimeSlot,
+} from '@/domain/recurrence';
 import {
   findPlannedOccurrence,
   listPlannedOccurrences,
@@ -134,6 +138,24 @@ export function findUnusedSlot(usedSlots: { slot: number }[]): number {
     slot += 1;
   }
   return slot;
+}
+
+/** An hourly rule has fixed slots, and a new slot would lose the skip or confirmation of a later date. */
+export function canReplaceWithheldSlots(
+  { repeatRule }: ScheduleValues,
+  changes: TodayChange[],
+  occurrences: OccurrenceKey[],
+): boolean {
+  const keys = changes.filter(isWithheld).map(({ key }) => key);
+  const hasLaterOccurrence = ({ local_date, slot }: OccurrenceKey) =>
+    occurrences.some(
+      other => other.slot === slot && other.local_date > local_date,
+    );
+  return (
+    keys.length > 0 &&
+    !isHourlyRule(repeatRule) &&
+    !keys.some(hasLaterOccurrence)
+  );
 }
 
 /** Gives each time that a confirmation or skip would withhold a slot without history, so that it is sent. */

@@ -42,7 +42,7 @@ export function describeSentSteps(
   timeZone?: string,
 ): string {
   const describeStep = ({ channel, dueAt }: Step) =>
-    `${CHANNEL_TEXTS[channel].shortName} ${formatTime(dueAt, timeZone)}`;
+    `${CHANNEL_TEXTS[channel].shortName}\u00a0${formatTime(dueAt, timeZone)}`;
   const sentPlans = plans.map(({ name, steps }) => ({
     name,
     steps: steps.filter(step => !step.skipReason),

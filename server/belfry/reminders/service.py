@@ -110,5 +110,6 @@ def _find_earliest_time(reminder: Reminder, saved_at: datetime | None, now: date
     if reminder.repeat_rule is None:
         return reminder.due_at
     if saved_at:
-        return max(min(saved_at, now), now - MAX_QUEUE_DELAY)
+        # The editor accepts a time in the current minute.
+        return max(min(saved_at, now).replace(second=0, microsecond=0), now - MAX_QUEUE_DELAY)
     return reminder.due_at if now - reminder.due_at <= MAX_LATENESS else now

@@ -6,7 +6,13 @@ import {
   type PlannedOccurrence,
   type Schedule,
 } from '../recurrence';
-import { combineDateAndTime, DAY_MS, HOUR_MS, toIsoInstant } from '../time';
+import {
+  combineDateAndTime,
+  DAY_MS,
+  floorToMinute,
+  HOUR_MS,
+  toIsoInstant,
+} from '../time';
 import {
   expandLeadSchedule,
   findLeadOccurrence,
@@ -123,7 +129,10 @@ export function findFirstDueTime(
   reminder: ScheduleFields,
   now: number,
 ): string | null {
-  return findDueTimeFrom(reminder, reminder.repeat_rule === null ? 0 : now);
+  return findDueTimeFrom(
+    reminder,
+    reminder.repeat_rule === null ? 0 : floorToMinute(now),
+  );
 }
 
 /** Expands the schedule in memoized pages of doubling size, because each expansion has a high fixed cost. */

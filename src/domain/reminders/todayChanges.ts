@@ -55,8 +55,8 @@ export function listTodayChanges(
       occurrence => findStoredChange(occurrence, reminder, updated, now) ?? [],
     );
   for (const { key, scheduledAt } of previous) {
-    const dueAt = planned.find(other => isSameKey(other.key, key))?.scheduledAt;
-    if (dueAt === undefined) {
+    const dueAt = findPlannedOccurrence(updated, key)?.scheduledAt;
+    if (dueAt === undefined || dueAt < now) {
       changes.push({ kind: 'dropped', scheduledAt });
     } else if (dueAt !== scheduledAt) {
       changes.push({ kind: 'moved', scheduledAt, dueAt });

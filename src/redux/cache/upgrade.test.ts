@@ -6,6 +6,7 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { eventSelectors } from '@/redux/events/events';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
+import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import { taskSelectors } from '@/redux/tasks/tasks';
@@ -74,6 +75,29 @@ test('reminders are shown with their queued edits and deletions', async () => {
     'Tablets',
     'Walk',
   ]);
+});
+
+test('a cached occurrence of an eight-hourly reminder gets its key', async () => {
+  expect(occurrenceSelectors.selectAll(await startApp())).toContainEqual(
+    expect.objectContaining({
+      scheduled_at: '2027-01-07T22:20:00Z',
+      local_date: '2027-01-07',
+      slot: 2,
+      expires_at: '2027-01-08T06:20:00Z',
+    }),
+  );
+});
+
+test('a queued snooze names its occurrence by key', async () => {
+  const snooze = (await startApp()).cache.mutations
+    .flatMap(({ writes }) => writes)
+    .find(({ request }) => request.url.endsWith('/snooze'));
+
+  expect(snooze?.request.body).toEqual({
+    local_date: '2027-01-08',
+    slot: 0,
+    until: expect.any(String),
+  });
 });
 
 test('a queued completion shows the successor of its task', async () => {

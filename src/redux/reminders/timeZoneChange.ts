@@ -1,12 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  listTodayChanges,
+  type TodayChange,
+} from '@/domain/reminders/todayChanges';
+import {
   toDueFields,
   toDueValue,
   toScheduledFields,
 } from '@/domain/tasks/task';
 import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
-import type { Contact, Reminder, User } from '@/services/api/types';
+import type { Contact, Occurrence, Reminder, User } from '@/services/api/types';
 import { updateAccount } from '@/redux/account/account';
 import { reminderSelectors, updateReminder } from './reminders';
 import type { AppThunk, RootState } from '@/app/store';
@@ -25,6 +29,15 @@ export const selectContactRepeats = createSelector(
         reminder.time_zone === contact?.time_zone &&
         reminder.recipient_ids.length === 1 &&
         reminder.recipient_ids[0] === contact.id,
+    ),
+);
+
+export const selectOwnRepeats = createSelector(
+  [reminderSelectors.selectAll],
+  reminders =>
+    reminders.filter(
+      reminder =>
+        isUpcomingRepeat(reminder) && reminder.recipient_ids.length === 0,
     ),
 );
 
@@ -70,17 +83,28 @@ export function moveReminderToTimeZone(
   reminder: Reminder,
   timeZone: string,
 ): AppThunk {
-  return dispatch => {
-    const wallClock = toWallClock(
-      Date.parse(reminder.due_at),
-      reminder.time_zone,
-    );
-    dispatch(
-      updateReminder(reminder.id, {
-        time_zone: timeZone,
-        due_at: toIsoInstant(fromWallClock(wallClock, timeZone)),
-      }),
-    );
+  return updateReminder(reminder.id, toMovedFields(reminder, timeZone));
+}
+
+/** Returns what `moveReminderToTimeZone` would do today besides moving a time. */
+export function listZoneMoveEffects(
+  reminder: Reminder,
+  occurrences: Occurrence[],
+  timeZone: string,
+  now: number,
+): TodayChange[] {
+  const updated = { ...reminder, ...toMovedFields(reminder, timeZone) };
+  return listTodayChanges(reminder, updated, occurrences, now).filter(
+    ({ kind }) =>
+      kind === 'dropped' || kind === 'restarted' || kind === 'stopped',
+  );
+}
+
+function toMovedFields({ due_at, time_zone }: Reminder, timeZone: string) {
+  const wallClock = toWallClock(Date.parse(due_at), time_zone);
+  return {
+    time_zone: timeZone,
+    due_at: toIsoInstant(fromWallClock(wallClock, timeZone)),
   };
 }
 

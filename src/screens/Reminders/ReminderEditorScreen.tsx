@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import {
+  Button,
   Card,
   Divider,
   EditorScreen,
@@ -20,7 +21,7 @@ import {
 import { LeadFields } from '@/components/reminders/LeadFields';
 import { RecipientsRow } from '@/components/reminders/RecipientsRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
-import { isHourlyRule } from '@/domain/recurrence';
+import { TodayChangesBanner } from '@/components/reminders/TodayChangesBanner';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import {
@@ -28,6 +29,7 @@ import {
   type TodayChange,
 } from '@/domain/reminders/todayChanges';
 import {
+  canReplaceWithheldSlots,
   changeRepeatRule,
   replaceWithheldSlots,
   toScheduleFields,
@@ -46,9 +48,9 @@ import {
 } from '@/redux/reminders/reminders';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { formatDateAndTime } from '@/text/dates';
+import { describeTodayChange } from '@/text/todayChanges';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { ScheduleRows } from './components/ScheduleRows';
-import { TodayChangesBanner } from './components/TodayChangesBanner';
 import { styles } from './ReminderEditorScreen.styles';
 import {
   adaptChannels,
@@ -98,6 +100,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     { ...toReminderFields(values, scheduleContext), source },
     context.now,
   );
+  const todayChanges = listChanges(schedule);
   const contacts = listRecipientContacts(values.recipients, context);
   const recipientCount =
     values.recipients.contactIds.length +
@@ -127,6 +130,13 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     setField(
       'schedule',
       replaceWithheldSlots(updated, pastChanges, occurrences),
+    );
+  }
+
+  function sendWithheldTimes(): void {
+    setField(
+      'schedule',
+      replaceWithheldSlots(schedule, todayChanges, occurrences),
     );
   }
 
@@ -240,23 +250,21 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         </View>
       </Card>
       <TodayChangesBanner
-        changes={listChanges(schedule)}
-        previousZone={initialValues.schedule.timeZone}
-        timeZone={schedule.timeZone}
-        onSendAnyway={
-          isHourlyRule(schedule.repeatRule)
-            ? undefined
-            : () =>
-                setField(
-                  'schedule',
-                  replaceWithheldSlots(
-                    schedule,
-                    listChanges(schedule),
-                    occurrences,
-                  ),
-                )
-        }
+        sentences={todayChanges.map(change =>
+          describeTodayChange(
+            change,
+            initialValues.schedule.timeZone,
+            schedule.timeZone,
+          ),
+        )}
       />
+      {canReplaceWithheldSlots(schedule, todayChanges, occurrences) && (
+        <Button
+          variant="secondary"
+          label="Send it today anyway"
+          onPress={sendWithheldTimes}
+        />
+      )}
       <SenderNote contacts={contacts} />
       <EscalationCard
         contacts={contacts}

@@ -58,6 +58,12 @@ class ReferenceReminder:
             is_snoozed,
         )
 
+    def undo_answer(self, key):
+        dose = self.doses[key]
+        dose.outcome = None
+        if self.is_open(dose) and not dose.sends and not dose.is_snoozed:
+            del self.doses[key]
+
     def apply_schedule_change(self):
         due_times = self.list_due_times()
         for key, dose in list(self.doses.items()):
@@ -85,7 +91,7 @@ class ReferenceReminder:
     def run_at(self, now):
         """Resume at `now` after an outage, and return the `(time, channel)` of each send."""
         for key, due_at in self.list_due_times().items():
-            if self.now < due_at <= now:
+            if self.now <= due_at <= now:
                 self.get_or_create_dose(key)
         self.now = now
         sends = []

@@ -179,3 +179,11 @@ def test_reminder_saves_after_a_snoozed_recipient_is_deleted(
     update_reminder(account, reminder_id, title="Drops")
 
     delivery_driver.expect_messages("10:00", SMS_TO_MUM)
+
+
+def test_repeat_saved_in_the_minute_of_its_time_is_sent(delivery_driver, create_reminder):
+    delivery_driver.run_at("09:00:30")
+
+    create_reminder(**DAILY, saved_at="2027-01-08T09:00:30Z")
+
+    delivery_driver.expect_messages("09:00:30", SMS_TO_DAD)

@@ -152,7 +152,8 @@ class ReminderMachine(RuleBasedStateMachine):
     @rule()
     def undo_last_answer(self):
         self.post_action("restore", self.undoable_key)
-        self.model.doses[self.undoable_key].outcome = self.undoable_key = None
+        self.model.undo_answer(self.undoable_key)
+        self.undoable_key = None
         self.resume_after_outage(timedelta(0))
 
     @rule(duration=durations)
@@ -218,6 +219,7 @@ class ReminderMachine(RuleBasedStateMachine):
             "/reminders", **fields, **self.escalation, **self.build_schedule_fields()
         )
         self.path = f"/reminders/{reminder_id}"
+        self.resume_after_outage(timedelta(0))
 
     def save_schedule(self):
         assert self.account.patch(self.path, self.build_schedule_fields()).status_code == 204
@@ -279,6 +281,9 @@ def test_engine_matches_the_reference_model(runtime, delivery_driver, create_acc
             stateful_step_count=25,
             deadline=None,
             database=None,
+            # Shrinking a failure replays hundreds of examples against the database, which takes minutes.
+            phases=[hypothesis.Phase.generate],
+            report_multiple_bugs=False,
             suppress_health_check=[hypothesis.HealthCheck.too_slow],
         ),
     )

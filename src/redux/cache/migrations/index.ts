@@ -1,10 +1,12 @@
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
 import { NOTE_FIELDS_MIGRATION } from './noteFields';
+import { OCCURRENCE_KEYS_MIGRATION } from './occurrenceKeys';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
 export const STORAGE_MIGRATIONS: StorageMigration[] = [
+  OCCURRENCE_KEYS_MIGRATION,
   NOTE_FIELDS_MIGRATION,
   SETTLEMENT_VERSIONS_MIGRATION,
   EVENT_SERIES_MIGRATION,

@@ -1,11 +1,15 @@
 import { Button, Card, Row, Text } from '@/components';
+import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { getOffsetMs } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updatePreferences } from '@/redux/account/preferences';
-import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
+import {
+  moveToTimeZone,
+  selectOwnRepeats,
+} from '@/redux/reminders/timeZoneChange';
 import { formatTimeZone } from '@/text/dates';
 
 /** Offers to move the user's own repeats when the phone's time differs from that of the account's zone. */
@@ -14,6 +18,7 @@ export function TimeZoneChangeCard() {
   const user = useUser();
   const now = useNow();
   const phoneZone = useServices().platform.device.getTimeZone();
+  const repeats = useAppSelector(selectOwnRepeats);
   const declinedTimeZone = useAppSelector(
     state => state.preferences.declinedTimeZone,
   );
@@ -33,6 +38,7 @@ export function TimeZoneChangeCard() {
         Move your tasks and your own repeating reminders to local time?
         Reminders for other people stay as they are.
       </Text>
+      <ZoneMoveBanner reminders={repeats} timeZone={phoneZone} />
       <Row wraps>
         <Button
           isCompact

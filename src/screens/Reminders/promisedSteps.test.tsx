@@ -1,0 +1,132 @@
+import { render, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { Provider } from 'react-redux';
+import { ServicesContext } from '@/hooks/useServices';
+import { UserContext } from '@/hooks/useUser';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import { disableWebSockets } from '@/testing/disableWebSockets';
+import {
+  buildContact,
+  buildReminder,
+  buildSentOccurrence,
+  TEST_USER,
+} from '@/testing/records';
+import { TestDevice } from '@/testing/TestDevice';
+import { ReminderDetailScreen } from './ReminderDetailScreen';
+import { ReminderEditorScreen } from './ReminderEditorScreen';
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+  useNavigation: () => ({}),
+  usePreventRemove: () => {},
+  useRoute: () => ({}),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const user = { ...TEST_USER, phone: '+447400100000' };
+const dad = buildContact();
+
+async function renderScreen<Props extends object>(
+  ReminderScreen: ComponentType<Props>,
+  reminder: Reminder,
+  occurrences: Occurrence[] = [],
+) {
+  const device = new TestDevice();
+  device.startProcess();
+  await device.services.ready;
+  await device.receiveRecords({
+    users: [user],
+    contacts: [dad],
+    reminders: [reminder],
+    occurrences,
+  });
+  const props = { route: { params: { reminderId: reminder.id } } } as Props;
+  await render(
+    <ServicesContext value={device.services}>
+      <Provider store={device.services.store}>
+        <UserContext value={user}>
+          <ReminderScreen {...props} />
+        </UserContext>
+      </Provider>
+    </ServicesContext>,
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  disableWebSockets();
+});
+
+test('the editor shows each recipient’s own times', async () => {
+  await renderScreen(
+    ReminderEditorScreen,
+    buildReminder({
+      recipient_ids: [dad.id],
+      channels: ['push', 'sms', 'voice'],
+    }),
+  );
+
+  expect(screen.getByText('You at 10:10 · Dad at 10:00')).toBeTruthy();
+  expect(screen.getByText('You at 10:20 · Dad at 10:10')).toBeTruthy();
+});
+
+describe('hourly, with three channels 30 minutes apart', () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-08T09:00:00Z',
+    repeat_rule: 'FREQ=HOURLY',
+    channels: ['sms', 'whatsapp', 'voice'],
+    escalation_minutes: 30,
+  });
+
+  test('the editor shows the call as skipped', async () => {
+    await renderScreen(ReminderEditorScreen, reminder);
+
+    expect(
+      screen.getByLabelText(
+        'Phone call, Skipped: the next reminder is due by then',
+      ),
+    ).toBeTruthy();
+  });
+
+  test('the delivery log does not promise the call', async () => {
+    await renderScreen(ReminderDetailScreen, reminder, [
+      buildSentOccurrence(reminder),
+    ]);
+
+    expect(screen.getByText('WhatsApp')).toBeTruthy();
+    expect(screen.queryByText('Phone call')).toBeNull();
+  });
+});
+
+test('only the escalating occurrence can be marked done', async () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-08T09:00:00Z',
+    next_due_at: '2027-01-08T13:00:00Z',
+    repeat_rule: 'FREQ=HOURLY;INTERVAL=4',
+  });
+
+  await renderScreen(ReminderDetailScreen, reminder, [
+    buildSentOccurrence(reminder),
+  ]);
+
+  expect(screen.getByText('Next: Today, 13:00')).toBeTruthy();
+  expect(screen.getAllByText('Mark done')).toHaveLength(1);
+});
+
+test('a superseded occurrence cannot be tried again', async () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-08T04:00:00Z',
+    repeat_rule: 'FREQ=HOURLY;INTERVAL=4',
+  });
+
+  await renderScreen(ReminderDetailScreen, reminder, [
+    { ...buildSentOccurrence(reminder), status: 'exhausted' },
+  ]);
+
+  expect(screen.getByText('Mark done')).toBeTruthy();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
