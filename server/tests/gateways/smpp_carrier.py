@@ -60,6 +60,7 @@ class SmppHandler(StreamRequestHandler):
 
 class SmppCarrier(ThreadingTCPServer):
     daemon_threads = True
+    allow_reuse_address = True
 
     def __init__(self):
         super().__init__(("127.0.0.1", 2775), SmppHandler)

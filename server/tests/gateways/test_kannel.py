@@ -1,4 +1,8 @@
-from belfry.core.channel_sender import Channel
+import socket
+
+import pytest
+
+from belfry.core.channel_sender import Channel, ThrottledError
 from tests.channels.helpers import build_message, send_messages
 from tests.gateways.processes import wait_until
 from tests.gateways.smpp_carrier import join_segments
@@ -72,3 +76,26 @@ def test_reply_that_the_api_refuses_is_repeated(carrier, reminders, account, sen
 
     wait_for_segments(carrier, 2)
     assert list_attempts(account) == [("sms", "acknowledged", None)]
+
+
+@pytest.fixture
+def disconnected_sender(carrier, senders, tmp_path):
+    carrier.shutdown()
+    carrier.link.connection.shutdown(socket.SHUT_RDWR)
+    wait_until(lambda: "Couldn't connect to SMS center" in (tmp_path / "bearerbox.log").read_text())
+    return senders["sms"]
+
+
+def test_message_is_delayed_while_the_carrier_link_is_down(disconnected_sender):
+    [outcome] = send_messages(disconnected_sender, build_message(Channel.SMS))
+
+    assert outcome.is_delayed
+
+
+def test_full_queue_throttles(disconnected_sender):
+    disconnected_sender.settings.max_messages_per_second = None
+    send_messages(disconnected_sender, *[build_message(Channel.SMS) for _ in range(110)])
+
+    [outcome] = send_messages(disconnected_sender, build_message(Channel.SMS))
+
+    assert isinstance(outcome, ThrottledError)
