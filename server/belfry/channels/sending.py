@@ -21,7 +21,7 @@ logger = logging.getLogger(__name__)
 ANSWERS_PER_ADDRESS = "20 per hour"
 RETRY_DELAYS_SECONDS = (0.25, 0.5, 1.0)
 
-RetryCheck = Callable[[], Awaitable[bool]]
+RetryCheck = Callable[[SendError], Awaitable[bool]]
 
 
 async def send_batch(
@@ -61,7 +61,7 @@ async def _send_with_retries(
             if error.reason is not FailureReason.GATEWAY_UNAVAILABLE or time.monotonic() > retry_deadline:
                 raise
             await asyncio.sleep(delay_seconds)
-            if can_retry and not await can_retry():
+            if can_retry and not await can_retry(error):
                 raise
     return await send(message)
 

@@ -5,12 +5,13 @@ import logging
 from contextlib import AbstractAsyncContextManager, nullcontext, suppress
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
 import tenacity
 from sqlalchemy.exc import OperationalError
 
 from belfry.channels.sending import send_batch
-from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage
+from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage, ThrottledError
 from belfry.core.runtime import Runtime
 from belfry.core.shutdown import is_shutting_down
 from belfry.reminders.delivery import steps
@@ -130,7 +131,7 @@ class Dispatcher:
                 self._needs_leases.set()
 
     async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
-        [outcome] = await send_batch(sender, [lease.message], can_retry=lambda: self._is_lease_valid(lease))
+        [outcome] = await send_batch(sender, [lease.message], can_retry=partial(self._can_retry, lease))
         if isinstance(outcome, SendError):
             fields = {"channel": self._channel, "attempt_id": lease.message.id, "reason": outcome.reason}
             logger.warning("send failed: %s", outcome, extra=fields)
@@ -138,7 +139,10 @@ class Dispatcher:
         self._active_count -= 1
         self._can_send.set()
 
-    async def _is_lease_valid(self, lease: Lease) -> bool:
+    async def _can_retry(self, lease: Lease, error: SendError) -> bool:
+        # Releasing the lease reschedules a throttled step with a longer backoff.
+        if isinstance(error, ThrottledError):
+            return False
         return lease in await asyncio.to_thread(self._find_valid_leases, [lease], timedelta(0))
 
     def _has_few_waiting_leases(self) -> bool:

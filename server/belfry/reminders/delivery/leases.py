@@ -15,6 +15,7 @@ from belfry.core.channel_sender import (
     RecipientAction,
     SendError,
     SendResult,
+    ThrottledError,
 )
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, steps
@@ -26,6 +27,7 @@ from belfry.reminders.delivery.recipients import find_delivery_address
 from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
 from belfry.reminders.delivery.skip_rules import find_skip_reasons
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
+from belfry.reminders.delivery.throttling import reschedule_throttled_step
 
 TOKEN_BYTES = 9
 
@@ -133,11 +135,23 @@ def _record_outcome(transaction: Transaction, attempt: Attempt, lease: Lease, ou
     if attempt.result is AttemptResult.SENDING:
         attempt.result, attempt.failure_reason = result, failure_reason
     if attempt.delivery.lease_expires_at == lease.expires_at:
-        steps.finish_step(transaction, attempt)
+        _schedule_next_step(transaction, attempt, lease, outcome)
     else:
         lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
     if action:
         apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.KEYPAD)
+
+
+def _schedule_next_step(
+    transaction: Transaction, attempt: Attempt, lease: Lease, outcome: SendOutcome
+) -> None:
+    is_unsent = isinstance(outcome, ThrottledError) and not lease.is_retry
+    if is_unsent and reschedule_throttled_step(transaction, attempt):
+        return
+    steps.finish_step(transaction, attempt)
+    has_other_channel = attempt.delivery.next_channel not in (None, attempt.channel)
+    if isinstance(outcome, SendResult) and outcome.is_delayed and has_other_channel:
+        attempt.delivery.due_at = transaction.now
 
 
 def _record_opt_out_without_attempt(

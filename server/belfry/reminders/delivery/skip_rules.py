@@ -41,11 +41,12 @@ def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> 
             )
         )
     }
-    # An attempt whose lease has expired was counted when it was first claimed.
+    # A step that was throttled, or whose lease has expired, was counted when it was first claimed.
     quota_requests = [
         QuotaRequest(attempt.id, attempt.delivery.occurrence.owner_id, attempt.channel, attempt.address)
         for attempt in attempts
-        if attempt.delivery.lease_expires_at is None and attempt not in reasons
+        if not (attempt.delivery.lease_expires_at or attempt.delivery.throttled_since)
+        and attempt not in reasons
     ]
     limits = consume_quotas(transaction, quota_requests)
     return reasons | {attempt: limits[attempt.id] for attempt in attempts if attempt.id in limits}
