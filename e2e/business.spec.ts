@@ -33,7 +33,7 @@ test('a client confirms an appointment from the link on a phone-sized page', asy
   const linkPage = await context.newPage();
   await linkPage.setViewportSize({ width: 320, height: 568 });
   await linkPage.goto(message.reminder!.acknowledge_url);
-  const confirmButton = linkPage.getByRole('button', { name: 'Confirm' });
+  const confirmButton = linkPage.getByRole('button', { name: "I'll be there" });
   await expect(confirmButton).toBeInViewport({ ratio: 1 });
   await confirmButton.click();
 

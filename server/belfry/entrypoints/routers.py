@@ -22,9 +22,9 @@ from belfry.notifications.router import router as notifications_router
 from belfry.planner.events.router import router as events_router
 from belfry.planner.habits.router import router as habits_router
 from belfry.planner.tasks.router import router as tasks_router
+from belfry.recipient_page.router import router as recipient_page_router
 from belfry.reminders.channel_tests import router as channel_tests_router
 from belfry.reminders.delivery.router import router as delivery_router
-from belfry.reminders.replies.page_router import router as recipient_page_router
 from belfry.reminders.replies.router import router as replies_router
 from belfry.reminders.router import router as reminders_router
 from belfry.teams.business.router import router as business_router

@@ -17,6 +17,7 @@ class Example:
     creates: str | None = None
     """The placeholder that stands for the record which this request creates with `{new_id}`."""
     headers: dict[str, str] = field(default_factory=dict)
+    form: dict[str, str] | None = None
     files: dict[str, bytes] | None = None
     literal_fields: dict[str, Any] = field(default_factory=dict)
     """Replace fields of `body`, and are not searched for placeholders."""

@@ -25,4 +25,11 @@ PUBLIC_EXAMPLES = [
     Example("GET", "/ack/{link_token}/stop"),
     Example("POST", "/ack/{link_token}/stop"),
     Example("POST", "/ack/{link_token}/start"),
+    Example("POST", "/ack/{link_token}/message", form={"text": "Which ones?"}),
+    Example("POST", "/ack/{link_token}/decline"),
+    Example("GET", "/ack/{link_token}/decline"),
+    Example("GET", "/ack/{link_token}/snooze"),
+    Example("GET", "/ack/{link_token}/start"),
+    Example("GET", "/ack/{link_token}/message"),
+    Example("GET", "/ack/{link_token}/event.ics"),
 ]

@@ -93,7 +93,7 @@ class SampleRecords:
         path, body = example.fill_placeholders(lambda name: values.get(name) or self.get_value(name))
         headers = {"Authorization": f"Bearer {self.token}", "Mutation-Id": str(uuid4()), **example.headers}
         return self._server.client.build_request(
-            example.method, path, json=body, files=example.files, headers=headers
+            example.method, path, json=body, data=example.form, files=example.files, headers=headers
         )
 
     def send_example(self, example: Example, **overrides: str) -> Response:

@@ -33,7 +33,7 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
     assert attempt.token is not None
     delivery = attempt.delivery
     reminder = delivery.occurrence.reminder
-    acknowledge_url = _build_page_url(transaction, attempt.token)
+    acknowledge_url = build_page_url(transaction, attempt.token)
     is_alert = reminder.source_kind is SourceKind.TEAM_ALERT
     time_text = _format_delivery_time(transaction, delivery)
     return ReminderContent(
@@ -100,10 +100,10 @@ def build_introduction(sender_name: str) -> str:
 
 
 def build_conversation_content(transaction: Transaction, token: str) -> ConversationContent:
-    return ConversationContent(token, opt_out_url=f"{_build_page_url(transaction, token)}/stop")
+    return ConversationContent(token, opt_out_url=f"{build_page_url(transaction, token)}/stop")
 
 
-def _build_page_url(transaction: Transaction, token: str) -> str:
+def build_page_url(transaction: Transaction, token: str) -> str:
     return f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{token}"
 
 

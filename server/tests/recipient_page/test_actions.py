@@ -8,12 +8,6 @@ from tests.reminders.helpers import (
 )
 
 
-@pytest.fixture
-def link(delivery_driver, create_reminder):
-    create_reminder(title="<b>Tablets</b>")
-    return f"/ack/{delivery_driver.run_at('09:00')[0].reminder.token}"
-
-
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("HEAD", ""), ("GET", "/stop")])
 def test_opening_a_link_changes_nothing(client, delivery_driver, link, method, suffix):
     assert client.request(method, link + suffix).status_code == 200

@@ -1,0 +1,50 @@
+"""What the page's forms do. An unknown token has no effect."""
+
+from belfry.channels.inbound import InboundReply
+from belfry.contacts import opt_outs
+from belfry.core.channel_sender import RecipientAction
+from belfry.core.runtime import Transaction
+from belfry.recipient_page.links import find_link
+from belfry.reminders.delivery.models import AcknowledgementMethod
+from belfry.reminders.delivery.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.sent_messages import find_sent_message
+from belfry.reminders.replies.receiving import apply_reply
+
+MESSAGES_PER_ADDRESS = "20 per hour"
+
+
+def apply_link_action(transaction: Transaction, token: str, action: RecipientAction) -> bool:
+    """Return False if the reminder's state does not allow `action`."""
+    link = find_link(transaction, token)
+    if link is None:
+        return False
+    if link.attempt:
+        return apply_recipient_action(transaction, link.attempt, action, AcknowledgementMethod.LINK)
+    match action:
+        case RecipientAction.OPT_OUT:
+            opt_outs.add_opt_out(transaction, link.message.address, link.owner_id)
+        case RecipientAction.OPT_IN:
+            opt_outs.remove_opt_out(transaction, link.message.address, link.owner_id)
+        case _:
+            return False
+    return True
+
+
+def submit_message(transaction: Transaction, token: str, form_id: str, text: str) -> None:
+    """Handle `text` as a reply, once for each `form_id`, or raise `RateLimitError`."""
+    message = find_sent_message(transaction, token)
+    if message is None:
+        return
+    limit_key = f"{message.owner_id}:{message.address}"
+    transaction.runtime.rate_limiter.enforce_limit("page_messages", MESSAGES_PER_ADDRESS, limit_key)
+    reply = InboundReply(
+        channel=message.channel,
+        # The browser's Back button restores a form with its id, so a changed text is a new message.
+        message_id=f"{token}:{form_id}:{text}",
+        address=None,
+        text=text,
+        sent_at=transaction.now,
+        token=token,
+        is_from_page=True,
+    )
+    apply_reply(transaction, reply)
