@@ -16,6 +16,8 @@ def wait_for_segments(carrier, segment_count):
 
 def test_reminder_with_keyboard_punctuation_is_one_segment(carrier, reminders, settings):
     settings.public_url = "https://belfry.example.com"
+    reminders.send_reminder("sms", title="The first message also introduces Belfry")
+    wait_for_segments(carrier, 2).clear()
 
     reminders.send_reminder("sms", title="Don’t forget the “blue” pills — 2 a day…")
 

@@ -55,8 +55,8 @@ class KannelSender:
             "X-Kannel-Coding": coding.value,
             "X-Kannel-Validity": str(message.validity_minutes),
         }
-        if message.reminder:
-            # Kannel's response holds no message id, so the report's URL identifies the attempt.
+        if message.reminder or message.conversation:
+            # Kannel's response holds no message id, so the report's URL identifies the message.
             headers["X-Kannel-DLR-URL"] = f"{self._receipts_url}/{message.id}?status=%d"
             headers["X-Kannel-DLR-Mask"] = str(FINAL_RECEIPT_STATUSES.value)
         status, body = await post_request(session, self._send_url, text.encode(), headers)
