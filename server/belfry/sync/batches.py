@@ -6,16 +6,17 @@ from uuid import UUID
 
 from pydantic import BaseModel, BeforeValidator, Field, model_validator
 from pydantic_core import PydanticCustomError
-from sqlalchemy import delete
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from belfry.core.errors import ConflictError, ErrorResponse
+from belfry.core.errors import ConflictError, ErrorResponse, UnavailableError
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import RequestSchema
 from belfry.sync.models import StagedBatch
 
 MAX_REQUEST_COUNT = 500
 MAX_PART_COUNT = 10
+LONG_QUEUE_REQUEST_COUNT = 20
 
 
 def _convert_to_lower_case(value: object) -> object:
@@ -93,3 +94,11 @@ def pop_staged_mutations(transaction: Transaction, session_id: UUID, last_part: 
         for index in sorted(bodies)
         for mutation in MutationBatch.model_validate(json.loads(bodies[index])).mutations
     ]
+
+
+def lock_long_queue(transaction: Transaction, user_id: UUID, mutations: list[Mutation]) -> None:
+    """Allow one long queue per account at a time, so that its retries cannot occupy every connection."""
+    if sum(len(mutation.requests) for mutation in mutations) >= LONG_QUEUE_REQUEST_COUNT:
+        key = func.hashtextextended(f"queue:{user_id}", 0)
+        if not transaction.session.scalar(select(func.pg_try_advisory_xact_lock(key))):
+            raise UnavailableError("queue_in_progress", "another long queue of this account is being applied")

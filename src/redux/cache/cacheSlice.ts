@@ -1,7 +1,8 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import {
   discardMutation,
-  removeSupersededMutations,
+  findSupersededMutations,
+  removeUndoneMutations,
 } from '@/redux/sync/dependencies';
 import type { Mutation, Write } from '@/redux/sync/writes';
 import type { Channel, EntityName, Schemas } from '@/services/api/types';
@@ -22,6 +23,8 @@ export interface CacheState {
   hasLostWrites: boolean;
   /** Makes a second Undo of the same mutation harmless. It is not stored. */
   lastUndoneId?: string;
+  /** By the id of the mutation that made them obsolete, whose Undo queues them again. They are not stored. */
+  supersededMutations: Record<string, Mutation[]>;
   /** Null if a full pull must replace `tables`, which are shown until it has ended. */
   cursor: string | null;
   hasSynced: boolean;
@@ -34,6 +37,7 @@ export const EMPTY_CACHE: CacheState = {
   tables: {},
   mutations: [],
   hasLostWrites: false,
+  supersededMutations: {},
   cursor: INITIAL_CURSOR,
   hasSynced: false,
   availableChannels: ['push'],
@@ -107,6 +111,18 @@ function getMutations(state: CacheState): Mutation[] {
   return original(state)!.mutations;
 }
 
+/** Leaves out the blocked mutations that later ones have made obsolete. */
+function setMutations(state: CacheState, queue: Mutation[]): void {
+  const mutations = removeUndoneMutations(queue);
+  const successorIds = findSupersededMutations(mutations);
+  for (const mutation of mutations.filter(({ id }) => successorIds.has(id))) {
+    (state.supersededMutations[successorIds.get(mutation.id)!] ??= []).push(
+      mutation,
+    );
+  }
+  state.mutations = mutations.filter(({ id }) => !successorIds.has(id));
+}
+
 function releaseMutation(mutation: Mutation): Mutation {
   return mutation.status === 'held'
     ? { ...mutation, status: 'pending' }
@@ -153,7 +169,7 @@ export const cacheSlice = createSlice({
         status: 'pending',
         writes: [],
       };
-      state.mutations = removeSupersededMutations([
+      setMutations(state, [
         ...mutations.filter(other => other !== mutation),
         { ...mutation, writes: [...mutation.writes, write] },
       ]);
@@ -176,7 +192,8 @@ export const cacheSlice = createSlice({
       const updates = new Map(
         action.payload.map(update => [update.id, update]),
       );
-      state.mutations = removeSupersededMutations(
+      setMutations(
+        state,
         getMutations(state).map(mutation =>
           updates.has(mutation.id)
             ? { ...mutation, ...updates.get(mutation.id) }
@@ -193,9 +210,7 @@ export const cacheSlice = createSlice({
     },
     mutationUndone(
       state,
-      {
-        payload: { undo, supersededMutations },
-      }: PayloadAction<{ undo: Mutation; supersededMutations: Mutation[] }>,
+      { payload: undo }: PayloadAction<Mutation & { undoneId: string }>,
     ) {
       if (state.lastUndoneId === undo.undoneId) {
         return;
@@ -204,9 +219,9 @@ export const cacheSlice = createSlice({
       const last = mutations.at(-1);
       const isUnsent = last?.id === undo.undoneId && last?.status === 'pending';
       state.lastUndoneId = undo.undoneId;
-      state.mutations = removeSupersededMutations([
+      setMutations(state, [
         ...(isUnsent ? mutations.slice(0, -1) : [...mutations, undo]),
-        ...supersededMutations,
+        ...(original(state)!.supersededMutations[undo.undoneId] ?? []),
       ]);
     },
     lostWritesDismissed(state) {

@@ -1,5 +1,6 @@
 import { createId } from '@/domain/ids';
 import type { ApiClient } from '@/services/api/ApiClient';
+import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
 import { mapDependencies } from './dependencies';
 import type { Mutation } from './writes';
@@ -8,6 +9,8 @@ import type { Mutation } from './writes';
 export const MAX_REQUEST_COUNT = 500;
 const MAX_BYTE_COUNT = 1_000_000;
 const MAX_PART_COUNT = 10;
+
+const TIMEOUT_PER_REQUEST_MS = 200;
 
 type Batch = Schemas['Mutation'][];
 
@@ -21,6 +24,9 @@ export async function sendMutations(
     0,
     MAX_PART_COUNT,
   );
+  const extraTimeoutMs =
+    batches.flat().flatMap(body => body.requests).length *
+    TIMEOUT_PER_REQUEST_MS;
   const queueId = createId();
   let results: Schemas['MutationResult'][] = [];
   // After a sign-out, the remaining batches must not be sent as another account.
@@ -30,12 +36,16 @@ export async function sendMutations(
       index,
       is_last: index === batches.length - 1,
     };
-    ({ results } = await api.call('post', '/sync/mutations', {
+    const request = buildRequest('post', '/sync/mutations', {
       body: {
         mutations: batches[index]!,
         part: batches.length > 1 ? part : undefined,
       },
-    }));
+    });
+    ({ results } = (await api.sendRequest({
+      ...request,
+      extraTimeoutMs,
+    })) as Schemas['MutationResults']);
   }
   return results;
 }

@@ -8,8 +8,8 @@ import {
 } from './writes';
 
 /**
- * A mutation waits for the one that creates a record which it needs (`required`) or refers to (`optional`), and
- * an update waits for the previous write to its record (`order`).
+ * A mutation waits for the one that creates a record which it needs (`required`) or refers to (`optional`).
+ * An update waits for the previous update of its record, and any write for an undo of its record (`order`).
  */
 type DependencyKind = 'required' | 'optional' | 'order';
 
@@ -50,24 +50,30 @@ const listRecordDependencies = weakMapMemoize(
 export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
   const dependenciesById = new Map<string, Dependency[]>();
   const creatorIds = new Map<string, string>();
-  const lastWriterIds = new Map<string, string>();
+  const updaterIds = new Map<string, string>();
+  const undoIds = new Map<string, string>();
   for (const mutation of mutations) {
     const dependencies = listRecordDependencies(mutation).flatMap(
       ({ id: recordId, kind }) => {
-        const id = (kind === 'order' ? lastWriterIds : creatorIds).get(
-          recordId,
-        );
+        const id = (kind === 'order' ? updaterIds : creatorIds).get(recordId);
         return id ? [{ id, kind }] : [];
       },
     );
+    for (const target of listTargets(mutation).filter(({ id }) =>
+      undoIds.has(id),
+    )) {
+      dependencies.push({ id: undoIds.get(target.id)!, kind: 'order' });
+    }
     if (mutation.undoneId) {
       dependencies.push({ id: mutation.undoneId, kind: 'required' });
+      listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
+    } else {
+      listTargets(mutation)
+        .filter(({ kind }) => kind === 'update')
+        .forEach(({ id }) => updaterIds.set(id, mutation.id));
     }
     dependenciesById.set(mutation.id, dependencies);
     listCreatedIds(mutation).forEach(id => creatorIds.set(id, mutation.id));
-    listTargets(mutation).forEach(({ id }) =>
-      lastWriterIds.set(id, mutation.id),
-    );
   }
   return dependenciesById;
 });
@@ -165,29 +171,65 @@ function listReplacedIds({ writes }: Mutation): string[] {
     .map(change => change.id);
 }
 
-/** Removes each blocked mutation that a later one undoes, or whose records a later one deletes or replaces. */
-export function removeSupersededMutations(mutations: Mutation[]): Mutation[] {
+/** Removes each blocked mutation that a later one undoes, together with that undo. */
+export function removeUndoneMutations(mutations: Mutation[]): Mutation[] {
   const blockedIds = collectBlockedIds(mutations);
+  // The retry of a failed mutation can have been applied, with its response lost.
+  const unappliedIds = mutations
+    .filter(
+      ({ id, status }) =>
+        blockedIds.has(id) && ['rejected', 'pending'].includes(status),
+    )
+    .map(({ id }) => id);
+  const undo = mutations.find(
+    ({ undoneId }) => undoneId && unappliedIds.includes(undoneId),
+  );
+  return undo
+    ? removeUndoneMutations(
+        mutations.filter(({ id }) => id !== undo.id && id !== undo.undoneId),
+      )
+    : mutations;
+}
+
+/**
+ * Finds the blocked mutations whose records a later one deletes or replaces, and that no other one needs. Returns the
+ * id of that later mutation by their id.
+ */
+export function findSupersededMutations(
+  mutations: Mutation[],
+): Map<string, string> {
+  const blockedIds = collectBlockedIds(mutations);
+  const successorIds = new Map<string, string>();
   if (blockedIds.size === 0) {
-    return mutations;
+    return successorIds;
   }
   const undoneIds = new Set(mutations.map(mutation => mutation.undoneId));
-  const replacedIds = new Set<string>();
-  const removedIds = new Set<string>();
+  const replacerIds = new Map<string, string>();
+  const dependantIds = new Map<string, string[]>();
   for (const mutation of [...mutations].reverse()) {
     const recordIds = [
       ...listTargets(mutation).map(({ id }) => id),
       ...listCreatedIds(mutation),
     ];
-    const isReplaced =
-      recordIds.length > 0 && recordIds.every(id => replacedIds.has(id));
-    if (mutation.undoneId && blockedIds.has(mutation.undoneId)) {
-      removedIds.add(mutation.id).add(mutation.undoneId);
-    } else if (blockedIds.has(mutation.id) && isReplaced) {
-      removedIds.add(mutation.id);
-    } else if (!mutation.undoneId && !undoneIds.has(mutation.id)) {
-      listReplacedIds(mutation).forEach(id => replacedIds.add(id));
+    const [successorId, ...otherIds] = new Set([
+      ...recordIds.map(id => replacerIds.get(id)),
+      ...(dependantIds.get(mutation.id) ?? []),
+    ]);
+    if (
+      blockedIds.has(mutation.id) &&
+      recordIds.length > 0 &&
+      successorId &&
+      otherIds.length === 0
+    ) {
+      successorIds.set(mutation.id, successorId);
+      continue;
+    }
+    for (const { id } of mapDependencies(mutations).get(mutation.id)!) {
+      dependantIds.set(id, [...(dependantIds.get(id) ?? []), mutation.id]);
+    }
+    if (!mutation.undoneId && !undoneIds.has(mutation.id)) {
+      listReplacedIds(mutation).forEach(id => replacerIds.set(id, mutation.id));
     }
   }
-  return mutations.filter(({ id }) => !removedIds.has(id));
+  return successorIds;
 }

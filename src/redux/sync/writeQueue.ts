@@ -71,18 +71,12 @@ export function makeUndoable(
           listChanges(mutation),
         ),
       };
-      const remainingIds = new Set(mutations.map(({ id }) => id));
       dispatch(
         mutationUndone({
-          undo: {
-            id: createId(),
-            status: 'pending',
-            writes: [write],
-            undoneId: mutation.id,
-          },
-          supersededMutations: earlierMutations.filter(
-            ({ id }) => !remainingIds.has(id),
-          ),
+          id: createId(),
+          status: 'pending',
+          writes: [write],
+          undoneId: mutation.id,
         }),
       );
     };

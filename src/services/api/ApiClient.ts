@@ -26,7 +26,7 @@ export class ApiClient {
     onUnauthorized: (errorCode: string) => void,
   ) {
     this.baseUrl = baseUrl;
-    this.http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+    this.http = axios.create({ baseURL: baseUrl });
     this.imageStore = imageStore;
     this.onUnauthorized = onUnauthorized;
   }
@@ -43,13 +43,13 @@ export class ApiClient {
   }
 
   async sendRequest(
-    { method, url, query, body, imageKey }: ApiRequest,
+    { method, url, query, body, imageKey, extraTimeoutMs = 0 }: ApiRequest,
     mutationId?: string,
   ): Promise<unknown> {
     const token = this.token;
-    const content = imageKey
+    const content: AxiosRequestConfig = imageKey
       ? await this.buildUploadConfig(imageKey)
-      : { data: body };
+      : { data: body, timeout: REQUEST_TIMEOUT_MS + extraTimeoutMs };
     const headers = {
       ...content.headers,
       Authorization: token && `Bearer ${token}`,

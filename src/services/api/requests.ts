@@ -46,6 +46,8 @@ export interface ApiRequest {
   body?: unknown;
   /** The key of the stored image that the request uploads instead of a JSON body. */
   imageKey?: string;
+  /** Is added to the default timeout. */
+  extraTimeoutMs?: number;
 }
 
 /** Builds a request whose path, parameters and body are checked against the OpenAPI description. */

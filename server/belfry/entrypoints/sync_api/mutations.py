@@ -8,7 +8,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import Request
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from sqlalchemy.exc import DBAPIError
 
 from belfry.core.database import begin_savepoint
@@ -16,7 +16,7 @@ from belfry.core.dependencies import open_transaction
 from belfry.core.runtime import Runtime, Transaction
 from belfry.entrypoints.error_handlers import DeadlockError, convert_database_error
 from belfry.entrypoints.sync_api.subrequests import RequestFailedError, build_error_body, send_subrequest
-from belfry.sync.batches import Mutation, MutationRequest, MutationResult
+from belfry.sync.batches import Mutation, MutationRequest, MutationResult, lock_long_queue
 from belfry.sync.mutations import MutationReplayedError, register_mutation
 from belfry.sync.undo import write_undo_log
 
@@ -40,6 +40,7 @@ async def _commit_mutations(
 ) -> list[MutationResult]:
     try:
         async with open_transaction(request, runtime) as transaction:
+            await run_in_threadpool(lock_long_queue, transaction, user_id, mutations)
             batch = _Batch(request, transaction, user_id, unapplied_ids=set())
             return [await batch.apply_mutation(mutation) for mutation in mutations]
     except DBAPIError as error:
