@@ -36,7 +36,7 @@ test('accessibility: an unclear reply is answered offline', async ({
     phone: DAD_PHONE,
     time_zone: 'Europe/Lisbon',
   });
-  await account.createRecord('/reminders', {
+  const reminderId = await account.createRecord('/reminders', {
     title: 'Morning tablets',
     due_at: '2027-01-08T09:00:00Z',
     time_zone: 'Europe/London',
@@ -52,6 +52,7 @@ test('accessibility: an unclear reply is answered offline', async ({
     'Took them but feel a bit dizzy',
   );
   await expect(app.getText('Dad replied')).toBeVisible();
+  await expect(app.getButton('Mark done')).toHaveCount(1);
   await inspectScreen('home-reply');
 
   await app.pressButton('Reply');
@@ -67,9 +68,21 @@ test('accessibility: an unclear reply is answered offline', async ({
   const answer = await server.waitForMessage({ containing: 'Maya: Sit down' });
 
   await server.replyToMessage(answer, 'Please stop');
-  await expect(app.getText(/text START to \+1 202 555 0100/)).toBeVisible();
+  await expect(app.getText(/text START to \+1\s202\s555\s0100/)).toBeVisible();
   await expect(app.getText(/you marked it done/)).toBeVisible();
   await inspectScreen('thread-opted-out');
+
+  await app.page.goto(`/reminders/${reminderId}`);
+  await expect(app.getText('“Took them but feel a bit dizzy”')).toBeVisible();
+  await inspectScreen('reminder-with-reply');
+
+  await server.replyToMessage(
+    await server.waitForMessage({ containing: 'Dad replied' }),
+    'STOP',
+  );
+  await app.page.goto('/settings');
+  await expect(app.getText(/You can text START/)).toBeVisible();
+  await inspectScreen('settings-opted-out');
 });
 
 test('accessibility: the sample conversation', async ({

@@ -11,6 +11,7 @@ import type { Channel, Contact } from '@/services/api/types';
 import { formatNames } from '@/text/phrases';
 
 const ADDRESS_KINDS: AddressKind[] = ['phone', 'email'];
+const NO_BREAK_SPACE = '\u00A0';
 const SCOPE_TEXTS = { phone: 'texts, WhatsApp and calls', email: 'e-mails' };
 
 interface OptOutBannersProps {
@@ -33,7 +34,7 @@ export function OptOutBanners({
     : contacts;
   const instructions = {
     phone: smsNumber
-      ? `text START to ${formatAddress(smsNumber)}`
+      ? `text START to ${formatAddress(smsNumber).replaceAll(' ', NO_BREAK_SPACE)}`
       : 'reply START to a message from Belfry',
     email: 'reply START to a reminder’s e-mail, or use its link',
   };

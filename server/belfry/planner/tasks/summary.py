@@ -9,6 +9,7 @@ from belfry.accounts.models import User
 from belfry.core.channel_sender import TaskSummary, TaskSummaryRow
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task, TaskPriority
+from belfry.reminders.delivery.time_formats import format_clock_time
 
 MAX_ROW_COUNT = 10
 PRIORITY_RANK = case(
@@ -28,19 +29,18 @@ def build_task_summary(transaction: Transaction, owner: User) -> TaskSummary:
     ).all()
     return TaskSummary(
         open_count=rows[0].open_count if rows else 0,
-        rows=[_build_row(task, owner.time_zone, transaction.now) for task, _open_count in rows],
+        rows=[_build_row(task, owner, transaction.now) for task, _open_count in rows],
     )
 
 
-def _build_row(task: Task, time_zone: str, now: datetime) -> TaskSummaryRow:
-    zone = ZoneInfo(time_zone)
+def _build_row(task: Task, owner: User, now: datetime) -> TaskSummaryRow:
     caption = f"{task.priority.capitalize()} priority"
-    if due_date := task.get_due_date(time_zone):
-        today = now.astimezone(zone).date()
+    if due_date := task.get_due_date(owner.time_zone):
+        today = owner.get_local_date(now)
         is_overdue = task.due_at < now if task.due_at else due_date < today
         caption += f", {'was due' if is_overdue else 'due'} {_format_date(due_date, today)}"
     if task.due_at:
-        caption += f" at {task.due_at.astimezone(zone):%H:%M}"
+        caption += f" at {format_clock_time(task.due_at, owner.time_zone, owner.phone)}"
     return TaskSummaryRow(task.title, caption)
 
 

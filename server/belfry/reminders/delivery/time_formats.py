@@ -16,16 +16,20 @@ def format_date(day: date) -> str:
 def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | None = None) -> str:
     """Return "15:00" or "3:00 PM", after the date if `instant` is not today in `time_zone`."""
     local_time = instant.astimezone(ZoneInfo(time_zone))
-    if uses_12_hour_clock(phone, time_zone):
-        clock_time = f"{local_time.hour % 12 or 12}:{local_time:%M} {'AM' if local_time.hour < 12 else 'PM'}"
-    else:
-        clock_time = f"{local_time:%H:%M}"
+    clock_time = format_clock_time(instant, time_zone, phone)
     is_today = local_time.date() == now.astimezone(local_time.tzinfo).date()
     return clock_time if is_today else f"{format_date(local_time)}, {clock_time}"
 
 
+def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> str:
+    local_time = instant.astimezone(ZoneInfo(time_zone))
+    if _uses_12_hour_clock(phone, time_zone):
+        return f"{local_time.hour % 12 or 12}:{local_time:%M} {'AM' if local_time.hour < 12 else 'PM'}"
+    return f"{local_time:%H:%M}"
+
+
 @lru_cache(maxsize=10_000)
-def uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
+def _uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
     """Return CLDR's convention for the country of `phone`, or of `time_zone` if there is no number."""
     if phone:
         return _is_12_hour_region(phonenumbers.region_code_for_number(phonenumbers.parse(phone)))

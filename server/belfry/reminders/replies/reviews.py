@@ -32,11 +32,12 @@ def mark_replies_read(transaction: Transaction, owner_id: UUID, reply_ids: Colle
 
 def review_reply(transaction: Transaction, owner_id: UUID, reply_id: UUID, decision: ReplyDecision) -> None:
     """Apply `decision` to the one delivery that the reply answers."""
-    query = select(Reply).filter_by(id=reply_id, owner_id=owner_id).with_for_update()
-    reply = transaction.session.scalar(query)
+    reply = transaction.session.scalar(select(Reply).filter_by(id=reply_id, owner_id=owner_id))
     if reply is None:
         raise NotFoundError("id", reply_id)
-    for occurrence in lock_occurrences(transaction.session, Occurrence.id == reply.occurrence_id):
+    occurrences = lock_occurrences(transaction.session, Occurrence.id == reply.occurrence_id)
+    transaction.session.refresh(reply, with_for_update=True)
+    for occurrence in occurrences:
         for delivery in occurrence.deliveries:
             if delivery.id == reply.delivery_id and not delivery.is_owner:
                 _apply_decision(transaction, reply, delivery, decision)

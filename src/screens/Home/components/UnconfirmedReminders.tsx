@@ -2,15 +2,32 @@ import { useState } from 'react';
 import { Banner } from '@/components';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
+import { findReplyDelivery, needsDecision } from '@/domain/messages/reviews';
+import { isReply } from '@/domain/messages/threads';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectUnreadThreads } from '@/redux/messages/messages';
 import { selectUnconfirmedItems } from '@/redux/reminders/reminderLists';
+import { MAX_REPLY_CARD_COUNT } from './UnreadReplies';
 
 const INITIAL_CARD_COUNT = 2;
 const PAGE_SIZE = 10;
 
 export function UnconfirmedReminders({ now }: { now: number }) {
-  const items = useAppSelector(state => selectUnconfirmedItems(state, now));
+  const threads = useAppSelector(selectUnreadThreads);
+  const replies = threads
+    .slice(0, MAX_REPLY_CARD_COUNT)
+    .map(thread => thread.latestMessage)
+    .filter(isReply);
+  // The card of an unread reply stands in for a reminder that has no other recipient.
+  const hasReplyCard = ({ occurrence }: ReminderItem) =>
+    occurrence?.deliveries.length === 1 &&
+    replies.some(reply =>
+      needsDecision(reply, findReplyDelivery(reply, occurrence)),
+    );
+  const items = useAppSelector(state =>
+    selectUnconfirmedItems(state, now),
+  ).filter(item => !hasReplyCard(item));
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
   return (

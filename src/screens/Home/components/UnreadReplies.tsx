@@ -31,7 +31,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatMessageAge, getReplyText, getThreadName } from '@/text/messages';
 import { formatCount, joinDetails } from '@/text/phrases';
 
-const MAX_CARD_COUNT = 2;
+export const MAX_REPLY_CARD_COUNT = 2;
 const MAX_BUBBLE_COUNT = 3;
 const MAX_LINE_COUNT = 5;
 const ACTION_TEXTS: Partial<Record<Schemas['ReplyOutcome'], string>> = {
@@ -42,10 +42,10 @@ const ACTION_TEXTS: Partial<Record<Schemas['ReplyOutcome'], string>> = {
 export function UnreadReplies({ now }: { now: number }) {
   const navigation = useNavigation();
   const threads = useAppSelector(selectUnreadThreads);
-  const hiddenCount = threads.length - MAX_CARD_COUNT;
+  const hiddenCount = threads.length - MAX_REPLY_CARD_COUNT;
   return (
     <>
-      {threads.slice(0, MAX_CARD_COUNT).map(thread => (
+      {threads.slice(0, MAX_REPLY_CARD_COUNT).map(thread => (
         <UnreadThreadCard key={thread.id} thread={thread} now={now} />
       ))}
       {hiddenCount > 0 && (

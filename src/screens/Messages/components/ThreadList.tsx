@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -33,6 +33,7 @@ interface ThreadListProps {
 export function ThreadList({ name, entries, now }: ThreadListProps) {
   const styles = useStyles();
   const { refreshControl } = useSyncedScrollProps();
+  const listRef = useRef<FlashListRef<ThreadEntry | string>>(null);
   const rows = useMemo(
     () => insertSectionTitles(entries, entry => getLocalDate(entry.instant)),
     [entries],
@@ -89,6 +90,9 @@ export function ThreadList({ name, entries, now }: ThreadListProps) {
   }
   return (
     <FlashList
+      ref={listRef}
+      // Keeps the latest message visible when the keyboard or the field shrinks the list.
+      onLayout={() => listRef.current?.scrollToEnd({ animated: false })}
       data={rows}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => (typeof row === 'string' ? 'date' : row.kind)}
