@@ -68,7 +68,7 @@ test('accessibility: an unclear reply is answered offline', async ({
   const answer = await server.waitForMessage({ containing: 'Maya: Sit down' });
 
   await server.replyToMessage(answer, 'Please stop');
-  await expect(app.getText(/text START to \+1\s202\s555\s0100/)).toBeVisible();
+  await expect(app.getText(/text START to \+1\s202\s555\s0199/)).toBeVisible();
   await expect(app.getText(/you marked it done/)).toBeVisible();
   await inspectScreen('thread-opted-out');
 

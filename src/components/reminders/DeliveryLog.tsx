@@ -68,9 +68,10 @@ export function DeliveryLog({
             navigation.navigate('Thread', { threadId: getPersonKey(reply) }),
     })),
   ];
-  const confirmationTitle = delivery.is_owner
-    ? 'You confirmed'
-    : `${delivery.recipient_name} confirmed`;
+  const confirmationTitle =
+    delivery.is_owner || delivery.acknowledgement_method === 'app'
+      ? 'You confirmed'
+      : `${delivery.recipient_name} confirmed`;
   return (
     <View>
       {sortByNumber(rows, row => Date.parse(row.instant)).map(

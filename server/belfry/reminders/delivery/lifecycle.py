@@ -137,7 +137,7 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
     if delivery.occurrence.reminder.is_one_acknowledgement_enough:
         for other_delivery in list_unconfirmed_deliveries(delivery.occurrence):
             end_delivery(other_delivery, DeliveryStatus.STOPPED, transaction.now)
-    if not delivery.is_owner:
+    if not delivery.is_owner and method is not AcknowledgementMethod.APP:
         notify_confirmation(transaction, delivery)
 
 

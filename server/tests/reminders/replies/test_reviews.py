@@ -86,6 +86,14 @@ def test_call_follows_if_an_unclear_reply_is_not_done(
     delivery_driver.expect_messages("09:05", CALL_TO_DAD)
 
 
+def test_mark_done_does_not_notify_the_owner(account, push_sender, send_reminder, receive_reply):
+    send_reminder()
+
+    review_reply(account, receive_reply("ok but dizzy"), "done")
+
+    assert [message.kind for message in push_sender.messages] == ["reply"]
+
+
 def test_only_a_reply_that_needs_the_owner_is_unread(send_reminder, receive_reply):
     send_reminder()
 
