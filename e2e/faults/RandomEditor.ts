@@ -39,7 +39,9 @@ export class RandomEditor {
     const text = `edit${this.editCount++}`;
     const context = { text, state, random };
     const actions = random.pickItem(RECORD_ACTIONS);
-    const records = actions.selectors.selectAll(state);
+    const records = actions.selectors
+      .selectAll(state)
+      .filter(record => !actions.isModelled?.(record));
     const operation =
       records.length > 0 ? random.pickItem(OPERATIONS) : 'createRecord';
     const edit = { entity: actions.selectors.entity, deviceIndex, text };

@@ -39,7 +39,7 @@ export class UnreliableDevice {
     this.services.api.sendRequest = async (request, mutationId) => {
       const response = await api.sendRequest(request, mutationId);
       if (this.random.generateBoolean(this.dropPercent)) {
-        this.droppedWriteCount += mutationId ? 1 : 0;
+        this.droppedWriteCount += request.method === 'get' ? 0 : 1;
         throw new ApiError(null);
       }
       return response;
