@@ -63,7 +63,6 @@ export function EditorScreen<Values extends FieldValues>({
   // The editor's own Delete removes the record while the editor closes.
   const isDeletedElsewhere =
     recordStatus === 'deleted' && !isFinishedRef.current;
-  const isLoading = recordStatus === 'loading';
   const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
@@ -106,9 +105,6 @@ export function EditorScreen<Values extends FieldValues>({
               message="Save a copy to keep what’s here."
             />
           )}
-          {isLoading && (
-            <Banner tone="neutral" title="Syncing. You can save in a moment." />
-          )}
           {saveBlocker}
           <Row wraps gap={8}>
             {onSaveDraft && (
@@ -125,7 +121,7 @@ export function EditorScreen<Values extends FieldValues>({
             <Button
               grows
               label={isDeletedElsewhere ? `${saveLabel} as a copy` : saveLabel}
-              disabled={isLoading || Boolean(saveBlocker)}
+              disabled={Boolean(saveBlocker)}
               onPress={() =>
                 form.handleSubmit(values =>
                   finishSaving(() => onSave(values, finishSaving)),
@@ -138,7 +134,7 @@ export function EditorScreen<Values extends FieldValues>({
     >
       <PlainHeader
         isModal
-        title={recordStatus === 'deleted' || isLoading ? initialTitle : title}
+        title={recordStatus === 'deleted' ? initialTitle : title}
         actions={
           onDelete && (
             <IconButton

@@ -4,8 +4,7 @@ import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import type { EntityName } from '@/services/api/types';
 import { useAppSelector } from './useStore';
 
-/** `loading` is a record that a full pull has not delivered again yet. */
-export type RecordStatus = 'new' | 'stored' | 'loading' | 'deleted';
+export type RecordStatus = 'new' | 'stored' | 'deleted';
 
 /** Returns the record that an editor changes. Once that is deleted, `recordId` is a new id, so that Save creates a copy. */
 export function useEditedRecord<Entity extends EntityName>(
@@ -13,21 +12,11 @@ export function useEditedRecord<Entity extends EntityName>(
   id: string,
 ) {
   const record = useAppSelector(state => selectors.selectById(state, id));
-  const hasSynced = useAppSelector(state => state.cache.hasSynced);
   const [initialRecord] = useState(record);
   const [copyId] = useState(createId);
 
-  function getStatus(): RecordStatus {
-    if (record) {
-      return 'stored';
-    }
-    if (!initialRecord) {
-      return 'new';
-    }
-    return hasSynced ? 'deleted' : 'loading';
-  }
-
-  const recordStatus = getStatus();
+  const missingStatus = initialRecord ? 'deleted' : 'new';
+  const recordStatus: RecordStatus = record ? 'stored' : missingStatus;
   const recordId = recordStatus === 'deleted' ? copyId : id;
   return { record, initialRecord, recordId, recordStatus };
 }

@@ -1,6 +1,7 @@
 import { Banner } from '@/components';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSyncedExpense } from '@/redux/money/expenses';
+import { spaceSelectors } from '@/redux/money/spaces';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { formatMoney } from '@/text/money';
 import { formatCount } from '@/text/phrases';
@@ -13,6 +14,9 @@ export function ConflictBanner({ expenseId }: { expenseId: string }) {
   const syncedExpense = useAppSelector(state =>
     selectSyncedExpense(state, expenseId),
   );
+  const spaceName = useAppSelector(
+    state => spaceSelectors.selectById(state, syncedExpense?.space_id)?.name,
+  );
   if (!hasConflict || !syncedExpense) {
     return null;
   }
@@ -20,7 +24,7 @@ export function ConflictBanner({ expenseId }: { expenseId: string }) {
   return (
     <Banner
       title="Someone else changed this expense"
-      message={`Theirs is ${formatMoney(amount, currency)} for ${formatCount(shares.length, 'person', 'people')}. Saving replaces it with yours.`}
+      message={`Theirs is ${formatMoney(amount, currency)} for ${formatCount(shares.length, 'person', 'people')}, in ${spaceName}. Saving replaces it with yours.`}
     />
   );
 }
