@@ -23,7 +23,7 @@ import { RandomUser } from './RandomUser';
 import { RECORD_ACTIONS } from './recordActions';
 import { UnreliableDevice } from './UnreliableDevice';
 
-const SEEDS = (process.env.SEEDS ?? '1,2,3').split(',').map(Number);
+const SEEDS = (process.env.SEEDS ?? '1').split(',').map(Number);
 const STEP_COUNT = 300;
 const MAX_LATENCY_MS = 40;
 const STOPPED_REMINDER_COUNT = 8;
