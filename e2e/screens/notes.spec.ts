@@ -6,7 +6,7 @@ import {
   waitForSearchResult,
 } from '../support/notes';
 
-test('accessibility: notes and the editor', async ({
+test('accessibility: the note editor', async ({
   app,
   server,
   inspectScreen,
@@ -15,9 +15,6 @@ test('accessibility: notes and the editor', async ({
     await server.createAccount({ hasSampleData: true }),
     '/notes',
   );
-  await expect(app.getButton('Kitchen repairs')).toBeVisible();
-  await inspectScreen('notes');
-
   await app.pressButton('Kitchen repairs');
   await expect(app.getButton(/^Call plumber/)).toBeVisible();
   await inspectScreen('note-editor');
@@ -38,7 +35,7 @@ test('accessibility: notes and the editor', async ({
   await inspectScreen('note-version');
 });
 
-test('accessibility: note colours, links and ticked items', async ({
+test('accessibility: the notes list, colours, links and ticked items', async ({
   app,
   server,
   inspectScreen,
@@ -47,6 +44,16 @@ test('accessibility: note colours, links and ticked items', async ({
     await server.createAccount({ hasSampleData: true }),
     '/notes',
   );
+  await app.pressButton('Kitchen repairs');
+  await app.pressButton(/^Call plumber/);
+  await app.pressButton('Save reminder');
+  await app.getField('Note text').fill('The tap drips. Call plumber Monday.');
+  await expect(app.getButton(/^Move to Mon/)).toBeVisible();
+  await inspectScreen('note-move-reminder');
+
+  await app.pressButton('Back');
+  await inspectScreen('notes');
+
   await app.pressButton('Venue');
   await expect(app.getButton('Call 020 7946 0018')).toBeVisible();
   await inspectScreen('note-links');

@@ -95,3 +95,27 @@ test('replacing an emoji does not split its surrogate pair', () => {
 
   expect(remote.input.text).toBe('😁');
 });
+
+test('any replacement in a long text gives the typed text, wherever the caret was', () => {
+  const characters = [...'a😀\n'.repeat(500)];
+  const index = fc
+    .integer({ min: 0, max: characters.length })
+    .map(count => characters.slice(0, count).join('').length);
+  fc.assert(
+    fc.property(
+      index,
+      index,
+      index,
+      fc.constantFrom('', 'a', '😁'),
+      (caret, first, second, text) => {
+        const [{ input, document }] = createClients(characters.join(''));
+        input.moveCaret(caret);
+        input.caret = Math.max(first, second);
+
+        input.replaceBeforeCaret(Math.abs(first - second), text);
+
+        expect(document.content.body).toBe(input.text);
+      },
+    ),
+  );
+});

@@ -3,9 +3,11 @@ import * as Y from 'yjs';
 import type { Splice } from './NoteDocument';
 
 /** The longest time that an event takes from a native input to JavaScript. */
-export const INPUT_LATENCY_MS = 300;
+const INPUT_LATENCY_MS = 300;
 /** Attaches a position to the preceding character, so that other people's insertions there go after it. */
 const ASSOCIATE_LEFT = -1;
+/** Without a JIT, comparing a long text character by character takes most of a frame. */
+const BLOCK_LENGTH = 500;
 
 export interface Selection {
   start: number;
@@ -41,8 +43,7 @@ export class TextBinding {
         position,
         this.sharedText.doc!,
       )?.index ?? 0;
-    const { start, end } = this.positions;
-    return { start: getIndex(start), end: getIndex(end) };
+    return mapSelection(this.positions, getIndex);
   }
 
   /** Moves the selection to the same indexes of `sharedText`, which is an equal text in another document. */
@@ -123,15 +124,27 @@ export class TextBinding {
     );
   }
 
-  private createPositions({ start, end }: Selection) {
+  private createPositions(selection: Selection) {
     const createPosition = (index: number) =>
       Y.createRelativePositionFromTypeIndex(
         this.sharedText,
         Math.min(index, this.sharedText.length),
         ASSOCIATE_LEFT,
       );
-    return { start: createPosition(start), end: createPosition(end) };
+    return mapSelection(selection, createPosition);
   }
+}
+
+/** Converts a caret once, because each conversion traverses the shared text. */
+function mapSelection<Input, Output>(
+  selection: Record<keyof Selection, Input>,
+  convert: (position: Input) => Output,
+): Record<keyof Selection, Output> {
+  const start = convert(selection.start);
+  return {
+    start,
+    end: selection.end === selection.start ? start : convert(selection.end),
+  };
 }
 
 function createState(text: string, selection: Selection): InputState {
@@ -141,7 +154,38 @@ function createState(text: string, selection: Selection): InputState {
 /** The caret decides between equal splices, such as a line break typed before or after another. */
 function findSplice({ text, start, end }: InputState, typedText: string) {
   const caret = Math.min(start, end + typedText.length - text.length);
-  return simpleDiffStringWithCursor(text, typedText, caret);
+  const prefixLength = measureEqualBlocks(
+    caret,
+    (from, to) => text.slice(from, to) === typedText.slice(from, to),
+  );
+  const sliceFromEnd = (source: string, from: number, to: number) =>
+    source.slice(source.length - to, source.length - from);
+  const suffixLength = measureEqualBlocks(
+    Math.min(text.length, typedText.length) - Math.max(0, caret),
+    (from, to) =>
+      sliceFromEnd(text, from, to) === sliceFromEnd(typedText, from, to),
+  );
+  const splice = simpleDiffStringWithCursor(
+    text.slice(prefixLength, text.length - suffixLength),
+    typedText.slice(prefixLength, typedText.length - suffixLength),
+    caret - prefixLength,
+  );
+  return { ...splice, index: splice.index + prefixLength };
+}
+
+/** Each comparison includes the code unit after the block, so that no changed surrogate pair is split. */
+function measureEqualBlocks(
+  maxLength: number,
+  isRangeEqual: (from: number, to: number) => boolean,
+): number {
+  let length = 0;
+  while (
+    length + BLOCK_LENGTH < maxLength &&
+    isRangeEqual(length, length + BLOCK_LENGTH + 1)
+  ) {
+    length += BLOCK_LENGTH;
+  }
+  return length;
 }
 
 function measureSplice({ remove, insert }: Splice): number {

@@ -40,7 +40,7 @@ export function findLinks(text: string, region: string): NoteLink[] {
   return [...linksByUrl.values()];
 }
 
-function matchUrls(line: string): LinkMatch[] {
+export function matchUrls(line: string): LinkMatch[] {
   if (!URL_HINT_PATTERN.test(line)) {
     return [];
   }

@@ -31,3 +31,18 @@ test('the heading says when there are only weak matches', () => {
     'Fridge',
   ]);
 });
+
+test('a matching line that has since been edited is not shown', () => {
+  const note = buildNote({ body: 'Łódź in June' });
+  const result = { note_id: note.id, line: 'Łódź in May', is_confident: true };
+
+  expect(listNoteRows([note], new Map(), [], [result])).toEqual([{ note }]);
+});
+
+test('pinned notes come first', () => {
+  const [recent, pinned] = [buildNote(), buildNote()];
+
+  expect(
+    listNoteRows([recent, pinned], new Map([[pinned.id, []]]), []),
+  ).toEqual([{ note: pinned }, { note: recent }]);
+});

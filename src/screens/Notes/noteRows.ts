@@ -1,4 +1,3 @@
-import { insertSectionTitles } from '@/domain/collections';
 import { joinNoteText, type Note } from '@/domain/notes/content';
 import type { Schemas } from '@/services/api/types';
 
@@ -24,7 +23,7 @@ export function listNoteRows(
   );
   return searchResults
     ? listSearchRows(filteredNotes, searchResults)
-    : listPinnedFirst(filteredNotes, row => pinsByNoteId.has(row.note.id));
+    : listPinnedFirst(filteredNotes, note => pinsByNoteId.has(note.id));
 }
 
 function listSearchRows(
@@ -58,14 +57,10 @@ function buildSearchRow(note: Note, line: string): NoteRow {
 
 function listPinnedFirst(
   notes: Note[],
-  isPinned: (row: NoteRow) => boolean,
-): (NoteRow | string)[] {
-  const rows = notes.map(note => ({ note }));
-  const pinnedRows = rows.filter(isPinned);
-  return pinnedRows.length === 0
-    ? rows
-    : insertSectionTitles(
-        [...pinnedRows, ...rows.filter(row => !isPinned(row))],
-        row => (isPinned(row) ? 'Pinned' : 'Recent'),
-      );
+  isPinned: (note: Note) => boolean,
+): NoteRow[] {
+  return [
+    ...notes.filter(isPinned),
+    ...notes.filter(note => !isPinned(note)),
+  ].map(note => ({ note }));
 }

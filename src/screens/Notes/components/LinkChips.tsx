@@ -3,13 +3,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { ChipButton, ChipRow } from '@/components';
-import { joinNoteText, type NoteContent } from '@/domain/notes/content';
-import { findLinks } from '@/domain/notes/links';
-import { useDebouncedResult } from '@/hooks/useDebouncedResult';
-import { useServices } from '@/hooks/useServices';
+import type { NoteLink } from '@/domain/notes/links';
 import { useOpenLink } from '../useOpenLink';
-
-const DETECTION_DELAY_MS = 300;
 
 const LINK_KINDS = {
   web: { icon: Link, verb: 'Open' },
@@ -18,14 +13,9 @@ const LINK_KINDS = {
   address: { icon: MapPin, verb: 'Show a map of' },
 };
 
-export function LinkChips({ content }: { content: NoteContent }) {
-  const { region } = useServices().platform.device;
+export function LinkChips({ links }: { links: NoteLink[] }) {
   const openLink = useOpenLink();
-  const text = joinNoteText(content);
-  const links = useDebouncedResult(text, DETECTION_DELAY_MS, async () =>
-    findLinks(text, region),
-  );
-  return links?.length ? (
+  return (
     <ChipRow>
       {links.map(link => (
         <ChipButton
@@ -37,5 +27,5 @@ export function LinkChips({ content }: { content: NoteContent }) {
         />
       ))}
     </ChipRow>
-  ) : null;
+  );
 }

@@ -5,5 +5,5 @@ const PADDING = 14;
 export const styles = StyleSheet.create({
   card: { padding: PADDING },
   content: { gap: 6, margin: -PADDING, padding: PADDING },
-  title: { fontWeight: '700' },
+  title: { flex: 1, fontWeight: '700' },
 });

@@ -9,6 +9,7 @@ import { memo } from 'react';
 import {
   Card,
   Chip,
+  Icon,
   RejectionNotice,
   Row,
   SwipeRow,
@@ -34,6 +35,9 @@ import { useTheme } from '@/theme';
 import { trashNoteWithUndo } from '../trashNoteWithUndo';
 import { styles } from './NoteCard.styles';
 import { ChecklistPreview, ImagePreview, TextPreview } from './NotePreview';
+
+const MIN_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 6;
 
 interface NoteCardProps {
   note: Note;
@@ -61,6 +65,7 @@ export const NoteCard = memo(function NoteCard({
   const match =
     matchingLine && matchingLine !== title && truncatePreview(matchingLine);
   const text = match || bodyPreview;
+  const hasOnlyText = note.image_ids.length + note.checklist.length === 0;
   const sharing = describeSharing(note, userId);
   const conflict = note.conflicts.length > 0 && 'Two versions';
   const reminderDate =
@@ -107,6 +112,7 @@ export const NoteCard = memo(function NoteCard({
             title,
             match || preview,
             reminderDate && `reminder ${reminderDate}`,
+            isPinned && 'pinned',
             sharing,
             conflict,
           ]
@@ -116,11 +122,20 @@ export const NoteCard = memo(function NoteCard({
           style={styles.content}
           onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
         >
-          <Text variant="row" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
+          <Row gap={4} align="flex-start">
+            <Text variant="row" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {isPinned && <Icon icon={Pin} size={16} color="muted" />}
+          </Row>
           <ImagePreview imageIds={note.image_ids} />
-          {text ? <TextPreview text={text} isMatch={Boolean(match)} /> : null}
+          {text ? (
+            <TextPreview
+              text={text}
+              isMatch={Boolean(match)}
+              lineCount={hasOnlyText ? MAX_LINE_COUNT : MIN_LINE_COUNT}
+            />
+          ) : null}
           {!match && note.checklist.length > 0 && (
             <ChecklistPreview items={note.checklist} />
           )}

@@ -14,6 +14,7 @@ import type { ImageOrigin } from '@/platform/images';
 import { useTheme } from '@/theme';
 import { changeContent } from '../contentChanges';
 import { useActionItems } from '../useActionItems';
+import { useNoteLinks } from '../useNoteLinks';
 import { useNoteSession } from '../useNoteSession';
 import { usePresence } from '../usePresence';
 import { ActionItemChips } from './ActionItemChips';
@@ -43,10 +44,12 @@ export function NoteEditor({ noteId, note, draft }: NoteEditorProps) {
   );
   const presence = usePresence(session);
   const actionItems = useActionItems(noteId, content);
+  const links = useNoteLinks(content);
   const { pickPhotos, isPicking, denialBanner } = usePhotoPicker();
   const bodyRef = useRef<TextInput>(null);
   const [activeItemId, setActiveItemId] = useState<string>();
   const hasChecklist = content.checklist.length > 0;
+  const hasLinks = links.length > 0;
   const hasImages = content.image_ids.length > 0;
   const isUnsavedDraft = !note && !isBlankContent(content);
 
@@ -144,7 +147,11 @@ export function NoteEditor({ noteId, note, draft }: NoteEditorProps) {
           placeholder="Start writing"
           value={content.body}
           highlightedSentences={actionItems.map(item => item.text)}
-          style={hasChecklist || hasImages ? styles.body : styles.soleBody}
+          style={
+            hasChecklist || hasLinks || hasImages
+              ? styles.body
+              : styles.soleBody
+          }
           onFocus={() => setActiveItemId(undefined)}
         />
         {hasChecklist && (
@@ -157,7 +164,7 @@ export function NoteEditor({ noteId, note, draft }: NoteEditorProps) {
             onAddItem={addItem}
           />
         )}
-        <LinkChips content={content} />
+        {hasLinks && <LinkChips links={links} />}
         {hasImages && (
           <Attachments
             imageIds={content.image_ids}

@@ -5,13 +5,11 @@ import { Chip, Column, Icon, Row, Text } from '@/components';
 import { Photo } from '@/components/images/Photo';
 import { splitAtSentences } from '@/domain/notes/actionItems';
 import type { ChecklistItem } from '@/domain/notes/content';
-import { findLinks } from '@/domain/notes/links';
-import { useServices } from '@/hooks/useServices';
+import { matchUrls } from '@/domain/notes/links';
 import { joinDetails } from '@/text/phrases';
 import { useOpenLink } from '../useOpenLink';
 import { useStyles } from './NotePreview.styles';
 
-const MAX_LINE_COUNT = 6;
 const MAX_ITEM_COUNT = 4;
 
 export function ImagePreview({ imageIds }: { imageIds: string[] }) {
@@ -32,20 +30,21 @@ export function ImagePreview({ imageIds }: { imageIds: string[] }) {
 export function TextPreview({
   text,
   isMatch,
+  lineCount,
 }: {
   text: string;
   isMatch: boolean;
+  lineCount: number;
 }) {
   const styles = useStyles();
-  const { region } = useServices().platform.device;
   const openLink = useOpenLink();
-  const links = useMemo(() => findLinks(text, region), [text, region]);
+  const links = useMemo(() => matchUrls(text), [text]);
   const parts = splitAtSentences(
     text,
     links.map(link => link.text),
   );
   return (
-    <Text variant="preview" numberOfLines={MAX_LINE_COUNT}>
+    <Text variant="preview" numberOfLines={lineCount}>
       {parts.map((part, index) => {
         const link = links.find(({ text }) => text === part);
         return (
