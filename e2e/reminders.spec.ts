@@ -95,6 +95,29 @@ test('a custom repeat is described in words', async ({ app }) => {
   await expect(app.getText('Every Mon, Fri at 18:00')).toBeVisible();
 });
 
+test('a ten-day course of three daily times is one reminder', async ({
+  app,
+}) => {
+  await app.pressButton('New reminder');
+  await app.getField('Title').fill('Antibiotic');
+  await app.pickDateOrTime('Time', '08:00');
+  await app.pickDateOrTime('Add a time', '14:00');
+  await app.pickDateOrTime('Add a time', '20:00');
+  await app.pressButton('Repeat');
+  await app.chooseOption('Every day');
+  await app.chooseOption('After days', 'checkbox');
+  await app.pressButton('Done');
+  await app.pressButton('Save reminder');
+  await app.pressButton('Antibiotic');
+  await app.pressButton('Skip');
+  await app.waitForSync();
+
+  await expect(
+    app.getText('Every day for 10 days at 08:00, 14:00 and 20:00'),
+  ).toBeVisible();
+  await expect(app.getText('Next: Tomorrow, 14:00')).toBeVisible();
+});
+
 test('a reminder saved offline survives a restart and is sent after reconnecting', async ({
   app,
   server,

@@ -72,9 +72,7 @@ export const ReminderCard = memo(function ReminderCard({
   };
 
   if (occurrence?.status === 'sending') {
-    const nextChannel = occurrence.deliveries.find(
-      delivery => delivery.due_at,
-    )?.next_channel;
+    const nextChannel = steps[0]?.channel;
     return (
       <Card outline="warning" style={styles.outlinedCard}>
         <SyncedRow

@@ -8,6 +8,7 @@ import {
   TimeZoneRow,
 } from '@/components';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
+import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { formatAddress } from '@/domain/addresses';
 import { isTeamReminder } from '@/domain/reminders/sources';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
@@ -158,6 +159,9 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
           />
         )}
       </RowCard>
+      {canMoveRepeats && bindField('movesRepeats').value && (
+        <ZoneMoveBanner reminders={repeats} timeZone={timeZone.value} />
+      )}
     </EditorScreen>
   );
 }

@@ -74,6 +74,18 @@ test('the editor shows each recipient’s own times', async () => {
   expect(screen.getByText('You at 10:20 · Dad at 10:10')).toBeTruthy();
 });
 
+test('the editor says that a repeat has ended', async () => {
+  await renderScreen(
+    ReminderEditorScreen,
+    buildReminder({
+      due_at: '2027-01-01T10:00:00Z',
+      repeat_rule: 'FREQ=DAILY;COUNT=3',
+    }),
+  );
+
+  expect(screen.getByText(/This repeat has ended/)).toBeTruthy();
+});
+
 describe('hourly, with three channels 30 minutes apart', () => {
   const reminder = buildReminder({
     due_at: '2027-01-08T09:00:00Z',
@@ -90,6 +102,12 @@ describe('hourly, with three channels 30 minutes apart', () => {
         'Phone call, Skipped: the next reminder is due by then',
       ),
     ).toBeTruthy();
+  });
+
+  test('the next occurrence does not promise the call', async () => {
+    await renderScreen(ReminderDetailScreen, reminder);
+
+    expect(screen.getByText('Text › WhatsApp')).toBeTruthy();
   });
 
   test('the delivery log does not promise the call', async () => {

@@ -8,6 +8,7 @@ import {
   RowCard,
   showToast,
 } from '@/components';
+import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
 import {
   createPlannedItem,
   createReminderItem,
@@ -18,6 +19,7 @@ import {
   findPlannedOccurrenceFrom,
 } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { useAppDispatch } from '@/hooks/useStore';
 import {
   restoreOccurrence,
@@ -46,21 +48,24 @@ export function NextOccurrenceCard({
 }) {
   const dispatch = useAppDispatch();
   const next = findNextOccurrence(reminder, occurrences, now);
+  const steps = useRemainingSteps(
+    next && createPlannedOccurrence(reminder, next),
+  );
   if (!next) {
     return null;
   }
   const item = createPlannedItem(reminder, next);
   const repeats = Boolean(
-    reminder.lead
-      ? findPlannedOccurrenceFrom(reminder, next.scheduledAt + 1)
-      : reminder.repeat_rule,
+    reminder.repeat_rule ??
+    findPlannedOccurrenceFrom(reminder, next.scheduledAt + 1),
+  );
+  const channelNames = new Set(
+    steps.map(({ channel }) => CHANNEL_TEXTS[channel].shortName),
   );
   const row = (
     <ListRow
       title={`Next: ${formatDateAndTime(item.dueAt, now)}`}
-      subtitle={reminder.channels
-        .map(channel => CHANNEL_TEXTS[channel].shortName)
-        .join(' › ')}
+      subtitle={[...channelNames].join(' › ') || 'Nothing can be sent'}
       leading={<IconTile icon={CalendarClock} tone="neutral" />}
       trailing={
         repeats && (

@@ -5,6 +5,7 @@ import {
   ChoiceRow,
   Column,
   DateTimeField,
+  FieldError,
   Sheet,
   Text,
 } from '@/components';
@@ -23,6 +24,7 @@ interface RepeatSheetProps {
   value: ScheduleValues;
   /** The date from which another preset runs. It is later than `value.date` if the repeat has begun. */
   nextDate: string;
+  endNotice: string | undefined;
   onChange(value: ScheduleValues): void;
   onClose(): void;
 }
@@ -31,6 +33,7 @@ interface RepeatSheetProps {
 export function RepeatSheet({
   value,
   nextDate,
+  endNotice,
   onChange,
   onClose,
 }: RepeatSheetProps) {
@@ -107,6 +110,7 @@ export function RepeatSheet({
             startDate={date}
             onChange={changeRule}
           />
+          <FieldError message={endNotice} />
         </>
       )}
       {showsCustomFields && (

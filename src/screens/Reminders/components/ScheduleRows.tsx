@@ -58,6 +58,10 @@ export function ScheduleRows({
     ? describeRepeatPattern(repeatRule, date)
     : 'Doesn’t repeat';
   const period = repeatRule && describeRepeatPeriod(repeatRule, date, today);
+  const endNotice =
+    repeatRule && nextAt < context.now
+      ? 'This repeat has ended, so nothing more will be sent.'
+      : undefined;
   const dateText = formatRelativeDate(date, today);
 
   return (
@@ -79,7 +83,7 @@ export function ScheduleRows({
             Your time: {formatDateAndTime(nextAt, context.now)}
           </Text>
         )}
-        <FieldError message={error} />
+        <FieldError message={error ?? endNotice} />
       </Column>
       <Divider />
       {[timeZone, ...contacts.map(contact => contact.time_zone)].some(
@@ -131,6 +135,7 @@ export function ScheduleRows({
               : date
           }
           onChange={onChange}
+          endNotice={endNotice}
           onClose={repeatSheet.close}
         />
       )}
