@@ -2,6 +2,8 @@ import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
 import { NOTE_FIELDS_MIGRATION } from './noteFields';
 import { OCCURRENCE_KEYS_MIGRATION } from './occurrenceKeys';
+import { PLANNER_SCHEDULES_MIGRATION } from './plannerSchedules';
+import { REMINDER_LEADS_MIGRATION } from './reminderLeads';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
@@ -10,4 +12,6 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   NOTE_FIELDS_MIGRATION,
   SETTLEMENT_VERSIONS_MIGRATION,
   EVENT_SERIES_MIGRATION,
+  PLANNER_SCHEDULES_MIGRATION,
+  REMINDER_LEADS_MIGRATION,
 ];
