@@ -60,3 +60,40 @@ test('the overlap sheet warns before it moves an appointment, and the client is 
     containing: 'New time: Portraits (11:00)',
   });
 });
+
+test('a task that is edited and ticked in its editor passes the edit and its lead on', async ({
+  app,
+  page,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const taskId = await account.createRecord('/tasks', {
+    title: 'Rent',
+    due_date: '2027-01-08',
+    repeat_rule: 'FREQ=MONTHLY',
+  });
+  await account.createRecord('/reminders', {
+    title: 'Rent',
+    due_at: '2027-01-08T09:00:00Z',
+    time_zone: 'Europe/London',
+    lead: { days: 0, time: '18:00' },
+    channels: ['sms'],
+    source_kind: 'task',
+    source_id: taskId,
+  });
+  await app.signIn(account, `/tasks/${taskId}`);
+
+  await app.getField('Title').fill('Garage rent');
+  await app.chooseOption('Tomorrow', 'checkbox');
+  await app.chooseOption('The day before', 'checkbox');
+  await expect(page.getByRole('switch', { name: /^Remind me/ })).toContainText(
+    'Next: Today, 18:00',
+  );
+  await app.chooseOption('Done', 'checkbox');
+  await app.pressButton('Save task');
+  await app.waitForSync();
+  await server.setTime('2027-02-07T18:00:00Z');
+
+  const message = await server.waitForMessage({ channel: 'sms' });
+  expect(message.text).toContain('Garage rent (Mon 8 Feb)');
+});

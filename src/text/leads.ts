@@ -32,10 +32,10 @@ export function describeLeadDuration(
   if (minutes === 0) {
     return kind === 'task' ? 'When it’s due' : 'At the start';
   }
-  if (minutes === DAY_MINUTES) {
-    return '24 hours before';
+  if (minutes % DAY_MINUTES === 0) {
+    return `${formatDayCount(minutes / DAY_MINUTES)} before`;
   }
-  return `${minutes % DAY_MINUTES === 0 ? formatDayCount(minutes / DAY_MINUTES) : formatDuration(minutes)} before`;
+  return `${minutes % 60 === 0 ? formatCount(minutes / 60, 'hour') : formatDuration(minutes)} before`;
 }
 
 export function describeLead(

@@ -20,7 +20,12 @@ import {
   formatWeekday,
 } from './dates';
 import { describeLead, describeLeadDuration } from './leads';
-import { capitalizeText, formatCount, formatList } from './phrases';
+import {
+  capitalizeText,
+  formatCount,
+  formatList,
+  joinDetails,
+} from './phrases';
 
 export const UNITS_BY_FREQUENCY: Record<string, string> = {
   HOURLY: 'hour',
@@ -151,9 +156,10 @@ export function describeReminderRepeat({
   source,
 }: Reminder): string | null {
   if (lead) {
-    return source?.hasDeadlines
-      ? describeLeadDuration(lead, source.kind)
-      : 'Habit';
+    return joinDetails(
+      source && capitalizeText(source.kind),
+      source?.hasDeadlines && describeLeadDuration(lead, source.kind),
+    );
   }
   return (
     repeat_rule &&

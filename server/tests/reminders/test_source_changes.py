@@ -99,6 +99,19 @@ def test_moving_an_overdue_task_and_back_sends_nothing(
     delivery_driver.expect_messages("2027-01-09T09:00Z")
 
 
+def test_postponing_a_task_closes_its_unanswered_occurrence(
+    account, delivery_driver, create_source, create_linked_reminder
+):
+    task_id = create_source("task", due_date="2027-01-08")
+    create_linked_reminder("task", task_id, MORNING)
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("10:00")
+
+    account.patch(f"/tasks/{task_id}", {"due_date": "2027-01-09"})
+
+    assert get_status(account) == "cancelled"
+
+
 def test_successor_whose_lead_has_passed_is_announced_at_once(
     account, delivery_driver, create_source, create_linked_reminder
 ):

@@ -2,7 +2,7 @@ import { ChipButton, ChipRow, Column, DateTimeField } from '@/components';
 import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import { DAY_MINUTES, toDayLead, type Lead } from '@/domain/reminders/leads';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
-import { describeLeadDuration } from '@/text/leads';
+import { describeLead, describeLeadDuration } from '@/text/leads';
 
 const MINUTE_OPTIONS = [0, 10, 30, 60, DAY_MINUTES];
 const EVENING_TIME = '20:00';
@@ -24,7 +24,8 @@ export function LeadFields({
 }: LeadFieldsProps) {
   const leads = source.hasTimes ? value : value.map(toDayLead);
   const time = leads.find(lead => 'time' in lead)?.time;
-  const getLabel = (lead: Lead) => describeLeadDuration(lead, source.kind);
+  const getLabel = (lead: Lead) =>
+    (source.hasTimes ? describeLead : describeLeadDuration)(lead, source.kind);
   const presets: Lead[] = source.hasTimes
     ? [
         ...MINUTE_OPTIONS.map(minutes => ({ minutes })),

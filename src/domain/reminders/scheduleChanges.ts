@@ -2,10 +2,12 @@
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { HOUR_MS, toIsoInstant } from '../time';
 import {
+  createPlannedOccurrence,
   hasAttempts,
   hasExpired,
   isOpen,
   isUnconfirmed,
+  needsAnswer,
   predictRestart,
   predictSkip,
 } from './occurrences';
@@ -37,6 +39,24 @@ export function predictAlignment(
   // A move between two past times changes nothing that was or will be sent.
   const isMoved =
     scheduledAt !== previousAt && Math.max(scheduledAt, previousAt) > now;
+  if (
+    reminder.lead &&
+    (!planned || (isMoved && scheduledAt < Date.parse(reminder.due_at)))
+  ) {
+    return predictWithdrawal(occurrence, now);
+  }
+  if (
+    reminder.lead &&
+    planned &&
+    scheduledAt > now &&
+    isWithdrawn(occurrence, now)
+  ) {
+    return {
+      ...createPlannedOccurrence(reminder, planned),
+      id: occurrence.id,
+      status: 'scheduled',
+    };
+  }
   const aligned = { ...occurrence };
   if (isMoved || !hasExpired(occurrence, now)) {
     aligned.expires_at = findDueTimeFrom(
@@ -58,4 +78,22 @@ export function predictAlignment(
     );
   }
   return aligned;
+}
+
+/** Ends an unconfirmed occurrence whose source has left its date or moved into the past. */
+function predictWithdrawal(
+  occurrence: Occurrence,
+  now: number,
+): Occurrence | null {
+  if (!needsAnswer(occurrence)) {
+    return occurrence;
+  }
+  return hasAttempts(occurrence)
+    ? { ...predictSkip(occurrence), expires_at: toIsoInstant(now) }
+    : null;
+}
+
+/** Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns. */
+function isWithdrawn(occurrence: Occurrence, now: number): boolean {
+  return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
 }

@@ -1,8 +1,15 @@
+import type { AppThunk } from '@/app/store';
+import { pageReceived } from '@/redux/cache/cacheSlice';
+import { selectUnconfirmedItems } from '@/redux/reminders/reminderLists';
 import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
 import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildTask } from '@/testing/planRecords';
-import { buildReminder, TEST_USER } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import {
+  buildReminder,
+  buildSentOccurrence,
+  TEST_USER,
+} from '@/testing/records';
+import { buildSyncPage, createTestStore, TEST_NOW } from '@/testing/store';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { completeTask, reopenTask } from './taskCompletion';
 import { deleteTask, taskSelectors, updateTask } from './tasks';
@@ -132,3 +139,25 @@ test('a task and its reminder keep their wall-clock times in a new zone', () => 
   expect(getSource()).toMatchObject({ due_at: '2027-01-08T22:00:00Z' });
   expect(getReminder().next_due_at).toBe('2027-01-08T15:00:00Z');
 });
+
+test.each([
+  ['completing', completeTask],
+  ['postponing', (id: string) => updateTask(id, { due_date: '2027-01-09' })],
+])(
+  '%s a task removes its unanswered reminder from Home',
+  (_name, changeTask: (id: string) => AppThunk<unknown>) => {
+    const { store, sourceId, getReminder } = createLinkedStore(
+      'task',
+      { due_date: '2027-01-08' },
+      { lead: { days: 0, time: '09:00' } },
+    );
+    const occurrence = buildSentOccurrence(getReminder());
+    occurrence.status = occurrence.deliveries[0]!.status = 'exhausted';
+    store.dispatch(pageReceived(buildSyncPage({ occurrences: [occurrence] })));
+    expect(selectUnconfirmedItems(store.getState(), TEST_NOW)).toHaveLength(1);
+
+    store.dispatch(changeTask(sourceId));
+
+    expect(selectUnconfirmedItems(store.getState(), TEST_NOW)).toEqual([]);
+  },
+);

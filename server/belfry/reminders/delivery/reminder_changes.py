@@ -36,6 +36,13 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         due_at = planned.due_at if planned else occurrence.scheduled_at
         # A move between two past times changes nothing that was or will be sent.
         is_moved = due_at != occurrence.scheduled_at and max(due_at, occurrence.scheduled_at) > now
+        if reminder.lead and (planned is None or (is_moved and due_at < earliest)):
+            _withdraw_occurrence(transaction, occurrence)
+            continue
+        if reminder.lead and due_at > now and _is_withdrawn(occurrence, now):
+            for delivery in filter(is_current_recipient, occurrence.deliveries):
+                lifecycle.start_delivery(delivery)
+            is_moved = True
         if is_moved or not occurrence.has_expired(now):
             occurrence.expires_at = schedule.find_due_time_after(max(due_at, earliest))
         if planned is None:
@@ -91,6 +98,23 @@ def _cancel_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
         lifecycle.cancel_deliveries(transaction, occurrence)
     else:
         transaction.session.delete(occurrence)
+
+
+def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
+    """End an unconfirmed occurrence whose source has left its date or moved into the past."""
+    deliveries = lifecycle.list_unconfirmed_deliveries(occurrence)
+    if deliveries and not occurrence.has_attempts:
+        transaction.session.delete(occurrence)
+    elif deliveries:
+        for delivery in deliveries:
+            lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
+        occurrence.expires_at = transaction.now
+        lifecycle.refresh_occurrence(transaction, occurrence)
+
+
+def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
+    """Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns."""
+    return occurrence.status is OccurrenceStatus.CANCELLED and occurrence.has_expired(now)
 
 
 def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:

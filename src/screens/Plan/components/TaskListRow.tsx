@@ -7,6 +7,7 @@ import { TaskRow, type TaskRowProps } from '@/components/tasks/TaskRow';
 import { toDueFields, type Task } from '@/domain/tasks/task';
 import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
+import { makeUndoable } from '@/redux/sync/writeQueue';
 import { deleteTask, updateTask } from '@/redux/tasks/tasks';
 import { useStyles } from './TaskListRow.styles';
 
@@ -27,14 +28,14 @@ export const TaskListRow = memo(function TaskListRow({
   const dispatch = useAppDispatch();
 
   function moveToTomorrow(): void {
-    const { id, due_at, due_date } = task;
+    const { id, due_at } = task;
     const due = {
       date: addDays(getLocalDate(now), 1),
       time: due_at && getLocalTime(Date.parse(due_at)),
     };
-    dispatch(updateTask(id, toDueFields(due)));
-    showToast('Moved to tomorrow', () =>
-      dispatch(updateTask(id, { due_at, due_date })),
+    showToast(
+      'Moved to tomorrow',
+      dispatch(makeUndoable(updateTask(id, toDueFields(due)))),
     );
   }
 

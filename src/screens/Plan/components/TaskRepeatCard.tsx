@@ -1,5 +1,7 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { shallowEqual } from 'react-redux';
-import { Column, FieldError, RowCard, SwitchRow } from '@/components';
+import { Column, FieldError, Icon, RowCard, SwitchRow } from '@/components';
 import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
 import { getRepeatStart, type TaskFormValues } from '@/forms/taskForm';
@@ -37,6 +39,7 @@ export function TaskRepeatCard({
         {repeatRule !== null && isRescheduled && (
           <SwitchRow
             title="Move later repeats too"
+            leading={<Icon icon={CalendarSync} />}
             subtitle={
               values.movesRepeats
                 ? 'They follow the new date and time'
@@ -48,6 +51,7 @@ export function TaskRepeatCard({
         {repeatRule !== null && canRepeatFromCompletion(repeatRule) && (
           <SwitchRow
             title="Count from completion"
+            leading={<Icon icon={CalendarCheck} />}
             subtitle={`Due again ${describeCompletionRepeat(repeatRule)}`}
             {...bindField('repeatsFromCompletion')}
           />
