@@ -31,9 +31,8 @@ EXAMPLES_WITHOUT_IDS = [example for example in SESSION_EXAMPLES if not list_id_p
 
 @pytest.fixture
 def foreign_ids(owner):
-    return {
-        name: owner.get_value(name) for example in EXAMPLES_WITH_IDS for name in list_id_placeholders(example)
-    }
+    names = [name for example in EXAMPLES_WITH_IDS for name in list_id_placeholders(example)]
+    return {name: owner.get_value(name) for name in [*names, *CREATING_EXAMPLES]}
 
 
 def read_account_data(account):
