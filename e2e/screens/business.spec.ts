@@ -48,6 +48,8 @@ test('accessibility: clients and appointments', async ({
   await app.pressButton('Keep it');
 
   await app.pressButton('Edit event');
+  await app.pressButton('Delete');
+  await app.pressButton('Keep it');
   await app.getField('Location').fill('Riverside garden');
   await app
     .getText('They’ll be told the location changed')

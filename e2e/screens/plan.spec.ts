@@ -59,6 +59,11 @@ test('accessibility: repeating events', async ({
   await app.getField('Location').fill('Town hall');
   await app.pressButton('Save event');
   await inspectScreen('event-save-scope');
+
+  await app.pressButton('This event');
+  await app.pressButton('Pottery class');
+  await expect(app.getField('Location')).toHaveValue('Town hall');
+  await inspectScreen('event-editor-override');
 });
 
 test('accessibility: tasks and habits', async ({

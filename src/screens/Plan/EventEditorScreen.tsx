@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
 import {
   Card,
   EditorScreen,
@@ -9,6 +10,7 @@ import {
   type FinishEditing,
 } from '@/components';
 import { AttendeesCard } from '@/components/attendance/AttendeesCard';
+import { CancellationDialog } from '@/components/attendance/CancellationDialog';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
@@ -65,6 +67,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     selectIsEventAnnounced(state, eventId, now),
   );
   const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
+  const [cancellation, setCancellation] = useState<{ onConfirm(): void }>();
   const { form, values, initialValues, setField, bindField } = useEditorForm(
     () => createEventFormValues(initialEvent ?? draft, { now, timeZone }),
     createEventSchema(timeZone),
@@ -154,6 +157,12 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     target: OccurrenceReference,
     finishEditing: FinishEditing,
   ): boolean {
+    if (isAnnounced) {
+      setCancellation({
+        onConfirm: () => finishEditing(() => deleteEvent(target.event)),
+      });
+      return false;
+    }
     return requestScope(
       {
         action: 'delete',
@@ -245,6 +254,13 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           {...scopeRequest}
           date={getLocalDate(initialValues.startAt)}
           onClose={cancelScopeRequest}
+        />
+      )}
+      {cancellation && occurrence && (
+        <CancellationDialog
+          {...cancellation}
+          event={occurrence.event}
+          onCancel={() => setCancellation(undefined)}
         />
       )}
     </EditorScreen>
