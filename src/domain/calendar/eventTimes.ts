@@ -1,4 +1,5 @@
 // The times of one event and the dates of its repeat.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   getUntilDate,
   joinRule,
@@ -118,9 +119,12 @@ export function getTimesOnDate(
   };
 }
 
-export function getRepeatDates(event: CalendarEvent): RepeatDates {
-  return { startDate: event.local_start.slice(0, 10), rule: event.repeat_rule };
-}
+export const getRepeatDates = weakMapMemoize(
+  (event: CalendarEvent): RepeatDates => ({
+    startDate: event.local_start.slice(0, 10),
+    rule: event.repeat_rule,
+  }),
+);
 
 function toSchedule({ startDate, rule }: RepeatDates): Schedule {
   return { startAt: Date.parse(startDate), timeZone: 'UTC', repeatRule: rule };
@@ -148,8 +152,15 @@ export function findRepeatDate(
   return listRepeatDates(dates, firstDate, undefined, 1)[0];
 }
 
+const collectAllDates = weakMapMemoize(
+  (dates: RepeatDates) => new Set(listRepeatDates(dates, dates.startDate)),
+);
+
 export function includesDate(dates: RepeatDates, date: string): boolean {
-  return listRepeatDates(dates, date, date).length > 0;
+  // A rule with COUNT expands from its start, and an edit tests every excluded date.
+  return dates.rule?.includes('COUNT')
+    ? collectAllDates(dates).has(date)
+    : listRepeatDates(dates, date, date).length > 0;
 }
 
 export function continuesAfter(dates: RepeatDates, date: string): boolean {

@@ -6,14 +6,13 @@ An occurrence is identified by its original date, which is a date of exactly one
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
-from itertools import takewhile
 from typing import Any
 from uuid import UUID
 
 from belfry.core.repeat_rules import split_rule
 from belfry.planner.events.times import ONE_DAY, EventTimes, RepeatDates, set_rule_end
 
-MONTHLY_TOLERANCE = timedelta(days=7)
+MONTHLY_TOLERANCE_DAYS = 7
 """The distance between two monthly patterns, such as the second Friday and Saturday, varies this much."""
 
 
@@ -92,10 +91,10 @@ def find_moved_date(part: SeriesEvent, original_date: date, day_offset: int) -> 
         return None
     target = original_date + timedelta(days=part.day_offset - day_offset)
     is_by_month = split_rule(part.repeat_rule or "")["FREQ"] in ("MONTHLY", "YEARLY")
-    tolerance = MONTHLY_TOLERANCE if is_by_month else timedelta(0)
-    dates = part.dates.iterate_dates(target - tolerance)
-    candidates = takewhile(lambda candidate: candidate <= target + tolerance, dates)
-    return min(candidates, key=lambda candidate: abs(candidate - target), default=None)
+    tolerance_days = MONTHLY_TOLERANCE_DAYS if is_by_month else 0
+    offsets = sorted(range(-tolerance_days, tolerance_days + 1), key=abs)
+    candidates = (target + timedelta(days=offset) for offset in offsets)
+    return next((candidate for candidate in candidates if candidate in part.dates), None)
 
 
 def resolve_date(series: Series, original_date: date, day_offset: int) -> date:

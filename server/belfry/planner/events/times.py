@@ -3,6 +3,8 @@
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
+from itertools import takewhile
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -75,7 +77,7 @@ class RepeatDates:
         return Schedule(_to_midnight(self.start_date), "UTC", self.rule)
 
     def __contains__(self, candidate: date) -> bool:
-        return self.find_date_from(candidate) == candidate
+        return candidate in _collect_year_dates(self, candidate.year)
 
     def iterate_dates(self, earliest: date) -> Iterator[date]:
         return (instant.date() for instant in self._schedule.iterate_occurrences(_to_midnight(earliest)))
@@ -106,6 +108,12 @@ def set_rule_end(rule: str | None, end: date | int | None) -> str | None:
     elif end:
         parts["COUNT"] = str(end)
     return join_rule(parts)
+
+
+@lru_cache(maxsize=256)
+def _collect_year_dates(dates: RepeatDates, year: int) -> frozenset[date]:
+    """Cached, because an edit tests every excluded date and most rules expand from their start."""
+    return frozenset(takewhile(lambda each: each.year == year, dates.iterate_dates(date(year, 1, 1))))
 
 
 def _to_midnight(local_date: date) -> datetime:
