@@ -1,6 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.planner.events.helpers import build_times, create_series, edit_series
+from tests.sync.helpers import build_mutation, build_request, send_mutations, send_undoable_request
 
 RENAME = {"original_date": "2027-01-15", "changes": {"title": "Pilates"}}
 SCOPES = ["one", "following"]
@@ -68,3 +71,41 @@ def test_deleting_all_events_deletes_the_reminders_of_every_part(account, series
     edit_series(account, series_id, original_date="2027-01-08", scope="all")
 
     assert account.list_records("reminders") == []
+
+
+def test_each_date_is_reminded_once_after_a_batch_of_offline_edits(account, delivery_driver, series_id):
+    def build_edit(day, scope, hour):
+        body = {
+            "original_date": day,
+            "scope": scope,
+            "changes": build_times(day, hour),
+            "new_event_id": str(uuid4()),
+        }
+        return build_mutation(build_request("post", f"/events/{series_id}/change-occurrences", body))
+
+    send_mutations(
+        account,
+        build_edit("2027-01-22", "one", 20),
+        build_edit("2027-01-15", "all", 19),
+        build_edit("2027-01-29", "following", 21),
+    )
+
+    for time_text in ["2027-01-15T18:30Z", "2027-01-22T19:30Z", "2027-01-29T20:30Z"]:
+        delivery_driver.expect_messages(time_text, ("sms", account.user.phone))
+
+
+def test_escalation_continues_after_an_undone_edit(account, delivery_driver, series_id):
+    delivery_driver.run_at("17:30")
+    body = {**RENAME, "scope": "one", "new_event_id": str(uuid4())}
+    undo_path = send_undoable_request(account, "post", f"/events/{series_id}/change-occurrences", body)
+
+    account.post(undo_path).raise_for_status()
+
+    delivery_driver.expect_messages("17:40", ("voice", account.user.phone))
+
+
+def test_deleted_date_is_not_reminded_and_the_next_one_is(account, delivery_driver, series_id):
+    edit_series(account, series_id, original_date="2027-01-15", scope="one")
+
+    delivery_driver.expect_messages("17:30")
+    delivery_driver.expect_messages("2027-01-22T17:30Z", ("sms", account.user.phone))
