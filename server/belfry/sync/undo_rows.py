@@ -8,6 +8,7 @@ from uuid import UUID
 
 from psycopg.types.json import Jsonb
 from sqlalchemy import Result, Table, func, select, text
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from belfry.core.database import Base
@@ -71,10 +72,10 @@ class _LoggedTable:
                 has_inserted_rows = True
             elif names:
                 keys_by_changed_names[names].append(Jsonb(row_key))
-        # An inserted row can have taken the unique values of a deleted one.
         if has_inserted_rows and self._has_deleted_rows():
-            self.delete_inserted_rows()
-        self._insert_deleted_rows()
+            self._insert_replaced_rows()
+        else:
+            self._insert_deleted_rows()
         for names, row_keys in keys_by_changed_names.items():
             self._execute(
                 "UPDATE {table} AS target"
@@ -99,6 +100,16 @@ class _LoggedTable:
     def _has_deleted_rows(self) -> bool:
         query = "SELECT EXISTS (SELECT FROM undo_rows WHERE {is_logged} AND new_row IS NULL)"
         return bool(self._execute(query).scalar())
+
+    def _insert_replaced_rows(self) -> None:
+        """Keep the inserted rows for now if possible, because other tables' rows may have moved to them."""
+        try:
+            with self.session.connection().begin_nested():
+                self._insert_deleted_rows()
+        except IntegrityError:
+            # An inserted row has taken the unique values of a deleted one.
+            self.delete_inserted_rows()
+            self._insert_deleted_rows()
 
     def _insert_deleted_rows(self) -> None:
         names = [column.name for column in self.table.columns if column.computed is None]
