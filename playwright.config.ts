@@ -3,7 +3,7 @@ import which from 'which';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/buildPreview.ts',
+  globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -1,5 +1,6 @@
 import { expect, test as base } from './support/fixtures';
 import { startSmtpServer } from './support/smtpServer';
+import { startStackOnNewDatabase } from './support/stack';
 
 const test = base.extend<
   object,
@@ -13,9 +14,13 @@ const test = base.extend<
     },
     { scope: 'worker' },
   ],
-  serverSettings: [
-    ({ smtpServer }, use) => use(smtpServer.settings),
-    { scope: 'worker' },
+  stack: [
+    async ({ smtpServer }, use) => {
+      const stack = await startStackOnNewDatabase(smtpServer.settings);
+      await use(stack);
+      await stack.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
   ],
 });
 

@@ -1,11 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { test as base, expect, type Browser } from '@playwright/test';
 import type { DevClock } from '../../dev/platform/clock';
-import { listServerCommands } from '../../dev/serverCommands';
 import { AppDriver } from './AppDriver';
 import { expectNoAccessibilityViolations, saveScreenshots } from './inspection';
 import { ServerDriver } from './ServerDriver';
-import { runManageCommand, startStack, type Stack } from './stack';
+import type { Stack } from './stack';
 
 /** A Friday morning in London. */
 const START_TIME = '2027-01-08T09:00:00Z';
@@ -19,9 +17,7 @@ interface Fixtures {
 }
 
 interface WorkerFixtures {
-  /** Environment variables of the server's processes. */
-  serverSettings: Record<string, string>;
-  stack: Stack;
+  stack: Omit<Stack, 'stop'>;
 }
 
 /** Without this, an app would act on the previous time until its next poll of the server's clock. */
@@ -37,20 +33,10 @@ async function updateAppClocks(browser: Browser): Promise<void> {
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  serverSettings: [{}, { scope: 'worker' }],
   stack: [
-    async ({ serverSettings }, use) => {
-      const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
-      runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
-      const stack = await startStack(instanceName, listServerCommands, {
-        MIN_POLL_SECONDS: '0.4',
-        ...serverSettings,
-      });
-      await use(stack);
-      await stack.stop();
-      runManageCommand(instanceName, 'drop');
-    },
-    { scope: 'worker', timeout: 180_000 },
+    ({}, use, { parallelIndex }) =>
+      use(JSON.parse(process.env.WORKER_STACKS!)[parallelIndex]),
+    { scope: 'worker' },
   ],
   baseURL: ({ stack }, use) => use(stack.previewUrl),
   server: [

@@ -1,10 +1,11 @@
 import { execSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { expect } from '@playwright/test';
 import concurrently from 'concurrently';
 import { createApiProxy } from '../../dev/preview/apiProxy.mts';
 import { listServerCommands, MANAGE_COMMAND } from '../../dev/serverCommands';
 
-const STARTUP_TIMEOUT_MS = 90_000;
+const STARTUP_TIMEOUT_MS = 180_000;
 
 export interface Server {
   apiUrl: string;
@@ -88,6 +89,25 @@ export async function startStack(
     previewUrl: `http://127.0.0.1:${previewPort}`,
     async stop() {
       await Promise.all([server.stop(), previewServer.close()]);
+    },
+  };
+}
+
+/** `settings` are environment variables of the server. Stopping the stack drops its database. */
+export async function startStackOnNewDatabase(
+  settings?: Record<string, string>,
+): Promise<Stack> {
+  const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
+  runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
+  const stack = await startStack(instanceName, listServerCommands, {
+    MIN_POLL_SECONDS: '0.4',
+    ...settings,
+  });
+  return {
+    ...stack,
+    async stop() {
+      await stack.stop();
+      runManageCommand(instanceName, 'drop');
     },
   };
 }
