@@ -16,6 +16,7 @@ from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.replies import answers
+from belfry.reminders.replies.conversations import has_open_conversation
 from belfry.reminders.replies.interpretation.interpreter import Interpretation, ReplyIntent
 from belfry.reminders.replies.matching import Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
@@ -83,6 +84,8 @@ def apply_command(
             transaction, target, f"{answers.describe_reminder(transaction, attempt)} {state}."
         )
     if not is_certain:
+        return None
+    if interpretation.is_acknowledgement and has_open_conversation(transaction, reply, target.match, attempt):
         return None
     if has_alternatives:
         keyword = "DONE" if intent is ReplyIntent.CONFIRM else "SNOOZE"

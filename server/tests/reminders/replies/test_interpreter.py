@@ -67,7 +67,7 @@ def test_significant_word_is_not_ignored_as_part_of_a_name_or_title(text, contex
 
 def test_reaction_returns_its_quotation():
     assert interpret_reply("Liked “Maya: Tablets”") == Interpretation(
-        ReplyIntent.CONFIRM, quotation="Maya: Tablets"
+        ReplyIntent.CONFIRM, quotation="Maya: Tablets", is_acknowledgement=True
     )
 
 

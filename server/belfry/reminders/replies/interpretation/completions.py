@@ -1,8 +1,15 @@
 """Patterns of statements that a reminder's action is complete, such as "took them" or "fed the cat"."""
 
 import re
+from collections.abc import Sequence
 
-from belfry.reminders.replies.interpretation.phrases import CLOCK_TIME, DURATION, join_alternatives
+from belfry.reminders.replies.interpretation.phrases import (
+    APOLOGY,
+    CLOCK_TIME,
+    DURATION,
+    ENDEARMENT,
+    join_alternatives,
+)
 from belfry.reminders.replies.interpretation.tokens import APPROVAL, split_tokens
 from belfry.reminders.replies.interpretation.vocabulary import SIGNIFICANT_WORDS
 
@@ -48,14 +55,17 @@ PAST_FORMS_BY_VERB = {
     "wash": "washed",
     "water": "watered",
 }
-MEDICATION = (
-    "((morning|evening|night|lunchtime|bedtime|blood pressure|heart|water|pain|eye) )?"
-    "(tablets?|pills?|meds|medicines?|medications?|dose|vitamins?|capsules?|antibiotics?|insulin|drops"
-    "|inhaler|injection)"
+GENERIC_MEDICATION = "tablets?|pills?|meds|medicines?|medications?|dose|capsules?"
+MEDICATION_KINDS = ("vitamins?", "antibiotics?", "insulin", "drops", "inhaler", "injection")
+MEDICATION_PURPOSES = ("blood pressure", "heart", "water", "pain", "eye")
+DOSE_TIMES = ("morning", "lunchtime", "evening|night|bedtime")
+DRUG_NAME = (
+    "mg|[a-z]+(pril|olol|statin|sartan|dipine|prazole|formin|cillin|mycin|semide|thyroxine|farin|spirin)"
 )
-PAYMENT = "(bill|rent|money|payment|invoice|fees?|subs)"
+GENERIC_PAYMENT = "bill|money|payment|invoice"
+PAYMENT_KINDS = ("rent", "fees?", "subs")
 # "all the" is absent: "took all the pills" can report an overdose.
-DETERMINER = "((my|me|the|his|her|our|todays|both|both my|both of my|both the|all my|all of my) )?"
+DETERMINER = "((my|me|the|our|todays|both|both my|both of my|both the|all my|all of my) )?"
 PRONOUN = "(it|them|that|those|these|mine|both|all|it all|them all|them both|(both|all) of them)"
 ADVERB = "((just|already|now|all|both|finally|definitely) )*"
 ACTIVE_SUBJECT = f"((i|we) )?{ADVERB}(have )?{ADVERB}"
@@ -71,7 +81,9 @@ PAST_TIME = join_alternatives(
 
 
 def _join_statements(*statements: str) -> str:
-    return f"(and )?{join_alternatives(*statements)}( {PAST_TIME}){{0,3}}"
+    # Only a leading apology is for the delay. "Took them all, sorry" can report a mistake.
+    prefix = f"(and |{APOLOGY}( ({ENDEARMENT}) ,| ,)? )?"
+    return f"{prefix}{join_alternatives(*statements)}( {PAST_TIME}){{0,3}}"
 
 
 GENERIC_COMPLETION = _join_statements(
@@ -90,20 +102,39 @@ def build_completion_patterns(title: str) -> list[str]:
     title_words = [token for token in split_tokens(title) if token.isalpha()]
     verb = title_words[0] if title_words and title_words[0] in PAST_FORMS_BY_VERB else None
     statement_lists = [_build_title_statements(verb, title_words[1:] if verb else title_words)]
+    medication = _build_medication_pattern(title_words)
     if verb in (None, "take", "use", "give"):
-        statement_lists.append(_build_medication_statements())
-    if verb in (None, "pay"):
+        # The title can be the name of a drug that no pattern knows.
+        statement_lists.append(_build_medication_statements(medication or "dose"))
+    if verb == "pay" or (verb is None and medication is None):
+        payment = join_alternatives(GENERIC_PAYMENT, *_filter_by_title(PAYMENT_KINDS, title_words))
         statement_lists.append(
-            _build_statements(PAST_FORMS_BY_VERB["pay"], PAYMENT, "( in full| yesterday)?")
+            _build_statements(PAST_FORMS_BY_VERB["pay"], payment, "( in full| yesterday)?")
         )
     return [_join_statements(*statements) for statements in statement_lists]
 
 
-def _build_medication_statements() -> list[str]:
+def _filter_by_title(patterns: Sequence[str], title_words: list[str]) -> list[str]:
+    return [pattern for pattern in patterns if re.search(rf"\b({pattern})\b", " ".join(title_words))]
+
+
+def _build_medication_pattern(title_words: list[str]) -> str | None:
+    """Return the ways to name the title's medication and no other, or `None` if the title has none."""
+    if not _filter_by_title([GENERIC_MEDICATION, DRUG_NAME, *MEDICATION_KINDS], title_words):
+        return None
+    dose_time, purpose = (
+        join_alternatives(*_filter_by_title(qualifiers, title_words) or qualifiers)
+        for qualifiers in (DOSE_TIMES, MEDICATION_PURPOSES)
+    )
+    noun = join_alternatives(GENERIC_MEDICATION, *_filter_by_title(MEDICATION_KINDS, title_words))
+    return f"({dose_time} )?({purpose} )?{noun}"
+
+
+def _build_medication_statements(medication: str) -> list[str]:
     return [
-        *_build_statements("taken|swallowed", MEDICATION),
+        *_build_statements("taken|swallowed", medication),
         # "I've had it" can be a complaint.
-        f"{ACTIVE_SUBJECT}(took|popped|had(?! it$)) ({PRONOUN}|{DETERMINER}{MEDICATION})",
+        f"{ACTIVE_SUBJECT}(took|popped|had(?! it$)) ({PRONOUN}|{DETERMINER}{medication})",
         "(just|already) had it|(all |both |already )?took|down the hatch",
     ]
 
@@ -113,8 +144,8 @@ def _build_title_statements(verb: str | None, object_words: list[str]) -> list[s
     title_object = " ".join(word for word in object_words if word not in ("your", "the", "my", "out", "up"))
     # The whole object is safe even if one of its words is significant, as in "blood pressure".
     is_compound = " " in title_object
-    noun = join_alternatives(*nouns, *([re.escape(title_object)] if is_compound else []), "him|her")
-    noun_phrase = f"{noun}s?( {noun}){{0,3}}"
+    noun = join_alternatives(*nouns, *([re.escape(title_object)] if is_compound else []))
+    noun_phrase = f"({noun}s?( {noun}){{0,3}}|him|her)"
     particle = "( out)?" if "out" in object_words else "( up)?"
     statements = _build_statements(
         f"({PAST_FORMS_BY_VERB.get(verb or '', 'done')}){particle}", noun_phrase, particle

@@ -19,8 +19,8 @@ AUTOMATIC_REPLY_PATTERN = re.compile(
     r"|\bthis is an auto(matic|mated|-?generated)?[ -]?(reply|response|message)\s*([.:,)]|$)"
     r"|^I.m driving with (do not disturb|(driving )?focus)"
     r"|^\(?I.m not receiving notifications\. If this is urgent"
-    r"|\bsent from my car\W*$"
-    r"|\bI(.m| am) currently (out of (the )?office|on (annual |parental )?leave)\b[^?]*$"
+    r"|^I.m driving\b[^.]{0,20}\W*sent from my car\W*$"
+    r"|^thank(s| you) for your (e-?mail|message)\W+I(.m| am) currently out of (the )?office\b[^?]*$"
     r"|\bI(.m| am) out of (the )?office\b[^?]*\b(access to (my )?e-?mail|(on|upon) my return|when I return)"
     r"|\b(mailbox|inbox|number) (is (not |un)monitored|(cannot|does not) (receive|accept) (text|sms))"
     r"|\bmessage blocking is active\b",

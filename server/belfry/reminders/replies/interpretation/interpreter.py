@@ -7,11 +7,13 @@ no phrase accounts for makes it a `MESSAGE`, so negations, questions and symptom
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from datetime import date
 from enum import StrEnum
 from itertools import groupby
 
 from belfry.reminders.replies.interpretation import phrases
 from belfry.reminders.replies.interpretation.completions import GENERIC_COMPLETION, build_completion_patterns
+from belfry.reminders.replies.interpretation.event_days import mentions_other_day
 from belfry.reminders.replies.interpretation.generated_texts import is_automatic_reply, parse_reaction
 from belfry.reminders.replies.interpretation.signatures import remove_signature
 from belfry.reminders.replies.interpretation.tokens import (
@@ -46,6 +48,9 @@ class ReplyContext:
     """The names of the sender and the recipient, which a reply can use as a greeting or signature."""
     title: str = ""
     is_event: bool = False
+    event_date: date | None = None
+    today: date | None = None
+    """Like `event_date`, in the recipient's time zone."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,6 +63,8 @@ class Interpretation:
     """The text that a reaction quotes."""
     is_cancellation: bool = False
     """True for the opt-out keyword CANCEL, which also declines an appointment."""
+    is_acknowledgement: bool = False
+    """True for a confirmation that could answer any message, such as `ok`, unlike `done`."""
 
 
 NO_CONTEXT = ReplyContext()
@@ -84,12 +91,17 @@ def _interpret_text(text: str, context: ReplyContext) -> Interpretation:
         return Interpretation(ReplyIntent.HELP)
     if re.fullmatch(phrases.REPLY_NUMBERS, bare_text):
         return Interpretation(ReplyIntent.MESSAGE, _parse_numbers([bare_text], phrases.REPLY_NUMBERS))
+    if re.fullmatch(phrases.BARE_HEART, bare_text):
+        return Interpretation(ReplyIntent.CONFIRM, is_acknowledgement=True)
     for intent, (key_patterns, filler_patterns) in _build_grammar(context).items():
         if key_phrases := _find_key_phrases(
             tokens, key_patterns, [phrases.COURTESY, *filler_patterns], names
         ):
             is_statement = intent in (ReplyIntent.CONFIRM, ReplyIntent.DECLINE)
-            if not (is_statement and _has_third_person_subject(tokens, key_phrases, names)):
+            is_unrelated = _has_third_person_subject(tokens, key_phrases, names) or _has_other_day(
+                bare_text, context
+            )
+            if not (is_statement and is_unrelated):
                 return _build_interpretation(intent, key_phrases)
     return Interpretation(ReplyIntent.MESSAGE)
 
@@ -161,10 +173,21 @@ def _has_third_person_subject(tokens: list[str], key_phrases: list[str], names: 
     )
 
 
+def _has_other_day(text: str, context: ReplyContext) -> bool:
+    return bool(
+        context.event_date and context.today and mentions_other_day(text, context.event_date, context.today)
+    )
+
+
 def _build_interpretation(intent: ReplyIntent, key_phrases: list[str]) -> Interpretation:
     match intent:
         case ReplyIntent.CONFIRM:
-            return Interpretation(intent, _parse_numbers(key_phrases, phrases.NUMBERED_CONFIRMATION))
+            pattern = phrases.join_alternatives(phrases.ACKNOWLEDGEMENT, phrases.AGREEMENT)
+            return Interpretation(
+                intent,
+                _parse_numbers(key_phrases, phrases.NUMBERED_CONFIRMATION),
+                is_acknowledgement=all(re.fullmatch(pattern, phrase) for phrase in key_phrases),
+            )
         case ReplyIntent.SNOOZE:
             return _build_snooze(key_phrases)
         case _:

@@ -28,7 +28,7 @@ GRATITUDE = join_alternatives(
 FAREWELL = join_alternatives(
     "(i )?love (you|yes)( too| lots| loads| all)?|(lots of|much|with|all my) love( from)?|love from|ily|hugs",
     "(kind |kindest |best |warm |with )?regards|best( wishes)?|all the best|(yours )?(sincerely|faithfully)",
-    "bye|goodbye|take care|(good )?night|goodnight|ttyl|(speak|talk|chat)( to you)? (soon|later)",
+    "bye|take care|(good )?night|goodnight|ttyl|(speak|talk|chat)( to you)? (soon|later)",
     "see (you|yes) (soon|later)|have a (good|nice|great|lovely) (day|one|evening|night|weekend)",
     "x+|(xo)+x?",
 )
@@ -39,7 +39,7 @@ FRIENDLY_EMOJI = join_alternatives(HEART, SMILE)
 # A person before a phrase is its subject, unless the phrase is a clause or the person is being addressed.
 
 PERSON = f"{RELATIVE}|doc|coach|boss|baby|kiddo|boy|girl|man|mate|team|everyone"
-CLAUSE = f"(i|we|it|that|they|all|yes) .*|yes|done|{APPROVAL}|{HEART}"
+CLAUSE = f"(i|we|it|that|they|all|yes) .*|yes|done|{APPROVAL}"
 TOKENS_BEFORE_ADDRESSEE = frozenset(("hi", "hello", "hey", "hiya", "morning", "thanks", "you"))
 
 # Confirmations. completions.py has those that name the action.
@@ -51,14 +51,19 @@ DAY = join_alternatives(
     "today|tonight|tomorrow|(this|next) (week|weekend|morning|afternoon|evening)|in the morning",
     "(on |this |next )?((mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thurs?|fri|sat|sun)",
 )
-AFFIRMATIVE = join_alternatives(
+# Beside words, as in "love you ❤️", a heart is only affection.
+BARE_HEART = f"{HEART}( ({FRIENDLY_EMOJI}|x+))*"
+ACKNOWLEDGEMENT = join_alternatives(
     APPROVAL,
-    HEART,
-    "yes( please| indeed)?|ok( then| doke| dokey| dokie| doki)?|done please",
-    "sure( thing| did| have)?|of course",
+    "yes( please| indeed)?|ok( then| doke| dokey| dokie| doki)?",
+    "sure( thing)?|of course",
     "absolutely|definitely|certainly|affirmative|indeed|you bet|thumbs up|tick|check|all (good|ok|set)",
     "(i )?got (it|that|them|the message|your message)|(message )?(received|understood)|noted|acknowledged",
-    "(roger|copy)( that)?|(i |we )?(can )?confirm|(it is |that is |all )?confirmed|confirming",
+    "roger that|copy( that)?",
+)
+AFFIRMATIVE = join_alternatives(
+    ACKNOWLEDGEMENT,
+    "done please|sure (did|have)|(i |we )?(can )?confirm|(it is |that is |all )?confirmed|confirming",
 )
 NUMBERED_CONFIRMATION = join_alternatives(
     f"(done|yes|ok|confirm|confirmed|{APPROVAL})( ,)? {REPLY_NUMBERS}",
@@ -66,12 +71,17 @@ NUMBERED_CONFIRMATION = join_alternatives(
 )
 PRAISE = "(great|good|perfect|lovely|brilliant|brill|fab|super|excellent|wonderful|awesome|cool|grand|fine)"
 CONFIRMATION_FILLER = join_alternatives(
-    SMILE,
+    FRIENDLY_EMOJI,
     PRAISE,
-    f"{APOLOGY}( for the (delay|late reply)|( ,)?( i)? forgot to (reply|say|text|tell you))?",
+    f"{APOLOGY}( for the (delay|late reply)|( ,)?( i)? forgot to (reply|say|text|tell you))",
     "oh|ah|lol|haha|nice one|no (problem|worries|bother)|(do not|not to|no need to) worry|all (is )?well",
 )
+AGREEMENT = join_alternatives(
+    f"(that is|it is|that sounds|sounds|that will be|that time is|still) ({PRAISE}|ok)( (for|with|by) me)?",
+    "(that |that time |it )(still )?(works|suits)( for)?( me| us)?|(works for|suits) (me|us)|perfect",
+)
 ATTENDANCE = join_alternatives(
+    AGREEMENT,
     "((i |we )?(will|shall)|well)( both| all| definitely)? "
     f"(be there|be coming|be attending|attend|come)( {DAY})?",
     f"((i am|we are|were) )?(still |definitely )?(coming|attending)( {DAY})?",
@@ -79,8 +89,6 @@ ATTENDANCE = join_alternatives(
     "(i |we )?can (come|attend|make it|make that|be there)|(i am )?on my way|omw|wouldnt miss it",
     f"((i |we )?will )?see (you|yes)( all)? (then|there|{DAY})",
     "(i am |i )?(looking|look) forward to (it|seeing you)",
-    f"(that is|it is|that sounds|sounds|that will be|that time is|still) ({PRAISE}|ok)( (for|with|by) me)?",
-    "(that |that time |it )(still )?(works|suits)( for)?( me| us)?|(works for|suits) (me|us)|perfect",
     "(i |i would like to )?(confirm|confirming) (my|the|our) (appointment|booking|attendance)",
     f"(appointment|booking) confirmed|(confirmed|confirming|ok|all good) for {DAY}",
 )
@@ -191,7 +199,7 @@ OPT_OUT_REQUEST = join_alternatives(
 )
 OPT_OUT_FILLER = join_alternatives(
     APOLOGY,
-    "ok|please|kindly|just|(right )?now|immediately|i said|enough|(i am )?not interested|[🛑✋🚫⛔]",
+    "ok|please|kindly|just|(right )?now|immediately|i said|enough|goodbye|(i am )?not interested|[🛑✋🚫⛔]",
     "i do not know (you|who you are|who this is)|this (is not|isnt) (?!the$|a$)[a-z]+|and",
 )
 OPT_IN_REQUEST = join_alternatives(

@@ -50,7 +50,14 @@ def remove_signature(text: str, given_names: Set[str]) -> str:
             return "\n".join(lines[:index])
     text = "\n".join(lines)
     match = TRAILING_NAME_PATTERN.search(text)
-    return text[: match.start()] if match and _is_full_name(match[1], given_names) else text
+    return text[: match.start()] if match and _is_trailing_name(match[1], given_names) else text
+
+
+def _is_trailing_name(text: str, given_names: Set[str]) -> bool:
+    """On the reply's own line, an unknown word after a given name can be a verb, as in "Ok. Sue Slipped"."""
+    first_word, *other_words = split_words(text) or [""]
+    has_unknown_word = first_word in given_names and not set(other_words) <= given_names
+    return _is_full_name(text, given_names) and not has_unknown_word
 
 
 def _is_signature(lines: list[str], given_names: Set[str]) -> bool:
