@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.channel_sender import Channel, FailureReason, OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 
 
@@ -37,6 +37,8 @@ class InboundReply:
     is_automatic: bool = False
     """True if the headers say that a program sent it."""
     is_from_page: bool = False
+    is_sender_verified: bool = True
+    """False if `address` is an e-mail's From header, which can be forged."""
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,8 @@ class InboundHooks:
 
     receive_reply: Callable[[Runtime, InboundReply], OutboundMessage | None]
     """Returns the answer to send, if any."""
+    record_answer_failure: Callable[[Transaction, UUID, FailureReason], None]
+    """Takes the id of an answer that was not sent."""
     record_receipt: Callable[[Transaction, UUID, bool], None]
     """Takes the id of the sent message and whether it was delivered."""
     find_message_id: Callable[[Transaction, str], UUID | None]

@@ -4,6 +4,7 @@ import time
 import traceback
 from collections.abc import Awaitable, Callable, Sequence
 
+from belfry.channels.inbound import InboundHooks
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.channel_sender import (
     ChannelSender,
@@ -80,9 +81,31 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
 
 
 def send_answer(runtime: Runtime, answer: OutboundMessage) -> None:
-    """Send `answer`. A failure is only logged, because the reply has already taken effect."""
+    """Make the first send of `answer`. No failure is raised, because the reply has already taken effect."""
     try:
         runtime.rate_limiter.enforce_limit("answers_per_address", ANSWERS_PER_ADDRESS, answer.address)
-        send_message(runtime, answer)
-    except ApiError as error:
-        logger.warning("answer on channel=%s was not sent: %s", answer.channel, error.code)
+    except ApiError:
+        _record_answer_failure(
+            runtime, answer, SendError(FailureReason.REJECTED, "answers_per_address reached")
+        )
+    else:
+        send_answers(runtime, [answer])
+
+
+def send_answers(runtime: Runtime, answers: Sequence[OutboundMessage]) -> None:
+    for channel, sender in runtime.channel_senders.items():
+        batch = [
+            answer
+            for answer in answers
+            if answer.channel == channel and not is_address_blocked(answer.address, runtime.settings)
+        ]
+        outcomes = asyncio.run(send_batch(sender, batch)) if batch else []
+        for answer, outcome in zip(batch, outcomes, strict=True):
+            if isinstance(outcome, SendError):
+                _record_answer_failure(runtime, answer, outcome)
+
+
+def _record_answer_failure(runtime: Runtime, answer: OutboundMessage, error: SendError) -> None:
+    logger.warning("answer=%s channel=%s failed: %s", answer.id, answer.channel, error)
+    with runtime.begin_transaction() as transaction:
+        runtime.get_hooks(InboundHooks).record_answer_failure(transaction, answer.id, error.reason)

@@ -26,6 +26,7 @@ from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sent_messages import find_message_id
 from belfry.reminders.delivery.undo import reopen_passed_occurrence
 from belfry.reminders.models import SourceKind
+from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
 from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
@@ -54,6 +55,7 @@ HOOKS = [
     InboundHooks(
         receive_reply=receive_reply,
         find_message_id=find_message_id,
+        record_answer_failure=record_answer_failure,
         record_receipt=receive_receipt,
     ),
     InvitationHooks(handlers=[note_invitations.INVITATION_HANDLER, space_invitations.INVITATION_HANDLER]),

@@ -32,7 +32,12 @@ def seed_records(transaction: Transaction, user: User) -> None:
         )
 
     add_reply("all done love x", 0, ReplyOutcome.CONFIRMED, applied_at=confirmed_at)
-    add_reply("Only four left in the box", 3, ReplyOutcome.FORWARDED)
+    add_reply(
+        "Only four left in the box",
+        3,
+        ReplyOutcome.FORWARDED,
+        answer=f"We've passed your message on to {user.name}.",
+    )
     session.add(
         DirectMessage(
             text="I'll collect the new ones on Monday",

@@ -59,17 +59,40 @@ def test_quoted_or_qualified_keyword_does_not_acknowledge(original, receive_emai
         {"Precedence": "auto_reply"},
         {"X-Autoreply": "yes"},
         {"Return-Path": "<>"},
-        {"To": "belfry@example.com"},
         {"To": f"belfry+{TOKEN}@example.com"},
     ],
     ids=str,
 )
-def test_automatic_or_unauthenticated_reply_is_ignored(
+def test_automatic_reply_or_unknown_token_has_no_effect(
     original, receive_email, smtp_server, account, headers
 ):
     receive_email(build_reply(original, "DONE", headers=headers))
 
     assert (get_status(account), smtp_server.emails) == ("sending", [])
+
+
+@pytest.mark.parametrize("text", ["I have fallen", "DONE", "STOP"])
+def test_email_without_a_token_is_only_forwarded(original, receive_email, account, text):
+    receive_email(build_reply(original, text, headers={"To": "belfry@example.com"}))
+
+    [reply] = account.list_records("replies")
+    assert (reply["text"], reply["outcome"], reply["is_sender_verified"]) == (text, "forwarded", False)
+
+
+def test_strangers_email_is_neither_forwarded_nor_answered(original, receive_email, smtp_server, account):
+    headers = {"From": "stranger@example.com", "To": "belfry@example.com"}
+
+    receive_email(build_reply(original, "Cheap watches", headers=headers))
+
+    assert (account.list_records("replies"), smtp_server.emails) == ([], [])
+
+
+def test_ok_to_belfrys_answer_does_not_acknowledge(original, receive_email, smtp_server, account):
+    receive_email(build_reply(original, "I have run out"))
+
+    receive_email(build_reply(smtp_server.emails.pop(), "ok"))
+
+    assert get_status(account) == "sending"
 
 
 def test_answer_goes_to_the_recipient_whatever_the_from_header(original, receive_email, smtp_server):

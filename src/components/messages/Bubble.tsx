@@ -6,7 +6,7 @@ import { createStyles, RADII } from '@/theme';
 interface BubbleProps {
   text: string;
   caption?: string;
-  variant?: 'incoming' | 'outgoing' | 'failed';
+  variant?: 'incoming' | 'outgoing' | 'automatic' | 'failed';
   numberOfLines?: number;
   /** Follows the caption. */
   action?: ReactNode;
@@ -15,6 +15,7 @@ interface BubbleProps {
 const TEXT_COLORS = {
   incoming: { text: 'text', caption: 'muted' },
   outgoing: { text: 'onStrong', caption: 'onStrong' },
+  automatic: { text: 'text', caption: 'muted' },
   failed: { text: 'text', caption: 'danger' },
 } as const;
 
@@ -31,6 +32,7 @@ export function Bubble({
     <View style={[styles.bubble, styles[variant]]}>
       <Text
         selectable={numberOfLines === undefined}
+        variant={variant === 'automatic' ? 'caption' : undefined}
         color={colors.text}
         numberOfLines={numberOfLines}
       >
@@ -71,6 +73,11 @@ const useStyles = createStyles(({ colors, tones }) => ({
     alignSelf: 'flex-end',
     borderBottomRightRadius: TAIL_RADIUS,
     backgroundColor: tones.accent.strong,
+  },
+  automatic: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: TAIL_RADIUS,
+    backgroundColor: tones.accent.tint,
   },
   failed: {
     alignSelf: 'flex-end',

@@ -57,9 +57,9 @@ def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> 
     if parsing.is_report(email.obj):
         if parsing.reports_permanent_failure(email.obj):
             _record_bounce(runtime, email.obj, mailbox_address)
-    elif (reply := _parse_reply(runtime, email, mailbox_address)) and (
-        answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply)
-    ):
+        return
+    reply = _parse_reply(runtime, email, mailbox_address)
+    if answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply):
         send_answer(runtime, answer)
 
 
@@ -74,15 +74,15 @@ def _record_bounce(runtime: Runtime, report: Message, mailbox_address: str) -> N
             hooks.record_receipt(transaction, message_id, False)
 
 
-def _parse_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> InboundReply | None:
+def _parse_reply(runtime: Runtime, email: MailMessage, mailbox_address: str) -> InboundReply:
     token = find_reply_token(mailbox_address, [*email.to, *email.cc])
-    if token is None:
-        return None
+    # Only the token authenticates a reply: the From and Date headers can hold anything.
+    address = None if token else email.from_.lower() or None
     return InboundReply(
         channel=Channel.EMAIL,
-        message_id=f"{token}:{email.obj.get('Message-ID', email.uid)}",
-        # The token authenticates the reply. The From and Date headers can hold anything, so neither is used.
-        address=None,
+        message_id=f"{token or address}:{email.obj.get('Message-ID', email.uid)}",
+        address=address,
+        is_sender_verified=token is not None,
         sent_at=runtime.clock.now(),
         text=extract_reply_text(email),
         token=token,

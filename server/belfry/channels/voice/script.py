@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from belfry.core.channel_sender import RecipientAction, ReminderContent
 
+GREETING = "Hello, this is Belfry."
 SECONDS_FOR_KEYPRESS = 8
 NAMES_BY_ABBREVIATION = {name[:3]: name for name in [*calendar.day_name, *calendar.month_name]}
 
@@ -21,11 +22,13 @@ class Prompt:
 
 def build_opening_prompt(reminder: ReminderContent) -> Prompt:
     source, spoken_time = reminder.sender_name or "Belfry", _format_spoken_time(reminder.time_text)
-    announcement = f"This is a reminder from {source}, for {spoken_time}. {reminder.title}."
+    announcement = f"You have a reminder from {source}, for {spoken_time}. {reminder.title}."
     menu = "Press 1 to confirm, or 2 to be reminded again later."
     if reminder.is_alert:
-        return Prompt(f"Hello. This is an alert from {source}. {reminder.body} {menu} To opt out, press 9.")
-    return Prompt(f"Hello. {announcement} {menu} {announcement} {menu} To opt out, press 9.")
+        return Prompt(
+            f"{GREETING} You have an alert from {source}. {reminder.body} {menu} To opt out, press 9."
+        )
+    return Prompt(f"{GREETING} {announcement} {menu} {announcement} {menu} To opt out, press 9.")
 
 
 def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | None) -> Prompt:

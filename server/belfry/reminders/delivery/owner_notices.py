@@ -18,6 +18,8 @@ from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_mess
 
 BATCH_SIZE = 50
 RETRY_DELAY = timedelta(minutes=5)
+REPLY_RETRY_DELAY = timedelta(seconds=45)
+"""A reply can be a call for help. This only has to exceed the gateways' timeouts."""
 MAX_ATTEMPT_COUNT = 8
 MAX_LISTED_NOTICES = 5
 
@@ -62,7 +64,8 @@ def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]
             # Otherwise an "ok" to this notice would confirm the owner's latest reminder.
             log_sent_messages(transaction, [(message, MessageOrigin(owner.id, is_to_owner=True))])
         for notice in notices:
-            notice.due_at = transaction.now + RETRY_DELAY * 2**notice.attempt_count
+            retry_delay = REPLY_RETRY_DELAY if notice.is_reply else RETRY_DELAY
+            notice.due_at = transaction.now + retry_delay * 2**notice.attempt_count
             notice.attempt_count += 1
             if message is None or notice.attempt_count == MAX_ATTEMPT_COUNT:
                 session.delete(notice)

@@ -19,7 +19,7 @@ from belfry.reminders.delivery.sent_messages import (
 )
 
 INTRODUCING_CHANNELS = (Channel.SMS, Channel.EMAIL)
-"""WhatsApp's approved templates and the call's script have no room for an introduction."""
+"""WhatsApp's templates and the call's script name Belfry in every message instead."""
 
 _pairs = (
     func.unnest(bindparam("owner_ids", type_=ARRAY(Uuid)), bindparam("addresses", type_=ARRAY(Text)))

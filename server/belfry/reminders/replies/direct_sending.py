@@ -18,11 +18,12 @@ from belfry.reminders.delivery.messages import build_conversation_content, build
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
 from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas
 from belfry.reminders.delivery.sent_messages import MessageOrigin, SentMessage
+from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import DirectMessage
 
 BATCH_SIZE = 20
-RETRY_DELAY = timedelta(minutes=1)
-MAX_ATTEMPT_COUNT = 4
+LEASE_DURATION = timedelta(minutes=2)
+RETRY_PERIOD = timedelta(minutes=15)
 
 
 def send_direct_messages(runtime: Runtime) -> int:
@@ -56,7 +57,7 @@ def record_direct_receipt(transaction: Transaction, message_id: UUID, is_deliver
 
 
 def _claim_due_messages(transaction: Transaction) -> Sequence[DirectMessage]:
-    """Skip the messages that must not be sent, and postpone the others to their retry time."""
+    """Skip the messages that must not be sent, and lease the others, so that a crash loses none."""
     records = transaction.session.scalars(
         select(DirectMessage)
         .where(DirectMessage.due_at <= transaction.now)
@@ -68,7 +69,7 @@ def _claim_due_messages(transaction: Transaction) -> Sequence[DirectMessage]:
         if reason := _find_skip_reason(transaction, record):
             _finish_message(record, AttemptResult.SKIPPED, skip_reason=reason)
         else:
-            record.due_at = transaction.now + RETRY_DELAY * 2**record.attempt_count
+            record.due_at = transaction.now + LEASE_DURATION
             record.attempt_count += 1
     return records
 
@@ -114,9 +115,11 @@ def _record_outcomes(transaction: Transaction, outcomes: Mapping[UUID, SendResul
         if isinstance(outcome, SendResult):
             _finish_message(record, AttemptResult.QUEUED)
         elif (
-            outcome.reason is not FailureReason.GATEWAY_UNAVAILABLE
-            or record.attempt_count >= MAX_ATTEMPT_COUNT
+            outcome.reason is FailureReason.GATEWAY_UNAVAILABLE
+            and transaction.now < record.created_at + RETRY_PERIOD
         ):
+            record.due_at = get_retry_time(record.created_at, transaction.now)
+        else:
             _finish_message(record, AttemptResult.FAILED, failure_reason=outcome.reason)
 
 

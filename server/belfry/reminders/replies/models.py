@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Uuid
+from sqlalchemy import ARRAY, ForeignKey, Index, Uuid, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.channels.inbound import MediaKind
@@ -51,6 +51,8 @@ class Reply(Record):
     text: Mapped[str]
     media_kind: Mapped[MediaKind | None]
     is_from_page: Mapped[bool] = mapped_column(default=False)
+    is_sender_verified: Mapped[bool] = mapped_column(default=True, server_default=true())
+    """False for an e-mail without a token. It is forwarded, and never interpreted."""
     sent_at: Mapped[datetime]
     received_at: Mapped[datetime]
 
@@ -63,9 +65,16 @@ class Reply(Record):
     candidate_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     """For an unmatched reply: a sent message of each account that the question offers, in its order."""
 
+    answer: Mapped[str | None]
+    """Belfry's answer to the recipient; null if there was none, or if it could not be sent."""
+    answer_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    """The time of the next send; null once the gateway has taken `answer`."""
+
     # No foreign keys: a reply outlives its reminder.
     occurrence_id: Mapped[UUID | None]
     delivery_id: Mapped[UUID | None]
+    referenced_message_id: Mapped[UUID | None]
+    """The sent message that the reply's token or quotation names."""
 
 
 class DirectMessage(OwnedRecord):

@@ -1,10 +1,15 @@
 """Decides the outcome of a reply whose account is known. A wrong confirmation is the worst result."""
 
+from dataclasses import replace
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
 from sqlalchemy import or_, select
 
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.messages import find_announced_time, is_event_reminder
+from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies import answers
 from belfry.reminders.replies.consent import CONSENT_INTENTS, apply_consent_change
@@ -23,7 +28,7 @@ from belfry.reminders.replies.reminder_commands import ReplyTarget, apply_comman
 def interpret_stored_reply(reply: Reply, context: ReplyContext | None = None) -> Interpretation:
     if reply.outcome is ReplyOutcome.AUTOMATIC:
         return Interpretation(ReplyIntent.AUTOMATIC)
-    if reply.media_kind:
+    if reply.media_kind or not reply.is_sender_verified:
         return Interpretation(ReplyIntent.MESSAGE)
     return interpret_reply(reply.text, context or ReplyContext())
 
@@ -35,7 +40,7 @@ def apply_matched_reply(
     message = match.message
     target = lock_target(transaction, match)
     contact = _assign_reply(transaction, reply, target)
-    interpretation = interpret_stored_reply(reply, _build_context(target, contact))
+    interpretation = interpret_stored_reply(reply, _build_context(transaction, reply, target, contact))
     intent = interpretation.intent
 
     if intent is ReplyIntent.AUTOMATIC:
@@ -76,12 +81,23 @@ def _assign_reply(transaction: Transaction, reply: Reply, target: ReplyTarget) -
     return contact
 
 
-def _build_context(target: ReplyTarget, contact: Contact | None) -> ReplyContext:
+def _build_context(
+    transaction: Transaction, reply: Reply, target: ReplyTarget, contact: Contact | None
+) -> ReplyContext:
     names = tuple(filter(None, [target.match.message.sender_name, contact.name if contact else None]))
     if target.attempt is None:
         return ReplyContext(names=names)
-    reminder = target.attempt.delivery.occurrence.reminder
-    return ReplyContext(names=names, title=reminder.title, is_event=is_event_reminder(reminder))
+    delivery = target.attempt.delivery
+    reminder = delivery.occurrence.reminder
+    context = ReplyContext(names=names, title=reminder.title)
+    if not is_event_reminder(reminder):
+        return context
+    time_zone = ZoneInfo((get_recipient(delivery) or reminder).time_zone)
+    event_time = find_announced_time(transaction, delivery.occurrence)
+    event_date = event_time.astimezone(time_zone).date() if isinstance(event_time, datetime) else event_time
+    return replace(
+        context, is_event=True, event_date=event_date, today=reply.sent_at.astimezone(time_zone).date()
+    )
 
 
 def _apply_command(

@@ -8,10 +8,10 @@ from sqlalchemy import func, select
 from belfry.channels.inbound import InboundReply
 from belfry.core.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery.messages import build_conversation_content
 from belfry.reminders.delivery.receipts import record_receipt
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies import matching, unmatched
+from belfry.reminders.replies.answer_sending import build_answer
 from belfry.reminders.replies.direct_sending import record_direct_receipt
 from belfry.reminders.replies.interpretation.interpreter import ReplyIntent
 from belfry.reminders.replies.matching import Match
@@ -40,14 +40,9 @@ def apply_reply(transaction: Transaction, inbound: InboundReply) -> OutboundMess
     answer = _route_reply(transaction, reply, inbound, referenced_message)
     if answer is None or inbound.is_from_page:
         return None
-    token = referenced_message.token if referenced_message else None
-    return OutboundMessage(
-        channel=inbound.channel,
-        address=address,
-        subject="We got your reply",
-        text=f"Belfry: {answer}",
-        conversation=build_conversation_content(transaction, token) if token else None,
-    )
+    reply.answer = answer
+    reply.referenced_message_id = referenced_message.id if referenced_message else None
+    return build_answer(transaction, reply)
 
 
 def receive_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
@@ -69,6 +64,7 @@ def _store_reply(transaction: Transaction, inbound: InboundReply, address: str) 
         text=_sanitize_text(inbound.text),
         media_kind=inbound.media_kind,
         is_from_page=inbound.is_from_page,
+        is_sender_verified=inbound.is_sender_verified,
         sent_at=inbound.sent_at,
         received_at=_get_arrival_time(transaction, address),
         outcome=ReplyOutcome.AUTOMATIC if inbound.is_automatic else ReplyOutcome.UNMATCHED,

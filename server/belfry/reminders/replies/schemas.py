@@ -20,11 +20,13 @@ class ReplyRecord(ResponseSchema):
     text: str
     media_kind: MediaKind | None
     is_from_page: bool
+    is_sender_verified: bool
     sent_at: datetime
     received_at: datetime
     outcome: ReplyOutcome
     decision: ReplyDecision | None
     is_unread: bool
+    answer: str | None
     occurrence_id: UUID | None
     delivery_id: UUID | None
 

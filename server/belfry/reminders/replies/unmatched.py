@@ -49,6 +49,9 @@ def apply_unmatched_reply(
         _notify_waiting_owners(transaction, reply, recent_messages)
         reply.candidate_ids = [message.id for message in candidates]
         lines.append(_build_question(reply, dict(zip(ascii_uppercase, candidates, strict=False))))
+    elif not reply.is_sender_verified:
+        # Belfry never wrote to this address, and an answer to spam would go to a forged sender.
+        return None
     elif not _list_unmatched_replies(transaction, reply.address, QUESTION_VALIDITY)[1:]:
         lines.append("We can't tell who your message is for, so nobody has seen it.")
     return "\n".join(lines) or None

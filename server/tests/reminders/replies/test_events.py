@@ -50,6 +50,21 @@ def test_ok_after_a_refusal_does_not_confirm(delivery_driver, account, appointme
     assert get_delivery_status(account) == "declined"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_outcome"),
+    [
+        ("See you Friday", "confirmed"),
+        ("See you Monday", "forwarded"),
+        ("See you next week", "forwarded"),
+        ("Can't do tomorrow", "forwarded"),
+    ],
+)
+def test_named_day_must_be_the_events(delivery_driver, account, appointment_message, text, expected_outcome):
+    delivery_driver.send_reply(DAD_PHONE, text)
+
+    assert list_outcomes(account) == [(text, expected_outcome)]
+
+
 def test_cancel_declines_and_opts_out(delivery_driver, account, appointment_message):
     delivery_driver.send_reply(DAD_PHONE, "CANCEL")
 

@@ -32,6 +32,7 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
         caption={joinDetails(
           formatTime(reply.received_at),
           describeReading(reply),
+          !reply.is_sender_verified && 'sender not verified',
         )}
         action={
           canUndoReply(reply, delivery) && (
@@ -43,6 +44,13 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
           )
         }
       />
+      {reply.answer ? (
+        <Bubble
+          variant="automatic"
+          text={reply.answer}
+          caption="Belfry’s answer"
+        />
+      ) : null}
       {canAskQuestion && needsDecision(reply, delivery) && (
         <Column style={styles.question}>
           <Text variant="button" color="warning">

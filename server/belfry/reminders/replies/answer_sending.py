@@ -1,0 +1,77 @@
+"""Repeats the answers that a gateway did not take, until they are sent or stale."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from belfry.channels.sending import send_answers
+from belfry.core.channel_sender import FailureReason, OutboundMessage
+from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery.messages import build_conversation_content
+from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.delivery.throttling import get_retry_time
+from belfry.reminders.replies.models import Reply, ReplyOutcome
+
+BATCH_SIZE = 20
+MAX_ANSWER_AGE = timedelta(minutes=15)
+STATE_CHANGING_OUTCOMES = (
+    ReplyOutcome.CONFIRMED,
+    ReplyOutcome.DECLINED,
+    ReplyOutcome.SNOOZED,
+    ReplyOutcome.OPTED_OUT,
+    ReplyOutcome.OPTED_IN,
+)
+
+
+def build_answer(transaction: Transaction, reply: Reply) -> OutboundMessage:
+    token = transaction.session.scalar(select(SentMessage.token).filter_by(id=reply.referenced_message_id))
+    return OutboundMessage(
+        id=reply.id,
+        channel=reply.channel,
+        address=reply.address,
+        subject="We got your reply",
+        text=f"Belfry: {reply.answer}",
+        conversation=build_conversation_content(transaction, token) if token else None,
+    )
+
+
+def record_answer_failure(transaction: Transaction, reply_id: UUID, reason: FailureReason) -> None:
+    reply = transaction.session.get(Reply, reply_id, with_for_update=True)
+    if reply is None or reason is FailureReason.TIMEOUT:
+        return
+    if reason is FailureReason.GATEWAY_UNAVAILABLE:
+        reply.answer_due_at = get_retry_time(reply.received_at, transaction.now)
+    else:
+        reply.answer = None
+
+
+def resend_answers(runtime: Runtime) -> int:
+    """Send one batch and return its size."""
+    with runtime.begin_transaction() as transaction:
+        replies = transaction.session.scalars(
+            select(Reply)
+            .where(Reply.answer_due_at <= transaction.now)
+            .order_by(Reply.answer_due_at)
+            .limit(BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+        ).all()
+        for reply in replies:
+            reply.answer_due_at = None
+            if _is_answer_stale(transaction, reply):
+                reply.answer = None
+        answers = [build_answer(transaction, reply) for reply in replies if reply.answer]
+    send_answers(runtime, answers)
+    return len(replies)
+
+
+def _is_answer_stale(transaction: Transaction, reply: Reply) -> bool:
+    if reply.decision or transaction.now - reply.received_at > MAX_ANSWER_AGE:
+        return True
+    is_about_reminder = reply.outcome not in (ReplyOutcome.FORWARDED, ReplyOutcome.UNMATCHED)
+    is_superseded = exists().where(
+        Reply.address == reply.address,
+        Reply.received_at > reply.received_at,
+        Reply.outcome.in_(STATE_CHANGING_OUTCOMES if is_about_reminder else [ReplyOutcome.OPTED_OUT]),
+    )
+    return bool(transaction.session.scalar(select(is_superseded)))
