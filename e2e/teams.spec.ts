@@ -213,6 +213,8 @@ test.describe('a team of two', () => {
       }),
       'DONE',
     );
-    await expect(app.getButton('Training')).toContainText('1 of 2 confirmed');
+    await expect(app.getButton('Training')).toContainText(
+      '1 going · 1 no answer',
+    );
   });
 });

@@ -31,15 +31,26 @@ test('accessibility: clients and appointments', async ({
     '/business',
   );
   await app.waitForSync();
+  await inspectScreen('business-agenda');
+
+  await app.selectTab('Unpaid');
+  await inspectScreen('business-unpaid');
+
+  await app.pressButton('Catalogue shoot');
+  await app.pressButton('Add a note');
+  await app.getField('Note').fill('Send the white background set first.');
+  await app.pressButton('Done');
+  await inspectScreen('appointment-past');
+
+  await app.pressButton('Back');
+  await app.selectTab('Clients');
   await inspectScreen('business-clients');
 
   await app.pressButton('Elena Rossi');
   await inspectScreen('client-detail');
 
   await app.pressButton('Back');
-  await app.selectTab('Appointments');
-  await inspectScreen('business-appointments');
-
+  await app.selectTab('Agenda');
   await app.pressButton('Elena Rossi');
   await inspectScreen('appointment-detail');
 
@@ -64,4 +75,34 @@ test('accessibility: clients and appointments', async ({
   await page.goto('/plan?date=2027-01-09');
   await expect(app.getButton('Portrait session')).toBeVisible();
   await inspectScreen('appointment-calendar');
+});
+
+test('accessibility: attendance of a team event', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/plan?date=2027-01-11',
+  );
+  await expect(app.getButton('League match')).toContainText('3 going');
+  await app.pressButton('League match');
+  await app.pressButton('Felix');
+  await inspectScreen('attendance-member');
+
+  await app.chooseOption('Not going', 'checkbox');
+  await app.waitForSync();
+  await expect(app.getButton('Felix')).toContainText('Set by you');
+  await inspectScreen('attendance');
+
+  await app.pressButton('Next date');
+  await app.pressButton('Edit event');
+  await app.pressButton('Delete');
+  await app.pressButton('This and following events');
+  await inspectScreen('attendance-cancellation');
+  await app.pressButton('Cancel and tell them');
+  await server.waitForMessage({
+    containing: 'All later dates are cancelled too.',
+  });
 });

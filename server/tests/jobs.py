@@ -1,10 +1,11 @@
 from belfry.reminders.delivery.jobs import JOBS as DELIVERY_JOBS
 from belfry.reminders.replies.jobs import JOBS as REPLY_JOBS
+from belfry.teams.attendance.jobs import JOBS as ATTENDANCE_JOBS
 
 MAX_POLL_COUNT = 100
 
 
-def run_due_jobs(runtime, jobs=(*DELIVERY_JOBS, *REPLY_JOBS)):
+def run_due_jobs(runtime, jobs=(*ATTENDANCE_JOBS, *DELIVERY_JOBS, *REPLY_JOBS)):
     """Do the work of the scheduler and a worker in this process, until none of `jobs` is due."""
     for _ in range(MAX_POLL_COUNT):
         with runtime.begin_transaction() as transaction:

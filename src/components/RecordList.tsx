@@ -2,12 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '@/theme';
+import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FirstSyncBoundary } from './FirstSyncBoundary';
 import { Column } from './Layout';
 import { StatusBarBackdrop, useSyncedScrollProps } from './Screen';
 import { SectionHeader } from './SectionHeader';
 import { SyncBanner } from './SyncBanner';
+import { Text } from './Text';
 
 interface RecordListProps<Item extends object> {
   /** A string is a section title. */
@@ -17,6 +19,10 @@ interface RecordListProps<Item extends object> {
   getKey(item: Item): string;
   /** Rows are recycled, so a row must not keep state of its own. */
   renderItem(item: Item): ReactElement;
+  /** Makes each section one card, whose rows `renderItem` wraps in `GroupedRow`. */
+  isGrouped?: boolean;
+  /** Exempts an item from `isGrouped`. */
+  hasOwnCard?(item: Item): boolean;
   /** With two columns, each item goes to the shorter one. */
   columnCount?: 1 | 2;
   /** Null if the header shows the empty state. */
@@ -33,6 +39,8 @@ export function RecordList<Item extends object>({
   formatTitle = title => title,
   getKey,
   renderItem,
+  isGrouped = false,
+  hasOwnCard,
   columnCount = 1,
   emptyState,
   header,
@@ -41,6 +49,36 @@ export function RecordList<Item extends object>({
   const { refreshControl, contentContainerStyle } = useSyncedScrollProps({
     isUnderStatusBar: Boolean(header),
   });
+  const isInCard = (item: Item | string | undefined) =>
+    isGrouped && typeof item === 'object' && !hasOwnCard?.(item);
+
+  function renderRow(item: Item | string, index: number) {
+    if (typeof item === 'string') {
+      return (
+        <View style={styles.item}>
+          {isGrouped ? (
+            <Text role="heading" variant="label" color="muted">
+              {formatTitle(item)}
+            </Text>
+          ) : (
+            <SectionHeader title={formatTitle(item)} />
+          )}
+        </View>
+      );
+    }
+    if (!isInCard(item)) {
+      return <View style={styles.item}>{renderItem(item)}</View>;
+    }
+    const isLast = !isInCard(items[index + 1]);
+    return (
+      <View style={[styles.item, !isLast && styles.joined]}>
+        <CardSegment isFirst={!isInCard(items[index - 1])} isLast={isLast}>
+          {renderItem(item)}
+        </CardSegment>
+      </View>
+    );
+  }
+
   return (
     <>
       <FlashList
@@ -52,15 +90,7 @@ export function RecordList<Item extends object>({
         }}
         keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
         getItemType={item => typeof item}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            {typeof item === 'string' ? (
-              <SectionHeader title={formatTitle(item)} />
-            ) : (
-              renderItem(item)
-            )}
-          </View>
-        )}
+        renderItem={({ item, index }) => renderRow(item, index)}
         ListHeaderComponent={
           <View style={styles.fullWidth}>
             {header}
@@ -95,4 +125,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER - GAP / 2 },
   fullWidth: { marginHorizontal: GAP / 2 - GUTTER },
   item: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
+  joined: { paddingBottom: 0 },
 });

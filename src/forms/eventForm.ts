@@ -32,6 +32,11 @@ import { getAttendeeId, type AttendeeFields } from '@/redux/teams/attendance';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { EVENT_DEFAULTS, type EventDraft } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import {
+  createAmountSchema,
+  formatAmountInput,
+  parseAmountInput,
+} from '@/text/amountInput';
 import { createTextSchema, titleSchema } from './fieldSchemas';
 
 const MAX_DURATION_MS = 366 * DAY_MS;
@@ -48,6 +53,9 @@ export interface EventFormValues extends Interval {
   /** Null until the user changes the stored reminders. */
   timings: Timing[] | null;
   attendees: AttendeeFields;
+  feeText: string;
+  /** Undefined in a form that has no fee field. */
+  feeCurrency: string | undefined;
 }
 
 export function getDefaultLead(isAllDay: boolean): Lead {
@@ -82,7 +90,11 @@ export function resolveOccurrenceDate(
 
 export function createEventFormValues(
   draft: EventDraft,
-  { now, timeZone }: { now: number; timeZone: string },
+  {
+    now,
+    timeZone,
+    currency,
+  }: { now: number; timeZone: string; currency?: string },
 ): EventFormValues {
   const defaultStartAt = draft.start_at
     ? Date.parse(draft.start_at)
@@ -111,6 +123,10 @@ export function createEventFormValues(
       reminder_lead_minutes: event.reminder_lead_minutes,
       reminder_channels: event.reminder_channels,
     },
+    feeText: event.fee
+      ? formatAmountInput(event.fee.amount, event.fee.currency)
+      : '',
+    feeCurrency: event.fee?.currency ?? currency,
   };
 }
 
@@ -120,11 +136,18 @@ function getFormInterval(values: EventFormValues): Interval {
     : values;
 }
 
+function toFee({ attendees, feeText, feeCurrency: currency }: EventFormValues) {
+  const amount =
+    attendees.contact_id && currency && parseAmountInput(feeText, currency);
+  return amount ? { amount, currency } : null;
+}
+
 export function toEventFields(values: EventFormValues) {
   return {
     title: values.title,
     location: values.location || null,
     ...values.attendees,
+    fee: toFee(values),
   };
 }
 
@@ -225,6 +248,11 @@ export function isAttendeeRemindedOnSave(
   );
 }
 
+export function hasStartPassed(values: EventFormValues, now: number): boolean {
+  const { startAt, endAt } = getFormInterval(values);
+  return (values.isAllDay ? endAt : startAt) <= now;
+}
+
 function getDurationMs(values: EventFormValues): number {
   const { startAt, endAt } = getFormInterval(values);
   return endAt - startAt;
@@ -257,6 +285,13 @@ export function createEventSchema(timeZone: string) {
           );
         },
       ),
+    feeText: string().when(
+      ['attendees', 'feeCurrency'],
+      ([attendees, currency], schema) =>
+        attendees.contact_id && currency
+          ? createAmountSchema(currency, { isOptional: true })
+          : schema,
+    ),
     attendees: mixed<AttendeeFields>()
       .defined()
       .test(

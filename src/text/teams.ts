@@ -1,4 +1,3 @@
-import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
 import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { getAddressKind } from '@/domain/reminders/escalation';
 import type { RecipientProgress } from '@/domain/teams/recipientProgress';
@@ -7,9 +6,8 @@ import {
   type DeliverySummary,
   type Team,
 } from '@/domain/teams/teams';
-import { getLocalDate } from '@/domain/time';
 import type { Channel, Contact } from '@/services/api/types';
-import { formatDateAndTime, formatRelativeDate, formatTime } from './dates';
+import { formatTime } from './dates';
 import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
@@ -34,13 +32,6 @@ export function describeTeam(team: Team, members: Contact[]): string {
   );
 }
 
-export function describeEventStart(event: CalendarEvent, now: number): string {
-  const { startAt } = getEventInterval(event);
-  return event.is_all_day
-    ? formatRelativeDate(getLocalDate(startAt), getLocalDate(now))
-    : formatDateAndTime(startAt, now);
-}
-
 export function describeConfirmations(summary: DeliverySummary): string {
   return `${summary.confirmed_count} of ${summary.recipient_count} confirmed`;
 }
@@ -48,18 +39,18 @@ export function describeConfirmations(summary: DeliverySummary): string {
 /** Summarises a recipient's log by its most informative entry. */
 export function describeProgress({
   status,
-  bestDelivery,
+  delivery,
 }: RecipientProgress): string {
-  const { attempts, ended_at } = bestDelivery;
+  const { attempts, ended_at } = delivery;
   if (status === 'confirmed' && ended_at) {
-    return `${describeAcknowledgement(bestDelivery)} at ${formatTime(ended_at)}`;
+    return `${describeAcknowledgement(delivery)} at ${formatTime(ended_at)}`;
   }
   const attempt =
     attempts.filter(wasAttemptSent).at(-1) ??
     attempts.find(({ skip_reason }) => skip_reason !== 'no_address') ??
     attempts[0];
   if (!attempt) {
-    return bestDelivery.status === 'missed'
+    return delivery.status === 'missed'
       ? 'It was too late to send'
       : 'Nothing sent yet';
   }

@@ -19,6 +19,7 @@ from belfry.reminders.replies.models import DirectMessage, Reply
 from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
 from belfry.sync.models import AppliedMutation, StagedBatch, SyncEpoch, UndoLog
+from belfry.teams.attendance.retention import delete_attendance_history
 
 EXPIRED_CODE_RETENTION = timedelta(hours=1)
 """Until it is deleted, an expired code is reported as expired instead of incorrect."""
@@ -64,6 +65,10 @@ def delete_old_notifications(runtime: Runtime) -> None:
     delete_rows(runtime, Notification, Notification.created_at < runtime.clock.now() - HISTORY_RETENTION)
 
 
+def delete_old_attendance(runtime: Runtime) -> None:
+    delete_attendance_history(runtime, runtime.clock.now() - HISTORY_RETENTION)
+
+
 def delete_old_messages(runtime: Runtime) -> None:
     now = runtime.clock.now()
     delete_rows(runtime, DirectMessage, DirectMessage.created_at < now - HISTORY_RETENTION)
@@ -92,6 +97,7 @@ JOBS = [
     for run in (
         delete_expired_codes,
         delete_idle_sessions,
+        delete_old_attendance,
         delete_old_messages,
         delete_old_mutations,
         delete_old_undo_logs,

@@ -22,6 +22,14 @@ class RecipientAction(StrEnum):
     OPT_IN = "opt_in"
 
 
+class ResponseKind(StrEnum):
+    """What a message asks its recipient for."""
+
+    DONE = "done"
+    YES_OR_NO = "yes_or_no"
+    NONE = "none"
+
+
 class FailureReason(StrEnum):
     TIMEOUT = "timeout"
     """The outcome is unknown: the message may have arrived."""
@@ -63,6 +71,9 @@ class ReminderContent:
     """True for a team alert, whose message is its body."""
     introduction: str | None = None
     """Explains Belfry in the first message to an address."""
+    response_kind: ResponseKind = ResponseKind.DONE
+    calendar_file: str | None = None
+    """An iCalendar attachment for an e-mail."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -18,10 +18,12 @@ from belfry.reminders.delivery import entities as delivery_entities
 from belfry.reminders.replies import entities as replies_entities
 from belfry.sync.registry import SyncEntity
 from belfry.teams import entities as teams_entities
+from belfry.teams.attendance import entities as attendance_entities
 from belfry.teams.business import entities as business_entities
 
 ENTITIES: list[SyncEntity[Any]] = [
     *accounts_entities.ENTITIES,
+    *attendance_entities.ENTITIES,
     *bills_entities.ENTITIES,
     *business_entities.ENTITIES,
     *contacts_entities.ENTITIES,

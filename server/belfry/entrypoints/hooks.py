@@ -17,11 +17,13 @@ from belfry.money.spaces.service import create_personal_space
 from belfry.notes import image_usages as note_images
 from belfry.notes import invitations as note_invitations
 from belfry.notes.models import Note
+from belfry.planner.events.models import Event
 from belfry.planner.events.reminder_source import EventReminderSource
 from belfry.planner.events.service import EventHooks
 from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.reminder_source import TaskReminderSource
 from belfry.planner.tasks.summary import build_task_summary
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sent_messages import find_message_id
 from belfry.reminders.delivery.undo import reopen_passed_occurrence
@@ -32,9 +34,19 @@ from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.sync.undo import UndoHooks
-from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
-from belfry.teams.attendance.event_changes import announce_cancellation, announce_update, detach_client
+from belfry.teams.attendance import answers
+from belfry.teams.attendance.calendar_files import build_calendar_file
+from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
+from belfry.teams.attendance.event_changes import (
+    announce_change,
+    announce_creation,
+    announce_update,
+    detach_client,
+)
+from belfry.teams.attendance.models import Attendance
+from belfry.teams.business.fees import FeeReminderSource
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
+from belfry.teams.models import Team
 from belfry.teams.service import remove_contact_from_teams
 
 HOOKS = [
@@ -42,14 +54,21 @@ HOOKS = [
         after_create=create_personal_space,
         before_update=[apply_account_update, validate_default_channels],
     ),
+    AttendanceHooks(
+        record_answer=answers.record_answer,
+        revert_answer=answers.revert_answer,
+        record_comment=answers.record_comment,
+        has_declined=answers.has_declined,
+        build_calendar_file=build_calendar_file,
+    ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
         before_delete=[remove_contact_from_teams, reject_contact_in_use, detach_client, remove_recipient],
     ),
     EventHooks(
-        after_create=schedule_attendee_reminders,
+        after_create=announce_creation,
         around_update=announce_update,
-        before_delete=announce_cancellation,
+        before_delete=announce_change,
     ),
     ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),
     InboundHooks(
@@ -66,8 +85,7 @@ HOOKS = [
             SourceKind.BILL: BillReminderSource,
             SourceKind.DEBT: DebtReminderSource,
             SourceKind.EVENT: EventReminderSource,
-            SourceKind.TEAM_EVENT: EventReminderSource,
-            SourceKind.APPOINTMENT: EventReminderSource,
+            SourceKind.FEE: FeeReminderSource,
         },
         assign_sender_name=assign_sender_name,
         build_task_summary=build_task_summary,
@@ -75,5 +93,6 @@ HOOKS = [
     UndoHooks(
         irreversible_models={Invitation, Note, Space, SpaceMember, User},
         after_delete={Occurrence: reopen_passed_occurrence},
+        after_revert={Attendance: queue_series_check, Event: queue_series_check, Team: queue_team_checks},
     ),
 ]

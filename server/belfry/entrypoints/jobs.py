@@ -9,8 +9,10 @@ from belfry.money.exports import jobs as exports_jobs
 from belfry.notes import jobs as notes_jobs
 from belfry.reminders.delivery import jobs as delivery_jobs
 from belfry.reminders.replies import jobs as replies_jobs
+from belfry.teams.attendance import jobs as attendance_jobs
 
 JOBS = [
+    *attendance_jobs.JOBS,
     *channels_jobs.JOBS,
     *delivery_jobs.JOBS,
     *exchange_rates_jobs.JOBS,

@@ -23,10 +23,12 @@ from belfry.reminders.delivery import sent_messages
 from belfry.reminders.replies import models as replies_models
 from belfry.sync import models as sync_models
 from belfry.teams import models as teams_models
+from belfry.teams.attendance import models as attendance_models
 from belfry.teams.business import models as business_models
 
 MODEL_MODULES = [
     accounts_models,
+    attendance_models,
     auth_models,
     bills_models,
     business_models,

@@ -27,6 +27,7 @@ from belfry.reminders.channel_tests import router as channel_tests_router
 from belfry.reminders.delivery.router import router as delivery_router
 from belfry.reminders.replies.router import router as replies_router
 from belfry.reminders.router import router as reminders_router
+from belfry.teams.attendance.router import router as attendance_router
 from belfry.teams.business.router import router as business_router
 from belfry.teams.router import router as teams_router
 
@@ -34,6 +35,7 @@ ROUTERS = [
     account_data_router,
     accounts_router,
     assistant_router,
+    attendance_router,
     auth_router,
     bills_router,
     business_router,

@@ -4,11 +4,13 @@ from belfry.channels.inbound import InboundReply
 from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
+from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.sent_messages import find_sent_message
 from belfry.reminders.replies.receiving import apply_reply
+from belfry.teams.attendance.answers import find_booking
 
 MESSAGES_PER_ADDRESS = "20 per hour"
 
@@ -28,6 +30,13 @@ def apply_link_action(transaction: Transaction, token: str, action: RecipientAct
         case _:
             return False
     return True
+
+
+def has_start_changed(transaction: Transaction, token: str, start_key: str) -> bool:
+    """Return whether the event was moved after its page was rendered with `start_key`."""
+    link = find_link(transaction, token)
+    booking = find_booking(transaction, link.attempt.delivery) if link and link.attempt else None
+    return booking is not None and get_start_key(booking) != start_key
 
 
 def submit_message(transaction: Transaction, token: str, form_id: str, text: str) -> None:

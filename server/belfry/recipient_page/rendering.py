@@ -10,15 +10,16 @@ from belfry.contacts.opt_outs import has_opt_out
 from belfry.core.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
 from belfry.core.templating import render_page
-from belfry.recipient_page.event_details import EventDetails, build_event_details, find_event
+from belfry.recipient_page.event_details import EventDetails, build_event_details
 from belfry.recipient_page.links import find_link
 from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES, is_acknowledgeable
-from belfry.reminders.delivery.messages import build_page_url, build_reminder_content
+from belfry.reminders.delivery.messages import build_page_url, build_reminder_content, is_event_reminder
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus
-from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, can_decline, is_bill_unpaid
+from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, is_bill_unpaid
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.step_plan import can_snooze
 from belfry.reminders.delivery.time_formats import format_time
+from belfry.teams.attendance.answers import find_booking
 
 TEMPLATE_DIRECTORY = "recipient_page/templates"
 MAX_MESSAGE_LENGTH = 1000
@@ -30,6 +31,7 @@ class PageView(StrEnum):
     OPT_OUT_QUESTION = "stop"
     RESCHEDULE = "reschedule"
     MESSAGE_SENT = "sent"
+    TIME_CHANGED = "moved"
     SNOOZE_REFUSED = "not-snoozed"
 
 
@@ -47,7 +49,7 @@ class ReminderState:
     status: DeliveryStatus
     can_confirm: bool
     can_snooze: bool
-    can_decline: bool
+    is_cancelled_event: bool
     snooze_end_text: str | None
     is_bill_unpaid: bool
 
@@ -78,17 +80,17 @@ def render_recipient_page(
 
 def _build_reminder_state(transaction: Transaction, attempt: Attempt) -> ReminderState:
     delivery, now = attempt.delivery, transaction.now
-    event = find_event(transaction, delivery)
+    booking = find_booking(transaction, delivery)
     can_confirm = is_acknowledgeable(delivery.status, delivery.ended_at, now)
     snooze_end = now + timedelta(minutes=RECIPIENT_SNOOZE_MINUTES)
     is_confirmed_by_owner = delivery.is_owner and delivery.status in CONFIRMED_STATUSES
     return ReminderState(
         content=build_reminder_content(transaction, attempt),
-        event=build_event_details(event, delivery.contact, now) if event and delivery.contact else None,
+        event=build_event_details(booking, now) if booking else None,
         status=delivery.status,
         can_confirm=can_confirm,
         can_snooze=can_confirm and not delivery.is_snoozed and can_snooze(transaction, delivery, snooze_end),
-        can_decline=can_decline(delivery),
+        is_cancelled_event=booking is None and is_event_reminder(delivery.occurrence.reminder),
         snooze_end_text=_format_snooze_end(transaction, delivery),
         is_bill_unpaid=is_confirmed_by_owner and is_bill_unpaid(transaction, delivery.occurrence),
     )

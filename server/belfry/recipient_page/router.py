@@ -15,8 +15,7 @@ from belfry.core.dependencies import RequestTransaction
 from belfry.core.errors import RateLimitError
 from belfry.core.runtime import Transaction
 from belfry.core.templating import PAGE_HEADERS
-from belfry.recipient_page.actions import apply_link_action, submit_message
-from belfry.recipient_page.event_details import build_calendar_file, find_event
+from belfry.recipient_page.actions import apply_link_action, has_start_changed, submit_message
 from belfry.recipient_page.links import find_link
 from belfry.recipient_page.rendering import (
     MAX_MESSAGE_LENGTH,
@@ -25,6 +24,7 @@ from belfry.recipient_page.rendering import (
     render_recipient_page,
 )
 from belfry.reminders.delivery.messages import build_page_url
+from belfry.teams.attendance.calendar_files import build_calendar_file
 
 router = APIRouter(prefix="/ack/{token}", tags=["acknowledgement"], default_response_class=HTMLResponse)
 
@@ -54,15 +54,16 @@ def redirect_form_address(transaction: RequestTransaction, token: str) -> Respon
 @router.get("/event.ics", response_class=Response)
 def download_calendar_file(transaction: RequestTransaction, token: str) -> Response:
     link = find_link(transaction, token)
-    event = find_event(transaction, link.attempt.delivery) if link and link.attempt else None
-    if link is None or event is None:
+    content = build_calendar_file(transaction, link.attempt.delivery) if link and link.attempt else None
+    if content is None:
         return _redirect_to_page(transaction, token)
-    content = build_calendar_file(event, link.message.sender_name, transaction.now)
     return Response(content, headers=PAGE_HEADERS, media_type="text/calendar")
 
 
 @router.post("", status_code=HTTPStatus.SEE_OTHER)
-def acknowledge_by_link(transaction: RequestTransaction, token: str) -> Response:
+def acknowledge_by_link(transaction: RequestTransaction, token: str, start_key: FormText = "") -> Response:
+    if start_key and has_start_changed(transaction, token, start_key):
+        return _redirect_to_page(transaction, token, PageView.TIME_CHANGED)
     apply_link_action(transaction, token, RecipientAction.ACKNOWLEDGE)
     return _redirect_to_page(transaction, token)
 

@@ -26,6 +26,11 @@ class SourceKind(StrEnum):
     TEAM_ALERT = "team_alert"
     TEAM_EVENT = "team_event"
     APPOINTMENT = "appointment"
+    FEE = "fee"
+
+
+EVENT_SOURCES = (SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
+"""Messages to attendees. Their `source_id` is a series' id."""
 
 
 class StoredTimeSlot(TypedDict):
@@ -71,6 +76,11 @@ class Reminder(OwnedRecord):
     """Replaces the occurrence's time in messages, for a reminder that precedes its event."""
     event_date: Mapped[date | None]
     """Replaces `event_at` in messages, for an all-day event."""
+    event_original_date: Mapped[date | None]
+    """With `event_day_offset`, identifies the date of the series that an attendee answers for."""
+    event_day_offset: Mapped[int] = mapped_column(default=0, server_default="0")
+    is_informational: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """Whether it asks for no answer, so that its first successful send ends the delivery."""
 
     owner: Mapped[User] = relationship(lazy="raise")
 

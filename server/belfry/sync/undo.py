@@ -25,6 +25,8 @@ class UndoHooks:
     """A mutation that changes one of these cannot be undone, because they decide who has access."""
     after_delete: Mapping[type[Record], Callable[[Transaction, Any], None]]
     """By model: receives a synced record that the undone mutation had created."""
+    after_revert: Mapping[type[Record], Callable[[Transaction, Any], None]]
+    """By model: receives each synced record that the undone mutation had created, changed or deleted."""
 
 
 @contextmanager
@@ -56,7 +58,11 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
 
     previous_records = _track_readable_records(session, user_id, readable_ids_by_entity)
     revert_rows(session, log.id)
-    for record in previous_records - _track_readable_records(session, user_id, readable_ids_by_entity):
+    records = _track_readable_records(session, user_id, readable_ids_by_entity)
+    for record in previous_records | records:
+        if after_revert := hooks.after_revert.get(type(record)):
+            after_revert(transaction, record)
+    for record in previous_records - records:
         if after_delete := hooks.after_delete.get(type(record)):
             after_delete(transaction, record)
     session.delete(log)

@@ -45,6 +45,6 @@ def install_undo_triggers(connection: Connection, metadata: MetaData) -> None:
     connection.execute(delete(UndoLog))
     connection.execute(text(CREATE_FUNCTION))
     for table in metadata.sorted_tables:
-        if table.name not in UNLOGGED_TABLES:
+        if table.name not in UNLOGGED_TABLES and not table.info.get("skips_undo_log"):
             key_names = ", ".join(f"'{column.name}'" for column in table.primary_key)
             connection.execute(text(CREATE_TRIGGER.format(table=table.name, key_names=key_names)))

@@ -6,11 +6,10 @@ from belfry.core.errors import ApiError
 from belfry.core.records import apply_update, get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
-from belfry.planner.events.service import lock_events
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 from belfry.teams import alerts
-from belfry.teams.attendance.attendee_reminders import schedule_attendee_reminders
-from belfry.teams.attendance.event_changes import announce_cancellation, detach_attendees
+from belfry.teams.attendance.checks import queue_team_checks
+from belfry.teams.attendance.event_changes import detach_attendees
 from belfry.teams.models import Team, TeamAlert
 from belfry.teams.schemas import TeamCreate, TeamUpdate
 
@@ -29,8 +28,7 @@ def update_team(transaction: Transaction, owner: User, team: Team, update: TeamU
         raise ApiError("team_full", detail, "member_ids")
     get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
     alerts.update_unfinished_alerts(transaction, owner, team)
-    for event in lock_events(transaction, Event.team_id == team.id, Event.end_at > transaction.now):
-        schedule_attendee_reminders(transaction, event)
+    queue_team_checks(transaction, team)
 
 
 def delete_team(transaction: Transaction, team: Team) -> None:
@@ -38,8 +36,6 @@ def delete_team(transaction: Transaction, team: Team) -> None:
     session = transaction.session
     for alert in session.scalars(select(TeamAlert).filter_by(team_id=team.id)).all():
         alerts.delete_alert(transaction, alert)
-    for event in lock_events(transaction, Event.team_id == team.id):
-        announce_cancellation(transaction, event)
     detach_attendees(transaction, Event.team_id == team.id)
     session.delete(team)
 

@@ -31,6 +31,16 @@ EXAMPLES = [
     Example("DELETE", "/habits/{habit_id}"),
     Example("POST", "/events", EVENT, creates="event_id"),
     Example("PATCH", "/events/{event_id}", {"team_id": None, "contact_id": "{contact_id}"}),
+    Example(
+        "POST",
+        "/events/{event_id}/attendance",
+        {"original_date": "2099-01-15", "contact_id": "{contact_id}", "changes": {"answer": "going"}},
+    ),
+    Example(
+        "POST",
+        "/events/{event_id}/request-answers",
+        {"original_date": "2099-01-15", "contact_id": "{contact_id}"},
+    ),
     Example("DELETE", "/events/{event_id}"),
     Example("POST", "/events", SERIES, creates="series_id"),
     Example(

@@ -16,9 +16,11 @@ from belfry.planner.events.service import create_event
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.models import Reminder
 from belfry.teams.alerts import create_alert
+from belfry.teams.attendance.models import AttendanceAnswer
 from belfry.teams.models import Team, TeamAlert, TeamKind
 from belfry.teams.schemas import TeamAlertCreate, TeamCreate
 from belfry.teams.service import create_team
+from dev.attendance_history import add_attendance
 from dev.delivery_history import add_past_occurrence
 
 CHANNELS = [Channel.WHATSAPP, Channel.SMS]
@@ -29,6 +31,12 @@ PLAYER_ACKNOWLEDGEMENTS = {
     "Marco": AcknowledgementMethod.REPLY,
     "Noor": None,
     "Theo": AcknowledgementMethod.REPLY,
+}
+MATCH_ANSWERS = {
+    "Amara": (AttendanceAnswer.GOING, "Yes, but 10 min late"),
+    "Hana": (AttendanceAnswer.GOING, None),
+    "Noor": (AttendanceAnswer.NOT_GOING, "Sorry, at the dentist"),
+    "Theo": (AttendanceAnswer.GOING, None),
 }
 
 
@@ -80,8 +88,12 @@ def seed_records(transaction: Transaction, user: User) -> None:
         start_at=start_at,
         end_at=start_at + timedelta(hours=1),
         time_zone=user.time_zone,
+        repeat_rule="FREQ=WEEKLY;COUNT=6",
         team_id=club.id,
         reminder_lead_minutes=[24 * 60],
         reminder_channels=CHANNELS,
     )
-    create_event(transaction, user.id, match)
+    event = create_event(transaction, user.id, match)
+    for player in players:
+        answer, comment = MATCH_ANSWERS.get(player.name, (None, None))
+        add_attendance(transaction, event, player, answer, comment=comment)

@@ -1,5 +1,5 @@
 def test_linked_reminders_become_leads(released_account):
-    lead_kinds = {"task", "habit", "event", "bill", "team_event", "appointment"}
+    lead_kinds = {"task", "habit", "event", "bill"}
     reminders = [
         reminder
         for reminder in released_account.list_records("reminders")

@@ -49,6 +49,10 @@ interface AttendeesCardProps {
   onChange(fields: AttendeeFields): void;
   /** Every chosen lead time has passed, so saving sends a reminder. */
   sendsOnSave: boolean;
+  /** Saving sends a booking confirmation. */
+  confirmsOnSave: boolean;
+  /** The chosen start has passed, so nothing is sent about it. */
+  startsInPast: boolean;
   /** The attendees have been sent a start time that the edit changes. */
   changesSentTime: boolean;
   /** The attendees have been sent the event, and the edit changes its location. */
@@ -63,6 +67,8 @@ export function AttendeesCard({
   value,
   onChange,
   sendsOnSave,
+  confirmsOnSave,
+  startsInPast,
   changesSentTime,
   changesSentLocation,
   replacesInformedAttendees,
@@ -117,7 +123,13 @@ export function AttendeesCard({
 
   return (
     <>
-      {changesSentTime && <MoveNoticeBanner />}
+      {startsInPast && attendeeId !== null && (
+        <Banner
+          title="That time has already passed"
+          message="Belfry won’t tell them about it. Check the date before you save."
+        />
+      )}
+      {changesSentTime && !startsInPast && <MoveNoticeBanner />}
       {changesSentLocation && !changesSentTime && (
         <Banner
           icon={MapPin}
@@ -168,6 +180,11 @@ export function AttendeesCard({
               <Text variant="caption" color="warning">
                 It starts sooner than that, so one reminder goes out when you
                 save.
+              </Text>
+            )}
+            {confirmsOnSave && !sendsOnSave && !startsInPast && (
+              <Text variant="caption" color="muted">
+                They get a confirmation when you save.
               </Text>
             )}
             {hasReminders && (

@@ -1,4 +1,5 @@
-import type { CalendarEvent } from '@/domain/calendar/events';
+import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
+import type { EditScope } from '@/domain/calendar/seriesEdits';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   getAttendeeId,
@@ -6,8 +7,15 @@ import {
 } from '@/redux/teams/attendance';
 import { ConfirmDialog } from '../ConfirmDialog';
 
+const SCOPE_TEXTS: Record<EditScope, string> = {
+  one: 'this date is',
+  following: 'this and all later dates are',
+  all: 'all dates are',
+};
+
 interface CancellationDialogProps {
   event: CalendarEvent;
+  scope: EditScope;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -15,6 +23,7 @@ interface CancellationDialogProps {
 /** Asks before the deletion of an event whose attendees then get a notice. */
 export function CancellationDialog({
   event,
+  scope,
   ...handlers
 }: CancellationDialogProps) {
   const attendeeName = useAppSelector(state =>
@@ -23,7 +32,7 @@ export function CancellationDialog({
   return (
     <ConfirmDialog
       title={`Cancel ${event.title}?`}
-      message={`${attendeeName ?? 'They'} will be told straight away that it’s cancelled. This can’t be undone.`}
+      message={`${attendeeName ?? 'They'} will be told straight away that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled. This can’t be undone.`}
       confirmLabel="Cancel and tell them"
       cancelLabel="Keep it"
       {...handlers}

@@ -36,14 +36,12 @@ export const RecipientCard = memo(function RecipientCard({
         }
         onPress={onPress && (() => onPress(recipient.id))}
       />
-      {showsLog &&
-        recipient.deliveries.map(delivery => (
-          <DeliveryLog
-            key={delivery.id}
-            occurrence={delivery.occurrence}
-            delivery={delivery}
-          />
-        ))}
+      {showsLog && (
+        <DeliveryLog
+          occurrence={recipient.occurrence}
+          delivery={recipient.delivery}
+        />
+      )}
     </RowCard>
   );
 });

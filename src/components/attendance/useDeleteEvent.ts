@@ -1,23 +1,35 @@
 import { showToast } from '..';
-import type { CalendarEvent } from '@/domain/calendar/events';
+import { isInSeries } from '@/domain/calendar/events';
+import type {
+  EditScope,
+  OccurrenceReference,
+} from '@/domain/calendar/seriesEdits';
 import { useServices } from '@/hooks/useServices';
-import { deleteEvent } from '@/redux/events/events';
+import { deleteOccurrences } from '@/redux/events/eventOccurrences';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 
-/** Returns a function that deletes an event. It offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
-export function useDeleteEvent(): (event: CalendarEvent) => void {
+/** Returns a function that deletes dates of an event. It offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
+export function useDeleteEvent(): (
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+) => void {
   const { platform, store } = useServices();
-  return event => {
+  return (occurrence, scope) => {
     const isAnnounced = selectIsEventAnnounced(
       store.getState(),
-      event.id,
+      occurrence.event.id,
       platform.clock.now(),
     );
-    const undo = store.dispatch(deleteEvent(event));
+    const undo = store.dispatch(deleteOccurrences(occurrence, scope));
     if (isAnnounced) {
       showToast('Cancelled. They’ll be told.');
     } else {
-      showToast('Event deleted', undo);
+      showToast(
+        scope !== 'one' && isInSeries(occurrence.event)
+          ? 'Events deleted'
+          : 'Event deleted',
+        undo,
+      );
     }
   };
 }

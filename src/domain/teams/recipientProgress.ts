@@ -1,5 +1,5 @@
 import type { Occurrence } from '@/services/api/types';
-import { groupBy, sortByNumber } from '../collections';
+import { sortByNumber } from '../collections';
 import { wasAttemptSent, type Delivery } from '../reminders/occurrences';
 
 /** From the best outcome to the worst. */
@@ -13,16 +13,14 @@ const STATUSES = [
 
 export type RecipientStatus = (typeof STATUSES)[number];
 
-/** One person's outcome across all reminders of an alert or an event. */
+/** One person's outcome of an alert. */
 export interface RecipientProgress {
   /** The contact's id, or the delivery's once the contact is deleted. */
   id: string;
   name: string;
   status: RecipientStatus;
-  /** The delivery that determines `status`. */
-  bestDelivery: Delivery;
-  /** Oldest first. */
-  deliveries: (Delivery & { occurrence: Occurrence })[];
+  delivery: Delivery;
+  occurrence: Occurrence;
 }
 
 function getDeliveryStatus({
@@ -45,34 +43,18 @@ function getDeliveryStatus({
 
 /** Returns the recipients with the worst outcome first, without those who were removed. */
 export function listRecipientProgress(
-  occurrences: Occurrence[],
+  occurrence: Occurrence,
 ): RecipientProgress[] {
-  const deliveriesByRecipientId = groupBy(
-    sortByNumber(occurrences, occurrence => Date.parse(occurrence.scheduled_at))
-      .flatMap(occurrence =>
-        occurrence.deliveries.map(delivery => ({ ...delivery, occurrence })),
-      )
-      .filter(delivery => delivery.status !== 'cancelled'),
-    delivery => delivery.contact_id ?? delivery.id,
-  );
-  const getRank = (delivery: Delivery) =>
-    STATUSES.indexOf(getDeliveryStatus(delivery));
-  const recipients = [...deliveriesByRecipientId].map(([id, deliveries]) => {
-    const bestDelivery = deliveries.reduce((best, delivery) =>
-      getRank(delivery) <= getRank(best) ? delivery : best,
-    );
-    return {
-      id,
-      name: bestDelivery.recipient_name,
-      status: getDeliveryStatus(bestDelivery),
-      bestDelivery,
-      deliveries,
-    };
-  });
-  return sortByNumber(
-    recipients,
-    recipient => -getRank(recipient.bestDelivery),
-  );
+  const recipients = occurrence.deliveries
+    .filter(delivery => delivery.status !== 'cancelled')
+    .map(delivery => ({
+      id: delivery.contact_id ?? delivery.id,
+      name: delivery.recipient_name,
+      status: getDeliveryStatus(delivery),
+      delivery,
+      occurrence,
+    }));
+  return sortByNumber(recipients, ({ status }) => -STATUSES.indexOf(status));
 }
 
 export function countConfirmations(recipients: RecipientProgress[]): number {

@@ -59,7 +59,7 @@ export function canResendAlert(
 ): boolean {
   const unconfirmedIds = new Set(
     recipients
-      .filter(recipient => !isConfirmed(recipient.bestDelivery))
+      .filter(recipient => !isConfirmed(recipient.delivery))
       .map(({ id }) => id),
   );
   const unconfirmedMembers = members.filter(member =>

@@ -1,23 +1,32 @@
-import { wasAttemptSent } from '@/domain/reminders/occurrences';
-import { selectEventsByAttendeeId } from './attendance';
-import { eventSelectors } from '@/redux/events/events';
-import { selectProgressBySourceId } from './recipientProgress';
 import type { RootState } from '@/app/store';
+import { hasBookingConfirmation } from '@/domain/teams/attendance';
+import { findNextDate } from '@/domain/teams/eventDates';
+import { DAY_MS } from '@/domain/time';
+import { eventSelectors } from '@/redux/events/events';
+import { selectEventsByAttendeeId } from './attendance';
+import { selectRowsBySeriesId } from './attendanceRows';
 
-/** True for an upcoming event whose attendees were sent its time. The server tells them of a change or a deletion. */
+/** True if attendees expect a date of the event's series. The server tells them of a change or a deletion. */
 export function selectIsEventAnnounced(
   state: RootState,
   eventId: string,
   now: number,
 ): boolean {
   const event = eventSelectors.selectById(state, eventId);
-  const recipients = selectProgressBySourceId(state).get(eventId) ?? [];
+  if (!event) {
+    return false;
+  }
+  const earliestStart = event.is_all_day ? now - DAY_MS : now;
+  const rows = selectRowsBySeriesId(state).get(event.series_id) ?? [];
   return (
-    event !== undefined &&
-    Date.parse(event.is_all_day ? event.end_at : event.start_at) > now &&
-    recipients
-      .flatMap(recipient => recipient.deliveries)
-      .some(delivery => delivery.attempts.some(wasAttemptSent))
+    rows.some(
+      ({ told_start_at, is_cancelled }) =>
+        told_start_at &&
+        !is_cancelled &&
+        Date.parse(told_start_at) > earliestStart,
+    ) ||
+    // The confirmation may have gone out since the last sync.
+    (hasBookingConfirmation(event) && findNextDate([event], now) !== undefined)
   );
 }
 

@@ -1,5 +1,5 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { isManagedReminder } from '@/domain/reminders/sources';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { RootState } from '@/app/store';
 import {
   listRecipientProgress,
   type RecipientProgress,
@@ -8,50 +8,13 @@ import {
   summarizeRecipients,
   type DeliverySummary,
 } from '@/domain/teams/teams';
-import type { RootState } from '@/app/store';
-import type { Occurrence } from '@/services/api/types';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
-import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
+import type { Occurrence } from '@/services/api/types';
 
-/** Takes the occurrences as separate arguments, so that the result changes only when one of them does. */
-const listMemoizedProgress = weakMapMemoize((...occurrences: Occurrence[]) =>
-  listRecipientProgress(occurrences),
-);
-
-function hasSameEntries(
-  first: Map<string, unknown>,
-  second: Map<string, unknown>,
-): boolean {
-  return (
-    first.size === second.size &&
-    [...first].every(([key, value]) => second.get(key) === value)
-  );
-}
-
-/** Maps the id of each alert or event for which something has been sent to its recipients. */
-export const selectProgressBySourceId = createSelector(
-  [selectRemindersBySourceId, selectOccurrencesByReminderId],
-  (remindersBySourceId, occurrencesByReminderId) => {
-    const progressBySourceId = new Map<string, RecipientProgress[]>();
-    for (const [sourceId, reminders] of remindersBySourceId) {
-      const occurrences = reminders
-        .filter(isManagedReminder)
-        .flatMap(reminder => occurrencesByReminderId.get(reminder.id) ?? []);
-      if (sourceId && occurrences.length > 0) {
-        progressBySourceId.set(sourceId, listMemoizedProgress(...occurrences));
-      }
-    }
-    return progressBySourceId;
-  },
-  // Most changes concern other reminders, and must not recompute every event of the calendar.
-  {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: hasSameEntries },
-  },
-);
-
+const listMemoizedProgress = weakMapMemoize(listRecipientProgress);
 const summarizeMemoized = weakMapMemoize(summarizeRecipients);
 
+/** Returns undefined until the server has started to send the alert, as do the selectors below. */
 export function selectAlertOccurrence(
   state: RootState,
   alertId: string,
@@ -59,12 +22,19 @@ export function selectAlertOccurrence(
   return selectOccurrencesByReminderId(state).get(alertId)?.[0];
 }
 
-/** Returns undefined until the server has started to send the alert. */
+export function selectAlertRecipients(
+  state: RootState,
+  alertId: string,
+): RecipientProgress[] | undefined {
+  const occurrence = selectAlertOccurrence(state, alertId);
+  return occurrence && listMemoizedProgress(occurrence);
+}
+
 export function selectAlertSummary(
   state: RootState,
   alertId: string,
 ): DeliverySummary | undefined {
-  const recipients = selectProgressBySourceId(state).get(alertId);
+  const recipients = selectAlertRecipients(state, alertId);
   return (
     selectAlertOccurrence(state, alertId)?.delivery_summary ??
     (recipients && summarizeMemoized(recipients))

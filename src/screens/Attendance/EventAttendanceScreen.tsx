@@ -1,58 +1,67 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
 import {
   IconButton,
-  IconTile,
-  ListRow,
   MissingRecordScreen,
-  RowCard,
+  RejectionNotice,
   Screen,
-  SyncedRow,
   TintedHeader,
 } from '@/components';
-import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 import { CancellationDialog } from '@/components/attendance/CancellationDialog';
-import { RecipientList } from '@/components/attendance/RecipientList';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
+import { isValidDate } from '@/domain/calendar/dateRanges';
+import { findCurrentDate, findSeriesDate } from '@/domain/teams/eventDates';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { contactSelectors } from '@/redux/contacts/contacts';
+import { eventSelectors, selectSeries } from '@/redux/events/eventSelectors';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import { eventSelectors } from '@/redux/events/events';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
-import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
-import { describeEventStart } from '@/text/teams';
-import { AttendeeReminders } from './components/AttendeeReminders';
+import { describeDateRepeat } from '@/text/attendance';
+import { joinDetails } from '@/text/phrases';
+import { AppointmentDetails } from './components/AppointmentDetails';
+import { DateCard } from './components/DateCard';
+import { TeamAnswers } from './components/TeamAnswers';
 
-/** A team event or an appointment: its reminders and who has confirmed. */
+/** One date of a team event or an appointment. */
 export function EventAttendanceScreen({
   navigation,
   route,
 }: ScreenProps<'EventAttendance'>) {
-  const { eventId } = route.params;
+  const { eventId, date } = route.params;
   const deleteEvent = useDeleteEvent();
   const now = useNow();
   const cancellationDialog = useDisclosure();
+  const linkedSeriesId = useAppSelector(
+    state => eventSelectors.selectById(state, eventId)?.series_id,
+  );
+  // An edit of the series can delete the linked event.
+  const [initialSeriesId] = useState(linkedSeriesId);
+  const series = useAppSelector(state =>
+    selectSeries(state, linkedSeriesId ?? initialSeriesId ?? eventId),
+  );
+  const eventDate = useMemo(
+    () =>
+      (date && isValidDate(date) && findSeriesDate(series, date)) ||
+      findCurrentDate(series, now),
+    [series, date, now],
+  );
   const isAnnounced = useAppSelector(state =>
-    selectIsEventAnnounced(state, eventId, now),
+    selectIsEventAnnounced(state, eventDate?.event.id ?? eventId, now),
   );
-  const event = useAppSelector(state =>
-    eventSelectors.selectById(state, eventId),
+  const client = useAppSelector(state =>
+    contactSelectors.selectById(state, eventDate?.event.contact_id ?? null),
   );
-  const recipients = useAppSelector(state =>
-    selectProgressBySourceId(state).get(eventId),
-  );
-  const attendeeName = useAppSelector(
-    state => event && selectAttendeeNamesById(state).get(getAttendeeId(event)),
-  );
+  const attendeeNamesById = useAppSelector(selectAttendeeNamesById);
 
-  if (!event) {
+  if (!eventDate) {
     return (
       <MissingRecordScreen
         headerTitle="Event"
@@ -63,72 +72,62 @@ export function EventAttendanceScreen({
     );
   }
 
-  const { chip, ...tile } = getAttendanceAppearance(event, recipients);
-  const openEditor = () => navigation.navigate('EventEditor', { eventId });
-  const openAttendee = () => {
-    if (event.team_id) {
-      navigation.navigate('TeamDetail', { teamId: event.team_id });
-    } else if (event.contact_id) {
-      navigation.navigate('ClientDetail', { contactId: event.contact_id });
-    }
-  };
-  const removeEvent = () => {
+  const { event } = eventDate;
+  const openEditor = () =>
+    navigation.navigate('EventEditor', {
+      eventId: event.id,
+      date: eventDate.date,
+    });
+  const removeDate = () => {
     navigation.goBack();
-    deleteEvent(event);
+    deleteEvent(eventDate, 'one');
   };
   const header = (
     <TintedHeader
       hasBackButton
       title={event.title}
-      subtitle={describeEventStart(event, now)}
+      subtitle={joinDetails(
+        describeDateRepeat(eventDate),
+        attendeeNamesById.get(getAttendeeId(event)),
+      )}
       actions={
         <>
           <IconButton
             icon={Trash}
             label="Delete event"
-            onPress={isAnnounced ? cancellationDialog.open : removeEvent}
+            onPress={isAnnounced ? cancellationDialog.open : removeDate}
           />
           <IconButton icon={Pencil} label="Edit event" onPress={openEditor} />
         </>
       }
     >
-      <RowCard>
-        {attendeeName ? (
-          <SyncedRow
-            hasChevron
-            recordId={eventId}
-            title={attendeeName}
-            subtitle={event.team_id ? 'Team' : 'Client'}
-            leading={<IconTile {...tile} />}
-            chip={chip}
-            onPress={openAttendee}
-            onEdit={openEditor}
-          />
-        ) : (
-          <ListRow
-            title="Just you"
-            subtitle="This event has no team or client."
-          />
-        )}
-        {event.location ? (
-          <ListRow
-            title={event.location}
-            leading={<IconTile icon={MapPin} tone="neutral" />}
-          />
-        ) : null}
-      </RowCard>
+      <DateCard
+        series={series}
+        eventDate={eventDate}
+        now={now}
+        onChange={other => navigation.setParams({ date: other.date })}
+      />
+      <RejectionNotice recordId={event.id} onEdit={openEditor} />
     </TintedHeader>
   );
 
   return (
     <Screen>
-      <RecipientList header={header} recipients={recipients}>
-        <AttendeeReminders eventId={eventId} now={now} onEdit={openEditor} />
-      </RecipientList>
+      {client ? (
+        <AppointmentDetails
+          header={header}
+          eventDate={eventDate}
+          client={client}
+          now={now}
+        />
+      ) : (
+        <TeamAnswers header={header} eventDate={eventDate} now={now} />
+      )}
       {cancellationDialog.isOpen && (
         <CancellationDialog
           event={event}
-          onConfirm={removeEvent}
+          scope="one"
+          onConfirm={removeDate}
           onCancel={cancellationDialog.close}
         />
       )}

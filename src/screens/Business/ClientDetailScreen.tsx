@@ -9,7 +9,7 @@ import {
   Screen,
   TintedHeader,
 } from '@/components';
-import { AttendedEventCard } from '@/components/attendance/AttendedEventCard';
+import { ClientAppointments } from '@/components/attendance/ClientAppointments';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { getOffsetMs } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
@@ -68,26 +68,17 @@ export function ClientDetailScreen({
       <RecordList
         header={header}
         items={items}
-        getKey={item =>
-          'reminder' in item
-            ? `${item.reminder.id}:${item.scheduledAt}`
-            : item.id
-        }
-        renderItem={item =>
-          'reminder' in item ? (
-            <ClientReminderCard item={item} now={now} />
-          ) : (
-            <AttendedEventCard event={item} now={now} />
-          )
-        }
+        getKey={item => `${item.reminder.id}:${item.scheduledAt}`}
+        renderItem={item => <ClientReminderCard item={item} now={now} />}
         emptyState={{
           icon: BellRing,
-          title: 'Nothing yet',
-          message: 'Their appointments and reminders will show here.',
+          title: 'No reminders',
+          message: 'Their reminders will show here.',
         }}
       >
         <RejectionNotice recordId={contactId} onEdit={openEditor} />
         <OptOutBanners contacts={[client]} />
+        <ClientAppointments contactId={contactId} />
       </RecordList>
     </Screen>
   );

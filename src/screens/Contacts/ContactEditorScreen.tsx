@@ -11,11 +11,15 @@ import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { formatAddress } from '@/domain/addresses';
 import { isTeamReminder } from '@/domain/reminders/sources';
+import { findNextDate } from '@/domain/teams/eventDates';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { describeDateStart } from '@/text/attendance';
+import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import { selectBusinessProfile } from '@/redux/teams/business';
 import {
   contactSelectors,
@@ -53,6 +57,8 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
           reminder.recipient_ids.includes(contactId),
       ),
   );
+  const now = useNow();
+  const appointments = useAppSelector(selectEventsByAttendeeId).get(contactId);
   const repeats = useAppSelector(state => selectContactRepeats(state, contact));
   const business = useAppSelector(selectBusinessProfile);
   const initialFields = contact ?? draft;
@@ -98,6 +104,13 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   }
 
   function removeContact(record: Contact): boolean {
+    const appointment = findNextDate(appointments ?? [], now);
+    if (appointment) {
+      showToast(
+        `First cancel “${appointment.event.title}” (${describeDateStart(appointment, now)}).`,
+      );
+      return false;
+    }
     if (upcomingReminder) {
       showToast(
         `First take them off the reminder “${upcomingReminder.title}”.`,

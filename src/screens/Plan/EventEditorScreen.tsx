@@ -5,7 +5,6 @@ import {
   EditorScreen,
   FieldError,
   FormTextField,
-  showToast,
   SwitchRow,
   type FinishEditing,
 } from '@/components';
@@ -16,9 +15,13 @@ import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
 import { listEditScopes } from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
-import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
+import type {
+  EditScope,
+  OccurrenceReference,
+} from '@/domain/calendar/seriesEdits';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import { toDistinctDayLeads } from '@/domain/reminders/timings';
+import { hasBookingConfirmation } from '@/domain/teams/attendance';
 import { getLocalDate } from '@/domain/time';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditorForm } from '@/hooks/useEditorForm';
@@ -26,14 +29,12 @@ import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { getAttendeeId } from '@/redux/teams/attendance';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
-import {
-  deleteOccurrences,
-  updateOccurrences,
-} from '@/redux/events/eventOccurrences';
+import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { buildEventRecord, createEvent } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { EditScopeSheet } from './components/EditScopeSheet';
@@ -46,6 +47,7 @@ import {
   getDefaultLead,
   getEventChanges,
   getRuleForStart,
+  hasStartPassed,
   isAttendeeRemindedOnSave,
   toEventFields,
   toScheduleFields,
@@ -60,6 +62,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const verifyChannels = useChannelVerification();
   const deleteEvent = useDeleteEvent();
   const now = useNow();
+  const currency = useUser().base_currency;
   const timeZone = useServices().platform.device.getTimeZone();
   const { series, occurrence, initialEvent, recordId, recordStatus } =
     useEditedOccurrence(eventId, date, now);
@@ -67,9 +70,13 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     selectIsEventAnnounced(state, eventId, now),
   );
   const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
-  const [cancellation, setCancellation] = useState<{ onConfirm(): void }>();
+  const [cancellation, setCancellation] = useState<{
+    scope: EditScope;
+    onConfirm(): void;
+  }>();
   const { form, values, initialValues, setField, bindField } = useEditorForm(
-    () => createEventFormValues(initialEvent ?? draft, { now, timeZone }),
+    () =>
+      createEventFormValues(initialEvent ?? draft, { now, timeZone, currency }),
     createEventSchema(timeZone),
   );
   const toCreateBody = (version: EventFormValues) => ({
@@ -157,26 +164,27 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     target: OccurrenceReference,
     finishEditing: FinishEditing,
   ): boolean {
-    if (isAnnounced) {
-      setCancellation({
-        onConfirm: () => finishEditing(() => deleteEvent(target.event)),
-      });
-      return false;
+    const scopes = listEditScopes(series, target);
+    if (!isAnnounced) {
+      return requestScope(
+        {
+          action: 'delete',
+          scopes,
+          applyScope: scope => deleteEvent(target, scope),
+        },
+        finishEditing,
+      );
     }
-    return requestScope(
-      {
-        action: 'delete',
-        scopes: listEditScopes(series, target),
-        applyScope: scope =>
-          isInSeries(target.event)
-            ? showToast(
-                scope === 'one' ? 'Event deleted' : 'Events deleted',
-                dispatch(deleteOccurrences(target, scope)),
-              )
-            : deleteEvent(target.event),
-      },
-      finishEditing,
+    const confirmScope = (scope: EditScope) =>
+      setCancellation({
+        scope,
+        onConfirm: () => finishEditing(() => deleteEvent(target, scope)),
+      });
+    requestScope(
+      { action: 'delete', scopes, applyScope: confirmScope },
+      applyScope => applyScope(),
     );
+    return false;
   }
 
   return (
@@ -222,26 +230,42 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         />
         <FieldError message={errors.endAt?.message} />
       </Card>
-      {!getAttendeeId(values.attendees) && (
-        <EventRepeatCard
-          event={toScheduleFields(values, timeZone)}
-          error={errors.repeatRule?.message}
-          onChange={rule => setField('repeatRule', rule)}
-        />
-      )}
-      {!values.repeatRule && (
-        <AttendeesCard
-          sendsOnSave={isAttendeeRemindedOnSave(
-            values,
-            occurrence && initialValues,
-            now,
-          )}
-          changesSentTime={isAnnounced && hasSameAttendees && isMoved}
-          changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
-          replacesInformedAttendees={isAnnounced && !hasSameAttendees}
-          error={errors.attendees?.message}
-          {...bindField('attendees')}
-        />
+      <EventRepeatCard
+        offersCourses={!occurrence && getAttendeeId(values.attendees) !== null}
+        event={toScheduleFields(values, timeZone)}
+        error={errors.repeatRule?.message}
+        onChange={rule => setField('repeatRule', rule)}
+      />
+      <AttendeesCard
+        confirmsOnSave={
+          !occurrence &&
+          hasBookingConfirmation({
+            ...values.attendees,
+            repeat_rule: values.repeatRule,
+          })
+        }
+        startsInPast={(isMoved || !occurrence) && hasStartPassed(values, now)}
+        sendsOnSave={isAttendeeRemindedOnSave(
+          values,
+          occurrence && initialValues,
+          now,
+        )}
+        changesSentTime={isAnnounced && hasSameAttendees && isMoved}
+        changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
+        replacesInformedAttendees={isAnnounced && !hasSameAttendees}
+        error={errors.attendees?.message}
+        {...bindField('attendees')}
+      />
+      {values.attendees.contact_id !== null && (
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="feeText"
+            label={`Fee in ${values.feeCurrency}`}
+            placeholder="Optional"
+            inputMode="decimal"
+          />
+        </Card>
       )}
       <RemindMeCard
         reminders={reminders}

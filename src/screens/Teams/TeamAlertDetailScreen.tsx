@@ -22,7 +22,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import {
   selectAlertOccurrence,
-  selectProgressBySourceId,
+  selectAlertRecipients,
 } from '@/redux/teams/recipientProgress';
 import {
   deleteTeamAlert,
@@ -52,7 +52,7 @@ export function TeamAlertDetailScreen({
     selectTeamMembers(state, alert?.team_id),
   );
   const recipients = useAppSelector(state =>
-    selectProgressBySourceId(state).get(teamAlertId),
+    selectAlertRecipients(state, teamAlertId),
   );
   const occurrence = useAppSelector(state =>
     selectAlertOccurrence(state, teamAlertId),

@@ -12,7 +12,7 @@ import { useEditorForm } from '@/hooks/useEditorForm';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import { selectAlertOccurrence } from '@/redux/teams/recipientProgress';
 import {
   createTeamAlert,
   deleteTeamAlert,
@@ -49,8 +49,8 @@ export function TeamAlertEditorScreen({
     recordId: teamAlertId,
     recordStatus,
   } = useEditedRecord(teamAlertSelectors, route.params.teamAlertId);
-  const wasSent = useAppSelector(state =>
-    selectProgressBySourceId(state).has(teamAlertId),
+  const wasSent = useAppSelector(
+    state => selectAlertOccurrence(state, teamAlertId) !== undefined,
   );
   const defaultChannels = useAppSelector(
     state => selectDefaultAlertChannels(state, draft.team_id ?? ''),

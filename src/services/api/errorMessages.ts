@@ -8,11 +8,14 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   blocked_number: 'Belfry can’t send to this number.',
   channel_required: 'Choose at least one way to send it.',
   channel_unavailable: 'That way of sending isn’t available on this server.',
+  client_is_booked: 'First cancel this client’s upcoming appointments.',
   contact_in_use: 'First take this person off their upcoming reminders.',
   duplicate_category: 'There is already a category with this name.',
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
   event_ends_before_start: 'It has to end after it starts.',
+  event_has_started: 'It has already started, so nobody can be asked.',
+  fee_required: 'This appointment no longer has a fee.',
   event_too_long: 'An event can last up to a year.',
   expense_conflict:
     'Someone changed the amount, split or space at the same time.',
@@ -48,7 +51,6 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   rate_required:
     'There is no daily exchange rate for this. Enter one yourself.',
   recipient_required: 'Choose at least one person.',
-  repeat_with_attendees: 'An event with a team or a client can’t repeat.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
   series_overlap:
     'To move the following events too, choose a date after the previous one.',

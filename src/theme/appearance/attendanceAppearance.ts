@@ -2,14 +2,16 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ChipProps, IconComponent } from '@/components';
-import type { CalendarEvent } from '@/domain/calendar/events';
 import {
-  countConfirmations,
-  type RecipientProgress,
-  type RecipientStatus,
-} from '@/domain/teams/recipientProgress';
-import { summarizeRecipients } from '@/domain/teams/teams';
-import { describeConfirmations } from '@/text/teams';
+  countAnswers,
+  getAnswer,
+  type Answer,
+  type Attendance,
+} from '@/domain/teams/attendance';
+import type { EventDate } from '@/domain/teams/eventDates';
+import type { RecipientStatus } from '@/domain/teams/recipientProgress';
+import type { Team } from '@/domain/teams/teams';
+import { describeAnswerCounts } from '@/text/attendance';
 import type { ToneName } from '..';
 
 export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {
@@ -20,38 +22,64 @@ export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {
   unreached: { label: 'Not reached', tone: 'danger' },
 };
 
+export const ANSWER_TONES: Record<Answer, ToneName> = {
+  going: 'green',
+  not_going: 'danger',
+  none: 'neutral',
+};
+
+export const CLIENT_CHIPS: Record<Answer, ChipProps> = {
+  going: { label: 'Coming', tone: 'green', icon: Check },
+  not_going: { label: 'Can’t come', tone: 'danger' },
+  none: { label: 'No answer' },
+};
+
 interface AttendanceAppearance {
   icon: IconComponent;
   tone: ToneName;
   chip?: ChipProps;
 }
 
-/** `recipients` is undefined until the event's first reminder has been sent. */
+/** `rows` are those of `eventDate`. `team` is undefined for an appointment. */
 export function getAttendanceAppearance(
-  event: CalendarEvent,
-  recipients: RecipientProgress[] | undefined,
+  eventDate: EventDate,
+  rows: Attendance[],
+  team: Team | undefined,
 ): AttendanceAppearance {
-  if (event.team_id) {
+  if (!team) {
+    const row = rows.find(
+      ({ contact_id }) => contact_id === eventDate.event.contact_id,
+    );
     return {
-      icon: UsersRound,
-      tone: 'pink',
-      chip: recipients && getTeamChip(recipients),
+      icon: BriefcaseBusiness,
+      tone: 'orange',
+      chip: getOutcomeChip(row) ?? CLIENT_CHIPS[getAnswer(eventDate, row)],
     };
   }
-  const client = recipients?.[0];
+  const counts = countAnswers(eventDate, team.member_ids, rows);
+  const chip: ChipProps = {
+    label: describeAnswerCounts(counts),
+    tone: counts.none === 0 ? 'green' : 'neutral',
+  };
   return {
-    icon: BriefcaseBusiness,
-    tone: 'orange',
-    chip: client ? RECIPIENT_CHIPS[client.status] : { label: 'Not asked yet' },
+    icon: UsersRound,
+    tone: 'pink',
+    chip: counts.none < team.member_ids.length ? chip : undefined,
   };
 }
 
-function getTeamChip(recipients: RecipientProgress[]): ChipProps {
-  return {
-    label: describeConfirmations(summarizeRecipients(recipients)),
-    tone:
-      countConfirmations(recipients) === recipients.length
-        ? 'green'
-        : 'warning',
-  };
+function getOutcomeChip(row: Attendance | undefined): ChipProps | undefined {
+  if (row?.outcome === 'no_show') {
+    return { label: 'No-show', tone: 'danger' };
+  }
+  if (row?.outcome !== 'attended') {
+    return undefined;
+  }
+  return row.payment_status === 'unpaid'
+    ? { label: 'Unpaid', tone: 'warning' }
+    : {
+        label: row.payment_status ? 'Paid' : 'Attended',
+        tone: 'green',
+        icon: Check,
+      };
 }

@@ -23,6 +23,8 @@ def compose_email(
 ) -> bytes:
     """Return the serialised e-mail. `mailbox_address` is `None` if replies are not read."""
     email = _build_multipart(render_body(message, accepts_replies=mailbox_address is not None))
+    if message.reminder and message.reminder.calendar_file:
+        email = _attach_calendar_file(email, message.reminder.calendar_file)
     email["From"] = formataddr(("Belfry", from_address))
     # The generator writes surrogates as raw bytes, which is how SMTPUTF8 carries a non-ASCII address.
     email["To"] = to_address.encode().decode("ascii", "surrogateescape")
@@ -51,6 +53,13 @@ def _build_multipart(body: EmailBody) -> MIMEMultipart:
     email.attach(MIMEText(body.text, "plain", "utf-8"))
     email.attach(html_with_logo)
     return email
+
+
+def _attach_calendar_file(body: MIMEMultipart, content: str) -> MIMEMultipart:
+    attachment = MIMEText(content, "calendar", "utf-8")
+    attachment.set_param("method", "PUBLISH")
+    attachment.add_header("Content-Disposition", "attachment", filename="event.ics")
+    return MIMEMultipart("mixed", _subparts=[body, attachment])
 
 
 def _encode_subject(subject: str) -> str:

@@ -4,7 +4,7 @@ import calendar
 import re
 from dataclasses import dataclass
 
-from belfry.core.channel_sender import RecipientAction, ReminderContent
+from belfry.core.channel_sender import RecipientAction, ReminderContent, ResponseKind
 
 GREETING = "Hello, this is Belfry."
 SECONDS_FOR_KEYPRESS = 8
@@ -24,6 +24,13 @@ def build_opening_prompt(reminder: ReminderContent) -> Prompt:
     source, spoken_time = reminder.sender_name or "Belfry", _format_spoken_time(reminder.time_text)
     announcement = f"You have a reminder from {source}, for {spoken_time}. {reminder.title}."
     menu = "Press 1 to confirm, or 2 to be reminded again later."
+    if reminder.response_kind is not ResponseKind.DONE:
+        announcement += "".join(
+            f" {_format_spoken_time(line)}." for line in (reminder.body or "").splitlines()
+        )
+        menu = ""
+    if reminder.response_kind is ResponseKind.YES_OR_NO:
+        menu = "Press 1 if you can come, 3 if you can't, or 2 to be asked again later."
     if reminder.is_alert:
         return Prompt(
             f"{GREETING} You have an alert from {source}. {reminder.body} {menu} To opt out, press 9."
@@ -34,6 +41,10 @@ def build_opening_prompt(reminder: ReminderContent) -> Prompt:
 def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | None) -> Prompt:
     source = f"reminders from {reminder.sender_name}" if reminder.sender_name else "your reminders"
     match key:
+        case "1" | "2" if reminder.response_kind is ResponseKind.NONE:
+            return build_opening_prompt(reminder)
+        case "3" if reminder.response_kind is ResponseKind.YES_OR_NO:
+            return _build_closing_prompt("We'll pass on that you can't come.", RecipientAction.DECLINE)
         case "1":
             return _build_closing_prompt("Confirmed. Thank you.", RecipientAction.ACKNOWLEDGE)
         case "2":

@@ -5,10 +5,14 @@ import re
 from pathlib import Path
 from typing import Any
 
-from belfry.core.channel_sender import OutboundMessage, ReminderContent
+from belfry.core.channel_sender import OutboundMessage, ReminderContent, ResponseKind
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
-BUTTON_KEYWORDS = ("done", "snooze", "stop")
+BUTTON_KEYWORDS = {
+    ResponseKind.DONE: ("done", "snooze", "stop"),
+    ResponseKind.YES_OR_NO: ("yes", "no", "stop"),
+    ResponseKind.NONE: ("stop",),
+}
 # With the longest name and title, this keeps the filled template under the limit of 1,024 characters.
 MAX_PARAMETER_LENGTH = 600
 
@@ -37,7 +41,7 @@ def render_template_message(reminder: ReminderContent) -> tuple[str, list[str]]:
 
 
 def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
-    values = [reminder.sender_name or "Belfry", reminder.title, reminder.time_text, reminder.body]
+    values = [reminder.sender_name or "Belfry", reminder.title, reminder.time_text, _get_note(reminder)]
     body = {"type": "body", "parameters": [_build_text_parameter(value) for value in values if value]}
     buttons = [
         {
@@ -46,7 +50,7 @@ def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
             "index": str(index),
             "parameters": [{"type": "payload", "payload": f"{keyword}:{reminder.token}"}],
         }
-        for index, keyword in enumerate(BUTTON_KEYWORDS)
+        for index, keyword in enumerate(BUTTON_KEYWORDS[reminder.response_kind])
     ]
     return {
         "name": _get_template_name(reminder),
@@ -55,7 +59,15 @@ def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
     }
 
 
+def _get_note(reminder: ReminderContent) -> str | None:
+    if reminder.response_kind is ResponseKind.DONE:
+        return reminder.body
+    return ". ".join([*(reminder.body or "").splitlines(), f"Details: {reminder.acknowledge_url}"])
+
+
 def _get_template_name(reminder: ReminderContent) -> str:
+    if reminder.response_kind is not ResponseKind.DONE:
+        return "belfry_event" if reminder.response_kind is ResponseKind.YES_OR_NO else "belfry_event_notice"
     if reminder.is_alert:
         return "belfry_alert"
     return "belfry_reminder_with_note" if reminder.body else "belfry_reminder"

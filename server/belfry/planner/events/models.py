@@ -1,9 +1,11 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Date, DateTime, ForeignKey, Integer
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.channel_sender import Channel
@@ -16,6 +18,11 @@ from belfry.reminders.models import SourceKind
 class EventOccurrence:
     original_date: date
     start_at: datetime
+
+
+class StoredFee(TypedDict):
+    amount: int
+    currency: str
 
 
 class Event(OwnedRecord):
@@ -51,6 +58,8 @@ class Event(OwnedRecord):
     reminder_lead_minutes: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     """How long before the start the team or the client is reminded."""
     reminder_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
+    fee: Mapped[StoredFee | None] = mapped_column(JSONB(none_as_null=True))
+    """What the client pays for each date."""
 
     @property
     def times(self) -> EventTimes:
@@ -63,8 +72,8 @@ class Event(OwnedRecord):
         return RepeatDates(self.local_start.date(), self.repeat_rule)
 
     @property
-    def all_day_date(self) -> date | None:
-        return self.local_start.date() if self.is_all_day else None
+    def has_attendees(self) -> bool:
+        return bool(self.team_id or self.contact_id)
 
     @property
     def reminder_source(self) -> SourceKind:

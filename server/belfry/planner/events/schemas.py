@@ -10,6 +10,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.repeat_rules import RepeatRule
 from belfry.core.schemas import (
     CalendarDate,
+    CurrencyCode,
     Instant,
     PartialSchema,
     RequestSchema,
@@ -25,6 +26,11 @@ LeadMinutes = Annotated[int, Field(ge=0, le=30 * 24 * 60)]
 ExcludedDates = Annotated[list[CalendarDate], Field(max_length=MAX_EXCLUDED_DATE_COUNT)]
 
 
+class Fee(RequestSchema):
+    amount: int = Field(gt=0, lt=10**12, description="In minor units.")
+    currency: CurrencyCode
+
+
 class EventFields(RequestSchema):
     title: Title
     location: Title | None = None
@@ -37,6 +43,7 @@ class EventFields(RequestSchema):
     contact_id: UUID | None = None
     reminder_lead_minutes: list[LeadMinutes] = Field(default=[], max_length=6)
     reminder_channels: ContactChannels = Field(default=[])
+    fee: Fee | None = None
 
 
 class EventCreate(EventFields):
@@ -58,15 +65,18 @@ class EditScope(StrEnum):
     ALL = "all"
 
 
-class OccurrenceSelection(RequestSchema):
+class OccurrenceDate(RequestSchema):
     original_date: CalendarDate
-    scope: EditScope
     day_offset: int = Field(
         default=0,
         ge=-MAX_DAY_OFFSET,
         le=MAX_DAY_OFFSET,
         description="That of the part as the caller knows it. It finds a date that has been moved since.",
     )
+
+
+class OccurrenceSelection(OccurrenceDate):
+    scope: EditScope
 
 
 class OccurrenceChange(OccurrenceSelection):
@@ -96,3 +106,4 @@ class EventRecord(ResponseSchema):
     contact_id: UUID | None
     reminder_lead_minutes: list[int]
     reminder_channels: list[Channel]
+    fee: Fee | None = None

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
@@ -44,28 +45,33 @@ def delete_occurrences(
     _save_series(transaction, owner_id, series, delete_from_series(series, selection))
 
 
-def _lock_series(transaction: Transaction, owner_id: UUID, event_id: UUID) -> Series:
+def resolve_series_id(session: Session, owner_id: UUID, event_id: UUID) -> UUID:
     """`event_id` is the id of the series or of any of its events."""
+    return session.scalar(select(Event.series_id).filter_by(id=event_id, owner_id=owner_id)) or event_id
+
+
+def to_series_event(event: Event) -> SeriesEvent:
+    return SeriesEvent(
+        id=event.id,
+        series_id=event.series_id,
+        times=event.times,
+        repeat_rule=event.repeat_rule,
+        excluded_dates=frozenset(event.excluded_dates),
+        original_date=event.original_date,
+        day_offset=event.day_offset,
+        details={name: getattr(event, name) for name in DETAIL_FIELDS},
+    )
+
+
+def _lock_series(transaction: Transaction, owner_id: UUID, event_id: UUID) -> Series:
     session = transaction.session
-    series_id = session.scalar(select(Event.series_id).filter_by(id=event_id, owner_id=owner_id)) or event_id
+    series_id = resolve_series_id(session, owner_id, event_id)
     # Row locks alone would miss a part that a concurrent edit inserts.
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"{owner_id}{series_id}", 0))))
     events = service.lock_events(transaction, Event.owner_id == owner_id, Event.series_id == series_id)
     if not events:
         raise NotFoundError("id", event_id)
-    return [
-        SeriesEvent(
-            id=event.id,
-            series_id=event.series_id,
-            times=event.times,
-            repeat_rule=event.repeat_rule,
-            excluded_dates=frozenset(event.excluded_dates),
-            original_date=event.original_date,
-            day_offset=event.day_offset,
-            details={name: getattr(event, name) for name in DETAIL_FIELDS},
-        )
-        for event in events
-    ]
+    return [to_series_event(event) for event in events]
 
 
 def _save_series(transaction: Transaction, owner_id: UUID, stored_series: Series, series: Series) -> None:

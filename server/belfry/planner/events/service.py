@@ -14,7 +14,8 @@ from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.schemas import EventCreate, EventUpdate
 from belfry.planner.events.times import EventTimes
-from belfry.reminders.service import delete_source_reminders
+from belfry.reminders.models import EVENT_SOURCES
+from belfry.reminders.service import delete_reminder, lock_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 MAX_DURATION = timedelta(days=366)
@@ -62,7 +63,10 @@ def save_columns(transaction: Transaction, event: Event, columns: Mapping[str, A
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
     transaction.runtime.get_hooks(EventHooks).before_delete(transaction, event)
-    delete_source_reminders(transaction, owner_id, event_id)
+    for reminder in lock_source_reminders(transaction, owner_id, event_id):
+        # Messages to attendees belong to the series, and their links outlive it.
+        if reminder.source_kind not in EVENT_SOURCES:
+            delete_reminder(transaction, reminder)
     transaction.session.delete(event)
 
 
@@ -84,9 +88,6 @@ def _validate_repeat(event: Event) -> None:
     if event.repeat_rule is None:
         return
     rule_text = f"repeat_rule={event.repeat_rule}"
-    if event.team_id or event.contact_id:
-        detail = f"{rule_text} cannot be combined with team_id or contact_id"
-        raise ApiError("repeat_with_attendees", detail, "repeat_rule")
     if split_rule(event.repeat_rule)["FREQ"] == "HOURLY":
         raise ApiError("invalid_repeat_rule", f"{rule_text}: an event repeats daily at most", "repeat_rule")
     if event.original_date:

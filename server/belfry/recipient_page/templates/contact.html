@@ -3,7 +3,7 @@
   {% if view == "sent" %}
     <p class="status" role="status" tabindex="-1" autofocus>We've passed your message on to {{ sender_name }}.</p>
   {% endif %}
-  {% if event and not event.has_ended and reminder.status != "declined" %}
+  {% if event and not event.has_ended and event.answer != "not_going" %}
     <a class="detail" href="{{ url }}/event.ics">{{ render_icon("calendar-plus") }} Add to my calendar</a>
     <hr />
   {% endif %}

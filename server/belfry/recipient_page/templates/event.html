@@ -13,25 +13,26 @@
 {% if is_rescheduling %}
   {% include "recipient_page/templates/message_form.html" %}
   <a class="button secondary" href="{{ url }}">Back</a>
-{% elif event.has_ended %}
-  <p class="status secondary" role="status">This has already taken place.</p>
+{% elif event.has_started %}
+  <p class="status secondary" role="status">This has already {{ "taken place" if event.has_ended else "started" }}.</p>
 {% else %}
-  {% if reminder.status == "declined" %}
+  {% if view == "moved" %}
+    <p class="status secondary" role="status">The time has just changed. Please check it and answer again.</p>
+  {% elif event.answer == "not_going" %}
     <p class="status" role="status">We've told {{ sender_name }} that you can't make it.</p>
   {% endif %}
-  {% if reminder.can_confirm %}
-    <form method="post" action="{{ url }}"><button>{{ render_icon("check") }} I'll be there</button></form>
-  {% elif reminder.status == "acknowledged" %}
+  {% if event.answer == "going" %}
     <p class="status" role="status">Confirmed. We've told {{ sender_name }}.</p>
-  {% elif reminder.status == "stopped" %}
-    <p class="status" role="status">This is already confirmed.</p>
   {% else %}
-    <p class="muted">If you're coming, send {{ sender_name }} a message.</p>
+    <form method="post" action="{{ url }}">
+      <input type="hidden" name="start_key" value="{{ event.start_key }}" />
+      <button>{{ render_icon("check") }} I'll be there</button>
+    </form>
   {% endif %}
   {% if event.is_appointment %}
     <a class="button secondary" href="{{ url }}?view=reschedule">Ask for another time</a>
   {% endif %}
-  {% if reminder.can_decline %}
+  {% if event.answer != "not_going" %}
     <form method="post" action="{{ url }}/decline">
       <input type="hidden" name="form_id" value="{{ form_id }}" />
       <button class="secondary">I can't make it</button>

@@ -41,6 +41,9 @@
     <a class="button secondary" href="{{ url }}">Keep them</a>
   {% elif event %}
     {% include "recipient_page/templates/event.html" %}
+  {% elif reminder and reminder.is_cancelled_event %}
+    <h1>This is no longer booked</h1>
+    <p class="muted">You're not expected on this date any more: {{ reminder.content.time_text }}.</p>
   {% elif reminder %}
     {% include "recipient_page/templates/reminder.html" %}
   {% else %}

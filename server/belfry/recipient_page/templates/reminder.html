@@ -10,7 +10,9 @@
   <p class="note" dir="auto">{{ content.body }}</p>
 {% endif %}
 
-{% if reminder.can_confirm %}
+{% if content.response_kind == "none" %}
+  <p class="status secondary" role="status">You don't need to do anything.</p>
+{% elif reminder.can_confirm %}
   {% if reminder.snooze_end_text %}
     <p class="status" role="status">Snoozed until {{ reminder.snooze_end_text }}. We'll remind you again then.</p>
   {% elif view == "not-snoozed" and not reminder.can_snooze %}

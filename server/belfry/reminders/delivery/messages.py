@@ -3,20 +3,27 @@
 from dataclasses import replace
 from datetime import date, datetime
 
-from belfry.core.channel_sender import Channel, ConversationContent, OutboundMessage, ReminderContent
+from belfry.core.channel_sender import (
+    Channel,
+    ConversationContent,
+    OutboundMessage,
+    ReminderContent,
+    ResponseKind,
+)
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.time_formats import format_date, format_time
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence
 from belfry.reminders.sources import ReminderHooks, find_source
 
 
 def is_event_reminder(reminder: Reminder) -> bool:
     """Return whether the recipients of `reminder` are asked to attend, and so can decline."""
-    return reminder.source_kind in (SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
+    return reminder.source_kind in EVENT_SOURCES
 
 
 def get_reminder_link(reminder: Reminder) -> str:
@@ -24,7 +31,7 @@ def get_reminder_link(reminder: Reminder) -> str:
         case SourceKind.TEAM_ALERT:
             return f"team-alerts/{reminder.source_id}"
         case SourceKind.TEAM_EVENT | SourceKind.APPOINTMENT:
-            return f"events/{reminder.source_id}/attendance"
+            return f"events/{reminder.source_id}/attendance?date={reminder.event_original_date}"
         case _:
             return f"reminders/{reminder.id}"
 
@@ -46,6 +53,7 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
         acknowledge_url=acknowledge_url,
         opt_out_url=f"{acknowledge_url}/stop",
         is_alert=is_alert,
+        response_kind=_get_response_kind(reminder),
     )
 
 
@@ -62,14 +70,16 @@ def build_outbound_message(
                 transaction, reminder.owner
             ),
         )
+    if is_event_reminder(reminder) and attempt.channel is Channel.EMAIL:
+        hooks = transaction.runtime.get_hooks(AttendanceHooks)
+        content = replace(content, calendar_file=hooks.build_calendar_file(transaction, attempt.delivery))
     if is_first_message and content.sender_name:
         content = replace(content, introduction=build_introduction(content.sender_name))
     subject = f"{content.sender_name or 'Belfry'}: {content.title}"
-    keyword = f"DONE {attempt.reply_number}" if shows_reply_number else "DONE"
     lines = [
         f"{subject} ({content.time_text})",
         content.body,
-        f"Reply {keyword} or tap {content.acknowledge_url}",
+        _build_instruction(content, f" {attempt.reply_number}" if shows_reply_number else ""),
         content.introduction or "STOP to opt out",
     ]
     return OutboundMessage(
@@ -120,6 +130,22 @@ def find_announced_time(transaction: Transaction, occurrence: Occurrence) -> dat
     if announced and announced.is_deadline:
         return announced.start_at or announced.local_date
     return reminder.event_date or reminder.event_at or occurrence.scheduled_at
+
+
+def _get_response_kind(reminder: Reminder) -> ResponseKind:
+    if reminder.is_informational:
+        return ResponseKind.NONE
+    return ResponseKind.YES_OR_NO if is_event_reminder(reminder) else ResponseKind.DONE
+
+
+def _build_instruction(content: ReminderContent, number_suffix: str) -> str:
+    match content.response_kind:
+        case ResponseKind.DONE:
+            return f"Reply DONE{number_suffix} or tap {content.acknowledge_url}"
+        case ResponseKind.YES_OR_NO:
+            return f"Reply YES{number_suffix} or NO{number_suffix}, or tap {content.acknowledge_url}"
+        case ResponseKind.NONE:
+            return f"Details: {content.acknowledge_url}"
 
 
 def _format_delivery_time(transaction: Transaction, delivery: Delivery) -> str:

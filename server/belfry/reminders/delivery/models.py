@@ -34,6 +34,8 @@ class DeliveryStatus(StrEnum):
     """Ended by the acknowledgement of the owner or of another recipient."""
     DECLINED = "declined"
     """The recipient refused an event. That is an answer, but not a confirmation."""
+    INFORMED = "informed"
+    """An informational message was sent."""
     EXHAUSTED = "exhausted"
     MISSED = "missed"
     CANCELLED = "cancelled"
@@ -146,6 +148,11 @@ class Delivery(Record):
         passive_deletes=True,
         lazy="raise",
     )
+
+    @property
+    def was_sent(self) -> bool:
+        sent_results = (AttemptResult.QUEUED, AttemptResult.DELIVERED, AttemptResult.ACKNOWLEDGED)
+        return any(attempt.result in sent_results for attempt in self.attempts)
 
 
 class Attempt(Record):

@@ -1,25 +1,22 @@
 """Tells a reminder's owner how it ended."""
 
-from datetime import timedelta
-from uuid import UUID
+from datetime import date, datetime, timedelta
 
 from babel.lists import format_list
-from sqlalchemy import select
 
+from belfry.accounts.models import User
 from belfry.core.channel_sender import FailureReason
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.messages import get_reminder_link
+from belfry.reminders.delivery.messages import find_announced_time, get_reminder_link, is_event_reminder
 from belfry.reminders.delivery.models import (
-    AttemptResult,
     Delivery,
     DeliveryStatus,
     Occurrence,
     OccurrenceStatus,
     OwnerNotice,
 )
-from belfry.reminders.delivery.time_formats import format_time
-from belfry.reminders.models import Reminder
+from belfry.reminders.delivery.time_formats import format_date, format_time
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_LISTED_NAMES = 3
@@ -29,9 +26,10 @@ MAX_SMALL_GROUP_SIZE = 3
 def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
     """Report each confirmation of a small group, and only the last one of a large group."""
     title = _describe_confirmation(delivery)
-    if title is None:
-        return
     reminder = delivery.occurrence.reminder
+    # `AttendanceHooks.record_answer` reports the answers to an event.
+    if title is None or is_event_reminder(reminder):
+        return
     message = PushMessage(
         reminder.owner_id,
         NotificationKind.CONFIRMATION,
@@ -44,13 +42,11 @@ def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
 
 def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
-    title = _describe_failure(occurrence, _find_confirmed_attendee_ids(transaction, occurrence.reminder))
+    title = _describe_failure(occurrence)
     if title is None:
         return
     reminder = occurrence.reminder
-    time_text = format_time(
-        occurrence.scheduled_at, reminder.owner.time_zone, transaction.now, reminder.owner.phone
-    )
+    time_text = format_owner_time(transaction, reminder.owner, find_announced_time(transaction, occurrence))
     body = f"{reminder.title} ({time_text})"
     message = PushMessage(
         reminder.owner_id, NotificationKind.DELIVERY_PROBLEM, title, body, get_reminder_link(reminder)
@@ -65,6 +61,12 @@ def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     )
 
 
+def format_owner_time(transaction: Transaction, owner: User, start: datetime | date) -> str:
+    if isinstance(start, datetime):
+        return format_time(start, owner.time_zone, transaction.now, owner.phone)
+    return format_date(start)
+
+
 def _describe_confirmation(delivery: Delivery) -> str | None:
     occurrence = delivery.occurrence
     statuses = [
@@ -75,44 +77,28 @@ def _describe_confirmation(delivery: Delivery) -> str | None:
     return f"All {len(statuses)} confirmed" if set(statuses) == {DeliveryStatus.ACKNOWLEDGED} else None
 
 
-def _find_confirmed_attendee_ids(transaction: Transaction, reminder: Reminder) -> set[UUID | None]:
-    """Return the contacts who have confirmed any reminder of the same event."""
-    if reminder.event_at is None or reminder.source_id is None:
-        return set()
-    query = (
-        select(Delivery.contact_id)
-        .join(Occurrence)
-        .join(Reminder)
-        .where(Reminder.source_id == reminder.source_id, Reminder.event_at == reminder.event_at)
-        .where(Delivery.status == DeliveryStatus.ACKNOWLEDGED)
-    )
-    return set(transaction.session.scalars(query))
-
-
-def _describe_failure(occurrence: Occurrence, confirmed_contact_ids: set[UUID | None]) -> str | None:
-    """Return `None` if only the owner, or contacts who had already confirmed, did not answer."""
+def _describe_failure(occurrence: Occurrence) -> str | None:
+    """Return `None` if only the owner did not answer."""
     if occurrence.status is OccurrenceStatus.MISSED:
         return "A reminder was too late to send"
     failed_statuses = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
-    deliveries = [
-        delivery
-        for delivery in occurrence.deliveries
-        if delivery.status in failed_statuses and delivery.contact_id not in confirmed_contact_ids
-    ]
-    if not deliveries:
-        return None
-    was_any_sent = any(_was_sent(delivery) for delivery in deliveries)
-    if names := [delivery.recipient_name for delivery in deliveries if not delivery.is_owner]:
-        return f"{_format_names(names)} " + ("didn't confirm" if was_any_sent else "couldn't be reached")
-    return None if was_any_sent else "A reminder couldn't be sent"
+    deliveries = [delivery for delivery in occurrence.deliveries if delivery.status in failed_statuses]
+    names_by_result: dict[str, list[str]] = {"didn't confirm": [], "couldn't be reached": []}
+    for delivery in deliveries:
+        if not delivery.is_owner:
+            result = "didn't confirm" if _was_asked(delivery) else "couldn't be reached"
+            names_by_result[result].append(delivery.recipient_name)
+    if parts := [f"{_format_names(names)} {result}" for result, names in names_by_result.items() if names]:
+        return "; ".join(parts)
+    return None if all(map(_was_asked, deliveries)) else "A reminder couldn't be sent"
 
 
-def _was_sent(delivery: Delivery) -> bool:
-    return any(
-        attempt.result in (AttemptResult.QUEUED, AttemptResult.DELIVERED)
-        or attempt.failure_reason in (FailureReason.BUSY, FailureReason.NO_ANSWER)
+def _was_asked(delivery: Delivery) -> bool:
+    has_missed_call = any(
+        attempt.failure_reason in (FailureReason.BUSY, FailureReason.NO_ANSWER)
         for attempt in delivery.attempts
     )
+    return not delivery.occurrence.reminder.is_informational and (delivery.was_sent or has_missed_call)
 
 
 def _format_names(names: list[str]) -> str:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from belfry.core.channel_sender import FailureReason
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.lifecycle import refresh_occurrence
+from belfry.reminders.delivery.lifecycle import list_unused_channels, refresh_occurrence, schedule_step
 from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.sent_messages import mark_messages_failed
@@ -19,6 +19,8 @@ def record_receipt(transaction: Transaction, attempt_id: UUID, is_delivered: boo
         attempt.failure_reason = None if is_delivered else FailureReason.REJECTED
         if not is_delivered:
             mark_messages_failed(transaction.session, [attempt.id])
+        if not is_delivered and attempt.delivery.status is DeliveryStatus.INFORMED:
+            schedule_step(attempt.delivery, transaction.now, list_unused_channels(attempt.delivery))
         if not is_delivered and _is_gap_running(attempt):
             attempt.delivery.due_at = transaction.now
         refresh_occurrence(transaction, attempt.delivery.occurrence)

@@ -6,12 +6,12 @@ from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
     AttemptResult,
-    Delivery,
     DeliveryStatus,
     Occurrence,
 )
@@ -49,12 +49,13 @@ def apply_recipient_action(
     is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
     snooze_end = transaction.now + timedelta(minutes=snooze_minutes)
     match action:
+        case RecipientAction.ACKNOWLEDGE | RecipientAction.DECLINE if is_event_reminder(
+            delivery.occurrence.reminder
+        ):
+            return _answer_event(transaction, attempt, action is RecipientAction.ACKNOWLEDGE, method)
         case RecipientAction.ACKNOWLEDGE if is_open:
             attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
             lifecycle.acknowledge_delivery(transaction, delivery, method)
-        case RecipientAction.DECLINE if can_decline(delivery):
-            lifecycle.end_delivery(delivery, DeliveryStatus.DECLINED, transaction.now)
-            delivery.acknowledgement_method = None
         case RecipientAction.SNOOZE if is_open and can_snooze(transaction, delivery, snooze_end):
             lifecycle.snooze_delivery(delivery, snooze_end)
         case RecipientAction.OPT_OUT:
@@ -71,14 +72,26 @@ def apply_recipient_action(
     return True
 
 
-def can_decline(delivery: Delivery) -> bool:
-    """A refusal can follow a confirmation."""
-    is_withdrawn = delivery.status in lifecycle.WITHDRAWN_STATUSES
-    return is_event_reminder(delivery.occurrence.reminder) and not delivery.is_owner and not is_withdrawn
-
-
 def is_bill_unpaid(transaction: Transaction, occurrence: Occurrence) -> bool:
     """Confirming a bill's reminder does not pay the bill if that needs input, such as an exchange rate."""
     is_bill = occurrence.reminder.source_kind is SourceKind.BILL
     source = find_source(transaction, occurrence.reminder) if is_bill else None
     return source is not None and not source.is_completed(occurrence.local_date)
+
+
+def _answer_event(
+    transaction: Transaction, attempt: Attempt, is_going: bool, method: AcknowledgementMethod
+) -> bool:
+    delivery = attempt.delivery
+    if not transaction.runtime.get_hooks(AttendanceHooks).record_answer(
+        transaction, delivery, is_going, method
+    ):
+        return False
+    if is_going:
+        attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
+        lifecycle.acknowledge_delivery(transaction, delivery, method)
+    else:
+        lifecycle.end_delivery(delivery, DeliveryStatus.DECLINED, transaction.now)
+        delivery.acknowledgement_method = None
+    lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+    return True

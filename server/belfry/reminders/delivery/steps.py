@@ -7,7 +7,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.messages import build_push_message
-from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery
+from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus
 from belfry.reminders.delivery.queries import claim_due_deliveries
 from belfry.reminders.sources import preload_sources
 
@@ -39,6 +39,9 @@ def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now
 def finish_step(transaction: Transaction, attempt: Attempt) -> None:
     delivery = attempt.delivery
     lifecycle.schedule_step(delivery, lifecycle.get_next_step_time(attempt), delivery.later_channels)
+    is_sent = attempt.result in (AttemptResult.QUEUED, AttemptResult.DELIVERED)
+    if is_sent and delivery.occurrence.reminder.is_informational:
+        lifecycle.end_delivery(delivery, DeliveryStatus.INFORMED, transaction.now)
     lifecycle.refresh_occurrence(transaction, delivery.occurrence)
 
 

@@ -14,7 +14,7 @@ from belfry.core.schemas import ResponseSchema
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
 from belfry.reminders.delivery.schemas import OccurrenceRecord
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import Reminder
 from belfry.sync.tracking import track_changes
 
 DETAIL_PERIOD = timedelta(days=1)
@@ -101,8 +101,8 @@ def _build_summary_query(now: datetime) -> Select[UUID, UUID, int, int, int]:
             ~IS_OPEN,
             Occurrence.scheduled_at < now - DETAIL_PERIOD,
             Delivery.status != DeliveryStatus.CANCELLED,
-            # The app derives attendance per person from all of an event's reminders.
-            Reminder.source_kind.is_distinct_from(SourceKind.TEAM_EVENT),
+            # The attendance screen shows whom the latest message about an upcoming date has reached.
+            or_(Reminder.event_at.is_(None), Reminder.event_at < now),
         )
         .group_by(Occurrence.id)
         .having(func.count() > MAX_DETAILED_RECIPIENT_COUNT)

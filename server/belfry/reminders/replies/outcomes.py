@@ -8,6 +8,7 @@ from sqlalchemy import or_, select
 
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.messages import find_announced_time, is_event_reminder
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import SentMessage
@@ -23,6 +24,9 @@ from belfry.reminders.replies.interpretation.interpreter import (
 from belfry.reminders.replies.matching import NUMBERED_INTENTS, Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 from belfry.reminders.replies.reminder_commands import ReplyTarget, apply_command, lock_target
+
+MAX_BARE_ANSWER_WORD_COUNT = 2
+MAX_COMMENT_LENGTH = 200
 
 
 def interpret_stored_reply(reply: Reply, context: ReplyContext | None = None) -> Interpretation:
@@ -52,8 +56,12 @@ def apply_matched_reply(
         consent_answer = apply_consent_change(transaction, reply, intent, message)
         return " ".join(filter(None, [refusal_answer, consent_answer])) or None
     if intent in NUMBERED_INTENTS and (answer := _apply_command(transaction, reply, target, interpretation)):
+        if len(reply.text.split()) > MAX_BARE_ANSWER_WORD_COUNT and not interpretation.quotation:
+            _record_event_comment(transaction, reply, target)
         return answer
 
+    if intent is ReplyIntent.MESSAGE:
+        _record_event_comment(transaction, reply, target)
     needs_answer = must_answer or intent is not ReplyIntent.MESSAGE
     lines = [_forward_unless_own(transaction, reply, message, needs_answer)]
     if intent is ReplyIntent.HELP:
@@ -112,6 +120,12 @@ def _apply_command(
     if result.outcome is ReplyOutcome.DECLINED:
         forward_reply(transaction, reply)
     return result.answer
+
+
+def _record_event_comment(transaction: Transaction, reply: Reply, target: ReplyTarget) -> None:
+    if reply.text and target.attempt and is_event_reminder(target.attempt.delivery.occurrence.reminder):
+        hooks = transaction.runtime.get_hooks(AttendanceHooks)
+        hooks.record_comment(transaction, target.attempt.delivery, reply.text[:MAX_COMMENT_LENGTH])
 
 
 def _forward_unless_own(

@@ -8,7 +8,9 @@ from sqlalchemy import and_, or_, select
 
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES, is_acknowledgeable
+from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, apply_recipient_action
@@ -75,10 +77,16 @@ def apply_command(
 
     is_certain = target.match.is_explicit or _is_latest_message_meant(reply, target.match, attempt)
     has_alternatives = any(other is not attempt for other in target.open_attempts)
+    reminder = attempt.delivery.occurrence.reminder
     if intent is ReplyIntent.DECLINE:
         return _decline_event(transaction, reply, attempt) if is_certain and not has_alternatives else None
+    if intent is ReplyIntent.CONFIRM and is_event_reminder(reminder):
+        is_meant = is_certain and _is_acceptance_meant(
+            transaction, reply, target.match, attempt, interpretation
+        )
+        return _accept_event(transaction, reply, target, attempt) if is_meant else None
     if attempt not in target.open_attempts:
-        is_done = attempt.delivery.status in CONFIRMED_STATUSES
+        is_done = attempt.delivery.status in CONFIRMED_STATUSES and not reminder.is_informational
         state = "is already done" if is_done else "no longer needs an answer"
         return _report_no_effect(
             transaction, target, f"{answers.describe_reminder(transaction, attempt)} {state}."
@@ -103,9 +111,6 @@ def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bo
     delivery = attempt.delivery
     if match.has_unknown_quotation or delivery.attempts[0].attempted_at > reply.sent_at + MAX_CLOCK_SKEW:
         return False
-    if delivery.status is DeliveryStatus.DECLINED:
-        # An "ok" after a refusal acknowledges Belfry's answer, not the event.
-        return False
     reminder = delivery.occurrence.reminder
     has_successor = delivery.occurrence.expires_at is not None
     if delivery.status is DeliveryStatus.ACTIVE or not has_successor:
@@ -120,6 +125,28 @@ def _report_no_effect(transaction: Transaction, target: ReplyTarget, reason: str
             transaction, f"{reason} To confirm, reply", "DONE", target.open_attempts
         )
     return CommandResult(ReplyOutcome.NO_EFFECT, reason)
+
+
+def _is_acceptance_meant(
+    transaction: Transaction, reply: Reply, match: Match, attempt: Attempt, interpretation: Interpretation
+) -> bool:
+    if transaction.runtime.get_hooks(AttendanceHooks).has_declined(transaction, attempt.delivery):
+        # An "ok" after a refusal acknowledges Belfry's answer, not the event.
+        return bool(interpretation.numbers) or reply.text.casefold().strip(".!") == "yes"
+    return not (
+        interpretation.is_acknowledgement and has_open_conversation(transaction, reply, match, attempt)
+    )
+
+
+def _accept_event(
+    transaction: Transaction, reply: Reply, target: ReplyTarget, attempt: Attempt
+) -> CommandResult | None:
+    if alternatives := [other for other in target.open_attempts if other is not attempt]:
+        question = answers.list_choices(transaction, "Which one? Reply", "YES", [attempt, *alternatives])
+        return CommandResult(ReplyOutcome.AMBIGUOUS, question)
+    if not apply_recipient_action(transaction, attempt, RecipientAction.ACKNOWLEDGE, _get_method(reply)):
+        return None
+    return CommandResult(ReplyOutcome.CONFIRMED, answers.describe_confirmation(transaction, attempt))
 
 
 def _decline_event(transaction: Transaction, reply: Reply, attempt: Attempt) -> CommandResult | None:

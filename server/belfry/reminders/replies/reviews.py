@@ -10,6 +10,8 @@ from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
 from belfry.notifications.service import mark_notifications_read
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
+from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.replies.forwarding import get_thread_link
@@ -49,7 +51,9 @@ def review_reply(transaction: Transaction, owner_id: UUID, reply_id: UUID, decis
 def _apply_decision(
     transaction: Transaction, reply: Reply, delivery: Delivery, decision: ReplyDecision
 ) -> None:
-    if decision is ReplyDecision.DONE:
+    if is_event_reminder(delivery.occurrence.reminder) and reply.outcome is not ReplyOutcome.SNOOZED:
+        _apply_event_decision(transaction, reply, delivery, decision)
+    elif decision is ReplyDecision.DONE:
         if delivery.status not in (*lifecycle.CONFIRMED_STATUSES, DeliveryStatus.CANCELLED):
             lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
     elif _is_ended_by_reply(delivery, reply):
@@ -57,6 +61,20 @@ def _apply_decision(
             lifecycle.resume_delivery(ended_delivery, transaction.now)
     elif reply.outcome is ReplyOutcome.SNOOZED and reply.decision is None and delivery.is_snoozed:
         lifecycle.snooze_delivery(delivery, transaction.now)
+
+
+def _apply_event_decision(
+    transaction: Transaction, reply: Reply, delivery: Delivery, decision: ReplyDecision
+) -> None:
+    hooks = transaction.runtime.get_hooks(AttendanceHooks)
+    if decision is ReplyDecision.DONE:
+        if hooks.record_answer(transaction, delivery, True, AcknowledgementMethod.APP):
+            lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
+    elif _is_ended_by_reply(delivery, reply):
+        hooks.revert_answer(transaction, delivery)
+        lifecycle.resume_delivery(delivery, transaction.now)
+        if delivery.occurrence.reminder.is_informational:
+            lifecycle.end_delivery(delivery, DeliveryStatus.INFORMED, transaction.now)
 
 
 def _is_ended_by_reply(delivery: Delivery, reply: Reply) -> bool:

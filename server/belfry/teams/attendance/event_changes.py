@@ -1,69 +1,87 @@
-"""Keeps the attendees of a team event or an appointment up to date with its changes."""
+"""Validates an event's attendees when it is saved, and queues the check that tells them."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import ColumnElement
 
+from belfry.accounts.models import User
 from belfry.contacts.models import Contact
+from belfry.core.channel_sender import Channel
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.records import get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.service import lock_events
-from belfry.reminders.service import delete_reminder
-from belfry.teams.attendance.attendee_reminders import (
-    delete_attendee_reminders,
-    list_attendee_ids,
-    lock_attendee_reminders,
-    schedule_attendee_reminders,
-)
-from belfry.teams.attendance.change_notices import (
-    create_cancellation_notice,
-    create_location_notice,
-    create_move_notice,
-    find_announcement,
-    get_location_notice_id,
-)
+from belfry.reminders.validation import validate_channels
+from belfry.teams.attendance.checks import queue_check, queue_series_check
+from belfry.teams.models import Team
+
+
+def announce_creation(transaction: Transaction, event: Event) -> None:
+    _validate_attendees(transaction, event, previous_channels=set())
+    if event.has_attendees:
+        queue_check(transaction, event.owner_id, event.series_id, is_new=True)
 
 
 @contextmanager
 def announce_update(transaction: Transaction, event: Event) -> Iterator[None]:
-    reminders = lock_attendee_reminders(transaction, event)
-    announcement = find_announcement(transaction, event, reminders)
-    previous_start_at, previous_location = event.start_at, event.location
-    previous_attendee = (event.team_id, event.contact_id)
+    previous_channels, previous_series_id = _get_used_channels(event), event.series_id
+    had_attendees = event.has_attendees
     yield
-    attendee_ids = list_attendee_ids(transaction, event)
-    is_relocated = event.location != previous_location
-    # An unsent move notice is created again with the new location.
-    has_outdated_move_notice = is_relocated and announcement is not None and announcement.has_unsent_move
-    is_moved = event.start_at != previous_start_at or has_outdated_move_notice
-    is_reassigned = (event.team_id, event.contact_id) != previous_attendee
-    if is_moved or is_reassigned:
-        # A confirmation is valid only for the time and the attendees that it was given for.
-        delete_attendee_reminders(transaction, event)
-    if announcement and is_reassigned:
-        create_cancellation_notice(transaction, event.owner_id, announcement)
-    elif announcement and is_moved:
-        create_move_notice(transaction, event, announcement, attendee_ids)
-    elif announcement and is_relocated:
-        if previous_notice := reminders.get(get_location_notice_id(event)):
-            delete_reminder(transaction, previous_notice)
-        create_location_notice(transaction, event, announcement, attendee_ids)
-    schedule_attendee_reminders(transaction, event)
+    _validate_attendees(transaction, event, previous_channels)
+    if had_attendees or event.has_attendees:
+        for series_id in {previous_series_id, event.series_id}:
+            queue_check(transaction, event.owner_id, series_id)
 
 
-def announce_cancellation(transaction: Transaction, event: Event) -> None:
-    if announcement := find_announcement(transaction, event, lock_attendee_reminders(transaction, event)):
-        create_cancellation_notice(transaction, event.owner_id, announcement)
+def announce_change(transaction: Transaction, event: Event) -> None:
+    if event.has_attendees:
+        queue_series_check(transaction, event)
 
 
 def detach_attendees(transaction: Transaction, condition: ColumnElement[bool]) -> None:
     """Make the matching events personal, before their team or client is deleted."""
     for event in lock_events(transaction, condition):
+        announce_change(transaction, event)
         event.team_id = event.contact_id = None
         event.reminder_lead_minutes = []
-        delete_attendee_reminders(transaction, event)
 
 
 def detach_client(transaction: Transaction, contact: Contact) -> None:
+    """Raise `ConflictError` if the client expects an appointment, because they could not be told."""
+    for event in lock_events(transaction, Event.contact_id == contact.id):
+        if event.reminder_lead_minutes and any(event.iterate_occurrences(transaction.now)):
+            raise ConflictError(
+                "client_is_booked", f"id={contact.id} is the client of event {event.id}", "id"
+            )
     detach_attendees(transaction, Event.contact_id == contact.id)
+
+
+def _get_used_channels(event: Event) -> set[Channel]:
+    return set(event.reminder_channels) if event.has_attendees and event.reminder_lead_minutes else set()
+
+
+def _validate_attendees(transaction: Transaction, event: Event, previous_channels: set[Channel]) -> None:
+    session = transaction.session
+    if event.team_id and event.contact_id:
+        raise ApiError("conflicting_attendees", "team_id and contact_id are mutually exclusive", "contact_id")
+    # A flush would report an unknown id as a foreign key violation.
+    with session.no_autoflush:
+        if event.team_id:
+            get_owned_records(session, Team, event.owner_id, [event.team_id], "team_id")
+        if event.contact_id:
+            get_owned_records(session, Contact, event.owner_id, [event.contact_id], "contact_id")
+    if not (event.has_attendees and event.reminder_lead_minutes):
+        return
+    if not event.reminder_channels:
+        detail = "reminder_lead_minutes needs reminder_channels"
+        raise ApiError("channel_required", detail, "reminder_channels")
+    validate_sender(transaction, event, _get_used_channels(event) - previous_channels)
+
+
+def validate_sender(transaction: Transaction, event: Event, channels: set[Channel]) -> None:
+    owner = transaction.session.get_one(User, event.owner_id)
+    validate_channels(transaction, owner, channels)
+    if owner.name is None:
+        raise ApiError("name_required", "messages to attendees need the account's name", "reminder_channels")

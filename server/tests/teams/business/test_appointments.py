@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from tests.teams.attendance.helpers import list_answers
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
 
 NEXT_DAY = {"start_at": "2027-01-16T15:00:00Z", "end_at": "2027-01-16T16:00:00Z"}
@@ -7,6 +8,7 @@ NEXT_DAY = {"start_at": "2027-01-16T15:00:00Z", "end_at": "2027-01-16T16:00:00Z"
 
 def test_reminders_state_the_start_in_the_time_zone_of_the_client(delivery_driver, create_appointment):
     create_appointment()
+    delivery_driver.run_at("09:00")
 
     [day_before] = delivery_driver.run_at("2027-01-14T15:00:00Z")
     [same_day] = delivery_driver.run_at("2027-01-15T13:00:00Z")
@@ -17,6 +19,7 @@ def test_reminders_state_the_start_in_the_time_zone_of_the_client(delivery_drive
 
 def test_reminders_move_with_the_appointment(account, delivery_driver, create_appointment):
     account.patch(f"/events/{create_appointment()}", NEXT_DAY)
+    delivery_driver.run_at("09:00")
 
     delivery_driver.expect_messages("2027-01-14T15:00:00Z")
     delivery_driver.expect_messages("2027-01-15T15:00:00Z", SMS_TO_ANA)
@@ -29,7 +32,8 @@ def test_moving_the_appointment_discards_its_confirmation(account, delivery_driv
 
     account.patch(f"/events/{event_id}", NEXT_DAY)
 
-    assert account.list_records("occurrences") == []
+    delivery_driver.run_at("15:01")
+    assert list_answers(account) == []
 
 
 def test_renaming_the_appointment_keeps_its_confirmation(account, delivery_driver, create_appointment):
@@ -40,7 +44,7 @@ def test_renaming_the_appointment_keeps_its_confirmation(account, delivery_drive
     account.patch(f"/events/{event_id}", {"title": "Family portrait"})
 
     delivery_driver.expect_messages("2027-01-14T15:01:00Z")
-    assert [occurrence["status"] for occurrence in account.list_records("occurrences")] == ["acknowledged"]
+    assert list_answers(account) == [("2027-01-15", "going")]
 
 
 def test_deleting_the_appointment_cancels_its_reminders(account, delivery_driver, create_appointment):
@@ -51,6 +55,7 @@ def test_deleting_the_appointment_cancels_its_reminders(account, delivery_driver
 
 def test_removed_lead_time_is_not_sent(account, delivery_driver, create_appointment):
     account.patch(f"/events/{create_appointment()}", {"reminder_lead_minutes": [120]})
+    delivery_driver.run_at("09:00")
 
     delivery_driver.expect_messages("2027-01-14T15:00:00Z")
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.teams.attendance.helpers import list_answers
 from tests.teams.helpers import ANA_PHONE, BEN_PHONE, SMS_TO_ANA, create_contact
 
 
@@ -75,10 +76,11 @@ def test_new_location_is_sent_at_once(account, delivery_driver, event_path):
     ]
 
 
-def test_new_location_keeps_the_confirmation(account, event_path):
+def test_new_location_keeps_the_confirmation(account, delivery_driver, event_path):
     account.patch(event_path, {"location": "Studio 2"})
 
-    assert [occurrence["status"] for occurrence in account.list_records("occurrences")] == ["acknowledged"]
+    delivery_driver.run_at("15:00")
+    assert list_answers(account) == [("2027-01-15", "going")]
 
 
 def test_removed_location_is_named(account, delivery_driver, event_path):
@@ -121,7 +123,7 @@ def test_client_who_was_sent_nothing_is_not_told_of_a_new_location(
 ):
     delivery_driver.run_at("09:00")
 
-    account.patch(f"/events/{create_appointment()}", {"location": "Studio 2"})
+    account.patch(f"/events/{create_appointment(reminder_lead_minutes=[])}", {"location": "Studio 2"})
 
     delivery_driver.expect_messages("09:00")
 

@@ -5,7 +5,9 @@ import type { Interval } from '@/domain/calendar/dateRanges';
 import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
-import type { RecipientProgress } from '@/domain/teams/recipientProgress';
+import { getAnswer, type Attendance } from '@/domain/teams/attendance';
+import type { EventDate } from '@/domain/teams/eventDates';
+import type { Team } from '@/domain/teams/teams';
 import { toIsoInstant } from '@/domain/time';
 import {
   getAttendeeId,
@@ -13,7 +15,11 @@ import {
 } from '@/redux/teams/attendance';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { eventSelectors, updateEvent } from '@/redux/events/events';
-import { selectProgressBySourceId } from '@/redux/teams/recipientProgress';
+import {
+  listDateRows,
+  selectRowsBySeriesId,
+} from '@/redux/teams/attendanceRows';
+import { teamSelectors } from '@/redux/teams/teams';
 import type { AppThunk } from '@/app/store';
 import { makeUndoable, type UndoWrite } from '@/redux/sync/writeQueue';
 import { joinDetails } from '@/text/phrases';
@@ -39,12 +45,24 @@ function moveOccurrence(
     : updateEvent(occurrence.event.id, times);
 }
 
+function hasClientDeclined(
+  eventDate: EventDate,
+  seriesRows: Attendance[] | undefined,
+): boolean {
+  return listDateRows(seriesRows, eventDate.date).some(
+    row =>
+      row.contact_id === eventDate.event.contact_id &&
+      getAnswer(eventDate, row) === 'not_going',
+  );
+}
+
 const listEventItems = weakMapMemoize(
   (
     event: CalendarEvent,
     query: CalendarQuery,
     attendeeName: string | undefined,
-    recipients: RecipientProgress[] | undefined,
+    rows: Attendance[] | undefined,
+    team: Team | undefined,
   ): CalendarItem[] =>
     listEventOccurrences(event, query).map(({ date, ...interval }) => ({
       ...interval,
@@ -58,16 +76,22 @@ const listEventItems = weakMapMemoize(
         isInSeries(event) && 'Repeats',
       ),
       ...(attendeeName
-        ? getAttendanceAppearance(event, recipients)
+        ? getAttendanceAppearance(
+            { ...interval, event, date },
+            listDateRows(rows, date),
+            team,
+          )
         : {
             icon: isInSeries(event) ? CalendarSync : CalendarClock,
             tone: 'blue',
           }),
       isAllDay: event.is_all_day,
-      isBusy: !event.is_all_day,
+      isBusy:
+        !event.is_all_day &&
+        !hasClientDeclined({ ...interval, event, date }, rows),
       open: navigation =>
         attendeeName
-          ? navigation.navigate('EventAttendance', { eventId: event.id })
+          ? navigation.navigate('EventAttendance', { eventId: event.id, date })
           : navigation.navigate('EventEditor', { eventId: event.id, date }),
       moveTo: slot => moveOccurrence({ event, date }, slot),
     })),
@@ -78,15 +102,17 @@ export const selectEventItems: CalendarSource = createSelector(
     eventSelectors.selectAll,
     selectQuery,
     selectAttendeeNamesById,
-    selectProgressBySourceId,
+    selectRowsBySeriesId,
+    teamSelectors.selectAll,
   ],
-  (events, query, attendeeNamesById, progressByEventId) =>
+  (events, query, attendeeNamesById, rowsBySeriesId, teams) =>
     events.flatMap(event =>
       listEventItems(
         event,
         query,
         attendeeNamesById.get(getAttendeeId(event)),
-        progressByEventId.get(event.id),
+        rowsBySeriesId.get(event.series_id),
+        teams.find(team => team.id === event.team_id),
       ),
     ),
 );

@@ -1,34 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
 import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FloatingButton, RecordList, SearchField } from '@/components';
-import { ContactCard } from '@/components/contacts/ContactCard';
+import { GroupedRow } from '@/components/CardSegment';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectClients } from '@/redux/teams/business';
-import type { Contact } from '@/services/api/types';
 import { searchContacts } from '@/text/contacts';
+import { ClientRow } from './ClientRow';
 import { useAddClient } from './useAddClient';
 
-export function ClientsTab({ header }: { header: ReactNode }) {
-  const navigation = useNavigation();
+export function ClientsTab({
+  header,
+  now,
+}: {
+  header: ReactNode;
+  now: number;
+}) {
   const clients = useAppSelector(selectClients);
   const [query, setQuery] = useState('');
   const addClient = useAddClient();
-  const openClient = useCallback(
-    ({ id }: Contact) => navigation.navigate('ClientDetail', { contactId: id }),
-    [navigation],
-  );
 
   return (
     <>
       <RecordList
+        isGrouped
         header={header}
         items={searchContacts(clients, query)}
         getKey={client => client.id}
         renderItem={client => (
-          <ContactCard contact={client} onPress={openClient} />
+          <GroupedRow>
+            <ClientRow client={client} now={now} />
+          </GroupedRow>
         )}
         emptyState={
           clients.length > 0

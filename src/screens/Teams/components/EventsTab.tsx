@@ -1,24 +1,47 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { FloatingButton } from '@/components';
-import { AttendedEventList } from '@/components/attendance/AttendedEventList';
+import { useMemo } from 'react';
+import { FloatingButton, RecordList } from '@/components';
+import { EventDateRow } from '@/components/attendance/EventDateRow';
 import { useBookEvent } from '@/components/attendance/useBookEvent';
+import { GroupedRow } from '@/components/CardSegment';
+import {
+  getDateKey,
+  listPastDates,
+  listUpcomingDates,
+} from '@/domain/teams/eventDates';
+import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import type { TeamTabProps } from './teamTab';
 
 export function EventsTab({ team, header }: TeamTabProps) {
-  const events = useAppSelector(selectEventsByAttendeeId).get(team.id) ?? [];
+  const events = useAppSelector(selectEventsByAttendeeId).get(team.id);
+  const now = useNow();
+  const items = useMemo(() => {
+    const pastDates = listPastDates(events ?? [], now);
+    return [
+      ...listUpcomingDates(events ?? [], now),
+      ...(pastDates.length > 0 ? ['Past', ...pastDates] : []),
+    ];
+  }, [events, now]);
   const bookEvent = useBookEvent();
   return (
     <>
-      <AttendedEventList
+      <RecordList
+        isGrouped
         header={header}
-        events={events}
+        items={items}
+        getKey={getDateKey}
+        renderItem={eventDate => (
+          <GroupedRow>
+            <EventDateRow eventDate={eventDate} now={now} />
+          </GroupedRow>
+        )}
         emptyState={{
           icon: CalendarPlus,
           title: 'No events yet',
           message:
-            'A team event goes in your calendar and alerts everyone beforehand.',
+            'A team event goes in your calendar and asks everyone if they can come.',
         }}
       />
       <FloatingButton

@@ -14,6 +14,7 @@ import { ContactCard } from '@/components/contacts/ContactCard';
 import { ContactPicker } from '@/components/contacts/ContactPicker';
 import { MAX_MEMBER_COUNT } from '@/domain/teams/teams';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { makeUndoable } from '@/redux/sync/writeQueue';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setTeamMembership } from '@/redux/teams/teams';
 import type { Contact } from '@/services/api/types';
@@ -38,9 +39,9 @@ export function MembersTab({ team, members, header }: TeamTabProps) {
   }
 
   function removeMember({ id, name }: Contact): void {
-    dispatch(setTeamMembership(team.id, id, false));
-    showToast(`${name} removed`, () =>
-      dispatch(setTeamMembership(team.id, id, true)),
+    showToast(
+      `${name} removed`,
+      dispatch(makeUndoable(setTeamMembership(team.id, id, false))),
     );
   }
 

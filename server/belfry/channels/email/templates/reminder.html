@@ -1,7 +1,7 @@
 {% extends "channels/email/templates/layout.html" %}
 {% from "channels/email/templates/button.html" import render_button %}
 
-{% block preview %}{{ reminder.time_text }} · {{ reminder.body or "Please confirm this reminder." }}{% endblock %}
+{% block preview %}{{ reminder.time_text }} · {{ reminder.body or ("No answer is needed." if reminder.response_kind == "none" else "Please confirm this reminder.") }}{% endblock %}
 
 {% block content %}
   <p class="label" style="margin: 0; color: #047857; font-size: 14px; font-weight: 700">
@@ -14,10 +14,11 @@
       {% for line in reminder.body.splitlines() %}{{ line }}<br />{% endfor %}
     </p>
   {% endif %}
-  {{ render_button("Confirm or snooze", reminder.acknowledge_url) }}
-  {% if accepts_replies %}
+  {% set labels = {"done": "Confirm or snooze", "yes_or_no": "Say if you can come", "none": "See the details"} %}
+  {{ render_button(labels[reminder.response_kind], reminder.acknowledge_url) }}
+  {% if accepts_replies and reminder.response_kind != "none" %}
     <p class="muted" style="margin: 16px 0 0; color: #5b6472; font-size: 15px; text-align: center">
-      Or just reply <strong>DONE</strong> to this e-mail.
+      Or just reply <strong>{{ "DONE" if reminder.response_kind == "done" else "YES or NO" }}</strong> to this e-mail.
     </p>
   {% endif %}
   {% if reminder.task_summary %}

@@ -132,7 +132,7 @@ def _build_grammar(context: ReplyContext) -> dict[ReplyIntent, tuple[list[str], 
                 [*confirmations, GENERIC_COMPLETION, phrases.ATTENDANCE],
                 [phrases.CONFIRMATION_FILLER, phrases.ATTENDANCE_FILLER],
             ),
-            ReplyIntent.DECLINE: ([phrases.REFUSAL], [phrases.REFUSAL_FILLER]),
+            ReplyIntent.DECLINE: ([phrases.NUMBERED_REFUSAL, phrases.REFUSAL], [phrases.REFUSAL_FILLER]),
             ReplyIntent.SNOOZE: (snoozes, [phrases.SNOOZE_FILLER]),
         }
     return consent_grammar | {
@@ -188,6 +188,8 @@ def _build_interpretation(intent: ReplyIntent, key_phrases: list[str]) -> Interp
                 _parse_numbers(key_phrases, phrases.NUMBERED_CONFIRMATION),
                 is_acknowledgement=all(re.fullmatch(pattern, phrase) for phrase in key_phrases),
             )
+        case ReplyIntent.DECLINE:
+            return Interpretation(intent, _parse_numbers(key_phrases, phrases.NUMBERED_REFUSAL))
         case ReplyIntent.SNOOZE:
             return _build_snooze(key_phrases)
         case _:

@@ -109,6 +109,7 @@ REFUSAL = (
     )
     + f"( {DAY}| this time| after all| anymore)?"
 )
+NUMBERED_REFUSAL = "no [0-9]{1,2}"
 REFUSAL_FILLER = join_alternatives(
     APOLOGY,
     FRIENDLY_EMOJI,

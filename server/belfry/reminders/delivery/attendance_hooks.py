@@ -1,0 +1,17 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery
+
+
+@dataclass(frozen=True)
+class AttendanceHooks:
+    """An event's reminder only asks. The answer belongs to the date that the delivery announced."""
+
+    record_answer: Callable[[Transaction, Delivery, bool, AcknowledgementMethod], bool]
+    """Takes whether the recipient is going, and returns False if the date takes no answer."""
+    revert_answer: Callable[[Transaction, Delivery], None]
+    record_comment: Callable[[Transaction, Delivery, str], None]
+    has_declined: Callable[[Transaction, Delivery], bool]
+    build_calendar_file: Callable[[Transaction, Delivery], str | None]

@@ -1,0 +1,136 @@
+"""Decides which messages one attendee needs now. It changes nothing."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from belfry.contacts.models import Contact
+from belfry.core.channel_sender import Channel
+from belfry.reminders.delivery.lifecycle import MAX_LATENESS
+from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
+from belfry.teams.attendance.models import Attendance, AttendanceAnswer
+from belfry.teams.attendance.wording import NoticeFormatter, build_notice_title, format_location
+
+
+@dataclass(frozen=True)
+class MessageContent:
+    """Attendees with equal content share one reminder."""
+
+    title: str
+    body: str | None
+    start_at: datetime
+    all_day_date: date | None
+    channels: tuple[Channel, ...]
+    needs_answer: bool
+
+
+@dataclass(frozen=True)
+class PlannedMessage:
+    contact: Contact
+    content: MessageContent
+    dates: Sequence[EventDate]
+    """The dates that it announces; none in a cancellation. An answer applies to the first."""
+
+
+@dataclass(frozen=True)
+class AttendeeState:
+    contact: Contact
+    upcoming_dates: Sequence[EventDate]
+    rows_by_date: Mapping[date, Attendance]
+    cancelled_rows: Sequence[Attendance]
+    """The dates that the contact still expects, earliest first."""
+    now: datetime
+
+    def find_row(self, event_date: EventDate) -> Attendance | None:
+        return self.rows_by_date.get(event_date.original_date)
+
+
+def plan_messages(state: AttendeeState) -> list[PlannedMessage]:
+    """Return one notice for everything that is new or no longer true, and the reminders that are due."""
+    new_dates = _list_new_dates(state)
+    dates = [each for each in state.upcoming_dates if each in new_dates or _is_outdated(state, each)]
+    reminders = [
+        plan_reminder(state.contact, event_date, state.find_row(event_date))
+        for event_date in state.upcoming_dates
+        if event_date not in dates and _is_reminder_due(state, event_date)
+    ]
+    if dates:
+        return [_plan_change_notice(state, dates), *reminders]
+    return [_plan_cancellation(state), *reminders] if state.cancelled_rows else reminders
+
+
+def plan_reminder(contact: Contact, event_date: EventDate, row: Attendance | None) -> PlannedMessage:
+    content = MessageContent(
+        title=event_date.event.title,
+        body=format_location(event_date),
+        start_at=event_date.start_at,
+        all_day_date=event_date.all_day_date,
+        channels=tuple(event_date.event.reminder_channels),
+        needs_answer=row is None or row.answer is None,
+    )
+    return PlannedMessage(contact, content, [event_date])
+
+
+def _is_outdated(state: AttendeeState, event_date: EventDate) -> bool:
+    row = state.find_row(event_date)
+    if row is None or row.told_start_at is None:
+        return False
+    told_values = (row.told_start_at, row.told_location)
+    return row.is_cancelled or told_values != (event_date.start_at, event_date.event.location)
+
+
+def _list_new_dates(state: AttendeeState) -> list[EventDate]:
+    """Return the dates that need a booking confirmation. A long series gets one when the last runs out."""
+    dates = list(state.upcoming_dates[:MAX_ANNOUNCED_DATE_COUNT])
+    told_dates = [each for each in dates if (row := state.find_row(each)) and row.told_start_at]
+    if told_dates and len(state.upcoming_dates) > MAX_ANNOUNCED_DATE_COUNT:
+        dates = dates[: dates.index(told_dates[-1])]
+    return [each for each in dates if each not in told_dates and _has_booking_confirmation(each)]
+
+
+def _has_booking_confirmation(event_date: EventDate) -> bool:
+    """A single team event is announced only by its reminders."""
+    event = event_date.event
+    return bool(
+        event.reminder_lead_minutes and (event.contact_id or event.repeat_rule or event.original_date)
+    )
+
+
+def _is_reminder_due(state: AttendeeState, event_date: EventDate) -> bool:
+    row, due_at = state.find_row(event_date), event_date.find_passed_reminder_time(state.now)
+    if due_at is None or (row and row.answer is AttendanceAnswer.NOT_GOING):
+        return False
+    if row and any(instant and instant >= due_at for instant in (row.reminded_at, row.answered_at)):
+        return False
+    # A new long lead would otherwise send one message for each date that it covers.
+    return event_date == state.upcoming_dates[0] or state.now - due_at <= MAX_LATENESS
+
+
+def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> PlannedMessage:
+    first_date, row = dates[0], state.find_row(dates[0])
+    is_moved = row is not None and row.told_start_at not in (None, first_date.start_at)
+    is_answer_due = is_moved or first_date.find_passed_reminder_time(state.now) is not None
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
+    content = MessageContent(
+        title=build_notice_title(first_date, row),
+        body=formatter.build_change_body(dates, row, state.cancelled_rows),
+        start_at=first_date.start_at,
+        all_day_date=first_date.all_day_date,
+        channels=tuple(first_date.event.reminder_channels or (row.told_channels if row else [])),
+        needs_answer=is_answer_due and (row is None or row.answer is None),
+    )
+    return PlannedMessage(state.contact, content, dates)
+
+
+def _plan_cancellation(state: AttendeeState) -> PlannedMessage:
+    row = state.cancelled_rows[0]
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
+    content = MessageContent(
+        title=f"Cancelled: {row.told_title}",
+        body=formatter.build_cancellation_body(state.cancelled_rows),
+        start_at=row.told_start_at or row.start_at,
+        all_day_date=row.told_all_day_date,
+        channels=tuple(row.told_channels),
+        needs_answer=False,
+    )
+    return PlannedMessage(state.contact, content, dates=[])

@@ -1,0 +1,130 @@
+"""Loads attendance rows, and makes them follow their dates. Lock them after the series' occurrences."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+
+from belfry.core.runtime import Transaction
+from belfry.planner.events.models import Event
+from belfry.teams.attendance.checks import queue_series_check
+from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
+from belfry.teams.attendance.models import Attendance, PaymentStatus, get_attendance_id
+
+RECENT_PERIOD = timedelta(days=2)
+KEY_COLUMNS = {"id", "series_id", "original_date", "day_offset"}
+
+RowsByKey = dict[tuple[date, UUID], Attendance]
+"""By `original_date` and `contact_id`."""
+
+
+def lock_series_rows(
+    transaction: Transaction, series: AttendedSeries, *conditions: ColumnElement[bool]
+) -> RowsByKey:
+    """Return the rows that an edit can affect, each under the present key of its date."""
+    query = select(Attendance).filter_by(owner_id=series.owner_id, series_id=series.id).where(*conditions)
+    if series.is_repeating:
+        query = query.where(_build_changeable_condition(transaction, series))
+    stored_rows = transaction.session.scalars(query.order_by(Attendance.id).with_for_update()).all()
+    rows = {(row.original_date, row.contact_id): row for row in stored_rows}
+    for row in sorted(stored_rows, key=lambda row: (row.is_cancelled, row.original_date)):
+        event_date = series.find_date(row.original_date, row.day_offset)
+        if event_date and event_date.original_date != row.original_date:
+            _move_row(transaction, rows, row, event_date)
+    for row in rows.values():
+        if event_date := find_row_date(series, row):
+            _apply_start_time(transaction, row, event_date)
+    return rows
+
+
+def lock_row(
+    transaction: Transaction, series: AttendedSeries, event_date: EventDate, contact_id: UUID
+) -> Attendance:
+    """Create the row if the contact has none for `event_date`."""
+    lock_series_rows(transaction, series, Attendance.contact_id == contact_id)
+    row_id = get_attendance_id(series.id, event_date.original_date, contact_id)
+    row = transaction.session.scalar(select(Attendance).filter_by(id=row_id).with_for_update())
+    return row or add_row(transaction, event_date, contact_id)
+
+
+def add_row(transaction: Transaction, event_date: EventDate, contact_id: UUID) -> Attendance:
+    event = event_date.event
+    row = Attendance(
+        id=get_attendance_id(event.series_id, event_date.original_date, contact_id),
+        owner_id=event.owner_id,
+        series_id=event.series_id,
+        original_date=event_date.original_date,
+        day_offset=event_date.day_offset,
+        contact_id=contact_id,
+        team_id=event.team_id,
+        start_at=event_date.start_at,
+        is_cancelled=False,
+    )
+    transaction.session.add(row)
+    return row
+
+
+def find_row_date(series: AttendedSeries, row: Attendance) -> EventDate | None:
+    event_date = series.find_date(row.original_date, row.day_offset)
+    return event_date if event_date and event_date.original_date == row.original_date else None
+
+
+def transfer_replaced_rows(transaction: Transaction, rows: Sequence[Attendance]) -> set[Attendance]:
+    """Copy and return the rows whose deleted date continues as a single event, as when a repeat is ended."""
+    if not rows:
+        return set()
+    events = transaction.session.scalars(
+        select(Event)
+        .filter_by(owner_id=rows[0].owner_id, repeat_rule=None, original_date=None)
+        .where(Event.series_id != rows[0].series_id, Event.start_at.in_({row.told_start_at for row in rows}))
+    ).all()
+    transferred_rows = set()
+    for event in events:
+        series = AttendedSeries(transaction.session, event.owner_id, event.series_id)
+        for event_date in series.list_upcoming_dates(transaction.now):
+            for row in rows:
+                is_same = (row.told_title, row.told_start_at) == (event.title, event.start_at)
+                if is_same and row.contact_id in event_date.attendee_ids:
+                    target = lock_row(transaction, series, event_date, row.contact_id)
+                    if target.answer is None:
+                        _copy_row(row, target)
+                        target.is_cancelled = False
+                    transferred_rows.add(row)
+                    queue_series_check(transaction, event)
+    return transferred_rows
+
+
+def _build_changeable_condition(transaction: Transaction, series: AttendedSeries) -> ColumnElement[bool]:
+    since = transaction.now - RECENT_PERIOD
+    override_dates = [event.original_date for event in series.events if event.end_at > since]
+    return or_(
+        Attendance.start_at > since,
+        Attendance.original_date >= since.date(),
+        Attendance.original_date.in_(list(filter(None, override_dates))),
+        Attendance.payment_status == PaymentStatus.UNPAID,
+    )
+
+
+def _move_row(transaction: Transaction, rows: RowsByKey, row: Attendance, event_date: EventDate) -> None:
+    """If the contact already has `event_date`, `row` stays without a date."""
+    key = (event_date.original_date, row.contact_id)
+    if key in rows and (row.is_cancelled or not rows[key].is_cancelled):
+        return
+    rows[key] = rows.get(key) or add_row(transaction, event_date, row.contact_id)
+    _copy_row(row, rows[key])
+    transaction.session.delete(rows.pop((row.original_date, row.contact_id)))
+
+
+def _copy_row(source: Attendance, target: Attendance) -> None:
+    for name in set(Attendance.__table__.columns.keys()) - KEY_COLUMNS:
+        setattr(target, name, getattr(source, name))
+
+
+def _apply_start_time(transaction: Transaction, row: Attendance, event_date: EventDate) -> None:
+    """A move into the past keeps the answer, because nobody is told of it."""
+    row.day_offset = event_date.day_offset
+    if row.start_at != event_date.start_at and event_date.answer_deadline > transaction.now:
+        row.start_at = event_date.start_at
+        row.set_answer(None, None, transaction.now)
+        row.comment = row.outcome = None

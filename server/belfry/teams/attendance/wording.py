@@ -1,0 +1,90 @@
+"""The title and body of a message to an attendee, with times in their zone."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from itertools import pairwise
+from zoneinfo import ZoneInfo
+
+from belfry.contacts.models import Contact
+from belfry.reminders.delivery.time_formats import format_date, format_time
+from belfry.teams.attendance.event_dates import EventDate
+from belfry.teams.attendance.models import Attendance
+
+PERIOD_NAMES = {timedelta(days=1): "day", timedelta(weeks=1): "week", timedelta(weeks=2): "2 weeks"}
+
+
+def format_location(event_date: EventDate) -> str | None:
+    return event_date.event.location and f"Where: {event_date.event.location}"
+
+
+def build_notice_title(event_date: EventDate, row: Attendance | None) -> str:
+    if row is None or row.told_start_at is None or row.is_cancelled:
+        heading = "Booked" if event_date.event.contact_id else "Scheduled"
+    else:
+        heading = "Change of location" if row.told_start_at == event_date.start_at else "New time"
+    return f"{heading}: {event_date.event.title}"
+
+
+@dataclass(frozen=True)
+class NoticeFormatter:
+    contact: Contact
+    upcoming_dates: Sequence[EventDate]
+    """Those that `contact` attends, earliest first."""
+    now: datetime
+
+    def build_change_body(
+        self, dates: Sequence[EventDate], row: Attendance | None, cancelled_rows: Sequence[Attendance]
+    ) -> str | None:
+        """`row` is that of the first of `dates`, whose time is in the message's first line."""
+        told_row = row if row and row.told_start_at and not row.is_cancelled else None
+        lines = []
+        if told_row and told_row.told_start_at != dates[0].start_at:
+            lines.append(f"Previously {self._format_told_starts([told_row])}")
+        if len(dates) > 1:
+            lines.append(self._describe_later_dates(dates))
+        if cancelled_rows:
+            lines.append(f"Cancelled: {self._format_told_starts(cancelled_rows)}")
+        if location_line := format_location(dates[0]):
+            lines.append(location_line)
+        elif told_row and told_row.told_location:
+            lines.append(f"No longer at {told_row.told_location}")
+        return "\n".join(lines) or None
+
+    def build_cancellation_body(self, rows: Sequence[Attendance]) -> str | None:
+        if len(rows) == 1:
+            return None
+        if any(each.start_at > rows[0].start_at for each in self.upcoming_dates):
+            return f"Also cancelled: {self._format_told_starts(rows[1:])}"
+        return "All later dates are cancelled too."
+
+    def _describe_later_dates(self, dates: Sequence[EventDate]) -> str:
+        location = dates[0].event.location
+        period_name = self._find_period_name(dates)
+        if period_name and all(each.event.location == location for each in dates):
+            limit = " until" if dates[-1] == self.upcoming_dates[-1] else ", at least until"
+            return f"Then every {period_name}{limit} {format_date(self._get_wall_clock(dates[-1]))}"
+        return "Also " + "; ".join(
+            self._format_start(each.start_at, each.all_day_date)
+            + ("" if each.event.location == location else f" ({each.event.location or 'no location'})")
+            for each in dates[1:]
+        )
+
+    def _find_period_name(self, dates: Sequence[EventDate]) -> str | None:
+        periods = {later - earlier for earlier, later in pairwise(map(self._get_wall_clock, dates))}
+        return PERIOD_NAMES.get(periods.pop()) if len(periods) == 1 and len(dates) > 2 else None
+
+    def _get_wall_clock(self, event_date: EventDate) -> datetime:
+        if event_date.all_day_date:
+            return event_date.times.local_start
+        return event_date.start_at.astimezone(ZoneInfo(self.contact.time_zone)).replace(tzinfo=None)
+
+    def _format_told_starts(self, rows: Sequence[Attendance]) -> str:
+        return "; ".join(
+            self._format_start(row.told_start_at, row.told_all_day_date) for row in rows if row.told_start_at
+        )
+
+    def _format_start(self, start_at: datetime, all_day_date: date | None) -> str:
+        if all_day_date:
+            return format_date(all_day_date)
+        return format_time(start_at, self.contact.time_zone, self.now, self.contact.phone)

@@ -1,0 +1,65 @@
+import pytest
+
+from tests.teams.attendance.helpers import change_attendance
+from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
+
+
+@pytest.fixture
+def series_id(account, book_appointment, ana_id):
+    """Two unpaid dates, with a daily payment reminder from 10:00 by text and then by call."""
+    fee = {"amount": 4500, "currency": "EUR"}
+    series_id = book_appointment(repeat_rule="FREQ=WEEKLY", fee=fee, reminder_lead_minutes=[])
+    for original_date in ("2027-01-15", "2027-01-22"):
+        change_attendance(account, series_id, ana_id, original_date, payment_status="unpaid")
+    account.create_record(
+        "/reminders",
+        title="Payment reminder",
+        due_at="2027-01-08T10:00:00Z",
+        time_zone="Europe/London",
+        repeat_rule="FREQ=DAILY",
+        channels=["sms", "voice"],
+        recipient_ids=[ana_id],
+        includes_owner=False,
+        source_kind="fee",
+        source_id=ana_id,
+    )
+    return series_id
+
+
+def test_each_step_states_the_current_amount(account, delivery_driver, series_id, ana_id):
+    [text] = delivery_driver.expect_messages("10:00", SMS_TO_ANA)
+
+    change_attendance(account, series_id, ana_id, payment_status="paid")
+
+    [call] = delivery_driver.expect_messages("10:10", ("voice", ANA_PHONE))
+    assert text.reminder.title == "Payment reminder (€90.00 owed)"
+    assert call.reminder.title == "Payment reminder (€45.00 owed)"
+
+
+def test_reminder_ends_for_good_when_everything_is_paid(account, delivery_driver, series_id, ana_id):
+    delivery_driver.run_at("10:00")
+    for original_date in ("2027-01-15", "2027-01-22"):
+        change_attendance(account, series_id, ana_id, original_date, payment_status="paid")
+
+    change_attendance(account, series_id, ana_id, "2027-01-29", payment_status="unpaid")
+
+    delivery_driver.expect_messages("10:10")
+    delivery_driver.expect_messages("2027-01-09T10:00:00Z")
+
+
+def test_new_price_does_not_change_what_is_owed(account, delivery_driver, series_id):
+    account.patch(f"/events/{series_id}", {"fee": {"amount": 6000, "currency": "EUR"}})
+
+    assert "€90.00" in delivery_driver.run_at("10:00")[0].text
+
+
+def test_deleted_appointment_is_not_owed(account, delivery_driver, series_id):
+    account.delete(f"/events/{series_id}")
+
+    delivery_driver.expect_messages("10:00")
+
+
+def test_payment_needs_a_fee(account, book_appointment, ana_id):
+    response = change_attendance(account, book_appointment(), ana_id, payment_status="paid")
+
+    assert response.json()["code"] == "fee_required"

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconTile, SyncedRow, Text } from '..';
+import type { EventDate } from '@/domain/teams/eventDates';
+import { useAppSelector } from '@/hooks/useStore';
+import {
+  getAttendeeId,
+  selectAttendeeNamesById,
+} from '@/redux/teams/attendance';
+import { selectDateRows } from '@/redux/teams/attendanceRows';
+import { teamSelectors } from '@/redux/teams/teams';
+import { describeDateStart, quoteComment } from '@/text/attendance';
+import { formatTime } from '@/text/dates';
+import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
+
+interface EventDateRowProps {
+  eventDate: EventDate;
+  now: number;
+  /** Leads with the time and the client, for a list that has a section per day. */
+  isInAgenda?: boolean;
+}
+
+export function EventDateRow({
+  eventDate,
+  now,
+  isInAgenda,
+}: EventDateRowProps) {
+  const { event, date, startAt } = eventDate;
+  const navigation = useNavigation();
+  const rows = useAppSelector(state => selectDateRows(state, eventDate));
+  const team = useAppSelector(state =>
+    teamSelectors.selectById(state, event.team_id),
+  );
+  const attendeeName = useAppSelector(selectAttendeeNamesById).get(
+    getAttendeeId(event),
+  );
+  const { chip, ...tile } = getAttendanceAppearance(eventDate, rows, team);
+  const params = { eventId: event.id, date };
+  const content = isInAgenda
+    ? {
+        title: attendeeName ?? event.title,
+        subtitle:
+          quoteComment(rows.find(row => row.contact_id === event.contact_id)) ??
+          event.title,
+        leading: (
+          <Text isTabular variant="button" color="accent">
+            {event.is_all_day ? 'All day' : formatTime(startAt)}
+          </Text>
+        ),
+        label: `${attendeeName}, ${event.title}, ${describeDateStart(eventDate, now)}`,
+      }
+    : {
+        title: event.title,
+        subtitle: describeDateStart(eventDate, now),
+        leading: <IconTile {...tile} />,
+      };
+  return (
+    <SyncedRow
+      {...content}
+      recordId={event.id}
+      chip={chip}
+      onPress={() => navigation.navigate('EventAttendance', params)}
+      onEdit={() => navigation.navigate('EventEditor', params)}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import type { AppStore } from '@/app/store';
+import { createDateRange } from '@/domain/calendar/dateRanges';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { createId } from '@/domain/ids';
+import { findSeriesDate } from '@/domain/teams/eventDates';
+import { selectCalendarItems } from '@/redux/calendar/calendarItems';
+import { deleteOccurrences } from '@/redux/events/eventOccurrences';
+import { updateEvent } from '@/redux/events/events';
+import { buildEvent } from '@/testing/planRecords';
+import { buildContact } from '@/testing/records';
+import { createTestStore, TEST_NOW } from '@/testing/store';
+import {
+  selectUnpaidFeesByClientId,
+  updateAttendance,
+  type AttendanceChanges,
+} from './attendanceRows';
+import { selectHasAnnouncedEvent } from './eventAnnouncements';
+import { setTeamMembership } from './teams';
+
+const ana = buildContact({ name: 'Ana' });
+const ben = buildContact({ name: 'Ben' });
+const cleo = buildContact({ name: 'Cleo' });
+const team = {
+  id: createId(),
+  name: 'Squad',
+  kind: 'project' as const,
+  member_ids: [ana.id, ben.id],
+};
+const schedule = {
+  start_at: '2027-01-15T18:00:00Z',
+  end_at: '2027-01-15T19:00:00Z',
+  repeat_rule: 'FREQ=WEEKLY',
+  reminder_lead_minutes: [60],
+};
+const training = buildEvent({ ...schedule, team_id: team.id });
+const appointment = buildEvent({ ...schedule, contact_id: ana.id });
+let store: AppStore;
+
+beforeEach(() => {
+  store = createTestStore({
+    contacts: [ana, ben, cleo],
+    teams: [team],
+    events: [training, appointment],
+  });
+});
+
+function saveChanges(
+  event: CalendarEvent,
+  contactId: string,
+  changes: AttendanceChanges,
+): void {
+  store.dispatch(
+    updateAttendance(
+      findSeriesDate([event], '2027-01-15')!,
+      contactId,
+      changes,
+    ),
+  );
+}
+
+function getCalendarItem(event: CalendarEvent, date = '2027-01-15') {
+  const items = selectCalendarItems(store.getState(), {
+    ...createDateRange(date),
+    isOverview: false,
+  });
+  return items.find(item => item.recordId === event.id)!;
+}
+
+describe('a team event', () => {
+  beforeEach(() => {
+    saveChanges(training, ana.id, { answer: 'going' });
+    saveChanges(training, ben.id, { answer: 'not_going' });
+  });
+
+  it('counts a member who was added after the others answered', () => {
+    store.dispatch(setTeamMembership(team.id, cleo.id, true));
+
+    expect(getCalendarItem(training).chip?.label).toBe(
+      '1 going · 1 not · 1 no answer',
+    );
+  });
+
+  it('does not count a removed member', () => {
+    store.dispatch(setTeamMembership(team.id, ben.id, false));
+
+    expect(getCalendarItem(training).chip?.label).toBe('1 going');
+  });
+
+  it('has no answers on its next date', () => {
+    expect(getCalendarItem(training, '2027-01-22').chip).toBeUndefined();
+  });
+
+  it('makes the deletion of its team ask first', () => {
+    expect(selectHasAnnouncedEvent(store.getState(), team.id, TEST_NOW)).toBe(
+      true,
+    );
+  });
+});
+
+describe('an appointment', () => {
+  it('frees its slot when the client declines', () => {
+    saveChanges(appointment, ana.id, { answer: 'not_going' });
+
+    expect(getCalendarItem(appointment).isBusy).toBe(false);
+  });
+
+  it('loses its answer as soon as it is moved', () => {
+    saveChanges(appointment, ana.id, { answer: 'going' });
+
+    store.dispatch(
+      updateEvent(appointment.id, { start_at: '2027-01-15T17:00:00Z' }),
+    );
+
+    expect(getCalendarItem(appointment).chip?.label).toBe('No answer');
+  });
+
+  it('is owed until its date is deleted', () => {
+    saveChanges(appointment, ana.id, {
+      payment_status: 'unpaid',
+      fee: { amount: 4500, currency: 'EUR' },
+    });
+    expect(
+      selectUnpaidFeesByClientId(store.getState()).get(ana.id),
+    ).toHaveLength(1);
+
+    store.dispatch(
+      deleteOccurrences({ event: appointment, date: '2027-01-15' }, 'one'),
+    );
+
+    expect(selectUnpaidFeesByClientId(store.getState()).size).toBe(0);
+  });
+});

@@ -1,0 +1,25 @@
+import { showToast } from '@/components';
+import type { EventDate } from '@/domain/teams/eventDates';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+
+/** Messages one attendee now, or everyone without an answer if `contactId` is null. */
+export function useAnswerRequest(
+  { event, date }: EventDate,
+  contactId: string | null,
+  onSent?: () => void,
+) {
+  const { api } = useServices();
+  return useRequest(async () => {
+    await api.call('post', '/events/{event_id}/request-answers', {
+      path: { event_id: event.series_id },
+      body: {
+        original_date: date,
+        day_offset: event.day_offset,
+        contact_id: contactId,
+      },
+    });
+    onSent?.();
+    showToast('Sending it now');
+  });
+}
