@@ -73,7 +73,7 @@ test('journey: reminding a parent of daily medication', async ({
   server,
 }) => {
   await test.step('set the reminder', async () => {
-    await app.pressButton('Set your first reminder');
+    await app.pressButton('Remind me');
     await app.getField('Title').fill('Morning tablets');
     await app.pickDateOrTime('Time', '09:30');
     await app.pressButton('Repeat');

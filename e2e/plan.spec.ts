@@ -207,7 +207,7 @@ test('a first reminder by e-mail can carry the task summary', async ({
 }) => {
   const account = await server.createAccount();
   await app.signIn(account);
-  await app.pressButton('Set your first reminder');
+  await app.pressButton('Remind me');
   await app.getField('Title').fill('Plan the day');
   await app.pressButton('Add E-mail');
   await page.getByRole('switch', { name: /^Include my open tasks/ }).click();

@@ -1,10 +1,11 @@
 """Finished deliveries for the sample account. They are stored directly, so nothing is sent."""
 
 from collections.abc import Mapping
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import (
@@ -15,7 +16,10 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
 )
 from belfry.reminders.delivery.steps import add_attempt
+from belfry.reminders.history.models import OutcomeKind
 from belfry.reminders.models import Reminder
+
+LATE_CONFIRMATION_DELAY = timedelta(minutes=52)
 
 
 def add_past_occurrence(
@@ -40,6 +44,33 @@ def add_past_occurrence(
         occurrence.status = OccurrenceStatus.EXHAUSTED
     if reminder.repeat_rule is None:
         reminder.next_due_at = None
+
+
+def add_past_outcome(
+    transaction: Transaction,
+    reminder: Reminder,
+    planned: PlannedOccurrence,
+    contact: Contact | None,
+    kind: OutcomeKind,
+) -> None:
+    """`reminder` has one recipient: `contact`, or the owner if it is `None`."""
+    expires_at = reminder.own_schedule.find_due_time_after(planned.due_at)
+    occurrence = lifecycle.create_occurrence(
+        transaction, reminder, planned, expires_at, [contact] if contact else []
+    )
+    [delivery] = occurrence.deliveries
+    if kind is OutcomeKind.PAUSED:
+        lifecycle.end_delivery(delivery, DeliveryStatus.PAUSED, planned.due_at)
+        occurrence.status = OccurrenceStatus.PAUSED
+    elif kind is OutcomeKind.MISSED:
+        _record_exhaustion(delivery, planned.due_at)
+        occurrence.status = OccurrenceStatus.EXHAUSTED
+    else:
+        method = AcknowledgementMethod.LINK if contact else AcknowledgementMethod.APP
+        _record_acknowledgement(delivery, method, planned.due_at)
+        if kind is OutcomeKind.LATE:
+            delivery.ended_at = planned.due_at + LATE_CONFIRMATION_DELAY
+        occurrence.status, occurrence.acknowledged_at = OccurrenceStatus.ACKNOWLEDGED, delivery.ended_at
 
 
 def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:

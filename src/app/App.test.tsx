@@ -110,7 +110,8 @@ describe('without an error', () => {
     ['Add item', `notes/${notes[0].id}`],
     ['Jonas owes you', `spaces/${spaces[0].id}`],
     ['Rehearsal moved', `teams/${teams[0].id}`],
-    ['Appointments', `clients/${contacts[0].id}`],
+    ['Overview', `people/${contacts[0].id}`],
+    ['Your history', 'history'],
     ['Say it once', 'assistant'],
     ['Reaching you', 'settings'],
   ])('the screen with "%s" renders', async (expectedText, path) => {

@@ -2,15 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, GAP, GUTTER, RADII } from '@/theme';
+import {
+  createStyles,
+  GAP,
+  GUTTER,
+  RADII,
+  TOUCH_TARGET,
+  useTheme,
+} from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const OVERLAP = 24;
 const LONG_TITLE_LENGTH = 40;
+const TITLE_CHARACTER_WIDTH = 11;
+/** The gutters, the back button and two actions. */
+const CONTROLS_WIDTH = 2 * GUTTER + 3 * (TOUCH_TARGET + GAP);
 
 interface HeaderProps {
   title: string;
@@ -67,12 +77,14 @@ export function TintedHeader({
   children,
 }: TintedHeaderProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth =
+    title.length * TITLE_CHARACTER_WIDTH * fontScale * useTheme().textScale;
+  const isTitleBelow = hasBackButton && titleWidth > width - CONTROLS_WIDTH;
+  const isSmallTitle = hasBackButton || title.length > LONG_TITLE_LENGTH;
   const titles = (
-    <Column gap={2} flex={hasBackButton ? undefined : 1}>
-      <Text
-        role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-      >
+    <Column gap={2} flex={isTitleBelow ? undefined : 1}>
+      <Text role="heading" variant={isSmallTitle ? 'section' : 'title'}>
         {title}
       </Text>
       {subtitle ? (
@@ -91,11 +103,12 @@ export function TintedHeader({
           Boolean(children) && styles.overlapped,
         ]}
       >
-        <Row wraps justify="space-between" gap={8}>
-          {hasBackButton ? <BackButton /> : titles}
+        <Row wraps justify="space-between">
+          {hasBackButton && <BackButton />}
+          {!isTitleBelow && titles}
           <Row gap={10}>{actions}</Row>
         </Row>
-        {hasBackButton && titles}
+        {isTitleBelow && titles}
       </Column>
       {children ? <Column style={styles.overlapping}>{children}</Column> : null}
     </View>

@@ -2,6 +2,7 @@ export * from './ActionSheet';
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export * from './CardSegment';
 export * from './Checkbox';
 export * from './Chip';
 export * from './ConfirmDialog';

@@ -11,6 +11,7 @@ import type { ExportRoutes } from '@/screens/Export/routes';
 import type { InvitationRoutes } from '@/screens/Invitations/routes';
 import type { MessageRoutes } from '@/screens/Messages/routes';
 import type { NotificationRoutes } from '@/screens/Notifications/routes';
+import type { PeopleRoutes } from '@/screens/People/routes';
 import type { PlanParams, PlanRoutes } from '@/screens/Plan/routes';
 import type { NoteRoutes } from '@/screens/Notes/routes';
 import type { MoneyRoutes } from '@/screens/Money/routes';
@@ -45,6 +46,7 @@ export type StackRoutes = {
   MoneyRoutes &
   NoteRoutes &
   NotificationRoutes &
+  PeopleRoutes &
   PlanRoutes &
   ReminderRoutes &
   SettingsRoutes &

@@ -25,6 +25,7 @@ import { MESSAGE_SCREENS } from '@/screens/Messages/routes';
 import { NOTIFICATION_SCREENS } from '@/screens/Notifications/routes';
 import { NotesScreen } from '@/screens/Notes/NotesScreen';
 import { NOTE_SCREENS } from '@/screens/Notes/routes';
+import { PEOPLE_SCREENS } from '@/screens/People/routes';
 import { PlanScreen } from '@/screens/Plan/PlanScreen';
 import { PLAN_SCREENS } from '@/screens/Plan/routes';
 import { MoneyScreen } from '@/screens/Money/MoneyScreen';
@@ -59,6 +60,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...MONEY_SCREENS,
   ...NOTE_SCREENS,
   ...NOTIFICATION_SCREENS,
+  ...PEOPLE_SCREENS,
   ...PLAN_SCREENS,
   ...REMINDER_SCREENS,
   ...SETTINGS_SCREENS,

@@ -53,6 +53,7 @@ export const CHANNEL_TEXTS: Record<
 export const SKIP_REASON_TEXTS: Record<Schemas['SkipReason'], string> = {
   no_address: 'no number or address for this',
   opted_out: 'opted out',
+  paused: 'paused',
   outside_calling_hours: 'no calls at night',
   channel_unavailable: 'not available on this server',
   blocked_number: 'Belfry can’t send to this number',
@@ -141,7 +142,7 @@ export function describeNextStep(step: Step | undefined, now: number): string {
 /** Summarises an occurrence in one line. */
 export function describeOutcome(occurrence: Occurrence): string {
   const deliveries = occurrence.deliveries.filter(
-    delivery => delivery.status !== 'cancelled',
+    delivery => !['cancelled', 'paused'].includes(delivery.status),
   );
   const confirmations = deliveries.filter(
     delivery => delivery.status === 'acknowledged',

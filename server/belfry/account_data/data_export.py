@@ -13,8 +13,8 @@ from belfry.channels.models import OptOut
 from belfry.core.database import Base
 from belfry.core.file_storage import FileStorage
 from belfry.core.runtime import Transaction
+from belfry.exports.models import Export
 from belfry.images import usage
-from belfry.money.exports.models import Export
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import and_, case, exists
+from sqlalchemy import and_, case, exists, select
 from sqlalchemy.orm import aliased
 
 from belfry.accounts.auth.models import DeviceSession, OneTimeCode
@@ -11,10 +11,12 @@ from belfry.core.job import create_periodic_job
 from belfry.core.runtime import Runtime
 from belfry.notifications.models import Notification
 from belfry.reminders.delivery.leases import fail_abandoned_attempts
-from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
+from belfry.reminders.history.archive import OUTCOME_RETENTION, archive_outcomes_before
+from belfry.reminders.history.models import Outcome
 from belfry.reminders.replies.models import DirectMessage, Reply
 from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
@@ -81,15 +83,26 @@ def delete_old_messages(runtime: Runtime) -> None:
 
 
 def delete_old_occurrences(runtime: Runtime) -> None:
-    """Keep each reminder's latest due occurrence, which gives the reminder its status."""
+    """Keep each reminder's latest due occurrence, which gives the reminder its status, without attempts."""
     now, later = runtime.clock.now(), aliased(Occurrence)
     is_superseded = exists().where(
         later.reminder_id == Occurrence.reminder_id,
         later.scheduled_at > Occurrence.scheduled_at,
         later.scheduled_at <= now,
     )
-    is_old = Occurrence.scheduled_at < now - HISTORY_RETENTION
-    delete_rows(runtime, Occurrence, and_(is_old, is_superseded, ~IS_OPEN))
+    cutoff = now - HISTORY_RETENTION
+    if not archive_outcomes_before(runtime, cutoff):
+        return
+    is_old = and_(Occurrence.scheduled_at < cutoff, ~IS_OPEN)
+    delete_rows(runtime, Occurrence, and_(is_old, is_superseded))
+    old_delivery_ids = select(Delivery.id).join(Occurrence).where(is_old)
+    delete_rows(
+        runtime, Attempt, and_(Attempt.attempted_at < cutoff, Attempt.delivery_id.in_(old_delivery_ids))
+    )
+
+
+def delete_old_outcomes(runtime: Runtime) -> None:
+    delete_rows(runtime, Outcome, Outcome.scheduled_at < runtime.clock.now() - OUTCOME_RETENTION)
 
 
 JOBS = [
@@ -106,6 +119,7 @@ JOBS = [
         delete_old_tombstones,
         delete_old_notifications,
         delete_old_occurrences,
+        delete_old_outcomes,
         fail_abandoned_attempts,
         resync_summarized_occurrences,
     )

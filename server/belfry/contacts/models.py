@@ -3,9 +3,10 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from belfry.channels.models import build_opt_out_condition
 from belfry.core.database import OwnedRecord
+from belfry.core.pauses import Pausable
 
 
-class Contact(OwnedRecord):
+class Contact(Pausable, OwnedRecord):
     """A person who needs no account: a reminder's recipient, a team member or a client."""
 
     __tablename__ = "contacts"

@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from belfry.channels.addresses import EmailAddress, PhoneNumber
-from belfry.core.schemas import Name, PartialSchema, RequestSchema, ResponseSchema, TimeZoneName
+from belfry.core.pauses import PausableRecord
+from belfry.core.schemas import Name, PartialSchema, RequestSchema, TimeZoneName
 
 
 class ContactFields(RequestSchema):
@@ -20,7 +21,7 @@ class ContactUpdate(ContactFields, PartialSchema):
     pass
 
 
-class ContactRecord(ResponseSchema):
+class ContactRecord(PausableRecord):
     id: UUID
     name: str
     phone: str | None

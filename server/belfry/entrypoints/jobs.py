@@ -2,10 +2,10 @@
 
 from belfry.account_data import retention
 from belfry.channels import jobs as channels_jobs
+from belfry.exports import jobs as exports_jobs
 from belfry.images import jobs as images_jobs
 from belfry.invitations import jobs as invitations_jobs
 from belfry.money.exchange_rates import jobs as exchange_rates_jobs
-from belfry.money.exports import jobs as exports_jobs
 from belfry.notes import jobs as notes_jobs
 from belfry.reminders.delivery import jobs as delivery_jobs
 from belfry.reminders.replies import jobs as replies_jobs

@@ -9,6 +9,7 @@ from belfry.contacts.router import router as contacts_router
 from belfry.entrypoints.monitoring.router import router as monitoring_router
 from belfry.entrypoints.sync_api.mutations_router import router as mutations_router
 from belfry.entrypoints.sync_api.router import router as sync_router
+from belfry.exports.router import router as downloads_router
 from belfry.images.router import router as images_router
 from belfry.invitations.router import router as invitations_router
 from belfry.money.bills.router import router as bills_router
@@ -25,6 +26,8 @@ from belfry.planner.tasks.router import router as tasks_router
 from belfry.recipient_page.router import router as recipient_page_router
 from belfry.reminders.channel_tests import router as channel_tests_router
 from belfry.reminders.delivery.router import router as delivery_router
+from belfry.reminders.history.router import router as history_router
+from belfry.reminders.pauses.router import router as pauses_router
 from belfry.reminders.replies.router import router as replies_router
 from belfry.reminders.router import router as reminders_router
 from belfry.teams.attendance.router import router as attendance_router
@@ -44,16 +47,19 @@ ROUTERS = [
     contacts_router,
     debt_reminders_router,
     delivery_router,
+    downloads_router,
     events_router,
     exchange_rates_router,
     expenses_router,
     exports_router,
     habits_router,
+    history_router,
     images_router,
     invitations_router,
     monitoring_router,
     notes_router,
     notifications_router,
+    pauses_router,
     recipient_page_router,
     reminders_router,
     replies_router,

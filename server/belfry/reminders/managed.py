@@ -8,10 +8,9 @@ from belfry.core.runtime import Transaction
 from belfry.reminders import service
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import MANAGED_SOURCES, Reminder, SourceKind
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
 
-MANAGED_SOURCES = {SourceKind.TEAM_ALERT, SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT}
 IS_UNFINISHED = or_(
     Reminder.next_due_at.is_not(None), exists().where(Occurrence.reminder_id == Reminder.id, IS_OPEN)
 )

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from belfry.accounts.models import User
 from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
+from belfry.core.pauses import Pausable
 from belfry.core.recurrence import Schedule
 from belfry.reminders.schedules.reminder_schedule import OwnSchedule, ReminderSchedule
 
@@ -33,12 +34,15 @@ EVENT_SOURCES = (SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
 """Messages to attendees. Their `source_id` is a series' id."""
 
 
+MANAGED_SOURCES = {SourceKind.TEAM_ALERT, SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT}
+
+
 class StoredTimeSlot(TypedDict):
     slot: int
     time: str
 
 
-class Reminder(OwnedRecord):
+class Reminder(Pausable, OwnedRecord):
     __tablename__ = "reminders"
     __table_args__ = (
         Index(None, "next_due_at", postgresql_where=text("next_due_at IS NOT NULL")),

@@ -7,13 +7,13 @@ from pydantic_core import PydanticCustomError
 
 from belfry.channels.schemas import ChannelList
 from belfry.core.channel_sender import Channel
+from belfry.core.pauses import PausableRecord
 from belfry.core.repeat_rules import RepeatRule
 from belfry.core.schemas import (
     Instant,
     Line,
     PartialSchema,
     RequestSchema,
-    ResponseSchema,
     TimeOfDay,
     TimeZoneName,
     Title,
@@ -94,7 +94,7 @@ class ReminderUpdate(ReminderFields, PartialSchema):
     recipient_ids: SetChange | RecipientIds = Field(default=[])  # type: ignore[assignment]
 
 
-class ReminderRecord(ResponseSchema):
+class ReminderRecord(PausableRecord):
     id: UUID
     title: str
     body: str | None

@@ -10,6 +10,8 @@ from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import reminder_changes
 from belfry.reminders.delivery.lifecycle import MAX_LATENESS
+from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.history.archive import archive_outcomes
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
 from belfry.reminders.sources import ReminderHooks, load_schedule, lock_source_record
@@ -68,6 +70,7 @@ def cancel_reminder(transaction: Transaction, reminder: Reminder) -> None:
 
 
 def delete_reminder(transaction: Transaction, reminder: Reminder) -> None:
+    archive_outcomes(transaction, Occurrence.reminder_id == reminder.id)
     reminder_changes.delete_occurrences(transaction, reminder)
     transaction.session.delete(reminder)
 

@@ -9,8 +9,7 @@ from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
 from belfry.reminders.delivery.owner_actions import acknowledge_deliveries
 from belfry.reminders.delivery.queries import lock_occurrences
-from belfry.reminders.managed import MANAGED_SOURCES
-from belfry.reminders.models import Reminder
+from belfry.reminders.models import MANAGED_SOURCES, Reminder
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder
 from belfry.reminders.sources import find_source
 

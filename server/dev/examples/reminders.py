@@ -3,6 +3,7 @@ from dev.examples.example import Example
 DUE_AT = "2099-01-15T09:00:00Z"
 OCCURRENCE = {"local_date": "2099-01-15", "slot": 0}
 SNOOZE = {**OCCURRENCE, "until": "2099-01-15T10:00:00Z"}
+PERIOD = {"first_date": "2026-10-01", "last_date": "2027-01-08"}
 CONTACT = {"name": "Dad", "phone": "{new_phone}", "time_zone": "Europe/London", "is_client": True}
 REMINDER = {
     "title": "Take your tablets",
@@ -21,6 +22,8 @@ ALERT = {"team_id": "{team_id}", "message": "The hall is closed", "channels": ["
 EXAMPLES = [
     Example("POST", "/contacts", {"id": "{new_id}", **CONTACT}, creates="contact_id"),
     Example("PATCH", "/contacts/{contact_id}", {"name": "Father"}),
+    Example("POST", "/contacts/{contact_id}/pause", {"until": DUE_AT}),
+    Example("POST", "/contacts/{contact_id}/resume"),
     Example("DELETE", "/contacts/{contact_id}"),
     Example("POST", "/reminders", {"id": "{new_id}", **REMINDER}, creates="reminder_id"),
     Example("PATCH", "/reminders/{reminder_id}", {"is_urgent": True, "recipient_ids": ["{contact_id}"]}),
@@ -28,6 +31,11 @@ EXAMPLES = [
     Example("POST", "/reminders/{reminder_id}/snooze", SNOOZE),
     Example("POST", "/reminders/{reminder_id}/skip", OCCURRENCE),
     Example("POST", "/reminders/{reminder_id}/restore", OCCURRENCE),
+    Example("POST", "/reminders/{reminder_id}/pause", {"until": None}),
+    Example("POST", "/reminders/{reminder_id}/resume"),
+    Example(
+        "POST", "/history-reports", {"contact_id": "{contact_id}", "reminder_id": "{reminder_id}", **PERIOD}
+    ),
     Example("DELETE", "/reminders/{reminder_id}"),
     Example(
         "POST",

@@ -5,8 +5,8 @@ from belfry.account_data import deletion
 from belfry.account_data.retention import delete_old_messages
 from belfry.accounts.models import User
 from belfry.core.database import Base
+from belfry.exports.jobs import delete_expired_exports
 from belfry.images.jobs import delete_unused_images
-from belfry.money.exports.jobs import delete_expired_exports
 from tests.accounts.helpers import list_populated_tables, request_code
 from tests.notes.helpers import create_note, share_note
 from tests.query_log import record_queries

@@ -1,7 +1,5 @@
-import { ListRow, Text } from '..';
-import { useTheme } from '@/theme';
-
-const MIN_TIME_WIDTH = 46;
+import { ListRow } from '..';
+import { LeadingTime } from './LeadingTime';
 
 interface StepRowProps {
   /** Null if the step will not be sent. */
@@ -13,23 +11,13 @@ interface StepRowProps {
 
 /** A planned step, led by its time. */
 export function StepRow({ time, ...row }: StepRowProps) {
-  const { textScale } = useTheme();
   return (
     <ListRow
       {...row}
       label={[row.title, time && `at ${time}`, row.subtitle]
         .filter(Boolean)
         .join(', ')}
-      leading={
-        <Text
-          isTabular
-          variant="button"
-          color={time ? 'accent' : 'muted'}
-          style={{ minWidth: MIN_TIME_WIDTH * textScale }}
-        >
-          {time ?? '–'}
-        </Text>
-      }
+      leading={<LeadingTime time={time ?? '–'} isMuted={!time} />}
     />
   );
 }

@@ -33,7 +33,7 @@ export function isOpen({ status }: Occurrence): boolean {
 }
 
 export function needsAnswer({ status }: Occurrence): boolean {
-  return status !== 'acknowledged' && status !== 'cancelled';
+  return !['acknowledged', 'cancelled', 'paused'].includes(status);
 }
 
 export function hasAttempts({ deliveries }: Occurrence): boolean {

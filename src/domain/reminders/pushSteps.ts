@@ -3,6 +3,7 @@ import { insertSorted } from '../collections';
 import type { PlannedOccurrence } from '../recurrence';
 import { MINUTE_MS } from '../time';
 import type { Delivery } from './occurrences';
+import { findResumeTime } from './pauses';
 import {
   createPlannedItem,
   createReminderItem,
@@ -11,6 +12,7 @@ import {
 } from './reminderList';
 import {
   findNextOccurrence,
+  findPlannedOccurrenceFrom,
   isHandled,
   generateOccurrencesAfter,
 } from './schedule';
@@ -172,6 +174,7 @@ function* generatePlannedSteps(
     occurrences,
     now - sequenceDurationMs,
   );
+  planned &&= skipPausedOccurrences(reminder, planned, now);
   if (!planned) {
     return;
   }
@@ -199,6 +202,22 @@ function* generatePlannedSteps(
     }
     planned = next;
   }
+}
+
+/** The triggers after a pause are scheduled during it, because the app may stay closed until then. */
+function skipPausedOccurrences(
+  reminder: Reminder,
+  planned: PlannedOccurrence,
+  now: number,
+): PlannedOccurrence | undefined {
+  const from = Math.max(planned.scheduledAt, now);
+  const resumeAt = findResumeTime(reminder, undefined, from);
+  if (resumeAt === from) {
+    return planned;
+  }
+  return resumeAt === Infinity
+    ? undefined
+    : findPlannedOccurrenceFrom(reminder, resumeAt);
 }
 
 function toPushSteps(

@@ -20,6 +20,7 @@ const FILTERS_BY_STATUS: Record<Occurrence['status'], ReminderFilter[]> = {
   sending: ['upcoming', 'sent'],
   acknowledged: ['done'],
   cancelled: ['done'],
+  paused: ['done'],
   exhausted: ['failed'],
   missed: ['failed'],
 };

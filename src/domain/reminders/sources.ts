@@ -1,11 +1,13 @@
 import type { Reminder } from '@/services/api/types';
 
+type SourceFields = Partial<Pick<Reminder, 'source_kind'>>;
+
 /** A team's reminder follows its members. */
-export function isTeamReminder({ source_kind }: Reminder): boolean {
+export function isTeamReminder({ source_kind }: SourceFields): boolean {
   return source_kind === 'team_alert' || source_kind === 'team_event';
 }
 
 /** The server derives a managed reminder from its alert or event, and refuses direct edits. */
-export function isManagedReminder(reminder: Reminder): boolean {
+export function isManagedReminder(reminder: SourceFields): boolean {
   return isTeamReminder(reminder) || reminder.source_kind === 'appointment';
 }

@@ -13,9 +13,15 @@ import {
   listChannelSequence,
 } from './escalation';
 import { getExpiryTime, type Delivery } from './occurrences';
+import {
+  isRecipientPaused,
+  type Pausable,
+  type PausableReminder,
+} from './pauses';
 
 export type Recipient = Pick<Contact, 'phone' | 'email' | 'time_zone'> &
-  Partial<Pick<Contact, 'is_phone_opted_out' | 'is_email_opted_out'>>;
+  Partial<Pick<Contact, 'is_phone_opted_out' | 'is_email_opted_out'>> &
+  Pausable;
 
 /** What the plan depends on besides the reminder. */
 export interface StepContext {
@@ -27,7 +33,8 @@ export interface StepContext {
 export type EscalationFields = Pick<
   Reminder,
   'channels' | 'retry_count' | 'escalation_minutes' | 'is_urgent'
->;
+> &
+  PausableReminder;
 
 export interface Step {
   channel: Channel;
@@ -64,6 +71,13 @@ export function planSteps(
     const addressKind = getAddressKind(channel);
     if (dueAt >= sequence.expiresAt) {
       return 'superseded';
+    }
+    // A paused step ends the delivery.
+    if (
+      steps.at(-1)?.skipReason === 'paused' ||
+      isRecipientPaused(reminder, recipient, dueAt)
+    ) {
+      return 'paused';
     }
     if (addressKind === null) {
       return null;

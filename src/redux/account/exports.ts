@@ -1,11 +1,24 @@
+import type { ApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { heldMutationsReleased } from '@/redux/cache/cacheSlice';
 import type { AppThunk } from '@/app/store';
 
-/** Has the server build a report, and opens the share sheet with it. */
 export function shareExport(
   body: Schemas['ExportCreate'],
+): AppThunk<Promise<void>> {
+  return shareServerFile(api => api.call('post', '/exports', { body }));
+}
+
+export function shareHistoryReport(
+  body: Schemas['HistoryReportCreate'],
+): AppThunk<Promise<void>> {
+  return shareServerFile(api => api.call('post', '/history-reports', { body }));
+}
+
+/** Has the server build a file, and opens the share sheet with it. */
+function shareServerFile(
+  requestFile: (api: ApiClient) => Promise<Schemas['ExportRecord']>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { accountSync, api, platform }) => {
     // Without the queued writes, the file would differ from what the app shows.
@@ -14,7 +27,7 @@ export function shareExport(
     if (getState().connection.hasSyncFailed) {
       throw new ApiError(null);
     }
-    const file = await api.call('post', '/exports', { body });
+    const file = await requestFile(api);
     await platform.shareSheet.shareFile({
       url: api.baseUrl + file.url,
       fileName: file.file_name,

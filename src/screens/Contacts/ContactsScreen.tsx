@@ -1,6 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import {
   FloatingButton,
   RecordList,
@@ -8,8 +8,9 @@ import {
   SearchField,
   TintedHeader,
 } from '@/components';
-import { ContactCard } from '@/components/contacts/ContactCard';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { createId } from '@/domain/ids';
+import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
@@ -18,12 +19,9 @@ import { searchContacts } from '@/text/contacts';
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const contacts = useAppSelector(selectSortedContacts);
   const [query, setQuery] = useState('');
-  const openEditor = useCallback(
-    ({ id }: { id: string }) =>
-      navigation.navigate('ContactEditor', { contactId: id }),
-    [navigation],
-  );
-  const addContact = () => openEditor({ id: createId() });
+  const now = useNow();
+  const addContact = () =>
+    navigation.navigate('ContactEditor', { contactId: createId() });
 
   return (
     <Screen>
@@ -39,11 +37,10 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         />
       </TintedHeader>
       <RecordList
+        isGrouped
         items={searchContacts(contacts, query)}
         getKey={contact => contact.id}
-        renderItem={contact => (
-          <ContactCard contact={contact} onPress={openEditor} />
-        )}
+        renderItem={contact => <ContactRow contact={contact} now={now} />}
         emptyState={
           query
             ? {

@@ -1,9 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import {
   Card,
+  ChipButton,
+  ChipRow,
   IconButton,
   MissingRecordScreen,
   RejectionNotice,
@@ -15,6 +18,8 @@ import {
   TintedHeader,
 } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
+import { PauseBanner } from '@/components/pauses/PauseBanner';
+import { PauseButton } from '@/components/pauses/PauseButton';
 import { needsAnswer } from '@/domain/reminders/occurrences';
 import { findPlannedOccurrence } from '@/domain/reminders/schedule';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
@@ -34,6 +39,7 @@ import {
   SkippedOccurrences,
 } from './components/FutureOccurrences';
 import { OccurrenceCard } from './components/OccurrenceCard';
+import { ReminderHistoryCard } from './components/ReminderHistoryCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
 
 export function ReminderDetailScreen({
@@ -62,6 +68,14 @@ export function ReminderDetailScreen({
     );
   }
 
+  const contacts = reminder.recipient_ids.flatMap(
+    id => contactsById.get(id) ?? [],
+  );
+  const hasHistory =
+    reminder.repeat_rule !== null &&
+    reminder.source_kind === null &&
+    occurrences.length > 0 &&
+    contacts.length === (reminder.includes_owner ? 0 : 1);
   const skippedOccurrences = occurrences.filter(
     ({ status, scheduled_at }) =>
       status === 'cancelled' && Date.parse(scheduled_at) > now,
@@ -129,12 +143,15 @@ export function ReminderDetailScreen({
         <SyncBanner />
         <RejectionNotice recordId={reminderId} onEdit={openEditor} />
         {reminder.next_due_at !== null && (
-          <UnreachableBanner
-            contacts={reminder.recipient_ids.flatMap(
-              id => contactsById.get(id) ?? [],
-            )}
-            channels={reminder.channels}
-          />
+          <>
+            {[reminder, ...contacts].map(target => (
+              <PauseBanner key={target.id} target={target} now={now} />
+            ))}
+            <UnreachableBanner
+              contacts={contacts}
+              channels={reminder.channels}
+            />
+          </>
         )}
         {reminder.body ? (
           <Card>
@@ -149,6 +166,31 @@ export function ReminderDetailScreen({
           )}
           now={now}
         />
+        {reminder.next_due_at !== null && (
+          <PauseButton target={reminder} now={now} />
+        )}
+        {hasHistory && (
+          <ReminderHistoryCard
+            reminder={reminder}
+            occurrences={occurrences}
+            contact={contacts[0]}
+            now={now}
+          />
+        )}
+        {contacts.length > 0 && (
+          <ChipRow>
+            {contacts.map(({ id, name }) => (
+              <ChipButton
+                key={id}
+                isLarge
+                tone="accent"
+                icon={UserRound}
+                label={`${name}’s page`}
+                onPress={() => navigation.navigate('Person', { contactId: id })}
+              />
+            ))}
+          </ChipRow>
+        )}
         <EarlierOccurrences occurrences={earlierOccurrences} now={now} />
       </ScrollArea>
       {snoozedItem && (

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
@@ -19,21 +19,31 @@ import {
 } from '@/components';
 import { AssistantButton } from '@/components/assistant/AssistantButton';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
-import { createId } from '@/domain/ids';
 import type {
   ReminderFilter,
   ReminderItem,
 } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
+import { useAddReminder } from '@/hooks/useAddReminder';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectFilterContacts } from '@/redux/reminders/personReminders';
 import { selectSentItems } from '@/redux/reminders/reminderLists';
 import { formatRelativeDate } from '@/text/dates';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
+import { PersonCard } from './components/PersonCard';
+import { PersonChips } from './components/PersonChips';
+import { ReminderRow } from './components/ReminderRow';
 import { TimeZoneChangeCard } from './components/TimeZoneChangeCard';
-import { listReminderRows, selectRowSources } from './reminderRows';
+import {
+  isEscalating,
+  listReminderRows,
+  PAUSED_SECTION,
+  selectRowSources,
+  type PersonFilter,
+} from './reminderRows';
 
 const FILTER_LABELS: Record<ReminderFilter, string> = {
   upcoming: 'Upcoming',
@@ -43,24 +53,33 @@ const FILTER_LABELS: Record<ReminderFilter, string> = {
 };
 
 export function RemindersScreen() {
-  const navigation = useNavigation();
   const now = useNow();
   const sources = useAppSelector(selectRowSources);
   const waitingCount = useAppSelector(
     state => selectSentItems(state, now).length,
   );
   const [filter, setFilter] = useState<ReminderFilter>('upcoming');
+  const contacts = useAppSelector(selectFilterContacts);
+  const [chosenPerson, setChosenPerson] = useState<PersonFilter>('everyone');
+  const personOptions = [
+    'me',
+    ...contacts.map(({ id, is_client }) => (is_client ? 'clients' : id)),
+  ];
+  const person = personOptions.includes(chosenPerson)
+    ? chosenPerson
+    : 'everyone';
+  const contact = sources.contactsById.get(person);
   const [query, setQuery] = useState<string | null>(null);
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
   useBackHandler(() => setQuery(null), useIsFocused() && query !== null);
 
   const rows = useMemo(
-    () => listReminderRows(sources, filter, query ?? '', now),
-    [sources, filter, query, now],
+    () => listReminderRows(sources, filter, query ?? '', now, person),
+    [sources, filter, query, now, person],
   );
 
-  const addReminder = () =>
-    navigation.navigate('ReminderEditor', { reminderId: createId() });
+  const addReminderFor = useAddReminder();
+  const addReminder = () => addReminderFor(contact?.id);
   const emptyStates: Record<ReminderFilter, EmptyStateProps> = {
     upcoming: {
       icon: BellRing,
@@ -117,14 +136,24 @@ export function RemindersScreen() {
       </TintedHeader>
       <RecordList
         key={filter}
+        isGrouped
         items={rows}
-        formatTitle={date => formatRelativeDate(date, getLocalDate(now))}
+        hasOwnCard={isEscalating}
+        formatTitle={title =>
+          title === PAUSED_SECTION
+            ? title
+            : formatRelativeDate(title, getLocalDate(now))
+        }
         getKey={item =>
           `${item.reminder.id}:${item.key.local_date}:${item.key.slot}`
         }
-        renderItem={item => (
-          <ReminderCard item={item} now={now} onSnooze={setSnoozedItem} />
-        )}
+        renderItem={item =>
+          isEscalating(item) ? (
+            <ReminderCard item={item} now={now} onSnooze={setSnoozedItem} />
+          ) : (
+            <ReminderRow item={item} now={now} onSnooze={setSnoozedItem} />
+          )
+        }
         emptyState={
           query
             ? {
@@ -135,6 +164,15 @@ export function RemindersScreen() {
             : emptyStates[filter]
         }
       >
+        <PersonChips
+          contacts={contacts}
+          now={now}
+          value={person}
+          onChange={setChosenPerson}
+        />
+        {(contact || person === 'me') && (
+          <PersonCard contact={contact} now={now} />
+        )}
         <PermissionBanner />
         <TimeZoneChangeCard />
       </RecordList>

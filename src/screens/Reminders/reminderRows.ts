@@ -1,5 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { insertSectionTitles } from '@/domain/collections';
+import { groupBy, insertSectionTitles } from '@/domain/collections';
+import { findItemPauseEnd } from '@/domain/reminders/pauses';
 import {
   listReminderItems,
   sortReminderItems,
@@ -13,10 +14,19 @@ import {
   selectReminderHistories,
   type ReminderHistory,
 } from '@/redux/reminders/reminderLists';
+import type { Contact, Reminder } from '@/services/api/types';
 import { describeRecipients } from '@/text/deliveries';
 import { filterByQuery } from '@/text/search';
 
-const isEscalating = (item: ReminderItem) =>
+export const PAUSED_SECTION = 'Paused';
+
+/** An event's attendance shows its messages. */
+const EVENT_SOURCES: Reminder['source_kind'][] = ['team_event', 'appointment'];
+
+/** `everyone`, `me`, `clients`, or the id of a contact. */
+export type PersonFilter = string;
+
+export const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';
 
 export const selectRowSources = createSingleEntrySelector(
@@ -35,18 +45,38 @@ const createItemLister = lruMemoize(
     ),
 );
 
-/** Returns the escalating items, then the others, each group after its `YYYY-MM-DD` date. */
+function matchesPerson(
+  reminder: Reminder,
+  person: PersonFilter,
+  contactsById: Map<string, Contact>,
+): boolean {
+  switch (person) {
+    case 'everyone':
+      return true;
+    case 'me':
+      return reminder.includes_owner;
+    case 'clients':
+      return reminder.recipient_ids.some(id => contactsById.get(id)?.is_client);
+    default:
+      return reminder.recipient_ids.includes(person);
+  }
+}
+
+/** Returns the escalating items, then the others in groups after their `YYYY-MM-DD` date, then `PAUSED_SECTION`. */
 export function listReminderRows(
   { histories, contactsById }: ReturnType<typeof selectRowSources>,
   filter: ReminderFilter,
   query: string,
   now: number,
+  person: PersonFilter = 'everyone',
 ): (ReminderItem | string)[] {
+  const personItems = histories
+    .deriveItems(createItemLister(now), filter)
+    .toArray()
+    .filter(({ reminder }) => !EVENT_SOURCES.includes(reminder.source_kind))
+    .filter(({ reminder }) => matchesPerson(reminder, person, contactsById));
   const items = filterByQuery(
-    sortReminderItems(
-      histories.deriveItems(createItemLister(now), filter).toArray(),
-      filter,
-    ),
+    sortReminderItems(personItems, filter),
     query,
     ({ reminder }) =>
       [
@@ -55,9 +85,17 @@ export function listReminderRows(
         describeRecipients(reminder, contactsById),
       ].join(' '),
   );
-  const sections = insertSectionTitles(
-    items.filter(item => !isEscalating(item)),
-    item => getLocalDate(item.dueAt),
-  );
-  return [...items.filter(isEscalating), ...sections];
+  const groups = groupBy(items, item => {
+    if (isEscalating(item)) {
+      return 'escalating';
+    }
+    return findItemPauseEnd(item, contactsById) === null ? 'dated' : 'paused';
+  });
+  return [
+    ...(groups.get('escalating') ?? []),
+    ...insertSectionTitles(groups.get('dated') ?? [], item =>
+      getLocalDate(item.dueAt),
+    ),
+    ...insertSectionTitles(groups.get('paused') ?? [], () => PAUSED_SECTION),
+  ];
 }

@@ -1,9 +1,13 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ChipProps } from '@/components';
+import { hasAttempts } from '@/domain/reminders/occurrences';
 import type { Step } from '@/domain/reminders/stepPlan';
 import type { Occurrence } from '@/services/api/types';
 import { describeLastSend, describeNextStep } from '@/text/deliveries';
+
+export const PAUSED_CHIP: ChipProps = { label: 'Paused', icon: Pause };
 
 /** The status, or the next step of an occurrence that is escalating. */
 export function getProgressChipProps(
@@ -17,11 +21,12 @@ export function getProgressChipProps(
     : chip;
 }
 
+/** An exhausted occurrence has no attempts only after they have been deleted as too old. */
 function wasAnyoneReached(occurrence: Occurrence): boolean {
   const summary = occurrence.delivery_summary;
   return summary
     ? summary.unreached_count < summary.recipient_count
-    : describeLastSend(occurrence) !== null;
+    : !hasAttempts(occurrence) || describeLastSend(occurrence) !== null;
 }
 
 export function getStatusChipProps(occurrence: Occurrence): ChipProps {
@@ -45,5 +50,7 @@ export function getStatusChipProps(occurrence: Occurrence): ChipProps {
       return { label: 'Missed', tone: 'danger' };
     case 'cancelled':
       return { label: 'Skipped' };
+    case 'paused':
+      return PAUSED_CHIP;
   }
 }

@@ -1,19 +1,12 @@
-from io import BytesIO
 from textwrap import shorten
-from threading import Lock
 
 from reportlab.lib.colors import HexColor, white
-from reportlab.pdfgen.canvas import Canvas
 
+from belfry.exports.pdf_layout import CONTENT_WIDTH, MARGIN, Column, HeaderBlock, PageLayout, render_document
+from belfry.exports.pdf_text import BOLD_FONT, TextStyle
 from belfry.money.expenses.money import format_money
-from belfry.money.exports.pdf_layout import CONTENT_WIDTH, MARGIN, PAGE_HEIGHT, PAGE_WIDTH, Column, PageLayout
-from belfry.money.exports.pdf_text import BOLD_FONT, TextStyle, draw_line, wrap_text
 from belfry.money.exports.report import Report, ReportRow
 
-HEADER_COLOR = HexColor("#D1FAE5")
-LABEL_STYLE = TextStyle(10, BOLD_FONT, HexColor("#047857"))
-TITLE_STYLE = TextStyle(24, BOLD_FONT)
-SUBTITLE_STYLE = TextStyle(11)
 TOTAL_STYLE = TextStyle(9, BOLD_FONT)
 SLICE_COLORS = [
     HexColor(code)
@@ -23,46 +16,22 @@ CHART_RADIUS = 68
 CHART_HOLE_RADIUS = 44
 MAX_PAYER_TEXT_LENGTH = 120
 
-# ReportLab's registered fonts hold mutable state that all documents share.
-_render_lock = Lock()
-
 
 def render_pdf(report: Report) -> bytes:
-    output = BytesIO()
-    with _render_lock:
-        canvas = Canvas(output, pagesize=(PAGE_WIDTH, PAGE_HEIGHT))
-        canvas.setTitle(report.title)
-        canvas.setAuthor("Belfry")
-        layout = PageLayout(canvas, footer_text=f"Belfry · {report.month:%B %Y}")
-        _draw_header(layout, report)
-        if report.rows:
-            _draw_categories(layout, report)
-        if report.member_totals:
-            _draw_members(layout, report)
-        _draw_expenses(layout, report)
-        layout.end_page()
-        canvas.save()
-    return output.getvalue()
+    return render_document(report.title, f"{report.month:%B %Y}", lambda layout: _draw_report(layout, report))
 
 
-def _draw_header(layout: PageLayout, report: Report) -> None:
-    canvas, right_x = layout.canvas, PAGE_WIDTH - MARGIN
-    title_lines = wrap_text(report.space_name, TITLE_STYLE, CONTENT_WIDTH / 2)
-    layout.y = PAGE_HEIGHT - 96 - len(title_lines) * TITLE_STYLE.line_height
-    canvas.setFillColor(HEADER_COLOR)
-    canvas.roundRect(0, layout.y, PAGE_WIDTH, PAGE_HEIGHT, radius=28, stroke=0, fill=1)
-
-    label_y, title_y, subtitle_y = PAGE_HEIGHT - 48, PAGE_HEIGHT - 78, layout.y + 30
-    draw_line(canvas, MARGIN, label_y, "Expense report", LABEL_STYLE)
-    for line_index, line in enumerate(title_lines):
-        draw_line(canvas, MARGIN, title_y - line_index * TITLE_STYLE.line_height, line, TITLE_STYLE)
-    draw_line(canvas, MARGIN, subtitle_y, f"{report.month:%B %Y}", SUBTITLE_STYLE)
-
-    total_text = format_money(report.total_amount, report.currency)
+def _draw_report(layout: PageLayout, report: Report) -> None:
     count_text = "1 expense" if len(report.rows) == 1 else f"{len(report.rows):,} expenses"
-    draw_line(canvas, right_x, label_y, "Total spent", LABEL_STYLE, is_right_aligned=True)
-    draw_line(canvas, right_x, title_y, total_text, TITLE_STYLE, is_right_aligned=True)
-    draw_line(canvas, right_x, subtitle_y, count_text, SUBTITLE_STYLE, is_right_aligned=True)
+    layout.draw_header(
+        HeaderBlock("Expense report", report.space_name, f"{report.month:%B %Y}"),
+        HeaderBlock("Total spent", format_money(report.total_amount, report.currency), count_text),
+    )
+    if report.rows:
+        _draw_categories(layout, report)
+    if report.member_totals:
+        _draw_members(layout, report)
+    _draw_expenses(layout, report)
 
 
 def _list_slices(report: Report) -> list[tuple[str, int]]:

@@ -1,12 +1,10 @@
-from typing import Annotated
-from urllib.parse import quote
-
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter
 
 from belfry.accounts.auth.dependencies import CurrentUser
 from belfry.core.dependencies import RequestTransaction
+from belfry.exports.schemas import ExportRecord
 from belfry.money.exports import service
-from belfry.money.exports.schemas import ExportCreate, ExportRecord
+from belfry.money.exports.schemas import ExportCreate
 
 router = APIRouter(prefix="/exports", tags=["exports"])
 
@@ -14,16 +12,3 @@ router = APIRouter(prefix="/exports", tags=["exports"])
 @router.post("")
 def create_export(transaction: RequestTransaction, user: CurrentUser, body: ExportCreate) -> ExportRecord:
     return ExportRecord.model_validate(service.create_export(transaction, user.id, body))
-
-
-@router.get("/{token}", response_class=Response)
-def download_export(
-    transaction: RequestTransaction, token: Annotated[str, Path(pattern="^[0-9a-f]+$")]
-) -> Response:
-    export = service.get_export(transaction, token)
-    headers = {
-        "Cache-Control": "no-store",
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(export.file_name)}",
-    }
-    content = transaction.runtime.file_storage.read_file(export.id)
-    return Response(content, headers=headers, media_type=export.media_type)

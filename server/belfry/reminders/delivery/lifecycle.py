@@ -22,6 +22,7 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
 )
 from belfry.reminders.delivery.owner_notifications import notify_confirmation, notify_failure
+from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import list_recipient_channels
 from belfry.reminders.models import Reminder
 from belfry.sync.tracking import track_records
@@ -29,7 +30,7 @@ from belfry.sync.tracking import track_records
 MAX_LATENESS = timedelta(hours=2)
 LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
 CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.INFORMED}
-WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED}
+WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED}
 FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
 
 
@@ -127,7 +128,10 @@ def end_delivery(delivery: Delivery, status: DeliveryStatus, now: datetime) -> N
 
 
 def expire_delivery(delivery: Delivery, now: datetime) -> None:
-    """End an unacknowledged delivery: exhausted if it had a step, otherwise missed."""
+    """End an unacknowledged delivery: paused, exhausted if it had a step, or else missed."""
+    if is_due_step_paused(delivery, now):
+        end_delivery(delivery, DeliveryStatus.PAUSED, now)
+        return
     end_delivery(delivery, DeliveryStatus.EXHAUSTED if delivery.attempts else DeliveryStatus.MISSED, now)
 
 
@@ -150,14 +154,14 @@ def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
 def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:
     if ended_at is None:
         return True
-    is_unconfirmed = status in (DeliveryStatus.EXHAUSTED, DeliveryStatus.DECLINED)
+    is_unconfirmed = status in (DeliveryStatus.EXHAUSTED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED)
     return is_unconfirmed and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
 
 
 def is_stale(delivery: Delivery, now: datetime) -> bool:
-    """Return whether the next step is too late to send, or the reminder's next occurrence is due."""
+    """Return whether the next step is paused or too late, or the reminder's next occurrence is due."""
     is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
-    return is_late or delivery.occurrence.has_expired(now)
+    return is_late or delivery.occurrence.has_expired(now) or is_due_step_paused(delivery, now)
 
 
 def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
@@ -227,7 +231,8 @@ def _derive_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
         return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
     statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
     if not statuses:
-        return OccurrenceStatus.CANCELLED
+        is_paused = any(delivery.status is DeliveryStatus.PAUSED for delivery in occurrence.deliveries)
+        return OccurrenceStatus.PAUSED if is_paused else OccurrenceStatus.CANCELLED
     if statuses <= CONFIRMED_STATUSES:
         return OccurrenceStatus.ACKNOWLEDGED
     return OccurrenceStatus.MISSED if statuses == {DeliveryStatus.MISSED} else OccurrenceStatus.EXHAUSTED

@@ -22,6 +22,7 @@ class OccurrenceStatus(StrEnum):
     EXHAUSTED = "exhausted"
     MISSED = "missed"
     CANCELLED = "cancelled"
+    PAUSED = "paused"
 
 
 OPEN_STATUSES = (OccurrenceStatus.SCHEDULED, OccurrenceStatus.SENDING)
@@ -39,6 +40,7 @@ class DeliveryStatus(StrEnum):
     EXHAUSTED = "exhausted"
     MISSED = "missed"
     CANCELLED = "cancelled"
+    PAUSED = "paused"
 
 
 class AcknowledgementMethod(StrEnum):
@@ -61,6 +63,7 @@ class AttemptResult(StrEnum):
 class SkipReason(StrEnum):
     NO_ADDRESS = "no_address"
     OPTED_OUT = "opted_out"
+    PAUSED = "paused"
     OUTSIDE_CALLING_HOURS = "outside_calling_hours"
     CHANNEL_UNAVAILABLE = "channel_unavailable"
     BLOCKED_NUMBER = "blocked_number"

@@ -11,6 +11,7 @@ from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.models import Reminder
 from belfry.reminders.sources import find_source, load_schedule, preload_sources
@@ -53,7 +54,16 @@ def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) ->
             occurrences.append(
                 lifecycle.create_occurrence(transaction, reminder, planned, reminder.next_due_at, recipients)
             )
+    for occurrence in occurrences:
+        _end_paused_deliveries(transaction, occurrence)
     return occurrences
+
+
+def _end_paused_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
+    for delivery in occurrence.deliveries:
+        if is_due_step_paused(delivery, transaction.now):
+            lifecycle.expire_delivery(delivery, transaction.now)
+            lifecycle.refresh_occurrence(transaction, occurrence)
 
 
 def _advance_reminder(transaction: Transaction, reminder: Reminder) -> PlannedOccurrence | None:

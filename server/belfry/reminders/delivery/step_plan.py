@@ -10,6 +10,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import get_escalation_gap
 from belfry.reminders.delivery.models import Delivery, SkipReason
+from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
 from belfry.reminders.delivery.skip_rules import OptOutSet, find_rule_violation
 
@@ -26,11 +27,15 @@ def plan_delivery_steps(transaction: Transaction, delivery: Delivery, start_at: 
     channels = list_recipient_channels(delivery)
     addresses = {channel: find_delivery_address(delivery, channel) for channel in channels}
     opt_outs = OptOutSet(transaction, list(addresses.values()))
-    steps, due_at = [], start_at
+    steps, due_at, is_paused = [], start_at, False
     for channel in channels:
         skip_reason = None
+        # A paused step ends the delivery.
+        is_paused = is_paused or is_delivery_paused(delivery, due_at)
         if delivery.occurrence.has_expired(due_at):
             skip_reason = SkipReason.SUPERSEDED
+        elif is_paused:
+            skip_reason = SkipReason.PAUSED
         elif channel is not Channel.PUSH:
             skip_reason = find_rule_violation(
                 transaction, delivery, channel, addresses[channel], due_at, opt_outs

@@ -100,7 +100,7 @@ def _build_summary_query(now: datetime) -> Select[UUID, UUID, int, int, int]:
         .where(
             ~IS_OPEN,
             Occurrence.scheduled_at < now - DETAIL_PERIOD,
-            Delivery.status != DeliveryStatus.CANCELLED,
+            Delivery.status.not_in([DeliveryStatus.CANCELLED, DeliveryStatus.PAUSED]),
             # The attendance screen shows whom the latest message about an upcoming date has reached.
             or_(Reminder.event_at.is_(None), Reminder.event_at < now),
         )

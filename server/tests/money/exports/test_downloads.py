@@ -1,4 +1,4 @@
-from belfry.money.exports.jobs import delete_expired_exports
+from belfry.exports.jobs import delete_expired_exports
 from tests.money.exports.helpers import request_export
 
 

@@ -6,15 +6,20 @@ import {
   listReminderItemsInInterval,
 } from '@/domain/calendar/reminderOccurrences';
 import { getDueTime } from '@/domain/reminders/occurrences';
+import { findItemPauseEnd, type Pausable } from '@/domain/reminders/pauses';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import {
   selectReminderHistories,
   type ReminderHistory,
 } from '@/redux/reminders/reminderLists';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { describeReminderRepeat } from '@/text/repeatRules';
-import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
+import {
+  getStatusChipProps,
+  PAUSED_CHIP,
+} from '@/theme/appearance/occurrenceAppearance';
 import {
   selectQuery,
   type CalendarItem,
@@ -29,11 +34,14 @@ const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
   'bill',
 ];
 
-function toCalendarItem({
-  reminder,
-  occurrence,
-  dueAt,
-}: ReminderItem): CalendarItem {
+type ContactsById = ReadonlyMap<string, Pausable>;
+
+function toCalendarItem(
+  item: ReminderItem,
+  contactsById: ContactsById,
+): CalendarItem {
+  const { reminder, occurrence, dueAt } = item;
+  const isPaused = findItemPauseEnd(item, contactsById) !== null;
   const hasEnded =
     occurrence?.status === 'acknowledged' || occurrence?.status === 'cancelled';
   return {
@@ -43,7 +51,7 @@ function toCalendarItem({
     caption: describeReminderRepeat(reminder),
     icon: BellRing,
     tone: 'green',
-    chip: occurrence && getStatusChipProps(occurrence),
+    chip: isPaused ? PAUSED_CHIP : occurrence && getStatusChipProps(occurrence),
     startAt: dueAt,
     endAt: dueAt,
     isDone: hasEnded || undefined,
@@ -71,18 +79,24 @@ function filterVisibleReminders(
 }
 
 const listItems = weakMapMemoize(
-  (interval: Interval, reminder: Reminder, occurrences?: Occurrence[]) =>
-    listReminderItemsInInterval(reminder, interval, occurrences).map(
-      toCalendarItem,
+  (
+    interval: Interval,
+    contactsById: ContactsById,
+    reminder: Reminder,
+    occurrences?: Occurrence[],
+  ) =>
+    listReminderItemsInInterval(reminder, interval, occurrences).map(item =>
+      toCalendarItem(item, contactsById),
     ),
 );
 
 function listAllItems(
   histories: ReminderHistory[],
   interval: Interval,
+  contactsById: ContactsById,
 ): CalendarItem[] {
   return histories.flatMap(([reminder, occurrences]) =>
-    listItems(interval, reminder, occurrences),
+    listItems(interval, contactsById, reminder, occurrences),
   );
 }
 
@@ -99,7 +113,7 @@ const listItemsUntil = weakMapMemoize(
 function listOneItemPerDay(
   interval: Interval,
   histories: ReminderHistory[],
-): CalendarItem[] {
+): ReminderItem[] {
   const itemsByDate = new Map<string, ReminderItem>();
   let { endAt } = interval;
   for (const [reminder, occurrences] of histories) {
@@ -112,7 +126,7 @@ function listOneItemPerDay(
       break;
     }
   }
-  return [...itemsByDate.values()].map(toCalendarItem);
+  return [...itemsByDate.values()];
 }
 
 const selectVisibleHistories = createSelector(
@@ -121,28 +135,35 @@ const selectVisibleHistories = createSelector(
 );
 
 export const selectReminderItems: CalendarSource = createSelector(
-  [selectVisibleHistories, selectQuery],
-  (histories, query) =>
+  [selectVisibleHistories, selectQuery, selectContactsById],
+  (histories, query, contactsById) =>
     query.isOverview
-      ? listOneItemPerDay(query, histories.toArray())
-      : histories.deriveItems(listAllItems, query).toArray(),
+      ? listOneItemPerDay(query, histories.toArray()).map(item =>
+          toCalendarItem(item, contactsById),
+        )
+      : histories.deriveItems(listAllItems, query, contactsById).toArray(),
 );
 
 const findNextItem = weakMapMemoize(
-  (reminder: Reminder, interval: Interval, occurrences: Occurrence[] = []) => {
+  (
+    reminder: Reminder,
+    interval: Interval,
+    contactsById: ContactsById,
+    occurrences: Occurrence[] = [],
+  ) => {
     const item = findNextReminderItem(reminder, interval, occurrences);
-    return item && toCalendarItem(item);
+    return item && toCalendarItem(item, contactsById);
   },
 );
 
 /** Returns at most one item for each reminder, however often it repeats. */
 export const selectNextReminderItems: CalendarSource = createSelector(
-  [selectVisibleHistories, selectQuery],
-  (histories, query) =>
+  [selectVisibleHistories, selectQuery, selectContactsById],
+  (histories, query, contactsById) =>
     histories
       .toArray()
       .flatMap(
         ([reminder, occurrences]) =>
-          findNextItem(reminder, query, occurrences) ?? [],
+          findNextItem(reminder, query, contactsById, occurrences) ?? [],
       ),
 );

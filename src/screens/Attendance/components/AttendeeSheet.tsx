@@ -53,7 +53,7 @@ export function AttendeeSheet({
 
   function openContact(): void {
     onClose();
-    navigation.navigate('ClientDetail', { contactId: contact.id });
+    navigation.navigate('Person', { contactId: contact.id });
   }
 
   return (

@@ -23,7 +23,7 @@ export function ClientRow({ client, now }: { client: Contact; now: number }) {
           : 'Nothing booked'
       }
       leading={<Avatar name={client.name} />}
-      onPress={() => navigation.navigate('ClientDetail', params)}
+      onPress={() => navigation.navigate('Person', params)}
       onEdit={() => navigation.navigate('ContactEditor', params)}
     />
   );

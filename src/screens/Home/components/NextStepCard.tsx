@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,6 +15,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { describeSuggestionReason, PRIORITY_NAMES } from '@/text/tasks';
+import { FirstReminderCard } from './FirstReminderCard';
 import { HeroCard } from './HeroCard';
 
 /** Shows the suggested task or, without one, leads to the first reminder or a new task. */
@@ -27,8 +27,6 @@ export function NextStepCard({ now }: { now: number }) {
   );
   const addTask = () =>
     navigation.navigate('TaskEditor', { taskId: createId() });
-  const addReminder = () =>
-    navigation.navigate('ReminderEditor', { reminderId: createId() });
 
   if (task) {
     return <SuggestedTaskCard task={task} now={now} />;
@@ -43,19 +41,7 @@ export function NextStepCard({ now }: { now: number }) {
       <Button isCompact icon={Plus} label="Add a task" onPress={addTask} />
     </HeroCard>
   ) : (
-    <HeroCard
-      label="Start here"
-      title="What mustn’t be forgotten?"
-      message="Belfry can notify, text and call, for you or someone you look after, until it’s confirmed."
-      onPress={addReminder}
-    >
-      <Button
-        isCompact
-        icon={BellRing}
-        label="Set your first reminder"
-        onPress={addReminder}
-      />
-    </HeroCard>
+    <FirstReminderCard />
   );
 }
 

@@ -36,7 +36,6 @@ export function UnconfirmedReminders({ now }: { now: number }) {
         <ReminderCard
           key={item.occurrence?.id}
           item={item}
-          isProminent
           now={now}
           onSnooze={setSnoozedItem}
         />

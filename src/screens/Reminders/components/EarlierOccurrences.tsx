@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { Button, ListRow, RowCard, SectionHeader, Sheet } from '@/components';
+import { ListRow, SectionHeader, Sheet } from '@/components';
+import { PagedRowCard } from '@/components/PagedRowCard';
 import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
 import type { Occurrence } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { describeOutcome } from '@/text/deliveries';
 import { OccurrenceLog } from './OccurrenceCard';
-
-const PAGE_SIZE = 10;
 
 export function EarlierOccurrences({
   occurrences,
@@ -15,7 +14,6 @@ export function EarlierOccurrences({
   occurrences: Occurrence[];
   now: number;
 }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedOccurrence = occurrences.find(({ id }) => id === selectedId);
   const formatTitle = (occurrence: Occurrence) =>
@@ -27,8 +25,9 @@ export function EarlierOccurrences({
   return (
     <>
       <SectionHeader title="Earlier" />
-      <RowCard>
-        {occurrences.slice(0, visibleCount).map(occurrence => (
+      <PagedRowCard
+        items={occurrences}
+        renderItem={occurrence => (
           <ListRow
             key={occurrence.id}
             title={formatTitle(occurrence)}
@@ -36,15 +35,8 @@ export function EarlierOccurrences({
             chip={getStatusChipProps(occurrence)}
             onPress={() => setSelectedId(occurrence.id)}
           />
-        ))}
-        {occurrences.length > visibleCount && (
-          <Button
-            variant="text"
-            label="Show more"
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
         )}
-      </RowCard>
+      />
       {selectedOccurrence && (
         <Sheet
           title={formatTitle(selectedOccurrence)}

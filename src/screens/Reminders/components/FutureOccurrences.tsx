@@ -9,18 +9,17 @@ import {
   showToast,
 } from '@/components';
 import { createPlannedOccurrence } from '@/domain/reminders/occurrences';
+import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import {
   createPlannedItem,
   createReminderItem,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
-import {
-  findNextOccurrence,
-  findPlannedOccurrenceFrom,
-} from '@/domain/reminders/schedule';
+import { findPlannedOccurrenceFrom } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
 import { useRemainingSteps } from '@/hooks/useRemainingSteps';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import {
   restoreOccurrence,
   skipOccurrence,
@@ -47,7 +46,12 @@ export function NextOccurrenceCard({
   onSnooze(item: ReminderItem): void;
 }) {
   const dispatch = useAppDispatch();
-  const next = findNextOccurrence(reminder, occurrences, now);
+  const next = findNextSentOccurrence(
+    reminder,
+    occurrences,
+    useAppSelector(selectContactsById),
+    now,
+  );
   const steps = useRemainingSteps(
     next && createPlannedOccurrence(reminder, next),
   );

@@ -1,32 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
 import {
-  ActionSheet,
   FloatingButton,
+  IconButton,
   RecordList,
   showToast,
 } from '@/components';
-import { ContactCard } from '@/components/contacts/ContactCard';
 import { ContactPicker } from '@/components/contacts/ContactPicker';
+import { ContactRow } from '@/components/contacts/ContactRow';
 import { MAX_MEMBER_COUNT } from '@/domain/teams/teams';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { makeUndoable } from '@/redux/sync/writeQueue';
+import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setTeamMembership } from '@/redux/teams/teams';
 import type { Contact } from '@/services/api/types';
-import { describeContact } from '@/text/contacts';
 import { FULL_TEAM_MESSAGE } from '@/text/teams';
 import type { TeamTabProps } from './teamTab';
 
 export function MembersTab({ team, members, header }: TeamTabProps) {
-  const navigation = useNavigation();
+  const now = useNow();
   const dispatch = useAppDispatch();
   const picker = useDisclosure();
-  const [menuMember, setMenuMember] = useState<Contact | null>(null);
   const memberIds = members.map(member => member.id);
 
   function toggleMember(contactId: string): void {
@@ -48,11 +44,23 @@ export function MembersTab({ team, members, header }: TeamTabProps) {
   return (
     <>
       <RecordList
+        isGrouped
         header={header}
         items={members}
         getKey={member => member.id}
         renderItem={member => (
-          <ContactCard contact={member} onPress={setMenuMember} />
+          <ContactRow
+            contact={member}
+            now={now}
+            action={
+              <IconButton
+                variant="inset"
+                icon={UserMinus}
+                label={`Remove ${member.name} from the team`}
+                onPress={() => removeMember(member)}
+              />
+            }
+          />
         )}
         emptyState={{
           icon: UsersRound,
@@ -71,30 +79,6 @@ export function MembersTab({ team, members, header }: TeamTabProps) {
         selectedIds={memberIds}
         onToggle={toggleMember}
       />
-      {menuMember && (
-        <ActionSheet
-          title={menuMember.name}
-          message={describeContact(menuMember)}
-          onClose={() => setMenuMember(null)}
-          actions={[
-            {
-              title: 'Edit details',
-              icon: Pencil,
-              run: () =>
-                navigation.navigate('ContactEditor', {
-                  contactId: menuMember.id,
-                }),
-            },
-            {
-              title: 'Remove from team',
-              subtitle: 'They stay in your contacts',
-              icon: UserMinus,
-              tone: 'danger',
-              run: () => removeMember(menuMember),
-            },
-          ]}
-        />
-      )}
     </>
   );
 }

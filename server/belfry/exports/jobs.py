@@ -3,7 +3,7 @@ from datetime import timedelta
 from belfry.core.file_deletion import delete_rows_with_files
 from belfry.core.job import create_periodic_job
 from belfry.core.runtime import Runtime
-from belfry.money.exports.models import Export
+from belfry.exports.models import Export
 
 
 def delete_expired_exports(runtime: Runtime) -> None:

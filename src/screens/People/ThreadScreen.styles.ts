@@ -1,13 +1,6 @@
 import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 
 export const useStyles = createStyles(({ colors, tones }) => ({
-  header: {
-    paddingHorizontal: GUTTER,
-    paddingBottom: 16,
-    borderBottomLeftRadius: RADII.header,
-    borderBottomRightRadius: RADII.header,
-    backgroundColor: tones.accent.tint,
-  },
   entry: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
   question: {
     padding: 16,

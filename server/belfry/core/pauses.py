@@ -1,0 +1,33 @@
+"""The pause of a reminder, or of a contact's reminders."""
+
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped
+
+from belfry.core.schemas import ResponseSchema
+
+
+class Pausable:
+    """The latest pause stays after it ends, so that what fell due during it is never sent late."""
+
+    paused_at: Mapped[datetime | None]
+    paused_until: Mapped[datetime | None]
+    """Exclusive. Null for a pause that lasts until it is resumed."""
+
+    def is_paused_at(self, instant: datetime) -> bool:
+        has_started = self.paused_at is not None and self.paused_at <= instant
+        return has_started and (self.paused_until is None or instant < self.paused_until)
+
+    def start_pause(self, now: datetime, until: datetime | None) -> None:
+        if not self.is_paused_at(now):
+            self.paused_at = now
+        self.paused_until = max(until, now) if until else None
+
+    def end_pause(self, now: datetime) -> None:
+        if self.is_paused_at(now):
+            self.paused_until = now
+
+
+class PausableRecord(ResponseSchema):
+    paused_at: datetime | None = None
+    paused_until: datetime | None = None

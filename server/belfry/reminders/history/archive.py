@@ -1,0 +1,101 @@
+"""An outcome is derived from its delivery, and stored before that delivery is deleted."""
+
+from datetime import datetime, timedelta
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from belfry.core.job import process_all_batches
+from belfry.core.runtime import Runtime, Transaction
+from belfry.core.shutdown import is_shutting_down
+from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.delivery.summaries import WAS_SENT
+from belfry.reminders.history.models import Outcome
+from belfry.reminders.history.outcomes import classify_delivery
+from belfry.reminders.models import Reminder
+
+BATCH_SIZE = 1000
+OUTCOME_RETENTION = timedelta(days=731)
+SELECT_UNARCHIVED_DELIVERIES = (
+    select(
+        Delivery.id,
+        Occurrence.owner_id,
+        Delivery.contact_id,
+        Occurrence.reminder_id,
+        Reminder.title,
+        Reminder.repeat_rule.is_not(None).label("is_repeating"),
+        Occurrence.scheduled_at,
+        Delivery.ended_at,
+        Delivery.acknowledgement_method,
+        Delivery.status,
+        Delivery.attempts.any(WAS_SENT).label("was_sent"),
+    )
+    .select_from(Occurrence)
+    .join(Occurrence.deliveries)
+    .join(Occurrence.reminder)
+    .where(
+        # A task, habit, bill or event has its own record of what was done.
+        Reminder.source_kind.is_(None),
+        Delivery.ended_at.is_not(None),
+        or_(Delivery.is_owner, Delivery.contact_id.is_not(None)),
+        ~exists().where(Outcome.id == Delivery.id),
+    )
+)
+
+
+def list_outcomes(
+    transaction: Transaction, owner_id: UUID, contact_id: UUID | None, start_at: datetime, end_at: datetime
+) -> list[Outcome]:
+    """Return the outcomes of a contact, or of the owner if `contact_id` is None, in order of time."""
+    archived = transaction.session.scalars(
+        select(Outcome)
+        .filter_by(owner_id=owner_id, contact_id=contact_id)
+        .where(Outcome.scheduled_at >= start_at, Outcome.scheduled_at < end_at)
+    ).all()
+    derived = _derive_outcomes(
+        transaction,
+        Occurrence.owner_id == owner_id,
+        Delivery.contact_id == contact_id,
+        Occurrence.scheduled_at >= start_at,
+        Occurrence.scheduled_at < end_at,
+    )
+    outcomes = [*archived, *(Outcome(**fields) for fields in derived)]
+    return sorted(outcomes, key=lambda outcome: (outcome.scheduled_at, outcome.title))
+
+
+def archive_outcomes(
+    transaction: Transaction, condition: ColumnElement[bool], limit: int | None = None
+) -> int:
+    """Store the outcomes of the occurrences that match `condition`, and return their count."""
+    rows = _derive_outcomes(transaction, condition, limit=limit)
+    if rows:
+        transaction.session.execute(
+            insert(Outcome).on_conflict_do_nothing().execution_options(render_nulls=True), rows
+        )
+    return len(rows)
+
+
+def archive_outcomes_before(runtime: Runtime, cutoff: datetime) -> bool:
+    """Return False if a shutdown may have left some outcomes unstored."""
+    process_all_batches(partial(_archive_batch, cutoff), runtime)
+    return not is_shutting_down()
+
+
+def _archive_batch(cutoff: datetime, runtime: Runtime) -> int:
+    with runtime.begin_transaction() as transaction:
+        return archive_outcomes(transaction, Occurrence.scheduled_at < cutoff, BATCH_SIZE)
+
+
+def _derive_outcomes(
+    transaction: Transaction, *conditions: ColumnElement[bool], limit: int | None = None
+) -> list[dict[str, Any]]:
+    is_retained = Occurrence.scheduled_at >= transaction.now - OUTCOME_RETENTION
+    query = SELECT_UNARCHIVED_DELIVERIES.where(is_retained, *conditions).limit(limit)
+    rows = [dict(row) for row in transaction.session.execute(query).mappings()]
+    for row in rows:
+        status, was_sent = row.pop("status"), row.pop("was_sent")
+        row["kind"] = classify_delivery(status, row["scheduled_at"], row["ended_at"], was_sent)
+    return rows

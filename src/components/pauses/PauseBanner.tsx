@@ -1,0 +1,34 @@
+import Pause from 'lucide-react-native/icons/pause';
+import { Banner } from '..';
+import { getPauseEnd, hasCurrentPause } from '@/domain/reminders/pauses';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { isContact, type PauseTarget } from '@/redux/reminders/pauses';
+import { describePauseEnd } from '@/text/history';
+import { PauseSheet } from './PauseSheet';
+
+/** Shown while `target` is paused. It opens the sheet that changes the end of the pause. */
+export function PauseBanner({
+  target,
+  now,
+}: {
+  target: PauseTarget;
+  now: number;
+}) {
+  const sheet = useDisclosure();
+  if (!hasCurrentPause(target, now)) {
+    return null;
+  }
+  const subject = isContact(target)
+    ? `${target.name}’s reminders are`
+    : 'This reminder is';
+  return (
+    <>
+      <Banner
+        icon={Pause}
+        title={`${subject} paused ${describePauseEnd(getPauseEnd(target), now, target.time_zone)}`}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && <PauseSheet target={target} onClose={sheet.close} />}
+    </>
+  );
+}
