@@ -14,4 +14,4 @@ def upgrade() -> None:
     op.add_column("replies", sa.Column("answer", sa.Text()))
     op.add_column("replies", sa.Column("answer_due_at", sa.DateTime(timezone=True)))
     op.add_column("replies", sa.Column("referenced_message_id", sa.Uuid()))
-    op.create_index(op.f("ix_replies_answer_due_at"), "replies", ["answer_due_at"])
+    op.create_index(None, "replies", ["answer_due_at"])
