@@ -102,7 +102,7 @@ def _build_message(transaction: Transaction, record: DirectMessage) -> tuple[Out
         channel=record.channel,
         address=record.address,
         subject=f"Message from {name}",
-        text="\n".join(filter(None, lines)),
+        text="\n\n".join(filter(None, lines)),
         conversation=build_conversation_content(transaction, record.token),
     )
     return message, MessageOrigin(record.owner_id, sender_name=name)
