@@ -17,7 +17,7 @@ from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
 from belfry.reminders.history.archive import OUTCOME_RETENTION, archive_outcomes_before
 from belfry.reminders.history.models import Outcome
-from belfry.reminders.replies.models import DirectMessage, Reply
+from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply
 from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
 from belfry.sync.models import AppliedMutation, StagedBatch, SyncEpoch, UndoLog
@@ -74,6 +74,7 @@ def delete_old_attendance(runtime: Runtime) -> None:
 def delete_old_messages(runtime: Runtime) -> None:
     now = runtime.clock.now()
     delete_rows(runtime, DirectMessage, DirectMessage.created_at < now - HISTORY_RETENTION)
+    delete_rows(runtime, ReplacedText, ReplacedText.replaced_at < now - HISTORY_RETENTION)
     for model, owner_id, created_at in (
         (Reply, Reply.owner_id, Reply.received_at),
         (SentMessage, SentMessage.owner_id, SentMessage.sent_at),

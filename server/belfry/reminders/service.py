@@ -13,6 +13,7 @@ from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.history.archive import archive_outcomes
 from belfry.reminders.models import Reminder
+from belfry.reminders.replies.replaced_texts import record_replaced_text
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
 from belfry.reminders.sources import ReminderHooks, load_schedule, lock_source_record
 from belfry.reminders.validation import validate_channels, validate_recipients, validate_schedule
@@ -40,6 +41,7 @@ def update_reminder(
     transaction: Transaction, owner: User, reminder: Reminder, update: ReminderUpdate
 ) -> None:
     previous_schedule, previous_channels = (reminder.own_schedule, reminder.lead), reminder.channels
+    previous_title, previous_body = reminder.title, reminder.body
     apply_update(reminder, update)
     validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
@@ -48,6 +50,7 @@ def update_reminder(
         validate_schedule(transaction, reminder)
         reschedule_reminder(transaction, reminder, update.saved_at)
     reminder_changes.update_open_deliveries(transaction, reminder)
+    record_replaced_text(transaction, reminder, previous_title, previous_body)
 
 
 def reschedule_reminder(

@@ -10,6 +10,7 @@ from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
 from belfry.reminders.delivery.owner_actions import acknowledge_deliveries
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
+from belfry.reminders.replies.replaced_texts import record_replaced_text
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder
 from belfry.reminders.sources import find_source
 
@@ -32,6 +33,7 @@ def rename_source_reminders(
         for reminder in lock_source_reminders(transaction, owner_id, source_id):
             if reminder.title == previous_title:
                 reminder.title = title
+                record_replaced_text(transaction, reminder, previous_title, reminder.body)
 
 
 def close_completed_occurrences(transaction: Transaction, reminder: Reminder) -> None:

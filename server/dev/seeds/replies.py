@@ -11,7 +11,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.leases import TOKEN_BYTES
 from belfry.reminders.delivery.models import AcknowledgementMethod, AttemptResult, Delivery
-from belfry.reminders.replies.models import DirectMessage, Reply, ReplyOutcome
+from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply, ReplyOutcome
 
 
 def seed_records(transaction: Transaction, user: User) -> None:
@@ -31,6 +31,14 @@ def seed_records(transaction: Transaction, user: User) -> None:
             Reply(text=text, sent_at=sent_at, received_at=sent_at, outcome=outcome, **route, **ids, **fields)
         )
 
+    session.add(
+        ReplacedText(
+            owner_id=user.id,
+            reminder_id=delivery.occurrence.reminder_id,
+            title="Tablets",
+            replaced_at=confirmed_at - timedelta(days=30),
+        )
+    )
     add_reply("all done love x", 0, ReplyOutcome.CONFIRMED, applied_at=confirmed_at)
     add_reply(
         "Only four left in the box",

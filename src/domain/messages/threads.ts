@@ -9,6 +9,7 @@ import type {
 
 export type Reply = EntityRecord<'replies'>;
 export type DirectMessage = EntityRecord<'direct_messages'>;
+export type ReplacedText = EntityRecord<'replaced_texts'>;
 /** What a person wrote, in either direction. */
 export type Message = Reply | DirectMessage;
 

@@ -12,6 +12,7 @@ import {
   markRepliesRead,
   replySelectors,
   reviewReply,
+  selectReminderText,
   selectReplyDelivery,
   selectThreadEntries,
   selectThreads,
@@ -111,4 +112,31 @@ test('Undo reopens the occurrence', () => {
   store.dispatch(reviewReply(reply.id, 'not_done'));
 
   expect(getOccurrence().status).toBe('sending');
+});
+
+test.each([
+  ['2027-01-05T09:00:00Z', 'Two tablets'],
+  ['2027-01-07T09:00:00Z', 'One tablet'],
+])('a reminder that was sent at %s shows as "%s"', (sentAt, expectedTitle) => {
+  const reminder = buildReminder({ title: 'One tablet' });
+  const store = createTestStore({
+    reminders: [reminder],
+    replaced_texts: [
+      {
+        id: createId(),
+        reminder_id: reminder.id,
+        title: 'Two tablets',
+        body: null,
+        replaced_at: '2027-01-06T12:00:00Z',
+      },
+    ],
+  });
+
+  const text = selectReminderText(
+    store.getState(),
+    reminder.id,
+    Date.parse(sentAt),
+  );
+
+  expect(text?.title).toBe(expectedTitle);
 });

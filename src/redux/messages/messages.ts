@@ -14,6 +14,7 @@ import {
   getPersonKey,
   listReminderEntries,
   type DirectMessage,
+  type ReplacedText,
   type Reply,
   type ThreadEntry,
 } from '@/domain/messages/threads';
@@ -23,6 +24,7 @@ import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelect
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { contactSelectors } from '@/redux/contacts/contacts';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { reminderSelectors } from '@/redux/reminders/reminders';
 import { queueWrite, removeRejectedSaves } from '@/redux/sync/writeQueue';
 import type { RecordChange } from '@/redux/sync/writes';
 import { buildRequest } from '@/services/api/requests';
@@ -31,6 +33,7 @@ import { draftChanged } from './drafts';
 
 export const replySelectors = createEntitySelectors('replies');
 const directMessageSelectors = createEntitySelectors('direct_messages');
+const replacedTextSelectors = createEntitySelectors('replaced_texts');
 
 const selectRepliesByPerson = createSingleEntrySelector(
   [replySelectors.selectCollection],
@@ -104,6 +107,30 @@ export const selectThreadEntries = createSingleEntrySelector(
       entry => entry.instant,
     ),
 );
+
+const getReplacementTime = (text: ReplacedText) => Date.parse(text.replaced_at);
+
+const selectReplacedTextsByReminderId = createSingleEntrySelector(
+  [replacedTextSelectors.selectCollection],
+  createIncrementalGroupBy(
+    (text: ReplacedText) => text.reminder_id,
+    getReplacementTime,
+  ),
+);
+
+/** Returns the title and body that a reminder had at `instant`. */
+export function selectReminderText(
+  state: RootState,
+  reminderId: string,
+  instant: number,
+) {
+  return (
+    selectReplacedTextsByReminderId(state)
+      .get(reminderId)
+      ?.find(text => getReplacementTime(text) > instant) ??
+    reminderSelectors.selectById(state, reminderId)
+  );
+}
 
 export function selectReplyDelivery(state: RootState, reply: Reply) {
   return findReplyDelivery(

@@ -1,7 +1,7 @@
 from typing import Any
 
-from belfry.reminders.replies.models import DirectMessage, Reply
-from belfry.reminders.replies.schemas import DirectMessageRecord, ReplyRecord
+from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply
+from belfry.reminders.replies.schemas import DirectMessageRecord, ReplacedTextRecord, ReplyRecord
 from belfry.sync.registry import SyncEntity, create_owned_entity
 
 ENTITIES: list[SyncEntity[Any]] = [
@@ -14,4 +14,5 @@ ENTITIES: list[SyncEntity[Any]] = [
         ],
     ),
     create_owned_entity(DirectMessage, DirectMessageRecord),
+    create_owned_entity(ReplacedText, ReplacedTextRecord),
 ]

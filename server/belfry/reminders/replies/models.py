@@ -97,3 +97,14 @@ class DirectMessage(OwnedRecord):
     due_at: Mapped[datetime | None] = mapped_column(index=True)
     """The time of the next send; null once `result` is no longer `SENDING`."""
     attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class ReplacedText(OwnedRecord):
+    """A reminder's text before an edit, so that a thread shows what was sent and not the current text."""
+
+    __tablename__ = "replaced_texts"
+
+    reminder_id: Mapped[UUID]
+    title: Mapped[str]
+    body: Mapped[str | None]
+    replaced_at: Mapped[datetime]

@@ -56,3 +56,11 @@ class DirectMessageRecord(ResponseSchema):
     result: AttemptResult
     skip_reason: SkipReason | None
     failure_reason: FailureReason | None
+
+
+class ReplacedTextRecord(ResponseSchema):
+    id: UUID
+    reminder_id: UUID
+    title: str
+    body: str | None
+    replaced_at: datetime

@@ -1,7 +1,7 @@
 import { Bubble } from '@/components/messages/Bubble';
 import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { useAppSelector } from '@/hooks/useStore';
-import { reminderSelectors } from '@/redux/reminders/reminders';
+import { selectReminderText } from '@/redux/messages/messages';
 import type { Occurrence, Schemas } from '@/services/api/types';
 import { formatTime } from '@/text/dates';
 import { describeSend } from '@/text/messages';
@@ -13,13 +13,17 @@ interface ReminderBubbleProps {
 }
 
 export function ReminderBubble({ occurrence, attempt }: ReminderBubbleProps) {
-  const reminder = useAppSelector(state =>
-    reminderSelectors.selectById(state, occurrence.reminder_id),
+  const sentText = useAppSelector(state =>
+    selectReminderText(
+      state,
+      occurrence.reminder_id,
+      Date.parse(attempt.attempted_at),
+    ),
   );
   return (
     <Bubble
       variant={wasAttemptSent(attempt) ? 'outgoing' : 'failed'}
-      text={[reminder?.title ?? 'Reminder', reminder?.body]
+      text={[sentText?.title ?? 'Reminder', sentText?.body]
         .filter(Boolean)
         .join('\n')}
       caption={joinDetails(

@@ -1,0 +1,27 @@
+from sqlalchemy import exists, select
+
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.models import Reminder
+from belfry.reminders.replies.models import ReplacedText
+
+
+def record_replaced_text(transaction: Transaction, reminder: Reminder, title: str, body: str | None) -> None:
+    """Store the `title` and `body` that `reminder` had before an edit, if a contact can have got them."""
+    has_contact_delivery = exists().where(
+        Occurrence.reminder_id == reminder.id,
+        Delivery.occurrence_id == Occurrence.id,
+        Delivery.contact_id.is_not(None),
+    )
+    if (title, body) != (reminder.title, reminder.body) and transaction.session.scalar(
+        select(has_contact_delivery)
+    ):
+        transaction.session.add(
+            ReplacedText(
+                owner_id=reminder.owner_id,
+                reminder_id=reminder.id,
+                title=title,
+                body=body,
+                replaced_at=transaction.now,
+            )
+        )
