@@ -1,5 +1,7 @@
 """Identify occurrences by local date and slot, and add times of day and retries to reminders."""
 
+from zoneinfo import ZoneInfo
+
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
@@ -7,6 +9,10 @@ from sqlalchemy.dialects import postgresql
 revision = "0003"
 down_revision = "0002"
 
+LIST_DUE_TIMES = """
+SELECT time_zone, scheduled_at FROM occurrences JOIN reminders ON reminders.id = reminder_id
+UNION SELECT time_zone, next_due_at FROM reminders WHERE next_due_at IS NOT NULL
+"""
 # An edit of the time could leave several occurrences with one key. The latest keeps it, unless it belongs
 # to the reminder's next due time; the others get slots that no schedule has.
 ASSIGN_OCCURRENCE_KEYS = """
@@ -24,8 +30,10 @@ WITH due_times AS (
             ELSE 0
         END AS slot
     FROM due_times
-    JOIN reminders ON reminders.id = reminder_id,
-    LATERAL timezone(time_zone, scheduled_at) AS local_time
+    JOIN reminders ON reminders.id = reminder_id
+    JOIN unnest(
+        CAST(:time_zones AS text[]), CAST(:instants AS timestamptz[]), CAST(:local_times AS timestamp[])
+    ) AS local_times (time_zone, scheduled_at, local_time) USING (time_zone, scheduled_at)
 ), unique_keys AS (
     SELECT id, local_date,
         slot + 24 * (rank() OVER (PARTITION BY reminder_id, local_date, slot ORDER BY scheduled_at DESC) - 1)
@@ -64,9 +72,24 @@ def upgrade() -> None:
     op.add_column("occurrences", sa.Column("expires_at", sa.DateTime(timezone=True)))
     op.add_column("deliveries", sa.Column("sequence_start_at", sa.DateTime(timezone=True)))
     op.add_column("deliveries", sa.Column("throttled_since", sa.DateTime(timezone=True)))
-    for statement in (ASSIGN_OCCURRENCE_KEYS, ASSIGN_SEQUENCE_STARTS, REMOVE_DELETED_RECIPIENTS):
+    assign_occurrence_keys(op.get_bind())
+    for statement in (ASSIGN_SEQUENCE_STARTS, REMOVE_DELETED_RECIPIENTS):
         op.execute(statement)
     op.alter_column("occurrences", "local_date", nullable=False)
     op.alter_column("occurrences", "slot", nullable=False)
     op.drop_constraint("occurrences_reminder_id_scheduled_at_key", "occurrences")
     op.create_unique_constraint(None, "occurrences", ["reminder_id", "local_date", "slot"])
+
+
+def assign_occurrence_keys(connection: sa.Connection) -> None:
+    # PostgreSQL's zone database can lack names that phones report, and it reads CET as a fixed offset.
+    rows = connection.execute(sa.text(LIST_DUE_TIMES)).all()
+    local_times = [instant.astimezone(ZoneInfo(zone)).replace(tzinfo=None) for zone, instant in rows]
+    connection.execute(
+        sa.text(ASSIGN_OCCURRENCE_KEYS),
+        {
+            "time_zones": [row.time_zone for row in rows],
+            "instants": [row.scheduled_at for row in rows],
+            "local_times": local_times,
+        },
+    )

@@ -119,9 +119,7 @@ def convert_attendee_reminder(reminder: sa.Row[Any], event: sa.Row[Any]) -> None
         local_time = datetime.combine(start_date, time(9)) - minutes * MINUTE
         lead = {"days": (start_date - local_time.date()).days, "time": f"{local_time:%H:%M}"}
     save_lead(reminder, lead, event.time_zone)
-    execute_query(
-        "UPDATE occurrences SET local_date = :day WHERE reminder_id = :id", day=start_date, id=reminder.id
-    )
+    update_occurrence_dates(reminder, event, start_date - get_local_start(reminder).date())
 
 
 def derive_lead(reminder: sa.Row[Any], due: datetime | date) -> Conversion | None:
@@ -150,13 +148,20 @@ def save_lead(reminder: sa.Row[Any], lead: dict[str, int | str], time_zone: str)
 
 def update_occurrence_dates(reminder: sa.Row[Any], source: sa.Row[Any], date_offset: timedelta) -> None:
     """Key each occurrence by its source's date. One whose new key is taken keeps its own."""
+
+    def get_source_date(day: date) -> date:
+        due_date = find_announced_due_date(source, day) if reminder.source_kind == "bill" else None
+        return due_date or day + date_offset
+
     query = "SELECT id, local_date, slot FROM occurrences WHERE reminder_id = :id"
     occurrences = execute_query(query, id=reminder.id).all()
     keys = {(row.local_date, row.slot) for row in occurrences}
+    next_date = reminder.next_due_at and reminder.next_due_at.astimezone(ZoneInfo(reminder.time_zone)).date()
+    if next_date and (next_date, 0) not in keys:
+        # An earlier occurrence with the key of the next send would suppress it.
+        keys.add((get_source_date(next_date), 0))
     for row in sorted(occurrences, key=lambda row: row.local_date, reverse=date_offset > timedelta(0)):
-        day = row.local_date + date_offset
-        if reminder.source_kind == "bill":
-            day = find_announced_due_date(source, row.local_date) or day
+        day = get_source_date(row.local_date)
         if (day, row.slot) not in keys:
             keys ^= {(row.local_date, row.slot), (day, row.slot)}
             execute_query("UPDATE occurrences SET local_date = :day WHERE id = :id", day=day, id=row.id)

@@ -8,26 +8,41 @@ write queue of `src/testing/released/storage.json` had been applied.
 import csv
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 
 from belfry.core.database import create_database_engine
-from dev.databases import create_alembic_config, prepare_database
+from dev.databases import create_alembic_config, delete_instance_data, prepare_database
+from dev.settings import DevSettings
+from tests.table_dumps import dump_tables
 
 DIRECTORY = Path(__file__).parent
 START_TIME = datetime(2027, 1, 8, 9, tzinfo=UTC)
 END_TIME = datetime(2027, 1, 15, tzinfo=UTC)
 
 
-def restore_released_database(settings):
+def restore_released_database(settings, *extra_file_names):
     prepare_database(settings, revision="0001")
     engine = create_database_engine(settings.database_url)
     with engine.begin() as connection:
-        connection.exec_driver_sql(
-            (DIRECTORY / "database.sql").read_text(), execution_options={"no_parameters": True}
-        )
+        for file_name in ("database.sql", *extra_file_names):
+            connection.exec_driver_sql(
+                (DIRECTORY / file_name).read_text(), execution_options={"no_parameters": True}
+            )
     engine.dispose()
     command.upgrade(create_alembic_config(settings), "head")
+
+
+def dump_upgraded_tables(*extra_file_names):
+    settings = DevSettings(instance_name=f"belfry_test_{uuid4().hex[:8]}")
+    engine = create_database_engine(settings.database_url)
+    try:
+        restore_released_database(settings, *extra_file_names)
+        return dump_tables(engine)
+    finally:
+        engine.dispose()
+        delete_instance_data(settings)
 
 
 def assert_messages_match(delivery_driver, file_name):
