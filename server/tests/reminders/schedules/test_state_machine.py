@@ -2,7 +2,7 @@
 
 import os
 from datetime import UTC, date, datetime, time, timedelta
-from itertools import count, pairwise, takewhile
+from itertools import count
 
 import hypothesis
 from hypothesis import strategies
@@ -17,14 +17,15 @@ from hypothesis.stateful import (
 from sqlalchemy import func, select
 
 from belfry.core.job import process_all_batches
-from belfry.core.recurrence import Schedule
 from belfry.reminders.delivery.dispatch import send_due_steps
 from belfry.reminders.delivery.models import Delivery
 from belfry.reminders.delivery.opening import open_due_occurrences
 from belfry.reminders.delivery.steps import expire_unanswered_deliveries
 from belfry.reminders.models import Reminder
-from tests.reminders.helpers import DAD_PHONE
+from tests.reminders.helpers import DAD_PHONE, MUM_PHONE
 from tests.reminders.schedules.reference_model import ReferenceReminder
+from tests.reminders.schedules.shown_steps import list_shown_steps, parse_instant
+from tests.sync.helpers import send_undoable_request
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEDULE_EXAMPLE_COUNT", "8"))
 WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"]
@@ -45,52 +46,24 @@ times_by_slot = strategies.lists(
 ).map(dict)
 weekday_sets = strategies.sampled_from([set(range(7)), {5, 6}, {0, 2, 6}, {0, 1, 5}])
 durations = strategies.sampled_from([timedelta(minutes=minutes) for minutes in (7, 45, 150, 600)])
+undo_delays = strategies.sampled_from([timedelta(0), timedelta(minutes=45)])
 indexes = strategies.integers(0, 3)
-parse_instant = datetime.fromisoformat
 
 
 def get_key(occurrence):
     return date.fromisoformat(occurrence["local_date"]), occurrence["slot"]
 
 
-def list_shown_steps(reminder, occurrences, end_at):
-    """Return the `(time, channel)` of the steps until `end_at` that the synced records promise."""
-    sequences = [
-        (
-            parse_instant(delivery["due_at"]),
-            [delivery["next_channel"], *delivery["later_channels"]],
-            parse_instant(occurrence["expires_at"]),
-        )
-        for occurrence in occurrences.values()
-        for delivery in occurrence["deliveries"]
-        if delivery["due_at"] and delivery["next_channel"]
-    ]
-    times = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in reminder["times_of_day"]}
-    schedule = Schedule(
-        parse_instant(reminder["due_at"]), reminder["time_zone"], reminder["repeat_rule"], times
-    )
-    pairs = pairwise(schedule.iterate_planned_occurrences(parse_instant(reminder["next_due_at"])))
-    for planned, following in takewhile(lambda pair: pair[0].due_at <= end_at, pairs):
-        if planned.key not in occurrences:
-            sequences.append(
-                (planned.due_at, reminder["channels"] * (1 + reminder["retry_count"]), following.due_at)
-            )
-    gap = timedelta(minutes=reminder["escalation_minutes"])
-    return sorted(
-        (step_at, channel)
-        for start_at, channels, expires_at in sequences
-        for index, channel in enumerate(channels)
-        if (step_at := start_at + index * gap) < expires_at and step_at <= end_at
-    )
+def list_sends(delivery):
+    return [(parse_instant(attempt["attempted_at"]), attempt["channel"]) for attempt in delivery["attempts"]]
 
 
 class ReminderMachine(RuleBasedStateMachine):
     def __init__(self, runtime, account):
         super().__init__()
         self.runtime, self.account = runtime, account
-        self.contact_id = account.create_record("/contacts", name="Dad", phone=DAD_PHONE, time_zone="UTC")
         self.path = None
-        self.undoable_key = None
+        self.undoable_key = self.undo_path = None
 
     @initialize(
         now=strategies.sampled_from(START_TIMES),
@@ -99,8 +72,13 @@ class ReminderMachine(RuleBasedStateMachine):
         channels=strategies.sampled_from([["sms", "voice"], ["sms"], ["whatsapp", "sms", "voice"]]),
         gap_minutes=strategies.sampled_from([30, 5, 60]),
         retry_count=strategies.integers(0, 1),
+        phones=strategies.sampled_from([[DAD_PHONE], [DAD_PHONE, MUM_PHONE]]),
     )
-    def create_first_reminder(self, now, time_zone, times, channels, gap_minutes, retry_count):
+    def create_first_reminder(self, now, time_zone, times, channels, gap_minutes, retry_count, phones):
+        self.contact_ids = [
+            self.account.create_record("/contacts", name="Parent", phone=phone, time_zone="UTC")
+            for phone in phones
+        ]
         self.runtime.clock.set_time(now.isoformat())
         gap = timedelta(minutes=gap_minutes)
         self.model = ReferenceReminder(
@@ -118,6 +96,13 @@ class ReminderMachine(RuleBasedStateMachine):
         assert self.account.delete(self.path).status_code == 204
         self.model.doses, self.undoable_key = {}, None
         self.create_reminder()
+
+    @rule(delay=undo_delays)
+    def delete_reminder_and_undo(self, delay):
+        undo_path = send_undoable_request(self.account, "delete", self.path)
+        assert self.run_engine(self.model.now + delay) == []
+        assert self.account.post(undo_path).status_code == 204
+        self.resume_after_outage(delay)
 
     @rule(times=times_by_slot)
     def change_times(self, times):
@@ -137,7 +122,7 @@ class ReminderMachine(RuleBasedStateMachine):
     @rule(index=indexes)
     def confirm_dose(self, index):
         key, dose = self.choose_dose(index)
-        self.post_action("acknowledge", key)
+        self.undo_path = self.post_action("acknowledge", key)
         dose.outcome, self.undoable_key = "acknowledged", key
 
     @rule(index=indexes)
@@ -145,7 +130,7 @@ class ReminderMachine(RuleBasedStateMachine):
         key, dose = self.choose_dose(index)
         self.post_action("skip", key)
         if self.model.is_open(dose):
-            dose.outcome, self.undoable_key = "cancelled", key
+            dose.outcome, self.undoable_key, self.undo_path = "cancelled", key, None
 
     @rule(index=indexes, duration=durations)
     def snooze_dose(self, index, duration):
@@ -157,7 +142,11 @@ class ReminderMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.undoable_key)
     @rule()
     def undo_last_answer(self):
-        self.post_action("restore", self.undoable_key)
+        """As in the app, a confirmation is undone as a mutation, and a skip is restored."""
+        if self.undo_path:
+            assert self.account.post(self.undo_path).status_code == 204
+        else:
+            self.post_action("restore", self.undoable_key)
         self.model.undo_answer(self.undoable_key)
         self.undoable_key = None
         self.resume_after_outage(timedelta(0))
@@ -170,7 +159,7 @@ class ReminderMachine(RuleBasedStateMachine):
         sends = []
         while self.runtime.clock.now() < end_at:
             sends += self.run_engine(min(end_at, self.find_next_work_time()))
-        assert sends == self.model.run_until(end_at)
+        assert sends == sorted(self.model.run_until(end_at) * len(self.contact_ids))
         assert sends == shown_steps
 
     @rule()
@@ -180,7 +169,7 @@ class ReminderMachine(RuleBasedStateMachine):
     @rule(duration=durations)
     def resume_after_outage(self, duration):
         now = self.model.now + duration
-        assert self.run_engine(now) == sorted(self.model.run_at(now))
+        assert self.run_engine(now) == sorted(self.model.run_at(now) * len(self.contact_ids))
 
     @invariant()
     def check_each_dose_has_the_expected_sends_and_outcome(self):
@@ -189,11 +178,8 @@ class ReminderMachine(RuleBasedStateMachine):
         for key, dose in self.model.doses.items():
             if self.model.is_open(dose) and not dose.sends:
                 continue
-            [delivery] = occurrences[key]["deliveries"]
-            assert [
-                (parse_instant(attempt["attempted_at"]), attempt["channel"])
-                for attempt in delivery["attempts"]
-            ] == dose.sends
+            logs = [list_sends(delivery) for delivery in occurrences[key]["deliveries"]]
+            assert logs == [dose.sends] * len(self.contact_ids)
             if not self.model.is_open(dose):
                 assert occurrences[key]["status"] == (
                     dose.outcome or ("exhausted" if dose.sends else "missed")
@@ -217,7 +203,7 @@ class ReminderMachine(RuleBasedStateMachine):
         fields = {
             "title": "Tablets",
             "due_at": SCHEDULE_START,
-            "recipient_ids": [self.contact_id],
+            "recipient_ids": self.contact_ids,
             "includes_owner": False,
             "is_urgent": True,
         }
@@ -250,7 +236,7 @@ class ReminderMachine(RuleBasedStateMachine):
 
     def post_action(self, action, key, **fields):
         body = {"local_date": key[0].isoformat(), "slot": key[1], **fields}
-        assert self.account.post(f"{self.path}/{action}", body).status_code == 204
+        return send_undoable_request(self.account, "post", f"{self.path}/{action}", body)
 
     def load_occurrences(self):
         return {get_key(occurrence): occurrence for occurrence in self.account.list_records("occurrences")}
