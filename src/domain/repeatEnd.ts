@@ -52,6 +52,21 @@ export function setRepeatEnd(
   }
 }
 
+/** Returns `rule` with as many days from `startDate` as it had from `previousStartDate`. */
+export function moveRepeatEnd(
+  rule: string,
+  previousStartDate: string,
+  startDate: string,
+): string {
+  const endDate = getUntilDate(splitRule(rule));
+  return endDate
+    ? setRepeatEnd(rule, startDate, {
+        kind: 'days',
+        count: countDays(previousStartDate, endDate),
+      })
+    : rule;
+}
+
 /** Returns `pattern` with the end of `rule`. */
 export function replaceRepeatPattern(
   rule: string | null,

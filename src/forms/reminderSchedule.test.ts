@@ -21,6 +21,7 @@ import {
   changeTime,
   createScheduleValues,
   hasPassedTime,
+  keepRemainingCount,
   replaceWithheldSlots,
   toScheduleFields,
   type ScheduleContext,
@@ -56,6 +57,50 @@ test('a course keeps its number of days when it starts a day later', () => {
   expect(listDueTimes(changeDate(COURSE, '2027-01-09'), { now })).toHaveLength(
     30,
   );
+});
+
+test.each([
+  ['days', 'FREQ=DAILY;UNTIL=20270308', 'FREQ=DAILY;UNTIL=20270309'],
+  ['date', 'FREQ=DAILY;UNTIL=20270117', 'FREQ=DAILY;UNTIL=20270117'],
+] as const)(
+  'a later start keeps an end that was chosen as %s',
+  (endKind, repeatRule, expected) => {
+    expect(
+      changeDate({ ...COURSE, repeatRule }, '2027-01-09', endKind).repeatRule,
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  ['a time is removed', { timesOfDay: THREE_TIMES.slice(0, 2) }],
+  [
+    'a time is added',
+    { timesOfDay: [...THREE_TIMES, { slot: 3, time: '23:00' }] },
+  ],
+  ['it becomes every 2 days', { repeatRule: 'FREQ=DAILY;INTERVAL=2;COUNT=21' }],
+  [
+    'it becomes hourly',
+    {
+      timesOfDay: THREE_TIMES.slice(0, 1),
+      repeatRule: 'FREQ=HOURLY;INTERVAL=4;COUNT=21',
+    },
+  ],
+])('8 of 21 times still remain after %s', (_name, changes) => {
+  const savedSchedule = buildReminder({
+    due_at: '2027-01-04T08:00:00Z',
+    repeat_rule: 'FREQ=DAILY;COUNT=21',
+    times_of_day: THREE_TIMES,
+  });
+  const context = { now, savedSchedule };
+  const previous = createScheduleValues(savedSchedule);
+
+  const values = keepRemainingCount(
+    previous,
+    { ...previous, ...changes },
+    context,
+  );
+
+  expect(listDueTimes(values, context)).toHaveLength(8);
 });
 
 test('a course of 30 times that starts today counts from the next time', () => {

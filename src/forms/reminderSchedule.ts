@@ -1,16 +1,26 @@
 // The schedule part of the reminder editor.
 import {
   isHourlyRule,
+  MAX_COUNT,
+  moveStartToNextOccurrence,
+  splitRule,
   type OccurrenceKey,
   type TimeSlot,
 } from '@/domain/recurrence';
 import {
   findPlannedOccurrence,
+  getReminderSchedule,
   listPlannedOccurrences,
   type ScheduleFields,
 } from '@/domain/reminders/schedule';
 import { isWithheld, type TodayChange } from '@/domain/reminders/todayChanges';
-import { getRepeatEnd, setRepeatEnd } from '@/domain/repeatEnd';
+import {
+  getRepeatEnd,
+  moveRepeatEnd,
+  replaceRepeatPattern,
+  setRepeatEnd,
+  type RepeatEnd,
+} from '@/domain/repeatEnd';
 import {
   addDays,
   combineDateAndTime,
@@ -95,20 +105,68 @@ export function hasPassedTime(
   );
 }
 
+export function getEndKind({
+  repeatRule,
+  date,
+}: ScheduleValues): RepeatEnd['kind'] {
+  return repeatRule ? getRepeatEnd(repeatRule, date).kind : 'never';
+}
+
 /** A repeat that lasts a number of days keeps that number. */
 export function changeDate(
   values: ScheduleValues,
   date: string,
+  endKind = getEndKind(values),
 ): ScheduleValues {
   const { repeatRule } = values;
-  const end = repeatRule ? getRepeatEnd(repeatRule, values.date) : undefined;
   return {
     ...values,
     date,
     repeatRule:
-      repeatRule && end?.kind === 'days'
-        ? setRepeatEnd(repeatRule, date, end)
+      repeatRule && endKind === 'days'
+        ? moveRepeatEnd(repeatRule, values.date, date)
         : repeatRule,
+  };
+}
+
+/**
+ * COUNT applies from the start, so more or fewer occurrences a day would also count for the past days.
+ * Such an edit moves the start to the latest occurrence, and keeps the number that remain.
+ */
+export function keepRemainingCount(
+  previous: ScheduleValues,
+  updated: ScheduleValues,
+  context: ScheduleContext,
+): ScheduleValues {
+  const hasCount = ({ repeatRule }: ScheduleValues) =>
+    'COUNT' in splitRule(repeatRule ?? '');
+  const hasSameFrequency =
+    updated.timesOfDay.length === previous.timesOfDay.length &&
+    removeEnd(updated).repeatRule === removeEnd(previous).repeatRule;
+  if (
+    !context.savedSchedule ||
+    hasSameFrequency ||
+    ![previous, updated].every(hasCount)
+  ) {
+    return updated;
+  }
+  const countOccurrences = (values: ScheduleValues, from: number, to: number) =>
+    listPlannedOccurrences(toScheduleFields(values, context), from, to).length;
+  const remainingCount = countOccurrences(previous, context.now, Infinity);
+  if (remainingCount === 0) {
+    return updated;
+  }
+  const restarted = startAtLatestOccurrence(removeEnd(updated), context);
+  const count = Math.min(
+    remainingCount + countOccurrences(restarted, 0, context.now),
+    MAX_COUNT,
+  );
+  return {
+    ...restarted,
+    repeatRule: setRepeatEnd(restarted.repeatRule!, restarted.date, {
+      kind: 'times',
+      count,
+    }),
   };
 }
 
@@ -185,6 +243,34 @@ export function changeRepeatRule(
     ? values.timesOfDay.slice(0, 1)
     : values.timesOfDay;
   return { ...values, repeatRule, timesOfDay };
+}
+
+function removeEnd(values: ScheduleValues): ScheduleValues {
+  const { repeatRule } = values;
+  return {
+    ...values,
+    repeatRule: repeatRule && replaceRepeatPattern(null, repeatRule),
+  };
+}
+
+function startAtLatestOccurrence(
+  values: ScheduleValues,
+  context: ScheduleContext,
+): ScheduleValues {
+  const fields = toScheduleFields(values, context);
+  const latest = listPlannedOccurrences(fields, 0, context.now).at(-1);
+  if (!latest) {
+    return values;
+  }
+  const { key, scheduledAt } = latest;
+  const { repeatRule } = moveStartToNextOccurrence(
+    getReminderSchedule(fields),
+    scheduledAt,
+  );
+  const timesOfDay = isHourlyRule(repeatRule)
+    ? [{ slot: 0, time: getLocalTime(scheduledAt, values.timeZone) }]
+    : values.timesOfDay;
+  return { ...values, date: key.local_date, timesOfDay, repeatRule };
 }
 
 /** As in an alarm clock, times that have all passed today mean tomorrow. */

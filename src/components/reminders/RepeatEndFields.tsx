@@ -23,12 +23,14 @@ interface RepeatEndFieldsProps {
   rule: string;
   startDate: string;
   onChange(rule: string): void;
+  onKindChange?(kind: RepeatEnd['kind']): void;
 }
 
 export function RepeatEndFields({
   rule,
   startDate,
   onChange,
+  onKindChange,
 }: RepeatEndFieldsProps) {
   // A number of days is stored as a date, so the rule alone does not tell which one the user chose.
   const [kind, setKind] = useState(getRepeatEnd(rule, startDate).kind);
@@ -50,6 +52,7 @@ export function RepeatEndFields({
 
   function changeEnd(updatedEnd: RepeatEnd): void {
     setKind(updatedEnd.kind);
+    onKindChange?.(updatedEnd.kind);
     onChange(setRepeatEnd(rule, startDate, updatedEnd));
   }
 

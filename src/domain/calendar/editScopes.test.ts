@@ -1,5 +1,5 @@
 import { buildEvent } from '@/testing/planRecords';
-import { listEditScopes } from './editScopes';
+import { listDroppedOverrides, listEditScopes } from './editScopes';
 import type { CalendarEvent } from './events';
 import type { EventChanges } from './seriesEdits';
 
@@ -56,3 +56,36 @@ test('a rule that only follows the new date can still apply to one occurrence', 
     listScopes({ repeat_rule: 'FREQ=WEEKLY;BYDAY=FR' }, '2027-01-15', changes),
   ).toEqual(['one', 'following']);
 });
+
+test.each([
+  ['FREQ=WEEKLY;INTERVAL=2', 1],
+  ['FREQ=WEEKLY;UNTIL=20270110', 1],
+  [null, 1],
+  ['FREQ=DAILY', 0],
+])(
+  'a change to repeat_rule=%s drops %d of the second week’s overrides',
+  (repeat_rule, expectedCount) => {
+    const event = buildEvent({
+      repeat_rule: 'FREQ=WEEKLY',
+      excluded_dates: ['2027-01-15'],
+    });
+    const override = {
+      ...buildEvent({
+        id: 'override',
+        start_at: '2027-01-15T14:00:00Z',
+        end_at: '2027-01-15T15:00:00Z',
+      }),
+      series_id: event.series_id,
+      original_date: '2027-01-15',
+    };
+
+    expect(
+      listDroppedOverrides(
+        [event, override],
+        { event, date: '2027-01-08' },
+        'all',
+        { repeat_rule },
+      ),
+    ).toHaveLength(expectedCount);
+  },
+);

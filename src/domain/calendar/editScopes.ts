@@ -1,11 +1,14 @@
+import type { Schemas } from '@/services/api/types';
+import { createId } from '../ids';
 import { addDays } from '../time';
 import type { CalendarEvent } from './events';
 import { getStartDate, setRuleEnd } from './eventTimes';
 import { moveRuleStart } from './seriesDates';
-import type {
-  EditScope,
-  EventChanges,
-  OccurrenceReference,
+import {
+  changeSeries,
+  type EditScope,
+  type EventChanges,
+  type OccurrenceReference,
 } from './seriesEdits';
 import {
   findPart,
@@ -27,6 +30,51 @@ export function getEditableOccurrence(
         repeat_rule: getSeriesRule(series, part, date),
       }
     : event;
+}
+
+/** A part of `series` must include the date of `occurrence`. */
+export function buildOccurrenceChange(
+  series: Series,
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+  changes: EventChanges,
+): Schemas['OccurrenceChange'] {
+  const original = getEditableOccurrence(series, occurrence);
+  const edited = { ...original, ...changes };
+  const isDateChanged = getStartDate(edited) !== getStartDate(original);
+  return {
+    original_date: occurrence.date,
+    day_offset: findPart(series, occurrence.date)!.day_offset,
+    scope,
+    // A new date is valid only with the rule that the user saw beside it.
+    changes: isDateChanged
+      ? { ...changes, repeat_rule: edited.repeat_rule }
+      : changes,
+    is_date_changed: isDateChanged,
+    new_event_id: createId(),
+  };
+}
+
+/** Returns the overrides of other dates that `changes` would delete, because the series loses their dates. */
+export function listDroppedOverrides(
+  series: Series,
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+  changes: EventChanges,
+): CalendarEvent[] {
+  if (!findPart(series, occurrence.date)) {
+    return [];
+  }
+  const changedSeries = changeSeries(
+    series,
+    buildOccurrenceChange(series, occurrence, scope, changes),
+  );
+  return series.filter(
+    ({ id, original_date }) =>
+      original_date &&
+      original_date !== occurrence.date &&
+      !changedSeries.some(event => event.id === id),
+  );
 }
 
 /**

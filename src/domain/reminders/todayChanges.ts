@@ -32,25 +32,27 @@ export function isWithheld(change: TodayChange): change is WithheldOccurrence {
   return change.kind === 'confirmed' || change.kind === 'skipped';
 }
 
-/** Returns what saving `updated` over `reminder` changes until midnight in the reminder's zone. */
+/** Returns what saving `updated` over `reminder` changes today, which is the later of their zones' dates. */
 export function listTodayChanges(
   reminder: Reminder,
   updated: Reminder,
   occurrences: Occurrence[],
   now: number,
 ): TodayChange[] {
-  const midnight = combineDateAndTime(
-    addDays(getLocalDate(now, updated.time_zone), 1),
-    '00:00',
-    updated.time_zone,
-  );
+  const [, today] = [reminder, updated]
+    .map(({ time_zone }) => getLocalDate(now, time_zone))
+    .sort();
+  const getMidnight = ({ time_zone }: Reminder) =>
+    combineDateAndTime(addDays(today!, 1), '00:00', time_zone);
   const [previous = [], planned = []] = [reminder, updated].map(version =>
-    listPlannedOccurrences(version, now, midnight).filter(
+    listPlannedOccurrences(version, now, getMidnight(version)).filter(
       ({ key }) => !findStoredOccurrence(occurrences, key),
     ),
   );
   const changes = listChangeableOccurrences(occurrences, now)
-    .filter(({ scheduled_at }) => Date.parse(scheduled_at) < midnight)
+    .filter(
+      ({ scheduled_at }) => Date.parse(scheduled_at) < getMidnight(reminder),
+    )
     .flatMap(
       occurrence => findStoredChange(occurrence, reminder, updated, now) ?? [],
     );

@@ -1,8 +1,7 @@
 // Edits and deletions that start from one occurrence of an event.
 import type { AppThunk, RootState } from '@/app/store';
-import { getEditableOccurrence } from '@/domain/calendar/editScopes';
+import { buildOccurrenceChange } from '@/domain/calendar/editScopes';
 import type { CalendarEvent } from '@/domain/calendar/events';
-import { getStartDate } from '@/domain/calendar/eventTimes';
 import {
   changeSeries,
   deleteFromSeries,
@@ -17,7 +16,6 @@ import {
   splitSeries,
   type Series,
 } from '@/domain/calendar/seriesParts';
-import { createId } from '@/domain/ids';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import {
   getTiming,
@@ -56,24 +54,11 @@ export function updateOccurrences(
       return;
     }
 
-    const original = getEditableOccurrence(series, occurrence);
-    const edited = { ...original, ...changes };
-    const isDateChanged = getStartDate(edited) !== getStartDate(original);
-    const body = {
-      original_date: date,
-      day_offset: part.day_offset,
-      scope,
-      // A new date is valid only with the rule that the user saw beside it.
-      changes: isDateChanged
-        ? { ...changes, repeat_rule: edited.repeat_rule }
-        : changes,
-      is_date_changed: isDateChanged,
-      new_event_id: createId(),
-    };
+    const body = buildOccurrenceChange(series, occurrence, scope, changes);
     const changedSeries = changeSeries(series, body);
     dispatch(
       queueWrite({
-        label: edited.title,
+        label: changes.title ?? event.title,
         request: buildRequest('post', '/events/{event_id}/change-occurrences', {
           path: { event_id: event.series_id },
           body,

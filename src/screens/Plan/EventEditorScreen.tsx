@@ -13,7 +13,10 @@ import { CancellationDialog } from '@/components/attendance/CancellationDialog';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import { listEditScopes } from '@/domain/calendar/editScopes';
+import {
+  listDroppedOverrides,
+  listEditScopes,
+} from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
 import type {
   EditScope,
@@ -153,6 +156,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       {
         action: 'save',
         scopes,
+        listDroppedOverrides: scope =>
+          listDroppedOverrides(series, occurrence, scope, changes),
         applyScope: scope =>
           dispatch(updateOccurrences(occurrence, scope, changes, timings)),
       },

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import type { FinishEditing } from '@/components';
+import type { CalendarEvent } from '@/domain/calendar/events';
 import type { EditScope } from '@/domain/calendar/seriesEdits';
 
 export interface ScopeRequest {
   action: 'save' | 'delete';
   scopes: EditScope[];
+  listDroppedOverrides?(scope: EditScope): CalendarEvent[];
   applyScope(scope: EditScope): void;
 }
 
@@ -12,13 +14,13 @@ export interface ScopeRequest {
 export function useScopeRequest() {
   const [scopeRequest, setScopeRequest] = useState<ScopeRequest | null>(null);
 
-  /** Returns false, which keeps the editor open, if the user has to choose a scope. */
+  /** Returns false, which keeps the editor open, if the user has to choose or confirm a scope. */
   function requestScope(
     request: ScopeRequest,
     finishEditing: FinishEditing,
   ): boolean {
-    const { scopes, applyScope } = request;
-    if (scopes.length === 1) {
+    const { scopes, listDroppedOverrides, applyScope } = request;
+    if (scopes.length === 1 && !listDroppedOverrides?.(scopes[0]!).length) {
       applyScope(scopes[0]!);
       return true;
     }

@@ -1,6 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Provider } from 'react-redux';
+import { Text } from '@/components';
+import { listReminderItems } from '@/domain/reminders/reminderList';
+import { usePlannedChannels } from '@/hooks/usePlannedChannels';
 import { ServicesContext } from '@/hooks/useServices';
 import { UserContext } from '@/hooks/useUser';
 import type { Occurrence, Reminder } from '@/services/api/types';
@@ -11,6 +14,7 @@ import {
   buildSentOccurrence,
   TEST_USER,
 } from '@/testing/records';
+import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
 import { ReminderDetailScreen } from './ReminderDetailScreen';
 import { ReminderEditorScreen } from './ReminderEditorScreen';
@@ -108,6 +112,20 @@ describe('hourly, with three channels 30 minutes apart', () => {
     await renderScreen(ReminderDetailScreen, reminder);
 
     expect(screen.getByText('Text › WhatsApp')).toBeTruthy();
+  });
+
+  test('the channels of a list row omit the call', async () => {
+    const [item] = listReminderItems(
+      [reminder],
+      new Map(),
+      'upcoming',
+      TEST_NOW,
+    );
+    const RowChannels = () => <Text>{usePlannedChannels(item!).join()}</Text>;
+
+    await renderScreen(RowChannels, reminder);
+
+    expect(screen.getByText('sms,whatsapp')).toBeTruthy();
   });
 
   test('the delivery log does not promise the call', async () => {

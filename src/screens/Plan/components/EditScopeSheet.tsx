@@ -2,6 +2,8 @@ import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { ActionSheet } from '@/components';
+import type { CalendarEvent } from '@/domain/calendar/events';
+import { getStartDate } from '@/domain/calendar/eventTimes';
 import { formatLongDate } from '@/text/calendar';
 import type { ScopeRequest } from '../useScopeRequest';
 
@@ -11,9 +13,22 @@ interface EditScopeSheetProps extends ScopeRequest {
   onClose(): void;
 }
 
+function describeDroppedOverrides(
+  overrides: CalendarEvent[],
+): string | undefined {
+  const [firstDate] = overrides.map(getStartDate).sort();
+  if (!firstDate) {
+    return undefined;
+  }
+  return overrides.length === 1
+    ? `This deletes the event on ${formatLongDate(firstDate)}, which you changed separately.`
+    : `This deletes ${overrides.length} events that you changed separately, the first on ${formatLongDate(firstDate)}.`;
+}
+
 export function EditScopeSheet({
   action,
   scopes,
+  listDroppedOverrides = () => [],
   applyScope,
   date,
   onClose,
@@ -31,6 +46,9 @@ export function EditScopeSheet({
   return (
     <ActionSheet
       title={`${action === 'save' ? 'Change' : 'Delete'} repeating event`}
+      message={describeDroppedOverrides([
+        ...new Set(scopes.flatMap(listDroppedOverrides)),
+      ])}
       actions={scopes.map(scope => ({
         ...rowsByScope[scope],
         tone: action === 'save' ? 'blue' : 'danger',

@@ -17,6 +17,7 @@ import { useReminderRow } from '@/components/reminders/useReminderRow';
 import { isOpen } from '@/domain/reminders/occurrences';
 import { findItemPauseEnd } from '@/domain/reminders/pauses';
 import { isManagedReminder } from '@/domain/reminders/sources';
+import { usePlannedChannels } from '@/hooks/usePlannedChannels';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { deleteReminder } from '@/redux/reminders/reminders';
@@ -33,6 +34,7 @@ export const ReminderRow = memo(function ReminderRow({
   const { reminder, occurrence } = item;
   const dispatch = useAppDispatch();
   const { rowProps, recipients } = useReminderRow(item, now);
+  const channels = usePlannedChannels(item);
   const pauseEnd = useAppSelector(state =>
     findItemPauseEnd(item, selectContactsById(state)),
   );
@@ -44,7 +46,11 @@ export const ReminderRow = memo(function ReminderRow({
     : describeItemRepeat(item);
   const details = hasEnded
     ? joinDetails(recipients, describeOutcome(occurrence))
-    : joinDetails(schedule, recipients);
+    : joinDetails(
+        schedule,
+        recipients,
+        reminder.source_kind === 'debt' && 'if they still owe you',
+      );
 
   const row = (
     <GroupedRow>
@@ -57,7 +63,7 @@ export const ReminderRow = memo(function ReminderRow({
           isPaused ? (
             <Icon icon={Pause} size={16} color="muted" />
           ) : (
-            <ChannelSequence channels={reminder.channels} />
+            <ChannelSequence channels={channels} />
           )
         }
       />

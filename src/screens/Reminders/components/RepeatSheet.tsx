@@ -16,6 +16,7 @@ import { replaceRepeatPattern } from '@/domain/repeatEnd';
 import {
   changeDate,
   changeRepeatRule,
+  getEndKind,
   type ScheduleValues,
 } from '@/forms/reminderSchedule';
 import { describeRepeatRule } from '@/text/repeatRules';
@@ -41,6 +42,7 @@ export function RepeatSheet({
   const pattern = repeatRule && replaceRepeatPattern(null, repeatRule);
   const hasCustomPattern = pattern !== null && !PRESET_RULES.includes(pattern);
   const [showsCustomFields, setShowsCustomFields] = useState(hasCustomPattern);
+  const [endKind, setEndKind] = useState(getEndKind(value));
   const getPresetDate = (preset: string | null) =>
     preset === pattern ? date : nextDate;
   const changeRule = (rule: string) => onChange(changeRepeatRule(value, rule));
@@ -102,13 +104,16 @@ export function RepeatSheet({
               mode="date"
               label="Start date"
               value={date}
-              onChange={startDate => onChange(changeDate(value, startDate))}
+              onChange={startDate =>
+                onChange(changeDate(value, startDate, endKind))
+              }
             />
           </Column>
           <RepeatEndFields
             rule={repeatRule}
             startDate={date}
             onChange={changeRule}
+            onKindChange={setEndKind}
           />
           <FieldError message={endNotice} />
         </>

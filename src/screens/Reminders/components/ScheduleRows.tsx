@@ -16,6 +16,7 @@ import { getLocalDate, getOffsetMs } from '@/domain/time';
 import {
   changeDate,
   changeTime,
+  keepRemainingCount,
   MAX_TIMES_PER_DAY,
   type ScheduleContext,
   type ScheduleValues,
@@ -63,6 +64,8 @@ export function ScheduleRows({
       ? 'This repeat has ended, so nothing more will be sent.'
       : undefined;
   const dateText = formatRelativeDate(date, today);
+  const changeFrequency = (updated: ScheduleValues) =>
+    onChange(keepRemainingCount(value, updated, context));
 
   return (
     <>
@@ -70,9 +73,9 @@ export function ScheduleRows({
         <TimesRow
           value={timesOfDay}
           maxCount={isHourlyRule(repeatRule) ? 1 : MAX_TIMES_PER_DAY}
-          onChange={entry => onChange(changeTime(value, entry, context))}
+          onChange={entry => changeFrequency(changeTime(value, entry, context))}
           onRemove={entry =>
-            onChange({
+            changeFrequency({
               ...value,
               timesOfDay: timesOfDay.filter(({ slot }) => slot !== entry.slot),
             })
@@ -134,7 +137,7 @@ export function ScheduleRows({
               ? getLocalDate(Math.max(nextAt, context.now), timeZone)
               : date
           }
-          onChange={onChange}
+          onChange={changeFrequency}
           endNotice={endNotice}
           onClose={repeatSheet.close}
         />
