@@ -50,7 +50,7 @@ test('a client reminder is sent in the name of the business', async ({
   await app.getField('Title').fill('Prints are ready');
   await expect(app.getText('Sent as Fern Studio')).toBeVisible();
   await app.pressButton('Save reminder');
-  await expect(app.getText('Upcoming reminders')).toBeVisible();
+  await expect(app.getButton('Prints are ready').first()).toBeVisible();
   await app.waitForSync();
 
   await server.setTime('2027-01-08T10:00:00Z');
@@ -61,7 +61,9 @@ test('a client reminder is sent in the name of the business', async ({
     }),
     'DONE',
   );
-  await expect(app.getText('Past reminders')).toBeVisible();
+  await expect(app.getButton('Prints are ready').first()).toContainText(
+    'Confirmed',
+  );
 });
 
 test('ten weekly appointments take ten taps, and an unpaid one is chased', async ({

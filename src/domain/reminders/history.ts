@@ -119,6 +119,9 @@ function createEntry(
   if (item.occurrence ? !delivery : !isRecipient(item.reminder, contact)) {
     return undefined;
   }
+  if (delivery?.status === 'informed') {
+    return undefined;
+  }
   const kind = delivery
     ? classifyDelivery(delivery, item.scheduledAt)
     : 'pending';

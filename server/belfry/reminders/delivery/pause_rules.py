@@ -9,7 +9,7 @@ from belfry.reminders.models import MANAGED_SOURCES
 def is_delivery_paused(delivery: Delivery, instant: datetime) -> bool:
     """A contact's pause does not stop team alerts or the messages about an event that they attend."""
     reminder, contact = delivery.occurrence.reminder, delivery.contact
-    if reminder.source_kind in MANAGED_SOURCES:
+    if reminder.source_kind in MANAGED_SOURCES or reminder.is_informational:
         return False
     return reminder.is_paused_at(instant) or (contact is not None and contact.is_paused_at(instant))
 

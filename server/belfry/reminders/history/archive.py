@@ -39,6 +39,7 @@ SELECT_UNARCHIVED_DELIVERIES = (
     .where(
         # A task, habit, bill or event has its own record of what was done.
         Reminder.source_kind.is_(None),
+        ~Reminder.is_informational,
         Delivery.ended_at.is_not(None),
         or_(Delivery.is_owner, Delivery.contact_id.is_not(None)),
         ~exists().where(Outcome.id == Delivery.id),

@@ -4,6 +4,7 @@ import icalendar
 
 from belfry.account_data.retention import delete_old_attendance
 from belfry.channels.email.composition import compose_email
+from belfry.contacts.models import Contact
 from tests.planner.events.helpers import build_times
 from tests.sync.helpers import send_undoable_request
 from tests.teams.attendance.helpers import DAY_BEFORE, list_answers
@@ -51,6 +52,17 @@ def test_cancellation_does_not_escalate_after_a_new_booking(account, delivery_dr
 
     delivery_driver.expect_messages("10:30")
     assert list_answers(account) == [("2027-01-20", "going")]
+
+
+def test_cancellation_reaches_a_paused_contact(account, delivery_driver, runtime, ana_id, book_appointment):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    with runtime.begin_transaction() as transaction:
+        transaction.session.get_one(Contact, ana_id).paused_at = transaction.now
+
+    account.delete(f"/events/{event_id}")
+
+    delivery_driver.expect_messages("09:01", SMS_TO_ANA)
 
 
 def test_move_into_the_past_is_not_sent_but_its_correction_is(account, delivery_driver, book_appointment):
