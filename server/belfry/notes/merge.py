@@ -65,9 +65,11 @@ def _merge_checklists(
     for item_id in _merge_order(*map(list, sides)):
         base_item, stored_item, incoming_item = (items.get(item_id) for items in sides)
         if stored_item and incoming_item:
-            yield from _merge_item(base_item or stored_item, stored_item, incoming_item)
-        # A deletion wins unless the other side typed in the item.
-        elif (item := stored_item or incoming_item) and (base_item is None or item.text != base_item.text):
+            # Both sides have restored an item that `base` lacks, and a tick on either side is kept.
+            base_item = base_item or stored_item.model_copy(update={"is_done": False})
+            yield from _merge_item(base_item, stored_item, incoming_item)
+        # A deletion wins unless the other side changed the item.
+        elif (item := stored_item or incoming_item) and item != base_item:
             yield item
 
 

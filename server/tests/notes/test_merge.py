@@ -35,6 +35,12 @@ def test_typing_in_an_item_wins_over_its_deletion():
     assert merge_item_texts([MILK], [], [MILK | {"text": "Oat milk"}]) == ["Oat milk"]
 
 
+def test_restoring_an_item_keeps_the_tick_that_arrived_after_its_deletion():
+    [item] = merge_checklists([], [MILK | {"is_done": True}], [MILK])
+
+    assert item.is_done
+
+
 def test_check_and_text_change_of_one_item_both_apply():
     [item] = merge_checklists([MILK], [MILK | {"is_done": True}], [MILK | {"text": "Oat milk"}])
 

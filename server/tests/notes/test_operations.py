@@ -99,6 +99,21 @@ def test_offline_tick_of_an_item_that_was_deleted_and_restored_is_kept(account, 
     assert account.list_records("notes")[0]["checklist"] == ticked["checklist"]
 
 
+def test_offline_tick_that_arrives_between_a_deletion_and_its_undo_is_kept(account, socket, post_edit):
+    item = build_item("Milk")
+    empty, listed = build_content(), build_content(checklist=[item])
+    ticked = build_content(checklist=[item | {"is_done": True}])
+    post_edit({"base": empty, "content": listed})
+    document = ClientDocument(socket)
+    document.items[item["id"]]["is_done"] = True
+    post_edit({"base": listed, "content": empty})
+
+    post_edit({"base": listed, "content": ticked}, operations=document.take_operations())
+    post_edit({"base": empty, "content": listed})
+
+    assert account.list_records("notes")[0]["checklist"] == ticked["checklist"]
+
+
 def test_operations_that_depend_on_unknown_ones_are_merged_as_text(account, socket, post_edit):
     document = ClientDocument(socket)
     document.body.insert(5, "x")
