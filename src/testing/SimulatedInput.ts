@@ -1,3 +1,4 @@
+import { removeUnstorableCharacters } from '@/domain/notes/content';
 import type { NoteDocument, TextKey } from '@/domain/notes/NoteDocument';
 import { TextBinding } from '@/domain/notes/TextBinding';
 
@@ -24,18 +25,23 @@ export class SimulatedInput {
 
   /** A native input ignores a render while it has a keystroke that JavaScript has not received. */
   renderText({ isIgnored = false } = {}): void {
-    const sharedText = this.editor.document.getText(this.textKey)!;
-    const text = sharedText.toString();
-    this.binding.setSharedText(sharedText);
-    if (this.binding.recordRender(text, Date.now()) && !isIgnored) {
+    const { editor, textKey } = this;
+    const { content } = editor.document;
+    const text =
+      textKey === 'title' || textKey === 'body'
+        ? content[textKey]
+        : content.checklist.find(({ id }) => id === textKey)!.text;
+    this.binding.setSharedText(editor.document.getText(textKey)!);
+    const selection = this.binding.recordRender(text);
+    if (selection && !isIgnored) {
       this.text = text;
-      this.caret = this.binding.getSelection().end;
+      this.caret = selection.end;
     }
   }
 
   moveCaret(caret: number): void {
     this.caret = caret;
-    this.binding.recordSelection({ start: caret, end: caret }, Date.now());
+    this.binding.recordSelection({ start: caret, end: caret });
   }
 
   typeText(text: string): void {
@@ -46,7 +52,7 @@ export class SimulatedInput {
   replaceBeforeCaret(length: number, text: string): void {
     const start = this.caret - length;
     this.text = this.text.slice(0, start) + text + this.text.slice(this.caret);
-    this.binding.recordInput(this.text, Date.now(), splice => {
+    this.binding.recordInput(removeUnstorableCharacters(this.text), splice => {
       this.editor.spliceText(this.textKey, splice);
       return true;
     });

@@ -12,11 +12,11 @@ function mergeChecklists(base: ChecklistItem[], ...sides: ChecklistItem[][]) {
     ...EMPTY_CONTENT,
     checklist: base,
   });
-  const state = document.encodeUpdate();
+  const state = document.encodeState();
   for (const checklist of sides) {
     const side = NoteDocument.fromState(state);
     side.writeContent({ checklist });
-    document.applyUpdate(side.encodeUpdate());
+    document.applyUpdate(side.encodeState());
   }
   return document.content.checklist;
 }
@@ -38,7 +38,7 @@ test('a document has the content that was written last', () => {
 
       contents.forEach(fields => document.writeContent(fields));
 
-      expect(NoteDocument.fromState(document.encodeUpdate()).content).toEqual(
+      expect(NoteDocument.fromState(document.encodeState()).content).toEqual(
         contents.at(-1),
       );
     }),

@@ -4,6 +4,8 @@ import * as Y from 'yjs';
 import type { ChecklistItem, NoteContent } from './content';
 
 const MAX_EDIT_LENGTH = 200;
+/** Merging more updates than this takes longer than encoding the document's difference. */
+const MAX_MERGED_UPDATE_COUNT = 20;
 
 /** Removes `remove` UTF-16 code units at `index`, and inserts `insert` there. */
 export type Splice = SimpleDiff<string>;
@@ -14,6 +16,7 @@ export type TextKey = string;
 export interface DocumentSnapshot {
   content: NoteContent;
   stateVector: Uint8Array;
+  localUpdateCount: number;
 }
 
 /** A note's content as a Yjs document. `server/belfry/notes/document.py` has the same structure. */
@@ -25,10 +28,16 @@ export class NoteDocument {
   private readonly items = this.doc.getMap<Y.Map<unknown>>('items');
   private readonly itemIds = this.doc.getArray<string>('item_ids');
   private readonly imageIds = this.doc.getArray<string>('image_ids');
+  private readonly localUpdates: Uint8Array[] = [];
   private cachedContent: NoteContent | null = null;
 
   private constructor() {
-    this.doc.on('update', () => (this.cachedContent = null));
+    this.doc.on('update', (update, _origin, _doc, transaction) => {
+      this.cachedContent = null;
+      if (transaction.local) {
+        this.localUpdates.push(update);
+      }
+    });
   }
 
   static fromContent(content: NoteContent): NoteDocument {
@@ -63,12 +72,20 @@ export class NoteDocument {
     return {
       content: this.content,
       stateVector: Y.encodeStateVector(this.doc),
+      localUpdateCount: this.localUpdates.length,
     };
   }
 
-  /** Returns the operations since `snapshot`, or all of them. */
-  encodeUpdate(snapshot?: DocumentSnapshot): Uint8Array {
-    return Y.encodeStateAsUpdate(this.doc, snapshot?.stateVector);
+  encodeState(): Uint8Array {
+    return Y.encodeStateAsUpdate(this.doc);
+  }
+
+  /** Returns the local operations since `snapshot`. Unlike merged updates, a difference repeats every past deletion. */
+  encodeChanges(snapshot: DocumentSnapshot): Uint8Array {
+    const updates = this.localUpdates.slice(snapshot.localUpdateCount);
+    return updates.length <= MAX_MERGED_UPDATE_COUNT
+      ? Y.mergeUpdates(updates)
+      : Y.encodeStateAsUpdate(this.doc, snapshot.stateVector);
   }
 
   applyUpdate(update: Uint8Array): void {

@@ -2,12 +2,15 @@ import fc from 'fast-check';
 import { SimulatedInput } from '@/testing/SimulatedInput';
 import { EMPTY_CONTENT } from './content';
 import { NoteDocument } from './NoteDocument';
+import { INPUT_LATENCY_MS } from './TextBinding';
+
+jest.useFakeTimers();
 
 function createClients(body: string) {
   const state = NoteDocument.fromContent({
     ...EMPTY_CONTENT,
     body,
-  }).encodeUpdate();
+  }).encodeState();
 
   function createClient() {
     const document = NoteDocument.fromState(state);
@@ -20,7 +23,7 @@ function createClients(body: string) {
 type Client = ReturnType<typeof createClients>[0];
 
 function sendUpdate(sender: Client, receiver: Client, options = {}) {
-  receiver.document.applyUpdate(sender.document.encodeUpdate());
+  receiver.document.applyUpdate(sender.document.encodeState());
   receiver.input.renderText(options);
 }
 
@@ -85,6 +88,54 @@ test('a keystroke in an input that missed a render keeps the other person’s te
   local.input.typeText('s');
 
   expect(local.document.content.body).toBe('green tea\nmilks\neggs');
+});
+
+describe('in an input that missed a render', () => {
+  function createOutdatedClient(body: string, remoteBody: string) {
+    const [local, remote] = createClients(body);
+    remote.document.writeContent({ body: remoteBody });
+    sendUpdate(remote, local, { isIgnored: true });
+    return local;
+  }
+
+  test('a keystroke that a blocked thread delays keeps the other person’s text', () => {
+    const { input, document } = createOutdatedClient('mil', 'tea\nmil');
+    jest.setSystemTime(Date.now() + 10 * INPUT_LATENCY_MS);
+
+    input.typeText('k');
+
+    expect(document.content.body).toBe('tea\nmilk');
+  });
+
+  test('a keystroke whose selection event comes first keeps the other person’s text', () => {
+    const { input, document } = createOutdatedClient('mil', 'tea\nmil');
+    input.moveCaret(4);
+    input.caret = 3;
+
+    input.typeText('k');
+
+    expect(document.content.body).toBe('tea\nmilk');
+  });
+
+  test('deleting a letter that the other person has deleted keeps the previous letter', () => {
+    const { input, document } = createOutdatedClient('milks', 'milk');
+
+    input.replaceBeforeCaret(1, '');
+
+    expect(document.content.body).toBe('milk');
+  });
+});
+
+test('another person’s text can be deleted once its render has reached the input', () => {
+  const [local, remote] = createClients('tea');
+  remote.input.typeText(' bags');
+  sendUpdate(remote, local);
+  jest.advanceTimersByTime(INPUT_LATENCY_MS);
+  local.input.moveCaret(8);
+
+  local.input.replaceBeforeCaret(8, '');
+
+  expect(local.document.content.body).toBe('');
 });
 
 test('replacing an emoji does not split its surrogate pair', () => {

@@ -2,8 +2,8 @@ import { simpleDiffStringWithCursor } from 'lib0/diff';
 import * as Y from 'yjs';
 import type { Splice } from './NoteDocument';
 
-/** The longest time that an event takes from a native input to JavaScript. */
-const INPUT_LATENCY_MS = 300;
+/** The longest time that a render takes to reach a native input, and its event to be queued for JavaScript. */
+export const INPUT_LATENCY_MS = 300;
 /** Attaches a position to the preceding character, so that other people's insertions there go after it. */
 const ASSOCIATE_LEFT = -1;
 /** Without a JIT, comparing a long text character by character takes most of a frame. */
@@ -14,75 +14,86 @@ export interface Selection {
   end: number;
 }
 
+/** A text that the input has had, and its selection. */
 interface InputState extends Selection {
   text: string;
-  /** Infinity for the latest state. */
-  replacedAt: number;
+  /** The selection in the shared text. */
+  positions: Record<keyof Selection, Y.RelativePosition>;
 }
 
 /**
  * Translates between a text input's events and a shared text, with the selection as relative positions.
- * A native input runs on another thread, so an event can refer to a text that was replaced a moment ago.
+ * A native input runs on another thread and reports only its new text, which can stem from a text that a render
+ * has just replaced. The state that needs the smallest splice is taken as the origin.
  */
 export class TextBinding {
   private sharedText: Y.Text;
-  private positions: Record<keyof Selection, Y.RelativePosition>;
   private latestState: InputState;
+  /** The most recently replaced state is first. */
   private replacedStates: InputState[] = [];
 
   constructor(sharedText: Y.Text) {
-    const selection = { start: sharedText.length, end: sharedText.length };
     this.sharedText = sharedText;
-    this.positions = this.createPositions(selection);
-    this.latestState = createState(sharedText.toString(), selection);
+    this.latestState = this.createState(
+      sharedText.toString(),
+      createCaret(sharedText.length),
+    );
   }
 
   getSelection(): Selection {
-    const getIndex = (position: Y.RelativePosition) =>
-      Y.createAbsolutePositionFromRelativePosition(
-        position,
-        this.sharedText.doc!,
-      )?.index ?? 0;
-    return mapSelection(this.positions, getIndex);
+    return this.resolveSelection(this.latestState);
   }
 
   /** Moves the selection to the same indexes of `sharedText`, which is an equal text in another document. */
   setSharedText(sharedText: Y.Text): void {
     if (sharedText !== this.sharedText) {
-      const selection = this.getSelection();
+      for (const state of this.listStates()) {
+        state.positions = createPositions(
+          sharedText,
+          this.resolveSelection(state),
+        );
+      }
       this.sharedText = sharedText;
-      this.positions = this.createPositions(selection);
     }
   }
 
-  /** Records that the input was given `text`. Returns false if it already had it. */
-  recordRender(text: string, now: number): boolean {
-    if (text === this.latestState.text) {
-      return false;
+  /** Records that the input was given `text`, and returns its new selection, or null if it already had `text`. */
+  recordRender(text: string): Selection | null {
+    const replacedState = this.latestState;
+    if (text === replacedState.text) {
+      return null;
     }
-    this.latestState.replacedAt = now;
-    this.replacedStates = this.listRecentStates(now);
-    this.latestState = createState(text, this.getSelection());
-    return true;
+    const selection = this.getSelection();
+    this.latestState = { ...replacedState, ...selection, text };
+    this.replacedStates.unshift(replacedState);
+    // Unlike a comparison with the clock, a timer runs after the events that a blocked thread has delayed.
+    setTimeout(() => {
+      this.replacedStates = this.replacedStates.filter(
+        state => state !== replacedState,
+      );
+    }, INPUT_LATENCY_MS);
+    return selection;
   }
 
   /** Ignores the events that only report the result of a render or a keystroke. */
-  recordSelection({ start, end }: Selection, now: number): void {
-    const isKnown = this.listRecentStates(now).some(
+  recordSelection({ start, end }: Selection): void {
+    const isKnown = this.listStates().some(
       state => state.start === start && state.end === end,
     );
     if (!isKnown) {
-      this.resetState(createState(this.latestState.text, { start, end }), 0);
+      this.latestState = this.createState(this.latestState.text, {
+        start,
+        end,
+      });
     }
   }
 
   /** Passes the change that resulted in `typedText` to `applySplice`, which returns whether it applied it. */
   recordInput(
     typedText: string,
-    now: number,
     applySplice: (splice: Splice) => boolean,
   ): boolean {
-    const [change] = this.listRecentStates(now)
+    const [change] = this.listStates()
       .filter(state => state.text !== typedText)
       .map(state => ({ state, splice: findSplice(state, typedText) }))
       .sort((a, b) => measureSplice(a.splice) - measureSplice(b.splice));
@@ -90,9 +101,8 @@ export class TextBinding {
       return false;
     }
     const { state, splice } = change;
-    const shift = this.getSelection().start - state.start;
-    const index = Math.max(0, splice.index + shift);
-    if (!applySplice({ ...splice, index })) {
+    const sharedSplice = this.translateSplice(state, splice);
+    if (!applySplice(sharedSplice)) {
       return false;
     }
     // Autocorrect changes letters before the caret, and forward deletion those after it.
@@ -100,39 +110,66 @@ export class TextBinding {
       splice.index + splice.insert.length,
       state.end + typedText.length - state.text.length,
     );
-    this.resetState(
-      createState(typedText, { start: caret, end: caret }),
-      shift,
+    this.latestState = this.createState(
+      typedText,
+      createCaret(caret),
+      createCaret(caret + sharedSplice.index - splice.index),
     );
+    this.replacedStates = [];
     return true;
   }
 
-  /** `shift` converts an index of `state.text` near the selection into an index of the shared text. */
-  private resetState(state: InputState, shift: number): void {
-    this.latestState = state;
-    this.replacedStates = [];
-    this.positions = this.createPositions({
-      start: state.start + shift,
-      end: state.end + shift,
-    });
+  /** Returns `splice` for the shared text. It removes nothing if another person has changed its range. */
+  private translateSplice(state: InputState, splice: Splice): Splice {
+    const { start, end } = this.resolveSelection(state);
+    const shift = start - state.start;
+    const rangeStart = Math.min(splice.index, state.start);
+    const rangeEnd = Math.max(splice.index + splice.remove, state.start);
+    const isRangeUnchanged =
+      rangeStart === rangeEnd ||
+      this.sharedText.toString().slice(rangeStart + shift, rangeEnd + shift) ===
+        state.text.slice(rangeStart, rangeEnd);
+    return isRangeUnchanged
+      ? { ...splice, index: splice.index + shift }
+      : { ...splice, index: end, remove: 0 };
   }
 
   /** Returns the latest state first. */
-  private listRecentStates(now: number): InputState[] {
-    return [this.latestState, ...this.replacedStates].filter(
-      state => now - state.replacedAt < INPUT_LATENCY_MS,
-    );
+  private listStates(): InputState[] {
+    return [this.latestState, ...this.replacedStates];
   }
 
-  private createPositions(selection: Selection) {
-    const createPosition = (index: number) =>
-      Y.createRelativePositionFromTypeIndex(
-        this.sharedText,
-        Math.min(index, this.sharedText.length),
-        ASSOCIATE_LEFT,
-      );
-    return mapSelection(selection, createPosition);
+  private createState(
+    text: string,
+    selection: Selection,
+    sharedSelection = selection,
+  ): InputState {
+    const positions = createPositions(this.sharedText, sharedSelection);
+    return { text, ...selection, positions };
   }
+
+  private resolveSelection({ positions }: InputState): Selection {
+    const getIndex = (position: Y.RelativePosition) =>
+      Y.createAbsolutePositionFromRelativePosition(
+        position,
+        this.sharedText.doc!,
+      )?.index ?? 0;
+    return mapSelection(positions, getIndex);
+  }
+}
+
+function createCaret(index: number): Selection {
+  return { start: index, end: index };
+}
+
+function createPositions(sharedText: Y.Text, selection: Selection) {
+  const createPosition = (index: number) =>
+    Y.createRelativePositionFromTypeIndex(
+      sharedText,
+      Math.min(index, sharedText.length),
+      ASSOCIATE_LEFT,
+    );
+  return mapSelection(selection, createPosition);
 }
 
 /** Converts a caret once, because each conversion traverses the shared text. */
@@ -145,10 +182,6 @@ function mapSelection<Input, Output>(
     start,
     end: selection.end === selection.start ? start : convert(selection.end),
   };
-}
-
-function createState(text: string, selection: Selection): InputState {
-  return { text, ...selection, replacedAt: Infinity };
 }
 
 /** The caret decides between equal splices, such as a line break typed before or after another. */

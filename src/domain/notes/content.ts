@@ -45,3 +45,11 @@ export function isSameContent(
 ): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
+
+/** Removes NUL, which pasted text can contain, and the lone surrogate of an emoji that a keyboard has half deleted. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(
+    /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g,
+    match => (match.length === 2 ? match : ''),
+  );
+}

@@ -54,7 +54,7 @@ export class EditBuffer {
     const operations = hasOperations
       ? {
           document_id: document.id!,
-          update: fromByteArray(document.encodeUpdate(base)),
+          update: fromByteArray(document.encodeChanges(base)),
         }
       : null;
     this.lastEdit = { ...changes, mutationId, result, operations };

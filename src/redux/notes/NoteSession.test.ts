@@ -1,4 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { decodeUpdate } from 'yjs';
 import { createId } from '@/domain/ids';
 import type { Note } from '@/domain/notes/content';
 import type { NoteDocument } from '@/domain/notes/NoteDocument';
@@ -41,7 +42,7 @@ const pullNote = (fields: Partial<Note>) =>
   );
 
 function acknowledgeJoin(version = 1) {
-  const state = fromByteArray(serverDocument.encodeUpdate());
+  const state = fromByteArray(serverDocument.encodeState());
   receiveEvent({ type: 'ack', version, state });
   input.renderText();
 }
@@ -54,7 +55,7 @@ function acknowledgeEdit() {
 function receiveEdit(body: string) {
   const base = serverDocument.createSnapshot();
   serverDocument.writeContent({ body });
-  const update = fromByteArray(serverDocument.encodeUpdate(base));
+  const update = fromByteArray(serverDocument.encodeChanges(base));
   receiveEvent({ type: 'edit', update, version: 2, editor_id: createId() });
 }
 
@@ -122,7 +123,7 @@ describe('before the first join', () => {
   });
 
   test('an edit that arrives before the state is applied after it', () => {
-    const state = fromByteArray(serverDocument.encodeUpdate());
+    const state = fromByteArray(serverDocument.encodeState());
 
     receiveEdit('Rye Bread');
     receiveEvent({ type: 'ack', version: 1, state });
@@ -161,6 +162,31 @@ describe('after a join', () => {
     expect(listEdits().map(({ edit }) => edit)).toMatchObject([
       { base: { body: 'Bread,' }, content: { body: 'Bread, milk' } },
     ]);
+  });
+
+  test.each([1, 100])(
+    '%i corrected letters reach the server in one update',
+    count => {
+      for (let index = 0; index < count; index++) {
+        input.typeText('x');
+        input.replaceBeforeCaret(1, 's');
+      }
+      pauseTyping();
+
+      acknowledgeEdit();
+
+      expect(serverDocument.content.body).toBe(`Bread${'s'.repeat(count)}`);
+    },
+  );
+
+  test('a keystroke’s update does not repeat earlier deletions', () => {
+    receiveEdit('read');
+    input.renderText();
+
+    input.typeText('y');
+    pauseTyping();
+
+    expect(decodeUpdate(toByteArray(sentUpdates[0]!)).ds.clients.size).toBe(0);
   });
 
   test('an edit without an ack is released for HTTP', () => {

@@ -207,7 +207,7 @@ export class NoteSession {
       queuedEdits.some(({ edit }) => !edit.operations)
     ) {
       this.leaveServerDocument(
-        NoteDocument.fromState(this.document.encodeUpdate()),
+        NoteDocument.fromState(this.document.encodeState()),
       );
     }
     const { note, serverDocument } = this;

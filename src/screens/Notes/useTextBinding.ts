@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
+import { removeUnstorableCharacters } from '@/domain/notes/content';
 import type { Splice, TextKey } from '@/domain/notes/NoteDocument';
 import { TextBinding, type Selection } from '@/domain/notes/TextBinding';
-import { useServices } from '@/hooks/useServices';
 import type { NoteSession } from '@/redux/notes/NoteSession';
 
 /** Returns the props that turn an input's events into splices, and keep its caret beside the same character. */
@@ -12,7 +12,6 @@ export function useTextBinding(
   value: string,
   applySplice: (splice: Splice) => boolean,
 ) {
-  const { clock } = useServices().platform;
   const [binding] = useState(
     () => new TextBinding(session.document.getText(textKey)!),
   );
@@ -31,10 +30,11 @@ export function useTextBinding(
   );
 
   useLayoutEffect(() => {
-    if (binding.recordRender(value, clock.now()) && isFocusedRef.current) {
-      setSelection(binding.getSelection());
+    const newSelection = binding.recordRender(value);
+    if (newSelection && isFocusedRef.current) {
+      setSelection(newSelection);
     }
-  }, [binding, clock, value]);
+  }, [binding, value]);
 
   // A selection that stayed controlled would undo the user's next move of the caret.
   useEffect(() => setSelection(undefined), [selection]);
@@ -42,11 +42,10 @@ export function useTextBinding(
   return {
     selection,
     onSelectionChange: ({ nativeEvent }) =>
-      binding.recordSelection(nativeEvent.selection, clock.now()),
+      binding.recordSelection(nativeEvent.selection),
     onChangeText(typedText) {
-      // The server cannot store NUL, which pasted text can contain.
-      const text = typedText.replaceAll('\0', '');
-      if (!binding.recordInput(text, clock.now(), applySplice)) {
+      const text = removeUnstorableCharacters(typedText);
+      if (!binding.recordInput(text, applySplice)) {
         setSelection(binding.getSelection());
       }
     },
