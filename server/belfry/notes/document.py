@@ -1,5 +1,6 @@
 """A note's content as a Yjs document. `src/domain/notes/NoteDocument.ts` has the same structure."""
 
+import json
 from typing import Any, Self
 from uuid import UUID, uuid4
 
@@ -51,17 +52,20 @@ class NoteDocument:
 
     def apply_update(self, update: bytes) -> NoteContent | None:
         """Return the new content, or None if it is invalid or `update` depends on unknown operations."""
+        document_id = self.id
         self._doc.apply_update(update)
-        if not self.has_insertions_of(update) or not all(map(_is_item, self._items.values())):
+        if not self.has_insertions_of(update) or self.id != document_id or not self._has_valid_structure():
             return None
         try:
-            return self.read_content()
+            content, reloaded_content = self.read_content(), NoteDocument(self.encode_state()).read_content()
         except ValidationError:
             return None
+        # A corrupt update can decode and apply, and yet give another content once the state is loaded again.
+        return content if content == reloaded_content else None
 
     def read_content(self) -> NoteContent:
         """Concurrent moves repeat an id, and a move that races a deletion leaves an id without an item."""
-        items = self._items.to_py() or {}
+        items = json.loads(str(self._items))
         fields = {
             "title": str(self._title),
             "body": str(self._body),
@@ -83,6 +87,10 @@ class NoteDocument:
             _write_ids(self._item_ids, item_ids)
             _write_ids(self._image_ids, content.image_ids)
 
+    def _has_valid_structure(self) -> bool:
+        has_plain_texts = _is_plain_text(self._title) and _is_plain_text(self._body)
+        return has_plain_texts and all(map(_is_item, self._items.values()))
+
     def _write_item(self, item: ChecklistItem) -> None:
         shared_item = self._items.get(str(item.id))
         if shared_item is None:
@@ -93,8 +101,18 @@ class NoteDocument:
             shared_item["is_done"] = item.is_done
 
 
+def _is_plain_text(value: object) -> bool:
+    """An embedded object takes an index but has no character, which would shift every later splice."""
+    return isinstance(value, Text) and len(value) == len(str(value).encode())
+
+
 def _is_item(value: object) -> bool:
-    return isinstance(value, Map) and isinstance(value.get("text"), Text)
+    return (
+        isinstance(value, Map)
+        and set(value.keys()) == {"text", "is_done"}
+        and _is_plain_text(value["text"])
+        and isinstance(value["is_done"], bool)
+    )
 
 
 def _read_ids(shared_ids: Array[str]) -> list[str]:

@@ -1,5 +1,5 @@
 from base64 import b64encode
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
 from sqlalchemy import update
@@ -21,9 +21,22 @@ from belfry.notes.versions import is_version_due, save_version
 
 MAX_DOCUMENT_SIZE = 2 * 1024 * 1024
 """A document grows with every deletion. Above this size in bytes, it is rebuilt from the plain text."""
+MAX_IDLE_DOCUMENT_OVERHEAD = 32 * 1024
+"""The bytes that about 1,000 corrections add to the content. Each one slows opening and typing."""
+DOCUMENT_IDLE_INTERVAL = timedelta(hours=1)
+"""A rebuild sends unacknowledged keystrokes to the version merge, so it waits this long after an edit."""
 
 
-def load_document_state(session: Session, note: Note) -> bytes:
+def open_document(transaction: Transaction, note: Note) -> bytes:
+    """Return the state for a `join`, after rebuilding an idle document that has had many corrections."""
+    if note.document and transaction.now - note.updated_at >= DOCUMENT_IDLE_INTERVAL:
+        content_size = len(NoteContent.model_validate(note).model_dump_json().encode())
+        if len(note.document) - content_size > MAX_IDLE_DOCUMENT_OVERHEAD:
+            _discard_document(transaction, note)
+    return _load_document_state(transaction.session, note)
+
+
+def _load_document_state(session: Session, note: Note) -> bytes:
     """Create the document from the plain text if `note`, which must be locked, has none."""
     if note.document:
         return note.document
@@ -37,13 +50,13 @@ def apply_live_operations(
     transaction: Transaction, user_id: UUID, note: Note, operations: NoteOperations
 ) -> None:
     """Raise `ConflictError` for operations that the client must send to `edit_note` instead."""
-    document = NoteDocument(load_document_state(transaction.session, note))
+    document = NoteDocument(_load_document_state(transaction.session, note))
     content = document.apply_update(operations.update) if operations.document_id == document.id else None
     if content is None or not set(content.image_ids) <= set(note.image_ids):
         detail = f"update does not apply to document_id={document.id}"
         raise ConflictError("inapplicable_update", detail, "update")
     _save_content(transaction, user_id, note, ContentMerge(content, None), transaction.now)
-    _save_document(transaction, note, document)
+    _save_document(transaction, note, document, operations.update)
 
 
 def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
@@ -73,7 +86,7 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
     )
     if document and document_merge:
         document.write_content(content)
-        _save_document(transaction, note, document)
+        _save_document(transaction, note, document, document.encode_changes())
     elif document:
         _discard_document(transaction, note)
 
@@ -101,14 +114,14 @@ def _save_content(
     note.deleted_at = None
 
 
-def _save_document(transaction: Transaction, note: Note, document: NoteDocument) -> None:
+def _save_document(transaction: Transaction, note: Note, document: NoteDocument, changes: bytes) -> None:
     note.document = document.encode_state()
     if len(note.document) > MAX_DOCUMENT_SIZE:
         _discard_document(transaction, note)
         return
     event = {
         "type": "edit",
-        "update": b64encode(document.encode_changes()).decode(),
+        "update": b64encode(changes).decode(),
         "version": note.version,
         "editor_id": str(note.editor_id),
     }

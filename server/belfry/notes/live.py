@@ -14,7 +14,7 @@ from belfry.core.errors import ApiError
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import RequestSchema, ResponseSchema
 from belfry.notes.access import get_readable_note
-from belfry.notes.editing import apply_live_operations, load_document_state
+from belfry.notes.editing import apply_live_operations, open_document
 from belfry.notes.events import get_note_topic
 from belfry.notes.models import Note
 from belfry.notes.presence import update_presence
@@ -63,7 +63,7 @@ class NoteConnection:
 
             update_presence(transaction, note, self._user_id, self._id, is_present=True)
             if message.type == "join":
-                state = load_document_state(session, note)
+                state = open_document(transaction, note)
                 return AckMessage(version=note.version, state=b64encode(state).decode())
             return None
 

@@ -37,6 +37,7 @@ class ClientDocument:
         socket.send_json({"type": "join"})
         self.doc = Doc()
         self.doc.apply_update(b64decode(receive_event(socket, "ack")["state"]))
+        self.id = self.doc.get("metadata", type=Map)["id"]
         self.body = self.doc.get("body", type=Text)
         self.items = self.doc.get("items", type=Map)
         self._state_vector = self.doc.get_state()
@@ -45,7 +46,7 @@ class ClientDocument:
         """Return the operations since the previous call."""
         update = self.doc.get_update(self._state_vector)
         self._state_vector = self.doc.get_state()
-        return {"document_id": self.doc.get("metadata", type=Map)["id"], "update": b64encode(update).decode()}
+        return {"document_id": self.id, "update": b64encode(update).decode()}
 
     def append_text(self, text):
         self.body += text

@@ -1,10 +1,12 @@
 from uuid import uuid4
 
 import pytest
-from pycrdt import Array, Map
+from pycrdt import Array, Map, Text
+from starlette.websockets import WebSocketDisconnect
 
-from belfry.notes.schemas import MAX_BODY_LENGTH
-from tests.notes.helpers import edit_body, list_bodies
+from belfry.notes.editing import DOCUMENT_IDLE_INTERVAL
+from belfry.notes.schemas import MAX_BODY_LENGTH, MAX_ITEM_COUNT
+from tests.notes.helpers import build_item, create_note, edit_body, list_bodies
 from tests.notes.live_client import (
     ClientDocument,
     connect_socket,
@@ -77,10 +79,53 @@ def test_another_persons_live_edit_saves_a_version(other_socket, account, shared
     assert version["body"] == "Bread"
 
 
+@pytest.fixture
+def corrected_document(socket):
+    document = ClientDocument(socket)
+    document.body += "x" * 6000
+    for index in range(3000):
+        del document.body[index]
+    send_operations(socket, document.take_operations())
+    receive_event(socket, "ack")
+    return document
+
+
+def test_much_corrected_document_is_rebuilt_once_it_is_idle(
+    client, clock, account, shared_note_id, socket, corrected_document
+):
+    clock.advance_time(seconds=DOCUMENT_IDLE_INTERVAL.total_seconds())
+
+    socket.send_json({"type": "join"})
+    with pytest.raises(WebSocketDisconnect):
+        receive_event(socket, "ready")
+
+    with connect_socket(client, account, shared_note_id) as new_socket:
+        document = ClientDocument(new_socket)
+    assert document.id != corrected_document.id
+    assert str(document.body) == str(corrected_document.body)
+
+
+def test_much_corrected_document_is_kept_during_editing(socket, corrected_document):
+    assert ClientDocument(socket).id == corrected_document.id
+
+
+def test_idle_document_of_the_longest_checklist_is_kept(client, clock, account):
+    note_id = create_note(account, checklist=[build_item("Milk") for _ in range(MAX_ITEM_COUNT)])
+    clock.advance_time(seconds=DOCUMENT_IDLE_INTERVAL.total_seconds())
+
+    with connect_socket(client, account, note_id) as socket:
+        assert ClientDocument(socket).id == ClientDocument(socket).id
+
+
 INVALID_CHANGES = {
     "long body": lambda document: document.body.insert(0, "x" * MAX_BODY_LENGTH),
     "NUL": lambda document: document.body.insert(0, "\0"),
     "item without a text": lambda document: document.items.update({str(uuid4()): Map()}),
+    "item with another field": lambda document: document.items.update(
+        {str(uuid4()): Map({"text": Text(), "is_done": False, "children": Map()})}
+    ),
+    "embedded object": lambda document: document.body.insert_embed(0, {"image": "bread.png"}),
+    "new document id": lambda document: document.doc.get("metadata", type=Map).update({"id": "other"}),
     "new image": lambda document: document.doc.get("image_ids", type=Array).append(str(uuid4())),
 }
 
@@ -99,6 +144,18 @@ def test_revocation_closes_the_live_session(other_socket, account, other_account
     account.delete(f"/notes/{shared_note_id}/collaborators/{other_account.user.id}")
 
     assert receive_close_code(other_socket) == 1000
+
+
+def test_removed_collaborator_cannot_edit_through_a_new_socket(
+    client, other_socket, account, other_account, shared_note_id
+):
+    operations = ClientDocument(other_socket).append_text("!")
+    account.delete(f"/notes/{shared_note_id}/collaborators/{other_account.user.id}")
+
+    with connect_socket(client, other_account, shared_note_id) as new_socket:
+        send_operations(new_socket, operations)
+
+        assert (receive_close_code(new_socket), list_bodies(account)) == (1008, ["Bread"])
 
 
 def test_stranger_receives_no_edit_and_cannot_join(client, create_account, socket, shared_note_id):
