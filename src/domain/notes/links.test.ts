@@ -11,6 +11,7 @@ test.each([
   ['Meet at 12 Harbour Street at six', ['geo:0,0?q=12%20Harbour%20Street']],
   ['example.com\nexample.com', ['https://example.com']],
   ['Paid 1,250.00 on 2027-01-15, e.g. for 3 rooms', []],
+  ['example.com/on/02079460018', ['https://example.com/on/02079460018']],
   ['file:///notes.txt', []],
 ])('the links of %j', (text, expectedUrls) => {
   expect(findLinks(text, 'GB').map(link => link.url)).toEqual(expectedUrls);

@@ -23,14 +23,7 @@ type LinkMatch = NoteLink & { index: number };
 export function findLinks(text: string, region: string): NoteLink[] {
   const linksByUrl = new Map<string, NoteLink>();
   for (const line of text.split('\n')) {
-    const matches = [
-      ...matchUrls(line),
-      ...matchPhoneNumbers(line, region),
-      ...matchStreetAddresses(line),
-    ];
-    for (const { kind, text, url } of matches.sort(
-      (first, second) => first.index - second.index,
-    )) {
+    for (const { kind, text, url } of matchLinks(line, region)) {
       linksByUrl.set(url, linksByUrl.get(url) ?? { kind, text, url });
       if (linksByUrl.size === MAX_LINK_COUNT) {
         return [...linksByUrl.values()];
@@ -38,6 +31,19 @@ export function findLinks(text: string, region: string): NoteLink[] {
     }
   }
   return [...linksByUrl.values()];
+}
+
+function matchLinks(line: string, region: string): LinkMatch[] {
+  const urls = matchUrls(line);
+  const isOutsideUrls = ({ index }: LinkMatch) =>
+    urls.every(
+      url => index < url.index || index >= url.index + url.text.length,
+    );
+  return [
+    ...urls,
+    ...matchPhoneNumbers(line, region).filter(isOutsideUrls),
+    ...matchStreetAddresses(line),
+  ].sort((first, second) => first.index - second.index);
 }
 
 export function matchUrls(line: string): LinkMatch[] {
