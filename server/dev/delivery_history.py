@@ -13,6 +13,7 @@ from belfry.reminders.delivery.models import (
     AttemptResult,
     Delivery,
     DeliveryStatus,
+    Occurrence,
     OccurrenceStatus,
 )
 from belfry.reminders.delivery.steps import add_attempt
@@ -27,16 +28,16 @@ def add_past_occurrence(
     reminder: Reminder,
     scheduled_at: datetime,
     methods: Mapping[Contact, AcknowledgementMethod | None],
-) -> None:
+) -> Occurrence:
     """`methods` holds how each recipient confirmed, or `None` for one who did not answer."""
     planned = next(reminder.own_schedule.iterate_occurrences(scheduled_at))
     expires_at = reminder.own_schedule.find_due_time_after(scheduled_at)
     occurrence = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, methods)
     for delivery, method in zip(occurrence.deliveries, methods.values(), strict=True):
         if method:
-            _record_acknowledgement(delivery, method, scheduled_at)
+            record_acknowledgement(delivery, method, scheduled_at)
         else:
-            _record_exhaustion(delivery, scheduled_at)
+            record_exhaustion(delivery, scheduled_at)
     if all(methods.values()):
         occurrence.status = OccurrenceStatus.ACKNOWLEDGED
         occurrence.acknowledged_at = occurrence.deliveries[0].ended_at
@@ -44,6 +45,7 @@ def add_past_occurrence(
         occurrence.status = OccurrenceStatus.EXHAUSTED
     if reminder.repeat_rule is None:
         reminder.next_due_at = None
+    return occurrence
 
 
 def add_past_outcome(
@@ -63,17 +65,17 @@ def add_past_outcome(
         lifecycle.end_delivery(delivery, DeliveryStatus.PAUSED, planned.due_at)
         occurrence.status = OccurrenceStatus.PAUSED
     elif kind is OutcomeKind.MISSED:
-        _record_exhaustion(delivery, planned.due_at)
+        record_exhaustion(delivery, planned.due_at)
         occurrence.status = OccurrenceStatus.EXHAUSTED
     else:
         method = AcknowledgementMethod.LINK if contact else AcknowledgementMethod.APP
-        _record_acknowledgement(delivery, method, planned.due_at)
+        record_acknowledgement(delivery, method, planned.due_at)
         if kind is OutcomeKind.LATE:
             delivery.ended_at = planned.due_at + LATE_CONFIRMATION_DELAY
         occurrence.status, occurrence.acknowledged_at = OccurrenceStatus.ACKNOWLEDGED, delivery.ended_at
 
 
-def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:
+def record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:
     add_attempt(delivery, lifecycle.list_unused_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
     lifecycle.end_delivery(
         delivery, DeliveryStatus.ACKNOWLEDGED, sent_at + lifecycle.get_escalation_gap(delivery) / 2
@@ -81,7 +83,7 @@ def _record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, s
     delivery.acknowledgement_method = method
 
 
-def _record_exhaustion(delivery: Delivery, sent_at: datetime) -> None:
+def record_exhaustion(delivery: Delivery, sent_at: datetime) -> None:
     for channel in lifecycle.list_unused_channels(delivery):
         attempt = add_attempt(delivery, channel, AttemptResult.DELIVERED, sent_at)
         if channel is Channel.VOICE:

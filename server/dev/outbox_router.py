@@ -12,7 +12,7 @@ from belfry.channels.sending import send_answer
 from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
 from belfry.core.errors import NotFoundError
 from belfry.reminders.delivery.models import AcknowledgementMethod
-from belfry.reminders.delivery.recipient_actions import apply_recipient_action, find_attempt_by_token
+from belfry.reminders.delivery.recipient_actions import apply_recipient_action, lock_message_attempts
 from dev.outbox import OutboxEntry
 from dev.runtime import outbox, runtime
 
@@ -60,5 +60,5 @@ def _get_message(message_id: UUID) -> OutboundMessage:
 
 def _apply_action(message: OutboundMessage, action: RecipientAction, method: AcknowledgementMethod) -> None:
     with runtime.begin_transaction() as transaction:
-        if message.reminder and (attempt := find_attempt_by_token(transaction, message.reminder.token)):
+        for attempt in lock_message_attempts(transaction, message.id):
             apply_recipient_action(transaction, attempt, action, method)

@@ -1,5 +1,10 @@
 import { array, mixed, object } from 'yup';
 import {
+  excludeRecipients,
+  getDefaultBackups,
+  type Backup,
+} from '@/domain/reminders/backups';
+import {
   isContactReachable,
   listRecipientChannels,
 } from '@/domain/reminders/escalation';
@@ -48,6 +53,7 @@ export interface ReminderFormValues {
   channels: Channel[];
   escalationMinutes: number;
   retryCount: number;
+  backups: Backup[];
   isOneAcknowledgementEnough: boolean;
   isUrgent: boolean;
   includesTaskSummary: boolean;
@@ -138,6 +144,9 @@ export function createFormValues(
     ),
     escalationMinutes: fields.escalation_minutes,
     retryCount: fields.retry_count,
+    backups:
+      draft.backups ??
+      getDefaultBackups(listRecipientContacts(recipients, context)),
     isOneAcknowledgementEnough: fields.is_one_acknowledgement_enough,
     isUrgent: fields.is_urgent,
     includesTaskSummary: fields.includes_task_summary,
@@ -163,6 +172,14 @@ export function listPreviewPeriods(fields: ScheduleFields, now: number) {
     : [{ startAt: Date.parse(fields.due_at) }];
 }
 
+/** Backups apply only to a reminder for contacts. */
+export function listEffectiveBackups({
+  backups,
+  recipients: { contactIds },
+}: ReminderFormValues): Backup[] {
+  return contactIds.length > 0 ? excludeRecipients(backups, contactIds) : [];
+}
+
 export function toReminderFields(
   values: ReminderFormValues,
   context: ScheduleContext,
@@ -177,6 +194,7 @@ export function toReminderFields(
     channels: values.channels,
     escalation_minutes: values.escalationMinutes,
     retry_count: values.retryCount,
+    backups: listEffectiveBackups(values),
     is_one_acknowledgement_enough: values.isOneAcknowledgementEnough,
     is_urgent: values.isUrgent,
     includes_task_summary: values.includesTaskSummary,

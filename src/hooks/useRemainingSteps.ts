@@ -1,4 +1,5 @@
 import { sortByNumber } from '@/domain/collections';
+import { planRemainingBackups } from '@/domain/reminders/backups';
 import type { Delivery } from '@/domain/reminders/occurrences';
 import { planRemainingSteps, type Step } from '@/domain/reminders/stepPlan';
 import { reminderSelectors } from '@/redux/reminders/reminders';
@@ -6,7 +7,7 @@ import { selectStepContext } from '@/redux/reminders/stepContext';
 import type { Occurrence } from '@/services/api/types';
 import { useAppSelector } from './useStore';
 
-/** Returns the steps that will still be sent to one recipient or to all, earliest first. */
+/** Returns the steps that will still be sent to one recipient, or to all and their backups, earliest first. */
 export function useRemainingSteps(
   occurrence: Occurrence | undefined,
   onlyDelivery?: Delivery,
@@ -18,10 +19,14 @@ export function useRemainingSteps(
   if (!occurrence || !reminder) {
     return [];
   }
+  const backupPlans = onlyDelivery
+    ? []
+    : planRemainingBackups(reminder, occurrence, context);
   const steps = (onlyDelivery ? [onlyDelivery] : occurrence.deliveries)
     .flatMap(delivery =>
       planRemainingSteps(reminder, occurrence, delivery, context),
     )
+    .concat(backupPlans.flatMap(plan => plan.steps))
     .filter(step => step.skipReason === null);
   return sortByNumber(steps, step => step.dueAt);
 }

@@ -19,6 +19,7 @@ export function buildReply(fields: Partial<Reply> = {}): Reply {
     is_unread: true,
     answer: null,
     occurrence_id: null,
+    other_delivery_ids: [],
     delivery_id: null,
     ...fields,
   };

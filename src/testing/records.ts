@@ -26,6 +26,7 @@ export function buildContact(fields: Partial<Contact> = {}): Contact {
     email: null,
     time_zone: 'Europe/London',
     is_client: false,
+    default_backups: [],
     is_phone_opted_out: false,
     is_email_opted_out: false,
     ...fields,

@@ -1,4 +1,5 @@
 // The delivery log in the user's words.
+import { findCheckingBackup } from '@/domain/reminders/backups';
 import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
 import type { Step } from '@/domain/reminders/stepPlan';
 import { MINUTE_MS } from '@/domain/time';
@@ -103,6 +104,12 @@ export function describeAcknowledgement(
   return METHOD_TEXTS[delivery?.acknowledgement_method ?? 'app'];
 }
 
+export function describeTakeOver(backup: Delivery): string {
+  return backup.is_owner
+    ? 'You said you’d check'
+    : `${backup.recipient_name} said they’d check`;
+}
+
 /** Returns "for Dad", or null for a reminder that only the owner gets. */
 export function describeRecipients(
   reminder: Reminder,
@@ -156,6 +163,10 @@ export function describeOutcome(occurrence: Occurrence): string {
   }
   if (occurrence.acknowledged_at) {
     return `${describeAcknowledgement(confirmations[0])} at ${formatTime(occurrence.acknowledged_at)}`;
+  }
+  const checkingBackup = findCheckingBackup(occurrence);
+  if (checkingBackup) {
+    return describeTakeOver(checkingBackup);
   }
   const attempt = deliveries[0]?.attempts.at(-1);
   if (!attempt) {

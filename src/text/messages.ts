@@ -24,6 +24,8 @@ const READING_TEXTS: Partial<
 > = {
   confirmed: 'counted as done',
   declined: 'can’t come',
+  took_over: 'will check',
+  unavailable: 'can’t check',
   snoozed: 'snoozed',
   opted_out: 'opted out',
   opted_in: 'opted back in',
@@ -37,6 +39,12 @@ const READING_TEXTS: Partial<
 /** Returns how a reply was read, or undefined if it was only passed on. */
 export function describeReading(reply: Reply): string | undefined {
   return READING_TEXTS[reply.decision ?? reply.outcome];
+}
+
+export function getMarkDoneLabel({
+  other_delivery_ids: otherIds,
+}: Reply): string {
+  return otherIds.length > 0 ? `Mark ${otherIds.length + 1} done` : 'Mark done';
 }
 
 export function getReplyText({ text, media_kind }: Reply): string {

@@ -1,6 +1,9 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from belfry.channels.addresses import EmailAddress, PhoneNumber
+from belfry.contacts.backups import Backup, BackupList
 from belfry.core.pauses import PausableRecord
 from belfry.core.schemas import Name, PartialSchema, RequestSchema, TimeZoneName
 
@@ -11,6 +14,7 @@ class ContactFields(RequestSchema):
     email: EmailAddress | None = None
     time_zone: TimeZoneName
     is_client: bool = False
+    default_backups: BackupList = Field(default=[])
 
 
 class ContactCreate(ContactFields):
@@ -28,5 +32,6 @@ class ContactRecord(PausableRecord):
     email: str | None
     time_zone: str
     is_client: bool
+    default_backups: list[Backup]
     is_phone_opted_out: bool
     is_email_opted_out: bool

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from belfry.contacts.backups import remove_default_backup, validate_backup_contacts
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate, ContactUpdate
 from belfry.core.errors import ApiError, ConflictError
@@ -22,6 +23,7 @@ class ContactHooks:
 def create_contact(transaction: Transaction, owner_id: UUID, fields: ContactCreate) -> Contact:
     contact = Contact(owner_id=owner_id, **fields.model_dump())
     _validate_addresses(transaction.session, contact)
+    validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
     transaction.session.add(contact)
     return contact
 
@@ -30,6 +32,7 @@ def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, u
     contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
     apply_update(contact, update)
     _validate_addresses(transaction.session, contact)
+    validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
     if "is_client" in update.model_fields_set:
         transaction.runtime.get_hooks(ContactHooks).after_client_change(transaction.session, owner_id)
 
@@ -38,6 +41,7 @@ def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -
     contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
     for hook in transaction.runtime.get_hooks(ContactHooks).before_delete:
         hook(transaction, contact)
+    remove_default_backup(transaction.session, contact)
     transaction.session.delete(contact)
 
 

@@ -54,6 +54,38 @@ class TaskSummary:
 
 
 @dataclass(frozen=True, slots=True)
+class ReminderItem:
+    """One of the reminders that share a message."""
+
+    reply_number: int
+    title: str
+    body: str | None
+
+    @property
+    def text(self) -> str:
+        return " - ".join(filter(None, [f"{self.reply_number}. {self.title}", self.body]))
+
+
+@dataclass(frozen=True, slots=True)
+class BackupContent:
+    """The recipients whom a backup is asked to check on."""
+
+    names: str
+    addresses: tuple[tuple[str, str], ...]
+    """Each one's name, with their phone number or else their e-mail address."""
+    is_follow_up: bool = False
+    """True if they have confirmed since the backup was alerted."""
+
+    @property
+    def heading(self) -> str:
+        return f"Now confirmed for {self.names}" if self.is_follow_up else f"No answer from {self.names}"
+
+    @property
+    def address_text(self) -> str:
+        return ", ".join(f"{name} ({address})" for name, address in self.addresses) or self.names
+
+
+@dataclass(frozen=True, slots=True)
 class ReminderContent:
     """The parts of a reminder, for the channels that do their own layout (e-mail, WhatsApp, voice)."""
 
@@ -74,6 +106,9 @@ class ReminderContent:
     response_kind: ResponseKind = ResponseKind.DONE
     calendar_file: str | None = None
     """An iCalendar attachment for an e-mail."""
+    items: tuple[ReminderItem, ...] = ()
+    """Set if a recipient's message carries several reminders. `title` then counts them."""
+    backup: BackupContent | None = None
 
 
 @dataclass(frozen=True, slots=True)
@@ -118,6 +153,8 @@ class SendResult:
     """The gateway's own id of the recipient: WhatsApp's `wa_id`, which can differ from the number."""
     is_delayed: bool = False
     """True if the gateway has queued the message because its link to the carrier is down."""
+    reply_numbers: tuple[int, ...] = ()
+    """The reminders of a shared call that `action` applies to; empty for all."""
 
 
 class SendError(Exception):

@@ -15,13 +15,20 @@ from belfry.teams.attendance.answers import find_booking
 MESSAGES_PER_ADDRESS = "20 per hour"
 
 
-def apply_link_action(transaction: Transaction, token: str, action: RecipientAction) -> bool:
-    """Return False if the reminder's state does not allow `action`."""
+def apply_link_action(
+    transaction: Transaction, token: str, action: RecipientAction, reply_number: int | None = None
+) -> bool:
+    """Apply `action` to the reminder `reply_number`, or to all. Return False if no state allows it."""
     link = find_link(transaction, token)
     if link is None:
         return False
-    if link.attempt:
-        return apply_recipient_action(transaction, link.attempt, action, AcknowledgementMethod.LINK)
+    if link.attempts:
+        results = [
+            apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.LINK)
+            for attempt in link.attempts
+            if reply_number in (None, attempt.reply_number)
+        ]
+        return any(results)
     match action:
         case RecipientAction.OPT_OUT:
             opt_outs.add_opt_out(transaction, link.message.address, link.owner_id)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt
-from belfry.reminders.delivery.recipient_actions import find_attempt_by_token
+from belfry.reminders.delivery.recipient_actions import lock_message_attempts
 from belfry.reminders.delivery.sent_messages import SentMessage, find_sent_message
 
 
@@ -11,13 +11,17 @@ from belfry.reminders.delivery.sent_messages import SentMessage, find_sent_messa
 class Link:
     message: SentMessage
     owner_id: UUID
-    attempt: Attempt | None
-    """`None` for a free-text message, and after the reminder's deletion."""
+    attempts: list[Attempt]
+    """One per reminder. Empty for a free-text message, and after the reminders' deletion."""
+
+    @property
+    def attempt(self) -> Attempt | None:
+        return next(iter(self.attempts), None)
 
 
 def find_link(transaction: Transaction, token: str) -> Link | None:
-    """Lock the occurrence of `token`, if it still has one."""
+    """Lock the occurrences of `token`, if it still has any."""
     message = find_sent_message(transaction, token)
     if message is None or message.owner_id is None:
         return None
-    return Link(message, message.owner_id, find_attempt_by_token(transaction, token))
+    return Link(message, message.owner_id, lock_message_attempts(transaction, message.id))

@@ -10,6 +10,7 @@ from belfry.contacts.opt_outs import has_opt_out
 from belfry.core.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
 from belfry.core.templating import render_page
+from belfry.recipient_page.backup_state import build_backup_state
 from belfry.recipient_page.event_details import EventDetails, build_event_details
 from belfry.recipient_page.links import find_link
 from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES, is_acknowledgeable
@@ -45,6 +46,7 @@ class RejectedMessage:
 @dataclass(frozen=True)
 class ReminderState:
     content: ReminderContent
+    reply_number: int | None
     event: EventDetails | None
     status: DeliveryStatus
     can_confirm: bool
@@ -60,14 +62,17 @@ def render_recipient_page(
     link = find_link(transaction, token)
     if link is None:
         return render_page(f"{TEMPLATE_DIRECTORY}/unknown_link.html", HTTPStatus.NOT_FOUND)
-    message = link.message
+    message, backup = link.message, build_backup_state(transaction, link.attempts)
+    reminders = [] if backup else [_build_reminder_state(transaction, attempt) for attempt in link.attempts]
     return render_page(
         f"{TEMPLATE_DIRECTORY}/page.html",
         rejected_message.status_code if rejected_message else HTTPStatus.OK,
         url=build_page_url(transaction, token),
         view=view,
         sender_name=message.sender_name,
-        reminder=_build_reminder_state(transaction, link.attempt) if link.attempt else None,
+        reminder=next(iter(reminders), None),
+        reminders=reminders,
+        backup=backup,
         has_stopped_sender=has_opt_out(transaction, message.address, link.owner_id),
         has_stopped_all=has_opt_out(transaction, message.address, owner_id=None),
         sms_number=transaction.runtime.settings.kannel_from_number,
@@ -86,6 +91,7 @@ def _build_reminder_state(transaction: Transaction, attempt: Attempt) -> Reminde
     is_confirmed_by_owner = delivery.is_owner and delivery.status in CONFIRMED_STATUSES
     return ReminderState(
         content=build_reminder_content(transaction, attempt),
+        reply_number=attempt.reply_number,
         event=build_event_details(booking, now) if booking else None,
         status=delivery.status,
         can_confirm=can_confirm,

@@ -44,6 +44,7 @@ def show_opt_out_page(transaction: RequestTransaction, token: str) -> Response:
 
 @router.get("/snooze", include_in_schema=False)
 @router.get("/decline", include_in_schema=False)
+@router.get("/unavailable", include_in_schema=False)
 @router.get("/start", include_in_schema=False)
 @router.get("/message", include_in_schema=False)
 def redirect_form_address(transaction: RequestTransaction, token: str) -> Response:
@@ -61,10 +62,15 @@ def download_calendar_file(transaction: RequestTransaction, token: str) -> Respo
 
 
 @router.post("", status_code=HTTPStatus.SEE_OTHER)
-def acknowledge_by_link(transaction: RequestTransaction, token: str, start_key: FormText = "") -> Response:
+def acknowledge_by_link(
+    transaction: RequestTransaction,
+    token: str,
+    start_key: FormText = "",
+    reply_number: Annotated[int | None, Form()] = None,
+) -> Response:
     if start_key and has_start_changed(transaction, token, start_key):
         return _redirect_to_page(transaction, token, PageView.TIME_CHANGED)
-    apply_link_action(transaction, token, RecipientAction.ACKNOWLEDGE)
+    apply_link_action(transaction, token, RecipientAction.ACKNOWLEDGE, reply_number)
     return _redirect_to_page(transaction, token)
 
 
@@ -72,6 +78,12 @@ def acknowledge_by_link(transaction: RequestTransaction, token: str, start_key: 
 def snooze_by_link(transaction: RequestTransaction, token: str) -> Response:
     is_snoozed = apply_link_action(transaction, token, RecipientAction.SNOOZE)
     return _redirect_to_page(transaction, token, None if is_snoozed else PageView.SNOOZE_REFUSED)
+
+
+@router.post("/unavailable", status_code=HTTPStatus.SEE_OTHER)
+def decline_backup_request(transaction: RequestTransaction, token: str) -> Response:
+    apply_link_action(transaction, token, RecipientAction.DECLINE)
+    return _redirect_to_page(transaction, token)
 
 
 @router.post("/stop", status_code=HTTPStatus.SEE_OTHER)

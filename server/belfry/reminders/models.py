@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
+from belfry.contacts.models import StoredBackup
 from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
 from belfry.core.pauses import Pausable
@@ -68,6 +69,7 @@ class Reminder(Pausable, OwnedRecord):
     """How often `channels` are tried again after the last one."""
     recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     includes_owner: Mapped[bool]
+    backups: Mapped[list[StoredBackup]] = mapped_column(JSONB, default=list, server_default="[]")
     is_one_acknowledgement_enough: Mapped[bool]
     is_urgent: Mapped[bool]
     includes_task_summary: Mapped[bool] = mapped_column(server_default=false())

@@ -62,6 +62,14 @@ def skip_occurrence(
     owner_actions.skip_occurrence(transaction, reminder, body.key)
 
 
+@router.post("/{reminder_id}/take-over", status_code=204)
+def take_over_occurrence(
+    transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
+) -> None:
+    """Stop alerting backups, because the owner will check. The reminder is not recorded as done."""
+    owner_actions.take_over_occurrence(transaction, reminder, body.key)
+
+
 @router.post("/{reminder_id}/restore", status_code=204)
 def restore_occurrence(
     transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest

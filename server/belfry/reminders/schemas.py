@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from belfry.channels.schemas import ChannelList
+from belfry.contacts.backups import Backup, BackupList
 from belfry.core.channel_sender import Channel
 from belfry.core.pauses import PausableRecord
 from belfry.core.repeat_rules import RepeatRule
@@ -77,6 +78,7 @@ class ReminderFields(RequestSchema):
     retry_count: int = Field(default=0, ge=0, le=MAX_RETRY_COUNT)
     recipient_ids: RecipientIds = Field(default=[])
     includes_owner: bool = True
+    backups: BackupList = Field(default=[])
     is_one_acknowledgement_enough: bool = False
     is_urgent: bool = False
     includes_task_summary: bool = False
@@ -109,6 +111,7 @@ class ReminderRecord(PausableRecord):
     retry_count: int
     recipient_ids: list[UUID]
     includes_owner: bool
+    backups: list[Backup]
     is_one_acknowledgement_enough: bool
     is_urgent: bool
     includes_task_summary: bool

@@ -2,10 +2,12 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from belfry.accounts.models import User
+from belfry.contacts.backups import exclude_backup
 from belfry.contacts.models import Contact
+from belfry.core.channel_sender import Channel
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import reminder_changes
@@ -24,7 +26,7 @@ MAX_QUEUE_DELAY = timedelta(days=1)
 
 def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreate) -> Reminder:
     reminder = Reminder(owner_id=owner.id, **fields.model_dump())
-    validate_channels(transaction, owner, reminder.channels)
+    validate_channels(transaction, owner, _list_all_channels(reminder))
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
     validate_schedule(transaction, reminder)
@@ -40,10 +42,11 @@ def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreat
 def update_reminder(
     transaction: Transaction, owner: User, reminder: Reminder, update: ReminderUpdate
 ) -> None:
-    previous_schedule, previous_channels = (reminder.own_schedule, reminder.lead), reminder.channels
+    previous_schedule = (reminder.own_schedule, reminder.lead)
+    previous_channels = _list_all_channels(reminder)
     previous_title, previous_body = reminder.title, reminder.body
     apply_update(reminder, update)
-    validate_channels(transaction, owner, set(reminder.channels) - set(previous_channels))
+    validate_channels(transaction, owner, set(_list_all_channels(reminder)) - set(previous_channels))
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
     if (reminder.own_schedule, reminder.lead) != previous_schedule:
@@ -83,12 +86,18 @@ def remove_recipient(transaction: Transaction, contact: Contact) -> None:
     query = (
         select(Reminder)
         .filter_by(owner_id=contact.owner_id)
-        .where(Reminder.recipient_ids.contains([contact.id]))
+        .where(
+            or_(
+                Reminder.recipient_ids.contains([contact.id]),
+                Reminder.backups.contains([{"contact_id": str(contact.id)}]),
+            )
+        )
     )
     for reminder in transaction.session.scalars(
         query.order_by(Reminder.id).with_for_update(key_share=True)
     ).all():
         reminder.recipient_ids = [other_id for other_id in reminder.recipient_ids if other_id != contact.id]
+        reminder.backups = exclude_backup(reminder.backups, contact.id)
         reminder_changes.update_open_deliveries(transaction, reminder)
 
 
@@ -101,6 +110,10 @@ def lock_source_reminders(transaction: Transaction, owner_id: UUID, source_id: U
 def delete_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
     for reminder in lock_source_reminders(transaction, owner_id, source_id):
         delete_reminder(transaction, reminder)
+
+
+def _list_all_channels(reminder: Reminder) -> list[Channel]:
+    return reminder.channels + [Channel(name) for backup in reminder.backups for name in backup["channels"]]
 
 
 def _set_lead_start(transaction: Transaction, reminder: Reminder) -> None:

@@ -35,7 +35,10 @@ def copy_source_reminders(
             # An occurrence's id derives from its reminder's, so its deliveries move to a new row.
             ids = {"id": get_occurrence_id(copy_id, occurrence.key), "reminder_id": copy_id}
             deliveries, occurrence.deliveries = list(occurrence.deliveries), []
-            session.add(Occurrence(**_get_columns(occurrence) | ids, deliveries=deliveries))
+            backups, occurrence.backup_deliveries = list(occurrence.backup_deliveries), []
+            session.add(
+                Occurrence(**_get_columns(occurrence) | ids, deliveries=deliveries, backup_deliveries=backups)
+            )
             session.flush()
             session.delete(occurrence)
 

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
+from belfry.contacts.backups import validate_backup_contacts
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.core.errors import ApiError, ConflictError, NotFoundError
@@ -47,6 +48,7 @@ def validate_channels(transaction: Transaction, owner: User, channels: Iterable[
 
 
 def validate_recipients(transaction: Transaction, owner: User, reminder: Reminder) -> None:
+    validate_backup_contacts(transaction.session, owner.id, reminder.backups, "backups")
     if not reminder.recipient_ids:
         if not reminder.includes_owner:
             detail = "recipient_ids is empty and includes_owner is false"

@@ -28,6 +28,8 @@ PUBLIC_EXAMPLES = [
     Example("POST", "/ack/{link_token}/message", form={"text": "Which ones?"}),
     Example("POST", "/ack/{link_token}/decline"),
     Example("GET", "/ack/{link_token}/decline"),
+    Example("POST", "/ack/{link_token}/unavailable"),
+    Example("GET", "/ack/{link_token}/unavailable"),
     Example("GET", "/ack/{link_token}/snooze"),
     Example("GET", "/ack/{link_token}/start"),
     Example("GET", "/ack/{link_token}/message"),

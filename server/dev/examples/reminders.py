@@ -5,6 +5,7 @@ OCCURRENCE = {"local_date": "2099-01-15", "slot": 0}
 SNOOZE = {**OCCURRENCE, "until": "2099-01-15T10:00:00Z"}
 PERIOD = {"first_date": "2026-10-01", "last_date": "2027-01-08"}
 CONTACT = {"name": "Dad", "phone": "{new_phone}", "time_zone": "Europe/London", "is_client": True}
+BACKUPS = [{"contact_id": "{contact_id}", "channels": ["sms"]}]
 REMINDER = {
     "title": "Take your tablets",
     "due_at": DUE_AT,
@@ -14,6 +15,7 @@ REMINDER = {
     "channels": ["push", "sms"],
     "retry_count": 1,
     "recipient_ids": ["{contact_id}"],
+    "backups": BACKUPS,
     "source_kind": "habit",
     "source_id": "{habit_id}",
 }
@@ -21,7 +23,7 @@ ALERT = {"team_id": "{team_id}", "message": "The hall is closed", "channels": ["
 
 EXAMPLES = [
     Example("POST", "/contacts", {"id": "{new_id}", **CONTACT}, creates="contact_id"),
-    Example("PATCH", "/contacts/{contact_id}", {"name": "Father"}),
+    Example("PATCH", "/contacts/{contact_id}", {"name": "Father", "default_backups": BACKUPS}),
     Example("POST", "/contacts/{contact_id}/pause", {"until": DUE_AT}),
     Example("POST", "/contacts/{contact_id}/resume"),
     Example("DELETE", "/contacts/{contact_id}"),
@@ -30,6 +32,7 @@ EXAMPLES = [
     Example("POST", "/reminders/{reminder_id}/acknowledge", OCCURRENCE),
     Example("POST", "/reminders/{reminder_id}/snooze", SNOOZE),
     Example("POST", "/reminders/{reminder_id}/skip", OCCURRENCE),
+    Example("POST", "/reminders/{reminder_id}/take-over", OCCURRENCE),
     Example("POST", "/reminders/{reminder_id}/restore", OCCURRENCE),
     Example("POST", "/reminders/{reminder_id}/pause", {"until": None}),
     Example("POST", "/reminders/{reminder_id}/resume"),

@@ -7,7 +7,7 @@ from dotenv import dotenv_values
 
 from belfry.channels.factory import create_channel_senders
 from belfry.channels.sending import send_batch
-from belfry.core.channel_sender import Channel, OutboundMessage, ReminderContent
+from belfry.core.channel_sender import BackupContent, Channel, OutboundMessage, ReminderContent, ReminderItem
 from tests.jobs import run_due_jobs
 from tests.reminders.helpers import DAD_PHONE
 
@@ -15,6 +15,12 @@ DEPLOY_DIRECTORY = Path(__file__).parents[3] / "deploy"
 DAD_EMAIL = "dad@example.com"
 TOKEN = "0123456789abcdef01"
 ACKNOWLEDGE_URL = f"https://belfry.example.com/ack/{TOKEN}"
+ITEMS = (
+    ReminderItem(4, "Aspirin", "With food"),
+    ReminderItem(5, "Eye drops", None),
+    ReminderItem(6, "Statin", None),
+)
+BACKUP = BackupContent("Dad", addresses=(("Dad", "+447400123456"),))
 
 
 def build_message(channel, **fields):

@@ -3,11 +3,11 @@ import asyncio
 import pytest
 
 from belfry.channels.voice.baresip import CallEvent
-from belfry.channels.voice.call import run_conversation, wait_for_answer
+from belfry.channels.voice.call import KeypadChoice, run_conversation, wait_for_answer
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.voice.speech import split_by_voice
 from belfry.core.channel_sender import FailureReason, RecipientAction, SendError
-from tests.channels.helpers import build_reminder
+from tests.channels.helpers import BACKUP, ITEMS, build_reminder
 
 
 class FakeSoftphone:
@@ -49,13 +49,35 @@ def test_call_speaks_the_sender_and_the_title_twice():
     ],
 )
 def test_keys_select_the_action(keys, expected_action):
-    assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder())) is expected_action
+    assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder())).action is expected_action
+
+
+@pytest.mark.parametrize(
+    ("keys", "expected_choice"),
+    [
+        ("1", KeypadChoice(RecipientAction.ACKNOWLEDGE)),
+        ("3121", KeypadChoice(RecipientAction.ACKNOWLEDGE, (4, 6))),
+        ("321", KeypadChoice(RecipientAction.ACKNOWLEDGE, (5,))),
+        ("3222", KeypadChoice(None)),
+    ],
+)
+def test_keys_confirm_all_or_some_reminders_of_a_shared_call(keys, expected_choice):
+    assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder(items=ITEMS))) == expected_choice
+
+
+@pytest.mark.parametrize(
+    ("key", "expected_action"), [("1", RecipientAction.ACKNOWLEDGE), ("2", RecipientAction.DECLINE)]
+)
+def test_backup_takes_over_or_refuses(key, expected_action):
+    choice = asyncio.run(run_conversation(FakeSoftphone(key), build_reminder(backup=BACKUP)))
+
+    assert choice.action is expected_action
 
 
 def test_conversation_ends_with_its_audio_although_the_call_is_open():
     softphone = FakeSoftphone("1", final_event_type="END_OF_FILE")
 
-    assert asyncio.run(run_conversation(softphone, build_reminder())) is RecipientAction.ACKNOWLEDGE
+    assert asyncio.run(run_conversation(softphone, build_reminder())).action is RecipientAction.ACKNOWLEDGE
 
 
 def test_first_9_asks_for_a_second():

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.reminders.helpers import DAD_PHONE, DUE_AT, MUM_PHONE
+from tests.reminders.helpers import DAD_PHONE, DUE_AT, MUM_PHONE, TOM_PHONE
 
 
 @pytest.fixture
@@ -11,6 +11,11 @@ def dad_id(account):
 @pytest.fixture
 def mum_id(account):
     return account.create_record("/contacts", name="Mum", phone=MUM_PHONE, time_zone="Europe/London")
+
+
+@pytest.fixture
+def tom_id(account):
+    return account.create_record("/contacts", name="Tom", phone=TOM_PHONE, time_zone="Europe/London")
 
 
 @pytest.fixture

@@ -3,8 +3,10 @@ import pytest
 from tests.reminders.helpers import (
     CALL_TO_MUM,
     DAD_PHONE,
+    EMAIL_TO_OWNER,
     SMS_TO_DAD,
     SMS_TO_MUM,
+    SMS_TO_TOM,
     apply_action,
     get_status,
 )
@@ -128,3 +130,22 @@ def test_queued_pause_that_has_ended_stops_nothing(account, delivery_driver, rem
     pause_record(account, f"/reminders/{reminder_id}", "2027-01-07T00:00:00Z")
 
     delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+
+
+def test_pause_stops_the_backups(account, create_reminder, delivery_driver, dad_id, tom_id):
+    create_reminder(channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms", "voice"]}])
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+    pause_record(account, f"/contacts/{dad_id}")
+
+    delivery_driver.expect_messages("09:10", EMAIL_TO_OWNER)
+
+
+def test_paused_contact_is_still_alerted_as_a_backup(account, create_reminder, delivery_driver, tom_id):
+    create_reminder(channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms"]}])
+
+    pause_record(account, f"/contacts/{tom_id}")
+
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)

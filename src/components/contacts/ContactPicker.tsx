@@ -24,6 +24,7 @@ interface ContactPickerProps {
   sheet: Disclosure;
   title: string;
   selectedIds: string[];
+  excludedIds?: string[];
   onToggle(contactId: string): void;
   /** Rows above the contacts. */
   children?: ReactNode;
@@ -34,6 +35,7 @@ export function ContactPicker({
   sheet,
   title,
   selectedIds,
+  excludedIds = [],
   onToggle,
   children,
 }: ContactPickerProps) {
@@ -63,7 +65,9 @@ export function ContactPicker({
   if (!sheet.isOpen) {
     return null;
   }
-  const matches = searchContacts(contacts, query);
+  const matches = searchContacts(contacts, query).filter(
+    contact => !excludedIds.includes(contact.id),
+  );
   return (
     <Sheet
       hasDoneButton

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '..';
 import { sortByNumber } from '@/domain/collections';
@@ -15,6 +16,7 @@ import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
   describeAttempt,
+  describeTakeOver,
 } from '@/text/deliveries';
 import { describeReading, getReplyText } from '@/text/messages';
 import { joinDetails } from '@/text/phrases';
@@ -29,6 +31,9 @@ export function DeliveryLog({
   delivery: Delivery;
 }) {
   const steps = useRemainingSteps(occurrence, delivery);
+  const isRecipient = !occurrence.backup_deliveries.some(
+    ({ id }) => id === delivery.id,
+  );
   const navigation = useNavigation();
   const replies = useAppSelector(state =>
     selectRepliesByDeliveryId(state).get(delivery.id),
@@ -79,25 +84,36 @@ export function DeliveryLog({
           <ListRow key={id} {...row} trailing={<LogTime instant={instant} />} />
         ),
       )}
-      {steps.map((step, index) => (
-        <ListRow
-          key={step.dueAt}
-          title={CHANNEL_TEXTS[step.channel].name}
-          subtitle={
-            index > 0
-              ? 'If there is no answer'
-              : describeFirstStep(occurrence, delivery)
-          }
-          leading={
-            <IconTile
-              icon={CHANNEL_APPEARANCE[step.channel].icon}
-              tone="neutral"
-            />
-          }
-          trailing={<LogTime instant={step.dueAt} />}
-        />
-      ))}
-      {isConfirmed(delivery) && delivery.ended_at && (
+      {isRecipient &&
+        steps.map((step, index) => (
+          <ListRow
+            key={step.dueAt}
+            title={CHANNEL_TEXTS[step.channel].name}
+            subtitle={
+              index > 0
+                ? 'If there is no answer'
+                : describeFirstStep(occurrence, delivery)
+            }
+            leading={
+              <IconTile
+                icon={CHANNEL_APPEARANCE[step.channel].icon}
+                tone="neutral"
+              />
+            }
+            trailing={<LogTime instant={step.dueAt} />}
+          />
+        ))}
+      {!isRecipient &&
+        delivery.status === 'acknowledged' &&
+        delivery.ended_at && (
+          <ListRow
+            title={describeTakeOver(delivery)}
+            subtitle="Nobody else was asked after this"
+            leading={<IconTile icon={UserCheck} tone="purple" />}
+            trailing={<LogTime instant={delivery.ended_at} />}
+          />
+        )}
+      {isRecipient && isConfirmed(delivery) && delivery.ended_at && (
         <ListRow
           title={
             delivery.status === 'stopped' ? 'Marked done' : confirmationTitle
@@ -124,7 +140,7 @@ function describeFirstStep(occurrence: Occurrence, delivery: Delivery): string {
     : 'Next, if there is no answer';
 }
 
-function LogTime({ instant }: { instant: string | number }) {
+export function LogTime({ instant }: { instant: string | number }) {
   return (
     <Text variant="caption" color="muted" isTabular>
       {formatTime(instant)}

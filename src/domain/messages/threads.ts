@@ -23,13 +23,16 @@ type MessageEntry = EntryBase &
     { kind: 'reply'; record: Reply } | { kind: 'direct'; record: DirectMessage }
   );
 
+/** One of the reminders that a sent message carries. */
+export interface MessagePart {
+  occurrence: Occurrence;
+  role: Schemas['DeliveryRole'];
+  attempt: Schemas['AttemptRecord'];
+}
+
 type ReminderEntry = EntryBase &
   (
-    | {
-        kind: 'attempt';
-        occurrence: Occurrence;
-        attempt: Schemas['AttemptRecord'];
-      }
+    | { kind: 'attempt'; parts: MessagePart[] }
     | { kind: 'confirmation'; delivery: Delivery }
   );
 
@@ -104,38 +107,59 @@ export function listReminderEntries(
   occurrences: Occurrence[],
   contactId: string,
 ): ReminderEntry[] {
-  const entries: ReminderEntry[] = [];
-  for (const occurrence of occurrences) {
-    for (const delivery of occurrence.deliveries) {
-      if (delivery.contact_id === contactId) {
-        entries.push(...listDeliveryEntries(occurrence, delivery));
+  const parts: MessagePart[] = [];
+  const confirmations: ReminderEntry[] = [];
+
+  function addDelivery(
+    occurrence: Occurrence,
+    delivery: Delivery,
+    role: MessagePart['role'],
+  ): void {
+    if (delivery.contact_id !== contactId) {
+      return;
+    }
+    for (const attempt of delivery.attempts) {
+      if (attempt.result !== 'skipped') {
+        parts.push({ occurrence, role, attempt });
       }
     }
+    const method = delivery.acknowledgement_method;
+    if (delivery.ended_at && (method === 'link' || method === 'keypad')) {
+      confirmations.push({
+        kind: 'confirmation',
+        id: delivery.id,
+        instant: Date.parse(delivery.ended_at),
+        delivery,
+      });
+    }
   }
-  return entries;
-}
 
-function listDeliveryEntries(
-  occurrence: Occurrence,
-  delivery: Delivery,
-): ReminderEntry[] {
-  const entries: ReminderEntry[] = delivery.attempts
-    .filter(attempt => attempt.result !== 'skipped')
-    .map(attempt => ({
-      kind: 'attempt',
-      id: attempt.id,
-      instant: Date.parse(attempt.attempted_at),
-      occurrence,
-      attempt,
-    }));
-  const method = delivery.acknowledgement_method;
-  if (delivery.ended_at && (method === 'link' || method === 'keypad')) {
-    entries.push({
-      kind: 'confirmation',
-      id: delivery.id,
-      instant: Date.parse(delivery.ended_at),
-      delivery,
-    });
+  for (const occurrence of occurrences) {
+    for (const delivery of occurrence.deliveries) {
+      addDelivery(occurrence, delivery, 'recipient');
+    }
+    for (const delivery of occurrence.backup_deliveries) {
+      addDelivery(occurrence, delivery, delivery.role);
+    }
   }
-  return entries;
+  const partsByMessageId = groupBy(
+    parts,
+    ({ attempt }) => attempt.shared_message_id ?? attempt.id,
+  );
+  const messages = [...partsByMessageId].map(
+    ([id, messageParts]): ReminderEntry => ({
+      kind: 'attempt',
+      id,
+      instant: Date.parse(messageParts[0]!.attempt.attempted_at),
+      parts: sortByNumber(
+        messageParts,
+        ({ attempt }) => attempt.reply_number ?? 0,
+      ),
+    }),
+  );
+  // One tap or key can confirm several reminders.
+  const confirmationsByTime = new Map(
+    confirmations.map(entry => [entry.instant, entry]),
+  );
+  return [...messages, ...confirmationsByTime.values()];
 }

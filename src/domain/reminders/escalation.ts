@@ -51,7 +51,8 @@ export function findMissingAddressKind(
 }
 
 export function isContactReachable(
-  contact: Contact,
+  contact: Pick<Contact, AddressKind> &
+    Partial<Pick<Contact, `is_${AddressKind}_opted_out`>>,
   channel: Channel,
 ): boolean {
   const kind = getAddressKind(channel);

@@ -57,6 +57,7 @@ export function createPlannedOccurrence(
     status: 'sending',
     snoozed_until: null,
     acknowledged_at: null,
+    backup_deliveries: [],
     deliveries: contactIds.map(contactId => ({
       id: contactId ?? id,
       is_owner: contactId === null,

@@ -27,6 +27,7 @@ export const {
     phone: null,
     email: null,
     is_client: false,
+    default_backups: [],
     ...body,
     is_phone_opted_out: false,
     is_email_opted_out: false,

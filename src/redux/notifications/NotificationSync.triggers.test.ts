@@ -4,6 +4,7 @@ import {
   buildOccurrence,
   buildOccurrenceTarget,
   buildReminder,
+  buildSentOccurrence,
 } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
@@ -50,6 +51,36 @@ test('the nearest 50 of 100 upcoming reminders are scheduled', async () => {
   await device.receiveRecords({ reminders: hundredReminders });
 
   expect(listFireTimes()).toEqual(hundredDueTimes.slice(0, 50));
+});
+
+describe('the owner as a backup', () => {
+  const reminderForDad = buildReminder({
+    due_at: '2027-01-08T17:00:00Z',
+    channels: ['sms'],
+    includes_owner: false,
+    recipient_ids: ['dad'],
+    backups: [{ contact_id: null, channels: ['push'] }],
+  });
+  const occurrence = buildSentOccurrence(reminderForDad);
+
+  beforeEach(() =>
+    device.receiveRecords({
+      reminders: [reminderForDad],
+      occurrences: [occurrence],
+    }),
+  );
+
+  test('an unanswered occurrence has a trigger one gap after its last step', () => {
+    expect(listFireTimes()).toEqual(['2027-01-08T17:10:00Z']);
+  });
+
+  test('a confirmation cancels the trigger', async () => {
+    await device.receiveRecords({
+      occurrences: [predictAcknowledgement(occurrence, TEST_NOW)],
+    });
+
+    expect(listFireTimes()).toEqual([]);
+  });
 });
 
 test('fired triggers are refilled', async () => {

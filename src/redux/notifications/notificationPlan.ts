@@ -21,6 +21,10 @@ import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
 import { formatAnnouncedTime, getMessageTitle } from '@/text/leads';
 import { joinDetails } from '@/text/phrases';
 import {
+  isBackupNotificationCurrent,
+  listBackupTriggers,
+} from './backupTriggers';
+import {
   notificationSelectors,
   selectUnreadNotifications,
   type NotificationRecord,
@@ -74,11 +78,13 @@ export function buildNotificationPlan(
   return {
     now,
     permission: state.notificationPermission,
-    triggers: steps.map(step => ({
-      notification: buildStepNotification(step),
-      fireAt: step.fireAt,
-      sequenceStartAt: step.sequenceStartAt,
-    })),
+    triggers: steps
+      .map(step => ({
+        notification: buildStepNotification(step),
+        fireAt: step.fireAt,
+        sequenceStartAt: step.sequenceStartAt,
+      }))
+      .concat(listBackupTriggers(state)),
     messages: sortByNumber(recentRecords, getCreationTime).map(record => ({
       recordId: record.id,
       notification: buildRecordNotification(state, record),
@@ -164,9 +170,14 @@ function isObsolete(
   now: number,
 ): boolean {
   if (!notification.occurrence) {
-    return (
-      notificationSelectors.selectById(state, notification.id)?.read_at !== null
+    const backupOccurrence = occurrenceSelectors.selectById(
+      state,
+      notification.id.split(':')[0],
     );
+    return backupOccurrence
+      ? !isBackupNotificationCurrent(backupOccurrence)
+      : notificationSelectors.selectById(state, notification.id)?.read_at !==
+          null;
   }
   const item = selectNotificationItem(state, notification);
   return item?.occurrence ? !isAwaitingOwner(item.occurrence, now) : !item;

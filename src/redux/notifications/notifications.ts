@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, sortByNumber } from '@/domain/collections';
+import { needsCheck } from '@/domain/reminders/backups';
 import { hasUnansweredPush } from '@/domain/reminders/pushSteps';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
@@ -8,6 +9,7 @@ import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import type { AppThunk, RootState } from '@/app/store';
 import { queueWrite } from '@/redux/sync/writeQueue';
+import { getBackupNotificationId } from './backupTriggers';
 
 export type NotificationRecord = EntityRecord<'notifications'>;
 
@@ -28,7 +30,8 @@ const listUnansweredIds = (occurrences: Occurrence[]) =>
       occurrence =>
         occurrence.status !== 'acknowledged' && hasUnansweredPush(occurrence),
     )
-    .map(({ id }) => id);
+    .map(({ id }) => id)
+    .concat(occurrences.filter(needsCheck).map(getBackupNotificationId));
 
 const selectUnreadByDeviceKey = createSelector(
   [notificationSelectors.selectAll],

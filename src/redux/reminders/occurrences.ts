@@ -1,3 +1,4 @@
+import { predictTakeOver } from '@/domain/reminders/backups';
 import {
   createPlannedOccurrence,
   predictAcknowledgement,
@@ -84,6 +85,16 @@ export function skipOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
     getRequestOptions(target),
   );
   return queueOccurrenceWrite(target, request, predictSkip);
+}
+
+/** Stops alerting backups, without recording the reminder as done. */
+export function takeOverOccurrence(target: OccurrenceTarget): AppThunk {
+  const request = buildRequest(
+    'post',
+    '/reminders/{reminder_id}/take-over',
+    getRequestOptions(target),
+  );
+  return queueOccurrenceWrite(target, request, predictTakeOver);
 }
 
 /** Undoes a skip or an acknowledgement. `previousOccurrence` is undefined if it had not been sent or snoozed. */

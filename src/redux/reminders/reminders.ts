@@ -25,6 +25,7 @@ export const REMINDER_DEFAULTS = {
   retry_count: 0,
   recipient_ids: [],
   includes_owner: true,
+  backups: [],
   is_one_acknowledgement_enough: false,
   is_urgent: false,
   includes_task_summary: false,

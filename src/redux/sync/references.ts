@@ -4,7 +4,7 @@ import type { Write } from './writes';
 /** A write is discarded with a `required` record that was never saved, and goes on without an `optional` one. */
 type ReferenceKind = 'required' | 'optional';
 
-/** The fields that hold ids of other records: an id, a list of ids, or a list of items with a `member_id`. */
+/** The fields that hold ids of other records: an id, a list of ids, or a list of items with a `member_id` or `contact_id`. */
 const REFERENCE_FIELDS: {
   [Entity in EntityName]?: {
     [Field in keyof EntityRecord<Entity>]?: ReferenceKind;
@@ -13,6 +13,7 @@ const REFERENCE_FIELDS: {
   action_item_decisions: { note_id: 'required', reminder_id: 'required' },
   bills: { space_id: 'required', category_id: 'optional' },
   categories: { space_id: 'required' },
+  contacts: { default_backups: 'optional' },
   direct_messages: { contact_id: 'required' },
   events: { team_id: 'optional', contact_id: 'optional' },
   expenses: {
@@ -25,7 +26,11 @@ const REFERENCE_FIELDS: {
   note_pins: { note_id: 'required' },
   notes: { image_ids: 'optional' },
   occurrences: { reminder_id: 'required' },
-  reminders: { source_id: 'required', recipient_ids: 'optional' },
+  reminders: {
+    source_id: 'required',
+    recipient_ids: 'optional',
+    backups: 'optional',
+  },
   settlements: {
     space_id: 'required',
     from_member_id: 'required',
@@ -43,7 +48,14 @@ export interface Reference {
   kind: ReferenceKind;
 }
 
-type ReferenceValue = string | { member_id: string };
+type ReferenceValue =
+  string | { member_id?: string; contact_id?: string | null } | null;
+
+function getReferencedId(value: ReferenceValue): string | null | undefined {
+  return typeof value === 'string'
+    ? value
+    : (value?.member_id ?? value?.contact_id);
+}
 
 export function listReferences({ changes }: Write): Reference[] {
   return changes.flatMap(change => {
@@ -55,11 +67,9 @@ export function listReferences({ changes }: Write): Reference[] {
     return Object.entries<ReferenceKind>(
       REFERENCE_FIELDS[change.entity] ?? {},
     ).flatMap(([field, kind]) =>
-      ([values[field] ?? []].flat() as ReferenceValue[]).map(value => ({
-        id: typeof value === 'string' ? value : value.member_id,
-        field,
-        kind,
-      })),
+      ([values[field] ?? []].flat() as ReferenceValue[])
+        .flatMap(value => getReferencedId(value) ?? [])
+        .map(id => ({ id, field, kind })),
     );
   });
 }
@@ -80,7 +90,7 @@ export function clearReferences(
   return JSON.parse(
     JSON.stringify(write, (_key, value: unknown) => {
       if (Array.isArray(value)) {
-        return value.filter(item => !clearedIds.has(item));
+        return value.filter(item => !clearedIds.has(getReferencedId(item)));
       }
       return clearedIds.has(value) ? null : value;
     }),

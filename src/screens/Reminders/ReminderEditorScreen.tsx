@@ -22,6 +22,7 @@ import { LeadFields } from '@/components/reminders/LeadFields';
 import { RecipientsRow } from '@/components/reminders/RecipientsRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { TodayChangesBanner } from '@/components/reminders/TodayChangesBanner';
+import { getDefaultBackups } from '@/domain/reminders/backups';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import {
@@ -49,6 +50,7 @@ import {
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { formatDateAndTime } from '@/text/dates';
 import { describeTodayChange } from '@/text/todayChanges';
+import { BackupsCard } from './components/BackupsCard';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { ScheduleRows } from './components/ScheduleRows';
 import { styles } from './ReminderEditorScreen.styles';
@@ -96,10 +98,8 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const source =
     storedSource ??
     (draftTask && { ...createTaskSource(draftTask), leads: [] });
-  const periods = listPreviewPeriods(
-    { ...toReminderFields(values, scheduleContext), source },
-    context.now,
-  );
+  const editedFields = toReminderFields(values, scheduleContext);
+  const periods = listPreviewPeriods({ ...editedFields, source }, context.now);
   const todayChanges = listChanges(schedule);
   const contacts = listRecipientContacts(values.recipients, context);
   const recipientCount =
@@ -168,13 +168,27 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       });
     }
     setField('channels', adaptChannels(values.channels, recipients, context));
+    if (
+      !reminder &&
+      JSON.stringify(values.backups) ===
+        JSON.stringify(getDefaultBackups(contacts))
+    ) {
+      setField(
+        'backups',
+        getDefaultBackups(listRecipientContacts(recipients, context)),
+      );
+    }
   }
 
   function saveReminder(validValues: ReminderFormValues): boolean {
-    if (!verifyChannels(validValues.channels)) {
+    const fields = toReminderFields(validValues, scheduleContext);
+    if (
+      !verifyChannels(
+        [fields, ...fields.backups].flatMap(({ channels }) => channels),
+      )
+    ) {
       return false;
     }
-    const fields = toReminderFields(validValues, scheduleContext);
     if (!reminder) {
       const { source_kind = null, source_id = null } = initialRecord ?? draft;
       dispatch(
@@ -277,6 +291,14 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         retryCount={bindField('retryCount')}
         isUrgent={bindField('isUrgent')}
       />
+      {contacts.length > 0 && (
+        <BackupsCard
+          reminder={editedFields}
+          contacts={contacts}
+          period={periods[0]!}
+          onChange={backups => setField('backups', backups)}
+        />
+      )}
       <RowCard>
         {recipientCount > 1 && (
           <SwitchRow

@@ -15,7 +15,10 @@ class EmailBody:
 def render_body(message: OutboundMessage, accepts_replies: bool) -> EmailBody:
     if message.reminder:
         return _render_templates(
-            "reminder", subject=message.subject, reminder=message.reminder, accepts_replies=accepts_replies
+            "backup" if message.reminder.backup else "reminder",
+            subject=message.subject,
+            reminder=message.reminder,
+            accepts_replies=accepts_replies,
         )
     if message.invitation:
         return _render_templates("invitation", subject=message.subject, invitation=message.invitation)

@@ -1,8 +1,9 @@
 import asyncio
 from contextlib import suppress
+from dataclasses import dataclass
 
 from belfry.channels.voice.baresip import Softphone
-from belfry.channels.voice.script import build_key_prompt, build_opening_prompt
+from belfry.channels.voice.script import build_item_prompt, build_key_prompt, build_opening_prompt
 from belfry.core.channel_sender import FailureReason, RecipientAction, ReminderContent, SendError
 
 MAX_CONVERSATION_SECONDS = 100
@@ -21,6 +22,13 @@ FAILURE_REASONS_BY_SIP_STATUS = {
 }
 
 
+@dataclass(frozen=True)
+class KeypadChoice:
+    action: RecipientAction | None
+    reply_numbers: tuple[int, ...] = ()
+    """Empty if `action` applies to every reminder of the call."""
+
+
 async def wait_for_answer(softphone: Softphone, ring_seconds: float) -> None:
     """Return when the call is answered, or raise `SendError`."""
     try:
@@ -32,7 +40,7 @@ async def wait_for_answer(softphone: Softphone, ring_seconds: float) -> None:
         raise SendError(FailureReason.NO_ANSWER, f"no answer in {ring_seconds} seconds") from error
 
 
-async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> RecipientAction | None:
+async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> KeypadChoice:
     """Speak `reminder`, respond to keys until the call ends, and return the recipient's choice."""
     prompt, previous_key = build_opening_prompt(reminder), None
     await softphone.play_prompt(prompt)
@@ -41,10 +49,15 @@ async def run_conversation(softphone: Softphone, reminder: ReminderContent) -> R
         async with asyncio.timeout(MAX_CONVERSATION_SECONDS):
             while (event := await softphone.read_event()).type not in FINAL_EVENT_TYPES:
                 if event.type == "CALL_DTMF_START" and prompt.action is None:
-                    prompt = build_key_prompt(reminder, event.parameter, previous_key)
+                    if prompt.item_index is None:
+                        prompt = build_key_prompt(reminder, event.parameter, previous_key)
+                    else:
+                        prompt = build_item_prompt(reminder, prompt, event.parameter)
                     previous_key = event.parameter
                     await softphone.play_prompt(prompt)
-    return prompt.action
+    if prompt.confirmed_numbers:
+        return KeypadChoice(RecipientAction.ACKNOWLEDGE, prompt.confirmed_numbers)
+    return KeypadChoice(prompt.action)
 
 
 def _build_call_error(close_reason: str) -> SendError:

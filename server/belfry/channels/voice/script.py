@@ -2,7 +2,7 @@
 
 import calendar
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from belfry.core.channel_sender import RecipientAction, ReminderContent, ResponseKind
 
@@ -18,6 +18,9 @@ class Prompt:
     """The call ends with the audio, so the silence is the timeout for a keypress."""
     action: RecipientAction | None = None
     """The recipient's choice, which this prompt confirms."""
+    item_index: int | None = None
+    """The reminder of a shared call that this prompt asks about."""
+    confirmed_numbers: tuple[int, ...] = ()
 
 
 def build_opening_prompt(reminder: ReminderContent) -> Prompt:
@@ -31,6 +34,18 @@ def build_opening_prompt(reminder: ReminderContent) -> Prompt:
         menu = ""
     if reminder.response_kind is ResponseKind.YES_OR_NO:
         menu = "Press 1 if you can come, 3 if you can't, or 2 to be asked again later."
+    if reminder.items:
+        titles = ". ".join(item.title for item in reminder.items)
+        announcement = f"You have {reminder.title} from {source}, for {spoken_time}. {titles}."
+        menu = (
+            "Press 1 to confirm them all, 2 to be reminded again later, or 3 to go through them one by one."
+        )
+    if backup := reminder.backup:
+        announcement = (
+            f"You have a message from {source}. {backup.heading}: {reminder.title}, for {spoken_time}."
+        )
+        addresses = " ".join(f"{name} is on {_spell_address(address)}." for name, address in backup.addresses)
+        menu = "" if backup.is_follow_up else f"{addresses} Press 1 if you will check, or 2 if you can't."
     if reminder.is_alert:
         return Prompt(
             f"{GREETING} You have an alert from {source}. {reminder.body} {menu} To opt out, press 9."
@@ -39,12 +54,21 @@ def build_opening_prompt(reminder: ReminderContent) -> Prompt:
 
 
 def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | None) -> Prompt:
+    """Return the response to `key` in the opening menu."""
     source = f"reminders from {reminder.sender_name}" if reminder.sender_name else "your reminders"
     match key:
         case "1" | "2" if reminder.response_kind is ResponseKind.NONE:
             return build_opening_prompt(reminder)
         case "3" if reminder.response_kind is ResponseKind.YES_OR_NO:
             return _build_closing_prompt("We'll pass on that you can't come.", RecipientAction.DECLINE)
+        case "1" | "2" if reminder.backup and reminder.backup.is_follow_up:
+            return build_opening_prompt(reminder)
+        case "1" if reminder.backup:
+            return _build_closing_prompt("Thank you for checking.", RecipientAction.ACKNOWLEDGE)
+        case "2" if reminder.backup:
+            return _build_closing_prompt("Thank you for telling us.", RecipientAction.DECLINE)
+        case "3" if reminder.items:
+            return _build_item_question(reminder, 0, confirmed_numbers=())
         case "1":
             return _build_closing_prompt("Confirmed. Thank you.", RecipientAction.ACKNOWLEDGE)
         case "2":
@@ -55,6 +79,32 @@ def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | No
             return Prompt(f"To stop {source}, press 9 again. To confirm this one, press 1.")
         case _:
             return build_opening_prompt(reminder)
+
+
+def build_item_prompt(reminder: ReminderContent, question: Prompt, key: str) -> Prompt:
+    """Return the response to `key` after `question`, which asks about one reminder of a shared call."""
+    assert question.item_index is not None
+    if key not in ("1", "2"):
+        return question
+    numbers = question.confirmed_numbers
+    if key == "1":
+        numbers += (reminder.items[question.item_index].reply_number,)
+    if question.item_index + 1 < len(reminder.items):
+        return _build_item_question(reminder, question.item_index + 1, numbers)
+    if not numbers:
+        return Prompt("Nothing is confirmed. Press 2 to be reminded again later, or hang up.")
+    text = f"{len(numbers)} of {len(reminder.items)} confirmed. Thank you."
+    return replace(_build_closing_prompt(text, RecipientAction.ACKNOWLEDGE), confirmed_numbers=numbers)
+
+
+def _build_item_question(reminder: ReminderContent, index: int, confirmed_numbers: tuple[int, ...]) -> Prompt:
+    text = f"{reminder.items[index].title}. Press 1 if it is done, or 2 if it is not."
+    return Prompt(text, item_index=index, confirmed_numbers=confirmed_numbers)
+
+
+def _spell_address(address: str) -> str:
+    """eSpeak would read a phone number as one large number."""
+    return " ".join(address) if address.startswith("+") else address
 
 
 def _build_closing_prompt(text: str, action: RecipientAction) -> Prompt:

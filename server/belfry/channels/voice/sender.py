@@ -25,5 +25,10 @@ class VoiceSender:
         async with start_softphone(self._settings) as softphone:
             softphone.dial_number(message.address)
             await wait_for_answer(softphone, self._settings.ring_seconds)
-            action = await run_conversation(softphone, message.reminder)
-        return SendResult(provider_ref=str(message.id), is_delivered=True, action=action)
+            choice = await run_conversation(softphone, message.reminder)
+        return SendResult(
+            provider_ref=str(message.id),
+            is_delivered=True,
+            action=choice.action,
+            reply_numbers=choice.reply_numbers,
+        )

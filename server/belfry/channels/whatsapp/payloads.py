@@ -13,6 +13,7 @@ BUTTON_KEYWORDS = {
     ResponseKind.YES_OR_NO: ("yes", "no", "stop"),
     ResponseKind.NONE: ("stop",),
 }
+BACKUP_BUTTON_KEYWORDS = ("I'll check", "I can't", "stop")
 # With the longest name and title, this keeps the filled template under the limit of 1,024 characters.
 MAX_PARAMETER_LENGTH = 600
 
@@ -41,7 +42,13 @@ def render_template_message(reminder: ReminderContent) -> tuple[str, list[str]]:
 
 
 def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
-    values = [reminder.sender_name or "Belfry", reminder.title, reminder.time_text, _get_note(reminder)]
+    values = [
+        reminder.sender_name or "Belfry",
+        reminder.backup.address_text if reminder.backup else None,
+        "; ".join(item.text for item in reminder.items) or reminder.title,
+        reminder.time_text,
+        _get_note(reminder),
+    ]
     body = {"type": "body", "parameters": [_build_text_parameter(value) for value in values if value]}
     buttons = [
         {
@@ -50,13 +57,19 @@ def _build_template(reminder: ReminderContent, language: str) -> dict[str, Any]:
             "index": str(index),
             "parameters": [{"type": "payload", "payload": f"{keyword}:{reminder.token}"}],
         }
-        for index, keyword in enumerate(BUTTON_KEYWORDS[reminder.response_kind])
+        for index, keyword in enumerate(_get_button_keywords(reminder))
     ]
     return {
         "name": _get_template_name(reminder),
         "language": {"code": language},
         "components": [body, *buttons],
     }
+
+
+def _get_button_keywords(reminder: ReminderContent) -> tuple[str, ...]:
+    if reminder.backup:
+        return ("stop",) if reminder.backup.is_follow_up else BACKUP_BUTTON_KEYWORDS
+    return BUTTON_KEYWORDS[reminder.response_kind]
 
 
 def _get_note(reminder: ReminderContent) -> str | None:
@@ -68,6 +81,10 @@ def _get_note(reminder: ReminderContent) -> str | None:
 def _get_template_name(reminder: ReminderContent) -> str:
     if reminder.response_kind is not ResponseKind.DONE:
         return "belfry_event" if reminder.response_kind is ResponseKind.YES_OR_NO else "belfry_event_notice"
+    if reminder.backup:
+        return "belfry_backup_follow_up" if reminder.backup.is_follow_up else "belfry_backup"
+    if reminder.items:
+        return "belfry_reminder_list"
     if reminder.is_alert:
         return "belfry_alert"
     return "belfry_reminder_with_note" if reminder.body else "belfry_reminder"

@@ -102,6 +102,16 @@ footer a {
   gap: 12px;
   font-weight: 700;
 }
+.item {
+  display: grid;
+  grid-template-columns: 1fr max-content;
+  align-items: center;
+  gap: 12px;
+}
+.item button {
+  min-height: 48px;
+  padding-block: 10px;
+}
 .caption span {
   display: inline-block;
 }

@@ -39,6 +39,10 @@
     <p class="muted">You can turn them back on from this link.</p>
     <form method="post" action="{{ url }}/stop"><button>Stop reminders</button></form>
     <a class="button secondary" href="{{ url }}">Keep them</a>
+  {% elif backup %}
+    {% include "recipient_page/templates/backup.html" %}
+  {% elif reminders | length > 1 %}
+    {% include "recipient_page/templates/reminder_list.html" %}
   {% elif event %}
     {% include "recipient_page/templates/event.html" %}
   {% elif reminder and reminder.is_cancelled_event %}

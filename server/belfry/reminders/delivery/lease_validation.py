@@ -28,10 +28,11 @@ SELECT_SENDABLE_DELIVERIES = select(Delivery.id, Delivery.lease_expires_at).wher
 
 def find_valid_leases(runtime: Runtime, leases: Sequence[Lease], min_validity: timedelta) -> set[Lease]:
     """Return the `leases` that last for `min_validity` and whose recipient may still be messaged."""
+    leases_by_delivery_id = {delivery_id: lease for lease in leases for delivery_id in lease.delivery_ids}
     parameters = {
-        "delivery_ids": [lease.delivery_id for lease in leases],
-        "owner_ids": [lease.owner_id for lease in leases],
-        "addresses": [lease.message.address for lease in leases],
+        "delivery_ids": list(leases_by_delivery_id),
+        "owner_ids": [lease.owner_id for lease in leases_by_delivery_id.values()],
+        "addresses": [lease.message.address for lease in leases_by_delivery_id.values()],
     }
     with runtime.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         current_leases = set(connection.execute(SELECT_SENDABLE_DELIVERIES, parameters))
@@ -39,5 +40,6 @@ def find_valid_leases(runtime: Runtime, leases: Sequence[Lease], min_validity: t
     return {
         lease
         for lease in leases
-        if (lease.delivery_id, lease.expires_at) in current_leases and lease.expires_at > min_expiry_time
+        if lease.expires_at > min_expiry_time
+        and all((delivery_id, lease.expires_at) in current_leases for delivery_id in lease.delivery_ids)
     }

@@ -19,13 +19,19 @@ from belfry.core.channel_sender import (
 )
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, steps
-from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, AttemptResult, Delivery
-from belfry.reminders.delivery.preparation import prepare_messages
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    AttemptResult,
+    Delivery,
+    SkipReason,
+)
+from belfry.reminders.delivery.preparation import group_attempts, prepare_messages
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.recipients import find_delivery_address
 from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
-from belfry.reminders.delivery.skip_rules import find_skip_reasons
+from belfry.reminders.delivery.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.throttling import reschedule_throttled_step
 
@@ -36,14 +42,15 @@ SendOutcome = SendResult | SendError
 
 @dataclass(frozen=True, slots=True, eq=False)
 class Lease:
-    """One worker's exclusive right to send `message`. Ending or snoozing the delivery revokes it."""
+    """One worker's exclusive right to send `message`. Ending or snoozing one of its deliveries revokes it."""
 
     message: OutboundMessage
-    delivery_id: UUID
+    attempt_ids: Sequence[UUID]
+    delivery_ids: Sequence[UUID]
     owner_id: UUID
     expires_at: datetime
     is_retry: bool
-    """True if an earlier lease of the same attempt expired, so the message may have been sent."""
+    """True if an earlier lease of one of the attempts expired, so the message may have been sent."""
 
 
 def lease_deliveries(
@@ -51,37 +58,40 @@ def lease_deliveries(
 ) -> list[Lease]:
     """Log an attempt for each delivery, finish the steps that need no send, and lease the others."""
     attempts = [_start_attempt(delivery, channel, transaction.now) for delivery in deliveries]
-    for attempt, reason in find_skip_reasons(transaction, _filter_unsent(attempts)).items():
-        attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, reason
+    _skip_attempts(find_rule_violations(transaction, _filter_unsent(attempts)))
+    groups = group_attempts(_filter_unsent(attempts))
+    _skip_attempts(consume_message_quotas(transaction, groups))
     for attempt in attempts:
         if attempt.result is not AttemptResult.SENDING:
             steps.finish_step(transaction, attempt)
 
-    unsent_attempts = _filter_unsent(attempts)
+    unsent_groups = [group for group in groups if _filter_unsent(group)]
     leases = []
-    for attempt, message in zip(unsent_attempts, prepare_messages(transaction, unsent_attempts), strict=True):
-        delivery = attempt.delivery
+    for group, message in zip(unsent_groups, prepare_messages(transaction, unsent_groups), strict=True):
         lease = Lease(
             message=message,
-            delivery_id=delivery.id,
-            owner_id=delivery.occurrence.owner_id,
+            attempt_ids=[attempt.id for attempt in group],
+            delivery_ids=[attempt.delivery.id for attempt in group],
+            owner_id=group[0].delivery.occurrence.owner_id,
             expires_at=transaction.now + duration,
-            is_retry=delivery.lease_expires_at is not None,
+            is_retry=any(attempt.delivery.lease_expires_at for attempt in group),
         )
-        attempt.attempted_at = transaction.now
-        delivery.lease_expires_at, delivery.is_snoozed = lease.expires_at, False
-        lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+        for attempt in group:
+            attempt.attempted_at = transaction.now
+            attempt.delivery.lease_expires_at, attempt.delivery.is_snoozed = lease.expires_at, False
+            lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
         leases.append(lease)
     return leases
 
 
 def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcome | None]) -> None:
     """Record the outcome of each lease, which is `None` if its message was not sent."""
-    leases_by_attempt_id = {lease.message.id: lease for lease in outcomes}
+    leases_by_attempt_id = {attempt_id: lease for lease in outcomes for attempt_id in lease.attempt_ids}
     if confirmed_ids := [
-        lease.message.id
+        attempt_id
         for lease, outcome in outcomes.items()
         if isinstance(outcome, SendResult) and outcome.action is RecipientAction.ACKNOWLEDGE
+        for attempt_id in lease.attempt_ids
     ]:
         lock_attempt_sources(transaction, Attempt.id.in_(confirmed_ids))
     for attempt in lock_attempts(transaction.session, Attempt.id.in_(leases_by_attempt_id)):
@@ -90,7 +100,7 @@ def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcom
             _record_outcome(transaction, attempt, lease, outcome)
         else:
             _withdraw_attempt(transaction, attempt, lease)
-    for lease in leases_by_attempt_id.values():
+    for lease in set(leases_by_attempt_id.values()):
         _record_opt_out_without_attempt(transaction, lease, outcomes[lease])
     log_send_outcomes(
         transaction.session, [(lease.message, outcome) for lease, outcome in outcomes.items() if outcome]
@@ -119,6 +129,11 @@ def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attem
     return attempt
 
 
+def _skip_attempts(reasons: Mapping[Attempt, SkipReason]) -> None:
+    for attempt, reason in reasons.items():
+        attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, reason
+
+
 def _filter_unsent(attempts: Sequence[Attempt]) -> list[Attempt]:
     return [attempt for attempt in attempts if attempt.result is AttemptResult.SENDING]
 
@@ -129,7 +144,8 @@ def _record_outcome(transaction: Transaction, attempt: Attempt, lease: Lease, ou
     else:
         attempt.provider_ref = outcome.provider_ref
         result = AttemptResult.DELIVERED if outcome.is_delivered else AttemptResult.QUEUED
-        failure_reason, action = None, outcome.action
+        is_answered = not outcome.reply_numbers or attempt.reply_number in outcome.reply_numbers
+        failure_reason, action = None, outcome.action if is_answered else None
 
     # A receipt, an acknowledgement or a snooze can arrive before the send returns, and takes precedence.
     if attempt.result is AttemptResult.SENDING:

@@ -11,12 +11,15 @@ from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import backups
+from belfry.reminders.delivery.groups import build_group_key
 from belfry.reminders.delivery.models import (
     OPEN_STATUSES,
     AcknowledgementMethod,
     Attempt,
     AttemptResult,
     Delivery,
+    DeliveryRole,
     DeliveryStatus,
     Occurrence,
     OccurrenceStatus,
@@ -29,6 +32,8 @@ from belfry.sync.tracking import track_records
 
 MAX_LATENESS = timedelta(hours=2)
 LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
+UNDO_PERIOD = timedelta(seconds=30)
+"""Follow-ups wait this long after Mark done in the app."""
 CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.INFORMED}
 WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED}
 FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
@@ -56,6 +61,7 @@ def create_occurrence(
         expires_at=expires_at,
         status=OccurrenceStatus.SENDING,
         deliveries=[],
+        backup_deliveries=[],
     )
     if reminder.includes_owner:
         add_delivery(occurrence, contact=None)
@@ -65,26 +71,43 @@ def create_occurrence(
     return occurrence
 
 
-def add_delivery(occurrence: Occurrence, contact: Contact | None) -> Delivery:
+def add_delivery(
+    occurrence: Occurrence, contact: Contact | None, role: DeliveryRole = DeliveryRole.RECIPIENT
+) -> Delivery:
     """Add a delivery to `contact`, or to the owner if it is `None`."""
     delivery = Delivery(
         id=uuid4(),
         occurrence=occurrence,
+        role=role,
         is_owner=contact is None,
         contact=contact,
         contact_id=contact.id if contact else None,
         recipient_name=contact.name if contact else "",
         attempts=[],
     )
-    occurrence.deliveries.append(delivery)
+    deliveries = occurrence.deliveries if role is DeliveryRole.RECIPIENT else occurrence.backup_deliveries
+    deliveries.append(delivery)
     start_delivery(delivery)
     return delivery
 
 
 def start_delivery(delivery: Delivery, start_at: datetime | None = None) -> None:
     """Schedule the first channel for `start_at`, or for the occurrence's own time."""
-    delivery.sequence_start_at = start_at
+    delivery.sequence_start_at, delivery.group_key = start_at, build_group_key(delivery)
     schedule_step(delivery, _get_sequence_start(delivery), list_recipient_channels(delivery))
+
+
+def start_backup(transaction: Transaction, occurrence: Occurrence, contact_id: UUID | None) -> Delivery:
+    """Start the channels of the backup `contact_id`, which is `None` for the owner."""
+    matches = (
+        backup
+        for backup in backups.list_backups(occurrence)
+        if (backup.contact_id == contact_id if contact_id else backup.is_owner)
+    )
+    contact = transaction.session.get_one(Contact, contact_id) if contact_id else None
+    backup = next(matches, None) or add_delivery(occurrence, contact, DeliveryRole.BACKUP)
+    start_delivery(backup, transaction.now)
+    return backup
 
 
 def schedule_step(delivery: Delivery, due_at: datetime, remaining_channels: Sequence[Channel]) -> None:
@@ -146,9 +169,10 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
 
 
 def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
-    for delivery in list_active_deliveries(occurrence):
+    active_backups = backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
+    for delivery in [*list_active_deliveries(occurrence), *active_backups]:
         end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-    refresh_occurrence(transaction, occurrence)
+    _update_status(transaction, occurrence)
 
 
 def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:
@@ -161,7 +185,8 @@ def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: d
 def is_stale(delivery: Delivery, now: datetime) -> bool:
     """Return whether the next step is paused or too late, or the reminder's next occurrence is due."""
     is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
-    return is_late or delivery.occurrence.has_expired(now) or is_due_step_paused(delivery, now)
+    is_superseded = delivery.role is not DeliveryRole.FOLLOW_UP and delivery.occurrence.has_expired(now)
+    return is_late or is_superseded or is_due_step_paused(delivery, now)
 
 
 def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
@@ -194,7 +219,57 @@ def get_escalation_gap(delivery: Delivery) -> timedelta:
 
 
 def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
-    """Derive the occurrence's status from its deliveries, sync it, and report a new failure to the owner."""
+    """Advance the backups, derive the occurrence's status, sync it, and report a new failure to the owner."""
+    if occurrence.reminder.backups or occurrence.backup_deliveries:
+        _end_needless_backups(occurrence, transaction.now)
+        _start_next_backup(transaction, occurrence)
+        _update_follow_ups(occurrence, transaction.now)
+    _update_status(transaction, occurrence)
+
+
+def _end_needless_backups(occurrence: Occurrence, now: datetime) -> None:
+    for backup in backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
+        if not backups.needs_backup(occurrence) or backups.is_being_checked(occurrence):
+            end_delivery(backup, DeliveryStatus.STOPPED, now)
+        elif occurrence.has_expired(now) or not list_recipient_channels(backup):
+            expire_delivery(backup, now)
+    if any(not delivery.is_owner for delivery in list_active_deliveries(occurrence)):
+        # A snooze or a new time has restarted the recipients, so every backup follows again.
+        for backup in backups.list_backups(occurrence):
+            backup.sequence_start_at = None
+
+
+def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None:
+    is_needed = backups.needs_backup(occurrence) and not backups.is_being_checked(occurrence)
+    if not is_needed or occurrence.has_expired(transaction.now):
+        return
+    # These were stopped by a confirmation that has been undone.
+    for backup in backups.list_started_backups(occurrence, DeliveryStatus.STOPPED):
+        resume_delivery(backup, transaction.now)
+    is_idle = occurrence.is_open and not backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
+    if is_idle and (pending_ids := backups.list_pending_backup_ids(occurrence)):
+        start_backup(transaction, occurrence, pending_ids[0])
+
+
+def _update_follow_ups(occurrence: Occurrence, now: datetime) -> None:
+    is_confirmed = backups.have_contacts_confirmed(occurrence)
+    for follow_up in backups.list_follow_ups(occurrence):
+        if follow_up.due_at and follow_up.next_channel is None:
+            end_delivery(follow_up, DeliveryStatus.STOPPED, now)
+        elif follow_up.due_at and not is_confirmed:
+            end_delivery(follow_up, DeliveryStatus.CANCELLED, now)
+    if not is_confirmed:
+        return
+    is_in_app = backups.was_confirmed_in_app(occurrence)
+    for backup in backups.list_backups(occurrence):
+        needs_follow_up = not is_in_app if backup.is_owner else backup.contact is not None
+        if needs_follow_up and (channel := backups.find_follow_up_channel(backup)):
+            follow_up = add_delivery(occurrence, backup.contact, DeliveryRole.FOLLOW_UP)
+            follow_up.sequence_start_at = now
+            schedule_step(follow_up, now + UNDO_PERIOD if is_in_app else now, [channel])
+
+
+def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
     previous_status, status = occurrence.status, _derive_status(occurrence, transaction.now)
     if status is not previous_status:
         occurrence.status, occurrence.snoozed_until = status, None
@@ -204,7 +279,11 @@ def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
             delivery.due_at for delivery in occurrence.deliveries if delivery.due_at and delivery.is_snoozed
         ]
         occurrence.snoozed_until = min(snooze_ends, default=None)
-    if status in FAILED_STATUSES and previous_status in OPEN_STATUSES:
+    if (
+        status in FAILED_STATUSES
+        and previous_status in OPEN_STATUSES
+        and not backups.is_being_checked(occurrence)
+    ):
         notify_failure(transaction, occurrence)
     track_records(transaction.session, [occurrence])
 
@@ -229,6 +308,8 @@ def _derive_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
             delivery.is_snoozed or _get_sequence_start(delivery) > now for delivery in active_deliveries
         )
         return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
+    if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
+        return OccurrenceStatus.SENDING
     statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
     if not statuses:
         is_paused = any(delivery.status is DeliveryStatus.PAUSED for delivery in occurrence.deliveries)

@@ -1,5 +1,6 @@
 """The text of reminder messages."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, datetime
 
@@ -13,8 +14,10 @@ from belfry.core.channel_sender import (
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
+from belfry.reminders.delivery.backup_content import build_backup_content
+from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.shared_content import describe_reply_options, merge_contents
 from belfry.reminders.delivery.time_formats import format_date, format_time
 from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence
@@ -54,14 +57,26 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
         opt_out_url=f"{acknowledge_url}/stop",
         is_alert=is_alert,
         response_kind=_get_response_kind(reminder),
+        backup=None if delivery.role is DeliveryRole.RECIPIENT else build_backup_content(delivery),
+    )
+
+
+def build_message_content(transaction: Transaction, attempts: Sequence[Attempt]) -> ReminderContent:
+    return merge_contents(
+        [(attempt.reply_number or 0, build_reminder_content(transaction, attempt)) for attempt in attempts]
     )
 
 
 def build_outbound_message(
-    transaction: Transaction, attempt: Attempt, shows_reply_number: bool, is_first_message: bool = False
+    transaction: Transaction,
+    attempts: Sequence[Attempt],
+    shows_reply_number: bool,
+    is_first_message: bool = False,
 ) -> OutboundMessage:
+    """The message has the id and the token of the first of `attempts`."""
+    attempt = attempts[0]
     assert attempt.address is not None
-    content = build_reminder_content(transaction, attempt)
+    content = build_message_content(transaction, attempts)
     reminder = attempt.delivery.occurrence.reminder
     if reminder.includes_task_summary and attempt.delivery.is_owner and attempt.channel is Channel.EMAIL:
         content = replace(
@@ -75,11 +90,13 @@ def build_outbound_message(
         content = replace(content, calendar_file=hooks.build_calendar_file(transaction, attempt.delivery))
     if is_first_message and content.sender_name:
         content = replace(content, introduction=build_introduction(content.sender_name))
-    subject = f"{content.sender_name or 'Belfry'}: {content.title}"
+    heading = content.backup.heading if content.backup else None
+    subject = ": ".join(filter(None, [content.sender_name or "Belfry", heading, content.title]))
     lines = [
         f"{subject} ({content.time_text})",
         content.body,
-        _build_instruction(content, f" {attempt.reply_number}" if shows_reply_number else ""),
+        *(item.text for item in content.items),
+        describe_reply_options(content, attempt.reply_number if shows_reply_number else None),
         content.introduction or "STOP to opt out",
     ]
     return OutboundMessage(
@@ -95,6 +112,15 @@ def build_outbound_message(
 
 def build_push_message(transaction: Transaction, delivery: Delivery) -> PushMessage:
     reminder = delivery.occurrence.reminder
+    if delivery.role is DeliveryRole.BACKUP:
+        return PushMessage(
+            reminder.owner_id,
+            NotificationKind.DELIVERY_PROBLEM,
+            title=build_backup_content(delivery).heading,
+            body=f"{render_title(transaction, reminder)} ({_format_delivery_time(transaction, delivery)})",
+            link=get_reminder_link(reminder),
+            device_key=f"{delivery.occurrence.id}:backup",
+        )
     return PushMessage(
         reminder.owner_id,
         NotificationKind.REMINDER,
@@ -136,16 +162,6 @@ def _get_response_kind(reminder: Reminder) -> ResponseKind:
     if reminder.is_informational:
         return ResponseKind.NONE
     return ResponseKind.YES_OR_NO if is_event_reminder(reminder) else ResponseKind.DONE
-
-
-def _build_instruction(content: ReminderContent, number_suffix: str) -> str:
-    match content.response_kind:
-        case ResponseKind.DONE:
-            return f"Reply DONE{number_suffix} or tap {content.acknowledge_url}"
-        case ResponseKind.YES_OR_NO:
-            return f"Reply YES{number_suffix} or NO{number_suffix}, or tap {content.acknowledge_url}"
-        case ResponseKind.NONE:
-            return f"Details: {content.acknowledge_url}"
 
 
 def _format_delivery_time(transaction: Transaction, delivery: Delivery) -> str:

@@ -28,6 +28,14 @@ class OccurrenceStatus(StrEnum):
 OPEN_STATUSES = (OccurrenceStatus.SCHEDULED, OccurrenceStatus.SENDING)
 
 
+class DeliveryRole(StrEnum):
+    RECIPIENT = "recipient"
+    BACKUP = "backup"
+    """Asks someone to check on the recipients. Its acknowledgement does not confirm the reminder."""
+    FOLLOW_UP = "follow_up"
+    """Tells an alerted backup that the reminder was confirmed after all."""
+
+
 class DeliveryStatus(StrEnum):
     ACTIVE = "active"
     ACKNOWLEDGED = "acknowledged"
@@ -91,10 +99,19 @@ class Occurrence(OwnedRecord):
 
     reminder: Mapped[Reminder] = relationship(lazy="raise")
     deliveries: Mapped[list["Delivery"]] = relationship(
+        primaryjoin="and_(Occurrence.id == Delivery.occurrence_id, Delivery.role == 'recipient')",
         order_by="Delivery.recipient_name",
         cascade="all, delete-orphan",
         passive_deletes=True,
         lazy="raise",
+    )
+    backup_deliveries: Mapped[list["Delivery"]] = relationship(
+        primaryjoin="and_(Occurrence.id == Delivery.occurrence_id, Delivery.role != 'recipient')",
+        order_by="Delivery.sequence_start_at",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        lazy="raise",
+        overlaps="deliveries",
     )
 
     @property
@@ -104,6 +121,10 @@ class Occurrence(OwnedRecord):
     @property
     def is_open(self) -> bool:
         return self.status in OPEN_STATUSES
+
+    @property
+    def all_deliveries(self) -> list["Delivery"]:
+        return [*self.deliveries, *self.backup_deliveries]
 
     @property
     def has_attempts(self) -> bool:
@@ -118,9 +139,11 @@ class Delivery(Record):
     __table_args__ = (
         Index(None, "next_channel", "due_at", postgresql_where=text("due_at IS NOT NULL")),
         Index(None, "contact_id", postgresql_where=text("contact_id IS NOT NULL")),
+        Index(None, "group_key", postgresql_where=text("due_at IS NOT NULL")),
     )
 
     occurrence_id: Mapped[UUID] = mapped_column(ForeignKey("occurrences.id", ondelete="CASCADE"), index=True)
+    role: Mapped[DeliveryRole] = mapped_column(server_default=DeliveryRole.RECIPIENT.value)
     is_owner: Mapped[bool]
     contact_id: Mapped[UUID | None] = mapped_column(ForeignKey("contacts.id", ondelete="SET NULL"))
     recipient_name: Mapped[str]
@@ -137,7 +160,12 @@ class Delivery(Record):
     """When the gateway first throttled the current step."""
     is_snoozed: Mapped[bool]
     sequence_start_at: Mapped[datetime | None]
-    """When the first channel is due after a snooze or a late join; null for the occurrence's own time."""
+    """When the first channel is due after a snooze or a late join; null for the occurrence's own time.
+
+    A backup's is null until the recipients' current sequence has ended and the backup's has started.
+    """
+    group_key: Mapped[str | None]
+    """Due steps with the same key and channel can share one message."""
 
     ended_at: Mapped[datetime | None]
     acknowledgement_method: Mapped[AcknowledgementMethod | None]
@@ -160,7 +188,11 @@ class Delivery(Record):
 
 class Attempt(Record):
     __tablename__ = "attempts"
-    __table_args__ = (UniqueConstraint("delivery_id", "step"), Index(None, "address", "attempted_at"))
+    __table_args__ = (
+        UniqueConstraint("delivery_id", "step"),
+        Index(None, "address", "attempted_at"),
+        Index(None, "shared_message_id", postgresql_where=text("shared_message_id IS NOT NULL")),
+    )
 
     delivery_id: Mapped[UUID] = mapped_column(ForeignKey("deliveries.id", ondelete="CASCADE"))
     step: Mapped[int]
@@ -173,6 +205,8 @@ class Attempt(Record):
     provider_ref: Mapped[str | None]
     token: Mapped[str | None] = mapped_column(unique=True)
     reply_number: Mapped[int | None]
+    shared_message_id: Mapped[UUID | None]
+    """The id of the first attempt of a message that carries several."""
 
     delivery: Mapped[Delivery] = relationship(viewonly=True, lazy="raise_on_sql")
 

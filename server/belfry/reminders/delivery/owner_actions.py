@@ -7,6 +7,8 @@ from belfry.core.errors import ApiError
 from belfry.core.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.backup_actions import record_take_over
+from belfry.reminders.delivery.backups import needs_backup
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
@@ -44,6 +46,19 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
 
 def skip_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
     lifecycle.cancel_deliveries(transaction, _lock_or_create_occurrence(transaction, reminder, key))
+
+
+def take_over_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
+    """Have no effect if the recipients answered while the request was queued."""
+    for occurrence in lock_occurrences(
+        transaction.session,
+        Occurrence.reminder_id == reminder.id,
+        Occurrence.local_date == key.local_date,
+        Occurrence.slot == key.slot,
+    ):
+        if needs_backup(occurrence):
+            backup = lifecycle.start_backup(transaction, occurrence, contact_id=None)
+            record_take_over(transaction, backup, AcknowledgementMethod.APP)
 
 
 def restore_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:

@@ -2,12 +2,11 @@
 
 from datetime import date, datetime, timedelta
 
-from babel.lists import format_list
-
 from belfry.accounts.models import User
 from belfry.core.channel_sender import FailureReason
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.backup_content import build_backup_content, format_names
 from belfry.reminders.delivery.messages import find_announced_time, get_reminder_link, is_event_reminder
 from belfry.reminders.delivery.models import (
     Delivery,
@@ -19,7 +18,6 @@ from belfry.reminders.delivery.models import (
 from belfry.reminders.delivery.time_formats import format_date, format_time
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
-MAX_LISTED_NAMES = 3
 MAX_SMALL_GROUP_SIZE = 3
 
 
@@ -43,8 +41,16 @@ def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
 def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
     title = _describe_failure(occurrence)
-    if title is None:
-        return
+    if title:
+        _report_problem(transaction, occurrence, title)
+
+
+def notify_take_over(transaction: Transaction, backup: Delivery) -> None:
+    title = f"{backup.recipient_name} is checking on {build_backup_content(backup).names}"
+    _report_problem(transaction, backup.occurrence, title)
+
+
+def _report_problem(transaction: Transaction, occurrence: Occurrence, title: str) -> None:
     reminder = occurrence.reminder
     time_text = format_owner_time(transaction, reminder.owner, find_announced_time(transaction, occurrence))
     body = f"{reminder.title} ({time_text})"
@@ -88,7 +94,7 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
         if not delivery.is_owner:
             result = "didn't confirm" if _was_asked(delivery) else "couldn't be reached"
             names_by_result[result].append(delivery.recipient_name)
-    if parts := [f"{_format_names(names)} {result}" for result, names in names_by_result.items() if names]:
+    if parts := [f"{format_names(names)} {result}" for result, names in names_by_result.items() if names]:
         return "; ".join(parts)
     return None if all(map(_was_asked, deliveries)) else "A reminder couldn't be sent"
 
@@ -99,9 +105,3 @@ def _was_asked(delivery: Delivery) -> bool:
         for attempt in delivery.attempts
     )
     return not delivery.occurrence.reminder.is_informational and (delivery.was_sent or has_missed_call)
-
-
-def _format_names(names: list[str]) -> str:
-    if len(names) > MAX_LISTED_NAMES:
-        names = [*names[: MAX_LISTED_NAMES - 1], f"{len(names) - MAX_LISTED_NAMES + 1} others"]
-    return format_list(names, locale="en_GB")

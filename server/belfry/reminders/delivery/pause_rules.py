@@ -2,14 +2,15 @@
 
 from datetime import datetime
 
-from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.models import Delivery, DeliveryRole
 from belfry.reminders.models import MANAGED_SOURCES
 
 
 def is_delivery_paused(delivery: Delivery, instant: datetime) -> bool:
-    """A contact's pause does not stop team alerts or the messages about an event that they attend."""
+    """A contact's pause does not stop team alerts, event messages, or alerts to them as a backup."""
     reminder, contact = delivery.occurrence.reminder, delivery.contact
-    if reminder.source_kind in MANAGED_SOURCES or reminder.is_informational:
+    is_recipient = delivery.role is DeliveryRole.RECIPIENT
+    if reminder.source_kind in MANAGED_SOURCES or reminder.is_informational or not is_recipient:
         return False
     return reminder.is_paused_at(instant) or (contact is not None and contact.is_paused_at(instant))
 
@@ -19,3 +20,10 @@ def is_due_step_paused(delivery: Delivery, now: datetime) -> bool:
     if delivery.due_at is None or delivery.due_at > now:
         return False
     return is_delivery_paused(delivery, now) or is_delivery_paused(delivery, delivery.due_at)
+
+
+def was_paused_after_end(delivery: Delivery) -> bool:
+    """Return whether a pause started after the recipient's last channel, which stops their backups."""
+    records = [delivery.occurrence.reminder, delivery.contact]
+    start_times = [record.paused_at for record in records if record and record.paused_at]
+    return delivery.ended_at is not None and any(start >= delivery.ended_at for start in start_times)

@@ -1,15 +1,18 @@
 """Words a batch of messages according to what their addresses were sent before, and logs them."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, Uuid, bindparam, exists, func, select
 
 from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.backup_content import build_backup_content
 from belfry.reminders.delivery.messages import build_outbound_message
-from belfry.reminders.delivery.models import Attempt
+from belfry.reminders.delivery.models import Attempt, DeliveryRole
 from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
 from belfry.reminders.delivery.sent_messages import (
     CONVERSATION_WINDOW,
@@ -20,6 +23,11 @@ from belfry.reminders.delivery.sent_messages import (
 
 INTRODUCING_CHANNELS = (Channel.SMS, Channel.EMAIL)
 """WhatsApp's templates and the call's script name Belfry in every message instead."""
+MAX_LIST_LENGTH = 1200
+MAX_WHATSAPP_LIST_LENGTH = 600
+"""A longer list of reminders would be cut off in a template's parameter."""
+ITEM_OVERHEAD_LENGTH = 30
+"""Allows for an item's number, time and amount."""
 
 _pairs = (
     func.unnest(bindparam("owner_ids", type_=ARRAY(Uuid)), bindparam("addresses", type_=ARRAY(Text)))
@@ -45,29 +53,47 @@ class AddressHistory:
     has_other_sender: bool
 
 
-def prepare_messages(transaction: Transaction, attempts: Sequence[Attempt]) -> list[OutboundMessage]:
-    """Return the message of each attempt. It shows its reply number if a bare DONE would be ambiguous."""
-    ambiguous_addresses = assign_reply_numbers(transaction, attempts)
-    keys = [(attempt.delivery.occurrence.owner_id, attempt.address) for attempt in attempts]
+def group_attempts(attempts: Sequence[Attempt]) -> list[list[Attempt]]:
+    """Split one channel's `attempts` into those of each message, in the order of their titles."""
+    groups_by_key: dict[object, list[list[Attempt]]] = defaultdict(list)
+    for attempt in sorted(
+        attempts, key=lambda attempt: attempt.delivery.occurrence.reminder.title.casefold()
+    ):
+        delivery = attempt.delivery
+        backup = None if delivery.role is DeliveryRole.RECIPIENT else build_backup_content(delivery)
+        sender_name = delivery.occurrence.reminder.sender_name
+        groups = groups_by_key[delivery.group_key or delivery.id, attempt.address, sender_name, backup]
+        if groups and _fits_one_message([*groups[-1], attempt]):
+            groups[-1].append(attempt)
+        else:
+            groups.append([attempt])
+    claim_order = {attempt: index for index, attempt in enumerate(attempts)}
+    return sorted(chain(*groups_by_key.values()), key=lambda group: claim_order[group[0]])
+
+
+def prepare_messages(transaction: Transaction, groups: Sequence[Sequence[Attempt]]) -> list[OutboundMessage]:
+    """Return the message of each group. It asks for its reply numbers if a bare DONE would be ambiguous."""
+    open_counts = assign_reply_numbers(
+        transaction,
+        [attempt for attempt in chain(*groups) if attempt.delivery.role is not DeliveryRole.FOLLOW_UP],
+    )
+    keys = [(group[0].delivery.occurrence.owner_id, group[0].address) for group in groups]
     histories = load_address_histories(transaction, set(keys))
-    entries = []
-    for attempt, key in zip(attempts, keys, strict=True):
+    messages, entries = [], []
+    for group, key in zip(groups, keys, strict=True):
+        has_other_reminders = open_counts.get(group[0].address, 0) > len(group)
         message = build_outbound_message(
             transaction,
-            attempt,
-            shows_reply_number=attempt.address in ambiguous_addresses or histories[key].has_other_sender,
+            group,
+            shows_reply_number=has_other_reminders or histories[key].has_other_sender,
             is_first_message=not histories[key].has_introduction,
         )
-        origin = MessageOrigin(
-            owner_id=attempt.delivery.occurrence.owner_id,
-            sender_name=message.reminder.sender_name if message.reminder else None,
-            is_to_owner=attempt.delivery.is_owner,
-            delivery_id=attempt.delivery.id,
-            reply_number=attempt.reply_number,
-        )
-        entries.append((message, origin))
+        messages.append(message)
+        for attempt in group:
+            attempt.shared_message_id = message.id if len(group) > 1 else None
+            entries.append(_build_log_entry(message, attempt))
     log_sent_messages(transaction, entries)
-    return [message for message, _origin in entries]
+    return messages
 
 
 def load_address_histories(
@@ -81,3 +107,27 @@ def load_address_histories(
     }
     rows = transaction.session.connection().execute(SELECT_HISTORIES, parameters)
     return {(owner_id, address): AddressHistory(*flags) for owner_id, address, *flags in rows}
+
+
+def _fits_one_message(attempts: Sequence[Attempt]) -> bool:
+    reminders = [attempt.delivery.occurrence.reminder for attempt in attempts]
+    length = sum(
+        len(reminder.title) + len(reminder.body or "") + ITEM_OVERHEAD_LENGTH for reminder in reminders
+    )
+    return length <= (
+        MAX_WHATSAPP_LIST_LENGTH if attempts[0].channel is Channel.WHATSAPP else MAX_LIST_LENGTH
+    )
+
+
+def _build_log_entry(message: OutboundMessage, attempt: Attempt) -> tuple[OutboundMessage, MessageOrigin]:
+    """Only the row of the message's first attempt gets its token."""
+    delivery = attempt.delivery
+    origin = MessageOrigin(
+        owner_id=delivery.occurrence.owner_id,
+        sender_name=message.reminder.sender_name if message.reminder else None,
+        is_to_owner=delivery.is_owner,
+        delivery_id=None if delivery.role is DeliveryRole.FOLLOW_UP else delivery.id,
+        reply_number=attempt.reply_number,
+        shared_message_id=attempt.shared_message_id,
+    )
+    return message if attempt.id == message.id else replace(message, id=attempt.id, reminder=None), origin

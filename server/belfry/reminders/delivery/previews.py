@@ -12,7 +12,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.leases import TOKEN_BYTES
 from belfry.reminders.delivery.messages import build_outbound_message
-from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
+from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.preparation import load_address_histories
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.models import Reminder
@@ -26,6 +26,7 @@ def preview_messages(transaction: Transaction, owner: User, fields: ReminderCrea
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)
     delivery = Delivery(
         occurrence=Occurrence(reminder=reminder, scheduled_at=reminder.due_at),
+        role=DeliveryRole.RECIPIENT,
         is_owner=False,
         contact=Contact(time_zone=owner.time_zone, phone=owner.phone),
     )
@@ -38,7 +39,7 @@ def preview_messages(transaction: Transaction, owner: User, fields: ReminderCrea
     messages = [
         build_outbound_message(
             transaction,
-            attempt,
+            [attempt],
             shows_reply_number=False,
             is_first_message=_has_new_recipient(transaction, owner, fields, attempt.channel),
         )

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.orm import Session, joinedload, selectinload
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -28,10 +28,15 @@ def lock_attempts(session: Session, *conditions: ColumnElement[bool]) -> list[At
     return [
         attempt
         for occurrence in lock_occurrences(session, Occurrence.id.in_({row.occurrence_id for row in rows}))
-        for delivery in occurrence.deliveries
+        for delivery in occurrence.all_deliveries
         for attempt in delivery.attempts
         if attempt.id in attempt_ids
     ]
+
+
+def build_message_condition(message_id: UUID) -> ColumnElement[bool]:
+    """Match every attempt that the sent message `message_id` carries."""
+    return or_(Attempt.id == message_id, Attempt.shared_message_id == message_id)
 
 
 def build_due_condition(channel: Channel | None, now: datetime) -> ColumnElement[bool]:
@@ -45,19 +50,18 @@ def build_due_condition(channel: Channel | None, now: datetime) -> ColumnElement
 def claim_due_deliveries(
     session: Session, channel: Channel | None, now: datetime, limit: int
 ) -> list[Delivery]:
-    rows = session.execute(
-        select(Delivery.id, Delivery.occurrence_id)
-        .join(Occurrence)
-        .where(build_due_condition(channel, now))
-        .order_by(Delivery.due_at)
-        .limit(limit)
-        .with_for_update(skip_locked=True)
-    ).all()
+    query = select(Delivery.id, Delivery.occurrence_id).where(build_due_condition(channel, now))
+    return claim_deliveries(session, query.order_by(Delivery.due_at).limit(limit))
+
+
+def claim_deliveries(session: Session, query: Select[UUID, UUID]) -> list[Delivery]:
+    """Load the rows of `query`, which selects `id` and `occurrence_id`, that no other worker has locked."""
+    rows = session.execute(query.join(Occurrence).with_for_update(skip_locked=True)).all()
     delivery_ids = {row.id for row in rows}
     return [
         delivery
         for occurrence in _load_occurrences(session, {row.occurrence_id for row in rows})
-        for delivery in occurrence.deliveries
+        for delivery in occurrence.all_deliveries
         if delivery.id in delivery_ids
     ]
 
@@ -74,11 +78,14 @@ def _load_occurrences(session: Session, occurrence_ids: Collection[UUID]) -> Seq
             selectinload(Occurrence.deliveries).options(
                 joinedload(Delivery.contact), joinedload(Delivery.attempts)
             ),
+            selectinload(Occurrence.backup_deliveries).options(
+                joinedload(Delivery.contact), joinedload(Delivery.attempts)
+            ),
         )
     ).all()
     # The session references objects weakly, so a caller that keeps only a child needs these references.
     for occurrence in occurrences:
-        for delivery in occurrence.deliveries:
+        for delivery in occurrence.all_deliveries:
             set_committed_value(delivery, "occurrence", occurrence)
             for attempt in delivery.attempts:
                 set_committed_value(attempt, "delivery", delivery)

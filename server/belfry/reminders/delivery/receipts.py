@@ -6,15 +6,15 @@ from belfry.core.channel_sender import FailureReason
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import list_unused_channels, refresh_occurrence, schedule_step
 from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus
-from belfry.reminders.delivery.queries import lock_attempts
+from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.sent_messages import mark_messages_failed
 
 
-def record_receipt(transaction: Transaction, attempt_id: UUID, is_delivered: bool) -> None:
-    """Record the final result of an attempt. The first final result stays, and an unknown id is ignored."""
-    for attempt in lock_attempts(transaction.session, Attempt.id == attempt_id):
+def record_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
+    """Record the final result of a message. The first final result stays, and an unknown id is ignored."""
+    for attempt in lock_attempts(transaction.session, build_message_condition(message_id)):
         if _has_final_result(attempt):
-            return
+            continue
         attempt.result = AttemptResult.DELIVERED if is_delivered else AttemptResult.FAILED
         attempt.failure_reason = None if is_delivered else FailureReason.REJECTED
         if not is_delivered:

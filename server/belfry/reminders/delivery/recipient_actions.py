@@ -1,21 +1,24 @@
 """What a recipient can do with one message, by link, reply, button or keypad."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
+from belfry.reminders.delivery.backup_actions import apply_backup_action
 from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
     AttemptResult,
+    DeliveryRole,
     DeliveryStatus,
     Occurrence,
 )
-from belfry.reminders.delivery.queries import lock_attempts
+from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.step_plan import can_snooze
 from belfry.reminders.models import SourceKind
@@ -24,13 +27,13 @@ from belfry.reminders.sources import find_source
 RECIPIENT_SNOOZE_MINUTES = 15
 
 
-def find_attempt_by_token(transaction: Transaction, token: str) -> Attempt | None:
-    """Return the attempt with its occurrence and source locked."""
-    if not token.isalnum():
-        return None
-    has_token = Attempt.token == token.lower()
-    lock_attempt_sources(transaction, has_token)
-    return next(iter(lock_attempts(transaction.session, has_token)), None)
+def lock_message_attempts(transaction: Transaction, message_id: UUID) -> list[Attempt]:
+    """Return the attempts of a sent message by reply number, with their occurrences and sources locked."""
+    condition = build_message_condition(message_id)
+    lock_attempt_sources(transaction, condition)
+    return sorted(
+        lock_attempts(transaction.session, condition), key=lambda attempt: attempt.reply_number or 0
+    )
 
 
 def apply_recipient_action(
@@ -46,6 +49,9 @@ def apply_recipient_action(
     """
     assert attempt.address is not None
     delivery = attempt.delivery
+    is_consent_change = action in (RecipientAction.OPT_OUT, RecipientAction.OPT_IN)
+    if delivery.role is not DeliveryRole.RECIPIENT and not is_consent_change:
+        return apply_backup_action(transaction, attempt, action, method)
     is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
     snooze_end = transaction.now + timedelta(minutes=snooze_minutes)
     match action:

@@ -1,7 +1,11 @@
+from uuid import UUID
+
 from belfry.accounts.models import User
+from belfry.contacts.backups import get_backup_contact_id
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.models import Delivery, DeliveryRole
+from belfry.reminders.models import Reminder
 
 Recipient = User | Contact
 
@@ -20,9 +24,20 @@ def find_delivery_address(delivery: Delivery, channel: Channel) -> str | None:
     return get_address(recipient, channel) if recipient else None
 
 
+def get_backup_channels(reminder: Reminder) -> dict[UUID | None, list[Channel]]:
+    """Return each backup's channels by `contact_id`, in order. A recipient cannot also be a backup."""
+    return {
+        contact_id: [Channel(name) for name in backup["channels"]]
+        for backup in reminder.backups
+        if (contact_id := get_backup_contact_id(backup)) not in reminder.recipient_ids
+    }
+
+
 def list_recipient_channels(delivery: Delivery) -> list[Channel]:
-    """Return the reminder's channels and their retries, without push for a contact."""
+    """Return the reminder's channels and their retries, without push for a contact, or a backup's own."""
     reminder = delivery.occurrence.reminder
+    if delivery.role is not DeliveryRole.RECIPIENT:
+        return get_backup_channels(reminder).get(delivery.contact_id, [])
     channels = [channel for channel in reminder.channels if delivery.is_owner or channel is not Channel.PUSH]
     return channels * (1 + reminder.retry_count)
 

@@ -10,6 +10,7 @@ from sqlalchemy import delete, or_, select
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.backups import list_started_backups
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
@@ -75,6 +76,8 @@ def update_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
                 lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
             case DeliveryStatus.CANCELLED, True:
                 _join_occurrence(delivery, transaction.now)
+    for backup in list_started_backups(occurrence, DeliveryStatus.ACTIVE):
+        _update_channels(backup)
     for contact in _list_missing_recipients(transaction, occurrence):
         _join_occurrence(lifecycle.add_delivery(occurrence, contact), transaction.now)
     lifecycle.refresh_occurrence(transaction, occurrence)

@@ -18,8 +18,8 @@ MIN_RESERVATION_PERIOD = timedelta(hours=24)
 LOCK_ADDRESSES = text("SELECT pg_advisory_xact_lock(key) FROM unnest(CAST(:keys AS bigint[])) AS key")
 
 
-def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) -> set[str | None]:
-    """Set each attempt's `reply_number`, and return the addresses that have several open deliveries.
+def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[str | None, int]:
+    """Set each attempt's `reply_number`, and return the number of open deliveries of each address.
 
     A number stays reserved after an acknowledgement, and after its reminder is deleted.
     """
@@ -55,4 +55,4 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) 
         unused_number = next(number for number in count(1) if number not in numbers.values())
         attempt.reply_number = numbers.setdefault(attempt.delivery.id, unused_number)
         open_ids_by_address[attempt.address].add(attempt.delivery.id)
-    return {address for address, delivery_ids in open_ids_by_address.items() if len(delivery_ids) > 1}
+    return {address: len(delivery_ids) for address, delivery_ids in open_ids_by_address.items()}

@@ -7,6 +7,7 @@ from belfry.core.schemas import CalendarDate, Instant, RequestSchema, ResponseSc
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     AttemptResult,
+    DeliveryRole,
     DeliveryStatus,
     OccurrenceStatus,
     SkipReason,
@@ -39,6 +40,8 @@ class AttemptRecord(ResponseSchema):
     result: AttemptResult
     skip_reason: SkipReason | None
     failure_reason: FailureReason | None
+    reply_number: int | None = None
+    shared_message_id: UUID | None = None
 
 
 class DeliveryRecord(ResponseSchema):
@@ -56,6 +59,11 @@ class DeliveryRecord(ResponseSchema):
     attempts: list[AttemptRecord]
 
 
+class BackupDeliveryRecord(DeliveryRecord):
+    role: DeliveryRole
+    sequence_start_at: datetime | None
+
+
 class OccurrenceRecord(ResponseSchema):
     id: UUID
     reminder_id: UUID
@@ -67,3 +75,4 @@ class OccurrenceRecord(ResponseSchema):
     snoozed_until: datetime | None
     acknowledged_at: datetime | None
     deliveries: list[DeliveryRecord]
+    backup_deliveries: list[BackupDeliveryRecord]

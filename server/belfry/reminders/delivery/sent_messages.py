@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, bindparam, delete, false, select, text, update
+from sqlalchemy import ForeignKey, Index, bindparam, delete, false, func, or_, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -18,13 +18,17 @@ CONVERSATION_WINDOW = timedelta(days=7)
 
 
 class SentMessage(Record):
-    """`id` is that of the outbound message. The row outlives its reminder, and is not synced."""
+    """`id` is that of the outbound message. The row outlives its reminder, and is not synced.
+
+    A message that carries several reminders has a row for each attempt, all with one `shared_message_id`.
+    """
 
     __tablename__ = "sent_messages"
     __table_args__ = (
         Index(None, "address", "sent_at"),
         Index(None, "provider_ref", postgresql_where=text("provider_ref IS NOT NULL")),
         Index(None, "provider_address", postgresql_where=text("provider_address IS NOT NULL")),
+        Index(None, "shared_message_id", postgresql_where=text("shared_message_id IS NOT NULL")),
     )
 
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
@@ -38,6 +42,7 @@ class SentMessage(Record):
     delivery_id: Mapped[UUID | None]
     """Null unless the message is a reminder."""
     reply_number: Mapped[int | None]
+    shared_message_id: Mapped[UUID | None]
     sent_at: Mapped[datetime]
     has_failed: Mapped[bool] = mapped_column(server_default=false())
     provider_ref: Mapped[str | None]
@@ -51,6 +56,7 @@ class MessageOrigin:
     is_to_owner: bool = False
     delivery_id: UUID | None = None
     reply_number: int | None = None
+    shared_message_id: UUID | None = None
 
 
 def log_sent_messages(
@@ -69,15 +75,20 @@ def log_sent_messages(
             "token": content.token if (content := message.reminder or message.conversation) else None,
             "delivery_id": origin.delivery_id,
             "reply_number": origin.reply_number,
+            "shared_message_id": origin.shared_message_id,
             "sent_at": transaction.now,
         }
         for message, origin in messages
     ]
     if rows:
         statement = insert(SentMessage)
-        retry_values = {name: statement.excluded[name] for name in ("sent_at", "reply_number", "has_failed")}
+        retry_columns = ("sent_at", "first_line", "reply_number", "shared_message_id", "has_failed")
+        retry_values = {name: statement.excluded[name] for name in retry_columns}
+        # A retry can regroup the attempts, and a link that was already sent must keep working.
+        token = func.coalesce(statement.excluded.token, SentMessage.token)
         transaction.session.connection().execute(
-            statement.on_conflict_do_update(index_elements=["id"], set_=retry_values), rows
+            statement.on_conflict_do_update(index_elements=["id"], set_={**retry_values, "token": token}),
+            rows,
         )
 
 
@@ -107,7 +118,8 @@ def log_send_outcomes(
 
 def mark_messages_failed(session: Session, message_ids: Collection[UUID]) -> None:
     if message_ids:
-        session.execute(update(SentMessage).where(SentMessage.id.in_(message_ids)).values(has_failed=True))
+        has_id = or_(SentMessage.id.in_(message_ids), SentMessage.shared_message_id.in_(message_ids))
+        session.execute(update(SentMessage).where(has_id).values(has_failed=True))
 
 
 def find_sent_message(transaction: Transaction, token: str) -> SentMessage | None:

@@ -29,10 +29,9 @@ class OptOutSet:
         return not self._scopes.isdisjoint([(address, None), (address, owner_id)])
 
 
-def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
-    """Return the attempts to skip, and count the others against the quotas."""
+def find_rule_violations(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
     opt_outs = OptOutSet(transaction, [attempt.address for attempt in attempts])
-    reasons = {
+    return {
         attempt: reason
         for attempt in attempts
         if (
@@ -41,15 +40,20 @@ def find_skip_reasons(transaction: Transaction, attempts: Sequence[Attempt]) -> 
             )
         )
     }
+
+
+def consume_message_quotas(
+    transaction: Transaction, groups: Sequence[Sequence[Attempt]]
+) -> dict[Attempt, SkipReason]:
+    """Count each of `groups` as one message, and return the attempts of those that exceed a limit."""
     # A step that was throttled, or whose lease has expired, was counted when it was first claimed.
     quota_requests = [
         QuotaRequest(attempt.id, attempt.delivery.occurrence.owner_id, attempt.channel, attempt.address)
-        for attempt in attempts
+        for attempt, *_others in groups
         if not (attempt.delivery.lease_expires_at or attempt.delivery.throttled_since)
-        and attempt not in reasons
     ]
     limits = consume_quotas(transaction, quota_requests)
-    return reasons | {attempt: limits[attempt.id] for attempt in attempts if attempt.id in limits}
+    return {attempt: limits[group[0].id] for group in groups if group[0].id in limits for attempt in group}
 
 
 def find_rule_violation(

@@ -6,6 +6,8 @@ from uuid import uuid4
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.backups import preload_backup_contacts
+from belfry.reminders.delivery.groups import complete_groups
 from belfry.reminders.delivery.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus
 from belfry.reminders.delivery.queries import claim_due_deliveries
@@ -17,7 +19,8 @@ BATCH_SIZE = 500
 def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[Delivery]:
     """Lock the deliveries that are due on `channel`, expire the stale ones and return the others."""
     current_deliveries = []
-    for delivery in claim_due_deliveries(transaction.session, channel, transaction.now, limit):
+    due_deliveries = claim_due_deliveries(transaction.session, channel, transaction.now, limit)
+    for delivery in complete_groups(transaction, channel, due_deliveries):
         if lifecycle.is_stale(delivery, transaction.now):
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
@@ -63,6 +66,7 @@ def expire_unanswered_deliveries(runtime: Runtime) -> int:
     """End one batch of the deliveries whose last gap has passed, and return its size."""
     with runtime.begin_transaction() as transaction:
         deliveries = claim_due_deliveries(transaction.session, None, transaction.now, BATCH_SIZE)
+        preload_backup_contacts(transaction, [delivery.occurrence.reminder for delivery in deliveries])
         for delivery in deliveries:
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)

@@ -59,7 +59,10 @@ def load_synced_occurrences(
     records = {
         occurrence.id: SyncedOccurrenceRecord.model_validate(occurrence)
         for occurrence in session.scalars(
-            query.options(selectinload(deliveries).joinedload(Delivery.attempts))
+            query.options(
+                selectinload(deliveries).joinedload(Delivery.attempts),
+                selectinload(Occurrence.backup_deliveries).joinedload(Delivery.attempts),
+            )
         )
     }
     for occurrence_id in records.keys() & summaries.keys():
@@ -72,6 +75,7 @@ def load_occurrence_details(session: Session, owner_id: UUID, occurrence_id: UUI
         select(Occurrence)
         .filter_by(id=occurrence_id, owner_id=owner_id)
         .options(selectinload(Occurrence.deliveries).joinedload(Delivery.attempts))
+        .options(selectinload(Occurrence.backup_deliveries).joinedload(Delivery.attempts))
     )
     if occurrence is None:
         raise NotFoundError("id", occurrence_id)

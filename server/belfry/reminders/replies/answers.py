@@ -1,12 +1,14 @@
 """The wording that Belfry's answers to recipients share."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 
 from babel.lists import format_list
 
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.backup_content import build_backup_content
 from belfry.reminders.delivery.messages import build_reminder_content, is_event_reminder
-from belfry.reminders.delivery.models import Attempt
+from belfry.reminders.delivery.models import Attempt, DeliveryRole
 from belfry.reminders.delivery.recipient_actions import is_bill_unpaid
 from belfry.reminders.delivery.sent_messages import SentMessage
 
@@ -31,26 +33,56 @@ def describe_senders(messages: Sequence[SentMessage]) -> str:
     )
 
 
+def describe_reminders(transaction: Transaction, attempts: Sequence[Attempt]) -> str:
+    """Return text such as '"Aspirin" and "Eye drops" (08:00)'."""
+    names_by_time = defaultdict(list)
+    for attempt in attempts:
+        content = build_reminder_content(transaction, attempt)
+        # All alerts to a team have the same title.
+        name = quote_text(content.body) if content.is_alert and content.body else f'"{content.title}"'
+        names_by_time[content.time_text].append(name)
+    parts = [
+        f"{format_list(names, locale='en_GB')} ({time_text})" for time_text, names in names_by_time.items()
+    ]
+    return format_list(parts, locale="en_GB")
+
+
 def describe_reminder(transaction: Transaction, attempt: Attempt) -> str:
-    content = build_reminder_content(transaction, attempt)
-    # All alerts to a team have the same title.
-    name = quote_text(content.body) if content.is_alert and content.body else f'"{content.title}"'
-    return f"{name} ({content.time_text})"
+    return describe_reminders(transaction, [attempt])
 
 
-def describe_confirmation(transaction: Transaction, attempt: Attempt) -> str:
-    delivery, description = attempt.delivery, describe_reminder(transaction, attempt)
-    if delivery.is_owner and is_bill_unpaid(transaction, delivery.occurrence):
-        return (
-            f"We've stopped the reminder, but {description} isn't marked paid yet. Open Belfry to finish it."
-        )
-    is_event = is_event_reminder(delivery.occurrence.reminder)
-    return f"Thanks, {description} is {'confirmed' if is_event else 'marked done'}."
+def describe_state(transaction: Transaction, attempts: Sequence[Attempt], state: str) -> str:
+    return f"{describe_reminders(transaction, attempts)} {'are' if attempts[1:] else 'is'} {state}."
+
+
+def describe_confirmation(transaction: Transaction, attempts: Sequence[Attempt]) -> str:
+    unpaid_attempts = [
+        attempt
+        for attempt in attempts
+        if attempt.delivery.is_owner and is_bill_unpaid(transaction, attempt.delivery.occurrence)
+    ]
+    sentences = [
+        f"We've stopped the reminder, but {describe_reminder(transaction, attempt)} isn't marked paid yet. "
+        "Open Belfry to finish it."
+        for attempt in unpaid_attempts
+    ]
+    if done_attempts := [attempt for attempt in attempts if attempt not in unpaid_attempts]:
+        state = "confirmed" if is_event_reminder(attempts[0].delivery.occurrence.reminder) else "marked done"
+        sentences.insert(0, f"Thanks, {describe_state(transaction, done_attempts, state)}")
+    return " ".join(sentences)
 
 
 def list_choices(transaction: Transaction, heading: str, keyword: str, attempts: Sequence[Attempt]) -> str:
     choices = [
-        f"{keyword} {attempt.reply_number} for {describe_reminder(transaction, attempt)}"
+        _describe_choice(transaction, keyword, attempt)
         for attempt in sorted(attempts, key=lambda attempt: attempt.reply_number or 0)
     ]
     return "\n".join([heading, *choices])
+
+
+def _describe_choice(transaction: Transaction, keyword: str, attempt: Attempt) -> str:
+    description = describe_reminder(transaction, attempt)
+    if attempt.delivery.role is DeliveryRole.BACKUP:
+        names = build_backup_content(attempt.delivery).names
+        return f"OK {attempt.reply_number} to check on {names} about {description}"
+    return f"{keyword} {attempt.reply_number} for {description}"

@@ -25,6 +25,8 @@ class Match:
     """True if a token, a quotation or a reply number names `message`; otherwise it is only the latest."""
     has_unknown_quotation: bool = False
     """True if the reply quotes a message that is not in the log, such as one of Belfry's answers."""
+    numbered_messages: Sequence[SentMessage] = ()
+    """The latest message of each reply number, if the reply gives numbers."""
 
 
 def find_referenced_message(transaction: Transaction, inbound: InboundReply) -> SentMessage | None:
@@ -79,7 +81,8 @@ def match_message(
     if len(list_senders(named_messages or messages)) != 1:
         return None
     if named_messages:
-        return Match(named_messages[0], is_explicit=True)
+        numbered_messages = named_messages if interpretation.numbers else []
+        return Match(named_messages[0], is_explicit=True, numbered_messages=numbered_messages)
     return Match(messages[0], has_unknown_quotation=has_unknown_reference or bool(interpretation.quotation))
 
 
@@ -90,7 +93,9 @@ def _list_named_messages(
         linked_messages = [message for message in messages if message.token and message.token in quotation]
         return linked_messages or [message for message in messages if _is_quoted(message, quotation)]
     if interpretation.intent in NUMBERED_INTENTS:
-        return [message for message in messages if interpretation.numbers == (message.reply_number,)][:1]
+        messages_by_number = {message.reply_number: message for message in reversed(messages)}
+        if messages_by_number.keys() >= set(interpretation.numbers):
+            return [messages_by_number[number] for number in interpretation.numbers]
     return []
 
 

@@ -13,6 +13,10 @@ from belfry.reminders.delivery.models import AttemptResult, SkipReason
 
 class ReplyOutcome(StrEnum):
     CONFIRMED = "confirmed"
+    TOOK_OVER = "took_over"
+    """A backup will check on the recipients."""
+    UNAVAILABLE = "unavailable"
+    """A backup cannot check."""
     DECLINED = "declined"
     SNOOZED = "snoozed"
     OPTED_OUT = "opted_out"
@@ -73,6 +77,8 @@ class Reply(Record):
     # No foreign keys: a reply outlives its reminder.
     occurrence_id: Mapped[UUID | None]
     delivery_id: Mapped[UUID | None]
+    other_delivery_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The further deliveries of a reply to several reminders."""
     referenced_message_id: Mapped[UUID | None]
     """The sent message that the reply's token or quotation names."""
 

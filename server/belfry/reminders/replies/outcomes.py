@@ -1,5 +1,6 @@
 """Decides the outcome of a reply whose account is known. A wrong confirmation is the worst result."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime
 from zoneinfo import ZoneInfo
@@ -10,6 +11,7 @@ from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.messages import find_announced_time, is_event_reminder
+from belfry.reminders.delivery.models import Attempt, DeliveryRole
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies import answers
@@ -74,12 +76,9 @@ def apply_matched_reply(
 def _assign_reply(transaction: Transaction, reply: Reply, target: ReplyTarget) -> Contact | None:
     message, contact = target.match.message, None
     if target.attempt:
-        delivery = target.attempt.delivery
-        reply.occurrence_id, reply.delivery_id, contact = (
-            delivery.occurrence_id,
-            delivery.id,
-            delivery.contact,
-        )
+        contact = target.attempt.delivery.contact
+        open_attempts = [attempt for attempt in target.attempts if attempt in target.open_attempts]
+        _link_deliveries(reply, open_attempts or target.attempts)
     if contact is None and not message.is_to_owner:
         has_address = or_(Contact.phone == reply.address, Contact.email == reply.address)
         query = select(Contact).where(Contact.owner_id == message.owner_id, has_address)
@@ -87,6 +86,11 @@ def _assign_reply(transaction: Transaction, reply: Reply, target: ReplyTarget) -
     reply.owner_id, reply.is_from_owner = message.owner_id, message.is_to_owner
     reply.contact_id = contact.id if contact else None
     return contact
+
+
+def _link_deliveries(reply: Reply, attempts: Sequence[Attempt]) -> None:
+    reply.occurrence_id, reply.delivery_id = attempts[0].delivery.occurrence_id, attempts[0].delivery_id
+    reply.other_delivery_ids = [attempt.delivery_id for attempt in attempts[1:]]
 
 
 def _build_context(
@@ -97,7 +101,12 @@ def _build_context(
         return ReplyContext(names=names)
     delivery = target.attempt.delivery
     reminder = delivery.occurrence.reminder
-    context = ReplyContext(names=names, title=reminder.title)
+    context = ReplyContext(
+        names=names,
+        title=reminder.title,
+        is_backup=delivery.role is DeliveryRole.BACKUP,
+        has_several_reminders=len(target.attempts) > 1,
+    )
     if not is_event_reminder(reminder):
         return context
     time_zone = ZoneInfo((get_recipient(delivery) or reminder).time_zone)
@@ -115,6 +124,8 @@ def _apply_command(
     if result is None:
         return None
     reply.outcome = result.outcome
+    if result.attempts:
+        _link_deliveries(reply, result.attempts)
     if result.outcome in (ReplyOutcome.CONFIRMED, ReplyOutcome.DECLINED):
         reply.applied_at = transaction.now
     if result.outcome is ReplyOutcome.DECLINED:

@@ -1,7 +1,8 @@
 """Applies a confirmation, snooze or refusal to the reminder that a reply answers, if that is certain."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, or_, select
@@ -9,10 +10,19 @@ from sqlalchemy import and_, or_, select
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
+from belfry.reminders.delivery.backup_actions import can_take_over
+from belfry.reminders.delivery.backup_content import build_backup_content
+from belfry.reminders.delivery.backups import have_contacts_confirmed
 from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES, is_acknowledgeable
 from belfry.reminders.delivery.messages import is_event_reminder
-from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
-from belfry.reminders.delivery.queries import lock_attempts
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+)
+from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, apply_recipient_action
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
@@ -29,21 +39,29 @@ MAX_CLOCK_SKEW = timedelta(seconds=30)
 @dataclass(frozen=True)
 class ReplyTarget:
     match: Match
-    attempt: Attempt | None
-    """`None` if the matched message is not a reminder, or its reminder was deleted."""
+    attempts: list[Attempt]
+    """Those of the matched messages, by reply number. Empty if they carry no reminder that still exists."""
     open_attempts: list[Attempt]
-    """One per delivery that the reply could mean: that of `attempt` if it is open, and those escalating."""
+    """One per delivery that the reply could mean: the open ones of `attempts`, and those escalating."""
+
+    @property
+    def attempt(self) -> Attempt | None:
+        """The first of `attempts`, preferably an open one."""
+        return min(self.attempts, key=lambda attempt: attempt not in self.open_attempts, default=None)
 
 
 @dataclass(frozen=True)
 class CommandResult:
     outcome: ReplyOutcome
     answer: str
+    attempts: Sequence[Attempt] = ()
+    """The attempts that the reply changed."""
 
 
 def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
     message = match.message
-    condition = Attempt.id == message.id
+    message_ids = {item.shared_message_id or item.id for item in [message, *match.numbered_messages]}
+    condition = or_(*map(build_message_condition, message_ids))
     if not match.is_explicit:
         escalating_ids = transaction.session.scalars(
             select(SentMessage.id)
@@ -54,56 +72,91 @@ def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
         ).all()
         condition = or_(condition, Attempt.id.in_(escalating_ids))
     lock_attempt_sources(transaction, condition)
-    # The matched attempt comes last, so that it represents its delivery.
-    attempts = sorted(lock_attempts(transaction.session, condition), key=lambda item: item.id == message.id)
+    attempts = sorted(lock_attempts(transaction.session, condition), key=lambda item: item.reply_number or 0)
+    matched_attempts = list(
+        {
+            item.delivery_id: item for item in attempts if (item.shared_message_id or item.id) in message_ids
+        }.values()
+    )
+    # A matched attempt comes last, so that it represents its delivery.
     open_attempts = {
         attempt.delivery_id: attempt
-        for attempt in attempts
-        if is_acknowledgeable(attempt.delivery.status, attempt.delivery.ended_at, transaction.now)
+        for attempt in [*attempts, *matched_attempts]
+        if _is_open(attempt.delivery, transaction.now)
     }
-    matched_attempt = next((attempt for attempt in attempts if attempt.id == message.id), None)
-    return ReplyTarget(match, matched_attempt, list(open_attempts.values()))
+    return ReplyTarget(match, matched_attempts, list(open_attempts.values()))
 
 
 def apply_command(
     transaction: Transaction, reply: Reply, target: ReplyTarget, interpretation: Interpretation
 ) -> CommandResult | None:
     """Return `None` if the owner has to decide what `reply` means."""
-    attempt, intent, message = target.attempt, interpretation.intent, target.match.message
-    if message.delivery_id is None or interpretation.numbers not in ((), (message.reply_number,)):
+    intent, numbers, message = interpretation.intent, set(interpretation.numbers), target.match.message
+    known_numbers = {message.reply_number, *(attempt.reply_number for attempt in target.attempts)}
+    if message.delivery_id is None or not numbers <= known_numbers:
         return None
-    if attempt is None:
+    meant_attempts = [item for item in target.attempts if not numbers or item.reply_number in numbers]
+    if not meant_attempts:
         return _report_no_effect(transaction, target, "That reminder no longer needs an answer.")
+    if len({attempt.delivery.role for attempt in meant_attempts}) > 1:
+        return None
 
+    attempts = [attempt for attempt in meant_attempts if attempt in target.open_attempts]
+    attempt = (attempts or meant_attempts)[0]
+    is_backup = attempt.delivery.role is DeliveryRole.BACKUP
     is_certain = target.match.is_explicit or _is_latest_message_meant(reply, target.match, attempt)
-    has_alternatives = any(other is not attempt for other in target.open_attempts)
-    reminder = attempt.delivery.occurrence.reminder
-    if intent is ReplyIntent.DECLINE:
+    has_alternatives = any(other not in target.attempts for other in target.open_attempts)
+    if intent is ReplyIntent.DECLINE and not is_backup:
         return _decline_event(transaction, reply, attempt) if is_certain and not has_alternatives else None
-    if intent is ReplyIntent.CONFIRM and is_event_reminder(reminder):
+    if intent is ReplyIntent.CONFIRM and is_event_reminder(attempt.delivery.occurrence.reminder):
         is_meant = is_certain and _is_acceptance_meant(
             transaction, reply, target.match, attempt, interpretation
         )
         return _accept_event(transaction, reply, target, attempt) if is_meant else None
-    if attempt not in target.open_attempts:
-        is_done = attempt.delivery.status in CONFIRMED_STATUSES and not reminder.is_informational
-        state = "is already done" if is_done else "no longer needs an answer"
-        return _report_no_effect(
-            transaction, target, f"{answers.describe_reminder(transaction, attempt)} {state}."
-        )
-    if not is_certain:
+    if not attempts:
+        return _report_no_effect(transaction, target, _describe_closed_attempts(transaction, meant_attempts))
+    if not is_certain or (has_alternatives and intent is ReplyIntent.DECLINE):
         return None
     if interpretation.is_acknowledgement and has_open_conversation(transaction, reply, target.match, attempt):
         return None
+    keyword = "DONE" if intent is ReplyIntent.CONFIRM else "SNOOZE"
     if has_alternatives:
-        keyword = "DONE" if intent is ReplyIntent.CONFIRM else "SNOOZE"
         question = answers.list_choices(transaction, "Which one? Reply", keyword, target.open_attempts)
+        return CommandResult(ReplyOutcome.AMBIGUOUS, question)
+    if is_backup:
+        return _answer_as_backup(transaction, reply, target.attempts, intent)
+    if interpretation.is_acknowledgement and _has_partial_answer(target):
+        # This "ok" may only acknowledge Belfry's list of the reminders that are still open.
+        question = answers.list_choices(transaction, "To confirm, reply", keyword, attempts)
         return CommandResult(ReplyOutcome.AMBIGUOUS, question)
     if intent is ReplyIntent.SNOOZE:
         minutes = interpretation.snooze_minutes or RECIPIENT_SNOOZE_MINUTES
-        return _snooze_reminder(transaction, reply, attempt, minutes)
-    apply_recipient_action(transaction, attempt, RecipientAction.ACKNOWLEDGE, _get_method(reply))
-    return CommandResult(ReplyOutcome.CONFIRMED, answers.describe_confirmation(transaction, attempt))
+        return _snooze_reminders(transaction, reply, attempts, minutes)
+    return _confirm_reminders(transaction, reply, target, attempts)
+
+
+def _is_open(delivery: Delivery, now: datetime) -> bool:
+    if delivery.role is DeliveryRole.RECIPIENT:
+        return is_acknowledgeable(delivery.status, delivery.ended_at, now)
+    return can_take_over(delivery, now)
+
+
+def _has_partial_answer(target: ReplyTarget) -> bool:
+    return any(
+        item.delivery.acknowledgement_method is AcknowledgementMethod.REPLY for item in target.attempts
+    )
+
+
+def _describe_closed_attempts(transaction: Transaction, attempts: Sequence[Attempt]) -> str:
+    deliveries = [attempt.delivery for attempt in attempts]
+    if deliveries[0].role is DeliveryRole.BACKUP:
+        is_done = all(have_contacts_confirmed(delivery.occurrence) for delivery in deliveries)
+    else:
+        is_done = all(delivery.status in CONFIRMED_STATUSES for delivery in deliveries)
+    if is_done and not deliveries[0].occurrence.reminder.is_informational:
+        return answers.describe_state(transaction, attempts, "already done")
+    verb = "need" if attempts[1:] else "needs"
+    return f"{answers.describe_reminders(transaction, attempts)} no longer {verb} an answer."
 
 
 def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bool:
@@ -146,7 +199,7 @@ def _accept_event(
         return CommandResult(ReplyOutcome.AMBIGUOUS, question)
     if not apply_recipient_action(transaction, attempt, RecipientAction.ACKNOWLEDGE, _get_method(reply)):
         return None
-    return CommandResult(ReplyOutcome.CONFIRMED, answers.describe_confirmation(transaction, attempt))
+    return CommandResult(ReplyOutcome.CONFIRMED, answers.describe_confirmation(transaction, [attempt]))
 
 
 def _decline_event(transaction: Transaction, reply: Reply, attempt: Attempt) -> CommandResult | None:
@@ -156,13 +209,53 @@ def _decline_event(transaction: Transaction, reply: Reply, attempt: Attempt) -> 
     return CommandResult(ReplyOutcome.DECLINED, f"We've passed on that you can't come to {description}.")
 
 
-def _snooze_reminder(
-    transaction: Transaction, reply: Reply, attempt: Attempt, minutes: int
+def _confirm_reminders(
+    transaction: Transaction, reply: Reply, target: ReplyTarget, attempts: Sequence[Attempt]
+) -> CommandResult:
+    _apply_action(transaction, reply, attempts, RecipientAction.ACKNOWLEDGE)
+    answer = answers.describe_confirmation(transaction, attempts)
+    if remaining_attempts := [item for item in target.attempts if _is_open(item.delivery, transaction.now)]:
+        answer = answers.list_choices(
+            transaction, f"{answer} For the rest, reply", "DONE", remaining_attempts
+        )
+    return CommandResult(ReplyOutcome.CONFIRMED, answer, attempts)
+
+
+def _snooze_reminders(
+    transaction: Transaction, reply: Reply, attempts: Sequence[Attempt], minutes: int
 ) -> CommandResult | None:
-    if not apply_recipient_action(transaction, attempt, RecipientAction.SNOOZE, _get_method(reply), minutes):
+    snoozed_attempts = _apply_action(transaction, reply, attempts, RecipientAction.SNOOZE, minutes)
+    if not snoozed_attempts:
         return None
-    description = answers.describe_reminder(transaction, attempt)
-    return CommandResult(ReplyOutcome.SNOOZED, f"{description} is snoozed for {minutes} minutes.")
+    answer = answers.describe_state(transaction, snoozed_attempts, f"snoozed for {minutes} minutes")
+    return CommandResult(ReplyOutcome.SNOOZED, answer, snoozed_attempts)
+
+
+def _answer_as_backup(
+    transaction: Transaction, reply: Reply, attempts: Sequence[Attempt], intent: ReplyIntent
+) -> CommandResult | None:
+    """A backup checks on a person, so the answer covers the whole message."""
+    if intent is ReplyIntent.DECLINE:
+        _apply_action(transaction, reply, attempts, RecipientAction.DECLINE)
+        return CommandResult(ReplyOutcome.UNAVAILABLE, "Thanks for telling us that you can't check.")
+    names = build_backup_content(attempts[0].delivery).names
+    _apply_action(transaction, reply, attempts, RecipientAction.ACKNOWLEDGE)
+    return CommandResult(ReplyOutcome.TOOK_OVER, f"Thanks for checking on {names}. We won't ask anyone else.")
+
+
+def _apply_action(
+    transaction: Transaction,
+    reply: Reply,
+    attempts: Sequence[Attempt],
+    action: RecipientAction,
+    snooze_minutes: int = RECIPIENT_SNOOZE_MINUTES,
+) -> list[Attempt]:
+    """Return the `attempts` whose state allowed `action`."""
+    return [
+        attempt
+        for attempt in attempts
+        if apply_recipient_action(transaction, attempt, action, _get_method(reply), snooze_minutes)
+    ]
 
 
 def _get_method(reply: Reply) -> AcknowledgementMethod:

@@ -33,15 +33,17 @@ def mark_replies_read(transaction: Transaction, owner_id: UUID, reply_ids: Colle
 
 
 def review_reply(transaction: Transaction, owner_id: UUID, reply_id: UUID, decision: ReplyDecision) -> None:
-    """Apply `decision` to the one delivery that the reply answers."""
+    """Apply `decision` to the deliveries that the reply answers."""
     reply = transaction.session.scalar(select(Reply).filter_by(id=reply_id, owner_id=owner_id))
     if reply is None:
         raise NotFoundError("id", reply_id)
-    occurrences = lock_occurrences(transaction.session, Occurrence.id == reply.occurrence_id)
+    delivery_ids = [reply.delivery_id, *reply.other_delivery_ids]
+    occurrence_ids = select(Delivery.occurrence_id).where(Delivery.id.in_(delivery_ids))
+    occurrences = lock_occurrences(transaction.session, Occurrence.id.in_(occurrence_ids))
     transaction.session.refresh(reply, with_for_update=True)
     for occurrence in occurrences:
         for delivery in occurrence.deliveries:
-            if delivery.id == reply.delivery_id and not delivery.is_owner:
+            if delivery.id in delivery_ids and not delivery.is_owner:
                 _apply_decision(transaction, reply, delivery, decision)
         lifecycle.refresh_occurrence(transaction, occurrence)
     reply.decision = decision

@@ -29,6 +29,7 @@ class ReplyRecord(ResponseSchema):
     answer: str | None
     occurrence_id: UUID | None
     delivery_id: UUID | None
+    other_delivery_ids: list[UUID]
 
 
 class ReplyReview(RequestSchema):

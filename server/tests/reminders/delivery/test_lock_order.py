@@ -91,7 +91,7 @@ def test_link_waits_for_the_deletion_of_its_task(run_concurrently, client, task_
 
     response = run_concurrently(Task, task_id, delete_in_app, lambda: client.post(url))
 
-    assert response.status_code == 404
+    assert "Nothing to answer" in response.text
 
 
 def test_keypad_waits_for_the_completion_of_its_task(
@@ -130,7 +130,7 @@ def test_reply_waits_for_the_deletion_of_its_habit(run_concurrently, account, se
         reply_done,
     )
 
-    assert answer == "Belfry: No reminder is waiting for that answer."
+    assert answer == "Belfry: That reminder no longer needs an answer."
 
 
 def test_reply_waits_for_the_deletion_of_its_bill(
@@ -143,7 +143,7 @@ def test_reply_waits_for_the_deletion_of_its_bill(
         Bill, bill_id, lambda transaction, bill: delete_bill(transaction, bill.owner_id, bill.id), reply_done
     )
 
-    assert answer == "Belfry: No reminder is waiting for that answer."
+    assert answer == "Belfry: That reminder no longer needs an answer."
 
 
 def test_account_deletion_waits_for_the_completion_of_a_task(

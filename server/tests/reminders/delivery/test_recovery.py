@@ -66,8 +66,8 @@ def test_expired_lease_is_retried_as_the_same_attempt(delivery_driver, account, 
 
 def test_concurrent_workers_send_each_reminder_once(runtime, senders, create_reminder):
     titles = [f"Reminder {index}" for index in range(10)]
-    for title in titles:
-        create_reminder(title=title)
+    for index, title in enumerate(titles):
+        create_reminder(title=title, due_at=f"2027-01-08T08:5{index}:00Z")
     senders[Channel.SMS].max_concurrency = 1
 
     with ThreadPoolExecutor(3) as executor:

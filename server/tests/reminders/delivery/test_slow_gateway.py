@@ -83,6 +83,19 @@ def test_message_that_was_never_sent_leaves_no_attempt(
     assert list_attempts(account) == []
 
 
+def test_waiting_shared_message_loses_a_confirmed_reminder(
+    delivery_driver, account, senders, create_reminder, waiting_reminder_id
+):
+    create_reminder(title="Vitamins")
+    senders[Channel.SMS] = SlowSender(
+        lambda: account.post(f"/reminders/{waiting_reminder_id}/acknowledge", {"local_date": DUE_DATE})
+    )
+
+    _, message = delivery_driver.expect_messages("09:00", SMS_TO_MUM, SMS_TO_DAD)
+
+    assert message.subject == "Maya: Vitamins"
+
+
 def test_waiting_message_follows_a_snooze(delivery_driver, account, senders, waiting_reminder_id):
     snooze = {"local_date": DUE_DATE, "until": "2027-01-08T09:30:00Z"}
     senders[Channel.SMS] = SlowSender(

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -63,3 +63,34 @@ def test_engine_runs_the_steps_of_the_test_vector(account, delivery_driver, expe
         for attempt in occurrence["deliveries"][0]["attempts"]
     ]
     assert actual == [step for step in expected_steps if step["skip_reason"] != "superseded"]
+
+
+@pytest.mark.parametrize("case", VECTORS["backup_cases"], ids=lambda case: case["name"])
+def test_engine_runs_the_backup_steps_of_the_test_vector(
+    account, delivery_driver, create_reminder, tom_id, case
+):
+    fields = VECTORS["reminder"] | case["reminder"]
+    contact_ids = {"owner": None, "Tom": tom_id}
+    backups = [
+        {"contact_id": contact_ids[item["person"]], "channels": item["channels"]} for item in case["backups"]
+    ]
+    create_reminder(backups=backups, **fields)
+
+    for minutes in range(0, 70, 10):
+        delivery_driver.run_at(
+            (datetime.fromisoformat(fields["due_at"]) + timedelta(minutes=minutes)).isoformat()
+        )
+
+    occurrence = min(account.list_records("occurrences"), key=lambda record: record["scheduled_at"])
+    deliveries = {delivery["contact_id"]: delivery for delivery in occurrence["backup_deliveries"]}
+    actual = [
+        {
+            "person": backup["person"],
+            "channel": attempt["channel"],
+            "time": f"{datetime.fromisoformat(attempt['attempted_at']):%H:%M}",
+            "skip_reason": attempt["skip_reason"],
+        }
+        for backup in case["backups"]
+        for attempt in deliveries[contact_ids[backup["person"]]]["attempts"]
+    ]
+    assert actual == [step for step in case["expected"] if step["skip_reason"] != "superseded"]

@@ -1,3 +1,4 @@
+import { BACKUP_FIELDS_MIGRATION } from './backupFields';
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
 import { NOTE_FIELDS_MIGRATION } from './noteFields';
@@ -14,4 +15,5 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   EVENT_SERIES_MIGRATION,
   PLANNER_SCHEDULES_MIGRATION,
   REMINDER_LEADS_MIGRATION,
+  BACKUP_FIELDS_MIGRATION,
 ];

@@ -28,7 +28,12 @@ import {
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import type { Schemas } from '@/services/api/types';
-import { formatMessageAge, getReplyText, getThreadName } from '@/text/messages';
+import {
+  formatMessageAge,
+  getReplyText,
+  getThreadName,
+  getMarkDoneLabel,
+} from '@/text/messages';
 import { formatCount, joinDetails } from '@/text/phrases';
 
 export const MAX_REPLY_CARD_COUNT = 2;
@@ -134,7 +139,7 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
             grows
             isCompact
             variant="secondary"
-            label="Mark done"
+            label={getMarkDoneLabel(latestReply)}
             onPress={() => markReplyDone(latestReply)}
           />
         )}

@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button, Icon, ListRow, Row, RowCard } from '@/components';
 import { ClientAppointments } from '@/components/attendance/ClientAppointments';
+import { DefaultBackupsRow } from '@/components/contacts/DefaultBackupsRow';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { useStartCall } from '@/components/messages/useReplyActions';
@@ -62,6 +63,7 @@ export function PersonOverview({
       <TodaySchedule contact={contact} now={now} />
       <PersonReminders contact={contact} now={now} />
       <RowCard>
+        <DefaultBackupsRow contact={contact} />
         {phone ? (
           <ListRow
             title={formatAddress(phone)}

@@ -1,35 +1,56 @@
+import type { RootState } from '@/app/store';
 import { Bubble } from '@/components/messages/Bubble';
+import type { MessagePart } from '@/domain/messages/threads';
 import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectReminderText } from '@/redux/messages/messages';
-import type { Occurrence, Schemas } from '@/services/api/types';
 import { formatTime } from '@/text/dates';
 import { describeSend } from '@/text/messages';
-import { joinDetails } from '@/text/phrases';
+import { formatNames, joinDetails } from '@/text/phrases';
 
-interface ReminderBubbleProps {
-  occurrence: Occurrence;
-  attempt: Schemas['AttemptRecord'];
-}
-
-export function ReminderBubble({ occurrence, attempt }: ReminderBubbleProps) {
-  const sentText = useAppSelector(state =>
-    selectReminderText(
-      state,
-      occurrence.reminder_id,
-      Date.parse(attempt.attempted_at),
-    ),
-  );
+/** One sent message, with every reminder that it carried. */
+export function ReminderBubble({ parts }: { parts: MessagePart[] }) {
+  const text = useAppSelector(state => selectMessageText(state, parts));
+  const { attempt } = parts[0]!;
   return (
     <Bubble
       variant={wasAttemptSent(attempt) ? 'outgoing' : 'failed'}
-      text={[sentText?.title ?? 'Reminder', sentText?.body]
-        .filter(Boolean)
-        .join('\n')}
+      text={text}
       caption={joinDetails(
         formatTime(attempt.attempted_at),
         describeSend(attempt),
       )}
     />
   );
+}
+
+function selectMessageText(state: RootState, parts: MessagePart[]): string {
+  const lines = parts.flatMap(({ occurrence, role, attempt }) => {
+    const sentText = selectReminderText(
+      state,
+      occurrence.reminder_id,
+      Date.parse(attempt.attempted_at),
+    );
+    const title = sentText?.title ?? 'Reminder';
+    if (role !== 'recipient') {
+      return title;
+    }
+    return [
+      attempt.shared_message_id ? `${attempt.reply_number}. ${title}` : title,
+      sentText?.body,
+    ];
+  });
+  return [getBackupHeading(parts[0]!), ...lines].filter(Boolean).join('\n');
+}
+
+function getBackupHeading({ occurrence, role }: MessagePart): string | null {
+  if (role === 'recipient') {
+    return null;
+  }
+  const names = formatNames(
+    occurrence.deliveries.flatMap(delivery => delivery.recipient_name || []),
+  );
+  return role === 'backup'
+    ? `Can you check on ${names}?`
+    : `Now confirmed for ${names}`;
 }

@@ -9,7 +9,11 @@ import type { Reply } from '@/domain/messages/threads';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { reviewReply, selectReplyDelivery } from '@/redux/messages/messages';
 import { formatTime } from '@/text/dates';
-import { describeReading, getReplyText } from '@/text/messages';
+import {
+  describeReading,
+  getMarkDoneLabel,
+  getReplyText,
+} from '@/text/messages';
 import { joinDetails } from '@/text/phrases';
 import { useStyles } from '../ThreadScreen.styles';
 
@@ -54,13 +58,15 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
       {canAskQuestion && needsDecision(reply, delivery) && (
         <Column style={styles.question}>
           <Text variant="button" color="warning">
-            Is this reminder done?
+            {reply.other_delivery_ids.length > 0
+              ? 'Are all of these reminders done?'
+              : 'Is this reminder done?'}
           </Text>
           <Row wraps gap={10}>
             <Button
               grows
               isCompact
-              label="Mark done"
+              label={getMarkDoneLabel(reply)}
               onPress={() => submitDecision('done')}
             />
             <Button

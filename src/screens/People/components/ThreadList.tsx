@@ -54,9 +54,7 @@ export function ThreadList({ name, entries, now }: ThreadListProps) {
     }
     switch (row.kind) {
       case 'attempt':
-        return (
-          <ReminderBubble occurrence={row.occurrence} attempt={row.attempt} />
-        );
+        return <ReminderBubble parts={row.parts} />;
       case 'confirmation':
         return (
           <Note

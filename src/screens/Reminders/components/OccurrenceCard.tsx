@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { Card, Chip, PendingMarker, Row, Text } from '@/components';
+import { Button, Card, Chip, PendingMarker, Row, Text } from '@/components';
 import { DeliveryDetailsLoader } from '@/components/reminders/DeliveryDetailsLoader';
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
+import { needsCheck } from '@/domain/reminders/backups';
 import { needsAnswer } from '@/domain/reminders/occurrences';
 import {
   createReminderItem,
@@ -12,6 +13,9 @@ import type { Occurrence, Reminder } from '@/services/api/types';
 import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
+import { useAppDispatch } from '@/hooks/useStore';
+import { takeOverOccurrence } from '@/redux/reminders/occurrences';
+import { BackupLog } from './BackupLog';
 
 interface OccurrenceCardProps {
   reminder: Reminder;
@@ -26,6 +30,10 @@ export function OccurrenceCard({
   now,
   onSnooze,
 }: OccurrenceCardProps) {
+  const dispatch = useAppDispatch();
+  const isAlertingBackups =
+    needsCheck(occurrence) &&
+    occurrence.backup_deliveries.some(({ status }) => status === 'active');
   const item = createReminderItem(reminder, occurrence);
   const steps = useRemainingSteps(occurrence);
   return (
@@ -41,6 +49,14 @@ export function OccurrenceCard({
       <OccurrenceLog occurrence={occurrence} />
       {needsAnswer(occurrence) && (
         <OccurrenceButtons item={item} onSnooze={onSnooze} />
+      )}
+      {isAlertingBackups && (
+        <Button
+          isCompact
+          variant="secondary"
+          label="I’ll check"
+          onPress={() => dispatch(takeOverOccurrence(item))}
+        />
       )}
     </Card>
   );
@@ -58,14 +74,20 @@ export function OccurrenceLog({ occurrence }: { occurrence: Occurrence }) {
   if (occurrence.delivery_summary) {
     return <DeliveryDetailsLoader occurrenceId={occurrence.id} />;
   }
-  return occurrence.deliveries.map(delivery => (
-    <View key={delivery.id}>
-      {occurrence.deliveries.length > 1 && (
-        <Text variant="label" color="muted">
-          {delivery.is_owner ? 'You' : delivery.recipient_name}
-        </Text>
-      )}
-      <DeliveryLog occurrence={occurrence} delivery={delivery} />
-    </View>
-  ));
+  return (
+    <>
+      {occurrence.deliveries.map(delivery => (
+        <View key={delivery.id}>
+          {occurrence.deliveries.length + occurrence.backup_deliveries.length >
+            1 && (
+            <Text variant="label" color="muted">
+              {delivery.is_owner ? 'You' : delivery.recipient_name}
+            </Text>
+          )}
+          <DeliveryLog occurrence={occurrence} delivery={delivery} />
+        </View>
+      ))}
+      <BackupLog occurrence={occurrence} />
+    </>
+  );
 }

@@ -14,11 +14,20 @@
       {% for line in reminder.body.splitlines() %}{{ line }}<br />{% endfor %}
     </p>
   {% endif %}
+  {% for item in reminder.items %}
+    <p class="inset" dir="auto" style="margin: {{ 20 if loop.first else 8 }}px 0 0; padding: 12px 16px; border-radius: 14px; background: #eff2f0">
+      <strong>{{ item.reply_number }}. {{ item.title }}</strong>
+      {% for line in (item.body or "").splitlines() %}<br />{{ line }}{% endfor %}
+    </p>
+  {% endfor %}
   {% set labels = {"done": "Confirm or snooze", "yes_or_no": "Say if you can come", "none": "See the details"} %}
   {{ render_button(labels[reminder.response_kind], reminder.acknowledge_url) }}
   {% if accepts_replies and reminder.response_kind != "none" %}
     <p class="muted" style="margin: 16px 0 0; color: #5b6472; font-size: 15px; text-align: center">
       Or just reply <strong>{{ "DONE" if reminder.response_kind == "done" else "YES or NO" }}</strong> to this e-mail.
+      {% if reminder.items %}
+        To confirm only some, add their numbers, as in <strong>DONE {{ reminder.items[0].reply_number }}</strong>.
+      {% endif %}
     </p>
   {% endif %}
   {% if reminder.task_summary %}

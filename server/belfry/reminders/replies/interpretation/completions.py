@@ -95,6 +95,11 @@ GENERIC_COMPLETION = _join_statements(
     "(job|task|everything) (done|complete|completed)",
     "complete|done and dusted|done deal|mission accomplished|ticked off",
 )
+# In answer to several reminders, a statement with a singular or named object may mean only one of them.
+PLURAL_COMPLETION = _join_statements(
+    f"{ACTIVE_SUBJECT}(took|taken|had) (them|those|these|them all|all|all of them)",
+    "(they are )?all taken|taken",
+)
 
 
 def build_completion_patterns(title: str) -> list[str]:

@@ -12,7 +12,11 @@ from enum import StrEnum
 from itertools import groupby
 
 from belfry.reminders.replies.interpretation import phrases
-from belfry.reminders.replies.interpretation.completions import GENERIC_COMPLETION, build_completion_patterns
+from belfry.reminders.replies.interpretation.completions import (
+    GENERIC_COMPLETION,
+    PLURAL_COMPLETION,
+    build_completion_patterns,
+)
 from belfry.reminders.replies.interpretation.event_days import mentions_other_day
 from belfry.reminders.replies.interpretation.generated_texts import is_automatic_reply, parse_reaction
 from belfry.reminders.replies.interpretation.signatures import remove_signature
@@ -51,6 +55,8 @@ class ReplyContext:
     event_date: date | None = None
     today: date | None = None
     """Like `event_date`, in the recipient's time zone."""
+    is_backup: bool = False
+    has_several_reminders: bool = False
 
 
 @dataclass(frozen=True, slots=True)
@@ -125,6 +131,11 @@ def _build_grammar(context: ReplyContext) -> dict[ReplyIntent, tuple[list[str], 
         ReplyIntent.OPT_OUT: ([phrases.OPT_OUT_REQUEST], [phrases.OPT_OUT_FILLER]),
         ReplyIntent.OPT_IN: ([phrases.OPT_IN_REQUEST], [phrases.OPT_IN_FILLER]),
     }
+    if context.is_backup:
+        return consent_grammar | {
+            ReplyIntent.CONFIRM: ([*confirmations, phrases.TAKE_OVER, "done"], [phrases.CONFIRMATION_FILLER]),
+            ReplyIntent.DECLINE: ([phrases.BACKUP_REFUSAL], [phrases.REFUSAL_FILLER]),
+        }
     if context.is_event:
         # "10 minutes" announces a late arrival at an event, so only an explicit request snoozes.
         return consent_grammar | {
@@ -135,9 +146,12 @@ def _build_grammar(context: ReplyContext) -> dict[ReplyIntent, tuple[list[str], 
             ReplyIntent.DECLINE: ([phrases.NUMBERED_REFUSAL, phrases.REFUSAL], [phrases.REFUSAL_FILLER]),
             ReplyIntent.SNOOZE: (snoozes, [phrases.SNOOZE_FILLER]),
         }
+    completions = (
+        [PLURAL_COMPLETION] if context.has_several_reminders else build_completion_patterns(context.title)
+    )
     return consent_grammar | {
         ReplyIntent.CONFIRM: (
-            [*confirmations, GENERIC_COMPLETION, *build_completion_patterns(context.title)],
+            [*confirmations, GENERIC_COMPLETION, *completions],
             [phrases.CONFIRMATION_FILLER],
         ),
         ReplyIntent.SNOOZE: ([*snoozes, phrases.POSTPONEMENT], [phrases.SNOOZE_FILLER]),

@@ -116,6 +116,23 @@ REFUSAL_FILLER = join_alternatives(
     "please|oh|ah|but|unfortunately|sadly|(i am )?afraid( not)?|not this time|[🙁☹😞😔😢]",
 )
 
+# A backup's answers.
+
+OFFER = "((i |we )?(will|shall|can)|let me)"
+CHECKED_PERSON = f"(him|her|them|it|{RELATIVE})"
+TAKE_OVER = (
+    join_alternatives(
+        f"{OFFER} (go and |go )?(check|look|check in|look in)( on {CHECKED_PERSON})?",
+        f"{OFFER} (call|ring|phone|try|visit)( {CHECKED_PERSON})?",
+        f"{OFFER} give {CHECKED_PERSON} a (call|ring)|{OFFER} (go|pop|head)( round| over| in)?",
+        f"(i am |we are )?(checking( on {CHECKED_PERSON})?|(calling|ringing|phoning)( {CHECKED_PERSON})?)",
+        "(i am )?(on it|on my way|(going|heading) (round|over))|omw",
+        "will do|(i|we) will|leave it (to|with) me",
+    )
+    + "( now| right now| right away| straight away)?"
+)
+BACKUP_REFUSAL = "no|👎|❌|no can do|(i |we )?can not( check| go| do it)?( today| tonight| now| right now)?"
+
 # Snoozes.
 
 MINUTES_BY_UNIT = {"minutes": 1, "hours": 60}

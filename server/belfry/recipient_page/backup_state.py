@@ -1,0 +1,38 @@
+"""What the page shows to a backup."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from belfry.core.channel_sender import ReminderContent
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.backup_actions import can_take_over
+from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked
+from belfry.reminders.delivery.messages import build_message_content
+from belfry.reminders.delivery.models import Attempt, DeliveryRole, DeliveryStatus
+
+
+@dataclass(frozen=True)
+class BackupState:
+    content: ReminderContent
+    status: DeliveryStatus
+    can_take_over: bool
+    is_being_checked: bool
+    is_confirmed: bool
+
+
+def build_backup_state(transaction: Transaction, attempts: Sequence[Attempt]) -> BackupState | None:
+    """Return `None` unless `attempts` went to a backup. Unconfirmed reminders hide the confirmed ones."""
+    if not attempts or attempts[0].delivery.role is DeliveryRole.RECIPIENT:
+        return None
+    unconfirmed_attempts = [
+        item for item in attempts if not have_contacts_confirmed(item.delivery.occurrence)
+    ]
+    shown_attempts = unconfirmed_attempts or attempts
+    backup = shown_attempts[0].delivery
+    return BackupState(
+        content=build_message_content(transaction, shown_attempts),
+        status=backup.status,
+        can_take_over=any(can_take_over(attempt.delivery, transaction.now) for attempt in attempts),
+        is_being_checked=is_being_checked(backup.occurrence),
+        is_confirmed=not unconfirmed_attempts,
+    )

@@ -1,0 +1,48 @@
+"""What a backup can answer. Neither answer confirms the reminder."""
+
+from datetime import datetime
+
+from belfry.core.channel_sender import RecipientAction
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.backups import needs_backup
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    AttemptResult,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+)
+from belfry.reminders.delivery.owner_notifications import notify_take_over
+
+
+def can_take_over(backup: Delivery, now: datetime) -> bool:
+    is_open = lifecycle.is_acknowledgeable(backup.status, backup.ended_at, now)
+    return is_open and backup.role is DeliveryRole.BACKUP and needs_backup(backup.occurrence)
+
+
+def record_take_over(transaction: Transaction, backup: Delivery, method: AcknowledgementMethod) -> None:
+    """Record that `backup` will check on the recipients, which stops the other backups."""
+    lifecycle.end_delivery(backup, DeliveryStatus.ACKNOWLEDGED, transaction.now)
+    backup.acknowledgement_method = method
+    backup.sequence_start_at = backup.sequence_start_at or transaction.now
+    if not backup.is_owner:
+        notify_take_over(transaction, backup)
+    lifecycle.refresh_occurrence(transaction, backup.occurrence)
+
+
+def apply_backup_action(
+    transaction: Transaction, attempt: Attempt, action: RecipientAction, method: AcknowledgementMethod
+) -> bool:
+    """Return False if `action` has no effect. A refusal starts the next backup at once."""
+    backup = attempt.delivery
+    if action is RecipientAction.ACKNOWLEDGE and can_take_over(backup, transaction.now):
+        attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
+        record_take_over(transaction, backup, method)
+        return True
+    if action is RecipientAction.DECLINE and can_take_over(backup, transaction.now):
+        lifecycle.end_delivery(backup, DeliveryStatus.DECLINED, transaction.now)
+        lifecycle.refresh_occurrence(transaction, backup.occurrence)
+        return True
+    return False

@@ -1,0 +1,29 @@
+"""Whom a message to a backup is about."""
+
+from babel.lists import format_list
+
+from belfry.core.channel_sender import BackupContent
+from belfry.reminders.delivery.backups import list_contact_deliveries
+from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
+
+MAX_LISTED_NAMES = 3
+
+
+def build_backup_content(backup: Delivery) -> BackupContent:
+    deliveries = list_contact_deliveries(backup.occurrence)
+    unanswered_deliveries = [
+        delivery for delivery in deliveries if delivery.status is DeliveryStatus.EXHAUSTED
+    ]
+    named_deliveries = unanswered_deliveries or deliveries
+    contacts = [delivery.contact for delivery in unanswered_deliveries[:MAX_LISTED_NAMES] if delivery.contact]
+    return BackupContent(
+        names=format_names([delivery.recipient_name for delivery in named_deliveries]),
+        addresses=tuple((contact.name, contact.phone or contact.email or "") for contact in contacts),
+        is_follow_up=backup.role is DeliveryRole.FOLLOW_UP,
+    )
+
+
+def format_names(names: list[str]) -> str:
+    if len(names) > MAX_LISTED_NAMES:
+        names = [*names[: MAX_LISTED_NAMES - 1], f"{len(names) - MAX_LISTED_NAMES + 1} others"]
+    return format_list(names, locale="en_GB")

@@ -1,0 +1,107 @@
+"""Reads the state of an occurrence's backups, which `lifecycle.refresh_occurrence` advances.
+
+Backups follow the recipients who are contacts. The owner's own delivery neither starts nor delays them.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from belfry.contacts.backups import list_backup_contact_ids
+from belfry.contacts.models import Contact
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+    Occurrence,
+)
+from belfry.reminders.delivery.pause_rules import was_paused_after_end
+from belfry.reminders.delivery.recipients import get_backup_channels
+from belfry.reminders.models import Reminder
+
+
+def list_contact_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    return [
+        delivery
+        for delivery in occurrence.deliveries
+        if not delivery.is_owner and delivery.status is not DeliveryStatus.CANCELLED
+    ]
+
+
+def needs_backup(occurrence: Occurrence) -> bool:
+    """Return whether every contact's channels have ended, and one of them has not answered."""
+    deliveries = list_contact_deliveries(occurrence)
+    statuses = {delivery.status for delivery in deliveries if not was_paused_after_end(delivery)}
+    return DeliveryStatus.EXHAUSTED in statuses and DeliveryStatus.ACTIVE not in statuses
+
+
+def have_contacts_confirmed(occurrence: Occurrence) -> bool:
+    statuses = {delivery.status for delivery in list_contact_deliveries(occurrence)}
+    has_confirmation = not statuses.isdisjoint([DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED])
+    return has_confirmation and statuses.isdisjoint([DeliveryStatus.ACTIVE, DeliveryStatus.EXHAUSTED])
+
+
+def was_confirmed_in_app(occurrence: Occurrence) -> bool:
+    methods = {delivery.acknowledgement_method for delivery in occurrence.deliveries}
+    return methods <= {None, AcknowledgementMethod.APP}
+
+
+def list_backups(occurrence: Occurrence) -> list[Delivery]:
+    return [delivery for delivery in occurrence.backup_deliveries if delivery.role is DeliveryRole.BACKUP]
+
+
+def list_started_backups(occurrence: Occurrence, status: DeliveryStatus) -> list[Delivery]:
+    return [
+        backup for backup in list_backups(occurrence) if backup.sequence_start_at and backup.status is status
+    ]
+
+
+def is_being_checked(occurrence: Occurrence) -> bool:
+    return bool(list_started_backups(occurrence, DeliveryStatus.ACKNOWLEDGED))
+
+
+def list_pending_backup_ids(occurrence: Occurrence) -> list[UUID | None]:
+    """Return the `contact_id` of each backup that has not started, in order."""
+    started_ids = {backup.contact_id for backup in list_backups(occurrence) if backup.sequence_start_at}
+    return [
+        contact_id for contact_id in get_backup_channels(occurrence.reminder) if contact_id not in started_ids
+    ]
+
+
+def list_follow_ups(occurrence: Occurrence) -> list[Delivery]:
+    return [
+        delivery
+        for delivery in occurrence.backup_deliveries
+        if delivery.role is DeliveryRole.FOLLOW_UP and delivery.status is not DeliveryStatus.CANCELLED
+    ]
+
+
+def find_follow_up_channel(backup: Delivery) -> Channel | None:
+    """Return a channel that reached `backup` after its last follow-up, preferably a written one."""
+    follow_up_times = [
+        follow_up.sequence_start_at
+        for follow_up in list_follow_ups(backup.occurrence)
+        if follow_up.contact_id == backup.contact_id and follow_up.sequence_start_at
+    ]
+    # The owner gets a push for every confirmation anyway.
+    channels = [
+        attempt.channel
+        for attempt in backup.attempts
+        if attempt.channel is not Channel.PUSH
+        and attempt.skip_reason is None
+        and attempt.failure_reason in (None, FailureReason.TIMEOUT)
+        and all(attempt.attempted_at > follow_up_time for follow_up_time in follow_up_times)
+    ]
+    return min(channels, key=lambda channel: channel is Channel.VOICE, default=None)
+
+
+def preload_backup_contacts(transaction: Transaction, reminders: Sequence[Reminder]) -> None:
+    """Keep the backups of `reminders` in the session's identity map, with one query."""
+    backups = [backup for reminder in reminders for backup in reminder.backups]
+    if contact_ids := set(list_backup_contact_ids(backups)):
+        query = select(Contact).where(Contact.id.in_(contact_ids))
+        transaction.session.info["backup_contacts"] = transaction.session.scalars(query).all()
