@@ -1,6 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { object } from 'yup';
 import {
   Button,
   CurrencyRow,
@@ -13,10 +12,8 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updateAccount } from '@/redux/account/account';
-import { nameSchema } from '@/forms/fieldSchemas';
+import { profileSchema } from '@/forms/accountSchemas';
 import { AuthLayout } from './components/AuthLayout';
-
-const profileSchema = object({ name: nameSchema });
 
 export function ProfileSetupScreen() {
   const { device } = useServices().platform;

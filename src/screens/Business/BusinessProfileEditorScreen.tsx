@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { object } from 'yup';
 import {
   Card,
   ChipButton,
@@ -18,7 +17,7 @@ import {
   selectBusinessProfileId,
   updateBusinessProfile,
 } from '@/redux/teams/business';
-import { createTextSchema, nameSchema } from '@/forms/fieldSchemas';
+import { businessProfileSchema } from '@/forms/accountSchemas';
 
 const SUGGESTED_CATEGORIES = [
   'Hair and beauty',
@@ -31,11 +30,6 @@ const SUGGESTED_CATEGORIES = [
   'Pet care',
 ];
 
-const profileSchema = object({
-  name: nameSchema,
-  category: createTextSchema(60).required('Choose or type a category.'),
-});
-
 export function BusinessProfileEditorScreen() {
   const dispatch = useAppDispatch();
   const [initialProfileId] = useState(useAppSelector(selectBusinessProfileId));
@@ -46,7 +40,7 @@ export function BusinessProfileEditorScreen() {
   } = useEditedRecord(profileSelectors, initialProfileId);
   const { form, values, setField, pickChanges } = useEditorForm(
     { name: profile?.name ?? '', category: profile?.category ?? '' },
-    profileSchema,
+    businessProfileSchema,
   );
 
   return (

@@ -1,8 +1,8 @@
-import { object } from 'yup';
 import { Card, EditorScreen, FormTextField, showToast } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Category, Space } from '@/domain/money/types';
+import { createCategorySchema } from '@/forms/categorySchema';
 import { useEditedRecord, type RecordStatus } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -14,14 +14,7 @@ import {
   selectSpaceCategories,
   updateCategory,
 } from '@/redux/money/categories';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import {
-  createAmountSchema,
-  formatAmountInput,
-  parseAmountInput,
-} from '@/text/amountInput';
-import { nameSchema } from '@/forms/fieldSchemas';
-import { compareText } from '@/text/search';
+import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
 import { CategoryIconPicker } from './components/CategoryIconPicker';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
@@ -71,18 +64,10 @@ function CategoryEditor({
   };
   const { form, bindField, pickChanges } = useEditorForm(
     defaultValues,
-    object({
-      name: nameSchema.test(
-        'unique',
-        getErrorCodeMessage('duplicate_category'),
-        name =>
-          categories.every(
-            other =>
-              other.id === categoryId || compareText(other.name, name) !== 0,
-          ),
-      ),
-      budget: createAmountSchema(space.currency, { isOptional: true }),
-    }),
+    createCategorySchema(
+      space.currency,
+      categories.filter(({ id }) => id !== categoryId),
+    ),
   );
 
   function toCategoryFields({ budget, ...values }: typeof defaultValues) {

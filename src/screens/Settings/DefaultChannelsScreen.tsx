@@ -1,16 +1,12 @@
-import { array, object } from 'yup';
 import { Card, EditorScreen, FieldError, Text } from '@/components';
 import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { channelsSchema } from '@/forms/accountSchemas';
 import { updateAccount } from '@/redux/account/account';
 import { ChannelTestCard } from './components/ChannelTestCard';
-
-const channelsSchema = object({
-  channels: array().min(1, 'Choose at least one way to reach you.'),
-});
 
 export function DefaultChannelsScreen() {
   const dispatch = useAppDispatch();

@@ -1,4 +1,3 @@
-import { object } from 'yup';
 import {
   Avatar,
   Card,
@@ -10,9 +9,7 @@ import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updateAccount } from '@/redux/account/account';
-import { nameSchema } from '@/forms/fieldSchemas';
-
-const profileSchema = object({ name: nameSchema });
+import { profileSchema } from '@/forms/accountSchemas';
 
 export function ProfileEditorScreen() {
   const dispatch = useAppDispatch();

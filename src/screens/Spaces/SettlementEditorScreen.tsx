@@ -1,6 +1,5 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { object, ref, string } from 'yup';
 import {
   Avatar,
   Card,
@@ -16,6 +15,7 @@ import {
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Space } from '@/domain/money/types';
+import { createSettlementSchema } from '@/forms/settlementSchema';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useToday } from '@/hooks/useNow';
@@ -28,11 +28,7 @@ import {
   settlementSelectors,
 } from '@/redux/money/settlements';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
-import {
-  createAmountSchema,
-  formatAmountInput,
-  parseAmountInput,
-} from '@/text/amountInput';
+import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
 import { SettlementBanner } from './components/SettlementBanner';
 import type { SpaceRoutes } from './routes';
 import { useMembers } from './useMembers';
@@ -70,13 +66,7 @@ function SettlementEditor({
       amount: source.amount ? formatAmountInput(source.amount, currency) : '',
       date: source.date ?? today,
     },
-    object({
-      amount: createAmountSchema(currency),
-      from_member_id: string().required('Choose who paid.'),
-      to_member_id: string()
-        .required('Choose who got the money.')
-        .notOneOf([ref('from_member_id')], 'Choose two different people.'),
-    }),
+    createSettlementSchema(currency),
   );
   const { errors } = form.formState;
   const body = {

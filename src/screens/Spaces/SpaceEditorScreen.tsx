@@ -1,4 +1,3 @@
-import { object, string } from 'yup';
 import {
   Card,
   CurrencyRow,
@@ -8,6 +7,7 @@ import {
   Text,
 } from '@/components';
 import { createId } from '@/domain/ids';
+import { spaceSchema, splitNames } from '@/forms/spaceForm';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -19,27 +19,6 @@ import {
   renameSpace,
   spaceSelectors,
 } from '@/redux/money/spaces';
-import { nameSchema } from '@/forms/fieldSchemas';
-import { getMemberNameError } from '@/forms/memberNameError';
-
-function splitNames(text: string): string[] {
-  return text
-    .split(/[,;\n]|\s(?:and|&)\s/)
-    .map(name => name.trim())
-    .filter(Boolean);
-}
-
-const spaceSchema = object({
-  name: nameSchema,
-  memberNames: string().test((text = '', context) => {
-    const message = splitNames(text)
-      .map((name, index, names) =>
-        getMemberNameError(name, names.slice(0, index)),
-      )
-      .find(Boolean);
-    return !message || context.createError({ message });
-  }),
-});
 
 export function SpaceEditorScreen({
   navigation,
