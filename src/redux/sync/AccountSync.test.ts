@@ -1,6 +1,7 @@
 import {
   contactSelectors,
   createContact,
+  deleteContact,
   updateContact,
 } from '@/redux/contacts/contacts';
 import type { AppStore } from '@/app/store';
@@ -153,6 +154,22 @@ describe.each([false, true])(
     });
   },
 );
+
+test('a record commits together with its deletion although another mutation fails their batch', async () => {
+  const dad = buildContact();
+  server.failsWholeBatch = true;
+  server.errorsByText.set('Ana', new ApiError(500));
+  store.dispatch(createContact(dad));
+  queueContacts('Ana');
+  store.dispatch(deleteContact(dad));
+  const [creation, , deletion] = getMutations();
+
+  await flushPromises();
+
+  expect(
+    server.batches.map(batch => batch.mutations.map(({ id }) => id)),
+  ).toContainEqual([creation?.id, deletion?.id]);
+});
 
 test('an expense whose category was deleted is saved without a category', async () => {
   const categoryId = createId();

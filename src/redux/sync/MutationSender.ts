@@ -6,6 +6,7 @@ import type { ApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { sendMutations } from './batches';
 import { listSendableMutations } from './dependencies';
+import { groupRelatedMutationIds } from './mutationGroups';
 import type { SyncStore } from './syncStore';
 import { findUpload, type Mutation } from './writes';
 
@@ -61,13 +62,11 @@ export class MutationSender {
     if (!(await catchRequestError(this.sendQueue()))) {
       return;
     }
-    for (const { id } of listSendableMutations(this.getMutations())) {
-      const batch = listSendableMutations(this.getMutations()).filter(
-        mutation => mutation.id === id,
-      );
-      const error = await catchRequestError(this.sendBatch(batch));
-      if (error) {
-        this.updateMutations([toUpdate(id, error)]);
+    const mutations = listSendableMutations(this.getMutations());
+    // A reminder still commits together with its deletion, unless their own group fails.
+    for (const ids of groupRelatedMutationIds(mutations)) {
+      if (await catchRequestError(this.sendSelection(ids))) {
+        await this.sendSeparately(ids);
       }
     }
   }
@@ -84,6 +83,20 @@ export class MutationSender {
       }
       await this.sendQueue();
     }
+  }
+
+  private async sendSeparately(ids: string[]): Promise<void> {
+    for (const id of ids) {
+      const error = await catchRequestError(this.sendSelection([id]));
+      if (error) {
+        this.updateMutations([toUpdate(id, error)]);
+      }
+    }
+  }
+
+  private sendSelection(ids: string[]): Promise<void> {
+    const mutations = listSendableMutations(this.getMutations());
+    return this.sendBatch(mutations.filter(({ id }) => ids.includes(id)));
   }
 
   private async sendDeferredMutation(mutation: Mutation): Promise<void> {

@@ -46,6 +46,15 @@ const listRecordDependencies = weakMapMemoize(
   },
 );
 
+/** Returns the ids of the records that `mutation` changes or refers to. */
+export function listRecordIds(mutation: Mutation): string[] {
+  return [
+    ...listCreatedIds(mutation),
+    ...listChanges(mutation).map(({ id }) => id),
+    ...listRecordDependencies(mutation).map(({ id }) => id),
+  ];
+}
+
 /** Returns the earlier mutations that each mutation directly depends on, by its id. */
 export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
   const dependenciesById = new Map<string, Dependency[]>();
