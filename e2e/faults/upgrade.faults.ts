@@ -32,7 +32,8 @@ test.afterAll(async () => {
 
 test('the queue of version 0.1.0 has the same effect after the upgrade', async () => {
   const driver = new ServerDriver(server.apiUrl);
-  await driver.setTime(new Date(TEST_NOW).toISOString());
+  // What the queue starts is then due after `check-messages` polls at `TEST_NOW`.
+  await driver.setTime(new Date(TEST_NOW + 1000).toISOString());
   const account = await driver.createAccount({ email: 'maya@example.com' });
 
   const upgradedState = await syncDevice(account, createReleasedStorage());

@@ -2,7 +2,8 @@
 
 `records.json` has the user's fields of the records that 0.1.0 synced from it. `messages.csv` has the
 reminders that 0.1.0 sent from it until `END_TIME`, and `messages_after_queue.csv` those that it sent once the
-write queue of `src/testing/released/storage.json` had been applied.
+write queue of `src/testing/released/storage.json` had been applied. Only its first row is not from 0.1.0,
+which sent nothing to a member who was added during an alert.
 """
 
 import csv
