@@ -30,7 +30,8 @@ const STOPPED_REMINDER_COUNT = 8;
 const COVERED_INTENT_KINDS = [
   'move expense',
   'correct repayment',
-  'edit occurrences',
+  'rename occurrences',
+  'move occurrences',
   expect.stringMatching(/^undo /),
 ];
 const DROP_PERCENT = 15;

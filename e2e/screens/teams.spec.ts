@@ -41,6 +41,10 @@ test.describe('the sample account', () => {
     await app.selectTab('Events');
     await inspectScreen('team-events');
 
+    await app.pressButton('Delete team');
+    await inspectScreen('team-deletion');
+    await app.pressButton('Keep it');
+
     await app.pressButton('Edit team');
     await inspectScreen('team-editor');
   });

@@ -28,6 +28,28 @@ test('accessibility: a conflicting edit is left out of the total until it is rev
   await expect(app.getText('€75.00 in January')).toBeVisible();
 });
 
+test('accessibility: an offline deletion keeps an expense that was corrected meanwhile', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  const space = await loadSpace(account);
+  const expenseId = await space.createExpense('Shoes', 6000);
+  await app.signIn(account, '/money');
+  await app.goOffline();
+  await app.pressButton('Shoes');
+  await app.pressButton('Delete');
+  await space.updateAmount(expenseId, 9000);
+
+  await app.goOnline();
+  await app.pressButton('1 change wasn’t saved');
+  await inspectScreen('unsaved-deletion');
+
+  await app.pressButton('Discard');
+  await expect(app.getButton('Shoes')).toContainText('€90.00');
+});
+
 test('accessibility: a failing change with a dependant', async ({
   app,
   page,

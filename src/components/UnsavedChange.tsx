@@ -30,8 +30,10 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
   const isRefusedSave = isRejected && !isDeletion && !isRefusedUndo;
   const isConflict = isRefusedSave && mutation.errorStatus === CONFLICT_STATUS;
   const canEdit = isRefusedSave && onEdit !== undefined;
+  const isOutdatedDeletion = mutation.errorField === 'known_versions';
   // The server would refuse these again.
-  const canRetry = !canEdit && !isConflict && !isRefusedUndo;
+  const canRetry =
+    !canEdit && !isConflict && !isRefusedUndo && !isOutdatedDeletion;
   const retryMutation = () =>
     dispatch(mutationsUpdated([{ id: mutation.id, status: 'pending' }]));
   return (
@@ -45,7 +47,7 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
         color={isRejected ? 'danger' : 'warning'}
       >
         {isRejected
-          ? `Not saved. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
+          ? `${isOutdatedDeletion ? 'Not deleted' : 'Not saved'}. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
           : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
       </Text>
       <Row>

@@ -1,24 +1,21 @@
 import { expect } from '@playwright/test';
 import type { RootState } from '@/app/store';
 import { buildEqualSplit } from '@/domain/money/splits';
-import type { Expense, Settlement } from '@/domain/money/types';
+import type { Expense } from '@/domain/money/types';
 import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
 } from '@/redux/money/expenses';
-import {
-  deleteSettlement,
-  saveSettlement,
-  settlementSelectors,
-} from '@/redux/money/settlements';
-import {
-  selectSharedSpaces,
-  selectSortedSpaces,
-  selectSpaceMembers,
-} from '@/redux/money/spaces';
+import { selectSortedSpaces } from '@/redux/money/spaces';
 import { selectBalances } from '@/redux/money/spending';
 import { buildExpenseCreate } from '@/testing/money';
+import {
+  AMOUNT_UNIT,
+  createVersionCheck,
+  CREATION_PERCENT,
+  listMemberIds,
+} from './moneyRules';
 import {
   createCreationIntent,
   createDeletionIntent,
@@ -27,9 +24,7 @@ import {
   type Intent,
   type ReferenceModel,
 } from './ReferenceModel';
-
-/** Divisible among one, two or three members, so that the model needs no rounding rule. */
-const AMOUNT_UNIT = 600;
+import { SettlementModel } from './SettlementModel';
 
 /** All members of the space share it equally. */
 interface ModelExpense {
@@ -38,15 +33,6 @@ interface ModelExpense {
   amount: number;
   note: string;
   version: string;
-}
-
-type ModelSettlement = Pick<
-  Settlement,
-  'from_member_id' | 'to_member_id' | 'amount' | 'version'
->;
-
-function listMemberIds(state: RootState, spaceId: string): string[] {
-  return selectSpaceMembers(state, spaceId).map(({ id }) => id);
 }
 
 function toModelExpense({
@@ -63,15 +49,6 @@ function toModelExpense({
     note,
     version,
   };
-}
-
-function toModelSettlement({
-  from_member_id,
-  to_member_id,
-  amount,
-  version,
-}: Settlement): ModelSettlement {
-  return { from_member_id, to_member_id, amount, version };
 }
 
 function generatePayer(
@@ -108,21 +85,17 @@ function saveModelExpense(
 
 export class MoneyModel implements ReferenceModel {
   private readonly expenses = new Map<string, ModelExpense>();
-  private readonly settlements = new Map<string, ModelSettlement>();
+  private readonly settlementModel = new SettlementModel();
 
   performAction(context: ActionContext): Intent {
     const { store, random } = context;
     const expenses = expenseSelectors.selectAll(store.getState());
-    const settlements = settlementSelectors.selectAll(store.getState());
-    const createsRecord = random.generateBoolean(20);
-    if (random.generateBoolean(60)) {
-      return createsRecord || expenses.length === 0
-        ? this.createExpense(context)
-        : this.changeExpense(context, random.pickItem(expenses));
+    if (random.generateBoolean(40)) {
+      return this.settlementModel.performAction(context);
     }
-    return createsRecord || settlements.length === 0
-      ? this.createSettlement(context)
-      : this.changeSettlement(context, random.pickItem(settlements));
+    return expenses.length === 0 || random.generateBoolean(CREATION_PERCENT)
+      ? this.createExpense(context)
+      : this.changeExpense(context, random.pickItem(expenses));
   }
 
   expectRecords(state: RootState): void {
@@ -135,15 +108,7 @@ export class MoneyModel implements ReferenceModel {
         ),
       )
       .toEqual(this.expenses);
-    expect
-      .soft(
-        new Map(
-          settlementSelectors
-            .selectAll(state)
-            .map(settlement => [settlement.id, toModelSettlement(settlement)]),
-        ),
-      )
-      .toEqual(this.settlements);
+    this.settlementModel.expectRecords(state);
     for (const { id, name } of selectSortedSpaces(state)) {
       const memberIds = listMemberIds(state, id);
       expect
@@ -171,7 +136,7 @@ export class MoneyModel implements ReferenceModel {
       balance += expense.payerId === memberId ? expense.amount : 0;
       balance -= expense.spaceId === spaceId ? expense.amount / memberCount : 0;
     }
-    for (const settlement of this.settlements.values()) {
+    for (const settlement of this.settlementModel.settlements.values()) {
       balance += settlement.from_member_id === memberId ? settlement.amount : 0;
       balance -= settlement.to_member_id === memberId ? settlement.amount : 0;
     }
@@ -207,6 +172,12 @@ export class MoneyModel implements ReferenceModel {
         this.expenses,
         record.id,
         store.dispatch(deleteExpense(record)),
+        {
+          canDelete: createVersionCheck(
+            record,
+            expenseSelectors.selectServerRecord(store.getState(), record.id),
+          ),
+        },
       );
     }
     if (kind === 'rename expense') {
@@ -225,76 +196,6 @@ export class MoneyModel implements ReferenceModel {
     });
     return createUpdateIntent(kind, this.expenses, record.id, current =>
       current.version === opened.version ? { ...fields, version } : null,
-    );
-  }
-
-  /** Every repayment of a space starts with the same people and amount, so that the devices record duplicates. */
-  private createSettlement({ store, random }: ActionContext): Intent {
-    const state = store.getState();
-    const id = random.generateId();
-    const spaceId = random.pickItem(selectSharedSpaces(state)).id;
-    const [toId, fromId] = listMemberIds(state, spaceId);
-    const fields = {
-      from_member_id: fromId!,
-      to_member_id: toId!,
-      amount: AMOUNT_UNIT,
-    };
-    const isMatch = (other?: ModelSettlement) =>
-      other?.amount === AMOUNT_UNIT && other.to_member_id === toId;
-    const hasUnseenDuplicate = () =>
-      [...this.settlements].some(
-        ([otherId, other]) =>
-          isMatch(other) &&
-          !isMatch(settlementSelectors.selectById(state, otherId)),
-      );
-
-    store.dispatch(
-      saveSettlement(
-        { id, space_id: spaceId, date: '2027-01-08', ...fields },
-        undefined,
-      ),
-    );
-    const intent = createCreationIntent(
-      'create repayment',
-      this.settlements,
-      id,
-      { ...fields, version: id },
-    );
-    return {
-      ...intent,
-      updateModel: () => !hasUnseenDuplicate() && intent.updateModel(),
-    };
-  }
-
-  private changeSettlement(
-    { store, random }: ActionContext,
-    opened: Settlement,
-  ): Intent {
-    const { version: openedVersion, created_at, ...body } = opened;
-    if (random.generateBoolean(25)) {
-      return createDeletionIntent(
-        'delete repayment',
-        this.settlements,
-        body.id,
-        store.dispatch(deleteSettlement(opened)),
-      );
-    }
-    const amount = opened.amount + random.generateInteger(1, 2) * AMOUNT_UNIT;
-    store.dispatch(saveSettlement({ ...body, amount }, opened));
-    const { version } = settlementSelectors.selectById(
-      store.getState(),
-      body.id,
-    )!;
-    return createUpdateIntent(
-      'correct repayment',
-      this.settlements,
-      body.id,
-      current => {
-        if (current.amount === amount) {
-          return {};
-        }
-        return current.version === openedVersion ? { amount, version } : null;
-      },
     );
   }
 }

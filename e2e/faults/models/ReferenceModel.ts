@@ -25,19 +25,33 @@ export interface ReferenceModel {
   expectRecords(serverState: RootState): void;
 }
 
+/** When the server must accept a deletion, and its Undo. */
+interface DeletionRules<Value> {
+  canDelete?(record: Value): boolean;
+  canRestore?(record: Value): boolean;
+}
+
 /** Deleting a missing record is accepted, and its Undo then restores nothing. */
 export function createDeletionIntent<Value>(
   kind: string,
   records: Map<string, Value>,
   recordId: string,
   undoDeletion: () => void,
+  {
+    canDelete = () => true,
+    canRestore = () => true,
+  }: DeletionRules<Value> = {},
 ): Intent {
   let deletedRecord: Value | undefined;
   return {
     kind,
     recordId,
     updateModel() {
-      deletedRecord = records.get(recordId);
+      const record = records.get(recordId);
+      if (record && !canDelete(record)) {
+        return false;
+      }
+      deletedRecord = record;
       records.delete(recordId);
       return true;
     },
@@ -47,6 +61,9 @@ export function createDeletionIntent<Value>(
         kind: `undo ${kind}`,
         recordId,
         updateModel() {
+          if (deletedRecord && !canRestore(deletedRecord)) {
+            return false;
+          }
           if (deletedRecord) {
             records.set(recordId, deletedRecord);
           }

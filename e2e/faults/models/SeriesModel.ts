@@ -3,7 +3,7 @@ import type { RootState } from '@/app/store';
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { EditScope } from '@/domain/calendar/seriesEdits';
-import { addDays } from '@/domain/time';
+import { addDays, HOUR_MS, MINUTE_MS, toIsoInstant } from '@/domain/time';
 import {
   deleteOccurrences,
   updateOccurrences,
@@ -20,17 +20,37 @@ const FIRST_DATE = '2027-01-12';
 const DATES = Array.from({ length: 8 }, (_item, weekIndex) =>
   addDays(FIRST_DATE, 7 * weekIndex),
 );
+const FIRST_START_MINUTE = 14 * 60;
 const YEAR = createDateRange('2027-01-01', '2027-12-31');
 
-/** The occurrences by date. */
-type ModelSeries = Map<string, { title: string; hasOwnTitle: boolean }>;
+interface OccurrenceFields {
+  title: string;
+  /** Since midnight. London is on UTC on all of `DATES`. */
+  startMinute: number;
+}
+
+/** The occurrences by date. `own` holds the fields that were changed for that date alone. */
+type ModelSeries = Map<
+  string,
+  { inherited: OccurrenceFields; own: Partial<OccurrenceFields> }
+>;
+
+function buildTimes(date: string, startMinute: number) {
+  const startAt = Date.parse(date) + startMinute * MINUTE_MS;
+  return {
+    start_at: toIsoInstant(startAt),
+    end_at: toIsoInstant(startAt + HOUR_MS),
+  };
+}
 
 function listOccurrences(state: RootState) {
-  return eventSelectors
-    .selectAll(state)
-    .flatMap(event =>
-      listEventOccurrences(event, YEAR).map(({ date }) => ({ event, date })),
-    );
+  return eventSelectors.selectAll(state).flatMap(event =>
+    listEventOccurrences(event, YEAR).map(({ date, startAt }) => ({
+      event,
+      date,
+      startAt,
+    })),
+  );
 }
 
 function listScopeDates(scope: EditScope, date: string): string[] {
@@ -53,25 +73,36 @@ function deleteDates(
   return exists;
 }
 
-function renameDates(
+function changeDates(
   series: ModelSeries,
   scope: EditScope,
   date: string,
-  title: string,
+  fields: Partial<OccurrenceFields>,
 ): boolean {
-  if (!series.has(date)) {
+  const edited = series.get(date);
+  if (!edited) {
     return false;
   }
-  series.set(date, { title, hasOwnTitle: scope === 'one' });
-  listScopeDates(scope, date)
-    .filter(otherDate => series.get(otherDate)?.hasOwnTitle === false)
-    .forEach(otherDate => series.set(otherDate, { title, hasOwnTitle: false }));
+  if (scope === 'one') {
+    Object.assign(edited.own, fields);
+    return true;
+  }
+  for (const name of Object.keys(fields)) {
+    delete edited.own[name as keyof OccurrenceFields];
+  }
+  for (const [otherDate, { inherited }] of series) {
+    if (listScopeDates(scope, date).includes(otherDate)) {
+      Object.assign(inherited, fields);
+    }
+  }
   return true;
 }
 
-/** Weekly events: each date that was not deleted shows once, with its own title or the last one of its series. */
+/** Weekly events: each date that was not deleted shows once, with its own title and time or its series' last. */
 export class SeriesModel implements ReferenceModel {
   private readonly series = new Map<string, ModelSeries>();
+  /** Each move has a time of its own, because a date whose time equals its series' follows that series. */
+  private lastStartMinute = FIRST_START_MINUTE;
 
   performAction(context: ActionContext): Intent {
     const { store, random, text } = context;
@@ -87,39 +118,46 @@ export class SeriesModel implements ReferenceModel {
       'following',
       'all',
     ]);
-    const isDeletion = random.generateBoolean(25);
-    if (isDeletion) {
-      store.dispatch(deleteOccurrences(occurrence, scope));
-    } else {
-      store.dispatch(updateOccurrences(occurrence, scope, { title: text }));
-    }
+    const { date } = occurrence;
     const recordId = occurrence.event.series_id;
+    const getSeries = () => this.series.get(recordId)!;
+    if (random.generateBoolean(25)) {
+      store.dispatch(deleteOccurrences(occurrence, scope));
+      return {
+        kind: 'delete occurrences',
+        recordId,
+        updateModel: () => deleteDates(getSeries(), scope, date),
+      };
+    }
+    const isMove = random.generateBoolean(50);
+    const startMinute = ++this.lastStartMinute;
+    store.dispatch(
+      updateOccurrences(
+        occurrence,
+        scope,
+        isMove ? buildTimes(date, startMinute) : { title: text },
+      ),
+    );
+    const fields = isMove ? { startMinute } : { title: text };
     return {
-      kind: isDeletion ? 'delete occurrences' : 'edit occurrences',
+      kind: isMove ? 'move occurrences' : 'rename occurrences',
       recordId,
-      updateModel: () =>
-        isDeletion
-          ? deleteDates(this.series.get(recordId)!, scope, occurrence.date)
-          : renameDates(
-              this.series.get(recordId)!,
-              scope,
-              occurrence.date,
-              text,
-            ),
+      updateModel: () => changeDates(getSeries(), scope, date, fields),
     };
   }
 
   expectRecords(state: RootState): void {
     const expectedLines = [...this.series].flatMap(([id, series]) =>
-      [...series].map(([date, { title }]) => `${id} ${date} ${title}`),
+      [...series].map(([date, { inherited, own }]) => {
+        const { title, startMinute } = { ...inherited, ...own };
+        return `${id} ${buildTimes(date, startMinute).start_at} ${title}`;
+      }),
     );
-    expect
-      .soft(
-        listOccurrences(state)
-          .map(({ event, date }) => `${event.series_id} ${date} ${event.title}`)
-          .sort(),
-      )
-      .toEqual(expectedLines.sort());
+    const actualLines = listOccurrences(state).map(
+      ({ event, startAt }) =>
+        `${event.series_id} ${toIsoInstant(startAt)} ${event.title}`,
+    );
+    expect.soft(actualLines.sort()).toEqual(expectedLines.sort());
   }
 
   private createSeries({ store, random, text }: ActionContext): Intent {
@@ -128,8 +166,7 @@ export class SeriesModel implements ReferenceModel {
       createEvent({
         id,
         title: text,
-        start_at: `${FIRST_DATE}T14:00:00Z`,
-        end_at: `${FIRST_DATE}T15:00:00Z`,
+        ...buildTimes(FIRST_DATE, FIRST_START_MINUTE),
         time_zone: 'Europe/London',
         repeat_rule: `FREQ=WEEKLY;COUNT=${DATES.length}`,
       }),
@@ -138,7 +175,15 @@ export class SeriesModel implements ReferenceModel {
       'create series',
       this.series,
       id,
-      new Map(DATES.map(date => [date, { title: text, hasOwnTitle: false }])),
+      new Map(
+        DATES.map(date => [
+          date,
+          {
+            inherited: { title: text, startMinute: FIRST_START_MINUTE },
+            own: {},
+          },
+        ]),
+      ),
     );
   }
 }

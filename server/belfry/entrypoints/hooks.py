@@ -11,6 +11,8 @@ from belfry.money.account_changes import apply_account_update
 from belfry.money.bills.reminder_source import BillReminderSource
 from belfry.money.debt_reminders.reminder_source import DebtReminderSource
 from belfry.money.expenses import image_usages as expense_images
+from belfry.money.expenses.models import Settlement
+from belfry.money.expenses.settlements import validate_restored_settlement
 from belfry.money.spaces import invitations as space_invitations
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.money.spaces.service import create_personal_space
@@ -26,8 +28,8 @@ from belfry.planner.tasks.summary import build_task_summary
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sent_messages import find_message_id
-from belfry.reminders.delivery.undo import reopen_passed_occurrence
-from belfry.reminders.models import SourceKind
+from belfry.reminders.delivery.undo import reopen_passed_occurrence, validate_restored_reminder
+from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
 from belfry.reminders.service import remove_recipient
@@ -48,6 +50,7 @@ from belfry.teams.business.fees import FeeReminderSource
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
 from belfry.teams.models import Team
 from belfry.teams.service import remove_contact_from_teams
+from belfry.teams.undo import validate_restored_team
 
 HOOKS = [
     AccountHooks(
@@ -94,5 +97,10 @@ HOOKS = [
         irreversible_models={Invitation, Note, Space, SpaceMember, User},
         after_delete={Occurrence: reopen_passed_occurrence},
         after_revert={Attendance: queue_series_check, Event: queue_series_check, Team: queue_team_checks},
+        validate_restored={
+            Reminder: validate_restored_reminder,
+            Settlement: validate_restored_settlement,
+            Team: validate_restored_team,
+        },
     ),
 ]

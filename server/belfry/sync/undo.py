@@ -4,14 +4,16 @@ from collections import defaultdict
 from collections.abc import Callable, Collection, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from belfry.core.database import Record
-from belfry.core.errors import NotFoundError
+from belfry.core.errors import ApiError, NotFoundError
 from belfry.core.runtime import Transaction
 from belfry.sync.models import AppliedMutation, UndoLog
 from belfry.sync.registry import get_entities
@@ -27,6 +29,8 @@ class UndoHooks:
     """By model: receives a synced record that the undone mutation had created."""
     after_revert: Mapping[type[Record], Callable[[Transaction, Any], None]]
     """By model: receives each synced record that the undone mutation had created, changed or deleted."""
+    validate_restored: Mapping[type[Record], Callable[[Transaction, Any, datetime], None]]
+    """By model: receives a restored record and the time of its deletion. An `ApiError` refuses the undo."""
 
 
 @contextmanager
@@ -57,8 +61,13 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
             readable_ids_by_entity[entity_name].append(UUID(record_id))
 
     previous_records = _track_readable_records(session, user_id, readable_ids_by_entity)
-    revert_rows(session, log.id)
+    try:
+        revert_rows(session, log.id)
+    except IntegrityError as error:
+        raise UndoConflictError("a restored row violates a unique or foreign key constraint") from error
     records = _track_readable_records(session, user_id, readable_ids_by_entity)
+    for record in records - previous_records:
+        _validate_restored_record(transaction, record, log.created_at)
     for record in previous_records | records:
         if after_revert := hooks.after_revert.get(type(record)):
             after_revert(transaction, record)
@@ -82,6 +91,14 @@ def _lock_log(session: Session, user_id: UUID, mutation_id: UUID) -> UndoLog:
     if session.get(AppliedMutation, (user_id, mutation_id)):
         raise UndoConflictError(f"mutation_id={mutation_id} has no undo log")
     raise NotFoundError("mutation_id", mutation_id)
+
+
+def _validate_restored_record(transaction: Transaction, record: Record, deleted_at: datetime) -> None:
+    if validate_record := transaction.runtime.get_hooks(UndoHooks).validate_restored.get(type(record)):
+        try:
+            validate_record(transaction, record, deleted_at)
+        except ApiError as error:
+            raise UndoConflictError(error.detail) from error
 
 
 def _track_readable_records(

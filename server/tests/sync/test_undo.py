@@ -4,7 +4,7 @@ import pytest
 
 from belfry.account_data.deletion import delete_account
 from belfry.account_data.retention import delete_old_undo_logs
-from tests.reminders.helpers import CALL_TO_DAD, SMS_TO_DAD
+from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD
 from tests.sync.helpers import (
     build_mutation,
     build_request,
@@ -114,6 +114,29 @@ def test_undo_is_refused_if_a_later_record_refers_to_the_created_one(account, sh
     category = {"id": str(uuid4()), "space_id": shared_space.id, "name": "Garden", "icon": "dining"}
     undo_path = send_undoable_request(account, "post", "/categories", category)
     shared_space.create_expense(1500, category_id=category["id"])
+
+    assert account.post(undo_path).json()["code"] == "undo_conflict"
+
+
+def test_reminder_is_not_restored_without_its_recipient(account, reminder_path, reminder_body):
+    undo_path = send_undoable_request(account, "delete", reminder_path)
+    account.delete(f"/contacts/{reminder_body['recipient_ids'][0]}")
+
+    assert account.post(undo_path).json()["code"] == "undo_conflict"
+
+
+def test_team_is_not_restored_with_a_deleted_member(account, reminder_body):
+    [contact_id] = reminder_body["recipient_ids"]
+    team_id = account.create_record("/teams", name="Family", kind="family", member_ids=[contact_id])
+    undo_path = send_undoable_request(account, "delete", f"/teams/{team_id}")
+    account.delete(f"/contacts/{contact_id}")
+
+    assert account.post(undo_path).json()["code"] == "undo_conflict"
+
+
+def test_contact_is_not_restored_after_another_took_its_number(account, reminder_body):
+    undo_path = send_undoable_request(account, "delete", f"/contacts/{reminder_body['recipient_ids'][0]}")
+    account.create_record("/contacts", name="Father", phone=DAD_PHONE, time_zone="Europe/London")
 
     assert account.post(undo_path).json()["code"] == "undo_conflict"
 

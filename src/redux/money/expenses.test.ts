@@ -5,7 +5,12 @@ import {
   TEST_NOW,
   listQueuedWrites,
 } from '@/testing/store';
-import { buildExpense, saveExpense } from './expenses';
+import {
+  buildExpense,
+  deleteExpense,
+  expenseSelectors,
+  saveExpense,
+} from './expenses';
 import type { AppStore } from '@/app/store';
 
 const body = buildExpenseCreate(1000);
@@ -91,4 +96,28 @@ test('a move is one versioned update of the same record', () => {
       body: { cost: { space_id: 'other', base_version: expense.version } },
     },
   ]);
+});
+
+test('a correction that conflicts with a move is shown in the space of its split', () => {
+  const store = createTestStore({
+    expenses: [{ ...expense, space_id: 'other', version: 'newer' }],
+  });
+
+  store.dispatch(saveExpense(editedBody, expense));
+
+  expect(
+    expenseSelectors.selectById(store.getState(), expense.id)?.space_id,
+  ).toBe(expense.space_id);
+});
+
+test('a deletion names the synced version and that of the queued edit', () => {
+  const store = createTestStore({ expenses: [expense] });
+  store.dispatch(saveExpense(editedBody, expense));
+  const edited = expenseSelectors.selectById(store.getState(), expense.id)!;
+
+  store.dispatch(deleteExpense(edited));
+
+  expect(listRequests(store).at(-1)?.body).toEqual({
+    known_versions: [expense.version, edited.version],
+  });
 });

@@ -16,6 +16,7 @@ import {
   removeRejectedSaves,
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
+import { buildVersionedDeletion } from './versionedDeletion';
 
 export const expenseSelectors = createEntitySelectors('expenses');
 
@@ -65,6 +66,7 @@ export const { createRecord: createExpense, deleteRecord: deleteExpense } =
     selectors: expenseSelectors,
     path: '/expenses',
     buildRecord: buildExpense,
+    buildDeletionBody: buildVersionedDeletion,
     getLabel,
   });
 
@@ -87,8 +89,9 @@ function updateExpense(original: Expense, body: ExpenseCreate): AppThunk {
       base_version: original.version,
       version,
     };
+    // The split names members of `space_id`, so it must not be shown in a space that the expense has moved to.
     const fields = isCostChanged
-      ? { ...details, ...computeCost(cost), ...move, version }
+      ? { ...details, ...computeCost(cost), space_id: body.space_id, version }
       : details;
     dispatch(
       queueWrite({

@@ -15,6 +15,7 @@ import {
 import { queueWrite, removeRejectedSaves } from '@/redux/sync/writeQueue';
 import { buildRequest } from '@/services/api/requests';
 import { getSpaceIdArgument } from './spaces';
+import { buildVersionedDeletion } from './versionedDeletion';
 
 const LABEL = 'Repayment';
 
@@ -50,6 +51,7 @@ export const {
     version: fields.id,
     created_at: toIsoInstant(now),
   }),
+  buildDeletionBody: buildVersionedDeletion,
   getLabel: () => LABEL,
 });
 

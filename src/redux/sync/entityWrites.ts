@@ -39,6 +39,11 @@ interface EntityWriteOptions<
     changedFields: object,
     now: number,
   ): RecordChange[];
+  /** Returns the body of the DELETE request. `syncedRecord` is `record` without the queued writes. */
+  buildDeletionBody?(
+    record: EntityRecord<Entity>,
+    syncedRecord: EntityRecord<Entity> | undefined,
+  ): object;
   getLabel(record: EntityRecord<Entity>): string;
 }
 
@@ -60,7 +65,7 @@ export function createEntityWrites<
   Entity extends EntityName,
   Path extends PathOf<'post'>,
 >(options: EntityWriteOptions<Entity, Path>) {
-  const { entity, selectById } = options.selectors;
+  const { entity, selectById, selectServerRecord } = options.selectors;
   const toChanges = (change: EntityChange<Entity>) => [
     change as unknown as RecordChange,
   ];
@@ -175,11 +180,19 @@ export function createEntityWrites<
       ...toChanges({ entity, id: record.id, kind: 'delete' }),
       ...relatedChanges,
     ];
-    return queueUndoableWrite({
-      label: options.getLabel(record),
-      request: { method: 'delete', url: getRecordUrl(record.id) },
-      changes,
-    });
+    return (dispatch, getState) => {
+      const body = options.buildDeletionBody?.(
+        record,
+        selectServerRecord(getState(), record.id),
+      );
+      return dispatch(
+        queueUndoableWrite({
+          label: options.getLabel(record),
+          request: { method: 'delete', url: getRecordUrl(record.id), body },
+          changes,
+        }),
+      );
+    };
   }
 
   return { createRecord, updateRecord, deleteRecord };

@@ -13,6 +13,7 @@ from belfry.money.expenses.schemas import (
     ExpenseUpdate,
     SettlementCreate,
     SettlementUpdate,
+    VersionedDeletion,
 )
 
 router = APIRouter(tags=["expenses"])
@@ -31,8 +32,13 @@ def update_expense(
 
 
 @router.delete("/expenses/{expense_id}", status_code=204)
-def delete_expense(transaction: RequestTransaction, user: MutatingUser, expense_id: UUID) -> None:
-    service.delete_expense(transaction, user.id, expense_id)
+def delete_expense(
+    transaction: RequestTransaction,
+    user: MutatingUser,
+    expense_id: UUID,
+    body: VersionedDeletion | None = None,
+) -> None:
+    service.delete_expense(transaction, user.id, expense_id, body)
 
 
 @router.post("/categories", status_code=204)
@@ -66,8 +72,13 @@ def update_settlement(
 
 
 @router.delete("/settlements/{settlement_id}", status_code=204)
-def delete_settlement(transaction: RequestTransaction, user: MutatingUser, settlement_id: UUID) -> None:
-    settlements.delete_settlement(transaction, user.id, settlement_id)
+def delete_settlement(
+    transaction: RequestTransaction,
+    user: MutatingUser,
+    settlement_id: UUID,
+    body: VersionedDeletion | None = None,
+) -> None:
+    settlements.delete_settlement(transaction, user.id, settlement_id, body)
 
 
 @router.put("/account/base-currency", status_code=204)

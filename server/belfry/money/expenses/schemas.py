@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from belfry.core.errors import ConflictError
 from belfry.core.rate_source import Rate
 from belfry.core.schemas import (
     CalendarDate,
@@ -67,6 +68,17 @@ class ExpenseCost(RequestSchema):
     split_mode: SplitMode
     payments: list[PaymentInput] = Field(min_length=1, max_length=100)
     shares: list[ShareInput] = Field(min_length=1, max_length=100)
+
+
+class VersionedDeletion(RequestSchema):
+    known_versions: list[UUID] = Field(
+        max_length=2, description="The device's synced version, and that of its queued edit."
+    )
+
+    def validate_version(self, current_version: UUID, error_code: str) -> None:
+        if current_version not in self.known_versions:
+            detail = f"known_versions does not contain the current version {current_version}"
+            raise ConflictError(error_code, detail, "known_versions")
 
 
 class VersionedUpdate(RequestSchema):

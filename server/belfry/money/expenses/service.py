@@ -23,6 +23,7 @@ from belfry.money.expenses.schemas import (
     ExpenseCreate,
     ExpenseDetails,
     ExpenseUpdate,
+    VersionedDeletion,
 )
 from belfry.money.expenses.splits import ComputedCost, compute_cost, validate_cost
 from belfry.money.expenses.unusual_charges import check_unusual_charge, recheck_duplicates
@@ -80,8 +81,12 @@ def update_expense(transaction: Transaction, user_id: UUID, expense_id: UUID, up
         _move_expense(transaction, actor, get_active_member(session, user_id, space_id), expense, values)
 
 
-def delete_expense(transaction: Transaction, user_id: UUID, expense_id: UUID) -> None:
+def delete_expense(
+    transaction: Transaction, user_id: UUID, expense_id: UUID, deletion: VersionedDeletion | None = None
+) -> None:
     expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
+    if deletion:
+        deletion.validate_version(expense.version, "expense_conflict")
     transaction.session.delete(expense)
     log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
     _recheck_after_removal(transaction, expense.space_id, expense.category_id, expense.date)

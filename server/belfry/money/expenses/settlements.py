@@ -1,15 +1,20 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
 from belfry.money.expenses.models import Settlement
-from belfry.money.expenses.schemas import SettlementCreate, SettlementFields, SettlementUpdate
-from belfry.money.spaces.access import lock_space_as_member, lock_space_record
+from belfry.money.expenses.schemas import (
+    SettlementCreate,
+    SettlementFields,
+    SettlementUpdate,
+    VersionedDeletion,
+)
+from belfry.money.spaces.access import lock_space, lock_space_as_member, lock_space_record
 from belfry.money.spaces.activity import ActivityDetails, log_activity
 from belfry.money.spaces.members import validate_member_ids
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
@@ -22,7 +27,7 @@ FIELD_NAMES = set(SettlementFields.model_fields)
 def create_settlement(transaction: Transaction, user_id: UUID, fields: SettlementCreate) -> Settlement:
     space, actor = lock_space_as_member(transaction.session, user_id, fields.space_id)
     _validate_members(transaction.session, space.id, fields)
-    _reject_unknown_duplicate(transaction.session, fields)
+    _reject_duplicate(transaction.session, fields, Settlement.id.not_in(fields.known_duplicate_ids))
     settlement = Settlement(
         id=fields.id,
         space_id=space.id,
@@ -57,11 +62,23 @@ def update_settlement(
     refresh_debt_reminders(transaction, settlement.space_id)
 
 
-def delete_settlement(transaction: Transaction, user_id: UUID, settlement_id: UUID) -> None:
+def delete_settlement(
+    transaction: Transaction, user_id: UUID, settlement_id: UUID, deletion: VersionedDeletion | None
+) -> None:
     settlement, actor = lock_space_record(transaction.session, Settlement, user_id, settlement_id)
+    if deletion:
+        deletion.validate_version(settlement.version, "settlement_conflict")
     transaction.session.delete(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_DELETED, settlement)
     refresh_debt_reminders(transaction, settlement.space_id)
+
+
+def validate_restored_settlement(
+    transaction: Transaction, settlement: Settlement, deleted_at: datetime
+) -> None:
+    """Refuse a repayment that a member has recorded again since `deleted_at`."""
+    lock_space(transaction.session, settlement.space_id)
+    _reject_duplicate(transaction.session, settlement, Settlement.created_at > deleted_at)
 
 
 def _validate_members(session: Session, space_id: UUID, fields: SettlementFields) -> None:
@@ -71,17 +88,22 @@ def _validate_members(session: Session, space_id: UUID, fields: SettlementFields
     validate_member_ids(session, space_id, {fields.from_member_id, fields.to_member_id})
 
 
-def _reject_unknown_duplicate(session: Session, fields: SettlementCreate) -> None:
+def _reject_duplicate(
+    session: Session, fields: SettlementCreate | Settlement, is_unknown: ColumnElement[bool]
+) -> None:
     duplicate_id = session.scalar(
         select(Settlement.id)
-        .filter_by(**fields.model_dump(include={"from_member_id", "to_member_id", "amount"}))
+        .filter_by(
+            from_member_id=fields.from_member_id, to_member_id=fields.to_member_id, amount=fields.amount
+        )
         .where(
             Settlement.date.between(fields.date - DUPLICATE_WINDOW, fields.date + DUPLICATE_WINDOW),
-            Settlement.id.not_in(fields.known_duplicate_ids),
+            Settlement.id != fields.id,
+            is_unknown,
         )
     )
     if duplicate_id:
-        detail = f"settlement {duplicate_id} matches and is not in known_duplicate_ids"
+        detail = f"settlement {duplicate_id} has the same members and amount, and the user has not seen it"
         raise ConflictError("settlement_already_recorded", detail, "known_duplicate_ids")
 
 

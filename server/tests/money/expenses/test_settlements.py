@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.sync.helpers import build_mutation, build_request, send_mutations, send_undoable_request
 from tests.vectors import load_test_vectors
 
 DUPLICATE_VECTORS = load_test_vectors("duplicate-settlements")
@@ -91,3 +92,30 @@ def test_duplicate_vectors(shared_space, case):
     response = post_vector(DUPLICATE_VECTORS["recorded"] | case["changes"])
 
     assert response.status_code == (409 if case["is_duplicate"] else 204)
+
+
+def test_deletion_does_not_discard_an_unseen_correction(account, jonas, settlement_id, correct_amount):
+    correct_amount(jonas, 2500)
+
+    deletion = build_request("delete", f"/settlements/{settlement_id}", {"known_versions": [settlement_id]})
+
+    assert send_mutations(account, build_mutation(deletion)) == [409]
+
+
+def test_undo_does_not_restore_a_repayment_that_was_recorded_again(
+    account, jonas, fields, settlement_id, clock
+):
+    undo_path = send_undoable_request(account, "delete", f"/settlements/{settlement_id}")
+    clock.advance_time(minutes=1)
+    post_settlement(jonas, fields)
+
+    assert account.post(undo_path).json()["code"] == "undo_conflict"
+    assert list_amounts(jonas) == [3000]
+
+
+def test_undo_restores_one_of_two_equal_repayments(account, jonas, fields, settlement_id):
+    post_settlement(jonas, fields | {"known_duplicate_ids": [settlement_id]})
+
+    account.post(send_undoable_request(account, "delete", f"/settlements/{settlement_id}"))
+
+    assert list_amounts(jonas) == [3000, 3000]
