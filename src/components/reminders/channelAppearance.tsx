@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { Fragment } from 'react';
 import { Icon, Row, type IconComponent } from '..';
 import type { Channel } from '@/services/api/types';
@@ -22,18 +23,26 @@ export const CHANNEL_APPEARANCE: Record<
 
 export const ALL_CHANNELS = Object.keys(CHANNEL_APPEARANCE) as Channel[];
 
-/** The icons of `channels`, in the order in which they are tried. */
-export function ChannelSequence({ channels }: { channels: Channel[] }) {
+interface ChannelSequenceProps {
+  channels: Channel[];
+  hasBackups?: boolean;
+}
+
+/** The icons of an escalation's steps, in the order in which they are tried. */
+export function ChannelSequence({
+  channels,
+  hasBackups,
+}: ChannelSequenceProps) {
+  const channelIcons = channels.map(
+    channel => CHANNEL_APPEARANCE[channel].icon,
+  );
+  const icons = hasBackups ? [...channelIcons, UsersRound] : channelIcons;
   return (
     <Row gap={2}>
-      {channels.map((channel, index) => (
-        <Fragment key={channel}>
+      {icons.map((icon, index) => (
+        <Fragment key={index}>
           {index > 0 && <Icon icon={ChevronRight} size={12} color="muted" />}
-          <Icon
-            icon={CHANNEL_APPEARANCE[channel].icon}
-            size={16}
-            color="muted"
-          />
+          <Icon icon={icon} size={16} color="muted" />
         </Fragment>
       ))}
     </Row>

@@ -21,6 +21,7 @@ import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { PauseBanner } from '@/components/pauses/PauseBanner';
 import { PauseButton } from '@/components/pauses/PauseButton';
 import { needsAnswer } from '@/domain/reminders/occurrences';
+import { hasCurrentPause } from '@/domain/reminders/pauses';
 import { findPlannedOccurrence } from '@/domain/reminders/schedule';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { useNow } from '@/hooks/useNow';
@@ -71,6 +72,12 @@ export function ReminderDetailScreen({
   const contacts = reminder.recipient_ids.flatMap(
     id => contactsById.get(id) ?? [],
   );
+  const isEveryonePaused =
+    !reminder.includes_owner &&
+    contacts.every(contact => hasCurrentPause(contact, now));
+  const hasPauseButton =
+    reminder.next_due_at !== null &&
+    (hasCurrentPause(reminder, now) || !isEveryonePaused);
   const hasHistory =
     reminder.repeat_rule !== null &&
     reminder.source_kind === null &&
@@ -166,9 +173,7 @@ export function ReminderDetailScreen({
           )}
           now={now}
         />
-        {reminder.next_due_at !== null && (
-          <PauseButton target={reminder} now={now} />
-        )}
+        {hasPauseButton && <PauseButton target={reminder} now={now} />}
         {hasHistory && (
           <ReminderHistoryCard
             reminder={reminder}
