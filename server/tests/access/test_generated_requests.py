@@ -1,5 +1,6 @@
 """Sends seeded requests that Schemathesis generates from the OpenAPI description, as a signed-in user."""
 
+import json
 from dataclasses import replace
 
 import hypothesis
@@ -23,10 +24,15 @@ TIMEOUT_SECONDS = 300
 EXAMPLES_WITH_BODY = [example for example in ALL_EXAMPLES if example.body]
 
 
+def remove_text_pattern(schema):
+    """Hypothesis generates text from a pattern one character at a time, which is slow."""
+    return {key: value for key, value in schema.items() if (key, value) != ("pattern", r"^[^\x00]*$")}
+
+
 @pytest.fixture
 def operations(runtime):
     app = create_app(runtime)
-    description = app.openapi()
+    description = json.loads(json.dumps(app.openapi()), object_hook=remove_text_pattern)
     app.add_route("/openapi.json", lambda _request: JSONResponse(description))
     results = schemathesis.openapi.from_asgi("/openapi.json", app).get_all_operations()
     return {remove_parameter_names(result.ok().label): result.ok() for result in results}

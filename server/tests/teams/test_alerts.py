@@ -25,7 +25,7 @@ def test_message_names_the_sender_and_offers_an_opt_out(delivery_driver, create_
     message, _ = delivery_driver.run_at("09:00")
 
     assert message.text.startswith(f"Maya: Message for Squad (Sent 09:00)\n{MESSAGE}\n")
-    assert message.text.endswith("STOP to opt out")
+    assert message.text.endswith("STOP to opt out.")
 
 
 def test_each_member_escalates_separately(delivery_driver, create_alert):
