@@ -63,7 +63,10 @@ export const ReminderRow = memo(function ReminderRow({
           isPaused ? (
             <Icon icon={Pause} size={16} color="muted" />
           ) : (
-            <ChannelSequence channels={channels} />
+            <ChannelSequence
+              channels={channels}
+              hasBackups={reminder.backups.length > 0}
+            />
           )
         }
       />
