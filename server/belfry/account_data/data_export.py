@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Mapping
 from tempfile import TemporaryFile
 from typing import Any
+from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic_core import to_json
@@ -109,8 +110,19 @@ def _generate_archive(rows_by_table: RowsByTable, file_storage: FileStorage) -> 
             archive.writestr("README.txt", README_TEXT)
             for name, rows in rows_by_table.items():
                 archive.writestr(f"{name}.json", to_json(rows, indent=2))
-            for image in rows_by_table["images"]:
-                archive.writestr(f"images/{image['id']}.jpg", file_storage.read_file(image["id"]), ZIP_STORED)
+            _write_images(archive, [image["id"] for image in rows_by_table["images"]], file_storage)
         file.seek(0)
         while chunk := file.read(CHUNK_SIZE):
             yield chunk
+
+
+def _write_images(archive: ZipFile, image_ids: list[UUID], file_storage: FileStorage) -> None:
+    missing_names = []
+    for image_id in image_ids:
+        name = f"images/{image_id}.jpg"
+        try:
+            archive.writestr(name, file_storage.read_file(image_id), ZIP_STORED)
+        except FileNotFoundError:
+            missing_names.append(name)
+    if missing_names:
+        archive.writestr("MISSING.txt", "\n".join(["These photos could not be found:", *missing_names]))

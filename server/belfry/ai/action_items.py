@@ -5,9 +5,13 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from itertools import islice, takewhile
+from threading import Lock
+
+from cachetools import LRUCache, cached
 
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
+from belfry.ai.schemas import TitleTime
 from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, normalize_punctuation
 from belfry.ai.title_times import parse_title_time
 from belfry.core.recurrence import Schedule
@@ -15,6 +19,7 @@ from belfry.core.recurrence import Schedule
 MAX_CANDIDATE_COUNT = 20
 MAX_SENTENCE_LENGTH = 200
 MAX_APPOINTMENT_WORD_COUNT = 8
+MAX_CACHED_SENTENCES = 10_000
 
 ACTION_VERB = f"(?:{'|'.join((DATA_DIRECTORY / 'action_verbs.txt').read_text().split())})"
 SENTENCE_PATTERN = re.compile(
@@ -120,13 +125,24 @@ def _find_writing_time(sentence: str, history: Sequence[TextVersion], now: datet
     return min((version.edited_at for version in versions), default=now).astimezone(now.tzinfo)
 
 
+# Equal instants compare equal in any zone, so the key also holds the zone.
+@cached(
+    LRUCache(MAX_CACHED_SENTENCES),
+    key=lambda action, context: (action, context, context.now.tzinfo),
+    lock=Lock(),
+)
+def _parse_action(action: str, context: DateContext) -> TitleTime | None:
+    """Cached, because every pause in typing asks for all the sentences of a note again."""
+    return parse_title_time(action, context)
+
+
 def _build_item(
     candidate: _Candidate, text: str, context: DateContext, history: Sequence[TextVersion]
 ) -> ActionItem | None:
     """Once its time has passed, a repeat moves on, an instruction loses its date and an appointment ends."""
     sentence = text[slice(*candidate.span)]
     written_at = _find_writing_time(sentence, history, context.now)
-    dated = parse_title_time(candidate.action, replace(context, now=written_at.replace(microsecond=0)))
+    dated = _parse_action(candidate.action, replace(context, now=written_at.replace(second=0, microsecond=0)))
     title = dated.title if dated else build_title(candidate.action)
     if dated:
         schedule = Schedule(dated.due_at, str(context.now.tzinfo), dated.repeat_rule)

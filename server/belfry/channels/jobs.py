@@ -7,7 +7,7 @@ JOBS = [
     Job(
         "read_email_replies",
         read_email_replies,
-        count_due_tasks=lambda transaction: 1 if find_imap_settings(transaction.runtime) else 0,
+        due_work=lambda transaction: 1 if find_imap_settings(transaction.runtime) else 0,
         poll_interval=timedelta(seconds=20),
     ),
 ]

@@ -7,7 +7,11 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
+
+OUTAGE_SQLSTATE_PREFIXES = ("08", "53", "57P")
+"""Connection exceptions, insufficient resources, and the server's shutdown or start."""
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
@@ -61,6 +65,14 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         hide_parameters=True,
     )
+
+
+def is_database_outage(error: Exception) -> bool:
+    if not isinstance(error, OperationalError):
+        return False
+    # A refused or lost connection has no SQLSTATE.
+    sqlstate: str | None = getattr(error.orig, "sqlstate", None)
+    return sqlstate is None or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

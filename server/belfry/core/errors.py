@@ -55,3 +55,13 @@ class RateLimitError(ApiError):
 
 class UnavailableError(ApiError):
     status_code = 503
+
+
+class DependencyUnavailableError(UnavailableError):
+    """PostgreSQL, Redis or the storage directory cannot be used at present."""
+
+    CODE = "service_unavailable"
+    retry_after_seconds = 5
+
+    def __init__(self, setting_name: str) -> None:
+        super().__init__(self.CODE, f"{setting_name} is unavailable; repeat the request")

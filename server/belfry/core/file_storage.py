@@ -1,6 +1,9 @@
+from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID
+
+from belfry.core.errors import DependencyUnavailableError
 
 
 class FileStorage(Protocol):
@@ -17,8 +20,13 @@ class DirectoryFileStorage:
 
     def write_file(self, file_id: UUID, content: bytes) -> None:
         path = self._get_path(file_id)
-        path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content)
+        try:
+            path.parent.mkdir(parents=True, exist_ok=True)
+            path.write_bytes(content)
+        except OSError as error:
+            with suppress(OSError):
+                path.unlink()
+            raise DependencyUnavailableError("STORAGE_DIRECTORY") from error
 
     def read_file(self, file_id: UUID) -> bytes:
         return self._get_path(file_id).read_bytes()

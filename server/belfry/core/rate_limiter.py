@@ -11,8 +11,9 @@ from belfry.core.errors import RateLimitError
 class RateLimiter:
     """Moving windows in Redis. A `limit` uses the notation of `limits`, such as "5 per 15 minutes"."""
 
-    def __init__(self, redis_url: str, key_prefix: str) -> None:
-        self._windows = MovingWindowRateLimiter(RedisStorage(redis_url, key_prefix=key_prefix))
+    def __init__(self, redis_url: str, key_prefix: str, timeout_seconds: float) -> None:
+        storage = RedisStorage(redis_url, key_prefix=key_prefix, socket_timeout=timeout_seconds)
+        self._windows = MovingWindowRateLimiter(storage)
 
     def enforce_limit(self, name: str, limit: str, key: str) -> None:
         """Count one request for `key`, or raise `RateLimitError` if it would exceed `limit`."""

@@ -22,6 +22,10 @@ from belfry.core.settings import Settings
 
 HooksT = TypeVar("HooksT")
 
+REDIS_TIMEOUT_SECONDS = 5
+PUBLISH_TIMEOUT_SECONDS = 1
+"""A write's response waits for its event, which devices can do without."""
+
 
 class ChangeLog(Protocol):
     def track_sessions(self, session_factory: sessionmaker[Session]) -> None:
@@ -54,15 +58,18 @@ class Runtime:
 
     @cached_property
     def redis(self) -> Redis:
-        return Redis.from_url(self.settings.redis_url, decode_responses=True, socket_timeout=5)
+        return Redis.from_url(
+            self.settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS
+        )
 
     @cached_property
     def publisher(self) -> EventPublisher:
-        return EventPublisher(self.redis, self.build_redis_key("events"))
+        redis = Redis.from_url(self.settings.redis_url, socket_timeout=PUBLISH_TIMEOUT_SECONDS)
+        return EventPublisher(redis, self.build_redis_key("events"))
 
     @cached_property
     def rate_limiter(self) -> RateLimiter:
-        return RateLimiter(self.settings.redis_url, self.build_redis_key("limits"))
+        return RateLimiter(self.settings.redis_url, self.build_redis_key("limits"), REDIS_TIMEOUT_SECONDS)
 
     def get_hooks(self, hooks_type: type[HooksT]) -> HooksT:
         return next(hooks for hooks in self.hooks if isinstance(hooks, hooks_type))

@@ -8,11 +8,12 @@ from fastapi.middleware.gzip import GZipMiddleware
 from belfry.core.body_limit import BodyLimitMiddleware
 from belfry.core.errors import ErrorResponse
 from belfry.core.runtime import Runtime
+from belfry.core.work_limiter import WorkLimiter
 from belfry.entrypoints.error_handlers import register_error_handlers
 from belfry.entrypoints.routers import ROUTERS
 from belfry.sync.hub import EventHub
 
-# Below the 15 connections of SQLAlchemy's default pool, which WebSocket handlers use too.
+# Below the 15 connections of SQLAlchemy's default pool, which WebSockets and CPU-bound routes use too.
 MAX_CONCURRENT_REQUEST_TRANSACTIONS = 10
 
 
@@ -47,4 +48,6 @@ def create_app(runtime: Runtime) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUEST_TRANSACTIONS)
+    app.state.language_limiter = WorkLimiter("concurrent_language_requests")
+    app.state.file_limiter = WorkLimiter("concurrent_file_requests")
     return app

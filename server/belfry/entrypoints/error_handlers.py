@@ -7,11 +7,20 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse, Response
 from fastapi.websockets import WebSocketState
 from psycopg.errors import DeadlockDetected, ForeignKeyViolation, UniqueViolation
+from redis import RedisError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from belfry.core.errors import ApiError, ConflictError, ErrorResponse, UnavailableError
+from belfry.core.database import is_database_outage
+from belfry.core.errors import (
+    ApiError,
+    ConflictError,
+    DependencyUnavailableError,
+    ErrorResponse,
+    UnavailableError,
+)
 from belfry.sync.mutations import MutationReplayedError
 
 
@@ -31,7 +40,9 @@ def build_error_response(error: ApiError) -> JSONResponse:
 
 
 def convert_database_error(error: DBAPIError) -> ApiError:
-    """Raise `error` again unless the request's ids or a concurrent request explain it."""
+    """Raise `error` again unless an outage, the request's ids or a concurrent request explain it."""
+    if is_database_outage(error):
+        return DependencyUnavailableError("DATABASE_URL")
     match error.orig:
         case UniqueViolation(diag=diagnostic):
             return ConflictError("already_exists", f"unique constraint {diagnostic.constraint_name} violated")
@@ -73,6 +84,14 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DBAPIError)
     async def handle_database_error(_request: Request, error: DBAPIError) -> Response:
         return build_error_response(convert_database_error(error))
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> Response:
+        return build_error_response(DependencyUnavailableError("DATABASE_URL"))
+
+    @app.exception_handler(RedisError)
+    async def handle_redis_error(_request: Request, _error: RedisError) -> Response:
+        return build_error_response(DependencyUnavailableError("REDIS_URL"))
 
     @app.exception_handler(StaleDataError)
     async def handle_stale_data_error(_request: Request, _error: StaleDataError) -> Response:

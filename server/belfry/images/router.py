@@ -2,9 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
 
-from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
-from belfry.core.dependencies import RequestTransaction
+from belfry.accounts.auth.dependencies import CurrentUser, FileWorkUser, MutationId, record_mutation
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.images import service
+from belfry.images.encoding import encode_clean_jpeg
 
 IMAGE_HEADERS = {
     "Cache-Control": "private, max-age=31536000, immutable",
@@ -21,9 +22,16 @@ class JpegResponse(Response):
 
 @router.put("/{image_id}", status_code=204)
 def upload_image(
-    transaction: RequestTransaction, user: MutatingUser, image_id: UUID, file: UploadFile
+    runtime: CurrentRuntime,
+    user: FileWorkUser,
+    image_id: UUID,
+    file: UploadFile,
+    mutation_id: MutationId = None,
 ) -> None:
-    service.create_image(transaction, user.id, image_id, file.file)
+    content = encode_clean_jpeg(file.file)
+    with runtime.begin_transaction() as transaction:
+        record_mutation(transaction, user, mutation_id)
+        service.create_image(transaction, user.id, image_id, content)
 
 
 @router.get("/{image_id}", response_class=JpegResponse)

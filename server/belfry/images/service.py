@@ -1,18 +1,15 @@
 from collections.abc import Collection
-from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
 
 from belfry.core.errors import ApiError, NotFoundError
 from belfry.core.runtime import Transaction
-from belfry.images.encoding import encode_clean_jpeg
 from belfry.images.models import Image
 from belfry.images.usage import build_read_filter
 
 
-def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, file: BinaryIO) -> None:
-    content = encode_clean_jpeg(file)
+def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, content: bytes) -> None:
     transaction.session.add(Image(id=image_id, uploader_id=uploader_id, unused_since=transaction.now))
     # An id that is taken must fail before its file is overwritten.
     transaction.session.flush()
@@ -23,7 +20,10 @@ def read_image(transaction: Transaction, user_id: UUID, image_id: UUID) -> bytes
     query = select(Image.id).where(Image.id == image_id, build_read_filter(transaction.runtime, user_id))
     if transaction.session.scalar(query) is None:
         raise NotFoundError("image_id", image_id)
-    return transaction.runtime.file_storage.read_file(image_id)
+    try:
+        return transaction.runtime.file_storage.read_file(image_id)
+    except FileNotFoundError as error:
+        raise NotFoundError("image_id", image_id) from error
 
 
 def lock_readable_images(transaction: Transaction, user_id: UUID, image_ids: Collection[UUID]) -> set[UUID]:

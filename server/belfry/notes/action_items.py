@@ -5,17 +5,16 @@ from sqlalchemy.orm import Session
 
 from belfry.ai.action_items import ActionItem, TextVersion
 from belfry.ai.service import get_ai_service
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime
 from belfry.notes.models import Note, NoteContentColumns, build_note_read_filter
 from belfry.notes.schemas import ActionItemRequest, NoteContent
 from belfry.notes.versions import VERSION_INTERVAL, list_versions
 
 
-def find_action_items(
-    transaction: Transaction, user_id: UUID, request: ActionItemRequest
-) -> list[ActionItem]:
-    history = _load_history(transaction.session, user_id, request.note_id)
-    return get_ai_service(transaction.runtime.settings).find_action_items(
+def find_action_items(runtime: Runtime, user_id: UUID, request: ActionItemRequest) -> list[ActionItem]:
+    with runtime.begin_transaction() as transaction:
+        history = _load_history(transaction.session, user_id, request.note_id)
+    return get_ai_service(runtime.settings).find_action_items(
         _join_open_text(request.content), transaction.now, request.time_zone, request.locale, history
     )
 

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
-from belfry.core.dependencies import RequestTransaction
+from belfry.accounts.auth.dependencies import CurrentUser, LanguageWorkUser, MutatingUser
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.core.errors import ErrorResponse
 from belfry.core.records import get_owned_record
 from belfry.notes import action_items, editing, live, search, service, versions
@@ -87,17 +87,17 @@ def remove_note_collaborator(
 
 @router.post("/notes/search", responses={503: {"model": ErrorResponse}})
 def search_notes(
-    transaction: RequestTransaction, user: CurrentUser, body: NoteSearchRequest
+    runtime: CurrentRuntime, user: LanguageWorkUser, body: NoteSearchRequest
 ) -> list[NoteSearchResult]:
     """The query is in the body, which keeps it out of access logs."""
-    return list(map(NoteSearchResult.model_validate, search.search_notes(transaction, user.id, body.query)))
+    return list(map(NoteSearchResult.model_validate, search.search_notes(runtime, user.id, body.query)))
 
 
 @router.post("/notes/action-items")
 def find_action_items(
-    transaction: RequestTransaction, user: CurrentUser, body: ActionItemRequest
+    runtime: CurrentRuntime, user: LanguageWorkUser, body: ActionItemRequest
 ) -> list[ActionItemSuggestion]:
-    items = action_items.find_action_items(transaction, user.id, body)
+    items = action_items.find_action_items(runtime, user.id, body)
     return list(map(ActionItemSuggestion.model_validate, items))
 
 

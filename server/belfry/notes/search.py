@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from belfry.ai.note_search import NoteMatch, SearchableNote
 from belfry.ai.service import get_ai_service
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime
 from belfry.notes.models import Note, build_note_read_filter
 from belfry.notes.schemas import NoteContent
 
@@ -25,10 +25,10 @@ _cache: LRUCache[str, SearchableNote] = LRUCache(
 _cache_lock = Lock()
 
 
-def search_notes(transaction: Transaction, user_id: UUID, query: str) -> list[NoteMatch]:
-    return get_ai_service(transaction.runtime.settings).search_notes(
-        query, _list_searchable_notes(transaction.session, user_id)
-    )
+def search_notes(runtime: Runtime, user_id: UUID, query: str) -> list[NoteMatch]:
+    with runtime.begin_transaction() as transaction:
+        notes = _list_searchable_notes(transaction.session, user_id)
+    return get_ai_service(runtime.settings).search_notes(query, notes)
 
 
 def _list_searchable_notes(session: Session, user_id: UUID) -> list[SearchableNote]:

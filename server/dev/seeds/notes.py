@@ -8,6 +8,7 @@ from PIL import Image, ImageDraw
 from belfry.accounts.models import User
 from belfry.accounts.service import find_user_by_address
 from belfry.core.runtime import Transaction
+from belfry.images.encoding import encode_clean_jpeg
 from belfry.images.service import create_image
 from belfry.notes.models import Note, NoteColor, NotePin
 from belfry.notes.schemas import ChecklistItem, NoteContent, NoteCreate
@@ -99,5 +100,5 @@ def _create_receipt_image(transaction: Transaction, user: User) -> UUID:
         canvas.text((475, 125 + index * 85), amount, fill="black", font_size=34, anchor="ra")
     file, image_id = BytesIO(), uuid4()
     image.save(file, "JPEG")
-    create_image(transaction, user.id, image_id, file)
+    create_image(transaction, user.id, image_id, encode_clean_jpeg(file))
     return image_id

@@ -4,7 +4,7 @@ from belfry.entrypoints.jobs import JOBS
 def count_mailbox_tasks(runtime):
     [job] = [job for job in JOBS if job.name == "read_email_replies"]
     with runtime.begin_transaction() as transaction:
-        return job.count_due_tasks(transaction)
+        return job.due_work(transaction)
 
 
 def test_mailbox_is_polled_when_imap_is_configured(smtp_server, runtime):

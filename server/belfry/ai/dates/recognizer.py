@@ -1,6 +1,7 @@
 """Finds mentions of dates, times and durations with Microsoft's Recognizers-Text."""
 
 import re
+import warnings
 from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cache
@@ -26,6 +27,13 @@ UNAMBIGUOUS_PATTERN = re.compile(
 ELAPSED_TIME_PATTERN = re.compile(
     r"^(?:in|within) .*(?:h|hrs?|hours?|mins?|minutes?|secs?|seconds?)$|from now$|ago$"
 )
+# The recogniser's memory doubles with each duration, and its time is quadratic in the other terms.
+DURATION_UNIT_PATTERN = re.compile(
+    r"(?<![a-z])(?:decade|year|month|fortnight|week|day|night)|\d[ymwd]\b", re.IGNORECASE
+)
+MAX_DURATION_COUNT = 12
+DATE_TERM_PATTERN = re.compile(rf"\d+|\b(?:{SMALL_NUMBER}|{DAY_WORD}|{MONTH})\b", re.IGNORECASE)
+MAX_DATE_TERM_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -45,7 +53,8 @@ class Mention:
 @cache
 def load_recognizer() -> Any:
     # Imported on first use: it compiles several hundred patterns, which most processes never need.
-    from ms_recognizers_date_time import DateTimeRecognizer
+    with warnings.catch_warnings(action="ignore", category=SyntaxWarning):
+        from ms_recognizers_date_time import DateTimeRecognizer
 
     return DateTimeRecognizer("en-us").get_datetime_model()
 
@@ -139,8 +148,18 @@ def _is_plausible(mention_text: str, text: str, span: Span) -> bool:
     )
 
 
+def _exceeds_limits(text: str) -> bool:
+    return (
+        len(DURATION_UNIT_PATTERN.findall(text)) > MAX_DURATION_COUNT
+        or len(DATE_TERM_PATTERN.findall(text)) > MAX_DATE_TERM_COUNT
+    )
+
+
 def find_mentions(text: str, context: DateContext) -> list[Mention]:
+    """Return no mention if `text` has far more durations, numbers or dates than one schedule can use."""
     rewritten = rewrite_text(text, context)
+    if _exceeds_limits(rewritten.text):
+        return []
     mentions = []
     for result in load_recognizer().parse(rewritten.text, context.now.replace(tzinfo=None, microsecond=0)):
         # The recogniser's offsets can be shifted by a modifier or a space that it removed from `text`.

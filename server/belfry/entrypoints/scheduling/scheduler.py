@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 
 from celery import Celery
 
-from belfry.core.job import Job
+from belfry.core.job import DueRows, Job, count_due_tasks
 from belfry.core.runtime import Runtime
 from belfry.entrypoints.jobs import JOBS
 from belfry.entrypoints.scheduling.celery_app import RUN_JOB_TASK, create_celery_app, is_queue_empty
@@ -30,10 +30,12 @@ class Scheduler:
 
     def poll_jobs(self) -> None:
         now = self._runtime.clock.now()
-        for job in self._jobs:
-            if self._is_poll_due(job, now):
-                self._last_poll_times[job.name] = now
-                self._poll_job(job)
+        jobs = [job for job in self._jobs if self._is_poll_due(job, now)]
+        self._last_poll_times |= {job.name: now for job in jobs}
+        self._poll_together([job for job in jobs if isinstance(job.due_work, DueRows)])
+        for job in jobs:
+            if not isinstance(job.due_work, DueRows):
+                self._poll_together([job])
 
     def _is_poll_due(self, job: Job, now: datetime) -> bool:
         last_poll_time = self._last_poll_times.get(job.name)
@@ -41,22 +43,23 @@ class Scheduler:
         interval = min(job.poll_interval, MAX_RETRY_INTERVAL) if is_failing else job.poll_interval
         return last_poll_time is None or abs(now - last_poll_time) >= interval
 
-    def _poll_job(self, job: Job) -> None:
+    def _poll_together(self, jobs: Sequence[Job]) -> None:
         """Log only the first of consecutive failures, so that an outage does not flood the log."""
+        job_names = {job.name for job in jobs}
         try:
-            self._enqueue_due_tasks(job)
+            task_counts = count_due_tasks(self._runtime, jobs)
+            for job in jobs:
+                self._enqueue_tasks(job, task_counts[job.name])
         except Exception:
-            if job.name not in self._failing_job_names:
-                self._failing_job_names.add(job.name)
-                logger.exception("poll failed", extra={"job": job.name})
+            if job_names - self._failing_job_names:
+                self._failing_job_names |= job_names
+                logger.exception("poll failed", extra={"jobs": sorted(job_names)})
         else:
-            if job.name in self._failing_job_names:
-                self._failing_job_names.remove(job.name)
-                logger.info("poll recovered", extra={"job": job.name})
+            if job_names & self._failing_job_names:
+                self._failing_job_names -= job_names
+                logger.info("poll recovered", extra={"jobs": sorted(job_names)})
 
-    def _enqueue_due_tasks(self, job: Job) -> None:
-        with self._runtime.begin_transaction() as transaction:
-            task_count = job.count_due_tasks(transaction)
+    def _enqueue_tasks(self, job: Job, task_count: int) -> None:
         if not task_count:
             return
         # A marker exists until a worker starts its task, which bounds the queue while workers are busy.

@@ -13,6 +13,7 @@ from sqlalchemy.exc import DBAPIError
 
 from belfry.core.database import begin_savepoint
 from belfry.core.dependencies import open_transaction
+from belfry.core.errors import DependencyUnavailableError
 from belfry.core.runtime import Runtime, Transaction
 from belfry.entrypoints.error_handlers import DeadlockError, convert_database_error
 from belfry.entrypoints.sync_api.subrequests import RequestFailedError, build_error_body, send_subrequest
@@ -62,6 +63,8 @@ class _Batch:
         except RequestFailedError as error:
             if error.body.code == DeadlockError.CODE:
                 raise DeadlockError from error
+            if self.transaction.session.connection().invalidated:
+                raise DependencyUnavailableError("DATABASE_URL") from error
             self.unapplied_ids.add(mutation.id)
             return MutationResult(id=mutation.id, status=error.status, error=error.body)
 

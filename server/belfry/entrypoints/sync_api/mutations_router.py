@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
 
-from belfry.accounts.auth.dependencies import BearerCredentials, MutatingUser, get_device_session
+from belfry.accounts.auth.dependencies import MutatingUser, authenticate_device
 from belfry.accounts.auth.models import DeviceSession
 from belfry.core.dependencies import CurrentRuntime, RequestTransaction, open_transaction
 from belfry.entrypoints.sync_api import mutations
@@ -12,14 +12,6 @@ from belfry.sync import undo
 from belfry.sync.batches import MutationBatch, MutationResults, pop_staged_mutations, stage_batch
 
 router = APIRouter(prefix="/sync/mutations", tags=["sync"])
-
-
-async def authenticate_device(
-    request: Request, runtime: CurrentRuntime, bearer: BearerCredentials
-) -> DeviceSession:
-    """Unlike `CurrentDeviceSession`, this ends its transaction, because a batch may repeat its own."""
-    async with open_transaction(request, runtime) as transaction:
-        return await run_in_threadpool(get_device_session, transaction, bearer)
 
 
 @router.post("")

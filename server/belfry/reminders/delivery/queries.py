@@ -39,7 +39,9 @@ def build_message_condition(message_id: UUID) -> ColumnElement[bool]:
     return or_(Attempt.id == message_id, Attempt.shared_message_id == message_id)
 
 
-def build_due_condition(channel: Channel | None, now: datetime) -> ColumnElement[bool]:
+def build_due_condition(
+    channel: Channel | None, now: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
     return and_(
         Delivery.next_channel == channel,
         Delivery.due_at <= now,

@@ -2,17 +2,18 @@ import logging
 from datetime import timedelta
 from functools import partial
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import select, update
 
 from belfry.core.database import begin_savepoint
-from belfry.core.job import Job, process_all_batches
-from belfry.core.runtime import Runtime, Transaction
+from belfry.core.job import NOW, DueRows, Job, process_all_batches
+from belfry.core.runtime import Runtime
 from belfry.teams.attendance.models import AttendanceCheck
 from belfry.teams.attendance.reconciliation import reconcile_series
 
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY = timedelta(minutes=1)
+DUE_CHECKS = DueRows(AttendanceCheck.due_at, AttendanceCheck.due_at <= NOW, max_task_count=1)
 
 
 def run_next_check(runtime: Runtime) -> int:
@@ -38,13 +39,4 @@ def run_next_check(runtime: Runtime) -> int:
         return 1
 
 
-def _count_check_tasks(transaction: Transaction) -> int:
-    has_due_check = exists().where(AttendanceCheck.due_at <= transaction.now)
-    return 1 if transaction.session.scalar(select(has_due_check)) else 0
-
-
-JOBS = [
-    Job(
-        "check_attendance", partial(process_all_batches, run_next_check), _count_check_tasks, queue="delivery"
-    )
-]
+JOBS = [Job("check_attendance", partial(process_all_batches, run_next_check), DUE_CHECKS, queue="delivery")]

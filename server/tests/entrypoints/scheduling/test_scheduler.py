@@ -7,7 +7,9 @@ import pytest
 from belfry.core.job import Job
 from belfry.entrypoints.scheduling.celery_app import create_celery_app
 from belfry.entrypoints.scheduling.scheduler import Scheduler
+from belfry.reminders.delivery.jobs import JOBS as DELIVERY_JOBS
 from dev.databases import delete_redis_keys
+from tests.query_log import record_queries
 
 
 def create_job(count_due_tasks, name="example"):
@@ -28,6 +30,13 @@ def poll_jobs(runtime):
 
 def test_nothing_is_enqueued_when_nothing_is_due(poll_jobs):
     assert poll_jobs(create_job(lambda _transaction: 0)) == 0
+
+
+def test_one_statement_polls_all_delivery_jobs(runtime, poll_jobs):
+    with record_queries(runtime) as statements:
+        poll_jobs(*DELIVERY_JOBS)
+
+    assert len(statements) == 1
 
 
 def test_waiting_tasks_are_not_enqueued_again(poll_jobs):
