@@ -10,11 +10,11 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Executable,
-    SQLColumnExpression,
     bindparam,
     func,
     select,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
@@ -28,7 +28,7 @@ ROWS_PER_TASK = 250
 class DueRows:
     """The rows that a job must process now."""
 
-    due_at: SQLColumnExpression[Any]
+    due_at: InstrumentedAttribute[Any]
     condition: ColumnElement[bool]
     max_task_count: int = 8
 

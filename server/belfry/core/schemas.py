@@ -10,6 +10,8 @@ from pydantic_core import PydanticCustomError
 
 TIME_ZONE_NAMES = available_timezones()
 CURRENCY_CODES = list_currencies()
+MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 
 
 class RequestSchema(BaseModel):
@@ -58,7 +60,7 @@ Title = Annotated[Line, StringConstraints(min_length=1, max_length=120), AfterVa
 Name = Annotated[Line, StringConstraints(min_length=1, max_length=60), AfterValidator(_collapse_whitespace)]
 Instant = Annotated[
     AwareDatetime,
-    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    Field(ge=MIN_INSTANT, lt=MAX_INSTANT),
     AfterValidator(_convert_to_utc),
 ]
 CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]

@@ -38,10 +38,14 @@ class Settings(EnvironmentSettings):
     code_guesses_per_address: str = "5 per 15 minutes"
     code_guesses_per_client: str = "60 per hour"
 
-    daily_sms_quota: int = 200
-    daily_whatsapp_quota: int = 200
+    daily_sms_quota: int = 750
+    daily_whatsapp_quota: int = 500
     daily_email_quota: int = 500
     daily_voice_quota: int = 50
+    daily_sms_budget: int = 5000
+    daily_whatsapp_budget: int = 5000
+    daily_email_budget: int = 20_000
+    daily_voice_budget: int = 1000
     hourly_recipient_limit: int = 20
     allowed_calling_codes: set[int] = set()
-    """Country calling codes that may be messaged, such as `[44, 1]`. Empty allows every country."""
+    """Country calling codes that may be messaged, such as `[44, 1]`. Production SMS and voice need it."""

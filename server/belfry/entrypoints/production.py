@@ -7,7 +7,7 @@ from belfry.core.settings import Settings
 from belfry.entrypoints.entities import ENTITIES
 from belfry.entrypoints.hooks import HOOKS
 from belfry.entrypoints.monitoring.logs import configure_logging
-from belfry.entrypoints.startup import check_connections, load_settings
+from belfry.entrypoints.startup import check_calling_codes, check_connections, load_settings
 from belfry.money.exchange_rates.source import EcbRateSource
 from belfry.notifications.sender import SyncPushSender
 from belfry.sync.tracking import SyncLog
@@ -31,4 +31,6 @@ def create_production_runtime() -> Runtime:
     configure_logging()
     settings = load_settings()
     check_connections(settings.database_url, settings.redis_url)
-    return create_runtime(settings)
+    runtime = create_runtime(settings)
+    check_calling_codes(settings, runtime.channel_senders)
+    return runtime

@@ -1,9 +1,12 @@
 """Start-up checks. Each failure ends the process with one line that names the setting."""
 
+from collections.abc import Collection
+
 from pydantic import ValidationError
 from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 
+from belfry.core.channel_sender import Channel
 from belfry.core.database import create_database_engine
 from belfry.core.settings import Settings
 
@@ -25,3 +28,10 @@ def check_connections(database_url: str, redis_url: str) -> None:
     except RedisError as error:
         raise SystemExit(f"Cannot connect to REDIS_URL: {error}") from error
     engine.dispose()
+
+
+def check_calling_codes(settings: Settings, channels: Collection[Channel]) -> None:
+    if not settings.allowed_calling_codes and (Channel.SMS in channels or Channel.VOICE in channels):
+        raise SystemExit(
+            "Invalid settings. ALLOWED_CALLING_CODES: Field required for SMS and voice, such as [44, 1]"
+        )

@@ -1,10 +1,12 @@
 from datetime import datetime, timedelta
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, func, select, update
 
 from belfry.ai.service import get_ai_service
 from belfry.core.job import Job, create_periodic_job, process_all_batches
+from belfry.core.quarantine import quarantine_on_error
 from belfry.core.runtime import Runtime, Transaction
 from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent
@@ -34,14 +36,26 @@ def _embed_batch(runtime: Runtime) -> int:
         statement = select(Note).where(_build_embedding_due_filter(transaction.now)).limit(BATCH_SIZE)
         notes = transaction.session.scalars(statement.order_by(Note.updated_at.desc())).all()
     for note in notes:
-        embedding = get_ai_service(runtime.settings).embed_note(NoteContent.model_validate(note).join_text())
-        with runtime.begin_transaction() as transaction:
-            transaction.session.execute(
-                update(Note)
-                .where(Note.id == note.id, Note.version == note.version)
-                .values(embedding=embedding, embedded_version=note.version)
-            )
+        with quarantine_on_error(runtime, _discard_embedding, note.id):
+            _embed_note(runtime, note)
     return len(notes)
+
+
+def _embed_note(runtime: Runtime, note: Note) -> None:
+    embedding = get_ai_service(runtime.settings).embed_note(NoteContent.model_validate(note).join_text())
+    with runtime.begin_transaction() as transaction:
+        transaction.session.execute(
+            update(Note)
+            .where(Note.id == note.id, Note.version == note.version)
+            .values(embedding=embedding, embedded_version=note.version)
+        )
+
+
+def _discard_embedding(transaction: Transaction, note_id: UUID) -> None:
+    """Search still finds the note by its words, and its next edit is embedded again."""
+    transaction.session.execute(
+        update(Note).filter_by(id=note_id).values(embedding=None, embedded_version=Note.version)
+    )
 
 
 def _embed_batch_exclusively(runtime: Runtime) -> int:

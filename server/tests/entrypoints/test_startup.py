@@ -1,6 +1,7 @@
 import pytest
 
-from belfry.entrypoints.startup import check_connections, load_settings
+from belfry.core.channel_sender import Channel
+from belfry.entrypoints.startup import check_calling_codes, check_connections, load_settings
 
 
 def test_short_secret_key_stops_the_process(monkeypatch):
@@ -18,3 +19,9 @@ def test_unreachable_database_is_reported_by_its_setting(settings, tmp_path):
 def test_unreachable_redis_is_reported_by_its_setting(settings, tmp_path):
     with pytest.raises(SystemExit, match="REDIS_URL"):
         check_connections(settings.database_url, f"unix://{tmp_path}/redis.sock")
+
+
+@pytest.mark.parametrize("channel", [Channel.SMS, Channel.VOICE])
+def test_phone_gateway_needs_calling_codes(settings, channel):
+    with pytest.raises(SystemExit, match="ALLOWED_CALLING_CODES"):
+        check_calling_codes(settings, [Channel.EMAIL, channel])

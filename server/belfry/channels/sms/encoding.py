@@ -1,12 +1,14 @@
 """Chooses the alphabet of an SMS. A segment holds 160 GSM 03.38 characters, but only 70 in UCS-2."""
 
+import math
 import unicodedata
 from enum import StrEnum
 
-GSM_CHARACTERS = frozenset(
+GSM_EXTENSION_CHARACTERS = frozenset("^{}\\[~]|€")
+"""Each takes the space of two characters."""
+GSM_CHARACTERS = GSM_EXTENSION_CHARACTERS | frozenset(
     "@£$¥èéùìòÇ\nØø\rÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !\"#¤%&'()*+,-./0123456789:;<=>?"
     "¡ABCDEFGHIJKLMNOPQRSTUVWXYZÄÖÑÜ§¿abcdefghijklmnopqrstuvwxyzäöñüà"
-    "^{}\\[~]|€"
 )
 # Phone keyboards insert these by themselves, and a single one would switch the whole message to UCS-2.
 GSM_REPLACEMENTS = str.maketrans(
@@ -54,3 +56,13 @@ def select_coding(text: str) -> tuple[str, SmsCoding]:
     if GSM_CHARACTERS.issuperset(simplified_text):
         return simplified_text, SmsCoding.GSM
     return text, SmsCoding.UCS2
+
+
+def count_segments(text: str) -> int:
+    """Each segment of a longer message loses some characters to the concatenation header."""
+    text, coding = select_coding(text)
+    if coding is SmsCoding.GSM:
+        length = len(text) + sum(map(text.count, GSM_EXTENSION_CHARACTERS))
+        return 1 if length <= 160 else math.ceil(length / 153)
+    length = len(text.encode("utf-16-be")) // 2
+    return 1 if length <= 70 else math.ceil(length / 67)

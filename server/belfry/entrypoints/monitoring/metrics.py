@@ -1,6 +1,6 @@
 """Delivery metrics. They are read from PostgreSQL, so they also show a scheduler or worker that is down."""
 
-from datetime import datetime
+from typing import Any
 
 from prometheus_client import CollectorRegistry, Gauge, generate_latest
 from sqlalchemy import ColumnElement, func, select
@@ -8,8 +8,10 @@ from sqlalchemy.orm import Mapped
 
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.models import Delivery, OwnerNotice
 from belfry.reminders.models import Reminder
+from belfry.reminders.replies.models import DirectMessage
+from belfry.teams.attendance.models import AttendanceCheck
 
 
 def render_metrics(transaction: Transaction) -> bytes:
@@ -19,7 +21,7 @@ def render_metrics(transaction: Transaction) -> bytes:
     )
     backlog = Gauge("belfry_delivery_backlog", "Number of unfinished due steps", ["stage"], registry=registry)
 
-    def measure_stage(stage: str, due_at: Mapped[datetime | None], *conditions: ColumnElement[bool]) -> None:
+    def measure_stage(stage: str, due_at: Mapped[Any], *conditions: ColumnElement[bool]) -> None:
         query = select(func.count(), func.min(due_at)).where(due_at <= transaction.now, *conditions)
         row_count, oldest_due_at = transaction.session.execute(query).one()
         backlog.labels(stage).set(row_count)
@@ -28,4 +30,8 @@ def render_metrics(transaction: Transaction) -> bytes:
     measure_stage("opening", Reminder.next_due_at)
     for channel in Channel:
         measure_stage(channel, Delivery.due_at, Delivery.next_channel == channel)
+    measure_stage("expiry", Delivery.due_at, Delivery.next_channel.is_(None))
+    measure_stage("attendance", AttendanceCheck.due_at)
+    measure_stage("owner_notices", OwnerNotice.due_at)
+    measure_stage("direct_messages", DirectMessage.due_at)
     return generate_latest(registry)

@@ -4,7 +4,9 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from belfry.core.errors import ApiError
 from belfry.core.runtime import Transaction
+from belfry.core.schemas import MAX_INSTANT, MIN_INSTANT
 from belfry.planner.tasks.models import Task
 from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.delivery.models import Occurrence
@@ -44,6 +46,11 @@ def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> 
         if reminder.lead is None and source_date and target_date:
             local_time = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone))
             reminder.due_at = local_time + (target_date - source_date)
+            if not MIN_INSTANT <= reminder.due_at < MAX_INSTANT:
+                detail = (
+                    f"due_date={target_date} moves reminder {reminder.id} to the year {reminder.due_at.year}"
+                )
+                raise ApiError("date_out_of_range", detail, "due_date")
         _schedule_reminder(transaction, reminder)
 
 

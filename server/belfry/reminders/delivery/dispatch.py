@@ -12,11 +12,14 @@ from sqlalchemy.exc import OperationalError
 
 from belfry.channels.sending import send_batch
 from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage, ThrottledError
-from belfry.core.runtime import Runtime
+from belfry.core.quarantine import RowFilter, is_transient_error, process_due_rows, quarantine_on_error
+from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
 from belfry.reminders.delivery import steps
 from belfry.reminders.delivery.lease_validation import find_valid_leases
 from belfry.reminders.delivery.leases import Lease, SendOutcome, lease_deliveries, release_leases
+from belfry.reminders.delivery.quarantines import abandon_delivery
+from belfry.reminders.delivery.queries import DUE_STEPS
 
 logger = logging.getLogger(__name__)
 
@@ -40,11 +43,24 @@ def send_due_steps(runtime: Runtime, channel: Channel) -> int:
     """Send until no lease is left, and return the number of claimed steps."""
     if sender := runtime.channel_senders.get(channel):
         return asyncio.run(Dispatcher(runtime, channel, sender).run())
-    with runtime.begin_transaction() as transaction:
-        deliveries = steps.claim_steps(transaction, channel, steps.BATCH_SIZE)
-        # Without a gateway, the skip rules finish every step and none gets a lease.
-        lease_deliveries(transaction, channel, deliveries, duration=timedelta(0))
-        return len(deliveries)
+    # Without a gateway, the skip rules finish every step and none gets a lease.
+    claimed_count, _leases = _claim_batch(runtime, channel, steps.BATCH_SIZE, lease_duration=timedelta(0))
+    return claimed_count
+
+
+def _claim_batch(
+    runtime: Runtime, channel: Channel, limit: int, lease_duration: timedelta
+) -> tuple[int, list[Lease]]:
+    """Return the number of claimed steps, and the leases of those that need a send."""
+
+    def lease_steps(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[Lease]]:
+        deliveries = steps.claim_steps(transaction, channel, limit, row_filter)
+        if not deliveries:
+            return 0, []
+        return len(deliveries), lease_deliveries(transaction, channel, deliveries, lease_duration)
+
+    claims = process_due_rows(runtime, DUE_STEPS[channel], limit, lease_steps, abandon_delivery)
+    return sum(count for count, _leases in claims), [lease for _count, leases in claims for lease in leases]
 
 
 @dataclass
@@ -100,7 +116,7 @@ class Dispatcher:
                     await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
             if self._outcomes:
                 outcomes, self._outcomes = self._outcomes, {}
-                await asyncio.to_thread(self._release_leases, outcomes)
+                await asyncio.to_thread(self._record_outcomes, outcomes)
             if can_claim and self._has_few_waiting_leases() and not is_shutting_down():
                 try:
                     await self._add_leases()
@@ -149,12 +165,21 @@ class Dispatcher:
         return len(self._waiting_leases) <= self._sender.max_concurrency * MIN_WAITING_LEASES_PER_CONNECTION
 
     def _claim_leases(self, limit: int) -> list[Lease]:
-        with self._runtime.begin_transaction() as transaction:
-            deliveries = steps.claim_steps(transaction, self._channel, min(limit, steps.BATCH_SIZE))
-            self._claimed_count += len(deliveries)
-            if not deliveries:
-                return []
-            return lease_deliveries(transaction, self._channel, deliveries, self._lease_duration)
+        batch_size = min(limit, steps.BATCH_SIZE)
+        claimed_count, leases = _claim_batch(self._runtime, self._channel, batch_size, self._lease_duration)
+        self._claimed_count += claimed_count
+        return leases
+
+    def _record_outcomes(self, outcomes: dict[Lease, SendOutcome | None]) -> None:
+        """An unrecorded message is sent again, so an outcome that raises must not discard the others."""
+        try:
+            self._release_leases(outcomes)
+        except Exception as error:
+            if is_transient_error(error):
+                raise
+            for lease, outcome in outcomes.items():
+                with quarantine_on_error(self._runtime, abandon_delivery, *lease.delivery_ids):
+                    self._release_leases({lease: outcome})
 
     @retry_on_database_error
     def _find_valid_leases(self, leases: list[Lease], min_validity: timedelta) -> set[Lease]:

@@ -3,30 +3,24 @@ from datetime import timedelta
 from functools import partial
 
 from belfry.core.channel_sender import Channel
-from belfry.core.job import NOW, DueRows, Job, process_all_batches
+from belfry.core.job import Job, process_all_batches
 from belfry.core.runtime import Runtime
 from belfry.reminders.delivery import dispatch, opening, owner_notices, steps
-from belfry.reminders.delivery.models import Delivery, OwnerNotice
-from belfry.reminders.delivery.queries import build_due_condition
-from belfry.reminders.models import Reminder
+from belfry.reminders.delivery.queries import DUE_STEPS
 
 SEND_POLL_INTERVAL = timedelta(milliseconds=100)
 
 
-def _build_due_steps(channel: Channel | None) -> DueRows:
-    return DueRows(Delivery.due_at, build_due_condition(channel, NOW))
-
-
 def _create_send_job(channel: Channel, send_steps: Callable[[Runtime], int], queue: str) -> Job:
     run = partial(process_all_batches, send_steps)
-    return Job(f"send_{channel}", run, _build_due_steps(channel), SEND_POLL_INTERVAL, queue)
+    return Job(f"send_{channel}", run, DUE_STEPS[channel], SEND_POLL_INTERVAL, queue)
 
 
 JOBS = [
     Job(
         "open_occurrences",
         partial(process_all_batches, opening.open_due_occurrences),
-        DueRows(Reminder.next_due_at, Reminder.next_due_at <= NOW),
+        opening.DUE_REMINDERS,
         SEND_POLL_INTERVAL,
         queue="delivery",
     ),
@@ -34,13 +28,13 @@ JOBS = [
     Job(
         "expire_deliveries",
         partial(process_all_batches, steps.expire_unanswered_deliveries),
-        _build_due_steps(None),
+        DUE_STEPS[None],
         queue="delivery",
     ),
     Job(
         "send_owner_notices",
         partial(process_all_batches, owner_notices.send_owner_notices),
-        DueRows(OwnerNotice.due_at, OwnerNotice.due_at <= NOW),
+        owner_notices.DUE_NOTICES,
     ),
     # One queue per gateway, so that a slow gateway cannot delay another channel.
     *(

@@ -1,38 +1,52 @@
 """Turns due reminders into occurrences with one delivery per recipient."""
 
+from bisect import bisect
 from collections.abc import Mapping, Sequence
+from itertools import accumulate
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from belfry.contacts.models import Contact
+from belfry.core.job import NOW, DueRows
+from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.fair_claims import limit_claim
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
+from belfry.reminders.delivery.quarantines import postpone_reminder
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.models import Reminder
 from belfry.reminders.sources import find_source, load_schedule, preload_sources
 
 BATCH_SIZE = 200
+MAX_BATCH_RECIPIENT_COUNT = 2000
+DUE_REMINDERS = DueRows(Reminder.next_due_at, Reminder.next_due_at <= NOW)
 
 
 def open_due_occurrences(runtime: Runtime) -> int:
     """Open one batch and return its size."""
-    with runtime.begin_transaction() as transaction:
-        reminders = transaction.session.scalars(
-            select(Reminder)
-            .where(Reminder.next_due_at <= transaction.now)
-            .order_by(Reminder.next_due_at)
-            .limit(BATCH_SIZE)
-            .options(joinedload(Reminder.owner, innerjoin=True))
-            .with_for_update(skip_locked=True, key_share=True, of=Reminder)
-        ).all()
-        if reminders:
-            open_occurrences(transaction, reminders)
-        return len(reminders)
+    return sum(process_due_rows(runtime, DUE_REMINDERS, BATCH_SIZE, _open_batch, postpone_reminder))
+
+
+def _open_batch(transaction: Transaction, row_filter: RowFilter) -> int:
+    session, conditions = transaction.session, (Reminder.next_due_at <= transaction.now, row_filter)
+    claim = (
+        select(Reminder)
+        .where(*conditions)
+        .options(joinedload(Reminder.owner, innerjoin=True))
+        .with_for_update(skip_locked=True, key_share=True, of=Reminder)
+    )
+    due_rows = select(Reminder.id, Reminder.owner_id, Reminder.next_due_at).where(*conditions)
+    claimed_reminders = session.scalars(limit_claim(session, claim, due_rows, BATCH_SIZE)).all()
+    recipient_totals = list(accumulate(len(reminder.recipient_ids) for reminder in claimed_reminders))
+    reminders = claimed_reminders[: bisect(recipient_totals, MAX_BATCH_RECIPIENT_COUNT)]
+    if reminders:
+        open_occurrences(transaction, reminders)
+    return len(reminders)
 
 
 def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:

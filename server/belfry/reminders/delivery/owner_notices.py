@@ -1,4 +1,4 @@
-"""Sends each owner's queued notices as one e-mail or SMS, outside the quotas."""
+"""Sends each owner's queued notices as one e-mail or SMS."""
 
 import asyncio
 from collections import defaultdict
@@ -11,8 +11,11 @@ from belfry.accounts.models import User
 from belfry.channels.sending import send_batch
 from belfry.contacts.opt_outs import is_opted_out
 from belfry.core.channel_sender import Channel, OutboundMessage, SendResult
+from belfry.core.job import NOW, DueRows
+from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.models import OwnerNotice
+from belfry.reminders.delivery.quotas import consume_daily_quota
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_messages
 
@@ -22,12 +25,13 @@ REPLY_RETRY_DELAY = timedelta(seconds=45)
 """A reply can be a call for help. This only has to exceed the gateways' timeouts."""
 MAX_ATTEMPT_COUNT = 8
 MAX_LISTED_NOTICES = 5
+DUE_NOTICES = DueRows(OwnerNotice.due_at, OwnerNotice.due_at <= NOW)
 
 
 def send_owner_notices(runtime: Runtime) -> int:
     """Send one batch and return its size."""
-    with runtime.begin_transaction() as transaction:
-        notice_ids_by_message = _claim_notices(transaction)
+    claims = process_due_rows(runtime, DUE_NOTICES, BATCH_SIZE, _claim_notices, _discard_notice)
+    notice_ids_by_message = {message: ids for claim in claims for message, ids in claim.items()}
 
     sent_ids = []
     for channel in {message.channel for message in notice_ids_by_message}:
@@ -42,15 +46,22 @@ def send_owner_notices(runtime: Runtime) -> int:
     return len(notice_ids_by_message)
 
 
-def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]]:
+def _discard_notice(transaction: Transaction, notice_id: UUID) -> None:
+    """The app already shows the same text as a notification."""
+    transaction.session.execute(delete(OwnerNotice).filter_by(id=notice_id))
+
+
+def _claim_notices(transaction: Transaction, row_filter: RowFilter) -> dict[OutboundMessage, list[UUID]]:
     """Postpone the claimed notices to their retry time, so that a failed or interrupted send is repeated."""
     session = transaction.session
     is_due = OwnerNotice.due_at <= transaction.now
     notices_by_owner_id = defaultdict(list)
     for notice in session.scalars(
         select(OwnerNotice)
-        .where(OwnerNotice.owner_id.in_(select(OwnerNotice.owner_id).where(is_due).limit(BATCH_SIZE)))
-        .where(or_(is_due, OwnerNotice.attempt_count == 0))
+        .where(
+            OwnerNotice.owner_id.in_(select(OwnerNotice.owner_id).where(is_due, row_filter).limit(BATCH_SIZE))
+        )
+        .where(or_(is_due, OwnerNotice.attempt_count == 0), row_filter)
         .order_by(OwnerNotice.due_at)
         .with_for_update(skip_locked=True)
     ):
@@ -59,7 +70,9 @@ def _claim_notices(transaction: Transaction) -> dict[OutboundMessage, list[UUID]
     notice_ids_by_message = {}
     for owner in session.scalars(select(User).where(User.id.in_(notices_by_owner_id))).all():
         notices = notices_by_owner_id[owner.id]
-        if message := _build_message(transaction, owner, notices):
+        message = _build_message(transaction, owner, notices)
+        # A notice over the quota is retried, which uses the other channel.
+        if message and consume_daily_quota(transaction, owner.id, message, is_bulk=False):
             notice_ids_by_message[message] = [notice.id for notice in notices]
             # Otherwise an "ok" to this notice would confirm the owner's latest reminder.
             log_sent_messages(transaction, [(message, MessageOrigin(owner.id, is_to_owner=True))])

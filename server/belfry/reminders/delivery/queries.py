@@ -9,6 +9,9 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from belfry.core.channel_sender import Channel
+from belfry.core.job import NOW, DueRows
+from belfry.core.quarantine import RowFilter
+from belfry.reminders.delivery.fair_claims import limit_claim
 from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, Occurrence
 from belfry.reminders.models import Reminder
 
@@ -49,11 +52,18 @@ def build_due_condition(
     )
 
 
+DUE_STEPS = {
+    channel: DueRows(Delivery.due_at, build_due_condition(channel, NOW)) for channel in (*Channel, None)
+}
+
+
 def claim_due_deliveries(
-    session: Session, channel: Channel | None, now: datetime, limit: int
+    session: Session, channel: Channel | None, now: datetime, limit: int, row_filter: RowFilter
 ) -> list[Delivery]:
-    query = select(Delivery.id, Delivery.occurrence_id).where(build_due_condition(channel, now))
-    return claim_deliveries(session, query.order_by(Delivery.due_at).limit(limit))
+    conditions = (build_due_condition(channel, now), row_filter)
+    claim = select(Delivery.id, Delivery.occurrence_id).where(*conditions)
+    due_rows = select(Delivery.id, Occurrence.owner_id, Delivery.due_at).join_from(Delivery, Occurrence)
+    return claim_deliveries(session, limit_claim(session, claim, due_rows.where(*conditions), limit))
 
 
 def claim_deliveries(session: Session, query: Select[UUID, UUID]) -> list[Delivery]:

@@ -1,47 +1,68 @@
-"""An account's sending limits, which reminders and direct messages share."""
+"""The sending limits of an account and of the installation. A unit is an SMS segment, a message or a call."""
 
-from collections.abc import Sequence
+import logging
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from belfry.core.channel_sender import Channel
+from belfry.channels.sms.encoding import count_segments
+from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import SkipReason
+
+logger = logging.getLogger(__name__)
+
+RESERVED_SHARE = 0.2
+"""The part of each daily limit that bulk messages cannot use."""
 
 
 @dataclass(frozen=True, slots=True)
 class QuotaRequest:
     message_id: UUID
-    owner_id: UUID
+    owner_id: UUID | None
+    """The answers to unknown senders have none, and share one quota."""
     channel: Channel
     address: str | None
+    unit_count: int
+    is_bulk: bool
+
+
+def count_units(channel: Channel, text: str) -> int:
+    return count_segments(text) if channel is Channel.SMS else 1
 
 
 def consume_quotas(transaction: Transaction, requests: Sequence[QuotaRequest]) -> dict[UUID, SkipReason]:
     """Count `requests`, and return the limit that each refused one exceeds, by `message_id`."""
-    reasons = _consume_recipient_limits(transaction, requests)
-    remaining_requests = [request for request in requests if request.message_id not in reasons]
-    return reasons | _consume_daily_quotas(transaction, remaining_requests)
+    within_recipient_limits = _consume_recipient_limits(transaction, requests)
+    reasons = {request.message_id: SkipReason.RECIPIENT_LIMIT for request in requests}
+    reasons |= {request.message_id: SkipReason.DAILY_QUOTA for request in within_recipient_limits}
+    for request in _consume_daily_limits(transaction, within_recipient_limits):
+        del reasons[request.message_id]
+    return reasons
+
+
+def consume_daily_quota(
+    transaction: Transaction, owner_id: UUID | None, message: OutboundMessage, *, is_bulk: bool
+) -> bool:
+    """Count a notice or an answer against the daily limits, and return whether it is within them."""
+    unit_count = count_units(message.channel, message.text)
+    request = QuotaRequest(message.id, owner_id, message.channel, message.address, unit_count, is_bulk)
+    return bool(_consume_daily_limits(transaction, [request]))
 
 
 def _consume_recipient_limits(
     transaction: Transaction, requests: Sequence[QuotaRequest]
-) -> dict[UUID, SkipReason]:
+) -> list[QuotaRequest]:
     # Counted per sender, so that one account cannot use up a recipient's limit for everyone else.
-    keys = [f"{request.owner_id}:{request.address}" for request in requests]
-    counts = _increment_counters(transaction, keys, timedelta(hours=1))
+    increments = [(f"{request.owner_id}:{request.address}", 1) for request in requests]
+    counts = _increment_counters(transaction, increments, timedelta(hours=1))
     limit = transaction.runtime.settings.hourly_recipient_limit
-    return {
-        request.message_id: SkipReason.RECIPIENT_LIMIT
-        for request, count in zip(requests, counts, strict=True)
-        if count > limit
-    }
+    return [request for request, count in zip(requests, counts, strict=True) if count < limit]
 
 
-def _consume_daily_quotas(
-    transaction: Transaction, requests: Sequence[QuotaRequest]
-) -> dict[UUID, SkipReason]:
+def _consume_daily_limits(transaction: Transaction, requests: Sequence[QuotaRequest]) -> list[QuotaRequest]:
+    """Return the allowed requests. One that its account's quota refuses does not count against the budget."""
     settings = transaction.runtime.settings
     quotas = {
         Channel.SMS: settings.daily_sms_quota,
@@ -49,23 +70,57 @@ def _consume_daily_quotas(
         Channel.EMAIL: settings.daily_email_quota,
         Channel.VOICE: settings.daily_voice_quota,
     }
-    keys = [f"{request.owner_id}:{request.channel}" for request in requests]
-    counts = _increment_counters(transaction, keys, timedelta(days=1))
-    return {
-        request.message_id: SkipReason.DAILY_QUOTA
-        for request, count in zip(requests, counts, strict=True)
-        if count > quotas[request.channel]
+    budgets = {
+        Channel.SMS: settings.daily_sms_budget,
+        Channel.WHATSAPP: settings.daily_whatsapp_budget,
+        Channel.EMAIL: settings.daily_email_budget,
+        Channel.VOICE: settings.daily_voice_budget,
     }
+    within_quotas = _consume_daily_limit(transaction, requests, quotas, lambda request: str(request.owner_id))
+    within_budgets = _consume_daily_limit(
+        transaction, within_quotas, budgets, lambda _request: "installation"
+    )
+    if len(within_budgets) < len(within_quotas):
+        logger.error("daily budget reached", extra={"channel": within_quotas[-1].channel})
+    return within_budgets
 
 
-def _increment_counters(transaction: Transaction, keys: Sequence[str], window: timedelta) -> list[int]:
-    """Increment each key's counter for the current fixed window, in one round trip, and return the counts."""
+def _consume_daily_limit(
+    transaction: Transaction,
+    requests: Sequence[QuotaRequest],
+    limits: dict[Channel, int],
+    get_scope: Callable[[QuotaRequest], str],
+) -> list[QuotaRequest]:
+    """Bulk requests first pass a lower limit of their own, so that refused ones do not use the reserve."""
+
+    def consume_counter(name: str, counted: Sequence[QuotaRequest], share: float) -> list[QuotaRequest]:
+        increments = [
+            (f"{get_scope(request)}:{request.channel}:{name}", request.unit_count) for request in counted
+        ]
+        counts = _increment_counters(transaction, increments, timedelta(days=1))
+        return [
+            request
+            for request, count in zip(counted, counts, strict=True)
+            if count < limits[request.channel] * share
+        ]
+
+    bulk_requests = [request for request in requests if request.is_bulk]
+    refused_requests = set(bulk_requests) - set(consume_counter("bulk", bulk_requests, 1 - RESERVED_SHARE))
+    return consume_counter("total", [request for request in requests if request not in refused_requests], 1)
+
+
+def _increment_counters(
+    transaction: Transaction, increments: Sequence[tuple[str, int]], window: timedelta
+) -> list[int]:
+    """Add each `(key, amount)` in the current fixed window, in one round trip. Return the previous counts."""
+    if not increments:
+        return []
     window_seconds = int(window.total_seconds())
     window_index = int(transaction.now.timestamp()) // window_seconds
     hash_key = transaction.runtime.build_redis_key(f"limits:sends:{window_seconds}:{window_index}")
     pipeline = transaction.runtime.redis.pipeline(transaction=False)
-    for key in keys:
-        pipeline.hincrby(hash_key, key)
+    for key, amount in increments:
+        pipeline.hincrby(hash_key, key, amount)
     pipeline.expire(hash_key, window)
-    counts: list[int] = pipeline.execute()[: len(keys)]
-    return counts
+    *counts, _has_expiry = pipeline.execute()
+    return [count - amount for count, (_key, amount) in zip(counts, increments, strict=True)]

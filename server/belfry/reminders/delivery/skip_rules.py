@@ -12,7 +12,8 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, Delivery, SkipReason
-from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas
+from belfry.reminders.delivery.quota_requests import build_quota_request
+from belfry.reminders.delivery.quotas import consume_quotas
 from belfry.reminders.delivery.recipients import get_recipient
 
 CALLING_HOURS = range(7, 22)
@@ -48,9 +49,9 @@ def consume_message_quotas(
     """Count each of `groups` as one message, and return the attempts of those that exceed a limit."""
     # A step that was throttled, or whose lease has expired, was counted when it was first claimed.
     quota_requests = [
-        QuotaRequest(attempt.id, attempt.delivery.occurrence.owner_id, attempt.channel, attempt.address)
-        for attempt, *_others in groups
-        if not (attempt.delivery.lease_expires_at or attempt.delivery.throttled_since)
+        build_quota_request(group)
+        for group in groups
+        if not (group[0].delivery.lease_expires_at or group[0].delivery.throttled_since)
     ]
     limits = consume_quotas(transaction, quota_requests)
     return {attempt: limits[group[0].id] for group in groups if group[0].id in limits for attempt in group}

@@ -4,23 +4,30 @@ from datetime import datetime
 from uuid import uuid4
 
 from belfry.core.channel_sender import Channel
+from belfry.core.quarantine import ALL_ROWS, RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.backups import preload_backup_contacts
 from belfry.reminders.delivery.groups import complete_groups
 from belfry.reminders.delivery.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus
-from belfry.reminders.delivery.queries import claim_due_deliveries
+from belfry.reminders.delivery.quarantines import abandon_delivery
+from belfry.reminders.delivery.queries import DUE_STEPS, claim_due_deliveries
 from belfry.reminders.sources import preload_sources
 
 BATCH_SIZE = 500
 
 
-def claim_steps(transaction: Transaction, channel: Channel, limit: int) -> list[Delivery]:
+def claim_steps(
+    transaction: Transaction, channel: Channel, limit: int, row_filter: RowFilter
+) -> list[Delivery]:
     """Lock the deliveries that are due on `channel`, expire the stale ones and return the others."""
     current_deliveries = []
-    due_deliveries = claim_due_deliveries(transaction.session, channel, transaction.now, limit)
-    for delivery in complete_groups(transaction, channel, due_deliveries):
+    due_deliveries = claim_due_deliveries(transaction.session, channel, transaction.now, limit, row_filter)
+    # A row that is processed alone must not fail because of another row of its group.
+    if row_filter is ALL_ROWS:
+        due_deliveries = complete_groups(transaction, channel, due_deliveries)
+    for delivery in due_deliveries:
         if lifecycle.is_stale(delivery, transaction.now):
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
@@ -50,24 +57,28 @@ def finish_step(transaction: Transaction, attempt: Attempt) -> None:
 
 def send_push_steps(runtime: Runtime) -> int:
     """Send one batch and return its size."""
-    with runtime.begin_transaction() as transaction:
-        deliveries = claim_steps(transaction, Channel.PUSH, BATCH_SIZE)
-        runtime.push_sender.send(
-            transaction, [build_push_message(transaction, delivery) for delivery in deliveries]
-        )
-        for delivery in deliveries:
-            finish_step(
-                transaction, add_attempt(delivery, Channel.PUSH, AttemptResult.QUEUED, transaction.now)
-            )
-        return len(deliveries)
+    return sum(process_due_rows(runtime, DUE_STEPS[Channel.PUSH], BATCH_SIZE, _push_batch, abandon_delivery))
 
 
 def expire_unanswered_deliveries(runtime: Runtime) -> int:
     """End one batch of the deliveries whose last gap has passed, and return its size."""
-    with runtime.begin_transaction() as transaction:
-        deliveries = claim_due_deliveries(transaction.session, None, transaction.now, BATCH_SIZE)
-        preload_backup_contacts(transaction, [delivery.occurrence.reminder for delivery in deliveries])
-        for delivery in deliveries:
-            lifecycle.expire_delivery(delivery, transaction.now)
-            lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-        return len(deliveries)
+    return sum(process_due_rows(runtime, DUE_STEPS[None], BATCH_SIZE, _expire_batch, abandon_delivery))
+
+
+def _push_batch(transaction: Transaction, row_filter: RowFilter) -> int:
+    deliveries = claim_steps(transaction, Channel.PUSH, BATCH_SIZE, row_filter)
+    transaction.runtime.push_sender.send(
+        transaction, [build_push_message(transaction, delivery) for delivery in deliveries]
+    )
+    for delivery in deliveries:
+        finish_step(transaction, add_attempt(delivery, Channel.PUSH, AttemptResult.QUEUED, transaction.now))
+    return len(deliveries)
+
+
+def _expire_batch(transaction: Transaction, row_filter: RowFilter) -> int:
+    deliveries = claim_due_deliveries(transaction.session, None, transaction.now, BATCH_SIZE, row_filter)
+    preload_backup_contacts(transaction, [delivery.occurrence.reminder for delivery in deliveries])
+    for delivery in deliveries:
+        lifecycle.expire_delivery(delivery, transaction.now)
+        lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+    return len(deliveries)

@@ -7,6 +7,8 @@ from sqlalchemy import exists, select
 
 from belfry.channels.sending import send_answers
 from belfry.core.channel_sender import FailureReason, OutboundMessage
+from belfry.core.job import NOW, DueRows
+from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.messages import build_conversation_content
 from belfry.reminders.delivery.sent_messages import SentMessage
@@ -14,6 +16,7 @@ from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 
 BATCH_SIZE = 20
+DUE_ANSWERS = DueRows(Reply.answer_due_at, Reply.answer_due_at <= NOW, max_task_count=1)
 MAX_ANSWER_AGE = timedelta(minutes=15)
 STATE_CHANGING_OUTCOMES = (
     ReplyOutcome.CONFIRMED,
@@ -48,21 +51,30 @@ def record_answer_failure(transaction: Transaction, reply_id: UUID, reason: Fail
 
 def resend_answers(runtime: Runtime) -> int:
     """Send one batch and return its size."""
-    with runtime.begin_transaction() as transaction:
-        replies = transaction.session.scalars(
-            select(Reply)
-            .where(Reply.answer_due_at <= transaction.now)
-            .order_by(Reply.answer_due_at)
-            .limit(BATCH_SIZE)
-            .with_for_update(skip_locked=True)
-        ).all()
-        for reply in replies:
-            reply.answer_due_at = None
-            if _is_answer_stale(transaction, reply):
-                reply.answer = None
-        answers = [build_answer(transaction, reply) for reply in replies if reply.answer]
-    send_answers(runtime, answers)
-    return len(replies)
+    claims = process_due_rows(runtime, DUE_ANSWERS, BATCH_SIZE, _claim_answers, _discard_answer)
+    send_answers(runtime, [answer for _count, answers in claims for answer in answers])
+    return sum(count for count, _answers in claims)
+
+
+def _claim_answers(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[OutboundMessage]]:
+    """Return the number of claimed replies, and their answers that are not stale."""
+    replies = transaction.session.scalars(
+        select(Reply)
+        .where(Reply.answer_due_at <= transaction.now, row_filter)
+        .order_by(Reply.answer_due_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    ).all()
+    for reply in replies:
+        reply.answer_due_at = None
+        if _is_answer_stale(transaction, reply):
+            reply.answer = None
+    return len(replies), [build_answer(transaction, reply) for reply in replies if reply.answer]
+
+
+def _discard_answer(transaction: Transaction, reply_id: UUID) -> None:
+    if reply := transaction.session.get(Reply, reply_id, with_for_update=True):
+        reply.answer, reply.answer_due_at = None, None
 
 
 def _is_answer_stale(transaction: Transaction, reply: Reply) -> bool:

@@ -12,11 +12,13 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.sending import send_batch
 from belfry.contacts.opt_outs import is_opted_out
 from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendResult
+from belfry.core.job import NOW, DueRows
+from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import sent_messages
 from belfry.reminders.delivery.messages import build_conversation_content, build_introduction
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
-from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas
+from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas, count_units
 from belfry.reminders.delivery.sent_messages import MessageOrigin, SentMessage
 from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import DirectMessage
@@ -24,24 +26,23 @@ from belfry.reminders.replies.models import DirectMessage
 BATCH_SIZE = 20
 LEASE_DURATION = timedelta(minutes=2)
 RETRY_PERIOD = timedelta(minutes=15)
+DUE_MESSAGES = DueRows(DirectMessage.due_at, DirectMessage.due_at <= NOW, max_task_count=1)
 
 
 def send_direct_messages(runtime: Runtime) -> int:
     """Send one batch and return its size."""
-    with runtime.begin_transaction() as transaction:
-        records = _claim_due_messages(transaction)
-        messages = [_build_message(transaction, record) for record in records if record.due_at]
-        sent_messages.log_sent_messages(transaction, messages)
+    claims = process_due_rows(runtime, DUE_MESSAGES, BATCH_SIZE, _prepare_batch, _fail_message)
+    messages = [message for _count, claimed_messages in claims for message in claimed_messages]
 
-    for channel in {message.channel for message, _origin in messages}:
-        batch = [message for message, _origin in messages if message.channel is channel]
+    for channel in {message.channel for message in messages}:
+        batch = [message for message in messages if message.channel is channel]
         outcomes = list(
             zip(batch, asyncio.run(send_batch(runtime.channel_senders[channel], batch)), strict=True)
         )
         with runtime.begin_transaction() as transaction:
             _record_outcomes(transaction, {message.id: outcome for message, outcome in outcomes})
             sent_messages.log_send_outcomes(transaction.session, outcomes)
-    return len(records)
+    return sum(count for count, _messages in claims)
 
 
 def record_direct_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
@@ -56,11 +57,23 @@ def record_direct_receipt(transaction: Transaction, message_id: UUID, is_deliver
         sent_messages.mark_messages_failed(transaction.session, [message_id])
 
 
-def _claim_due_messages(transaction: Transaction) -> Sequence[DirectMessage]:
+def _prepare_batch(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[OutboundMessage]]:
+    """Return the number of claimed rows, and the messages of those that are not skipped."""
+    records = _claim_due_messages(transaction, row_filter)
+    entries = [_build_message(transaction, record) for record in records if record.due_at]
+    sent_messages.log_sent_messages(transaction, entries)
+    return len(records), [message for message, _origin in entries]
+
+
+def _fail_message(transaction: Transaction, message_id: UUID) -> None:
+    record_direct_receipt(transaction, message_id, is_delivered=False)
+
+
+def _claim_due_messages(transaction: Transaction, row_filter: RowFilter) -> Sequence[DirectMessage]:
     """Skip the messages that must not be sent, and lease the others, so that a crash loses none."""
     records = transaction.session.scalars(
         select(DirectMessage)
-        .where(DirectMessage.due_at <= transaction.now)
+        .where(DirectMessage.due_at <= transaction.now, row_filter)
         .order_by(DirectMessage.due_at)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)
@@ -83,7 +96,10 @@ def _find_skip_reason(transaction: Transaction, record: DirectMessage) -> SkipRe
         return SkipReason.BLOCKED_NUMBER
     if record.attempt_count > 0:
         return None
-    request = QuotaRequest(record.id, record.owner_id, record.channel, record.address)
+    unit_count = count_units(record.channel, record.text)
+    request = QuotaRequest(
+        record.id, record.owner_id, record.channel, record.address, unit_count, is_bulk=False
+    )
     return consume_quotas(transaction, [request]).get(record.id)
 
 

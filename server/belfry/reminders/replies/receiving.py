@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from belfry.channels.inbound import InboundReply
 from belfry.core.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery.quotas import consume_daily_quota
 from belfry.reminders.delivery.receipts import record_receipt
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies import matching, unmatched
@@ -42,12 +43,24 @@ def apply_reply(transaction: Transaction, inbound: InboundReply) -> OutboundMess
         return None
     reply.answer = answer
     reply.referenced_message_id = referenced_message.id if referenced_message else None
-    return build_answer(transaction, reply)
+    message = build_answer(transaction, reply)
+    if not _consume_answer_quota(transaction, reply, message):
+        reply.answer = None
+        return None
+    return message
 
 
 def receive_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:
     record_receipt(transaction, message_id, is_delivered)
     record_direct_receipt(transaction, message_id, is_delivered)
+
+
+def _consume_answer_quota(transaction: Transaction, reply: Reply, answer: OutboundMessage) -> bool:
+    """Return whether `answer` may be sent. Carriers require the answers to STOP and START."""
+    # The answers to a whole team's confirmations must not use the reserve.
+    is_bulk = reply.outcome is not ReplyOutcome.FORWARDED
+    is_within_quota = consume_daily_quota(transaction, reply.owner_id, answer, is_bulk=is_bulk)
+    return is_within_quota or reply.outcome in (ReplyOutcome.OPTED_OUT, ReplyOutcome.OPTED_IN)
 
 
 def _store_reply(transaction: Transaction, inbound: InboundReply, address: str) -> Reply | None:

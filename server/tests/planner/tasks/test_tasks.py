@@ -83,6 +83,15 @@ def test_reminder_moves_to_the_successor_at_the_same_wall_clock_time(account, ta
     assert reminder["next_due_at"] == "2027-04-08T09:00:00Z"
 
 
+def test_successor_that_moves_a_reminder_out_of_range_is_refused(account, task_id, reminder_id):
+    account.patch(f"/tasks/{task_id}", {"due_date": "2199-01-01"})
+    next_task = {"id": str(uuid4()), "title": "Recycling", "due_date": "1970-01-02"}
+
+    response = account.post(f"/tasks/{task_id}/complete", {"done_at": DONE_AT, "next_task": next_task})
+
+    assert response.json()["code"] == "date_out_of_range"
+
+
 def test_reopening_deletes_the_open_successor(account, task_id):
     complete_task(account, task_id, "2027-01-15")
 

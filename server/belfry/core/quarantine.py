@@ -1,0 +1,75 @@
+"""Keeps a row whose processing raises from blocking the other rows of its job."""
+
+import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from typing import Any, TypeVar
+from uuid import UUID
+
+from psycopg.errors import DeadlockDetected
+from redis import RedisError
+from sqlalchemy import ColumnElement, select, true
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from belfry.core.database import is_database_outage
+from belfry.core.job import NOW, DueRows
+from belfry.core.runtime import Runtime, Transaction
+
+logger = logging.getLogger(__name__)
+
+ResultT = TypeVar("ResultT")
+
+RowFilter = ColumnElement[bool]
+ALL_ROWS: RowFilter = true()
+Quarantine = Callable[[Transaction, UUID], None]
+"""Makes the row with the given id no longer due. It must not use the code that processes the row."""
+
+
+def process_due_rows(
+    runtime: Runtime,
+    due_rows: DueRows,
+    batch_size: int,
+    process: Callable[[Transaction, RowFilter], ResultT],
+    quarantine: Quarantine,
+) -> list[ResultT]:
+    """Call `process` once for `ALL_ROWS` or, if that raises, once per row. Return the committed results."""
+    try:
+        with runtime.begin_transaction() as transaction:
+            return [process(transaction, ALL_ROWS)]
+    except Exception as error:
+        if is_transient_error(error):
+            raise
+        logger.exception("batch failed")
+
+    model: Any = due_rows.due_at.class_
+    query = select(model.id).where(due_rows.condition).order_by(due_rows.due_at).limit(batch_size)
+    with runtime.begin_transaction() as transaction:
+        row_ids = transaction.session.scalars(query, {NOW.key: transaction.now}).all()
+    results = []
+    for row_id in row_ids:
+        with quarantine_on_error(runtime, quarantine, row_id):
+            with runtime.begin_transaction() as transaction:
+                result = process(transaction, model.id == row_id)
+            results.append(result)
+    return results
+
+
+@contextmanager
+def quarantine_on_error(runtime: Runtime, quarantine: Quarantine, *row_ids: UUID) -> Iterator[None]:
+    """Quarantine `row_ids` if the block raises. A transient error is raised again instead."""
+    try:
+        yield
+    except Exception as error:
+        if is_transient_error(error):
+            raise
+        logger.exception("row quarantined", extra={"row_ids": row_ids})
+        with runtime.begin_transaction() as transaction:
+            for row_id in row_ids:
+                quarantine(transaction, row_id)
+
+
+def is_transient_error(error: Exception) -> bool:
+    if isinstance(error, DBAPIError):
+        return is_database_outage(error) or isinstance(error.orig, DeadlockDetected)
+    return isinstance(error, RedisError | PoolTimeoutError)

@@ -1,0 +1,73 @@
+"""Takes a reminder or a delivery that the engine cannot process out of its queue, and tells the owner."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select, update
+
+from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import (
+    Delivery,
+    DeliveryStatus,
+    Occurrence,
+    OccurrenceStatus,
+    OwnerNotice,
+)
+from belfry.reminders.models import Reminder
+from belfry.sync.tracking import track_changes, track_records
+
+REMINDER_RETRY_DELAY = timedelta(hours=1)
+REPORT_INTERVAL = timedelta(days=1)
+REPORT_TITLE = "An error stopped a reminder"
+
+
+def postpone_reminder(transaction: Transaction, reminder_id: UUID) -> None:
+    """Skip the occurrences before the retry time. Later ones are sent once the fault is gone."""
+    owner_id = transaction.session.scalar(
+        update(Reminder)
+        .filter_by(id=reminder_id)
+        .values(next_due_at=transaction.now + REMINDER_RETRY_DELAY)
+        .returning(Reminder.owner_id)
+    )
+    if owner_id:
+        track_changes(transaction.session, Reminder, [(owner_id, reminder_id)])
+        _notify_owner(transaction, reminder_id)
+
+
+def abandon_delivery(transaction: Transaction, delivery_id: UUID) -> None:
+    session = transaction.session
+    occurrence_id = select(Delivery.occurrence_id).filter_by(id=delivery_id).scalar_subquery()
+    occurrence = session.scalar(select(Occurrence).filter_by(id=occurrence_id).with_for_update())
+    if occurrence is None:
+        return
+    is_active = Delivery.status == DeliveryStatus.ACTIVE
+    session.execute(
+        update(Delivery)
+        .where(Delivery.id == delivery_id, is_active)
+        .values(status=DeliveryStatus.EXHAUSTED, ended_at=transaction.now)
+        .values(due_at=None, lease_expires_at=None, throttled_since=None, is_snoozed=False)
+    )
+    has_active_delivery = exists().where(Delivery.occurrence_id == occurrence.id, is_active)
+    if occurrence.is_open and not session.scalar(select(has_active_delivery)):
+        occurrence.status, occurrence.snoozed_until = OccurrenceStatus.EXHAUSTED, None
+    track_records(session, [occurrence])
+    _notify_owner(transaction, occurrence.reminder_id)
+
+
+def _notify_owner(transaction: Transaction, reminder_id: UUID) -> None:
+    """Report a reminder at most once in `REPORT_INTERVAL`."""
+    runtime = transaction.runtime
+    if not runtime.redis.set(
+        runtime.build_redis_key(f"quarantined:{reminder_id}"), 1, nx=True, ex=REPORT_INTERVAL
+    ):
+        return
+    query = select(Reminder.owner_id, Reminder.title).filter_by(id=reminder_id)
+    owner_id, title = transaction.session.execute(query).one()
+    message = PushMessage(
+        owner_id, NotificationKind.DELIVERY_PROBLEM, REPORT_TITLE, title, f"reminders/{reminder_id}"
+    )
+    runtime.push_sender.send(transaction, [message])
+    transaction.session.add(
+        OwnerNotice(owner_id=owner_id, text=f"{REPORT_TITLE}: {title}", due_at=transaction.now)
+    )

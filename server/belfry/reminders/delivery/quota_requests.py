@@ -1,0 +1,34 @@
+"""Describes a reminder's message for the quotas, before its text is built."""
+
+from collections.abc import Sequence
+
+from belfry.reminders.delivery.models import Attempt, Occurrence
+from belfry.reminders.delivery.quotas import QuotaRequest, count_units
+from belfry.reminders.models import SourceKind
+
+MAX_PERSONAL_RECIPIENT_COUNT = 5
+BULK_SOURCE_KINDS = (SourceKind.TEAM_ALERT, SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
+TEXT_OVERHEAD_LENGTH = 120
+"""An estimate for the sender's name, the time, the link and the reply instructions."""
+
+
+def build_quota_request(attempts: Sequence[Attempt]) -> QuotaRequest:
+    """`attempts` share one message, which has the id of the first."""
+    attempt, occurrences = attempts[0], [attempt.delivery.occurrence for attempt in attempts]
+    reminders = [occurrence.reminder for occurrence in occurrences]
+    sender_name = reminders[0].sender_name or reminders[0].owner.name or ""
+    texts = [f"{reminder.title}{reminder.body or ''}" for reminder in reminders]
+    return QuotaRequest(
+        attempt.id,
+        occurrences[0].owner_id,
+        attempt.channel,
+        attempt.address,
+        unit_count=count_units(attempt.channel, " ".join([sender_name.ljust(TEXT_OVERHEAD_LENGTH), *texts])),
+        is_bulk=all(map(_is_bulk, occurrences)),
+    )
+
+
+def _is_bulk(occurrence: Occurrence) -> bool:
+    if len(occurrence.deliveries) > MAX_PERSONAL_RECIPIENT_COUNT:
+        return True
+    return occurrence.reminder.source_kind in BULK_SOURCE_KINDS and not occurrence.reminder.is_urgent
