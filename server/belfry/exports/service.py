@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from belfry.core.errors import NotFoundError
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime, Transaction
 from belfry.exports.models import Export
 
 URL_VALIDITY = timedelta(minutes=15)
@@ -20,19 +20,18 @@ def enforce_export_limit(transaction: Transaction, user_id: UUID) -> None:
     transaction.runtime.rate_limiter.enforce_limit("exports", EXPORTS_PER_ACCOUNT, str(user_id))
 
 
-def save_export(
-    transaction: Transaction, user_id: UUID, file_name: str, media_type: str, content: bytes
-) -> Export:
+def save_export(runtime: Runtime, user_id: UUID, file_name: str, media_type: str, content: bytes) -> Export:
     export = Export(
         id=uuid4(),
         owner_id=user_id,
         token=secrets.token_hex(32),
         file_name=file_name,
         media_type=media_type,
-        expires_at=transaction.now + URL_VALIDITY,
+        expires_at=runtime.clock.now() + URL_VALIDITY,
     )
-    transaction.runtime.file_storage.write_file(export.id, content)
-    transaction.session.add(export)
+    with runtime.begin_transaction() as transaction:
+        runtime.file_storage.write_file(export.id, content)
+        transaction.session.add(export)
     return export
 
 

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime
 from belfry.exports.models import Export
 from belfry.exports.service import PDF_MEDIA_TYPE, build_file_name, enforce_export_limit, save_export
 from belfry.money.exports.pdf import render_pdf
@@ -18,11 +18,12 @@ MEDIA_TYPES = {
 }
 
 
-def create_export(transaction: Transaction, user_id: UUID, fields: ExportCreate) -> Export:
-    session = transaction.session
-    space = session.get_one(Space, get_active_member(session, user_id, fields.space_id).space_id)
-    enforce_export_limit(transaction, user_id)
-    report = load_report(session, space, date.fromisoformat(f"{fields.month}-01"))
+def create_export(runtime: Runtime, user_id: UUID, fields: ExportCreate) -> Export:
+    with runtime.begin_transaction() as transaction:
+        session = transaction.session
+        space = session.get_one(Space, get_active_member(session, user_id, fields.space_id).space_id)
+        enforce_export_limit(transaction, user_id)
+        report = load_report(session, space, date.fromisoformat(f"{fields.month}-01"))
     file_name = build_file_name(report.space_name, f"expenses-{fields.month}.{fields.format}")
     content = RENDERERS[fields.format](report)
-    return save_export(transaction, user_id, file_name, MEDIA_TYPES[fields.format], content)
+    return save_export(runtime, user_id, file_name, MEDIA_TYPES[fields.format], content)
