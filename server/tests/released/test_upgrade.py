@@ -6,6 +6,8 @@ DAD_PHONE = "+447400123456"
 ESCALATING_LINK = "/ack/c59de29e11e9e7164d"
 """From the 08:55 text to Dad, whose call is due at 09:05."""
 APPOINTMENT_LINK = "/ack/e5e7f2b58c6e30e270"
+REPLACED_REMINDER_IDS = {"8a2bf96b-eee0-5828-bc91-e1b63f46779e", "be2d599f-f2db-56ad-9789-04432163be8a"}
+"""The unsent reminders of a team event, whose messages the attendance job sends instead."""
 INVITATION_LINK = "/invite/zzyha24zrz62"
 
 
@@ -17,7 +19,8 @@ def test_every_record_keeps_its_fields(released_account):
         (entity, expected)
         for entity, records in expected_records.items()
         for expected in records
-        if not any(expected.items() <= record.items() for record in changes[entity]["records"])
+        if expected.get("id") not in REPLACED_REMINDER_IDS
+        and not any(expected.items() <= record.items() for record in changes[entity]["records"])
     ]
 
     assert missing_records == []
