@@ -263,7 +263,8 @@ class ReminderMachine(RuleBasedStateMachine):
         for channel in sorted(due_channels - {None}):
             send_due_steps(self.runtime, channel)
             messages = self.runtime.channel_senders[channel].messages
-            sends += [(now, channel)] * len(messages)
+            # Doses that are due in the same minute share a message.
+            sends += [(now, channel)] * sum(len(message.reminder.items) or 1 for message in messages)
             messages.clear()
         return sends
 
