@@ -79,4 +79,12 @@ test('accessibility: two reminders in one text, and their backup', async ({
   await app.signIn(account, `/messages/${dadId}`);
   await expect(app.getText(/1\. Aspirin\s2\. Eye drops/)).toBeVisible();
   await inspectScreen('backups-thread');
+
+  await app.signIn(account, `/people/${dadId}`);
+  await app.pressButton('If Dad doesn’t answer');
+  await app.pressButton('Add someone');
+  await app.chooseOption('Tom', 'checkbox');
+  await app.getButton('Ask Tom to check').scrollIntoViewIfNeeded();
+  await app.waitForSync();
+  await inspectScreen('backups-default');
 });
