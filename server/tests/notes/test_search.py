@@ -1,5 +1,8 @@
+from unittest.mock import patch
+
 import pytest
 
+from belfry.ai.service import AiService
 from belfry.notes.jobs import EMBEDDING_JOB
 from tests.jobs import run_due_jobs
 from tests.notes.helpers import build_content, create_note, edit_body, list_bodies
@@ -24,6 +27,15 @@ def test_search_returns_the_line_that_matches_by_meaning(account, embed_notes):
     embed_notes()
 
     assert search_lines(account, "groceries") == ["buy milk and eggs"]
+
+
+def test_note_whose_embedding_raises_is_found_by_its_words(account, embed_notes):
+    create_note(account, "buy milk and eggs")
+
+    with patch.object(AiService, "embed_note", side_effect=ValueError):
+        embed_notes()
+
+    assert search_lines(account, "milk") == ["buy milk and eggs"]
 
 
 def test_unrelated_query_returns_nothing(account, embed_notes):

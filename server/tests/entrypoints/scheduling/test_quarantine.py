@@ -81,6 +81,17 @@ def test_repeating_reminder_resumes_after_its_fault(monkeypatch, delivery_driver
     delivery_driver.expect_messages("10:00", ("sms", account.user.phone))
 
 
+def test_notice_that_raises_does_not_block_another_owners(
+    delivery_driver, account, other_account, inject_fault
+):
+    for owner in (account, other_account):
+        create_reminder(owner)
+    inject_fault("delivery.owner_notices._build_message", lambda owner: owner.id)
+    delivery_driver.run_at("14:00")
+
+    delivery_driver.expect_messages("14:01", ("email", other_account.user.email))
+
+
 def test_outage_quarantines_nothing(monkeypatch, delivery_driver, account, inject_fault):
     create_reminder(account)
     inject_fault(*CLAIMING, error_type=RedisError)
