@@ -23,7 +23,6 @@ test('accessibility: a new business', async ({
 test('accessibility: clients and appointments', async ({
   app,
   server,
-  page,
   inspectScreen,
 }) => {
   await app.signIn(
@@ -48,9 +47,18 @@ test('accessibility: clients and appointments', async ({
 
   await app.pressButton('Elena Rossi');
   await inspectScreen('client-detail');
+});
 
-  await app.pressButton('Back');
-  await app.selectTab('Agenda');
+test('accessibility: changing an appointment', async ({
+  app,
+  server,
+  page,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/business',
+  );
   await app.pressButton('Elena Rossi');
   await inspectScreen('appointment-detail');
 
