@@ -58,7 +58,7 @@ export const SKIP_REASON_TEXTS: Record<Schemas['SkipReason'], string> = {
   outside_calling_hours: 'no calls at night',
   channel_unavailable: 'not available on this server',
   blocked_number: 'Belfry can’t send to this number',
-  daily_quota: 'your daily limit was reached',
+  daily_quota: 'the daily sending limit was reached',
   recipient_limit: 'too many messages to them this hour',
   superseded: 'the next reminder is due by then',
 };
