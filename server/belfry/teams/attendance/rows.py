@@ -101,9 +101,25 @@ def _build_changeable_condition(transaction: Transaction, series: AttendedSeries
     return or_(
         Attendance.start_at > since,
         Attendance.original_date >= since.date(),
-        Attendance.original_date.in_(list(filter(None, override_dates))),
+        Attendance.original_date.in_(
+            [*filter(None, override_dates), *_list_moved_dates(transaction, series)]
+        ),
         Attendance.payment_status == PaymentStatus.UNPAID,
     )
+
+
+def _list_moved_dates(transaction: Transaction, series: AttendedSeries) -> list[date]:
+    """Return the `original_date` of each row whose date has another start now, including past ones."""
+    keys = transaction.session.execute(
+        select(Attendance.original_date, Attendance.day_offset, Attendance.start_at)
+        .filter_by(owner_id=series.owner_id, series_id=series.id)
+        .distinct()
+    ).all()
+    return [
+        original_date
+        for original_date, day_offset, start_at in keys
+        if (event_date := series.find_date(original_date, day_offset)) and event_date.start_at != start_at
+    ]
 
 
 def _move_row(transaction: Transaction, rows: RowsByKey, row: Attendance, event_date: EventDate) -> None:
@@ -122,9 +138,11 @@ def _copy_row(source: Attendance, target: Attendance) -> None:
 
 
 def _apply_start_time(transaction: Transaction, row: Attendance, event_date: EventDate) -> None:
-    """A move into the past keeps the answer, because nobody is told of it."""
+    """A move into the past keeps the answer, because nobody is told of it. So does a move within it."""
     row.day_offset = event_date.day_offset
     if row.start_at != event_date.start_at and event_date.answer_deadline > transaction.now:
         row.start_at = event_date.start_at
         row.set_answer(None, None, transaction.now)
         row.comment = row.outcome = None
+    elif row.start_at <= transaction.now:
+        row.start_at = event_date.start_at

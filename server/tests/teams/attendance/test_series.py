@@ -1,6 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.planner.events.helpers import build_times, edit_series
+from tests.sync.helpers import send_undoable_request
 from tests.teams.attendance.helpers import DAY_BEFORE, change_attendance, list_answers
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA, SMS_TO_BEN
 
@@ -95,3 +98,50 @@ def test_ending_the_repeat_keeps_the_answer_of_its_last_date(account, delivery_d
 
     assert get_only_notice(delivery_driver)[:2] == ("Cancelled: Training", "Fri 29 Jan, 18:00")
     assert list_answers(account) == [("2027-01-22", "going")]
+
+
+def test_undone_move_to_another_weekday_is_announced(account, delivery_driver, series_id):
+    edit = {**FOLLOWING, "changes": build_times("2027-01-23"), "is_date_changed": True}
+    undo_path = send_undoable_request(
+        account, "post", f"/events/{series_id}/change-occurrences", {**edit, "new_event_id": str(uuid4())}
+    )
+    delivery_driver.run_at("09:00")
+
+    account.post(undo_path)
+
+    assert get_only_notice(delivery_driver)[:2] == ("New time: Training", "Fri 22 Jan, 18:00")
+
+
+@pytest.fixture
+def past_series_id(delivery_driver, book_appointment):
+    """Fridays since 18 December."""
+    series_id = book_appointment(repeat_rule="FREQ=WEEKLY;COUNT=6", **build_times("2026-12-18"))
+    delivery_driver.run_at("09:00")
+    return series_id
+
+
+def test_new_time_for_all_dates_keeps_past_answers(account, delivery_driver, past_series_id, ana_id):
+    change_attendance(account, past_series_id, ana_id, "2026-12-25", answer="not_going")
+
+    edit_series(
+        account,
+        past_series_id,
+        original_date="2027-01-15",
+        scope="all",
+        changes=build_times("2027-01-15", 19),
+    )
+
+    delivery_driver.run_at("09:01")
+    starts = [row["start_at"] for row in account.list_records("attendances") if row["answer"]]
+    assert starts == ["2026-12-25T19:00:00Z"]
+
+
+def test_new_weekday_for_all_dates_keeps_past_notes(account, delivery_driver, past_series_id, ana_id):
+    change_attendance(account, past_series_id, ana_id, "2026-12-25", note="Left knee")
+    selection = {"original_date": "2026-12-18", "scope": "all"}
+
+    edit_series(account, past_series_id, **selection, changes=build_times("2026-12-19"), is_date_changed=True)
+
+    delivery_driver.run_at("09:01")
+    dates = [row["original_date"] for row in account.list_records("attendances") if row["note"]]
+    assert dates == ["2026-12-26"]
