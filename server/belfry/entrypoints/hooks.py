@@ -62,6 +62,8 @@ HOOKS = [
         revert_answer=answers.revert_answer,
         record_comment=answers.record_comment,
         has_declined=answers.has_declined,
+        is_awaiting_answer=answers.is_awaiting_answer,
+        describe_booking=answers.describe_booking,
         build_calendar_file=build_calendar_file,
     ),
     ContactHooks(

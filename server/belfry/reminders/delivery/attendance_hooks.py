@@ -14,4 +14,7 @@ class AttendanceHooks:
     revert_answer: Callable[[Transaction, Delivery], None]
     record_comment: Callable[[Transaction, Delivery, str], None]
     has_declined: Callable[[Transaction, Delivery], bool]
+    is_awaiting_answer: Callable[[Transaction, Delivery], bool]
+    """Returns whether the delivery is the latest message about a date that has no answer."""
+    describe_booking: Callable[[Transaction, Delivery], str | None]
     build_calendar_file: Callable[[Transaction, Delivery], str | None]

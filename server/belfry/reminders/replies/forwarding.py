@@ -25,11 +25,11 @@ MEDIA_NAMES = {
 }
 
 
-def forward_reply(transaction: Transaction, reply: Reply) -> None:
+def forward_reply(transaction: Transaction, reply: Reply, declined_event_text: str | None = None) -> None:
     assert reply.owner_id is not None
     reply.is_unread = True
     name = transaction.session.get_one(Contact, reply.contact_id).name if reply.contact_id else reply.address
-    title = f"{name} {_describe_action(reply)}"
+    title = " to ".join(filter(None, [f"{name} {_describe_action(reply)}", declined_event_text]))
     quotation = quote_text(reply.text, MAX_NOTICE_TEXT_LENGTH) if reply.text else ""
     push_message = PushMessage(
         reply.owner_id, NotificationKind.REPLY, title, quotation, get_thread_link(reply)

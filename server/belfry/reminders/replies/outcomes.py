@@ -25,10 +25,12 @@ from belfry.reminders.replies.interpretation.interpreter import (
 )
 from belfry.reminders.replies.matching import NUMBERED_INTENTS, Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
-from belfry.reminders.replies.reminder_commands import ReplyTarget, apply_command, lock_target
+from belfry.reminders.replies.reminder_commands import apply_command
+from belfry.reminders.replies.targets import ReplyTarget, lock_target
 
 MAX_BARE_ANSWER_WORD_COUNT = 2
 MAX_COMMENT_LENGTH = 200
+EVENT_CONTEXT = ReplyContext(is_event=True)
 
 
 def interpret_stored_reply(reply: Reply, context: ReplyContext | None = None) -> Interpretation:
@@ -37,6 +39,13 @@ def interpret_stored_reply(reply: Reply, context: ReplyContext | None = None) ->
     if reply.media_kind or not reply.is_sender_verified:
         return Interpretation(ReplyIntent.MESSAGE)
     return interpret_reply(reply.text, context or ReplyContext())
+
+
+def interpret_unmatched_reply(reply: Reply) -> Interpretation:
+    """A refusal needs the context of its message, unless it selects the message, as "NO 2" does."""
+    event_answer = interpret_stored_reply(reply, EVENT_CONTEXT)
+    is_numbered_refusal = event_answer.intent is ReplyIntent.DECLINE and event_answer.numbers
+    return event_answer if is_numbered_refusal else interpret_stored_reply(reply)
 
 
 def apply_matched_reply(
@@ -58,14 +67,16 @@ def apply_matched_reply(
         consent_answer = apply_consent_change(transaction, reply, intent, message)
         return " ".join(filter(None, [refusal_answer, consent_answer])) or None
     if intent in NUMBERED_INTENTS and (answer := _apply_command(transaction, reply, target, interpretation)):
-        if len(reply.text.split()) > MAX_BARE_ANSWER_WORD_COUNT and not interpretation.quotation:
+        has_comment = len(reply.text.split()) > MAX_BARE_ANSWER_WORD_COUNT and not interpretation.quotation
+        if has_comment and reply.outcome is not ReplyOutcome.AMBIGUOUS:
             _record_event_comment(transaction, reply, target)
         return answer
 
     if intent is ReplyIntent.MESSAGE:
         _record_event_comment(transaction, reply, target)
-    needs_answer = must_answer or intent is not ReplyIntent.MESSAGE
-    lines = [_forward_unless_own(transaction, reply, message, needs_answer)]
+    refusal_choices = _list_refusal_choices(transaction, reply, target)
+    needs_answer = must_answer or intent is not ReplyIntent.MESSAGE or refusal_choices is not None
+    lines = [_forward_unless_own(transaction, reply, message, needs_answer), refusal_choices]
     if intent is ReplyIntent.HELP:
         lines.insert(0, answers.describe_senders([message]))
     if intent is ReplyIntent.CONFIRM and target.open_attempts:
@@ -129,8 +140,20 @@ def _apply_command(
     if result.outcome in (ReplyOutcome.CONFIRMED, ReplyOutcome.DECLINED):
         reply.applied_at = transaction.now
     if result.outcome is ReplyOutcome.DECLINED:
-        forward_reply(transaction, reply)
+        hooks = transaction.runtime.get_hooks(AttendanceHooks)
+        forward_reply(transaction, reply, hooks.describe_booking(transaction, result.attempts[0].delivery))
     return result.answer
+
+
+def _list_refusal_choices(transaction: Transaction, reply: Reply, target: ReplyTarget) -> str | None:
+    """Return `None` unless `reply` is a refusal that could mean more than one open message."""
+    candidates = {*target.attempts, *target.open_attempts}
+    attempts = [each for each in candidates if is_event_reminder(each.delivery.occurrence.reminder)]
+    if not attempts or len(candidates) == 1:
+        return None
+    if interpret_stored_reply(reply, EVENT_CONTEXT).intent is not ReplyIntent.DECLINE:
+        return None
+    return answers.list_choices(transaction, "If you can't come, reply", "NO", attempts)
 
 
 def _record_event_comment(transaction: Transaction, reply: Reply, target: ReplyTarget) -> None:

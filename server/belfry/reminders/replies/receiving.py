@@ -17,7 +17,7 @@ from belfry.reminders.replies.direct_sending import record_direct_receipt
 from belfry.reminders.replies.interpretation.interpreter import ReplyIntent
 from belfry.reminders.replies.matching import Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
-from belfry.reminders.replies.outcomes import apply_matched_reply, interpret_stored_reply
+from belfry.reminders.replies.outcomes import apply_matched_reply, interpret_unmatched_reply
 
 MAX_TEXT_LENGTH = 5000
 
@@ -103,7 +103,7 @@ def _route_reply(
 ) -> str | None:
     if referenced_message and referenced_message.owner_id:
         return apply_matched_reply(transaction, reply, Match(referenced_message, is_explicit=True))
-    interpretation = interpret_stored_reply(reply)
+    interpretation = interpret_unmatched_reply(reply)
     if interpretation.intent is ReplyIntent.MESSAGE and (choice := unmatched.find_choice(transaction, reply)):
         reply.outcome = ReplyOutcome.NAMED_ACCOUNT
         answer = apply_matched_reply(transaction, choice.reply, Match(choice.message), must_answer=True)

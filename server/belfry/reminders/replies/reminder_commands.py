@@ -2,52 +2,27 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from zoneinfo import ZoneInfo
-
-from sqlalchemy import and_, or_, select
 
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_actions import can_take_over
 from belfry.reminders.delivery.backup_content import build_backup_content
 from belfry.reminders.delivery.backups import have_contacts_confirmed
-from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES, is_acknowledgeable
+from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES
 from belfry.reminders.delivery.messages import is_event_reminder
-from belfry.reminders.delivery.models import (
-    AcknowledgementMethod,
-    Attempt,
-    Delivery,
-    DeliveryRole,
-    DeliveryStatus,
-)
-from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
+from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, apply_recipient_action
 from belfry.reminders.delivery.recipients import get_recipient
-from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
-from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.replies import answers
 from belfry.reminders.replies.conversations import has_open_conversation
 from belfry.reminders.replies.interpretation.interpreter import Interpretation, ReplyIntent
 from belfry.reminders.replies.matching import Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
+from belfry.reminders.replies.targets import ReplyTarget, is_delivery_open
 
 MAX_CLOCK_SKEW = timedelta(seconds=30)
-
-
-@dataclass(frozen=True)
-class ReplyTarget:
-    match: Match
-    attempts: list[Attempt]
-    """Those of the matched messages, by reply number. Empty if they carry no reminder that still exists."""
-    open_attempts: list[Attempt]
-    """One per delivery that the reply could mean: the open ones of `attempts`, and those escalating."""
-
-    @property
-    def attempt(self) -> Attempt | None:
-        """The first of `attempts`, preferably an open one."""
-        return min(self.attempts, key=lambda attempt: attempt not in self.open_attempts, default=None)
 
 
 @dataclass(frozen=True)
@@ -56,35 +31,6 @@ class CommandResult:
     answer: str
     attempts: Sequence[Attempt] = ()
     """The attempts that the reply changed."""
-
-
-def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
-    message = match.message
-    message_ids = {item.shared_message_id or item.id for item in [message, *match.numbered_messages]}
-    condition = or_(*map(build_message_condition, message_ids))
-    if not match.is_explicit:
-        escalating_ids = transaction.session.scalars(
-            select(SentMessage.id)
-            .join(Delivery, and_(Delivery.id == SentMessage.delivery_id, Delivery.ended_at.is_(None)))
-            .where(SentMessage.address == message.address, SentMessage.owner_id == message.owner_id)
-            .where(SentMessage.sent_at.between(message.sent_at - CONVERSATION_WINDOW, message.sent_at))
-            .where(~SentMessage.has_failed)
-        ).all()
-        condition = or_(condition, Attempt.id.in_(escalating_ids))
-    lock_attempt_sources(transaction, condition)
-    attempts = sorted(lock_attempts(transaction.session, condition), key=lambda item: item.reply_number or 0)
-    matched_attempts = list(
-        {
-            item.delivery_id: item for item in attempts if (item.shared_message_id or item.id) in message_ids
-        }.values()
-    )
-    # A matched attempt comes last, so that it represents its delivery.
-    open_attempts = {
-        attempt.delivery_id: attempt
-        for attempt in [*attempts, *matched_attempts]
-        if _is_open(attempt.delivery, transaction.now)
-    }
-    return ReplyTarget(match, matched_attempts, list(open_attempts.values()))
 
 
 def apply_command(
@@ -133,12 +79,6 @@ def apply_command(
         minutes = interpretation.snooze_minutes or RECIPIENT_SNOOZE_MINUTES
         return _snooze_reminders(transaction, reply, attempts, minutes)
     return _confirm_reminders(transaction, reply, target, attempts)
-
-
-def _is_open(delivery: Delivery, now: datetime) -> bool:
-    if delivery.role is DeliveryRole.RECIPIENT:
-        return is_acknowledgeable(delivery.status, delivery.ended_at, now)
-    return can_take_over(delivery, now)
 
 
 def _has_partial_answer(target: ReplyTarget) -> bool:
@@ -206,7 +146,8 @@ def _decline_event(transaction: Transaction, reply: Reply, attempt: Attempt) -> 
     if not apply_recipient_action(transaction, attempt, RecipientAction.DECLINE, _get_method(reply)):
         return None
     description = answers.describe_reminder(transaction, attempt)
-    return CommandResult(ReplyOutcome.DECLINED, f"We've passed on that you can't come to {description}.")
+    answer = f"We've passed on that you can't come to {description}."
+    return CommandResult(ReplyOutcome.DECLINED, answer, [attempt])
 
 
 def _confirm_reminders(
@@ -214,7 +155,9 @@ def _confirm_reminders(
 ) -> CommandResult:
     _apply_action(transaction, reply, attempts, RecipientAction.ACKNOWLEDGE)
     answer = answers.describe_confirmation(transaction, attempts)
-    if remaining_attempts := [item for item in target.attempts if _is_open(item.delivery, transaction.now)]:
+    if remaining_attempts := [
+        item for item in target.attempts if is_delivery_open(item.delivery, transaction.now)
+    ]:
         answer = answers.list_choices(
             transaction, f"{answer} For the rest, reply", "DONE", remaining_attempts
         )

@@ -2,9 +2,11 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import select
 
+from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
@@ -25,6 +27,7 @@ class Booking:
     event_date: EventDate
     contact: Contact
     answer: AttendanceAnswer | None
+    latest_reminder_id: UUID | None
 
 
 def find_booking(transaction: Transaction, delivery: Delivery) -> Booking | None:
@@ -40,12 +43,27 @@ def find_booking(transaction: Transaction, delivery: Delivery) -> Booking | None
         Attendance, get_attendance_id(series.id, event_date.original_date, contact.id)
     )
     answer = row.answer if row and row.start_at == event_date.start_at else None
-    return Booking(series, event_date, contact, answer)
+    return Booking(series, event_date, contact, answer, row.reminder_id if row else None)
 
 
 def has_declined(transaction: Transaction, delivery: Delivery) -> bool:
     booking = find_booking(transaction, delivery)
     return booking is not None and booking.answer is AttendanceAnswer.NOT_GOING
+
+
+def is_awaiting_answer(transaction: Transaction, delivery: Delivery) -> bool:
+    booking = find_booking(transaction, delivery)
+    return (
+        booking is not None
+        and booking.answer is None
+        and booking.latest_reminder_id == delivery.occurrence.reminder_id
+    )
+
+
+def describe_booking(transaction: Transaction, delivery: Delivery) -> str | None:
+    """Return text such as "Training (Fri 15 Jan, 18:00)", in the owner's time zone."""
+    booking, owner = find_booking(transaction, delivery), delivery.occurrence.reminder.owner
+    return _describe_date(transaction, owner, booking.event_date) if booking else None
 
 
 def record_answer(
@@ -87,11 +105,15 @@ def _lock_booking_row(transaction: Transaction, booking: Booking) -> Attendance:
     return lock_row(transaction, booking.series, booking.event_date, booking.contact.id)
 
 
+def _describe_date(transaction: Transaction, owner: User, event_date: EventDate) -> str:
+    time_text = format_owner_time(transaction, owner, event_date.all_day_date or event_date.start_at)
+    return f"{event_date.event.title} ({time_text})"
+
+
 def _notify_owner(transaction: Transaction, delivery: Delivery, booking: Booking, row: Attendance) -> None:
     """A refusal by reply or on the page is forwarded as a reply instead."""
-    reminder, event_date = delivery.occurrence.reminder, booking.event_date
-    time_text = format_owner_time(transaction, reminder.owner, event_date.all_day_date or event_date.start_at)
-    body, title = f"{event_date.event.title} ({time_text})", None
+    reminder = delivery.occurrence.reminder
+    body, title = _describe_date(transaction, reminder.owner, booking.event_date), None
     if row.answer is AttendanceAnswer.GOING and row.answer_method is not AcknowledgementMethod.APP:
         title = _describe_confirmation(transaction, booking)
     elif row.answer_method is AcknowledgementMethod.KEYPAD:

@@ -29,7 +29,7 @@ def test_refusal_tells_the_owner_and_ends_the_escalation(delivery_driver, accoun
     delivery_driver.send_reply(DAD_PHONE, text)
 
     [notice] = delivery_driver.expect_messages("11:00", SMS_TO_MAYA)
-    assert notice.text == f'Belfry: Dad can\'t come: "{text}"'
+    assert notice.text == f'Belfry: Dad can\'t come to Physio (12:00): "{text}"'
     delivery_driver.expect_messages("11:59")
     assert get_delivery_status(account) == "declined"
 
