@@ -97,6 +97,9 @@ test('ten weekly appointments take ten taps, and an unpaid one is chased', async
   await app.pressButton('Save appointment');
   await app.pressButton('All events');
   await app.chooseOption('Unpaid', 'checkbox');
+  await app.pressButton('Delete event');
+  await expect(app.getText(/The €45.00 they owe will leave/)).toBeVisible();
+  await app.pressButton('Keep it');
   await app.pressButton('Back');
   await app.pressButton('1 client owes €45.00');
   await app.pressButton('Remind');

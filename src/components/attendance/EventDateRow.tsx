@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconTile, SyncedRow, Text } from '..';
+import { hasReminderPassed } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -10,7 +11,10 @@ import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import { describeDateStart, quoteComment } from '@/text/attendance';
 import { formatTime } from '@/text/dates';
-import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
+import {
+  CLIENT_CHIPS,
+  getAttendanceAppearance,
+} from '@/theme/appearance/attendanceAppearance';
 
 interface EventDateRowProps {
   eventDate: EventDate;
@@ -34,6 +38,8 @@ export function EventDateRow({
     getAttendeeId(event),
   );
   const { chip, ...tile } = getAttendanceAppearance(eventDate, rows, team);
+  const isUnasked =
+    chip === CLIENT_CHIPS.none && !hasReminderPassed(eventDate, now);
   const params = { eventId: event.id, date };
   const content = isInAgenda
     ? {
@@ -57,7 +63,7 @@ export function EventDateRow({
     <SyncedRow
       {...content}
       recordId={event.id}
-      chip={chip}
+      chip={isUnasked ? undefined : chip}
       onPress={() => navigation.navigate('EventAttendance', params)}
       onEdit={() => navigation.navigate('EventEditor', params)}
     />

@@ -46,6 +46,11 @@ export function findNextReminderTime(
   return times.length > 0 ? Math.min(...times) : undefined;
 }
 
+export function hasReminderPassed(eventDate: EventDate, now: number): boolean {
+  const firstReminderTime = findNextReminderTime(eventDate, -Infinity);
+  return firstReminderTime !== undefined && firstReminderTime <= now;
+}
+
 /** A single team event is announced only by its reminders. */
 export function hasBookingConfirmation(
   event: Pick<

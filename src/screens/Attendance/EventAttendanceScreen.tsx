@@ -125,7 +125,7 @@ export function EventAttendanceScreen({
       )}
       {cancellationDialog.isOpen && (
         <CancellationDialog
-          event={event}
+          occurrence={eventDate}
           scope="one"
           onConfirm={removeDate}
           onCancel={cancellationDialog.close}

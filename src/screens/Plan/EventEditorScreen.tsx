@@ -288,7 +288,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       {cancellation && occurrence && (
         <CancellationDialog
           {...cancellation}
-          event={occurrence.event}
+          occurrence={occurrence}
           onCancel={() => setCancellation(undefined)}
         />
       )}
