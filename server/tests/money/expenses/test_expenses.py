@@ -79,11 +79,11 @@ def test_non_member_cannot_create_an_expense(shared_space, other_account):
     )
 
 
-@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_non_member_cannot_change_an_expense(shared_space, other_account, method):
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"note": "Mine"}), ("DELETE", None)])
+def test_non_member_cannot_change_an_expense(shared_space, other_account, method, body):
     expense_id = shared_space.create_expense(1000)
 
-    assert other_account.request(method, f"/expenses/{expense_id}", {"note": "Mine"}).status_code == 404
+    assert other_account.request(method, f"/expenses/{expense_id}", body).status_code == 404
 
 
 def test_receipt_is_served_to_members_only(shared_space, runtime, account, other_account, create_account):
