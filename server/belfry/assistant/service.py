@@ -1,13 +1,14 @@
-from functools import cache
-from threading import Thread
+from threading import Condition, Thread
+
+from cachetools import cached
 
 from belfry.ai.service import AiService
 from belfry.assistant.interpreter import Interpreter
 
 
-@cache
+@cached({}, condition=Condition())
 def get_interpreter(ai: AiService) -> Interpreter:
-    """Raise `UnavailableError` unless `ai.is_available`."""
+    """Raise `UnavailableError` unless `ai.is_available`. A call during the warm-up waits for it."""
     return Interpreter(ai.encoder, ai.category_proposer)
 
 
