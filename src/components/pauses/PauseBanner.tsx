@@ -1,5 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
-import { Banner } from '..';
+import { Banner, usePendingChip } from '..';
 import { getPauseEnd, hasCurrentPause } from '@/domain/reminders/pauses';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { isContact, type PauseTarget } from '@/redux/reminders/pauses';
@@ -15,6 +15,7 @@ export function PauseBanner({
   now: number;
 }) {
   const sheet = useDisclosure();
+  const isUnsynced = usePendingChip(target.id) !== undefined;
   if (!hasCurrentPause(target, now)) {
     return null;
   }
@@ -26,6 +27,11 @@ export function PauseBanner({
       <Banner
         icon={Pause}
         title={`${subject} paused ${describePauseEnd(getPauseEnd(target), now, target.time_zone)}`}
+        message={
+          isUnsynced
+            ? 'Waiting to sync, so reminders may still go out.'
+            : undefined
+        }
         onPress={sheet.open}
       />
       {sheet.isOpen && <PauseSheet target={target} onClose={sheet.close} />}

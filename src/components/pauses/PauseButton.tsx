@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { Button, showToast } from '..';
 import { hasCurrentPause } from '@/domain/reminders/pauses';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { resumeTarget, type PauseTarget } from '@/redux/reminders/pauses';
 import { PauseSheet } from './PauseSheet';
 
@@ -16,12 +16,17 @@ interface PauseButtonProps {
 /** "Pause", or "Resume" while `target` is paused. */
 export function PauseButton({ target, now, grows }: PauseButtonProps) {
   const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(state => state.connection.isOnline);
   const sheet = useDisclosure();
   const isPaused = hasCurrentPause(target, now);
 
   function resumeSending(): void {
     dispatch(resumeTarget(target));
-    showToast('Resumed from the next reminder');
+    showToast(
+      isOnline
+        ? 'Resumed from the next reminder'
+        : 'Resumes when you’re online',
+    );
   }
 
   return (

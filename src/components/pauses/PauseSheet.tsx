@@ -16,7 +16,7 @@ import { getDayStart } from '@/domain/calendar/dateRanges';
 import { addDays, getLocalDate } from '@/domain/time';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   isContact,
   pauseTarget,
@@ -35,6 +35,7 @@ export function PauseSheet({
   onClose(): void;
 }) {
   const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(state => state.connection.isOnline);
   const now = useNow();
   const today = getLocalDate(now, target.time_zone);
   const datePicker = useDisclosure();
@@ -43,7 +44,11 @@ export function PauseSheet({
   function pauseUntil(endAt: number): void {
     onClose();
     dispatch(pauseTarget(target, endAt));
-    showToast(`Paused ${describePauseEnd(endAt, now, target.time_zone)}`);
+    showToast(
+      isOnline
+        ? `Paused ${describePauseEnd(endAt, now, target.time_zone)}`
+        : 'Pauses when you’re online',
+    );
   }
 
   function pauseUntilDate(date: string): void {
