@@ -65,6 +65,29 @@ def test_significant_word_is_not_ignored_as_part_of_a_name_or_title(text, contex
     assert interpret_reply(text, context).intent is ReplyIntent.MESSAGE
 
 
+@pytest.mark.parametrize(
+    "signature",
+    [
+        "Dad\nMigraine",
+        "Dad Wheezy",
+        "Thanks,\nHeart Fluttering",
+        "Regards\nPeter Hall\nVertigo",
+        "Peter Hall, Breathlessness",
+        "Peter. Nosebleed",
+        "Diarrhoea\n07400 123456",
+    ],
+)
+def test_unknown_word_in_a_signature_makes_it_a_message(signature):
+    assert interpret_reply(f"Done\n{signature}", ReplyContext(["Dad"])).intent is ReplyIntent.MESSAGE
+
+
+@pytest.mark.parametrize(
+    "signature", ["Love,\nDad\nxx", "Regards\nMrs. J. Hall", "Peter Hall\n12 High Street, Leeds LS1 4AB"]
+)
+def test_recognised_signature_is_ignored(signature):
+    assert interpret_reply(f"Done\n{signature}", ReplyContext(["Dad"])).intent is ReplyIntent.CONFIRM
+
+
 def test_reaction_returns_its_quotation():
     assert interpret_reply("Liked “Maya: Tablets”") == Interpretation(
         ReplyIntent.CONFIRM, quotation="Maya: Tablets", is_acknowledgement=True

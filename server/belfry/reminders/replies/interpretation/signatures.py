@@ -3,8 +3,9 @@
 import re
 from collections.abc import Set
 
+from belfry.reminders.replies.interpretation.phrases import RELATIVE
 from belfry.reminders.replies.interpretation.tokens import split_words
-from belfry.reminders.replies.interpretation.vocabulary import SIGNIFICANT_WORDS
+from belfry.reminders.replies.interpretation.vocabulary import SIGNATURE_WORDS, SIGNIFICANT_WORDS
 
 PRODUCT_WORD = (
     r"(iphone|ipad|ios|android|samsung|galaxy|pixel|huawei|xperia|blackberry|motorola|apple|watch|outlook|yahoo"
@@ -35,6 +36,9 @@ CONTACT_DETAIL_PATTERN = re.compile(
 TRAILING_NAME_PATTERN = re.compile(r"(?<=[.,!~\u2013\u2014-]) *((?:[^\W\d_][\w'\u2019-]*\.? ?){1,3})$")
 # C, K, N and Y are answers, and I starts a sentence.
 INITIAL_PATTERN = re.compile(r"(?![CIKNY])[A-Z]\.?( x+)?")
+# The period of an initial or honorific does not end a part.
+PART_SEPARATOR_PATTERN = re.compile(r"[\n|,:()/\u2013·•]| - |(?<=\w{3})(?<!Mrs)(?<!Rev)(?<!Prof)\.")
+POSTCODE_PATTERN = re.compile(r"\b([A-Z]{1,2}[0-9][A-Z0-9]? [0-9][A-Z]{2}|[A-Z]{2} [0-9]{5})$")
 HONORIFICS = frozenset(("mr", "mrs", "ms", "mx", "dr", "prof", "rev"))
 CONNECTIVES = frozenset(("of", "and", "at", "for", "the", "de", "van", "von"))
 MAX_NAME_WORD_COUNT = 4
@@ -61,11 +65,30 @@ def _is_trailing_name(text: str, given_names: Set[str]) -> bool:
 
 
 def _is_signature(lines: list[str], given_names: Set[str]) -> bool:
-    if CLOSING_PATTERN.fullmatch(lines[0]):
-        return all(map(_is_signature_line, lines[1:]))
-    has_name = _is_full_name(re.split(r"[|,(]", lines[0])[0], given_names)
+    """Accept a closing, a name, contact details and business details. Capitals alone identify none."""
+    has_closing = CLOSING_PATTERN.fullmatch(lines[0]) is not None
     has_contact_details = any(map(CONTACT_DETAIL_PATTERN.search, lines[1:]))
-    return (has_name or has_contact_details) and all(map(_is_signature_line, lines))
+    lines = lines[1:] if has_closing else lines
+    if not all(map(_is_signature_line, lines)):
+        return False
+    text = CONTACT_DETAIL_PATTERN.sub("", "\n".join(lines))
+    parts = [part.strip() for part in PART_SEPARATOR_PATTERN.split(text) if part.strip(" .-xX")]
+    has_name = bool(parts) and _is_signed_name(parts[0], given_names)
+    details = parts[1:] if has_name else parts
+    return (has_closing or has_name or has_contact_details) and all(map(_is_business_detail, details))
+
+
+def _is_signed_name(text: str, given_names: Set[str]) -> bool:
+    """The only unknown word of a name is its surname, and a relative such as "Dad" has none."""
+    if not _is_full_name(text, given_names):
+        return False
+    words = [word for word in split_words(text) if not re.fullmatch("[a-z]|x+", word)]
+    max_unknown_count = 0 if any(re.fullmatch(RELATIVE, word) for word in words) else 1
+    return len(set(words).difference(given_names, HONORIFICS, CONNECTIVES)) <= max_unknown_count
+
+
+def _is_business_detail(text: str) -> bool:
+    return not SIGNATURE_WORDS.isdisjoint(split_words(text)[-1:]) or POSTCODE_PATTERN.search(text) is not None
 
 
 def _is_full_name(text: str, given_names: Set[str]) -> bool:

@@ -18,4 +18,6 @@ def _load_standard_spellings() -> dict[str, str]:
 GIVEN_NAMES = _load_words("given_names.txt")
 SIGNIFICANT_WORDS = _load_words("significant_words.txt")
 """Negations, conditions and symptoms. They are never ignored as part of a name, title or signature."""
+SIGNATURE_WORDS = _load_words("signature_words.txt")
+"""The last words of job titles, organisations and street addresses."""
 STANDARD_SPELLINGS = _load_standard_spellings()
