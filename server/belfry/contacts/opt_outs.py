@@ -20,10 +20,13 @@ def has_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -
     return bool(transaction.session.scalar(select(OptOut.id).filter_by(address=address, owner_id=owner_id)))
 
 
-def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> None:
-    """Stop the messages of `owner_id`, or of every account if it is `None`, and notify the senders."""
+def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> list[Contact]:
+    """Stop the messages of `owner_id`, or of every account if it is `None`.
+
+    Return the newly affected contacts, whose owners get a push notification.
+    """
     if has_opt_out(transaction, address, owner_id):
-        return
+        return []
     transaction.session.add(OptOut(address=address, owner_id=owner_id))
     contacts = [
         contact for contact in _list_contacts(transaction, address) if owner_id in (None, contact.owner_id)
@@ -33,13 +36,18 @@ def add_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -
         PushMessage(
             contact.owner_id,
             NotificationKind.DELIVERY_PROBLEM,
-            title=f"{contact.name} opted out",
-            body=f"Nothing more goes to {address} unless they reply START.",
+            *describe_opt_out(contact, address),
             link=f"messages/{contact.id}",
         )
         for contact in contacts
     ]
     transaction.runtime.push_sender.send(transaction, messages)
+    return contacts
+
+
+def describe_opt_out(contact: Contact, address: str) -> tuple[str, str]:
+    """Return the title and body of the owner's notification."""
+    return f"{contact.name} opted out", f"Nothing more goes to {address} unless they reply START."
 
 
 def remove_opt_out(transaction: Transaction, address: str, owner_id: UUID | None) -> None:

@@ -7,6 +7,7 @@ from belfry.core.runtime import Transaction
 from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link
 from belfry.reminders.delivery.models import AcknowledgementMethod
+from belfry.reminders.delivery.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.sent_messages import find_sent_message
 from belfry.reminders.replies.receiving import apply_reply
@@ -31,7 +32,7 @@ def apply_link_action(
         return any(results)
     match action:
         case RecipientAction.OPT_OUT:
-            opt_outs.add_opt_out(transaction, link.message.address, link.owner_id)
+            record_opt_out(transaction, link.message.address, link.owner_id)
         case RecipientAction.OPT_IN:
             opt_outs.remove_opt_out(transaction, link.message.address, link.owner_id)
         case _:

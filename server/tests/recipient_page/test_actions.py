@@ -6,6 +6,7 @@ from tests.reminders.helpers import (
     SMS_TO_DAD,
     get_status,
 )
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("HEAD", ""), ("GET", "/stop")])
@@ -51,7 +52,7 @@ def test_opt_in_by_link_reverses_the_opt_out(client, delivery_driver, link):
     client.post(f"{link}/stop")
     client.post(f"{link}/start")
 
-    delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+    delivery_driver.expect_messages("09:05", CALL_TO_DAD, SMS_TO_MAYA)
 
 
 @pytest.mark.parametrize("token", ["0123456789abcdef01", "%00"])

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 from tests.teams.helpers import (
     ANA_PHONE,
     BEN_PHONE,
@@ -41,7 +42,7 @@ def test_opted_out_member_is_skipped_and_logged(account, delivery_driver, create
     create_alert()
     delivery_driver.send_reply(BEN_PHONE, "STOP")
 
-    delivery_driver.expect_messages("09:00", SMS_TO_ANA)
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA, SMS_TO_MAYA)
 
     assert get_delivery(account, "Ben")["attempts"][0]["skip_reason"] == "opted_out"
 

@@ -7,7 +7,6 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from belfry.accounts.models import User
-from belfry.contacts.opt_outs import add_opt_out
 from belfry.core.channel_sender import (
     Channel,
     FailureReason,
@@ -26,6 +25,7 @@ from belfry.reminders.delivery.models import (
     Delivery,
     SkipReason,
 )
+from belfry.reminders.delivery.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.preparation import group_attempts, prepare_messages
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
@@ -176,7 +176,7 @@ def _record_opt_out_without_attempt(
     """Keep an opt-out by keypad although the reminder was deleted during the call."""
     is_opt_out = isinstance(outcome, SendResult) and outcome.action is RecipientAction.OPT_OUT
     if is_opt_out and transaction.session.get(User, lease.owner_id) is not None:
-        add_opt_out(transaction, lease.message.address, lease.owner_id)
+        record_opt_out(transaction, lease.message.address, lease.owner_id)
 
 
 def _withdraw_attempt(transaction: Transaction, attempt: Attempt, lease: Lease) -> None:

@@ -18,6 +18,7 @@ from belfry.reminders.delivery.models import (
     DeliveryStatus,
     Occurrence,
 )
+from belfry.reminders.delivery.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.step_plan import can_snooze
@@ -65,7 +66,7 @@ def apply_recipient_action(
         case RecipientAction.SNOOZE if is_open and can_snooze(transaction, delivery, snooze_end):
             lifecycle.snooze_delivery(delivery, snooze_end)
         case RecipientAction.OPT_OUT:
-            opt_outs.add_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
+            record_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
         case RecipientAction.OPT_IN:
             opt_outs.remove_opt_out(transaction, attempt.address, delivery.occurrence.owner_id)
         case _:

@@ -5,8 +5,10 @@ from sqlalchemy import exists, select
 from belfry.contacts import opt_outs
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies.answers import get_sender_name
+from belfry.reminders.replies.forwarding import quote_reply
 from belfry.reminders.replies.interpretation.interpreter import ReplyIntent
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 
@@ -23,15 +25,16 @@ def apply_consent_change(
     is_opt_out = intent is ReplyIntent.OPT_OUT
     reply.outcome = ReplyOutcome.OPTED_OUT if is_opt_out else ReplyOutcome.OPTED_IN
     reply.is_unread = is_opt_out and not reply.is_from_owner
+    quotations = {reply.owner_id: quote_reply(reply)} if reply.owner_id else {}
     if message and (reply.channel is Channel.EMAIL or reply.is_from_page):
         source = f"reminders from {get_sender_name(message)}"
         if is_opt_out:
-            opt_outs.add_opt_out(transaction, reply.address, message.owner_id)
+            record_opt_out(transaction, reply.address, message.owner_id, quotations)
             return f"You won't get {source} here any more. Reply START to get them again."
         opt_outs.remove_opt_out(transaction, reply.address, message.owner_id)
         return f"You'll get {source} here again."
     if is_opt_out:
-        opt_outs.add_opt_out(transaction, reply.address, owner_id=None)
+        record_opt_out(transaction, reply.address, owner_id=None, quotations_by_owner_id=quotations)
         return "You won't get any more reminders. Reply START to get them again."
     opt_outs.opt_in_address(transaction, reply.address)
     return "You'll get reminders again. Reply STOP to opt out."

@@ -30,7 +30,7 @@ def forward_reply(transaction: Transaction, reply: Reply, declined_event_text: s
     reply.is_unread = True
     name = transaction.session.get_one(Contact, reply.contact_id).name if reply.contact_id else reply.address
     title = " to ".join(filter(None, [f"{name} {_describe_action(reply)}", declined_event_text]))
-    quotation = quote_text(reply.text, MAX_NOTICE_TEXT_LENGTH) if reply.text else ""
+    quotation = quote_reply(reply)
     push_message = PushMessage(
         reply.owner_id, NotificationKind.REPLY, title, quotation, get_thread_link(reply)
     )
@@ -45,6 +45,10 @@ def forward_reply(transaction: Transaction, reply: Reply, declined_event_text: s
             is_reply=True,
         )
     )
+
+
+def quote_reply(reply: Reply) -> str:
+    return quote_text(reply.text, MAX_NOTICE_TEXT_LENGTH) if reply.text else ""
 
 
 def get_thread_link(reply: Reply) -> str:

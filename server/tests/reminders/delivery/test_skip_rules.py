@@ -7,6 +7,7 @@ from tests.reminders.helpers import (
     SMS_TO_DAD,
     list_attempts,
 )
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 
 
 def test_stop_reply_covers_a_contact_that_is_added_later(delivery_driver, account, create_reminder):
@@ -31,7 +32,7 @@ def test_start_reply_reverses_stop(delivery_driver, create_reminder):
     delivery_driver.send_reply(DAD_PHONE, "STOP")
     delivery_driver.send_reply(DAD_PHONE, "START")
 
-    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD, SMS_TO_MAYA)
 
 
 def test_call_is_skipped_at_night_in_the_zone_of_the_recipient(

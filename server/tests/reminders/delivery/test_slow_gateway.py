@@ -19,6 +19,7 @@ from tests.reminders.helpers import (
     get_status,
     list_attempts,
 )
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 
 TRANSIENT_ERROR = SendError(FailureReason.GATEWAY_UNAVAILABLE, "status=503")
 
@@ -111,7 +112,7 @@ def test_waiting_message_is_skipped_after_a_stop_reply(
 ):
     senders[Channel.SMS] = SlowSender(lambda: delivery_driver.send_reply(DAD_PHONE, "STOP"))
 
-    delivery_driver.expect_messages("09:00", SMS_TO_MUM)
+    delivery_driver.expect_messages("09:00", SMS_TO_MUM, SMS_TO_MAYA)
 
     assert list_attempts(account)[0] == ("sms", "skipped", "opted_out")
 
@@ -217,6 +218,6 @@ def test_keypad_opt_out_survives_the_deletion_of_the_reminder(
     senders[Channel.VOICE] = SlowSender(lambda: account.delete(f"/reminders/{reminder_id}"))
     senders[Channel.VOICE].next_outcomes = [SendResult("call", True, RecipientAction.OPT_OUT)]
 
-    delivery_driver.expect_messages("09:00", CALL_TO_DAD)
+    delivery_driver.expect_messages("09:00", CALL_TO_DAD, SMS_TO_MAYA)
 
     assert account.get_record("contacts", dad_id)["is_phone_opted_out"]

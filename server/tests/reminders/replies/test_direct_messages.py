@@ -4,7 +4,7 @@ import pytest
 
 from belfry.core.channel_sender import Channel, FailureReason, SendError
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD, get_status
-from tests.reminders.replies.helpers import list_outcomes
+from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes
 
 
 @pytest.fixture
@@ -82,7 +82,7 @@ def test_stop_prevents_a_queued_message(delivery_driver, account, post_message):
     post_message()
     delivery_driver.send_reply(DAD_PHONE, "STOP")
 
-    delivery_driver.expect_messages("09:00")
+    delivery_driver.expect_messages("09:00", SMS_TO_MAYA)
     assert get_result(account) == ("skipped", "opted_out")
 
 

@@ -5,7 +5,7 @@ from belfry.channels.inbound import InboundReply
 from belfry.core.channel_sender import Channel, ThrottledError
 from belfry.reminders.replies.receiving import receive_reply
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD
-from tests.reminders.replies.helpers import list_replies, review_reply
+from tests.reminders.replies.helpers import SMS_TO_MAYA, list_replies, review_reply
 
 
 @pytest.fixture(autouse=True)
@@ -39,7 +39,7 @@ def test_answer_is_repeated_until_it_is_sent_once(delivery_driver, throttled_ans
 def test_answer_is_dropped_after_stop(delivery_driver, throttled_answer):
     delivery_driver.send_reply(DAD_PHONE, "STOP")
 
-    delivery_driver.expect_messages("09:00:01")
+    delivery_driver.expect_messages("09:00:01", SMS_TO_MAYA)
 
 
 def test_answer_is_dropped_after_the_owners_undo(delivery_driver, account, throttled_answer):
