@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, SyncedRow } from '..';
+import { findCheckingBackup } from '@/domain/reminders/backups';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
 import { formatRelativeDate, formatTime } from '@/text/dates';
-import { describeLastSend } from '@/text/deliveries';
+import { describeLastSend, describeTakeOver } from '@/text/deliveries';
 import { capitalizeText, joinDetails } from '@/text/phrases';
 import { LeadingTime } from './LeadingTime';
 import { OccurrenceButtons } from './OccurrenceButtons';
@@ -25,11 +26,13 @@ export const ReminderCard = memo(function ReminderCard({
   const { occurrence, scheduledAt } = item;
   const { rowProps, recipients } = useReminderRow(item, now);
   const isEscalating = occurrence?.status === 'sending';
+  const checkingBackup = occurrence && findCheckingBackup(occurrence);
   const subtitle = isEscalating
     ? capitalizeText(joinDetails(recipients, describeLastSend(occurrence)))
     : joinDetails(
         formatRelativeDate(getLocalDate(scheduledAt), getLocalDate(now)),
         recipients,
+        checkingBackup && describeTakeOver(checkingBackup),
       );
   const time = formatTime(scheduledAt);
   return (
