@@ -11,7 +11,7 @@ from sqlalchemy import or_, select, text
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import LATE_ACKNOWLEDGEMENT_WINDOW, is_acknowledgeable
-from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus
+from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 
 MIN_RESERVATION_PERIOD = timedelta(hours=24)
@@ -19,9 +19,10 @@ LOCK_ADDRESSES = text("SELECT pg_advisory_xact_lock(key) FROM unnest(CAST(:keys 
 
 
 def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[str | None, int]:
-    """Set each attempt's `reply_number`, and return the number of open deliveries of each address.
+    """Set each attempt's `reply_number`, and return the count of open numbers of each address.
 
-    A number stays reserved after an acknowledgement, and after its reminder is deleted.
+    A number stays reserved after an acknowledgement, and after its reminder is deleted. Only a later
+    occurrence of the same reminder and slot inherits it, so a daily reminder has the same number every day.
     """
     now = transaction.now
     addresses = {attempt.address for attempt in attempts if attempt.address}
@@ -30,8 +31,10 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) 
         session.execute(LOCK_ADDRESSES, {"keys": lock_keys})
         reservations = session.execute(
             select(SentMessage.address, SentMessage.reply_number, SentMessage.delivery_id)
-            .add_columns(Delivery.status, Delivery.ended_at)
+            .add_columns(Delivery.status, Delivery.ended_at, Delivery.role)
+            .add_columns(Occurrence.reminder_id, Occurrence.slot)
             .outerjoin(Delivery, Delivery.id == SentMessage.delivery_id)
+            .outerjoin(Occurrence, Occurrence.id == Delivery.occurrence_id)
             .where(SentMessage.address.in_(addresses), SentMessage.sent_at > now - CONVERSATION_WINDOW)
             .where(SentMessage.reply_number.is_not(None))
             .where(
@@ -44,15 +47,22 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) 
         ).all()
 
     numbers_by_address: dict[str | None, dict[UUID, int]] = defaultdict(dict)
-    open_ids_by_address: dict[str | None, set[UUID]] = defaultdict(set)
+    open_numbers_by_address: dict[str | None, set[int]] = defaultdict(set)
+    numbers_by_series = {
+        (row.address, row.reminder_id, row.slot, row.role): row.reply_number for row in reservations
+    }
     for row in reservations:
         numbers_by_address[row.address][row.delivery_id] = row.reply_number
         if row.status and is_acknowledgeable(row.status, row.ended_at, now):
-            open_ids_by_address[row.address].add(row.delivery_id)
+            open_numbers_by_address[row.address].add(row.reply_number)
 
     for attempt in attempts:
-        numbers = numbers_by_address[attempt.address]
+        delivery, numbers = attempt.delivery, numbers_by_address[attempt.address]
+        reminder = delivery.occurrence.reminder
+        series_key = (attempt.address, reminder.id, delivery.occurrence.slot, delivery.role)
+        # Several dates of a source, such as an event or a bill, can await an answer at the same time.
+        inherited_number = None if reminder.source_kind else numbers_by_series.get(series_key)
         unused_number = next(number for number in count(1) if number not in numbers.values())
-        attempt.reply_number = numbers.setdefault(attempt.delivery.id, unused_number)
-        open_ids_by_address[attempt.address].add(attempt.delivery.id)
-    return {address: len(delivery_ids) for address, delivery_ids in open_ids_by_address.items()}
+        attempt.reply_number = numbers.setdefault(delivery.id, inherited_number or unused_number)
+        open_numbers_by_address[attempt.address].add(numbers[delivery.id])
+    return {address: len(open_numbers) for address, open_numbers in open_numbers_by_address.items()}

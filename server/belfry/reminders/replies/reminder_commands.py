@@ -49,6 +49,8 @@ def apply_command(
 
     attempts = [attempt for attempt in meant_attempts if attempt in target.open_attempts]
     attempt = (attempts or meant_attempts)[0]
+    if target.match.numbered_messages and _precedes_delivery(reply, attempt):
+        return None
     is_backup = attempt.delivery.role is DeliveryRole.BACKUP
     is_certain = target.match.is_explicit or _is_latest_message_meant(reply, target.match, attempt)
     has_alternatives = any(other not in target.attempts for other in target.open_attempts)
@@ -99,10 +101,14 @@ def _describe_closed_attempts(transaction: Transaction, attempts: Sequence[Attem
     return f"{answers.describe_reminders(transaction, attempts)} no longer {verb} an answer."
 
 
+def _precedes_delivery(reply: Reply, attempt: Attempt) -> bool:
+    return attempt.delivery.attempts[0].attempted_at > reply.sent_at + MAX_CLOCK_SKEW
+
+
 def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bool:
     """A bare answer cannot mean a reminder that followed it, or an earlier day's run of a repeating one."""
     delivery = attempt.delivery
-    if match.has_unknown_quotation or delivery.attempts[0].attempted_at > reply.sent_at + MAX_CLOCK_SKEW:
+    if match.has_unknown_quotation or _precedes_delivery(reply, attempt):
         return False
     reminder = delivery.occurrence.reminder
     has_successor = delivery.occurrence.expires_at is not None

@@ -41,10 +41,14 @@ def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
     if not match.is_explicit:
         condition = or_(condition, Attempt.id.in_(_list_unanswered_ids(transaction, message)))
     lock_attempt_sources(transaction, condition)
-    attempts = sorted(lock_attempts(transaction.session, condition), key=lambda item: item.reply_number or 0)
+    attempts = sorted(
+        lock_attempts(transaction.session, condition),
+        key=lambda item: (item.reply_number or 0, item.attempted_at),
+    )
+    # The occurrences of a repeating reminder share a number, which means the latest of them.
     matched_attempts = list(
         {
-            item.delivery_id: item for item in attempts if (item.shared_message_id or item.id) in message_ids
+            item.reply_number: item for item in attempts if (item.shared_message_id or item.id) in message_ids
         }.values()
     )
     candidates = [item for item in attempts if _is_candidate(transaction, item.delivery, matched_attempts)]
