@@ -74,6 +74,7 @@ test.describe('a contact moves from New York to Los Angeles', () => {
     await createReminderForDad(account, 'America/New_York');
     await app.signIn(account, '/contacts');
     await app.pressButton('Dad');
+    await app.pressButton('Edit details');
     await app.pressButton('Time zone');
     await app.getField('Search').fill('Los Angeles');
     await app.chooseOption('Los Angeles');

@@ -41,6 +41,7 @@ test('accessibility: deleting a contact who has a reminder', async ({
 }) => {
   await page.goto('/contacts');
   await app.pressButton('Dad');
+  await app.pressButton('Edit details');
   await app.pressButton('Delete');
 
   await expect(
@@ -77,6 +78,7 @@ test('accessibility: changing the zone of a contact who has a repeat', async ({
 }) => {
   await page.goto('/contacts');
   await app.pressButton('Dad');
+  await app.pressButton('Edit details');
   await app.pressButton('Time zone');
   await app.getField('Search').fill('New York');
   await app.chooseOption('New York');
