@@ -1,12 +1,7 @@
 import { shallowEqual } from 'react-redux';
-import { mixed, number, object, string } from 'yup';
 import { getEventInterval, type CalendarEvent } from '@/domain/calendar/events';
 import { findOccurrenceDate } from '@/domain/calendar/eventSeries';
-import {
-  findRepeatDate,
-  getStartDate,
-  type EventInstants,
-} from '@/domain/calendar/eventTimes';
+import { getStartDate, type EventInstants } from '@/domain/calendar/eventTimes';
 import { moveRuleStart } from '@/domain/calendar/seriesDates';
 import type { EventChanges } from '@/domain/calendar/seriesEdits';
 import { moveRuleToDate } from '@/domain/recurrence';
@@ -15,7 +10,6 @@ import type { Lead } from '@/domain/reminders/leads';
 import type { Timing } from '@/domain/reminders/timings';
 import {
   combineDateAndTime,
-  DAY_MS,
   fromWallClock,
   getLocalDate,
   HOUR_MS,
@@ -31,15 +25,8 @@ import {
 import { getAttendeeId, type AttendeeFields } from '@/redux/teams/attendance';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { EVENT_DEFAULTS, type EventDraft } from '@/redux/events/events';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import {
-  createAmountSchema,
-  formatAmountInput,
-  parseAmountInput,
-} from '@/text/amountInput';
-import { createTextSchema, titleSchema } from './fieldSchemas';
+import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
 
-const MAX_DURATION_MS = 366 * DAY_MS;
 const DEFAULT_LEAD_MINUTES = 30;
 
 /** For an all-day event, `startAt` and `endAt` are any times on its first and last day. */
@@ -130,7 +117,7 @@ export function createEventFormValues(
   };
 }
 
-function getFormInterval(values: EventFormValues): Interval {
+export function getFormInterval(values: EventFormValues): Interval {
   return values.isAllDay
     ? createDateRange(getLocalDate(values.startAt), getLocalDate(values.endAt))
     : values;
@@ -251,55 +238,4 @@ export function isAttendeeRemindedOnSave(
 export function hasStartPassed(values: EventFormValues, now: number): boolean {
   const { startAt, endAt } = getFormInterval(values);
   return (values.isAllDay ? endAt : startAt) <= now;
-}
-
-function getDurationMs(values: EventFormValues): number {
-  const { startAt, endAt } = getFormInterval(values);
-  return endAt - startAt;
-}
-
-export function createEventSchema(timeZone: string) {
-  return object({
-    title: titleSchema,
-    location: createTextSchema(120),
-    endAt: number()
-      .test(
-        'afterStart',
-        getErrorCodeMessage('event_ends_before_start'),
-        (_endAt, { parent }) => getDurationMs(parent) > 0,
-      )
-      .test(
-        'maxDuration',
-        getErrorCodeMessage('event_too_long'),
-        (_endAt, { parent }) => getDurationMs(parent) <= MAX_DURATION_MS,
-      ),
-    repeatRule: string()
-      .nullable()
-      .test(
-        'occurs',
-        getErrorCodeMessage('invalid_repeat_rule'),
-        (rule, { parent }) => {
-          const startDate = getStartDate(toScheduleFields(parent, timeZone));
-          return (
-            findRepeatDate({ startDate, rule: rule ?? null }) !== undefined
-          );
-        },
-      ),
-    feeText: string().when(
-      ['attendees', 'feeCurrency'],
-      ([attendees, currency], schema) =>
-        attendees.contact_id && currency
-          ? createAmountSchema(currency, { isOptional: true })
-          : schema,
-    ),
-    attendees: mixed<AttendeeFields>()
-      .defined()
-      .test(
-        'hasChannel',
-        getErrorCodeMessage('channel_required'),
-        attendees =>
-          attendees.reminder_lead_minutes.length === 0 ||
-          attendees.reminder_channels.length > 0,
-      ),
-  });
 }

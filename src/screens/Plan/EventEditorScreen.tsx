@@ -46,7 +46,6 @@ import { IntervalFields } from './components/IntervalFields';
 import { styles } from './EventEditorScreen.styles';
 import {
   createEventFormValues,
-  createEventSchema,
   getDefaultLead,
   getEventChanges,
   getRuleForStart,
@@ -56,6 +55,7 @@ import {
   toScheduleFields,
   type EventFormValues,
 } from '@/forms/eventForm';
+import { createEventSchema } from '@/forms/eventSchema';
 import { useEditedOccurrence } from './useEditedOccurrence';
 import { useScopeRequest } from './useScopeRequest';
 

@@ -10,10 +10,7 @@ import {
   SwitchRow,
   Text,
 } from '@/components';
-import {
-  TitleTimeChip,
-  type ParsedTitle,
-} from '@/components/assistant/TitleTimeChip';
+import { TitleTimeChip } from '@/components/assistant/TitleTimeChip';
 import {
   EscalationCard,
   UrgentRow,
@@ -25,17 +22,6 @@ import { TodayChangesBanner } from '@/components/reminders/TodayChangesBanner';
 import { getDefaultBackups } from '@/domain/reminders/backups';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
-import {
-  listTodayChanges,
-  type TodayChange,
-} from '@/domain/reminders/todayChanges';
-import {
-  canReplaceWithheldSlots,
-  changeRepeatRule,
-  replaceWithheldSlots,
-  toScheduleFields,
-  type ScheduleValues,
-} from '@/forms/reminderSchedule';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
@@ -54,6 +40,7 @@ import { BackupsCard } from './components/BackupsCard';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { ScheduleRows } from './components/ScheduleRows';
 import { styles } from './ReminderEditorScreen.styles';
+import { useScheduleField } from './useScheduleField';
 import {
   adaptChannels,
   createFormValues,
@@ -100,63 +87,17 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
     (draftTask && { ...createTaskSource(draftTask), leads: [] });
   const editedFields = toReminderFields(values, scheduleContext);
   const periods = listPreviewPeriods({ ...editedFields, source }, context.now);
-  const todayChanges = listChanges(schedule);
+  const {
+    todayChanges,
+    canSendWithheldTimes,
+    changeSchedule,
+    sendWithheldTimes,
+    applyParsedTitle,
+  } = useScheduleField(editor, reminder, occurrences, scheduleContext);
   const contacts = listRecipientContacts(values.recipients, context);
   const recipientCount =
     values.recipients.contactIds.length +
     Number(values.recipients.includesOwner);
-
-  function listChanges(updated: ScheduleValues): TodayChange[] {
-    const fields = toScheduleFields(updated, scheduleContext);
-    const isEdited =
-      JSON.stringify(updated) !== JSON.stringify(initialValues.schedule);
-    return reminder && isEdited
-      ? listTodayChanges(
-          reminder,
-          { ...reminder, ...fields },
-          occurrences,
-          context.now,
-        )
-      : [];
-  }
-
-  /** Moving a finished reminder that does not repeat can only mean that it should be sent again. */
-  function changeSchedule(updated: ScheduleValues): void {
-    const pastChanges = updated.repeatRule
-      ? []
-      : listChanges(updated).filter(
-          change => change.scheduledAt <= context.now,
-        );
-    setField(
-      'schedule',
-      replaceWithheldSlots(updated, pastChanges, occurrences),
-    );
-  }
-
-  function sendWithheldTimes(): void {
-    setField(
-      'schedule',
-      replaceWithheldSlots(schedule, todayChanges, occurrences),
-    );
-  }
-
-  function applyParsedTitle({
-    title,
-    date,
-    time,
-    repeatRule,
-  }: ParsedTitle): void {
-    const timesOfDay = time
-      ? [{ ...schedule.timesOfDay[0]!, time }]
-      : schedule.timesOfDay;
-    setField('title', title);
-    changeSchedule(
-      changeRepeatRule(
-        { ...schedule, date, timesOfDay },
-        repeatRule ?? schedule.repeatRule,
-      ),
-    );
-  }
 
   function changeRecipients(recipients: Recipients): void {
     setField('recipients', recipients);
@@ -272,7 +213,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           ),
         )}
       />
-      {canReplaceWithheldSlots(schedule, todayChanges, occurrences) && (
+      {canSendWithheldTimes && (
         <Button
           variant="secondary"
           label="Send it today anyway"
