@@ -41,10 +41,12 @@ export function describeReading(reply: Reply): string | undefined {
   return READING_TEXTS[reply.decision ?? reply.outcome];
 }
 
-export function getMarkDoneLabel({
-  other_delivery_ids: otherIds,
-}: Reply): string {
-  return otherIds.length > 0 ? `Mark ${otherIds.length + 1} done` : 'Mark done';
+export function formatMarkDoneLabel(reminderCount: number): string {
+  return reminderCount > 1 ? `Mark ${reminderCount} done` : 'Mark done';
+}
+
+export function getMarkDoneLabel(reply: Reply): string {
+  return formatMarkDoneLabel(reply.other_delivery_ids.length + 1);
 }
 
 export function getReplyText({ text, media_kind }: Reply): string {

@@ -16,6 +16,7 @@ import {
   selectReplyDelivery,
   selectThreadEntries,
   selectThreads,
+  selectUnconfirmedTitles,
   selectUnreadThreads,
   sendDirectMessage,
 } from './messages';
@@ -91,6 +92,27 @@ test('Mark done confirms only for the sender', () => {
     status: 'sending',
     deliveries: [{ status: 'acknowledged' }, { status: 'active' }],
   });
+});
+
+test('the question names only the reminders that are unconfirmed', () => {
+  const reminders = ['Aspirin', 'Statin'].map(title =>
+    buildReminder({
+      title,
+      channels: ['sms', 'voice'],
+      recipient_ids: [dad.id],
+      includes_owner: false,
+    }),
+  );
+  const occurrences = reminders.map(buildSentOccurrence);
+  const [aspirin, statin] = occurrences.map(({ deliveries }) => deliveries[0]);
+  Object.assign(statin!, { id: createId(), status: 'acknowledged' });
+  const reply = buildReply({
+    delivery_id: aspirin!.id,
+    other_delivery_ids: [statin!.id],
+  });
+  const store = createTestStore({ reminders, occurrences });
+
+  expect(selectUnconfirmedTitles(store.getState(), reply)).toEqual(['Aspirin']);
 });
 
 test('Mark done replaces the question with Undo', () => {

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/app/store';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { createId } from '@/domain/ids';
@@ -18,6 +19,7 @@ import {
   type Reply,
   type ThreadEntry,
 } from '@/domain/messages/threads';
+import { isConfirmed } from '@/domain/reminders/occurrences';
 import { toIsoInstant } from '@/domain/time';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
@@ -136,6 +138,33 @@ export function selectReplyDelivery(state: RootState, reply: Reply) {
   return findReplyDelivery(
     reply,
     occurrenceSelectors.selectById(state, reply.occurrence_id),
+  );
+}
+
+const selectUnconfirmedOccurrences = createSelector(
+  [occurrenceSelectors.selectAll, (_state: RootState, reply: Reply) => reply],
+  (occurrences, reply) => {
+    const deliveryIds = [reply.delivery_id, ...reply.other_delivery_ids];
+    return occurrences.filter(({ deliveries }) =>
+      deliveries.some(
+        delivery =>
+          deliveryIds.includes(delivery.id) &&
+          !isConfirmed(delivery) &&
+          delivery.status !== 'cancelled',
+      ),
+    );
+  },
+);
+
+/** Returns the titles of the reminders that the decision `done` on `reply` confirms. */
+export function selectUnconfirmedTitles(
+  state: RootState,
+  reply: Reply,
+): string[] {
+  return selectUnconfirmedOccurrences(state, reply).map(
+    ({ reminder_id }) =>
+      selectReminderText(state, reminder_id, getMessageTime(reply))?.title ??
+      'Reminder',
   );
 }
 

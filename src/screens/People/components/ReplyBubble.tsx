@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { Button, Column, Row, Text } from '@/components';
 import { Bubble } from '@/components/messages/Bubble';
 import {
@@ -7,14 +8,18 @@ import {
 } from '@/domain/messages/reviews';
 import type { Reply } from '@/domain/messages/threads';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { reviewReply, selectReplyDelivery } from '@/redux/messages/messages';
+import {
+  reviewReply,
+  selectReplyDelivery,
+  selectUnconfirmedTitles,
+} from '@/redux/messages/messages';
 import { formatTime } from '@/text/dates';
 import {
   describeReading,
-  getMarkDoneLabel,
+  formatMarkDoneLabel,
   getReplyText,
 } from '@/text/messages';
-import { joinDetails } from '@/text/phrases';
+import { formatList, joinDetails } from '@/text/phrases';
 import { useStyles } from '../ThreadScreen.styles';
 
 interface ReplyBubbleProps {
@@ -27,6 +32,11 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const delivery = useAppSelector(state => selectReplyDelivery(state, reply));
+  const hasQuestion = canAskQuestion && needsDecision(reply, delivery);
+  const titles = useAppSelector(
+    state => (hasQuestion ? selectUnconfirmedTitles(state, reply) : []),
+    shallowEqual,
+  );
   const submitDecision = (decision: ReplyDecision) =>
     dispatch(reviewReply(reply.id, decision));
   return (
@@ -55,18 +65,21 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
           caption="Belfry’s answer"
         />
       ) : null}
-      {canAskQuestion && needsDecision(reply, delivery) && (
+      {hasQuestion && (
         <Column style={styles.question}>
-          <Text variant="button" color="warning">
-            {reply.other_delivery_ids.length > 0
-              ? 'Are all of these reminders done?'
-              : 'Is this reminder done?'}
-          </Text>
+          <Column gap={2}>
+            <Text variant="button" color="warning">
+              {titles.length > 1
+                ? 'Are all of these reminders done?'
+                : 'Is this reminder done?'}
+            </Text>
+            <Text>{formatList(titles)}</Text>
+          </Column>
           <Row wraps gap={10}>
             <Button
               grows
               isCompact
-              label={getMarkDoneLabel(reply)}
+              label={formatMarkDoneLabel(titles.length)}
               onPress={() => submitDecision('done')}
             />
             <Button
