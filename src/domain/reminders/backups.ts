@@ -64,6 +64,24 @@ export function getDefaultBackups(contacts: Contact[]): Backup[] {
   );
 }
 
+/** Returns the contacts that have `backupId` as a backup, by default or in one of `reminders`. */
+export function listContactsWithBackup(
+  backupId: string,
+  contacts: Contact[],
+  reminders: Reminder[],
+): Contact[] {
+  const isBackup = (backup: Backup) => backup.contact_id === backupId;
+  const recipientIds = new Set(
+    reminders
+      .filter(reminder => reminder.backups.some(isBackup))
+      .flatMap(reminder => reminder.recipient_ids),
+  );
+  return contacts.filter(
+    contact =>
+      recipientIds.has(contact.id) || contact.default_backups.some(isBackup),
+  );
+}
+
 /** Plans `backups` in order, from the end of the longest of `earlierPlans`, and not before `startAt`. */
 export function planBackups(
   reminder: EscalationFields,

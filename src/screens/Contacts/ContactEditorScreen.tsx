@@ -1,15 +1,19 @@
+import { useState } from 'react';
 import {
   Card,
+  ConfirmDialog,
   EditorScreen,
   FormTextField,
   RowCard,
   showToast,
   SwitchRow,
   TimeZoneRow,
+  type FinishEditing,
 } from '@/components';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { formatAddress } from '@/domain/addresses';
+import { listContactsWithBackup } from '@/domain/reminders/backups';
 import { isTeamReminder } from '@/domain/reminders/sources';
 import { findNextDate } from '@/domain/teams/eventDates';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
@@ -34,7 +38,7 @@ import {
 } from '@/redux/reminders/timeZoneChange';
 import type { Contact } from '@/services/api/types';
 import { formatTimeZone } from '@/text/dates';
-import { formatCount } from '@/text/phrases';
+import { formatCount, formatNames } from '@/text/phrases';
 import { createContactSchema } from '@/forms/contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
@@ -47,16 +51,17 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     recordId: contactId,
     recordStatus,
   } = useEditedRecord(contactSelectors, route.params.contactId);
-  const upcomingReminder = useAppSelector(state =>
-    reminderSelectors
-      .selectAll(state)
-      .find(
-        reminder =>
-          reminder.next_due_at &&
-          !isTeamReminder(reminder) &&
-          reminder.recipient_ids.includes(contactId),
-      ),
+  const reminders = useAppSelector(reminderSelectors.selectAll);
+  const upcomingReminder = reminders.find(
+    reminder =>
+      reminder.next_due_at &&
+      !isTeamReminder(reminder) &&
+      reminder.recipient_ids.includes(contactId),
   );
+  const [backupWarning, setBackupWarning] = useState<{
+    names: string[];
+    onConfirm(): void;
+  }>();
   const now = useNow();
   const appointments = useAppSelector(selectEventsByAttendeeId).get(contactId);
   const repeats = useAppSelector(state => selectContactRepeats(state, contact));
@@ -103,7 +108,10 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     }
   }
 
-  function removeContact(record: Contact): boolean {
+  function removeContact(
+    record: Contact,
+    finishEditing: FinishEditing,
+  ): boolean {
     const appointment = findNextDate(appointments ?? [], now);
     if (appointment) {
       showToast(
@@ -117,7 +125,19 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       );
       return false;
     }
-    showToast('Contact deleted', dispatch(deleteContact(record)));
+    const applyDeletion = () =>
+      showToast('Contact deleted', dispatch(deleteContact(record)));
+    const names = listContactsWithBackup(record.id, contacts, reminders).map(
+      ({ name }) => name,
+    );
+    if (names.length > 0) {
+      setBackupWarning({
+        names,
+        onConfirm: () => finishEditing(applyDeletion),
+      });
+      return false;
+    }
+    applyDeletion();
     return true;
   }
 
@@ -128,7 +148,9 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       form={form}
       recordStatus={recordStatus}
       onSave={saveContact}
-      onDelete={contact && (() => removeContact(contact))}
+      onDelete={
+        contact && (finishEditing => removeContact(contact, finishEditing))
+      }
     >
       {contact && <OptOutBanners contacts={[contact]} />}
       <Card>
@@ -174,6 +196,16 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       </RowCard>
       {canMoveRepeats && bindField('movesRepeats').value && (
         <ZoneMoveBanner reminders={repeats} timeZone={timeZone.value} />
+      )}
+      {contact && backupWarning && (
+        <ConfirmDialog
+          title={`Delete ${contact.name}?`}
+          message={`${contact.name} is a backup for ${formatNames(backupWarning.names)}, and will no longer be asked to check when a reminder goes unanswered.`}
+          confirmLabel={`Delete ${noun}`}
+          cancelLabel="Keep them"
+          onConfirm={backupWarning.onConfirm}
+          onCancel={() => setBackupWarning(undefined)}
+        />
       )}
     </EditorScreen>
   );

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { getOffsetMs } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
+import { describeBackups } from '@/text/backups';
 import { formatDateAndTime, formatTime, formatTimeZone } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 import {
@@ -27,6 +30,7 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const context = useReminderFormContext();
+  const contactsById = useAppSelector(selectContactsById);
   const reminder = useAppSelector(state =>
     reminderSelectors.selectById(state, reminderId),
   );
@@ -38,6 +42,7 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
   const { startAt } = periods[0]!;
   const contacts = listRecipientContacts(recipients, context);
   const names = contacts.map(contact => contact.name);
+  const backupNames = describeBackups(fields.backups, contactsById);
 
   return (
     <ProposalCard
@@ -68,6 +73,11 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
       }
       onOpen={() => navigation.navigate('ReminderDetail', { reminderId })}
     >
+      {backupNames !== '' && (
+        <Text variant="caption" color="muted">
+          Backups if there’s no answer: {backupNames}
+        </Text>
+      )}
       <SenderNote contacts={contacts} />
       <UnreachableBanner contacts={contacts} channels={channels} />
       <SkippedStepBanners
