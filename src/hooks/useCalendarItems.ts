@@ -6,6 +6,7 @@ import {
   selectCalendarItems,
   type CalendarDay,
 } from '@/redux/calendar/calendarItems';
+import { useNow } from './useNow';
 import { useAppSelector } from './useStore';
 
 /** Returns the items of every source that touch the range, in order of their start. */
@@ -17,7 +18,15 @@ export function useCalendarItems(
     () => ({ firstDate, lastDate, startAt, endAt, isOverview }),
     [firstDate, lastDate, startAt, endAt, isOverview],
   );
-  return useAppSelector(state => selectCalendarItems(state, query));
+  const items = useAppSelector(state => selectCalendarItems(state, query));
+  const now = useNow();
+  return useMemo(
+    () =>
+      items.map(item =>
+        item.getChip ? { ...item, chip: item.getChip(now) } : item,
+      ),
+    [items, now],
+  );
 }
 
 export function useCalendarDay(date: string): CalendarDay {

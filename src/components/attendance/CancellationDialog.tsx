@@ -1,14 +1,17 @@
+import { isDateInScope } from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
 import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
+import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
+import { selectSendsCancellation } from '@/redux/teams/eventAnnouncements';
 import { formatFeeTotal } from '@/text/attendance';
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -25,22 +28,17 @@ interface CancellationDialogProps {
   onCancel(): void;
 }
 
-function isInScope(
-  date: string,
-  selectedDate: string,
-  scope: EditScope,
-): boolean {
-  return scope === 'one'
-    ? date === selectedDate
-    : scope === 'all' || date >= selectedDate;
-}
-
-/** Asks before the deletion of an event whose attendees then get a notice. */
+/** Asks before the deletion of dates of an announced event, and says whether its attendees get a notice. */
 export function CancellationDialog({
-  occurrence: { event, date },
+  occurrence,
   scope,
   ...handlers
 }: CancellationDialogProps) {
+  const { event } = occurrence;
+  const now = useNow();
+  const sendsCancellation = useAppSelector(state =>
+    selectSendsCancellation(state, occurrence, scope, now),
+  );
   const attendeeName = useAppSelector(state =>
     selectAttendeeNamesById(state).get(getAttendeeId(event)),
   );
@@ -49,22 +47,22 @@ export function CancellationDialog({
   );
   const deletedFees = (clientFees ?? [])
     .filter(({ eventDate }) => eventDate.event.series_id === event.series_id)
-    .filter(
-      ({ eventDate }) =>
-        !isInSeries(event) || isInScope(eventDate.date, date, scope),
-    )
+    .filter(({ eventDate }) => isDateInScope(eventDate.date, occurrence, scope))
     .map(({ fee }) => fee);
   const feeWarning =
     deletedFees.length > 0
       ? ` The ${formatFeeTotal(deletedFees)} they owe will leave your Unpaid list.`
       : '';
-  return (
-    <ConfirmDialog
-      title={`Cancel ${event.title}?`}
-      message={`${attendeeName ?? 'They'} will be told straight away that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning} This can’t be undone.`}
-      confirmLabel="Cancel and tell them"
-      cancelLabel="Keep it"
-      {...handlers}
-    />
-  );
+  const texts = sendsCancellation
+    ? {
+        title: `Cancel ${event.title}?`,
+        message: `${attendeeName ?? 'They'} will be told straight away that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning} This can’t be undone.`,
+        confirmLabel: 'Cancel and tell them',
+      }
+    : {
+        title: `Delete ${scope === 'one' ? 'this date' : 'these dates'} of ${event.title}?`,
+        message: `${attendeeName ?? 'They'} won’t get a message. Belfry only sends one for an upcoming date that it has already told them about.${feeWarning}`,
+        confirmLabel: 'Delete',
+      };
+  return <ConfirmDialog {...texts} cancelLabel="Keep it" {...handlers} />;
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconTile, SyncedRow, Text } from '..';
-import { hasReminderPassed } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -11,10 +10,7 @@ import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import { describeDateStart, quoteComment } from '@/text/attendance';
 import { formatTime } from '@/text/dates';
-import {
-  CLIENT_CHIPS,
-  getAttendanceAppearance,
-} from '@/theme/appearance/attendanceAppearance';
+import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 
 interface EventDateRowProps {
   eventDate: EventDate;
@@ -37,9 +33,11 @@ export function EventDateRow({
   const attendeeName = useAppSelector(selectAttendeeNamesById).get(
     getAttendeeId(event),
   );
-  const { chip, ...tile } = getAttendanceAppearance(eventDate, rows, team);
-  const isUnasked =
-    chip === CLIENT_CHIPS.none && !hasReminderPassed(eventDate, now);
+  const { chip, getChip, ...tile } = getAttendanceAppearance(
+    eventDate,
+    rows,
+    team,
+  );
   const params = { eventId: event.id, date };
   const content = isInAgenda
     ? {
@@ -63,7 +61,7 @@ export function EventDateRow({
     <SyncedRow
       {...content}
       recordId={event.id}
-      chip={isUnasked ? undefined : chip}
+      chip={getChip ? getChip(now) : chip}
       onPress={() => navigation.navigate('EventAttendance', params)}
       onEdit={() => navigation.navigate('EventEditor', params)}
     />

@@ -6,7 +6,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { useServices } from '@/hooks/useServices';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
-import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import { selectSendsCancellation } from '@/redux/teams/eventAnnouncements';
 
 /** Returns a function that deletes dates of an event. It offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
 export function useDeleteEvent(): (
@@ -15,13 +15,14 @@ export function useDeleteEvent(): (
 ) => void {
   const { platform, store } = useServices();
   return (occurrence, scope) => {
-    const isAnnounced = selectIsEventAnnounced(
+    const sendsCancellation = selectSendsCancellation(
       store.getState(),
-      occurrence.event.id,
+      occurrence,
+      scope,
       platform.clock.now(),
     );
     const undo = store.dispatch(deleteOccurrences(occurrence, scope));
-    if (isAnnounced) {
+    if (sendsCancellation) {
       showToast('Cancelled. They’ll be told.');
     } else {
       showToast(

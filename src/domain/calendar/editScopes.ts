@@ -1,7 +1,7 @@
 import type { Schemas } from '@/services/api/types';
 import { createId } from '../ids';
 import { addDays } from '../time';
-import type { CalendarEvent } from './events';
+import { isInSeries, type CalendarEvent } from './events';
 import { getStartDate, setRuleEnd } from './eventTimes';
 import { moveRuleStart } from './seriesDates';
 import {
@@ -116,4 +116,16 @@ export function listEditScopes(
     (isFirst || keepsDates) && 'all',
   ];
   return scopes.filter(scope => scope !== false);
+}
+
+/** Returns whether an edit of `occurrence` with `scope` applies to `date` of the same series. */
+export function isDateInScope(
+  date: string,
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+): boolean {
+  if (scope === 'all' || !isInSeries(occurrence.event)) {
+    return true;
+  }
+  return scope === 'one' ? date === occurrence.date : date >= occurrence.date;
 }

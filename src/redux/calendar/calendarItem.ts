@@ -18,6 +18,8 @@ export interface CalendarItem extends Interval {
   icon: IconComponent;
   tone: ToneName;
   chip?: ChipProps;
+  /** Returns a chip that depends on the time. `useCalendarItems` sets `chip` from it. */
+  getChip?(now: number): ChipProps | undefined;
   /** The interval covers whole days in the phone's zone, as `createDateRange` returns it. */
   isAllDay?: boolean;
   /** The item occupies its interval, so it can conflict with another busy item. */

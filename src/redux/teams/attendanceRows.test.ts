@@ -14,7 +14,10 @@ import {
   updateAttendance,
   type AttendanceChanges,
 } from './attendanceRows';
-import { selectHasAnnouncedEvent } from './eventAnnouncements';
+import {
+  selectHasAnnouncedEvent,
+  selectSendsCancellation,
+} from './eventAnnouncements';
 import { setTeamMembership } from './teams';
 
 const ana = buildContact({ name: 'Ana' });
@@ -98,6 +101,9 @@ describe('a team event', () => {
 });
 
 describe('an appointment', () => {
+  const getChipLabel = (instant: string) =>
+    getCalendarItem(appointment).getChip!(Date.parse(instant))?.label;
+
   it('frees its slot when the client declines', () => {
     saveChanges(appointment, ana.id, { answer: 'not_going' });
 
@@ -111,7 +117,17 @@ describe('an appointment', () => {
       updateEvent(appointment.id, { start_at: '2027-01-15T17:00:00Z' }),
     );
 
-    expect(getCalendarItem(appointment).chip?.label).toBe('No answer');
+    expect(getChipLabel('2027-01-15T16:30:00Z')).toBe('No answer');
+  });
+
+  it('has no chip before the client is asked', () => {
+    expect(getChipLabel('2027-01-15T16:59:00Z')).toBeUndefined();
+  });
+
+  it('shows the answer in the past tense after its start', () => {
+    saveChanges(appointment, ana.id, { answer: 'going' });
+
+    expect(getChipLabel('2027-01-15T18:01:00Z')).toBe('Said yes');
   });
 
   it('is owed until its date is deleted', () => {
@@ -130,3 +146,19 @@ describe('an appointment', () => {
     expect(selectUnpaidFeesByClientId(store.getState()).size).toBe(0);
   });
 });
+
+it.each([
+  ['2027-01-22', 'one', true],
+  ['2027-06-04', 'one', false],
+  ['2027-06-04', 'following', false],
+  ['2027-06-04', 'all', true],
+] as const)(
+  'deleting %s with scope %s sends a cancellation: %s',
+  (date, scope, expected) => {
+    const occurrence = { event: appointment, date };
+
+    expect(
+      selectSendsCancellation(store.getState(), occurrence, scope, TEST_NOW),
+    ).toBe(expected);
+  },
+);

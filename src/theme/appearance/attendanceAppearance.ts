@@ -5,10 +5,11 @@ import type { ChipProps, IconComponent } from '@/components';
 import {
   countAnswers,
   getAnswer,
+  hasReminderPassed,
   type Answer,
   type Attendance,
 } from '@/domain/teams/attendance';
-import type { EventDate } from '@/domain/teams/eventDates';
+import { isAnswerable, type EventDate } from '@/domain/teams/eventDates';
 import type { RecipientStatus } from '@/domain/teams/recipientProgress';
 import type { Team } from '@/domain/teams/teams';
 import { describeAnswerCounts } from '@/text/attendance';
@@ -28,16 +29,24 @@ export const ANSWER_TONES: Record<Answer, ToneName> = {
   none: 'neutral',
 };
 
-export const CLIENT_CHIPS: Record<Answer, ChipProps> = {
+const UPCOMING_CLIENT_CHIPS: Record<Answer, ChipProps> = {
   going: { label: 'Coming', tone: 'green', icon: Check },
   not_going: { label: 'Can’t come', tone: 'danger' },
   none: { label: 'No answer' },
+};
+
+const STARTED_CLIENT_CHIPS: Record<Answer, ChipProps> = {
+  ...UPCOMING_CLIENT_CHIPS,
+  going: { label: 'Said yes' },
+  not_going: { label: 'Said no' },
 };
 
 interface AttendanceAppearance {
   icon: IconComponent;
   tone: ToneName;
   chip?: ChipProps;
+  /** Replaces `chip` for an appointment, whose chip depends on the time. */
+  getChip?(now: number): ChipProps | undefined;
 }
 
 /** `rows` are those of `eventDate`. `team` is undefined for an appointment. */
@@ -53,7 +62,7 @@ export function getAttendanceAppearance(
     return {
       icon: BriefcaseBusiness,
       tone: 'orange',
-      chip: getOutcomeChip(row) ?? CLIENT_CHIPS[getAnswer(eventDate, row)],
+      getChip: now => getClientChip(eventDate, row, now),
     };
   }
   const counts = countAnswers(eventDate, team.member_ids, rows);
@@ -66,6 +75,19 @@ export function getAttendanceAppearance(
     tone: 'pink',
     chip: counts.none < team.member_ids.length ? chip : undefined,
   };
+}
+
+export function getClientChip(
+  eventDate: EventDate,
+  row: Attendance | undefined,
+  now: number,
+): ChipProps | undefined {
+  const answer = getAnswer(eventDate, row);
+  const isUnasked = answer === 'none' && !hasReminderPassed(eventDate, now);
+  const answerChips = isAnswerable(eventDate, now)
+    ? UPCOMING_CLIENT_CHIPS
+    : STARTED_CLIENT_CHIPS;
+  return getOutcomeChip(row) ?? (isUnasked ? undefined : answerChips[answer]);
 }
 
 function getOutcomeChip(row: Attendance | undefined): ChipProps | undefined {

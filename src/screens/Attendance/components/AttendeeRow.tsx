@@ -3,7 +3,7 @@ import type { EventDate } from '@/domain/teams/eventDates';
 import type { Contact } from '@/services/api/types';
 import { describeAttendee } from '@/text/attendance';
 import {
-  CLIENT_CHIPS,
+  getClientChip,
   RECIPIENT_CHIPS,
 } from '@/theme/appearance/attendanceAppearance';
 import { useAttendee } from './useAttendee';
@@ -21,12 +21,11 @@ export function AttendeeRow({
   now,
   onPress,
 }: AttendeeRowProps) {
-  const { row, answer, delivery, hasFailed } = useAttendee(
-    eventDate,
-    contact.id,
-  );
+  const { row, delivery, hasFailed } = useAttendee(eventDate, contact.id);
   // A team's list has a section per answer.
-  const answerChip = eventDate.event.team_id ? undefined : CLIENT_CHIPS[answer];
+  const answerChip = eventDate.event.team_id
+    ? undefined
+    : getClientChip(eventDate, row, now);
   return (
     <SyncedRow
       recordId={row?.id ?? contact.id}
