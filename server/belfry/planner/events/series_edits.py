@@ -11,6 +11,7 @@ from belfry.planner.events.series import (
     Series,
     SeriesEvent,
     exclude_date,
+    find_override,
     find_part,
     get_occurrence,
     get_series_rule,
@@ -36,6 +37,8 @@ def delete_from_series(series: Series, selection: OccurrenceSelection) -> Series
 def change_series(series: Series, change: OccurrenceChange) -> Series:
     original_date = resolve_date(series, change.original_date, change.day_offset)
     part = get_part(series, original_date)
+    if original_date in part.excluded_dates and find_override(series, original_date) is None:
+        raise NotFoundError("original_date", original_date)
     fields = change.changes.model_dump(exclude_unset=True)
     occurrence = get_occurrence(series, part, original_date)
     edited = replace(

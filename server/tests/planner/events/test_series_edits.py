@@ -56,6 +56,16 @@ def test_date_outside_the_series_cannot_be_changed(account):
     assert edit_series(account, create_series(account), **edit).status_code == 404
 
 
+def test_edit_does_not_restore_a_date_that_another_device_deleted(account, runtime):
+    series_id = create_series(account, week_count=3)
+    edit_series(account, series_id, original_date="2027-01-15", scope="one").raise_for_status()
+
+    response = edit_series(account, series_id, **MOVE_TO_SUNDAY)
+
+    assert response.status_code == 404
+    assert [line[:11] for line in list_occurrences(runtime)] == ["01-08T18:00", "01-22T18:00"]
+
+
 def test_override_cannot_repeat(account):
     edit_series(account, create_series(account), **MOVE_TO_SUNDAY)
     [override] = [event for event in account.list_records("events") if event["original_date"]]
