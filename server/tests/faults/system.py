@@ -1,13 +1,14 @@
 from collections import Counter
 from dataclasses import replace
 from datetime import timedelta
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from belfry.accounts.models import User
 from belfry.core.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
-from belfry.reminders.delivery.models import AttemptResult
+from belfry.reminders.delivery.models import AttemptResult, Occurrence
 from belfry.reminders.delivery.owner_actions import acknowledge_occurrence
 from belfry.reminders.delivery.schemas import AcknowledgeRequest
 from belfry.reminders.models import Reminder
@@ -58,6 +59,7 @@ class System:
         connection_count = CONNECTIONS_PER_PROCESS * SMS_PROCESS_COUNT
         wait_until(lambda: len(self.gateway.held_messages) >= connection_count, "every connection is in use")
         self.wait_for_accepted_attempts(ANSWERED_BEFORE_FAULT)
+        wait_until(lambda: self.count_occurrences() == BURST_SIZE, "every occurrence is opened")
         return phones
 
     def acknowledge_reminders(self, phones):
@@ -66,9 +68,12 @@ class System:
             for reminder in transaction.session.scalars(
                 query.with_for_update(key_share=True, of=Reminder)
             ).all():
-                acknowledge_occurrence(
-                    transaction, reminder, AcknowledgeRequest(scheduled_at=reminder.due_at)
-                )
+                local_date = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone)).date()
+                acknowledge_occurrence(transaction, reminder, AcknowledgeRequest(local_date=str(local_date)))
+
+    def count_occurrences(self):
+        with self._deployment.engine.connect() as connection:
+            return connection.scalar(select(func.count(Occurrence.id)))
 
     def count_attempts(self, result):
         return count_attempts(self._deployment.engine, result)
