@@ -1,9 +1,12 @@
 export const MANAGE_COMMAND = 'poetry -C server run python -m dev.manage';
 
+// Longer than any client's idle timeout, so that the server never closes a connection that a client is about to reuse.
+const KEEP_ALIVE_SECONDS = 600;
+
 export function createApiCommand(port: number) {
   return {
     name: 'api',
-    command: `poetry -C server run uvicorn dev.api:app --port ${port} --log-level warning`,
+    command: `poetry -C server run uvicorn dev.api:app --port ${port} --timeout-keep-alive ${KEEP_ALIVE_SECONDS} --log-level warning`,
   };
 }
 
