@@ -5,13 +5,13 @@ import { selectQueuedEdits } from '@/redux/notes/noteEdits';
 import { NoteSession } from '@/redux/notes/NoteSession';
 import { SimulatedInput } from '@/testing/SimulatedInput';
 import type { Account } from '../support/ServerDriver';
-import { UnreliableDevice } from './UnreliableDevice';
+import { SimulatedDevice } from './SimulatedDevice';
 
 const POLL_OPTIONS = { intervals: [50], timeout: 30_000 };
 
 /** A device that has one note open. */
 export class NoteClient {
-  readonly device: UnreliableDevice;
+  readonly device: SimulatedDevice;
   private readonly account: Account;
   private readonly noteId: string;
   private session!: NoteSession;
@@ -20,7 +20,7 @@ export class NoteClient {
   constructor(account: Account, noteId: string) {
     this.account = account;
     this.noteId = noteId;
-    this.device = new UnreliableDevice(account, 1);
+    this.device = new SimulatedDevice(account);
   }
 
   get content(): NoteContent {

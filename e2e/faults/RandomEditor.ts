@@ -6,6 +6,7 @@ import {
   type RecordChange,
 } from '@/redux/sync/writes';
 import type { SeededRandom } from '@/testing/SeededRandom';
+import { pickRecord } from './pickRecord';
 import { RECORD_ACTIONS } from './recordActions';
 
 const OPERATIONS = [
@@ -51,18 +52,18 @@ export class RandomEditor {
       store.dispatch(actions.createRecord(recordId, context));
       this.textEdits.push({ ...edit, recordId });
     } else if (operation === 'writeText') {
-      const record = random.pickItem(records);
+      const record = pickRecord(random, records);
       store.dispatch(actions.writeText(record, context));
       this.textEdits.push({ ...edit, recordId: record.id });
     } else if (operation === 'changeDetails') {
-      const record = random.pickItem(records);
+      const record = pickRecord(random, records);
       store.dispatch(actions.changeDetails(record, context));
       const dependentId = actions.getDependentId?.(record);
       if (dependentId) {
         this.deletedIds.add(dependentId);
       }
     } else {
-      store.dispatch(actions.deleteRecord(random.pickItem(records)));
+      store.dispatch(actions.deleteRecord(pickRecord(random, records)));
     }
     listChangedIds(store.getState().cache.mutations, 'delete').forEach(id =>
       this.deletedIds.add(id),

@@ -1,69 +1,74 @@
-import { Services } from '@/app/services';
-import type { AppStore } from '@/app/store';
+import { setImmediate } from 'node:timers/promises';
 import { ApiError } from '@/services/api/ApiError';
-import { connectionChanged } from '@/redux/sync/connectionSlice';
-import { MemoryStorage } from '@/testing/MemoryStorage';
-import { createTestPlatform } from '@/testing/platform';
-import { SeededRandom } from '@/testing/SeededRandom';
-import type { Account } from '../support/ServerDriver';
+import type { ApiRequest } from '@/services/api/requests';
+import { SimulatedDevice } from './SimulatedDevice';
 
-/** The app's services on a connection that drops responses. It starts offline. */
-export class UnreliableDevice {
-  dropPercent = 0;
-  droppedWriteCount = 0;
-  private readonly account: Account;
-  private readonly random: SeededRandom;
-  private storage = new MemoryStorage();
-  private services!: Services;
+/** A request or a response in flight. */
+interface Message {
+  isWriteResponse: boolean;
+  deliver(): Promise<void> | void;
+  fail(error: ApiError): void;
+}
 
-  constructor(account: Account, seed: number) {
-    this.account = account;
-    this.random = new SeededRandom(seed);
-  }
+/**
+ * Each request and response stays in flight until the test delivers or drops it, so latency is a number of steps and
+ * not a duration. A request fails only when the device goes offline, where the retry timer has no effect.
+ */
+export class UnreliableDevice extends SimulatedDevice {
+  lostWriteResponseCount = 0;
+  private readonly messages: Message[] = [];
 
-  get store(): AppStore {
-    return this.services.store;
-  }
-
-  async startProcess(): Promise<void> {
-    const { api, token, user } = this.account;
-    this.services = new Services(
-      createTestPlatform({
-        apiUrl: api.baseUrl,
-        credentialStore: {
-          readCredentials: async () => ({ userId: user.id, token }),
-        },
-        storage: this.storage,
-      }),
-    );
-    this.services.api.sendRequest = async (request, mutationId) => {
-      const response = await api.sendRequest(request, mutationId);
-      if (this.random.generateBoolean(this.dropPercent)) {
-        this.droppedWriteCount += request.method === 'get' ? 0 : 1;
-        throw new ApiError(null);
-      }
-      return response;
-    };
-    await this.services.ready;
-  }
-
-  /** Keeps only what is already stored. A request in flight still reaches the server. */
-  killProcess(): Promise<unknown> {
-    const entries = [...this.storage.entries];
-    this.storage = new MemoryStorage();
-    return Promise.all([
-      this.storage.writeEntries(entries),
-      this.services.accountSync.stop({ deletesCache: false }),
-    ]);
-  }
-
-  setOnline(isOnline: boolean): void {
-    this.store.dispatch(connectionChanged({ isOnline }));
-  }
-
-  /** Goes online, and resolves once a sync cycle has ended or failed. */
-  runSyncCycle(): Promise<void> {
+  /** Goes online, and delivers up to `maxCount` messages, including those that the earlier ones cause. */
+  async deliverMessages(maxCount = Infinity): Promise<void> {
     this.setOnline(true);
-    return this.services.accountSync.syncNow();
+    for (let count = 0; count < maxCount; count++) {
+      const message = await this.takeMessage();
+      if (!message) {
+        return;
+      }
+      await message.deliver();
+    }
+  }
+
+  /** Goes offline, and fails every message of the current sync cycle. */
+  async dropConnection(): Promise<void> {
+    this.setOnline(false);
+    let message: Message | undefined;
+    while ((message = await this.takeMessage())) {
+      this.lostWriteResponseCount += Number(message.isWriteResponse);
+      message.fail(new ApiError(null));
+    }
+  }
+
+  override async runSyncCycle(): Promise<void> {
+    await Promise.all([super.runSyncCycle(), this.deliverMessages()]);
+  }
+
+  protected override sendRequest(
+    request: ApiRequest,
+    mutationId?: string,
+  ): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      const deliverRequest = async () => {
+        const response = super.sendRequest(request, mutationId);
+        await Promise.allSettled([response]);
+        this.messages.push({
+          isWriteResponse: request.method !== 'get',
+          deliver: () => resolve(response),
+          fail: reject,
+        });
+      };
+      this.messages.push({
+        isWriteResponse: false,
+        deliver: deliverRequest,
+        fail: reject,
+      });
+    });
+  }
+
+  private async takeMessage(): Promise<Message | undefined> {
+    // The app starts its next request in a microtask.
+    await setImmediate();
+    return this.messages.shift();
   }
 }

@@ -20,7 +20,7 @@ export const test = base.extend<{ server: ServerDriver }, { apiUrl: string }>({
       await server.stop();
       runManageCommand(instanceName, 'drop');
     },
-    { scope: 'worker', timeout: 180_000 },
+    { scope: 'worker' },
   ],
   server: async ({ apiUrl }, use) => {
     const server = new ServerDriver(apiUrl);

@@ -7,6 +7,7 @@ export default defineConfig({
   // Playwright empties this directory, so a concurrent end-to-end run must not share it.
   outputDir: '../../build/fault-results',
   forbidOnly: true,
-  timeout: 120_000,
+  // It also applies to each `beforeAll`, which migrates a database and starts a server.
+  timeout: 600_000,
   reporter: 'list',
 });

@@ -12,7 +12,11 @@ export interface OutboxMessage {
   address: string;
   text: string;
   one_time_code: string | null;
-  reminder: { title: string; acknowledge_url: string } | null;
+  reminder: {
+    title: string;
+    acknowledge_url: string;
+    items: { title: string }[];
+  } | null;
 }
 
 type MessageFilter = Partial<Pick<OutboxMessage, 'channel' | 'address'>> & {
@@ -43,10 +47,7 @@ export class ServerDriver {
   constructor(apiUrl: string, onTimeChange = async () => {}) {
     this.onTimeChange = onTimeChange;
     this.apiUrl = apiUrl;
-    this.http = axios.create({
-      baseURL: `${apiUrl}/dev`,
-      headers: { Connection: 'close' },
-    });
+    this.http = axios.create({ baseURL: `${apiUrl}/dev` });
   }
 
   async deleteAllAccounts(): Promise<void> {

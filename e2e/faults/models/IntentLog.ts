@@ -15,22 +15,16 @@ export class IntentLog {
   private readonly conflictRecordIds = new Set<string>();
   private readonly mismatches: string[] = [];
 
-  /** Lets one batch reach the server at a time, so that their order is known. */
+  /** The caller sends one request at a time, so that their order on the server is known. */
   observeRequests(api: ApiClient): void {
     const sendRequest = api.sendRequest.bind(api);
-    let lastBatch: Promise<unknown> = Promise.resolve();
-    api.sendRequest = (request, mutationId) => {
-      if (request.url !== '/sync/mutations') {
-        return sendRequest(request, mutationId);
+    api.sendRequest = async (request, mutationId) => {
+      const response = await sendRequest(request, mutationId);
+      if (request.url === '/sync/mutations') {
+        const { results } = response as Schemas['MutationResults'];
+        results.forEach(result => this.recordResult(result));
       }
-      lastBatch = Promise.allSettled([lastBatch]).then(async () => {
-        const response = (await sendRequest(request)) as {
-          results: Schemas['MutationResult'][];
-        };
-        response.results.forEach(result => this.recordResult(result));
-        return response;
-      });
-      return lastBatch;
+      return response;
     };
   }
 
@@ -79,7 +73,8 @@ export class IntentLog {
       return;
     }
     const isAccepted = !error;
-    if (intent.updateModel() !== isAccepted) {
+    const isAcceptanceExpected = intent.updateModel() ?? isAccepted;
+    if (isAccepted !== isAcceptanceExpected) {
       this.mismatches.push(
         `${intent.kind} id=${intent.recordId}: ${error?.code ?? 'accepted'}`,
       );

@@ -10,6 +10,7 @@ import {
 import { selectSortedSpaces } from '@/redux/money/spaces';
 import { selectBalances } from '@/redux/money/spending';
 import { buildExpenseCreate } from '@/testing/money';
+import { pickRecord } from '../pickRecord';
 import {
   AMOUNT_UNIT,
   createVersionCheck,
@@ -95,7 +96,7 @@ export class MoneyModel implements ReferenceModel {
     }
     return expenses.length === 0 || random.generateBoolean(CREATION_PERCENT)
       ? this.createExpense(context)
-      : this.changeExpense(context, random.pickItem(expenses));
+      : this.changeExpense(context, pickRecord(random, expenses));
   }
 
   expectRecords(state: RootState): void {

@@ -5,8 +5,8 @@ import type { SeededRandom } from '@/testing/SeededRandom';
 export interface Intent {
   kind: string;
   recordId: string;
-  /** Updates the model when the action reaches the server. Returns whether the server must accept it. */
-  updateModel(): boolean;
+  /** Updates the model when the action reaches the server. Returns whether the server must accept it, or null if it may. */
+  updateModel(): boolean | null;
   /** Presses the action's Undo button. */
   undoAction?(): Intent;
 }

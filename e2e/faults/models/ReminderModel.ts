@@ -14,6 +14,7 @@ import {
 } from '@/redux/reminders/reminders';
 import type { Reminder } from '@/services/api/types';
 import { TEST_NOW } from '@/testing/store';
+import { pickRecord } from '../pickRecord';
 import {
   createCreationIntent,
   createDeletionIntent,
@@ -48,7 +49,7 @@ export class ReminderModel implements ReferenceModel {
       .filter(isTextReminder);
     return reminders.length === 0 || random.generateBoolean(25)
       ? this.createReminder(context)
-      : this.changeReminder(context, random.pickItem(reminders).id);
+      : this.changeReminder(context, pickRecord(random, reminders).id);
   }
 
   expectRecords(state: RootState): void {

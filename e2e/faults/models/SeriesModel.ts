@@ -9,6 +9,7 @@ import {
   updateOccurrences,
 } from '@/redux/events/eventOccurrences';
 import { createEvent, eventSelectors } from '@/redux/events/events';
+import { pickRecord } from '../pickRecord';
 import {
   createCreationIntent,
   type ActionContext,
@@ -46,6 +47,7 @@ function buildTimes(date: string, startMinute: number) {
 function listOccurrences(state: RootState) {
   return eventSelectors.selectAll(state).flatMap(event =>
     listEventOccurrences(event, YEAR).map(({ date, startAt }) => ({
+      id: `${event.series_id} ${date}`,
       event,
       date,
       startAt,
@@ -61,16 +63,19 @@ function listScopeDates(scope: EditScope, date: string): string[] {
   }[scope];
 }
 
+/** A series without dates may or may not still have a record, so its deletion can have either result. */
 function deleteDates(
   series: ModelSeries,
   scope: EditScope,
   date: string,
-): boolean {
-  const exists = series.size > 0;
+): boolean | null {
+  if (series.size === 0) {
+    return null;
+  }
   listScopeDates(scope, date).forEach(deletedDate =>
     series.delete(deletedDate),
   );
-  return exists;
+  return true;
 }
 
 function changeDates(
@@ -110,7 +115,7 @@ export class SeriesModel implements ReferenceModel {
     if (occurrences.length === 0 || random.generateBoolean(10)) {
       return this.createSeries(context);
     }
-    const occurrence = random.pickItem(occurrences);
+    const occurrence = pickRecord(random, occurrences);
     const scope = random.pickItem([
       'one',
       'one',

@@ -7,6 +7,7 @@ import {
   settlementSelectors,
 } from '@/redux/money/settlements';
 import { selectSharedSpaces } from '@/redux/money/spaces';
+import { pickRecord } from '../pickRecord';
 import {
   AMOUNT_UNIT,
   createVersionCheck,
@@ -48,7 +49,7 @@ export class SettlementModel implements ReferenceModel {
     if (settlements.length === 0 || random.generateBoolean(CREATION_PERCENT)) {
       return this.createSettlement(context);
     }
-    const opened = random.pickItem(settlements);
+    const opened = pickRecord(random, settlements);
     return random.generateBoolean(25)
       ? this.deleteSettlement(store, opened)
       : this.correctSettlement(context, opened);
