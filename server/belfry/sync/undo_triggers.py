@@ -1,6 +1,6 @@
 """The triggers that fill `undo_rows`. Unlike ORM events, they also see cascades and bulk statements."""
 
-from sqlalchemy import Connection, MetaData, delete, text
+from sqlalchemy import Connection, MetaData, Table, delete, text
 
 from belfry.sync.models import (
     AppliedMutation,
@@ -40,11 +40,18 @@ CREATE_TRIGGER = f"""
 """
 
 
+def list_logged_tables(metadata: MetaData) -> list[Table]:
+    return [
+        table
+        for table in metadata.sorted_tables
+        if table.name not in UNLOGGED_TABLES and not table.info.get("skips_undo_log")
+    ]
+
+
 def install_undo_triggers(connection: Connection, metadata: MetaData) -> None:
     """Give every table its trigger after a migration, and delete the logs, which have the old columns."""
     connection.execute(delete(UndoLog))
     connection.execute(text(CREATE_FUNCTION))
-    for table in metadata.sorted_tables:
-        if table.name not in UNLOGGED_TABLES and not table.info.get("skips_undo_log"):
-            key_names = ", ".join(f"'{column.name}'" for column in table.primary_key)
-            connection.execute(text(CREATE_TRIGGER.format(table=table.name, key_names=key_names)))
+    for table in list_logged_tables(metadata):
+        key_names = ", ".join(f"'{column.name}'" for column in table.primary_key)
+        connection.execute(text(CREATE_TRIGGER.format(table=table.name, key_names=key_names)))
