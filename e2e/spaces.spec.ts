@@ -61,7 +61,7 @@ test('a scheduled debt reminder reaches a member who has no account', async ({
   await server.advanceTime(61);
 
   const message = await server.waitForMessage({ address: phone });
-  expect(message.text).toContain('Pay back €30.00 for Flat 4B');
+  expect(message.text).toContain('Settle up in Flat 4B (€30.00 owed)');
 });
 
 test('an invitee signs up and takes over their name and debt', async ({

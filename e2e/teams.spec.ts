@@ -96,7 +96,7 @@ test.describe('a team of two', () => {
     server,
   }) => {
     const listAlertMessages = (address: string) =>
-      server.listMessages({ address, containing: MESSAGE });
+      server.listMessages({ address, containing: 'Message for Squad' });
     await createAlert(MESSAGE);
     await app.pressButton(MESSAGE);
     await server.replyToMessage(

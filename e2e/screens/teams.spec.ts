@@ -35,9 +35,9 @@ test.describe('the sample account', () => {
     await inspectScreen('team-members');
 
     await app.pressButton('Amara');
-    await inspectScreen('team-member-menu');
+    await inspectScreen('team-member');
 
-    await app.pressButton('Close');
+    await app.pressButton('Back');
     await app.selectTab('Events');
     await inspectScreen('team-events');
 
