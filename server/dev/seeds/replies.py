@@ -10,7 +10,7 @@ from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.leases import TOKEN_BYTES
-from belfry.reminders.delivery.models import AcknowledgementMethod, AttemptResult, Delivery
+from belfry.reminders.delivery.models import AcknowledgementMethod, AttemptResult, Delivery, Occurrence
 from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply, ReplyOutcome
 
 
@@ -34,7 +34,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
     session.add(
         ReplacedText(
             owner_id=user.id,
-            reminder_id=delivery.occurrence.reminder_id,
+            reminder_id=session.get_one(Occurrence, delivery.occurrence_id).reminder_id,
             title="Tablets",
             replaced_at=confirmed_at - timedelta(days=30),
         )
