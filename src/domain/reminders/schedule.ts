@@ -90,6 +90,12 @@ export function findStoredOccurrence(
   return occurrences?.find(occurrence => isSameKey(occurrence, key));
 }
 
+/** Memoized, because every notification plan asks about the same keys in the same 90 days of history. */
+const isStored = weakMapMemoize(
+  (occurrences: Occurrence[], key: OccurrenceKey) =>
+    findStoredOccurrence(occurrences, key) !== undefined,
+);
+
 /** Returns whether the occurrence `key` is stored, or falls on a day that the reminder's habit has completed. */
 export function isHandled(
   { source }: Reminder,
@@ -97,7 +103,7 @@ export function isHandled(
   key: OccurrenceKey,
 ): boolean {
   return (
-    findStoredOccurrence(occurrences, key) !== undefined ||
+    (occurrences.length > 0 && isStored(occurrences, key)) ||
     (source?.kind === 'habit' && source.isCompleted(key.local_date))
   );
 }

@@ -77,6 +77,16 @@ const joinSource = weakMapMemoize(
   },
 );
 
+const joinSourceRecords = weakMapMemoize(
+  (source: ReminderSource, records: Reminder[]) =>
+    records.map(record => {
+      const leads = records
+        .filter(({ source_kind }) => source_kind === record.source_kind)
+        .flatMap(({ lead }) => lead ?? []);
+      return joinSource(record, source, ...leads);
+    }),
+);
+
 const selectJoinedRemindersById = createSingleEntrySelector(
   [
     selectRecordsBySourceId,
@@ -86,19 +96,11 @@ const selectJoinedRemindersById = createSingleEntrySelector(
     createSourcesSelector(billSelectors, createBillSource),
   ],
   (recordsBySourceId, ...sourceLists) => {
-    const reminders = sourceLists.flat().flatMap(source => {
-      const records = recordsBySourceId.get(source.id) ?? [];
-      return records.map(record => {
-        const siblings = records.filter(
-          ({ source_kind }) => source_kind === record.source_kind,
-        );
-        return joinSource(
-          record,
-          source,
-          ...siblings.flatMap(({ lead }) => lead ?? []),
-        );
-      });
-    });
+    const reminders = sourceLists
+      .flat()
+      .flatMap(source =>
+        joinSourceRecords(source, recordsBySourceId.get(source.id) ?? []),
+      );
     return new Map(reminders.map(reminder => [reminder.id, reminder]));
   },
 );
