@@ -6,6 +6,7 @@ from benchmarks.harness.services import POSTGRES_IMMEDIATE_SHUTDOWN
 
 
 def restart_redis(system):
+    system.sms_worker.wait_for_log(" ready.")  # A worker that is still starting has no connection to lose.
     system.services.redis.kill()
     system.sms_worker.wait_for_log("Connection to broker lost")
     system.services.redis.start()
