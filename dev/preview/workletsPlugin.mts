@@ -2,6 +2,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { relative } from 'node:path';
 import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
@@ -38,7 +39,12 @@ export const workletsPlugin: Plugin = {
   transform: {
     filter: { id: /\.[jt]sx?$/, code: WORKLET_PATTERN },
     async handler(code, filename) {
-      const key = [TOOLCHAIN_HASH, process.env.NODE_ENV, filename, code].join();
+      const key = [
+        TOOLCHAIN_HASH,
+        process.env.NODE_ENV,
+        relative('.', filename),
+        code,
+      ].join();
       const path = `${CACHE_DIRECTORY}/${hash('sha256', key)}`;
       if (!existsSync(path)) {
         const temporaryPath = `${path}.${randomUUID()}`;
