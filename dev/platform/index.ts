@@ -4,6 +4,7 @@ import { createDevClock } from './clock';
 import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
+import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { ImageView } from './ImageView';
@@ -25,6 +26,7 @@ export async function createPreviewPlatform(
     credentialStore,
     DateTimePicker,
     device,
+    haptics,
     imagePicker,
     imageStore,
     ImageView,

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/hooks/useServices';
 import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -35,12 +36,16 @@ export function Checkbox({
   onPress,
   ...mark
 }: CheckMarkProps & { label: string; onPress(): void }) {
+  const { haptics } = useServices().platform;
   return (
     <Touchable
       label={label}
       role="checkbox"
       aria-checked={mark.isChecked}
-      onPress={onPress}
+      onPress={() => {
+        haptics.playFeedback(mark.isChecked ? 'selection' : 'completion');
+        onPress();
+      }}
       style={styles.touchTarget}
     >
       <CheckMark {...mark} />

@@ -4,6 +4,7 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useServices } from '@/hooks/useServices';
 import { GAP, RADII, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function SwipeRow({
   rightAction,
   children,
 }: SwipeRowProps) {
+  const { haptics } = useServices().platform;
   const swipeableRef = useRef<SwipeableMethods>(null);
   useEffect(() => {
     swipeableRef.current?.reset();
@@ -47,6 +49,7 @@ export function SwipeRow({
       }
       onSwipeableWillOpen={direction => {
         swipeableRef.current?.close();
+        haptics.playFeedback('swipe');
         (direction === SwipeDirection.RIGHT ? leftAction : rightAction)?.run();
       }}
     >

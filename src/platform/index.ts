@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { CredentialStore, RevocationStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
+import type { Haptics } from './haptics';
 import type { ImagePicker, ImageStore, ImageViewProps } from './images';
 import type { Links } from './links';
 import type { Network } from './network';
@@ -22,6 +23,7 @@ export interface PlatformServices {
   credentialStore: CredentialStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  haptics: Haptics;
   imagePicker: ImagePicker;
   imageStore: ImageStore;
   ImageView: ComponentType<ImageViewProps>;

@@ -29,6 +29,7 @@ export function createTestPlatform(
       uses24HourClock: true,
       getTimeZone: () => 'Europe/London',
     },
+    haptics: { playFeedback() {} },
     imageStore: new MemoryImageStore(),
     network: { addConnectivityListener: listener => listener(false) },
     notificationCenter: new MemoryNotificationCenter(),

@@ -4,6 +4,7 @@ import { biometrics } from './biometrics';
 import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
+import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { ImageView } from './ImageView';
@@ -25,6 +26,7 @@ export const nativePlatform: PlatformServices = {
   credentialStore,
   DateTimePicker,
   device,
+  haptics,
   imagePicker,
   imageStore,
   ImageView,
