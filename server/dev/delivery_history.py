@@ -7,7 +7,7 @@ from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     AttemptResult,
@@ -76,17 +76,17 @@ def add_past_outcome(
 
 
 def record_acknowledgement(delivery: Delivery, method: AcknowledgementMethod, sent_at: datetime) -> None:
-    add_attempt(delivery, lifecycle.list_unused_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
+    add_attempt(delivery, states.list_unused_channels(delivery)[0], AttemptResult.ACKNOWLEDGED, sent_at)
     lifecycle.end_delivery(
-        delivery, DeliveryStatus.ACKNOWLEDGED, sent_at + lifecycle.get_escalation_gap(delivery) / 2
+        delivery, DeliveryStatus.ACKNOWLEDGED, sent_at + states.get_escalation_gap(delivery) / 2
     )
     delivery.acknowledgement_method = method
 
 
 def record_exhaustion(delivery: Delivery, sent_at: datetime) -> None:
-    for channel in lifecycle.list_unused_channels(delivery):
+    for channel in states.list_unused_channels(delivery):
         attempt = add_attempt(delivery, channel, AttemptResult.DELIVERED, sent_at)
         if channel is Channel.VOICE:
             attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.NO_ANSWER
-        sent_at += lifecycle.get_escalation_gap(delivery)
+        sent_at += states.get_escalation_gap(delivery)
     lifecycle.end_delivery(delivery, DeliveryStatus.EXHAUSTED, sent_at)

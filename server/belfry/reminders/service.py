@@ -11,8 +11,8 @@ from belfry.core.channel_sender import Channel
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import reminder_changes
-from belfry.reminders.delivery.lifecycle import MAX_LATENESS
 from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.reminders.history.archive import archive_outcomes
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text

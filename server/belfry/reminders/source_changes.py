@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import states
 from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
 from belfry.reminders.delivery.owner_actions import acknowledge_deliveries
 from belfry.reminders.delivery.queries import lock_occurrences
@@ -40,10 +40,10 @@ def close_completed_occurrences(transaction: Transaction, reminder: Reminder) ->
     """Confirm the open and the unanswered occurrences for which the source is completed."""
     query = select(Occurrence.id, Occurrence.local_date).where(
         Occurrence.reminder_id == reminder.id,
-        Occurrence.status.in_([*OPEN_STATUSES, *lifecycle.FAILED_STATUSES]),
+        Occurrence.status.in_([*OPEN_STATUSES, *states.FAILED_STATUSES]),
     )
     rows = transaction.session.execute(query).all()
     source = find_source(transaction, reminder)
     if completed_ids := [row.id for row in rows if source and source.is_completed(row.local_date)]:
         for occurrence in lock_occurrences(transaction.session, Occurrence.id.in_(completed_ids)):
-            acknowledge_deliveries(transaction, occurrence, lifecycle.list_unconfirmed_deliveries(occurrence))
+            acknowledge_deliveries(transaction, occurrence, states.list_unconfirmed_deliveries(occurrence))

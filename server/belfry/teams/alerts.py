@@ -10,7 +10,7 @@ from belfry.channels.previews import MessagePreview
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.records import apply_update, get_owned_record, get_owned_records
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import Delivery, Occurrence
 from belfry.reminders.delivery.previews import preview_messages
 from belfry.reminders.delivery.queries import lock_occurrences
@@ -51,7 +51,7 @@ def resend_alert(transaction: Transaction, owner: User, alert_id: UUID) -> None:
     deliveries = [
         delivery
         for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id == alert.id)
-        for delivery in lifecycle.list_unconfirmed_deliveries(occurrence)
+        for delivery in states.list_unconfirmed_deliveries(occurrence)
         if delivery.contact_id in team.member_ids and not _has_recent_attempt(delivery, transaction.now)
     ]
     if not deliveries:

@@ -4,7 +4,7 @@ from datetime import datetime
 
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import needs_backup
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
@@ -18,7 +18,7 @@ from belfry.reminders.delivery.owner_notifications import notify_take_over
 
 
 def can_take_over(backup: Delivery, now: datetime) -> bool:
-    is_open = lifecycle.is_acknowledgeable(backup.status, backup.ended_at, now)
+    is_open = states.is_acknowledgeable(backup.status, backup.ended_at, now)
     return is_open and backup.role is DeliveryRole.BACKUP and needs_backup(backup.occurrence)
 
 

@@ -17,7 +17,7 @@ from belfry.core.channel_sender import (
     ThrottledError,
 )
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery import lifecycle, steps
+from belfry.reminders.delivery import lifecycle, states, steps
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
@@ -113,7 +113,7 @@ def fail_abandoned_attempts(runtime: Runtime) -> None:
         for attempt in lock_attempts(
             transaction.session,
             Attempt.result == AttemptResult.SENDING,
-            Attempt.attempted_at < transaction.now - lifecycle.MAX_LATENESS,
+            Attempt.attempted_at < transaction.now - states.MAX_LATENESS,
         ):
             attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.TIMEOUT
             lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)

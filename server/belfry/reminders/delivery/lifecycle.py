@@ -8,16 +8,14 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4, uuid5
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.channel_sender import Channel
 from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import backups
+from belfry.reminders.delivery import backups, states
 from belfry.reminders.delivery.groups import build_group_key
 from belfry.reminders.delivery.models import (
     OPEN_STATUSES,
     AcknowledgementMethod,
-    Attempt,
-    AttemptResult,
     Delivery,
     DeliveryRole,
     DeliveryStatus,
@@ -30,13 +28,8 @@ from belfry.reminders.delivery.recipients import list_recipient_channels
 from belfry.reminders.models import Reminder
 from belfry.sync.tracking import track_records
 
-MAX_LATENESS = timedelta(hours=2)
-LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
 UNDO_PERIOD = timedelta(seconds=30)
 """Follow-ups wait this long after Mark done in the app."""
-CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.INFORMED}
-WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED}
-FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
 
 
 def get_occurrence_id(reminder_id: UUID, key: OccurrenceKey) -> UUID:
@@ -94,7 +87,7 @@ def add_delivery(
 def start_delivery(delivery: Delivery, start_at: datetime | None = None) -> None:
     """Schedule the first channel for `start_at`, or for the occurrence's own time."""
     delivery.sequence_start_at, delivery.group_key = start_at, build_group_key(delivery)
-    schedule_step(delivery, _get_sequence_start(delivery), list_recipient_channels(delivery))
+    schedule_step(delivery, states.get_sequence_start(delivery), list_recipient_channels(delivery))
 
 
 def start_backup(transaction: Transaction, occurrence: Occurrence, contact_id: UUID | None) -> Delivery:
@@ -133,11 +126,11 @@ def snooze_delivery(delivery: Delivery, until: datetime) -> None:
 
 def resume_delivery(delivery: Delivery, now: datetime) -> None:
     """Undo the end of `delivery`: it continues its snooze or its channels, or is unanswered again."""
-    attempts = _list_sequence_attempts(delivery)
-    due_at = get_next_step_time(attempts[-1]) if attempts else _get_sequence_start(delivery)
-    schedule_step(delivery, due_at, list_unused_channels(delivery))
+    attempts = states.list_sequence_attempts(delivery)
+    due_at = states.get_next_step_time(attempts[-1]) if attempts else states.get_sequence_start(delivery)
+    schedule_step(delivery, due_at, states.list_unused_channels(delivery))
     delivery.is_snoozed = delivery.sequence_start_at is not None and delivery.sequence_start_at > now
-    if is_stale(delivery, now) or (delivery.next_channel is None and due_at <= now):
+    if states.is_stale(delivery, now) or (delivery.next_channel is None and due_at <= now):
         expire_delivery(delivery, now)
 
 
@@ -162,7 +155,7 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
     end_delivery(delivery, DeliveryStatus.ACKNOWLEDGED, transaction.now)
     delivery.acknowledgement_method = method
     if delivery.occurrence.reminder.is_one_acknowledgement_enough:
-        for other_delivery in list_unconfirmed_deliveries(delivery.occurrence):
+        for other_delivery in states.list_unconfirmed_deliveries(delivery.occurrence):
             end_delivery(other_delivery, DeliveryStatus.STOPPED, transaction.now)
     if not delivery.is_owner and method is not AcknowledgementMethod.APP:
         notify_confirmation(transaction, delivery)
@@ -170,52 +163,9 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
 
 def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
     active_backups = backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
-    for delivery in [*list_active_deliveries(occurrence), *active_backups]:
+    for delivery in [*states.list_active_deliveries(occurrence), *active_backups]:
         end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
     _update_status(transaction, occurrence)
-
-
-def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:
-    if ended_at is None:
-        return True
-    is_unconfirmed = status in (DeliveryStatus.EXHAUSTED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED)
-    return is_unconfirmed and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
-
-
-def is_stale(delivery: Delivery, now: datetime) -> bool:
-    """Return whether the next step is paused or too late, or the reminder's next occurrence is due."""
-    is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
-    is_superseded = delivery.role is not DeliveryRole.FOLLOW_UP and delivery.occurrence.has_expired(now)
-    return is_late or is_superseded or is_due_step_paused(delivery, now)
-
-
-def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
-    return [delivery for delivery in occurrence.deliveries if delivery.status is DeliveryStatus.ACTIVE]
-
-
-def list_unconfirmed_deliveries(occurrence: Occurrence) -> list[Delivery]:
-    ignored_statuses = CONFIRMED_STATUSES | WITHDRAWN_STATUSES
-    return [delivery for delivery in occurrence.deliveries if delivery.status not in ignored_statuses]
-
-
-def list_unused_channels(delivery: Delivery) -> list[Channel]:
-    channels = list_recipient_channels(delivery)
-    for attempt in _list_sequence_attempts(delivery):
-        if attempt.channel in channels:
-            channels.remove(attempt.channel)
-    return channels
-
-
-def get_next_step_time(attempt: Attempt) -> datetime:
-    """The next step follows after the gap if the recipient may have been reached, otherwise at once."""
-    is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
-    if attempt.result is AttemptResult.SKIPPED or is_refused:
-        return attempt.attempted_at
-    return attempt.attempted_at + get_escalation_gap(attempt.delivery)
-
-
-def get_escalation_gap(delivery: Delivery) -> timedelta:
-    return timedelta(minutes=delivery.occurrence.reminder.escalation_minutes)
 
 
 def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
@@ -233,7 +183,7 @@ def _end_needless_backups(occurrence: Occurrence, now: datetime) -> None:
             end_delivery(backup, DeliveryStatus.STOPPED, now)
         elif occurrence.has_expired(now) or not list_recipient_channels(backup):
             expire_delivery(backup, now)
-    if any(not delivery.is_owner for delivery in list_active_deliveries(occurrence)):
+    if any(not delivery.is_owner for delivery in states.list_active_deliveries(occurrence)):
         # A snooze or a new time has restarted the recipients, so every backup follows again.
         for backup in backups.list_backups(occurrence):
             backup.sequence_start_at = None
@@ -270,7 +220,7 @@ def _update_follow_ups(occurrence: Occurrence, now: datetime) -> None:
 
 
 def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
-    previous_status, status = occurrence.status, _derive_status(occurrence, transaction.now)
+    previous_status, status = occurrence.status, states.derive_occurrence_status(occurrence, transaction.now)
     if status is not previous_status:
         occurrence.status, occurrence.snoozed_until = status, None
         occurrence.acknowledged_at = transaction.now if status is OccurrenceStatus.ACKNOWLEDGED else None
@@ -280,40 +230,9 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
         ]
         occurrence.snoozed_until = min(snooze_ends, default=None)
     if (
-        status in FAILED_STATUSES
+        status in states.FAILED_STATUSES
         and previous_status in OPEN_STATUSES
         and not backups.is_being_checked(occurrence)
     ):
         notify_failure(transaction, occurrence)
     track_records(transaction.session, [occurrence])
-
-
-def _get_sequence_start(delivery: Delivery) -> datetime:
-    return delivery.sequence_start_at or delivery.occurrence.scheduled_at
-
-
-def _list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
-    """Return the finished attempts since the channels last started."""
-    start_at = _get_sequence_start(delivery)
-    return [
-        attempt
-        for attempt in delivery.attempts
-        if attempt.attempted_at >= start_at and attempt.result is not AttemptResult.SENDING
-    ]
-
-
-def _derive_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
-    if active_deliveries := list_active_deliveries(occurrence):
-        is_waiting = all(
-            delivery.is_snoozed or _get_sequence_start(delivery) > now for delivery in active_deliveries
-        )
-        return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
-    if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
-        return OccurrenceStatus.SENDING
-    statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
-    if not statuses:
-        is_paused = any(delivery.status is DeliveryStatus.PAUSED for delivery in occurrence.deliveries)
-        return OccurrenceStatus.PAUSED if is_paused else OccurrenceStatus.CANCELLED
-    if statuses <= CONFIRMED_STATUSES:
-        return OccurrenceStatus.ACKNOWLEDGED
-    return OccurrenceStatus.MISSED if statuses == {DeliveryStatus.MISSED} else OccurrenceStatus.EXHAUSTED

@@ -13,7 +13,7 @@ from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.fair_claims import limit_claim
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
@@ -119,6 +119,6 @@ def _expire_superseded_occurrences(transaction: Transaction, reminders: Sequence
         Occurrence.reminder_id.in_([reminder.id for reminder in reminders]),
         Occurrence.expires_at <= transaction.now,
     ):
-        for delivery in lifecycle.list_active_deliveries(occurrence):
+        for delivery in states.list_active_deliveries(occurrence):
             lifecycle.expire_delivery(delivery, transaction.now)
         lifecycle.refresh_occurrence(transaction, occurrence)

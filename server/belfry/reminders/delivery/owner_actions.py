@@ -6,7 +6,7 @@ from belfry.contacts.models import Contact
 from belfry.core.errors import ApiError
 from belfry.core.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backup_actions import record_take_over
 from belfry.reminders.delivery.backups import needs_backup
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
@@ -88,7 +88,7 @@ def _lock_or_create_occurrence(
 
 
 def _list_affected_deliveries(occurrence: Occurrence, request: AcknowledgeRequest) -> list[Delivery]:
-    deliveries = lifecycle.list_unconfirmed_deliveries(occurrence)
+    deliveries = states.list_unconfirmed_deliveries(occurrence)
     return [delivery for delivery in deliveries if delivery.is_owner or not request.is_own_delivery_only]
 
 

@@ -4,10 +4,11 @@ from uuid import UUID
 
 from belfry.core.channel_sender import FailureReason
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.lifecycle import list_unused_channels, refresh_occurrence, schedule_step
+from belfry.reminders.delivery.lifecycle import refresh_occurrence, schedule_step
 from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.sent_messages import mark_messages_failed
+from belfry.reminders.delivery.states import list_unused_channels
 
 
 def record_receipt(transaction: Transaction, message_id: UUID, is_delivered: bool) -> None:

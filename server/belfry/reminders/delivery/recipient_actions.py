@@ -6,7 +6,7 @@ from uuid import UUID
 from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.backup_actions import apply_backup_action
 from belfry.reminders.delivery.messages import is_event_reminder
@@ -53,7 +53,7 @@ def apply_recipient_action(
     is_consent_change = action in (RecipientAction.OPT_OUT, RecipientAction.OPT_IN)
     if delivery.role is not DeliveryRole.RECIPIENT and not is_consent_change:
         return apply_backup_action(transaction, attempt, action, method)
-    is_open = lifecycle.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
+    is_open = states.is_acknowledgeable(delivery.status, delivery.ended_at, transaction.now)
     snooze_end = transaction.now + timedelta(minutes=snooze_minutes)
     match action:
         case RecipientAction.ACKNOWLEDGE | RecipientAction.DECLINE if is_event_reminder(

@@ -9,7 +9,7 @@ from sqlalchemy import delete, or_, select
 
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import list_started_backups
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
@@ -105,7 +105,7 @@ def _cancel_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
 
 def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
     """End an unconfirmed occurrence whose source has left its date or moved into the past."""
-    deliveries = lifecycle.list_unconfirmed_deliveries(occurrence)
+    deliveries = states.list_unconfirmed_deliveries(occurrence)
     if deliveries and not occurrence.has_attempts:
         transaction.session.delete(occurrence)
     elif deliveries:
@@ -122,7 +122,7 @@ def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
 
 def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
     """Start the unanswered deliveries again at `due_at`. A confirmation, skip or snooze stays."""
-    deliveries = lifecycle.list_unconfirmed_deliveries(occurrence)
+    deliveries = states.list_unconfirmed_deliveries(occurrence)
     if deliveries or not occurrence.has_attempts:
         occurrence.scheduled_at = due_at
     for delivery in deliveries:
@@ -132,7 +132,7 @@ def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: d
 
 
 def _update_channels(delivery: Delivery) -> None:
-    channels = lifecycle.list_unused_channels(delivery)
+    channels = states.list_unused_channels(delivery)
     if delivery.lease_expires_at is None:
         lifecycle.set_remaining_channels(delivery, channels)
         return

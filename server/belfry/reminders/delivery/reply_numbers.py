@@ -10,9 +10,9 @@ from uuid import UUID
 from sqlalchemy import or_, select, text
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.lifecycle import LATE_ACKNOWLEDGEMENT_WINDOW, is_acknowledgeable
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
+from belfry.reminders.delivery.states import LATE_ACKNOWLEDGEMENT_WINDOW, is_acknowledgeable
 
 MIN_RESERVATION_PERIOD = timedelta(hours=24)
 LOCK_ADDRESSES = text("SELECT pg_advisory_xact_lock(key) FROM unnest(CAST(:keys AS bigint[])) AS key")

@@ -6,7 +6,7 @@ from uuid import uuid4
 from belfry.core.channel_sender import Channel
 from belfry.core.quarantine import ALL_ROWS, RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import preload_backup_contacts
 from belfry.reminders.delivery.groups import complete_groups
 from belfry.reminders.delivery.messages import build_push_message
@@ -28,7 +28,7 @@ def claim_steps(
     if row_filter is ALL_ROWS:
         due_deliveries = complete_groups(transaction, channel, due_deliveries)
     for delivery in due_deliveries:
-        if lifecycle.is_stale(delivery, transaction.now):
+        if states.is_stale(delivery, transaction.now):
             lifecycle.expire_delivery(delivery, transaction.now)
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
         else:
@@ -48,7 +48,7 @@ def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now
 
 def finish_step(transaction: Transaction, attempt: Attempt) -> None:
     delivery = attempt.delivery
-    lifecycle.schedule_step(delivery, lifecycle.get_next_step_time(attempt), delivery.later_channels)
+    lifecycle.schedule_step(delivery, states.get_next_step_time(attempt), delivery.later_channels)
     is_sent = attempt.result in (AttemptResult.QUEUED, AttemptResult.DELIVERED)
     if is_sent and delivery.occurrence.reminder.is_informational:
         lifecycle.end_delivery(delivery, DeliveryStatus.INFORMED, transaction.now)

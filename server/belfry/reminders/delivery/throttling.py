@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import Attempt
 
 FIRST_RETRY_DELAY = timedelta(seconds=1)
@@ -20,7 +20,7 @@ def reschedule_throttled_step(transaction: Transaction, attempt: Attempt) -> boo
     delivery, now = attempt.delivery, transaction.now
     throttled_since = delivery.throttled_since or now
     retry_at = get_retry_time(throttled_since, now)
-    deadline = throttled_since + lifecycle.get_escalation_gap(delivery)
+    deadline = throttled_since + states.get_escalation_gap(delivery)
     if retry_at > deadline or delivery.occurrence.has_expired(retry_at):
         return False
     delivery.attempts.remove(attempt)

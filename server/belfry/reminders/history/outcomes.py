@@ -5,8 +5,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from belfry.reminders.delivery.lifecycle import CONFIRMED_STATUSES
 from belfry.reminders.delivery.models import DeliveryStatus
+from belfry.reminders.delivery.states import CONFIRMED_STATUSES
 from belfry.reminders.history.models import OutcomeKind
 
 LATE_MINUTES = 30

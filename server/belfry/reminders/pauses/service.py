@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement
 
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.queries import lock_occurrences
@@ -25,7 +25,7 @@ def _stop_escalations(transaction: Transaction, condition: ColumnElement[bool]) 
     """A snoozed delivery stays active, because the pause may be resumed before the snooze ends."""
     is_sending = Occurrence.status == OccurrenceStatus.SENDING
     for occurrence in lock_occurrences(transaction.session, is_sending, condition):
-        for delivery in lifecycle.list_active_deliveries(occurrence):
+        for delivery in states.list_active_deliveries(occurrence):
             if not delivery.is_snoozed and is_delivery_paused(delivery, transaction.now):
                 lifecycle.end_delivery(delivery, DeliveryStatus.PAUSED, transaction.now)
         lifecycle.refresh_occurrence(transaction, occurrence)

@@ -9,7 +9,7 @@ from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
 from belfry.notifications.service import mark_notifications_read
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
@@ -56,7 +56,7 @@ def _apply_decision(
     if is_event_reminder(delivery.occurrence.reminder) and reply.outcome is not ReplyOutcome.SNOOZED:
         _apply_event_decision(transaction, reply, delivery, decision)
     elif decision is ReplyDecision.DONE:
-        if delivery.status not in (*lifecycle.CONFIRMED_STATUSES, DeliveryStatus.CANCELLED):
+        if delivery.status not in (*states.CONFIRMED_STATUSES, DeliveryStatus.CANCELLED):
             lifecycle.acknowledge_delivery(transaction, delivery, AcknowledgementMethod.APP)
     elif _is_ended_by_reply(delivery, reply):
         for ended_delivery in [*_list_deliveries_stopped_with(delivery), delivery]:

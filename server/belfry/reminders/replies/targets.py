@@ -10,12 +10,12 @@ from sqlalchemy import and_, or_, select
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.backup_actions import can_take_over
-from belfry.reminders.delivery.lifecycle import is_acknowledgeable
 from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
+from belfry.reminders.delivery.states import is_acknowledgeable
 from belfry.reminders.models import EVENT_SOURCES, Reminder
 from belfry.reminders.replies.matching import Match
 

@@ -10,9 +10,9 @@ from sqlalchemy import select
 
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.lifecycle import is_acknowledgeable
 from belfry.reminders.delivery.models import Delivery, Occurrence, OwnerNotice
 from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.delivery.states import is_acknowledgeable
 from belfry.reminders.replies import answers, matching
 from belfry.reminders.replies.consent import CONSENT_INTENTS, apply_consent_change
 from belfry.reminders.replies.interpretation.interpreter import ReplyIntent

@@ -6,7 +6,7 @@ from datetime import date, datetime
 
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.lifecycle import MAX_LATENESS
+from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer
 from belfry.teams.attendance.wording import NoticeFormatter, build_notice_title, format_location

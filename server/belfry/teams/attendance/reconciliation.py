@@ -12,6 +12,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
+from belfry.reminders.delivery.states import list_active_deliveries
 from belfry.reminders.models import EVENT_SOURCES, Reminder
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceCheck, PaymentStatus
@@ -42,7 +43,7 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     send_messages(transaction, rows, [message for state in states for message in plan_messages(state)])
 
     for occurrence in occurrences:
-        for delivery in lifecycle.list_active_deliveries(occurrence):
+        for delivery in list_active_deliveries(occurrence):
             if delivery.contact_id:
                 announced_rows = rows_by_delivery[occurrence.reminder_id, delivery.contact_id]
                 _stop_obsolete_delivery(transaction, series, delivery, announced_rows)

@@ -12,7 +12,7 @@ from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.planner.events.schemas import OccurrenceDate
 from belfry.planner.events.series_service import resolve_series_id
-from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import AcknowledgementMethod, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.teams.attendance.checks import queue_series_check
@@ -116,7 +116,7 @@ def _resend_failed_messages(
     has_latest_message = Occurrence.reminder_id.in_({row.reminder_id for row in rows})
     resent_ids = set()
     for occurrence in lock_occurrences(transaction.session, has_latest_message):
-        for delivery in lifecycle.list_unconfirmed_deliveries(occurrence):
+        for delivery in states.list_unconfirmed_deliveries(occurrence):
             row = rows_by_delivery.get((occurrence.reminder_id, delivery.contact_id))
             if row and not delivery.was_sent:
                 lifecycle.schedule_step(delivery, transaction.now, event_date.event.reminder_channels)

@@ -1,0 +1,97 @@
+"""Reads the state of deliveries and occurrences, which `lifecycle` changes."""
+
+from datetime import datetime, timedelta
+
+from belfry.core.channel_sender import Channel, FailureReason
+from belfry.reminders.delivery import backups
+from belfry.reminders.delivery.models import (
+    Attempt,
+    AttemptResult,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+    Occurrence,
+    OccurrenceStatus,
+)
+from belfry.reminders.delivery.pause_rules import is_due_step_paused
+from belfry.reminders.delivery.recipients import list_recipient_channels
+
+MAX_LATENESS = timedelta(hours=2)
+LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
+CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.INFORMED}
+WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED}
+FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
+
+
+def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:
+    if ended_at is None:
+        return True
+    is_unconfirmed = status in (DeliveryStatus.EXHAUSTED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED)
+    return is_unconfirmed and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
+
+
+def is_stale(delivery: Delivery, now: datetime) -> bool:
+    """Return whether the next step is paused or too late, or the reminder's next occurrence is due."""
+    is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
+    is_superseded = delivery.role is not DeliveryRole.FOLLOW_UP and delivery.occurrence.has_expired(now)
+    return is_late or is_superseded or is_due_step_paused(delivery, now)
+
+
+def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    return [delivery for delivery in occurrence.deliveries if delivery.status is DeliveryStatus.ACTIVE]
+
+
+def list_unconfirmed_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    ignored_statuses = CONFIRMED_STATUSES | WITHDRAWN_STATUSES
+    return [delivery for delivery in occurrence.deliveries if delivery.status not in ignored_statuses]
+
+
+def list_unused_channels(delivery: Delivery) -> list[Channel]:
+    channels = list_recipient_channels(delivery)
+    for attempt in list_sequence_attempts(delivery):
+        if attempt.channel in channels:
+            channels.remove(attempt.channel)
+    return channels
+
+
+def get_next_step_time(attempt: Attempt) -> datetime:
+    """The next step follows after the gap if the recipient may have been reached, otherwise at once."""
+    is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
+    if attempt.result is AttemptResult.SKIPPED or is_refused:
+        return attempt.attempted_at
+    return attempt.attempted_at + get_escalation_gap(attempt.delivery)
+
+
+def get_escalation_gap(delivery: Delivery) -> timedelta:
+    return timedelta(minutes=delivery.occurrence.reminder.escalation_minutes)
+
+
+def get_sequence_start(delivery: Delivery) -> datetime:
+    return delivery.sequence_start_at or delivery.occurrence.scheduled_at
+
+
+def list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
+    """Return the finished attempts since the channels last started."""
+    start_at = get_sequence_start(delivery)
+    return [
+        attempt
+        for attempt in delivery.attempts
+        if attempt.attempted_at >= start_at and attempt.result is not AttemptResult.SENDING
+    ]
+
+
+def derive_occurrence_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
+    if active_deliveries := list_active_deliveries(occurrence):
+        is_waiting = all(
+            delivery.is_snoozed or get_sequence_start(delivery) > now for delivery in active_deliveries
+        )
+        return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
+    if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
+        return OccurrenceStatus.SENDING
+    statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
+    if not statuses:
+        is_paused = any(delivery.status is DeliveryStatus.PAUSED for delivery in occurrence.deliveries)
+        return OccurrenceStatus.PAUSED if is_paused else OccurrenceStatus.CANCELLED
+    if statuses <= CONFIRMED_STATUSES:
+        return OccurrenceStatus.ACKNOWLEDGED
+    return OccurrenceStatus.MISSED if statuses == {DeliveryStatus.MISSED} else OccurrenceStatus.EXHAUSTED
