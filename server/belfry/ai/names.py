@@ -2,12 +2,20 @@
 
 import re
 from collections.abc import Sequence
-from typing import TypeVar
+from dataclasses import dataclass
+from typing import Generic, TypeVar
 
 from belfry.ai.context import NamedRecord
-from belfry.ai.text import split_keywords, split_words
+from belfry.ai.text import Span, split_keywords, split_words
 
 RecordT = TypeVar("RecordT", bound=NamedRecord)
+
+
+@dataclass(frozen=True)
+class NameMatch(Generic[RecordT]):
+    span: Span
+    records: list[RecordT]
+    """Several if the name is ambiguous."""
 
 
 def match_name(name: str, records: Sequence[RecordT]) -> list[RecordT]:
@@ -44,3 +52,15 @@ def match_leading_name(text: str, records: Sequence[RecordT]) -> tuple[list[Reco
         if matches and (split_keywords(word[0]) or last_word <= set(split_words(matches[0].name)[-1:])):
             return matches, word.end()
     return [], 0
+
+
+def find_names(text: str, records: Sequence[RecordT]) -> list[NameMatch[RecordT]]:
+    """Return each run of words in `text` that names a record, with its possessive ending if it has one."""
+    keywords = frozenset().union(*(split_keywords(record.name) for record in records))
+    names: list[NameMatch[RecordT]] = []
+    for word in re.finditer(r"\w[\w'-]*", text):
+        if split_keywords(word[0]) & keywords and not (names and word.start() < names[-1].span[1]):
+            matches, length = match_leading_name(text[word.start() :], records)
+            if matches:
+                names.append(NameMatch((word.start(), word.start() + length), matches))
+    return names

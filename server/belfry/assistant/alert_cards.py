@@ -9,11 +9,11 @@ from belfry.ai.names import match_name
 from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
 from belfry.ai.text import MASK, compile_words, mask_spans
 from belfry.assistant.cards import TeamAlertCard
-from belfry.assistant.channels import extract_delivery_options, list_channels
 from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
-from belfry.assistant.details import extract_schedule, require_future_schedule
-from belfry.assistant.reminder_cards import choose_channels
+from belfry.assistant.creation.reminders import choose_channels
+from belfry.assistant.extractors.channels import extract_delivery_options, list_channels
+from belfry.assistant.extractors.schedules import extract_schedule, require_future_schedule
 
 TONE_PATTERN = compile_words(
     "(?P<friendly>friendl(?:y|ier)|casual|informal|less formal|not urgent)"

@@ -7,13 +7,27 @@ from pydantic import Field
 
 from belfry.ai.schemas import Tone
 from belfry.channels.schemas import ChannelList
+from belfry.contacts.backups import BackupList
 from belfry.core.repeat_rules import RepeatRule
-from belfry.core.schemas import CalendarDate, CurrencyCode, Instant, RequestSchema, TimeZoneName, Title
+from belfry.core.schemas import (
+    CalendarDate,
+    CurrencyCode,
+    Instant,
+    Name,
+    RequestSchema,
+    TimeOfDay,
+    TimeZoneName,
+    Title,
+)
+from belfry.money.bills.schemas import BillRepeatRule
 from belfry.money.expenses.models import SplitMode
 from belfry.money.expenses.schemas import PaymentInput, PositiveAmount, ShareInput
 from belfry.notes.schemas import NoteContent
+from belfry.planner.events.schemas import Fee
+from belfry.planner.habits.models import HabitIcon
+from belfry.planner.habits.schemas import Weekdays
 from belfry.planner.tasks.models import TaskPriority
-from belfry.reminders.schemas import EscalationMinutes
+from belfry.reminders.schemas import EscalationMinutes, TimesOfDay
 from belfry.teams.schemas import AlertChannels, AlertMessage
 
 
@@ -26,11 +40,13 @@ class ReminderCard(BaseCard):
     title: Title
     due_at: Instant
     time_zone: TimeZoneName
-    repeat_rule: RepeatRule | None
+    repeat_rule: RepeatRule | None = Field(description='A duration such as "for 7 days" is its UNTIL.')
+    times_of_day: TimesOfDay = Field(default_factory=list, description="Empty for one time a day.")
     channels: ChannelList
     escalation_minutes: EscalationMinutes
     recipient_ids: list[UUID]
     includes_owner: bool
+    backups: BackupList = Field(default_factory=list)
     is_urgent: bool
 
 
@@ -44,6 +60,8 @@ class TaskCard(BaseCard):
 
 
 class EventCard(BaseCard):
+    """With `contact_id`, it is an appointment with that client."""
+
     kind: Literal["event"]
     title: Title
     start_at: Instant
@@ -51,6 +69,19 @@ class EventCard(BaseCard):
     is_all_day: bool
     time_zone: TimeZoneName
     repeat_rule: RepeatRule | None
+    team_id: UUID | None = None
+    contact_id: UUID | None = None
+    fee: Fee | None = None
+
+
+class HabitCard(BaseCard):
+    kind: Literal["habit"]
+    name: Title
+    icon: HabitIcon
+    weekdays: Weekdays
+    times_per_week: int | None = Field(ge=1, le=6)
+    start_date: CalendarDate
+    reminder_time: TimeOfDay | None = Field(description="The time of the habit's reminder, if it has one.")
 
 
 class NoteCard(NoteContent, BaseCard):
@@ -71,6 +102,26 @@ class ExpenseCard(BaseCard):
     split_mode: SplitMode
     payments: list[PaymentInput] = Field(min_length=1, max_length=1)
     shares: list[ShareInput]
+
+
+class BudgetCard(BaseCard):
+    """Sets `monthly_budget` of a saved category. `id` only identifies the card."""
+
+    kind: Literal["budget"]
+    space_id: UUID
+    category_id: UUID
+    monthly_budget: PositiveAmount = Field(description="In minor units of the space's currency.")
+
+
+class BillCard(BaseCard):
+    kind: Literal["bill"]
+    name: Name
+    amount: PositiveAmount = Field(description="In minor units of `currency`.")
+    currency: CurrencyCode
+    space_id: UUID
+    category_id: UUID | None
+    first_due_date: CalendarDate
+    repeat_rule: BillRepeatRule | None
 
 
 class TeamAlertCard(BaseCard):

@@ -4,12 +4,26 @@ from collections.abc import Iterable
 from enum import StrEnum
 from typing import Literal
 
-from belfry.ai.schemas import Message
+from belfry.ai.schemas import MAX_MESSAGE_LENGTH, Message
+from belfry.ai.text import Span
 from belfry.core.schemas import RequestSchema
 
 MAX_ANSWER_COUNT = 6
 
-Detail = Literal["intent", "title", "time", "time_of_day", "recipient", "amount", "space", "team", "content"]
+Detail = Literal[
+    "intent",
+    "title",
+    "time",
+    "time_of_day",
+    "recipient",
+    "amount",
+    "space",
+    "team",
+    "content",
+    "category",
+    "repeat",
+    "unused_words",
+]
 
 
 class Intent(StrEnum):
@@ -28,14 +42,27 @@ class Command(RequestSchema):
     answers: dict[Detail, Message]
     """The user's answers to the questions that were asked about `text`."""
 
+    def set_answer(self, detail: Detail, answer: str) -> "Command":
+        return self.model_copy(update={"answers": self.answers | {detail: answer[-MAX_MESSAGE_LENGTH:]}})
+
+    def append_answer(self, detail: Detail, answer: str) -> "Command":
+        """For a `detail` that can be asked about several times, such as each of two unclear names."""
+        return self.set_answer(detail, "\n".join([*self.list_answers(detail), answer]))
+
+    def list_answers(self, detail: Detail) -> list[str]:
+        return self.answers.get(detail, "").splitlines()
+
 
 class MissingDetailError(Exception):
     """The command needs an answer to `question` before it can become a card."""
 
-    def __init__(self, detail: Detail, question: str, answers: Iterable[str] = ()) -> None:
+    def __init__(
+        self, detail: Detail, question: str, answers: Iterable[str] = (), span: Span | None = None
+    ) -> None:
         super().__init__(f"command lacks detail={detail}")
         self.detail = detail
         self.question = question
+        self.span = span
         self.answers = list(dict.fromkeys(answers))[:MAX_ANSWER_COUNT]
 
 

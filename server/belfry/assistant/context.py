@@ -12,6 +12,7 @@ from belfry.core.channel_sender import Channel
 @dataclass(frozen=True)
 class KnownContact(NamedRecord):
     time_zone: str
+    is_client: bool = False
 
 
 @dataclass(frozen=True)
@@ -40,3 +41,9 @@ class UserContext:
     @property
     def shared_spaces(self) -> list[KnownSpace]:
         return [space for space in self.spaces if not space.is_personal]
+
+    @property
+    def known_names(self) -> list[NamedRecord]:
+        """The people, teams and shared spaces that a command can name."""
+        members = [member for space in self.spaces for member in space.other_members]
+        return [*self.contacts, *members, *self.teams, *self.shared_spaces]

@@ -22,16 +22,19 @@ MAX_HISTORY_COUNT = 1500
 def _load_contacts(session: Session, user_id: UUID) -> list[KnownContact]:
     """Contacts who share a name get their address added to it, so that an answer can tell them apart."""
     rows = session.execute(
-        select(Contact.id, Contact.name, Contact.phone, Contact.email, Contact.time_zone)
+        select(Contact.id, Contact.name, Contact.phone, Contact.email, Contact.time_zone, Contact.is_client)
         .where(Contact.owner_id == user_id)
         .order_by(Contact.name)
     ).all()
     name_counts = Counter(row.name.casefold() for row in rows)
     return [
         KnownContact(
-            contact_id, name if name_counts[name.casefold()] == 1 else f"{name} ({phone or email})", time_zone
+            contact_id,
+            name if name_counts[name.casefold()] == 1 else f"{name} ({phone or email})",
+            time_zone,
+            is_client,
         )
-        for contact_id, name, phone, email, time_zone in rows
+        for contact_id, name, phone, email, time_zone, is_client in rows
     ]
 
 

@@ -1,27 +1,27 @@
 """Turns a message into a reply. It keeps no state: the app sends back the open card or question."""
 
 import re
+from collections.abc import Sequence
 
 from pydantic import ValidationError
 
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.embeddings.encoder import SentenceEncoder
-from belfry.ai.schemas import MAX_MESSAGE_LENGTH
 from belfry.ai.text import normalize_punctuation
 from belfry.assistant.alert_cards import build_alert_card
-from belfry.assistant.amendments import AMENDMENT_OPENING_PATTERN, amend_card
 from belfry.assistant.cards import Card
-from belfry.assistant.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
 from belfry.assistant.commands import Command, Intent, MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
-from belfry.assistant.conversions import find_conversion
-from belfry.assistant.expense_cards import build_expense_cards
-from belfry.assistant.intents import classify_command, create_intent_classifier
-from belfry.assistant.note_cards import build_note_card
-from belfry.assistant.planner_cards import build_event_card, build_task_card
+from belfry.assistant.creation.builders import build_new_cards
+from belfry.assistant.follow_ups.amendments import AMENDMENT_OPENING_PATTERN, amend_card
+from belfry.assistant.follow_ups.answers import apply_answer
+from belfry.assistant.follow_ups.conversions import find_conversion
+from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
+from belfry.assistant.parsing.intents import classify_command, create_intent_classifier
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import check_unused_words
 from belfry.assistant.queries import Query
 from belfry.assistant.query_builder import build_query, refine_query
-from belfry.assistant.reminder_cards import build_reminder_cards
 from belfry.assistant.replies import ReplyBuilder
 from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 
@@ -45,17 +45,6 @@ GREETING_PATTERN = re.compile(
     r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
     re.IGNORECASE,
 )
-
-
-def _apply_answer(question: AssistantQuestion, answer: str) -> list[Command]:
-    command, *waiting_commands = question.commands
-    if question.detail == "recipient" and "recipient" in command.answers:
-        # A command can have several unclear names, so these answers accumulate.
-        answer = f"{command.answers['recipient']}\n{answer}"[-MAX_MESSAGE_LENGTH:]
-    return [
-        Command(text=command.text, answers=command.answers | {question.detail: answer}),
-        *waiting_commands,
-    ]
 
 
 def _reply_to_small_talk(
@@ -127,7 +116,7 @@ class Interpreter:
         """A message that does not answer `question` is a new command, or gets the question again."""
         if message not in question.answers and EXPLICIT_OPENING_PATTERN.match(message):
             return self._run_message(message, context)
-        reply = self._run_commands(_apply_answer(question, message), context)
+        reply = self._run_commands(apply_answer(question, message), context)
         if reply.cards or not reply.question or reply.question.text != question.text:
             return reply
         new_reply = self._run_message(message, context)
@@ -162,22 +151,20 @@ class Interpreter:
     def _run_command(self, command: Command, context: UserContext, reply: ReplyBuilder) -> None:
         classification = classify_command(command, context, self._classifier)
         reply.intents.append(classification.intent)
+        state = ParseState(command, context)
+        cards: Sequence[Card] = []
+        queries: Sequence[Query] = []
         match classification.intent:
-            case Intent.CREATE_REMINDER:
-                reply.cards.extend(build_reminder_cards(command, context))
-            case Intent.CREATE_TASK:
-                reply.cards.append(build_task_card(command, context))
-            case Intent.CREATE_EVENT:
-                reply.cards.append(build_event_card(command, context))
-            case Intent.CREATE_NOTE:
-                reply.cards.append(build_note_card(command))
-            case Intent.ADD_EXPENSE:
-                reply.cards.extend(build_expense_cards(command, context, self._category_proposer))
-            case Intent.DRAFT_TEAM_ALERT:
-                reply.cards.append(build_alert_card(command, context))
-            case Intent.QUERY:
-                reply.queries.append(
-                    build_query(command.text, classification.query_kind, context, self._category_proposer)
-                )
             case Intent.UNSUPPORTED:
-                reply.sentences.append(f"I can't do that. {CAPABILITIES}")
+                raise UnsupportedCommandError(f"I can't do that. {CAPABILITIES}")
+            case Intent.QUERY:
+                text = state.claim_title()
+                queries = [build_query(text, classification.query_kind, context, self._category_proposer)]
+            case Intent.DRAFT_TEAM_ALERT:
+                state.claim_title()
+                cards = [build_alert_card(command, context)]
+            case _:
+                cards = build_new_cards(classification.intent, state, self._category_proposer)
+        check_unused_words(state)
+        reply.cards.extend(cards)
+        reply.queries.extend(queries)

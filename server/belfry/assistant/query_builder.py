@@ -18,9 +18,9 @@ from belfry.ai.text import (
     split_keywords,
     split_words,
 )
-from belfry.assistant.amounts import find_amounts
 from belfry.assistant.context import KnownSpace, UserContext
-from belfry.assistant.details import remove_filler
+from belfry.assistant.extractors.amounts import find_amounts
+from belfry.assistant.extractors.schedules import remove_filler
 from belfry.assistant.queries import (
     AgendaItemKind,
     AgendaQuery,

@@ -40,7 +40,11 @@ class ReplyBuilder:
             self.question.commands.append(command)
         else:
             self.question = AssistantQuestion(
-                text=error.question, answers=error.answers, detail=error.detail, commands=[command]
+                text=error.question,
+                answers=error.answers,
+                detail=error.detail,
+                span=list(error.span) if error.span else None,
+                commands=[command],
             )
 
     def build_reply(self) -> AssistantReply:

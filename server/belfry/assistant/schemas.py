@@ -15,6 +15,12 @@ class AssistantQuestion(RequestSchema):
     text: str
     answers: list[str] = Field(description="To answer, send one of these or typed text as `message`.")
     detail: Detail
+    span: list[int] | None = Field(
+        default=None,
+        min_length=2,
+        max_length=2,
+        description="The start and end of the words in the first command that the answer replaces.",
+    )
     commands: list[Command] = Field(
         min_length=1,
         max_length=MAX_COMMAND_COUNT,

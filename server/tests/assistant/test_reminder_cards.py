@@ -12,10 +12,12 @@ def test_one_sentence_fills_every_field(conversation):
         "due_at": "2027-01-09T09:00:00Z",
         "time_zone": "Europe/London",
         "repeat_rule": "FREQ=DAILY",
+        "times_of_day": [],
         "channels": ["sms", "voice"],
         "escalation_minutes": 10,
         "recipient_ids": [str(DAD.id)],
         "includes_owner": False,
+        "backups": [],
         "is_urgent": False,
     }
 

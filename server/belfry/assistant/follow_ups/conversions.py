@@ -4,10 +4,10 @@ import re
 from datetime import date, datetime
 
 from belfry.ai.dates.context import DateContext
-from belfry.assistant.amendments import AMENDMENT_OPENING_PATTERN
 from belfry.assistant.cards import Card, EventCard, ReminderCard, TaskCard
 from belfry.assistant.commands import Command
-from belfry.assistant.details import remove_filler
+from belfry.assistant.extractors.schedules import remove_filler
+from belfry.assistant.follow_ups.amendments import AMENDMENT_OPENING_PATTERN
 
 KIND_PATTERN = re.compile("reminder|task|event|note", re.IGNORECASE)
 

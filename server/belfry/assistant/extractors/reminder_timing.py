@@ -10,7 +10,7 @@ from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import DAY_WORD, HOUR, MERIDIEM, SMALL_NUMBER, parse_small_number
 from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, extract_match, fold_text, mask_matches
 from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
-from belfry.assistant.details import TIME_ANSWERS, extract_schedule
+from belfry.assistant.extractors.schedules import TIME_ANSWERS, extract_schedule
 
 CLOCK_TIME = rf"(?:{HOUR}(?:[:.][0-5]\d)?(?: ?{MERIDIEM})?|noon|midnight)"
 TIME_LIST_PATTERN = compile_words(rf"(?<=at ){CLOCK_TIME}(?:, {CLOCK_TIME}){{0,4}},? and {CLOCK_TIME}")

@@ -11,7 +11,6 @@ from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.names import find_mentioned_records, match_name
 from belfry.ai.text import build_title, compile_words, extract_match, mask_matches, mask_spans
 from belfry.assistant.alert_cards import TONE_PATTERN, find_tone
-from belfry.assistant.amounts import CURRENCY_PATTERN, convert_to_minor_units, find_amounts, resolve_currency
 from belfry.assistant.cards import (
     Card,
     EventCard,
@@ -21,15 +20,21 @@ from belfry.assistant.cards import (
     TaskCard,
     TeamAlertCard,
 )
-from belfry.assistant.channels import CHANNEL_PATTERN, extract_delivery_options, list_channels
 from belfry.assistant.context import UserContext
-from belfry.assistant.details import remove_filler
-from belfry.assistant.expense_cards import extract_expense_date
-from belfry.assistant.note_cards import build_checklist
-from belfry.assistant.planner_cards import extract_priority
-from belfry.assistant.reminder_cards import choose_channels
-from belfry.assistant.rescheduling import read_schedule_changes
-from belfry.assistant.sharing import extract_percentages, extract_sharing
+from belfry.assistant.creation.expenses import extract_expense_date
+from belfry.assistant.creation.notes import build_checklist
+from belfry.assistant.creation.planner import extract_priority
+from belfry.assistant.creation.reminders import choose_channels
+from belfry.assistant.extractors.amounts import (
+    CURRENCY_PATTERN,
+    convert_to_minor_units,
+    find_amounts,
+    resolve_currency,
+)
+from belfry.assistant.extractors.channels import CHANNEL_PATTERN, extract_delivery_options, list_channels
+from belfry.assistant.extractors.schedules import remove_filler
+from belfry.assistant.extractors.sharing import extract_percentages, extract_sharing
+from belfry.assistant.follow_ups.rescheduling import read_schedule_changes
 from belfry.money.expenses.money import convert_to_major_units
 from belfry.money.expenses.schemas import PaymentInput
 

@@ -11,7 +11,7 @@ from belfry.ai.names import match_leading_name
 from belfry.ai.text import split_stems
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.context import UserContext
-from belfry.assistant.details import POLITE_PREFIX_PATTERN
+from belfry.assistant.extractors.schedules import POLITE_PREFIX_PATTERN
 
 MIN_WRITE_PROBABILITY = 0.35
 QUERY_LABEL_PREFIX = "query_"

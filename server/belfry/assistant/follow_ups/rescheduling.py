@@ -11,8 +11,8 @@ from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.text import compile_words, extract_match, mask_spans
 from belfry.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
 from belfry.assistant.commands import UnsupportedCommandError
-from belfry.assistant.details import BARE_HOUR_PATTERN
-from belfry.assistant.planner_cards import DEFAULT_EVENT_DURATION, get_due_date, reject_hourly_repeat
+from belfry.assistant.creation.planner import DEFAULT_EVENT_DURATION, get_due_date, reject_hourly_repeat
+from belfry.assistant.extractors.schedules import BARE_HOUR_PATTERN
 from belfry.core.recurrence import Schedule
 
 HALF_DAY = timedelta(hours=12)

@@ -9,12 +9,12 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.names import match_leading_name
 from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans
-from belfry.assistant.amounts import convert_to_minor_units, find_amounts, resolve_currency
 from belfry.assistant.cards import ExpenseCard
-from belfry.assistant.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.assistant.commands import Command, MissingDetailError
 from belfry.assistant.context import KnownSpace, UserContext
-from belfry.assistant.sharing import Sharing, extract_percentages, extract_sharing
+from belfry.assistant.extractors.amounts import convert_to_minor_units, find_amounts, resolve_currency
+from belfry.assistant.extractors.sharing import Sharing, extract_percentages, extract_sharing
+from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.money.expenses.schemas import PaymentInput
 
 FRAME_PATTERN = compile_words(

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 from belfry.ai.text import build_title, capitalize_first
 from belfry.assistant.cards import NoteCard
-from belfry.assistant.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.assistant.commands import Command, MissingDetailError
+from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.notes.schemas import ChecklistItem
 
 OPENING = rf"^{POLITE_PREFIX}(?:(?:{CREATION_VERB}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"

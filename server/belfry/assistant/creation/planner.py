@@ -7,16 +7,16 @@ from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.text import MASK, compile_words, extract_match, mask_matches
 from belfry.assistant.cards import EventCard, TaskCard
-from belfry.assistant.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
-from belfry.assistant.details import (
+from belfry.assistant.extractors.schedules import (
     TIME_ANSWERS,
     append_title_answer,
     extract_schedule,
     require_future_schedule,
     require_title,
 )
+from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.core.repeat_rules import split_rule
 from belfry.planner.tasks.models import TaskPriority
 

@@ -6,13 +6,17 @@ from zoneinfo import ZoneInfo
 from belfry.ai.names import match_leading_name
 from belfry.ai.text import compile_words, extract_match, mask_spans
 from belfry.assistant.cards import ReminderCard
-from belfry.assistant.channels import CHANNEL_WORD, extract_delivery_options, list_channels
-from belfry.assistant.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
-from belfry.assistant.details import append_title_answer, require_future_schedule, require_title
-from belfry.assistant.recipients import Recipients, read_recipients
-from belfry.assistant.reminder_timing import CLOCK_TIME, expand_schedules, extract_reminder_schedule
+from belfry.assistant.extractors.channels import CHANNEL_WORD, extract_delivery_options, list_channels
+from belfry.assistant.extractors.recipients import Recipients, read_recipients
+from belfry.assistant.extractors.reminder_timing import (
+    CLOCK_TIME,
+    expand_schedules,
+    extract_reminder_schedule,
+)
+from belfry.assistant.extractors.schedules import append_title_answer, require_future_schedule, require_title
+from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
 from belfry.core.channel_sender import Channel
 from belfry.reminders.schemas import ReminderFields
 

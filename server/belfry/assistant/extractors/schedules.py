@@ -7,8 +7,8 @@ from datetime import datetime, time
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans, remove_masked_text
-from belfry.assistant.clauses import POLITE_PREFIX
 from belfry.assistant.commands import Command, MissingDetailError
+from belfry.assistant.parsing.clauses import POLITE_PREFIX
 from belfry.core.recurrence import Schedule
 
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
