@@ -19,10 +19,28 @@ COMPLETE_TASK = Example(
 )
 EXAMPLES = [
     Example("POST", "/tasks", TASK, creates="task_id"),
-    Example("PATCH", "/tasks/{task_id}", {"priority": "high", "note_id": "{note_id}"}),
+    Example(
+        "PATCH", "/tasks/{task_id}", {"priority": "high", "note_id": "{note_id}", "list_id": "{task_list_id}"}
+    ),
     COMPLETE_TASK,
     Example("POST", "/tasks/{completed_task_id}/reopen"),
     Example("DELETE", "/tasks/{task_id}"),
+    Example(
+        "POST",
+        "/tasks/bulk-change",
+        {"updates": [{"id": "{task_id}", "changes": {"list_id": "{task_list_id}"}}]},
+    ),
+    Example("POST", "/task-lists", {"id": "{new_id}", "name": "Garden"}, creates="task_list_id"),
+    Example("PATCH", "/task-lists/{task_list_id}", {"color": "green"}),
+    Example("DELETE", "/task-lists/{task_list_id}"),
+    Example(
+        "POST",
+        "/task-steps",
+        {"id": "{new_id}", "task_id": "{task_id}", "title": "Fill the can"},
+        creates="task_step_id",
+    ),
+    Example("PATCH", "/task-steps/{task_step_id}", {"is_done": True}),
+    Example("DELETE", "/task-steps/{task_step_id}"),
     Example(
         "POST", "/habits", {"id": "{new_id}", "name": "Read", "start_date": "2027-01-01"}, creates="habit_id"
     ),

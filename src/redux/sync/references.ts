@@ -37,7 +37,8 @@ const REFERENCE_FIELDS: {
     to_member_id: 'required',
   },
   space_members: { space_id: 'required' },
-  tasks: { note_id: 'optional' },
+  task_steps: { task_id: 'required' },
+  tasks: { list_id: 'optional', note_id: 'optional' },
   team_alerts: { team_id: 'required' },
   teams: { member_ids: 'optional' },
 };

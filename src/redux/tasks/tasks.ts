@@ -17,6 +17,8 @@ import { taskSelectors } from './taskSelectors';
 export type TaskDraft = Partial<Omit<Schemas['TaskCreate'], 'id'>>;
 
 export const TASK_DEFAULTS = {
+  description: '',
+  list_id: null,
   due_date: null,
   due_at: null,
   priority: 'medium',

@@ -1,5 +1,11 @@
-from belfry.planner.tasks.models import Task
-from belfry.planner.tasks.schemas import TaskRecord
-from belfry.sync.registry import create_owned_entity
+from typing import Any
 
-ENTITIES = [create_owned_entity(Task, TaskRecord)]
+from belfry.planner.tasks.models import Task, TaskList, TaskStep
+from belfry.planner.tasks.schemas import TaskListRecord, TaskRecord, TaskStepRecord
+from belfry.sync.registry import SyncEntity, create_owned_entity
+
+ENTITIES: list[SyncEntity[Any]] = [
+    create_owned_entity(Task, TaskRecord),
+    create_owned_entity(TaskList, TaskListRecord),
+    create_owned_entity(TaskStep, TaskStepRecord),
+]

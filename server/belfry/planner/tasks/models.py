@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import false
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.database import OwnedRecord
@@ -15,12 +15,29 @@ class TaskPriority(StrEnum):
     LOW = "low"
 
 
+class TaskListColor(StrEnum):
+    BLUE = "blue"
+    ORANGE = "orange"
+    PURPLE = "purple"
+    PINK = "pink"
+    GREEN = "green"
+
+
+class TaskList(OwnedRecord):
+    __tablename__ = "task_lists"
+
+    name: Mapped[str]
+    color: Mapped[TaskListColor]
+
+
 class Task(OwnedRecord):
     """A task has `due_at` if it is due at a time, `due_date` if it is due on a day, or neither."""
 
     __tablename__ = "tasks"
 
     title: Mapped[str]
+    description: Mapped[str] = mapped_column(server_default="")
+    list_id: Mapped[UUID | None] = mapped_column(ForeignKey("task_lists.id", ondelete="SET NULL"), index=True)
     due_date: Mapped[date | None]
     due_at: Mapped[datetime | None]
     priority: Mapped[TaskPriority]
@@ -47,3 +64,16 @@ class Task(OwnedRecord):
             return self.scheduled_date, self.scheduled_time
         due_time = f"{self.due_at.astimezone(ZoneInfo(time_zone)):%H:%M}" if self.due_at else None
         return self.get_due_date(time_zone), due_time
+
+
+class TaskStep(OwnedRecord):
+    """A subtask. Each is a record, so that concurrent changes to different steps of a task all apply."""
+
+    __tablename__ = "task_steps"
+
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id", ondelete="CASCADE"), index=True)
+    title: Mapped[str]
+    description: Mapped[str]
+    is_done: Mapped[bool]
+    position: Mapped[int]
+    """Not unique, because two devices can each append a step."""

@@ -2,25 +2,32 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from belfry.core.repeat_rules import RepeatRule
 from belfry.core.schemas import (
     CalendarDate,
     Instant,
+    Line,
+    Name,
     PartialSchema,
     RequestSchema,
     ResponseSchema,
     TimeOfDay,
     Title,
 )
-from belfry.planner.tasks.models import TaskPriority
+from belfry.planner.tasks.models import TaskListColor, TaskPriority
 
+MAX_BULK_TASK_COUNT = 5000
+
+Description = Annotated[Line, StringConstraints(max_length=20_000)]
 EstimateMinutes = Annotated[int, Field(ge=1, le=24 * 60)]
 
 
 class TaskFields(RequestSchema):
     title: Title
+    description: Description = ""
+    list_id: UUID | None = None
     due_date: CalendarDate | None = None
     due_at: Instant | None = None
     priority: TaskPriority = TaskPriority.MEDIUM
@@ -47,9 +54,28 @@ class TaskCompletion(RequestSchema):
     next_task: TaskCreate | None = Field(default=None, description="The successor of a repeating task.")
 
 
+class BulkTaskUpdate(RequestSchema):
+    id: UUID
+    changes: TaskUpdate
+
+
+class BulkTaskCompletion(TaskCompletion):
+    id: UUID
+
+
+class BulkTaskChange(RequestSchema):
+    """Skips the ids of missing tasks, which another device may have deleted."""
+
+    updates: list[BulkTaskUpdate] = Field(default=[], max_length=MAX_BULK_TASK_COUNT)
+    completions: list[BulkTaskCompletion] = Field(default=[], max_length=MAX_BULK_TASK_COUNT)
+    deleted_ids: list[UUID] = Field(default=[], max_length=MAX_BULK_TASK_COUNT)
+
+
 class TaskRecord(ResponseSchema):
     id: UUID
     title: str
+    description: str
+    list_id: UUID | None
     due_date: date | None
     due_at: datetime | None
     priority: TaskPriority
@@ -62,3 +88,47 @@ class TaskRecord(ResponseSchema):
     done_at: datetime | None
     next_task_id: UUID | None
     is_edited: bool
+
+
+class TaskListFields(RequestSchema):
+    name: Name
+    color: TaskListColor = TaskListColor.BLUE
+
+
+class TaskListCreate(TaskListFields):
+    id: UUID
+
+
+class TaskListUpdate(TaskListFields, PartialSchema):
+    pass
+
+
+class TaskListRecord(ResponseSchema):
+    id: UUID
+    name: str
+    color: TaskListColor
+
+
+class TaskStepFields(RequestSchema):
+    title: Title
+    description: Description = ""
+    is_done: bool = False
+    position: int = Field(default=0, ge=0, le=1_000_000)
+
+
+class TaskStepCreate(TaskStepFields):
+    id: UUID
+    task_id: UUID
+
+
+class TaskStepUpdate(TaskStepFields, PartialSchema):
+    pass
+
+
+class TaskStepRecord(ResponseSchema):
+    id: UUID
+    task_id: UUID
+    title: str
+    description: str
+    is_done: bool
+    position: int

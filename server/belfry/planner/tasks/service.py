@@ -5,11 +5,11 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.core.errors import ApiError
-from belfry.core.records import apply_update, get_owned_record
+from belfry.core.records import apply_update, get_owned_record, get_owned_records
 from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
-from belfry.planner.tasks import reminders
-from belfry.planner.tasks.models import Task
+from belfry.planner.tasks import reminders, steps
+from belfry.planner.tasks.models import Task, TaskList
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
 from belfry.reminders.service import delete_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
@@ -17,6 +17,7 @@ from belfry.reminders.source_changes import rename_source_reminders, reschedule_
 
 def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
     _validate_due_fields(fields)
+    _validate_list(transaction, owner_id, fields)
     task = Task(owner_id=owner_id, **fields.model_dump())
     _validate_repeat_end(task, _get_time_zone(transaction, task))
     transaction.session.add(task)
@@ -25,6 +26,7 @@ def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) ->
 
 def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
     _validate_due_fields(update)
+    _validate_list(transaction, owner_id, update)
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     time_zone = _get_time_zone(transaction, task)
     if update.due_date or update.due_at:
@@ -44,7 +46,7 @@ def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update:
 def delete_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     delete_source_reminders(transaction, owner_id, task_id)
-    transaction.session.delete(task)
+    steps.delete_task_with_steps(transaction.session, task)
 
 
 def complete_task(
@@ -58,9 +60,10 @@ def complete_task(
     reminders.close_reminders(transaction, task)
     if completion.next_task and task.next_task_id is None:
         # Successor ids are derived, so a task that was deleted and created again can already have one.
-        next_task = _lock_successor(transaction, task, completion.next_task.id) or create_task(
-            transaction, owner_id, completion.next_task
-        )
+        next_task = _lock_successor(transaction, task, completion.next_task.id)
+        if next_task is None:
+            next_task = create_task(transaction, owner_id, completion.next_task)
+            steps.copy_steps(transaction.session, task, next_task)
         task.next_task_id = next_task.id
         if next_task.done_at is None:
             reminders.transfer_reminders(transaction, task, next_task)
@@ -88,7 +91,7 @@ def _delete_unchanged_successor(transaction: Transaction, task: Task, successor_
         if next_task.is_edited or next_task.done_at:
             return
         reminders.transfer_reminders(transaction, next_task, task)
-        transaction.session.delete(next_task)
+        steps.delete_task_with_steps(transaction.session, next_task)
     task.next_task_id = None
 
 
@@ -96,6 +99,11 @@ def _validate_due_fields(fields: TaskFields) -> None:
     if fields.due_date and fields.due_at:
         detail = f"due_date={fields.due_date} and due_at={fields.due_at.isoformat()} are mutually exclusive"
         raise ApiError("conflicting_due_fields", detail, "due_at")
+
+
+def _validate_list(transaction: Transaction, owner_id: UUID, fields: TaskFields) -> None:
+    if fields.list_id:
+        get_owned_records(transaction.session, TaskList, owner_id, [fields.list_id], "list_id")
 
 
 def _get_time_zone(transaction: Transaction, task: Task) -> str:

@@ -35,6 +35,8 @@ def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | Non
     return TaskCreate(
         id=uuid5(task.id, "successor"),
         title=task.title,
+        description=task.description,
+        list_id=task.list_id,
         due_at=datetime.combine(due_date, time.fromisoformat(due_time), ZoneInfo(time_zone))
         if due_time
         else None,

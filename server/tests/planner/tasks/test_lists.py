@@ -1,0 +1,35 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.sync.helpers import send_undoable_request
+
+
+@pytest.fixture
+def list_id(account):
+    return account.create_record("/task-lists", name="Work")
+
+
+@pytest.fixture
+def task_id(account, list_id):
+    return account.create_record("/tasks", title="Invoices", list_id=list_id)
+
+
+def test_deleting_a_list_keeps_its_tasks(account, list_id, task_id):
+    account.delete(f"/task-lists/{list_id}")
+
+    assert account.get_record("tasks", task_id)["list_id"] is None
+
+
+def test_undo_returns_the_tasks_to_the_deleted_list(account, list_id, task_id):
+    undo_path = send_undoable_request(account, "delete", f"/task-lists/{list_id}")
+
+    account.post(undo_path)
+
+    assert account.get_record("tasks", task_id)["list_id"] == list_id
+
+
+def test_missing_list_is_reported_by_field(account, task_id):
+    error = account.patch(f"/tasks/{task_id}", {"list_id": str(uuid4())}).json()
+
+    assert (error["code"], error["field"]) == ("not_found", "list_id")
