@@ -17,4 +17,5 @@ class Image(Record):
     __tablename__ = "images"
 
     uploader_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    byte_count: Mapped[int] = mapped_column(server_default="0")
     unused_since: Mapped[datetime | None] = mapped_column(index=True)

@@ -10,7 +10,8 @@ from belfry.images.usage import build_read_filter
 
 
 def create_image(transaction: Transaction, uploader_id: UUID, image_id: UUID, content: bytes) -> None:
-    transaction.session.add(Image(id=image_id, uploader_id=uploader_id, unused_since=transaction.now))
+    image = Image(id=image_id, uploader_id=uploader_id, byte_count=len(content), unused_since=transaction.now)
+    transaction.session.add(image)
     # An id that is taken must fail before its file is overwritten.
     transaction.session.flush()
     transaction.runtime.file_storage.write_file(image_id, content)

@@ -1,9 +1,11 @@
 """Converts a personal space to another currency. The expenses' original amounts stay."""
 
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import select, update
+from pydantic_core import to_json
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
@@ -11,12 +13,46 @@ from belfry.core.errors import ApiError
 from belfry.core.runtime import Transaction
 from belfry.money.exchange_rates.service import RATE_CONTEXT, RateTable, load_rate_table
 from belfry.money.expenses.models import Category, Expense
-from belfry.money.expenses.money import convert_amount
-from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCost, PaymentInput, ShareInput
-from belfry.money.expenses.splits import compute_cost
+from belfry.money.expenses.money import convert_amount, get_exponent
+from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCost
 from belfry.money.spaces.access import get_personal_space, lock_space, track_bulk_change
 from belfry.money.spaces.models import Space
 from belfry.sync.undo import delete_undo_logs
+
+# A personal space has one member, whose payment and share are both the whole amount.
+# Like `convert_amount`, PostgreSQL rounds a numeric half away from zero.
+CONVERT_EXPENSES = text("""
+    UPDATE expenses SET
+        entered_rate = coalesce(entered_rate, rate),
+        entered_base_currency = coalesce(entered_base_currency, :previous_currency),
+        rate = new_rate,
+        base_amount = round(amount * factor),
+        payments = jsonb_set(payments, '{0,base_amount}', to_jsonb(round(amount * factor))),
+        shares = jsonb_set(shares, '{0,base_amount}', to_jsonb(round(amount * factor)))
+    FROM json_to_recordset(CAST(:conversions AS json)) AS (ids uuid[], new_rate numeric, factor numeric),
+        unnest(ids) AS expense_id
+    WHERE id = expense_id
+""")
+
+
+@dataclass(frozen=True)
+class _CurrencyChange:
+    previous_currency: str
+    new_currency: str
+    rates: RateTable
+    fallback_rate: Decimal | None
+
+    def convert_rate(self, currency: str, rate: Decimal, day: date) -> Decimal:
+        """Prefer converting through `previous_currency`, which preserves a `rate` that the user entered."""
+        if currency == self.new_currency:
+            return Decimal(1)
+        if base_rate := self.rates.find_rate(self.previous_currency, self.new_currency, day):
+            return RATE_CONTEXT.multiply(rate, base_rate)
+        if direct_rate := self.rates.find_rate(currency, self.new_currency, day):
+            return direct_rate
+        if self.fallback_rate:
+            return RATE_CONTEXT.multiply(rate, self.fallback_rate)
+        raise _build_missing_rate_error(self.previous_currency, self.new_currency, day)
 
 
 def change_base_currency(
@@ -35,33 +71,49 @@ def change_base_currency(
 def rebase_cost(
     cost: ExpenseCost, currency: str, day: date, rates: RateTable, fallback_rate: Decimal | None = None
 ) -> ExpenseCost:
-    """Prefer converting through the previous base currency, which preserves a rate that the user entered."""
-    if cost.currency == currency:
-        rate = Decimal(1)
-    elif base_rate := rates.find_rate(cost.base_currency, currency, day):
-        rate = RATE_CONTEXT.multiply(cost.rate, base_rate)
-    elif direct_rate := rates.find_rate(cost.currency, currency, day):
-        rate = direct_rate
-    elif fallback_rate:
-        rate = RATE_CONTEXT.multiply(cost.rate, fallback_rate)
-    else:
-        raise _build_missing_rate_error(cost.base_currency, currency, day)
+    change = _CurrencyChange(cost.base_currency, currency, rates, fallback_rate)
+    rate = change.convert_rate(cost.currency, cost.rate, day)
     return cost.model_copy(update={"rate": rate, "base_currency": currency})
 
 
 def _convert_expenses(session: Session, space: Space, currency: str, fallback_rate: Decimal | None) -> None:
-    expenses = session.scalars(
-        select(Expense).where(Expense.space_id == space.id).order_by(Expense.date)
+    """Compute one rate per group of expenses that share it, and apply all of them in one statement."""
+    rate_columns = (
+        Expense.date,
+        Expense.currency,
+        Expense.rate,
+        Expense.entered_rate,
+        Expense.entered_base_currency,
+    )
+    groups = session.execute(
+        select(
+            *rate_columns,
+            func.array_agg(Expense.id).label("ids"),
+            func.max(func.abs(Expense.amount)).label("max_amount"),
+        )
+        .where(Expense.space_id == space.id)
+        .group_by(*rate_columns)
+        .order_by(Expense.date)
     ).all()
-    if not expenses:
+    if not groups:
         return
-    rates = load_rate_table(session, expenses[0].date, expenses[-1].date)
-    rows = []
-    for expense in expenses:
-        cost = rebase_cost(_read_cost(expense, space.currency), currency, expense.date, rates, fallback_rate)
-        rows.append({"id": expense.id, **compute_cost(cost)})
-    session.execute(update(Expense), rows)
-    track_bulk_change(session, Expense, space.id, [expense.id for expense in expenses])
+    rates = load_rate_table(session, groups[0].date, groups[-1].date)
+    change = _CurrencyChange(space.currency, currency, rates, fallback_rate)
+    conversions = []
+    for group in groups:
+        if group.entered_base_currency == currency:
+            rate = group.entered_rate
+        else:
+            rate = change.convert_rate(group.currency, group.rate, group.date)
+        if convert_amount(group.max_amount, group.currency, rate, currency) > MAX_AMOUNT:
+            raise ApiError("invalid_amount", f"base_amount at rate={rate} exceeds {MAX_AMOUNT}", "rate")
+        factor = rate.scaleb(get_exponent(currency) - get_exponent(group.currency))
+        conversions.append({"ids": group.ids, "new_rate": rate, "factor": factor})
+    parameters = {"conversions": to_json(conversions).decode(), "previous_currency": space.currency}
+    session.execute(CONVERT_EXPENSES, parameters)
+    track_bulk_change(
+        session, Expense, space.id, [expense_id for group in groups for expense_id in group.ids]
+    )
 
 
 def _convert_budgets(
@@ -75,20 +127,6 @@ def _convert_budgets(
             raise _build_missing_rate_error(space.currency, currency, today)
         budget = convert_amount(category.monthly_budget, space.currency, rate, currency)
         category.monthly_budget = min(max(budget, 1), MAX_AMOUNT)
-
-
-def _read_cost(expense: Expense, base_currency: str) -> ExpenseCost:
-    return ExpenseCost(
-        amount=expense.amount,
-        currency=expense.currency,
-        rate=expense.rate,
-        base_currency=base_currency,
-        split_mode=expense.split_mode,
-        payments=[
-            PaymentInput(member_id=part["member_id"], amount=part["amount"]) for part in expense.payments
-        ],
-        shares=[ShareInput(member_id=part["member_id"], weight=part["weight"]) for part in expense.shares],
-    )
 
 
 def _build_missing_rate_error(source: str, target: str, day: date) -> ApiError:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from belfry.core.database import Record
 from belfry.money.spaces.models import SpaceScopedRecord
@@ -90,6 +90,16 @@ class Expense(SpaceScopedRecord):
     """For `high_amount`: the base amount divided by the category's median, rounded."""
     is_unusual_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime.datetime]
+
+    entered_rate: Mapped[Decimal | None]
+    """The rate that a change of base currency replaced. A change to `entered_base_currency` restores it."""
+    entered_base_currency: Mapped[str | None]
+
+    @validates("currency", "rate")
+    def _discard_entered_rate(self, name: str, value: object) -> object:
+        if value != getattr(self, name):
+            self.entered_rate = self.entered_base_currency = None
+        return value
 
 
 class Settlement(SpaceScopedRecord):

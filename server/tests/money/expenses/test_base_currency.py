@@ -1,8 +1,11 @@
 from datetime import date
+from decimal import Decimal
+from uuid import UUID
 
 import pytest
 
 from belfry.money.exchange_rates.models import DailyRates
+from belfry.money.expenses.models import Expense
 
 
 @pytest.fixture(autouse=True)
@@ -67,3 +70,41 @@ def test_shared_space_keeps_its_currency(shared_space, account):
     account.patch("/account", {"base_currency": "USD"})
 
     assert account.get_record("spaces", shared_space.id)["currency"] == "EUR"
+
+
+def test_payment_and_share_convert_with_the_expense(personal_space, account):
+    expense_id = personal_space.create_expense(1000)
+
+    account.patch("/account", {"base_currency": "USD"})
+
+    expense = personal_space.get_expense(expense_id)
+    assert [part["base_amount"] for part in expense["payments"] + expense["shares"]] == [1200, 1200]
+
+
+@pytest.mark.parametrize(("amount", "expected_base_amount"), [(1001, 1502), (-1001, -1502)])
+def test_half_a_yen_rounds_away_from_zero(personal_space, account, amount, expected_base_amount):
+    expense_id = personal_space.create_expense(amount)
+
+    account.put("/account/base-currency", {"currency": "JPY", "fallback_rate": "150"})
+
+    assert personal_space.get_expense(expense_id)["base_amount"] == expected_base_amount
+
+
+def test_changing_back_restores_the_entered_rate(personal_space, account):
+    expense_id = personal_space.create_expense(5000, currency="USD", rate="0.90")
+
+    account.patch("/account", {"base_currency": "USD"})
+    account.patch("/account", {"base_currency": "EUR"})
+
+    assert personal_space.get_expense(expense_id)["base_amount"] == 4500
+
+
+def test_edited_rate_replaces_the_entered_rate(runtime, personal_space, account):
+    expense_id = personal_space.create_expense(1000, currency="AED", rate="0.25")
+    account.patch("/account", {"base_currency": "USD"})
+    with runtime.begin_transaction() as transaction:
+        transaction.session.get_one(Expense, UUID(expense_id)).rate = Decimal("0.6")
+
+    account.patch("/account", {"base_currency": "EUR"})
+
+    assert personal_space.get_expense(expense_id)["base_amount"] == 500
