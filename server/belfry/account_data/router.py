@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
-from belfry.account_data import data_export, deletion
+from belfry.account_data import data_export, deletion, usage
 from belfry.accounts.auth import codes
 from belfry.accounts.auth.dependencies import CurrentUser
 from belfry.accounts.auth.schemas import CodeSubmission
@@ -16,6 +16,11 @@ def download_account_data(transaction: RequestTransaction, user: CurrentUser) ->
     headers = {"Cache-Control": "no-store", "Content-Disposition": "attachment; filename=belfry-data.zip"}
     chunks = data_export.export_account_data(transaction, user)
     return StreamingResponse(chunks, headers=headers, media_type="application/zip")
+
+
+@router.get("/usage")
+def list_usages(transaction: RequestTransaction, user: CurrentUser) -> list[usage.LimitUsage]:
+    return usage.list_usages(transaction, user.id)
 
 
 @router.post("/deletion", status_code=204)

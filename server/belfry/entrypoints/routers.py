@@ -30,6 +30,7 @@ from belfry.reminders.history.router import router as history_router
 from belfry.reminders.pauses.router import router as pauses_router
 from belfry.reminders.replies.router import router as replies_router
 from belfry.reminders.router import router as reminders_router
+from belfry.reminders.send_forecasts import router as send_forecasts_router
 from belfry.teams.attendance.router import router as attendance_router
 from belfry.teams.business.router import router as business_router
 from belfry.teams.router import router as teams_router
@@ -63,6 +64,7 @@ ROUTERS = [
     recipient_page_router,
     reminders_router,
     replies_router,
+    send_forecasts_router,
     spaces_router,
     sync_router,
     mutations_router,

@@ -9,6 +9,17 @@ APPLY_MUTATION = Example(
     "/sync/mutations",
     {"mutations": [{"id": "{new_id}", "requests": [CREATE_TASK], "is_undoable": True}]},
 )
+FORECAST_SENDS = Example(
+    "POST",
+    "/send-forecasts",
+    {
+        "contact_ids": [],
+        "includes_owner": True,
+        "channels": ["sms"],
+        "text": "Bins",
+        "send_times": ["2030-01-08T09:00:00Z"],
+    },
+)
 PUBLIC_EXAMPLES = [REQUEST_CODE, Example("POST", "/auth/verify", CODE_SUBMISSION)]
 EXAMPLES = [
     Example("GET", "/sync?cursor={sync_cursor}"),
@@ -23,6 +34,8 @@ EXAMPLES = [
     Example("POST", "/account/reauthentication", CODE_SUBMISSION),
     Example("POST", "/account/channel-tests", {"reminder_id": "{new_id}", "channel": "sms"}),
     Example("PUT", "/account/base-currency", {"currency": "GBP", "fallback_rate": "0.85"}),
+    Example("GET", "/account/usage"),
+    FORECAST_SENDS,
     Example("GET", "/account/data"),
     Example("POST", "/account/deletion", CODE_SUBMISSION),
 ]

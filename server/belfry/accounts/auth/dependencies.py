@@ -11,6 +11,7 @@ from belfry.accounts.auth.sessions import authenticate_token
 from belfry.accounts.models import User
 from belfry.core.dependencies import CurrentRuntime, RequestTransaction, open_transaction
 from belfry.core.errors import UnauthorizedError
+from belfry.core.usage_limits import UsageLimiter
 from belfry.sync.mutations import MutationReplayedError, register_mutation
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -40,6 +41,7 @@ def record_mutation(
 ) -> User:
     if mutation_id and not register_mutation(transaction, user.id, mutation_id):
         raise MutationReplayedError
+    transaction.runtime.get_hooks(UsageLimiter).watch_session(transaction.session)
     return user
 
 

@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from belfry.reminders.delivery.models import Attempt, Occurrence
+from belfry.core.channel_sender import Channel
+from belfry.reminders.delivery.models import Attempt
 from belfry.reminders.delivery.quotas import QuotaRequest, count_units
 from belfry.reminders.models import SourceKind
 
@@ -23,12 +24,19 @@ def build_quota_request(attempts: Sequence[Attempt]) -> QuotaRequest:
         occurrences[0].owner_id,
         attempt.channel,
         attempt.address,
-        unit_count=count_units(attempt.channel, " ".join([sender_name.ljust(TEXT_OVERHEAD_LENGTH), *texts])),
-        is_bulk=all(map(_is_bulk, occurrences)),
+        unit_count=estimate_units(attempt.channel, sender_name, texts),
+        is_bulk=all(
+            is_bulk_send(len(occurrence.deliveries), reminder.source_kind, is_urgent=reminder.is_urgent)
+            for occurrence, reminder in zip(occurrences, reminders, strict=True)
+        ),
     )
 
 
-def _is_bulk(occurrence: Occurrence) -> bool:
-    if len(occurrence.deliveries) > MAX_PERSONAL_RECIPIENT_COUNT:
-        return True
-    return occurrence.reminder.source_kind in BULK_SOURCE_KINDS and not occurrence.reminder.is_urgent
+def estimate_units(channel: Channel, sender_name: str, texts: Sequence[str]) -> int:
+    return count_units(channel, " ".join([sender_name.ljust(TEXT_OVERHEAD_LENGTH), *texts]))
+
+
+def is_bulk_send(recipient_count: int, source_kind: SourceKind | None, *, is_urgent: bool) -> bool:
+    return recipient_count > MAX_PERSONAL_RECIPIENT_COUNT or (
+        source_kind in BULK_SOURCE_KINDS and not is_urgent
+    )

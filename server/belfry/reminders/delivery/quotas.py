@@ -3,12 +3,13 @@
 import logging
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from belfry.channels.sms.encoding import count_segments
 from belfry.core.channel_sender import Channel, OutboundMessage
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime, Transaction
+from belfry.core.settings import Settings
 from belfry.reminders.delivery.models import SkipReason
 
 logger = logging.getLogger(__name__)
@@ -51,6 +52,25 @@ def consume_daily_quota(
     return bool(_consume_daily_limits(transaction, [request]))
 
 
+def get_remaining_units(
+    runtime: Runtime, owner_id: UUID, channel: Channel, send_at: datetime, *, is_bulk: bool
+) -> float:
+    """Return how many units the daily limits still allow on the UTC day of `send_at`."""
+    hash_key = _build_hash_key(runtime, send_at, timedelta(days=1))
+    quota, budget = (
+        _get_daily_quotas(runtime.settings)[channel],
+        _get_daily_budgets(runtime.settings)[channel],
+    )
+    shares = {"total": 1, "bulk": 1 - RESERVED_SHARE} if is_bulk else {"total": 1}
+    limits = {
+        f"{scope}:{channel}:{name}": limit * share
+        for scope, limit in [(owner_id, quota), ("installation", budget)]
+        for name, share in shares.items()
+    }
+    counts = runtime.redis.hmget(hash_key, list(limits))
+    return max(0, min(limit - int(count or 0) for limit, count in zip(limits.values(), counts, strict=True)))
+
+
 def _consume_recipient_limits(
     transaction: Transaction, requests: Sequence[QuotaRequest]
 ) -> list[QuotaRequest]:
@@ -61,21 +81,28 @@ def _consume_recipient_limits(
     return [request for request, count in zip(requests, counts, strict=True) if count < limit]
 
 
-def _consume_daily_limits(transaction: Transaction, requests: Sequence[QuotaRequest]) -> list[QuotaRequest]:
-    """Return the allowed requests. One that its account's quota refuses does not count against the budget."""
-    settings = transaction.runtime.settings
-    quotas = {
+def _get_daily_quotas(settings: Settings) -> dict[Channel, int]:
+    return {
         Channel.SMS: settings.daily_sms_quota,
         Channel.WHATSAPP: settings.daily_whatsapp_quota,
         Channel.EMAIL: settings.daily_email_quota,
         Channel.VOICE: settings.daily_voice_quota,
     }
-    budgets = {
+
+
+def _get_daily_budgets(settings: Settings) -> dict[Channel, int]:
+    return {
         Channel.SMS: settings.daily_sms_budget,
         Channel.WHATSAPP: settings.daily_whatsapp_budget,
         Channel.EMAIL: settings.daily_email_budget,
         Channel.VOICE: settings.daily_voice_budget,
     }
+
+
+def _consume_daily_limits(transaction: Transaction, requests: Sequence[QuotaRequest]) -> list[QuotaRequest]:
+    """Return the allowed requests. One that its account's quota refuses does not count against the budget."""
+    settings = transaction.runtime.settings
+    quotas, budgets = _get_daily_quotas(settings), _get_daily_budgets(settings)
     within_quotas = _consume_daily_limit(transaction, requests, quotas, lambda request: str(request.owner_id))
     within_budgets = _consume_daily_limit(
         transaction, within_quotas, budgets, lambda _request: "installation"
@@ -109,15 +136,19 @@ def _consume_daily_limit(
     return consume_counter("total", [request for request in requests if request not in refused_requests], 1)
 
 
+def _build_hash_key(runtime: Runtime, instant: datetime, window: timedelta) -> str:
+    window_seconds = int(window.total_seconds())
+    window_index = int(instant.timestamp()) // window_seconds
+    return runtime.build_redis_key(f"limits:sends:{window_seconds}:{window_index}")
+
+
 def _increment_counters(
     transaction: Transaction, increments: Sequence[tuple[str, int]], window: timedelta
 ) -> list[int]:
     """Add each `(key, amount)` in the current fixed window, in one round trip. Return the previous counts."""
     if not increments:
         return []
-    window_seconds = int(window.total_seconds())
-    window_index = int(transaction.now.timestamp()) // window_seconds
-    hash_key = transaction.runtime.build_redis_key(f"limits:sends:{window_seconds}:{window_index}")
+    hash_key = _build_hash_key(transaction.runtime, transaction.now, window)
     pipeline = transaction.runtime.redis.pipeline(transaction=False)
     for key, amount in increments:
         pipeline.hincrby(hash_key, key, amount)
