@@ -1,6 +1,7 @@
 import pytest
 
-from tests.assistant.conversation import Conversation, create_user_context
+from benchmarks.evaluation.cards.conversation import Conversation
+from tests.assistant.conversation import create_user_context
 
 
 @pytest.fixture
