@@ -20,7 +20,7 @@ import { Touchable } from './Touchable';
 
 const VISIBILITY_TIME_MS = 5000;
 
-interface ToastProps {
+export interface ToastProps {
   message: string;
   undo?: () => void;
 }

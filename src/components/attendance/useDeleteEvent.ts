@@ -1,36 +1,41 @@
-import { showToast } from '..';
+import { showToast, type ToastProps } from '..';
+import type { AppThunk } from '@/app/store';
 import { isInSeries } from '@/domain/calendar/events';
 import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
-import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
 import { selectSendsCancellation } from '@/redux/teams/eventAnnouncements';
 
-/** Returns a function that deletes dates of an event. It offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
-export function useDeleteEvent(): (
+/** Deletes dates of an event. The toast offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
+export function deleteEventDates(
   occurrence: OccurrenceReference,
   scope: EditScope,
-) => void {
-  const { platform, store } = useServices();
-  return (occurrence, scope) => {
+): AppThunk<ToastProps> {
+  return (dispatch, getState, { platform }) => {
     const sendsCancellation = selectSendsCancellation(
-      store.getState(),
+      getState(),
       occurrence,
       scope,
       platform.clock.now(),
     );
-    const undo = store.dispatch(deleteOccurrences(occurrence, scope));
-    if (sendsCancellation) {
-      showToast('Cancelled. They’ll be told.');
-    } else {
-      showToast(
-        scope !== 'one' && isInSeries(occurrence.event)
-          ? 'Events deleted'
-          : 'Event deleted',
-        undo,
-      );
-    }
+    const undo = dispatch(deleteOccurrences(occurrence, scope));
+    const hasSeveralDates = scope !== 'one' && isInSeries(occurrence.event);
+    return sendsCancellation
+      ? { message: 'Cancelled. They’ll be told.' }
+      : { message: hasSeveralDates ? 'Events deleted' : 'Event deleted', undo };
+  };
+}
+
+export function useDeleteEvent(): (
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+) => void {
+  const dispatch = useAppDispatch();
+  return (occurrence, scope) => {
+    const { message, undo } = dispatch(deleteEventDates(occurrence, scope));
+    showToast(message, undo);
   };
 }

@@ -22,10 +22,10 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@/domain/time';
+import { findSnoozeError } from '@/forms/snoozeError';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { snoozeOccurrence } from '@/redux/reminders/occurrences';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatDateAndTime } from '@/text/dates';
 
 export function SnoozeSheet({
@@ -96,15 +96,3 @@ export function SnoozeSheet({
   );
 }
 
-function findSnoozeError(
-  until: number,
-  now: number,
-  nextOccurrenceAt: number,
-): string | undefined {
-  if (until <= now) {
-    return 'That time has passed.';
-  }
-  return until >= nextOccurrenceAt
-    ? getErrorCodeMessage('snooze_past_next_occurrence')
-    : undefined;
-}

@@ -50,6 +50,13 @@ function listEventDates(
   );
 }
 
+export function listDatesInInterval(
+  events: CalendarEvent[],
+  interval: Interval,
+): EventDate[] {
+  return listEventDates(events, () => interval);
+}
+
 /** Returns the dates that end after `from`, earliest first. */
 export function listUpcomingDates(
   events: CalendarEvent[],

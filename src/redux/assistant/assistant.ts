@@ -13,6 +13,17 @@ export type AssistantCard = AssistantReply['cards'][number];
 export type AssistantQuery = AssistantReply['queries'][number];
 export type CardStatus = 'open' | 'saved' | 'dismissed';
 
+/** What a before-and-after card showed. Its dates are absolute, so that it can be compared on a later day. */
+export interface ChangeSnapshot {
+  recordId: string;
+  /** Keeps the card on one occurrence of a repeating record. */
+  occurrenceKey?: string;
+  title: string;
+  before: string;
+  after: string;
+  recipients: string;
+}
+
 export interface Turn {
   id: string;
   message: string;
@@ -24,6 +35,8 @@ interface AssistantState {
   turns: Turn[];
   /** By card id. A card without an entry is open. */
   cardStatuses: Record<string, CardStatus>;
+  /** By card id: the change as it was first shown, or as it was confirmed. */
+  changeSnapshots: Record<string, ChangeSnapshot>;
   typedText: string;
   errorCode: string | null;
 }
@@ -31,6 +44,7 @@ interface AssistantState {
 const initialState: AssistantState = {
   turns: [],
   cardStatuses: {},
+  changeSnapshots: {},
   typedText: '',
   errorCode: null,
 };
@@ -84,6 +98,15 @@ export const assistantSlice = createSlice({
         Object.assign(card, payload);
       }
     },
+    snapshotTaken(
+      state,
+      { payload }: PayloadAction<{ cardId: string; snapshot: ChangeSnapshot }>,
+    ) {
+      state.changeSnapshots[payload.cardId] = payload.snapshot;
+    },
+    cardSaved(state, action: PayloadAction<string>) {
+      state.cardStatuses[action.payload] = 'saved';
+    },
     cardDismissed(state, action: PayloadAction<string>) {
       state.cardStatuses[action.payload] = 'dismissed';
     },
@@ -115,8 +138,10 @@ export const {
   cardChanged,
   cardDismissed,
   cardRestored,
+  cardSaved,
   conversationCleared,
   conversationDeleted,
+  snapshotTaken,
   textTyped,
 } = assistantSlice.actions;
 

@@ -40,7 +40,7 @@ import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { buildEventRecord, createEvent } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { EditScopeSheet } from './components/EditScopeSheet';
+import { EditScopeSheet } from '@/components/calendar/EditScopeSheet';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
 import { styles } from './EventEditorScreen.styles';

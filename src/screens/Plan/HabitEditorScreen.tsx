@@ -26,7 +26,7 @@ import { HabitIconPicker } from './components/HabitIconPicker';
 import { HabitScheduleFields } from './components/HabitScheduleFields';
 
 export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
-  const { draft } = route.params;
+  const { draft, timings = null } = route.params;
   const dispatch = useAppDispatch();
   const now = useNow();
   const today = getLocalDate(now);
@@ -45,7 +45,7 @@ export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
   };
   const { form, values, initialValues, setField, bindField, pickChanges } =
     useEditorForm<HabitFormValues>(
-      { ...toHabitFields(baseHabit), timings: null },
+      { ...toHabitFields(baseHabit), timings },
       habitSchema,
     );
   const toSource = (version: HabitFormValues) =>

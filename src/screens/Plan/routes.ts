@@ -1,3 +1,4 @@
+import type { Timing } from '@/domain/reminders/timings';
 import type { ScreenTable } from '@/navigation/routes';
 import type { EventDraft } from '@/redux/events/events';
 import type { HabitDraft } from '@/redux/habits/habits';
@@ -17,7 +18,7 @@ export type PlanRoutes = {
   /** `date` selects an occurrence of a repeating event; the default is the next one. */
   EventEditor: { eventId: string; date?: string; draft?: EventDraft };
   HabitDetail: { habitId: string };
-  HabitEditor: { habitId: string; draft?: HabitDraft };
+  HabitEditor: { habitId: string; draft?: HabitDraft; timings?: Timing[] };
   TaskEditor: { taskId: string; draft?: TaskDraft };
 };
 

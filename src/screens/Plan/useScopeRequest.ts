@@ -1,14 +1,6 @@
 import { useState } from 'react';
 import type { FinishEditing } from '@/components';
-import type { CalendarEvent } from '@/domain/calendar/events';
-import type { EditScope } from '@/domain/calendar/seriesEdits';
-
-export interface ScopeRequest {
-  action: 'save' | 'delete';
-  scopes: EditScope[];
-  listDroppedOverrides?(scope: EditScope): CalendarEvent[];
-  applyScope(scope: EditScope): void;
-}
+import { needsScopeChoice, type ScopeRequest } from '@/components/calendar/EditScopeSheet';
 
 /** Holds a save or a deletion while the user chooses the occurrences that it applies to. */
 export function useScopeRequest() {
@@ -19,8 +11,8 @@ export function useScopeRequest() {
     request: ScopeRequest,
     finishEditing: FinishEditing,
   ): boolean {
-    const { scopes, listDroppedOverrides, applyScope } = request;
-    if (scopes.length === 1 && !listDroppedOverrides?.(scopes[0]!).length) {
+    const { scopes, applyScope } = request;
+    if (!needsScopeChoice(request)) {
       applyScope(scopes[0]!);
       return true;
     }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
-import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Banner, Column, Row, Text } from '@/components';
 import { CategoryTile } from '@/components/money/CategoryTile';
@@ -29,6 +28,7 @@ import {
 import { previewOwedAmounts } from '@/forms/splitForm';
 import { buildDateChip } from './detailChips';
 import { findValidationError } from '@/forms/findValidationError';
+import { getSpaceRecipients } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function ExpenseProposal({ card, now }: ProposalProps<'expense'>) {
@@ -63,15 +63,14 @@ export function ExpenseProposal({ card, now }: ProposalProps<'expense'>) {
       hasRecord={Boolean(expense)}
       title={joinDetails(title, formatMoney(amount, currency))}
       tile={<CategoryTile icon={category?.icon} />}
+      recipients={getSpaceRecipients(space)}
       details={[
         buildDateChip(formatRelativeDate(fields.date, today)),
         category?.name !== title && {
           icon: Tag,
           label: category?.name ?? NO_CATEGORY_NAME,
         },
-        space.kind === 'shared'
-          ? { icon: Users, tone: 'purple', label: space.name }
-          : { icon: Wallet, label: space.name },
+        space.kind === 'personal' && { icon: Wallet, label: space.name },
       ]}
       error={
         rate

@@ -8,6 +8,7 @@ import { useUser } from '@/hooks/useUser';
 import { createNote, noteSelectors } from '@/redux/notes/notes';
 import { summarizeNote } from '@/text/notes';
 import { formatCount } from '@/text/phrases';
+import { OWNER_ONLY_LABEL } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function NoteProposal({ card }: ProposalProps<'note'>) {
@@ -26,6 +27,7 @@ export function NoteProposal({ card }: ProposalProps<'note'>) {
       card={card}
       hasRecord={note?.deleted_at === null}
       title={title}
+      recipients={OWNER_ONLY_LABEL}
       details={[
         itemCount > 0 && {
           icon: ListChecks,

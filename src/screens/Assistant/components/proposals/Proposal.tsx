@@ -1,8 +1,12 @@
+import { BillProposal } from './BillProposal';
+import { ChangeProposal } from './ChangeProposal';
 import { EventProposal } from './EventProposal';
 import { ExpenseProposal } from './ExpenseProposal';
+import { HabitProposal } from './HabitProposal';
 import { NoteProposal } from './NoteProposal';
 import type { ProposalProps } from './ProposalCard';
 import { ReminderProposal } from './ReminderProposal';
+import { RepaymentProposal } from './RepaymentProposal';
 import { TaskProposal } from './TaskProposal';
 import { TeamAlertProposal } from './TeamAlertProposal';
 
@@ -18,6 +22,15 @@ export function Proposal({ card, now }: ProposalProps) {
       return <NoteProposal card={card} now={now} />;
     case 'expense':
       return <ExpenseProposal card={card} now={now} />;
+    case 'habit':
+      return <HabitProposal card={card} now={now} />;
+    case 'bill':
+      return <BillProposal card={card} now={now} />;
+    case 'repayment':
+      return <RepaymentProposal card={card} now={now} />;
+    case 'budget':
+    case 'change':
+      return <ChangeProposal card={card} now={now} />;
     case 'team_alert':
       return <TeamAlertProposal card={card} now={now} />;
   }

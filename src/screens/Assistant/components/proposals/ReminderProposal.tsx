@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
@@ -11,8 +11,8 @@ import { cardChanged } from '@/redux/assistant/assistant';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
 import { describeBackups } from '@/text/backups';
-import { formatDateAndTime, formatTime, formatTimeZone } from '@/text/dates';
-import { formatNames } from '@/text/phrases';
+import { formatClockTime, formatDateAndTime, formatTime, formatTimeZone } from '@/text/dates';
+import { formatList } from '@/text/phrases';
 import {
   createFormValues,
   createReminderSchema,
@@ -23,10 +23,13 @@ import {
 import { useReminderFormContext } from '@/hooks/useReminderFormContext';
 import { buildDateChip, buildRepeatChip, URGENT_CHIP } from './detailChips';
 import { findValidationError } from '@/forms/findValidationError';
+import { selectReminderRecipients } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
-  const { kind, id: reminderId, ...draft } = card;
+  const { kind, id: reminderId, backups, ...cardFields } = card;
+  // A draft without `backups` gets the recipient's default ones.
+  const draft = backups?.length ? { ...cardFields, backups } : cardFields;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const context = useReminderFormContext();
@@ -36,12 +39,12 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
   );
   const values = createFormValues(reminder ?? draft, context);
   const { channels, recipients } = values;
-  const { date, timeZone, repeatRule } = values.schedule;
+  const { date, timesOfDay, timeZone, repeatRule } = values.schedule;
   const fields = toReminderFields(values, { now });
   const periods = listPreviewPeriods(fields, now);
   const { startAt } = periods[0]!;
   const contacts = listRecipientContacts(recipients, context);
-  const names = contacts.map(contact => contact.name);
+  const recipientNames = useAppSelector(state => selectReminderRecipients(state, fields));
   const backupNames = describeBackups(fields.backups, contactsById);
 
   return (
@@ -49,6 +52,7 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
       card={card}
       hasRecord={Boolean(reminder)}
       title={values.title}
+      recipients={recipientNames}
       details={[
         buildDateChip(formatDateAndTime(startAt, now)),
         getOffsetMs(startAt, timeZone) !== getOffsetMs(startAt) && {
@@ -56,16 +60,14 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
           label: `${formatTime(startAt, timeZone)} in ${formatTimeZone(timeZone)}`,
         },
         buildRepeatChip(repeatRule, date),
-        contacts.length > 0 && {
-          icon: UserRound,
-          tone: 'purple',
-          label: formatNames(
-            recipients.includesOwner ? ['You', ...names] : names,
-          ),
+        timesOfDay.length > 1 && {
+          icon: Clock,
+          label: formatList(timesOfDay.map(({ time }) => formatClockTime(time))),
         },
         values.isUrgent && URGENT_CHIP,
       ]}
       channels={channels}
+      backupChannels={fields.backups.flatMap(backup => backup.channels)}
       error={findValidationError(createReminderSchema({ now }), values)}
       buildCreateAction={() => createReminder({ ...fields, id: reminderId })}
       onEdit={() =>

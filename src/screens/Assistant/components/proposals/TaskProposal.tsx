@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { createTask, taskSelectors } from '@/redux/tasks/tasks';
 import { describeDue, PRIORITY_NAMES } from '@/text/tasks';
 import { buildDateChip, buildRepeatChip } from './detailChips';
+import { OWNER_ONLY_LABEL } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function TaskProposal({ card, now }: ProposalProps<'task'>) {
@@ -21,6 +22,7 @@ export function TaskProposal({ card, now }: ProposalProps<'task'>) {
       card={card}
       hasRecord={Boolean(task)}
       title={fields.title}
+      recipients={OWNER_ONLY_LABEL}
       details={[
         buildDateChip(describeDue(fields, today)),
         buildRepeatChip(fields.repeat_rule, getDueDate(fields) ?? today),

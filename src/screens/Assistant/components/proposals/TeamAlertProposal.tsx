@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
@@ -10,7 +9,7 @@ import { createTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
 import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatDateAndTime } from '@/text/dates';
-import { formatCount } from '@/text/phrases';
+import { formatNames } from '@/text/phrases';
 import {
   createAlertFormValues,
   createAlertSchema,
@@ -46,13 +45,9 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
       card={card}
       hasRecord={Boolean(alert)}
       title={`To ${team?.name ?? 'a deleted team'}`}
+      recipients={formatNames(members.map(({ name }) => name)) || 'Nobody'}
       details={[
         buildDateChip(alert?.is_draft ? 'Draft' : timeText),
-        {
-          icon: UsersRound,
-          tone: 'purple',
-          label: formatCount(members.length, 'person', 'people'),
-        },
         values.isUrgent && URGENT_CHIP,
       ]}
       channels={values.channels}

@@ -1,11 +1,27 @@
 import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import { ActionSheet } from '@/components';
+import { ActionSheet } from '..';
 import type { CalendarEvent } from '@/domain/calendar/events';
 import { getStartDate } from '@/domain/calendar/eventTimes';
+import type { EditScope } from '@/domain/calendar/seriesEdits';
 import { formatLongDate } from '@/text/calendar';
-import type { ScopeRequest } from '../useScopeRequest';
+
+export interface ScopeRequest {
+  action: 'save' | 'delete';
+  scopes: EditScope[];
+  listDroppedOverrides?(scope: EditScope): CalendarEvent[];
+  applyScope(scope: EditScope): void;
+}
+
+export function needsScopeChoice({
+  scopes,
+  listDroppedOverrides,
+}: ScopeRequest): boolean {
+  return (
+    scopes.length > 1 || Boolean(listDroppedOverrides?.(scopes[0]!).length)
+  );
+}
 
 interface EditScopeSheetProps extends ScopeRequest {
   /** The occurrence's date on the calendar. */

@@ -1,0 +1,141 @@
+import type { RootState } from '@/app/store';
+import { deleteEventDates } from '@/components/attendance/useDeleteEvent';
+import { createDateRange } from '@/domain/calendar/dateRanges';
+import { getEditableOccurrence, listDroppedOverrides, listEditScopes } from '@/domain/calendar/editScopes';
+import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
+import { findCurrentDate, findSeriesDate, listDatesInInterval, type EventDate } from '@/domain/teams/eventDates';
+import { combineDateAndTime, fromWallClock, getLocalDate, toWallClock } from '@/domain/time';
+import {
+  createEventFormValues, getEventChanges, getRuleForStart, hasStartPassed, isAttendeeRemindedOnSave, type EventFormValues,
+} from '@/forms/eventForm';
+import { createEventSchema } from '@/forms/eventSchema';
+import { findValidationError } from '@/forms/findValidationError';
+import { updateOccurrences } from '@/redux/events/eventOccurrences';
+import { selectSeries } from '@/redux/events/eventSelectors';
+import { makeUndoable } from '@/redux/sync/writeQueue';
+import { getAttendeeId, selectAttendeeNamesById } from '@/redux/teams/attendance';
+import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import { formatInterval } from '@/text/calendar';
+import { formatDate } from '@/text/dates';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { OWNER_ONLY_LABEL } from '../recipients';
+import {
+  addToast, ALREADY_MOVED, DELETED, moveDue, TIME_PASSED, toDateAndTime,
+  type ChangeCard, type PlanContext, type PlanResult,
+} from './changePlan';
+
+function findTargetDate(
+  series: CalendarEvent[],
+  card: ChangeCard,
+  { now, occurrenceKey }: PlanContext,
+): EventDate | undefined {
+  if (occurrenceKey) {
+    // The date that identifies a single event changes when it is moved.
+    return series.some(isInSeries) ? findSeriesDate(series, occurrenceKey) : findCurrentDate(series, now);
+  }
+  return card.date
+    ? listDatesInInterval(series, createDateRange(card.date))[0]
+    : findCurrentDate(series, now);
+}
+
+function describeTimes(values: EventFormValues): string {
+  const [firstDate, lastDate] = [values.startAt, values.endAt - 1].map(instant => formatDate(getLocalDate(instant)));
+  if (values.isAllDay) {
+    return firstDate === lastDate ? `${firstDate}, all day` : `${firstDate} – ${lastDate}`;
+  }
+  return firstDate === lastDate ? `${firstDate}, ${formatInterval(values)}` : formatInterval(values);
+}
+
+/** Keeps the event's length unless `card` states an end. */
+function moveTimes(values: EventFormValues, card: ChangeCard) {
+  const { date, time } = moveDue(toDateAndTime(values.startAt), card);
+  const startAt = combineDateAndTime(date, time!);
+  const lengthMs = toWallClock(values.endAt) - toWallClock(values.startAt);
+  return {
+    startAt,
+    endAt: card.new_end_time
+      ? combineDateAndTime(date, card.new_end_time)
+      : fromWallClock(toWallClock(startAt) + lengthMs),
+    isAllDay: values.isAllDay && !card.new_time,
+  };
+}
+
+export function planEventChange(
+  state: RootState,
+  card: ChangeCard,
+  context: PlanContext,
+): PlanResult {
+  const { now, timeZone } = context;
+  const series = selectSeries(state, card.target_id);
+  if (series.length === 0) {
+    return DELETED;
+  }
+  const occurrence = findTargetDate(series, card, context);
+  if (!occurrence) {
+    return { reason: 'It isn’t in your calendar on that date.' };
+  }
+  const { event } = occurrence;
+  const saved = createEventFormValues(getEditableOccurrence(series, occurrence), { now, timeZone });
+  const isAnnounced = selectIsEventAnnounced(state, event.id, now);
+  const attendeeName = selectAttendeeNamesById(state).get(getAttendeeId(event));
+  const subject = {
+    recordId: event.id,
+    occurrenceKey: occurrence.date,
+    title: event.title,
+    before: describeTimes(saved),
+    recipients: attendeeName ?? OWNER_ONLY_LABEL,
+  };
+  const questions = { occurrence, date: getLocalDate(saved.startAt) };
+
+  if (card.action === 'delete') {
+    return {
+      ...subject,
+      after: attendeeName ? 'Cancelled' : 'Deleted',
+      eventQuestions: {
+        ...questions,
+        action: 'delete',
+        scopes: listEditScopes(series, occurrence),
+        confirmsCancellation: isAnnounced,
+      },
+      buildAction: scope => deleteEventDates(occurrence, scope),
+    };
+  }
+
+  const times = moveTimes(saved, card);
+  const repeatRule = getRuleForStart(saved, times.startAt, timeZone, { values: saved, originalDate: occurrence.date });
+  const values = { ...saved, ...times, repeatRule };
+  const changes = getEventChanges(values, saved, timeZone);
+  const scopes = listEditScopes(series, occurrence, changes);
+  const reason =
+    scopes.length === 0
+      ? getErrorCodeMessage('series_overlap')
+      : findValidationError(createEventSchema(timeZone), values);
+  if (reason) {
+    return { reason };
+  }
+  if (Object.keys(changes).length === 0) {
+    return ALREADY_MOVED;
+  }
+  if (hasStartPassed(values, now)) {
+    return TIME_PASSED;
+  }
+  const sendsReminder = Boolean(attendeeName) && isAttendeeRemindedOnSave(values, saved, now);
+  return {
+    ...subject,
+    after: describeTimes(values),
+    notes: [sendsReminder && !isAnnounced && 'It starts so soon that one reminder goes out when you confirm.'],
+    eventQuestions: {
+      ...questions,
+      action: 'save',
+      scopes,
+      listDroppedOverrides: scope => listDroppedOverrides(series, occurrence, scope, changes),
+      announcesMove: isAnnounced,
+      newInterval: values.isAllDay ? undefined : times,
+    },
+    buildAction(scope) {
+      const update = updateOccurrences(occurrence, scope, changes);
+      // A message that has gone out cannot be undone.
+      return addToast('Event moved', isAnnounced || sendsReminder ? update : makeUndoable(update));
+    },
+  };
+}

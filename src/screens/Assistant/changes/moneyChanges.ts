@@ -1,0 +1,133 @@
+import type { RootState } from '@/app/store';
+import { findNextDueDate, type DueBill } from '@/domain/bills';
+import type { Space } from '@/domain/money/types';
+import { getLocalDate } from '@/domain/time';
+import { buildBillFields, buildBillValues } from '@/forms/billForm';
+import { payBill } from '@/redux/bills/billPayments';
+import { billSelectors, deleteBill, selectBillSpace, updateBill } from '@/redux/bills/bills';
+import { categorySelectors, updateCategory } from '@/redux/money/categories';
+import { spaceSelectors } from '@/redux/money/spaces';
+import { makeUndoable } from '@/redux/sync/writeQueue';
+import { formatDate } from '@/text/dates';
+import { formatMoney } from '@/text/money';
+import { getSpaceRecipients } from '../recipients';
+import {
+  addToast, ALREADY_MOVED, DELETED, isRefusal, moveDue,
+  type BudgetCard, type ChangeCard, type ChangeEffect, type PlanContext, type PlanResult, type Refusal,
+} from './changePlan';
+
+function planPayment(
+  dueBill: DueBill,
+  space: Space,
+  card: ChangeCard,
+  today: string,
+): ChangeEffect | Refusal {
+  const { name, currency } = dueBill.bill;
+  if (currency !== space.currency) {
+    return { reason: 'Open it to check the exchange rate and mark it paid.' };
+  }
+  const amount = card.amount ?? dueBill.bill.amount;
+  const date = card.date && card.date < today ? card.date : today;
+  return {
+    after: `Paid ${formatMoney(amount, currency)} on ${formatDate(date)}`,
+    notes: [
+      space.kind === 'shared'
+        ? `Goes into ${space.name}, paid by you.`
+        : 'Goes into your personal expenses.',
+    ],
+    buildAction: () =>
+      addToast(
+        `${name} paid and added to your expenses`,
+        payBill(dueBill, { space, amount, rate: '1', date }),
+      ),
+  };
+}
+
+function planDueDateChange(
+  dueBill: DueBill,
+  space: Space,
+  card: ChangeCard,
+  now: number,
+): ChangeEffect | Refusal {
+  const { bill, dueDate } = dueBill;
+  if (card.action === 'complete') {
+    return planPayment(dueBill, space, card, getLocalDate(now));
+  }
+  if (card.date && card.date !== dueDate) {
+    return { reason: `Its next unpaid date is ${formatDate(dueDate)}.` };
+  }
+  if (card.action === 'skip') {
+    return {
+      after: 'Skipped, with no expense',
+      buildAction: () => addToast(`${bill.name} skipped`, payBill(dueBill, null)),
+    };
+  }
+  const { date } = moveDue({ date: dueDate, time: null }, card);
+  if (date === dueDate) {
+    return ALREADY_MOVED;
+  }
+  const values = buildBillValues({}, space, { bill, now, channels: [] });
+  const fields = buildBillFields({ ...values, dueDate: date }, bill);
+  return {
+    after: `Due ${formatDate(date)}`,
+    notes: [bill.repeat_rule !== null && 'Its later dates move with it.'],
+    buildAction: () => addToast(`${bill.name} moved`, makeUndoable(updateBill(bill.id, fields))),
+  };
+}
+
+export function planBillChange(
+  state: RootState,
+  card: ChangeCard,
+  { now, occurrenceKey }: PlanContext,
+): PlanResult {
+  const bill = billSelectors.selectById(state, card.target_id);
+  const space = selectBillSpace(state, bill?.space_id);
+  if (!bill || !space) {
+    return DELETED;
+  }
+  const dueDate = findNextDueDate(bill);
+  const amountText = formatMoney(bill.amount, bill.currency);
+  const subject = {
+    recordId: bill.id,
+    occurrenceKey: dueDate,
+    title: bill.name,
+    before: `${amountText}, ${dueDate ? `due ${formatDate(dueDate)}` : 'paid'}`,
+    recipients: getSpaceRecipients(space),
+  };
+  if (card.action === 'delete') {
+    return {
+      ...subject,
+      after: 'Deleted',
+      buildAction: () => addToast('Bill deleted', deleteBill(bill)),
+    };
+  }
+  if (!dueDate || (occurrenceKey && occurrenceKey <= (bill.paid_through ?? ''))) {
+    return { reason: 'It’s already paid or skipped.' };
+  }
+  const effect = planDueDateChange({ bill, dueDate }, space, card, now);
+  return isRefusal(effect) ? effect : { ...subject, ...effect };
+}
+
+export function planBudgetChange(state: RootState, card: BudgetCard): PlanResult {
+  const { category_id: categoryId, monthly_budget } = card;
+  const category = categorySelectors.selectById(state, categoryId);
+  const space = spaceSelectors.selectById(state, card.space_id);
+  if (!category || !space) {
+    return DELETED;
+  }
+  const describeBudget = (budget: number | null) =>
+    budget === null ? 'No budget' : `${formatMoney(budget, space.currency)} a month`;
+  const after = describeBudget(monthly_budget);
+  if (category.monthly_budget === monthly_budget) {
+    return { reason: `${category.name} already has ${after}.` };
+  }
+  return {
+    recordId: categoryId,
+    title: category.name,
+    before: describeBudget(category.monthly_budget),
+    after,
+    recipients: getSpaceRecipients(space),
+    buildAction: () =>
+      addToast('Budget saved', makeUndoable(updateCategory(categoryId, { monthly_budget }))),
+  };
+}

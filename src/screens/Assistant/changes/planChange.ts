@@ -1,0 +1,83 @@
+import type { AppThunk, RootState } from '@/app/store';
+import type { ToastProps } from '@/components';
+import type { EditScope } from '@/domain/calendar/seriesEdits';
+import {
+  cardRestored,
+  cardSaved,
+  selectCardStatus,
+  snapshotTaken,
+  type ChangeSnapshot,
+} from '@/redux/assistant/assistant';
+import { isRefusal, type BudgetCard, type ChangeCard, type ChangePlan, type PlanContext, type PlanResult } from './changePlan';
+import { planEventChange } from './eventChanges';
+import { planBillChange, planBudgetChange } from './moneyChanges';
+import { planPauseChange } from './pauseChanges';
+import { planHabitChange, planTaskChange } from './plannerChanges';
+import { planReminderChange } from './reminderChanges';
+
+const PLANNERS_BY_KIND = {
+  reminder: planReminderChange,
+  contact: planPauseChange,
+  task: planTaskChange,
+  habit: planHabitChange,
+  event: planEventChange,
+  bill: planBillChange,
+};
+
+export function planChange(
+  state: RootState,
+  card: ChangeCard | BudgetCard,
+  context: PlanContext,
+): PlanResult {
+  if (card.kind === 'budget') {
+    return planBudgetChange(state, card);
+  }
+  const occurrenceKey = state.assistant.changeSnapshots[card.id]?.occurrenceKey;
+  return PLANNERS_BY_KIND[card.target_kind](state, card, { ...context, occurrenceKey });
+}
+
+/** Compares everything but the functions. */
+export function isSamePlan(
+  first: PlanResult | undefined,
+  second: PlanResult | undefined,
+): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+export function toSnapshot({
+  notes,
+  eventQuestions,
+  buildAction,
+  ...snapshot
+}: ChangePlan): ChangeSnapshot {
+  return snapshot;
+}
+
+/** Writes only while `card` is open and its record still gives `shownPlan`. Undo opens the card again. */
+export function confirmChange(
+  card: ChangeCard | BudgetCard,
+  shownPlan: ChangePlan,
+  context: PlanContext,
+  scope: EditScope = 'all',
+): AppThunk<ToastProps | undefined> {
+  return (dispatch, getState) => {
+    const plan = planChange(getState(), card, context);
+    if (
+      selectCardStatus(getState(), card.id) !== 'open' ||
+      isRefusal(plan) ||
+      !isSamePlan(plan, shownPlan)
+    ) {
+      return undefined;
+    }
+    const { message, undo } = dispatch(plan.buildAction(scope));
+    dispatch(snapshotTaken({ cardId: card.id, snapshot: toSnapshot(plan) }));
+    dispatch(cardSaved(card.id));
+
+    function undoChange(): void {
+      undo?.();
+      dispatch(cardRestored(card.id));
+    }
+
+    return { message, undo: undo && undoChange };
+  };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner, Text } from '@/components';
+import { createBillSource } from '@/domain/reminders/reminderSource';
+import { getLocalDate } from '@/domain/time';
+import { billSchema, buildBillFields, buildBillValues, DEFAULT_BILL_LEAD } from '@/forms/billForm';
+import { findValidationError } from '@/forms/findValidationError';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { billSelectors, createBill, selectBillSpace } from '@/redux/bills/bills';
+import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
+import { describeDueDate } from '@/text/bills';
+import { describeLead } from '@/text/leads';
+import { formatMoney } from '@/text/money';
+import { joinDetails } from '@/text/phrases';
+import { getSpaceRecipients } from '../../recipients';
+import { buildDateChip, buildRepeatChip } from './detailChips';
+import { ProposalCard, type ProposalProps } from './ProposalCard';
+
+export function BillProposal({ card, now }: ProposalProps<'bill'>) {
+  const { kind, id: billId, ...draft } = card;
+  const navigation = useNavigation();
+  const channels = useUser().default_channels;
+  const bill = useAppSelector(state => billSelectors.selectById(state, billId));
+  const space = useAppSelector(state => selectBillSpace(state, (bill ?? draft).space_id));
+  if (!space) {
+    return <Banner title="This bill’s space isn’t on this phone" />;
+  }
+  const values = buildBillValues(draft, space, { bill, now, channels });
+  const fields = { ...buildBillFields(values, bill), id: billId };
+
+  return (
+    <ProposalCard
+      card={card}
+      hasRecord={Boolean(bill)}
+      title={joinDetails(fields.name, formatMoney(fields.amount, fields.currency))}
+      recipients={getSpaceRecipients(space)}
+      details={[
+        buildDateChip(describeDueDate(values.dueDate, getLocalDate(now))),
+        buildRepeatChip(fields.repeat_rule, fields.first_due_date),
+      ]}
+      channels={bill ? [] : channels}
+      error={findValidationError(billSchema, values)}
+      buildCreateAction={() => dispatch => {
+        dispatch(createBill(fields));
+        dispatch(saveLinkedReminders(createBillSource(fields), values.timings));
+      }}
+      onEdit={() => navigation.navigate('BillEditor', { billId, draft })}
+    >
+      <Text variant="caption" color="muted">
+        Reminder: {describeLead(DEFAULT_BILL_LEAD, 'bill')}
+      </Text>
+    </ProposalCard>
+  );
+}
