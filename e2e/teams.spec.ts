@@ -173,7 +173,7 @@ test.describe('a team of two', () => {
     await app.pressButton('Formal');
 
     await expect(app.getField('Message')).toHaveValue(
-      /^To all members of Squad: .*Tuesday 12 January/,
+      'To all members of Squad: Training moved to tuesday 7pm. Thank you.',
     );
   });
 

@@ -73,9 +73,9 @@ class AiService:
         """Works without the encoder."""
         return title_times.parse_title_time(title, dates)
 
-    def draft_alert(self, prompt: str, team_name: str, dates: DateContext) -> AlertDrafts:
+    def draft_alert(self, prompt: str, team_name: str) -> AlertDrafts:
         """Works without the encoder."""
-        return compose_drafts(read_prompt(prompt, team_name), team_name, dates)
+        return compose_drafts(read_prompt(prompt, team_name), team_name)
 
     def propose_category(
         self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]

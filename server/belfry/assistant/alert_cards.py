@@ -4,7 +4,13 @@ from uuid import uuid4
 
 from belfry.ai.context import NamedRecord
 from belfry.ai.drafts.composer import compose_drafts
-from belfry.ai.drafts.prompts import Addressee, extract_content, find_addressee, find_unknown_addressee
+from belfry.ai.drafts.prompts import (
+    Addressee,
+    extract_content,
+    find_addressee,
+    find_instruction_end,
+    find_unknown_addressee,
+)
 from belfry.ai.names import match_name
 from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
 from belfry.ai.text import MASK, compile_words, mask_spans
@@ -77,9 +83,9 @@ def build_alert_card(command: Command, context: UserContext) -> TeamAlertCard:
         if addressee
         else (None, options.remainder)
     )
-    content = extract_content(text, addressee).replace(MASK, "").strip(" ,") or command.answers.get(
-        "content", ""
-    )
+    content = extract_content(text.replace(MASK, " "), find_instruction_end(text, addressee)).replace(
+        MASK, ""
+    ).strip(" ,") or command.answers.get("content", "")
     if not content:
         raise MissingDetailError("content", f"What should I tell {team.name}?")
     if len(content) > MAX_PROMPT_LENGTH:
@@ -93,7 +99,7 @@ def build_alert_card(command: Command, context: UserContext) -> TeamAlertCard:
         kind="team_alert",
         id=uuid4(),
         team_id=team.id,
-        message=compose_drafts(content, team.name, context.dates).get_message(tone),
+        message=compose_drafts(content, team.name).get_message(tone),
         channels=choose_channels(options.channels or list_channels(opening), True, False, context),
         send_at=send_at,
         is_urgent=tone == "urgent",

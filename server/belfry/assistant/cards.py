@@ -6,6 +6,8 @@ from uuid import UUID
 from pydantic import Field
 
 from belfry.ai.schemas import Tone
+from belfry.assistant.context import RecordKind
+from belfry.assistant.hours import Hours
 from belfry.channels.schemas import ChannelList
 from belfry.contacts.backups import BackupList
 from belfry.core.repeat_rules import RepeatRule
@@ -29,6 +31,10 @@ from belfry.planner.habits.schemas import Weekdays
 from belfry.planner.tasks.models import TaskPriority
 from belfry.reminders.schemas import EscalationMinutes, TimesOfDay
 from belfry.teams.schemas import AlertChannels, AlertMessage
+
+MAX_SHIFT_MINUTES = 366 * 24 * 60
+
+ChangeAction = Literal["move", "complete", "snooze", "skip", "pause", "resume", "delete"]
 
 
 class BaseCard(RequestSchema):
@@ -138,6 +144,43 @@ class TeamAlertCard(BaseCard):
     tone: Tone
 
 
+class ChangeCard(BaseCard):
+    """Holds only what the user said. The app applies it to its own, current version of the record."""
+
+    kind: Literal["change"]
+    action: ChangeAction
+    target_kind: RecordKind
+    target_id: UUID = Field(description="For an event, its `series_id`.")
+    target_name: str
+    date: CalendarDate | None = Field(description="The day of the occurrence, if the user named one.")
+    hours: Hours | None = Field(description="When the occurrence is due, if the user said so.")
+    new_date: CalendarDate | None = Field(description="For a pause, the day on which sending starts again.")
+    new_time: TimeOfDay | None
+    new_end_time: TimeOfDay | None
+    shift_minutes: int | None = Field(ge=-MAX_SHIFT_MINUTES, le=MAX_SHIFT_MINUTES)
+    amount: PositiveAmount | None = Field(description="What was paid for a bill, in its minor units.")
+
+
+class RepaymentCard(BaseCard):
+    kind: Literal["repayment"]
+    space_id: UUID
+    from_member_id: UUID
+    to_member_id: UUID
+    amount: PositiveAmount | None = Field(description="In the space's minor units. Null is the whole debt.")
+    date: CalendarDate
+
+
 Card = Annotated[
-    ReminderCard | TaskCard | EventCard | NoteCard | ExpenseCard | TeamAlertCard, Field(discriminator="kind")
+    ReminderCard
+    | TaskCard
+    | EventCard
+    | HabitCard
+    | NoteCard
+    | ExpenseCard
+    | BudgetCard
+    | BillCard
+    | TeamAlertCard
+    | ChangeCard
+    | RepaymentCard,
+    Field(discriminator="kind"),
 ]

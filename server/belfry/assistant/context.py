@@ -2,11 +2,16 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 from belfry.ai.context import NamedRecord, PastExpense
 from belfry.ai.dates.context import DateContext
 from belfry.core.channel_sender import Channel
+from belfry.core.recurrence import Schedule
+
+RecordKind = Literal["reminder", "task", "event", "habit", "bill", "contact"]
+"""A contact stands for all of that person's reminders."""
 
 
 @dataclass(frozen=True)
@@ -25,6 +30,21 @@ class KnownSpace(NamedRecord):
 
 
 @dataclass(frozen=True)
+class SavedRecord(NamedRecord):
+    """A record that a command can change. The `id` of an event is its `series_id`."""
+
+    kind: RecordKind
+    addressee_ids: Sequence[UUID] = ()
+    """The contacts or the team that it is for."""
+    schedules: Sequence[Schedule] = ()
+    source_id: UUID | None = None
+    """The task, habit, event or bill that a reminder is attached to."""
+    is_paused: bool = False
+    is_finished: bool = False
+    currency: str | None = None
+
+
+@dataclass(frozen=True)
 class UserContext:
     dates: DateContext
     default_channels: Sequence[Channel]
@@ -33,6 +53,7 @@ class UserContext:
     spaces: Sequence[KnownSpace] = ()
     expense_history: Sequence[PastExpense] = ()
     """Latest first."""
+    saved_records: Sequence[SavedRecord] = ()
 
     @property
     def personal_space(self) -> KnownSpace:

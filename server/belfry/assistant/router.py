@@ -57,5 +57,4 @@ def propose_expense_category(
 def draft_team_alert(
     runtime: CurrentRuntime, _user: LanguageWorkUser, body: AlertDraftRequest
 ) -> AlertDrafts:
-    dates = create_date_context(runtime.clock.now(), body.time_zone, body.locale)
-    return get_ai_service(runtime.settings).draft_alert(body.prompt, body.team_name, dates)
+    return get_ai_service(runtime.settings).draft_alert(body.prompt, body.team_name)

@@ -83,10 +83,10 @@ def test_list_becomes_a_checklist(conversation):
 
 
 def test_reminding_a_team_drafts_an_alert(conversation):
-    card = conversation.get_card("remind the design studio to submit their timesheets by monday")
+    card = conversation.get_card("remind the design studio to submit timesheets by monday")
 
     assert (card.team_id, card.send_at) == (STUDIO.id, None)
-    assert card.message == "Hi Design studio! Please submit your timesheets by Monday 11 January. Thanks!"
+    assert card.message == "Hi Design studio! Submit timesheets by monday. Thanks!"
 
 
 def test_time_before_the_verb_schedules_the_alert(conversation):

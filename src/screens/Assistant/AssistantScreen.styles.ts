@@ -28,7 +28,11 @@ export const useStyles = createStyles(({ colors, tones }) => ({
   suggestionsContent: { gap: 8, paddingHorizontal: GUTTER },
   dismissButton: { alignSelf: 'flex-start', marginRight: -10 },
   cardButton: { flexBasis: 0 },
-  comparison: { overflow: 'hidden', borderRadius: RADII.button, backgroundColor: colors.inset },
+  comparison: {
+    overflow: 'hidden',
+    borderRadius: RADII.button,
+    backgroundColor: colors.inset,
+  },
   comparisonPart: { paddingHorizontal: 14, paddingVertical: 10 },
   sectionTitle: { paddingTop: GAP },
   budgetRow: { gap: 6, paddingVertical: GAP },

@@ -20,7 +20,10 @@ interface CardAppearance {
   tone: ToneName;
 }
 
-export const CARD_APPEARANCES: Record<Exclude<AssistantCard['kind'], 'change'>, CardAppearance> = {
+export const CARD_APPEARANCES: Record<
+  Exclude<AssistantCard['kind'], 'change'>,
+  CardAppearance
+> = {
   reminder: { title: 'New reminder', icon: BellRing, tone: 'accent' },
   task: { title: 'New task', icon: ListTodo, tone: 'purple' },
   event: { title: 'New event', icon: CalendarClock, tone: 'blue' },
@@ -33,8 +36,12 @@ export const CARD_APPEARANCES: Record<Exclude<AssistantCard['kind'], 'change'>, 
   team_alert: { title: 'New team alert', icon: Megaphone, tone: 'warning' },
 };
 
-function getChangeAppearance({ action, target_kind: kind }: ChangeCard): CardAppearance {
-  const verb = kind === 'bill' && action === 'complete' ? 'Pay' : capitalizeText(action);
+function getChangeAppearance({
+  action,
+  target_kind: kind,
+}: ChangeCard): CardAppearance {
+  const verb =
+    kind === 'bill' && action === 'complete' ? 'Pay' : capitalizeText(action);
   return kind === 'contact'
     ? { ...CARD_APPEARANCES.reminder, title: `${verb} reminders` }
     : { ...CARD_APPEARANCES[kind], title: `${verb} ${kind}` };

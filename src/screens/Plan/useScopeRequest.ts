@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import type { FinishEditing } from '@/components';
-import { needsScopeChoice, type ScopeRequest } from '@/components/calendar/EditScopeSheet';
+import {
+  needsScopeChoice,
+  type ScopeRequest,
+} from '@/components/calendar/EditScopeSheet';
 
 /** Holds a save or a deletion while the user chooses the occurrences that it applies to. */
 export function useScopeRequest() {

@@ -13,6 +13,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   duplicate_category: 'There is already a category with this name.',
   duplicate_contact: 'You already have a contact with these details.',
   email_not_verified: 'Verify your e-mail address first.',
+  empty_prompt:
+    'Write what they should know, such as “the match is now on Sunday”.',
   event_ends_before_start: 'It has to end after it starts.',
   event_has_started: 'It has already started, so nobody can be asked.',
   fee_required: 'This appointment no longer has a fee.',

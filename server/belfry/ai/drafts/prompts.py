@@ -7,33 +7,49 @@ from uuid import uuid4
 
 from belfry.ai.context import NamedRecord
 from belfry.ai.names import match_leading_name
-from belfry.ai.text import MASK, Span, compile_words, normalize_punctuation
+from belfry.ai.text import Span, compile_words, normalize_punctuation
 from belfry.core.errors import ApiError
 
 MESSAGE_NOUN = (
-    r"(?:an? )?(?:(?:urgent|formal|friendly|quick|polite|team) )*(?:alert|message|reminder|note|notice"
-    r"|announcement|text|sms|e-?mail|whatsapp|heads.up)"
+    r"(?:something(?: (?:formal|friendly|polite|short|urgent))?"
+    r"|(?:an? )?(?:(?:urgent|formal|friendly|quick|short|polite|group|team|text|whatsapp) )*"
+    r"(?:alert|message|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up))"
 )
+WRITING_VERB = r"(?:send(?: out)?|draft|write|compose|prepare|schedule|new)"
+SPEECH_VERB = "tell|alert|notify|remind|inform|warn"
 ADDRESSING_VERB_PATTERN = re.compile(
-    rf"\b(?:(?:send|draft|write|compose) {MESSAGE_NOUN} (?:to|for)|(?:announce|broadcast) to"
-    r"|tell|let|alert|notify|message|remind|ask|inform|warn|ping|text|sms|whatsapp|e-?mail|update"
-    r"|send|give) ",
+    rf"\b(?:(?:{WRITING_VERB} |^){MESSAGE_NOUN} (?:to|for|telling|asking|reminding|letting)"
+    rf"|(?:announce|broadcast|write|say) to|{SPEECH_VERB}"
+    r"|let|message|msg|ask|ping|text|txt|sms|whatsapp|e-?mail|update|send|give|drop|write) ",
     re.IGNORECASE,
 )
-GROUP_NOUN = "(?:team|group|crew|staff|members)"
+GROUP_NOUN = "(?:team|group|crew|staff|members|squad)"
 GROUP_PATTERN = compile_words(
-    rf"(?:(?:the|my|our|an?|all) )*(?:whole )?(?:{GROUP_NOUN}|everyone|everybody|them|all)"
+    rf"(?:(?:the|my|our|an?|all) )*(?:whole )?(?:{GROUP_NOUN}(?: members)?|everyone|everybody|them(?: all)?"
+    r"|all(?= ?(?:$|[:,]|(?:that|to|know)\b)))(?!'| (?:captain|leader|lead|manager)\b)"
 )
-QUANTIFIER_PATTERN = re.compile("(?:everyone|everybody|all) (?:in|on|at|of) (?=the|my|our)", re.IGNORECASE)
+QUANTIFIER_PATTERN = re.compile(
+    "(?:everyone|everybody|all) (?:in|on|at|of) (?=the|my|our)|(?:the|my|our) whole ", re.IGNORECASE
+)
 NAME_SUFFIX_PATTERN = re.compile(rf"(?: {GROUP_NOUN}\b)?", re.IGNORECASE)
-UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? )(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
-CONTENT_PREFIX_PATTERN = re.compile(
-    rf"^[ ,{MASK}]*(?:know\b|(?=an? ){MESSAGE_NOUN}\b)?[^\w$€£\"(#]*(?:(?:that|saying|to say)\b(?!')[ :,]*)?",
+UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
+OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
+CONNECTOR_PATTERN = re.compile(
+    r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them"
+    r"|reminding them|saying|to say|that says)\b[ :,]*)?(?:that\b(?!')[ :,]*)?",
     re.IGNORECASE,
 )
-UNADDRESSED_OPENING_PATTERN = re.compile(
-    rf"^(?:(?:send|draft|write|compose|new) {MESSAGE_NOUN}|team alert|announce|say)\b", re.IGNORECASE
+EXPLICIT_CONNECTOR_PATTERN = re.compile(
+    rf"\s*(?:$|[:,-]|(?:know|that|to|not to|about|saying|if|whether|(?=an? ){MESSAGE_NOUN})\b)", re.IGNORECASE
 )
+UNADDRESSED_OPENING_PATTERN = compile_words(
+    rf"{WRITING_VERB} {MESSAGE_NOUN}(?= ?(?:$|[:,?]|(?:that|about|saying|to say)\b))"
+    r"|team alert|announce|say(?= that\b|:)"
+)
+POLITE_OPENING_PATTERN = re.compile(r"(?:(?:please|pls|(?:can|could|would) you),? )*", re.IGNORECASE)
+TOPIC_PATTERN = re.compile(r"(?:about|regarding|re|of) \D", re.IGNORECASE)
+# Without its verb, such a request is not a sentence, or says "their" to the people that it means.
+REPORTED_REQUEST_PATTERN = re.compile(r"not to |to not |to .*\b(?:their|themselves)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -53,21 +69,11 @@ def find_addressee(text: str, teams: Sequence[NamedRecord]) -> Addressee | None:
     named_teams, length = match_leading_name(text[name_start:], teams)
     group = GROUP_PATTERN.match(text, name_start)
     if group and len(group[0]) >= length:
-        return Addressee(
-            verb.start(), (verb.end(), group.end()), named_teams if "team" not in group[0].lower() else []
-        )
+        return Addressee(verb.start(), (verb.end(), group.end()), named_teams)
     suffix = NAME_SUFFIX_PATTERN.match(text, name_start + length)
     return (
         Addressee(verb.start(), (verb.end(), suffix.end()), named_teams) if named_teams and suffix else None
     )
-
-
-def extract_content(text: str, addressee: Addressee | None) -> str:
-    """Return what is to be said. It starts with "to" for a request and with "about" for a topic."""
-    if addressee:
-        return CONTENT_PREFIX_PATTERN.sub("", text[addressee.span[1] :]).strip()
-    opening = UNADDRESSED_OPENING_PATTERN.match(text)
-    return CONTENT_PREFIX_PATTERN.sub("", text[opening.end() :]).strip() if opening else text
 
 
 def find_unknown_addressee(text: str) -> Addressee | None:
@@ -77,13 +83,54 @@ def find_unknown_addressee(text: str) -> Addressee | None:
     return Addressee(verb.start(), name.span(), []) if verb and name else None
 
 
+def _skip_match(pattern: re.Pattern[str], text: str, offset: int) -> int:
+    match = pattern.match(text, offset)
+    return match.end() if match else offset
+
+
+def find_instruction_end(text: str, addressee: Addressee | None) -> int:
+    """Return the length of an opening such as "let the team know", or 0 if all of `text` is the message."""
+    if addressee is None:
+        opening = UNADDRESSED_OPENING_PATTERN.match(text, _skip_match(POLITE_OPENING_PATTERN, text, 0))
+        return opening.end() if opening else 0
+    takes_object = compile_words("let|letting|send|give|drop|write").search(text, 0, addressee.span[0])
+    return _skip_match(OBJECT_PATTERN, text, addressee.span[1]) if takes_object else addressee.span[1]
+
+
+def extract_content(text: str, instruction_end: int) -> str:
+    """Return the words after the instruction. A topic ("write about the match") is not a message."""
+    if instruction_end == 0:
+        return text.strip()
+    content_start = _skip_match(CONNECTOR_PATTERN, text, instruction_end)
+    instruction = text[:content_start].lower()
+    content = re.sub(r"""^(["'])([^"]*)\1$""", r"\2", text[content_start:].strip())
+    if not re.search(r"\w", content):
+        return ""
+    if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
+        return content
+    if TOPIC_PATTERN.match(content):
+        noun = "reminder" if "remind" in instruction else "warning" if "warn" in instruction else None
+        return f"A {noun} {content}" if noun else ""
+    is_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|who|what|for) ", content)
+    if is_question or REPORTED_REQUEST_PATTERN.match(content):
+        return f"I'm asking everyone {content}"
+    return re.sub("(?i)^to ", "", content)
+
+
 def read_prompt(prompt: str, team_name: str) -> str:
     """Return what a prompt of the alert composer says, without an opening such as "tell everyone that"."""
-    text = re.sub(
-        r"(?i)^(?:please |(?:can|could) you )+(?=tell|let|remind|ask)", "", normalize_punctuation(prompt)
-    )
+    text = normalize_punctuation(prompt)
     addressee = find_addressee(text, [NamedRecord(uuid4(), team_name)])
-    content = extract_content(text, addressee if addressee and addressee.verb_start == 0 else None)
+    # "Give everyone a copy" and "update the team calendar" are messages, not instructions.
+    is_instruction = (
+        addressee
+        and addressee.verb_start == _skip_match(POLITE_OPENING_PATTERN, text, 0)
+        and (
+            compile_words(SPEECH_VERB).match(text, addressee.verb_start)
+            or EXPLICIT_CONNECTOR_PATTERN.match(text, addressee.span[1])
+        )
+    )
+    content = extract_content(text, find_instruction_end(text, addressee if is_instruction else None))
     if not any(character.isalnum() for character in content):
         raise ApiError("empty_prompt", f"prompt={prompt!r} has nothing to tell the team", "prompt")
     return content

@@ -113,7 +113,7 @@ def _read_alert_changes(card: TeamAlertCard, text: str, context: UserContext) ->
     if len(named_teams := match_name(remove_filler(remainder), context.teams)) == 1:
         teams, remainder = named_teams, ""
     if teams and (tone, teams[0].id) != (card.tone, card.team_id):
-        message = compose_drafts(card.prompt, teams[0].name, context.dates).get_message(tone)
+        message = compose_drafts(card.prompt, teams[0].name).get_message(tone)
         changes |= {"team_id": teams[0].id, "tone": tone, "is_urgent": tone == "urgent", "message": message}
     return changes | {"channels": choose_channels(channels or card.channels, True, False, context)}, remainder
 
@@ -183,6 +183,8 @@ def _read_changes(card: Card, message: str, context: UserContext) -> tuple[Chang
             return _read_expense_changes(card, text, context)
         case TeamAlertCard():
             return _read_alert_changes(card, text, context)
+        case _:
+            return {}, text
 
 
 def _resembles_new_command(message: str, card: Card, context: UserContext) -> bool:

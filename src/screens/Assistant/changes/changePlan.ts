@@ -2,10 +2,16 @@ import type { AppThunk } from '@/app/store';
 import type { ToastProps } from '@/components';
 import type { ScopeRequest } from '@/components/calendar/EditScopeSheet';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import type { EditScope, OccurrenceReference } from '@/domain/calendar/seriesEdits';
+import type {
+  EditScope,
+  OccurrenceReference,
+} from '@/domain/calendar/seriesEdits';
 import type { DueValue } from '@/domain/tasks/task';
 import { getLocalDate, getLocalTime, MINUTE_MS } from '@/domain/time';
-import type { AssistantCard, ChangeSnapshot } from '@/redux/assistant/assistant';
+import type {
+  AssistantCard,
+  ChangeSnapshot,
+} from '@/redux/assistant/assistant';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
 import { formatClockTime, formatDate } from '@/text/dates';
 

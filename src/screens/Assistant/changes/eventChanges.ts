@@ -1,27 +1,56 @@
 import type { RootState } from '@/app/store';
 import { deleteEventDates } from '@/components/attendance/useDeleteEvent';
 import { createDateRange } from '@/domain/calendar/dateRanges';
-import { getEditableOccurrence, listDroppedOverrides, listEditScopes } from '@/domain/calendar/editScopes';
-import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
-import { findCurrentDate, findSeriesDate, listDatesInInterval, type EventDate } from '@/domain/teams/eventDates';
-import { combineDateAndTime, fromWallClock, getLocalDate, toWallClock } from '@/domain/time';
 import {
-  createEventFormValues, getEventChanges, getRuleForStart, hasStartPassed, isAttendeeRemindedOnSave, type EventFormValues,
+  getEditableOccurrence,
+  listDroppedOverrides,
+  listEditScopes,
+} from '@/domain/calendar/editScopes';
+import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
+import {
+  findCurrentDate,
+  findSeriesDate,
+  listDatesInInterval,
+  type EventDate,
+} from '@/domain/teams/eventDates';
+import {
+  combineDateAndTime,
+  fromWallClock,
+  getLocalDate,
+  toWallClock,
+} from '@/domain/time';
+import {
+  createEventFormValues,
+  getEventChanges,
+  getRuleForStart,
+  hasStartPassed,
+  isAttendeeRemindedOnSave,
+  type EventFormValues,
 } from '@/forms/eventForm';
 import { createEventSchema } from '@/forms/eventSchema';
 import { findValidationError } from '@/forms/findValidationError';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { selectSeries } from '@/redux/events/eventSelectors';
 import { makeUndoable } from '@/redux/sync/writeQueue';
-import { getAttendeeId, selectAttendeeNamesById } from '@/redux/teams/attendance';
+import {
+  getAttendeeId,
+  selectAttendeeNamesById,
+} from '@/redux/teams/attendance';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
 import { formatInterval } from '@/text/calendar';
 import { formatDate } from '@/text/dates';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { OWNER_ONLY_LABEL } from '../recipients';
 import {
-  addToast, ALREADY_MOVED, DELETED, moveDue, TIME_PASSED, toDateAndTime,
-  type ChangeCard, type PlanContext, type PlanResult,
+  addToast,
+  ALREADY_MOVED,
+  DELETED,
+  moveDue,
+  TIME_PASSED,
+  toDateAndTime,
+  type ChangeCard,
+  type PlanContext,
+  type PlanResult,
 } from './changePlan';
 
 function findTargetDate(
@@ -31,7 +60,9 @@ function findTargetDate(
 ): EventDate | undefined {
   if (occurrenceKey) {
     // The date that identifies a single event changes when it is moved.
-    return series.some(isInSeries) ? findSeriesDate(series, occurrenceKey) : findCurrentDate(series, now);
+    return series.some(isInSeries)
+      ? findSeriesDate(series, occurrenceKey)
+      : findCurrentDate(series, now);
   }
   return card.date
     ? listDatesInInterval(series, createDateRange(card.date))[0]
@@ -39,11 +70,17 @@ function findTargetDate(
 }
 
 function describeTimes(values: EventFormValues): string {
-  const [firstDate, lastDate] = [values.startAt, values.endAt - 1].map(instant => formatDate(getLocalDate(instant)));
+  const [firstDate, lastDate] = [values.startAt, values.endAt - 1].map(
+    instant => formatDate(getLocalDate(instant)),
+  );
   if (values.isAllDay) {
-    return firstDate === lastDate ? `${firstDate}, all day` : `${firstDate} – ${lastDate}`;
+    return firstDate === lastDate
+      ? `${firstDate}, all day`
+      : `${firstDate} – ${lastDate}`;
   }
-  return firstDate === lastDate ? `${firstDate}, ${formatInterval(values)}` : formatInterval(values);
+  return firstDate === lastDate
+    ? `${firstDate}, ${formatInterval(values)}`
+    : formatInterval(values);
 }
 
 /** Keeps the event's length unless `card` states an end. */
@@ -75,7 +112,10 @@ export function planEventChange(
     return { reason: 'It isn’t in your calendar on that date.' };
   }
   const { event } = occurrence;
-  const saved = createEventFormValues(getEditableOccurrence(series, occurrence), { now, timeZone });
+  const saved = createEventFormValues(
+    getEditableOccurrence(series, occurrence),
+    { now, timeZone },
+  );
   const isAnnounced = selectIsEventAnnounced(state, event.id, now);
   const attendeeName = selectAttendeeNamesById(state).get(getAttendeeId(event));
   const subject = {
@@ -102,7 +142,10 @@ export function planEventChange(
   }
 
   const times = moveTimes(saved, card);
-  const repeatRule = getRuleForStart(saved, times.startAt, timeZone, { values: saved, originalDate: occurrence.date });
+  const repeatRule = getRuleForStart(saved, times.startAt, timeZone, {
+    values: saved,
+    originalDate: occurrence.date,
+  });
   const values = { ...saved, ...times, repeatRule };
   const changes = getEventChanges(values, saved, timeZone);
   const scopes = listEditScopes(series, occurrence, changes);
@@ -119,23 +162,32 @@ export function planEventChange(
   if (hasStartPassed(values, now)) {
     return TIME_PASSED;
   }
-  const sendsReminder = Boolean(attendeeName) && isAttendeeRemindedOnSave(values, saved, now);
+  const sendsReminder =
+    Boolean(attendeeName) && isAttendeeRemindedOnSave(values, saved, now);
   return {
     ...subject,
     after: describeTimes(values),
-    notes: [sendsReminder && !isAnnounced && 'It starts so soon that one reminder goes out when you confirm.'],
+    notes: [
+      sendsReminder &&
+        !isAnnounced &&
+        'It starts so soon that one reminder goes out when you confirm.',
+    ],
     eventQuestions: {
       ...questions,
       action: 'save',
       scopes,
-      listDroppedOverrides: scope => listDroppedOverrides(series, occurrence, scope, changes),
+      listDroppedOverrides: scope =>
+        listDroppedOverrides(series, occurrence, scope, changes),
       announcesMove: isAnnounced,
       newInterval: values.isAllDay ? undefined : times,
     },
     buildAction(scope) {
       const update = updateOccurrences(occurrence, scope, changes);
       // A message that has gone out cannot be undone.
-      return addToast('Event moved', isAnnounced || sendsReminder ? update : makeUndoable(update));
+      return addToast(
+        'Event moved',
+        isAnnounced || sendsReminder ? update : makeUndoable(update),
+      );
     },
   };
 }

@@ -4,7 +4,12 @@ import type { Space } from '@/domain/money/types';
 import { getLocalDate } from '@/domain/time';
 import { buildBillFields, buildBillValues } from '@/forms/billForm';
 import { payBill } from '@/redux/bills/billPayments';
-import { billSelectors, deleteBill, selectBillSpace, updateBill } from '@/redux/bills/bills';
+import {
+  billSelectors,
+  deleteBill,
+  selectBillSpace,
+  updateBill,
+} from '@/redux/bills/bills';
 import { categorySelectors, updateCategory } from '@/redux/money/categories';
 import { spaceSelectors } from '@/redux/money/spaces';
 import { makeUndoable } from '@/redux/sync/writeQueue';
@@ -12,8 +17,17 @@ import { formatDate } from '@/text/dates';
 import { formatMoney } from '@/text/money';
 import { getSpaceRecipients } from '../recipients';
 import {
-  addToast, ALREADY_MOVED, DELETED, isRefusal, moveDue,
-  type BudgetCard, type ChangeCard, type ChangeEffect, type PlanContext, type PlanResult, type Refusal,
+  addToast,
+  ALREADY_MOVED,
+  DELETED,
+  isRefusal,
+  moveDue,
+  type BudgetCard,
+  type ChangeCard,
+  type ChangeEffect,
+  type PlanContext,
+  type PlanResult,
+  type Refusal,
 } from './changePlan';
 
 function planPayment(
@@ -59,7 +73,8 @@ function planDueDateChange(
   if (card.action === 'skip') {
     return {
       after: 'Skipped, with no expense',
-      buildAction: () => addToast(`${bill.name} skipped`, payBill(dueBill, null)),
+      buildAction: () =>
+        addToast(`${bill.name} skipped`, payBill(dueBill, null)),
     };
   }
   const { date } = moveDue({ date: dueDate, time: null }, card);
@@ -71,7 +86,8 @@ function planDueDateChange(
   return {
     after: `Due ${formatDate(date)}`,
     notes: [bill.repeat_rule !== null && 'Its later dates move with it.'],
-    buildAction: () => addToast(`${bill.name} moved`, makeUndoable(updateBill(bill.id, fields))),
+    buildAction: () =>
+      addToast(`${bill.name} moved`, makeUndoable(updateBill(bill.id, fields))),
   };
 }
 
@@ -101,14 +117,20 @@ export function planBillChange(
       buildAction: () => addToast('Bill deleted', deleteBill(bill)),
     };
   }
-  if (!dueDate || (occurrenceKey && occurrenceKey <= (bill.paid_through ?? ''))) {
+  if (
+    !dueDate ||
+    (occurrenceKey && occurrenceKey <= (bill.paid_through ?? ''))
+  ) {
     return { reason: 'It’s already paid or skipped.' };
   }
   const effect = planDueDateChange({ bill, dueDate }, space, card, now);
   return isRefusal(effect) ? effect : { ...subject, ...effect };
 }
 
-export function planBudgetChange(state: RootState, card: BudgetCard): PlanResult {
+export function planBudgetChange(
+  state: RootState,
+  card: BudgetCard,
+): PlanResult {
   const { category_id: categoryId, monthly_budget } = card;
   const category = categorySelectors.selectById(state, categoryId);
   const space = spaceSelectors.selectById(state, card.space_id);
@@ -116,7 +138,9 @@ export function planBudgetChange(state: RootState, card: BudgetCard): PlanResult
     return DELETED;
   }
   const describeBudget = (budget: number | null) =>
-    budget === null ? 'No budget' : `${formatMoney(budget, space.currency)} a month`;
+    budget === null
+      ? 'No budget'
+      : `${formatMoney(budget, space.currency)} a month`;
   const after = describeBudget(monthly_budget);
   if (category.monthly_budget === monthly_budget) {
     return { reason: `${category.name} already has ${after}.` };
@@ -128,6 +152,9 @@ export function planBudgetChange(state: RootState, card: BudgetCard): PlanResult
     after,
     recipients: getSpaceRecipients(space),
     buildAction: () =>
-      addToast('Budget saved', makeUndoable(updateCategory(categoryId, { monthly_budget }))),
+      addToast(
+        'Budget saved',
+        makeUndoable(updateCategory(categoryId, { monthly_budget })),
+      ),
   };
 }

@@ -7,7 +7,15 @@ import { reminderSelectors } from '@/redux/reminders/reminders';
 import { formatDate } from '@/text/dates';
 import { getMessageTitle } from '@/text/leads';
 import { selectReminderRecipients } from '../recipients';
-import { addToast, DELETED, TIME_PASSED, toDateAndTime, type ChangeCard, type PlanContext, type PlanResult } from './changePlan';
+import {
+  addToast,
+  DELETED,
+  TIME_PASSED,
+  toDateAndTime,
+  type ChangeCard,
+  type PlanContext,
+  type PlanResult,
+} from './changePlan';
 
 /** Pauses or resumes one reminder, or all of a contact's. */
 export function planPauseChange(
@@ -32,7 +40,10 @@ export function planPauseChange(
     before: isPaused ? describePause(getPauseEnd(target)) : 'Not paused',
     ...(isContact(target)
       ? { title: `${target.name}’s reminders`, recipients: target.name }
-      : { title: getMessageTitle(target), recipients: selectReminderRecipients(state, target) }),
+      : {
+          title: getMessageTitle(target),
+          recipients: selectReminderRecipients(state, target),
+        }),
   };
 
   if (card.action === 'resume') {
@@ -40,7 +51,9 @@ export function planPauseChange(
       .flatMap(id => contactSelectors.selectById(state, id) ?? [])
       .filter(contact => hasCurrentPause(contact, now))
       .map(({ name }) => `All of ${name}’s reminders are paused.`);
-    const toast = isOnline ? 'Resumed from the next reminder' : 'Resumes when you’re online';
+    const toast = isOnline
+      ? 'Resumed from the next reminder'
+      : 'Resumes when you’re online';
     return isPaused
       ? {
           ...subject,
@@ -51,7 +64,9 @@ export function planPauseChange(
       : { reason: pausedNotes[0] ?? 'There is no pause to end.' };
   }
 
-  const endAt = card.new_date ? getDayStart(card.new_date, target.time_zone) : Infinity;
+  const endAt = card.new_date
+    ? getDayStart(card.new_date, target.time_zone)
+    : Infinity;
   if (endAt <= now) {
     return TIME_PASSED;
   }
@@ -67,6 +82,9 @@ export function planPauseChange(
       isContact(target) && 'Team and appointment messages still go out.',
     ],
     buildAction: () =>
-      addToast(isOnline ? after : 'Pauses when you’re online', pauseTarget(target, endAt)),
+      addToast(
+        isOnline ? after : 'Pauses when you’re online',
+        pauseTarget(target, endAt),
+      ),
   };
 }

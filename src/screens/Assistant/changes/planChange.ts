@@ -8,7 +8,14 @@ import {
   snapshotTaken,
   type ChangeSnapshot,
 } from '@/redux/assistant/assistant';
-import { isRefusal, type BudgetCard, type ChangeCard, type ChangePlan, type PlanContext, type PlanResult } from './changePlan';
+import {
+  isRefusal,
+  type BudgetCard,
+  type ChangeCard,
+  type ChangePlan,
+  type PlanContext,
+  type PlanResult,
+} from './changePlan';
 import { planEventChange } from './eventChanges';
 import { planBillChange, planBudgetChange } from './moneyChanges';
 import { planPauseChange } from './pauseChanges';
@@ -33,7 +40,10 @@ export function planChange(
     return planBudgetChange(state, card);
   }
   const occurrenceKey = state.assistant.changeSnapshots[card.id]?.occurrenceKey;
-  return PLANNERS_BY_KIND[card.target_kind](state, card, { ...context, occurrenceKey });
+  return PLANNERS_BY_KIND[card.target_kind](state, card, {
+    ...context,
+    occurrenceKey,
+  });
 }
 
 /** Compares everything but the functions. */

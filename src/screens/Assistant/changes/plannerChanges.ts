@@ -11,8 +11,16 @@ import { formatDate } from '@/text/dates';
 import { describeHabitSchedule } from '@/text/habits';
 import { OWNER_ONLY_LABEL } from '../recipients';
 import {
-  addToast, ALREADY_DONE, ALREADY_MOVED, ALREADY_SKIPPED, DELETED, formatDue, moveDue,
-  type ChangeCard, type PlanContext, type PlanResult,
+  addToast,
+  ALREADY_DONE,
+  ALREADY_MOVED,
+  ALREADY_SKIPPED,
+  DELETED,
+  formatDue,
+  moveDue,
+  type ChangeCard,
+  type PlanContext,
+  type PlanResult,
 } from './changePlan';
 
 export function planTaskChange(
@@ -47,7 +55,8 @@ export function planTaskChange(
       ...subject,
       after: 'Done',
       notes: nextDue ? [`The next one is due ${formatDue(nextDue)}.`] : [],
-      buildAction: () => addToast('Task done', makeUndoable(completeTask(task.id))),
+      buildAction: () =>
+        addToast('Task done', makeUndoable(completeTask(task.id))),
     };
   }
   const movedDue = moveDue(due ?? { date: today, time: null }, card);
@@ -58,7 +67,10 @@ export function planTaskChange(
     ...subject,
     after: `Due ${formatDue(movedDue)}`,
     buildAction: () =>
-      addToast('Task moved', makeUndoable(updateTask(task.id, toDueFields(movedDue)))),
+      addToast(
+        'Task moved',
+        makeUndoable(updateTask(task.id, toDueFields(movedDue))),
+      ),
   };
 }
 
@@ -71,7 +83,11 @@ export function planHabitChange(
   if (!habit) {
     return DELETED;
   }
-  const subject = { recordId: habit.id, title: habit.name, recipients: OWNER_ONLY_LABEL };
+  const subject = {
+    recordId: habit.id,
+    title: habit.name,
+    recipients: OWNER_ONLY_LABEL,
+  };
   if (card.action === 'delete') {
     return {
       ...subject,
@@ -96,6 +112,7 @@ export function planHabitChange(
     occurrenceKey: date,
     before: `${formatDate(date)}: ${currentStatus ? 'skipped' : 'open'}`,
     after,
-    buildAction: () => addToast(after, makeUndoable(setCheckIn(habit, date, status))),
+    buildAction: () =>
+      addToast(after, makeUndoable(setCheckIn(habit, date, status))),
   };
 }

@@ -1,13 +1,31 @@
 import type { RootState } from '@/app/store';
 import { getOccurrenceId } from '@/domain/reminders/occurrences';
-import { getItemExpiryTime, type ReminderItem } from '@/domain/reminders/reminderList';
+import {
+  getItemExpiryTime,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
 import { listTodayChanges } from '@/domain/reminders/todayChanges';
 import { combineDateAndTime, MINUTE_MS } from '@/domain/time';
-import { changeTime, createScheduleValues, hasPassedTime, replaceWithheldSlots, toScheduleFields, type ScheduleValues } from '@/forms/reminderSchedule';
+import {
+  changeTime,
+  createScheduleValues,
+  hasPassedTime,
+  replaceWithheldSlots,
+  toScheduleFields,
+  type ScheduleValues,
+} from '@/forms/reminderSchedule';
 import { findSnoozeError } from '@/forms/snoozeError';
-import { selectOccurrencesByReminderId, skipOccurrence, snoozeOccurrence } from '@/redux/reminders/occurrences';
+import {
+  selectOccurrencesByReminderId,
+  skipOccurrence,
+  snoozeOccurrence,
+} from '@/redux/reminders/occurrences';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
-import { deleteReminder, reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
+import {
+  deleteReminder,
+  reminderSelectors,
+  updateReminder,
+} from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import type { Reminder } from '@/services/api/types';
 import { getMessageTitle } from '@/text/leads';
@@ -15,14 +33,30 @@ import { describeReminderSchedule } from '@/text/repeatRules';
 import { describeTodayChange } from '@/text/todayChanges';
 import { selectReminderRecipients } from '../recipients';
 import {
-  addToast, ALREADY_DONE, ALREADY_MOVED, ALREADY_SKIPPED, DELETED, formatDue, isRefusal, moveDue, TIME_PASSED, toDateAndTime,
-  type ChangeCard, type ChangeEffect, type PlanContext, type PlanResult, type Refusal,
+  addToast,
+  ALREADY_DONE,
+  ALREADY_MOVED,
+  ALREADY_SKIPPED,
+  DELETED,
+  formatDue,
+  isRefusal,
+  moveDue,
+  TIME_PASSED,
+  toDateAndTime,
+  type ChangeCard,
+  type ChangeEffect,
+  type PlanContext,
+  type PlanResult,
+  type Refusal,
 } from './changePlan';
 import { planPauseChange } from './pauseChanges';
 import { getOccurrenceKey, isInHours, selectTargetItem } from './reminderItems';
 
 function describeSchedule(reminder: Reminder, now: number): string {
-  const isSingle = !reminder.repeat_rule && !reminder.lead && reminder.times_of_day.length <= 1;
+  const isSingle =
+    !reminder.repeat_rule &&
+    !reminder.lead &&
+    reminder.times_of_day.length <= 1;
   return isSingle
     ? formatDue(toDateAndTime(Date.parse(reminder.due_at)))
     : describeReminderSchedule(reminder, now);
@@ -36,14 +70,24 @@ function planScheduleChange(
   now: number,
 ): ChangeEffect | Refusal {
   const context = { now, savedSchedule: reminder };
-  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const occurrences =
+    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
   const listChanges = (values: ScheduleValues) =>
-    listTodayChanges(reminder, { ...reminder, ...toScheduleFields(values, context) }, occurrences, now);
+    listTodayChanges(
+      reminder,
+      { ...reminder, ...toScheduleFields(values, context) },
+      occurrences,
+      now,
+    );
 
   const saved = createScheduleValues(reminder);
-  const [entry, ...otherEntries] = saved.timesOfDay.filter(({ time }) => isInHours(time, card));
+  const [entry, ...otherEntries] = saved.timesOfDay.filter(({ time }) =>
+    isInHours(time, card),
+  );
   if (!entry || otherEntries.length > 0) {
-    return { reason: 'I can’t tell which of its times to move. Open it to choose.' };
+    return {
+      reason: 'I can’t tell which of its times to move. Open it to choose.',
+    };
   }
   const { date, time } = moveDue({ date: saved.date, time: entry.time }, card);
   if (date === saved.date && time === entry.time) {
@@ -52,7 +96,9 @@ function planScheduleChange(
   let values = changeTime(saved, { ...entry, time: time! }, context);
   if (!reminder.repeat_rule) {
     values = { ...values, date };
-    const pastChanges = listChanges(values).filter(change => change.scheduledAt <= now);
+    const pastChanges = listChanges(values).filter(
+      change => change.scheduledAt <= now,
+    );
     values = replaceWithheldSlots(values, pastChanges, occurrences);
   }
   if (hasPassedTime(values, context)) {
@@ -63,13 +109,23 @@ function planScheduleChange(
   return {
     after: describeSchedule({ ...reminder, ...fields }, now),
     notes: reminder.repeat_rule
-      ? listChanges(values).map(change => describeTodayChange(change, zone, zone))
+      ? listChanges(values).map(change =>
+          describeTodayChange(change, zone, zone),
+        )
       : [],
-    buildAction: () => addToast('Reminder moved', makeUndoable(updateReminder(reminder.id, fields))),
+    buildAction: () =>
+      addToast(
+        'Reminder moved',
+        makeUndoable(updateReminder(reminder.id, fields)),
+      ),
   };
 }
 
-function planSnooze(item: ReminderItem, card: ChangeCard, now: number): ChangeEffect | Refusal {
+function planSnooze(
+  item: ReminderItem,
+  card: ChangeCard,
+  now: number,
+): ChangeEffect | Refusal {
   const zone = item.reminder.time_zone;
   const startAt = Math.max(now, item.dueAt);
   const until = card.shift_minutes
@@ -87,11 +143,16 @@ function planSnooze(item: ReminderItem, card: ChangeCard, now: number): ChangeEf
   return {
     after,
     notes: [item.reminder.repeat_rule !== null && 'The other dates stay.'],
-    buildAction: () => addToast(after, makeUndoable(snoozeOccurrence(item, until))),
+    buildAction: () =>
+      addToast(after, makeUndoable(snoozeOccurrence(item, until))),
   };
 }
 
-function planOccurrenceChange(item: ReminderItem, card: ChangeCard, now: number): ChangeEffect | Refusal {
+function planOccurrenceChange(
+  item: ReminderItem,
+  card: ChangeCard,
+  now: number,
+): ChangeEffect | Refusal {
   switch (item.occurrence?.status) {
     case 'acknowledged':
       return ALREADY_DONE;
@@ -102,9 +163,15 @@ function planOccurrenceChange(item: ReminderItem, card: ChangeCard, now: number)
   }
   switch (card.action) {
     case 'complete':
-      return { after: 'Done', buildAction: () => addToast('Marked done', confirmOccurrence(item)) };
+      return {
+        after: 'Done',
+        buildAction: () => addToast('Marked done', confirmOccurrence(item)),
+      };
     case 'skip':
-      return { after: 'Skipped once', buildAction: () => addToast('Skipped once', skipOccurrence(item)) };
+      return {
+        after: 'Skipped once',
+        buildAction: () => addToast('Skipped once', skipOccurrence(item)),
+      };
     default:
       return planSnooze(item, card, now);
   }
@@ -114,7 +181,11 @@ function planOccurrenceChange(item: ReminderItem, card: ChangeCard, now: number)
 function movesSchedule(reminder: Reminder, card: ChangeCard): boolean {
   const shiftsByDays = Math.abs(card.shift_minutes ?? 0) >= 24 * 60;
   const namesDay = card.date !== null || card.new_date !== null || shiftsByDays;
-  return card.action === 'move' && !reminder.lead && !(reminder.repeat_rule && namesDay);
+  return (
+    card.action === 'move' &&
+    !reminder.lead &&
+    !(reminder.repeat_rule && namesDay)
+  );
 }
 
 export function planReminderChange(

@@ -5,8 +5,15 @@ import { listReminderItemsInInterval } from '@/domain/calendar/reminderOccurrenc
 import { sortByNumber } from '@/domain/collections';
 import { isOpen } from '@/domain/reminders/occurrences';
 import { findNextSentOccurrence } from '@/domain/reminders/pauses';
-import { createPlannedItem, createReminderItem, type ReminderItem } from '@/domain/reminders/reminderList';
-import { findPlannedOccurrence, findStoredOccurrence } from '@/domain/reminders/schedule';
+import {
+  createPlannedItem,
+  createReminderItem,
+  type ReminderItem,
+} from '@/domain/reminders/reminderList';
+import {
+  findPlannedOccurrence,
+  findStoredOccurrence,
+} from '@/domain/reminders/schedule';
 import { addDays, getLocalDate, getLocalTime, HOUR_MS } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
@@ -46,7 +53,10 @@ function listDayItems(
   date: string,
 ): ReminderItem[] {
   const zone = reminder.time_zone;
-  const day = { startAt: getDayStart(date, zone), endAt: getDayStart(addDays(date, 1), zone) };
+  const day = {
+    startAt: getDayStart(date, zone),
+    endAt: getDayStart(addDays(date, 1), zone),
+  };
   return sortByNumber(
     listReminderItemsInInterval(reminder, day, occurrences),
     item => item.dueAt,
@@ -67,26 +77,39 @@ export function selectTargetItem(
   card: ChangeCard,
   { now, occurrenceKey }: PlanContext,
 ): ReminderItem | undefined {
-  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const occurrences =
+    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
   if (occurrenceKey) {
     return findItemByKey(reminder, occurrences, occurrenceKey);
   }
   const today = getLocalDate(now, reminder.time_zone);
-  const listItems = (date: string) => listDayItems(reminder, occurrences, card, date);
+  const listItems = (date: string) =>
+    listDayItems(reminder, occurrences, card, date);
   const items = listItems(card.date ?? today);
   if (card.action === 'complete' && (reminder.repeat_rule || reminder.lead)) {
-    const dueItems = items.filter(item => item.scheduledAt <= now + EARLY_COMPLETION_MS);
+    const dueItems = items.filter(
+      item => item.scheduledAt <= now + EARLY_COMPLETION_MS,
+    );
     return dueItems.at(-1) ?? items.find(item => item.key.local_date <= today);
   }
   if (card.date && card.action !== 'complete') {
     return items.find(isItemOpen) ?? items.at(-1);
   }
-  const next = findNextSentOccurrence(reminder, occurrences, selectContactsById(state), now);
+  const next = findNextSentOccurrence(
+    reminder,
+    occurrences,
+    selectContactsById(state),
+    now,
+  );
   if (card.hours && reminder.repeat_rule) {
     const nextDate = next?.key.local_date ?? today;
-    return [today, nextDate, addDays(nextDate, 1)].flatMap(listItems).find(isItemOpen);
+    return [today, nextDate, addDays(nextDate, 1)]
+      .flatMap(listItems)
+      .find(isItemOpen);
   }
-  const storedItems = occurrences.map(occurrence => createReminderItem(reminder, occurrence));
+  const storedItems = occurrences.map(occurrence =>
+    createReminderItem(reminder, occurrence),
+  );
   const openItems = [
     ...storedItems.filter(isItemOpen),
     ...(next ? [createPlannedItem(reminder, next)] : []),

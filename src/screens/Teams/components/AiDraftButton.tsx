@@ -18,6 +18,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Schemas } from '@/services/api/types';
 import { useStyles } from './AiDraftButton.styles';
 
@@ -62,6 +63,11 @@ export function AiDraftButton({
     setDrafts(await api.call('post', '/ai/alert-drafts', { body }));
   });
 
+  const promptError =
+    request.errorMessage === getErrorCodeMessage('empty_prompt')
+      ? request.errorMessage
+      : undefined;
+
   function chooseDraft(message: string): void {
     setEditedPrompt(prompt);
     sheet.close();
@@ -92,7 +98,7 @@ export function AiDraftButton({
             error={
               isTooLong
                 ? `Keep it to ${MAX_PROMPT_LENGTH} characters.`
-                : undefined
+                : promptError
             }
           />
           {!isOnline && (
@@ -103,7 +109,7 @@ export function AiDraftButton({
               message="You can still write the message yourself."
             />
           )}
-          {isOnline && request.errorMessage && (
+          {isOnline && request.errorMessage && !promptError && (
             <Banner
               title="Drafting isn’t available right now"
               message="Try again, or write the message yourself."

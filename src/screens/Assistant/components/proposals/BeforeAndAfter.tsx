@@ -8,7 +8,11 @@ interface BeforeAndAfterProps {
   isDestructive?: boolean;
 }
 
-export function BeforeAndAfter({ before, after, isDestructive }: BeforeAndAfterProps) {
+export function BeforeAndAfter({
+  before,
+  after,
+  isDestructive,
+}: BeforeAndAfterProps) {
   const styles = useStyles();
   const tone = isDestructive ? 'danger' : 'accent';
   const backgroundColor = useTheme().tones[tone].tint;
@@ -20,7 +24,11 @@ export function BeforeAndAfter({ before, after, isDestructive }: BeforeAndAfterP
         </Text>
         <Text isTabular>{before}</Text>
       </Column>
-      <Column accessible gap={0} style={[styles.comparisonPart, { backgroundColor }]}>
+      <Column
+        accessible
+        gap={0}
+        style={[styles.comparisonPart, { backgroundColor }]}
+      >
         <Text variant="label" color={tone}>
           After
         </Text>

@@ -2,11 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner, Text } from '@/components';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
-import { billSchema, buildBillFields, buildBillValues, DEFAULT_BILL_LEAD } from '@/forms/billForm';
+import {
+  billSchema,
+  buildBillFields,
+  buildBillValues,
+  DEFAULT_BILL_LEAD,
+} from '@/forms/billForm';
 import { findValidationError } from '@/forms/findValidationError';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { billSelectors, createBill, selectBillSpace } from '@/redux/bills/bills';
+import {
+  billSelectors,
+  createBill,
+  selectBillSpace,
+} from '@/redux/bills/bills';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { describeDueDate } from '@/text/bills';
 import { describeLead } from '@/text/leads';
@@ -21,7 +30,9 @@ export function BillProposal({ card, now }: ProposalProps<'bill'>) {
   const navigation = useNavigation();
   const channels = useUser().default_channels;
   const bill = useAppSelector(state => billSelectors.selectById(state, billId));
-  const space = useAppSelector(state => selectBillSpace(state, (bill ?? draft).space_id));
+  const space = useAppSelector(state =>
+    selectBillSpace(state, (bill ?? draft).space_id),
+  );
   if (!space) {
     return <Banner title="This bill’s space isn’t on this phone" />;
   }
@@ -32,7 +43,10 @@ export function BillProposal({ card, now }: ProposalProps<'bill'>) {
     <ProposalCard
       card={card}
       hasRecord={Boolean(bill)}
-      title={joinDetails(fields.name, formatMoney(fields.amount, fields.currency))}
+      title={joinDetails(
+        fields.name,
+        formatMoney(fields.amount, fields.currency),
+      )}
       recipients={getSpaceRecipients(space)}
       details={[
         buildDateChip(describeDueDate(values.dueDate, getLocalDate(now))),

@@ -2,12 +2,26 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import {
-  Button, Card, Chip, Column, FieldError, IconButton, IconTile, ListRow, Row, RowCard, Text,
+  Button,
+  Card,
+  Chip,
+  Column,
+  FieldError,
+  IconButton,
+  IconTile,
+  ListRow,
+  Row,
+  RowCard,
+  Text,
   type ChipProps,
 } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
-  cardDismissed, cardRestored, selectIsAwaitingReply, selectOpenCard, type AssistantCard,
+  cardDismissed,
+  cardRestored,
+  selectIsAwaitingReply,
+  selectOpenCard,
+  type AssistantCard,
 } from '@/redux/assistant/assistant';
 import { useStyles } from '../../AssistantScreen.styles';
 import { getCardAppearance } from '../../cardAppearance';
@@ -32,7 +46,15 @@ interface CardFrameProps {
 
 /** An open card, with Dismiss, Edit and Confirm. */
 export function CardFrame({
-  card, title, tile, recipients, chips = [], error, children, onEdit, onConfirm,
+  card,
+  title,
+  tile,
+  recipients,
+  chips = [],
+  error,
+  children,
+  onEdit,
+  onConfirm,
 }: CardFrameProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -73,22 +95,51 @@ export function CardFrame({
       {children}
       <FieldError message={error} />
       <Row>
-        <Button grows isCompact variant="secondary" label="Edit" disabled={mayBeAmended} onPress={onEdit} style={styles.cardButton} />
-        <Button grows isCompact label="Confirm" disabled={mayBeAmended || Boolean(error)} onPress={onConfirm} style={styles.cardButton} />
+        <Button
+          grows
+          isCompact
+          variant="secondary"
+          label="Edit"
+          disabled={mayBeAmended}
+          onPress={onEdit}
+          style={styles.cardButton}
+        />
+        <Button
+          grows
+          isCompact
+          label="Confirm"
+          disabled={mayBeAmended || Boolean(error)}
+          onPress={onConfirm}
+          style={styles.cardButton}
+        />
       </Row>
     </Card>
   );
 }
 
-export function DismissedRow({ card, title }: { card: AssistantCard; title: string }) {
+export function DismissedRow({
+  card,
+  title,
+}: {
+  card: AssistantCard;
+  title: string;
+}) {
   const dispatch = useAppDispatch();
   return (
     <RowCard>
       <ListRow
         title={title}
         subtitle="Dismissed"
-        leading={<IconTile icon={getCardAppearance(card).icon} tone="neutral" />}
-        trailing={<Button variant="text" label="Undo" onPress={() => dispatch(cardRestored(card.id))} />}
+        leading={
+          <IconTile icon={getCardAppearance(card).icon} tone="neutral" />
+        }
+        trailing={
+          <Button
+            variant="text"
+            label="Undo"
+            onPress={() => dispatch(cardRestored(card.id))}
+          />
+        }
       />
     </RowCard>
   );

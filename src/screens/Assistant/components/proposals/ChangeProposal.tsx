@@ -1,20 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
-import { Banner, IconTile, ListRow, RowCard, showToast, SyncedRow, Text } from '@/components';
+import {
+  Banner,
+  IconTile,
+  ListRow,
+  RowCard,
+  showToast,
+  SyncedRow,
+  Text,
+} from '@/components';
 import { MoveNoticeBanner } from '@/components/attendance/MoveNoticeBanner';
 import { CancellationDialog } from '@/components/attendance/CancellationDialog';
-import { EditScopeSheet, needsScopeChoice } from '@/components/calendar/EditScopeSheet';
+import {
+  EditScopeSheet,
+  needsScopeChoice,
+} from '@/components/calendar/EditScopeSheet';
 import type { EditScope } from '@/domain/calendar/seriesEdits';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectCardStatus, snapshotTaken, type ChangeSnapshot } from '@/redux/assistant/assistant';
+import {
+  selectCardStatus,
+  snapshotTaken,
+  type ChangeSnapshot,
+} from '@/redux/assistant/assistant';
 import { selectHasRecord } from '@/redux/cache/recordLookup';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { getCardAppearance } from '../../cardAppearance';
-import { isRefusal, type ChangePlan, type PlanContext } from '../../changes/changePlan';
-import { confirmChange, isSamePlan, planChange, toSnapshot } from '../../changes/planChange';
+import {
+  isRefusal,
+  type ChangePlan,
+  type PlanContext,
+} from '../../changes/changePlan';
+import {
+  confirmChange,
+  isSamePlan,
+  planChange,
+  toSnapshot,
+} from '../../changes/planChange';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { CardFrame, DismissedRow } from './CardFrame';
 import { openChangedRecord } from './openChangedRecord';
@@ -26,22 +50,36 @@ type ChangeProposalProps = ProposalProps<'change' | 'budget'>;
 /** A change to a saved record. It is planned again whenever the record changes. */
 export function ChangeProposal({ card, now }: ChangeProposalProps) {
   const navigation = useNavigation();
-  const context = { now, timeZone: useServices().platform.device.getTimeZone() };
+  const context = {
+    now,
+    timeZone: useServices().platform.device.getTimeZone(),
+  };
   const status = useAppSelector(state => selectCardStatus(state, card.id));
-  const snapshot = useAppSelector(state => state.assistant.changeSnapshots[card.id]);
+  const snapshot = useAppSelector(
+    state => state.assistant.changeSnapshots[card.id],
+  );
   const plan = useAppSelector(
     state => (status === 'open' ? planChange(state, card, context) : undefined),
     isSamePlan,
   );
   const hasRecord = useAppSelector(state =>
-    selectHasRecord(state, card.kind === 'budget' ? card.category_id : card.target_id),
+    selectHasRecord(
+      state,
+      card.kind === 'budget' ? card.category_id : card.target_id,
+    ),
   );
   const isRejected = useAppSelector(
-    state => snapshot && selectUnsentMutation(state, snapshot.recordId)?.status === 'rejected',
+    state =>
+      snapshot &&
+      selectUnsentMutation(state, snapshot.recordId)?.status === 'rejected',
   );
   const appearance = getCardAppearance(card);
-  const title = snapshot?.title ?? (card.kind === 'change' ? card.target_name : appearance.title);
-  const openRecord = hasRecord ? () => openChangedRecord(navigation, card, snapshot) : undefined;
+  const title =
+    snapshot?.title ??
+    (card.kind === 'change' ? card.target_name : appearance.title);
+  const openRecord = hasRecord
+    ? () => openChangedRecord(navigation, card, snapshot)
+    : undefined;
 
   if (status === 'saved' && snapshot) {
     return (
@@ -74,7 +112,9 @@ export function ChangeProposal({ card, now }: ChangeProposalProps) {
       </RowCard>
     );
   }
-  return <OpenChange card={card} plan={plan} snapshot={snapshot} context={context} />;
+  return (
+    <OpenChange card={card} plan={plan} snapshot={snapshot} context={context} />
+  );
 }
 
 interface OpenChangeProps {
@@ -93,10 +133,16 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
   const { eventQuestions: questions } = plan;
   const scopeRequest = questions && {
     ...questions,
-    applyScope: questions.confirmsCancellation ? setCancelledScope : applyChange,
+    applyScope: questions.confirmsCancellation
+      ? setCancelledScope
+      : applyChange,
   };
-  const asksForScope = scopeRequest !== undefined && needsScopeChoice(scopeRequest);
-  const noteText = [...(plan.notes ?? []), asksForScope && 'It repeats, so you choose the dates next.']
+  const asksForScope =
+    scopeRequest !== undefined && needsScopeChoice(scopeRequest);
+  const noteText = [
+    ...(plan.notes ?? []),
+    asksForScope && 'It repeats, so you choose the dates next.',
+  ]
     .filter(Boolean)
     .join(' ');
   const hasRecordChanged = (['title', 'before', 'recipients'] as const).some(
@@ -137,18 +183,32 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
         onConfirm={startConfirmation}
       >
         {hasRecordChanged && (
-          <Banner title="This has changed since you asked" message="The card shows it as it is now." />
+          <Banner
+            title="This has changed since you asked"
+            message="The card shows it as it is now."
+          />
         )}
-        <BeforeAndAfter before={plan.before} after={plan.after} isDestructive={card.kind === 'change' && card.action === 'delete'} />
+        <BeforeAndAfter
+          before={plan.before}
+          after={plan.after}
+          isDestructive={card.kind === 'change' && card.action === 'delete'}
+        />
         {noteText !== '' && (
           <Text variant="caption" color="muted">
             {noteText}
           </Text>
         )}
-        {questions?.newInterval && <OverlapBanner interval={questions.newInterval} ignoredRecordId={plan.recordId} />}
+        {questions?.newInterval && (
+          <OverlapBanner
+            interval={questions.newInterval}
+            ignoredRecordId={plan.recordId}
+          />
+        )}
         {questions?.announcesMove && <MoveNoticeBanner />}
       </CardFrame>
-      {scopeRequest && scopeSheet.isOpen && <EditScopeSheet {...scopeRequest} onClose={scopeSheet.close} />}
+      {scopeRequest && scopeSheet.isOpen && (
+        <EditScopeSheet {...scopeRequest} onClose={scopeSheet.close} />
+      )}
       {questions && cancelledScope && (
         <CancellationDialog
           occurrence={questions.occurrence}

@@ -10,11 +10,21 @@ import { hasBookingConfirmation } from '@/domain/teams/attendance';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { createEvent, eventSelectors } from '@/redux/events/events';
-import { getAttendeeId, selectAttendeeContacts, selectAttendeeNamesById, selectDefaultAttendeeFields } from '@/redux/teams/attendance';
+import {
+  getAttendeeId,
+  selectAttendeeContacts,
+  selectAttendeeNamesById,
+  selectDefaultAttendeeFields,
+} from '@/redux/teams/attendance';
 import { formatInterval } from '@/text/calendar';
 import { formatMoney } from '@/text/money';
 import { formatPeriod } from '@/text/periods';
-import { createEventFormValues, hasStartPassed, isAttendeeRemindedOnSave, type EventFormValues } from '@/forms/eventForm';
+import {
+  createEventFormValues,
+  hasStartPassed,
+  isAttendeeRemindedOnSave,
+  type EventFormValues,
+} from '@/forms/eventForm';
 import { createEventSchema } from '@/forms/eventSchema';
 import { OWNER_ONLY_LABEL } from '../../recipients';
 import { buildDateChip, buildRepeatChip } from './detailChips';
@@ -25,7 +35,9 @@ import { ProposalCard, type ProposalProps } from './ProposalCard';
 export function EventProposal({ card, now }: ProposalProps<'event'>) {
   const { kind, id: eventId, ...cardFields } = card;
   const navigation = useNavigation();
-  const event = useAppSelector(state => eventSelectors.selectById(state, eventId));
+  const event = useAppSelector(state =>
+    eventSelectors.selectById(state, eventId),
+  );
   const attendees = useAppSelector(
     state => selectDefaultAttendeeFields(state, card),
     (first, second) => JSON.stringify(first) === JSON.stringify(second),
@@ -39,7 +51,10 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
     first_day: getLocalDate(interval.startAt),
     last_day: getLocalDate(interval.endAt - 1),
   };
-  const values = createEventFormValues(draft, { now, timeZone: draft.time_zone });
+  const values = createEventFormValues(draft, {
+    now,
+    timeZone: draft.time_zone,
+  });
 
   return (
     <ProposalCard
@@ -49,9 +64,17 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
       recipients={attendeeName ?? OWNER_ONLY_LABEL}
       details={[
         buildDateChip(formatPeriod(period, getLocalDate(now))),
-        { icon: Clock, label: fields.is_all_day ? 'All day' : formatInterval(interval) },
+        {
+          icon: Clock,
+          label: fields.is_all_day ? 'All day' : formatInterval(interval),
+        },
         buildRepeatChip(fields.repeat_rule, getStartDate(fields)),
-        fields.fee ? { icon: Banknote, label: formatMoney(fields.fee.amount, fields.fee.currency) } : false,
+        fields.fee
+          ? {
+              icon: Banknote,
+              label: formatMoney(fields.fee.amount, fields.fee.currency),
+            }
+          : false,
       ]}
       channels={fields.reminder_channels}
       error={
@@ -69,9 +92,18 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
 }
 
 /** Says what Confirm sends to the client or the team. */
-function AttendeeNotes({ values, now }: { values: EventFormValues; now: number }) {
+function AttendeeNotes({
+  values,
+  now,
+}: {
+  values: EventFormValues;
+  now: number;
+}) {
   const { attendees } = values;
-  const contacts = useAppSelector(state => selectAttendeeContacts(state, attendees), shallowEqual);
+  const contacts = useAppSelector(
+    state => selectAttendeeContacts(state, attendees),
+    shallowEqual,
+  );
   if (hasStartPassed(values, now)) {
     return <Banner title="That time has passed" />;
   }
@@ -81,9 +113,14 @@ function AttendeeNotes({ values, now }: { values: EventFormValues; now: number }
   return (
     <>
       <Text variant="caption" color="muted">
-        {sendsAtOnce ? 'They get a message when you confirm.' : 'They’re reminded before it starts.'}
+        {sendsAtOnce
+          ? 'They get a message when you confirm.'
+          : 'They’re reminded before it starts.'}
       </Text>
-      <UnreachableBanner contacts={contacts} channels={attendees.reminder_channels} />
+      <UnreachableBanner
+        contacts={contacts}
+        channels={attendees.reminder_channels}
+      />
     </>
   );
 }

@@ -6,7 +6,11 @@ import { findValidationError } from '@/forms/findValidationError';
 import { habitSchema } from '@/forms/habitForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { createHabit, HABIT_DEFAULTS, habitSelectors } from '@/redux/habits/habits';
+import {
+  createHabit,
+  HABIT_DEFAULTS,
+  habitSelectors,
+} from '@/redux/habits/habits';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { formatClockTime } from '@/text/dates';
 import { describeHabitSchedule } from '@/text/habits';
@@ -17,7 +21,9 @@ export function HabitProposal({ card }: ProposalProps<'habit'>) {
   const { kind, id: habitId, reminder_time: time, ...draft } = card;
   const navigation = useNavigation();
   const defaultChannels = useUser().default_channels;
-  const savedHabit = useAppSelector(state => habitSelectors.selectById(state, habitId));
+  const savedHabit = useAppSelector(state =>
+    habitSelectors.selectById(state, habitId),
+  );
   const habit = savedHabit ?? { ...HABIT_DEFAULTS, ...draft, id: habitId };
   const timings = time && !savedHabit ? [{ days: 0, time }] : undefined;
 
@@ -29,15 +35,22 @@ export function HabitProposal({ card }: ProposalProps<'habit'>) {
       recipients={OWNER_ONLY_LABEL}
       details={[
         { icon: Repeat, label: describeHabitSchedule(habit) },
-        ...(timings ?? []).map(timing => ({ icon: BellRing, label: formatClockTime(timing.time) })),
+        ...(timings ?? []).map(timing => ({
+          icon: BellRing,
+          label: formatClockTime(timing.time),
+        })),
       ]}
       channels={timings && defaultChannels}
       error={findValidationError(habitSchema, habit)}
       buildCreateAction={() => dispatch => {
         dispatch(createHabit({ ...draft, id: habitId }));
-        dispatch(saveLinkedReminders(createHabitSource(habit), timings ?? null));
+        dispatch(
+          saveLinkedReminders(createHabitSource(habit), timings ?? null),
+        );
       }}
-      onEdit={() => navigation.navigate('HabitEditor', { habitId, draft, timings })}
+      onEdit={() =>
+        navigation.navigate('HabitEditor', { habitId, draft, timings })
+      }
       onOpen={() => navigation.navigate('HabitDetail', { habitId })}
     />
   );

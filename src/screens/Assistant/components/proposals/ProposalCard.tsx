@@ -1,8 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
-import { IconTile, ListRow, RowCard, SyncedRow, type ChipProps } from '@/components';
+import {
+  IconTile,
+  ListRow,
+  RowCard,
+  SyncedRow,
+  type ChipProps,
+} from '@/components';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { confirmCard, selectCardStatus, type AssistantCard } from '@/redux/assistant/assistant';
+import {
+  confirmCard,
+  selectCardStatus,
+  type AssistantCard,
+} from '@/redux/assistant/assistant';
 import type { AppThunk } from '@/app/store';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { joinDetails } from '@/text/phrases';
@@ -19,7 +29,10 @@ export interface ProposalProps<Kind = AssistantCard['kind']> {
   now: number;
 }
 
-interface ProposalCardProps extends Omit<ComponentProps<typeof CardFrame>, 'chips' | 'onConfirm'> {
+interface ProposalCardProps extends Omit<
+  ComponentProps<typeof CardFrame>,
+  'chips' | 'onConfirm'
+> {
   hasRecord: boolean;
   /** A `false` entry is left out. */
   details: (ChipProps | false)[];
@@ -33,7 +46,13 @@ interface ProposalCardProps extends Omit<ComponentProps<typeof CardFrame>, 'chip
 
 /** A proposed new record, which becomes a row once it is saved or dismissed. */
 export function ProposalCard({
-  hasRecord, details, channels = [], backupChannels = [], buildCreateAction, onOpen, ...frame
+  hasRecord,
+  details,
+  channels = [],
+  backupChannels = [],
+  buildCreateAction,
+  onOpen,
+  ...frame
 }: ProposalCardProps) {
   const { card, title, recipients, onEdit } = frame;
   const dispatch = useAppDispatch();
@@ -63,7 +82,10 @@ export function ProposalCard({
         <SyncedRow
           recordId={card.id}
           title={title}
-          subtitle={joinDetails(recipients !== OWNER_ONLY_LABEL && recipients, ...chips.map(chip => chip.label))}
+          subtitle={joinDetails(
+            recipients !== OWNER_ONLY_LABEL && recipients,
+            ...chips.map(chip => chip.label),
+          )}
           leading={frame.tile ?? <IconTile {...appearance} />}
           chip={!isRejected && { icon: Check, tone: 'accent', label: 'Added' }}
           onPress={onOpen ?? onEdit}
@@ -80,7 +102,11 @@ export function ProposalCard({
     case 'saved':
       return (
         <RowCard>
-          <ListRow title={title} subtitle="Moved or deleted" leading={<IconTile icon={appearance.icon} tone="neutral" />} />
+          <ListRow
+            title={title}
+            subtitle="Moved or deleted"
+            leading={<IconTile icon={appearance.icon} tone="neutral" />}
+          />
         </RowCard>
       );
   }

@@ -11,7 +11,12 @@ import { cardChanged } from '@/redux/assistant/assistant';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
 import { describeBackups } from '@/text/backups';
-import { formatClockTime, formatDateAndTime, formatTime, formatTimeZone } from '@/text/dates';
+import {
+  formatClockTime,
+  formatDateAndTime,
+  formatTime,
+  formatTimeZone,
+} from '@/text/dates';
 import { formatList } from '@/text/phrases';
 import {
   createFormValues,
@@ -44,7 +49,9 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
   const periods = listPreviewPeriods(fields, now);
   const { startAt } = periods[0]!;
   const contacts = listRecipientContacts(recipients, context);
-  const recipientNames = useAppSelector(state => selectReminderRecipients(state, fields));
+  const recipientNames = useAppSelector(state =>
+    selectReminderRecipients(state, fields),
+  );
   const backupNames = describeBackups(fields.backups, contactsById);
 
   return (
@@ -62,7 +69,9 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
         buildRepeatChip(repeatRule, date),
         timesOfDay.length > 1 && {
           icon: Clock,
-          label: formatList(timesOfDay.map(({ time }) => formatClockTime(time))),
+          label: formatList(
+            timesOfDay.map(({ time }) => formatClockTime(time)),
+          ),
         },
         values.isUrgent && URGENT_CHIP,
       ]}

@@ -3,7 +3,11 @@ import { Banner, Text } from '@/components';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { saveSettlement, selectDuplicateSettlements, settlementSelectors } from '@/redux/money/settlements';
+import {
+  saveSettlement,
+  selectDuplicateSettlements,
+  settlementSelectors,
+} from '@/redux/money/settlements';
 import { selectDebts } from '@/redux/money/spaceLedger';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { formatRelativeDate } from '@/text/dates';
@@ -15,33 +19,55 @@ import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
   const { kind, ...cardFields } = card;
-  const { space_id: spaceId, from_member_id: payerId, to_member_id: payeeId } = card;
+  const {
+    space_id: spaceId,
+    from_member_id: payerId,
+    to_member_id: payeeId,
+  } = card;
   const navigation = useNavigation();
-  const space = useAppSelector(state => spaceSelectors.selectById(state, spaceId));
+  const space = useAppSelector(state =>
+    spaceSelectors.selectById(state, spaceId),
+  );
   const members = useAppSelector(state => selectSpaceMembers(state, spaceId));
   const names = createMemberNames(members, useUser().id);
   const debts = useAppSelector(state => selectDebts(state, spaceId));
   const getDebt = (debtorId: string, creditorId: string) =>
-    debts.find(debt => debt.debtorId === debtorId && debt.creditorId === creditorId)?.amount ?? 0;
+    debts.find(
+      debt => debt.debtorId === debtorId && debt.creditorId === creditorId,
+    )?.amount ?? 0;
   const owedAmount = getDebt(payerId, payeeId) - getDebt(payeeId, payerId);
-  const draft = { ...cardFields, amount: card.amount ?? getDebt(payerId, payeeId) };
-  const settlement = useAppSelector(state => settlementSelectors.selectById(state, card.id));
-  const isDuplicate = useAppSelector(state => selectDuplicateSettlements(state, draft).length > 0);
+  const draft = {
+    ...cardFields,
+    amount: card.amount ?? getDebt(payerId, payeeId),
+  };
+  const settlement = useAppSelector(state =>
+    settlementSelectors.selectById(state, card.id),
+  );
+  const isDuplicate = useAppSelector(
+    state => selectDuplicateSettlements(state, draft).length > 0,
+  );
   if (!space) {
     return <Banner title="This repayment’s space isn’t on this phone" />;
   }
 
   const fields = settlement ?? draft;
   const describeBalance = (amount: number) => {
-    const debtText = amount > 0 ? describeDebt(payerId, payeeId, names) : describeDebt(payeeId, payerId, names);
-    return amount === 0 ? 'Nothing to settle' : `${debtText} ${formatMoney(Math.abs(amount), space.currency)}`;
+    const debtText =
+      amount > 0
+        ? describeDebt(payerId, payeeId, names)
+        : describeDebt(payeeId, payerId, names);
+    return amount === 0
+      ? 'Nothing to settle'
+      : `${debtText} ${formatMoney(Math.abs(amount), space.currency)}`;
   };
 
   function findError(): string | undefined {
     if (draft.amount === 0) {
       return 'Nothing is owed that way. Tap Edit to enter an amount.';
     }
-    return isDuplicate ? 'This is already recorded. Tap Edit if it was paid twice.' : undefined;
+    return isDuplicate
+      ? 'This is already recorded. Tap Edit if it was paid twice.'
+      : undefined;
   }
 
   return (
@@ -50,15 +76,28 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
       hasRecord={Boolean(settlement)}
       title={[
         `${names.getSubject(fields.from_member_id)} paid ${names.getObject(fields.to_member_id)}`,
-        ...(fields.amount > 0 ? [formatMoney(fields.amount, space.currency)] : []),
+        ...(fields.amount > 0
+          ? [formatMoney(fields.amount, space.currency)]
+          : []),
       ].join(' ')}
       recipients={space.name}
-      details={[buildDateChip(formatRelativeDate(fields.date, getLocalDate(now)))]}
+      details={[
+        buildDateChip(formatRelativeDate(fields.date, getLocalDate(now))),
+      ]}
       error={findError()}
       buildCreateAction={() => saveSettlement(draft, undefined)}
-      onEdit={() => navigation.navigate('SettlementEditor', { settlementId: card.id, spaceId, draft })}
+      onEdit={() =>
+        navigation.navigate('SettlementEditor', {
+          settlementId: card.id,
+          spaceId,
+          draft,
+        })
+      }
     >
-      <BeforeAndAfter before={describeBalance(owedAmount)} after={describeBalance(owedAmount - draft.amount)} />
+      <BeforeAndAfter
+        before={describeBalance(owedAmount)}
+        after={describeBalance(owedAmount - draft.amount)}
+      />
       <Text variant="caption" color="muted">
         This records money that was paid another way. Belfry doesn’t move any.
       </Text>

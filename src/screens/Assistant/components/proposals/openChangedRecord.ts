@@ -9,7 +9,9 @@ export function openChangedRecord(
   snapshot: ChangeSnapshot | undefined,
 ): void {
   if (card.kind === 'budget') {
-    return navigation.navigate('CategoryEditor', { categoryId: card.category_id });
+    return navigation.navigate('CategoryEditor', {
+      categoryId: card.category_id,
+    });
   }
   const id = card.target_id;
   switch (card.target_kind) {
@@ -22,7 +24,10 @@ export function openChangedRecord(
     case 'habit':
       return navigation.navigate('HabitDetail', { habitId: id });
     case 'bill':
-      return navigation.navigate(card.action === 'complete' ? 'Bills' : 'BillEditor', { billId: id });
+      return navigation.navigate(
+        card.action === 'complete' ? 'Bills' : 'BillEditor',
+        { billId: id },
+      );
     case 'event':
       return navigation.navigate('EventEditor', {
         eventId: snapshot?.recordId ?? id,
