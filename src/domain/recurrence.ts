@@ -1,4 +1,5 @@
 // The server has the same rules; test-vectors/recurrence.json tests both.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { RRule } from 'rrule';
 import { sortByNumber } from './collections';
 import {
@@ -60,6 +61,8 @@ export const LAST_MONTH_DAY = -1;
 export const MAX_INTERVAL = 365;
 export const MAX_COUNT = 999;
 export const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
+
+const parseRule = weakMapMemoize(RRule.parseString);
 
 export function splitRule(rule: string): RuleParts {
   return Object.fromEntries(rule.split(';').map(part => part.split('=')));
@@ -158,18 +161,20 @@ export function expandSchedule(
 
   if (schedule.repeatRule === null) {
     addOccurrences(start);
-  } else if (
-    // RRule tests every day of every year since the start, which this avoids for most ranges.
-    parts.FREQ !== 'YEARLY' ||
-    mayIncludeMonth(from, to, getRuleMonth(parts, new Date(start)))
-  ) {
-    const skippedMs = COUNT
-      ? 0
-      : getSkippableDurationMs(
-          parts,
-          from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
-        );
-    visitWallClockTimes(parts, new Date(start + skippedMs), addOccurrences);
+  } else {
+    const elapsedMs = Math.max(
+      0,
+      from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
+    );
+    const firstWallClock = skipPeriods(parts, start, COUNT ? 0 : elapsedMs);
+    if (firstWallClock < to + DAY_MS) {
+      visitWallClockTimes(
+        parts,
+        new Date(start),
+        firstWallClock,
+        addOccurrences,
+      );
+    }
   }
   return occurrences;
 }
@@ -209,55 +214,70 @@ export function findOccurrenceFrom(
   return listOccurrences(schedule, from, Infinity, 1)[0];
 }
 
-/** Returns the whole periods in `elapsedMs`, so that expansion costs the same for an old rule. */
-function getSkippableDurationMs(parts: RuleParts, elapsedMs: number): number {
+function getMonthInterval({ FREQ, INTERVAL }: RuleParts): number {
+  return Number(INTERVAL ?? 1) * (FREQ === 'YEARLY' ? 12 : 1);
+}
+
+/** Moves the wall-clock time `start` past the periods that end within `elapsedMs`, so that expansion costs the same for an old rule. */
+function skipPeriods(
+  parts: RuleParts,
+  start: number,
+  elapsedMs: number,
+): number {
   const unitMs = FIXED_PERIODS_MS[parts.FREQ ?? ''];
-  if (!unitMs) {
-    return 0;
+  if (unitMs) {
+    const periodMs = unitMs * Number(parts.INTERVAL ?? 1);
+    return start + periodMs * Math.floor(elapsedMs / periodMs);
   }
-  const periodMs = unitMs * Number(parts.INTERVAL ?? 1);
-  return periodMs * Math.max(0, Math.floor(elapsedMs / periodMs));
-}
-
-/** Returns the month of a yearly rule, from 1 to 12. */
-function getRuleMonth(parts: RuleParts, start: Date): number {
-  return Number(parts.BYMONTH ?? start.getUTCMonth() + 1);
-}
-
-/** Returns false only if no instant between `from` and `to` is in `month`, in any zone. */
-function mayIncludeMonth(from: number, to: number, month: number): boolean {
-  const earliest = new Date(from - DAY_MS);
-  const hasPassed = month < earliest.getUTCMonth() + 1;
-  const year = earliest.getUTCFullYear() + Number(hasPassed);
-  return Date.UTC(year, month - 1) < to + DAY_MS;
+  const year = new Date(start).getUTCFullYear();
+  const getMonthIndex = (date: Date) =>
+    12 * (date.getUTCFullYear() - year) + date.getUTCMonth();
+  const firstIndex = parts.BYMONTH
+    ? Number(parts.BYMONTH) - 1
+    : getMonthIndex(new Date(start));
+  const interval = getMonthInterval(parts);
+  const periodCount = Math.ceil(
+    (getMonthIndex(new Date(start + elapsedMs)) - firstIndex) / interval,
+  );
+  const monthStart = Date.UTC(year, firstIndex + periodCount * interval);
+  return Math.max(
+    start,
+    monthStart + start - Math.floor(start / DAY_MS) * DAY_MS,
+  );
 }
 
 /**
- * Calls `visit` with each time of the rule until it returns false.
+ * Calls `visit` with each time of the rule from `firstWallClock` on, until it returns false.
  * Unlike RFC 5545, UNTIL includes its whole day, and a day that a month lacks becomes its last day.
  */
 function visitWallClockTimes(
   parts: RuleParts,
-  dtstart: Date,
+  start: Date,
+  firstWallClock: number,
   visit: (wallClock: number) => boolean,
 ): void {
   const standardParts = {
     ...parts,
     UNTIL: parts.UNTIL && `${parts.UNTIL}T235959Z`,
   };
+  // RRule tests every day of a period, so a year is expanded as its one month.
   if (parts.FREQ === 'YEARLY') {
-    standardParts.BYMONTH = String(getRuleMonth(parts, dtstart));
+    standardParts.FREQ = 'MONTHLY';
+    standardParts.INTERVAL = String(getMonthInterval(parts));
   }
   let maxMonthDay = Infinity;
   if (repeatsByMonthDay(parts)) {
     const days = parts.BYMONTHDAY?.split(',').map(Number) ?? [
-      dtstart.getUTCDate(),
+      start.getUTCDate(),
     ];
     standardParts.BYMONTHDAY = [...days, LAST_MONTH_DAY].join();
     maxMonthDay = days.includes(LAST_MONTH_DAY) ? Infinity : Math.max(...days);
   }
   new RRule(
-    { ...RRule.parseString(joinRule(standardParts)), dtstart },
+    {
+      ...parseRule(joinRule(standardParts)),
+      dtstart: new Date(firstWallClock),
+    },
     true,
   ).all(
     wallClock =>

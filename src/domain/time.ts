@@ -10,7 +10,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-const offsetsByZoneAndDay = new Map<string, number>();
+const offsetsByZoneAndDay: Record<string, Map<number, number>> = {};
 const datesByDayIndex = new Map<number, string>();
 let phoneTimeZoneOverride: string | undefined;
 
@@ -35,11 +35,12 @@ function computeOffsetMs(instant: number, timeZone: string): number {
 }
 
 function getMidnightOffsetMs(dayIndex: number, timeZone: string): number {
-  const key = `${timeZone}:${dayIndex}`;
-  const offsetMs =
-    offsetsByZoneAndDay.get(key) ??
-    computeOffsetMs(dayIndex * DAY_MS, timeZone);
-  offsetsByZoneAndDay.set(key, offsetMs);
+  const offsetsByDay = (offsetsByZoneAndDay[timeZone] ??= new Map());
+  let offsetMs = offsetsByDay.get(dayIndex);
+  if (offsetMs === undefined) {
+    offsetMs = computeOffsetMs(dayIndex * DAY_MS, timeZone);
+    offsetsByDay.set(dayIndex, offsetMs);
+  }
   return offsetMs;
 }
 

@@ -6,9 +6,6 @@ import { isCompletedOn, type Habit } from '../habits/habit';
 import { toDueValue, type Task } from '../tasks/task';
 import { addDays, getLocalDate, getWeekdayIndex } from '../time';
 
-/** Each expansion of a repeat rule has a high fixed cost. */
-const EVENT_PAGE_SIZE = 8;
-
 export interface SourceOccurrence {
   date: string;
   /** Undefined if it lasts all day. */
@@ -98,9 +95,9 @@ export function createEventSource(event: CalendarEvent): ReminderSource {
     hasDeadlines: true,
     *generateOccurrences(firstDate) {
       let from = getDayStart(firstDate, event.time_zone);
-      let page;
-      do {
-        page = listEventStarts(event, from, Infinity, EVENT_PAGE_SIZE);
+      // Each expansion has a high fixed cost, but most callers read one or two occurrences.
+      for (let pageSize = 2; ; pageSize *= 2) {
+        const page = listEventStarts(event, from, Infinity, pageSize);
         for (const { startAt } of page) {
           yield {
             date: getLocalDate(startAt, event.time_zone),
@@ -108,7 +105,10 @@ export function createEventSource(event: CalendarEvent): ReminderSource {
           };
           from = startAt + 1;
         }
-      } while (page.length === EVENT_PAGE_SIZE);
+        if (page.length < pageSize) {
+          return;
+        }
+      }
     },
     isCompleted: () => false,
   };
