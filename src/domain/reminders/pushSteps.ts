@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { insertSorted } from '../collections';
 import type { PlannedOccurrence } from '../recurrence';
@@ -160,6 +161,18 @@ function listOpenSteps(
   );
 }
 
+/** Memoized, because an edit changes few of the steps. */
+const listPlannedSteps = weakMapMemoize(
+  (item: ReminderItem, context: StepContext, expiresAt: number) => {
+    const sequence = { recipient: OWNER, startAt: item.scheduledAt, expiresAt };
+    return toPushSteps(
+      item,
+      planSteps(item.reminder, sequence, context),
+      item.scheduledAt,
+    );
+  },
+);
+
 function* generatePlannedSteps(
   reminder: Reminder,
   occurrences: Occurrence[],
@@ -186,16 +199,10 @@ function* generatePlannedSteps(
   while (planned && supersededCount < MAX_SUPERSEDED_COUNT) {
     const next: PlannedOccurrence | undefined = laterOccurrences.next().value;
     if (!isHandled(reminder, occurrences, planned.key)) {
-      const sequence = {
-        recipient: OWNER,
-        startAt: planned.scheduledAt,
-        expiresAt: next?.scheduledAt ?? Infinity,
-      };
-      const item = createPlannedItem(reminder, planned);
-      const steps = toPushSteps(
-        item,
-        planSteps(reminder, sequence, context),
-        planned.scheduledAt,
+      const steps = listPlannedSteps(
+        createPlannedItem(reminder, planned),
+        context,
+        next?.scheduledAt ?? Infinity,
       );
       supersededCount = steps.length > 0 ? 0 : supersededCount + 1;
       yield steps;

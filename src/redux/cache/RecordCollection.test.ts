@@ -15,7 +15,10 @@ test('a computation runs again only for the chunk that changed', () => {
 });
 
 test('a new child replaces only the joined chunk of its parent', () => {
-  const joinChildren = createIncrementalJoin<{ id: string }, string>();
+  const joinChildren = createIncrementalJoin((parent, children) => [
+    parent,
+    children,
+  ]);
   const parents = new RecordCollection([[{ id: 'a' }], [{ id: 'b' }]]);
   const previous = joinChildren(parents, new Map());
 

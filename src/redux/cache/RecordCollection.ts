@@ -36,55 +36,42 @@ export class RecordCollection<Item> {
   }
 }
 
-export type JoinedRecord<Parent, Child> = [Parent, Child[] | undefined];
+/** Returns a function that combines each item with its entry in a map, and keeps the chunks in which neither changed. */
+export function createIncrementalJoin<
+  Item extends { id: string },
+  Value,
+  Result,
+>(combine: (item: Item, value: Value | undefined) => Result) {
+  const joinedChunks = new WeakMap<
+    Item[],
+    { values: (Value | undefined)[]; results: Result[] }
+  >();
+  let previousChunks: Item[][] = [];
+  let previousValuesById: Map<string, Value> | undefined;
 
-/** Returns a function that pairs each parent with its children, and keeps the chunks in which neither changed. */
-export function createIncrementalJoin<Parent extends { id: string }, Child>() {
-  const joinedChunks = new WeakMap<Parent[], JoinedRecord<Parent, Child>[]>();
-
-  function joinChunk(chunk: Parent[], childrenById: Map<string, Child[]>) {
-    const isCurrent = joinedChunks
-      .get(chunk)
-      ?.every(([{ id }, children]) => children === childrenById.get(id));
-    if (!isCurrent) {
-      joinedChunks.set(
-        chunk,
-        chunk.map(parent => [parent, childrenById.get(parent.id)]),
+  function joinChunk(chunk: Item[], valuesById: Map<string, Value>) {
+    const previous = joinedChunks.get(chunk);
+    const isCurrent =
+      (valuesById === previousValuesById && previousChunks.includes(chunk)) ||
+      previous?.values.every(
+        (value, index) => value === valuesById.get(chunk[index]!.id),
       );
+    if (previous && isCurrent) {
+      return previous.results;
     }
-    return joinedChunks.get(chunk)!;
+    const values = chunk.map(item => valuesById.get(item.id));
+    const results = chunk.map((item, index) => combine(item, values[index]));
+    joinedChunks.set(chunk, { values, results });
+    return results;
   }
 
   return (
-    parents: RecordCollection<Parent>,
-    childrenById: Map<string, Child[]>,
-  ) =>
-    new RecordCollection(
-      parents.chunks.map(chunk => joinChunk(chunk, childrenById)),
-    );
-}
-
-/** Returns a function that replaces the items that have a replacement, and keeps the chunks in which nothing changed. */
-export function createIncrementalReplacement<Item extends { id: string }>() {
-  const replacedChunks = new WeakMap<Item[], Item[]>();
-
-  return (
-    items: RecordCollection<Item>,
-    replacementsById: Map<string, Item>,
+    { chunks }: RecordCollection<Item>,
+    valuesById: Map<string, Value>,
   ) => {
-    const replaceItem = (item: Item) => replacementsById.get(item.id) ?? item;
-    return new RecordCollection(
-      items.chunks.map(chunk => {
-        const previous = replacedChunks.get(chunk) ?? chunk;
-        const isCurrent = chunk.every(
-          (item, index) => replaceItem(item) === previous[index],
-        );
-        replacedChunks.set(
-          chunk,
-          isCurrent ? previous : chunk.map(replaceItem),
-        );
-        return replacedChunks.get(chunk)!;
-      }),
-    );
+    const results = chunks.map(chunk => joinChunk(chunk, valuesById));
+    previousChunks = chunks;
+    previousValuesById = valuesById;
+    return new RecordCollection(results);
   };
 }

@@ -1,4 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import {
   discardMutation,
   findSupersededMutations,
@@ -95,7 +96,10 @@ function applyPages(
   }
   const lastPage = pages.at(-1)!;
   state.cursor = lastPage.cursor;
-  state.availableChannels = lastPage.available_channels;
+  // A new array would make every pull rebuild the notification plan.
+  if (!shallowEqual(state.availableChannels, lastPage.available_channels)) {
+    state.availableChannels = lastPage.available_channels;
+  }
   state.smsNumber = lastPage.sms_number;
   if (!lastPage.has_more) {
     state.hasSynced = true;

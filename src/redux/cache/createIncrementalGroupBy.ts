@@ -32,29 +32,33 @@ export function createIncrementalGroupBy<Item, Key>(
   return ({ chunks }) => {
     const oldItems = subtractItems(previousChunks, chunks).flat();
     const newItems = subtractItems(chunks, previousChunks).flat();
-    const groups = new Map(previousGroups);
-    groupBy(subtractItems(oldItems, newItems), getGroupKey).forEach(
-      (removedItems, key) => {
-        const remainingItems = subtractItems(
-          groups.get(key) ?? [],
-          removedItems,
-        );
-        if (remainingItems.length > 0) {
-          groups.set(key, remainingItems);
-        } else {
-          groups.delete(key);
-        }
-      },
+    const removedItemsByKey = groupBy(
+      subtractItems(oldItems, newItems),
+      getGroupKey,
     );
-    groupBy(subtractItems(newItems, oldItems), getGroupKey).forEach(
-      (addedItems, key) => {
-        groups.set(
-          key,
-          mergeItems(groups.get(key) ?? [], addedItems, getSortKey),
-        );
-      },
+    const addedItemsByKey = groupBy(
+      subtractItems(newItems, oldItems),
+      getGroupKey,
     );
     previousChunks = chunks;
+    if (removedItemsByKey.size + addedItemsByKey.size === 0) {
+      return previousGroups;
+    }
+    const groups = new Map(previousGroups);
+    removedItemsByKey.forEach((removedItems, key) => {
+      const remainingItems = subtractItems(groups.get(key) ?? [], removedItems);
+      if (remainingItems.length > 0) {
+        groups.set(key, remainingItems);
+      } else {
+        groups.delete(key);
+      }
+    });
+    addedItemsByKey.forEach((addedItems, key) => {
+      groups.set(
+        key,
+        mergeItems(groups.get(key) ?? [], addedItems, getSortKey),
+      );
+    });
     previousGroups = groups;
     return groups;
   };

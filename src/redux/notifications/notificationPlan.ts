@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByNumber } from '@/domain/collections';
 import { getOccurrenceId } from '@/domain/reminders/occurrences';
 import {
@@ -15,10 +15,11 @@ import {
   findPlannedOccurrenceFrom,
   findStoredOccurrence,
 } from '@/domain/reminders/schedule';
-import { HOUR_MS } from '@/domain/time';
+import { getOffsetMs, HOUR_MS } from '@/domain/time';
 import type { DeviceNotification } from '@/platform/notifications';
 import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
 import { formatAnnouncedTime, getMessageTitle } from '@/text/leads';
+import { localeSettings } from '@/text/locale';
 import { joinDetails } from '@/text/phrases';
 import {
   isBackupNotificationCurrent,
@@ -70,6 +71,11 @@ export function buildNotificationPlan(
     },
     now,
   );
+  const buildNotification = getNotificationBuilder(
+    localeSettings.locale,
+    localeSettings.uses24HourClock,
+    getOffsetMs(now),
+  );
   const getCreationTime = (record: NotificationRecord) =>
     Date.parse(record.created_at);
   const recentRecords = selectUnreadNotifications(state).filter(
@@ -80,7 +86,7 @@ export function buildNotificationPlan(
     permission: state.notificationPermission,
     triggers: steps
       .map(step => ({
-        notification: buildStepNotification(step),
+        notification: buildNotification(step),
         fireAt: step.fireAt,
         sequenceStartAt: step.sequenceStartAt,
       }))
@@ -98,19 +104,16 @@ export function getDeviceNotificationId(record: NotificationRecord): string {
   return record.device_key ?? record.id;
 }
 
-/** Memoized, because each id is a SHA-1 hash. */
-const getTriggerId = weakMapMemoize(
-  (reminderId: string, date: string, slot: number) =>
-    getOccurrenceId(reminderId, { local_date: date, slot }),
-  { maxSize: 200 },
-);
+/** Returns a memoized `buildStepNotification`, and a new one when a setting that its text depends on changes. */
+const getNotificationBuilder = lruMemoize<
+  (...settings: unknown[]) => typeof buildStepNotification
+>(() => weakMapMemoize(buildStepNotification));
 
 function buildStepNotification({
   item: { reminder, occurrence, key, scheduledAt },
   retryIndex,
 }: PushStep): DeviceNotification {
-  const id =
-    occurrence?.id ?? getTriggerId(reminder.id, key.local_date, key.slot);
+  const id = occurrence?.id ?? getOccurrenceId(reminder.id, key);
   return {
     // A trigger replaces a pending one with the same id.
     id: retryIndex > 0 ? `${id}:${retryIndex}` : id,

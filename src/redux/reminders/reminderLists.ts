@@ -9,10 +9,7 @@ import {
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
-import {
-  createIncrementalJoin,
-  type JoinedRecord,
-} from '@/redux/cache/RecordCollection';
+import { createIncrementalJoin } from '@/redux/cache/RecordCollection';
 import { selectOccurrencesByReminderId } from './occurrences';
 import { reminderSelectors } from './reminders';
 import type { RootState } from '@/app/store';
@@ -32,12 +29,12 @@ export function selectScheduledReminders(state: RootState): Reminder[] {
   return selectRemindersByStatus(state).get('scheduled') ?? [];
 }
 
-export type ReminderHistory = JoinedRecord<Reminder, Occurrence>;
+export type ReminderHistory = [Reminder, Occurrence[] | undefined];
 
 /** Pairs each reminder with its stored occurrences. */
 export const selectReminderHistories = createSingleEntrySelector(
   [reminderSelectors.selectCollection, selectOccurrencesByReminderId],
-  createIncrementalJoin<Reminder, Occurrence>(),
+  createIncrementalJoin((...history: ReminderHistory) => history),
 );
 
 function filterReminders(

@@ -2,7 +2,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '@/app/store';
-import { groupBy } from '@/domain/collections';
 import type { Lead } from '@/domain/reminders/leads';
 import {
   createBillSource,
@@ -13,12 +12,16 @@ import {
 } from '@/domain/reminders/reminderSource';
 import { findDueTimeFrom } from '@/domain/reminders/schedule';
 import { billSelectors } from '@/redux/bills/billSelectors';
+import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import {
   createEntitySelectors,
   type EntitySelectors,
 } from '@/redux/cache/entitySelectors';
-import { createIncrementalReplacement } from '@/redux/cache/RecordCollection';
+import {
+  createIncrementalJoin,
+  type RecordCollection,
+} from '@/redux/cache/RecordCollection';
 import { eventSelectors } from '@/redux/events/eventSelectors';
 import { habitSelectors } from '@/redux/habits/habitSelectors';
 import { taskSelectors } from '@/redux/tasks/taskSelectors';
@@ -30,15 +33,21 @@ function filterLinkedRecords(reminders: Reminder[]): Reminder[] {
   return reminders.filter(reminder => reminder.source_id);
 }
 
-const selectLinkedRecords = createSingleEntrySelector(
-  [recordSelectors.selectCollection],
-  reminders => reminders.deriveItems(filterLinkedRecords).toArray(),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
+/** Each group is sorted by id, so that an edit keeps its order. */
+function createBySourceIdSelector(
+  selectReminders: (state: RootState) => RecordCollection<Reminder>,
+) {
+  const groupReminders = createIncrementalGroupBy(
+    (reminder: Reminder) => reminder.source_id,
+    reminder => parseInt(reminder.id.slice(-8), 16),
+  );
+  return createSingleEntrySelector([selectReminders], reminders =>
+    groupReminders(reminders.deriveItems(filterLinkedRecords)),
+  );
+}
 
-const selectRecordsBySourceId = createSingleEntrySelector(
-  [selectLinkedRecords],
-  reminders => groupBy(reminders, reminder => reminder.source_id),
+const selectRecordsBySourceId = createBySourceIdSelector(
+  recordSelectors.selectCollection,
 );
 
 /** Returns a selector of the sources of one entity that have reminders. */
@@ -107,8 +116,14 @@ const selectJoinedRemindersById = createSingleEntrySelector(
 
 const selectCollection = createSingleEntrySelector(
   [recordSelectors.selectCollection, selectJoinedRemindersById],
-  createIncrementalReplacement<Reminder>(),
+  createIncrementalJoin(
+    (record: Reminder, joined?: Reminder) => joined ?? record,
+  ),
 );
+
+/** Groups reminders by the record, such as a task or a bill, that they are attached to. */
+export const selectRemindersBySourceId =
+  createBySourceIdSelector(selectCollection);
 
 export const reminderSelectors = {
   ...recordSelectors,

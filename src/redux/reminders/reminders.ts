@@ -1,4 +1,3 @@
-import { groupBy } from '@/domain/collections';
 import { findFirstDueTime } from '@/domain/reminders/schedule';
 import {
   listChangeableOccurrences,
@@ -8,13 +7,15 @@ import { toIsoInstant } from '@/domain/time';
 import type { AppThunk, RootState } from '@/app/store';
 import type { RecordChange } from '@/redux/sync/writes';
 import type { Reminder, Schemas } from '@/services/api/types';
-import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import {
   createEntityWrites,
   pickChangedFields,
 } from '@/redux/sync/entityWrites';
 import { selectOccurrencesByReminderId } from './occurrences';
-import { reminderSelectors } from './reminderSelectors';
+import {
+  reminderSelectors,
+  selectRemindersBySourceId,
+} from './reminderSelectors';
 
 export const REMINDER_DEFAULTS = {
   body: null,
@@ -41,17 +42,7 @@ const SCHEDULE_FIELDS = [
   'lead',
 ];
 
-export { reminderSelectors };
-
-/** Groups reminders by the record, such as a task or a bill, that they are attached to. */
-export const selectRemindersBySourceId = createSingleEntrySelector(
-  [reminderSelectors.selectAll],
-  reminders =>
-    groupBy(
-      reminders.filter(reminder => reminder.source_id),
-      reminder => reminder.source_id,
-    ),
-);
+export { reminderSelectors, selectRemindersBySourceId };
 
 const writes = createEntityWrites({
   selectors: reminderSelectors,
