@@ -13,6 +13,7 @@ import { EditorBoundary } from './EditorBoundary';
 import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 import { usePendingLink } from './usePendingLink';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
@@ -77,6 +78,7 @@ function TabNavigator() {
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={props => <TabStoreProvider {...props} />}
     >
       {Object.entries(TAB_SCREENS).map(([name, { component }]) => (
         <Tabs.Screen
