@@ -17,8 +17,8 @@ class SpaceClient:
         return cls(account, next(space["id"] for space in spaces if space["kind"] == "personal"))
 
     @classmethod
-    def create_shared_space(cls, account, name="Flat 4B"):
-        space_id = account.create_record("/spaces", name=name, currency="EUR", member_id=str(uuid4()))
+    def create_shared_space(cls, account, name="Flat 4B", currency="EUR"):
+        space_id = account.create_record("/spaces", name=name, currency=currency, member_id=str(uuid4()))
         return cls(account, space_id)
 
     def add_account(self, runtime, account, claimed_member_id=None):
@@ -27,6 +27,9 @@ class SpaceClient:
                 transaction, UUID(self.id), account.user, claimed_member_id and UUID(claimed_member_id)
             )
         return SpaceClient(account, self.id)
+
+    def update_settings(self, **fields):
+        return self.account.patch(f"/spaces/{self.id}", fields)
 
     def create_member(self, name):
         return self.account.create_record("/space-members", space_id=self.id, name=name)

@@ -4,6 +4,7 @@ import { SwipeRow } from '@/components/SwipeRow';
 import { ServicesContext } from '@/hooks/useServices';
 import { UserContext } from '@/hooks/useUser';
 import { buildExpense, saveExpense } from '@/redux/money/expenses';
+import { DEFAULT_SPACE_SETTINGS } from '@/redux/money/spaces';
 import { replaceNoteContent } from '@/redux/notes/noteEdits';
 import { updateReminder } from '@/redux/reminders/reminders';
 import { updateTask } from '@/redux/tasks/tasks';
@@ -59,6 +60,7 @@ beforeEach(async () => {
     spaces: [
       {
         id: SPACE_ID,
+        ...DEFAULT_SPACE_SETTINGS,
         kind: 'personal',
         name: 'Personal',
         currency: 'EUR',

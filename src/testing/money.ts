@@ -4,12 +4,29 @@ import { buildEqualSplit } from '@/domain/money/splits';
 import type {
   Category,
   ExpenseCreate,
+  Space,
   SpaceMember,
 } from '@/domain/money/types';
-import { selectOwnMember, selectPersonalSpace } from '@/redux/money/spaces';
+import {
+  DEFAULT_SPACE_SETTINGS,
+  selectOwnMember,
+  selectPersonalSpace,
+} from '@/redux/money/spaces';
 import type { RootState } from '@/app/store';
 
 export const SPACE_ID = createId();
+
+export function buildSpace(fields: Partial<Space> = {}): Space {
+  return {
+    ...DEFAULT_SPACE_SETTINGS,
+    id: SPACE_ID,
+    kind: 'shared',
+    name: 'Flat 4B',
+    currency: 'EUR',
+    created_at: '2027-01-01T09:00:00Z',
+    ...fields,
+  };
+}
 
 export function buildMember(fields: Partial<SpaceMember> = {}): SpaceMember {
   return {

@@ -2,6 +2,7 @@ import { createId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import { createItem } from '@/domain/notes/checklist';
 import { buildExpense } from '@/redux/money/expenses';
+import { DEFAULT_SPACE_SETTINGS } from '@/redux/money/spaces';
 import { TEAM_ALERT_DEFAULTS } from '@/redux/teams/teamAlerts';
 import {
   buildCategory,
@@ -51,6 +52,7 @@ export const SAMPLE_ACCOUNT = {
   ],
   spaces: [
     {
+      ...DEFAULT_SPACE_SETTINGS,
       id: sharedSpaceId,
       kind: 'shared',
       name: 'Flat 4B',
@@ -58,6 +60,7 @@ export const SAMPLE_ACCOUNT = {
       created_at,
     },
     {
+      ...DEFAULT_SPACE_SETTINGS,
       id: SPACE_ID,
       kind: 'personal',
       name: 'Personal',

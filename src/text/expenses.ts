@@ -1,5 +1,6 @@
+import { countDaysBetween } from '@/domain/calendar/dateRanges';
 import { computeBalances } from '@/domain/money/balances';
-import { countRemainingDays, getMonth } from '@/domain/money/months';
+import { getMonth, getMonthPeriod } from '@/domain/money/months';
 import type { BudgetStatus } from '@/domain/money/totals';
 import type { Category, Expense, SpaceMember } from '@/domain/money/types';
 import { formatDate } from './dates';
@@ -8,10 +9,42 @@ import { formatCount, formatNames } from './phrases';
 
 export const NO_CATEGORY_NAME = 'No category';
 
-/** Returns "January", with its year if that is not the current one. */
-export function formatMonthName(month: string, today: string): string {
-  const year = month.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
-  return formatDate(`${month}-01`, { month: 'long', year });
+function getYearFormat(date: string, today: string) {
+  return date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+}
+
+function formatMonthBounds(month: string, today: string, startDay: number) {
+  const { firstDate, lastDate } = getMonthPeriod(month, startDay);
+  const options = { day: 'numeric', month: 'short' } as const;
+  return [
+    formatDate(firstDate, options),
+    formatDate(lastDate, { ...options, year: getYearFormat(lastDate, today) }),
+  ];
+}
+
+/** Returns "January" or "25 Dec – 24 Jan", with the year if that is not the current one. */
+export function formatMonthName(
+  month: string,
+  today: string,
+  startDay = 1,
+): string {
+  return startDay === 1
+    ? formatDate(`${month}-01`, {
+        month: 'long',
+        year: getYearFormat(month, today),
+      })
+    : formatMonthBounds(month, today, startDay).join(' – ');
+}
+
+/** Returns "in January" or "from 25 Dec to 24 Jan". */
+export function describeMonth(
+  month: string,
+  today: string,
+  startDay: number,
+): string {
+  return startDay === 1
+    ? `in ${formatMonthName(month, today)}`
+    : `from ${formatMonthBounds(month, today, startDay).join(' to ')}`;
 }
 
 export function getExpenseTitle(
@@ -75,12 +108,14 @@ export function describeRemainingBudget(
   currency: string,
   month: string,
   today: string,
+  startDay = 1,
 ): string {
   const amount = formatMoney(Math.abs(budget - spent), currency);
   if (spent > budget) {
     return `${amount} over`;
   }
-  return month === getMonth(today)
-    ? `${amount} left for ${formatCount(countRemainingDays(today), 'day')}`
+  const { lastDate } = getMonthPeriod(month, startDay);
+  return month === getMonth(today, startDay)
+    ? `${amount} left for ${formatCount(countDaysBetween(today, lastDate) + 1, 'day')}`
     : `${amount} left`;
 }

@@ -1,5 +1,6 @@
 import { getExponent } from '@/domain/money/amounts';
 import type { DecimalSeparator } from '@/domain/money/parsing';
+import type { Money } from '@/domain/money/types';
 import { localeSettings } from './locale';
 
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -25,6 +26,13 @@ function formatCurrency(
 /** Formats minor units, such as "€1,659.84". */
 export function formatMoney(amount: number, currency: string): string {
   return formatCurrency(amount, currency, getExponent(currency));
+}
+
+/** Returns text such as "€12.00 + £8.50". */
+export function formatMoneySum(amounts: Money[]): string {
+  return amounts
+    .map(({ amount, currency }) => formatMoney(amount, currency))
+    .join(' + ');
 }
 
 /** Formats minor units as whole major units, such as "€1,660". */

@@ -98,6 +98,8 @@ function describeAction(activity: SpaceActivity, names: MemberNames): string {
       return `created ${title}`;
     case 'space_renamed':
       return `renamed the space to ${title}`;
+    case 'default_split_changed':
+      return 'changed the default split';
     case 'member_added':
       return `added ${firstName}`;
     case 'member_joined':

@@ -30,6 +30,8 @@ def create_invitation(runtime: Runtime, inviter: User, fields: InvitationCreate)
         )
         if target is None:
             raise NotFoundError("target_id", fields.target_id)
+        if fields.address in inviter.addresses:
+            raise ApiError("own_address", f"address={fields.address} belongs to the inviter", "address")
         runtime.rate_limiter.enforce_limit("invitations", INVITATIONS_PER_ACCOUNT, str(inviter.id))
         if fields.address and is_opted_out(transaction, fields.address, inviter.id):
             raise ApiError("opted_out", f"address={fields.address} has opted out", "address")

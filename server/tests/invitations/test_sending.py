@@ -1,3 +1,5 @@
+import pytest
+
 from belfry.channels.email.rendering import render_body
 from belfry.core.channel_sender import Channel, FailureReason, SendError
 
@@ -88,3 +90,8 @@ def test_landing_page_of_an_expired_invitation_omits_the_name(client, url, clock
 
     assert response.status_code == 404
     assert "Flat" not in response.text
+
+
+@pytest.mark.parametrize("field", ["email", "phone"])
+def test_own_address_is_refused(account, invite, field):
+    assert invite(address=getattr(account.user, field).upper()).json()["code"] == "own_address"

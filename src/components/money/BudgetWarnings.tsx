@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { getMonth } from '@/domain/money/months';
+import { getBudgetScopeId } from '@/domain/money/ownShares';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectScopeSpace } from '@/redux/money/scopes';
 import { selectSortedSpaces } from '@/redux/money/spaces';
 import {
   selectBudgetStatuses,
@@ -26,12 +28,12 @@ export const BUDGET_TONES = {
 
 /** The current month's most pressing budget warnings and unusual charges, of every space. */
 export function BudgetWarnings() {
-  const month = getMonth(useToday());
+  const today = useToday();
   return useAppSelector(selectSortedSpaces).map(space => (
     <SpaceWarnings
       key={space.id}
       space={space}
-      month={month}
+      month={getMonth(today, space.month_start_day)}
       maxCount={MAX_SUMMARY_COUNT}
     />
   ));
@@ -47,6 +49,9 @@ interface SpaceWarningsProps {
 export function SpaceWarnings({ space, month, maxCount }: SpaceWarningsProps) {
   const navigation = useNavigation();
   const today = useToday();
+  const budgetSpace = useAppSelector(
+    state => selectScopeSpace(state, space.id) ?? space,
+  );
   const statuses = useAppSelector(state =>
     selectBudgetStatuses(state, space.id, month),
   );
@@ -66,11 +71,17 @@ export function SpaceWarnings({ space, month, maxCount }: SpaceWarningsProps) {
           title={describeBudgetWarning(status)}
           message={joinDetails(
             space.kind === 'shared' && space.name,
-            describeRemainingBudget(status, space.currency, month, today),
+            describeRemainingBudget(
+              status,
+              space.currency,
+              month,
+              today,
+              space.month_start_day,
+            ),
           )}
           onPress={() =>
             navigation.navigate('CategorySpending', {
-              spaceId: space.id,
+              spaceId: getBudgetScopeId(budgetSpace),
               month,
               categoryId: status.category.id,
             })

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import type { CountedExpense } from '@/domain/money/ownShares';
 import type { Expense, Space } from '@/domain/money/types';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { categorySelectors } from '@/redux/money/categories';
 import { deleteExpense } from '@/redux/money/expenses';
-import { selectSpaceMembers } from '@/redux/money/spaces';
+import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { formatRelativeDate } from '@/text/dates';
 import {
   describeOwnPart,
@@ -26,7 +27,8 @@ export const ExpenseRow = memo(function ExpenseRow({
   expense,
   space,
 }: {
-  expense: Expense;
+  expense: CountedExpense;
+  /** The expense's space, or Everything. */
   space: Space;
 }) {
   const navigation = useNavigation();
@@ -37,7 +39,24 @@ export const ExpenseRow = memo(function ExpenseRow({
   );
   const members = useAppSelector(state => selectSpaceMembers(state, space.id));
   const ownMember = members.find(member => member.user_id === user.id);
+  const spaceName = useAppSelector(
+    state => spaceSelectors.selectById(state, expense.space_id)?.name,
+  );
   const isRefund = expense.amount < 0;
+  const fullAmountText = formatMoney(expense.amount, expense.currency);
+  const { amount, currency } = expense.unconvertedShare ?? {
+    amount: expense.base_amount,
+    currency: space.currency,
+  };
+  const details = expense.isShare
+    ? [spaceName, `your share of ${fullAmountText}`]
+    : [
+        space.kind === 'shared'
+          ? describePayers(expense, members, user.id)
+          : expense.note && category?.name,
+        expense.currency !== space.currency && fullAmountText,
+        ownMember && describeOwnPart(expense, ownMember.id, space.currency),
+      ];
   const openEditor = () =>
     navigation.navigate('ExpenseEditor', { expenseId: expense.id });
 
@@ -56,16 +75,8 @@ export const ExpenseRow = memo(function ExpenseRow({
         <SyncedRow
           recordId={expense.id}
           title={getExpenseTitle(expense, category)}
-          subtitle={joinDetails(
-            isRefund && 'Refund',
-            space.kind === 'shared'
-              ? describePayers(expense, members, user.id)
-              : expense.note && category?.name,
-            expense.currency !== space.currency &&
-              formatMoney(expense.amount, expense.currency),
-            ownMember && describeOwnPart(expense, ownMember.id, space.currency),
-          )}
-          value={formatMoney(expense.base_amount, space.currency)}
+          subtitle={joinDetails(isRefund && 'Refund', ...details)}
+          value={formatMoney(amount, currency)}
           valueColor={isRefund ? 'green' : 'text'}
           leading={<CategoryTile icon={category?.icon} />}
           onPress={openEditor}

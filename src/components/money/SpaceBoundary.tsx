@@ -9,11 +9,12 @@ import {
 } from '..';
 import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectPersonalSpace, spaceSelectors } from '@/redux/money/spaces';
+import { selectScope } from '@/redux/money/scopes';
+import { selectPersonalSpace } from '@/redux/money/spaces';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 
 interface SpaceBoundaryProps {
-  /** Undefined selects the personal space. */
+  /** Undefined selects the personal space, and `EVERYTHING_ID` Everything. */
   spaceId: string | undefined;
   /** The header while the space is loading or missing. */
   header?: ReactNode;
@@ -28,9 +29,7 @@ export function SpaceBoundary({
 }: SpaceBoundaryProps) {
   const hasSynced = useAppSelector(state => state.cache.hasSynced);
   const space = useAppSelector(state =>
-    spaceId
-      ? spaceSelectors.selectById(state, spaceId)
-      : selectPersonalSpace(state),
+    spaceId ? selectScope(state, spaceId) : selectPersonalSpace(state),
   );
   if (hasSynced && space) {
     return children(space);

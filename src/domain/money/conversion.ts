@@ -22,15 +22,11 @@ export function convertAmount(
   return applySign(magnitude.toNumber(), amount);
 }
 
-/** Returns the rates published on `date` and up to `MAX_RATE_AGE_DAYS` before it, latest first. */
-function listApplicableRates(
-  table: RateTable,
-  date: string,
-): RateTable[string][] {
-  return Array.from(
-    { length: MAX_RATE_AGE_DAYS + 1 },
-    (_, ageDays) => table[addDays(date, -ageDays)] ?? {},
-  );
+/** Yields the rates published on `date` and up to `MAX_RATE_AGE_DAYS` before it, latest first. */
+function* generateApplicableRates(table: RateTable, date: string) {
+  for (let ageDays = 0; ageDays <= MAX_RATE_AGE_DAYS; ageDays++) {
+    yield table[addDays(date, -ageDays)] ?? {};
+  }
 }
 
 export function findRate(
@@ -42,7 +38,7 @@ export function findRate(
   if (source === target) {
     return '1';
   }
-  for (const rates of listApplicableRates(table, date)) {
+  for (const rates of generateApplicableRates(table, date)) {
     const { [source]: sourceRate, [target]: targetRate } = rates;
     if (sourceRate && targetRate) {
       return Big(targetRate)
@@ -60,7 +56,7 @@ export function listConvertibleCurrencies(
   source: string,
   date: string,
 ): Set<string> {
-  const targets = listApplicableRates(table, date).flatMap(rates =>
+  const targets = [...generateApplicableRates(table, date)].flatMap(rates =>
     rates[source] ? Object.keys(rates) : [],
   );
   return new Set([source, ...targets]);

@@ -83,7 +83,9 @@ export function listBudgetStatuses(
 }
 
 /** Returns a copy, latest date first, and within a date the last entered first. */
-export function sortExpenses(expenses: readonly Expense[]): Expense[] {
+export function sortExpenses<Item extends Expense>(
+  expenses: readonly Item[],
+): Item[] {
   return [...groupBy(expenses, expense => expense.date)]
     .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? 1 : -1))
     .flatMap(([, group]) =>

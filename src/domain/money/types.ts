@@ -16,3 +16,8 @@ export type ExpenseCost = Omit<
   Schemas['ExpenseCostUpdate'],
   'base_version' | 'version' | 'space_id'
 >;
+
+export interface Money {
+  amount: number;
+  currency: string;
+}

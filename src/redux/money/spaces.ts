@@ -13,6 +13,13 @@ export const spaceSelectors = createEntitySelectors('spaces');
 export const memberSelectors = createEntitySelectors('space_members');
 export const activitySelectors = createEntitySelectors('space_activities');
 
+export const DEFAULT_SPACE_SETTINGS = {
+  month_start_day: 1,
+  budgets_include_shares: false,
+  default_split_mode: 'equal',
+  default_shares: [],
+} satisfies Partial<Space>;
+
 /** The input selector of a selector that is called with `(state, spaceId)`. */
 export const getSpaceIdArgument = (_state: RootState, spaceId: string) =>
   spaceId;
@@ -72,7 +79,12 @@ export function createSpace(
   return (dispatch, _getState, { platform }) => {
     const { member_id: memberId, ...fields } = body;
     const createdAt = toIsoInstant(platform.clock.now());
-    const space: Space = { ...fields, kind: 'shared', created_at: createdAt };
+    const space: Space = {
+      ...DEFAULT_SPACE_SETTINGS,
+      ...fields,
+      kind: 'shared',
+      created_at: createdAt,
+    };
     const member: SpaceMember = {
       id: memberId,
       space_id: space.id,
@@ -99,16 +111,14 @@ export function createSpace(
   };
 }
 
-export function renameSpace(spaceId: string, name: string) {
+export function updateSpace(space: Space, fields: Schemas['SpaceUpdate']) {
   return queueWrite({
-    label: name,
+    label: fields.name ?? space.name,
     request: buildRequest('patch', '/spaces/{space_id}', {
-      path: { space_id: spaceId },
-      body: { name },
+      path: { space_id: space.id },
+      body: fields,
     }),
-    changes: [
-      { entity: 'spaces', id: spaceId, kind: 'update', fields: { name } },
-    ],
+    changes: [{ entity: 'spaces', id: space.id, kind: 'update', fields }],
   });
 }
 

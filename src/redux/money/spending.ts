@@ -1,53 +1,88 @@
-/** Lists show a rejected edit, so that it can be corrected. Totals and balances count only accepted ones. */
+/**
+ * Lists show a rejected edit, so that it can be corrected. Totals and balances count only accepted ones.
+ * Except for balances, `spaceId` can be `EVERYTHING_ID`. A `month` starts on the space's `month_start_day`.
+ */
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
 import { computeBalances, mergeBalances } from '@/domain/money/balances';
 import { getMonth } from '@/domain/money/months';
 import {
+  EVERYTHING_ID,
+  getBudgetScopeId,
+  listOwnExpenses,
+  type CountedExpense,
+} from '@/domain/money/ownShares';
+import {
   listBudgetStatuses,
   listCategoryTotals,
   sortExpenses,
   sumExpenses,
-  sumMemberShares,
 } from '@/domain/money/totals';
-import type { Expense } from '@/domain/money/types';
-import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import {
+  createEntitySelectors,
+  type EntitySelectors,
+} from '@/redux/cache/entitySelectors';
 import { selectAcceptedMutations } from '@/redux/sync/writeQueue';
 import { selectSpaceCategories } from './categories';
 import { expenseSelectors } from './expenses';
 import {
-  getSpaceIdArgument,
-  selectOwnMember,
-  selectSharedSpaces,
-} from './spaces';
+  selectForeignSpaces,
+  selectScope,
+  selectScopeCategories,
+  selectScopeSpace,
+  selectShareContext,
+} from './scopes';
+import { getSpaceIdArgument, selectOwnMember } from './spaces';
 import type { RootState } from '@/app/store';
 
-const NO_EXPENSES: Expense[] = [];
+const NO_EXPENSES: CountedExpense[] = [];
 
-const groupBySpace = weakMapMemoize((expenses: Expense[]) =>
+const groupBySpace = weakMapMemoize((expenses: CountedExpense[]) =>
   groupBy(expenses, expense => expense.space_id),
 );
-const groupByMonth = weakMapMemoize((expenses: Expense[]) =>
-  groupBy(expenses, expense => getMonth(expense.date)),
+const groupByMonth = weakMapMemoize(
+  (expenses: CountedExpense[], startDay: number) =>
+    groupBy(expenses, expense => getMonth(expense.date, startDay)),
 );
-const filterBySpace = (expenses: Expense[], spaceId: string) =>
+const filterBySpace = (expenses: CountedExpense[], spaceId: string) =>
   groupBySpace(expenses).get(spaceId) ?? NO_EXPENSES;
-const filterByMonth = (expenses: Expense[], month: string) =>
-  groupByMonth(expenses).get(month) ?? NO_EXPENSES;
-const listMonths = (expenses: Expense[]) => [...groupByMonth(expenses).keys()];
+const filterByMonth = (
+  expenses: CountedExpense[],
+  month: string,
+  startDay: number,
+) => groupByMonth(expenses, startDay).get(month) ?? NO_EXPENSES;
+const listMonths = (expenses: CountedExpense[], startDay: number) => [
+  ...groupByMonth(expenses, startDay).keys(),
+];
 
 const getMonthArgument = (_state: RootState, _spaceId: string, month: string) =>
   month;
+const selectMonthStartDay = (state: RootState, spaceId: string) =>
+  selectScope(state, spaceId)?.month_start_day ?? 1;
 
-const selectSpaceCollection = createSelector(
-  [expenseSelectors.selectCollection, getSpaceIdArgument],
-  (expenses, spaceId) => expenses.deriveItems(filterBySpace, spaceId),
-);
+function createCollectionSelectors(selectors: EntitySelectors<'expenses'>) {
+  const selectByScope = createSelector(
+    [
+      selectors.selectCollection,
+      getSpaceIdArgument,
+      (state: RootState, spaceId: string) =>
+        spaceId === EVERYTHING_ID ? selectShareContext(state) : undefined,
+    ],
+    (expenses, spaceId, shareContext) =>
+      shareContext
+        ? expenses.deriveItems(listOwnExpenses, shareContext)
+        : expenses.deriveItems(filterBySpace, spaceId),
+  );
+  const selectByMonth = createSelector(
+    [selectByScope, getMonthArgument, selectMonthStartDay],
+    (expenses, month, startDay) =>
+      expenses.deriveItems(filterByMonth, month, startDay),
+  );
+  return [selectByScope, selectByMonth] as const;
+}
 
-const selectMonthCollection = createSelector(
-  [selectSpaceCollection, getMonthArgument],
-  (expenses, month) => expenses.deriveItems(filterByMonth, month),
-);
+const [selectSpaceCollection, selectMonthCollection] =
+  createCollectionSelectors(expenseSelectors);
 
 /** Takes `(state, spaceId)` and returns the expenses in no particular order. */
 export const selectSpaceExpenses = createSelector(
@@ -57,8 +92,10 @@ export const selectSpaceExpenses = createSelector(
 
 /** Takes `(state, spaceId)` and returns the months that have expenses, in no particular order. */
 export const selectExpenseMonths = createSelector(
-  [selectSpaceCollection],
-  expenses => [...new Set(expenses.deriveItems(listMonths).toArray())],
+  [selectSpaceCollection, selectMonthStartDay],
+  (expenses, startDay) => [
+    ...new Set(expenses.deriveItems(listMonths, startDay).toArray()),
+  ],
 );
 
 /** Takes `(state, spaceId, month)` and returns the latest expense first. */
@@ -76,15 +113,8 @@ const acceptedSettlementSelectors = createEntitySelectors(
   selectAcceptedMutations,
 );
 
-const selectAcceptedCollection = createSelector(
-  [acceptedExpenseSelectors.selectCollection, getSpaceIdArgument],
-  (expenses, spaceId) => expenses.deriveItems(filterBySpace, spaceId),
-);
-
-const selectAcceptedMonthCollection = createSelector(
-  [selectAcceptedCollection, getMonthArgument],
-  (expenses, month) => expenses.deriveItems(filterByMonth, month),
-);
+const [selectAcceptedCollection, selectAcceptedMonthCollection] =
+  createCollectionSelectors(acceptedExpenseSelectors);
 
 /** Takes `(state, spaceId)` and returns the expenses in no particular order. */
 export const selectAcceptedExpenses = createSelector(
@@ -98,10 +128,12 @@ export const selectAcceptedMonthExpenses = createSelector(
   expenses => expenses.toArray(),
 );
 
+/** Takes `(state, spaceId, listedExpenses)`. */
 export const selectAcceptedTotal = createSelector(
   [
-    acceptedExpenseSelectors.selectAll,
-    (_state: RootState, listedExpenses: Expense[]) => listedExpenses,
+    selectAcceptedExpenses,
+    (_state: RootState, _spaceId: string, listedExpenses: CountedExpense[]) =>
+      listedExpenses,
   ],
   (expenses, listedExpenses) => {
     const listedIds = new Set(listedExpenses.map(({ id }) => id));
@@ -118,12 +150,27 @@ export const selectMonthTotal = createSelector(
 );
 
 export const selectCategoryTotals = createSelector(
-  [selectAcceptedMonthExpenses, selectSpaceCategories],
+  [selectAcceptedMonthExpenses, selectScopeCategories],
   listCategoryTotals,
 );
 
+/** Takes `(state, spaceId, month)`. The personal budgets count shares only if the user chose that, also in Everything. */
 export const selectBudgetStatuses = createSelector(
-  [selectCategoryTotals, selectSpaceCategories],
+  [
+    (state: RootState, spaceId: string, month: string) => {
+      const space = selectScopeSpace(state, spaceId);
+      return selectCategoryTotals(
+        state,
+        space ? getBudgetScopeId(space) : spaceId,
+        month,
+      );
+    },
+    (state: RootState, spaceId: string) =>
+      selectSpaceCategories(
+        state,
+        selectScopeSpace(state, spaceId)?.id ?? spaceId,
+      ),
+  ],
   listBudgetStatuses,
 );
 
@@ -148,22 +195,26 @@ export function selectOwnBalance(state: RootState, spaceId: string): number {
   return (member && selectBalances(state, spaceId).get(member.id)) ?? 0;
 }
 
-const selectOwnShare = createSelector(
-  [selectAcceptedMonthExpenses, selectOwnMember],
-  (expenses, member) => sumMemberShares(expenses, member?.id),
+/** Takes `(state, month)` and returns the user's shares of the month's shared expenses. */
+export const selectMonthShares = createSelector(
+  [
+    (state: RootState, month: string) =>
+      selectAcceptedMonthExpenses(state, EVERYTHING_ID, month),
+  ],
+  expenses => expenses.filter(expense => expense.isShare),
 );
 
-/** Returns the user's part of the month's shared expenses, by currency. */
-export function selectOwnSharedTotals(
-  state: RootState,
-  month: string,
-): Map<string, number> {
-  const totals = new Map<string, number>();
-  for (const { id, currency } of selectSharedSpaces(state)) {
-    const share = selectOwnShare(state, id, month);
-    if (share !== 0) {
-      totals.set(currency, (totals.get(currency) ?? 0) + share);
-    }
-  }
-  return totals;
-}
+const listYears = (expenses: CountedExpense[]) => [
+  ...new Set(expenses.map(({ date }) => date.slice(0, 4))),
+];
+
+/** Returns the years whose daily rates Everything needs. */
+export const selectRateYears = createSelector(
+  [expenseSelectors.selectCollection, selectForeignSpaces],
+  (expenses, spaces) => {
+    const years = spaces.flatMap(({ id }) =>
+      expenses.deriveItems(filterBySpace, id).deriveItems(listYears).toArray(),
+    );
+    return [...new Set(years)].sort();
+  },
+);

@@ -37,6 +37,7 @@ const REFERENCE_FIELDS: {
     to_member_id: 'required',
   },
   space_members: { space_id: 'required' },
+  spaces: { default_shares: 'required' },
   task_steps: { task_id: 'required' },
   tasks: { list_id: 'optional', note_id: 'optional' },
   team_alerts: { team_id: 'required' },

@@ -3,7 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
 import {
   Banner,
   Button,
@@ -20,9 +21,15 @@ import {
   ScrollArea,
   Text,
 } from '@/components';
+import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { SpaceRow } from '@/components/money/SpaceRow';
-import { getMonth } from '@/domain/money/months';
+import { buildSpaceOption } from '@/components/money/SpaceRow';
+import {
+  getMonth,
+  getMonthPeriod,
+  type DatePeriod,
+} from '@/domain/money/months';
+import { EVERYTHING_ID } from '@/domain/money/ownShares';
 import { sumExpenses } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
@@ -30,14 +37,17 @@ import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { shareExport } from '@/redux/account/exports';
+import { selectScopes } from '@/redux/money/scopes';
 import {
+  selectAcceptedExpenses,
   selectExpenseMonths,
-  selectAcceptedMonthExpenses,
 } from '@/redux/money/spending';
 import type { Schemas } from '@/services/api/types';
-import { formatMonthName } from '@/text/expenses';
+import { formatDateWithYear } from '@/text/dates';
+import { describeMonth, formatMonthName } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { formatCount } from '@/text/phrases';
+import { PeriodFields } from './components/PeriodFields';
 
 const FORMATS = [
   {
@@ -69,11 +79,21 @@ function ExportForm({
 }: ScreenProps<'Export'> & { space: Space }) {
   const dispatch = useAppDispatch();
   const today = useToday();
-  const month = route.params?.month ?? getMonth(today);
+  const startDay = space.month_start_day;
+  const month = route.params?.month ?? getMonth(today, startDay);
+  const [customPeriod, setCustomPeriod] = useState<DatePeriod>();
+  const { firstDate, lastDate } =
+    customPeriod ?? getMonthPeriod(month, startDay);
+  const scopes = useAppSelector(selectScopes);
   const [format, setFormat] = useState<Schemas['ExportFormat']>('pdf');
   const isOnline = useAppSelector(state => state.connection.isOnline);
-  const expenses = useAppSelector(state =>
-    selectAcceptedMonthExpenses(state, space.id, month),
+  const allExpenses = useAppSelector(state =>
+    selectAcceptedExpenses(state, space.id),
+  );
+  const expenses = useMemo(
+    () =>
+      allExpenses.filter(({ date }) => date >= firstDate && date <= lastDate),
+    [allExpenses, firstDate, lastDate],
   );
   const expenseMonths = useAppSelector(state =>
     selectExpenseMonths(state, space.id),
@@ -81,10 +101,22 @@ function ExportForm({
   const monthOptions = [...new Set([...expenseMonths, month])]
     .sort()
     .reverse()
-    .map(value => ({ value, title: formatMonthName(value, today) }));
+    .map(value => ({ value, title: formatMonthName(value, today, startDay) }));
   const request = useRequest(() =>
-    dispatch(shareExport({ space_id: space.id, month, format })),
+    dispatch(
+      shareExport({
+        space_id: space.id === EVERYTHING_ID ? null : space.id,
+        first_date: firstDate,
+        last_date: lastDate,
+        format,
+      }),
+    ),
   );
+
+  function choosePeriod(chosenMonth: string | null): void {
+    setCustomPeriod(chosenMonth ? undefined : { firstDate, lastDate });
+    navigation.setParams({ month: chosenMonth ?? month });
+  }
 
   return (
     <Screen
@@ -122,23 +154,32 @@ function ExportForm({
               {expenses.length > 0
                 ? formatCount(expenses.length, 'expense')
                 : 'Nothing to export'}{' '}
-              in {formatMonthName(month, today)}
+              {customPeriod
+                ? `from ${formatDateWithYear(firstDate)} to ${formatDateWithYear(lastDate)}`
+                : describeMonth(month, today, startDay)}
             </Text>
           </Column>
         </Card>
+        <MissingRateBanner expenses={expenses} currency={space.currency} />
         <RowCard>
-          <SpaceRow
+          <OptionRow
+            title="Space"
+            leading={<Icon icon={Users} />}
+            options={scopes.map(buildSpaceOption)}
             value={space.id}
             onChange={spaceId => navigation.setParams({ spaceId })}
           />
           <OptionRow
-            title="Month"
+            title="Period"
             leading={<Icon icon={Calendar} />}
-            options={monthOptions}
-            value={month}
-            onChange={value => navigation.setParams({ month: value })}
+            options={[{ value: null, title: 'Custom dates' }, ...monthOptions]}
+            value={customPeriod ? null : month}
+            onChange={choosePeriod}
           />
         </RowCard>
+        {customPeriod && (
+          <PeriodFields value={customPeriod} onChange={setCustomPeriod} />
+        )}
         <RowCard>
           {FORMATS.map(({ value, ...row }) => (
             <ChoiceRow

@@ -14,6 +14,7 @@ import { insertSectionTitles, sortByNumber } from '@/domain/collections';
 import { createId } from '@/domain/ids';
 import { sumAmounts } from '@/domain/money/amounts';
 import { getMonth } from '@/domain/money/months';
+import { getBudgetScopeId } from '@/domain/money/ownShares';
 import type { Category, Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
@@ -22,6 +23,7 @@ import { selectSpaceCategories } from '@/redux/money/categories';
 import { selectCategoryTotals } from '@/redux/money/spending';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
+import { BudgetSettings } from './components/BudgetSettings';
 
 export function BudgetsScreen({ route }: ScreenProps<'Budgets'>) {
   return (
@@ -33,12 +35,12 @@ export function BudgetsScreen({ route }: ScreenProps<'Budgets'>) {
 
 function CategoryList({ space }: { space: Space }) {
   const navigation = useNavigation();
-  const month = getMonth(useToday());
+  const month = getMonth(useToday(), space.month_start_day);
   const categories = useAppSelector(state =>
     selectSpaceCategories(state, space.id),
   );
   const totals = useAppSelector(state =>
-    selectCategoryTotals(state, space.id, month),
+    selectCategoryTotals(state, getBudgetScopeId(space), month),
   );
   const totalBudget = sumAmounts(
     categories.map(category => category.monthly_budget ?? 0),
@@ -103,7 +105,9 @@ function CategoryList({ space }: { space: Space }) {
           message: 'Categories sort your spending, and each can have a budget.',
           action: { label: 'Add a category', onPress: addCategory },
         }}
-      />
+      >
+        <BudgetSettings space={space} />
+      </RecordList>
       <FloatingButton label="New category" onPress={addCategory} />
     </Screen>
   );

@@ -10,24 +10,27 @@ import {
 } from '@/components';
 import { BudgetBar } from '@/components/money/BudgetBar';
 import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { createId } from '@/domain/ids';
 import { getMonth, isMonth } from '@/domain/money/months';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { categorySelectors } from '@/redux/money/categories';
+import { selectScopeSpace } from '@/redux/money/scopes';
 import {
   selectBudgetStatuses,
   selectCategoryTotals,
 } from '@/redux/money/spending';
 import {
+  describeMonth,
   describeRemainingBudget,
-  formatMonthName,
   NO_CATEGORY_NAME,
 } from '@/text/expenses';
 import { formatMoney, formatRoundedMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
+import { BudgetScopeNote } from './components/BudgetScopeNote';
+import { useAddExpense } from './useAddExpense';
 
 export function CategorySpendingScreen({
   route,
@@ -35,9 +38,11 @@ export function CategorySpendingScreen({
 }: ScreenProps<'CategorySpending'>) {
   const { spaceId, categoryId } = route.params;
   const today = useToday();
+  const recordSpace = useAppSelector(state => selectScopeSpace(state, spaceId));
+  const startDay = recordSpace?.month_start_day ?? 1;
   const month = isMonth(route.params.month)
     ? route.params.month
-    : getMonth(today);
+    : getMonth(today, startDay);
   const category = useAppSelector(state =>
     categorySelectors.selectById(state, categoryId),
   );
@@ -51,14 +56,18 @@ export function CategorySpendingScreen({
       other => other.category.id === categoryId,
     ),
   );
-  const monthName = formatMonthName(month, today);
-
-  function addExpense(): void {
-    navigation.navigate('ExpenseEditor', {
-      expenseId: createId(),
-      draft: { space_id: spaceId, category_id: category?.id },
+  const monthText = describeMonth(month, today, startDay);
+  const openEditor = useAddExpense(spaceId, location => {
+    // Another space does not have this category.
+    if (location.spaceId === spaceId) {
+      navigation.setParams(location);
+    }
+  });
+  const addExpense = () =>
+    openEditor({
+      space_id: category?.space_id ?? recordSpace?.id,
+      category_id: category?.id,
     });
-  }
 
   return (
     <SpaceBoundary spaceId={spaceId}>
@@ -72,7 +81,7 @@ export function CategorySpendingScreen({
                 title={category?.name ?? NO_CATEGORY_NAME}
                 subtitle={joinDetails(
                   space.name,
-                  `${formatMoney(total?.amount ?? 0, space.currency)} in ${monthName}`,
+                  `${formatMoney(total?.amount ?? 0, space.currency)} ${monthText}`,
                 )}
                 actions={
                   category && (
@@ -96,23 +105,30 @@ export function CategorySpendingScreen({
                         space.currency,
                         month,
                         today,
+                        startDay,
                       )}
                       status={status}
                       formatTotal={amount =>
                         formatRoundedMoney(amount, space.currency)
                       }
                     />
+                    <BudgetScopeNote scopeId={spaceId} />
                   </Card>
                 )}
               </TintedHeader>
             }
             emptyState={{
               icon: Wallet,
-              title: `Nothing here in ${monthName}`,
+              title: `Nothing here ${monthText}`,
               message: 'Expenses in this category are listed here.',
               action: { label: 'Add an expense', onPress: addExpense },
             }}
-          />
+          >
+            <MissingRateBanner
+              expenses={total?.expenses ?? []}
+              currency={space.currency}
+            />
+          </RecordList>
           <FloatingButton label="New expense" onPress={addExpense} />
         </Screen>
       )}

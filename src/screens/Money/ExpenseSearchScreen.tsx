@@ -3,13 +3,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { RecordList, Screen, SearchField, TintedHeader } from '@/components';
 import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import { sortExpenses } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectSpaceCategories } from '@/redux/money/categories';
+import { selectScopeCategories } from '@/redux/money/scopes';
 import {
   selectAcceptedTotal,
   selectSpaceExpenses,
@@ -32,7 +33,7 @@ function ExpenseSearch({ space }: { space: Space }) {
     selectSpaceExpenses(state, space.id),
   );
   const categories = useAppSelector(state =>
-    selectSpaceCategories(state, space.id),
+    selectScopeCategories(state, space.id),
   );
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -41,7 +42,9 @@ function ExpenseSearch({ space }: { space: Space }) {
     () => searchExpenses(sortedExpenses, categories, deferredQuery),
     [sortedExpenses, categories, deferredQuery],
   );
-  const total = useAppSelector(state => selectAcceptedTotal(state, matches));
+  const total = useAppSelector(state =>
+    selectAcceptedTotal(state, space.id, matches),
+  );
   const listProps = useMemo(
     () => getExpenseListProps(matches, space, today),
     [matches, space, today],
@@ -79,7 +82,9 @@ function ExpenseSearch({ space }: { space: Space }) {
                 message: 'Once you add some, you can find any of them here.',
               }
         }
-      />
+      >
+        <MissingRateBanner expenses={matches} currency={space.currency} />
+      </RecordList>
     </Screen>
   );
 }

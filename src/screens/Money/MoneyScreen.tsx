@@ -14,16 +14,16 @@ import { AssistantButton } from '@/components/assistant/AssistantButton';
 import { UpcomingBills } from '@/components/bills/UpcomingBills';
 import { SpaceWarnings } from '@/components/money/BudgetWarnings';
 import { getExpenseListProps } from '@/components/money/ExpenseRow';
+import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { createId } from '@/domain/ids';
 import { convertAmount, findRate } from '@/domain/money/conversion';
 import { getMonth } from '@/domain/money/months';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
-import { spaceSelectors } from '@/redux/money/spaces';
+import { selectScopes, selectScopeSpace } from '@/redux/money/scopes';
 import { selectMonthExpenses, selectMonthTotal } from '@/redux/money/spending';
-import { formatMonthName } from '@/text/expenses';
+import { describeMonth } from '@/text/expenses';
 import { formatMoney, formatRoundedMoney } from '@/text/money';
 import { BudgetSection } from './components/BudgetSection';
 import { CategoryChart } from './components/CategoryChart';
@@ -36,17 +36,14 @@ import { SharedSection } from './components/SharedSection';
 import { TrendSection } from './components/TrendSection';
 import type { DashboardView } from './dashboardView';
 import { styles } from './MoneyScreen.styles';
+import { useAddExpense } from './useAddExpense';
 
 export function MoneyScreen() {
   const [selection, setSelection] = useState<Partial<Selection>>({});
-  const selectedSpace = useAppSelector(state =>
-    spaceSelectors.selectById(state, selection.spaceId),
-  );
+  const scopes = useAppSelector(selectScopes);
+  const scope = scopes.find(({ id }) => id === selection.spaceId) ?? scopes[0];
   return (
-    <SpaceBoundary
-      spaceId={selectedSpace?.id}
-      header={<TintedHeader title="Money" />}
-    >
+    <SpaceBoundary spaceId={scope?.id} header={<TintedHeader title="Money" />}>
       {space => (
         <Dashboard
           space={space}
@@ -68,7 +65,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
   const navigation = useNavigation();
   const today = useToday();
   const {
-    month = getMonth(today),
+    month = getMonth(today, space.month_start_day),
     currency: selectedCurrency = space.currency,
   } = selection;
   const expenses = useAppSelector(state =>
@@ -82,19 +79,18 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
   const currency = rate ? selectedCurrency : space.currency;
   const convertTotal = (amount: number) =>
     rate ? convertAmount(amount, space.currency, rate, currency) : amount;
+  const recordSpace = useAppSelector(
+    state => selectScopeSpace(state, space.id) ?? space,
+  );
   const view: DashboardView = {
     space,
+    recordSpace,
     month,
     formatTotal: amount => formatRoundedMoney(convertTotal(amount), currency),
   };
-  const monthName = formatMonthName(month, today);
-
-  function addExpense(): void {
-    navigation.navigate('ExpenseEditor', {
-      expenseId: createId(),
-      draft: { space_id: space.id },
-    });
-  }
+  const monthText = describeMonth(month, today, space.month_start_day);
+  const openEditor = useAddExpense(space.id, onSelect);
+  const addExpense = () => openEditor({ space_id: recordSpace.id });
 
   return (
     <Screen>
@@ -103,7 +99,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         header={
           <TintedHeader
             title="Money"
-            subtitle={`${formatMoney(convertTotal(total), currency)} in ${monthName}`}
+            subtitle={`${formatMoney(convertTotal(total), currency)} ${monthText}`}
             actions={
               <>
                 <IconButton
@@ -133,17 +129,18 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
               />
               <CategoryChart view={view} />
               {expenses.length === 0 && (
-                <EmptyMonth monthName={monthName} onAddExpense={addExpense} />
+                <EmptyMonth monthText={monthText} onAddExpense={addExpense} />
               )}
             </Card>
           </TintedHeader>
         }
         emptyState={null}
       >
+        <MissingRateBanner expenses={expenses} currency={space.currency} />
         <SpaceWarnings space={space} month={month} />
         <BudgetSection view={view} />
         <SharedSection view={view} />
-        <UpcomingBills space={space} />
+        <UpcomingBills space={recordSpace} />
         <TrendSection
           view={view}
           onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}

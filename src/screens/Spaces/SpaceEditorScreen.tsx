@@ -16,8 +16,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import {
   createMember,
   createSpace,
-  renameSpace,
   spaceSelectors,
+  updateSpace,
 } from '@/redux/money/spaces';
 
 export function SpaceEditorScreen({
@@ -48,7 +48,7 @@ export function SpaceEditorScreen({
   }: typeof defaultValues): void {
     if (space) {
       if (name !== initialValues.name) {
-        dispatch(renameSpace(spaceId, name));
+        dispatch(updateSpace(space, { name }));
       }
       return;
     }

@@ -24,6 +24,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   expired_code: 'That code has expired. Ask for a new one.',
   foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
+  export_too_large:
+    'One file holds up to 20,000 expenses. Choose a shorter period.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
   invalid_email: 'That doesn’t look like an e-mail address.',
   invalid_image: 'This photo can’t be read. Attach it again.',
@@ -44,6 +46,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_found: 'This was deleted, or is no longer shared with you.',
   opted_out:
     'They opted out of these messages. Share a link with them instead.',
+  own_address:
+    'That’s you. Enter the e-mail or number of the person to invite.',
   whatsapp_window_closed:
     'WhatsApp only allows answers within 24 hours of their last message.',
   phone_not_verified: 'Verify your phone number first.',

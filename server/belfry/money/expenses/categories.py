@@ -7,7 +7,7 @@ from belfry.accounts.models import User
 from belfry.core.errors import ConflictError, NotFoundError
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
-from belfry.money.expenses.budget_warnings import check_budget
+from belfry.money.expenses.budget_warnings import check_budget, recheck_budget
 from belfry.money.expenses.models import Category, CategoryIcon, Expense
 from belfry.money.expenses.schemas import CategoryCreate, CategoryUpdate
 from belfry.money.spaces.access import lock_space_as_member, lock_space_record, track_bulk_change
@@ -48,6 +48,9 @@ def create_category(transaction: Transaction, user_id: UUID, fields: CategoryCre
     category = Category(**fields.model_dump())
     _validate_unique_name(transaction.session, category)
     transaction.session.add(category)
+    if category.monthly_budget:
+        # Shares of a shared category with the same name can already have used it up.
+        recheck_budget(transaction, category)
     return category
 
 
@@ -55,6 +58,9 @@ def update_category(transaction: Transaction, user: User, category_id: UUID, fie
     category, _actor = lock_space_record(transaction.session, Category, user.id, category_id)
     apply_update(category, fields)
     _validate_unique_name(transaction.session, category)
+    if "monthly_budget" in fields.model_fields_set:
+        recheck_budget(transaction, category)
+    # A new name or icon can change which shares a personal budget counts.
     check_budget(transaction, category.id, user.get_local_date(transaction.now))
 
 

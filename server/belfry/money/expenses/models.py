@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from belfry.core.database import Record
 from belfry.money.spaces.models import SpaceScopedRecord
+from belfry.money.spaces.saved_splits import SplitMode as SplitMode
 
 
 class CategoryIcon(StrEnum):
@@ -39,13 +40,6 @@ class Category(SpaceScopedRecord):
     name: Mapped[str]
     icon: Mapped[CategoryIcon]
     monthly_budget: Mapped[int | None] = mapped_column(BigInteger)
-
-
-class SplitMode(StrEnum):
-    EQUAL = "equal"
-    PERCENT = "percent"
-    CUSTOM = "custom"
-    SHARES = "shares"
 
 
 class UnusualReason(StrEnum):
@@ -125,4 +119,5 @@ class BudgetWarning(Record):
 
     category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"))
     month: Mapped[datetime.date]
+    """The first date of the budget month."""
     threshold_percent: Mapped[int]

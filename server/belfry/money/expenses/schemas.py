@@ -16,6 +16,7 @@ from belfry.core.schemas import (
     ResponseSchema,
 )
 from belfry.money.expenses.models import CategoryIcon, SplitMode, UnusualReason
+from belfry.money.spaces.saved_splits import SavedShare
 
 MAX_AMOUNT = 10**12 - 1
 
@@ -56,6 +57,9 @@ class ShareInput(RequestSchema):
     weight: PositiveAmount = Field(
         description="By split_mode: 1, hundredths of a percent, minor units, or a number of shares."
     )
+
+    def build_saved_share(self) -> SavedShare:
+        return SavedShare(member_id=str(self.member_id), weight=self.weight)
 
 
 class ExpenseCost(RequestSchema):

@@ -40,6 +40,7 @@ from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
 UNUSUAL_CHARGE_FIELDS = {"amount", "currency", "rate", "date", "note", "category_id"}
 BALANCE_FIELDS = {"payments", "shares"}
+BUDGET_FIELDS = BALANCE_FIELDS | {"date", "category_id"}
 LOGGED_FIELDS = UNUSUAL_CHARGE_FIELDS | BALANCE_FIELDS | {"receipt_image_id"}
 
 
@@ -143,9 +144,10 @@ def _edit_expense(
             changed_fields=sorted(logged_fields),
         )
         log_activity(transaction, actor, ActivityKind.EXPENSE_UPDATED, details)
+    if changed_fields & BUDGET_FIELDS:
+        check_budget(transaction, expense.category_id, expense.date)
     if changed_fields & UNUSUAL_CHARGE_FIELDS:
         check_unusual_charge(transaction, expense)
-        check_budget(transaction, expense.category_id, expense.date)
         recheck_duplicates(transaction, expense.space_id, previous_date)
         # Moving a refund raises the total of its previous category and month.
         if changed_fields & {"category_id", "date"}:

@@ -14,8 +14,8 @@ from belfry.money.expenses.money import (
     convert_to_major_units,
 )
 from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCost
+from belfry.money.spaces.saved_splits import are_weights_valid
 
-FULL_PERCENT_WEIGHT = 10_000
 CUSTOM_SPLIT_TOLERANCE = Decimal("0.01")
 
 
@@ -86,17 +86,11 @@ def sum_by_member(parts: Iterable[StoredPayment]) -> Counter[str]:
 
 
 def _are_weights_valid(cost: ExpenseCost) -> bool:
-    total_weight = sum(share.weight for share in cost.shares)
-    match cost.split_mode:
-        case SplitMode.EQUAL:
-            return total_weight == len(cost.shares)
-        case SplitMode.PERCENT:
-            return total_weight == FULL_PERCENT_WEIGHT
-        case SplitMode.CUSTOM:
-            difference = abs(total_weight - abs(cost.amount))
-            return convert_to_major_units(difference, cost.currency) <= CUSTOM_SPLIT_TOLERANCE
-        case SplitMode.SHARES:
-            return True
+    weights = [share.weight for share in cost.shares]
+    if cost.split_mode is SplitMode.CUSTOM:
+        difference = abs(sum(weights) - abs(cost.amount))
+        return convert_to_major_units(difference, cost.currency) <= CUSTOM_SPLIT_TOLERANCE
+    return are_weights_valid(cost.split_mode, weights)
 
 
 def _find_remainder_index(cost: ExpenseCost) -> int:

@@ -18,15 +18,17 @@ MAX_PAYER_TEXT_LENGTH = 120
 
 
 def render_pdf(report: Report) -> bytes:
-    return render_document(report.title, f"{report.month:%B %Y}", lambda layout: _draw_report(layout, report))
+    return render_document(report.title, report.period_text, lambda layout: _draw_report(layout, report))
 
 
 def _draw_report(layout: PageLayout, report: Report) -> None:
     count_text = "1 expense" if len(report.rows) == 1 else f"{len(report.rows):,} expenses"
     layout.draw_header(
-        HeaderBlock("Expense report", report.space_name, f"{report.month:%B %Y}"),
+        HeaderBlock("Expense report", report.space_name, report.period_text),
         HeaderBlock("Total spent", format_money(report.total_amount, report.currency), count_text),
     )
+    if notice := report.describe_unconverted_shares():
+        layout.draw_row([Column("", CONTENT_WIDTH)], [notice], TOTAL_STYLE)
     if report.rows:
         _draw_categories(layout, report)
     if report.member_totals:
@@ -84,31 +86,41 @@ def _draw_members(layout: PageLayout, report: Report) -> None:
     )
 
 
-def _format_row(row: ReportRow, base_currency: str) -> dict[str, str]:
+def _format_original_amount(row: ReportRow, report: Report) -> str:
+    if row.space_currency != report.currency:
+        return format_money(row.space_amount, row.space_currency)
+    is_whole_expense = row.space_amount == row.expense.base_amount
+    if is_whole_expense and row.expense.currency != report.currency:
+        return format_money(row.expense.amount, row.expense.currency)
+    return ""
+
+
+def _format_row(row: ReportRow, report: Report) -> dict[str, str]:
     """Return the row's texts by column title."""
-    expense = row.expense
+    day = row.expense.date
     return {
-        "Date": f"{expense.date.day} {expense.date:%b}",
+        "Date": f"{day.day} {day:%b}" if report.period.is_calendar_month else f"{day.day} {day:%b %Y}",
         "Description": row.description,
         "Category": row.category_name,
+        "Space": row.space_name,
         "Paid by": shorten(row.payer_names, MAX_PAYER_TEXT_LENGTH, placeholder=" and others"),
-        "Original": ""
-        if expense.currency == base_currency
-        else format_money(expense.amount, expense.currency),
-        "Amount": format_money(expense.base_amount, base_currency),
+        "Original": _format_original_amount(row, report),
+        "Amount": "No rate" if row.amount is None else format_money(row.amount, report.currency),
     }
 
 
 def _draw_expenses(layout: PageLayout, report: Report) -> None:
-    columns = [Column("Date", 44), Column("Category", 82)]
+    columns = [Column("Date", 44 if report.period.is_calendar_month else 70), Column("Category", 82)]
+    if report.includes_shares:
+        columns.append(Column("Space", 70))
     if report.member_totals:
         columns.append(Column("Paid by", 70))
-    if any(row.expense.currency != report.currency for row in report.rows):
+    if any(_format_original_amount(row, report) for row in report.rows):
         columns.append(Column("Original", 88, True))
     columns.append(Column("Amount", 88, True))
     columns.insert(1, Column("Description", CONTENT_WIDTH - sum(column.width for column in columns)))
 
-    rows = [_format_row(row, report.currency) for row in report.rows]
+    rows = [_format_row(row, report) for row in report.rows]
     total_row = {"Date": "Total", "Amount": format_money(report.total_amount, report.currency)}
     layout.draw_heading("Expenses")
     layout.draw_table(columns, ([row[column.title] for column in columns] for row in rows))

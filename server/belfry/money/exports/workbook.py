@@ -11,7 +11,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from belfry.money.expenses.money import convert_to_major_units, get_exponent
 from belfry.money.expenses.splits import sum_by_member
-from belfry.money.exports.report import Report
+from belfry.money.exports.report import Report, ReportRow
 
 FormattedValue = tuple[Any, str]
 """A cell's value and number format."""
@@ -20,6 +20,8 @@ ColumnHeader = tuple[str, int]
 
 HEADER_FONT = Font(bold=True, color="FFFFFF")
 HEADER_FILL = PatternFill("solid", fgColor="047857")
+SHARE_HEADERS = [("Space", 18), ("Your share", 14), ("Space currency", 16)]
+NO_RATE_VALUE = ("No rate", FORMAT_TEXT)
 
 
 def render_workbook(report: Report) -> bytes:
@@ -44,6 +46,7 @@ def _fill_expense_sheet(sheet: Worksheet, report: Report) -> None:
         ("Amount", 14),
         ("Currency", 12),
         ("Rate", 12),
+        *(SHARE_HEADERS if report.includes_shares else []),
         (f"Amount in {report.currency}", 18),
         *((f"Share of {member.name}", 18) for member in report.member_totals),
     ]
@@ -59,7 +62,8 @@ def _fill_expense_sheet(sheet: Worksheet, report: Report) -> None:
                 _format_amount(expense.amount, expense.currency),
                 (expense.currency, FORMAT_TEXT),
                 (expense.rate, FORMAT_GENERAL),
-                _format_amount(expense.base_amount, report.currency),
+                *(_format_share(row) if report.includes_shares else []),
+                NO_RATE_VALUE if row.amount is None else _format_amount(row.amount, report.currency),
                 *(
                     _format_amount(shares[member.member_id], report.currency)
                     for member in report.member_totals
@@ -73,6 +77,8 @@ def _fill_expense_sheet(sheet: Worksheet, report: Report) -> None:
 def _fill_category_sheet(sheet: Worksheet, report: Report) -> None:
     totals = [*report.list_category_totals(), ("Total", report.total_amount)]
     rows = [[(name, FORMAT_TEXT), _format_amount(amount, report.currency)] for name, amount in totals]
+    if notice := report.describe_unconverted_shares():
+        rows.append([(notice, FORMAT_TEXT)])
     _write_table(sheet, [("Category", 28), (f"Amount in {report.currency}", 18)], rows)
 
 
@@ -87,6 +93,14 @@ def _fill_member_sheet(sheet: Worksheet, report: Report) -> None:
     ]
     headers = [("Person", 28), (f"Paid in {report.currency}", 18), (f"Share in {report.currency}", 18)]
     _write_table(sheet, headers, rows)
+
+
+def _format_share(row: ReportRow) -> list[FormattedValue]:
+    return [
+        (row.space_name, FORMAT_TEXT),
+        _format_amount(row.space_amount, row.space_currency),
+        (row.space_currency, FORMAT_TEXT),
+    ]
 
 
 def _format_amount(amount: int, currency: str) -> FormattedValue:

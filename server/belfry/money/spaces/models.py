@@ -3,9 +3,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, ForeignKey, Text, UniqueConstraint, Uuid
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.database import Record
+from belfry.money.spaces.saved_splits import SavedShare, SplitMode
 
 
 class SpaceKind(StrEnum):
@@ -21,6 +23,12 @@ class Space(Record):
     name: Mapped[str]
     currency: Mapped[str]
     """The base currency of the space's expenses, and the currency of its budgets and settlements."""
+    month_start_day: Mapped[int] = mapped_column(server_default="1")
+    budgets_include_shares: Mapped[bool] = mapped_column(server_default="false")
+    """For a personal space: whether its budgets also count the owner's shares of shared spaces."""
+    default_split_mode: Mapped[SplitMode] = mapped_column(server_default="equal")
+    default_shares: Mapped[list[SavedShare]] = mapped_column(JSONB, server_default="[]")
+    """Empty if the active members share equally."""
     created_at: Mapped[datetime]
 
     @property
@@ -53,6 +61,7 @@ class SpaceMember(SpaceScopedRecord):
 class ActivityKind(StrEnum):
     SPACE_CREATED = "space_created"
     SPACE_RENAMED = "space_renamed"
+    DEFAULT_SPLIT_CHANGED = "default_split_changed"
     MEMBER_ADDED = "member_added"
     MEMBER_JOINED = "member_joined"
     MEMBER_LEFT = "member_left"

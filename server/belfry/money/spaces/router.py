@@ -16,10 +16,10 @@ def create_space(transaction: RequestTransaction, user: MutatingUser, body: Spac
 
 
 @router.patch("/spaces/{space_id}", status_code=204)
-def rename_space(
+def update_space(
     transaction: RequestTransaction, user: MutatingUser, space_id: UUID, body: SpaceUpdate
 ) -> None:
-    service.rename_space(transaction, user.id, space_id, body)
+    service.update_space(transaction, user.id, space_id, body)
 
 
 @router.post("/space-members", status_code=204)

@@ -1,8 +1,13 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from belfry.core.schemas import CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema
+from belfry.money.expenses.schemas import ShareInput
 from belfry.money.spaces.models import ActivityKind, SpaceKind
+from belfry.money.spaces.saved_splits import SplitMode
 
 
 class SpaceCreate(RequestSchema):
@@ -13,8 +18,14 @@ class SpaceCreate(RequestSchema):
     """The id of the creator's member record, so that a device can use the space while offline."""
 
 
-class SpaceUpdate(RequestSchema):
+class SpaceUpdate(PartialSchema):
     name: Name
+    month_start_day: int = Field(ge=1, le=31, description="A shorter month starts on its last day.")
+    budgets_include_shares: bool
+    default_split_mode: Literal[SplitMode.EQUAL, SplitMode.PERCENT, SplitMode.SHARES]
+    default_shares: list[ShareInput] = Field(
+        max_length=100, description="Empty if the active members share equally."
+    )
 
 
 class SpaceRecord(ResponseSchema):
@@ -22,6 +33,10 @@ class SpaceRecord(ResponseSchema):
     kind: SpaceKind
     name: str
     currency: str
+    month_start_day: int
+    budgets_include_shares: bool
+    default_split_mode: SplitMode
+    default_shares: list[ShareInput]
     created_at: datetime
 
 

@@ -3,11 +3,13 @@ from uuid import UUID, uuid4
 from belfry.accounts.models import User
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.scheduled import rename_debt_reminders
+from belfry.money.expenses.budget_warnings import recheck_space_budgets
 from belfry.money.expenses.categories import create_default_categories
 from belfry.money.spaces.access import lock_space_as_member
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import build_user_member
+from belfry.money.spaces.members import build_user_member, validate_member_ids
 from belfry.money.spaces.models import ActivityKind, Space
+from belfry.money.spaces.saved_splits import validate_saved_split
 from belfry.money.spaces.schemas import SpaceCreate, SpaceUpdate
 from belfry.sync.tracking import track_changes
 
@@ -22,11 +24,23 @@ def create_shared_space(transaction: Transaction, user: User, fields: SpaceCreat
     return _add_space(transaction, space, user, fields.member_id)
 
 
-def rename_space(transaction: Transaction, user_id: UUID, space_id: UUID, update: SpaceUpdate) -> None:
+def update_space(transaction: Transaction, user_id: UUID, space_id: UUID, update: SpaceUpdate) -> None:
     space, actor = lock_space_as_member(transaction.session, user_id, space_id)
-    rename_debt_reminders(transaction, space, update.name)
-    space.name = update.name
-    log_activity(transaction, actor, ActivityKind.SPACE_RENAMED, ActivityDetails(label=space.name))
+    values = update.model_dump(exclude_unset=True)
+    if "name" in values:
+        rename_debt_reminders(transaction, space, update.name)
+        log_activity(transaction, actor, ActivityKind.SPACE_RENAMED, ActivityDetails(label=update.name))
+    if "default_shares" in values:
+        validate_member_ids(
+            transaction.session, space.id, {share.member_id for share in update.default_shares}
+        )
+        values["default_shares"] = [share.build_saved_share() for share in update.default_shares]
+        log_activity(transaction, actor, ActivityKind.DEFAULT_SPLIT_CHANGED, ActivityDetails())
+    for name, value in values.items():
+        setattr(space, name, value)
+    validate_saved_split(space.default_split_mode, space.default_shares, "default_shares")
+    if values.keys() & {"month_start_day", "budgets_include_shares"}:
+        recheck_space_budgets(transaction, space)
 
 
 def _add_space(transaction: Transaction, space: Space, user: User, member_id: UUID) -> Space:

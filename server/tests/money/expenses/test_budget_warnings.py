@@ -76,3 +76,72 @@ def test_every_member_with_an_account_is_warned(shared_space, runtime, account, 
         account.user.id,
         other_account.user.id,
     }
+
+
+def list_bodies(push_sender):
+    return [warning.body for warning in list_warnings(push_sender)]
+
+
+def test_raised_budget_warns_again(personal_space, dining_id, push_sender):
+    personal_space.create_expense(21000, category_id=dining_id)
+    personal_space.set_budget("Dining", 40000)
+
+    personal_space.create_expense(12000, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€210.00 of €200.00 in January", "€330.00 of €400.00 in January"]
+
+
+def test_ended_month_does_not_warn(account, personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(21000, category_id=dining_id, date="2026-12-31")
+
+    account.patch(f"/expenses/{expense_id}", {"note": "Party"})
+
+    assert list_warnings(push_sender) == []
+
+
+def test_month_starts_on_payday(personal_space, dining_id, push_sender):
+    personal_space.update_settings(month_start_day=25)
+
+    for date in ("2026-12-24", "2026-12-25", "2027-01-08"):
+        personal_space.create_expense(8000, category_id=dining_id, date=date)
+
+    assert list_bodies(push_sender) == ["€160.00 of €200.00 from 25 Dec to 24 Jan"]
+
+
+@pytest.fixture
+def share_dinner(shared_space, jonas, dining_id):
+    category_id = jonas.find_record("categories", name="Dining")["id"]
+    return lambda amount: jonas.create_expense(
+        amount, category_id=category_id, shared_with=[shared_space.member_id]
+    )
+
+
+def test_shares_do_not_count_by_default(share_dinner, push_sender):
+    share_dinner(40000)
+
+    assert list_warnings(push_sender) == []
+
+
+def test_counted_share_warns_only_the_budgets_owner(
+    account, personal_space, dining_id, share_dinner, push_sender
+):
+    personal_space.update_settings(budgets_include_shares=True)
+    personal_space.create_expense(10000, category_id=dining_id)
+
+    share_dinner(13000)
+
+    assert [(warning.owner_id, warning.body, warning.link) for warning in list_warnings(push_sender)] == [
+        (
+            account.user.id,
+            "€165.00 of €200.00 in January",
+            f"spending/everything/2027-01?categoryId={dining_id}",
+        )
+    ]
+
+
+def test_counting_shares_warns_of_a_budget_that_they_use_up(personal_space, share_dinner, push_sender):
+    share_dinner(40000)
+
+    personal_space.update_settings(budgets_include_shares=True)
+
+    assert list_bodies(push_sender) == ["€200.00 of €200.00 in January"]

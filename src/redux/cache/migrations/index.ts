@@ -6,6 +6,7 @@ import { OCCURRENCE_KEYS_MIGRATION } from './occurrenceKeys';
 import { PLANNER_SCHEDULES_MIGRATION } from './plannerSchedules';
 import { REMINDER_LEADS_MIGRATION } from './reminderLeads';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
+import { SPACE_SETTINGS_MIGRATION } from './spaceSettings';
 import { TASK_FIELDS_MIGRATION } from './taskFields';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
@@ -18,4 +19,5 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   REMINDER_LEADS_MIGRATION,
   BACKUP_FIELDS_MIGRATION,
   TASK_FIELDS_MIGRATION,
+  SPACE_SETTINGS_MIGRATION,
 ];

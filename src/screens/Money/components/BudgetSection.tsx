@@ -5,9 +5,10 @@ import { BudgetBar } from '@/components/money/BudgetBar';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBudgetStatuses } from '@/redux/money/spending';
 import type { DashboardView } from '../dashboardView';
+import { BudgetScopeNote } from './BudgetScopeNote';
 
 export function BudgetSection({
-  view: { space, month, formatTotal },
+  view: { space, recordSpace, month, formatTotal },
 }: {
   view: DashboardView;
 }) {
@@ -16,7 +17,7 @@ export function BudgetSection({
     selectBudgetStatuses(state, space.id, month),
   );
   const openBudgets = () =>
-    navigation.navigate('Budgets', { spaceId: space.id });
+    navigation.navigate('Budgets', { spaceId: recordSpace.id });
 
   if (statuses.length === 0) {
     return (
@@ -46,6 +47,7 @@ export function BudgetSection({
             formatTotal={formatTotal}
           />
         ))}
+        <BudgetScopeNote scopeId={space.id} />
       </Card>
     </>
   );

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { ChipRow, CURRENCY_OPTIONS } from '@/components';
+import { buildSpaceOption } from '@/components/money/SpaceRow';
 import { listConvertibleCurrencies } from '@/domain/money/conversion';
 import { getMonth } from '@/domain/money/months';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectSortedSpaces } from '@/redux/money/spaces';
+import { selectScopes } from '@/redux/money/scopes';
 import { selectExpenseMonths } from '@/redux/money/spending';
 import { formatMonthName } from '@/text/expenses';
 import { OptionChip } from './OptionChip';
@@ -28,12 +29,18 @@ export function DashboardSelectors({
   onSelect,
 }: DashboardSelectorsProps) {
   const today = useToday();
-  const spaces = useAppSelector(selectSortedSpaces);
+  const spaces = useAppSelector(selectScopes);
   const expenseMonths = useAppSelector(state =>
     selectExpenseMonths(state, space.id),
   );
   const rates = useAppSelector(state => state.exchangeRates);
-  const months = [...new Set([...expenseMonths, month, getMonth(today)])]
+  const months = [
+    ...new Set([
+      ...expenseMonths,
+      month,
+      getMonth(today, space.month_start_day),
+    ]),
+  ]
     .sort()
     .reverse();
   const currencyOptions = useMemo(() => {
@@ -45,7 +52,7 @@ export function DashboardSelectors({
     <ChipRow>
       <OptionChip
         title="Space"
-        options={spaces.map(({ id, name }) => ({ value: id, title: name }))}
+        options={spaces.map(buildSpaceOption)}
         value={space.id}
         onChange={spaceId => onSelect({ spaceId, currency: undefined })}
       />
@@ -53,7 +60,7 @@ export function DashboardSelectors({
         title="Month"
         options={months.map(value => ({
           value,
-          title: formatMonthName(value, today),
+          title: formatMonthName(value, today, space.month_start_day),
         }))}
         value={month}
         onChange={value => onSelect({ month: value })}

@@ -3,16 +3,17 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { Button, IconTile, ListRow } from '@/components';
 
 interface EmptyMonthProps {
-  monthName: string;
+  /** Such as "in January". */
+  monthText: string;
   onAddExpense(): void;
 }
 
 /** Replaces the chart, because the list of expenses starts below the first screenful. */
-export function EmptyMonth({ monthName, onAddExpense }: EmptyMonthProps) {
+export function EmptyMonth({ monthText, onAddExpense }: EmptyMonthProps) {
   return (
     <>
       <ListRow
-        title={`No expenses in ${monthName}`}
+        title={`No expenses ${monthText}`}
         subtitle="Add what you spend and see where it goes."
         leading={<IconTile icon={Wallet} />}
       />

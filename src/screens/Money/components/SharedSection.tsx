@@ -3,14 +3,13 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '@/components';
 import { createId } from '@/domain/ids';
+import { EVERYTHING_ID, sumUnconvertedShares } from '@/domain/money/ownShares';
+import { sumExpenses } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSharedSpaces } from '@/redux/money/spaces';
-import {
-  selectOwnBalance,
-  selectOwnSharedTotals,
-} from '@/redux/money/spending';
-import { describeBalance, formatMoney } from '@/text/money';
+import { selectOwnBalance, selectMonthShares } from '@/redux/money/spending';
+import { describeBalance, formatMoneySum } from '@/text/money';
 import type { DashboardView } from '../dashboardView';
 
 /** The user's balance in the selected shared space, or in all of them on the personal dashboard. */
@@ -21,10 +20,12 @@ export function SharedSection({
 }) {
   const navigation = useNavigation();
   const sharedSpaces = useAppSelector(selectSharedSpaces);
-  const ownShareText = useAppSelector(state =>
-    [...selectOwnSharedTotals(state, month)]
-      .map(([currency, amount]) => formatMoney(amount, currency))
-      .join(' + '),
+  const shares = useAppSelector(state => selectMonthShares(state, month));
+  const ownShareText = formatMoneySum(
+    [
+      { amount: sumExpenses(shares), currency: space.currency },
+      ...sumUnconvertedShares(shares),
+    ].filter(({ amount }) => amount !== 0),
   );
   const isPersonal = space.kind === 'personal';
   const openSpaces = () => navigation.navigate('Spaces');
@@ -53,7 +54,11 @@ export function SharedSection({
         {isPersonal && ownShareText ? (
           <ListRow
             title="Your share of shared spaces"
-            subtitle="On top of your own spending"
+            subtitle={
+              space.id === EVERYTHING_ID
+                ? undefined
+                : 'On top of your own spending'
+            }
             value={ownShareText}
             valueColor="text"
             leading={<IconTile icon={ChartPie} tone="neutral" />}

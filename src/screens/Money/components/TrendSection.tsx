@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMonthTotal } from '@/redux/money/spending';
 import { formatDate } from '@/text/dates';
-import { formatMonthName } from '@/text/expenses';
+import { describeMonth } from '@/text/expenses';
 import { sumAmounts } from '@/domain/money/amounts';
 import type { DashboardView } from '../dashboardView';
 import { MAX_BAR_HEIGHT, useStyles } from './TrendSection.styles';
@@ -21,7 +21,8 @@ interface TrendSectionProps {
 export function TrendSection({ view, onSelectMonth }: TrendSectionProps) {
   const styles = useStyles();
   const today = useToday();
-  const recentMonths = listMonths(getMonth(today), MONTH_COUNT);
+  const startDay = view.space.month_start_day;
+  const recentMonths = listMonths(getMonth(today, startDay), MONTH_COUNT);
   const months = recentMonths.includes(view.month)
     ? recentMonths
     : listMonths(view.month, MONTH_COUNT);
@@ -37,15 +38,15 @@ export function TrendSection({ view, onSelectMonth }: TrendSectionProps) {
     sumAmounts(positiveTotals) / positiveTotals.length,
   );
   const getTotal = (month: string) => totals[months.indexOf(month)] ?? 0;
-  const describeMonth = (month: string) =>
-    `${view.formatTotal(getTotal(month))} in ${formatMonthName(month, today)}`;
+  const describeTotal = (month: string) =>
+    `${view.formatTotal(getTotal(month))} ${describeMonth(month, today, startDay)}`;
 
   return (
     <>
       <SectionHeader title="Six months" />
       <Card>
         <Row wraps justify="space-between" gap={4}>
-          <Text variant="row">{describeMonth(view.month)}</Text>
+          <Text variant="row">{describeTotal(view.month)}</Text>
           <Text variant="caption" color="muted">
             Average {view.formatTotal(average)}
           </Text>
@@ -54,7 +55,7 @@ export function TrendSection({ view, onSelectMonth }: TrendSectionProps) {
           {months.map(month => (
             <Touchable
               key={month}
-              label={describeMonth(month)}
+              label={describeTotal(month)}
               style={styles.column}
               onPress={() => onSelectMonth(month)}
             >

@@ -33,10 +33,9 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
   const styles = useStyles();
   const navigation = useNavigation();
   const today = getLocalDate(now);
-  const month = getMonth(today);
-  const currency = useAppSelector(
-    state => spaceSelectors.selectById(state, spaceId)?.currency,
-  );
+  const { currency, month_start_day: startDay } =
+    useAppSelector(state => spaceSelectors.selectById(state, spaceId)) ?? {};
+  const month = getMonth(today, startDay);
   const statuses = useAppSelector(state =>
     selectBudgetStatuses(state, spaceId, month),
   ).filter(({ category }) => !categoryId || category.id === categoryId);
@@ -68,6 +67,7 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
           currency,
           month,
           today,
+          startDay,
         );
         return (
           <Touchable
