@@ -7,7 +7,7 @@ from belfry.ai.text import build_title, mask_spans
 def parse_title_time(text: str, dates: DateContext) -> TitleTime | None:
     """Split "dentist tomorrow 3pm" into a title and a future time, or return None if it lacks either."""
     phrase = parse_date_phrase(text, dates)
-    if phrase is None or phrase.start_at <= dates.now:
+    if phrase is None or phrase.start_at <= dates.now or phrase.times_of_day:
         return None
     title = build_title(mask_spans(text, phrase.spans))
     if not title:

@@ -1,6 +1,6 @@
 from datetime import time
 
-from belfry.ai.dates.recognizer import TIMES_BY_DAY_PART
+from belfry.ai.dates.mentions import TIMES_BY_DAY_PART
 from belfry.core.schemas import RequestSchema, TimeOfDay
 
 
@@ -19,8 +19,8 @@ def create_hours(start_time: time, end_time: time) -> Hours:
 
 
 HOURS_BY_DAY_PART_TIME = {
-    TIMES_BY_DAY_PART["TMO"]: create_hours(time.min, time(11, 59)),
-    TIMES_BY_DAY_PART["TAF"]: create_hours(time(12), time(17, 59)),
-    TIMES_BY_DAY_PART["TEV"]: create_hours(time(17), time.max),
-    TIMES_BY_DAY_PART["TNI"]: create_hours(time(17), time.max),
+    TIMES_BY_DAY_PART["morning"]: create_hours(time.min, time(11, 59)),
+    TIMES_BY_DAY_PART["afternoon"]: create_hours(time(12), time(17, 59)),
+    TIMES_BY_DAY_PART["evening"]: create_hours(time(17), time.max),
+    TIMES_BY_DAY_PART["night"]: create_hours(time(17), time.max),
 }

@@ -1,6 +1,7 @@
 """The date-phrase parser: combines a text's date, time, duration and repeat into one schedule."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 
@@ -8,24 +9,46 @@ from pydantic import TypeAdapter, ValidationError
 
 from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find_time_range
 from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.recognizer import TIMES_BY_DAY_PART, Mention, find_mentions
+from belfry.ai.dates.durations import DURATION, is_whole_days, parse_duration
+from belfry.ai.dates.mentions import TIMES_BY_DAY_PART, Mention
+from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.repeats import Repeat, find_repeat
-from belfry.ai.dates.vocabulary import MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
+from belfry.ai.dates.vocabulary import DAY_PART, MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
 from belfry.ai.dates.zones import find_stated_zone
-from belfry.ai.text import MASK, Span, compile_words, extract_match, mask_spans, normalize_punctuation
+from belfry.ai.text import (
+    MASK,
+    Span,
+    compile_words,
+    extract_match,
+    fold_text,
+    mask_spans,
+    normalize_punctuation,
+)
 from belfry.core.recurrence import Schedule
 from belfry.core.repeat_rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))
 LEADING_WORDS_PATTERN = re.compile(
-    r"(?<!\w)(?:(?:due|starting|beginning) )?(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
+    r"(?<!\w)(?:(?:due(?: date)?:?|deadline(?: is|:)?|start(?:ing|s)|beginning) )?"
+    r"(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
     r" )?(?:the )?$",
     re.IGNORECASE,
 )
-COUNT_PATTERN = compile_words(rf"(?:for )?(?!0)({SMALL_NUMBER}) times")
-UNTIL_PATTERN = compile_words(rf"(?:until|till?) ((?:[a-z]|\d+(?:/|{ORDINAL_SUFFIX}| {MONTH})).*)")
-REPEAT_DAY_PART_PATTERN = compile_words("(morning|afternoon|evening|night)(?:s|ly)?")
+COUNT_PATTERN = compile_words(
+    rf"(?:for )?(?!0)({SMALL_NUMBER}) (?:times|sessions|lessons)(?! (?:a|per|every|daily)\b)"
+)
+LENGTH_PATTERN = compile_words(
+    rf"(?:for|over) (?:the (?:next|coming) )?({DURATION}|(?<=next )(?:week|fortnight|month))"
+)
+PRESENT_PATTERN = compile_words(
+    r"(?<!for )(?<!from )(?<!by )(?:now(?=\W*$|,| to | that )|at (?:the (?:moment|minute)|present|this time))"
+    "|asap|as soon as possible|right away"
+)
+UNTIL_PATTERN = compile_words(
+    rf"(?:until|till?|through|ending(?: on)?) ((?:[a-z]|\d+(?:/|{ORDINAL_SUFFIX}| {MONTH})).*)"
+)
+REPEAT_DAY_PART_PATTERN = compile_words(f"(?:in the |at )?({DAY_PART})(?:s|ly)?")
 REPEAT_RULE_ADAPTER = TypeAdapter[str](RepeatRule)
 
 
@@ -40,6 +63,10 @@ class DatePhrase:
     has_time: bool
     is_meridiem_guessed: bool
     repeat_rule: str | None = None
+    times_of_day: Sequence[time] = ()
+    """Empty unless a repeat has several."""
+    duration_span: Span | None = None
+    """The one of `spans` that gives `end_at` as a length, such as "for 45 minutes"."""
 
 
 def _is_preceded_by(words: str, mention: Mention, text: str) -> bool:
@@ -68,6 +95,10 @@ def _is_inside_title(mention: Mention, text: str) -> bool:
     start, end = mention.span
     is_between_words = text[:start].rstrip()[-1:].isalpha() and text[end:].lstrip()[:1].isalpha()
     return is_between_words and not _is_preceded_by("at|on|by|in|next|this|tomorrow|today", mention, text)
+
+
+def is_title_word(mention: Mention, text: str) -> bool:
+    return _is_topic(mention, text) or _is_inside_title(mention, text)
 
 
 def _get_default_start(day: date, context: DateContext) -> datetime:
@@ -101,6 +132,9 @@ def _combine_mentions(
         default=NO_MENTION,
     )
     lasting = next((mention for mention in mentions if mention.duration), NO_MENTION)
+    used = {dated, timed, lasting} - {NO_MENTION}
+    if timed.start_time:
+        used.update(mention for mention in mentions if mention.is_day_part and not mention.day)
 
     day = dated.day or context.today
     if dated.last_day and day < context.today <= dated.last_day and not context.prefers_past:
@@ -116,65 +150,102 @@ def _combine_mentions(
         start_at += timedelta(days=1)
 
     return DatePhrase(
-        spans=sorted(_extend_span(mention, text) for mention in {dated, timed, lasting} - {NO_MENTION}),
+        spans=sorted(_extend_span(mention, text) for mention in used),
         start_at=start_at,
         end_at=_get_end(start_at, dated, timed, lasting),
         has_date=dated.day is not None,
         has_time=start_time is not None,
         is_meridiem_guessed=timed.is_meridiem_unknown,
+        duration_span=_extend_span(lasting, text) if lasting.duration else None,
     )
 
 
-def _find_first_occurrence(phrase: DatePhrase, rule: str, context: DateContext) -> datetime:
+def _find_first_occurrence(phrase: DatePhrase, repeat: Repeat, context: DateContext) -> datetime:
     """Intervals count from the first occurrence, so "every other Monday" starts on the next Monday."""
+    rule = REPEAT_RULE_ADAPTER.validate_python(repeat.rule)
     if not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
         rule = re.sub(r";INTERVAL=\d+", "", rule)
     if ";BY" not in rule and "HOURLY" not in rule and not phrase.has_date:
         rule = "FREQ=DAILY"
-    occurrence = Schedule(phrase.start_at, str(context.now.tzinfo), rule).find_occurrence_after(context.now)
-    return (occurrence or phrase.start_at).astimezone(context.now.tzinfo)
+    schedule = Schedule(phrase.start_at, str(context.now.tzinfo), rule, dict(enumerate(repeat.times_of_day)))
+    return (schedule.find_occurrence_after(context.now) or phrase.start_at).astimezone(context.now.tzinfo)
+
+
+def _find_repeat_time(text: str, repeat: Repeat) -> Mention | None:
+    """Return the first of several times, or the part of the day in "every Monday evening"."""
+    if repeat.times_of_day:
+        return Mention(repeat.spans[-1], start_time=repeat.times_of_day[0])
+    for day_part in REPEAT_DAY_PART_PATTERN.finditer(text):
+        if any(start <= day_part.start() <= end + 1 for start, end in repeat.spans):
+            return Mention(
+                day_part.span(), start_time=TIMES_BY_DAY_PART[fold_text(day_part[1])], is_day_part=True
+            )
+    return None
+
+
+def _find_last_day(text: str, context: DateContext) -> Mention | None:
+    """The end date is parsed on its own: the recogniser reads "7pm until 1 March" as a range of times."""
+    until = UNTIL_PATTERN.search(text)
+    if until is None:
+        return None
+    words = re.split(r" at \d", until[1])[0]
+    for mention in find_mentions(MASK * until.start(1) + words, context) or find_mentions(
+        MASK * until.start() + until[0], context
+    ):
+        if mention.day and mention.span[0] <= until.start(1) + len("the "):
+            return replace(mention, span=(until.start(), mention.span[1]))
+    return None
+
+
+def _find_covered_period(mentions: list[Mention], text: str, repeat: Repeat) -> Mention | None:
+    """Find the period of "every day next week" or "every hour tomorrow", which also ends the repeat."""
+    for mention in mentions:
+        is_range = compile_words("to|and|through").search(text, *mention.span)
+        if "YEARLY" in repeat.rule or (
+            _is_preceded_by("from|starting(?: in)?|beginning", mention, text) and not is_range
+        ):
+            continue
+        if mention.last_day or (mention.day and "HOURLY" in repeat.rule):
+            return mention
+    return None
 
 
 def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> DatePhrase:
-    spans = [repeat.span]
-    mentions = []
-    day_part = REPEAT_DAY_PART_PATTERN.search(text, repeat.span[0])
-    if day_part and day_part.start() <= repeat.span[1] + 1:
-        spans.append(day_part.span())
-        start_time = TIMES_BY_DAY_PART[f"T{day_part[1][:2].upper()}"]
-        mentions.append(Mention(day_part.span(), start_time=start_time, is_day_part=True))
-    count, remainder = extract_match(COUNT_PATTERN, mask_spans(text, spans))
-    # The end date is parsed on its own: the recogniser reads "7pm until 1 March" as a range of times.
-    until, remainder = extract_match(UNTIL_PATTERN, remainder)
-    mentions += _find_schedule_mentions(remainder, context)
-    if until:
-        mentions += find_mentions(MASK * until.start(1) + until[1], context)
-    limits = [
-        mention
-        for mention in mentions
-        if (mention.duration and mention.duration.days)
-        or (mention.day and _is_preceded_by("until|till?", mention, text))
+    repeat_time = _find_repeat_time(text, repeat)
+    remainder = mask_spans(text, repeat.spans)
+    count, remainder = extract_match(COUNT_PATTERN, remainder)
+    lengths = [
+        match for match in LENGTH_PATTERN.finditer(remainder) if is_whole_days(parse_duration(match[1]))
     ]
-    phrase = _combine_mentions(
-        [mention for mention in mentions if mention not in limits], text, context, True
-    )
-    start_at = _find_first_occurrence(phrase, REPEAT_RULE_ADAPTER.validate_python(repeat.rule), context)
+    last_day = _find_last_day(remainder, context)
+    remainder = mask_spans(remainder, [match.span() for match in lengths[:1]])
+    remainder = mask_spans(remainder, [mention.span for mention in (repeat_time, last_day) if mention])
+    mentions = [*filter(None, [repeat_time]), *_find_schedule_mentions(remainder, context)]
+    phrase = _combine_mentions([replace(mention, last_day=None) for mention in mentions], text, context, True)
+    start_at = _find_first_occurrence(phrase, repeat, context)
 
-    rule = repeat.rule
+    rule, spans = repeat.rule, repeat.spans + phrase.spans
     if count:
         rule += f";COUNT={parse_small_number(count[1])}"
         spans.append(count.span())
-    elif limits:
-        duration = limits[0].duration
-        rule += f";UNTIL={start_at + duration - timedelta(days=1) if duration else limits[0].day:%Y%m%d}"
-        spans.append(_extend_span(limits[0], text))
+    elif lengths:
+        duration = parse_duration(lengths[0][1]) or parse_duration(f"1 {lengths[0][1]}")
+        rule += f";UNTIL={start_at + duration - timedelta(days=1):%Y%m%d}"
+        spans.append(lengths[0].span())
+    elif last_day:
+        rule += f";UNTIL={last_day.day:%Y%m%d}"
+        spans.append(last_day.span)
+    elif period := _find_covered_period(mentions, text, repeat):
+        rule += f";UNTIL={period.last_day or period.day:%Y%m%d}"
+        spans.append(_extend_span(period, text))
     return replace(
         phrase,
-        spans=sorted(phrase.spans + spans),
+        spans=sorted(spans),
         start_at=start_at,
         end_at=phrase.end_at and start_at + (phrase.end_at - phrase.start_at),
         has_date=phrase.has_date or ";BY" in rule,
         repeat_rule=REPEAT_RULE_ADAPTER.validate_python(rule),
+        times_of_day=repeat.times_of_day,
     )
 
 
@@ -199,7 +270,13 @@ def _parse_local_phrase(text: str, context: DateContext) -> DatePhrase | None:
         except ValidationError:
             return None
     phrase = _combine_mentions(_find_schedule_mentions(text, context), text, context, False)
-    return phrase if phrase.has_date or phrase.has_time else None
+    if phrase.has_date or phrase.has_time:
+        return phrase
+    if present := PRESENT_PATTERN.search(text):
+        return DatePhrase(
+            [present.span()], context.now, None, has_date=True, has_time=True, is_meridiem_guessed=False
+        )
+    return None
 
 
 def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:

@@ -2,28 +2,25 @@
 
 import re
 import warnings
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cache
 from typing import Any
 
+from belfry.ai.dates.calendar_phrases import parse_year
 from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.mentions import TIMES_BY_DAY_PART, Mention
+from belfry.ai.dates.plausibility import is_plausible
+from belfry.ai.dates.relations import apply_offsets, join_weekdays
 from belfry.ai.dates.rewriting import rewrite_text
-from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, NOT_A_QUANTITY, PREPOSITION, SMALL_NUMBER, WEEKDAY
+from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, SMALL_NUMBER, WEEKDAY
 from belfry.ai.text import Span, compile_words
 
 Resolution = dict[str, str]
 """One reading of a mention: a TIMEX expression, and a `value` or a `start` and an `end`."""
 
-TIMES_BY_DAY_PART = {"TMO": time(9), "TAF": time(15), "TEV": time(18), "TNI": time(20)}
-PRECEDING_PREPOSITION_PATTERN = re.compile(rf"(?<!\w){PREPOSITION} (?:the )?$", re.IGNORECASE)
-# Mentions that are dates or times in any position. Others ("Christmas", "May", "1/2") need a preposition.
-UNAMBIGUOUS_PATTERN = re.compile(
-    r"day\b|tomorrow|tonight|noon|midnight|\b(?:next|this|last|past|in|at|ago|later|after|before|by|end"
-    r"|to|from)\b"
-    rf"|right now|\d ?[ap]\.?m|\d:\d\d|o'? ?clock|\d+[/.-]\w+[/.-]\d|\d{{8}}|\b{MONTH}\W+\w|\w\W*{MONTH}\b"
-    rf"|\b(?:mon|tues?|wed|thu|thurs?|fri)\b|\b{WEEKDAY} \w|^the \d+\w\w$|^(?:on|since) "
-)
+TIMES_BY_TIMEX = {f"T{name[:2].upper()}": start_time for name, start_time in TIMES_BY_DAY_PART.items()}
+HOLIDAY_YEAR_PATTERN = re.compile(r"(\D+?),? (?:of |in )?((?:19|20)\d\d|(?:next|this|last) year)")
 ELAPSED_TIME_PATTERN = re.compile(
     r"^(?:in|within) .*(?:h|hrs?|hours?|mins?|minutes?|secs?|seconds?)$|from now$|ago$"
 )
@@ -34,20 +31,6 @@ DURATION_UNIT_PATTERN = re.compile(
 MAX_DURATION_COUNT = 12
 DATE_TERM_PATTERN = re.compile(rf"\d+|\b(?:{SMALL_NUMBER}|{DAY_WORD}|{MONTH})\b", re.IGNORECASE)
 MAX_DATE_TERM_COUNT = 40
-
-
-@dataclass(frozen=True)
-class Mention:
-    span: Span
-    day: date | None = None
-    last_day: date | None = None
-    start_time: time | None = None
-    end_time: time | None = None
-    duration: timedelta | None = None
-    is_meridiem_unknown: bool = False
-    """`start_time` is the earlier of two readings that are 12 hours apart."""
-    is_day_part: bool = False
-    """`start_time` stands for a word such as "morning"."""
 
 
 @cache
@@ -75,8 +58,8 @@ def _convert_resolution(resolution: Resolution, span: Span) -> Mention:
     day, start_time = _parse_value(
         resolution.get("value") or resolution.get("start") or resolution.get("end") or ""
     )
-    if timex[-3:] in TIMES_BY_DAY_PART:
-        return Mention(span, day, start_time=TIMES_BY_DAY_PART[timex[-3:]], is_day_part=True)
+    if timex[-3:] in TIMES_BY_TIMEX:
+        return Mention(span, day, start_time=TIMES_BY_TIMEX[timex[-3:]], is_day_part=True)
     if not (resolution.get("start") and resolution.get("end")):
         return Mention(span, day, start_time=start_time)
     last_day, end_time = _parse_value(resolution["end"])
@@ -128,24 +111,18 @@ def _choose_reading(readings: list[Mention], text: str, timex: str, context: Dat
     return replace(mention, is_meridiem_unknown=has_two_times and not re.search(r"\b0\d:", text))
 
 
-def _is_plausible(mention_text: str, text: str, span: Span) -> bool:
-    before, source, after = text[: span[0]], text[span[0] : span[1]], text[span[1] :]
-    if re.fullmatch(r"20\d\d", mention_text) and before.lower().endswith(" in "):
-        return True
-    if re.search(r"[\d$€£#]$", before) or re.fullmatch(
-        r"(?:(?:by|before|after|around|about) )?\d{3,4}|now", mention_text
-    ):
-        return False
-    has_preposition = bool(PRECEDING_PREPOSITION_PATTERN.search(before))
-    if re.fullmatch(SMALL_NUMBER, mention_text):
-        return bool(re.match(NOT_A_QUANTITY, after))
-    if re.fullmatch(r"\d+[.-]\d+", source):
-        return bool(compile_words("(?:on|by|at|due) $").search(before))
-    if re.fullmatch(rf"(?!24/7)\d+/\d+|{DAY_WORD}", source, re.IGNORECASE) and not re.match(r" ?\w", after):
-        return not compile_words("(?:the|a|i|we|he|she|they) $").search(before)
-    return has_preposition or bool(
-        UNAMBIGUOUS_PATTERN.search(mention_text) and not re.fullmatch(r"\d+/\d+", source)
-    )
+def _resolve_holiday_of_year(text: str, context: DateContext) -> list[Resolution]:
+    """The recogniser resolves "Christmas" but not "Christmas 2028", so it is asked as of that year."""
+    match = HOLIDAY_YEAR_PATTERN.fullmatch(text)
+    if match is None:
+        return []
+    year = parse_year(match[2], context)
+    return [
+        resolution
+        for result in load_recognizer().parse(match[1], datetime.combine(date(year, 1, 1), time.min))
+        for resolution in (result.resolution or {}).get("values", [])
+        if resolution.get("value", "").startswith(str(year))
+    ]
 
 
 def _exceeds_limits(text: str) -> bool:
@@ -158,7 +135,7 @@ def _exceeds_limits(text: str) -> bool:
 def find_mentions(text: str, context: DateContext) -> list[Mention]:
     """Return no mention if `text` has far more durations, numbers or dates than one schedule can use."""
     rewritten = rewrite_text(text, context)
-    if _exceeds_limits(rewritten.text):
+    if _exceeds_limits(text) or _exceeds_limits(rewritten.text):
         return []
     mentions = []
     for result in load_recognizer().parse(rewritten.text, context.now.replace(tzinfo=None, microsecond=0)):
@@ -169,7 +146,9 @@ def find_mentions(text: str, context: DateContext) -> list[Mention]:
             continue
         span = rewritten.get_source_span(start, start + len(mention_text))
         resolutions = result.resolution["values"]
-        readings = _convert_resolutions(resolutions, span)
-        if readings and (readings[0].duration or _is_plausible(mention_text, text, span)):
+        readings = _convert_resolutions(resolutions, span) or _convert_resolutions(
+            _resolve_holiday_of_year(mention_text, context), span
+        )
+        if readings and (readings[0].duration or is_plausible(mention_text, text, span)):
             mentions.append(_choose_reading(readings, mention_text, resolutions[0].get("timex", ""), context))
-    return mentions
+    return join_weekdays(apply_offsets(mentions, text, context), text)

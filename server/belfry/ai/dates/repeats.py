@@ -1,17 +1,28 @@
-"""Turns phrases such as "every other Tuesday" into the RRULE subset of `reminders.repeat_rules`."""
+"""Turns phrases such as "every other Tuesday" into the RRULE subset of `core.repeat_rules`.
+
+A repeat's period, days and times are found separately, because people put them anywhere in a sentence.
+"""
 
 import re
-from collections.abc import Callable
+from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import time
 
+from belfry.ai.dates.clock_times import find_time_list
 from belfry.ai.dates.vocabulary import (
+    DAY_PART,
+    MARKED_CLOCK_TIME,
+    MONTH,
     ORDINAL_SUFFIX,
+    POSITIONS,
     SMALL_NUMBER,
     WEEKDAY,
     WEEKDAY_CODES,
+    parse_position,
     parse_small_number,
+    parse_weekday,
 )
-from belfry.ai.text import MASK, Span, compile_words, fold_text
+from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text
 
 PERIODS = {
     "hour": ("HOURLY", 1),
@@ -24,93 +35,190 @@ PERIODS = {
 }
 PERIODS_BY_ADVERB = {f"{period}ly": period for period in PERIODS if period != "day"} | {
     "daily": "day",
-    "everyday": "day",
+    "nightly": "day",
     "biweekly": "fortnight",
     "annually": "year",
+    "annual": "year",
 }
-POSITIONS = {"first": 1, "second": 2, "third": 3, "fourth": 4, "last": -1}
+# "The 1st and 15th" is a monthly repeat, whereas "the 20th and 21st" is two dates.
+MIN_MONTH_DAY_DISTANCE = 10
 
-EVERY = rf"(?:every|each)(?: (?P<interval>other|(?!0){SMALL_NUMBER}))?"
-WEEKDAY_LIST = rf"{WEEKDAY}s?(?:(?:,? and |, ?| ?[&/] ?| ){WEEKDAY}s?\b)*"
-MONTH_DAY = rf"(?P<position>(?:3[01]|[12]\d|[1-9]){ORDINAL_SUFFIX}|first|last)(?: day)?"
-MONTH_WEEKDAY = rf"(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX}) (?P<weekday>{WEEKDAY})"
-EVERY_MONTH = rf"(?:{EVERY} months?|monthly)"
+EVERY = r"(?:every(?: single)?|each|evry|evey)"
+INTERVAL = rf"(?: (?P<interval>other|second|2nd|third|3rd|(?!0){SMALL_NUMBER}))?"
+SEPARATOR = r"(?:,? and |, ?| ?[&/+] ?)"
 # An adverb that is followed by a noun is part of the title, as in "send the weekly report".
 END_OF_PHRASE = (
-    rf"(?=\W*$| ?[,.;@\d{MASK}]| (?:at|on|to|from|until|till|starting|for|by|via|in|and|about|reminder)\b)"
+    rf"(?=\W*$| ?[,.;:@$€£(\d{MASK}-]| (?:at|on|to|from|until|till|starting|for|by|via|in|and|about|with|due"
+    r"|next"
+    rf"|except|but|please|{WEEKDAY}s?|(?:\w+ )?(?:reminder|nudge|alarm|task|to-?do|habit|event))\b)"
+)
+PERIOD_PATTERN = compile_words(
+    rf"(?:(?:that |and |it )?(?:repeat(?:ing|s)?|recurring)(?: it)? )?"
+    rf"(?:(?:(?:once )?{EVERY}{INTERVAL}|once (?:an?|per)) ?(?P<period>{'|'.join(PERIODS)})s?"
+    rf"|{EVERY} (?P<alternation>other )?{DAY_PART}|(?P<adverb>{'|'.join(PERIODS_BY_ADVERB)}){END_OF_PHRASE})"
+)
+DAILY_COUNT_PATTERN = compile_words(
+    rf"(?:twice|(?P<count>{SMALL_NUMBER}) ?(?:times|x)) (?:(?:a|per|every) day|daily)"
+)
+DAY_GROUP = r"(?:week ?day|week ?night|(?<!\d )(?:work(?:ing)? ?|business )day|weekend)"
+WEEKDAY_RANGE = rf"({WEEKDAY})(?: ?- ?| to | through | thru )({WEEKDAY})"
+WEEKDAY_ITEM = rf"(?:{WEEKDAY_RANGE}|{WEEKDAY}s?|{DAY_GROUP}s?)\b(?!')"
+WEEKDAY_LIST = rf"{WEEKDAY_ITEM}(?:(?:{SEPARATOR}| )(?:{EVERY} |on )?{WEEKDAY_ITEM}){{0,6}}"
+WEEKDAYS_PATTERN = compile_words(
+    rf"(?:(?:but )?only )?(?:(?P<every>{EVERY}){INTERVAL} |(?:on )?(?P<alternation>alternate) |on |at )?"
+    rf"(?P<days>{WEEKDAY_LIST})(?: only)?"
+)
+EXCLUSION_PATTERN = compile_words(
+    r"(?:except(?: for)?|excluding|(?:but )?not|but|apart from|other than) (?:on |at )?"
+    rf"(?:the )?{WEEKDAY_LIST}"
+)
+OF_THE_MONTH = rf"(?P<of_month> (?:of|in) the month)?(?: (?:of|in)(?= {MASK}))?"
+MONTH_WEEKDAY_PATTERN = compile_words(
+    rf"(?:(?P<every>{EVERY}) |(?:on )?the )?(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX})"
+    rf" (?P<weekday>{WEEKDAY}){OF_THE_MONTH}"
+)
+MONTH_DAY = rf"(?:(?:3[01]|[12]\d|[1-9]){ORDINAL_SUFFIX}|first|last|(?:end|start|beginning)(?= of))"
+MONTH_DAYS_PATTERN = compile_words(
+    rf"(?:(?P<every>{EVERY}) |(?:(?:on|at|by) )?(?:the )?)"
+    rf"(?P<days>{MONTH_DAY}(?:{SEPARATOR}(?:the )?{MONTH_DAY}){{0,5}})"
+    rf"(?: day)?(?! (?:of )?{MONTH}\b| and (?:the )?\d){OF_THE_MONTH}"
+    rf"(?:(?<=month)|{END_OF_PHRASE}|(?= remind))"
+)
+COURSE_PATTERN = compile_words(
+    rf"{MARKED_CLOCK_TIME},? for (?:the next )?(?:{SMALL_NUMBER}|a) (?:days|week|fortnight|(?P<weeks>weeks))"
 )
 
 
 @dataclass(frozen=True)
 class Repeat:
-    span: Span
+    spans: list[Span]
     rule: str
+    times_of_day: Sequence[time] = ()
+    """Empty unless there are several."""
 
 
-def _build_rule(match: re.Match[str], period: str, *parts: str) -> str:
-    frequency, interval = PERIODS[fold_text(period)]
-    if multiplier := match.groupdict().get("interval"):
-        interval *= 2 if multiplier.lower() == "other" else parse_small_number(multiplier)
-    return ";".join([f"FREQ={frequency}", *([f"INTERVAL={interval}"] if interval > 1 else []), *parts])
+@dataclass(frozen=True)
+class _RulePart:
+    spans: list[Span]
+    frequency: str
+    interval: int = 1
+    days: str = ""
 
 
-def _find_weekday_codes(text: str) -> set[str]:
-    codes = {name[:2].upper() for name in compile_words(f"{WEEKDAY}s?").findall(text)}
-    if re.search("week ?day|week ?night|work(?:ing)? ?day|business", text, re.IGNORECASE):
-        codes.update(WEEKDAY_CODES[:5])
-    if "weekend" in text.lower():
-        codes.update(WEEKDAY_CODES[5:])
-    if bounds := compile_words(rf"({WEEKDAY})(?: ?- ?| to | through | thru )({WEEKDAY})").search(text):
-        first, last = (WEEKDAY_CODES.index(name[:2].upper()) for name in bounds.groups())
-        codes.update(WEEKDAY_CODES[(first + offset) % 7] for offset in range((last - first) % 7))
-    return codes
+def _read_interval(match: re.Match[str]) -> int:
+    word = fold_text(match["interval"] or "1")
+    if match["alternation"] or word == "other":
+        return 2
+    return parse_position(word) if word.endswith("d") else parse_small_number(word)
 
 
-def _build_weekly_rule(match: re.Match[str]) -> str:
-    named_codes = _find_weekday_codes(match[0])
-    is_exclusion = "excluded" in match.groupdict()
-    codes = [code for code in WEEKDAY_CODES if (code in named_codes) != is_exclusion]
-    return _build_rule(match, "week", f"BYDAY={','.join(codes)}")
+def _read_period(match: re.Match[str]) -> _RulePart:
+    period = fold_text(match["period"] or PERIODS_BY_ADVERB[fold_text(match["adverb"] or "daily")])
+    frequency, interval = PERIODS[period]
+    return _RulePart([match.span()], frequency, interval * _read_interval(match))
 
 
-def _build_monthly_rule(match: re.Match[str]) -> str:
-    position = POSITIONS.get(fold_text(match["position"])) or int(match["position"][:-2])
-    weekday = match.groupdict().get("weekday")
-    return _build_rule(
-        match, "month", f"BYDAY={position}{weekday[:2].upper()}" if weekday else f"BYMONTHDAY={position}"
+def _list_weekdays(text: str) -> set[int]:
+    weekdays = {parse_weekday(name) for name in compile_words(f"{WEEKDAY}s?").findall(text)}
+    for group in re.findall(DAY_GROUP, text.lower()):
+        weekdays.update(range(5, 7) if group == "weekend" else range(5))
+    for bounds in compile_words(WEEKDAY_RANGE).findall(text):
+        first, last = map(parse_weekday, bounds)
+        weekdays.update((first + offset) % 7 for offset in range((last - first) % 7))
+    return weekdays
+
+
+def _is_weekly_list(match: re.Match[str], frequency: str | None) -> bool:
+    weekdays = _list_weekdays(match["days"])
+    if (
+        match["every"]
+        or match["alternation"]
+        or re.search(r"(?:day|end|night)s\b", match["days"], re.IGNORECASE)
+    ):
+        return True
+    if frequency:
+        return len(weekdays) > 1
+    if compile_words(WEEKDAY_RANGE).search(match["days"]):
+        return weekdays == set(range(5)) and bool(re.search(r"\d|mon ?-", match.string, re.IGNORECASE))
+    return len(weekdays) > 2
+
+
+def _find_weekdays(text: str, frequency: str | None) -> _RulePart | None:
+    if frequency not in (None, "DAILY", "WEEKLY"):
+        return None
+    exclusion, text = extract_match(EXCLUSION_PATTERN, text)
+    listing = next(
+        (match for match in WEEKDAYS_PATTERN.finditer(text) if _is_weekly_list(match, frequency)), None
+    )
+    if not (listing or (exclusion and frequency == "DAILY")):
+        return None
+    weekdays = _list_weekdays(listing["days"]) if listing else set(range(7))
+    weekdays -= _list_weekdays(exclusion[0]) if exclusion else set()
+    return _RulePart(
+        [match.span() for match in (listing, exclusion) if match],
+        "WEEKLY",
+        _read_interval(listing) if listing else 1,
+        f"BYDAY={','.join(WEEKDAY_CODES[weekday] for weekday in sorted(weekdays))}",
     )
 
 
-# The first pattern that matches wins, so the specific ones come first.
-RULE_BUILDERS: dict[str, Callable[[re.Match[str]], str]] = {
-    rf"(?:every |(?:on )?the )?{MONTH_WEEKDAY} (?:of |in )?(?:{EVERY_MONTH})": _build_monthly_rule,
-    rf"(?:every|each) {MONTH_WEEKDAY} of the month": _build_monthly_rule,
-    rf"{EVERY_MONTH} on the {MONTH_WEEKDAY}": _build_monthly_rule,
-    rf"(?:on )?(?:the )?{MONTH_DAY} (?:of )?{EVERY_MONTH}": _build_monthly_rule,
-    rf"{EVERY_MONTH},? on the {MONTH_DAY}": _build_monthly_rule,
-    rf"(?:every|each) {MONTH_DAY}(?: of the month|(?<!day){END_OF_PHRASE})": _build_monthly_rule,
-    rf"(?:at )?(?:the )?end of {EVERY} month": lambda match: _build_rule(match, "month", "BYMONTHDAY=-1"),
-    r"(?:every ?day|daily),? (?:except|but not|but|apart from)"
-    rf" (?:on )?(?P<excluded>{WEEKDAY_LIST}|weekends?)": _build_weekly_rule,
-    rf"{EVERY} {WEEKDAY}(?: ?- ?| to | through | thru ){WEEKDAY}|mon ?- ?fri": _build_weekly_rule,
-    rf"(?:{EVERY}(?: weeks? on)?|weekly on) {WEEKDAY_LIST}": _build_weekly_rule,
-    rf"{EVERY} (?:week ?day|week ?night|work(?:ing)? ?day|business day|weekend)": _build_weekly_rule,
-    rf"(?:on |at )?(?:weekdays|weekends|(?=\w+days\b){WEEKDAY_LIST})": _build_weekly_rule,
-    rf"(?:{EVERY}|once an?) (?P<period>{'|'.join(PERIODS)})s?": lambda match: _build_rule(
-        match, match["period"]
-    ),
-    rf"{EVERY} (?:morning|afternoon|evening|night)|nightly": lambda match: _build_rule(match, "day"),
-    rf"({'|'.join(PERIODS_BY_ADVERB)}){END_OF_PHRASE}": lambda match: _build_rule(
-        match, PERIODS_BY_ADVERB[fold_text(match[1])]
-    ),
-}
-RULE_PATTERNS = [
-    (compile_words(f"(?:repeat(?:ing|s)? )?(?:{pattern})"), build) for pattern, build in RULE_BUILDERS.items()
-]
+def _find_month_weekday(text: str, frequency: str | None) -> _RulePart | None:
+    match = MONTH_WEEKDAY_PATTERN.search(text)
+    if match is None:
+        return None
+    position = parse_position(match["position"])
+    # "Every second Tuesday" means every other week.
+    if frequency == "MONTHLY" or match["of_month"] or (match["every"] and position != 2):
+        days = f"BYDAY={position}{WEEKDAY_CODES[parse_weekday(match['weekday'])]}"
+        return _RulePart([match.span()], "MONTHLY", days=days)
+    return None
+
+
+def _find_month_days(text: str, frequency: str | None) -> _RulePart | None:
+    for match in MONTH_DAYS_PATTERN.finditer(text):
+        days = [
+            {"end": -1, "start": 1, "beginning": 1}.get(name) or parse_position(name)
+            for name in re.findall(MONTH_DAY, f"{fold_text(match['days'])} of")
+        ]
+        is_spread = len(days) > 1 and (
+            match["of_month"] or -1 in days or max(days) - min(days) >= MIN_MONTH_DAY_DISTANCE
+        )
+        if frequency == "MONTHLY" or (frequency is None and (match["every"] or is_spread)):
+            return _RulePart([match.span()], "MONTHLY", days=f"BYMONTHDAY={','.join(map(str, days))}")
+    return None
+
+
+def _find_implied_period(text: str) -> _RulePart | None:
+    """Such as "twice a day", "at 8am for 5 days" and "Tuesday at 4 for 6 weeks"."""
+    if DAILY_COUNT_PATTERN.search(text):
+        return _RulePart([], "DAILY")
+    if course := COURSE_PATTERN.search(text):
+        return _RulePart(
+            [], "WEEKLY" if course["weeks"] and _list_weekdays(text[: course.start()]) else "DAILY"
+        )
+    return None
 
 
 def find_repeat(text: str) -> Repeat | None:
-    for pattern, build_rule in RULE_PATTERNS:
-        if match := pattern.search(text):
-            return Repeat(match.span(), build_rule(match))
-    return None
+    stated_period, remainder = extract_match(PERIOD_PATTERN, text)
+    period = _read_period(stated_period) if stated_period else _find_implied_period(text)
+    frequency = period.frequency if period else None
+    days = (
+        _find_month_weekday(remainder, frequency)
+        or _find_month_days(remainder, frequency)
+        or _find_weekdays(remainder, frequency)
+    )
+    parts = [part for part in (period, days) if part]
+    if not parts:
+        return None
+    interval = max(part.interval for part in parts)
+    rule_parts = [
+        f"FREQ={parts[-1].frequency}",
+        f"INTERVAL={interval}" if interval > 1 else "",
+        parts[-1].days,
+    ]
+    rule = ";".join(filter(None, rule_parts))
+    spans = [span for part in parts for span in part.spans]
+    if frequency != "HOURLY" and (time_list := find_time_list(text)):
+        return Repeat([*spans, time_list[1]], rule, time_list[0])
+    return Repeat(spans, rule)
