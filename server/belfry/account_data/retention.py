@@ -92,9 +92,10 @@ def delete_old_occurrences(runtime: Runtime) -> None:
         later.scheduled_at <= now,
     )
     cutoff = now - HISTORY_RETENTION
-    if not archive_outcomes_before(runtime, cutoff):
-        return
-    is_old = and_(Occurrence.scheduled_at < cutoff, ~IS_OPEN)
+    unarchived_ids = archive_outcomes_before(runtime, cutoff)
+    # After a shutdown has interrupted the archiving, `delete_rows` deletes nothing either.
+    is_archived = ~Occurrence.deliveries.any(Delivery.id.in_(unarchived_ids))
+    is_old = and_(Occurrence.scheduled_at < cutoff, ~IS_OPEN, is_archived)
     delete_rows(runtime, Occurrence, and_(is_old, is_superseded))
     old_delivery_ids = select(Delivery.id).join(Occurrence).where(is_old)
     delete_rows(

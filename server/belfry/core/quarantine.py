@@ -8,18 +8,19 @@ from uuid import UUID
 
 from psycopg.errors import DeadlockDetected
 from redis import RedisError
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, Select, select, true, tuple_
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from belfry.core.database import is_database_outage
-from belfry.core.job import NOW, DueRows
+from belfry.core.database import begin_savepoint, is_database_outage
+from belfry.core.job import NOW, DueRows, process_all_batches
 from belfry.core.runtime import Runtime, Transaction
 
 logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
+RowKey = tuple[Any, ...]
 RowFilter = ColumnElement[bool]
 ALL_ROWS: RowFilter = true()
 Quarantine = Callable[[Transaction, UUID], None]
@@ -53,6 +54,41 @@ def process_due_rows(
                 result = process(transaction, model.id == row_id)
             results.append(result)
     return results
+
+
+def clean_up_rows(
+    runtime: Runtime, claim: Select[*tuple[Any, ...]], process: Callable[[Transaction, RowFilter], object]
+) -> list[RowKey]:
+    """Call `process` for each batch of primary keys that `claim` selects, until it selects none.
+
+    A row that raises is skipped until the job's next run. Return the keys of those rows.
+    """
+    key = tuple_(*claim.selected_columns)
+    skipped_keys: list[RowKey] = []
+
+    def process_keys(transaction: Transaction, keys: list[RowKey]) -> None:
+        try:
+            with begin_savepoint(transaction.session):
+                process(transaction, key.in_(keys))
+        except Exception as error:
+            if is_transient_error(error):
+                raise
+            if len(keys) == 1:
+                logger.exception("row quarantined", extra={"row_ids": keys[0]})
+                skipped_keys.extend(keys)
+            else:
+                process_keys(transaction, keys[: len(keys) // 2])
+                process_keys(transaction, keys[len(keys) // 2 :])
+
+    def process_batch(_runtime: Runtime) -> int:
+        with runtime.begin_transaction() as transaction:
+            rows = transaction.session.execute(claim.where(key.not_in(skipped_keys)))
+            if keys := [tuple(row) for row in rows]:
+                process_keys(transaction, keys)
+        return len(keys)
+
+    process_all_batches(process_batch, runtime)
+    return skipped_keys
 
 
 @contextmanager

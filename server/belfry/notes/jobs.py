@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, exists, func, select, update
 
 from belfry.ai.service import get_ai_service
 from belfry.core.job import Job, create_periodic_job, process_all_batches
-from belfry.core.quarantine import quarantine_on_error
+from belfry.core.quarantine import RowFilter, clean_up_rows, quarantine_on_error
 from belfry.core.runtime import Runtime, Transaction
 from belfry.notes.models import Note
 from belfry.notes.schemas import NoteContent
@@ -65,16 +65,14 @@ def _embed_batch_exclusively(runtime: Runtime) -> int:
         return _embed_batch(runtime) if has_lock else 0
 
 
-def _delete_trash_batch(runtime: Runtime) -> int:
-    with runtime.begin_transaction() as transaction:
-        statement = select(Note).where(Note.deleted_at < transaction.now - TRASH_RETENTION).limit(BATCH_SIZE)
-        notes = transaction.session.scalars(statement.with_for_update(skip_locked=True)).all()
-        delete_notes(transaction.session, notes)
-        return len(notes)
+def _delete_trash_batch(transaction: Transaction, row_filter: RowFilter) -> None:
+    delete_notes(transaction.session, transaction.session.scalars(select(Note).where(row_filter)).all())
 
 
 def delete_expired_trash(runtime: Runtime) -> None:
-    process_all_batches(_delete_trash_batch, runtime)
+    expired_ids = select(Note.id).where(Note.deleted_at < runtime.clock.now() - TRASH_RETENTION)
+    claim = expired_ids.limit(BATCH_SIZE).with_for_update(skip_locked=True)
+    clean_up_rows(runtime, claim, _delete_trash_batch)
 
 
 EMBEDDING_JOB = Job(

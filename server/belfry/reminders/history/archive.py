@@ -1,16 +1,14 @@
 """An outcome is derived from its delivery, and stored before that delivery is deleted."""
 
 from datetime import datetime, timedelta
-from functools import partial
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from belfry.core.job import process_all_batches
+from belfry.core.quarantine import clean_up_rows
 from belfry.core.runtime import Runtime, Transaction
-from belfry.core.shutdown import is_shutting_down
 from belfry.reminders.delivery.models import Delivery, Occurrence
 from belfry.reminders.delivery.summaries import WAS_SENT
 from belfry.reminders.history.models import Outcome
@@ -60,41 +58,33 @@ def list_outcomes(
         transaction,
         Occurrence.owner_id == owner_id,
         Delivery.contact_id == contact_id,
-        Occurrence.scheduled_at >= start_at,
+        Occurrence.scheduled_at >= max(start_at, transaction.now - OUTCOME_RETENTION),
         Occurrence.scheduled_at < end_at,
     )
     outcomes = [*archived, *(Outcome(**fields) for fields in derived)]
     return sorted(outcomes, key=lambda outcome: (outcome.scheduled_at, outcome.title))
 
 
-def archive_outcomes(
-    transaction: Transaction, condition: ColumnElement[bool], limit: int | None = None
-) -> int:
-    """Store the outcomes of the occurrences that match `condition`, and return their count."""
-    rows = _derive_outcomes(transaction, condition, limit=limit)
-    if rows:
+def archive_outcomes(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    """Store the outcomes of the occurrences or deliveries that match `condition`."""
+    if rows := _derive_outcomes(transaction, condition):
         transaction.session.execute(
             insert(Outcome).on_conflict_do_nothing().execution_options(render_nulls=True), rows
         )
-    return len(rows)
 
 
-def archive_outcomes_before(runtime: Runtime, cutoff: datetime) -> bool:
-    """Return False if a shutdown may have left some outcomes unstored."""
-    process_all_batches(partial(_archive_batch, cutoff), runtime)
-    return not is_shutting_down()
+def archive_outcomes_before(runtime: Runtime, cutoff: datetime) -> list[UUID]:
+    """Return the ids of the deliveries whose outcome could not be stored."""
+    claim = SELECT_UNARCHIVED_DELIVERIES.with_only_columns(Delivery.id).where(
+        Occurrence.scheduled_at >= runtime.clock.now() - OUTCOME_RETENTION, Occurrence.scheduled_at < cutoff
+    )
+    return [
+        delivery_id for (delivery_id,) in clean_up_rows(runtime, claim.limit(BATCH_SIZE), archive_outcomes)
+    ]
 
 
-def _archive_batch(cutoff: datetime, runtime: Runtime) -> int:
-    with runtime.begin_transaction() as transaction:
-        return archive_outcomes(transaction, Occurrence.scheduled_at < cutoff, BATCH_SIZE)
-
-
-def _derive_outcomes(
-    transaction: Transaction, *conditions: ColumnElement[bool], limit: int | None = None
-) -> list[dict[str, Any]]:
-    is_retained = Occurrence.scheduled_at >= transaction.now - OUTCOME_RETENTION
-    query = SELECT_UNARCHIVED_DELIVERIES.where(is_retained, *conditions).limit(limit)
+def _derive_outcomes(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[dict[str, Any]]:
+    query = SELECT_UNARCHIVED_DELIVERIES.where(*conditions)
     rows = [dict(row) for row in transaction.session.execute(query).mappings()]
     for row in rows:
         status, was_sent = row.pop("status"), row.pop("was_sent")
