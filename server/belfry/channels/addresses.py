@@ -1,6 +1,7 @@
 """Normalises e-mail addresses to lower case and phone numbers to E.164."""
 
 import unicodedata
+from functools import lru_cache
 from typing import Annotated
 
 import phonenumbers
@@ -13,6 +14,12 @@ from belfry.core.channel_sender import Channel
 
 def is_email_address(address: str) -> bool:
     return "@" in address
+
+
+@lru_cache(maxsize=10_000)
+def parse_phone(phone: str) -> phonenumbers.PhoneNumber:
+    """Parse a normalised number. Callers share the result and must not change it."""
+    return phonenumbers.parse(phone)
 
 
 def get_default_channel(address: str) -> Channel:

@@ -1,7 +1,7 @@
 import phonenumbers
 from phonenumbers import PhoneNumberType
 
-from belfry.channels.addresses import is_email_address
+from belfry.channels.addresses import is_email_address, parse_phone
 from belfry.core.settings import Settings
 
 SURCHARGED_NUMBER_TYPES = {PhoneNumberType.PREMIUM_RATE, PhoneNumberType.SHARED_COST}
@@ -11,7 +11,7 @@ def is_address_blocked(address: str, settings: Settings) -> bool:
     """Return whether `address` is a surcharged or satellite number, or is outside the allowed countries."""
     if is_email_address(address):
         return False
-    number = phonenumbers.parse(address)
+    number = parse_phone(address)
     if settings.allowed_calling_codes and number.country_code not in settings.allowed_calling_codes:
         return True
     return (

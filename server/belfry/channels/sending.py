@@ -26,28 +26,35 @@ RetryCheck = Callable[[SendError], Awaitable[bool]]
 
 
 async def send_batch(
-    sender: ChannelSender, messages: Sequence[OutboundMessage], can_retry: RetryCheck | None = None
+    sender: ChannelSender, messages: Sequence[OutboundMessage]
 ) -> list[SendResult | SendError]:
     """Send `messages` concurrently and return one outcome per message, in the same order."""
     semaphore = asyncio.Semaphore(sender.max_concurrency)
     async with sender.connect() as send:
 
-        async def send_with_timeout(message: OutboundMessage) -> SendResult | SendError:
-            try:
-                async with semaphore, asyncio.timeout(sender.timeout_seconds):
-                    # A late retry could be interrupted, which would turn a known outcome into a timeout.
-                    return await _send_with_retries(send, message, sender.timeout_seconds / 3, can_retry)
-            except TimeoutError:
-                return SendError(FailureReason.TIMEOUT, f"no response in {sender.timeout_seconds} seconds")
-            except SendError as error:
-                return error
-            except Exception as error:
-                # An exception's text can quote the message, so only its type and stack are logged.
-                stack = "".join(traceback.format_tb(error.__traceback__))
-                logger.error("send of message=%s raised %s\n%s", message.id, type(error).__name__, stack)
-                return SendError(FailureReason.REJECTED, type(error).__name__)
+        async def send_within_limit(message: OutboundMessage) -> SendResult | SendError:
+            async with semaphore:
+                return await send_with_timeout(send, message, sender.timeout_seconds)
 
-        return await asyncio.gather(*(send_with_timeout(message) for message in messages))
+        return await asyncio.gather(*(send_within_limit(message) for message in messages))
+
+
+async def send_with_timeout(
+    send: SendMessage, message: OutboundMessage, timeout_seconds: float, can_retry: RetryCheck | None = None
+) -> SendResult | SendError:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            # A late retry could be interrupted, which would turn a known outcome into a timeout.
+            return await _send_with_retries(send, message, timeout_seconds / 3, can_retry)
+    except TimeoutError:
+        return SendError(FailureReason.TIMEOUT, f"no response in {timeout_seconds} seconds")
+    except SendError as error:
+        return error
+    except Exception as error:
+        # An exception's text can quote the message, so only its type and stack are logged.
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        logger.error("send of message=%s raised %s\n%s", message.id, type(error).__name__, stack)
+        return SendError(FailureReason.REJECTED, type(error).__name__)
 
 
 async def _send_with_retries(

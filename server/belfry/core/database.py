@@ -85,6 +85,16 @@ def run_commit_callbacks(session: Session) -> None:
         callback()
 
 
+def run_after_rollback(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` if the whole transaction of `session` fails, to revert a change outside PostgreSQL."""
+    session.info.setdefault("rollback_callbacks", []).append(callback)
+
+
+def run_rollback_callbacks(session: Session) -> None:
+    for callback in session.info.pop("rollback_callbacks", []):
+        callback()
+
+
 @contextmanager
 def begin_savepoint(session: Session) -> Iterator[None]:
     """A rollback also reverts `session.info`, which holds the commit callbacks and the tracked changes."""

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from belfry.core.channel_sender import Channel, ChannelSender
 from belfry.core.clock import Clock
-from belfry.core.database import run_commit_callbacks
+from belfry.core.database import run_commit_callbacks, run_rollback_callbacks
 from belfry.core.file_storage import FileStorage
 from belfry.core.publisher import EventPublisher, get_user_topic
 from belfry.core.push_sender import PushSender
@@ -80,10 +80,15 @@ class Runtime:
     @contextmanager
     def begin_transaction(self) -> Iterator["Transaction"]:
         """Commit on exit, with the sync log of the changed records, then signal their users' devices."""
-        with self._session_factory() as session, session.begin():
-            now = self.clock.now()
-            yield Transaction(self, session, now)
-            user_ids = self.change_log.write_changes(session, now)
+        session = self._session_factory()
+        try:
+            with session, session.begin():
+                now = self.clock.now()
+                yield Transaction(self, session, now)
+                user_ids = self.change_log.write_changes(session, now)
+        except Exception:
+            run_rollback_callbacks(session)
+            raise
         run_commit_callbacks(session)
         if user_ids:
             self.publisher.publish_event([get_user_topic(user_id) for user_id in user_ids], {"type": "sync"})

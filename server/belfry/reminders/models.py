@@ -62,6 +62,8 @@ class Reminder(Pausable, OwnedRecord):
     """A `Lead`. If set, the source's occurrences replace `repeat_rule` and the times of day."""
     next_due_at: Mapped[datetime | None]
     """The first occurrence that the delivery engine has not reached yet."""
+    quarantined_until: Mapped[datetime | None] = mapped_column(onupdate=lambda: None)
+    """When the engine retries a reminder that failed to open. Any other update of the row releases it."""
 
     channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)))
     escalation_minutes: Mapped[int]

@@ -27,7 +27,8 @@ def render_metrics(transaction: Transaction) -> bytes:
         backlog.labels(stage).set(row_count)
         lag.labels(stage).set((transaction.now - oldest_due_at).total_seconds() if oldest_due_at else 0)
 
-    measure_stage("opening", Reminder.next_due_at)
+    measure_stage("opening", Reminder.next_due_at, Reminder.quarantined_until.is_(None))
+    measure_stage("quarantine", Reminder.next_due_at, Reminder.quarantined_until.is_not(None))
     for channel in Channel:
         measure_stage(channel, Delivery.due_at, Delivery.next_channel == channel)
     measure_stage("expiry", Delivery.due_at, Delivery.next_channel.is_(None))

@@ -2,20 +2,20 @@
 
 import asyncio
 import logging
-from contextlib import AbstractAsyncContextManager, nullcontext, suppress
-from dataclasses import dataclass
+from contextlib import suppress
 from datetime import timedelta
 from functools import partial
 
 import tenacity
 from sqlalchemy.exc import OperationalError
 
-from belfry.channels.sending import send_batch
+from belfry.channels.sending import send_with_timeout
 from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage, ThrottledError
 from belfry.core.quarantine import RowFilter, is_transient_error, process_due_rows, quarantine_on_error
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
 from belfry.reminders.delivery import steps
+from belfry.reminders.delivery.accepted_sends import record_accepted_sends
 from belfry.reminders.delivery.lease_validation import find_valid_leases
 from belfry.reminders.delivery.leases import Lease, SendOutcome, lease_deliveries, release_leases
 from belfry.reminders.delivery.quarantines import abandon_delivery
@@ -63,18 +63,6 @@ def _claim_batch(
     return sum(count for count, _leases in claims), [lease for _count, leases in claims for lease in leases]
 
 
-@dataclass
-class ConnectedSender:
-    """A `ChannelSender` whose connections stay open between batches."""
-
-    send: SendMessage
-    max_concurrency: int
-    timeout_seconds: float
-
-    def connect(self) -> AbstractAsyncContextManager[SendMessage]:
-        return nullcontext(self.send)
-
-
 class Dispatcher:
     """Keeps one sender's connections busy. A slow send occupies only its own connection."""
 
@@ -100,8 +88,7 @@ class Dispatcher:
         if not self._waiting_leases:
             return self._claimed_count
         async with self._sender.connect() as send, asyncio.TaskGroup() as tasks:
-            sender = ConnectedSender(send, self._sender.max_concurrency, self._sender.timeout_seconds)
-            starter = tasks.create_task(self._start_sends(sender, tasks))
+            starter = tasks.create_task(self._start_sends(send, tasks))
             await self._exchange_leases()
             starter.cancel()
         return self._claimed_count
@@ -130,24 +117,25 @@ class Dispatcher:
             self._waiting_leases.extend(await asyncio.to_thread(self._claim_leases, limit))
             self._can_send.set()
 
-    async def _start_sends(self, sender: ChannelSender, tasks: asyncio.TaskGroup) -> None:
+    async def _start_sends(self, send: SendMessage, tasks: asyncio.TaskGroup) -> None:
         """Give each free connection a waiting lease, unless it was revoked while it waited."""
         while await self._can_send.wait():
             self._can_send.clear()
-            while leases := self._waiting_leases[: sender.max_concurrency - self._active_count]:
+            while leases := self._waiting_leases[: self._sender.max_concurrency - self._active_count]:
                 valid_leases = await asyncio.to_thread(self._find_valid_leases, leases, self._send_timeout)
                 del self._waiting_leases[: len(leases)]
                 self._active_count += len(valid_leases)
                 for lease in leases:
                     if lease in valid_leases:
-                        tasks.create_task(self._send_message(sender, lease))
+                        tasks.create_task(self._send_message(send, lease))
                     else:
                         self._outcomes[lease] = None
             if self._has_few_waiting_leases():
                 self._needs_leases.set()
 
-    async def _send_message(self, sender: ChannelSender, lease: Lease) -> None:
-        [outcome] = await send_batch(sender, [lease.message], can_retry=partial(self._can_retry, lease))
+    async def _send_message(self, send: SendMessage, lease: Lease) -> None:
+        can_retry = partial(self._can_retry, lease)
+        outcome = await send_with_timeout(send, lease.message, self._sender.timeout_seconds, can_retry)
         if isinstance(outcome, SendError):
             fields = {"channel": self._channel, "attempt_id": lease.message.id, "reason": outcome.reason}
             logger.warning("send failed: %s", outcome, extra=fields)
@@ -188,4 +176,7 @@ class Dispatcher:
     @retry_on_database_error
     def _release_leases(self, outcomes: dict[Lease, SendOutcome | None]) -> None:
         with self._runtime.begin_transaction() as transaction:
-            release_leases(transaction, outcomes)
+            released_leases = record_accepted_sends(transaction, outcomes)
+        if other_outcomes := {lease: outcomes[lease] for lease in outcomes if lease not in released_leases}:
+            with self._runtime.begin_transaction() as transaction:
+                release_leases(transaction, other_outcomes)

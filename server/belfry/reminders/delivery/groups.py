@@ -6,10 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import or_, select
 
+from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
-from belfry.reminders.delivery.queries import build_due_condition, claim_deliveries
+from belfry.reminders.delivery.queries import build_due_condition, build_opening_condition, claim_deliveries
 from belfry.reminders.models import Reminder, SourceKind
 
 UNGROUPED_SOURCE_KINDS = (SourceKind.TEAM_ALERT, SourceKind.TEAM_EVENT, SourceKind.APPOINTMENT)
@@ -34,7 +35,7 @@ def complete_groups(transaction: Transaction, channel: Channel, deliveries: list
     incomplete_keys = _find_unopened_keys(transaction, deliveries)
     rows = session.execute(
         select(Delivery.id, Delivery.group_key).where(
-            Delivery.group_key.in_(keys), build_due_condition(channel, now)
+            match_any(Delivery.group_key, keys), build_due_condition(channel, now)
         )
     ).all()
     if missing_ids := {row.id for row in rows} - {delivery.id for delivery in deliveries}:
@@ -58,9 +59,9 @@ def _find_unopened_keys(transaction: Transaction, deliveries: Sequence[Delivery]
     own_ids = {delivery.occurrence.owner_id for delivery in first_steps if delivery.is_owner}
     rows = transaction.session.execute(
         select(Reminder.owner_id, Reminder.includes_owner, Reminder.recipient_ids, Reminder.next_due_at)
-        .where(Reminder.owner_id.in_({delivery.occurrence.owner_id for delivery in first_steps}))
-        .where(Reminder.next_due_at <= transaction.now)
-        .where(or_(Reminder.owner_id.in_(own_ids), Reminder.recipient_ids.overlap(contact_ids)))
+        .where(match_any(Reminder.owner_id, {delivery.occurrence.owner_id for delivery in first_steps}))
+        .where(build_opening_condition(transaction.now))
+        .where(or_(match_any(Reminder.owner_id, own_ids), Reminder.recipient_ids.overlap(contact_ids)))
     )
     return {
         _format_key(person_id, DeliveryRole.RECIPIENT, row.next_due_at)

@@ -6,7 +6,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import and_, select
+
 from belfry.accounts.models import User
+from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import (
     Channel,
     FailureReason,
@@ -16,6 +19,7 @@ from belfry.core.channel_sender import (
     SendResult,
     ThrottledError,
 )
+from belfry.core.quarantine import RowFilter, clean_up_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states, steps
 from belfry.reminders.delivery.models import (
@@ -23,6 +27,7 @@ from belfry.reminders.delivery.models import (
     Attempt,
     AttemptResult,
     Delivery,
+    DeliveryRole,
     SkipReason,
 )
 from belfry.reminders.delivery.opt_out_notices import record_opt_out
@@ -51,6 +56,8 @@ class Lease:
     expires_at: datetime
     is_retry: bool
     """True if an earlier lease of one of the attempts expired, so the message may have been sent."""
+    next_step_at: datetime | None
+    """Set if the gateway's acceptance does nothing but start the gap of the message's only delivery."""
 
 
 def lease_deliveries(
@@ -68,6 +75,8 @@ def lease_deliveries(
     unsent_groups = [group for group in groups if _filter_unsent(group)]
     leases = []
     for group, message in zip(unsent_groups, prepare_messages(transaction, unsent_groups), strict=True):
+        for attempt in group:
+            attempt.attempted_at = transaction.now
         lease = Lease(
             message=message,
             attempt_ids=[attempt.id for attempt in group],
@@ -75,9 +84,9 @@ def lease_deliveries(
             owner_id=group[0].delivery.occurrence.owner_id,
             expires_at=transaction.now + duration,
             is_retry=any(attempt.delivery.lease_expires_at for attempt in group),
+            next_step_at=_find_next_step_time(group),
         )
         for attempt in group:
-            attempt.attempted_at = transaction.now
             attempt.delivery.lease_expires_at, attempt.delivery.is_snoozed = lease.expires_at, False
             lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
         leases.append(lease)
@@ -94,7 +103,7 @@ def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcom
         for attempt_id in lease.attempt_ids
     ]:
         lock_attempt_sources(transaction, Attempt.id.in_(confirmed_ids))
-    for attempt in lock_attempts(transaction.session, Attempt.id.in_(leases_by_attempt_id)):
+    for attempt in lock_attempts(transaction.session, match_any(Attempt.id, leases_by_attempt_id)):
         lease = leases_by_attempt_id.pop(attempt.id)
         if outcome := outcomes[lease]:
             _record_outcome(transaction, attempt, lease, outcome)
@@ -109,14 +118,17 @@ def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcom
 
 def fail_abandoned_attempts(runtime: Runtime) -> None:
     """Log a timeout for each attempt whose worker crashed and whose delivery ended before a retry."""
-    with runtime.begin_transaction() as transaction:
-        for attempt in lock_attempts(
-            transaction.session,
-            Attempt.result == AttemptResult.SENDING,
-            Attempt.attempted_at < transaction.now - states.MAX_LATENESS,
-        ):
+    is_abandoned = and_(
+        Attempt.result == AttemptResult.SENDING,
+        Attempt.attempted_at < runtime.clock.now() - states.MAX_LATENESS,
+    )
+
+    def fail_batch(transaction: Transaction, row_filter: RowFilter) -> None:
+        for attempt in lock_attempts(transaction.session, is_abandoned, row_filter):
             attempt.result, attempt.failure_reason = AttemptResult.FAILED, FailureReason.TIMEOUT
             lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
+
+    clean_up_rows(runtime, select(Attempt.id).where(is_abandoned).limit(steps.BATCH_SIZE), fail_batch)
 
 
 def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attempt:
@@ -127,6 +139,14 @@ def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attem
     attempt.address = find_delivery_address(delivery, channel)
     attempt.token = secrets.token_hex(TOKEN_BYTES)
     return attempt
+
+
+def _find_next_step_time(group: Sequence[Attempt]) -> datetime | None:
+    delivery = group[0].delivery
+    awaits_answer = (
+        delivery.role is DeliveryRole.RECIPIENT and not delivery.occurrence.reminder.is_informational
+    )
+    return states.get_next_step_time(group[0]) if awaits_answer and len(group) == 1 else None
 
 
 def _skip_attempts(reasons: Mapping[Attempt, SkipReason]) -> None:

@@ -44,10 +44,19 @@ def create_occurrence(
     expires_at: datetime | None,
     contacts: Iterable[Contact],
 ) -> Occurrence:
+    occurrence = build_occurrence(reminder, planned, expires_at, contacts)
+    transaction.session.add(occurrence)
+    return occurrence
+
+
+def build_occurrence(
+    reminder: Reminder, planned: PlannedOccurrence, expires_at: datetime | None, contacts: Iterable[Contact]
+) -> Occurrence:
     occurrence = Occurrence(
         id=get_occurrence_id(reminder.id, planned.key),
         owner_id=reminder.owner_id,
         reminder=reminder,
+        reminder_id=reminder.id,
         local_date=planned.key.local_date,
         slot=planned.key.slot,
         scheduled_at=planned.due_at,
@@ -60,7 +69,6 @@ def create_occurrence(
         add_delivery(occurrence, contact=None)
     for contact in contacts:
         add_delivery(occurrence, contact)
-    transaction.session.add(occurrence)
     return occurrence
 
 
@@ -71,6 +79,7 @@ def add_delivery(
     delivery = Delivery(
         id=uuid4(),
         occurrence=occurrence,
+        occurrence_id=occurrence.id,
         role=role,
         is_owner=contact is None,
         contact=contact,
@@ -104,19 +113,32 @@ def start_backup(transaction: Transaction, occurrence: Occurrence, contact_id: U
 
 
 def schedule_step(delivery: Delivery, due_at: datetime, remaining_channels: Sequence[Channel]) -> None:
-    delivery.status = DeliveryStatus.ACTIVE
-    delivery.due_at = due_at
-    set_remaining_channels(delivery, remaining_channels)
-    delivery.lease_expires_at = None
-    delivery.throttled_since = None
-    delivery.is_snoozed = False
-    delivery.ended_at = None
-    delivery.acknowledgement_method = None
+    for name, value in build_step_values(due_at, remaining_channels).items():
+        setattr(delivery, name, value)
+
+
+def build_step_values(due_at: datetime, remaining_channels: Sequence[Channel]) -> dict[str, object]:
+    """Return the column values of a delivery that waits for its next step."""
+    next_channel, later_channels = _split_channels(remaining_channels)
+    return {
+        "status": DeliveryStatus.ACTIVE,
+        "due_at": due_at,
+        "next_channel": next_channel,
+        "later_channels": later_channels,
+        "lease_expires_at": None,
+        "throttled_since": None,
+        "is_snoozed": False,
+        "ended_at": None,
+        "acknowledgement_method": None,
+    }
 
 
 def set_remaining_channels(delivery: Delivery, channels: Sequence[Channel]) -> None:
-    delivery.next_channel = channels[0] if channels else None
-    delivery.later_channels = list(channels[1:])
+    delivery.next_channel, delivery.later_channels = _split_channels(channels)
+
+
+def _split_channels(channels: Sequence[Channel]) -> tuple[Channel | None, list[Channel]]:
+    return channels[0] if channels else None, list(channels[1:])
 
 
 def snooze_delivery(delivery: Delivery, until: datetime) -> None:

@@ -6,9 +6,11 @@ from itertools import accumulate
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from belfry.contacts.models import Contact
+from belfry.core.bulk_statements import insert_records, match_any, update_rows
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.recurrence import PlannedOccurrence
@@ -18,13 +20,14 @@ from belfry.reminders.delivery.fair_claims import limit_claim
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.quarantines import postpone_reminder
-from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
+from belfry.reminders.delivery.queries import IS_OPEN, build_opening_condition, lock_occurrences
 from belfry.reminders.models import Reminder
 from belfry.reminders.sources import find_source, load_schedule, preload_sources
+from belfry.sync.tracking import track_records
 
-BATCH_SIZE = 200
+BATCH_SIZE = 250
 MAX_BATCH_RECIPIENT_COUNT = 2000
-DUE_REMINDERS = DueRows(Reminder.next_due_at, Reminder.next_due_at <= NOW)
+DUE_REMINDERS = DueRows(Reminder.next_due_at, build_opening_condition(NOW))
 
 
 def open_due_occurrences(runtime: Runtime) -> int:
@@ -33,7 +36,7 @@ def open_due_occurrences(runtime: Runtime) -> int:
 
 
 def _open_batch(transaction: Transaction, row_filter: RowFilter) -> int:
-    session, conditions = transaction.session, (Reminder.next_due_at <= transaction.now, row_filter)
+    session, conditions = transaction.session, (build_opening_condition(transaction.now), row_filter)
     claim = (
         select(Reminder)
         .where(*conditions)
@@ -45,20 +48,23 @@ def _open_batch(transaction: Transaction, row_filter: RowFilter) -> int:
     recipient_totals = list(accumulate(len(reminder.recipient_ids) for reminder in claimed_reminders))
     reminders = claimed_reminders[: bisect(recipient_totals, MAX_BATCH_RECIPIENT_COUNT)]
     if reminders:
-        open_occurrences(transaction, reminders)
+        _insert_occurrences(session, build_due_occurrences(transaction, reminders))
     return len(reminders)
 
 
-def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
-    """Create the next occurrence of each reminder. The caller holds the reminders' locks."""
+def build_due_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> list[Occurrence]:
+    """Advance each of the locked `reminders`, and return their due occurrences, which are not stored yet."""
     _expire_superseded_occurrences(transaction, reminders)
     preload_sources(transaction, reminders)
     due_occurrences = {
         reminder: planned for reminder in reminders if (planned := _advance_reminder(transaction, reminder))
     }
+    due_times = [{"id": reminder.id, "next_due_at": reminder.next_due_at} for reminder in reminders]
+    update_rows(transaction.session, Reminder, due_times)
+    track_records(transaction.session, reminders)
     handled_ids = _find_handled_reminder_ids(transaction, due_occurrences)
     contact_ids = {contact_id for reminder in reminders for contact_id in reminder.recipient_ids}
-    query = select(Contact).where(Contact.id.in_(contact_ids))
+    query = select(Contact).where(match_any(Contact.id, contact_ids))
     contacts = {contact.id: contact for contact in transaction.session.scalars(query)}
 
     occurrences = []
@@ -66,11 +72,19 @@ def open_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) ->
         if reminder.id not in handled_ids:
             recipients = [contacts[contact_id] for contact_id in contacts.keys() & reminder.recipient_ids]
             occurrences.append(
-                lifecycle.create_occurrence(transaction, reminder, planned, reminder.next_due_at, recipients)
+                lifecycle.build_occurrence(reminder, planned, reminder.next_due_at, recipients)
             )
     for occurrence in occurrences:
         _end_paused_deliveries(transaction, occurrence)
     return occurrences
+
+
+def _insert_occurrences(session: Session, occurrences: Sequence[Occurrence]) -> None:
+    insert_records(session, occurrences)
+    insert_records(
+        session, [delivery for occurrence in occurrences for delivery in occurrence.all_deliveries]
+    )
+    track_records(session, occurrences)
 
 
 def _end_paused_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
@@ -81,13 +95,13 @@ def _end_paused_deliveries(transaction: Transaction, occurrence: Occurrence) -> 
 
 
 def _advance_reminder(transaction: Transaction, reminder: Reminder) -> PlannedOccurrence | None:
-    """Return the occurrence that is due, if any, and set `next_due_at` to the one after it."""
+    """Return the occurrence that is due, if any, and set `next_due_at`, for the caller to store."""
     assert reminder.next_due_at is not None
     occurrences = load_schedule(transaction, reminder).iterate_occurrences(reminder.next_due_at)
     due, following = None, next(occurrences, None)
     if following and following.due_at <= transaction.now:
         due, following = following, next(occurrences, None)
-    reminder.next_due_at = following.due_at if following else None
+    set_committed_value(reminder, "next_due_at", following.due_at if following else None)
     return due
 
 
@@ -99,7 +113,7 @@ def _find_handled_reminder_ids(
     keys = {reminder.id: planned.key for reminder, planned in due_occurrences.items()}
     stored_keys = session.execute(
         select(Occurrence.reminder_id, Occurrence.local_date, Occurrence.slot).where(
-            Occurrence.reminder_id.in_(keys),
+            match_any(Occurrence.reminder_id, keys),
             Occurrence.local_date.in_({key.local_date for key in keys.values()}),
         )
     )
@@ -116,7 +130,7 @@ def _expire_superseded_occurrences(transaction: Transaction, reminders: Sequence
     for occurrence in lock_occurrences(
         transaction.session,
         IS_OPEN,
-        Occurrence.reminder_id.in_([reminder.id for reminder in reminders]),
+        match_any(Occurrence.reminder_id, [reminder.id for reminder in reminders]),
         Occurrence.expires_at <= transaction.now,
     ):
         for delivery in states.list_active_deliveries(occurrence):

@@ -3,8 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import case, exists, func, literal, select, update
 
+from belfry.core.database import run_after_rollback
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import (
@@ -14,20 +15,28 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
     OwnerNotice,
 )
+from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.sync.tracking import track_changes, track_records
 
-REMINDER_RETRY_DELAY = timedelta(hours=1)
+MIN_RETRY_DELAY = timedelta(minutes=1)
+MAX_RETRY_DELAY = timedelta(minutes=15)
 REPORT_INTERVAL = timedelta(days=1)
 REPORT_TITLE = "An error stopped a reminder"
 
 
 def postpone_reminder(transaction: Transaction, reminder_id: UUID) -> None:
-    """Skip the occurrences before the retry time. Later ones are sent once the fault is gone."""
+    """Retry after a delay that doubles. A repeating reminder drops occurrences that are too late to send."""
+    now = literal(transaction.now)
+    retry_delay = func.least(func.greatest(now - Reminder.next_due_at, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
+    next_due_at = case(
+        (Reminder.repeat_rule.is_(None), Reminder.next_due_at),
+        else_=func.greatest(Reminder.next_due_at, transaction.now - MAX_LATENESS),
+    )
     owner_id = transaction.session.scalar(
         update(Reminder)
-        .filter_by(id=reminder_id)
-        .values(next_due_at=transaction.now + REMINDER_RETRY_DELAY)
+        .where(Reminder.id == reminder_id, Reminder.next_due_at <= now)
+        .values(next_due_at=next_due_at, quarantined_until=now + retry_delay)
         .returning(Reminder.owner_id)
     )
     if owner_id:
@@ -58,10 +67,10 @@ def abandon_delivery(transaction: Transaction, delivery_id: UUID) -> None:
 def _notify_owner(transaction: Transaction, reminder_id: UUID) -> None:
     """Report a reminder at most once in `REPORT_INTERVAL`."""
     runtime = transaction.runtime
-    if not runtime.redis.set(
-        runtime.build_redis_key(f"quarantined:{reminder_id}"), 1, nx=True, ex=REPORT_INTERVAL
-    ):
+    marker_key = runtime.build_redis_key(f"quarantined:{reminder_id}")
+    if not runtime.redis.set(marker_key, 1, nx=True, ex=REPORT_INTERVAL):
         return
+    run_after_rollback(transaction.session, lambda: runtime.redis.delete(marker_key))
     query = select(Reminder.owner_id, Reminder.title).filter_by(id=reminder_id)
     owner_id, title = transaction.session.execute(query).one()
     message = PushMessage(

@@ -1,18 +1,20 @@
 """Loads occurrences under their row lock, with the reminder, owner, deliveries, contacts and attempts."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy import ColumnElement, Select, and_, case, or_, select
+from sqlalchemy.orm import Session, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
+from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter
 from belfry.reminders.delivery.fair_claims import limit_claim
-from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, Occurrence
+from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, DeliveryRole, Occurrence
 from belfry.reminders.models import Reminder
 
 IS_OPEN = Occurrence.status.in_(OPEN_STATUSES)
@@ -30,7 +32,9 @@ def lock_attempts(session: Session, *conditions: ColumnElement[bool]) -> list[At
     attempt_ids = {row.id for row in rows}
     return [
         attempt
-        for occurrence in lock_occurrences(session, Occurrence.id.in_({row.occurrence_id for row in rows}))
+        for occurrence in lock_occurrences(
+            session, match_any(Occurrence.id, {row.occurrence_id for row in rows})
+        )
         for delivery in occurrence.all_deliveries
         for attempt in delivery.attempts
         if attempt.id in attempt_ids
@@ -40,6 +44,11 @@ def lock_attempts(session: Session, *conditions: ColumnElement[bool]) -> list[At
 def build_message_condition(message_id: UUID) -> ColumnElement[bool]:
     """Match every attempt that the sent message `message_id` carries."""
     return or_(Attempt.id == message_id, Attempt.shared_message_id == message_id)
+
+
+def build_opening_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    is_released = or_(Reminder.quarantined_until.is_(None), Reminder.quarantined_until <= now)
+    return and_(Reminder.next_due_at <= now, is_released)
 
 
 def build_due_condition(
@@ -83,20 +92,27 @@ def _load_occurrences(session: Session, occurrence_ids: Collection[UUID]) -> Seq
         return []
     occurrences = session.scalars(
         select(Occurrence)
-        .where(Occurrence.id.in_(occurrence_ids))
+        .where(match_any(Occurrence.id, occurrence_ids))
         .order_by(Occurrence.scheduled_at)
-        .options(
-            joinedload(Occurrence.reminder).joinedload(Reminder.owner),
-            selectinload(Occurrence.deliveries).options(
-                joinedload(Delivery.contact), joinedload(Delivery.attempts)
-            ),
-            selectinload(Occurrence.backup_deliveries).options(
-                joinedload(Delivery.contact), joinedload(Delivery.attempts)
-            ),
-        )
+        .options(joinedload(Occurrence.reminder, innerjoin=True).joinedload(Reminder.owner, innerjoin=True))
     ).all()
-    # The session references objects weakly, so a caller that keeps only a child needs these references.
+    # One query fills both collections, each in the order of its relationship.
+    recipient_name = case((Delivery.role == DeliveryRole.RECIPIENT, Delivery.recipient_name))
+    deliveries = session.scalars(
+        select(Delivery)
+        .where(match_any(Delivery.occurrence_id, occurrence_ids))
+        .order_by(recipient_name, Delivery.sequence_start_at)
+        .options(joinedload(Delivery.contact), joinedload(Delivery.attempts))
+    ).unique()
+    recipients: dict[UUID, list[Delivery]] = defaultdict(list)
+    backups: dict[UUID, list[Delivery]] = defaultdict(list)
+    for delivery in deliveries:
+        collections = recipients if delivery.role is DeliveryRole.RECIPIENT else backups
+        collections[delivery.occurrence_id].append(delivery)
     for occurrence in occurrences:
+        set_committed_value(occurrence, "deliveries", recipients[occurrence.id])
+        set_committed_value(occurrence, "backup_deliveries", backups[occurrence.id])
+        # The session references objects weakly, so a caller that keeps only a child needs these references.
         for delivery in occurrence.all_deliveries:
             set_committed_value(delivery, "occurrence", occurrence)
             for attempt in delivery.attempts:

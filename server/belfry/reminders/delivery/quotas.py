@@ -1,5 +1,6 @@
 """The sending limits of an account and of the installation. A unit is an SMS segment, a message or a call."""
 
+import json
 import logging
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
@@ -8,6 +9,7 @@ from uuid import UUID
 
 from belfry.channels.sms.encoding import count_segments
 from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.database import run_after_rollback
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.settings import Settings
 from belfry.reminders.delivery.models import SkipReason
@@ -16,6 +18,16 @@ logger = logging.getLogger(__name__)
 
 RESERVED_SHARE = 0.2
 """The part of each daily limit that bulk messages cannot use."""
+INCREMENT_SCRIPT = """
+    local increments, sign, expiry_seconds = cjson.decode(ARGV[1]), ARGV[2], ARGV[3]
+    local previous_counts = {}
+    for index, increment in ipairs(increments) do
+        local amount = sign * increment[2]
+        previous_counts[index] = redis.call('HINCRBY', KEYS[1], increment[1], amount) - amount
+    end
+    redis.call('EXPIRE', KEYS[1], expiry_seconds)
+    return previous_counts
+"""
 
 
 @dataclass(frozen=True, slots=True)
@@ -149,9 +161,12 @@ def _increment_counters(
     if not increments:
         return []
     hash_key = _build_hash_key(transaction.runtime, transaction.now, window)
-    pipeline = transaction.runtime.redis.pipeline(transaction=False)
-    for key, amount in increments:
-        pipeline.hincrby(hash_key, key, amount)
-    pipeline.expire(hash_key, window)
-    *counts, _has_expiry = pipeline.execute()
-    return [count - amount for count, (_key, amount) in zip(counts, increments, strict=True)]
+    script = transaction.runtime.redis.register_script(INCREMENT_SCRIPT)
+
+    def apply_increments(sign: int) -> list[int]:
+        return list(script([hash_key], [json.dumps(increments), sign, int(window.total_seconds())]))
+
+    previous_counts = apply_increments(1)
+    # Nothing is sent after a rollback, and the retry counts the same messages again.
+    run_after_rollback(transaction.session, lambda: apply_increments(-1))
+    return previous_counts

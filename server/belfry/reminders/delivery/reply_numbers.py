@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import or_, select, text
 
+from belfry.core.bulk_statements import match_any
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
@@ -35,7 +36,7 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) 
             .add_columns(Occurrence.reminder_id, Occurrence.slot)
             .outerjoin(Delivery, Delivery.id == SentMessage.delivery_id)
             .outerjoin(Occurrence, Occurrence.id == Delivery.occurrence_id)
-            .where(SentMessage.address.in_(addresses), SentMessage.sent_at > now - CONVERSATION_WINDOW)
+            .where(match_any(SentMessage.address, addresses), SentMessage.sent_at > now - CONVERSATION_WINDOW)
             .where(SentMessage.reply_number.is_not(None))
             .where(
                 or_(

@@ -9,6 +9,7 @@ from sqlalchemy import ForeignKey, Index, bindparam, delete, false, func, or_, s
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
+from belfry.core.bulk_statements import build_recordset
 from belfry.core.channel_sender import Channel, FailureReason, OutboundMessage, SendError, SendResult
 from belfry.core.database import Record
 from belfry.core.runtime import Transaction
@@ -81,14 +82,15 @@ def log_sent_messages(
         for message, origin in messages
     ]
     if rows:
-        statement = insert(SentMessage)
+        statement = insert(SentMessage).from_select(
+            list(rows[0]), build_recordset(SentMessage, rows).select()
+        )
         retry_columns = ("sent_at", "first_line", "reply_number", "shared_message_id", "has_failed")
         retry_values = {name: statement.excluded[name] for name in retry_columns}
         # A retry can regroup the attempts, and a link that was already sent must keep working.
         token = func.coalesce(statement.excluded.token, SentMessage.token)
         transaction.session.connection().execute(
-            statement.on_conflict_do_update(index_elements=["id"], set_={**retry_values, "token": token}),
-            rows,
+            statement.on_conflict_do_update(index_elements=["id"], set_={**retry_values, "token": token})
         )
 
 

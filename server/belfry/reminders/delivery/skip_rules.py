@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from belfry.channels.models import OptOut
 from belfry.channels.phone_policy import is_address_blocked
+from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, Delivery, SkipReason
@@ -23,7 +24,7 @@ class OptOutSet:
     """The opt-outs of a batch's addresses, loaded with one query."""
 
     def __init__(self, transaction: Transaction, addresses: Sequence[str | None]) -> None:
-        query = select(OptOut.address, OptOut.owner_id).where(OptOut.address.in_(addresses))
+        query = select(OptOut.address, OptOut.owner_id).where(match_any(OptOut.address, addresses))
         self._scopes = set(transaction.session.execute(query.execution_options(autoflush=False)))
 
     def is_opted_out(self, address: str, owner_id: UUID) -> bool:

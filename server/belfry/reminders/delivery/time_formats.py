@@ -8,6 +8,8 @@ import phonenumbers
 from babel import Locale, UnknownLocaleError
 from babel.core import get_global
 
+from belfry.channels.addresses import parse_phone
+
 
 def format_date(day: date) -> str:
     return f"{day:%a} {day.day} {day:%b}"
@@ -32,7 +34,7 @@ def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> s
 def _uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
     """Return CLDR's convention for the country of `phone`, or of `time_zone` if there is no number."""
     if phone:
-        return _is_12_hour_region(phonenumbers.region_code_for_number(phonenumbers.parse(phone)))
+        return _is_12_hour_region(phonenumbers.region_code_for_number(parse_phone(phone)))
     canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
     return _is_12_hour_region(get_global("zone_territories").get(canonical_zone))
 

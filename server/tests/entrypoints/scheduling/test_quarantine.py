@@ -10,13 +10,14 @@ from tests.reminders.helpers import DAD_PHONE, DUE_AT, get_status
 
 OPENING = ("delivery.opening._advance_reminder", lambda reminder: reminder.owner_id)
 CLAIMING = ("delivery.steps.preload_sources", lambda reminders: reminders and reminders[0].owner_id)
-RECORDING = ("delivery.leases._record_outcome", lambda attempt: attempt.delivery.occurrence.owner_id)
+RECORDING = ("delivery.dispatch.record_accepted_sends", lambda leases: next(iter(leases)).owner_id)
+WORDING = ("delivery.preparation.build_outbound_message", lambda group: group[0].delivery.occurrence.owner_id)
 DIRECT_SENDING = ("replies.direct_sending._build_message", lambda record: record.owner_id)
 
 
 def create_reminder(owner, due_at=DUE_AT, **fields):
     defaults = {"title": "Tablets", "time_zone": "UTC", "channels": ["sms"]}
-    owner.create_record("/reminders", due_at=due_at, **defaults | fields)
+    return owner.create_record("/reminders", due_at=due_at, **defaults | fields)
 
 
 def list_reported_owner_ids(push_sender):
@@ -30,10 +31,10 @@ def inject_fault(monkeypatch, account):
     def inject(name, get_owner_id, error_type=ValueError):
         function = resolve_name(f"belfry.reminders.{name}")
 
-        def call_or_raise(transaction, subject, *arguments):
+        def call_or_raise(transaction, subject, *arguments, **options):
             if get_owner_id(subject) == account.user.id:
                 raise error_type
-            return function(transaction, subject, *arguments)
+            return function(transaction, subject, *arguments, **options)
 
         monkeypatch.setattr(f"belfry.reminders.{name}", call_or_raise)
 
@@ -79,6 +80,51 @@ def test_repeating_reminder_resumes_after_its_fault(monkeypatch, delivery_driver
     monkeypatch.undo()
 
     delivery_driver.expect_messages("10:00", ("sms", account.user.phone))
+
+
+def test_single_reminder_is_sent_after_its_fault(monkeypatch, delivery_driver, account, inject_fault):
+    create_reminder(account)
+    inject_fault(*OPENING)
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("10:00")
+
+    monkeypatch.undo()
+
+    delivery_driver.expect_messages("10:15", ("sms", account.user.phone))
+
+
+def test_single_reminder_is_missed_after_a_long_fault(monkeypatch, delivery_driver, account, inject_fault):
+    create_reminder(account)
+    inject_fault(*OPENING)
+    delivery_driver.run_at("12:00")
+
+    monkeypatch.undo()
+    delivery_driver.run_at("12:15")
+
+    assert get_status(account) == "missed"
+
+
+def test_edit_releases_a_quarantined_reminder(monkeypatch, delivery_driver, account, inject_fault):
+    reminder_id = create_reminder(account)
+    inject_fault(*OPENING)
+    delivery_driver.run_at("09:30")
+    monkeypatch.undo()
+    delivery_driver.expect_messages("09:31")
+
+    account.patch(f"/reminders/{reminder_id}", {"title": "Morning tablets"})
+
+    delivery_driver.expect_messages("09:31", ("sms", account.user.phone))
+
+
+def test_repeated_batch_counts_once_against_the_limits(
+    delivery_driver, settings, account, other_account, inject_fault
+):
+    settings.hourly_recipient_limit = settings.daily_sms_quota = settings.daily_sms_budget = 1
+    create_reminder(account, due_at="2027-01-08T08:59:00Z")
+    create_reminder(other_account)
+    inject_fault(*WORDING)
+
+    delivery_driver.expect_messages("09:00", ("sms", other_account.user.phone), ("email", account.user.email))
 
 
 def test_notice_that_raises_does_not_block_another_owners(

@@ -17,7 +17,7 @@ from tests.reminders.helpers import (
 
 def crash_worker_after_claim(delivery_driver):
     with (
-        patch("belfry.reminders.delivery.dispatch.send_batch", side_effect=SystemExit),
+        patch("belfry.reminders.delivery.dispatch.send_with_timeout", side_effect=SystemExit),
         pytest.raises(SystemExit),
     ):
         delivery_driver.run_at("09:00")
