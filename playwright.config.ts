@@ -18,7 +18,7 @@ export default defineConfig({
         // The full browser builds its own window and toolbar for every test.
         which.sync('chromium-headless-shell', { nothrow: true }) ??
         which.sync('chromium'),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
     },
     contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-GB',
