@@ -1,9 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('every unanswered reminder can be reached from Home', async ({
-  app,
-  server,
-}) => {
+test.beforeEach(async ({ app, server }) => {
   const account = await server.createAccount();
   for (const title of ['Tablets', 'Bins', 'Plants']) {
     await account.createRecord('/reminders', {
@@ -14,7 +11,19 @@ test('every unanswered reminder can be reached from Home', async ({
     });
   }
   await app.signIn(account);
+});
 
+test('a double tap on Mark done confirms one reminder', async ({ app }) => {
+  await expect(app.getButton('1 more not confirmed')).toBeVisible();
+
+  await app.getButton('Mark done').first().dblclick();
+
+  await app.waitForSync();
+  await expect(app.getButton('Mark done')).toHaveCount(2);
+  await expect(app.getButton('1 more not confirmed')).toBeHidden();
+});
+
+test('every unanswered reminder can be reached from Home', async ({ app }) => {
   await app.pressButton('1 more not confirmed');
 
   await expect(app.getButton('Mark done')).toHaveCount(3);

@@ -1,6 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CREDENTIALS_KEY } from '../../dev/platform/credentialStore';
 import type { Services } from '@/app/services';
+import { DOUBLE_TAP } from '@/theme/metrics';
 import type { Account } from './ServerDriver';
 
 declare global {
@@ -14,6 +16,7 @@ const SWIPE_DISTANCE = 140;
 /** Operates the app in one browser page. Its locators ignore the screens that are covered by another. */
 export class AppDriver {
   readonly page: Page;
+  private nextTapAt = 0;
 
   constructor(page: Page) {
     this.page = page;
@@ -47,9 +50,20 @@ export class AppDriver {
       .and(this.page.locator(':visible:not([aria-hidden="true"] *)'));
   }
 
+  /** After a tap that queued a write, waits until the app would no longer read this one as a double tap. */
+  async tapElement(element: Locator): Promise<void> {
+    await setTimeout(Math.max(0, this.nextTapAt - Date.now()));
+    await element.click();
+    // The page has no store while a tap loads another document.
+    const queueLength = await this.page
+      .evaluate(() => window.belfry.store.getState().cache.mutations.length)
+      .catch(() => 0);
+    this.nextTapAt = queueLength > 0 ? Date.now() + DOUBLE_TAP.timeoutMs : 0;
+  }
+
   /** Presses the topmost match, which is in a sheet if one is open. */
   async pressButton(label: string | RegExp): Promise<void> {
-    await this.getButton(label).last().click();
+    await this.tapElement(this.getButton(label).last());
   }
 
   async selectTab(name: string): Promise<void> {
@@ -60,7 +74,9 @@ export class AppDriver {
     label: string | RegExp,
     role: 'radio' | 'checkbox' | 'switch' = 'radio',
   ): Promise<void> {
-    await this.page.getByRole(role, { name: toLabelPattern(label) }).click();
+    await this.tapElement(
+      this.page.getByRole(role, { name: toLabelPattern(label) }),
+    );
   }
 
   /** Sets a `DateTimeField` to `YYYY-MM-DD` or `HH:mm`. */

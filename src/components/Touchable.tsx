@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader announces. */
@@ -16,13 +17,16 @@ export function Touchable({
   label,
   role = 'button',
   style,
+  onPress,
   ...props
 }: TouchableProps) {
+  const handlePress = useDoubleTapGuard(role, onPress);
   return (
     <Pressable
       role={role}
       aria-label={label}
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={handlePress}
       {...props}
     />
   );

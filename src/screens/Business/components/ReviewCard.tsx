@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Column, ListRow } from '@/components';
-import { getDateKey, listPastDates } from '@/domain/teams/eventDates';
+import { Avatar, Card, ListRow } from '@/components';
+import { listPastDates } from '@/domain/teams/eventDates';
 import { DAY_MS } from '@/domain/time';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectAppointments } from '@/redux/teams/attendance';
@@ -14,7 +13,6 @@ import { joinDetails } from '@/text/phrases';
 import { OutcomeButtons } from './OutcomeButtons';
 
 const REVIEW_PERIOD_MS = 14 * DAY_MS;
-const DOUBLE_TAP_MS = 500;
 
 /** Asks for the outcome of the latest appointment that has none. */
 export function ReviewCard({ now }: { now: number }) {
@@ -37,9 +35,6 @@ export function ReviewCard({ now }: { now: number }) {
   const client = useAppSelector(selectContactsById).get(
     eventDate?.event.contact_id ?? '',
   );
-  const dateKey = eventDate && getDateKey(eventDate);
-  // The second tap of a double tap must not record the outcome of the next appointment.
-  const isSettled = useDebouncedValue(dateKey, DOUBLE_TAP_MS) === dateKey;
 
   if (!eventDate || !client) {
     return null;
@@ -59,14 +54,11 @@ export function ReviewCard({ now }: { now: number }) {
           navigation.navigate('EventAttendance', { eventId: event.id, date })
         }
       />
-      <Column style={!isSettled && styles.inactive}>
-        <OutcomeButtons eventDate={eventDate} clientName={client.name} />
-      </Column>
+      <OutcomeButtons eventDate={eventDate} clientName={client.name} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: 6 },
-  inactive: { pointerEvents: 'none' },
 });
