@@ -1,13 +1,14 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
 import { WEEKDAY_CODES } from '../recurrence';
-import { addDays, getWeekdayIndex } from '../time';
+import { addDays, getLocalDate, getLocalTime, getWeekdayIndex } from '../time';
 
 export type Habit = EntityRecord<'habits'>;
 export type HabitSchedule = Pick<Habit, 'weekdays' | 'times_per_week'>;
 export type CheckInStatus = Schemas['HabitCheckIn']['status'];
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const NIGHT_END_TIME = '04:00';
 
 export function getCheckInStatus(habit: Habit, date: string): CheckInStatus {
   if (habit.done_dates.includes(date)) {
@@ -79,6 +80,19 @@ export function isDueOn(habit: Habit, date: string): boolean {
     getCheckInStatus(habit, date) === 'done' ||
     (isScheduledOn(habit, date) && !isCompletedOn(habit, date))
   );
+}
+
+/** Returns yesterday's date if a check-in at `now` can be meant for it: it is still night, and that day is open. */
+export function findOpenPreviousDate(
+  habit: Habit,
+  now: number,
+): string | undefined {
+  const date = addDays(getLocalDate(now), -1);
+  const isOpen =
+    date >= habit.start_date &&
+    isScheduledOn(habit, date) &&
+    !isCompletedOn(habit, date);
+  return isOpen && getLocalTime(now) < NIGHT_END_TIME ? date : undefined;
 }
 
 export function getHabitRepeatRule({

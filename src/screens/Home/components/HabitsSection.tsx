@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import { ChipButton, ChipRow, RowCard, SectionHeader } from '@/components';
-import { getCheckInStatus, isDueOn } from '@/domain/habits/habit';
+import { useHabitCheckIn } from '@/components/habits/useHabitCheckIn';
+import { isDueOn, type Habit } from '@/domain/habits/habit';
 import { getLocalDate } from '@/domain/time';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectSortedHabits, setCheckIn } from '@/redux/habits/habits';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSortedHabits } from '@/redux/habits/habits';
 
 export function HabitsSection({ now }: { now: number }) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const today = getLocalDate(now);
   const habits = useAppSelector(selectSortedHabits).filter(habit =>
     isDueOn(habit, today),
@@ -27,22 +27,26 @@ export function HabitsSection({ now }: { now: number }) {
       />
       <RowCard>
         <ChipRow>
-          {habits.map(habit => {
-            const isDone = getCheckInStatus(habit, today) === 'done';
-            return (
-              <ChipButton
-                key={habit.id}
-                label={habit.name}
-                icon={isDone ? Check : Circle}
-                isSelected={isDone}
-                onPress={() =>
-                  dispatch(setCheckIn(habit, today, isDone ? null : 'done'))
-                }
-              />
-            );
-          })}
+          {habits.map(habit => (
+            <HabitChip key={habit.id} habit={habit} today={today} />
+          ))}
         </ChipRow>
       </RowCard>
+    </>
+  );
+}
+
+function HabitChip({ habit, today }: { habit: Habit; today: string }) {
+  const { isDone, toggleCheckIn, daySheet } = useHabitCheckIn(habit, today);
+  return (
+    <>
+      <ChipButton
+        label={habit.name}
+        icon={isDone ? Check : Circle}
+        isSelected={isDone}
+        onPress={toggleCheckIn}
+      />
+      {daySheet}
     </>
   );
 }

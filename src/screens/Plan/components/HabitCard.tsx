@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
 import { Card, Checkbox, Column, IconTile, Row, SyncedRow } from '@/components';
+import { useHabitCheckIn } from '@/components/habits/useHabitCheckIn';
 import { getWeekRange, listDates } from '@/domain/calendar/dateRanges';
 import { getCheckInStatus, type Habit } from '@/domain/habits/habit';
 import { computeStreaks } from '@/domain/habits/streaks';
@@ -24,6 +25,7 @@ export const HabitCard = memo(function HabitCard({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { current, unit } = computeStreaks(habit, today);
+  const { isDone, toggleCheckIn, daySheet } = useHabitCheckIn(habit, today);
   const isDoneOn = (date: string) => getCheckInStatus(habit, date) === 'done';
   const toggleDate = (date: string) =>
     dispatch(setCheckIn(habit, date, isDoneOn(date) ? null : 'done'));
@@ -53,8 +55,8 @@ export const HabitCard = memo(function HabitCard({
         </Column>
         <Checkbox
           label={`${habit.name} today`}
-          isChecked={isDoneOn(today)}
-          onPress={() => toggleDate(today)}
+          isChecked={isDone}
+          onPress={toggleCheckIn}
         />
       </Row>
       <Column gap={0} style={styles.week}>
@@ -71,6 +73,7 @@ export const HabitCard = memo(function HabitCard({
           ))}
         </Row>
       </Column>
+      {daySheet}
     </Card>
   );
 });

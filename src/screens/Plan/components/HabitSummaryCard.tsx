@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Button, Card, Row } from '@/components';
+import { useHabitCheckIn } from '@/components/habits/useHabitCheckIn';
 import { Statistic } from '@/components/Statistic';
 import {
   getCheckInStatus,
@@ -21,6 +22,7 @@ export function HabitSummaryCard({
   const dispatch = useAppDispatch();
   const { current, best, unit } = computeStreaks(habit, today);
   const status = getCheckInStatus(habit, today);
+  const { toggleCheckIn, daySheet } = useHabitCheckIn(habit, today);
   const setStatus = (newStatus: CheckInStatus) =>
     dispatch(setCheckIn(habit, today, newStatus));
   return (
@@ -53,7 +55,7 @@ export function HabitSummaryCard({
             grows
             icon={Check}
             label="Done today"
-            onPress={() => setStatus('done')}
+            onPress={toggleCheckIn}
           />
           <Button
             isCompact
@@ -64,6 +66,7 @@ export function HabitSummaryCard({
           />
         </Row>
       )}
+      {daySheet}
     </Card>
   );
 }
