@@ -39,6 +39,19 @@ test('a phone without a sensor gets no biometric offer', async ({
   await expect(page.getByRole('tab', { name: 'Reminders' })).toBeVisible();
 });
 
+test('Welcome leads back to sign-in after a mistyped address', async ({
+  app,
+  server,
+}) => {
+  await app.pressButton('Skip');
+  await requestSignInCode(app, 'anna@example.com');
+  await enterLatestCode(app, server);
+
+  await app.pressButton('Use another number or e-mail');
+
+  await expect(app.getField('E-mail or phone number')).toBeVisible();
+});
+
 test('the intro shows only once', async ({ app }) => {
   await app.pressButton('Skip');
 

@@ -7,11 +7,13 @@ import {
   FormTextField,
   TimeZoneRow,
 } from '@/components';
+import { formatAddress } from '@/domain/addresses';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updateAccount } from '@/redux/account/account';
+import { signOut } from '@/redux/account/session';
 import { profileSchema } from '@/forms/accountSchemas';
 import { AuthLayout } from './components/AuthLayout';
 
@@ -35,7 +37,7 @@ export function ProfileSetupScreen() {
     <AuthLayout
       icon={UserRound}
       title="Welcome to Belfry"
-      message="Three quick things, and you’re in."
+      message={`This is a new account for ${formatAddress(user.phone ?? user.email ?? '')}. Three quick things, and you’re in.`}
     >
       <FormTextField
         control={form.control}
@@ -52,6 +54,11 @@ export function ProfileSetupScreen() {
         <TimeZoneRow {...bindField('time_zone')} />
       </View>
       <Button label="Continue" onPress={() => saveProfile()} />
+      <Button
+        variant="text"
+        label="Use another number or e-mail"
+        onPress={() => dispatch(signOut())}
+      />
     </AuthLayout>
   );
 }
