@@ -19,6 +19,8 @@ function getFormatter(
     formatters.get(key) ??
     new Intl.DateTimeFormat(localeSettings.locale, {
       ...options,
+      // Month grids, repeats and budgets are Gregorian, whatever the locale's default.
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
   formatters.set(key, formatter);
