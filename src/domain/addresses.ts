@@ -3,10 +3,18 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
 
+/** Removes the invisible direction marks that text copied from an address book contains. */
+export function removeFormatCharacters(text: string): string {
+  return text.replace(
+    /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g,
+    '',
+  );
+}
+
 /** Returns the E.164 form of `text`, or null if it is not a valid number. A national number is read in `region`. */
 export function parsePhoneNumber(text: string, region: string): string | null {
   const number = parsePhoneNumberFromString(
-    text,
+    removeFormatCharacters(text),
     isSupportedCountry(region) ? region : undefined,
   );
   return number?.isValid() ? number.number : null;

@@ -1,5 +1,5 @@
 import { object, string, type TestContext } from 'yup';
-import { parsePhoneNumber } from '@/domain/addresses';
+import { parsePhoneNumber, removeFormatCharacters } from '@/domain/addresses';
 import type { AddressKind } from '@/domain/reminders/escalation';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Contact } from '@/services/api/types';
@@ -45,6 +45,7 @@ export function createContactSchema(otherContacts: Contact[], region: string) {
       )
       .test(createUniquenessTest('phone')),
     email: string()
+      .transform(removeFormatCharacters)
       .trim()
       .lowercase()
       .matches(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, {

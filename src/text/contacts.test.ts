@@ -3,12 +3,16 @@ import { searchContacts, suggestInvitees } from './contacts';
 
 const ZOE = buildContact({ name: 'Zoë', phone: '+447400200001' });
 
-test.each(['zoe', '07400 200001', '+44 (0)7400-200', '0044 7400 2'])(
-  'the query "%s" finds the contact',
-  query => {
-    expect(searchContacts([ZOE, buildContact()], query)).toEqual([ZOE]);
-  },
-);
+test.each([
+  'zoe',
+  '07400 200001',
+  '+44 (0)7400-200',
+  '0044 7400 2',
+  '\u200e+44\u00a07400\u2011200001\u2069',
+  '٠٧٤٠٠ ٢',
+])('the query "%s" finds the contact', query => {
+  expect(searchContacts([ZOE, buildContact()], query)).toEqual([ZOE]);
+});
 
 test('a contact with the name of a member is not suggested as an invitee', () => {
   expect(

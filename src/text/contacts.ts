@@ -1,4 +1,5 @@
-import { formatAddress } from '@/domain/addresses';
+import { parseDigits } from 'libphonenumber-js/max';
+import { formatAddress, removeFormatCharacters } from '@/domain/addresses';
 import type { Contact } from '@/services/api/types';
 import { joinDetails } from './phrases';
 import { compareText, filterByQuery } from './search';
@@ -18,10 +19,10 @@ export function searchContacts<Item extends Contact>(
   contacts: Item[],
   query: string,
 ): Item[] {
-  const isNumber = /^[\d\s+().-]+$/.test(query);
-  const searchText = isNumber
-    ? query.replace(/\(0\)|\D/g, '').replace(/^0+/, '')
-    : query;
+  const text = removeFormatCharacters(query);
+  const digits = text.replace(/\(0\)|[\s+()./\u2010-\u2015-]/g, '');
+  const isNumber = parseDigits(digits).length === digits.length;
+  const searchText = isNumber ? parseDigits(digits).replace(/^0+/, '') : text;
   return filterByQuery(contacts, searchText, ({ name, phone, email }) =>
     [name, phone, email].join(' '),
   );

@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js/max';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, FieldError, Text, TextField } from '..';
@@ -37,7 +38,7 @@ export function CodeForm({
   });
 
   function changeCode(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseDigits(text).slice(0, CODE_LENGTH);
     setCode(digits);
     submission.clearError();
     if (
