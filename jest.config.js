@@ -19,6 +19,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest cannot resolve the wildcards in its `exports`.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
     // Its React Native version calls a native module.
     '^lib0/webcrypto$': require.resolve('lib0/webcrypto'),
     // Metro also resolves these to their sources, whose worklets the Babel plugin can compile.

@@ -100,6 +100,9 @@ for (const kind of ['reminder', 'task'] as const) {
       kind === 'task' ? '/plan?view=tasks' : '/reminders',
     );
     await app.pressButton(`New ${kind}`);
+    if (kind === 'task') {
+      await app.pressButton('Details');
+    }
     await app.getField('Title').fill('dentist tomorrow 3pm');
 
     await app.pressButton('Set to Tomorrow, 15:00');

@@ -138,6 +138,7 @@ test('completing a repeating task passes its reminder to the next one', async ({
   const account = await server.createAccount();
   await app.signIn(account, '/plan?view=tasks');
   await app.pressButton('New task');
+  await app.pressButton('Details');
   await app.getField('Title').fill('Recycling');
   await app.chooseOption('Tomorrow', 'checkbox');
   await app.pressButton('Repeat');
@@ -149,6 +150,7 @@ test('completing a repeating task passes its reminder to the next one', async ({
   await app.waitForSync();
 
   await expect(app.getButton(/^Recycling, Sat,? 16 Jan/)).toBeVisible();
+  await app.chooseOption('Done tasks', 'checkbox');
   await expect(
     page.getByRole('checkbox', { name: 'Recycling', checked: true }),
   ).toBeVisible();

@@ -82,7 +82,7 @@ describe('without an error', () => {
   test.each([
     ['reminders', 'New reminder', 'Save reminder'],
     ['plan', 'New event', 'Save event'],
-    ['plan?view=tasks', 'New task', 'Save task'],
+    ['plan?view=tasks', 'New task', 'Quick add'],
     ['plan?view=habits', 'New habit', 'Save habit'],
     ['money', 'New expense', 'Save expense'],
     ['notes', 'New note', 'Saves as you type'],

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GUTTER, RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -71,7 +71,24 @@ export function ChipRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** A row of filters at the end of a header, which scrolls to the edges of the screen. */
+export function HeaderChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.headerRow}
+      contentContainerStyle={styles.headerRowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  headerRow: { marginHorizontal: -GUTTER, marginBottom: -8 },
+  headerRowContent: { gap: 8, paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   chip: {
     flexDirection: 'row',

@@ -1,7 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useContext } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStyles, GAP, GUTTER, RADII, SHADOWS } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
+import { IsScrollingDownContext } from './ScrollActivity';
 import { Touchable } from './Touchable';
 
 export const FLOATING_BUTTON_SIZE = 60;
@@ -12,27 +18,31 @@ interface FloatingButtonProps {
   onPress(): void;
 }
 
+/** Shrinks away while the screen scrolls down. */
 export function FloatingButton({
   label,
   icon = Plus,
   onPress,
 }: FloatingButtonProps) {
   const styles = useStyles();
+  const isScrollingDown = useContext(IsScrollingDownContext);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isScrollingDown ? 0 : 1) }],
+  }));
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      style={[styles.button, { bottom: useBottomInset() + GAP }]}
+    <Animated.View
+      style={[styles.position, { bottom: useBottomInset() + GAP }, scaleStyle]}
     >
-      <Icon icon={icon} size={27} color="onStrong" />
-    </Touchable>
+      <Touchable label={label} onPress={onPress} style={styles.button}>
+        <Icon icon={icon} size={27} color="onStrong" />
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ tones }) => ({
+  position: { position: 'absolute', right: GUTTER },
   button: {
-    position: 'absolute',
-    right: GUTTER,
     width: FLOATING_BUTTON_SIZE,
     height: FLOATING_BUTTON_SIZE,
     borderRadius: RADII.pill,

@@ -46,7 +46,7 @@ export function RecordList<Item extends object>({
   header,
   children,
 }: RecordListProps<Item>) {
-  const { refreshControl, contentContainerStyle } = useSyncedScrollProps({
+  const { contentContainerStyle, ...scrollProps } = useSyncedScrollProps({
     isUnderStatusBar: Boolean(header),
   });
   const isInCard = (item: Item | string | undefined) =>
@@ -89,7 +89,7 @@ export function RecordList<Item extends object>({
           layout.span = typeof item === 'string' ? columnCount : 1;
         }}
         keyExtractor={item => (typeof item === 'string' ? item : getKey(item))}
-        getItemType={item => typeof item}
+        getItemType={item => (isInCard(item) ? 'cardSegment' : typeof item)}
         renderItem={({ item, index }) => renderRow(item, index)}
         ListHeaderComponent={
           <View style={styles.fullWidth}>
@@ -112,7 +112,7 @@ export function RecordList<Item extends object>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        refreshControl={refreshControl}
+        {...scrollProps}
         contentContainerStyle={[contentContainerStyle, styles.content]}
       />
       {header ? <StatusBarBackdrop /> : null}

@@ -7,6 +7,10 @@ import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useServices } from '@/hooks/useServices';
 import { createStyles, GAP, GUTTER, useTheme } from '@/theme';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';
+import {
+  ScrollActivityProvider,
+  useScrollActivityHandler,
+} from './ScrollActivity';
 
 interface ScreenProps {
   children: ReactNode;
@@ -29,7 +33,7 @@ export function Screen({ children, footer, backgroundColor }: ScreenProps) {
         Boolean(backgroundColor) && { backgroundColor },
       ]}
     >
-      {children}
+      <ScrollActivityProvider>{children}</ScrollActivityProvider>
       {footer ? (
         <View
           style={[
@@ -58,6 +62,7 @@ export function useSyncedScrollProps({ isUnderStatusBar = false } = {}) {
   }
 
   return {
+    onScroll: useScrollActivityHandler(),
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}
@@ -97,6 +102,10 @@ export function ScrollArea({ header, isForm, children }: ScrollAreaProps) {
         tabIndex={0}
         {...focusScrollProps}
         {...(isForm ? formScrollProps : syncedScrollProps)}
+        onScroll={event => {
+          focusScrollProps.onScroll?.(event);
+          syncedScrollProps.onScroll(event);
+        }}
       >
         {header}
         <View style={styles.content}>{children}</View>

@@ -33,12 +33,16 @@ export function showToast(message: string, undo?: ToastProps['undo']): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastContent({ message, undo }: ToastProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
 
   function undoAction(): void {
-    Toast.hide();
+    hideToast();
     dispatch(groupWrites(() => undo?.()));
   }
 

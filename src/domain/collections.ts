@@ -1,3 +1,5 @@
+export type SortKey = number | string;
+
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
@@ -37,11 +39,24 @@ export function sortByNumber<Item>(
     .map(({ item }) => item);
 }
 
+/** Like `sortByNumber`, for keys that can also be strings, which it compares by code unit. */
+export function sortByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => SortKey,
+): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((first, second) =>
+      first.key < second.key ? -1 : Number(first.key > second.key),
+    )
+    .map(({ item }) => item);
+}
+
 /** Inserts `item` into `sortedItems`, which is in ascending order of `getKey`, after the items with an equal key. */
 export function insertSorted<Item>(
   sortedItems: Item[],
   item: Item,
-  getKey: (item: Item) => number,
+  getKey: (item: Item) => SortKey,
 ): void {
   const key = getKey(item);
   let lowIndex = 0;

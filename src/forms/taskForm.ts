@@ -14,11 +14,17 @@ import {
 } from '@/domain/tasks/task';
 import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
 import { TASK_DEFAULTS, type TaskDraft } from '@/redux/tasks/tasks';
+import type { StepDraft } from '@/redux/tasks/taskSteps';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { titleSchema } from './fieldSchemas';
+import { createTextSchema, titleSchema } from './fieldSchemas';
+
+export const MAX_DESCRIPTION_LENGTH = 20_000;
 
 export interface TaskFormValues {
   title: string;
+  description: string;
+  listId: string | null;
+  steps: StepDraft[];
   due: DueValue | null;
   priority: TaskPriority;
   estimateMinutes: number | null;
@@ -33,10 +39,16 @@ export interface TaskFormValues {
   timings: Timing[] | null;
 }
 
-export function createTaskFormValues(draft: TaskDraft | Task): TaskFormValues {
+export function createTaskFormValues(
+  draft: TaskDraft | Task,
+  steps: StepDraft[] = [],
+): TaskFormValues {
   const task = { ...TASK_DEFAULTS, ...draft };
   return {
     title: task.title ?? '',
+    description: task.description,
+    listId: task.list_id,
+    steps,
     due: toDueValue(task),
     priority: task.priority,
     estimateMinutes: task.estimate_minutes,
@@ -59,6 +71,8 @@ export function getRepeatStart(values: TaskFormValues): DueValue | null {
 export function toTaskFields(values: TaskFormValues) {
   return {
     title: values.title,
+    description: values.description,
+    list_id: values.listId,
     ...toDueFields(values.due),
     priority: values.priority,
     estimate_minutes: values.estimateMinutes,
@@ -69,6 +83,13 @@ export function toTaskFields(values: TaskFormValues) {
     ...toScheduledFields(values.repeatRule ? getRepeatStart(values) : null),
     note_id: values.noteId,
   };
+}
+
+/** Leaves out the steps without a title. */
+export function toStepDrafts({ steps }: TaskFormValues): StepDraft[] {
+  return steps
+    .map(step => ({ ...step, title: step.title.trim() }))
+    .filter(step => step.title !== '');
 }
 
 /** Returns a lead if the task is due later, and otherwise the next full hour. */
@@ -103,6 +124,7 @@ export function adaptTimings(
 export function createTaskSchema(now: number) {
   return object({
     title: titleSchema,
+    description: createTextSchema(MAX_DESCRIPTION_LENGTH),
     repeatRule: string()
       .nullable()
       .test(

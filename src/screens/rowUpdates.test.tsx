@@ -16,7 +16,7 @@ import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
 import { MoneyScreen } from '@/screens/Money/MoneyScreen';
 import { NotesScreen } from '@/screens/Notes/NotesScreen';
-import { TasksView } from '@/screens/Plan/components/TasksView';
+import { TasksView } from '@/screens/Plan/tasks/TasksView';
 import { RemindersScreen } from '@/screens/Reminders/RemindersScreen';
 
 // Each row renders one `SwipeRow`, so its calls count the rows' renders.

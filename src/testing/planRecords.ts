@@ -1,13 +1,30 @@
 import type { CalendarEvent } from '@/domain/calendar/events';
 import type { Habit } from '@/domain/habits/habit';
 import { createId } from '@/domain/ids';
-import type { Task } from '@/domain/tasks/task';
+import type { Task, TaskList, TaskStep } from '@/domain/tasks/task';
 import { buildEventRecord } from '@/redux/events/events';
 import { HABIT_DEFAULTS } from '@/redux/habits/habits';
 import { TASK_DEFAULTS } from '@/redux/tasks/tasks';
 
 export function buildTask(fields: Partial<Task> = {}): Task {
   return { ...TASK_DEFAULTS, id: createId(), title: 'Recycling', ...fields };
+}
+
+export function buildTaskList(fields: Partial<TaskList> = {}): TaskList {
+  return { id: createId(), name: 'Work', color: 'blue', ...fields };
+}
+
+export function buildTaskStep(
+  fields: Partial<TaskStep> & Pick<TaskStep, 'task_id'>,
+): TaskStep {
+  return {
+    id: createId(),
+    title: 'Paper',
+    description: '',
+    is_done: false,
+    position: 0,
+    ...fields,
+  };
 }
 
 export function buildHabit(fields: Partial<Habit> = {}): Habit {

@@ -51,6 +51,13 @@ export function formatDate(
   return formatWallClock(Date.parse(date), options);
 }
 
+/** Whether the locale writes 3 April as 3/4. */
+export function isDayFirstLocale(): boolean {
+  return !/11.*22/.test(
+    formatDate('2000-11-22', { day: 'numeric', month: 'numeric' }),
+  );
+}
+
 export function formatDateWithYear(date: string): string {
   return formatDate(date, { day: 'numeric', month: 'short', year: 'numeric' });
 }

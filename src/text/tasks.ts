@@ -1,18 +1,22 @@
 import { splitRule } from '@/domain/recurrence';
 import type { Progress } from '@/domain/tasks/progress';
-import type { TaskSection } from '@/domain/tasks/sections';
+import type { TaskSectionName } from '@/domain/tasks/sections';
 import {
   createDueBeforePredicate,
   getDueDate,
+  getNextWeekStart,
   getScheduledDue,
   type Task,
   type TaskDue,
   type TaskPriority,
+  type TaskStep,
 } from '@/domain/tasks/task';
 import { addDays, getLocalDate } from '@/domain/time';
-import { formatDuration, formatRelativeDate, formatTime } from './dates';
-import { formatCount, joinDetails } from './phrases';
+import { formatRelativeDate, formatTime } from './dates';
+import { formatCount } from './phrases';
 import { describeRepeatRule, UNITS_BY_FREQUENCY } from './repeatRules';
+
+const MAX_QUOTED_LENGTH = 32;
 
 export const PRIORITY_NAMES: Record<TaskPriority, string> = {
   high: 'High',
@@ -20,17 +24,48 @@ export const PRIORITY_NAMES: Record<TaskPriority, string> = {
   low: 'Low',
 };
 
-export const TASK_SECTION_TITLES: Record<TaskSection, string> = {
+export const TASK_SECTION_TITLES: Record<TaskSectionName, string> = {
   ...PRIORITY_NAMES,
   overdue: 'Overdue',
-  today: 'Today',
-  tomorrow: 'Tomorrow',
-  nextSevenDays: 'Next 7 days',
   later: 'Later',
   undated: 'No date',
-  doneToday: 'Done today',
-  doneEarlier: 'Done earlier',
+  done: 'Done',
 };
+
+export function formatSectionKey(key: string, today: string): string {
+  return (
+    TASK_SECTION_TITLES[key as TaskSectionName] ??
+    formatRelativeDate(key, today)
+  );
+}
+
+export function listDuePresets(today: string) {
+  const tomorrow = addDays(today, 1);
+  return [
+    { label: 'Today', date: today },
+    { label: 'Tomorrow', date: tomorrow },
+    { label: 'Next week', date: getNextWeekStart(tomorrow) },
+  ] as const;
+}
+
+/** Returns the quoted title of a single task, or the number of tasks. */
+export function formatTaskNames(tasks: Task[]): string {
+  return tasks.length === 1
+    ? quoteTitle(tasks[0]!.title)
+    : formatCount(tasks.length, 'task');
+}
+
+/** Shortens a long title, so that the rest of a toast stays visible. */
+export function quoteTitle(title: string): string {
+  const characters = [...title];
+  return characters.length > MAX_QUOTED_LENGTH
+    ? `“${characters.slice(0, MAX_QUOTED_LENGTH).join('').trimEnd()}…”`
+    : `“${title}”`;
+}
+
+export function describeSteps(steps: Pick<TaskStep, 'is_done'>[]): string {
+  return `${steps.filter(step => step.is_done).length} of ${formatCount(steps.length, 'step')}`;
+}
 
 export function describeDue(task: TaskDue, today: string): string {
   const dueDate = getDueDate(task);
@@ -41,16 +76,7 @@ export function describeDue(task: TaskDue, today: string): string {
   return task.due_at ? `${dateText}, ${formatTime(task.due_at)}` : dateText;
 }
 
-/** Returns text such as "Today, 12:00 · 30 min · Every Friday". */
-export function describeTask(task: Task, today: string): string {
-  return joinDetails(
-    describeDue(task, today),
-    task.estimate_minutes !== null && formatDuration(task.estimate_minutes),
-    describeTaskRepeat(task, today),
-  );
-}
-
-function describeTaskRepeat(task: Task, today: string): string | null {
+export function describeTaskRepeat(task: Task, today: string): string | null {
   if (!task.repeat_rule) {
     return null;
   }

@@ -39,6 +39,7 @@ export const TEXT_STYLES = {
     fontWeight: '800',
     letterSpacing: -0.4,
   },
+  composer: { fontSize: 18, lineHeight: 27, fontWeight: '400' },
   row: { fontSize: 16, lineHeight: 21, fontWeight: '600', letterSpacing: -0.1 },
   button: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },

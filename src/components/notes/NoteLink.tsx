@@ -41,7 +41,7 @@ export function NoteLinkChip({ noteId }: { noteId: string }) {
     note && (
       <ChipButton
         icon={Link}
-        label="Note"
+        label=""
         accessibilityLabel={`Note, ${note.title}`}
         onPress={note.open}
       />

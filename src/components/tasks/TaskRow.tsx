@@ -1,49 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { Checkbox, Column, Row, SyncedRow } from '..';
-import { createDueBeforePredicate, type Task } from '@/domain/tasks/task';
+import { Checkbox, RejectionNotice, Row } from '..';
 import { getLocalDate } from '@/domain/time';
-import { joinDetails } from '@/text/phrases';
-import { describeTask, PRIORITY_NAMES } from '@/text/tasks';
 import { NoteLinkChip } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
+import { TaskSummary, type TaskSummaryProps } from './TaskSummary';
 import { useSetTaskDone } from './useSetTaskDone';
 
-export interface TaskRowProps {
-  task: Task;
-  now: number;
-  /** For a list whose section titles name the priority. */
-  hidesPriority?: boolean;
+interface TaskRowProps extends TaskSummaryProps {
+  /** Runs before the checkbox completes or reopens the task. */
+  onToggle?(): void;
+  onLongPress?(): void;
 }
 
-export function TaskRow({ task, now, hidesPriority }: TaskRowProps) {
+export function TaskRow({ onToggle, ...summary }: TaskRowProps) {
+  const { task, now } = summary;
   const navigation = useNavigation();
-  const today = getLocalDate(now);
-  const setTaskDone = useSetTaskDone(today);
+  const setTaskDone = useSetTaskDone(getLocalDate(now));
   const isDone = task.done_at !== null;
-  const isOverdue = !isDone && createDueBeforePredicate(now)(task);
   const editTask = () => navigation.navigate('TaskEditor', { taskId: task.id });
+
+  function toggleDone(): void {
+    onToggle?.();
+    setTaskDone(task.id, !isDone);
+  }
+
   return (
-    <Row>
-      <Checkbox
-        label={task.title}
-        isChecked={isDone}
-        tone={PRIORITY_TONES[task.priority]}
-        onPress={() => setTaskDone(task.id, !isDone)}
-      />
-      <Column flex={1} gap={0}>
-        <SyncedRow
-          recordId={task.id}
-          title={task.title}
-          subtitle={joinDetails(
-            !hidesPriority && PRIORITY_NAMES[task.priority],
-            describeTask(task, today),
-          )}
-          chip={isOverdue && { label: 'Overdue', tone: 'danger' }}
-          onPress={editTask}
-          onEdit={editTask}
+    <>
+      <Row>
+        <Checkbox
+          label={task.title}
+          isChecked={isDone}
+          tone={PRIORITY_TONES[task.priority]}
+          onPress={toggleDone}
         />
-      </Column>
-      {task.note_id && <NoteLinkChip noteId={task.note_id} />}
-    </Row>
+        <TaskSummary {...summary} onPress={editTask} />
+        {task.note_id && <NoteLinkChip noteId={task.note_id} />}
+      </Row>
+      <RejectionNotice recordId={task.id} onEdit={editTask} />
+    </>
   );
 }

@@ -1,88 +1,68 @@
-import { createDateRange, DAYS_PER_WEEK } from '../calendar/dateRanges';
-import { groupBy, sortByNumber } from '../collections';
-import { addDays, getLocalDate } from '../time';
+import { DAYS_PER_WEEK } from '../calendar/dateRanges';
+import { groupBy, sortByKey } from '../collections';
+import { addDays } from '../time';
 import {
   createDueBeforePredicate,
   getDueSortKey,
-  isDoneInRange,
-  isDueInRange,
-  PRIORITY_WEIGHTS,
+  PRIORITIES,
   type Task,
   type TaskPriority,
 } from './task';
 
 export type TaskOrder = 'priority' | 'dueDate';
-type DueSection =
-  'overdue' | 'today' | 'tomorrow' | 'nextSevenDays' | 'later' | 'undated';
-export type TaskSection =
-  TaskPriority | DueSection | 'doneToday' | 'doneEarlier';
+export type TaskSectionName =
+  TaskPriority | 'overdue' | 'later' | 'undated' | 'done';
 
-/** Returns the non-empty sections in display order: the open tasks by `order`, then the done ones, latest first. */
-export function groupTasks(
-  tasks: Task[],
-  order: TaskOrder,
-  now: number,
-): Map<TaskSection, Task[]> {
-  const today = createDateRange(getLocalDate(now));
-  const openTasks = sortOpenTasks(
-    tasks.filter(task => !task.done_at),
-    order,
-  );
-  const doneTasks = sortByNumber(
-    tasks.filter(task => task.done_at),
-    task => -Date.parse(task.done_at!),
-  );
-  return new Map<TaskSection, Task[]>([
-    ...(order === 'priority'
-      ? groupBy(openTasks, task => task.priority)
-      : groupByDueSection(openTasks, now)),
-    ...groupBy(doneTasks, task =>
-      isDoneInRange(task, today) ? 'doneToday' : 'doneEarlier',
-    ),
-  ]);
+export interface TaskSection {
+  /** A `TaskSectionName`, or the date that the tasks share. */
+  key: string;
+  tasks: Task[];
 }
 
-function sortOpenTasks(tasks: Task[], order: TaskOrder): Task[] {
-  return tasks
-    .map(task => ({
-      task,
-      dueKey: getDueSortKey(task),
-      weight: PRIORITY_WEIGHTS[task.priority],
-    }))
-    .sort((first, second) => {
-      const byPriority = second.weight - first.weight;
-      const byDueDate = first.dueKey - second.dueKey;
-      return (
-        (order === 'priority'
-          ? byPriority || byDueDate
-          : byDueDate || byPriority) ||
-        (first.task.title < second.task.title ? -1 : 1)
-      );
-    })
-    .map(({ task }) => task);
+const DUE_KEY_LENGTH = String(Number.MAX_SAFE_INTEGER).length;
+
+/** Orders by deadline, priority and title. The id makes the order the same on every device. */
+export function getTaskSortKey(task: Task): string {
+  const dueKey = String(getDueSortKey(task)).padStart(DUE_KEY_LENGTH, '0');
+  return `${dueKey}${PRIORITIES.indexOf(task.priority)}${task.title.toLowerCase()}\n${task.id}`;
 }
 
-function groupByDueSection(
-  tasks: Task[],
-  now: number,
-): Map<DueSection, Task[]> {
-  const today = getLocalDate(now);
-  const isOverdue = createDueBeforePredicate(now);
-  const sections = [
-    { name: 'today', range: createDateRange(today) },
-    { name: 'tomorrow', range: createDateRange(addDays(today, 1)) },
-    {
-      name: 'nextSevenDays',
-      range: createDateRange(today, addDays(today, DAYS_PER_WEEK)),
-    },
-  ] as const;
-  return groupBy(tasks, task => {
-    if (!task.due_at && !task.due_date) {
+/** Returns the earlier days as one section, a section per day for a week, then the later and the undated tasks. */
+export function listDateSections(
+  tasksByDate: Map<string | null, Task[]>,
+  today: string,
+): TaskSection[] {
+  const lastDate = addDays(today, DAYS_PER_WEEK);
+
+  function getSectionKey(date: string | null): string {
+    if (date === null) {
       return 'undated';
     }
-    return isOverdue(task)
-      ? 'overdue'
-      : (sections.find(({ range }) => isDueInRange(task, range))?.name ??
-          'later');
-  });
+    if (date < today) {
+      return 'overdue';
+    }
+    return date > lastDate ? 'later' : date;
+  }
+
+  // The default order compares strings, so null follows every date.
+  const dates = [...tasksByDate.keys()].sort();
+  return [...groupBy(dates, getSectionKey)].map(([key, sectionDates]) => ({
+    key,
+    tasks: sectionDates.flatMap(date => tasksByDate.get(date)!),
+  }));
+}
+
+export function listOverdueTasks(tasks: Task[], now: number): Task[] {
+  return sortOpenTasks(tasks.filter(createDueBeforePredicate(now)));
+}
+
+export function listUndatedTasks(tasks: Task[]): Task[] {
+  return sortOpenTasks(tasks.filter(task => !task.due_at && !task.due_date));
+}
+
+function sortOpenTasks(tasks: Task[]): Task[] {
+  return sortByKey(
+    tasks.filter(task => !task.done_at),
+    getTaskSortKey,
+  );
 }

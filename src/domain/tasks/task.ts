@@ -1,6 +1,7 @@
 import type { EntityRecord } from '@/services/api/types';
-import type { DateRange } from '../calendar/dateRanges';
+import { getWeekRange, type DateRange } from '../calendar/dateRanges';
 import {
+  addDays,
   combineDateAndTime,
   DAY_MS,
   getLocalDate,
@@ -10,6 +11,8 @@ import {
 } from '../time';
 
 export type Task = EntityRecord<'tasks'>;
+export type TaskList = EntityRecord<'task_lists'>;
+export type TaskStep = EntityRecord<'task_steps'>;
 export type TaskPriority = Task['priority'];
 export type TaskDue = Pick<Task, 'due_date' | 'due_at'>;
 type ScheduledFields = Pick<Task, 'scheduled_date' | 'scheduled_time'>;
@@ -49,6 +52,15 @@ export function toDueFields(due: DueValue | null, timeZone?: string): TaskDue {
         due_at: toIsoInstant(combineDateAndTime(due.date, due.time, timeZone)),
       }
     : { due_date: due?.date ?? null, due_at: null };
+}
+
+/** Returns the due fields for `date`, with the task's time of day. */
+export function moveDueToDate(task: TaskDue, date: string): TaskDue {
+  return toDueFields({ date, time: toDueValue(task)?.time ?? null });
+}
+
+export function getNextWeekStart(date: string): string {
+  return addDays(getWeekRange(date).lastDate, 1);
 }
 
 /** Returns the start of the task's repeat: when it was due before any postponement. */

@@ -17,6 +17,8 @@ export interface Preferences {
   signOutReason: SignOutReason | null;
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
+  /** The name of a filter of the Tasks screen, or a list's id. */
+  taskFilter: string;
   taskOrder: 'priority' | 'dueDate';
   noteColumnCount: 1 | 2;
 }
@@ -31,6 +33,7 @@ const initialState: Preferences = {
   setupStep: null,
   signOutReason: null,
   declinedTimeZone: null,
+  taskFilter: 'all',
   taskOrder: 'priority',
   noteColumnCount: 2,
 };

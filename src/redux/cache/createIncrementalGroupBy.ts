@@ -1,4 +1,9 @@
-import { groupBy, insertSorted, sortByNumber } from '@/domain/collections';
+import {
+  groupBy,
+  insertSorted,
+  sortByKey,
+  type SortKey,
+} from '@/domain/collections';
 import type { RecordCollection } from './RecordCollection';
 
 /** Above this, as in a sync page, one sort is faster than a binary search per item. */
@@ -12,10 +17,10 @@ function subtractItems<Item>(items: Item[], otherItems: Item[]): Item[] {
 function mergeItems<Item>(
   sortedItems: Item[],
   addedItems: Item[],
-  getSortKey: (item: Item) => number,
+  getSortKey: (item: Item) => SortKey,
 ): Item[] {
   if (addedItems.length > MAX_INSERTION_COUNT) {
-    return sortByNumber([...sortedItems, ...addedItems], getSortKey);
+    return sortByKey([...sortedItems, ...addedItems], getSortKey);
   }
   const items = [...sortedItems];
   addedItems.forEach(item => insertSorted(items, item, getSortKey));
@@ -25,7 +30,7 @@ function mergeItems<Item>(
 /** Returns a function that groups and sorts records, and rebuilds only the groups that changed since its last call. */
 export function createIncrementalGroupBy<Item, Key>(
   getGroupKey: (item: Item) => Key,
-  getSortKey: (item: Item) => number,
+  getSortKey: (item: Item) => SortKey,
 ): (collection: RecordCollection<Item>) => Map<Key, Item[]> {
   let previousChunks: Item[][] = [];
   let previousGroups = new Map<Key, Item[]>();

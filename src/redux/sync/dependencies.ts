@@ -26,7 +26,7 @@ const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
 ]);
 
 const listTargets = ({ writes }: Mutation) =>
-  writes.flatMap(write => write.changes[0] ?? []);
+  writes.flatMap(write => write.changes.slice(0, write.targetCount ?? 1));
 
 /** Returns the dependencies of `mutation` with the ids of records. */
 const listRecordDependencies = weakMapMemoize(

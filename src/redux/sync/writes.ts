@@ -22,6 +22,8 @@ export interface Write {
   request: ApiRequest;
   /** The first is the record that the request is about; the others are its side effects. */
   changes: RecordChange[];
+  /** For a request about several records: how many of the first `changes` are theirs. */
+  targetCount?: number;
   /** Records that must exist, besides those that `references.ts` finds in `changes`. */
   requiredIds?: string[];
   /** What the request creates outside the cache, such as an image. */

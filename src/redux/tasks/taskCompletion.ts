@@ -18,11 +18,46 @@ import {
 } from '@/redux/reminders/sourceReminders';
 import type { AppThunk, RootState } from '@/app/store';
 import { taskSelectors } from './tasks';
+import { listStepCopies, listStepDeletions } from './taskSteps';
 import { queueUndoableWrite, queueWrite } from '@/redux/sync/writeQueue';
 
 interface Completion {
   successor?: Task;
   undo?(): void;
+}
+
+/** Returns the request body that completes `task`, and the changes that the server will make. */
+export function planCompletion(state: RootState, task: Task, now: number) {
+  const doneAt = toIsoInstant(now);
+  const successor = createSuccessor(task, getLocalDate(now));
+  const change: RecordChange = {
+    entity: 'tasks',
+    id: task.id,
+    kind: 'update',
+    fields: {
+      done_at: doneAt,
+      next_task_id: successor?.id ?? task.next_task_id,
+    },
+  };
+  const relatedChanges = [
+    ...listSourceChanges(
+      state,
+      createTaskSource({ ...task, done_at: doneAt }),
+      now,
+    ),
+    ...listTransferChanges(state, task, successor, now),
+  ];
+  if (successor) {
+    relatedChanges.push(
+      { entity: 'tasks', id: successor.id, kind: 'create', record: successor },
+      ...listStepCopies(state, task.id, successor.id),
+    );
+  }
+  const body = {
+    done_at: doneAt,
+    next_task: successor && toCreateBody(successor),
+  };
+  return { body, change, relatedChanges, successor };
 }
 
 /** Closes the task's reminder, and moves it to the successor of a repeating task. */
@@ -32,43 +67,20 @@ export function completeTask(id: string): AppThunk<Completion> {
     if (!task || task.done_at) {
       return {};
     }
-    const now = platform.clock.now();
-    const doneAt = toIsoInstant(now);
-    const successor = createSuccessor(task, getLocalDate(now));
-    const changes: RecordChange[] = [
-      {
-        entity: 'tasks',
-        id: task.id,
-        kind: 'update',
-        fields: {
-          done_at: doneAt,
-          next_task_id: successor?.id ?? task.next_task_id,
-        },
-      },
-      ...listSourceChanges(
-        getState(),
-        createTaskSource({ ...task, done_at: doneAt }),
-        now,
-      ),
-      ...listTransferChanges(getState(), task, successor, now),
-    ];
-    if (successor) {
-      changes.push({
-        entity: 'tasks',
-        id: successor.id,
-        kind: 'create',
-        record: successor,
-      });
-    }
-    const request = buildRequest('post', '/tasks/{task_id}/complete', {
-      path: { task_id: task.id },
-      body: {
-        done_at: doneAt,
-        next_task: successor && toCreateBody(successor),
-      },
-    });
+    const { body, change, relatedChanges, successor } = planCompletion(
+      getState(),
+      task,
+      platform.clock.now(),
+    );
     const undo = dispatch(
-      queueUndoableWrite({ label: task.title, request, changes }),
+      queueUndoableWrite({
+        label: task.title,
+        request: buildRequest('post', '/tasks/{task_id}/complete', {
+          path: { task_id: task.id },
+          body,
+        }),
+        changes: [change, ...relatedChanges],
+      }),
     );
     return { successor, undo };
   };
@@ -102,11 +114,14 @@ export function reopenTask(id: string): AppThunk {
       ),
     ];
     if (deletedSuccessor) {
-      changes.push({
-        entity: 'tasks',
-        id: deletedSuccessor.id,
-        kind: 'delete',
-      });
+      changes.push(
+        {
+          entity: 'tasks',
+          id: deletedSuccessor.id,
+          kind: 'delete',
+        },
+        ...listStepDeletions(getState(), deletedSuccessor.id),
+      );
     }
     const request = buildRequest('post', '/tasks/{task_id}/reopen', {
       path: { task_id: id },

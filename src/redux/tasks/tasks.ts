@@ -10,9 +10,11 @@ import {
   listReminderDeletions,
   listSourceChanges,
 } from '@/redux/reminders/sourceReminders';
-import type { AppThunk } from '@/app/store';
+import type { AppThunk, RootState } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
+import type { RecordChange } from '@/redux/sync/writes';
 import { taskSelectors } from './taskSelectors';
+import { listStepDeletions } from './taskSteps';
 
 export type TaskDraft = Partial<Omit<Schemas['TaskCreate'], 'id'>>;
 
@@ -51,21 +53,36 @@ const taskWrites = createEntityWrites({
 
 export const createTask = taskWrites.createRecord;
 
-/** A new due date alone does not move later repeats. */
+/** Adds the start of the repeat to a new due date, which alone does not move later repeats. */
+export function keepSchedule(task: Task, fields: TaskDraft): TaskDraft {
+  return task.repeat_rule && (fields.due_date || fields.due_at)
+    ? { ...toScheduledFields(getScheduledDue(task)), ...fields }
+    : fields;
+}
+
 export function updateTask(id: string, fields: TaskDraft): AppThunk {
   return (dispatch, getState) => {
     const task = taskSelectors.selectById(getState(), id);
-    const scheduledFields =
-      task?.repeat_rule && (fields.due_date || fields.due_at)
-        ? toScheduledFields(getScheduledDue(task))
-        : {};
-    dispatch(taskWrites.updateRecord(id, { ...scheduledFields, ...fields }));
+    if (task) {
+      dispatch(taskWrites.updateRecord(id, keepSchedule(task, fields)));
+    }
   };
+}
+
+/** Returns the deletions of the task's reminders and steps. */
+export function listCascadedDeletions(
+  state: RootState,
+  taskId: string,
+): RecordChange[] {
+  return [
+    ...listReminderDeletions(state, taskId),
+    ...listStepDeletions(state, taskId),
+  ];
 }
 
 export function deleteTask(task: Task): AppThunk<UndoWrite> {
   return (dispatch, getState) =>
     dispatch(
-      taskWrites.deleteRecord(task, listReminderDeletions(getState(), task.id)),
+      taskWrites.deleteRecord(task, listCascadedDeletions(getState(), task.id)),
     );
 }

@@ -12,7 +12,7 @@ import {
 import { selectCalendarItems } from '@/redux/calendar/calendarItems';
 import { createDateRange, DAYS_PER_WEEK } from '@/domain/calendar/dateRanges';
 import { groupBy, sortByNumber } from '@/domain/collections';
-import { groupTasks } from '@/domain/tasks/sections';
+import { listOverdueTasks, listUndatedTasks } from '@/domain/tasks/sections';
 import { getDueDate, type Task } from '@/domain/tasks/task';
 import { addDays, getLocalDate } from '@/domain/time';
 import type { RootState } from '@/app/store';
@@ -72,19 +72,16 @@ function listOpenEntries(
 ): AgendaEntry[] {
   const today = getLocalDate(now);
   const tasksById = new Map(tasks.map(task => [task.id, task]));
-  const sections = groupTasks(tasks, 'dueDate', now);
   const openItems = items.filter(item => !(item.isDone ?? item.endAt < now));
   const itemsByRecordId = groupBy(openItems, item => item.recordId);
   const isLaterOccurrence = (item: CalendarItem) =>
     item.kind === 'event' && itemsByRecordId.get(item.recordId)?.[0] !== item;
   return [
-    ...(sections.get('overdue') ?? []).filter(
-      task => getDueDate(task) !== today,
-    ),
+    ...listOverdueTasks(tasks, now).filter(task => getDueDate(task) !== today),
     ...openItems
       .filter(item => !isLaterOccurrence(item))
       .map(item => tasksById.get(item.recordId) ?? item),
-    ...(sections.get('undated') ?? []),
+    ...listUndatedTasks(tasks),
   ];
 }
 
@@ -103,7 +100,7 @@ export const selectAgendaEntries = createSelector(
     now,
   ): AgendaEntry[] => {
     if (is_overdue_only) {
-      return groupTasks(tasks, 'dueDate', now).get('overdue') ?? [];
+      return listOverdueTasks(tasks, now);
     }
     const isPastPeriod = period && period.last_day < getLocalDate(now);
     const entries: AgendaEntry[] = period

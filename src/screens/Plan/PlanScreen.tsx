@@ -1,7 +1,7 @@
 import { Screen } from '@/components';
 import { CalendarView } from './components/CalendarView';
 import { HabitsView } from './components/HabitsView';
-import { TasksView } from './components/TasksView';
+import { TasksView } from './tasks/TasksView';
 import { usePlanParams } from './usePlanParams';
 
 const VIEWS = { calendar: CalendarView, tasks: TasksView, habits: HabitsView };

@@ -19,6 +19,7 @@ import { NoteLinkRow } from '@/components/notes/NoteLink';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import { useSetTaskDone } from '@/components/tasks/useSetTaskDone';
+import { createId } from '@/domain/ids';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import type { DueValue } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
@@ -26,7 +27,7 @@ import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import { useLinkedReminders } from '@/hooks/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import {
@@ -35,6 +36,7 @@ import {
   taskSelectors,
   updateTask,
 } from '@/redux/tasks/tasks';
+import { saveTaskSteps, selectTaskSteps } from '@/redux/tasks/taskSteps';
 import { formatDuration } from '@/text/dates';
 import { DueFields } from './components/DueFields';
 import { PriorityPicker } from './components/PriorityPicker';
@@ -43,10 +45,13 @@ import {
   createTaskSchema,
   adaptTimings,
   suggestTaskTiming,
+  toStepDrafts,
   toTaskFields,
   type TaskFormValues,
 } from '@/forms/taskForm';
 import { TaskRepeatCard } from './components/TaskRepeatCard';
+import { StepsCard } from './tasks/StepsCard';
+import { TaskListField } from './tasks/TaskListField';
 
 const ESTIMATE_OPTIONS = [
   null,
@@ -82,8 +87,9 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
     initialRecord,
     recordStatus,
   } = useEditedRecord(taskSelectors, route.params.taskId);
+  const storedSteps = useAppSelector(state => selectTaskSteps(state, taskId));
   const editor = useEditorForm(
-    () => createTaskFormValues(task ?? draft),
+    () => createTaskFormValues(task ?? draft, storedSteps),
     createTaskSchema(now),
   );
   const { form, values, initialValues, setField, bindField } = editor;
@@ -121,6 +127,17 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
       task
         ? updateTask(taskId, editor.pickChanges(toTaskFields))
         : createTask({ ...draft, ...toTaskFields(validValues), id: taskId }),
+    );
+    const steps = toStepDrafts(validValues);
+    dispatch(
+      task
+        ? saveTaskSteps(taskId, initialValues.steps, steps)
+        : // The copy of a deleted task needs its own ids, because an Undo can restore the original.
+          saveTaskSteps(
+            taskId,
+            [],
+            steps.map(step => ({ ...step, id: createId() })),
+          ),
     );
     dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
     if (validValues.isDone !== initialValues.isDone) {
@@ -165,11 +182,21 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           savedTitle={task?.title}
           onApply={applyParsedTitle}
         />
+        <FormTextField
+          hidesLabel
+          multiline
+          control={form.control}
+          name="description"
+          label="Description"
+          variant="body"
+        />
         <PriorityPicker {...bindField('priority')} />
         <DueFields value={values.due} now={now} onChange={changeDue} />
       </Card>
+      <StepsCard {...bindField('steps')} />
       <TaskRepeatCard editor={editor} today={today} />
       <RowCard>
+        <TaskListField {...bindField('listId')} />
         <OptionRow
           title="Estimate"
           leading={<Icon icon={Timer} />}

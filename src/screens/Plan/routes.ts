@@ -7,6 +7,7 @@ import { EventEditorScreen } from './EventEditorScreen';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitEditorScreen } from './HabitEditorScreen';
 import { TaskEditorScreen } from './TaskEditorScreen';
+import { TaskListEditorScreen } from './TaskListEditorScreen';
 
 export type PlanView = 'calendar' | 'tasks' | 'habits';
 
@@ -20,6 +21,7 @@ export type PlanRoutes = {
   HabitDetail: { habitId: string };
   HabitEditor: { habitId: string; draft?: HabitDraft; timings?: Timing[] };
   TaskEditor: { taskId: string; draft?: TaskDraft };
+  TaskListEditor: { listId: string };
 };
 
 export const PLAN_SCREENS: ScreenTable<PlanRoutes> = {
@@ -35,4 +37,5 @@ export const PLAN_SCREENS: ScreenTable<PlanRoutes> = {
     path: 'tasks/:taskId',
     isEditor: true,
   },
+  TaskListEditor: { component: TaskListEditorScreen, isEditor: true },
 };

@@ -11,12 +11,13 @@ import {
   type ForegroundColor,
   type TextVariant,
 } from '@/components';
+import { OVERLAY_STYLES } from '@/components/highlightOverlay';
 import { splitAtSentences } from '@/domain/notes/actionItems';
 import type { Splice, TextKey } from '@/domain/notes/NoteDocument';
 import type { NoteSession } from '@/redux/notes/NoteSession';
+import { useTheme } from '@/theme';
 import { spliceText } from '../contentChanges';
 import { useTextBinding } from '../useTextBinding';
-import { useStyles } from './SharedTextInput.styles';
 
 interface SharedTextInputProps extends TextInputProps {
   session: NoteSession;
@@ -45,7 +46,10 @@ export function SharedTextInput({
   onFocus,
   ...props
 }: SharedTextInputProps) {
-  const styles = useStyles();
+  const highlightStyle = [
+    OVERLAY_STYLES.highlight,
+    { backgroundColor: useTheme().tones.accent.tint },
+  ];
   const colorProps = useInputColorProps();
   const textProps = useTextProps(variant, color);
   const bindingProps = useTextBinding(session, textKey, value, applySplice);
@@ -61,16 +65,16 @@ export function SharedTextInput({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={OVERLAY_STYLES.container}>
       <NativeText
         aria-hidden
         {...textProps}
         textBreakStrategy="simple"
-        style={[textProps.style, styles.highlights, style]}
+        style={[textProps.style, OVERLAY_STYLES.copy, style]}
       >
         {splitAtSentences(`${value} `, highlightedSentences).map(
           (part, index) => (
-            <NativeText key={index} style={index % 2 === 1 && styles.highlight}>
+            <NativeText key={index} style={index % 2 === 1 && highlightStyle}>
               {part}
             </NativeText>
           ),
@@ -86,7 +90,7 @@ export function SharedTextInput({
         {...textProps}
         {...props}
         {...bindingProps}
-        style={[textProps.style, styles.input, style]}
+        style={[textProps.style, OVERLAY_STYLES.input, style]}
         onFocus={event => {
           bindingProps.onFocus();
           onFocus?.(event);

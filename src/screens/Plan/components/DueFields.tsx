@@ -10,10 +10,10 @@ import {
   Row,
   Text,
 } from '@/components';
-import { getWeekRange } from '@/domain/calendar/dateRanges';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
 import { toDueFields, type DueValue } from '@/domain/tasks/task';
-import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
+import { getLocalDate, getLocalTime } from '@/domain/time';
+import { listDuePresets } from '@/text/tasks';
 
 interface DueFieldsProps {
   value: DueValue | null;
@@ -22,13 +22,9 @@ interface DueFieldsProps {
 }
 
 export function DueFields({ value, now, onChange }: DueFieldsProps) {
-  const today = getLocalDate(now);
-  const tomorrow = addDays(today, 1);
   const presets = [
     { label: 'None', date: undefined },
-    { label: 'Today', date: today },
-    { label: 'Tomorrow', date: tomorrow },
-    { label: 'Next week', date: addDays(getWeekRange(tomorrow).lastDate, 1) },
+    ...listDuePresets(getLocalDate(now)),
   ];
   const changeDate = (date: string | undefined) =>
     onChange(date ? { date, time: value?.time ?? null } : null);

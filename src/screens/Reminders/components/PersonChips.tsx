@@ -1,8 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChipButton } from '@/components';
+import { ChipButton, HeaderChipRow } from '@/components';
 import { hasCurrentPause } from '@/domain/reminders/pauses';
 import type { Contact } from '@/services/api/types';
-import { GUTTER } from '@/theme';
 import { PAUSED_CHIP } from '@/theme/appearance/occurrenceAppearance';
 import type { PersonFilter } from '../reminderRows';
 
@@ -24,13 +22,7 @@ export function PersonChips({
     onPress: () => onChange(person),
   });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <HeaderChipRow>
       <ChipButton label="Everyone" {...bindChip('everyone')} />
       <ChipButton label="Me" accessibilityLabel="For me" {...bindChip('me')} />
       {contacts
@@ -47,11 +39,6 @@ export function PersonChips({
       {contacts.some(contact => contact.is_client) && (
         <ChipButton label="Clients" {...bindChip('clients')} />
       )}
-    </ScrollView>
+    </HeaderChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -GUTTER, marginBottom: -8 },
-  content: { gap: 8, paddingHorizontal: GUTTER },
-});

@@ -1,0 +1,39 @@
+import { test } from '../support/fixtures';
+
+test('accessibility: tasks', async ({ app, server, inspectScreen }) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/plan?view=tasks',
+  );
+  await app.waitForSync();
+  await inspectScreen('tasks');
+
+  await app.pressButton('Renew passport');
+  await app.page.getByRole('switch', { name: 'Remind me' }).click();
+  await app.getField('Title').scrollIntoViewIfNeeded();
+  await inspectScreen('task-editor');
+
+  await app.pressButton('Save task');
+  await app.chooseOption('Today', 'checkbox');
+  await app.pressButton('New task');
+  await app.getField('Task').fill('Draft the proposal tomorrow 3pm p1 #Work');
+  await inspectScreen('tasks-quick-add');
+
+  await app.pressButton('Close');
+  await app.pressButton('Reschedule all');
+  await inspectScreen('tasks-reschedule');
+
+  await app.pressButton('Close');
+  await app.chooseOption('Household', 'checkbox');
+  await app.pressButton('More');
+  await inspectScreen('tasks-menu');
+
+  await app.pressButton('Select tasks');
+  await app.chooseOption('Renew passport', 'checkbox');
+  await inspectScreen('tasks-selection');
+
+  await app.pressButton('Stop selecting');
+  await app.pressButton('More');
+  await app.pressButton('Edit list');
+  await inspectScreen('task-list-editor');
+});

@@ -1,0 +1,165 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  usePendingChip,
+  type TouchableProps,
+} from '..';
+import {
+  createDueBeforePredicate,
+  getDueDate,
+  type Task,
+} from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
+import { taskListSelectors } from '@/redux/tasks/taskLists';
+import { selectTaskSteps } from '@/redux/tasks/taskSteps';
+import { formatDuration, formatTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import {
+  describeDue,
+  describeSteps,
+  describeTaskRepeat,
+  PRIORITY_NAMES,
+} from '@/text/tasks';
+import { GAP, useTheme } from '@/theme';
+import { PRIORITY_TONES } from './taskAppearance';
+
+const MIN_TITLE_WIDTH = 120;
+const PRIORITY_ICONS = { high: Flag, medium: null, low: ChevronDown };
+
+export interface TaskSummaryProps {
+  task: Task;
+  now: number;
+  /** Each of these leaves out what the section's title or the selected filter states. */
+  hidesPriority?: boolean;
+  hidesDate?: boolean;
+  hidesList?: boolean;
+}
+
+/** The pressable part of a task's row: its title, details and deadline. */
+export function TaskSummary({
+  task,
+  now,
+  hidesPriority,
+  hidesDate,
+  hidesList,
+  leading,
+  ...touchableProps
+}: TaskSummaryProps & Omit<TouchableProps, 'label'> & { leading?: ReactNode }) {
+  const { textScale } = useTheme();
+  const steps = useAppSelector(state => selectTaskSteps(state, task.id));
+  const list = useAppSelector(state =>
+    taskListSelectors.selectById(state, task.list_id),
+  );
+  const hasReminder = useAppSelector(
+    state => !task.done_at && selectRemindersBySourceId(state).has(task.id),
+  );
+  const pendingLabel = usePendingChip(task.id)?.label;
+
+  const today = getLocalDate(now);
+  const isDone = task.done_at !== null;
+  const isOverdue = !isDone && createDueBeforePredicate(now)(task);
+  const priorityIcon = !hidesPriority && PRIORITY_ICONS[task.priority];
+  const dueText = hidesDate
+    ? task.due_at && formatTime(task.due_at)
+    : getDueDate(task) && describeDue(task, today);
+  const details = joinDetails(
+    steps.length > 0 && describeSteps(steps),
+    !hidesList && list?.name,
+    task.estimate_minutes !== null && formatDuration(task.estimate_minutes),
+    describeTaskRepeat(task, today),
+  );
+  const labelParts = [
+    task.title,
+    dueText,
+    !hidesPriority && `${PRIORITY_NAMES[task.priority]} priority`,
+    details,
+    hasReminder && 'Has a reminder',
+  ];
+  const status = pendingLabel ?? (isOverdue ? 'Overdue' : undefined);
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      accessibilityValue={status ? { text: status } : undefined}
+      style={styles.row}
+      {...touchableProps}
+    >
+      {leading}
+      <View style={styles.content}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}
+        >
+          <Text
+            variant="row"
+            color={isDone ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={isDone && styles.doneTitle}
+          >
+            {task.title}
+          </Text>
+          {details || task.description ? (
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={details ? undefined : 1}
+            >
+              {details || task.description}
+            </Text>
+          ) : null}
+        </View>
+        <Row gap={6} style={styles.status}>
+          {pendingLabel && <Icon icon={CloudOff} size={14} color="muted" />}
+          {hasReminder && <Icon icon={Bell} size={14} color="muted" />}
+          {priorityIcon && (
+            <Icon
+              icon={priorityIcon}
+              size={14}
+              color={PRIORITY_TONES[task.priority]}
+            />
+          )}
+          {dueText && (
+            <Text
+              isTabular
+              variant="caption"
+              color={isOverdue ? 'danger' : 'muted'}
+              style={styles.status}
+            >
+              {dueText}
+            </Text>
+          )}
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 52,
+    paddingVertical: 6,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  status: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { RRule } from 'rrule';
+import {
+  findOccurrenceFrom,
+  joinRule,
+  MAX_INTERVAL,
+  splitRule,
+} from '../../recurrence';
+import { getLocalDate } from '../../time';
+import { isBeforeNoun, type Phrase } from './phrases';
+
+export interface RepeatPhrase extends Phrase {
+  rule: string;
+}
+
+// The patterns admit only the rules that the server accepts.
+const WEEKDAY =
+  '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
+const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?)${WEEKDAY})*`;
+const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)`;
+const PERIOD = `weekday|days?|weeks?(?: on ${WEEKDAYS})?|months?(?: on the (?:${MONTH_DAY}))?|years?|${WEEKDAYS}`;
+const EVERY_PATTERN = new RegExp(
+  `\\bevery (?:(other|[1-9]\\d{0,2}) )?(${PERIOD})\\b`,
+  'gi',
+);
+const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'g');
+const FREQUENCY_PATTERN = /(?<!\S)(?:daily|weekly|monthly|yearly)(?!\S)/gi;
+
+export function findRepeatPhrases(text: string): RepeatPhrase[] {
+  const frequencyPhrases = [...text.matchAll(FREQUENCY_PATTERN)]
+    .map(match => ({
+      index: match.index,
+      text: match[0],
+      rule: `FREQ=${match[0].toUpperCase()}`,
+    }))
+    .filter(phrase => !isBeforeNoun(text, phrase));
+  const everyPhrases = [...text.matchAll(EVERY_PATTERN)].flatMap(match => {
+    const [phraseText, count = '1', period = ''] = match;
+    const interval = count.toLowerCase() === 'other' ? 2 : Number(count);
+    return interval > MAX_INTERVAL
+      ? []
+      : {
+          index: match.index,
+          text: phraseText,
+          rule: parseRule(period, interval),
+        };
+  });
+  return [...frequencyPhrases, ...everyPhrases];
+}
+
+/** Intervals count from the first occurrence, so "every other Monday" starts on the next Monday. */
+export function findFirstRepeatDate(
+  rule: string,
+  earliestDate: string,
+): string {
+  const startAt = Date.parse(earliestDate);
+  const repeatRule = joinRule({ ...splitRule(rule), INTERVAL: undefined });
+  const firstAt = findOccurrenceFrom(
+    { startAt, timeZone: 'UTC', repeatRule },
+    startAt,
+  );
+  return getLocalDate(firstAt ?? startAt, 'UTC');
+}
+
+function parseRule(period: string, interval: number): string {
+  const normalizedPeriod = period
+    .toLowerCase()
+    .replace(WEEKDAY_PATTERN, weekday => weekday.slice(0, 3))
+    .replace(/,? and /g, ', ');
+  const rule = RRule.optionsToString(
+    RRule.parseText(`every ${normalizedPeriod}`),
+  );
+  const { FREQ, ...dayParts } = splitRule(rule.replace(/^RRULE:|\+/g, ''));
+  return joinRule({
+    FREQ,
+    INTERVAL: interval > 1 ? String(interval) : undefined,
+    ...dayParts,
+  });
+}

@@ -1,0 +1,100 @@
+import vectors from '../../test-vectors/title-times.json';
+import { configureLocale } from '@/text/locale';
+import { buildTaskList } from '@/testing/planRecords';
+import { readQuickAdd, toQuickAddDraft } from './quickAdd';
+
+const NOW = Date.parse(vectors.now);
+const LISTS = ['Work', 'Work trips', 'Sunday school'].map(name =>
+  buildTaskList({ name }),
+);
+
+function readText(text: string, ignoredTexts: string[] = []) {
+  return readQuickAdd({ text, ignoredTexts }, {}, LISTS, NOW);
+}
+
+beforeEach(() => configureLocale({ locale: 'en-GB', uses24HourClock: true }));
+
+test.each(vectors.cases)(
+  'reads "$text" in $locale as the server does',
+  ({ text, locale, expected }) => {
+    configureLocale({ locale, uses24HourClock: true });
+
+    const { title, due, repeatRule } = readText(text);
+
+    expect({ title, ...due, repeat_rule: repeatRule }).toEqual(expected);
+  },
+);
+
+test.each([
+  'Order Sunday roast kit',
+  'Watch 28 Days Later',
+  'Buy sun cream',
+  'Dry the tent in the sun',
+  'Buy 3/4 inch pipe',
+  'Look at 3 flats',
+  'Write weekly report',
+  'Run for 30 minutes',
+  'Morning run',
+  'Call May',
+  'Send January invoices',
+  'Print tomorrow’s agenda',
+  'Move the stand-up from Monday to Friday',
+  'Do it now',
+  'Review last week',
+  'Fix issue #12',
+  'Order mp3 player',
+  'Read chapter 3-4',
+  'Update to version 2.10',
+  'Pay 12.50',
+])('"%s" keeps every word', text => {
+  expect(readText(text)).toMatchObject({ title: text, due: null, matches: [] });
+});
+
+test.each([
+  ['Draft the proposal tomorrow 3pm p1 #work', ['tomorrow 3pm', 'p1', '#work']],
+  ['tomorrow p2 call Sam at 5pm', ['tomorrow', 'p2', 'at 5pm']],
+  ['Call Sam Friday about the rent', ['Friday']],
+  ['Pack #Work trips', ['#Work trips']],
+  ['Buy crayons #Sunday school', ['#Sunday school']],
+  ['at 3pm get milk', ['at 3pm']],
+  ['Pay the fine by the 15th of March', ['by the 15th of March']],
+  ['Run tomorrow for 30 minutes', ['tomorrow']],
+  ['Gym every 2 weeks starting Monday', ['every 2 weeks', 'starting Monday']],
+])('"%s" has the matches %j', (text, expected) => {
+  expect(readText(text).matches.map(match => match.text)).toEqual(expected);
+});
+
+test.each([
+  ['daily', 'FREQ=DAILY'],
+  ['every 3 days', 'FREQ=DAILY;INTERVAL=3'],
+  ['every Tues, Weds', 'FREQ=WEEKLY;BYDAY=TU,WE'],
+  ['every Monday, Thursday, and Saturday', 'FREQ=WEEKLY;BYDAY=MO,TH,SA'],
+  ['every month on the second Monday', 'FREQ=MONTHLY;BYDAY=2MO'],
+  ['every 3 months on the last Friday', 'FREQ=MONTHLY;INTERVAL=3;BYDAY=-1FR'],
+  ['every 999 days', null],
+])('"%s" is the rule %s', (phrase, expected) => {
+  expect(readText(`Water the plants ${phrase}`).repeatRule).toBe(expected);
+});
+
+test('no part of an ignored repeat is read as a date', () => {
+  expect(readText('Read Every Friday', ['Every Friday'])).toMatchObject({
+    title: 'Read Every Friday',
+    due: null,
+  });
+});
+
+test('the defaults apply to the fields that the text leaves out', () => {
+  const defaults = { date: '2027-01-08', list: LISTS[0] };
+
+  const result = readQuickAdd(
+    { text: 'Invoices Monday', ignoredTexts: [] },
+    defaults,
+    LISTS,
+    NOW,
+  );
+
+  expect(toQuickAddDraft(result)).toMatchObject({
+    due_date: '2027-01-11',
+    list_id: LISTS[0]!.id,
+  });
+});

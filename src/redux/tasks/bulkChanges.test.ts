@@ -1,0 +1,90 @@
+import { moveDueToDate } from '@/domain/tasks/task';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { mapDependencies } from '@/redux/sync/dependencies';
+import { selectMutations } from '@/redux/sync/writeQueue';
+import { buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
+import { createTestStore } from '@/testing/store';
+import { completeTasks, deleteTasks, updateTasks } from './bulkChanges';
+import { completeTask } from './taskCompletion';
+import { createTask, taskSelectors } from './tasks';
+
+jest.useFakeTimers();
+
+const rescheduleTasks = (ids: string[]) =>
+  updateTasks(ids, task => moveDueToDate(task, '2027-01-09'));
+
+describe.each([
+  ['rescheduling', rescheduleTasks],
+  ['completing', completeTasks],
+  ['deleting', deleteTasks],
+])('%s 600 tasks', (_name, createAction) => {
+  const tasks = Array.from({ length: 600 }, () =>
+    buildTask({ due_date: '2027-01-04' }),
+  );
+  const ids = tasks.map(task => task.id);
+
+  test('queues one request', () => {
+    const store = createTestStore({ tasks });
+
+    store.dispatch(createAction(ids));
+
+    expect(
+      selectMutations(store.getState()).flatMap(mutation => mutation.writes),
+    ).toHaveLength(1);
+  });
+
+  test('has one Undo', () => {
+    const store = createTestStore({ tasks });
+
+    store.dispatch(createAction(ids))!();
+
+    expect(
+      ids.map(id => taskSelectors.selectById(store.getState(), id)),
+    ).toEqual(tasks);
+  });
+});
+
+test('a rescheduled repeating task keeps its schedule', () => {
+  const task = buildTask({
+    due_date: '2027-01-04',
+    repeat_rule: 'FREQ=WEEKLY',
+  });
+  const store = createTestStore({ tasks: [task] });
+
+  store.dispatch(rescheduleTasks([task.id]));
+
+  expect(store.dispatch(completeTask(task.id)).successor?.due_date).toBe(
+    '2027-01-11',
+  );
+});
+
+test('a reminder follows its rescheduled task', () => {
+  const task = buildTask({ due_at: '2027-01-04T12:00:00Z' });
+  const reminder = buildReminder({
+    next_due_at: null,
+    lead: { minutes: 60 },
+    source_kind: 'task',
+    source_id: task.id,
+  });
+  const store = createTestStore({ tasks: [task], reminders: [reminder] });
+
+  store.dispatch(rescheduleTasks([task.id]));
+
+  expect(
+    reminderSelectors.selectById(store.getState(), reminder.id)?.next_due_at,
+  ).toBe('2027-01-09T11:00:00Z');
+});
+
+test('a bulk change waits for the creation of each of its tasks', () => {
+  const [storedTask, newTask] = [buildTask(), buildTask()];
+  const store = createTestStore({ tasks: [storedTask] });
+  store.dispatch(createTask({ id: newTask.id, title: newTask.title }));
+
+  store.dispatch(completeTasks([storedTask.id, newTask.id]));
+
+  const mutations = selectMutations(store.getState());
+  expect(mapDependencies(mutations).get(mutations[1]!.id)).toMatchObject([
+    { id: mutations[0]!.id },
+  ]);
+});

@@ -1,0 +1,68 @@
+import { selectMutations } from '@/redux/sync/writeQueue';
+import { buildTask, buildTaskStep } from '@/testing/planRecords';
+import { createTestStore } from '@/testing/store';
+import { completeTask } from './taskCompletion';
+import { deleteTask } from './tasks';
+import { saveTaskSteps, selectTaskSteps } from './taskSteps';
+
+jest.useFakeTimers();
+
+const task = buildTask({ due_date: '2027-01-08', repeat_rule: 'FREQ=WEEKLY' });
+const paper = buildTaskStep({
+  task_id: task.id,
+  title: 'Paper',
+  is_done: true,
+});
+const glass = buildTaskStep({ task_id: task.id, title: 'Glass', position: 1 });
+const createStore = () =>
+  createTestStore({ tasks: [task], task_steps: [glass, paper] });
+
+test('the successor of a repeating task has its steps, none of them done', () => {
+  const store = createStore();
+
+  const { successor } = store.dispatch(completeTask(task.id));
+
+  expect(selectTaskSteps(store.getState(), successor!.id)).toMatchObject([
+    { title: 'Paper', is_done: false },
+    { title: 'Glass', is_done: false },
+  ]);
+});
+
+test('a save sends only the changed field of the changed step', () => {
+  const store = createStore();
+  const outdatedPaper = { ...paper, is_done: false };
+
+  store.dispatch(
+    saveTaskSteps(
+      task.id,
+      [outdatedPaper, glass],
+      [outdatedPaper, { ...glass, is_done: true }],
+    ),
+  );
+
+  expect(
+    selectMutations(store.getState())[0]!.writes.map(write => write.request),
+  ).toEqual([
+    {
+      method: 'patch',
+      url: `/task-steps/${glass.id}`,
+      body: { is_done: true },
+    },
+  ]);
+});
+
+test('removing a step keeps one that another device added', () => {
+  const store = createStore();
+
+  store.dispatch(saveTaskSteps(task.id, [paper], []));
+
+  expect(selectTaskSteps(store.getState(), task.id)).toEqual([glass]);
+});
+
+test('deleting a task deletes its steps', () => {
+  const store = createStore();
+
+  store.dispatch(deleteTask(task));
+
+  expect(selectTaskSteps(store.getState(), task.id)).toEqual([]);
+});

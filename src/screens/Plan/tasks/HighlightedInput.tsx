@@ -1,0 +1,129 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Fragment, useRef, type Ref } from 'react';
+import {
+  Text as NativeText,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import { useInputColorProps, useTextProps } from '@/components';
+import { OVERLAY_STYLES } from '@/components/highlightOverlay';
+import { getEndIndex, type Phrase } from '@/domain/tasks/quickAdd/phrases';
+import { TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
+
+const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
+interface Highlight extends Phrase {
+  tone: ToneName;
+  onPress(): void;
+}
+
+interface HighlightedInputProps extends TextInputProps {
+  label: string;
+  value: string;
+  /** In the order of `value`, without overlaps. */
+  highlights: Highlight[];
+  onChangeText(text: string): void;
+  onSubmit(): void;
+  ref: Ref<TextInput>;
+}
+
+/** A wrapping input of one paragraph, for a sheet. The return key submits it. */
+export function HighlightedInput({
+  label,
+  value,
+  highlights,
+  onChangeText,
+  onSubmit,
+  ...props
+}: HighlightedInputProps) {
+  const { tones } = useTheme();
+  const colorProps = useInputColorProps();
+  const textProps = useTextProps('composer');
+  /** An input reports a tap only as a move of its caret, which typing also causes. */
+  const isTappedRef = useRef(false);
+
+  function recordTap(): boolean {
+    isTappedRef.current = true;
+    return false;
+  }
+
+  function handleSelection({
+    start,
+    end,
+  }: {
+    start: number;
+    end: number;
+  }): void {
+    if (isTappedRef.current && start === end) {
+      highlights
+        .find(
+          highlight =>
+            highlight.index < start && start < getEndIndex(highlight),
+        )
+        ?.onPress();
+    }
+    isTappedRef.current = false;
+  }
+
+  function handleText(text: string): void {
+    isTappedRef.current = false;
+    if (text.includes('\n') && text.replace('\n', '') === value) {
+      onSubmit();
+    } else {
+      onChangeText(text.replace(/\n/g, ' '));
+    }
+  }
+
+  const gapIndexes = [0, ...highlights.map(getEndIndex)];
+  return (
+    <View
+      style={[OVERLAY_STYLES.container, styles.container]}
+      onStartShouldSetResponderCapture={recordTap}
+    >
+      <NativeText
+        aria-hidden
+        {...textProps}
+        textBreakStrategy="simple"
+        style={[textProps.style, OVERLAY_STYLES.copy]}
+      >
+        {highlights.map((highlight, index) => (
+          <Fragment key={highlight.index}>
+            {value.slice(gapIndexes[index], highlight.index)}
+            <NativeText
+              testID="highlight"
+              style={[
+                OVERLAY_STYLES.highlight,
+                { backgroundColor: tones[highlight.tone].tint },
+              ]}
+            >
+              {highlight.text}
+            </NativeText>
+          </Fragment>
+        ))}
+        {`${value.slice(gapIndexes.at(-1))} `}
+      </NativeText>
+      <SheetTextInput
+        multiline
+        aria-label={label}
+        value={value}
+        scrollEnabled={false}
+        textBreakStrategy="simple"
+        returnKeyType="done"
+        submitBehavior="submit"
+        {...colorProps}
+        {...textProps}
+        {...props}
+        style={[textProps.style, OVERLAY_STYLES.input]}
+        onChangeText={handleText}
+        onSelectionChange={event =>
+          handleSelection(event.nativeEvent.selection)
+        }
+        onSubmitEditing={onSubmit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { minHeight: TOUCH_TARGET } });

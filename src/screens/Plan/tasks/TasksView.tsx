@@ -1,0 +1,211 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  FloatingButton,
+  IconButton,
+  RecordList,
+  SearchField,
+} from '@/components';
+import { createId } from '@/domain/ids';
+import type { TaskOrder, TaskSection } from '@/domain/tasks/sections';
+import { getDueDate } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useHeldValue } from '@/hooks/useHeldValue';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { updatePreferences } from '@/redux/account/preferences';
+import { selectTaskProgress } from '@/redux/tasks/taskProgress';
+import {
+  getFilterKey,
+  selectTaskFilter,
+  selectTaskSections,
+  type TaskFilter,
+} from '@/redux/tasks/taskSections';
+import { describeDailyProgress } from '@/text/tasks';
+import { PlanHeader } from '../components/PlanHeader';
+import { getEmptyState, NO_SEARCH_RESULTS } from './emptyStates';
+import { QuickAddSheet } from './QuickAddSheet';
+import { RescheduleSheet } from './RescheduleSheet';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
+import {
+  isSection,
+  listTaskEntries,
+  searchSections,
+  type TaskEntry,
+} from './taskEntries';
+import { TaskFilterChips } from './TaskFilterChips';
+import { TaskListRow } from './TaskListRow';
+import { TaskSectionHeading } from './TaskSectionHeading';
+import { TasksMenu } from './TasksMenu';
+import { useTaskSelection } from './useTaskSelection';
+
+export function TasksView() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const today = getLocalDate(now);
+  const filter = useAppSelector(selectTaskFilter);
+  const order = useAppSelector(state => state.preferences.taskOrder);
+  const progress = useAppSelector(
+    state => selectTaskProgress(state, today).day,
+  );
+  const quickAdd = useDisclosure();
+  const rescheduleSheet = useDisclosure();
+
+  const [query, setQuery] = useState<string | null>(null);
+  const searchText = useDeferredValue(query?.trim() ?? '');
+  const isSearchOpen = query !== null;
+  useBackHandler(() => setQuery(null), useIsFocused() && isSearchOpen);
+
+  const currentSections = useTaskSections(filter, order, searchText, today);
+  const [sections, holdSections] = useHeldValue(
+    currentSections,
+    `${getFilterKey(filter)} ${searchText}`,
+  );
+  const entries = useMemo(() => listTaskEntries(sections), [sections]);
+  const selection = useTaskSelection(currentSections);
+  const isSelecting = selection.ids !== null;
+  const hasSection = (key: string | null) =>
+    sections.some(section => section.key === key);
+
+  function renderEntry(entry: TaskEntry) {
+    if (isSection(entry)) {
+      const canReschedule = entry.key === 'overdue' && !isSelecting;
+      return (
+        <TaskSectionHeading
+          section={entry}
+          today={today}
+          onReschedule={canReschedule ? rescheduleSheet.open : undefined}
+        />
+      );
+    }
+    return (
+      <TaskListRow
+        task={entry}
+        now={now}
+        hidesPriority={!entry.done_at && hasSection(entry.priority)}
+        hidesDate={!entry.done_at && hasSection(getDueDate(entry))}
+        hidesList={!searchText && typeof filter === 'object'}
+        isSelected={selection.ids?.has(entry.id)}
+        onSelect={selection.toggleTask}
+        onToggle={holdSections}
+      />
+    );
+  }
+
+  function renderActions() {
+    if (isSelecting) {
+      return (
+        <IconButton
+          icon={X}
+          label="Stop selecting"
+          onPress={selection.endSelection}
+        />
+      );
+    }
+    return (
+      <>
+        <IconButton
+          icon={isSearchOpen ? X : Search}
+          label={isSearchOpen ? 'Close search' : 'Search'}
+          onPress={() => setQuery(isSearchOpen ? null : '')}
+        />
+        <TasksMenu
+          filter={filter}
+          order={order}
+          hasTasks={sections.length > 0}
+          onSelectTasks={selection.selectNone}
+        />
+      </>
+    );
+  }
+
+  function renderControls() {
+    if (isSelecting) {
+      return <SelectionHeader selection={selection} />;
+    }
+    return isSearchOpen ? (
+      <SearchField
+        autoFocus={query === ''}
+        label="Search tasks"
+        value={query}
+        onChangeText={setQuery}
+      />
+    ) : (
+      <TaskFilterChips
+        value={filter}
+        today={today}
+        onChange={value =>
+          dispatch(updatePreferences({ taskFilter: getFilterKey(value) }))
+        }
+        onAddList={() =>
+          navigation.navigate('TaskListEditor', { listId: createId() })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <PlanHeader
+        subtitle={describeDailyProgress(progress)}
+        actions={renderActions()}
+      >
+        {renderControls()}
+      </PlanHeader>
+      <RecordList<TaskEntry>
+        key={getFilterKey(filter)}
+        isGrouped
+        items={entries}
+        hasOwnCard={isSection}
+        getKey={entry => (isSection(entry) ? entry.key : entry.id)}
+        renderItem={renderEntry}
+        emptyState={
+          searchText ? NO_SEARCH_RESULTS : getEmptyState(filter, quickAdd.open)
+        }
+      />
+      {isSelecting ? (
+        <SelectionBar selection={selection} today={today} />
+      ) : (
+        <FloatingButton label="New task" onPress={quickAdd.open} />
+      )}
+      <QuickAddSheet disclosure={quickAdd} filter={filter} now={now} />
+      {rescheduleSheet.isOpen && (
+        <RescheduleSheet
+          tasks={
+            currentSections.find(({ key }) => key === 'overdue')?.tasks ?? []
+          }
+          today={today}
+          onClose={rescheduleSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+/** A search covers every task, whatever `filter` is. */
+function useTaskSections(
+  filter: TaskFilter,
+  order: TaskOrder,
+  searchText: string,
+  today: string,
+): TaskSection[] {
+  const sections = useAppSelector(state =>
+    selectTaskSections(state, searchText ? 'all' : filter, order, today),
+  );
+  const doneSections = useAppSelector(state =>
+    searchText ? selectTaskSections(state, 'done', order, today) : null,
+  );
+  return useMemo(
+    () =>
+      doneSections
+        ? searchSections(sections, doneSections, searchText)
+        : sections,
+    [sections, doneSections, searchText],
+  );
+}
