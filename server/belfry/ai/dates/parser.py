@@ -101,6 +101,17 @@ def is_title_word(mention: Mention, text: str) -> bool:
     return _is_topic(mention, text) or _is_inside_title(mention, text)
 
 
+def _states_time_of(dated: Mention, mention: Mention, text: str) -> bool:
+    """On a Friday, the "Saturday Night" of a title has the same day as "tomorrow", but is not its time."""
+    if mention.start_time is None:
+        return False
+    return (
+        mention is dated
+        or mention.day is None
+        or (mention.day == dated.day and not _is_inside_title(mention, text))
+    )
+
+
 def _get_default_start(day: date, context: DateContext) -> datetime:
     start_at = datetime.combine(day, DEFAULT_TIME, context.now.tzinfo)
     if day != context.today or start_at > context.now or context.prefers_past:
@@ -127,7 +138,7 @@ def _combine_mentions(
     )
     dated = next((mention for mention in mentions if mention.day), NO_MENTION)
     timed = min(
-        (mention for mention in mentions if mention.start_time and mention.day in (None, dated.day)),
+        (mention for mention in mentions if _states_time_of(dated, mention, text)),
         key=lambda mention: mention.is_day_part,
         default=NO_MENTION,
     )
