@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
@@ -72,9 +72,16 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 /** A row of filters at the end of a header, which scrolls to the edges of the screen. */
-export function HeaderChipRow({ children }: { children: ReactNode }) {
+export function HeaderChipRow({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -30,10 +30,9 @@ import {
   describeTaskRepeat,
   PRIORITY_NAMES,
 } from '@/text/tasks';
-import { GAP, useTheme } from '@/theme';
+import { GAP } from '@/theme';
 import { PRIORITY_TONES } from './taskAppearance';
 
-const MIN_TITLE_WIDTH = 120;
 const PRIORITY_ICONS = { high: Flag, medium: null, low: ChevronDown };
 
 export interface TaskSummaryProps {
@@ -55,7 +54,6 @@ export function TaskSummary({
   leading,
   ...touchableProps
 }: TaskSummaryProps & Omit<TouchableProps, 'label'> & { leading?: ReactNode }) {
-  const { textScale } = useTheme();
   const steps = useAppSelector(state => selectTaskSteps(state, task.id));
   const list = useAppSelector(state =>
     taskListSelectors.selectById(state, task.list_id),
@@ -96,27 +94,14 @@ export function TaskSummary({
     >
       {leading}
       <View style={styles.content}>
-        <View
-          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}
+        <Text
+          variant="row"
+          color={isDone ? 'muted' : 'text'}
+          numberOfLines={2}
+          style={[styles.title, isDone && styles.doneTitle]}
         >
-          <Text
-            variant="row"
-            color={isDone ? 'muted' : 'text'}
-            numberOfLines={2}
-            style={isDone && styles.doneTitle}
-          >
-            {task.title}
-          </Text>
-          {details || task.description ? (
-            <Text
-              variant="caption"
-              color="muted"
-              numberOfLines={details ? undefined : 1}
-            >
-              {details || task.description}
-            </Text>
-          ) : null}
-        </View>
+          {task.title}
+        </Text>
         <Row gap={6} style={styles.status}>
           {pendingLabel && <Icon icon={CloudOff} size={14} color="muted" />}
           {hasReminder && <Icon icon={Bell} size={14} color="muted" />}
@@ -138,6 +123,16 @@ export function TaskSummary({
             </Text>
           )}
         </Row>
+        {details || task.description ? (
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={details ? undefined : 1}
+            style={styles.details}
+          >
+            {details || task.description}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -159,7 +154,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  // The minimum widths keep the details below the title. The status joins them there if the title needs its line.
+  title: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
+  details: { flexShrink: 1, minWidth: '50%' },
   doneTitle: { textDecorationLine: 'line-through' },
   status: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch } from '@/hooks/useStore';
 import { updateTasks } from '@/redux/tasks/bulkChanges';
 import { formatDate, formatDateInSentence } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
 import { formatTaskNames, listDuePresets } from '@/text/tasks';
 
 const PRESET_ICONS = {
@@ -56,7 +57,7 @@ export function RescheduleSheet({
   return (
     <>
       <Sheet
-        title={`Reschedule ${formatTaskNames(tasks)}`}
+        title={`Reschedule ${formatCount(tasks.length, 'task')}`}
         message="Times of day and later repeats stay as they are."
         onClose={onClose}
       >
