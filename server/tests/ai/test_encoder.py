@@ -1,4 +1,5 @@
 import json
+import shutil
 from pathlib import Path
 
 import pytest
@@ -39,3 +40,12 @@ def test_missing_model_makes_the_service_unavailable():
         AiService(None).embed_note("buy milk")
 
     assert error.value.code == "ai_unavailable"
+
+
+@pytest.mark.parametrize("name", ["model.json", "vocab.json", "group1-shard7of7"])
+def test_changed_file_is_not_loaded(model_directory, tmp_path, name):
+    shutil.copytree(model_directory, tmp_path, dirs_exist_ok=True)
+    (tmp_path / name).write_bytes((model_directory / name).read_bytes() + b"    ")
+
+    with pytest.raises(UnavailableError, match=name):
+        SentenceEncoder(tmp_path)
