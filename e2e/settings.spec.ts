@@ -58,13 +58,15 @@ test('the time zone is saved', async ({ app }) => {
   await expect.poll(fetchUser).toMatchObject({ time_zone: 'Asia/Tokyo' });
 });
 
-test('a new phone number replaces the old one after its code', async ({
+test('a new phone number replaces a lost one after a code to the e-mail address', async ({
   app,
   server,
 }) => {
   await app.pressButton('Verified phone');
   await app.getField('Phone number').fill('07400 123456');
   await app.pressButton('Send me a code');
+  await enterLatestCode(app, server);
+  await app.pressButton('E-mail me a code');
   await enterLatestCode(app, server);
 
   await expect(app.getText('+44 7400 123456')).toBeVisible();

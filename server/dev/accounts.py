@@ -19,7 +19,7 @@ def create_verified_user(transaction: Transaction, profile: AccountProfile) -> U
     first_address, *other_addresses = filter(None, [profile.email, profile.phone])
     user = create_user(transaction, first_address)
     for address in other_addresses:
-        set_verified_address(transaction, user, address)
+        set_verified_address(user, address)
     update = AccountUpdate.model_validate(profile.model_dump(include={"name", "base_currency", "time_zone"}))
     update_account(transaction, user, update)
     return user

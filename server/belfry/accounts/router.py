@@ -1,8 +1,8 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
-from belfry.accounts import service
+from belfry.accounts import address_changes, service
 from belfry.accounts.auth import codes
-from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
+from belfry.accounts.auth.dependencies import CurrentDeviceSession, CurrentUser, MutatingUser
 from belfry.accounts.auth.schemas import CodeSubmission
 from belfry.accounts.schemas import AccountUpdate
 from belfry.core.dependencies import ClientHost, RequestTransaction
@@ -17,11 +17,15 @@ def update_account(transaction: RequestTransaction, user: MutatingUser, body: Ac
 
 @router.post("/addresses", status_code=204)
 def add_verified_address(
-    transaction: RequestTransaction, user: CurrentUser, client_host: ClientHost, body: CodeSubmission
+    transaction: RequestTransaction,
+    device_session: CurrentDeviceSession,
+    client_host: ClientHost,
+    background_tasks: BackgroundTasks,
+    body: address_changes.AddressChange,
 ) -> None:
-    """Set the account's phone number or e-mail address, with a code from `POST /auth/request`."""
-    codes.consume_code(transaction, body.address, body.code, client_host)
-    service.set_verified_address(transaction, user, body.address)
+    """Set the phone number or e-mail address, with codes from `POST /auth/request`."""
+    notices = address_changes.change_address(transaction, device_session, body, client_host)
+    background_tasks.add_task(address_changes.send_notices, transaction.runtime, notices)
 
 
 @router.post("/reauthentication", status_code=204)

@@ -24,7 +24,7 @@ def find_user_by_address(transaction: Transaction, address: str) -> User | None:
 
 def create_user(transaction: Transaction, verified_address: str) -> User:
     user = User(created_at=transaction.now)
-    set_verified_address(transaction, user, verified_address)
+    set_verified_address(user, verified_address)
     transaction.session.add(user)
     transaction.session.flush()
     transaction.session.add(SyncCounter(user_id=user.id))
@@ -32,9 +32,12 @@ def create_user(transaction: Transaction, verified_address: str) -> User:
     return user
 
 
-def set_verified_address(transaction: Transaction, user: User, address: str) -> None:
-    if find_user_by_address(transaction, address) not in (None, user):
+def validate_unused_address(transaction: Transaction, address: str) -> None:
+    if find_user_by_address(transaction, address):
         raise ConflictError("address_in_use", f"address={address} belongs to another account", "address")
+
+
+def set_verified_address(user: User, address: str) -> None:
     if is_email_address(address):
         user.email = address
     else:

@@ -11,10 +11,13 @@ import {
 } from '@/components';
 import { AddressForm } from '@/components/auth/AddressForm';
 import { CodeForm } from '@/components/auth/CodeForm';
+import { ReauthenticationForm } from '@/components/auth/ReauthenticationForm';
 import { formatAddress } from '@/domain/addresses';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
+import { ApiError } from '@/services/api/ApiError';
+import type { Schemas } from '@/services/api/types';
 
 const TEXTS = {
   phone: {
@@ -39,15 +42,94 @@ export function VerifyAddressScreen({
 }: ScreenProps<'VerifyAddress'>) {
   const { kind } = route.params;
   const { api, accountSync } = useServices();
-  const [previousAddress] = useState(useUser()[kind]);
+  // The pull after the change must not alter the texts while the screen closes.
+  const [user] = useState(useUser());
+  const previousAddress = user[kind];
   const [address, setAddress] = useState('');
+  /** The correct code for `address`, while the server waits for a code to a current address. */
+  const [acceptedCode, setAcceptedCode] = useState<string>();
 
-  async function verifyAddress(code: string): Promise<void> {
-    await api.call('post', '/account/addresses', { body: { address, code } });
+  async function changeAddress(
+    code: string,
+    confirmation?: Schemas['CodeSubmission'],
+  ): Promise<void> {
+    try {
+      await api.call('post', '/account/addresses', {
+        body: { address, code, confirmation },
+      });
+    } catch (error) {
+      const errorCode = error instanceof ApiError && error.code;
+      if (errorCode === 'confirmation_required') {
+        return setAcceptedCode(code);
+      }
+      // The new address has the older of the two codes, so that one has expired.
+      if (errorCode === 'expired_code' && confirmation) {
+        showToast('The first code has expired. Please start again.');
+        setAcceptedCode(undefined);
+        return setAddress('');
+      }
+      throw error;
+    }
     await accountSync.syncNow();
     showToast(TEXTS[kind].success);
     navigation.goBack();
   }
+
+  const confirmationStep = acceptedCode && (
+    <>
+      <Banner
+        tone="accent"
+        icon={ShieldCheck}
+        title="Last step: confirm it’s you"
+        message={
+          user.phone && user.email
+            ? 'Get a code at the phone or e-mail already on your account. If you’ve lost one of them, use the other.'
+            : `Get a code at the ${user.phone ? 'phone' : 'e-mail'} already on your account.`
+        }
+      />
+      <Card>
+        <ReauthenticationForm
+          submitCode={(currentAddress, code) =>
+            changeAddress(acceptedCode, { address: currentAddress, code })
+          }
+        />
+      </Card>
+    </>
+  );
+
+  const newAddressStep = (
+    <>
+      <Banner
+        tone="accent"
+        icon={ShieldCheck}
+        title={
+          previousAddress
+            ? `It replaces ${formatAddress(previousAddress)}`
+            : 'It keeps spam out of Belfry'
+        }
+        message={
+          previousAddress
+            ? 'You’ll sign in with the new one, and your reminders will go there. You also need a code at your current phone or e-mail.'
+            : TEXTS[kind].reason
+        }
+      />
+      <Card>
+        {address ? (
+          <>
+            <CodeForm address={address} submitCode={changeAddress} />
+            <Button
+              isCompact
+              variant="secondary"
+              label={TEXTS[kind].change}
+              onPress={() => setAddress('')}
+            />
+          </>
+        ) : (
+          <AddressForm kind={kind} onCodeSent={setAddress} />
+        )}
+      </Card>
+    </>
+  );
 
   return (
     <Screen>
@@ -56,37 +138,7 @@ export function VerifyAddressScreen({
           previousAddress ? TEXTS[kind].replacementTitle : TEXTS[kind].title
         }
       />
-      <ScrollArea isForm>
-        <Banner
-          tone="accent"
-          icon={ShieldCheck}
-          title={
-            previousAddress
-              ? `It replaces ${formatAddress(previousAddress)}`
-              : 'It keeps spam out of Belfry'
-          }
-          message={
-            previousAddress
-              ? 'You’ll sign in with the new one, and your reminders will go there.'
-              : TEXTS[kind].reason
-          }
-        />
-        <Card>
-          {address ? (
-            <>
-              <CodeForm address={address} submitCode={verifyAddress} />
-              <Button
-                isCompact
-                variant="secondary"
-                label={TEXTS[kind].change}
-                onPress={() => setAddress('')}
-              />
-            </>
-          ) : (
-            <AddressForm kind={kind} onCodeSent={setAddress} />
-          )}
-        </Card>
-      </ScrollArea>
+      <ScrollArea isForm>{confirmationStep ?? newAddressStep}</ScrollArea>
     </Screen>
   );
 }
