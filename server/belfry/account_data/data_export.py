@@ -1,19 +1,21 @@
 """Exports an account's rows. The tables come from the schema, so a new table is included by default."""
 
-from collections.abc import Iterator, Mapping
-from tempfile import TemporaryFile
-from typing import Any
+from collections.abc import Iterable, Iterator, Mapping
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import BinaryIO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Table, and_, or_, select
+from pydantic_core import from_json, to_json
+from sqlalchemy import ColumnElement, RowMapping, Table, and_, or_, select
 
 from belfry.accounts.models import User
 from belfry.channels.models import OptOut
 from belfry.core.database import Base
+from belfry.core.errors import DependencyUnavailableError
 from belfry.core.file_storage import FileStorage
-from belfry.core.runtime import Transaction
+from belfry.core.runtime import Runtime, Transaction
 from belfry.exports.models import Export
 from belfry.images import usage
 from belfry.money.spaces.access import build_membership_filter
@@ -24,6 +26,7 @@ from belfry.reminders.replies.models import Reply
 
 DATA_EXPORTS_PER_ACCOUNT = "5 per 15 minutes"
 CHUNK_SIZE = 1024 * 1024
+ROWS_PER_FETCH = 500
 EXCLUDED_TABLES = {
     "applied_mutations",
     "daily_rates",
@@ -53,17 +56,21 @@ Each JSON file lists one kind of record, including those of the spaces and notes
 Your photos are in images/. Times are in UTC. Amounts are in the currency's smallest unit: 1250 is EUR 12.50.
 """
 
-RowsByTable = dict[str, list[dict[str, Any]]]
 
-
-def export_account_data(transaction: Transaction, user: User) -> Iterator[bytes]:
-    """Read the rows now, and return the archive's chunks, which need no transaction."""
-    runtime = transaction.runtime
+def export_account_data(runtime: Runtime, user: User) -> Iterator[bytes]:
+    """Write the archive now, so that a failure precedes the response's status, and return its chunks."""
     runtime.rate_limiter.enforce_limit("data_exports", DATA_EXPORTS_PER_ACCOUNT, str(user.id))
-    return _generate_archive(_load_rows(transaction, user), runtime.file_storage)
+    try:
+        with TemporaryDirectory() as directory_name:
+            directory = Path(directory_name)
+            with runtime.begin_transaction() as transaction:
+                table_paths = _write_tables(transaction, user, directory)
+            return _read_chunks(_write_archive(directory, table_paths, runtime.file_storage).open("rb"))
+    except OSError as error:
+        raise DependencyUnavailableError("TMPDIR") from error
 
 
-def _load_rows(transaction: Transaction, user: User) -> RowsByTable:
+def _write_tables(transaction: Transaction, user: User, directory: Path) -> list[Path]:
     explicit_filters = {
         "users": User.id == user.id,
         "spaces": build_membership_filter(Space.id, user.id),
@@ -81,13 +88,25 @@ def _load_rows(transaction: Transaction, user: User) -> RowsByTable:
             OptOut.owner_id == user.id, and_(OptOut.owner_id.is_(None), OptOut.address.in_(user.addresses))
         ),
     }
-    rows_by_table = {}
+    paths = []
     for name, table in Base.metadata.tables.items():
         if name not in EXCLUDED_TABLES:
             columns = [column for column in table.columns if str(column) not in EXCLUDED_COLUMNS]
             query = select(*columns).where(_build_row_filter(table, explicit_filters))
-            rows_by_table[name] = [dict(row) for row in transaction.session.execute(query).mappings()]
-    return rows_by_table
+            paths.append(directory / f"{name}.json")
+            _write_rows(
+                paths[-1],
+                transaction.session.execute(query.execution_options(yield_per=ROWS_PER_FETCH)).mappings(),
+            )
+    return paths
+
+
+def _write_rows(path: Path, rows: Iterable[RowMapping]) -> None:
+    with path.open("wb") as file:
+        file.write(b"[\n")
+        for index, row in enumerate(rows):
+            file.write((b",\n" if index else b"") + to_json(dict(row), indent=2))
+        file.write(b"\n]")
 
 
 def _build_row_filter(
@@ -104,14 +123,20 @@ def _build_row_filter(
     return key.parent.in_(parent_ids)
 
 
-def _generate_archive(rows_by_table: RowsByTable, file_storage: FileStorage) -> Iterator[bytes]:
-    with TemporaryFile() as file:
-        with ZipFile(file, "w", ZIP_DEFLATED) as archive:
-            archive.writestr("README.txt", README_TEXT)
-            for name, rows in rows_by_table.items():
-                archive.writestr(f"{name}.json", to_json(rows, indent=2))
-            _write_images(archive, [image["id"] for image in rows_by_table["images"]], file_storage)
-        file.seek(0)
+def _write_archive(directory: Path, table_paths: list[Path], file_storage: FileStorage) -> Path:
+    archive_path = directory / "archive.zip"
+    image_ids = [UUID(image["id"]) for image in from_json((directory / "images.json").read_bytes())]
+    with ZipFile(archive_path, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("README.txt", README_TEXT)
+        for path in table_paths:
+            archive.write(path, path.name)
+        _write_images(archive, image_ids, file_storage)
+    return archive_path
+
+
+def _read_chunks(file: BinaryIO) -> Iterator[bytes]:
+    """The open `file` outlives its deleted directory."""
+    with file:
         while chunk := file.read(CHUNK_SIZE):
             yield chunk
 

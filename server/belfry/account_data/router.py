@@ -3,18 +3,18 @@ from fastapi.responses import StreamingResponse
 
 from belfry.account_data import data_export, deletion, usage
 from belfry.accounts.auth import codes
-from belfry.accounts.auth.dependencies import CurrentUser
+from belfry.accounts.auth.dependencies import CurrentUser, FileWorkUser
 from belfry.accounts.auth.schemas import CodeSubmission
-from belfry.core.dependencies import ClientHost, RequestTransaction
+from belfry.core.dependencies import ClientHost, CurrentRuntime, RequestTransaction
 
 router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.get("/data", response_class=StreamingResponse)
-def download_account_data(transaction: RequestTransaction, user: CurrentUser) -> StreamingResponse:
+def download_account_data(runtime: CurrentRuntime, user: FileWorkUser) -> StreamingResponse:
     """Return a ZIP archive with one JSON file per table, and the account's images."""
     headers = {"Cache-Control": "no-store", "Content-Disposition": "attachment; filename=belfry-data.zip"}
-    chunks = data_export.export_account_data(transaction, user)
+    chunks = data_export.export_account_data(runtime, user)
     return StreamingResponse(chunks, headers=headers, media_type="application/zip")
 
 

@@ -24,7 +24,10 @@ CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 async def open_transaction(connection: HTTPConnection, runtime: Runtime) -> AsyncIterator[Transaction]:
     # Requests wait for a connection on the event loop. If they waited in the thread pool, they could
     # occupy every thread and deadlock with the requests that hold a connection and need a thread.
+    # A caller's own limit comes first, so that its backlog cannot fill the queue that everybody shares.
+    caller = connection.headers.get("Authorization") or connection.scope["path"]
     async with (
+        connection.app.state.caller_semaphore.acquire_slot(caller),
         connection.app.state.transaction_semaphore,
         contextmanager_in_threadpool(runtime.begin_transaction()) as transaction,
     ):

@@ -1,6 +1,7 @@
 import json
 import logging
 from collections.abc import Sequence
+from threading import Lock, Thread
 from typing import Any
 from uuid import UUID
 
@@ -28,10 +29,29 @@ class EventPublisher:
     def __init__(self, redis: Redis, redis_channel: str) -> None:
         self._redis = redis
         self.redis_channel = redis_channel
+        self._has_failed = False
+        self._probe_lock = Lock()
 
     def publish_event(self, topics: Sequence[str], event: Event) -> None:
-        # Events follow a commit, so a Redis failure must not fail the write. Devices pull on reconnection.
+        """Events follow a commit, so Redis must neither fail nor delay writes. Devices pull on reconnection.
+
+        After a failure, one event at a time probes Redis from a thread, and the others are dropped.
+        """
+        if not self._has_failed:
+            self._send_event(topics, event)
+        elif self._probe_lock.acquire(blocking=False):
+            Thread(target=self._send_probe, args=(topics, event), daemon=True).start()
+
+    def _send_probe(self, topics: Sequence[str], event: Event) -> None:
+        try:
+            self._send_event(topics, event)
+        finally:
+            self._probe_lock.release()
+
+    def _send_event(self, topics: Sequence[str], event: Event) -> None:
         try:
             self._redis.publish(self.redis_channel, json.dumps({"topics": topics, "event": event}))
+            self._has_failed = False
         except RedisError:
+            self._has_failed = True
             logger.warning("event type=%s not published: REDIS_URL is unreachable", event["type"])

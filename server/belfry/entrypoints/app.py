@@ -7,14 +7,18 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from belfry.core.body_limit import BodyLimitMiddleware
 from belfry.core.errors import ErrorResponse
+from belfry.core.keyed_semaphore import KeyedSemaphore
 from belfry.core.runtime import Runtime
 from belfry.core.work_limiter import WorkLimiter
 from belfry.entrypoints.error_handlers import register_error_handlers
 from belfry.entrypoints.routers import ROUTERS
+from belfry.notes.message_limiter import NoteMessageLimiter
 from belfry.sync.hub import EventHub
 
 # Below the 15 connections of SQLAlchemy's default pool, which WebSockets and CPU-bound routes use too.
 MAX_CONCURRENT_REQUEST_TRANSACTIONS = 10
+MAX_TRANSACTIONS_PER_CALLER = 3
+"""A caller is a signed-in device, or all anonymous requests to one path."""
 
 
 @asynccontextmanager
@@ -48,6 +52,8 @@ def create_app(runtime: Runtime) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUEST_TRANSACTIONS)
+    app.state.caller_semaphore = KeyedSemaphore(MAX_TRANSACTIONS_PER_CALLER)
+    app.state.note_message_limiter = NoteMessageLimiter()
     app.state.language_limiter = WorkLimiter("concurrent_language_requests")
     app.state.file_limiter = WorkLimiter("concurrent_file_requests")
     return app

@@ -16,6 +16,7 @@ from belfry.core.schemas import RequestSchema, ResponseSchema
 from belfry.notes.access import get_readable_note
 from belfry.notes.editing import apply_live_operations, open_document
 from belfry.notes.events import get_note_topic
+from belfry.notes.message_limiter import NoteMessageLimiter
 from belfry.notes.models import Note
 from belfry.notes.presence import update_presence
 from belfry.notes.schemas import NoteOperations
@@ -76,11 +77,14 @@ class NoteConnection:
 @router.websocket("/notes/{note_id}/live")
 async def serve_live_note(socket: WebSocket, runtime: CurrentRuntime, note_id: UUID) -> None:
     device_session = await authenticate_socket(socket, runtime)
-    connection = NoteConnection(runtime, note_id, device_session.owner_id)
+    user_id = device_session.owner_id
+    connection = NoteConnection(runtime, note_id, user_id)
+    limiter: NoteMessageLimiter = socket.app.state.note_message_limiter
 
     async def handle_message(text: str) -> None:
         try:
-            ack = await run_in_threadpool(connection.handle_message, text)
+            async with limiter.acquire_slot(user_id, note_id):
+                ack = await run_in_threadpool(connection.handle_message, text)
         except ValidationError as error:
             reason = f"invalid message: {error.errors()[0]['type']}"
             raise WebSocketException(status.WS_1007_INVALID_FRAME_PAYLOAD_DATA, reason) from error
@@ -90,7 +94,8 @@ async def serve_live_note(socket: WebSocket, runtime: CurrentRuntime, note_id: U
             await socket.send_text(ack.model_dump_json())
 
     try:
-        topics = {get_note_topic(note_id, device_session.owner_id)}
+        topics = {get_note_topic(note_id, user_id)}
         await serve_socket(socket, device_session, topics, handle_message)
     finally:
-        await run_in_threadpool(connection.leave_note)
+        async with limiter.acquire_slot(user_id, note_id):
+            await run_in_threadpool(connection.leave_note)

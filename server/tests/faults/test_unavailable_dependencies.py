@@ -1,12 +1,19 @@
+import errno
+import socket
 from dataclasses import replace
-from uuid import uuid4
+from io import BytesIO
+from threading import Event
+from unittest.mock import Mock
+from uuid import UUID, uuid4
+from zipfile import ZipFile
 
 import pytest
+from redis import Redis
 from sqlalchemy import event, text
 
 from belfry.core.database import create_database_engine
 from belfry.planner.tasks.models import Task
-from tests.images.helpers import encode_image
+from tests.images.helpers import encode_image, upload_image
 
 
 def assert_unavailable(response, setting_name):
@@ -56,3 +63,39 @@ def test_unwritable_storage_gives_a_retry_time(account, tmp_path):
     (tmp_path / "storage").touch()
 
     assert_unavailable(account.put(f"/images/{uuid4()}", files={"file": encode_image()}), "STORAGE_DIRECTORY")
+
+
+def test_only_the_first_write_waits_for_a_hanging_redis(monkeypatch, client, runtime, account):
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        redis_url = f"redis://127.0.0.1:{silent_server.getsockname()[1]}"
+        client.app.state.runtime = replace(
+            runtime, settings=runtime.settings.model_copy(update={"redis_url": redis_url})
+        )
+        account.create_record("/tasks", title="Bins")
+    release, has_returned = Event(), Event()
+
+    def publish_after_release(*_arguments):
+        release.wait(timeout=60)
+        has_returned.set()
+
+    monkeypatch.setattr(Redis, "publish", publish_after_release)
+
+    account.create_record("/tasks", title="Laundry")
+
+    assert not has_returned.is_set()
+    release.set()
+
+
+def test_full_disk_refuses_the_data_download_before_it_starts(monkeypatch, account):
+    monkeypatch.setattr(ZipFile, "write", Mock(side_effect=OSError(errno.ENOSPC, "No space left on device")))
+
+    assert_unavailable(account.get("/account/data"), "TMPDIR")
+
+
+def test_data_download_lists_an_image_whose_file_is_missing(runtime, account):
+    image_id = upload_image(account)
+    runtime.file_storage.delete_file(UUID(image_id))
+
+    archive = ZipFile(BytesIO(account.get("/account/data").content))
+
+    assert image_id in archive.read("MISSING.txt").decode()
