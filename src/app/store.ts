@@ -18,6 +18,7 @@ import { notificationPermissionSlice } from '@/redux/notifications/notificationP
 import { pendingLinkSlice } from '@/redux/account/pendingLink';
 import { preferencesSlice } from '@/redux/account/preferences';
 import { sessionSlice } from '@/redux/account/session';
+import { usageSlice } from '@/redux/account/usage';
 
 export interface ThunkServices {
   platform: PlatformServices;
@@ -36,6 +37,7 @@ const rootReducer = combineSlices(
   pendingLinkSlice,
   preferencesSlice,
   sessionSlice,
+  usageSlice,
 );
 
 export function createStore(services: ThunkServices) {

@@ -17,6 +17,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Screen, ScrollArea } from './Screen';
 import { FieldError } from './TextField';
+import { UsageWarning, type UsageWarningProps } from './UsageWarning';
 
 /** Applies a change and closes the editor. It serves a handler that returned false to ask a question first. */
 export type FinishEditing = (applyChange: () => void) => void;
@@ -27,6 +28,8 @@ interface EditorScreenProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** From `useEditedRecord`, if the editor's record can be deleted. */
   recordStatus?: RecordStatus;
+  /** The limit that a new record counts against. */
+  usageLimit?: UsageWarningProps;
   /** Receives valid values. The editor then closes, unless this returns false. */
   onSave(values: Values, finishEditing: FinishEditing): boolean | void;
   /** The editor then closes, unless this returns false. */
@@ -46,6 +49,7 @@ export function EditorScreen<Values extends FieldValues>({
   saveLabel,
   form,
   recordStatus,
+  usageLimit,
   onSave,
   onDelete,
   onSaveDraft,
@@ -145,7 +149,12 @@ export function EditorScreen<Values extends FieldValues>({
           )
         }
       />
-      <ScrollArea isForm>{children}</ScrollArea>
+      <ScrollArea isForm>
+        {usageLimit && recordStatus !== 'stored' && (
+          <UsageWarning {...usageLimit} />
+        )}
+        {children}
+      </ScrollArea>
       {blockedAction && (
         <ConfirmDialog
           title="Discard your changes?"

@@ -204,7 +204,7 @@ export function getEventChanges(
   return savesTimes ? { ...edits, ...times } : edits;
 }
 
-function getEventReminderTime(
+export function getEventReminderTime(
   values: EventFormValues,
   leadMinutes: number,
 ): number {

@@ -35,7 +35,11 @@ export function useRequest<Arguments extends unknown[]>(
     try {
       await sendRequest(...args);
     } catch (error) {
-      if (error instanceof ApiError && error.retryAfterSeconds) {
+      if (
+        error instanceof ApiError &&
+        error.code === 'rate_limited' &&
+        error.retryAfterSeconds
+      ) {
         setRetryAt(clock.now() + error.retryAfterSeconds * 1000);
       } else {
         setErrorMessage(getErrorMessage(error));

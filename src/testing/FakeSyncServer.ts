@@ -19,6 +19,12 @@ export class FakeSyncServer {
     if (url === '/sync') {
       return buildSyncPage(this.records);
     }
+    if (url === '/account/usage') {
+      return [];
+    }
+    if (url === '/send-forecasts') {
+      return { blocked_ids: [], shortfalls: [] };
+    }
     if (mutationId) {
       this.appliedIds.push(mutationId);
       return undefined;

@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { UsageWarning } from '../UsageWarning';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { usePhotoPicker } from './usePhotoPicker';
@@ -80,6 +81,7 @@ export function Attachments({
         )}
       </Row>
       {denialBanner}
+      <UsageWarning name="photos" />
       {originMenu.isOpen && (
         <ActionSheet
           title={addLabel}

@@ -126,6 +126,7 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
       saveLabel="Save bill"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'bills' }}
       onSave={saveBill}
       onDelete={
         bill && (() => showToast('Bill deleted', dispatch(deleteBill(bill))))

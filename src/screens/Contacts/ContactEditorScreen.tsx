@@ -147,6 +147,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       saveLabel={`Save ${noun}`}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'contacts' }}
       onSave={saveContact}
       onDelete={
         contact && (finishEditing => removeContact(contact, finishEditing))

@@ -95,6 +95,7 @@ function CategoryEditor({
       saveLabel="Save category"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'categories', spaceId: space.id }}
       onSave={saveCategory}
       onDelete={
         category &&

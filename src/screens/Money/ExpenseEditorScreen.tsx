@@ -136,6 +136,7 @@ function ExpenseEditor({
       saveLabel={values.isRefund ? 'Save refund' : 'Save expense'}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'expenses', spaceId: values.spaceId }}
       onSave={saveValues}
       onDelete={
         openedExpense &&

@@ -41,6 +41,7 @@ import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { buildEventRecord, createEvent } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { EditScopeSheet } from '@/components/calendar/EditScopeSheet';
+import { AttendeeSendLimits } from './components/AttendeeSendLimits';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
 import { styles } from './EventEditorScreen.styles';
@@ -198,6 +199,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       saveLabel={`Save ${eventNoun}`}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'events' }}
       onSave={saveEvent}
       onDelete={
         occurrence &&
@@ -261,6 +263,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         error={errors.attendees?.message}
         {...bindField('attendees')}
       />
+      <AttendeeSendLimits values={values} now={now} />
       {values.attendees.contact_id !== null && (
         <Card>
           <FormTextField

@@ -76,6 +76,7 @@ export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
       saveLabel="Save habit"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'habits' }}
       onSave={saveHabit}
     >
       <Card>

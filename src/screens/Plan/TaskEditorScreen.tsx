@@ -151,6 +151,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
       saveLabel="Save task"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'tasks' }}
       onSave={saveTask}
       onDelete={
         task && (() => showToast('Task deleted', dispatch(deleteTask(task))))

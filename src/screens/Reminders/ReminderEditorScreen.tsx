@@ -18,6 +18,7 @@ import {
 import { LeadFields } from '@/components/reminders/LeadFields';
 import { RecipientsRow } from '@/components/reminders/RecipientsRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
+import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { TodayChangesBanner } from '@/components/reminders/TodayChangesBanner';
 import { getDefaultBackups } from '@/domain/reminders/backups';
 import { hasAttempts } from '@/domain/reminders/occurrences';
@@ -158,6 +159,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       saveLabel="Save reminder"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'reminders' }}
       onSave={saveReminder}
     >
       <Card style={styles.mainCard}>
@@ -220,6 +222,13 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           onPress={sendWithheldTimes}
         />
       )}
+      <SendLimitBanners
+        contacts={contacts}
+        includesOwner={values.recipients.includesOwner}
+        channels={values.channels}
+        text={values.title + values.body}
+        sendTimes={periods.map(({ startAt }) => startAt)}
+      />
       <SenderNote contacts={contacts} />
       <EscalationCard
         contacts={contacts}

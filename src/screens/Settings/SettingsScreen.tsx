@@ -1,4 +1,5 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Gauge from 'lucide-react-native/icons/gauge';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import Send from 'lucide-react-native/icons/send';
@@ -100,6 +101,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             leading={<Icon icon={Smartphone} />}
             hasChevron
             onPress={() => navigation.navigate('Devices')}
+          />
+          <ListRow
+            title="Storage and limits"
+            leading={<Icon icon={Gauge} />}
+            hasChevron
+            onPress={() => navigation.navigate('Usage')}
           />
           <DataDownloadRow />
           <ListRow

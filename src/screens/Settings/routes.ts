@@ -5,6 +5,7 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { UsageScreen } from './UsageScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
@@ -13,6 +14,7 @@ export type SettingsRoutes = {
   DeleteAccount: undefined;
   Devices: undefined;
   ProfileEditor: undefined;
+  Usage: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
@@ -28,6 +30,7 @@ export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
     path: 'settings/delete-account',
   },
   Devices: { component: DevicesScreen, path: 'settings/devices' },
+  Usage: { component: UsageScreen, path: 'settings/storage' },
   ProfileEditor: {
     component: ProfileEditorScreen,
     path: 'settings/profile',

@@ -98,6 +98,7 @@ function SettlementEditor({
       saveLabel={isNew ? createLabel : 'Save repayment'}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'settlements', spaceId: space.id }}
       onSave={() => dispatch(saveSettlement(body, settlement && initialRecord))}
       onDelete={
         settlement &&

@@ -70,6 +70,7 @@ export function SpaceEditorScreen({
       saveLabel={space ? 'Save name' : 'Create space'}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'spaces' }}
       onSave={saveSpace}
     >
       <Card>

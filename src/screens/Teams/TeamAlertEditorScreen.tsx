@@ -6,6 +6,7 @@ import {
   UrgentRow,
 } from '@/components/reminders/EscalationCard';
 import { SenderNote } from '@/components/reminders/SenderNote';
+import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
@@ -96,6 +97,7 @@ export function TeamAlertEditorScreen({
       saveLabel={values.isScheduled ? 'Schedule' : 'Send now'}
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'alerts' }}
       onSave={validValues => saveAlert(validValues, false)}
       onSaveDraft={validValues => saveAlert(validValues, true)}
       closeAfterSave={() =>
@@ -116,6 +118,14 @@ export function TeamAlertEditorScreen({
         />
       )}
       <MessageCard editor={editor} />
+      <SendLimitBanners
+        contacts={members}
+        channels={values.channels}
+        text={values.message}
+        sendTimes={[getScheduledTime(values) ?? now]}
+        sourceKind="team_alert"
+        isUrgent={values.isUrgent}
+      />
       <SenderNote contacts={members} />
       <UnreachableBanner contacts={members} channels={values.channels} />
       <EscalationCard

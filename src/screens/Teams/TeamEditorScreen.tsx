@@ -85,6 +85,7 @@ export function TeamEditorScreen({
       saveLabel="Save team"
       form={form}
       recordStatus={recordStatus}
+      usageLimit={{ name: 'teams' }}
       onSave={saveTeam}
       closeAfterSave={() => navigation.popTo('TeamDetail', { teamId })}
     >

@@ -1,6 +1,13 @@
+import { describeLimitRemedy, LIMIT_NOUNS } from '@/text/usage';
 import { ApiError } from './ApiError';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  ...Object.fromEntries(
+    Object.entries(LIMIT_NOUNS).map(([name, noun]) => [
+      `${name}_limit_reached`,
+      `There’s no room for more ${noun}. ${describeLimitRemedy(name)}`,
+    ]),
+  ),
   address_in_use: 'Another Belfry account already uses this.',
   address_required: 'Add a phone number or an e-mail address.',
   alert_already_sent:
@@ -60,6 +67,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
   series_overlap:
     'To move the following events too, choose a date after the previous one.',
+  service_unavailable: 'Belfry is briefly unavailable. Try again in a moment.',
   settlement_already_recorded: 'This repayment is already recorded.',
   settlement_conflict: 'Someone corrected this repayment at the same time.',
   snooze_past_next_occurrence:

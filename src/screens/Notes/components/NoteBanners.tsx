@@ -1,6 +1,7 @@
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import { Banner, RejectionNotice } from '@/components';
+import { UsageWarning } from '@/components/UsageWarning';
 import type { Note } from '@/domain/notes/content';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -14,6 +15,8 @@ export function NoteBanners({ note }: { note: Note }) {
   return (
     <>
       <RejectionNotice recordId={note.id} />
+      <UsageWarning name="notes" />
+      {note.image_ids.length > 0 && <UsageWarning name="photos" />}
       {note.deleted_at && (
         <Banner
           tone="neutral"

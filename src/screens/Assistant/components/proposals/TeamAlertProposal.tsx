@@ -3,6 +3,7 @@ import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
+import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
 import { createTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
@@ -67,6 +68,14 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
       <Text>{values.message}</Text>
       <SenderNote contacts={members} />
       <UnreachableBanner contacts={members} channels={values.channels} />
+      <SendLimitBanners
+        contacts={members}
+        channels={values.channels}
+        text={values.message}
+        sendTimes={alert ? [] : [sendAt ?? now]}
+        sourceKind="team_alert"
+        isUrgent={values.isUrgent}
+      />
       <SkippedStepBanners
         contacts={members}
         includesOwner={false}
