@@ -5,7 +5,9 @@ from zoneinfo import ZoneInfo
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import update
 
+from belfry.accounts.auth.models import DeviceSession
 from belfry.accounts.auth.sessions import create_session_token
 from belfry.ai.dates.context import DateContext
 from belfry.ai.locales import parse_locale
@@ -100,7 +102,12 @@ def create_account(client, runtime):
         }
         with runtime.begin_transaction() as transaction:
             user = create_verified_user(transaction, AccountProfile(name=name, **addresses | profile_fields))
-            return AccountClient(client, user, create_session_token(transaction, user, "Test phone"))
+            token = create_session_token(transaction, user, "Test phone")
+            # The phone shows every notification, until a test sends a device report.
+            transaction.session.execute(
+                update(DeviceSession).filter_by(owner_id=user.id).values(allows_notifications=None)
+            )
+            return AccountClient(client, user, token)
 
     return create
 

@@ -61,6 +61,7 @@ export const SKIP_REASON_TEXTS: Record<Schemas['SkipReason'], string> = {
   daily_quota: 'the daily sending limit was reached',
   recipient_limit: 'too many messages to them this hour',
   superseded: 'the next reminder is due by then',
+  not_shown: 'notifications are off',
 };
 
 const FAILURE_REASON_TEXTS: Record<Schemas['FailureReason'], string> = {
@@ -81,6 +82,9 @@ const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
 export function describeAttempt(
   attempt: Omit<Attempt, 'id' | 'attempted_at'>,
 ): string {
+  if (attempt.skip_reason === 'not_shown') {
+    return 'Not shown on any phone';
+  }
   if (attempt.skip_reason) {
     return `Skipped: ${SKIP_REASON_TEXTS[attempt.skip_reason]}`;
   }

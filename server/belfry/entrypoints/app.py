@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from belfry.core.body_limit import BodyLimitMiddleware
+from belfry.core.cache_control import NoStoreMiddleware
 from belfry.core.errors import ErrorResponse
 from belfry.core.keyed_semaphore import KeyedSemaphore
 from belfry.core.runtime import Runtime
@@ -42,6 +43,7 @@ def create_api() -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -42,6 +42,12 @@ def issue_cursor(transaction: Transaction, epoch: SyncEpoch, sequence: int) -> s
     return f"{epoch.id.hex}.{sequence}"
 
 
+def is_cursor_before(cursor: str | None, other_cursor: str | None) -> bool:
+    """Return False for cursors of different epochs, which have no order."""
+    first, second = CURSOR_PATTERN.fullmatch(cursor or ""), CURSOR_PATTERN.fullmatch(other_cursor or "")
+    return bool(first and second and first[1] == second[1] and int(first[2]) < int(second[2]))
+
+
 def prune_tombstones(runtime: Runtime, changed_before: datetime) -> None:
     """Delete the old log entries of deleted records, and invalidate the cursors that have not passed them."""
     with runtime.begin_transaction() as transaction:

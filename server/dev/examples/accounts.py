@@ -26,6 +26,17 @@ EXAMPLES = [
     APPLY_MUTATION,
     Example("POST", "/sync/mutations/{mutation_id}/undo"),
     Example("POST", "/notifications/read", {"notification_ids": ["{notification_id}"]}),
+    Example(
+        "PUT",
+        "/device-report",
+        {
+            "allows_notifications": True,
+            "is_app_open": True,
+            "cursor": "0",
+            "scheduled_until": None,
+            "triggers": [],
+        },
+    ),
     Example("GET", "/auth/sessions"),
     Example("DELETE", "/auth/sessions/{session_id}"),
     Example("DELETE", "/auth/session"),

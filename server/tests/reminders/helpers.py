@@ -31,3 +31,11 @@ def list_attempts(account):
         (attempt["channel"], attempt["result"], attempt["skip_reason"] or attempt["failure_reason"])
         for attempt in delivery["attempts"]
     ]
+
+
+def send_device_report(account, *triggers, **fields):
+    """Report a closed app that may show notifications, unless `fields` differ."""
+    defaults = {"allows_notifications": True, "is_app_open": False, "cursor": "0", "scheduled_until": None}
+    response = account.put("/device-report", defaults | {"triggers": triggers} | fields)
+    assert response.status_code == 200, response.text
+    return response.json()

@@ -94,3 +94,7 @@ def test_refused_mutation_is_refused_again_on_replay(account):
     account.patch("/account", {"name": ""}, headers=headers)
 
     assert account.patch("/account", {"name": ""}, headers=headers).status_code == 422
+
+
+def test_response_must_not_be_cached(account):
+    assert account.get("/sync").headers["Cache-Control"] == "no-store"

@@ -24,6 +24,12 @@ def test_write_sends_a_sync_event(socket, account):
     assert socket.receive_json() == {"type": "sync"}
 
 
+def test_ping_is_answered(socket):
+    socket.send_text("ping")
+
+    assert socket.receive_json() == {"type": "pong"}
+
+
 def test_sign_out_closes_the_socket(socket, account):
     account.delete("/auth/session")
 

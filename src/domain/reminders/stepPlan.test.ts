@@ -30,6 +30,7 @@ test.each(vectors.cases)('$name', vector => {
     },
     {
       owner: recipient,
+      isPushBlocked: vector.is_push_blocked,
       contactsById: new Map([['dad', recipient]]),
       availableChannels: CHANNELS.filter(
         channel => channel !== vector.unavailable_channel,

@@ -28,6 +28,8 @@ export interface StepContext {
   owner: Recipient | undefined;
   contactsById: ReadonlyMap<string, Recipient>;
   availableChannels: Channel[];
+  /** True if none of the owner's phones may show notifications. */
+  isPushBlocked?: boolean;
 }
 
 export type EscalationFields = Pick<
@@ -80,7 +82,7 @@ export function planSteps(
       return 'paused';
     }
     if (addressKind === null) {
-      return null;
+      return context.isPushBlocked ? 'not_shown' : null;
     }
     if (!recipient?.[addressKind]) {
       return 'no_address';

@@ -1,5 +1,7 @@
 from datetime import datetime
+from typing import Any
 
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
@@ -24,5 +26,13 @@ class DeviceSession(OwnedRecord):
     device_name: Mapped[str]
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
+
+    # The device's latest `DeviceReport`.
+    allows_notifications: Mapped[bool | None] = mapped_column(default=False)
+    """Null for an app version that sends no reports, which is assumed to show every notification."""
+    is_app_open: Mapped[bool] = mapped_column(server_default="false")
+    reported_cursor: Mapped[str | None]
+    scheduled_until: Mapped[datetime | None]
+    triggers: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]", deferred=True)
 
     owner: Mapped[User] = relationship(lazy="raise")

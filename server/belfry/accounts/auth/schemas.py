@@ -46,6 +46,8 @@ class DeviceSessionRecord(ResponseSchema):
     device_name: str
     created_at: datetime
     last_used_at: datetime
+    allows_notifications: bool | None
+    scheduled_until: datetime | None
 
 
 class DeviceSessionList(BaseModel):

@@ -17,6 +17,8 @@ from belfry.sync.hub import EventHub
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_MESSAGE_LENGTH = 512 * 1024
+PING_MESSAGE = "ping"
+"""JavaScript cannot see ping frames, so the app detects a half-open connection with this message."""
 
 MessageHandler = Callable[[str], Awaitable[None]]
 
@@ -56,7 +58,7 @@ async def serve_socket(
         await run_in_threadpool(_validate_session, socket.app.state.runtime, device_session)
         tasks = [
             asyncio.create_task(_forward_events(socket, events)),
-            asyncio.create_task(_receive_messages(socket, handle_message)),
+            asyncio.create_task(_receive_messages(socket, events, handle_message)),
         ]
         try:
             with suppress(WebSocketDisconnect):
@@ -78,9 +80,13 @@ async def _forward_events(socket: WebSocket, events: asyncio.Queue[Event]) -> No
     await socket.close()
 
 
-async def _receive_messages(socket: WebSocket, handle_message: MessageHandler | None) -> None:
+async def _receive_messages(
+    socket: WebSocket, events: asyncio.Queue[Event], handle_message: MessageHandler | None
+) -> None:
     while (text := await _receive_text(socket)) is not None:
-        if handle_message:
+        if text == PING_MESSAGE:
+            events.put_nowait({"type": "pong"})
+        elif handle_message:
             await handle_message(text)
 
 

@@ -79,6 +79,8 @@ class SkipReason(StrEnum):
     RECIPIENT_LIMIT = "recipient_limit"
     SUPERSEDED = "superseded"
     """The reminder's next occurrence is due by then."""
+    NOT_SHOWN = "not_shown"
+    """None of the owner's devices covers the push step."""
 
 
 class Occurrence(OwnedRecord):

@@ -2,7 +2,7 @@
 
 from bisect import bisect
 from collections.abc import Mapping, Sequence
-from itertools import accumulate
+from itertools import accumulate, chain
 from uuid import UUID
 
 from sqlalchemy import select
@@ -21,6 +21,7 @@ from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.quarantines import postpone_reminder
 from belfry.reminders.delivery.queries import IS_OPEN, build_opening_condition, lock_occurrences
+from belfry.reminders.delivery.steps import log_fired_triggers
 from belfry.reminders.models import Reminder
 from belfry.reminders.sources import find_source, load_schedule, preload_sources
 from belfry.sync.tracking import track_records
@@ -127,12 +128,14 @@ def _find_handled_reminder_ids(
 
 
 def _expire_superseded_occurrences(transaction: Transaction, reminders: Sequence[Reminder]) -> None:
-    for occurrence in lock_occurrences(
+    occurrences = lock_occurrences(
         transaction.session,
         IS_OPEN,
         match_any(Occurrence.reminder_id, [reminder.id for reminder in reminders]),
         Occurrence.expires_at <= transaction.now,
-    ):
+    )
+    log_fired_triggers(transaction, chain.from_iterable(map(states.list_active_deliveries, occurrences)))
+    for occurrence in occurrences:
         for delivery in states.list_active_deliveries(occurrence):
             lifecycle.expire_delivery(delivery, transaction.now)
         lifecycle.refresh_occurrence(transaction, occurrence)

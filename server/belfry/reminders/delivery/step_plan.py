@@ -10,6 +10,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Delivery, SkipReason
 from belfry.reminders.delivery.pause_rules import is_delivery_paused
+from belfry.reminders.delivery.push_coverage import has_notifying_device
 from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
 from belfry.reminders.delivery.skip_rules import OptOutSet, find_rule_violation
 from belfry.reminders.delivery.states import get_escalation_gap
@@ -40,6 +41,8 @@ def plan_delivery_steps(transaction: Transaction, delivery: Delivery, start_at: 
             skip_reason = find_rule_violation(
                 transaction, delivery, channel, addresses[channel], due_at, opt_outs
             )
+        elif not has_notifying_device(transaction.session, delivery.occurrence.owner_id):
+            skip_reason = SkipReason.NOT_SHOWN
         steps.append(Step(channel, due_at, skip_reason))
         if skip_reason is None:
             due_at += get_escalation_gap(delivery)

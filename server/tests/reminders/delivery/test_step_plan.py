@@ -6,7 +6,7 @@ from belfry.core.channel_sender import Channel
 from belfry.reminders.delivery.opening import open_due_occurrences
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.step_plan import plan_delivery_steps
-from tests.reminders.helpers import apply_action, get_latest_occurrence
+from tests.reminders.helpers import apply_action, get_latest_occurrence, send_device_report
 from tests.vectors import load_test_vectors
 
 VECTORS = load_test_vectors("step-plans")
@@ -27,6 +27,8 @@ def expected_steps(request, account, delivery_driver, runtime, senders):
     open_due_occurrences(runtime)
     if case.get("is_phone_opted_out"):
         delivery_driver.send_reply(VECTORS["recipient"]["phone"], "STOP")
+    if case.get("is_push_blocked"):
+        send_device_report(account, allows_notifications=False)
     if "unavailable_channel" in case:
         del senders[Channel(case["unavailable_channel"])]
     if "snoozed_until" in case:
