@@ -15,7 +15,6 @@ const DEVICE_LIBRARIES = {
     'expo-document-picker',
     'expo-haptics',
     'expo-image',
-    'expo-quick-actions',
     'react-native-background-fetch',
     'react-native-biometrics',
     'react-native-blob-util',
