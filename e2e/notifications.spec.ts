@@ -22,7 +22,9 @@ const readCounts = (page: Page) =>
       .notificationCenter as MemoryNotificationCenter;
     return {
       alertCount: center.alerts.length,
-      triggerCount: center.triggers.size,
+      triggerCount: [...center.triggers.values()].filter(
+        trigger => trigger.notification.occurrence,
+      ).length,
     };
   });
 

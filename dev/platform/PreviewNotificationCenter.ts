@@ -2,11 +2,18 @@ import type { Clock } from '@/platform/clock';
 import {
   NOTIFICATION_BUTTONS,
   type DeviceNotification,
+  type Trigger,
 } from '@/platform/notifications';
 import { MemoryNotificationCenter } from '@/testing/MemoryNotificationCenter';
 import { getPermissionStatus } from './notificationPermissions';
 
 const POLL_INTERVAL_MS = 250;
+const STORAGE_KEY = 'systemNotifications';
+
+interface StoredState {
+  triggers?: Trigger[];
+  notifications?: DeviceNotification[];
+}
 
 function createButton(text: string, onClick: () => void): HTMLButtonElement {
   return Object.assign(document.createElement('button'), {
@@ -15,11 +22,14 @@ function createButton(text: string, onClick: () => void): HTMLButtonElement {
   });
 }
 
-/** Lists the displayed notifications in the preview's side panel. */
+/** Lists the displayed notifications in the preview's side panel. Like a phone's, its state outlives the app. */
 export class PreviewNotificationCenter extends MemoryNotificationCenter {
   constructor(clock: Clock) {
     super();
+    this.restoreState();
+    this.fireDueTriggers(clock.now());
     setInterval(() => this.fireDueTriggers(clock.now()), POLL_INTERVAL_MS);
+    window.addEventListener('pagehide', () => this.saveState());
   }
 
   override async displayNotification(
@@ -33,6 +43,25 @@ export class PreviewNotificationCenter extends MemoryNotificationCenter {
 
   override async dismissNotification(id: string): Promise<void> {
     await super.dismissNotification(id);
+    this.renderNotifications();
+  }
+
+  private saveState(): void {
+    const state: StoredState = {
+      triggers: [...this.triggers.values()],
+      notifications: [...this.displayedNotifications.values()],
+    };
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  }
+
+  private restoreState(): void {
+    const state: StoredState = JSON.parse(
+      localStorage.getItem(STORAGE_KEY) ?? '{}',
+    );
+    state.triggers?.forEach(trigger => this.scheduleTrigger(trigger));
+    state.notifications?.forEach(notification =>
+      this.displayedNotifications.set(notification.id, notification),
+    );
     this.renderNotifications();
   }
 

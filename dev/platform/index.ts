@@ -1,4 +1,7 @@
 import type { PlatformServices } from '@/platform';
+import { addressBook } from './addressBook';
+import { appearance } from './appearance';
+import { backgroundJobs } from './backgroundJobs';
 import { biometrics } from './biometrics';
 import { createDevClock } from './clock';
 import { credentialStore, revocationStore } from './credentialStore';
@@ -20,7 +23,10 @@ export async function createPreviewPlatform(
 ): Promise<PlatformServices> {
   const clock = await createDevClock(apiUrl);
   return {
+    addressBook,
     apiUrl,
+    appearance,
+    backgroundJobs,
     biometrics,
     clock,
     credentialStore,

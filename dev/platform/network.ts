@@ -6,4 +6,5 @@ export const network: Network = {
     window.addEventListener('online', () => listener(true));
     window.addEventListener('offline', () => listener(false));
   },
+  async refreshState() {},
 };

@@ -6,8 +6,16 @@ import { CREDENTIALS_KEY } from './credentialStore';
 
 /** Set this key of `localStorage` to `granted`, `denied` or `undetermined`. */
 const STATUS_KEY = 'notificationPermission';
-/** Set this key of `localStorage` to any value to try a revoked exact-alarm permission. */
-const ALARM_DENIAL_KEY = 'deniesExactAlarms';
+/** Set one of these keys of `localStorage` to any value to try the restriction that its settings page removes. */
+const RESTRICTION_KEYS = {
+  alarms: 'deniesExactAlarms',
+  battery: 'optimizesBattery',
+  doNotDisturb: 'silencesUrgentReminders',
+  application: 'deniesBackgroundSync',
+};
+
+const hasRestriction = (page: keyof typeof RESTRICTION_KEYS) =>
+  localStorage.getItem(RESTRICTION_KEYS[page]) !== null;
 
 // A test that starts signed in skips the first run, in which the permission is granted.
 localStorage[STATUS_KEY] ??= localStorage.getItem(CREDENTIALS_KEY)
@@ -22,7 +30,12 @@ export function getPermissionStatus(): NotificationPermission['status'] {
 export const notificationPermissions: NotificationPermissions = {
   checkPermission: async () => ({
     status: getPermissionStatus(),
-    allowsExactAlarms: !localStorage.getItem(ALARM_DENIAL_KEY),
+    allowsExactAlarms: !hasRestriction('alarms'),
+  }),
+  checkRestrictions: async () => ({
+    isBatteryOptimized: hasRestriction('battery'),
+    bypassesDoNotDisturb: !hasRestriction('doNotDisturb'),
+    allowsBackgroundSync: !hasRestriction('application'),
   }),
   async requestPermission() {
     if (getPermissionStatus() === 'undetermined') {
@@ -30,10 +43,10 @@ export const notificationPermissions: NotificationPermissions = {
     }
   },
   async openSettings(page) {
-    if (page === 'alarms') {
-      localStorage.removeItem(ALARM_DENIAL_KEY);
-    } else {
+    if (page === 'notifications') {
       localStorage.setItem(STATUS_KEY, 'granted');
+    } else {
+      localStorage.removeItem(RESTRICTION_KEYS[page]);
     }
     // The return from the system's settings.
     document.dispatchEvent(new Event('visibilitychange'));

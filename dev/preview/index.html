@@ -97,12 +97,30 @@
           border-radius: 24px;
         }
       }
+      #phone-controls {
+        padding: 12px;
+        border-radius: 12px;
+        background: white;
+        font: 600 15px sans-serif;
+      }
+      #phone-controls button {
+        width: 100%;
+        margin-top: 8px;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
     <aside>
       <button id="test-login">Sign in to the sample account</button>
+      <details id="phone-controls">
+        <summary>Phone</summary>
+        <button id="background-job">Run the background job</button>
+        <button value="belfry://new/reminder">Quick action: reminder</button>
+        <button value="belfry://new/task">Quick action: task</button>
+        <button value="belfry://new/expense">Quick action: expense</button>
+        <button value="belfry://new/note">Quick action: note</button>
+      </details>
       <section id="notifications" aria-label="System notifications"></section>
       <iframe title="Outbox" src="/api/dev/outbox" loading="lazy"></iframe>
     </aside>

@@ -35,7 +35,12 @@ test('accessibility: sign-in', async ({ app, page, server, inspectScreen }) => {
   await expect(app.getButton('Allow notifications')).toBeVisible();
   await inspectScreen('setup-notifications');
 
-  await app.pressButton('Not now');
+  await page.evaluate(() => localStorage.setItem('deniesExactAlarms', 'true'));
+  await app.pressButton('Allow notifications');
+  await expect(app.getText('Ring on the minute')).toBeVisible();
+  await inspectScreen('setup-alarms');
+
+  await app.pressButton('Open the setting');
   await expect(app.getButton('Use Face ID')).toBeVisible();
   await inspectScreen('setup-biometrics');
 });

@@ -112,7 +112,7 @@ export class AppDriver {
     );
   }
 
-  /** Waits for the first sync, and until the server has every write that it did not reject. */
+  /** Waits for the first sync, and until the server has every write that it did not reject, and the device report. */
   async waitForSync(): Promise<void> {
     await this.page.waitForFunction(() => {
       const cache = window.belfry?.store.getState().cache;
@@ -121,6 +121,9 @@ export class AppDriver {
         cache.mutations.every(mutation => mutation.status === 'rejected')
       );
     });
+    await this.page.evaluate(() =>
+      window.belfry.notificationSync.flushUpdates(),
+    );
   }
 
   async goOffline(): Promise<void> {

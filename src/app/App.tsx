@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -7,7 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from '@/components';
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { PlatformServices } from '@/platform';
@@ -35,6 +35,11 @@ export function App({ platform }: { platform: PlatformServices }) {
 function ThemeProvider({ children }: { children: ReactNode }) {
   const { colorScheme, accentName, textScale } = useAppSelector(
     state => state.preferences,
+  );
+  const { appearance } = useServices().platform;
+  useEffect(
+    () => appearance.setColorScheme(colorScheme),
+    [appearance, colorScheme],
   );
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = getTheme(

@@ -5,12 +5,16 @@ import type { PlatformServices } from '@/platform';
 import { ApiClient } from '@/services/api/ApiClient';
 import { AccountSync } from '@/redux/sync/AccountSync';
 import { connectionChanged } from '@/redux/sync/connectionSlice';
+import { isUnsent } from '@/redux/sync/writes';
 import { configureLocale } from '@/text/locale';
 import { saveConversationOnChange } from '@/redux/assistant/conversationStorage';
 import { applyAppState } from '@/redux/account/lock';
 import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
 import { NotificationSync } from '@/redux/notifications/NotificationSync';
-import { loadPreferences } from '@/redux/account/preferences';
+import {
+  loadPreferences,
+  updatePreferences,
+} from '@/redux/account/preferences';
 import { retryRevocations } from '@/redux/account/revocations';
 import { endSession, restoreSession } from '@/redux/account/session';
 import { createStore, type AppStore, type ThunkServices } from './store';
@@ -20,6 +24,7 @@ export class Services implements ThunkServices {
   readonly store: AppStore;
   readonly api: ApiClient;
   readonly accountSync: AccountSync;
+  readonly notificationSync: NotificationSync;
   /** Resolves once the preferences, the session and its cache are loaded, or have failed to load. */
   readonly ready: Promise<void>;
   private timeZone: string;
@@ -40,18 +45,25 @@ export class Services implements ThunkServices {
         ),
       ),
     );
-    this.accountSync = new AccountSync(this.store, this.api, platform.storage);
+    this.accountSync = new AccountSync(
+      this.store,
+      this.api,
+      platform.storage,
+      () => this.notificationSync.prepareSync(),
+    );
     platform.network.addConnectivityListener(isOnline => {
       dispatch(connectionChanged({ isOnline }));
       if (isOnline) {
-        dispatch(retryRevocations());
+        this.restoreConnections();
       }
     });
     dispatch(applyAppState(AppState.currentState));
     AppState.addEventListener('change', status => {
       if (status === 'active') {
         this.refreshDeviceState();
-        dispatch(retryRevocations());
+        this.restoreConnections();
+      } else if (status === 'background') {
+        this.scheduleQueueJob();
       }
       dispatch(applyAppState(status));
     });
@@ -60,12 +72,46 @@ export class Services implements ThunkServices {
       dispatch(loadPreferences()),
       dispatch(checkNotificationPermission()),
     ]).then(() => dispatch(restoreSession()));
-    new NotificationSync(this).start();
+    this.notificationSync = new NotificationSync(this);
+    this.notificationSync.start();
+    platform.backgroundJobs.setJobHandler(() => this.runBackgroundSync());
     saveConversationOnChange(this.store, platform.storage);
   }
 
+  private async runBackgroundSync(): Promise<void> {
+    await this.ready;
+    await this.refreshDeviceState();
+    await this.notificationSync.restoreTriggers();
+    await this.platform.network.refreshState();
+    await this.accountSync.syncNow();
+    await this.notificationSync.flushUpdates();
+    const { connection, session } = this.store.getState();
+    if (session.userId === null) {
+      return;
+    }
+    if (!connection.isOnline) {
+      await this.platform.backgroundJobs.scheduleNetworkJob();
+    } else if (connection.hasSyncFailed) {
+      await this.scheduleQueueJob();
+    } else {
+      const lastBackgroundSyncAt = this.platform.clock.now();
+      await this.store.dispatch(updatePreferences({ lastBackgroundSyncAt }));
+    }
+  }
+
+  private async scheduleQueueJob(): Promise<void> {
+    if (this.store.getState().cache.mutations.some(isUnsent)) {
+      await this.platform.backgroundJobs.scheduleNetworkJob();
+    }
+  }
+
+  private restoreConnections(): void {
+    this.api.socketChecks.forEach(checkConnection => checkConnection());
+    this.store.dispatch(retryRevocations());
+  }
+
   /** Reads again what can change while the app is in the background. */
-  private refreshDeviceState(): void {
+  private async refreshDeviceState(): Promise<void> {
     const { device } = this.platform;
     configureLocale(device);
     if (device.getTimeZone() !== this.timeZone) {
@@ -74,7 +120,7 @@ export class Services implements ThunkServices {
     }
     // iOS can start the process before the phone's first unlock, when the keychain is unreadable.
     if (this.store.getState().session.status === 'failed') {
-      this.store.dispatch(restoreSession());
+      await this.store.dispatch(restoreSession());
     }
   }
 }

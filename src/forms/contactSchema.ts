@@ -5,6 +5,8 @@ import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Contact } from '@/services/api/types';
 import { nameSchema } from './fieldSchemas';
 
+export const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+
 function describeDuplicate(duplicate: Contact, isClient: boolean): string {
   const message = `You already have this saved as ${duplicate.name}.`;
   return isClient && !duplicate.is_client
@@ -48,7 +50,7 @@ export function createContactSchema(otherContacts: Contact[], region: string) {
       .transform(removeFormatCharacters)
       .trim()
       .lowercase()
-      .matches(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, {
+      .matches(EMAIL_PATTERN, {
         message: getErrorCodeMessage('invalid_email'),
         excludeEmptyString: true,
       })

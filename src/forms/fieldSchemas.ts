@@ -6,6 +6,9 @@ export function createTextSchema(maxLength: number) {
   return string().trim().max(maxLength, `Keep it to ${maxLength} characters.`);
 }
 
-export const nameSchema = createTextSchema(60).required('Enter a name.');
+export const MAX_NAME_LENGTH = 60;
+
+export const nameSchema =
+  createTextSchema(MAX_NAME_LENGTH).required('Enter a name.');
 export const titleSchema =
   createTextSchema(MAX_TITLE_LENGTH).required('Enter a title.');

@@ -14,6 +14,7 @@ import { selectIsContentHidden } from '@/redux/account/lock';
 import { linkOpened, linkReceived } from '@/redux/account/pendingLink';
 import { selectHasRecord } from '@/redux/cache/recordLookup';
 import { linking, URL_PREFIX } from './linking';
+import { createQuickActionRoute } from './quickActions';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 const EDITOR_NAMES = new Set(
@@ -47,7 +48,8 @@ export function usePendingLink(): void {
       return;
     }
     dispatch(linkOpened());
-    const route = findRoute(path);
+    const quickActionRoute = createQuickActionRoute(path);
+    const route = quickActionRoute ?? findRoute(path);
     if (!route) {
       showToast('Belfry can’t open that link');
       return;
@@ -68,7 +70,7 @@ export function usePendingLink(): void {
         Object.values(params ?? {}).every(id =>
           selectHasRecord(store.getState(), id),
         );
-      if (!EDITOR_NAMES.has(name) || hasRecords()) {
+      if (quickActionRoute || !EDITOR_NAMES.has(name) || hasRecords()) {
         openScreen();
       } else {
         // An editor would treat an id that has not synced as a new record.

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import type { AddressBook } from './addressBook';
+import type { Appearance } from './appearance';
+import type { BackgroundJobs } from './backgroundJobs';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { CredentialStore, RevocationStore } from './credentialStore';
@@ -17,7 +20,10 @@ import type { KeyValueStorage } from './storage';
 
 /** Every native capability that the app uses. The entry point supplies the implementations. */
 export interface PlatformServices {
+  addressBook: AddressBook;
   apiUrl: string;
+  appearance: Appearance;
+  backgroundJobs: BackgroundJobs;
   biometrics: Biometrics;
   clock: Clock;
   credentialStore: CredentialStore;

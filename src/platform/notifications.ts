@@ -5,11 +5,23 @@ export interface NotificationPermission {
   allowsExactAlarms: boolean;
 }
 
+/** Settings that can delay or silence a permitted notification. Null means that the system does not report it. */
+export interface SystemRestrictions {
+  isBatteryOptimized: boolean | null;
+  /** Whether urgent reminders sound during Do Not Disturb. */
+  bypassesDoNotDisturb: boolean | null;
+  allowsBackgroundSync: boolean;
+}
+
+export type SettingsPage =
+  'notifications' | 'alarms' | 'battery' | 'doNotDisturb' | 'application';
+
 export interface NotificationPermissions {
   checkPermission(): Promise<NotificationPermission>;
+  checkRestrictions(): Promise<SystemRestrictions>;
   /** Shows the system's prompt, unless the system no longer allows one. */
   requestPermission(): Promise<void>;
-  openSettings(page: 'notifications' | 'alarms'): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }
 
 export interface DeviceNotification {
@@ -21,6 +33,7 @@ export interface DeviceNotification {
   link: string;
   /** Adds the buttons of `NOTIFICATION_BUTTONS`, which act on this occurrence. */
   occurrence?: { reminderId: string; scheduledAt: number };
+  isUrgent?: boolean;
 }
 
 export interface Trigger {

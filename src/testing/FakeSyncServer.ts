@@ -10,6 +10,7 @@ export class FakeSyncServer {
   readonly errorsByText = new Map<string, ApiError>();
   failsWholeBatch = false;
   readonly batches: Schemas['MutationBatch'][] = [];
+  readonly deviceReports: Schemas['DeviceReport'][] = [];
   readonly appliedIds: string[] = [];
 
   async handleRequest(
@@ -24,6 +25,10 @@ export class FakeSyncServer {
     }
     if (url === '/send-forecasts') {
       return { blocked_ids: [], shortfalls: [] };
+    }
+    if (url === '/device-report') {
+      this.deviceReports.push(body as Schemas['DeviceReport']);
+      return { has_other_notifying_device: false };
     }
     if (mutationId) {
       this.appliedIds.push(mutationId);

@@ -17,6 +17,8 @@ export function createTestPlatform(
   let revokedTokens: string[] = [];
   const platform: PartialPlatform = {
     apiUrl: 'http://localhost',
+    appearance: { setColorScheme() {} },
+    backgroundJobs: { setJobHandler() {}, async scheduleNetworkJob() {} },
     clock: { now: () => TEST_NOW },
     credentialStore: {
       readCredentials: async () => ({ userId: TEST_USER.id, token: 'token' }),
@@ -31,12 +33,20 @@ export function createTestPlatform(
     },
     haptics: { playFeedback() {} },
     imageStore: new MemoryImageStore(),
-    network: { addConnectivityListener: listener => listener(false) },
+    network: {
+      addConnectivityListener: listener => listener(false),
+      async refreshState() {},
+    },
     notificationCenter: new MemoryNotificationCenter(),
     notificationPermissions: {
       checkPermission: async () => ({
         status: 'granted',
         allowsExactAlarms: true,
+      }),
+      checkRestrictions: async () => ({
+        isBatteryOptimized: null,
+        bypassesDoNotDisturb: null,
+        allowsBackgroundSync: true,
       }),
     },
     revocationStore: {

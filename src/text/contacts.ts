@@ -15,10 +15,9 @@ export function describeContact(contact: Contact): string {
 }
 
 /** Matches names and addresses. A number matches with any punctuation and with a national leading zero. */
-export function searchContacts<Item extends Contact>(
-  contacts: Item[],
-  query: string,
-): Item[] {
+export function searchContacts<
+  Item extends Pick<Contact, 'name' | 'phone' | 'email'>,
+>(contacts: Item[], query: string): Item[] {
   const text = removeFormatCharacters(query);
   const digits = text.replace(/\(0\)|[\s+()./\u2010-\u2015-]/g, '');
   const isNumber = parseDigits(digits).length === digits.length;

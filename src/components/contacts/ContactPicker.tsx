@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookUser from 'lucide-react-native/icons/book-user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,13 +10,18 @@ import {
   ListRow,
   SearchField,
   Sheet,
+  showToast,
   Text,
 } from '..';
 import { createId } from '@/domain/ids';
-import type { Disclosure } from '@/hooks/useDisclosure';
-import { useAppSelector } from '@/hooks/useStore';
+import type { ContactCandidate } from '@/forms/contactCandidates';
+import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
+import { useSaveContactCandidates } from '@/hooks/useSaveContactCandidates';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
+import { groupWrites } from '@/redux/sync/writeQueue';
 import { describeContact, searchContacts } from '@/text/contacts';
+import { AddressBookSheet } from './AddressBookSheet';
 
 const MAX_CONTACTS_WITHOUT_SEARCH = 8;
 const MAX_LISTED_CONTACTS = 50;
@@ -26,6 +32,8 @@ interface ContactPickerProps {
   selectedIds: string[];
   excludedIds?: string[];
   onToggle(contactId: string): void;
+  /** Allows choosing several of the phone's contacts at once. None of `contactIds` is selected yet. */
+  onAddSeveral?(contactIds: string[]): void;
   /** Rows above the contacts. */
   children?: ReactNode;
 }
@@ -37,12 +45,38 @@ export function ContactPicker({
   selectedIds,
   excludedIds = [],
   onToggle,
+  onAddSeveral,
   children,
 }: ContactPickerProps) {
   const navigation = useNavigation();
   const contacts = useAppSelector(selectSortedContacts);
   const [query, setQuery] = useState('');
   const [newContactId, setNewContactId] = useState<string>();
+  const dispatch = useAppDispatch();
+  const addressBookSheet = useDisclosure();
+  const saveCandidates = useSaveContactCandidates();
+
+  function openAddressBook(): void {
+    setQuery('');
+    sheet.close();
+    addressBookSheet.open();
+  }
+
+  function addCandidates(candidates: ContactCandidate[]): void {
+    const contactIds = saveCandidates(candidates).filter(
+      id => !selectedIds.includes(id) && !excludedIds.includes(id),
+    );
+    const [contactId] = contactIds;
+    if (!contactId) {
+      showToast('They’re already included');
+    } else if (onAddSeveral) {
+      onAddSeveral(contactIds);
+    } else if (candidates[0]?.savedContact) {
+      onToggle(contactId);
+    } else {
+      setNewContactId(contactId);
+    }
+  }
 
   function openContactEditor(): void {
     const contactId = createId();
@@ -62,6 +96,17 @@ export function ContactPicker({
     }
   }, [savedContactId]);
 
+  if (addressBookSheet.isOpen) {
+    return (
+      <AddressBookSheet
+        allowsSeveral={Boolean(onAddSeveral)}
+        onChoose={candidates =>
+          dispatch(groupWrites(() => addCandidates(candidates)))
+        }
+        onClose={addressBookSheet.close}
+      />
+    );
+  }
   if (!sheet.isOpen) {
     return null;
   }
@@ -88,6 +133,12 @@ export function ContactPicker({
           leading={<IconTile icon={UserPlus} />}
           hasChevron
           onPress={openContactEditor}
+        />
+        <ListRow
+          title="From phone contacts"
+          leading={<IconTile icon={BookUser} />}
+          hasChevron
+          onPress={openAddressBook}
         />
         {children}
         {matches.slice(0, MAX_LISTED_CONTACTS).map(contact => (

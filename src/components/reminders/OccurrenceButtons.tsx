@@ -5,6 +5,7 @@ import {
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
 import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectAnnouncedBill } from '@/redux/bills/billPayments';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
@@ -17,12 +18,19 @@ export function OccurrenceButtons({
   onSnooze(item: ReminderItem): void;
 }) {
   const dispatch = useAppDispatch();
+  const { haptics } = useServices().platform;
   const navigation = useNavigation();
   const bill = useAppSelector(state => selectAnnouncedBill(state, item));
   const canSnooze = useNow() < getItemExpiryTime(item);
   const hasEnded =
     item.occurrence?.status === 'exhausted' ||
     item.occurrence?.status === 'missed';
+
+  function markDone(): void {
+    haptics.playFeedback('completion');
+    showToast('Marked done', dispatch(confirmOccurrence(item)));
+  }
+
   return (
     <Row>
       <Button
@@ -32,7 +40,7 @@ export function OccurrenceButtons({
         onPress={() =>
           bill
             ? navigation.navigate('Bills', { billId: bill.id })
-            : showToast('Marked done', dispatch(confirmOccurrence(item)))
+            : markDone()
         }
       />
       {canSnooze && (

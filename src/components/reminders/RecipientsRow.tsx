@@ -30,8 +30,7 @@ export function RecipientsRow({
   const hiddenCount = names.length - MAX_CHIP_COUNT;
 
   /** The first contact replaces the owner, and the owner replaces the last contact. */
-  function toggleContact(contactId: string): void {
-    const contactIds = toggleItem(value.contactIds, contactId);
+  function setContacts(contactIds: string[]): void {
     onChange({
       contactIds,
       includesOwner:
@@ -63,7 +62,8 @@ export function RecipientsRow({
         sheet={sheet}
         title="Who is it for?"
         selectedIds={value.contactIds}
-        onToggle={toggleContact}
+        onToggle={id => setContacts(toggleItem(value.contactIds, id))}
+        onAddSeveral={ids => setContacts([...value.contactIds, ...ids])}
       >
         <ChoiceRow
           role="checkbox"

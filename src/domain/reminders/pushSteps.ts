@@ -26,7 +26,7 @@ import {
 } from './stepPlan';
 
 /** iOS keeps at most 64 pending triggers per app. */
-const MAX_FUTURE_STEP_COUNT = 50;
+export const MAX_FUTURE_STEP_COUNT = 50;
 
 /** The next occurrence can supersede a push. After a day's worth of these in a row, it always will. */
 const MAX_SUPERSEDED_COUNT = 24;

@@ -8,6 +8,8 @@ const SENSOR_KINDS = {
 } as const;
 // iOS describes an LAError: -5 is passcodeNotSet and -7 is biometryNotEnrolled.
 const NOT_ENROLLED_PATTERN = /BIOMETRIC_ERROR_NONE_ENROLLED|Code=-[57]\b/;
+// -4 is systemCancel, -9 is appCancel and -1004 is notInteractive. A patch resolves Android's equivalents.
+const SYSTEM_CANCELLATION_PATTERN = /Code=-(4|9|1004)\b/;
 
 const sensor = new ReactNativeBiometrics({ allowDeviceCredentials: false });
 
@@ -32,9 +34,11 @@ export const biometrics: Biometrics = {
     try {
       const { success } = await sensor.simplePrompt({ promptMessage });
       return success ? 'succeeded' : 'cancelled';
-    } catch {
+    } catch (error) {
       // The library rejects for every outcome except success and the user's cancellation.
-      return 'failed';
+      return SYSTEM_CANCELLATION_PATTERN.test(String(error))
+        ? 'cancelled'
+        : 'failed';
     }
   },
 };

@@ -1,5 +1,8 @@
 import Config from 'react-native-config';
 import type { PlatformServices } from '..';
+import { addressBook } from './addressBook';
+import { appearance } from './appearance';
+import { backgroundJobs } from './backgroundJobs';
 import { biometrics } from './biometrics';
 import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
@@ -20,7 +23,10 @@ if (!Config.API_URL) {
 }
 
 export const nativePlatform: PlatformServices = {
+  addressBook,
   apiUrl: Config.API_URL,
+  appearance,
+  backgroundJobs,
   biometrics,
   clock: { now: Date.now },
   credentialStore,

@@ -14,4 +14,7 @@ export const network: Network = {
       status => status === 'active' && NetInfo.refresh(),
     );
   },
+  async refreshState() {
+    await NetInfo.refresh();
+  },
 };

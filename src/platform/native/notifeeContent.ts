@@ -23,6 +23,14 @@ export const REMINDERS_CHANNEL: AndroidChannel = {
   sound: 'default',
 };
 
+/** Android ignores `bypassDnd` until the user allows it on this channel's settings page. */
+export const URGENT_CHANNEL: AndroidChannel = {
+  ...REMINDERS_CHANNEL,
+  id: 'urgent-reminders',
+  name: 'Urgent reminders',
+  bypassDnd: true,
+};
+
 export const UPDATES_CHANNEL: AndroidChannel = {
   id: 'updates',
   name: 'Updates',
@@ -48,6 +56,12 @@ const REMINDER_OPTIONS: Pick<Notification, 'android' | 'ios'> = {
     })),
   },
   ios: { categoryId: REMINDER_CATEGORY.id, interruptionLevel: 'timeSensitive' },
+};
+
+/** By default, Do Not Disturb lets alarms sound. */
+const URGENT_ANDROID_OPTIONS = {
+  channelId: URGENT_CHANNEL.id,
+  category: AndroidCategory.ALARM,
 };
 
 /** On Android, Notifee parses a notification's texts as HTML. */
@@ -76,6 +90,7 @@ export function toNotifeeNotification(
       pressAction: { id: TAP_ACTION_ID },
       ...(body ? { style: { type: AndroidStyle.BIGTEXT, text: body } } : {}),
       ...options.android,
+      ...(notification.isUrgent ? URGENT_ANDROID_OPTIONS : {}),
     },
     ios: { sound: 'default', ...options.ios },
   };

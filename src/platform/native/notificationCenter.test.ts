@@ -62,6 +62,16 @@ test('a notification without a body is valid on Android', async () => {
   expect(nativeModule.displayNotification).toHaveBeenCalledTimes(1);
 });
 
+test('an urgent reminder uses the channel that can override Do Not Disturb', async () => {
+  const { center, nativeModule } = loadAdapter('android');
+
+  await center.displayNotification({ ...notification, isUrgent: true });
+
+  expect(
+    nativeModule.displayNotification.mock.calls[0][0].android,
+  ).toMatchObject({ channelId: 'urgent-reminders', category: 'alarm' });
+});
+
 test('on Android a tap launches the app and the buttons do not', async () => {
   const { center, nativeModule } = loadAdapter('android');
 

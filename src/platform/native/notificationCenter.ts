@@ -17,10 +17,11 @@ import {
   TAP_ACTION_ID,
   toNotifeeNotification,
   UPDATES_CHANNEL,
+  URGENT_CHANNEL,
 } from './notifeeContent';
 
 const registration = Promise.all([
-  notifee.createChannels([REMINDERS_CHANNEL, UPDATES_CHANNEL]),
+  notifee.createChannels([REMINDERS_CHANNEL, URGENT_CHANNEL, UPDATES_CHANNEL]),
   notifee.setNotificationCategories([REMINDER_CATEGORY]),
 ]);
 

@@ -12,6 +12,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
   ),
 );
+jest.mock('react-native-background-fetch', () => ({}));
 jest.mock('react-native-permissions', () => ({}));
 
 beforeEach(async () => {

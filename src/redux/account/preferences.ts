@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AccentName } from '@/theme/colors';
 import type { AppThunk } from '@/app/store';
 
-export type SetupStep = 'notifications' | 'biometrics';
+export type SetupStep = 'notifications' | 'alarms' | 'biometrics';
 export type SignOutReason = 'sessionEnded' | 'accountDeleted';
 
 /** Settings of this device, which are not synced. */
@@ -17,6 +17,10 @@ export interface Preferences {
   signOutReason: SignOutReason | null;
   /** The phone's zone for which the user chose not to move their reminders. */
   declinedTimeZone: string | null;
+  /** Whether another of the account's phones may show notifications, as of the last device report. */
+  hasOtherNotifyingDevice: boolean;
+  lastBackgroundSyncAt: number | null;
+  testReminderAt: number | null;
   /** The name of a filter of the Tasks screen, or a list's id. */
   taskFilter: string;
   taskOrder: 'priority' | 'dueDate';
@@ -33,6 +37,9 @@ const initialState: Preferences = {
   setupStep: null,
   signOutReason: null,
   declinedTimeZone: null,
+  hasOtherNotifyingDevice: false,
+  lastBackgroundSyncAt: null,
+  testReminderAt: null,
   taskFilter: 'all',
   taskOrder: 'priority',
   noteColumnCount: 2,

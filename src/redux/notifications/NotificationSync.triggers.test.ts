@@ -8,6 +8,7 @@ import {
 } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { TestDevice } from '@/testing/TestDevice';
+import { isLocalNoticeId } from './localNotices';
 import { checkNotificationPermission } from './notificationPermission';
 import {
   skipOccurrence,
@@ -29,7 +30,10 @@ const hundredReminders = Array.from({ length: 100 }, (_, index) =>
 const hundredDueTimes = hundredReminders.map(({ due_at }) => due_at);
 let device: TestDevice;
 
-const listTriggers = () => [...device.center.triggers.values()];
+const listTriggers = () =>
+  [...device.center.triggers.values()].filter(
+    ({ notification }) => !isLocalNoticeId(notification.id),
+  );
 const listFireTimes = () =>
   listTriggers()
     .map(trigger => toIsoInstant(trigger.fireAt))

@@ -2,18 +2,32 @@ import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { NotificationEvent } from '@/platform/notifications';
 import { DeviceNotifier } from '@/services/notifications/DeviceNotifier';
+import { DeviceReporter } from './DeviceReporter';
+import {
+  addLocalNotices,
+  buildUnsentNotice,
+  selectHasUnsentAnswer,
+} from './localNotices';
 import {
   applyNotificationEvent,
   markDeviceNotificationRead,
 } from './notificationEvents';
 import { checkNotificationPermission } from './notificationPermission';
-import { buildNotificationPlan, selectPlanInputs } from './notificationPlan';
+import {
+  buildNotificationPlan,
+  selectNotificationItem,
+  selectPlanInputs,
+} from './notificationPlan';
 import type { Services } from '@/app/services';
+
+/** iOS suspends the app 15 seconds after a notification's button, which is before a request times out. */
+const ANSWER_TIMEOUT_MS = 8000;
 
 /** Keeps the system's notifications consistent with the store, and handles their events. It needs no user interface. */
 export class NotificationSync {
   private readonly services: Services;
   private readonly notifier: DeviceNotifier;
+  private readonly reporter: DeviceReporter;
   private lastUpdate: Promise<void>;
   private isUpdateQueued = false;
 
@@ -21,6 +35,7 @@ export class NotificationSync {
     const { notificationCenter, storage } = services.platform;
     this.services = services;
     this.notifier = new DeviceNotifier(notificationCenter, storage);
+    this.reporter = new DeviceReporter(services, this.notifier);
     this.lastUpdate = services.ready;
   }
 
@@ -36,11 +51,38 @@ export class NotificationSync {
     let inputs: unknown[] = [];
     store.subscribe(() => {
       const previousInputs = inputs;
-      inputs = selectPlanInputs(store.getState());
+      const state = store.getState();
+      inputs = [
+        ...selectPlanInputs(state),
+        selectHasUnsentAnswer(state),
+        state.preferences.testReminderAt,
+      ];
       if (!shallowEqual(inputs, previousInputs)) {
         this.requestUpdate();
       }
     });
+  }
+
+  /** Resolves once the notifications match the store, and the server knows of them if it is reachable. */
+  async flushUpdates(): Promise<void> {
+    await this.requestUpdate();
+    await this.reporter.requestReport();
+  }
+
+  /** Checks the permission and schedules every trigger again, which needs no network. */
+  async restoreTriggers(): Promise<void> {
+    await this.services.store.dispatch(checkNotificationPermission());
+    this.notifier.invalidateTriggers();
+    await this.requestUpdate();
+  }
+
+  /** The server would log a queued reminder as missed unless it first learns that its trigger has fired. */
+  async prepareSync(): Promise<void> {
+    const report = this.reporter.requestReport();
+    const now = this.services.platform.clock.now();
+    if (await this.notifier.hasFiredSinceReport(now)) {
+      await report;
+    }
   }
 
   /** Resolves once the event's write is stored, and sent if the server is reachable. */
@@ -52,11 +94,38 @@ export class NotificationSync {
       store.dispatch(applyNotificationEvent(event));
       await platform.notificationCenter.dismissNotification(id);
       // The server's record of a trigger that fired while the app was closed arrives with this sync.
-      await accountSync.syncNow();
+      await (event.type === 'tap'
+        ? accountSync.syncNow()
+        : this.sendAnswer(event));
       store.dispatch(markDeviceNotificationRead(id));
     }
     await accountSync.syncNow();
-    await this.requestUpdate();
+    await this.flushUpdates();
+  }
+
+  /** The sync engine's retry timer stops when the system suspends the app, so a job is scheduled first. */
+  private async sendAnswer(event: NotificationEvent): Promise<void> {
+    const { accountSync, platform } = this.services;
+    await platform.backgroundJobs.scheduleNetworkJob();
+    await platform.network.refreshState();
+    const sync = accountSync.syncNow();
+    await waitWithTimeout(sync, ANSWER_TIMEOUT_MS);
+    await this.warnIfUnsent(event);
+    await sync;
+  }
+
+  private async warnIfUnsent(event: NotificationEvent): Promise<void> {
+    const { platform, store } = this.services;
+    const state = store.getState();
+    const item = selectNotificationItem(state, event.notification);
+    const canEscalate = item?.reminder.channels.some(
+      channel => channel !== 'push',
+    );
+    if (canEscalate && selectHasUnsentAnswer(state)) {
+      await platform.notificationCenter.displayNotification(
+        buildUnsentNotice(event),
+      );
+    }
   }
 
   /** Resolves after an update that starts after this call. */
@@ -77,9 +146,21 @@ export class NotificationSync {
     if (state.session.status === 'restored' && state.session.userId === null) {
       await this.notifier.clearNotifications();
     } else if (state.cache.hasSynced) {
-      await this.notifier.applyPlan(
-        buildNotificationPlan(state, platform.clock.now()),
-      );
+      const plan = buildNotificationPlan(state, platform.clock.now());
+      await this.notifier.applyPlan(addLocalNotices(plan, state));
+      // A slow request must not delay the next update.
+      this.reporter.requestReport();
     }
   }
+}
+
+/** Resolves when `promise` settles, or after `timeoutMs`. */
+function waitWithTimeout(
+  promise: Promise<void>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs);
+    promise.then(resolve, resolve).finally(() => clearTimeout(timer));
+  });
 }

@@ -6,7 +6,7 @@ import {
 } from '@/domain/reminders/backups';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { selectStepContext } from '@/redux/reminders/stepContext';
+import { selectTriggerContext } from '@/redux/reminders/stepContext';
 import type { Occurrence } from '@/services/api/types';
 import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
 import { formatTime } from '@/text/dates';
@@ -46,7 +46,7 @@ function buildTrigger(state: RootState, occurrence: Occurrence) {
   const reminder = reminderSelectors.selectById(state, occurrence.reminder_id);
   const step =
     reminder &&
-    planRemainingBackups(reminder, occurrence, selectStepContext(state))
+    planRemainingBackups(reminder, occurrence, selectTriggerContext(state))
       .flatMap(plan => plan.steps)
       .find(({ channel, skipReason }) => channel === 'push' && !skipReason);
   if (!step) {
@@ -59,6 +59,7 @@ function buildTrigger(state: RootState, occurrence: Occurrence) {
       title: `Check that ${formatNames(deliveries.map(delivery => delivery.recipient_name))} answered`,
       body: `${reminder.title} (${formatTime(occurrence.scheduled_at)})`,
       link: `reminders/${reminder.id}`,
+      isUrgent: reminder.is_urgent,
     },
     fireAt: step.dueAt,
     sequenceStartAt: Date.parse(

@@ -39,7 +39,7 @@ import {
   selectScheduledReminders,
 } from '@/redux/reminders/reminderLists';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { selectStepContext } from '@/redux/reminders/stepContext';
+import { selectTriggerContext } from '@/redux/reminders/stepContext';
 import type { RootState } from '@/app/store';
 
 /** An older message appears on the Notifications screen only. */
@@ -51,7 +51,7 @@ export function selectPlanInputs(state: RootState): unknown[] {
     state.session.userId,
     state.cache.hasSynced,
     state.notificationPermission,
-    selectStepContext(state),
+    selectTriggerContext(state),
     reminderSelectors.selectCollection(state),
     occurrenceSelectors.selectCollection(state),
     notificationSelectors.selectCollection(state),
@@ -67,7 +67,7 @@ export function buildNotificationPlan(
       openReminders: selectRemindersWithOccurrence(state, 'upcoming'),
       scheduledReminders: selectScheduledReminders(state),
       occurrencesByReminderId: selectOccurrencesByReminderId(state),
-      context: selectStepContext(state),
+      context: selectTriggerContext(state),
     },
     now,
   );
@@ -93,6 +93,7 @@ export function buildNotificationPlan(
       .concat(listBackupTriggers(state)),
     messages: sortByNumber(recentRecords, getCreationTime).map(record => ({
       recordId: record.id,
+      stepAt: record.device_key ? getCreationTime(record) : undefined,
       notification: buildRecordNotification(state, record),
     })),
     isObsolete: notification => isObsolete(state, notification, now),
@@ -124,6 +125,7 @@ function buildStepNotification({
     ),
     link: `reminders/${reminder.id}`,
     occurrence: { reminderId: reminder.id, scheduledAt },
+    isUrgent: reminder.is_urgent,
   };
 }
 
@@ -141,6 +143,8 @@ function buildRecordNotification(
       reminderId: occurrence.reminder_id,
       scheduledAt: Date.parse(occurrence.scheduled_at),
     },
+    isUrgent: reminderSelectors.selectById(state, occurrence?.reminder_id)
+      ?.is_urgent,
   };
 }
 

@@ -4,7 +4,8 @@ import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelect
 import { selectContactsById } from '@/redux/contacts/contacts';
 import type { RootState } from '@/app/store';
 
-export const selectStepContext = createSingleEntrySelector(
+/** Triggers are scheduled also without permission, which the user can grant while the app is closed. */
+export const selectTriggerContext = createSingleEntrySelector(
   [
     selectUser,
     selectContactsById,
@@ -15,4 +16,13 @@ export const selectStepContext = createSingleEntrySelector(
     contactsById,
     availableChannels,
   }),
+);
+
+const selectIsPushBlocked = (state: RootState) =>
+  state.notificationPermission.status !== 'granted' &&
+  !state.preferences.hasOtherNotifyingDevice;
+
+export const selectStepContext = createSingleEntrySelector(
+  [selectTriggerContext, selectIsPushBlocked],
+  (context, isPushBlocked): StepContext => ({ ...context, isPushBlocked }),
 );

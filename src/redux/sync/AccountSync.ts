@@ -25,12 +25,20 @@ export class AccountSync {
   private readonly store: SyncStore;
   private readonly api: ApiClient;
   private readonly storage: KeyValueStorage;
+  private readonly prepareCycle: (() => Promise<void>) | undefined;
   private account: ActiveAccount | null = null;
 
-  constructor(store: SyncStore, api: ApiClient, storage: KeyValueStorage) {
+  /** `prepareCycle` runs before each sync cycle sends the queue. */
+  constructor(
+    store: SyncStore,
+    api: ApiClient,
+    storage: KeyValueStorage,
+    prepareCycle?: () => Promise<void>,
+  ) {
     this.store = store;
     this.api = api;
     this.storage = storage;
+    this.prepareCycle = prepareCycle;
   }
 
   /** Resolves once the stored cache is loaded; the first sync continues in the background. */
@@ -39,7 +47,7 @@ export class AccountSync {
     this.store.dispatch(cacheReplaced(await cacheStorage.loadCache()));
     this.store.dispatch(heldMutationsReleased());
 
-    const engine = new SyncEngine(this.store, this.api);
+    const engine = new SyncEngine(this.store, this.api, this.prepareCycle);
     const requestSync = () => engine.requestSync();
     // A disconnection can mean that the session was revoked, which the sync request then detects.
     const socket = openSocket(this.api, '/sync/events', {

@@ -19,15 +19,21 @@ export class SyncEngine {
   private readonly store: SyncStore;
   private readonly api: ApiClient;
   private readonly sender: MutationSender;
+  private readonly prepareCycle: (() => Promise<void>) | undefined;
   private lastCycle: Promise<void> = Promise.resolve();
   private isCycleQueued = false;
   private isStopped = false;
   private failureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(store: SyncStore, api: ApiClient) {
+  constructor(
+    store: SyncStore,
+    api: ApiClient,
+    prepareCycle?: () => Promise<void>,
+  ) {
     this.store = store;
     this.api = api;
+    this.prepareCycle = prepareCycle;
     this.sender = new MutationSender(store, api);
   }
 
@@ -70,6 +76,7 @@ export class SyncEngine {
 
   /** Pulls whatever happens to the queue, and before the uploads and retries, which can be slow. */
   private async exchangeChanges(): Promise<void> {
+    await Promise.allSettled([this.prepareCycle?.()]);
     const [push] = await Promise.allSettled([this.sender.sendQueue()]);
     await this.pullChanges();
     if (push.status === 'rejected') {

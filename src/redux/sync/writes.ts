@@ -56,6 +56,11 @@ export function listChanges({ writes }: Mutation): RecordChange[] {
   return writes.flatMap(write => write.changes);
 }
 
+/** Whether the mutation still has to reach the server. */
+export function isUnsent({ status }: Mutation): boolean {
+  return status !== 'sent' && status !== 'rejected';
+}
+
 export function getMutationLabel({ writes }: Mutation): string {
   return writes[0]!.label;
 }

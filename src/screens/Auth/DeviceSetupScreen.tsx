@@ -6,16 +6,30 @@ import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch } from '@/hooks/useStore';
 import { LOCK_TIMEOUT_MINUTES } from '@/redux/account/lock';
 import { updatePreferences, type SetupStep } from '@/redux/account/preferences';
-import { LockScene, NotificationScene } from './components/SetupScenes';
+import {
+  AlarmScene,
+  LockScene,
+  NotificationScene,
+} from './components/SetupScenes';
 import { Slide, type SlideProps } from './components/Slide';
 import { StepDots } from './components/StepDots';
 import { LaunchScreen } from './LaunchScreen';
 
-const STEPS: SetupStep[] = ['notifications', 'biometrics'];
+const STEPS: SetupStep[] = ['notifications', 'alarms', 'biometrics'];
+/** Only some Android phones have the second step, so it shares the first one's dot. */
+const DOT_INDEXES = { notifications: 0, alarms: 0, biometrics: 1 };
+const DOT_COUNT = 2;
 
 /** What follows a sign-in. A step that this phone doesn't need, or can't do, is skipped. */
 export function DeviceSetupScreen({ step }: { step: SetupStep }) {
-  return step === 'notifications' ? <NotificationOffer /> : <BiometricOffer />;
+  switch (step) {
+    case 'notifications':
+      return <NotificationOffer />;
+    case 'alarms':
+      return <AlarmOffer />;
+    case 'biometrics':
+      return <BiometricOffer />;
+  }
 }
 
 function NotificationOffer() {
@@ -29,6 +43,23 @@ function NotificationOffer() {
       message="Belfry starts with a notification. Answer it, and there’s no need for a text or a call."
       acceptLabel="Allow notifications"
       acceptOffer={() => requestPermission().then(() => true)}
+    />
+  );
+}
+
+/** The step ends when the user returns from the system's settings with the permission. */
+function AlarmOffer() {
+  const { status, allowsExactAlarms, changePermission } =
+    useNotificationPermission();
+  return (
+    <Offer
+      step="alarms"
+      isSkipped={status !== 'granted' || allowsExactAlarms}
+      scene={<AlarmScene />}
+      title="Ring on the minute"
+      message="Your phone can hold a reminder back to save battery. Allow “Alarms & reminders”, and it rings on time."
+      acceptLabel="Open the setting"
+      acceptOffer={() => changePermission().then(() => false)}
     />
   );
 }
@@ -93,7 +124,7 @@ function Offer({
     <Screen
       footer={
         <>
-          <StepDots index={stepIndex} count={STEPS.length} />
+          <StepDots index={DOT_INDEXES[step]} count={DOT_COUNT} />
           <Button label={acceptLabel} onPress={acceptance.run} />
           <Button variant="text" label="Not now" onPress={finishStep} />
         </>

@@ -10,6 +10,7 @@ import {
   TimeZoneRow,
   type FinishEditing,
 } from '@/components';
+import { AddressBookButton } from '@/components/contacts/AddressBookButton';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { formatAddress } from '@/domain/addresses';
@@ -39,6 +40,7 @@ import {
 import type { Contact } from '@/services/api/types';
 import { formatTimeZone } from '@/text/dates';
 import { formatCount, formatNames } from '@/text/phrases';
+import type { ContactCandidate } from '@/forms/contactCandidates';
 import { createContactSchema } from '@/forms/contactSchema';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
@@ -93,6 +95,14 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       phone: values.phone || null,
       email: values.email || null,
     };
+  }
+
+  function fillForm({ name, phone, email }: ContactCandidate): void {
+    const options = { shouldDirty: true };
+    form.setValue('name', name, options);
+    form.setValue('phone', formatAddress(phone ?? ''), options);
+    form.setValue('email', email ?? '', options);
+    form.trigger();
   }
 
   function saveContact(values: typeof defaultValues): void {
@@ -153,7 +163,11 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
         contact && (finishEditing => removeContact(contact, finishEditing))
       }
     >
-      {contact && <OptOutBanners contacts={[contact]} />}
+      {contact ? (
+        <OptOutBanners contacts={[contact]} />
+      ) : (
+        <AddressBookButton onChoose={([candidate]) => fillForm(candidate!)} />
+      )}
       <Card>
         <FormTextField
           control={form.control}

@@ -8,6 +8,7 @@ import {
   SearchField,
   TintedHeader,
 } from '@/components';
+import { ImportContactsButton } from '@/components/contacts/AddressBookButton';
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { createId } from '@/domain/ids';
 import { useNow } from '@/hooks/useNow';
@@ -56,7 +57,9 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
                 action: { label: 'Add a contact', onPress: addContact },
               }
         }
-      />
+      >
+        {query === '' && <ImportContactsButton />}
+      </RecordList>
       <FloatingButton label="New contact" onPress={addContact} />
     </Screen>
   );

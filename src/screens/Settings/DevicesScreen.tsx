@@ -86,13 +86,22 @@ function DeviceList({
   const formatDay = (instant: string) =>
     formatRelativeDate(getLocalDate(Date.parse(instant)), today);
 
+  function describeCoverage(session: DeviceSession): string {
+    if (session.allows_notifications === false) {
+      return '\nNotifications are off';
+    }
+    return session.scheduled_until
+      ? `\nReminders set until: ${formatDay(session.scheduled_until)}`
+      : '';
+  }
+
   return (
     <>
       <SectionHeader title="This phone" />
       <RowCard>
         <ListRow
           title={list.current.device_name}
-          subtitle={`Signed in: ${formatDay(list.current.created_at)}`}
+          subtitle={`Signed in: ${formatDay(list.current.created_at)}${describeCoverage(list.current)}`}
           leading={<IconTile icon={Smartphone} />}
         />
       </RowCard>
@@ -106,7 +115,7 @@ function DeviceList({
             <ListRow
               key={session.id}
               title={session.device_name}
-              subtitle={`Signed in: ${formatDay(session.created_at)}\nLast used: ${formatDay(session.last_used_at)}`}
+              subtitle={`Signed in: ${formatDay(session.created_at)}\nLast used: ${formatDay(session.last_used_at)}${describeCoverage(session)}`}
               leading={<IconTile icon={Smartphone} tone="neutral" />}
               detail={
                 <Button

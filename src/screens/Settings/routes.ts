@@ -4,6 +4,7 @@ import { DefaultChannelsScreen } from './DefaultChannelsScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { ProfileEditorScreen } from './ProfileEditorScreen';
+import { RingingScreen } from './RingingScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { UsageScreen } from './UsageScreen';
 
@@ -15,6 +16,7 @@ export type SettingsRoutes = {
   Devices: undefined;
   ProfileEditor: undefined;
   Usage: undefined;
+  Ringing: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
@@ -31,6 +33,7 @@ export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
   },
   Devices: { component: DevicesScreen, path: 'settings/devices' },
   Usage: { component: UsageScreen, path: 'settings/storage' },
+  Ringing: { component: RingingScreen, path: 'settings/ringing' },
   ProfileEditor: {
     component: ProfileEditorScreen,
     path: 'settings/profile',

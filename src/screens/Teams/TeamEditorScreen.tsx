@@ -131,6 +131,9 @@ export function TeamEditorScreen({
         title="Who is in the team?"
         selectedIds={values.member_ids}
         onToggle={toggleMember}
+        onAddSeveral={ids =>
+          setField('member_ids', [...values.member_ids, ...ids])
+        }
       />
     </EditorScreen>
   );

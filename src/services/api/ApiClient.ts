@@ -16,6 +16,8 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 export class ApiClient {
   readonly baseUrl: string;
   token: string | null = null;
+  /** One per WebSocket. Call them after a resume or a change of network, which can leave it half-open. */
+  readonly socketChecks = new Set<() => void>();
   private readonly http: AxiosInstance;
   private readonly imageStore: ImageStore;
   private readonly onUnauthorized: (errorCode: string) => void;

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import type {
   DeviceNotification,
   NotificationCenter,
@@ -15,6 +15,8 @@ export interface PlannedTrigger {
 
 interface ServerMessage {
   recordId: string;
+  /** Set if the message is a push step of a delivery. */
+  stepAt?: number;
   notification: DeviceNotification;
 }
 
@@ -29,6 +31,13 @@ export interface NotificationPlan {
   isObsolete(notification: DeviceNotification): boolean;
 }
 
+/** A notification that the system will show, or has shown. */
+export interface TrackedNotification {
+  id: string;
+  fireAt: number;
+  isShown: boolean;
+}
+
 type InstantsById = Record<string, number>;
 
 interface History {
@@ -36,19 +45,28 @@ interface History {
   triggerTimes: InstantsById;
   /** The time at which each server message was first seen. */
   messageTimes: InstantsById;
+  /** The time at which each push step was displayed without a trigger. */
+  displayTimes: InstantsById;
+  /** Nothing after the last report to the server expires. */
+  reportedAt: number;
 }
 
 const STORAGE_KEY = 'notificationHistory';
 const HISTORY_RETENTION_MS = DAY_MS;
+/** iOS rounds a trigger down to a whole second. */
+const TRIGGER_RESOLUTION_MS = 1000;
+/** A trigger that is pending for longer after its time has probably lost its alarm. */
+const MAX_TRIGGER_DELAY_MS = 2 * MINUTE_MS;
 /** Limits the messages, other than reminders, that one sync displays. The Notifications screen lists all. */
 const MAX_UPDATE_COUNT = 3;
 
-/** Applies plans to the system's notifications. Calls must not overlap. */
+/** Applies plans to the system's notifications. Calls that change them must not overlap. */
 export class DeviceNotifier {
   private readonly center: NotificationCenter;
   private readonly storage: KeyValueStorage;
   /** Not stored, so that a new process restores the alarms that Android drops on a force stop. */
   private readonly triggerSignatures = new Map<string, string>();
+  private history: History | undefined;
 
   constructor(center: NotificationCenter, storage: KeyValueStorage) {
     this.center = center;
@@ -56,15 +74,30 @@ export class DeviceNotifier {
   }
 
   async applyPlan(plan: NotificationPlan): Promise<void> {
-    const history = await this.readHistory(plan);
+    // The messages of the first plan after a sign-in count as seen.
+    const history = (await this.loadHistory(plan.now)) ?? {
+      ...createHistory(plan.now),
+      messageTimes: getMessageTimes(plan),
+    };
     const pendingIds = await this.center.listTriggerIds();
-    const firedTimes = { ...history.triggerTimes };
-    pendingIds.forEach(id => delete firedTimes[id]);
+    const firedTimes: InstantsById = {};
+    for (const [id, fireAt] of Object.entries(history.triggerTimes)) {
+      if (pendingIds.includes(id)) {
+        continue;
+      }
+      this.triggerSignatures.delete(id);
+      if (isDue(fireAt, plan.now)) {
+        firedTimes[id] = fireAt;
+      } else {
+        // The system has dropped the trigger.
+        delete history.triggerTimes[id];
+      }
+    }
 
     const plannedIds = plan.triggers.map(({ notification }) => notification.id);
     const cancelledIds = pendingIds.filter(id => !plannedIds.includes(id));
-    await this.cancelTriggers(cancelledIds);
     cancelledIds.forEach(id => delete history.triggerTimes[id]);
+    await this.cancelTriggers(cancelledIds);
     await this.dismissNotifications(plan.isObsolete);
 
     const unfiredTriggers = plan.triggers.filter(
@@ -72,27 +105,69 @@ export class DeviceNotifier {
         fireAt > plan.now &&
         (firedTimes[notification.id] ?? 0) < sequenceStartAt,
     );
-    const newNotifications = plan.messages
-      .filter(({ recordId }) => !(recordId in history.messageTimes))
-      .map(({ notification }) => notification)
-      .filter(({ id }) => !(id in firedTimes));
+    const newMessages = plan.messages.filter(
+      ({ recordId, notification }) =>
+        !(recordId in history.messageTimes || notification.id in firedTimes),
+    );
     // Without permission the system can refuse a call; a refused trigger is retried with the next plan.
     await Promise.allSettled([
       ...unfiredTriggers.map(async trigger => {
         await this.scheduleTrigger(trigger, plan.permission);
         history.triggerTimes[trigger.notification.id] = trigger.fireAt;
       }),
-      ...limitNotifications(newNotifications).map(notification =>
-        this.center.displayNotification(notification),
-      ),
+      ...limitMessages(newMessages).map(async ({ notification, stepAt }) => {
+        await this.center.displayNotification(notification);
+        if (stepAt) {
+          history.displayTimes[notification.id] = Math.max(plan.now, stepAt);
+        }
+      }),
     ]);
     await this.writeHistory(history, plan);
+  }
+
+  /** Makes the next plan schedule every trigger again. Android can drop an alarm and still list its trigger. */
+  invalidateTriggers(): void {
+    this.triggerSignatures.clear();
+  }
+
+  /** Needs no plan, so it can precede the first sync of a process. */
+  async listNotifications(now: number): Promise<TrackedNotification[]> {
+    const pendingIds = await this.center.listTriggerIds();
+    const history = (await this.loadHistory(now)) ?? createHistory(now);
+    const triggers = Object.entries(history.triggerTimes)
+      .map(([id, fireAt]) => ({
+        id,
+        fireAt,
+        isShown: !pendingIds.includes(id),
+      }))
+      .filter(({ fireAt, isShown }) =>
+        isShown ? isDue(fireAt, now) : fireAt > now - MAX_TRIGGER_DELAY_MS,
+      );
+    const messages = Object.entries(history.displayTimes).map(
+      ([id, fireAt]) => ({ id, fireAt, isShown: true }),
+    );
+    return [...triggers, ...messages];
+  }
+
+  async hasFiredSinceReport(now: number): Promise<boolean> {
+    const history = (await this.loadHistory(now)) ?? createHistory(now);
+    return Object.values(history.triggerTimes).some(
+      fireAt => fireAt > history.reportedAt && isDue(fireAt, now),
+    );
+  }
+
+  /** The time is stored with the next plan. */
+  markReported(reportedAt: number): void {
+    if (this.history) {
+      this.history.reportedAt = reportedAt;
+    }
   }
 
   async clearNotifications(): Promise<void> {
     await this.cancelTriggers(await this.center.listTriggerIds());
     await this.dismissNotifications(() => true);
     await this.storage.deleteEntries(STORAGE_KEY);
+    this.history = undefined;
   }
 
   private async scheduleTrigger(
@@ -127,35 +202,54 @@ export class DeviceNotifier {
     );
   }
 
-  /** The messages of the first plan after a sign-in count as seen. */
-  private async readHistory(plan: NotificationPlan): Promise<History> {
-    const [entry] = await this.storage.readEntries(STORAGE_KEY);
-    return entry
-      ? JSON.parse(entry[1])
-      : { triggerTimes: {}, messageTimes: getMessageTimes(plan) };
+  private async loadHistory(now: number): Promise<History | undefined> {
+    if (!this.history) {
+      const [entry] = await this.storage.readEntries(STORAGE_KEY);
+      this.history ??= entry && {
+        ...createHistory(now),
+        ...JSON.parse(entry[1]),
+      };
+    }
+    return this.history;
   }
 
   private writeHistory(
     history: History,
     plan: NotificationPlan,
   ): Promise<void> {
-    const removeExpiredTimes = (times: InstantsById) =>
-      Object.fromEntries(
-        Object.entries(times).filter(
-          ([, time]) => time > plan.now - HISTORY_RETENTION_MS,
-        ),
-      );
-    const updatedHistory: History = {
-      triggerTimes: removeExpiredTimes(history.triggerTimes),
-      messageTimes: removeExpiredTimes({
-        ...getMessageTimes(plan),
-        ...history.messageTimes,
-      }),
-    };
-    return this.storage.writeEntries([
-      [STORAGE_KEY, JSON.stringify(updatedHistory)],
-    ]);
+    // Without permission the system shows nothing, so no time is kept.
+    const minTime =
+      plan.permission.status === 'granted'
+        ? Math.min(plan.now, history.reportedAt) - HISTORY_RETENTION_MS
+        : Infinity;
+    history.triggerTimes = filterTimes(history.triggerTimes, minTime);
+    history.displayTimes = filterTimes(history.displayTimes, minTime);
+    history.messageTimes = filterTimes(
+      { ...getMessageTimes(plan), ...history.messageTimes },
+      plan.now - HISTORY_RETENTION_MS,
+    );
+    this.history = history;
+    return this.storage.writeEntries([[STORAGE_KEY, JSON.stringify(history)]]);
   }
+}
+
+function createHistory(now: number): History {
+  return {
+    triggerTimes: {},
+    messageTimes: {},
+    displayTimes: {},
+    reportedAt: now,
+  };
+}
+
+function isDue(fireAt: number, now: number): boolean {
+  return fireAt < now + TRIGGER_RESOLUTION_MS;
+}
+
+function filterTimes(times: InstantsById, minTime: number): InstantsById {
+  return Object.fromEntries(
+    Object.entries(times).filter(([, time]) => time > minTime),
+  );
 }
 
 function getMessageTimes({ messages, now }: NotificationPlan): InstantsById {
@@ -163,14 +257,14 @@ function getMessageTimes({ messages, now }: NotificationPlan): InstantsById {
 }
 
 /** Keeps the last few updates, and one reminder per occurrence. */
-function limitNotifications(
-  notifications: DeviceNotification[],
-): DeviceNotification[] {
-  const updates = notifications.filter(({ occurrence }) => !occurrence);
+function limitMessages(messages: ServerMessage[]): ServerMessage[] {
+  const updates = messages.filter(
+    ({ notification }) => !notification.occurrence,
+  );
   const remindersById = new Map(
-    notifications
-      .filter(({ occurrence }) => occurrence)
-      .map(notification => [notification.id, notification]),
+    messages
+      .filter(({ notification }) => notification.occurrence)
+      .map(message => [message.notification.id, message]),
   );
   return [...updates.slice(-MAX_UPDATE_COUNT), ...remindersById.values()];
 }

@@ -1,6 +1,9 @@
 import type { ApiClient } from '../api/ApiClient';
 import { getBackoffDelayMs } from '../backoff';
 
+export const HEARTBEAT_INTERVAL_MS = 30_000;
+export const RESPONSE_TIMEOUT_MS = 10_000;
+
 interface SocketListeners<Event> {
   /** Receives `ready` after each connection, and then the server's events. */
   onEvent(event: Event | { type: 'ready' }): void;
@@ -21,24 +24,56 @@ export function openSocket<Event extends { type: string }>(
 ): Socket {
   let socket: WebSocket;
   let failureCount = 0;
-  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Runs the next heartbeat, its timeout or the next connection attempt. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
 
   function connectSocket(): void {
+    clearTimeout(timer);
     socket = new WebSocket(api.baseUrl.replace(/^http/, 'ws') + path);
     socket.onopen = () => socket.send(JSON.stringify({ token: api.token }));
     socket.onmessage = message => {
       failureCount = 0;
-      listeners.onEvent(JSON.parse(message.data));
+      setTimer(checkConnection, HEARTBEAT_INTERVAL_MS);
+      const event = JSON.parse(message.data);
+      if (event.type !== 'pong') {
+        listeners.onEvent(event);
+      }
     };
-    socket.onclose = () => {
-      reconnectTimer = setTimeout(
-        connectSocket,
-        getBackoffDelayMs(failureCount++),
-      );
-      listeners.onDisconnect();
-    };
+    socket.onclose = handleDisconnect;
   }
 
+  function closeSocket(): void {
+    clearTimeout(timer);
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  }
+
+  function handleDisconnect(): void {
+    closeSocket();
+    setTimer(connectSocket, getBackoffDelayMs(failureCount++));
+    listeners.onDisconnect();
+  }
+
+  /** Tests the connection, or retries it, now. */
+  function checkConnection(): void {
+    switch (socket.readyState) {
+      case WebSocket.OPEN:
+        setTimer(handleDisconnect, RESPONSE_TIMEOUT_MS);
+        return socket.send('ping');
+      case WebSocket.CONNECTING:
+        return setTimer(handleDisconnect, RESPONSE_TIMEOUT_MS);
+      default:
+        return connectSocket();
+    }
+  }
+
+  api.socketChecks.add(checkConnection);
   connectSocket();
   return {
     send(message) {
@@ -47,10 +82,8 @@ export function openSocket<Event extends { type: string }>(
       }
     },
     close() {
-      clearTimeout(reconnectTimer);
-      socket.onmessage = null;
-      socket.onclose = null;
-      socket.close();
+      api.socketChecks.delete(checkConnection);
+      closeSocket();
     },
   };
 }

@@ -1,5 +1,7 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pill from 'lucide-react-native/icons/pill';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
@@ -36,6 +38,28 @@ export function NotificationScene() {
         tone="warning"
         title="Electricity bill"
         subtitle="Due tomorrow"
+      />
+    </>
+  );
+}
+
+export function AlarmScene() {
+  return (
+    <>
+      <LogoTile icon={AlarmClock} />
+      <SceneCard
+        side="left"
+        icon={Pill}
+        tone="purple"
+        title="Morning tablets"
+        subtitle="Right on time"
+      />
+      <SceneCard
+        side="right"
+        icon={BellRing}
+        tone="accent"
+        title="Leave for the train"
+        subtitle="Not a minute late"
       />
     </>
   );

@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { FloatingButton, RecordList, SearchField } from '@/components';
 import { GroupedRow } from '@/components/CardSegment';
+import { ImportContactsButton } from '@/components/contacts/AddressBookButton';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectClients } from '@/redux/teams/business';
 import { searchContacts } from '@/text/contacts';
@@ -55,6 +56,7 @@ export function ClientsTab({
             onChangeText={setQuery}
           />
         )}
+        {query === '' && <ImportContactsButton areClients />}
       </RecordList>
       <FloatingButton icon={UserPlus} label="New client" onPress={addClient} />
     </>

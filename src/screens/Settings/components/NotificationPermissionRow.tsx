@@ -1,39 +1,29 @@
-import Bell from 'lucide-react-native/icons/bell';
-import { Icon, ListRow, type ListRowProps } from '@/components';
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { Icon, ListRow } from '@/components';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import type { NotificationPermission } from '@/platform/notifications';
 
 export function NotificationPermissionRow() {
-  const permission = useNotificationPermission();
+  const navigation = useNavigation();
+  const problem = describeProblem(useNotificationPermission());
   return (
     <ListRow
-      title="Notifications"
-      {...describePermission(permission)}
-      leading={<Icon icon={Bell} />}
-      onPress={permission.changePermission}
+      title="Will my reminders ring?"
+      subtitle={problem ?? 'Check this phone’s settings'}
+      leading={<Icon icon={BellRing} color={problem ? 'warning' : undefined} />}
+      hasChevron
+      onPress={() => navigation.navigate('Ringing')}
     />
   );
 }
 
-function describePermission({
+function describeProblem({
   status,
   allowsExactAlarms,
-}: NotificationPermission): Pick<
-  ListRowProps,
-  'subtitle' | 'value' | 'valueColor'
-> {
+}: NotificationPermission): string | null {
   if (status !== 'granted') {
-    return {
-      subtitle: 'Tap to allow them',
-      value: 'Off',
-      valueColor: 'warning',
-    };
+    return 'Notifications are off';
   }
-  return allowsExactAlarms
-    ? { value: 'On' }
-    : {
-        subtitle: 'Tap to allow “Alarms & reminders”',
-        value: 'May be late',
-        valueColor: 'warning',
-      };
+  return allowsExactAlarms ? null : 'Notifications may be late';
 }

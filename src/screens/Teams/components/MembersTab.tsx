@@ -14,7 +14,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { setTeamMembership } from '@/redux/teams/teams';
+import { setTeamMembership, updateTeam } from '@/redux/teams/teams';
 import type { Contact } from '@/services/api/types';
 import { FULL_TEAM_MESSAGE } from '@/text/teams';
 import type { TeamTabProps } from './teamTab';
@@ -25,12 +25,19 @@ export function MembersTab({ team, members, header }: TeamTabProps) {
   const picker = useDisclosure();
   const memberIds = members.map(member => member.id);
 
-  function toggleMember(contactId: string): void {
-    const isMember = memberIds.includes(contactId);
-    if (isMember || members.length < MAX_MEMBER_COUNT) {
-      dispatch(setTeamMembership(team.id, contactId, !isMember));
+  function addMembers(contactIds: string[]): void {
+    if (members.length + contactIds.length <= MAX_MEMBER_COUNT) {
+      dispatch(updateTeam(team.id, { member_ids: { add: contactIds } }));
     } else {
       showToast(FULL_TEAM_MESSAGE);
+    }
+  }
+
+  function toggleMember(contactId: string): void {
+    if (memberIds.includes(contactId)) {
+      dispatch(setTeamMembership(team.id, contactId, false));
+    } else {
+      addMembers([contactId]);
     }
   }
 
@@ -78,6 +85,7 @@ export function MembersTab({ team, members, header }: TeamTabProps) {
         title="Who is in the team?"
         selectedIds={memberIds}
         onToggle={toggleMember}
+        onAddSeveral={addMembers}
       />
     </>
   );

@@ -1,0 +1,203 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BookLock from 'lucide-react-native/icons/book-lock';
+import BookUser from 'lucide-react-native/icons/book-user';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Avatar,
+  Banner,
+  Button,
+  ChoiceRow,
+  EmptyState,
+  SearchField,
+  Sheet,
+  Skeleton,
+  Text,
+} from '..';
+import { formatAddress } from '@/domain/addresses';
+import { toggleItem } from '@/domain/collections';
+import {
+  listContactCandidates,
+  type ContactCandidate,
+} from '@/forms/contactCandidates';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import type {
+  AddressBookContents,
+  AddressBookEntry,
+} from '@/platform/addressBook';
+import { contactSelectors } from '@/redux/contacts/contacts';
+import { searchContacts } from '@/text/contacts';
+import { formatCount, joinDetails } from '@/text/phrases';
+import { GUTTER } from '@/theme';
+
+interface ChoiceProps {
+  allowsSeveral?: boolean;
+  onChoose(candidates: ContactCandidate[]): void;
+}
+
+/** Lists the phone's contacts. It saves nothing itself. */
+export function AddressBookSheet({
+  allowsSeveral,
+  onChoose,
+  onClose,
+}: ChoiceProps & { onClose(): void }) {
+  const { addressBook } = useServices().platform;
+  const [contents, setContents] = useState<AddressBookContents>();
+  const hasChosenRef = useRef(false);
+  const loading = useRequest(async () =>
+    setContents(await addressBook.readEntries()),
+  );
+  const loadEntries = useEffectEvent(loading.run);
+  useEffect(() => {
+    loadEntries();
+  }, []);
+
+  function openSettings(): void {
+    onClose();
+    addressBook.openPermissionSettings();
+  }
+
+  function chooseCandidates(candidates: ContactCandidate[]): void {
+    // The rows can still be tapped during the closing animation.
+    if (!hasChosenRef.current) {
+      hasChosenRef.current = true;
+      onClose();
+      onChoose(candidates);
+    }
+  }
+
+  function renderContent() {
+    if (loading.errorMessage) {
+      return (
+        <EmptyState
+          icon={BookUser}
+          title="Your contacts didn’t load"
+          message="You can also type a name and number."
+          action={{ label: 'Try again', onPress: loading.run }}
+        />
+      );
+    }
+    if (!contents) {
+      return <Skeleton />;
+    }
+    if (contents.access === 'denied') {
+      return (
+        <EmptyState
+          icon={BookLock}
+          title="Belfry can’t see your contacts"
+          message="Allow it in Settings, or type a name and number instead."
+          action={{ label: 'Open Settings', onPress: openSettings }}
+        />
+      );
+    }
+    return (
+      <>
+        {contents.access === 'limited' && (
+          <Banner
+            tone="blue"
+            icon={BookLock}
+            title="Belfry sees only some contacts"
+            message="Choose more in Settings."
+            onPress={openSettings}
+          />
+        )}
+        <CandidateList
+          entries={contents.entries}
+          allowsSeveral={allowsSeveral}
+          onChoose={chooseCandidates}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Sheet
+      isFullHeight
+      title="Phone contacts"
+      message="Only the people you choose are saved to Belfry."
+      onClose={onClose}
+    >
+      {renderContent()}
+    </Sheet>
+  );
+}
+
+function CandidateList({
+  entries,
+  allowsSeveral,
+  onChoose,
+}: ChoiceProps & { entries: AddressBookEntry[] }) {
+  const { region } = useServices().platform.device;
+  const contacts = useAppSelector(contactSelectors.selectAll);
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, GUTTER);
+  const [query, setQuery] = useState('');
+  const [addresses, setAddresses] = useState<string[]>([]);
+  const candidates = useMemo(
+    () => listContactCandidates(entries, contacts, region),
+    [entries, contacts, region],
+  );
+
+  function renderCandidate({ item }: { item: ContactCandidate }) {
+    return (
+      <ChoiceRow
+        role={allowsSeveral ? 'checkbox' : 'radio'}
+        title={item.name}
+        subtitle={joinDetails(
+          formatAddress(item.address),
+          item.savedContact && `Saved as ${item.savedContact.name}`,
+        )}
+        leading={<Avatar name={item.name} />}
+        isChecked={addresses.includes(item.address)}
+        onPress={() =>
+          allowsSeveral
+            ? setAddresses(toggleItem(addresses, item.address))
+            : onChoose([item])
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label="Search phone contacts"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <BottomSheetFlatList
+        data={searchContacts(candidates, query)}
+        keyExtractor={({ address }: ContactCandidate) => address}
+        renderItem={renderCandidate}
+        ListEmptyComponent={
+          <Text color="muted">
+            {query
+              ? 'Nobody matches your search.'
+              : 'Nobody here has a phone number or an e-mail address.'}
+          </Text>
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingBottom: allowsSeveral ? 0 : bottomInset,
+        }}
+      />
+      {allowsSeveral && (
+        <Button
+          label={
+            addresses.length > 0
+              ? `Add ${formatCount(addresses.length, 'person', 'people')}`
+              : 'Choose people to add'
+          }
+          disabled={addresses.length === 0}
+          style={{ marginBottom: bottomInset }}
+          onPress={() =>
+            onChoose(
+              candidates.filter(({ address }) => addresses.includes(address)),
+            )
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { createId } from '@/domain/ids';
+import type { ContactCandidate } from '@/forms/contactCandidates';
+import { createContact, updateContact } from '@/redux/contacts/contacts';
+import { groupWrites } from '@/redux/sync/writeQueue';
+import { useServices } from './useServices';
+import { useAppDispatch } from './useStore';
+
+/** Returns a function that creates the contacts that are not saved yet, and returns the ids of all. */
+export function useSaveContactCandidates({ areClients = false } = {}): (
+  candidates: ContactCandidate[],
+) => string[] {
+  const { device } = useServices().platform;
+  const dispatch = useAppDispatch();
+
+  function saveCandidate({
+    name,
+    phone,
+    email,
+    savedContact,
+  }: ContactCandidate): string {
+    const id = savedContact?.id ?? createId();
+    if (!savedContact) {
+      dispatch(
+        createContact({
+          id,
+          name,
+          phone,
+          email,
+          time_zone: device.getTimeZone(),
+          is_client: areClients,
+        }),
+      );
+    } else if (areClients && !savedContact.is_client) {
+      dispatch(updateContact(id, { is_client: true }));
+    }
+    return id;
+  }
+
+  return candidates =>
+    dispatch(groupWrites(() => [...new Set(candidates.map(saveCandidate))]));
+}

@@ -1,0 +1,9 @@
+import { Appearance as SystemAppearance } from 'react-native';
+import type { Appearance } from '../appearance';
+
+export const appearance: Appearance = {
+  setColorScheme: colorScheme =>
+    SystemAppearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
+};
