@@ -38,9 +38,7 @@ export function OccurrenceButtons({
         grows
         label={bill ? 'Mark paid' : 'Mark done'}
         onPress={() =>
-          bill
-            ? navigation.navigate('Bills', { billId: bill.id })
-            : markDone()
+          bill ? navigation.navigate('Bills', { billId: bill.id }) : markDone()
         }
       />
       {canSnooze && (

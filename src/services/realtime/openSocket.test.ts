@@ -42,11 +42,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   Object.assign(globalThis, { WebSocket: FakeWebSocket });
   webSockets = [];
-  api = new ApiClient(
-    'http://localhost',
-    new MemoryImageStore(),
-    jest.fn(),
-  );
+  api = new ApiClient('http://localhost', new MemoryImageStore(), jest.fn());
   socket = openSocket(api, '/sync/events', listeners);
   webSockets[0]!.onmessage?.({ data: '{"type":"ready"}' });
   jest.clearAllMocks();

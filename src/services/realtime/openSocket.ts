@@ -69,6 +69,7 @@ export function openSocket<Event extends { type: string }>(
       case WebSocket.CONNECTING:
         return setTimer(handleDisconnect, RESPONSE_TIMEOUT_MS);
       default:
+        closeSocket();
         return connectSocket();
     }
   }
