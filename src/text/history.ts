@@ -1,5 +1,7 @@
+import { groupBy } from '@/domain/collections';
 import {
   HISTORY_DAY_COUNT,
+  type HistoryEntry,
   type NamedRowKey,
 } from '@/domain/reminders/history';
 import type { ConfirmationRate } from '@/domain/reminders/outcomes';
@@ -7,6 +9,7 @@ import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { countDays, getRepeatEnd } from '@/domain/repeatEnd';
 import { getLocalDate } from '@/domain/time';
 import { formatClockTime, formatDateInSentence } from './dates';
+import { formatList } from './phrases';
 import { describeReminderRepeat } from './repeatRules';
 
 const ROW_LABELS: Record<NamedRowKey, string> = {
@@ -56,4 +59,37 @@ export function describePauseEnd(
   return endAt === Infinity
     ? 'until you resume'
     : `until ${formatDateInSentence(getLocalDate(endAt, timeZone), getLocalDate(now, timeZone))}`;
+}
+
+const OUTCOME_TEXTS: Record<HistoryEntry['kind'], string> = {
+  confirmed: 'confirmed',
+  late: 'confirmed late',
+  missed: 'missed',
+  not_sent: 'not sent',
+  pending: 'not confirmed yet',
+  paused: 'paused',
+  skipped: 'skipped',
+};
+
+function describeEntryOutcome(
+  { kind, item, delivery }: HistoryEntry,
+  now: number,
+): string {
+  if (delivery?.status === 'stopped') {
+    return 'marked done for them';
+  }
+  return kind === 'pending' && item.scheduledAt > now
+    ? 'still to come'
+    : OUTCOME_TEXTS[kind];
+}
+
+/** Returns text such as "1 confirmed and 2 still to come". */
+export function describeOutcomeCounts(
+  entries: HistoryEntry[],
+  now: number,
+): string {
+  const groups = groupBy(entries, entry => describeEntryOutcome(entry, now));
+  return formatList(
+    [...groups].map(([text, group]) => `${group.length} ${text}`),
+  );
 }

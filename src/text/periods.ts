@@ -1,3 +1,4 @@
+import { getHoursInterval, type Hours } from '@/domain/calendar/hours';
 import {
   getMonthRange,
   getWeekRange,
@@ -9,9 +10,11 @@ import type { Schemas } from '@/services/api/types';
 import {
   formatDateInSentence,
   formatRelativeDate,
+  formatTime,
   hasRelativeName,
 } from './dates';
 import { formatMonthName } from './expenses';
+import { joinWords } from './phrases';
 
 export type Period = Schemas['QueryPeriod'];
 
@@ -55,5 +58,37 @@ export function describePeriod(
   );
   return (
     week?.name ?? `from ${describeDay(first_day)} to ${describeDay(last_day)}`
+  );
+}
+
+/** Returns "at 15:00", "before 12:00", "from 17:00" or "between 14:00 and 16:00". */
+export function describeHours(hours: Hours, date: string): string {
+  const { startAt, endAt } = getHoursInterval(date, hours);
+  if (hours.start_time === hours.end_time) {
+    return `at ${formatTime(startAt)}`;
+  }
+  if (hours.end_time === '23:59') {
+    return `from ${formatTime(startAt)}`;
+  }
+  return hours.start_time === '00:00'
+    ? `before ${formatTime(endAt)}`
+    : `between ${formatTime(startAt)} and ${formatTime(endAt)}`;
+}
+
+interface ItemFilter {
+  period: Period | null;
+  hours: Hours | null;
+  search_text?: string | null;
+}
+
+/** Returns the end of a sentence, such as "tomorrow before 12:00 matching “dentist”". */
+export function describeFilter(
+  { period, hours, search_text }: ItemFilter,
+  today: string,
+): string {
+  return joinWords(
+    period && describePeriod(period, today),
+    hours && describeHours(hours, today),
+    search_text && `matching “${search_text}”`,
   );
 }

@@ -34,6 +34,13 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the non-empty parts of a sentence. */
+export function joinWords(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' ');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

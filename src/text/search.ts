@@ -53,3 +53,14 @@ export function filterByQuery<Item>(
     return words.every(word => text.includes(word));
   });
 }
+
+/** Returns whether `text` has every word of `query`, singular or plural: "rent" is not in "parents". */
+export function hasWholeWords(text: string, query: string): boolean {
+  const splitStems = (words: string) =>
+    normalizeText(words)
+      .split(/[\s,.;:!?()"/&+-]+/)
+      .filter(Boolean)
+      .map(word => word.replace(/(?:'s|e?s|e)$/, ''));
+  const stems = splitStems(text);
+  return splitStems(query).every(stem => stems.includes(stem));
+}

@@ -166,6 +166,7 @@ class RepaymentCard(BaseCard):
     space_id: UUID
     from_member_id: UUID
     to_member_id: UUID
+    is_payer_stated: bool = Field(description="If false, the payer is whichever of the two owes the other.")
     amount: PositiveAmount | None = Field(description="In the space's minor units. Null is the whole debt.")
     date: CalendarDate
 

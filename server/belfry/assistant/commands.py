@@ -20,6 +20,7 @@ Detail = Literal[
     "space",
     "team",
     "content",
+    "record",
     "category",
     "repeat",
     "unused_words",
@@ -33,6 +34,7 @@ class Intent(StrEnum):
     CREATE_NOTE = "create_note"
     ADD_EXPENSE = "add_expense"
     DRAFT_TEAM_ALERT = "draft_team_alert"
+    CHANGE_RECORD = "change_record"
     QUERY = "query"
     UNSUPPORTED = "unsupported"
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from belfry.accounts.models import User
 from belfry.ai.context import NamedRecord, PastExpense
 from belfry.ai.dates.context import DateContext
+from belfry.assistant.changes.record_loader import load_saved_records
 from belfry.assistant.context import KnownContact, KnownSpace, UserContext
 from belfry.contacts.models import Contact
 from belfry.money.expenses.models import Category, Expense
@@ -100,4 +101,5 @@ def load_user_context(session: Session, user: User, dates: DateContext) -> UserC
         teams=_load_teams(session, user.id),
         spaces=_load_spaces(session, user.id),
         expense_history=load_expense_history(session, user.id),
+        saved_records=load_saved_records(session, user.id, dates.now),
     )

@@ -8,8 +8,10 @@ from pydantic import ValidationError
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.text import normalize_punctuation
-from belfry.assistant.alert_cards import build_alert_card
+from belfry.assistant.alerts.builder import build_alert_card, is_alert_command
 from belfry.assistant.cards import Card
+from belfry.assistant.changes.builder import read_change_cards
+from belfry.assistant.changes.verbs import split_changes
 from belfry.assistant.commands import Command, Intent, MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.builders import build_new_cards
@@ -17,11 +19,12 @@ from belfry.assistant.follow_ups.amendments import AMENDMENT_OPENING_PATTERN, am
 from belfry.assistant.follow_ups.answers import apply_answer
 from belfry.assistant.follow_ups.conversions import find_conversion
 from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
-from belfry.assistant.parsing.intents import classify_command, create_intent_classifier
+from belfry.assistant.parsing.intents import Classification, classify_command, create_intent_classifier
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.unused_words import check_unused_words
 from belfry.assistant.queries import Query
-from belfry.assistant.query_builder import build_query, refine_query
+from belfry.assistant.questions.builder import build_queries, refine_query
+from belfry.assistant.questions.kinds import find_query_kind
 from belfry.assistant.replies import ReplyBuilder
 from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 
@@ -125,9 +128,8 @@ class Interpreter:
         return ReplyBuilder(["Sorry, I didn't catch that."], question=question)
 
     def _run_message(self, message: str, context: UserContext) -> ReplyBuilder:
-        return self._run_commands(
-            [Command(text=clause, answers={}) for clause in split_clauses(message)], context
-        )
+        texts = [text for clause in split_clauses(message) for text in split_changes(clause)]
+        return self._run_commands([Command(text=text, answers={}) for text in texts], context)
 
     def _run_commands(self, commands: list[Command], context: UserContext) -> ReplyBuilder:
         if len(commands) > MAX_COMMAND_COUNT:
@@ -149,20 +151,30 @@ class Interpreter:
         return reply
 
     def _run_command(self, command: Command, context: UserContext, reply: ReplyBuilder) -> None:
-        classification = classify_command(command, context, self._classifier)
-        reply.intents.append(classification.intent)
         state = ParseState(command, context)
         cards: Sequence[Card] = []
         queries: Sequence[Query] = []
+        # The classifier's examples cannot know this user's teams, people and records.
+        if is_alert_command(command.text, context):
+            classification = Classification(Intent.DRAFT_TEAM_ALERT, "")
+        elif query_kind := find_query_kind(state):
+            classification = Classification(Intent.QUERY, query_kind)
+        elif cards := read_change_cards(state):
+            classification = Classification(Intent.CHANGE_RECORD, "")
+        else:
+            classification = classify_command(command, context, self._classifier)
+        reply.intents.append(classification.intent)
         match classification.intent:
+            case Intent.CHANGE_RECORD:
+                pass
             case Intent.UNSUPPORTED:
                 raise UnsupportedCommandError(f"I can't do that. {CAPABILITIES}")
             case Intent.QUERY:
-                text = state.claim_title()
-                queries = [build_query(text, classification.query_kind, context, self._category_proposer)]
+                queries = build_queries(
+                    find_query_kind(state, is_question=True) or classification.query_kind, state
+                )
             case Intent.DRAFT_TEAM_ALERT:
-                state.claim_title()
-                cards = [build_alert_card(command, context)]
+                cards = [build_alert_card(state)]
             case _:
                 cards = build_new_cards(classification.intent, state, self._category_proposer)
         check_unused_words(state)

@@ -13,7 +13,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
 from belfry.core.pauses import Pausable
 from belfry.core.recurrence import Schedule
-from belfry.reminders.schedules.reminder_schedule import OwnSchedule, ReminderSchedule
+from belfry.reminders.schedules.reminder_schedule import OwnSchedule
 
 
 class SourceKind(StrEnum):
@@ -93,7 +93,7 @@ class Reminder(Pausable, OwnedRecord):
     owner: Mapped[User] = relationship(lazy="raise")
 
     @property
-    def own_schedule(self) -> ReminderSchedule:
+    def own_schedule(self) -> OwnSchedule:
         """Ignores `lead`; `load_schedule` does not."""
         times_by_slot = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in self.times_of_day}
         return OwnSchedule(Schedule(self.due_at, self.time_zone, self.repeat_rule, times_by_slot))

@@ -142,3 +142,33 @@ def test_server_without_the_encoder_reports_it(account, settings):
     response = account.post("/ai/assistant", {"message": "what's on today", **LOCALIZATION})
 
     assert (response.status_code, response.json()["code"]) == (503, "ai_unavailable")
+
+
+@pytest.mark.parametrize(
+    ("path", "fields"),
+    [
+        ("/tasks", {"title": "Piano"}),
+        ("/habits", {"name": "Piano", "start_date": "2027-01-01"}),
+        (
+            "/reminders",
+            {"title": "Piano", "due_at": "2027-01-20T09:00:00Z", "time_zone": "UTC", "channels": ["push"]},
+        ),
+        (
+            "/events",
+            {
+                "title": "Piano",
+                "start_at": "2027-01-20T09:00:00Z",
+                "end_at": "2027-01-20T10:00:00Z",
+                "time_zone": "UTC",
+            },
+        ),
+    ],
+)
+def test_change_card_names_the_saved_record_and_writes_nothing(account, runtime, path, fields):
+    record_id = account.create_record(path, **fields)
+    rows_before = read_all_rows(runtime)
+
+    [card] = send_message(account, "delete piano")["cards"]
+
+    assert card["target_id"] == record_id
+    assert read_all_rows(runtime) == rows_before

@@ -181,7 +181,7 @@ def test_follow_up_changes_one_part_of_a_spending_query(
     [query] = conversation.send_message(message).queries
 
     assert query.period.first_day.isoformat() == expected_first_day
-    assert query.category_id == get_category_id(PERSONAL, expected_category)
+    assert query.included.category_names == [expected_category]
 
 
 def test_follow_up_to_a_query_does_not_amend_an_earlier_card(conversation):

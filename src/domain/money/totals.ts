@@ -24,19 +24,6 @@ export function sumExpenses(expenses: readonly Expense[]): number {
   return sumAmounts(expenses.map(expense => expense.base_amount));
 }
 
-export function sumMemberShares(
-  expenses: readonly Expense[],
-  memberId: string | undefined,
-): number {
-  return sumAmounts(
-    expenses.map(
-      expense =>
-        expense.shares.find(share => share.member_id === memberId)
-          ?.base_amount ?? 0,
-    ),
-  );
-}
-
 /** Returns a total for each category that has expenses, largest first. */
 export function listCategoryTotals(
   expenses: readonly Expense[],

@@ -31,7 +31,7 @@ export interface Turn {
   reply: AssistantReply | null;
 }
 
-interface AssistantState {
+export interface AssistantState {
   turns: Turn[];
   /** By card id. A card without an entry is open. */
   cardStatuses: Record<string, CardStatus>;

@@ -113,3 +113,29 @@ test('a corrupt conversation does not prevent the start', async () => {
 
   expect(store.getState().session.userId).toBe(TEST_USER.id);
 });
+
+test('a conversation of version 1 keeps its cards and drops its answers', async () => {
+  const turns = [
+    { id: 'card', message: 'note', reply: buildReply({ cards: [CARD] }) },
+    {
+      id: 'query',
+      message: 'spending',
+      reply: {
+        ...buildReply(),
+        queries: [{ kind: 'spending', space_id: 'a' }],
+      },
+    },
+  ];
+  await jest.advanceTimersByTimeAsync(0);
+  await platform.storage.deleteEntries('conversation:');
+  await platform.storage.writeEntries([
+    [
+      `conversation:${TEST_USER.id}:v1`,
+      JSON.stringify({ turns, cardStatuses: {}, typedText: '' }),
+    ],
+  ]);
+
+  await restartProcess();
+
+  expect(store.getState().assistant.turns).toEqual([turns[0]]);
+});

@@ -35,6 +35,9 @@ function listTitles(
     item_kind: null,
     search_text: null,
     is_overdue_only: false,
+    hours: null,
+    position: null,
+    is_to_do_list: false,
     ...fields,
   } as const;
   return selectAgendaEntries(state, query, TEST_NOW).map(entry => entry.title);
@@ -98,4 +101,32 @@ describe('a daily event that has ended for today', () => {
 
     expect(listTitles({ period }, state)).toHaveLength(28);
   });
+});
+
+test('a to-do list starts with the tasks that are overdue', () => {
+  const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
+
+  expect(listTitles({ period, is_to_do_list: true })).toEqual([
+    'Overdue',
+    'Due earlier today',
+    'Tablets',
+  ]);
+});
+
+test.each([
+  ['first', 'Breakfast'],
+  ['next', 'Dentist'],
+  ['previous', 'Breakfast'],
+] as const)('the %s event of today is %s', (position, expectedTitle) => {
+  const breakfast = buildEvent({
+    title: 'Breakfast',
+    start_at: '2027-01-08T07:00:00Z',
+    end_at: '2027-01-08T08:00:00Z',
+  });
+  const state = createTestStore({
+    events: [breakfast, buildEvent()],
+  }).getState();
+  const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
+
+  expect(listTitles({ period, position }, state)).toEqual([expectedTitle]);
 });

@@ -11,6 +11,7 @@ import {
 } from '@/redux/calendar/sources/reminders';
 import { selectCalendarItems } from '@/redux/calendar/calendarItems';
 import { createDateRange, DAYS_PER_WEEK } from '@/domain/calendar/dateRanges';
+import { intersectsHours } from '@/domain/calendar/hours';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { listOverdueTasks, listUndatedTasks } from '@/domain/tasks/sections';
 import { getDueDate, type Task } from '@/domain/tasks/task';
@@ -65,6 +66,12 @@ function selectDatedItems(
   return selectItems(state, createCalendarQuery(firstDate, lastDate));
 }
 
+/** Returns the overdue tasks that were due before `date`. */
+function listEarlierTasks(tasks: Task[], date: string, now: number): Task[] {
+  const overdueTasks = listOverdueTasks(tasks, now);
+  return overdueTasks.filter(task => getDueDate(task)! < date);
+}
+
 function listOpenEntries(
   items: CalendarItem[],
   tasks: Task[],
@@ -85,7 +92,42 @@ function listOpenEntries(
   ];
 }
 
-/** Takes `(state, query, now)` and returns the entries in order of time. Only a past period includes done items. */
+/** A first, last, next or previous item is one with a time, if there is any. */
+function pickByPosition(
+  entries: AgendaEntry[],
+  position: AgendaQuery['position'],
+  now: number,
+): AgendaEntry[] {
+  const timedItems = entries
+    .filter(isCalendarItem)
+    .filter(item => !item.isAllDay);
+  const items = timedItems.length > 0 ? timedItems : entries;
+  const hasStarted = (entry: AgendaEntry) =>
+    isCalendarItem(entry) && !entry.isAllDay && entry.startAt < now;
+  switch (position) {
+    case null:
+      return entries;
+    case 'first':
+      return items.slice(0, 1);
+    case 'last':
+      return items.slice(-1);
+    case 'next':
+      return items.filter(entry => !hasStarted(entry)).slice(0, 1);
+    case 'previous':
+      return entries
+        .filter(entry => isCalendarItem(entry) && entry.startAt < now)
+        .slice(-1);
+  }
+}
+
+/** An event's caption names its client or team, and its location. */
+function getSearchableText(entry: AgendaEntry): string {
+  return isCalendarItem(entry) && entry.kind === 'event'
+    ? `${entry.title} ${entry.caption}`
+    : entry.title;
+}
+
+/** Takes `(state, query, now)` and returns the entries in order of time. Only a past period or a search includes done items. */
 export const selectAgendaEntries = createSelector(
   [
     selectDatedItems,
@@ -93,27 +135,31 @@ export const selectAgendaEntries = createSelector(
     (_state: RootState, query: AgendaQuery) => query,
     (_state: RootState, _query: AgendaQuery, now: number) => now,
   ],
-  (
-    items,
-    tasks,
-    { period, item_kind, search_text, is_overdue_only },
-    now,
-  ): AgendaEntry[] => {
-    if (is_overdue_only) {
+  (items, tasks, query, now): AgendaEntry[] => {
+    const { period, hours, item_kind, search_text } = query;
+    if (query.is_overdue_only) {
       return listOverdueTasks(tasks, now);
     }
-    const isPastPeriod = period && period.last_day < getLocalDate(now);
+    const includesDone =
+      period && (period.last_day < getLocalDate(now) || search_text);
+    const overdueTasks =
+      period && query.is_to_do_list
+        ? listEarlierTasks(tasks, period.first_day, now)
+        : [];
     const entries: AgendaEntry[] = period
-      ? items.filter(item => isPastPeriod || !item.isDone)
+      ? [...overdueTasks, ...items.filter(item => includesDone || !item.isDone)]
       : listOpenEntries(items, tasks, now);
-    return filterByQuery(
-      entries.filter(
+    const matches = entries
+      .filter(
         entry =>
           !item_kind ||
           item_kind === (isCalendarItem(entry) ? entry.kind : 'task'),
-      ),
-      search_text ?? '',
-      entry => entry.title,
+      )
+      .filter(entry => !isCalendarItem(entry) || intersectsHours(entry, hours));
+    return pickByPosition(
+      filterByQuery(matches, search_text ?? '', getSearchableText),
+      query.position,
+      now,
     );
   },
   { memoizeOptions: CACHE_OPTIONS, argsMemoizeOptions: CACHE_OPTIONS },

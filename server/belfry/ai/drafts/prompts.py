@@ -83,6 +83,14 @@ def find_unknown_addressee(text: str) -> Addressee | None:
     return Addressee(verb.start(), name.span(), []) if verb and name else None
 
 
+def is_explicit_instruction(text: str, addressee: Addressee) -> bool:
+    """False for "give everyone a copy" and "update the team calendar", which address nobody."""
+    return bool(
+        compile_words(SPEECH_VERB).match(text, addressee.verb_start)
+        or EXPLICIT_CONNECTOR_PATTERN.match(text, addressee.span[1])
+    )
+
+
 def _skip_match(pattern: re.Pattern[str], text: str, offset: int) -> int:
     match = pattern.match(text, offset)
     return match.end() if match else offset
@@ -121,14 +129,10 @@ def read_prompt(prompt: str, team_name: str) -> str:
     """Return what a prompt of the alert composer says, without an opening such as "tell everyone that"."""
     text = normalize_punctuation(prompt)
     addressee = find_addressee(text, [NamedRecord(uuid4(), team_name)])
-    # "Give everyone a copy" and "update the team calendar" are messages, not instructions.
     is_instruction = (
         addressee
         and addressee.verb_start == _skip_match(POLITE_OPENING_PATTERN, text, 0)
-        and (
-            compile_words(SPEECH_VERB).match(text, addressee.verb_start)
-            or EXPLICIT_CONNECTOR_PATTERN.match(text, addressee.span[1])
-        )
+        and is_explicit_instruction(text, addressee)
     )
     content = extract_content(text, find_instruction_end(text, addressee if is_instruction else None))
     if not any(character.isalnum() for character in content):

@@ -10,16 +10,19 @@ from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.names import find_mentioned_records, match_name
 from belfry.ai.text import build_title, compile_words, extract_match, mask_matches, mask_spans
-from belfry.assistant.alert_cards import TONE_PATTERN, find_tone
+from belfry.assistant.alerts.builder import TONE_PATTERN, find_tone
 from belfry.assistant.cards import (
     Card,
+    ChangeCard,
     EventCard,
     ExpenseCard,
     NoteCard,
     ReminderCard,
+    RepaymentCard,
     TaskCard,
     TeamAlertCard,
 )
+from belfry.assistant.changes.amendments import read_change_amendment
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.expenses import extract_expense_date
 from belfry.assistant.creation.notes import build_checklist
@@ -183,6 +186,8 @@ def _read_changes(card: Card, message: str, context: UserContext) -> tuple[Chang
             return _read_expense_changes(card, text, context)
         case TeamAlertCard():
             return _read_alert_changes(card, text, context)
+        case ChangeCard() | RepaymentCard():
+            return read_change_amendment(card, text, context)
         case _:
             return {}, text
 

@@ -127,14 +127,15 @@ export function planEventChange(
   };
   const questions = { occurrence, date: getLocalDate(saved.startAt) };
 
-  if (card.action === 'delete') {
+  if (card.action !== 'move') {
+    const scopes = listEditScopes(series, occurrence);
     return {
       ...subject,
       after: attendeeName ? 'Cancelled' : 'Deleted',
       eventQuestions: {
         ...questions,
         action: 'delete',
-        scopes: listEditScopes(series, occurrence),
+        scopes: card.action === 'skip' ? scopes.slice(0, 1) : scopes,
         confirmsCancellation: isAnnounced,
       },
       buildAction: scope => deleteEventDates(occurrence, scope),

@@ -1,4 +1,5 @@
 import type { RootState } from '@/app/store';
+import { isTimeInHours } from '@/domain/calendar/hours';
 import { getOccurrenceId } from '@/domain/reminders/occurrences';
 import {
   getItemExpiryTime,
@@ -50,7 +51,7 @@ import {
   type Refusal,
 } from './changePlan';
 import { planPauseChange } from './pauseChanges';
-import { getOccurrenceKey, isInHours, selectTargetItem } from './reminderItems';
+import { getOccurrenceKey, selectTargetItem } from './reminderItems';
 
 function describeSchedule(reminder: Reminder, now: number): string {
   const isSingle =
@@ -82,7 +83,7 @@ function planScheduleChange(
 
   const saved = createScheduleValues(reminder);
   const [entry, ...otherEntries] = saved.timesOfDay.filter(({ time }) =>
-    isInHours(time, card),
+    isTimeInHours(time, card.hours),
   );
   if (!entry || otherEntries.length > 0) {
     return {

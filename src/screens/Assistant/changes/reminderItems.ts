@@ -1,5 +1,6 @@
 // Finds the occurrence of a reminder that a card means.
 import type { RootState } from '@/app/store';
+import { isTimeInHours } from '@/domain/calendar/hours';
 import { getDayStart } from '@/domain/calendar/dateRanges';
 import { listReminderItemsInInterval } from '@/domain/calendar/reminderOccurrences';
 import { sortByNumber } from '@/domain/collections';
@@ -42,10 +43,6 @@ function findItemByKey(
   return planned && createPlannedItem(reminder, planned);
 }
 
-export function isInHours(time: string, { hours }: ChangeCard): boolean {
-  return !hours || (time >= hours.start_time && time <= hours.end_time);
-}
-
 function listDayItems(
   reminder: Reminder,
   occurrences: Occurrence[],
@@ -60,7 +57,9 @@ function listDayItems(
   return sortByNumber(
     listReminderItemsInInterval(reminder, day, occurrences),
     item => item.dueAt,
-  ).filter(item => isInHours(getLocalTime(item.scheduledAt, zone), card));
+  ).filter(item =>
+    isTimeInHours(getLocalTime(item.scheduledAt, zone), card.hours),
+  );
 }
 
 function isItemOpen({ occurrence }: ReminderItem): boolean {

@@ -7,6 +7,7 @@ import { useStyles } from '../AssistantScreen.styles';
 const SUGGESTED_MESSAGES = [
   'What’s on today?',
   'Who owes me?',
+  'When am I free tomorrow?',
   'Alert a team',
   'What should I do next?',
   'Spending this month',

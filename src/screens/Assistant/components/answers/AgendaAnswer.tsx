@@ -7,9 +7,13 @@ import { TaskRow } from '@/components/tasks/TaskRow';
 import { getDueDate } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatRelativeDate } from '@/text/dates';
-import { describePeriod } from '@/text/periods';
-import { formatCount } from '@/text/phrases';
+import {
+  formatDateInSentence,
+  formatRelativeDate,
+  formatTime,
+} from '@/text/dates';
+import { describeFilter } from '@/text/periods';
+import { formatCount, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/tasks';
 import {
   isCalendarItem,
@@ -18,14 +22,18 @@ import {
 } from '../../agenda';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
+import { OpenHabits } from './HabitsAnswer';
 
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const styles = useStyles();
   const entries = useAppSelector(state =>
     selectAgendaEntries(state, query, now),
   );
-  const { period, item_kind: itemKind, search_text: searchText } = query;
+  const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
+  const overdueCount = period
+    ? entries.filter(entry => !isCalendarItem(entry)).length
+    : 0;
   const isOneDay = period !== null && period.first_day === period.last_day;
 
   function summarizeEntries(): string {
@@ -35,15 +43,30 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
         : 'You have no overdue tasks.';
     }
     const noun = itemKind ?? 'thing';
+    const filterText = describeFilter(query, today);
+    const [entry] = entries;
+    if (position && entry && isCalendarItem(entry)) {
+      const day = formatDateInSentence(getLocalDate(entry.startAt), today);
+      const verb = position === 'previous' ? 'was' : 'is';
+      const subject = joinWords(
+        'Your',
+        position,
+        itemKind ?? 'item',
+        describeFilter(
+          { ...query, period: position === 'previous' ? null : period },
+          today,
+        ),
+      );
+      return `${subject} ${verb} ${entry.title}, ${joinWords(!isOneDay && day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
+    }
     const noneText = itemKind ? `no ${noun}s` : 'nothing';
     const openText = itemKind === 'task' ? 'to do' : 'coming up';
-    const parts = [
+    return `${joinWords(
+      period && period.last_day < today ? 'You had' : 'You have',
       entries.length > 0 ? formatCount(entries.length, noun) : noneText,
-      period ? describePeriod(period, today) : openText,
-      searchText && `matching “${searchText}”`,
-    ];
-    const verb = period && period.last_day < today ? 'had' : 'have';
-    return `You ${verb} ${parts.filter(Boolean).join(' ')}.`;
+      !period && openText,
+      filterText,
+    )}${overdueCount > 0 ? `, including ${formatCount(overdueCount, 'overdue task')}` : ''}.`;
   }
 
   function getSectionTitle(entry: AgendaEntry): string {
@@ -63,7 +86,7 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
       !previousEntry || getSectionTitle(previousEntry) !== sectionTitle;
     return (
       <View key={isCalendarItem(entry) ? getItemKey(entry) : entry.id}>
-        {startsSection && !isOneDay && (
+        {startsSection && (!isOneDay || overdueCount > 0) && (
           <Text variant="label" color="muted" style={styles.sectionTitle}>
             {sectionTitle}
           </Text>
@@ -84,7 +107,12 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
         items={entries}
         renderItem={renderEntry}
       />
-      {(itemKind === 'bill' || query.is_overdue_only) && <OverdueBills />}
+      {query.is_to_do_list && isOneDay && (
+        <OpenHabits date={period.first_day} today={today} />
+      )}
+      {(itemKind === 'bill' ||
+        query.is_overdue_only ||
+        query.is_to_do_list) && <OverdueBills />}
     </>
   );
 }

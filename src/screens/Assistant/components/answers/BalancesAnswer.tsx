@@ -3,6 +3,7 @@ import { Avatar, Button, ListRow, Text } from '@/components';
 import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectDebts } from '@/redux/money/spaceLedger';
 import {
   selectOwnMember,
@@ -10,13 +11,62 @@ import {
   selectSpaceMembers,
 } from '@/redux/money/spaces';
 import { selectOwnBalance } from '@/redux/money/spending';
+import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import type { Schemas } from '@/services/api/types';
+import { formatFeeTotal } from '@/text/attendance';
 import { describeBalance, formatMoney } from '@/text/money';
 import { formatNames } from '@/text/phrases';
 import { createMemberNames, describeDebt } from '@/text/spaces';
 import { AnswerList } from './AnswerList';
 
 export function BalancesAnswer({ query }: { query: Schemas['BalancesQuery'] }) {
+  const namesSpace = query.space_id !== null || query.member_ids.length > 0;
+  const namesContact = query.contact_ids.length > 0;
+  return (
+    <>
+      {(namesSpace || !namesContact) && <SharedDebts query={query} />}
+      {(namesContact || !namesSpace) && (
+        <UnpaidFees contactIds={query.contact_ids} />
+      )}
+    </>
+  );
+}
+
+/** Lists the unpaid fees of `contactIds`, or of every client if it is empty. */
+function UnpaidFees({ contactIds }: { contactIds: string[] }) {
+  const navigation = useNavigation();
+  const feesByClientId = useAppSelector(selectUnpaidFeesByClientId);
+  const contactsById = useAppSelector(selectContactsById);
+  const contacts = (
+    contactIds.length > 0 ? contactIds : [...feesByClientId.keys()]
+  ).flatMap(id => contactsById.get(id) ?? []);
+  const debtors = contacts.filter(({ id }) => feesByClientId.has(id));
+  const names = formatNames(
+    (debtors.length > 0 ? debtors : contacts).map(({ name }) => name),
+  );
+  return (
+    contacts.length > 0 && (
+      <AnswerList
+        summary={`There are ${debtors.length > 0 ? '' : 'no '}unpaid fees for ${names}.`}
+        items={debtors}
+        renderItem={({ id, name }) => (
+          <ListRow
+            key={id}
+            title={`${name} owes you`}
+            value={formatFeeTotal(
+              feesByClientId.get(id)!.map(({ fee }) => fee),
+            )}
+            valueColor="green"
+            leading={<Avatar name={name} />}
+            onPress={() => navigation.navigate('Person', { contactId: id })}
+          />
+        )}
+      />
+    )
+  );
+}
+
+function SharedDebts({ query }: { query: Schemas['BalancesQuery'] }) {
   const navigation = useNavigation();
   const spaces = useAppSelector(selectSharedSpaces).filter(
     space => !query.space_id || space.id === query.space_id,

@@ -10,6 +10,7 @@ import { selectBudgetStatuses } from '@/redux/money/spending';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import {
   describeBudgetWarning,
+  describeMonth,
   describeRemainingBudget,
 } from '@/text/expenses';
 import { formatRoundedMoney } from '@/text/money';
@@ -18,27 +19,43 @@ import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 
 /** `statuses` must not be empty. */
-function summarizeBudgets(statuses: BudgetStatus[]): string {
+function summarizeBudgets(
+  statuses: BudgetStatus[],
+  subject: string,
+  monthText: string,
+): string {
   const exceededNames = statuses
     .filter(({ spent, budget }) => spent > budget)
     .map(({ category }) => category.name);
   if (exceededNames.length > 0) {
-    return `You’re over budget on ${formatNames(exceededNames)}.`;
+    return `${subject} over budget on ${formatNames(exceededNames)} ${monthText}.`;
   }
-  return `You’re within budget this month. ${describeBudgetWarning(statuses[0]!)}.`;
+  return `${subject} within budget ${monthText}. ${describeBudgetWarning(statuses[0]!)}.`;
 }
 
 export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
-  const { space_id: spaceId, category_id: categoryId } = query;
+  const { space_id: spaceId, category_names: categoryNames, period } = query;
   const styles = useStyles();
   const navigation = useNavigation();
   const today = getLocalDate(now);
-  const { currency, month_start_day: startDay } =
-    useAppSelector(state => spaceSelectors.selectById(state, spaceId)) ?? {};
-  const month = getMonth(today, startDay);
+  const {
+    currency,
+    kind,
+    name: spaceName,
+    month_start_day: startDay,
+  } = useAppSelector(state => spaceSelectors.selectById(state, spaceId)) ?? {};
+  // Months that start on a payday are counted from the one that includes today.
+  const month = getMonth(
+    getMonth(period.first_day) + today.slice(-3),
+    startDay,
+  );
+  const monthText = describeMonth(month, today, startDay ?? 1);
   const statuses = useAppSelector(state =>
     selectBudgetStatuses(state, spaceId, month),
-  ).filter(({ category }) => !categoryId || category.id === categoryId);
+  ).filter(
+    ({ category }) =>
+      categoryNames.length === 0 || categoryNames.includes(category.name),
+  );
 
   if (!currency) {
     return <Text>{getErrorCodeMessage('not_found')}</Text>;
@@ -46,7 +63,11 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
   if (statuses.length === 0) {
     return (
       <>
-        <Text>You haven’t set a budget{categoryId && ' for that'} yet.</Text>
+        <Text>
+          You haven’t set a budget
+          {categoryNames.length > 0 && ` for ${formatNames(categoryNames)}`}{' '}
+          yet.
+        </Text>
         <Button
           isCompact
           variant="secondary"
@@ -58,7 +79,11 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
   }
   return (
     <AnswerList
-      summary={summarizeBudgets(statuses)}
+      summary={summarizeBudgets(
+        statuses,
+        month < getMonth(today, startDay) ? 'You were' : 'You’re',
+        kind === 'shared' ? `${monthText} in ${spaceName}` : monthText,
+      )}
       items={statuses}
       renderItem={status => {
         const { id, name } = status.category;

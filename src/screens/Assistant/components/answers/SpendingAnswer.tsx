@@ -1,117 +1,114 @@
 import { useNavigation } from '@react-navigation/native';
-import { createSelector } from '@reduxjs/toolkit';
-import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
-import { Button, IconTile, ListRow, RowCard, Text } from '@/components';
+import { useMemo, useState } from 'react';
+import { Button, ListRow, Text } from '@/components';
 import { CategoryTile } from '@/components/money/CategoryTile';
+import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import {
-  listCategoryTotals,
   sortExpenses,
   sumExpenses,
-  sumMemberShares,
+  type CategoryTotal,
 } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
-import {
-  categorySelectors,
-  selectSpaceCategories,
-} from '@/redux/money/categories';
-import {
-  selectOwnMember,
-  selectSharedSpaces,
-  spaceSelectors,
-} from '@/redux/money/spaces';
-import { selectAcceptedExpenses } from '@/redux/money/spending';
-import type { RootState } from '@/app/store';
+import { selectScope } from '@/redux/money/scopes';
+import { selectPersonalSpace, selectSortedSpaces } from '@/redux/money/spaces';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatRelativeDate } from '@/text/dates';
 import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
-import { describePeriod, type Period } from '@/text/periods';
-import { formatCount } from '@/text/phrases';
+import { describePeriod } from '@/text/periods';
+import {
+  formatCount,
+  formatNames,
+  joinDetails,
+  joinWords,
+} from '@/text/phrases';
+import {
+  describeExpenseFilter,
+  getScopeId,
+  selectSpending,
+  type SpendingQuery,
+} from '../../spending';
 import { AnswerList, type AnswerProps } from './AnswerList';
 
-/** Takes `(state, spaceId, period)`. A category's name identifies it across spaces. */
-const selectPeriodTotals = createSelector(
-  [
-    selectAcceptedExpenses,
-    selectSpaceCategories,
-    (_state: RootState, _spaceId: string, period: Period) => period,
-  ],
-  (expenses, categories, { first_day, last_day }) =>
-    listCategoryTotals(
-      expenses.filter(({ date }) => date >= first_day && date <= last_day),
-      categories,
-    ).map(total => ({
-      ...total,
-      name: total.category?.name ?? NO_CATEGORY_NAME,
-    })),
-);
+const getCategoryName = ({ category }: CategoryTotal) =>
+  category?.name ?? NO_CATEGORY_NAME;
 
-/** `expenses` are those of the category named `categoryName`, or all of them. */
-function useSpending(
-  spaceId: string,
-  period: Period,
-  categoryName: string | undefined,
-) {
-  const totals = useAppSelector(state =>
-    selectPeriodTotals(state, spaceId, period),
-  ).filter(({ name }) => !categoryName || name === categoryName);
-  return { totals, expenses: totals.flatMap(total => total.expenses) };
-}
+const formatSharedNames = (spaces: Space[]) =>
+  formatNames(
+    spaces.filter(({ kind }) => kind === 'shared').map(({ name }) => name),
+  );
 
 export function SpendingAnswer({ query, now }: AnswerProps<'spending'>) {
   const navigation = useNavigation();
-  const space = useAppSelector(state =>
-    spaceSelectors.selectById(state, query.space_id),
+  const scope = useAppSelector(state => selectScope(state, getScopeId(query)));
+  const spaces = useAppSelector(selectSortedSpaces).filter(({ id }) =>
+    query.space_ids.includes(id),
   );
-  const sharedSpaces = useAppSelector(selectSharedSpaces);
-  const queriedName = useAppSelector(
-    state => categorySelectors.selectById(state, query.category_id)?.name,
+  const { expenses, totals, excludedCount } = useAppSelector(state =>
+    selectSpending(state, query),
   );
   const [selectedName, setSelectedName] = useState<string>();
-  const categoryName = selectedName ?? queriedName;
-  const { totals, expenses } = useSpending(
-    query.space_id,
-    query.period,
-    categoryName,
-  );
-  if (!space) {
+  if (!scope) {
     return <Text>{getErrorCodeMessage('not_found')}</Text>;
   }
 
   const today = getLocalDate(now);
-  const summary = [
-    `${space.kind === 'shared' ? space.name : 'You'} spent`,
-    formatMoney(sumExpenses(expenses), space.currency),
-    categoryName &&
-      `on ${categoryName === NO_CATEGORY_NAME ? 'uncategorised expenses' : categoryName}`,
-    `${describePeriod(query.period, today)}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const includedText = describeExpenseFilter(query.included);
+  const excludedText = describeExpenseFilter(query.excluded);
+  const hasShares = query.space_ids.length > 1;
+  const selectedTotal = totals.find(
+    total => getCategoryName(total) === selectedName,
+  );
+  const clauses = [
+    joinWords(
+      `${scope.kind === 'shared' ? scope.name : 'You'} spent`,
+      formatMoney(sumExpenses(expenses), scope.currency),
+      includedText && `on ${includedText}`,
+      describePeriod(query.period, today),
+    ),
+    hasShares && `with your share of ${formatSharedNames(spaces)}`,
+    excludedText &&
+      `not counting ${excludedText}${excludedCount === 0 ? ' (there were none)' : ''}`,
+  ];
+  const summary = joinWords(
+    `${clauses.filter(Boolean).join(', ')}.`,
+    selectedTotal &&
+      `${selectedName}: ${formatMoney(selectedTotal.amount, scope.currency)}.`,
+  );
 
   return (
     <>
-      {categoryName ? (
+      {includedText || selectedTotal ? (
         <AnswerList
-          key={categoryName}
+          key="expenses"
           summary={summary}
-          items={sortExpenses(expenses)}
-          renderItem={expense => (
-            <ListRow
-              key={expense.id}
-              title={getExpenseTitle(expense, totals[0]?.category)}
-              subtitle={formatRelativeDate(expense.date, today)}
-              value={formatMoney(expense.base_amount, space.currency)}
-              valueColor="text"
-              leading={<CategoryTile icon={totals[0]?.category?.icon} />}
-              onPress={() =>
-                navigation.navigate('ExpenseEditor', { expenseId: expense.id })
-              }
-            />
-          )}
+          items={sortExpenses(selectedTotal?.expenses ?? expenses)}
+          renderItem={expense => {
+            const category = totals.find(
+              total => total.category?.id === expense.category_id,
+            )?.category;
+            const space = spaces.find(({ id }) => id === expense.space_id);
+            return (
+              <ListRow
+                key={expense.id}
+                title={getExpenseTitle(expense, category)}
+                subtitle={joinDetails(
+                  formatRelativeDate(expense.date, today),
+                  hasShares && space?.kind === 'shared' && 'Your share',
+                )}
+                value={formatMoney(expense.base_amount, scope.currency)}
+                valueColor="text"
+                leading={<CategoryTile icon={category?.icon} />}
+                onPress={() =>
+                  navigation.navigate('ExpenseEditor', {
+                    expenseId: expense.id,
+                  })
+                }
+              />
+            );
+          }}
         />
       ) : (
         <AnswerList
@@ -119,64 +116,69 @@ export function SpendingAnswer({ query, now }: AnswerProps<'spending'>) {
           items={totals}
           renderItem={total => (
             <ListRow
-              key={total.name}
-              title={total.name}
+              key={getCategoryName(total)}
+              title={getCategoryName(total)}
               subtitle={formatCount(total.expenses.length, 'expense')}
-              value={formatMoney(total.amount, space.currency)}
+              value={formatMoney(total.amount, scope.currency)}
               valueColor="text"
               leading={<CategoryTile icon={total.category?.icon} />}
               hasChevron
-              onPress={() => setSelectedName(total.name)}
+              onPress={() => setSelectedName(getCategoryName(total))}
             />
           )}
         />
       )}
-      {space.kind === 'personal' &&
-        sharedSpaces.map(sharedSpace => (
-          <OwnShareRow
-            key={sharedSpace.id}
-            space={sharedSpace}
-            period={query.period}
-            categoryName={categoryName}
-          />
-        ))}
-      {selectedName !== undefined && (
+      {selectedTotal && (
         <Button
           variant="text"
           label="All categories"
           onPress={() => setSelectedName(undefined)}
         />
       )}
+      {hasShares ? (
+        <MissingRateBanner expenses={expenses} currency={scope.currency} />
+      ) : (
+        <OwnShareNote query={query} space={scope} />
+      )}
     </>
   );
 }
 
-interface OwnShareRowProps {
+/** States the user's share of a shared `space`, or the shares that a personal total leaves out. */
+function OwnShareNote({
+  query,
+  space,
+}: {
+  query: SpendingQuery;
   space: Space;
-  period: Period;
-  categoryName: string | undefined;
-}
-
-function OwnShareRow({ space, period, categoryName }: OwnShareRowProps) {
-  const navigation = useNavigation();
-  const member = useAppSelector(state => selectOwnMember(state, space.id));
-  const { expenses } = useSpending(space.id, period, categoryName);
-  const share = sumMemberShares(expenses, member?.id);
+}) {
+  const spaces = useAppSelector(selectSortedSpaces);
+  const currency = useAppSelector(selectPersonalSpace)?.currency;
+  const widerQuery = useMemo(
+    () => ({ ...query, space_ids: spaces.map(({ id }) => id) }),
+    [query, spaces],
+  );
+  const shares = useAppSelector(state =>
+    selectSpending(state, widerQuery),
+  ).expenses.filter(
+    ({ isShare, space_id }) =>
+      isShare && (space.kind === 'personal' || space_id === space.id),
+  );
+  if (shares.length === 0 || !currency) {
+    return null;
+  }
+  const amountText = formatMoney(sumExpenses(shares), currency);
+  const shareSpaces = spaces.filter(({ id }) =>
+    shares.some(share => share.space_id === id),
+  );
   return (
-    share !== 0 && (
-      <RowCard>
-        <ListRow
-          title={space.name}
-          subtitle="Your share, on top"
-          value={formatMoney(share, space.currency)}
-          valueColor="text"
-          leading={<IconTile icon={Users} tone="purple" />}
-          hasChevron
-          onPress={() =>
-            navigation.navigate('SpaceDetail', { spaceId: space.id })
-          }
-        />
-      </RowCard>
-    )
+    <>
+      <Text variant="caption" color="muted">
+        {space.kind === 'shared'
+          ? `Your share of that is ${amountText}.`
+          : `Your share of ${formatSharedNames(shareSpaces)} is ${amountText} on top.`}
+      </Text>
+      <MissingRateBanner expenses={shares} currency={currency} />
+    </>
   );
 }

@@ -18,11 +18,11 @@ import { buildDateChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
-  const { kind, ...cardFields } = card;
+  const { kind, is_payer_stated: isPayerStated, ...cardFields } = card;
   const {
     space_id: spaceId,
-    from_member_id: payerId,
-    to_member_id: payeeId,
+    from_member_id: firstId,
+    to_member_id: secondId,
   } = card;
   const navigation = useNavigation();
   const space = useAppSelector(state =>
@@ -35,9 +35,15 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
     debts.find(
       debt => debt.debtorId === debtorId && debt.creditorId === creditorId,
     )?.amount ?? 0;
+  const [payerId, payeeId] =
+    isPayerStated || getDebt(secondId, firstId) === 0
+      ? [firstId, secondId]
+      : [secondId, firstId];
   const owedAmount = getDebt(payerId, payeeId) - getDebt(payeeId, payerId);
   const draft = {
     ...cardFields,
+    from_member_id: payerId,
+    to_member_id: payeeId,
     amount: card.amount ?? getDebt(payerId, payeeId),
   };
   const settlement = useAppSelector(state =>

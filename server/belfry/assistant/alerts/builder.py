@@ -1,0 +1,150 @@
+"""Builds a team alert. Its text is the user's own, so options are read only outside it."""
+
+import re
+from datetime import datetime
+from uuid import uuid4
+
+from belfry.ai.context import NamedRecord
+from belfry.ai.dates.parser import parse_date_phrase
+from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.drafts.composer import compose_drafts
+from belfry.ai.drafts.prompts import (
+    Addressee,
+    extract_content,
+    find_addressee,
+    find_instruction_end,
+    find_unknown_addressee,
+    is_explicit_instruction,
+)
+from belfry.ai.names import match_name
+from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
+from belfry.ai.text import Span, compile_words, mask_matches, mask_spans
+from belfry.assistant.cards import TeamAlertCard
+from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
+from belfry.assistant.context import UserContext
+from belfry.assistant.creation.reminders import choose_channels
+from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, list_channels
+from belfry.assistant.extractors.schedules import require_future_schedule
+from belfry.assistant.parsing.clauses import POLITE_PREFIX
+from belfry.assistant.parsing.state import ParseState
+
+TONE_PATTERN = compile_words(
+    "(?P<friendly>friendl(?:y|ier)|casual|informal|less formal|not urgent)"
+    "|(?P<formal>formal(?:ly)?|polite(?:ly)?|professional)|urgent(?:ly)?"
+)
+OPTION_FILLER_PATTERN = compile_words(
+    "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it"
+)
+MESSAGING_VERB_PATTERN = compile_words(f"{CHANNEL_WORD}|message|msg|ping")
+CONTENT_MARKER_PATTERN = re.compile(
+    rf""" (?:that|about|saying|to(?! \d| {DAY_WORD})) |: | ["']|\W*$""", re.IGNORECASE
+)
+LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", re.IGNORECASE)
+QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
+
+
+def find_tone(text: str) -> Tone | None:
+    match = TONE_PATTERN.search(text)
+    if match is None:
+        return None
+    return "friendly" if match["friendly"] else "formal" if match["formal"] else "urgent"
+
+
+def _has_only_options(text: str, context: UserContext) -> bool:
+    text = re.sub(f"(?i)^{POLITE_PREFIX}", "", text)
+    phrase = parse_date_phrase(text, context.dates)
+    text = mask_spans(text, phrase.spans if phrase else [])
+    for pattern in (CHANNEL_PATTERN, TONE_PATTERN, OPTION_FILLER_PATTERN):
+        text = mask_matches(pattern, text)
+    return not re.search(r"\w", text)
+
+
+def is_alert_command(text: str, context: UserContext) -> bool:
+    """True if `text` opens by addressing a team, whatever the message after that says."""
+    addressee = find_addressee(text, context.teams)
+    return bool(
+        addressee
+        and (
+            is_explicit_instruction(text, addressee)
+            or MESSAGING_VERB_PATTERN.match(text, addressee.verb_start)
+        )
+        and _has_only_options(text[: addressee.verb_start], context)
+    )
+
+
+def _find_content_span(text: str, addressee: Addressee | None, context: UserContext) -> Span:
+    """Options can follow the addressee ("by text that ...") or the closing quotation mark."""
+    start = find_instruction_end(text, addressee)
+    marker = CONTENT_MARKER_PATTERN.search(text, start)
+    if addressee and marker and _has_only_options(text[start : marker.start()], context):
+        start = marker.start()
+    elif addressee and (channel := LEADING_CHANNEL_PATTERN.match(text, start)):
+        start = channel.end()
+    quotation = QUOTATION_PATTERN.match(text, start)
+    if quotation and _has_only_options(text[quotation.end() :], context):
+        return start, quotation.end()
+    return start, len(text)
+
+
+def _choose_team(candidates: list[NamedRecord], state: ParseState) -> NamedRecord:
+    teams = state.context.teams
+    if chosen := match_name(state.command.answers.get("team", ""), teams):
+        return chosen[0]
+    if len(candidates) != 1:
+        raise MissingDetailError(
+            "team", "Which team should get it?", [team.name for team in candidates or teams]
+        )
+    return candidates[0]
+
+
+def _claim_send_time(state: ParseState) -> datetime | None:
+    dates = state.context.dates
+    phrase = parse_date_phrase(state.remainder, dates)
+    if phrase is None:
+        return None
+    if phrase.repeat_rule:
+        raise UnsupportedCommandError(
+            "A team alert goes out once. For a repeat, ask me to remind people by name."
+        )
+    state.claim_spans(phrase.spans)
+    answer = parse_date_phrase(state.command.answers.get("time", ""), dates)
+    return require_future_schedule(answer or phrase, "When should it go out?", dates).start_at
+
+
+def build_alert_card(state: ParseState) -> TeamAlertCard:
+    text, context = state.command.text, state.context
+    if not context.teams:
+        raise UnsupportedCommandError(
+            "You have no team to alert yet. Create one under Teams, then ask me again."
+        )
+    if addressee := find_addressee(text, context.teams):
+        team = _choose_team(addressee.teams or list(context.teams), state)
+    else:
+        addressee = None if find_instruction_end(text, None) else find_unknown_addressee(text)
+        team = _choose_team([] if addressee else list(context.teams), state)
+
+    start, end = _find_content_span(text, addressee, context)
+    state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
+    content = extract_content(text[:end], start) or state.command.answers.get("content", "")
+    if not content:
+        raise MissingDetailError("content", f"What should I tell {team.name}?")
+    if len(content) > MAX_PROMPT_LENGTH:
+        raise UnsupportedCommandError(
+            f"That is too long for an alert. Keep it under {MAX_PROMPT_LENGTH} characters."
+        )
+
+    send_at = _claim_send_time(state)
+    tone = find_tone(state.remainder) or "friendly"
+    state.claim_match(TONE_PATTERN)
+    return TeamAlertCard(
+        kind="team_alert",
+        id=uuid4(),
+        team_id=team.id,
+        message=compose_drafts(content, team.name).get_message(tone),
+        channels=choose_channels(list_channels(state.remainder), True, False, context),
+        send_at=send_at,
+        is_urgent=tone == "urgent",
+        is_ai_drafted=True,
+        prompt=content,
+        tone=tone,
+    )

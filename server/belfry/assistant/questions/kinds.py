@@ -1,0 +1,115 @@
+"""Recognises the questions that depend on the user's own names, which the classifier's examples lack."""
+
+import re
+
+from belfry.ai.names import find_names
+from belfry.ai.text import compile_words
+from belfry.assistant.changes.matching import get_name_stems
+from belfry.assistant.extractors.periods import claim_time_filter
+from belfry.assistant.parsing.clauses import POLITE_PREFIX
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.questions.plans import TO_DO_PATTERN
+from belfry.assistant.questions.subjects import find_subject_records
+
+INDIRECT_OPENING = r"(?:tell me|let me know|check|see|do you know|know|find out) (?:if|whether)"
+INDIRECT_OPENING_PATTERN = compile_words(INDIRECT_OPENING)
+QUESTION_PATTERN = re.compile(
+    rf"{POLITE_PREFIX}(?:(?:(?:tell me|check) )?(?:who|what|when(?! i\b)|which|how|where)(?:'?s|'ll)?"
+    rf"|{INDIRECT_OPENING}"
+    r"|(?:is|are|am|was|were|has|does)(?:n'?t)?|did(?:n'?t)?(?! (?:my|the|a|some)\b[^?]*$)|(?:do|have|will"
+    r"|can) (?:i|we)"
+    r"|will|any(?:one|body|thing)?|show|summari[sz]e|find me|give me an?|free time)\b|(?!(?:can|could|would"
+    r"|will) (?:you"
+    r"|u)\b)[^,.]*\?$",
+    re.IGNORECASE,
+)
+BALANCES_PATTERN = compile_words("owes?|owed|owing|paid (?:me|up|yet)|pay me|paid.* back|settled|unpaid fees")
+SPENDING_PATTERN = compile_words(r"spen[dt]|spending|cost me|how much did (?:i|we) pay")
+BUDGET_PATTERN = compile_words("budgets?|left|afford|limit|overspen[dt]|can i")
+NOTE_PATTERN = compile_words("notes?|wr[io]te|jot(?:ted)?")
+ATTENDANCE_PATTERN = compile_words(
+    r"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b(?:coming(?! up)|going|came|confirm\w*"
+    r"|repl\w+"
+    r"|answered|responded"
+    r"|declined|said (?:yes|no)|in for|dropped out|be (?:at|there)|(?:turn|show)\w* up|make|come)"
+    r"|attend\w*|rsvp\S*|headcount|numbers for"
+)
+COMING_PATTERN = compile_words("coming(?! up)|come|going|make it|be (?:at|there)")
+CONFIRMATION_PATTERN = compile_words(r"(?:confirm|answer|respond|miss)\w*|repl(?:y|ied)")
+PERSON_PATTERN = compile_words(
+    r"did(?! i\b)|has|hasn'?t|if|whether|doing|getting on|keeping up|taking|ok(?:ay)?|reminders?|word|news"
+    r"|heard"
+)
+FREE_TIME_PATTERN = compile_words(
+    r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)|(?:free|spare|open) (?:time|slots?|hours?|mornings?"
+    r"|afternoons?|evenings?)"
+    r"|availability|gaps?|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in|(?:day"
+    r"|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
+)
+POSITION_PATTERN = compile_words(
+    "(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)|habits?"
+)
+RECORD_QUESTION_PATTERN = compile_words("^(?:when|what (?:time|day)|(?:did|have|do) i|is|how many times)")
+
+
+def _find_person_kind(state: ParseState) -> str | None:
+    text, context = state.command.text, state.context
+    contacts = [contact for name in find_names(text, context.contacts) for contact in name.records]
+    if not contacts:
+        is_about_team = find_names(text, context.teams) and (
+            CONFIRMATION_PATTERN.search(text) or COMING_PATTERN.search(text)
+        )
+        return "attendance" if is_about_team else None
+    records = [record for record in context.saved_records if contacts[0].id in record.addressee_ids]
+    kinds = {record.kind for record in records}
+    events = [record for record in context.saved_records if record.kind == "event" and record.addressee_ids]
+    is_about_event = (
+        compile_words("appointment|booking|meeting").search(text)
+        or find_names(text, events)
+        or ("reminder" not in kinds and ("event" in kinds or contacts[0].is_client))
+    )
+    if COMING_PATTERN.search(text) or (is_about_event and CONFIRMATION_PATTERN.search(text)):
+        return "attendance"
+    if is_about_event and not compile_words("reminders?").search(text):
+        return "agenda" if compile_words("when|when'?s|what time|appointments?|booked").search(text) else None
+    names_reminder = any(get_name_stems(record.name) & get_name_stems(text) for record in records)
+    is_about_reminders = names_reminder or PERSON_PATTERN.search(text) or CONFIRMATION_PATTERN.search(text)
+    return (
+        "person"
+        if is_about_reminders or ("reminder" in kinds and compile_words("have|got|on for|due").search(text))
+        else None
+    )
+
+
+def _is_question(state: ParseState) -> bool:
+    """Only the name tells "did my dad confirm" from "did my run"."""
+    text, context = state.command.text, state.context
+    subject = re.match(r"(?i)did (?:my|the) (\w+) ", text)
+    return bool(QUESTION_PATTERN.match(text) or (subject and find_names(subject[1], context.known_names)))
+
+
+def find_query_kind(state: ParseState, is_question: bool = False) -> str | None:
+    """Return None to leave the command to the other readers and the classifier."""
+    text = state.command.text
+    if not (is_question or _is_question(state)) or NOTE_PATTERN.search(text):
+        return None
+    if BALANCES_PATTERN.search(text) and find_names(text, state.context.known_names):
+        return "balances"
+    if SPENDING_PATTERN.search(text):
+        return None if BUDGET_PATTERN.search(text) else "spending"
+    if ATTENDANCE_PATTERN.search(text) and (state.context.teams or state.context.contacts):
+        return "attendance"
+    if FREE_TIME_PATTERN.search(text):
+        return "free_time"
+    if kind := _find_person_kind(state):
+        return kind
+    if POSITION_PATTERN.search(text) or (
+        TO_DO_PATTERN.search(text) and not compile_words("next|first").search(text)
+    ):
+        return "agenda"
+    attempt = ParseState(state.command, state.context)
+    claim_time_filter(attempt, prefers_past=False)
+    names_record = (
+        RECORD_QUESTION_PATTERN.search(text) and find_subject_records(attempt, state.context.saved_records)[0]
+    )
+    return "agenda" if names_record else None

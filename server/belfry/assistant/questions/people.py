@@ -1,0 +1,90 @@
+"""Questions about other people: their reminders, and who comes to an event."""
+
+from datetime import timedelta
+
+from belfry.ai.names import find_names, match_name
+from belfry.ai.text import compile_words
+from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.context import KnownContact
+from belfry.assistant.extractors.periods import claim_time_filter, create_period
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.queries import AttendanceQuery, PersonQuery, QueryPeriod
+from belfry.assistant.questions.subjects import claim_search_text
+
+HISTORY_PERIOD = timedelta(days=13)
+PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)|since|came|missed")
+# Both answers list every outcome, so "who has not replied" needs no filter of its own.
+OUTCOME_PATTERN = compile_words(
+    r"not|no|yes|(?:has|have|did|is|are|ca|wo)n'?t|cannot|said|says?|(?:confirm|answer|respond|attend|rsvp"
+    r"|miss|ignor)\w*'?d?"
+    r"|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|word|news"
+    r"|heard|headcount"
+    r"|numbers"
+    r"|tak(?:e|en|ing)|took|remember(?:ed)?|forg[eo]t|keeping|getting|ok(?:ay)?|out|people|players"
+    r"|every(?:one|body)|any(?:one|body)"
+)
+
+
+def _claim_contacts(state: ParseState) -> list[KnownContact]:
+    contacts = []
+    for name in find_names(state.remainder, state.context.contacts):
+        matches = name.records
+        for answer in state.command.list_answers("recipient"):
+            matches = match_name(answer, matches) or matches
+        if len(matches) > 1:
+            raise MissingDetailError("recipient", "Who do you mean?", [contact.name for contact in matches])
+        state.claim_spans([name.span])
+        contacts += matches
+    return contacts
+
+
+def _get_default_period(state: ParseState) -> QueryPeriod:
+    today = state.context.dates.today
+    if compile_words("last|lately|recently|been|often").search(state.remainder):
+        return create_period(today - HISTORY_PERIOD, today)
+    is_upcoming = compile_words("next|upcoming|when is|when's").search(state.remainder)
+    return create_period(today, today + HISTORY_PERIOD if is_upcoming else today)
+
+
+def build_person_queries(state: ParseState) -> list[PersonQuery]:
+    contacts = _claim_contacts(state)
+    time_filter = claim_time_filter(state, bool(PAST_TENSE_PATTERN.search(state.command.text)))
+    periods = time_filter.periods or [_get_default_period(state)]
+    state.claim_matches(OUTCOME_PATTERN)
+    contact_ids = {contact.id for contact in contacts}
+    search_text = claim_search_text(
+        state, [record for record in state.context.saved_records if contact_ids & set(record.addressee_ids)]
+    )
+    return [
+        PersonQuery(
+            kind="person",
+            contact_id=contact.id,
+            period=period,
+            hours=time_filter.hours,
+            search_text=search_text,
+        )
+        for contact in contacts
+        for period in periods
+    ]
+
+
+def build_attendance_queries(state: ParseState) -> list[AttendanceQuery]:
+    context = state.context
+    names = find_names(state.remainder, [*context.teams, *context.contacts])
+    state.claim_spans(name.span for name in names)
+    is_past = compile_words("came|attended|was|were|(?:turned|showed) up").search(state.command.text)
+    time_filter = claim_time_filter(state, bool(is_past))
+    state.claim_matches(OUTCOME_PATTERN)
+    search_text = claim_search_text(
+        state, [record for record in context.saved_records if record.kind == "event"]
+    )
+    return [
+        AttendanceQuery(
+            kind="attendance",
+            period=period,
+            hours=time_filter.hours,
+            attendee_ids=[record.id for name in names for record in name.records],
+            search_text=search_text,
+        )
+        for period in list[QueryPeriod | None](time_filter.periods) or [None]
+    ]

@@ -1,0 +1,46 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("opening", "text"),
+    [
+        ("Tell the team", "the pitch is flooded. Call me if you have questions"),
+        ("Tell the team", "the meeting is by phone"),
+        ("Tell the team", "the rota has changed, it's not urgent"),
+        ("Tell the team", "training is cancelled on Friday"),
+        ("Tell the team", "Friday to Sunday is off"),
+        ("Ask the family to", "feed the cats, they are hungry"),
+    ],
+)
+def test_no_word_of_the_text_is_an_option(account_conversation, opening, text):
+    card = account_conversation.get_card(f"{opening} {text}")
+
+    assert text.lower() in card.message.lower()
+    assert (card.prompt, card.channels, card.send_at, card.is_urgent) == (text, ["sms"], None, False)
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "tomorrow at 8 WhatsApp the family that dinner is at 7",
+        "tell the family by WhatsApp tomorrow at 8 that dinner is at 7",
+        "tell the family “dinner is at 7” by WhatsApp tomorrow at 8",
+    ],
+)
+def test_options_are_read_outside_the_text(account_conversation, message):
+    card = account_conversation.get_card(message)
+
+    assert (card.prompt, card.channels, f"{card.send_at:%d %R}") == (
+        "dinner is at 7",
+        ["whatsapp"],
+        "13 08:00",
+    )
+
+
+def test_instruction_to_write_something_asks_for_the_words(account_conversation):
+    reply = account_conversation.send_message(
+        "Can you write something to the team about the match being moved"
+    )
+
+    assert reply.question.text == "What should I tell Football team?"
+    assert account_conversation.get_card("the match is now on Sunday").prompt == "the match is now on Sunday"

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '..';
+import { LeadingTime } from '../reminders/LeadingTime';
+import { openReminder } from '../reminders/sourceRoute';
+import type { HistoryEntry } from '@/domain/reminders/history';
+import { isConfirmed } from '@/domain/reminders/occurrences';
+import { formatTime } from '@/text/dates';
+import { describeAcknowledgement } from '@/text/deliveries';
+import { describeItemRepeat } from '@/text/history';
+import { getMessageTitle } from '@/text/leads';
+import { joinDetails } from '@/text/phrases';
+import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
+import { OUTCOME_CHIPS } from '@/theme/appearance/outcomeAppearance';
+
+export function HistoryEntryRow({
+  entry: { item, delivery, kind },
+  timeZone,
+}: {
+  entry: HistoryEntry;
+  timeZone: string | undefined;
+}) {
+  const navigation = useNavigation();
+  const title = getMessageTitle(item.reminder);
+  const time = formatTime(item.dueAt, timeZone);
+  const subtitle =
+    delivery?.ended_at && isConfirmed(delivery)
+      ? `${describeAcknowledgement(delivery)} at ${formatTime(delivery.ended_at, timeZone)}`
+      : describeItemRepeat(item);
+  return (
+    <ListRow
+      label={`${title}, ${joinDetails(time, subtitle)}`}
+      title={title}
+      subtitle={subtitle}
+      leading={<LeadingTime time={time} isMuted={kind === 'paused'} />}
+      chip={
+        kind === 'pending'
+          ? item.occurrence && getStatusChipProps(item.occurrence)
+          : OUTCOME_CHIPS[kind]
+      }
+      onPress={() => openReminder(navigation, item.reminder)}
+    />
+  );
+}

@@ -1,0 +1,230 @@
+import type { AppStore } from '@/app/store';
+import { createId } from '@/domain/ids';
+import { selectCardStatus, snapshotTaken } from '@/redux/assistant/assistant';
+import { payBill } from '@/redux/bills/billPayments';
+import { updateEvent } from '@/redux/events/events';
+import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
+import { completeTask } from '@/redux/tasks/taskCompletion';
+import { deleteTask } from '@/redux/tasks/tasks';
+import { buildBill, buildSpace } from '@/testing/money';
+import { buildEvent, buildHabit, buildTask } from '@/testing/planRecords';
+import {
+  buildContact,
+  buildOccurrenceTarget,
+  buildReminder,
+  buildSentOccurrence,
+} from '@/testing/records';
+import { createTestStore, listQueuedWrites, TEST_NOW } from '@/testing/store';
+import {
+  ALREADY_DONE,
+  DELETED,
+  TIME_PASSED,
+  type ChangeCard,
+  type ChangePlan,
+} from './changePlan';
+import { confirmChange, planChange, toSnapshot } from './planChange';
+
+const CONTEXT = { now: TEST_NOW, timeZone: 'Europe/London' };
+const space = buildSpace();
+const RECORDS = {
+  contact: buildContact(),
+  task: buildTask({ due_at: '2027-01-09T17:00:00Z' }),
+  event: buildEvent(),
+  habit: buildHabit(),
+  bill: buildBill({ space_id: space.id, currency: space.currency }),
+  reminder: buildReminder({
+    due_at: '2027-01-08T08:00:00Z',
+    next_due_at: '2027-01-08T20:00:00Z',
+    repeat_rule: 'FREQ=DAILY',
+    times_of_day: [
+      { slot: 0, time: '08:00' },
+      { slot: 1, time: '20:00' },
+    ],
+  }),
+};
+let store: AppStore;
+
+beforeEach(() => {
+  store = createTestStore({
+    spaces: [space],
+    contacts: [RECORDS.contact],
+    tasks: [RECORDS.task],
+    events: [RECORDS.event],
+    habits: [RECORDS.habit],
+    bills: [RECORDS.bill],
+    reminders: [RECORDS.reminder],
+    occurrences: [buildSentOccurrence(RECORDS.reminder)],
+  });
+});
+
+function buildCard(
+  action: ChangeCard['action'],
+  kind: ChangeCard['target_kind'],
+  fields: Partial<ChangeCard> = {},
+): ChangeCard {
+  return {
+    kind: 'change',
+    id: createId(),
+    action,
+    target_kind: kind,
+    target_id: RECORDS[kind].id,
+    target_name: 'Name on the server',
+    date: null,
+    hours: null,
+    new_date: null,
+    new_time: null,
+    new_end_time: null,
+    shift_minutes: null,
+    amount: null,
+    ...fields,
+  };
+}
+
+function getPlan(card: ChangeCard) {
+  return planChange(store.getState(), card, CONTEXT) as ChangePlan;
+}
+
+function showCard(card: ChangeCard): ChangePlan {
+  const plan = getPlan(card);
+  store.dispatch(
+    snapshotTaken({ cardId: card.id, snapshot: toSnapshot(plan) }),
+  );
+  return plan;
+}
+
+function confirmCard(card: ChangeCard, plan = showCard(card)) {
+  return store.dispatch(confirmChange(card, plan, CONTEXT));
+}
+
+test.each([
+  ['complete', 'task', '/complete'],
+  ['complete', 'habit', '/check-ins'],
+  ['complete', 'reminder', '/acknowledge'],
+  ['skip', 'reminder', '/skip'],
+  ['skip', 'bill', '/payments'],
+  ['pause', 'contact', '/pause'],
+] as const)(
+  '%s on a %s queues the write of its own screen',
+  (action, kind, path) => {
+    confirmCard(buildCard(action, kind));
+
+    expect(listQueuedWrites(store)[0]?.request.url).toContain(
+      RECORDS[kind].id + path,
+    );
+  },
+);
+
+test('showing a card writes nothing', () => {
+  showCard(buildCard('delete', 'task'));
+
+  expect(listQueuedWrites(store)).toEqual([]);
+});
+
+test('a second Confirm writes nothing', () => {
+  const card = buildCard('move', 'event', { shift_minutes: 60 });
+  confirmCard(card);
+
+  expect(confirmCard(card)).toBeUndefined();
+  expect(listQueuedWrites(store)).toHaveLength(1);
+});
+
+test('Undo opens the card again', () => {
+  const card = buildCard('delete', 'task');
+
+  confirmCard(card)?.undo?.();
+
+  expect(selectCardStatus(store.getState(), card.id)).toBe('open');
+  expect(getPlan(card).after).toBe('Deleted');
+});
+
+test('a new day keeps the time and length of an event', () => {
+  expect(
+    getPlan(buildCard('move', 'event', { new_date: '2027-01-11' })),
+  ).toMatchObject({
+    before: 'Fri 8 Jan, 10:30 – 11:30',
+    after: 'Mon 11 Jan, 10:30 – 11:30',
+  });
+});
+
+test('an event is not moved into the past', () => {
+  expect(getPlan(buildCard('move', 'event', { new_time: '08:00' }))).toBe(
+    TIME_PASSED,
+  );
+});
+
+test('Confirm writes nothing if the record changed after the card was drawn', () => {
+  const card = buildCard('move', 'event', { shift_minutes: 60 });
+  const shownPlan = showCard(card);
+  store.dispatch(
+    updateEvent(RECORDS.event.id, { start_at: '2027-01-08T10:00:00Z' }),
+  );
+
+  expect(confirmCard(card, shownPlan)).toBeUndefined();
+  expect(listQueuedWrites(store)).toHaveLength(1);
+});
+
+test.each([
+  ['done', completeTask(RECORDS.task.id), ALREADY_DONE],
+  ['deleted', deleteTask(RECORDS.task), DELETED],
+])('a card says that its task has since been %s', (_name, action, expected) => {
+  const card = buildCard('move', 'task', { new_date: '2027-01-11' });
+  showCard(card);
+
+  store.dispatch(dispatch => void dispatch<unknown>(action));
+
+  expect(getPlan(card)).toBe(expected);
+});
+
+test('a card does not pass on to the next dose once its own is confirmed', () => {
+  const card = buildCard('skip', 'reminder');
+  showCard(card);
+
+  store.dispatch(confirmOccurrence(buildOccurrenceTarget(RECORDS.reminder)));
+
+  expect(getPlan(card)).toBe(ALREADY_DONE);
+});
+
+test('a card does not pay the next month once its own is settled', () => {
+  const card = buildCard('complete', 'bill');
+  showCard(card);
+
+  store.dispatch(payBill({ bill: RECORDS.bill, dueDate: '2027-01-10' }, null));
+
+  expect(getPlan(card)).toEqual({ reason: 'It’s already paid or skipped.' });
+});
+
+test('the named part of the day chooses the dose', () => {
+  const hours = { start_time: '17:00', end_time: '23:59' };
+
+  expect(getPlan(buildCard('skip', 'reminder', { hours })).before).toBe(
+    'Fri 8 Jan, 20:00',
+  );
+});
+
+test('moving one date of a repeating reminder leaves its schedule', () => {
+  const card = buildCard('move', 'reminder', {
+    date: '2027-01-09',
+    new_time: '10:00',
+  });
+
+  expect(getPlan(card).after).toBe('Snoozed until Sat 9 Jan, 10:00');
+});
+
+test('moving an announced appointment warns, and offers no Undo', () => {
+  const appointment = buildEvent({
+    contact_id: RECORDS.contact.id,
+    reminder_lead_minutes: [60],
+    reminder_channels: ['sms'],
+  });
+  store = createTestStore({
+    events: [appointment],
+    contacts: [RECORDS.contact],
+  });
+  const card = buildCard('move', 'event', {
+    target_id: appointment.id,
+    new_date: '2027-01-11',
+  });
+
+  expect(getPlan(card).eventQuestions?.announcesMove).toBe(true);
+  expect(confirmCard(card)).toEqual({ message: 'Event moved' });
+});
