@@ -63,6 +63,7 @@ export function useSyncedScrollProps({ isUnderStatusBar = false } = {}) {
 
   return {
     onScroll: useScrollActivityHandler(),
+    scrollEventThrottle: 16,
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}

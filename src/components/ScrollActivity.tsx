@@ -43,6 +43,9 @@ export function useScrollActivityHandler() {
   return ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     // The offset is negative during a pull to refresh.
     const offset = Math.max(0, nativeEvent.contentOffset.y);
+    if (offset === offsetRef.current) {
+      return;
+    }
     setIsScrollingDown(offset > offsetRef.current);
     offsetRef.current = offset;
     clearTimeout(timerRef.current);

@@ -84,12 +84,14 @@ export function TasksView() {
         />
       );
     }
+    const dueDate = getDueDate(entry);
+    const sectionDate = entry.done_at ? getLocalDate(Date.parse(entry.done_at)) : dueDate;
     return (
       <TaskListRow
         task={entry}
         now={now}
         hidesPriority={!entry.done_at && hasSection(entry.priority)}
-        hidesDate={!entry.done_at && hasSection(getDueDate(entry))}
+        hidesDate={sectionDate === dueDate && hasSection(sectionDate)}
         hidesList={!searchText && typeof filter === 'object'}
         isSelected={selection.ids?.has(entry.id)}
         onSelect={selection.toggleTask}
