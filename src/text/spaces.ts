@@ -6,7 +6,7 @@ import type {
 import { formatDate } from './dates';
 import { getMemberName } from './expenses';
 import { formatMoney } from './money';
-import { formatNames } from './phrases';
+import { formatCount, formatNames } from './phrases';
 
 /** Names the members of one space in a sentence, with "You" and "you" for the user. */
 export interface MemberNames {
@@ -126,6 +126,10 @@ function describeAction(activity: SpaceActivity, names: MemberNames): string {
         : `corrected the repayment from ${firstName} to ${secondName}: ${amount}, not ${formatLoggedAmount(activity.previous_amount, activity.currency)}`;
     case 'settlement_deleted':
       return `deleted the ${amount} from ${firstName} to ${secondName}`;
+    case 'file_imported':
+      return `imported ${formatCount(activity.amount ?? 0, 'row')} from a file`;
+    case 'import_undone':
+      return `undid an import, which removed ${formatCount(activity.amount ?? 0, 'row')}`;
   }
 }
 

@@ -31,6 +31,7 @@ class CategoryProposer:
     def __init__(self, encoder: SentenceEncoder) -> None:
         self._encoder = encoder
         self._classifier = TextClassifier(encoder, read_examples("categories"))
+        self._classify_name = lru_cache(maxsize=2000)(self._classifier.predict_probabilities)
 
     def propose_category(
         self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]
@@ -40,9 +41,18 @@ class CategoryProposer:
             return None
         return (
             self._propose_from_history(note, categories, history)
-            or self._propose_named_category(note, categories)
-            or self._propose_from_meaning(note, categories)
+            or self.propose_categories([note], categories)[0]
         )
+
+    def propose_categories(
+        self, notes: list[str], categories: Sequence[NamedRecord]
+    ) -> list[CategoryProposal | None]:
+        """Propose by name and meaning only. The encoder takes all of `notes` in batches."""
+        return [
+            self._propose_named_category(note, categories)
+            or self._propose_from_label(*prediction, categories)
+            for note, prediction in zip(notes, self._classifier.predict_labels(notes), strict=True)
+        ]
 
     def _propose_from_history(
         self, note: str, categories: Sequence[NamedRecord], history: Sequence[PastExpense]
@@ -83,10 +93,9 @@ class CategoryProposer:
             return _build_proposal(named[0], NAMED_CATEGORY_CONFIDENCE, "meaning")
         return None
 
-    def _propose_from_meaning(self, note: str, categories: Sequence[NamedRecord]) -> CategoryProposal | None:
-        label, confidence = max(
-            self._classifier.predict_probabilities(note).items(), key=lambda item: item[1]
-        )
+    def _propose_from_label(
+        self, label: str, confidence: float, categories: Sequence[NamedRecord]
+    ) -> CategoryProposal | None:
         if confidence < MIN_CONFIDENCE:
             return None
         for category in categories:
@@ -95,7 +104,7 @@ class CategoryProposer:
         # The user renamed or replaced the built-in category, for example "Dining" by "Eating out".
         for category in categories:
             if not self._is_built_in(category):
-                name_confidence = self._classifier.predict_probabilities(category.name)[label]
+                name_confidence = self._classify_name(category.name)[label]
                 if name_confidence >= MIN_NAME_CONFIDENCE:
                     return _build_proposal(category, confidence * name_confidence, "meaning")
         return None

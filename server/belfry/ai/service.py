@@ -82,6 +82,11 @@ class AiService:
     ) -> CategoryProposal | None:
         return self.category_proposer.propose_category(note, categories, history)
 
+    def propose_categories(
+        self, notes: list[str], categories: Sequence[NamedRecord]
+    ) -> list[CategoryProposal | None]:
+        return self.category_proposer.propose_categories(notes, categories)
+
 
 def get_ai_service(settings: Settings) -> AiService:
     """Return the process's service for `settings`, so that the weights are loaded once."""

@@ -4,12 +4,16 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_BODY_BYTES = 1024 * 1024
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
+MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024
 MAX_WHATSAPP_EVENT_BYTES = 3 * 1024 * 1024
 
 
 def get_body_limit(path: str) -> int:
     if path.startswith("/images/"):
         return MAX_IMAGE_BYTES
+    if path in ("/imports", "/imports/preview"):
+        # The file is in Base64, beside the options.
+        return MAX_IMPORT_FILE_BYTES * 4 // 3 + MAX_BODY_BYTES
     return MAX_WHATSAPP_EVENT_BYTES if path == "/webhooks/whatsapp" else MAX_BODY_BYTES
 
 

@@ -4,6 +4,7 @@ from typing import Any
 
 from belfry.accounts import entities as accounts_entities
 from belfry.contacts import entities as contacts_entities
+from belfry.imports import entities as imports_entities
 from belfry.invitations import entities as invitations_entities
 from belfry.money.bills import entities as bills_entities
 from belfry.money.expenses import entities as expenses_entities
@@ -31,6 +32,7 @@ ENTITIES: list[SyncEntity[Any]] = [
     *events_entities.ENTITIES,
     *expenses_entities.ENTITIES,
     *habits_entities.ENTITIES,
+    *imports_entities.ENTITIES,
     *invitations_entities.ENTITIES,
     *notes_entities.ENTITIES,
     *notifications_entities.ENTITIES,

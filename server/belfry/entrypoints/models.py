@@ -7,6 +7,7 @@ from belfry.contacts import models as contacts_models
 from belfry.core.database import Base
 from belfry.exports import models as exports_models
 from belfry.images import models as images_models
+from belfry.imports import models as imports_models
 from belfry.invitations import models as invitations_models
 from belfry.money.bills import models as bills_models
 from belfry.money.exchange_rates import models as exchange_rates_models
@@ -43,6 +44,7 @@ MODEL_MODULES = [
     habits_models,
     history_models,
     images_models,
+    imports_models,
     invitations_models,
     notes_models,
     notifications_models,

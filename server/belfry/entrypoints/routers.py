@@ -11,6 +11,7 @@ from belfry.entrypoints.sync_api.mutations_router import router as mutations_rou
 from belfry.entrypoints.sync_api.router import router as sync_router
 from belfry.exports.router import router as downloads_router
 from belfry.images.router import router as images_router
+from belfry.imports.router import router as imports_router
 from belfry.invitations.router import router as invitations_router
 from belfry.money.bills.router import router as bills_router
 from belfry.money.debt_reminders.router import router as debt_reminders_router
@@ -56,6 +57,7 @@ ROUTERS = [
     habits_router,
     history_router,
     images_router,
+    imports_router,
     invitations_router,
     monitoring_router,
     notes_router,

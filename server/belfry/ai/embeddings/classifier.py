@@ -52,6 +52,14 @@ class TextClassifier:
         probabilities = apply_softmax(SOFTMAX_SCALE * similarities @ self._coefficients)
         return dict(zip(self.labels, probabilities.tolist(), strict=True))
 
+    def predict_labels(self, texts: list[str]) -> list[tuple[str, float]]:
+        """Return the likeliest label of each text, with its probability."""
+        similarities = self._compute_kernel(
+            texts, self._encoder.embed_texts([text.lower() for text in texts])
+        )
+        probabilities = apply_softmax(SOFTMAX_SCALE * similarities @ self._coefficients)
+        return [(self.labels[row.argmax()], float(row.max())) for row in probabilities]
+
     def _compute_kernel(self, texts: list[str], vectors: FloatArray) -> FloatArray:
         kernel: FloatArray = np.exp(KERNEL_SHARPNESS * (vectors @ self._vectors.T - 1))
         for row, text in zip(kernel, texts, strict=True):

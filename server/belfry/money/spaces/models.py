@@ -74,6 +74,8 @@ class ActivityKind(StrEnum):
     SETTLEMENT_CREATED = "settlement_created"
     SETTLEMENT_UPDATED = "settlement_updated"
     SETTLEMENT_DELETED = "settlement_deleted"
+    FILE_IMPORTED = "file_imported"
+    IMPORT_UNDONE = "import_undone"
 
 
 class SpaceActivity(SpaceScopedRecord):
@@ -90,6 +92,7 @@ class SpaceActivity(SpaceScopedRecord):
     label: Mapped[str]
     """The space's name or the expense's note."""
     amount: Mapped[int | None] = mapped_column(BigInteger)
+    """For an import or its Undo, the number of rows."""
     currency: Mapped[str | None]
     previous_amount: Mapped[int | None] = mapped_column(BigInteger)
     previous_currency: Mapped[str | None]

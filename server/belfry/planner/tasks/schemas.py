@@ -19,8 +19,9 @@ from belfry.core.schemas import (
 from belfry.planner.tasks.models import TaskListColor, TaskPriority
 
 MAX_BULK_TASK_COUNT = 5000
+MAX_DESCRIPTION_LENGTH = 20_000
 
-Description = Annotated[Line, StringConstraints(max_length=20_000)]
+Description = Annotated[Line, StringConstraints(max_length=MAX_DESCRIPTION_LENGTH)]
 EstimateMinutes = Annotated[int, Field(ge=1, le=24 * 60)]
 
 

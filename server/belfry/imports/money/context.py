@@ -1,0 +1,108 @@
+"""Loads what the target space already holds, so that planning an import needs no database."""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field, replace
+from statistics import mode
+from uuid import UUID
+
+from sqlalchemy import false, select
+from sqlalchemy.orm import Session
+
+from belfry.accounts.models import User
+from belfry.imports.models import Import, ImportedRow
+from belfry.imports.money.matches import ExistingRecord, load_existing_records
+from belfry.imports.reading.text import derive_name, normalize_text
+from belfry.imports.records import EarlierRow, load_earlier_rows
+from belfry.imports.schemas import ImportRequest
+from belfry.imports.splitwise import SplitwiseExport
+from belfry.imports.statements.reader import Statement
+from belfry.money.exchange_rates.service import RateTable, load_rate_table
+from belfry.money.expenses.models import Category
+from belfry.money.spaces.access import build_membership_filter, get_active_member, get_personal_space
+from belfry.money.spaces.members import list_members
+from belfry.money.spaces.models import Space, SpaceKind, SpaceMember
+
+EXPORT_SUFFIX_PATTERN = re.compile(r"[_ ]?(\d{4}-\d\d-\d\d[_ ]?)?export", re.IGNORECASE)
+RECOGNITION_ROW_COUNT = 200
+
+MoneyFile = Statement | SplitwiseExport
+
+
+@dataclass(frozen=True)
+class MoneyContext:
+    currency: str
+    space: Space | None = None
+    """None if the import creates the space."""
+    user_name: str = ""
+    own_member_id: UUID | None = None
+    members: Sequence[SpaceMember] = ()
+    earlier_member_ids: Mapping[str, str] = field(default_factory=dict)
+    """By the names in earlier files."""
+    category_ids: Mapping[str, UUID] = field(default_factory=dict)
+    """By name."""
+    earlier_rows: Sequence[EarlierRow] = ()
+    existing_records: Sequence[ExistingRecord] = ()
+    rates: RateTable = field(default_factory=lambda: RateTable({}))
+
+
+def get_new_space_name(request: ImportRequest) -> str:
+    """Splitwise names an export such as "flat-4b_2027-01-09_export.csv"."""
+    file_name = EXPORT_SUFFIX_PATTERN.sub("", request.file_name).replace("-", " ").replace("_", " ")
+    return request.options.new_space_name or derive_name(file_name[:1].upper() + file_name[1:], "Splitwise")
+
+
+def find_target_space(session: Session, user: User, file: MoneyFile, request: ImportRequest) -> Space | None:
+    """Return None for a new space. A Splitwise file goes by default to the space with its rows or name."""
+    options, space = request.options, get_personal_space(session, user.id)
+    if options.space_id:
+        space = session.get_one(Space, get_active_member(session, user.id, options.space_id).space_id)
+    if isinstance(file, Statement):
+        return space
+    if options.new_space_name:
+        return None
+    if space.kind is SpaceKind.SHARED:
+        return space
+    shared_spaces = select(Space).where(build_membership_filter(Space.id, user.id), Space.owner_id.is_(None))
+    fingerprints = [row.fingerprint for row in file.rows[:RECOGNITION_ROW_COUNT]]
+    target_ids = select(Import.target_id).join(ImportedRow).where(ImportedRow.fingerprint.in_(fingerprints))
+    name = normalize_text(get_new_space_name(request))
+    return session.scalar(shared_spaces.where(Space.id.in_(target_ids)).order_by(Space.created_at)) or next(
+        (space for space in session.scalars(shared_spaces) if normalize_text(space.name) == name), None
+    )
+
+
+def find_main_currency(file: MoneyFile) -> str | None:
+    return mode(row.currency for row in file.rows) if file.rows else None
+
+
+def load_category_ids(session: Session, space_id: UUID) -> dict[str, UUID]:
+    return dict(session.execute(select(Category.name, Category.id).filter_by(space_id=space_id)).all())
+
+
+def load_money_context(session: Session, user: User, file: MoneyFile, space: Space | None) -> MoneyContext:
+    dates = [row.date for row in file.rows] or [user.created_at.date()]
+    first_date, last_date = min(dates), max(dates)
+    currency = space.currency if space else find_main_currency(file) or user.base_currency
+    context = MoneyContext(currency, user_name=user.name or "")
+    if any(row.currency != currency for row in file.rows):
+        context = replace(context, rates=load_rate_table(session, first_date, last_date))
+    if space is None:
+        return context
+    # A purchase is the same one in whichever space the user has put it.
+    is_own_statement = Import.owner_id == user.id if isinstance(file, Statement) else false()
+    mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
+    return replace(
+        context,
+        space=space,
+        own_member_id=get_active_member(session, user.id, space.id).id,
+        members=list_members(session, space.id),
+        earlier_member_ids={
+            name: member_id
+            for mapping in session.scalars(mappings.order_by(Import.created_at))
+            for name, member_id in mapping.items()
+        },
+        category_ids=load_category_ids(session, space.id),
+        earlier_rows=load_earlier_rows(session, file.rows, (Import.target_id == space.id) | is_own_statement),
+        existing_records=load_existing_records(session, space, first_date, last_date),
+    )

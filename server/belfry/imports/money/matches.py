@@ -1,0 +1,69 @@
+"""Finds the rows that someone has probably entered by hand, or imported from a differently worded file."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.imports.models import Import, ImportedRow
+from belfry.imports.rows import MatchedRecord, MoneyRow, RowKind, RowStatus
+from belfry.money.expenses.models import Expense, Settlement
+from belfry.money.spaces.models import Space
+
+DAY_OFFSETS = (0, -1, 1, -2, -3, -4)
+"""From a row's date to the record's, likeliest first. A bank books a purchase up to a few days later."""
+
+
+@dataclass(frozen=True)
+class ExistingRecord:
+    id: UUID
+    kind: RowKind
+    date: date
+    amount: int
+    currency: str
+    note: str
+    is_imported: bool
+
+
+def load_existing_records(
+    session: Session, space: Space, first_date: date, last_date: date
+) -> list[ExistingRecord]:
+    start, end = first_date + timedelta(days=min(DAY_OFFSETS)), last_date + timedelta(days=max(DAY_OFFSETS))
+    imported_ids = set(
+        session.scalars(select(ImportedRow.record_id).join(Import).filter_by(target_id=space.id))
+    )
+    expenses = select(Expense.id, Expense.date, Expense.amount, Expense.currency, Expense.note).where(
+        Expense.space_id == space.id, Expense.date.between(start, end)
+    )
+    settlements = select(Settlement.id, Settlement.date, Settlement.amount).where(
+        Settlement.space_id == space.id, Settlement.date.between(start, end)
+    )
+    return [
+        ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, note, record_id in imported_ids)
+        for record_id, day, amount, currency, note in session.execute(expenses)
+    ] + [
+        ExistingRecord(
+            record_id, RowKind.SETTLEMENT, day, amount, space.currency, "", record_id in imported_ids
+        )
+        for record_id, day, amount in session.execute(settlements)
+    ]
+
+
+def mark_likely_matches(rows: Sequence[MoneyRow], records: Sequence[ExistingRecord]) -> None:
+    """Pair each record with at most one new row of its amount. An imported record needs the same date."""
+    duplicate_ids = {row.earlier_record_id for row in rows}
+    unmatched = defaultdict(list)
+    for record in sorted(records, key=lambda record: not record.is_imported):
+        if record.id not in duplicate_ids:
+            unmatched[record.kind, record.amount, record.currency, record.date].append(record)
+    for day_offset in DAY_OFFSETS:
+        offset = timedelta(days=day_offset)
+        for row in rows:
+            candidates = unmatched.get((row.kind, row.amount, row.currency, row.date + offset))
+            if row.status is RowStatus.NEW and candidates and not (day_offset and candidates[-1].is_imported):
+                record = candidates.pop()
+                row.status, row.match = RowStatus.LIKELY_MATCH, MatchedRecord(record.note, record.date)

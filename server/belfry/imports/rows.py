@@ -1,0 +1,124 @@
+"""The rows that every format is read into."""
+
+import datetime
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from enum import StrEnum
+from hashlib import blake2b
+from uuid import UUID
+
+from pydantic_core import to_json
+
+from belfry.imports.reading.table import TableRow
+from belfry.imports.reading.text import normalize_text, shorten_text
+
+MAX_NOTE_LENGTH = 200
+MAX_SKIPPED_TEXT_LENGTH = 100
+
+
+class RowKind(StrEnum):
+    EXPENSE = "expense"
+    SETTLEMENT = "settlement"
+    TASK = "task"
+    SUBTASK = "subtask"
+
+
+class RowStatus(StrEnum):
+    """Only `NEW` rows are selected by default."""
+
+    NEW = "new"
+    CREDIT = "credit"
+    LIKELY_MATCH = "likely_match"
+    DUPLICATE = "duplicate"
+    DELETED = "deleted"
+    """Imported before, and deleted since."""
+
+
+class RowRemark(StrEnum):
+    ESTIMATED_SPLIT = "estimated_split"
+    ROUNDED = "rounded"
+    REPEATS = "repeats"
+    UNREAD_DATE = "unread_date"
+    SHORTENED = "shortened"
+
+
+class SkipReason(StrEnum):
+    PENDING = "pending"
+    NOT_A_TRANSACTION = "not_a_transaction"
+    INVALID_DATE = "invalid_date"
+    INVALID_AMOUNT = "invalid_amount"
+    INVALID_CURRENCY = "invalid_currency"
+    UNKNOWN_DIRECTION = "unknown_direction"
+    EXTRA_CELLS = "extra_cells"
+    NO_PAYER = "no_payer"
+    UNBALANCED = "unbalanced"
+    NOT_A_TASK = "not_a_task"
+
+
+class SkippedRowError(Exception):
+    def __init__(self, reason: SkipReason) -> None:
+        super().__init__(reason)
+        self.reason = reason
+
+
+@dataclass(frozen=True)
+class SkippedRow:
+    """A row that is listed and cannot be selected."""
+
+    number: int
+    reason: SkipReason
+    text: str
+
+
+@dataclass(frozen=True)
+class MatchedRecord:
+    note: str
+    date: datetime.date
+
+
+@dataclass(kw_only=True)
+class Row:
+    number: int
+    kind: RowKind
+    description: str
+    fingerprint: str
+    """Equal for the same entry in another export, and for two identical entries."""
+    status: RowStatus = RowStatus.NEW
+    remarks: list[RowRemark] = field(default_factory=list)
+    is_selected: bool = False
+    earlier_record_id: UUID | None = None
+    """The record that an earlier import created for a `DUPLICATE`."""
+
+
+@dataclass(kw_only=True)
+class MoneyRow(Row):
+    """Amounts are minor units of `currency`, negative for a refund."""
+
+    date: datetime.date
+    amount: int
+    currency: str
+    paid_amounts: dict[int, int] = field(default_factory=dict)
+    """By the index of the person in the file. Empty for a statement."""
+    owed_amounts: dict[int, int] = field(default_factory=dict)
+    source_category: str = ""
+    category_name: str = ""
+    category_id: UUID | None = None
+    category_confidence: float | None = None
+    match: MatchedRecord | None = None
+
+
+def build_skipped_row(row: TableRow, reason: SkipReason) -> SkippedRow:
+    return SkippedRow(row.number, reason, shorten_text(" · ".join(row.filled_cells), MAX_SKIPPED_TEXT_LENGTH))
+
+
+def compute_digest(*values: object) -> str:
+    return blake2b(to_json(values), digest_size=16).hexdigest()
+
+
+def compute_fingerprint(description: str, *values: object) -> str:
+    return compute_digest(normalize_text(description), *values)
+
+
+def apply_selections(rows: Sequence[Row], selections: Mapping[int, bool]) -> None:
+    for row in rows:
+        row.is_selected = selections.get(row.number, row.status is RowStatus.NEW)

@@ -1,0 +1,132 @@
+"""A preview and its import read the file alike, outside any transaction. The import then writes in one."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from belfry.accounts.models import User
+from belfry.ai.dates.context import create_date_context
+from belfry.ai.service import get_ai_service
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.records import get_owned_record
+from belfry.core.runtime import Runtime, Transaction
+from belfry.imports.models import Import, ImportKind
+from belfry.imports.money.categories import load_category_history, propose_categories
+from belfry.imports.money.context import MoneyFile, find_target_space, load_category_ids, load_money_context
+from belfry.imports.money.plan import plan_money_import, read_money_file
+from belfry.imports.money.writer import undo_money_import, write_money_import
+from belfry.imports.reading.dates import get_locale_order
+from belfry.imports.reading.table import Table, read_table
+from belfry.imports.records import delete_rows_without_records
+from belfry.imports.schemas import ImportCreate, ImportPreview, ImportRequest
+from belfry.imports.statements.layout import ReadingDefaults
+from belfry.imports.statements.reader import Statement
+from belfry.imports.statements.saved_layouts import load_saved_choices, save_layout
+from belfry.imports.tasks.todoist import TodoistExport, find_todoist_header, read_todoist
+from belfry.imports.tasks.writer import plan_task_import, undo_task_import, write_task_import
+from belfry.money.expenses.categories import DEFAULT_CATEGORIES
+from belfry.money.spaces.access import lock_space
+
+
+def preview_import(runtime: Runtime, user: User, request: ImportRequest) -> ImportPreview:
+    table = read_table(request.content)
+    file = _read_file(runtime, user, request, table)
+    with runtime.begin_transaction() as transaction:
+        session = transaction.session
+        if isinstance(file, TodoistExport):
+            return plan_task_import(session, user.id, file, request.options)
+        context = load_money_context(session, user, file, find_target_space(session, user, file, request))
+    return plan_money_import(file, request, context).model_copy(update={"sheet_name": table.sheet_name})
+
+
+def create_import(runtime: Runtime, user: User, request: ImportCreate) -> Import:
+    """A repeated request returns the import that has its id, and writes nothing."""
+    file = _read_file(runtime, user, request, read_table(request.content))
+    with runtime.begin_transaction() as transaction:
+        _lock_imports(transaction.session, user.id)
+        if record := transaction.session.scalar(select(Import).filter_by(id=request.id, owner_id=user.id)):
+            return record
+        if isinstance(file, TodoistExport):
+            return _import_tasks(transaction, user, request, file)
+        return _import_money(transaction, user, request, file)
+
+
+def undo_import(transaction: Transaction, user_id: UUID, import_id: UUID) -> Import:
+    """Delete the imported records that nobody has changed. A repeated request has no effect."""
+    _lock_imports(transaction.session, user_id)
+    record = get_owned_record(transaction.session, Import, user_id, import_id)
+    if record.undone_at is None:
+        undo = undo_task_import if record.kind is ImportKind.TODOIST else undo_money_import
+        undo(transaction, record)
+        record.kept_count = delete_rows_without_records(transaction.session, record.id)
+        record.undone_at = transaction.now
+    return record
+
+
+def _read_file(
+    runtime: Runtime, user: User, request: ImportRequest, table: Table
+) -> MoneyFile | TodoistExport:
+    dates = create_date_context(runtime.clock.now(), user.time_zone, request.locale)
+    if header := find_todoist_header(table.rows):
+        return read_todoist(table.rows, header, request.file_name, dates)
+    with runtime.begin_transaction() as transaction:
+        saved_choices = load_saved_choices(transaction.session, user.id)
+    defaults = ReadingDefaults(user.base_currency, get_locale_order(dates.locale), saved_choices)
+    file = read_money_file(table.rows, request.options.layout, defaults)
+    with runtime.begin_transaction() as transaction:
+        space = find_target_space(transaction.session, user, file, request)
+        names = list(load_category_ids(transaction.session, space.id) if space else DEFAULT_CATEGORIES)
+        history = load_category_history(transaction.session, user.id)
+    propose_categories(get_ai_service(runtime.settings), file.rows, names, history)
+    return file
+
+
+def _import_tasks(transaction: Transaction, user: User, request: ImportCreate, file: TodoistExport) -> Import:
+    preview = plan_task_import(transaction.session, user.id, file, request.options)
+    record = _add_import(transaction, user, request, preview)
+    write_task_import(transaction, record, file, is_new_list=preview.target_id is None)
+    return record
+
+
+def _import_money(transaction: Transaction, user: User, request: ImportCreate, file: MoneyFile) -> Import:
+    session = transaction.session
+    space = find_target_space(session, user, file, request)
+    context = load_money_context(session, user, file, lock_space(session, space.id) if space else None)
+    preview = plan_money_import(file, request, context)
+    record = _add_import(transaction, user, request, preview)
+    write_money_import(transaction, record, file, preview, context)
+    if isinstance(file, Statement):
+        save_layout(session, user.id, file.layout)
+    return record
+
+
+def _add_import(
+    transaction: Transaction, user: User, request: ImportCreate, preview: ImportPreview
+) -> Import:
+    if preview.questions:
+        raise ApiError(
+            "import_needs_input", f"questions={', '.join(preview.questions)} are unanswered", "options"
+        )
+    row_count = sum(row.is_selected for row in preview.rows)
+    if row_count != request.selected_count:
+        detail = f"selected_count={request.selected_count} differs from the {row_count} rows selected now"
+        raise ConflictError("import_outdated", detail, "selected_count")
+    record = Import(
+        id=request.id,
+        owner_id=user.id,
+        kind=preview.kind,
+        file_name=request.file_name,
+        target_id=preview.target_id or uuid4(),
+        target_name=preview.target_name,
+        row_count=row_count,
+        created_at=transaction.now,
+    )
+    transaction.session.add(record)
+    transaction.session.flush()
+    return record
+
+
+def _lock_imports(session: Session, user_id: UUID) -> None:
+    """Serialize an account's imports across API processes. A new space or list has no row to lock."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"imports:{user_id}", 0))))

@@ -1,0 +1,122 @@
+"""Decides which of a statement's amounts are spending."""
+
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from enum import StrEnum
+
+from belfry.imports.reading.amounts import AmountText
+from belfry.imports.reading.text import normalize_text
+from belfry.imports.rows import MAX_NOTE_LENGTH
+from belfry.imports.statements import vocabulary
+from belfry.imports.statements.amount_columns import AmountColumns
+from belfry.imports.statements.structure import MIN_TYPED_SHARE, Column
+
+MIN_CARD_POSITIVE_SHARE = 0.8
+SPENDING_BY_WORD = {
+    **dict.fromkeys(vocabulary.DEBIT_WORDS | {"-"}, True),
+    **dict.fromkeys(vocabulary.CREDIT_WORDS | {"+"}, False),
+}
+
+
+class SpendingSign(StrEnum):
+    NEGATIVE = "negative"
+    POSITIVE = "positive"
+
+
+def normalize_direction(text: str) -> str:
+    return normalize_text(text).rstrip(".")
+
+
+def find_direction_column(columns: list[Column], amounts: AmountColumns) -> Column | None:
+    """Return the column that marks unsigned amounts as debits and credits."""
+    if amounts.credit or any(map(_is_negative, amounts.amount.amounts)):
+        return None
+    text_columns = [column for column in columns if column.is_text]
+    worded = (column for column in text_columns if _has_direction_words(column))
+    learned = (column for column in text_columns if _learn_directions(column, amounts))
+    return next(worded, None) or next(learned, None) or next(filter(_is_flag, text_columns), None)
+
+
+def is_direction_certain(column: Column, amounts: AmountColumns) -> bool:
+    return _has_direction_words(column) or bool(_learn_directions(column, amounts))
+
+
+def read_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
+    """Return whether each normalized value of `column` means spending. By default, the commonest one does."""
+    if _has_direction_words(column):
+        return SPENDING_BY_WORD | ({"": True} if _marks_only_credits(column) else {})
+    words = Counter(map(normalize_direction, column.cells)).most_common()
+    return _learn_directions(column, amounts) or {
+        word: index == 0 for index, (word, _count) in enumerate(words)
+    }
+
+
+def propose_spending_sign(
+    columns: list[Column], amount_column: Column, has_balance: bool
+) -> SpendingSign | None:
+    """Banks show spending as negative and most cards as positive. Return None if the file could be either."""
+    amounts = [amount for amount in amount_column.amounts if amount and amount.is_marked_credit is None]
+    negative_count = sum(map(_is_negative, amounts))
+    positive_count = len(amounts) - negative_count
+    markers = {amount.is_marked_credit for amount in amount_column.amounts if amount}
+    if negative_count == 0 and (markers - {None} or marks_credits_with_plus(amounts)):
+        return SpendingSign.NEGATIVE if False in markers else SpendingSign.POSITIVE
+
+    votes = _count_wording_votes(columns, amount_column)
+    lead = votes[SpendingSign.POSITIVE] - votes[SpendingSign.NEGATIVE]
+    if negative_count == 0:
+        return None if votes[SpendingSign.NEGATIVE] or (has_balance and not lead) else SpendingSign.POSITIVE
+    if lead > 0:
+        return SpendingSign.POSITIVE if positive_count >= negative_count else None
+    if lead < 0 or negative_count >= positive_count or has_balance:
+        return SpendingSign.NEGATIVE
+    is_card = any(column.has_hint(vocabulary.CARD_HEADER) for column in columns)
+    return (
+        SpendingSign.POSITIVE if is_card or positive_count >= MIN_CARD_POSITIVE_SHARE * len(amounts) else None
+    )
+
+
+def marks_credits_with_plus(amounts: Sequence[AmountText | None]) -> bool:
+    """Some cards list purchases without a sign and repayments with a plus."""
+    plus_signs = {amount.has_plus_sign for amount in amounts if amount}
+    return len(plus_signs) == 2 and not any(map(_is_negative, amounts))
+
+
+def _is_negative(amount: AmountText | None) -> bool:
+    return amount is not None and min(amount.values.values()) < 0
+
+
+def _has_direction_words(column: Column) -> bool:
+    known_count = sum(normalize_direction(cell) in SPENDING_BY_WORD for cell in column.cells)
+    return known_count >= MIN_TYPED_SHARE * len(column.cells) or _marks_only_credits(column)
+
+
+def _marks_only_credits(column: Column) -> bool:
+    return set(map(normalize_direction, column.cells)) == {"", "cr"}
+
+
+def _is_flag(column: Column) -> bool:
+    values = set(column.cells)
+    return len(values) == 2 and all(len(value) == 1 and value.isalpha() for value in values)
+
+
+def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
+    """Return the meaning of a column's two values, if one lowers the balance and the other raises it."""
+    outcomes = defaultdict(set)
+    for index, change in amounts.balance_changes.items():
+        outcomes[normalize_direction(column.cells[index])].add(change < 0)
+    if len(set(column.cells)) != 2 or sorted(map(tuple, outcomes.values())) != [(False,), (True,)]:
+        return {}
+    return {word: True in outcome for word, outcome in outcomes.items()}
+
+
+def _count_wording_votes(columns: list[Column], amount_column: Column) -> Counter[SpendingSign]:
+    """A salary or a refund has the sign opposite to spending, and a purchase has its sign."""
+    text_columns = [column for column in columns if column.is_text]
+    votes: Counter[SpendingSign] = Counter()
+    for index, amount in enumerate(amount_column.amounts):
+        text = normalize_text(" ".join(column.cells[index][:MAX_NOTE_LENGTH] for column in text_columns))
+        is_income = vocabulary.INCOME_TEXT.search(text) is not None
+        if amount and (is_income or vocabulary.SPENDING_TEXT.search(text)):
+            votes[SpendingSign.POSITIVE if _is_negative(amount) == is_income else SpendingSign.NEGATIVE] += 1
+    return votes

@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.imports.models import SavedLayout
+from belfry.imports.statements.layout import Layout, LayoutChoices
+
+
+def load_saved_choices(session: Session, owner_id: UUID) -> dict[str, LayoutChoices]:
+    layouts = session.scalars(select(SavedLayout).filter_by(owner_id=owner_id))
+    return {layout.key: LayoutChoices.model_validate(layout.choices) for layout in layouts}
+
+
+def save_layout(session: Session, owner_id: UUID, layout: Layout) -> None:
+    """The date order and the separator are saved even if this file showed them, as the next one may not."""
+    choices = layout.choices.model_copy(
+        update={"date_order": layout.dates.order, "decimal_separator": layout.decimal_separator}
+    )
+    session.merge(SavedLayout(owner_id=owner_id, key=layout.key, choices=choices.model_dump(mode="json")))

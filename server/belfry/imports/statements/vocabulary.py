@@ -1,0 +1,87 @@
+# ruff: noqa: RUF001
+"""Words of bank statements in many languages. They match text that `normalize_text` has returned."""
+
+import re
+
+from belfry.imports.reading.text import normalize_text
+
+
+def _compile_terms(terms: str) -> re.Pattern[str]:
+    """A term matches inside a compound word too, unless `<` and `>` mark its word boundaries."""
+    return re.compile(re.sub("[<>]", r"\\b", normalize_text(terms)).replace(", ", "|"))
+
+
+def _split_terms(terms: str) -> frozenset[str]:
+    return frozenset(normalize_text(terms).split(", "))
+
+
+DATE_HEADER = _compile_terms("""
+    date, datum, <data>, fecha, dato>, tag>, dag>, päivä, дата, tarih, tanggal, ngày, ημερομηνία, 日,
+    时间, 일자, 일시, תאריך, تاريخ""")
+SECONDARY_DATE_HEADER = _compile_terms("""
+    valu, valeur, valor, wert, rente, post, clearing, process, settle, statement, <due>, waluty""")
+BALANCE_HEADER = _compile_terms("""
+    balance, <bal>, saldo, <solde?>, kontostand, zůstatek, zostatok, egyenleg, beholdning, bakiye,
+    остаток, залишок, υπόλοιπο, số dư, 残高, 余额, 餘額, 잔액, יתרה, رصيد""")
+AMOUNT_HEADER = _compile_terms("""
+    amount, <amt>, <value>, gross, <sum>, betrag, umsatz, montant, import[eo]>, monto, <valor, bedrag,
+    belopp, beløb, beløp, määrä, summa, <suma>, kwota, částka, objem, összeg, tutar, сумма, сума, ποσό,
+    jumlah, số tiền, 金額, 金额, 금액, סכום, مبلغ""")
+BILLED_HEADER = _compile_terms("""
+    bill, charged, account, settle, rachunku, счёта, платежа, картки, 支払, 請求, חיוב""")
+DEBIT_HEADER = _compile_terms("""
+    deb[ie]t, <dr>, out>, outflow, withdraw, spent, <charges?>, soll>, belastung, lastschrift, ausga,
+    cargo, <debe>, retiro, uscit, saída, <af>, <ut>, uttag, hævet, obciąż, výdaj, terhelés, borç, расход,
+    списан, дебет, χρέωση, 出金, 引出, 引き出, 支払, 支出, 출금, חובה, مدين""")
+CREDIT_HEADER = _compile_terms("""
+    [ck]redit, <cr>, paid in>, money in>, ^in$, inflow, deposit, received, lodg, haben, gutschrift,
+    eingang, einnahme, abono, haber, ingreso, entra[td], <bij>, <inn>, insättning, indsat, uznani,
+    příjem, jóváírás, alacak, приход, зачислен, кредит, πίστωση, 入金, 預入, 預り, 預かり, 預け入, 收入,
+    입금, זכות, دائن""")
+SECONDARY_AMOUNT_HEADER = _compile_terms("""
+    <fees?>, gebühr, comm?iss?ion, комис, <rate>, kurs, koers, taux, cambio, origin, foreign, local,
+    ursprüng, fremd, oorspr, <tax>, <vat>, points, cashback, кэшб, бонус, округлен, limit""")
+IDENTIFIER_HEADER = _compile_terms("""
+    id>, num[bm]?er, <no>, nr>, #, <ref, code, check, cheque, chq, account, konto, iban, card, symbol,
+    <mcc>, docu""")
+PAYEE_HEADER = _compile_terms("""
+    payee, merchant, counter ?party, ^name$, partner ?name, empfänger, begue?nstigt, zahlungsbeteiligt,
+    <naam>, bénéficia, mottagare, saaja, odbiorc, kontrahent, název protiúčtu, estabelecimento, comercio,
+    店名, 利用先, 交易对方, 가맹점""")
+DESCRIPTION_HEADER = _compile_terms("""
+    descri, narrati, particulars, details, title, remarks, verwendungszweck, beschreibung, libellé,
+    label, concepto, causale, histórico, lançamento, omschrijving, mededeling, ^te[xk]s?t$, beskriv,
+    forklaring, rubrik, <opis, tytuł, popis, közlemény, açıklama, описание, назначение, keterangan, 摘要,
+    内容, 적요, תיאור""")
+MEMO_HEADER = _compile_terms("memo, reference, text, note, viesti, communication")
+OWN_DETAILS_HEADER = _compile_terms("""
+    type, typ>, categor, kategor, status, member, holder, account, konto, iban, <bic>, add?res, city,
+    country, id>""")
+CARD_HEADER = _compile_terms("<card>, cardholder, kreditkarte, merchant, post date, clearing date")
+
+DEBIT_WORDS = _split_terms("""
+    d, dr, db, dbit, debit, debet, débito, s, soll, af, o, out, expense, withdrawal, purchase, sale, fee,
+    cargo, belastung, ausgabe, saída, addebito, borç, расход, 支出, 出金, 출금""")
+CREDIT_WORDS = _split_terms("""
+    c, cr, crdt, credit, k, kredit, crédito, h, haben, bij, i, in, income, deposit, refund, return,
+    abono, gutschrift, einnahme, entrada, accredito, alacak, приход, 收入, 入金, 입금""")
+PENDING_WORDS = _split_terms("""
+    pending, processing, authorised, authorized, authorization, reserved, uncleared, declined, denied,
+    failed, reverted, cancelled, canceled, offen, vorgemerkt, umsatz vorgemerkt, ausstehend, en attente,
+    pendiente, pendente, in attesa, non contabilizzato, in behandeling, reserverat, reservert,
+    reserveret, venter, varaus, blokada""")
+
+SUMMARY_TEXT = _compile_terms("""
+    ^(opening|closing|beginning|ending|starting|previous|available|statement) balance, ^balance$,
+    balance (brought|carried|b/f|c/f|as of|forward), ^(sub|grand )?totals?:?$, ^summe:?$, ^gesamt:?$,
+    ^(anfangs|end|schluss)saldo, ^(alter |neuer )?kontostand, ^s ?a ?l ?d ?o$, ^(ancien|nouveau) solde,
+    ^solde (au|initial|final), ^saldo (anterior|inicial|iniziale|final|do dia|contabile)""")
+INCOME_TEXT = _compile_terms("""
+    salary, payroll, <wages>, paycheck, employer, refund, <return>, cashback, payment received,
+    thank you, <deposit>, interest (paid|earned), dividend, transfer from, gehalt, <lohn>, gutschrift,
+    erstattung, ausgleich, salaire, remboursement, reçu>, nómina, salari[os]>, stipendio, recebid[oa],
+    recibid[oa], su pago, estorno, <lön>, <lønn?>, palkka, wynagrodzenie, <mzda>, <maaş>, зарплата,
+    пополнение, 給与, 工资, 급여""")
+SPENDING_TEXT = _compile_terms("""
+    purchase, <sale>, <pos>, <atm>, withdrawal, grocer, supermar, restaurant, coffee, <cafe>, pharmacy,
+    netflix, spotify, kartenzahlung, <achat>, <compra>, betaalautomaat, kortköp, varekjøp""")

@@ -1,0 +1,116 @@
+"""Plans, writes and removes the tasks of a Todoist import."""
+
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session
+
+from belfry.core.records import lock_rows
+from belfry.core.runtime import Transaction
+from belfry.core.usage_limits import LimitName, enforce_usage_limit
+from belfry.imports.models import Import, ImportedRow, ImportKind
+from belfry.imports.records import (
+    delete_unchanged_records,
+    insert_records,
+    load_earlier_rows,
+    mark_duplicates,
+)
+from belfry.imports.rows import RowKind, apply_selections
+from belfry.imports.schemas import ImportOptions, ImportPreview, PreviewRow
+from belfry.imports.tasks.todoist import TaskRow, TodoistExport
+from belfry.planner.tasks.lists import create_task_list
+from belfry.planner.tasks.models import Task, TaskList, TaskStep
+from belfry.planner.tasks.schemas import TaskListCreate
+from belfry.sync.tracking import track_changes
+
+
+def plan_task_import(
+    session: Session, owner_id: UUID, file: TodoistExport, options: ImportOptions
+) -> ImportPreview:
+    """Set the status and selection of each row of `file`, and return the preview."""
+    mark_duplicates(file.rows, load_earlier_rows(session, file.rows, Import.owner_id == owner_id))
+    apply_selections(file.rows, options.selections)
+    for row in file.rows:
+        if row.parent and not row.parent.is_selected and row.parent.earlier_record_id is None:
+            row.is_selected = False
+    task_list = session.scalar(
+        select(TaskList)
+        .where(TaskList.owner_id == owner_id, func.lower(TaskList.name) == func.lower(file.project_name))
+        .order_by(TaskList.id)
+    )
+    return ImportPreview(
+        kind=ImportKind.TODOIST,
+        target_id=task_list.id if task_list else None,
+        target_name=task_list.name if task_list else file.project_name,
+        rows=[PreviewRow.model_validate(row) for row in file.rows],
+        skipped_rows=file.skipped_rows,
+        questions=[],
+        date_readings=[],
+        rates=[],
+    )
+
+
+def write_task_import(
+    transaction: Transaction, record: Import, file: TodoistExport, is_new_list: bool
+) -> None:
+    session = transaction.session
+    if is_new_list:
+        create_task_list(
+            transaction, record.owner_id, TaskListCreate(id=record.target_id, name=record.target_name)
+        )
+        record.created_ids = [record.target_id]
+    tasks = [row for row in file.rows if row.is_selected and row.kind is RowKind.TASK]
+    steps = [row for row in file.rows if row.is_selected and row.kind is RowKind.SUBTASK]
+    enforce_usage_limit(transaction, LimitName.TASKS, record.owner_id, len(tasks))
+
+    task_values = [_build_task(record, row) for row in tasks]
+    task_ids = insert_records(session, record.id, RowKind.TASK, tasks, task_values)
+    task_ids_by_number = {row.number: task_id for row, task_id in zip(tasks, task_ids, strict=True)}
+    step_values = [_build_step(record, row, task_ids_by_number) for row in steps]
+    step_ids = insert_records(session, record.id, RowKind.SUBTASK, steps, step_values)
+    track_changes(session, Task, [(record.owner_id, task_id) for task_id in task_ids])
+    track_changes(session, TaskStep, [(record.owner_id, step_id) for step_id in step_ids])
+
+
+def undo_task_import(transaction: Transaction, record: Import) -> None:
+    session = transaction.session
+    record_ids = select(ImportedRow.record_id).filter_by(import_id=record.id)
+    lock_rows(session, Task, Task.id.in_(record_ids))
+    step_ids = delete_unchanged_records(session, record.id, RowKind.SUBTASK)
+    # The steps that a later import added are deleted with their task, by its foreign key.
+    later_step_ids = session.scalars(select(TaskStep.id).where(TaskStep.task_id.in_(record_ids))).all()
+    task_ids = delete_unchanged_records(session, record.id, RowKind.TASK)
+    track_changes(session, TaskStep, [(record.owner_id, step_id) for step_id in [*step_ids, *later_step_ids]])
+    track_changes(session, Task, [(record.owner_id, task_id) for task_id in task_ids])
+    empty_created_list = session.scalar(
+        select(TaskList).where(
+            TaskList.id.in_(record.created_ids),
+            TaskList.owner_id == record.owner_id,
+            ~exists().where(Task.list_id == TaskList.id),
+        )
+    )
+    if empty_created_list:
+        session.delete(empty_created_list)
+
+
+def _build_common_values(record: Import, row: TaskRow) -> dict[str, Any]:
+    return {"id": uuid4(), "owner_id": record.owner_id, "title": row.description, "description": row.text}
+
+
+def _build_task(record: Import, row: TaskRow) -> dict[str, Any]:
+    due = row.due
+    return _build_common_values(record, row) | {
+        "list_id": record.target_id,
+        "priority": row.priority,
+        "estimate_minutes": row.estimate_minutes,
+        "due_date": due.day if due and not due.instant else None,
+        "due_at": due.instant if due else None,
+        "repeat_rule": due.repeat_rule if due else None,
+        "repeats_from_completion": due.repeats_from_completion if due else False,
+    }
+
+
+def _build_step(record: Import, row: TaskRow, task_ids_by_number: dict[int, UUID]) -> dict[str, Any]:
+    task_id = row.parent and task_ids_by_number.get(row.parent.number, row.parent.earlier_record_id)
+    return _build_common_values(record, row) | {"task_id": task_id, "is_done": False, "position": row.number}

@@ -1,0 +1,135 @@
+import pytest
+
+from belfry.imports.reading.table import read_table
+from belfry.imports.tasks.todoist import read_todoist
+from tests.imports.helpers import (
+    import_file,
+    join_lines,
+    list_statuses,
+    list_values,
+    preview_file,
+    undo_import,
+)
+
+HEADER = "TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,DATE,DATE_LANG,TIMEZONE,DURATION,DURATION_UNIT"
+PAINT = "task,Paint the hall,Two coats,1,1,Feb 6 2027,en,Europe/London,120,minute"
+BRUSHES = "task,Buy brushes,,4,2,,en,,,"
+BINS = "task,Bins,,4,1,every monday at 7pm,en,Europe/London,,"
+EXPORT = join_lines(HEADER, PAINT, BRUSHES, "note,Wide ones,,,,,,,,", BINS)
+
+
+@pytest.fixture
+def read_rows(date_context):
+    def read(*lines):
+        rows = read_table(join_lines(HEADER, *lines)).rows
+        return read_todoist(rows, rows[0], "House.csv", date_context).rows
+
+    return read
+
+
+def find_task(account, title):
+    return next(task for task in account.list_records("tasks") if task["title"] == title)
+
+
+@pytest.mark.parametrize(
+    ("text", "language", "expected"),
+    [("6 Feb", "en", "2027-02-06"), ("20 Dec", "en", "2026-12-20"), ("2027-02-06", "de", "2027-02-06")],
+)
+def test_due_date(read_rows, text, language, expected):
+    assert [str(row.date) for row in read_rows(f"task,Paint,,4,1,{text},{language},,,")] == [expected]
+
+
+def test_exclamation_mark_repeats_from_completion(read_rows):
+    [row] = read_rows("task,Water,,4,1,every! 3 days,en,,,")
+
+    assert (row.due.repeat_rule, row.due.repeats_from_completion) == ("FREQ=DAILY;INTERVAL=3", True)
+
+
+@pytest.mark.parametrize(("text", "language"), [("after the move on Friday", "en"), ("jeden Montag", "de")])
+def test_unread_date_is_kept_in_the_description(read_rows, text, language):
+    [row] = read_rows(f"task,Paint,,4,1,{text},{language},,,")
+
+    assert (row.due, row.text) == (None, f"Date in Todoist: {text}")
+
+
+def test_subtask_with_a_date_becomes_a_task(read_rows):
+    row = read_rows(PAINT, "task,Buy brushes,,4,2,2027-02-01,en,,,")[1]
+
+    assert (row.kind, row.text) == ("task", "Part of: Paint the hall")
+
+
+def test_long_title_is_kept_in_the_description(read_rows):
+    [row] = read_rows(f"task,{'a' * 121},,4,1,,en,,,")
+
+    assert (len(row.description), row.text) == (120, "a" * 121)
+
+
+def test_task_is_imported_into_a_list_named_after_the_file(account):
+    import_file(account, EXPORT, file_name="House [2203306141].csv")
+
+    [task_list] = account.list_records("task_lists")
+    expected = {
+        "list_id": task_list["id"],
+        "description": "Two coats",
+        "priority": "high",
+        "due_date": "2027-02-06",
+        "estimate_minutes": 120,
+    }
+    assert task_list["name"] == "House"
+    assert expected.items() <= find_task(account, "Paint the hall").items()
+
+
+def test_repeating_task_is_due_at_its_next_time(account):
+    import_file(account, EXPORT)
+
+    task = find_task(account, "Bins")
+    assert (task["repeat_rule"], task["due_at"]) == ("FREQ=WEEKLY;BYDAY=MO", "2027-01-11T19:00:00Z")
+
+
+def test_subtask_keeps_its_comment(account):
+    import_file(account, EXPORT)
+
+    assert list_values(account, "task_steps", "description") == ["Wide ones"]
+
+
+def test_later_export_adds_a_subtask_to_the_imported_task(account):
+    import_file(account, join_lines(HEADER, PAINT))
+
+    import_file(account, join_lines(HEADER, PAINT, BRUSHES))
+
+    assert list_values(account, "task_steps", "task_id") == list_values(account, "tasks", "id")
+
+
+def test_same_title_in_another_project_is_new(account):
+    import_file(account, join_lines(HEADER, BINS), file_name="House.csv")
+
+    assert list_statuses(account, join_lines(HEADER, BINS), file_name="Office.csv") == ["new"]
+
+
+def test_subtask_is_left_out_with_its_task(account):
+    rows = preview_file(account, EXPORT, selections={2: False})["rows"]
+
+    assert [row["is_selected"] for row in rows] == [False, False, True]
+
+
+def test_undo_removes_the_tasks_and_their_list(account):
+    undo_import(account, import_file(account, EXPORT))
+
+    assert [account.list_records(entity) for entity in ("tasks", "task_steps", "task_lists")] == [[], [], []]
+
+
+def test_undo_keeps_an_edited_task_with_its_subtask(account):
+    record = import_file(account, EXPORT)
+    account.patch(f"/tasks/{find_task(account, 'Paint the hall')['id']}", {"priority": "low"})
+
+    assert undo_import(account, record)["kept_count"] == 2
+    assert list_values(account, "task_steps", "title") == ["Buy brushes"]
+
+
+def test_undo_keeps_a_task_with_a_reminder(account, create_linked_reminder):
+    record = import_file(account, EXPORT)
+    create_linked_reminder("task", find_task(account, "Bins")["id"], {"minutes": 10})
+
+    undo_import(account, record)
+
+    assert list_values(account, "tasks", "title") == ["Bins"]
