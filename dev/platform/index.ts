@@ -8,6 +8,7 @@ import { credentialStore, revocationStore } from './credentialStore';
 import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
 import { haptics } from './haptics';
+import { filePicker } from './filePicker';
 import { imagePicker } from './imagePicker';
 import { imageStore } from './imageStore';
 import { ImageView } from './ImageView';
@@ -32,6 +33,7 @@ export async function createPreviewPlatform(
     credentialStore,
     DateTimePicker,
     device,
+    filePicker,
     haptics,
     imagePicker,
     imageStore,

@@ -8,6 +8,7 @@ import type { BillRoutes } from '@/screens/Bills/routes';
 import type { BusinessRoutes } from '@/screens/Business/routes';
 import type { ContactRoutes } from '@/screens/Contacts/routes';
 import type { ExportRoutes } from '@/screens/Export/routes';
+import type { ImportRoutes } from '@/screens/Import/routes';
 import type { InvitationRoutes } from '@/screens/Invitations/routes';
 import type { MessageRoutes } from '@/screens/Messages/routes';
 import type { NotificationRoutes } from '@/screens/Notifications/routes';
@@ -41,6 +42,7 @@ export type StackRoutes = {
   BusinessRoutes &
   ContactRoutes &
   ExportRoutes &
+  ImportRoutes &
   InvitationRoutes &
   MessageRoutes &
   MoneyRoutes &

@@ -20,6 +20,7 @@ import { BUSINESS_SCREENS } from '@/screens/Business/routes';
 import { CONTACT_SCREENS } from '@/screens/Contacts/routes';
 import { EXPORT_SCREENS } from '@/screens/Export/routes';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { IMPORT_SCREENS } from '@/screens/Import/routes';
 import { INVITATION_SCREENS } from '@/screens/Invitations/routes';
 import { MESSAGE_SCREENS } from '@/screens/Messages/routes';
 import { NOTIFICATION_SCREENS } from '@/screens/Notifications/routes';
@@ -55,6 +56,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...BUSINESS_SCREENS,
   ...CONTACT_SCREENS,
   ...EXPORT_SCREENS,
+  ...IMPORT_SCREENS,
   ...INVITATION_SCREENS,
   ...MESSAGE_SCREENS,
   ...MONEY_SCREENS,

@@ -8,6 +8,7 @@ import type { CredentialStore, RevocationStore } from './credentialStore';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { Device } from './device';
 import type { Haptics } from './haptics';
+import type { FilePicker } from './filePicker';
 import type { ImagePicker, ImageStore, ImageViewProps } from './images';
 import type { Links } from './links';
 import type { Network } from './network';
@@ -29,6 +30,7 @@ export interface PlatformServices {
   credentialStore: CredentialStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  filePicker: FilePicker;
   haptics: Haptics;
   imagePicker: ImagePicker;
   imageStore: ImageStore;

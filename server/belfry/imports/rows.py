@@ -42,7 +42,7 @@ class RowRemark(StrEnum):
     SHORTENED = "shortened"
 
 
-class SkipReason(StrEnum):
+class RowProblem(StrEnum):
     PENDING = "pending"
     NOT_A_TRANSACTION = "not_a_transaction"
     INVALID_DATE = "invalid_date"
@@ -56,7 +56,7 @@ class SkipReason(StrEnum):
 
 
 class SkippedRowError(Exception):
-    def __init__(self, reason: SkipReason) -> None:
+    def __init__(self, reason: RowProblem) -> None:
         super().__init__(reason)
         self.reason = reason
 
@@ -66,7 +66,7 @@ class SkippedRow:
     """A row that is listed and cannot be selected."""
 
     number: int
-    reason: SkipReason
+    reason: RowProblem
     text: str
 
 
@@ -107,7 +107,7 @@ class MoneyRow(Row):
     match: MatchedRecord | None = None
 
 
-def build_skipped_row(row: TableRow, reason: SkipReason) -> SkippedRow:
+def build_skipped_row(row: TableRow, reason: RowProblem) -> SkippedRow:
     return SkippedRow(row.number, reason, shorten_text(" · ".join(row.filled_cells), MAX_SKIPPED_TEXT_LENGTH))
 
 

@@ -21,10 +21,10 @@ from belfry.imports.rows import (
     MAX_NOTE_LENGTH,
     MoneyRow,
     RowKind,
+    RowProblem,
     RowRemark,
     SkippedRow,
     SkippedRowError,
-    SkipReason,
     build_skipped_row,
     compute_fingerprint,
 )
@@ -61,7 +61,9 @@ def find_splitwise_header(rows: list[TableRow]) -> TableRow | None:
     header = next((row for row in titles if len(row.filled_cells) > FIRST_PERSON + 1), None)
     if header is None:
         return None
-    person_indexes = list(takewhile(partial(_is_numeric_column, entries), range(FIRST_PERSON, len(header.cells))))
+    person_indexes = list(
+        takewhile(partial(_is_numeric_column, entries), range(FIRST_PERSON, len(header.cells)))
+    )
     values = [[_parse_value(row.get_cell(index)) or 0 for index in person_indexes] for row in entries]
     sums = [sum(row_values) for row_values in values if any(row_values)]
     if not sums or sums.count(0) < len(sums) / 2:
@@ -104,24 +106,21 @@ def _parse_value(text: str) -> Decimal | None:
 def _read_value(text: str, currency: str) -> Decimal:
     value = _parse_value(text)
     if value is None or abs(convert_to_minor_units(value, currency)) > MAX_AMOUNT:
-        raise SkippedRowError(SkipReason.INVALID_AMOUNT)
+        raise SkippedRowError(RowProblem.INVALID_AMOUNT)
     return value
 
 
 def _add_row(export: SplitwiseExport, row: TableRow) -> None:
     currency = row.get_cell(CURRENCY).upper()
     if currency not in CURRENCY_CODES:
-        raise SkippedRowError(SkipReason.INVALID_CURRENCY)
-    values = [
-        _read_value(row.get_cell(FIRST_PERSON + index), currency)
-        for index in range(len(export.names))
-    ]
+        raise SkippedRowError(RowProblem.INVALID_CURRENCY)
+    values = [_read_value(row.get_cell(FIRST_PERSON + index), currency) for index in range(len(export.names))]
     if not row.get_cell(COST) and not row.get_cell(CATEGORY):
         export.totals_by_currency[currency] = values
         return
     day = export.dates.dates_by_text.get(row.get_cell(DATE))
     if day is None:
-        raise SkippedRowError(SkipReason.INVALID_DATE)
+        raise SkippedRowError(RowProblem.INVALID_DATE)
     cost = convert_to_minor_units(_read_value(row.get_cell(COST), currency), currency)
     balances = _round_balances(values, currency)
     paid_amounts, owed_amounts = _recover_split(cost, balances)
@@ -156,7 +155,7 @@ def _add_row(export: SplitwiseExport, row: TableRow) -> None:
 def _round_balances(values: list[Decimal], currency: str) -> list[int]:
     """Splitwise gives every currency two decimals. The largest creditor takes the rounding difference."""
     if sum(values) != 0:
-        raise SkippedRowError(SkipReason.UNBALANCED)
+        raise SkippedRowError(RowProblem.UNBALANCED)
     balances = [convert_to_minor_units(value, currency) for value in values]
     return assign_remainder(0, balances, values.index(max(values)))
 
@@ -164,14 +163,14 @@ def _round_balances(values: list[Decimal], currency: str) -> list[int]:
 def _recover_split(cost: int, balances: list[int]) -> tuple[dict[int, int], dict[int, int]]:
     """Return what each person paid and owes. Several payers are assumed to have equal shares of their own."""
     if cost == 0:
-        raise SkippedRowError(SkipReason.INVALID_AMOUNT)
+        raise SkippedRowError(RowProblem.INVALID_AMOUNT)
     payer_indexes = [index for index, balance in enumerate(balances) if balance * cost > 0]
     if not payer_indexes:
-        raise SkippedRowError(SkipReason.NO_PAYER)
+        raise SkippedRowError(RowProblem.NO_PAYER)
     owed_amounts = {index: -balance for index, balance in enumerate(balances) if balance * cost < 0}
     payers_total = cost - sum(owed_amounts.values())
     if payers_total * cost < 0:
-        raise SkippedRowError(SkipReason.UNBALANCED)
+        raise SkippedRowError(RowProblem.UNBALANCED)
     own_shares = dict(
         zip(payer_indexes, allocate_amount(payers_total, [1] * len(payer_indexes), 0), strict=True)
     )

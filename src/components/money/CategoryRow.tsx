@@ -1,4 +1,5 @@
 import Tag from 'lucide-react-native/icons/tag';
+import type { Category } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import { NO_CATEGORY_NAME } from '@/text/expenses';
@@ -13,6 +14,14 @@ interface CategoryRowProps {
   onChange(categoryId: string | null): void;
 }
 
+export function listCategoryOptions(categories: Category[]) {
+  return [...categories, undefined].map(category => ({
+    value: category?.id ?? null,
+    title: category?.name ?? NO_CATEGORY_NAME,
+    leading: <CategoryTile icon={category?.icon} size={32} />,
+  }));
+}
+
 export function CategoryRow({ spaceId, ...row }: CategoryRowProps) {
   const categories = useAppSelector(state =>
     selectSpaceCategories(state, spaceId),
@@ -21,11 +30,7 @@ export function CategoryRow({ spaceId, ...row }: CategoryRowProps) {
     <OptionRow
       title="Category"
       leading={<Icon icon={Tag} />}
-      options={[...categories, undefined].map(category => ({
-        value: category?.id ?? null,
-        title: category?.name ?? NO_CATEGORY_NAME,
-        leading: <CategoryTile icon={category?.icon} size={32} />,
-      }))}
+      options={listCategoryOptions(categories)}
       valueText={
         categories.find(({ id }) => id === row.value)?.name ?? 'Choose'
       }

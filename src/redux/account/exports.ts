@@ -1,7 +1,6 @@
 import type { ApiClient } from '@/services/api/ApiClient';
-import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
-import { heldMutationsReleased } from '@/redux/cache/cacheSlice';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import type { AppThunk } from '@/app/store';
 
 export function shareExport(
@@ -20,13 +19,8 @@ export function shareHistoryReport(
 function shareServerFile(
   requestFile: (api: ApiClient) => Promise<Schemas['ExportRecord']>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { accountSync, api, platform }) => {
-    // Without the queued writes, the file would differ from what the app shows.
-    dispatch(heldMutationsReleased());
-    await accountSync.syncNow();
-    if (getState().connection.hasSyncFailed) {
-      throw new ApiError(null);
-    }
+  return async (dispatch, _getState, { api, platform }) => {
+    await dispatch(sendQueuedWrites());
     const file = await requestFile(api);
     await platform.shareSheet.shareFile({
       url: api.baseUrl + file.url,

@@ -32,6 +32,7 @@ import {
   type Selection,
 } from './components/DashboardSelectors';
 import { EmptyMonth } from './components/EmptyMonth';
+import { ImportRow } from './components/ImportRow';
 import { SharedSection } from './components/SharedSection';
 import { TrendSection } from './components/TrendSection';
 import type { DashboardView } from './dashboardView';
@@ -141,6 +142,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         <BudgetSection view={view} />
         <SharedSection view={view} />
         <UpcomingBills space={recordSpace} />
+        <ImportRow spaceId={recordSpace.id} />
         <TrendSection
           view={view}
           onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}

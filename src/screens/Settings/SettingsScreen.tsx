@@ -1,5 +1,6 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Import from 'lucide-react-native/icons/import';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import Send from 'lucide-react-native/icons/send';
@@ -107,6 +108,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             leading={<Icon icon={Gauge} />}
             hasChevron
             onPress={() => navigation.navigate('Usage')}
+          />
+          <ListRow
+            title="Import"
+            subtitle="From a bank, Splitwise or Todoist"
+            leading={<Icon icon={Import} />}
+            hasChevron
+            onPress={() => navigation.navigate('Import')}
           />
           <DataDownloadRow />
           <ListRow

@@ -29,10 +29,15 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   expense_conflict:
     'Someone changed the amount, split or space at the same time.',
   expired_code: 'That code has expired. Ask for a new one.',
+  file_too_large:
+    'This file is too large. Belfry reads up to 5 MB and 20,000 rows, so export a shorter period.',
   foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
+  import_needs_input: 'Answer the question above first.',
+  import_outdated:
+    'Something changed since the preview, so nothing was imported. Check it and try again.',
   incorrect_code: 'That code isn’t right. Check it and try again.',
   invalid_email: 'That doesn’t look like an e-mail address.',
   invalid_image: 'This photo can’t be read. Attach it again.',
@@ -77,6 +82,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   team_is_empty: 'This team has no members yet. Add someone first.',
   undo_conflict: 'This has changed since, so it can’t be undone.',
   too_many_recipients: 'A reminder can go to up to 200 people.',
+  unreadable_file:
+    'Belfry found no payments or tasks in it. Choose a CSV or XLSX export; PDF and old XLS files can’t be read.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

@@ -12,10 +12,10 @@ from belfry.imports.rows import (
     MAX_NOTE_LENGTH,
     MoneyRow,
     RowKind,
+    RowProblem,
     RowStatus,
     SkippedRow,
     SkippedRowError,
-    SkipReason,
     build_skipped_row,
     compute_fingerprint,
 )
@@ -32,7 +32,7 @@ from belfry.imports.statements.structure import (
 )
 from belfry.money.expenses.schemas import MAX_AMOUNT
 
-EXPECTED_SKIP_REASONS = {SkipReason.PENDING, SkipReason.NOT_A_TRANSACTION}
+EXPECTED_SKIP_REASONS = {RowProblem.PENDING, RowProblem.NOT_A_TRANSACTION}
 
 
 @dataclass(frozen=True)
@@ -59,7 +59,7 @@ def read_statement(
     column_count = _count_expected_columns(structure)
     rows = []
     skipped_rows = [
-        build_skipped_row(row, SkipReason.NOT_A_TRANSACTION)
+        build_skipped_row(row, RowProblem.NOT_A_TRANSACTION)
         for row in structure.title_rows
         if is_transaction(row)
     ]
@@ -111,23 +111,23 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     date_text = row.get_cell(layout.roles.date)
     day = layout.dates.dates_by_text.get(date_text)
     if any(map(is_pending_word, row.cells)):
-        raise SkippedRowError(SkipReason.PENDING)
+        raise SkippedRowError(RowProblem.PENDING)
     if _is_summary(description) or (day is None and (_is_summary(date_text) or not _has_amount(row, layout))):
-        raise SkippedRowError(SkipReason.NOT_A_TRANSACTION)
+        raise SkippedRowError(RowProblem.NOT_A_TRANSACTION)
     # An unquoted 1,234.50 becomes two cells.
     if column_count and len(row.cells) > column_count and parse_amount(row.get_cell(layout.roles.amount + 1)):
-        raise SkippedRowError(SkipReason.EXTRA_CELLS)
+        raise SkippedRowError(RowProblem.EXTRA_CELLS)
     if day is None:
-        raise SkippedRowError(SkipReason.INVALID_DATE)
+        raise SkippedRowError(RowProblem.INVALID_DATE)
     spent, symbol = _read_spent_amount(row, layout)
     currency = find_currency(
         row.get_cell(layout.currency_index) or symbol or layout.currency, layout.currency
     )
     if currency is None:
-        raise SkippedRowError(SkipReason.INVALID_CURRENCY)
+        raise SkippedRowError(RowProblem.INVALID_CURRENCY)
     amount = convert_to_minor_units(spent, currency)
     if amount == 0 or abs(amount) > MAX_AMOUNT:
-        raise SkippedRowError(SkipReason.INVALID_AMOUNT if spent else SkipReason.NOT_A_TRANSACTION)
+        raise SkippedRowError(RowProblem.INVALID_AMOUNT if spent else RowProblem.NOT_A_TRANSACTION)
     return MoneyRow(
         number=row.number,
         kind=RowKind.EXPENSE,
@@ -165,10 +165,10 @@ def _read_spent_amount(row: TableRow, layout: Layout) -> tuple[Decimal, str]:
     amount, credit = _read_cell(row, roles.amount, layout), _read_cell(row, roles.credit, layout)
     if credit and credit.values[separator]:
         if amount and amount.values[separator]:
-            raise SkippedRowError(SkipReason.UNKNOWN_DIRECTION)
+            raise SkippedRowError(RowProblem.UNKNOWN_DIRECTION)
         return -abs(credit.values[separator]), credit.symbol
     if amount is None:
-        raise SkippedRowError(SkipReason.INVALID_AMOUNT)
+        raise SkippedRowError(RowProblem.INVALID_AMOUNT)
     magnitude = abs(amount.values[separator])
     return magnitude if _is_spending(row, amount, layout) else -magnitude, amount.symbol
 
@@ -179,7 +179,7 @@ def _read_cell(row: TableRow, index: int | None, layout: Layout) -> AmountText |
         return None
     amount = layout.amounts_by_text.get(text)
     if amount is None or layout.decimal_separator not in amount.values:
-        raise SkippedRowError(SkipReason.INVALID_AMOUNT)
+        raise SkippedRowError(RowProblem.INVALID_AMOUNT)
     return amount
 
 
@@ -187,7 +187,7 @@ def _is_spending(row: TableRow, amount: AmountText, layout: Layout) -> bool:
     if layout.roles.direction is not None:
         direction = normalize_direction(row.get_cell(layout.roles.direction))
         if direction not in layout.spending_by_direction:
-            raise SkippedRowError(SkipReason.UNKNOWN_DIRECTION)
+            raise SkippedRowError(RowProblem.UNKNOWN_DIRECTION)
         return layout.spending_by_direction[direction]
     if amount.is_marked_credit is not None:
         return not amount.is_marked_credit

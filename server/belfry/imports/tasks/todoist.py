@@ -12,9 +12,9 @@ from belfry.imports.reading.text import derive_name, shorten_text
 from belfry.imports.rows import (
     Row,
     RowKind,
+    RowProblem,
     RowRemark,
     SkippedRow,
-    SkipReason,
     build_skipped_row,
     compute_fingerprint,
 )
@@ -98,7 +98,7 @@ class _TodoistReader:
             case "note" if self._previous_task:
                 self._previous_task.paragraphs.append(content)
             case _:
-                self.export.skipped_rows.append(build_skipped_row(row, SkipReason.NOT_A_TASK))
+                self.export.skipped_rows.append(build_skipped_row(row, RowProblem.NOT_A_TASK))
 
     def _get_value(self, row: TableRow, name: str) -> str:
         return row.get_cell(self._indexes.get(name))

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Import from 'lucide-react-native/icons/import';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -58,6 +59,12 @@ export function SpaceActions({ space }: { space: Space }) {
               title: 'Categories and budgets',
               icon: PiggyBank,
               run: () => navigation.navigate('Budgets', params),
+            },
+            {
+              title: 'Import',
+              subtitle: 'From Splitwise, a bank or a card',
+              icon: Import,
+              run: () => navigation.navigate('Import', params),
             },
             {
               title: 'Export',

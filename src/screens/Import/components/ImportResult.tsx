@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  Button,
+  EmptyState,
+  PlainHeader,
+  Screen,
+  ScrollArea,
+} from '@/components';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ScreenProps } from '@/navigation/routes';
+import type { ImportRecord } from '@/redux/imports/imports';
+import { selectPersonalSpace } from '@/redux/money/spaces';
+import { formatCount } from '@/text/phrases';
+import { SOURCES } from './sources';
+
+export function ImportResult({
+  record,
+  onClose,
+}: {
+  record: ImportRecord;
+  onClose(): void;
+}) {
+  const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
+  const personalSpace = useAppSelector(selectPersonalSpace);
+
+  function openTarget(): void {
+    if (record.kind === 'todoist') {
+      navigation.popTo('Tabs', { screen: 'Plan', params: { view: 'tasks' } });
+    } else if (record.target_id === personalSpace?.id) {
+      navigation.popTo('Tabs', { screen: 'Money' });
+    } else {
+      navigation.popTo('SpaceDetail', { spaceId: record.target_id });
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label="Undo, or import more"
+            onPress={onClose}
+          />
+          <Button
+            label={
+              record.kind === 'todoist' ? 'See the tasks' : 'See the expenses'
+            }
+            onPress={openTarget}
+          />
+        </>
+      }
+    >
+      <PlainHeader title={SOURCES[record.kind].screenTitle} />
+      <ScrollArea isForm>
+        <EmptyState
+          icon={CircleCheck}
+          title={`Imported into ${record.target_name}`}
+          message={`${formatCount(record.row_count, 'row')} from ${record.file_name}`}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+}

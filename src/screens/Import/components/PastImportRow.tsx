@@ -1,0 +1,73 @@
+import {
+  Button,
+  ConfirmDialog,
+  FieldError,
+  IconTile,
+  ListRow,
+  showToast,
+} from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useNow } from '@/hooks/useNow';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch } from '@/hooks/useStore';
+import { undoImport, type ImportRecord } from '@/redux/imports/imports';
+import { formatDateAndTime } from '@/text/dates';
+import { formatCount } from '@/text/phrases';
+import { describeUndo } from '../importTexts';
+import { SOURCES } from './sources';
+
+export function PastImportRow({
+  record,
+  isOnline,
+}: {
+  record: ImportRecord;
+  isOnline: boolean;
+}) {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const dialog = useDisclosure();
+  const request = useRequest(async () =>
+    showToast(describeUndo(await dispatch(undoImport(record.id)))),
+  );
+  const { icon, tone } = SOURCES[record.kind].tile;
+  const rowCount = formatCount(record.row_count, 'row');
+  const outcome = record.undone_at
+    ? describeUndo(record)
+    : `${rowCount} into ${record.target_name}`;
+
+  return (
+    <>
+      <ListRow
+        title={record.file_name}
+        subtitle={`${outcome}\n${formatDateAndTime(Date.parse(record.created_at), now)}`}
+        leading={
+          <IconTile icon={icon} tone={record.undone_at ? 'neutral' : tone} />
+        }
+        detail={
+          !record.undone_at && (
+            <Button
+              variant="text"
+              label="Undo"
+              disabled={!isOnline}
+              isLoading={request.isRunning}
+              onPress={dialog.open}
+            />
+          )
+        }
+      />
+      <FieldError message={request.errorMessage} />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          title="Undo this import?"
+          message={`This removes the ${rowCount} that ${record.file_name} added to ${record.target_name}. Any that someone has edited since will stay.`}
+          confirmLabel="Undo import"
+          onConfirm={() => {
+            dialog.close();
+            request.run();
+          }}
+          onCancel={dialog.close}
+        />
+      )}
+    </>
+  );
+}

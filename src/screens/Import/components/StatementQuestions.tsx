@@ -1,0 +1,76 @@
+import { Banner, ChoiceRow } from '@/components';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import {
+  ColumnsSheet,
+  SEPARATOR_OPTIONS,
+  SIGN_OPTIONS,
+  type StatementProps,
+} from './ColumnsSheet';
+import { Section } from './Section';
+
+/** An answered question stays, so that the answer can be changed. */
+export function StatementQuestions(props: StatementProps) {
+  const { preview, options, statement, onChange } = props;
+  const { layout } = options;
+  const columnsSheet = useDisclosure();
+
+  function findExample(
+    sign: typeof statement.spending_sign,
+  ): string | undefined {
+    const isSpending = sign === statement.spending_sign;
+    const row = preview.rows.find(
+      ({ amount, description }) =>
+        description && (amount ?? 0) > 0 === isSpending,
+    );
+    return row && `Such as ${row.description}`;
+  }
+
+  return (
+    <>
+      {preview.questions.includes('columns') && (
+        <Banner
+          title="Check the columns"
+          message="This file can be read in more than one way."
+          onPress={columnsSheet.open}
+        />
+      )}
+      {(preview.questions.includes('spending_sign') ||
+        layout?.spending_sign) && (
+        <Section title="Which amounts are spending?">
+          {SIGN_OPTIONS.map(({ value, title }) => (
+            <ChoiceRow
+              key={value}
+              title={title}
+              subtitle={findExample(value)}
+              isChecked={layout?.spending_sign === value}
+              onPress={() =>
+                onChange({
+                  layout: { ...layout, spending_sign: value },
+                  selections: {},
+                })
+              }
+            />
+          ))}
+        </Section>
+      )}
+      {(preview.questions.includes('decimal_separator') ||
+        layout?.decimal_separator) && (
+        <Section title="How does this bank write amounts?">
+          {SEPARATOR_OPTIONS.map(({ value, ...row }) => (
+            <ChoiceRow
+              key={value}
+              {...row}
+              isChecked={layout?.decimal_separator === value}
+              onPress={() =>
+                onChange({ layout: { ...layout, decimal_separator: value } })
+              }
+            />
+          ))}
+        </Section>
+      )}
+      {columnsSheet.isOpen && (
+        <ColumnsSheet {...props} onClose={columnsSheet.close} />
+      )}
+    </>
+  );
+}

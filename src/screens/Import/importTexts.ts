@@ -1,0 +1,99 @@
+import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
+import type { Schemas } from '@/services/api/types';
+import { formatDateWithYear } from '@/text/dates';
+import { formatMoney } from '@/text/money';
+import {
+  capitalizeText,
+  formatCount,
+  formatList,
+  joinDetails,
+} from '@/text/phrases';
+
+export const QUESTION_HINTS: Record<Schemas['ImportQuestion'], string> = {
+  columns: 'First check the columns.',
+  spending_sign: 'First say which amounts are spending.',
+  decimal_separator: 'First say how amounts are written.',
+  own_person: 'First choose which person is you.',
+  rate: 'First enter the exchange rate.',
+};
+
+const ROW_NOUNS: Record<PreviewRow['kind'], string> = {
+  expense: 'expense',
+  settlement: 'repayment',
+  task: 'task',
+  subtask: 'subtask',
+};
+
+const SKIP_TEXTS: Record<Schemas['RowProblem'], string> = {
+  pending: 'is pending or was declined',
+  not_a_transaction: 'isn’t a payment',
+  invalid_date: 'has no readable date',
+  invalid_amount: 'has no readable amount',
+  invalid_currency: 'has no known currency',
+  unknown_direction: 'could be money in or out',
+  extra_cells: 'has more cells than the heading',
+  no_payer: 'doesn’t say who paid, and changes no balance',
+  unbalanced: 'has shares that don’t add up',
+  not_a_task: 'isn’t a task',
+};
+
+/** Returns "412 expenses, 18 repayments". */
+export function describeRowCounts(rows: PreviewRow[]): string {
+  return Object.entries(ROW_NOUNS)
+    .flatMap(([kind, noun]) => {
+      const count = rows.filter(row => row.kind === kind).length;
+      return count > 0 ? formatCount(count, noun) : [];
+    })
+    .join(', ');
+}
+
+/** Returns the sum of the expenses in each currency. */
+export function describeTotals(rows: PreviewRow[]): string {
+  const totals = new Map<string, number>();
+  for (const { kind, amount, currency } of rows) {
+    if (kind === 'expense' && amount && currency) {
+      totals.set(currency, (totals.get(currency) ?? 0) + amount);
+    }
+  }
+  return formatList(
+    [...totals].map(([currency, total]) => formatMoney(total, currency)),
+  );
+}
+
+export function describeDateRange(rows: PreviewRow[]): string {
+  const dates = [...new Set(rows.flatMap(row => row.date ?? []))].sort();
+  return [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])]
+    .map(formatDateWithYear)
+    .join(' – ');
+}
+
+export function describeSkippedRow(row: Schemas['SkippedRow']): string {
+  return `Row ${row.number} ${SKIP_TEXTS[row.reason]}`;
+}
+
+export function describeMatch({ kind, match }: PreviewRow): string | undefined {
+  const name = match?.note ? `“${match.note}”` : `the ${ROW_NOUNS[kind]}`;
+  return match
+    ? `Looks like ${name} of ${formatDateWithYear(match.date)}`
+    : undefined;
+}
+
+/** Returns "Is owed €66.66 and owes ¥1,250". */
+export function describeBalances(
+  balances: Pick<Schemas['PreviewBalance'], 'amount' | 'currency'>[],
+): string {
+  const parts = balances
+    .filter(({ amount }) => amount !== 0)
+    .map(
+      ({ amount, currency }) =>
+        `${amount > 0 ? 'is owed' : 'owes'} ${formatMoney(Math.abs(amount), currency)}`,
+    );
+  return capitalizeText(formatList(parts) || 'is settled up');
+}
+
+export function describeUndo({ kept_count }: ImportRecord): string {
+  return joinDetails(
+    'Undone',
+    kept_count > 0 && `${formatCount(kept_count, 'edited row')} kept`,
+  );
+}

@@ -1,0 +1,161 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import Copy from 'lucide-react-native/icons/copy';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { IconComponent } from '@/components';
+import type { ImportPreview, PreviewRow } from '@/redux/imports/imports';
+import type { Schemas } from '@/services/api/types';
+import { formatCount } from '@/text/phrases';
+import { describeSkippedRow } from './importTexts';
+
+type SkippedRow = Schemas['SkippedRow'];
+
+export interface RowGroup<Row> {
+  key: string;
+  icon: IconComponent;
+  title: string;
+  subtitle: string;
+  rows: Row[];
+}
+
+/** The icon, the title after a count of one, the title after other counts, and the subtitle. */
+type GroupText = [IconComponent, string, string, string];
+
+const STATUS_TEXTS: Record<PreviewRow['status'], GroupText> = {
+  new: [
+    ListChecks,
+    'new row',
+    'new rows',
+    'Look through them, or leave some out',
+  ],
+  likely_match: [
+    Link,
+    'may already be in Belfry',
+    'may already be in Belfry',
+    'Left out unless you tick them',
+  ],
+  duplicate: [
+    Copy,
+    'was imported before',
+    'were imported before',
+    'They won’t be added again',
+  ],
+  deleted: [
+    Trash,
+    'was imported and then deleted',
+    'were imported and then deleted',
+    'Left out unless you tick them',
+  ],
+  credit: [
+    ArrowDownLeft,
+    'is money coming in',
+    'are money coming in',
+    'Left out. Tick one to add it as a refund',
+  ],
+};
+
+const REMARK_TEXTS: Record<
+  Exclude<Schemas['RowRemark'], 'repeats'>,
+  GroupText
+> = {
+  estimated_split: [
+    Users,
+    'has several payers',
+    'have several payers',
+    'Balances are exact; what each payer paid is estimated',
+  ],
+  rounded: [
+    Coins,
+    'is rounded',
+    'are rounded',
+    'Splitwise uses fractions that the currency doesn’t have',
+  ],
+  unread_date: [
+    CalendarX,
+    'date wasn’t understood',
+    'dates weren’t understood',
+    'The words are kept in the task’s description',
+  ],
+  shortened: [
+    Scissors,
+    'title is shortened',
+    'titles are shortened',
+    'The whole title is kept in the task’s description',
+  ],
+};
+
+const SKIP_TEXTS: Record<
+  'pending' | 'not_a_transaction' | 'unreadable',
+  GroupText
+> = {
+  unreadable: [CircleAlert, 'row can’t be read', 'rows can’t be read', ''],
+  pending: [
+    Clock,
+    'is pending or declined',
+    'are pending or declined',
+    'Only booked payments are imported',
+  ],
+  not_a_transaction: [
+    EyeOff,
+    'row isn’t a payment',
+    'rows aren’t payments',
+    'Balances, totals and notes are left out',
+  ],
+};
+
+/** A row is in the group of its status, and also in that of each remark while it is selected. */
+export function listRowGroups({ rows }: ImportPreview): RowGroup<PreviewRow>[] {
+  const statusGroups = buildGroups(STATUS_TEXTS, key =>
+    rows.filter(row => row.status === key),
+  );
+  const remarkGroups = buildGroups(REMARK_TEXTS, key =>
+    rows.filter(
+      row => row.is_selected && row.remarks.some(remark => remark === key),
+    ),
+  );
+  return [...statusGroups.map(describeChangedSelection), ...remarkGroups];
+}
+
+export function listSkippedGroups({
+  skipped_rows,
+}: ImportPreview): RowGroup<SkippedRow>[] {
+  const getKey = ({ reason }: SkippedRow) =>
+    reason in SKIP_TEXTS ? reason : 'unreadable';
+  return buildGroups(SKIP_TEXTS, key =>
+    skipped_rows.filter(row => getKey(row) === key),
+  ).map(group => ({
+    ...group,
+    subtitle: group.subtitle || describeSkippedRow(group.rows[0]!),
+  }));
+}
+
+function buildGroups<Row>(
+  texts: Record<string, GroupText>,
+  listRows: (key: string) => Row[],
+): RowGroup<Row>[] {
+  return Object.entries(texts).flatMap(
+    ([key, [icon, singular, plural, subtitle]]) => {
+      const rows = listRows(key);
+      const title = formatCount(rows.length, singular, plural);
+      return rows.length > 0 ? { key, icon, title, subtitle, rows } : [];
+    },
+  );
+}
+
+function describeChangedSelection(
+  group: RowGroup<PreviewRow>,
+): RowGroup<PreviewRow> {
+  const selectedCount = group.rows.filter(row => row.is_selected).length;
+  const defaultCount = group.key === 'new' ? group.rows.length : 0;
+  return selectedCount === defaultCount
+    ? group
+    : { ...group, subtitle: `${selectedCount || 'None'} will be added` };
+}

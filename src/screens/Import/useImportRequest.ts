@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { createId } from '@/domain/ids';
+import { useRequest } from '@/hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import {
+  createImport,
+  importSelectors,
+  type ImportFile,
+  type ImportOptions,
+  type ImportRecord,
+  type ImportStage,
+} from '@/redux/imports/imports';
+import { ApiError } from '@/services/api/ApiError';
+
+/** Every attempt has the same id, so the file is imported at most once. */
+export function useImportRequest(
+  file: ImportFile,
+  options: ImportOptions,
+  onRejection: () => void,
+) {
+  const dispatch = useAppDispatch();
+  const [id] = useState(createId);
+  const [stage, setStage] = useState<ImportStage>('sending');
+  const [returnedRecord, setReturnedRecord] = useState<ImportRecord>();
+  // If the response is lost, the next pull still brings the record.
+  const syncedRecord = useAppSelector(state =>
+    importSelectors.selectById(state, id),
+  );
+
+  const request = useRequest(async (selectedCount: number) => {
+    const fields = { ...file, id, options, selected_count: selectedCount };
+    try {
+      setReturnedRecord(await dispatch(createImport(fields, setStage)));
+    } catch (error) {
+      if (error instanceof ApiError && error.isRejection) {
+        onRejection();
+      }
+      throw error;
+    }
+  });
+
+  return { request, stage, record: syncedRecord ?? returnedRecord };
+}
