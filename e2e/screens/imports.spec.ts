@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import {
   chooseFile,
@@ -45,10 +46,12 @@ test('accessibility: imports', async ({ app, server, inspectScreen }) => {
   await chooseFile(app, 'House.csv', TODOIST_EXPORT);
   await expect(app.getButton('Import into House')).toBeVisible();
   await inspectScreen('import-todoist');
-  await app.page.route('**/imports', () => {});
+  const heldRoute = new Promise<Route>(resolve =>
+    app.page.route('**/imports', resolve),
+  );
   await app.pressButton('Import into House');
   await inspectScreen('import-progress');
-  await app.page.unrouteAll();
+  await (await heldRoute).continue();
   await expect(app.getText('Imported into House')).toBeVisible();
   await inspectScreen('import-result');
   await app.pressButton('Undo, or import more');

@@ -11,6 +11,7 @@ from belfry.reminders.delivery.models import OwnerNotice
 from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_messages
 from dev.seeding import seed_account
 from tests.accounts.helpers import request_code
+from tests.imports.helpers import build_statement, import_file
 from tests.sync.helpers import send_mutations, send_undoable_request
 
 
@@ -47,6 +48,7 @@ def populated_account(runtime, account, senders):
     )
     account.post("/invitations", {"target_kind": "note", "target_id": note_id})
     account.post("/exports", {"space_id": space_id, "month": "2027-01", "format": "xlsx"})
+    import_file(account, build_statement("2026-05-04,Bakery,-3.40"))
     send_undoable_request(account, "delete", f"/tasks/{account.create_record('/tasks', title='Bins')}")
     send_mutations(account, part={"queue_id": str(uuid4()), "index": 0, "is_last": False})
     request_code(account, senders, user.phone)

@@ -172,3 +172,14 @@ def test_undo_keeps_an_expense_that_another_member_edited_with_its_people(accoun
 
     assert list_values(account, "expenses", "note") == ["Hotel"]
     assert shared_space.find_record("space_members", name="Priya")["is_active"]
+
+
+def test_file_that_a_spreadsheet_saved_again_is_read():
+    content = join_lines(
+        "Date;Description;Category;Cost;Currency;Ana;Luis;Note",
+        "13/05/2026;Taxi;Taxi;9,50;EUR;4,75;-4,75;late",
+    )
+
+    file = read_file(content)
+
+    assert (file.names, file.rows[0].owed_amounts) == (["Ana", "Luis"], {0: 475, 1: 475})

@@ -46,6 +46,14 @@ def test_blank_rows_keep_the_spreadsheet_numbering():
     assert [row.number for row in read_table(join_lines("a,b", "", ",", "c,d")).rows] == [1, 4]
 
 
+def test_nul_character_is_dropped():
+    content = join_lines(
+        "Date,Description,Amount", *["2026-03-04,Corner shop,-7.50"] * 5, "2026-03-05,Gy\0m,-9.00"
+    )
+
+    assert read_table(content).rows[-1].cells[1] == "Gym"
+
+
 def test_stray_quote_does_not_swallow_later_rows():
     rows = read_table(join_lines("a,b,c", 'd,"e,f', "g,h,i")).rows
 

@@ -2,12 +2,7 @@ import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
 import type { Schemas } from '@/services/api/types';
 import { formatDateWithYear } from '@/text/dates';
 import { formatMoney } from '@/text/money';
-import {
-  capitalizeText,
-  formatCount,
-  formatList,
-  joinDetails,
-} from '@/text/phrases';
+import { formatCount, formatList, joinDetails } from '@/text/phrases';
 
 export const QUESTION_HINTS: Record<Schemas['ImportQuestion'], string> = {
   columns: 'First check the columns.',
@@ -78,17 +73,20 @@ export function describeMatch({ kind, match }: PreviewRow): string | undefined {
     : undefined;
 }
 
-/** Returns "Is owed €66.66 and owes ¥1,250". */
+/** Returns "Is owed €66.66 · Owes ¥1,250". */
 export function describeBalances(
   balances: Pick<Schemas['PreviewBalance'], 'amount' | 'currency'>[],
 ): string {
-  const parts = balances
-    .filter(({ amount }) => amount !== 0)
-    .map(
-      ({ amount, currency }) =>
-        `${amount > 0 ? 'is owed' : 'owes'} ${formatMoney(Math.abs(amount), currency)}`,
-    );
-  return capitalizeText(formatList(parts) || 'is settled up');
+  const describeSide = (verb: string, sign: number) => {
+    const amounts = balances
+      .filter(({ amount }) => Math.sign(amount) === sign)
+      .map(({ amount, currency }) => formatMoney(Math.abs(amount), currency));
+    return amounts.length > 0 && `${verb} ${formatList(amounts)}`;
+  };
+  return (
+    joinDetails(describeSide('Is owed', 1), describeSide('Owes', -1)) ||
+    'Is settled up'
+  );
 }
 
 export function describeUndo({ kept_count }: ImportRecord): string {

@@ -6,6 +6,7 @@ import {
   type ImportOptions,
   type ImportPreview,
 } from '@/redux/imports/imports';
+import { ApiError } from '@/services/api/ApiError';
 import { getErrorMessage } from '@/services/api/errorMessages';
 
 /** The props of each part of the preview. */
@@ -18,7 +19,7 @@ export interface PreviewProps {
 interface PreviewResult {
   options?: ImportOptions;
   preview?: ImportPreview;
-  errorMessage?: string;
+  error?: unknown;
 }
 
 /** Loads a preview for each new `options` object. The previous preview stays until the next one arrives. */
@@ -35,7 +36,7 @@ export function useImportPreview(file: ImportFile, options: ImportOptions) {
     }
     dispatch(previewImport(file, options)).then(
       preview => storeResult({ preview }),
-      error => storeResult({ errorMessage: getErrorMessage(error) }),
+      error => storeResult({ error }),
     );
     return () => {
       isCurrent = false;
@@ -43,9 +44,11 @@ export function useImportPreview(file: ImportFile, options: ImportOptions) {
   }, [dispatch, file, options]);
 
   const isLoading = result.options !== options;
+  const error = isLoading ? undefined : result.error;
   return {
     preview: result.preview,
     isLoading,
-    errorMessage: isLoading ? undefined : result.errorMessage,
+    errorMessage: error ? getErrorMessage(error) : undefined,
+    isRefused: error instanceof ApiError && error.isRejection,
   };
 }

@@ -167,10 +167,12 @@ def _resolve_member_id(
 
 
 def _load_default_split(session: Session, space: Space) -> tuple[SplitMode, list[ShareInput]]:
-    if space.default_shares:
-        return space.default_split_mode, [ShareInput.model_validate(share) for share in space.default_shares]
-    members = [member for member in list_members(session, space.id) if member.is_active]
-    return SplitMode.EQUAL, [ShareInput(member_id=member.id, weight=1) for member in members]
+    """As in the expense editor, the default no longer applies once one of its members has left."""
+    active_ids = [member.id for member in list_members(session, space.id) if member.is_active]
+    shares = [ShareInput.model_validate(share) for share in space.default_shares]
+    if shares and all(share.member_id in active_ids for share in shares):
+        return space.default_split_mode, shares
+    return SplitMode.EQUAL, [ShareInput(member_id=member_id, weight=1) for member_id in active_ids]
 
 
 def _build_common_values(transaction: Transaction, space: Space, row: MoneyRow) -> dict[str, Any]:

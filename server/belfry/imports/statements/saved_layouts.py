@@ -13,8 +13,6 @@ def load_saved_choices(session: Session, owner_id: UUID) -> dict[str, LayoutChoi
 
 
 def save_layout(session: Session, owner_id: UUID, layout: Layout) -> None:
-    """The date order and the separator are saved even if this file showed them, as the next one may not."""
-    choices = layout.choices.model_copy(
-        update={"date_order": layout.dates.order, "decimal_separator": layout.decimal_separator}
-    )
+    """The date order is saved even if this file showed it, because the next one may not."""
+    choices = layout.choices.model_copy(update={"date_order": layout.dates.order})
     session.merge(SavedLayout(owner_id=owner_id, key=layout.key, choices=choices.model_dump(mode="json")))

@@ -78,6 +78,7 @@ export function FileChoice({
               title={source.name}
               subtitle={source.instruction}
               leading={<IconTile {...source.tile} />}
+              onPress={isOnline ? () => request.run() : undefined}
             />
           ))}
         </RowCard>

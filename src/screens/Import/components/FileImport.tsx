@@ -38,7 +38,10 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
   const changeOptions = (changes: ImportOptions) =>
     setOptions(current => ({ ...current, ...changes }));
   const reloadPreview = () => changeOptions({});
-  const { preview, isLoading, errorMessage } = useImportPreview(file, options);
+  const { preview, isLoading, errorMessage, isRefused } = useImportPreview(
+    file,
+    options,
+  );
   const { request, stage, record } = useImportRequest(
     file,
     options,
@@ -57,19 +60,16 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
         <PlainHeader title="Import" />
         <ScrollArea isForm>
           {errorMessage ? (
-            <>
-              <EmptyState
-                icon={FileX}
-                title="This file wasn’t read"
-                message={errorMessage}
-                action={{ label: 'Choose another file', onPress: onClose }}
-              />
-              <Button
-                variant="text"
-                label="Try again"
-                onPress={reloadPreview}
-              />
-            </>
+            <EmptyState
+              icon={FileX}
+              title="This file wasn’t read"
+              message={errorMessage}
+              action={
+                isRefused
+                  ? { label: 'Choose another file', onPress: onClose }
+                  : { label: 'Try again', onPress: reloadPreview }
+              }
+            />
           ) : (
             <Skeleton />
           )}

@@ -17,6 +17,7 @@ import { SOURCES } from './sources';
 import { StatementQuestions } from './StatementQuestions';
 
 const EXAMPLE_ROW_COUNT = 3;
+const AMOUNT_QUESTIONS = ['spending_sign', 'decimal_separator'];
 
 export function Preview(props: PreviewProps) {
   const { preview } = props;
@@ -24,6 +25,13 @@ export function Preview(props: PreviewProps) {
   const rows = preview.rows.filter(row => row.is_selected);
   const listText = `${preview.target_id ? 'Into your list' : 'Into a new list,'} ${preview.target_name}`;
 
+  // Until these are answered, every count and total would be a guess.
+  if (
+    statement &&
+    preview.questions.some(question => AMOUNT_QUESTIONS.includes(question))
+  ) {
+    return <StatementQuestions {...props} statement={statement} />;
+  }
   return (
     <>
       <RowCard>

@@ -1,5 +1,6 @@
 import { Banner, ChoiceRow } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatList } from '@/text/phrases';
 import {
   ColumnsSheet,
   SEPARATOR_OPTIONS,
@@ -8,21 +9,23 @@ import {
 } from './ColumnsSheet';
 import { Section } from './Section';
 
+const EXAMPLE_COUNT = 2;
+
 /** An answered question stays, so that the answer can be changed. */
 export function StatementQuestions(props: StatementProps) {
   const { preview, options, statement, onChange } = props;
   const { layout } = options;
   const columnsSheet = useDisclosure();
 
-  function findExample(
+  function describeExamples(
     sign: typeof statement.spending_sign,
   ): string | undefined {
-    const isSpending = sign === statement.spending_sign;
-    const row = preview.rows.find(
-      ({ amount, description }) =>
-        description && (amount ?? 0) > 0 === isSpending,
-    );
-    return row && `Such as ${row.description}`;
+    const rowSign = sign === statement.spending_sign ? 1 : -1;
+    const names = preview.rows
+      .filter(row => row.description && Math.sign(row.amount ?? 0) === rowSign)
+      .slice(0, EXAMPLE_COUNT)
+      .map(row => row.description);
+    return names.length > 0 ? `Such as ${formatList(names)}` : undefined;
   }
 
   return (
@@ -41,7 +44,7 @@ export function StatementQuestions(props: StatementProps) {
             <ChoiceRow
               key={value}
               title={title}
-              subtitle={findExample(value)}
+              subtitle={describeExamples(value)}
               isChecked={layout?.spending_sign === value}
               onPress={() =>
                 onChange({

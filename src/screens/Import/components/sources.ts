@@ -16,7 +16,7 @@ export const SOURCES: Record<Schemas['ImportKind'], Source> = {
   statement: {
     name: 'Bank or card statement',
     screenTitle: 'Import a statement',
-    instruction: 'Download it from your bank as CSV or XLSX',
+    instruction: 'Download it as CSV or XLSX',
     tile: { icon: Landmark, tone: 'blue' },
   },
   splitwise: {
