@@ -85,7 +85,9 @@ export function TasksView() {
       );
     }
     const dueDate = getDueDate(entry);
-    const sectionDate = entry.done_at ? getLocalDate(Date.parse(entry.done_at)) : dueDate;
+    const sectionDate = entry.done_at
+      ? getLocalDate(Date.parse(entry.done_at))
+      : dueDate;
     return (
       <TaskListRow
         task={entry}
