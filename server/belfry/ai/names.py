@@ -10,6 +10,14 @@ from belfry.ai.text import Span, split_keywords, split_words
 
 RecordT = TypeVar("RecordT", bound=NamedRecord)
 
+NAME_END_PATTERN = re.compile(r"'s\b|\. | (?:and|&|to|for|with|on|at|in|is|or|about|that)\s", re.IGNORECASE)
+RELATIVE_NAMES = [
+    {"dad", "daddy", "father"},
+    {"mum", "mom", "mam", "mummy", "mother"},
+    {"grandma", "gran", "granny", "nan", "nana", "grandmother"},
+    {"grandpa", "grandad", "granddad", "grandfather"},
+]
+
 
 @dataclass(frozen=True)
 class NameMatch(Generic[RecordT]):
@@ -54,13 +62,33 @@ def match_leading_name(text: str, records: Sequence[RecordT]) -> tuple[list[Reco
     return [], 0
 
 
+def _match_name_at_start(text: str, records: Sequence[RecordT]) -> tuple[list[RecordT], int]:
+    whole_matches = [
+        record
+        for record in records
+        if text.lower().startswith(record.name.lower()) and not text[len(record.name) :][:1].isalnum()
+    ]
+    matches, length = match_leading_name(NAME_END_PATTERN.split(text)[0], records)
+    longest = max(whole_matches, key=lambda record: len(record.name), default=None)
+    return ([longest], len(longest.name)) if longest and len(longest.name) > length else (matches, length)
+
+
+def _match_relative(word: str, records: Sequence[RecordT]) -> list[RecordT]:
+    synonyms = next((names for names in RELATIVE_NAMES if word.lower() in names), set())
+    return [record for record in records if synonyms and record.name.lower() in synonyms]
+
+
 def find_names(text: str, records: Sequence[RecordT]) -> list[NameMatch[RecordT]]:
     """Return each run of words in `text` that names a record, with its possessive ending if it has one."""
     keywords = frozenset().union(*(split_keywords(record.name) for record in records))
     names: list[NameMatch[RecordT]] = []
-    for word in re.finditer(r"\w[\w'-]*", text):
-        if split_keywords(word[0]) & keywords and not (names and word.start() < names[-1].span[1]):
-            matches, length = match_leading_name(text[word.start() :], records)
-            if matches:
-                names.append(NameMatch((word.start(), word.start() + length), matches))
+    for word in re.finditer(r"\w+", text):
+        if names and word.start() < names[-1].span[1]:
+            continue
+        matches, length = _match_relative(word[0], records), len(word[0])
+        if split_keywords(word[0]) & keywords:
+            matches, length = _match_name_at_start(text[word.start() :], records)
+        if matches:
+            end = word.start() + length
+            names.append(NameMatch((word.start(), end + 2 if text.startswith("'s", end) else end), matches))
     return names

@@ -22,7 +22,6 @@ Detail = Literal[
     "content",
     "record",
     "category",
-    "repeat",
     "unused_words",
 ]
 
@@ -32,7 +31,10 @@ class Intent(StrEnum):
     CREATE_TASK = "create_task"
     CREATE_EVENT = "create_event"
     CREATE_NOTE = "create_note"
+    CREATE_HABIT = "create_habit"
     ADD_EXPENSE = "add_expense"
+    ADD_BILL = "add_bill"
+    SET_BUDGET = "set_budget"
     DRAFT_TEAM_ALERT = "draft_team_alert"
     CHANGE_RECORD = "change_record"
     QUERY = "query"
@@ -44,11 +46,16 @@ class Command(RequestSchema):
     answers: dict[Detail, Message]
     """The user's answers to the questions that were asked about `text`."""
 
+    @property
+    def end_span(self) -> Span:
+        """Where an answer is inserted to continue `text`."""
+        return len(self.text), len(self.text)
+
     def set_answer(self, detail: Detail, answer: str) -> "Command":
         return self.model_copy(update={"answers": self.answers | {detail: answer[-MAX_MESSAGE_LENGTH:]}})
 
     def append_answer(self, detail: Detail, answer: str) -> "Command":
-        """For a `detail` that can be asked about several times, such as each of two unclear names."""
+        """For a `detail` that can be asked about several times, such as each of two unused phrases."""
         return self.set_answer(detail, "\n".join([*self.list_answers(detail), answer]))
 
     def list_answers(self, detail: Detail) -> list[str]:

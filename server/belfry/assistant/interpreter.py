@@ -15,8 +15,12 @@ from belfry.assistant.changes.verbs import split_changes
 from belfry.assistant.commands import Command, Intent, MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.builders import build_new_cards
-from belfry.assistant.follow_ups.amendments import AMENDMENT_OPENING_PATTERN, amend_card
-from belfry.assistant.follow_ups.answers import apply_answer
+from belfry.assistant.follow_ups.amendments import (
+    AMENDMENT_OPENING_PATTERN,
+    amend_card,
+    is_explicit_amendment,
+)
+from belfry.assistant.follow_ups.answers import apply_answer, can_replace_words
 from belfry.assistant.follow_ups.conversions import find_conversion
 from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
 from belfry.assistant.parsing.intents import Classification, classify_command, create_intent_classifier
@@ -29,8 +33,8 @@ from belfry.assistant.replies import ReplyBuilder
 from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 
 CAPABILITIES = (
-    "I can add reminders, tasks, events, notes and expenses, draft team alerts, and answer questions "
-    "about your plans and money."
+    "I can add reminders, tasks, events, habits, notes, expenses, bills and budgets, change your plans, "
+    "draft team alerts, and answer questions about your plans and money."
 )
 UNCLEAR_AMENDMENT = "I couldn't work out that change. Try “make it 6pm”, or tap Edit on the card."
 CANCELLATION_PATTERN = re.compile(
@@ -43,7 +47,6 @@ AGREEMENT_PATTERN = re.compile(
     r"|thanks|thank you|thx|cheers)\b\W*)+",
     re.IGNORECASE,
 )
-QUERY_FOLLOW_UP_PATTERN = re.compile(r"(?:and|what about|how about|same)\b", re.IGNORECASE)
 GREETING_PATTERN = re.compile(
     r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
     re.IGNORECASE,
@@ -101,10 +104,13 @@ class Interpreter:
         previous_query: Query | None = None,
     ) -> AssistantReply:
         message = re.sub(" +", " ", normalize_punctuation(message))
+        if previous_query and not is_explicit_amendment(message):
+            # The conversation has moved on, so "tomorrow?" continues the query.
+            open_card = None
         reply = _reply_to_small_talk(message, open_card, open_question)
         if not reply and open_question:
             reply = self._reply_to_answer(message, open_question, context)
-        if not reply and previous_query and (not open_card or QUERY_FOLLOW_UP_PATTERN.match(message)):
+        if not reply and previous_query and not open_card:
             reply = _reply_to_query_follow_up(message, previous_query, context)
         if not reply and open_card and (conversion := find_conversion(open_card, message, context.dates)):
             reply = self._run_commands([conversion], context)
@@ -117,15 +123,23 @@ class Interpreter:
         self, message: str, question: AssistantQuestion, context: UserContext
     ) -> ReplyBuilder:
         """A message that does not answer `question` is a new command, or gets the question again."""
-        if message not in question.answers and EXPLICIT_OPENING_PATTERN.match(message):
-            return self._run_message(message, context)
-        reply = self._run_commands(apply_answer(question, message), context)
-        if reply.cards or not reply.question or reply.question.text != question.text:
-            return reply
-        new_reply = self._run_message(message, context)
-        if new_reply.cards or new_reply.queries:
+        is_typed = message not in question.answers
+        new_reply = self._run_message(message, context) if is_typed else ReplyBuilder()
+        is_new_command = bool(new_reply.cards or new_reply.queries)
+        if is_typed and EXPLICIT_OPENING_PATTERN.match(message):
             return new_reply
-        return ReplyBuilder(["Sorry, I didn't catch that."], question=question)
+        # Any text can stand in for a command's words, so a whole command must not be taken for that.
+        if question.span and (
+            new_reply.queries or (new_reply.cards and not can_replace_words(question, message))
+        ):
+            return new_reply
+        if not AGREEMENT_PATTERN.fullmatch(message):
+            reply = self._run_commands(apply_answer(question, message), context)
+            if reply.cards or not reply.question or reply.question.text != question.text:
+                return reply
+        return (
+            new_reply if is_new_command else ReplyBuilder(["Sorry, I didn't catch that."], question=question)
+        )
 
     def _run_message(self, message: str, context: UserContext) -> ReplyBuilder:
         texts = [text for clause in split_clauses(message) for text in split_changes(clause)]

@@ -22,6 +22,8 @@ def test_one_sentence_fills_every_field(conversation):
 @pytest.mark.parametrize(
     ("message", "expected"),
     [
+        ("lunch was 12 pounds 50", (1250, "GBP")),
+        ("2 tickets for £15 each", (3000, "GBP")),
         ("coffee 2,55", (255, "EUR")),
         ("$1,659.84 laptop", (165984, "USD")),
         ("paid 1.659,84 for a laptop", (165984, "EUR")),
@@ -77,3 +79,41 @@ def test_debt_is_paid_by_one_member_and_shared_by_the_other(conversation):
 @pytest.mark.parametrize("message", ["paid 4 for a flat white", "dinner with Priya 80"])
 def test_expense_is_personal_unless_it_is_split(conversation, message):
     assert conversation.get_card(message).space_id == PERSONAL.id
+
+
+@pytest.mark.parametrize(
+    "message", ["Priya and I split a 40 pound taxi", "taxi 40 split with the flat but not Jonas"]
+)
+def test_only_the_stated_members_share(conversation, message):
+    assert get_weights(conversation.get_card(message)) == {OWN_MEMBER_ID: 1, PRIYA.id: 1}
+
+
+def test_debt_of_a_client_is_not_an_expense(account_conversation):
+    assert account_conversation.send_message("Maria owes me 45").cards == []
+
+
+def test_budget(conversation):
+    card = conversation.get_card("cap dining at 200 a month")
+
+    assert (card.category_id, card.monthly_budget) == (get_category_id(PERSONAL, "Dining"), 20000)
+
+
+def test_weekly_amount_is_not_taken_as_a_monthly_budget(conversation):
+    assert conversation.send_message("groceries budget 70 a week").question.detail == "amount"
+
+
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        (
+            "add a bill for council tax, 140 a month, due on the 5th",
+            "Council tax, 14000, 02-05, FREQ=MONTHLY",
+        ),
+        ("car insurance 420 due 3 March every year", "Car insurance, 42000, 03-03, FREQ=MONTHLY;INTERVAL=12"),
+        ("water bill 86.20 due 28 jan", "Water bill, 8620, 01-28, None"),
+    ],
+)
+def test_bill(conversation, message, expected):
+    card = conversation.get_card(message)
+
+    assert f"{card.name}, {card.amount}, {card.first_due_date:%m-%d}, {card.repeat_rule}" == expected

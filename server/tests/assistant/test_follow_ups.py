@@ -184,11 +184,12 @@ def test_follow_up_changes_one_part_of_a_spending_query(
     assert query.included.category_names == [expected_category]
 
 
-def test_follow_up_to_a_query_does_not_amend_an_earlier_card(conversation):
+@pytest.mark.parametrize("message", ["and tomorrow?", "tomorrow?"])
+def test_follow_up_to_a_query_does_not_amend_an_earlier_card(conversation, message):
     conversation.send_message("Dentist on Tuesday at 3pm")
     conversation.send_message("what's on today")
 
-    reply = conversation.send_message("and tomorrow?")
+    reply = conversation.send_message(message)
 
     assert reply.cards == []
     assert reply.queries[0].period.first_day.isoformat() == "2027-01-09"

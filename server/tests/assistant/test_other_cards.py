@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import pytest
 
+from benchmarks.evaluation.cards.account import get_name
 from tests.assistant.conversation import FAMILY, STUDIO
 
 
@@ -122,7 +123,6 @@ def test_message_holds_one_card_per_command(conversation, message, expected_kind
     [
         "what's the weather",
         "don't remind me about the dentist",
-        "set a budget of 200 for dining",
         "😀",
     ],
 )
@@ -145,3 +145,36 @@ def test_commands_joined_by_and_are_split_when_each_names_a_day(conversation):
     )
 
     assert [card.kind for card in reply.cards] == ["task", "event"]
+
+
+@pytest.mark.parametrize(
+    ("period", "expected"),
+    [("January", "2027-01-31"), ("the month", "2027-01-31"), ("the year", "2027-12-31")],
+)
+def test_task_by_the_end_of_a_period_is_due_on_its_last_day(conversation, period, expected):
+    assert str(conversation.get_card(f"File taxes by the end of {period}").due_date) == expected
+
+
+def test_booking_a_client_gives_an_appointment(account_conversation):
+    card = account_conversation.get_card("book Maria every Tuesday at 4pm")
+
+    assert (get_name(card.contact_id), card.repeat_rule) == ("Maria Lopez", "FREQ=WEEKLY;BYDAY=TU")
+
+
+def test_appointment_has_its_service_and_fee(account_conversation):
+    card = account_conversation.get_card("Tom's coming in friday 10am for a massage, £45")
+
+    assert (card.title, card.fee.amount) == ("Massage", 4500)
+
+
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        ("add a habit to stretch on mon wed and fri at 7am", ("Stretch", [0, 2, 4], None, "07:00")),
+        ("I want to swim twice a week", ("Swim", list(range(7)), 2, None)),
+    ],
+)
+def test_habit(conversation, message, expected):
+    card = conversation.get_card(message)
+
+    assert (card.name, card.weekdays, card.times_per_week, card.reminder_time) == expected

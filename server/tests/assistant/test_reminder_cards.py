@@ -76,7 +76,7 @@ def test_repeat_for_one_contact_uses_their_zone(conversation):
 @pytest.mark.parametrize(
     ("message", "expected_times"),
     [
-        ("remind me to take pills at 8 and 8 every day", ["09 08:00", "08 20:00"]),
+        ("remind me to take pills at 8 and 8 tomorrow", ["09 08:00", "09 20:00"]),
         ("remind me on monday and wednesday to take pills", ["11 09:00", "13 09:00"]),
         ("remind me 15 minutes before my meeting at 3pm", ["08 14:45"]),
         ("I have a meeting tomorrow at 3, remind me at 2", ["09 14:00"]),
@@ -96,3 +96,59 @@ def test_repeat_below_an_hour_is_refused_with_the_reason(conversation):
 
 def test_markup_stays_text(conversation):
     assert conversation.get_card("remind me to <b>stretch</b> at 5pm").title == "<b>stretch</b>"
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "Set a daily reminder for Dad to take his pills at 8am",
+        "I want Dad to be reminded to take his pills every day at 8am",
+        "Dad needs a reminder to take his pills at 8am every day",
+        "Dad has to take his pills daily at 8am, please remind him",
+    ],
+)
+def test_recipient_is_found_in_any_position(conversation, message):
+    card = conversation.get_card(message)
+
+    assert (card.title, card.recipient_ids, card.includes_owner) == ("Take his pills", [DAD.id], False)
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_rule"),
+    [
+        ("Set a daily reminder for Dad to stretch at 8am", "FREQ=DAILY"),
+        ("Remind Dad on the 1st and 15th to stretch", "FREQ=MONTHLY;BYMONTHDAY=1,15"),
+        ("Remind Dad mon, wed and fri at 9 to stretch every week", "FREQ=WEEKLY;BYDAY=MO,WE,FR"),
+        ("Every Monday and Thursday at 6pm remind Dad about training", "FREQ=WEEKLY;BYDAY=MO,TH"),
+        ("Remind Dad to stretch at 8am for 5 days", "FREQ=DAILY;UNTIL=20270113"),
+    ],
+)
+def test_repeat_has_every_stated_day(conversation, message, expected_rule):
+    card = conversation.get_card(message)
+
+    assert (card.kind, card.repeat_rule) == ("reminder", expected_rule)
+
+
+@pytest.mark.parametrize(
+    ("words", "expected_times"),
+    [("every morning and evening", ["09:00", "18:00"]), ("at 8 and 8 every day", ["08:00", "20:00"])],
+)
+def test_several_times_a_day_are_one_card(conversation, words, expected_times):
+    card = conversation.get_card(f"Remind Dad {words} to take his pills")
+
+    assert [entry.time for entry in card.times_of_day] == expected_times
+
+
+@pytest.mark.parametrize(
+    ("words", "expected_backups", "expected_channels"),
+    [
+        ("if he doesn't answer call me", [(None, ["voice"])], ["sms"]),
+        ("tell Zoe if he doesn't reply", [(ZOE.id, ["sms"])], ["sms"]),
+        ("if he doesn't answer call him", [], ["sms", "voice"]),
+    ],
+)
+def test_fallback_is_a_backup_or_a_later_channel(conversation, words, expected_backups, expected_channels):
+    card = conversation.get_card(f"Remind Dad to lock up at 8pm, {words}")
+
+    assert [(backup.contact_id, backup.channels) for backup in card.backups] == expected_backups
+    assert (card.title, card.channels) == ("Lock up", expected_channels)

@@ -29,7 +29,7 @@ LISTED_TIME = (
     rf"(?:(?:at|in the|every) )?(?:(?:{DAY_PART} at )?{CLOCK_TIME}(?: (?:in the|at|every) {DAY_PART})?"
     rf"|{DAY_PART}s?)"
 )
-TIME_SEPARATOR = r"(?:,? (?:and|&)(?: then| again)*|,) "
+TIME_SEPARATOR = r"(?:,? (?:and|&)(?: then| again)*|,|(?<=\d[ap]m)(?= \d+(?::\d\d)?[ap]m)) "
 TIME_LIST_PATTERN = compile_words(
     rf"(?<!between )(?<![/.:$€£-]){LISTED_TIME}(?:{TIME_SEPARATOR}{LISTED_TIME}){{1,11}}"
     rf"(?:(?<!\d)|{NOT_A_QUANTITY})"

@@ -11,6 +11,7 @@ from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.durations import DURATION, is_whole_days, parse_duration
 from belfry.ai.dates.mentions import TIMES_BY_DAY_PART, Mention
+from belfry.ai.dates.plausibility import FOLLOWING_NOUN_PATTERN
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.repeats import Repeat, find_repeat
 from belfry.ai.dates.vocabulary import DAY_PART, MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
@@ -30,7 +31,8 @@ from belfry.core.repeat_rules import RepeatRule
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))
 LEADING_WORDS_PATTERN = re.compile(
-    r"(?<!\w)(?:(?:due(?: date)?:?|deadline(?: is|:)?|start(?:ing|s)|beginning) )?"
+    r"(?<!\w)(?:some ?time |at some point )?"
+    r"(?:(?:due(?: date)?:?|deadline(?: is|:)?|start(?:ing|s)|beginning) )?"
     r"(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
     r" )?(?:the )?$",
     re.IGNORECASE,
@@ -91,10 +93,9 @@ def _extend_span(mention: Mention, text: str) -> Span:
 
 
 def _is_inside_title(mention: Mention, text: str) -> bool:
-    """Such as the weekday of "watch Saturday Night Live tomorrow": between words, with no preposition."""
-    start, end = mention.span
-    is_between_words = text[:start].rstrip()[-1:].isalpha() and text[end:].lstrip()[:1].isalpha()
-    return is_between_words and not _is_preceded_by("at|on|by|in|next|this|tomorrow|today", mention, text)
+    """Such as the weekday of "watch Saturday Night Live tomorrow": before a noun, with no preposition."""
+    is_before_noun = bool(FOLLOWING_NOUN_PATTERN.match(text, mention.span[1]))
+    return is_before_noun and not _is_preceded_by("at|on|by|in|next|this|tomorrow|today", mention, text)
 
 
 def is_title_word(mention: Mention, text: str) -> bool:

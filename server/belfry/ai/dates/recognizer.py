@@ -21,6 +21,7 @@ Resolution = dict[str, str]
 
 TIMES_BY_TIMEX = {f"T{name[:2].upper()}": start_time for name, start_time in TIMES_BY_DAY_PART.items()}
 HOLIDAY_YEAR_PATTERN = re.compile(r"(\D+?),? (?:of |in )?((?:19|20)\d\d|(?:next|this|last) year)")
+STATED_TIME_PATTERN = re.compile(r"\d ?[ap]m\b")
 ELAPSED_TIME_PATTERN = re.compile(
     r"^(?:in|within) .*(?:h|hrs?|hours?|mins?|minutes?|secs?|seconds?)$|from now$|ago$"
 )
@@ -66,7 +67,7 @@ def _convert_resolution(resolution: Resolution, span: Span) -> Mention:
     # The end of a named period ("March") is exclusive; that of an explicit range is inclusive.
     if last_day and not end_time and not timex.startswith("("):
         last_day -= timedelta(days=1)
-    if resolution.get("Mod") == "end":
+    if resolution.get("Mod", "").endswith("end"):
         return Mention(span, last_day, start_time=end_time)
     return Mention(span, day, last_day, start_time, end_time)
 
@@ -149,6 +150,9 @@ def find_mentions(text: str, context: DateContext) -> list[Mention]:
         readings = _convert_resolutions(resolutions, span) or _convert_resolutions(
             _resolve_holiday_of_year(mention_text, context), span
         )
+        # The recogniser can join two times into one mention and resolve only the second.
+        if len(STATED_TIME_PATTERN.findall(mention_text)) > 1 and readings and not readings[0].end_time:
+            continue
         if readings and (readings[0].duration or is_plausible(mention_text, text, span)):
             mentions.append(_choose_reading(readings, mention_text, resolutions[0].get("timex", ""), context))
     return join_weekdays(apply_offsets(mentions, text, context), text)

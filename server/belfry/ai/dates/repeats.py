@@ -11,6 +11,7 @@ from datetime import time
 from belfry.ai.dates.clock_times import find_time_list
 from belfry.ai.dates.vocabulary import (
     DAY_PART,
+    DAY_WORD,
     MARKED_CLOCK_TIME,
     MONTH,
     ORDINAL_SUFFIX,
@@ -22,7 +23,7 @@ from belfry.ai.dates.vocabulary import (
     parse_small_number,
     parse_weekday,
 )
-from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text
+from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text, mask_spans
 
 PERIODS = {
     "hour": ("HOURLY", 1),
@@ -57,6 +58,12 @@ PERIOD_PATTERN = compile_words(
     rf"(?:(?:(?:once )?{EVERY}{INTERVAL}|once (?:an?|per)) ?(?P<period>{'|'.join(PERIODS)})s?"
     rf"|{EVERY} (?P<alternation>other )?{DAY_PART}|(?P<adverb>{'|'.join(PERIODS_BY_ADVERB)}){END_OF_PHRASE})"
 )
+# In "schedule a weekly meeting", the adjective describes the new record itself.
+LEADING_ADJECTIVE_PATTERN = re.compile(
+    r"^\W*(?:(?:schedule|add|book|set up|create|put in|new) (?:an? )?)?(?!annual )"
+    rf"(?:{'|'.join(PERIODS_BY_ADVERB)})(?= )",
+    re.IGNORECASE,
+)
 DAILY_COUNT_PATTERN = compile_words(
     rf"(?:twice|(?P<count>{SMALL_NUMBER}) ?(?:times|x)) (?:(?:a|per|every) day|daily)"
 )
@@ -77,7 +84,9 @@ MONTH_WEEKDAY_PATTERN = compile_words(
     rf"(?:(?P<every>{EVERY}) |(?:on )?the )?(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX})"
     rf" (?P<weekday>{WEEKDAY}){OF_THE_MONTH}"
 )
-MONTH_DAY = rf"(?:(?:3[01]|[12]\d|[1-9]){ORDINAL_SUFFIX}|first|last|(?:end|start|beginning)(?= of))"
+MONTH_DAY = (
+    rf"(?:(?:3[01]|[12]\d|[1-9]){ORDINAL_SUFFIX}|(?:first|last)(?! due)|(?:end|start|beginning)(?= of))"
+)
 MONTH_DAYS_PATTERN = compile_words(
     rf"(?:(?P<every>{EVERY}) |(?:(?:on|at|by) )?(?:the )?)"
     rf"(?P<days>{MONTH_DAY}(?:{SEPARATOR}(?:the )?{MONTH_DAY}){{0,5}})"
@@ -86,6 +95,7 @@ MONTH_DAYS_PATTERN = compile_words(
 )
 COURSE_PATTERN = compile_words(
     rf"{MARKED_CLOCK_TIME},? for (?:the next )?(?:{SMALL_NUMBER}|a) (?:days|week|fortnight|(?P<weeks>weeks))"
+    rf"|for the next (?:{SMALL_NUMBER} days|week|fortnight)|morning(?:, \w+)?,? (?:and|&) (?:evening|night)"
 )
 
 
@@ -192,7 +202,8 @@ def _find_implied_period(text: str) -> _RulePart | None:
     """Such as "twice a day", "at 8am for 5 days" and "Tuesday at 4 for 6 weeks"."""
     if DAILY_COUNT_PATTERN.search(text):
         return _RulePart([], "DAILY")
-    if course := COURSE_PATTERN.search(text):
+    course = COURSE_PATTERN.search(text)
+    if course and not (course[0].startswith("morning") and compile_words(DAY_WORD).search(text)):
         return _RulePart(
             [], "WEEKLY" if course["weeks"] and _list_weekdays(text[: course.start()]) else "DAILY"
         )
@@ -200,7 +211,9 @@ def _find_implied_period(text: str) -> _RulePart | None:
 
 
 def find_repeat(text: str) -> Repeat | None:
-    stated_period, remainder = extract_match(PERIOD_PATTERN, text)
+    adjective = LEADING_ADJECTIVE_PATTERN.match(text)
+    stated_period = PERIOD_PATTERN.search(text) or (adjective and PERIOD_PATTERN.search(adjective[0]))
+    remainder = mask_spans(text, [stated_period.span()] if stated_period else [])
     period = _read_period(stated_period) if stated_period else _find_implied_period(text)
     frequency = period.frequency if period else None
     days = (

@@ -11,6 +11,7 @@ from belfry.ai.dates.calendar_phrases import RESOLVERS, Resolver, parse_year
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.durations import DURATION, is_whole_days, parse_duration
 from belfry.ai.dates.vocabulary import (
+    DAY_PART,
     DAY_WORD,
     HOUR,
     LONG_WEEKDAY,
@@ -71,7 +72,13 @@ REPLACEMENTS: dict[str, Replacement] = {
     "nxt": "next",
     f"{LONG_WEEKDAY}|weds": lambda match: WEEKDAY_NAMES[parse_weekday(match[0])],
     "febuary|feburary": "february",
-    "arvo": "afternoon",
+    "arvo|afternon|aftenoon": "afternoon",
+    "mornin|morn|mornig|moring": "morning",
+    "evenin|evning|evenig": "evening",
+    # In "open evening on the 28th", the evening is a noun of the title.
+    r"(?<!')(?!(?:the|this|that|every|each|at|in|and|last|next|early|late|mid|yesterday|[ap]m|clock"
+    rf"|{DAY_WORD}|{MONTH})\b)([a-z']+) {DAY_PART}": r"\1 x",
+    "by end of (?:day|play)": "at 5pm",
     "(?:the )?week after next": "in 2 weeks",
     "(?:the )?rest of (?:the|this) (week|month|year)": r"this \1",
     rf"({WEEKDAY}|on|by|for) the ({SPELLED_ORDINAL})(?=\W*$|,| (?:at|to|of) )": lambda match: (
@@ -79,7 +86,10 @@ REPLACEMENTS: dict[str, Replacement] = {
     ),
     rf"(\d\d?{ORDINAL_SUFFIX}?)(?= and (?:the )?\d\d?{ORDINAL_SUFFIX}? (?:of )?({MONTH})\b)": r"\1 \2",
     rf"(?<!the )(?<!\d )(\d\d?){ORDINAL_SUFFIX}? (?:of )?((?:next|this|last) month)": r"the \1th of \2",
-    rf"(?:(?<=due )|(?<=and )|(?<=by ))(\d\d?{ORDINAL_SUFFIX})(?=\W*$|,| (?:at|to) )": r"the \1",
+    rf"(?:from )?(?:the )?(\d\d?){ORDINAL_SUFFIX}(?: ?- ?| (?:to|until|till?) )(?:the )?"
+    rf"(\d\d?){ORDINAL_SUFFIX} (?:of )?({MONTH})": r"from \3 \1 to \3 \2",
+    rf"(?:(?:by|before|from(?=(?: the)? \w+\W*$)) |(?<=due )|(?<=for )|(?<=and )|(?<={MASK})|(?<=starting )"
+    rf"|^)(?:the )?(\d\d?{ORDINAL_SUFFIX})(?=\W*$|,| (?:at |to |{MASK}))": r"on the \1",
     rf"(\d\d?)({MONTH})(20\d\d)": r"\1 \2 \3",
     rf"(20\d\d),? ({MONTH} \d\d?{ORDINAL_SUFFIX}?)": r"\2 \1",
     rf"({MONTH_AND_DAY}),? '(\d\d)": r"\1 20\2",
@@ -87,6 +97,7 @@ REPLACEMENTS: dict[str, Replacement] = {
     rf"({HOUR})([0-5]\d)(?<=\d{{4}}) ?h(?:ou)?rs": r"\1:\2",
     "mid[ -]?morning": "10am",
     "midday|lunch ?time": "noon",
+    "(?:by|before) the end of next week": "end of next week",
     "(?:the )?end of (?:the|this) week|eow": "this friday",
     r"(sat|sun) (?=\d|at \d|morning|afternoon|evening|night)(\w+)": lambda match: (
         f"{'saturday' if match[1].lower() == 'sat' else 'sunday'} {match[2]}"

@@ -22,11 +22,10 @@ from belfry.ai.text import Span, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import TeamAlertCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
-from belfry.assistant.creation.reminders import choose_channels
-from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, list_channels
+from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, choose_channels, list_channels
 from belfry.assistant.extractors.schedules import require_future_schedule
-from belfry.assistant.parsing.clauses import POLITE_PREFIX
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 TONE_PATTERN = compile_words(
     "(?P<friendly>friendl(?:y|ier)|casual|informal|less formal|not urgent)"

@@ -4,13 +4,12 @@ from belfry.assistant.cards import ChangeCard, RepaymentCard
 from belfry.assistant.changes.change_cards import Change, Fields, find_pause_end, read_move_fields
 from belfry.assistant.changes.destinations import claim_destination
 from belfry.assistant.changes.repayments import claim_repaid_amount
-from belfry.assistant.commands import Command
-from belfry.assistant.context import SavedRecord, UserContext
+from belfry.assistant.context import SavedRecord
 from belfry.assistant.extractors.periods import TimeFilter, claim_time_filter
 from belfry.assistant.parsing.state import ParseState
 
 
-def _claim_destination_changes(card: ChangeCard, state: ParseState) -> Fields:
+def claim_destination_changes(card: ChangeCard, state: ParseState) -> Fields:
     now = state.context.dates.now
     has_destination = card.action in ("move", "snooze", "pause")
     destination = claim_destination(state, allows_bare_date=True) if has_destination else None
@@ -28,19 +27,8 @@ def _claim_destination_changes(card: ChangeCard, state: ParseState) -> Fields:
     return dict.fromkeys(replaced_names) | fields
 
 
-def _claim_repayment_changes(card: RepaymentCard, state: ParseState) -> Fields:
+def claim_repayment_changes(card: RepaymentCard, state: ParseState) -> Fields:
     spaces = [space for space in state.context.spaces if space.id == card.space_id]
     amount = claim_repaid_amount(state, spaces[0]) if spaces else None
     periods = claim_time_filter(state, prefers_past=True).periods
     return {"amount": amount or card.amount, "date": periods[0].first_day if periods else card.date}
-
-
-def read_change_amendment(
-    card: ChangeCard | RepaymentCard, text: str, context: UserContext
-) -> tuple[Fields, str]:
-    """Return the changed fields, and `text` without the words that state them."""
-    if isinstance(card, RepaymentCard):
-        state = ParseState(Command(text=text, answers={}), context)
-        return _claim_repayment_changes(card, state), state.remainder
-    state = ParseState(Command(text=f"to {text}", answers={}), context)
-    return _claim_destination_changes(card, state), state.remainder

@@ -16,8 +16,8 @@ from belfry.assistant.extractors.amounts import (
     resolve_currency,
 )
 from belfry.assistant.extractors.periods import claim_time_filter
-from belfry.assistant.parsing.clauses import POLITE_PREFIX
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 # The patterns run on a text in which "@" stands for each name and "#" for the amount.
 OPENING = rf"(?:yesterday,? |today,? )?{POLITE_PREFIX}(?:(?:record|log|add|mark)(?: that)?:? )?(?:an? )?"

@@ -9,7 +9,7 @@ from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.text import Span, compile_words
 from belfry.assistant.cards import ChangeAction
 from belfry.assistant.changes.matching import VERBS_BY_PAST_FORM
-from belfry.assistant.parsing.clauses import POLITE_PREFIX
+from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 OPENING = (
     rf"(?:(?:actually|right|no|yes|oops|sorry)\W+)?(?:(?:on |for )?{DAY_WORD},? )?{POLITE_PREFIX}"

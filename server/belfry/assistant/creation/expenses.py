@@ -1,134 +1,145 @@
 import re
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from datetime import date
 from uuid import uuid4
 
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import NamedRecord
-from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.parser import parse_date_phrase
-from belfry.ai.names import match_leading_name
-from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans
+from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import ExpenseCard
-from belfry.assistant.commands import Command, MissingDetailError
-from belfry.assistant.context import KnownSpace, UserContext
-from belfry.assistant.extractors.amounts import convert_to_minor_units, find_amounts, resolve_currency
-from belfry.assistant.extractors.sharing import Sharing, extract_percentages, extract_sharing
-from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
+from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.extractors.amounts import CURRENCY, find_amounts
+from belfry.assistant.extractors.prices import (
+    UNIT_PRICE_PATTERN,
+    Price,
+    claim_amount,
+    multiply_unit_price,
+    require_amount,
+)
+from belfry.assistant.extractors.sharing import Sharing, claim_sharing
+from belfry.assistant.extractors.spaces import claim_category
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.tagging import NAME
+from belfry.assistant.parsing.unused_words import REST_OF_CLAUSE
+from belfry.assistant.parsing.vocabulary import CREATION_VERB, GAP
 from belfry.money.expenses.schemas import PaymentInput
 
 FRAME_PATTERN = compile_words(
-    rf"^\W*{POLITE_PREFIX}(?:(?:{CREATION_VERB}|track) (?:an? )?(?:new )?(?:expense|payment|purchase)(?: of)?"
-    r"|add|log|record|track|put|expense)"
-    r"|(?:(?:i|we)(?:'?ve)? )?(?:just )?(?:spent|paid|bought)(?: about| around)?"
-    r"|(?:it )?(?:costs?(?: me| us)?|was|came to)"
-    rf"|(?:for|of)(?= {MASK})"
+    rf"^\W*(?:(?:(?:{CREATION_VERB}|track){GAP})?(?:an?{GAP})?(?:new )?(?:expense|payment|purchase|spend)"
+    r"(?: of)?"
+    r"|(?:add|log|record|track|put|note|charge)(?: down| in| that)?)"
+    r"|(?:(?:i|we)(?:'?ve)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
+    r"|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))(?: about| around)?"
+    r"|(?:(?:it|that|which|they) )?(?:costs?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
+    r"|altogether"
+    r"|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
+    rf"|(?:for|of|at|about|an?|another|on)(?= {MASK})"
 )
 LEADING_WORDS_PATTERN = re.compile(r"^(?:\W*\b(?:on|for|at|in|an?|the|some)(?= ))+", re.IGNORECASE)
-CATEGORY_PREPOSITION_PATTERN = re.compile(r"\b(?:under|as|(?:in )?category:?(?: to| is)?) ", re.IGNORECASE)
-ITEM_SEPARATOR_PATTERN = re.compile(r",? and |, | plus ", re.IGNORECASE)
+ITEM_SEPARATOR_PATTERN = re.compile(r",? and (?:then )?|, | plus ", re.IGNORECASE)
+PRICE_END_PATTERN = re.compile(r"\W*$| (?:on|for|at) ", re.IGNORECASE)
+# Words about a second amount, a share or a payer that did not reach a field.
+UNREAD_MONEY_PATTERN = compile_words(
+    r"(?:(?:plus|minus|and|with|including) (?:an? )?)?"
+    rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
+    rf"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|he|she|they|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
+    r"|half(?! an? | term| pint)"
+    rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
+)
 
 
-def extract_expense_date(text: str, dates: DateContext) -> tuple[date | None, str]:
+@dataclass(frozen=True)
+class _Item:
+    span: Span
+    day: date | None
+    price: Price
+    category: NamedRecord | None
+
+
+def _parse_past_phrase(text: str, state: ParseState) -> DatePhrase | None:
     """Amounts are hidden first, so that the 12 of "paid 12 March rent" is not read as a day."""
-    amount_spans = [amount.span for amount in find_amounts(text, dates.locale) if amount.evidence]
-    phrase = parse_date_phrase(mask_spans(text, amount_spans), replace(dates, prefers_past=True))
+    dates = replace(state.context.dates, prefers_past=True)
+    amounts = find_amounts(text, dates.locale)
+    spans = [amount.span for amount in amounts if amount.evidence or len(amounts) == 1]
+    return parse_date_phrase(mask_matches(UNIT_PRICE_PATTERN, mask_spans(text, spans)), dates)
+
+
+def claim_expense_date(state: ParseState, text: str) -> date | None:
+    """A period such as "for March" stays in the note. `text` is all or part of `state.remainder`."""
+    phrase = _parse_past_phrase(text, state)
     if phrase is None or phrase.repeat_rule:
-        return None, text
+        return None
     if phrase.end_at and not phrase.has_time:
-        # A period ("for March", "last week") stays in the note, and dates the expense only if it is over.
-        return (
-            phrase.end_at.date()
-            if phrase.end_at < dates.now and re.search(r"\blast\b", text, re.IGNORECASE)
-            else None
-        ), text
-    return phrase.start_at.date(), mask_spans(text, phrase.spans)
+        if compile_words("last|weekend").search(text, *phrase.spans[0]):
+            answers = [f"On {day.day} {day:%B}" for day in (phrase.start_at, phrase.end_at)]
+            raise MissingDetailError("time", "Which day was it?", answers, phrase.spans[0])
+        state.reserve_for_title(phrase.spans)
+        return None
+    state.claim_spans(span for span in phrase.spans if span != phrase.duration_span)
+    return phrase.start_at.date()
 
 
-def extract_category(text: str, space: KnownSpace) -> tuple[NamedRecord | None, str]:
-    for preposition in CATEGORY_PREPOSITION_PATTERN.finditer(text):
-        categories, length = match_leading_name(text[preposition.end() :], space.categories)
-        if len(categories) == 1:
-            return categories[0], mask_spans(text, [(preposition.start(), preposition.end() + length)])
-    return None, text
+def _isolate_span(text: str, span: Span) -> str:
+    return mask_spans(text, [(0, span[0]), (span[1], len(text))])
 
 
-def _extract_amount(text: str, answer: str, space: KnownSpace, dates: DateContext) -> tuple[int, str, str]:
-    """Return the minor units, the currency, and `text` with the amount masked."""
-    if not find_amounts(text, dates.locale):
-        # The answer may also say what was bought: "4.50 for parking".
-        text = f"{text} {answer}"
-    stated_amounts = find_amounts(text, dates.locale)
-    amounts = find_amounts(answer, dates.locale) or stated_amounts
-    if len(amounts) != 1:
-        raise MissingDetailError(
-            "amount", "How much was it?", [text[slice(*amount.span)] for amount in stated_amounts]
-        )
-    (amount,) = amounts
-    replaced = [
-        stated for stated in stated_amounts if len(stated_amounts) == 1 or stated.value == amount.value
-    ][:1]
-    currency = resolve_currency(amount.unit or (replaced[0].unit if replaced else None), space.currency)
-    minor_units = convert_to_minor_units(amount.value, currency)
-    if minor_units is None:
-        raise MissingDetailError("amount", f"That isn't an amount in {currency}. How much was it?")
-    return minor_units, currency, mask_spans(text, [stated.span for stated in replaced])
-
-
-def _split_items(text: str, dates: DateContext) -> list[str]:
+def _split_items(state: ParseState) -> list[Span]:
     """Split "12 on lunch and 30 on petrol", but not "2 coffees and a cake for 9"."""
-    items = ITEM_SEPARATOR_PATTERN.split(text.rstrip(f" ,.{MASK}"))
-    for item in items:
-        amounts = find_amounts(item, dates.locale)
-        if len(amounts) != 1 or not (
-            amounts[0].evidence or re.match(r"\W*$| (?:on|for|at) ", item[amounts[0].span[1] :])
-        ):
-            return [text]
-    return items
+    text = state.remainder
+    spans: list[Span] = []
+    start = 0
+    for end, next_start in [
+        *(match.span() for match in ITEM_SEPARATOR_PATTERN.finditer(text)),
+        (len(text), 0),
+    ]:
+        item = text[start:end]
+        amounts = find_amounts(item, state.context.dates.locale)
+        if len(amounts) == 1 and (amounts[0].evidence or PRICE_END_PATTERN.match(item, amounts[0].span[1])):
+            spans.append((start, end))
+            start = next_start
+    is_surcharge = compile_words("tip|service|delivery|each|share|owes?|of (?:it|that|which)").search(text)
+    return [*spans[:-1], (spans[-1][0], len(text))] if spans and not is_surcharge else [(0, len(text))]
 
 
-def _build_card(
-    item: str, day: date, sharing: Sharing, command: Command, context: UserContext, proposer: CategoryProposer
-) -> ExpenseCard:
-    amount, currency, remainder = _extract_amount(
-        item, command.answers.get("amount", ""), sharing.space, context.dates
-    )
-    category, remainder = extract_category(remainder, sharing.space)
-    note = build_title(LEADING_WORDS_PATTERN.sub("", mask_matches(FRAME_PATTERN, remainder)))
-    proposal = (
-        None
-        if category
-        else proposer.propose_category(note, sharing.space.categories, context.expense_history)
-    )
-    return ExpenseCard(
-        kind="expense",
-        id=uuid4(),
-        space_id=sharing.space.id,
-        amount=amount,
-        currency=currency,
-        date=day,
-        note=note,
-        category_id=category.id if category else proposal.category_id if proposal else None,
-        ai_category_confidence=proposal.confidence if proposal else None,
-        split_mode=sharing.split_mode,
-        payments=[PaymentInput(member_id=sharing.payer_id, amount=amount)],
-        shares=sharing.shares,
-    )
+def _claim_item(state: ParseState, span: Span, sharing: Sharing) -> _Item:
+    day = claim_expense_date(state, _isolate_span(state.remainder, span))
+    text = _isolate_span(state.remainder, span)
+    amount = multiply_unit_price(require_amount(state, text, "How much was it?"), text)
+    price = claim_amount(state, amount, sharing.space.currency)
+    return _Item(span, day, price, claim_category(state, text, sharing.space))
 
 
-def build_expense_cards(
-    command: Command, context: UserContext, proposer: CategoryProposer
-) -> list[ExpenseCard]:
+def build_expense_cards(state: ParseState, proposer: CategoryProposer) -> list[ExpenseCard]:
     """Several items share the space and the split, and the first date unless they state their own."""
-    percentages, text = extract_percentages(command.text)
-    first_day, text = extract_expense_date(text, context.dates)
-    sharing = extract_sharing(text, percentages, command.answers.get("space", ""), context)
-    first_item, *other_items = _split_items(sharing.remainder, context.dates)
-    dated_items = [
-        (first_day, first_item),
-        *(extract_expense_date(item, context.dates) for item in other_items),
-    ]
-    return [
-        _build_card(item, day or first_day or context.dates.today, sharing, command, context, proposer)
-        for day, item in dated_items
-    ]
+    context = state.context
+    sharing = claim_sharing(state)
+    items = [_claim_item(state, span, sharing) for span in _split_items(state)]
+    default_day = next((item.day for item in items if item.day), context.dates.today)
+    state.claim_matches(FRAME_PATTERN)
+    notes = state.claim_title(UNREAD_MONEY_PATTERN)
+    cards = []
+    for item in items:
+        note = build_title(LEADING_WORDS_PATTERN.sub("", notes[slice(*item.span)]))
+        proposal = (
+            None
+            if item.category
+            else proposer.propose_category(note, sharing.space.categories, context.expense_history)
+        )
+        cards.append(
+            ExpenseCard(
+                kind="expense",
+                id=uuid4(),
+                space_id=sharing.space.id,
+                amount=item.price.minor_units,
+                currency=item.price.currency,
+                date=item.day or default_day,
+                note=note,
+                category_id=item.category.id if item.category else proposal.category_id if proposal else None,
+                ai_category_confidence=proposal.confidence if proposal else None,
+                split_mode=sharing.split_mode,
+                payments=[PaymentInput(member_id=sharing.payer_id, amount=item.price.minor_units)],
+                shares=sharing.shares,
+            )
+        )
+    return cards

@@ -3,49 +3,60 @@ from uuid import uuid4
 
 from belfry.ai.text import build_title, capitalize_first
 from belfry.assistant.cards import NoteCard
-from belfry.assistant.commands import Command, MissingDetailError
-from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
+from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import POLITE_PREFIX, REQUEST
 from belfry.notes.schemas import ChecklistItem
 
-OPENING = rf"^{POLITE_PREFIX}(?:(?:{CREATION_VERB}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
+OPENING = (
+    rf"^{POLITE_PREFIX}(?:(?:{REQUEST}|keep|leave|jot down|write down) )?(?:me )?(?:an? |my )?"
+    r"(?:new |quick )?"
+)
+NAMING = "(?:called|titled|named|with the title)"
 LIST_PATTERN = re.compile(
-    rf"{OPENING}(?!note)(?P<title>(?:\w+ ){{0,2}}?(?:check)?list(?: (?:for|of)"
-    r" [^:,]+?(?=:| with |$))?)(?: with| of)?\b[:, -]*(?P<items>.*)",
+    rf"{OPENING}(?!note)(?:(?:check)?list {NAMING} (?P<name>[^:,]+?)(?=[:,]| with |$)"
+    r"|(?P<title>(?:\w+ ){0,2}?(?:check)?list(?: (?:for|of) [^:,]+?(?=:| with | - |$))?))"
+    r"(?: with| of)?\b[:,\s-]*(?P<items>.*?)(?: on it| please)?$",
     re.IGNORECASE | re.DOTALL,
 )
 LEAD_IN_PATTERN = re.compile(
-    rf"{OPENING}(?:(?:(?:to|in|for) (?:my )?)?notes?(?: to self| down)?|memo"
-    r"|(?:write|jot)(?: this| that)? down|remember|(?:save|store) this)\b"
-    r"(?: (?:called|titled|named) (?P<title>[^:,\n]+?)(?=[:,\n]| saying | with |$))?[:,\s-]*(?:(?:that"
-    r"|saying|about|of|with) )?"
-    r"|^add (?=.* to my notes\W*$)| (?:to|in) my notes\W*$",
+    rf"{OPENING}(?:(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?"
+    r"(?: to self| this down| down| this)?|memo"
+    r"|(?:write|jot)(?: this| that| it)? down|jot|remember(?: this)?|(?:save|store|keep) this)\b"
+    r"(?: for me| for later| somewhere| please)?"
+    rf"(?: (?:{NAMING}|about(?=[^:,\n]{{1,30}}: )) (?P<title>[^:,\n]+?)"
+    r"(?=[:,\n]| saying | with | that says | - |$))?[:,\s-]*"
+    r"(?:(?:that says|that|saying|about|of|with(?: the (?:text|body))?):? )?"
+    rf"|^{POLITE_PREFIX}(?:add|put|save) (?=.* (?:to|in) (?:my )?notes\W*$)",
+    re.IGNORECASE,
+)
+CLOSING_PATTERN = re.compile(
+    r"(?: (?:to|in) (?:my )?notes|[ ,.-]+(?:(?:note|write|jot) (?:that|this|it) down"
+    r"|(?:make a note of|note) (?:that|this|it)"
+    r"|(?:save|add) (?:that|this|it) as a note))(?: please)?\W*$",
     re.IGNORECASE,
 )
 
 
 def build_checklist(text: str) -> list[ChecklistItem]:
-    items = (item.strip(" .-") for item in re.split(r"[;\n]|,(?!\d)|\band\b(?!.*,)", text))
+    items = (item.strip(" .-") for item in re.split(r"[;\n]|,(?!\d)|(?:\band\b|&)(?!.*,)", text))
     return [ChecklistItem(id=uuid4(), text=capitalize_first(item), is_done=False) for item in items if item]
 
 
-def build_note_card(command: Command) -> NoteCard:
-    answer = command.answers.get("content", "")
-    if checklist := LIST_PATTERN.match(command.text):
+def build_note_card(state: ParseState) -> NoteCard:
+    """A note is dictated: no word after its opening is an option."""
+    text = state.claim_verbatim((0, len(state.command.text)))
+    answer = state.command.answers.get("content", "")
+    if checklist := LIST_PATTERN.match(text):
         items = build_checklist(checklist["items"]) or build_checklist(answer)
         if not items:
             raise MissingDetailError("content", "What goes on the list?")
-        return NoteCard(
-            kind="note",
-            id=uuid4(),
-            title=build_title(checklist["title"]),
-            body="",
-            checklist=items,
-            image_ids=[],
-        )
+        title = build_title(checklist["name"] or checklist["title"])
+        return NoteCard(kind="note", id=uuid4(), title=title, body="", checklist=items, image_ids=[])
 
-    lead_in = LEAD_IN_PATTERN.match(command.text)
+    lead_in = LEAD_IN_PATTERN.match(text)
     title = build_title(lead_in["title"] or "") if lead_in else ""
-    body = LEAD_IN_PATTERN.sub("", command.text).strip() or answer
+    body = CLOSING_PATTERN.sub("", text[lead_in.end() if lead_in else 0 :]).strip() or answer
     if not body and not title:
         raise MissingDetailError("content", "What should the note say?")
     return NoteCard(kind="note", id=uuid4(), title=title, body=body, checklist=[], image_ids=[])

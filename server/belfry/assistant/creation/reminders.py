@@ -3,126 +3,144 @@ from dataclasses import replace
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from belfry.ai.names import match_leading_name
-from belfry.ai.text import compile_words, extract_match, mask_spans
+from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.parser import DatePhrase
+from belfry.ai.dates.repeats import find_repeat
+from belfry.ai.text import MASK, compile_words
 from belfry.assistant.cards import ReminderCard
-from belfry.assistant.commands import Command
-from belfry.assistant.context import UserContext
-from belfry.assistant.extractors.channels import CHANNEL_WORD, extract_delivery_options, list_channels
-from belfry.assistant.extractors.recipients import Recipients, read_recipients
-from belfry.assistant.extractors.reminder_timing import (
-    CLOCK_TIME,
-    expand_schedules,
-    extract_reminder_schedule,
-)
-from belfry.assistant.extractors.schedules import append_title_answer, require_future_schedule, require_title
-from belfry.assistant.parsing.clauses import CREATION_VERB, POLITE_PREFIX
-from belfry.core.channel_sender import Channel
-from belfry.reminders.schemas import ReminderFields
+from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.extractors.channels import choose_channels, claim_channels, claim_urgency, list_channels
+from belfry.assistant.extractors.fallbacks import build_backups, claim_fallbacks, list_later_channels
+from belfry.assistant.extractors.recipients import NOTICE, Recipients, claim_recipients
+from belfry.assistant.extractors.reminder_timing import claim_reminder_schedules, reserve_topic_dates
+from belfry.assistant.extractors.schedules import require_future_schedule
+from belfry.assistant.extractors.titles import require_title
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.tagging import NAME, tag_names
+from belfry.assistant.parsing.unused_words import KEEP_ANSWER, is_kept_in_title
+from belfry.assistant.parsing.vocabulary import ACTION_VERB, CLAUSE_END, GAP, REQUEST
+from belfry.reminders.schemas import ReminderFields, TimeSlot
 
 DEFAULT_ESCALATION_MINUTES = ReminderFields.model_fields["escalation_minutes"].default
-# A verb that the recipients follow. "Call Dad" is a title, so a channel counts only before "me" or "... to".
-RECIPIENT_VERB_PATTERN = re.compile(
-    rf"\b{POLITE_PREFIX}(?:(?:keep )?re?mi?n?d(?:ing)?|remi[nd]+"
-    rf"|(?:ping|nudge|notify|alert|tell|buzz|{CHANNEL_WORD})(?= me\b)"
-    r"|(?:send|give)(?= (?!an? )[\w ]{1,40} an? (?:reminder|notification|nudge|heads.up))) "
-    rf"|^{POLITE_PREFIX}(?:tell|ask|ping|nudge|notify|alert|message|let(?= [\w ]+ know)"
-    rf"|(?!call|ring|phone){CHANNEL_WORD}(?= .*\b(?:to|that) )) ",
+FREQUENCY = "(?:daily|weekly|monthly|yearly|annual|hourly|nightly|fortnightly)"
+REQUEST_PATTERN = compile_words(
+    rf"^\W*(?:(?:{REQUEST}|send)(?: me)?{GAP})?(?:an?|another)(?={GAP}(?:\w+ ){{0,3}}{NOTICE}\b)"
+    rf"|(?<=[,{MASK}] )(?:{REQUEST}|send)(?: me)? an?(?={GAP}(?:\w+ )?reminder)"
+    rf"|^\W*(?:{REQUEST}|send)(?= (?:\w+ )?(?:reminder|alarm))"
+    rf"|^\W*{REQUEST} an(?= alarm)|(?<={MASK} )an?(?= (?:\w+ )?{NOTICE}\b)"
+)
+NOTICE_PATTERN = re.compile(
+    rf"(?:{GAP}(?:new|quick|little|gentle|recurring|repeating|wake.up))*(?:{GAP}(?P<frequency>{FREQUENCY}))?"
+    rf"(?:{GAP}(?:{NOTICE}s?|alarm)\b)+(?: set(?: up)?)?",
     re.IGNORECASE,
 )
-REMINDER_FOR_PATTERN = re.compile(
-    rf"{POLITE_PREFIX}(?:{CREATION_VERB} )?(?:an? )?reminder for ", re.IGNORECASE
-)
-# In "meeting tomorrow at 3, remind me at 2", the last time replaces the first.
-TRAILING_TIME_PATTERN = re.compile(rf"\d.* remind me (at {CLOCK_TIME})\W*$", re.IGNORECASE)
 LEAD_IN_PATTERN = compile_words(
-    rf"{POLITE_PREFIX}(?:(?:(?:{CREATION_VERB}|send|i need|i want|i'?d like|can i (?:get|have)) )?(?:me"
-    r" )?(?:an?\W+|another )?(?:new |recurring |repeating )?"
-    r"(?:reminder|notification|alarm|nudge|heads.up)(?: set)?(?: for me)?"
-    r"|(?:i (?:need|have) to )?be (?:reminded|notified)"
-    r"|(?:don'?t|do not) (?:let me )?forget|(?:help me |make sure i |i need to )?remember|know(?: that)?"
-    r"|i (?:need to|have to|must))"
+    rf"^\W*(?:(?:please|pls|sometime|at some point|later(?: on)?|again|reminders?|{REQUEST} an?(?=\W*$)"
+    rf"|(?:that )?say(?:s|ing)|to say|re|2(?= {ACTION_VERB} )"
+    r"|(?:i )?(?:don'?t|do not|mustn'?t|must not|can'?t) forget|(?:i (?:need to|must) )?remember"
+    r"|(?:that )?i (?:need to|have to|must|should)"
+    r")\b\W*)+(?<=\w)"
+    r"|(?:and )?(?:keep \w+(?: me| him| her| them)? )?until (?:i|he|she|they) "
+    r"(?:confirm|answer|repl|respond|do(?:es)? it)\w*"
+    rf"|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
 )
+PREAMBLE_PATTERN = re.compile(rf"\W*\w.*[,.!:-]\W*(?={MASK} (?:to|about|that) )", re.IGNORECASE)
+# Words between the recipient and "to" that no extractor read: "remind me soonish tomorrow to call".
+UNREAD_HEADER_PATTERN = re.compile(
+    rf"(?:^|(?<={MASK} )|(?<={MASK}))(?!(?:to|about|that|of|for|{ACTION_VERB})\b)\w[\w' ]*"
+    rf"(?= [ {MASK}]*{MASK} to )",
+    re.IGNORECASE,
+)
+OBJECT_PRONOUN_PATTERN = compile_words("(?:it|them)(?!')")
+GIFT_VERB_PATTERN = compile_words("buy|get|order|book|pick|collect|make|bake|cook|find|wrap|print")
+BENEFICIARY_PATTERN = compile_words(rf"for (?:my )?({NAME}){CLAUSE_END}")
 
 
-def choose_channels(
-    requested: list[Channel], has_contacts: bool, includes_owner: bool, context: UserContext
-) -> list[Channel]:
-    """Push reaches only the owner, so a message for other people needs another channel."""
-    channels = requested or list(context.default_channels)
-    if not has_contacts:
-        return channels
-    contact_channels: list[Channel] = [channel for channel in channels if channel is not Channel.PUSH] or [
-        Channel.SMS
-    ]
-    return list(dict.fromkeys(channels + contact_channels)) if includes_owner else contact_channels
+def _get_schedule_dates(state: ParseState, recipients: Recipients) -> DateContext:
+    """A repeat for one other person keeps its wall-clock time in that person's zone."""
+    dates = state.context.dates
+    if len(recipients.contacts) == 1 and not recipients.includes_owner and find_repeat(state.remainder):
+        return replace(dates, now=dates.now.astimezone(ZoneInfo(recipients.contacts[0].time_zone)))
+    return dates
 
 
-def _mask_lead_in(text: str) -> str:
-    """Mask "set a reminder" unless it is inside the title, as in "to set the alarm"."""
-    lead_in, remainder = extract_match(LEAD_IN_PATTERN, text)
-    is_in_title = lead_in and re.search(r"\b(?:to|about|that|the)\b", text[: lead_in.start()], re.IGNORECASE)
-    return text if is_in_title else remainder
+def _claim_request(state: ParseState) -> str:
+    """Claim "set a WhatsApp reminder" and return its noun phrase. A frequency is left for the schedule."""
+    request = state.claim_match(REQUEST_PATTERN)
+    notice = NOTICE_PATTERN.match(state.remainder, request.end()) if request else None
+    if notice is None:
+        return ""
+    start, end = notice.span("frequency") if notice["frequency"] else (notice.end(), notice.end())
+    state.claim_spans([(notice.start(), start), (min(end + 1, notice.end()), notice.end())])
+    return notice[0]
 
 
-def _find_reminder_for_contact(text: str, context: UserContext) -> re.Match[str] | None:
-    """Only "a reminder for Dad to ..." is sent to Dad, not "a reminder for Dad's birthday"."""
-    opening = REMINDER_FOR_PATTERN.match(text)
-    if opening is None:
-        return None
-    contacts, length = match_leading_name(text[opening.end() :], context.contacts)
-    return opening if contacts and not text[: opening.end() + length].endswith("'s") else None
+def _confirm_owner_is_recipient(state: ParseState) -> None:
+    """Either person could be meant by "a reminder to take the pills for Dad"."""
+    beneficiary = BENEFICIARY_PATTERN.search(tag_names(state.remainder, state.context.contacts).text)
+    if beneficiary and not is_kept_in_title(state, beneficiary.span()):
+        name = state.command.text[slice(*beneficiary.span(1))]
+        raise MissingDetailError(
+            "unused_words",
+            f"Is this reminder sent to {name}, or is that part of its title?",
+            [f"Send it to {name}", KEEP_ANSWER],
+            beneficiary.span(),
+        )
 
 
-def _build_card(command: Command, context: UserContext) -> ReminderCard:
-    text = append_title_answer(command.text, command)
-    recipients = Recipients()
-    verb_channels = []
-    if verb := RECIPIENT_VERB_PATTERN.search(text) or _find_reminder_for_contact(text, context):
-        recipients = read_recipients(text[verb.end() :], command.answers.get("recipient", ""), context)
-        verb_channels = list_channels(verb[0])
-        text = mask_spans(text, [(verb.start(), verb.end() + recipients.text_length)])
-    options = extract_delivery_options(text)
+def _claim_title(state: ParseState, recipients: Recipients) -> str:
+    state.claim_matches(LEAD_IN_PATTERN)
+    if not (recipients.contacts or recipients.names_owner or GIFT_VERB_PATTERN.search(state.remainder)):
+        _confirm_owner_is_recipient(state)
+    verb_start = recipients.verb_span[0] if recipients.verb_span else 0
+    start = verb_start if PREAMBLE_PATTERN.match(state.remainder) else 0
+    if start and (pronoun := OBJECT_PRONOUN_PATTERN.search(state.remainder, start)):
+        raise MissingDetailError(
+            "title", f"What should the reminder say for “{pronoun[0]}”?", span=pronoun.span()
+        )
+    return require_title(state, "What should the reminder say?", UNREAD_HEADER_PATTERN, start=start)
 
-    dates = context.dates
-    phrase, remainder = extract_reminder_schedule(options.remainder, command, dates)
-    if phrase and phrase.repeat_rule and len(recipients.contacts) == 1 and not recipients.includes_owner:
-        # A repeat for one other person keeps its wall-clock time in that person's zone.
-        dates = replace(dates, now=dates.now.astimezone(ZoneInfo(recipients.contacts[0].time_zone)))
-        if dates.now.tzinfo != context.dates.now.tzinfo:
-            phrase, remainder = extract_reminder_schedule(options.remainder, command, dates)
-    title = require_title(_mask_lead_in(remainder), "What should the reminder say?")
-    phrase = require_future_schedule(phrase, f"When should I send “{title}”?", dates)
 
-    requested_channels = list(dict.fromkeys(verb_channels + options.channels))
-    return ReminderCard(
-        kind="reminder",
-        id=uuid4(),
-        title=title,
-        due_at=phrase.start_at,
-        time_zone=str(phrase.start_at.tzinfo),
-        repeat_rule=phrase.repeat_rule,
-        channels=choose_channels(
-            requested_channels, bool(recipients.contacts), recipients.includes_owner, context
-        ),
-        escalation_minutes=options.escalation_minutes or DEFAULT_ESCALATION_MINUTES,
-        recipient_ids=[contact.id for contact in recipients.contacts],
-        includes_owner=recipients.includes_owner,
-        is_urgent=bool(options.is_urgent),
+def build_time_slots(phrase: DatePhrase) -> list[TimeSlot]:
+    return [TimeSlot(slot=slot, time=f"{time:%H:%M}") for slot, time in enumerate(phrase.times_of_day)]
+
+
+def build_reminder_cards(state: ParseState) -> list[ReminderCard]:
+    fallbacks = claim_fallbacks(state)
+    is_urgent = claim_urgency(state)
+    recipients = claim_recipients(state)
+    request_channels = list_channels(_claim_request(state))
+    option_channels, gap_minutes = claim_channels(state)
+    reserve_topic_dates(state)
+    dates = _get_schedule_dates(state, recipients)
+    phrases = claim_reminder_schedules(state, recipients.verb_span, dates)
+    title = _claim_title(state, recipients)
+    earliest_phrase = min(phrases, key=lambda phrase: phrase.start_at, default=None)
+    require_future_schedule(earliest_phrase, f"When should I send “{title}”?", dates)
+
+    later_channels = list_later_channels(fallbacks, recipients)
+    stated_channels = recipients.verb_channels + request_channels + option_channels
+    first_channels = choose_channels(
+        stated_channels + later_channels if fallbacks.states_first_channel else stated_channels,
+        bool(recipients.contacts),
+        recipients.includes_owner,
+        state.context,
     )
-
-
-def build_reminder_cards(command: Command, context: UserContext) -> list[ReminderCard]:
-    if trailing_time := TRAILING_TIME_PATTERN.search(command.text):
-        answers = (
-            command.answers
-            if "time" in command.answers
-            else {"time_of_day": trailing_time[1], **command.answers}
-        )
-        command = command.model_copy(
-            update={"text": command.text[: trailing_time.start(1)], "answers": answers}
-        )
     return [
-        _build_card(command.model_copy(update={"text": text}), context)
-        for text in expand_schedules(command.text)
+        ReminderCard(
+            kind="reminder",
+            id=uuid4(),
+            title=title,
+            due_at=phrase.start_at,
+            time_zone=str(phrase.start_at.tzinfo),
+            repeat_rule=phrase.repeat_rule,
+            times_of_day=build_time_slots(phrase),
+            channels=list(dict.fromkeys(first_channels + later_channels)),
+            escalation_minutes=gap_minutes or fallbacks.gap_minutes or DEFAULT_ESCALATION_MINUTES,
+            recipient_ids=[contact.id for contact in recipients.contacts],
+            includes_owner=recipients.includes_owner,
+            backups=build_backups(fallbacks, recipients, state),
+            is_urgent=bool(is_urgent),
+        )
+        for phrase in phrases
     ]

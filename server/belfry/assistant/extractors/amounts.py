@@ -7,7 +7,8 @@ from decimal import Decimal
 from babel import Locale
 from babel.numbers import get_currency_name, get_decimal_symbol
 
-from belfry.ai.text import Span
+from belfry.ai.dates.vocabulary import MONTH, SPELLED_NUMBER, parse_small_number
+from belfry.ai.text import Span, compile_words, fold_text, mask_spans
 from belfry.core.schemas import CURRENCY_CODES
 from belfry.money.expenses.money import get_exponent
 from belfry.money.expenses.schemas import MAX_AMOUNT
@@ -45,8 +46,19 @@ AMOUNT_PATTERN = re.compile(
     rf"(?: ?(?P<suffix>{CURRENCY})(?!\d))?(?![\w%/]|[.,:-]\d| ?[ap]m\b)",
     re.IGNORECASE,
 )
+CURRENCY_EVIDENCE = 3
+VALUES_BY_NOTE_NAME = {"fiver": 5, "tenner": 10}
+SPOKEN_AMOUNT_PATTERN = compile_words(
+    rf"(?<![.,])(?=\w+ )(?P<hundred>(?:a|(?P<hundreds>{SPELLED_NUMBER})) hundred (?:and )?)?"
+    rf"(?:(?P<units>\d{{1,6}}|{SPELLED_NUMBER}) |(?<=hundred ))(?<!\d \d\d\d )"
+    r"(?P<unit>pounds?|quid|euros?|dollars?|bucks?)"
+    rf"(?: (?:and (?=\w+ ?(?:p|pence|cents)\b))?(?P<cents>\d\d|{SPELLED_NUMBER})(?: ?p| pence| cents)?"
+    rf"(?![.,:/%]\d| {MONTH}\b| days))?"
+    rf"|(?<![.,])(?P<pence>\d\d?)(?:p| pence| cents)|(?:a )?(?P<note>{'|'.join(VALUES_BY_NOTE_NAME)})"
+)
 PAYMENT_WORD_PATTERN = re.compile(
-    r"\b(?:spent|paid|costs?(?: me| us)?|was|came to|split|log)(?: about| around)? $", re.IGNORECASE
+    r"\b(?:spent|paid|costs?(?: me| us)?|was|came to|split|log|owes me|is)(?: about| around)? $",
+    re.IGNORECASE,
 )
 
 
@@ -92,16 +104,30 @@ def _parse_number(text: str, locale: Locale) -> Decimal | None:
     return None
 
 
+def _find_spoken_amounts(text: str) -> list[Amount]:
+    """Find "12 pounds 50", "twenty quid", "80p" and "a fiver"."""
+    amounts = []
+    for match in SPOKEN_AMOUNT_PATTERN.finditer(text):
+        if match["note"]:
+            value = Decimal(VALUES_BY_NOTE_NAME[fold_text(match["note"])])
+        else:
+            hundreds = 100 * parse_small_number(match["hundreds"] or "1") if match["hundred"] else 0
+            cents = parse_small_number(match["cents"] or match["pence"] or "0")
+            value = hundreds + parse_small_number(match["units"] or "0") + Decimal(cents) / 100
+        amounts.append(Amount(match.span(), value, match["unit"], CURRENCY_EVIDENCE))
+    return amounts
+
+
 def find_amounts(text: str, locale: Locale) -> list[Amount]:
     """Return the numbers that are likeliest to be money: several if nothing tells them apart."""
-    amounts = []
-    for match in AMOUNT_PATTERN.finditer(text):
+    amounts = _find_spoken_amounts(text)
+    for match in AMOUNT_PATTERN.finditer(mask_spans(text, [amount.span for amount in amounts])):
         value = _parse_number(match["number"], locale)
         if value is None:
             continue
         unit = match["prefix"] or match["suffix"]
         follows_payment_word = PAYMENT_WORD_PATTERN.search(text, 0, match.start())
         is_price = not match["number"].isdigit() or text[: match.start()].lower().endswith("for ")
-        evidence = 3 if unit else 2 if follows_payment_word else int(is_price)
+        evidence = CURRENCY_EVIDENCE if unit else 2 if follows_payment_word else int(is_price)
         amounts.append(Amount(match.span(), value * 1000 if match["thousands"] else value, unit, evidence))
     return [amount for amount in amounts if amount.evidence == max(other.evidence for other in amounts)]

@@ -1,80 +1,112 @@
 """Reads the order of channels, the gap between them and urgency from a command."""
 
 import re
-from dataclasses import dataclass
 
-from belfry.ai.text import compile_words, extract_match, mask_spans
+from belfry.ai.dates.durations import DURATION, parse_duration
+from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.text import MASK, compile_words
 from belfry.assistant.commands import UnsupportedCommandError
+from belfry.assistant.context import UserContext
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import CLAUSE_END
 from belfry.core.channel_sender import Channel
+from belfry.reminders.schemas import MAX_ESCALATION_MINUTES, MIN_ESCALATION_MINUTES
 
 WORDS_BY_CHANNEL = {
-    Channel.SMS: r"text(?: message)?|txt|sms",
-    Channel.WHATSAPP: r"whats ?app",
-    Channel.EMAIL: r"e-?mail",
-    Channel.VOICE: r"(?:phone |voice )?call|phone|voice|ring",
+    Channel.SMS: r"text(?: message|ing)?|txt|sms",
+    Channel.WHATSAPP: r"wh?at'?s? ?app?(?: message)?",
+    Channel.EMAIL: r"e-?mail(?:ing)?",
+    Channel.VOICE: r"(?:phone |voice )?call(?:ing)?|phone|voice|ring(?:ing)?",
     Channel.PUSH: r"push(?: notification)?|notification",
 }
 CHANNEL_WORD = f"(?:{'|'.join(WORDS_BY_CHANNEL.values())})"
 CHANNEL_PATTERN = compile_words(
     "|".join(f"(?P<{channel}>{words})" for channel, words in WORDS_BY_CHANNEL.items())
 )
-NO_ANSWER = (
-    r"if (?:\w+ )?(?:no|not|don'?t|doesn'?t|do not|does not|ignores?"
-    r"|miss(?:es)?)(?: (?:answer|reply|respond|response|confirm|it|done))?"
+NOT_AFTER_TITLE_WORD = r"(?<!\bto )(?<!\bthe )(?<!\bhis )(?<!\bher )(?<!\bmy )"
+STEP = (
+    rf"(?:first )?(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}(?: (?:me|him|her|them|us|it))?"
+    r"(?: first| only)?"
 )
-STEP = rf"(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}(?: (?:me|him|her|them|us))?(?: first)?"
-NEXT_STEP = rf"(?:,? (?:and then|and|then|followed by)|,| ?-?>)(?: {NO_ANSWER},?)? ?{STEP}"
-SEQUENCE_END = r"(?=\W*$|[,.]| (?:if|after|at|on|every|tomorrow|today|to|about|that|instead|in|\d+)\b)"
+NEXT_STEP = rf"(?:,? (?:and then|and|then|followed by)|,| ?-?>| ?[&+/]) ?{STEP}"
+SEQUENCE_END = (
+    rf"(?:{CLAUSE_END}|(?=:| (?:if|after|at|on|every|each|daily|this|next|{DAY_WORD}|to|about|that|instead"
+    r"|in|with|and|but|please|\d\w*)\b))"
+)
 SEQUENCE_PATTERN = compile_words(
-    rf"(?:(?:by|via|over|through|using|on(?= whats)|with(?= an? )) {STEP}(?:{NEXT_STEP})*"
-    rf"|{STEP}(?:{NEXT_STEP})+|(?:(?<=[,.] )|^){STEP}(?=\W*$| if| instead)){SEQUENCE_END}(?:,? {NO_ANSWER})?"
+    rf"(?:(?:and )?(?:send|do)(?: it| this)? (?:as )?)?"
+    rf"(?:(?:by|via|over|through|using|use|on(?= wh?at)|(?:with|as)(?= an? )) {STEP}(?:{NEXT_STEP}){{0,4}}"
+    rf"|{NOT_AFTER_TITLE_WORD}{STEP}(?:{NEXT_STEP}){{1,4}}"
+    rf"|(?:(?<=[,.] )|(?<=\()|^){STEP}(?:{CLAUSE_END}|(?= instead))"
+    rf"|(?<={MASK} )(?:and )?{CHANNEL_WORD} (?:me|him|her|them){CLAUSE_END})"
+    rf"{SEQUENCE_END}|{CHANNEL_WORD}(?= remind)"
 )
 # In "send the invoice by e-mail", the channel belongs to the title.
 SENDING_TITLE_PATTERN = re.compile(
-    r"\bto (?:send|reply|pay|contact|submit|forward|order|book|share)\b[^,]*$", re.IGNORECASE
+    rf"\bto (?:send|reply|pay|contact|submit|forward|order|book|share|message|call|answer)\b[^,{MASK}]*$",
+    re.IGNORECASE,
 )
 GAP_PATTERN = compile_words(
-    rf"(?:after|wait(?:ing)?|(?:with an? )?(?=\d+[ -]?\w+ (?:apart|gap|later))) ?(\d{{1,4}})["
-    rf" -]?min(?:ute)?s?(?: apart| gap| later)?(?: {NO_ANSWER})?"
+    rf"(?:with )?(?:an? )?({DURATION}) (?:apart|gaps?|(?:in )?between(?: each| them| channels)?)"
+    rf"|(?:wait(?:ing)?|(?:with an? )?gap(?: of)?) ({DURATION})"
+    r"(?: (?:in )?between(?: each| them| channels)?)?"
 )
+DELAY = rf"(?:(?:after|within|in) {DURATION}|{DURATION} (?:later|after(?: that)?))"
+DELAY_PATTERN = re.compile(rf",? (?!in ){DELAY}", re.IGNORECASE)
 URGENCY_PATTERN = compile_words(
-    r"(?:(?:it'?s|it is|this is|mark(?: it)?(?: as)?|make it) )?(?P<negation>not )?urgent(?:ly)?(?=\W*$"
-    r"|[,:!.]| remind| alert| message)"
+    r"(?:and )?(?:(?:it'?s|it is|this is|(?:mark|flag)(?: it| this)?(?: as)?|make it) )?(?P<negation>not )?"
+    r"(?:very |really )?"
+    rf"(?:urgent(?:ly)?|important|high priority)(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
 )
-
-
-@dataclass(frozen=True)
-class DeliveryOptions:
-    channels: list[Channel]
-    escalation_minutes: int | None
-    is_urgent: bool | None
-    remainder: str
 
 
 def list_channels(text: str) -> list[Channel]:
     return list(dict.fromkeys(Channel(str(match.lastgroup)) for match in CHANNEL_PATTERN.finditer(text)))
 
 
-def extract_delivery_options(text: str) -> DeliveryOptions:
-    urgency, text = extract_match(URGENCY_PATTERN, text)
+def choose_channels(
+    requested: list[Channel], has_contacts: bool, includes_owner: bool, context: UserContext
+) -> list[Channel]:
+    """Push reaches only the owner, so a message for other people needs another channel."""
+    channels = requested or list(context.default_channels)
+    if not has_contacts:
+        return channels
+    contact_channels: list[Channel] = [channel for channel in channels if channel is not Channel.PUSH] or [
+        Channel.SMS
+    ]
+    return list(dict.fromkeys(channels + contact_channels)) if includes_owner else contact_channels
+
+
+def parse_gap_minutes(text: str) -> int:
+    duration = parse_duration(text)
+    minutes = duration.hours * 60 + duration.minutes
+    if duration.days or not MIN_ESCALATION_MINUTES <= minutes <= MAX_ESCALATION_MINUTES:
+        raise UnsupportedCommandError(
+            f"I can wait between {MIN_ESCALATION_MINUTES} and {MAX_ESCALATION_MINUTES} minutes "
+            "before trying the next channel."
+        )
+    return minutes
+
+
+def claim_channels(state: ParseState) -> tuple[list[Channel], int | None]:
+    """Return the stated channels in order, and the stated minutes between them."""
     channels: list[Channel] = []
-    for match in SEQUENCE_PATTERN.finditer(text):
+    gap = state.claim_match(GAP_PATTERN)
+    for match in SEQUENCE_PATTERN.finditer(state.remainder):
         sequence = list_channels(match[0])
+        is_text_to_recipient = sequence == [Channel.SMS] and "reply" not in match.string.lower()
         if (
             len(sequence) > 1
-            or (sequence == [Channel.SMS] and "reply" not in text.lower())
-            or not SENDING_TITLE_PATTERN.search(text, 0, match.start())
+            or is_text_to_recipient
+            or not SENDING_TITLE_PATTERN.search(match.string, 0, match.start())
         ):
-            channels = list(dict.fromkeys(channels + sequence))
-            text = mask_spans(text, [match.span()])
-    gap = GAP_PATTERN.search(text)
-    if gap and not (len(channels) > 1 or re.search("apart|gap|wait", gap[0], re.IGNORECASE)):
-        gap = None
-    if gap and not 5 <= int(gap[1]) <= 60:
-        raise UnsupportedCommandError("I can wait between 5 and 60 minutes before trying the next channel.")
-    return DeliveryOptions(
-        channels=channels,
-        escalation_minutes=int(gap[1]) if gap else None,
-        is_urgent=not urgency["negation"] if urgency else None,
-        remainder=mask_spans(text, [gap.span()] if gap else []),
-    )
+            channels += sequence
+            state.claim_spans([match.span()])
+        if len(sequence) > 1 and not gap and (gap := DELAY_PATTERN.match(match.string, match.end())):
+            state.claim_spans([gap.span()])
+    return list(dict.fromkeys(channels)), parse_gap_minutes(gap[0]) if gap else None
+
+
+def claim_urgency(state: ParseState) -> bool | None:
+    urgency = state.claim_match(URGENCY_PATTERN)
+    return not urgency["negation"] if urgency else None

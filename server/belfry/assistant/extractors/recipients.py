@@ -1,76 +1,172 @@
-"""Reads who a reminder is for: "me", "Dad", "me and Ana"."""
+"""Reads who a reminder is for: "remind me and Ana", "a reminder for Dad", "Dad needs reminding"."""
 
+import re
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from difflib import get_close_matches
 
-from belfry.ai.names import match_leading_name, match_name
-from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words
+from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.names import NameMatch, RecordT, match_name
+from belfry.ai.text import MASK, Span, compile_words, mask_matches
 from belfry.assistant.commands import MissingDetailError
-from belfry.assistant.context import KnownContact, UserContext
-
-OWNER_PATTERN = compile_words("(?:just )?(?:me|myself|us)")
-UNKNOWN_NAME_PATTERN = compile_words(
-    r"(?!(?:to|about|that|of|at|on|in|by|every|each|tomorrow|today|tonight|please|then|i)\b)(?:(?:my|the"
-    r"|our) )?[^\W\d][\w'-]*"
+from belfry.assistant.context import KnownContact
+from belfry.assistant.extractors.channels import CHANNEL_WORD, list_channels
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.tagging import (
+    NAME,
+    OWNER,
+    PEOPLE,
+    PERSON,
+    PERSON_SEPARATOR,
+    TaggedText,
+    tag_names,
 )
+from belfry.assistant.parsing.vocabulary import CLAUSE_END, REMIND, remove_filler
+from belfry.core.channel_sender import Channel
+
+UNKNOWN_PERSON = (
+    rf"(?!(?:to|about|that|of|at|on|in|by|via|for|every|each|daily|next|this|later|again|{DAY_WORD}|please"
+    r"|then|and|i|an?"
+    rf"|up|out|off|both|just|only|also|n|{CHANNEL_WORD})\b)(?:(?:my|the|our) )?[^\W\d][\w-]*\b(?!')"
+)
+ANYONE = (
+    rf"(?P<people>(?:{PEOPLE}|{UNKNOWN_PERSON})(?:{PERSON_SEPARATOR}{PERSON}| and {UNKNOWN_PERSON}){{0,20}})"
+)
+KNOWN_PEOPLE = f"(?P<people>{PEOPLE})"
+NOTICE = rf"(?:reminder|nudge|alert|message|heads.up|ping|shout|buzz|{CHANNEL_WORD})"
+PURPOSE_PATTERN = compile_words(
+    rf"(?:to|and) (?:{REMIND}|tell) (?:me|him|her|them)|(?:reminding|telling) (?:me|him|her|them)"
+)
+# "Call Dad" and "email Ana about the lease" are titles, so those verbs need a message after the name.
+ADDRESS_PATTERNS = [
+    compile_words(pattern)
+    for pattern in [
+        rf"(?:keep |make sure (?:to|you) )?{REMIND}(?:ing)? {ANYONE}",
+        rf"(?<!to )(?:send|give|set|drop|shoot) {ANYONE}(?= an? (?:\w+ ){{0,2}}{NOTICE}\b)",
+        rf"(?:(?<=reminder )|(?<=reminders )|(?<=nudge )|(?<=message )|(?<=text )|(?<=whatsapp )|(?<=sms ))"
+        rf"(?:for|to) {KNOWN_PEOPLE}",
+        rf"for {KNOWN_PEOPLE}(?= to | that | about |:)",
+        rf"(?<=reminder )for {ANYONE}(?= to )",
+        rf"(?:i(?: want| need|'?d like| would like) |can |have )?{KNOWN_PEOPLE} "
+        r"(?:(?:needs?|has|have|wants?|should|must|is) )?(?:to )?"
+        r"(?:(?:be |get )?(?:reminded|notified|nudged|texted|told)|reminding)",
+        rf"(?:i(?: want| need|'?d like| would like) |can |could |make sure )?{KNOWN_PEOPLE} "
+        r"(?:(?:needs to|should|must|to) )?(?:gets?|have|needs?|wants?|receives?)"
+        rf"(?= an? (?:\w+ )?(?!call){NOTICE}\b)",
+        rf"(?<!to )(?:make sure|ensure|help|don'?t let) (?:that )?{KNOWN_PEOPLE}"
+        r"(?: remembers?| (?:do(?:es)?n'?t )?forget)?",
+        r"(?<!to )(?:keep )?(?:tell|ping|nudge|notify|alert|nag(?:ging)?|bug|prompt|buzz|warn|poke|pester) "
+        rf"{ANYONE}",
+        rf"(?<!to )let {ANYONE} know",
+        rf"(?<!to )(?:{CHANNEL_WORD}|message|msg)(?:,? (?:and|then) {CHANNEL_WORD})? (?=me\b){KNOWN_PEOPLE}",
+        rf"(?<!to )(?:(?!call|ring|phone){CHANNEL_WORD}|message|msg|ask|get)"
+        rf"(?:,? (?:and|then) {CHANNEL_WORD})? {KNOWN_PEOPLE}"
+        r"(?= (?:i|we|happy|good|please)\b|.*(?: to | that | saying | every | reminding |: ))",
+        rf"(?<!to ){CHANNEL_WORD} {KNOWN_PEOPLE}(?=.* (?:to|and) {REMIND} (?:him|her|them)\b)",
+    ]
+]
+ADDITION_PATTERN = compile_words(
+    rf"(?:and )?(?:also )?send (?:it|this|that) to {PEOPLE}(?: too| as well)?"
+    rf"|(?:(?:and |(?<=[,.{MASK}] ))(?:also )?(?:{REMIND}|copy(?: in)?|cc|include)"
+    rf"(?= .*(?:too|well|in)\b| \S+\W*$) {PEOPLE}(?: too| as well| in)?"
+    rf"|(?<=[,.] )(?:and )?{PEOPLE} (?:too|as well)){CLAUSE_END}"
+)
+TITLE_MARKER_PATTERN = compile_words("(?<!need )(?<!want )to|about|that")
+PRONOUN_PATTERN = compile_words("him|her|them")
+SUBJECT_PATTERN = compile_words(rf"(?:my )?{NAME} (?:(?:needs|has|has got) to|must|should)")
+OWNER_PATTERN = compile_words(OWNER)
 
 
-@dataclass
+@dataclass(frozen=True)
 class Recipients:
     contacts: list[KnownContact] = field(default_factory=list)
     names_owner: bool = False
-    text_length: int = 0
+    verb_span: Span | None = None
+    verb_channels: list[Channel] = field(default_factory=list)
+    """The channel that is used as the verb, as in "text me"."""
 
     @property
     def includes_owner(self) -> bool:
         return self.names_owner or not self.contacts
 
 
-def _choose_contact(
-    name: str, matches: list[KnownContact], answers: list[str], context: UserContext
-) -> KnownContact | None:
-    """Settle an unknown or ambiguous `name` with the next of `answers` that fits. None means the owner."""
-    while answers:
-        answer = answers.pop(0)
-        if OWNER_PATTERN.fullmatch(answer):
-            return None
-        if len(chosen := match_name(answer, matches) or match_name(answer, context.contacts)) == 1:
-            return chosen[0]
-    if matches:
-        raise MissingDetailError(
-            "recipient", f"Which {name.title()} do you mean?", [contact.name for contact in matches]
-        )
-    similar_names = get_close_matches(name.title(), [contact.name for contact in context.contacts], cutoff=0)
-    raise MissingDetailError(
-        "recipient", f"I can't find “{name}” in your contacts. Who is this for?", [*similar_names, "Me"]
+def require_one_record(name: NameMatch[RecordT], state: ParseState) -> RecordT:
+    if len(name.records) > 1:
+        question = f"Which {state.command.text[slice(*name.span)].title()} do you mean?"
+        raise MissingDetailError("recipient", question, [record.name for record in name.records], name.span)
+    return name.records[0]
+
+
+def claim_only_name(state: ParseState, records: Sequence[RecordT]) -> RecordT | None:
+    """Claim the rest of a follow-up if it names one of `records` and says nothing else."""
+    matches = match_name(remove_filler(state.remainder), records)
+    if len(matches) != 1:
+        return None
+    state.claim_spans([(0, len(state.remainder))])
+    return matches[0]
+
+
+def read_people(tagged: TaggedText[KnownContact], spans: list[Span], state: ParseState) -> Recipients:
+    contacts = [require_one_record(name, state) for span in spans for name in tagged.list_names(span)]
+    return Recipients(
+        list(dict.fromkeys(contacts)), any(OWNER_PATTERN.search(tagged.text, *span) for span in spans)
     )
 
 
-def read_recipients(text: str, answer_lines: str, context: UserContext) -> Recipients:
-    """Read the list of people at the start of `text`. `answer_lines` has one answer per unclear name."""
-    recipients = Recipients()
-    answers = answer_lines.splitlines()
-    offset = 0
-    while True:
-        matches, length = match_leading_name(text[offset:], context.contacts)
-        if owner := OWNER_PATTERN.match(text, offset):
-            contact, length = None, len(owner[0])
-        elif len(matches) == 1:
-            contact = matches[0]
-        elif matches:
-            contact = _choose_contact(text[offset : offset + length], matches, answers, context)
-        elif (unknown := UNKNOWN_NAME_PATTERN.match(text, offset)) and not text[:offset].rstrip().endswith(
-            ","
-        ):
-            contact, length = _choose_contact(unknown[0], [], answers, context), len(unknown[0])
-        else:
-            return recipients
+def _find_bare_name(tagged_text: str) -> re.Match[str] | None:
+    """Find the recipient of "reminder: Dad to take his pills" or "8pm daily, Dad, pills"."""
+    return compile_words(rf"(?:^|(?<=[:,] )|(?<=reminder )){KNOWN_PEOPLE}(?=[,:] | to )").search(tagged_text)
 
-        recipients.names_owner |= contact is None
-        if contact and contact not in recipients.contacts:
-            recipients.contacts.append(contact)
-        recipients.text_length = offset + length
-        separator = LIST_SEPARATOR_PATTERN.match(text, recipients.text_length)
-        if separator is None:
-            return recipients
-        offset = separator.end()
+
+def find_address(tagged_text: str) -> re.Match[str] | None:
+    """Find the first words that say who is reminded. Later ones are part of the title."""
+    matches = [match for pattern in ADDRESS_PATTERNS if (match := pattern.search(tagged_text))]
+    addresses = [
+        match
+        for match in matches
+        if not (
+            match[0].lower().startswith("for ") and TITLE_MARKER_PATTERN.search(tagged_text, 0, match.start())
+        )
+    ]
+    return min(addresses, key=lambda match: match.start(), default=None)
+
+
+def _find_antecedent(
+    address: re.Match[str], tagged: TaggedText[KnownContact], state: ParseState
+) -> Span | None:
+    """Return the name that "him" or "her" stands for. Ask about any other word that is not a contact."""
+    unknown = compile_words(UNKNOWN_PERSON).search(
+        mask_matches(compile_words(PERSON), tagged.text), *address.span("people")
+    )
+    if unknown is None:
+        return None
+    earlier_names = tagged.list_names((0, address.start()))
+    if PRONOUN_PATTERN.fullmatch(unknown[0]) and len(earlier_names) == 1:
+        subject = SUBJECT_PATTERN.search(tagged.text, 0, address.start())
+        has_own_title = TITLE_MARKER_PATTERN.search(tagged.text, address.end())
+        state.claim_spans([subject.span()] if subject else [earlier_names[0].span] if has_own_title else [])
+        return earlier_names[0].span
+    names = [contact.name for contact in state.context.contacts]
+    raise MissingDetailError(
+        "recipient",
+        f"I can't find “{unknown[0]}” in your contacts. Who is this for?",
+        [*get_close_matches(unknown[0].title(), names, cutoff=0), "Me"],
+        unknown.span(),
+    )
+
+
+def claim_recipients(state: ParseState) -> Recipients:
+    tagged = tag_names(state.remainder, state.context.contacts)
+    address = find_address(tagged.text) or _find_bare_name(tagged.text)
+    spans = [
+        match.span() for match in ADDITION_PATTERN.finditer(tagged.text, address.end() if address else 0)
+    ]
+    state.claim_spans(spans)
+    if address is None:
+        return read_people(tagged, spans, state)
+    antecedent = _find_antecedent(address, tagged, state)
+    people = read_people(tagged, [address.span("people"), *filter(None, [antecedent]), *spans], state)
+    state.claim_spans([address.span()])
+    if not compile_words(REMIND).search(address[0]):
+        state.claim_match(PURPOSE_PATTERN)
+    return Recipients(people.contacts, people.names_owner, address.span(), list_channels(address[0]))

@@ -1,34 +1,36 @@
-"""The title and the time, which several kinds of card need and may have to ask for."""
+"""The time, which several kinds of card need and may have to ask for."""
 
 import re
 from dataclasses import replace
 from datetime import datetime, time
 
+from dateutil.rrule import DAILY, rrule
+
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.text import MASK, build_title, compile_words, mask_matches, mask_spans, remove_masked_text
-from belfry.assistant.commands import Command, MissingDetailError
-from belfry.assistant.parsing.clauses import POLITE_PREFIX
+from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.text import compile_words, mask_spans
+from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import remove_filler
 from belfry.core.recurrence import Schedule
 
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
 TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]
-POLITE_PREFIX_PATTERN = re.compile(rf"^[ ,{MASK}]*{POLITE_PREFIX}", re.IGNORECASE)
-FILLER_PATTERN = compile_words(
-    "no|oh|oops|sorry|wait|actually|please|pls|thanks|instead|rather|only|just|and|also|too|as well|then|but"
-    "|maybe|how about|let'?s say|make it|it'?s|it|more|use|add|send|remind|by|via|for|to|in|on|as|an?|under"
-    "|category|tone|sound|long"
-)
 BARE_HOUR_PATTERN = re.compile(r"^\W*(?=\d\d?(?:[:.]?\d\d)?\W*$)")
+NAMED_DAY_PATTERN = compile_words(rf"\d\w*|{DAY_WORD}")
 
 
-def _apply_time_answer(phrase: DatePhrase | None, answer: str, dates: DateContext) -> DatePhrase | None:
-    """Keep `phrase` unless `answer` is only a date or a time. A time alone keeps the day of `phrase`."""
+def apply_time_answer(phrase: DatePhrase | None, answer: str, dates: DateContext) -> DatePhrase | None:
+    """Keep `phrase` unless `answer` is only a date or a time. The part that `answer` lacks is kept."""
     text = BARE_HOUR_PATTERN.sub("at ", answer)
     answered = parse_date_phrase(text, dates)
     if answered is None or remove_filler(mask_spans(text, answered.spans)):
         return phrase
-    if phrase and not answered.has_date and phrase.start_at.date() > dates.today:
+    if phrase and phrase.has_time and not answered.has_time:
+        start_at = datetime.combine(answered.start_at, phrase.start_at.timetz())
+        answered = replace(answered, start_at=start_at, has_time=True)
+    elif phrase and not answered.has_date and phrase.start_at.date() > dates.today:
         midnight = datetime.combine(phrase.start_at, time.min, dates.now.tzinfo)
         answered = parse_date_phrase(text, replace(dates, now=midnight))
     if phrase and phrase.repeat_rule and answered and not answered.repeat_rule:
@@ -47,18 +49,45 @@ def _apply_repeat(phrase: DatePhrase, repeat_rule: str) -> DatePhrase | None:
     return replace(phrase, start_at=start_at, end_at=end_at, repeat_rule=repeat_rule)
 
 
-def remove_filler(text: str) -> str:
-    """Return what is left of a follow-up without its masked parts and the words that carry no detail."""
-    return remove_masked_text(mask_matches(FILLER_PATTERN, text))
+def claim_schedule(state: ParseState, dates: DateContext) -> DatePhrase | None:
+    """Return the schedule that the command and the answers about time state.
+
+    A length is not claimed: in "meditate for 10 minutes" it is part of the title.
+    """
+    phrase = parse_date_phrase(state.remainder, dates)
+    if phrase and phrase.duration_span:
+        phrase = replace(
+            phrase, spans=[span for span in phrase.spans if span != phrase.duration_span], end_at=None
+        )
+    state.claim_spans(phrase.spans if phrase else [])
+    for answer in filter(None, [state.command.answers.get("time"), state.command.answers.get("time_of_day")]):
+        phrase = apply_time_answer(phrase, answer, dates)
+    return phrase
 
 
-def extract_schedule(text: str, command: Command, dates: DateContext) -> tuple[DatePhrase | None, str]:
-    """Return the schedule that `text` and the answers about time state, and `text` with it masked."""
-    phrase = parse_date_phrase(text, dates)
-    remainder = mask_spans(text, phrase.spans if phrase else [])
-    for answer in filter(None, [command.answers.get("time"), command.answers.get("time_of_day")]):
-        phrase = _apply_time_answer(phrase, answer, dates)
-    return phrase, remainder
+def is_vague_period(phrase: DatePhrase, state: ParseState) -> bool:
+    """Return whether `phrase` is a period such as "next week", which names no day."""
+    if (
+        phrase.end_at is None
+        or phrase.end_at.date() == phrase.start_at.date()
+        or "time" in state.command.answers
+    ):
+        return False
+    return phrase.end_at.time() == time(23, 59) and (
+        phrase.has_time
+        or not any(NAMED_DAY_PATTERN.search(state.command.text, *span) for span in phrase.spans)
+    )
+
+
+def require_named_day(phrase: DatePhrase, state: ParseState) -> None:
+    if phrase.end_at and is_vague_period(phrase, state):
+        days = rrule(DAILY, phrase.start_at, until=phrase.end_at)
+        raise MissingDetailError("time", "Which day?", [f"{day:%A} {day.day} {day:%B}" for day in days])
+
+
+def reject_several_times(phrase: DatePhrase | None) -> None:
+    if phrase and phrase.times_of_day:
+        raise UnsupportedCommandError("Only a reminder can have several times a day. Start with “Remind me”.")
 
 
 def require_future_schedule(phrase: DatePhrase | None, question: str, dates: DateContext) -> DatePhrase:
@@ -67,15 +96,3 @@ def require_future_schedule(phrase: DatePhrase | None, question: str, dates: Dat
     if phrase.start_at < dates.now:
         raise MissingDetailError("time", f"That time has passed. {question}", DAY_ANSWERS)
     return phrase
-
-
-def require_title(remainder: str, question: str) -> str:
-    title = build_title(POLITE_PREFIX_PATTERN.sub("", remainder))
-    if not any(character.isalnum() for character in title):
-        raise MissingDetailError("title", question)
-    return title
-
-
-def append_title_answer(text: str, command: Command) -> str:
-    """The answer is parsed with the command, because it may hold more than a title: "call Ana at 6"."""
-    return f"{text} {MASK} {command.answers['title']}" if "title" in command.answers else text

@@ -4,32 +4,70 @@ import re
 from dataclasses import dataclass
 from uuid import UUID
 
-from belfry.ai.names import match_leading_name, match_name
-from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, extract_match, mask_matches, mask_spans
+from belfry.ai.dates.vocabulary import SMALL_NUMBER, parse_small_number
+from belfry.ai.names import find_names, match_name
+from belfry.ai.text import compile_words
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
-from belfry.assistant.context import KnownSpace, UserContext
+from belfry.assistant.context import KnownSpace
+from belfry.assistant.extractors.spaces import claim_spaces
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.tagging import NAME, NAME_TAG, OWNER, PEOPLE, PERSON, tag_names
 from belfry.money.expenses.models import SplitMode
 from belfry.money.expenses.schemas import ShareInput
 
-SPLIT_PATTERN = compile_words(
-    r"(?:split|shared?|divided?)(?: it| this| that| the bill| the cost)?(?: equally| evenly"
-    r"| in half)?(?=\W*$|\W+(?:with|between|among|\d)|\W\W)|^split"
+OWNER_NAME = "me"
+SPLIT_VERB = (
+    r"(?:split(?:ting)?|spilt|shar(?:ed?|ing)|divided?|(?:went|go|going) (?:halves|halfs|dutch)|halves"
+    r"|half each)"
 )
-PERCENTAGES_PATTERN = re.compile(
+SPLIT_PATTERN = compile_words(
+    rf"(?:and )?(?:(?:we|i|to be|to) )?(?<!banana ){SPLIT_VERB}"
+    r"(?: it| this| that| the (?:bill|cost)(?: of)?)?"
+    r"(?: equally| evenly| in half| down the middle)?(?! (?:platter|plate|bag|peas))"
+)
+NOT_SPLIT_PATTERN = compile_words(rf"(?:don'?t|do not|not|no) {SPLIT_VERB}(?: it| this)?(?! with)")
+EVERYONE_PATTERN = compile_words(
+    r"(?:with|between|among(?:st)?|for|across) "
+    r"(?:everyone|everybody|(?:all|the) (?:\w+ )?of us|us all|us(?! \w)|all(?! \w)"
+    r"|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally|evenly"
+)
+WAYS_PATTERN = compile_words(rf"({SMALL_NUMBER})[ -]ways?")
+RATIO_PATTERN = re.compile(
     r"(?:(?<=split )|(?<=split it ))\d\d?%?(?:[/-]\d\d?%?)+|\b\d[05]/\d[05]\b(?<!/05)(?<!/10)", re.IGNORECASE
 )
-SPACE_PREPOSITION_PATTERN = re.compile(r"\b(?:(with|between|among)|in|to|for|under) ", re.IGNORECASE)
-PARTICIPANTS_PATTERN = re.compile(
-    r"\b(?:with|between|among) ([^\W\d](?:(?! for | on | at )[^\W\d]|(?! for | on | at )[ ,&'-])*)",
-    re.IGNORECASE,
+NAMED_PERCENTAGE = (
+    rf"(?:{PERSON}(?: pays?| owes?|:)? \d\d?(?: ?%| percent)"
+    rf"|\d\d?(?: ?%| percent) (?:for |to )?(?:{PERSON}|mine))"
+)
+NAMED_PERCENTAGES_PATTERN = compile_words(
+    rf"{NAMED_PERCENTAGE}(?:(?:,? and|,| /)? {NAMED_PERCENTAGE}){{1,20}}"
 )
 PAYER_PATTERN = compile_words(
-    r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google)(\w+)"
-    r"|^(?!(?:i|we|i?'?ve|just|also|already|have)\b)([^\W\d]+) (?:paid|spent|bought)"
+    rf"(?:paid(?: for)?|bought|covered) by {PERSON}"
+    rf"|(?<!and )(?<!with )(?:and |but |which )?{NAME} (?:has |just )?"
+    r"(?:paid|payed|spent|bought|covered|got|picked up)"
+    r"(?: for it| it)?|(?<=, )(?:i|she|he) paid(?: for it)?(?=\W*$|,)"
 )
-DEBT_PATTERN = compile_words(r"^(?P<debtor>[^\W\d]+) owes me|^i owe (?P<creditor>[^\W\d]+)")
-OWNER_PATTERN = compile_words("me|myself|i")
-EVERYONE_PATTERN = compile_words("everyone|everybody|all|us|all of us|the (?:group|others)")
+DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me|(?:i )?(?:lent|loaned|spotted) {NAME}")
+CREDITOR_PATTERN = compile_words(rf"(?:i )?owe {NAME}|{NAME} (?:lent|loaned|spotted) me")
+BENEFICIARY_PATTERN = compile_words("(?:for|on) (?:me|my)|(?<=[^\\w] )(?:me|my)")
+SUBJECT_PATTERN = compile_words(rf"(?=\S+ (?:and|&) |\S+, ){PEOPLE}(?= (?:are |have |just )?{SPLIT_VERB})")
+PARTICIPANTS_PATTERN = compile_words(rf"(?:but )?(?:just |only )?(?:with|w/|between|among(?:st)?) {PEOPLE}")
+LIMITED_PARTICIPANTS_PATTERN = compile_words(
+    rf"(?:(?:just|only) (?:for |between )?|between |for )(?=\S+ and ){PEOPLE}"
+)
+EXCLUDED_PATTERN = compile_words(
+    rf"(?:(?:but )?not|except|excluding|without|apart from|leave out)(?: for| with)? {PEOPLE}"
+)
+UNKNOWN_MEMBER_PATTERN = compile_words(
+    r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google|contactless|phone)([^\W\d]+)"
+    r"|^\W*(?!(?:i|we|i?'?ve|just|also|already|have|today|yesterday)\b)([^\W\d]+) "
+    r"(?:(?:paid|spent)(?= \W?\d)|bought|owes me)"
+    r"|i owe ([^\W\d]+)"
+)
+UNKNOWN_COMPANION_PATTERN = compile_words(r"(?:with|between(?: me and)?) ((?:my |the |an? )?[^\W\d]+)")
+PRONOUN_PATTERN = compile_words("he|she|him|her(?! [a-z])")
+PERSON_PATTERN = compile_words(f"{NAME}|(?P<owner>{OWNER}|mine)")
 
 
 @dataclass(frozen=True)
@@ -37,8 +75,7 @@ class Sharing:
     space: KnownSpace
     payer_id: UUID
     participant_ids: list[UUID]
-    percentages: list[int] | None
-    remainder: str
+    percentages: list[int]
 
     @property
     def split_mode(self) -> SplitMode:
@@ -52,39 +89,85 @@ class Sharing:
         ]
 
 
-def _build_personal_sharing(text: str, context: UserContext) -> Sharing:
-    space = context.personal_space
-    return Sharing(space, space.own_member_id, [space.own_member_id], None, text)
+@dataclass(frozen=True)
+class _StatedSplit:
+    """People are names as typed, because the space that they belong to is not yet known."""
+
+    payer: str
+    participants: list[str]
+    excluded: list[str]
+    percentages: list[int]
+    is_shared: bool
+
+    @property
+    def member_names(self) -> list[str]:
+        return [name for name in [self.payer, *self.participants, *self.excluded] if name != OWNER_NAME]
 
 
-def extract_percentages(text: str) -> tuple[list[int] | None, str]:
-    match, remainder = extract_match(PERCENTAGES_PATTERN, text)
-    return [int(number) for number in re.findall(r"\d+", match[0])] if match else None, remainder
-
-
-def _extract_spaces(text: str, is_split: bool, context: UserContext) -> tuple[list[KnownSpace], str]:
-    for preposition in SPACE_PREPOSITION_PATTERN.finditer(text):
-        spaces, length = match_leading_name(text[preposition.end() :], context.spaces)
-        end = preposition.end() + length
-        # "For a flat white" does not name the space "Flat 4B".
-        ends_phrase = re.match(
-            r"\W*$| ?[^\w ]| (?:for|on|at|and|with|\d)|( space| group)", text[end:], re.IGNORECASE
+def _claim_people(state: ParseState, pattern: re.Pattern[str]) -> tuple[list[str], str]:
+    """Return the people in the first match of `pattern`, and the matched text in lower case."""
+    members = [member for space in state.context.spaces for member in space.other_members]
+    text = tag_names(state.remainder, members).text
+    mentioned_names = {name.records[0].name for name in find_names(state.command.text, members)}
+    if len(mentioned_names) == 1:
+        text = PRONOUN_PATTERN.sub(lambda pronoun: NAME_TAG * len(pronoun[0]), text)
+    match = pattern.search(text)
+    if match is None:
+        return [], ""
+    names = []
+    for person in PERSON_PATTERN.finditer(text, *match.span()):
+        name = state.command.text[slice(*person.span())]
+        names.append(
+            OWNER_NAME
+            if person["owner"]
+            else min(mentioned_names)
+            if PRONOUN_PATTERN.fullmatch(name)
+            else name
         )
-        if spaces and (ends_phrase or (is_split and preposition[1])):
-            return spaces, mask_spans(
-                text, [(preposition.start(), end + len(ends_phrase[1] or "" if ends_phrase else ""))]
-            )
-    return [], text
+    state.claim_spans([match.span()])
+    return names, match[0].lower()
+
+
+def _claim_debt(state: ParseState) -> _StatedSplit | None:
+    """A debt is an expense that the creditor paid and only the debtor shares."""
+    debtors = [name for name in _claim_people(state, DEBTOR_PATTERN)[0] if name != OWNER_NAME]
+    if debtors:
+        return _StatedSplit(OWNER_NAME, debtors, [], [], is_shared=True)
+    creditors = [name for name in _claim_people(state, CREDITOR_PATTERN)[0] if name != OWNER_NAME]
+    return _StatedSplit(creditors[0], [OWNER_NAME], [], [], is_shared=True) if creditors else None
+
+
+def _claim_split(state: ParseState) -> _StatedSplit:
+    participants, percentage_text = _claim_people(state, NAMED_PERCENTAGES_PATTERN)
+    ratio = state.claim_match(RATIO_PATTERN)
+    percentages = [int(number) for number in re.findall(r"\d+", ratio[0] if ratio else percentage_text)]
+    participants += _claim_people(state, SUBJECT_PATTERN)[0]
+    payers, payer_text = _claim_people(state, PAYER_PATTERN)
+    excluded = _claim_people(state, EXCLUDED_PATTERN)[0]
+    participants += _claim_people(state, LIMITED_PARTICIPANTS_PATTERN)[0]
+    split_words = state.claim_matches(SPLIT_PATTERN) + state.claim_matches(EVERYONE_PATTERN)
+    is_shared = bool(
+        split_words or percentages or participants or excluded or (payer_text and payers != [OWNER_NAME])
+    )
+    if is_shared:
+        companions, text = _claim_people(state, PARTICIPANTS_PATTERN)
+        if not payers and payer_text:
+            payers = companions
+        is_with = "between" not in text and "among" not in text
+        participants += [OWNER_NAME, *payers, *companions] if companions and is_with else companions
+    payer = payers[0] if payers else OWNER_NAME
+    if payer != OWNER_NAME and not (participants or split_words) and state.claim_match(BENEFICIARY_PATTERN):
+        participants = [OWNER_NAME]
+    return _StatedSplit(payer, participants, excluded, percentages, is_shared)
 
 
 def _has_members(space: KnownSpace, names: list[str]) -> bool:
     return all(len(match_name(name, space.other_members)) == 1 for name in names)
 
 
-def _choose_space(
-    candidates: list[KnownSpace], names: list[str], answer: str, context: UserContext
-) -> KnownSpace:
-    if chosen := match_name(answer, context.spaces):
+def _choose_space(candidates: list[KnownSpace], names: list[str], state: ParseState) -> KnownSpace:
+    context = state.context
+    if chosen := match_name(state.command.answers.get("space", ""), context.spaces):
         return chosen[0]
     matching = [space for space in candidates if _has_members(space, names)]
     if len(matching) == 1:
@@ -94,64 +177,53 @@ def _choose_space(
         question = "You have no shared space to split this in yet. Add it to your own expenses?"
     elif not matching:
         question = f"I can't tell who “{' and '.join(names)}” is. {question}"
-    raise MissingDetailError("space", question, [space.name for space in matching or context.spaces])
+    raise MissingDetailError(
+        "space", question, [space.name for space in matching or [context.personal_space]]
+    )
 
 
 def _get_member_id(name: str, space: KnownSpace) -> UUID:
+    if name == OWNER_NAME:
+        return space.own_member_id
     members = match_name(name, space.other_members)
     if len(members) != 1:
         raise UnsupportedCommandError(f"I can't tell who “{name}” is in {space.name}.")
     return members[0].id
 
 
-def _read_debt(debt: re.Match[str], answer: str, context: UserContext) -> Sharing:
-    """A debt is an expense that the creditor paid and only the debtor shares."""
-    name = debt["debtor"] or debt["creditor"]
-    if not any(_has_members(space, [name]) for space in context.shared_spaces):
+def _reject_unknown_member(state: ParseState, is_shared: bool) -> None:
+    unknown = UNKNOWN_MEMBER_PATTERN.search(state.remainder)
+    if is_shared and not unknown:
+        unknown = UNKNOWN_COMPANION_PATTERN.search(state.remainder)
+    if unknown:
+        name = next(filter(None, unknown.groups()))
         raise UnsupportedCommandError(f"To track what you owe each other, first share a space with {name}.")
-    space = _choose_space(context.shared_spaces, [name], answer, context)
-    member_id = _get_member_id(name, space)
-    creditor_id, debtor_id = (
-        (space.own_member_id, member_id) if debt["debtor"] else (member_id, space.own_member_id)
-    )
-    return Sharing(space, creditor_id, [debtor_id], None, mask_spans(debt.string, [debt.span()]))
 
 
-def extract_sharing(text: str, percentages: list[int] | None, answer: str, context: UserContext) -> Sharing:
+def claim_sharing(state: ParseState) -> Sharing:
     """An expense is personal unless the text names a shared space, a split or another payer."""
-    if debt := DEBT_PATTERN.match(text):
-        return _read_debt(debt, answer, context)
-    is_split = bool(percentages or SPLIT_PATTERN.search(text))
-    payer, text = extract_match(PAYER_PATTERN, mask_matches(SPLIT_PATTERN, text))
-    payer_names = [payer[1] or payer[2]] if payer else []
-    named_spaces, text = _extract_spaces(text, is_split, context)
-    if not (is_split or payer or named_spaces):
-        return _build_personal_sharing(text, context)
-
-    listed_names: list[str] = []
-    includes_owner = True
-    if is_split and (participants := PARTICIPANTS_PATTERN.search(text)):
-        listed_names = [
-            name.strip() for name in LIST_SEPARATOR_PATTERN.split(participants[1]) if name.strip()
-        ]
-        includes_owner = participants[0].lower().startswith("with") or any(
-            map(OWNER_PATTERN.fullmatch, listed_names)
-        )
-        text = mask_spans(text, [participants.span()])
-    names = [
-        name
-        for name in listed_names
-        if not (OWNER_PATTERN.fullmatch(name) or EVERYONE_PATTERN.fullmatch(name))
-    ]
-    space = _choose_space(named_spaces or context.shared_spaces, payer_names + names, answer, context)
+    state.claim_match(NOT_SPLIT_PATTERN)
+    split = _claim_debt(state) or _claim_split(state)
+    ways = state.claim_match(WAYS_PATTERN)
+    named_spaces = claim_spaces(state)
+    _reject_unknown_member(state, split.is_shared and not (split.participants or named_spaces))
+    space = state.context.personal_space
+    if split.is_shared or ways or named_spaces:
+        space = _choose_space(named_spaces or state.context.shared_spaces, split.member_names, state)
     if space.is_personal:
-        return _build_personal_sharing(text, context)
+        return Sharing(space, space.own_member_id, [space.own_member_id], [])
 
-    participant_ids = [space.own_member_id, *(member.id for member in space.other_members)]
-    if names and _has_members(space, names):
-        member_ids = dict.fromkeys(_get_member_id(name, space) for name in names)
-        participant_ids = [space.own_member_id, *member_ids] if includes_owner else list(member_ids)
+    everyone = [space.own_member_id, *(member.id for member in space.other_members)]
+    named_ids = dict.fromkeys(_get_member_id(name, space) for name in split.participants)
+    excluded_ids = {_get_member_id(name, space) for name in split.excluded}
+    participant_ids = [member_id for member_id in named_ids or everyone if member_id not in excluded_ids]
+    if ways and parse_small_number(ways[1]) != len(participant_ids):
+        answers = [f"With {member.name}" for member in space.other_members]
+        raise MissingDetailError("unused_words", "Who shares it?", ["With everyone", *answers], ways.span())
+    percentages = split.percentages
     if percentages and (sum(percentages) != 100 or len(percentages) != len(participant_ids)):
         raise UnsupportedCommandError("A split needs one percentage per person, and they must total 100%.")
-    payer_id = _get_member_id(payer_names[0], space) if payer else space.own_member_id
-    return Sharing(space, payer_id, participant_ids, percentages, text)
+    is_equal = len(set(percentages)) == 1
+    return Sharing(
+        space, _get_member_id(split.payer, space), participant_ids, [] if is_equal else percentages
+    )

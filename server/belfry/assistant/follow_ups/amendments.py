@@ -1,47 +1,57 @@
 """Applies a follow-up such as "make it 6pm" to the open card.
 
-Each reader masks the words that it understands. A message is an amendment only if nothing else remains.
+A message is an amendment only if the card's fields claim all of its words.
 """
 
 import re
-from typing import Any
 
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.names import find_mentioned_records, match_name
-from belfry.ai.text import build_title, compile_words, extract_match, mask_matches, mask_spans
+from belfry.ai.text import build_title, compile_words
 from belfry.assistant.alerts.builder import TONE_PATTERN, find_tone
 from belfry.assistant.cards import (
+    BillCard,
+    BudgetCard,
     Card,
     ChangeCard,
     EventCard,
     ExpenseCard,
+    HabitCard,
     NoteCard,
     ReminderCard,
     RepaymentCard,
     TaskCard,
     TeamAlertCard,
 )
-from belfry.assistant.changes.amendments import read_change_amendment
+from belfry.assistant.changes.amendments import claim_destination_changes, claim_repayment_changes
+from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
-from belfry.assistant.creation.expenses import extract_expense_date
+from belfry.assistant.creation.habits import claim_weekly_count, list_habit_weekdays
 from belfry.assistant.creation.notes import build_checklist
-from belfry.assistant.creation.planner import extract_priority
-from belfry.assistant.creation.reminders import choose_channels
-from belfry.assistant.extractors.amounts import (
-    CURRENCY_PATTERN,
-    convert_to_minor_units,
-    find_amounts,
-    resolve_currency,
+from belfry.assistant.creation.tasks import claim_priority
+from belfry.assistant.extractors.amounts import find_amounts
+from belfry.assistant.extractors.channels import (
+    CHANNEL_PATTERN,
+    choose_channels,
+    claim_channels,
+    claim_urgency,
+    list_channels,
 )
-from belfry.assistant.extractors.channels import CHANNEL_PATTERN, extract_delivery_options, list_channels
-from belfry.assistant.extractors.schedules import remove_filler
-from belfry.assistant.extractors.sharing import extract_percentages, extract_sharing
-from belfry.assistant.follow_ups.rescheduling import read_schedule_changes
-from belfry.money.expenses.money import convert_to_major_units
-from belfry.money.expenses.schemas import PaymentInput
-
-Changes = dict[str, Any]
+from belfry.assistant.extractors.fallbacks import build_backups, claim_fallbacks, list_later_channels
+from belfry.assistant.extractors.recipients import Recipients, claim_only_name
+from belfry.assistant.extractors.schedules import BARE_HOUR_PATTERN, claim_schedule, reject_several_times
+from belfry.assistant.follow_ups.money_amendments import (
+    Changes,
+    claim_bill_changes,
+    claim_budget_changes,
+    claim_expense_changes,
+)
+from belfry.assistant.follow_ups.rescheduling import claim_schedule_changes
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import NO_ANSWER, remove_filler
+from belfry.core.channel_sender import Channel
+from belfry.planner.tasks.models import TaskPriority
 
 AMENDMENT_OPENING_PATTERN = compile_words(
     r"^(?:(?:no|oh|oops|sorry|wait|actually|please|can you|could you)\W+)*"
@@ -49,152 +59,142 @@ AMENDMENT_OPENING_PATTERN = compile_words(
     r"|the (?:time|date|day|amount|priority|category|tone))(?: to)?"
     r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually)"
 )
-CONTRAST_PATTERN = compile_words("instead|too|as well")
+CONTRAST_PATTERN = compile_words(f"instead|too|as well|backup|{NO_ANSWER}")
 ADDITION_PATTERN = compile_words("also|too|as well|add|^and|^then")
 RENAME_PATTERN = re.compile(
     r"(?:(?:call|name|title) it|rename(?: it| that)?(?: to| as)?|change the (?:title|name|note) to) (.+)",
     re.IGNORECASE,
 )
+NOTE_ADDITION_PATTERN = re.compile(
+    r"^(?:(?:also |and )?add|and|also|plus) "
+    rf"(?!.*(?: to my |\b{DAY_WORD}\b|\d ?[ap]m|\d (?:for|on) |\ban? (?:task|habit|bill)\b))"
+    r"(.+?)(?: too| as well| to (?:it|the list))?$",
+    re.IGNORECASE,
+)
+OWNER_PATTERN = compile_words("me")
+PRIORITY_LEVEL_PATTERN = compile_words("high|medium|low")
+TITLE_FIELDS = ("title", "name", "note")
 
 
-def _read_reminder_changes(card: ReminderCard, text: str, context: UserContext) -> tuple[Changes, str]:
-    is_addition = bool(ADDITION_PATTERN.search(text))
-    options = extract_delivery_options(text)
-    channels = (
-        list(dict.fromkeys((card.channels if is_addition else []) + list_channels(text))) or card.channels
-    )
-    changes, remainder = read_schedule_changes(
-        card, mask_matches(CHANNEL_PATTERN, options.remainder), context.dates
-    )
-    owner, remainder = extract_match(compile_words("me"), remainder)
-    recipient_ids, includes_owner = card.recipient_ids, card.includes_owner
-    contacts = match_name(remove_filler(remainder), context.contacts)
-    if len(contacts) == 1 or (owner and not contacts):
-        recipient_ids = list(
-            dict.fromkeys((recipient_ids if is_addition else []) + [contact.id for contact in contacts])
-        )
-        includes_owner = bool(owner) or (is_addition and includes_owner)
-        remainder = "" if contacts else remainder
+def _claim_channel_list(current: list[Channel], state: ParseState) -> tuple[list[Channel], int | None]:
+    stated = list_channels(state.remainder)
+    gap_minutes = claim_channels(state)[1]
+    state.claim_matches(CHANNEL_PATTERN)
+    kept = current if ADDITION_PATTERN.search(state.command.text) or not stated else []
+    return list(dict.fromkeys(kept + stated)), gap_minutes
+
+
+def _claim_recipients(card: ReminderCard, state: ParseState) -> Recipients:
+    names_owner = bool(state.claim_match(OWNER_PATTERN))
+    contact = claim_only_name(state, state.context.contacts)
+    contacts = [contact] if contact else []
+    if (contact or names_owner) and not ADDITION_PATTERN.search(state.command.text):
+        return Recipients(contacts, names_owner)
+    kept = [other for other in state.context.contacts if other.id in card.recipient_ids and other != contact]
+    return Recipients(kept + contacts, names_owner or card.includes_owner)
+
+
+def _claim_reminder_changes(card: ReminderCard, state: ParseState) -> Changes:
+    fallbacks = claim_fallbacks(state)
+    is_urgent = claim_urgency(state)
+    channels, gap_minutes = _claim_channel_list(card.channels, state)
+    changes = claim_schedule_changes(card, state)
+    recipients = _claim_recipients(card, state)
+    channels = list(dict.fromkeys(channels + list_later_channels(fallbacks, recipients)))
     return changes | {
-        "channels": choose_channels(channels, bool(recipient_ids), includes_owner, context),
-        "escalation_minutes": options.escalation_minutes or card.escalation_minutes,
-        "is_urgent": card.is_urgent if options.is_urgent is None else options.is_urgent,
-        "recipient_ids": recipient_ids,
-        "includes_owner": includes_owner,
-    }, remainder
+        "channels": choose_channels(
+            channels, bool(recipients.contacts), recipients.includes_owner, state.context
+        ),
+        "escalation_minutes": gap_minutes or fallbacks.gap_minutes or card.escalation_minutes,
+        "is_urgent": card.is_urgent if is_urgent is None else is_urgent,
+        "recipient_ids": [contact.id for contact in recipients.contacts],
+        "includes_owner": recipients.includes_owner,
+        "backups": build_backups(fallbacks, recipients, state)
+        or (card.backups if recipients.contacts else []),
+    }
 
 
-def _read_task_changes(card: TaskCard, text: str, context: UserContext) -> tuple[Changes, str]:
-    priority, text = extract_priority(re.sub(r"(?i)\b(high|medium|low)\W*$", r"\1 priority", text))
-    changes, remainder = read_schedule_changes(card, text, context.dates)
-    return changes | {"priority": priority or card.priority}, remainder
+def _claim_task_changes(card: TaskCard, state: ParseState) -> Changes:
+    priority = claim_priority(state) or card.priority
+    if level := state.claim_match(PRIORITY_LEVEL_PATTERN):
+        priority = TaskPriority(level[0].lower())
+    return claim_schedule_changes(card, state) | {"priority": priority}
 
 
-def _read_note_changes(card: NoteCard, text: str) -> tuple[Changes, str]:
-    addition = re.fullmatch(
-        rf"(?:(?:also |and )?add|and|also|plus) (?!.*(?: to my |\b{DAY_WORD}\b|\d ?[ap]m|\d (?:for|on) ))"
-        r"(.+?)(?: too| as well| to (?:it|the list))?",
-        text,
-        re.IGNORECASE,
-    )
+def _claim_event_changes(card: EventCard, state: ParseState) -> Changes:
+    changes = claim_schedule_changes(card, state)
+    clients = [contact for contact in state.context.contacts if contact.is_client]
+    client = claim_only_name(state, clients) if card.contact_id else None
+    return changes | {"contact_id": client.id} if client else changes
+
+
+def _claim_habit_changes(state: ParseState) -> Changes:
+    times_per_week = claim_weekly_count(state)
+    phrase = claim_schedule(state, state.context.dates)
+    reject_several_times(phrase)
+    state.claim_match(OWNER_PATTERN)
+    changes: Changes = {"reminder_time": f"{phrase.start_at:%H:%M}"} if phrase and phrase.has_time else {}
+    if times_per_week or (phrase and phrase.repeat_rule):
+        return changes | {"times_per_week": times_per_week, "weekdays": list_habit_weekdays(phrase)}
+    return changes | {"start_date": phrase.start_at.date()} if phrase and phrase.has_date else changes
+
+
+def _claim_note_changes(card: NoteCard, state: ParseState) -> Changes:
+    addition = state.claim_match(NOTE_ADDITION_PATTERN)
     if addition is None:
-        return {}, text
+        return {}
     if card.checklist:
-        return {"checklist": card.checklist + build_checklist(addition[1])}, ""
-    return {"body": f"{card.body}\n{addition[1]}".strip()}, ""
+        return {"checklist": card.checklist + build_checklist(addition[1])}
+    return {"body": f"{card.body}\n{addition[1]}".strip()}
 
 
-def _read_alert_changes(card: TeamAlertCard, text: str, context: UserContext) -> tuple[Changes, str]:
-    tone = find_tone(text) or card.tone
-    channels = list(
-        dict.fromkeys((card.channels if ADDITION_PATTERN.search(text) else []) + list_channels(text))
-    )
-    changes, remainder = read_schedule_changes(
-        card, mask_matches(CHANNEL_PATTERN, mask_matches(TONE_PATTERN, text)), context.dates
-    )
-    teams = [team for team in context.teams if team.id == card.team_id]
-    if len(named_teams := match_name(remove_filler(remainder), context.teams)) == 1:
-        teams, remainder = named_teams, ""
-    if teams and (tone, teams[0].id) != (card.tone, card.team_id):
-        message = compose_drafts(card.prompt, teams[0].name).get_message(tone)
-        changes |= {"team_id": teams[0].id, "tone": tone, "is_urgent": tone == "urgent", "message": message}
-    return changes | {"channels": choose_channels(channels or card.channels, True, False, context)}, remainder
+def _claim_alert_changes(card: TeamAlertCard, state: ParseState) -> Changes:
+    context = state.context
+    tone = find_tone(state.remainder) or card.tone
+    state.claim_matches(TONE_PATTERN)
+    channels = _claim_channel_list(list(card.channels), state)[0]
+    changes = claim_schedule_changes(card, state)
+    current_team = next((team for team in context.teams if team.id == card.team_id), None)
+    team = claim_only_name(state, context.teams) or current_team
+    if team and (tone, team.id) != (card.tone, card.team_id):
+        message = compose_drafts(card.prompt, team.name).get_message(tone)
+        changes |= {"team_id": team.id, "tone": tone, "is_urgent": tone == "urgent", "message": message}
+    return changes | {"channels": choose_channels(channels, True, False, context)}
 
 
-def _read_sharing_changes(card: ExpenseCard, text: str, context: UserContext) -> tuple[Changes, str]:
-    if len(spaces := match_name(remove_filler(text), context.spaces)) == 1:
-        text = f"in {spaces[0].name}"
-    percentages, remainder = extract_percentages(text)
-    sharing = extract_sharing(remainder, percentages, "", context)
-    if sharing.remainder == text:
-        return {}, text
-    payments = [PaymentInput(member_id=sharing.payer_id, amount=card.amount)]
-    is_same_space = sharing.space.id == card.space_id
-    if is_same_space and sharing.payer_id != sharing.space.own_member_id:
-        return {"payments": payments}, sharing.remainder
-    category_names = [
-        category.name
-        for space in context.spaces
-        for category in space.categories
-        if category.id == card.category_id
-    ]
-    category_ids = [category.id for category in sharing.space.categories if category.name in category_names]
-    return {
-        "space_id": sharing.space.id,
-        "category_id": category_ids[0] if category_ids else None,
-        "ai_category_confidence": card.ai_category_confidence if category_ids else None,
-        "payments": card.payments if is_same_space else payments,
-        "split_mode": sharing.split_mode,
-        "shares": sharing.shares,
-    }, sharing.remainder
-
-
-def _read_expense_changes(card: ExpenseCard, text: str, context: UserContext) -> tuple[Changes, str]:
-    changes, text = _read_sharing_changes(card, text, context)
-    day, text = extract_expense_date(text, context.dates)
-    amounts = find_amounts(text, context.dates.locale)[:1]
-    unit, text = extract_match(CURRENCY_PATTERN, mask_spans(text, [amount.span for amount in amounts]))
-    currency = resolve_currency(unit[0] if unit else amounts[0].unit if amounts else None, card.currency)
-    value = amounts[0].value if amounts else convert_to_major_units(card.amount, card.currency)
-    minor_units = convert_to_minor_units(value, currency)
-    payment = {"member_id": changes.get("payments", card.payments)[0].member_id, "amount": minor_units}
-    changes |= {"date": day or card.date, "currency": currency, "amount": minor_units, "payments": [payment]}
-
-    space_id = changes.get("space_id", card.space_id)
-    categories = [
-        category for space in context.spaces if space.id == space_id for category in space.categories
-    ]
-    if len(named_categories := match_name(remove_filler(text), categories)) == 1:
-        return changes | {"category_id": named_categories[0].id, "ai_category_confidence": None}, ""
-    return changes, text
-
-
-def _read_changes(card: Card, message: str, context: UserContext) -> tuple[Changes, str]:
-    if (rename := RENAME_PATTERN.match(message)) and not isinstance(card, TeamAlertCard):
-        return {"note" if isinstance(card, ExpenseCard) else "title": build_title(rename[1])}, ""
-    text = AMENDMENT_OPENING_PATTERN.sub("", message).strip(" ,")
+def _claim_changes(card: Card, state: ParseState) -> Changes:
     match card:
         case ReminderCard():
-            return _read_reminder_changes(card, text, context)
+            return _claim_reminder_changes(card, state)
         case TaskCard():
-            return _read_task_changes(card, text, context)
+            return _claim_task_changes(card, state)
         case EventCard():
-            return read_schedule_changes(card, text, context.dates)
+            return _claim_event_changes(card, state)
+        case HabitCard():
+            return _claim_habit_changes(state)
         case NoteCard():
-            return _read_note_changes(card, text)
+            return _claim_note_changes(card, state)
         case ExpenseCard():
-            return _read_expense_changes(card, text, context)
+            return claim_expense_changes(card, state)
+        case BillCard():
+            return claim_bill_changes(card, state)
+        case BudgetCard():
+            return claim_budget_changes(card, state)
         case TeamAlertCard():
-            return _read_alert_changes(card, text, context)
-        case ChangeCard() | RepaymentCard():
-            return read_change_amendment(card, text, context)
-        case _:
-            return {}, text
+            return _claim_alert_changes(card, state)
+        case ChangeCard():
+            return claim_destination_changes(card, state)
+        case RepaymentCard():
+            return claim_repayment_changes(card, state)
+
+
+def is_explicit_amendment(message: str) -> bool:
+    return bool(AMENDMENT_OPENING_PATTERN.match(message) or CONTRAST_PATTERN.search(message))
 
 
 def _resembles_new_command(message: str, card: Card, context: UserContext) -> bool:
     """Such as "groceries 30" and "call Dad at 6", which consist of a card's details only."""
-    if AMENDMENT_OPENING_PATTERN.match(message) or CONTRAST_PATTERN.search(message):
+    if is_explicit_amendment(message):
         return False
     if isinstance(card, ExpenseCard):
         categories = [category for space in context.spaces for category in space.categories]
@@ -209,7 +209,17 @@ def _resembles_new_command(message: str, card: Card, context: UserContext) -> bo
 
 def amend_card(card: Card, message: str, context: UserContext) -> Card | None:
     """Return None if `message` is not a change to `card`. An invalid result raises `ValidationError`."""
-    if not remove_filler(message) or _resembles_new_command(message, card, context):
+    fields = card.model_dump()
+    title_field = next((name for name in TITLE_FIELDS if name in fields), None)
+    if title_field and (rename := RENAME_PATTERN.match(message)):
+        return card.model_validate(fields | {title_field: build_title(rename[1])})
+    text = AMENDMENT_OPENING_PATTERN.sub("", message).strip(" ,")
+    if not remove_filler(text) or _resembles_new_command(message, card, context):
         return None
-    changes, remainder = _read_changes(card, message, context)
-    return None if remove_filler(remainder) else card.model_validate(card.model_dump() | changes)
+    if isinstance(card, ReminderCard | TaskCard | EventCard | HabitCard | TeamAlertCard):
+        text = BARE_HOUR_PATTERN.sub("at ", text)
+    elif isinstance(card, ChangeCard):
+        text = f"to {text}"
+    state = ParseState(Command(text=text, answers={}), context)
+    changes = _claim_changes(card, state)
+    return None if remove_filler(state.remainder) else card.model_validate(fields | changes)

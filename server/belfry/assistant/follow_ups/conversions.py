@@ -6,8 +6,8 @@ from datetime import date, datetime
 from belfry.ai.dates.context import DateContext
 from belfry.assistant.cards import Card, EventCard, ReminderCard, TaskCard
 from belfry.assistant.commands import Command
-from belfry.assistant.extractors.schedules import remove_filler
 from belfry.assistant.follow_ups.amendments import AMENDMENT_OPENING_PATTERN
+from belfry.assistant.parsing.vocabulary import remove_filler
 
 KIND_PATTERN = re.compile("reminder|task|event|note", re.IGNORECASE)
 

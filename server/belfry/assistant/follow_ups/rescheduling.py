@@ -8,11 +8,14 @@ from zoneinfo import ZoneInfo
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.recognizer import find_mentions
-from belfry.ai.text import compile_words, extract_match, mask_spans
+from belfry.ai.text import compile_words
 from belfry.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
 from belfry.assistant.commands import UnsupportedCommandError
-from belfry.assistant.creation.planner import DEFAULT_EVENT_DURATION, get_due_date, reject_hourly_repeat
-from belfry.assistant.extractors.schedules import BARE_HOUR_PATTERN
+from belfry.assistant.creation.events import DEFAULT_EVENT_DURATION, reject_hourly_repeat
+from belfry.assistant.creation.reminders import build_time_slots
+from belfry.assistant.creation.tasks import get_due_date
+from belfry.assistant.extractors.schedules import reject_several_times
+from belfry.assistant.parsing.state import ParseState
 from belfry.core.recurrence import Schedule
 
 HALF_DAY = timedelta(hours=12)
@@ -46,24 +49,33 @@ def _find_first_occurrence(schedule: Schedule, phrase: DatePhrase) -> datetime:
     return first_time.astimezone(schedule.start_at.tzinfo)
 
 
-def _read_reminder_schedule(card: ReminderCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
-    dates = replace(dates, now=dates.now.astimezone(ZoneInfo(card.time_zone)))
-    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
-    rule = None if no_repeat else card.repeat_rule
-    phrase = parse_date_phrase(text, dates)
+def _claim_phrase(state: ParseState, dates: DateContext) -> DatePhrase | None:
+    phrase = parse_date_phrase(state.remainder, dates)
+    state.claim_spans(phrase.spans if phrase else [])
+    return phrase
+
+
+def _claim_reminder_schedule(card: ReminderCard, state: ParseState) -> dict[str, Any]:
+    dates = replace(state.context.dates, now=state.context.dates.now.astimezone(ZoneInfo(card.time_zone)))
+    rule = None if state.claim_match(NO_REPEAT_PATTERN) else card.repeat_rule
+    phrase = _claim_phrase(state, dates)
     if phrase is None:
-        return {"repeat_rule": rule}, text
+        return {"repeat_rule": rule, "times_of_day": card.times_of_day if rule else []}
     rule = phrase.repeat_rule or rule
     start_at = _merge_start(card.due_at, phrase, dates)
-    due_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
-    return {"due_at": due_at, "repeat_rule": rule}, mask_spans(text, phrase.spans)
+    return {
+        "due_at": _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase),
+        "repeat_rule": rule,
+        "times_of_day": build_time_slots(phrase) if phrase.has_time else card.times_of_day,
+    }
 
 
-def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tuple[dict[str, Any], str]:
-    no_repeat, text = extract_match(NO_REPEAT_PATTERN, text)
-    rule = None if no_repeat else card.repeat_rule
-    if phrase := parse_date_phrase(text, dates):
+def _claim_event_schedule(card: EventCard, state: ParseState) -> dict[str, Any]:
+    dates = state.context.dates
+    rule = None if state.claim_match(NO_REPEAT_PATTERN) else card.repeat_rule
+    if phrase := _claim_phrase(state, dates):
         reject_hourly_repeat(phrase)
+        reject_several_times(phrase)
         rule = phrase.repeat_rule or rule
         start_at = _merge_start(card.start_at, phrase, dates)
         is_all_day = card.is_all_day and not phrase.has_time
@@ -74,12 +86,12 @@ def _read_event_schedule(card: EventCard, text: str, dates: DateContext) -> tupl
             start_at = start_at.replace(hour=0, minute=0)
         start_at = _find_first_occurrence(Schedule(start_at, card.time_zone, rule), phrase)
         changes = {"start_at": start_at, "end_at": start_at + duration, "is_all_day": is_all_day}
-        return changes | {"repeat_rule": rule}, mask_spans(text, phrase.spans)
-    for mention in find_mentions(text, dates):
+        return changes | {"repeat_rule": rule}
+    for mention in find_mentions(state.remainder, dates):
         if mention.duration and not (card.is_all_day and mention.duration.seconds):
-            changes = {"end_at": card.start_at + mention.duration, "repeat_rule": rule}
-            return changes, mask_spans(text, [mention.span])
-    return {"repeat_rule": rule}, text
+            state.claim_spans([mention.span])
+            return {"end_at": card.start_at + mention.duration, "repeat_rule": rule}
+    return {"repeat_rule": rule}
 
 
 def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> dict[str, Any]:
@@ -91,18 +103,20 @@ def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) 
     return {"due_date": None, "due_at": _merge_start(current, phrase, dates), "repeat_rule": repeat_rule}
 
 
-def read_schedule_changes(
-    card: ReminderCard | TaskCard | EventCard | TeamAlertCard, text: str, dates: DateContext
-) -> tuple[dict[str, Any], str]:
-    """Return the changed fields of `card`, and `text` with the date phrase masked."""
-    text = BARE_HOUR_PATTERN.sub("at ", text)
+def claim_schedule_changes(
+    card: ReminderCard | TaskCard | EventCard | TeamAlertCard, state: ParseState
+) -> dict[str, Any]:
     if isinstance(card, ReminderCard):
-        return _read_reminder_schedule(card, text, dates)
+        return _claim_reminder_schedule(card, state)
     if isinstance(card, EventCard):
-        return _read_event_schedule(card, text, dates)
-    phrase = parse_date_phrase(text, dates)
-    if phrase and isinstance(card, TaskCard):
-        return _read_task_schedule(card, phrase, dates), mask_spans(text, phrase.spans)
-    if phrase and isinstance(card, TeamAlertCard) and not phrase.repeat_rule:
-        return {"send_at": _merge_start(card.send_at, phrase, dates)}, mask_spans(text, phrase.spans)
-    return {}, text
+        return _claim_event_schedule(card, state)
+    dates = state.context.dates
+    phrase = _claim_phrase(state, dates)
+    if phrase is None:
+        return {}
+    reject_several_times(phrase)
+    if isinstance(card, TaskCard):
+        return _read_task_schedule(card, phrase, dates)
+    if phrase.repeat_rule:
+        raise UnsupportedCommandError("A team alert goes out once.")
+    return {"send_at": _merge_start(card.send_at, phrase, dates)}

@@ -2,28 +2,22 @@
 
 import re
 
-from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME
 from belfry.ai.text import compile_words
+from belfry.assistant.parsing.vocabulary import ACTION_VERB, CREATION_VERB, NO_ANSWER, POLITE_PREFIX
 
-POLITE_PREFIX = (
-    r"(?:(?:hey|hi|ok|okay|oh|so|also|and|belfry|please|pls|plz|kindly|just"
-    r"|(?:can|could|would|will) (?:you|u)"
-    r"|i(?: would|'?d) like (?:you )?to|i (?:want|need) you to|i want to|let'?s|go ahead and)\b[ ,!]*)*"
-)
-CREATION_VERB = (
-    r"(?:set ?up|set|create|add|make|put in|put|start|new|schedule|log|record|save|take|write|enter)"
-)
 # Openings that are a new command even after a bare "and".
 EXPLICIT_OPENING = (
-    rf"remind (?!him\b|her\b|them\b)\w+|{CREATION_VERB}"
-    r" (?:an? )?(?:new )?(?:\w+ priority )?(?:reminder|task|to-?do|note|event|expense)"
+    rf"remind (?!him\b|her\b|them\b)\w+(?=.* (?:to|about|that|of) (?!do it))|{CREATION_VERB}"
+    r" (?:an? )?(?:new )?(?:\w+ priority )?(?:reminder|task|to-?do|note|event|expense|habit|bill|budget)"
     r"|(?:i |we )?(?:spent|paid) \W?\d[\w.,]*|(?:note|task|to-?do|reminder)(?=:)|note (?:that|to self)"
+    r"|(?:an?|another) (?:reminder|task|note)(?= to | that | for )"
     r"|what'?s on|who owes|how much (?:did|have|do) (?:i|we)"
 )
 # Openings that could also continue a title: "remind me to call Ana and tell her the news".
 POSSIBLE_OPENING = (
     r"(?:tell|let|alert|notify|message) (?!him\b|her\b|them\b|me\b|us\b)\w+|schedule|add|put|note|log"
-    r"|bought|show|find"
+    r"|bought|book|set|show|find"
     r"|what(?:'?s)?|i (?:need|have) to"
 )
 EXPLICIT_OPENING_PATTERN = compile_words(f"{POLITE_PREFIX}(?:{EXPLICIT_OPENING})")
@@ -33,6 +27,17 @@ DICTATION_PATTERN = compile_words(
 )
 OPEN_TITLE_PATTERN = compile_words("to|task|to-?do")
 DAY_PATTERN = compile_words(DAY_WORD)
+CLOCK_TIME_PATTERN = compile_words(MARKED_CLOCK_TIME)
+WHEN = rf"(?:(?:on )?{DAY_WORD}|{MARKED_CLOCK_TIME})"
+WHEN_PATTERN = compile_words(WHEN)
+NO_ANSWER_PATTERN = compile_words(NO_ANSWER)
+REMINDER_OPENING_PATTERN = compile_words(r"remind (?:my )?\w+")
+NEXT_REMINDER_PATTERN = compile_words(
+    rf"(?:{WHEN} )*(?:to|about) \w+|(?!remind){ACTION_VERB}(?! (?:me|him|her|them|it)\b)"
+)
+NEXT_PLAN_PATTERN = compile_words(
+    rf"(?!(?:{WHEN}|on|at|every|again|next|this|the|remind|until|starting|from|not|or|but)\b)[a-z]+"
+)
 SEPARATOR_PATTERN = re.compile(
     r"(?:(?P<stop>(?<!\bdr)(?<!\bmr)(?<!\bmrs)(?<!\.m)[.!?;] +|\s*\n\s*)|, *"
     r"| (?=(?:and|also|then|plus) ))(?:(?:and|also|then|plus),? )*",
@@ -42,6 +47,8 @@ SEPARATOR_PATTERN = re.compile(
 
 def _starts_new_command(before: str, separator: re.Match[str], after: str) -> bool:
     if re.fullmatch(POLITE_PREFIX, before, re.IGNORECASE):
+        return False
+    if NO_ANSWER_PATTERN.search(after) and not EXPLICIT_OPENING_PATTERN.match(after):
         return False
     if EXPLICIT_OPENING_PATTERN.match(after):
         # A comma alone may follow a leading date: "tomorrow at 9, remind me to call".
@@ -54,15 +61,31 @@ def _starts_new_command(before: str, separator: re.Match[str], after: str) -> bo
         return bool(separator["stop"]) or (
             is_joined and ("," in separator[0] or has_separate_days or not OPEN_TITLE_PATTERN.search(before))
         )
+    has_own_times = all(
+        pattern.search(part) for pattern in (DAY_PATTERN, CLOCK_TIME_PATTERN) for part in (before, after)
+    )
+    if has_own_times and NEXT_PLAN_PATTERN.match(after) and "remind" not in before.lower():
+        return True
     return bool(separator["stop"] and re.search(r"\d", before) and re.search(r"\d(?!\d* ?min)", after))
+
+
+def _find_shared_opening(before: str, separator: re.Match[str], after: str) -> str:
+    """Return the "remind me" of "remind me to call at 5 and to cook at 6", which both commands need."""
+    opening = REMINDER_OPENING_PATTERN.search(before)
+    is_complete = OPEN_TITLE_PATTERN.search(before) and WHEN_PATTERN.search(before)
+    has_own_time = NEXT_REMINDER_PATTERN.match(after) and WHEN_PATTERN.search(after)
+    return f"{opening[0]} " if opening and is_complete and has_own_time and "and" in separator[0] else ""
 
 
 def split_clauses(message: str) -> list[str]:
     clauses = []
-    start = 0
+    opening, start = "", 0
     for separator in SEPARATOR_PATTERN.finditer(message):
-        before = message[start : separator.start()]
-        if _starts_new_command(before, separator, message[separator.end() :]):
+        before, after = opening + message[start : separator.start()], message[separator.end() :]
+        if _starts_new_command(before, separator, after):
             clauses.append(before)
-            start = separator.end()
-    return [clause for clause in [*clauses, message[start:]] if clause.strip()]
+            opening, start = "", separator.end()
+        elif shared_opening := _find_shared_opening(before, separator, after):
+            clauses.append(before)
+            opening, start = shared_opening, separator.end()
+    return [clause for clause in [*clauses, opening + message[start:]] if clause.strip()]

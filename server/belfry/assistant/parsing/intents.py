@@ -11,9 +11,11 @@ from belfry.ai.names import match_leading_name
 from belfry.ai.text import split_stems
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.context import UserContext
-from belfry.assistant.extractors.schedules import POLITE_PREFIX_PATTERN
+from belfry.assistant.parsing.stated_intents import find_stated_intent, guess_intent_from_shape
+from belfry.assistant.parsing.vocabulary import remove_polite_prefix
 
 MIN_WRITE_PROBABILITY = 0.35
+MAX_OVERRULED_PROBABILITY = 0.8
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -21,6 +23,8 @@ INTENTS_BY_ANSWER = {
     "event": Intent.CREATE_EVENT,
     "note": Intent.CREATE_NOTE,
     "expense": Intent.ADD_EXPENSE,
+    "habit": Intent.CREATE_HABIT,
+    "bill": Intent.ADD_BILL,
     "alert": Intent.DRAFT_TEAM_ALERT,
 }
 
@@ -32,13 +36,9 @@ class Classification:
     """The likeliest `Query.kind`, whatever the intent."""
 
 
-def _remove_polite_prefix(text: str) -> str:
-    return POLITE_PREFIX_PATTERN.sub("", text) or text
-
-
 def create_intent_classifier(encoder: SentenceEncoder) -> TextClassifier:
     return TextClassifier(
-        encoder, [(_remove_polite_prefix(text), label) for text, label in read_examples("intents")]
+        encoder, [(remove_polite_prefix(text), label) for text, label in read_examples("intents")]
     )
 
 
@@ -47,14 +47,13 @@ def _addresses_contact(text: str, context: UserContext) -> bool:
     return bool(verb and match_leading_name(text[verb.end() :], context.contacts)[0])
 
 
-def _choose_intent(probabilities: dict[Intent, float], answer: str) -> Intent:
+def _choose_intent(probabilities: dict[Intent, float], shape_intent: Intent | None) -> Intent:
     """Decide first whether to create anything, then what. Ask when no kind of record stands out."""
-    for word in split_stems(answer):
-        if word in INTENTS_BY_ANSWER:
-            return INTENTS_BY_ANSWER[word]
     answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
     best, runner_up = (INTENTS_BY_ANSWER[name] for name in answers[:2])
     other = max(Intent.QUERY, Intent.UNSUPPORTED, key=lambda intent: probabilities[intent])
+    if shape_intent and probabilities[other] + probabilities[Intent.CREATE_NOTE] < MAX_OVERRULED_PROBABILITY:
+        return shape_intent
     if probabilities[other] > probabilities[best] + probabilities[runner_up]:
         return other
     if probabilities[best] < MIN_WRITE_PROBABILITY:
@@ -70,7 +69,7 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
     if addressee and addressee.teams:
         # The examples cannot know the names of this user's teams.
         text = f"{text[: addressee.span[0]]}the team{text[addressee.span[1] :]}"
-    label_probabilities = classifier.predict_probabilities(_remove_polite_prefix(text))
+    label_probabilities = classifier.predict_probabilities(remove_polite_prefix(text))
     query_labels = [label for label in label_probabilities if label.startswith(QUERY_LABEL_PREFIX)]
     query_kind = max(query_labels, key=lambda label: label_probabilities[label]).removeprefix(
         QUERY_LABEL_PREFIX
@@ -79,7 +78,14 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
     for label, probability in label_probabilities.items():
         probabilities[Intent.QUERY if label in query_labels else Intent(label)] += probability
 
-    intent = _choose_intent(probabilities, command.answers.get("intent", ""))
+    answered_intents = (
+        INTENTS_BY_ANSWER.get(word) for word in split_stems(command.answers.get("intent", ""))
+    )
+    intent = (
+        next(filter(None, answered_intents), None)
+        or find_stated_intent(command.text, context)
+        or _choose_intent(probabilities, guess_intent_from_shape(command.text, context))
+    )
     if (
         intent is Intent.CREATE_REMINDER
         and addressee

@@ -1,11 +1,14 @@
 """Records which words of a command its fields have used."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
-from belfry.ai.text import MASK, Span, mask_spans
+from belfry.ai.text import Span, mask_spans
 from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
+
+RESERVED = "\N{LATIN SMALL LETTER SCHWA}"
+"""A letter, so that reserved text reads as one ordinary word."""
 
 
 class ParseState:
@@ -18,6 +21,9 @@ class ParseState:
         """The command's text with the claimed spans masked. Offsets are preserved."""
         self.title_text = ""
         """The command's text with everything but the title masked."""
+        self.option_patterns: Sequence[re.Pattern[str]] = ()
+        """Unread options in this card's tagged title: the whole match, or its group `words`."""
+        self._reserved_spans: list[Span] = []
 
     def claim_spans(self, spans: Iterable[Span]) -> None:
         self.remainder = mask_spans(self.remainder, spans)
@@ -38,8 +44,19 @@ class ParseState:
         self.claim_spans([span])
         return self.command.text[slice(*span)]
 
-    def claim_title(self) -> str:
-        """Claim all that is left. Unlike dictated text, a title is still checked for unread options."""
-        self.title_text = self.remainder
-        self.remainder = MASK * len(self.remainder)
-        return self.title_text
+    def reserve_for_title(self, spans: Iterable[Span]) -> None:
+        """Hide words from the extractors, such as the day of "book a table for Friday"."""
+        self._reserved_spans.extend(spans)
+        self.remainder = self._fill_reserved_spans(self.remainder, RESERVED * len(self.remainder))
+
+    def claim_title(self, *option_patterns: re.Pattern[str], start: int = 0) -> str:
+        """Claim all that is left from `start` on. Unlike dictated text, it is checked for unread options."""
+        self.option_patterns = option_patterns
+        self.title_text = mask_spans(self.remainder, [(0, start)])
+        self.claim_spans([(start, len(self.remainder))])
+        return self._fill_reserved_spans(self.title_text, self.command.text)
+
+    def _fill_reserved_spans(self, text: str, source: str) -> str:
+        for start, end in self._reserved_spans:
+            text = text[:start] + source[start:end] + text[end:]
+        return text

@@ -8,8 +8,8 @@ from belfry.ai.text import compile_words, split_keywords, split_words
 from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
 from belfry.assistant.extractors.periods import claim_time_filter, get_month_period
-from belfry.assistant.extractors.schedules import remove_filler
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import remove_filler
 from belfry.assistant.queries import (
     BalancesQuery,
     BudgetQuery,

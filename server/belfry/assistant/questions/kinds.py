@@ -6,8 +6,8 @@ from belfry.ai.names import find_names
 from belfry.ai.text import compile_words
 from belfry.assistant.changes.matching import get_name_stems
 from belfry.assistant.extractors.periods import claim_time_filter
-from belfry.assistant.parsing.clauses import POLITE_PREFIX
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 from belfry.assistant.questions.plans import TO_DO_PATTERN
 from belfry.assistant.questions.subjects import find_subject_records
 

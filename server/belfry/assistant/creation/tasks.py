@@ -1,0 +1,60 @@
+from datetime import date, time
+from uuid import uuid4
+
+from belfry.ai.dates.parser import DatePhrase
+from belfry.ai.text import compile_words
+from belfry.assistant.cards import TaskCard
+from belfry.assistant.extractors.schedules import claim_schedule, reject_several_times
+from belfry.assistant.extractors.titles import require_title
+from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.vocabulary import CLAUSE_END, GAP, REQUEST, TASK_LIST
+from belfry.planner.tasks.models import TaskPriority
+
+PRIORITY = "(?:pri(?:o|ority|orty|oirty)?)"
+PRIORITY_PATTERN = compile_words(
+    r"(?:(?:and|with|as|at|it'?s|it is|this is|that'?s|(?:make|mark|flag|set)(?: it)?) )*(?:(?<=s )an? )?"
+    rf"(?:(?P<low>low(?:est)?[ -]{PRIORITY}|{PRIORITY}:? low|not (?:\w+ )?(?:urgent|important|a priority)"
+    r"|no (?:rush|hurry)|p3)"
+    rf"|(?P<medium>(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
+    rf"|(?:high(?:est)?|top|hi)[ -]{PRIORITY}|{PRIORITY}:? high|asap|p1|urgently"
+    rf"|(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))|^urgent)"
+)
+PLACING_VERB = "(?:add|put|stick|pop|include|chuck|throw)"
+FRAME_PATTERN = compile_words(
+    rf"^\W*(?:(?:{REQUEST}{GAP})?(?:me )?(?:(?:an?|another|one more){GAP})?"
+    rf"(?:(?:new|recurring|repeating|quick){GAP})?"
+    rf"(?:task|to[ -]?do)(?: item| list)?(?: called| for me)?"
+    r"|(?:(?:i|we)(?:'?ve)? )?(?:really |still |also )?"
+    r"(?:need to|have to|must|should|got to|gotta|ought to)(?: really| probably)?(?: remember)?"
+    rf"|add|{PLACING_VERB}(?= .*(?:{TASK_LIST}\b|as a task)))"
+    rf"|(?:{PLACING_VERB} (?:it|that|this) )?"
+    rf"(?:(?:to|on|in|onto) {TASK_LIST}(?<!to to do)(?:,? add)?|as an?{GAP}(?:task|to[ -]?do))"
+)
+
+
+def claim_priority(state: ParseState) -> TaskPriority | None:
+    match = state.claim_match(PRIORITY_PATTERN)
+    return TaskPriority(match.lastgroup or "high") if match else None
+
+
+def get_due_date(phrase: DatePhrase) -> date:
+    """A task for "this week" is due on the period's last day."""
+    return (phrase.end_at or phrase.start_at).date()
+
+
+def build_task_card(state: ParseState) -> TaskCard:
+    priority = claim_priority(state)
+    phrase = claim_schedule(state, state.context.dates)
+    reject_several_times(phrase)
+    state.claim_matches(FRAME_PATTERN)
+    # "By the end of tomorrow" names a date, not its last second.
+    has_time = phrase and phrase.has_time and phrase.start_at.time() < time(23, 59, 59)
+    return TaskCard(
+        kind="task",
+        id=uuid4(),
+        title=require_title(state, "What is the task?"),
+        due_date=get_due_date(phrase) if phrase and not has_time else None,
+        due_at=phrase.start_at if phrase and has_time else None,
+        repeat_rule=phrase.repeat_rule if phrase else None,
+        priority=priority or TaskPriority.MEDIUM,
+    )

@@ -1,0 +1,56 @@
+"""The words around a command's details, which several extractors share."""
+
+import re
+
+from belfry.ai.text import DATA_DIRECTORY, MASK, compile_words, mask_matches, remove_masked_text
+
+POLITE_PREFIX = (
+    r"(?:(?:hey|hi|hiya|hello|yo|ok|okay|oh|ugh|um|so|also|and|actually|right(?=,)|sorry|belfry|please|pls"
+    r"|plz|kindly|just"
+    r"|(?:can|could|would|will) (?:you|u|we)(?: mind)?|i(?: would|'?d) like (?:you )?to"
+    r"|i (?:want|need) you to"
+    r"|i want to|i wanna|let'?s|go ahead and|quickly)\b[ ,!]*)*"
+)
+CREATION_VERB = (
+    r"(?:set ?up|set|create|add|make|put in|put|start|new|schedule|log|record|save|take|write|enter)"
+)
+REQUEST = rf"(?:{CREATION_VERB}|i need|i want|i'?d like|i would like|can i (?:get|have|add|set)|give me|need)"
+ACTION_VERB = f"(?:{'|'.join((DATA_DIRECTORY / 'action_verbs.txt').read_text().split())})"
+REMIND = r"(?:re?mi?n?d|remi[nd]+|remaind|reminde|reimnd|remnid|rmeind|remimd|remond|emind)"
+TASK_LIST = r"(?:(?:my|the) )?(?:(?:to[ -]?do|task|chore)s?(?: list)?|(?<=my )list(?: of things to do)?)"
+CALENDAR = r"(?:my |the )?(?:cal[ae]nd[ae]r|diary|schedule|agenda|planner)"
+NO_ANSWER = (
+    r"(?:if (?:\w+(?:'s| is)? )?(?:still )?"
+    r"(?:(?:no|not|(?:do|does|has|have)(?:n'?t| not)|dosen'?t|nobody|no one)"
+    r"(?: (?:answer|repl|respon|confirm|acknowledg|react)\w*(?: it)?| picks? up| (?:see|do|done|tick) it"
+    r"|(?=\W*$|,))"
+    r"|(?:ignores?|miss(?:es)?|forgets?)(?: it| that| them)?)|if that (?:fails|doesn'?t work)|failing that)"
+)
+GAP = rf"[ {MASK}]+"
+"""The space between two words, which may hold claimed text."""
+CLAUSE_END = rf"(?=\W*$|[,.;!)]| {MASK})"
+
+POLITE_PREFIX_PATTERN = re.compile(rf"^[ ,{MASK}]*{POLITE_PREFIX}", re.IGNORECASE)
+POLITE_SUFFIX_PATTERN = re.compile(
+    r"(?:[ ,.!?]+(?:(?:for me )?(?:please|pls|plz)|(?:many )?thanks(?: a lot| so much)?|thank (?:you|u)|thx"
+    r"|ty|ta|cheers"
+    r"|(?:will|would|can|could) (?:you|u)|if (?:you (?:can|could|don'?t mind)|possible|that'?s ok(?:ay)?)"
+    r"|x+|lol"
+    r"|so (?:that )?\w+ (?:don'?t|doesn'?t|won'?t) forget|(?:i|he|she) (?:always|keeps?) forget\w*"
+    r"|for me(?=\?)))+[ .!?]*$",
+    re.IGNORECASE,
+)
+FILLER_PATTERN = compile_words(
+    "no|oh|oops|sorry|wait|actually|please|pls|thanks|instead|rather|only|just|and|also|too|as well|then|but"
+    "|maybe|how about|let'?s say|make it|it'?s|it|more|use|add|send|remind|by|via|for|to|in|on|as|an?|under"
+    "|category|tone|sound|long"
+)
+
+
+def remove_filler(text: str) -> str:
+    """Return what is left of a follow-up without its masked parts and the words that carry no detail."""
+    return remove_masked_text(mask_matches(FILLER_PATTERN, text))
+
+
+def remove_polite_prefix(text: str) -> str:
+    return POLITE_PREFIX_PATTERN.sub("", text) or text
