@@ -121,7 +121,7 @@ test('a foreign expense gets the daily rate offline, after a restart', async ({
   await expect(app.getText('€10.00 in January')).toBeVisible();
 });
 
-test('a currency without a daily rate asks for one, then offers it again', async ({
+test('a currency without a daily rate asks for one, and the editor remembers both', async ({
   app,
   server,
 }) => {
@@ -135,10 +135,56 @@ test('a currency without a daily rate asks for one, then offers it again', async
 
   await expect(app.getText('€125.00 in January')).toBeVisible();
 
-  await startExpense(app, '100', { Currency: 'AED' });
-  await app.pressButton('Use the last rate of 0.25');
+  await startExpense(app, '100');
 
   await expect(app.getText('Counts as €25.00')).toBeVisible();
+});
+
+test('a shared expense with the default split takes at most 4 taps', async ({
+  app,
+  page,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await app.signIn(account, `/spaces/${(await createFlat(account)).id}`);
+  await app.pressButton('More options');
+  await app.pressButton('Default split');
+  await app.selectTab('Shares');
+  await app.pressButton('Increase shares for Jonas');
+  await app.pressButton('Save default split');
+  await app.pressButton('Back');
+  await app.selectTab('Money');
+  let tapCount = 0;
+  await page.exposeFunction('countTap', () => tapCount++);
+  await page.evaluate(
+    'addEventListener("pointerdown", () => countTap(), true)',
+  );
+
+  await app.pressButton('New expense');
+  await expect(app.getField('Amount')).toBeFocused();
+  await page.keyboard.type('100');
+  await app.getField('What was it for?').click();
+  await page.keyboard.type('Groceries');
+  await app.chooseOption('Share with Flat 4B', 'checkbox');
+  await app.pressButton('Save expense');
+
+  await expect(app.getText('€25.00 in January')).toBeVisible();
+  expect(tapCount).toBe(4);
+});
+
+test('an expense that is added while viewing December is shown', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await (await loadSpace(account)).createExpense('Shoes', 8000);
+  await app.signIn(account, '/money');
+  await app.pressButton('€0 in December 2026');
+
+  await startExpense(app, '20');
+  await app.pressButton('Save expense');
+
+  await expect(app.getText('€100.00 in January')).toBeVisible();
 });
 
 test('a refund lowers the total', async ({ app, server }) => {

@@ -133,3 +133,55 @@ test('accessibility: split editor', async ({ app, server, inspectScreen }) => {
   await app.getField('Amount for Jonas').fill('60');
   await inspectScreen('split-payers');
 });
+
+test('accessibility: everything and shared bills', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  const flat = await createFlat(account);
+  await flat.createExpense('Big shop', 9000, 'Groceries');
+  await flat.createBill({
+    name: 'Cleaner',
+    amount: 1500,
+    first_due_date: '2026-12-03',
+    repeat_rule: 'FREQ=WEEKLY',
+  });
+  await (await createFlat(account, 'Dubai', 'AED')).createExpense('Taxi', 9000);
+  await (await loadSpace(account)).createExpense('Lunch', 3700);
+  await app.signIn(account, '/money');
+  await expect(app.getText('€67.00 in January')).toBeVisible();
+  await expect(app.getText('AED 30.00 isn’t in this total')).toBeVisible();
+  await inspectScreen('money-everything');
+
+  await app.pressButton('Export');
+  await app.pressButton('Period');
+  await app.chooseOption('Custom dates');
+  await inspectScreen('export-dates');
+  await app.pressButton('Back');
+
+  await app.pressButton('Cleaner');
+  await app.pressButton('Mark paid');
+  await app.pressButton(/^Cleaner.*€75.00$/);
+  await inspectScreen('bill-shared-payment');
+
+  await app.pressButton('Edit bill');
+  await scrollToText(app, 'Category');
+  await inspectScreen('bill-shared-editor');
+
+  await account.createRecord('/space-members', {
+    space_id: flat.id,
+    name: 'Maya',
+  });
+  await app.page.goto(`/spaces/${flat.id}`);
+  await app.selectTab('People');
+  await app.pressButton(/^Is Maya here twice/);
+  await inspectScreen('space-merge');
+  await app.pressButton('Merge them');
+  await expect(app.getText('You, Jonas and Priya · EUR')).toBeVisible();
+
+  await app.pressButton('More options');
+  await app.pressButton('Default split');
+  await inspectScreen('space-default-split');
+});

@@ -1,18 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { buildEqualSplit } from '@/domain/money/splits';
+import type { Schemas } from '@/services/api/types';
 import type { Account } from './ServerDriver';
 
-/** Creates "Flat 4B" with the account, Jonas and Priya. */
-export async function createFlat(account: Account) {
+/** Creates a shared space with the account, Jonas and Priya. */
+export async function createFlat(
+  account: Account,
+  spaceName = 'Flat 4B',
+  currency = 'EUR',
+) {
   const spaceId = await account.createRecord('/spaces', {
-    name: 'Flat 4B',
-    currency: 'EUR',
+    name: spaceName,
+    currency,
     member_id: randomUUID(),
   });
   for (const name of ['Jonas', 'Priya']) {
     await account.createRecord('/space-members', { space_id: spaceId, name });
   }
-  return loadSpace(account, 'Flat 4B');
+  return loadSpace(account, spaceName);
 }
 
 /** Returns functions that write to one of the account's spaces, as another device would. */
@@ -50,6 +55,18 @@ export async function loadSpace(account: Account, spaceName = 'Personal') {
         note,
         category_id: getCategoryId(categoryName),
         ...buildCost(amount),
+      }),
+    createBill: (fields: Partial<Schemas['BillCreate']>) =>
+      account.createRecord('/bills', {
+        name: 'Rent',
+        amount: 150000,
+        currency: space.currency,
+        space_id: space.id,
+        category_id: getCategoryId('Housing'),
+        first_due_date: '2027-01-08',
+        repeat_rule: 'FREQ=MONTHLY',
+        paid_through: null,
+        ...fields,
       }),
     recordRepayment: (memberName: string, amount: number) =>
       account.createRecord('/settlements', {

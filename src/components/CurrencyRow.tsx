@@ -1,16 +1,7 @@
 import Coins from 'lucide-react-native/icons/coins';
-import { CURRENT_CURRENCIES } from '@/domain/money/currencies';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { Icon } from './Icon';
 import { OptionRow } from './OptionSheet';
-
-export const CURRENCY_OPTIONS = CURRENT_CURRENCIES.map(
-  ({ code, currency, countries }) => ({
-    value: code,
-    title: code,
-    subtitle: currency,
-    keywords: countries.join(' '),
-  }),
-);
 
 export function CurrencyRow({
   title = 'Currency',
@@ -21,11 +12,12 @@ export function CurrencyRow({
   value: string;
   onChange(currency: string): void;
 }) {
+  const options = useCurrencyOptions();
   return (
     <OptionRow
       title={title}
       leading={<Icon icon={Coins} />}
-      options={CURRENCY_OPTIONS}
+      options={options}
       value={value}
       valueText={value}
       onChange={onChange}

@@ -16,6 +16,8 @@ export interface ListRowProps extends Pick<
   /** Replaces the label that is built from the row's texts. */
   label?: string;
   title: string;
+  /** Lifts the limit of two lines, for a title whose end matters. */
+  showsFullTitle?: boolean;
   subtitle?: string | null;
   /** The current value of a setting, or an amount. */
   value?: string;
@@ -32,6 +34,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  showsFullTitle,
   subtitle,
   value,
   valueColor = 'accent',
@@ -50,7 +53,7 @@ export function ListRow({
         <View
           style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}
         >
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" numberOfLines={showsFullTitle ? undefined : 2}>
             {title}
           </Text>
           {subtitle ? (

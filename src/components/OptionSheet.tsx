@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { filterByQuery } from '@/text/search';
+import { filterByQuery, rankByTitle } from '@/text/search';
 import { ChoiceRow } from './Checkbox';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
@@ -65,10 +65,13 @@ export function OptionSheet<Value>({
     <Sheet isFullHeight {...sheet}>
       <SearchField label="Search" value={query} onChangeText={setQuery} />
       <BottomSheetFlatList
-        data={[
-          ...matches.filter(option => option.value === value),
-          ...matches.filter(option => option.value !== value),
-        ]}
+        data={rankByTitle(
+          [
+            ...matches.filter(option => option.value === value),
+            ...matches.filter(option => option.value !== value),
+          ],
+          query,
+        )}
         keyExtractor={(option: Option<Value>) => String(option.value)}
         renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
         ListEmptyComponent={

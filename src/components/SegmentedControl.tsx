@@ -5,6 +5,8 @@ import { Touchable } from './Touchable';
 
 /** Below this width, in units of the text size, four labels fit only in the smaller variant. */
 const MIN_REGULAR_WIDTH = 340;
+/** Below this, four labels touch each other even in the smaller variant. */
+const MIN_WIDTH_PER_CHARACTER = 10.5;
 
 interface SegmentedControlProps<Value extends string> {
   labels: Record<Value, string>;
@@ -19,8 +21,12 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow =
-    width / (fontScale * useTheme().textScale) < MIN_REGULAR_WIDTH;
+  const relativeWidth = width / (fontScale * useTheme().textScale);
+  const characterCount = Object.values(labels).join('').length;
+  const hasTwoRows =
+    Object.keys(labels).length === 4 &&
+    relativeWidth < characterCount * MIN_WIDTH_PER_CHARACTER;
+  const isNarrow = !hasTwoRows && relativeWidth < MIN_REGULAR_WIDTH;
   return (
     <View role="tablist" style={styles.container}>
       {(Object.keys(labels) as Value[]).map(option => (
@@ -30,7 +36,11 @@ export function SegmentedControl<Value extends string>({
           label={labels[option]}
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selected]}
+          style={[
+            styles.segment,
+            hasTwoRows && styles.halfRow,
+            option === value && styles.selected,
+          ]}
         >
           <Text
             variant={isNarrow ? 'chip' : 'button'}
@@ -61,5 +71,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  halfRow: { flexBasis: '50%' },
   selected: { backgroundColor: tones.accent.strong },
 }));

@@ -1,5 +1,8 @@
 import type { EntityRecord } from '@/services/api/types';
 import { sortByNumber } from './collections';
+import { deriveId } from './ids';
+import { sumByCurrency } from './money/ownShares';
+import type { Money, SpaceMember } from './money/types';
 import { listOccurrences } from './recurrence';
 import { getLocalDate } from './time';
 
@@ -8,6 +11,13 @@ export type BillTiming = Pick<
   Bill,
   'first_due_date' | 'repeat_rule' | 'paid_through'
 >;
+
+export const BILL_DEFAULTS = {
+  payer_member_id: null,
+  split_mode: 'equal',
+  shares: [],
+  is_automatic: false,
+} satisfies Partial<Bill>;
 
 export interface DueBill {
   bill: Bill;
@@ -60,4 +70,52 @@ export function listDueBills(bills: Bill[]): DueBill[] {
     return dueDate ? [{ bill, dueDate }] : [];
   });
   return sortByNumber(dueBills, ({ dueDate }) => Date.parse(dueDate));
+}
+
+/** Returns how many due dates up to `lastDate` are unpaid. */
+export function countUnpaidDates(
+  { bill, dueDate }: DueBill,
+  lastDate: string,
+): number {
+  return listDueDates(bill, dueDate, lastDate).length;
+}
+
+/** Returns what is unpaid up to `lastDate`, by currency. */
+export function sumUnpaidAmounts(
+  dueBills: DueBill[],
+  lastDate: string,
+): Money[] {
+  return sumByCurrency(
+    dueBills
+      .filter(({ dueDate }) => dueDate <= lastDate)
+      .map(dueBill => ({
+        amount: dueBill.bill.amount * countUnpaidDates(dueBill, lastDate),
+        currency: dueBill.bill.currency,
+      })),
+  );
+}
+
+/** Returns the latest paid or skipped date, unless a new schedule has replaced it. */
+export function findLastPaidDate(bill: BillTiming): string | undefined {
+  const date = bill.paid_through;
+  return date && findDueDateFrom(bill, date) === date ? date : undefined;
+}
+
+/** Every device derives the same id, so that the server records the expense once. */
+export function getPaymentId({ bill, dueDate }: DueBill): string {
+  return deriveId(bill.id, dueDate);
+}
+
+/** Returns the payer and the participants who have left the bill's space. */
+export function listFormerMembers(
+  bill: Pick<Bill, 'payer_member_id' | 'shares'>,
+  members: SpaceMember[],
+): SpaceMember[] {
+  const memberIds = [
+    bill.payer_member_id,
+    ...bill.shares.map(share => share.member_id),
+  ];
+  return members.filter(
+    member => !member.is_active && memberIds.includes(member.id),
+  );
 }

@@ -1,26 +1,21 @@
-import { findNextDueDate, type Bill } from '@/domain/bills';
-import type { Space } from '@/domain/money/types';
+import { findNextDueDate } from '@/domain/bills';
+import { buildBill, buildSpace } from '@/testing/money';
 import { TEST_NOW } from '@/testing/store';
 import { buildBillFields, buildBillValues, type BillValues } from './billForm';
 
-const space = { id: 'personal', currency: 'EUR' } as Space;
-const paidBill: Bill = {
-  id: 'electricity',
-  name: 'Electricity',
-  amount: 6420,
-  currency: 'EUR',
-  space_id: space.id,
-  category_id: null,
+const space = buildSpace();
+const paidBill = buildBill({
   first_due_date: '2027-01-05',
   repeat_rule: null,
   paid_through: '2027-01-05',
-};
+});
 
 function findDueDateAfterEdit(edits: Partial<BillValues>) {
   const values = {
     ...buildBillValues({}, space, {
       bill: paidBill,
       now: TEST_NOW,
+      members: [],
       channels: [],
     }),
     ...edits,

@@ -1,7 +1,10 @@
-import { array, lazy, object } from 'yup';
+import { array, lazy, mixed, object } from 'yup';
 import { findNextDueDate, type Bill, type BillTiming } from '@/domain/bills';
 import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
-import type { Space } from '@/domain/money/types';
+import { sumAmounts } from '@/domain/money/amounts';
+import { getDefaultSplit, type SavedSplit } from '@/domain/money/savedSplits';
+import { getCustomSplitTolerance } from '@/domain/money/splits';
+import type { Space, SpaceMember } from '@/domain/money/types';
 import type { Timing } from '@/domain/reminders/timings';
 import { addDays, getLocalDate } from '@/domain/time';
 import type { Channel } from '@/services/api/types';
@@ -23,6 +26,10 @@ export interface BillValues {
   categoryId: string | null;
   dueDate: string;
   repeatRule: string | null;
+  /** Null is whoever marks the bill paid. */
+  payerId: string | null;
+  split: SavedSplit;
+  isAutomatic: boolean;
   /** Null until the user changes the stored reminders. */
   timings: Timing[] | null;
   channels: Channel[];
@@ -31,6 +38,7 @@ export interface BillValues {
 interface BillFormContext {
   bill: Bill | undefined;
   now: number;
+  members: SpaceMember[];
   channels: Channel[];
 }
 
@@ -41,7 +49,7 @@ function getShownDueDate(bill: Bill): string {
 export function buildBillValues(
   draft: Partial<Bill>,
   space: Space,
-  { bill, now, channels }: BillFormContext,
+  { bill, now, members, channels }: BillFormContext,
 ): BillValues {
   const {
     name = '',
@@ -50,6 +58,8 @@ export function buildBillValues(
     category_id = null,
     first_due_date = addDays(getLocalDate(now), DEFAULT_DAYS_UNTIL_DUE),
     repeat_rule = 'FREQ=MONTHLY',
+    payer_member_id = null,
+    is_automatic = false,
   } = bill ?? draft;
   return {
     name,
@@ -59,6 +69,11 @@ export function buildBillValues(
     categoryId: category_id,
     dueDate: bill ? getShownDueDate(bill) : first_due_date,
     repeatRule: repeat_rule,
+    payerId: payer_member_id,
+    split: bill
+      ? { split_mode: bill.split_mode, shares: bill.shares }
+      : getDefaultSplit(space, members),
+    isAutomatic: is_automatic,
     timings: bill ? null : [DEFAULT_BILL_LEAD],
     channels,
   };
@@ -75,9 +90,29 @@ function buildTiming(values: BillValues, bill: Bill | undefined): BillTiming {
   };
 }
 
+/** Custom amounts no longer add up after the bill's amount was changed. */
+export function isSplitOutdated({
+  split,
+  amount,
+  currency,
+}: BillValues): boolean {
+  const difference =
+    sumAmounts(split.shares.map(share => share.weight)) -
+    (parseAmountInput(amount, currency) ?? 0);
+  return (
+    split.split_mode === 'custom' &&
+    Math.abs(difference) > getCustomSplitTolerance(currency)
+  );
+}
+
 export const billSchema = object({
   name: nameSchema,
   amount: lazy((_amount, { parent }) => createAmountSchema(parent.currency)),
+  split: mixed().test(
+    'split',
+    'The split doesn’t add up.',
+    (_split, { parent }) => !isSplitOutdated(parent),
+  ),
   channels: array()
     .defined()
     .test(
@@ -99,6 +134,9 @@ export function buildBillFields(
     currency: values.currency,
     space_id: values.spaceId,
     category_id: values.categoryId,
+    payer_member_id: values.payerId,
+    is_automatic: values.isAutomatic,
+    ...values.split,
     ...buildTiming(values, bill),
   };
 }

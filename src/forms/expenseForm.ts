@@ -1,5 +1,6 @@
 import { lazy, mixed, object, string } from 'yup';
 import { findRate, type RateTable } from '@/domain/money/conversion';
+import { getDefaultSplit } from '@/domain/money/savedSplits';
 import type { ExpenseCreate, Space, SpaceMember } from '@/domain/money/types';
 import {
   createAmountSchema,
@@ -10,6 +11,7 @@ import {
 } from '@/text/amountInput';
 import { createTextSchema } from './fieldSchemas';
 import {
+  buildSavedSplitValues,
   buildSplitValues,
   findSplitProblem,
   parseSplit,
@@ -55,7 +57,14 @@ export function buildExpenseValues(
     categoryId: source.category_id ?? null,
     aiCategoryConfidence: source.ai_category_confidence ?? null,
     receiptImageId: source.receipt_image_id ?? null,
-    split: buildSplitValues(members, currency, source),
+    split: source.shares
+      ? buildSplitValues(members, currency, source)
+      : buildSavedSplitValues(
+          members,
+          currency,
+          getDefaultSplit(space, members),
+          source.payments,
+        ),
   };
 }
 

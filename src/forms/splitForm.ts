@@ -2,6 +2,7 @@
 import { sortByNumber } from '@/domain/collections';
 import { applySign, scaleToInteger, sumAmounts } from '@/domain/money/amounts';
 import { parseDecimal } from '@/domain/money/parsing';
+import type { SavedSplit } from '@/domain/money/savedSplits';
 import {
   computeOwedAmounts,
   computeProportion,
@@ -96,6 +97,19 @@ export function buildSplitValues(
   });
   const payerId = payments[0]?.member_id ?? members[0]?.id ?? null;
   return { mode, payerId: payments.length > 1 ? null : payerId, entries };
+}
+
+export function buildSavedSplitValues(
+  members: SpaceMember[],
+  currency: string,
+  split: SavedSplit,
+  payments?: Split['payments'],
+): SplitValues {
+  return buildSplitValues(
+    members,
+    currency,
+    split.shares.length > 0 ? { ...split, payments } : { payments },
+  );
 }
 
 /** Returns 0 for an empty field and NaN for unreadable text. */

@@ -1,4 +1,4 @@
-import type { Bill } from '@/domain/bills';
+import { BILL_DEFAULTS, type Bill } from '@/domain/bills';
 import { createId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import type {
@@ -53,6 +53,7 @@ export function buildCategory(fields: Partial<Category> = {}): Category {
 
 export function buildBill(fields: Partial<Bill> = {}): Bill {
   return {
+    ...BILL_DEFAULTS,
     id: createId(),
     name: 'Electricity',
     amount: 6420,

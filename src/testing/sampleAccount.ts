@@ -1,3 +1,4 @@
+import { BILL_DEFAULTS } from '@/domain/bills';
 import { createId } from '@/domain/ids';
 import { buildEqualSplit } from '@/domain/money/splits';
 import { createItem } from '@/domain/notes/checklist';
@@ -89,6 +90,7 @@ export const SAMPLE_ACCOUNT = {
   ],
   bills: [
     {
+      ...BILL_DEFAULTS,
       id: createId(),
       name: 'Rent',
       amount: 90_000,

@@ -24,6 +24,13 @@ describe.each(['en-GB', 'de-DE'])('in %s', locale => {
     ['1’659.84', 165984],
     ['1,23,456', 12345600],
     ['1.000.000', 100000000],
+    ['R$ 12,50', 1250],
+    ['12,50 zł', 1250],
+    ['1’234.50 Fr.', 123450],
+    ['Fr. 12.–', 1200],
+    ['kr. 12,50', 1250],
+    ['12+3.50', 1550],
+    ['€0,10 + €0,20', 30],
     ['.5', 50],
     ['12.', 1200],
     ['١٢٫٥', 1250],
@@ -43,12 +50,20 @@ test.each([
   expect(parseAmountInput('1,234', 'KWD')).toBe(expected);
 });
 
-test.each(['5k', '12 50', '1.2.3', '1,234,56', '-5', '1e3', '.', '12 USD'])(
-  '%j is not an amount',
-  text => {
-    expect(getAmountError(text, 'EUR')).toBe('Enter a number, like 12.50.');
-  },
-);
+test.each([
+  '5k',
+  '12 50',
+  '1.2.3',
+  '1,234,56',
+  '-5',
+  '1e3',
+  '.',
+  '12 USD',
+  '12+',
+  '12-3',
+])('%j is not an amount', text => {
+  expect(getAmountError(text, 'EUR')).toBe('Enter a number, like 12.50.');
+});
 
 test.each([
   ['', 'EUR', 'Enter an amount.'],

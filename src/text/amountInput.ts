@@ -9,7 +9,10 @@ import {
 import { parseDecimal } from '@/domain/money/parsing';
 import { getDecimalSeparator } from './money';
 
-const CURRENCY_SYMBOL = '[$¢£¥฿\\u20a0-\\u20c0]';
+const CURRENCY_SIGN = '[a-z]{0,3}[$¢£¥฿￥\\u20a0-\\u20c0]';
+/** The abbreviations on price tags. Other letters are refused, because "5k" is not 5. */
+const CURRENCY_ABBREVIATION =
+  '(zł|zl|s?fr|[dns]?kr|kč|kc|ft|lei|rp|rs|rm|r|tl|ksh|dhs?|din|s/|лв|руб|грн|円|元|원|đ)\\.?';
 const MAX_RATE = 1e9;
 const MAX_RATE_DECIMALS = 18;
 
@@ -27,12 +30,22 @@ export function formatAmountInput(amount: number, currency: string): string {
   return formatDecimalInput(decimal.replace(/\.0+$/, ''));
 }
 
+function parseTerm(text: string, currency: string): string | null {
+  const unit = `(${currency}|${CURRENCY_SIGN}|${CURRENCY_ABBREVIATION})`;
+  const number = text
+    .trim()
+    .replace(new RegExp(`^${unit}|${unit}$`, 'i'), '')
+    // "12.-" is a whole amount.
+    .replace(/[.,][-–]\s*$/, '');
+  return parseDecimal(number, getDecimalSeparator());
+}
+
+/** Reads one amount, or a sum such as "12+3.50". */
 function parseMajorUnits(text: string, currency: string): string | null {
-  const unit = `(${CURRENCY_SYMBOL}|${currency})`;
-  return parseDecimal(
-    text.trim().replace(new RegExp(`^${unit}|${unit}$`, 'i'), ''),
-    getDecimalSeparator(),
-  );
+  const terms = text.split('+').map(term => parseTerm(term, currency));
+  return terms.every(term => term !== null)
+    ? terms.reduce((sum, term) => sum.plus(term), Big(0)).toFixed()
+    : null;
 }
 
 /** Reads an amount as people type it and returns minor units, or null. */

@@ -1,11 +1,41 @@
+import { countUnpaidDates, type Bill, type DueBill } from '@/domain/bills';
 import { countDaysBetween } from '@/domain/calendar/dateRanges';
-import { formatDateInSentence } from './dates';
+import { applySavedSplit } from '@/domain/money/savedSplits';
+import { computeOwedAmounts } from '@/domain/money/splits';
+import type { SpaceMember } from '@/domain/money/types';
+import { formatDate, formatDateInSentence } from './dates';
+import { describeOwedAmounts } from './expenses';
 import { formatCount } from './phrases';
+import { createMemberNames } from './spaces';
 
 export function describeDueDate(dueDate: string, today: string): string {
   return dueDate < today
     ? `${formatCount(countDaysBetween(dueDate, today), 'day')} overdue`
     : `Due ${formatDateInSentence(dueDate, today)}`;
+}
+
+export function describeNextPayment(dueBill: DueBill, today: string): string {
+  const unpaidCount = countUnpaidDates(dueBill, today);
+  return unpaidCount > 1
+    ? `For ${formatDate(dueBill.dueDate)}, the first of ${unpaidCount} unpaid dates`
+    : describeDueDate(dueBill.dueDate, today);
+}
+
+/** Returns text such as "paid by Jonas: You €600.00 · Jonas €900.00". The user is the first of `members`. */
+export function describeSharedPayment(
+  bill: Bill,
+  amount: number,
+  members: SpaceMember[],
+): string {
+  const userId = members[0]?.user_id ?? '';
+  const payerId = bill.payer_member_id ?? members[0]?.id ?? '';
+  const split = applySavedSplit(bill, amount, payerId, members);
+  const amounts = computeOwedAmounts(amount, split);
+  const amountsByMemberId = new Map(
+    split.shares.map((share, index) => [share.member_id, amounts[index]!]),
+  );
+  const payerName = createMemberNames(members, userId).getObject(payerId);
+  return `paid by ${payerName}: ${describeOwedAmounts(amountsByMemberId, bill.currency, members, userId)}`;
 }
 
 export const BILL_REPEAT_OPTIONS = [

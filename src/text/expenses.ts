@@ -5,7 +5,7 @@ import type { BudgetStatus } from '@/domain/money/totals';
 import type { Category, Expense, SpaceMember } from '@/domain/money/types';
 import { formatDate } from './dates';
 import { formatMoney } from './money';
-import { formatCount, formatNames } from './phrases';
+import { formatCount, formatNames, joinDetails } from './phrases';
 
 export const NO_CATEGORY_NAME = 'No category';
 
@@ -54,8 +54,41 @@ export function getExpenseTitle(
   return expense.note || category?.name || 'Expense';
 }
 
-export function getMemberName(member: SpaceMember, userId: string): string {
-  return member.user_id === userId ? 'You' : member.name;
+/** Tells apart the other `members` who have the same name, such as deleted accounts, and one who is called "You". */
+export function getMemberName(
+  member: SpaceMember,
+  userId: string,
+  members: SpaceMember[],
+): string {
+  if (member.user_id === userId) {
+    return 'You';
+  }
+  const name = /^you$/i.test(member.name) ? `“${member.name}”` : member.name;
+  const namesakes = members
+    .filter(other => other.name === member.name && other.user_id !== userId)
+    .sort((first, second) =>
+      first.created_at + first.id < second.created_at + second.id ? -1 : 1,
+    );
+  return namesakes.length > 1
+    ? `${name} ${namesakes.findIndex(({ id }) => id === member.id) + 1}`
+    : name;
+}
+
+/** Returns text such as "You €50.00 · Jonas €30.00". */
+export function describeOwedAmounts(
+  amountsByMemberId: Map<string, number>,
+  currency: string,
+  members: SpaceMember[],
+  userId: string,
+): string {
+  const parts = members.map(member => {
+    const amount = amountsByMemberId.get(member.id);
+    return (
+      amount !== undefined &&
+      `${getMemberName(member, userId, members)}\u00a0${formatMoney(amount, currency)}`
+    );
+  });
+  return joinDetails(...parts);
 }
 
 export function describePayers(
@@ -67,7 +100,7 @@ export function describePayers(
     .filter(member =>
       expense.payments.some(payment => payment.member_id === member.id),
     )
-    .map(member => getMemberName(member, userId));
+    .map(member => getMemberName(member, userId, members));
   return `${formatNames(names)} ${expense.amount < 0 ? 'got it back' : 'paid'}`;
 }
 

@@ -64,3 +64,16 @@ export function hasWholeWords(text: string, query: string): boolean {
   const stems = splitStems(text);
   return splitStems(query).every(stem => stems.includes(stem));
 }
+
+/** Moves the items whose title starts with `query` to the front. */
+export function rankByTitle<Item extends { title: string }>(
+  items: Item[],
+  query: string,
+): Item[] {
+  const prefix = normalizeText(query.trim());
+  const hasPrefix = (item: Item) =>
+    normalizeText(item.title).startsWith(prefix);
+  return prefix
+    ? [...items.filter(hasPrefix), ...items.filter(item => !hasPrefix(item))]
+    : items;
+}

@@ -1,4 +1,5 @@
 import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
+import { buildMember } from '@/testing/money';
 import { createMemberNames, describeActivity, describeDebt } from './spaces';
 
 const names = createMemberNames(
@@ -52,6 +53,20 @@ test.each<[string, Partial<SpaceActivity>]>([
   ],
 ])('an activity reads %j', (expected, fields) => {
   expect(describeActivity({ ...EXPENSE_UPDATE, ...fields }, names)).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['Former member', 'Former member', 'Former member 1 owes Former member 2'],
+  ['You', 'Jonas', '“You” owes Jonas'],
+])('members called %j and %j are told apart', (debtor, creditor, expected) => {
+  const members = [
+    buildMember({ id: 'a', name: debtor }),
+    buildMember({ id: 'b', name: creditor }),
+  ];
+
+  expect(describeDebt('a', 'b', createMemberNames(members, 'user'))).toBe(
     expected,
   );
 });

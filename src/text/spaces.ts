@@ -33,7 +33,7 @@ export function createMemberNames(
   );
   function getSubject(memberId: string | undefined): string {
     const member = membersById.get(memberId);
-    return member ? getMemberName(member, userId) : 'Someone';
+    return member ? getMemberName(member, userId, members) : 'Someone';
   }
   return {
     getSubject,
@@ -108,6 +108,16 @@ function describeAction(activity: SpaceActivity, names: MemberNames): string {
       return 'left';
     case 'member_removed':
       return `removed ${firstName}`;
+    case 'member_merged':
+      return `merged two entries for ${firstName}`;
+    case 'bill_created':
+      return `added the bill ${title} for ${amount}`;
+    case 'bill_updated':
+      return `changed the bill ${title}`;
+    case 'bill_deleted':
+      return `removed the bill ${title}`;
+    case 'bill_recorded':
+      return `paid ${amount} for ${title} (recorded automatically)`;
     case 'expense_created':
       return `added ${title} for ${amount}`;
     case 'expense_updated':

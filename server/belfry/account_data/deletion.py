@@ -13,9 +13,11 @@ from belfry.accounts.auth.models import OneTimeCode
 from belfry.accounts.auth.sessions import list_sessions, revoke_session
 from belfry.accounts.models import User
 from belfry.core.database import OwnedRecord
+from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.invitations.models import Invitation
 from belfry.money.bills.models import Bill
+from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.members import anonymize_user_members
 from belfry.notes.models import Note, NoteCollaborator
 from belfry.notes.service import delete_notes
@@ -32,7 +34,8 @@ from belfry.sync.undo import delete_undo_logs
 def delete_account(transaction: Transaction, user: User) -> None:
     session = transaction.session
     # The lock order of every other write. The cascade's own order could deadlock with them.
-    _lock_owned_records(session, user.id, Task, Habit, Bill)
+    _lock_owned_records(session, user.id, Task, Habit)
+    lock_rows(session, Bill, build_membership_filter(Bill.space_id, user.id))
     anonymize_user_members(transaction, user.id)
     _lock_owned_records(session, user.id, Reminder, Occurrence)
     _remove_from_shared_notes(session, user.id)

@@ -25,7 +25,7 @@ USAGE_LIMITS = [
     UsageLimit(LimitName.CONTACTS, Contact.owner_id, 10_000),
     UsageLimit(LimitName.TEAMS, Team.owner_id, 1_000),
     UsageLimit(LimitName.ALERTS, TeamAlert.owner_id, 20_000),
-    UsageLimit(LimitName.BILLS, Bill.owner_id, 1_000),
+    UsageLimit(LimitName.BILLS, Bill.space_id, 1_000),
     UsageLimit(LimitName.SPACES, SpaceMember.user_id, 500, row_filter=SpaceMember.is_active),
     UsageLimit(LimitName.EXPENSES, Expense.space_id, 150_000),
     UsageLimit(LimitName.SETTLEMENTS, Settlement.space_id, 50_000),

@@ -33,6 +33,8 @@ BILL = {
     "first_due_date": DATE,
     "repeat_rule": "FREQ=MONTHLY",
     "paid_through": None,
+    "payer_member_id": "{own_member_id}",
+    "shares": COST["shares"],
 }
 EXPORT = {"space_id": "{space_id}", "month": DATE[:7]}
 
@@ -75,9 +77,11 @@ EXAMPLES = [
         {"due_date": DATE, "expense": {**EXPENSE, "id": "{bill_payment_uuid}"}},
     ),
     Example("POST", "/bills/{bill_id}/confirmations", {"reminder_date": DATE, "paid_on": DATE}),
+    Example("POST", "/bills/{bill_id}/reversals", {"due_date": DATE, "known_versions": []}),
     Example("DELETE", "/bills/{bill_id}"),
     Example("POST", "/space-members", {**NEW_SPACE_RECORD, "name": "Priya"}, creates="member_id"),
     Example("PATCH", "/space-members/{member_id}", {"name": "Priya {new_id}"}),
+    Example("POST", "/space-members/{member_id}/merge", {"target_member_id": "{partner_member_id}"}),
     Example("PATCH", "/spaces/{space_id}", {"name": "Flat {new_id}"}),
     Example(
         "POST",

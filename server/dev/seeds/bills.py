@@ -32,7 +32,7 @@ def seed_records(transaction: Transaction, user: User) -> None:
             repeat_rule=f"FREQ=MONTHLY{interval}",
             paid_through=None,
         )
-        return create_bill(transaction, user.id, fields)
+        return create_bill(transaction, user, fields)
 
     add_bill("Electricity", 6420, "Utilities", days_until_due=0)
     add_bill("Home insurance", 18600, "Housing", days_until_due=40, interval=";INTERVAL=12")

@@ -1,5 +1,7 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import type { Bill } from '@/domain/bills';
+import { countUnpaidDates, type Bill } from '@/domain/bills';
+import { useAppSelector } from '@/hooks/useStore';
+import { spaceSelectors } from '@/redux/money/spaces';
 import { BILL_REPEAT_OPTIONS, describeDueDate } from '@/text/bills';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
@@ -26,15 +28,24 @@ export function BillRow({ bill, dueDate, today, onPress }: BillRowProps) {
   const repeat = BILL_REPEAT_OPTIONS.find(
     ({ value }) => value && value === bill.repeat_rule,
   );
+  const space = useAppSelector(state =>
+    spaceSelectors.selectById(state, bill.space_id),
+  );
+  const paymentCount =
+    dueDate && dueDate < today ? countUnpaidDates({ bill, dueDate }, today) : 1;
   return (
     <SyncedRow
       recordId={bill.id}
       title={bill.name}
       subtitle={joinDetails(
         dueDate ? describeDueDate(dueDate, today) : 'Nothing left to pay',
+        paymentCount > 1 &&
+          `${paymentCount} × ${formatMoney(bill.amount, bill.currency)}`,
         repeat?.title,
+        bill.is_automatic && 'Automatic',
+        space?.kind === 'shared' && space.name,
       )}
-      value={formatMoney(bill.amount, bill.currency)}
+      value={formatMoney(bill.amount * paymentCount, bill.currency)}
       valueColor="text"
       leading={<IconTile icon={Receipt} tone={getTone(dueDate, today)} />}
       onPress={onPress}

@@ -7,6 +7,8 @@ export type RateTable = Record<string, Record<string, string>>;
 
 const MAX_RATE_AGE_DAYS = 7;
 const RATE_SIGNIFICANT_DIGITS = 6;
+/** Even an airport kiosk stays within this factor of the daily rate. */
+const MAX_PLAUSIBLE_RATE_FACTOR = 1.2;
 
 /** Rounds half away from zero, so that a refund cancels its expense exactly. */
 export function convertAmount(
@@ -48,6 +50,11 @@ export function findRate(
     }
   }
   return null;
+}
+
+export function isRatePlausible(rate: string, referenceRate: string): boolean {
+  const factor = Number(rate) / Number(referenceRate);
+  return Math.max(factor, 1 / factor) <= MAX_PLAUSIBLE_RATE_FACTOR;
 }
 
 /** Returns the targets for which `findRate` has a rate. */

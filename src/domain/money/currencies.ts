@@ -1,4 +1,7 @@
 import { data as packagedCurrencies } from 'currency-codes';
+import { sortByNumber } from '../collections';
+
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'JPY', 'CAD', 'AUD', 'CHF'];
 
 // The amendments to ISO 4217 since the edition of June 2024, which currency-codes contains.
 const WITHDRAWN_CODES = ['ANG', 'BGN', 'CUC'];
@@ -17,3 +20,11 @@ export const CURRENT_CURRENCIES = [...packagedCurrencies, ...ADDED_CURRENCIES]
       !WITHDRAWN_CODES.includes(code) && !/^zz/i.test(countries[0] ?? ''),
   )
   .sort((first, second) => (first.code < second.code ? -1 : 1));
+
+/** Returns the currencies of `recentCodes`, then the common ones, then the others by code. */
+export function sortCurrencies(recentCodes: string[]) {
+  const firstCodes = [...recentCodes, ...COMMON_CODES];
+  return sortByNumber(CURRENT_CURRENCIES, ({ code }) =>
+    firstCodes.includes(code) ? firstCodes.indexOf(code) : firstCodes.length,
+  );
+}

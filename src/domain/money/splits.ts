@@ -54,7 +54,7 @@ export function computeProportion(
   return applySign(magnitude.toNumber() || 0, total);
 }
 
-function allocateAmount(
+export function allocateAmount(
   total: number,
   weights: number[],
   remainderIndex: number,
@@ -66,7 +66,7 @@ function allocateAmount(
   return assignRemainder(total, parts, remainderIndex);
 }
 
-function findLargestIndex(amounts: number[]): number {
+export function findLargestIndex(amounts: number[]): number {
   const magnitudes = amounts.map(Math.abs);
   return magnitudes.indexOf(Math.max(...magnitudes));
 }

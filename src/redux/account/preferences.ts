@@ -5,6 +5,15 @@ import type { AppThunk } from '@/app/store';
 export type SetupStep = 'notifications' | 'alarms' | 'biometrics';
 export type SignOutReason = 'sessionEnded' | 'accountDeleted';
 
+/** The currency of the last expense that was entered in a space. */
+export interface LastCurrency {
+  currency: string;
+  baseCurrency: string;
+  /** Undefined if the expense had the daily rate. */
+  rate?: string;
+  enteredOn: string;
+}
+
 /** Settings of this device, which are not synced. */
 export interface Preferences {
   colorScheme: 'system' | 'light' | 'dark';
@@ -25,6 +34,7 @@ export interface Preferences {
   taskFilter: string;
   taskOrder: 'priority' | 'dueDate';
   noteColumnCount: 1 | 2;
+  lastCurrenciesBySpaceId: Record<string, LastCurrency>;
 }
 
 const STORAGE_KEY = 'preferences';
@@ -43,6 +53,7 @@ const initialState: Preferences = {
   taskFilter: 'all',
   taskOrder: 'priority',
   noteColumnCount: 2,
+  lastCurrenciesBySpaceId: {},
 };
 
 export const preferencesSlice = createSlice({

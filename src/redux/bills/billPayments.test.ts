@@ -1,10 +1,10 @@
-import type { Bill } from '@/domain/bills';
 import { createId } from '@/domain/ids';
 import type { Space, SpaceMember } from '@/domain/money/types';
+import { buildBill } from '@/testing/money';
 import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
 import { createTestStore } from '@/testing/store';
-import { payBill } from './billPayments';
-import { selectDueBills } from './bills';
+import { markBillUnpaid, payBill } from './billPayments';
+import { selectDueBills, updateBill } from './bills';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { reminderSelectors } from '@/redux/reminders/reminders';
@@ -19,17 +19,7 @@ const members = [
 ].map(
   fields => ({ id: createId(), space_id: space.id, ...fields }) as SpaceMember,
 );
-const bill: Bill = {
-  id: createId(),
-  name: 'Electricity',
-  amount: 6420,
-  currency: 'EUR',
-  space_id: space.id,
-  category_id: createId(),
-  first_due_date: '2027-01-10',
-  repeat_rule: 'FREQ=MONTHLY',
-  paid_through: null,
-};
+const bill = buildBill({ space_id: space.id, category_id: createId() });
 const reminder = buildReminder({
   due_at: '2027-01-10T09:00:00Z',
   lead: { days: 0, time: '09:00' },
@@ -128,6 +118,35 @@ test('confirming the reminder of a paid due date keeps the paid amount', () => {
 
 test('confirming a later reminder leaves an overdue date unpaid', () => {
   confirmReminder('2027-02-09T09:00:00Z');
+
+  expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
+});
+
+test('a date that was marked unpaid can be paid with another amount', () => {
+  store.dispatch(
+    payBill(dueBill, { space, amount: 31000, rate: '1', date: '2027-01-08' }),
+  );
+  store.dispatch(markBillUnpaid(dueBill));
+
+  markPaid();
+
+  expect(listExpenses()).toMatchObject([{ amount: 7001 }]);
+});
+
+test('a confirmation records the bill’s payer, not the user', () => {
+  store.dispatch(updateBill(bill.id, { payer_member_id: members[1]!.id }));
+
+  confirmReminder(reminder.due_at);
+
+  expect(listExpenses()[0]?.payments).toMatchObject([
+    { member_id: members[1]!.id },
+  ]);
+});
+
+test('a confirmation records nothing for a payer who has left', () => {
+  store.dispatch(updateBill(bill.id, { payer_member_id: members[2]!.id }));
+
+  confirmReminder(reminder.due_at);
 
   expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
 });

@@ -1,22 +1,33 @@
 import {
   findDueDateFrom,
   findNextDueDate,
+  getPaymentId,
+  listDueDates,
+  listFormerMembers,
   type Bill,
   type DueBill,
 } from '@/domain/bills';
-import { deriveId } from '@/domain/ids';
-import { buildEqualSplit } from '@/domain/money/splits';
+import { applySavedSplit } from '@/domain/money/savedSplits';
 import type { ExpenseCreate, Space } from '@/domain/money/types';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { RecordChange } from '@/redux/sync/writes';
-import { billSelectors, selectBillSpace } from './bills';
+import { billSelectors } from './bills';
 import { selectSpaceCategories } from '@/redux/money/categories';
-import { buildExpense } from '@/redux/money/expenses';
+import {
+  buildExpense,
+  expenseSelectors,
+  selectSyncedExpense,
+} from '@/redux/money/expenses';
 import type { OccurrenceTarget } from '@/redux/reminders/occurrences';
 import { listSourceChanges } from '@/redux/reminders/sourceReminders';
-import { selectOwnMember, selectSpaceMembers } from '@/redux/money/spaces';
+import {
+  selectOwnMember,
+  selectSpaceMembers,
+  spaceSelectors,
+} from '@/redux/money/spaces';
+import { buildVersionedDeletion } from '@/redux/money/versionedDeletion';
 import type { AppThunk, RootState } from '@/app/store';
 import { queueUndoableWrite, type UndoWrite } from '@/redux/sync/writeQueue';
 
@@ -28,31 +39,27 @@ export interface BillPayment {
   date: string;
 }
 
-/** The user pays, and the space's active members share equally. */
 function buildPaymentExpense(
   state: RootState,
   { bill, dueDate }: DueBill,
   { space, ...cost }: BillPayment,
 ): ExpenseCreate {
-  const participantIds = selectSpaceMembers(state, space.id)
-    .filter(member => member.is_active)
-    .map(member => member.id);
   const category = selectSpaceCategories(state, space.id).find(
     ({ id }) => id === bill.category_id,
   );
   return {
-    // Every device derives the same id, so that the server records the expense once.
-    id: deriveId(bill.id, dueDate),
+    id: getPaymentId({ bill, dueDate }),
     space_id: space.id,
     note: bill.name,
     category_id: category?.id ?? null,
     currency: bill.currency,
     base_currency: space.currency,
     ...cost,
-    ...buildEqualSplit(
+    ...applySavedSplit(
+      bill,
       cost.amount,
-      selectOwnMember(state, space.id)!.id,
-      participantIds,
+      bill.payer_member_id ?? selectOwnMember(state, space.id)!.id,
+      selectSpaceMembers(state, space.id),
     ),
   };
 }
@@ -80,6 +87,38 @@ export function payBill(
       expense,
       platform.clock.now(),
     );
+    return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
+  };
+}
+
+/** Makes the bill's latest paid or skipped date due again, and deletes its expense. */
+export function markBillUnpaid(paidBill: DueBill): AppThunk<UndoWrite> {
+  return (dispatch, getState, { platform }) => {
+    const state = getState();
+    const { dueDate } = paidBill;
+    const bill = billSelectors.selectById(state, paidBill.bill.id);
+    if (bill?.paid_through !== dueDate) {
+      return () => {};
+    }
+    const expense = expenseSelectors.selectById(state, getPaymentId(paidBill));
+    const previousDate =
+      listDueDates(bill, bill.first_due_date, dueDate).at(-2) ?? null;
+    const changes = predictPaidDate(
+      state,
+      bill,
+      previousDate,
+      platform.clock.now(),
+    );
+    if (expense) {
+      changes.push({ entity: 'expenses', id: expense.id, kind: 'delete' });
+    }
+    const deletion = expense
+      ? buildVersionedDeletion(expense, selectSyncedExpense(state, expense.id))
+      : { known_versions: [] };
+    const request = buildRequest('post', '/bills/{bill_id}/reversals', {
+      path: { bill_id: bill.id },
+      body: { due_date: dueDate, ...deletion },
+    });
     return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
   };
 }
@@ -125,11 +164,12 @@ function predictConfirmation(
   now: number,
 ): RecordChange[] {
   const dueDate = findDueDateFrom(bill, reminderDate);
-  const space = selectBillSpace(state, bill.space_id);
+  const space = spaceSelectors.selectById(state, bill.space_id);
   if (
     !dueDate ||
     dueDate !== findNextDueDate(bill) ||
-    space?.currency !== bill.currency
+    space?.currency !== bill.currency ||
+    listFormerMembers(bill, selectSpaceMembers(state, space.id)).length > 0
   ) {
     return [];
   }
@@ -140,12 +180,26 @@ function predictConfirmation(
     rate: '1',
     date: getLocalDate(now),
   };
+  const isRecorded = expenseSelectors.selectById(state, getPaymentId(dueBill));
   return predictPayment(
     state,
     dueBill,
-    buildPaymentExpense(state, dueBill, payment),
+    isRecorded ? null : buildPaymentExpense(state, dueBill, payment),
     now,
   );
+}
+
+function predictPaidDate(
+  state: RootState,
+  bill: Bill,
+  paidThrough: string | null,
+  now: number,
+): RecordChange[] {
+  const fields = { paid_through: paidThrough };
+  return [
+    { entity: 'bills', id: bill.id, kind: 'update', fields },
+    ...listSourceChanges(state, createBillSource({ ...bill, ...fields }), now),
+  ];
 }
 
 function predictPayment(
@@ -154,19 +208,7 @@ function predictPayment(
   expense: ExpenseCreate | null,
   now: number,
 ): RecordChange[] {
-  const changes: RecordChange[] = [
-    {
-      entity: 'bills',
-      id: bill.id,
-      kind: 'update',
-      fields: { paid_through: dueDate },
-    },
-    ...listSourceChanges(
-      state,
-      createBillSource({ ...bill, paid_through: dueDate }),
-      now,
-    ),
-  ];
+  const changes = predictPaidDate(state, bill, dueDate, now);
   if (expense) {
     const record = buildExpense(expense, now);
     changes.push({ entity: 'expenses', id: record.id, kind: 'create', record });

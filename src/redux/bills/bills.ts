@@ -1,14 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listDueBills, type Bill } from '@/domain/bills';
-import type { Space } from '@/domain/money/types';
+import { BILL_DEFAULTS, listDueBills, type Bill } from '@/domain/bills';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import {
   listReminderDeletions,
   listSourceChanges,
 } from '@/redux/reminders/sourceReminders';
-import { selectPersonalSpace, spaceSelectors } from '@/redux/money/spaces';
-import type { AppThunk, RootState } from '@/app/store';
+import type { AppThunk } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
 import { billSelectors } from './billSelectors';
 
@@ -19,20 +17,10 @@ export const selectDueBills = createSelector(
   listDueBills,
 );
 
-/** After the user has left a bill's space, its payments go to the personal space. */
-export function selectBillSpace(
-  state: RootState,
-  spaceId: string | undefined,
-): Space | undefined {
-  return (
-    spaceSelectors.selectById(state, spaceId) ?? selectPersonalSpace(state)
-  );
-}
-
 const billWrites = createEntityWrites({
   selectors: billSelectors,
   path: '/bills',
-  buildRecord: body => body,
+  buildRecord: body => ({ ...BILL_DEFAULTS, ...body }),
   listRelatedChanges: (state, id, fields, now) =>
     listSourceChanges(
       state,

@@ -163,3 +163,19 @@ export function updateMember(
     ],
   });
 }
+
+/** Needs a connection, because the server rewrites every record of the member. */
+export function mergeMember(
+  memberId: string,
+  targetMemberId: string,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { accountSync, api }) => {
+    // A queued write that names the member would be refused afterwards.
+    await accountSync.syncNow();
+    await api.call('post', '/space-members/{member_id}/merge', {
+      path: { member_id: memberId },
+      body: { target_member_id: targetMemberId },
+    });
+    await accountSync.syncNow();
+  };
+}

@@ -11,7 +11,12 @@ const REFERENCE_FIELDS: {
   };
 } = {
   action_item_decisions: { note_id: 'required', reminder_id: 'required' },
-  bills: { space_id: 'required', category_id: 'optional' },
+  bills: {
+    space_id: 'required',
+    payer_member_id: 'required',
+    shares: 'required',
+    category_id: 'optional',
+  },
   categories: { space_id: 'required' },
   contacts: { default_backups: 'optional' },
   direct_messages: { contact_id: 'required' },

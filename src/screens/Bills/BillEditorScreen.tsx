@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {
   Card,
@@ -10,12 +11,12 @@ import {
   OptionRow,
   RowCard,
   showToast,
+  SwitchRow,
   Text,
 } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
 import { CategoryRow } from '@/components/money/CategoryRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import { SpaceRow } from '@/components/money/SpaceRow';
 import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Bill } from '@/domain/bills';
@@ -33,9 +34,9 @@ import {
   billSelectors,
   createBill,
   deleteBill,
-  selectBillSpace,
   updateBill,
 } from '@/redux/bills/bills';
+import { selectSpaceMembers } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { BILL_REPEAT_OPTIONS } from '@/text/bills';
@@ -46,16 +47,13 @@ import {
   DEFAULT_BILL_LEAD,
   type BillValues,
 } from '@/forms/billForm';
+import { BillSharingCard } from './components/BillSharingCard';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
   const { billId, draft = {} } = route.params;
   const edited = useEditedRecord(billSelectors, billId);
-  const spaceId = useAppSelector(
-    state =>
-      selectBillSpace(state, (edited.initialRecord ?? draft).space_id)?.id,
-  );
   return (
-    <SpaceBoundary spaceId={spaceId}>
+    <SpaceBoundary spaceId={(edited.initialRecord ?? draft).space_id}>
       {space => <BillEditor edited={edited} draft={draft} space={space} />}
     </SpaceBoundary>
   );
@@ -83,23 +81,18 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
       selectSourceReminders(state, { kind: 'bill', id: billId })[0]?.channels ??
       user.default_channels,
   );
+  const members = useAppSelector(state => selectSpaceMembers(state, space.id));
+  const editor = useEditorForm(
+    () => buildBillValues(draft, space, { bill, now, members, channels }),
+    billSchema,
+  );
   const { form, values, initialValues, setField, bindField, pickChanges } =
-    useEditorForm(
-      () => buildBillValues(draft, space, { bill, now, channels }),
-      billSchema,
-    );
+    editor;
   const toFields = (version: BillValues) =>
     buildBillFields(version, initialRecord);
   const toSource = (version: BillValues) =>
     createBillSource({ ...toFields(version), id: billId });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
-
-  function changeSpace(spaceId: string): void {
-    if (spaceId !== values.spaceId) {
-      setField('spaceId', spaceId);
-      setField('categoryId', null);
-    }
-  }
 
   function saveBill(validValues: BillValues): boolean {
     if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
@@ -166,9 +159,15 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
           {...bindField('repeatRule')}
         />
         <CurrencyRow {...bindField('currency')} />
-        <SpaceRow value={values.spaceId} onChange={changeSpace} />
         <CategoryRow spaceId={values.spaceId} {...bindField('categoryId')} />
+        <SwitchRow
+          title="Record automatically"
+          subtitle="For a direct debit: marked paid on each due date from today on"
+          leading={<Icon icon={CalendarCheck} />}
+          {...bindField('isAutomatic')}
+        />
       </RowCard>
+      <BillSharingCard editor={editor} />
       <RemindMeCard
         reminders={reminders}
         defaultTiming={DEFAULT_BILL_LEAD}

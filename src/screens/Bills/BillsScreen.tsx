@@ -7,16 +7,15 @@ import {
   TintedHeader,
 } from '@/components';
 import { BillRow } from '@/components/bills/BillRow';
-import type { Bill, DueBill } from '@/domain/bills';
-import { groupBy, insertSectionTitles } from '@/domain/collections';
+import { sumUnpaidAmounts, type Bill, type DueBill } from '@/domain/bills';
+import { insertSectionTitles } from '@/domain/collections';
 import { createId } from '@/domain/ids';
-import { sumAmounts } from '@/domain/money/amounts';
 import { addDays } from '@/domain/time';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { billSelectors, selectDueBills } from '@/redux/bills/bills';
-import { formatMoney } from '@/text/money';
+import { formatMoneySum } from '@/text/money';
 import { PaymentSheet } from './components/PaymentSheet';
 
 const SOON_DAY_COUNT = 7;
@@ -32,27 +31,20 @@ function getSectionTitle(dueDate: string | undefined, today: string): string {
 }
 
 function describeAmountDueSoon(dueBills: DueBill[], today: string): string {
-  const bills = dueBills
-    .filter(({ dueDate }) => dueDate <= addDays(today, SOON_DAY_COUNT))
-    .map(({ bill }) => bill);
-  const totals = [...groupBy(bills, bill => bill.currency)].map(
-    ([currency, group]) =>
-      formatMoney(sumAmounts(group.map(bill => bill.amount)), currency),
-  );
-  return `${totals.join(' + ') || 'Nothing'} to pay in the next ${SOON_DAY_COUNT} days`;
+  const amounts = sumUnpaidAmounts(dueBills, addDays(today, SOON_DAY_COUNT));
+  return `${formatMoneySum(amounts) || 'Nothing'} to pay in the next ${SOON_DAY_COUNT} days`;
 }
 
 export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
   const today = useToday();
   const dueBills = useAppSelector(selectDueBills);
   const unpaidBills = new Set(dueBills.map(({ bill }) => bill));
-  const paidItems = useAppSelector(billSelectors.selectAll)
+  const bills = useAppSelector(billSelectors.selectAll);
+  const paidItems = bills
     .filter(bill => !unpaidBills.has(bill))
     .map(bill => ({ bill }));
   const items: { bill: Bill; dueDate?: string }[] = [...dueBills, ...paidItems];
-  const selectedBill = dueBills.find(
-    ({ bill }) => bill.id === route.params?.billId,
-  );
+  const selectedBill = bills.find(bill => bill.id === route.params?.billId);
   const selectBill = (billId?: string) => navigation.setParams({ billId });
   const openEditor = (billId: string) =>
     navigation.navigate('BillEditor', { billId });
@@ -78,9 +70,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
               bill={bill}
               dueDate={dueDate}
               today={today}
-              onPress={() =>
-                dueDate ? selectBill(bill.id) : openEditor(bill.id)
-              }
+              onPress={() => selectBill(bill.id)}
             />
           </RowCard>
         )}
@@ -95,8 +85,9 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
       <FloatingButton label="New bill" onPress={addBill} />
       {selectedBill && (
         <PaymentSheet
-          dueBill={selectedBill}
-          onEdit={() => openEditor(selectedBill.bill.id)}
+          key={selectedBill.id}
+          bill={selectedBill}
+          onEdit={() => openEditor(selectedBill.id)}
           onClose={() => selectBill()}
         />
       )}

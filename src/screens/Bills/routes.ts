@@ -1,4 +1,5 @@
 import type { Bill } from '@/domain/bills';
+import type { SplitValues } from '@/forms/splitForm';
 import type { ScreenTable } from '@/navigation/routes';
 import { BillEditorScreen } from './BillEditorScreen';
 import { BillsScreen } from './BillsScreen';
@@ -6,8 +7,12 @@ import { BillsScreen } from './BillsScreen';
 export type BillRoutes = {
   /** `billId` opens that bill's payment sheet. */
   Bills: { billId?: string } | undefined;
-  /** Creates the bill with this id, prefilled from `draft`, if it does not exist. */
-  BillEditor: { billId: string; draft?: Partial<Bill> };
+  /** Creates the bill with this id, prefilled from `draft`, if it does not exist. The split editor returns `editedSplit`. */
+  BillEditor: {
+    billId: string;
+    draft?: Partial<Bill>;
+    editedSplit?: SplitValues;
+  };
 };
 
 export const BILL_SCREENS: ScreenTable<BillRoutes> = {

@@ -28,10 +28,15 @@ import {
   saveExpense,
 } from '@/redux/money/expenses';
 import { selectMoveQuestion } from '@/redux/money/expenseMoves';
+import {
+  rememberCurrency,
+  selectInitialCurrency,
+} from '@/redux/money/lastCurrencies';
 import { selectSpaceMembers } from '@/redux/money/spaces';
 import { AmountFields } from './components/AmountFields';
 import { ConflictBanner } from './components/ConflictBanner';
 import { SharingCard } from './components/SharingCard';
+import { SpaceShortcuts } from './components/SpaceShortcuts';
 import {
   buildExpenseBody,
   buildExpenseValues,
@@ -39,6 +44,7 @@ import {
   type ExpenseValues,
 } from '@/forms/expenseForm';
 import { useCategoryProposal } from './useCategoryProposal';
+import { useSpaceChoice } from './useSpaceChoice';
 
 export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
   const { expenseId, draft } = props.route.params;
@@ -89,12 +95,23 @@ function ExpenseEditor({
   const members = useAppSelector(state => selectSpaceMembers(state, space.id));
   const rates = useAppSelector(state => state.exchangeRates);
   const [moveConfirmation, setMoveConfirmation] = useState<MoveConfirmation>();
+  const completeDraft = () =>
+    draft.currency
+      ? draft
+      : { ...draft, ...selectInitialCurrency(store.getState(), space, today) };
   const editor = useEditorForm(
-    () => buildExpenseValues(openedExpense ?? draft, space, members, today),
+    () =>
+      buildExpenseValues(
+        openedExpense ?? completeDraft(),
+        space,
+        members,
+        today,
+      ),
     createExpenseSchema(rates),
   );
   const { form, values, initialValues, setField, bindField } = editor;
   const chooseCategory = useCategoryProposal(editor, !openedExpense);
+  const chooseSpace = useSpaceChoice(editor, recordStatus !== 'new');
 
   useEffect(() => {
     if (editedSplit) {
@@ -114,6 +131,16 @@ function ExpenseEditor({
     const saveBody = () => {
       setMoveConfirmation(undefined);
       dispatch(saveExpense(body, openedExpense));
+      if (!openedExpense) {
+        dispatch(
+          rememberCurrency(body.space_id, {
+            currency: body.currency,
+            baseCurrency: body.base_currency,
+            rate: validValues.rate === null ? undefined : body.rate,
+            enteredOn: today,
+          }),
+        );
+      }
       showToast(validValues.isRefund ? 'Refund saved' : 'Expense saved');
     };
     const question =
@@ -153,6 +180,13 @@ function ExpenseEditor({
           label="What was it for?"
           hidesLabel
         />
+        {recordStatus === 'new' && space.kind === 'personal' && (
+          <SpaceShortcuts
+            personalSpaceId={space.id}
+            value={values.spaceId}
+            onChange={chooseSpace}
+          />
+        )}
         <DateTimeField mode="date" label="Date" {...bindField('date')} />
       </Card>
       <RowCard>
@@ -173,7 +207,7 @@ function ExpenseEditor({
       <SharingCard
         editorKey={route.key}
         editor={editor}
-        keepsSplit={recordStatus !== 'new'}
+        onChooseSpace={chooseSpace}
       />
       <Attachments
         addLabel="Add receipt"

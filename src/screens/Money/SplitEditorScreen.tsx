@@ -1,33 +1,17 @@
 import { CommonActions } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useWindowDimensions } from 'react-native';
 import { object } from 'yup';
+import { Column, EditorScreen, SegmentedControl, Text } from '@/components';
 import {
-  Banner,
-  Column,
-  EditorScreen,
-  FieldError,
-  RowCard,
-  SegmentedControl,
-  Text,
-} from '@/components';
+  findSplitProblem,
+  SPLIT_MODE_LABELS,
+  type SplitValues,
+} from '@/forms/splitForm';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatMoney } from '@/text/money';
-import { joinDetails } from '@/text/phrases';
-import { SplitEntryRow } from './components/SplitEntryRow';
+import { ProblemNotice } from './components/ProblemNotice';
+import { SplitEntryList } from './components/SplitEntryList';
 import { styles } from './SplitEditorScreen.styles';
-import {
-  findSplitProblem,
-  previewOwedAmounts,
-  SPLIT_MODE_LABELS,
-  type SplitEntry,
-  type SplitProblem,
-  type SplitValues,
-} from '@/forms/splitForm';
-
-/** On a shorter screen a pinned banner and the keyboard would hide the fields. */
-const MIN_HEIGHT_FOR_BANNER = 700;
 
 export function SplitEditorScreen({
   route,
@@ -35,18 +19,9 @@ export function SplitEditorScreen({
 }: ScreenProps<'SplitEditor'>) {
   const { editorKey, side, amount, currency, caption, split } = route.params;
   const total = { amount, currency };
-  const { form, values, setField, bindField } = useEditorForm(split, object());
+  const editor = useEditorForm(split, object());
+  const { form, values, bindField } = editor;
   const problem = findSplitProblem(values, side, total);
-  const owedAmounts = previewOwedAmounts(values, total);
-
-  function updateEntry(updated: SplitEntry): void {
-    setField(
-      'entries',
-      values.entries.map(entry =>
-        entry.memberId === updated.memberId ? updated : entry,
-      ),
-    );
-  }
 
   function returnSplit(editedSplit: SplitValues): void {
     navigation.dispatch({
@@ -74,26 +49,7 @@ export function SplitEditorScreen({
       {side === 'shares' && (
         <SegmentedControl labels={SPLIT_MODE_LABELS} {...bindField('mode')} />
       )}
-      <RowCard>
-        {values.entries.map(entry => (
-          <SplitEntryRow
-            key={entry.memberId}
-            entry={entry}
-            field={side === 'shares' ? values.mode : 'paid'}
-            currency={currency}
-            owedAmount={owedAmounts.get(entry.memberId)}
-            onChange={updateEntry}
-          />
-        ))}
-      </RowCard>
+      <SplitEntryList editor={editor} side={side} total={total} />
     </EditorScreen>
-  );
-}
-
-function ProblemNotice({ title, message }: SplitProblem) {
-  return useWindowDimensions().height < MIN_HEIGHT_FOR_BANNER ? (
-    <FieldError message={joinDetails(title, message)} />
-  ) : (
-    <Banner tone="danger" icon={CircleAlert} title={title} message={message} />
   );
 }

@@ -3,6 +3,7 @@ import type { ScreenTable } from '@/navigation/routes';
 import { BudgetsScreen } from './BudgetsScreen';
 import { CategoryEditorScreen } from './CategoryEditorScreen';
 import { CategorySpendingScreen } from './CategorySpendingScreen';
+import { DefaultSplitScreen } from './DefaultSplitScreen';
 import { ExpenseEditorScreen } from './ExpenseEditorScreen';
 import { ExpenseSearchScreen } from './ExpenseSearchScreen';
 import { SplitEditorScreen } from './SplitEditorScreen';
@@ -15,6 +16,7 @@ export type MoneyRoutes = {
   CategoryEditor: { categoryId: string; spaceId?: string };
   /** Without `categoryId` it lists the expenses that have no category. */
   CategorySpending: { spaceId: string; month: string; categoryId?: string };
+  DefaultSplit: { spaceId: string };
   /** Creates the expense with this id if it does not exist. The split editor returns `editedSplit`. */
   ExpenseEditor: {
     expenseId: string;
@@ -23,7 +25,7 @@ export type MoneyRoutes = {
   };
   ExpenseSearch: { spaceId: string };
   SplitEditor: {
-    /** The route key of the expense editor that receives the result. */
+    /** The route key of the editor that receives the result. */
     editorKey: string;
     side: SplitSide;
     amount: number;
@@ -44,6 +46,7 @@ export const MONEY_SCREENS: ScreenTable<MoneyRoutes> = {
     component: CategorySpendingScreen,
     path: 'spending/:spaceId/:month',
   },
+  DefaultSplit: { component: DefaultSplitScreen, isEditor: true },
   ExpenseEditor: {
     component: ExpenseEditorScreen,
     path: 'expenses/:expenseId',

@@ -10,6 +10,7 @@ import {
 import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
   selectReminderHistories,
   type ReminderHistory,
@@ -30,8 +31,8 @@ export const isEscalating = (item: ReminderItem) =>
   item.occurrence?.status === 'sending';
 
 export const selectRowSources = createSingleEntrySelector(
-  [selectReminderHistories, selectContactsById],
-  (histories, contactsById) => ({ histories, contactsById }),
+  [selectReminderHistories, selectContactsById, selectIdleReminderIds],
+  (histories, contactsById, idleIds) => ({ histories, contactsById, idleIds }),
 );
 
 /** Returns one function per value of `now`, so that the results memoized for earlier values are released. */
@@ -64,7 +65,7 @@ function matchesPerson(
 
 /** Returns the escalating items, then the others in groups after their `YYYY-MM-DD` date, then `PAUSED_SECTION`. */
 export function listReminderRows(
-  { histories, contactsById }: ReturnType<typeof selectRowSources>,
+  { histories, contactsById, idleIds }: ReturnType<typeof selectRowSources>,
   filter: ReminderFilter,
   query: string,
   now: number,
@@ -89,7 +90,10 @@ export function listReminderRows(
     if (isEscalating(item)) {
       return 'escalating';
     }
-    return findItemPauseEnd(item, contactsById) === null ? 'dated' : 'paused';
+    const isIdle = !item.occurrence && idleIds.includes(item.reminder.id);
+    return !isIdle && findItemPauseEnd(item, contactsById) === null
+      ? 'dated'
+      : 'paused';
   });
   return [
     ...(groups.get('escalating') ?? []),

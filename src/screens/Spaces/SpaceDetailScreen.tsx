@@ -21,6 +21,7 @@ import { joinDetails } from '@/text/phrases';
 import { ActivityRow } from './components/ActivityRow';
 import { AddMemberButton } from './components/MemberNameSheet';
 import { BalanceCard } from './components/BalanceCard';
+import { DuplicateMemberBanner } from './components/DuplicateMemberBanner';
 import { MemberMenu } from './components/MemberMenu';
 import { MemberRow } from './components/MemberRow';
 import { SettlementRow } from './components/SettlementRow';
@@ -117,6 +118,7 @@ function SpaceDetail({ space }: { space: Space }) {
           value={tab}
           onChange={setTab}
         />
+        {tab === 'people' && <DuplicateMemberBanner spaceId={space.id} />}
         {tab === 'people' && <AddMemberButton spaceId={space.id} />}
       </RecordList>
       <FloatingButton label="New expense" onPress={addExpense} />

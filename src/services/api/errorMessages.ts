@@ -33,6 +33,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'This file is too large. Belfry reads up to 5 MB and 20,000 rows, so export a shorter period.',
   foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
+  bill_already_paid:
+    'This date is already marked paid, with another payer or amount. Discard this and edit that payment.',
+  bill_changed:
+    'This bill’s dates have changed since. Discard this and open the bill.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
   import_needs_input: 'Answer the question above first.',

@@ -1,5 +1,5 @@
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillRecord
-from belfry.sync.registry import create_owned_entity
+from belfry.money.spaces.access import create_space_entity
 
-ENTITIES = [create_owned_entity(Bill, BillRecord)]
+ENTITIES = [create_space_entity(Bill, BillRecord)]

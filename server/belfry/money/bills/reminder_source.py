@@ -4,42 +4,47 @@ from datetime import date
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
-from belfry.money.bills.confirmation import confirm_bill, get_payment_space_id
+from belfry.money.bills.confirmation import confirm_bill
 from belfry.money.bills.due_dates import is_announced_date_paid, iterate_due_dates
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillConfirmation
 from belfry.money.expenses.money import format_money
+from belfry.money.spaces.access import find_member
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.reminders.models import Reminder
 from belfry.reminders.schedules.lead_schedule import SourceOccurrence
-from belfry.reminders.sources import ReminderSource, SourceKey, find_source_record
+from belfry.reminders.sources import ReminderSource, SourceKey
 
 
 @dataclass(frozen=True)
 class BillReminderSource(ReminderSource):
     model = Bill
     bill: Bill
+    member: SpaceMember
+    """The owner of the reminder."""
 
     @classmethod
     def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
-        bill = find_source_record(session, Bill, reminder)
-        return cls(bill) if bill else None
+        bill = session.get(Bill, reminder.source_id)
+        member = bill and find_member(session, reminder.owner_id, bill.space_id)
+        return cls(bill, member) if bill and member and member.is_active else None
 
     @classmethod
     def lock_records(cls, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
-        has_key = tuple_(Bill.owner_id, Bill.id).in_(keys)
+        has_key = Bill.id.in_([source_id for _owner_id, source_id in keys])
         lock_rows(session, Bill, has_key)
         bills = session.scalars(select(Bill).where(has_key)).all()
-        space_ids = [get_payment_space_id(session, bill) for bill in bills]
+        space_ids = [bill.space_id for bill in bills]
         lock_rows(session, Space, Space.id.in_(space_ids))
-        # A bill's expense also updates the debt reminders of its space, whose source is a member.
-        return session.scalars(select(SpaceMember.id).where(SpaceMember.space_id.in_(space_ids))).all()
+        # A payment updates the other members' reminders of the bill, and the debt reminders of its space.
+        member_ids = session.scalars(select(SpaceMember.id).where(SpaceMember.space_id.in_(space_ids)))
+        return [*(bill.id for bill in bills), *member_ids]
 
     def iterate_occurrences(self, first_date: date) -> Iterator[SourceOccurrence]:
         return map(SourceOccurrence, iterate_due_dates(self.bill, first_date))
@@ -48,8 +53,8 @@ class BillReminderSource(ReminderSource):
         return is_announced_date_paid(self.bill, day)
 
     def complete_record(self, transaction: Transaction, day: date) -> None:
-        today = transaction.session.get_one(User, self.bill.owner_id).get_local_date(transaction.now)
-        confirm_bill(transaction, self.bill, BillConfirmation(reminder_date=day, paid_on=today))
+        today = transaction.session.get_one(User, self.member.user_id).get_local_date(transaction.now)
+        confirm_bill(transaction, self.bill, self.member, BillConfirmation(reminder_date=day, paid_on=today))
 
     def render_title(self, title: str) -> str:
         return f"{title} ({format_money(self.bill.amount, self.bill.currency)})"

@@ -4,22 +4,20 @@ from fastapi import APIRouter
 
 from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
-from belfry.core.records import get_owned_record
-from belfry.money.bills import confirmation, service
-from belfry.money.bills.models import Bill
-from belfry.money.bills.schemas import BillConfirmation, BillCreate, BillPayment, BillUpdate
+from belfry.money.bills import confirmation, payments, service
+from belfry.money.bills.schemas import BillConfirmation, BillCreate, BillPayment, BillReversal, BillUpdate
 
 router = APIRouter(prefix="/bills", tags=["bills"])
 
 
 @router.post("", status_code=204)
 def create_bill(transaction: RequestTransaction, user: MutatingUser, body: BillCreate) -> None:
-    service.create_bill(transaction, user.id, body)
+    service.create_bill(transaction, user, body)
 
 
 @router.patch("/{bill_id}", status_code=204)
 def update_bill(transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillUpdate) -> None:
-    service.update_bill(transaction, user.id, bill_id, body)
+    service.update_bill(transaction, user, bill_id, body)
 
 
 @router.delete("/{bill_id}", status_code=204)
@@ -29,7 +27,15 @@ def delete_bill(transaction: RequestTransaction, user: MutatingUser, bill_id: UU
 
 @router.post("/{bill_id}/payments", status_code=204)
 def pay_bill(transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillPayment) -> None:
-    service.pay_bill(transaction, user.id, bill_id, body)
+    payments.pay_bill(transaction, user.id, bill_id, body)
+
+
+@router.post("/{bill_id}/reversals", status_code=204)
+def reverse_bill_payment(
+    transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillReversal
+) -> None:
+    """Make the latest paid or skipped date due again, and delete its expense."""
+    payments.reverse_payment(transaction, user.id, bill_id, body)
 
 
 @router.post("/{bill_id}/confirmations", status_code=204)
@@ -37,6 +43,5 @@ def confirm_bill(
     transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillConfirmation
 ) -> None:
     """Pay the due date that a confirmed reminder announced, with the bill's amount."""
-    confirmation.confirm_bill(
-        transaction, get_owned_record(transaction.session, Bill, user.id, bill_id), body
-    )
+    bill, actor = service.lock_bill(transaction.session, user.id, bill_id)
+    confirmation.confirm_bill(transaction, bill, actor, body)

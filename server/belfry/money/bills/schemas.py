@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from belfry.core.schemas import CalendarDate, CurrencyCode, Name, PartialSchema, RequestSchema, ResponseSchema
-from belfry.money.expenses.schemas import ExpenseCreate, PositiveAmount
+from belfry.money.expenses.schemas import ExpenseCreate, PositiveAmount, ShareInput, VersionedDeletion
+from belfry.money.spaces.saved_splits import SplitMode
 
 BillRepeatRule = Annotated[str, StringConstraints(pattern=r"^FREQ=(WEEKLY|MONTHLY)(;INTERVAL=[1-9][0-9]?)?$")]
 
@@ -19,6 +20,12 @@ class BillFields(RequestSchema):
     first_due_date: CalendarDate
     repeat_rule: BillRepeatRule | None
     paid_through: CalendarDate | None
+    payer_member_id: UUID | None = Field(default=None, description="Null is whoever marks the bill paid.")
+    split_mode: SplitMode = SplitMode.EQUAL
+    shares: list[ShareInput] = Field(
+        default=[], max_length=100, description="Empty if the active members share equally."
+    )
+    is_automatic: bool = Field(default=False, description="Records each due date from today on as paid.")
 
 
 class BillCreate(BillFields):
@@ -36,6 +43,10 @@ class BillPayment(RequestSchema):
     )
 
 
+class BillReversal(VersionedDeletion):
+    due_date: CalendarDate
+
+
 class BillConfirmation(RequestSchema):
     reminder_date: CalendarDate = Field(description="The `local_date` of the confirmed occurrence.")
     paid_on: CalendarDate
@@ -51,3 +62,7 @@ class BillRecord(ResponseSchema):
     first_due_date: date
     repeat_rule: str | None
     paid_through: date | None
+    payer_member_id: UUID | None
+    split_mode: SplitMode
+    shares: list[ShareInput]
+    is_automatic: bool

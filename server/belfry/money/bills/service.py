@@ -1,73 +1,119 @@
-from datetime import date
-from uuid import UUID, uuid5
+from uuid import UUID
 
-from belfry.core.errors import ApiError
-from belfry.core.records import apply_update, get_owned_record
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from belfry.accounts.models import User
+from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
+from belfry.money.bills.due_dates import find_recording_time
 from belfry.money.bills.models import Bill
-from belfry.money.bills.schemas import BillCreate, BillPayment, BillUpdate
-from belfry.money.expenses.models import Expense
-from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
-from belfry.money.expenses.service import create_expense, update_expense
-from belfry.money.spaces.access import lock_space_as_member
+from belfry.money.bills.schemas import BillCreate, BillUpdate
+from belfry.money.spaces.access import (
+    build_membership_filter,
+    list_user_ids,
+    lock_space_as_member,
+    track_bulk_change,
+)
+from belfry.money.spaces.activity import ActivityDetails, log_activity
+from belfry.money.spaces.members import validate_member_ids
+from belfry.money.spaces.models import ActivityKind, SpaceMember
+from belfry.money.spaces.saved_splits import SplitMode, validate_saved_split
 from belfry.reminders.service import delete_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
+RECORDING_FIELDS = {"is_automatic", "first_due_date", "repeat_rule"}
 
-def create_bill(transaction: Transaction, owner_id: UUID, fields: BillCreate) -> Bill:
-    bill = Bill(owner_id=owner_id, **fields.model_dump())
+
+def lock_bill(session: Session, user_id: UUID, bill_id: UUID) -> tuple[Bill, SpaceMember]:
+    """Lock the bill and then its space. Return the bill and the member record of `user_id`."""
+    bill = session.scalar(
+        select(Bill)
+        .where(Bill.id == bill_id, build_membership_filter(Bill.space_id, user_id))
+        .with_for_update(key_share=True, of=Bill)
+    )
+    if bill is None:
+        raise NotFoundError("id", bill_id)
+    _space, member = lock_space_as_member(session, user_id, bill.space_id)
+    return bill, member
+
+
+def create_bill(transaction: Transaction, user: User, fields: BillCreate) -> Bill:
+    _space, actor = lock_space_as_member(transaction.session, user.id, fields.space_id)
+    shares = [share.build_saved_share() for share in fields.shares]
+    bill = Bill(shares=shares, **fields.model_dump(exclude={"shares"}))
+    _validate_split(transaction.session, bill)
+    _assign_automatic_payer(bill, actor)
+    _schedule_recording(transaction, bill, user)
     transaction.session.add(bill)
+    _log_bill(transaction, actor, ActivityKind.BILL_CREATED, bill)
     return bill
 
 
-def update_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID, update: BillUpdate) -> None:
-    bill = get_owned_record(transaction.session, Bill, owner_id, bill_id)
+def update_bill(transaction: Transaction, user: User, bill_id: UUID, update: BillUpdate) -> None:
+    bill, actor = lock_bill(transaction.session, user.id, bill_id)
     previous_title = bill.reminder_title
-    apply_update(bill, update)
-    rename_source_reminders(transaction, owner_id, bill_id, previous_title, bill.reminder_title)
-    reschedule_source_reminders(transaction, owner_id, bill_id)
+    values = update.model_dump(exclude_unset=True)
+    is_moved = values.get("space_id", bill.space_id) != bill.space_id
+    if is_moved:
+        _remove_from_space(transaction, actor, bill, list_user_ids(transaction.session, update.space_id))
+        _space, actor = lock_space_as_member(transaction.session, user.id, update.space_id)
+        values.setdefault("payer_member_id", None)
+    if "shares" in values:
+        values["shares"] = [share.build_saved_share() for share in update.shares]
+    elif is_moved:
+        values |= {"split_mode": SplitMode.EQUAL, "shares": []}
+    for name, value in values.items():
+        setattr(bill, name, value)
+
+    _validate_split(transaction.session, bill)
+    _assign_automatic_payer(bill, actor)
+    if values.keys() & RECORDING_FIELDS:
+        _schedule_recording(transaction, bill, user)
+    _log_bill(transaction, actor, ActivityKind.BILL_CREATED if is_moved else ActivityKind.BILL_UPDATED, bill)
+    for user_id in list_user_ids(transaction.session, bill.space_id):
+        rename_source_reminders(transaction, user_id, bill.id, previous_title, bill.reminder_title)
+    reschedule_bill_reminders(transaction, bill)
 
 
-def delete_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID) -> None:
-    transaction.session.delete(get_owned_record(transaction.session, Bill, owner_id, bill_id))
-    delete_source_reminders(transaction, owner_id, bill_id)
+def delete_bill(transaction: Transaction, user_id: UUID, bill_id: UUID) -> None:
+    bill, actor = lock_bill(transaction.session, user_id, bill_id)
+    _remove_from_space(transaction, actor, bill, remaining_user_ids=[])
+    transaction.session.delete(bill)
 
 
-def pay_bill(transaction: Transaction, owner_id: UUID, bill_id: UUID, payment: BillPayment) -> None:
-    bill = get_owned_record(transaction.session, Bill, owner_id, bill_id)
-    record_payment(transaction, bill, payment.due_date, payment.expense)
+def reschedule_bill_reminders(transaction: Transaction, bill: Bill) -> None:
+    for user_id in list_user_ids(transaction.session, bill.space_id):
+        reschedule_source_reminders(transaction, user_id, bill.id)
 
 
-def record_payment(
-    transaction: Transaction, bill: Bill, due_date: date, fields: ExpenseCreate | None
+def _remove_from_space(
+    transaction: Transaction, actor: SpaceMember, bill: Bill, remaining_user_ids: list[UUID]
 ) -> None:
-    """Record one expense per due date, also when several devices marked it paid while offline."""
-    bill.paid_through = max(due_date, bill.paid_through or due_date)
-    if fields:
-        _record_expense(transaction, bill, due_date, fields)
-    reschedule_source_reminders(transaction, bill.owner_id, bill.id)
+    """The members who are not in `remaining_user_ids` lose the bill and their reminders of it."""
+    _log_bill(transaction, actor, ActivityKind.BILL_DELETED, bill)
+    track_bulk_change(transaction.session, Bill, bill.space_id, [bill.id])
+    for user_id in list_user_ids(transaction.session, bill.space_id):
+        if user_id not in remaining_user_ids:
+            delete_source_reminders(transaction, user_id, bill.id)
 
 
-def _record_expense(transaction: Transaction, bill: Bill, due_date: date, fields: ExpenseCreate) -> None:
-    expense_id = get_expense_id(bill, due_date)
-    if fields.id != expense_id:
-        raise ApiError("invalid_expense_id", f"expense.id={fields.id} is not {expense_id}", "expense")
-    space, _payer = lock_space_as_member(transaction.session, bill.owner_id, fields.space_id)
-    expense = transaction.session.get(Expense, expense_id)
-    if expense is None:
-        create_expense(transaction, bill.owner_id, fields)
-    elif expense.space_id == space.id and expense.version == expense.id and expense.amount == bill.amount:
-        # A confirmed reminder recorded the bill's amount before this payment, entered offline, arrived.
-        update_expense(transaction, bill.owner_id, expense_id, _build_correction(fields))
+def _validate_split(session: Session, bill: Bill) -> None:
+    validate_saved_split(bill.split_mode, bill.shares, "shares")
+    validate_member_ids(session, bill.space_id, bill.member_ids)
 
 
-def get_expense_id(bill: Bill, due_date: date) -> UUID:
-    return uuid5(bill.id, due_date.isoformat())
+def _assign_automatic_payer(bill: Bill, actor: SpaceMember) -> None:
+    """Nobody marks an automatic bill paid, so it needs a fixed payer."""
+    if bill.is_automatic and bill.payer_member_id is None:
+        bill.payer_member_id = actor.id
 
 
-def _build_correction(fields: ExpenseCreate) -> ExpenseUpdate:
-    # The version stays, because the device's later edits are based on it.
-    cost = ExpenseCostUpdate(
-        base_version=fields.id, version=fields.id, **fields.model_dump(include=set(ExpenseCost.model_fields))
-    )
-    return ExpenseUpdate.model_validate({"date": fields.date, "cost": cost})
+def _schedule_recording(transaction: Transaction, bill: Bill, user: User) -> None:
+    bill.time_zone = user.time_zone
+    bill.next_recording_at = find_recording_time(bill, user.get_local_date(transaction.now))
+
+
+def _log_bill(transaction: Transaction, actor: SpaceMember, kind: ActivityKind, bill: Bill) -> None:
+    details = ActivityDetails(label=bill.name, amount=bill.amount, currency=bill.currency)
+    log_activity(transaction, actor, kind, details)

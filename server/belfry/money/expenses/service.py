@@ -45,10 +45,18 @@ LOGGED_FIELDS = UNUSUAL_CHARGE_FIELDS | BALANCE_FIELDS | {"receipt_image_id"}
 
 
 def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreate) -> Expense:
-    session = transaction.session
-    space, actor = lock_space_as_member(session, user_id, fields.space_id)
-    validate_category_id(session, space.id, fields.category_id)
+    space, actor = lock_space_as_member(transaction.session, user_id, fields.space_id)
+    validate_category_id(transaction.session, space.id, fields.category_id)
     _validate_receipt(transaction, user_id, fields)
+    return insert_expense(transaction, actor, fields, ActivityKind.EXPENSE_CREATED)
+
+
+def insert_expense(
+    transaction: Transaction, actor: SpaceMember, fields: ExpenseCreate, activity_kind: ActivityKind
+) -> Expense:
+    """The caller has locked the space, and has validated the category and the receipt."""
+    session = transaction.session
+    space = session.get_one(Space, fields.space_id)
     expense = Expense(
         id=fields.id,
         space_id=space.id,
@@ -59,7 +67,7 @@ def create_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreat
     )
     check_unusual_charge(transaction, expense)
     session.add(expense)
-    log_activity(transaction, actor, ActivityKind.EXPENSE_CREATED, _describe_expense(expense))
+    log_activity(transaction, actor, activity_kind, _describe_expense(expense))
     check_budget(transaction, expense.category_id, expense.date)
     refresh_debt_reminders(transaction, space.id)
     return expense

@@ -11,6 +11,7 @@ from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.revocation import revoke_usable_invitations
+from belfry.money.bills.models import Bill
 from belfry.money.spaces.access import (
     find_member,
     list_space_readers,
@@ -22,6 +23,8 @@ from belfry.money.spaces.access import (
 from belfry.money.spaces.activity import ActivityDetails, log_activity
 from belfry.money.spaces.models import ActivityKind, Space, SpaceKind, SpaceMember
 from belfry.money.spaces.schemas import SpaceMemberCreate, SpaceMemberUpdate
+from belfry.reminders.models import Reminder
+from belfry.reminders.service import delete_reminder
 from belfry.sync.tracking import track_changes
 
 MAX_ACTIVE_MEMBER_COUNT = 50
@@ -119,6 +122,7 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
     log_activity(transaction, actor, kind, ActivityDetails(member_ids=[member.id]))
     if member.user_id:
         track_space_history(session, space.id, member.user_id)
+        _delete_bill_reminders(transaction, space.id, member.user_id)
         if member is not actor:
             revoke_usable_invitations(session, InvitationTargetKind.SPACE, space.id, member.user_id)
     _delete_spaces_without_accounts(session, [space])
@@ -152,6 +156,15 @@ def anonymize_user_members(transaction: Transaction, user_id: UUID) -> None:
             )
         member.name, member.user_id, member.is_active = FORMER_MEMBER_NAME, None, False
     _delete_spaces_without_accounts(session, spaces)
+
+
+def _delete_bill_reminders(transaction: Transaction, space_id: UUID, user_id: UUID) -> None:
+    bill_ids = select(Bill.id).filter_by(space_id=space_id)
+    query = select(Reminder).where(Reminder.owner_id == user_id, Reminder.source_id.in_(bill_ids))
+    for reminder in transaction.session.scalars(
+        query.order_by(Reminder.id).with_for_update(key_share=True)
+    ).all():
+        delete_reminder(transaction, reminder)
 
 
 def _lock_user_spaces(session: Session, user_id: UUID) -> Sequence[Space]:

@@ -4,8 +4,14 @@ from fastapi import APIRouter
 
 from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
-from belfry.money.spaces import members, service
-from belfry.money.spaces.schemas import SpaceCreate, SpaceMemberCreate, SpaceMemberUpdate, SpaceUpdate
+from belfry.money.spaces import member_merge, members, service
+from belfry.money.spaces.schemas import (
+    SpaceCreate,
+    SpaceMemberCreate,
+    SpaceMemberMerge,
+    SpaceMemberUpdate,
+    SpaceUpdate,
+)
 
 router = APIRouter(tags=["spaces"])
 
@@ -33,3 +39,11 @@ def update_space_member(
 ) -> None:
     """`is_active: false` leaves the space or removes another member."""
     members.update_member(transaction, user.id, member_id, body)
+
+
+@router.post("/space-members/{member_id}/merge", status_code=204)
+def merge_space_member(
+    transaction: RequestTransaction, user: MutatingUser, member_id: UUID, body: SpaceMemberMerge
+) -> None:
+    """Move the records of a member without an account to another member, and delete the first."""
+    member_merge.merge_member(transaction, user.id, member_id, body.target_member_id)

@@ -51,6 +51,10 @@ class SpaceMemberUpdate(PartialSchema):
     is_active: bool
 
 
+class SpaceMemberMerge(RequestSchema):
+    target_member_id: UUID
+
+
 class SpaceMemberRecord(ResponseSchema):
     id: UUID
     space_id: UUID

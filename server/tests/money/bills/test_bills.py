@@ -1,4 +1,6 @@
-from uuid import uuid4
+from uuid import UUID, uuid4, uuid5
+
+import pytest
 
 JANUARY, FEBRUARY = "2027-01-10", "2027-02-10"
 
@@ -76,3 +78,53 @@ def test_reminder_is_sent_only_for_an_unpaid_due_date(account, delivery_driver, 
 
     delivery_driver.expect_messages("2027-01-09T09:00:00Z")
     delivery_driver.expect_messages("2027-02-09T09:00:00Z", ("sms", account.user.phone))
+
+
+@pytest.fixture
+def mark_unpaid(account, bill_id):
+    def post_reversal(due_date):
+        versions = [str(uuid5(UUID(bill_id), due_date))]
+        return account.post(f"/bills/{bill_id}/reversals", {"due_date": due_date, "known_versions": versions})
+
+    return post_reversal
+
+
+def list_amounts(account):
+    return [expense["amount"] for expense in account.list_records("expenses")]
+
+
+def test_mark_unpaid_reopens_the_date_and_deletes_its_expense(account, bill_id, pay_bill, mark_unpaid):
+    pay_bill(JANUARY)
+    pay_bill(FEBRUARY, amount=31000)
+
+    mark_unpaid(FEBRUARY)
+
+    assert (account.get_record("bills", bill_id)["paid_through"], list_amounts(account)) == (JANUARY, [6420])
+
+
+def test_mark_unpaid_is_refused_after_a_later_payment(pay_bill, mark_unpaid):
+    pay_bill(JANUARY)
+    pay_bill(FEBRUARY)
+
+    assert mark_unpaid(JANUARY).json()["code"] == "bill_changed"
+
+
+def test_payment_of_a_date_that_was_set_back_replaces_the_amount(account, bill_id, pay_bill):
+    pay_bill(JANUARY, amount=31000)
+    account.patch(f"/bills/{bill_id}", {"paid_through": None})
+
+    pay_bill(JANUARY, amount=3100)
+
+    assert list_amounts(account) == [3100]
+
+
+def test_second_adjusted_amount_is_refused(pay_bill):
+    pay_bill(JANUARY, amount=31000)
+
+    assert pay_bill(JANUARY, amount=3100).json()["code"] == "bill_already_paid"
+
+
+def test_payment_of_a_date_that_has_moved_is_refused(account, bill_id, pay_bill):
+    account.patch(f"/bills/{bill_id}", {"first_due_date": "2027-01-12"})
+
+    assert pay_bill(JANUARY).json()["code"] == "bill_changed"

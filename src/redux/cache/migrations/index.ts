@@ -6,6 +6,7 @@ import { OCCURRENCE_KEYS_MIGRATION } from './occurrenceKeys';
 import { PLANNER_SCHEDULES_MIGRATION } from './plannerSchedules';
 import { REMINDER_LEADS_MIGRATION } from './reminderLeads';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
+import { SHARED_BILLS_MIGRATION } from './sharedBills';
 import { SPACE_SETTINGS_MIGRATION } from './spaceSettings';
 import { TASK_FIELDS_MIGRATION } from './taskFields';
 
@@ -20,4 +21,5 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   BACKUP_FIELDS_MIGRATION,
   TASK_FIELDS_MIGRATION,
   SPACE_SETTINGS_MIGRATION,
+  SHARED_BILLS_MIGRATION,
 ];

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { RootState } from '@/app/store';
 import { getDayStart, type Interval } from '@/domain/calendar/dateRanges';
 import {
   findNextReminderItem,
@@ -10,6 +11,7 @@ import { findItemPauseEnd, type Pausable } from '@/domain/reminders/pauses';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
   selectReminderHistories,
   type ReminderHistory,
@@ -64,13 +66,17 @@ function toCalendarItem(
 function filterVisibleReminders(
   histories: ReminderHistory[],
   { startAt, endAt }: Interval,
+  idleIds: string[],
 ): ReminderHistory[] {
   const isInInterval = (occurrence: Occurrence) => {
     const dueAt = getDueTime(occurrence);
     return dueAt >= startAt && dueAt < endAt;
   };
   return histories
-    .filter(([{ source_kind }]) => !HIDDEN_SOURCE_KINDS.includes(source_kind))
+    .filter(
+      ([{ id, source_kind }]) =>
+        !HIDDEN_SOURCE_KINDS.includes(source_kind) && !idleIds.includes(id),
+    )
     .filter(
       ([{ next_due_at }, occurrences]) =>
         (next_due_at && Date.parse(next_due_at) < endAt) ||
@@ -130,8 +136,13 @@ function listOneItemPerDay(
 }
 
 const selectVisibleHistories = createSelector(
-  [selectReminderHistories, selectQuery],
-  (histories, query) => histories.deriveItems(filterVisibleReminders, query),
+  [
+    selectReminderHistories,
+    selectQuery,
+    (state: RootState) => selectIdleReminderIds(state),
+  ],
+  (histories, query, idleIds) =>
+    histories.deriveItems(filterVisibleReminders, query, idleIds),
 );
 
 export const selectReminderItems: CalendarSource = createSelector(

@@ -4,15 +4,11 @@ import type { Space } from '@/domain/money/types';
 import { getLocalDate } from '@/domain/time';
 import { buildBillFields, buildBillValues } from '@/forms/billForm';
 import { payBill } from '@/redux/bills/billPayments';
-import {
-  billSelectors,
-  deleteBill,
-  selectBillSpace,
-  updateBill,
-} from '@/redux/bills/bills';
+import { billSelectors, deleteBill, updateBill } from '@/redux/bills/bills';
 import { categorySelectors, updateCategory } from '@/redux/money/categories';
-import { spaceSelectors } from '@/redux/money/spaces';
+import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { makeUndoable } from '@/redux/sync/writeQueue';
+import { describeSharedPayment } from '@/text/bills';
 import { formatDate } from '@/text/dates';
 import { formatMoney } from '@/text/money';
 import { getSpaceRecipients } from '../recipients';
@@ -31,6 +27,7 @@ import {
 } from './changePlan';
 
 function planPayment(
+  state: RootState,
   dueBill: DueBill,
   space: Space,
   card: ChangeCard,
@@ -41,23 +38,25 @@ function planPayment(
     return { reason: 'Open it to check the exchange rate and mark it paid.' };
   }
   const amount = card.amount ?? dueBill.bill.amount;
+  const members = selectSpaceMembers(state, space.id);
   const date = card.date && card.date < today ? card.date : today;
   return {
     after: `Paid ${formatMoney(amount, currency)} on ${formatDate(date)}`,
     notes: [
       space.kind === 'shared'
-        ? `Goes into ${space.name}, paid by you.`
+        ? `Goes into ${space.name}, ${describeSharedPayment(dueBill.bill, amount, members)}`
         : 'Goes into your personal expenses.',
     ],
     buildAction: () =>
       addToast(
-        `${name} paid and added to your expenses`,
+        `${name} paid and added to ${space.kind === 'shared' ? space.name : 'your expenses'}`,
         payBill(dueBill, { space, amount, rate: '1', date }),
       ),
   };
 }
 
 function planDueDateChange(
+  state: RootState,
   dueBill: DueBill,
   space: Space,
   card: ChangeCard,
@@ -65,7 +64,7 @@ function planDueDateChange(
 ): ChangeEffect | Refusal {
   const { bill, dueDate } = dueBill;
   if (card.action === 'complete') {
-    return planPayment(dueBill, space, card, getLocalDate(now));
+    return planPayment(state, dueBill, space, card, getLocalDate(now));
   }
   if (card.date && card.date !== dueDate) {
     return { reason: `Its next unpaid date is ${formatDate(dueDate)}.` };
@@ -81,7 +80,12 @@ function planDueDateChange(
   if (date === dueDate) {
     return ALREADY_MOVED;
   }
-  const values = buildBillValues({}, space, { bill, now, channels: [] });
+  const values = buildBillValues({}, space, {
+    bill,
+    now,
+    members: [],
+    channels: [],
+  });
   const fields = buildBillFields({ ...values, dueDate: date }, bill);
   return {
     after: `Due ${formatDate(date)}`,
@@ -97,7 +101,7 @@ export function planBillChange(
   { now, occurrenceKey }: PlanContext,
 ): PlanResult {
   const bill = billSelectors.selectById(state, card.target_id);
-  const space = selectBillSpace(state, bill?.space_id);
+  const space = spaceSelectors.selectById(state, bill?.space_id);
   if (!bill || !space) {
     return DELETED;
   }
@@ -123,7 +127,7 @@ export function planBillChange(
   ) {
     return { reason: 'It’s already paid or skipped.' };
   }
-  const effect = planDueDateChange({ bill, dueDate }, space, card, now);
+  const effect = planDueDateChange(state, { bill, dueDate }, space, card, now);
   return isRefusal(effect) ? effect : { ...subject, ...effect };
 }
 

@@ -1,20 +1,14 @@
-import { Button, CURRENCY_OPTIONS } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
-import { LastRateButton } from '@/components/money/LastRateButton';
-import { RateField } from '@/components/money/RateField';
-import { convertAmount } from '@/domain/money/conversion';
+import { ConversionFields } from '@/components/money/ConversionFields';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import type { EditorForm } from '@/hooks/useEditorForm';
 import { useExchangeRates } from '@/hooks/useExchangeRates';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { formatDecimalInput } from '@/text/amountInput';
-import { formatMoney } from '@/text/money';
-import { joinDetails } from '@/text/phrases';
 import {
   findDailyRate,
   parseTotal,
-  resolveRate,
   type ExpenseValues,
 } from '@/forms/expenseForm';
+import { formatMoney } from '@/text/money';
 import { OptionChip } from './OptionChip';
 
 interface AmountFieldsProps {
@@ -29,32 +23,13 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
   const { errors } = form.formState;
   const isForeign = currency !== baseCurrency;
   const rates = useExchangeRates(values.date, isForeign);
-  const dailyRate = findDailyRate(values, rates);
-  const rate = resolveRate(values, rates);
+  const currencyOptions = useCurrencyOptions();
 
   function chooseCurrency(chosenCurrency: string): void {
     if (chosenCurrency !== currency) {
       setField('currency', chosenCurrency);
       setField('rate', null);
     }
-  }
-
-  function describeRate(): string | undefined {
-    if (!rate) {
-      return dailyRate
-        ? undefined
-        : `${getErrorCodeMessage('rate_required')} Only about 30 major currencies have daily rates.`;
-    }
-    const baseAmount = convertAmount(
-      parseTotal(values).amount,
-      currency,
-      rate,
-      baseCurrency,
-    );
-    return joinDetails(
-      `Counts as ${formatMoney(baseAmount, baseCurrency)}`,
-      rate === dailyRate && 'daily rate',
-    );
   }
 
   return (
@@ -70,7 +45,7 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
         trailing={
           <OptionChip
             title="Currency"
-            options={CURRENCY_OPTIONS}
+            options={currencyOptions}
             value={currency}
             onChange={chooseCurrency}
           />
@@ -78,27 +53,12 @@ export function AmountFields({ editor, autoFocus }: AmountFieldsProps) {
         {...bindField('amount')}
       />
       {isForeign && (
-        <RateField
-          currency={currency}
+        <ConversionFields
+          {...parseTotal(values)}
           targetCurrency={baseCurrency}
-          value={values.rate ?? formatDecimalInput(dailyRate ?? '')}
-          hint={describeRate()}
+          dailyRate={findDailyRate(values, rates)}
           error={errors.rate?.message}
-          onChangeText={text => setField('rate', text)}
-        />
-      )}
-      {!dailyRate && !rate && (
-        <LastRateButton
-          currency={currency}
-          targetCurrency={baseCurrency}
-          onSelect={text => setField('rate', text)}
-        />
-      )}
-      {dailyRate && rate !== dailyRate && (
-        <Button
-          variant="text"
-          label={`Use the daily rate of ${formatDecimalInput(dailyRate)}`}
-          onPress={() => setField('rate', null)}
+          {...bindField('rate')}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { RADII, TOUCH_TARGET } from '@/theme';
 export const CHART_RADIUS = 68;
 export const HOLE_RADIUS = 50;
 export const MIN_LEGEND_WIDTH = 150;
+export const DIGIT_WIDTH = 10;
 
 export const styles = StyleSheet.create({
   chart: { paddingVertical: 8 },

@@ -14,6 +14,7 @@ import { ACCENT_NAMES } from '@/theme/colors';
 import type { DashboardView } from '../dashboardView';
 import {
   CHART_RADIUS,
+  DIGIT_WIDTH,
   HOLE_RADIUS,
   MIN_LEGEND_WIDTH,
   styles,
@@ -21,6 +22,7 @@ import {
 
 const COLLAPSED_ROW_COUNT = 4;
 const MAX_LARGE_TOTAL_LENGTH = 7;
+const MAX_MEDIUM_TOTAL_LENGTH = 10;
 
 interface Slice extends CategoryTotal {
   tone: ToneName;
@@ -41,6 +43,18 @@ function assignTones(totals: CategoryTotal[]): Slice[] {
   });
 }
 
+function getTotalVariant(length: number) {
+  if (length > MAX_MEDIUM_TOTAL_LENGTH) {
+    return 'chip';
+  }
+  return length > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section';
+}
+
+/** Lets a long total break between its currency and its digits. */
+function allowLineBreak(amountText: string): string {
+  return amountText.replace(/(\D)\u00a0|\u00a0(?=\D)/, '$1 ');
+}
+
 export function CategoryChart({
   view: { space, month, formatTotal },
 }: {
@@ -53,6 +67,10 @@ export function CategoryChart({
     useAppSelector(state => selectCategoryTotals(state, space.id, month)),
   );
   const totalText = formatTotal(sumAmounts(slices.map(slice => slice.amount)));
+  // Long amounts move the legend below the chart, where the names still fit.
+  const legendWidth =
+    MIN_LEGEND_WIDTH +
+    Math.max(totalText.length - MAX_LARGE_TOTAL_LENGTH, 0) * DIGIT_WIDTH;
   const chartData = slices
     .filter(slice => slice.amount > 0)
     .map(slice => ({ value: slice.amount, color: tones[slice.tone].base }));
@@ -76,7 +94,7 @@ export function CategoryChart({
         <Text
           variant="caption"
           color="muted"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.name}
         >
           {name}
@@ -110,24 +128,19 @@ export function CategoryChart({
           </View>
           <Column gap={0} align="center" justify="center" style={styles.hole}>
             <Text
-              variant={
-                totalText.length * textScale > MAX_LARGE_TOTAL_LENGTH
-                  ? 'button'
-                  : 'section'
-              }
-              numberOfLines={1}
+              variant={getTotalVariant(totalText.length * textScale)}
+              align="center"
+              numberOfLines={2}
               adjustsFontSizeToFit
             >
-              {totalText}
+              {allowLineBreak(totalText)}
             </Text>
             <Text variant="caption" color="muted">
               spent
             </Text>
           </Column>
         </View>
-        <View
-          style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * textScale }]}
-        >
+        <View style={[styles.legend, { flexBasis: legendWidth * textScale }]}>
           {slices
             .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
             .map(renderLegendRow)}

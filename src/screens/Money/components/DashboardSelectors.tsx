@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { ChipRow, CURRENCY_OPTIONS } from '@/components';
+import { ChipRow } from '@/components';
 import { buildSpaceOption } from '@/components/money/SpaceRow';
 import { listConvertibleCurrencies } from '@/domain/money/conversion';
 import { getMonth } from '@/domain/money/months';
 import type { Space } from '@/domain/money/types';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectScopes } from '@/redux/money/scopes';
@@ -43,10 +44,11 @@ export function DashboardSelectors({
   ]
     .sort()
     .reverse();
+  const allOptions = useCurrencyOptions();
   const currencyOptions = useMemo(() => {
     const currencies = listConvertibleCurrencies(rates, space.currency, today);
-    return CURRENCY_OPTIONS.filter(option => currencies.has(option.value));
-  }, [rates, space.currency, today]);
+    return allOptions.filter(option => currencies.has(option.value));
+  }, [allOptions, rates, space.currency, today]);
 
   return (
     <ChipRow>

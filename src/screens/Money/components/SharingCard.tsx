@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Split from 'lucide-react-native/icons/split';
 import Users from 'lucide-react-native/icons/users';
-import { useRef } from 'react';
 import {
-  Avatar,
   Banner,
   Icon,
   IconTile,
@@ -12,32 +10,19 @@ import {
   OptionRow,
   RowCard,
 } from '@/components';
-import type { Space } from '@/domain/money/types';
-import { moveSplitValues } from '@/forms/movedSplit';
+import { buildMemberOptions } from '@/components/money/memberOptions';
+import { SpaceRow } from '@/components/money/SpaceRow';
 import type { EditorForm } from '@/hooks/useEditorForm';
-import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import {
-  categorySelectors,
-  selectSpaceCategories,
-} from '@/redux/money/categories';
-import {
-  selectSortedSpaces,
-  selectSpaceMembers,
-  spaceSelectors,
-} from '@/redux/money/spaces';
-import { getMemberName } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
-import { joinDetails } from '@/text/phrases';
+import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
+import { describeOwedAmounts } from '@/text/expenses';
 import { parseTotal, type ExpenseValues } from '@/forms/expenseForm';
 import {
-  buildSplitValues,
   findSplitProblem,
   previewOwedAmounts,
   SPLIT_MODE_LABELS,
   type SplitSide,
-  type SplitValues,
 } from '@/forms/splitForm';
 
 const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
@@ -45,81 +30,27 @@ const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
 interface SharingCardProps {
   editorKey: string;
   editor: EditorForm<ExpenseValues>;
-  /** Whether the payer and the split follow the expense to another shared space. */
-  keepsSplit: boolean;
+  onChooseSpace(spaceId: string): void;
 }
 
 /** The expense's space and, in a shared one, who paid and who owes. */
 export function SharingCard({
   editorKey,
-  editor: { form, values, initialValues, setField },
-  keepsSplit,
+  editor: { form, values, setField },
+  onChooseSpace,
 }: SharingCardProps) {
   const navigation = useNavigation();
-  const { store } = useServices();
   const user = useUser();
   const { spaceId, split } = values;
-  // The split in the original space, so that choosing several spaces in turn loses nobody.
-  const sourceSplitRef = useRef(split);
   const spaces = useAppSelector(selectSortedSpaces);
-  const members = useAppSelector(state =>
-    selectSpaceMembers(state, spaceId),
-  ).filter(member => split.entries.some(entry => entry.memberId === member.id));
+  const members = useAppSelector(state => selectSpaceMembers(state, spaceId));
   const isShared =
     spaces.find(space => space.id === spaceId)?.kind === 'shared';
   const total = parseTotal(values);
   const payerTitle = values.isRefund ? 'Refunded to' : 'Paid by';
-  const payerOptions = members.map(member => ({
-    value: member.id,
-    title: getMemberName(member, user.id),
-    leading: <Avatar name={member.name} size={36} />,
-  }));
-
-  function buildMovedSplit(target: Space): SplitValues {
-    const state = store.getState();
-    const sourceId = initialValues.spaceId;
-    const targetMembers = selectSpaceMembers(state, target.id);
-    const isBetweenSharedSpaces =
-      target.kind === 'shared' &&
-      spaceSelectors.selectById(state, sourceId)?.kind === 'shared';
-    if (target.id === sourceId) {
-      return sourceSplitRef.current;
-    }
-    return keepsSplit && isBetweenSharedSpaces
-      ? moveSplitValues(
-          sourceSplitRef.current,
-          values.currency,
-          selectSpaceMembers(state, sourceId),
-          targetMembers,
-        )
-      : buildSplitValues(targetMembers, values.currency);
-  }
-
-  function chooseSpace(chosenId: string): void {
-    const space = spaces.find(({ id }) => id === chosenId);
-    if (!space || space.id === spaceId) {
-      return;
-    }
-    const state = store.getState();
-    const categoryName = categorySelectors.selectById(
-      state,
-      values.categoryId,
-    )?.name;
-    const category = selectSpaceCategories(state, space.id).find(
-      ({ name }) => name === categoryName,
-    );
-    if (spaceId === initialValues.spaceId) {
-      sourceSplitRef.current = split;
-    }
-    setField('spaceId', space.id);
-    setField('categoryId', category?.id ?? null);
-    setField('split', buildMovedSplit(space));
-    if (space.currency !== values.baseCurrency) {
-      setField('baseCurrency', space.currency);
-      setField('currency', values.amount ? values.currency : space.currency);
-      setField('rate', null);
-    }
-  }
+  const payerOptions = buildMemberOptions(members, user.id, member =>
+    split.entries.some(entry => entry.memberId === member.id),
+  );
 
   async function openSplitEditor(side: SplitSide): Promise<void> {
     if (await form.trigger('amount')) {
@@ -131,18 +62,6 @@ export function SharingCard({
         ...total,
       });
     }
-  }
-
-  function describeShares(): string {
-    const owedAmounts = previewOwedAmounts(split, total);
-    const parts = members.map(member => {
-      const amount = owedAmounts.get(member.id);
-      return (
-        amount !== undefined &&
-        `${getMemberName(member, user.id)}\u00a0${formatMoney(amount, total.currency)}`
-      );
-    });
-    return joinDetails(...parts);
   }
 
   function renderProblem(side: SplitSide) {
@@ -165,16 +84,7 @@ export function SharingCard({
   return (
     <>
       <RowCard>
-        <OptionRow
-          title="Space"
-          leading={<Icon icon={Users} />}
-          options={spaces.map(space => ({
-            value: space.id,
-            title: space.name,
-          }))}
-          value={spaceId}
-          onChange={chooseSpace}
-        />
+        <SpaceRow value={spaceId} onChange={onChooseSpace} />
         {isShared && (
           <OptionRow
             title={payerTitle}
@@ -198,7 +108,16 @@ export function SharingCard({
         {isShared && (
           <ListRow
             title="Split"
-            subtitle={total.amount ? describeShares() : undefined}
+            subtitle={
+              total.amount
+                ? describeOwedAmounts(
+                    previewOwedAmounts(split, total),
+                    total.currency,
+                    members,
+                    user.id,
+                  )
+                : undefined
+            }
             value={SPLIT_MODE_LABELS[split.mode]}
             leading={<Icon icon={Split} />}
             onPress={() => openSplitEditor('shares')}

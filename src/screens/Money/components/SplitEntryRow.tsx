@@ -9,7 +9,7 @@ import {
 } from '@/components';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import { memberSelectors } from '@/redux/money/spaces';
+import { memberSelectors, selectSpaceMembers } from '@/redux/money/spaces';
 import { getMemberName } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { useTheme } from '@/theme';
@@ -39,6 +39,9 @@ export function SplitEntryRow({
   const member = useAppSelector(state =>
     memberSelectors.selectById(state, entry.memberId),
   );
+  const members = useAppSelector(state =>
+    selectSpaceMembers(state, member?.space_id ?? ''),
+  );
   if (!member) {
     return null;
   }
@@ -47,7 +50,7 @@ export function SplitEntryRow({
       ? 'Not included'
       : formatMoney(owedAmount, currency);
   const row = {
-    title: getMemberName(member, user.id),
+    title: getMemberName(member, user.id, members),
     subtitle: field === 'paid' ? undefined : owedText,
     leading: <Avatar name={member.name} size={40} />,
   };

@@ -20,6 +20,7 @@ import { isManagedReminder } from '@/domain/reminders/sources';
 import { usePlannedChannels } from '@/hooks/usePlannedChannels';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import { deleteReminder } from '@/redux/reminders/reminders';
 import { formatTime } from '@/text/dates';
 import { describeOutcome } from '@/text/deliveries';
@@ -38,18 +39,23 @@ export const ReminderRow = memo(function ReminderRow({
   const pauseEnd = useAppSelector(state =>
     findItemPauseEnd(item, selectContactsById(state)),
   );
-  const isPaused = pauseEnd !== null;
+  const isIdle = useAppSelector(
+    state => !occurrence && selectIdleReminderIds(state).includes(reminder.id),
+  );
+  const isPaused = isIdle || pauseEnd !== null;
   const hasEnded = occurrence !== undefined && !isOpen(occurrence);
   const time = formatTime(item.dueAt);
-  const schedule = isPaused
-    ? describePauseEnd(pauseEnd, now, reminder.time_zone)
-    : describeItemRepeat(item);
+  const schedule =
+    pauseEnd !== null
+      ? describePauseEnd(pauseEnd, now, reminder.time_zone)
+      : describeItemRepeat(item);
   const details = hasEnded
     ? joinDetails(recipients, describeOutcome(occurrence))
     : joinDetails(
         schedule,
         recipients,
-        reminder.source_kind === 'debt' && 'if they still owe you',
+        reminder.source_kind === 'debt' &&
+          (isIdle ? 'nothing is owed now' : 'if they still owe you'),
       );
 
   const row = (

@@ -111,6 +111,7 @@ function DebtRow({ debt, space, onPress }: DebtRowProps) {
     <Row gap={8}>
       <Column flex={1}>
         <ListRow
+          showsFullTitle
           title={describeDebt(debt.debtorId, debt.creditorId, names)}
           value={formatMoney(debt.amount, space.currency)}
           valueColor="text"

@@ -1,12 +1,15 @@
+import Merge from 'lucide-react-native/icons/merge';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button, ConfirmDialog } from '@/components';
 import type { SpaceMember } from '@/domain/money/types';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch } from '@/hooks/useStore';
 import { updateMember } from '@/redux/money/spaces';
 import { MemberNameSheet } from './MemberNameSheet';
+import { MergeSheet } from './MergeSheet';
 
-/** A member with an account can only be removed. One without can also be renamed and added back. */
+/** A member with an account can only be removed. One without can also be renamed, merged and added back. */
 export function MemberMenu({
   member,
   onClose,
@@ -15,6 +18,7 @@ export function MemberMenu({
   onClose(): void;
 }) {
   const dispatch = useAppDispatch();
+  const mergeSheet = useDisclosure();
 
   function toggleMembership(): void {
     onClose();
@@ -32,12 +36,22 @@ export function MemberMenu({
       />
     );
   }
+  if (mergeSheet.isOpen) {
+    return <MergeSheet member={member} onClose={onClose} />;
+  }
   return (
     <MemberNameSheet
       spaceId={member.space_id}
       member={member}
       onClose={onClose}
     >
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Merge}
+        label="Merge with someone"
+        onPress={mergeSheet.open}
+      />
       <Button
         isCompact
         variant={member.is_active ? 'danger' : 'secondary'}

@@ -5,6 +5,7 @@ import { useUser } from '@/hooks/useUser';
 import { selectBalances } from '@/redux/money/spending';
 import { formatMoney } from '@/text/money';
 import { getBalanceColor } from '../balanceColor';
+import { useMembers } from '../useMembers';
 
 interface MemberRowProps {
   member: SpaceMember;
@@ -28,6 +29,7 @@ function describeMemberBalance(balance: number, currency: string): string {
 
 export function MemberRow({ member, space, onOpenMenu }: MemberRowProps) {
   const isUser = member.user_id === useUser().id;
+  const { names } = useMembers(space.id);
   const balance = useAppSelector(
     state => selectBalances(state, space.id).get(member.id) ?? 0,
   );
@@ -37,7 +39,7 @@ export function MemberRow({ member, space, onOpenMenu }: MemberRowProps) {
     <RowCard>
       <SyncedRow
         recordId={member.id}
-        title={member.name}
+        title={isUser ? member.name : names.getSubject(member.id)}
         subtitle={isUser ? 'You' : describeMembership(member)}
         value={describeMemberBalance(balance, space.currency)}
         valueColor={getBalanceColor(balance)}

@@ -25,6 +25,7 @@ export const SettlementRow = memo(function SettlementRow({
       <SyncedRow
         recordId={settlement.id}
         title={`${names.getSubject(settlement.from_member_id)} paid ${names.getObject(settlement.to_member_id)}`}
+        showsFullTitle
         subtitle="Repayment"
         value={formatMoney(settlement.amount, space.currency)}
         valueColor="green"

@@ -4,10 +4,13 @@ import Import from 'lucide-react-native/icons/import';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
+import Split from 'lucide-react-native/icons/split';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { ActionSheet, ConfirmDialog, IconButton } from '@/components';
 import { InviteSheet } from '@/components/invitations/InviteSheet';
+import { createId } from '@/domain/ids';
 import type { Space } from '@/domain/money/types';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -54,6 +57,20 @@ export function SpaceActions({ space }: { space: Space }) {
               title: 'Rename',
               icon: Pencil,
               run: () => navigation.navigate('SpaceEditor', params),
+            },
+            {
+              title: 'Default split',
+              icon: Split,
+              run: () => navigation.navigate('DefaultSplit', params),
+            },
+            {
+              title: 'Add a bill',
+              icon: Receipt,
+              run: () =>
+                navigation.navigate('BillEditor', {
+                  billId: createId(),
+                  draft: { space_id: space.id },
+                }),
             },
             {
               title: 'Categories and budgets',

@@ -11,11 +11,8 @@ import {
 import { findValidationError } from '@/forms/findValidationError';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
-import {
-  billSelectors,
-  createBill,
-  selectBillSpace,
-} from '@/redux/bills/bills';
+import { billSelectors, createBill } from '@/redux/bills/bills';
+import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { describeDueDate } from '@/text/bills';
 import { describeLead } from '@/text/leads';
@@ -31,12 +28,20 @@ export function BillProposal({ card, now }: ProposalProps<'bill'>) {
   const channels = useUser().default_channels;
   const bill = useAppSelector(state => billSelectors.selectById(state, billId));
   const space = useAppSelector(state =>
-    selectBillSpace(state, (bill ?? draft).space_id),
+    spaceSelectors.selectById(state, (bill ?? draft).space_id),
+  );
+  const members = useAppSelector(state =>
+    selectSpaceMembers(state, space?.id ?? ''),
   );
   if (!space) {
     return <Banner title="This bill’s space isn’t on this phone" />;
   }
-  const values = buildBillValues(draft, space, { bill, now, channels });
+  const values = buildBillValues(draft, space, {
+    bill,
+    now,
+    members,
+    channels,
+  });
   const fields = { ...buildBillFields(values, bill), id: billId };
 
   return (

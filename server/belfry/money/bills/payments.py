@@ -1,0 +1,93 @@
+"""A due date has at most one expense, because every device and job derives the same id for it."""
+
+from datetime import date
+from uuid import UUID, uuid5
+
+from belfry.core.errors import ApiError, ConflictError
+from belfry.core.runtime import Transaction
+from belfry.money.bills.due_dates import find_next_due_date, find_previous_due_date, is_due_date
+from belfry.money.bills.models import Bill
+from belfry.money.bills.schemas import BillPayment, BillReversal
+from belfry.money.bills.service import lock_bill, reschedule_bill_reminders
+from belfry.money.expenses.models import Expense
+from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
+from belfry.money.expenses.service import create_expense, delete_expense, update_expense
+
+
+def get_expense_id(bill: Bill, due_date: date) -> UUID:
+    return uuid5(bill.id, due_date.isoformat())
+
+
+def pay_bill(transaction: Transaction, user_id: UUID, bill_id: UUID, payment: BillPayment) -> None:
+    bill, _actor = lock_bill(transaction.session, user_id, bill_id)
+    if payment.expense:
+        _record_expense(transaction, user_id, bill, payment.due_date, payment.expense)
+    if is_due_date(bill, payment.due_date):
+        mark_date_paid(transaction, bill, payment.due_date)
+
+
+def mark_date_paid(transaction: Transaction, bill: Bill, due_date: date) -> None:
+    bill.paid_through = max(due_date, bill.paid_through or due_date)
+    reschedule_bill_reminders(transaction, bill)
+
+
+def reverse_payment(transaction: Transaction, user_id: UUID, bill_id: UUID, reversal: BillReversal) -> None:
+    """Make the latest paid or skipped date due again, and delete its expense."""
+    bill, _actor = lock_bill(transaction.session, user_id, bill_id)
+    due_date = reversal.due_date
+    if bill.paid_through is None or due_date > bill.paid_through:
+        return
+    if due_date < bill.paid_through or not is_due_date(bill, due_date):
+        raise ConflictError(
+            "bill_changed", f"due_date={due_date} is not the latest paid due date", "due_date"
+        )
+    if expense := transaction.session.get(Expense, get_expense_id(bill, due_date)):
+        delete_expense(transaction, user_id, expense.id, reversal)
+    bill.paid_through = find_previous_due_date(bill, due_date)
+    reschedule_bill_reminders(transaction, bill)
+
+
+def _record_expense(
+    transaction: Transaction, user_id: UUID, bill: Bill, due_date: date, fields: ExpenseCreate
+) -> None:
+    expense_id = get_expense_id(bill, due_date)
+    if fields.id != expense_id:
+        raise ApiError("invalid_expense_id", f"expense.id={fields.id} is not {expense_id}", "expense")
+    expense = transaction.session.get(Expense, expense_id)
+    if expense is None:
+        if not is_due_date(bill, due_date):
+            # The date that replaced it is still unpaid, and would get a second expense.
+            raise ConflictError("bill_changed", f"due_date={due_date} is not a due date", "due_date")
+        create_expense(transaction, user_id, fields)
+    elif _is_correction(bill, due_date, expense, fields):
+        update_expense(transaction, user_id, expense_id, _build_correction(expense, fields))
+    elif not _has_same_payers(expense, fields) or fields.amount not in (expense.amount, bill.amount):
+        detail = f"due_date={due_date} is recorded with another payer or amount"
+        raise ConflictError("bill_already_paid", detail, "expense")
+
+
+def _is_correction(bill: Bill, due_date: date, expense: Expense, fields: ExpenseCreate) -> bool:
+    if expense.space_id != fields.space_id:
+        return False
+    if due_date == find_next_due_date(bill):
+        # The bill was set back to this date.
+        return True
+    # A confirmation recorded the bill's amount before this payment, entered offline, arrived.
+    has_default_amount = expense.version == expense.id and expense.amount == bill.amount
+    is_adjusted = (fields.amount, fields.rate) != (expense.amount, expense.rate)
+    return has_default_amount and is_adjusted and _has_same_payers(expense, fields)
+
+
+def _has_same_payers(expense: Expense, fields: ExpenseCreate) -> bool:
+    payer_ids = {UUID(payment["member_id"]) for payment in expense.payments}
+    return payer_ids == {payment.member_id for payment in fields.payments}
+
+
+def _build_correction(expense: Expense, fields: ExpenseCreate) -> ExpenseUpdate:
+    # The device predicted a new expense, so its later edits are based on the id as the version.
+    cost = ExpenseCostUpdate(
+        base_version=expense.version,
+        version=fields.id,
+        **fields.model_dump(include=set(ExpenseCost.model_fields)),
+    )
+    return ExpenseUpdate.model_validate({"date": fields.date, "cost": cost})
