@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createInvitation } from '../support/invitations';
-import { createFlat } from '../support/spaces';
+import { createFlat, loadSpace } from '../support/spaces';
 
 test('accessibility: shared space', async ({ app, server, inspectScreen }) => {
   await app.signIn(
@@ -96,4 +96,35 @@ test('accessibility: invitation', async ({
   await app.pressButton('Continue');
   await app.chooseOption('I’m Jonas');
   await inspectScreen('invitation');
+});
+
+test('accessibility: long names and large amounts', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  const { id } = await createFlat(account, 'Bali', 'IDR');
+  const name = 'Bartholomew Featherstonehaugh-Cholmondeley';
+  await account.createRecord('/space-members', { space_id: id, name });
+  await (
+    await loadSpace(account, 'Bali')
+  ).createExpense('Show', 12345678900, 'Entertainment');
+  const isClipped = (text: string) =>
+    app
+      .getText(text)
+      .evaluate(
+        element =>
+          element.scrollHeight > element.clientHeight ||
+          element.scrollWidth > element.clientWidth,
+      );
+  await app.signIn(account, `/spaces/${id}`);
+  expect(await isClipped(`${name} owes you`)).toBe(false);
+
+  await app.pressButton('Back');
+  await app.selectTab('Money');
+  await app.pressButton('Space');
+  await app.chooseOption('Bali');
+  expect(await isClipped('Entertainment')).toBe(false);
+  await inspectScreen('money-large-amounts');
 });

@@ -40,6 +40,11 @@ export function formatRoundedMoney(amount: number, currency: string): string {
   return formatCurrency(amount, currency, 0);
 }
 
+/** Lets a long amount break between its currency and its digits, instead of within the digits. */
+export function allowLineBreak(amountText: string): string {
+  return amountText.replace(/(\D)\u00a0|\u00a0(?=\D)/, '$1 ');
+}
+
 export function getDecimalSeparator(): DecimalSeparator {
   return formatMoney(150, 'EUR').includes(',') ? ',' : '.';
 }

@@ -21,6 +21,7 @@ import {
   ScrollArea,
   Text,
 } from '@/components';
+import { LargeAmount } from '@/components/money/LargeAmount';
 import { MissingRateBanner } from '@/components/money/MissingRateBanner';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import { buildSpaceOption } from '@/components/money/SpaceRow';
@@ -45,7 +46,6 @@ import {
 import type { Schemas } from '@/services/api/types';
 import { formatDateWithYear } from '@/text/dates';
 import { describeMonth, formatMonthName } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
 import { formatCount } from '@/text/phrases';
 import { PeriodFields } from './components/PeriodFields';
 
@@ -147,9 +147,10 @@ function ExportForm({
         )}
         <Card>
           <Column gap={0} align="center">
-            <Text variant="display" isTabular>
-              {formatMoney(sumExpenses(expenses), space.currency)}
-            </Text>
+            <LargeAmount
+              amount={sumExpenses(expenses)}
+              currency={space.currency}
+            />
             <Text color="muted" align="center">
               {expenses.length > 0
                 ? formatCount(expenses.length, 'expense')

@@ -57,10 +57,10 @@ export function CategorySpendingScreen({
     ),
   );
   const monthText = describeMonth(month, today, startDay);
-  const openEditor = useAddExpense(spaceId, location => {
+  const openEditor = useAddExpense(spaceId, month, changes => {
     // Another space does not have this category.
-    if (location.spaceId === spaceId) {
-      navigation.setParams(location);
+    if (!changes.spaceId) {
+      navigation.setParams(changes);
     }
   });
   const addExpense = () =>

@@ -24,7 +24,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectScopes, selectScopeSpace } from '@/redux/money/scopes';
 import { selectMonthExpenses, selectMonthTotal } from '@/redux/money/spending';
 import { describeMonth } from '@/text/expenses';
-import { formatMoney, formatRoundedMoney } from '@/text/money';
+import { allowLineBreak, formatMoney, formatRoundedMoney } from '@/text/money';
 import { BudgetSection } from './components/BudgetSection';
 import { CategoryChart } from './components/CategoryChart';
 import {
@@ -90,7 +90,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
     formatTotal: amount => formatRoundedMoney(convertTotal(amount), currency),
   };
   const monthText = describeMonth(month, today, space.month_start_day);
-  const openEditor = useAddExpense(space.id, onSelect);
+  const openEditor = useAddExpense(space.id, month, onSelect);
   const addExpense = () => openEditor({ space_id: recordSpace.id });
 
   return (
@@ -100,7 +100,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         header={
           <TintedHeader
             title="Money"
-            subtitle={`${formatMoney(convertTotal(total), currency)} ${monthText}`}
+            subtitle={`${allowLineBreak(formatMoney(convertTotal(total), currency))} ${monthText}`}
             actions={
               <>
                 <IconButton

@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { object } from 'yup';
 import { Column, EditorScreen, SegmentedControl, Text } from '@/components';
+import { LargeAmount } from '@/components/money/LargeAmount';
 import {
   findSplitProblem,
   SPLIT_MODE_LABELS,
@@ -8,7 +9,6 @@ import {
 } from '@/forms/splitForm';
 import { useEditorForm } from '@/hooks/useEditorForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatMoney } from '@/text/money';
 import { ProblemNotice } from './components/ProblemNotice';
 import { SplitEntryList } from './components/SplitEntryList';
 import { styles } from './SplitEditorScreen.styles';
@@ -42,9 +42,7 @@ export function SplitEditorScreen({
         <Text variant="caption" color="muted" align="center" numberOfLines={2}>
           {caption || 'Total'}
         </Text>
-        <Text variant="display" align="center" isTabular>
-          {formatMoney(amount, currency)}
-        </Text>
+        <LargeAmount {...total} />
       </Column>
       {side === 'shares' && (
         <SegmentedControl labels={SPLIT_MODE_LABELS} {...bindField('mode')} />

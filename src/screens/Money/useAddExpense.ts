@@ -11,10 +11,11 @@ import { selectMonthExpenses } from '@/redux/money/spending';
 
 type Draft = Partial<Pick<Expense, 'space_id' | 'category_id'>>;
 
-/** Returns a function that opens the editor. After Save, `onSaved` receives a scope and month that list the expense. */
+/** Returns a function that opens the editor. If the saved expense is not in view, `changeView` receives where it is. */
 export function useAddExpense(
   scopeId: string,
-  onSaved: (location: { spaceId: string; month: string }) => void,
+  month: string,
+  changeView: (changes: { spaceId?: string; month?: string }) => void,
 ): (draft: Draft) => void {
   const navigation = useNavigation();
   const { store } = useServices();
@@ -32,9 +33,15 @@ export function useAddExpense(
       scopeId,
       getScopeMonth(scopeId),
     ).some(({ id }) => id === expense.id);
-    const spaceId = isInScope ? scopeId : expense.space_id;
     setExpenseId(createId());
-    onSaved({ spaceId, month: getScopeMonth(spaceId) });
+    if (!isInScope) {
+      changeView({
+        spaceId: expense.space_id,
+        month: getScopeMonth(expense.space_id),
+      });
+    } else if (getScopeMonth(scopeId) !== month) {
+      changeView({ month: getScopeMonth(scopeId) });
+    }
   });
   useEffect(() => {
     if (savedExpense) {

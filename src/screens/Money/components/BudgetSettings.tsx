@@ -31,7 +31,7 @@ export function BudgetSettings({ space }: { space: Space }) {
       {space.kind === 'personal' && hasSharedSpace && (
         <SwitchRow
           title="Count my shares"
-          subtitle="Your part of a shared expense goes to the category with the same name or icon"
+          subtitle="Your part of shared expenses uses these budgets too"
           leading={<Icon icon={Users} />}
           value={space.budgets_include_shares}
           onChange={isOn =>

@@ -17,5 +17,7 @@ export const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
   },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
+  wrappedRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   name: { flex: 1 },
+  fullName: { flexGrow: 1, flexShrink: 1 },
 });

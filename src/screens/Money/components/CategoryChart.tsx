@@ -5,10 +5,12 @@ import { PieChart } from 'react-native-gifted-charts';
 import { Button, Column, Row, Text, Touchable } from '@/components';
 import { CATEGORY_APPEARANCES } from '@/components/money/CategoryTile';
 import { sumAmounts } from '@/domain/money/amounts';
+import type { CountedExpense } from '@/domain/money/ownShares';
 import type { CategoryTotal } from '@/domain/money/totals';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCategoryTotals } from '@/redux/money/spending';
 import { NO_CATEGORY_NAME } from '@/text/expenses';
+import { allowLineBreak } from '@/text/money';
 import { useTheme, type ToneName } from '@/theme';
 import { ACCENT_NAMES } from '@/theme/colors';
 import type { DashboardView } from '../dashboardView';
@@ -43,16 +45,20 @@ function assignTones(totals: CategoryTotal[]): Slice[] {
   });
 }
 
+/** A category with only unconverted shares would read as zero. */
+function hasCountedExpense({
+  expenses,
+}: {
+  expenses: CountedExpense[];
+}): boolean {
+  return expenses.some(expense => !expense.unconvertedShare);
+}
+
 function getTotalVariant(length: number) {
   if (length > MAX_MEDIUM_TOTAL_LENGTH) {
     return 'chip';
   }
   return length > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section';
-}
-
-/** Lets a long total break between its currency and its digits. */
-function allowLineBreak(amountText: string): string {
-  return amountText.replace(/(\D)\u00a0|\u00a0(?=\D)/, '$1 ');
 }
 
 export function CategoryChart({
@@ -64,9 +70,12 @@ export function CategoryChart({
   const { colors, tones, textScale } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const slices = assignTones(
-    useAppSelector(state => selectCategoryTotals(state, space.id, month)),
+    useAppSelector(state =>
+      selectCategoryTotals(state, space.id, month),
+    ).filter(hasCountedExpense),
   );
   const totalText = formatTotal(sumAmounts(slices.map(slice => slice.amount)));
+  const hasLongAmounts = totalText.length > MAX_MEDIUM_TOTAL_LENGTH;
   // Long amounts move the legend below the chart, where the names still fit.
   const legendWidth =
     MIN_LEGEND_WIDTH +
@@ -81,7 +90,7 @@ export function CategoryChart({
       <Touchable
         key={category?.id ?? name}
         label={`${name}, ${formatTotal(amount)} spent`}
-        style={styles.legendRow}
+        style={[styles.legendRow, hasLongAmounts && styles.wrappedRow]}
         onPress={() =>
           navigation.navigate('CategorySpending', {
             spaceId: space.id,
@@ -95,7 +104,7 @@ export function CategoryChart({
           variant="caption"
           color="muted"
           numberOfLines={2}
-          style={styles.name}
+          style={hasLongAmounts ? styles.fullName : styles.name}
         >
           {name}
         </Text>

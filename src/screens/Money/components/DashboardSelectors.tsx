@@ -50,13 +50,24 @@ export function DashboardSelectors({
     return allOptions.filter(option => currencies.has(option.value));
   }, [allOptions, rates, space.currency, today]);
 
+  function chooseSpace(spaceId: string): void {
+    const hasSameMonths =
+      spaces.find(({ id }) => id === spaceId)?.month_start_day ===
+      space.month_start_day;
+    onSelect({
+      spaceId,
+      currency: undefined,
+      ...(!hasSameMonths && { month: undefined }),
+    });
+  }
+
   return (
     <ChipRow>
       <OptionChip
         title="Space"
         options={spaces.map(buildSpaceOption)}
         value={space.id}
-        onChange={spaceId => onSelect({ spaceId, currency: undefined })}
+        onChange={chooseSpace}
       />
       <OptionChip
         title="Month"
