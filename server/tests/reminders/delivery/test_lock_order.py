@@ -140,7 +140,10 @@ def test_reply_waits_for_the_deletion_of_its_bill(
     send_reminder("bill", bill_id)
 
     answer = run_concurrently(
-        Bill, bill_id, lambda transaction, bill: delete_bill(transaction, bill.owner_id, bill.id), reply_done
+        Bill,
+        bill_id,
+        lambda transaction, bill: delete_bill(transaction, account.user.id, bill.id),
+        reply_done,
     )
 
     assert answer == "Belfry: That reminder no longer needs an answer."
