@@ -18,6 +18,8 @@ export const LIMIT_NOUNS: Record<LimitName, string> = {
   reminders: 'reminders',
   settlements: 'repayments',
   spaces: 'spaces',
+  task_lists: 'task lists',
+  task_steps: 'task steps',
   tasks: 'tasks',
   teams: 'teams',
 };

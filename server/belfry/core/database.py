@@ -10,6 +10,7 @@ from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, creat
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
+MAX_CONNECTIONS_PER_PROCESS = 15
 OUTAGE_SQLSTATE_PREFIXES = ("08", "53", "57P")
 """Connection exceptions, insufficient resources, and the server's shutdown or start."""
 
@@ -62,6 +63,9 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         # With stale statistics during a burst, JIT compilation takes far longer than the queries themselves.
         connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        # An overflow connection is closed on its return, so a busy API would keep opening new ones.
+        pool_size=MAX_CONNECTIONS_PER_PROCESS,
+        max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
     )

@@ -38,6 +38,8 @@ class LimitName(StrEnum):
     REMINDERS = "reminders"
     SETTLEMENTS = "settlements"
     SPACES = "spaces"
+    TASK_LISTS = "task_lists"
+    TASK_STEPS = "task_steps"
     TASKS = "tasks"
     TEAMS = "teams"
 

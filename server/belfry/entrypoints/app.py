@@ -16,7 +16,7 @@ from belfry.entrypoints.routers import ROUTERS
 from belfry.notes.message_limiter import NoteMessageLimiter
 from belfry.sync.hub import EventHub
 
-# Below the 15 connections of SQLAlchemy's default pool, which WebSockets and CPU-bound routes use too.
+# Below MAX_CONNECTIONS_PER_PROCESS, which WebSockets and CPU-bound routes use too.
 MAX_CONCURRENT_REQUEST_TRANSACTIONS = 10
 MAX_TRANSACTIONS_PER_CALLER = 3
 """A caller is a signed-in device, or all anonymous requests to one path."""

@@ -9,7 +9,7 @@ from belfry.money.spaces.models import SpaceMember
 from belfry.notes.models import ActionItemDecision, Note
 from belfry.planner.events.models import Event
 from belfry.planner.habits.models import Habit
-from belfry.planner.tasks.models import Task
+from belfry.planner.tasks.models import Task, TaskList, TaskStep
 from belfry.reminders.models import Reminder
 from belfry.teams.models import Team, TeamAlert
 
@@ -18,6 +18,8 @@ USAGE_LIMITS = [
     # Tasks, events, bills and alerts have reminders of their own, which count here.
     UsageLimit(LimitName.REMINDERS, Reminder.owner_id, 100_000),
     UsageLimit(LimitName.TASKS, Task.owner_id, 100_000),
+    UsageLimit(LimitName.TASK_STEPS, TaskStep.owner_id, 200_000),
+    UsageLimit(LimitName.TASK_LISTS, TaskList.owner_id, 1_000),
     UsageLimit(LimitName.EVENTS, Event.owner_id, 50_000),
     UsageLimit(LimitName.HABITS, Habit.owner_id, 1_000),
     UsageLimit(LimitName.NOTES, Note.owner_id, 20_000),

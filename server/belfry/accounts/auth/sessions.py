@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from belfry.accounts.auth.models import DeviceSession
@@ -16,6 +16,10 @@ from belfry.core.runtime import Transaction
 TOKEN_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=180)
 LAST_USE_RESOLUTION = timedelta(hours=1)
+SESSION_QUERY = (
+    select(DeviceSession).filter_by(id=bindparam("session_id")).options(joinedload(DeviceSession.owner))
+)
+"""Built once, because every request runs it."""
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -48,9 +52,7 @@ def authenticate_token(transaction: Transaction, token: str) -> DeviceSession:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("bearer token is invalid") from error
 
-    device_session = transaction.session.get(
-        DeviceSession, UUID(claims["sid"]), options=[joinedload(DeviceSession.owner)]
-    )
+    device_session = transaction.session.scalar(SESSION_QUERY, {"session_id": UUID(claims["sid"])})
     user_id = UUID(claims["sub"])
     if device_session is None and transaction.session.get(User, user_id) is None:
         raise AccountDeletedError(user_id)

@@ -41,6 +41,8 @@ def validate_category_id(session: Session, space_id: UUID, category_id: UUID | N
     category = session.get(Category, category_id)
     if category is None or category.space_id != space_id:
         raise NotFoundError("category_id", category_id)
+    # The identity map's references are weak. This one saves the budget check its query.
+    session.info.setdefault("validated_categories", set()).add(category)
 
 
 def create_category(transaction: Transaction, user_id: UUID, fields: CategoryCreate) -> Category:
