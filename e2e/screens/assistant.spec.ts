@@ -23,6 +23,13 @@ const EXCHANGES_BY_GROUP = {
     ['unsupported', 'can you play some jazz', /^Spent 12.50/],
     ['question', 'remind me to water the plants', /^When/],
   ],
+  changes: [
+    ['move', 'move Elena’s portrait session to 1pm', /^They’ll be told/],
+    ['repayment', 'Jonas paid me back 10', /^This records money/],
+    ['person', 'did Dad take his tablets?', /^Dad’s reminders today/],
+    ['attendance', 'who is coming to the league match?', /^League match \(/],
+    ['free-time', 'am I free tomorrow?', /^You have \d+ free slots/],
+  ],
   answers: [
     ['agenda', 'What’s on today?', /^You have \d+ things today/],
     ['tasks', 'show my tasks', /^You have \d+ tasks to do/],

@@ -119,7 +119,7 @@ def extract_content(text: str, instruction_end: int) -> str:
     if TOPIC_PATTERN.match(content):
         noun = "reminder" if "remind" in instruction else "warning" if "warn" in instruction else None
         return f"A {noun} {content}" if noun else ""
-    is_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|who|what|for) ", content)
+    is_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|for) ", content)
     if is_question or REPORTED_REQUEST_PATTERN.match(content):
         return f"I'm asking everyone {content}"
     return re.sub("(?i)^to ", "", content)

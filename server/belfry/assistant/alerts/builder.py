@@ -32,7 +32,7 @@ TONE_PATTERN = compile_words(
     "|(?P<formal>formal(?:ly)?|polite(?:ly)?|professional)|urgent(?:ly)?"
 )
 OPTION_FILLER_PATTERN = compile_words(
-    "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it"
+    "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it|them"
 )
 MESSAGING_VERB_PATTERN = compile_words(f"{CHANNEL_WORD}|message|msg|ping")
 CONTENT_MARKER_PATTERN = re.compile(
@@ -40,6 +40,14 @@ CONTENT_MARKER_PATTERN = re.compile(
 )
 LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", re.IGNORECASE)
 QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
+INDIRECT_ADDRESSING_PATTERNS = [
+    re.compile(r"(?:to )?(?P<team>[^\W\d][\w -]*)(?P<content>: .+)", re.IGNORECASE),
+    re.compile(
+        rf"""{POLITE_PREFIX}(?:send|{CHANNEL_WORD})(?P<content> ["'].+["']) to """
+        r"(?P<team>[\w -]+?)(?= (?:by|via|on|at|in|tomorrow|now|please)\b|\W*$)",
+        re.IGNORECASE,
+    ),
+]
 
 
 def find_tone(text: str) -> Tone | None:
@@ -58,8 +66,18 @@ def _has_only_options(text: str, context: UserContext) -> bool:
     return not re.search(r"\w", text)
 
 
+def _find_indirect_addressee(text: str, context: UserContext) -> tuple[Addressee, Span] | None:
+    """Return the addressee and the content of "Family: dinner is at 7" or "send 'pitch 2' to the team"."""
+    for pattern in INDIRECT_ADDRESSING_PATTERNS:
+        if (match := pattern.match(text)) and (teams := match_name(match["team"], context.teams)):
+            return Addressee(0, match.span("team"), teams), match.span("content")
+    return None
+
+
 def is_alert_command(text: str, context: UserContext) -> bool:
     """True if `text` opens by addressing a team, whatever the message after that says."""
+    if _find_indirect_addressee(text, context):
+        return True
     addressee = find_addressee(text, context.teams)
     return bool(
         addressee
@@ -116,13 +134,14 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
         raise UnsupportedCommandError(
             "You have no team to alert yet. Create one under Teams, then ask me again."
         )
-    if addressee := find_addressee(text, context.teams):
+    addressee, content_span = _find_indirect_addressee(text, context) or (None, None)
+    if addressee := addressee or find_addressee(text, context.teams):
         team = _choose_team(addressee.teams or list(context.teams), state)
     else:
         addressee = None if find_instruction_end(text, None) else find_unknown_addressee(text)
         team = _choose_team([] if addressee else list(context.teams), state)
 
-    start, end = _find_content_span(text, addressee, context)
+    start, end = content_span or _find_content_span(text, addressee, context)
     state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
     content = extract_content(text[:end], start) or state.command.answers.get("content", "")
     if not content:

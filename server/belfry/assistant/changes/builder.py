@@ -25,7 +25,8 @@ REMOVAL_PATTERN = re.compile(
     rf"{OPENING}(?:delete|cancel)\b(?!.*\b(?:by|before|subscription|membership)\b)", re.IGNORECASE
 )
 EDIT_PATTERN = re.compile(
-    rf"{OPENING}(?:rename|edit|change|update|increase|raise|lower|reduce|make) (?P<name>.+?)(?: (?:to|as|by"
+    rf"{OPENING}(?:rename|swap|edit|change|update|increase|raise|lower|reduce|make) (?P<name>.+?)(?: (?:to"
+    rf"|as|by"
     rf"|high|low|urgent)\b.*)?$",
     re.IGNORECASE,
 )
@@ -140,7 +141,7 @@ def _refuse_other_edit(state: ParseState) -> None:
     edit = EDIT_PATTERN.match(state.command.text)
     if edit is None or re.match("(?i)an? ", edit["name"]):
         return
-    reference = Reference(edit["name"], state.context.saved_records, state.context)
+    reference = _split_reference(edit["name"], list(state.context.saved_records), state)[0]
     matches = reference.find_matches() if reference.required_stems else []
     is_move = claim_destination(ParseState(state.command, state.context), allows_bare_date=True)
     if matches and reference.names_whole_record(matches[0]) and not is_move:

@@ -36,7 +36,7 @@ SHIFT_PATTERN = compile_words(
     rf"(?<!in )(?<!half )(?:(?:by|for) )?(?:another |the next )?(?P<count>\d{{1,3}}(?:\.\d+)?"
     rf"|(?:{'|'.join(COUNTS_BY_WORD)})(?= ))"
     r" ?(?:more )?(?P<unit>m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight)(?P<half> and a half)?"
-    r"(?! (?:from|on|today|tomorrow)\b)"
+    rf"(?! (?:from|today|tomorrow)\b)(?!(?<=week) on {DAY_WORD})"
 )
 EARLIER_PATTERN = compile_words("earlier|sooner|forward|up(?= by| an? | \\d)")
 PREPOSITION_PATTERNS = [

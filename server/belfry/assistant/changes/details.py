@@ -7,7 +7,7 @@ from belfry.ai.names import find_names
 from belfry.ai.text import Span, compile_words, mask_spans
 from belfry.assistant.changes.change_cards import Change
 from belfry.assistant.changes.destinations import claim_destination
-from belfry.assistant.changes.matching import get_name_stems, list_words
+from belfry.assistant.changes.matching import Reference
 from belfry.assistant.changes.verbs import ChangeVerb
 from belfry.assistant.extractors.amounts import find_amounts
 from belfry.assistant.extractors.periods import claim_time_filter
@@ -21,7 +21,8 @@ NEUTRAL_PATTERN = compile_words(
     "to[- ]do(?: list)?|(?:due )?date|deadline|for (?:now|good)|until further notice|a (?:bit|while)"
     "|(?:at )?(?:the )?same (?:time|day)"
 )
-RECORD_PRONOUN_PATTERN = compile_words("it|that|them")
+RECORD_PRONOUN_PATTERN = compile_words(r"it|that|them|the (?:reminder|task|event|appointment|habit|bill)\W*$")
+EFFORT_PATTERN = compile_words(r"(?:for )?\d+ ?(?:min(?:ute)?s?|hours?|km?|miles?)")
 
 
 def _claim_opening(end: int, state: ParseState) -> None:
@@ -33,8 +34,9 @@ def _claim_opening(end: int, state: ParseState) -> None:
     ]
     kept_spans += [name.span for name in find_names(opening, context.contacts)]
     if RECORD_PRONOUN_PATTERN.search(rest):
-        stems = {stem for record in context.saved_records for stem in get_name_stems(record.name)}
-        kept_spans += [word.span for word in list_words(opening) if word.stem in stems]
+        reference = Reference(opening, context.saved_records, context)
+        records = reference.find_similar_records()
+        kept_spans += [span for record in records for span in reference.list_used_spans(record)]
     state.claim_spans(word.span() for word in re.finditer(r"[\w']+", mask_spans(opening, kept_spans)))
 
 
@@ -58,6 +60,8 @@ def claim_change(verb: ChangeVerb, state: ParseState, allows_bare_date: bool) ->
     destination = (
         claim_destination(state, allows_bare_date) if action in ("move", "snooze", "pause") else None
     )
+    if action == "complete":
+        state.claim_match(EFFORT_PATTERN)
     time_filter = claim_time_filter(state, prefers_past=action == "complete")
     amounts = find_amounts(state.remainder, state.context.dates.locale)[:1] if action == "complete" else []
     state.claim_spans(amount.span for amount in amounts)

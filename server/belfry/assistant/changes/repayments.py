@@ -35,7 +35,8 @@ NOUN = "(?:# )?(?:repayment|payment|settlement)(?: of #)?"
 INCOMING_PATTERN = re.compile(
     rf"{OPENING}(?:@{ADVERBS} (?:{PAID} (?:me\b|(?:the |his |her )?(?:# )?back|# to me|what|(?:off )?(?:his"
     rf"|her|their) (?:debt|share))"
-    rf"|repaid|{SETTLED})|{USER}(?:got|received) (?:paid |my |the )?(?:# |money )?(?:back )?(?:from|by) @"
+    rf"|repaid|as (?:paid|settled)|{SETTLED})|{USER}(?:got|received) (?:paid |my |the )?(?:# "
+    rf"|money )?(?:back )?(?:from|by) @"
     rf"|{NOUN} from @|@ {NOUN})",
     re.IGNORECASE,
 )

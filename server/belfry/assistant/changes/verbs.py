@@ -74,7 +74,7 @@ FORMS_BY_CERTAINTY: dict[Certainty, list[tuple[ChangeAction, re.Pattern[str]]]] 
         ("move", _compile_command("re-?schedule|resched|postpone|defer|push back|bring forward|put off")),
     ],
     Certainty.LIKELY: [
-        ("resume", _compile_command("turn|switch|put", "back on")),
+        ("resume", _compile_command("turn|switch|put", "back on|on again")),
         ("resume", _compile_command(f"start(?: {REMINDING})?", "again|back up")),
         ("resume", _compile_command("restart|enable|continue|(?:turn|switch)(?: back)? on")),
         ("pause", _compile_command("turn|switch", "off")),
@@ -106,6 +106,7 @@ FORMS_BY_CERTAINTY: dict[Certainty, list[tuple[ChangeAction, re.Pattern[str]]]] 
         ("complete", _compile_command("complete|(?:(?:i'?m|i am|all) )?(?:done|finished)(?: with)?")),
         ("complete", _compile_command(rf"{SPEAKER}(?:did|{FINISHED}|(?:went|been)(?: for| on)?)(?!.*\?$)")),
         ("complete", _compile_statement(f"{COPULA}?(?:did|had|{FINISHED})|are out")),
+        ("complete", _compile_command(f"{SPEAKER}got", "in|done")),
         ("complete", _compile_command(r"log(?=\D*$)")),
         # The verb is part of the record's name, so it is not claimed: "I renewed my passport".
         ("complete", re.compile(rf"(?!.*\?$|{OPENING}(?:put|read)\b).*\b{PAST_FORM}\b", re.IGNORECASE)),

@@ -11,7 +11,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.mentions import Mention
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.vocabulary import MONTH, SMALL_NUMBER, parse_small_number
-from belfry.ai.text import compile_words
+from belfry.ai.text import MASK, compile_words
 from belfry.assistant.hours import Hours, create_hours
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import QueryPeriod
@@ -30,11 +30,14 @@ CALENDAR_UNIT_PATTERN = compile_words(
     "(?<!the )(this|last|next|(?:the )?rest of (?:the|this)|the|my) (week|month|year)(?:'?s)?(?! of| after"
     "| before)"
 )
+TWO_UNITS_PATTERN = compile_words(r"(this) (week|month|year) and (next|last)(?! \2)")
 ROLLING_PERIOD_PATTERN = compile_words(
     rf"(?:the )?(last|past|next|coming) (?:({SMALL_NUMBER}|few|couple of) )?(day|week|month|year)s?"
 )
 BARE_MONTH_PATTERN = compile_words(rf"(?!may\b){MONTH}(?:'s)?")
 WEEKDAY_PATTERN = compile_words(r"(?!to|yester)\w+day")
+BARE_START_TIME_PATTERN = re.compile(rf"\bfrom (?=\d\d? (?:to )?{MASK})", re.IGNORECASE)
+DAY_AFTER_PATTERN = compile_words("and the (?:day after(?! tomorrow)|next day)")
 OFFSETS_BY_WORD = {"last": -1, "next": 1}
 COUNTS_BY_WORD = {None: 1, "couple of": 2, "few": 3}
 
@@ -81,6 +84,13 @@ def _read_calendar_unit(match: re.Match[str], dates: DateContext) -> QueryPeriod
     return create_period(today if "rest" in word else first_day, first_day + length - ONE_DAY)
 
 
+def _read_two_units(match: re.Match[str], dates: DateContext) -> QueryPeriod:
+    period, length = _read_calendar_unit(match, dates), _get_unit_length(match[2])
+    if match[3].lower() == "last":
+        return create_period(period.first_day - length, period.last_day)
+    return create_period(period.first_day, period.first_day + length * 2 - ONE_DAY)
+
+
 def _read_rolling_period(match: re.Match[str], dates: DateContext) -> QueryPeriod:
     count = COUNTS_BY_WORD.get(match[2] and match[2].lower()) or parse_small_number(match[2]) or 1
     length = _get_unit_length(match[3]) * count
@@ -94,6 +104,7 @@ def _claim_named_periods(state: ParseState, dates: DateContext) -> list[QueryPer
         # "Friday next week" is one day, which the recogniser reads.
         return []
     readers = [
+        (TWO_UNITS_PATTERN, _read_two_units),
         (WEEKEND_PATTERN, _read_weekend),
         (CALENDAR_UNIT_PATTERN, _read_calendar_unit),
         (ROLLING_PERIOD_PATTERN, _read_rolling_period),
@@ -128,6 +139,7 @@ def _merge_adjacent_periods(periods: list[QueryPeriod]) -> list[QueryPeriod]:
 def claim_time_filter(state: ParseState, prefers_past: bool) -> TimeFilter:
     text = state.command.text
     dates = replace(state.context.dates, prefers_past=prefers_past)
+    includes_day_after = state.claim_match(DAY_AFTER_PATTERN)
     periods = _claim_named_periods(state, dates)
     hours = None
     if day_part := state.claim_match(DAY_PART_PATTERN):
@@ -139,7 +151,8 @@ def claim_time_filter(state: ParseState, prefers_past: bool) -> TimeFilter:
     mentions = [time_range] if time_range else []
     state.claim_spans(mention.span for mention in mentions)
     # The recogniser reads neither "tomorrows" nor "fridays" as one day.
-    mentions += find_mentions(re.sub(r"(?i)(?<=day|row)s\b(?<!\bdays)", " ", state.remainder), dates)
+    remainder = re.sub(r"(?i)(?<=day|row)s\b(?<!\bdays)", " ", state.remainder)
+    mentions += find_mentions(BARE_START_TIME_PATTERN.sub("  at ", remainder), dates)
     for mention in mentions:
         if mention.day:
             periods.append(create_period(mention.day, mention.last_day))
@@ -151,6 +164,8 @@ def claim_time_filter(state: ParseState, prefers_past: bool) -> TimeFilter:
         month_mentions = find_mentions(f"in {month[0][:3]}", dates)
         periods += [get_month_period(mention.day) for mention in month_mentions if mention.day]
 
+    if periods and includes_day_after:
+        periods.append(create_period(periods[-1].last_day + ONE_DAY))
     if periods and compile_words("since").search(text):
         periods = [create_period(periods[0].first_day, max(dates.today, periods[0].first_day))]
     is_comparison = compile_words("compared?|than|vs|versus").search(text)

@@ -31,7 +31,8 @@ ATTENDANCE_PATTERN = compile_words(
     r"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b(?:coming(?! up)|going|came|confirm\w*"
     r"|repl\w+"
     r"|answered|responded"
-    r"|declined|said (?:yes|no)|in for|dropped out|be (?:at|there)|(?:turn|show)\w* up|make|come)"
+    r"|declined|playing|joining|available|have we|do we have|said (?:yes|no)|in for|dropped out|be (?:at"
+    r"|there)|(?:turn|show)\w* up|make|come)"
     r"|attend\w*|rsvp\S*|headcount|numbers for"
 )
 COMING_PATTERN = compile_words("coming(?! up)|come|going|make it|be (?:at|there)")
@@ -47,7 +48,8 @@ FREE_TIME_PATTERN = compile_words(
     r"|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
 )
 POSITION_PATTERN = compile_words(
-    "(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)|habits?"
+    "(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)|(?:my|which"
+    "|what|any) habits?"
 )
 RECORD_QUESTION_PATTERN = compile_words("^(?:when|what (?:time|day)|(?:did|have|do) i|is|how many times)")
 

@@ -32,6 +32,7 @@ ADDITION_PATTERN = re.compile(
     r"|our )?$",
     re.IGNORECASE,
 )
+TRAILING_ADDITION_PATTERN = compile_words("included|too|as well|combined")
 EXCLUSION_WORD = (
     "not (?:counting|including)|exclud(?:e|ing)|excl|except|without|(?:apart|aside) from|other than|besides"
     "|minus"
@@ -63,7 +64,7 @@ def claim_spaces(state: ParseState) -> list[KnownSpace]:
         exclusion = SPACE_EXCLUSION_PATTERN.search(before)
         modifier = exclusion or ADDITION_PATTERN.search(before)
         state.claim_spans([(modifier.start() if modifier else name.span[0], name.span[1])])
-        includes_personal |= bool(modifier)
+        includes_personal |= bool(modifier or TRAILING_ADDITION_PATTERN.search(state.remainder))
         spaces += [] if exclusion else name.records
     return [context.personal_space, *spaces] if includes_personal else spaces
 

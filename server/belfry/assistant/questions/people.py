@@ -17,7 +17,8 @@ PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)
 OUTCOME_PATTERN = compile_words(
     r"not|no|yes|(?:has|have|did|is|are|ca|wo)n'?t|cannot|said|says?|(?:confirm|answer|respond|attend|rsvp"
     r"|miss|ignor)\w*'?d?"
-    r"|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|word|news"
+    r"|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|playing"
+    r"|joining|available|word|news"
     r"|heard|headcount"
     r"|numbers"
     r"|tak(?:e|en|ing)|took|remember(?:ed)?|forg[eo]t|keeping|getting|ok(?:ay)?|out|people|players"

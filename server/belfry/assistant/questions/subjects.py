@@ -37,6 +37,8 @@ def claim_search_text(state: ParseState, records: Sequence[SavedRecord]) -> str 
     matches, stems = find_subject_records(state, records)
     subject = re.sub(r"'s\b", "", claim_subject(state))
     name = matches[0].name if matches else ""
+    if len(matches) == 1:
+        stems |= {word.stem for word in list_words(state.command.text) if word.kind}
     return (
         " ".join(name[slice(*word.span)] for word in list_words(name) if word.stem in stems)
         or subject

@@ -7,6 +7,7 @@ import { payBill } from '@/redux/bills/billPayments';
 import { billSelectors, deleteBill, updateBill } from '@/redux/bills/bills';
 import { categorySelectors, updateCategory } from '@/redux/money/categories';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
+import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { describeSharedPayment } from '@/text/bills';
 import { formatDate } from '@/text/dates';
@@ -86,7 +87,10 @@ function planDueDateChange(
     members: [],
     channels: [],
   });
-  const fields = buildBillFields({ ...values, dueDate: date }, bill);
+  const fields = pickChangedFields(
+    buildBillFields(values, bill),
+    buildBillFields({ ...values, dueDate: date }, bill),
+  );
   return {
     after: `Due ${formatDate(date)}`,
     notes: [bill.repeat_rule !== null && 'Its later dates move with it.'],

@@ -1,6 +1,6 @@
 import type { RootState } from '@/app/store';
 import { isTimeInHours } from '@/domain/calendar/hours';
-import { getOccurrenceId } from '@/domain/reminders/occurrences';
+import { getOccurrenceId, isOpen } from '@/domain/reminders/occurrences';
 import {
   getItemExpiryTime,
   type ReminderItem,
@@ -169,6 +169,9 @@ function planOccurrenceChange(
         buildAction: () => addToast('Marked done', confirmOccurrence(item)),
       };
     case 'skip':
+      if (item.occurrence && !isOpen(item.occurrence)) {
+        return TIME_PASSED;
+      }
       return {
         after: 'Skipped once',
         buildAction: () => addToast('Skipped once', skipOccurrence(item)),

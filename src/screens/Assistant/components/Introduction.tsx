@@ -42,7 +42,8 @@ export function Introduction() {
           Say it once
         </Text>
         <Text color="muted" align="center">
-          Write it in plain English. Nothing is saved or sent until you confirm.
+          Add, change or ask in plain English. Nothing is saved or sent until
+          you confirm.
         </Text>
       </Column>
       <RowCard>

@@ -24,7 +24,6 @@ import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import {
   ANSWER_LABELS,
-  describeAnswerCounts,
   describeDateStart,
   quoteComment,
 } from '@/text/attendance';
@@ -129,7 +128,7 @@ function DateAnswers({ eventDate, namedIds, now }: DateAnswersProps) {
   });
   return (
     <AnswerList
-      summary={`${event.title} (${describeDateStart(eventDate, now)}): ${describeAnswerCounts(counts)}`}
+      summary={`${event.title} (${describeDateStart(eventDate, now)}): ${counts.going} going, ${counts.not_going} not going and ${counts.none} without an answer.`}
       items={sortByNumber(attendees, ({ contact, answer }) =>
         namedIds.includes(contact.id)
           ? -1
