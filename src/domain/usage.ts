@@ -8,6 +8,7 @@ const WARNING_FRACTION = 0.9;
 export const SPACE_LIMIT_NAMES: LimitName[] = [
   'expenses',
   'settlements',
+  'bills',
   'categories',
 ];
 

@@ -119,7 +119,7 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
       saveLabel="Save bill"
       form={form}
       recordStatus={recordStatus}
-      usageLimit={{ name: 'bills' }}
+      usageLimit={{ name: 'bills', spaceId: values.spaceId }}
       onSave={saveBill}
       onDelete={
         bill && (() => showToast('Bill deleted', dispatch(deleteBill(bill))))
