@@ -26,6 +26,7 @@ export * from './ProgressBar';
 export * from './RecordList';
 export * from './ReorderableRow';
 export * from './Screen';
+export * from './SearchButton';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';

@@ -10,8 +10,8 @@ const SEARCH_DELAY_MS = 200;
 /** The time after an edit by which the server has embedded the note, so that it matches by meaning again. */
 const EMBEDDING_DELAY_MS = 5000;
 
-/** Searches by meaning on the server, or else by keyword on the device, and again when `notes` changes. */
-export function useNoteSearch(notes: Note[], typedQuery: string) {
+/** Searches on the server, and again when `notes` changes. `results` is null if it cannot be reached. */
+export function useNotesByMeaning(notes: Note[], typedQuery: string) {
   const { api } = useServices();
   const isReachable = useAppSelector(
     ({ connection }) => connection.isOnline && !connection.hasSyncFailed,
@@ -30,9 +30,19 @@ export function useNoteSearch(notes: Note[], typedQuery: string) {
           .call('post', '/notes/search', { body: { query } })
           .catch(() => null)
       : null;
-    return {
-      isKeywordOnly: results === null,
-      results: results ?? searchNotesByKeyword(notes, query),
-    };
+    return { query, results };
   });
+}
+
+/** Searches by meaning, or else by keyword on the device. */
+export function useNoteSearch(notes: Note[], typedQuery: string) {
+  const search = useNotesByMeaning(notes, typedQuery);
+  return useMemo(
+    () =>
+      search && {
+        isKeywordOnly: search.results === null,
+        results: search.results ?? searchNotesByKeyword(notes, search.query),
+      },
+    [search, notes],
+  );
 }

@@ -17,6 +17,7 @@ import type { PlanParams, PlanRoutes } from '@/screens/Plan/routes';
 import type { NoteRoutes } from '@/screens/Notes/routes';
 import type { MoneyRoutes } from '@/screens/Money/routes';
 import type { ReminderRoutes } from '@/screens/Reminders/routes';
+import type { SearchRoutes } from '@/screens/Search/routes';
 import type { SettingsRoutes } from '@/screens/Settings/routes';
 import type { SpaceRoutes } from '@/screens/Spaces/routes';
 import type { TeamRoutes } from '@/screens/Teams/routes';
@@ -51,6 +52,7 @@ export type StackRoutes = {
   PeopleRoutes &
   PlanRoutes &
   ReminderRoutes &
+  SearchRoutes &
   SettingsRoutes &
   SpaceRoutes &
   TeamRoutes &

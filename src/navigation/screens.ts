@@ -33,6 +33,7 @@ import { MoneyScreen } from '@/screens/Money/MoneyScreen';
 import { MONEY_SCREENS } from '@/screens/Money/routes';
 import { RemindersScreen } from '@/screens/Reminders/RemindersScreen';
 import { REMINDER_SCREENS } from '@/screens/Reminders/routes';
+import { SEARCH_SCREENS } from '@/screens/Search/routes';
 import { SETTINGS_SCREENS } from '@/screens/Settings/routes';
 import { SPACE_SCREENS } from '@/screens/Spaces/routes';
 import { TEAM_SCREENS } from '@/screens/Teams/routes';
@@ -65,6 +66,7 @@ export const STACK_SCREENS: ScreenTable<Omit<StackRoutes, 'Tabs'>> = {
   ...PEOPLE_SCREENS,
   ...PLAN_SCREENS,
   ...REMINDER_SCREENS,
+  ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
   ...SPACE_SCREENS,
   ...TEAM_SCREENS,

@@ -10,7 +10,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatDateInSentence, formatTime } from './dates';
 import { localeSettings } from './locale';
 import { formatCount, joinDetails } from './phrases';
-import { filterByQuery } from './search';
+import { filterByQuery, findMatchingLine } from './search';
 
 const PREVIEW_LENGTH = 300;
 const PREVIEW_ITEM_COUNT = 8;
@@ -103,19 +103,11 @@ export function searchNotesByKeyword(
   notes: Note[],
   query: string,
 ): Schemas['NoteSearchResult'][] {
-  const [firstWord = ''] = query.trim().split(/\s+/);
-  return filterByQuery(notes, query, joinNoteText).map(note => {
-    const lines = filterByQuery(
-      joinNoteText(note).split('\n'),
-      firstWord,
-      String,
-    );
-    return {
-      note_id: note.id,
-      line: filterByQuery(lines, query, String)[0] ?? lines[0] ?? '',
-      is_confident: true,
-    };
-  });
+  return filterByQuery(notes, query, joinNoteText).map(note => ({
+    note_id: note.id,
+    line: findMatchingLine(joinNoteText(note), query) ?? '',
+    is_confident: true,
+  }));
 }
 
 export function describeSearchResults(

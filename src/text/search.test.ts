@@ -1,5 +1,5 @@
 import vectors from '../../test-vectors/search-folding.json';
-import { filterByQuery } from './search';
+import { createExcerpt, filterByQuery } from './search';
 
 test.each(vectors)(
   'query=$query, text=$text: is_match=$is_match',
@@ -9,3 +9,12 @@ test.each(vectors)(
     );
   },
 );
+
+test('an excerpt of a long line starts near the match', () => {
+  const line =
+    'one two three four five six seven eight nine ten eleven twelve thirteen fourteen';
+
+  expect(createExcerpt(line, 'FIVE')).toBe(
+    '…three four five six seven eight nine ten eleven twelve…',
+  );
+});

@@ -1,3 +1,9 @@
+import { groupBy } from '@/domain/collections';
+
+const EXCERPT_WORD_COUNT = 10;
+/** For scripts without spaces. */
+const MAX_EXCERPT_LENGTH = 120;
+
 const collator = new Intl.Collator(undefined, {
   sensitivity: 'base',
   numeric: true,
@@ -38,31 +44,85 @@ function normalizeText(text: string): string {
     );
 }
 
+/** Items with their normalized text, which is too slow to compute for thousands of them on each keystroke. */
+export type TextIndex<Item> = { item: Item; text: string }[];
+
+export function createTextIndex<Item>(
+  items: Item[],
+  getText: (item: Item) => string,
+): TextIndex<Item> {
+  return items.map(item => ({ item, text: normalizeText(getText(item)) }));
+}
+
+export function listQueryWords(query: string): string[] {
+  return normalizeText(query).split(/\s+/).filter(Boolean);
+}
+
+function filterIndex<Item>(
+  index: TextIndex<Item>,
+  words: string[],
+): TextIndex<Item> {
+  return words.reduce(
+    (entries, word) => entries.filter(({ text }) => text.includes(word)),
+    index,
+  );
+}
+
 /** Keeps the items whose text contains every word of `query`, ignoring case and accents. */
 export function filterByQuery<Item>(
   items: Item[],
   query: string,
   getText: (item: Item) => string,
 ): Item[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
-    return items;
-  }
-  return items.filter(item => {
-    const text = normalizeText(getText(item));
-    return words.every(word => text.includes(word));
-  });
+  const words = listQueryWords(query);
+  return words.length === 0
+    ? items
+    : filterIndex(createTextIndex(items, getText), words).map(
+        ({ item }) => item,
+      );
 }
 
-/** Returns whether `text` has every word of `query`, singular or plural: "rent" is not in "parents". */
-export function hasWholeWords(text: string, query: string): boolean {
-  const splitStems = (words: string) =>
-    normalizeText(words)
-      .split(/[\s,.;:!?()"/&+-]+/)
-      .filter(Boolean)
-      .map(word => word.replace(/(?:'s|e?s|e)$/, ''));
-  const stems = splitStems(text);
-  return splitStems(query).every(stem => stems.includes(stem));
+/** Like `filterByQuery`, but the items whose first line has every word come first. */
+export function searchTextIndex<Item>(
+  index: TextIndex<Item>,
+  query: string,
+): Item[] {
+  const words = listQueryWords(query);
+  const groups = groupBy(filterIndex(index, words), ({ text }) => {
+    const firstLine = text.split('\n', 1)[0]!;
+    return words.every(word => firstLine.includes(word));
+  });
+  return [...(groups.get(true) ?? []), ...(groups.get(false) ?? [])].map(
+    ({ item }) => item,
+  );
+}
+
+/** Returns the first line of `text` that has every word of `query`, or else its first word. */
+export function findMatchingLine(
+  text: string,
+  query: string,
+): string | undefined {
+  const lines = filterByQuery(
+    text.split('\n'),
+    listQueryWords(query)[0] ?? '',
+    String,
+  );
+  return filterByQuery(lines, query, String)[0] ?? lines[0];
+}
+
+/** Shortens `line` to whole words around the first word of `query`. */
+export function createExcerpt(line: string, query: string): string {
+  const words = line.trim().split(/\s+/);
+  const [queryWord = ''] = listQueryWords(query);
+  const matchIndex = words.findIndex(word =>
+    normalizeText(word).includes(queryWord),
+  );
+  const start = Math.max(
+    0,
+    Math.min(matchIndex - 2, words.length - EXCERPT_WORD_COUNT),
+  );
+  const end = start + EXCERPT_WORD_COUNT;
+  return `${start > 0 ? '…' : ''}${words.slice(start, end).join(' ').slice(0, MAX_EXCERPT_LENGTH)}${end < words.length ? '…' : ''}`;
 }
 
 /** Moves the items whose title starts with `query` to the front. */
@@ -76,4 +136,15 @@ export function rankByTitle<Item extends { title: string }>(
   return prefix
     ? [...items.filter(hasPrefix), ...items.filter(item => !hasPrefix(item))]
     : items;
+}
+
+/** Returns whether `text` has every word of `query`, singular or plural: "rent" is not in "parents". */
+export function hasWholeWords(text: string, query: string): boolean {
+  const splitStems = (words: string) =>
+    normalizeText(words)
+      .split(/[\s,.;:!?()"/&+-]+/)
+      .filter(Boolean)
+      .map(word => word.replace(/(?:'s|e?s|e)$/, ''));
+  const stems = splitStems(text);
+  return splitStems(query).every(stem => stems.includes(stem));
 }

@@ -17,7 +17,7 @@ const POSITION_DIGIT_COUNT = 7;
 
 const stepSelectors = createEntitySelectors('task_steps');
 
-const selectStepsByTaskId = createSingleEntrySelector(
+export const selectStepsByTaskId = createSingleEntrySelector(
   [stepSelectors.selectCollection],
   createIncrementalGroupBy(
     (step: TaskStep) => step.task_id,

@@ -1,17 +1,11 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import ListTodo from 'lucide-react-native/icons/list-todo';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Target from 'lucide-react-native/icons/target';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { IconComponent } from '@/components';
 import type { AssistantCard } from '@/redux/assistant/assistant';
 import { capitalizeText } from '@/text/phrases';
 import type { ToneName } from '@/theme';
+import { RECORD_APPEARANCES } from '@/theme/appearance/recordAppearance';
 import type { ChangeCard } from './changes/changePlan';
 
 interface CardAppearance {
@@ -24,14 +18,14 @@ export const CARD_APPEARANCES: Record<
   Exclude<AssistantCard['kind'], 'change'>,
   CardAppearance
 > = {
-  reminder: { title: 'New reminder', icon: BellRing, tone: 'accent' },
-  task: { title: 'New task', icon: ListTodo, tone: 'purple' },
-  event: { title: 'New event', icon: CalendarClock, tone: 'blue' },
-  habit: { title: 'New habit', icon: Target, tone: 'green' },
-  note: { title: 'New note', icon: NotebookPen, tone: 'pink' },
-  expense: { title: 'New expense', icon: Wallet, tone: 'orange' },
+  reminder: { title: 'New reminder', ...RECORD_APPEARANCES.reminder },
+  task: { title: 'New task', ...RECORD_APPEARANCES.task },
+  event: { title: 'New event', ...RECORD_APPEARANCES.event },
+  habit: { title: 'New habit', ...RECORD_APPEARANCES.habit },
+  note: { title: 'New note', ...RECORD_APPEARANCES.note },
+  expense: { title: 'New expense', ...RECORD_APPEARANCES.expense },
   budget: { title: 'Monthly budget', icon: PiggyBank, tone: 'orange' },
-  bill: { title: 'New bill', icon: Receipt, tone: 'warning' },
+  bill: { title: 'New bill', ...RECORD_APPEARANCES.bill },
   repayment: { title: 'Repayment', icon: HandCoins, tone: 'green' },
   team_alert: { title: 'New team alert', icon: Megaphone, tone: 'warning' },
 };

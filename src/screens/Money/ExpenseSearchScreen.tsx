@@ -15,9 +15,9 @@ import {
   selectAcceptedTotal,
   selectSpaceExpenses,
 } from '@/redux/money/spending';
+import { createExpenseIndex, searchExpenses } from '@/text/expenseSearch';
 import { formatMoney } from '@/text/money';
 import { formatCount, joinDetails } from '@/text/phrases';
-import { searchExpenses } from './expenseSearch';
 
 export function ExpenseSearchScreen({ route }: ScreenProps<'ExpenseSearch'>) {
   return (
@@ -37,10 +37,13 @@ function ExpenseSearch({ space }: { space: Space }) {
   );
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const sortedExpenses = useMemo(() => sortExpenses(expenses), [expenses]);
+  const index = useMemo(
+    () => createExpenseIndex(sortExpenses(expenses), categories),
+    [expenses, categories],
+  );
   const matches = useMemo(
-    () => searchExpenses(sortedExpenses, categories, deferredQuery),
-    [sortedExpenses, categories, deferredQuery],
+    () => searchExpenses(index, deferredQuery),
+    [index, deferredQuery],
   );
   const total = useAppSelector(state =>
     selectAcceptedTotal(state, space.id, matches),

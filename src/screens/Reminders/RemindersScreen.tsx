@@ -1,18 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import {
   FloatingButton,
-  IconButton,
   RecordList,
   Screen,
-  SearchField,
+  SearchButton,
   SegmentedControl,
   TintedHeader,
   type EmptyStateProps,
@@ -25,7 +20,6 @@ import type {
 } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
 import { useAddReminder } from '@/hooks/useAddReminder';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFilterContacts } from '@/redux/reminders/personReminders';
@@ -69,13 +63,11 @@ export function RemindersScreen() {
     ? chosenPerson
     : 'everyone';
   const contact = sources.contactsById.get(person);
-  const [query, setQuery] = useState<string | null>(null);
   const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
-  useBackHandler(() => setQuery(null), useIsFocused() && query !== null);
 
   const rows = useMemo(
-    () => listReminderRows(sources, filter, query ?? '', now, person),
-    [sources, filter, query, now, person],
+    () => listReminderRows(sources, filter, now, person),
+    [sources, filter, now, person],
   );
 
   const addReminderFor = useAddReminder();
@@ -111,11 +103,7 @@ export function RemindersScreen() {
         subtitle={`${waitingCount || 'None'} waiting for an answer`}
         actions={
           <>
-            <IconButton
-              icon={query === null ? Search : X}
-              label={query === null ? 'Search' : 'Close search'}
-              onPress={() => setQuery(query === null ? '' : null)}
-            />
+            <SearchButton firstKind="reminder" />
             <AssistantButton />
           </>
         }
@@ -125,14 +113,6 @@ export function RemindersScreen() {
           value={filter}
           onChange={setFilter}
         />
-        {query !== null && (
-          <SearchField
-            autoFocus
-            label="Search reminders"
-            value={query}
-            onChangeText={setQuery}
-          />
-        )}
       </TintedHeader>
       <RecordList
         key={filter}
@@ -154,15 +134,7 @@ export function RemindersScreen() {
             <ReminderRow item={item} now={now} onSnooze={setSnoozedItem} />
           )
         }
-        emptyState={
-          query
-            ? {
-                icon: SearchX,
-                title: 'No reminders found',
-                message: 'Try other words, or another tab.',
-              }
-            : emptyStates[filter]
-        }
+        emptyState={emptyStates[filter]}
       >
         <PersonChips
           contacts={contacts}

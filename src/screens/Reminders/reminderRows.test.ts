@@ -55,7 +55,6 @@ test('after any sequence of edits, the memoized rows equal a full recomputation'
     const rows = listReminderRows(
       selectRowSources(store.getState()),
       'upcoming',
-      '',
       TEST_NOW,
     );
     expect(rows.filter(row => typeof row !== 'string')).toEqual(

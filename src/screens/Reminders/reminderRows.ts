@@ -7,6 +7,7 @@ import {
   type ReminderFilter,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
+import { isEventAnnouncement } from '@/domain/reminders/sources';
 import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
@@ -16,13 +17,8 @@ import {
   type ReminderHistory,
 } from '@/redux/reminders/reminderLists';
 import type { Contact, Reminder } from '@/services/api/types';
-import { describeRecipients } from '@/text/deliveries';
-import { filterByQuery } from '@/text/search';
 
 export const PAUSED_SECTION = 'Paused';
-
-/** An event's attendance shows its messages. */
-const EVENT_SOURCES: Reminder['source_kind'][] = ['team_event', 'appointment'];
 
 /** `everyone`, `me`, `clients`, or the id of a contact. */
 export type PersonFilter = string;
@@ -39,7 +35,9 @@ export const selectRowSources = createSingleEntrySelector(
 const createItemLister = lruMemoize(
   (now: number) => (histories: ReminderHistory[], filter: ReminderFilter) =>
     listReminderItems(
-      histories.map(([reminder]) => reminder),
+      histories
+        .map(([reminder]) => reminder)
+        .filter(reminder => !isEventAnnouncement(reminder)),
       new Map(histories.map(([{ id }, occurrences = []]) => [id, occurrences])),
       filter,
       now,
@@ -67,26 +65,14 @@ function matchesPerson(
 export function listReminderRows(
   { histories, contactsById, idleIds }: ReturnType<typeof selectRowSources>,
   filter: ReminderFilter,
-  query: string,
   now: number,
   person: PersonFilter = 'everyone',
 ): (ReminderItem | string)[] {
-  const personItems = histories
+  const items = histories
     .deriveItems(createItemLister(now), filter)
     .toArray()
-    .filter(({ reminder }) => !EVENT_SOURCES.includes(reminder.source_kind))
     .filter(({ reminder }) => matchesPerson(reminder, person, contactsById));
-  const items = filterByQuery(
-    sortReminderItems(personItems, filter),
-    query,
-    ({ reminder }) =>
-      [
-        reminder.title,
-        reminder.body,
-        describeRecipients(reminder, contactsById),
-      ].join(' '),
-  );
-  const groups = groupBy(items, item => {
+  const groups = groupBy(sortReminderItems(items, filter), item => {
     if (isEscalating(item)) {
       return 'escalating';
     }

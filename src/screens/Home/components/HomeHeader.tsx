@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Row, Text } from '@/components';
+import { Column, IconButton, Row, SearchButton, Text } from '@/components';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { getLocalDate, getLocalTime } from '@/domain/time';
 import { useUser } from '@/hooks/useUser';
@@ -39,6 +39,7 @@ export function HomeHeader({ now }: { now: number }) {
           {getGreeting(getLocalTime(now))}, {firstName}
         </Text>
       </Column>
+      <SearchButton />
       <NotificationsButton />
     </Row>
   );

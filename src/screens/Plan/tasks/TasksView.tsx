@@ -1,18 +1,15 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import Search from 'lucide-react-native/icons/search';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   FloatingButton,
   IconButton,
   RecordList,
-  SearchField,
+  SearchButton,
 } from '@/components';
 import { createId } from '@/domain/ids';
-import type { TaskOrder, TaskSection } from '@/domain/tasks/sections';
 import { getDueDate } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useHeldValue } from '@/hooks/useHeldValue';
 import { useNow } from '@/hooks/useNow';
@@ -23,21 +20,15 @@ import {
   getFilterKey,
   selectTaskFilter,
   selectTaskSections,
-  type TaskFilter,
 } from '@/redux/tasks/taskSections';
 import { describeDailyProgress } from '@/text/tasks';
 import { PlanHeader } from '../components/PlanHeader';
-import { getEmptyState, NO_SEARCH_RESULTS } from './emptyStates';
+import { getEmptyState } from './emptyStates';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RescheduleSheet } from './RescheduleSheet';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
-import {
-  isSection,
-  listTaskEntries,
-  searchSections,
-  type TaskEntry,
-} from './taskEntries';
+import { isSection, listTaskEntries, type TaskEntry } from './taskEntries';
 import { TaskFilterChips } from './TaskFilterChips';
 import { TaskListRow } from './TaskListRow';
 import { TaskSectionHeading } from './TaskSectionHeading';
@@ -57,15 +48,12 @@ export function TasksView() {
   const quickAdd = useDisclosure();
   const rescheduleSheet = useDisclosure();
 
-  const [query, setQuery] = useState<string | null>(null);
-  const searchText = useDeferredValue(query?.trim() ?? '');
-  const isSearchOpen = query !== null;
-  useBackHandler(() => setQuery(null), useIsFocused() && isSearchOpen);
-
-  const currentSections = useTaskSections(filter, order, searchText, today);
+  const currentSections = useAppSelector(state =>
+    selectTaskSections(state, filter, order, today),
+  );
   const [sections, holdSections] = useHeldValue(
     currentSections,
-    `${getFilterKey(filter)} ${searchText}`,
+    getFilterKey(filter),
   );
   const entries = useMemo(() => listTaskEntries(sections), [sections]);
   const selection = useTaskSelection(currentSections);
@@ -94,7 +82,7 @@ export function TasksView() {
         now={now}
         hidesPriority={!entry.done_at && hasSection(entry.priority)}
         hidesDate={sectionDate === dueDate && hasSection(sectionDate)}
-        hidesList={!searchText && typeof filter === 'object'}
+        hidesList={typeof filter === 'object'}
         isSelected={selection.ids?.has(entry.id)}
         onSelect={selection.toggleTask}
         onToggle={holdSections}
@@ -114,11 +102,7 @@ export function TasksView() {
     }
     return (
       <>
-        <IconButton
-          icon={isSearchOpen ? X : Search}
-          label={isSearchOpen ? 'Close search' : 'Search'}
-          onPress={() => setQuery(isSearchOpen ? null : '')}
-        />
+        <SearchButton firstKind="task" />
         <TasksMenu
           filter={filter}
           order={order}
@@ -133,14 +117,7 @@ export function TasksView() {
     if (isSelecting) {
       return <SelectionHeader selection={selection} />;
     }
-    return isSearchOpen ? (
-      <SearchField
-        autoFocus={query === ''}
-        label="Search tasks"
-        value={query}
-        onChangeText={setQuery}
-      />
-    ) : (
+    return (
       <TaskFilterChips
         value={filter}
         today={today}
@@ -169,9 +146,7 @@ export function TasksView() {
         hasOwnCard={isSection}
         getKey={entry => (isSection(entry) ? entry.key : entry.id)}
         renderItem={renderEntry}
-        emptyState={
-          searchText ? NO_SEARCH_RESULTS : getEmptyState(filter, quickAdd.open)
-        }
+        emptyState={getEmptyState(filter, quickAdd.open)}
       />
       {isSelecting ? (
         <SelectionBar selection={selection} today={today} />
@@ -189,27 +164,5 @@ export function TasksView() {
         />
       )}
     </>
-  );
-}
-
-/** A search covers every task, whatever `filter` is. */
-function useTaskSections(
-  filter: TaskFilter,
-  order: TaskOrder,
-  searchText: string,
-  today: string,
-): TaskSection[] {
-  const sections = useAppSelector(state =>
-    selectTaskSections(state, searchText ? 'all' : filter, order, today),
-  );
-  const doneSections = useAppSelector(state =>
-    searchText ? selectTaskSections(state, 'done', order, today) : null,
-  );
-  return useMemo(
-    () =>
-      doneSections
-        ? searchSections(sections, doneSections, searchText)
-        : sections,
-    [sections, doneSections, searchText],
   );
 }

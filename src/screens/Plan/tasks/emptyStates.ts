@@ -2,16 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hash from 'lucide-react-native/icons/hash';
 import ListTodo from 'lucide-react-native/icons/list-todo';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Sun from 'lucide-react-native/icons/sun';
 import type { EmptyStateProps } from '@/components';
 import type { TaskFilter } from '@/redux/tasks/taskSections';
-
-export const NO_SEARCH_RESULTS: EmptyStateProps = {
-  icon: SearchX,
-  title: 'No tasks found',
-  message: 'Try other words.',
-};
 
 export function getEmptyState(
   filter: TaskFilter,

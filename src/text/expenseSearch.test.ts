@@ -1,7 +1,7 @@
 import { buildExpense } from '@/redux/money/expenses';
 import { buildCategory, buildExpenseCreate } from '@/testing/money';
 import { TEST_NOW } from '@/testing/store';
-import { searchExpenses } from './expenseSearch';
+import { createExpenseIndex, searchExpenses } from './expenseSearch';
 
 const dining = buildCategory();
 const expenses = [
@@ -17,6 +17,8 @@ test.each([
   ['dining €12.50', ['Pizza']],
 ])('%j finds %j', (query, expectedNotes) => {
   expect(
-    searchExpenses(expenses, [dining], query).map(({ note }) => note),
+    searchExpenses(createExpenseIndex(expenses, [dining]), query).map(
+      ({ note }) => note,
+    ),
   ).toEqual(expectedNotes);
 });
