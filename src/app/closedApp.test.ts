@@ -1,68 +1,26 @@
-// Runs the services over the native adapters, without a user interface.
 import { predictAcknowledgement } from '@/domain/reminders/occurrences';
 import { overridePhoneTimeZone, toIsoInstant } from '@/domain/time';
 import { createReminder } from '@/redux/reminders/reminders';
 import { ApiError } from '@/services/api/ApiError';
-import type { ApiRequest } from '@/services/api/requests';
 import { disableWebSockets } from '@/testing/disableWebSockets';
-import { FakeSyncServer } from '@/testing/FakeSyncServer';
-import { MemoryStorage } from '@/testing/MemoryStorage';
-import { createTestPlatform } from '@/testing/platform';
+import type { FakeSyncServer } from '@/testing/FakeSyncServer';
+import { HeadlessApp } from '@/testing/HeadlessApp';
 import {
   buildOccurrence,
   buildReminder,
   buildSentOccurrence,
 } from '@/testing/records';
-import { SimulatedAndroid } from '@/testing/SimulatedAndroid';
+import type { SimulatedAndroid } from '@/testing/SimulatedAndroid';
 import { TEST_NOW, type RecordsByEntity } from '@/testing/store';
-import { Services } from './services';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual(
-    '@react-native-async-storage/async-storage/jest/async-storage-mock',
-  ),
-);
-jest.mock('react-native-permissions', () => ({}));
 
 const DUE_AT = '2027-01-08T17:00:00Z';
 const reminder = buildReminder({ due_at: DUE_AT, channels: ['push', 'voice'] });
 
 let android: SimulatedAndroid;
 let server: FakeSyncServer;
-let storage: MemoryStorage;
-let services: Services | undefined;
-let timeZone: string;
-let sendRequest: jest.Mock<Promise<unknown>, [ApiRequest]>;
+let app: HeadlessApp;
 
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-const listSentUrls = () => sendRequest.mock.calls.map(([{ url }]) => url);
-
-async function startProcess(): Promise<Services> {
-  await services?.accountSync.stop({ deletesCache: false });
-  let reportConnectivity = () => {};
-  services = new Services(
-    createTestPlatform({
-      ...android.loadAdapters(),
-      clock: { now: () => Date.now() },
-      device: {
-        locale: 'en-GB',
-        uses24HourClock: true,
-        getTimeZone: () => timeZone,
-      },
-      network: {
-        addConnectivityListener(listener) {
-          reportConnectivity = () => listener(android.hasNetwork);
-          reportConnectivity();
-        },
-        refreshState: async () => reportConnectivity(),
-      },
-      storage,
-    }),
-  );
-  services.api.sendRequest = sendRequest;
-  await flushPromises();
-  return services;
-}
+const listSentUrls = () => app.sendRequest.mock.calls.map(([{ url }]) => url);
 
 async function pullRecords(records: RecordsByEntity): Promise<void> {
   server.records = records;
@@ -72,18 +30,11 @@ async function pullRecords(records: RecordsByEntity): Promise<void> {
 beforeEach(async () => {
   jest.useFakeTimers({ now: TEST_NOW });
   disableWebSockets();
-  android = new SimulatedAndroid();
-  storage = new MemoryStorage();
-  server = new FakeSyncServer();
+  app = new HeadlessApp();
+  ({ android, server } = app);
   server.records = { reminders: [reminder] };
-  sendRequest = jest.fn(request =>
-    android.hasNetwork
-      ? server.handleRequest(request)
-      : Promise.reject(new ApiError(null)),
-  );
-  timeZone = 'Europe/London';
-  overridePhoneTimeZone(timeZone);
-  await startProcess();
+  overridePhoneTimeZone(app.timeZone);
+  await app.startProcess();
 });
 
 describe('the periodic job', () => {
@@ -109,7 +60,7 @@ describe('the periodic job', () => {
   });
 
   test('does not repeat an unchanged report', async () => {
-    sendRequest.mockClear();
+    app.sendRequest.mockClear();
 
     await android.runPeriodicJob();
 
@@ -128,7 +79,7 @@ describe('the periodic job', () => {
 
 test('after a reboot, the job restores the alarms without a network', async () => {
   android.hasNetwork = false;
-  await startProcess();
+  await app.startProcess();
   android.reboot();
 
   await android.runPeriodicJob();
@@ -141,7 +92,7 @@ describe('after a force stop', () => {
   beforeEach(() => android.forceStopApp());
 
   test('the next launch restores the alarms', async () => {
-    await startProcess();
+    await app.startProcess();
 
     android.setTime(DUE_AT);
     expect(android.listNotificationTitles()).toEqual(['Tablets']);
@@ -150,7 +101,7 @@ describe('after a force stop', () => {
   test('a trigger that never fired is left out of the report', async () => {
     android.setTime('2027-01-08T18:00:00Z');
 
-    await startProcess();
+    await app.startProcess();
 
     expect(server.deviceReports.at(-1)?.triggers).toEqual([]);
   });
@@ -204,7 +155,7 @@ describe('Done on a notification', () => {
   });
 
   test('whose request fails shows "Not sent yet"', async () => {
-    sendRequest.mockRejectedValue(new ApiError(null));
+    app.sendRequest.mockRejectedValue(new ApiError(null));
 
     await android.pressButton('done');
 
@@ -212,7 +163,7 @@ describe('Done on a notification', () => {
   });
 
   test('whose request hangs shows "Not sent yet" before the app is suspended', async () => {
-    sendRequest.mockReturnValue(new Promise(() => {}));
+    app.sendRequest.mockReturnValue(new Promise(() => {}));
 
     android.pressButton('done');
     await jest.advanceTimersByTimeAsync(10_000);
@@ -253,17 +204,17 @@ describe('Done on a notification', () => {
 
 test('a reminder that rang offline is reported before it is created on the server', async () => {
   android.hasNetwork = false;
-  const { store } = await startProcess();
+  const { store } = await app.startProcess();
   store.dispatch(createReminder(buildReminder()));
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(0);
   android.setTime('2027-01-11T10:00:00Z');
-  await startProcess();
+  await app.startProcess();
   android.hasNetwork = true;
-  sendRequest.mockClear();
+  app.sendRequest.mockClear();
 
-  await startProcess();
+  await app.startProcess();
 
-  expect(sendRequest.mock.calls[0]?.[0]).toMatchObject({
+  expect(app.sendRequest.mock.calls[0]?.[0]).toMatchObject({
     url: '/device-report',
     body: {
       triggers: [
@@ -276,7 +227,7 @@ test('a reminder that rang offline is reported before it is created on the serve
 
 describe('after a change of zone', () => {
   test('a trigger keeps its instant', async () => {
-    timeZone = 'America/New_York';
+    app.timeZone = 'America/New_York';
 
     await android.runPeriodicJob();
 
@@ -297,7 +248,7 @@ describe('after a change of zone', () => {
       reminders: [reminderForDad],
       occurrences: [occurrence],
     });
-    timeZone = 'America/New_York';
+    app.timeZone = 'America/New_York';
 
     await android.runPeriodicJob();
 
@@ -335,7 +286,7 @@ describe('after a week unopened with 56 notifications due', () => {
   });
 
   test('the job schedules the next reminders', async () => {
-    await startProcess();
+    await app.startProcess();
 
     await android.runPeriodicJob();
 

@@ -19,8 +19,8 @@ import { Text } from './Text';
 const OVERLAP = 24;
 const LONG_TITLE_LENGTH = 40;
 const TITLE_CHARACTER_WIDTH = 11;
-/** The gutters, the back button and two actions. */
-const CONTROLS_WIDTH = 2 * GUTTER + 3 * (TOUCH_TARGET + GAP);
+const BUTTON_WIDTH = TOUCH_TARGET + GAP;
+const MAX_ACTION_COUNT = 2;
 
 interface HeaderProps {
   title: string;
@@ -80,7 +80,10 @@ export function TintedHeader({
   const { width, fontScale } = useWindowDimensions();
   const titleWidth =
     title.length * TITLE_CHARACTER_WIDTH * fontScale * useTheme().textScale;
-  const isTitleBelow = hasBackButton && titleWidth > width - CONTROLS_WIDTH;
+  const buttonCount = 1 + (actions ? MAX_ACTION_COUNT : 0);
+  const isTitleBelow =
+    hasBackButton &&
+    titleWidth > width - 2 * GUTTER - buttonCount * BUTTON_WIDTH;
   const isSmallTitle = hasBackButton || title.length > LONG_TITLE_LENGTH;
   const titles = (
     <Column gap={2} flex={isTitleBelow ? undefined : 1}>

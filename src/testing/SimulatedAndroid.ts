@@ -2,6 +2,13 @@ import type * as ReactNative from 'react-native';
 import type { Notification } from '@notifee/react-native';
 import type { PlatformServices } from '@/platform';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock('react-native-permissions', () => ({}));
+
 type NativeNotification = Notification & { id: string };
 type NativeTrigger = { timestamp: number; alarmManager: { type: number } };
 type Adapters = Pick<

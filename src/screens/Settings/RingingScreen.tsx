@@ -58,7 +58,7 @@ export function RingingScreen() {
   return (
     <Screen>
       <ScrollArea isForm header={header}>
-        <SectionHeader title="On this phone" />
+        <SectionHeader title="Phone settings" />
         {checks ? (
           <RowCard>
             {checks.map(check => (
