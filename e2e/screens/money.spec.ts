@@ -26,7 +26,7 @@ test('accessibility: money dashboard', async ({
   await scrollToText(app, 'Shared');
   await inspectScreen('money-trend');
 
-  await app.pressButton(/^Dining, €165 spent/);
+  await app.pressButton(/^Dining, €\d+ spent/);
   await inspectScreen('money-category');
   await app.pressButton('Back');
 
