@@ -9,7 +9,6 @@ from sqlalchemy import text
 
 from belfry.account_data.deletion import delete_account
 from belfry.core.channel_sender import Channel, RecipientAction, SendResult
-from belfry.core.records import get_owned_record
 from belfry.money.bills.models import Bill
 from belfry.money.bills.service import delete_bill
 from belfry.planner.habits.models import Habit
@@ -28,11 +27,11 @@ IS_BLOCKING = text("""
 
 
 @pytest.fixture
-def run_concurrently(runtime, account):
+def run_concurrently(runtime):
     def run(model, record_id, write, second_write):
         """Lock the record, let `second_write` run until it waits for that lock, then call `write`."""
         with ThreadPoolExecutor() as executor, runtime.begin_transaction() as transaction:
-            record = get_owned_record(transaction.session, model, account.user.id, UUID(record_id))
+            record = transaction.session.get_one(model, UUID(record_id), with_for_update={"key_share": True})
             future = executor.submit(second_write)
             wait_until_blocking(transaction.session)
             # Below deadlock_timeout, so that a cycle fails `write` even if `second_write` is retried.
