@@ -58,7 +58,7 @@ class OwnedRecord(Record):
     )
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, pool_pre_ping: bool = True) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         # With stale statistics during a burst, JIT compilation takes far longer than the queries themselves.
@@ -66,7 +66,7 @@ def create_database_engine(database_url: str) -> Engine:
         # An overflow connection is closed on its return, so a busy API would keep opening new ones.
         pool_size=MAX_CONNECTIONS_PER_PROCESS,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_pre_ping=pool_pre_ping,
         hide_parameters=True,
     )
 

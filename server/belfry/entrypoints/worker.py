@@ -3,7 +3,8 @@ from celery.signals import setup_logging
 from belfry.entrypoints.production import create_production_runtime
 from belfry.entrypoints.scheduling.celery_app import create_celery_app
 
-app = create_celery_app(create_production_runtime())
+runtime = create_production_runtime()
+app = create_celery_app(runtime)
 
 
 @setup_logging.connect

@@ -1,27 +1,16 @@
 from collections import Counter
-from mailbox import Maildir
 
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Mailbox
 
 from belfry.core.channel_sender import Channel
-from benchmarks.harness.processes import find_free_port
+from tests.faults.smtp_server import run_smtp_server
 from tests.faults.system import ANSWERED_BEFORE_FAULT
 
 
 @pytest.fixture
 def mailbox(deployment, tmp_path):
-    controller = Controller(Mailbox(tmp_path / "mail"), "127.0.0.1", find_free_port(), ready_timeout=60)
-    controller.start()
-    deployment.environment |= {
-        "SMTP_HOST": controller.hostname,
-        "SMTP_PORT": str(controller.port),
-        "SMTP_SECURITY": "none",
-        "SMTP_FROM_ADDRESS": "belfry@example.com",
-    }
-    yield Maildir(tmp_path / "mail")
-    controller.stop()
+    with run_smtp_server(deployment) as mailbox:
+        yield mailbox
 
 
 def test_email_and_push_finish_while_the_sms_gateway_hangs(system, mailbox):

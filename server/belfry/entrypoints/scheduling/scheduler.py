@@ -2,10 +2,12 @@ import logging
 import signal
 import threading
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from celery import Celery
 
+from belfry.core.database import create_database_engine
 from belfry.core.job import DueRows, Job, count_due_tasks
 from belfry.core.runtime import Runtime
 from belfry.entrypoints.jobs import JOBS
@@ -76,7 +78,15 @@ def run_scheduler(runtime: Runtime, tick_seconds: float = TICK_SECONDS) -> None:
     stop_event = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda _signal_number, _frame: stop_event.set())
-    scheduler = Scheduler(runtime, create_celery_app(runtime), JOBS)
+    poll_until_stopped(runtime, create_celery_app(runtime), stop_event, tick_seconds)
+
+
+def poll_until_stopped(
+    runtime: Runtime, celery_app: Celery, stop_event: threading.Event, tick_seconds: float = TICK_SECONDS
+) -> None:
+    # A ping before each poll would double the statements. The poll after a lost connection reconnects.
+    engine = create_database_engine(runtime.settings.database_url, pool_pre_ping=False)
+    scheduler = Scheduler(replace(runtime, engine=engine), celery_app, JOBS)
     logger.info("scheduler started")
     while not stop_event.wait(tick_seconds):
         scheduler.poll_jobs()
