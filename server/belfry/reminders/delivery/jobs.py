@@ -8,7 +8,8 @@ from belfry.core.runtime import Runtime
 from belfry.reminders.delivery import dispatch, opening, owner_notices, steps
 from belfry.reminders.delivery.queries import DUE_STEPS
 
-SEND_POLL_INTERVAL = timedelta(milliseconds=100)
+SEND_POLL_INTERVAL = timedelta(milliseconds=75)
+"""A reminder waits for two polls: one that opens it, and one that sends its first step."""
 
 
 def _create_send_job(channel: Channel, send_steps: Callable[[Runtime], int], queue: str) -> Job:
