@@ -82,6 +82,13 @@ def test_no_match_gives_a_plain_answer(account_conversation):
     assert (reply.cards, reply.question) == ([], None)
 
 
+@pytest.mark.parametrize("message", ["took my pills", "I have taken the tablets"])
+def test_taking_medicine_completes_a_reminder_that_has_no_verb(account_conversation, message):
+    set_saved_records(account_conversation, SavedRecord(uuid4(), "Blood pressure tablets", "reminder"))
+
+    assert account_conversation.get_card(message).action == "complete"
+
+
 def test_weekday_in_a_name_is_not_a_date(account_conversation):
     set_saved_records(account_conversation, SavedRecord(uuid4(), "Friday drinks", "event"))
 

@@ -20,6 +20,7 @@ DONE = f"(?:{FINISHED}|paid|taken|sent|confirmed)"
 PAST_FORM = rf"(?:\w{{2,}}[^\We]ed|{'|'.join(VERBS_BY_PAST_FORM)})"
 COPULA = r"(?:(?:is|are|was|were|has|have|got)(?: been| now| all)? )"
 SPEAKER = "(?:(?:i|we)(?:'?ve| have)? )?(?:(?:just|already|finally) )?"
+TOOK_MEDICINE = r"(?:took|taken)(?=.* (?:tablet|pill|med|dose|drop|vitamin|insulin|inhaler|antibiotic))"
 REMINDING = r"(?:remind(?:ing)?|nag(?:ging)?|text(?:ing)?|messag(?:e|ing)|send(?:ing)?)(?: me| us)?"
 BEFORE_DAY = rf"(?=.* (?:{DAY_WORD}|this|next)\b)"
 BEFORE_END = r"(?=.* (?:until|till?|for (?:a|now|\d+|\w+ (?:day|week)s))\b)"
@@ -107,6 +108,8 @@ FORMS_BY_CERTAINTY: dict[Certainty, list[tuple[ChangeAction, re.Pattern[str]]]] 
         ("complete", _compile_command(rf"{SPEAKER}(?:did|{FINISHED}|(?:went|been)(?: for| on)?)(?!.*\?$)")),
         ("complete", _compile_statement(f"{COPULA}?(?:did|had|{FINISHED})|are out")),
         ("complete", _compile_command(f"{SPEAKER}got", "in|done")),
+        ("complete", _compile_command(rf"{SPEAKER}{TOOK_MEDICINE}(?!.*\?$)")),
+        ("complete", _compile_statement(TOOK_MEDICINE)),
         ("complete", _compile_command(r"log(?=\D*$)")),
         # The verb is part of the record's name, so it is not claimed: "I renewed my passport".
         ("complete", re.compile(rf"(?!.*\?$|{OPENING}(?:put|read)\b).*\b{PAST_FORM}\b", re.IGNORECASE)),
