@@ -12,7 +12,7 @@ from belfry.core.errors import ApiError
 
 MESSAGE_NOUN = (
     r"(?:something(?: (?:formal|friendly|polite|short|urgent))?"
-    r"|(?:an? )?(?:(?:urgent|formal|friendly|quick|short|polite|group|team|text|whatsapp) )*"
+    r"|(?:an? )?(?:(?:urgent|formal|friendly|nice|kind|quick|short|polite|group|team|text|whatsapp) )*"
     r"(?:alert|message|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up))"
 )
 WRITING_VERB = r"(?:send(?: out)?|draft|write|compose|prepare|schedule|new)"
@@ -40,7 +40,8 @@ CONNECTOR_PATTERN = re.compile(
     re.IGNORECASE,
 )
 EXPLICIT_CONNECTOR_PATTERN = re.compile(
-    rf"\s*(?:$|[:,-]|(?:know|that|to|not to|about|saying|if|whether|(?=an? ){MESSAGE_NOUN})\b)", re.IGNORECASE
+    rf"\s*(?:$|[:,-]|(?:know|that|to|not to|about|saying|if|whether|who|what|(?=an? ){MESSAGE_NOUN})\b)",
+    re.IGNORECASE,
 )
 UNADDRESSED_OPENING_PATTERN = compile_words(
     rf"{WRITING_VERB} {MESSAGE_NOUN}(?= ?(?:$|[:,?]|(?:that|about|saying|to say)\b))"
