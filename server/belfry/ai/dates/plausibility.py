@@ -20,7 +20,7 @@ UNAMBIGUOUS_PATTERN = re.compile(
     r"day\b|tomorrow|tonight|noon|midnight|\b(?:next|this|last|past|in|at|ago|later|after|before|by|end"
     r"|to|from)\b"
     rf"|right now|\d ?[ap]\.?m|\d:\d\d|o'? ?clock|\d+[/.-]\w+[/.-]\d|\d{{8}}|\b{MONTH}\W+\w|\w\W*{MONTH}\b"
-    rf"|\b(?:mon|tues?|wed|thu|thurs?|fri)\b|\b{WEEKDAY} \w|^the \d+\w\w$|^(?:on|since) "
+    rf"|\b(?:mon|tues?|wed|thu|thurs?|fri)\b|\b{WEEKDAY} \w|\bthe \d+\w\w$|^(?:on|since) "
     rf"| eve$|[a-z] (?:19|20)\d\d$|^{SMALL_NUMBER} (?:fifteen|thirty|forty.five)$"
 )
 NAMED_DAY_PATTERN = re.compile(rf"(?:the )?{WEEKDAY}(?: {DAY_PART})?", re.IGNORECASE)

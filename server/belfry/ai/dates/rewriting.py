@@ -70,6 +70,7 @@ REPLACEMENTS: dict[str, Replacement] = {
     "2day|later today": "today",
     "yday|yest": "yesterday",
     "nxt": "next",
+    r"(?<=[\dm] )(sat|sun)(?=\W*$|,| to )": lambda match: WEEKDAY_NAMES[parse_weekday(match[1])],
     f"{LONG_WEEKDAY}|weds": lambda match: WEEKDAY_NAMES[parse_weekday(match[0])],
     "febuary|feburary": "february",
     "arvo|afternon|aftenoon": "afternoon",

@@ -46,7 +46,8 @@ FRAME_PATTERN = compile_words(
 )
 LEADING_WORDS_PATTERN = compile_words(r"^(?:\W*\b(?:in|for|as|an?|her|his)\b(?!-))+")
 GENERIC_SERVICE_PATTERN = compile_words(
-    r"(?:appointment|booking|slot)(?=\W+for |\W*[,:] \W*[a-z]|\W*$)(?<![a-z] appointment)|appt"
+    r"client appointment"
+    r"|(?:appointment|booking|slot)(?=\W+for |\W*[,:] \W*[a-z]|\W*$)(?<![a-z] appointment)|appt"
 )
 LENGTH_PATTERN = compile_words(
     r"(?<!in )(?<!every )(?<!and )(?:(?:for|lasting|(?:it )?(?:lasts|takes)) (?:about )?)?"

@@ -8,7 +8,7 @@ from belfry.ai.context import NamedRecord
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import ExpenseCard
-from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.extractors.amounts import CURRENCY, find_amounts
 from belfry.assistant.extractors.prices import (
     UNIT_PRICE_PATTERN,
@@ -23,12 +23,13 @@ from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME
 from belfry.assistant.parsing.unused_words import REST_OF_CLAUSE
 from belfry.assistant.parsing.vocabulary import CREATION_VERB, GAP
+from belfry.assistant.schemas import MAX_COMMAND_COUNT
 from belfry.money.expenses.schemas import PaymentInput
 
 FRAME_PATTERN = compile_words(
     rf"^\W*(?:(?:(?:{CREATION_VERB}|track){GAP})?(?:an?{GAP})?(?:new )?(?:expense|payment|purchase|spend)"
     r"(?: of)?"
-    r"|(?:add|log|record|track|put|note|charge)(?: down| in| that)?)"
+    r"|(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?)"
     r"|(?:(?:i|we)(?:'?ve)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
     r"|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))(?: about| around)?"
     r"|(?:(?:it|that|which|they) )?(?:costs?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
@@ -114,7 +115,12 @@ def build_expense_cards(state: ParseState, proposer: CategoryProposer) -> list[E
     """Several items share the space and the split, and the first date unless they state their own."""
     context = state.context
     sharing = claim_sharing(state)
-    items = [_claim_item(state, span, sharing) for span in _split_items(state)]
+    spans = _split_items(state)
+    if len(spans) > MAX_COMMAND_COUNT:
+        raise UnsupportedCommandError(
+            f"That's a lot at once. Send me up to {MAX_COMMAND_COUNT} expenses at a time."
+        )
+    items = [_claim_item(state, span, sharing) for span in spans]
     default_day = next((item.day for item in items if item.day), context.dates.today)
     state.claim_matches(FRAME_PATTERN)
     notes = state.claim_title(UNREAD_MONEY_PATTERN)

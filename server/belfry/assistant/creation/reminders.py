@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeats import find_repeat
+from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
 from belfry.ai.text import MASK, compile_words
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
@@ -36,7 +37,7 @@ NOTICE_PATTERN = re.compile(
 )
 LEAD_IN_PATTERN = compile_words(
     rf"^\W*(?:(?:please|pls|sometime|at some point|later(?: on)?|again|reminders?|{REQUEST} an?(?=\W*$)"
-    rf"|(?:that )?say(?:s|ing)|to say|re|2(?= {ACTION_VERB} )"
+    rf"|(?:that )?say(?:s|ing)|to say|re|(?<={MASK} )2{NOT_A_QUANTITY}"
     r"|(?:i )?(?:don'?t|do not|mustn'?t|must not|can'?t) forget|(?:i (?:need to|must) )?remember"
     r"|(?:that )?i (?:need to|have to|must|should)"
     r")\b\W*)+(?<=\w)"

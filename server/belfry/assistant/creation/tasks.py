@@ -23,7 +23,7 @@ PLACING_VERB = "(?:add|put|stick|pop|include|chuck|throw)"
 FRAME_PATTERN = compile_words(
     rf"^\W*(?:(?:{REQUEST}{GAP})?(?:me )?(?:(?:an?|another|one more){GAP})?"
     rf"(?:(?:new|recurring|repeating|quick){GAP})?"
-    rf"(?:task|to[ -]?do)(?: item| list)?(?: called| for me)?"
+    rf"(?:task|to-?do|(?<!need )(?<!want )to do)(?: item| list)?(?: called| for me)?"
     r"|(?:(?:i|we)(?:'?ve)? )?(?:really |still |also )?"
     r"(?:need to|have to|must|should|got to|gotta|ought to)(?: really| probably)?(?: remember)?"
     rf"|add|{PLACING_VERB}(?= .*(?:{TASK_LIST}\b|as a task)))"

@@ -38,7 +38,7 @@ SEQUENCE_PATTERN = compile_words(
     rf"(?:(?:by|via|over|through|using|use|on(?= wh?at)|(?:with|as)(?= an? )) {STEP}(?:{NEXT_STEP}){{0,4}}"
     rf"|{NOT_AFTER_TITLE_WORD}{STEP}(?:{NEXT_STEP}){{1,4}}"
     rf"|(?:(?<=[,.] )|(?<=\()|^){STEP}(?:{CLAUSE_END}|(?= instead))"
-    rf"|(?<={MASK} )(?:and )?{CHANNEL_WORD} (?:me|him|her|them){CLAUSE_END})"
+    rf"|(?<={MASK} )(?:(?:and )?(?:then )?{CHANNEL_WORD} (?:me|him|her|them)|then {CHANNEL_WORD}))"
     rf"{SEQUENCE_END}|{CHANNEL_WORD}(?= remind)"
 )
 # In "send the invoice by e-mail", the channel belongs to the title.

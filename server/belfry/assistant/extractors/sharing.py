@@ -48,9 +48,10 @@ PAYER_PATTERN = compile_words(
     r"(?:paid|payed|spent|bought|covered|got|picked up)"
     r"(?: for it| it)?|(?<=, )(?:i|she|he) paid(?: for it)?(?=\W*$|,)"
 )
-DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me|(?:i )?(?:lent|loaned|spotted) {NAME}")
+DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me(?! half)|(?:i )?(?:lent|loaned|spotted) {NAME}")
 CREDITOR_PATTERN = compile_words(rf"(?:i )?owe {NAME}|{NAME} (?:lent|loaned|spotted) me")
 BENEFICIARY_PATTERN = compile_words("(?:for|on) (?:me|my)|(?<=[^\\w] )(?:me|my)")
+HALF_SHARE_PATTERN = compile_words(rf"(?:and )?{NAME} (?:owes(?: me)?|pays|is paying) half(?: of it)?")
 SUBJECT_PATTERN = compile_words(rf"(?=\S+ (?:and|&) |\S+, ){PEOPLE}(?= (?:are |have |just )?{SPLIT_VERB})")
 PARTICIPANTS_PATTERN = compile_words(rf"(?:but )?(?:just |only )?(?:with|w/|between|among(?:st)?) {PEOPLE}")
 LIMITED_PARTICIPANTS_PATTERN = compile_words(
@@ -142,6 +143,8 @@ def _claim_split(state: ParseState) -> _StatedSplit:
     ratio = state.claim_match(RATIO_PATTERN)
     percentages = [int(number) for number in re.findall(r"\d+", ratio[0] if ratio else percentage_text)]
     participants += _claim_people(state, SUBJECT_PATTERN)[0]
+    if partners := _claim_people(state, HALF_SHARE_PATTERN)[0]:
+        participants += [OWNER_NAME, *partners]
     payers, payer_text = _claim_people(state, PAYER_PATTERN)
     excluded = _claim_people(state, EXCLUDED_PATTERN)[0]
     participants += _claim_people(state, LIMITED_PARTICIPANTS_PATTERN)[0]

@@ -15,7 +15,13 @@ from belfry.assistant.parsing.stated_intents import find_stated_intent, guess_in
 from belfry.assistant.parsing.vocabulary import remove_polite_prefix
 
 MIN_WRITE_PROBABILITY = 0.35
-MAX_OVERRULED_PROBABILITY = 0.8
+# A command's shape decides its intent unless the classifier is at least this sure of one of these.
+MAX_OVERRULED_PROBABILITIES = {
+    Intent.UNSUPPORTED: 0.8,
+    Intent.QUERY: 0.5,
+    Intent.CREATE_NOTE: 0.6,
+    Intent.DRAFT_TEAM_ALERT: 0.5,
+}
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -52,7 +58,9 @@ def _choose_intent(probabilities: dict[Intent, float], shape_intent: Intent | No
     answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
     best, runner_up = (INTENTS_BY_ANSWER[name] for name in answers[:2])
     other = max(Intent.QUERY, Intent.UNSUPPORTED, key=lambda intent: probabilities[intent])
-    if shape_intent and probabilities[other] + probabilities[Intent.CREATE_NOTE] < MAX_OVERRULED_PROBABILITY:
+    if shape_intent and all(
+        probabilities[intent] < limit for intent, limit in MAX_OVERRULED_PROBABILITIES.items()
+    ):
         return shape_intent
     if probabilities[other] > probabilities[best] + probabilities[runner_up]:
         return other

@@ -62,6 +62,7 @@ BUDGET_PATTERN = compile_words(
     r"budg?ets?(?! (?:meeting|review|call|report|hotel|airline))"
     r"|^(?:cap|limit|max(?:imum)?(?= (?:of )?\W?\d)|no more than)|(?:spending|monthly|an?) (?:limit|cap)"
     r"|limit (?:of|to|for|on)"
+    r"|want to spend|^(?:allow|allocate|set aside)"
     r"|^keep .* (?:under|below)|spend (?:no )?(?:more than|over|at most|max)"
 )
 PAYMENT_PATTERN = compile_words(
@@ -77,7 +78,7 @@ PAYING_PLAN_PATTERN = compile_words(
     "(?:(?:i )?(?:need to|have to|must|gotta) )?(?:pay|transfer|send|buy|give|chase|order)"
 )
 TRACKING_PATTERN = compile_words(
-    r"(?:help me )?(?:track|start tracking|keep track|start \w+ing|(?:my |new )?goal)"
+    r"(?:help me|track|start tracking|keep track|start \w+ing|(?:my |new )?goal)"
 )
 ASPIRATION_PATTERN = compile_words("i(?: want to| wanna|'?d like to| would like to|'?m trying to)")
 CLOCK_TIME = rf"{MARKED_CLOCK_TIME}(?![.,]\d| each)"
@@ -95,7 +96,7 @@ MEETING_VERB_PATTERN = compile_words(
     r"book|meet|visit|see|go|arrange|plan|organi[sz]e|reserve|\w+(?: call| up)? with"
 )
 OBLIGATION_PATTERN = compile_words(
-    "(?:i|we) (?:need to|have to|must)|^(?:need to|must)|gotta|due|deadline|needs \\w+ing"
+    "(?:i|we) (?:need to|have to|must)|^(?:need to|must|remember to)|gotta|due|deadline|needs \\w+ing"
 )
 PERSON_PATTERN = compile_words(PERSON)
 WEAK_ADDRESS_PATTERN = compile_words("for|help")
@@ -181,12 +182,14 @@ def guess_intent_from_shape(message: str, context: UserContext) -> Intent | None
         return None
     undated_text = mask_matches(DATE_PATTERN, mask_matches(NUMBER_RANGE_PATTERN, text))
     has_time = bool(CLOCK_TIME_PATTERN.search(text) or find_time_range(text))
+    if text.lower().startswith("remember") and DATE_PATTERN.search(text):
+        return Intent.CREATE_REMINDER
     if MEETING_VERB_PATTERN.match(text) and has_time:
         return Intent.CREATE_EVENT
     if PLAN_PATTERN.match(undated_text.lstrip(f"{MASK} ,")) or OBLIGATION_PATTERN.search(text):
         return Intent.CREATE_REMINDER if has_time and find_repeat(text) else Intent.CREATE_TASK
     if has_time:
-        return None if "alarm" in text or "remember" in text else Intent.CREATE_EVENT
+        return None if "alarm" in text else Intent.CREATE_EVENT
     amounts = find_amounts(undated_text, context.dates.locale)
     if any(amount.evidence == CURRENCY_EVIDENCE or amount.value % 1 for amount in amounts):
         return Intent.ADD_EXPENSE
