@@ -11,7 +11,7 @@ from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.durations import DURATION, is_whole_days, parse_duration
 from belfry.ai.dates.mentions import TIMES_BY_DAY_PART, Mention
-from belfry.ai.dates.plausibility import FOLLOWING_NOUN_PATTERN
+from belfry.ai.dates.positions import extend_span, is_inside_title, is_preceded_by, is_topic
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.repeats import Repeat, find_repeat
 from belfry.ai.dates.vocabulary import DAY_PART, MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
@@ -30,13 +30,6 @@ from belfry.core.repeat_rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))
-LEADING_WORDS_PATTERN = re.compile(
-    r"(?<!\w)(?:some ?time |at some point )?"
-    r"(?:(?:due(?: date)?:?|deadline(?: is|:)?|start(?:ing|s)|beginning) )?"
-    r"(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
-    r" )?(?:the )?$",
-    re.IGNORECASE,
-)
 COUNT_PATTERN = compile_words(
     rf"(?:for )?(?!0)({SMALL_NUMBER}) (?:times|sessions|lessons)(?! (?:a|per|every|daily)\b)"
 )
@@ -71,37 +64,6 @@ class DatePhrase:
     """The one of `spans` that gives `end_at` as a length, such as "for 45 minutes"."""
 
 
-def _is_preceded_by(words: str, mention: Mention, text: str) -> bool:
-    """The recogniser includes some prepositions in a mention and leaves others before it."""
-    pattern = compile_words(f"(?:{words})(?: the)?")
-    return any(match.start() <= mention.span[0] <= match.end() + 1 for match in pattern.finditer(text))
-
-
-def _is_topic(mention: Mention, text: str) -> bool:
-    """In "book a table for Friday tomorrow", Friday is the topic and tomorrow is the schedule."""
-    return text.startswith("'s", mention.span[1]) or _is_preceded_by("for|about|of", mention, text)
-
-
-def _extend_span(mention: Mention, text: str) -> Span:
-    start, end = mention.span
-    if text.startswith("'s", end):
-        return start, start
-    leading_words = LEADING_WORDS_PATTERN.search(text, 0, start)
-    if mention.last_day:
-        leading_words = compile_words("in $").search(text, 0, start) or leading_words
-    return leading_words.start() if leading_words else start, end
-
-
-def _is_inside_title(mention: Mention, text: str) -> bool:
-    """Such as the weekday of "watch Saturday Night Live tomorrow": before a noun, with no preposition."""
-    is_before_noun = bool(FOLLOWING_NOUN_PATTERN.match(text, mention.span[1]))
-    return is_before_noun and not _is_preceded_by("at|on|by|in|next|this|tomorrow|today", mention, text)
-
-
-def is_title_word(mention: Mention, text: str) -> bool:
-    return _is_topic(mention, text) or _is_inside_title(mention, text)
-
-
 def _states_time_of(dated: Mention, mention: Mention, text: str) -> bool:
     """On a Friday, the "Saturday Night" of a title has the same day as "tomorrow", but is not its time."""
     if mention.start_time is None:
@@ -109,7 +71,7 @@ def _states_time_of(dated: Mention, mention: Mention, text: str) -> bool:
     return (
         mention is dated
         or mention.day is None
-        or (mention.day == dated.day and not _is_inside_title(mention, text))
+        or (mention.day == dated.day and not is_inside_title(mention, text))
     )
 
 
@@ -134,9 +96,7 @@ def _get_end(start_at: datetime, dated: Mention, timed: Mention, lasting: Mentio
 def _combine_mentions(
     mentions: list[Mention], text: str, context: DateContext, is_repeat: bool
 ) -> DatePhrase:
-    mentions = sorted(
-        mentions, key=lambda mention: (_is_topic(mention, text), _is_inside_title(mention, text))
-    )
+    mentions = sorted(mentions, key=lambda mention: (is_topic(mention, text), is_inside_title(mention, text)))
     dated = next((mention for mention in mentions if mention.day), NO_MENTION)
     timed = min(
         (mention for mention in mentions if _states_time_of(dated, mention, text)),
@@ -162,13 +122,13 @@ def _combine_mentions(
         start_at += timedelta(days=1)
 
     return DatePhrase(
-        spans=sorted(_extend_span(mention, text) for mention in used),
+        spans=sorted(extend_span(mention, text) for mention in used),
         start_at=start_at,
         end_at=_get_end(start_at, dated, timed, lasting),
         has_date=dated.day is not None,
         has_time=start_time is not None,
         is_meridiem_guessed=timed.is_meridiem_unknown,
-        duration_span=_extend_span(lasting, text) if lasting.duration else None,
+        duration_span=extend_span(lasting, text) if lasting.duration else None,
     )
 
 
@@ -214,7 +174,7 @@ def _find_covered_period(mentions: list[Mention], text: str, repeat: Repeat) -> 
     for mention in mentions:
         is_range = compile_words("to|and|through").search(text, *mention.span)
         if "YEARLY" in repeat.rule or (
-            _is_preceded_by("from|starting(?: in)?|beginning", mention, text) and not is_range
+            is_preceded_by("from|starting(?: in)?|beginning", mention, text) and not is_range
         ):
             continue
         if mention.last_day or (mention.day and "HOURLY" in repeat.rule):
@@ -249,7 +209,7 @@ def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> 
         spans.append(last_day.span)
     elif period := _find_covered_period(mentions, text, repeat):
         rule += f";UNTIL={period.last_day or period.day:%Y%m%d}"
-        spans.append(_extend_span(period, text))
+        spans.append(extend_span(period, text))
     return replace(
         phrase,
         spans=sorted(spans),
@@ -271,7 +231,7 @@ def _find_schedule_mentions(text: str, context: DateContext) -> list[Mention]:
     return [
         mention
         for mention in mentions
-        if not mention.duration or (mention.duration.days < 3660 and _is_preceded_by("for", mention, text))
+        if not mention.duration or (mention.duration.days < 3660 and is_preceded_by("for", mention, text))
     ]
 
 

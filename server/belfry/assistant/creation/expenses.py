@@ -44,7 +44,8 @@ PRICE_END_PATTERN = re.compile(r"\W*$| (?:on|for|at) ", re.IGNORECASE)
 UNREAD_MONEY_PATTERN = compile_words(
     r"(?:(?:plus|minus|and|with|including) (?:an? )?)?"
     rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
-    rf"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|he|she|they|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
+    r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|he|she|they|(?:the )?\w+ of us"
+    rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
     r"|half(?! an? | term| pint)"
     rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
 )

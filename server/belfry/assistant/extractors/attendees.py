@@ -20,7 +20,7 @@ UNKNOWN_CLIENT_PATTERN = compile_words(
 )
 TEAM_PATTERN = compile_words(
     rf"(?:and )?(?P<preposition>for|with|invite|inviting) (?:(?:the|my|our|whole|all) )*(?P<name>{NAME})"
-    r"(?: team| {NAME})?"
+    rf"(?: team| {NAME})?"
     r"(?! (?:meeting|lunch|dinner|practice|match|training|photo|party)\b|')(?: to(?= \D))?"
 )
 

@@ -25,7 +25,7 @@ CHANNEL_PATTERN = compile_words(
 )
 NOT_AFTER_TITLE_WORD = r"(?<!\bto )(?<!\bthe )(?<!\bhis )(?<!\bher )(?<!\bmy )"
 STEP = (
-    rf"(?:first )?(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}(?: (?:me|him|her|them|us|it))?"
+    rf"(?:first |just |only )?(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}(?: (?:me|him|her|them|us|it))?"
     r"(?: first| only)?"
 )
 NEXT_STEP = rf"(?:,? (?:and then|and|then|followed by)|,| ?-?>| ?[&+/]) ?{STEP}"

@@ -28,7 +28,7 @@ SPLIT_PATTERN = compile_words(
 NOT_SPLIT_PATTERN = compile_words(rf"(?:don'?t|do not|not|no) {SPLIT_VERB}(?: it| this)?(?! with)")
 EVERYONE_PATTERN = compile_words(
     r"(?:with|between|among(?:st)?|for|across) "
-    r"(?:everyone|everybody|(?:all|the) (?:\w+ )?of us|us all|us(?! \w)|all(?! \w)"
+    r"(?:everyone|everybody|(?:all|the) (?!two )(?:\w+ )?of us|us all|us(?! \w)|all(?! \w)"
     r"|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally|evenly"
 )
 WAYS_PATTERN = compile_words(rf"({SMALL_NUMBER})[ -]ways?")
@@ -52,6 +52,7 @@ DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me(?! half)|(?:i )?(?:lent|loan
 CREDITOR_PATTERN = compile_words(rf"(?:i )?owe {NAME}|{NAME} (?:lent|loaned|spotted) me")
 BENEFICIARY_PATTERN = compile_words("(?:for|on) (?:me|my)|(?<=[^\\w] )(?:me|my)")
 HALF_SHARE_PATTERN = compile_words(rf"(?:and )?{NAME} (?:owes(?: me)?|pays|is paying) half(?: of it)?")
+PAIR_PATTERN = compile_words("(?:(?:just|only|for|between) )*(?:the two of us|us two|both of us)")
 SUBJECT_PATTERN = compile_words(rf"(?=\S+ (?:and|&) |\S+, ){PEOPLE}(?= (?:are |have |just )?{SPLIT_VERB})")
 PARTICIPANTS_PATTERN = compile_words(rf"(?:but )?(?:just |only )?(?:with|w/|between|among(?:st)?) {PEOPLE}")
 LIMITED_PARTICIPANTS_PATTERN = compile_words(
@@ -159,6 +160,8 @@ def _claim_split(state: ParseState) -> _StatedSplit:
         is_with = "between" not in text and "among" not in text
         participants += [OWNER_NAME, *payers, *companions] if companions and is_with else companions
     payer = payers[0] if payers else OWNER_NAME
+    if (participants or payer != OWNER_NAME) and state.claim_match(PAIR_PATTERN):
+        participants += [OWNER_NAME, payer]
     if payer != OWNER_NAME and not (participants or split_words) and state.claim_match(BENEFICIARY_PATTERN):
         participants = [OWNER_NAME]
     return _StatedSplit(payer, participants, excluded, percentages, is_shared)

@@ -20,7 +20,7 @@ STRAY_WORDS_PATTERN = re.compile(
 )
 COMMAND_WORDS_PATTERN = compile_words(
     r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority"
-    r"|repeat(?:s|ing)?(?! prescription)|recurring"
+    r"|(?:\w+ )?tasks(?=:)|repeat(?:s|ing)?(?! prescription)|recurring"
     r"|escalat\w+|as (?:an? |the )?back-?ups?|(?:to|on|in) my (?:calendar|diary|list|tasks|notes)"
     r"|(?<=[,.] )(?:then )?(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) "
     rf"(?:me|him|her|them|then))(?: [^ ,.{MASK}]+)*"

@@ -45,7 +45,8 @@ PATTERNS_BY_INTENT = {
     Intent.CREATE_HABIT: "(?<!bad )habit|my habits|streak",
     Intent.CREATE_TASK: rf"^(?:{REQUEST} )?{ADJECTIVES}(?:task|to-?do)|^to do"
     rf"|^{PLACING} .* (?:(?:to|on|in|onto) {TASK_LIST}|as a task)",
-    Intent.CREATE_EVENT: rf"^(?:{REQUEST} )?{ADJECTIVES}event|^{PLACING}\b.* (?:to|on|in|into) {CALENDAR}"
+    Intent.CREATE_EVENT: rf"^(?:{REQUEST} )?{ADJECTIVES}event"
+    rf"|^{PLACING}\b(?!.* (?:habit|reminder|task)\b).* (?:to|on|in|into) {CALENDAR}"
     r"|^(?:sch?edule|pencil|block)(?! (?:\w+ ){0,3}(?:reminder|text|message|alert))",
     Intent.CREATE_NOTE: rf"^(?:(?:{REQUEST}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
     r"(?:note|memo)(?! for (?!me|my|later))"
@@ -66,13 +67,13 @@ BUDGET_PATTERN = compile_words(
     r"|^keep .* (?:under|below)|spend (?:no )?(?:more than|over|at most|max)"
 )
 PAYMENT_PATTERN = compile_words(
-    "spent|paid|payed|bought|owes?|lent|split|halves|expense|cost|was|came to|yesterday|last night"
+    "spent|paid|payed|bought|owes?|lent|split|shared?|halves|expense|cost|was|came to|yesterday|last night"
     "|(?<=\\d )each"
 )
 BILL_PATTERN = compile_words(rf"^{REQUEST} .*bills?|^bill(?=:)|due|direct debit|standing order|renews")
 RECURRENCE_PATTERN = compile_words("every|each month|recurring|due")
 PLAN_PATTERN = compile_words(
-    rf"(?:(?:i )?(?:need|have) to )?(?!add |set |put |book |make |train |water ){ACTION_VERB}"
+    rf"(?:(?:i )?(?:need|have) to )?(?!add |set |put |get .* booked |book |make |train |water ){ACTION_VERB}"
 )
 PAYING_PLAN_PATTERN = compile_words(
     "(?:(?:i )?(?:need to|have to|must|gotta) )?(?:pay|transfer|send|buy|give|chase|order)"

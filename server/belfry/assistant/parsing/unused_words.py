@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 
 from belfry.ai.dates.mentions import Mention
-from belfry.ai.dates.parser import is_title_word
+from belfry.ai.dates.positions import is_title_word
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.vocabulary import (
     DAY_PART,
