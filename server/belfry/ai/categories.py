@@ -17,8 +17,8 @@ MIN_NAME_CONFIDENCE = 0.6
 MIN_CONFIDENCE = 0.25
 NAMED_CATEGORY_CONFIDENCE = 0.95
 
-# The editor asks again as the user types, and splitting the history takes longer than the proposal itself.
-_split_past_keywords = lru_cache(maxsize=20_000)(split_keywords)
+# Every proposal splits the history and the category names, which takes longer than the proposal itself.
+_split_cached_keywords = lru_cache(maxsize=20_000)(split_keywords)
 
 
 def _build_proposal(
@@ -62,7 +62,7 @@ class CategoryProposer:
         keywords = split_keywords(note)
         latest_by_keywords: dict[frozenset[str], PastExpense] = {}
         for expense in history:
-            past_keywords = _split_past_keywords(expense.note)
+            past_keywords = _split_cached_keywords(expense.note)
             if keywords & past_keywords and expense.category_name in categories_by_name:
                 latest_by_keywords.setdefault(past_keywords, expense)
         if keywords in latest_by_keywords:
@@ -86,7 +86,7 @@ class CategoryProposer:
     ) -> CategoryProposal | None:
         keywords = split_keywords(note)
         named = [
-            category for category in categories if frozenset() < split_keywords(category.name) <= keywords
+            category for category in categories if frozenset() < _split_cached_keywords(category.name) <= keywords
         ]
         # A longer note can use a built-in name in another sense, as in "food shopping".
         if len(named) == 1 and (split_keywords(named[0].name) == keywords or not self._is_built_in(named[0])):
@@ -99,7 +99,7 @@ class CategoryProposer:
         if confidence < MIN_CONFIDENCE:
             return None
         for category in categories:
-            if split_keywords(category.name) == split_keywords(label):
+            if _split_cached_keywords(category.name) == _split_cached_keywords(label):
                 return _build_proposal(category, confidence, "meaning")
         # The user renamed or replaced the built-in category, for example "Dining" by "Eating out".
         for category in categories:
@@ -110,7 +110,7 @@ class CategoryProposer:
         return None
 
     def _is_built_in(self, category: NamedRecord) -> bool:
-        return split_keywords(category.name) in map(split_keywords, self._classifier.labels)
+        return _split_cached_keywords(category.name) in map(_split_cached_keywords, self._classifier.labels)
 
     def _find_nearest_text(self, text: str, candidates: list[str]) -> tuple[int, float]:
         vectors = self._encoder.embed_texts([candidate.lower() for candidate in [text, *candidates]])

@@ -46,6 +46,13 @@ def test_blank_rows_keep_the_spreadsheet_numbering():
     assert [row.number for row in read_table(join_lines("a,b", "", ",", "c,d")).rows] == [1, 4]
 
 
+def test_workbook_with_an_xml_entity_is_refused():
+    content = build_archive("xl/workbook.xml", '<!DOCTYPE a [<!ENTITY b "c">]><a/>'.encode("utf-16"))
+
+    with pytest.raises(UnreadableFileError, match="entity"):
+        read_table(content)
+
+
 def test_nul_character_is_dropped():
     content = join_lines(
         "Date,Description,Amount", *["2026-03-04,Corner shop,-7.50"] * 5, "2026-03-05,Gy\0m,-9.00"

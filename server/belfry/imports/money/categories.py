@@ -14,10 +14,11 @@ from belfry.imports.rows import MoneyRow, RowKind
 from belfry.money.expenses.models import Category, Expense
 from belfry.money.spaces.access import build_membership_filter
 
-MAX_CLASSIFIED_MERCHANT_COUNT = 800
+MAX_CLASSIFIED_MERCHANT_COUNT = 500
 """Bounds the encoder's time. The merchants with most rows come first."""
 MAX_HISTORY_COUNT = 3000
 MERCHANT_WORD_COUNT = 4
+CHAIN_WORD_COUNT = 2
 BANK_WORDS = frozenset(
     """card payment purchase contactless pos visa mastercard debit direct dd ref authorized to on at the
     kartenzahlung karte lastschrift sepa carte cb compra ltd inc llc gmbh www com gbp eur usd
@@ -77,14 +78,17 @@ def propose_categories(
 
 
 def _propose_by_meaning(ai: AiService, open_rows: list[tuple[MoneyRow, str]], names: Collection[str]) -> None:
-    counts = Counter(merchant for _row, merchant in open_rows)
-    merchants = [merchant for merchant, _count in counts.most_common(MAX_CLASSIFIED_MERCHANT_COUNT)]
+    """The branches of a chain differ only in their last words, so one of them stands for all."""
+    chains = [tuple(merchant.split()[:CHAIN_WORD_COUNT]) for _row, merchant in open_rows]
+    merchants_by_chain = {chain: merchant for chain, (_row, merchant) in zip(chains, open_rows, strict=True)}
+    common_chains = [chain for chain, _count in Counter(chains).most_common(MAX_CLASSIFIED_MERCHANT_COUNT)]
+    merchants = [merchants_by_chain[chain] for chain in common_chains]
     # The categories of a new space have no ids yet.
     names_by_id = {uuid4(): name for name in names}
     categories = [NamedRecord(*item) for item in names_by_id.items()]
-    proposals = dict(zip(merchants, ai.propose_categories(merchants, categories), strict=True))
-    for row, merchant in open_rows:
-        if proposal := proposals.get(merchant):
+    proposals = dict(zip(common_chains, ai.propose_categories(merchants, categories), strict=True))
+    for chain, (row, _merchant) in zip(chains, open_rows, strict=True):
+        if proposal := proposals.get(chain):
             row.category_name, row.category_confidence = (
                 names_by_id[proposal.category_id],
                 proposal.confidence,

@@ -7,6 +7,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import ROUND_HALF_EVEN, Decimal
 from enum import StrEnum
+from functools import lru_cache
 
 from belfry.core.schemas import CURRENCY_CODES
 from belfry.money.expenses.money import get_exponent
@@ -87,8 +88,12 @@ class AmountText:
 
 
 def parse_amount(text: str) -> AmountText | None:
-    if not text or len(text) > MAX_AMOUNT_LENGTH:
-        return None
+    return _parse_short_text(text) if 0 < len(text) <= MAX_AMOUNT_LENGTH else None
+
+
+@lru_cache(maxsize=64)
+def _parse_short_text(text: str) -> AmountText | None:
+    """The cache serves the equal shares within one row."""
     match = AMOUNT_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).translate(PUNCTUATION))
     if match is None:
         return None

@@ -104,7 +104,7 @@ def _read_workbook(content: bytes) -> Table:
             # The explicit bounds replace the sheet's declared dimensions, which some banks get wrong.
             values = sheet.iter_rows(max_row=MAX_ROW_NUMBER + 1, max_col=MAX_COLUMN_COUNT, values_only=True)
             rows_by_sheet[sheet.title] = _collect_rows(
-                [_format_value(value) for value in row] for row in values
+                ["" if value is None else _format_value(value) for value in row] for row in values
             )
     except ApiError:
         raise
@@ -127,7 +127,11 @@ def _validate_archive_size(content: bytes) -> None:
         for part in archive.infolist():
             limit = MAX_CELL_TAG_COUNT if CELL_PART_PATTERN.match(part.filename) else MAX_OTHER_TAG_COUNT
             with archive.open(part) as file:
-                tag_counts[limit] += file.read(part.file_size).count(b"<")
+                xml = file.read(part.file_size)
+            # Entities could expand further. Dropping the NUL bytes finds a declaration in UTF-16 too.
+            if b"<!ENTITY" in xml.replace(b"\0", b""):
+                raise UnreadableFileError("a part of the archive declares an XML entity")
+            tag_counts[limit] += xml.count(b"<")
             if tag_counts[limit] > limit:
                 raise FileTooLargeError("XML tag count", limit)
 
@@ -138,7 +142,7 @@ def _format_value(value: object) -> str:
     if isinstance(value, float):
         # Three decimals would look like a group of thousands.
         return f"{value:.4f}".removesuffix("00")
-    return "" if value is None else str(value)
+    return str(value)
 
 
 def _collect_rows(records: Iterable[Sequence[str]]) -> list[TableRow]:

@@ -9,6 +9,8 @@ ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
 
 def normalize_text(text: str) -> str:
     """Return `text` in lower case, without accents and with single spaces, for comparisons."""
+    if text.isascii():
+        return " ".join(text.lower().split())
     return " ".join(ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", text.casefold())).split())
 
 

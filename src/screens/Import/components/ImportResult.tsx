@@ -7,8 +7,9 @@ import {
   Screen,
   ScrollArea,
 } from '@/components';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { updatePreferences } from '@/redux/account/preferences';
 import type { ImportRecord } from '@/redux/imports/imports';
 import { selectPersonalSpace } from '@/redux/money/spaces';
 import { formatCount } from '@/text/phrases';
@@ -22,10 +23,12 @@ export function ImportResult({
   onClose(): void;
 }) {
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
+  const dispatch = useAppDispatch();
   const personalSpace = useAppSelector(selectPersonalSpace);
 
   function openTarget(): void {
     if (record.kind === 'todoist') {
+      dispatch(updatePreferences({ taskFilter: record.target_id }));
       navigation.popTo('Tabs', { screen: 'Plan', params: { view: 'tasks' } });
     } else if (record.target_id === personalSpace?.id) {
       navigation.popTo('Tabs', { screen: 'Money' });

@@ -3,6 +3,7 @@ import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narro
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
+import Import from 'lucide-react-native/icons/import';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -77,6 +78,11 @@ export function TasksMenu({
               title: 'Show done tasks',
               icon: CircleCheck,
               run: () => dispatch(updatePreferences({ taskFilter: 'done' })),
+            },
+            {
+              title: 'Import from Todoist',
+              icon: Import,
+              run: () => navigation.navigate('Import'),
             },
           ]}
           onClose={closeSheet}
