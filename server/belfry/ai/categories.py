@@ -86,7 +86,9 @@ class CategoryProposer:
     ) -> CategoryProposal | None:
         keywords = split_keywords(note)
         named = [
-            category for category in categories if frozenset() < _split_cached_keywords(category.name) <= keywords
+            category
+            for category in categories
+            if frozenset() < _split_cached_keywords(category.name) <= keywords
         ]
         # A longer note can use a built-in name in another sense, as in "food shopping".
         if len(named) == 1 and (split_keywords(named[0].name) == keywords or not self._is_built_in(named[0])):
