@@ -14,6 +14,11 @@ const SMALL_PHONE = {
   insets: { top: 20, bottom: 0 },
   textScale: MAX_TEXT_SCALE,
 };
+const LARGE_PHONE = {
+  viewport: { width: 430, height: 932 },
+  insets: { top: 59, bottom: 34 },
+  textScale: 1,
+};
 
 async function emulatePhone(
   page: Page,
@@ -59,17 +64,21 @@ function listUnwrappedStrings(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves the screen in both themes, and on the smallest phone at the largest text size. */
+/** Saves the screen in both themes on three phones, the smallest at the largest text size. */
 export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const variants = [
-    ['small', SMALL_PHONE, 'light'],
-    ['dark', STANDARD_PHONE, 'dark'],
-    ['light', STANDARD_PHONE, 'light'],
+    [SMALL_PHONE, { dark: 'small-dark', light: 'small' }],
+    [LARGE_PHONE, { dark: 'large-dark', light: 'large' }],
+    [STANDARD_PHONE, { dark: 'dark', light: 'light' }],
   ] as const;
-  for (const [suffix, phone, colorScheme] of variants) {
+  for (const [phone, suffixes] of variants) {
     await emulatePhone(page, phone);
-    await emulateColorScheme(page, colorScheme);
-    await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await emulateColorScheme(page, colorScheme);
+      await page.screenshot({
+        path: `screenshots/${name}.${suffixes[colorScheme]}.png`,
+      });
+    }
   }
 }
 
