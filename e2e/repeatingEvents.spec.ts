@@ -70,7 +70,7 @@ test('a new weekly event and its reminder repeat', async ({
   await page.getByRole('switch', { name: 'Remind me' }).click();
 
   await app.pressButton('Save event');
-  await app.pressButton('Show month');
+  await app.chooseOption('Month', 'checkbox');
   await app.waitForSync();
 
   await expectStartTimes(app, { 8: '18:00', 9: null, 29: '18:00' });
@@ -186,7 +186,7 @@ test.describe('the overlap sheet', () => {
   });
 
   test('moves only that occurrence', async ({ app }) => {
-    await app.pressButton('Show month');
+    await app.chooseOption('Month', 'checkbox');
 
     await expectStartTimes(app, { 15: '18:30', 22: '18:00' });
   });

@@ -15,6 +15,7 @@ import { ImageView } from './ImageView';
 import { links } from './links';
 import { network } from './network';
 import { notificationPermissions } from './notificationPermissions';
+import { phoneCalendars } from './phoneCalendars';
 import { PreviewNotificationCenter } from './PreviewNotificationCenter';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
@@ -42,6 +43,7 @@ export async function createPreviewPlatform(
     network,
     notificationCenter: new PreviewNotificationCenter(clock),
     notificationPermissions,
+    phoneCalendars,
     revocationStore,
     shareSheet,
     storage,

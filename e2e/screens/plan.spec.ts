@@ -30,7 +30,7 @@ test('accessibility: Home and calendar', async ({
   await inspectScreen('calendar-more-items');
 
   await app.pressButton('Close');
-  await app.pressButton('Show month');
+  await app.chooseOption('Month', 'checkbox');
   await inspectScreen('calendar-month');
 });
 

@@ -8,6 +8,7 @@ import { connectionChanged } from '@/redux/sync/connectionSlice';
 import { isUnsent } from '@/redux/sync/writes';
 import { configureLocale } from '@/text/locale';
 import { saveConversationOnChange } from '@/redux/assistant/conversationStorage';
+import { refreshPhoneCalendars } from '@/redux/calendar/phoneCalendars';
 import { applyAppState } from '@/redux/account/lock';
 import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
 import { NotificationSync } from '@/redux/notifications/NotificationSync';
@@ -62,6 +63,9 @@ export class Services implements ThunkServices {
       if (status === 'active') {
         this.refreshDeviceState();
         this.restoreConnections();
+        if (this.store.getState().phoneCalendars.status !== 'unread') {
+          dispatch(refreshPhoneCalendars());
+        }
       } else if (status === 'background') {
         this.scheduleQueueJob();
       }

@@ -8,6 +8,7 @@ import type { PlatformServices } from '@/platform';
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { AccountSync } from '@/redux/sync/AccountSync';
 import { cacheSlice } from '@/redux/cache/cacheSlice';
+import { phoneCalendarsSlice } from '@/redux/calendar/phoneCalendars';
 import { connectionSlice } from '@/redux/sync/connectionSlice';
 import { mutationMiddleware } from '@/redux/sync/mutationMiddleware';
 import { assistantSlice } from '@/redux/assistant/assistant';
@@ -35,6 +36,7 @@ const rootReducer = combineSlices(
   messageDraftsSlice,
   notificationPermissionSlice,
   pendingLinkSlice,
+  phoneCalendarsSlice,
   preferencesSlice,
   sessionSlice,
   usageSlice,

@@ -7,8 +7,8 @@ import { TEXT_STYLES, useTheme, type Theme, type ToneName } from '@/theme';
 
 /** The limit of the system's font scale multiplied by the app's text size. */
 const MAX_COMBINED_SCALE = 1.6;
-/** Titles are already large, and would not fit a small screen at a larger scale. */
-const UNSCALED_VARIANTS: TextVariant[] = ['display', 'title'];
+/** At a larger scale, a title would not fit a small screen, nor `micro` a day's column in a week. */
+const UNSCALED_VARIANTS: TextVariant[] = ['display', 'title', 'micro'];
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 export type ForegroundColor = ToneName | 'text' | 'muted' | 'onStrong';

@@ -16,6 +16,7 @@ import type {
   NotificationCenter,
   NotificationPermissions,
 } from './notifications';
+import type { PhoneCalendars } from './phoneCalendars';
 import type { ShareSheet } from './shareSheet';
 import type { KeyValueStorage } from './storage';
 
@@ -39,6 +40,7 @@ export interface PlatformServices {
   network: Network;
   notificationCenter: NotificationCenter;
   notificationPermissions: NotificationPermissions;
+  phoneCalendars: PhoneCalendars;
   revocationStore: RevocationStore;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;

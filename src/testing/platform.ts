@@ -1,6 +1,7 @@
 import type { PlatformServices } from '@/platform';
 import { MemoryImageStore } from './MemoryImageStore';
 import { MemoryNotificationCenter } from './MemoryNotificationCenter';
+import { MemoryPhoneCalendars } from './MemoryPhoneCalendars';
 import { MemoryStorage } from './MemoryStorage';
 import { TEST_USER } from './records';
 import { TEST_NOW } from './store';
@@ -49,6 +50,7 @@ export function createTestPlatform(
         allowsBackgroundSync: true,
       }),
     },
+    phoneCalendars: new MemoryPhoneCalendars(),
     revocationStore: {
       readTokens: async () => revokedTokens,
       async writeTokens(tokens) {

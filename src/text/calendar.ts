@@ -1,5 +1,6 @@
-import type { Interval } from '@/domain/calendar/dateRanges';
+import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
 import { getLocalDate } from '@/domain/time';
+import type { PhoneEvent } from '@/domain/calendar/phoneEvents';
 import { formatDate, formatTime } from './dates';
 
 /** Returns text such as "Friday 8 January". */
@@ -22,6 +23,25 @@ export function formatInterval({ startAt, endAt }: Interval): string {
       ? formatTime(instant)
       : `${formatDate(getLocalDate(instant), { day: 'numeric', month: 'short' })} ${formatTime(instant)}`;
   return `${formatBound(startAt)} – ${formatBound(endAt)}`;
+}
+
+/** Like `formatInterval`, but always with the date: "Fri 8 Jan, 10:00 – 11:00". */
+export function formatDatedInterval(interval: Interval): string {
+  const date = getLocalDate(interval.startAt);
+  return date >= getLocalDate(interval.endAt - 1)
+    ? `${formatDate(date)}, ${formatInterval(interval)}`
+    : formatInterval(interval);
+}
+
+/** Returns text such as "4 Jan – 10 Jan". */
+export function formatDateRange({ firstDate, lastDate }: DateRange): string {
+  return [firstDate, lastDate]
+    .map(date => formatDate(date, { day: 'numeric', month: 'short' }))
+    .join(' – ');
+}
+
+export function getPhoneEventTitle(event: PhoneEvent): string {
+  return event.title || 'Untitled event';
 }
 
 export function formatDayOfMonth(date: string): string {

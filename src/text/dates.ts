@@ -62,6 +62,16 @@ export function formatDateWithYear(date: string): string {
   return formatDate(date, { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
+/** Returns "14" on a 24-hour clock, and text such as "2 pm" otherwise. */
+export function formatHour(hour: number): string {
+  return localeSettings.uses24HourClock
+    ? String(hour)
+    : formatWallClock(Date.UTC(1970, 0, 1, hour), {
+        hour: 'numeric',
+        hourCycle: 'h12',
+      });
+}
+
 /** Formats an `HH:mm` time on the phone's 12-hour or 24-hour clock. */
 export function formatClockTime(time: string): string {
   const options: Intl.DateTimeFormatOptions = localeSettings.uses24HourClock

@@ -46,6 +46,12 @@ export const TEXT_STYLES = {
   preview: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   chip: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  micro: {
+    fontSize: 10,
+    lineHeight: 13,
+    fontWeight: '700',
+    letterSpacing: -0.1,
+  },
   label: {
     fontSize: 12,
     lineHeight: 16,

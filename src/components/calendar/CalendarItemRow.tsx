@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import { memo } from 'react';
-import { IconTile, SyncedRow, type ChipProps } from '..';
+import { Icon, IconTile, SyncedRow, type ChipProps } from '..';
 import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
 
 const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
@@ -10,12 +11,15 @@ interface CalendarItemRowProps {
   hasConflict?: boolean;
   /** Runs before the item opens, so that a sheet can close. */
   onOpen?(): void;
+  /** Replaces opening the item while it has a conflict. */
+  onOpenConflict?(): void;
 }
 
 export const CalendarItemRow = memo(function CalendarItemRow({
   item,
   hasConflict,
   onOpen,
+  onOpenConflict,
 }: CalendarItemRowProps) {
   const navigation = useNavigation();
   const chip = hasConflict ? CONFLICT_CHIP : item.chip;
@@ -34,7 +38,10 @@ export const CalendarItemRow = memo(function CalendarItemRow({
         <IconTile icon={item.icon} tone={item.isDone ? 'neutral' : item.tone} />
       }
       chip={chip}
-      onPress={openItem}
+      trailing={
+        item.hasReminder && <Icon icon={Bell} size={14} color="muted" />
+      }
+      onPress={(hasConflict && onOpenConflict) || openItem}
       onEdit={openItem}
     />
   );

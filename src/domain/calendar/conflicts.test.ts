@@ -28,3 +28,13 @@ test('late in the day fewer than three slots remain', () => {
     buildInterval('22:15', '23:15'),
   ]);
 });
+
+test('earlier slots are suggested, nearest first, when no later one is free', () => {
+  const concert = buildInterval('19:00', '22:30');
+  const dinner = buildInterval('19:00', '21:00');
+
+  expect(suggestSlots(concert, [dinner], day, TEST_NOW)).toEqual([
+    buildInterval('15:30', '19:00'),
+    buildInterval('12:00', '15:30'),
+  ]);
+});

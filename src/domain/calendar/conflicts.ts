@@ -1,6 +1,7 @@
 import { sortByNumber } from '../collections';
 import { MINUTE_MS } from '../time';
 import type { Interval } from './dateRanges';
+import { listFreeIntervals } from './hours';
 
 export const SUGGESTED_SLOT_COUNT = 3;
 const SLOT_STEP_MS = 5 * MINUTE_MS;
@@ -36,7 +37,10 @@ export function findConflicts<Item extends Interval>(
   return conflicts;
 }
 
-/** Returns the next free slots of `item`'s length within `day` that start after `now`. */
+/**
+ * Returns the next free slots of `item`'s length within `day` that start after `now`.
+ * If there is none, it returns the earlier ones, nearest first.
+ */
 export function suggestSlots(
   item: Interval,
   otherItems: Interval[],
@@ -45,20 +49,30 @@ export function suggestSlots(
 ): Interval[] {
   const durationMs = item.endAt - item.startAt;
   const nextStepAt = (Math.floor(now / SLOT_STEP_MS) + 1) * SLOT_STEP_MS;
-  const slots: Interval[] = [];
-  let startAt = Math.max(item.startAt, day.startAt, nextStepAt);
-  while (
-    slots.length < SUGGESTED_SLOT_COUNT &&
-    startAt + durationMs <= day.endAt
-  ) {
-    const slot = { startAt, endAt: startAt + durationMs };
-    const blockingItem = otherItems.find(
-      other => getOverlapMs(other, slot) > 0,
+  const earliestAt = Math.max(day.startAt, nextStepAt);
+  const listOffsets = (gap: Interval) =>
+    Array.from(
+      {
+        length: Math.min(
+          SUGGESTED_SLOT_COUNT,
+          Math.floor((gap.endAt - gap.startAt) / durationMs),
+        ),
+      },
+      (_, index) => index * durationMs,
     );
-    if (!blockingItem) {
-      slots.push(slot);
-    }
-    startAt = (blockingItem ?? slot).endAt;
-  }
-  return slots;
+  const laterStarts = listFreeIntervals(
+    { startAt: Math.max(item.startAt, earliestAt), endAt: day.endAt },
+    otherItems,
+  ).flatMap(gap => listOffsets(gap).map(offset => gap.startAt + offset));
+  const earlierStarts = listFreeIntervals(
+    { startAt: earliestAt, endAt: Math.min(item.endAt, day.endAt) },
+    otherItems,
+  )
+    .reverse()
+    .flatMap(gap =>
+      listOffsets(gap).map(offset => gap.endAt - durationMs - offset),
+    );
+  return (laterStarts.length > 0 ? laterStarts : earlierStarts)
+    .slice(0, SUGGESTED_SLOT_COUNT)
+    .map(startAt => ({ startAt, endAt: startAt + durationMs }));
 }

@@ -60,6 +60,13 @@ export function getMonthRange(date: string): DateRange {
   );
 }
 
+/** Returns the first day of each month from that of `firstDate` to that of `lastDate`. */
+export function listMonthStarts(firstDate: string, lastDate: string): string[] {
+  const length =
+    dayjs(getMonthStart(lastDate)).diff(getMonthStart(firstDate), 'month') + 1;
+  return Array.from({ length }, (_, index) => getMonthStart(firstDate, index));
+}
+
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

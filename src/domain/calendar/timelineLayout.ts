@@ -49,7 +49,7 @@ export function layOutTimeline<Item extends Interval & { isBusy?: boolean }>(
   return { blocks, hiddenBlocks };
 }
 
-function createBlock<Item extends Interval>(
+export function createBlock<Item extends Interval>(
   item: Item,
   date: string,
 ): TimelineBlock<Item> {

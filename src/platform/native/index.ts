@@ -16,6 +16,7 @@ import { links } from './links';
 import { network } from './network';
 import { notificationCenter } from './notificationCenter';
 import { notificationPermissions } from './notificationPermissions';
+import { phoneCalendars } from './phoneCalendars';
 import { shareSheet } from './shareSheet';
 import { storage } from './storage';
 
@@ -42,6 +43,7 @@ export const nativePlatform: PlatformServices = {
   network,
   notificationCenter,
   notificationPermissions,
+  phoneCalendars,
   revocationStore,
   shareSheet,
   storage,

@@ -34,6 +34,8 @@ export interface Preferences {
   taskFilter: string;
   taskOrder: 'priority' | 'dueDate';
   noteColumnCount: 1 | 2;
+  /** The phone's calendars that the app shows. */
+  phoneCalendarIds: string[];
   lastCurrenciesBySpaceId: Record<string, LastCurrency>;
 }
 
@@ -53,6 +55,7 @@ const initialState: Preferences = {
   taskFilter: 'all',
   taskOrder: 'priority',
   noteColumnCount: 2,
+  phoneCalendarIds: [],
   lastCurrenciesBySpaceId: {},
 };
 

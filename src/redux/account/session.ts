@@ -98,7 +98,12 @@ export function endSession({
     dispatch(lockRestored(undefined));
     await Promise.all([
       accountSync.stop({ deletesCache: true, keepsQueue: !deletesQueue }),
-      dispatch(updatePreferences({ signOutReason: reason ?? null })),
+      dispatch(
+        updatePreferences({
+          signOutReason: reason ?? null,
+          phoneCalendarIds: [],
+        }),
+      ),
       platform.imageStore.clearDownloadCache(),
       dispatch(deleteConversation()),
       platform.credentialStore.deleteCredentials(),

@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { ChipProps, IconComponent } from '@/components';
 import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
+import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import type { StackRoutes } from '@/navigation/routes';
 import type { AppThunk, RootState } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
@@ -20,6 +21,14 @@ export interface CalendarItem extends Interval {
   chip?: ChipProps;
   /** Returns a chip that depends on the time. `useCalendarItems` sets `chip` from it. */
   getChip?(now: number): ChipProps | undefined;
+  /** The item shows a bell, and its reminders are not items of their own. */
+  hasReminder?: boolean;
+  /** The task or habit that a reminder's item stands for. */
+  source?: { kind: 'task' | 'habit'; id: string };
+  /** In an overview, the item stands for all repeating reminders of its day. */
+  isSummary?: boolean;
+  /** Set for an event of the account. */
+  occurrence?: OccurrenceReference;
   /** The interval covers whole days in the phone's zone, as `createDateRange` returns it. */
   isAllDay?: boolean;
   /** The item occupies its interval, so it can conflict with another busy item. */
@@ -27,12 +36,12 @@ export interface CalendarItem extends Interval {
   /** Undefined for an item that is over once its time has passed. */
   isDone?: boolean;
   open(navigation: Pick<NavigationProp<StackRoutes>, 'navigate'>): void;
-  /** Returns the action that moves a busy item. It returns its own undo if moving back would not restore the item. */
+  /** Returns the action that moves the item, unless it is read-only. It returns its own undo if moving back would not restore the item. */
   moveTo?(slot: Interval): AppThunk<UndoWrite | void>;
 }
 
 export interface CalendarQuery extends DateRange {
-  /** Only the days that have an item matter, so a source may omit further items of such a day. */
+  /** Repeating reminders, which are slow to expand over many days, yield one `isSummary` item per day. */
   isOverview: boolean;
 }
 

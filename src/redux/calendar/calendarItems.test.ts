@@ -5,7 +5,7 @@ import { updateTask } from '@/redux/tasks/tasks';
 import { buildEvent, buildTask } from '@/testing/planRecords';
 import { buildReminder } from '@/testing/records';
 import { createTestStore } from '@/testing/store';
-import { selectCalendarItems } from './calendarItems';
+import { buildCalendarDays, selectCalendarItems } from './calendarItems';
 
 function listItems(store: AppStore, date: string) {
   return selectCalendarItems(store.getState(), {
@@ -121,4 +121,50 @@ test('an edit keeps the identity of the other items', () => {
   store.dispatch(updateTask(tasks[1]!.id, { title: 'Glass' }));
 
   expect(selectCalendarItems(store.getState(), query)[0]).toBe(firstItem);
+});
+
+test('a dated task with a reminder is one item with a bell', () => {
+  const task = buildTask({ due_at: '2027-01-08T12:00:00Z' });
+  const store = createTestStore({
+    tasks: [task],
+    reminders: [buildReminder({ source_kind: 'task', source_id: task.id })],
+  });
+
+  expect(listItems(store, '2027-01-08')).toMatchObject([
+    { kind: 'task', hasReminder: true },
+  ]);
+});
+
+test.each(['task', 'habit'] as const)(
+  'the reminders of a %s without a date are one item per day',
+  kind => {
+    const store = createTestStore({
+      reminders: [1, 2].map(() =>
+        buildReminder({ source_kind: kind, source_id: 'source' }),
+      ),
+    });
+
+    expect(listItems(store, '2027-01-08')).toMatchObject([
+      { kind: 'reminder', source: { kind, id: 'source' } },
+    ]);
+  },
+);
+
+test('the days of a range include an event that started before it', () => {
+  const event = buildEvent({
+    start_at: '2027-01-06T22:00:00Z',
+    end_at: '2027-01-10T00:00:00Z',
+  });
+  const query = {
+    ...createDateRange('2027-01-08', '2027-01-10'),
+    isOverview: true,
+  };
+  const items = selectCalendarItems(
+    createTestStore({ events: [event] }).getState(),
+    query,
+  );
+
+  expect(buildCalendarDays(query, items).map(day => day.items.length)).toEqual([
+    1, 1, 0,
+  ]);
 });

@@ -1,5 +1,5 @@
 import { Screen } from '@/components';
-import { CalendarView } from './components/CalendarView';
+import { CalendarView } from './calendar/CalendarView';
 import { HabitsView } from './components/HabitsView';
 import { TasksView } from './tasks/TasksView';
 import { usePlanParams } from './usePlanParams';

@@ -6,20 +6,24 @@ import type { TaskDraft } from '@/redux/tasks/tasks';
 import { EventEditorScreen } from './EventEditorScreen';
 import { HabitDetailScreen } from './HabitDetailScreen';
 import { HabitEditorScreen } from './HabitEditorScreen';
+import { PhoneEventScreen } from './PhoneEventScreen';
 import { TaskEditorScreen } from './TaskEditorScreen';
 import { TaskListEditorScreen } from './TaskListEditorScreen';
 
 export type PlanView = 'calendar' | 'tasks' | 'habits';
 
+export type CalendarPeriod = 'day' | 'week' | 'month';
+
 /** `date` and `period` select what the calendar shows; the default is today's timeline. */
 export type PlanParams =
-  { view?: PlanView; date?: string; period?: 'day' | 'month' } | undefined;
+  { view?: PlanView; date?: string; period?: CalendarPeriod } | undefined;
 
 export type PlanRoutes = {
   /** `date` selects an occurrence of a repeating event; the default is the next one. */
   EventEditor: { eventId: string; date?: string; draft?: EventDraft };
   HabitDetail: { habitId: string };
   HabitEditor: { habitId: string; draft?: HabitDraft; timings?: Timing[] };
+  PhoneEvent: { eventKey: string };
   TaskEditor: { taskId: string; draft?: TaskDraft };
   TaskListEditor: { listId: string };
 };
@@ -32,6 +36,7 @@ export const PLAN_SCREENS: ScreenTable<PlanRoutes> = {
   },
   HabitDetail: { component: HabitDetailScreen, path: 'habits/:habitId' },
   HabitEditor: { component: HabitEditorScreen, isEditor: true },
+  PhoneEvent: { component: PhoneEventScreen },
   TaskEditor: {
     component: TaskEditorScreen,
     path: 'tasks/:taskId',

@@ -6,12 +6,18 @@ import {
 } from '@react-navigation/native';
 import { isValidDate } from '@/domain/calendar/dateRanges';
 import type { TabRoutes } from '@/navigation/routes';
-import type { PlanView } from './routes';
+import type { CalendarPeriod, PlanView } from './routes';
 
 export const VIEW_LABELS: Record<PlanView, string> = {
   calendar: 'Calendar',
   tasks: 'Tasks',
   habits: 'Habits',
+};
+
+export const PERIOD_LABELS: Record<CalendarPeriod, string> = {
+  day: 'Day',
+  week: 'Week',
+  month: 'Month',
 };
 
 /** Returns the Plan tab's parameters, without the invalid values that a deep link can contain. */
@@ -22,7 +28,7 @@ export function usePlanParams() {
   return {
     view: view && Object.hasOwn(VIEW_LABELS, view) ? view : 'calendar',
     date: date && isValidDate(date) ? date : undefined,
-    showsMonth: period === 'month',
+    period: period && Object.hasOwn(PERIOD_LABELS, period) ? period : 'day',
     setParams,
   };
 }

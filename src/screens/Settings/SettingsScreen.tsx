@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Import from 'lucide-react-native/icons/import';
@@ -86,6 +87,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SectionHeader title="This phone" />
         <RowCard>
           <LockRow />
+          <ListRow
+            title="Calendars"
+            subtitle="Show this phone’s events in Plan"
+            leading={<Icon icon={CalendarDays} />}
+            hasChevron
+            onPress={() => navigation.navigate('PhoneCalendars')}
+          />
           <ListRow
             title="Appearance"
             subtitle="Theme, colour and text size"

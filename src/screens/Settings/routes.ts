@@ -3,6 +3,7 @@ import { AppearanceScreen } from './AppearanceScreen';
 import { DefaultChannelsScreen } from './DefaultChannelsScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { DevicesScreen } from './DevicesScreen';
+import { PhoneCalendarsScreen } from './PhoneCalendarsScreen';
 import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { RingingScreen } from './RingingScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -14,6 +15,7 @@ export type SettingsRoutes = {
   DefaultChannels: undefined;
   DeleteAccount: undefined;
   Devices: undefined;
+  PhoneCalendars: undefined;
   ProfileEditor: undefined;
   Usage: undefined;
   Ringing: undefined;
@@ -32,6 +34,10 @@ export const SETTINGS_SCREENS: ScreenTable<SettingsRoutes> = {
     path: 'settings/delete-account',
   },
   Devices: { component: DevicesScreen, path: 'settings/devices' },
+  PhoneCalendars: {
+    component: PhoneCalendarsScreen,
+    path: 'settings/calendars',
+  },
   Usage: { component: UsageScreen, path: 'settings/storage' },
   Ringing: { component: RingingScreen, path: 'settings/ringing' },
   ProfileEditor: {

@@ -93,6 +93,7 @@ const listEventItems = weakMapMemoize(
         attendeeName
           ? navigation.navigate('EventAttendance', { eventId: event.id, date })
           : navigation.navigate('EventEditor', { eventId: event.id, date }),
+      occurrence: { event, date },
       moveTo: slot => moveOccurrence({ event, date }, slot),
     })),
 );

@@ -16,6 +16,7 @@ import {
   selectReminderHistories,
   type ReminderHistory,
 } from '@/redux/reminders/reminderLists';
+import { taskSelectors } from '@/redux/tasks/tasks';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { describeReminderRepeat } from '@/text/repeatRules';
 import {
@@ -27,6 +28,7 @@ import {
   type CalendarItem,
   type CalendarSource,
 } from '../calendarItem';
+import { mergeLinkedItems } from './linkedReminders';
 
 /** The calendar shows these records themselves, so their reminders would repeat them. */
 const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
@@ -43,6 +45,7 @@ function toCalendarItem(
   contactsById: ContactsById,
 ): CalendarItem {
   const { reminder, occurrence, dueAt } = item;
+  const { source_kind: kind, source_id: id } = reminder;
   const isPaused = findItemPauseEnd(item, contactsById) !== null;
   const hasEnded =
     occurrence?.status === 'acknowledged' || occurrence?.status === 'cancelled';
@@ -54,6 +57,8 @@ function toCalendarItem(
     icon: BellRing,
     tone: 'green',
     chip: isPaused ? PAUSED_CHIP : occurrence && getStatusChipProps(occurrence),
+    source:
+      id && (kind === 'task' || kind === 'habit') ? { kind, id } : undefined,
     startAt: dueAt,
     endAt: dueAt,
     isDone: hasEnded || undefined,
@@ -106,6 +111,18 @@ function listAllItems(
   );
 }
 
+function listOneOffItems(
+  histories: ReminderHistory[],
+  interval: Interval,
+  contactsById: ContactsById,
+): CalendarItem[] {
+  return listAllItems(
+    histories.filter(([reminder]) => !reminder.repeat_rule),
+    interval,
+    contactsById,
+  );
+}
+
 const listItemsUntil = weakMapMemoize(
   (
     { startAt }: Interval,
@@ -145,14 +162,34 @@ const selectVisibleHistories = createSelector(
     histories.deriveItems(filterVisibleReminders, query, idleIds),
 );
 
-export const selectReminderItems: CalendarSource = createSelector(
+const createSummaryItem = weakMapMemoize(
+  (item: ReminderItem, contactsById: ContactsById): CalendarItem => ({
+    ...toCalendarItem(item, contactsById),
+    isSummary: true,
+  }),
+);
+
+const selectOccurrenceItems = createSelector(
   [selectVisibleHistories, selectQuery, selectContactsById],
-  (histories, query, contactsById) =>
-    query.isOverview
-      ? listOneItemPerDay(query, histories.toArray()).map(item =>
-          toCalendarItem(item, contactsById),
-        )
-      : histories.deriveItems(listAllItems, query, contactsById).toArray(),
+  (histories, query, contactsById) => {
+    if (!query.isOverview) {
+      return histories.deriveItems(listAllItems, query, contactsById).toArray();
+    }
+    const repeating = histories
+      .toArray()
+      .filter(([reminder]) => reminder.repeat_rule);
+    return [
+      ...histories.deriveItems(listOneOffItems, query, contactsById).toArray(),
+      ...listOneItemPerDay(query, repeating).map(item =>
+        createSummaryItem(item, contactsById),
+      ),
+    ];
+  },
+);
+
+export const selectReminderItems: CalendarSource = createSelector(
+  [selectOccurrenceItems, taskSelectors.selectCollection],
+  mergeLinkedItems,
 );
 
 const findNextItem = weakMapMemoize(
@@ -169,12 +206,20 @@ const findNextItem = weakMapMemoize(
 
 /** Returns at most one item for each reminder, however often it repeats. */
 export const selectNextReminderItems: CalendarSource = createSelector(
-  [selectVisibleHistories, selectQuery, selectContactsById],
-  (histories, query, contactsById) =>
-    histories
-      .toArray()
-      .flatMap(
-        ([reminder, occurrences]) =>
-          findNextItem(reminder, query, contactsById, occurrences) ?? [],
-      ),
+  [
+    selectVisibleHistories,
+    selectQuery,
+    selectContactsById,
+    taskSelectors.selectCollection,
+  ],
+  (histories, query, contactsById, tasks) =>
+    mergeLinkedItems(
+      histories
+        .toArray()
+        .flatMap(
+          ([reminder, occurrences]) =>
+            findNextItem(reminder, query, contactsById, occurrences) ?? [],
+        ),
+      tasks,
+    ),
 );

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import Check from 'lucide-react-native/icons/check';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import type { RootState } from '@/app/store';
 import {
   createDateRange,
   intersectsInterval,
@@ -9,6 +10,7 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS, toIsoInstant } from '@/domain/time';
+import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/tasks';
 import {
@@ -27,11 +29,8 @@ function getTaskInterval(task: Task): Interval {
 }
 
 const createTaskItem = weakMapMemoize(
-  (task: Task, range: Interval): CalendarItem | null => {
+  (task: Task, hasReminder: boolean): CalendarItem => {
     const { startAt, endAt } = getTaskInterval(task);
-    if (!intersectsInterval({ startAt, endAt }, range)) {
-      return null;
-    }
     const isDone = task.done_at !== null;
     const isAllDay = task.due_date !== null;
     return {
@@ -42,6 +41,7 @@ const createTaskItem = weakMapMemoize(
       icon: ListTodo,
       tone: 'purple',
       chip: isDone ? { label: 'Done', tone: 'green', icon: Check } : undefined,
+      hasReminder: hasReminder && !isDone,
       startAt,
       endAt,
       isAllDay,
@@ -55,18 +55,25 @@ const createTaskItem = weakMapMemoize(
   },
 );
 
-function listTaskItems(tasks: Task[], range: DateRange): CalendarItem[] {
+function filterTasksInRange(tasks: Task[], range: DateRange): Task[] {
   // An estimate can extend a task of the previous day past midnight.
-  const dueRange = createDateRange(
-    addDays(range.firstDate, -1),
-    range.lastDate,
+  const previousDay = createDateRange(addDays(range.firstDate, -1));
+  return tasks.filter(
+    task =>
+      isDueInRange(task, range) ||
+      (task.estimate_minutes !== null &&
+        isDueInRange(task, previousDay) &&
+        intersectsInterval(getTaskInterval(task), range)),
   );
-  return tasks
-    .filter(task => isDueInRange(task, dueRange))
-    .flatMap(task => createTaskItem(task, range) ?? []);
 }
 
-export const selectTaskItems: CalendarSource = createSelector(
+const selectTasksInRange = createSelector(
   [taskSelectors.selectCollection, selectQuery],
-  (tasks, query) => tasks.deriveItems(listTaskItems, query).toArray(),
+  (tasks, query) => tasks.deriveItems(filterTasksInRange, query).toArray(),
+);
+
+export const selectTaskItems: CalendarSource = createSelector(
+  [selectTasksInRange, (state: RootState) => selectRemindersBySourceId(state)],
+  (tasks, remindersBySourceId) =>
+    tasks.map(task => createTaskItem(task, remindersBySourceId.has(task.id))),
 );

@@ -3,32 +3,24 @@ import { deleteEventDates } from '@/components/attendance/useDeleteEvent';
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import {
   getEditableOccurrence,
-  listDroppedOverrides,
   listEditScopes,
 } from '@/domain/calendar/editScopes';
 import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
+import { moveInterval } from '@/domain/calendar/moves';
 import {
   findCurrentDate,
   findSeriesDate,
   listDatesInInterval,
   type EventDate,
 } from '@/domain/teams/eventDates';
-import {
-  combineDateAndTime,
-  fromWallClock,
-  getLocalDate,
-  toWallClock,
-} from '@/domain/time';
+import { combineDateAndTime, getLocalDate } from '@/domain/time';
 import {
   createEventFormValues,
-  getEventChanges,
-  getRuleForStart,
   hasStartPassed,
   isAttendeeRemindedOnSave,
   type EventFormValues,
 } from '@/forms/eventForm';
-import { createEventSchema } from '@/forms/eventSchema';
-import { findValidationError } from '@/forms/findValidationError';
+import { planEventMove } from '@/forms/eventMove';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { selectSeries } from '@/redux/events/eventSelectors';
 import { makeUndoable } from '@/redux/sync/writeQueue';
@@ -37,9 +29,8 @@ import {
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
-import { formatInterval } from '@/text/calendar';
+import { formatDatedInterval } from '@/text/calendar';
 import { formatDate } from '@/text/dates';
-import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { OWNER_ONLY_LABEL } from '../recipients';
 import {
   addToast,
@@ -78,21 +69,18 @@ function describeTimes(values: EventFormValues): string {
       ? `${firstDate}, all day`
       : `${firstDate} – ${lastDate}`;
   }
-  return firstDate === lastDate
-    ? `${firstDate}, ${formatInterval(values)}`
-    : formatInterval(values);
+  return formatDatedInterval(values);
 }
 
 /** Keeps the event's length unless `card` states an end. */
 function moveTimes(values: EventFormValues, card: ChangeCard) {
   const { date, time } = moveDue(toDateAndTime(values.startAt), card);
   const startAt = combineDateAndTime(date, time!);
-  const lengthMs = toWallClock(values.endAt) - toWallClock(values.startAt);
   return {
     startAt,
     endAt: card.new_end_time
       ? combineDateAndTime(date, card.new_end_time)
-      : fromWallClock(toWallClock(startAt) + lengthMs),
+      : moveInterval(values, startAt).endAt,
     isAllDay: values.isAllDay && !card.new_time,
   };
 }
@@ -143,19 +131,15 @@ export function planEventChange(
   }
 
   const times = moveTimes(saved, card);
-  const repeatRule = getRuleForStart(saved, times.startAt, timeZone, {
-    values: saved,
-    originalDate: occurrence.date,
-  });
-  const values = { ...saved, ...times, repeatRule };
-  const changes = getEventChanges(values, saved, timeZone);
-  const scopes = listEditScopes(series, occurrence, changes);
-  const reason =
-    scopes.length === 0
-      ? getErrorCodeMessage('series_overlap')
-      : findValidationError(createEventSchema(timeZone), values);
-  if (reason) {
-    return { reason };
+  const { values, changes, errorMessage, scopeQuestion } = planEventMove(
+    series,
+    occurrence,
+    saved,
+    times,
+    timeZone,
+  );
+  if (errorMessage) {
+    return { reason: errorMessage };
   }
   if (Object.keys(changes).length === 0) {
     return ALREADY_MOVED;
@@ -175,10 +159,7 @@ export function planEventChange(
     ],
     eventQuestions: {
       ...questions,
-      action: 'save',
-      scopes,
-      listDroppedOverrides: scope =>
-        listDroppedOverrides(series, occurrence, scope, changes),
+      ...scopeQuestion,
       announcesMove: isAnnounced,
       newInterval: values.isAllDay ? undefined : times,
     },

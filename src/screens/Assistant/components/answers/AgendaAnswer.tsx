@@ -5,7 +5,8 @@ import { getItemKey } from '@/redux/calendar/calendarItem';
 import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { getDueDate } from '@/domain/tasks/task';
-import { getLocalDate } from '@/domain/time';
+import { addDays, getLocalDate } from '@/domain/time';
+import { useLoadPhoneEvents } from '@/hooks/useCalendarItems';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   formatDateInSentence,
@@ -24,6 +25,9 @@ import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 import { OpenHabits } from './HabitsAnswer';
 
+/** How far a question without a period looks into the phone's calendars. */
+const PHONE_DAY_COUNT = 31;
+
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const styles = useStyles();
   const entries = useAppSelector(state =>
@@ -31,6 +35,10 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   );
   const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
+  useLoadPhoneEvents(
+    period?.first_day ?? today,
+    period?.last_day ?? addDays(today, PHONE_DAY_COUNT),
+  );
   const overdueCount = period
     ? entries.filter(entry => !isCalendarItem(entry)).length
     : 0;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { IconTile, ListRow, Text } from '@/components';
+import { PhoneCalendarBanner } from '@/components/calendar/PhoneCalendarBanner';
 import {
   createDateRange,
   intersectsInterval,
@@ -130,6 +131,7 @@ export function FreeTimeAnswer({ query, now }: AnswerProps<'free_time'>) {
           />
         )}
       />
+      <PhoneCalendarBanner />
       {titles.length > 0 && (
         <Text variant="caption" color="muted">
           In your calendar then: {formatNames(titles)}.

@@ -13,7 +13,6 @@ import {
 } from '@/components';
 import { MoveNoticeBanner } from '@/components/attendance/MoveNoticeBanner';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
-import type { CalendarDay } from '@/redux/calendar/calendarItems';
 import {
   getOverlapMs,
   SUGGESTED_SLOT_COUNT,
@@ -22,6 +21,7 @@ import {
 } from '@/domain/calendar/conflicts';
 import { createDateRange, type Interval } from '@/domain/calendar/dateRanges';
 import { MINUTE_MS } from '@/domain/time';
+import { useCalendarItems } from '@/hooks/useCalendarItems';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
@@ -31,29 +31,32 @@ import { formatDuration, formatTime } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 
 interface ConflictSheetProps {
-  day: CalendarDay;
+  date: string;
   conflict: Conflict<CalendarItem>;
   onClose(): void;
 }
 
 export function ConflictSheet({
-  day,
+  date,
   conflict: { earlierItem, laterItem },
   onClose,
 }: ConflictSheetProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
-  const [item, setItem] = useState(laterItem);
+  const day = createDateRange(date);
+  const dayItems = useCalendarItems(day, { isOverview: true });
+  const [item, setItem] = useState(laterItem.moveTo ? laterItem : earlierItem);
   const isAnnounced = useAppSelector(state =>
     selectIsEventAnnounced(state, item.recordId, now),
   );
   const otherItem = item === laterItem ? earlierItem : laterItem;
   const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
-  const busyItems = day.items.filter(
+  const busyItems = dayItems.filter(
     other => other.isBusy && getItemKey(other) !== getItemKey(item),
   );
-  const slots = suggestSlots(item, busyItems, createDateRange(day.date), now);
+  const slots = suggestSlots(item, busyItems, day, now);
+  const hasEarlierSlots = slots.some(slot => slot.startAt < item.startAt);
 
   function moveItem(slot: Interval): UndoWrite | void {
     return item.moveTo && dispatch(item.moveTo(slot));
@@ -86,6 +89,11 @@ export function ConflictSheet({
     >
       {isAnnounced && <MoveNoticeBanner />}
       <View>
+        {hasEarlierSlots && (
+          <Text color="muted">
+            It doesn’t fit later that day, but it does earlier.
+          </Text>
+        )}
         {slots.map(slot => (
           <ListRow
             key={slot.startAt}
@@ -105,13 +113,15 @@ export function ConflictSheet({
         )}
       </View>
       <Row wraps>
-        <Button
-          isCompact
-          grows
-          variant="secondary"
-          label="Move the other"
-          onPress={() => setItem(otherItem)}
-        />
+        {otherItem.moveTo && (
+          <Button
+            isCompact
+            grows
+            variant="secondary"
+            label="Move the other"
+            onPress={() => setItem(otherItem)}
+          />
+        )}
         <Button
           isCompact
           grows

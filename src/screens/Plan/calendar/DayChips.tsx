@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView } from 'react-native';
 import { ChipButton } from '@/components';
-import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { getItemKey } from '@/redux/calendar/calendarItem';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import type { Conflict } from '@/domain/calendar/conflicts';
 import { formatCount } from '@/text/phrases';
+import type { CalendarActions } from './calendarActions';
 import { styles } from './DayChips.styles';
 
 const MAX_CHIP_COUNT = 4;
 
-export interface DayProps {
+interface DayChipsProps {
   day: CalendarDay;
-  onOpenConflict(conflict: Conflict<CalendarItem>): void;
-  /** Shows the items for which there is no room. */
-  onListItems(items: CalendarItem[]): void;
+  actions: CalendarActions;
 }
 
 /** Stays above the timeline: the day's conflicts, which can be scrolled out of view, and its all-day items. */
-export function DayChips({ day, onOpenConflict, onListItems }: DayProps) {
+export function DayChips({ day, actions }: DayChipsProps) {
   const navigation = useNavigation();
   const [firstConflict] = day.conflicts;
   const allDayItems = day.items.filter(item => item.isAllDay);
@@ -38,14 +37,14 @@ export function DayChips({ day, onOpenConflict, onListItems }: DayProps) {
           tone="danger"
           icon={TriangleAlert}
           label={formatCount(day.conflicts.length, 'overlap')}
-          onPress={() => onOpenConflict(firstConflict)}
+          onPress={() => actions.openConflict(day.date, firstConflict)}
         />
       )}
       {visibleItems.map(item => (
         <ChipButton
           key={getItemKey(item)}
           tone={item.tone}
-          icon={item.icon}
+          icon={item.hasReminder ? Bell : item.icon}
           label={item.title}
           onPress={() => item.open(navigation)}
         />
@@ -53,7 +52,7 @@ export function DayChips({ day, onOpenConflict, onListItems }: DayProps) {
       {hiddenItems.length > 0 && (
         <ChipButton
           label={`${hiddenItems.length} ${hiddenItems.every(item => item.isDone) ? 'done' : 'more'}`}
-          onPress={() => onListItems(hiddenItems)}
+          onPress={() => actions.listItems(day.date, hiddenItems)}
         />
       )}
     </ScrollView>

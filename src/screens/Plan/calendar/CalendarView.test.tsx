@@ -1,0 +1,154 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pageReceived } from '@/redux/cache/cacheSlice';
+import { choosePhoneCalendars } from '@/redux/calendar/phoneCalendars';
+import { finishTransitions, launchApp } from '@/testing/launchApp';
+import {
+  buildPhoneEvent,
+  MemoryPhoneCalendars,
+  WORK_CALENDAR,
+} from '@/testing/MemoryPhoneCalendars';
+import { buildEvent, buildTask } from '@/testing/planRecords';
+import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
+import {
+  buildSyncPage,
+  listQueuedWrites,
+  type RecordsByEntity,
+} from '@/testing/store';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
+
+const CONCERT = {
+  title: 'Concert',
+  start_at: '2027-01-20T19:00:00Z',
+  end_at: '2027-01-20T22:30:00Z',
+};
+const DINNER = {
+  title: 'Dinner',
+  start_at: '2027-01-20T18:30:00Z',
+  end_at: '2027-01-20T21:00:00Z',
+};
+let app: Awaited<ReturnType<typeof launchApp>>;
+let phoneCalendars: MemoryPhoneCalendars;
+
+async function openCalendar(period: string, records: RecordsByEntity) {
+  await act(async () =>
+    app.store.dispatch(pageReceived(buildSyncPage(records))),
+  );
+  await app.openLink(`plan?date=2027-01-20&period=${period}`);
+}
+
+async function pressControl(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await finishTransitions();
+}
+
+async function moveItemLater(label: RegExp) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName: 'later' },
+  });
+  await finishTransitions();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phoneCalendars = new MemoryPhoneCalendars();
+  app = await launchApp({ phoneCalendars });
+});
+
+test('a day of the month says how full it is', async () => {
+  await openCalendar('month', { events: [CONCERT, DINNER].map(buildEvent) });
+
+  expect(
+    screen.getByLabelText(/20 January, 2 items, 4 h busy, 1 overlap/),
+  ).toBeTruthy();
+});
+
+test('an overlap in the month list opens the sheet with earlier slots', async () => {
+  await openCalendar('month', { events: [CONCERT, DINNER].map(buildEvent) });
+
+  await pressControl(/^Concert/);
+
+  expect(screen.getByLabelText('15:00 – 18:30, Move here')).toBeTruthy();
+});
+
+test('an overlap with a phone event offers to move only the user’s own', async () => {
+  phoneCalendars.events = [
+    buildPhoneEvent({
+      startAt: Date.parse(CONCERT.start_at),
+      endAt: Date.parse(CONCERT.end_at),
+    }),
+  ];
+  await act(() => app.store.dispatch(choosePhoneCalendars([WORK_CALENDAR.id])));
+  await openCalendar('day', { events: [buildEvent(DINNER)] });
+
+  await pressControl('1 overlap');
+
+  expect(screen.getByText('Move Dinner?')).toBeTruthy();
+  expect(screen.queryByText('Move the other')).toBeNull();
+});
+
+test('a timed task moves without a gesture', async () => {
+  await openCalendar('day', {
+    tasks: [buildTask({ title: 'Taxes', due_at: CONCERT.start_at })],
+  });
+
+  await moveItemLater(/^Taxes, 19:00/);
+
+  expect(listQueuedWrites(app.store)).toMatchObject([
+    { request: { body: { due_at: '2027-01-20T19:15:00Z' } } },
+  ]);
+});
+
+test('a move of a repeating event applies the chosen scope', async () => {
+  const event = buildEvent({
+    title: 'Choir',
+    start_at: '2027-01-13T19:00:00Z',
+    end_at: '2027-01-13T20:00:00Z',
+    repeat_rule: 'FREQ=WEEKLY;BYDAY=WE',
+  });
+  await openCalendar('day', { events: [event] });
+
+  await moveItemLater(/^Choir/);
+  await pressControl(/^This and following events/);
+
+  expect(listQueuedWrites(app.store)).toMatchObject([
+    {
+      request: {
+        body: {
+          scope: 'following',
+          original_date: '2027-01-20',
+          changes: { start_at: '2027-01-20T19:15:00Z' },
+        },
+      },
+    },
+  ]);
+});
+
+describe('a move of a confirmed appointment', () => {
+  beforeEach(async () => {
+    const event = buildEvent({
+      ...CONCERT,
+      contact_id: SAMPLE_ACCOUNT.contacts[0].id,
+      reminder_lead_minutes: [120],
+      reminder_channels: ['sms'],
+    });
+    await openCalendar('day', { events: [event] });
+    await moveItemLater(/^Concert/);
+  });
+
+  test('asks before it writes', () => {
+    expect(screen.getByText(/will be told the new time/)).toBeTruthy();
+    expect(listQueuedWrites(app.store)).toEqual([]);
+  });
+
+  test('is written without Undo once confirmed', async () => {
+    await pressControl('Move it');
+
+    expect(listQueuedWrites(app.store)).toHaveLength(1);
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+});

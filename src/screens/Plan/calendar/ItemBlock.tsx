@@ -1,0 +1,163 @@
+// The looks of an item on the timeline.
+import Bell from 'lucide-react-native/icons/bell';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { Icon, Row, Text } from '@/components';
+import { createBlock } from '@/domain/calendar/timelineLayout';
+import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { joinDetails } from '@/text/phrases';
+import { TEXT_STYLES, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
+import { useStyles } from './TimelineItem.styles';
+import { getTimelineHeight, type TimelineScale } from './timelineScales';
+import type { DragPreview } from './useTimelineDrag';
+
+/** The border and padding of a compact block. */
+const COMPACT_INSET = 5;
+
+interface ItemBlockProps {
+  item: CalendarItem;
+  height: number;
+  columnCount: number;
+  hasConflict: boolean;
+}
+
+function getItemTone(item: CalendarItem): ToneName {
+  return item.isDone ? 'neutral' : item.tone;
+}
+
+export function getBlockCaption(item: CalendarItem): string {
+  return joinDetails(item.chip?.label, describeItem(item));
+}
+
+export function WideBlock({
+  item,
+  height,
+  columnCount,
+  hasConflict,
+}: ItemBlockProps) {
+  const styles = useStyles();
+  const { tones, textScale } = useTheme();
+  const tone = getItemTone(item);
+  const scaledSlotCount = height / (TOUCH_TARGET * textScale);
+  return (
+    <View
+      style={[
+        styles.block,
+        { backgroundColor: tones[tone].tint },
+        scaledSlotCount >= 1.5 && styles.tall,
+        hasConflict && height < 2 * TOUCH_TARGET && styles.besideBadge,
+      ]}
+    >
+      <Row gap={5}>
+        {columnCount <= 2 && <Icon icon={item.icon} size={14} color={tone} />}
+        <Text
+          variant="caption"
+          color={tone}
+          numberOfLines={scaledSlotCount >= (hasConflict ? 3 : 2) ? 2 : 1}
+          style={styles.title}
+        >
+          {item.title}
+        </Text>
+        {item.hasReminder && <Icon icon={Bell} size={12} color={tone} />}
+      </Row>
+      {scaledSlotCount >= 1 && (
+        <Text
+          variant="chip"
+          color={tone}
+          numberOfLines={1}
+          style={styles.caption}
+        >
+          {getBlockCaption(item)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function CompactBlock({
+  item,
+  height,
+  columnCount,
+  hasConflict,
+}: ItemBlockProps) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const tone = getItemTone(item);
+  const lineCount = Math.floor(
+    (height - COMPACT_INSET) / TEXT_STYLES.micro.lineHeight,
+  );
+  const showsIcon = lineCount > 1 && (hasConflict || item.hasReminder);
+  // Most words are wider than a shared column, so each is clipped on its own line.
+  const isShared = columnCount > 1;
+  return (
+    <View
+      style={[
+        styles.block,
+        styles.compact,
+        { backgroundColor: tones[tone].tint },
+      ]}
+    >
+      <Row gap={1}>
+        {lineCount === 1 && item.hasReminder && (
+          <Icon icon={Bell} size={9} color={tone} />
+        )}
+        <Text
+          variant="micro"
+          color={tone}
+          numberOfLines={showsIcon ? lineCount - 1 : lineCount}
+          style={[
+            styles.title,
+            (isShared || lineCount === 1) && styles.clippedTitle,
+            item.isDone && styles.done,
+          ]}
+        >
+          {isShared ? item.title.replaceAll(' ', '\n') : item.title}
+        </Text>
+      </Row>
+      {showsIcon && (
+        <Icon
+          icon={hasConflict ? TriangleAlert : Bell}
+          size={11}
+          color={hasConflict ? 'danger' : tone}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Shows where a dragged item would land. */
+export function DraggedBlock({
+  item,
+  slot,
+  date,
+  scale,
+}: DragPreview & { scale: TimelineScale }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { startAt, endAt } = createBlock(slot, date);
+  const position = {
+    top: getTimelineHeight(startAt, scale),
+    height: getTimelineHeight(endAt - startAt, scale),
+  };
+  return (
+    <View style={[styles.draggedFrame, position]}>
+      <View
+        style={[
+          styles.block,
+          scale.isCompact ? styles.compact : styles.tall,
+          styles.dragged,
+          { backgroundColor: tones[item.tone].strong },
+        ]}
+      >
+        <Text
+          variant={scale.isCompact ? 'micro' : 'caption'}
+          color="onStrong"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {item.title}
+        </Text>
+      </View>
+    </View>
+  );
+}
