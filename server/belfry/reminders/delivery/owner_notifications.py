@@ -1,24 +1,33 @@
 """Tells a reminder's owner how it ended."""
 
+from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import or_, select
+
 from belfry.accounts.models import User
+from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import FailureReason
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
+from belfry.notifications.models import Notification
 from belfry.reminders.delivery.backup_content import build_backup_content, format_names
 from belfry.reminders.delivery.messages import find_announced_time, get_reminder_link, is_event_reminder
 from belfry.reminders.delivery.models import (
     Delivery,
+    DeliveryRole,
     DeliveryStatus,
     Occurrence,
     OccurrenceStatus,
     OwnerNotice,
+    SkipReason,
 )
 from belfry.reminders.delivery.time_formats import format_date, format_time
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
+COVERAGE_WARNING_TITLE = "Your phone may not be showing reminders"
+COVERAGE_WARNING_INTERVAL = timedelta(days=7)
 
 
 def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
@@ -43,6 +52,27 @@ def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     title = _describe_failure(occurrence)
     if title:
         _report_problem(transaction, occurrence, title)
+
+
+def warn_of_uncovered_pushes(transaction: Transaction, ended_deliveries: Iterable[Delivery]) -> None:
+    """Skip the owners with an unread or recent warning, because each later occurrence ends the same way."""
+    occurrences_by_owner_id = {
+        delivery.occurrence.owner_id: delivery.occurrence
+        for delivery in ended_deliveries
+        if _is_uncovered(delivery)
+    }
+    if not occurrences_by_owner_id:
+        return
+    is_recent = Notification.created_at > transaction.now - COVERAGE_WARNING_INTERVAL
+    query = select(Notification.owner_id).where(
+        match_any(Notification.owner_id, occurrences_by_owner_id),
+        Notification.title == COVERAGE_WARNING_TITLE,
+        or_(Notification.read_at.is_(None), is_recent),
+    )
+    warned_owner_ids = set(transaction.session.scalars(query))
+    for owner_id, occurrence in occurrences_by_owner_id.items():
+        if owner_id not in warned_owner_ids:
+            _report_problem(transaction, occurrence, COVERAGE_WARNING_TITLE)
 
 
 def notify_take_over(transaction: Transaction, backup: Delivery) -> None:
@@ -84,7 +114,7 @@ def _describe_confirmation(delivery: Delivery) -> str | None:
 
 
 def _describe_failure(occurrence: Occurrence) -> str | None:
-    """Return `None` if only the owner did not answer."""
+    """Return `None` if only the owner did not answer, or had no phone that covered the push."""
     if occurrence.status is OccurrenceStatus.MISSED:
         return "A reminder was too late to send"
     failed_statuses = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
@@ -96,7 +126,16 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
             names_by_result[result].append(delivery.recipient_name)
     if parts := [f"{format_names(names)} {result}" for result, names in names_by_result.items() if names]:
         return "; ".join(parts)
-    return None if all(map(_was_asked, deliveries)) else "A reminder couldn't be sent"
+    if all(_was_asked(delivery) or _is_uncovered(delivery) for delivery in deliveries):
+        return None
+    return "A reminder couldn't be sent"
+
+
+def _is_uncovered(delivery: Delivery) -> bool:
+    """Return whether no phone covered a recipient's push, and every other step was skipped too."""
+    skip_reasons = {attempt.skip_reason for attempt in delivery.attempts}
+    is_exhausted = delivery.role is DeliveryRole.RECIPIENT and delivery.status is DeliveryStatus.EXHAUSTED
+    return is_exhausted and SkipReason.NOT_SHOWN in skip_reasons and None not in skip_reasons
 
 
 def _was_asked(delivery: Delivery) -> bool:

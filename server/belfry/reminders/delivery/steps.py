@@ -12,6 +12,7 @@ from belfry.reminders.delivery.backups import preload_backup_contacts
 from belfry.reminders.delivery.groups import complete_groups
 from belfry.reminders.delivery.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus, SkipReason
+from belfry.reminders.delivery.owner_notifications import warn_of_uncovered_pushes
 from belfry.reminders.delivery.push_coverage import OPEN_APP_TIMEOUT, PushCoverage
 from belfry.reminders.delivery.quarantines import abandon_delivery
 from belfry.reminders.delivery.queries import DUE_STEPS, claim_due_deliveries
@@ -109,4 +110,5 @@ def _expire_batch(transaction: Transaction, row_filter: RowFilter) -> int:
     for delivery in deliveries:
         lifecycle.expire_delivery(delivery, transaction.now)
         lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+    warn_of_uncovered_pushes(transaction, deliveries)
     return len(deliveries)
