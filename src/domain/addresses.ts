@@ -26,3 +26,8 @@ export function formatAddress(address: string): string {
     ? address
     : (parsePhoneNumberFromString(address)?.formatInternational() ?? address);
 }
+
+/** False also where an E.164 number does not reveal its type, as in North America. */
+export function isLandline(phone: string): boolean {
+  return parsePhoneNumberFromString(phone)?.getType() === 'FIXED_LINE';
+}

@@ -1,7 +1,10 @@
 import type { AddressBookEntry } from '@/platform/addressBook';
 import type { Contact } from '@/services/api/types';
 import { buildContact } from '@/testing/records';
-import { listContactCandidates } from './contactCandidates';
+import {
+  listContactCandidates,
+  removeRepeatedEmails,
+} from './contactCandidates';
 
 const PHONE = '+447400123456';
 const OTHER_PHONE = '+447400654321';
@@ -48,9 +51,17 @@ test('an entry that the phone has twice is listed once', () => {
   ).toHaveLength(1);
 });
 
-test('of two numbers, only the first gets the e-mail address', () => {
+test('either of two numbers comes with the e-mail address', () => {
   expect(
     listCandidates([{ phones: [PHONE, OTHER_PHONE], emails: [EMAIL] }]),
+  ).toMatchObject([{ email: EMAIL }, { email: EMAIL }]);
+});
+
+test('of two chosen numbers, only the first keeps the e-mail address', () => {
+  expect(
+    removeRepeatedEmails(
+      listCandidates([{ phones: [PHONE, OTHER_PHONE], emails: [EMAIL] }]),
+    ),
   ).toMatchObject([
     { phone: PHONE, email: EMAIL },
     { phone: OTHER_PHONE, email: null },

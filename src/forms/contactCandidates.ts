@@ -15,7 +15,7 @@ export interface ContactCandidate extends Pick<
   savedContact?: Contact;
 }
 
-/** Returns a candidate per valid number, or per e-mail address for an entry without one. No address is used twice. */
+/** Returns a candidate per valid number, or per e-mail address for an entry without one. */
 export function listContactCandidates(
   entries: AddressBookEntry[],
   contacts: Contact[],
@@ -41,9 +41,7 @@ export function listContactCandidates(
     const savedContact =
       contactsByAddress.get(address) ??
       (emailContact?.phone ? undefined : emailContact);
-    const isEmailTaken =
-      email !== address &&
-      (Boolean(emailContact) || usedAddresses.has(email ?? ''));
+    const isEmailTaken = email !== address && Boolean(emailContact);
     candidates.push({
       ...candidate,
       email: isEmailTaken ? null : email,
@@ -54,6 +52,22 @@ export function listContactCandidates(
   return candidates.sort((first, second) =>
     compareText(first.name, second.name),
   );
+}
+
+/** An e-mail address belongs to one contact: the candidate that has no number, or else the first. */
+export function removeRepeatedEmails(
+  candidates: ContactCandidate[],
+): ContactCandidate[] {
+  const usedAddresses = new Set(candidates.map(({ address }) => address));
+  return candidates.map(candidate => {
+    const { phone, email } = candidate;
+    if (!phone || !email) {
+      return candidate;
+    }
+    const isRepeated = usedAddresses.has(email);
+    usedAddresses.add(email);
+    return isRepeated ? { ...candidate, email: null } : candidate;
+  });
 }
 
 function parseEntry(

@@ -14,10 +14,11 @@ import {
   Skeleton,
   Text,
 } from '..';
-import { formatAddress } from '@/domain/addresses';
+import { formatAddress, isLandline } from '@/domain/addresses';
 import { toggleItem } from '@/domain/collections';
 import {
   listContactCandidates,
+  removeRepeatedEmails,
   type ContactCandidate,
 } from '@/forms/contactCandidates';
 import { useRequest } from '@/hooks/useRequest';
@@ -64,7 +65,7 @@ export function AddressBookSheet({
     if (!hasChosenRef.current) {
       hasChosenRef.current = true;
       onClose();
-      onChoose(candidates);
+      onChoose(removeRepeatedEmails(candidates));
     }
   }
 
@@ -116,7 +117,7 @@ export function AddressBookSheet({
     <Sheet
       isFullHeight
       title="Phone contacts"
-      message="Only the people you choose are saved to Belfry."
+      message="Only those you choose are saved."
       onClose={onClose}
     >
       {renderContent()}
@@ -138,6 +139,10 @@ function CandidateList({
     () => listContactCandidates(entries, contacts, region),
     [entries, contacts, region],
   );
+  const matches = useMemo(
+    () => searchContacts(candidates, query),
+    [candidates, query],
+  );
 
   function renderCandidate({ item }: { item: ContactCandidate }) {
     return (
@@ -146,6 +151,7 @@ function CandidateList({
         title={item.name}
         subtitle={joinDetails(
           formatAddress(item.address),
+          item.phone !== null && isLandline(item.phone) && 'Landline',
           item.savedContact && `Saved as ${item.savedContact.name}`,
         )}
         leading={<Avatar name={item.name} />}
@@ -167,13 +173,13 @@ function CandidateList({
         onChangeText={setQuery}
       />
       <BottomSheetFlatList
-        data={searchContacts(candidates, query)}
+        data={matches}
         keyExtractor={({ address }: ContactCandidate) => address}
         renderItem={renderCandidate}
         ListEmptyComponent={
           <Text color="muted">
             {query
-              ? 'Nobody matches your search.'
+              ? 'Nobody matches. Only people with a full phone number or an e-mail address are listed.'
               : 'Nobody here has a phone number or an e-mail address.'}
           </Text>
         }
