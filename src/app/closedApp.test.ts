@@ -1,7 +1,6 @@
 import { predictAcknowledgement } from '@/domain/reminders/occurrences';
 import { overridePhoneTimeZone, toIsoInstant } from '@/domain/time';
 import { createReminder } from '@/redux/reminders/reminders';
-import { ApiError } from '@/services/api/ApiError';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import type { FakeSyncServer } from '@/testing/FakeSyncServer';
 import { HeadlessApp } from '@/testing/HeadlessApp';
@@ -57,6 +56,14 @@ describe('the periodic job', () => {
     });
 
     expect(android.listNotificationTitles()).toEqual([]);
+  });
+
+  test('is not replaced by the process that it starts', async () => {
+    const [job] = android.jobs.values();
+
+    await app.startProcess('background');
+
+    expect([...android.jobs.values()][0]).toBe(job);
   });
 
   test('does not repeat an unchanged report', async () => {
@@ -142,63 +149,6 @@ describe('a revoked permission', () => {
     expect([...android.triggers.values()]).toMatchObject([
       { alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
     ]);
-  });
-});
-
-describe('Done on a notification', () => {
-  beforeEach(() => android.setTime(DUE_AT));
-
-  test('with a network leaves no notification', async () => {
-    await android.pressButton('done');
-
-    expect(android.listNotificationTitles()).toEqual([]);
-  });
-
-  test('whose request fails shows "Not sent yet"', async () => {
-    app.sendRequest.mockRejectedValue(new ApiError(null));
-
-    await android.pressButton('done');
-
-    expect(android.listNotificationTitles()).toEqual(['Not sent yet']);
-  });
-
-  test('whose request hangs shows "Not sent yet" before the app is suspended', async () => {
-    app.sendRequest.mockReturnValue(new Promise(() => {}));
-
-    android.pressButton('done');
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(android.listNotificationTitles()).toEqual(['Not sent yet']);
-  });
-
-  describe('without a network', () => {
-    beforeEach(async () => {
-      android.hasNetwork = false;
-      await android.pressButton('done');
-      android.hasNetwork = true;
-    });
-
-    test('shows "Not sent yet"', () => {
-      expect(android.listNotificationTitles()).toEqual(['Not sent yet']);
-    });
-
-    test('is sent by a job when the network returns', async () => {
-      await android.runNetworkJobs();
-
-      expect(server.batches).toMatchObject([
-        {
-          mutations: [
-            { requests: [{ url: `/reminders/${reminder.id}/acknowledge` }] },
-          ],
-        },
-      ]);
-    });
-
-    test('removes "Not sent yet" once it is sent', async () => {
-      await android.runNetworkJobs();
-
-      expect(android.listNotificationTitles()).toEqual([]);
-    });
   });
 });
 

@@ -27,7 +27,7 @@ export class Services implements ThunkServices {
   readonly accountSync: AccountSync;
   readonly notificationSync: NotificationSync;
   /** Resolves once the preferences, the session and its cache are loaded, or have failed to load. */
-  readonly ready: Promise<void>;
+  ready: Promise<void>;
   private timeZone: string;
 
   constructor(platform: PlatformServices) {
@@ -62,6 +62,7 @@ export class Services implements ThunkServices {
     AppState.addEventListener('change', status => {
       if (status === 'active') {
         this.refreshDeviceState();
+        this.retryFailedLoad();
         this.restoreConnections();
         if (this.store.getState().phoneCalendars.status !== 'unread') {
           dispatch(refreshPhoneCalendars());
@@ -71,20 +72,42 @@ export class Services implements ThunkServices {
       }
       dispatch(applyAppState(status));
     });
-    // The app can start with the defaults of both.
-    this.ready = Promise.allSettled([
-      dispatch(loadPreferences()),
-      dispatch(checkNotificationPermission()),
-    ]).then(() => dispatch(restoreSession()));
+    this.ready = this.loadStoredState();
     this.notificationSync = new NotificationSync(this);
     this.notificationSync.start();
     platform.backgroundJobs.setJobHandler(() => this.runBackgroundSync());
     saveConversationOnChange(this.store, platform.storage);
   }
 
+  /** iOS can start the process before the phone's first unlock, when the keychain and storage are unreadable. */
+  retryFailedLoad(): Promise<void> {
+    this.ready = this.ready.then(async () => {
+      if (this.store.getState().session.status === 'failed') {
+        await this.loadStoredState();
+      }
+    });
+    return this.ready;
+  }
+
+  async scheduleQueueJob(): Promise<void> {
+    if (this.store.getState().cache.mutations.some(isUnsent)) {
+      await this.platform.backgroundJobs.scheduleNetworkJob();
+    }
+  }
+
+  private async loadStoredState(): Promise<void> {
+    const { dispatch } = this.store;
+    // The app can start with the defaults of both.
+    await Promise.allSettled([
+      dispatch(loadPreferences()),
+      dispatch(checkNotificationPermission()),
+    ]);
+    await dispatch(restoreSession());
+  }
+
   private async runBackgroundSync(): Promise<void> {
-    await this.ready;
-    await this.refreshDeviceState();
+    await this.retryFailedLoad();
+    this.refreshDeviceState();
     await this.notificationSync.restoreTriggers();
     await this.platform.network.refreshState();
     await this.accountSync.syncNow();
@@ -103,28 +126,18 @@ export class Services implements ThunkServices {
     }
   }
 
-  private async scheduleQueueJob(): Promise<void> {
-    if (this.store.getState().cache.mutations.some(isUnsent)) {
-      await this.platform.backgroundJobs.scheduleNetworkJob();
-    }
-  }
-
   private restoreConnections(): void {
     this.api.socketChecks.forEach(checkConnection => checkConnection());
     this.store.dispatch(retryRevocations());
   }
 
   /** Reads again what can change while the app is in the background. */
-  private async refreshDeviceState(): Promise<void> {
+  private refreshDeviceState(): void {
     const { device } = this.platform;
     configureLocale(device);
     if (device.getTimeZone() !== this.timeZone) {
       this.timeZone = device.getTimeZone();
       overridePhoneTimeZone(this.timeZone);
-    }
-    // iOS can start the process before the phone's first unlock, when the keychain is unreadable.
-    if (this.store.getState().session.status === 'failed') {
-      await this.store.dispatch(restoreSession());
     }
   }
 }

@@ -1,3 +1,4 @@
+import type { AppStateStatus } from 'react-native';
 import { Services } from '@/app/services';
 import { ApiError } from '@/services/api/ApiError';
 import type { ApiRequest } from '@/services/api/requests';
@@ -16,15 +17,15 @@ export class HeadlessApp {
       : Promise.reject(new ApiError(null)),
   );
   timeZone = 'Europe/London';
-  private readonly storage = new MemoryStorage();
+  readonly storage = new MemoryStorage();
   private services: Services | undefined;
 
-  async startProcess(): Promise<Services> {
+  async startProcess(appState: AppStateStatus = 'active'): Promise<Services> {
     await this.services?.accountSync.stop({ deletesCache: false });
     let reportConnectivity = () => {};
     this.services = new Services(
       createTestPlatform({
-        ...this.android.loadAdapters(),
+        ...this.android.loadAdapters(appState),
         clock: { now: () => Date.now() },
         device: {
           locale: 'en-GB',

@@ -20,6 +20,7 @@ interface JobOptions {
   taskId: string;
   requiredNetworkType?: number;
   startOnBoot?: boolean;
+  delay?: number;
 }
 
 const PERIODIC_JOB_ID = 'react-native-background-fetch';
@@ -38,15 +39,16 @@ export class SimulatedAndroid {
   >();
   readonly alarmIds = new Set<string>();
   readonly notifications = new Map<string, NativeNotification>();
-  private readonly jobs = new Map<string, JobOptions>();
+  readonly jobs = new Map<string, JobOptions>();
   private readonly headlessTasks = new Map<string, ReactNative.TaskProvider>();
 
   /** Loads the libraries and their adapters anew, as a new process does. */
-  loadAdapters(): Adapters {
+  loadAdapters(appState: ReactNative.AppStateStatus): Adapters {
     jest.resetModules();
-    const { AppRegistry, NativeModules, Platform } =
+    const { AppRegistry, AppState, NativeModules, Platform } =
       jest.requireActual<typeof ReactNative>('react-native');
     Platform.OS = 'android';
+    AppState.currentState = appState;
     NativeModules.NotifeeApiModule = this.createNotifeeModule();
     NativeModules.RNBackgroundFetch = this.createJobModule();
     jest
@@ -176,7 +178,8 @@ export class SimulatedAndroid {
       configure: (options: object) =>
         addJob({ ...options, taskId: PERIODIC_JOB_ID }),
       scheduleTask: addJob,
-      finish() {},
+      finish: (taskId: string) =>
+        taskId !== PERIODIC_JOB_ID && this.jobs.delete(taskId),
     };
   }
 }

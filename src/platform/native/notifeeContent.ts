@@ -92,7 +92,11 @@ export function toNotifeeNotification(
       ...options.android,
       ...(notification.isUrgent ? URGENT_ANDROID_OPTIONS : {}),
     },
-    ios: { sound: 'default', ...options.ios },
+    ios: {
+      sound: 'default',
+      interruptionLevel: notification.isUrgent ? 'timeSensitive' : 'active',
+      ...options.ios,
+    },
   };
 }
 

@@ -54,6 +54,20 @@ test('texts are unchanged on iOS', async () => {
   });
 });
 
+test('an urgent notification without buttons is time sensitive on iOS', async () => {
+  const { center, nativeModule } = loadAdapter('ios');
+
+  await center.displayNotification({
+    ...notification,
+    occurrence: undefined,
+    isUrgent: true,
+  });
+
+  expect(nativeModule.displayNotification.mock.calls[0][0]).toMatchObject({
+    ios: { interruptionLevel: 'timeSensitive' },
+  });
+});
+
 test('a notification without a body is valid on Android', async () => {
   const { center, nativeModule } = loadAdapter('android');
 

@@ -55,14 +55,14 @@ function loadSession(): AppThunk<Promise<void>> {
     const credentials = await platform.credentialStore.readCredentials();
     dispatch(lockRestored(credentials?.lock));
     if (credentials) {
-      // On iOS the credentials survive a reinstall, and the preferences don't.
-      if (!getState().preferences.hasSeenIntro) {
-        await dispatch(updatePreferences({ hasSeenIntro: true }));
-      }
       api.token = credentials.token;
+      // This throws if the storage is unreadable, before the defaults could replace the stored preferences.
       await accountSync.start(credentials.userId);
       // These end before a screen can use their data, and a failure must not prevent the start.
       await Promise.allSettled([
+        // On iOS the credentials survive a reinstall, and the preferences don't.
+        !getState().preferences.hasSeenIntro &&
+          dispatch(updatePreferences({ hasSeenIntro: true })),
         dispatch(deleteUnqueuedImages(credentials.userId)),
         dispatch(loadConversation(credentials.userId)),
       ]);

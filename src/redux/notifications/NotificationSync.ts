@@ -5,8 +5,10 @@ import { DeviceNotifier } from '@/services/notifications/DeviceNotifier';
 import { DeviceReporter } from './DeviceReporter';
 import {
   addLocalNotices,
+  buildUnsavedNotice,
   buildUnsentNotice,
   selectHasUnsentAnswer,
+  selectHasUnsentReminder,
 } from './localNotices';
 import {
   applyNotificationEvent,
@@ -79,16 +81,26 @@ export class NotificationSync {
   /** The server would log a queued reminder as missed unless it first learns that its trigger has fired. */
   async prepareSync(): Promise<void> {
     const report = this.reporter.requestReport();
-    const now = this.services.platform.clock.now();
-    if (await this.notifier.hasFiredSinceReport(now)) {
+    const { platform, store } = this.services;
+    // An answer alone does not wait, because the next channel may be about to start.
+    if (
+      selectHasUnsentReminder(store.getState()) &&
+      (await this.notifier.hasFiredSinceReport(platform.clock.now()))
+    ) {
       await report;
     }
   }
 
   /** Resolves once the event's write is stored, and sent if the server is reachable. */
   private async handleEvent(event: NotificationEvent): Promise<void> {
-    const { accountSync, platform, ready, store } = this.services;
-    await ready;
+    const { accountSync, platform, store } = this.services;
+    await this.services.retryFailedLoad();
+    const isAnswer = event.type === 'done' || event.type === 'snooze';
+    if (isAnswer && store.getState().session.status === 'failed') {
+      return platform.notificationCenter.displayNotification(
+        buildUnsavedNotice(event.notification),
+      );
+    }
     if (event.type !== 'delivered') {
       const { id } = event.notification;
       store.dispatch(applyNotificationEvent(event));
@@ -101,6 +113,8 @@ export class NotificationSync {
     }
     await accountSync.syncNow();
     await this.flushUpdates();
+    // A process that a notification started forgets the job that an earlier process scheduled.
+    await this.services.scheduleQueueJob();
   }
 
   /** The sync engine's retry timer stops when the system suspends the app, so a job is scheduled first. */

@@ -7,7 +7,7 @@ import type {
   NotificationEvent,
 } from '@/platform/notifications';
 import { updatePreferences } from '@/redux/account/preferences';
-import { isUnsent, listChanges } from '@/redux/sync/writes';
+import { isUnsent, listChanges, type RecordChange } from '@/redux/sync/writes';
 import type {
   NotificationPlan,
   PlannedTrigger,
@@ -110,10 +110,31 @@ export function buildUnsentNotice({
   };
 }
 
+/** Keeps the id and the buttons of `notification`, so that the user can answer again. */
+export function buildUnsavedNotice(
+  notification: DeviceNotification,
+): DeviceNotification {
+  return {
+    ...notification,
+    body: 'Your answer wasn’t saved. Open Belfry to answer again.',
+  };
+}
+
 export function selectHasUnsentAnswer(state: RootState): boolean {
+  return hasUnsentChange(state, 'occurrences');
+}
+
+export function selectHasUnsentReminder(state: RootState): boolean {
+  return hasUnsentChange(state, 'reminders');
+}
+
+function hasUnsentChange(
+  state: RootState,
+  entity: RecordChange['entity'],
+): boolean {
   return state.cache.mutations.some(
     mutation =>
       isUnsent(mutation) &&
-      listChanges(mutation).some(({ entity }) => entity === 'occurrences'),
+      listChanges(mutation).some(change => change.entity === entity),
   );
 }

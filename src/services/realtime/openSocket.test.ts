@@ -86,3 +86,13 @@ test('a check skips the backoff of a closed connection', () => {
 
   expect(webSockets).toHaveLength(2);
 });
+
+test('a connection that is half-open before its first message is replaced', () => {
+  webSockets[0]!.onclose?.();
+  checkConnections();
+  webSockets[1]!.isHalfOpen = true;
+
+  jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
+
+  expect(webSockets).toHaveLength(3);
+});

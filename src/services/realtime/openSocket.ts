@@ -33,7 +33,7 @@ export function openSocket<Event extends { type: string }>(
   }
 
   function connectSocket(): void {
-    clearTimeout(timer);
+    setTimer(checkConnection, HEARTBEAT_INTERVAL_MS);
     socket = new WebSocket(api.baseUrl.replace(/^http/, 'ws') + path);
     socket.onopen = () => socket.send(JSON.stringify({ token: api.token }));
     socket.onmessage = message => {

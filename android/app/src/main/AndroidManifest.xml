@@ -8,7 +8,8 @@
     <uses-permission android:name="android.permission.READ_CALENDAR" />
     <uses-permission android:name="android.permission.READ_CONTACTS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <!-- react-native-background-fetch declares this with maxSdkVersion 33, which would end exact alarms at Android 13. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
 
     <!-- Libraries declare these for features that the app does not use. -->

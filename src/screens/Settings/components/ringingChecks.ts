@@ -46,8 +46,8 @@ export function listRingingChecks(
       icon: AlarmClock,
       page: 'alarms',
       ...chooseOutcome(phone.allowsExactAlarms, {
-        passed: 'Reminders ring on the minute',
-        failed: 'Allow “Alarms & reminders”, or they can be late',
+        passed: 'Allowed',
+        failed: 'Allow “Alarms & reminders” to ring on time',
       }),
     },
     phone.isBatteryOptimized !== null && {
@@ -90,7 +90,7 @@ function checkDoNotDisturb({ bypassesDoNotDisturb }: PhoneState): CheckOutcome {
         message: 'Allow Time Sensitive notifications, also in each Focus',
       }
     : chooseOutcome(bypassesDoNotDisturb, {
-        passed: 'Urgent reminders ring through it',
+        passed: 'Urgent reminders may override it',
         failed: 'Turn on “Override Do Not Disturb” for urgent reminders',
       });
 }
@@ -100,12 +100,15 @@ function checkBackgroundSync(
   now: number,
 ): CheckOutcome {
   if (!allowsBackgroundSync) {
-    return { result: 'failed', message: 'Turn on Background App Refresh' };
+    return {
+      result: 'failed',
+      message: 'Let Belfry refresh in the background',
+    };
   }
   if (lastBackgroundSyncAt === null) {
     return {
       result: 'unknown',
-      message: 'Hasn’t run yet. Your phone decides when',
+      message: 'Your phone hasn’t run it yet',
     };
   }
   const lastRun = `Last run: ${formatDateAndTime(lastBackgroundSyncAt, now)}`;
