@@ -3,8 +3,8 @@ import { expect, test } from '../support/fixtures';
 test('accessibility: bills', async ({ app, server, inspectScreen }) => {
   const account = await server.createAccount({ hasSampleData: true });
   await server.advanceTime(2 * 24 * 60);
-  await app.signIn(account);
-  await app.pressButton('1 bill is overdue');
+  await app.signIn(account, '/bills');
+  await expect(app.getButton(/overdue/)).toBeVisible();
   await inspectScreen('bills');
 
   await app.pressButton('Gym');

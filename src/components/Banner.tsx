@@ -12,6 +12,8 @@ interface BannerProps {
   message?: string;
   tone?: ToneName;
   icon?: IconComponent;
+  /** Names what `onPress` does, instead of the chevron. */
+  actionLabel?: string;
   onPress?(): void;
 }
 
@@ -20,6 +22,7 @@ export function Banner({
   message,
   tone = 'warning',
   icon = TriangleAlert,
+  actionLabel,
   onPress,
 }: BannerProps) {
   const style = [
@@ -43,12 +46,18 @@ export function Banner({
   );
   return onPress ? (
     <Touchable
-      label={[title, message].filter(Boolean).join('. ')}
+      label={[title, message, actionLabel].filter(Boolean).join('. ')}
       onPress={onPress}
       style={style}
     >
       {content}
-      <Icon icon={ChevronRight} size={18} color={tone} />
+      {actionLabel ? (
+        <Text variant="button" color={tone} align="right" style={styles.action}>
+          {actionLabel}
+        </Text>
+      ) : (
+        <Icon icon={ChevronRight} size={18} color={tone} />
+      )}
     </Touchable>
   ) : (
     <View role="status" aria-live="polite" style={style}>
@@ -66,4 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     borderRadius: RADII.card,
   },
+  action: { maxWidth: '28%' },
 });

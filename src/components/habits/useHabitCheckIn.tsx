@@ -20,12 +20,23 @@ export function useHabitCheckIn(habit: Habit, today: string) {
   const [previousDate, setPreviousDate] = useState<string>();
   const isDone = getCheckInStatus(habit, today) === 'done';
 
+  function checkIn(date: string): void {
+    const previousStatus = getCheckInStatus(habit, date);
+    dispatch(setCheckIn(habit, date, 'done'));
+    showToast(
+      `${habit.name} is done for ${date === today ? 'today' : 'yesterday'}`,
+      () => dispatch(setCheckIn(habit, date, previousStatus)),
+    );
+  }
+
   function toggleCheckIn(): void {
     const openDate = findOpenPreviousDate(habit, clock.now());
-    if (openDate && !isDone) {
+    if (isDone) {
+      dispatch(setCheckIn(habit, today, null));
+    } else if (openDate) {
       setPreviousDate(openDate);
     } else {
-      dispatch(setCheckIn(habit, today, isDone ? null : 'done'));
+      checkIn(today);
     }
   }
 
@@ -40,18 +51,13 @@ export function useHabitCheckIn(habit: Habit, today: string) {
           subtitle: formatLongDate(previousDate),
           icon: Moon,
           tone: 'accent',
-          run() {
-            dispatch(setCheckIn(habit, previousDate, 'done'));
-            showToast(`${habit.name} is done for yesterday`, () =>
-              dispatch(setCheckIn(habit, previousDate, null)),
-            );
-          },
+          run: () => checkIn(previousDate),
         },
         {
           title: 'Today',
           subtitle: formatLongDate(today),
           icon: Sunrise,
-          run: () => dispatch(setCheckIn(habit, today, 'done')),
+          run: () => checkIn(today),
         },
       ]}
     />

@@ -8,7 +8,7 @@ import { selectScopeSpace } from '@/redux/money/scopes';
 import { selectSortedSpaces } from '@/redux/money/spaces';
 import {
   selectBudgetStatuses,
-  selectMonthExpenses,
+  selectUnusualCharges,
 } from '@/redux/money/spending';
 import {
   describeBudgetWarning,
@@ -55,13 +55,10 @@ export function SpaceWarnings({ space, month, maxCount }: SpaceWarningsProps) {
   const statuses = useAppSelector(state =>
     selectBudgetStatuses(state, space.id, month),
   );
-  const expenses = useAppSelector(state =>
-    selectMonthExpenses(state, space.id, month),
+  const unusualCharges = useAppSelector(state =>
+    selectUnusualCharges(state, space.id, month),
   );
   const warnings = statuses.filter(status => status.level !== 'normal');
-  const unusualCharges = expenses.filter(
-    expense => expense.unusual_reason && !expense.is_unusual_dismissed,
-  );
   return (
     <>
       {warnings.slice(0, maxCount).map(status => (

@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectAnnouncedBill } from '@/redux/bills/billPayments';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
+import { quoteTitle } from '@/text/tasks';
 
 export function OccurrenceButtons({
   item,
@@ -28,7 +29,10 @@ export function OccurrenceButtons({
 
   function markDone(): void {
     haptics.playFeedback('completion');
-    showToast('Marked done', dispatch(confirmOccurrence(item)));
+    showToast(
+      `${quoteTitle(item.reminder.title)} done`,
+      dispatch(confirmOccurrence(item)),
+    );
   }
 
   return (

@@ -1,6 +1,6 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, SyncedRow } from '..';
+import { Card, ListRow, RejectionNotice, Text } from '..';
 import { findCheckingBackup } from '@/domain/reminders/backups';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
@@ -23,8 +23,31 @@ export const ReminderCard = memo(function ReminderCard({
   now,
   onSnooze,
 }: ReminderCardProps) {
+  return (
+    <ReminderCardFrame item={item} now={now}>
+      <OccurrenceButtons item={item} onSnooze={onSnooze} />
+    </ReminderCardFrame>
+  );
+});
+
+interface ReminderCardFrameProps {
+  item: ReminderItem;
+  now: number;
+  /** Set if `item` represents several reminders. The heading then opens none of them. */
+  groupTitle?: string;
+  children: ReactNode;
+}
+
+/** An outlined card whose heading has the time, recipients and status of `item`. */
+export function ReminderCardFrame({
+  item,
+  now,
+  groupTitle,
+  children,
+}: ReminderCardFrameProps) {
   const { occurrence, scheduledAt } = item;
   const { rowProps, recipients } = useReminderRow(item, now);
+  const { recordId, title, chip: status, onPress, onEdit } = rowProps;
   const isEscalating = occurrence?.status === 'sending';
   const checkingBackup = occurrence && findCheckingBackup(occurrence);
   const subtitle = isEscalating
@@ -37,17 +60,33 @@ export const ReminderCard = memo(function ReminderCard({
   const time = formatTime(scheduledAt);
   return (
     <Card outline={isEscalating ? 'warning' : 'danger'} style={styles.card}>
-      <SyncedRow
-        {...rowProps}
-        label={`${rowProps.title}, ${joinDetails(time, subtitle)}`}
+      <ListRow
+        label={`${title}, ${joinDetails(time, subtitle, status?.label)}`}
+        title={groupTitle ?? title}
         subtitle={subtitle}
         leading={<LeadingTime time={time} />}
+        detail={
+          status && (
+            <Text
+              variant="caption"
+              color={status.tone ?? 'muted'}
+              style={styles.status}
+            >
+              {status.label}
+            </Text>
+          )
+        }
+        onPress={groupTitle ? undefined : onPress}
       />
-      <OccurrenceButtons item={item} onSnooze={onSnooze} />
+      {groupTitle ? null : (
+        <RejectionNotice recordId={recordId} onEdit={onEdit} />
+      )}
+      {children}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: 6 },
+  status: { width: '100%', marginTop: -5, fontWeight: '700' },
 });

@@ -26,19 +26,21 @@ import { findSnoozeError } from '@/forms/snoozeError';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { snoozeOccurrence } from '@/redux/reminders/occurrences';
+import { groupWrites } from '@/redux/sync/writeQueue';
 import { formatDateAndTime } from '@/text/dates';
+import { formatNames } from '@/text/phrases';
 
 export function SnoozeSheet({
-  item,
+  items,
   onClose,
 }: {
-  item: ReminderItem;
+  items: ReminderItem[];
   onClose(): void;
 }) {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const startAt = Math.max(now, item.dueAt);
-  const nextOccurrenceAt = getItemExpiryTime(item);
+  const startAt = Math.max(now, ...items.map(item => item.dueAt));
+  const nextOccurrenceAt = Math.min(...items.map(getItemExpiryTime));
   const presets = [
     { title: '10 minutes', until: startAt + 10 * MINUTE_MS },
     { title: '1 hour', until: startAt + HOUR_MS },
@@ -53,12 +55,20 @@ export function SnoozeSheet({
 
   function snoozeUntil(until: number): void {
     onClose();
-    dispatch(snoozeOccurrence(item, until));
+    dispatch(
+      groupWrites(() =>
+        items.forEach(item => dispatch(snoozeOccurrence(item, until))),
+      ),
+    );
     showToast(`Snoozed: ${formatDateAndTime(until, now)}`);
   }
 
   return (
-    <Sheet title="Snooze" message={item.reminder.title} onClose={onClose}>
+    <Sheet
+      title="Snooze"
+      message={formatNames(items.map(item => item.reminder.title))}
+      onClose={onClose}
+    >
       <View>
         {presets.map(({ title, until }) => (
           <ListRow

@@ -31,6 +31,10 @@ export class RecordCollection<Item> {
     return new RecordCollection(this.computeSubtotals(compute, ...args));
   }
 
+  isEmpty(): boolean {
+    return this.chunks.every(chunk => chunk.length === 0);
+  }
+
   toArray(): Item[] {
     return ([] as Item[]).concat(...this.chunks);
   }

@@ -104,6 +104,18 @@ export const selectMonthExpenses = createSelector(
   expenses => sortExpenses(expenses.toArray()),
 );
 
+const filterUnusualCharges = (expenses: CountedExpense[]) =>
+  expenses.filter(
+    expense => expense.unusual_reason && !expense.is_unusual_dismissed,
+  );
+
+/** Takes `(state, spaceId, month)` and returns the flagged expenses that are not dismissed, latest first. */
+export const selectUnusualCharges = createSelector(
+  [selectMonthCollection],
+  expenses =>
+    sortExpenses(expenses.deriveItems(filterUnusualCharges).toArray()),
+);
+
 const acceptedExpenseSelectors = createEntitySelectors(
   'expenses',
   selectAcceptedMutations,

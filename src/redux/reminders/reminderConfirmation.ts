@@ -33,3 +33,12 @@ export function confirmOccurrence(
     }
   });
 }
+
+/** Confirms all `targets` in one mutation, so that one Undo restores them. */
+export function confirmOccurrences(
+  targets: OccurrenceTarget[],
+): AppThunk<UndoWrite> {
+  return makeUndoable(dispatch =>
+    targets.forEach(target => dispatch(confirmOccurrence(target))),
+  );
+}

@@ -135,16 +135,25 @@ export function getFilterKey(filter: TaskFilter): string {
   return typeof filter === 'string' ? filter : filter.id;
 }
 
-function countDueTasks(tasks: Task[], today: string): number {
-  return tasks.filter(createDueBeforePredicate(createDateRange(today).endAt))
-    .length;
+function countTasksDueBefore(tasks: Task[], instant: number): number {
+  return tasks.filter(createDueBeforePredicate(instant)).length;
+}
+
+function createDueCountSelector(dayBoundary: 'startAt' | 'endAt') {
+  return createSingleEntrySelector(
+    [selectOpenTasks, (_state: RootState, today: string) => today],
+    (tasks, today) =>
+      tasks
+        .computeSubtotals(
+          countTasksDueBefore,
+          createDateRange(today)[dayBoundary],
+        )
+        .reduce((total, count) => total + count, 0),
+  );
 }
 
 /** Takes `(state, today)` and counts the open tasks that are due on that date or earlier. */
-export const selectDueTaskCount = createSingleEntrySelector(
-  [selectOpenTasks, (_state: RootState, today: string) => today],
-  (tasks, today) =>
-    tasks
-      .computeSubtotals(countDueTasks, today)
-      .reduce((total, count) => total + count, 0),
-);
+export const selectDueTaskCount = createDueCountSelector('endAt');
+
+/** Takes `(state, today)` and counts the open tasks that were due before that date. */
+export const selectOverdueTaskCount = createDueCountSelector('startAt');

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import {
   FirstSyncBoundary,
   Screen,
@@ -5,17 +6,27 @@ import {
   SyncBanner,
 } from '@/components';
 import { AssistantButton } from '@/components/assistant/AssistantButton';
-import { OverdueBills } from '@/components/bills/OverdueBills';
-import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { BudgetWarnings } from '@/components/money/BudgetWarnings';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import { getLocalDate } from '@/domain/time';
+import { useCalendarDay } from '@/hooks/useCalendarItems';
+import { useHeldValue } from '@/hooks/useHeldValue';
 import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTaskProgress } from '@/redux/tasks/taskProgress';
+import { BalancesSection } from './components/BalancesSection';
+import { FirstReminderCard } from './components/FirstReminderCard';
 import { HabitsSection } from './components/HabitsSection';
 import { HomeHeader } from './components/HomeHeader';
-import { NextStepCard } from './components/NextStepCard';
-import { ProgressCards } from './components/ProgressCards';
+import { OverdueBanners } from './components/OverdueBanners';
+import { Shortcuts } from './components/Shortcuts';
+import { TasksCard } from './components/TasksCard';
 import { TodaySection } from './components/TodaySection';
 import { UnconfirmedReminders } from './components/UnconfirmedReminders';
 import { UnreadReplies } from './components/UnreadReplies';
+import { UnusedFeatures } from './components/UnusedFeatures';
+import { selectFeatureUsage } from './featureUsage';
+import { listTodayItems, selectHomeSections } from './homeSections';
 
 export function HomeScreen() {
   const now = useNow();
@@ -23,20 +34,65 @@ export function HomeScreen() {
     <Screen>
       <HomeHeader now={now} />
       <ScrollArea>
+        <Shortcuts />
         <SyncBanner />
         <UnreadReplies now={now} />
-        <PermissionBanner />
         <FirstSyncBoundary>
-          <UnconfirmedReminders now={now} />
-          <NextStepCard now={now} />
-          <ProgressCards now={now} />
-          <OverdueBills />
-          <BudgetWarnings />
-          <TodaySection now={now} />
-          <HabitsSection now={now} />
+          <HomeContent now={now} />
         </FirstSyncBoundary>
       </ScrollArea>
       <AssistantButton isFloating />
     </Screen>
+  );
+}
+
+function HomeContent({ now }: { now: number }) {
+  const today = getLocalDate(now);
+  const { isNewAccount, hasReminders } = useAppSelector(selectFeatureUsage);
+  const progress = useAppSelector(state => selectTaskProgress(state, today));
+  // One completion can change several sections, so they are held together.
+  const [{ sections, day }, holdLayout] = useHeldValue({
+    sections: useAppSelector(state => selectHomeSections(state, now)),
+    day: useCalendarDay(today),
+  });
+  const todayItems = useMemo(
+    () => listTodayItems(day.items, sections, now),
+    [day, sections, now],
+  );
+  // Balances add up every shared expense, which would delay the launch.
+  const isAfterFirstFrame = useDeferredValue(true, false);
+  const usesTasks = sections.hasOpenTasks || progress.week.dueCount > 0;
+  return (
+    <>
+      {isNewAccount && <FirstReminderCard />}
+      <UnconfirmedReminders
+        groups={sections.reminderGroups}
+        now={now}
+        onToggle={holdLayout}
+      />
+      <OverdueBanners
+        bills={sections.overdueBills}
+        taskCount={sections.overdueTaskCount}
+        today={today}
+      />
+      <PermissionBanner />
+      <BudgetWarnings />
+      {usesTasks && (
+        <TasksCard
+          nextTask={sections.nextTask}
+          hasOpenTasks={sections.hasOpenTasks}
+          progress={progress}
+          now={now}
+          onToggle={holdLayout}
+        />
+      )}
+      <TodaySection day={day} items={todayItems} onToggle={holdLayout} />
+      <HabitsSection habits={sections.habits} today={today} />
+      {isAfterFirstFrame && <BalancesSection />}
+      <UnusedFeatures
+        showsTasks={!usesTasks}
+        showsReminders={!hasReminders && !isNewAccount}
+      />
+    </>
   );
 }

@@ -199,7 +199,10 @@ export function ReminderDetailScreen({
         <EarlierOccurrences occurrences={earlierOccurrences} now={now} />
       </ScrollArea>
       {snoozedItem && (
-        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+        <SnoozeSheet
+          items={[snoozedItem]}
+          onClose={() => setSnoozedItem(null)}
+        />
       )}
     </Screen>
   );

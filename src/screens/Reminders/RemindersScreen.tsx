@@ -150,7 +150,10 @@ export function RemindersScreen() {
       </RecordList>
       <FloatingButton label="New reminder" onPress={addReminder} />
       {snoozedItem && (
-        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+        <SnoozeSheet
+          items={[snoozedItem]}
+          onClose={() => setSnoozedItem(null)}
+        />
       )}
     </Screen>
   );

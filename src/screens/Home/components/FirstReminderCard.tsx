@@ -1,12 +1,18 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import UserRound from 'lucide-react-native/icons/user-round';
-import { Button } from '@/components';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Phone from 'lucide-react-native/icons/phone';
+import { Fragment } from 'react';
+import { Button, Column, Icon, Row, Text } from '@/components';
 import { ContactPicker } from '@/components/contacts/ContactPicker';
 import { useAddReminder } from '@/hooks/useAddReminder';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { HeroCard } from './HeroCard';
+import { useStyles } from './FirstReminderCard.styles';
+
+const STEP_ICONS = [BellRing, MessageSquareText, Phone];
 
 export function FirstReminderCard() {
+  const styles = useStyles();
   const addReminder = useAddReminder();
   const contactSheet = useDisclosure();
 
@@ -16,32 +22,45 @@ export function FirstReminderCard() {
   }
 
   return (
-    <HeroCard
-      label="Start here"
-      title="What mustn’t be forgotten?"
-      message="Belfry can notify, text and call, for you or someone you look after, until it’s confirmed."
-      onPress={() => addReminder()}
-    >
-      <Button
-        isCompact
-        grows
-        icon={BellRing}
-        label="Remind me"
-        onPress={() => addReminder()}
-      />
-      <Button
-        isCompact
-        grows
-        icon={UserRound}
-        label="Remind someone else"
-        onPress={contactSheet.open}
-      />
+    <Column gap={16} style={styles.card}>
+      <Row aria-hidden gap={6}>
+        {STEP_ICONS.map((icon, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Icon icon={ChevronRight} size={16} color="accent" />}
+            <Row justify="center" style={styles.step}>
+              <Icon icon={icon} color="accent" />
+            </Row>
+          </Fragment>
+        ))}
+      </Row>
+      <Column gap={4}>
+        <Text variant="label" color="accent">
+          Start here
+        </Text>
+        <Text role="heading" variant="section">
+          What mustn’t be forgotten?
+        </Text>
+        <Text color="accent">
+          Belfry can notify, text and call, for you or someone you look after,
+          until it’s confirmed.
+        </Text>
+      </Column>
+      <Column gap={8}>
+        <Button label="Remind me" onPress={() => addReminder()} />
+        <Button
+          isCompact
+          variant="secondary"
+          label="Remind someone else"
+          onPress={contactSheet.open}
+          style={styles.secondaryButton}
+        />
+      </Column>
       <ContactPicker
         sheet={contactSheet}
         title="Who is it for?"
         selectedIds={[]}
         onToggle={remindContact}
       />
-    </HeroCard>
+    </Column>
   );
 }

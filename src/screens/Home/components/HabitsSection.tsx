@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
-import { ChipButton, ChipRow, RowCard, SectionHeader } from '@/components';
+import { memo } from 'react';
+import { IconTile, SectionHeader } from '@/components';
 import { useHabitCheckIn } from '@/components/habits/useHabitCheckIn';
-import { isDueOn, type Habit } from '@/domain/habits/habit';
-import { getLocalDate } from '@/domain/time';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectSortedHabits } from '@/redux/habits/habits';
+import { PagedRowCard } from '@/components/PagedRowCard';
+import type { Habit } from '@/domain/habits/habit';
+import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
+import { CheckableRow } from './CheckableRow';
+import { ReminderBell } from './ReminderBell';
 
-export function HabitsSection({ now }: { now: number }) {
+export function HabitsSection({
+  habits,
+  today,
+}: {
+  habits: Habit[];
+  today: string;
+}) {
   const navigation = useNavigation();
-  const today = getLocalDate(now);
-  const habits = useAppSelector(selectSortedHabits).filter(habit =>
-    isDueOn(habit, today),
-  );
   const openHabits = () =>
     navigation.navigate('Tabs', { screen: 'Plan', params: { view: 'habits' } });
   if (habits.length === 0) {
@@ -25,28 +27,39 @@ export function HabitsSection({ now }: { now: number }) {
         title="Habits"
         action={{ label: 'See streaks', onPress: openHabits }}
       />
-      <RowCard>
-        <ChipRow>
-          {habits.map(habit => (
-            <HabitChip key={habit.id} habit={habit} today={today} />
-          ))}
-        </ChipRow>
-      </RowCard>
+      <PagedRowCard
+        items={habits}
+        renderItem={habit => (
+          <HabitRow key={habit.id} habit={habit} today={today} />
+        )}
+      />
     </>
   );
 }
 
-function HabitChip({ habit, today }: { habit: Habit; today: string }) {
+const HabitRow = memo(function HabitRow({
+  habit,
+  today,
+}: {
+  habit: Habit;
+  today: string;
+}) {
+  const navigation = useNavigation();
   const { isDone, toggleCheckIn, daySheet } = useHabitCheckIn(habit, today);
   return (
     <>
-      <ChipButton
-        label={habit.name}
-        icon={isDone ? Check : Circle}
-        isSelected={isDone}
-        onPress={toggleCheckIn}
+      <CheckableRow
+        recordId={habit.id}
+        title={habit.name}
+        leading={<IconTile {...HABIT_APPEARANCE[habit.icon]} size={32} />}
+        trailing={<ReminderBell sourceId={habit.id} />}
+        isChecked={isDone}
+        onToggle={toggleCheckIn}
+        onPress={() =>
+          navigation.navigate('HabitDetail', { habitId: habit.id })
+        }
       />
       {daySheet}
     </>
   );
-}
+});

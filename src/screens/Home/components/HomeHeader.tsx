@@ -1,13 +1,18 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import Menu from 'lucide-react-native/icons/menu';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, IconButton, Row, SearchButton, Text } from '@/components';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { getLocalDate, getLocalTime } from '@/domain/time';
 import { useUser } from '@/hooks/useUser';
 import { formatLongDate } from '@/text/calendar';
-import { GAP } from '@/theme';
+import { formatDate } from '@/text/dates';
+import { GAP, useTheme } from '@/theme';
 import { styles } from './HomeHeader.styles';
+
+/** Below this window width, at the default text size, the long date does not fit between the buttons. */
+const MIN_REGULAR_WIDTH = 375;
 
 function getGreeting(time: string): string {
   if (time < '04:00' || time >= '18:00') {
@@ -19,8 +24,14 @@ function getGreeting(time: string): string {
 export function HomeHeader({ now }: { now: number }) {
   const navigation = useNavigation();
   const firstName = useUser().name?.split(' ')[0];
+  const { textScale } = useTheme();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH * textScale;
+  const today = getLocalDate(now);
   return (
-    <Row style={[styles.header, { paddingTop: useSafeAreaInsets().top + GAP }]}>
+    <Row
+      gap={isCompact ? 6 : 8}
+      style={[styles.header, { paddingTop: useSafeAreaInsets().top + GAP }]}
+    >
       <IconButton
         icon={Menu}
         label="Menu"
@@ -28,13 +39,13 @@ export function HomeHeader({ now }: { now: number }) {
       />
       <Column flex={1} gap={0}>
         <Text variant="caption" color="muted">
-          {formatLongDate(getLocalDate(now))}
+          {isCompact ? formatDate(today) : formatLongDate(today)}
         </Text>
         <Text
           role="heading"
           variant="title"
           numberOfLines={2}
-          style={styles.greeting}
+          style={isCompact ? styles.compactGreeting : styles.greeting}
         >
           {getGreeting(getLocalTime(now))}, {firstName}
         </Text>

@@ -7,57 +7,79 @@ import {
   RowCard,
   SectionHeader,
 } from '@/components';
-import { getItemKey } from '@/redux/calendar/calendarItem';
-import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
+import { addDays } from '@/domain/time';
 import { useCalendarDay } from '@/hooks/useCalendarItems';
-import { sortByNumber } from '@/domain/collections';
-import { getLocalDate } from '@/domain/time';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import type { CalendarDay } from '@/redux/calendar/calendarItems';
+import { formatCount } from '@/text/phrases';
+import { TodayRow } from './TodayRow';
 
 const MAX_ROW_COUNT = 6;
 
-/** Lists what is left of today: the timed items, then those without a time. */
-export function TodaySection({ now }: { now: number }) {
+interface TodaySectionProps {
+  day: CalendarDay;
+  /** The items of `day` to list. */
+  items: CalendarItem[];
+  onToggle(): void;
+}
+
+export function TodaySection({ day, items, onToggle }: TodaySectionProps) {
   const navigation = useNavigation();
-  const { items, conflictingItems } = useCalendarDay(getLocalDate(now));
-  const remainingItems = sortByNumber(
-    items.filter(item => !(item.isDone ?? item.endAt <= now)),
-    item => (item.isAllDay ? 1 : 0),
-  );
-  const hiddenCount = remainingItems.length - MAX_ROW_COUNT;
-  const openTimeline = () =>
+  const hiddenCount = items.length - MAX_ROW_COUNT;
+  const openTimeline = (date?: string) =>
     navigation.navigate('Tabs', {
       screen: 'Plan',
-      params: { view: 'calendar' },
+      params: { view: 'calendar', date },
     });
   return (
     <>
       <SectionHeader
         title="Today"
-        action={{ label: 'Open timeline', onPress: openTimeline }}
+        action={{ label: 'Open timeline', onPress: () => openTimeline() }}
       />
       <RowCard>
-        {remainingItems.slice(0, MAX_ROW_COUNT).map(item => (
-          <CalendarItemRow
+        {items.slice(0, MAX_ROW_COUNT).map(item => (
+          <TodayRow
             key={getItemKey(item)}
             item={item}
-            hasConflict={conflictingItems.has(item)}
+            today={day.date}
+            hasConflict={day.conflictingItems.has(item)}
+            onToggle={onToggle}
           />
         ))}
         {hiddenCount > 0 && (
           <Button
             variant="text"
             label={`${hiddenCount} more today`}
-            onPress={openTimeline}
+            onPress={() => openTimeline()}
           />
         )}
-        {remainingItems.length === 0 && (
-          <ListRow
-            title={items.length > 0 ? 'Nothing else today' : 'Nothing planned'}
-            subtitle="Today’s events, tasks and reminders show up here."
-            leading={<IconTile icon={CalendarCheck} tone="neutral" />}
-          />
+        {items.length === 0 && (
+          <EmptyDayRow day={day} onOpenDate={openTimeline} />
         )}
       </RowCard>
     </>
+  );
+}
+
+function EmptyDayRow({
+  day,
+  onOpenDate,
+}: {
+  day: CalendarDay;
+  onOpenDate(date: string): void;
+}) {
+  const tomorrow = useCalendarDay(addDays(day.date, 1));
+  const itemCount = tomorrow.items.filter(item => !item.isDone).length;
+  return (
+    <ListRow
+      title={day.items.length > 0 ? 'Nothing else today' : 'Nothing planned'}
+      leading={<IconTile icon={CalendarCheck} tone="neutral" size={32} />}
+      {...(itemCount > 0 && {
+        subtitle: `${formatCount(itemCount, 'thing')} tomorrow`,
+        hasChevron: true,
+        onPress: () => onOpenDate(tomorrow.date),
+      })}
+    />
   );
 }

@@ -1,53 +1,64 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Banner } from '@/components';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
-import { findReplyDelivery, needsDecision } from '@/domain/messages/reviews';
-import { isReply } from '@/domain/messages/threads';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectUnreadThreads } from '@/redux/messages/messages';
-import { selectUnconfirmedItems } from '@/redux/reminders/reminderLists';
-import { MAX_REPLY_CARD_COUNT } from './UnreadReplies';
+import { INITIAL_CARD_COUNT } from '../reminderGroups';
+import { ReminderGroupCard } from './ReminderGroupCard';
 
-const INITIAL_CARD_COUNT = 2;
 const PAGE_SIZE = 10;
 
-export function UnconfirmedReminders({ now }: { now: number }) {
-  const threads = useAppSelector(selectUnreadThreads);
-  const replies = threads
-    .slice(0, MAX_REPLY_CARD_COUNT)
-    .map(thread => thread.latestMessage)
-    .filter(isReply);
-  // The card of an unread reply stands in for a reminder that has no other recipient.
-  const hasReplyCard = ({ occurrence }: ReminderItem) =>
-    occurrence?.deliveries.length === 1 &&
-    replies.some(reply =>
-      needsDecision(reply, findReplyDelivery(reply, occurrence)),
-    );
-  const items = useAppSelector(state =>
-    selectUnconfirmedItems(state, now),
-  ).filter(item => !hasReplyCard(item));
-  const [snoozedItem, setSnoozedItem] = useState<ReminderItem | null>(null);
+interface UnconfirmedRemindersProps {
+  groups: ReminderItem[][];
+  now: number;
+  onToggle(): void;
+}
+
+export function UnconfirmedReminders({
+  groups,
+  now,
+  onToggle,
+}: UnconfirmedRemindersProps) {
+  const [snoozedItems, setSnoozedItems] = useState<ReminderItem[] | null>(null);
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
+  const snoozeItem = useCallback(
+    (item: ReminderItem) => setSnoozedItems([item]),
+    [],
+  );
+  const hiddenCount = groups.slice(visibleCount).flat().length;
   return (
     <>
-      {items.slice(0, visibleCount).map(item => (
-        <ReminderCard
-          key={item.occurrence?.id}
-          item={item}
-          now={now}
-          onSnooze={setSnoozedItem}
-        />
-      ))}
-      {items.length > visibleCount && (
+      {groups.slice(0, visibleCount).map(items => {
+        const firstItem = items[0]!;
+        const key = firstItem.occurrence?.id;
+        return items.length > 1 ? (
+          <ReminderGroupCard
+            key={key}
+            items={items}
+            now={now}
+            onToggle={onToggle}
+            onSnooze={setSnoozedItems}
+          />
+        ) : (
+          <ReminderCard
+            key={key}
+            item={firstItem}
+            now={now}
+            onSnooze={snoozeItem}
+          />
+        );
+      })}
+      {hiddenCount > 0 && (
         <Banner
-          title={`${items.length - visibleCount} more not confirmed`}
+          title={`${hiddenCount} more not confirmed`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      {snoozedItem && (
-        <SnoozeSheet item={snoozedItem} onClose={() => setSnoozedItem(null)} />
+      {snoozedItems && (
+        <SnoozeSheet
+          items={snoozedItems}
+          onClose={() => setSnoozedItems(null)}
+        />
       )}
     </>
   );

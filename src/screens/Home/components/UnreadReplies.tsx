@@ -35,8 +35,8 @@ import {
   getMarkDoneLabel,
 } from '@/text/messages';
 import { formatCount, joinDetails } from '@/text/phrases';
+import { MAX_REPLY_CARD_COUNT } from '../reminderGroups';
 
-export const MAX_REPLY_CARD_COUNT = 2;
 const MAX_BUBBLE_COUNT = 3;
 const MAX_LINE_COUNT = 5;
 const ACTION_TEXTS: Partial<Record<Schemas['ReplyOutcome'], string>> = {
@@ -87,7 +87,7 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
 
   return (
     <Card outline="warning">
-      <Row>
+      <Row gap={8}>
         <Avatar name={name} size={36} />
         <Column flex={1} gap={0}>
           <Text variant="row" numberOfLines={2}>

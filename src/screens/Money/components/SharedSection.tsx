@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Users from 'lucide-react-native/icons/users';
 import { IconTile, ListRow, RowCard, SectionHeader } from '@/components';
+import { BalanceRow } from '@/components/money/BalanceRow';
 import { createId } from '@/domain/ids';
 import { EVERYTHING_ID, sumUnconvertedShares } from '@/domain/money/ownShares';
 import { sumExpenses } from '@/domain/money/totals';
-import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSharedSpaces } from '@/redux/money/spaces';
-import { selectOwnBalance, selectMonthShares } from '@/redux/money/spending';
-import { describeBalance, formatMoneySum } from '@/text/money';
+import { selectMonthShares } from '@/redux/money/spending';
+import { formatMoneySum } from '@/text/money';
 import type { DashboardView } from '../dashboardView';
 
 /** The user's balance in the selected shared space, or in all of them on the personal dashboard. */
@@ -66,19 +66,5 @@ export function SharedSection({
         ) : null}
       </RowCard>
     </>
-  );
-}
-
-function BalanceRow({ space }: { space: Space }) {
-  const navigation = useNavigation();
-  const balance = useAppSelector(state => selectOwnBalance(state, space.id));
-  return (
-    <ListRow
-      title={space.name}
-      subtitle={describeBalance(balance, space.currency)}
-      leading={<IconTile icon={Users} tone="purple" />}
-      hasChevron
-      onPress={() => navigation.navigate('SpaceDetail', { spaceId: space.id })}
-    />
   );
 }

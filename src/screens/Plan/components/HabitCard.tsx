@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
 import { describeHabitSchedule } from '@/text/habits';
 import { formatCount } from '@/text/phrases';
-import { HABIT_APPEARANCE } from './habitAppearance';
+import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
 import { styles } from './HabitCard.styles';
 import { HabitDay } from './HabitDay';
 import { WeekdayLabels } from './WeekdayLabels';

@@ -2,7 +2,7 @@ import { IconTile, Row } from '@/components';
 import { IconOption } from '@/components/IconOption';
 import type { Habit } from '@/domain/habits/habit';
 import { capitalizeText } from '@/text/phrases';
-import { HABIT_APPEARANCE } from './habitAppearance';
+import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
 
 const ICON_NAMES = Object.keys(HABIT_APPEARANCE) as Habit['icon'][];
 

@@ -1,10 +1,11 @@
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { useNextTask } from '@/hooks/useNextTask';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectNextTask } from '@/redux/tasks/nextTask';
 import { describeSuggestionReason } from '@/text/tasks';
 import { AnswerList } from './AnswerList';
 
 export function NextTaskAnswer({ now }: { now: number }) {
-  const nextTask = useNextTask(now);
+  const nextTask = useAppSelector(state => selectNextTask(state, now));
   return (
     <AnswerList
       summary={

@@ -1,0 +1,103 @@
+// Assigns each record to one section of Home, so that it appears once.
+import type { RootState } from '@/app/store';
+import { isDueOn } from '@/domain/habits/habit';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { getDueDate } from '@/domain/tasks/task';
+import { getLocalDate } from '@/domain/time';
+import { selectDueBills } from '@/redux/bills/bills';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
+import type { CalendarItem } from '@/redux/calendar/calendarItem';
+import { selectSortedHabits } from '@/redux/habits/habits';
+import { selectNextTask } from '@/redux/tasks/nextTask';
+import { selectOverdueTaskCount } from '@/redux/tasks/taskSections';
+import { INITIAL_CARD_COUNT, selectReminderGroups } from './reminderGroups';
+
+/** Returns the ids of the tasks, bills and habits that confirming `items` completes for `today`. */
+function collectSourceIds(items: ReminderItem[], today: string): Set<string> {
+  return new Set(
+    items
+      .filter(
+        ({ reminder: { source_kind }, key }) =>
+          source_kind === 'task' ||
+          source_kind === 'bill' ||
+          (source_kind === 'habit' && key.local_date === today),
+      )
+      .flatMap(({ reminder }) => reminder.source_id ?? []),
+  );
+}
+
+/** Takes `(state, now)`. */
+export const selectHomeSections = createSingleEntrySelector(
+  [
+    selectReminderGroups,
+    selectNextTask,
+    (state: RootState, now: number) =>
+      selectOverdueTaskCount(state, getLocalDate(now)),
+    (state: RootState) => selectDueBills(state),
+    (state: RootState) => selectSortedHabits(state),
+    (_state: RootState, now: number) => getLocalDate(now),
+  ],
+  (allGroups, suggestedTask, overdueTaskCount, dueBills, allHabits, today) => {
+    const overdueBills = dueBills.filter(({ dueDate }) => dueDate < today);
+    const overdueBillIds = overdueBills.map(({ bill }) => bill.id);
+    // Only the banner says that a bill is overdue, so it replaces the card of the bill's reminder.
+    const reminderGroups = allGroups.filter(
+      ([item]) => !overdueBillIds.includes(item?.reminder.source_id ?? ''),
+    );
+    const cardSourceIds = collectSourceIds(
+      reminderGroups.slice(0, INITIAL_CARD_COUNT).flat(),
+      today,
+    );
+    const habits = allHabits.filter(
+      habit => isDueOn(habit, today) && !cardSourceIds.has(habit.id),
+    );
+    const nextTask =
+      suggestedTask && !cardSourceIds.has(suggestedTask.id)
+        ? suggestedTask
+        : undefined;
+    const isNextTaskOverdue =
+      nextTask && (getDueDate(nextTask) ?? today) < today;
+    const shownIds = [
+      ...cardSourceIds,
+      ...overdueBillIds,
+      ...habits.map(habit => habit.id),
+      ...(nextTask ? [nextTask.id] : []),
+    ];
+    return {
+      reminderGroups,
+      overdueBills,
+      overdueTaskCount:
+        overdueTaskCount === 1 && isNextTaskOverdue ? 0 : overdueTaskCount,
+      nextTask,
+      hasOpenTasks: suggestedTask !== undefined,
+      habits,
+      shownRecordIds: new Set(shownIds),
+      escalationTimesByReminderId: new Map(
+        reminderGroups
+          .flat()
+          .filter(item => item.occurrence?.status === 'sending')
+          .map(item => [item.reminder.id, item.dueAt]),
+      ),
+    };
+  },
+);
+
+export type HomeSections = ReturnType<typeof selectHomeSections>;
+
+/** Returns the remaining `items` that no other section shows: the timed ones, then those without a time. */
+export function listTodayItems(
+  items: CalendarItem[],
+  { shownRecordIds, escalationTimesByReminderId }: HomeSections,
+  now: number,
+): CalendarItem[] {
+  const remainingItems = items.filter(
+    item =>
+      !(item.isDone ?? item.endAt <= now) &&
+      !shownRecordIds.has(item.source?.id ?? item.recordId) &&
+      escalationTimesByReminderId.get(item.recordId) !== item.startAt,
+  );
+  return [
+    ...remainingItems.filter(item => !item.isAllDay),
+    ...remainingItems.filter(item => item.isAllDay),
+  ];
+}
