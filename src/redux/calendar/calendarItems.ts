@@ -5,15 +5,16 @@ import {
   listDates,
   type DateRange,
 } from '@/domain/calendar/dateRanges';
-import { groupBy, sortByNumber } from '@/domain/collections';
-import { getLocalDate } from '@/domain/time';
+import { addDays } from '@/domain/time';
 import type { CalendarItem, CalendarSource } from './calendarItem';
 import { CALENDAR_SOURCES } from './sources';
 
 export const selectCalendarItems: CalendarSource = createSelector(
   CALENDAR_SOURCES,
   (...itemsBySource) =>
-    sortByNumber(itemsBySource.flat(), item => item.startAt),
+    itemsBySource
+      .flat()
+      .sort((first, second) => first.startAt - second.startAt),
 );
 
 export function buildCalendarDay(date: string, items: CalendarItem[]) {
@@ -29,25 +30,22 @@ export function buildCalendarDay(date: string, items: CalendarItem[]) {
 
 export type CalendarDay = ReturnType<typeof buildCalendarDay>;
 
-/** Returns each day of `range`. An item is in every day that it touches. */
+/** Returns each day of `range`. `items` must be in order of their start, and each is in every day that it touches. */
 export function buildCalendarDays(
   range: DateRange,
   items: CalendarItem[],
 ): CalendarDay[] {
-  const itemsByFirstDate = groupBy(items, item =>
-    getLocalDate(Math.max(item.startAt, range.startAt)),
-  );
   const days: CalendarDay[] = [];
+  let continuingItems: CalendarItem[] = [];
+  let index = 0;
   for (const date of listDates(range)) {
-    const dayStart = getDayStart(date);
-    const continuingItems =
-      days.at(-1)?.items.filter(item => item.endAt > dayStart) ?? [];
-    days.push(
-      buildCalendarDay(
-        date,
-        continuingItems.concat(itemsByFirstDate.get(date) ?? []),
-      ),
-    );
+    const dayEnd = getDayStart(addDays(date, 1));
+    const dayItems = continuingItems;
+    for (; index < items.length && items[index]!.startAt < dayEnd; index++) {
+      dayItems.push(items[index]!);
+    }
+    days.push(buildCalendarDay(date, dayItems));
+    continuingItems = dayItems.filter(item => item.endAt > dayEnd);
   }
   return days;
 }

@@ -98,22 +98,32 @@ const listEventItems = weakMapMemoize(
     })),
 );
 
+function listChunkItems(
+  events: CalendarEvent[],
+  query: CalendarQuery,
+  attendeeNamesById: ReturnType<typeof selectAttendeeNamesById>,
+  rowsBySeriesId: ReturnType<typeof selectRowsBySeriesId>,
+  teams: Team[],
+): CalendarItem[] {
+  return events.flatMap(event =>
+    listEventItems(
+      event,
+      query,
+      attendeeNamesById.get(getAttendeeId(event)),
+      rowsBySeriesId.get(event.series_id),
+      teams.find(team => team.id === event.team_id),
+    ),
+  );
+}
+
 export const selectEventItems: CalendarSource = createSelector(
   [
-    eventSelectors.selectAll,
+    eventSelectors.selectCollection,
     selectQuery,
     selectAttendeeNamesById,
     selectRowsBySeriesId,
     teamSelectors.selectAll,
   ],
-  (events, query, attendeeNamesById, rowsBySeriesId, teams) =>
-    events.flatMap(event =>
-      listEventItems(
-        event,
-        query,
-        attendeeNamesById.get(getAttendeeId(event)),
-        rowsBySeriesId.get(event.series_id),
-        teams.find(team => team.id === event.team_id),
-      ),
-    ),
+  (events, ...inputs) =>
+    events.deriveItems(listChunkItems, ...inputs).toArray(),
 );

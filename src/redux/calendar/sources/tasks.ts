@@ -10,6 +10,7 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS, toIsoInstant } from '@/domain/time';
+import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/tasks';
@@ -18,6 +19,8 @@ import {
   type CalendarItem,
   type CalendarSource,
 } from '../calendarItem';
+
+type RemindedIds = Set<string | null>;
 
 /** `task` must have a due date or a due time. */
 function getTaskInterval(task: Task): Interval {
@@ -69,11 +72,30 @@ function filterTasksInRange(tasks: Task[], range: DateRange): Task[] {
 
 const selectTasksInRange = createSelector(
   [taskSelectors.selectCollection, selectQuery],
-  (tasks, query) => tasks.deriveItems(filterTasksInRange, query).toArray(),
+  (tasks, query) => tasks.deriveItems(filterTasksInRange, query),
 );
 
+/** Keeps its identity while reminders are only edited, so that the items are not listed again. */
+const selectRemindedIds = createSingleEntrySelector(
+  [selectRemindersBySourceId],
+  remindersBySourceId => new Set(remindersBySourceId.keys()),
+  {
+    memoizeOptions: {
+      resultEqualityCheck: (first: RemindedIds, second: RemindedIds) =>
+        first.size === second.size && [...first].every(id => second.has(id)),
+    },
+  },
+);
+
+function listTaskItems(
+  tasks: Task[],
+  remindedIds: RemindedIds,
+): CalendarItem[] {
+  return tasks.map(task => createTaskItem(task, remindedIds.has(task.id)));
+}
+
 export const selectTaskItems: CalendarSource = createSelector(
-  [selectTasksInRange, (state: RootState) => selectRemindersBySourceId(state)],
-  (tasks, remindersBySourceId) =>
-    tasks.map(task => createTaskItem(task, remindersBySourceId.has(task.id))),
+  [selectTasksInRange, (state: RootState) => selectRemindedIds(state)],
+  (tasks, remindedIds) =>
+    tasks.deriveItems(listTaskItems, remindedIds).toArray(),
 );

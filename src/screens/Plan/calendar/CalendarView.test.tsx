@@ -91,6 +91,21 @@ test('an overlap with a phone event offers to move only the user’s own', async
   expect(screen.queryByText('Move the other')).toBeNull();
 });
 
+test('Home shows an overlap with a phone event', async () => {
+  const [{ start_at, end_at }] = SAMPLE_ACCOUNT.events;
+  phoneCalendars.events = [
+    buildPhoneEvent({
+      startAt: Date.parse(start_at),
+      endAt: Date.parse(end_at),
+    }),
+  ];
+
+  await act(() => app.store.dispatch(choosePhoneCalendars([WORK_CALENDAR.id])));
+  await finishTransitions();
+
+  expect(screen.getByLabelText(/Board meeting/)).toHaveTextContent(/Overlap/);
+});
+
 test('a timed task moves without a gesture', async () => {
   await openCalendar('day', {
     tasks: [buildTask({ title: 'Taxes', due_at: CONCERT.start_at })],
