@@ -14,6 +14,7 @@ from belfry.ai.locales import parse_locale
 from belfry.ai.service import get_ai_service
 from belfry.core.channel_sender import Channel
 from belfry.core.file_storage import DirectoryFileStorage
+from belfry.core.usage_limits import UsageLimiter
 from belfry.entrypoints.app import create_app
 from belfry.entrypoints.production import create_runtime
 from dev.accounts import AccountProfile, create_verified_user
@@ -120,6 +121,13 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account("Jonas")
+
+
+@pytest.fixture
+def set_maximum(runtime, monkeypatch):
+    """Lower a usage limit."""
+    limits = runtime.get_hooks(UsageLimiter).limits
+    return lambda name, maximum: monkeypatch.setitem(limits, name, replace(limits[name], maximum=maximum))
 
 
 @pytest.fixture

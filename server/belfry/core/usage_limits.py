@@ -1,11 +1,12 @@
 """Enforces the record and storage limits that `entrypoints.usage_limits` declares.
 
 Records that the ORM adds or moves during a user's own write are checked on flush. Call `enforce_usage_limit`
-before a bulk insert. Workers and recipients are never refused, so a limit cannot block a confirmation.
+before a bulk insert. Workers and recipients are never refused, and a user's confirmations have a reserve.
 """
 
 from collections import Counter
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from enum import StrEnum
 from threading import Lock
@@ -22,6 +23,8 @@ from belfry.core.runtime import Transaction
 RECOUNTS_PER_LIMIT = 100
 """A process counts again after it has added a hundredth of a limit, which bounds its overshoot."""
 MAX_CACHED_ALLOWANCES = 50_000
+RESERVED_RECORD_COUNT = 20_000
+RESERVE_KEY = "usage_limit_reserve"
 
 
 class LimitName(StrEnum):
@@ -84,12 +87,12 @@ class UsageLimiter:
                 return
         limit = self.limits[name]
         usage = dict(session.execute(limit.build_usage_query([scope_id])).all()).get(scope_id, 0)
-        if usage + amount > limit.maximum:
+        if usage + amount > limit.maximum + session.info.get(RESERVE_KEY, 0):
             detail = f"{name}: usage={usage} plus amount={amount} exceeds maximum={limit.maximum}"
             raise ForbiddenError(f"{name}_limit_reached", detail)
         with self._lock:
             self._allowances[name, scope_id] = min(
-                limit.maximum - usage - amount, limit.maximum // RECOUNTS_PER_LIMIT
+                max(0, limit.maximum - usage - amount), limit.maximum // RECOUNTS_PER_LIMIT
             )
 
     def _check_added_records(self, session: Session, *_arguments: object) -> None:
@@ -101,6 +104,21 @@ class UsageLimiter:
                     amounts[limit.name, scope_id] += size
         for (name, scope_id), amount in amounts.items():
             self.consume_allowance(session, name, scope_id, amount)
+
+
+@contextmanager
+def use_limit_reserve(session: Session) -> Iterator[None]:
+    """Let the block's records exceed a limit by `RESERVED_RECORD_COUNT`.
+
+    A refused confirmation would leave its reminder escalating.
+    """
+    session.flush()
+    session.info[RESERVE_KEY] = RESERVED_RECORD_COUNT
+    try:
+        yield
+        session.flush()
+    finally:
+        del session.info[RESERVE_KEY]
 
 
 def enforce_usage_limit(transaction: Transaction, name: LimitName, scope_id: UUID, amount: int) -> None:

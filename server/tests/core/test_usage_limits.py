@@ -1,20 +1,14 @@
-from dataclasses import replace
 from uuid import uuid4
 
 import pytest
 
+from belfry.core import usage_limits
 from belfry.core.errors import ForbiddenError
-from belfry.core.usage_limits import LimitName, UsageLimiter, enforce_usage_limit
+from belfry.core.usage_limits import LimitName, enforce_usage_limit
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskFields
 from tests.images.helpers import encode_image
 from tests.query_log import record_queries
-
-
-@pytest.fixture
-def set_maximum(runtime, monkeypatch):
-    limits = runtime.get_hooks(UsageLimiter).limits
-    return lambda name, maximum: monkeypatch.setitem(limits, name, replace(limits[name], maximum=maximum))
 
 
 @pytest.fixture
@@ -41,6 +35,29 @@ def test_deletion_frees_its_part_of_the_limit(account, last_task_id):
     account.delete(f"/tasks/{last_task_id}")
 
     assert account.post("/tasks", build_task()).status_code == 204
+
+
+def complete_task(account, task_id):
+    completion = {"done_at": "2027-01-08T10:00:00Z", "next_task": build_task()}
+    return account.post(f"/tasks/{task_id}/complete", completion)
+
+
+def test_repeating_task_can_be_completed_at_the_limit(account, last_task_id):
+    complete_task(account, last_task_id)
+
+    assert len(account.list_records("tasks")) == 2
+
+
+def test_reserve_for_completions_is_limited(account, last_task_id, monkeypatch):
+    monkeypatch.setattr(usage_limits, "RESERVED_RECORD_COUNT", 0)
+
+    assert complete_task(account, last_task_id).json()["code"] == "tasks_limit_reached"
+
+
+def test_new_record_cannot_use_the_reserve_after_a_completion(account, last_task_id):
+    complete_task(account, last_task_id)
+
+    assert account.post("/tasks", build_task()).status_code == 403
 
 
 def test_each_account_has_its_own_limit(other_account, last_task_id):

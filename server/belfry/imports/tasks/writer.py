@@ -56,6 +56,7 @@ def write_task_import(
 ) -> None:
     session = transaction.session
     if is_new_list:
+        enforce_usage_limit(transaction, LimitName.TASK_LISTS, record.owner_id, 1)
         create_task_list(
             transaction, record.owner_id, TaskListCreate(id=record.target_id, name=record.target_name)
         )
@@ -63,6 +64,7 @@ def write_task_import(
     tasks = [row for row in file.rows if row.is_selected and row.kind is RowKind.TASK]
     steps = [row for row in file.rows if row.is_selected and row.kind is RowKind.SUBTASK]
     enforce_usage_limit(transaction, LimitName.TASKS, record.owner_id, len(tasks))
+    enforce_usage_limit(transaction, LimitName.TASK_STEPS, record.owner_id, len(steps))
 
     task_values = [_build_task(record, row) for row in tasks]
     task_ids = insert_records(session, record.id, RowKind.TASK, tasks, task_values)

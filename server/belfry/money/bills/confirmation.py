@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
+from belfry.core.usage_limits import use_limit_reserve
 from belfry.money.bills.due_dates import find_announced_due_date, find_next_due_date, is_announced_date_paid
 from belfry.money.bills.models import Bill
 from belfry.money.bills.payments import get_expense_id, mark_date_paid
@@ -74,7 +75,8 @@ def _pay_announced_date(
         )
         fields = _build_expense(session, bill, payer, due_date, confirmation.paid_on)
         activity_kind = ActivityKind.EXPENSE_CREATED if actor else ActivityKind.BILL_RECORDED
-        insert_expense(transaction, actor or payer, fields, activity_kind)
+        with use_limit_reserve(session):
+            insert_expense(transaction, actor or payer, fields, activity_kind)
     mark_date_paid(transaction, bill, due_date)
 
 

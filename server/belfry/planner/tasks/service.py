@@ -8,6 +8,7 @@ from belfry.core.errors import ApiError
 from belfry.core.records import apply_update, get_owned_record, get_owned_records
 from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
+from belfry.core.usage_limits import use_limit_reserve
 from belfry.planner.tasks import reminders, steps
 from belfry.planner.tasks.models import Task, TaskList
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
@@ -62,8 +63,9 @@ def complete_task(
         # Successor ids are derived, so a task that was deleted and created again can already have one.
         next_task = _lock_successor(transaction, task, completion.next_task.id)
         if next_task is None:
-            next_task = create_task(transaction, owner_id, completion.next_task)
-            steps.copy_steps(transaction.session, task, next_task)
+            with use_limit_reserve(transaction.session):
+                next_task = create_task(transaction, owner_id, completion.next_task)
+                steps.copy_steps(transaction.session, task, next_task)
         task.next_task_id = next_task.id
         if next_task.done_at is None:
             reminders.transfer_reminders(transaction, task, next_task)

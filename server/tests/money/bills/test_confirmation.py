@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from belfry.core.usage_limits import LimitName
 from belfry.money.exchange_rates.models import DailyRates
 from belfry.money.expenses.schemas import MAX_AMOUNT
 
@@ -40,6 +41,14 @@ def daily_rates(runtime):
 
 def list_amounts(account):
     return [expense["base_amount"] for expense in account.list_records("expenses")]
+
+
+def test_bill_can_be_confirmed_at_the_expense_limit(account, confirm_in_app, set_maximum):
+    set_maximum(LimitName.EXPENSES, 0)
+
+    confirm_in_app()
+
+    assert len(account.list_records("expenses")) == 1
 
 
 def test_reply_pays_the_bill(account, bill_id, reply_done):
