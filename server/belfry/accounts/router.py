@@ -2,7 +2,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from belfry.accounts import address_changes, service
 from belfry.accounts.auth import codes
-from belfry.accounts.auth.dependencies import CurrentDeviceSession, CurrentUser, MutatingUser
+from belfry.accounts.auth.dependencies import CurrentUser, MutatingUser
 from belfry.accounts.auth.schemas import CodeSubmission
 from belfry.accounts.schemas import AccountUpdate
 from belfry.core.dependencies import ClientHost, RequestTransaction
@@ -18,13 +18,13 @@ def update_account(transaction: RequestTransaction, user: MutatingUser, body: Ac
 @router.post("/addresses", status_code=204)
 def add_verified_address(
     transaction: RequestTransaction,
-    device_session: CurrentDeviceSession,
+    user: CurrentUser,
     client_host: ClientHost,
     background_tasks: BackgroundTasks,
     body: address_changes.AddressChange,
 ) -> None:
     """Set the phone number or e-mail address, with codes from `POST /auth/request`."""
-    notices = address_changes.change_address(transaction, device_session, body, client_host)
+    notices = address_changes.change_address(transaction, user, body, client_host)
     background_tasks.add_task(address_changes.send_notices, transaction.runtime, notices)
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.account_client import AccountClient
 from tests.accounts.helpers import request_code
 
 NEW_PHONE = "+447400123456"
@@ -16,7 +17,7 @@ def get_phone(account):
     return account.list_records("users")[0]["phone"]
 
 
-def test_first_phone_needs_only_its_own_code_after_signing_in(create_account, senders):
+def test_first_phone_needs_only_its_own_code_after_signing_up(create_account, senders):
     account = create_account("Ana", phone=None)
 
     change_phone(account, senders)
@@ -29,6 +30,16 @@ def test_first_phone_needs_a_confirmation_later(create_account, senders, clock):
     clock.advance_time(minutes=31)
 
     assert change_phone(account, senders).json()["code"] == "confirmation_required"
+
+
+def test_first_phone_needs_a_confirmation_after_a_later_sign_in(client, create_account, senders, clock):
+    account = create_account("Ana", phone=None)
+    clock.advance_time(days=1)
+    token = account.post("/auth/verify", request_code(account, senders, account.user.email)).json()["token"]
+
+    response = change_phone(AccountClient(client, account.user, token), senders)
+
+    assert response.json()["code"] == "confirmation_required"
 
 
 @pytest.mark.parametrize("address_kind", ["phone", "email"])
@@ -60,6 +71,18 @@ def test_both_previous_addresses_get_a_notice(account, senders):
     assert [
         message.address for message in messages if "ending in 456" in message.text
     ] == account.user.addresses
+
+
+def test_notice_to_a_replaced_only_address_says_that_it_cannot_sign_in(create_account, senders):
+    account = create_account("Ana", phone=None)
+    confirmation = request_code(account, senders, account.user.email)
+
+    account.post(
+        "/account/addresses",
+        request_code(account, senders, "new@example.com") | {"confirmation": confirmation},
+    )
+
+    assert senders["email"].messages[-1].text.endswith("This e-mail address no longer signs in to it.")
 
 
 def test_phone_is_not_added_without_its_code(account):
