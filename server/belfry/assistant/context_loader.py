@@ -1,6 +1,9 @@
 """The AI package's only database access. It reads names and ids, and writes nothing."""
 
 from collections import Counter, defaultdict
+from collections.abc import Callable, Iterator, Sequence
+from functools import cached_property
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -12,12 +15,37 @@ from belfry.ai.dates.context import DateContext
 from belfry.assistant.changes.record_loader import load_saved_records
 from belfry.assistant.context import KnownContact, KnownSpace, UserContext
 from belfry.contacts.models import Contact
+from belfry.core.runtime import Runtime
 from belfry.money.expenses.models import Category, Expense
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space, SpaceKind, SpaceMember
 from belfry.teams.models import Team
 
 MAX_HISTORY_COUNT = 1500
+
+RecordT = TypeVar("RecordT")
+
+
+class _LazyRecords(Sequence[RecordT]):
+    """Calls `load_records` on first use, in a transaction of its own."""
+
+    def __init__(self, runtime: Runtime, load_records: Callable[[Session], list[RecordT]]) -> None:
+        self._runtime = runtime
+        self._load_records = load_records
+
+    @cached_property
+    def _records(self) -> list[RecordT]:
+        with self._runtime.begin_transaction() as transaction:
+            return self._load_records(transaction.session)
+
+    def __getitem__(self, index: Any) -> Any:
+        return self._records[index]
+
+    def __iter__(self) -> Iterator[RecordT]:
+        return iter(self._records)
+
+    def __len__(self) -> int:
+        return len(self._records)
 
 
 def _load_contacts(session: Session, user_id: UUID) -> list[KnownContact]:
@@ -93,13 +121,17 @@ def load_expense_history(session: Session, user_id: UUID) -> list[PastExpense]:
     return [PastExpense(*row) for row in dict.fromkeys(rows)]
 
 
-def load_user_context(session: Session, user: User, dates: DateContext) -> UserContext:
-    return UserContext(
-        dates=dates,
-        default_channels=user.default_channels,
-        contacts=_load_contacts(session, user.id),
-        teams=_load_teams(session, user.id),
-        spaces=_load_spaces(session, user.id),
-        expense_history=load_expense_history(session, user.id),
-        saved_records=load_saved_records(session, user.id, dates.now),
-    )
+def load_user_context(runtime: Runtime, user: User, dates: DateContext) -> UserContext:
+    """The two lists that can have thousands of records load lazily, because most messages need neither."""
+    with runtime.begin_transaction() as transaction:
+        return UserContext(
+            dates=dates,
+            default_channels=user.default_channels,
+            contacts=_load_contacts(transaction.session, user.id),
+            teams=_load_teams(transaction.session, user.id),
+            spaces=_load_spaces(transaction.session, user.id),
+            expense_history=_LazyRecords(runtime, lambda session: load_expense_history(session, user.id)),
+            saved_records=_LazyRecords(
+                runtime, lambda session: load_saved_records(session, user.id, dates.now)
+            ),
+        )

@@ -26,8 +26,7 @@ def interpret_message(
 ) -> AssistantReply:
     """Propose cards and typed queries for a message. To confirm a card, create its record."""
     dates = create_date_context(runtime.clock.now(), body.time_zone, body.locale)
-    with runtime.begin_transaction() as transaction:
-        context = load_user_context(transaction.session, user, dates)
+    context = load_user_context(runtime, user, dates)
     return get_interpreter(get_ai_service(runtime.settings)).interpret_message(
         body.message, context, body.open_card, body.open_question, body.previous_query
     )

@@ -1,3 +1,4 @@
+import gc
 from threading import Condition, Thread
 
 from cachetools import cached
@@ -21,3 +22,5 @@ def _load_models(ai: AiService) -> None:
     ai.load_models()
     if ai.is_available:
         get_interpreter(ai)
+    # The models are never freed, and each full collection would scan them while every request waits.
+    gc.freeze()

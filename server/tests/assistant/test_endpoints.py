@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from belfry.core.database import Record
+from tests.query_log import record_queries
 
 LOCALIZATION = {"locale": "en-GB", "time_zone": "Europe/Berlin"}
 MESSAGES_BY_KIND = {
@@ -172,3 +173,10 @@ def test_change_card_names_the_saved_record_and_writes_nothing(account, runtime,
 
     assert card["target_id"] == record_id
     assert read_all_rows(runtime) == rows_before
+
+
+def test_new_reminder_loads_no_saved_task(runtime, account):
+    with record_queries(runtime) as statements:
+        send_message(account, "Remind me to pay the rent every Monday at 9")
+
+    assert [statement for statement in statements if "FROM tasks" in statement] == []
