@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from belfry.accounts.auth.sockets import MAX_SOCKETS_PER_ACCOUNT
 from belfry.core.body_limit import BodyLimitMiddleware
 from belfry.core.cache_control import NoStoreMiddleware
 from belfry.core.errors import ErrorResponse
@@ -13,13 +14,11 @@ from belfry.core.runtime import Runtime
 from belfry.core.work_limiter import WorkLimiter
 from belfry.entrypoints.error_handlers import register_error_handlers
 from belfry.entrypoints.routers import ROUTERS
-from belfry.notes.message_limiter import NoteMessageLimiter
 from belfry.sync.hub import EventHub
 
 # Below MAX_CONNECTIONS_PER_PROCESS, which WebSockets and CPU-bound routes use too.
 MAX_CONCURRENT_REQUEST_TRANSACTIONS = 10
 MAX_TRANSACTIONS_PER_CALLER = 3
-"""A caller is a signed-in device, or all anonymous requests to one path."""
 
 
 @asynccontextmanager
@@ -55,7 +54,6 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.runtime = runtime
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUEST_TRANSACTIONS)
     app.state.caller_semaphore = KeyedSemaphore(MAX_TRANSACTIONS_PER_CALLER)
-    app.state.note_message_limiter = NoteMessageLimiter()
-    app.state.language_limiter = WorkLimiter("concurrent_language_requests")
-    app.state.file_limiter = WorkLimiter("concurrent_file_requests")
+    app.state.socket_semaphore = KeyedSemaphore(MAX_SOCKETS_PER_ACCOUNT)
+    app.state.work_limiter = WorkLimiter()
     return app

@@ -2,8 +2,9 @@ import reprlib
 from contextlib import suppress
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request, WebSocket, WebSocketDisconnect, WebSocketException
+from fastapi import FastAPI, Request, WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.exceptions import RequestValidationError
+from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse, Response
 from fastapi.websockets import WebSocketState
 from psycopg.errors import DeadlockDetected, ForeignKeyViolation, UniqueViolation
@@ -53,6 +54,21 @@ def convert_database_error(error: DBAPIError) -> ApiError:
     raise error
 
 
+async def _close_socket(socket: WebSocket, code: int, reason: str) -> None:
+    # The client may already have disconnected, as when a note is closed right after it was opened.
+    if socket.client_state is socket.application_state is WebSocketState.CONNECTED:
+        with suppress(WebSocketDisconnect):
+            await socket.close(code, reason)
+
+
+async def _report_dependency_error(connection: HTTPConnection, error: ApiError) -> Response | None:
+    """An accepted WebSocket cannot receive an HTTP response."""
+    if isinstance(connection, WebSocket):
+        await _close_socket(connection, status.WS_1013_TRY_AGAIN_LATER, error.code)
+        return None
+    return build_error_response(error)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
@@ -76,22 +92,19 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(WebSocketException)
     async def handle_socket_error(socket: WebSocket, error: WebSocketException) -> None:
-        # The client may already have disconnected, as when a note is closed right after it was opened.
-        if socket.client_state is WebSocketState.CONNECTED:
-            with suppress(WebSocketDisconnect):
-                await socket.close(error.code, error.reason)
+        await _close_socket(socket, error.code, error.reason)
 
     @app.exception_handler(DBAPIError)
-    async def handle_database_error(_request: Request, error: DBAPIError) -> Response:
-        return build_error_response(convert_database_error(error))
+    async def handle_database_error(connection: HTTPConnection, error: DBAPIError) -> Response | None:
+        return await _report_dependency_error(connection, convert_database_error(error))
 
     @app.exception_handler(PoolTimeoutError)
-    async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> Response:
-        return build_error_response(DependencyUnavailableError("DATABASE_URL"))
+    async def handle_pool_timeout(connection: HTTPConnection, _error: PoolTimeoutError) -> Response | None:
+        return await _report_dependency_error(connection, DependencyUnavailableError("DATABASE_URL"))
 
     @app.exception_handler(RedisError)
-    async def handle_redis_error(_request: Request, _error: RedisError) -> Response:
-        return build_error_response(DependencyUnavailableError("REDIS_URL"))
+    async def handle_redis_error(connection: HTTPConnection, _error: RedisError) -> Response | None:
+        return await _report_dependency_error(connection, DependencyUnavailableError("REDIS_URL"))
 
     @app.exception_handler(StaleDataError)
     async def handle_stale_data_error(_request: Request, _error: StaleDataError) -> Response:

@@ -13,10 +13,10 @@ from belfry.core.dependencies import CurrentRuntime
 from belfry.core.errors import ApiError
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import RequestSchema, ResponseSchema
+from belfry.core.work_limiter import WorkKind, WorkLimiter
 from belfry.notes.access import get_readable_note
 from belfry.notes.editing import apply_live_operations, open_document
 from belfry.notes.events import get_note_topic
-from belfry.notes.message_limiter import NoteMessageLimiter
 from belfry.notes.models import Note
 from belfry.notes.presence import update_presence
 from belfry.notes.schemas import NoteOperations
@@ -79,11 +79,11 @@ async def serve_live_note(socket: WebSocket, runtime: CurrentRuntime, note_id: U
     device_session = await authenticate_socket(socket, runtime)
     user_id = device_session.owner_id
     connection = NoteConnection(runtime, note_id, user_id)
-    limiter: NoteMessageLimiter = socket.app.state.note_message_limiter
+    limiter: WorkLimiter = socket.app.state.work_limiter
 
     async def handle_message(text: str) -> None:
         try:
-            async with limiter.acquire_slot(user_id, note_id):
+            async with limiter.acquire_slot(user_id, WorkKind.NOTE_MESSAGE, note_id):
                 ack = await run_in_threadpool(connection.handle_message, text)
         except ValidationError as error:
             reason = f"invalid message: {error.errors()[0]['type']}"
@@ -97,5 +97,5 @@ async def serve_live_note(socket: WebSocket, runtime: CurrentRuntime, note_id: U
         topics = {get_note_topic(note_id, user_id)}
         await serve_socket(socket, device_session, topics, handle_message)
     finally:
-        async with limiter.acquire_slot(user_id, note_id):
+        async with limiter.acquire_slot(user_id, WorkKind.NOTE_MESSAGE, note_id):
             await run_in_threadpool(connection.leave_note)

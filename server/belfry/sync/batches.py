@@ -96,9 +96,12 @@ def pop_staged_mutations(transaction: Transaction, session_id: UUID, last_part: 
     ]
 
 
-def lock_long_queue(transaction: Transaction, user_id: UUID, mutations: list[Mutation]) -> None:
-    """Allow one long queue per account at a time, so that its retries cannot occupy every connection."""
-    if sum(len(mutation.requests) for mutation in mutations) >= LONG_QUEUE_REQUEST_COUNT:
-        key = func.hashtextextended(f"queue:{user_id}", 0)
-        if not transaction.session.scalar(select(func.pg_try_advisory_xact_lock(key))):
-            raise UnavailableError("queue_in_progress", "another long queue of this account is being applied")
+def is_long_queue(mutations: list[Mutation]) -> bool:
+    return sum(len(mutation.requests) for mutation in mutations) >= LONG_QUEUE_REQUEST_COUNT
+
+
+def lock_long_queue(transaction: Transaction, user_id: UUID) -> None:
+    """Allow one long queue per account in all API processes, so that its retries cannot occupy each one."""
+    key = func.hashtextextended(f"queue:{user_id}", 0)
+    if not transaction.session.scalar(select(func.pg_try_advisory_xact_lock(key))):
+        raise UnavailableError("queue_in_progress", "another long queue of this account is being applied")

@@ -5,18 +5,26 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Row, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, literal, select
 
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import ResponseSchema
-from belfry.sync.cursors import issue_cursor, parse_cursor
-from belfry.sync.models import SyncChange
+from belfry.sync.cursors import INITIAL_CURSOR, issue_cursor, parse_cursor
+from belfry.sync.models import SyncChange, SyncEpoch
 from belfry.sync.registry import get_entities
 
 PAGE_SIZE = 2000
+SMALL_PAGE_SIZE = 100
 MAX_RECORD_BYTES_PER_PAGE = 950_000
 """With its separators and keys, a page stays under 1 MB."""
 LOAD_BATCH_SIZE = 250
+LOG_QUERY = (
+    select(SyncChange.entity, SyncChange.record_id, SyncChange.sequence)
+    .where(SyncChange.user_id == bindparam("user_id"), SyncChange.sequence > bindparam("sequence"))
+    .order_by(SyncChange.sequence)
+    .limit(bindparam("limit"))
+)
+"""Built once, because every pull runs it."""
 
 LogEntry = Row[str, UUID, int]
 
@@ -29,18 +37,33 @@ class ChangePage:
 
 
 def load_change_page(transaction: Transaction, user_id: UUID, cursor: str) -> ChangePage:
-    session = transaction.session
     epoch, sequence = parse_cursor(transaction, user_id, cursor)
-    log_entries = session.execute(
-        select(SyncChange.entity, SyncChange.record_id, SyncChange.sequence)
-        .where(SyncChange.user_id == user_id, SyncChange.sequence > sequence)
-        .order_by(SyncChange.sequence)
-        .limit(PAGE_SIZE)
-    ).all()
+    return _build_page(transaction, epoch, sequence, _load_log(transaction, user_id, sequence, PAGE_SIZE))
+
+
+def load_small_change_page(transaction: Transaction, user_id: UUID, cursor: str) -> ChangePage | None:
+    """Return None for a full pull, or if more than `SMALL_PAGE_SIZE` records have changed."""
+    if cursor == INITIAL_CURSOR:
+        return None
+    epoch, sequence = parse_cursor(transaction, user_id, cursor)
+    log_entries = _load_log(transaction, user_id, sequence, SMALL_PAGE_SIZE + 1)
+    if len(log_entries) > SMALL_PAGE_SIZE:
+        return None
+    return _build_page(transaction, epoch, sequence, log_entries)
+
+
+def _load_log(transaction: Transaction, user_id: UUID, sequence: int, limit: int) -> Sequence[LogEntry]:
+    parameters = {"user_id": user_id, "sequence": sequence, "limit": limit}
+    return transaction.session.execute(LOG_QUERY, parameters).all()
+
+
+def _build_page(
+    transaction: Transaction, epoch: SyncEpoch, sequence: int, log_entries: Sequence[LogEntry]
+) -> ChangePage:
     changes: dict[str, dict[str, Any]] = defaultdict(lambda: {"records": [], "deleted_ids": []})
     page_bytes = 0
     has_more = len(log_entries) == PAGE_SIZE
-    for entry, record in _iterate_records(transaction, user_id, log_entries):
+    for entry, record in _iterate_records(transaction, epoch.owner_id, log_entries):
         page_bytes += len(to_json(record or entry.record_id))
         # A page holds at least one record, so that the cursor always advances.
         if changes and page_bytes > MAX_RECORD_BYTES_PER_PAGE:

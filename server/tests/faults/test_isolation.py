@@ -9,27 +9,47 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from belfry.accounts.auth import sockets as socket_service
+from belfry.accounts.auth.sessions import create_session_token
 from belfry.ai.dates import recognizer
 from belfry.ai.service import AiService
+from belfry.core.dependencies import MAX_OPEN_WORK_REQUESTS
+from belfry.core.work_limiter import WorkKind
 from belfry.entrypoints.app import MAX_CONCURRENT_REQUEST_TRANSACTIONS
+from belfry.money.expenses import base_currency
 from belfry.notes.models import Note
+from belfry.sync.batches import LONG_QUEUE_REQUEST_COUNT
 from benchmarks.api import team_history
+from benchmarks.api.worst_inputs import build_task_mutation
 from benchmarks.harness.processes import wait_until
 from dev.examples.ai import LOCALE
+from tests.account_client import AccountClient
 from tests.accounts.helpers import request_code
 from tests.images.helpers import encode_image
 from tests.notes.helpers import build_content, create_note
-from tests.notes.live_client import ClientDocument, connect_socket, receive_event, send_operations
+from tests.notes.live_client import (
+    ClientDocument,
+    connect_socket,
+    receive_close_code,
+    receive_event,
+    send_operations,
+)
 from tests.query_log import record_queries
 
 SOCKET_COUNT = 45
 REQUEST_COUNT = MAX_CONCURRENT_REQUEST_TRANSACTIONS + 2
 REPEATED_DURATIONS = "in 1 day " * 55
+TITLE_REQUEST = ("POST", "/ai/title-time", {**LOCALE, "title": "Bins"})
 
 
 @pytest.fixture
 def note_id(account):
     return create_note(account)
+
+
+@pytest.fixture
+def cursor(account):
+    return account.get_sync_page()["cursor"]
 
 
 @contextmanager
@@ -63,34 +83,67 @@ def test_repeated_durations_do_not_reach_the_date_recognizer(monkeypatch, accoun
     assert all(call.args[0].count("day") <= recognizer.MAX_DURATION_COUNT for call in parse.call_args_list)
 
 
-def test_slow_language_requests_do_not_block_another_account(
-    monkeypatch, client, account, other_account, note_id
-):
-    release = Event()
+@pytest.fixture
+def queue_request(monkeypatch, client, account, note_id):
+    """Occupy the account's work slot. The result submits a request and waits until it is queued."""
+    release, limiter = Event(), client.app.state.work_limiter
     monkeypatch.setattr(AiService, "find_action_items", lambda *_arguments, **_options: release.wait() and [])
-    limiter = client.app.state.language_limiter
 
-    with ThreadPoolExecutor(REQUEST_COUNT) as executor, ExitStack() as stack:
-        stack.callback(release.set)
-        for _ in range(REQUEST_COUNT):
-            executor.submit(account.post, "/notes/action-items", build_note_request(note_id, "Call Ana"))
-        wait_until(lambda: limiter.count_requests(account.user.id) == REQUEST_COUNT, "all requests wait")
+    def submit_request(kind, *request):
+        expected_count = limiter.count_requests(account.user.id, kind) + 1
+        future = executor.submit(account.request, *request)
+        wait_until(lambda: limiter.count_requests(account.user.id, kind) == expected_count, "it is queued")
+        return future
 
-        assert can_write_and_sync(other_account)
-        assert other_account.post("/ai/title-time", {**LOCALE, "title": "Bins"}).status_code == 200
+    with ThreadPoolExecutor(MAX_OPEN_WORK_REQUESTS) as executor:
+        submit_request(WorkKind.LANGUAGE, "POST", "/notes/action-items", build_note_request(note_id, "Call"))
+        yield submit_request
+        release.set()
 
 
-def test_writes_that_wait_for_a_lock_do_not_block_another_account(
+def test_slow_language_requests_do_not_block_another_account(other_account, queue_request):
+    for _ in range(REQUEST_COUNT):
+        queue_request(WorkKind.LANGUAGE, *TITLE_REQUEST)
+
+    assert can_write_and_sync(other_account)
+    assert other_account.request(*TITLE_REQUEST).status_code == 200
+
+
+def test_language_request_over_the_accounts_limit_is_refused(account, queue_request):
+    for _ in range(MAX_OPEN_WORK_REQUESTS - 1):
+        queue_request(WorkKind.LANGUAGE, *TITLE_REQUEST)
+
+    assert account.request(*TITLE_REQUEST).status_code == 429
+
+
+def test_full_pull_waits_for_the_accounts_other_work(queue_request):
+    assert not queue_request(WorkKind.LARGE_PULL, "GET", "/sync").done()
+
+
+def test_long_queue_waits_for_the_accounts_other_work(queue_request):
+    batch = {"mutations": [build_task_mutation() for _ in range(LONG_QUEUE_REQUEST_COUNT)]}
+
+    assert not queue_request(WorkKind.LONG_QUEUE, "POST", "/sync/mutations", batch).done()
+
+
+def test_single_mutation_and_its_pull_do_not_wait_for_the_accounts_work(account, cursor, queue_request):
+    account.post("/sync/mutations", {"mutations": [build_task_mutation()]})
+
+    assert len(account.get_sync_page(cursor)["changes"]["tasks"]["records"]) == 1
+
+
+def test_devices_that_wait_for_a_lock_do_not_block_another_account(
     client, runtime, account, other_account, note_id
 ):
     semaphore = client.app.state.caller_semaphore
+    with runtime.begin_transaction() as transaction:
+        tokens = [create_session_token(transaction, account.user, "Phone") for _ in range(REQUEST_COUNT)]
 
     with ThreadPoolExecutor(REQUEST_COUNT) as executor, lock_note(runtime, note_id):
-        for _ in range(REQUEST_COUNT):
-            executor.submit(account.patch, f"/notes/{note_id}", {"color": "yellow"})
-        wait_until(
-            lambda: semaphore.count_tasks(f"Bearer {account.token}") == REQUEST_COUNT, "all writes wait"
-        )
+        for token in tokens:
+            device = AccountClient(client, account.user, token)
+            executor.submit(device.patch, f"/notes/{note_id}", {"color": "yellow"})
+        wait_until(lambda: semaphore.count_tasks(account.user.id) == REQUEST_COUNT, "all writes wait")
 
         assert can_write_and_sync(other_account)
 
@@ -111,6 +164,15 @@ def test_sockets_that_edit_one_note_block_neither_its_history_nor_another_accoun
             receive_event(socket, "ack")
 
     assert account.get_record("notes", note_id)["body"] == "a" * SOCKET_COUNT
+
+
+def test_socket_over_the_accounts_limit_is_told_to_try_again(monkeypatch, client, account, note_id):
+    monkeypatch.setattr(socket_service, "MAX_SOCKETS_PER_ACCOUNT", 1)
+
+    with connect_socket(client, account, note_id), client.websocket_connect("/sync/events") as socket:
+        socket.send_json({"token": account.token})
+
+        assert receive_close_code(socket) == 1013
 
 
 def test_alert_to_200_members_is_forecast_to_exceed_the_quota(monkeypatch, runtime, account, clock):
@@ -155,8 +217,20 @@ def test_change_of_base_currency_loads_no_expense_and_updates_all_at_once(runtim
     assert "json_to_recordset" in update
 
 
+def test_repeated_change_of_a_large_spaces_currency_is_refused(monkeypatch, account, personal_space):
+    monkeypatch.setattr(base_currency, "LARGE_EXPENSE_COUNT", 1)
+    personal_space.create_expense(1000)
+
+    responses = [
+        account.put("/account/base-currency", {"currency": currency, "fallback_rate": "1"})
+        for currency in ["AED", "SAR"] * 3
+    ]
+
+    assert [response.status_code for response in responses] == [204] * 5 + [429]
+
+
 @pytest.mark.parametrize("address", ["+447400123456", "thief@example.com"])
-def test_unlocked_phone_is_not_enough_to_replace_an_address(account, senders, address):
+def test_session_is_not_enough_to_replace_an_address(account, senders, address):
     response = account.post("/account/addresses", request_code(account, senders, address))
 
     assert response.json()["code"] == "confirmation_required"

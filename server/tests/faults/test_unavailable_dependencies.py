@@ -14,6 +14,8 @@ from sqlalchemy import event, text
 from belfry.core.database import create_database_engine
 from belfry.planner.tasks.models import Task
 from tests.images.helpers import encode_image, upload_image
+from tests.notes.helpers import create_note
+from tests.notes.live_client import connect_socket, receive_close_code
 
 
 def assert_unavailable(response, setting_name):
@@ -53,6 +55,13 @@ def test_connection_lost_during_a_batch_gives_a_retry_time(account, disconnect_o
 
 def test_unreachable_redis_gives_a_retry_time(account, unreachable_redis):
     assert_unavailable(account.get("/account/data"), "REDIS_URL")
+
+
+def test_note_socket_is_told_to_try_again_without_redis(client, account, unreachable_redis):
+    with connect_socket(client, account, create_note(account)) as note_socket:
+        note_socket.send_json({"type": "join"})
+
+        assert receive_close_code(note_socket) == 1013
 
 
 def test_write_succeeds_without_redis(account, unreachable_redis):

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from belfry.core.database import run_after_commit
 from belfry.planner.tasks import service as task_service
 from belfry.planner.tasks.models import Task
-from belfry.sync.batches import LONG_QUEUE_REQUEST_COUNT, MAX_REQUEST_COUNT, Mutation, lock_long_queue
+from belfry.sync.batches import LONG_QUEUE_REQUEST_COUNT, MAX_REQUEST_COUNT, lock_long_queue
 from tests.reminders.helpers import SMS_TO_DAD
 from tests.sync.helpers import (
     build_mutation,
@@ -170,7 +170,7 @@ def test_second_long_queue_of_an_account_is_told_to_retry(account, runtime):
     mutation = build_mutation(*[INVALID_REQUEST] * LONG_QUEUE_REQUEST_COUNT)
 
     with runtime.begin_transaction() as transaction:
-        lock_long_queue(transaction, account.user.id, [Mutation.model_validate(mutation)])
+        lock_long_queue(transaction, account.user.id)
 
         assert account.post("/sync/mutations", {"mutations": [mutation]}).status_code == 503
 

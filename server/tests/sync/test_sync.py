@@ -47,6 +47,7 @@ def test_unreadable_record_arrives_as_a_tombstone(account, other_account, runtim
 def test_pages_continue_from_the_cursor(account, monkeypatch):
     cursor = account.get_sync_page()["cursor"]
     monkeypatch.setattr(service, "PAGE_SIZE", 2)
+    monkeypatch.setattr(service, "SMALL_PAGE_SIZE", 1)
     for name in "abc":
         create_contact(account, name)
 

@@ -3,12 +3,16 @@ import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
 import { ApiError } from '@/services/api/ApiError';
+import { buildRequest } from '@/services/api/requests';
 import { parseRateInput } from '@/text/amountInput';
 import { Button } from '../Button';
 import { CurrencyRow } from '../CurrencyRow';
 import { Sheet } from '../Sheet';
 import { FieldError } from '../TextField';
 import { RateField } from './RateField';
+
+/** A full space can take longer to convert than the default timeout. */
+const CONVERSION_TIMEOUT_MS = 90_000;
 
 /** Changes the base currency. This needs a connection, because the server converts every personal expense. */
 export function BaseCurrencyRow() {
@@ -49,8 +53,10 @@ function ConversionSheet({
   const fallbackRate = parseRateInput(rateText);
   const request = useRequest(async () => {
     try {
-      await api.call('put', '/account/base-currency', {
-        body: { currency: targetCurrency, fallback_rate: fallbackRate },
+      const body = { currency: targetCurrency, fallback_rate: fallbackRate };
+      await api.sendRequest({
+        ...buildRequest('put', '/account/base-currency', { body }),
+        extraTimeoutMs: CONVERSION_TIMEOUT_MS,
       });
       await accountSync.syncNow();
       onClose();

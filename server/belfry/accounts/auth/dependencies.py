@@ -9,9 +9,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from belfry.accounts.auth.models import DeviceSession
 from belfry.accounts.auth.sessions import authenticate_token
 from belfry.accounts.models import User
-from belfry.core.dependencies import CurrentRuntime, RequestTransaction, open_transaction
+from belfry.core.dependencies import CurrentRuntime, RequestTransaction, acquire_work_slot, open_transaction
 from belfry.core.errors import UnauthorizedError
 from belfry.core.usage_limits import UsageLimiter
+from belfry.core.work_limiter import WorkKind
 from belfry.sync.mutations import MutationReplayedError, register_mutation
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -60,14 +61,14 @@ async def authenticate_device(
 async def acquire_language_slot(
     request: Request, device_session: Annotated[DeviceSession, Depends(authenticate_device)]
 ) -> AsyncIterator[User]:
-    async with request.app.state.language_limiter.acquire_slot(device_session.owner_id):
+    async with acquire_work_slot(request, device_session.owner_id, WorkKind.LANGUAGE):
         yield device_session.owner
 
 
 async def acquire_file_slot(
     request: Request, device_session: Annotated[DeviceSession, Depends(authenticate_device)]
 ) -> AsyncIterator[User]:
-    async with request.app.state.file_limiter.acquire_slot(device_session.owner_id):
+    async with acquire_work_slot(request, device_session.owner_id, WorkKind.FILE):
         yield device_session.owner
 
 

@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
@@ -12,8 +11,8 @@ from belfry.core.database import run_after_commit
 from belfry.core.errors import UnauthorizedError
 from belfry.core.publisher import CLOSE_EVENT, get_session_topic
 from belfry.core.runtime import Transaction
+from belfry.core.session_tokens import TokenClaims, decode_token, encode_token
 
-TOKEN_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=180)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 SESSION_QUERY = (
@@ -39,23 +38,15 @@ def create_session_token(transaction: Transaction, user: User, device_name: str)
         last_used_at=transaction.now,
     )
     transaction.session.add(device_session)
-    claims = {"sid": str(device_session.id), "sub": str(user.id)}
-    return jwt.encode(claims, _load_signing_key(transaction), TOKEN_ALGORITHM)
+    return encode_token(transaction.runtime.settings, TokenClaims(device_session.id, user.id))
 
 
 def authenticate_token(transaction: Transaction, token: str) -> DeviceSession:
     """Return the session of `token`, with its `owner` loaded, or raise `UnauthorizedError`."""
-    try:
-        claims = jwt.decode(
-            token, _load_signing_key(transaction), [TOKEN_ALGORITHM], options={"require": ["sid", "sub"]}
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("bearer token is invalid") from error
-
-    device_session = transaction.session.scalar(SESSION_QUERY, {"session_id": UUID(claims["sid"])})
-    user_id = UUID(claims["sub"])
-    if device_session is None and transaction.session.get(User, user_id) is None:
-        raise AccountDeletedError(user_id)
+    claims = decode_token(transaction.runtime.settings, token)
+    device_session = transaction.session.scalar(SESSION_QUERY, {"session_id": claims.session_id})
+    if device_session is None and transaction.session.get(User, claims.user_id) is None:
+        raise AccountDeletedError(claims.user_id)
     if device_session is None or transaction.now - device_session.last_used_at > IDLE_TIMEOUT:
         raise UnauthorizedError("session is revoked or expired")
     if transaction.now - device_session.last_used_at > LAST_USE_RESOLUTION:
@@ -73,7 +64,3 @@ def revoke_session(transaction: Transaction, device_session: DeviceSession) -> N
     topics = [get_session_topic(device_session.id)]
     publisher = transaction.runtime.publisher
     run_after_commit(transaction.session, lambda: publisher.publish_event(topics, CLOSE_EVENT))
-
-
-def _load_signing_key(transaction: Transaction) -> jwt.Key:
-    return jwt.Key.load(transaction.runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

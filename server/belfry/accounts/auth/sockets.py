@@ -10,13 +10,17 @@ from pydantic import BaseModel, ValidationError
 
 from belfry.accounts.auth.models import DeviceSession
 from belfry.accounts.auth.sessions import authenticate_token
+from belfry.core.dependencies import open_transaction
 from belfry.core.errors import UnauthorizedError
+from belfry.core.keyed_semaphore import KeyedSemaphore
 from belfry.core.publisher import CLOSE_EVENT, Event, get_session_topic
 from belfry.core.runtime import Runtime
 from belfry.sync.hub import EventHub
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_MESSAGE_LENGTH = 512 * 1024
+MAX_SOCKETS_PER_ACCOUNT = 50
+"""Per API process. The event loop sends each of an account's events to all of them."""
 PING_MESSAGE = "ping"
 """JavaScript cannot see ping frames, so the app detects a half-open connection with this message."""
 
@@ -29,16 +33,12 @@ class AuthenticationMessage(BaseModel):
 
 async def authenticate_socket(socket: WebSocket, runtime: Runtime) -> DeviceSession:
     """Accept `socket` and read `{"token": ...}`, which keeps the token out of URLs and access logs."""
-
-    def load_device_session(token: str) -> DeviceSession:
-        with runtime.begin_transaction() as transaction:
-            return authenticate_token(transaction, token)
-
     await socket.accept()
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             message = AuthenticationMessage.model_validate_json(await _receive_text(socket) or "")
-        return await run_in_threadpool(load_device_session, message.token)
+        async with open_transaction(socket, runtime) as transaction:
+            return await run_in_threadpool(authenticate_token, transaction, message.token)
     except (TimeoutError, ValidationError, UnauthorizedError) as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "token is missing or invalid") from error
 
@@ -50,12 +50,23 @@ async def serve_socket(
     handle_message: MessageHandler | None = None,
 ) -> None:
     """Send `ready`, then forward the events of `topics` until a disconnection or a revocation."""
+    semaphore: KeyedSemaphore = socket.app.state.socket_semaphore
+    if semaphore.count_tasks(device_session.owner_id) >= MAX_SOCKETS_PER_ACCOUNT:
+        reason = f"account has {MAX_SOCKETS_PER_ACCOUNT} open sockets"
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, reason)
+    async with semaphore.acquire_slot(device_session.owner_id):
+        await _exchange_messages(socket, device_session, topics, handle_message)
+
+
+async def _exchange_messages(
+    socket: WebSocket, device_session: DeviceSession, topics: set[str], handle_message: MessageHandler | None
+) -> None:
     hub: EventHub = socket.app.state.event_hub
     await hub.connected.wait()
     with hub.subscribe_to_topics({*topics, get_session_topic(device_session.id)}) as events:
         events.put_nowait({"type": "ready"})
         # A revocation between authentication and subscription publishes its event to no subscriber.
-        await run_in_threadpool(_validate_session, socket.app.state.runtime, device_session)
+        await _validate_session(socket, device_session)
         tasks = [
             asyncio.create_task(_forward_events(socket, events)),
             asyncio.create_task(_receive_messages(socket, events, handle_message)),
@@ -68,9 +79,9 @@ async def serve_socket(
                 task.cancel()
 
 
-def _validate_session(runtime: Runtime, device_session: DeviceSession) -> None:
-    with runtime.begin_transaction() as transaction:
-        if transaction.session.get(DeviceSession, device_session.id) is None:
+async def _validate_session(socket: WebSocket, device_session: DeviceSession) -> None:
+    async with open_transaction(socket, socket.app.state.runtime) as transaction:
+        if await run_in_threadpool(transaction.session.get, DeviceSession, device_session.id) is None:
             raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "session is revoked")
 
 

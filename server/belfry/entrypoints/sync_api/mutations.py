@@ -1,8 +1,8 @@
 """Applies a device's queue in one transaction, with a savepoint per mutation."""
 
 import logging
-from collections.abc import Iterator
-from contextlib import contextmanager, nullcontext, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, nullcontext, suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from uuid import UUID
@@ -12,12 +12,13 @@ from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from sqlalchemy.exc import DBAPIError
 
 from belfry.core.database import begin_savepoint
-from belfry.core.dependencies import open_transaction
+from belfry.core.dependencies import acquire_work_slot, open_transaction
 from belfry.core.errors import DependencyUnavailableError
 from belfry.core.runtime import Runtime, Transaction
+from belfry.core.work_limiter import WorkKind
 from belfry.entrypoints.error_handlers import DeadlockError, convert_database_error
 from belfry.entrypoints.sync_api.subrequests import RequestFailedError, build_error_body, send_subrequest
-from belfry.sync.batches import Mutation, MutationRequest, MutationResult, lock_long_queue
+from belfry.sync.batches import Mutation, MutationRequest, MutationResult, is_long_queue, lock_long_queue
 from belfry.sync.mutations import MutationReplayedError, register_mutation
 from belfry.sync.undo import write_undo_log
 
@@ -39,13 +40,29 @@ async def apply_mutations(
 async def _commit_mutations(
     request: Request, runtime: Runtime, user_id: UUID, mutations: list[Mutation]
 ) -> list[MutationResult]:
+    transaction_context = (
+        _open_long_queue_transaction(request, runtime, user_id)
+        if is_long_queue(mutations)
+        else open_transaction(request, runtime)
+    )
     try:
-        async with open_transaction(request, runtime) as transaction:
-            await run_in_threadpool(lock_long_queue, transaction, user_id, mutations)
+        async with transaction_context as transaction:
             batch = _Batch(request, transaction, user_id, unapplied_ids=set())
             return [await batch.apply_mutation(mutation) for mutation in mutations]
     except DBAPIError as error:
         raise convert_database_error(error) from error
+
+
+@asynccontextmanager
+async def _open_long_queue_transaction(
+    request: Request, runtime: Runtime, user_id: UUID
+) -> AsyncIterator[Transaction]:
+    async with (
+        acquire_work_slot(request, user_id, WorkKind.LONG_QUEUE),
+        open_transaction(request, runtime) as transaction,
+    ):
+        await run_in_threadpool(lock_long_queue, transaction, user_id)
+        yield transaction
 
 
 @dataclass(frozen=True)

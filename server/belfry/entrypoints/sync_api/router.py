@@ -1,10 +1,12 @@
-from fastapi import APIRouter, WebSocket
+from fastapi import APIRouter, Request, WebSocket
+from fastapi.concurrency import run_in_threadpool
 
-from belfry.accounts.auth.dependencies import CurrentUser
+from belfry.accounts.auth.dependencies import BearerCredentials, get_device_session
 from belfry.accounts.auth.sockets import authenticate_socket, serve_socket
 from belfry.core.channel_sender import Channel
-from belfry.core.dependencies import CurrentRuntime, RequestTransaction
+from belfry.core.dependencies import CurrentRuntime, acquire_work_slot, open_transaction
 from belfry.core.publisher import get_user_topic
+from belfry.core.work_limiter import WorkKind
 from belfry.entrypoints.sync_api.schemas import SyncChanges, SyncPage
 from belfry.sync import service
 from belfry.sync.cursors import INITIAL_CURSOR
@@ -13,16 +15,24 @@ router = APIRouter(tags=["sync"])
 
 
 @router.get("/sync", response_model_exclude_unset=True)
-def get_sync_page(
-    transaction: RequestTransaction, user: CurrentUser, cursor: str = INITIAL_CURSOR
+async def get_sync_page(
+    request: Request, runtime: CurrentRuntime, bearer: BearerCredentials, cursor: str = INITIAL_CURSOR
 ) -> SyncPage:
-    page = service.load_change_page(transaction, user.id, cursor)
+    async with open_transaction(request, runtime) as transaction:
+        user_id = (await run_in_threadpool(get_device_session, transaction, bearer)).owner_id
+        page = await run_in_threadpool(service.load_small_change_page, transaction, user_id, cursor)
+    if page is None:
+        async with (
+            acquire_work_slot(request, user_id, WorkKind.LARGE_PULL),
+            open_transaction(request, runtime) as transaction,
+        ):
+            page = await run_in_threadpool(service.load_change_page, transaction, user_id, cursor)
     return SyncPage(
         changes=SyncChanges.model_validate(page.changes),
         cursor=page.cursor,
         has_more=page.has_more,
-        available_channels=[Channel.PUSH, *transaction.runtime.channel_senders],
-        sms_number=transaction.runtime.settings.kannel_from_number,
+        available_channels=[Channel.PUSH, *runtime.channel_senders],
+        sms_number=runtime.settings.kannel_from_number,
     )
 
 

@@ -19,6 +19,10 @@ from belfry.money.spaces.access import get_personal_space, lock_space, track_bul
 from belfry.money.spaces.models import Space
 from belfry.sync.undo import delete_undo_logs
 
+LARGE_EXPENSE_COUNT = 5000
+LARGE_CONVERSIONS_PER_SPACE = "5 per hour"
+"""Each one occupies a PostgreSQL core for seconds, and makes every device pull all expenses again."""
+
 # A personal space has one member, whose payment and share are both the whole amount.
 # Like `convert_amount`, PostgreSQL rounds a numeric half away from zero.
 CONVERT_EXPENSES = text("""
@@ -62,7 +66,7 @@ def change_base_currency(
     session = transaction.session
     space = lock_space(session, get_personal_space(session, user.id).id)
     if space.currency != currency:
-        _convert_expenses(session, space, currency, fallback_rate)
+        _convert_expenses(transaction, space, currency, fallback_rate)
         _convert_budgets(session, space, currency, fallback_rate, user.get_local_date(transaction.now))
         delete_undo_logs(session, user.id)
     space.currency = user.base_currency = currency
@@ -76,8 +80,11 @@ def rebase_cost(
     return cost.model_copy(update={"rate": rate, "base_currency": currency})
 
 
-def _convert_expenses(session: Session, space: Space, currency: str, fallback_rate: Decimal | None) -> None:
+def _convert_expenses(
+    transaction: Transaction, space: Space, currency: str, fallback_rate: Decimal | None
+) -> None:
     """Compute one rate per group of expenses that share it, and apply all of them in one statement."""
+    session = transaction.session
     rate_columns = (
         Expense.date,
         Expense.currency,
@@ -109,11 +116,13 @@ def _convert_expenses(session: Session, space: Space, currency: str, fallback_ra
             raise ApiError("invalid_amount", f"base_amount at rate={rate} exceeds {MAX_AMOUNT}", "rate")
         factor = rate.scaleb(get_exponent(currency) - get_exponent(group.currency))
         conversions.append({"ids": group.ids, "new_rate": rate, "factor": factor})
+    expense_ids = [expense_id for group in groups for expense_id in group.ids]
+    if len(expense_ids) >= LARGE_EXPENSE_COUNT:
+        limiter = transaction.runtime.rate_limiter
+        limiter.enforce_limit("large_conversions", LARGE_CONVERSIONS_PER_SPACE, str(space.id))
     parameters = {"conversions": to_json(conversions).decode(), "previous_currency": space.currency}
     session.execute(CONVERT_EXPENSES, parameters)
-    track_bulk_change(
-        session, Expense, space.id, [expense_id for group in groups for expense_id in group.ids]
-    )
+    track_bulk_change(session, Expense, space.id, expense_ids)
 
 
 def _convert_budgets(
