@@ -46,7 +46,17 @@ def test_bank_layout_needs_no_mapping(file_name):
 
 
 @pytest.mark.parametrize(
-    "text", ["-1,234.50", "-1.234,50", "−1 234,50", "(1234.50)", "1'234.50-", "1234.5 DR", "EUR -1234.50"]
+    "text",
+    [
+        "-1,234.50",
+        "-1.234,50",
+        "−1 234,50",
+        "(1234.50)",
+        "1'234.50-",
+        "1234.5 DR",
+        "1234,50 Af",
+        "EUR -1234.50",
+    ],
 )
 def test_spelling_of_a_debit(text):
     assert [row.amount for row in read_file(build_statement(f'2026-03-04,Rent,"{text}"')).rows] == [123450]
@@ -104,6 +114,21 @@ def test_balance_before_the_amount_is_recognized_without_headers():
         (["2026-03-01,Gym,-1.234"], "decimal_separator"),
         (["2026-03-01,Ada,30.00", "2026-03-02,Ben,20.00", "2026-03-03,Cleo,-5.00"], "spending_sign"),
         (["2026-03-01,Gym,30.00", "2026-03-02,Salary,2000.00"], "spending_sign"),
+        (
+            [*(f"2026-03-0{day},Ada,90{day}.00" for day in range(1, 6)), "2026-03-09,Adobe,-19.97"],
+            "spending_sign",
+        ),
+        (
+            [
+                "2026-03-01,Ada,900.00,1000.00",
+                "2026-03-02,Ben,800.00,1800.00",
+                "2026-03-03,Deposit,-500.00,1300.00",
+            ],
+            "spending_sign",
+        ),
+        (["2026-03-01,Halfords,45.00", "2026-03-02,Direct debit payment,-20.00"], "spending_sign"),
+        (["2026-03-01,Halfords,45.00", "2026-03-02,Ada,-220.00"], "spending_sign"),
+        (["Date,Description,Amount,Fee", "2026-03-01,Cash,-200.00,4.00"], "columns"),
         (["2026-03-01,Gym,-30.00,-34.10", "2026-03-02,Bus,-2.50,-2.84"], "columns"),
         (["2026-03-01,Gym,30.00,X", "2026-03-02,Bus,2.50,X", "2026-03-03,Ada,9.00,Y"], "columns"),
     ],
@@ -142,6 +167,10 @@ def test_description_continues_on_the_next_row():
     statement = read_file(build_statement("2026-03-01,Debit purchase,-30.00", ",City gym,"))
 
     assert [row.description for row in statement.rows] == ["Debit purchase City gym"]
+
+
+def test_shop_named_like_a_pending_state_is_read():
+    assert [row.amount for row in read_file(build_statement("2026-03-01,Reserved,-30.00")).rows] == [3000]
 
 
 def test_formula_stays_text():

@@ -15,8 +15,8 @@ from belfry.money.expenses.money import get_exponent
 MAX_AMOUNT_LENGTH = 32
 AMOUNT_PATTERN = re.compile(r"(\D*?)((?:\d|(?<![^\W\d])[.,]\d)(?:[\d.,' ]*\d)?)(?:[.,]-)?(\D*)")
 PUNCTUATION = str.maketrans({"\u2212": "-", "\u2013": "-", "\u2019": "'", "=": None, '"': None})
-MARKER_PATTERN = re.compile(r"\b(CR|DR|DB|C|D|S|H)\b\.?", re.IGNORECASE)
-CREDIT_MARKERS = {"CR", "C", "H"}
+MARKER_PATTERN = re.compile(r"\b(CR|DR|DB|C|D|S|H|AF|BIJ)\b\.?", re.IGNORECASE)
+CREDIT_MARKERS = {"CR", "C", "H", "BIJ"}
 CURRENCIES_BY_SYMBOL = {
     "€": "EUR",
     "EURO": "EUR",

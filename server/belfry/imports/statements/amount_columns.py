@@ -8,7 +8,7 @@ from itertools import pairwise
 from belfry.imports.reading.amounts import list_currencies
 from belfry.imports.reading.table import UnreadableFileError
 from belfry.imports.statements import vocabulary
-from belfry.imports.statements.balances import Values, find_balance_changes, read_sample_values
+from belfry.imports.statements.balances import Values, find_balance_changes, merge_values, read_sample_values
 from belfry.imports.statements.structure import Column
 
 MIN_COVERED_SHARE = 0.7
@@ -59,14 +59,14 @@ def _list_candidates(values: dict[Column, Values]) -> list[Column]:
         if column.has_hint(vocabulary.BALANCE_HEADER, *MONEY_HEADERS):
             return column.has_hint(vocabulary.BALANCE_HEADER)
         others = [values[other] for other in values if other is not column]
-        merged_pairs = [_merge_values(first, second) for first, second in pairwise(others)]
+        merged_pairs = [merge_values(first, second) for first, second in pairwise(others)]
         return any(find_balance_changes(values[column], amounts) for amounts in others + merged_pairs)
 
     def is_identifier(column: Column) -> bool:
         return column.has_hint(vocabulary.IDENTIFIER_HEADER) and not column.has_hint(*MONEY_HEADERS)
 
     def is_secondary(column: Column) -> bool:
-        return column.has_hint(vocabulary.SECONDARY_AMOUNT_HEADER)
+        return column.has_hint(vocabulary.SECONDARY_AMOUNT_HEADER, vocabulary.FEE_HEADER)
 
     def is_constant(column: Column) -> bool:
         return len(column.cells) > 2 and len(set(column.cells)) == 1 and not column.has_hint(*MONEY_HEADERS)
@@ -126,7 +126,7 @@ def _find_exclusive_pair(candidates: list[Column], values: dict[Column, Values])
             left and right for left, right in zip(values[first], values[second], strict=True)
         )
         are_both_used = any(values[first]) and any(values[second])
-        if is_exclusive and are_both_used and _covers_rows(_merge_values(values[first], values[second])):
+        if is_exclusive and are_both_used and _covers_rows(merge_values(values[first], values[second])):
             return _orient_pair(first, second, values)
     return None
 
@@ -150,17 +150,13 @@ def _orient_pair(first: Column, second: Column, values: dict[Column, Values]) ->
 
 
 def _attach_balance(columns: AmountColumns, values: dict[Column, Values]) -> AmountColumns:
-    amounts = _merge_values(values[columns.amount], values[columns.credit or columns.amount])
+    amounts = merge_values(values[columns.amount], values[columns.credit or columns.amount])
     changes = [
         find_balance_changes(balances, amounts)
         for column, balances in values.items()
         if column not in (columns.amount, columns.credit)
     ]
     return replace(columns, balance_changes=max(changes, key=len, default={}))
-
-
-def _merge_values(first: Values, second: Values) -> Values:
-    return [left or right for left, right in zip(first, second, strict=True)]
 
 
 def _covers_rows(values: Values) -> bool:

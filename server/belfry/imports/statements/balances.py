@@ -23,6 +23,10 @@ def read_sample_values(columns: Sequence[Column], currency: str) -> dict[Column,
     }
 
 
+def merge_values(first: Values, second: Values) -> Values:
+    return [left or right for left, right in zip(first, second, strict=True)]
+
+
 def find_balance_changes(balances: Values, amounts: Values) -> dict[int, Decimal]:
     """Return the balance's change by the index of the amount that caused it.
 

@@ -24,9 +24,10 @@ class ColumnRoles(RequestSchema):
     amount: ColumnIndex = Field(description="Holds only the debits if credit is set.")
     credit: ColumnIndex | None
     direction: ColumnIndex | None = Field(description="Marks each unsigned amount as a debit or a credit.")
+    fee: ColumnIndex | None = Field(None, description="Is charged on top of the amount.")
 
 
-def propose_roles(columns: list[Column], amounts: AmountColumns) -> ColumnRoles:
+def propose_roles(columns: list[Column], amounts: AmountColumns, fee: Column | None) -> ColumnRoles:
     direction = find_direction_column(columns, amounts)
     description, details = _find_text_columns([column for column in columns if column is not direction])
     return ColumnRoles(
@@ -36,6 +37,7 @@ def propose_roles(columns: list[Column], amounts: AmountColumns) -> ColumnRoles:
         amount=amounts.amount.index,
         credit=amounts.credit.index if amounts.credit else None,
         direction=direction.index if direction else None,
+        fee=fee.index if fee else None,
     )
 
 

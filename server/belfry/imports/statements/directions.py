@@ -2,7 +2,9 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Sequence
+from decimal import Decimal
 from enum import StrEnum
+from statistics import median
 
 from belfry.imports.reading.amounts import AmountText
 from belfry.imports.reading.text import normalize_text
@@ -62,24 +64,64 @@ def propose_spending_sign(
     if negative_count == 0 and (markers - {None} or marks_credits_with_plus(amounts)):
         return SpendingSign.NEGATIVE if False in markers else SpendingSign.POSITIVE
 
-    votes = _count_wording_votes(columns, amount_column)
+    if stated_sign := _find_stated_sign(columns, amount_column):
+        return stated_sign
+
+    transactions = _list_transactions(columns, amount_column)
+    votes = _count_wording_votes(transactions)
     lead = votes[SpendingSign.POSITIVE] - votes[SpendingSign.NEGATIVE]
     if negative_count == 0:
         return None if votes[SpendingSign.NEGATIVE] or (has_balance and not lead) else SpendingSign.POSITIVE
-    if lead > 0:
-        return SpendingSign.POSITIVE if positive_count >= negative_count else None
-    if lead < 0 or negative_count >= positive_count or has_balance:
-        return SpendingSign.NEGATIVE
     is_card = any(column.has_hint(vocabulary.CARD_HEADER) for column in columns)
-    return (
-        SpendingSign.POSITIVE if is_card or positive_count >= MIN_CARD_POSITIVE_SHARE * len(amounts) else None
-    )
+    if lead > 0:
+        # The account of a landlord or an employer pays out a deposit or a salary.
+        may_be_bank = has_balance and not is_card and lead == 1
+        return None if may_be_bank or positive_count < negative_count else SpendingSign.POSITIVE
+    if lead < 0 or has_balance or positive_count == 0:
+        return SpendingSign.NEGATIVE
+    sign = _propose_sign_from_values([value for _text, value in transactions], is_card)
+    if all(vocabulary.CARD_CREDIT_TEXT.search(text) for text, value in transactions if value < 0):
+        return SpendingSign.POSITIVE if is_card or sign is SpendingSign.POSITIVE else None
+    return sign
 
 
 def marks_credits_with_plus(amounts: Sequence[AmountText | None]) -> bool:
     """Some cards list purchases without a sign and repayments with a plus."""
     plus_signs = {amount.has_plus_sign for amount in amounts if amount}
     return len(plus_signs) == 2 and not any(map(_is_negative, amounts))
+
+
+def _find_stated_sign(columns: list[Column], amount_column: Column) -> SpendingSign | None:
+    """Return the sign of the rows marked as debits, if those marked as credits have the other one."""
+    for column in filter(_has_direction_words, columns):
+        outcomes = {
+            (SPENDING_BY_WORD[word], _is_negative(amount))
+            for word, amount in zip(
+                map(normalize_direction, column.cells), amount_column.amounts, strict=True
+            )
+            if amount and word in SPENDING_BY_WORD
+        }
+        if outcomes == {(True, True), (False, False)}:
+            return SpendingSign.NEGATIVE
+        if outcomes == {(True, False), (False, True)}:
+            return SpendingSign.POSITIVE
+    return None
+
+
+def _propose_sign_from_values(values: list[Decimal], is_card: bool) -> SpendingSign | None:
+    """Purchases are many and small, and a salary or a card's repayment is rare and large."""
+    negatives, positives = (
+        [-value for value in values if value < 0],
+        [value for value in values if value >= 0],
+    )
+    if len(negatives) > len(positives):
+        return SpendingSign.NEGATIVE
+    if len(negatives) == len(positives):
+        return SpendingSign.NEGATIVE if max(positives) > max(negatives) and not is_card else None
+    has_card_values = len(positives) >= MIN_CARD_POSITIVE_SHARE * len(values) and max(negatives) > median(
+        positives
+    )
+    return SpendingSign.POSITIVE if is_card or has_card_values else None
 
 
 def _is_negative(amount: AmountText | None) -> bool:
@@ -110,13 +152,24 @@ def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]
     return {word: True in outcome for word, outcome in outcomes.items()}
 
 
-def _count_wording_votes(columns: list[Column], amount_column: Column) -> Counter[SpendingSign]:
-    """A salary or a refund has the sign opposite to spending, and a purchase has its sign."""
+def _list_transactions(columns: list[Column], amount_column: Column) -> list[tuple[str, Decimal]]:
+    """Return the normalized text and the signed amount of each sampled row."""
     text_columns = [column for column in columns if column.is_text]
+    return [
+        (
+            normalize_text(" ".join(column.cells[index][:MAX_NOTE_LENGTH] for column in text_columns)),
+            min(amount.values.values()),
+        )
+        for index, amount in enumerate(amount_column.amounts)
+        if amount
+    ]
+
+
+def _count_wording_votes(transactions: list[tuple[str, Decimal]]) -> Counter[SpendingSign]:
+    """A salary or a refund has the sign opposite to spending, and a purchase has its sign."""
     votes: Counter[SpendingSign] = Counter()
-    for index, amount in enumerate(amount_column.amounts):
-        text = normalize_text(" ".join(column.cells[index][:MAX_NOTE_LENGTH] for column in text_columns))
+    for text, value in transactions:
         is_income = vocabulary.INCOME_TEXT.search(text) is not None
-        if amount and (is_income or vocabulary.SPENDING_TEXT.search(text)):
-            votes[SpendingSign.POSITIVE if _is_negative(amount) == is_income else SpendingSign.NEGATIVE] += 1
+        if is_income or vocabulary.SPENDING_TEXT.search(text):
+            votes[SpendingSign.POSITIVE if (value < 0) == is_income else SpendingSign.NEGATIVE] += 1
     return votes

@@ -27,6 +27,7 @@ from belfry.imports.statements.directions import (
     propose_spending_sign,
     read_directions,
 )
+from belfry.imports.statements.fees import propose_fee_column
 from belfry.imports.statements.structure import Column, Structure
 
 
@@ -71,9 +72,10 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
     columns = structure.columns
     proposal = propose_amount_columns(columns, defaults.currency)
     has_balance = bool(proposal.balance_changes) or any(
-        column.has_hint(vocabulary.BALANCE_HEADER) for column in columns
+        column.has_hint(vocabulary.BALANCE_HEADER) and set(column.filled_cells) - {"0"} for column in columns
     )
-    proposed_roles = propose_roles(columns, proposal)
+    fees = propose_fee_column(columns, proposal, defaults.currency)
+    proposed_roles = propose_roles(columns, proposal, fees.column)
     key = _compute_key(columns, _detect_sign(columns, proposed_roles, has_balance))
     saved_choices = defaults.saved_choices.get(key, LayoutChoices())
     choices = saved_choices.model_copy(update={name: value for name, value in choices if value is not None})
@@ -82,7 +84,7 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
     _validate_roles(roles, len(columns))
     amount_column = columns[roles.amount]
     texts = dict.fromkeys(
-        row.get_cell(index) for row in structure.body for index in (roles.amount, roles.credit)
+        row.get_cell(index) for row in structure.body for index in (roles.amount, roles.credit, roles.fee)
     )
     amounts_by_text = {text: parse_amount(text) for text in texts}
     own_currency = choices.currency or _find_title_currency(structure) or defaults.currency
@@ -92,8 +94,10 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
     currency_index = None if is_symbol_exact else find_currency_index(columns, roles.amount)
     separator = detect_decimal_separator(amounts_by_text.values(), currency) or choices.decimal_separator
     sign = choices.spending_sign or _detect_sign(columns, roles, has_balance)
-    are_roles_certain = proposal.is_certain and (
-        roles.direction is None or is_direction_certain(columns[roles.direction], proposal)
+    are_roles_certain = (
+        proposal.is_certain
+        and fees.is_certain
+        and (roles.direction is None or is_direction_certain(columns[roles.direction], proposal))
     )
     is_open = {
         ImportQuestion.COLUMNS: choices.roles is None and not are_roles_certain,

@@ -110,9 +110,14 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     description = _read_description(row, layout)
     date_text = row.get_cell(layout.roles.date)
     day = layout.dates.dates_by_text.get(date_text)
-    if any(map(is_pending_word, row.cells)):
+    # A shop can have such a word as its name.
+    if any(
+        is_pending_word(cell) for index, cell in enumerate(row.cells) if index != layout.roles.description
+    ):
         raise SkippedRowError(RowProblem.PENDING)
-    if _is_summary(description) or (day is None and (_is_summary(date_text) or not _has_amount(row, layout))):
+    if _is_summary(row.get_cell(layout.roles.description) or description) or (
+        day is None and (_is_summary(date_text) or not _has_amount(row, layout))
+    ):
         raise SkippedRowError(RowProblem.NOT_A_TRANSACTION)
     # An unquoted 1,234.50 becomes two cells.
     if column_count and len(row.cells) > column_count and parse_amount(row.get_cell(layout.roles.amount + 1)):
@@ -120,6 +125,8 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     if day is None:
         raise SkippedRowError(RowProblem.INVALID_DATE)
     spent, symbol = _read_spent_amount(row, layout)
+    if fee := _read_cell(row, layout.roles.fee, layout):
+        spent += abs(fee.values[layout.decimal_separator])
     currency = find_currency(
         row.get_cell(layout.currency_index) or symbol or layout.currency, layout.currency
     )
@@ -155,7 +162,8 @@ def _read_description(row: TableRow, layout: Layout) -> str:
     description, details = row.get_cell(layout.roles.description), row.get_cell(layout.roles.details)
     if description and description.casefold() in details.casefold():
         details = ""
-    parts = [part for part in (description, details) if part and part not in PLACEHOLDERS]
+    # A leading apostrophe only tells a spreadsheet that the cell is text.
+    parts = [part.removeprefix("'") for part in (description, details) if part and part not in PLACEHOLDERS]
     return shorten_text(" · ".join(parts), MAX_NOTE_LENGTH)
 
 
@@ -168,6 +176,9 @@ def _read_spent_amount(row: TableRow, layout: Layout) -> tuple[Decimal, str]:
             raise SkippedRowError(RowProblem.UNKNOWN_DIRECTION)
         return -abs(credit.values[separator]), credit.symbol
     if amount is None:
+        fee = _read_cell(row, roles.fee, layout)
+        if fee and fee.values[separator]:
+            return Decimal(0), fee.symbol
         raise SkippedRowError(RowProblem.INVALID_AMOUNT)
     magnitude = abs(amount.values[separator])
     return magnitude if _is_spending(row, amount, layout) else -magnitude, amount.symbol

@@ -38,22 +38,25 @@ CREDIT_HEADER = _compile_terms("""
     eingang, einnahme, abono, haber, ingreso, entra[td], <bij>, <inn>, insättning, indsat, uznani,
     příjem, jóváírás, alacak, приход, зачислен, кредит, πίστωση, 入金, 預入, 預り, 預かり, 預け入, 收入,
     입금, זכות, دائن""")
+FEE_HEADER = _compile_terms("<fees?>(?![)]), gebühr, <frais>, comm?iss?ion, комис, avgift, opłata, 手数料")
+"""Does not match "Amount (after fees)"."""
+TOTAL_HEADER = _compile_terms("total, gesamt, <sum, сум")
 SECONDARY_AMOUNT_HEADER = _compile_terms("""
-    <fees?>, gebühr, comm?iss?ion, комис, <rate>, kurs, koers, taux, cambio, origin, foreign, local,
-    ursprüng, fremd, oorspr, <tax>, <vat>, points, cashback, кэшб, бонус, округлен, limit""")
+    <rate>, kurs, koers, taux, cambio, origin, foreign, local, target, ursprüng, fremd, oorspr,
+    <tax>, <vat>, points, cashback, кэшб, бонус, округлен, limit""")
 IDENTIFIER_HEADER = _compile_terms("""
     id>, num[bm]?er, <no>, nr>, #, <ref, code, check, cheque, chq, account, konto, iban, card, symbol,
     <mcc>, docu""")
 PAYEE_HEADER = _compile_terms("""
     payee, merchant, counter ?party, ^name$, partner ?name, empfänger, begue?nstigt, zahlungsbeteiligt,
     <naam>, bénéficia, mottagare, saaja, odbiorc, kontrahent, název protiúčtu, estabelecimento, comercio,
-    店名, 利用先, 交易对方, 가맹점""")
+    店名, 利用先, 交易对方, 가맹점, 받는분, gavėjas""")
 DESCRIPTION_HEADER = _compile_terms("""
     descri, narrati, particulars, details, title, remarks, verwendungszweck, beschreibung, libellé,
     label, concepto, causale, histórico, lançamento, omschrijving, mededeling, ^te[xk]s?t$, beskriv,
     forklaring, rubrik, <opis, tytuł, popis, közlemény, açıklama, описание, назначение, keterangan, 摘要,
-    内容, 적요, תיאור""")
-MEMO_HEADER = _compile_terms("memo, reference, text, note, viesti, communication")
+    内容, 적요, paaiškinim, תיאור""")
+MEMO_HEADER = _compile_terms("memo, reference, <ref[0-9]>, text, note, viesti, communication")
 OWN_DETAILS_HEADER = _compile_terms("""
     type, typ>, categor, kategor, status, member, holder, account, konto, iban, <bic>, add?res, city,
     country, id>""")
@@ -66,6 +69,8 @@ CREDIT_WORDS = _split_terms("""
     c, cr, crdt, credit, k, kredit, crédito, h, haben, bij, i, in, income, deposit, refund, return,
     abono, gutschrift, einnahme, entrada, accredito, alacak, приход, 收入, 入金, 입금""")
 PENDING_WORDS = _split_terms("""
+    general authorisation, general authorization, memo, on hold, rejected, abgelehnt, storniert, annulé,
+    refusé, rechazado, cancelado, annullato, geannuleerd, payment failed, payment canceled, card declined,
     pending, processing, authorised, authorized, authorization, reserved, uncleared, declined, denied,
     failed, reverted, cancelled, canceled, offen, vorgemerkt, umsatz vorgemerkt, ausstehend, en attente,
     pendiente, pendente, in attesa, non contabilizzato, in behandeling, reserverat, reservert,
@@ -73,15 +78,24 @@ PENDING_WORDS = _split_terms("""
 
 SUMMARY_TEXT = _compile_terms("""
     ^(opening|closing|beginning|ending|starting|previous|available|statement) balance, ^balance$,
-    balance (brought|carried|b/f|c/f|as of|forward), ^(sub|grand )?totals?:?$, ^summe:?$, ^gesamt:?$,
+    ^(new|current|final|start|end) balance:?$, balance (b/f|c/f|as of|as at|forward|from (previous|last)),
+    (brought|carried) forward, ^(sub|grand )?totals?:?$, ^summe:?$, ^gesamt:?$,
+    ^total (debits|credits|purchases|spent|amount|due|for|of)>, ^saldovortrag, ^(alter|neuer) saldo,
+    ^(begin|eind)saldo, ^(in|ut)gående saldo, ^saldo (precedente|początkowe|końcowe), ^solde précédent,
+    ^итого, ^(входящий|исходящий) остаток, ^(前月)?繰越, ^合計$, ^(turnover|käive|apyvarta)$,
     ^(anfangs|end|schluss)saldo, ^(alter |neuer )?kontostand, ^s ?a ?l ?d ?o$, ^(ancien|nouveau) solde,
     ^solde (au|initial|final), ^saldo (anterior|inicial|iniziale|final|do dia|contabile)""")
 INCOME_TEXT = _compile_terms("""
     salary, payroll, <wages>, paycheck, employer, refund, <return>, cashback, payment received,
-    thank you, <deposit>, interest (paid|earned), dividend, transfer from, gehalt, <lohn>, gutschrift,
+    thank you, <deposit>, interest (paid|earned), dividend, (transfer|received|zelle) from,
+    payout, gehalt, <lohn>, gutschrift,
     erstattung, ausgleich, salaire, remboursement, reçu>, nómina, salari[os]>, stipendio, recebid[oa],
     recibid[oa], su pago, estorno, <lön>, <lønn?>, palkka, wynagrodzenie, <mzda>, <maaş>, зарплата,
     пополнение, 給与, 工资, 급여""")
+CARD_CREDIT_TEXT = _compile_terms("""
+    auto-?pay, directpay, (automatic|online|internet|mobile|direct debit) payment(?! to), ^payment$,
+    payment (from|by direct debit), <credits?>(?! card)""")
+"""A debit of a bank account can have the same words."""
 SPENDING_TEXT = _compile_terms("""
     purchase, <sale>, <pos>, <atm>, withdrawal, grocer, supermar, restaurant, coffee, <cafe>, pharmacy,
     netflix, spotify, kartenzahlung, <achat>, <compra>, betaalautomaat, kortköp, varekjøp""")
