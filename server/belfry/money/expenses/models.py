@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
@@ -84,6 +84,8 @@ class Expense(SpaceScopedRecord):
     """For `high_amount`: the base amount divided by the category's median, rounded."""
     is_unusual_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime.datetime]
+    is_edited: Mapped[bool] = mapped_column(server_default=false())
+    """True once a person has changed or moved this expense. Undoing its import then keeps it."""
 
     entered_rate: Mapped[Decimal | None]
     """The rate that a change of base currency replaced. A change to `entered_base_currency` restores it."""
@@ -109,6 +111,7 @@ class Settlement(SpaceScopedRecord):
     amount: Mapped[int] = mapped_column(BigInteger)
     date: Mapped[datetime.date]
     created_at: Mapped[datetime.datetime]
+    is_edited: Mapped[bool] = mapped_column(server_default=false())
 
 
 class BudgetWarning(Record):

@@ -125,6 +125,7 @@ def _move_expense(
 
     for name, value in ({"category_id": None} | values).items():
         setattr(expense, name, value)
+    expense.is_edited = True
     log_activity(transaction, target_actor, ActivityKind.EXPENSE_MOVED_IN, _describe_expense(expense))
     notify_of_move(
         transaction, source_actor, expense, previous_user_ids | list_participant_user_ids(session, expense)
@@ -145,6 +146,7 @@ def _edit_expense(
         setattr(expense, name, values[name])
 
     if logged_fields := changed_fields & LOGGED_FIELDS:
+        expense.is_edited = True
         details = replace(
             _describe_expense(expense),
             previous_amount=previous_amount,

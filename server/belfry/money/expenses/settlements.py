@@ -58,6 +58,7 @@ def update_settlement(
     previous_amount = settlement.amount
     for name in [*changed_fields, "version"]:
         setattr(settlement, name, getattr(update, name))
+    settlement.is_edited = True
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_UPDATED, settlement, previous_amount)
     refresh_debt_reminders(transaction, settlement.space_id)
 
