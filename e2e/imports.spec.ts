@@ -32,6 +32,19 @@ test('a statement is imported once and can be undone', async ({
   await expect(app.getText('€0.00 in January')).toBeVisible();
 });
 
+test('an earlier statement opens Money on its month', async ({
+  app,
+  server,
+}) => {
+  await app.signIn(await server.createAccount(), '/import');
+  await chooseFile(app, 'november.csv', '2026-11-20,Tesco,-54.10');
+
+  await app.pressButton('Import into Personal');
+  await app.pressButton('See the expenses');
+
+  await expect(app.getText(/^€54\.10 in November/)).toBeVisible();
+});
+
 test('a Splitwise group arrives in a space with its balances', async ({
   app,
   server,

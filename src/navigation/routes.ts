@@ -31,7 +31,7 @@ export type TabRoutes = {
   Home: undefined;
   Reminders: undefined;
   Plan: PlanParams;
-  Money: undefined;
+  Money: { month?: string } | undefined;
   Notes: undefined;
 };
 

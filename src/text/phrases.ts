@@ -1,4 +1,8 @@
+import { localeSettings } from './locale';
+
 const MAX_LISTED_NAMES = 3;
+/** Smaller counts have no separator, and skip the slow locale formatting. */
+const MIN_GROUPED_COUNT = 1000;
 
 /** Returns "Ana", "Ana and Sam", or "Ana, Sam and 4 others". */
 export function formatNames(names: string[]): string {
@@ -24,7 +28,11 @@ export function formatCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  const countText =
+    count < MIN_GROUPED_COUNT
+      ? count
+      : count.toLocaleString(localeSettings.locale);
+  return `${countText} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty parts of a caption with a middle dot. */

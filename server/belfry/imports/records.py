@@ -1,6 +1,6 @@
 """Inserts the records of an import, and finds them again for duplicates and Undo."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -39,14 +39,8 @@ MODELS: dict[RowKind, type[Record]] = {
     RowKind.SUBTASK: TaskStep,
 }
 EDITABLE_VALUES: dict[RowKind, Sequence[SQLColumnExpression[Any]]] = {
-    RowKind.EXPENSE: [
-        Expense.version,
-        Expense.date,
-        Expense.note,
-        Expense.category_id,
-        Expense.receipt_image_id,
-    ],
-    RowKind.SETTLEMENT: [Settlement.version],
+    RowKind.EXPENSE: [Expense.is_edited],
+    RowKind.SETTLEMENT: [Settlement.is_edited],
     RowKind.TASK: [_TASK_STATE],
     # A task that Undo keeps also keeps its steps.
     RowKind.SUBTASK: [
@@ -114,6 +108,11 @@ def load_earlier_rows(session: Session, rows: Sequence[Row], scope: ColumnElemen
         .where(scope, ImportedRow.fingerprint.in_(fingerprints))
     )
     return [EarlierRow(*row) for row in session.execute(query)]
+
+
+def find_new_fingerprints(rows: Sequence[Row], earlier_rows: Sequence[EarlierRow]) -> set[str]:
+    """Return the fingerprints that `rows` has more often than `earlier_rows`."""
+    return set(Counter(row.fingerprint for row in rows) - Counter(row.fingerprint for row in earlier_rows))
 
 
 def mark_duplicates(rows: Sequence[Row], earlier_rows: Sequence[EarlierRow]) -> None:

@@ -66,6 +66,7 @@ class PreviewRow(ResponseSchema):
     currency: str | None = None
     category_id: UUID | None = None
     match: MatchedRecord | None = None
+    parent_number: int | None = Field(None, description="The row of a subtask's task.")
 
 
 class PreviewColumn(ResponseSchema):
@@ -100,6 +101,9 @@ class PreviewPerson(ResponseSchema):
 class SplitwisePreview(ResponseSchema):
     people: list[PreviewPerson]
     has_totals: bool
+    outdated_records: list[MatchedRecord] = Field(
+        description="Imported into the space before, and not in this file."
+    )
     new_space_name: str
 
 

@@ -13,12 +13,12 @@ from belfry.core.records import get_owned_record
 from belfry.core.runtime import Runtime, Transaction
 from belfry.imports.models import Import, ImportKind
 from belfry.imports.money.categories import load_category_history, propose_categories
-from belfry.imports.money.context import MoneyFile, find_target_space, load_category_ids, load_money_context
+from belfry.imports.money.context import MoneyContext, MoneyFile, find_target_space, load_money_context
 from belfry.imports.money.plan import plan_money_import, read_money_file
 from belfry.imports.money.writer import undo_money_import, write_money_import
 from belfry.imports.reading.dates import get_locale_order
 from belfry.imports.reading.table import Table, read_table
-from belfry.imports.records import delete_rows_without_records
+from belfry.imports.records import delete_rows_without_records, find_new_fingerprints
 from belfry.imports.schemas import ImportCreate, ImportPreview, ImportRequest
 from belfry.imports.statements.layout import ReadingDefaults
 from belfry.imports.statements.reader import Statement
@@ -32,17 +32,18 @@ from belfry.money.spaces.access import lock_space
 def preview_import(runtime: Runtime, user: User, request: ImportRequest) -> ImportPreview:
     table = read_table(request.content)
     file = _read_file(runtime, user, request, table)
-    with runtime.begin_transaction() as transaction:
-        session = transaction.session
-        if isinstance(file, TodoistExport):
-            return plan_task_import(session, user.id, file, request.options)
-        context = load_money_context(session, user, file, find_target_space(session, user, file, request))
+    if isinstance(file, TodoistExport):
+        with runtime.begin_transaction() as transaction:
+            return plan_task_import(transaction.session, user.id, file, request.options)
+    context = _prepare_money_file(runtime, user, request, file)
     return plan_money_import(file, request, context).model_copy(update={"sheet_name": table.sheet_name})
 
 
 def create_import(runtime: Runtime, user: User, request: ImportCreate) -> Import:
     """A repeated request returns the import that has its id, and writes nothing."""
     file = _read_file(runtime, user, request, read_table(request.content))
+    if not isinstance(file, TodoistExport):
+        _prepare_money_file(runtime, user, request, file)
     with runtime.begin_transaction() as transaction:
         _lock_imports(transaction.session, user.id)
         if record := transaction.session.scalar(select(Import).filter_by(id=request.id, owner_id=user.id)):
@@ -73,13 +74,25 @@ def _read_file(
     with runtime.begin_transaction() as transaction:
         saved_choices = load_saved_choices(transaction.session, user.id)
     defaults = ReadingDefaults(user.base_currency, get_locale_order(dates.locale), saved_choices)
-    file = read_money_file(table.rows, request.options.layout, defaults)
+    return read_money_file(table.rows, request.options.layout, defaults)
+
+
+def _prepare_money_file(
+    runtime: Runtime, user: User, request: ImportRequest, file: MoneyFile
+) -> MoneyContext:
+    """Propose categories for the rows that can be added, and return the context as read without a lock."""
     with runtime.begin_transaction() as transaction:
-        space = find_target_space(transaction.session, user, file, request)
-        names = list(load_category_ids(transaction.session, space.id) if space else DEFAULT_CATEGORIES)
-        history = load_category_history(transaction.session, user.id)
-    propose_categories(get_ai_service(runtime.settings), file.rows, names, history)
-    return file
+        session = transaction.session
+        context = load_money_context(session, user, file, find_target_space(session, user, file, request))
+        history = load_category_history(session, user.id)
+    new_fingerprints, selections = (
+        find_new_fingerprints(file.rows, context.earlier_rows),
+        request.options.selections,
+    )
+    rows = [row for row in file.rows if row.fingerprint in new_fingerprints or selections.get(row.number)]
+    names = list(context.category_ids if context.space else DEFAULT_CATEGORIES)
+    propose_categories(get_ai_service(runtime.settings), rows, names, history)
+    return context
 
 
 def _import_tasks(transaction: Transaction, user: User, request: ImportCreate, file: TodoistExport) -> Import:

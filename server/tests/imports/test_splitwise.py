@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -130,6 +130,14 @@ def test_later_export_goes_to_the_same_space(account):
     assert list_statuses(account, EXPORT, file_name="second.csv") == ["duplicate", "new", "new"]
 
 
+def test_later_export_lists_the_earlier_version_of_a_changed_row(account):
+    import_file(account, EXPORT)
+
+    preview = preview_file(account, EXPORT.replace(b"300.00", b"330.00"))
+
+    assert preview["splitwise"]["outdated_records"] == [{"note": "Hotel", "date": "2026-05-09"}]
+
+
 def test_foreign_currency_without_a_daily_rate_is_asked(account):
     assert preview_file(account, build_splitwise_export(RENT, HOTEL, SUSHI))["questions"] == ["rate"]
 
@@ -172,6 +180,46 @@ def test_undo_keeps_an_expense_that_another_member_edited_with_its_people(accoun
 
     assert list_values(account, "expenses", "note") == ["Hotel"]
     assert shared_space.find_record("space_members", name="Priya")["is_active"]
+
+
+def test_merging_a_member_is_no_edit_of_their_rows(account, shared_space):
+    target_id = shared_space.create_member("Pri")
+    record = import_file(account, EXPORT, space_id=shared_space.id)
+    source_id = shared_space.find_record("space_members", name="Priya")["id"]
+    account.post(f"/space-members/{source_id}/merge", {"target_member_id": target_id}).raise_for_status()
+
+    undo_import(account, record)
+
+    assert account.list_records("expenses") + account.list_records("settlements") == []
+
+
+def test_undo_keeps_a_corrected_repayment(account):
+    record = import_file(account, EXPORT)
+    [settlement] = account.list_records("settlements")
+    fields = {name: settlement[name] for name in ("from_member_id", "to_member_id", "date")}
+    versions = {"base_version": settlement["version"], "version": str(uuid4())}
+    account.patch(f"/settlements/{settlement['id']}", fields | versions | {"amount": 20000})
+
+    undo_import(account, record)
+
+    assert list_values(account, "settlements", "amount") == [20000]
+
+
+def test_undo_keeps_an_added_member_of_the_default_split(account, shared_space):
+    record = import_file(account, EXPORT, space_id=shared_space.id)
+    member_id = shared_space.find_record("space_members", name="Priya")["id"]
+    split = {"default_split_mode": "shares", "default_shares": [{"member_id": member_id, "weight": 2}]}
+    account.patch(f"/spaces/{shared_space.id}", split)
+
+    undo_import(account, record)
+
+    assert shared_space.find_record("space_members", name="Priya")["is_active"]
+
+
+def test_second_member_finds_the_file_already_imported(account, shared_space, jonas):
+    import_file(account, EXPORT, space_id=shared_space.id)
+
+    assert list_statuses(jonas.account, EXPORT) == ["duplicate"] * 3
 
 
 def test_file_that_a_spreadsheet_saved_again_is_read():

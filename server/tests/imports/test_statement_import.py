@@ -1,7 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
+from openpyxl import load_workbook
 
 from belfry.imports.money import writer
 from tests.imports.helpers import (
@@ -15,6 +17,7 @@ from tests.imports.helpers import (
     preview_file,
     undo_import,
 )
+from tests.money.exports.helpers import download_export
 
 BAKERY, TESCO, TAXI = (
     "2027-01-04,Bakery,-3.40",
@@ -201,6 +204,24 @@ def test_undo_keeps_an_edited_expense_and_counts_it(account, personal_space):
 
     assert undo_import(account, record)["kept_count"] == 1
     assert list_values(account, "expenses", "note") == ["Bread"]
+
+
+def test_deleting_a_category_is_no_edit_of_its_expenses(account, personal_space):
+    category_id = personal_space.find_record("categories", name="Pets")["id"]
+    record = import_file(account, STATEMENT, category_ids={2: category_id})
+    account.delete(f"/categories/{category_id}").raise_for_status()
+
+    undo_import(account, record)
+
+    assert account.list_records("expenses") == []
+
+
+def test_imported_formula_is_exported_as_text(account, personal_space):
+    import_file(account, build_statement("2027-01-04,=SUM(A1:A9),-3.40"))
+
+    sheet = load_workbook(BytesIO(download_export(personal_space, "xlsx"))).worksheets[0]
+
+    assert [cell.data_type for row in sheet.rows for cell in row if cell.value == "=SUM(A1:A9)"] == ["s"]
 
 
 def test_only_removed_rows_are_new_after_undo(account, personal_space):

@@ -1,4 +1,5 @@
 import vectors from '../../../test-vectors/bill-shares.json';
+import defaultVectors from '../../../test-vectors/default-splits.json';
 import { buildMember, buildSpace } from '@/testing/money';
 import {
   applySavedSplit,
@@ -36,15 +37,20 @@ test('an equal split among everyone is saved without its members', () => {
   ).toEqual(EQUAL_SAVED_SPLIT);
 });
 
-test('a default split with a member who left does not apply', () => {
+test.each(defaultVectors.cases)('$name', vector => {
   const space = buildSpace({
-    default_split_mode: 'shares',
-    default_shares: buildShares([2, 1, 1]),
+    default_split_mode: vector.split_mode as SplitMode,
+    default_shares: buildShares(vector.weights),
   });
   const currentMembers = members.map((member, index) => ({
     ...member,
-    is_active: index > 0,
+    is_active: vector.is_active[index]!,
   }));
 
-  expect(getDefaultSplit(space, currentMembers)).toEqual(EQUAL_SAVED_SPLIT);
+  const split = getDefaultSplit(space, currentMembers);
+
+  expect(applySavedSplit(split, 100, 'payer', currentMembers)).toMatchObject({
+    split_mode: vector.expected_split_mode,
+    shares: buildShares(vector.expected_weights),
+  });
 });

@@ -33,7 +33,7 @@ export function buildSavedSplit(
     : { split_mode, shares };
 }
 
-/** The default no longer applies once one of its members has left. */
+/** The default no longer applies once one of its members has left. Imports share test-vectors/default-splits.json. */
 export function getDefaultSplit(
   space: Space,
   members: SpaceMember[],

@@ -2,7 +2,12 @@ import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
 import type { Schemas } from '@/services/api/types';
 import { formatDateWithYear } from '@/text/dates';
 import { formatMoney } from '@/text/money';
-import { formatCount, formatList, joinDetails } from '@/text/phrases';
+import {
+  formatCount,
+  formatList,
+  formatNames,
+  joinDetails,
+} from '@/text/phrases';
 
 export const QUESTION_HINTS: Record<Schemas['ImportQuestion'], string> = {
   columns: 'First check the columns.',
@@ -55,8 +60,12 @@ export function describeTotals(rows: PreviewRow[]): string {
   );
 }
 
+export function listSortedDates(rows: PreviewRow[]): string[] {
+  return [...new Set(rows.flatMap(row => row.date ?? []))].sort();
+}
+
 export function describeDateRange(rows: PreviewRow[]): string {
-  const dates = [...new Set(rows.flatMap(row => row.date ?? []))].sort();
+  const dates = listSortedDates(rows);
   return [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])]
     .map(formatDateWithYear)
     .join(' – ');
@@ -71,6 +80,16 @@ export function describeMatch({ kind, match }: PreviewRow): string | undefined {
   return match
     ? `Looks like ${name} of ${formatDateWithYear(match.date)}`
     : undefined;
+}
+
+export function describeOutdatedRecords(
+  records: Schemas['MatchedRecord'][],
+): string {
+  const names = records.map(
+    ({ note, date }) =>
+      `${note ? `“${note}”` : 'the entry'} of ${formatDateWithYear(date)}`,
+  );
+  return `An earlier import added ${formatNames(names)}. Delete what was changed or removed in Splitwise, or the balances will differ.`;
 }
 
 /** Returns "Is owed €66.66 · Owes ¥1,250". */

@@ -40,19 +40,19 @@ const STATUS_TEXTS: Record<PreviewRow['status'], GroupText> = {
     Link,
     'may already be in Belfry',
     'may already be in Belfry',
-    'Left out unless you tick them',
+    'Left out unless ticked',
   ],
   duplicate: [
     Copy,
     'was imported before',
     'were imported before',
-    'They won’t be added again',
+    'Won’t be added again',
   ],
   deleted: [
     Trash,
     'was imported and then deleted',
     'were imported and then deleted',
-    'Left out unless you tick them',
+    'Left out unless ticked',
   ],
   credit: [
     ArrowDownLeft,

@@ -1,7 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Card,
   FloatingButton,
@@ -21,6 +25,7 @@ import { getMonth } from '@/domain/money/months';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
+import type { TabRoutes } from '@/navigation/routes';
 import { selectScopes, selectScopeSpace } from '@/redux/money/scopes';
 import { selectMonthExpenses, selectMonthTotal } from '@/redux/money/spending';
 import { describeMonth } from '@/text/expenses';
@@ -41,6 +46,12 @@ import { useAddExpense } from './useAddExpense';
 
 export function MoneyScreen() {
   const [selection, setSelection] = useState<Partial<Selection>>({});
+  const { params } = useRoute<RouteProp<TabRoutes, 'Money'>>();
+  useEffect(() => {
+    if (params?.month) {
+      setSelection({ month: params.month });
+    }
+  }, [params]);
   const scopes = useAppSelector(selectScopes);
   const scope = scopes.find(({ id }) => id === selection.spaceId) ?? scopes[0];
   return (

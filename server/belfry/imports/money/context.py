@@ -11,9 +11,10 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.imports.models import Import, ImportedRow
-from belfry.imports.money.matches import ExistingRecord, load_existing_records
+from belfry.imports.money.matches import ExistingRecord, load_existing_records, load_outdated_records
 from belfry.imports.reading.text import derive_name, normalize_text
-from belfry.imports.records import EarlierRow, load_earlier_rows
+from belfry.imports.records import EarlierRow, find_new_fingerprints, load_earlier_rows
+from belfry.imports.rows import MatchedRecord
 from belfry.imports.schemas import ImportRequest
 from belfry.imports.splitwise import SplitwiseExport
 from belfry.imports.statements.reader import Statement
@@ -43,6 +44,7 @@ class MoneyContext:
     """By name."""
     earlier_rows: Sequence[EarlierRow] = ()
     existing_records: Sequence[ExistingRecord] = ()
+    outdated_records: Sequence[MatchedRecord] = ()
     rates: RateTable = field(default_factory=lambda: RateTable({}))
 
 
@@ -82,15 +84,18 @@ def load_category_ids(session: Session, space_id: UUID) -> dict[str, UUID]:
 
 def load_money_context(session: Session, user: User, file: MoneyFile, space: Space | None) -> MoneyContext:
     dates = [row.date for row in file.rows] or [user.created_at.date()]
-    first_date, last_date = min(dates), max(dates)
     currency = space.currency if space else find_main_currency(file) or user.base_currency
     context = MoneyContext(currency, user_name=user.name or "")
     if any(row.currency != currency for row in file.rows):
-        context = replace(context, rates=load_rate_table(session, first_date, last_date))
+        context = replace(context, rates=load_rate_table(session, min(dates), max(dates)))
     if space is None:
         return context
     # A purchase is the same one in whichever space the user has put it.
     is_own_statement = Import.owner_id == user.id if isinstance(file, Statement) else false()
+    earlier_rows = load_earlier_rows(session, file.rows, (Import.target_id == space.id) | is_own_statement)
+    new_fingerprints = find_new_fingerprints(file.rows, earlier_rows)
+    new_dates = [row.date for row in file.rows if row.fingerprint in new_fingerprints]
+    is_later_export = isinstance(file, SplitwiseExport) and bool(earlier_rows)
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
     return replace(
         context,
@@ -103,6 +108,7 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
             for name, member_id in mapping.items()
         },
         category_ids=load_category_ids(session, space.id),
-        earlier_rows=load_earlier_rows(session, file.rows, (Import.target_id == space.id) | is_own_statement),
-        existing_records=load_existing_records(session, space, first_date, last_date),
+        earlier_rows=earlier_rows,
+        existing_records=load_existing_records(session, space, new_dates),
+        outdated_records=load_outdated_records(session, space, file.rows) if is_later_export else (),
     )

@@ -6,10 +6,10 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, Uuid, cast, func, literal, select
 from sqlalchemy.orm import Session
 
-from belfry.imports.models import Import, ImportedRow
+from belfry.imports.models import Import, ImportedRow, ImportKind
 from belfry.imports.rows import MatchedRecord, MoneyRow, RowKind, RowStatus
 from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.spaces.models import Space
@@ -29,10 +29,11 @@ class ExistingRecord:
     is_imported: bool
 
 
-def load_existing_records(
-    session: Session, space: Space, first_date: date, last_date: date
-) -> list[ExistingRecord]:
-    start, end = first_date + timedelta(days=min(DAY_OFFSETS)), last_date + timedelta(days=max(DAY_OFFSETS))
+def load_existing_records(session: Session, space: Space, dates: Sequence[date]) -> list[ExistingRecord]:
+    """Return the records that could match a row with one of `dates`."""
+    if not dates:
+        return []
+    start, end = min(dates) + timedelta(days=min(DAY_OFFSETS)), max(dates) + timedelta(days=max(DAY_OFFSETS))
     imported_ids = set(
         session.scalars(select(ImportedRow.record_id).join(Import).filter_by(target_id=space.id))
     )
@@ -51,6 +52,21 @@ def load_existing_records(
         )
         for record_id, day, amount in session.execute(settlements)
     ]
+
+
+def load_outdated_records(session: Session, space: Space, rows: Sequence[MoneyRow]) -> list[MatchedRecord]:
+    """Return the records from earlier Splitwise files that `rows` no longer has. A repayment has no note."""
+    fingerprints = select(func.unnest(cast([row.fingerprint for row in rows], ARRAY(Text))))
+    record_ids = session.scalars(
+        select(ImportedRow.record_id)
+        .join(Import)
+        .where(Import.target_id == space.id, Import.kind == ImportKind.SPLITWISE)
+        .where(ImportedRow.fingerprint.not_in(fingerprints))
+    ).all()
+    ids = select(func.unnest(cast(record_ids, ARRAY(Uuid))))
+    expenses = select(Expense.note, Expense.date).where(Expense.space_id == space.id, Expense.id.in_(ids))
+    settlements = select(literal(""), Settlement.date).where(Settlement.id.in_(ids))
+    return [MatchedRecord(*row) for row in session.execute(expenses.union_all(settlements).order_by("date"))]
 
 
 def mark_likely_matches(rows: Sequence[MoneyRow], records: Sequence[ExistingRecord]) -> None:

@@ -125,5 +125,6 @@ def _describe_splitwise(
             for name, choice, balances in zip(file.names, choices, compute_balances(file), strict=True)
         ],
         has_totals={row.currency for row in file.rows} <= file.totals_by_currency.keys(),
+        outdated_records=list(context.outdated_records),
         new_space_name=get_new_space_name(request),
     )

@@ -3,6 +3,7 @@
 They are history, so they bypass the notifications, budget warnings and unusual-charge checks of new ones.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
@@ -113,7 +114,7 @@ def write_money_import(
         space=space,
         own_member_id=actor.id,
         member_ids=[_resolve_member_id(transaction, record, actor, person) for person in people],
-        default_split=_load_default_split(session, space),
+        default_split=resolve_default_split(space, list_members(session, space.id)),
         category_ids=load_category_ids(session, space.id),
         fixed_rates={rate.currency: rate.rate for rate in preview.rates},
         daily_rates=context.rates,
@@ -166,9 +167,9 @@ def _resolve_member_id(
     return create_member(transaction, record.owner_id, fields).id
 
 
-def _load_default_split(session: Session, space: Space) -> tuple[SplitMode, list[ShareInput]]:
-    """As in the expense editor, the default no longer applies once one of its members has left."""
-    active_ids = [member.id for member in list_members(session, space.id) if member.is_active]
+def resolve_default_split(space: Space, members: Sequence[SpaceMember]) -> tuple[SplitMode, list[ShareInput]]:
+    """The expense editor has the same rule; both run test-vectors/default-splits.json."""
+    active_ids = [member.id for member in members if member.is_active]
     shares = [ShareInput.model_validate(share) for share in space.default_shares]
     if shares and all(share.member_id in active_ids for share in shares):
         return space.default_split_mode, shares
@@ -206,6 +207,11 @@ def _list_used_member_ids(session: Session, space_id: UUID) -> set[str]:
     settlements = session.execute(
         select(Settlement.from_member_id, Settlement.to_member_id).filter_by(space_id=space_id)
     )
-    return {part["member_id"] for payments, shares in expenses for part in [*payments, *shares]} | {
-        str(member_id) for member_ids in settlements for member_id in member_ids
+    bills = session.scalars(select(Bill).filter_by(space_id=space_id)).all()
+    return {
+        *(part["member_id"] for payments, shares in expenses for part in [*payments, *shares]),
+        *(str(member_id) for member_ids in settlements for member_id in member_ids),
+        *(share["member_id"] for bill in bills for share in bill.shares),
+        *(str(bill.payer_member_id) for bill in bills if bill.payer_member_id),
+        *(share["member_id"] for share in session.get_one(Space, space_id).default_shares),
     }

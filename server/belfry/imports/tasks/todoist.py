@@ -48,6 +48,10 @@ class TaskRow(Row):
         return "\n\n".join(filter(None, self.paragraphs))[:MAX_DESCRIPTION_LENGTH]
 
     @property
+    def parent_number(self) -> int | None:
+        return self.parent.number if self.parent else None
+
+    @property
     def date(self) -> datetime.date | None:
         return self.due.day if self.due else None
 

@@ -44,6 +44,11 @@ const ROLES: { role: Role; title: string; optionalHint?: string }[] = [
     title: 'In or out',
     optionalHint: 'If a column says debit or credit',
   },
+  {
+    role: 'fee',
+    title: 'Extra fee',
+    optionalHint: 'If it is charged on top of the amount',
+  },
 ];
 
 export function ColumnsSheet({
@@ -85,7 +90,7 @@ export function ColumnsSheet({
                 ? [...columnOptions, { value: null, title: 'None' }]
                 : columnOptions
             }
-            value={roles[role]}
+            value={roles[role] ?? null}
             onChange={index =>
               setLayout({ ...layout, roles: { ...roles, [role]: index } })
             }

@@ -16,7 +16,7 @@ import {
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ImportFile, ImportOptions } from '@/redux/imports/imports';
-import { QUESTION_HINTS } from '../importTexts';
+import { listSortedDates, QUESTION_HINTS } from '../importTexts';
 import { useImportPreview } from '../useImportPreview';
 import { useImportRequest } from '../useImportRequest';
 import { ImportProgress } from './ImportProgress';
@@ -80,11 +80,18 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
   if (request.isRunning) {
     return <ImportProgress preview={preview} stage={stage} />;
   }
+  const selectedRows = preview.rows.filter(row => row.is_selected);
   if (record) {
-    return <ImportResult record={record} onClose={onClose} />;
+    return (
+      <ImportResult
+        record={record}
+        lastDate={listSortedDates(selectedRows).at(-1)}
+        onClose={onClose}
+      />
+    );
   }
 
-  const selectedCount = preview.rows.filter(row => row.is_selected).length;
+  const selectedCount = selectedRows.length;
   const [question] = preview.questions;
   const blocker = selectedCount === 0 ? 'There is nothing to add.' : undefined;
   const hint = question ? QUESTION_HINTS[question] : blocker;

@@ -7,6 +7,7 @@ import {
   Screen,
   ScrollArea,
 } from '@/components';
+import { getMonth } from '@/domain/money/months';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { updatePreferences } from '@/redux/account/preferences';
@@ -17,9 +18,11 @@ import { SOURCES } from './sources';
 
 export function ImportResult({
   record,
+  lastDate,
   onClose,
 }: {
   record: ImportRecord;
+  lastDate: string | undefined;
   onClose(): void;
 }) {
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
@@ -31,7 +34,9 @@ export function ImportResult({
       dispatch(updatePreferences({ taskFilter: record.target_id }));
       navigation.popTo('Tabs', { screen: 'Plan', params: { view: 'tasks' } });
     } else if (record.target_id === personalSpace?.id) {
-      navigation.popTo('Tabs', { screen: 'Money' });
+      const month =
+        lastDate && getMonth(lastDate, personalSpace.month_start_day);
+      navigation.popTo('Tabs', { screen: 'Money', params: { month } });
     } else {
       navigation.popTo('SpaceDetail', { spaceId: record.target_id });
     }

@@ -9,8 +9,9 @@ import {
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { undoImport, type ImportRecord } from '@/redux/imports/imports';
+import { spaceSelectors } from '@/redux/money/spaces';
 import { formatDateAndTime } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 import { describeUndo } from '../importTexts';
@@ -29,22 +30,29 @@ export function PastImportRow({
   const request = useRequest(async () =>
     showToast(describeUndo(await dispatch(undoImport(record.id)))),
   );
+  const space = useAppSelector(state =>
+    spaceSelectors.selectById(state, record.target_id),
+  );
+  const hasLeftSpace = record.kind !== 'todoist' && !space;
+  const canUndo = !record.undone_at && !hasLeftSpace;
   const { icon, tone } = SOURCES[record.kind].tile;
   const rowCount = formatCount(record.row_count, 'row');
   const outcome = record.undone_at
     ? describeUndo(record)
-    : `${rowCount} into ${record.target_name}`;
+    : `${rowCount} into ${record.target_name}${hasLeftSpace ? ', which you’re no longer in' : ''}`;
+  const repaymentText =
+    space?.kind === 'shared'
+      ? ' Later repayments also stay and still count in the balances.'
+      : '';
 
   return (
     <>
       <ListRow
         title={record.file_name}
         subtitle={`${outcome}\n${formatDateAndTime(Date.parse(record.created_at), now)}`}
-        leading={
-          <IconTile icon={icon} tone={record.undone_at ? 'neutral' : tone} />
-        }
+        leading={<IconTile icon={icon} tone={canUndo ? tone : 'neutral'} />}
         detail={
-          !record.undone_at && (
+          canUndo && (
             <Button
               variant="text"
               label="Undo"
@@ -59,7 +67,7 @@ export function PastImportRow({
       {dialog.isOpen && (
         <ConfirmDialog
           title="Undo this import?"
-          message={`This removes the ${rowCount} that ${record.file_name} added to ${record.target_name}. Any that someone has edited since will stay.`}
+          message={`This removes the ${rowCount} that ${record.file_name} added to ${record.target_name}. Any that someone has edited since will stay.${repaymentText}`}
           confirmLabel="Undo import"
           onConfirm={() => {
             dialog.close();

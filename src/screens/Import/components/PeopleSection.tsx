@@ -8,7 +8,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatDecimalInput } from '@/text/amountInput';
 import { formatMoney } from '@/text/money';
 import { formatList } from '@/text/phrases';
-import { describeBalances } from '../importTexts';
+import { describeBalances, describeOutdatedRecords } from '../importTexts';
 import type { PreviewProps } from '../useImportPreview';
 import { Section } from './Section';
 
@@ -65,6 +65,12 @@ export function PeopleSection({
         ))}
       </Section>
       <Reconciliation splitwise={splitwise} />
+      {splitwise.outdated_records.length > 0 && (
+        <Banner
+          title={`${preview.target_name} has rows that this file doesn’t`}
+          message={describeOutdatedRecords(splitwise.outdated_records)}
+        />
+      )}
     </>
   );
 }
@@ -97,6 +103,10 @@ function Reconciliation({ splitwise }: SplitwiseProps) {
         message={`${formatList(differences)}. Check the rows below.`}
       />
     );
+  }
+  // The space's balances also include the outdated records.
+  if (splitwise.outdated_records.length > 0) {
+    return null;
   }
   return splitwise.has_totals ? (
     <Banner

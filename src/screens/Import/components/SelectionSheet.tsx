@@ -5,6 +5,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { PreviewRow } from '@/redux/imports/imports';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import type { RowGroup } from '../rowGroups';
+import { buildSelectionChanges } from '../selections';
 import type { PreviewProps } from '../useImportPreview';
 import { GroupSheet } from './GroupSheet';
 import { PreviewListRow } from './PreviewListRow';
@@ -63,7 +64,10 @@ export function SelectionSheet({
           label={`Import row ${row.number}, ${row.description}`}
           isChecked={isSelected}
           onPress={() =>
-            setSelections({ ...selections, [row.number]: !isSelected })
+            setSelections({
+              ...selections,
+              ...buildSelectionChanges(preview.rows, row, !isSelected),
+            })
           }
         />
         <Column flex={1}>
@@ -105,7 +109,7 @@ function getHint(
   categoryCount: number,
 ): string {
   if (kind === 'todoist') {
-    return ' A subtask needs its task.';
+    return ' Unticking a task leaves out its subtasks too.';
   }
   return categoryCount > 0 ? ' Tap one to change its category.' : '';
 }

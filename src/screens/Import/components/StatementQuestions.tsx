@@ -16,6 +16,10 @@ export function StatementQuestions(props: StatementProps) {
   const { preview, options, statement, onChange } = props;
   const { layout } = options;
   const columnsSheet = useDisclosure();
+  const feeQuestion =
+    statement.roles.fee === null
+      ? ''
+      : ' Are its fees charged on top of the amounts?';
 
   function describeExamples(
     sign: typeof statement.spending_sign,
@@ -33,7 +37,7 @@ export function StatementQuestions(props: StatementProps) {
       {preview.questions.includes('columns') && (
         <Banner
           title="Check the columns"
-          message="This file can be read in more than one way."
+          message={`This file can be read in more than one way.${feeQuestion}`}
           onPress={columnsSheet.open}
         />
       )}
