@@ -17,6 +17,7 @@ export const BILL_DEFAULTS = {
   split_mode: 'equal',
   shares: [],
   is_automatic: false,
+  is_private: false,
 } satisfies Partial<Bill>;
 
 export interface DueBill {

@@ -127,7 +127,7 @@ export const billSchema = object({
 export function buildBillFields(
   values: BillValues,
   bill: Bill | undefined,
-): Omit<Bill, 'id'> {
+): Omit<Bill, 'id' | 'is_private'> {
   return {
     name: values.name,
     amount: parseAmountInput(values.amount, values.currency) ?? 0,

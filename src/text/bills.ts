@@ -21,7 +21,7 @@ export function describeNextPayment(dueBill: DueBill, today: string): string {
     : describeDueDate(dueBill.dueDate, today);
 }
 
-/** Returns text such as "paid by Jonas: You €600.00 · Jonas €900.00". The user is the first of `members`. */
+/** Returns text such as "paid by Jonas. Shares: You €600.00 · Jonas €900.00". The user is the first of `members`. */
 export function describeSharedPayment(
   bill: Bill,
   amount: number,
@@ -35,7 +35,7 @@ export function describeSharedPayment(
     split.shares.map((share, index) => [share.member_id, amounts[index]!]),
   );
   const payerName = createMemberNames(members, userId).getObject(payerId);
-  return `paid by ${payerName}: ${describeOwedAmounts(amountsByMemberId, bill.currency, members, userId)}`;
+  return `paid by ${payerName}. Shares: ${describeOwedAmounts(amountsByMemberId, bill.currency, members, userId)}`;
 }
 
 export const BILL_REPEAT_OPTIONS = [

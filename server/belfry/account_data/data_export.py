@@ -18,6 +18,7 @@ from belfry.core.file_storage import FileStorage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.exports.models import Export
 from belfry.images import usage
+from belfry.money.bills.access import build_bill_read_filter
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space
 from belfry.notes.models import Note, NoteCollaborator, build_note_read_filter
@@ -74,6 +75,7 @@ def _write_tables(transaction: Transaction, user: User, directory: Path) -> list
     explicit_filters = {
         "users": User.id == user.id,
         "spaces": build_membership_filter(Space.id, user.id),
+        "bills": build_bill_read_filter(user.id),
         "notes": build_note_read_filter(user.id),
         "note_collaborators": NoteCollaborator.note_id.in_(
             select(Note.id).where(build_note_read_filter(user.id))

@@ -29,7 +29,8 @@ def upgrade() -> None:
         UPDATE bills SET space_id = spaces.id FROM spaces
         WHERE spaces.owner_id = bills.owner_id AND bills.payer_member_id IS NULL
     """)
-    op.drop_column("bills", "owner_id")
+    # An existing bill keeps its owner_id, and so stays private.
+    op.alter_column("bills", "owner_id", nullable=True)
     op.create_foreign_key(
         op.f("bills_space_id_fkey"), "bills", "spaces", ["space_id"], ["id"], ondelete="CASCADE"
     )

@@ -1,7 +1,8 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import { countUnpaidDates, type Bill } from '@/domain/bills';
 import { useAppSelector } from '@/hooks/useStore';
-import { spaceSelectors } from '@/redux/money/spaces';
+import { useUser } from '@/hooks/useUser';
+import { memberSelectors, spaceSelectors } from '@/redux/money/spaces';
 import { BILL_REPEAT_OPTIONS, describeDueDate } from '@/text/bills';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
@@ -31,6 +32,10 @@ export function BillRow({ bill, dueDate, today, onPress }: BillRowProps) {
   const space = useAppSelector(state =>
     spaceSelectors.selectById(state, bill.space_id),
   );
+  const user = useUser();
+  const payer = useAppSelector(state =>
+    memberSelectors.selectById(state, bill.payer_member_id),
+  );
   const paymentCount =
     dueDate && dueDate < today ? countUnpaidDates({ bill, dueDate }, today) : 1;
   return (
@@ -44,6 +49,7 @@ export function BillRow({ bill, dueDate, today, onPress }: BillRowProps) {
         repeat?.title,
         bill.is_automatic && 'Automatic',
         space?.kind === 'shared' && space.name,
+        payer && payer.user_id !== user.id && `${payer.name} pays`,
       )}
       value={formatMoney(bill.amount * paymentCount, bill.currency)}
       valueColor="text"

@@ -16,7 +16,7 @@ import {
 } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
-import { RowCard } from '../Card';
+import { GroupedRow } from '../CardSegment';
 import { SwipeRow } from '../SwipeRow';
 import { SyncedRow } from '../SyncState';
 import { showToast } from '../Toast';
@@ -71,7 +71,7 @@ export const ExpenseRow = memo(function ExpenseRow({
           showToast('Expense deleted', dispatch(deleteExpense(expense))),
       }}
     >
-      <RowCard>
+      <GroupedRow>
         <SyncedRow
           recordId={expense.id}
           title={getExpenseTitle(expense, category)}
@@ -82,7 +82,7 @@ export const ExpenseRow = memo(function ExpenseRow({
           onPress={openEditor}
           onEdit={openEditor}
         />
-      </RowCard>
+      </GroupedRow>
     </SwipeRow>
   );
 });
@@ -94,6 +94,7 @@ export function getExpenseListProps(
   today: string,
 ) {
   return {
+    isGrouped: true,
     items: insertDateTitles(expenses),
     formatTitle: (date: string) => formatRelativeDate(date, today),
     getKey: (expense: Expense) => expense.id,

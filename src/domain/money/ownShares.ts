@@ -97,14 +97,25 @@ function convertShare(
   return null;
 }
 
+function findOwnShare(expense: Expense, context: ShareContext) {
+  const memberId = context.ownMemberIdsBySpaceId[expense.space_id];
+  return expense.shares.find(share => share.member_id === memberId);
+}
+
+export function isOwnExpense(expense: Expense, context: ShareContext): boolean {
+  return (
+    expense.space_id === context.personalSpaceId ||
+    findOwnShare(expense, context) !== undefined
+  );
+}
+
 function extractOwnShare(
   expense: Expense,
   context: ShareContext,
 ): CountedExpense | undefined {
-  const memberId = context.ownMemberIdsBySpaceId[expense.space_id];
   const currency = context.currenciesBySpaceId[expense.space_id];
   const targetCurrency = context.currenciesBySpaceId[context.personalSpaceId];
-  const share = expense.shares.find(part => part.member_id === memberId);
+  const share = findOwnShare(expense, context);
   if (!share || !currency || !targetCurrency) {
     return undefined;
   }

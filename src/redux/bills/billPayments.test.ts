@@ -2,7 +2,7 @@ import { createId } from '@/domain/ids';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { buildBill } from '@/testing/money';
 import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import { createTestStore, listQueuedWrites } from '@/testing/store';
 import { markBillUnpaid, payBill } from './billPayments';
 import { selectDueBills, updateBill } from './bills';
 import { expenseSelectors } from '@/redux/money/expenses';
@@ -149,4 +149,15 @@ test('a confirmation records nothing for a payer who has left', () => {
   confirmReminder(reminder.due_at);
 
   expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
+});
+
+test('new dates name the latest payment that the device knows', () => {
+  markPaid();
+
+  store.dispatch(updateBill(bill.id, { first_due_date: '2027-02-12' }));
+
+  expect(listQueuedWrites(store).at(-1)?.request.body).toEqual({
+    first_due_date: '2027-02-12',
+    known_paid_through: '2027-01-10',
+  });
 });

@@ -8,6 +8,7 @@ import {
 } from '@/redux/reminders/sourceReminders';
 import type { AppThunk } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
+import type { Schemas } from '@/services/api/types';
 import { billSelectors } from './billSelectors';
 
 export { billSelectors };
@@ -21,6 +22,8 @@ const billWrites = createEntityWrites({
   selectors: billSelectors,
   path: '/bills',
   buildRecord: body => ({ ...BILL_DEFAULTS, ...body }),
+  deriveFields: (_bill, fields) =>
+    'space_id' in fields ? { is_private: false } : {},
   listRelatedChanges: (state, id, fields, now) =>
     listSourceChanges(
       state,
@@ -30,8 +33,24 @@ const billWrites = createEntityWrites({
   getLabel: bill => bill.name,
 });
 
-export const { createRecord: createBill, updateRecord: updateBill } =
-  billWrites;
+export const createBill = billWrites.createRecord;
+
+/** The server refuses new dates if it has a payment that this device has not, which would be due again. */
+export function updateBill(
+  id: string,
+  changes: Schemas['BillUpdate'],
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const hasNewDates =
+      'first_due_date' in changes || 'paid_through' in changes;
+    const body = { ...changes };
+    if (hasNewDates && billSelectors.selectServerRecord(state, id)) {
+      body.known_paid_through = billSelectors.selectById(state, id)?.paid_through;
+    }
+    dispatch(billWrites.updateRecord(id, body));
+  };
+}
 
 export function deleteBill(bill: Bill): AppThunk<UndoWrite> {
   return (dispatch, getState) =>

@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RateTable } from '@/domain/money/conversion';
 import type { AppThunk } from '@/app/store';
 
-const STORAGE_KEY = 'exchange-rates';
-const MAX_STORED_DAY_COUNT = 120;
+/** Each entry holds a `RateTable`. Old dates are kept, because they convert the user's shares of those dates. */
+const STORAGE_PREFIX = 'exchange-rates';
 
 /** The daily rates are the same for every account, so they are fetched and stored apart from the sync cache. */
 export const exchangeRatesSlice = createSlice({
@@ -19,9 +19,9 @@ const { ratesReceived } = exchangeRatesSlice.actions;
 
 export function restoreExchangeRates(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform }) => {
-    for (const [, json] of await platform.storage.readEntries(STORAGE_KEY)) {
-      dispatch(ratesReceived(JSON.parse(json)));
-    }
+    const entries = await platform.storage.readEntries(STORAGE_PREFIX);
+    const tables = entries.map(([, json]): RateTable => JSON.parse(json));
+    dispatch(ratesReceived(Object.assign({}, ...tables)));
   };
 }
 
@@ -30,20 +30,18 @@ export function fetchExchangeRates(
   start: string,
   end: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, platform }) => {
+  return async (dispatch, _getState, { api, platform }) => {
     const days = await api.call('get', '/exchange-rates', {
       query: { start, end },
     });
     dispatch(
       ratesReceived(Object.fromEntries(days.map(day => [day.date, day.rates]))),
     );
-    const table = getState().exchangeRates;
-    const latestDays = Object.keys(table)
-      .sort()
-      .slice(-MAX_STORED_DAY_COUNT)
-      .map(date => [date, table[date]]);
-    await platform.storage.writeEntries([
-      [STORAGE_KEY, JSON.stringify(Object.fromEntries(latestDays))],
-    ]);
+    await platform.storage.writeEntries(
+      days.map(({ date, rates }) => [
+        `${STORAGE_PREFIX}/${date}`,
+        JSON.stringify({ [date]: rates }),
+      ]),
+    );
   };
 }

@@ -40,6 +40,10 @@ export function selectScope(
     : spaceSelectors.selectById(state, scopeId);
 }
 
+export function selectMonthStartDay(state: RootState, scopeId: string): number {
+  return selectScope(state, scopeId)?.month_start_day ?? 1;
+}
+
 /** Returns the default scope first. Everything is offered only to a user with a shared space. */
 export const selectScopes = createSelector(
   [selectEverything, selectSortedSpaces],

@@ -4,6 +4,7 @@ import { groupBy, sortByNumber } from '@/domain/collections';
 import { getMonth } from '@/domain/money/months';
 import type { Expense, Settlement } from '@/domain/money/types';
 import { simplifyDebts } from '@/domain/spaces/debts';
+import { selectMonthStartDay } from './scopes';
 import { selectSpaceSettlements } from './settlements';
 import {
   activitySelectors,
@@ -33,8 +34,9 @@ export const selectDebts = createSelector(
 );
 
 const selectSettlementsByMonth = createSelector(
-  [selectSpaceSettlements],
-  settlements => groupBy(settlements, ({ date }) => getMonth(date)),
+  [selectSpaceSettlements, selectMonthStartDay],
+  (settlements, startDay) =>
+    groupBy(settlements, ({ date }) => getMonth(date, startDay)),
 );
 
 /** Takes `(state, spaceId)` and returns the months that have an entry, latest first. */

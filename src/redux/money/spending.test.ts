@@ -13,6 +13,7 @@ import { createSettlement } from './settlements';
 import {
   selectBalances,
   selectBudgetStatuses,
+  selectCategoryExpenses,
   selectCategoryTotals,
   selectMonthExpenses,
   selectMonthTotal,
@@ -180,4 +181,17 @@ describe('after an edit is rejected', () => {
       selectMonthExpenses(store.getState(), SPACE_ID, '2027-01'),
     ).toMatchObject([{ amount: 9000 }]);
   });
+});
+
+test('a category lists its latest expense first', () => {
+  const dates = ['2027-01-02', '2027-01-07', '2027-01-04'];
+  const store = createStoreWithExpenses(
+    ...dates.map(date =>
+      buildExpenseCreate(100, { id: createId(), date, category_id: dining.id }),
+    ),
+  );
+
+  const expenses = selectCategoryExpenses(store.getState(), SPACE_ID, '2027-01', dining.id);
+
+  expect(expenses.map(({ date }) => date)).toEqual(['2027-01-07', '2027-01-04', '2027-01-02']);
 });

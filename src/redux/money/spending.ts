@@ -9,8 +9,10 @@ import { getMonth } from '@/domain/money/months';
 import {
   EVERYTHING_ID,
   getBudgetScopeId,
+  isOwnExpense,
   listOwnExpenses,
   type CountedExpense,
+  type ShareContext,
 } from '@/domain/money/ownShares';
 import {
   listBudgetStatuses,
@@ -22,12 +24,13 @@ import {
   createEntitySelectors,
   type EntitySelectors,
 } from '@/redux/cache/entitySelectors';
+import type { RecordCollection } from '@/redux/cache/RecordCollection';
 import { selectAcceptedMutations } from '@/redux/sync/writeQueue';
 import { selectSpaceCategories } from './categories';
 import { expenseSelectors } from './expenses';
 import {
   selectForeignSpaces,
-  selectScope,
+  selectMonthStartDay,
   selectScopeCategories,
   selectScopeSpace,
   selectShareContext,
@@ -51,32 +54,51 @@ const filterByMonth = (
   month: string,
   startDay: number,
 ) => groupByMonth(expenses, startDay).get(month) ?? NO_EXPENSES;
-const listMonths = (expenses: CountedExpense[], startDay: number) => [
-  ...groupByMonth(expenses, startDay).keys(),
-];
+
+/** `shareContext` is defined only for Everything. */
+function filterByScope(
+  expenses: RecordCollection<CountedExpense>,
+  spaceId: string,
+  shareContext: ShareContext | undefined,
+): RecordCollection<CountedExpense> {
+  return shareContext
+    ? expenses.deriveItems(listOwnExpenses, shareContext)
+    : expenses.deriveItems(filterBySpace, spaceId);
+}
+
+function listScopeMonths(
+  expenses: CountedExpense[],
+  startDay: number,
+  spaceId: string,
+  shareContext: ShareContext | undefined,
+): string[] {
+  const isInScope = (expense: CountedExpense) =>
+    shareContext
+      ? isOwnExpense(expense, shareContext)
+      : expense.space_id === spaceId;
+  const groups = groupByMonth(expenses, startDay);
+  return [...groups.keys()].filter(month => groups.get(month)!.some(isInScope));
+}
 
 const getMonthArgument = (_state: RootState, _spaceId: string, month: string) =>
   month;
-const selectMonthStartDay = (state: RootState, spaceId: string) =>
-  selectScope(state, spaceId)?.month_start_day ?? 1;
+const selectScopeContext = (state: RootState, spaceId: string) =>
+  spaceId === EVERYTHING_ID ? selectShareContext(state) : undefined;
 
 function createCollectionSelectors(selectors: EntitySelectors<'expenses'>) {
   const selectByScope = createSelector(
-    [
-      selectors.selectCollection,
-      getSpaceIdArgument,
-      (state: RootState, spaceId: string) =>
-        spaceId === EVERYTHING_ID ? selectShareContext(state) : undefined,
-    ],
-    (expenses, spaceId, shareContext) =>
-      shareContext
-        ? expenses.deriveItems(listOwnExpenses, shareContext)
-        : expenses.deriveItems(filterBySpace, spaceId),
+    [selectors.selectCollection, getSpaceIdArgument, selectScopeContext],
+    filterByScope,
   );
-  const selectByMonth = createSelector(
-    [selectByScope, getMonthArgument, selectMonthStartDay],
+  // Filtering by month first converts only the shares of the months on screen.
+  const selectAllByMonth = createSelector(
+    [selectors.selectCollection, getMonthArgument, selectMonthStartDay],
     (expenses, month, startDay) =>
       expenses.deriveItems(filterByMonth, month, startDay),
+  );
+  const selectByMonth = createSelector(
+    [selectAllByMonth, getSpaceIdArgument, selectScopeContext],
+    filterByScope,
   );
   return [selectByScope, selectByMonth] as const;
 }
@@ -92,9 +114,9 @@ export const selectSpaceExpenses = createSelector(
 
 /** Takes `(state, spaceId)` and returns the months that have expenses, in no particular order. */
 export const selectExpenseMonths = createSelector(
-  [selectSpaceCollection, selectMonthStartDay],
-  (expenses, startDay) => [
-    ...new Set(expenses.deriveItems(listMonths, startDay).toArray()),
+  [expenseSelectors.selectCollection, selectMonthStartDay, getSpaceIdArgument, selectScopeContext],
+  (expenses, ...scope) => [
+    ...new Set(expenses.deriveItems(listScopeMonths, ...scope).toArray()),
   ],
 );
 
@@ -114,6 +136,20 @@ export const selectUnusualCharges = createSelector(
   [selectMonthCollection],
   expenses =>
     sortExpenses(expenses.deriveItems(filterUnusualCharges).toArray()),
+);
+
+/** Takes `(state, spaceId, month, categoryId)` and returns the latest expense first. */
+export const selectCategoryExpenses = createSelector(
+  [
+    selectMonthExpenses,
+    selectScopeCategories,
+    (_state: RootState, _spaceId: string, _month: string, categoryId?: string) =>
+      categoryId,
+  ],
+  (expenses, categories, categoryId) =>
+    listCategoryTotals(expenses, categories).find(
+      total => total.category?.id === categoryId,
+    )?.expenses ?? NO_EXPENSES,
 );
 
 const acceptedExpenseSelectors = createEntitySelectors(

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {
+  Banner,
   Card,
   Column,
   CurrencyRow,
@@ -22,6 +23,7 @@ import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Bill } from '@/domain/bills';
 import type { Space } from '@/domain/money/types';
 import { createBillSource } from '@/domain/reminders/reminderSource';
+import { getLocalDate } from '@/domain/time';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
@@ -40,6 +42,7 @@ import { selectSpaceMembers } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { BILL_REPEAT_OPTIONS } from '@/text/bills';
+import { formatDate } from '@/text/dates';
 import {
   buildBillFields,
   buildBillValues,
@@ -93,6 +96,10 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
   const toSource = (version: BillValues) =>
     createBillSource({ ...toFields(version), id: billId });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
+  const newlyPaidDate =
+    (bill?.paid_through ?? '') > (initialRecord?.paid_through ?? '')
+      ? bill?.paid_through
+      : undefined;
 
   function saveBill(validValues: BillValues): boolean {
     if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
@@ -151,6 +158,12 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
           />
         </Column>
       </Card>
+      {newlyPaidDate && values.dueDate !== initialValues.dueDate && (
+        <Banner
+          title={`${formatDate(newlyPaidDate)} has just been paid or skipped`}
+          message={`If you save, ${formatDate(values.dueDate)} is due as another payment.`}
+        />
+      )}
       <RowCard>
         <OptionRow
           title="Repeat"
@@ -162,12 +175,16 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
         <CategoryRow spaceId={values.spaceId} {...bindField('categoryId')} />
         <SwitchRow
           title="Record automatically"
-          subtitle="For a direct debit: marked paid on each due date from today on"
+          subtitle={
+            values.dueDate < getLocalDate(now)
+              ? 'For a direct debit. Starts once no date is overdue'
+              : 'For a direct debit: marked paid on each due date'
+          }
           leading={<Icon icon={CalendarCheck} />}
           {...bindField('isAutomatic')}
         />
       </RowCard>
-      <BillSharingCard editor={editor} />
+      <BillSharingCard editor={editor} bill={bill} />
       <RemindMeCard
         reminders={reminders}
         defaultTiming={DEFAULT_BILL_LEAD}

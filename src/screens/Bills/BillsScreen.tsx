@@ -1,8 +1,8 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import {
   FloatingButton,
+  GroupedRow,
   RecordList,
-  RowCard,
   Screen,
   TintedHeader,
 } from '@/components';
@@ -53,6 +53,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
   return (
     <Screen>
       <RecordList
+        isGrouped
         header={
           <TintedHeader
             hasBackButton
@@ -65,14 +66,14 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
         )}
         getKey={item => item.bill.id}
         renderItem={({ bill, dueDate }) => (
-          <RowCard>
+          <GroupedRow>
             <BillRow
               bill={bill}
               dueDate={dueDate}
               today={today}
               onPress={() => selectBill(bill.id)}
             />
-          </RowCard>
+          </GroupedRow>
         )}
         emptyState={{
           icon: Receipt,

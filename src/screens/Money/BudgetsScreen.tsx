@@ -3,7 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import {
   FloatingButton,
   RecordList,
-  RowCard,
+  GroupedRow,
   Screen,
   SyncedRow,
   TintedHeader,
@@ -57,7 +57,7 @@ function CategoryList({ space }: { space: Space }) {
   }: Category) {
     const spent = totals.find(total => total.category?.id === id)?.amount;
     return (
-      <RowCard>
+      <GroupedRow>
         <SyncedRow
           recordId={id}
           title={name}
@@ -72,13 +72,14 @@ function CategoryList({ space }: { space: Space }) {
           onPress={() => openEditor(id)}
           onEdit={() => openEditor(id)}
         />
-      </RowCard>
+      </GroupedRow>
     );
   }
 
   return (
     <Screen>
       <RecordList
+ isGrouped
         header={
           <TintedHeader
             hasBackButton

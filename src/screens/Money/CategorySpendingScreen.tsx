@@ -20,6 +20,7 @@ import { categorySelectors } from '@/redux/money/categories';
 import { selectScopeSpace } from '@/redux/money/scopes';
 import {
   selectBudgetStatuses,
+  selectCategoryExpenses,
   selectCategoryTotals,
 } from '@/redux/money/spending';
 import {
@@ -51,6 +52,9 @@ export function CategorySpendingScreen({
       other => other.category?.id === category?.id,
     ),
   );
+  const expenses = useAppSelector(state =>
+    selectCategoryExpenses(state, spaceId, month, category?.id),
+  );
   const status = useAppSelector(state =>
     selectBudgetStatuses(state, spaceId, month).find(
       other => other.category.id === categoryId,
@@ -74,7 +78,7 @@ export function CategorySpendingScreen({
       {space => (
         <Screen>
           <RecordList
-            {...getExpenseListProps(total?.expenses ?? [], space, today)}
+            {...getExpenseListProps(expenses, space, today)}
             header={
               <TintedHeader
                 hasBackButton
@@ -125,7 +129,7 @@ export function CategorySpendingScreen({
             }}
           >
             <MissingRateBanner
-              expenses={total?.expenses ?? []}
+              expenses={expenses}
               currency={space.currency}
             />
           </RecordList>

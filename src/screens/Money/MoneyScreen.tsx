@@ -12,6 +12,7 @@ import {
   IconButton,
   RecordList,
   Screen,
+  SectionHeader,
   TintedHeader,
 } from '@/components';
 import { AssistantButton } from '@/components/assistant/AssistantButton';
@@ -153,11 +154,12 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         <BudgetSection view={view} />
         <SharedSection view={view} />
         <UpcomingBills space={recordSpace} />
-        <ImportRow spaceId={recordSpace.id} />
         <TrendSection
           view={view}
           onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}
         />
+        <SectionHeader title="Expenses" />
+        <ImportRow spaceId={recordSpace.id} />
       </RecordList>
       <FloatingButton label="New expense" onPress={addExpense} />
     </Screen>

@@ -28,6 +28,7 @@ import { SettlementRow } from './components/SettlementRow';
 import { SpaceActions } from './components/SpaceActions';
 import { useMembers } from './useMembers';
 import {
+  EARLIER_MONTHS_ITEM,
   TAB_LABELS,
   useSpaceItems,
   type SpaceItem,
@@ -64,7 +65,7 @@ function SpaceDetail({ space }: { space: Space }) {
       return <SettlementRow settlement={item} space={space} />;
     }
     if ('actor_member_id' in item) {
-      return <ActivityRow activity={item} today={today} />;
+      return <ActivityRow activity={item} />;
     }
     if ('is_active' in item) {
       return (
@@ -84,6 +85,8 @@ function SpaceDetail({ space }: { space: Space }) {
   return (
     <Screen>
       <RecordList
+        isGrouped
+        hasOwnCard={item => item === EARLIER_MONTHS_ITEM}
         header={
           <TintedHeader
             hasBackButton

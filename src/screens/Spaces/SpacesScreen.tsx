@@ -2,6 +2,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import {
   FloatingButton,
+  GroupedRow,
   Icon,
   IconTile,
   ListRow,
@@ -29,6 +30,7 @@ export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>) {
   return (
     <Screen>
       <RecordList
+        isGrouped
         header={
           <TintedHeader
             hasBackButton
@@ -48,7 +50,7 @@ export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>) {
         items={spaces.length > 0 ? ['Your spaces', ...spaces] : spaces}
         getKey={space => space.id}
         renderItem={space => (
-          <SpaceCard
+          <SharedSpaceRow
             space={space}
             onPress={() =>
               navigation.navigate('SpaceDetail', { spaceId: space.id })
@@ -67,10 +69,10 @@ export function SpacesScreen({ navigation }: ScreenProps<'Spaces'>) {
   );
 }
 
-function SpaceCard({ space, onPress }: { space: Space; onPress(): void }) {
+function SharedSpaceRow({ space, onPress }: { space: Space; onPress(): void }) {
   const balance = useAppSelector(state => selectOwnBalance(state, space.id));
   return (
-    <RowCard>
+    <GroupedRow>
       <SyncedRow
         recordId={space.id}
         title={space.name}
@@ -81,6 +83,6 @@ function SpaceCard({ space, onPress }: { space: Space; onPress(): void }) {
         hasChevron
         onPress={onPress}
       />
-    </RowCard>
+    </GroupedRow>
   );
 }

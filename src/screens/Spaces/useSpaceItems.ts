@@ -1,8 +1,10 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { insertDateTitles } from '@/components/money/dateTitles';
-import { sortByNumber } from '@/domain/collections';
+import { insertSectionTitles, sortByNumber } from '@/domain/collections';
 import type { SpaceActivity, SpaceMember } from '@/domain/money/types';
+import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   selectLedgerMonths,
@@ -20,7 +22,7 @@ export const TAB_LABELS = {
 };
 
 const MONTHS_PER_PAGE = 3;
-const EARLIER_MONTHS_ITEM = { id: 'earlier-months' } as const;
+export const EARLIER_MONTHS_ITEM = { id: 'earlier-months' } as const;
 
 export type SpaceTab = keyof typeof TAB_LABELS;
 export type SpaceItem =
@@ -32,12 +34,18 @@ interface SpaceItems {
   showEarlierMonths(): void;
 }
 
+const insertActivityDates = weakMapMemoize((activities: SpaceActivity[]) =>
+  insertSectionTitles(activities, activity =>
+    getLocalDate(Date.parse(activity.created_at)),
+  ),
+);
+
 export function useSpaceItems(spaceId: string, tab: SpaceTab): SpaceItems {
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
 
   function selectItems(state: RootState): SpaceItems['items'] {
     if (tab === 'activity') {
-      return selectSpaceActivities(state, spaceId);
+      return insertActivityDates(selectSpaceActivities(state, spaceId));
     }
     if (tab === 'people') {
       return sortByNumber(selectSpaceMembers(state, spaceId), member =>

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from belfry.assistant.context import SavedRecord
 from belfry.core.recurrence import Schedule
+from belfry.money.bills.access import build_bill_read_filter
 from belfry.money.bills.models import Bill
-from belfry.money.spaces.access import build_membership_filter
 from belfry.planner.events.models import Event
 from belfry.planner.habits.models import Habit
 from belfry.planner.tasks.models import Task
@@ -96,7 +96,7 @@ def _load_events(session: Session, user_id: UUID, now: datetime) -> list[SavedRe
 def load_saved_records(session: Session, user_id: UUID, now: datetime) -> list[SavedRecord]:
     """`now` must be in the user's zone."""
     habits = session.execute(select(Habit.id, Habit.name, Habit.start_date).where(Habit.owner_id == user_id))
-    bills = session.scalars(select(Bill).where(build_membership_filter(Bill.space_id, user_id)))
+    bills = session.scalars(select(Bill).where(build_bill_read_filter(user_id)))
     return [
         *(
             SavedRecord(habit_id, name, "habit", (), [_create_day_schedule(start_date, "FREQ=DAILY", now)])

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.core.usage_limits import use_limit_reserve
+from belfry.money.bills.access import list_bill_readers
 from belfry.money.bills.due_dates import find_announced_due_date, find_next_due_date, is_announced_date_paid
 from belfry.money.bills.models import Bill
 from belfry.money.bills.payments import get_expense_id, mark_date_paid
@@ -19,7 +20,6 @@ from belfry.money.expenses.models import Category, Expense
 from belfry.money.expenses.money import convert_amount
 from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInput
 from belfry.money.expenses.service import insert_expense
-from belfry.money.spaces.access import list_user_ids
 from belfry.money.spaces.members import list_members
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
@@ -43,10 +43,11 @@ def confirm_bill(
 def notify_unpaid_bill(
     transaction: Transaction, bill: Bill, actor: SpaceMember | None, instruction: str
 ) -> None:
-    """Notify `actor`, or every member if there is none."""
-    user_ids = (
-        [actor.user_id] if actor and actor.user_id else list_user_ids(transaction.session, bill.space_id)
-    )
+    """Notify `actor`, or every reader of the bill if there is none."""
+    if actor and actor.user_id:
+        user_ids = [actor.user_id]
+    else:
+        user_ids = [user_id for user_id, _bill_id in list_bill_readers(transaction.session, [bill])]
     messages = [
         PushMessage(
             user_id,

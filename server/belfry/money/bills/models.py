@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +14,8 @@ class Bill(SpaceScopedRecord):
 
     __tablename__ = "bills"
 
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    """The only user who may read a bill of version 0.1.0, until they share it or move it."""
     name: Mapped[str]
     amount: Mapped[int] = mapped_column(BigInteger)
     currency: Mapped[str]
@@ -34,6 +36,13 @@ class Bill(SpaceScopedRecord):
     time_zone: Mapped[str] = mapped_column(server_default="UTC")
     next_recording_at: Mapped[datetime | None] = mapped_column(index=True)
     """The start, in `time_zone`, of the first due date that the automatic recording has not tried."""
+
+    @property
+    def is_private(self) -> bool:
+        return self.owner_id is not None
+
+    def is_visible_to(self, member_user_id: UUID) -> bool:
+        return self.owner_id in (None, member_user_id)
 
     @property
     def reminder_title(self) -> str:

@@ -5,10 +5,11 @@ from uuid import UUID, uuid5
 
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
+from belfry.money.bills.access import lock_bill
 from belfry.money.bills.due_dates import find_next_due_date, find_previous_due_date, is_due_date
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillPayment, BillReversal
-from belfry.money.bills.service import lock_bill, reschedule_bill_reminders
+from belfry.money.bills.service import reschedule_bill_reminders
 from belfry.money.expenses.models import Expense
 from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
 from belfry.money.expenses.service import create_expense, delete_expense, update_expense

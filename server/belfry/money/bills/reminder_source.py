@@ -32,8 +32,10 @@ class BillReminderSource(ReminderSource):
     @classmethod
     def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
         bill = session.get(Bill, reminder.source_id)
-        member = bill and find_member(session, reminder.owner_id, bill.space_id)
-        return cls(bill, member) if bill and member and member.is_active else None
+        if bill is None or not bill.is_visible_to(reminder.owner_id):
+            return None
+        member = find_member(session, reminder.owner_id, bill.space_id)
+        return cls(bill, member) if member and member.is_active else None
 
     @classmethod
     def lock_records(cls, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:

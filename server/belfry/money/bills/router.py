@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
 from belfry.money.bills import confirmation, payments, service
+from belfry.money.bills.access import lock_bill
 from belfry.money.bills.schemas import BillConfirmation, BillCreate, BillPayment, BillReversal, BillUpdate
 
 router = APIRouter(prefix="/bills", tags=["bills"])
@@ -43,5 +44,5 @@ def confirm_bill(
     transaction: RequestTransaction, user: MutatingUser, bill_id: UUID, body: BillConfirmation
 ) -> None:
     """Pay the due date that a confirmed reminder announced, with the bill's amount."""
-    bill, actor = service.lock_bill(transaction.session, user.id, bill_id)
+    bill, actor = lock_bill(transaction.session, user.id, bill_id)
     confirmation.confirm_bill(transaction, bill, actor, body)

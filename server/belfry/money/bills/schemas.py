@@ -1,5 +1,5 @@
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -33,7 +33,10 @@ class BillCreate(BillFields):
 
 
 class BillUpdate(BillFields, PartialSchema):
-    pass
+    is_private: Literal[False] = Field(description="Shares a private bill with the members of its space.")
+    known_paid_through: CalendarDate | None = Field(
+        description="Send it with new dates. They are refused if paid_through has changed since."
+    )
 
 
 class BillPayment(RequestSchema):
@@ -66,3 +69,4 @@ class BillRecord(ResponseSchema):
     split_mode: SplitMode
     shares: list[ShareInput]
     is_automatic: bool
+    is_private: bool

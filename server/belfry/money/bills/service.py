@@ -1,22 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.core.errors import NotFoundError
+from belfry.core.errors import ConflictError
 from belfry.core.runtime import Transaction
+from belfry.money.bills.access import lock_bill
 from belfry.money.bills.due_dates import find_recording_time
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillCreate, BillUpdate
-from belfry.money.spaces.access import (
-    build_membership_filter,
-    list_user_ids,
-    lock_space_as_member,
-    track_bulk_change,
-)
+from belfry.money.spaces.access import list_user_ids, lock_space_as_member, track_bulk_change
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import validate_member_ids
+from belfry.money.spaces.member_ids import MemberIdMap, replace_share_members, resolve_member_ids
 from belfry.money.spaces.models import ActivityKind, SpaceMember
 from belfry.money.spaces.saved_splits import SplitMode, validate_saved_split
 from belfry.reminders.service import delete_source_reminders
@@ -25,24 +20,11 @@ from belfry.reminders.source_changes import rename_source_reminders, reschedule_
 RECORDING_FIELDS = {"is_automatic", "first_due_date", "repeat_rule"}
 
 
-def lock_bill(session: Session, user_id: UUID, bill_id: UUID) -> tuple[Bill, SpaceMember]:
-    """Lock the bill and then its space. Return the bill and the member record of `user_id`."""
-    bill = session.scalar(
-        select(Bill)
-        .where(Bill.id == bill_id, build_membership_filter(Bill.space_id, user_id))
-        .with_for_update(key_share=True, of=Bill)
-    )
-    if bill is None:
-        raise NotFoundError("id", bill_id)
-    _space, member = lock_space_as_member(session, user_id, bill.space_id)
-    return bill, member
-
-
 def create_bill(transaction: Transaction, user: User, fields: BillCreate) -> Bill:
     _space, actor = lock_space_as_member(transaction.session, user.id, fields.space_id)
     shares = [share.build_saved_share() for share in fields.shares]
     bill = Bill(shares=shares, **fields.model_dump(exclude={"shares"}))
-    _validate_split(transaction.session, bill)
+    _resolve_split(transaction.session, bill)
     _assign_automatic_payer(bill, actor)
     _schedule_recording(transaction, bill, user)
     transaction.session.add(bill)
@@ -53,12 +35,18 @@ def create_bill(transaction: Transaction, user: User, fields: BillCreate) -> Bil
 def update_bill(transaction: Transaction, user: User, bill_id: UUID, update: BillUpdate) -> None:
     bill, actor = lock_bill(transaction.session, user.id, bill_id)
     previous_title = bill.reminder_title
-    values = update.model_dump(exclude_unset=True)
+    values = update.model_dump(exclude_unset=True, exclude={"is_private"})
+    if values.pop("known_paid_through", bill.paid_through) != bill.paid_through:
+        detail = f"known_paid_through={update.known_paid_through} is not paid_through={bill.paid_through}"
+        raise ConflictError("bill_changed", detail, "known_paid_through")
     is_moved = values.get("space_id", bill.space_id) != bill.space_id
+    has_new_readers = is_moved or (bill.is_private and "is_private" in update.model_fields_set)
     if is_moved:
         _remove_from_space(transaction, actor, bill, list_user_ids(transaction.session, update.space_id))
         _space, actor = lock_space_as_member(transaction.session, user.id, update.space_id)
         values.setdefault("payer_member_id", None)
+    if has_new_readers:
+        values["owner_id"] = None
     if "shares" in values:
         values["shares"] = [share.build_saved_share() for share in update.shares]
     elif is_moved:
@@ -66,11 +54,12 @@ def update_bill(transaction: Transaction, user: User, bill_id: UUID, update: Bil
     for name, value in values.items():
         setattr(bill, name, value)
 
-    _validate_split(transaction.session, bill)
+    _resolve_split(transaction.session, bill)
     _assign_automatic_payer(bill, actor)
     if values.keys() & RECORDING_FIELDS:
         _schedule_recording(transaction, bill, user)
-    _log_bill(transaction, actor, ActivityKind.BILL_CREATED if is_moved else ActivityKind.BILL_UPDATED, bill)
+    activity_kind = ActivityKind.BILL_CREATED if has_new_readers else ActivityKind.BILL_UPDATED
+    _log_bill(transaction, actor, activity_kind, bill)
     for user_id in list_user_ids(transaction.session, bill.space_id):
         rename_source_reminders(transaction, user_id, bill.id, previous_title, bill.reminder_title)
     reschedule_bill_reminders(transaction, bill)
@@ -87,6 +76,12 @@ def reschedule_bill_reminders(transaction: Transaction, bill: Bill) -> None:
         reschedule_source_reminders(transaction, user_id, bill.id)
 
 
+def replace_bill_members(bill: Bill, current_ids: MemberIdMap) -> None:
+    bill.shares = replace_share_members(bill.split_mode, bill.shares, current_ids)
+    if bill.payer_member_id in current_ids:
+        bill.payer_member_id = current_ids[bill.payer_member_id]
+
+
 def _remove_from_space(
     transaction: Transaction, actor: SpaceMember, bill: Bill, remaining_user_ids: list[UUID]
 ) -> None:
@@ -98,9 +93,10 @@ def _remove_from_space(
             delete_source_reminders(transaction, user_id, bill.id)
 
 
-def _validate_split(session: Session, bill: Bill) -> None:
+def _resolve_split(session: Session, bill: Bill) -> None:
     validate_saved_split(bill.split_mode, bill.shares, "shares")
-    validate_member_ids(session, bill.space_id, bill.member_ids)
+    current_ids = resolve_member_ids(session, bill.space_id, bill.member_ids)
+    replace_bill_members(bill, current_ids)
 
 
 def _assign_automatic_payer(bill: Bill, actor: SpaceMember) -> None:
@@ -115,5 +111,7 @@ def _schedule_recording(transaction: Transaction, bill: Bill, user: User) -> Non
 
 
 def _log_bill(transaction: Transaction, actor: SpaceMember, kind: ActivityKind, bill: Bill) -> None:
+    if bill.is_private:
+        return
     details = ActivityDetails(label=bill.name, amount=bill.amount, currency=bill.currency)
     log_activity(transaction, actor, kind, details)

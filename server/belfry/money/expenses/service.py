@@ -35,7 +35,7 @@ from belfry.money.spaces.access import (
     track_bulk_change,
 )
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import validate_member_ids
+from belfry.money.spaces.member_ids import get_merged_split_mode, replace_part_members, resolve_member_ids
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
 UNUSUAL_CHARGE_FIELDS = {"amount", "currency", "rate", "date", "note", "category_id"}
@@ -197,7 +197,7 @@ def _compute_cost_update(
 
 def _compute_space_cost(session: Session, space: Space, cost: ExpenseCost, day: date) -> ComputedCost:
     validate_cost(cost)
-    validate_member_ids(
+    current_ids = resolve_member_ids(
         session,
         space.id,
         {payment.member_id for payment in cost.payments} | {share.member_id for share in cost.shares},
@@ -205,7 +205,11 @@ def _compute_space_cost(session: Session, space: Space, cost: ExpenseCost, day: 
     if cost.base_currency != space.currency:
         # The write was queued on a device before the base currency changed.
         cost = rebase_cost(cost, space.currency, day, load_rate_table(session, day, day))
-    return compute_cost(cost)
+    computed_cost = compute_cost(cost)
+    computed_cost["payments"] = replace_part_members(computed_cost["payments"], current_ids)
+    computed_cost["shares"] = replace_part_members(computed_cost["shares"], current_ids)
+    computed_cost["split_mode"] = get_merged_split_mode(cost.split_mode, computed_cost["shares"])
+    return computed_cost
 
 
 def _describe_expense(expense: Expense) -> ActivityDetails:

@@ -16,7 +16,7 @@ from belfry.money.expenses.schemas import (
 )
 from belfry.money.spaces.access import lock_space, lock_space_as_member, lock_space_record
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import validate_member_ids
+from belfry.money.spaces.member_ids import resolve_member_ids
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
 DUPLICATE_WINDOW = timedelta(days=3)
@@ -26,7 +26,7 @@ FIELD_NAMES = set(SettlementFields.model_fields)
 
 def create_settlement(transaction: Transaction, user_id: UUID, fields: SettlementCreate) -> Settlement:
     space, actor = lock_space_as_member(transaction.session, user_id, fields.space_id)
-    _validate_members(transaction.session, space.id, fields)
+    _resolve_members(transaction.session, space.id, fields)
     _reject_duplicate(transaction.session, fields, Settlement.id.not_in(fields.known_duplicate_ids))
     settlement = Settlement(
         id=fields.id,
@@ -54,7 +54,7 @@ def update_settlement(
     if update.base_version != settlement.version:
         detail = f"base_version={update.base_version} is not the current version {settlement.version}"
         raise ConflictError("settlement_conflict", detail, "base_version")
-    _validate_members(transaction.session, settlement.space_id, update)
+    _resolve_members(transaction.session, settlement.space_id, update)
     previous_amount = settlement.amount
     for name in [*changed_fields, "version"]:
         setattr(settlement, name, getattr(update, name))
@@ -82,11 +82,14 @@ def validate_restored_settlement(
     _reject_duplicate(transaction.session, settlement, Settlement.created_at > deleted_at)
 
 
-def _validate_members(session: Session, space_id: UUID, fields: SettlementFields) -> None:
+def _resolve_members(session: Session, space_id: UUID, fields: SettlementFields) -> None:
+    """Set the current member ids in `fields`, and require them to differ."""
+    current_ids = resolve_member_ids(session, space_id, {fields.from_member_id, fields.to_member_id})
+    fields.from_member_id = current_ids[fields.from_member_id]
+    fields.to_member_id = current_ids[fields.to_member_id]
     if fields.from_member_id == fields.to_member_id:
         detail = f"to_member_id={fields.to_member_id} equals from_member_id"
         raise ApiError("duplicate_member", detail, "to_member_id")
-    validate_member_ids(session, space_id, {fields.from_member_id, fields.to_member_id})
 
 
 def _reject_duplicate(

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, aliased
 
 from belfry.accounts.models import User
-from belfry.core.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
+from belfry.core.errors import ApiError, ConflictError, ForbiddenError
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.invitations.models import InvitationTargetKind
@@ -38,12 +38,6 @@ def list_members(session: Session, space_id: UUID) -> Sequence[SpaceMember]:
         .where(SpaceMember.space_id == space_id)
         .order_by(SpaceMember.created_at, SpaceMember.name)
     ).all()
-
-
-def validate_member_ids(session: Session, space_id: UUID, member_ids: set[UUID]) -> None:
-    """Inactive members are valid: they keep their debts, and a queued write may predate their leaving."""
-    if unknown_ids := member_ids - {member.id for member in list_members(session, space_id)}:
-        raise NotFoundError("member_id", min(unknown_ids))
 
 
 def build_user_member(transaction: Transaction, space_id: UUID, user: User, member_id: UUID) -> SpaceMember:

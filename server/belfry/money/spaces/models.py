@@ -55,6 +55,8 @@ class SpaceMember(SpaceScopedRecord):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     name: Mapped[str]
     is_active: Mapped[bool] = mapped_column(default=True)
+    merged_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The deleted members who were merged into this one. A queued write can still name them."""
     created_at: Mapped[datetime]
 
 

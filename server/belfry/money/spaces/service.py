@@ -7,7 +7,8 @@ from belfry.money.expenses.budget_warnings import recheck_space_budgets
 from belfry.money.expenses.categories import create_default_categories
 from belfry.money.spaces.access import lock_space_as_member
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import build_user_member, validate_member_ids
+from belfry.money.spaces.member_ids import replace_share_members, resolve_member_ids
+from belfry.money.spaces.members import build_user_member
 from belfry.money.spaces.models import ActivityKind, Space
 from belfry.money.spaces.saved_splits import validate_saved_split
 from belfry.money.spaces.schemas import SpaceCreate, SpaceUpdate
@@ -31,14 +32,15 @@ def update_space(transaction: Transaction, user_id: UUID, space_id: UUID, update
         rename_debt_reminders(transaction, space, update.name)
         log_activity(transaction, actor, ActivityKind.SPACE_RENAMED, ActivityDetails(label=update.name))
     if "default_shares" in values:
-        validate_member_ids(
-            transaction.session, space.id, {share.member_id for share in update.default_shares}
-        )
         values["default_shares"] = [share.build_saved_share() for share in update.default_shares]
         log_activity(transaction, actor, ActivityKind.DEFAULT_SPLIT_CHANGED, ActivityDetails())
     for name, value in values.items():
         setattr(space, name, value)
     validate_saved_split(space.default_split_mode, space.default_shares, "default_shares")
+    if "default_shares" in values:
+        member_ids = {share.member_id for share in update.default_shares}
+        current_ids = resolve_member_ids(transaction.session, space.id, member_ids)
+        space.default_shares = replace_share_members(space.default_split_mode, space.default_shares, current_ids)
     if values.keys() & {"month_start_day", "budgets_include_shares"}:
         recheck_space_budgets(transaction, space)
 

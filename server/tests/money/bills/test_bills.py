@@ -128,3 +128,12 @@ def test_payment_of_a_date_that_has_moved_is_refused(account, bill_id, pay_bill)
     account.patch(f"/bills/{bill_id}", {"first_due_date": "2027-01-12"})
 
     assert pay_bill(JANUARY).json()["code"] == "bill_changed"
+
+
+@pytest.mark.parametrize(("known_paid_through", "expected_status"), [(None, 409), (JANUARY, 204)])
+def test_new_dates_need_the_latest_payment(account, bill_id, pay_bill, known_paid_through, expected_status):
+    pay_bill(JANUARY)
+
+    update = {"first_due_date": "2027-01-12", "known_paid_through": known_paid_through}
+
+    assert account.patch(f"/bills/{bill_id}", update).status_code == expected_status

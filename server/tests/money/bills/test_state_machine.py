@@ -16,8 +16,11 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
+from sqlalchemy import select
 
 from belfry.money.bills.jobs import JOBS
+from belfry.money.bills.models import Bill
+from belfry.money.expenses.models import Expense
 from tests.delivery_driver import DeliveryDriver
 from tests.jobs import run_due_jobs
 from tests.space_client import SpaceClient
@@ -174,15 +177,17 @@ class BillMachine(RuleBasedStateMachine):
     @invariant()
     def check_records(self):
         run_due_jobs(self.runtime, JOBS)
-        model, changes = self.model, self.accounts[0].get_sync_page()["changes"]
+        model = self.model
         self.is_reminder_open &= self.current_week >= model.next_week
-        expenses = changes["expenses"]["records"] if changes.get("expenses") else []
-        amounts = {expense["id"]: expense["amount"] for expense in expenses}
+        with self.runtime.begin_transaction() as transaction:
+            expenses = transaction.session.scalars(select(Expense).filter_by(space_id=self.space.id))
+            amounts = {str(expense.id): expense.amount for expense in expenses}
+            paid_through = transaction.session.get_one(Bill, UUID(self.bill_id)).paid_through
         assert amounts == {
             self.get_expense_id(week): amount for week, amount in model.amounts_by_week.items()
         }
         expected_date = get_due_date(model.next_week - 1) if model.next_week else None
-        assert changes["bills"]["records"][0]["paid_through"] == expected_date
+        assert (paid_through and str(paid_through)) == expected_date
 
 
 def test_payments_match_the_reference_model(runtime, create_account):

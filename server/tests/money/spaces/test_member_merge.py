@@ -66,6 +66,47 @@ def test_bill_names_the_remaining_member_once(account, shared_space, jonas, plac
     assert (bill["payer_member_id"], bill["shares"]) == (jonas.member_id, shares[1:])
 
 
+def test_queued_expense_of_the_placeholder_goes_to_the_member(
+    shared_space, jonas, placeholder_id, merge_members
+):
+    merge_members()
+
+    expense_id = shared_space.create_expense(9000, shared_with=[placeholder_id, jonas.member_id])
+
+    shares = shared_space.get_expense(expense_id)["shares"]
+    assert {share["member_id"]: share["amount"] for share in shares} == {
+        shared_space.member_id: 3000,
+        jonas.member_id: 6000,
+    }
+
+
+def test_queued_repayment_of_the_placeholder_goes_to_the_member(
+    account, shared_space, jonas, placeholder_id, merge_members
+):
+    merge_members()
+
+    settlement_id = account.create_record(
+        "/settlements",
+        space_id=shared_space.id,
+        from_member_id=placeholder_id,
+        to_member_id=shared_space.member_id,
+        amount=1000,
+        date="2027-01-08",
+    )
+
+    assert account.get_record("settlements", settlement_id)["from_member_id"] == jonas.member_id
+
+
+def test_queued_bill_follows_two_merges(account, shared_space, jonas, placeholder_id, merge_members):
+    first_id = shared_space.create_member("Jonas K")
+    merge_members(source_id=first_id, target_id=placeholder_id)
+    merge_members()
+
+    bill_id = shared_space.create_bill(payer_member_id=first_id)
+
+    assert account.get_record("bills", bill_id)["payer_member_id"] == jonas.member_id
+
+
 def test_undo_cannot_restore_an_expense_of_the_placeholder(
     account, shared_space, placeholder_id, merge_members
 ):

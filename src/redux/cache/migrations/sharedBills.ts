@@ -5,6 +5,7 @@ const NEW_FIELDS = {
   split_mode: 'equal',
   shares: [],
   is_automatic: false,
+  is_private: true,
 };
 
 export const SHARED_BILLS_MIGRATION: StorageMigration = {

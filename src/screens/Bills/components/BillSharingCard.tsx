@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import { buildMemberOptions } from '@/components/money/memberOptions';
 import { SpaceRow } from '@/components/money/SpaceRow';
+import type { Bill } from '@/domain/bills';
 import { buildSavedSplit, getDefaultSplit } from '@/domain/money/savedSplits';
 import { isSplitOutdated, type BillValues } from '@/forms/billForm';
 import {
@@ -32,6 +33,7 @@ import { parseAmountInput } from '@/text/amountInput';
 import { describeOwedAmounts } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { FormerMembersBanner } from './FormerMembersBanner';
+import { PrivateBillBanner } from './PrivateBillBanner';
 
 type EditorProps = ScreenProps<'BillEditor'>;
 
@@ -44,8 +46,10 @@ const ANY_PAYER_OPTION = {
 /** The bill's space and, in a shared one, who pays and who owes. */
 export function BillSharingCard({
   editor: { form, values, setField },
+  bill,
 }: {
   editor: EditorForm<BillValues>;
+  bill: Bill | undefined;
 }) {
   const navigation = useNavigation<EditorProps['navigation']>();
   const { key: editorKey, params } = useRoute<EditorProps['route']>();
@@ -54,7 +58,9 @@ export function BillSharingCard({
   const { spaceId, currency, payerId, isAutomatic } = values;
   const spaces = useAppSelector(selectSortedSpaces);
   const members = useAppSelector(state => selectSpaceMembers(state, spaceId));
-  const isShared = spaces.find(({ id }) => id === spaceId)?.kind === 'shared';
+  const selectedSpace = spaces.find(({ id }) => id === spaceId);
+  const isShared = selectedSpace?.kind === 'shared';
+  const isPrivate = bill?.space_id === spaceId && bill.is_private;
   const total = {
     amount: parseAmountInput(values.amount, currency) ?? 0,
     currency,
@@ -109,7 +115,7 @@ export function BillSharingCard({
     <>
       <RowCard>
         <SpaceRow
-          subtitle={isShared ? 'Everyone there sees this bill' : undefined}
+          subtitle={isShared && !isPrivate ? 'Everyone there sees this bill' : undefined}
           value={spaceId}
           onChange={chooseSpace}
         />
@@ -144,6 +150,9 @@ export function BillSharingCard({
           />
         )}
       </RowCard>
+      {isShared && isPrivate && (
+        <PrivateBillBanner billId={bill.id} space={selectedSpace} />
+      )}
       {total.amount > 0 && isSplitOutdated(values) && (
         <Banner
           tone="danger"

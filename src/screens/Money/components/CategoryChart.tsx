@@ -17,8 +17,9 @@ import type { DashboardView } from '../dashboardView';
 import {
   CHART_RADIUS,
   DIGIT_WIDTH,
-  HOLE_RADIUS,
+  MAX_CHART_RADIUS,
   MIN_LEGEND_WIDTH,
+  RING_WIDTH,
   styles,
 } from './CategoryChart.styles';
 
@@ -54,13 +55,6 @@ function hasCountedExpense({
   return expenses.some(expense => !expense.unconvertedShare);
 }
 
-function getTotalVariant(length: number) {
-  if (length > MAX_MEDIUM_TOTAL_LENGTH) {
-    return 'chip';
-  }
-  return length > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section';
-}
-
 export function CategoryChart({
   view: { space, month, formatTotal },
 }: {
@@ -80,6 +74,14 @@ export function CategoryChart({
   const legendWidth =
     MIN_LEGEND_WIDTH +
     Math.max(totalText.length - MAX_LARGE_TOTAL_LENGTH, 0) * DIGIT_WIDTH;
+  const overflowLength = Math.max(
+    totalText.length * textScale - MAX_LARGE_TOTAL_LENGTH,
+    0,
+  );
+  const radius = Math.min(
+    CHART_RADIUS + (overflowLength * DIGIT_WIDTH) / 2,
+    MAX_CHART_RADIUS,
+  );
   const chartData = slices
     .filter(slice => slice.amount > 0)
     .map(slice => ({ value: slice.amount, color: tones[slice.tone].base }));
@@ -130,14 +132,14 @@ export function CategoryChart({
                   ? chartData
                   : [{ value: 1, color: colors.inset }]
               }
-              radius={CHART_RADIUS}
-              innerRadius={HOLE_RADIUS}
+              radius={radius}
+              innerRadius={radius - RING_WIDTH}
               innerCircleColor={colors.surface}
             />
           </View>
           <Column gap={0} align="center" justify="center" style={styles.hole}>
             <Text
-              variant={getTotalVariant(totalText.length * textScale)}
+              variant={overflowLength > 0 ? 'button' : 'section'}
               align="center"
               numberOfLines={2}
               adjustsFontSizeToFit

@@ -53,11 +53,11 @@ export function SharedSection({
         ))}
         {isPersonal && ownShareText ? (
           <ListRow
-            title="Your share of shared spaces"
+            title="Your share"
             subtitle={
               space.id === EVERYTHING_ID
-                ? undefined
-                : 'On top of your own spending'
+                ? 'Included in your total'
+                : 'On top of your total'
             }
             value={ownShareText}
             valueColor="text"

@@ -1,4 +1,4 @@
-import { Avatar, RowCard, SyncedRow } from '@/components';
+import { Avatar, GroupedRow, SyncedRow } from '@/components';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
@@ -36,7 +36,7 @@ export function MemberRow({ member, space, onOpenMenu }: MemberRowProps) {
   // A former member with an account can only come back by an invitation.
   const hasMenu = !isUser && (member.is_active || !member.user_id);
   return (
-    <RowCard>
+    <GroupedRow>
       <SyncedRow
         recordId={member.id}
         title={isUser ? member.name : names.getSubject(member.id)}
@@ -46,6 +46,6 @@ export function MemberRow({ member, space, onOpenMenu }: MemberRowProps) {
         leading={<Avatar name={member.name} />}
         onPress={hasMenu ? () => onOpenMenu(member.id) : undefined}
       />
-    </RowCard>
+    </GroupedRow>
   );
 }

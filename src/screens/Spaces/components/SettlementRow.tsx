@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
-import { IconTile, RowCard, SyncedRow } from '@/components';
+import { GroupedRow, IconTile, SyncedRow } from '@/components';
 import type { Settlement, Space } from '@/domain/money/types';
 import { formatMoney } from '@/text/money';
 import { useMembers } from '../useMembers';
@@ -21,7 +21,7 @@ export const SettlementRow = memo(function SettlementRow({
       spaceId: space.id,
     });
   return (
-    <RowCard>
+    <GroupedRow>
       <SyncedRow
         recordId={settlement.id}
         title={`${names.getSubject(settlement.from_member_id)} paid ${names.getObject(settlement.to_member_id)}`}
@@ -33,6 +33,6 @@ export const SettlementRow = memo(function SettlementRow({
         onPress={openEditor}
         onEdit={openEditor}
       />
-    </RowCard>
+    </GroupedRow>
   );
 });

@@ -1,0 +1,13 @@
+"""merged members"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0022"
+down_revision = "0021"
+
+
+def upgrade() -> None:
+    op.add_column(
+        "space_members", sa.Column("merged_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False)
+    )
