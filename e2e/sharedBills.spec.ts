@@ -36,6 +36,26 @@ test('unequal rent is recorded automatically, and stays unpaid once marked so', 
   await expect(app.getButton(/^Rent, Due today/)).toBeVisible();
 });
 
+test('moving a due date that was paid meanwhile shows a warning', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const billId = await (await createFlat(account)).createBill({});
+  await app.signIn(account, `/bills?billId=${billId}`);
+  await app.pressButton('Edit bill');
+  await app.pickDateOrTime('Next due', '2027-01-12');
+
+  await account.api.call('post', '/bills/{bill_id}/confirmations', {
+    path: { bill_id: billId },
+    body: { reminder_date: '2027-01-08', paid_on: '2027-01-08' },
+  });
+
+  await expect(
+    app.getText('If you save, Tue 12 Jan is due as another payment.'),
+  ).toBeVisible();
+});
+
 test.describe('on a German phone', () => {
   test.use({ locale: 'de-DE' });
 

@@ -114,7 +114,7 @@ export function createEventSource(event: CalendarEvent): ReminderSource {
   };
 }
 
-export function createBillSource(bill: Bill): ReminderSource {
+export function createBillSource(bill: Omit<Bill, 'is_private'>): ReminderSource {
   return {
     kind: 'bill',
     id: bill.id,

@@ -46,7 +46,10 @@ export function updateBill(
       'first_due_date' in changes || 'paid_through' in changes;
     const body = { ...changes };
     if (hasNewDates && billSelectors.selectServerRecord(state, id)) {
-      body.known_paid_through = billSelectors.selectById(state, id)?.paid_through;
+      body.known_paid_through = billSelectors.selectById(
+        state,
+        id,
+      )?.paid_through;
     }
     dispatch(billWrites.updateRecord(id, body));
   };

@@ -191,7 +191,16 @@ test('a category lists its latest expense first', () => {
     ),
   );
 
-  const expenses = selectCategoryExpenses(store.getState(), SPACE_ID, '2027-01', dining.id);
+  const expenses = selectCategoryExpenses(
+    store.getState(),
+    SPACE_ID,
+    '2027-01',
+    dining.id,
+  );
 
-  expect(expenses.map(({ date }) => date)).toEqual(['2027-01-07', '2027-01-04', '2027-01-02']);
+  expect(expenses.map(({ date }) => date)).toEqual([
+    '2027-01-07',
+    '2027-01-04',
+    '2027-01-02',
+  ]);
 });

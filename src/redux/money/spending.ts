@@ -114,7 +114,12 @@ export const selectSpaceExpenses = createSelector(
 
 /** Takes `(state, spaceId)` and returns the months that have expenses, in no particular order. */
 export const selectExpenseMonths = createSelector(
-  [expenseSelectors.selectCollection, selectMonthStartDay, getSpaceIdArgument, selectScopeContext],
+  [
+    expenseSelectors.selectCollection,
+    selectMonthStartDay,
+    getSpaceIdArgument,
+    selectScopeContext,
+  ],
   (expenses, ...scope) => [
     ...new Set(expenses.deriveItems(listScopeMonths, ...scope).toArray()),
   ],
@@ -143,8 +148,12 @@ export const selectCategoryExpenses = createSelector(
   [
     selectMonthExpenses,
     selectScopeCategories,
-    (_state: RootState, _spaceId: string, _month: string, categoryId?: string) =>
-      categoryId,
+    (
+      _state: RootState,
+      _spaceId: string,
+      _month: string,
+      categoryId?: string,
+    ) => categoryId,
   ],
   (expenses, categories, categoryId) =>
     listCategoryTotals(expenses, categories).find(

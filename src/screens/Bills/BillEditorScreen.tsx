@@ -1,7 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {
-  Banner,
   Card,
   Column,
   CurrencyRow,
@@ -42,7 +41,6 @@ import { selectSpaceMembers } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { BILL_REPEAT_OPTIONS } from '@/text/bills';
-import { formatDate } from '@/text/dates';
 import {
   buildBillFields,
   buildBillValues,
@@ -51,6 +49,7 @@ import {
   type BillValues,
 } from '@/forms/billForm';
 import { BillSharingCard } from './components/BillSharingCard';
+import { NewPaymentBanner } from './components/NewPaymentBanner';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
   const { billId, draft = {} } = route.params;
@@ -96,10 +95,6 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
   const toSource = (version: BillValues) =>
     createBillSource({ ...toFields(version), id: billId });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
-  const newlyPaidDate =
-    (bill?.paid_through ?? '') > (initialRecord?.paid_through ?? '')
-      ? bill?.paid_through
-      : undefined;
 
   function saveBill(validValues: BillValues): boolean {
     if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
@@ -158,10 +153,11 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
           />
         </Column>
       </Card>
-      {newlyPaidDate && values.dueDate !== initialValues.dueDate && (
-        <Banner
-          title={`${formatDate(newlyPaidDate)} has just been paid or skipped`}
-          message={`If you save, ${formatDate(values.dueDate)} is due as another payment.`}
+      {bill && initialRecord && (
+        <NewPaymentBanner
+          openedBill={initialRecord}
+          bill={bill}
+          changes={pickChanges(toFields)}
         />
       )}
       <RowCard>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import {
   FloatingButton,
-  RecordList,
   GroupedRow,
+  RecordList,
   Screen,
   SyncedRow,
   TintedHeader,
@@ -79,7 +79,7 @@ function CategoryList({ space }: { space: Space }) {
   return (
     <Screen>
       <RecordList
- isGrouped
+        isGrouped
         header={
           <TintedHeader
             hasBackButton

@@ -128,10 +128,7 @@ export function CategorySpendingScreen({
               action: { label: 'Add an expense', onPress: addExpense },
             }}
           >
-            <MissingRateBanner
-              expenses={expenses}
-              currency={space.currency}
-            />
+            <MissingRateBanner expenses={expenses} currency={space.currency} />
           </RecordList>
           <FloatingButton label="New expense" onPress={addExpense} />
         </Screen>

@@ -45,6 +45,9 @@ import type { DashboardView } from './dashboardView';
 import { styles } from './MoneyScreen.styles';
 import { useAddExpense } from './useAddExpense';
 
+/** A longer total would break between its digits in a narrow header. */
+const MAX_EXACT_TOTAL_LENGTH = 15;
+
 export function MoneyScreen() {
   const [selection, setSelection] = useState<Partial<Selection>>({});
   const { params } = useRoute<RouteProp<TabRoutes, 'Money'>>();
@@ -101,6 +104,11 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
     month,
     formatTotal: amount => formatRoundedMoney(convertTotal(amount), currency),
   };
+  const exactTotalText = formatMoney(convertTotal(total), currency);
+  const totalText =
+    exactTotalText.length > MAX_EXACT_TOTAL_LENGTH
+      ? view.formatTotal(total)
+      : exactTotalText;
   const monthText = describeMonth(month, today, space.month_start_day);
   const openEditor = useAddExpense(space.id, month, onSelect);
   const addExpense = () => openEditor({ space_id: recordSpace.id });
@@ -112,7 +120,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
         header={
           <TintedHeader
             title="Money"
-            subtitle={`${allowLineBreak(formatMoney(convertTotal(total), currency))} ${monthText}`}
+            subtitle={`${allowLineBreak(totalText)} ${monthText}`}
             actions={
               <>
                 <IconButton

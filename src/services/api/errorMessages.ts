@@ -36,7 +36,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   bill_already_paid:
     'This date is already marked paid, with another payer or amount. Discard this and edit that payment.',
   bill_changed:
-    'This bill’s dates have changed since. Discard this and open the bill.',
+    'This bill was paid or changed meanwhile. Discard this and open the bill.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
   import_needs_input: 'Answer the question above first.',

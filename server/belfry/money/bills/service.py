@@ -78,8 +78,8 @@ def reschedule_bill_reminders(transaction: Transaction, bill: Bill) -> None:
 
 def replace_bill_members(bill: Bill, current_ids: MemberIdMap) -> None:
     bill.shares = replace_share_members(bill.split_mode, bill.shares, current_ids)
-    if bill.payer_member_id in current_ids:
-        bill.payer_member_id = current_ids[bill.payer_member_id]
+    if payer_id := bill.payer_member_id:
+        bill.payer_member_id = current_ids.get(payer_id, payer_id)
 
 
 def _remove_from_space(

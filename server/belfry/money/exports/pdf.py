@@ -15,6 +15,7 @@ SLICE_COLORS = [
 CHART_RADIUS = 68
 CHART_HOLE_RADIUS = 44
 MAX_PAYER_TEXT_LENGTH = 120
+NOTICE_MARGIN = 12
 
 
 def render_pdf(report: Report) -> bytes:
@@ -28,8 +29,9 @@ def _draw_report(layout: PageLayout, report: Report) -> None:
         HeaderBlock("Total spent", format_money(report.total_amount, report.currency), count_text),
     )
     if notice := report.describe_unconverted_shares():
+        layout.y -= NOTICE_MARGIN
         layout.draw_row([Column("", CONTENT_WIDTH)], [notice], TOTAL_STYLE)
-    if report.rows:
+    if report.list_category_totals():
         _draw_categories(layout, report)
     if report.member_totals:
         _draw_members(layout, report)
@@ -122,6 +124,6 @@ def _draw_expenses(layout: PageLayout, report: Report) -> None:
 
     rows = [_format_row(row, report) for row in report.rows]
     total_row = {"Date": "Total", "Amount": format_money(report.total_amount, report.currency)}
-    layout.draw_heading("Expenses")
+    layout.draw_heading("Your expenses, and your share of shared ones" if report.includes_shares else "Expenses")
     layout.draw_table(columns, ([row[column.title] for column in columns] for row in rows))
     layout.draw_row(columns, [total_row.get(column.title, "") for column in columns], TOTAL_STYLE)

@@ -82,10 +82,11 @@ class Report:
         return f"Not in the total: {amounts}, with no exchange rate to {self.currency}" if totals else None
 
     def list_category_totals(self) -> list[tuple[str, int]]:
-        """Return each category's name and amount, the largest first."""
+        """Return each category's name and amount, the largest first. Shares without a rate are left out."""
         totals: Counter[str] = Counter()
         for row in self.rows:
-            totals[row.category_name] += row.amount or 0
+            if row.amount is not None:
+                totals[row.category_name] += row.amount
         return totals.most_common()
 
 

@@ -20,7 +20,12 @@ from belfry.money.spaces.access import (
     lock_space_record,
 )
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.member_ids import get_merged_split_mode, replace_part_members, replace_share_members, resolve_member_ids
+from belfry.money.spaces.member_ids import (
+    get_merged_split_mode,
+    replace_part_members,
+    replace_share_members,
+    resolve_member_ids,
+)
 from belfry.money.spaces.models import ActivityKind, Space, SpaceActivity, SpaceMember
 from belfry.reminders.models import Reminder
 from belfry.sync.undo import delete_undo_logs

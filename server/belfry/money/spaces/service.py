@@ -40,7 +40,9 @@ def update_space(transaction: Transaction, user_id: UUID, space_id: UUID, update
     if "default_shares" in values:
         member_ids = {share.member_id for share in update.default_shares}
         current_ids = resolve_member_ids(transaction.session, space.id, member_ids)
-        space.default_shares = replace_share_members(space.default_split_mode, space.default_shares, current_ids)
+        space.default_shares = replace_share_members(
+            space.default_split_mode, space.default_shares, current_ids
+        )
     if values.keys() & {"month_start_day", "budgets_include_shares"}:
         recheck_space_budgets(transaction, space)
 

@@ -59,6 +59,13 @@ def test_pdf_states_what_its_total_omits(account):
     assert "Not in the total: AED50.00" in text
 
 
+@pytest.mark.usefixtures("unconverted_share")
+def test_category_without_a_converted_amount_has_no_total(account):
+    rows = load_workbook(download_file(account)).worksheets[1].values
+
+    assert "No category" not in [row[0] for row in rows]
+
+
 @pytest.mark.parametrize("fields", [{"first_date": "2027-02-01"}, {"last_date": None}, {"month": "2027-01"}])
 def test_invalid_period_is_refused(account, fields):
     assert account.post("/exports", EXPORT | fields).json()["code"] == "invalid_period"

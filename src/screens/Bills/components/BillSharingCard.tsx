@@ -115,7 +115,9 @@ export function BillSharingCard({
     <>
       <RowCard>
         <SpaceRow
-          subtitle={isShared && !isPrivate ? 'Everyone there sees this bill' : undefined}
+          subtitle={
+            isShared && !isPrivate ? 'Everyone there sees this bill' : undefined
+          }
           value={spaceId}
           onChange={chooseSpace}
         />

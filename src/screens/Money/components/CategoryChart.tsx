@@ -74,10 +74,8 @@ export function CategoryChart({
   const legendWidth =
     MIN_LEGEND_WIDTH +
     Math.max(totalText.length - MAX_LARGE_TOTAL_LENGTH, 0) * DIGIT_WIDTH;
-  const overflowLength = Math.max(
-    totalText.length * textScale - MAX_LARGE_TOTAL_LENGTH,
-    0,
-  );
+  const scaledLength = totalText.length * textScale;
+  const overflowLength = Math.max(scaledLength - MAX_MEDIUM_TOTAL_LENGTH, 0);
   const radius = Math.min(
     CHART_RADIUS + (overflowLength * DIGIT_WIDTH) / 2,
     MAX_CHART_RADIUS,
@@ -139,7 +137,7 @@ export function CategoryChart({
           </View>
           <Column gap={0} align="center" justify="center" style={styles.hole}>
             <Text
-              variant={overflowLength > 0 ? 'button' : 'section'}
+              variant={scaledLength > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section'}
               align="center"
               numberOfLines={2}
               adjustsFontSizeToFit
