@@ -114,7 +114,9 @@ export function createEventSource(event: CalendarEvent): ReminderSource {
   };
 }
 
-export function createBillSource(bill: Omit<Bill, 'is_private'>): ReminderSource {
+export function createBillSource(
+  bill: Omit<Bill, 'is_private'>,
+): ReminderSource {
   return {
     kind: 'bill',
     id: bill.id,

@@ -180,7 +180,7 @@ export const selectAcceptedExpenses = createSelector(
 );
 
 /** Takes `(state, spaceId, month)` and returns the expenses in no particular order. */
-export const selectAcceptedMonthExpenses = createSelector(
+const selectAcceptedMonthExpenses = createSelector(
   [selectAcceptedMonthCollection],
   expenses => expenses.toArray(),
 );

@@ -124,6 +124,8 @@ def _draw_expenses(layout: PageLayout, report: Report) -> None:
 
     rows = [_format_row(row, report) for row in report.rows]
     total_row = {"Date": "Total", "Amount": format_money(report.total_amount, report.currency)}
-    layout.draw_heading("Your expenses, and your share of shared ones" if report.includes_shares else "Expenses")
+    layout.draw_heading(
+        "Your expenses, and your share of shared ones" if report.includes_shares else "Expenses"
+    )
     layout.draw_table(columns, ([row[column.title] for column in columns] for row in rows))
     layout.draw_row(columns, [total_row.get(column.title, "") for column in columns], TOTAL_STYLE)

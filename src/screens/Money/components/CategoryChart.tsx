@@ -137,7 +137,9 @@ export function CategoryChart({
           </View>
           <Column gap={0} align="center" justify="center" style={styles.hole}>
             <Text
-              variant={scaledLength > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section'}
+              variant={
+                scaledLength > MAX_LARGE_TOTAL_LENGTH ? 'button' : 'section'
+              }
               align="center"
               numberOfLines={2}
               adjustsFontSizeToFit
