@@ -94,7 +94,11 @@ def _write_tables(transaction: Transaction, user: User, directory: Path) -> list
     for name, table in Base.metadata.tables.items():
         if name not in EXCLUDED_TABLES:
             columns = [column for column in table.columns if str(column) not in EXCLUDED_COLUMNS]
-            query = select(*columns).where(_build_row_filter(table, explicit_filters))
+            query = (
+                select(*columns)
+                .where(_build_row_filter(table, explicit_filters))
+                .order_by(*table.primary_key)
+            )
             paths.append(directory / f"{name}.json")
             _write_rows(
                 paths[-1],
