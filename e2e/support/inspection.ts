@@ -1,7 +1,15 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
 import { MAX_TEXT_SCALE } from '@/theme/metrics';
 
+declare global {
+  interface Window {
+    axe: typeof Axe;
+  }
+}
+
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const RENDER_DELAY_MS = 300;
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 const STANDARD_PHONE = {
@@ -82,6 +90,27 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
   }
 }
 
+/** Loads axe once per page, because loading it takes longer than a check. */
+async function listAccessibilityProblems(
+  page: Page,
+  runOnly: string[] | undefined,
+): Promise<string[]> {
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(AXE_SOURCE);
+  }
+  return page.evaluate(async runOnly => {
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      runOnly,
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+      );
+  }, runOnly);
+}
+
 export async function expectNoAccessibilityViolations(
   page: Page,
   name: string,
@@ -89,19 +118,11 @@ export async function expectNoAccessibilityViolations(
   expect.soft(await listUnwrappedStrings(page), name).toEqual([]);
   for (const colorScheme of ['dark', 'light'] as const) {
     await emulateColorScheme(page, colorScheme);
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({
-        resultTypes: ['violations'],
-        // The themes differ only in colour.
-        runOnly: colorScheme === 'dark' ? COLOR_RULES : undefined,
-      })
-      .analyze();
-    const problems = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) =>
-        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-      );
+    // The themes differ only in colour.
+    const problems = await listAccessibilityProblems(
+      page,
+      colorScheme === 'dark' ? COLOR_RULES : undefined,
+    );
     expect.soft(problems, `${name} in the ${colorScheme} theme`).toEqual([]);
   }
 }
