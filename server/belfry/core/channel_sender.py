@@ -14,6 +14,9 @@ class Channel(StrEnum):
     VOICE = "voice"
 
 
+TEXT_CHANNELS = (Channel.SMS, Channel.WHATSAPP, Channel.EMAIL)
+
+
 class RecipientAction(StrEnum):
     ACKNOWLEDGE = "acknowledge"
     DECLINE = "decline"

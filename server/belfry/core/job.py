@@ -1,8 +1,8 @@
 import math
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, partial
 from typing import Any
 
 from sqlalchemy import (
@@ -16,6 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
+from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
 
@@ -51,6 +52,20 @@ class Job:
 def create_periodic_job(run: Callable[[Runtime], object], interval: timedelta) -> Job:
     """Create a job that runs when the scheduler starts and after every `interval`."""
     return Job(run.__name__, run, due_work=lambda _transaction: 1, poll_interval=interval)
+
+
+def create_channel_jobs(
+    send_batch: Callable[[Runtime, Channel], int], due_rows_by_channel: Mapping[Channel, DueRows]
+) -> list[Job]:
+    """Create a job per channel, so that a hanging gateway delays only its own messages."""
+
+    def send_all_batches(channel: Channel, runtime: Runtime) -> None:
+        process_all_batches(lambda _runtime: send_batch(runtime, channel), runtime)
+
+    return [
+        Job(f"{send_batch.__name__}_by_{channel}", partial(send_all_batches, channel), due_rows)
+        for channel, due_rows in due_rows_by_channel.items()
+    ]
 
 
 def process_all_batches(process_batch: Callable[[Runtime], int], runtime: Runtime) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy import delete, insert, select
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.models import Occurrence, OwnerNotice
 from belfry.reminders.models import Reminder
 from benchmarks.harness.dataset import get_phone, insert_accounts, insert_reminders
 from benchmarks.harness.processes import find_free_port, wait_until
@@ -70,6 +70,18 @@ class SmallDeployment:
             )
         self.add_reminders(1, minutes_late=5, recipient_ids=[contact["id"] for contact in contacts])
 
+    def add_notice(self, text, is_reply):
+        """Give an unused account a due notice, and return its phone number."""
+        phone = get_phone(self._next_account_index)
+        self._next_account_index += 1
+        owner_id = select(User.id).filter_by(phone=phone).scalar_subquery()
+        self.execute_statement(
+            insert(OwnerNotice).values(
+                owner_id=owner_id, text=text, due_at=datetime.now(UTC), is_reply=is_reply
+            )
+        )
+        return phone
+
     def execute_statement(self, statement):
         with self._engine.begin() as connection:
             return connection.execute(statement)
@@ -101,6 +113,8 @@ class SmallDeployment:
             connection.execute(select(Occurrence.id).order_by(Occurrence.id).with_for_update())
             connection.execute(delete(Reminder))
         self.gateway.release_responses()
+        self.mailbox.is_hanging = False
+        wait_until(lambda: not self.mailbox.held_count, "the mail server has responded")
         wait_until(lambda: not self.gateway.held_messages, "the gateway has responded")
         self.gateway.messages.clear()
         self.mailbox.clear()

@@ -90,6 +90,17 @@ def test_email_continues_while_the_sms_gateway_hangs(deployment):
     assert deployment.gateway.held_messages == deployment.gateway.messages
 
 
+def test_forwarded_reply_is_texted_while_the_mail_server_hangs(deployment):
+    deployment.mailbox.is_hanging = True
+    deployment.add_notice("Mum didn't confirm", is_reply=False)
+    wait_until(lambda: deployment.mailbox.held_count, "the mail server hangs")
+
+    phone = deployment.add_notice('Dad replied: "I have fallen"', is_reply=True)
+
+    deployment.wait_for_messages([phone])
+    assert deployment.mailbox.held_count == 1
+
+
 def test_stalled_worker_shows_in_the_metrics_until_it_continues(deployment):
     deployment.worker.send_signal(signal.SIGSTOP)
     phones = deployment.add_reminders(1, minutes_late=5)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from functools import partial
 
 from belfry.core.channel_sender import Channel
-from belfry.core.job import Job, process_all_batches
+from belfry.core.job import Job, create_channel_jobs, process_all_batches
 from belfry.core.runtime import Runtime
 from belfry.reminders.delivery import dispatch, opening, owner_notices, steps
 from belfry.reminders.delivery.queries import DUE_STEPS
@@ -33,10 +33,11 @@ JOBS = [
         queue="delivery",
     ),
     Job(
-        "send_owner_notices",
-        partial(process_all_batches, owner_notices.send_owner_notices),
+        "route_owner_notices",
+        partial(process_all_batches, owner_notices.route_owner_notices),
         owner_notices.DUE_NOTICES,
     ),
+    *create_channel_jobs(owner_notices.send_owner_notices, owner_notices.ROUTED_NOTICES),
     # One queue per gateway, so that a slow gateway cannot delay another channel.
     *(
         _create_send_job(channel, partial(dispatch.send_due_steps, channel=channel), queue=channel.value)

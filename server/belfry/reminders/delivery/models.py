@@ -4,7 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.contacts.models import Contact
@@ -222,3 +222,7 @@ class OwnerNotice(OwnedRecord):
     due_at: Mapped[datetime] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
     is_reply: Mapped[bool] = mapped_column(server_default="false")
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    """Orders the notices of one message."""
+    channel: Mapped[Channel | None]
+    """Set while the notice waits for that channel's job."""

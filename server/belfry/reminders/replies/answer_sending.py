@@ -1,12 +1,13 @@
 """Repeats the answers that a gateway did not take, until they are sent or stale."""
 
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import and_, exists, select
 
 from belfry.channels.sending import send_answers
-from belfry.core.channel_sender import FailureReason, OutboundMessage
+from belfry.core.channel_sender import TEXT_CHANNELS, Channel, FailureReason, OutboundMessage
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
@@ -16,7 +17,12 @@ from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 
 BATCH_SIZE = 20
-DUE_ANSWERS = DueRows(Reply.answer_due_at, Reply.answer_due_at <= NOW, max_task_count=1)
+DUE_ANSWERS = {
+    channel: DueRows(
+        Reply.answer_due_at, and_(Reply.answer_due_at <= NOW, Reply.channel == channel), max_task_count=1
+    )
+    for channel in TEXT_CHANNELS
+}
 MAX_ANSWER_AGE = timedelta(minutes=15)
 STATE_CHANGING_OUTCOMES = (
     ReplyOutcome.CONFIRMED,
@@ -49,18 +55,21 @@ def record_answer_failure(transaction: Transaction, reply_id: UUID, reason: Fail
         reply.answer = None
 
 
-def resend_answers(runtime: Runtime) -> int:
+def resend_answers(runtime: Runtime, channel: Channel) -> int:
     """Send one batch and return its size."""
-    claims = process_due_rows(runtime, DUE_ANSWERS, BATCH_SIZE, _claim_answers, _discard_answer)
+    claim_answers = partial(_claim_answers, channel=channel)
+    claims = process_due_rows(runtime, DUE_ANSWERS[channel], BATCH_SIZE, claim_answers, _discard_answer)
     send_answers(runtime, [answer for _count, answers in claims for answer in answers])
     return sum(count for count, _answers in claims)
 
 
-def _claim_answers(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[OutboundMessage]]:
+def _claim_answers(
+    transaction: Transaction, row_filter: RowFilter, channel: Channel
+) -> tuple[int, list[OutboundMessage]]:
     """Return the number of claimed replies, and their answers that are not stale."""
     replies = transaction.session.scalars(
         select(Reply)
-        .where(Reply.answer_due_at <= transaction.now, row_filter)
+        .where(Reply.answer_due_at <= transaction.now, Reply.channel == channel, row_filter)
         .order_by(Reply.answer_due_at)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)

@@ -3,15 +3,23 @@
 import asyncio
 from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 
 from belfry.accounts.models import User
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.sending import send_batch
 from belfry.contacts.opt_outs import is_opted_out
-from belfry.core.channel_sender import FailureReason, OutboundMessage, SendError, SendResult
+from belfry.core.channel_sender import (
+    TEXT_CHANNELS,
+    Channel,
+    FailureReason,
+    OutboundMessage,
+    SendError,
+    SendResult,
+)
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
@@ -26,19 +34,23 @@ from belfry.reminders.replies.models import DirectMessage
 BATCH_SIZE = 20
 LEASE_DURATION = timedelta(minutes=2)
 RETRY_PERIOD = timedelta(minutes=15)
-DUE_MESSAGES = DueRows(DirectMessage.due_at, DirectMessage.due_at <= NOW, max_task_count=1)
+DUE_MESSAGES = {
+    channel: DueRows(
+        DirectMessage.due_at,
+        and_(DirectMessage.due_at <= NOW, DirectMessage.channel == channel),
+        max_task_count=1,
+    )
+    for channel in TEXT_CHANNELS
+}
 
 
-def send_direct_messages(runtime: Runtime) -> int:
+def send_direct_messages(runtime: Runtime, channel: Channel) -> int:
     """Send one batch and return its size."""
-    claims = process_due_rows(runtime, DUE_MESSAGES, BATCH_SIZE, _prepare_batch, _fail_message)
-    messages = [message for _count, claimed_messages in claims for message in claimed_messages]
-
-    for channel in {message.channel for message in messages}:
-        batch = [message for message in messages if message.channel is channel]
-        outcomes = list(
-            zip(batch, asyncio.run(send_batch(runtime.channel_senders[channel], batch)), strict=True)
-        )
+    prepare_batch = partial(_prepare_batch, channel=channel)
+    claims = process_due_rows(runtime, DUE_MESSAGES[channel], BATCH_SIZE, prepare_batch, _fail_message)
+    if messages := [message for _count, claimed_messages in claims for message in claimed_messages]:
+        results = asyncio.run(send_batch(runtime.channel_senders[channel], messages))
+        outcomes = list(zip(messages, results, strict=True))
         with runtime.begin_transaction() as transaction:
             _record_outcomes(transaction, {message.id: outcome for message, outcome in outcomes})
             sent_messages.log_send_outcomes(transaction.session, outcomes)
@@ -57,9 +69,11 @@ def record_direct_receipt(transaction: Transaction, message_id: UUID, is_deliver
         sent_messages.mark_messages_failed(transaction.session, [message_id])
 
 
-def _prepare_batch(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[OutboundMessage]]:
+def _prepare_batch(
+    transaction: Transaction, row_filter: RowFilter, channel: Channel
+) -> tuple[int, list[OutboundMessage]]:
     """Return the number of claimed rows, and the messages of those that are not skipped."""
-    records = _claim_due_messages(transaction, row_filter)
+    records = _claim_due_messages(transaction, and_(row_filter, DirectMessage.channel == channel))
     entries = [_build_message(transaction, record) for record in records if record.due_at]
     sent_messages.log_sent_messages(transaction, entries)
     return len(records), [message for message, _origin in entries]

@@ -1,10 +1,8 @@
-from functools import partial
-
-from belfry.core.job import Job, process_all_batches
+from belfry.core.job import create_channel_jobs
 from belfry.reminders.replies.answer_sending import DUE_ANSWERS, resend_answers
 from belfry.reminders.replies.direct_sending import DUE_MESSAGES, send_direct_messages
 
 JOBS = [
-    Job("send_direct_messages", partial(process_all_batches, send_direct_messages), DUE_MESSAGES),
-    Job("resend_answers", partial(process_all_batches, resend_answers), DUE_ANSWERS),
+    *create_channel_jobs(send_direct_messages, DUE_MESSAGES),
+    *create_channel_jobs(resend_answers, DUE_ANSWERS),
 ]

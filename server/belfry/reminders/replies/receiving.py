@@ -6,6 +6,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from sqlalchemy import func, select
 
 from belfry.channels.inbound import InboundReply
+from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.quotas import consume_daily_quota
@@ -57,6 +58,8 @@ def receive_receipt(transaction: Transaction, message_id: UUID, is_delivered: bo
 
 def _consume_answer_quota(transaction: Transaction, reply: Reply, answer: OutboundMessage) -> bool:
     """Return whether `answer` may be sent. Carriers require the answers to STOP and START."""
+    if is_address_blocked(answer.address, transaction.runtime.settings):
+        return False
     # The answers to a whole team's confirmations must not use the reserve.
     is_bulk = reply.outcome is not ReplyOutcome.FORWARDED
     is_within_quota = consume_daily_quota(transaction, reply.owner_id, answer, is_bulk=is_bulk)

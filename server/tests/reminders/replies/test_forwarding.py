@@ -106,3 +106,27 @@ def test_owners_answer_to_the_notice_confirms_nothing(delivery_driver, account, 
 
     assert "changed nothing" in answer
     assert answer.endswith('DONE 1 for "Bins" (09:01)')
+
+
+def test_owner_outside_the_allowed_countries_is_e_mailed(delivery_driver, settings, account):
+    delivery_driver.send_reply(DAD_PHONE, "I have fallen")
+    settings.allowed_calling_codes = {1}
+
+    delivery_driver.expect_messages("09:00", ("email", account.user.email))
+
+
+def test_thread_shows_no_answer_to_a_blocked_number(delivery_driver, settings, account):
+    settings.allowed_calling_codes = {1}
+
+    delivery_driver.send_reply(DAD_PHONE, "I have fallen")
+
+    assert list_replies(account)[0]["answer"] is None
+
+
+def test_replies_keep_their_order_in_one_text(delivery_driver):
+    texts = ["I have fallen", "in the kitchen", "cannot get up", "door is open"]
+    for text in texts:
+        delivery_driver.send_reply(DAD_PHONE, text)
+
+    [notice] = delivery_driver.expect_messages("09:00", SMS_TO_MAYA)
+    assert sorted(texts, key=notice.text.index) == texts
