@@ -1,7 +1,6 @@
 """Normalises e-mail addresses to lower case and phone numbers to E.164."""
 
 import unicodedata
-from functools import lru_cache
 from typing import Annotated
 
 import phonenumbers
@@ -16,10 +15,10 @@ def is_email_address(address: str) -> bool:
     return "@" in address
 
 
-@lru_cache(maxsize=10_000)
-def parse_phone(phone: str) -> phonenumbers.PhoneNumber:
-    """Parse a normalised number. Callers share the result and must not change it."""
-    return phonenumbers.parse(phone)
+def get_calling_code(phone: str) -> int:
+    """Return the country calling code of a normalised number, or 0. No code is a prefix of another."""
+    prefixes = (int(phone[1:end]) for end in (2, 3, 4))
+    return next((prefix for prefix in prefixes if prefix in phonenumbers.COUNTRY_CODE_TO_REGION_CODE), 0)
 
 
 def get_default_channel(address: str) -> Channel:

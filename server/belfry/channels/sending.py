@@ -89,14 +89,14 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
 
 def send_answer(runtime: Runtime, answer: OutboundMessage) -> None:
     """Make the first send of `answer`. No failure is raised, because the reply has already taken effect."""
-    try:
-        runtime.rate_limiter.enforce_limit("answers_per_address", ANSWERS_PER_ADDRESS, answer.address)
-    except ApiError:
-        _record_answer_failure(
-            runtime, answer, SendError(FailureReason.REJECTED, "answers_per_address reached")
-        )
-    else:
+    if _consume_answer_limit(runtime, answer):
         send_answers(runtime, [answer])
+
+
+def queue_answer(runtime: Runtime, answer: OutboundMessage) -> None:
+    """Leave `answer` to the job that repeats unsent answers, so that the caller waits for no gateway."""
+    if _consume_answer_limit(runtime, answer):
+        _record_unsent_answer(runtime, answer, FailureReason.GATEWAY_UNAVAILABLE)
 
 
 def send_answers(runtime: Runtime, answers: Sequence[OutboundMessage]) -> None:
@@ -109,10 +109,20 @@ def send_answers(runtime: Runtime, answers: Sequence[OutboundMessage]) -> None:
         outcomes = asyncio.run(send_batch(sender, batch)) if batch else []
         for answer, outcome in zip(batch, outcomes, strict=True):
             if isinstance(outcome, SendError):
-                _record_answer_failure(runtime, answer, outcome)
+                logger.warning("answer=%s channel=%s failed: %s", answer.id, channel, outcome)
+                _record_unsent_answer(runtime, answer, outcome.reason)
 
 
-def _record_answer_failure(runtime: Runtime, answer: OutboundMessage, error: SendError) -> None:
-    logger.warning("answer=%s channel=%s failed: %s", answer.id, answer.channel, error)
+def _consume_answer_limit(runtime: Runtime, answer: OutboundMessage) -> bool:
+    try:
+        runtime.rate_limiter.enforce_limit("answers_per_address", ANSWERS_PER_ADDRESS, answer.address)
+    except ApiError:
+        logger.warning("answer=%s not sent: answers_per_address reached", answer.id)
+        _record_unsent_answer(runtime, answer, FailureReason.REJECTED)
+        return False
+    return True
+
+
+def _record_unsent_answer(runtime: Runtime, answer: OutboundMessage, reason: FailureReason) -> None:
     with runtime.begin_transaction() as transaction:
-        runtime.get_hooks(InboundHooks).record_answer_failure(transaction, answer.id, error.reason)
+        runtime.get_hooks(InboundHooks).record_answer_failure(transaction, answer.id, reason)

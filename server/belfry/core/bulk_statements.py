@@ -4,6 +4,7 @@ A session's flush and `in_` instead bind each value separately, which dominates 
 """
 
 from collections.abc import Iterable, Sequence
+from dataclasses import fields
 from typing import Any
 
 from pydantic_core import to_json
@@ -21,13 +22,21 @@ from sqlalchemy import (
     literal_column,
     update,
 )
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session
 
 from belfry.core.database import Record
 
 
-def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+def match_any(
+    column: InstrumentedAttribute[Any] | ColumnElement[Any], values: Iterable[object]
+) -> ColumnElement[bool]:
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def bundle_columns(model: type[Record], row_class: type) -> Bundle[Any]:
+    """Select the attributes of `model` that are the positional fields of the dataclass `row_class`."""
+    names = [field.name for field in fields(row_class) if not field.kw_only]
+    return Bundle(model.__tablename__, *(getattr(model, name) for name in names))
 
 
 def build_recordset(model: type[Record], rows: Sequence[dict[str, Any]]) -> TableValuedAlias:
@@ -37,14 +46,11 @@ def build_recordset(model: type[Record], rows: Sequence[dict[str, Any]]) -> Tabl
     return func.json_populate_recordset(row_type, content).table_valued(*rows[0])
 
 
-def insert_records(session: Session, records: Sequence[Record]) -> None:
-    """Store `records` of one model without adding them to `session`. The caller tracks them for sync."""
-    if not records:
-        return
-    model, values = type(records[0]), [vars(record) for record in records]
-    names = sorted(set(model.__table__.columns.keys()) & set().union(*values))
-    recordset = build_recordset(model, [{name: row.get(name) for name in names} for row in values])
-    session.connection().execute(insert(model).from_select(names, recordset.select()))
+def insert_rows(session: Session, model: type[Record], rows: Sequence[dict[str, Any]]) -> None:
+    """The caller tracks `rows` for sync."""
+    if rows:
+        recordset = build_recordset(model, rows)
+        session.connection().execute(insert(model).from_select(list(rows[0]), recordset.select()))
 
 
 def update_rows(session: Session, model: type[Record], rows: Sequence[dict[str, Any]]) -> None:

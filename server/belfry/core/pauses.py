@@ -1,5 +1,6 @@
 """The pause of a reminder, or of a contact's reminders."""
 
+from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy.orm import Mapped
@@ -15,8 +16,7 @@ class Pausable:
     """Exclusive. Null for a pause that lasts until it is resumed."""
 
     def is_paused_at(self, instant: datetime) -> bool:
-        has_started = self.paused_at is not None and self.paused_at <= instant
-        return has_started and (self.paused_until is None or instant < self.paused_until)
+        return _is_paused_at(self, instant)
 
     def start_pause(self, now: datetime, until: datetime | None) -> None:
         if not self.is_paused_at(now):
@@ -28,6 +28,20 @@ class Pausable:
             self.paused_until = now
 
 
+@dataclass(slots=True, eq=False)
+class PausableRow:
+    paused_at: datetime | None
+    paused_until: datetime | None
+
+    def is_paused_at(self, instant: datetime) -> bool:
+        return _is_paused_at(self, instant)
+
+
 class PausableRecord(ResponseSchema):
     paused_at: datetime | None = None
     paused_until: datetime | None = None
+
+
+def _is_paused_at(record: Pausable | PausableRow, instant: datetime) -> bool:
+    has_started = record.paused_at is not None and record.paused_at <= instant
+    return has_started and (record.paused_until is None or instant < record.paused_until)

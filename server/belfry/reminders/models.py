@@ -3,8 +3,9 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import Index, Uuid, false, text
+from sqlalchemy import ColumnElement, Index, Integer, Uuid, cast, false, func, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
@@ -95,5 +96,20 @@ class Reminder(Pausable, OwnedRecord):
     @property
     def own_schedule(self) -> OwnSchedule:
         """Ignores `lead`; `load_schedule` does not."""
-        times_by_slot = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in self.times_of_day}
-        return OwnSchedule(Schedule(self.due_at, self.time_zone, self.repeat_rule, times_by_slot))
+        return build_own_schedule(self.due_at, self.time_zone, self.repeat_rule, self.times_of_day)
+
+    @hybrid_property
+    def recipient_count(self) -> int:
+        return len(self.recipient_ids) + self.includes_owner
+
+    @recipient_count.inplace.expression
+    @classmethod
+    def _build_recipient_count(cls) -> ColumnElement[int]:
+        return func.cardinality(cls.recipient_ids, type_=Integer) + cast(cls.includes_owner, Integer)
+
+
+def build_own_schedule(
+    due_at: datetime, time_zone: str, repeat_rule: str | None, times_of_day: list[StoredTimeSlot]
+) -> OwnSchedule:
+    times_by_slot = {entry["slot"]: time.fromisoformat(entry["time"]) for entry in times_of_day}
+    return OwnSchedule(Schedule(due_at, time_zone, repeat_rule, times_by_slot))

@@ -16,7 +16,8 @@ from belfry.core.channel_sender import TaskSummary
 from belfry.core.database import Record
 from belfry.core.records import OwnedT, lock_rows
 from belfry.core.runtime import Transaction
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import Reminder, SourceKind, build_own_schedule
+from belfry.reminders.rows import AnyReminder, ReminderScheduleRow
 from belfry.reminders.schedules.lead_schedule import Lead, LeadSchedule, LeadSource, SourceOccurrence
 from belfry.reminders.schedules.reminder_schedule import EmptySchedule, ReminderSchedule
 
@@ -33,7 +34,7 @@ class ReminderSource(LeadSource, Protocol):
     model: ClassVar[type[Record]]
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         """Return the source of `reminder`, unless it is deleted or its owner may not read it."""
 
     @classmethod
@@ -64,16 +65,14 @@ class ReminderHooks:
     build_task_summary: Callable[[Transaction, User], TaskSummary]
 
 
-def find_source(transaction: Transaction, reminder: Reminder) -> ReminderSource | None:
+def find_source(transaction: Transaction, reminder: AnyReminder) -> ReminderSource | None:
+    if reminder.source_id is None:
+        return None
     source_class = transaction.runtime.get_hooks(ReminderHooks).sources.get(reminder.source_kind)
-    return (
-        source_class.find_source(transaction.session, reminder)
-        if source_class and reminder.source_id
-        else None
-    )
+    return source_class.find_source(transaction.session, reminder) if source_class else None
 
 
-def find_source_record(session: Session, model: type[OwnedT], reminder: Reminder) -> OwnedT | None:
+def find_source_record(session: Session, model: type[OwnedT], reminder: AnyReminder) -> OwnedT | None:
     record = session.get(model, reminder.source_id)
     return record if record and record.owner_id == reminder.owner_id else None
 
@@ -84,7 +83,7 @@ def lock_source_record(transaction: Transaction, reminder: Reminder) -> None:
         lock_rows(transaction.session, source_class.model, source_class.model.id == reminder.source_id)
 
 
-def preload_sources(transaction: Transaction, reminders: Sequence[Reminder]) -> None:
+def preload_sources(transaction: Transaction, reminders: Sequence[AnyReminder]) -> None:
     """Keep the source records of `reminders` in the session's identity map, with one query per kind."""
     records = transaction.session.info.setdefault("source_records", [])
     for source_kind, source_class in transaction.runtime.get_hooks(ReminderHooks).sources.items():
@@ -95,9 +94,11 @@ def preload_sources(transaction: Transaction, reminders: Sequence[Reminder]) -> 
             records += transaction.session.scalars(select(model).where(model.id.in_(source_ids)))
 
 
-def load_schedule(transaction: Transaction, reminder: Reminder) -> ReminderSchedule:
+def load_schedule(transaction: Transaction, reminder: Reminder | ReminderScheduleRow) -> ReminderSchedule:
     if reminder.lead is None:
-        return reminder.own_schedule
+        return build_own_schedule(
+            reminder.due_at, reminder.time_zone, reminder.repeat_rule, reminder.times_of_day
+        )
     source = find_source(transaction, reminder)
     if source is None:
         return EmptySchedule()

@@ -2,6 +2,8 @@ import pytest
 from imap_tools import MailMessage
 
 from belfry.channels.email.mailbox import handle_email
+from belfry.core.channel_sender import Channel
+from belfry.reminders.replies.answer_sending import resend_answers
 from tests.channels.email_replies import build_bounce, build_reply
 from tests.channels.helpers import DAD_EMAIL, TOKEN, ReminderDriver
 from tests.reminders.helpers import get_status, list_attempts
@@ -14,8 +16,26 @@ def original(smtp_server, reminders):
 
 
 @pytest.fixture
-def receive_email(runtime):
+def read_email(runtime):
     return lambda content: handle_email(runtime, MailMessage.from_bytes(content), "belfry@example.com")
+
+
+@pytest.fixture
+def receive_email(read_email, runtime, clock):
+    """Read an e-mail, and send the answer to it."""
+
+    def receive(content):
+        read_email(content)
+        clock.advance_time(seconds=1)
+        resend_answers(runtime, Channel.EMAIL)
+
+    return receive
+
+
+def test_reading_a_reply_does_not_wait_for_the_mail_server(original, read_email, smtp_server, account):
+    read_email(build_reply(original, "DONE"))
+
+    assert (get_status(account), smtp_server.emails) == ("acknowledged", [])
 
 
 @pytest.mark.parametrize(

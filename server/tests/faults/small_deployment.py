@@ -60,15 +60,16 @@ class SmallDeployment:
         insert_reminders(self._engine, indexes, due_at, channels=[channel], **columns)
         return [get_phone(index) for index in indexes]
 
-    def add_backlog(self, recipient_count):
-        """Give an unused account an overdue reminder to `recipient_count` contacts."""
+    def add_backlog(self, recipient_count, reminder_count=1):
+        """Give an unused account overdue reminders to the same `recipient_count` contacts."""
         owner_id = select(User.id).filter_by(phone=get_phone(self._next_account_index)).scalar_subquery()
         contacts = [{"id": uuid4(), "phone": f"+447500{index:06}"} for index in range(recipient_count)]
         with self._engine.begin() as connection:
             connection.execute(
                 insert(Contact).values(owner_id=owner_id, name="Member", time_zone="UTC"), contacts
             )
-        self.add_reminders(1, minutes_late=5, recipient_ids=[contact["id"] for contact in contacts])
+        contact_ids = [contact["id"] for contact in contacts]
+        self.add_reminders(1, minutes_late=5, count_per_account=reminder_count, recipient_ids=contact_ids)
 
     def add_notice(self, text, is_reply):
         """Give an unused account a due notice, and return its phone number."""

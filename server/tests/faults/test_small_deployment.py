@@ -121,3 +121,12 @@ def test_sending_continues_after_a_redis_restart(deployment):
 
     deployment.wait_for_messages(phones)
     assert deployment.list_messaged_phones() == phones
+
+
+def test_other_account_is_texted_while_60_000_steps_are_due(deployment):
+    deployment.add_backlog(recipient_count=200, reminder_count=300)
+    wait_until(lambda: deployment.gateway.messages, "the backlog reaches the gateway")
+
+    deployment.wait_for_messages(deployment.add_reminders(1))
+
+    assert deployment.get_lag_seconds("opening") >= 300

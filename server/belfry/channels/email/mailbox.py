@@ -19,7 +19,7 @@ from belfry.channels.email.reply_text import extract_reply_text
 from belfry.channels.email.sender import EmailSender
 from belfry.channels.email.settings import ImapSettings
 from belfry.channels.inbound import InboundHooks, InboundReply
-from belfry.channels.sending import send_answer
+from belfry.channels.sending import queue_answer
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Runtime
 
@@ -60,7 +60,7 @@ def handle_email(runtime: Runtime, email: MailMessage, mailbox_address: str) -> 
         return
     reply = _parse_reply(runtime, email, mailbox_address)
     if answer := runtime.get_hooks(InboundHooks).receive_reply(runtime, reply):
-        send_answer(runtime, answer)
+        queue_answer(runtime, answer)
 
 
 def _record_bounce(runtime: Runtime, report: Message, mailbox_address: str) -> None:

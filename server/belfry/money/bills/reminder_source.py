@@ -17,7 +17,7 @@ from belfry.money.bills.schemas import BillConfirmation
 from belfry.money.expenses.money import format_money
 from belfry.money.spaces.access import find_member
 from belfry.money.spaces.models import Space, SpaceMember
-from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.schedules.lead_schedule import SourceOccurrence
 from belfry.reminders.sources import ReminderSource, SourceKey
 
@@ -30,7 +30,7 @@ class BillReminderSource(ReminderSource):
     """The owner of the reminder."""
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         bill = session.get(Bill, reminder.source_id)
         if bill is None or not bill.is_visible_to(reminder.owner_id):
             return None

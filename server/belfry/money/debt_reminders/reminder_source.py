@@ -8,7 +8,7 @@ from belfry.money.debt_reminders.debts import load_balances, simplify_debts
 from belfry.money.expenses.money import format_money
 from belfry.money.spaces.access import find_member
 from belfry.money.spaces.models import Space, SpaceMember
-from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.sources import ReminderSource
 
 
@@ -21,7 +21,7 @@ class DebtReminderSource(ReminderSource):
     currency: str
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         debtor = session.get(SpaceMember, reminder.source_id)
         creditor = debtor and find_member(session, reminder.owner_id, debtor.space_id)
         if debtor is None or creditor is None:

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import Session
 
 from belfry.planner.events.models import Event
-from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.schedules.lead_schedule import SourceOccurrence
 from belfry.reminders.sources import ReminderSource, find_source_record
 
@@ -18,7 +18,7 @@ class EventReminderSource(ReminderSource):
     event: Event
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         event = find_source_record(session, Event, reminder)
         return cls(event) if event else None
 

@@ -13,7 +13,7 @@ from belfry.core.runtime import Transaction
 from belfry.planner.habits.models import Habit
 from belfry.planner.habits.schemas import HabitCheckIn
 from belfry.planner.habits.service import set_check_in
-from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.schedules.lead_schedule import SourceOccurrence
 from belfry.reminders.sources import ReminderSource, SourceKey, find_source_record
 
@@ -24,7 +24,7 @@ class HabitReminderSource(ReminderSource):
     habit: Habit
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         habit = find_source_record(session, Habit, reminder)
         return cls(habit) if habit else None
 

@@ -14,7 +14,7 @@ from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCompletion
 from belfry.planner.tasks.service import complete_task
 from belfry.planner.tasks.successor import build_successor
-from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.schedules.lead_schedule import SourceOccurrence
 from belfry.reminders.sources import ReminderSource, SourceKey, find_source_record
 
@@ -26,7 +26,7 @@ class TaskReminderSource(ReminderSource):
     time_zone: str
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
         task = find_source_record(session, Task, reminder)
         return cls(task, reminder.time_zone) if task else None
 

@@ -3,6 +3,9 @@ from dataclasses import dataclass
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+)
 
 
 @dataclass(frozen=True)
@@ -17,4 +20,4 @@ class AttendanceHooks:
     is_awaiting_answer: Callable[[Transaction, Delivery], bool]
     """Returns whether the delivery is the latest message about a date that has no answer."""
     describe_booking: Callable[[Transaction, Delivery], str | None]
-    build_calendar_file: Callable[[Transaction, Delivery], str | None]
+    build_calendar_file: Callable[[Transaction, AnyDelivery], str | None]

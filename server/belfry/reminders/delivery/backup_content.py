@@ -5,8 +5,18 @@ from babel.lists import format_list
 from belfry.core.channel_sender import BackupContent
 from belfry.reminders.delivery.backups import list_contact_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+    DeliveryRow,
+)
 
 MAX_LISTED_NAMES = 3
+
+
+def find_backup_content(delivery: AnyDelivery) -> BackupContent | None:
+    if isinstance(delivery, DeliveryRow) or delivery.role is DeliveryRole.RECIPIENT:
+        return None
+    return build_backup_content(delivery)
 
 
 def build_backup_content(backup: Delivery) -> BackupContent:

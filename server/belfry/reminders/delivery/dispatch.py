@@ -7,6 +7,7 @@ from datetime import timedelta
 from functools import partial
 
 import tenacity
+import uvloop
 from sqlalchemy.exc import OperationalError
 
 from belfry.channels.sending import send_with_timeout
@@ -42,7 +43,10 @@ retry_on_database_error = tenacity.retry(
 def send_due_steps(runtime: Runtime, channel: Channel) -> int:
     """Send until no lease is left, and return the number of claimed steps."""
     if sender := runtime.channel_senders.get(channel):
-        return asyncio.run(Dispatcher(runtime, channel, sender).run())
+        # uvloop is faster, but forks the whole worker for each of a call's subprocesses.
+        loop_factory = None if channel is Channel.VOICE else uvloop.new_event_loop
+        with asyncio.Runner(loop_factory=loop_factory) as runner:
+            return runner.run(Dispatcher(runtime, channel, sender).run())
     # Without a gateway, the skip rules finish every step and none gets a lease.
     claimed_count, _leases = _claim_batch(runtime, channel, steps.BATCH_SIZE, lease_duration=timedelta(0))
     return claimed_count
@@ -54,7 +58,7 @@ def _claim_batch(
     """Return the number of claimed steps, and the leases of those that need a send."""
 
     def lease_steps(transaction: Transaction, row_filter: RowFilter) -> tuple[int, list[Lease]]:
-        deliveries = steps.claim_steps(transaction, channel, limit, row_filter)
+        deliveries = steps.claim_gateway_steps(transaction, channel, limit, row_filter)
         if not deliveries:
             return 0, []
         return len(deliveries), lease_deliveries(transaction, channel, deliveries, lease_duration)

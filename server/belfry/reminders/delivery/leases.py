@@ -4,7 +4,7 @@ import secrets
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import and_, select
 
@@ -26,7 +26,6 @@ from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
     AttemptResult,
-    Delivery,
     DeliveryRole,
     SkipReason,
 )
@@ -35,9 +34,16 @@ from belfry.reminders.delivery.preparation import group_attempts, prepare_messag
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.recipients import find_delivery_address
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+    AnyDelivery,
+    AttemptRow,
+    DeliveryRow,
+)
 from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
 from belfry.reminders.delivery.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
+from belfry.reminders.delivery.started_steps import store_started_steps
 from belfry.reminders.delivery.throttling import reschedule_throttled_step
 
 TOKEN_BYTES = 9
@@ -61,35 +67,29 @@ class Lease:
 
 
 def lease_deliveries(
-    transaction: Transaction, channel: Channel, deliveries: Sequence[Delivery], duration: timedelta
+    transaction: Transaction, channel: Channel, deliveries: Sequence[AnyDelivery], duration: timedelta
 ) -> list[Lease]:
     """Log an attempt for each delivery, finish the steps that need no send, and lease the others."""
     attempts = [_start_attempt(delivery, channel, transaction.now) for delivery in deliveries]
     _skip_attempts(find_rule_violations(transaction, _filter_unsent(attempts)))
     groups = group_attempts(_filter_unsent(attempts))
     _skip_attempts(consume_message_quotas(transaction, groups))
-    for attempt in attempts:
-        if attempt.result is not AttemptResult.SENDING:
-            steps.finish_step(transaction, attempt)
 
-    unsent_groups = [group for group in groups if _filter_unsent(group)]
-    leases = []
-    for group, message in zip(unsent_groups, prepare_messages(transaction, unsent_groups), strict=True):
-        for attempt in group:
-            attempt.attempted_at = transaction.now
-        lease = Lease(
+    expires_at = transaction.now + duration
+    unsent_groups = [group for group in groups if group[0].result is AttemptResult.SENDING]
+    leases = [
+        Lease(
             message=message,
             attempt_ids=[attempt.id for attempt in group],
             delivery_ids=[attempt.delivery.id for attempt in group],
             owner_id=group[0].delivery.occurrence.owner_id,
-            expires_at=transaction.now + duration,
+            expires_at=expires_at,
             is_retry=any(attempt.delivery.lease_expires_at for attempt in group),
             next_step_at=_find_next_step_time(group),
         )
-        for attempt in group:
-            attempt.delivery.lease_expires_at, attempt.delivery.is_snoozed = lease.expires_at, False
-            lifecycle.refresh_occurrence(transaction, attempt.delivery.occurrence)
-        leases.append(lease)
+        for group, message in zip(unsent_groups, prepare_messages(transaction, unsent_groups), strict=True)
+    ]
+    store_started_steps(transaction, attempts, expires_at)
     return leases
 
 
@@ -131,17 +131,27 @@ def fail_abandoned_attempts(runtime: Runtime) -> None:
     clean_up_rows(runtime, select(Attempt.id).where(is_abandoned).limit(steps.BATCH_SIZE), fail_batch)
 
 
-def _start_attempt(delivery: Delivery, channel: Channel, now: datetime) -> Attempt:
-    # An expired lease means that a worker crashed: its attempt is sent again, unless a receipt has arrived.
-    if delivery.lease_expires_at:
-        return delivery.attempts[-1]
-    attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
+def _start_attempt(delivery: AnyDelivery, channel: Channel, now: datetime) -> AnyAttempt:
+    attempt: AnyAttempt
+    if isinstance(delivery, DeliveryRow):
+        attempt = AttemptRow(uuid4(), delivery, channel, now, AttemptResult.SENDING)
+    elif delivery.lease_expires_at:
+        return _resume_attempt(delivery.attempts[-1], now)
+    else:
+        attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
     attempt.address = find_delivery_address(delivery, channel)
     attempt.token = secrets.token_hex(TOKEN_BYTES)
     return attempt
 
 
-def _find_next_step_time(group: Sequence[Attempt]) -> datetime | None:
+def _resume_attempt(attempt: Attempt, now: datetime) -> Attempt:
+    """A worker crashed, and its lease has expired. `attempt` is sent again, unless a receipt has arrived."""
+    if attempt.result is AttemptResult.SENDING:
+        attempt.attempted_at = now
+    return attempt
+
+
+def _find_next_step_time(group: Sequence[AnyAttempt]) -> datetime | None:
     delivery = group[0].delivery
     awaits_answer = (
         delivery.role is DeliveryRole.RECIPIENT and not delivery.occurrence.reminder.is_informational
@@ -149,12 +159,12 @@ def _find_next_step_time(group: Sequence[Attempt]) -> datetime | None:
     return states.get_next_step_time(group[0]) if awaits_answer and len(group) == 1 else None
 
 
-def _skip_attempts(reasons: Mapping[Attempt, SkipReason]) -> None:
+def _skip_attempts(reasons: Mapping[AnyAttempt, SkipReason]) -> None:
     for attempt, reason in reasons.items():
         attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, reason
 
 
-def _filter_unsent(attempts: Sequence[Attempt]) -> list[Attempt]:
+def _filter_unsent(attempts: Sequence[AnyAttempt]) -> list[AnyAttempt]:
     return [attempt for attempt in attempts if attempt.result is AttemptResult.SENDING]
 
 

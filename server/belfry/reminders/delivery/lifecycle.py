@@ -5,6 +5,7 @@ After changing deliveries, call `refresh_occurrence`.
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4, uuid5
 
 from belfry.contacts.models import Contact
@@ -25,7 +26,11 @@ from belfry.reminders.delivery.models import (
 from belfry.reminders.delivery.owner_notifications import notify_confirmation, notify_failure
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import list_recipient_channels
+from belfry.reminders.delivery.rows import (
+    AnyContact,
+)
 from belfry.reminders.models import Reminder
+from belfry.reminders.rows import AnyReminder
 from belfry.sync.tracking import track_records
 
 UNDO_PERIOD = timedelta(seconds=30)
@@ -44,58 +49,63 @@ def create_occurrence(
     expires_at: datetime | None,
     contacts: Iterable[Contact],
 ) -> Occurrence:
-    occurrence = build_occurrence(reminder, planned, expires_at, contacts)
-    transaction.session.add(occurrence)
-    return occurrence
-
-
-def build_occurrence(
-    reminder: Reminder, planned: PlannedOccurrence, expires_at: datetime | None, contacts: Iterable[Contact]
-) -> Occurrence:
-    occurrence = Occurrence(
-        id=get_occurrence_id(reminder.id, planned.key),
-        owner_id=reminder.owner_id,
-        reminder=reminder,
-        reminder_id=reminder.id,
-        local_date=planned.key.local_date,
-        slot=planned.key.slot,
-        scheduled_at=planned.due_at,
-        expires_at=expires_at,
-        status=OccurrenceStatus.SENDING,
-        deliveries=[],
-        backup_deliveries=[],
-    )
+    values = build_occurrence_values(reminder, planned, expires_at)
+    occurrence = Occurrence(**values, reminder=reminder, deliveries=[], backup_deliveries=[])
     if reminder.includes_owner:
         add_delivery(occurrence, contact=None)
     for contact in contacts:
         add_delivery(occurrence, contact)
+    transaction.session.add(occurrence)
     return occurrence
+
+
+def build_occurrence_values(
+    reminder: AnyReminder, planned: PlannedOccurrence, expires_at: datetime | None
+) -> dict[str, Any]:
+    return {
+        "id": get_occurrence_id(reminder.id, planned.key),
+        "owner_id": reminder.owner_id,
+        "reminder_id": reminder.id,
+        "local_date": planned.key.local_date,
+        "slot": planned.key.slot,
+        "scheduled_at": planned.due_at,
+        "expires_at": expires_at,
+        "status": OccurrenceStatus.SENDING,
+    }
 
 
 def add_delivery(
     occurrence: Occurrence, contact: Contact | None, role: DeliveryRole = DeliveryRole.RECIPIENT
 ) -> Delivery:
     """Add a delivery to `contact`, or to the owner if it is `None`."""
-    delivery = Delivery(
-        id=uuid4(),
-        occurrence=occurrence,
-        occurrence_id=occurrence.id,
-        role=role,
-        is_owner=contact is None,
-        contact=contact,
-        contact_id=contact.id if contact else None,
-        recipient_name=contact.name if contact else "",
-        attempts=[],
-    )
+    values = build_delivery_values(occurrence.id, contact, role)
+    delivery = Delivery(**values, occurrence=occurrence, contact=contact, attempts=[])
     deliveries = occurrence.deliveries if role is DeliveryRole.RECIPIENT else occurrence.backup_deliveries
     deliveries.append(delivery)
     start_delivery(delivery)
     return delivery
 
 
+def build_delivery_values(
+    occurrence_id: UUID, contact: AnyContact | None, role: DeliveryRole
+) -> dict[str, Any]:
+    return {
+        "id": uuid4(),
+        "occurrence_id": occurrence_id,
+        "role": role,
+        "is_owner": contact is None,
+        "contact_id": contact.id if contact else None,
+        "recipient_name": contact.name if contact else "",
+    }
+
+
 def start_delivery(delivery: Delivery, start_at: datetime | None = None) -> None:
     """Schedule the first channel for `start_at`, or for the occurrence's own time."""
-    delivery.sequence_start_at, delivery.group_key = start_at, build_group_key(delivery)
+    occurrence = delivery.occurrence
+    delivery.sequence_start_at = start_at
+    delivery.group_key = build_group_key(
+        occurrence.reminder, occurrence.scheduled_at, delivery.contact_id, delivery.role
+    )
     schedule_step(delivery, states.get_sequence_start(delivery), list_recipient_channels(delivery))
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, datetime
 
+from belfry.accounts.models import User
 from belfry.core.channel_sender import (
     Channel,
     ConversationContent,
@@ -14,17 +15,23 @@ from belfry.core.channel_sender import (
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_content import build_backup_content
-from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, Occurrence
+from belfry.reminders.delivery.backup_content import build_backup_content, find_backup_content
+from belfry.reminders.delivery.models import Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+    AnyDelivery,
+    OccurrenceRow,
+)
 from belfry.reminders.delivery.shared_content import describe_reply_options, merge_contents
 from belfry.reminders.delivery.time_formats import format_date, format_time
 from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
+from belfry.reminders.rows import AnyReminder, ReminderContentRow
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence
 from belfry.reminders.sources import ReminderHooks, find_source
 
 
-def is_event_reminder(reminder: Reminder) -> bool:
+def is_event_reminder(reminder: AnyReminder) -> bool:
     """Return whether the recipients of `reminder` are asked to attend, and so can decline."""
     return reminder.source_kind in EVENT_SOURCES
 
@@ -39,7 +46,7 @@ def get_reminder_link(reminder: Reminder) -> str:
             return f"reminders/{reminder.id}"
 
 
-def build_reminder_content(transaction: Transaction, attempt: Attempt) -> ReminderContent:
+def build_reminder_content(transaction: Transaction, attempt: AnyAttempt) -> ReminderContent:
     assert attempt.token is not None
     delivery = attempt.delivery
     reminder = delivery.occurrence.reminder
@@ -57,11 +64,11 @@ def build_reminder_content(transaction: Transaction, attempt: Attempt) -> Remind
         opt_out_url=f"{acknowledge_url}/stop",
         is_alert=is_alert,
         response_kind=_get_response_kind(reminder),
-        backup=None if delivery.role is DeliveryRole.RECIPIENT else build_backup_content(delivery),
+        backup=find_backup_content(delivery),
     )
 
 
-def build_message_content(transaction: Transaction, attempts: Sequence[Attempt]) -> ReminderContent:
+def build_message_content(transaction: Transaction, attempts: Sequence[AnyAttempt]) -> ReminderContent:
     return merge_contents(
         [(attempt.reply_number or 0, build_reminder_content(transaction, attempt)) for attempt in attempts]
     )
@@ -69,7 +76,7 @@ def build_message_content(transaction: Transaction, attempts: Sequence[Attempt])
 
 def build_outbound_message(
     transaction: Transaction,
-    attempts: Sequence[Attempt],
+    attempts: Sequence[AnyAttempt],
     shows_reply_number: bool,
     is_first_message: bool = False,
 ) -> OutboundMessage:
@@ -79,12 +86,9 @@ def build_outbound_message(
     content = build_message_content(transaction, attempts)
     reminder = attempt.delivery.occurrence.reminder
     if reminder.includes_task_summary and attempt.delivery.is_owner and attempt.channel is Channel.EMAIL:
-        content = replace(
-            content,
-            task_summary=transaction.runtime.get_hooks(ReminderHooks).build_task_summary(
-                transaction, reminder.owner
-            ),
-        )
+        owner = transaction.session.get_one(User, reminder.owner_id)
+        task_summary = transaction.runtime.get_hooks(ReminderHooks).build_task_summary(transaction, owner)
+        content = replace(content, task_summary=task_summary)
     if is_event_reminder(reminder) and attempt.channel is Channel.EMAIL:
         hooks = transaction.runtime.get_hooks(AttendanceHooks)
         content = replace(content, calendar_file=hooks.build_calendar_file(transaction, attempt.delivery))
@@ -143,12 +147,12 @@ def build_page_url(transaction: Transaction, token: str) -> str:
     return f"{transaction.runtime.settings.public_url.rstrip('/')}/ack/{token}"
 
 
-def render_title(transaction: Transaction, reminder: Reminder) -> str:
+def render_title(transaction: Transaction, reminder: Reminder | ReminderContentRow) -> str:
     source = find_source(transaction, reminder)
     return source.render_title(reminder.title) if source else reminder.title
 
 
-def find_announced_time(transaction: Transaction, occurrence: Occurrence) -> datetime | date:
+def find_announced_time(transaction: Transaction, occurrence: Occurrence | OccurrenceRow) -> datetime | date:
     """Return the current time of what `occurrence` announces, or its date if it lasts all day."""
     reminder = occurrence.reminder
     source = find_source(transaction, reminder) if reminder.lead else None
@@ -158,13 +162,13 @@ def find_announced_time(transaction: Transaction, occurrence: Occurrence) -> dat
     return reminder.event_date or reminder.event_at or occurrence.scheduled_at
 
 
-def _get_response_kind(reminder: Reminder) -> ResponseKind:
+def _get_response_kind(reminder: Reminder | ReminderContentRow) -> ResponseKind:
     if reminder.is_informational:
         return ResponseKind.NONE
     return ResponseKind.YES_OR_NO if is_event_reminder(reminder) else ResponseKind.DONE
 
 
-def _format_delivery_time(transaction: Transaction, delivery: Delivery) -> str:
+def _format_delivery_time(transaction: Transaction, delivery: AnyDelivery) -> str:
     occurrence = delivery.occurrence
     announced_time = find_announced_time(transaction, occurrence)
     if not isinstance(announced_time, datetime):

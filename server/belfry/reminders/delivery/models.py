@@ -4,7 +4,19 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    func,
+    select,
+    text,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.contacts.models import Contact
@@ -83,6 +95,10 @@ class SkipReason(StrEnum):
     """None of the owner's devices covers the push step."""
 
 
+def has_expired(expires_at: datetime | None, instant: datetime) -> bool:
+    return expires_at is not None and expires_at <= instant
+
+
 class Occurrence(OwnedRecord):
     """One time at which a reminder is due. Its row lock guards its deliveries and their attempts."""
 
@@ -133,7 +149,7 @@ class Occurrence(OwnedRecord):
         return any(delivery.attempts for delivery in self.deliveries)
 
     def has_expired(self, instant: datetime) -> bool:
-        return self.expires_at is not None and self.expires_at <= instant
+        return has_expired(self.expires_at, instant)
 
 
 class Delivery(Record):
@@ -182,6 +198,16 @@ class Delivery(Record):
         lazy="raise",
     )
 
+    @hybrid_property
+    def next_step(self) -> int:
+        return self.attempts[-1].step + 1 if self.attempts else 0
+
+    @next_step.inplace.expression
+    @classmethod
+    def _build_next_step(cls) -> ColumnElement[int]:
+        next_step = func.coalesce(func.max(Attempt.step) + 1, 0)
+        return select(next_step).where(Attempt.delivery_id == cls.id).scalar_subquery()
+
     @property
     def was_sent(self) -> bool:
         sent_results = (AttemptResult.QUEUED, AttemptResult.DELIVERED, AttemptResult.ACKNOWLEDGED)
@@ -192,7 +218,6 @@ class Attempt(Record):
     __tablename__ = "attempts"
     __table_args__ = (
         UniqueConstraint("delivery_id", "step"),
-        Index(None, "address", "attempted_at"),
         Index(None, "shared_message_id", postgresql_where=text("shared_message_id IS NOT NULL")),
     )
 
@@ -205,7 +230,7 @@ class Attempt(Record):
     skip_reason: Mapped[SkipReason | None]
     failure_reason: Mapped[FailureReason | None]
     provider_ref: Mapped[str | None]
-    token: Mapped[str | None] = mapped_column(unique=True)
+    token: Mapped[str | None]
     reply_number: Mapped[int | None]
     shared_message_id: Mapped[UUID | None]
     """The id of the first attempt of a message that carries several."""

@@ -3,10 +3,13 @@
 from datetime import datetime
 
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+)
 from belfry.reminders.models import MANAGED_SOURCES
 
 
-def is_delivery_paused(delivery: Delivery, instant: datetime) -> bool:
+def is_delivery_paused(delivery: AnyDelivery, instant: datetime) -> bool:
     """A contact's pause does not stop team alerts, event messages, or alerts to them as a backup."""
     reminder, contact = delivery.occurrence.reminder, delivery.contact
     is_recipient = delivery.role is DeliveryRole.RECIPIENT
@@ -15,7 +18,7 @@ def is_delivery_paused(delivery: Delivery, instant: datetime) -> bool:
     return reminder.is_paused_at(instant) or (contact is not None and contact.is_paused_at(instant))
 
 
-def is_due_step_paused(delivery: Delivery, now: datetime) -> bool:
+def is_due_step_paused(delivery: AnyDelivery, now: datetime) -> bool:
     """A step that fell due during a pause stays paused if the engine reaches it after the pause."""
     if delivery.due_at is None or delivery.due_at > now:
         return False

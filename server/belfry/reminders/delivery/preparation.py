@@ -10,10 +10,13 @@ from sqlalchemy import ARRAY, Text, Uuid, bindparam, exists, func, select
 
 from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.backup_content import build_backup_content
+from belfry.reminders.delivery.backup_content import find_backup_content
 from belfry.reminders.delivery.messages import build_outbound_message
-from belfry.reminders.delivery.models import Attempt, DeliveryRole
+from belfry.reminders.delivery.models import DeliveryRole
 from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+)
 from belfry.reminders.delivery.sent_messages import (
     CONVERSATION_WINDOW,
     MessageOrigin,
@@ -53,14 +56,14 @@ class AddressHistory:
     has_other_sender: bool
 
 
-def group_attempts(attempts: Sequence[Attempt]) -> list[list[Attempt]]:
+def group_attempts(attempts: Sequence[AnyAttempt]) -> list[list[AnyAttempt]]:
     """Split one channel's `attempts` into those of each message, in the order of their titles."""
-    groups_by_key: dict[object, list[list[Attempt]]] = defaultdict(list)
+    groups_by_key: dict[object, list[list[AnyAttempt]]] = defaultdict(list)
     for attempt in sorted(
         attempts, key=lambda attempt: attempt.delivery.occurrence.reminder.title.casefold()
     ):
         delivery = attempt.delivery
-        backup = None if delivery.role is DeliveryRole.RECIPIENT else build_backup_content(delivery)
+        backup = find_backup_content(delivery)
         sender_name = delivery.occurrence.reminder.sender_name
         groups = groups_by_key[delivery.group_key or delivery.id, attempt.address, sender_name, backup]
         if groups and _fits_one_message([*groups[-1], attempt]):
@@ -71,7 +74,9 @@ def group_attempts(attempts: Sequence[Attempt]) -> list[list[Attempt]]:
     return sorted(chain(*groups_by_key.values()), key=lambda group: claim_order[group[0]])
 
 
-def prepare_messages(transaction: Transaction, groups: Sequence[Sequence[Attempt]]) -> list[OutboundMessage]:
+def prepare_messages(
+    transaction: Transaction, groups: Sequence[Sequence[AnyAttempt]]
+) -> list[OutboundMessage]:
     """Return the message of each group. It asks for its reply numbers if a bare DONE would be ambiguous."""
     open_counts = assign_reply_numbers(
         transaction,
@@ -109,7 +114,7 @@ def load_address_histories(
     return {(owner_id, address): AddressHistory(*flags) for owner_id, address, *flags in rows}
 
 
-def _fits_one_message(attempts: Sequence[Attempt]) -> bool:
+def _fits_one_message(attempts: Sequence[AnyAttempt]) -> bool:
     reminders = [attempt.delivery.occurrence.reminder for attempt in attempts]
     length = sum(
         len(reminder.title) + len(reminder.body or "") + ITEM_OVERHEAD_LENGTH for reminder in reminders
@@ -119,7 +124,7 @@ def _fits_one_message(attempts: Sequence[Attempt]) -> bool:
     )
 
 
-def _build_log_entry(message: OutboundMessage, attempt: Attempt) -> tuple[OutboundMessage, MessageOrigin]:
+def _build_log_entry(message: OutboundMessage, attempt: AnyAttempt) -> tuple[OutboundMessage, MessageOrigin]:
     """Only the row of the message's first attempt gets its token."""
     delivery = attempt.delivery
     origin = MessageOrigin(

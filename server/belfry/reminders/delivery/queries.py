@@ -5,15 +5,13 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, or_, select
+from sqlalchemy import ColumnElement, and_, case, or_, select
 from sqlalchemy.orm import Session, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.job import NOW, DueRows
-from belfry.core.quarantine import RowFilter
-from belfry.reminders.delivery.fair_claims import limit_claim
 from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, DeliveryRole, Occurrence
 from belfry.reminders.models import Reminder
 
@@ -66,18 +64,9 @@ DUE_STEPS = {
 }
 
 
-def claim_due_deliveries(
-    session: Session, channel: Channel | None, now: datetime, limit: int, row_filter: RowFilter
-) -> list[Delivery]:
-    conditions = (build_due_condition(channel, now), row_filter)
-    claim = select(Delivery.id, Delivery.occurrence_id).where(*conditions)
-    due_rows = select(Delivery.id, Occurrence.owner_id, Delivery.due_at).join_from(Delivery, Occurrence)
-    return claim_deliveries(session, limit_claim(session, claim, due_rows.where(*conditions), limit))
-
-
-def claim_deliveries(session: Session, query: Select[UUID, UUID]) -> list[Delivery]:
-    """Load the rows of `query`, which selects `id` and `occurrence_id`, that no other worker has locked."""
-    rows = session.execute(query.join(Occurrence).with_for_update(skip_locked=True)).all()
+def load_deliveries(session: Session, *conditions: ColumnElement[bool]) -> list[Delivery]:
+    """Return the deliveries that match `conditions`. The caller has locked their occurrences."""
+    rows = session.execute(select(Delivery.id, Delivery.occurrence_id).where(*conditions)).all()
     delivery_ids = {row.id for row in rows}
     return [
         delivery

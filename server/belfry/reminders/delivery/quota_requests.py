@@ -3,8 +3,10 @@
 from collections.abc import Sequence
 
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.models import Attempt
 from belfry.reminders.delivery.quotas import QuotaRequest, count_units
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+)
 from belfry.reminders.models import SourceKind
 
 MAX_PERSONAL_RECIPIENT_COUNT = 5
@@ -13,21 +15,20 @@ TEXT_OVERHEAD_LENGTH = 120
 """An estimate for the sender's name, the time, the link and the reply instructions."""
 
 
-def build_quota_request(attempts: Sequence[Attempt]) -> QuotaRequest:
+def build_quota_request(attempts: Sequence[AnyAttempt]) -> QuotaRequest:
     """`attempts` share one message, which has the id of the first."""
-    attempt, occurrences = attempts[0], [attempt.delivery.occurrence for attempt in attempts]
-    reminders = [occurrence.reminder for occurrence in occurrences]
+    attempt, reminders = attempts[0], [attempt.delivery.occurrence.reminder for attempt in attempts]
     sender_name = reminders[0].sender_name or reminders[0].owner.name or ""
     texts = [f"{reminder.title}{reminder.body or ''}" for reminder in reminders]
     return QuotaRequest(
         attempt.id,
-        occurrences[0].owner_id,
+        reminders[0].owner_id,
         attempt.channel,
         attempt.address,
         unit_count=estimate_units(attempt.channel, sender_name, texts),
         is_bulk=all(
-            is_bulk_send(len(occurrence.deliveries), reminder.source_kind, is_urgent=reminder.is_urgent)
-            for occurrence, reminder in zip(occurrences, reminders, strict=True)
+            is_bulk_send(reminder.recipient_count, reminder.source_kind, is_urgent=reminder.is_urgent)
+            for reminder in reminders
         ),
     )
 

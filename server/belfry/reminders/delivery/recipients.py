@@ -5,21 +5,27 @@ from belfry.contacts.backups import get_backup_contact_id
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+    ContactRow,
+)
 from belfry.reminders.models import Reminder
+from belfry.reminders.rows import OwnerRow, ReminderScheduleRow
 
 Recipient = User | Contact
+AnyRecipient = Recipient | OwnerRow | ContactRow
 
 
-def get_recipient(delivery: Delivery) -> Recipient | None:
+def get_recipient(delivery: AnyDelivery) -> AnyRecipient | None:
     """Return `None` if the recipient was a contact that has been deleted."""
     return delivery.occurrence.reminder.owner if delivery.is_owner else delivery.contact
 
 
-def get_address(recipient: Recipient, channel: Channel) -> str | None:
+def get_address(recipient: AnyRecipient, channel: Channel) -> str | None:
     return recipient.email if channel is Channel.EMAIL else recipient.phone
 
 
-def find_delivery_address(delivery: Delivery, channel: Channel) -> str | None:
+def find_delivery_address(delivery: AnyDelivery, channel: Channel) -> str | None:
     recipient = get_recipient(delivery)
     return get_address(recipient, channel) if recipient else None
 
@@ -34,11 +40,15 @@ def get_backup_channels(reminder: Reminder) -> dict[UUID | None, list[Channel]]:
 
 
 def list_recipient_channels(delivery: Delivery) -> list[Channel]:
-    """Return the reminder's channels and their retries, without push for a contact, or a backup's own."""
     reminder = delivery.occurrence.reminder
     if delivery.role is not DeliveryRole.RECIPIENT:
         return get_backup_channels(reminder).get(delivery.contact_id, [])
-    channels = [channel for channel in reminder.channels if delivery.is_owner or channel is not Channel.PUSH]
+    return list_reminder_channels(reminder, is_owner=delivery.is_owner)
+
+
+def list_reminder_channels(reminder: Reminder | ReminderScheduleRow, *, is_owner: bool) -> list[Channel]:
+    """Return the reminder's channels and their retries, without push for a contact."""
+    channels = [channel for channel in reminder.channels if is_owner or channel is not Channel.PUSH]
     return channels * (1 + reminder.retry_count)
 
 

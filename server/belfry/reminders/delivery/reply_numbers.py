@@ -11,7 +11,10 @@ from sqlalchemy import or_, select, text
 
 from belfry.core.bulk_statements import match_any
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+)
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.states import LATE_ACKNOWLEDGEMENT_WINDOW, is_acknowledgeable
 
@@ -19,7 +22,7 @@ MIN_RESERVATION_PERIOD = timedelta(hours=24)
 LOCK_ADDRESSES = text("SELECT pg_advisory_xact_lock(key) FROM unnest(CAST(:keys AS bigint[])) AS key")
 
 
-def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[str | None, int]:
+def assign_reply_numbers(transaction: Transaction, attempts: Sequence[AnyAttempt]) -> dict[str | None, int]:
     """Set each attempt's `reply_number`, and return the count of open numbers of each address.
 
     A number stays reserved after an acknowledgement, and after its reminder is deleted. Only a later
@@ -63,7 +66,8 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[Attempt]) 
         series_key = (attempt.address, reminder.id, delivery.occurrence.slot, delivery.role)
         # Several dates of a source, such as an event or a bill, can await an answer at the same time.
         inherited_number = None if reminder.source_kind else numbers_by_series.get(series_key)
-        unused_number = next(number for number in count(1) if number not in numbers.values())
+        used_numbers = set(numbers.values())
+        unused_number = next(number for number in count(1) if number not in used_numbers)
         attempt.reply_number = numbers.setdefault(delivery.id, inherited_number or unused_number)
         open_numbers_by_address[attempt.address].add(numbers[delivery.id])
     return {address: len(open_numbers) for address, open_numbers in open_numbers_by_address.items()}

@@ -12,10 +12,14 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Attempt, Delivery, SkipReason
+from belfry.reminders.delivery.models import SkipReason
 from belfry.reminders.delivery.quota_requests import build_quota_request
 from belfry.reminders.delivery.quotas import consume_quotas
 from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+    AnyDelivery,
+)
 
 CALLING_HOURS = range(7, 22)
 
@@ -31,7 +35,9 @@ class OptOutSet:
         return not self._scopes.isdisjoint([(address, None), (address, owner_id)])
 
 
-def find_rule_violations(transaction: Transaction, attempts: Sequence[Attempt]) -> dict[Attempt, SkipReason]:
+def find_rule_violations(
+    transaction: Transaction, attempts: Sequence[AnyAttempt]
+) -> dict[AnyAttempt, SkipReason]:
     opt_outs = OptOutSet(transaction, [attempt.address for attempt in attempts])
     return {
         attempt: reason
@@ -45,8 +51,8 @@ def find_rule_violations(transaction: Transaction, attempts: Sequence[Attempt]) 
 
 
 def consume_message_quotas(
-    transaction: Transaction, groups: Sequence[Sequence[Attempt]]
-) -> dict[Attempt, SkipReason]:
+    transaction: Transaction, groups: Sequence[Sequence[AnyAttempt]]
+) -> dict[AnyAttempt, SkipReason]:
     """Count each of `groups` as one message, and return the attempts of those that exceed a limit."""
     # A step that was throttled, or whose lease has expired, was counted when it was first claimed.
     quota_requests = [
@@ -60,7 +66,7 @@ def consume_message_quotas(
 
 def find_rule_violation(
     transaction: Transaction,
-    delivery: Delivery,
+    delivery: AnyDelivery,
     channel: Channel,
     address: str | None,
     send_at: datetime,

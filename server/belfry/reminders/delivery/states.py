@@ -15,6 +15,10 @@ from belfry.reminders.delivery.models import (
 )
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import list_recipient_channels
+from belfry.reminders.delivery.rows import (
+    AnyAttempt,
+    AnyDelivery,
+)
 
 MAX_LATENESS = timedelta(hours=2)
 LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
@@ -30,7 +34,7 @@ def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: d
     return is_unconfirmed and now - ended_at <= LATE_ACKNOWLEDGEMENT_WINDOW
 
 
-def is_stale(delivery: Delivery, now: datetime) -> bool:
+def is_stale(delivery: AnyDelivery, now: datetime) -> bool:
     """Return whether the next step is paused or too late, or the reminder's next occurrence is due."""
     is_late = delivery.due_at is not None and now - delivery.due_at > MAX_LATENESS
     is_superseded = delivery.role is not DeliveryRole.FOLLOW_UP and delivery.occurrence.has_expired(now)
@@ -54,7 +58,7 @@ def list_unused_channels(delivery: Delivery) -> list[Channel]:
     return channels
 
 
-def get_next_step_time(attempt: Attempt) -> datetime:
+def get_next_step_time(attempt: AnyAttempt) -> datetime:
     """The next step follows after the gap if the recipient may have been reached, otherwise at once."""
     is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
     if attempt.result is AttemptResult.SKIPPED or is_refused:
@@ -62,7 +66,7 @@ def get_next_step_time(attempt: Attempt) -> datetime:
     return attempt.attempted_at + get_escalation_gap(attempt.delivery)
 
 
-def get_escalation_gap(delivery: Delivery) -> timedelta:
+def get_escalation_gap(delivery: AnyDelivery) -> timedelta:
     return timedelta(minutes=delivery.occurrence.reminder.escalation_minutes)
 
 

@@ -1,45 +1,74 @@
 """Claims due steps, and runs the two kinds that need no gateway: push, and the end of the last gap."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import datetime
-from uuid import uuid4
+from typing import TypeVar
+from uuid import UUID, uuid4
 
 from belfry.core.channel_sender import Channel
 from belfry.core.quarantine import ALL_ROWS, RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import preload_backup_contacts
+from belfry.reminders.delivery.claims import claim_by_delivery, claim_by_occurrence
 from belfry.reminders.delivery.groups import complete_groups
 from belfry.reminders.delivery.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus, SkipReason
 from belfry.reminders.delivery.owner_notifications import warn_of_uncovered_pushes
 from belfry.reminders.delivery.push_coverage import OPEN_APP_TIMEOUT, PushCoverage
 from belfry.reminders.delivery.quarantines import abandon_delivery
-from belfry.reminders.delivery.queries import DUE_STEPS, claim_due_deliveries
+from belfry.reminders.delivery.queries import DUE_STEPS
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+)
 from belfry.reminders.sources import preload_sources
 
 BATCH_SIZE = 500
 
 
-def claim_steps(
+DeliveryT = TypeVar("DeliveryT", bound=AnyDelivery)
+
+
+def claim_gateway_steps(
     transaction: Transaction, channel: Channel, limit: int, row_filter: RowFilter
-) -> list[Delivery]:
-    """Lock the deliveries that are due on `channel`, expire the stale ones and return the others."""
-    current_deliveries = []
-    due_deliveries = claim_due_deliveries(transaction.session, channel, transaction.now, limit, row_filter)
+) -> list[AnyDelivery]:
+    """Lock the deliveries that are due on `channel`, expire the stale ones and return the others.
+
+    Accounts keep the order of the claim, in which one with a backlog comes last.
+    """
+    deliveries = _expire_stale_deliveries(
+        transaction, claim_by_delivery(transaction, channel, limit, row_filter)
+    )
     # A row that is processed alone must not fail because of another row of its group.
     if row_filter is ALL_ROWS:
-        due_deliveries = complete_groups(transaction, channel, due_deliveries)
-    stale_deliveries = {delivery for delivery in due_deliveries if states.is_stale(delivery, transaction.now)}
+        deliveries = _expire_stale_deliveries(transaction, complete_groups(transaction, channel, deliveries))
+    preload_sources(transaction, [delivery.occurrence.reminder for delivery in deliveries])
+    owner_indexes: dict[UUID, int] = {}
+
+    def get_sort_key(delivery: AnyDelivery) -> tuple[int, datetime, str]:
+        owner_index = owner_indexes.setdefault(delivery.occurrence.owner_id, len(owner_indexes))
+        return owner_index, delivery.occurrence.scheduled_at, delivery.recipient_name
+
+    return sorted(deliveries, key=get_sort_key)
+
+
+def _expire_stale_deliveries(transaction: Transaction, deliveries: list[DeliveryT]) -> list[DeliveryT]:
+    """Return the others. A stale delivery is never loaded as a plain row."""
+    stale_deliveries = [
+        delivery
+        for delivery in deliveries
+        if isinstance(delivery, Delivery) and states.is_stale(delivery, transaction.now)
+    ]
     log_fired_triggers(transaction, stale_deliveries)
-    for delivery in due_deliveries:
-        if delivery in stale_deliveries:
-            lifecycle.expire_delivery(delivery, transaction.now)
-            lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-        else:
-            current_deliveries.append(delivery)
-    preload_sources(transaction, [delivery.occurrence.reminder for delivery in current_deliveries])
-    return current_deliveries
+    expire_deliveries(transaction, stale_deliveries)
+    return [delivery for delivery in deliveries if delivery.due_at]
+
+
+def expire_deliveries(transaction: Transaction, deliveries: Sequence[Delivery]) -> None:
+    for delivery in deliveries:
+        lifecycle.expire_delivery(delivery, transaction.now)
+    for occurrence in dict.fromkeys(delivery.occurrence for delivery in deliveries):
+        lifecycle.refresh_occurrence(transaction, occurrence)
 
 
 def log_fired_triggers(transaction: Transaction, deliveries: Iterable[Delivery]) -> None:
@@ -57,9 +86,13 @@ def log_fired_triggers(transaction: Transaction, deliveries: Iterable[Delivery])
 
 
 def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now: datetime) -> Attempt:
-    step = delivery.attempts[-1].step + 1 if delivery.attempts else 0
     attempt = Attempt(
-        id=uuid4(), delivery=delivery, step=step, channel=channel, attempted_at=now, result=result
+        id=uuid4(),
+        delivery=delivery,
+        step=delivery.next_step,
+        channel=channel,
+        attempted_at=now,
+        result=result,
     )
     delivery.attempts.append(attempt)
     return attempt
@@ -85,7 +118,9 @@ def expire_unanswered_deliveries(runtime: Runtime) -> int:
 
 
 def _push_batch(transaction: Transaction, row_filter: RowFilter) -> int:
-    deliveries = claim_steps(transaction, Channel.PUSH, BATCH_SIZE, row_filter)
+    due_deliveries = claim_by_occurrence(transaction, Channel.PUSH, BATCH_SIZE, row_filter)
+    deliveries = _expire_stale_deliveries(transaction, due_deliveries)
+    preload_sources(transaction, [delivery.occurrence.reminder for delivery in deliveries])
     coverage = PushCoverage(transaction.session, deliveries)
     transaction.runtime.push_sender.send(
         transaction, [build_push_message(transaction, delivery) for delivery in deliveries]
@@ -105,10 +140,8 @@ def _finish_push_step(transaction: Transaction, delivery: Delivery, coverage: Pu
 
 
 def _expire_batch(transaction: Transaction, row_filter: RowFilter) -> int:
-    deliveries = claim_due_deliveries(transaction.session, None, transaction.now, BATCH_SIZE, row_filter)
+    deliveries = claim_by_occurrence(transaction, None, BATCH_SIZE, row_filter)
     preload_backup_contacts(transaction, [delivery.occurrence.reminder for delivery in deliveries])
-    for delivery in deliveries:
-        lifecycle.expire_delivery(delivery, transaction.now)
-        lifecycle.refresh_occurrence(transaction, delivery.occurrence)
+    expire_deliveries(transaction, deliveries)
     warn_of_uncovered_pushes(transaction, deliveries)
     return len(deliveries)

@@ -1,14 +1,14 @@
 """Dates and times in messages."""
 
 from datetime import date, datetime
-from functools import cache, lru_cache
+from functools import cache
 from zoneinfo import ZoneInfo
 
 import phonenumbers
 from babel import Locale, UnknownLocaleError
 from babel.core import get_global
 
-from belfry.channels.addresses import parse_phone
+from belfry.channels.addresses import get_calling_code
 
 
 def format_date(day: date) -> str:
@@ -30,11 +30,10 @@ def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> s
     return f"{local_time:%H:%M}"
 
 
-@lru_cache(maxsize=10_000)
 def _uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
-    """Return CLDR's convention for the country of `phone`, or of `time_zone` if there is no number."""
+    """Return CLDR's convention for the calling code of `phone`, or for `time_zone` if there is no number."""
     if phone:
-        return _is_12_hour_region(phonenumbers.region_code_for_number(parse_phone(phone)))
+        return _is_12_hour_region(phonenumbers.region_code_for_country_code(get_calling_code(phone)))
     canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
     return _is_12_hour_region(get_global("zone_territories").get(canonical_zone))
 

@@ -7,12 +7,15 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.contacts.models import Contact
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.messages import get_reminder_link
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, OwnerNotice
 from belfry.reminders.delivery.owner_notifications import MAX_SMALL_GROUP_SIZE, format_owner_time
+from belfry.reminders.delivery.rows import (
+    AnyContact,
+    AnyDelivery,
+)
 from belfry.teams.attendance.checks import queue_series_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer, get_attendance_id
@@ -25,12 +28,12 @@ class Booking:
 
     series: AttendedSeries
     event_date: EventDate
-    contact: Contact
+    contact: AnyContact
     answer: AttendanceAnswer | None
     latest_reminder_id: UUID | None
 
 
-def find_booking(transaction: Transaction, delivery: Delivery) -> Booking | None:
+def find_booking(transaction: Transaction, delivery: AnyDelivery) -> Booking | None:
     """Return `None` unless the recipient of `delivery` is still an attendee of its date."""
     reminder, contact = delivery.occurrence.reminder, delivery.contact
     if not (reminder.source_id and reminder.event_original_date and contact):

@@ -3,12 +3,14 @@ from datetime import UTC, datetime, timedelta
 import icalendar
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.rows import (
+    AnyDelivery,
+)
 from belfry.teams.attendance.answers import find_booking
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 
 
-def build_calendar_file(transaction: Transaction, delivery: Delivery) -> str | None:
+def build_calendar_file(transaction: Transaction, delivery: AnyDelivery) -> str | None:
     """Return the recipient's next dates of the series in iCalendar format, unless they no longer attend."""
     booking, reminder = find_booking(transaction, delivery), delivery.occurrence.reminder
     if booking is None:

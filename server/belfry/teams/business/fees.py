@@ -13,7 +13,8 @@ from sqlalchemy.orm import Session
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.money import format_money
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import SourceKind
+from belfry.reminders.rows import AnyReminder
 from belfry.reminders.service import cancel_reminder, lock_source_reminders
 from belfry.reminders.source_changes import close_completed_occurrences
 from belfry.reminders.sources import ReminderSource
@@ -28,7 +29,7 @@ class FeeReminderSource(ReminderSource):
     amounts_by_currency: Mapping[str, int]
 
     @classmethod
-    def find_source(cls, session: Session, reminder: Reminder) -> Self:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self:
         return cls(_sum_unpaid_fees(session, reminder.owner_id, reminder.source_id))
 
     def is_completed(self, day: date) -> bool:
