@@ -5,15 +5,7 @@ from datetime import datetime, timedelta
 from functools import cache, partial
 from typing import Any
 
-from sqlalchemy import (
-    BindParameter,
-    ColumnElement,
-    DateTime,
-    Executable,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import BindParameter, ColumnElement, DateTime, Executable, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from belfry.core.channel_sender import Channel

@@ -19,37 +19,44 @@ def record_accepted_sends(
 ) -> set[Lease]:
     """Return the leases that it has released. The others need `release_leases`, in another transaction."""
     session = transaction.session
-    sends = {
-        lease.message.id: (lease, lease.next_step_at, outcome)
+    results = {
+        lease: outcome
         for lease, outcome in outcomes.items()
-        if lease.next_step_at and isinstance(outcome, SendResult) and _is_only_accepted(outcome)
+        if lease.next_step_times and isinstance(outcome, SendResult) and _is_only_accepted(outcome)
     }
+    attempt_ids = [attempt_id for lease in results for attempt_id in lease.attempt_ids]
     # A row that is locked after a wait is read again, so a receipt or a reply cannot be overwritten.
     rows = session.execute(
         select(Attempt.id, Attempt.delivery_id)
         .add_columns(Delivery.occurrence_id, Delivery.lease_expires_at, Delivery.later_channels)
         .join_from(Occurrence, Delivery)
         .join(Attempt)
-        .where(match_any(Attempt.id, sends), Attempt.result == AttemptResult.SENDING)
+        .where(match_any(Attempt.id, attempt_ids), Attempt.result == AttemptResult.SENDING)
         .order_by(Occurrence.id)
         .with_for_update(of=[Occurrence, Delivery, Attempt])
     )
-    results, attempt_rows, delivery_rows = {}, [], []
-    for row in rows:
-        lease, next_step_at, result = sends[row.id]
-        if row.lease_expires_at == lease.expires_at:
-            results[lease] = result
+    rows_by_id = {row.id: row for row in rows}
+    released_results, attempt_rows, delivery_rows, changes = {}, [], [], []
+    for lease, result in results.items():
+        leased_rows = [
+            row
+            for attempt_id in lease.attempt_ids
+            if (row := rows_by_id.get(attempt_id)) and row.lease_expires_at == lease.expires_at
+        ]
+        if len(leased_rows) < len(lease.attempt_ids):
+            continue
+        released_results[lease] = result
+        for row, due_at in zip(leased_rows, lease.next_step_times, strict=True):
             attempt_rows.append(
                 {"id": row.id, "result": AttemptResult.QUEUED, "provider_ref": result.provider_ref}
             )
-            delivery_rows.append(
-                {"id": row.delivery_id, **build_step_values(next_step_at, row.later_channels)}
-            )
-            track_changes(session, Occurrence, [(lease.owner_id, row.occurrence_id)])
+            delivery_rows.append({"id": row.delivery_id, **build_step_values(due_at, row.later_channels)})
+            changes.append((lease.owner_id, row.occurrence_id))
     update_rows(session, Attempt, attempt_rows)
     update_rows(session, Delivery, delivery_rows)
-    log_send_outcomes(session, [(lease.message, result) for lease, result in results.items()])
-    return set(results)
+    track_changes(session, Occurrence, changes)
+    log_send_outcomes(session, [(lease.message, result) for lease, result in released_results.items()])
+    return set(released_results)
 
 
 def _is_only_accepted(result: SendResult) -> bool:

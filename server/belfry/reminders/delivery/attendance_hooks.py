@@ -3,9 +3,7 @@ from dataclasses import dataclass
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyDelivery
 
 
 @dataclass(frozen=True)

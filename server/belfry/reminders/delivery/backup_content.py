@@ -5,10 +5,7 @@ from babel.lists import format_list
 from belfry.core.channel_sender import BackupContent
 from belfry.reminders.delivery.backups import list_contact_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-    DeliveryRow,
-)
+from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow
 
 MAX_LISTED_NAMES = 3
 

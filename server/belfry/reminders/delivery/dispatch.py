@@ -103,8 +103,10 @@ class Dispatcher:
         while self._waiting_leases or self._active_count or self._outcomes:
             if self._waiting_leases or self._active_count:
                 self._needs_leases.clear()
+                # Python 3.11's `wait_for` can swallow the task group's cancellation.
                 with suppress(TimeoutError):
-                    await asyncio.wait_for(self._needs_leases.wait(), POLL_SECONDS)
+                    async with asyncio.timeout(POLL_SECONDS):
+                        await self._needs_leases.wait()
             if self._outcomes:
                 outcomes, self._outcomes = self._outcomes, {}
                 await asyncio.to_thread(self._record_outcomes, outcomes)

@@ -15,9 +15,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.claims import LOCK_DELIVERIES, load_claimed_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
 from belfry.reminders.delivery.queries import build_due_condition, build_opening_condition
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.rows import AnyReminder
 

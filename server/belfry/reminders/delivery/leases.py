@@ -34,12 +34,7 @@ from belfry.reminders.delivery.preparation import group_attempts, prepare_messag
 from belfry.reminders.delivery.queries import lock_attempts
 from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.recipients import find_delivery_address
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-    AnyDelivery,
-    AttemptRow,
-    DeliveryRow,
-)
+from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery, AttemptRow, DeliveryRow
 from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
 from belfry.reminders.delivery.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
@@ -62,8 +57,8 @@ class Lease:
     expires_at: datetime
     is_retry: bool
     """True if an earlier lease of one of the attempts expired, so the message may have been sent."""
-    next_step_at: datetime | None
-    """Set if the gateway's acceptance does nothing but start the gap of the message's only delivery."""
+    next_step_times: Sequence[datetime]
+    """One per attempt if the gateway's acceptance does nothing but start their gaps; otherwise empty."""
 
 
 def lease_deliveries(
@@ -85,7 +80,7 @@ def lease_deliveries(
             owner_id=group[0].delivery.occurrence.owner_id,
             expires_at=expires_at,
             is_retry=any(attempt.delivery.lease_expires_at for attempt in group),
-            next_step_at=_find_next_step_time(group),
+            next_step_times=_list_next_step_times(group),
         )
         for group, message in zip(unsent_groups, prepare_messages(transaction, unsent_groups), strict=True)
     ]
@@ -151,12 +146,12 @@ def _resume_attempt(attempt: Attempt, now: datetime) -> Attempt:
     return attempt
 
 
-def _find_next_step_time(group: Sequence[AnyAttempt]) -> datetime | None:
-    delivery = group[0].delivery
-    awaits_answer = (
-        delivery.role is DeliveryRole.RECIPIENT and not delivery.occurrence.reminder.is_informational
-    )
-    return states.get_next_step_time(group[0]) if awaits_answer and len(group) == 1 else None
+def _list_next_step_times(group: Sequence[AnyAttempt]) -> list[datetime]:
+    for attempt in group:
+        delivery = attempt.delivery
+        if delivery.role is not DeliveryRole.RECIPIENT or delivery.occurrence.reminder.is_informational:
+            return []
+    return [states.get_next_step_time(attempt) for attempt in group]
 
 
 def _skip_attempts(reasons: Mapping[AnyAttempt, SkipReason]) -> None:

@@ -26,9 +26,7 @@ from belfry.reminders.delivery.models import (
 from belfry.reminders.delivery.owner_notifications import notify_confirmation, notify_failure
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import list_recipient_channels
-from belfry.reminders.delivery.rows import (
-    AnyContact,
-)
+from belfry.reminders.delivery.rows import AnyContact
 from belfry.reminders.models import Reminder
 from belfry.reminders.rows import AnyReminder
 from belfry.sync.tracking import track_records

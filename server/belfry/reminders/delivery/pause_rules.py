@@ -3,9 +3,7 @@
 from datetime import datetime
 
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.models import MANAGED_SOURCES
 
 

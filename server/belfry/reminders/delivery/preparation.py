@@ -14,9 +14,7 @@ from belfry.reminders.delivery.backup_content import find_backup_content
 from belfry.reminders.delivery.messages import build_outbound_message
 from belfry.reminders.delivery.models import DeliveryRole
 from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-)
+from belfry.reminders.delivery.rows import AnyAttempt
 from belfry.reminders.delivery.sent_messages import (
     CONVERSATION_WINDOW,
     MessageOrigin,

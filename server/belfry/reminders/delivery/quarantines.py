@@ -51,12 +51,15 @@ def abandon_delivery(transaction: Transaction, delivery_id: UUID) -> None:
     if occurrence is None:
         return
     is_active = Delivery.status == DeliveryStatus.ACTIVE
-    session.execute(
+    ended_id = session.scalar(
         update(Delivery)
         .where(Delivery.id == delivery_id, is_active)
         .values(status=DeliveryStatus.EXHAUSTED, ended_at=transaction.now)
         .values(due_at=None, lease_expires_at=None, throttled_since=None, is_snoozed=False)
+        .returning(Delivery.id)
     )
+    if ended_id is None:
+        return
     has_active_delivery = exists().where(Delivery.occurrence_id == occurrence.id, is_active)
     if occurrence.is_open and not session.scalar(select(has_active_delivery)):
         occurrence.status, occurrence.snoozed_until = OccurrenceStatus.EXHAUSTED, None

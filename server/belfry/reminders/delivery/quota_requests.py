@@ -4,9 +4,7 @@ from collections.abc import Sequence
 
 from belfry.core.channel_sender import Channel
 from belfry.reminders.delivery.quotas import QuotaRequest, count_units
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-)
+from belfry.reminders.delivery.rows import AnyAttempt
 from belfry.reminders.models import SourceKind
 
 MAX_PERSONAL_RECIPIENT_COUNT = 5

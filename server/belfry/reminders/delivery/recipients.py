@@ -5,10 +5,7 @@ from belfry.contacts.backups import get_backup_contact_id
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-    ContactRow,
-)
+from belfry.reminders.delivery.rows import AnyDelivery, ContactRow
 from belfry.reminders.models import Reminder
 from belfry.reminders.rows import OwnerRow, ReminderScheduleRow
 

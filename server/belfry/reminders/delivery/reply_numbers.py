@@ -12,9 +12,7 @@ from sqlalchemy import or_, select, text
 from belfry.core.bulk_statements import match_any
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-)
+from belfry.reminders.delivery.rows import AnyAttempt
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.states import LATE_ACKNOWLEDGEMENT_WINDOW, is_acknowledgeable
 

@@ -16,10 +16,7 @@ from belfry.reminders.delivery.models import SkipReason
 from belfry.reminders.delivery.quota_requests import build_quota_request
 from belfry.reminders.delivery.quotas import consume_quotas
 from belfry.reminders.delivery.recipients import get_recipient
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery
 
 CALLING_HOURS = range(7, 22)
 

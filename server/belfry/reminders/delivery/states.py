@@ -15,10 +15,7 @@ from belfry.reminders.delivery.models import (
 )
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import list_recipient_channels
-from belfry.reminders.delivery.rows import (
-    AnyAttempt,
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery
 
 MAX_LATENESS = timedelta(hours=2)
 LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)

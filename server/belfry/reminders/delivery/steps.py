@@ -18,13 +18,10 @@ from belfry.reminders.delivery.owner_notifications import warn_of_uncovered_push
 from belfry.reminders.delivery.push_coverage import OPEN_APP_TIMEOUT, PushCoverage
 from belfry.reminders.delivery.quarantines import abandon_delivery
 from belfry.reminders.delivery.queries import DUE_STEPS
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.sources import preload_sources
 
 BATCH_SIZE = 500
-
 
 DeliveryT = TypeVar("DeliveryT", bound=AnyDelivery)
 

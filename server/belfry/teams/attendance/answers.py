@@ -12,10 +12,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.messages import get_reminder_link
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, OwnerNotice
 from belfry.reminders.delivery.owner_notifications import MAX_SMALL_GROUP_SIZE, format_owner_time
-from belfry.reminders.delivery.rows import (
-    AnyContact,
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyContact, AnyDelivery
 from belfry.teams.attendance.checks import queue_series_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer, get_attendance_id

@@ -3,9 +3,7 @@ from datetime import UTC, datetime, timedelta
 import icalendar
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.rows import (
-    AnyDelivery,
-)
+from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.teams.attendance.answers import find_booking
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 

@@ -4,8 +4,10 @@ from pkgutil import resolve_name
 
 import pytest
 from redis import RedisError
+from sqlalchemy import select
 
-from belfry.reminders.delivery.quarantines import REPORT_TITLE
+from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.quarantines import REPORT_TITLE, abandon_delivery
 from tests.reminders.helpers import DAD_PHONE, DUE_AT, get_status
 
 OPENING = ("delivery.opening._advance_reminder", lambda reminder: reminder.owner_id)
@@ -159,3 +161,16 @@ def test_quarantined_direct_message_shows_as_failed(delivery_driver, account, ot
 
     results = [owner.list_records("direct_messages")[0]["result"] for owner in (account, other_account)]
     assert results == ["failed", "queued"]
+
+
+def test_delivery_that_was_confirmed_meanwhile_is_not_reported(
+    delivery_driver, runtime, push_sender, account
+):
+    create_reminder(account)
+    delivery_driver.run_at("09:00")
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    with runtime.begin_transaction() as transaction:
+        abandon_delivery(transaction, transaction.session.scalar(select(Delivery.id)))
+
+    assert list_reported_owner_ids(push_sender) == []
