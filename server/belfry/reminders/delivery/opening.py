@@ -33,7 +33,7 @@ from belfry.reminders.rows import ReminderScheduleRow
 from belfry.reminders.sources import find_source, load_schedule, preload_sources
 from belfry.sync.tracking import track_changes
 
-BATCH_SIZE = 250
+BATCH_SIZE = 500
 DUE_REMINDERS = DueRows(Reminder.next_due_at, build_opening_condition(NOW))
 LOCK_REMINDERS = select(bundle_columns(Reminder, ReminderScheduleRow)).with_for_update(
     skip_locked=True, key_share=True
