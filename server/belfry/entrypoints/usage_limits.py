@@ -1,4 +1,4 @@
-"""What one account, or one space, may store. docs/account.md states the same figures."""
+"""What one account, or one space, may store. docs/operations.md states the same figures."""
 
 from belfry.contacts.models import Contact
 from belfry.core.usage_limits import LimitName, UsageLimit

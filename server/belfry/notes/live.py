@@ -1,4 +1,4 @@
-"""The WebSocket of an open note. docs/notes.md lists its messages."""
+"""The WebSocket of an open note. docs/development.md lists its messages."""
 
 from base64 import b64encode
 from typing import Annotated, Literal

@@ -1,4 +1,4 @@
-"""Three-way merge of a note's content. docs/notes.md states the rules."""
+"""Three-way merge of a note's content. docs/development.md summarizes the rules."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass

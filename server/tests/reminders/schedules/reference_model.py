@@ -1,4 +1,4 @@
-"""A reminder for one person, as docs/reminders.md describes it. It shares no code with the server."""
+"""A reminder for one person, as in docs/development.md. It shares no code with the server."""
 
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
