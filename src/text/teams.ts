@@ -25,6 +25,11 @@ export const TEAM_KIND_LABELS: Record<Team['kind'], string> = {
   project: 'Project',
 };
 
+/** The title that the server gives an alert's messages. It counts toward a text's length. */
+export function formatAlertTitle(team: Team | undefined): string {
+  return `Message for ${team?.name ?? ''}`;
+}
+
 export function describeTeam(team: Team, members: Contact[]): string {
   return joinDetails(
     TEAM_KIND_LABELS[team.kind],

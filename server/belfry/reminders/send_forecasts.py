@@ -2,7 +2,7 @@
 
 import math
 from datetime import datetime
-from itertools import groupby
+from itertools import groupby, product
 from typing import Annotated
 from uuid import UUID
 
@@ -22,7 +22,8 @@ from belfry.core.runtime import Runtime
 from belfry.core.schemas import Instant, RequestSchema, Text
 from belfry.reminders.delivery.quota_requests import estimate_units, is_bulk_send
 from belfry.reminders.delivery.quotas import get_remaining_units
-from belfry.reminders.delivery.recipients import get_address
+from belfry.reminders.delivery.recipients import Recipient, get_address
+from belfry.reminders.delivery.skip_rules import OptOutSet, is_outside_calling_hours
 from belfry.reminders.models import SourceKind
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 
@@ -60,26 +61,31 @@ def forecast_sends(
 ) -> SendForecast:
     """The forecast counts what has been sent on each day, but not what else is scheduled for it."""
     owner = device_session.owner
-    people: list[User | Contact] = [owner] if body.includes_owner else []
+    people: list[Recipient] = [owner] if body.includes_owner else []
     with runtime.begin_transaction() as transaction:
         query = select(Contact).where(Contact.id.in_(body.contact_ids), Contact.owner_id == owner.id)
         people += transaction.session.scalars(query)
+        opt_outs = OptOutSet(
+            transaction, [get_address(person, channel) for person in people for channel in body.channels]
+        )
 
     blocked_ids: set[UUID] = set()
     shortfalls = []
     for channel in body.channels:
-        addresses = {person.id: address for person in people if (address := get_address(person, channel))}
-        skipped_ids = {
-            key for key, address in addresses.items() if is_address_blocked(address, runtime.settings)
-        }
-        blocked_ids |= skipped_ids
-        if shortfall := _find_shortfall(runtime, owner, body, channel, len(addresses) - len(skipped_ids)):
+        recipients = []
+        for person in people:
+            address = get_address(person, channel)
+            if address and is_address_blocked(address, runtime.settings):
+                blocked_ids.add(person.id)
+            elif address and not opt_outs.is_opted_out(address, owner.id):
+                recipients.append(person)
+        if shortfall := _find_shortfall(runtime, owner, body, channel, recipients):
             shortfalls.append(shortfall)
     return SendForecast(blocked_ids=sorted(blocked_ids), shortfalls=shortfalls)
 
 
 def _find_shortfall(
-    runtime: Runtime, owner: User, sends: PlannedSends, channel: Channel, address_count: int
+    runtime: Runtime, owner: User, sends: PlannedSends, channel: Channel, recipients: list[Recipient]
 ) -> QuotaShortfall | None:
     """Return the shortfall of the first day that has one."""
     recipient_count = len(sends.contact_ids) + sends.includes_owner
@@ -92,6 +98,10 @@ def _find_shortfall(
         remaining_units = get_remaining_units(runtime, owner.id, channel, day_times[0], is_bulk=is_bulk)
         # The message that crosses a limit is still sent.
         allowed_count = math.ceil(remaining_units / units_per_message)
-        if (message_count := address_count * len(day_times)) > allowed_count:
+        message_count = sum(
+            not is_outside_calling_hours(recipient, channel, send_at, is_urgent=sends.is_urgent)
+            for recipient, send_at in product(recipients, day_times)
+        )
+        if message_count > allowed_count:
             return QuotaShortfall(channel=channel, message_count=message_count, allowed_count=allowed_count)
     return None

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.reminders.helpers import DUE_AT
+from tests.reminders.helpers import DAD_PHONE, DUE_AT
 
 
 @pytest.fixture
@@ -43,6 +43,22 @@ def test_each_day_has_its_own_quota(forecast_sends, settings):
     settings.daily_sms_quota = 3
 
     assert forecast_sends(send_times=[DUE_AT, "2027-01-09T09:00:00Z"])["shortfalls"] == []
+
+
+@pytest.mark.parametrize(("is_urgent", "shortfall_count"), [(False, 0), (True, 1)])
+def test_night_calls_count_only_if_they_are_urgent(forecast_sends, settings, is_urgent, shortfall_count):
+    settings.daily_voice_quota = 1
+
+    forecast = forecast_sends(channels=["voice"], send_times=["2027-01-09T02:00:00Z"], is_urgent=is_urgent)
+
+    assert len(forecast["shortfalls"]) == shortfall_count
+
+
+def test_recipient_who_opted_out_does_not_count(forecast_sends, settings, delivery_driver):
+    settings.daily_sms_quota = 2
+    delivery_driver.send_reply(DAD_PHONE, "STOP")
+
+    assert forecast_sends()["shortfalls"] == []
 
 
 def test_alert_cannot_use_the_reserve(forecast_sends, settings):

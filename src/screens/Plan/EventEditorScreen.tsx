@@ -263,7 +263,11 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         error={errors.attendees?.message}
         {...bindField('attendees')}
       />
-      <AttendeeSendLimits values={values} now={now} />
+      <AttendeeSendLimits
+        values={values}
+        savedValues={occurrence && initialValues}
+        now={now}
+      />
       {values.attendees.contact_id !== null && (
         <Card>
           <FormTextField

@@ -227,7 +227,10 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
         includesOwner={values.recipients.includesOwner}
         channels={values.channels}
         text={values.title + values.body}
-        sendTimes={periods.map(({ startAt }) => startAt)}
+        sendTimes={periods
+          .map(({ startAt }) => startAt)
+          .filter(startAt => !lastSentOccurrence || startAt > context.now)}
+        isUrgent={values.isUrgent}
       />
       <SenderNote contacts={contacts} />
       <EscalationCard

@@ -23,8 +23,10 @@ import {
 import {
   selectDefaultAlertChannels,
   selectTeamMembers,
+  teamSelectors,
 } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import { formatAlertTitle } from '@/text/teams';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
   createAlertFormValues,
@@ -62,6 +64,9 @@ export function TeamAlertEditorScreen({
     createAlertSchema(now),
   );
   const { form, values, bindField, pickChanges } = editor;
+  const team = useAppSelector(state =>
+    teamSelectors.selectById(state, values.teamId),
+  );
   const members = useAppSelector(state =>
     selectTeamMembers(state, values.teamId),
   );
@@ -121,7 +126,7 @@ export function TeamAlertEditorScreen({
       <SendLimitBanners
         contacts={members}
         channels={values.channels}
-        text={values.message}
+        text={formatAlertTitle(team) + values.message}
         sendTimes={[getScheduledTime(values) ?? now]}
         sourceKind="team_alert"
         isUrgent={values.isUrgent}

@@ -15,7 +15,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import SkipReason
 from belfry.reminders.delivery.quota_requests import build_quota_request
 from belfry.reminders.delivery.quotas import consume_quotas
-from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.recipients import AnyRecipient, get_recipient
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery
 
 CALLING_HOURS = range(7, 22)
@@ -79,7 +79,13 @@ def find_rule_violation(
         return SkipReason.CHANNEL_UNAVAILABLE
     if is_address_blocked(address, transaction.runtime.settings):
         return SkipReason.BLOCKED_NUMBER
-    local_hour = send_at.astimezone(ZoneInfo(recipient.time_zone)).hour
-    if channel is Channel.VOICE and not reminder.is_urgent and local_hour not in CALLING_HOURS:
+    if is_outside_calling_hours(recipient, channel, send_at, is_urgent=reminder.is_urgent):
         return SkipReason.OUTSIDE_CALLING_HOURS
     return None
+
+
+def is_outside_calling_hours(
+    recipient: AnyRecipient, channel: Channel, send_at: datetime, *, is_urgent: bool
+) -> bool:
+    local_hour = send_at.astimezone(ZoneInfo(recipient.time_zone)).hour
+    return channel is Channel.VOICE and not is_urgent and local_hour not in CALLING_HOURS

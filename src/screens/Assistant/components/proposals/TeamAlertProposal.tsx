@@ -11,6 +11,7 @@ import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
+import { formatAlertTitle } from '@/text/teams';
 import {
   createAlertFormValues,
   createAlertSchema,
@@ -71,7 +72,7 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
       <SendLimitBanners
         contacts={members}
         channels={values.channels}
-        text={values.message}
+        text={formatAlertTitle(team) + values.message}
         sendTimes={alert ? [] : [sendAt ?? now]}
         sourceKind="team_alert"
         isUrgent={values.isUrgent}
