@@ -8,7 +8,7 @@ from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.security.utils import get_authorization_scheme_param
 
-from belfry.core.errors import RateLimitError, UnauthorizedError, UnavailableError
+from belfry.core.errors import ApiError, RateLimitError, UnauthorizedError
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.session_tokens import decode_token
 from belfry.core.work_limiter import WorkKind, WorkLimiter
@@ -34,7 +34,7 @@ async def acquire_work_slot(request: Request, user_id: UUID, kind: WorkKind) -> 
         raise RateLimitError(f"concurrent_{kind}_requests", retry_after_seconds=1)
     async with limiter.acquire_slot(user_id, kind):
         if await request.is_disconnected():
-            raise UnavailableError("client_disconnected", "client disconnected while the request was queued")
+            raise ApiError("client_disconnected", "client disconnected while the request was queued")
         yield
 
 

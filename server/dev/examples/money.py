@@ -81,7 +81,9 @@ EXAMPLES = [
     Example("DELETE", "/bills/{bill_id}"),
     Example("POST", "/space-members", {**NEW_SPACE_RECORD, "name": "Priya"}, creates="member_id"),
     Example("PATCH", "/space-members/{member_id}", {"name": "Priya {new_id}"}),
-    Example("POST", "/space-members/{member_id}/merge", {"target_member_id": "{partner_member_id}"}),
+    Example(
+        "POST", "/space-members/{duplicate_member_id}/merge", {"target_member_id": "{partner_member_id}"}
+    ),
     Example("PATCH", "/spaces/{space_id}", {"name": "Flat {new_id}"}),
     Example(
         "POST",

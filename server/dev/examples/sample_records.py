@@ -239,6 +239,10 @@ class SampleRecords:
         with self._begin_transaction() as transaction:
             return add_user_to_space(transaction, space_id, user).id
 
+    def _create_duplicate_member_id(self) -> str:
+        """A merge deletes this member, so it cannot be the `member_id` that other examples share."""
+        return self._create_value("member_id")
+
     def _create_default_category_id(self) -> UUID:
         return self._find_id(Category, space_id=self.get_value("space_id"), name="Groceries")
 

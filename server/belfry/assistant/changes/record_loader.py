@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from belfry.assistant.context import SavedRecord
 from belfry.core.recurrence import Schedule
@@ -19,6 +19,20 @@ from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 MAX_RECORD_COUNT = 2000
 RECENT_PERIOD = timedelta(days=7)
 """How long a finished record can still be named, so that its card can say that it is done."""
+REMINDER_COLUMNS = load_only(
+    Reminder.title,
+    Reminder.recipient_ids,
+    Reminder.source_id,
+    Reminder.paused_at,
+    Reminder.paused_until,
+    Reminder.due_at,
+    Reminder.time_zone,
+    Reminder.repeat_rule,
+    Reminder.times_of_day,
+    Reminder.lead,
+    Reminder.next_due_at,
+    raiseload=True,
+)
 
 
 def _create_day_schedule(day: date, repeat_rule: str | None, now: datetime) -> Schedule:
@@ -28,6 +42,7 @@ def _create_day_schedule(day: date, repeat_rule: str | None, now: datetime) -> S
 def _load_reminders(session: Session, user_id: UUID, now: datetime) -> list[SavedRecord]:
     reminders = session.scalars(
         select(Reminder)
+        .options(REMINDER_COLUMNS)
         .where(
             Reminder.owner_id == user_id,
             or_(

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import any_, or_, select
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import flag_modified
 
 from belfry.core.errors import ApiError, ForbiddenError
 from belfry.core.records import lock_rows
@@ -73,6 +74,9 @@ def _merge_expenses(session: Session, space: Space, source_id: UUID, target_id: 
         expense.shares = replace_part_members(expense.shares, {source_id: target_id})
         expense.split_mode = get_merged_split_mode(expense.split_mode, expense.shares)
         expense.version = uuid4()
+        # The ORM batches only consecutive updates of the same columns.
+        for name in ("payments", "shares", "split_mode"):
+            flag_modified(expense, name)
 
 
 def _merge_saved_splits(session: Session, space: Space, source_id: UUID, target_id: UUID) -> None:

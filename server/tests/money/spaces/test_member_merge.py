@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from belfry.money.debt_reminders.debts import load_balances
+from tests.query_log import record_queries
 from tests.sync.helpers import send_undoable_request
 
 
@@ -45,6 +46,16 @@ def test_balances_are_added(account, runtime, shared_space, jonas, placeholder_i
     with runtime.begin_transaction() as transaction:
         balances = load_balances(transaction.session, UUID(shared_space.id))
     assert balances == {shared_space.member_id: 5166, jonas.member_id: -5166}
+
+
+def test_all_expenses_are_updated_in_one_batch(runtime, shared_space, placeholder_id, merge_members):
+    shared_space.create_expense(1000, shared_with=[placeholder_id])
+    shared_space.create_expense(500, payments=[{"member_id": placeholder_id, "amount": 500}])
+
+    with record_queries(runtime) as statements:
+        merge_members()
+
+    assert sum(statement.startswith("UPDATE expenses") for statement in statements) == 1
 
 
 def test_equal_split_of_both_entries_becomes_two_shares(shared_space, jonas, placeholder_id, merge_members):
