@@ -7,6 +7,7 @@ from contextlib import suppress
 from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel, ValidationError
+from starlette.websockets import WebSocketDisconnected
 
 from belfry.accounts.auth.models import DeviceSession
 from belfry.accounts.auth.sessions import authenticate_token
@@ -72,7 +73,8 @@ async def _exchange_messages(
             asyncio.create_task(_receive_messages(socket, events, handle_message)),
         ]
         try:
-            with suppress(WebSocketDisconnect):
+            # A reply raises `WebSocketDisconnected` if an event has closed the socket meanwhile.
+            with suppress(WebSocketDisconnect, WebSocketDisconnected):
                 await next(iter(asyncio.as_completed(tasks)))
         finally:
             for task in tasks:
