@@ -55,7 +55,7 @@ def apply_matched_reply(
     message = match.message
     target = lock_target(transaction, match)
     contact = _assign_reply(transaction, reply, target)
-    interpretation = interpret_stored_reply(reply, _build_context(transaction, reply, target, contact))
+    interpretation = interpret_stored_reply(reply, build_reply_context(transaction, reply, target, contact))
     intent = interpretation.intent
 
     if intent is ReplyIntent.AUTOMATIC:
@@ -104,10 +104,12 @@ def _link_deliveries(reply: Reply, attempts: Sequence[Attempt]) -> None:
     reply.other_delivery_ids = [attempt.delivery_id for attempt in attempts[1:]]
 
 
-def _build_context(
+def build_reply_context(
     transaction: Transaction, reply: Reply, target: ReplyTarget, contact: Contact | None
 ) -> ReplyContext:
-    names = tuple(filter(None, [target.match.message.sender_name, contact.name if contact else None]))
+    mailbox_name = reply.address.rpartition("@")[0].replace(".", " ")
+    contact_name = contact.name if contact else None
+    names = tuple(filter(None, [target.match.message.sender_name, contact_name, mailbox_name]))
     if target.attempt is None:
         return ReplyContext(names=names)
     delivery = target.attempt.delivery

@@ -70,6 +70,8 @@ def test_significant_word_is_not_ignored_as_part_of_a_name_or_title(text, contex
     [
         "Dad\nMigraine",
         "Dad Wheezy",
+        "Peter Wheezy",
+        "Dr Visiting",
         "Thanks,\nHeart Fluttering",
         "Regards\nPeter Hall\nVertigo",
         "Peter Hall, Breathlessness",
@@ -86,6 +88,10 @@ def test_unknown_word_in_a_signature_makes_it_a_message(signature):
 )
 def test_recognised_signature_is_ignored(signature):
     assert interpret_reply(f"Done\n{signature}", ReplyContext(["Dad"])).intent is ReplyIntent.CONFIRM
+
+
+def test_surname_of_the_contact_is_a_signature():
+    assert interpret_reply("Done\nPeter Hall", ReplyContext(["Peter Hall"])).intent is ReplyIntent.CONFIRM
 
 
 def test_reaction_returns_its_quotation():

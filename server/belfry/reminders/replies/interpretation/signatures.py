@@ -28,6 +28,7 @@ CLOSING_PATTERN = re.compile(
     r"|((many )?thanks|thank you|cheers|love),",
     re.IGNORECASE,
 )
+TRAILING_CLOSING_PATTERN = re.compile(r"(regards|wishes|sincerely|faithfully),$", re.IGNORECASE)
 CONTACT_DETAIL_PATTERN = re.compile(
     r"(\b(tel|telephone|phone|mobile|mob|cell|office|fax|e-?mail|web|[tmpefw])\b[.:]? *)?"
     r"(\+?\(?[0-9][0-9 ().-]{7,}[0-9]|\S+@\S+|(https?://|www\.)\S+)|\(?\b(she/her|he/him|they/them)\b\)?",
@@ -54,14 +55,11 @@ def remove_signature(text: str, given_names: Set[str]) -> str:
             return "\n".join(lines[:index])
     text = "\n".join(lines)
     match = TRAILING_NAME_PATTERN.search(text)
-    return text[: match.start()] if match and _is_trailing_name(match[1], given_names) else text
-
-
-def _is_trailing_name(text: str, given_names: Set[str]) -> bool:
-    """On the reply's own line, an unknown word after a given name can be a verb, as in "Ok. Sue Slipped"."""
-    first_word, *other_words = split_words(text) or [""]
-    has_unknown_word = first_word in given_names and not set(other_words) <= given_names
-    return _is_full_name(text, given_names) and not has_unknown_word
+    if match is None:
+        return text
+    unsigned_text = text[: match.start()]
+    has_closing = TRAILING_CLOSING_PATTERN.search(unsigned_text) is not None
+    return unsigned_text if _is_signed_name(match[1], given_names, has_closing) else text
 
 
 def _is_signature(lines: list[str], given_names: Set[str]) -> bool:
@@ -73,17 +71,19 @@ def _is_signature(lines: list[str], given_names: Set[str]) -> bool:
         return False
     text = CONTACT_DETAIL_PATTERN.sub("", "\n".join(lines))
     parts = [part.strip() for part in PART_SEPARATOR_PATTERN.split(text) if part.strip(" .-xX")]
-    has_name = bool(parts) and _is_signed_name(parts[0], given_names)
+    has_signature_layout = has_closing or has_contact_details or len(parts) > 1
+    has_name = bool(parts) and _is_signed_name(parts[0], given_names, has_signature_layout)
     details = parts[1:] if has_name else parts
     return (has_closing or has_name or has_contact_details) and all(map(_is_business_detail, details))
 
 
-def _is_signed_name(text: str, given_names: Set[str]) -> bool:
-    """The only unknown word of a name is its surname, and a relative such as "Dad" has none."""
+def _is_signed_name(text: str, given_names: Set[str], allows_unknown_surname: bool) -> bool:
+    """An unknown word can be a symptom, as in "Peter Wheezy". A relative such as "Dad" has no surname."""
     if not _is_full_name(text, given_names):
         return False
     words = [word for word in split_words(text) if not re.fullmatch("[a-z]|x+", word)]
-    max_unknown_count = 0 if any(re.fullmatch(RELATIVE, word) for word in words) else 1
+    is_relative = any(re.fullmatch(RELATIVE, word) for word in words)
+    max_unknown_count = 1 if allows_unknown_surname and not is_relative else 0
     return len(set(words).difference(given_names, HONORIFICS, CONNECTIVES)) <= max_unknown_count
 
 
