@@ -1,0 +1,56 @@
+from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD
+from tests.reminders.replies.helpers import list_outcomes, list_replies, list_statuses, review_reply
+from tests.sync.helpers import send_undoable_request
+
+
+def reply_while_deleted(account, delivery_driver, reminder_id, text):
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    delivery_driver.send_reply(DAD_PHONE, text)
+    assert account.post(undo_path).status_code == 204
+
+
+def test_confirmation_counts_after_the_undo(account, delivery_driver, create_reminder):
+    reply_while_deleted(account, delivery_driver, create_reminder(), "DONE")
+
+    delivery_driver.expect_messages("09:05")
+    assert list_outcomes(account) == [("DONE", "confirmed")]
+
+
+def test_snooze_counts_after_the_undo(account, delivery_driver, create_reminder):
+    reply_while_deleted(account, delivery_driver, create_reminder(), "SNOOZE")
+
+    delivery_driver.expect_messages("09:14")
+    delivery_driver.expect_messages("09:15", SMS_TO_DAD)
+
+
+def test_unclear_reply_confirms_nothing_after_the_undo(account, delivery_driver, create_reminder):
+    reply_while_deleted(account, delivery_driver, create_reminder(), "Done but dizzy")
+
+    assert list_statuses(account) == ["sending"]
+
+
+def test_reply_to_a_shared_message_confirms_the_restored_reminder(account, delivery_driver, create_reminder):
+    create_reminder(title="Aspirin")
+
+    reply_while_deleted(account, delivery_driver, create_reminder(title="Statin"), "DONE")
+
+    assert list_statuses(account) == ["acknowledged", "acknowledged"]
+
+
+def test_number_of_another_reminder_leaves_the_restored_one_open(account, delivery_driver, create_reminder):
+    create_reminder(title="Aspirin")
+
+    reply_while_deleted(account, delivery_driver, create_reminder(title="Statin"), "DONE 1")
+
+    [call] = delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+    assert call.subject == "Maya: Statin"
+
+
+def test_owner_can_undo_the_whole_repeated_reply(account, delivery_driver, create_reminder):
+    create_reminder(title="Aspirin")
+    reply_while_deleted(account, delivery_driver, create_reminder(title="Statin"), "DONE")
+
+    review_reply(account, list_replies(account)[0], "not_done")
+
+    assert list_statuses(account) == ["sending", "sending"]
