@@ -20,6 +20,7 @@ from belfry.reminders.delivery.models import (
 )
 from belfry.reminders.delivery.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
+from belfry.reminders.delivery.recipients import has_current_address
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.step_plan import can_snooze
 from belfry.reminders.models import SourceKind
@@ -32,9 +33,8 @@ def lock_message_attempts(transaction: Transaction, message_id: UUID) -> list[At
     """Return the attempts of a sent message by reply number, with their occurrences and sources locked."""
     condition = build_message_condition(message_id)
     lock_attempt_sources(transaction, condition)
-    return sorted(
-        lock_attempts(transaction.session, condition), key=lambda attempt: attempt.reply_number or 0
-    )
+    attempts = filter(has_current_address, lock_attempts(transaction.session, condition))
+    return sorted(attempts, key=lambda attempt: attempt.reply_number or 0)
 
 
 def apply_recipient_action(

@@ -4,7 +4,7 @@ from belfry.accounts.models import User
 from belfry.contacts.backups import get_backup_contact_id
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.models import Delivery, DeliveryRole
+from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole
 from belfry.reminders.delivery.rows import AnyDelivery, ContactRow
 from belfry.reminders.models import Reminder
 from belfry.reminders.rows import OwnerRow, ReminderScheduleRow
@@ -52,3 +52,9 @@ def list_reminder_channels(reminder: Reminder | ReminderScheduleRow, *, is_owner
 def is_current_recipient(delivery: Delivery) -> bool:
     reminder = delivery.occurrence.reminder
     return reminder.includes_owner if delivery.is_owner else delivery.contact_id in reminder.recipient_ids
+
+
+def has_current_address(attempt: Attempt) -> bool:
+    """False if the owner has since corrected the contact's address, so that a stranger may have `attempt`."""
+    contact = attempt.delivery.contact
+    return contact is None or get_address(contact, attempt.channel) == attempt.address

@@ -13,6 +13,7 @@ from belfry.reminders.delivery.backup_actions import can_take_over
 from belfry.reminders.delivery.messages import is_event_reminder
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
+from belfry.reminders.delivery.recipients import has_current_address
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.states import is_acknowledgeable
@@ -42,7 +43,7 @@ def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
         condition = or_(condition, Attempt.id.in_(_list_unanswered_ids(transaction, message)))
     lock_attempt_sources(transaction, condition)
     attempts = sorted(
-        lock_attempts(transaction.session, condition),
+        filter(has_current_address, lock_attempts(transaction.session, condition)),
         key=lambda item: (item.reply_number or 0, item.attempted_at),
     )
     # The occurrences of a repeating reminder share a number, which means the latest of them.
