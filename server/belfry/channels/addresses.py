@@ -21,6 +21,14 @@ def get_calling_code(phone: str) -> int:
     return next((prefix for prefix in prefixes if prefix in phonenumbers.COUNTRY_CODE_TO_REGION_CODE), 0)
 
 
+def format_address(address: str) -> str:
+    """Group the digits of an E.164 number. An e-mail address or a short code is returned unchanged."""
+    if is_email_address(address) or not address.startswith("+"):
+        return address
+    number = phonenumbers.parse(address)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 def get_default_channel(address: str) -> Channel:
     return Channel.EMAIL if is_email_address(address) else Channel.SMS
 

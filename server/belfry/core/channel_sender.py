@@ -78,10 +78,16 @@ class BackupContent:
     """Each one's name, with their phone number or else their e-mail address."""
     is_follow_up: bool = False
     """True if they have confirmed since the backup was alerted."""
+    is_retraction: bool = False
+    """True if the backup had a follow-up, and that confirmation was undone."""
 
     @property
     def heading(self) -> str:
-        return f"Now confirmed for {self.names}" if self.is_follow_up else f"No answer from {self.names}"
+        if self.is_follow_up:
+            return f"Now confirmed for {self.names}"
+        if self.is_retraction:
+            return f"No longer confirmed for {self.names}"
+        return f"No answer from {self.names}"
 
     @property
     def address_text(self) -> str:

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from fastapi.responses import HTMLResponse
 
+from belfry.channels.addresses import format_address
 from belfry.contacts.opt_outs import has_opt_out
 from belfry.core.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
@@ -76,6 +77,7 @@ def render_recipient_page(
         has_stopped_sender=has_opt_out(transaction, message.address, link.owner_id),
         has_stopped_all=has_opt_out(transaction, message.address, owner_id=None),
         sms_number=transaction.runtime.settings.kannel_from_number,
+        format_address=format_address,
         snooze_minutes=RECIPIENT_SNOOZE_MINUTES,
         form_id=uuid4(),
         max_message_length=MAX_MESSAGE_LENGTH,

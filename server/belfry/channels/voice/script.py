@@ -76,7 +76,7 @@ def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | No
         case "9" if previous_key == "9":
             return _build_closing_prompt(f"This number won't get {source} any more.", RecipientAction.OPT_OUT)
         case "9":
-            return Prompt(f"To stop {source}, press 9 again. To confirm this one, press 1.")
+            return Prompt(f"To stop {source}, press 9 again. To go back, press 0.")
         case _:
             return build_opening_prompt(reminder)
 

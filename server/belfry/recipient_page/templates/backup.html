@@ -2,13 +2,14 @@
 {% set people = backup.content.backup %}
 <p class="overline">You're the backup</p>
 <hgroup>
-  <h1>{{ "Now confirmed for" if backup.is_confirmed else "No answer from" }} <bdi>{{ people.names }}</bdi></h1>
+  {% set unconfirmed_text = "No longer confirmed for" if people.is_retraction else "No answer from" %}
+  <h1>{{ "Now confirmed for" if backup.is_confirmed else unconfirmed_text }} <bdi>{{ people.names }}</bdi></h1>
   <p class="muted"><bdi>{{ backup.content.title }}</bdi> · {{ backup.content.time_text }}</p>
 </hgroup>
 
 {% if backup.is_confirmed %}
   <p class="status" role="status">There's no need to check on this one.</p>
-{% elif backup.status == "acknowledged" %}
+{% elif backup.status == "acknowledged" and backup.is_being_checked %}
   <p class="status" role="status">Thanks for checking. We won't ask anyone else.</p>
 {% elif backup.is_being_checked %}
   <p class="status" role="status">Someone else is checking.</p>
@@ -23,10 +24,3 @@
 {% else %}
   <p class="status secondary" role="status">This no longer needs an answer.</p>
 {% endif %}
-
-{% for name, address in people.addresses %}
-  {% set is_email = "@" in address %}
-  <a class="button secondary" href="{{ 'mailto' if is_email else 'tel' }}:{{ address }}">
-    {{ "E-mail" if is_email else "Call" }} <bdi>{{ name }}</bdi> · {{ address }}
-  </a>
-{% endfor %}

@@ -7,8 +7,18 @@
     <a class="detail" href="{{ url }}/event.ics">{{ render_icon("calendar-plus") }} Add to my calendar</a>
     <hr />
   {% endif %}
-  <details {{ "open" if rejected_message }}>
-    <summary class="detail">{{ render_icon("message-square-text") }} Send a message</summary>
-    {% include "recipient_page/templates/message_form.html" %}
-  </details>
+  {% for name, address in unanswered_addresses %}
+    {% set is_email = "@" in address %}
+    <a class="detail" href="{{ 'mailto' if is_email else 'tel' }}:{{ address }}">
+      {{ render_icon("mail" if is_email else "phone") }}
+      <span>{{ "E-mail" if is_email else "Call" }} <bdi>{{ name }}</bdi> <small class="muted">{{ format_address(address) }}</small></span>
+    </a>
+    <hr />
+  {% endfor %}
+  {% if sender_name %}
+    <details {{ "open" if rejected_message }}>
+      <summary class="detail">{{ render_icon("message-square-text") }} Send a message{{ " to " ~ sender_name if backup }}</summary>
+      {% include "recipient_page/templates/message_form.html" %}
+    </details>
+  {% endif %}
 </section>

@@ -25,6 +25,9 @@ hr {
 a {
   color: inherit;
 }
+a[href^='sms:'] {
+  white-space: nowrap;
+}
 button:active,
 a:active,
 summary:active {
@@ -129,8 +132,17 @@ footer a {
 }
 .rows .detail {
   min-height: 54px;
+  padding-block: 8px;
   text-decoration: none;
   cursor: pointer;
+}
+.rows small {
+  display: block;
+  font-size: 15px;
+  font-weight: 400;
+}
+.rows hr:last-child {
+  display: none;
 }
 .rows .status {
   margin-top: 20px;

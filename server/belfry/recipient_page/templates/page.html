@@ -3,6 +3,7 @@
 {% set is_opted_out = has_stopped_all or has_stopped_sender %}
 {% set event = reminder.event if reminder and not is_opted_out else none %}
 {% set is_rescheduling = event and view == "reschedule" %}
+{% set unanswered_addresses = backup.content.backup.addresses if backup and not is_opted_out else [] %}
 
 {% block title %}{{ sender_name or "Belfry" }}{% endblock %}
 {% block styles %}{% include "recipient_page/templates/page.css" %}{% endblock %}
@@ -25,7 +26,7 @@
     <p>
       To get them again,
       {% if sms_number %}
-        text <strong>START</strong> to <a href="sms:{{ sms_number }}?body=START">{{ sms_number }}</a>.
+        text <strong>START</strong> to <a href="sms:{{ sms_number }}?body=START">{{ format_address(sms_number) }}</a>.
       {% else %}
         reply <strong>START</strong> to one of our messages.
       {% endif %}
@@ -58,7 +59,7 @@
 
 {% block after_content %}
   {% if is_opted_out or view != "stop" %}
-    {% if sender_name and not is_rescheduling %}
+    {% if (sender_name or unanswered_addresses) and not is_rescheduling %}
       {% include "recipient_page/templates/contact.html" %}
     {% endif %}
     <footer>

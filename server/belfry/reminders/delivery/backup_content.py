@@ -3,9 +3,10 @@
 from babel.lists import format_list
 
 from belfry.core.channel_sender import BackupContent
-from belfry.reminders.delivery.backups import list_contact_deliveries
+from belfry.reminders.delivery.backups import has_retracted_follow_up, list_contact_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow
+from belfry.reminders.delivery.states import CONFIRMED_STATUSES
 
 MAX_LISTED_NAMES = 3
 
@@ -21,12 +22,18 @@ def build_backup_content(backup: Delivery) -> BackupContent:
     unanswered_deliveries = [
         delivery for delivery in deliveries if delivery.status is DeliveryStatus.EXHAUSTED
     ]
-    named_deliveries = unanswered_deliveries or deliveries
+    named_deliveries = (
+        unanswered_deliveries
+        or [delivery for delivery in deliveries if delivery.status is DeliveryStatus.ACTIVE]
+        or [delivery for delivery in deliveries if delivery.status in CONFIRMED_STATUSES]
+        or deliveries
+    )
     contacts = [delivery.contact for delivery in unanswered_deliveries[:MAX_LISTED_NAMES] if delivery.contact]
     return BackupContent(
         names=format_names([delivery.recipient_name for delivery in named_deliveries]),
         addresses=tuple((contact.name, contact.phone or contact.email or "") for contact in contacts),
         is_follow_up=backup.role is DeliveryRole.FOLLOW_UP,
+        is_retraction=has_retracted_follow_up(backup),
     )
 
 

@@ -14,6 +14,7 @@ from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
+    Attempt,
     Delivery,
     DeliveryRole,
     DeliveryStatus,
@@ -80,6 +81,21 @@ def list_follow_ups(occurrence: Occurrence) -> list[Delivery]:
     ]
 
 
+def may_have_arrived(attempt: Attempt) -> bool:
+    return attempt.skip_reason is None and attempt.failure_reason in (None, FailureReason.TIMEOUT)
+
+
+def has_retracted_follow_up(backup: Delivery) -> bool:
+    """Return whether `backup` was told of a confirmation that has been undone since."""
+    return any(
+        delivery.role is DeliveryRole.FOLLOW_UP
+        and delivery.status is DeliveryStatus.CANCELLED
+        and delivery.contact_id == backup.contact_id
+        and any(map(may_have_arrived, delivery.attempts))
+        for delivery in backup.occurrence.backup_deliveries
+    )
+
+
 def find_follow_up_channel(backup: Delivery) -> Channel | None:
     """Return a channel that reached `backup` after its last follow-up, preferably a written one."""
     follow_up_times = [
@@ -92,8 +108,7 @@ def find_follow_up_channel(backup: Delivery) -> Channel | None:
         attempt.channel
         for attempt in backup.attempts
         if attempt.channel is not Channel.PUSH
-        and attempt.skip_reason is None
-        and attempt.failure_reason in (None, FailureReason.TIMEOUT)
+        and may_have_arrived(attempt)
         and all(attempt.attempted_at > follow_up_time for follow_up_time in follow_up_times)
     ]
     return min(channels, key=lambda channel: channel is Channel.VOICE, default=None)

@@ -1,4 +1,4 @@
-"""Stores what a device has scheduled, and corrects the log of notifications that it showed unexpectedly."""
+"""Stores what a device has scheduled, and logs the notifications that it has shown."""
 
 from belfry.accounts.auth.models import DeviceSession
 from belfry.core.channel_sender import Channel
@@ -53,11 +53,11 @@ def _correct_deliveries(
 
 def _correct_delivery(transaction: Transaction, delivery: Delivery, trigger: DeviceTrigger) -> None:
     if delivery.status is DeliveryStatus.MISSED:
-        add_attempt(delivery, Channel.PUSH, AttemptResult.QUEUED, trigger.fire_at)
+        add_attempt(delivery, Channel.PUSH, AttemptResult.DELIVERED, trigger.fire_at)
         delivery.status = DeliveryStatus.EXHAUSTED
         lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-    elif attempt := _find_uncovered_attempt(delivery, trigger):
-        attempt.result, attempt.skip_reason = AttemptResult.QUEUED, None
+    elif attempt := _find_unreported_attempt(delivery, trigger):
+        attempt.result, attempt.skip_reason = AttemptResult.DELIVERED, None
         if _is_next_step_waiting(attempt):
             # Finishing the step again restores the gap.
             remaining_channels = filter(None, [delivery.next_channel, *delivery.later_channels])
@@ -67,12 +67,13 @@ def _correct_delivery(transaction: Transaction, delivery: Delivery, trigger: Dev
             lifecycle.refresh_occurrence(transaction, delivery.occurrence)
 
 
-def _find_uncovered_attempt(delivery: Delivery, trigger: DeviceTrigger) -> Attempt | None:
+def _find_unreported_attempt(delivery: Delivery, trigger: DeviceTrigger) -> Attempt | None:
     for attempt in reversed(delivery.attempts):
         # The first step of a reminder that was created offline runs when it reaches the server.
         is_late_first_step = attempt.step == 0 and fires_near(trigger, delivery.occurrence.scheduled_at)
         is_same_step = is_late_first_step or fires_near(trigger, attempt.attempted_at)
-        if attempt.skip_reason is SkipReason.NOT_SHOWN and is_same_step:
+        is_unreported = attempt.result is AttemptResult.QUEUED or attempt.skip_reason is SkipReason.NOT_SHOWN
+        if attempt.channel is Channel.PUSH and is_unreported and is_same_step:
             return attempt
     return None
 

@@ -23,9 +23,13 @@ from belfry.reminders.delivery.models import (
     Occurrence,
     OccurrenceStatus,
 )
-from belfry.reminders.delivery.owner_notifications import notify_confirmation, notify_failure
+from belfry.reminders.delivery.owner_notifications import (
+    discard_failure_notices,
+    notify_confirmation,
+    notify_failure,
+)
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
-from belfry.reminders.delivery.recipients import list_recipient_channels
+from belfry.reminders.delivery.recipients import get_recipient, list_recipient_channels
 from belfry.reminders.delivery.rows import AnyContact
 from belfry.reminders.models import Reminder
 from belfry.reminders.rows import AnyReminder
@@ -202,6 +206,7 @@ def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
     """Advance the backups, derive the occurrence's status, sync it, and report a new failure to the owner."""
     if occurrence.reminder.backups or occurrence.backup_deliveries:
         _end_needless_backups(occurrence, transaction.now)
+        _retract_follow_ups(transaction, occurrence)
         _start_next_backup(transaction, occurrence)
         _update_follow_ups(occurrence, transaction.now)
     _update_status(transaction, occurrence)
@@ -219,6 +224,21 @@ def _end_needless_backups(occurrence: Occurrence, now: datetime) -> None:
             backup.sequence_start_at = None
 
 
+def _retract_follow_ups(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Alert again, all at once, the backups who were told of a confirmation that has been undone."""
+    if not backups.needs_backup(occurrence) or occurrence.has_expired(transaction.now):
+        return
+    for follow_up in backups.list_follow_ups(occurrence):
+        age = transaction.now - states.get_sequence_start(follow_up)
+        was_told = any(map(backups.may_have_arrived, follow_up.attempts))
+        if was_told and age <= states.LATE_ACKNOWLEDGEMENT_WINDOW and get_recipient(follow_up):
+            # The confirmation released whoever had said that they would check.
+            for backup in backups.list_started_backups(occurrence, DeliveryStatus.ACKNOWLEDGED):
+                backup.sequence_start_at = None
+            end_delivery(follow_up, DeliveryStatus.CANCELLED, transaction.now)
+            start_backup(transaction, occurrence, follow_up.contact_id)
+
+
 def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None:
     is_needed = backups.needs_backup(occurrence) and not backups.is_being_checked(occurrence)
     if not is_needed or occurrence.has_expired(transaction.now):
@@ -226,8 +246,14 @@ def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None
     # These were stopped by a confirmation that has been undone.
     for backup in backups.list_started_backups(occurrence, DeliveryStatus.STOPPED):
         resume_delivery(backup, transaction.now)
-    is_idle = occurrence.is_open and not backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
-    if is_idle and (pending_ids := backups.list_pending_backup_ids(occurrence)):
+    confirmed_at = occurrence.acknowledged_at
+    is_reopened = confirmed_at is not None and transaction.now - confirmed_at <= states.MAX_LATENESS
+    is_idle = not backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
+    if (
+        (occurrence.is_open or is_reopened)
+        and is_idle
+        and (pending_ids := backups.list_pending_backup_ids(occurrence))
+    ):
         start_backup(transaction, occurrence, pending_ids[0])
 
 
@@ -265,4 +291,6 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
         and not backups.is_being_checked(occurrence)
     ):
         notify_failure(transaction, occurrence)
+    elif status is OccurrenceStatus.ACKNOWLEDGED and previous_status in states.FAILED_STATUSES:
+        discard_failure_notices(transaction, occurrence)
     track_records(transaction.session, [occurrence])

@@ -89,7 +89,7 @@ def build_outbound_message(
         hooks = transaction.runtime.get_hooks(AttendanceHooks)
         content = replace(content, calendar_file=hooks.build_calendar_file(transaction, attempt.delivery))
     if is_first_message and content.sender_name:
-        content = replace(content, introduction=build_introduction(content.sender_name))
+        content = replace(content, introduction=build_introduction(content.sender_name, attempt.channel))
     heading = content.backup.heading if content.backup else None
     subject = ": ".join(filter(None, [content.sender_name or "Belfry", heading, content.title]))
     lines = [
@@ -131,8 +131,10 @@ def build_push_message(transaction: Transaction, delivery: Delivery) -> PushMess
     )
 
 
-def build_introduction(sender_name: str) -> str:
-    return f"{sender_name} uses Belfry to write to you. Reply HELP for help, STOP to opt out."
+def build_introduction(sender_name: str, channel: Channel) -> str:
+    """An e-mail's footer explains the opt-out instead, because the server may have no mailbox for replies."""
+    text = f"{sender_name} uses Belfry to write to you."
+    return text if channel is Channel.EMAIL else f"{text} Reply HELP for help, STOP to opt out."
 
 
 def build_conversation_content(transaction: Transaction, token: str) -> ConversationContent:

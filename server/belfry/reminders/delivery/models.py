@@ -247,6 +247,8 @@ class OwnerNotice(OwnedRecord):
     due_at: Mapped[datetime] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
     is_reply: Mapped[bool] = mapped_column(server_default="false")
+    occurrence_id: Mapped[UUID | None]
+    """Set for a delivery problem, which a confirmation of that occurrence makes obsolete."""
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     """Orders the notices of one message."""
     channel: Mapped[Channel | None]

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import delete, or_, select
 
 from belfry.accounts.models import User
 from belfry.core.bulk_statements import match_any
@@ -54,6 +54,16 @@ def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
         _report_problem(transaction, occurrence, title)
 
 
+def discard_failure_notices(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Delete the queued notices about `occurrence`, except one that a worker is claiming."""
+    notice_ids = (
+        select(OwnerNotice.id)
+        .filter_by(owner_id=occurrence.owner_id, occurrence_id=occurrence.id)
+        .with_for_update(skip_locked=True)
+    )
+    transaction.session.execute(delete(OwnerNotice).where(OwnerNotice.id.in_(notice_ids)))
+
+
 def warn_of_uncovered_pushes(transaction: Transaction, ended_deliveries: Iterable[Delivery]) -> None:
     """Skip the owners with an unread or recent warning, because each later occurrence ends the same way."""
     occurrences_by_owner_id = {
@@ -91,6 +101,7 @@ def _report_problem(transaction: Transaction, occurrence: Occurrence, title: str
     transaction.session.add(
         OwnerNotice(
             owner_id=reminder.owner_id,
+            occurrence_id=occurrence.id,
             text=f"{title}: {body}",
             due_at=transaction.now + NOTICE_BUNDLING_DELAY,
         )

@@ -35,6 +35,12 @@ class PushCoverage:
             return True
         return any(fires_near(trigger, delivery.due_at) for trigger in self.list_triggers(delivery))
 
+    def is_step_shown(self, delivery: Delivery) -> bool:
+        """A device can report a notification before the server runs its step."""
+        assert delivery.due_at is not None
+        triggers = self.list_triggers(delivery)
+        return any(trigger.is_shown and fires_near(trigger, delivery.due_at) for trigger in triggers)
+
     def has_open_app(self, delivery: Delivery) -> bool:
         return any(device.is_app_open for device in self._get_devices(delivery))
 

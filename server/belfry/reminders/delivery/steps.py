@@ -77,9 +77,10 @@ def log_fired_triggers(transaction: Transaction, deliveries: Iterable[Delivery])
     ]
     coverage = PushCoverage(transaction.session, unsent_pushes)
     for delivery in unsent_pushes:
-        fire_at = min((trigger.fire_at for trigger in coverage.list_triggers(delivery)), default=None)
-        if fire_at and fire_at <= transaction.now:
-            add_attempt(delivery, Channel.PUSH, AttemptResult.QUEUED, fire_at)
+        trigger = min(coverage.list_triggers(delivery), key=lambda item: item.fire_at, default=None)
+        if trigger and trigger.fire_at <= transaction.now:
+            result = AttemptResult.DELIVERED if trigger.is_shown else AttemptResult.QUEUED
+            add_attempt(delivery, Channel.PUSH, result, trigger.fire_at)
 
 
 def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now: datetime) -> Attempt:
@@ -129,7 +130,9 @@ def _push_batch(transaction: Transaction, row_filter: RowFilter) -> int:
 
 def _finish_push_step(transaction: Transaction, delivery: Delivery, coverage: PushCoverage) -> None:
     attempt = add_attempt(delivery, Channel.PUSH, AttemptResult.QUEUED, transaction.now)
-    if not coverage.is_step_covered(delivery):
+    if coverage.is_step_shown(delivery):
+        attempt.result = AttemptResult.DELIVERED
+    elif not coverage.is_step_covered(delivery):
         attempt.result, attempt.skip_reason = AttemptResult.SKIPPED, SkipReason.NOT_SHOWN
     finish_step(transaction, attempt)
     if attempt.skip_reason and delivery.due_at and coverage.has_open_app(delivery):

@@ -126,7 +126,7 @@ def _build_message(transaction: Transaction, record: DirectMessage) -> tuple[Out
         .limit(1)
     )
     name = known_name or transaction.session.get_one(User, record.owner_id).name or "Belfry"
-    lines = [f"{name}: {record.text}", None if known_name else build_introduction(name)]
+    lines = [f"{name}: {record.text}", None if known_name else build_introduction(name, record.channel)]
     message = OutboundMessage(
         id=record.id,
         channel=record.channel,

@@ -13,7 +13,7 @@ from tests.reminders.helpers import (
     apply_action,
     get_status,
 )
-from tests.reminders.replies.helpers import list_outcomes
+from tests.reminders.replies.helpers import list_outcomes, list_replies, review_reply
 
 
 @pytest.fixture
@@ -80,6 +80,12 @@ def test_backup_takes_over_by_link(client, account, alert):
     assert get_status(account) == "exhausted"
 
 
+def test_page_offers_to_call_the_recipient(client, alert):
+    page = client.get(f"/ack/{alert.reminder.token}")
+
+    assert f'href="tel:{DAD_PHONE}"' in page.text
+
+
 def test_backup_takes_over_by_keypad(account, delivery_driver, senders, alert):
     senders[Channel.VOICE].next_outcomes = [SendResult("call", True, RecipientAction.ACKNOWLEDGE)]
 
@@ -128,6 +134,76 @@ def test_undoing_mark_done_resumes_the_backup_without_a_follow_up(
     apply_action(account, reminder_id, "restore")
 
     delivery_driver.expect_messages("09:10", CALL_TO_TOM)
+
+
+def undo_latest_reply(account):
+    review_reply(account, list_replies(account)[-1], "not_done")
+
+
+def test_undo_of_a_confirmation_retracts_its_follow_up(account, delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+
+    undo_latest_reply(account)
+
+    [retraction] = delivery_driver.expect_messages("09:07", SMS_TO_TOM)
+    assert retraction.subject == "Maya: No longer confirmed for Dad: Tablets"
+
+
+def test_retraction_reaches_every_backup_who_was_told(account, delivery_driver, alert):
+    delivery_driver.run_at("09:10")
+    delivery_driver.expect_messages("09:15", SMS_TO_MUM)
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.run_at("09:16")
+
+    undo_latest_reply(account)
+
+    assert {message.address for message in delivery_driver.run_at("09:17")} == {TOM_PHONE, MUM_PHONE}
+
+
+def test_retraction_is_sent_although_the_owner_had_taken_over(account, delivery_driver, reminder_id, alert):
+    apply_action(account, reminder_id, "take-over")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+
+    undo_latest_reply(account)
+
+    delivery_driver.expect_messages("09:07", SMS_TO_TOM)
+
+
+def test_confirmation_after_a_retraction_is_reported_again(account, delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.run_at("09:06")
+    undo_latest_reply(account)
+    delivery_driver.run_at("09:07")
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    [follow_up] = delivery_driver.expect_messages("09:08", SMS_TO_TOM)
+    assert follow_up.subject == "Maya: Now confirmed for Dad: Tablets"
+
+
+def test_undo_after_the_last_gap_alerts_the_first_backup(account, delivery_driver, reminder_id):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.expect_messages("09:30")
+
+    undo_latest_reply(account)
+
+    delivery_driver.expect_messages("09:30", SMS_TO_TOM)
+
+
+def test_follow_up_does_not_name_a_paused_recipient(
+    account, delivery_driver, create_reminder, dad_id, mum_id, backups
+):
+    create_reminder(channels=["sms"], recipient_ids=[dad_id, mum_id], backups=backups)
+    account.post(f"/contacts/{mum_id}/pause", {"until": None})
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    [follow_up] = delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+    assert follow_up.subject == "Maya: Now confirmed for Dad: Tablets"
 
 
 def test_backups_start_again_after_the_recipients_snooze(delivery_driver, alert):

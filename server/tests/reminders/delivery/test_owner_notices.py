@@ -77,3 +77,13 @@ def test_own_unanswered_reminder_sends_no_notice(delivery_driver, create_reminde
     exhaust_reminders(delivery_driver)
 
     assert delivery_driver.run_at("09:06") == []
+
+
+def test_late_confirmation_discards_the_queued_notice(delivery_driver, create_reminder):
+    create_reminder(channels=["sms"])
+    [message] = delivery_driver.run_at("09:00")
+    delivery_driver.expect_messages("09:05")
+
+    delivery_driver.send_reply(message.address, "DONE")
+
+    delivery_driver.expect_messages("09:07")

@@ -15,7 +15,8 @@ from tests.reminders.helpers import (
 )
 
 REMINDER_ID = str(uuid4())
-SENT_PUSH = ("push", "queued", None)
+UNREPORTED_PUSH = ("push", "queued", None)
+SHOWN_PUSH = ("push", "delivered", None)
 UNCOVERED_PUSH = ("push", "skipped", "not_shown")
 
 
@@ -137,6 +138,26 @@ def test_report_of_a_shown_push_keeps_a_later_snooze(account, delivery_driver):
     delivery_driver.expect_messages("09:29")
 
 
+@pytest.mark.parametrize(("is_shown", "expected_attempt"), [(False, UNREPORTED_PUSH), (True, SHOWN_PUSH)])
+def test_push_is_logged_as_shown_only_after_a_report(account, delivery_driver, is_shown, expected_attempt):
+    create_own_reminder(account)
+    send_device_report(account, build_trigger(is_shown=is_shown))
+
+    delivery_driver.run_at("09:00")
+
+    assert list_attempts(account) == [expected_attempt]
+
+
+def test_report_after_a_scheduled_push_logs_it_as_shown(account, delivery_driver):
+    create_own_reminder(account)
+    send_device_report(account, build_trigger())
+    delivery_driver.run_at("09:00")
+
+    send_device_report(account, build_trigger(is_shown=True))
+
+    assert list_attempts(account) == [SHOWN_PUSH]
+
+
 def test_late_report_corrects_the_log(account, delivery_driver):
     create_own_reminder(account)
     send_device_report(account)
@@ -145,7 +166,7 @@ def test_late_report_corrects_the_log(account, delivery_driver):
 
     send_device_report(account, build_trigger(is_shown=True))
 
-    assert list_attempts(account)[0] == SENT_PUSH
+    assert list_attempts(account)[0] == SHOWN_PUSH
 
 
 def test_push_that_was_shown_late_stays_uncovered_in_the_log(account, delivery_driver):
@@ -177,7 +198,7 @@ def test_reminder_that_fired_before_it_was_synced_is_not_missed(account, clock, 
 
     assert (get_status(account), list_attempts(account), push_sender.messages) == (
         "exhausted",
-        [SENT_PUSH],
+        [SHOWN_PUSH],
         [],
     )
 

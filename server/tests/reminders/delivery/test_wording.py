@@ -49,3 +49,12 @@ def test_introduction_is_repeated_after_a_failed_text(delivery_driver, create_re
     delivery_driver.send_receipt(delivery_driver.run_at("09:00")[0], is_delivered=False)
 
     assert delivery_driver.run_at("09:01")[0].text.endswith(INTRODUCTION)
+
+
+def test_first_email_offers_no_reply_in_its_introduction(account, delivery_driver, create_reminder, dad_id):
+    account.patch(f"/contacts/{dad_id}", {"email": "dad@example.com"})
+    create_reminder(channels=["email"])
+
+    [message] = delivery_driver.run_at("09:00")
+
+    assert message.reminder.introduction == "Maya uses Belfry to write to you."

@@ -7,7 +7,11 @@
   <p class="label" style="margin: 0; color: #047857; font-size: 14px; font-weight: 700">You're the backup</p>
   <h1 dir="auto" style="margin: 6px 0; font-size: 28px; font-weight: 800; line-height: 1.2">{{ reminder.backup.heading }}</h1>
   <p class="muted" dir="auto" style="margin: 0; color: #5b6472">{{ reminder.title }} · {{ reminder.time_text }}</p>
-  {% if not reminder.backup.is_follow_up %}
+  {% if reminder.backup.is_follow_up %}
+    <p class="inset" style="margin: 20px 0 0; padding: 16px; border-radius: 16px; background: #eff2f0">
+      There's no need to check on this one.
+    </p>
+  {% else %}
     <p class="inset" style="margin: 20px 0 0; padding: 16px; border-radius: 16px; background: #eff2f0">
       Can you check on <strong>{{ reminder.backup.address_text }}</strong>?
     </p>
