@@ -58,6 +58,25 @@ test('a team takes several phone contacts, and reuses the saved one', async ({
   );
 });
 
+test('a phone contact from a country with several time zones gets the chosen one', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(await server.createAccount(), '/contacts');
+  await app.pressButton('From phone contacts');
+  await app.getField('Search phone contacts').fill('Nina');
+  await app.chooseOption('Nina Alvarez', 'checkbox');
+  await app.pressButton('Add 1 person');
+  await expect(app.getText('Where is Nina Alvarez?')).toBeVisible();
+  await inspectScreen('contact-time-zone-question');
+
+  await app.pressButton('Denver time');
+
+  await app.pressButton('Nina Alvarez');
+  await expect(app.getText(/Denver · 02:00 there/)).toBeVisible();
+});
+
 test('each quick action opens an empty editor', async ({
   app,
   page,

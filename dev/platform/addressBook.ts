@@ -18,6 +18,7 @@ const ENTRIES: AddressBookEntry[] = [
   { name: 'Ingrid Solberg', phones: ['+44 7400 200106'], emails: [] },
   { name: 'Luca Bianchi', phones: ['+44 7400 200107'], emails: [] },
   { name: 'Mei Tanaka', phones: ['+44 7400 200108'], emails: [] },
+  { name: 'Nina Alvarez', phones: ['+1 202 555 0109'], emails: [] },
   { name: 'Voicemail', phones: ['121'], emails: [] },
 ];
 

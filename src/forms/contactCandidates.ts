@@ -15,6 +15,11 @@ export interface ContactCandidate extends Pick<
   savedContact?: Contact;
 }
 
+/** A candidate that the user has chosen. */
+export interface ChosenCandidate extends ContactCandidate {
+  timeZone: string;
+}
+
 /** Returns a candidate per valid number, or per e-mail address for an entry without one. */
 export function listContactCandidates(
   entries: AddressBookEntry[],

@@ -1,23 +1,22 @@
 import { createId } from '@/domain/ids';
-import type { ContactCandidate } from '@/forms/contactCandidates';
+import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { createContact, updateContact } from '@/redux/contacts/contacts';
 import { groupWrites } from '@/redux/sync/writeQueue';
-import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
 /** Returns a function that creates the contacts that are not saved yet, and returns the ids of all. */
 export function useSaveContactCandidates({ areClients = false } = {}): (
-  candidates: ContactCandidate[],
+  candidates: ChosenCandidate[],
 ) => string[] {
-  const { device } = useServices().platform;
   const dispatch = useAppDispatch();
 
   function saveCandidate({
     name,
     phone,
     email,
+    timeZone,
     savedContact,
-  }: ContactCandidate): string {
+  }: ChosenCandidate): string {
     const id = savedContact?.id ?? createId();
     if (!savedContact) {
       dispatch(
@@ -26,7 +25,7 @@ export function useSaveContactCandidates({ areClients = false } = {}): (
           name,
           phone,
           email,
-          time_zone: device.getTimeZone(),
+          time_zone: timeZone,
           is_client: areClients,
         }),
       );

@@ -1,7 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ComponentProps } from 'react';
 import { Button, showToast } from '..';
-import type { ContactCandidate } from '@/forms/contactCandidates';
+import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSaveContactCandidates } from '@/hooks/useSaveContactCandidates';
 import { formatCount } from '@/text/phrases';
@@ -29,7 +29,7 @@ export function AddressBookButton(
 export function ImportContactsButton({ areClients }: { areClients?: boolean }) {
   const saveCandidates = useSaveContactCandidates({ areClients });
 
-  function addContacts(candidates: ContactCandidate[]): void {
+  function addContacts(candidates: ChosenCandidate[]): void {
     const addedCount = saveCandidates(
       candidates.filter(({ savedContact }) =>
         areClients ? !savedContact?.is_client : !savedContact,

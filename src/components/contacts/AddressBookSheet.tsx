@@ -16,9 +16,11 @@ import {
 } from '..';
 import { formatAddress, isLandline } from '@/domain/addresses';
 import { toggleItem } from '@/domain/collections';
+import { listLikelyTimeZones } from '@/domain/phoneTimeZones';
 import {
   listContactCandidates,
   removeRepeatedEmails,
+  type ChosenCandidate,
   type ContactCandidate,
 } from '@/forms/contactCandidates';
 import { useRequest } from '@/hooks/useRequest';
@@ -32,20 +34,30 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { searchContacts } from '@/text/contacts';
 import { formatCount, joinDetails } from '@/text/phrases';
 import { GUTTER } from '@/theme';
+import { TimeZoneQuestion } from './TimeZoneQuestion';
 
-interface ChoiceProps {
+interface ChoiceProps<Candidate> {
   allowsSeveral?: boolean;
-  onChoose(candidates: ContactCandidate[]): void;
+  onChoose(candidates: Candidate[]): void;
 }
+
+/** A chosen candidate. With several `timeZones`, the user is asked for one. */
+interface Choice {
+  candidate: ContactCandidate;
+  timeZones: string[];
+}
+
+const needsTimeZone = ({ timeZones }: Choice) => timeZones.length > 1;
 
 /** Lists the phone's contacts. It saves nothing itself. */
 export function AddressBookSheet({
   allowsSeveral,
   onChoose,
   onClose,
-}: ChoiceProps & { onClose(): void }) {
-  const { addressBook } = useServices().platform;
+}: ChoiceProps<ChosenCandidate> & { onClose(): void }) {
+  const { addressBook, device } = useServices().platform;
   const [contents, setContents] = useState<AddressBookContents>();
+  const [choices, setChoices] = useState<Choice[]>([]);
   const hasChosenRef = useRef(false);
   const loading = useRequest(async () =>
     setContents(await addressBook.readEntries()),
@@ -61,11 +73,31 @@ export function AddressBookSheet({
   }
 
   function chooseCandidates(candidates: ContactCandidate[]): void {
+    updateChoices(
+      removeRepeatedEmails(candidates).map(candidate => ({
+        candidate,
+        timeZones: candidate.savedContact
+          ? [candidate.savedContact.time_zone]
+          : listLikelyTimeZones(candidate.phone, device.getTimeZone()),
+      })),
+    );
+  }
+
+  function updateChoices(newChoices: Choice[]): void {
+    if (newChoices.some(needsTimeZone)) {
+      setChoices(newChoices);
+      return;
+    }
     // The rows can still be tapped during the closing animation.
     if (!hasChosenRef.current) {
       hasChosenRef.current = true;
       onClose();
-      onChoose(removeRepeatedEmails(candidates));
+      onChoose(
+        newChoices.map(({ candidate, timeZones }) => ({
+          ...candidate,
+          timeZone: timeZones[0]!,
+        })),
+      );
     }
   }
 
@@ -113,6 +145,27 @@ export function AddressBookSheet({
     );
   }
 
+  const openChoice = choices.find(needsTimeZone);
+  if (openChoice) {
+    const { candidate, timeZones } = openChoice;
+    return (
+      <TimeZoneQuestion
+        key={candidate.address}
+        candidate={candidate}
+        timeZones={[...timeZones, device.getTimeZone()]}
+        onChoose={timeZone =>
+          updateChoices(
+            choices.map(choice =>
+              choice === openChoice
+                ? { candidate, timeZones: [timeZone] }
+                : choice,
+            ),
+          )
+        }
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet
       isFullHeight
@@ -129,7 +182,7 @@ function CandidateList({
   entries,
   allowsSeveral,
   onChoose,
-}: ChoiceProps & { entries: AddressBookEntry[] }) {
+}: ChoiceProps<ContactCandidate> & { entries: AddressBookEntry[] }) {
   const { region } = useServices().platform.device;
   const contacts = useAppSelector(contactSelectors.selectAll);
   const bottomInset = Math.max(useSafeAreaInsets().bottom, GUTTER);

@@ -14,7 +14,7 @@ import {
   Text,
 } from '..';
 import { createId } from '@/domain/ids';
-import type { ContactCandidate } from '@/forms/contactCandidates';
+import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
 import { useSaveContactCandidates } from '@/hooks/useSaveContactCandidates';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -62,7 +62,7 @@ export function ContactPicker({
     addressBookSheet.open();
   }
 
-  function addCandidates(candidates: ContactCandidate[]): void {
+  function addCandidates(candidates: ChosenCandidate[]): void {
     const contactIds = saveCandidates(candidates).filter(
       id => !selectedIds.includes(id) && !excludedIds.includes(id),
     );

@@ -13,7 +13,7 @@ import {
 import { AddressBookButton } from '@/components/contacts/AddressBookButton';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
-import { formatAddress } from '@/domain/addresses';
+import { formatAddress, parsePhoneNumber } from '@/domain/addresses';
 import { listContactsWithBackup } from '@/domain/reminders/backups';
 import { isTeamReminder } from '@/domain/reminders/sources';
 import { findNextDate } from '@/domain/teams/eventDates';
@@ -40,8 +40,9 @@ import {
 import type { Contact } from '@/services/api/types';
 import { formatTimeZone } from '@/text/dates';
 import { formatCount, formatNames } from '@/text/phrases';
-import type { ContactCandidate } from '@/forms/contactCandidates';
+import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { createContactSchema } from '@/forms/contactSchema';
+import { ForeignNumberBanner } from './components/ForeignNumberBanner';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const { draft = {} } = route.params;
@@ -97,11 +98,12 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     };
   }
 
-  function fillForm({ name, phone, email }: ContactCandidate): void {
+  function fillForm(candidate: ChosenCandidate): void {
     const options = { shouldDirty: true };
-    form.setValue('name', name, options);
-    form.setValue('phone', formatAddress(phone ?? ''), options);
-    form.setValue('email', email ?? '', options);
+    form.setValue('name', candidate.name, options);
+    form.setValue('phone', formatAddress(candidate.phone ?? ''), options);
+    form.setValue('email', candidate.email ?? '', options);
+    form.setValue('time_zone', candidate.timeZone, options);
     form.trigger();
   }
 
@@ -209,6 +211,12 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
           />
         )}
       </RowCard>
+      {!contact && (
+        <ForeignNumberBanner
+          phone={parsePhoneNumber(bindField('phone').value, device.region)}
+          timeZone={timeZone.value}
+        />
+      )}
       {canMoveRepeats && bindField('movesRepeats').value && (
         <ZoneMoveBanner reminders={repeats} timeZone={timeZone.value} />
       )}
