@@ -88,3 +88,21 @@ test('accessibility: two reminders in one text, and their backup', async ({
   await app.waitForSync();
   await inspectScreen('backups-default');
 });
+
+test('accessibility: deleting a contact who is a backup', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  await app.signIn(
+    await server.createAccount({ hasSampleData: true }),
+    '/contacts',
+  );
+  await app.pressButton('Jonas');
+  await app.pressButton('Edit details');
+
+  await app.pressButton('Delete');
+
+  await expect(app.getText(/Jonas is a backup for Dad/)).toBeVisible();
+  await inspectScreen('backups-deletion');
+});

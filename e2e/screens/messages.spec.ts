@@ -85,6 +85,40 @@ test('accessibility: an unclear reply is answered offline', async ({
   await inspectScreen('settings-opted-out');
 });
 
+test('accessibility: a WhatsApp reply that is over a day old', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
+  const account = await server.createAccount();
+  const time_zone = 'Europe/London';
+  await account.createRecord('/reminders', {
+    title: 'Morning tablets',
+    due_at: '2027-01-08T09:00:00Z',
+    time_zone,
+    channels: ['whatsapp'],
+    recipient_ids: [
+      await account.createRecord('/contacts', {
+        name: 'Dad',
+        phone: DAD_PHONE,
+        time_zone,
+      }),
+    ],
+    includes_owner: false,
+  });
+  await server.replyToMessage(
+    await server.waitForMessage({ address: DAD_PHONE }),
+    'Done',
+  );
+  await server.advanceTime(25 * 60);
+
+  await app.signIn(account, '/messages');
+  await app.pressButton('Dad');
+
+  await expect(app.getText(/within 24 hours/)).toBeVisible();
+  await inspectScreen('thread-whatsapp-closed');
+});
+
 test('accessibility: the sample conversation', async ({
   app,
   server,

@@ -79,6 +79,14 @@ const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
   keypad: 'Pressed 1 during the call',
 };
 
+/** The server cannot tell a phone that is offline from one whose app was removed. */
+function isUnreportedPush({
+  channel,
+  result,
+}: Pick<Attempt, 'channel' | 'result'>): boolean {
+  return channel === 'push' && result === 'queued';
+}
+
 export function describeAttempt(
   attempt: Omit<Attempt, 'id' | 'attempted_at'>,
 ): string {
@@ -90,6 +98,9 @@ export function describeAttempt(
   }
   if (attempt.failure_reason) {
     return FAILURE_REASON_TEXTS[attempt.failure_reason];
+  }
+  if (attempt.channel === 'push') {
+    return isUnreportedPush(attempt) ? 'No receipt from your phone' : 'Shown';
   }
   const isCall = attempt.channel === 'voice';
   switch (attempt.result) {
@@ -136,9 +147,13 @@ export function describeLastSend(occurrence: Occurrence): string | null {
       (first, second) =>
         Date.parse(second.attempted_at) - Date.parse(first.attempted_at),
     );
-  return attempt
-    ? `${CHANNEL_TEXTS[attempt.channel].past} at ${formatTime(attempt.attempted_at)}`
-    : null;
+  if (!attempt) {
+    return null;
+  }
+  const verb = isUnreportedPush(attempt)
+    ? 'due'
+    : CHANNEL_TEXTS[attempt.channel].past;
+  return `${verb} at ${formatTime(attempt.attempted_at)}`;
 }
 
 /** Returns text such as "Calls in 3 min". */

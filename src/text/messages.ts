@@ -45,10 +45,6 @@ export function formatMarkDoneLabel(reminderCount: number): string {
   return reminderCount > 1 ? `Mark ${reminderCount} done` : 'Mark done';
 }
 
-export function getMarkDoneLabel(reply: Reply): string {
-  return formatMarkDoneLabel(reply.other_delivery_ids.length + 1);
-}
-
 export function getReplyText({ text, media_kind }: Reply): string {
   const mediaNote =
     media_kind && `Sent ${MEDIA_NAMES[media_kind]}, which Belfry can’t show`;

@@ -3,7 +3,7 @@ import { formatAddress } from '@/domain/addresses';
 import type { Reply } from '@/domain/messages/threads';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { reviewReply } from '@/redux/messages/messages';
+import { reviewReply } from '@/redux/messages/reviews';
 
 export function useMarkReplyDone(): (reply: Reply) => void {
   const dispatch = useAppDispatch();

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '..';
 import { sortByNumber } from '@/domain/collections';
 import { getPersonKey } from '@/domain/messages/threads';
+import { findCheckingBackup } from '@/domain/reminders/backups';
 import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
 import { useRemainingSteps } from '@/hooks/useRemainingSteps';
 import { useAppSelector } from '@/hooks/useStore';
@@ -108,7 +109,11 @@ export function DeliveryLog({
         delivery.ended_at && (
           <ListRow
             title={describeTakeOver(delivery)}
-            subtitle="Nobody else was asked after this"
+            subtitle={
+              findCheckingBackup(occurrence)
+                ? 'Nobody else was asked after this'
+                : undefined
+            }
             leading={<IconTile icon={UserCheck} tone="purple" />}
             trailing={<LogTime instant={delivery.ended_at} />}
           />

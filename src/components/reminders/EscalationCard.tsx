@@ -181,6 +181,6 @@ export function UrgentRow(field: BoundField<boolean>) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4, paddingBottom: 8 },
-  heading: { flexShrink: 1 },
+  heading: { flexShrink: 1, paddingVertical: 10 },
   waitButton: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

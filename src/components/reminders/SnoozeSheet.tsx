@@ -25,8 +25,7 @@ import {
 import { findSnoozeError } from '@/forms/snoozeError';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { snoozeOccurrence } from '@/redux/reminders/occurrences';
-import { groupWrites } from '@/redux/sync/writeQueue';
+import { snoozeOpenOccurrences } from '@/redux/reminders/occurrences';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 
@@ -55,12 +54,11 @@ export function SnoozeSheet({
 
   function snoozeUntil(until: number): void {
     onClose();
-    dispatch(
-      groupWrites(() =>
-        items.forEach(item => dispatch(snoozeOccurrence(item, until))),
-      ),
+    showToast(
+      dispatch(snoozeOpenOccurrences(items, until))
+        ? `Snoozed: ${formatDateAndTime(until, now)}`
+        : 'Not snoozed: it no longer needs an answer',
     );
-    showToast(`Snoozed: ${formatDateAndTime(until, now)}`);
   }
 
   return (

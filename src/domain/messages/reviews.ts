@@ -10,7 +10,19 @@ export function findReplyDelivery(
   reply: Reply,
   occurrence: Occurrence | undefined,
 ): Delivery | undefined {
-  return occurrence?.deliveries.find(({ id }) => id === reply.delivery_id);
+  return occurrence?.deliveries.find(
+    ({ id }) =>
+      id === reply.delivery_id || reply.other_delivery_ids.includes(id),
+  );
+}
+
+/** Returns whether the decision `done` would change `delivery`. */
+export function canConfirmDelivery(delivery: Delivery | undefined): boolean {
+  return (
+    delivery !== undefined &&
+    !isConfirmed(delivery) &&
+    delivery.status !== 'cancelled'
+  );
 }
 
 /** Returns whether the owner has yet to say if `reply` confirms its reminder. */
@@ -31,6 +43,7 @@ export function canUndoReply(
 ): boolean {
   switch (reply.decision ?? reply.outcome) {
     case 'done':
+      return delivery?.acknowledgement_method === 'app';
     case 'confirmed':
       return delivery?.status === 'acknowledged';
     case 'declined':
@@ -54,6 +67,9 @@ export function predictReview(
       other === delivery ? { ...other, ...fields, is_snoozed: false } : other,
     );
   if (decision === 'done') {
+    if (!canConfirmDelivery(delivery)) {
+      return occurrence;
+    }
     const endedAt = toIsoInstant(now);
     const deliveries = updateDelivery({
       status: 'acknowledged',

@@ -30,10 +30,15 @@ export interface MessagePart {
   attempt: Schemas['AttemptRecord'];
 }
 
+/** One of the reminders that a tap on a link, or a key in a call, answered. */
+export interface ConfirmationPart extends Omit<MessagePart, 'attempt'> {
+  delivery: Delivery;
+}
+
 type ReminderEntry = EntryBase &
   (
     | { kind: 'attempt'; parts: MessagePart[] }
-    | { kind: 'confirmation'; delivery: Delivery }
+    | { kind: 'confirmation'; parts: ConfirmationPart[] }
   );
 
 export type ThreadEntry = MessageEntry | ReminderEntry;
@@ -108,7 +113,7 @@ export function listReminderEntries(
   contactId: string,
 ): ReminderEntry[] {
   const parts: MessagePart[] = [];
-  const confirmations: ReminderEntry[] = [];
+  const confirmations: ConfirmationPart[] = [];
 
   function addDelivery(
     occurrence: Occurrence,
@@ -125,12 +130,7 @@ export function listReminderEntries(
     }
     const method = delivery.acknowledgement_method;
     if (delivery.ended_at && (method === 'link' || method === 'keypad')) {
-      confirmations.push({
-        kind: 'confirmation',
-        id: delivery.id,
-        instant: Date.parse(delivery.ended_at),
-        delivery,
-      });
+      confirmations.push({ occurrence, role, delivery });
     }
   }
 
@@ -157,9 +157,16 @@ export function listReminderEntries(
       ),
     }),
   );
-  // One tap or key can confirm several reminders.
-  const confirmationsByTime = new Map(
-    confirmations.map(entry => [entry.instant, entry]),
+  const confirmationsByTime = groupBy(confirmations, ({ delivery }) =>
+    Date.parse(delivery.ended_at!),
   );
-  return [...messages, ...confirmationsByTime.values()];
+  const confirmationEntries = [...confirmationsByTime].map(
+    ([instant, confirmationParts]): ReminderEntry => ({
+      kind: 'confirmation',
+      id: confirmationParts[0]!.delivery.id,
+      instant,
+      parts: confirmationParts,
+    }),
+  );
+  return [...messages, ...confirmationEntries];
 }

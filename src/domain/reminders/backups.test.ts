@@ -2,7 +2,11 @@ import type { Channel, Reminder } from '@/services/api/types';
 import { buildOccurrence, buildReminder } from '@/testing/records';
 import vectors from '../../../test-vectors/step-plans.json';
 import { getLocalTime } from '../time';
-import { planRemainingBackups, predictTakeOver } from './backups';
+import {
+  listNamedRecipients,
+  planRemainingBackups,
+  predictTakeOver,
+} from './backups';
 import { predictAcknowledgement } from './occurrences';
 import type { StepContext } from './stepPlan';
 
@@ -61,4 +65,27 @@ test('taking over leaves the occurrence unanswered', () => {
   occurrence.deliveries[0]!.status = 'exhausted';
 
   expect(predictTakeOver(occurrence, 0).status).toBe('exhausted');
+});
+
+test('an alert does not name a recipient who had confirmed before it', () => {
+  const occurrence = buildOccurrence(
+    buildReminder({ recipient_ids: ['Dad', 'Mum'], includes_owner: false }),
+  );
+  const [dad, mum] = occurrence.deliveries;
+  Object.assign(dad!, {
+    status: 'acknowledged',
+    ended_at: '2027-01-08T10:20:00Z',
+  });
+  Object.assign(mum!, {
+    status: 'acknowledged',
+    ended_at: '2027-01-08T10:01:00Z',
+  });
+
+  expect(
+    listNamedRecipients(
+      occurrence,
+      'backup',
+      Date.parse('2027-01-08T10:10:00Z'),
+    ),
+  ).toEqual([dad]);
 });

@@ -8,7 +8,12 @@ import type {
 } from '@/services/api/types';
 import { MINUTE_MS, toIsoInstant } from '../time';
 import { isContactReachable } from './escalation';
-import { getExpiryTime, isOpen, type Delivery } from './occurrences';
+import {
+  getExpiryTime,
+  isConfirmed,
+  isOpen,
+  type Delivery,
+} from './occurrences';
 import {
   OWNER,
   planRemainingSteps,
@@ -171,6 +176,26 @@ export function listUnansweredContacts({ deliveries }: Occurrence): Delivery[] {
     ({ is_owner, status }) =>
       !is_owner && (status === 'active' || status === 'exhausted'),
   );
+}
+
+/** Returns the recipients whom a backup's alert or follow-up named at `sentAt`. */
+export function listNamedRecipients(
+  { deliveries }: Occurrence,
+  role: BackupDelivery['role'],
+  sentAt: number,
+): Delivery[] {
+  return deliveries.filter(delivery => {
+    const { is_owner, status, ended_at } = delivery;
+    if (is_owner) {
+      return false;
+    }
+    const hadEnded = ended_at !== null && Date.parse(ended_at) < sentAt;
+    return (
+      !hadEnded ||
+      status === 'exhausted' ||
+      (role === 'follow_up' && isConfirmed(delivery))
+    );
+  });
 }
 
 export function findCheckingBackup(

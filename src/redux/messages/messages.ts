@@ -1,13 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/app/store';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { createId } from '@/domain/ids';
 import type { MessageChannel } from '@/domain/messages/channels';
-import {
-  findReplyDelivery,
-  predictReview,
-  type ReplyDecision,
-} from '@/domain/messages/reviews';
 import {
   buildThreads,
   createMessageEntry,
@@ -19,7 +13,6 @@ import {
   type Reply,
   type ThreadEntry,
 } from '@/domain/messages/threads';
-import { isConfirmed } from '@/domain/reminders/occurrences';
 import { toIsoInstant } from '@/domain/time';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
@@ -28,7 +21,6 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { queueWrite, removeRejectedSaves } from '@/redux/sync/writeQueue';
-import type { RecordChange } from '@/redux/sync/writes';
 import { buildRequest } from '@/services/api/requests';
 import type { Contact } from '@/services/api/types';
 import { draftChanged } from './drafts';
@@ -134,40 +126,6 @@ export function selectReminderText(
   );
 }
 
-export function selectReplyDelivery(state: RootState, reply: Reply) {
-  return findReplyDelivery(
-    reply,
-    occurrenceSelectors.selectById(state, reply.occurrence_id),
-  );
-}
-
-const selectUnconfirmedOccurrences = createSelector(
-  [occurrenceSelectors.selectAll, (_state: RootState, reply: Reply) => reply],
-  (occurrences, reply) => {
-    const deliveryIds = [reply.delivery_id, ...reply.other_delivery_ids];
-    return occurrences.filter(({ deliveries }) =>
-      deliveries.some(
-        delivery =>
-          deliveryIds.includes(delivery.id) &&
-          !isConfirmed(delivery) &&
-          delivery.status !== 'cancelled',
-      ),
-    );
-  },
-);
-
-/** Returns the titles of the reminders that the decision `done` on `reply` confirms. */
-export function selectUnconfirmedTitles(
-  state: RootState,
-  reply: Reply,
-): string[] {
-  return selectUnconfirmedOccurrences(state, reply).map(
-    ({ reminder_id }) =>
-      selectReminderText(state, reminder_id, getMessageTime(reply))?.title ??
-      'Reminder',
-  );
-}
-
 export function markRepliesRead(replies: Reply[]) {
   return queueWrite({
     label: 'Messages',
@@ -181,52 +139,6 @@ export function markRepliesRead(replies: Reply[]) {
       fields: { is_unread: false },
     })),
   });
-}
-
-/** `done` confirms the reminder for the reply's sender. `not_done` undoes the reply's effect, if it had one. */
-export function reviewReply(
-  replyId: string,
-  decision: ReplyDecision,
-): AppThunk {
-  return (dispatch, getState, { platform }) => {
-    const reply = replySelectors.selectById(getState(), replyId);
-    if (!reply || reply.decision === decision) {
-      return;
-    }
-    const changes: RecordChange[] = [
-      {
-        entity: 'replies',
-        id: reply.id,
-        kind: 'update',
-        fields: { decision, is_unread: false },
-      },
-    ];
-    const occurrence = occurrenceSelectors.selectById(
-      getState(),
-      reply.occurrence_id,
-    );
-    const fields =
-      occurrence &&
-      predictReview(occurrence, reply, decision, platform.clock.now());
-    if (fields && fields !== occurrence) {
-      changes.push({
-        entity: 'occurrences',
-        id: fields.id,
-        kind: 'update',
-        fields,
-      });
-    }
-    dispatch(
-      queueWrite({
-        label: reply.text || 'Reply',
-        request: buildRequest('post', '/replies/{reply_id}/review', {
-          path: { reply_id: reply.id },
-          body: { decision },
-        }),
-        changes,
-      }),
-    );
-  };
 }
 
 export function sendDirectMessage(

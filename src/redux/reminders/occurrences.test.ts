@@ -9,6 +9,7 @@ import {
   acknowledgeOccurrence,
   selectOccurrencesByReminderId,
   snoozeOccurrence,
+  snoozeOpenOccurrences,
 } from './occurrences';
 import type { AppStore } from '@/app/store';
 
@@ -33,6 +34,17 @@ test('a snooze moves one occurrence and leaves the next', () => {
     '2027-01-08T12:00:00Z',
     '2027-01-15T10:00:00Z',
   ]);
+});
+
+test('an occurrence that was confirmed meanwhile is not snoozed', () => {
+  const store = createTestStore();
+  store.dispatch(acknowledgeOccurrence(target));
+
+  const isSnoozed = store.dispatch(
+    snoozeOpenOccurrences([target], Date.parse('2027-01-08T12:00:00Z')),
+  );
+
+  expect(isSnoozed).toBe(false);
 });
 
 test('an acknowledged occurrence is done before the server responds', () => {

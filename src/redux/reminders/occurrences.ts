@@ -1,6 +1,7 @@
 import { predictTakeOver } from '@/domain/reminders/backups';
 import {
   createPlannedOccurrence,
+  needsAnswer,
   predictAcknowledgement,
   predictSkip,
   predictSnooze,
@@ -76,6 +77,21 @@ export function snoozeOccurrence(
   return queueOccurrenceWrite(target, request, occurrence =>
     predictSnooze(occurrence, target.reminder, until, target.isOwnDeliveryOnly),
   );
+}
+
+/** Snoozes those of `targets` that still need an answer, and returns whether there were any. */
+export function snoozeOpenOccurrences(
+  targets: OccurrenceTarget[],
+  until: number,
+): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const openTargets = targets.filter(({ reminder, key }) => {
+      const occurrence = selectStoredOccurrence(getState(), reminder.id, key);
+      return !occurrence || needsAnswer(occurrence);
+    });
+    openTargets.forEach(target => dispatch(snoozeOccurrence(target, until)));
+    return openTargets.length > 0;
+  };
 }
 
 export function skipOccurrence(target: OccurrenceTarget): AppThunk<Undo> {

@@ -1,5 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import {
+  Avatar,
   FloatingButton,
   OptionSheet,
   RecordList,
@@ -39,6 +40,7 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
         subtitle={`${unreadCount || 'Nothing'} unread`}
       />
       <RecordList
+        isGrouped
         items={threads}
         getKey={thread => thread.id}
         renderItem={thread => <ThreadRow thread={thread} now={now} />}
@@ -61,6 +63,7 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
             value: contact.id,
             title: contact.name,
             subtitle: describeContact(contact),
+            leading: <Avatar name={contact.name} />,
           }))}
           value=""
           onChange={threadId => navigation.navigate('Thread', { threadId })}

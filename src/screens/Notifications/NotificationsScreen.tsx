@@ -13,7 +13,7 @@ import {
   selectUnreadNotifications,
 } from '@/redux/notifications/notifications';
 import { formatRelativeDate } from '@/text/dates';
-import { NotificationCard } from './components/NotificationCard';
+import { NotificationRow } from './components/NotificationRow';
 
 export function NotificationsScreen() {
   const dispatch = useAppDispatch();
@@ -46,11 +46,12 @@ export function NotificationsScreen() {
         }
       />
       <RecordList
+        isGrouped
         items={rows}
         formatTitle={date => formatRelativeDate(date, today)}
         getKey={record => record.id}
         renderItem={record => (
-          <NotificationCard
+          <NotificationRow
             record={record}
             isUnread={unreadIds.has(record.id)}
           />

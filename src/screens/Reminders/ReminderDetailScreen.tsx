@@ -1,13 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import {
+  Avatar,
   Card,
-  ChipButton,
-  ChipRow,
   IconButton,
+  ListRow,
   MissingRecordScreen,
   RejectionNotice,
   Screen,
@@ -17,6 +16,7 @@ import {
   Text,
   TintedHeader,
 } from '@/components';
+import { PagedRowCard } from '@/components/PagedRowCard';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { PauseBanner } from '@/components/pauses/PauseBanner';
 import { PauseButton } from '@/components/pauses/PauseButton';
@@ -183,18 +183,19 @@ export function ReminderDetailScreen({
           />
         )}
         {contacts.length > 0 && (
-          <ChipRow>
-            {contacts.map(({ id, name }) => (
-              <ChipButton
+          <PagedRowCard
+            items={contacts}
+            renderItem={({ id, name }) => (
+              <ListRow
                 key={id}
-                isLarge
-                tone="accent"
-                icon={UserRound}
-                label={`${name}’s page`}
+                hasChevron
+                title={`${name}’s page`}
+                subtitle="Messages and history"
+                leading={<Avatar name={name} />}
                 onPress={() => navigation.navigate('Person', { contactId: id })}
               />
-            ))}
-          </ChipRow>
+            )}
+          />
         )}
         <EarlierOccurrences occurrences={earlierOccurrences} now={now} />
       </ScrollArea>

@@ -22,17 +22,20 @@ import { isReply, type Thread } from '@/domain/messages/threads';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   markRepliesRead,
-  selectReplyDelivery,
   selectUnreadThreads,
 } from '@/redux/messages/messages';
+import {
+  selectReplyDelivery,
+  selectUnconfirmedTitles,
+} from '@/redux/messages/reviews';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import type { Schemas } from '@/services/api/types';
 import {
+  formatMarkDoneLabel,
   formatMessageAge,
   getReplyText,
   getThreadName,
-  getMarkDoneLabel,
 } from '@/text/messages';
 import { formatCount, joinDetails } from '@/text/phrases';
 import { MAX_REPLY_CARD_COUNT } from '../reminderGroups';
@@ -73,6 +76,9 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
   const latestReply = replies.at(-1)!;
   const delivery = useAppSelector(state =>
     selectReplyDelivery(state, latestReply),
+  );
+  const unconfirmedCount = useAppSelector(
+    state => selectUnconfirmedTitles(state, latestReply).length,
   );
   const reminder = useAppSelector(state =>
     reminderSelectors.selectById(
@@ -139,7 +145,7 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
             grows
             isCompact
             variant="secondary"
-            label={getMarkDoneLabel(latestReply)}
+            label={formatMarkDoneLabel(unconfirmedCount)}
             onPress={() => markReplyDone(latestReply)}
           />
         )}

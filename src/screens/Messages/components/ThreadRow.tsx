@@ -1,5 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Card, Chip, Column, Row, Text, Touchable } from '@/components';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Chip,
+  Column,
+  GroupedRow,
+  Row,
+  Text,
+  Touchable,
+} from '@/components';
 import {
   getMessageTime,
   isReply,
@@ -26,8 +35,8 @@ export function ThreadRow({ thread, now }: { thread: Thread; now: number }) {
         .join(', ')}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
-      <Card>
-        <Row>
+      <GroupedRow>
+        <Row style={styles.content}>
           <Avatar name={name} />
           <Column flex={1} gap={2}>
             <Row gap={8}>
@@ -60,7 +69,9 @@ export function ThreadRow({ thread, now }: { thread: Thread; now: number }) {
             </Row>
           </Column>
         </Row>
-      </Card>
+      </GroupedRow>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingVertical: 12 } });

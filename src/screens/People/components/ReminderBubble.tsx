@@ -1,6 +1,7 @@
 import type { RootState } from '@/app/store';
 import { Bubble } from '@/components/messages/Bubble';
 import type { MessagePart } from '@/domain/messages/threads';
+import { listNamedRecipients } from '@/domain/reminders/backups';
 import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectReminderText } from '@/redux/messages/messages';
@@ -43,12 +44,18 @@ function selectMessageText(state: RootState, parts: MessagePart[]): string {
   return [getBackupHeading(parts[0]!), ...lines].filter(Boolean).join('\n');
 }
 
-function getBackupHeading({ occurrence, role }: MessagePart): string | null {
+function getBackupHeading({
+  occurrence,
+  role,
+  attempt,
+}: MessagePart): string | null {
   if (role === 'recipient') {
     return null;
   }
   const names = formatNames(
-    occurrence.deliveries.flatMap(delivery => delivery.recipient_name || []),
+    listNamedRecipients(occurrence, role, Date.parse(attempt.attempted_at)).map(
+      delivery => delivery.recipient_name,
+    ),
   );
   return role === 'backup'
     ? `Can you check on ${names}?`

@@ -12,7 +12,7 @@ import {
   reviewReply,
   selectReplyDelivery,
   selectUnconfirmedTitles,
-} from '@/redux/messages/messages';
+} from '@/redux/messages/reviews';
 import { formatTime } from '@/text/dates';
 import {
   describeReading,

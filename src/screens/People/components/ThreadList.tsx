@@ -11,9 +11,9 @@ import {
 import { insertSectionTitles } from '@/domain/collections';
 import { listReplies, type ThreadEntry } from '@/domain/messages/threads';
 import { getLocalDate } from '@/domain/time';
-import { formatRelativeDate, formatTime } from '@/text/dates';
-import { describeAcknowledgement } from '@/text/deliveries';
+import { formatRelativeDate } from '@/text/dates';
 import { useStyles } from '../ThreadScreen.styles';
+import { ConfirmationBubble } from './ConfirmationBubble';
 import { DirectMessageBubble } from './DirectMessageBubble';
 import { ReminderBubble } from './ReminderBubble';
 import { ReplyBubble } from './ReplyBubble';
@@ -50,17 +50,17 @@ export function ThreadList({ name, entries, now }: ThreadListProps) {
 
   function renderRow(row: ThreadEntry | string) {
     if (typeof row === 'string') {
-      return <Note text={formatRelativeDate(row, getLocalDate(now))} />;
+      return (
+        <Text variant="caption" color="muted" align="center">
+          {formatRelativeDate(row, getLocalDate(now))}
+        </Text>
+      );
     }
     switch (row.kind) {
       case 'attempt':
         return <ReminderBubble parts={row.parts} />;
       case 'confirmation':
-        return (
-          <Note
-            text={`${describeAcknowledgement(row.delivery)} at ${formatTime(row.instant)}`}
-          />
-        );
+        return <ConfirmationBubble parts={row.parts} instant={row.instant} />;
       case 'direct':
         return <DirectMessageBubble message={row.record} />;
       case 'reply':
@@ -102,13 +102,5 @@ export function ThreadList({ name, entries, now }: ThreadListProps) {
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />
-  );
-}
-
-function Note({ text }: { text: string }) {
-  return (
-    <Text variant="caption" color="muted" align="center">
-      {text}
-    </Text>
   );
 }

@@ -36,7 +36,10 @@ export function BackupLog({ occurrence }: { occurrence: Occurrence }) {
           <Text variant="label" color="muted">
             {joinDetails(
               delivery.is_owner ? 'You' : delivery.recipient_name,
-              delivery.role === 'backup' ? 'backup' : 'told it’s confirmed',
+              delivery.role === 'backup' ? 'backup' : 'confirmation notice',
+              delivery.role === 'follow_up' &&
+                delivery.status === 'cancelled' &&
+                'since undone',
             )}
           </Text>
           <DeliveryLog occurrence={occurrence} delivery={delivery} />

@@ -9,9 +9,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
+  GroupedRow,
   IconTile,
   ListRow,
-  RowCard,
   Text,
   type IconComponent,
 } from '@/components';
@@ -23,7 +23,7 @@ import {
 import { linkReceived } from '@/redux/account/pendingLink';
 import { formatTime } from '@/text/dates';
 import type { ToneName } from '@/theme';
-import { useStyles } from './NotificationCard.styles';
+import { useStyles } from './NotificationRow.styles';
 
 const KIND_APPEARANCE: Record<
   NotificationRecord['kind'],
@@ -39,7 +39,7 @@ const KIND_APPEARANCE: Record<
   sharing: { icon: Users, tone: 'purple' },
 };
 
-export const NotificationCard = memo(function NotificationCard({
+export const NotificationRow = memo(function NotificationRow({
   record,
   isUnread,
 }: {
@@ -58,7 +58,7 @@ export const NotificationCard = memo(function NotificationCard({
   }
 
   return (
-    <RowCard>
+    <GroupedRow>
       <ListRow
         label={[record.title, record.body, time, isUnread && 'unread']
           .filter(Boolean)
@@ -78,6 +78,6 @@ export const NotificationCard = memo(function NotificationCard({
         trailing={isUnread && <View style={styles.unreadDot} />}
         onPress={openNotification}
       />
-    </RowCard>
+    </GroupedRow>
   );
 });
