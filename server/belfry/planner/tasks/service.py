@@ -12,14 +12,18 @@ from belfry.core.usage_limits import use_limit_reserve
 from belfry.planner.tasks import reminders, steps
 from belfry.planner.tasks.models import Task, TaskList
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
+from belfry.planner.tasks.successor import get_inherited_fields
 from belfry.reminders.service import delete_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 
 def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
+    """If another device has deleted the list `fields.list_id`, the task is kept without a list."""
     _validate_due_fields(fields)
-    _validate_list(transaction, owner_id, fields)
     task = Task(owner_id=owner_id, **fields.model_dump())
+    if fields.list_id:
+        query = select(TaskList.id).filter_by(id=fields.list_id, owner_id=owner_id)
+        task.list_id = transaction.session.scalar(query)
     _validate_repeat_end(task, _get_time_zone(transaction, task))
     transaction.session.add(task)
     return task
@@ -27,7 +31,8 @@ def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) ->
 
 def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
     _validate_due_fields(update)
-    _validate_list(transaction, owner_id, update)
+    if update.list_id:
+        get_owned_records(transaction.session, TaskList, owner_id, [update.list_id], "list_id")
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     time_zone = _get_time_zone(transaction, task)
     if update.due_date or update.due_at:
@@ -63,8 +68,10 @@ def complete_task(
         # Successor ids are derived, so a task that was deleted and created again can already have one.
         next_task = _lock_successor(transaction, task, completion.next_task.id)
         if next_task is None:
+            # Another device may have edited `task` since this one last synced.
+            fields = completion.next_task.model_copy(update=get_inherited_fields(task))
             with use_limit_reserve(transaction.session):
-                next_task = create_task(transaction, owner_id, completion.next_task)
+                next_task = create_task(transaction, owner_id, fields)
                 steps.copy_steps(transaction.session, task, next_task)
         task.next_task_id = next_task.id
         if next_task.done_at is None:
@@ -101,11 +108,6 @@ def _validate_due_fields(fields: TaskFields) -> None:
     if fields.due_date and fields.due_at:
         detail = f"due_date={fields.due_date} and due_at={fields.due_at.isoformat()} are mutually exclusive"
         raise ApiError("conflicting_due_fields", detail, "due_at")
-
-
-def _validate_list(transaction: Transaction, owner_id: UUID, fields: TaskFields) -> None:
-    if fields.list_id:
-        get_owned_records(transaction.session, TaskList, owner_id, [fields.list_id], "list_id")
 
 
 def _get_time_zone(transaction: Transaction, task: Task) -> str:

@@ -1,6 +1,7 @@
 """A repeating task's successor. The app has the same rule; shared test vectors cover both."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
 from uuid import uuid5
 from zoneinfo import ZoneInfo
 
@@ -11,12 +12,18 @@ from belfry.core.repeat_rules import split_rule
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCreate
 
+INHERITED_FIELD_NAMES = ("title", "description", "list_id", "priority", "estimate_minutes", "note_id")
 INTERVAL_UNITS = {
     "DAILY": relativedelta(days=1),
     "WEEKLY": relativedelta(weeks=1),
     "MONTHLY": relativedelta(months=1),
     "YEARLY": relativedelta(years=1),
 }
+
+
+def get_inherited_fields(task: Task) -> dict[str, Any]:
+    """Return the fields that the successor of `task` copies."""
+    return {name: getattr(task, name) for name in INHERITED_FIELD_NAMES}
 
 
 def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | None:
@@ -34,20 +41,15 @@ def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | Non
     due_date = schedule.start_at.date()
     return TaskCreate(
         id=uuid5(task.id, "successor"),
-        title=task.title,
-        description=task.description,
-        list_id=task.list_id,
         due_at=datetime.combine(due_date, time.fromisoformat(due_time), ZoneInfo(time_zone))
         if due_time
         else None,
         due_date=None if due_time else due_date,
-        priority=task.priority,
-        estimate_minutes=task.estimate_minutes,
         repeat_rule=schedule.repeat_rule,
         repeats_from_completion=task.repeats_from_completion,
         scheduled_date=due_date,
         scheduled_time=due_time,
-        note_id=task.note_id,
+        **get_inherited_fields(task),
     )
 
 

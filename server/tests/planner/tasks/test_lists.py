@@ -33,3 +33,20 @@ def test_missing_list_is_reported_by_field(account, task_id):
     error = account.patch(f"/tasks/{task_id}", {"list_id": str(uuid4())}).json()
 
     assert (error["code"], error["field"]) == ("not_found", "list_id")
+
+
+def test_task_for_a_deleted_list_is_created_without_a_list(account, list_id):
+    account.delete(f"/task-lists/{list_id}")
+
+    task_id = account.create_record("/tasks", title="Timesheet", list_id=list_id)
+
+    assert account.get_record("tasks", task_id)["list_id"] is None
+
+
+def test_deleted_list_does_not_reject_a_completion(account, list_id, task_id):
+    next_task = {"id": str(uuid4()), "title": "Invoices", "list_id": list_id}
+    account.delete(f"/task-lists/{list_id}")
+
+    account.post(f"/tasks/{task_id}/complete", {"done_at": "2027-01-08T09:00:00Z", "next_task": next_task})
+
+    assert account.get_record("tasks", task_id)["next_task_id"] == next_task["id"]

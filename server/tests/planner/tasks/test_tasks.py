@@ -92,6 +92,15 @@ def test_successor_that_moves_a_reminder_out_of_range_is_refused(account, task_i
     assert response.json()["code"] == "date_out_of_range"
 
 
+def test_successor_has_the_edits_of_another_device(account, task_id):
+    account.patch(f"/tasks/{task_id}", {"title": "Glass", "description": "The green bin"})
+
+    complete_task(account, task_id, "2027-01-15")
+
+    successor = account.get_record("tasks", account.get_record("tasks", task_id)["next_task_id"])
+    assert (successor["title"], successor["description"]) == ("Glass", "The green bin")
+
+
 def test_reopening_deletes_the_open_successor(account, task_id):
     complete_task(account, task_id, "2027-01-15")
 
