@@ -26,6 +26,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores `cursorColor`, without which an input with invisible text has no caret. */
+      textarea {
+        caret-color: #10b981;
+      }
       #root {
         display: flex;
         height: 100%;

@@ -18,6 +18,7 @@ import { lockSlice } from '@/redux/account/lock';
 import { notificationPermissionSlice } from '@/redux/notifications/notificationPermission';
 import { pendingLinkSlice } from '@/redux/account/pendingLink';
 import { preferencesSlice } from '@/redux/account/preferences';
+import { quickAddInputSlice } from '@/redux/tasks/quickAddInput';
 import { sessionSlice } from '@/redux/account/session';
 import { usageSlice } from '@/redux/account/usage';
 
@@ -38,6 +39,7 @@ const rootReducer = combineSlices(
   pendingLinkSlice,
   phoneCalendarsSlice,
   preferencesSlice,
+  quickAddInputSlice,
   sessionSlice,
   usageSlice,
 );

@@ -46,6 +46,13 @@ test.each([
   'Read chapter 3-4',
   'Update to version 2.10',
   'Pay 12.50',
+  'Read 20 pages a day',
+  'Study 1 hour',
+  'Take 2 tablets every 8 hours',
+  'Watch the Today programme',
+  'Fix the light on the 3rd floor',
+  'Keep the receipt until Friday',
+  'Answer the letter from Monday',
 ])('"%s" keeps every word', text => {
   expect(readText(text)).toMatchObject({ title: text, due: null, matches: [] });
 });
@@ -71,9 +78,30 @@ test.each([
   ['every Monday, Thursday, and Saturday', 'FREQ=WEEKLY;BYDAY=MO,TH,SA'],
   ['every month on the second Monday', 'FREQ=MONTHLY;BYDAY=2MO'],
   ['every 3 months on the last Friday', 'FREQ=MONTHLY;INTERVAL=3;BYDAY=-1FR'],
+  ['every morning', 'FREQ=DAILY'],
+  ['on the 1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
   ['every 999 days', null],
 ])('"%s" is the rule %s', (phrase, expected) => {
   expect(readText(`Water the plants ${phrase}`).repeatRule).toBe(expected);
+});
+
+test.each([
+  ['on the 15th', { date: '2027-01-15', time: null }],
+  ['on the 15th next month', { date: '2027-02-15', time: null }],
+  ['by the 3rd', { date: '2027-02-03', time: null }],
+  ['Friday the 22nd', { date: '2027-01-22', time: null }],
+  ['on the 15th at 3pm', { date: '2027-01-15', time: '15:00' }],
+])('"%s" is due on %j', (phrase, due) => {
+  expect(readText(`Pay rent ${phrase}`)).toMatchObject({
+    title: 'Pay rent',
+    due,
+  });
+});
+
+test('the end of a repeat is not read as its start', () => {
+  expect(readText('Stretch every day until Friday').due?.date).toBe(
+    '2027-01-08',
+  );
 });
 
 test('no part of an ignored repeat is read as a date', () => {

@@ -7,24 +7,15 @@ import {
   toScheduledFields,
   type TaskList,
 } from '@/domain/tasks/task';
+import type { QuickAddInput } from '@/redux/tasks/quickAddInput';
 import { TASK_DEFAULTS } from '@/redux/tasks/tasks';
 import { isDayFirstLocale } from '@/text/dates';
-
-export interface QuickAddInput {
-  text: string;
-  ignoredTexts: string[];
-}
 
 /** What makes a new task appear under the selected filter. */
 export interface QuickAddDefaults {
   date?: string;
   list?: TaskList;
 }
-
-export const EMPTY_QUICK_ADD_INPUT: QuickAddInput = {
-  text: '',
-  ignoredTexts: [],
-};
 
 export function readQuickAdd(
   { text, ignoredTexts }: QuickAddInput,

@@ -2,6 +2,7 @@
 import { casual, GB, type ParsedResult } from 'chrono-node/en';
 import dayjs from 'dayjs';
 import { DAYS_PER_WEEK, getMonthStart } from '../../calendar/dateRanges';
+import { sortByNumber } from '../../collections';
 import {
   addDays,
   getLocalDate,
@@ -9,7 +10,8 @@ import {
   getWeekdayIndex,
 } from '../../time';
 import { getNextWeekStart } from '../task';
-import { getEndIndex, isBeforeNoun, type Phrase } from './phrases';
+import { getEndIndex, isBeforeNoun, maskPhrases, type Phrase } from './phrases';
+import { findFirstRepeatDate, ORDINAL_DAY, WEEKDAY } from './repeatPhrases';
 
 export interface DatePhrase extends Phrase {
   date: string | null;
@@ -26,15 +28,25 @@ const TIMES_BY_DAY_PART = {
   night: '20:00',
 };
 const PREPOSITION_PATTERN =
-  /\b(?:(?:due|starting)(?: on| by)?|on|by|for|from)(?: the(?= \d))? (?=.$)/i;
+  /\b(?:(?:due|starting)(?: on| by)?|on|by|before|for|from)(?: the(?= \d))? (?=.$)/i;
 /** A duration or a past time, as in "for 30 minutes" and "28 Days Later". */
 const NOT_A_DEADLINE_PATTERN =
   /^(?:(?:for|last|past|now)\b|[+-])|\b(?:later|ago|earlier|before|after|out)$/i;
-/** A phrase that is a date wherever it stands. */
+/** Without one of these words, an amount of time is a duration, as in "Study 1 hour". */
+const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end)\b/i;
+/** A phrase that is a date unless it is between a determiner and a noun, as in "the Today programme". */
 const UNAMBIGUOUS_PATTERN =
   /^(?:due|starting|by|next|this|in)\b|^on [a-z]|today|tonight|tomorrow|\d ?[ap]\.?m\b|\d:\d\d|\d{4}-/i;
 const MONTH_NAME_PATTERN =
   /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+/** chrono-node reads no day without a month, as in "on the 15th" or "Friday the 22nd". */
+const MONTH_DAY_PATTERN = new RegExp(
+  `\\b(?:(?:due|starting|on|by|${WEEKDAY}) )+the (${ORDINAL_DAY})( (?:of )?next month)?\\b`,
+  'gi',
+);
+/** The date after these words is no deadline, as in "until Friday" or "every 2nd Monday". */
+const PERIOD_PREFIX_PATTERN =
+  /\b(?:until|till?|since|after|every(?: \w+)?) (?:the )?$/i;
 const DETERMINER_PATTERN = /\b(?:the|a|my|about|of) $/i;
 /** chrono-node takes these for time zones when they follow a time, as in "3pm get milk". */
 const ZONE_LIKE_WORD_PATTERN =
@@ -48,10 +60,12 @@ export function findDatePhrases(
   const today = getLocalDate(now);
   // chrono-node reads the wall clock from the local fields of a Date.
   const reference = dayjs(`${today}T${getLocalTime(now)}`).toDate();
-  const parsedText = text.replace(ZONE_LIKE_WORD_PATTERN, word =>
-    'x'.repeat(word.length),
+  const monthDayPhrases = findMonthDayPhrases(text, today);
+  const parsedText = maskPhrases(text, monthDayPhrases).replace(
+    ZONE_LIKE_WORD_PATTERN,
+    word => 'x'.repeat(word.length),
   );
-  return (isDayFirst ? GB : casual)
+  const parsedPhrases = (isDayFirst ? GB : casual)
     .parse(parsedText, reference, { forwardDate: true })
     .filter(isDeadline)
     .map(result => ({
@@ -63,16 +77,37 @@ export function findDatePhrases(
       date ? date >= today && date <= LAST_DATE : time,
     )
     .filter(phrase => !isPartOfTitle(text, phrase));
+  return sortByNumber(
+    [...monthDayPhrases, ...parsedPhrases],
+    phrase => phrase.index,
+  );
 }
 
-/** Excludes a range of days, and a time in a named zone, which the title then keeps. */
+function findMonthDayPhrases(text: string, today: string): DatePhrase[] {
+  return [...text.matchAll(MONTH_DAY_PATTERN)]
+    .map(match => ({
+      index: match.index,
+      text: match[0],
+      date: findFirstRepeatDate(
+        `FREQ=MONTHLY;BYMONTHDAY=${parseInt(match[1]!, 10)}`,
+        match[2] ? getMonthStart(today, 1) : today,
+      ),
+      time: null,
+      isMeridiemUnknown: false,
+    }))
+    .filter(phrase => !isBeforeNoun(text, phrase));
+}
+
+/** Excludes a duration, a range of days, and a time in a named zone, which the title then keeps. */
 function isDeadline(result: ParsedResult): boolean {
   const { start, end, text } = result;
-  const hasZone =
-    start.isCertain('timezoneOffset') &&
-    !start.tags().has('result/relativeDate');
+  const isRelative = start.tags().has('result/relativeDate');
+  const isDuration = isRelative && !OFFSET_PATTERN.test(text);
+  const hasZone = start.isCertain('timezoneOffset') && !isRelative;
   const isDayRange = end && !dayjs(end.date()).isSame(start.date(), 'day');
-  return !hasZone && !isDayRange && !NOT_A_DEADLINE_PATTERN.test(text);
+  return (
+    !isDuration && !hasZone && !isDayRange && !NOT_A_DEADLINE_PATTERN.test(text)
+  );
 }
 
 function includePreposition(text: string, phrase: Phrase): Phrase {
@@ -83,19 +118,20 @@ function includePreposition(text: string, phrase: Phrase): Phrase {
 }
 
 function isPartOfTitle(text: string, phrase: Phrase): boolean {
-  if (/^['’-]\w/.test(text.slice(getEndIndex(phrase)))) {
+  const precedingText = text.slice(0, phrase.index);
+  if (
+    PERIOD_PREFIX_PATTERN.test(precedingText) ||
+    /^['’-]\w/.test(text.slice(getEndIndex(phrase)))
+  ) {
     return true;
   }
-  if (
+  const isAfterDeterminer = DETERMINER_PATTERN.test(precedingText);
+  const isUnambiguous =
     UNAMBIGUOUS_PATTERN.test(phrase.text) ||
-    MONTH_NAME_PATTERN.test(phrase.text)
-  ) {
-    return false;
-  }
-  return (
-    isBeforeNoun(text, phrase) ||
-    DETERMINER_PATTERN.test(text.slice(0, phrase.index))
-  );
+    MONTH_NAME_PATTERN.test(phrase.text);
+  return isUnambiguous
+    ? isAfterDeterminer && isBeforeNoun(text, phrase)
+    : isAfterDeterminer || isBeforeNoun(text, phrase);
 }
 
 function readDate({ start, text }: ParsedResult, today: string): string | null {

@@ -56,11 +56,12 @@ export function parseQuickAdd(
   );
   const repeatPhrases = findRepeatPhrases(scheduleText);
   const repeat = choosePhrase(repeatPhrases);
+  // Without a repeat to start, "from" names an origin, as in "Answer the letter from Monday".
   const datePhrases = findDatePhrases(
     maskPhrases(scheduleText, repeatPhrases),
     now,
     isDayFirst,
-  );
+  ).filter(phrase => repeat || phrase.time || !/^from /i.test(phrase.text));
   const datePhrase = choosePhrase(datePhrases.filter(({ date }) => date));
   const separateTimePhrase = datePhrase?.time
     ? undefined

@@ -13,10 +13,11 @@ export interface RepeatPhrase extends Phrase {
 }
 
 // The patterns admit only the rules that the server accepts.
-const WEEKDAY =
+export const WEEKDAY =
   '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
 const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?)${WEEKDAY})*`;
-const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)`;
+export const ORDINAL_DAY = '(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)';
+const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|${ORDINAL_DAY}`;
 const PERIOD = `weekday|days?|weeks?(?: on ${WEEKDAYS})?|months?(?: on the (?:${MONTH_DAY}))?|years?|${WEEKDAYS}`;
 const EVERY_PATTERN = new RegExp(
   `\\bevery (?:(other|[1-9]\\d{0,2}) )?(${PERIOD})\\b`,
@@ -24,15 +25,27 @@ const EVERY_PATTERN = new RegExp(
 );
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'g');
 const FREQUENCY_PATTERN = /(?<!\S)(?:daily|weekly|monthly|yearly)(?!\S)/gi;
+/** The part of the day is left for `findDatePhrases`, which reads it as a time. */
+const DAY_PART_PATTERN = /\bevery(?= (?:morning|afternoon|evening|night)\b)/gi;
+const DAY_OF_EVERY_MONTH_PATTERN = new RegExp(
+  `\\bon the (${MONTH_DAY}) of (?:every|each) month\\b`,
+  'gi',
+);
 
 export function findRepeatPhrases(text: string): RepeatPhrase[] {
-  const frequencyPhrases = [...text.matchAll(FREQUENCY_PATTERN)]
-    .map(match => ({
+  const matchPhrases = (
+    pattern: RegExp,
+    getRule: (match: RegExpExecArray) => string,
+  ) =>
+    [...text.matchAll(pattern)].map(match => ({
       index: match.index,
       text: match[0],
-      rule: `FREQ=${match[0].toUpperCase()}`,
-    }))
-    .filter(phrase => !isBeforeNoun(text, phrase));
+      rule: getRule(match),
+    }));
+  const frequencyPhrases = matchPhrases(
+    FREQUENCY_PATTERN,
+    ([word]) => `FREQ=${word.toUpperCase()}`,
+  ).filter(phrase => !isBeforeNoun(text, phrase));
   const everyPhrases = [...text.matchAll(EVERY_PATTERN)].flatMap(match => {
     const [phraseText, count = '1', period = ''] = match;
     const interval = count.toLowerCase() === 'other' ? 2 : Number(count);
@@ -44,7 +57,14 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
           rule: parseRule(period, interval),
         };
   });
-  return [...frequencyPhrases, ...everyPhrases];
+  return [
+    ...frequencyPhrases,
+    ...matchPhrases(DAY_PART_PATTERN, () => 'FREQ=DAILY'),
+    ...everyPhrases,
+    ...matchPhrases(DAY_OF_EVERY_MONTH_PATTERN, ([, day]) =>
+      parseRule(`month on the ${day}`, 1),
+    ),
+  ];
 }
 
 /** Intervals count from the first occurrence, so "every other Monday" starts on the next Monday. */

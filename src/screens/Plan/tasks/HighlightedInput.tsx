@@ -11,6 +11,7 @@ import { useInputColorProps, useTextProps } from '@/components';
 import { OVERLAY_STYLES } from '@/components/highlightOverlay';
 import { getEndIndex, type Phrase } from '@/domain/tasks/quickAdd/phrases';
 import { TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
+import { INVISIBLE_TEXT_COLOR } from '@/theme/colors';
 
 const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 
@@ -38,7 +39,7 @@ export function HighlightedInput({
   onSubmit,
   ...props
 }: HighlightedInputProps) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const colorProps = useInputColorProps();
   const textProps = useTextProps('composer');
   /** An input reports a tap only as a move of its caret, which typing also causes. */
@@ -76,6 +77,8 @@ export function HighlightedInput({
     }
   }
 
+  // An input has one text colour, so the copy draws the text while there are highlights.
+  const hasHighlights = highlights.length > 0;
   const gapIndexes = [0, ...highlights.map(getEndIndex)];
   return (
     <View
@@ -86,7 +89,11 @@ export function HighlightedInput({
         aria-hidden
         {...textProps}
         textBreakStrategy="simple"
-        style={[textProps.style, OVERLAY_STYLES.copy]}
+        style={[
+          textProps.style,
+          OVERLAY_STYLES.copy,
+          hasHighlights && { color: colors.text },
+        ]}
       >
         {highlights.map((highlight, index) => (
           <Fragment key={highlight.index}>
@@ -95,7 +102,10 @@ export function HighlightedInput({
               testID="highlight"
               style={[
                 OVERLAY_STYLES.highlight,
-                { backgroundColor: tones[highlight.tone].tint },
+                {
+                  color: tones[highlight.tone].strong,
+                  backgroundColor: tones[highlight.tone].tint,
+                },
               ]}
             >
               {highlight.text}
@@ -115,7 +125,11 @@ export function HighlightedInput({
         {...colorProps}
         {...textProps}
         {...props}
-        style={[textProps.style, OVERLAY_STYLES.input]}
+        style={[
+          textProps.style,
+          OVERLAY_STYLES.input,
+          hasHighlights && styles.invisibleText,
+        ]}
         onChangeText={handleText}
         onSelectionChange={event =>
           handleSelection(event.nativeEvent.selection)
@@ -126,4 +140,7 @@ export function HighlightedInput({
   );
 }
 
-const styles = StyleSheet.create({ container: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  container: { minHeight: TOUCH_TARGET },
+  invisibleText: { color: INVISIBLE_TEXT_COLOR },
+});

@@ -2,8 +2,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
 import Repeat from 'lucide-react-native/icons/repeat';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { ChipButton, ChipRow, type IconComponent } from '@/components';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { ChipButton, type IconComponent } from '@/components';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import type {
   QuickAddField,
@@ -62,19 +63,22 @@ export function QuickAddChips({
     );
   }
 
+  // One line, so that the sheet keeps its height while the user types.
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
       {due && renderChip('due', Calendar, describeDue(toDueFields(due), today))}
       {due &&
         repeatRule &&
         renderChip('repeat', Repeat, describeRepeatRule(repeatRule, due.date))}
       {priority && renderChip('priority', Flag, PRIORITY_NAMES[priority])}
       {list && renderChip('list', Hash, list.name)}
-      <ChipButton
-        icon={SlidersHorizontal}
-        label="Details"
-        onPress={onOpenEditor}
-      />
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ chips: { gap: 8 } });

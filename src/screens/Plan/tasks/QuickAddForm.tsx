@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { ValidationError } from 'yup';
 import {
@@ -17,14 +18,17 @@ import type { QuickAddMatch } from '@/domain/tasks/quickAdd/parseQuickAdd';
 import { getLocalDate } from '@/domain/time';
 import { titleSchema } from '@/forms/fieldSchemas';
 import {
-  EMPTY_QUICK_ADD_INPUT,
   readQuickAdd,
   toQuickAddDraft,
   type QuickAddDefaults,
-  type QuickAddInput,
 } from '@/forms/quickAdd';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import {
+  taskStarted,
+  textChanged,
+  textsIgnored,
+} from '@/redux/tasks/quickAddInput';
 import { selectSortedTaskLists } from '@/redux/tasks/taskLists';
 import { createTask, type TaskDraft } from '@/redux/tasks/tasks';
 import { joinDetails } from '@/text/phrases';
@@ -34,14 +38,12 @@ import { ListSuggestions } from './ListSuggestions';
 import { getFieldTone, QuickAddChips } from './QuickAddChips';
 
 interface QuickAddFormProps {
-  unsavedInputRef: RefObject<QuickAddInput>;
   defaults: QuickAddDefaults;
   now: number;
-  onOpenEditor(draft: TaskDraft): void;
+  onOpenEditor(taskId: string, draft: TaskDraft): void;
 }
 
 export function QuickAddForm({
-  unsavedInputRef,
   defaults,
   now,
   onOpenEditor,
@@ -49,8 +51,8 @@ export function QuickAddForm({
   const dispatch = useAppDispatch();
   const lists = useAppSelector(selectSortedTaskLists);
   const textInputRef = useRef<TextInput>(null);
-  // State above the sheet would reach the input a render late, through a portal, which moves the caret.
-  const [input, setInput] = useState(unsavedInputRef.current);
+  // A prop would reach the input a render late, through the sheet's portal, which moves the caret.
+  const input = useAppSelector(state => state.quickAddInput);
   const [error, setError] = useState<string>();
   const [confirmation, setConfirmation] = useState<string>();
   const today = getLocalDate(now);
@@ -62,18 +64,17 @@ export function QuickAddForm({
   // A toast would cover the input.
   useEffect(hideToast, []);
 
-  function changeInput(changes: Partial<QuickAddInput>): void {
-    unsavedInputRef.current = { ...input, ...changes };
-    setInput(unsavedInputRef.current);
+  function changeText(text: string): void {
+    dispatch(textChanged(text));
     setError(undefined);
     setConfirmation(undefined);
     textInputRef.current?.focus();
   }
 
   function ignoreMatches(matches: QuickAddMatch[]): void {
-    changeInput({
-      ignoredTexts: [...input.ignoredTexts, ...matches.map(({ text }) => text)],
-    });
+    dispatch(textsIgnored(matches.map(({ text }) => text)));
+    setError(undefined);
+    textInputRef.current?.focus();
   }
 
   function addTask(): void {
@@ -87,7 +88,7 @@ export function QuickAddForm({
       return;
     }
     dispatch(createTask({ ...draft, id: createId() }));
-    changeInput(EMPTY_QUICK_ADD_INPUT);
+    changeText('');
     setConfirmation(
       joinDetails(
         `Added ${quoteTitle(draft.title)}`,
@@ -98,8 +99,9 @@ export function QuickAddForm({
   }
 
   function openEditor(): void {
-    unsavedInputRef.current = EMPTY_QUICK_ADD_INPUT;
-    onOpenEditor(draft);
+    const taskId = createId();
+    dispatch(taskStarted(taskId));
+    onOpenEditor(taskId, draft);
   }
 
   return (
@@ -115,7 +117,7 @@ export function QuickAddForm({
           tone: getFieldTone(match.field, result),
           onPress: () => ignoreMatches([match]),
         }))}
-        onChangeText={text => changeInput({ text })}
+        onChangeText={changeText}
         onSubmit={addTask}
       />
       <FieldError message={error} />
@@ -132,9 +134,9 @@ export function QuickAddForm({
       <ListSuggestions
         text={input.text}
         lists={lists}
-        onChangeText={text => changeInput({ text })}
+        onChangeText={changeText}
       />
-      <Row align="flex-end">
+      <Row gap={8}>
         <Column flex={1}>
           <QuickAddChips
             result={result}
@@ -143,6 +145,12 @@ export function QuickAddForm({
             onOpenEditor={openEditor}
           />
         </Column>
+        <IconButton
+          icon={SlidersHorizontal}
+          variant="inset"
+          label="Details"
+          onPress={openEditor}
+        />
         <IconButton
           icon={ArrowUp}
           variant="filled"

@@ -153,7 +153,9 @@ export function TasksView() {
       ) : (
         <FloatingButton label="New task" onPress={quickAdd.open} />
       )}
-      <QuickAddSheet disclosure={quickAdd} filter={filter} now={now} />
+      {quickAdd.isOpen && (
+        <QuickAddSheet filter={filter} now={now} onClose={quickAdd.close} />
+      )}
       {rescheduleSheet.isOpen && (
         <RescheduleSheet
           tasks={
