@@ -25,6 +25,7 @@ export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RecordList';
 export * from './ReorderableRow';
+export * from './ReorderSheet';
 export * from './Screen';
 export * from './SearchButton';
 export * from './SectionHeader';

@@ -1,5 +1,6 @@
 import { mixed, object, string } from 'yup';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
+import { moveItem } from '@/domain/collections';
 import { getUntilDate, splitRule } from '@/domain/recurrence';
 import { isLead, isSameTiming, type Timing } from '@/domain/reminders/timings';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
@@ -90,6 +91,18 @@ export function toStepDrafts({ steps }: TaskFormValues): StepDraft[] {
   return steps
     .map(step => ({ ...step, title: step.title.trim() }))
     .filter(step => step.title !== '');
+}
+
+/** Moves the step at `index` by `offset` rows, and numbers all steps in their new order. */
+export function moveStep(
+  steps: StepDraft[],
+  index: number,
+  offset: number,
+): StepDraft[] {
+  return moveItem(steps, index, index + offset).map((step, position) => ({
+    ...step,
+    position,
+  }));
 }
 
 /** Returns a lead if the task is due later, and otherwise the next full hour. */

@@ -1,3 +1,4 @@
+import { moveStep } from '@/forms/taskForm';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import { buildTask, buildTaskStep } from '@/testing/planRecords';
 import { createTestStore } from '@/testing/store';
@@ -48,6 +49,18 @@ test('a save sends only the changed field of the changed step', () => {
       url: `/task-steps/${glass.id}`,
       body: { is_done: true },
     },
+  ]);
+});
+
+test('a moved step is saved at its new position', () => {
+  const store = createStore();
+  const steps = [paper, glass];
+
+  store.dispatch(saveTaskSteps(task.id, steps, moveStep(steps, 1, -1)));
+
+  expect(selectTaskSteps(store.getState(), task.id)).toMatchObject([
+    { title: 'Glass' },
+    { title: 'Paper' },
   ]);
 });
 

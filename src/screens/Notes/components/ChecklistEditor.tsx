@@ -1,18 +1,15 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import {
-  ActionSheet,
   Button,
   Card,
   Checkbox,
   Column,
   IconButton,
   ReorderableRow,
+  ReorderSheet,
   Row,
 } from '@/components';
 import { moveItem } from '@/domain/collections';
@@ -182,28 +179,16 @@ const ChecklistRow = memo(function ChecklistRow({
         )}
       </Row>
       {menu.isOpen && (
-        <ActionSheet
+        <ReorderSheet
           title={name}
+          deleteLabel="Delete item"
+          isFirst={index === 0}
+          isLast={isLast}
+          onMove={moveBy}
+          onDelete={() =>
+            deleteItemsWithUndo(session, ({ id }) => id === item.id)
+          }
           onClose={menu.close}
-          actions={[
-            index > 0 && {
-              title: 'Move up',
-              icon: ArrowUp,
-              run: () => moveBy(-1),
-            },
-            !isLast && {
-              title: 'Move down',
-              icon: ArrowDown,
-              run: () => moveBy(1),
-            },
-            {
-              title: 'Delete item',
-              icon: Trash,
-              tone: 'danger',
-              run: () =>
-                deleteItemsWithUndo(session, ({ id }) => id === item.id),
-            },
-          ]}
         />
       )}
     </ReorderableRow>

@@ -1,5 +1,5 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import {
@@ -8,6 +8,8 @@ import {
   Icon,
   IconButton,
   ListRow,
+  ReorderableRow,
+  ReorderSheet,
   Row,
   RowCard,
   useInputColorProps,
@@ -15,7 +17,8 @@ import {
 } from '@/components';
 import { createId } from '@/domain/ids';
 import { MAX_TITLE_LENGTH } from '@/forms/fieldSchemas';
-import { MAX_DESCRIPTION_LENGTH } from '@/forms/taskForm';
+import { MAX_DESCRIPTION_LENGTH, moveStep } from '@/forms/taskForm';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import type { StepDraft } from '@/redux/tasks/taskSteps';
 import { describeSteps } from '@/text/tasks';
 import { TOUCH_TARGET } from '@/theme';
@@ -26,6 +29,7 @@ interface StepsCardProps {
 }
 
 export function StepsCard({ value: steps, onChange }: StepsCardProps) {
+  const [activeStepId, setActiveStepId] = useState<string>();
   const titledSteps = steps.filter(step => step.title.trim() !== '');
 
   function addStep(): void {
@@ -41,8 +45,12 @@ export function StepsCard({ value: steps, onChange }: StepsCardProps) {
       {steps.map((step, index) => (
         <StepRow
           key={step.id}
-          label={`Step ${index + 1}`}
           step={step}
+          index={index}
+          isLast={index === steps.length - 1}
+          isActive={step.id === activeStepId}
+          onFocus={() => setActiveStepId(step.id)}
+          onMove={offset => onChange(moveStep(steps, index, offset))}
           onChange={changes =>
             onChange(
               steps.map(other =>
@@ -66,63 +74,96 @@ export function StepsCard({ value: steps, onChange }: StepsCardProps) {
 }
 
 interface StepRowProps {
-  label: string;
   step: StepDraft;
+  index: number;
+  isLast: boolean;
+  /** The step that had the focus last shows its menu button. */
+  isActive: boolean;
+  onFocus(): void;
+  onMove(offset: number): void;
   onChange(changes: Partial<StepDraft>): void;
   onRemove(): void;
   onSubmit(): void;
 }
 
-function StepRow({ label, step, onChange, onRemove, onSubmit }: StepRowProps) {
+function StepRow({
+  step,
+  index,
+  isLast,
+  isActive,
+  onFocus,
+  onMove,
+  onChange,
+  onRemove,
+  onSubmit,
+}: StepRowProps) {
+  const menu = useDisclosure();
   const colorProps = useInputColorProps();
   const titleProps = useTextProps('body', step.is_done ? 'muted' : 'text');
   const descriptionProps = useTextProps('caption', 'muted');
   // Only an imported step has a description. Its field stays while the user empties it.
   const [hasDescription] = useState(step.description !== '');
+  const label = `Step ${index + 1}`;
   const name = step.title || label;
   return (
-    <Row>
-      <Checkbox
-        label={name}
-        isChecked={step.is_done}
-        onPress={() => onChange({ is_done: !step.is_done })}
-      />
-      <Column flex={1} gap={0}>
-        <TextInput
-          aria-label={label}
-          placeholder="What’s the step?"
-          autoFocus={step.title === ''}
-          value={step.title}
-          maxLength={MAX_TITLE_LENGTH}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onChangeText={title => onChange({ title })}
-          onSubmitEditing={onSubmit}
-          {...colorProps}
-          {...titleProps}
-          style={[titleProps.style, styles.title]}
+    <ReorderableRow onMove={onMove}>
+      <Row>
+        <Checkbox
+          label={name}
+          isChecked={step.is_done}
+          onPress={() => onChange({ is_done: !step.is_done })}
         />
-        {hasDescription && (
+        <Column flex={1} gap={0}>
           <TextInput
-            multiline
-            aria-label={`${label}, description`}
-            value={step.description}
-            maxLength={MAX_DESCRIPTION_LENGTH}
-            onChangeText={description => onChange({ description })}
+            aria-label={label}
+            placeholder="What’s the step?"
+            autoFocus={step.title === ''}
+            value={step.title}
+            maxLength={MAX_TITLE_LENGTH}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onFocus={onFocus}
+            onChangeText={title => onChange({ title })}
+            onSubmitEditing={onSubmit}
             {...colorProps}
-            {...descriptionProps}
-            style={[descriptionProps.style, styles.description]}
+            {...titleProps}
+            style={[titleProps.style, styles.title]}
+          />
+          {hasDescription && (
+            <TextInput
+              multiline
+              aria-label={`${label}, description`}
+              value={step.description}
+              maxLength={MAX_DESCRIPTION_LENGTH}
+              onChangeText={description => onChange({ description })}
+              {...colorProps}
+              {...descriptionProps}
+              style={[descriptionProps.style, styles.description]}
+            />
+          )}
+        </Column>
+        {isActive && (
+          <IconButton
+            icon={Ellipsis}
+            variant="plain"
+            label="Move or delete step"
+            onPress={menu.open}
+            style={styles.menuButton}
           />
         )}
-      </Column>
-      <IconButton
-        icon={X}
-        variant="plain"
-        label={`Remove ${name}`}
-        onPress={onRemove}
-        style={styles.removeButton}
-      />
-    </Row>
+      </Row>
+      {menu.isOpen && (
+        <ReorderSheet
+          title={name}
+          deleteLabel="Delete step"
+          isFirst={index === 0}
+          isLast={isLast}
+          onMove={onMove}
+          onDelete={onRemove}
+          onClose={menu.close}
+        />
+      )}
+    </ReorderableRow>
   );
 }
 
@@ -130,5 +171,5 @@ const styles = StyleSheet.create({
   // On iOS, a line height moves the text of a single-line input off its centre.
   title: { minHeight: TOUCH_TARGET + 4, padding: 0, lineHeight: undefined },
   description: { padding: 0, paddingBottom: 10, textAlignVertical: 'top' },
-  removeButton: { marginHorizontal: -10 },
+  menuButton: { marginLeft: -10 },
 });
