@@ -12,6 +12,12 @@ test('accessibility: search', async ({ app, server, inspectScreen }) => {
   await expect(app.getButton('Dad')).toBeVisible();
   await inspectScreen('search-results');
 
+  await app.pressButton('Dad');
+  await app.pressButton('Back');
+  await field.clear();
+  await expect(app.getButton('dad')).toBeVisible();
+  await inspectScreen('search-recent');
+
   await field.fill('groceries');
   await app.pressButton(/^Show all \d+ expenses/);
   await inspectScreen('search-one-kind');

@@ -34,6 +34,8 @@ export interface Preferences {
   taskFilter: string;
   taskOrder: 'priority' | 'dueDate';
   noteColumnCount: 1 | 2;
+  /** The latest query first. */
+  recentSearches: string[];
   /** The phone's calendars that the app shows. */
   phoneCalendarIds: string[];
   lastCurrenciesBySpaceId: Record<string, LastCurrency>;
@@ -55,6 +57,7 @@ const initialState: Preferences = {
   taskFilter: 'all',
   taskOrder: 'priority',
   noteColumnCount: 2,
+  recentSearches: [],
   phoneCalendarIds: [],
   lastCurrenciesBySpaceId: {},
 };

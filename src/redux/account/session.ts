@@ -102,6 +102,7 @@ export function endSession({
         updatePreferences({
           signOutReason: reason ?? null,
           phoneCalendarIds: [],
+          recentSearches: [],
         }),
       ),
       platform.imageStore.clearDownloadCache(),

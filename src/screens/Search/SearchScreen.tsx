@@ -16,6 +16,7 @@ import { getLocalDate } from '@/domain/time';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useNotesByMeaning } from '@/hooks/useNoteSearch';
 import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectActiveNotes } from '@/redux/notes/notes';
 import {
@@ -23,6 +24,7 @@ import {
   selectSearchIndex,
   type SearchKind,
 } from '@/redux/search/searchIndex';
+import { RecentSearches } from './components/RecentSearches';
 import { SearchResult } from './components/SearchResult';
 import {
   addNotesByMeaning,
@@ -48,6 +50,9 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const query = useDeferredValue(typedQuery.trim());
   const index = useFocusedSelector(state => selectSearchIndex(state, today));
   const notes = useFocusedSelector(selectActiveNotes);
+  const recentQueries = useAppSelector(
+    state => state.preferences.recentSearches,
+  );
   const noteSearch = useNotesByMeaning(notes, query);
   const isSettled = noteSearch?.query === query;
   const noteResults = isSettled ? noteSearch.results : null;
@@ -66,6 +71,8 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
     return { matches, kinds, shownKind, rows };
   }, [index, query, notes, noteResults, route.params, chosenKind]);
 
+  const hasRecentQueries = recentQueries.length > 0;
+  const introduction = hasRecentQueries ? null : INTRODUCTION;
   const noMatches = isSettled
     ? {
         icon: SearchX,
@@ -128,8 +135,12 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
             )}
           </GroupedRow>
         )}
-        emptyState={query ? noMatches : INTRODUCTION}
-      />
+        emptyState={query ? noMatches : introduction}
+      >
+        {!query && hasRecentQueries && (
+          <RecentSearches queries={recentQueries} onSelect={setTypedQuery} />
+        )}
+      </RecordList>
     </Screen>
   );
 }

@@ -5,20 +5,23 @@ import type { CalendarEvent } from '@/domain/calendar/events';
 import { getStartDate, getTimesOnDate } from '@/domain/calendar/eventTimes';
 import type { Expense } from '@/domain/money/types';
 import { joinNoteText } from '@/domain/notes/content';
-import { getDueTime } from '@/domain/reminders/occurrences';
-import { findNextSentOccurrence } from '@/domain/reminders/pauses';
+import {
+  createDueBeforePredicate,
+  getDueDate,
+  type Task,
+} from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { categorySelectors } from '@/redux/money/categories';
 import { spaceSelectors } from '@/redux/money/spaces';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { findNextEventDate, joinTaskText } from '@/redux/search/searchIndex';
+import { taskListSelectors } from '@/redux/tasks/taskLists';
 import { selectTaskSteps } from '@/redux/tasks/taskSteps';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import type { Reminder, Schemas } from '@/services/api/types';
+import type { Schemas } from '@/services/api/types';
 import { describeDueDate } from '@/text/bills';
 import { describeContact } from '@/text/contacts';
 import {
@@ -31,9 +34,10 @@ import { getExpenseTitle } from '@/text/expenses';
 import { describeHabitSchedule } from '@/text/habits';
 import { formatMoney } from '@/text/money';
 import { summarizeNote } from '@/text/notes';
-import { capitalizeText, joinDetails } from '@/text/phrases';
+import { joinDetails } from '@/text/phrases';
 import { createExcerpt, findMatchingLine } from '@/text/search';
 import { describeDue } from '@/text/tasks';
+import { describeReminderStatus } from './reminderStatus';
 import type { MatchRow } from './searchRows';
 
 export interface MatchContext {
@@ -68,7 +72,8 @@ export function describeMatch(
       return {
         title: record.title,
         subtitle: joinDetails(
-          describeReminder(state, record, now),
+          describeReminderStatus(state, record, now),
+          describeRecipients(record, selectContactsById(state)),
           quoteLine(
             record.title,
             findMatchingLine(`${record.title}\n${record.body ?? ''}`, query),
@@ -80,7 +85,8 @@ export function describeMatch(
       return {
         title: record.title,
         subtitle: joinDetails(
-          record.done_at ? 'Done' : describeDue(record, today),
+          describeTaskStatus(record, now),
+          taskListSelectors.selectById(state, record.list_id)?.name,
           quoteLine(record.title, findMatchingLine(text, query)),
         ),
       };
@@ -116,27 +122,14 @@ export function describeMatch(
   }
 }
 
-function describeReminder(
-  state: RootState,
-  reminder: Reminder,
-  now: number,
-): string {
-  const contactsById = selectContactsById(state);
-  const occurrences =
-    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
-  const snoozed = occurrences.find(({ status }) => status === 'scheduled');
-  const nextAt = snoozed
-    ? getDueTime(snoozed)
-    : findNextSentOccurrence(reminder, occurrences, contactsById, now)
-        ?.scheduledAt;
-  return capitalizeText(
-    joinDetails(
-      nextAt
-        ? formatDateAndTime(nextAt, now)
-        : occurrences[0] &&
-            `Last due ${formatDateInSentence(occurrences[0].local_date, getLocalDate(now))}`,
-      describeRecipients(reminder, contactsById),
-    ),
+function describeTaskStatus(task: Task, now: number): string {
+  const today = getLocalDate(now);
+  if (task.done_at) {
+    return `Done ${formatDateInSentence(getLocalDate(Date.parse(task.done_at)), today)}`;
+  }
+  return joinDetails(
+    createDueBeforePredicate(now)(task) && 'Overdue',
+    getDueDate(task) && describeDue(task, today),
   );
 }
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 import { Avatar, IconTile, ListRow } from '@/components';
 import { getLocalDate } from '@/domain/time';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { recordSearch } from '@/redux/search/recentSearches';
 import { findNextEventDate } from '@/redux/search/searchIndex';
 import { getAttendeeId } from '@/redux/teams/attendance';
 import { RECORD_APPEARANCES } from '@/theme/appearance/recordAppearance';
@@ -16,12 +17,14 @@ export function SearchResult({
   ...context
 }: MatchContext & { row: MatchRow }) {
   const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
   const texts = useAppSelector(
     state => describeMatch(state, row, context),
     shallowEqual,
   );
 
   function openRecord(): void {
+    dispatch(recordSearch(context.query));
     const { id } = row.record;
     switch (row.kind) {
       case 'person':

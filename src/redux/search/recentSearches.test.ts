@@ -1,0 +1,5 @@
+import { prependQuery } from './recentSearches';
+
+test('a repeated query moves to the front', () => {
+  expect(prependQuery(['rent', 'dad'], 'Dad')).toEqual(['Dad', 'rent']);
+});

@@ -1,0 +1,55 @@
+import type { RootState } from '@/app/store';
+import { sortByNumber } from '@/domain/collections';
+import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
+import { findNextSentOccurrence } from '@/domain/reminders/pauses';
+import { findNextOccurrence } from '@/domain/reminders/schedule';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import type { Occurrence, Reminder } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
+import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
+
+/** Returns the current escalation of `reminder`, or else its next send, or else its last outcome. */
+export function describeReminderStatus(
+  state: RootState,
+  reminder: Reminder,
+  now: number,
+): string {
+  const occurrences =
+    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const [openOccurrence] = sortByNumber(occurrences.filter(isOpen), getDueTime);
+  const nextPlannedAt = findNextOccurrence(
+    reminder,
+    occurrences,
+    now,
+  )?.scheduledAt;
+  const nextSentAt = findNextSentOccurrence(
+    reminder,
+    occurrences,
+    selectContactsById(state),
+    now,
+  )?.scheduledAt;
+
+  if (openOccurrence && getDueTime(openOccurrence) < (nextSentAt ?? Infinity)) {
+    return describeOccurrence(openOccurrence, now);
+  }
+  if (nextSentAt) {
+    const timeText = formatDateAndTime(nextSentAt, now);
+    return nextSentAt === nextPlannedAt
+      ? timeText
+      : joinDetails('Paused', `Next: ${timeText}`);
+  }
+  if (nextPlannedAt) {
+    return 'Paused';
+  }
+  const [lastOccurrence] = occurrences;
+  return lastOccurrence ? describeOccurrence(lastOccurrence, now) : 'Ended';
+}
+
+function describeOccurrence(occurrence: Occurrence, now: number): string {
+  return joinDetails(
+    getStatusChipProps(occurrence).label,
+    formatDateAndTime(getDueTime(occurrence), now),
+  );
+}
