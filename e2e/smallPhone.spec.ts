@@ -19,3 +19,19 @@ for (const period of ['day', 'month']) {
     expect(Math.round(box!.width)).toBeGreaterThanOrEqual(TOUCH_TARGET);
   });
 }
+
+test('a habit’s day is a full touch target on the smallest phone', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await account.createRecord('/habits', {
+    name: 'Run',
+    start_date: '2027-01-04',
+  });
+  await app.signIn(account, '/plan?view=habits');
+
+  const box = await app.getButton(/^Thursday/).boundingBox();
+
+  expect(Math.round(box!.width)).toBeGreaterThanOrEqual(TOUCH_TARGET);
+});

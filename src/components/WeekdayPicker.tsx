@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toggleItem } from '@/domain/collections';
 import { WEEKDAY_CODES } from '@/domain/recurrence';
 import { formatWeekday } from '@/text/dates';
+import { TOUCH_TARGET } from '@/theme';
 import { DayToggle } from './DayToggle';
 import { Row } from './Layout';
+
+const MIN_ROW_WIDTH = WEEKDAY_CODES.length * TOUCH_TARGET;
 
 interface WeekdayPickerProps {
   /** Ascending weekday indexes, with 0 for Monday. */
@@ -11,9 +15,18 @@ interface WeekdayPickerProps {
   onChange(weekdays: number[]): void;
 }
 
+/** Takes two rows if one is too narrow for seven touch targets. */
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
+  const [isNarrow, setIsNarrow] = useState(false);
   return (
-    <Row gap={0}>
+    <Row
+      wraps
+      gap={0}
+      style={styles.row}
+      onLayout={event =>
+        setIsNarrow(event.nativeEvent.layout.width < MIN_ROW_WIDTH)
+      }
+    >
       {WEEKDAY_CODES.map((code, index) => (
         <DayToggle
           key={code}
@@ -21,7 +34,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
           label={formatWeekday(index, 'long')}
           isSelected={value.includes(index)}
           onPress={() => onChange(toggleItem(value, index).sort())}
-          style={styles.day}
+          style={isNarrow ? styles.wrappedDay : styles.day}
         />
       ))}
     </Row>
@@ -29,5 +42,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { marginHorizontal: -10 },
   day: { flex: 1 },
+  wrappedDay: { width: '25%' },
 });

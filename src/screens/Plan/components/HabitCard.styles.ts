@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+export const CARD_PADDING = 6;
+
 export const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 6, paddingHorizontal: 14 },
-  week: { marginHorizontal: -8 },
+  card: { gap: 0, paddingVertical: CARD_PADDING },
+  heading: { paddingHorizontal: 8 },
 });

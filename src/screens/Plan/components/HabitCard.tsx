@@ -11,8 +11,9 @@ import { setCheckIn } from '@/redux/habits/habits';
 import { describeHabitSchedule } from '@/text/habits';
 import { formatCount } from '@/text/phrases';
 import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
-import { styles } from './HabitCard.styles';
+import { CARD_PADDING, styles } from './HabitCard.styles';
 import { HabitDay } from './HabitDay';
+import { useWeekCardInsets } from './useWeekCardInsets';
 import { WeekdayLabels } from './WeekdayLabels';
 
 export const HabitCard = memo(function HabitCard({
@@ -24,14 +25,20 @@ export const HabitCard = memo(function HabitCard({
 }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const insets = useWeekCardInsets(CARD_PADDING);
   const { current, unit } = computeStreaks(habit, today);
   const { isDone, toggleCheckIn, daySheet } = useHabitCheckIn(habit, today);
   const isDoneOn = (date: string) => getCheckInStatus(habit, date) === 'done';
   const toggleDate = (date: string) =>
     dispatch(setCheckIn(habit, date, isDoneOn(date) ? null : 'done'));
   return (
-    <Card style={styles.card}>
-      <Row>
+    <Card
+      style={[
+        styles.card,
+        { marginHorizontal: insets.margin, paddingHorizontal: insets.padding },
+      ]}
+    >
+      <Row style={styles.heading}>
         <Column flex={1} gap={0}>
           <SyncedRow
             recordId={habit.id}
@@ -59,7 +66,7 @@ export const HabitCard = memo(function HabitCard({
           onPress={toggleCheckIn}
         />
       </Row>
-      <Column gap={0} style={styles.week}>
+      <Column gap={0}>
         <WeekdayLabels today={today} />
         <Row gap={0}>
           {listDates(getWeekRange(today)).map(date => (

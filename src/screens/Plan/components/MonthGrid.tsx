@@ -8,10 +8,9 @@ import {
   listWeeks,
 } from '@/domain/calendar/dateRanges';
 import { formatMonthAndYear } from '@/text/calendar';
-import { GUTTER } from '@/theme';
 import { CARD_PADDING, styles } from './MonthGrid.styles';
 import { SwipePager } from './SwipePager';
-import { useMaxWeekInset } from './useMaxWeekInset';
+import { useWeekCardInsets } from './useWeekCardInsets';
 import { WeekdayLabels } from './WeekdayLabels';
 
 interface MonthGridProps {
@@ -25,16 +24,10 @@ export function MonthGrid({ date, onChangeMonth, renderDay }: MonthGridProps) {
   const month = getMonthRange(date);
   const moveMonth = (monthOffset: number) =>
     onChangeMonth(getMonthStart(date, monthOffset));
-  // On a narrow screen, the gutter and the card's padding shrink in proportion.
-  const insetScale = Math.min(1, useMaxWeekInset() / (GUTTER + CARD_PADDING));
+  const insets = useWeekCardInsets(CARD_PADDING);
   return (
-    <SwipePager
-      style={{ marginHorizontal: GUTTER * (insetScale - 1) }}
-      onSwipe={moveMonth}
-    >
-      <Card
-        style={[styles.card, { paddingHorizontal: CARD_PADDING * insetScale }]}
-      >
+    <SwipePager style={{ marginHorizontal: insets.margin }} onSwipe={moveMonth}>
+      <Card style={[styles.card, { paddingHorizontal: insets.padding }]}>
         <Row gap={0} justify="space-between">
           <IconButton
             icon={ChevronLeft}
