@@ -17,10 +17,10 @@ test('accessibility: Home of the sample account', async ({
   await expect(app.getButton(/more not confirmed/)).toBeVisible();
   await app
     .getButton(/tasks are overdue/)
-    .evaluate(banner => banner.scrollIntoView({ block: 'center' }));
+    .evaluate(row => row.scrollIntoView({ block: 'center' }));
   await inspectScreen('home-overdue');
 
-  await app.pressButton(/overdue. Mark paid/);
+  await app.pressButton(/overdue, Mark paid/);
   await expect(app.getField('Amount paid')).toBeVisible();
 });
 

@@ -7,7 +7,7 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface BannerProps {
+export interface BannerProps {
   title: string;
   message?: string;
   tone?: ToneName;

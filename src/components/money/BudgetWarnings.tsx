@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMonth } from '@/domain/money/months';
 import { getBudgetScopeId } from '@/domain/money/ownShares';
+import type { BudgetStatus } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectScopeSpace } from '@/redux/money/scopes';
-import { selectSortedSpaces } from '@/redux/money/spaces';
 import {
   selectBudgetStatuses,
   selectUnusualCharges,
@@ -15,10 +14,9 @@ import {
   describeRemainingBudget,
 } from '@/text/expenses';
 import { joinDetails } from '@/text/phrases';
-import { Banner } from '../Banner';
+import { Banner, type BannerProps } from '../Banner';
+import { RowCard } from '../Card';
 import { UnusualCharge } from './UnusualCharge';
-
-const MAX_SUMMARY_COUNT = 2;
 
 export const BUDGET_TONES = {
   normal: 'green',
@@ -26,32 +24,52 @@ export const BUDGET_TONES = {
   exhausted: 'danger',
 } as const;
 
-/** The current month's most pressing budget warnings and unusual charges, of every space. */
-export function BudgetWarnings() {
-  const today = useToday();
-  return useAppSelector(selectSortedSpaces).map(space => (
-    <SpaceWarnings
-      key={space.id}
-      space={space}
-      month={getMonth(today, space.month_start_day)}
-      maxCount={MAX_SUMMARY_COUNT}
-    />
-  ));
-}
-
 interface SpaceWarningsProps {
   space: Space;
   month: string;
-  /** Limits the budget warnings and the unusual charges, each. */
-  maxCount?: number;
 }
 
-export function SpaceWarnings({ space, month, maxCount }: SpaceWarningsProps) {
+interface BudgetWarningProps extends SpaceWarningsProps {
+  status: BudgetStatus;
+}
+
+export function useBudgetWarning({
+  status,
+  space,
+  month,
+}: BudgetWarningProps): BannerProps {
   const navigation = useNavigation();
   const today = useToday();
   const budgetSpace = useAppSelector(
     state => selectScopeSpace(state, space.id) ?? space,
   );
+  return {
+    tone: BUDGET_TONES[status.level],
+    title: describeBudgetWarning(status),
+    message: joinDetails(
+      space.kind === 'shared' && space.name,
+      describeRemainingBudget(
+        status,
+        space.currency,
+        month,
+        today,
+        space.month_start_day,
+      ),
+    ),
+    onPress: () =>
+      navigation.navigate('CategorySpending', {
+        spaceId: getBudgetScopeId(budgetSpace),
+        month,
+        categoryId: status.category.id,
+      }),
+  };
+}
+
+function BudgetBanner(props: BudgetWarningProps) {
+  return <Banner {...useBudgetWarning(props)} />;
+}
+
+export function SpaceWarnings({ space, month }: SpaceWarningsProps) {
   const statuses = useAppSelector(state =>
     selectBudgetStatuses(state, space.id, month),
   );
@@ -61,32 +79,18 @@ export function SpaceWarnings({ space, month, maxCount }: SpaceWarningsProps) {
   const warnings = statuses.filter(status => status.level !== 'normal');
   return (
     <>
-      {warnings.slice(0, maxCount).map(status => (
-        <Banner
+      {warnings.map(status => (
+        <BudgetBanner
           key={status.category.id}
-          tone={BUDGET_TONES[status.level]}
-          title={describeBudgetWarning(status)}
-          message={joinDetails(
-            space.kind === 'shared' && space.name,
-            describeRemainingBudget(
-              status,
-              space.currency,
-              month,
-              today,
-              space.month_start_day,
-            ),
-          )}
-          onPress={() =>
-            navigation.navigate('CategorySpending', {
-              spaceId: getBudgetScopeId(budgetSpace),
-              month,
-              categoryId: status.category.id,
-            })
-          }
+          status={status}
+          space={space}
+          month={month}
         />
       ))}
-      {unusualCharges.slice(0, maxCount).map(expense => (
-        <UnusualCharge key={expense.id} expense={expense} />
+      {unusualCharges.map(expense => (
+        <RowCard key={expense.id}>
+          <UnusualCharge expense={expense} />
+        </RowCard>
       ))}
     </>
   );

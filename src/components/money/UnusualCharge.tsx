@@ -13,12 +13,16 @@ import { describeUnusualReason, getExpenseTitle } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
 import { ActionSheet } from '../ActionSheet';
-import { RowCard } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { showToast } from '../Toast';
 
-export function UnusualCharge({ expense }: { expense: Expense }) {
+interface UnusualChargeProps {
+  expense: Expense;
+  tileSize?: number;
+}
+
+export function UnusualCharge({ expense, tileSize }: UnusualChargeProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const sheet = useDisclosure();
@@ -32,15 +36,13 @@ export function UnusualCharge({ expense }: { expense: Expense }) {
   const reason = describeUnusualReason(expense, category);
   return (
     <>
-      <RowCard>
-        <ListRow
-          title={title}
-          subtitle={reason}
-          leading={<IconTile icon={ScanSearch} tone="danger" />}
-          hasChevron
-          onPress={sheet.open}
-        />
-      </RowCard>
+      <ListRow
+        title={title}
+        subtitle={reason}
+        leading={<IconTile icon={ScanSearch} tone="danger" size={tileSize} />}
+        hasChevron
+        onPress={sheet.open}
+      />
       {sheet.isOpen && (
         <ActionSheet
           title={title}

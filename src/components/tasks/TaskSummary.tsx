@@ -19,7 +19,7 @@ import {
 } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
+import { selectHasActiveReminder } from '@/redux/reminders/sourceReminders';
 import { taskListSelectors } from '@/redux/tasks/taskLists';
 import { selectTaskSteps } from '@/redux/tasks/taskSteps';
 import { formatDuration, formatTime } from '@/text/dates';
@@ -59,7 +59,7 @@ export function TaskSummary({
     taskListSelectors.selectById(state, task.list_id),
   );
   const hasReminder = useAppSelector(
-    state => !task.done_at && selectRemindersBySourceId(state).has(task.id),
+    state => !task.done_at && selectHasActiveReminder(state, task.id),
   );
   const pendingLabel = usePendingChip(task.id)?.label;
 

@@ -1,6 +1,7 @@
 // Predicts what the server does to the reminders of a task, habit, event or bill when that record changes.
 import type { RootState } from '@/app/store';
 import {
+  isOpen,
   needsAnswer,
   predictAcknowledgement,
 } from '@/domain/reminders/occurrences';
@@ -86,4 +87,16 @@ function listCompletionChanges(
       kind: 'create',
       record: predictAcknowledgement(occurrence, now),
     }));
+}
+
+/** Whether a reminder of the record `sourceId` will still be sent. */
+export function selectHasActiveReminder(
+  state: RootState,
+  sourceId: string,
+): boolean {
+  const reminders = selectRemindersBySourceId(state).get(sourceId) ?? [];
+  return reminders.some(
+    ({ id, next_due_at }) =>
+      next_due_at || selectOccurrencesByReminderId(state).get(id)?.some(isOpen),
+  );
 }

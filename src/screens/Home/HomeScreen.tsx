@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import {
   FirstSyncBoundary,
   Screen,
@@ -6,8 +6,6 @@ import {
   SyncBanner,
 } from '@/components';
 import { AssistantButton } from '@/components/assistant/AssistantButton';
-import { BudgetWarnings } from '@/components/money/BudgetWarnings';
-import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { getLocalDate } from '@/domain/time';
 import { useCalendarDay } from '@/hooks/useCalendarItems';
 import { useHeldValue } from '@/hooks/useHeldValue';
@@ -18,15 +16,18 @@ import { BalancesSection } from './components/BalancesSection';
 import { FirstReminderCard } from './components/FirstReminderCard';
 import { HabitsSection } from './components/HabitsSection';
 import { HomeHeader } from './components/HomeHeader';
-import { OverdueBanners } from './components/OverdueBanners';
 import { Shortcuts } from './components/Shortcuts';
 import { TasksCard } from './components/TasksCard';
 import { TodaySection } from './components/TodaySection';
 import { UnconfirmedReminders } from './components/UnconfirmedReminders';
 import { UnreadReplies } from './components/UnreadReplies';
 import { UnusedFeatures } from './components/UnusedFeatures';
+import { WarningsCard } from './components/WarningsCard';
 import { selectFeatureUsage } from './featureUsage';
 import { listTodayItems, selectHomeSections } from './homeSections';
+import { INITIAL_CARD_COUNT } from './reminderGroups';
+
+const CARD_PAGE_SIZE = 10;
 
 export function HomeScreen() {
   const now = useNow();
@@ -50,9 +51,12 @@ function HomeContent({ now }: { now: number }) {
   const today = getLocalDate(now);
   const { isNewAccount, hasReminders } = useAppSelector(selectFeatureUsage);
   const progress = useAppSelector(state => selectTaskProgress(state, today));
+  const [cardCount, setCardCount] = useState(INITIAL_CARD_COUNT);
   // One completion can change several sections, so they are held together.
   const [{ sections, day }, holdLayout] = useHeldValue({
-    sections: useAppSelector(state => selectHomeSections(state, now)),
+    sections: useAppSelector(state =>
+      selectHomeSections(state, now, cardCount),
+    ),
     day: useCalendarDay(today),
   });
   const todayItems = useMemo(
@@ -67,16 +71,16 @@ function HomeContent({ now }: { now: number }) {
       {isNewAccount && <FirstReminderCard />}
       <UnconfirmedReminders
         groups={sections.reminderGroups}
+        hiddenCount={sections.hiddenReminderCount}
         now={now}
         onToggle={holdLayout}
+        onShowMore={() => setCardCount(cardCount + CARD_PAGE_SIZE)}
       />
-      <OverdueBanners
-        bills={sections.overdueBills}
-        taskCount={sections.overdueTaskCount}
+      <WarningsCard
+        overdueBills={sections.overdueBills}
+        overdueTaskCount={sections.overdueTaskCount}
         today={today}
       />
-      <PermissionBanner />
-      <BudgetWarnings />
       {usesTasks && (
         <TasksCard
           nextTask={sections.nextTask}

@@ -17,13 +17,14 @@ import {
 } from '@/testing/store';
 import { selectFeatureUsage } from './featureUsage';
 import { listTodayItems, selectHomeSections } from './homeSections';
+import { INITIAL_CARD_COUNT } from './reminderGroups';
 
 const TODAY = '2027-01-08';
 const YESTERDAY = '2027-01-07';
 const SENT_AT = '2027-01-08T08:55:00Z';
 
-const getSections = (store: AppStore) =>
-  selectHomeSections(store.getState(), TEST_NOW);
+const getSections = (store: AppStore, cardCount = INITIAL_CARD_COUNT) =>
+  selectHomeSections(store.getState(), TEST_NOW, cardCount);
 
 function createEscalatingStore(
   reminders: Reminder[],
@@ -140,7 +141,7 @@ describe('a record appears once', () => {
     });
   });
 
-  test('the banner of an overdue bill replaces the card of its reminder', () => {
+  test('the row of an overdue bill replaces the card of its reminder', () => {
     const bill = buildBill({ first_due_date: YESTERDAY });
     const store = createEscalatingStore(
       [
@@ -158,6 +159,25 @@ describe('a record appears once', () => {
       overdueBills: [{ bill }],
     });
   });
+
+  test.each([
+    [2, [habit]],
+    [3, []],
+  ])(
+    'with %i cards, the habit of a third reminder is listed once',
+    (cardCount, expected) => {
+      const store = createEscalatingStore(
+        [
+          buildReminder({ due_at: SENT_AT }),
+          buildReminder({ due_at: SENT_AT }),
+          buildReminder({ ...habitSource, due_at: '2027-01-08T08:50:00Z' }),
+        ],
+        { habits: [habit] },
+      );
+
+      expect(getSections(store, cardCount).habits).toEqual(expected);
+    },
+  );
 
   test('the card of yesterday’s reminder does not replace a habit', () => {
     const store = createEscalatingStore(

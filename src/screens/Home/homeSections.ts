@@ -10,7 +10,7 @@ import type { CalendarItem } from '@/redux/calendar/calendarItem';
 import { selectSortedHabits } from '@/redux/habits/habits';
 import { selectNextTask } from '@/redux/tasks/nextTask';
 import { selectOverdueTaskCount } from '@/redux/tasks/taskSections';
-import { INITIAL_CARD_COUNT, selectReminderGroups } from './reminderGroups';
+import { selectReminderGroups } from './reminderGroups';
 
 /** Returns the ids of the tasks, bills and habits that confirming `items` completes for `today`. */
 function collectSourceIds(items: ReminderItem[], today: string): Set<string> {
@@ -26,7 +26,7 @@ function collectSourceIds(items: ReminderItem[], today: string): Set<string> {
   );
 }
 
-/** Takes `(state, now)`. */
+/** Takes `(state, now, cardCount)`. Reminders beyond `cardCount` cards are only counted. */
 export const selectHomeSections = createSingleEntrySelector(
   [
     selectReminderGroups,
@@ -36,18 +36,25 @@ export const selectHomeSections = createSingleEntrySelector(
     (state: RootState) => selectDueBills(state),
     (state: RootState) => selectSortedHabits(state),
     (_state: RootState, now: number) => getLocalDate(now),
+    (_state: RootState, _now: number, cardCount: number) => cardCount,
   ],
-  (allGroups, suggestedTask, overdueTaskCount, dueBills, allHabits, today) => {
+  (
+    allGroups,
+    suggestedTask,
+    overdueTaskCount,
+    dueBills,
+    allHabits,
+    today,
+    cardCount,
+  ) => {
     const overdueBills = dueBills.filter(({ dueDate }) => dueDate < today);
     const overdueBillIds = overdueBills.map(({ bill }) => bill.id);
-    // Only the banner says that a bill is overdue, so it replaces the card of the bill's reminder.
+    // Only its row says that a bill is overdue, so it replaces the card of the bill's reminder.
     const reminderGroups = allGroups.filter(
       ([item]) => !overdueBillIds.includes(item?.reminder.source_id ?? ''),
     );
-    const cardSourceIds = collectSourceIds(
-      reminderGroups.slice(0, INITIAL_CARD_COUNT).flat(),
-      today,
-    );
+    const cardGroups = reminderGroups.slice(0, cardCount);
+    const cardSourceIds = collectSourceIds(cardGroups.flat(), today);
     const habits = allHabits.filter(
       habit => isDueOn(habit, today) && !cardSourceIds.has(habit.id),
     );
@@ -64,7 +71,8 @@ export const selectHomeSections = createSingleEntrySelector(
       ...(nextTask ? [nextTask.id] : []),
     ];
     return {
-      reminderGroups,
+      reminderGroups: cardGroups,
+      hiddenReminderCount: reminderGroups.slice(cardCount).flat().length,
       overdueBills,
       overdueTaskCount:
         overdueTaskCount === 1 && isNextTaskOverdue ? 0 : overdueTaskCount,

@@ -1,34 +1,35 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useCallback, useState } from 'react';
-import { Banner } from '@/components';
+import { Button } from '@/components';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
-import { INITIAL_CARD_COUNT } from '../reminderGroups';
 import { ReminderGroupCard } from './ReminderGroupCard';
-
-const PAGE_SIZE = 10;
 
 interface UnconfirmedRemindersProps {
   groups: ReminderItem[][];
+  /** The number of unconfirmed reminders that are not in `groups`. */
+  hiddenCount: number;
   now: number;
   onToggle(): void;
+  onShowMore(): void;
 }
 
 export function UnconfirmedReminders({
   groups,
+  hiddenCount,
   now,
   onToggle,
+  onShowMore,
 }: UnconfirmedRemindersProps) {
   const [snoozedItems, setSnoozedItems] = useState<ReminderItem[] | null>(null);
-  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT);
   const snoozeItem = useCallback(
     (item: ReminderItem) => setSnoozedItems([item]),
     [],
   );
-  const hiddenCount = groups.slice(visibleCount).flat().length;
   return (
     <>
-      {groups.slice(0, visibleCount).map(items => {
+      {groups.map(items => {
         const firstItem = items[0]!;
         const key = firstItem.occurrence?.id;
         return items.length > 1 ? (
@@ -49,9 +50,11 @@ export function UnconfirmedReminders({
         );
       })}
       {hiddenCount > 0 && (
-        <Banner
-          title={`${hiddenCount} more not confirmed`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        <Button
+          variant="text"
+          icon={ChevronDown}
+          label={`${hiddenCount} more not confirmed`}
+          onPress={onShowMore}
         />
       )}
       {snoozedItems && (
