@@ -6,7 +6,18 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    create_engine,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
@@ -77,6 +88,11 @@ def is_database_outage(error: Exception) -> bool:
     # A refused or lost connection has no SQLSTATE.
     sqlstate: str | None = getattr(error.orig, "sqlstate", None)
     return sqlstate is None or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
+
+
+def acquire_advisory_lock(session: Session, name: str) -> None:
+    """Hold the lock `name` until the transaction ends, for work that has no row to lock."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:

@@ -7,7 +7,8 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 from pydantic_core import PydanticCustomError
 
-WEEKDAY = "(MO|TU|WE|TH|FR|SA|SU)"
+WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"]
+WEEKDAY = f"({'|'.join(WEEKDAY_CODES)})"
 MONTH_DAY = "-1|[1-9]|[12][0-9]|3[01]"
 MONTH_WEEKDAY = f"(-1|[1-4]){WEEKDAY}"
 MAX_INTERVAL = 365

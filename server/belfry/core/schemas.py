@@ -56,7 +56,10 @@ def _validate_currency(code: str) -> str:
 # PostgreSQL cannot store NUL in a text column.
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 Line = Annotated[Text, StringConstraints(strip_whitespace=True)]
-Title = Annotated[Line, StringConstraints(min_length=1, max_length=120), AfterValidator(_collapse_whitespace)]
+MAX_TITLE_LENGTH = 120
+Title = Annotated[
+    Line, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH), AfterValidator(_collapse_whitespace)
+]
 Name = Annotated[Line, StringConstraints(min_length=1, max_length=60), AfterValidator(_collapse_whitespace)]
 Instant = Annotated[
     AwareDatetime,

@@ -2,12 +2,13 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.ai.dates.context import create_date_context
 from belfry.ai.service import get_ai_service
+from belfry.core.database import acquire_advisory_lock
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.records import get_owned_record
 from belfry.core.runtime import Runtime, Transaction
@@ -142,4 +143,4 @@ def _add_import(
 
 def _lock_imports(session: Session, user_id: UUID) -> None:
     """Serialize an account's imports across API processes. A new space or list has no row to lock."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"imports:{user_id}", 0))))
+    acquire_advisory_lock(session, f"imports:{user_id}")

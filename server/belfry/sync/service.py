@@ -5,8 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, literal, select
+from sqlalchemy import Row, bindparam, select
 
+from belfry.core.bulk_statements import match_any
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import ResponseSchema
 from belfry.sync.cursors import INITIAL_CURSOR, issue_cursor, parse_cursor
@@ -98,9 +99,9 @@ def _load_records(
     transaction: Transaction, user_id: UUID, entity_name: str, record_ids: list[UUID]
 ) -> Mapping[UUID, ResponseSchema]:
     entity = get_entities(transaction.session)[entity_name]
-    # One array parameter is faster to send than the parameter per id of an IN list.
-    is_changed = entity.model.id == any_(literal(record_ids, ARRAY(Uuid)))
-    query = select(entity.model).where(is_changed, entity.build_read_filter(user_id))
+    query = select(entity.model).where(
+        match_any(entity.model.id, record_ids), entity.build_read_filter(user_id)
+    )
     if entity.load_records:
         return entity.load_records(transaction, query)
     rows = transaction.session.scalars(query.options(*entity.load_options))

@@ -1,15 +1,10 @@
 import pytest
-from sqlalchemy import func, select
 
 from belfry.account_data.retention import delete_old_messages
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies.models import DirectMessage, Reply
 from tests.reminders.helpers import DAD_PHONE
-
-
-def count_rows(runtime, model):
-    with runtime.begin_transaction() as transaction:
-        return transaction.session.scalar(select(func.count(model.id)))
+from tests.tables import count_rows
 
 
 @pytest.mark.parametrize(("age_days", "expected_row_count"), [(89, 1), (91, 0)])

@@ -1,12 +1,12 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
 
 from belfry.account_data.retention import JOBS
 from belfry.accounts.auth.models import DeviceSession, OneTimeCode
 from belfry.notifications.sender import SyncPushSender
 from belfry.sync.models import AppliedMutation
+from tests.tables import count_rows
 
 
 @pytest.fixture
@@ -22,11 +22,6 @@ def clean_up_after(runtime, clock):
             job.run(runtime)
 
     return clean_up
-
-
-def count_rows(runtime, model):
-    with runtime.begin_transaction() as transaction:
-        return transaction.session.scalar(select(func.count()).select_from(model))
 
 
 def create_reminder(account, **fields):

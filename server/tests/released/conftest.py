@@ -4,7 +4,7 @@ from belfry.accounts.auth.sessions import create_session_token
 from belfry.accounts.service import find_user_by_address
 from tests.account_client import AccountClient
 from tests.released.upgrade import dump_upgraded_tables
-from tests.table_dumps import load_tables
+from tests.tables import load_tables
 
 
 @pytest.fixture(scope="session")

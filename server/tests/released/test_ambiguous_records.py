@@ -5,7 +5,7 @@ from belfry.planner.events.models import Event
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.models import Reminder
 from tests.released.upgrade import dump_upgraded_tables
-from tests.table_dumps import load_tables
+from tests.tables import load_tables
 
 
 @pytest.fixture(scope="module")

@@ -4,7 +4,7 @@ from belfry.accounts.models import User
 from belfry.money.bills.models import Bill
 from belfry.money.spaces.models import Space, SpaceMember
 from tests.released.upgrade import dump_upgraded_tables
-from tests.table_dumps import load_tables
+from tests.tables import load_tables
 
 
 def test_each_bill_stays_private_with_the_space_and_payer_of_its_payments(runtime):

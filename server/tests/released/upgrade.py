@@ -16,7 +16,7 @@ from alembic import command
 from belfry.core.database import create_database_engine
 from dev.databases import create_alembic_config, delete_instance_data, prepare_database
 from dev.settings import DevSettings
-from tests.table_dumps import dump_tables
+from tests.tables import dump_tables
 
 DIRECTORY = Path(__file__).parent
 START_TIME = datetime(2027, 1, 8, 9, tzinfo=UTC)

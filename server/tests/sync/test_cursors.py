@@ -4,7 +4,7 @@ import pytest
 
 from belfry.account_data.retention import delete_old_tombstones
 from dev.databases import delete_all_rows
-from tests.table_dumps import dump_tables, load_tables
+from tests.tables import dump_tables, load_tables
 
 
 @contextmanager

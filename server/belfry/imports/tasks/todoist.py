@@ -6,7 +6,7 @@ from dataclasses import dataclass, field, replace
 from zoneinfo import ZoneInfo
 
 from belfry.ai.dates.context import DateContext
-from belfry.core.schemas import TIME_ZONE_NAMES
+from belfry.core.schemas import MAX_TITLE_LENGTH, TIME_ZONE_NAMES
 from belfry.imports.reading.table import TableRow
 from belfry.imports.reading.text import derive_name, shorten_text
 from belfry.imports.rows import (
@@ -23,7 +23,6 @@ from belfry.planner.tasks.models import TaskPriority
 from belfry.planner.tasks.schemas import MAX_DESCRIPTION_LENGTH
 
 MAX_TITLE_ROW_COUNT = 10
-MAX_TITLE_LENGTH = 120
 MAX_ESTIMATE_MINUTES = 24 * 60
 MAX_PARSED_DATE_COUNT = 300
 """Bounds the date parser's time. A Todoist project holds at most this many tasks."""

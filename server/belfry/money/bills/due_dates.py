@@ -1,9 +1,9 @@
 from collections.abc import Iterator
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from itertools import takewhile
 from zoneinfo import ZoneInfo
 
-from belfry.core.recurrence import Schedule
+from belfry.core.repeat_dates import RepeatDates
 from belfry.money.bills.models import Bill
 
 
@@ -39,6 +39,4 @@ def find_recording_time(bill: Bill, earliest: date) -> datetime | None:
 
 
 def iterate_due_dates(bill: Bill, earliest: date) -> Iterator[date]:
-    schedule = Schedule(datetime.combine(bill.first_due_date, time.min, UTC), "UTC", bill.repeat_rule)
-    for instant in schedule.iterate_occurrences(datetime.combine(earliest, time.min, UTC)):
-        yield instant.date()
+    return RepeatDates(bill.first_due_date, bill.repeat_rule).iterate_dates(earliest)

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
+from belfry.core.date_formats import format_day_and_month
 from belfry.core.push_sender import NotificationKind
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.models import BudgetWarning, Category, Expense
@@ -149,7 +150,7 @@ def _describe_month(month: Period) -> str:
     first_date, last_date = month.first_date, month.last_date
     if month.is_calendar_month:
         return f"in {first_date:%B}"
-    return f"from {first_date.day} {first_date:%b} to {last_date.day} {last_date:%b}"
+    return f"from {format_day_and_month(first_date)} to {format_day_and_month(last_date)}"
 
 
 def _build_title(category_name: str, spent: int, budget: int) -> str:

@@ -2,6 +2,7 @@ from textwrap import shorten
 
 from reportlab.lib.colors import HexColor, white
 
+from belfry.core.date_formats import format_date_with_year, format_day_and_month
 from belfry.exports.pdf_layout import CONTENT_WIDTH, MARGIN, Column, HeaderBlock, PageLayout, render_document
 from belfry.exports.pdf_text import BOLD_FONT, TextStyle
 from belfry.money.expenses.money import format_money
@@ -101,7 +102,7 @@ def _format_row(row: ReportRow, report: Report) -> dict[str, str]:
     """Return the row's texts by column title."""
     day = row.expense.date
     return {
-        "Date": f"{day.day} {day:%b}" if report.period.is_calendar_month else f"{day.day} {day:%b %Y}",
+        "Date": format_day_and_month(day) if report.period.is_calendar_month else format_date_with_year(day),
         "Description": row.description,
         "Category": row.category_name,
         "Space": row.space_name,

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
+from belfry.core.date_formats import format_date_with_year
 from belfry.core.errors import ApiError
 from belfry.money.expenses.models import Category, Expense
 from belfry.money.expenses.money import format_money
@@ -62,7 +63,7 @@ class Report:
         if self.period.is_calendar_month:
             return f"{self.period.first_date:%B %Y}"
         return " to ".join(
-            f"{day.day} {day:%b %Y}" for day in (self.period.first_date, self.period.last_date)
+            format_date_with_year(day) for day in (self.period.first_date, self.period.last_date)
         )
 
     @property

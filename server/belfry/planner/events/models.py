@@ -10,7 +10,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
-from belfry.planner.events.times import ONE_DAY, EventTimes, RepeatDates
+from belfry.core.repeat_dates import RepeatDates
+from belfry.planner.events.times import ONE_DAY, EventTimes
 from belfry.reminders.models import SourceKind
 
 

@@ -4,7 +4,8 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 from belfry.core.errors import ApiError
-from belfry.core.repeat_rules import join_rule, split_rule
+from belfry.core.repeat_dates import RepeatDates, set_rule_end
+from belfry.core.repeat_rules import WEEKDAY_CODES, join_rule, split_rule
 from belfry.planner.events.series import (
     Series,
     SeriesEvent,
@@ -15,9 +16,7 @@ from belfry.planner.events.series import (
     split_series,
     truncate_series,
 )
-from belfry.planner.events.times import ONE_DAY, RepeatDates, set_rule_end
-
-WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"]
+from belfry.planner.events.times import ONE_DAY
 
 
 def move_rule_end(dates: RepeatDates, start_date: date) -> str | None:

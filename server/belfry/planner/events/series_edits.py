@@ -6,6 +6,7 @@ from datetime import date
 from typing import Any
 
 from belfry.core.errors import ApiError, NotFoundError
+from belfry.core.repeat_dates import RepeatDates, set_rule_end
 from belfry.planner.events.schemas import EditScope, OccurrenceChange, OccurrenceSelection
 from belfry.planner.events.series import (
     Series,
@@ -20,7 +21,7 @@ from belfry.planner.events.series import (
     truncate_series,
 )
 from belfry.planner.events.series_dates import change_series_end, move_rule_end, reschedule_series
-from belfry.planner.events.times import ONE_DAY, TIME_FIELDS, EventTimes, RepeatDates, set_rule_end
+from belfry.planner.events.times import ONE_DAY, TIME_FIELDS, EventTimes
 
 
 def delete_from_series(series: Series, selection: OccurrenceSelection) -> Series:

@@ -4,9 +4,10 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from belfry.core.database import acquire_advisory_lock
 from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
 from belfry.planner.events import service
@@ -67,7 +68,7 @@ def _lock_series(transaction: Transaction, owner_id: UUID, event_id: UUID) -> Se
     session = transaction.session
     series_id = resolve_series_id(session, owner_id, event_id)
     # Row locks alone would miss a part that a concurrent edit inserts.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"{owner_id}{series_id}", 0))))
+    acquire_advisory_lock(session, f"{owner_id}{series_id}")
     events = service.lock_events(transaction, Event.owner_id == owner_id, Event.series_id == series_id)
     if not events:
         raise NotFoundError("id", event_id)

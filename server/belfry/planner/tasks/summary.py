@@ -7,6 +7,7 @@ from sqlalchemy import Date, case, cast, func, select
 
 from belfry.accounts.models import User
 from belfry.core.channel_sender import TaskSummary, TaskSummaryRow
+from belfry.core.date_formats import format_date_with_weekday, format_date_with_year
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task, TaskPriority
 from belfry.reminders.delivery.time_formats import format_clock_time
@@ -47,4 +48,4 @@ def _build_row(task: Task, owner: User, now: datetime) -> TaskSummaryRow:
 def _format_date(day: date, today: date) -> str:
     if day == today:
         return "today"
-    return f"{day:%a} {day.day} {day:%b}" if day.year == today.year else f"{day.day} {day:%b %Y}"
+    return format_date_with_weekday(day) if day.year == today.year else format_date_with_year(day)

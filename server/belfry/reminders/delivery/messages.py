@@ -12,6 +12,7 @@ from belfry.core.channel_sender import (
     ReminderContent,
     ResponseKind,
 )
+from belfry.core.date_formats import format_date_with_weekday
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
@@ -20,7 +21,7 @@ from belfry.reminders.delivery.models import Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery, OccurrenceRow
 from belfry.reminders.delivery.shared_content import describe_reply_options, merge_contents
-from belfry.reminders.delivery.time_formats import format_date, format_time
+from belfry.reminders.delivery.time_formats import format_time
 from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 from belfry.reminders.rows import AnyReminder, ReminderContentRow
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence
@@ -170,7 +171,7 @@ def _format_delivery_time(transaction: Transaction, delivery: AnyDelivery) -> st
     occurrence = delivery.occurrence
     announced_time = find_announced_time(transaction, occurrence)
     if not isinstance(announced_time, datetime):
-        return format_date(announced_time)
+        return format_date_with_weekday(announced_time)
     recipient = get_recipient(delivery)
     time_zone, phone = (recipient or occurrence.reminder).time_zone, recipient.phone if recipient else None
     return format_time(announced_time, time_zone, transaction.now, phone)

@@ -8,6 +8,7 @@ from sqlalchemy import delete, or_, select
 from belfry.accounts.models import User
 from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import FailureReason
+from belfry.core.date_formats import format_date_with_weekday
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
@@ -22,7 +23,7 @@ from belfry.reminders.delivery.models import (
     OwnerNotice,
     SkipReason,
 )
-from belfry.reminders.delivery.time_formats import format_date, format_time
+from belfry.reminders.delivery.time_formats import format_time
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
@@ -111,7 +112,7 @@ def _report_problem(transaction: Transaction, occurrence: Occurrence, title: str
 def format_owner_time(transaction: Transaction, owner: User, start: datetime | date) -> str:
     if isinstance(start, datetime):
         return format_time(start, owner.time_zone, transaction.now, owner.phone)
-    return format_date(start)
+    return format_date_with_weekday(start)
 
 
 def _describe_confirmation(delivery: Delivery) -> str | None:

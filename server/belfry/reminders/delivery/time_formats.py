@@ -1,6 +1,6 @@
-"""Dates and times in messages."""
+"""Times in messages, on the clock that their recipient uses."""
 
-from datetime import date, datetime
+from datetime import datetime
 from functools import cache
 from zoneinfo import ZoneInfo
 
@@ -9,10 +9,7 @@ from babel import Locale, UnknownLocaleError
 from babel.core import get_global
 
 from belfry.channels.addresses import get_calling_code
-
-
-def format_date(day: date) -> str:
-    return f"{day:%a} {day.day} {day:%b}"
+from belfry.core.date_formats import format_date_with_weekday
 
 
 def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | None = None) -> str:
@@ -20,7 +17,7 @@ def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | N
     local_time = instant.astimezone(ZoneInfo(time_zone))
     clock_time = format_clock_time(instant, time_zone, phone)
     is_today = local_time.date() == now.astimezone(local_time.tzinfo).date()
-    return clock_time if is_today else f"{format_date(local_time)}, {clock_time}"
+    return clock_time if is_today else f"{format_date_with_weekday(local_time)}, {clock_time}"
 
 
 def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> str:

@@ -1,6 +1,6 @@
 from collections import Counter, defaultdict
-from datetime import date
 
+from belfry.core.date_formats import format_date_with_year
 from belfry.exports.pdf_layout import (
     CAPTION_STYLE,
     CONTENT_WIDTH,
@@ -92,7 +92,7 @@ def _draw_exceptions(layout: PageLayout, report: HistoryReport) -> None:
         ],
         (
             [
-                _format_date(report.to_local_time(outcome.scheduled_at)),
+                format_date_with_year(report.to_local_time(outcome.scheduled_at)),
                 report.format_time(outcome.scheduled_at),
                 outcome.title,
                 _describe_result(report, outcome),
@@ -121,8 +121,4 @@ def _format_rate(rate: ConfirmationRate) -> str:
 
 
 def _format_period(report: HistoryReport) -> str:
-    return f"{_format_date(report.first_date)} to {_format_date(report.last_date)}"
-
-
-def _format_date(day: date) -> str:
-    return f"{day.day} {day:%b %Y}"
+    return f"{format_date_with_year(report.first_date)} to {format_date_with_year(report.last_date)}"

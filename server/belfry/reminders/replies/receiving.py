@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from belfry.channels.inbound import InboundReply
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.channel_sender import OutboundMessage
+from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.quotas import consume_daily_quota
 from belfry.reminders.delivery.receipts import record_receipt
@@ -69,7 +70,7 @@ def _consume_answer_quota(transaction: Transaction, reply: Reply, answer: Outbou
 def _store_reply(transaction: Transaction, inbound: InboundReply, address: str) -> Reply | None:
     """Return `None` if the gateway repeated `inbound`. `address` stays locked until the transaction ends."""
     session = transaction.session
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"reply:{address}", 0))))
+    acquire_advisory_lock(session, f"reply:{address}")
     reply_id = uuid5(NAMESPACE_URL, f"{inbound.channel}:{inbound.message_id}")
     if session.get(Reply, reply_id):
         return None

@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from belfry.contacts.models import Contact
+from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
@@ -23,8 +24,7 @@ from belfry.teams.business.fees import end_paid_reminders
 
 
 def lock_series(transaction: Transaction, owner_id: UUID, series_id: UUID) -> AttendedSeries:
-    lock_key = func.hashtextextended(f"attendance:{owner_id}{series_id}", 0)
-    transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(transaction.session, f"attendance:{owner_id}{series_id}")
     return AttendedSeries(transaction.session, owner_id, series_id)
 
 

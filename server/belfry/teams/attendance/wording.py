@@ -7,7 +7,8 @@ from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 from belfry.contacts.models import Contact
-from belfry.reminders.delivery.time_formats import format_date, format_time
+from belfry.core.date_formats import format_date_with_weekday
+from belfry.reminders.delivery.time_formats import format_time
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 
@@ -63,7 +64,9 @@ class NoticeFormatter:
         period_name = self._find_period_name(dates)
         if period_name and all(each.event.location == location for each in dates):
             limit = " until" if dates[-1] == self.upcoming_dates[-1] else ", at least until"
-            return f"Then every {period_name}{limit} {format_date(self._get_wall_clock(dates[-1]))}"
+            return (
+                f"Then every {period_name}{limit} {format_date_with_weekday(self._get_wall_clock(dates[-1]))}"
+            )
         return "Also " + "; ".join(
             self._format_start(each.start_at, each.all_day_date)
             + ("" if each.event.location == location else f" ({each.event.location or 'no location'})")
@@ -86,5 +89,5 @@ class NoticeFormatter:
 
     def _format_start(self, start_at: datetime, all_day_date: date | None) -> str:
         if all_day_date:
-            return format_date(all_day_date)
+            return format_date_with_weekday(all_day_date)
         return format_time(start_at, self.contact.time_zone, self.now, self.contact.phone)

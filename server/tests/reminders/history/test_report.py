@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import func, select
 
 from belfry.account_data.retention import delete_old_occurrences, delete_old_outcomes
 from belfry.reminders.delivery.models import Attempt
@@ -7,6 +6,7 @@ from belfry.reminders.history.models import Outcome
 from tests.reminders.helpers import DAD_PHONE
 from tests.reminders.history.helpers import read_report, request_report
 from tests.sync.helpers import send_undoable_request
+from tests.tables import count_rows
 
 EXPECTED_TOTALS = "Tablets 1 0 1 50%"
 
@@ -30,11 +30,6 @@ def clean_up_after(runtime, clock):
         delete_old_occurrences(runtime)
 
     return clean_up
-
-
-def count_rows(runtime, model):
-    with runtime.begin_transaction() as transaction:
-        return transaction.session.scalar(select(func.count()).select_from(model))
 
 
 def test_report_says_confirmed_and_never_taken(account, dad_id, reminder_id):

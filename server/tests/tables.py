@@ -1,4 +1,11 @@
+from sqlalchemy import func, select
+
 from belfry.entrypoints.models import METADATA
+
+
+def count_rows(runtime, model):
+    with runtime.begin_transaction() as transaction:
+        return transaction.session.scalar(select(func.count()).select_from(model))
 
 
 def dump_tables(engine):
