@@ -250,8 +250,9 @@ test('a conflicting edit is shown and can be saved over the other', async ({
   await expect(app.getText(/Someone changed the amount/)).toBeHidden();
   await app.waitForSync();
 
-  const { changes } = await account.api.call('get', '/sync', {});
-  expect(changes.expenses?.records).toMatchObject([{ amount: 8500 }]);
+  expect(await account.listRecords('expenses')).toMatchObject([
+    { amount: 8500 },
+  ]);
 });
 
 test.describe('in Los Angeles', () => {
@@ -269,7 +270,8 @@ test.describe('in Los Angeles', () => {
     await expect(app.getButton('Dinner')).toBeVisible();
     await app.waitForSync();
 
-    const { changes } = await account.api.call('get', '/sync', {});
-    expect(changes.expenses?.records).toMatchObject([{ date: '2027-09-05' }]);
+    expect(await account.listRecords('expenses')).toMatchObject([
+      { date: '2027-09-05' },
+    ]);
   });
 });

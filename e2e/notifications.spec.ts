@@ -28,11 +28,6 @@ const readCounts = (page: Page) =>
     };
   });
 
-async function listServerOccurrences() {
-  const { changes } = await account.api.call('get', '/sync', {});
-  return changes.occurrences?.records ?? [];
-}
-
 test.beforeEach(async ({ app, server }) => {
   account = await server.createAccount();
   reminderId = await account.createRecord('/reminders', {
@@ -84,7 +79,7 @@ test('Done is queued offline and reaches the server after a restart', async ({
   await app.goOnline();
 
   await expect
-    .poll(listServerOccurrences)
+    .poll(() => account.listRecords('occurrences'))
     .toMatchObject([{ status: 'acknowledged' }]);
 });
 
@@ -98,7 +93,7 @@ test('Snooze alerts a second time after ten minutes', async ({
 
   await getSystemButton(page, 'Snooze').click();
   await expect
-    .poll(listServerOccurrences)
+    .poll(() => account.listRecords('occurrences'))
     .toMatchObject([{ status: 'scheduled' }]);
   await app.waitForSync();
   await server.advanceTime(10);

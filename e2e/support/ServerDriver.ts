@@ -4,7 +4,13 @@ import axios, { type AxiosInstance } from 'axios';
 import { ApiClient } from '@/services/api/ApiClient';
 import { MemoryImageStore } from '@/testing/MemoryImageStore';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
-import type { Channel, Schemas, User } from '@/services/api/types';
+import type {
+  Channel,
+  EntityName,
+  EntityRecord,
+  Schemas,
+  User,
+} from '@/services/api/types';
 
 export interface OutboxMessage {
   id: string;
@@ -36,6 +42,10 @@ export interface Account {
     path: Path,
     fields: Omit<RequestOptions<'post', Path>['body'], 'id'>,
   ): Promise<string>;
+  /** Returns the account's records on the server, from the first sync page. */
+  listRecords<Entity extends EntityName>(
+    entity: Entity,
+  ): Promise<EntityRecord<Entity>[]>;
 }
 
 /** Controls a development server: its accounts, clock and outbox. */
@@ -73,6 +83,10 @@ export class ServerDriver {
         const id = randomUUID();
         await api.sendRequest({ method: 'post', url, body: { id, ...fields } });
         return id;
+      },
+      async listRecords(entity) {
+        const { changes } = await api.call('get', '/sync', {});
+        return changes[entity]?.records ?? [];
       },
     };
   }

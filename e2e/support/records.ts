@@ -9,6 +9,5 @@ export async function listSavedRecords<Entity extends EntityName>(
   entity: Entity,
 ): Promise<EntityRecord<Entity>[]> {
   await app.waitForSync();
-  const { changes } = await account.api.call('get', '/sync', {});
-  return changes[entity]?.records ?? [];
+  return account.listRecords(entity);
 }

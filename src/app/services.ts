@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { overridePhoneTimeZone } from '@/domain/time';
 import type { PlatformServices } from '@/platform';
 import { ApiClient } from '@/services/api/ApiClient';
@@ -59,19 +59,9 @@ export class Services implements ThunkServices {
       }
     });
     dispatch(applyAppState(AppState.currentState));
-    AppState.addEventListener('change', status => {
-      if (status === 'active') {
-        this.refreshDeviceState();
-        this.retryFailedLoad();
-        this.restoreConnections();
-        if (this.store.getState().phoneCalendars.status !== 'unread') {
-          dispatch(refreshPhoneCalendars());
-        }
-      } else if (status === 'background') {
-        this.scheduleQueueJob();
-      }
-      dispatch(applyAppState(status));
-    });
+    AppState.addEventListener('change', status =>
+      this.handleAppStateChange(status),
+    );
     this.ready = this.loadStoredState();
     this.notificationSync = new NotificationSync(this);
     this.notificationSync.start();
@@ -93,6 +83,21 @@ export class Services implements ThunkServices {
     if (this.store.getState().cache.mutations.some(isUnsent)) {
       await this.platform.backgroundJobs.scheduleNetworkJob();
     }
+  }
+
+  private handleAppStateChange(status: AppStateStatus): void {
+    const { dispatch } = this.store;
+    if (status === 'active') {
+      this.refreshDeviceState();
+      this.retryFailedLoad();
+      this.restoreConnections();
+      if (this.store.getState().phoneCalendars.status !== 'unread') {
+        dispatch(refreshPhoneCalendars());
+      }
+    } else if (status === 'background') {
+      this.scheduleQueueJob();
+    }
+    dispatch(applyAppState(status));
   }
 
   private async loadStoredState(): Promise<void> {

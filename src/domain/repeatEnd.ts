@@ -1,5 +1,6 @@
+import { countDaysBetween } from './calendar/dateRanges';
 import { getUntilDate, joinRule, splitRule } from './recurrence';
-import { addDays, DAY_MS } from './time';
+import { addDays } from './time';
 
 /** A longer repeat is described by its last date. */
 const MAX_DESCRIBED_DAY_COUNT = 31;
@@ -11,7 +12,7 @@ export type RepeatEnd =
 
 /** Returns the number of days from `startDate` to `endDate`, both included. */
 export function countDays(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** A rule stores a number of days as its last date, so a short daily or hourly repeat is read as one. */

@@ -1,4 +1,5 @@
-import { addDays, DAY_MS, getLocalDate, getLocalTime } from '@/domain/time';
+import { countDaysBetween } from '@/domain/calendar/dateRanges';
+import { addDays, getLocalDate, getLocalTime } from '@/domain/time';
 import { localeSettings } from './locale';
 
 const DAY_NAMES_BY_OFFSET: Record<number, string> = {
@@ -90,7 +91,7 @@ export function formatTime(
 
 /** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not the current one. */
 export function formatRelativeDate(date: string, today: string): string {
-  const dayOffset = (Date.parse(date) - Date.parse(today)) / DAY_MS;
+  const dayOffset = countDaysBetween(today, date);
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return (
     DAY_NAMES_BY_OFFSET[dayOffset] ??

@@ -62,7 +62,7 @@ export function describePeriod(
 }
 
 /** Returns "at 15:00", "before 12:00", "from 17:00" or "between 14:00 and 16:00". */
-export function describeHours(hours: Hours, date: string): string {
+function describeHours(hours: Hours, date: string): string {
   const { startAt, endAt } = getHoursInterval(date, hours);
   if (hours.start_time === hours.end_time) {
     return `at ${formatTime(startAt)}`;

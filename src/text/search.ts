@@ -13,6 +13,14 @@ export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
 }
 
+export function sortByName<Item extends { name: string }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort((first, second) =>
+    compareText(first.name, second.name),
+  );
+}
+
 /** The characters that Unicode does not decompose, as people type them on a keyboard that lacks them. */
 const PLAIN_SPELLINGS: Record<string, string> = {
   '’': "'",

@@ -107,7 +107,7 @@ function planOccurrence(
   };
 }
 
-export function getDeadline(
+function getDeadline(
   { date, startAt }: SourceOccurrence,
   timeZone?: string,
 ): number {

@@ -1,10 +1,10 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { discardMutation } from '@/redux/sync/dependencies';
 import {
-  discardMutation,
   findSupersededMutations,
   removeUndoneMutations,
-} from '@/redux/sync/dependencies';
+} from '@/redux/sync/obsoleteMutations';
 import type { Mutation, Write } from '@/redux/sync/writes';
 import type { Channel, EntityName, Schemas } from '@/services/api/types';
 import {

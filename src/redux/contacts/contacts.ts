@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 
@@ -7,8 +7,7 @@ export const contactSelectors = createEntitySelectors('contacts');
 
 export const selectSortedContacts = createSelector(
   [contactSelectors.selectAll],
-  contacts =>
-    [...contacts].sort((first, second) => compareText(first.name, second.name)),
+  contacts => sortByName(contacts),
 );
 
 export const selectContactsById = createSelector(

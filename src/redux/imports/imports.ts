@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppThunk } from '@/app/store';
+import { sortByNumber } from '@/domain/collections';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import { ApiError } from '@/services/api/ApiError';
@@ -8,7 +9,7 @@ import type { Schemas } from '@/services/api/types';
 import { localeSettings } from '@/text/locale';
 
 export const MAX_FILE_MEGABYTES = 5;
-const UPLOAD_TIMEOUT_MS = 150_000;
+const EXTRA_UPLOAD_TIMEOUT_MS = 150_000;
 
 export type ImportFile = Pick<
   Schemas['ImportRequest'],
@@ -25,11 +26,7 @@ export const importSelectors = createEntitySelectors('imports');
 /** Returns the latest import first. */
 export const selectSortedImports = createSelector(
   [importSelectors.selectAll],
-  imports =>
-    [...imports].sort(
-      (first, second) =>
-        Date.parse(second.created_at) - Date.parse(first.created_at),
-    ),
+  imports => sortByNumber(imports, ({ created_at }) => -Date.parse(created_at)),
 );
 
 /** Resolves to null if the user cancels. A file past the limit is refused without an upload. */
@@ -57,7 +54,7 @@ export function previewImport(
     const body = { ...file, options, locale: localeSettings.locale };
     return (await api.sendRequest({
       ...buildRequest('post', '/imports/preview', { body }),
-      extraTimeoutMs: UPLOAD_TIMEOUT_MS,
+      extraTimeoutMs: EXTRA_UPLOAD_TIMEOUT_MS,
     })) as ImportPreview;
   };
 }
@@ -74,7 +71,7 @@ export function createImport(
     const body = { ...fields, locale: localeSettings.locale };
     const record = (await api.sendRequest({
       ...buildRequest('post', '/imports', { body }),
-      extraTimeoutMs: UPLOAD_TIMEOUT_MS,
+      extraTimeoutMs: EXTRA_UPLOAD_TIMEOUT_MS,
     })) as ImportRecord;
     onStageChange('pulling');
     await accountSync.syncNow();

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import { getSpaceIdArgument } from './spaces';
@@ -10,9 +10,7 @@ export const categorySelectors = createEntitySelectors('categories');
 export const selectSpaceCategories = createSelector(
   [categorySelectors.selectAll, getSpaceIdArgument],
   (categories, spaceId) =>
-    categories
-      .filter(category => category.space_id === spaceId)
-      .sort((first, second) => compareText(first.name, second.name)),
+    sortByName(categories.filter(category => category.space_id === spaceId)),
 );
 
 export const {

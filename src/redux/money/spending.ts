@@ -4,6 +4,7 @@
  */
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
+import { sumAmounts } from '@/domain/money/amounts';
 import { computeBalances, mergeBalances } from '@/domain/money/balances';
 import { getMonth } from '@/domain/money/months';
 import {
@@ -200,10 +201,7 @@ export const selectAcceptedTotal = createSelector(
 
 export const selectMonthTotal = createSelector(
   [selectAcceptedMonthCollection],
-  expenses =>
-    expenses
-      .computeSubtotals(sumExpenses)
-      .reduce((total, subtotal) => total + subtotal, 0),
+  expenses => sumAmounts(expenses.computeSubtotals(sumExpenses)),
 );
 
 export const selectCategoryTotals = createSelector(

@@ -20,8 +20,11 @@ export function isRequestError(error: unknown): error is ApiError {
 }
 
 function toUpdate(id: string, error?: ApiError): MutationUpdate {
-  if (!error || error.status === BLOCKED_STATUS) {
-    return { id, status: error ? 'pending' : 'sent', errorCode: undefined };
+  if (!error) {
+    return { id, status: 'sent', errorCode: undefined };
+  }
+  if (error.status === BLOCKED_STATUS) {
+    return { id, status: 'pending', errorCode: undefined };
   }
   return {
     id,
@@ -49,11 +52,10 @@ export class MutationSender {
 
   /** Sends the mutations that wait for nothing. */
   async sendQueue(): Promise<void> {
-    let mutations: Mutation[];
-    while (
-      (mutations = listSendableMutations(this.getMutations())).length > 0
-    ) {
+    let mutations = listSendableMutations(this.getMutations());
+    while (mutations.length > 0) {
       await this.sendBatch(mutations);
+      mutations = listSendableMutations(this.getMutations());
     }
   }
 
@@ -75,11 +77,8 @@ export class MutationSender {
   async sendDeferredMutations(): Promise<void> {
     for (const { id } of this.getMutations().filter(isDeferred)) {
       const mutation = this.getMutations().find(other => other.id === id);
-      const error =
-        mutation &&
-        (await catchRequestError(this.sendDeferredMutation(mutation)));
-      if (error) {
-        this.updateMutations([toUpdate(id, error)]);
+      if (mutation) {
+        await this.recordRequestError(id, this.sendDeferredMutation(mutation));
       }
       await this.sendQueue();
     }
@@ -87,10 +86,18 @@ export class MutationSender {
 
   private async sendSeparately(ids: string[]): Promise<void> {
     for (const id of ids) {
-      const error = await catchRequestError(this.sendSelection([id]));
-      if (error) {
-        this.updateMutations([toUpdate(id, error)]);
-      }
+      await this.recordRequestError(id, this.sendSelection([id]));
+    }
+  }
+
+  /** Waits for `request`, and attributes its request error, if any, to the mutation `id`. */
+  private async recordRequestError(
+    id: string,
+    request: Promise<void>,
+  ): Promise<void> {
+    const error = await catchRequestError(request);
+    if (error) {
+      this.updateMutations([toUpdate(id, error)]);
     }
   }
 

@@ -1,11 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { clearReferences, listReferences } from './references';
-import {
-  findUpload,
-  listChanges,
-  type Mutation,
-  type RecordChange,
-} from './writes';
+import { findUpload, listChanges, type Mutation } from './writes';
 
 /**
  * A mutation waits for the one that creates a record which it needs (`required`) or refers to (`optional`).
@@ -18,14 +13,14 @@ interface Dependency {
   kind: DependencyKind;
 }
 
-const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
+export const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
   ...listChanges(mutation)
     .filter(change => change.kind === 'create')
     .map(change => change.id),
   ...mutation.writes.flatMap(write => write.createdIds ?? []),
 ]);
 
-const listTargets = ({ writes }: Mutation) =>
+export const listTargets = ({ writes }: Mutation) =>
   writes.flatMap(write => write.changes.slice(0, write.targetCount ?? 1));
 
 /** Returns the dependencies of `mutation` with the ids of records. */
@@ -167,78 +162,4 @@ export function discardMutation(
       ...mutation,
       writes: mutation.writes.map(write => clearReferences(write, missingIds)),
     }));
-}
-
-/** Returns the ids of the records whose earlier state does not matter after `mutation`. */
-function listReplacedIds({ writes }: Mutation): string[] {
-  return writes
-    .flatMap(({ changes }): RecordChange[] =>
-      changes[0]?.kind === 'delete'
-        ? changes.filter(change => change.kind === 'delete')
-        : changes.slice(0, 1).filter(change => change.kind === 'create'),
-    )
-    .map(change => change.id);
-}
-
-/** Removes each blocked mutation that a later one undoes, together with that undo. */
-export function removeUndoneMutations(mutations: Mutation[]): Mutation[] {
-  const blockedIds = collectBlockedIds(mutations);
-  // The retry of a failed mutation can have been applied, with its response lost.
-  const unappliedIds = mutations
-    .filter(
-      ({ id, status }) =>
-        blockedIds.has(id) && ['rejected', 'pending'].includes(status),
-    )
-    .map(({ id }) => id);
-  const undo = mutations.find(
-    ({ undoneId }) => undoneId && unappliedIds.includes(undoneId),
-  );
-  return undo
-    ? removeUndoneMutations(
-        mutations.filter(({ id }) => id !== undo.id && id !== undo.undoneId),
-      )
-    : mutations;
-}
-
-/**
- * Finds the blocked mutations whose records a later one deletes or replaces, and that no other one needs. Returns the
- * id of that later mutation by their id.
- */
-export function findSupersededMutations(
-  mutations: Mutation[],
-): Map<string, string> {
-  const blockedIds = collectBlockedIds(mutations);
-  const successorIds = new Map<string, string>();
-  if (blockedIds.size === 0) {
-    return successorIds;
-  }
-  const undoneIds = new Set(mutations.map(mutation => mutation.undoneId));
-  const replacerIds = new Map<string, string>();
-  const dependantIds = new Map<string, string[]>();
-  for (const mutation of [...mutations].reverse()) {
-    const recordIds = [
-      ...listTargets(mutation).map(({ id }) => id),
-      ...listCreatedIds(mutation),
-    ];
-    const [successorId, ...otherIds] = new Set([
-      ...recordIds.map(id => replacerIds.get(id)),
-      ...(dependantIds.get(mutation.id) ?? []),
-    ]);
-    if (
-      blockedIds.has(mutation.id) &&
-      recordIds.length > 0 &&
-      successorId &&
-      otherIds.length === 0
-    ) {
-      successorIds.set(mutation.id, successorId);
-      continue;
-    }
-    for (const { id } of mapDependencies(mutations).get(mutation.id)!) {
-      dependantIds.set(id, [...(dependantIds.get(id) ?? []), mutation.id]);
-    }
-    if (!mutation.undoneId && !undoneIds.has(mutation.id)) {
-      listReplacedIds(mutation).forEach(id => replacerIds.set(id, mutation.id));
-    }
-  }
-  return successorIds;
 }

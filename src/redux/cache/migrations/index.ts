@@ -1,14 +1,16 @@
-import { BACKUP_FIELDS_MIGRATION } from './backupFields';
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
-import { NOTE_FIELDS_MIGRATION } from './noteFields';
+import {
+  BACKUP_FIELDS_MIGRATION,
+  NOTE_FIELDS_MIGRATION,
+  SHARED_BILLS_MIGRATION,
+  SPACE_SETTINGS_MIGRATION,
+  TASK_FIELDS_MIGRATION,
+} from './newFields';
 import { OCCURRENCE_KEYS_MIGRATION } from './occurrenceKeys';
 import { PLANNER_SCHEDULES_MIGRATION } from './plannerSchedules';
 import { REMINDER_LEADS_MIGRATION } from './reminderLeads';
 import { SETTLEMENT_VERSIONS_MIGRATION } from './settlementVersions';
-import { SHARED_BILLS_MIGRATION } from './sharedBills';
-import { SPACE_SETTINGS_MIGRATION } from './spaceSettings';
-import { TASK_FIELDS_MIGRATION } from './taskFields';
 
 /** Append a step for each change of a synced record's shape or of a queued request. Never reorder or remove one. */
 export const STORAGE_MIGRATIONS: StorageMigration[] = [
