@@ -1,24 +1,14 @@
+import { normalizeDigits } from '../digits';
+
 export type DecimalSeparator = '.' | ',';
 
 const MAX_TEXT_LENGTH = 40;
-/** The code points of zero in Arabic-Indic, Persian, Devanagari, Bengali and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 /** Groups of three digits, or the Indian groups of two, with one kind of separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(\d{2,3}\1)*\d{3}$/;
 const DECIMAL_NUMBER = /^(.*)([.,])(\d*)$/;
 
-function normalizeCharacter(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find(
-    start => codePoint >= start && codePoint < start + 10,
-  );
-  return zero ? String(codePoint - zero) : character;
-}
-
 function normalizeText(text: string): string {
-  return [...text.trim()]
-    .map(normalizeCharacter)
-    .join('')
+  return normalizeDigits(text.trim())
     .replace(/[\s\u066c]/g, ' ')
     .replaceAll('\u066b', '.')
     .replaceAll('’', "'");

@@ -115,8 +115,22 @@ test('an event that is marked free stays so', async () => {
   ]);
 });
 
-test('a cancelled event is left out', async () => {
-  expect(await readEvents('ios', { status: 'canceled' })).toEqual([]);
+test.each([
+  ['android', 'canceled'],
+  ['ios', 'cancelled'],
+])(
+  'on %s, an event with the status %s is left out',
+  async (calendarId, status) => {
+    expect(await readEvents(calendarId, { status })).toEqual([]);
+  },
+);
+
+test('a date in Arabic-Indic digits is parsed', async () => {
+  const startDate = '٢٠٢٧-٠٧-٠٨T١٠:٣٠:٠٠.٠٠٠Z';
+
+  expect(await readEvents('android', { startDate })).toMatchObject([
+    { startAt: Date.parse('2027-07-08T10:30:00Z') },
+  ]);
 });
 
 test('the attendees of a repeating event are read once', async () => {

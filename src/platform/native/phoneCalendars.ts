@@ -13,11 +13,15 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createDateRange, type Interval } from '@/domain/calendar/dateRanges';
 import type { PhoneEvent } from '@/domain/calendar/phoneEvents';
 import { groupBy } from '@/domain/collections';
+import { normalizeDigits } from '@/domain/digits';
 import { getLocalDate } from '@/domain/time';
 import type { PhoneCalendars } from '../phoneCalendars';
 
 /** On Android the library's permission functions also demand WRITE_CALENDAR, which reading does not need. */
 const ANDROID_PERMISSION = 'android.permission.READ_CALENDAR';
+
+/** The library's iOS module spells the status differently from its enum. */
+const CANCELLED_STATUSES = [EventStatus.CANCELED, 'cancelled'];
 
 /** Android lists no events of a calendar that is not visible. */
 async function listVisibleCalendars(): Promise<ExpoCalendar[]> {
@@ -25,9 +29,16 @@ async function listVisibleCalendars(): Promise<ExpoCalendar[]> {
   return calendars.filter(calendar => calendar.isVisible !== false);
 }
 
+/** The library's Android module formats its ISO strings with the digits of the phone's locale. */
+function parseInstant(date: string | Date): number {
+  return typeof date === 'string'
+    ? Date.parse(normalizeDigits(date))
+    : date.getTime();
+}
+
 function getInterval(event: ExpoCalendarEvent): Interval {
-  const startAt = new Date(event.startDate).getTime();
-  const endAt = new Date(event.endDate).getTime();
+  const startAt = parseInstant(event.startDate);
+  const endAt = parseInstant(event.endDate);
   if (!event.allDay) {
     return { startAt, endAt };
   }
@@ -65,7 +76,7 @@ async function listCalendarEvents(
   );
   // The occurrences of a repeating event share its id and attendees, which take a native call to read.
   const occurrencesById = groupBy(
-    events.filter(event => event.status !== EventStatus.CANCELED),
+    events.filter(event => !CANCELLED_STATUSES.includes(event.status)),
     event => event.id,
   );
   const groups = await Promise.all(
