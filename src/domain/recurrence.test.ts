@@ -101,3 +101,23 @@ test.each([
 ])('%s moved to Wednesday 20 January is %s', (rule, expected) => {
   expect(moveRuleToDate(rule, '2027-01-20')).toBe(expected);
 });
+
+test('a range includes a time of day that is earlier than that of the start', () => {
+  const schedule = {
+    startAt: Date.parse('2027-01-01T22:00+11:00'),
+    timeZone: 'Australia/Sydney',
+    repeatRule: 'FREQ=MONTHLY',
+    timesOfDay: [
+      { slot: 0, time: '22:00' },
+      { slot: 1, time: '07:00' },
+    ],
+  };
+
+  expect(
+    listOccurrences(
+      schedule,
+      Date.parse('2027-02-01T06:00+11:00'),
+      Date.parse('2027-02-01T08:00+11:00'),
+    ),
+  ).toEqual([Date.parse('2027-02-01T07:00+11:00')]);
+});

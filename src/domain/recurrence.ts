@@ -167,7 +167,8 @@ export function expandSchedule(
       from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
     );
     const firstWallClock = skipPeriods(parts, start, COUNT ? 0 : elapsedMs);
-    if (firstWallClock < to + DAY_MS) {
+    // A zone's offset and an earlier entry of `timesOfDay` each precede it by less than a day.
+    if (firstWallClock < to + 2 * DAY_MS) {
       visitWallClockTimes(
         parts,
         new Date(start),
