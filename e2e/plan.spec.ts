@@ -88,7 +88,7 @@ test('the overlap sheet says when fewer than three slots are left', async ({
   await app.pressButton('1 overlap');
 
   await expect(
-    app.getText('Only 1 free slot is left on this day.'),
+    app.getText('Only 1 free slot is left later that day.'),
   ).toBeVisible();
 });
 

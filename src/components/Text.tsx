@@ -3,12 +3,18 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { TEXT_STYLES, useTheme, type Theme, type ToneName } from '@/theme';
+import {
+  MAX_TEXT_SCALE,
+  TEXT_STYLES,
+  useTheme,
+  type Theme,
+  type ToneName,
+} from '@/theme';
 
 /** The limit of the system's font scale multiplied by the app's text size. */
 const MAX_COMBINED_SCALE = 1.6;
-/** At a larger scale, a title would not fit a small screen, nor `micro` a day's column in a week. */
-const UNSCALED_VARIANTS: TextVariant[] = ['display', 'title', 'micro'];
+/** At a larger scale, a title would not fit a small screen. */
+const UNSCALED_VARIANTS: TextVariant[] = ['display', 'title'];
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 export type ForegroundColor = ToneName | 'text' | 'muted' | 'onStrong';
@@ -34,6 +40,8 @@ export function useTextProps(
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const isScaled = !UNSCALED_VARIANTS.includes(variant);
   const scale = isScaled ? theme.textScale : 1;
+  // `micro` must fit a day's column in a week.
+  const maxScale = variant === 'micro' ? MAX_TEXT_SCALE : MAX_COMBINED_SCALE;
   const style: TextStyle = {
     ...TEXT_STYLES[variant],
     fontSize: fontSize * scale,
@@ -42,7 +50,7 @@ export function useTextProps(
   };
   return {
     style,
-    maxFontSizeMultiplier: isScaled ? MAX_COMBINED_SCALE / scale : 1,
+    maxFontSizeMultiplier: isScaled ? maxScale / scale : 1,
   };
 }
 

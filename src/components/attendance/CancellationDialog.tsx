@@ -11,7 +11,7 @@ import {
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
-import { selectSendsCancellation } from '@/redux/teams/eventAnnouncements';
+import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 import { formatFeeTotal } from '@/text/attendance';
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -37,7 +37,7 @@ export function CancellationDialog({
   const { event } = occurrence;
   const now = useNow();
   const sendsCancellation = useAppSelector(state =>
-    selectSendsCancellation(state, occurrence, scope, now),
+    selectIsScopeAnnounced(state, occurrence, scope, now),
   );
   const attendeeName = useAppSelector(state =>
     selectAttendeeNamesById(state).get(getAttendeeId(event)),

@@ -7,7 +7,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { useAppDispatch } from '@/hooks/useStore';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
-import { selectSendsCancellation } from '@/redux/teams/eventAnnouncements';
+import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 
 /** Deletes dates of an event. The toast offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
 export function deleteEventDates(
@@ -15,7 +15,7 @@ export function deleteEventDates(
   scope: EditScope,
 ): AppThunk<ToastProps> {
   return (dispatch, getState, { platform }) => {
-    const sendsCancellation = selectSendsCancellation(
+    const sendsCancellation = selectIsScopeAnnounced(
       getState(),
       occurrence,
       scope,

@@ -1,28 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo } from 'react';
-import { Icon, IconTile, SyncedRow, type ChipProps } from '..';
+import { Icon, SyncedRow, type ChipProps } from '..';
+import { LeadingIcon, LeadingTime } from '../reminders/LeadingTime';
+import { getLocalDate } from '@/domain/time';
 import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { formatTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 
 const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
 
 interface CalendarItemRowProps {
   item: CalendarItem;
-  hasConflict?: boolean;
+  /** The day that is listed, which an overnight item may have started before. */
+  date?: string;
   /** Runs before the item opens, so that a sheet can close. */
   onOpen?(): void;
-  /** Replaces opening the item while it has a conflict. */
+  /** Set for an item with a conflict, which a press then opens instead. */
   onOpenConflict?(): void;
+}
+
+/** Leaves out the start time that leads the row, unless the item ends on another day. */
+function describeAfterStart(item: CalendarItem): string {
+  const { startAt, endAt, caption } = item;
+  return getLocalDate(endAt - 1) > getLocalDate(startAt)
+    ? describeItem(item)
+    : joinDetails(endAt > startAt && `Until ${formatTime(endAt)}`, caption);
 }
 
 export const CalendarItemRow = memo(function CalendarItemRow({
   item,
-  hasConflict,
+  date = getLocalDate(item.startAt),
   onOpen,
   onOpenConflict,
 }: CalendarItemRowProps) {
   const navigation = useNavigation();
-  const chip = hasConflict ? CONFLICT_CHIP : item.chip;
+  const chip = onOpenConflict ? CONFLICT_CHIP : item.chip;
+  const hasStartTime = !item.isAllDay && getLocalDate(item.startAt) === date;
 
   function openItem(): void {
     onOpen?.();
@@ -33,15 +47,23 @@ export const CalendarItemRow = memo(function CalendarItemRow({
     <SyncedRow
       recordId={item.recordId}
       title={item.title}
-      subtitle={describeItem(item)}
+      label={`${item.title}, ${describeItem(item)}`}
+      subtitle={hasStartTime ? describeAfterStart(item) : describeItem(item)}
       leading={
-        <IconTile icon={item.icon} tone={item.isDone ? 'neutral' : item.tone} />
+        hasStartTime ? (
+          <LeadingTime time={formatTime(item.startAt)} isMuted={item.isDone} />
+        ) : (
+          <LeadingIcon
+            icon={item.icon}
+            tone={item.isDone ? 'neutral' : item.tone}
+          />
+        )
       }
       chip={chip}
       trailing={
         item.hasReminder && <Icon icon={Bell} size={14} color="muted" />
       }
-      onPress={(hasConflict && onOpenConflict) || openItem}
+      onPress={onOpenConflict ?? openItem}
       onEdit={openItem}
     />
   );

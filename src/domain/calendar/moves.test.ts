@@ -26,6 +26,14 @@ test('a moved item starts at 23:45 at the latest', () => {
   );
 });
 
+test('an item after 23:45 does not move back when it is moved later', () => {
+  const offset = { dayCount: 0, timeMs: HOUR_MS };
+
+  expect(applyMoveOffset(buildInterval('23:59'), '2027-01-08', offset)).toEqual(
+    buildInterval('23:59'),
+  );
+});
+
 test('an overnight item can be moved by its second day’s block', () => {
   const train = parseInterval('2027-01-08T22:00Z', '2027-01-09T07:00Z');
 

@@ -38,9 +38,10 @@ export function applyMoveOffset(
   const snappedMs =
     Math.round((startMs + timeMs) / MOVE_STEP_MS) * MOVE_STEP_MS;
   const earliestMs = startMs < 0 ? -Infinity : 0;
+  const latestMs = Math.max(DAY_MS - MOVE_STEP_MS, startMs);
   const movedMs = keepsTime
     ? startMs
-    : Math.min(Math.max(snappedMs, earliestMs), DAY_MS - MOVE_STEP_MS);
+    : Math.min(Math.max(snappedMs, earliestMs), latestMs);
   return moveInterval(
     interval,
     fromWallClock(midnight + dayCount * DAY_MS + movedMs),

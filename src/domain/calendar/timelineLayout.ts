@@ -78,3 +78,23 @@ function groupOverlappingBlocks<Block extends Interval>(
   }
   return groups;
 }
+
+/** Extends `block` towards `minLengthMs`, by at most half of the free time between it and each of `blocks`. */
+export function getTouchInterval(
+  block: Interval,
+  blocks: Interval[],
+  minLengthMs: number,
+): Interval {
+  const { startAt, endAt } = block;
+  const paddingMs = Math.max(0, minLengthMs - (endAt - startAt)) / 2;
+  const earlierLimits = blocks
+    .filter(other => other.endAt <= startAt)
+    .map(other => (other.endAt + startAt) / 2);
+  const laterLimits = blocks
+    .filter(other => other.startAt >= endAt)
+    .map(other => (endAt + other.startAt) / 2);
+  return {
+    startAt: Math.max(startAt - paddingMs, 0, ...earlierLimits),
+    endAt: Math.min(endAt + paddingMs, DAY_MS, ...laterLimits),
+  };
+}

@@ -3,8 +3,7 @@ import type { ChipProps, IconComponent } from '@/components';
 import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
 import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import type { StackRoutes } from '@/navigation/routes';
-import type { AppThunk, RootState } from '@/app/store';
-import type { UndoWrite } from '@/redux/sync/writeQueue';
+import type { RootState } from '@/app/store';
 import { formatInterval } from '@/text/calendar';
 import { joinDetails } from '@/text/phrases';
 import type { ToneName } from '@/theme';
@@ -21,7 +20,7 @@ export interface CalendarItem extends Interval {
   chip?: ChipProps;
   /** Returns a chip that depends on the time. `useCalendarItems` sets `chip` from it. */
   getChip?(now: number): ChipProps | undefined;
-  /** The item shows a bell, and its reminders are not items of their own. */
+  /** The item shows a bell, and its reminders of that day are not items of their own. */
   hasReminder?: boolean;
   /** The task or habit that a reminder's item stands for. */
   source?: { kind: 'task' | 'habit'; id: string };
@@ -33,11 +32,11 @@ export interface CalendarItem extends Interval {
   isAllDay?: boolean;
   /** The item occupies its interval, so it can conflict with another busy item. */
   isBusy?: boolean;
+  /** True for an event of the account and for an open task. */
+  isMovable?: boolean;
   /** Undefined for an item that is over once its time has passed. */
   isDone?: boolean;
   open(navigation: Pick<NavigationProp<StackRoutes>, 'navigate'>): void;
-  /** Returns the action that moves the item, unless it is read-only. It returns its own undo if moving back would not restore the item. */
-  moveTo?(slot: Interval): AppThunk<UndoWrite | void>;
 }
 
 export interface CalendarQuery extends DateRange {

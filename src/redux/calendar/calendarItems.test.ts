@@ -135,6 +135,16 @@ test('a dated task with a reminder is one item with a bell', () => {
   ]);
 });
 
+test('a task’s reminder is an item on a day on which the task is not due', () => {
+  const task = buildTask({ due_date: '2027-01-15' });
+  const store = createTestStore({
+    tasks: [task],
+    reminders: [buildReminder({ source_kind: 'task', source_id: task.id })],
+  });
+
+  expect(listItems(store, '2027-01-08')).toMatchObject([{ kind: 'reminder' }]);
+});
+
 test.each(['task', 'habit'] as const)(
   'the reminders of a %s without a date are one item per day',
   kind => {

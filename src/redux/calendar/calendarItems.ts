@@ -20,7 +20,8 @@ export const selectCalendarItems: CalendarSource = createSelector(
 export function buildCalendarDay(date: string, items: CalendarItem[]) {
   // Nothing in the app can resolve an overlap of two read-only items.
   const conflicts = findConflicts(items.filter(item => item.isBusy)).filter(
-    ({ earlierItem, laterItem }) => earlierItem.moveTo ?? laterItem.moveTo,
+    ({ earlierItem, laterItem }) =>
+      earlierItem.isMovable || laterItem.isMovable,
   );
   const conflictingItems = new Set(
     conflicts.flatMap(({ earlierItem, laterItem }) => [earlierItem, laterItem]),
@@ -50,13 +51,13 @@ export function buildCalendarDays(
   return days;
 }
 
-/** Prefers the conflict in which `item` starts later, because the overlap sheet offers to move that item. */
-export function findItemConflict(
+/** Returns an item that `item` conflicts with, an earlier one if there is any. */
+export function findConflictingItem(
   { conflicts }: CalendarDay,
   item: CalendarItem,
-) {
+): CalendarItem | undefined {
   return (
-    conflicts.find(({ laterItem }) => laterItem === item) ??
-    conflicts.find(({ earlierItem }) => earlierItem === item)
+    conflicts.find(({ laterItem }) => laterItem === item)?.earlierItem ??
+    conflicts.find(({ earlierItem }) => earlierItem === item)?.laterItem
   );
 }

@@ -3,6 +3,7 @@ import { createDateRange } from '@/domain/calendar/dateRanges';
 import type { PhoneEvent } from '@/domain/calendar/phoneEvents';
 import { signOut } from '@/redux/account/session';
 import { pageReceived } from '@/redux/cache/cacheSlice';
+import { updateEvent } from '@/redux/events/events';
 import { connectionChanged } from '@/redux/sync/connectionSlice';
 import { ApiError } from '@/services/api/ApiError';
 import { changeAppState } from '@/testing/changeAppState';
@@ -120,7 +121,9 @@ test('a read that follows a failure restores every month', async () => {
 test('no request, queued write or stored entry holds a phone event', async () => {
   const { store, accountSync, platform } = services;
   const { earlierItem } = getDay().conflicts[0]!;
-  store.dispatch(earlierItem.moveTo!(buildInterval('14:00', '15:00')));
+  store.dispatch(
+    updateEvent(earlierItem.recordId, { end_at: '2027-01-08T14:00:00Z' }),
+  );
   store.dispatch(connectionChanged({ isOnline: true }));
   await accountSync.syncNow();
   await changeAppState('background');

@@ -16,7 +16,7 @@ import {
 } from './attendanceRows';
 import {
   selectHasAnnouncedEvent,
-  selectSendsCancellation,
+  selectIsScopeAnnounced,
 } from './eventAnnouncements';
 import { setTeamMembership } from './teams';
 
@@ -158,7 +158,7 @@ it.each([
     const occurrence = { event: appointment, date };
 
     expect(
-      selectSendsCancellation(store.getState(), occurrence, scope, TEST_NOW),
+      selectIsScopeAnnounced(store.getState(), occurrence, scope, TEST_NOW),
     ).toBe(expected);
   },
 );

@@ -68,8 +68,8 @@ function selectAnnouncedDates(
     .concat(toldDates);
 }
 
-/** True if the server sends attendees a notice when `occurrence` is deleted with `scope`. */
-export function selectSendsCancellation(
+/** True if the server sends attendees a notice when `occurrence` is moved or deleted with `scope`. */
+export function selectIsScopeAnnounced(
   state: RootState,
   occurrence: OccurrenceReference,
   scope: EditScope,

@@ -1,27 +1,21 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import type { Interval } from '@/domain/calendar/dateRanges';
 import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
-import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import { getAnswer, type Attendance } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
 import type { Team } from '@/domain/teams/teams';
-import { toIsoInstant } from '@/domain/time';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import { updateOccurrences } from '@/redux/events/eventOccurrences';
-import { eventSelectors, updateEvent } from '@/redux/events/events';
+import { eventSelectors } from '@/redux/events/events';
 import {
   listDateRows,
   selectRowsBySeriesId,
 } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
-import type { AppThunk } from '@/app/store';
-import { makeUndoable, type UndoWrite } from '@/redux/sync/writeQueue';
 import { joinDetails } from '@/text/phrases';
 import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 import {
@@ -30,20 +24,6 @@ import {
   type CalendarQuery,
   type CalendarSource,
 } from '../calendarItem';
-
-/** Moves one occurrence and leaves the rest of its series in place. */
-function moveOccurrence(
-  occurrence: OccurrenceReference,
-  slot: Interval,
-): AppThunk<UndoWrite | void> {
-  const times = {
-    start_at: toIsoInstant(slot.startAt),
-    end_at: toIsoInstant(slot.endAt),
-  };
-  return isInSeries(occurrence.event)
-    ? makeUndoable(updateOccurrences(occurrence, 'one', times))
-    : updateEvent(occurrence.event.id, times);
-}
 
 function hasClientDeclined(
   eventDate: EventDate,
@@ -94,7 +74,7 @@ const listEventItems = weakMapMemoize(
           ? navigation.navigate('EventAttendance', { eventId: event.id, date })
           : navigation.navigate('EventEditor', { eventId: event.id, date }),
       occurrence: { event, date },
-      moveTo: slot => moveOccurrence({ event, date }, slot),
+      isMovable: true,
     })),
 );
 

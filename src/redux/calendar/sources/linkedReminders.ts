@@ -1,28 +1,33 @@
 import { groupBy, sortByNumber } from '@/domain/collections';
-import type { Task } from '@/domain/tasks/task';
+import { getDueDate, type Task } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import type { RecordCollection } from '@/redux/cache/RecordCollection';
 import type { CalendarItem } from '../calendarItem';
 
-function collectDatedTaskIds(tasks: Task[]): Set<string> {
-  return new Set(
-    tasks.filter(task => task.due_date ?? task.due_at).map(task => task.id),
-  );
+function indexTasksById(tasks: Task[]): Map<string, Task> {
+  return new Map(tasks.map(task => [task.id, task]));
 }
 
 /**
- * Leaves one item per record. A task with a due date is on the calendar itself, so its reminders are dropped.
- * Another task, or a habit, keeps the first open reminder of each day.
+ * Leaves one item per record and day. A task is on the calendar itself on its due date, so that day's reminders are
+ * dropped. On other days a task, like a habit, keeps its first open reminder.
  */
 export function mergeLinkedItems(
   reminderItems: CalendarItem[],
   tasks: RecordCollection<Task>,
 ): CalendarItem[] {
-  const datedIdSets = tasks.computeSubtotals(collectDatedTaskIds);
+  const taskIndexes = tasks.computeSubtotals(indexTasksById);
+
+  function isTaskDueOn(taskId: string, date: string): boolean {
+    const task = taskIndexes.find(index => index.has(taskId))?.get(taskId);
+    return task !== undefined && getDueDate(task) === date;
+  }
+
   const groups = groupBy(
     sortByNumber(
       reminderItems.filter(
-        ({ source }) => source && !datedIdSets.some(ids => ids.has(source.id)),
+        ({ source, startAt }) =>
+          source && !isTaskDueOn(source.id, getLocalDate(startAt)),
       ),
       item => item.startAt,
     ),

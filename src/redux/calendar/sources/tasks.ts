@@ -9,10 +9,10 @@ import {
   type Interval,
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
-import { addDays, MINUTE_MS, toIsoInstant } from '@/domain/time';
+import { addDays, MINUTE_MS } from '@/domain/time';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
-import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
+import { taskSelectors } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/tasks';
 import {
   selectQuery,
@@ -49,11 +49,10 @@ const createTaskItem = weakMapMemoize(
       endAt,
       isAllDay,
       isBusy: !isDone && !isAllDay && endAt > startAt,
+      isMovable: !isDone,
       isDone,
       open: navigation =>
         navigation.navigate('TaskEditor', { taskId: task.id }),
-      moveTo: slot =>
-        updateTask(task.id, { due_at: toIsoInstant(slot.startAt) }),
     };
   },
 );

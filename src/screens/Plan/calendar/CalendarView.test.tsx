@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { CalendarEvent } from '@/domain/calendar/events';
 import { pageReceived } from '@/redux/cache/cacheSlice';
 import { choosePhoneCalendars } from '@/redux/calendar/phoneCalendars';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
@@ -14,6 +15,7 @@ import {
   listQueuedWrites,
   type RecordsByEntity,
 } from '@/testing/store';
+import { ConflictSheet } from './ConflictSheet';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -31,13 +33,24 @@ const DINNER = {
   start_at: '2027-01-20T18:30:00Z',
   end_at: '2027-01-20T21:00:00Z',
 };
+const APPOINTMENT: Partial<CalendarEvent> = {
+  ...CONCERT,
+  contact_id: SAMPLE_ACCOUNT.contacts[0].id,
+  reminder_lead_minutes: [120],
+  reminder_channels: ['sms'],
+};
 let app: Awaited<ReturnType<typeof launchApp>>;
 let phoneCalendars: MemoryPhoneCalendars;
 
-async function openCalendar(period: string, records: RecordsByEntity) {
+async function receiveRecords(records: RecordsByEntity) {
   await act(async () =>
     app.store.dispatch(pageReceived(buildSyncPage(records))),
   );
+  await finishTransitions();
+}
+
+async function openCalendar(period: string, records: RecordsByEntity) {
+  await receiveRecords(records);
   await app.openLink(`plan?date=2027-01-20&period=${period}`);
 }
 
@@ -46,9 +59,9 @@ async function pressControl(label: string | RegExp) {
   await finishTransitions();
 }
 
-async function moveItemLater(label: RegExp) {
+async function moveItem(label: RegExp, actionName: string) {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName: 'later' },
+    nativeEvent: { actionName },
   });
   await finishTransitions();
 }
@@ -73,6 +86,40 @@ test('an overlap in the month list opens the sheet with earlier slots', async ()
   await pressControl(/^Concert/);
 
   expect(screen.getByLabelText('15:00 – 18:30, Move here')).toBeTruthy();
+});
+
+test('the overlap sheet offers to move the row that was pressed', async () => {
+  await openCalendar('month', { events: [CONCERT, DINNER].map(buildEvent) });
+
+  await pressControl(/^Dinner/);
+
+  expect(screen.getByText('Move Dinner?')).toBeTruthy();
+});
+
+test('the overlap sheet closes when another device resolves the overlap', async () => {
+  const dinner = buildEvent(DINNER);
+  await openCalendar('day', { events: [buildEvent(CONCERT), dinner] });
+  await pressControl('1 overlap');
+
+  await receiveRecords({ events: [{ ...dinner, end_at: CONCERT.start_at }] });
+
+  // The sheet's text remains during its closing animation, which does not end in Jest.
+  expect(screen.UNSAFE_queryByType(ConflictSheet)).toBeNull();
+});
+
+test('the overlap sheet asks before a move that reminds a team at once', async () => {
+  const concert = buildEvent({
+    ...CONCERT,
+    team_id: SAMPLE_ACCOUNT.teams[0].id,
+    reminder_lead_minutes: [14 * 24 * 60],
+    reminder_channels: ['sms'],
+  });
+  await openCalendar('day', { events: [concert, buildEvent(DINNER)] });
+
+  await pressControl('1 overlap');
+  await pressControl('15:00 – 18:30, Move here');
+
+  expect(screen.getByText(/will get a reminder straight away/)).toBeTruthy();
 });
 
 test('an overlap with a phone event offers to move only the user’s own', async () => {
@@ -111,7 +158,7 @@ test('a timed task moves without a gesture', async () => {
     tasks: [buildTask({ title: 'Taxes', due_at: CONCERT.start_at })],
   });
 
-  await moveItemLater(/^Taxes, 19:00/);
+  await moveItem(/^Taxes, 19:00/, 'later');
 
   expect(listQueuedWrites(app.store)).toMatchObject([
     { request: { body: { due_at: '2027-01-20T19:15:00Z' } } },
@@ -127,7 +174,7 @@ test('a move of a repeating event applies the chosen scope', async () => {
   });
   await openCalendar('day', { events: [event] });
 
-  await moveItemLater(/^Choir/);
+  await moveItem(/^Choir/, 'later');
   await pressControl(/^This and following events/);
 
   expect(listQueuedWrites(app.store)).toMatchObject([
@@ -143,20 +190,43 @@ test('a move of a repeating event applies the chosen scope', async () => {
   ]);
 });
 
+test('a move of an appointment into the past says that the client is not told', async () => {
+  await receiveRecords({
+    events: [
+      buildEvent({
+        ...APPOINTMENT,
+        start_at: '2027-01-08T19:00:00Z',
+        end_at: '2027-01-08T20:00:00Z',
+      }),
+    ],
+  });
+  await app.openLink('plan?date=2027-01-08');
+
+  await moveItem(/^Concert/, 'previousDay');
+
+  expect(screen.getByText(/won’t be told/)).toBeTruthy();
+});
+
 describe('a move of a confirmed appointment', () => {
+  const event = buildEvent(APPOINTMENT);
+
   beforeEach(async () => {
-    const event = buildEvent({
-      ...CONCERT,
-      contact_id: SAMPLE_ACCOUNT.contacts[0].id,
-      reminder_lead_minutes: [120],
-      reminder_channels: ['sms'],
-    });
     await openCalendar('day', { events: [event] });
-    await moveItemLater(/^Concert/);
+    await moveItem(/^Concert/, 'later');
   });
 
   test('asks before it writes', () => {
     expect(screen.getByText(/will be told the new time/)).toBeTruthy();
+    expect(listQueuedWrites(app.store)).toEqual([]);
+  });
+
+  test('does not overwrite an end that another device has set meanwhile', async () => {
+    await receiveRecords({
+      events: [{ ...event, end_at: '2027-01-20T23:00:00Z' }],
+    });
+
+    await pressControl('Move it');
+
     expect(listQueuedWrites(app.store)).toEqual([]);
   });
 

@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState } from 'react';
 import { FloatingButton, IconButton, SearchButton } from '@/components';
-import type { Conflict } from '@/domain/calendar/conflicts';
 import { getWeekRange } from '@/domain/calendar/dateRanges';
 import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import { createId } from '@/domain/ids';
 import { combineDateAndTime, toIsoInstant } from '@/domain/time';
 import { useToday } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
-import type { CalendarItem } from '@/redux/calendar/calendarItem';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { formatDateRange, formatMonthAndYear } from '@/text/calendar';
 import { PlanHeader } from '../components/PlanHeader';
 import { usePlanParams } from '../usePlanParams';
 import type { CalendarActions } from './calendarActions';
-import { ConflictSheet } from './ConflictSheet';
+import { ConflictSheet, type ConflictSelection } from './ConflictSheet';
 import { DayView } from './DayView';
 import { ItemListSheet } from './ItemListSheet';
 import { MonthView } from './MonthView';
@@ -30,10 +29,7 @@ export function CalendarView() {
   const today = useToday();
   const { date: selectedDate = today, period, setParams } = usePlanParams();
   const { moveItem, moveQuestions } = useItemMove();
-  const [overlap, setOverlap] = useState<{
-    date: string;
-    conflict: Conflict<CalendarItem>;
-  }>();
+  const [conflict, setConflict] = useState<ConflictSelection>();
   const [itemList, setItemList] = useState<{
     date: string;
     items: CalendarItem[];
@@ -46,7 +42,8 @@ export function CalendarView() {
           draft: { start_at: toIsoInstant(startAt) },
         }),
       moveItem,
-      openConflict: (date, conflict) => setOverlap({ date, conflict }),
+      openConflict: (date, ...items) =>
+        setConflict({ date, itemKeys: items.map(getItemKey) }),
       listItems: (date, items) => setItemList({ date, items }),
     }),
     [navigation, moveItem],
@@ -93,8 +90,12 @@ export function CalendarView() {
         onOpenDay={date => selectDate(date, 'day')}
       />
       <FloatingButton label="New event" onPress={addEvent} />
-      {overlap && (
-        <ConflictSheet {...overlap} onClose={() => setOverlap(undefined)} />
+      {conflict && (
+        <ConflictSheet
+          {...conflict}
+          actions={actions}
+          onClose={() => setConflict(undefined)}
+        />
       )}
       {itemList && (
         <ItemListSheet {...itemList} onClose={() => setItemList(undefined)} />

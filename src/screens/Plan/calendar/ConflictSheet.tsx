@@ -1,84 +1,127 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
-import {
-  Button,
-  IconTile,
-  ListRow,
-  Row,
-  Sheet,
-  showToast,
-  Text,
-} from '@/components';
+import { Button, IconTile, ListRow, Row, Sheet, Text } from '@/components';
 import { MoveNoticeBanner } from '@/components/attendance/MoveNoticeBanner';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import {
   getOverlapMs,
   SUGGESTED_SLOT_COUNT,
   suggestSlots,
-  type Conflict,
 } from '@/domain/calendar/conflicts';
-import { createDateRange, type Interval } from '@/domain/calendar/dateRanges';
+import {
+  createDateRange,
+  type DateRange,
+  type Interval,
+} from '@/domain/calendar/dateRanges';
 import { MINUTE_MS } from '@/domain/time';
 import { useCalendarItems } from '@/hooks/useCalendarItems';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
-import type { UndoWrite } from '@/redux/sync/writeQueue';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 import { formatInterval } from '@/text/calendar';
-import { formatDuration, formatTime } from '@/text/dates';
+import { formatDuration } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
+import type { CalendarActions } from './calendarActions';
+
+export interface ConflictSelection {
+  date: string;
+  /** The two items. The sheet offers to move the first that is movable. */
+  itemKeys: string[];
+}
 
 interface ConflictSheetProps {
-  date: string;
-  conflict: Conflict<CalendarItem>;
+  actions: CalendarActions;
   onClose(): void;
 }
 
+/** Closes when a sync resolves the conflict. */
 export function ConflictSheet({
   date,
-  conflict: { earlierItem, laterItem },
+  itemKeys,
+  actions,
   onClose,
-}: ConflictSheetProps) {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const now = useNow();
+}: ConflictSelection & ConflictSheetProps) {
   const day = createDateRange(date);
-  const dayItems = useCalendarItems(day, { isOverview: true });
-  const [item, setItem] = useState(laterItem.moveTo ? laterItem : earlierItem);
-  const isAnnounced = useAppSelector(state =>
-    selectIsEventAnnounced(state, item.recordId, now),
+  const busyItems = useCalendarItems(day, { isOverview: true }).filter(
+    item => item.isBusy,
   );
-  const otherItem = item === laterItem ? earlierItem : laterItem;
+  const [first, second] = itemKeys.map(key =>
+    busyItems.find(item => getItemKey(item) === key),
+  );
+  const isResolved = !first || !second || getOverlapMs(first, second) === 0;
+
+  useEffect(() => {
+    if (isResolved) {
+      onClose();
+    }
+  }, [isResolved, onClose]);
+
+  if (isResolved) {
+    return null;
+  }
+  return (
+    <SlotSheet
+      item={first.isMovable ? first : second}
+      otherItem={first.isMovable ? second : first}
+      day={day}
+      busyItems={busyItems}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}
+
+interface SlotSheetProps extends ConflictSheetProps {
+  item: CalendarItem;
+  otherItem: CalendarItem;
+  day: DateRange;
+  busyItems: CalendarItem[];
+}
+
+function SlotSheet({
+  item,
+  otherItem,
+  day,
+  busyItems,
+  actions,
+  onClose,
+}: SlotSheetProps) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { occurrence } = item;
+  const isAnnounced = useAppSelector(
+    state =>
+      occurrence && selectIsScopeAnnounced(state, occurrence, 'one', now),
+  );
   const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
-  const busyItems = dayItems.filter(
-    other => other.isBusy && getItemKey(other) !== getItemKey(item),
+  const slots = suggestSlots(
+    item,
+    busyItems.filter(other => other !== item),
+    day,
+    now,
   );
-  const slots = suggestSlots(item, busyItems, day, now);
   const hasEarlierSlots = slots.some(slot => slot.startAt < item.startAt);
-
-  function moveItem(slot: Interval): UndoWrite | void {
-    return item.moveTo && dispatch(item.moveTo(slot));
-  }
-
-  function moveItemBack(): void {
-    moveItem(item);
-  }
 
   function chooseSlot(slot: Interval): void {
     onClose();
-    const undoMove = moveItem(slot) ?? moveItemBack;
-    // The sheet has said that attendees are told at once, which no Undo can take back.
-    showToast(
-      `Moved to ${formatTime(slot.startAt)}`,
-      isAnnounced ? undefined : undoMove,
-    );
+    actions.moveItem(item, slot, {
+      scope: 'one',
+      isNoticeAccepted: isAnnounced,
+    });
   }
 
   function editItem(): void {
     onClose();
-    item.open(navigation);
+    if (occurrence) {
+      navigation.navigate('EventEditor', {
+        eventId: item.recordId,
+        date: occurrence.date,
+      });
+    } else {
+      item.open(navigation);
+    }
   }
 
   return (
@@ -106,20 +149,19 @@ export function ConflictSheet({
         {slots.length < SUGGESTED_SLOT_COUNT && (
           <Text color="muted">
             {slots.length === 0
-              ? 'No free slot is'
-              : `Only ${formatCount(slots.length, 'free slot is', 'free slots are')}`}{' '}
-            left on this day.
+              ? 'No free slot is left on this day.'
+              : `Only ${formatCount(slots.length, 'free slot is', 'free slots are')} left ${hasEarlierSlots ? 'on this' : 'later that'} day.`}
           </Text>
         )}
       </View>
       <Row wraps>
-        {otherItem.moveTo && (
+        {otherItem.isMovable && (
           <Button
             isCompact
             grows
             variant="secondary"
             label="Move the other"
-            onPress={() => setItem(otherItem)}
+            onPress={() => actions.openConflict(day.firstDate, otherItem, item)}
           />
         )}
         <Button

@@ -37,7 +37,13 @@ export function DayChips({ day, actions }: DayChipsProps) {
           tone="danger"
           icon={TriangleAlert}
           label={formatCount(day.conflicts.length, 'overlap')}
-          onPress={() => actions.openConflict(day.date, firstConflict)}
+          onPress={() =>
+            actions.openConflict(
+              day.date,
+              firstConflict.laterItem,
+              firstConflict.earlierItem,
+            )
+          }
         />
       )}
       {visibleItems.map(item => (

@@ -1,12 +1,11 @@
-// The looks of an item on the timeline.
 import Bell from 'lucide-react-native/icons/bell';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
-import { Icon, Row, Text } from '@/components';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, Row, Text, useTextProps } from '@/components';
 import { createBlock } from '@/domain/calendar/timelineLayout';
 import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { joinDetails } from '@/text/phrases';
-import { TEXT_STYLES, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
+import { TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { useStyles } from './TimelineItem.styles';
 import { getTimelineHeight, type TimelineScale } from './timelineScales';
 import type { DragPreview } from './useTimelineDrag';
@@ -74,6 +73,13 @@ export function WideBlock({
   );
 }
 
+/** Includes the app's text size and the system's font scale. */
+function useCompactLineHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  const { style, maxFontSizeMultiplier } = useTextProps('micro');
+  return style.lineHeight! * Math.min(fontScale, maxFontSizeMultiplier);
+}
+
 export function CompactBlock({
   item,
   height,
@@ -83,10 +89,15 @@ export function CompactBlock({
   const styles = useStyles();
   const { tones } = useTheme();
   const tone = getItemTone(item);
-  const lineCount = Math.floor(
-    (height - COMPACT_INSET) / TEXT_STYLES.micro.lineHeight,
+  const lineHeight = useCompactLineHeight();
+  const lineCount = Math.max(
+    1,
+    Math.floor((height - COMPACT_INSET) / lineHeight),
   );
   const showsIcon = lineCount > 1 && (hasConflict || item.hasReminder);
+  const titleHeight = Math.ceil(
+    (showsIcon ? lineCount - 1 : lineCount) * lineHeight,
+  );
   // Most words are wider than a shared column, so each is clipped on its own line.
   const isShared = columnCount > 1;
   return (
@@ -97,17 +108,22 @@ export function CompactBlock({
         { backgroundColor: tones[tone].tint },
       ]}
     >
-      <Row gap={1}>
+      <Row
+        gap={1}
+        align="flex-start"
+        style={[styles.titleFrame, { maxHeight: titleHeight }]}
+      >
         {lineCount === 1 && item.hasReminder && (
-          <Icon icon={Bell} size={9} color={tone} />
+          <Row style={{ height: titleHeight }}>
+            <Icon icon={Bell} size={9} color={tone} />
+          </Row>
         )}
         <Text
           variant="micro"
           color={tone}
-          numberOfLines={showsIcon ? lineCount - 1 : lineCount}
           style={[
             styles.title,
-            (isShared || lineCount === 1) && styles.clippedTitle,
+            isShared && styles.clippedTitle,
             item.isDone && styles.done,
           ]}
         >

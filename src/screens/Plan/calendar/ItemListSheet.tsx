@@ -18,6 +18,7 @@ export function ItemListSheet({ date, items, onClose }: ItemListSheetProps) {
           <CalendarItemRow
             key={getItemKey(item)}
             item={item}
+            date={date}
             onOpen={onClose}
           />
         ))}

@@ -6,7 +6,7 @@ import { countDaysBetween, getMonthRange } from '@/domain/calendar/dateRanges';
 import { sortByNumber } from '@/domain/collections';
 import { useCalendarDay, useCalendarOverview } from '@/hooks/useCalendarItems';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
-import { findItemConflict } from '@/redux/calendar/calendarItems';
+import { findConflictingItem } from '@/redux/calendar/calendarItems';
 import { formatLongDate } from '@/text/calendar';
 import { MonthGrid } from '../components/MonthGrid';
 import type { PeriodViewProps } from './calendarActions';
@@ -19,14 +19,15 @@ export function MonthView({ selection, actions, onOpenDay }: PeriodViewProps) {
   const selectedDay = useCalendarDay(selectedDate);
 
   function renderItem(item: CalendarItem) {
-    const conflict = findItemConflict(selectedDay, item);
+    const otherItem = findConflictingItem(selectedDay, item);
     return (
       <GroupedRow>
         <CalendarItemRow
           item={item}
-          hasConflict={conflict !== undefined}
+          date={selectedDate}
           onOpenConflict={
-            conflict && (() => actions.openConflict(selectedDate, conflict))
+            otherItem &&
+            (() => actions.openConflict(selectedDate, item, otherItem))
           }
         />
       </GroupedRow>

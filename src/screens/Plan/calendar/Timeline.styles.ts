@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { createStyles, GAP, RADII, SHADOWS } from '@/theme';
 import { WEEK_LABEL_WIDTH } from './timelineScales';
 
@@ -6,6 +7,11 @@ const NOW_DOT_SIZE = 10;
 const BADGE_SIZE = 24;
 
 export const useStyles = createStyles(({ colors, tones }) => ({
+  frame: { borderTopWidth: 1, borderTopColor: colors.border },
+  dayColumn: {
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderLeftColor: colors.border,
+  },
   content: { paddingTop: LABEL_OFFSET },
   labels: { marginRight: GAP, top: -LABEL_OFFSET },
   compactLabels: { width: WEEK_LABEL_WIDTH, top: -6 },

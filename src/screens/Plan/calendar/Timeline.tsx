@@ -59,7 +59,7 @@ export function Timeline({ days, scale, actions }: TimelineProps) {
   }
 
   return (
-    <Column flex={1}>
+    <Column flex={1} style={styles.frame}>
       <ScrollView
         ref={scrollRef}
         {...scrollProps}
@@ -86,7 +86,12 @@ export function Timeline({ days, scale, actions }: TimelineProps) {
             }
           >
             {days.map(day => (
-              <Column key={day.date} flex={1} gap={0}>
+              <Column
+                key={day.date}
+                flex={1}
+                gap={0}
+                style={scale.isCompact && styles.dayColumn}
+              >
                 <TimelineColumn
                   day={day}
                   scale={scale}

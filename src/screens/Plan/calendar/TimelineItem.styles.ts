@@ -7,6 +7,8 @@ export const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   hidden: { opacity: 0 },
   outline: {
+    position: 'absolute',
+    width: '100%',
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderRadius: COMPACT_RADIUS,
@@ -39,7 +41,9 @@ export const useStyles = createStyles(({ colors }) => ({
   dragged: { boxShadow: SHADOWS.floating },
   title: { flexShrink: 1, fontWeight: '700' },
   caption: { fontWeight: '500' },
-  /** Wider than its block, which clips it: an ellipsis would leave room for one letter. */
+  /** Hides the lines that do not fit, because an ellipsis would take half of a line. */
+  titleFrame: { overflow: 'hidden' },
+  /** Wider than its block, so that no word is broken. */
   clippedTitle: { minWidth: 3 * TOUCH_TARGET },
   done: { textDecorationLine: 'line-through' },
   badge: {

@@ -5,6 +5,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Chip, IconTile, Touchable, type TouchableProps } from '@/components';
 import type { Conflict } from '@/domain/calendar/conflicts';
+import type { Interval } from '@/domain/calendar/dateRanges';
 import { applyMoveOffset, MOVE_STEP_MS } from '@/domain/calendar/moves';
 import type { TimelineBlock } from '@/domain/calendar/timelineLayout';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
@@ -42,6 +43,8 @@ const MOVE_ACTIONS = [
 ];
 
 interface TimelineItemProps extends TimelineBlock<CalendarItem> {
+  /** The block with the free time around it that also responds to a touch. */
+  touchInterval: Interval;
   date: string;
   conflict: Conflict<CalendarItem> | undefined;
   scale: TimelineScale;
@@ -55,6 +58,7 @@ export const TimelineItem = memo(function TimelineItem({
   endAt,
   columnIndex,
   columnCount,
+  touchInterval,
   date,
   conflict,
   scale,
@@ -64,14 +68,15 @@ export const TimelineItem = memo(function TimelineItem({
   const navigation = useNavigation();
   const styles = useStyles();
   const { textScale } = useTheme();
-  const top = getTimelineHeight(startAt, scale);
+  const top = getTimelineHeight(touchInterval.startAt, scale);
   const height = getTimelineHeight(endAt - startAt, scale);
   const position: ViewStyle = {
     top,
-    height,
+    height: getTimelineHeight(touchInterval.endAt, scale) - top,
     left: `${(100 * columnIndex) / columnCount}%`,
     width: `${100 / columnCount}%`,
   };
+  const blockFrame = { height, top: getTimelineHeight(startAt, scale) - top };
   const hasRoomForChip =
     height >= 2 * TOUCH_TARGET * textScale && columnCount <= 2;
   const Block = scale.isCompact ? CompactBlock : WideBlock;
@@ -84,7 +89,7 @@ export const TimelineItem = memo(function TimelineItem({
   );
 
   const [isDragged, setIsDragged] = useState(false);
-  const isMovable = item.moveTo !== undefined && !item.isDone;
+  const { isMovable = false } = item;
   const drag = Gesture.Pan()
     .enabled(isMovable)
     .runOnJS(true)
@@ -128,9 +133,10 @@ export const TimelineItem = memo(function TimelineItem({
             .filter(Boolean)
             .join(', ')}
           onPress={() => item.open(navigation)}
-          style={[styles.fill, isDragged && styles.outline]}
+          style={styles.fill}
         >
-          <View style={[styles.fill, isDragged && styles.hidden]}>
+          {isDragged && <View style={[styles.outline, blockFrame]} />}
+          <View style={[blockFrame, isDragged && styles.hidden]}>
             <Block
               item={item}
               height={height}
@@ -142,7 +148,9 @@ export const TimelineItem = memo(function TimelineItem({
         {conflict && !scale.isCompact && (
           <Touchable
             label={`Overlap, ${item.title} with ${conflict.earlierItem.title}`}
-            onPress={() => actions.openConflict(date, conflict)}
+            onPress={() =>
+              actions.openConflict(date, item, conflict.earlierItem)
+            }
             style={styles.badge}
           >
             {hasRoomForChip ? (

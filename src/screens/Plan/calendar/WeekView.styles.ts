@@ -1,14 +1,10 @@
 import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '@/theme';
 import { WEEK_LABEL_WIDTH } from './timelineScales';
 
-export const useStyles = createStyles(({ colors, tones }) => ({
+export const useStyles = createStyles(({ tones }) => ({
   container: { paddingHorizontal: GUTTER, overflow: 'hidden' },
   pager: { flex: 1, marginLeft: 4 - GUTTER, marginRight: 8 - GUTTER },
-  header: {
-    paddingBottom: 2,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+  header: { paddingBottom: 2 },
   dates: { paddingLeft: WEEK_LABEL_WIDTH },
   date: {
     flex: 1,

@@ -1,42 +1,83 @@
 import type { AppThunk, RootState } from '@/app/store';
 import type { ScopeRequest } from '@/components/calendar/EditScopeSheet';
-import type { Interval } from '@/domain/calendar/dateRanges';
+import { createDateRange, type Interval } from '@/domain/calendar/dateRanges';
 import { getEditableOccurrence } from '@/domain/calendar/editScopes';
+import { isInSeries } from '@/domain/calendar/events';
 import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
 import { hasBookingConfirmation } from '@/domain/teams/attendance';
+import { getLocalDate, toIsoInstant } from '@/domain/time';
 import {
   createEventFormValues,
   isAttendeeRemindedOnSave,
 } from '@/forms/eventForm';
 import { planEventMove } from '@/forms/eventMove';
+import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { selectEventItems } from '@/redux/calendar/sources/events';
+import { selectTaskItems } from '@/redux/calendar/sources/tasks';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { selectSeries } from '@/redux/events/eventSelectors';
+import { updateTask } from '@/redux/tasks/tasks';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import {
   selectIsEventAnnounced,
-  selectSendsCancellation,
+  selectIsScopeAnnounced,
 } from '@/redux/teams/eventAnnouncements';
 
-interface OccurrenceMove {
-  errorMessage: string | null | undefined;
+const NO_UNDO_TEXT = 'A message can’t be taken back.';
+
+interface MoveContext {
+  now: number;
+  timeZone: string;
+}
+
+interface ItemMove {
+  errorMessage?: string | null;
   scopeQuestion: Omit<ScopeRequest, 'applyScope'>;
-  /** Says who is messaged. Returns null if nobody is. */
+  /** Returns what the user must confirm about attendees, or null if the move does not affect them. */
   describeNotice(scope: EditScope): string | null;
   buildAction(scope: EditScope): AppThunk;
 }
 
-export function planOccurrenceMove(
+/** Returns undefined if `shownItem` was deleted, completed or given other times since it was rendered. */
+export function planItemMove(
+  state: RootState,
+  shownItem: CalendarItem,
+  slot: Interval,
+  context: MoveContext,
+): ItemMove | undefined {
+  const selectItems = shownItem.occurrence ? selectEventItems : selectTaskItems;
+  const item = selectItems(state, {
+    ...createDateRange(getLocalDate(shownItem.startAt)),
+    isOverview: false,
+  }).find(candidate => getItemKey(candidate) === getItemKey(shownItem));
+  if (!item?.isMovable || item.endAt !== shownItem.endAt) {
+    return undefined;
+  }
+  return item.occurrence
+    ? planOccurrenceMove(state, item.occurrence, slot, context)
+    : planTaskMove(item.recordId, slot);
+}
+
+function planTaskMove(taskId: string, { startAt }: Interval): ItemMove {
+  return {
+    scopeQuestion: { action: 'save', scopes: ['one'] },
+    describeNotice: () => null,
+    buildAction: () => updateTask(taskId, { due_at: toIsoInstant(startAt) }),
+  };
+}
+
+function planOccurrenceMove(
   state: RootState,
   occurrence: OccurrenceReference,
   { startAt, endAt }: Interval,
-  { now, timeZone }: { now: number; timeZone: string },
-): OccurrenceMove {
+  { now, timeZone }: MoveContext,
+): ItemMove {
   const { event } = occurrence;
   const series = selectSeries(state, event.series_id);
   const saved = createEventFormValues(
@@ -56,19 +97,22 @@ export function planOccurrenceMove(
     if (!name) {
       return null;
     }
-    // Attendees hear of a move on the same dates on which they would hear of a cancellation.
-    if (
-      startAt > now &&
-      selectSendsCancellation(state, occurrence, scope, now)
-    ) {
-      return `${name} will be told the new time straight away.`;
+    const isAnnounced = selectIsScopeAnnounced(state, occurrence, scope, now);
+    const movesOneDate = scope === 'one' || !isInSeries(event);
+    if (startAt <= now && movesOneDate) {
+      return isAnnounced
+        ? `That time has already passed, so ${name} won’t be told.`
+        : null;
+    }
+    if (startAt > now && isAnnounced) {
+      return `${name} will be told the new time straight away. ${NO_UNDO_TEXT}`;
     }
     if (isAttendeeRemindedOnSave(values, saved, now)) {
-      return `It starts so soon that ${name} will get a reminder straight away.`;
+      return `It starts so soon that ${name} will get a reminder straight away. ${NO_UNDO_TEXT}`;
     }
     return selectIsEventAnnounced(state, event.id, now) ||
       hasBookingConfirmation(event)
-      ? `${name} may get a message about the change.`
+      ? `${name} may get a message about the change. ${NO_UNDO_TEXT}`
       : null;
   }
 

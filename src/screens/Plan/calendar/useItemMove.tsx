@@ -6,13 +6,14 @@ import {
   type ScopeRequest,
 } from '@/components/calendar/EditScopeSheet';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import type { EditScope } from '@/domain/calendar/seriesEdits';
 import { getLocalDate } from '@/domain/time';
 import { useServices } from '@/hooks/useServices';
 import type { CalendarItem } from '@/redux/calendar/calendarItem';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { formatDate, formatTime } from '@/text/dates';
-import { planOccurrenceMove } from './itemMoves';
+import { quoteTitle } from '@/text/tasks';
+import type { MoveAnswers } from './calendarActions';
+import { planItemMove } from './itemMoves';
 
 interface Confirmation {
   title: string;
@@ -37,50 +38,53 @@ export function useItemMove() {
   const [confirmation, setConfirmation] = useState<Confirmation>();
 
   const moveItem = useCallback(
-    (item: CalendarItem, slot: Interval) => {
-      if (!item.moveTo || slot.startAt === item.startAt) {
+    // Each answer plans the move again, because a sync can change the item while a question is open.
+    function attemptMove(
+      item: CalendarItem,
+      slot: Interval,
+      answers: MoveAnswers = {},
+    ): void {
+      if (slot.startAt === item.startAt) {
         return;
       }
-      const newStart = formatNewStart(item, slot);
-      const toastMessage = `Moved to ${newStart}`;
-      if (!item.occurrence) {
-        showToast(
-          toastMessage,
-          store.dispatch(makeUndoable(item.moveTo(slot))),
-        );
-        return;
-      }
-      const move = planOccurrenceMove(store.getState(), item.occurrence, slot, {
+      const title = quoteTitle(item.title);
+      const move = planItemMove(store.getState(), item, slot, {
         now: platform.clock.now(),
         timeZone: platform.device.getTimeZone(),
       });
+      if (!move || move.errorMessage) {
+        showToast(
+          move?.errorMessage ?? `${title} has just changed, so it wasn’t moved`,
+        );
+        return;
+      }
 
-      function applyScope(scope: EditScope): void {
-        const action = move.buildAction(scope);
-        const notice = move.describeNotice(scope);
-        if (!notice) {
-          showToast(toastMessage, store.dispatch(makeUndoable(action)));
-          return;
-        }
+      const request: ScopeRequest = {
+        ...move.scopeQuestion,
+        applyScope: scope => attemptMove(item, slot, { scope }),
+      };
+      if (!answers.scope && needsScopeChoice(request)) {
+        setScopeRequest({ ...request, date: getLocalDate(item.startAt) });
+        return;
+      }
+
+      const scope = answers.scope ?? request.scopes[0]!;
+      const notice = move.describeNotice(scope);
+      const newStart = formatNewStart(item, slot);
+      if (notice && !answers.isNoticeAccepted) {
         setConfirmation({
-          title: `Move ${item.title} to ${newStart}?`,
-          message: `${notice} A message can’t be taken back.`,
+          title: `Move ${title} to ${newStart}?`,
+          message: notice,
           onConfirm() {
             setConfirmation(undefined);
-            store.dispatch(action);
-            showToast(toastMessage);
+            attemptMove(item, slot, { scope, isNoticeAccepted: true });
           },
         });
+        return;
       }
 
-      const request = { ...move.scopeQuestion, applyScope };
-      if (move.errorMessage) {
-        showToast(move.errorMessage);
-      } else if (needsScopeChoice(request)) {
-        setScopeRequest({ ...request, date: getLocalDate(item.startAt) });
-      } else {
-        applyScope(request.scopes[0]!);
-      }
+      const undoMove = store.dispatch(makeUndoable(move.buildAction(scope)));
+      showToast(`Moved to ${newStart}`, notice ? undefined : undoMove);
     },
     [store, platform],
   );
