@@ -18,8 +18,8 @@ from belfry.channels.voice.script import build_key_prompt
 from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
 from belfry.core.errors import NotFoundError
 from belfry.core.templating import render_template
+from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action, lock_message_attempts
 from belfry.reminders.delivery.models import AcknowledgementMethod
-from belfry.reminders.delivery.recipient_actions import apply_recipient_action, lock_message_attempts
 from dev.outbox import OutboxEntry
 from dev.runtime import outbox, runtime
 

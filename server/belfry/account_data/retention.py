@@ -10,9 +10,9 @@ from belfry.accounts.auth.sessions import IDLE_TIMEOUT
 from belfry.core.job import create_periodic_job
 from belfry.core.runtime import Runtime
 from belfry.notifications.models import Notification
-from belfry.reminders.delivery.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
+from belfry.reminders.delivery.sending.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
 from belfry.reminders.history.archive import OUTCOME_RETENTION, archive_outcomes_before

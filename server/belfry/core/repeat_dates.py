@@ -19,13 +19,13 @@ class RepeatDates:
 
     @property
     def _schedule(self) -> Schedule:
-        return Schedule(_to_midnight(self.start_date), "UTC", self.rule)
+        return Schedule(to_utc_midnight(self.start_date), "UTC", self.rule)
 
     def __contains__(self, candidate: date) -> bool:
         return candidate in _collect_year_dates(self, candidate.year)
 
     def iterate_dates(self, earliest: date) -> Iterator[date]:
-        return (instant.date() for instant in self._schedule.iterate_occurrences(_to_midnight(earliest)))
+        return (instant.date() for instant in self._schedule.iterate_occurrences(to_utc_midnight(earliest)))
 
     def find_date_from(self, earliest: date) -> date | None:
         return next(self.iterate_dates(earliest), None)
@@ -39,7 +39,7 @@ class RepeatDates:
 
     def get_rule_from(self, start_date: date) -> str | None:
         """Return the rule that has the same remaining dates when it starts on `start_date`."""
-        schedule = self._schedule.advance_start(_to_midnight(start_date))
+        schedule = self._schedule.advance_start(to_utc_midnight(start_date))
         return schedule.repeat_rule if schedule else None
 
 
@@ -61,5 +61,5 @@ def _collect_year_dates(dates: RepeatDates, year: int) -> frozenset[date]:
     return frozenset(takewhile(lambda each: each.year == year, dates.iterate_dates(date(year, 1, 1))))
 
 
-def _to_midnight(local_date: date) -> datetime:
+def to_utc_midnight(local_date: date) -> datetime:
     return datetime.combine(local_date, time(), UTC)

@@ -6,9 +6,9 @@ from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link
+from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.models import AcknowledgementMethod
-from belfry.reminders.delivery.opt_out_notices import record_opt_out
-from belfry.reminders.delivery.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.sent_messages import find_sent_message
 from belfry.reminders.replies.receiving import apply_reply
 from belfry.teams.attendance.answers import find_booking

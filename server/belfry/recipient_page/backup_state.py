@@ -5,9 +5,9 @@ from dataclasses import dataclass
 
 from belfry.core.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.backup_actions import can_take_over
+from belfry.reminders.delivery.actions.backup_actions import can_take_over
 from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked
-from belfry.reminders.delivery.messages import build_message_content
+from belfry.reminders.delivery.content.messages import build_message_content
 from belfry.reminders.delivery.models import Attempt, DeliveryRole, DeliveryStatus
 
 

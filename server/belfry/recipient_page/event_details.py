@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from babel.dates import get_timezone_location
 from babel.units import format_unit
 
-from belfry.reminders.delivery.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.teams.attendance.answers import Booking
 from belfry.teams.attendance.models import AttendanceAnswer
 

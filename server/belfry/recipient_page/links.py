@@ -2,8 +2,8 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.recipient_actions import lock_message_attempts
 from belfry.reminders.delivery.models import Attempt
-from belfry.reminders.delivery.recipient_actions import lock_message_attempts
 from belfry.reminders.delivery.sent_messages import SentMessage, find_sent_message
 
 

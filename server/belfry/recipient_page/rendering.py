@@ -14,13 +14,17 @@ from belfry.core.templating import render_page
 from belfry.recipient_page.backup_state import build_backup_state
 from belfry.recipient_page.event_details import EventDetails, build_event_details
 from belfry.recipient_page.links import find_link
-from belfry.reminders.delivery.messages import build_page_url, build_reminder_content, is_event_reminder
+from belfry.reminders.delivery.actions.recipient_actions import RECIPIENT_SNOOZE_MINUTES, is_bill_unpaid
+from belfry.reminders.delivery.content.messages import (
+    build_page_url,
+    build_reminder_content,
+    is_event_reminder,
+)
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus
-from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, is_bill_unpaid
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.states import CONFIRMED_STATUSES, is_acknowledgeable
 from belfry.reminders.delivery.step_plan import can_snooze
-from belfry.reminders.delivery.time_formats import format_time
 from belfry.teams.attendance.answers import find_booking
 
 TEMPLATE_DIRECTORY = "recipient_page/templates"

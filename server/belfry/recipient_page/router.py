@@ -23,7 +23,7 @@ from belfry.recipient_page.rendering import (
     RejectedMessage,
     render_recipient_page,
 )
-from belfry.reminders.delivery.messages import build_page_url
+from belfry.reminders.delivery.content.messages import build_page_url
 from belfry.teams.attendance.calendar_files import build_calendar_file
 
 router = APIRouter(prefix="/ack/{token}", tags=["acknowledgement"], default_response_class=HTMLResponse)

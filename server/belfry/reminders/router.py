@@ -7,7 +7,7 @@ from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
 from belfry.core.records import get_owned_record
 from belfry.reminders import service
-from belfry.reminders.delivery import owner_actions
+from belfry.reminders.delivery.actions import owner_actions
 from belfry.reminders.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, SnoozeRequest
 from belfry.reminders.managed import reject_managed_source
 from belfry.reminders.models import Reminder

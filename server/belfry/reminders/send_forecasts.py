@@ -20,10 +20,10 @@ from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import CurrentRuntime
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import Instant, RequestSchema, Text
-from belfry.reminders.delivery.quota_requests import estimate_units, is_bulk_send
-from belfry.reminders.delivery.quotas import get_remaining_units
+from belfry.reminders.delivery.limits.quota_requests import estimate_units, is_bulk_send
+from belfry.reminders.delivery.limits.quotas import get_remaining_units
+from belfry.reminders.delivery.limits.skip_rules import OptOutSet, is_outside_calling_hours
 from belfry.reminders.delivery.recipients import Recipient, get_address
-from belfry.reminders.delivery.skip_rules import OptOutSet, is_outside_calling_hours
 from belfry.reminders.models import SourceKind
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 

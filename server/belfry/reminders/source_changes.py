@@ -6,8 +6,8 @@ from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states
+from belfry.reminders.delivery.actions.owner_actions import acknowledge_deliveries
 from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
-from belfry.reminders.delivery.owner_actions import acknowledge_deliveries
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text

@@ -11,8 +11,8 @@ from belfry.core.errors import ApiError, ConflictError
 from belfry.core.records import apply_update, get_owned_record, get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery.content.previews import preview_messages
 from belfry.reminders.delivery.models import Delivery, Occurrence
-from belfry.reminders.delivery.previews import preview_messages
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.managed import IS_UNFINISHED, save_managed_reminder
 from belfry.reminders.models import Reminder, SourceKind

@@ -9,8 +9,8 @@ from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.leases import TOKEN_BYTES
 from belfry.reminders.delivery.models import AcknowledgementMethod, AttemptResult, Delivery, Occurrence
+from belfry.reminders.delivery.sending.leases import TOKEN_BYTES
 from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply, ReplyOutcome
 
 

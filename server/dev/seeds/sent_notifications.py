@@ -8,7 +8,7 @@ from belfry.accounts.models import User
 from belfry.core.push_sender import NotificationKind
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
-from belfry.reminders.delivery.messages import get_reminder_link
+from belfry.reminders.delivery.content.messages import get_reminder_link
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.models import Reminder
 

@@ -8,8 +8,8 @@ from sqlalchemy import func, select
 from belfry.accounts.models import User
 from belfry.core.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
+from belfry.reminders.delivery.actions.owner_actions import acknowledge_occurrence
 from belfry.reminders.delivery.models import AttemptResult, Occurrence
-from belfry.reminders.delivery.owner_actions import acknowledge_occurrence
 from belfry.reminders.delivery.schemas import AcknowledgeRequest
 from belfry.reminders.models import Reminder
 from benchmarks.harness.dataset import count_attempts, get_phone, insert_accounts, insert_reminders

@@ -4,8 +4,8 @@ import pytest
 
 from belfry.core.channel_sender import Channel
 from belfry.entrypoints.jobs import JOBS
-from belfry.reminders.delivery.dispatch import LEASES_PER_CONNECTION
-from belfry.reminders.delivery.quarantines import REPORT_TITLE
+from belfry.reminders.delivery.claiming.quarantines import REPORT_TITLE
+from belfry.reminders.delivery.sending.dispatch import LEASES_PER_CONNECTION
 from benchmarks.harness.deployment import create_deployment
 from benchmarks.harness.processes import wait_until
 from tests.faults.small_deployment import SmallDeployment, read_unit_command

@@ -8,8 +8,8 @@ from belfry.core.errors import ApiError
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import MAX_INSTANT, MIN_INSTANT
 from belfry.planner.tasks.models import Task
+from belfry.reminders.delivery.actions.owner_actions import restore_occurrence
 from belfry.reminders.delivery.models import Occurrence
-from belfry.reminders.delivery.owner_actions import restore_occurrence
 from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder

@@ -1,6 +1,6 @@
 """A repeating task's successor. The app has the same rule; shared test vectors cover both."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import Any
 from uuid import uuid5
 from zoneinfo import ZoneInfo
@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from dateutil.relativedelta import relativedelta
 
 from belfry.core.recurrence import Schedule
+from belfry.core.repeat_dates import to_utc_midnight
 from belfry.core.repeat_rules import split_rule
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCreate
@@ -34,8 +35,8 @@ def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | Non
     if task.repeats_from_completion:
         schedule = _add_interval(task.repeat_rule, today)
     else:
-        earliest = _to_midnight(max(start_date, today) + timedelta(days=1))
-        schedule = Schedule(_to_midnight(start_date), "UTC", task.repeat_rule).advance_start(earliest)
+        earliest = to_utc_midnight(max(start_date, today) + timedelta(days=1))
+        schedule = Schedule(to_utc_midnight(start_date), "UTC", task.repeat_rule).advance_start(earliest)
     if schedule is None:
         return None
     due_date = schedule.start_at.date()
@@ -64,8 +65,4 @@ def _add_interval(rule: str, day: date) -> Schedule | None:
         return None
     if count := parts.get("COUNT"):
         rule = rule.replace(f"COUNT={count}", f"COUNT={int(count) - 1}")
-    return Schedule(_to_midnight(next_date), "UTC", rule)
-
-
-def _to_midnight(day: date) -> datetime:
-    return datetime.combine(day, time.min, UTC)
+    return Schedule(to_utc_midnight(next_date), "UTC", rule)

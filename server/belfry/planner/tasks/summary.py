@@ -10,7 +10,7 @@ from belfry.core.channel_sender import TaskSummary, TaskSummaryRow
 from belfry.core.date_formats import format_date_with_weekday, format_date_with_year
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task, TaskPriority
-from belfry.reminders.delivery.time_formats import format_clock_time
+from belfry.reminders.delivery.content.time_formats import format_clock_time
 
 MAX_ROW_COUNT = 10
 PRIORITY_RANK = case(

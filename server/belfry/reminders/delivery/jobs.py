@@ -5,8 +5,10 @@ from functools import partial
 from belfry.core.channel_sender import Channel
 from belfry.core.job import Job, create_channel_jobs, process_all_batches
 from belfry.core.runtime import Runtime
-from belfry.reminders.delivery import dispatch, opening, owner_notices, steps
+from belfry.reminders.delivery import opening, steps
+from belfry.reminders.delivery.notices import owner_notices
 from belfry.reminders.delivery.queries import DUE_STEPS
+from belfry.reminders.delivery.sending import dispatch
 
 SEND_POLL_INTERVAL = timedelta(milliseconds=75)
 """A reminder waits for two polls: one that opens it, and one that sends its first step."""

@@ -13,7 +13,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import backups, states
-from belfry.reminders.delivery.groups import build_group_key
+from belfry.reminders.delivery.claiming.groups import build_group_key
 from belfry.reminders.delivery.models import (
     OPEN_STATUSES,
     AcknowledgementMethod,
@@ -23,7 +23,7 @@ from belfry.reminders.delivery.models import (
     Occurrence,
     OccurrenceStatus,
 )
-from belfry.reminders.delivery.owner_notifications import (
+from belfry.reminders.delivery.notices.owner_notifications import (
     discard_failure_notices,
     notify_confirmation,
     notify_failure,

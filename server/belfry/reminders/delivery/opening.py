@@ -14,11 +14,11 @@ from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.fair_claims import limit_claim, limit_recipients
-from belfry.reminders.delivery.groups import build_group_key
+from belfry.reminders.delivery.claiming.fair_claims import limit_claim, limit_recipients
+from belfry.reminders.delivery.claiming.groups import build_group_key
+from belfry.reminders.delivery.claiming.quarantines import postpone_reminder
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
-from belfry.reminders.delivery.quarantines import postpone_reminder
 from belfry.reminders.delivery.queries import (
     IS_OPEN,
     build_opening_condition,

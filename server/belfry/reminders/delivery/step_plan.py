@@ -8,11 +8,11 @@ from datetime import datetime
 
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.limits.skip_rules import OptOutSet, find_rule_violation
 from belfry.reminders.delivery.models import Delivery, SkipReason
 from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.push_coverage import has_notifying_device
 from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
-from belfry.reminders.delivery.skip_rules import OptOutSet, find_rule_violation
 from belfry.reminders.delivery.states import get_escalation_gap
 
 

@@ -10,13 +10,13 @@ from belfry.core.quarantine import ALL_ROWS, RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import preload_backup_contacts
-from belfry.reminders.delivery.claims import claim_by_delivery, claim_by_occurrence
-from belfry.reminders.delivery.groups import complete_groups
-from belfry.reminders.delivery.messages import build_push_message
+from belfry.reminders.delivery.claiming.claims import claim_by_delivery, claim_by_occurrence
+from belfry.reminders.delivery.claiming.groups import complete_groups
+from belfry.reminders.delivery.claiming.quarantines import abandon_delivery
+from belfry.reminders.delivery.content.messages import build_push_message
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus, SkipReason
-from belfry.reminders.delivery.owner_notifications import warn_of_uncovered_pushes
+from belfry.reminders.delivery.notices.owner_notifications import warn_of_uncovered_pushes
 from belfry.reminders.delivery.push_coverage import OPEN_APP_TIMEOUT, PushCoverage
-from belfry.reminders.delivery.quarantines import abandon_delivery
 from belfry.reminders.delivery.queries import DUE_STEPS
 from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.sources import preload_sources

@@ -9,8 +9,8 @@ from belfry.exports.pdf_layout import (
     PageLayout,
     render_document,
 )
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import AcknowledgementMethod
-from belfry.reminders.delivery.time_formats import format_time
 from belfry.reminders.history.models import Outcome, OutcomeKind
 from belfry.reminders.history.outcomes import LATE_MINUTES, ConfirmationRate, compute_rate
 from belfry.reminders.history.pdf_grid import KIND_APPEARANCE, draw_grids, get_row_title

@@ -11,8 +11,8 @@ from belfry.core.errors import ApiError
 from belfry.core.records import get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import CalendarDate, RequestSchema
+from belfry.reminders.delivery.content.time_formats import format_clock_time
 from belfry.reminders.delivery.recipients import Recipient
-from belfry.reminders.delivery.time_formats import format_clock_time
 from belfry.reminders.history.archive import list_outcomes
 from belfry.reminders.history.models import Outcome
 from belfry.reminders.models import Reminder

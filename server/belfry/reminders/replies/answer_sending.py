@@ -11,9 +11,9 @@ from belfry.core.channel_sender import TEXT_CHANNELS, Channel, FailureReason, Ou
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery.messages import build_conversation_content
+from belfry.reminders.delivery.content.messages import build_conversation_content
+from belfry.reminders.delivery.sending.throttling import get_retry_time
 from belfry.reminders.delivery.sent_messages import SentMessage
-from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 
 BATCH_SIZE = 20

@@ -6,10 +6,10 @@ from collections.abc import Sequence
 from babel.lists import format_list
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.backup_content import build_backup_content
-from belfry.reminders.delivery.messages import build_reminder_content, is_event_reminder
+from belfry.reminders.delivery.actions.recipient_actions import is_bill_unpaid
+from belfry.reminders.delivery.content.backup_content import build_backup_content
+from belfry.reminders.delivery.content.messages import build_reminder_content, is_event_reminder
 from belfry.reminders.delivery.models import Attempt, DeliveryRole
-from belfry.reminders.delivery.recipient_actions import is_bill_unpaid
 from belfry.reminders.delivery.sent_messages import SentMessage
 
 MAX_QUOTATION_LENGTH = 40

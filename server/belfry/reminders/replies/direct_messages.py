@@ -13,9 +13,9 @@ from belfry.core.channel_sender import Channel
 from belfry.core.errors import ApiError
 from belfry.core.records import get_owned_record
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.leases import TOKEN_BYTES
 from belfry.reminders.delivery.models import AttemptResult
 from belfry.reminders.delivery.recipients import get_address
+from belfry.reminders.delivery.sending.leases import TOKEN_BYTES
 from belfry.reminders.replies.models import DirectMessage, Reply
 from belfry.reminders.replies.schemas import DirectMessageCreate
 from belfry.reminders.validation import validate_channels

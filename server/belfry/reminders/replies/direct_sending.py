@@ -24,11 +24,11 @@ from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import sent_messages
-from belfry.reminders.delivery.messages import build_conversation_content, build_introduction
+from belfry.reminders.delivery.content.messages import build_conversation_content, build_introduction
+from belfry.reminders.delivery.limits.quotas import QuotaRequest, consume_quotas, count_units
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
-from belfry.reminders.delivery.quotas import QuotaRequest, consume_quotas, count_units
+from belfry.reminders.delivery.sending.throttling import get_retry_time
 from belfry.reminders.delivery.sent_messages import MessageOrigin, SentMessage
-from belfry.reminders.delivery.throttling import get_retry_time
 from belfry.reminders.replies.models import DirectMessage
 
 BATCH_SIZE = 20

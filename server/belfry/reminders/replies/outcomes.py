@@ -10,7 +10,7 @@ from sqlalchemy import or_, select
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.messages import find_announced_time, is_event_reminder
+from belfry.reminders.delivery.content.messages import find_announced_time, is_event_reminder
 from belfry.reminders.delivery.models import Attempt, DeliveryRole
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.sent_messages import SentMessage

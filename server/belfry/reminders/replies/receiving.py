@@ -10,8 +10,8 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.channel_sender import OutboundMessage
 from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery.quotas import consume_daily_quota
-from belfry.reminders.delivery.receipts import record_receipt
+from belfry.reminders.delivery.limits.quotas import consume_daily_quota
+from belfry.reminders.delivery.sending.receipts import record_receipt
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.replies import matching, unmatched
 from belfry.reminders.replies.answer_sending import build_answer

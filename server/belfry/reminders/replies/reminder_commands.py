@@ -7,12 +7,15 @@ from zoneinfo import ZoneInfo
 
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.recipient_actions import (
+    RECIPIENT_SNOOZE_MINUTES,
+    apply_recipient_action,
+)
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_content import build_backup_content
 from belfry.reminders.delivery.backups import have_contacts_confirmed
-from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.content.backup_content import build_backup_content
+from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, DeliveryRole, DeliveryStatus
-from belfry.reminders.delivery.recipient_actions import RECIPIENT_SNOOZE_MINUTES, apply_recipient_action
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.states import CONFIRMED_STATUSES
 from belfry.reminders.replies import answers

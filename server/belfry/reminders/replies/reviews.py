@@ -11,7 +11,7 @@ from belfry.notifications.models import Notification
 from belfry.notifications.service import mark_notifications_read
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.replies.forwarding import get_thread_link

@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import and_, or_, select
 
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.backup_actions import can_take_over
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_actions import can_take_over
-from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.recipients import has_current_address

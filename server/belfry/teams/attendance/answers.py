@@ -9,9 +9,9 @@ from sqlalchemy import select
 from belfry.accounts.models import User
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.messages import get_reminder_link
+from belfry.reminders.delivery.content.messages import get_reminder_link
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, OwnerNotice
-from belfry.reminders.delivery.owner_notifications import MAX_SMALL_GROUP_SIZE, format_owner_time
+from belfry.reminders.delivery.notices.owner_notifications import MAX_SMALL_GROUP_SIZE, format_owner_time
 from belfry.reminders.delivery.rows import AnyContact, AnyDelivery
 from belfry.teams.attendance.checks import queue_series_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from belfry.contacts.models import Contact
 from belfry.core.date_formats import format_date_with_weekday
-from belfry.reminders.delivery.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 

@@ -6,14 +6,17 @@ import pytest
 from redis import RedisError
 from sqlalchemy import select
 
+from belfry.reminders.delivery.claiming.quarantines import REPORT_TITLE, abandon_delivery
 from belfry.reminders.delivery.models import Delivery
-from belfry.reminders.delivery.quarantines import REPORT_TITLE, abandon_delivery
 from tests.reminders.helpers import DAD_PHONE, DUE_AT, get_status
 
 OPENING = ("delivery.opening._advance_reminder", lambda reminder: reminder.owner_id)
 CLAIMING = ("delivery.steps.preload_sources", lambda reminders: reminders and reminders[0].owner_id)
-RECORDING = ("delivery.dispatch.record_accepted_sends", lambda leases: next(iter(leases)).owner_id)
-WORDING = ("delivery.preparation.build_outbound_message", lambda group: group[0].delivery.occurrence.owner_id)
+RECORDING = ("delivery.sending.dispatch.record_accepted_sends", lambda leases: next(iter(leases)).owner_id)
+WORDING = (
+    "delivery.content.preparation.build_outbound_message",
+    lambda group: group[0].delivery.occurrence.owner_id,
+)
 DIRECT_SENDING = ("replies.direct_sending._build_message", lambda record: record.owner_id)
 
 
@@ -134,7 +137,7 @@ def test_notice_that_raises_does_not_block_another_owners(
 ):
     for owner in (account, other_account):
         create_reminder(owner)
-    inject_fault("delivery.owner_notices._build_message", lambda owner: owner.id)
+    inject_fault("delivery.notices.owner_notices._build_message", lambda owner: owner.id)
     delivery_driver.run_at("14:00")
 
     delivery_driver.expect_messages("14:01", ("email", other_account.user.email))

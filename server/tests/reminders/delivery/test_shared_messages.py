@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from belfry.core.channel_sender import Channel, RecipientAction, SendResult
 from belfry.reminders.delivery import opening
-from belfry.reminders.delivery.dispatch import send_due_steps
 from belfry.reminders.delivery.models import Occurrence
+from belfry.reminders.delivery.sending.dispatch import send_due_steps
 from tests.query_log import record_queries
 from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD
 from tests.reminders.replies.helpers import list_replies, review_reply

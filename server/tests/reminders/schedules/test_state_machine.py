@@ -17,9 +17,9 @@ from hypothesis.stateful import (
 from sqlalchemy import func, select
 
 from belfry.core.job import process_all_batches
-from belfry.reminders.delivery.dispatch import send_due_steps
 from belfry.reminders.delivery.models import Delivery
 from belfry.reminders.delivery.opening import open_due_occurrences
+from belfry.reminders.delivery.sending.dispatch import send_due_steps
 from belfry.reminders.delivery.steps import expire_unanswered_deliveries
 from belfry.reminders.models import Reminder
 from tests.reminders.helpers import DAD_PHONE, MUM_PHONE

@@ -20,8 +20,8 @@ from belfry.core.channel_sender import Channel, OutboundMessage, SendResult
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
+from belfry.reminders.delivery.limits.quotas import consume_daily_quota
 from belfry.reminders.delivery.models import OwnerNotice
-from belfry.reminders.delivery.quotas import consume_daily_quota
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.delivery.sent_messages import MessageOrigin, log_send_outcomes, log_sent_messages
 

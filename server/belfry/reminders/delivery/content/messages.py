@@ -16,12 +16,12 @@ from belfry.core.date_formats import format_date_with_weekday
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_content import build_backup_content, find_backup_content
+from belfry.reminders.delivery.content.backup_content import build_backup_content, find_backup_content
+from belfry.reminders.delivery.content.shared_content import describe_reply_options, merge_contents
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, Occurrence
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery, OccurrenceRow
-from belfry.reminders.delivery.shared_content import describe_reply_options, merge_contents
-from belfry.reminders.delivery.time_formats import format_time
 from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 from belfry.reminders.rows import AnyReminder, ReminderContentRow
 from belfry.reminders.schedules.lead_schedule import find_source_occurrence

@@ -10,11 +10,11 @@ from belfry.channels.previews import MessagePreview, render_preview
 from belfry.contacts.models import Contact
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.leases import TOKEN_BYTES
-from belfry.reminders.delivery.messages import build_outbound_message
+from belfry.reminders.delivery.content.messages import build_outbound_message
+from belfry.reminders.delivery.content.preparation import load_address_histories
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, Occurrence
-from belfry.reminders.delivery.preparation import load_address_histories
 from belfry.reminders.delivery.recipients import get_address
+from belfry.reminders.delivery.sending.leases import TOKEN_BYTES
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.sources import ReminderHooks

@@ -7,7 +7,7 @@ from belfry.core.errors import ApiError
 from belfry.core.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.backup_actions import record_take_over
+from belfry.reminders.delivery.actions.backup_actions import record_take_over
 from belfry.reminders.delivery.backups import needs_backup
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences

@@ -12,7 +12,7 @@ from sqlalchemy import func, select
 from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.claims import LOCK_DELIVERIES, load_claimed_deliveries
+from belfry.reminders.delivery.claiming.claims import LOCK_DELIVERIES, load_claimed_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole
 from belfry.reminders.delivery.queries import build_due_condition, build_opening_condition
 from belfry.reminders.delivery.rows import AnyDelivery

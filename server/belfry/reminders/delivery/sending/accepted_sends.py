@@ -7,9 +7,9 @@ from sqlalchemy import select
 from belfry.core.bulk_statements import match_any, update_rows
 from belfry.core.channel_sender import SendResult
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.leases import Lease, SendOutcome
 from belfry.reminders.delivery.lifecycle import build_step_values
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
+from belfry.reminders.delivery.sending.leases import Lease, SendOutcome
 from belfry.reminders.delivery.sent_messages import log_send_outcomes
 from belfry.sync.tracking import track_changes
 

@@ -4,7 +4,8 @@ import pytest
 
 from belfry.core.channel_sender import Channel
 from belfry.core.quarantine import ALL_ROWS
-from belfry.reminders.delivery import fair_claims, groups, opening, steps
+from belfry.reminders.delivery import opening, steps
+from belfry.reminders.delivery.claiming import fair_claims, groups
 from tests.reminders.helpers import SMS_TO_DAD, SMS_TO_MUM, SMS_TO_TOM
 
 

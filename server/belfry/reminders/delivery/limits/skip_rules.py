@@ -12,9 +12,9 @@ from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.bulk_statements import match_any
 from belfry.core.channel_sender import Channel
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.limits.quota_requests import build_quota_request
+from belfry.reminders.delivery.limits.quotas import consume_quotas
 from belfry.reminders.delivery.models import SkipReason
-from belfry.reminders.delivery.quota_requests import build_quota_request
-from belfry.reminders.delivery.quotas import consume_quotas
 from belfry.reminders.delivery.recipients import AnyRecipient, get_recipient
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from belfry.reminders.delivery.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_time
 
 INTRODUCTION = "Maya uses Belfry to write to you. Reply HELP for help, STOP to opt out."
 

@@ -10,10 +10,10 @@ from sqlalchemy import ARRAY, Text, Uuid, bindparam, exists, func, select
 
 from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.backup_content import find_backup_content
-from belfry.reminders.delivery.messages import build_outbound_message
+from belfry.reminders.delivery.content.backup_content import find_backup_content
+from belfry.reminders.delivery.content.messages import build_outbound_message
+from belfry.reminders.delivery.content.reply_numbers import assign_reply_numbers
 from belfry.reminders.delivery.models import DeliveryRole
-from belfry.reminders.delivery.reply_numbers import assign_reply_numbers
 from belfry.reminders.delivery.rows import AnyAttempt
 from belfry.reminders.delivery.sent_messages import (
     CONVERSATION_WINDOW,

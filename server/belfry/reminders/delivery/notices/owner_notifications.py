@@ -12,8 +12,13 @@ from belfry.core.date_formats import format_date_with_weekday
 from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
-from belfry.reminders.delivery.backup_content import build_backup_content, format_names
-from belfry.reminders.delivery.messages import find_announced_time, get_reminder_link, is_event_reminder
+from belfry.reminders.delivery.content.backup_content import build_backup_content, format_names
+from belfry.reminders.delivery.content.messages import (
+    find_announced_time,
+    get_reminder_link,
+    is_event_reminder,
+)
+from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import (
     Delivery,
     DeliveryRole,
@@ -23,7 +28,6 @@ from belfry.reminders.delivery.models import (
     OwnerNotice,
     SkipReason,
 )
-from belfry.reminders.delivery.time_formats import format_time
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3

@@ -1,7 +1,7 @@
 import pytest
 
 from belfry.channels.sms.encoding import count_segments
-from belfry.reminders.delivery.dispatch import LEASES_PER_CONNECTION
+from belfry.reminders.delivery.sending.dispatch import LEASES_PER_CONNECTION
 from tests.reminders.helpers import DAD_PHONE, DUE_AT, SMS_TO_DAD, get_status, list_attempts
 
 LATER_DUE_AT = "2027-01-08T09:01:00Z"

@@ -7,9 +7,9 @@ from belfry.contacts import opt_outs
 from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery.actions.backup_actions import apply_backup_action
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backup_actions import apply_backup_action
-from belfry.reminders.delivery.messages import is_event_reminder
+from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
@@ -18,7 +18,7 @@ from belfry.reminders.delivery.models import (
     DeliveryStatus,
     Occurrence,
 )
-from belfry.reminders.delivery.opt_out_notices import record_opt_out
+from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
 from belfry.reminders.delivery.recipients import has_current_address
 from belfry.reminders.delivery.source_locks import lock_attempt_sources

@@ -16,11 +16,11 @@ from belfry.core.quarantine import RowFilter, is_transient_error, process_due_ro
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
 from belfry.reminders.delivery import steps
-from belfry.reminders.delivery.accepted_sends import record_accepted_sends
-from belfry.reminders.delivery.lease_validation import find_valid_leases
-from belfry.reminders.delivery.leases import Lease, SendOutcome, lease_deliveries, release_leases
-from belfry.reminders.delivery.quarantines import abandon_delivery
+from belfry.reminders.delivery.claiming.quarantines import abandon_delivery
 from belfry.reminders.delivery.queries import DUE_STEPS
+from belfry.reminders.delivery.sending.accepted_sends import record_accepted_sends
+from belfry.reminders.delivery.sending.lease_validation import find_valid_leases
+from belfry.reminders.delivery.sending.leases import Lease, SendOutcome, lease_deliveries, release_leases
 
 logger = logging.getLogger(__name__)
 

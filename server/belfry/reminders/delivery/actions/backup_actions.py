@@ -14,7 +14,7 @@ from belfry.reminders.delivery.models import (
     DeliveryRole,
     DeliveryStatus,
 )
-from belfry.reminders.delivery.owner_notifications import notify_take_over
+from belfry.reminders.delivery.notices.owner_notifications import notify_take_over
 
 
 def can_take_over(backup: Delivery, now: datetime) -> bool:

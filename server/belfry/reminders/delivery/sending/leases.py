@@ -22,6 +22,9 @@ from belfry.core.channel_sender import (
 from belfry.core.quarantine import RowFilter, clean_up_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states, steps
+from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.content.preparation import group_attempts, prepare_messages
+from belfry.reminders.delivery.limits.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
@@ -29,17 +32,14 @@ from belfry.reminders.delivery.models import (
     DeliveryRole,
     SkipReason,
 )
-from belfry.reminders.delivery.opt_out_notices import record_opt_out
-from belfry.reminders.delivery.preparation import group_attempts, prepare_messages
+from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.queries import lock_attempts
-from belfry.reminders.delivery.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.recipients import find_delivery_address
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery, AttemptRow, DeliveryRow
+from belfry.reminders.delivery.sending.started_steps import store_started_steps
+from belfry.reminders.delivery.sending.throttling import reschedule_throttled_step
 from belfry.reminders.delivery.sent_messages import log_send_outcomes, mark_messages_failed
-from belfry.reminders.delivery.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.source_locks import lock_attempt_sources
-from belfry.reminders.delivery.started_steps import store_started_steps
-from belfry.reminders.delivery.throttling import reschedule_throttled_step
 
 TOKEN_BYTES = 9
 

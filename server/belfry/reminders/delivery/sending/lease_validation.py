@@ -7,8 +7,8 @@ from sqlalchemy import ARRAY, Text, Uuid, bindparam, func, or_, select
 
 from belfry.channels.models import build_opt_out_condition
 from belfry.core.runtime import Runtime
-from belfry.reminders.delivery.leases import Lease
 from belfry.reminders.delivery.models import Delivery
+from belfry.reminders.delivery.sending.leases import Lease
 
 _leases = (
     func.unnest(

@@ -11,7 +11,7 @@ from belfry.core.channel_sender import Channel
 from belfry.core.quarantine import RowFilter
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states
-from belfry.reminders.delivery.fair_claims import SelectT, limit_claim, limit_recipients
+from belfry.reminders.delivery.claiming.fair_claims import SelectT, limit_claim, limit_recipients
 from belfry.reminders.delivery.models import Delivery, Occurrence
 from belfry.reminders.delivery.queries import build_due_condition, load_deliveries
 from belfry.reminders.delivery.rows import AnyDelivery, load_delivery_rows

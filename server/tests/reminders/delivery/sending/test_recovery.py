@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from belfry.core.channel_sender import Channel
-from belfry.reminders.delivery.leases import fail_abandoned_attempts
+from belfry.reminders.delivery.sending.leases import fail_abandoned_attempts
 from tests.jobs import run_due_jobs
 from tests.reminders.helpers import (
     CALL_TO_DAD,
@@ -17,7 +17,7 @@ from tests.reminders.helpers import (
 
 def crash_worker_after_claim(delivery_driver):
     with (
-        patch("belfry.reminders.delivery.dispatch.send_with_timeout", side_effect=SystemExit),
+        patch("belfry.reminders.delivery.sending.dispatch.send_with_timeout", side_effect=SystemExit),
         pytest.raises(SystemExit),
     ):
         delivery_driver.run_at("09:00")
