@@ -95,3 +95,20 @@ test('Confirm asks for the phone number that a backup’s channel needs', async 
 
   await expect(app.getText('Verify your phone')).toBeVisible();
 });
+
+test('Edit on a change card keeps the proposed date', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await account.createRecord('/tasks', { title: 'Send invoice' });
+  await app.signIn(account, '/assistant');
+  await askAssistant(app, 'move the invoice to Monday');
+
+  await app.pressButton('Edit');
+  await app.pressButton('Save task');
+
+  expect(await listSavedRecords(app, account, 'tasks')).toMatchObject([
+    { due_date: '2027-01-11' },
+  ]);
+});

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -21,10 +21,14 @@ type Changes<Fields, SetName extends keyof Fields> = Partial<
     : never;
 };
 
-/** Creates an editor's form. It reads `defaultValues` once. `schema` needs rules only for the fields that can be invalid. */
+/**
+ * Creates an editor's form. It reads `defaultValues` once. `schema` needs rules only for the fields that can be invalid.
+ * `proposedValues` are entered as unsaved changes.
+ */
 export function useEditorForm<Values extends FieldValues>(
   defaultValues: Values | (() => Values),
   schema: AnyObjectSchema,
+  proposedValues?: NoInfer<Partial<Values>>,
 ) {
   const [initialValues] = useState(defaultValues);
   const form = useForm<Values>({
@@ -32,6 +36,15 @@ export function useEditorForm<Values extends FieldValues>(
     resolver: yupResolver(schema) as Resolver<Values>,
   });
   const values = useWatch({ control: form.control }) as Values;
+
+  useEffect(() => {
+    if (proposedValues) {
+      form.reset(
+        { ...initialValues, ...proposedValues },
+        { keepDefaultValues: true },
+      );
+    }
+  }, [form, initialValues, proposedValues]);
 
   function setField<Name extends Path<Values>>(
     name: Name,

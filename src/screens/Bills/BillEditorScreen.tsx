@@ -52,11 +52,18 @@ import { BillSharingCard } from './components/BillSharingCard';
 import { NewPaymentBanner } from './components/NewPaymentBanner';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
-  const { billId, draft = {} } = route.params;
+  const { billId, draft = {}, proposedValues } = route.params;
   const edited = useEditedRecord(billSelectors, billId);
   return (
     <SpaceBoundary spaceId={(edited.initialRecord ?? draft).space_id}>
-      {space => <BillEditor edited={edited} draft={draft} space={space} />}
+      {space => (
+        <BillEditor
+          edited={edited}
+          draft={draft}
+          proposedValues={proposedValues}
+          space={space}
+        />
+      )}
     </SpaceBoundary>
   );
 }
@@ -64,10 +71,11 @@ export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
 interface BillEditorProps {
   edited: ReturnType<typeof useEditedRecord<'bills'>>;
   draft: Partial<Bill>;
+  proposedValues: Partial<BillValues> | undefined;
   space: Space;
 }
 
-function BillEditor({ edited, draft, space }: BillEditorProps) {
+function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
   const {
     record: bill,
     recordId: billId,
@@ -87,6 +95,7 @@ function BillEditor({ edited, draft, space }: BillEditorProps) {
   const editor = useEditorForm(
     () => buildBillValues(draft, space, { bill, now, members, channels }),
     billSchema,
+    proposedValues,
   );
   const { form, values, initialValues, setField, bindField, pickChanges } =
     editor;

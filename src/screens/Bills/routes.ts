@@ -1,4 +1,5 @@
 import type { Bill } from '@/domain/bills';
+import type { BillValues } from '@/forms/billForm';
 import type { SplitValues } from '@/forms/splitForm';
 import type { ScreenTable } from '@/navigation/routes';
 import { BillEditorScreen } from './BillEditorScreen';
@@ -11,6 +12,7 @@ export type BillRoutes = {
   BillEditor: {
     billId: string;
     draft?: Partial<Bill>;
+    proposedValues?: Partial<BillValues>;
     editedSplit?: SplitValues;
   };
 };

@@ -31,6 +31,7 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
           categoryId={recordId}
           category={category}
           recordStatus={recordStatus}
+          proposedValues={route.params.proposedValues}
           space={space}
         />
       )}
@@ -42,6 +43,7 @@ interface CategoryEditorProps {
   categoryId: string;
   category: Category | undefined;
   recordStatus: RecordStatus;
+  proposedValues: { budget: string } | undefined;
   space: Space;
 }
 
@@ -49,6 +51,7 @@ function CategoryEditor({
   categoryId,
   category,
   recordStatus,
+  proposedValues,
   space,
 }: CategoryEditorProps) {
   const dispatch = useAppDispatch();
@@ -68,6 +71,7 @@ function CategoryEditor({
       space.currency,
       categories.filter(({ id }) => id !== categoryId),
     ),
+    proposedValues,
   );
 
   function toCategoryFields({ budget, ...values }: typeof defaultValues) {

@@ -13,7 +13,11 @@ export type MoneyRoutes = {
   /** Shows the personal space by default. */
   Budgets: { spaceId?: string } | undefined;
   /** Creates the category with this id, in `spaceId`, if it does not exist. */
-  CategoryEditor: { categoryId: string; spaceId?: string };
+  CategoryEditor: {
+    categoryId: string;
+    spaceId?: string;
+    proposedValues?: { budget: string };
+  };
   /** Without `categoryId` it lists the expenses that have no category. */
   CategorySpending: { spaceId: string; month: string; categoryId?: string };
   DefaultSplit: { spaceId: string };

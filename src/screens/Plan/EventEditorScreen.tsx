@@ -82,6 +82,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     () =>
       createEventFormValues(initialEvent ?? draft, { now, timeZone, currency }),
     createEventSchema(timeZone),
+    route.params.proposedValues,
   );
   const toCreateBody = (version: EventFormValues) => ({
     ...draft,

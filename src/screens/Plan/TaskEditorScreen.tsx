@@ -91,6 +91,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const editor = useEditorForm(
     () => createTaskFormValues(task ?? draft, storedSteps),
     createTaskSchema(now),
+    route.params.proposedValues,
   );
   const { form, values, initialValues, setField, bindField } = editor;
   const toSource = (version: TaskFormValues) =>

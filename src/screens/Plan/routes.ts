@@ -1,4 +1,6 @@
 import type { Timing } from '@/domain/reminders/timings';
+import type { EventFormValues } from '@/forms/eventForm';
+import type { TaskFormValues } from '@/forms/taskForm';
 import type { ScreenTable } from '@/navigation/routes';
 import type { EventDraft } from '@/redux/events/events';
 import type { HabitDraft } from '@/redux/habits/habits';
@@ -20,11 +22,20 @@ export type PlanParams =
 
 export type PlanRoutes = {
   /** `date` selects an occurrence of a repeating event; the default is the next one. */
-  EventEditor: { eventId: string; date?: string; draft?: EventDraft };
+  EventEditor: {
+    eventId: string;
+    date?: string;
+    draft?: EventDraft;
+    proposedValues?: Partial<EventFormValues>;
+  };
   HabitDetail: { habitId: string };
   HabitEditor: { habitId: string; draft?: HabitDraft; timings?: Timing[] };
   PhoneEvent: { eventKey: string };
-  TaskEditor: { taskId: string; draft?: TaskDraft };
+  TaskEditor: {
+    taskId: string;
+    draft?: TaskDraft;
+    proposedValues?: Partial<TaskFormValues>;
+  };
   TaskListEditor: { listId: string };
 };
 

@@ -73,6 +73,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const editor = useEditorForm(
     () => createFormValues(reminder ?? draft, context),
     createReminderSchema(scheduleContext),
+    route.params.proposedValues,
   );
   const { form, values, initialValues, setField, bindField } = editor;
   const { errors } = form.formState;

@@ -1,3 +1,4 @@
+import type { NavigationProp } from '@react-navigation/native';
 import type { AppThunk } from '@/app/store';
 import type { ToastProps } from '@/components';
 import type { ScopeRequest } from '@/components/calendar/EditScopeSheet';
@@ -8,6 +9,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import type { DueValue } from '@/domain/tasks/task';
 import { getLocalDate, getLocalTime, MINUTE_MS } from '@/domain/time';
+import type { StackRoutes } from '@/navigation/routes';
 import type {
   AssistantCard,
   ChangeSnapshot,
@@ -17,6 +19,7 @@ import { formatClockTime, formatDate } from '@/text/dates';
 
 export type ChangeCard = Extract<AssistantCard, { kind: 'change' }>;
 export type BudgetCard = Extract<AssistantCard, { kind: 'budget' }>;
+export type Navigation = Pick<NavigationProp<StackRoutes>, 'navigate'>;
 
 export interface PlanContext {
   now: number;
@@ -44,9 +47,14 @@ export interface ChangePlan extends ChangeSnapshot {
   eventQuestions?: EventQuestions;
   /** Only an event uses `scope`. */
   buildAction(scope: EditScope): AppThunk<ToastProps>;
+  /** Opens the record's editor with the change entered, if the change is to one of its fields. */
+  openEditor?(navigation: Navigation): void;
 }
 
-export type ChangeEffect = Pick<ChangePlan, 'after' | 'notes' | 'buildAction'>;
+export type ChangeEffect = Pick<
+  ChangePlan,
+  'after' | 'notes' | 'buildAction' | 'openEditor'
+>;
 
 /** Why a card cannot be applied, in the user's words. */
 export interface Refusal {

@@ -171,5 +171,11 @@ export function planEventChange(
         isAnnounced || sendsReminder ? update : makeUndoable(update),
       );
     },
+    openEditor: navigation =>
+      navigation.navigate('EventEditor', {
+        eventId: event.id,
+        date: occurrence.date,
+        proposedValues: { ...times, repeatRule: values.repeatRule },
+      }),
   };
 }

@@ -9,6 +9,7 @@ import { categorySelectors, updateCategory } from '@/redux/money/categories';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { makeUndoable } from '@/redux/sync/writeQueue';
+import { formatAmountInput } from '@/text/amountInput';
 import { describeSharedPayment } from '@/text/bills';
 import { formatDate } from '@/text/dates';
 import { formatMoney } from '@/text/money';
@@ -96,6 +97,11 @@ function planDueDateChange(
     notes: [bill.repeat_rule !== null && 'Its later dates move with it.'],
     buildAction: () =>
       addToast(`${bill.name} moved`, makeUndoable(updateBill(bill.id, fields))),
+    openEditor: navigation =>
+      navigation.navigate('BillEditor', {
+        billId: bill.id,
+        proposedValues: { dueDate: date },
+      }),
   };
 }
 
@@ -164,5 +170,12 @@ export function planBudgetChange(
         'Budget saved',
         makeUndoable(updateCategory(categoryId, { monthly_budget })),
       ),
+    openEditor: navigation =>
+      navigation.navigate('CategoryEditor', {
+        categoryId,
+        proposedValues: {
+          budget: formatAmountInput(monthly_budget, space.currency),
+        },
+      }),
   };
 }

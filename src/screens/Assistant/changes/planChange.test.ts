@@ -17,6 +17,7 @@ import {
 import { createTestStore, listQueuedWrites, TEST_NOW } from '@/testing/store';
 import {
   ALREADY_DONE,
+  ALREADY_MOVED,
   DELETED,
   TIME_PASSED,
   type ChangeCard,
@@ -227,4 +228,16 @@ test('moving an announced appointment warns, and offers no Undo', () => {
 
   expect(getPlan(card).eventQuestions?.announcesMove).toBe(true);
   expect(confirmCard(card)).toEqual({ message: 'Event moved' });
+});
+
+test('a shift that was saved elsewhere is not offered again', () => {
+  const card = buildCard('move', 'task', { shift_minutes: 60 });
+  const plan = planChange(store.getState(), card, CONTEXT) as ChangePlan;
+  store.dispatch(
+    snapshotTaken({ cardId: card.id, snapshot: toSnapshot(plan) }),
+  );
+
+  store.dispatch(plan.buildAction('all'));
+
+  expect(planChange(store.getState(), card, CONTEXT)).toBe(ALREADY_MOVED);
 });

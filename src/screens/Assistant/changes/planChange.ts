@@ -9,6 +9,7 @@ import {
   type ChangeSnapshot,
 } from '@/redux/assistant/assistant';
 import {
+  ALREADY_MOVED,
   isRefusal,
   type BudgetCard,
   type ChangeCard,
@@ -39,11 +40,18 @@ export function planChange(
   if (card.kind === 'budget') {
     return planBudgetChange(state, card);
   }
-  const occurrenceKey = state.assistant.changeSnapshots[card.id]?.occurrenceKey;
-  return PLANNERS_BY_KIND[card.target_kind](state, card, {
+  const snapshot = state.assistant.changeSnapshots[card.id];
+  const plan = PLANNERS_BY_KIND[card.target_kind](state, card, {
     ...context,
-    occurrenceKey,
+    occurrenceKey: snapshot?.occurrenceKey,
   });
+  // "2 days later" must not be offered again once the editor has saved it.
+  const isShiftApplied =
+    card.shift_minutes &&
+    snapshot &&
+    !isRefusal(plan) &&
+    plan.before.toLowerCase().endsWith(snapshot.after.toLowerCase());
+  return isShiftApplied ? ALREADY_MOVED : plan;
 }
 
 /** Compares everything but the functions. */
@@ -58,6 +66,7 @@ export function toSnapshot({
   notes,
   eventQuestions,
   buildAction,
+  openEditor,
   ...snapshot
 }: ChangePlan): ChangeSnapshot {
   return snapshot;

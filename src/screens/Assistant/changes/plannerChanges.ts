@@ -71,6 +71,11 @@ export function planTaskChange(
         'Task moved',
         makeUndoable(updateTask(task.id, toDueFields(movedDue))),
       ),
+    openEditor: navigation =>
+      navigation.navigate('TaskEditor', {
+        taskId: task.id,
+        proposedValues: { due: movedDue },
+      }),
   };
 }
 

@@ -119,6 +119,11 @@ function planScheduleChange(
         'Reminder moved',
         makeUndoable(updateReminder(reminder.id, fields)),
       ),
+    openEditor: navigation =>
+      navigation.navigate('ReminderEditor', {
+        reminderId: reminder.id,
+        proposedValues: { schedule: values },
+      }),
   };
 }
 

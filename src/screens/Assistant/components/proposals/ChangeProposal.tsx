@@ -163,6 +163,15 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
     }
   }
 
+  function editChange(): void {
+    dispatch(snapshotTaken({ cardId: card.id, snapshot: toSnapshot(plan) }));
+    if (plan.openEditor) {
+      plan.openEditor(navigation);
+    } else {
+      openChangedRecord(navigation, card, plan);
+    }
+  }
+
   function startConfirmation(): void {
     if (!scopeRequest) {
       applyChange();
@@ -179,7 +188,7 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
         card={card}
         title={plan.title}
         recipients={plan.recipients}
-        onEdit={() => openChangedRecord(navigation, card, plan)}
+        onEdit={editChange}
         onConfirm={startConfirmation}
       >
         {hasRecordChanged && (

@@ -1,10 +1,12 @@
-import type { NavigationProp } from '@react-navigation/native';
-import type { StackRoutes } from '@/navigation/routes';
 import type { ChangeSnapshot } from '@/redux/assistant/assistant';
-import type { BudgetCard, ChangeCard } from '../../changes/changePlan';
+import type {
+  BudgetCard,
+  ChangeCard,
+  Navigation,
+} from '../../changes/changePlan';
 
 export function openChangedRecord(
-  navigation: Pick<NavigationProp<StackRoutes>, 'navigate'>,
+  navigation: Navigation,
   card: ChangeCard | BudgetCard,
   snapshot: ChangeSnapshot | undefined,
 ): void {
