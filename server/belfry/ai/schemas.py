@@ -12,6 +12,9 @@ MAX_MESSAGE_LENGTH = 500
 MAX_PROMPT_LENGTH = 400
 
 Message = Annotated[Line, StringConstraints(min_length=1, max_length=MAX_MESSAGE_LENGTH)]
+IgnoredField = Annotated[
+    str | None, Field(max_length=64, deprecated=True, description="Ignored. Older apps send it.")
+]
 
 
 class LocalizedRequest(RequestSchema):
@@ -52,7 +55,9 @@ class CategoryResponse(ResponseSchema):
     proposal: CategoryProposal | None
 
 
-class AlertDraftRequest(LocalizedRequest):
+class AlertDraftRequest(RequestSchema):
+    locale: IgnoredField = None
+    time_zone: IgnoredField = None
     team_name: Name
     prompt: Annotated[Line, StringConstraints(min_length=1, max_length=MAX_PROMPT_LENGTH)]
 

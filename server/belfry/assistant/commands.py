@@ -22,6 +22,7 @@ Detail = Literal[
     "content",
     "record",
     "category",
+    "topic",
     "unused_words",
 ]
 
@@ -81,3 +82,12 @@ class UnsupportedCommandError(Exception):
     def __init__(self, explanation: str) -> None:
         super().__init__(explanation)
         self.explanation = explanation
+
+
+def build_task_offer(explanation: str) -> MissingDetailError:
+    """For an instruction that Belfry cannot carry out, but that the user may mean to do."""
+    return MissingDetailError(
+        "intent",
+        f"{explanation} Is it something for you to do?",
+        ["Add a task", "Add a reminder"],
+    )

@@ -9,6 +9,8 @@ from belfry.ai.context import NamedRecord, PastExpense
 from belfry.ai.dates.context import DateContext
 from belfry.core.channel_sender import Channel
 from belfry.core.recurrence import Schedule
+from belfry.money.expenses.models import SplitMode
+from belfry.money.expenses.schemas import ShareInput
 
 RecordKind = Literal["reminder", "task", "event", "habit", "bill", "contact"]
 """A contact stands for all of that person's reminders."""
@@ -27,6 +29,9 @@ class KnownSpace(NamedRecord):
     categories: Sequence[NamedRecord]
     own_member_id: UUID
     other_members: Sequence[NamedRecord] = ()
+    default_split_mode: SplitMode = SplitMode.EQUAL
+    default_shares: Sequence[ShareInput] = ()
+    """Empty for an equal split among all members."""
 
 
 @dataclass(frozen=True)

@@ -17,6 +17,7 @@ from belfry.assistant.context import KnownContact, KnownSpace, UserContext
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Runtime
 from belfry.money.expenses.models import Category, Expense
+from belfry.money.expenses.schemas import ShareInput
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space, SpaceKind, SpaceMember
 from belfry.teams.models import Team
@@ -84,6 +85,12 @@ def load_categories(session: Session, user_id: UUID) -> dict[UUID, list[NamedRec
     return categories
 
 
+def _list_default_shares(space: Space, members: list[SpaceMember]) -> list[ShareInput]:
+    """The default no longer applies once one of its members has left."""
+    shares = [ShareInput.model_validate(share) for share in space.default_shares]
+    return shares if {share.member_id for share in shares} <= {member.id for member in members} else []
+
+
 def _load_spaces(session: Session, user_id: UUID) -> list[KnownSpace]:
     members_by_space = defaultdict(list)
     for space, member in session.execute(
@@ -105,6 +112,8 @@ def _load_spaces(session: Session, user_id: UUID) -> list[KnownSpace]:
             other_members=[
                 NamedRecord(member.id, member.name) for member in members if member.user_id != user_id
             ],
+            default_split_mode=space.default_split_mode,
+            default_shares=_list_default_shares(space, members),
         )
         for space, members in members_by_space.items()
     ]

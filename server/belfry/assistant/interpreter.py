@@ -11,8 +11,13 @@ from belfry.ai.text import normalize_punctuation
 from belfry.assistant.alerts.builder import build_alert_card, is_alert_command
 from belfry.assistant.cards import Card
 from belfry.assistant.changes.builder import read_change_cards
-from belfry.assistant.changes.verbs import split_changes
-from belfry.assistant.commands import Command, Intent, MissingDetailError, UnsupportedCommandError
+from belfry.assistant.commands import (
+    Command,
+    Intent,
+    MissingDetailError,
+    UnsupportedCommandError,
+    build_task_offer,
+)
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.builders import build_new_cards
 from belfry.assistant.follow_ups.amendments import (
@@ -22,13 +27,20 @@ from belfry.assistant.follow_ups.amendments import (
 )
 from belfry.assistant.follow_ups.answers import apply_answer, can_replace_words
 from belfry.assistant.follow_ups.conversions import find_conversion
-from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_clauses
-from belfry.assistant.parsing.intents import Classification, classify_command, create_intent_classifier
+from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_commands
+from belfry.assistant.parsing.intents import (
+    Classification,
+    classify_command,
+    create_intent_classifier,
+    find_answered_intent,
+)
+from belfry.assistant.parsing.phrasing import remove_courtesy, simplify_message
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.stated_intents import is_own_action
 from belfry.assistant.parsing.unused_words import check_unused_words
 from belfry.assistant.queries import Query
 from belfry.assistant.questions.builder import build_queries, refine_query
-from belfry.assistant.questions.kinds import find_query_kind
+from belfry.assistant.questions.kinds import find_query_kind, require_query_kind
 from belfry.assistant.replies import ReplyBuilder
 from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 
@@ -116,7 +128,7 @@ class Interpreter:
             reply = self._run_commands([conversion], context)
             reply.dismissed_card_id = open_card.id
         if not reply and open_card:
-            reply = _reply_to_amendment(message, open_card, context)
+            reply = _reply_to_amendment(remove_courtesy(message, context), open_card, context)
         return (reply or self._run_message(message, context)).build_reply()
 
     def _reply_to_answer(
@@ -134,7 +146,9 @@ class Interpreter:
         ):
             return new_reply
         if not AGREEMENT_PATTERN.fullmatch(message):
-            reply = self._run_commands(apply_answer(question, message), context)
+            is_verbatim = not is_typed or question.detail == "content"
+            answer = message if is_verbatim else remove_courtesy(message, context)
+            reply = self._run_commands(apply_answer(question, answer), context)
             if reply.cards or not reply.question or reply.question.text != question.text:
                 return reply
         return (
@@ -142,7 +156,7 @@ class Interpreter:
         )
 
     def _run_message(self, message: str, context: UserContext) -> ReplyBuilder:
-        texts = [text for clause in split_clauses(message) for text in split_changes(clause)]
+        texts = split_commands(simplify_message(message, context), context)
         return self._run_commands([Command(text=text, answers={}) for text in texts], context)
 
     def _run_commands(self, commands: list[Command], context: UserContext) -> ReplyBuilder:
@@ -170,23 +184,23 @@ class Interpreter:
         queries: Sequence[Query] = []
         # The classifier's examples cannot know this user's teams, people and records.
         if is_alert_command(command.text, context):
-            classification = Classification(Intent.DRAFT_TEAM_ALERT, "")
-        elif query_kind := find_query_kind(state):
-            classification = Classification(Intent.QUERY, query_kind)
-        elif cards := read_change_cards(state):
-            classification = Classification(Intent.CHANGE_RECORD, "")
+            classification = Classification(Intent.DRAFT_TEAM_ALERT)
+        elif find_query_kind(state):
+            classification = Classification(Intent.QUERY)
+        elif not find_answered_intent(command) and (cards := read_change_cards(state)):
+            classification = Classification(Intent.CHANGE_RECORD)
         else:
             classification = classify_command(command, context, self._classifier)
         reply.intents.append(classification.intent)
         match classification.intent:
             case Intent.CHANGE_RECORD:
                 pass
+            case Intent.UNSUPPORTED if is_own_action(command.text):
+                raise build_task_offer("I can't do that myself.")
             case Intent.UNSUPPORTED:
                 raise UnsupportedCommandError(f"I can't do that. {CAPABILITIES}")
             case Intent.QUERY:
-                queries = build_queries(
-                    find_query_kind(state, is_question=True) or classification.query_kind, state
-                )
+                queries = build_queries(require_query_kind(state, classification.query_probabilities), state)
             case Intent.DRAFT_TEAM_ALERT:
                 cards = [build_alert_card(state)]
             case _:

@@ -55,6 +55,6 @@ class ReplyBuilder:
             cards=[self.amended_card] if self.amended_card else self.cards,
             queries=self.queries,
             question=self.question,
-            examples=EXAMPLE_MESSAGES if Intent.UNSUPPORTED in self.intents else [],
+            examples=EXAMPLE_MESSAGES if Intent.UNSUPPORTED in self.intents and not self.question else [],
             dismissed_card_id=self.dismissed_card_id,
         )

@@ -14,7 +14,7 @@ EXAMPLES = [
     Example(
         "POST",
         "/ai/alert-drafts",
-        {**LOCALE, "team_name": "Choir", "prompt": "Rehearsal moved to Friday at 7"},
+        {"team_name": "Choir", "prompt": "Rehearsal moved to Friday at 7"},
     ),
     Example("POST", "/notes/search", {"query": "plumber"}),
     Example("POST", "/notes/action-items", {**LOCALE, "note_id": "{note_id}", "content": CONTENT}),

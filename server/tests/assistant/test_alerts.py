@@ -44,3 +44,10 @@ def test_instruction_to_write_something_asks_for_the_words(account_conversation)
 
     assert reply.question.text == "What should I tell Football team?"
     assert account_conversation.get_card("the match is now on Sunday").prompt == "the match is now on Sunday"
+
+
+@pytest.mark.parametrize("addressees", ["the family except Dad", "the team and the family"])
+def test_qualified_addressee_gets_a_question(account_conversation, addressees):
+    reply = account_conversation.send_message(f"tell {addressees} that dinner is at 7")
+
+    assert (reply.cards, reply.question.detail) == ([], "unused_words")

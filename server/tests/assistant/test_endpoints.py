@@ -180,3 +180,23 @@ def test_new_reminder_loads_no_saved_task(runtime, account):
         send_message(account, "Remind me to pay the rent every Monday at 9")
 
     assert [statement for statement in statements if "FROM tasks" in statement] == []
+
+
+def test_alert_drafts_need_only_a_team_and_a_prompt(account):
+    assert (
+        account.post("/ai/alert-drafts", {"team_name": "Choir", "prompt": "no rehearsal"}).status_code == 200
+    )
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_weights"),
+    [("pizza 60 for the flat", [1, 2]), ("pizza 60 for the flat, split equally", [1, 1])],
+)
+def test_expense_takes_the_default_split_unless_it_states_one(account, flat_id, message, expected_weights):
+    equal_shares = send_message(account, "pizza 60 for the flat")["cards"][0]["shares"]
+    shares = [share | {"weight": weight} for weight, share in enumerate(equal_shares, 1)]
+    account.patch(f"/spaces/{flat_id}", {"default_split_mode": "shares", "default_shares": shares})
+
+    (card,) = send_message(account, message)["cards"]
+
+    assert [share["weight"] for share in card["shares"]] == expected_weights

@@ -70,6 +70,7 @@ REPLACEMENTS: dict[str, Replacement] = {
     "2day|later today": "today",
     "yday|yest": "yesterday",
     "nxt": "next",
+    "(this|next|last) wk": r"\1 week",
     r"(?<=[\dm] )(sat|sun)(?=\W*$|,| to )": lambda match: WEEKDAY_NAMES[parse_weekday(match[1])],
     f"{LONG_WEEKDAY}|weds": lambda match: WEEKDAY_NAMES[parse_weekday(match[0])],
     "febuary|feburary": "february",
@@ -89,7 +90,8 @@ REPLACEMENTS: dict[str, Replacement] = {
     rf"(?<!the )(?<!\d )(\d\d?){ORDINAL_SUFFIX}? (?:of )?((?:next|this|last) month)": r"the \1th of \2",
     rf"(?:from )?(?:the )?(\d\d?){ORDINAL_SUFFIX}(?: ?- ?| (?:to|until|till?) )(?:the )?"
     rf"(\d\d?){ORDINAL_SUFFIX} (?:of )?({MONTH})": r"from \3 \1 to \3 \2",
-    rf"(?:(?:by|before|from(?=(?: the)? \w+\W*$)) |(?<=due )|(?<=for )|(?<=and )|(?<={MASK})|(?<=starting )"
+    rf"(?:(?:by|before|from(?=(?: the)? \w+\W*$)) |(?<=due )|(?<=for )|(?<=and )|(?<={MASK})|(?<={MASK} )"
+    rf"|(?<=starting )"
     rf"|^)(?:the )?(\d\d?{ORDINAL_SUFFIX})(?=\W*$|,| (?:at |to |{MASK}))": r"on the \1",
     rf"(\d\d?)({MONTH})(20\d\d)": r"\1 \2 \3",
     rf"(20\d\d),? ({MONTH} \d\d?{ORDINAL_SUFFIX}?)": r"\2 \1",
@@ -130,10 +132,12 @@ REPLACEMENTS: dict[str, Replacement] = {
     rf"((?:next|this|last) month) on (the \d\d?{ORDINAL_SUFFIX})": r"\2 of \1",
     rf"half ({SMALL_NUMBER})": lambda match: f"{parse_small_number(match[1])}:30",
     rf"({HOUR})[. ]?([0-5]\d) ?({MERIDIEM})(?<! \d\d[ap]m)(?<! \d\d [ap]m)": r"\1:\2\3",
+    rf"(?<![:.,/])(0\d)([0-5]\d){NOT_A_QUANTITY}": r"\1:\2am",
     rf"({HOUR})h([0-5]\d)": r"\1:\2",
     rf"(at|{DAY_WORD}) ({HOUR})\.([0-5]\d)": r"\1 \2:\3",
     rf"(at|{DAY_WORD}) ({HOUR})(00|15|30|45){NOT_A_QUANTITY}(?! (?-i:[A-Z]))": r"\1 \2:\3",
     rf"(today|tomorrow|tonight|{WEEKDAY}) (1[0-2]|[1-9])(?=\W*$|,| (?:to|with|at|in) \D)": r"\1 at \2",
+    rf"({WEEKDAY}) (1[0-2]|[1-9]){NOT_A_QUANTITY}(?= (?!{MONTH}\b|hour|min|week|day)[a-z]{{4}})": r"\1 at \2",
     r"(\d\d?) ?ish": r"\1 o'clock",
     rf"(?:by|around|before) (1[0-2]|[1-9]|{SPELLED_NUMBER})(?=\W*$|,| (?:on )?{DAY_WORD})": r"at \1",
     rf"(?<![:.])({MONTH} \d\d?{ORDINAL_SUFFIX}?|\d\d?{ORDINAL_SUFFIX}? {MONTH}),?"

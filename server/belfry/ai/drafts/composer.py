@@ -7,6 +7,7 @@ from belfry.ai.text import capitalize_first, compile_words
 
 GREETING_PATTERN = compile_words("^(?:hi|hello|hey|dear|good (?:morning|afternoon|evening))")
 THANKS_PATTERN = compile_words("thanks|thank you|thx|cheers")
+QUESTION_PATTERN = compile_words(r"(?:who|(?:can|could|does|has|is) (?:any|some)(?:one|body)) [^.,!?]*$")
 LINK_PATTERN = re.compile(r"://|www\.|\w@\w")
 
 
@@ -16,7 +17,7 @@ def _punctuate_text(text: str) -> str:
     if not LINK_PATTERN.search(words[0]):
         words[0] = capitalize_first(words[0])
     if words[-1][-1].isalnum() and not LINK_PATTERN.search(words[-1]):
-        words[-1] += "."
+        words[-1] += "?" if QUESTION_PATTERN.match(text) else "."
     return " ".join(words)
 
 

@@ -13,7 +13,8 @@ from belfry.core.errors import ApiError
 MESSAGE_NOUN = (
     r"(?:something(?: (?:formal|friendly|polite|short|urgent))?"
     r"|(?:an? )?(?:(?:urgent|formal|friendly|nice|kind|quick|short|polite|group|team|text|whatsapp) )*"
-    r"(?:alert|message|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up))"
+    r"(?:alert|message|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up|line|shout"
+    r"|word))"
 )
 WRITING_VERB = r"(?:send(?: out)?|draft|write|compose|prepare|schedule|new)"
 SPEECH_VERB = "tell|alert|notify|remind|inform|warn"
@@ -36,6 +37,7 @@ UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all
 OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
 CONNECTOR_PATTERN = re.compile(
     r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them"
+    r"|and say|and let them know"
     r"|reminding them|saying|to say|that says)\b[ :,]*)?(?:that\b(?!')[ :,]*)?",
     re.IGNORECASE,
 )
@@ -49,8 +51,6 @@ UNADDRESSED_OPENING_PATTERN = compile_words(
 )
 POLITE_OPENING_PATTERN = re.compile(r"(?:(?:please|pls|(?:can|could|would) you),? )*", re.IGNORECASE)
 TOPIC_PATTERN = re.compile(r"(?:about|regarding|re|of) \D", re.IGNORECASE)
-# Without its verb, such a request is not a sentence, or says "their" to the people that it means.
-REPORTED_REQUEST_PATTERN = re.compile(r"not to |to not |to .*\b(?:their|themselves)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -107,7 +107,7 @@ def find_instruction_end(text: str, addressee: Addressee | None) -> int:
 
 
 def extract_content(text: str, instruction_end: int) -> str:
-    """Return the words after the instruction. A topic ("write about the match") is not a message."""
+    """Return the words after the instruction. "About the match" and "if they can come" are not a message."""
     if instruction_end == 0:
         return text.strip()
     content_start = _skip_match(CONNECTOR_PATTERN, text, instruction_end)
@@ -117,13 +117,8 @@ def extract_content(text: str, instruction_end: int) -> str:
         return ""
     if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
         return content
-    if TOPIC_PATTERN.match(content):
-        noun = "reminder" if "remind" in instruction else "warning" if "warn" in instruction else None
-        return f"A {noun} {content}" if noun else ""
-    is_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|for) ", content)
-    if is_question or REPORTED_REQUEST_PATTERN.match(content):
-        return f"I'm asking everyone {content}"
-    return re.sub("(?i)^to ", "", content)
+    is_reported_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|for) ", content)
+    return "" if is_reported_question or TOPIC_PATTERN.match(content) else re.sub("(?i)^to ", "", content)
 
 
 def read_prompt(prompt: str, team_name: str) -> str:

@@ -24,7 +24,9 @@ from belfry.assistant.commands import MissingDetailError, UnsupportedCommandErro
 from belfry.assistant.context import UserContext
 from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, choose_channels, list_channels
 from belfry.assistant.extractors.schedules import require_future_schedule
+from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import EXCEPTION, build_unused_words_error
 from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 TONE_PATTERN = compile_words(
@@ -32,7 +34,8 @@ TONE_PATTERN = compile_words(
     "|(?P<formal>formal(?:ly)?|polite(?:ly)?|professional)|urgent(?:ly)?"
 )
 OPTION_FILLER_PATTERN = compile_words(
-    "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it|them"
+    "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it|them|for me"
+    "|(?:real )?quick(?:ly)?"
 )
 MESSAGING_VERB_PATTERN = compile_words(f"{CHANNEL_WORD}|message|msg|ping")
 CONTENT_MARKER_PATTERN = re.compile(
@@ -40,8 +43,17 @@ CONTENT_MARKER_PATTERN = re.compile(
 )
 LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", re.IGNORECASE)
 QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
+# Straight after the addressee, these words change who is meant. They are not the start of the text.
+QUALIFIER_PATTERN = re.compile(
+    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry)(?: the"
+    rf"| not)?,? \w+)",
+    re.IGNORECASE,
+)
 INDIRECT_ADDRESSING_PATTERNS = [
     re.compile(r"(?:to )?(?P<team>[^\W\d][\w -]*)(?P<content>: .+)", re.IGNORECASE),
+    re.compile(
+        r"(?P<team>[^\W\d][\w -]*?) (?:needs? to|should|must) know(?P<content>[:,]? .+)", re.IGNORECASE
+    ),
     re.compile(
         rf"""{POLITE_PREFIX}(?:send|{CHANNEL_WORD})(?P<content> ["'].+["']) to """
         r"(?P<team>[\w -]+?)(?= (?:by|via|on|at|in|tomorrow|now|please)\b|\W*$)",
@@ -142,6 +154,8 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
         team = _choose_team([] if addressee else list(context.teams), state)
 
     start, end = content_span or _find_content_span(text, addressee, context)
+    if addressee and (qualifier := QUALIFIER_PATTERN.match(text, start)):
+        raise build_unused_words_error(state, qualifier.span("words"))
     state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
     content = extract_content(text[:end], start) or state.command.answers.get("content", "")
     if not content:

@@ -4,22 +4,25 @@ import re
 from collections.abc import Sequence
 from datetime import date
 
+from pydantic import ValidationError
+
 from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, mask_spans
 from belfry.assistant.cards import ChangeCard, RepaymentCard
 from belfry.assistant.changes.change_cards import Change, build_change_cards
 from belfry.assistant.changes.destinations import claim_destination
 from belfry.assistant.changes.details import claim_change
 from belfry.assistant.changes.matching import Reference, get_name_stems
+from belfry.assistant.changes.mentions import read_answered_change
 from belfry.assistant.changes.repayments import read_repayment_card
 from belfry.assistant.changes.targets import ask_for_record, choose_records, filter_by_action, filter_by_time
 from belfry.assistant.changes.verbs import OPENING, Certainty, ChangeVerb, iterate_change_verbs
-from belfry.assistant.commands import UnsupportedCommandError
-from belfry.assistant.context import SavedRecord
+from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError, build_task_offer
+from belfry.assistant.context import SavedRecord, UserContext
 from belfry.assistant.parsing.state import ParseState
 
 MAX_LIST_LENGTH = 4
 RESCHEDULING_PATTERN = compile_words("to|until|back|forward|later|earlier")
-BARE_DATE_PATTERN = compile_words("again|instead")
+BARE_DATE_PATTERN = compile_words("again|instead|now|(?:make|put) it")
 CONTACT_REMINDERS_PATTERN = compile_words("reminders|messages|texts|notifications|alerts|calls")
 REMOVAL_PATTERN = re.compile(
     rf"{OPENING}(?:delete|cancel)\b(?!.*\b(?:by|before|subscription|membership)\b)", re.IGNORECASE
@@ -111,9 +114,11 @@ def _choose_similar_record(change: Change, reference: Reference, state: ParseSta
     if records := filter_by_action(reference.find_similar_records(), change.action):
         choice = "this" if len(records) == 1 else "one of these"
         return ask_for_record(f"I can't find {name}. Do you mean {choice}?", records, state)
-    raise UnsupportedCommandError(
-        f"I can't find {name} among your reminders, tasks, events, habits and bills. "
-        "For something new, start with “remind me to” or “add a task”."
+    explanation = f"I can't find {name} among your reminders, tasks, events, habits and bills."
+    raise (
+        build_task_offer(explanation)
+        if spans and not reference.kinds
+        else UnsupportedCommandError(explanation)
     )
 
 
@@ -150,6 +155,8 @@ def _refuse_other_edit(state: ParseState) -> None:
 
 def read_change_cards(state: ParseState) -> Sequence[ChangeCard | RepaymentCard]:
     """Return no card, and claim nothing, if the command is not about a saved record."""
+    if answered_cards := read_answered_change(state):
+        return answered_cards
     if repayment := read_repayment_card(state):
         return [repayment]
     _refuse_other_edit(state)
@@ -159,3 +166,13 @@ def read_change_cards(state: ParseState) -> Sequence[ChangeCard | RepaymentCard]
             state.remainder = attempt.remainder
             return cards
     return []
+
+
+def is_change_command(text: str, context: UserContext) -> bool:
+    """Return whether `text` alone gives a change card, or a question about a record that it names."""
+    try:
+        return bool(read_change_cards(ParseState(Command(text=text, answers={}), context)))
+    except MissingDetailError as error:
+        return error.detail != "intent"
+    except (UnsupportedCommandError, ValidationError):
+        return False

@@ -8,6 +8,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, NUMBER_WORDS, ORDINAL_SUFFIX
 from belfry.ai.text import MASK, Span, compile_words
+from belfry.assistant.extractors.schedules import reject_contradicting_weekday
 from belfry.assistant.parsing.state import ParseState
 
 MAX_ATTEMPT_COUNT = 6
@@ -46,7 +47,9 @@ PREPOSITION_PATTERNS = [
 BARE_TIME_PATTERN = re.compile(
     rf"\d\d?(?:[:.]\d\d)?\b(?!/| ?{ORDINAL_SUFFIX}\b| (?:of )?{MONTH}\b)", re.IGNORECASE
 )
-DESTINATION_WORD_PATTERN = compile_words("until|till?|through|into|due|after|start|be|sooner")
+DESTINATION_WORD_PATTERN = compile_words(
+    "until|till?|through|into|due|after|start|be|sooner|late|will|\\w+'ll"
+)
 LEADING_WORDS_PATTERN = re.compile(rf"(?:(?:the|on|at|after|start|be|{MASK}+),? )*", re.IGNORECASE)
 
 
@@ -81,14 +84,15 @@ def _parse_phrase_at(text: str, start: int, dates: DateContext) -> tuple[Destina
 
 def claim_destination(state: ParseState, allows_bare_date: bool) -> Destination | None:
     """With `allows_bare_date`, a date needs no "to", as in "remind me again in 20 minutes"."""
+    reject_contradicting_weekday(state)
     text, dates = state.remainder, state.context.dates
     starts = [match.end() for pattern in PREPOSITION_PATTERNS for match in pattern.finditer(text)]
     if allows_bare_date:
         starts += [
             match.start()
-            for match in compile_words(rf"(?<=[ {MASK}])(?:in|at|on|next|this|{DAY_WORD}|\d\w*)").finditer(
-                text
-            )
+            for match in compile_words(
+                rf"(?<=[ {MASK}])(?:in|at|on|next|this|half|{DAY_WORD}|\d\w*)"
+            ).finditer(text)
         ]
     readings = (_parse_phrase_at(text, start, dates) for start in starts[:MAX_ATTEMPT_COUNT])
     reading = _parse_shift(text, state.command.text) or next(filter(None, readings), None)

@@ -3,6 +3,7 @@
 import re
 
 from belfry.ai.dates.recognizer import find_mentions
+from belfry.ai.dates.vocabulary import SPELLED_NUMBER
 from belfry.ai.names import find_names
 from belfry.ai.text import Span, compile_words, mask_spans
 from belfry.assistant.changes.change_cards import Change
@@ -14,7 +15,8 @@ from belfry.assistant.extractors.periods import claim_time_filter
 from belfry.assistant.parsing.state import ParseState
 
 REASON_PATTERN = re.compile(
-    r"(?:[,.]| -| because| since| as| while| cos),? (?:i|we|he|she|they|it|there)(?:'?(?:m|s|re|ve|ll))?\b.*",
+    r"(?:[,.]| -| because| since| as| while| cos),? (?:i|we|he|she|they|it|there"
+    r"|my \w+ \w+s)(?:'?(?:m|s|re|ve|ll))?\b.*",
     re.IGNORECASE,
 )
 NEUTRAL_PATTERN = compile_words(
@@ -22,7 +24,7 @@ NEUTRAL_PATTERN = compile_words(
     "|(?:at )?(?:the )?same (?:time|day)"
 )
 RECORD_PRONOUN_PATTERN = compile_words(r"it|that|them|the (?:reminder|task|event|appointment|habit|bill)\W*$")
-EFFORT_PATTERN = compile_words(r"(?:for )?\d+ ?(?:min(?:ute)?s?|hours?|km?|miles?)")
+EFFORT_PATTERN = compile_words(rf"(?:for )?(?:\d+|{SPELLED_NUMBER}) ?(?:min(?:ute)?s?|hours?|km?|miles?)")
 
 
 def _claim_opening(end: int, state: ParseState) -> None:
@@ -30,10 +32,12 @@ def _claim_opening(end: int, state: ParseState) -> None:
     context, opening, rest = state.context, state.remainder[:end], state.remainder[end:]
     kept_spans = [mention.span for mention in find_mentions(opening, context.dates)]
     kept_spans += [
-        match.span() for match in compile_words(r"until|till?|for \w+ (?:day|week)s?").finditer(opening)
+        match.span()
+        for match in compile_words(r"(?:until|till?)(?: the \d\w+)?|for \w+ (?:day|week)s?").finditer(opening)
     ]
     kept_spans += [name.span for name in find_names(opening, context.contacts)]
-    if RECORD_PRONOUN_PATTERN.search(rest):
+    own_reference = Reference(rest, context.saved_records, context)
+    if RECORD_PRONOUN_PATTERN.search(rest) or not own_reference.find_similar_records():
         reference = Reference(opening, context.saved_records, context)
         records = reference.find_similar_records()
         kept_spans += [span for record in records for span in reference.list_used_spans(record)]

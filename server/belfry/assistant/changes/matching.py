@@ -18,7 +18,8 @@ VERBS_BY_PAST_FORM = dict(
         r"\S+",
         "bought:buy brought:bring drank:drink ate:eat fed:feed found:find gave:give given:give got:get "
         "hung:hang made:make met:meet paid:pay payed:pay put:put ran:run rang:ring read:read sold:sell "
-        "sent:send swam:swim swept:sweep took:take taken:take threw:throw wrote:write written:write",
+        "spoke:call spoken:call sent:send swam:swim swept:sweep took:take taken:take threw:throw "
+        "wrote:write written:write",
     )
 )
 SYNONYM_GROUPS = [
@@ -28,6 +29,7 @@ SYNONYM_GROUPS = [
     ["internet", "broadband", "wifi"],
     ["dentist", "dental"],
     ["run", "jog"],
+    ["meeting", "mtg"],
 ]
 SYNONYMS = {word: group[0] for group in SYNONYM_GROUPS for word in group}
 KINDS_BY_NOUN: dict[str, RecordKind] = {
@@ -55,8 +57,10 @@ FILLER_WORDS = STOP_WORDS | set(
     re.findall(
         r"\w+",
         "again all already altogether any anymore back been both completely earlier entirely everything "
-        "finally forward has have her him his instead item its ive just later list more next now off once "
-        "one only out over permanently please pls session thanks their them thing this time up was were your",
+        "finally forward has have her hes shes him his instead item its ive just later list more next now "
+        "off once "
+        "one only out over permanently please pls session thanks their them then they theyre theyve weve "
+        "thing this time up was were your",
     )
 )
 

@@ -26,22 +26,24 @@ USER = f"(?:i{ADVERBS} )?"
 REPAID = "(?:paid|payed|repaid|reimbursed|refunded)"
 # The amount must be money, unlike that of "gave Priya 3 eggs".
 TRANSFERRED = (
-    r"(?:gave|given|sent|transferred|wired|handed|returned|venmoed)(?=[^#]{0,12}#"
+    r"(?:gave|given|sent|pinged|transferred|wired|handed|returned|venmoed)(?=[^#]{0,12}#"
     r"(?! (?!back|to|for|in|on|cash|yesterday|last|this|of|i\b|s?he\b)\w))"
 )
 PAID = f"(?:{REPAID}|{TRANSFERRED})"
 SETTLED = "(?:settled?|squared?)(?: up)?"
 NOUN = "(?:# )?(?:repayment|payment|settlement)(?: of #)?"
 INCOMING_PATTERN = re.compile(
-    rf"{OPENING}(?:@{ADVERBS} (?:{PAID} (?:me\b|(?:the |his |her )?(?:# )?back|# to me|what|(?:off )?(?:his"
+    rf"{OPENING}(?:@{ADVERBS} (?:{PAID} (?:me\b|(?:the |his |her )?(?:# )?back|# to me"
+    rf"|(?:over )?the # s?he owe|(?:# of )?what|(?:off )?(?:his"
     rf"|her|their) (?:debt|share))"
-    rf"|repaid|as (?:paid|settled)|{SETTLED})|{USER}(?:got|received) (?:paid |my |the )?(?:# "
-    rf"|money )?(?:back )?(?:from|by) @"
+    rf"|repaid|(?:coughed|paid) up|as (?:paid|settled)|{SETTLED})"
+    rf"|{USER}(?:got|received) (?:paid |my |the )?(?:# "
+    rf"|money )?(?:back )?(?:from|by|off) @"
     rf"|{NOUN} from @|@ {NOUN})",
     re.IGNORECASE,
 )
 OUTGOING_PATTERN = re.compile(
-    rf"{OPENING}(?:{USER}{PAID} (?:back )?(?:(?:the )?# (?:back )?to )?@|{NOUN} to @"
+    rf"{OPENING}(?:{USER}{PAID} (?:back )?(?:(?:(?:the )?# (?:back )?)?to )?@|{NOUN} to @"
     rf"|{USER}{SETTLED} my \w+ (?:with|to) @)",
     re.IGNORECASE,
 )
@@ -50,7 +52,7 @@ BETWEEN_OTHERS_PATTERN = re.compile(
 )
 SETTLING_PATTERN = re.compile(
     rf"{OPENING}(?:{USER}{SETTLED} (?:# )?with @|(?:@ and (?:i|me)|me and @)(?: have| are)? (?:{SETTLED}"
-    rf"|even))",
+    rf"|even|quits|all square))",
     re.IGNORECASE,
 )
 PART_PATTERN = compile_words(r"half|some|part|most|fiver|tenner|hundred|\w+teen|(?:twen|thir|for|fif)ty")

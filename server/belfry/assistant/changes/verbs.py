@@ -13,19 +13,22 @@ from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 OPENING = (
     rf"(?:(?:actually|right|no|yes|oops|sorry)\W+)?(?:(?:on |for )?{DAY_WORD},? )?{POLITE_PREFIX}"
-    r"(?:(?:(?:i|we)(?:'ll)? )?(?:need|have|want) to |(?:can|could|shall) (?:we|i) |you can |(?:i|we)'ll )?"
+    r"(?:(?:(?:i|we)(?:'ll| will| shall)? )?(?:need|have|want) to |(?:can|could|shall) (?:we|i) |you can "
+    r"|(?:i|we)'ll )?"
 )
-FINISHED = "done|completed?|finished|sorted|dealt with|taken care of|ticked off"
+FINISHED = "done|completed?|finished|sorted|smashed|nailed|dealt with|taken care of|ticked off"
 DONE = f"(?:{FINISHED}|paid|taken|sent|confirmed)"
 PAST_FORM = rf"(?:\w{{2,}}[^\We]ed|{'|'.join(VERBS_BY_PAST_FORM)})"
 COPULA = r"(?:(?:is|are|was|were|has|have|got)(?: been| now| all)? )"
 SPEAKER = "(?:(?:i|we)(?:'?ve| have)? )?(?:(?:just|already|finally) )?"
 TOOK_MEDICINE = r"(?:took|taken)(?=.* (?:tablet|pill|med|dose|drop|vitamin|insulin|inhaler|antibiotic))"
-REMINDING = r"(?:remind(?:ing)?|nag(?:ging)?|text(?:ing)?|messag(?:e|ing)|send(?:ing)?)(?: me| us)?"
+REMINDING = r"(?:remind(?:ing)?|nag(?:ging)?|bother|text(?:ing)?|messag(?:e|ing)|send(?:ing)?)(?: me| us)?"
 BEFORE_DAY = rf"(?=.* (?:{DAY_WORD}|this|next)\b)"
 BEFORE_END = r"(?=.* (?:until|till?|for (?:a|now|\d+|\w+ (?:day|week)s))\b)"
 PREAMBLE_END_PATTERN = re.compile(
-    r"(?:[,.;:!]| -| so| (?:wants|needs|has|asked|would like) to| can(?= you)) ", re.IGNORECASE
+    r"(?:[,.;:!]| -| so| (?:rang|phoned|called) and| says| (?:wants|needs|has|asked|would like) to"
+    r"| can(?= you)) ",
+    re.IGNORECASE,
 )
 # After these, "cancel ..." is a new record's title, or depends on a condition.
 NO_PREAMBLE_PATTERN = compile_words(
@@ -47,8 +50,8 @@ class ChangeVerb:
     action: ChangeAction
     certainty: Certainty
     spans: list[Span]
-    opening_end: int | None
-    """The length of what precedes an imperative. None for a statement, such as "training is off"."""
+    opening_end: int
+    """The length of the preamble, and of what else precedes an imperative."""
 
 
 def _compile_command(verb: str, ending: str | None = None) -> re.Pattern[str]:
@@ -83,7 +86,7 @@ FORMS_BY_CERTAINTY: dict[Certainty, list[tuple[ChangeAction, re.Pattern[str]]]] 
         ("pause", _compile_command(f"(?:stop|no(?: more)?|don'?t)(?: {REMINDING})?{BEFORE_END}")),
         ("pause", _compile_command(r"stop(?=.* reminders\b)")),
         ("skip", _compile_command(f"(?:don'?t|do not|no need to) {REMINDING}{BEFORE_DAY}")),
-        ("delete", _compile_command("delete|remove|cancel|scrap|erase|ditch|clear|get rid of|forget")),
+        ("delete", _compile_command("delete|del|remove|cancel|scrap|erase|ditch|clear|get rid of|forget")),
         ("delete", _compile_command(f"stop(?: {REMINDING}| tracking)?")),
         ("delete", _compile_command("take", "(?:off|out of)(?= (?:my|the) )")),
         ("delete", _compile_command("call", "off")),
@@ -91,28 +94,75 @@ FORMS_BY_CERTAINTY: dict[Certainty, list[tuple[ChangeAction, re.Pattern[str]]]] 
     ],
     Certainty.WEAK: [
         ("snooze", _compile_command("(?:remind|nudge|ping) me(?! to )", "again|later")),
+        ("move", _compile_command(r"(?:give me|i need)(?= (?:another|\w+ more)\b.* (?:day|week)s?\b)")),
         ("snooze", _compile_command(r"give me(?= another| \w+ more)")),
-        ("skip", _compile_command(f"(?:no|(?:i'?m )?not (?:doing|going to)|there'?s no){BEFORE_DAY}")),
-        ("move", _compile_command("bring|pull|put|start", "back|forward|later|earlier")),
-        ("move", _compile_command("do|have|put|book|remind(?: me)?", "instead")),
-        ("move", _compile_command("extend|update|make(?! an? | me | sure)|set(?= (?:the|my) )")),
+        (
+            "skip",
+            _compile_command(
+                f"(?:no|(?:i'?m )?not(?: doing| going to|(?= \\w+ing))|there'?s no){BEFORE_DAY}"
+            ),
+        ),
+        ("move", _compile_command("bring|pull|put|start|shove|knock|kick", "back|forward|later|earlier")),
+        (
+            "move",
+            _compile_command(
+                r"do|have|put|book|come|remind(?: me)?|(?:they|s?he) (?:want|need)s?(?: me| to come)?",
+                "instead",
+            ),
+        ),
+        (
+            "move",
+            _compile_command(
+                "extend|update|make(?! an? | me | sure)|set(?= (?:the|my) )|put(?= it )"
+                "|leave(?= .* (?:un)?till? )"
+            ),
+        ),
         ("move", _compile_statement(f"{COPULA}?(?:moved|postponed|rescheduled|pushed|changed|delayed)")),
         (
             "move",
-            _compile_statement("(?:needs to|should|has to) (?:move|be moved|be)|needs moving|(?=is now )"),
+            _compile_statement("(?:needs to|should|has to) (?:move|be moved|be)|needs moving|(?:is )?now"),
+        ),
+        (
+            "move",
+            _compile_statement(
+                r"can wait|(?= ?-> )|(?<=\w) instead(?! of)"
+                r"|(?:running|starts|starting)(?= .* (?:later?|earlier))"
+            ),
+        ),
+        ("move", _compile_command(r"(?!add|copy)\w+(?= (?:the|my) .* to )")),
+        (
+            "delete",
+            _compile_command("(?:sack|blow) off|bail on|no need for|(?:i )?(?:won'?t|can'?t) (?:make|go to)"),
         ),
         ("delete", _compile_command("drop(?!.* off)|bin(?= the)|(?:i )?(?:don'?t|no longer) (?:need|want)")),
-        ("delete", _compile_statement(f"{COPULA}?(?:cancell?ed|called off)|{COPULA}off")),
+        (
+            "delete",
+            _compile_statement(
+                f"{COPULA}?(?:cancell?ed|called off)|{COPULA}off|(?<='s )off"
+                f"|(?:isn'?t|(?:is )?not) (?:happening|going ahead)"
+            ),
+        ),
         ("delete", _compile_statement("can'?t (?:make(?: it)?|come)|(?:doesn'?t need|no longer needs)")),
         ("complete", _compile_command("complete|(?:(?:i'?m|i am|all) )?(?:done|finished)(?: with)?")),
-        ("complete", _compile_command(rf"{SPEAKER}(?:did|{FINISHED}|(?:went|been)(?: for| on)?)(?!.*\?$)")),
-        ("complete", _compile_statement(f"{COPULA}?(?:did|had|{FINISHED})|are out")),
-        ("complete", _compile_command(f"{SPEAKER}got", "in|done")),
+        (
+            "complete",
+            _compile_command(
+                rf"{SPEAKER}(?:did|{FINISHED}|got a?round to|(?:went|been)(?: for| on)?)(?!.*\?$)"
+            ),
+        ),
+        (
+            "complete",
+            _compile_statement(
+                f"{COPULA}?(?:did|had|{FINISHED}|(?:gone|went|c[ao]me) (?:out|back|off))|are out"
+            ),
+        ),
+        ("complete", _compile_command(f"{SPEAKER}(?:got|took|taken|dropped)", "in|done|back|off")),
         ("complete", _compile_command(rf"{SPEAKER}{TOOK_MEDICINE}(?!.*\?$)")),
         ("complete", _compile_statement(TOOK_MEDICINE)),
         ("complete", _compile_command(r"log(?=\D*$)")),
         # The verb is part of the record's name, so it is not claimed: "I renewed my passport".
         ("complete", re.compile(rf"(?!.*\?$|{OPENING}(?:put|read)\b).*\b{PAST_FORM}\b", re.IGNORECASE)),
+        ("delete", _compile_statement(f"off(?= {DAY_WORD}| this week)")),
     ],
 }
 
@@ -122,7 +172,7 @@ def _iterate_verbs_from(text: str, start: int) -> Iterator[ChangeVerb]:
         for action, pattern in forms:
             if match := pattern.match(text, start):
                 spans = [match.span(name) for name in pattern.groupindex if name != "opening"]
-                opening_end = match.end("opening") if "opening" in pattern.groupindex else None
+                opening_end = match.end("opening") if "opening" in pattern.groupindex else start
                 yield ChangeVerb(action, certainty, spans, opening_end)
 
 
@@ -131,18 +181,8 @@ def iterate_change_verbs(text: str) -> Iterator[ChangeVerb]:
     yield from _iterate_verbs_from(text, 0)
     for preamble_end in PREAMBLE_END_PATTERN.finditer(text):
         if not NO_PREAMBLE_PATTERN.search(text, 0, preamble_end.start()):
-            verbs = _iterate_verbs_from(text, preamble_end.end())
-            yield from (verb for verb in verbs if verb.certainty is not Certainty.WEAK)
+            yield from _iterate_verbs_from(text, preamble_end.end())
 
 
-def _opens_with_change(text: str) -> bool:
+def opens_with_change(text: str) -> bool:
     return any(verb.certainty is not Certainty.WEAK for verb in _iterate_verbs_from(text, 0))
-
-
-def split_changes(clause: str) -> list[str]:
-    """Split "move the dentist to Friday and cancel yoga", but not "remind me to call and cancel"."""
-    if _opens_with_change(clause):
-        for conjunction in re.finditer(r"(?i)(?:[,.;]| and| then)(?: and| then| also)* ", clause):
-            if _opens_with_change(rest := clause[conjunction.end() :]):
-                return [clause[: conjunction.start()], *split_changes(rest)]
-    return [clause]

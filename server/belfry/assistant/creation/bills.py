@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.dates.repeats import PERIODS, PERIODS_BY_ADVERB
-from belfry.ai.text import MASK, compile_words, fold_text
+from belfry.ai.text import fold_text
 from belfry.assistant.cards import BillCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.creation.expenses import UNREAD_MONEY_PATTERN
@@ -12,9 +12,8 @@ from belfry.assistant.extractors.prices import claim_amount, require_amount
 from belfry.assistant.extractors.schedules import claim_schedule, require_named_day
 from belfry.assistant.extractors.sharing import SPLIT_PATTERN
 from belfry.assistant.extractors.spaces import claim_category, claim_space
-from belfry.assistant.extractors.titles import require_title
+from belfry.assistant.extractors.titles import SENTENCE_PATTERN, claim_noun_frame, require_title
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import CLAUSE_END, GAP, REQUEST
 from belfry.core.repeat_rules import join_rule, split_rule
 
 MONTHS_PER_YEAR = 12
@@ -24,15 +23,10 @@ RATE = (
     rf"|\b(?P<adverb>{'|'.join(PERIODS_BY_ADVERB)}))\b"
 )
 RATE_PATTERN = re.compile(RATE, re.IGNORECASE)
-FRAME_PATTERN = compile_words(
-    rf"^\W*(?:(?:{REQUEST}|track|(?:i|we)(?: pay| have|'?ve got| got)|got|there'?s)\b)?"
-    rf"(?:[ {MASK}]*\b(?:an?|my|our|the|new|recurring|regular|one.off)\b)*"
-    rf"(?:[ {MASK}]*(?:bill|payment|expense|subscription|direct debit|standing order)\b(?: called)?)?"
-    r"(?:\W*(?:of|for)\b)*(?: my| the| our)?"
-    rf"|(?:(?:add|track|save) (?:it|that|this) )?(?:as an?{GAP}(?:recurring )?bill|to (?:my |the )?bills)"
-    r"|(?:(?:and|it'?s|it|is|are|costs?|of|for|at|on|next(?: one| payment)?|first(?: one| payment)?|due"
-    r"|payable|paid|renews|starts|starting"
-    rf"|(?:comes?|goes|going|coming) out|taken|one.off|recurring)\b ?)+(?<! ){CLAUSE_END}"
+BILL_NOUN = "(?:bills?|payment|expense|subscription|direct debit|standing order)"
+FRAME_WORDS = (
+    "track|pay|regular|one.off|next|first|due|payable|paid|taken|costs?|renews"
+    "|(?:comes?|goes|going|coming) out"
 )
 
 
@@ -75,8 +69,10 @@ def build_bill_card(state: ParseState, proposer: CategoryProposer) -> BillCard:
         state, require_amount(state, state.remainder, "How much is the bill?"), space.currency
     )
     category = claim_category(state, state.remainder, space)
-    state.claim_matches(FRAME_PATTERN)
-    name = require_title(state, "What is the bill for?", UNREAD_MONEY_PATTERN, SPLIT_PATTERN)
+    claim_noun_frame(state, BILL_NOUN, FRAME_WORDS)
+    name = require_title(
+        state, "What is the bill for?", UNREAD_MONEY_PATTERN, SPLIT_PATTERN, SENTENCE_PATTERN
+    )
     if phrase is None or not phrase.has_date:
         raise MissingDetailError("time", f"When is “{name}” next due?", DUE_DATE_ANSWERS)
     require_named_day(phrase, state)

@@ -21,34 +21,26 @@ from belfry.assistant.extractors.schedules import (
     require_future_schedule,
     require_named_day,
 )
-from belfry.assistant.extractors.titles import claim_optional_title, require_title
+from belfry.assistant.extractors.titles import (
+    SENTENCE_PATTERN,
+    claim_noun_frame,
+    claim_optional_title,
+    require_title,
+)
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import CALENDAR, GAP
+from belfry.assistant.parsing.vocabulary import CALENDAR
 from belfry.core.repeat_rules import split_rule
 from belfry.planner.events.schemas import Fee
 
 DEFAULT_EVENT_DURATION = timedelta(hours=1)
 DEFAULT_APPOINTMENT_TITLE = "Appointment"
-SCHEDULING_VERB = (
-    r"(?:set ?up|set|create|add|make|new|sch?edule|shedule|book(?! club| launch| fair| group)|arrange"
-    r"|organi[sz]e|plan|block|mark|reserve|keep"
-    r"|put|pop|stick|pencil|slot|fit|squeeze)(?: me)?(?: in| out| off| down)?"
+EVENT_NOUN = f"(?:{CALENDAR}|event|entry)"
+FRAME_WORDS = (
+    "(?<=i )am|shedule|book|booked|arrange|organi[sz]e|plan|block|reserve|keep|pencil|slot|fit|squeeze"
+    "|invited|having"
+    r"|going|out(?! of)|down|her|his|(?:free|off|(?:some )?time)(?=\W+(?:for|to) \w)"
 )
-FRAME_PATTERN = compile_words(
-    rf"^\W*(?:(?:i need to )?{SCHEDULING_VERB}|(?:i|we)(?: have(?: got)?|'?ve got| got)|got|there(?:'?s| is)"
-    r"|(?:i'?m|i am|we'?re)(?: having| going (?:to|for)| on)?"
-    rf"|(?=event|calendar))(?:{GAP}an?\b)?(?:{GAP}(?:new|recurring|repeating))?"
-    rf"(?:[ {MASK}]*(?:(?:calendar )?(?:event|entry)|calendar|(?:some )?time(?={GAP}(?:for|to) )))?"
-    r"(?: called| named)?"
-    rf"|(?:(?:add|put|pop|stick) (?:it|that|this) )?(?:to|on|in|into) {CALENDAR}"
-    r"|(?:add|put|book|pencil) (?:it|that|her|him)(?: in)?(?=\W*$)"
-    rf"|(?<={MASK} )(?:free|off|out|in)(?= for )|(?:booked|scheduled|planned)(?: in)?(?= (?:for )?{MASK})"
-)
-LEADING_WORDS_PATTERN = compile_words(r"^(?:\W*\b(?:in|for|as|an?|her|his)\b(?!-))+")
-GENERIC_SERVICE_PATTERN = compile_words(
-    r"client appointment"
-    r"|(?:appointment|booking|slot)(?=\W+for |\W*[,:] \W*[a-z]|\W*$)(?<![a-z] appointment)|appt"
-)
+BOOKING_NOUN = "client|appointment|appt|booking"
 LENGTH_PATTERN = compile_words(
     r"(?<!in )(?<!every )(?<!and )(?:(?:for|lasting|(?:it )?(?:lasts|takes)) (?:about )?)?"
     rf"(?:(?P<duration>{DURATION})(?:[ -]long)?|hour[ -]long)"
@@ -114,14 +106,11 @@ def build_event_card(state: ParseState) -> EventCard:
     phrase = claim_schedule(state, state.context.dates)
     reject_hourly_repeat(phrase)
     reject_several_times(phrase)
-    state.claim_matches(FRAME_PATTERN)
+    claim_noun_frame(state, EVENT_NOUN, f"{FRAME_WORDS}|{BOOKING_NOUN}" if client else FRAME_WORDS)
     if client:
-        state.claim_match(GENERIC_SERVICE_PATTERN)
-    state.claim_match(LEADING_WORDS_PATTERN)
-    if client:
-        title = claim_optional_title(state) or DEFAULT_APPOINTMENT_TITLE
+        title = claim_optional_title(state, SENTENCE_PATTERN) or DEFAULT_APPOINTMENT_TITLE
     else:
-        title = require_title(state, "What is the event called?")
+        title = require_title(state, "What is the event called?", SENTENCE_PATTERN)
     phrase = require_future_schedule(phrase, f"When is “{title}”?", state.context.dates)
     if phrase.has_time or not (all_day or ABSENCE_PATTERN.search(title)):
         require_named_day(phrase, state)

@@ -6,6 +6,7 @@ from uuid import uuid4
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import NamedRecord
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.names import find_names
 from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import ExpenseCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
@@ -19,20 +20,34 @@ from belfry.assistant.extractors.prices import (
 )
 from belfry.assistant.extractors.sharing import Sharing, claim_sharing
 from belfry.assistant.extractors.spaces import claim_category
+from belfry.assistant.extractors.titles import CORRECTION_WORDS_PATTERN
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME
-from belfry.assistant.parsing.unused_words import REST_OF_CLAUSE
+from belfry.assistant.parsing.unused_words import (
+    KEEP_ANSWER,
+    REST_OF_CLAUSE,
+    build_unused_words_error,
+    is_kept_in_title,
+)
 from belfry.assistant.parsing.vocabulary import CREATION_VERB, GAP
 from belfry.assistant.schemas import MAX_COMMAND_COUNT
 from belfry.money.expenses.schemas import PaymentInput
 
+# With one of these words, the amount may not have been spent.
+NOT_SPENT = (
+    r"(?:not|\w+n't|nearly|almost|might|maybe|would|will|should|(?:going|want|about) to|gonna|quoted"
+    r"|(?:going|gone|goes) up"
+    r"|earned|received|saved|won|sold|found|borrowed)\b"
+)
 FRAME_PATTERN = compile_words(
+    rf"^\W*(?![^{MASK}]*\b{NOT_SPENT})(?:(?:i|we)(?:'ve)?(?: \w+){{1,3}}|(?:\w+ed|blew)(?: out)?)"
+    rf"(?= {MASK}+ (?:on|for|at|in|down) )|"
     rf"^\W*(?:(?:(?:{CREATION_VERB}|track){GAP})?(?:an?{GAP})?(?:new )?(?:expense|payment|purchase|spend)"
     r"(?: of)?"
     r"|(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?)"
-    r"|(?:(?:i|we)(?:'?ve)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
+    r"|(?:(?:i|we)(?:'?ve| have)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
     r"|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))(?: about| around)?"
-    r"|(?:(?:it|that|which|they) )?(?:costs?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
+    r"|(?:(?:it|that|which|they) )?(?:cost(?:s|ed)?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
     r"|altogether"
     r"|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
     rf"|(?:for|of|at|about|an?|another|on)(?= {MASK})"
@@ -46,7 +61,8 @@ UNREAD_MONEY_PATTERN = compile_words(
     rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
     r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|he|she|they|(?:the )?\w+ of us"
     rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
-    r"|half(?! an? | term| pint)"
+    r"|half(?! an? | term| pint)|(?:flat|house|room) ?mates?|everyone|joint|kitty|ways"
+    f"|{NOT_SPENT}"
     rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
 )
 
@@ -112,6 +128,17 @@ def _claim_item(state: ParseState, span: Span, sharing: Sharing) -> _Item:
     return _Item(span, day, price, claim_category(state, text, sharing.space))
 
 
+def _reject_unread_member(state: ParseState) -> None:
+    """Unless they were only company, a member who is named has a part in the payment or the split."""
+    members = [member for space in state.context.spaces for member in space.other_members]
+    for name in find_names(state.remainder, members):
+        is_company = state.remainder.endswith("with ", 0, name.span[0]) or state.remainder.endswith(
+            "'s", *name.span
+        )
+        if not (is_company or is_kept_in_title(state, name.span)):
+            raise build_unused_words_error(state, name.span, [KEEP_ANSWER])
+
+
 def build_expense_cards(state: ParseState, proposer: CategoryProposer) -> list[ExpenseCard]:
     """Several items share the space and the split, and the first date unless they state their own."""
     context = state.context
@@ -124,7 +151,8 @@ def build_expense_cards(state: ParseState, proposer: CategoryProposer) -> list[E
     items = [_claim_item(state, span, sharing) for span in spans]
     default_day = next((item.day for item in items if item.day), context.dates.today)
     state.claim_matches(FRAME_PATTERN)
-    notes = state.claim_title(UNREAD_MONEY_PATTERN)
+    _reject_unread_member(state)
+    notes = state.claim_title(CORRECTION_WORDS_PATTERN, UNREAD_MONEY_PATTERN, span=(0, len(state.remainder)))
     cards = []
     for item in items:
         note = build_title(LEADING_WORDS_PATTERN.sub("", notes[slice(*item.span)]))

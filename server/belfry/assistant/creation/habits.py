@@ -2,13 +2,13 @@ from uuid import uuid4
 
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.vocabulary import CLOCK_TIME, SMALL_NUMBER, WEEKDAY_CODES, parse_small_number
-from belfry.ai.text import compile_words, fold_text
+from belfry.ai.text import MASK, compile_words, fold_text
 from belfry.assistant.cards import HabitCard
 from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.extractors.schedules import claim_schedule, reject_several_times
-from belfry.assistant.extractors.titles import require_title
+from belfry.assistant.extractors.titles import SENTENCE_OPENING_PATTERN, claim_action_frame, require_title
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import GAP, REMIND, REQUEST
+from belfry.assistant.parsing.vocabulary import REMIND, REQUEST
 from belfry.core.repeat_rules import split_rule
 from belfry.planner.habits.models import HabitIcon
 
@@ -19,14 +19,12 @@ WEEKLY_COUNT = (
     r"(?: (?:a|per|each|every) w(?:ee)?k| weekly| ?/ ?w(?:ee)?k| week)"
 )
 WEEKLY_COUNT_PATTERN = compile_words(WEEKLY_COUNT)
-FRAME_PATTERN = compile_words(
-    r"^\W*(?:(?:help me|i need to|i'?m going to|i'?m trying to|try to"
-    rf"|{REQUEST}(?= .*(?:habit|track|streak|goal))|build|form|begin|start"
-    r"|get into|keep track of|track(?:ing)?|an?|the|my|new|habit|tracker|streak|goal|called|of|where i"
-    r"|that i|whether i)\b\W*)+(?<=\w)"
-    r"|(?:(?:and )?(?:make|add|track) (?:it|that|this) )?"
-    rf"(?:(?:as |into )?an?{GAP}(?:new )?habit|(?:to|in) my habits?(?: tracker| list)?)"
-    rf"|habit|streak|track (?:it|that|this)|(?:and )?(?:(?:{REMIND}|nudge|ping) me|(?:with an? )?reminder)"
+HABIT_NOUN = "(?:habits?(?: tracker| list)?|tracker|streak|goal|routine(?= of))"
+FRAME_WORDS = "help|going|try|trying|build|form|begin|keep|track|tracking|develop|wanna"
+OPTION_WORDS_PATTERN = compile_words(
+    rf"(?:and )?(?:(?:{REMIND}|nudge|ping) me|(?:with an? )?reminder)|(?-i:an?)(?= habit| {MASK})|habit"
+    rf"|streak|^\W*make(?= \w+ing)"
+    rf"|^\W*(?:make|{REQUEST} an?)(?= .*(?:habit|streak))"
 )
 CUT_OFF_TIME_PATTERN = compile_words(f"(?:after|before|by) {CLOCK_TIME}")
 START_PATTERN = compile_words("starting|from|beginning|tomorrow|next")
@@ -79,8 +77,9 @@ def build_habit_card(state: ParseState) -> HabitCard:
     if phrase and phrase.repeat_rule == "FREQ=WEEKLY":
         weekdays, times_per_week = ([phrase.start_at.weekday()], None) if phrase.has_date else (weekdays, 1)
     has_start_date = phrase and phrase.has_date and START_PATTERN.search(state.command.text)
-    state.claim_matches(FRAME_PATTERN)
-    name = require_title(state, "What is the habit?")
+    claim_action_frame(state, HABIT_NOUN, FRAME_WORDS)
+    state.claim_matches(OPTION_WORDS_PATTERN)
+    name = require_title(state, "What is the habit?", SENTENCE_OPENING_PATTERN)
     return HabitCard(
         kind="habit",
         id=uuid4(),

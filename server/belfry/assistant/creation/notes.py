@@ -22,7 +22,8 @@ LIST_PATTERN = re.compile(
 LEAD_IN_PATTERN = re.compile(
     rf"{OPENING}(?:(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?"
     r"(?: to self| this down| down| this)?|memo"
-    r"|(?:write|jot)(?: this| that| it)? down|jot|remember(?: this)?|(?:save|store|keep) this)\b"
+    r"|(?:write|jot)(?: this| that| it)? down|jot|remember(?: this)?|(?:save|store|keep) this"
+    r"|for (?:future reference|the record))\b"
     r"(?: for me| for later| somewhere| please)?"
     rf"(?: (?:{NAMING}|about(?=[^:,\n]{{1,30}}: )) (?P<title>[^:,\n]+?)"
     r"(?=[:,\n]| saying | with | that says | - |$))?[:,\s-]*"

@@ -7,6 +7,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
+from belfry.ai.names import find_names
 from belfry.ai.text import MASK, compile_words
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
@@ -23,6 +24,7 @@ from belfry.assistant.parsing.vocabulary import ACTION_VERB, CLAUSE_END, GAP, RE
 from belfry.reminders.schemas import ReminderFields, TimeSlot
 
 DEFAULT_ESCALATION_MINUTES = ReminderFields.model_fields["escalation_minutes"].default
+TITLE_QUESTION = "What should the reminder say?"
 FREQUENCY = "(?:daily|weekly|monthly|yearly|annual|hourly|nightly|fortnightly)"
 REQUEST_PATTERN = compile_words(
     rf"^\W*(?:(?:{REQUEST}|send)(?: me)?{GAP})?(?:an?|another)(?={GAP}(?:\w+ ){{0,3}}{NOTICE}\b)"
@@ -45,11 +47,12 @@ LEAD_IN_PATTERN = compile_words(
     r"(?:confirm|answer|repl|respond|do(?:es)? it)\w*"
     rf"|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
 )
-PREAMBLE_PATTERN = re.compile(rf"\W*\w.*[,.!:-]\W*(?={MASK} (?:to|about|that) )", re.IGNORECASE)
-# Words between the recipient and "to" that no extractor read: "remind me soonish tomorrow to call".
+MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that) \w", re.IGNORECASE)
+# Words between the recipient and "to" that no extractor read: "remind me soonish to call".
 UNREAD_HEADER_PATTERN = re.compile(
-    rf"(?:^|(?<={MASK} )|(?<={MASK}))(?!(?:to|about|that|of|for|{ACTION_VERB})\b)\w[\w' ]*"
-    rf"(?= [ {MASK}]*{MASK} to )",
+    rf"^\W*\b(?!(?:to|about|that|of|for|not"
+    rf"|{ACTION_VERB})\b)(?P<words>\w[\w' ]*?)(?<! needs)(?<! has)(?<!time)"
+    rf"(?=[ ,{MASK}]*{MASK},? (?:to|about|that) | to {ACTION_VERB}\b)",
     re.IGNORECASE,
 )
 OBJECT_PRONOUN_PATTERN = compile_words("(?:it|them)(?!')")
@@ -93,13 +96,19 @@ def _claim_title(state: ParseState, recipients: Recipients) -> str:
     state.claim_matches(LEAD_IN_PATTERN)
     if not (recipients.contacts or recipients.names_owner or GIFT_VERB_PATTERN.search(state.remainder)):
         _confirm_owner_is_recipient(state)
-    verb_start = recipients.verb_span[0] if recipients.verb_span else 0
-    start = verb_start if PREAMBLE_PATTERN.match(state.remainder) else 0
-    if start and (pronoun := OBJECT_PRONOUN_PATTERN.search(state.remainder, start)):
+    verb_start, verb_end = recipients.verb_span or (0, 0)
+    start = verb_start if MARKED_TITLE_PATTERN.match(state.remainder, verb_end) else 0
+    for name in find_names(state.remainder, recipients.contacts):
+        if name.span[0] >= start and name.span[1] < verb_start:
+            raise MissingDetailError("title", TITLE_QUESTION, span=(0, verb_start - 1))
+        state.claim_spans([name.span] if name.span[0] < start else [])
+    if re.search(r"\w", state.remainder[:start]) and (
+        pronoun := OBJECT_PRONOUN_PATTERN.search(state.remainder, start)
+    ):
         raise MissingDetailError(
             "title", f"What should the reminder say for “{pronoun[0]}”?", span=pronoun.span()
         )
-    return require_title(state, "What should the reminder say?", UNREAD_HEADER_PATTERN, start=start)
+    return require_title(state, TITLE_QUESTION, UNREAD_HEADER_PATTERN, start=start)
 
 
 def build_time_slots(phrase: DatePhrase) -> list[TimeSlot]:

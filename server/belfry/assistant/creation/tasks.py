@@ -5,9 +5,9 @@ from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.text import compile_words
 from belfry.assistant.cards import TaskCard
 from belfry.assistant.extractors.schedules import claim_schedule, reject_several_times
-from belfry.assistant.extractors.titles import require_title
+from belfry.assistant.extractors.titles import SENTENCE_OPENING_PATTERN, claim_action_frame, require_title
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import CLAUSE_END, GAP, REQUEST, TASK_LIST
+from belfry.assistant.parsing.vocabulary import CLAUSE_END, TASK_NOUN
 from belfry.planner.tasks.models import TaskPriority
 
 PRIORITY = "(?:pri(?:o|ority|orty|oirty)?)"
@@ -17,19 +17,10 @@ PRIORITY_PATTERN = compile_words(
     r"|no (?:rush|hurry)|p3)"
     rf"|(?P<medium>(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
     rf"|(?:high(?:est)?|top|hi)[ -]{PRIORITY}|{PRIORITY}:? high|asap|p1|urgently"
-    rf"|(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))|^urgent)"
+    rf"|(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))"
+    r"|(?:^|(?<=task )|(?<=do )|(?<=: ))urgent)"
 )
-PLACING_VERB = "(?:add|put|stick|pop|include|chuck|throw)"
-FRAME_PATTERN = compile_words(
-    rf"^\W*(?:(?:{REQUEST}{GAP})?(?:me )?(?:(?:an?|another|one more){GAP})?"
-    rf"(?:(?:new|recurring|repeating|quick){GAP})?"
-    rf"(?:task|to-?do|(?<!need )(?<!want )to do)(?: item| list)?(?: called| for me)?"
-    r"|(?:(?:i|we)(?:'?ve)? )?(?:really |still |also )?"
-    r"(?:need to|have to|must|should|got to|gotta|ought to)(?: really| probably)?(?: remember)?"
-    rf"|add|{PLACING_VERB}(?= .*(?:{TASK_LIST}\b|as a task)))"
-    rf"|(?:{PLACING_VERB} (?:it|that|this) )?"
-    rf"(?:(?:to|on|in|onto) {TASK_LIST}(?<!to to do)(?:,? add)?|as an?{GAP}(?:task|to[ -]?do))"
-)
+FRAME_WORDS = "item|remember|meaning|keep"
 
 
 def claim_priority(state: ParseState) -> TaskPriority | None:
@@ -46,13 +37,13 @@ def build_task_card(state: ParseState) -> TaskCard:
     priority = claim_priority(state)
     phrase = claim_schedule(state, state.context.dates)
     reject_several_times(phrase)
-    state.claim_matches(FRAME_PATTERN)
+    claim_action_frame(state, TASK_NOUN, FRAME_WORDS)
     # "By the end of tomorrow" names a date, not its last second.
     has_time = phrase and phrase.has_time and phrase.start_at.time() < time(23, 59, 59)
     return TaskCard(
         kind="task",
         id=uuid4(),
-        title=require_title(state, "What is the task?"),
+        title=require_title(state, "What is the task?", SENTENCE_OPENING_PATTERN),
         due_date=get_due_date(phrase) if phrase and not has_time else None,
         due_at=phrase.start_at if phrase and has_time else None,
         repeat_rule=phrase.repeat_rule if phrase else None,

@@ -53,10 +53,11 @@ GAP_PATTERN = compile_words(
 )
 DELAY = rf"(?:(?:after|within|in) {DURATION}|{DURATION} (?:later|after(?: that)?))"
 DELAY_PATTERN = re.compile(rf",? (?!in ){DELAY}", re.IGNORECASE)
+# An urgent reminder can ring at night, so "important" is not enough.
 URGENCY_PATTERN = compile_words(
     r"(?:and )?(?:(?:it'?s|it is|this is|(?:mark|flag)(?: it| this)?(?: as)?|make it) )?(?P<negation>not )?"
     r"(?:very |really )?"
-    rf"(?:urgent(?:ly)?|important|high priority)(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
+    rf"urgent(?:ly)?(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
 )
 
 

@@ -47,9 +47,9 @@ ADDRESS_PATTERNS = [
         rf"(?:for|to) {KNOWN_PEOPLE}",
         rf"for {KNOWN_PEOPLE}(?= to | that | about |:)",
         rf"(?<=reminder )for {ANYONE}(?= to )",
-        rf"(?:i(?: want| need|'?d like| would like) |can |have )?{KNOWN_PEOPLE} "
+        rf"(?:i(?: want| need|'?d like| would like) |can |could |have |make sure (?:that )?)?{KNOWN_PEOPLE} "
         r"(?:(?:needs?|has|have|wants?|should|must|is) )?(?:to )?"
-        r"(?:(?:be |get )?(?:reminded|notified|nudged|texted|told)|reminding)",
+        r"(?:(?:be |gets? )?(?:reminded|notified|nudged|texted|told)|reminding)",
         rf"(?:i(?: want| need|'?d like| would like) |can |could |make sure )?{KNOWN_PEOPLE} "
         r"(?:(?:needs to|should|must|to) )?(?:gets?|have|needs?|wants?|receives?)"
         rf"(?= an? (?:\w+ )?(?!call){NOTICE}\b)",
@@ -115,7 +115,9 @@ def read_people(tagged: TaggedText[KnownContact], spans: list[Span], state: Pars
 
 def _find_bare_name(tagged_text: str) -> re.Match[str] | None:
     """Find the recipient of "reminder: Dad to take his pills" or "8pm daily, Dad, pills"."""
-    return compile_words(rf"(?:^|(?<=[:,] )|(?<=reminder )){KNOWN_PEOPLE}(?=[,:] | to )").search(tagged_text)
+    return compile_words(rf"(?:^|(?<=[:,] )|(?<=reminder )){KNOWN_PEOPLE}(?=[,:] | to | \d)").search(
+        tagged_text
+    )
 
 
 def find_address(tagged_text: str) -> re.Match[str] | None:

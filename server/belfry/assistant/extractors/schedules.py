@@ -2,13 +2,13 @@
 
 import re
 from dataclasses import replace
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 
 from dateutil.rrule import DAILY, rrule
 
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.dates.vocabulary import DAY_WORD
+from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, ORDINAL_SUFFIX, WEEKDAY, parse_weekday
 from belfry.ai.text import compile_words, mask_spans
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.parsing.state import ParseState
@@ -18,6 +18,11 @@ from belfry.core.recurrence import Schedule
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
 TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]
 BARE_HOUR_PATTERN = re.compile(r"^\W*(?=\d\d?(?:[:.]?\d\d)?\W*$)")
+WEEKDAY_AND_DATE_PATTERN = compile_words(
+    rf"(?P<weekday>{WEEKDAY}),? (?P<date>(?:(?:the )?\d\d?{ORDINAL_SUFFIX}?(?: of)? {MONTH}"
+    rf"|{MONTH} (?:the )?\d\d?{ORDINAL_SUFFIX}?)(?:,? 20\d\d)?|(?:the )?\d\d?{ORDINAL_SUFFIX}"
+    rf"|\d\d?/\d\d?(?:/\d+)?)"
+)
 NAMED_DAY_PATTERN = compile_words(rf"\d\w*|{DAY_WORD}")
 
 
@@ -49,11 +54,22 @@ def _apply_repeat(phrase: DatePhrase, repeat_rule: str) -> DatePhrase | None:
     return replace(phrase, start_at=start_at, end_at=end_at, repeat_rule=repeat_rule)
 
 
+def reject_contradicting_weekday(state: ParseState) -> None:
+    """Ask which is meant if "Thursday 15 January" is a Friday."""
+    for match in WEEKDAY_AND_DATE_PATTERN.finditer(state.remainder):
+        phrase = parse_date_phrase(f"on {match['date']}", state.context.dates)
+        if phrase and (offset := (parse_weekday(match["weekday"]) - phrase.start_at.weekday() + 3) % 7 - 3):
+            days = [phrase.start_at + timedelta(days=offset), phrase.start_at]
+            answers = [f"{day:%A} {day.day} {day:%B}" for day in days]
+            raise MissingDetailError("time", f"Do you mean {' or '.join(answers)}?", answers, match.span())
+
+
 def claim_schedule(state: ParseState, dates: DateContext) -> DatePhrase | None:
     """Return the schedule that the command and the answers about time state.
 
     A length is not claimed: in "meditate for 10 minutes" it is part of the title.
     """
+    reject_contradicting_weekday(state)
     phrase = parse_date_phrase(state.remainder, dates)
     if phrase and phrase.duration_span:
         phrase = replace(

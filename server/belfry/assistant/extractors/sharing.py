@@ -31,6 +31,7 @@ EVERYONE_PATTERN = compile_words(
     r"(?:everyone|everybody|(?:all|the) (?!two )(?:\w+ )?of us|us all|us(?! \w)|all(?! \w)"
     r"|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally|evenly"
 )
+EQUAL_SPLIT_PATTERN = compile_words("equal(?:ly)?|evenly|halves|in half|half each|down the middle|ways?")
 WAYS_PATTERN = compile_words(rf"({SMALL_NUMBER})[ -]ways?")
 RATIO_PATTERN = re.compile(
     r"(?:(?<=split )|(?<=split it ))\d\d?%?(?:[/-]\d\d?%?)+|\b\d[05]/\d[05]\b(?<!/05)(?<!/10)", re.IGNORECASE
@@ -60,6 +61,7 @@ LIMITED_PARTICIPANTS_PATTERN = compile_words(
 )
 EXCLUDED_PATTERN = compile_words(
     rf"(?:(?:but )?not|except|excluding|without|apart from|leave out)(?: for| with)? {PEOPLE}"
+    rf"|(?:but )?(?:leave|count) {PEOPLE} out(?: of it)?"
 )
 UNKNOWN_MEMBER_PATTERN = compile_words(
     r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google|contactless|phone)([^\W\d]+)"
@@ -76,19 +78,8 @@ PERSON_PATTERN = compile_words(f"{NAME}|(?P<owner>{OWNER}|mine)")
 class Sharing:
     space: KnownSpace
     payer_id: UUID
-    participant_ids: list[UUID]
-    percentages: list[int]
-
-    @property
-    def split_mode(self) -> SplitMode:
-        return SplitMode.PERCENT if self.percentages else SplitMode.EQUAL
-
-    @property
-    def shares(self) -> list[ShareInput]:
-        return [
-            ShareInput(member_id=member_id, weight=self.percentages[index] * 100 if self.percentages else 1)
-            for index, member_id in enumerate(self.participant_ids)
-        ]
+    split_mode: SplitMode
+    shares: list[ShareInput]
 
 
 @dataclass(frozen=True)
@@ -206,9 +197,14 @@ def _reject_unknown_member(state: ParseState, is_shared: bool) -> None:
         raise UnsupportedCommandError(f"To track what you owe each other, first share a space with {name}.")
 
 
+def _build_equal_shares(member_ids: list[UUID]) -> list[ShareInput]:
+    return [ShareInput(member_id=member_id, weight=1) for member_id in member_ids]
+
+
 def claim_sharing(state: ParseState) -> Sharing:
     """An expense is personal unless the text names a shared space, a split or another payer."""
     state.claim_match(NOT_SPLIT_PATTERN)
+    is_equal = EQUAL_SPLIT_PATTERN.search(state.remainder)
     split = _claim_debt(state) or _claim_split(state)
     ways = state.claim_match(WAYS_PATTERN)
     named_spaces = claim_spaces(state)
@@ -217,7 +213,12 @@ def claim_sharing(state: ParseState) -> Sharing:
     if split.is_shared or ways or named_spaces:
         space = _choose_space(named_spaces or state.context.shared_spaces, split.member_names, state)
     if space.is_personal:
-        return Sharing(space, space.own_member_id, [space.own_member_id], [])
+        return Sharing(
+            space, space.own_member_id, SplitMode.EQUAL, _build_equal_shares([space.own_member_id])
+        )
+    payer_id = _get_member_id(split.payer, space)
+    if space.default_shares and not (is_equal or split.participants or split.excluded or split.percentages):
+        return Sharing(space, payer_id, space.default_split_mode, list(space.default_shares))
 
     everyone = [space.own_member_id, *(member.id for member in space.other_members)]
     named_ids = dict.fromkeys(_get_member_id(name, space) for name in split.participants)
@@ -229,7 +230,10 @@ def claim_sharing(state: ParseState) -> Sharing:
     percentages = split.percentages
     if percentages and (sum(percentages) != 100 or len(percentages) != len(participant_ids)):
         raise UnsupportedCommandError("A split needs one percentage per person, and they must total 100%.")
-    is_equal = len(set(percentages)) == 1
-    return Sharing(
-        space, _get_member_id(split.payer, space), participant_ids, [] if is_equal else percentages
-    )
+    if len(set(percentages)) <= 1:
+        return Sharing(space, payer_id, SplitMode.EQUAL, _build_equal_shares(participant_ids))
+    shares = [
+        ShareInput(member_id=member_id, weight=percentage * 100)
+        for member_id, percentage in zip(participant_ids, percentages, strict=True)
+    ]
+    return Sharing(space, payer_id, SplitMode.PERCENT, shares)

@@ -1,30 +1,113 @@
+"""A title is one run of the user's words. The words that frame a command are trimmed from around it."""
+
 import re
 
 from belfry.ai.text import MASK, build_title, compile_words
 from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import POLITE_PREFIX_PATTERN, POLITE_SUFFIX_PATTERN
+from belfry.assistant.parsing.vocabulary import (
+    ACTION_VERB,
+    CLAUSE_END,
+    FINITE_VERB,
+    PLACING_VERB,
+    POLITE_PREFIX_PATTERN,
+    POLITE_SUFFIX_PATTERN,
+    SUBJECT,
+    read_word_list,
+)
 
+FRAME_WORD = read_word_list("frame_words")
+FRAGMENT_START = rf"(?:^|(?<=[,.;:!?{MASK}-] )|(?<={MASK}))"
 QUOTATION_PATTERN = re.compile(r""""[^"]+"|(?<!\w)'\w.*'(?!\w)""")
-LINKING_WORDS_PATTERN = re.compile(
-    rf"(?:^|(?<={MASK}))[ ,:-]*(?:(?:and|then|to|for|of|on|at|in|by|from|is|it'?s|the|an?|due|starting"
-    rf"|please)\b[ ,:]*)+(?={MASK}|\W*$)",
+# A fragment lies between fields or punctuation. In "to get up", the same words are a title.
+FRAME_FRAGMENT_PATTERN = compile_words(
+    rf"{FRAGMENT_START}(?!to \w|up\b)(?:(?:{FRAME_WORD}|then|by|from|due|start(?:s|ing)"
+    rf"|beginning)\b(?!') ?)+(?<! )"
+    rf"(?:{CLAUSE_END}|(?=[:?]| -))"
+)
+# A remark follows the title as a statement of its own: "buy milk, we've run out".
+REMARK_PATTERN = re.compile(
+    rf"\w(?:\W*(?:[,.;!?]| -)|\W*{MASK}(?= (?:because|cos|as|otherwise) )) "
+    rf"(?P<remark>(?:(?:because|cos|as|since|or|otherwise) )?"
+    rf"(?:{SUBJECT}|(?:the|my|his|her|our) \w+(?: \w+)?(?:'s| {FINITE_VERB}))\b)[^{MASK}]*$",
     re.IGNORECASE,
 )
-# A title is one run of words. After a field, it can only go on with a word that links to it.
+SENTENCE_END = r"(?<!\b[dm]r)(?<!\bms)(?<!\bst)(?<!\bmrs)(?<!\b\w)[.!?;] "
+NO_LIST_COMMA = rf",(?= \w+ \w)(?![^{MASK}]*(?:,| and ))"
+# After a field or punctuation, a title can only go on with a linking word: "lunch tomorrow with Ana".
 STRAY_WORDS_PATTERN = re.compile(
-    rf"\w[^\w{MASK}]*{MASK}\W*\b(?!(?:with|w|at|in|on|for|about|to|that|and|from|of|re|so|because|before"
-    r"|after)\b)"
+    rf"\w[^\w{MASK}]*(?:{MASK}|{SENTENCE_END}|{NO_LIST_COMMA})\W*\b"
+    r"(?!(?:with|w|at|in|on|for|about|to|that|and|from|of|re|so|because|before|after)\b(?!'))"
     rf"(?P<words>\w(?:[^,.{MASK}]*\w)?)",
     re.IGNORECASE,
 )
+CORRECTION_WORDS_PATTERN = compile_words(
+    rf"(?:{CORRECTION}|(?<!say )sorry|actually|forget it|never ?mind|instead(?! of)"
+    rf"|(?<={MASK} )no(?= \d| {MASK}))(?: [^ ,.{MASK}]+)*"
+)
 COMMAND_WORDS_PATTERN = compile_words(
-    r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority"
-    r"|(?:\w+ )?tasks(?=:)|repeat(?:s|ing)?(?! prescription)|recurring"
-    r"|escalat\w+|as (?:an? |the )?back-?ups?|(?:to|on|in) my (?:calendar|diary|list|tasks|notes)"
-    r"|(?<=[,.] )(?:then )?(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) "
+    r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority|urgent(?:ly)?"
+    r"|(?:\w+ )?tasks?(?=:)|(?:an?|new) (?:task|habit)|to-?do|repeat(?:s|ing)?(?! prescription)|recurring"
+    r"|(?:can|could|would) you"
+    r"|escalat\w+|as (?:an? |the )?back-?ups?|(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)"
+    r"|(?<=[,.] )(?:then |just )?(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) "
     rf"(?:me|him|her|them|then))(?: [^ ,.{MASK}]+)*"
 )
+SENTENCE_OPENING_PATTERN = re.compile(
+    rf"^\W*(?P<words>(?:{SUBJECT}|{FINITE_VERB}|me|us|but|or|\w+ (?:i|we))\b(?!-)[^,.{MASK}]*(?<! ))",
+    re.IGNORECASE,
+)
+"""For the title of a task or a habit, which is an action."""
+SENTENCE_PATTERN = compile_words(
+    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}"
+    rf"|me|now|not|off(?<='s off)|(?-i:will)|add|put|write|schedule|running late"
+    rf"|to (?!see|meet|visit|plan|review|sign){ACTION_VERB}"
+    rf"|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
+    rf"|down(?=\W*$))(?: [^ ,.{MASK}]+)*"
+)
+"""For the title of an event or a bill, which is a noun phrase."""
+
+
+def _claim_filing_phrase(state: ParseState, noun: str) -> None:
+    """Claim both parts of "put ... on my list"."""
+    filing = compile_words(
+        rf"(?:(?:and |so )?{PLACING_VERB} (?:it|that|this) )?(?:down )?(?:to|on|in|into|onto|as) "
+        rf"(?:(?:my|the|our|an?) )?(?:(?:new|recurring|{MASK}+) )?(?:{noun})"
+        rf"(?:{CLAUSE_END}|(?=:| (?:-|to|that|for|with|and|as|on|at|add)(?!\w)))"
+    )
+    if state.claim_match(filing):
+        state.claim_match(compile_words(rf"^\W*{PLACING_VERB}(?: the following)?"))
+
+
+def claim_action_frame(state: ParseState, noun: str, extra_words: str) -> None:
+    """A frame word can also start an action ("put the bins out"), so the frame ends at `noun` or a modal."""
+    _claim_filing_phrase(state, noun)
+    word = rf"(?:{FRAME_WORD}|{extra_words}|{noun})"
+    ending = (
+        rf"(?:{noun})(?: called| of| where i| that i| for me)?|must|should|gotta|wanna|gonna|better|help me"
+        rf"|add"
+        r"|(?:need|have|got|ought|want|like|try|trying|meaning|remember|forget|(?<=m )going) to"
+        r"|track(?:ing)?(?: of)?(?: my| whether i)?(?! down)|(?:start|begin)(?= \w+ing\b)"
+    )
+    state.claim_match(compile_words(rf"^\W*(?:{word}[ ,{MASK}]+)*(?:{ending})(?: really| probably)?"))
+    state.claim_matches(
+        compile_words(
+            rf"(?:{FRAGMENT_START}|and )(?:{word}[ {MASK}]+)*(?:{noun}|track (?:it|that)){CLAUSE_END}"
+        )
+    )
+
+
+def claim_noun_frame(state: ParseState, noun: str, extra_words: str) -> None:
+    """Claim the frame words before a noun phrase, and those that link it to a field: "... is due on"."""
+    _claim_filing_phrase(state, noun)
+    word = rf"(?!book (?:club|launch|fair|group)|new year)(?:{FRAME_WORD}|{extra_words}|{noun})(?![\w'-])"
+    link = (
+        "is|are|was|will be|that|which|starts|begins|costs?|due|renews|booked|scheduled|planned"
+        "|(?:comes?|goes) out"
+    )
+    state.claim_match(compile_words(rf"^(?:\W*\b{word})+"))
+    state.claim_matches(compile_words(rf"(?:{FRAGMENT_START}{word}|{link}|of|on)(?: {word})*{CLAUSE_END}"))
 
 
 def claim_politeness(state: ParseState) -> None:
@@ -35,10 +118,11 @@ def claim_politeness(state: ParseState) -> None:
 
 
 def claim_optional_title(state: ParseState, *option_patterns: re.Pattern[str], start: int = 0) -> str:
-    state.claim_matches(LINKING_WORDS_PATTERN)
-    return build_title(
-        state.claim_title(*option_patterns, COMMAND_WORDS_PATTERN, STRAY_WORDS_PATTERN, start=start)
-    )
+    state.claim_matches(FRAME_FRAGMENT_PATTERN)
+    remark = REMARK_PATTERN.search(state.remainder, start)
+    span = (start, remark.start("remark") if remark else len(state.remainder))
+    patterns = [CORRECTION_WORDS_PATTERN, *option_patterns, COMMAND_WORDS_PATTERN, STRAY_WORDS_PATTERN]
+    return build_title(state.claim_title(*patterns, span=span))
 
 
 def require_title(state: ParseState, question: str, *option_patterns: re.Pattern[str], start: int = 0) -> str:

@@ -57,7 +57,7 @@ AMENDMENT_OPENING_PATTERN = compile_words(
     r"^(?:(?:no|oh|oops|sorry|wait|actually|please|can you|could you)\W+)*"
     r"(?:(?:make|change|move|set|switch|push|put) (?:it|that|this"
     r"|the (?:time|date|day|amount|priority|category|tone))(?: to)?"
-    r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually)"
+    r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually|no,? wait)"
 )
 CONTRAST_PATTERN = compile_words(f"instead|too|as well|backup|{NO_ANSWER}")
 ADDITION_PATTERN = compile_words("also|too|as well|add|^and|^then")
@@ -100,6 +100,8 @@ def _claim_reminder_changes(card: ReminderCard, state: ParseState) -> Changes:
     channels, gap_minutes = _claim_channel_list(card.channels, state)
     changes = claim_schedule_changes(card, state)
     recipients = _claim_recipients(card, state)
+    if recipients.includes_owner and not card.includes_owner and channels == card.channels:
+        channels = [*state.context.default_channels, *(channels if recipients.contacts else [])]
     channels = list(dict.fromkeys(channels + list_later_channels(fallbacks, recipients)))
     return changes | {
         "channels": choose_channels(

@@ -1,27 +1,37 @@
 """Decides what a command asks for, with a classifier that is fitted to `data/intents`."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from belfry.ai.drafts.prompts import ADDRESSING_VERB_PATTERN, find_addressee
 from belfry.ai.embeddings.classifier import TextClassifier
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.embeddings.examples import read_examples
 from belfry.ai.names import match_leading_name
-from belfry.ai.text import split_stems
+from belfry.ai.text import compile_words, split_stems
+from belfry.assistant.changes.mentions import CHANGE_CUE_PATTERN, reject_mentioned_record
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.context import UserContext
-from belfry.assistant.parsing.stated_intents import find_stated_intent, guess_intent_from_shape
+from belfry.assistant.parsing.stated_intents import (
+    find_stated_intent,
+    guess_intent_from_shape,
+    has_expense_wording,
+    has_task_wording,
+)
 from belfry.assistant.parsing.vocabulary import remove_polite_prefix
+from belfry.assistant.questions.kinds import QUESTION_PATTERN
 
-MIN_WRITE_PROBABILITY = 0.35
+MIN_WRITE_PROBABILITY = 0.4
+MIN_MARGIN = 0.15
 # A command's shape decides its intent unless the classifier is at least this sure of one of these.
 MAX_OVERRULED_PROBABILITIES = {
     Intent.UNSUPPORTED: 0.8,
     Intent.QUERY: 0.5,
+    Intent.CREATE_REMINDER: 0.85,
     Intent.CREATE_NOTE: 0.6,
     Intent.DRAFT_TEAM_ALERT: 0.5,
 }
+INTERROGATIVE_PATTERN = compile_words("what|which|who|why|where|how(?! about)")
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -38,8 +48,8 @@ INTENTS_BY_ANSWER = {
 @dataclass(frozen=True)
 class Classification:
     intent: Intent
-    query_kind: str
-    """The likeliest `Query.kind`, whatever the intent."""
+    query_probabilities: dict[str, float] = field(default_factory=dict)
+    """By `Query.kind`, whatever the intent."""
 
 
 def create_intent_classifier(encoder: SentenceEncoder) -> TextClassifier:
@@ -53,22 +63,49 @@ def _addresses_contact(text: str, context: UserContext) -> bool:
     return bool(verb and match_leading_name(text[verb.end() :], context.contacts)[0])
 
 
-def _choose_intent(probabilities: dict[Intent, float], shape_intent: Intent | None) -> Intent:
-    """Decide first whether to create anything, then what. Ask when no kind of record stands out."""
-    answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
-    best, runner_up = (INTENTS_BY_ANSWER[name] for name in answers[:2])
-    other = max(Intent.QUERY, Intent.UNSUPPORTED, key=lambda intent: probabilities[intent])
+def _choose_intent(
+    probabilities: dict[Intent, float], shape_intent: Intent | None, is_question: bool
+) -> Intent | None:
+    """Decide first whether to create anything, then what. Return None if no kind of record stands out."""
+    best, runner_up, *_ = sorted(INTENTS_BY_ANSWER.values(), key=lambda intent: -probabilities[intent])
+    is_query = probabilities[Intent.QUERY] > probabilities[Intent.UNSUPPORTED] + MIN_MARGIN
+    other = Intent.QUERY if is_query else Intent.UNSUPPORTED
     if shape_intent and all(
         probabilities[intent] < limit for intent, limit in MAX_OVERRULED_PROBABILITIES.items()
     ):
         return shape_intent
-    if probabilities[other] > probabilities[best] + probabilities[runner_up]:
+    if is_question or probabilities[other] > probabilities[best] + probabilities[runner_up]:
         return other
-    if probabilities[best] < MIN_WRITE_PROBABILITY:
+    if probabilities[best] < max(MIN_WRITE_PROBABILITY, probabilities[runner_up] + MIN_MARGIN):
+        return None
+    return best
+
+
+def _guess_intent(text: str, probabilities: dict[Intent, float], context: UserContext) -> Intent:
+    is_question = bool(INTERROGATIVE_PATTERN.match(text))
+    intent = _choose_intent(probabilities, guess_intent_from_shape(text, context), is_question)
+    if intent is Intent.CREATE_TASK and not has_task_wording(text):
+        intent = None
+    if intent is Intent.ADD_EXPENSE and not has_expense_wording(text, context):
+        intent = None
+    is_new_record = intent in INTENTS_BY_ANSWER.values() and not CHANGE_CUE_PATTERN.search(text)
+    if not (
+        is_new_record
+        or QUESTION_PATTERN.match(text)
+        or probabilities[Intent.QUERY] > MAX_OVERRULED_PROBABILITIES[Intent.QUERY]
+    ):
+        reject_mentioned_record(text, context)
+    if intent is None:
+        answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
         raise MissingDetailError(
             "intent", "What would you like that to be?", map(str.capitalize, answers[:4])
         )
-    return best
+    return intent
+
+
+def find_answered_intent(command: Command) -> Intent | None:
+    words = split_stems(command.answers.get("intent", ""))
+    return next((INTENTS_BY_ANSWER[word] for word in words if word in INTENTS_BY_ANSWER), None)
 
 
 def classify_command(command: Command, context: UserContext, classifier: TextClassifier) -> Classification:
@@ -78,21 +115,19 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
         # The examples cannot know the names of this user's teams.
         text = f"{text[: addressee.span[0]]}the team{text[addressee.span[1] :]}"
     label_probabilities = classifier.predict_probabilities(remove_polite_prefix(text))
-    query_labels = [label for label in label_probabilities if label.startswith(QUERY_LABEL_PREFIX)]
-    query_kind = max(query_labels, key=lambda label: label_probabilities[label]).removeprefix(
-        QUERY_LABEL_PREFIX
-    )
+    query_probabilities = {}
     probabilities: dict[Intent, float] = defaultdict(float)
     for label, probability in label_probabilities.items():
-        probabilities[Intent.QUERY if label in query_labels else Intent(label)] += probability
+        if label.startswith(QUERY_LABEL_PREFIX):
+            query_probabilities[label.removeprefix(QUERY_LABEL_PREFIX)] = probability
+        else:
+            probabilities[Intent(label)] = probability
+    probabilities[Intent.QUERY] = sum(query_probabilities.values())
 
-    answered_intents = (
-        INTENTS_BY_ANSWER.get(word) for word in split_stems(command.answers.get("intent", ""))
-    )
     intent = (
-        next(filter(None, answered_intents), None)
+        find_answered_intent(command)
         or find_stated_intent(command.text, context)
-        or _choose_intent(probabilities, guess_intent_from_shape(command.text, context))
+        or _guess_intent(command.text, probabilities, context)
     )
     if (
         intent is Intent.CREATE_REMINDER
@@ -103,4 +138,4 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
         intent = Intent.DRAFT_TEAM_ALERT
     elif intent is Intent.DRAFT_TEAM_ALERT and not addressee and _addresses_contact(command.text, context):
         intent = Intent.CREATE_REMINDER
-    return Classification(intent, query_kind)
+    return Classification(intent, query_probabilities)

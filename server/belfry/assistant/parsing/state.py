@@ -49,12 +49,13 @@ class ParseState:
         self._reserved_spans.extend(spans)
         self.remainder = self._fill_reserved_spans(self.remainder, RESERVED * len(self.remainder))
 
-    def claim_title(self, *option_patterns: re.Pattern[str], start: int = 0) -> str:
-        """Claim all that is left from `start` on. Unlike dictated text, it is checked for unread options."""
+    def claim_title(self, *option_patterns: re.Pattern[str], span: Span) -> str:
+        """Claim all that is left within `span`. Unlike dictated text, it is checked for unread options."""
         self.option_patterns = option_patterns
-        self.title_text = mask_spans(self.remainder, [(0, start)])
-        self.claim_spans([(start, len(self.remainder))])
-        return self._fill_reserved_spans(self.title_text, self.command.text)
+        self.title_text = mask_spans(self.remainder, [(0, span[0]), (span[1], len(self.remainder))])
+        text = self._fill_reserved_spans(self.remainder, self.command.text)
+        self.remainder = mask_spans(text, [span])
+        return mask_spans(text, [(0, span[0]), (span[1], len(text))])
 
     def _fill_reserved_spans(self, text: str, source: str) -> str:
         for start, end in self._reserved_spans:

@@ -17,9 +17,11 @@ from belfry.assistant.parsing.tagging import NAME, PERSON, tag_names
 from belfry.assistant.parsing.vocabulary import (
     ACTION_VERB,
     CALENDAR,
+    PLACING_VERB,
     REMIND,
     REQUEST,
-    TASK_LIST,
+    SUBJECT,
+    TASK_NOUN,
     remove_polite_prefix,
 )
 
@@ -34,23 +36,25 @@ OTHER_REQUEST_PATTERN = compile_words(
     r"|show|list(?! for| of|:)|read (?:me|my|out|back|the)|find(?! time)|search|open"
     r"|check (?:if|my|whether|to)|look|confirm"
     r"|delete|remove|cancel|clear|erase|stop|pause|snooze|turn|take .* off|(?:to )?know|i need to know|hear"
-    r"|see"
+    r"|see|(?:next|overdue|my|all|\w+'s) (?:tasks?|to-?dos|reminders|events|habits)\W*$"
     rf"|(?:{REMIND}|tell|give|let) me(?: know)? "
     r"(?:what|when|where|which|who|why|how|if|whether"
     r"|(?:of |about )?(?:all|(?:my|the) (?:\w+ )?(?:reminders|list|things|tasks|events|schedule)))"
 )
 ADJECTIVES = r"(?:me )?(?:(?:an?|another|one more) )?(?:(?!to |the |my )[\w-]+ ){0,3}?"
-PLACING = rf"(?:{REQUEST}|stick|pop|include|chuck|note|mark|block)"
+PLACING = rf"(?:{REQUEST}|{PLACING_VERB}|note|mark|block)"
+INTO = "(?:to|on|in|onto|into) (?:my |the |our )?"
 PATTERNS_BY_INTENT = {
-    Intent.CREATE_HABIT: "(?<!bad )habit|my habits|streak",
+    Intent.ADD_EXPENSE: r"^exp(?:ense)?(?=\b.*\d)",
+    Intent.CREATE_HABIT: "(?<!bad )habit|my habits|streak|routine of",
     Intent.CREATE_TASK: rf"^(?:{REQUEST} )?{ADJECTIVES}(?:task|to-?do)|^to do"
-    rf"|^{PLACING} .* (?:(?:to|on|in|onto) {TASK_LIST}|as a task)",
-    Intent.CREATE_EVENT: rf"^(?:{REQUEST} )?{ADJECTIVES}event"
-    rf"|^{PLACING}\b(?!.* (?:habit|reminder|task)\b).* (?:to|on|in|into) {CALENDAR}"
+    rf"|{PLACING} .*\b(?:{INTO}|as an? |(?:it|that|this) an? ){TASK_NOUN}",
+    Intent.CREATE_EVENT: rf"^(?:{REQUEST} )?{ADJECTIVES}event|^(?:{CALENDAR}|appt)(?=:| -| entry)"
+    rf"|{PLACING}\b(?!.* (?:habit|reminder|task)\b).* {INTO}{CALENDAR}"
     r"|^(?:sch?edule|pencil|block)(?! (?:\w+ ){0,3}(?:reminder|text|message|alert))",
     Intent.CREATE_NOTE: rf"^(?:(?:{REQUEST}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
     r"(?:note|memo)(?! for (?!me|my|later))"
-    r"|^(?:(?:jot|write)(?: this| that| it)? down|jot|remember that)"
+    r"|^(?:(?:jot|write)(?: this| that| it)? down|jot|remember that|for (?:future reference|the record))"
     r"|^(?:add|put|save) .* (?:to|in) (?:my )?notes"
     r"|(?:note|write|jot) (?:that|this|it) down"
     rf"|^(?:{REQUEST} )?{ADJECTIVES}(?:check)?list(?=:| with| of| for| called| -)",
@@ -70,10 +74,18 @@ PAYMENT_PATTERN = compile_words(
     "spent|paid|payed|bought|owes?|lent|split|shared?|halves|expense|cost|was|came to|yesterday|last night"
     "|(?<=\\d )each"
 )
-BILL_PATTERN = compile_words(rf"^{REQUEST} .*bills?|^bill(?=:)|due|direct debit|standing order|renews")
+BILL_PATTERN = compile_words(
+    rf"^(?:{REQUEST}|got) .*bills?|^bill(?=:)|due|direct debit|standing order|renews"
+)
 RECURRENCE_PATTERN = compile_words("every|each month|recurring|due")
 PLAN_PATTERN = compile_words(
     rf"(?:(?:i )?(?:need|have) to )?(?!add |set |put |get .* booked |book |make |train |water ){ACTION_VERB}"
+)
+OWN_ACTION_PATTERN = compile_words(rf"{ACTION_VERB} (?!me\b|us\b)\w+")
+# An unlisted verb is recognised by its object: "descale the kettle".
+IMPERATIVE_PATTERN = compile_words(
+    rf"(?:{ACTION_VERB}|(?!\w+(?:ed|ing|ly|[^s]s) |got |{SUBJECT} )[a-z]+(?: up| out| off)?"
+    r"(?= (?:the|my|our|an?|some|\w+s)\b))(?! (?:me|us|is|was|has)\b| .* that (?!\w+\W*$))"
 )
 PAYING_PLAN_PATTERN = compile_words(
     "(?:(?:i )?(?:need to|have to|must|gotta) )?(?:pay|transfer|send|buy|give|chase|order)"
@@ -81,12 +93,17 @@ PAYING_PLAN_PATTERN = compile_words(
 TRACKING_PATTERN = compile_words(
     r"(?:help me|track|start tracking|keep track|start \w+ing|(?:my |new )?goal)"
 )
-ASPIRATION_PATTERN = compile_words("i(?: want to| wanna|'?d like to| would like to|'?m trying to)")
+ASPIRATION_PATTERN = compile_words(
+    "i(?: want to| wanna|'?d like to| would like to|'?m trying to)|gonna start"
+)
 CLOCK_TIME = rf"{MARKED_CLOCK_TIME}(?![.,]\d| each)"
-DATE_PATTERN = compile_words(rf"{CLOCK_TIME}|{DAY_WORD}s?|\d\d?{ORDINAL_SUFFIX}|\d\d? {MONTH}|{MONTH} \d\d?")
+DATE_PATTERN = compile_words(
+    rf"{CLOCK_TIME}|{DAY_WORD}s?|\d\d?{ORDINAL_SUFFIX}|\d\d? {MONTH}|{MONTH} \d\d?|\d\d?/(?:1[0-2]|\d)"
+)
 CLOCK_TIME_PATTERN = compile_words(CLOCK_TIME)
 MEASURE_PATTERN = compile_words(
-    r"\d[\d,.]* ?(?:min\w*|h(?:ou)?rs?|times|x|days|weeks|months|pages|steps|glasses|litres|miles|km?)"
+    r"(?<![£$€.])\d[\d,.]* ?(?:min\w*|h(?:ou)?rs?|times|x|days|weeks|months|pages|steps|glasses|litres"
+    r"|miles|km?)"
 )
 NUMBER_RANGE_PATTERN = compile_words(r"\d\d? ?(?:-|to) ?(?=\d)|\d\d?(?=-\d)")
 DAY_RANGE_PATTERN = compile_words(
@@ -97,8 +114,14 @@ MEETING_VERB_PATTERN = compile_words(
     r"book|meet|visit|see|go|arrange|plan|organi[sz]e|reserve|\w+(?: call| up)? with"
 )
 OBLIGATION_PATTERN = compile_words(
-    "(?:i|we) (?:need to|have to|must)|^(?:need to|must|remember to)|gotta|due|deadline|needs \\w+ing"
+    "(?:i|we) (?:really |still )?(?:need to|have to|must|should|ought to|keep meaning to)"
+    "|^(?:need to|must|remember to)|gotta|due|deadline|needs? \\w+ing"
 )
+DUTY_PATTERN = compile_words(
+    r"(?:i(?:'?ve)? )?(?:really |still )?(?:need to|have to|got to|must|gotta)"
+    r"(?! (?:know|see|check|hear|find|remember|schedule|set|add|create|tell|let)\b)"
+)
+HEADING_PATTERN = compile_words(rf"{NAME}[,:] (?!{NAME})(?=.*{CLOCK_TIME}).*")
 PERSON_PATTERN = compile_words(PERSON)
 WEAK_ADDRESS_PATTERN = compile_words("for|help")
 SPEECH_PATTERN = compile_words("(?:tell|let|call) me|ask|get")
@@ -127,6 +150,10 @@ def _find_money_intent(text: str, context: UserContext) -> Intent | None:
 def _find_implied_intent(text: str, message: str, context: UserContext) -> Intent | None:
     if PRIORITY_PATTERN.search(text):
         return Intent.CREATE_TASK
+    if HEADING_PATTERN.match(
+        tag_names(text, [contact for contact in context.contacts if not contact.is_client]).text
+    ):
+        return Intent.CREATE_REMINDER
     clients = tag_names(text, [contact for contact in context.contacts if contact.is_client])
     if (
         clients.names
@@ -137,7 +164,9 @@ def _find_implied_intent(text: str, message: str, context: UserContext) -> Inten
     if intent := _find_money_intent(text, context):
         return intent
     is_resolution = (TRACKING_PATTERN.match(text) or ASPIRATION_PATTERN.search(message)) and find_repeat(text)
-    return Intent.CREATE_HABIT if is_resolution or WEEKLY_COUNT_PATTERN.search(text) else None
+    if is_resolution or WEEKLY_COUNT_PATTERN.search(text):
+        return Intent.CREATE_HABIT
+    return Intent.CREATE_TASK if DUTY_PATTERN.match(text) and not CLOCK_TIME_PATTERN.search(text) else None
 
 
 def _find_address_start(text: str, context: UserContext) -> int | None:
@@ -190,8 +219,25 @@ def guess_intent_from_shape(message: str, context: UserContext) -> Intent | None
     if PLAN_PATTERN.match(undated_text.lstrip(f"{MASK} ,")) or OBLIGATION_PATTERN.search(text):
         return Intent.CREATE_REMINDER if has_time and find_repeat(text) else Intent.CREATE_TASK
     if has_time:
-        return None if "alarm" in text else Intent.CREATE_EVENT
+        has_day = DATE_PATTERN.search(mask_matches(CLOCK_TIME_PATTERN, text)) or find_repeat(text)
+        return Intent.CREATE_EVENT if has_day and "alarm" not in text else None
     amounts = find_amounts(undated_text, context.dates.locale)
     if any(amount.evidence == CURRENCY_EVIDENCE or amount.value % 1 for amount in amounts):
         return Intent.ADD_EXPENSE
     return Intent.CREATE_EVENT if DAY_RANGE_PATTERN.search(text) and not amounts else None
+
+
+def is_own_action(message: str) -> bool:
+    """True for "order flowers", and false for "tell me a joke"."""
+    return bool(OWN_ACTION_PATTERN.match(remove_polite_prefix(message)))
+
+
+def has_task_wording(message: str) -> bool:
+    text = mask_matches(DATE_PATTERN, remove_polite_prefix(message))
+    action = re.sub(r"(?i)^(?:\W|(?:on|by|this|next|every|week|weekend|the|important|urgent)\b)+", "", text)
+    return bool(IMPERATIVE_PATTERN.match(action) or OBLIGATION_PATTERN.search(text))
+
+
+def has_expense_wording(text: str, context: UserContext) -> bool:
+    amounts = find_amounts(mask_matches(MEASURE_PATTERN, text), context.dates.locale)
+    return bool(amounts or PAYMENT_PATTERN.search(text))

@@ -49,7 +49,7 @@ EMBEDDED_QUESTION_PATTERN = compile_words(
     rf"(?:ask|check|see|find out|know|confirm|decide|wonder|tell (?:me|us))(?: [^ ,;.{MASK}]+){{0,4}} $"
 )
 TITLE_CONDITION_PATTERN = compile_words(
-    rf"(?:{CONDITION}|(?:when|once|as soon as|until) (?:i|we|he|she|they|it|{NAME})"
+    rf"(?:{CONDITION}|(?:when|once|as soon as|until) (?:i|we|you|he|she|they|it|{NAME})"
     rf"(?:'?[ms])?\b){UP_TO_TITLE}"
 )
 TITLE_OPTION_PATTERNS = [

@@ -4,6 +4,13 @@ import re
 
 from belfry.ai.text import DATA_DIRECTORY, MASK, compile_words, mask_matches, remove_masked_text
 
+
+def read_word_list(name: str) -> str:
+    """Return a pattern for any word of `data/<name>.txt`. Longer words come first."""
+    words = (DATA_DIRECTORY / f"{name}.txt").read_text().split()
+    return f"(?:{'|'.join(sorted(words, key=len, reverse=True))})"
+
+
 POLITE_PREFIX = (
     r"(?:(?:hey|hi|hiya|hello|yo|ok|okay|oh|ugh|um|so|also|and|actually|right(?=,)|sorry|belfry|please|pls"
     r"|plz|kindly|just"
@@ -14,11 +21,23 @@ POLITE_PREFIX = (
 CREATION_VERB = (
     r"(?:set ?up|set|create|add|make|put in|put|start|new|schedule|log|record|save|take|write|enter)"
 )
-REQUEST = rf"(?:{CREATION_VERB}|i need|i want|i'?d like|i would like|can i (?:get|have|add|set)|give me|need)"
-ACTION_VERB = f"(?:{'|'.join((DATA_DIRECTORY / 'action_verbs.txt').read_text().split())})"
+REQUEST = (
+    rf"(?:(?:i need to )?{CREATION_VERB}|(?:chuck|stick|pop|bung)(?: in)?|i need|i want"
+    rf"|i(?:'?d| would)(?: really)? (?:like|love|appreciate)|can i (?:get|have|add|set)|give me|need)"
+)
+ACTION_VERB = read_word_list("action_verbs")
+PLACING_VERB = "(?:add|put|stick|pop|include|chuck|throw|bung|whack|shove)"
+SUBJECT = r"(?:(?:i|we|you|he|she|they|it)(?:'\w+)?|im|ive|(?:there|that)'s)"
+FINITE_VERB = (
+    r"(?:(?:is|are|was|were|has|does|did|would|could|should)(?:n'?t)?|am|can'?t|won'?t|must|needs|wants"
+    r"|keeps)"
+)
 REMIND = r"(?:re?mi?n?d|remi[nd]+|remaind|reminde|reimnd|remnid|rmeind|remimd|remond|emind)"
-TASK_LIST = r"(?:(?:my|the) )?(?:(?:to[ -]?do|task|chore)s?(?: list)?|(?<=my )list(?: of things to do)?)"
-CALENDAR = r"(?:my |the )?(?:cal[ae]nd[ae]r|diary|schedule|agenda|planner)"
+TASK_NOUN = (
+    r"(?:(?:to-?do|task|chore|to do(?=s| list|\W*$|:| -)|^to do)s?(?: list| item)?"
+    r"|(?:(?<=my )|(?<=the ))(?:jobs? )?list(?: of (?:things to do|tasks)|(?! of| for)))"
+)
+CALENDAR = "(?:cal[ae]nd[ae]r|cal|diary|schedule|agenda|planner)"
 NO_ANSWER = (
     r"(?:if (?:\w+(?:'s| is)? )?(?:still )?"
     r"(?:(?:no|not|(?:do|does|has|have)(?:n'?t| not)|dosen'?t|nobody|no one)"
@@ -33,10 +52,13 @@ CLAUSE_END = rf"(?=\W*$|[,.;!)]| {MASK})"
 POLITE_PREFIX_PATTERN = re.compile(rf"^[ ,{MASK}]*{POLITE_PREFIX}", re.IGNORECASE)
 POLITE_SUFFIX_PATTERN = re.compile(
     r"(?:[ ,.!?]+(?:(?:for me )?(?:please|pls|plz)|(?:many )?thanks(?: a lot| so much)?|thank (?:you|u)|thx"
-    r"|ty|ta|cheers"
+    r"|ty|ta|cheers|mate|yeah|innit|much appreciated|(?:kind |best )?regards(?:,? \w+)?"
+    r"|when you (?:get|have) a \w+"
+    r"|bro|bruv|nice one|if that makes sense|(?:will|would) ya|very much|kindly"
     r"|(?:will|would|can|could) (?:you|u)|if (?:you (?:can|could|don'?t mind)|possible|that'?s ok(?:ay)?)"
     r"|x+|lol"
     r"|so (?:that )?\w+ (?:don'?t|doesn'?t|won'?t) forget|(?:i|he|she) (?:always|keeps?) forget\w*"
+    r"|(?:or|otherwise) (?:i|he|she)(?:'ll| will) forget"
     r"|for me(?=\?)))+[ .!?]*$",
     re.IGNORECASE,
 )

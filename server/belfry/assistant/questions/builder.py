@@ -30,6 +30,9 @@ from belfry.assistant.questions.people import build_attendance_queries, build_pe
 from belfry.assistant.questions.plans import build_agenda_queries, build_free_time_queries
 from belfry.assistant.questions.subjects import QUESTION_WORDS
 
+NOTE_REQUEST_PATTERN = compile_words(
+    r"^.*\b(?:notes?|wr[io]te|down)\b.*?\b(?:about|on|with|regarding|re|mention\w*)"
+)
 FOLLOW_UP_PATTERN = compile_words("(?:what|how) about|(?:the )?same|the|over")
 
 
@@ -44,7 +47,8 @@ def _build_next_task_queries(state: ParseState) -> Sequence[Query]:
 
 
 def _build_note_search_queries(state: ParseState) -> list[NoteSearchQuery]:
-    words = re.findall(r"[\w'&-]+", state.claim_verbatim((0, len(state.remainder))))
+    text = state.claim_verbatim((0, len(state.remainder)))
+    words = re.findall(r"[\w'&-]+", NOTE_REQUEST_PATTERN.sub("", text))
     search_words = [word for word in words if split_keywords(word) - QUESTION_WORDS or word.isdigit()]
     return [NoteSearchQuery(kind="note_search", search_text=" ".join(search_words))]
 

@@ -2,12 +2,14 @@
 
 import re
 
+from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import find_names
 from belfry.ai.text import compile_words
 from belfry.assistant.changes.matching import get_name_stems
+from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.periods import claim_time_filter
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
+from belfry.assistant.parsing.vocabulary import CALENDAR, POLITE_PREFIX
 from belfry.assistant.questions.plans import TO_DO_PATTERN
 from belfry.assistant.questions.subjects import find_subject_records
 
@@ -23,7 +25,9 @@ QUESTION_PATTERN = re.compile(
     r"|u)\b)[^,.]*\?$",
     re.IGNORECASE,
 )
-BALANCES_PATTERN = compile_words("owes?|owed|owing|paid (?:me|up|yet)|pay me|paid.* back|settled|unpaid fees")
+BALANCES_PATTERN = compile_words(
+    "owes?|owed|owing|paid (?:me|up|yet)|pay me|paid.* back|settled|square|quits|stand with|unpaid fees"
+)
 SPENDING_PATTERN = compile_words(r"spen[dt]|spending|cost me|how much did (?:i|we) pay")
 BUDGET_PATTERN = compile_words("budgets?|left|afford|limit|overspen[dt]|can i")
 NOTE_PATTERN = compile_words("notes?|wr[io]te|jot(?:ted)?")
@@ -31,7 +35,8 @@ ATTENDANCE_PATTERN = compile_words(
     r"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b(?:coming(?! up)|going|came|confirm\w*"
     r"|repl\w+"
     r"|answered|responded"
-    r"|declined|playing|joining|available|have we|do we have|said (?:yes|no)|in for|dropped out|be (?:at"
+    r"|declined|playing|joining|available|have we|do we have|said (?:yes|no)|(?:in|up) for|dropped out"
+    r"|be (?:at"
     r"|there)|(?:turn|show)\w* up|make|come)"
     r"|attend\w*|rsvp\S*|headcount|numbers for"
 )
@@ -44,14 +49,41 @@ PERSON_PATTERN = compile_words(
 FREE_TIME_PATTERN = compile_words(
     r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)|(?:free|spare|open) (?:time|slots?|hours?|mornings?"
     r"|afternoons?|evenings?)"
-    r"|availability|gaps?|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in|(?:day"
+    r"|^free|availability|gaps?|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in"
+    r"|(?:day"
     r"|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
 )
 POSITION_PATTERN = compile_words(
     "(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)|(?:my|which"
-    "|what|any) habits?"
+    "|what|any) habits?|streaks?"
 )
-RECORD_QUESTION_PATTERN = compile_words("^(?:when|what (?:time|day)|(?:did|have|do) i|is|how many times)")
+RECORD_QUESTION_PATTERN = compile_words(
+    "^(?:when|(?:at )?what (?:time|hour|day)|(?:did|have|do) i|is|how many times)"
+)
+MIN_REQUEST_PROBABILITY = 0.5
+MIN_EVIDENCED_PROBABILITY = 0.1
+MIN_UNEVIDENCED_PROBABILITY = 0.7
+EVIDENCE_PATTERNS = {
+    "agenda": compile_words(
+        rf"{CALENDAR}|{DAY_WORD}|days?|week(?:end)?|plan\w*|remind\w*|tasks?|to.?do\w*|list|events?|meetings?"
+        rf"|bills"
+        "|appointments?|(?:over)?due|when|coming up|upcoming"
+    ),
+    "next_task": compile_words("next|first|now|important|priority|urgent|focus|work on"),
+    "spending": compile_words(
+        r"spen[dt]\w*|expen\w+|outgoings?|costs?|money|pay|paid|how much|total|transactions?"
+    ),
+    "budget": BUDGET_PATTERN,
+    "balances": compile_words(r"owe[sd]?|owing|balances?|settle\w*|square|debts?"),
+    "note_search": NOTE_PATTERN,
+}
+KINDS_BY_ANSWER = {
+    "My plans": "agenda",
+    "Spending": "spending",
+    "Budgets": "budget",
+    "Balances": "balances",
+    "Notes": "note_search",
+}
 
 
 def _find_person_kind(state: ParseState) -> str | None:
@@ -106,7 +138,7 @@ def find_query_kind(state: ParseState, is_question: bool = False) -> str | None:
     if kind := _find_person_kind(state):
         return kind
     if POSITION_PATTERN.search(text) or (
-        TO_DO_PATTERN.search(text) and not compile_words("next|first").search(text)
+        TO_DO_PATTERN.search(text) and not compile_words("next|first|most").search(text)
     ):
         return "agenda"
     attempt = ParseState(state.command, state.context)
@@ -115,3 +147,18 @@ def find_query_kind(state: ParseState, is_question: bool = False) -> str | None:
         RECORD_QUESTION_PATTERN.search(text) and find_subject_records(attempt, state.context.saved_records)[0]
     )
     return "agenda" if names_record else None
+
+
+def require_query_kind(state: ParseState, probabilities: dict[str, float]) -> str:
+    """Return the likeliest kind that the words support, or that the classifier is sure of."""
+    answer = state.command.answers.get("topic", "").capitalize()
+    if kind := KINDS_BY_ANSWER.get(answer) or find_query_kind(state, is_question=True):
+        return kind
+    is_request = _is_question(state) or sum(probabilities.values()) >= MIN_REQUEST_PROBABILITY
+    for kind in sorted(probabilities, key=lambda kind: -probabilities[kind]):
+        is_evidenced = is_request and EVIDENCE_PATTERNS[kind].search(state.command.text)
+        if probabilities[kind] >= (
+            MIN_EVIDENCED_PROBABILITY if is_evidenced else MIN_UNEVIDENCED_PROBABILITY
+        ):
+            return kind
+    raise MissingDetailError("topic", "What are you asking about?", KINDS_BY_ANSWER)

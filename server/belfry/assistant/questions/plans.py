@@ -9,7 +9,7 @@ from belfry.assistant.changes.destinations import claim_duration
 from belfry.assistant.extractors.periods import claim_time_filter, create_period
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import AgendaItemKind, AgendaPosition, AgendaQuery, FreeTimeQuery, QueryPeriod
-from belfry.assistant.questions.subjects import claim_search_text, find_subject_records
+from belfry.assistant.questions.subjects import claim_search_text, find_subject_records, reject_unread_subject
 
 LOOKBACK_PERIOD = timedelta(days=365)
 ITEM_KIND_PATTERNS: dict[AgendaItemKind, re.Pattern[str]] = {
@@ -25,7 +25,7 @@ POSITION_PATTERNS: dict[AgendaPosition, re.Pattern[str]] = {
     "next": compile_words("next"),
 }
 ORDINAL_PATTERN = compile_words(r"first(?! of| week| \w+day)")
-OVERDUE_PATTERN = compile_words("overdue|past due|behind (?:on|with)|late")
+OVERDUE_PATTERN = compile_words("overdue|past due|behind (?:on|with)|late|slip(?:ped)?")
 TO_DO_PATTERN = compile_words(
     "(?:need|have|got|left|supposed|meant) to (?:do|get done)|needs? doing|must i do|on my plate"
 )
@@ -34,7 +34,8 @@ OPEN_ITEMS_PATTERN = compile_words(
 )
 PAST_TENSE_PATTERN = compile_words("did|was|were|happened|since")
 SEARCH_PATTERN = compile_words(
-    r"when(?:'?s| is| are| was| do| does| did| am)|what (?:time|day|date)|about|reminder (?:for|to)"
+    r"when(?:'?s| is| are| was| do| does| did| am)|what (?:time|hour|day|date)|when(?=\W*$)|^when|about"
+    r"|reminder (?:for|to)"
 )
 YES_NO_PATTERN = compile_words("^(?:do|did|have|has|is|are|am|any|how (?:many|often|long))|streak")
 
@@ -68,12 +69,14 @@ def build_agenda_queries(state: ParseState) -> list[AgendaQuery]:
     names_subject = (
         SEARCH_PATTERN.search(text)
         or find_names(state.remainder, [*context.contacts, *context.teams])
-        or (records and YES_NO_PATTERN.search(text))
+        or (records and (position or YES_NO_PATTERN.search(text)))
     )
     search_text = claim_search_text(state, context.saved_records) if names_subject else None
     if search_text:
         # "My dentist appointment" may have been saved as any kind of item, but only habits have no dates.
         kinds = ["habit"] if any(record.kind == "habit" for record in records) else []
+    elif not (time_filter.periods or kinds or is_overdue):
+        reject_unread_subject(state)
     is_overdue_only = is_overdue and kinds in ([], ["task"]) and not search_text
     default_period = _find_default_period(text, position, bool(kinds or search_text or is_overdue), state)
     return [

@@ -44,7 +44,7 @@ export function AiDraftButton({
   onChoose,
 }: AiDraftButtonProps) {
   const styles = useStyles();
-  const { api, platform } = useServices();
+  const { api } = useServices();
   const isOnline = useAppSelector(state => state.connection.isOnline);
   const sheet = useDisclosure();
   const [editedPrompt, setEditedPrompt] = useState<string>();
@@ -54,12 +54,7 @@ export function AiDraftButton({
   const request = useRequest(async () => {
     Keyboard.dismiss();
     setDrafts(undefined);
-    const body = {
-      prompt,
-      team_name: teamName,
-      locale: platform.device.locale,
-      time_zone: platform.device.getTimeZone(),
-    };
+    const body = { prompt, team_name: teamName };
     setDrafts(await api.call('post', '/ai/alert-drafts', { body }));
   });
 
