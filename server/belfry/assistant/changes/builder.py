@@ -117,7 +117,7 @@ def _choose_similar_record(change: Change, reference: Reference, state: ParseSta
     explanation = f"I can't find {name} among your reminders, tasks, events, habits and bills."
     raise (
         build_task_offer(explanation)
-        if spans and not reference.kinds
+        if spans and not reference.kinds and change.action != "move"
         else UnsupportedCommandError(explanation)
     )
 

@@ -21,7 +21,8 @@ ACTIONS_BY_ANSWER: dict[str, ChangeAction] = {
 NEW_RECORD_ANSWERS = ["New event", "New task", "New reminder"]
 LEADING_VERB_PATTERN = compile_words(f"^{ACTION_VERB}(?= (?:off|up|out|the|my|an?) )")
 CHANGE_CUE_PATTERN = compile_words(
-    r"off|back|forward|later|earlier|instead|now|no|not|\w+n't|any ?more|it|till|until|wait|late|rather"
+    r"(?<!drop )off|back|forward|later|earlier|instead|now|no|not|\w+n't|any ?more|it|till|until|wait|late"
+    r"|rather"
     r"|new (?:time|date)"
     r"|(?:mov|chang|push|shift|swap|slip|cancel|resched)\w*|(?<![\dm] )to (?:\d\w*|\w+day|tomorrow)"
 )

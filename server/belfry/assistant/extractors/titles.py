@@ -90,10 +90,10 @@ def claim_action_frame(state: ParseState, noun: str, extra_words: str) -> None:
         r"|(?:need|have|got|ought|want|like|try|trying|meaning|remember|forget|(?<=m )going) to"
         r"|track(?:ing)?(?: of)?(?: my| whether i)?(?! down)|(?:start|begin)(?= \w+ing\b)"
     )
-    state.claim_match(compile_words(rf"^\W*(?:{word}[ ,{MASK}]+)*(?:{ending})(?: really| probably)?"))
+    state.claim_match(compile_words(rf"^\W*(?:{word}[ ,{MASK}]+){{0,12}}(?:{ending})(?: really| probably)?"))
     state.claim_matches(
         compile_words(
-            rf"(?:{FRAGMENT_START}|and )(?:{word}[ {MASK}]+)*(?:{noun}|track (?:it|that)){CLAUSE_END}"
+            rf"(?:{FRAGMENT_START}|and )(?:{word}[ {MASK}]+){{0,12}}(?:{noun}|track (?:it|that)){CLAUSE_END}"
         )
     )
 

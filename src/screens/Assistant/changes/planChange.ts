@@ -48,6 +48,7 @@ export function planChange(
   // "2 days later" must not be offered again once the editor has saved it.
   const isShiftApplied =
     card.shift_minutes &&
+    selectCardStatus(state, card.id) === 'open' &&
     snapshot &&
     !isRefusal(plan) &&
     plan.before.toLowerCase().endsWith(snapshot.after.toLowerCase());
