@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toggleItem } from '@/domain/collections';
-import { WEEKDAY_CODES } from '@/domain/recurrence';
+import { WEEKDAY_CODES } from '@/domain/repeatRules';
 import { formatWeekday } from '@/text/dates';
 import { TOUCH_TARGET } from '@/theme';
 import { DayToggle } from './DayToggle';

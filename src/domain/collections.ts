@@ -87,3 +87,8 @@ export function moveItem<Item>(
   result.splice(Math.max(0, toIndex), 0, ...result.splice(fromIndex, 1));
   return result;
 }
+
+/** Compares deeply. The order of an object's keys counts. */
+export function hasSameJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -2,9 +2,9 @@ import vectors from '../../test-vectors/recurrence.json';
 import {
   expandSchedule,
   listOccurrences,
-  moveRuleToDate,
   moveStartToNextOccurrence,
 } from './recurrence';
+import { moveRuleToDate } from './repeatRules';
 import { getOccurrenceId } from './reminders/occurrences';
 import { DAY_MS, toIsoInstant } from './time';
 

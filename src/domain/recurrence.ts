@@ -3,11 +3,16 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { RRule } from 'rrule';
 import { sortByNumber } from './collections';
 import {
+  joinRule,
+  LAST_MONTH_DAY,
+  splitRule,
+  type RuleParts,
+} from './repeatRules';
+import {
   combineDateAndTime,
   DAY_MS,
   fromWallClock,
   getLocalDate,
-  getWeekdayIndex,
   HOUR_MS,
   toWallClock,
 } from './time';
@@ -37,74 +42,14 @@ export interface PlannedOccurrence {
   scheduledAt: number;
 }
 
-export type RuleParts = Partial<
-  Record<
-    | 'FREQ'
-    | 'INTERVAL'
-    | 'BYDAY'
-    | 'BYMONTH'
-    | 'BYMONTHDAY'
-    | 'COUNT'
-    | 'UNTIL',
-    string
-  >
->;
-
-export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
-
 const FIXED_PERIODS_MS: Record<string, number> = {
   HOURLY: HOUR_MS,
   DAILY: DAY_MS,
   WEEKLY: 7 * DAY_MS,
 };
-export const LAST_MONTH_DAY = -1;
-export const MAX_INTERVAL = 365;
-export const MAX_COUNT = 999;
 export const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
 
 const parseRule = weakMapMemoize(RRule.parseString);
-
-export function splitRule(rule: string): RuleParts {
-  return Object.fromEntries(rule.split(';').map(part => part.split('=')));
-}
-
-export function joinRule(parts: RuleParts): string {
-  return Object.entries(parts)
-    .filter(([, value]) => value)
-    .map(part => part.join('='))
-    .join(';');
-}
-
-export function isHourlyRule(rule: string | null): boolean {
-  return rule !== null && splitRule(rule).FREQ === 'HOURLY';
-}
-
-export function getUntilDate(parts: RuleParts): string | undefined {
-  return parts.UNTIL?.replace(/(\d{4})(\d\d)(\d\d)/, '$1-$2-$3');
-}
-
-/** Returns the BYDAY value of a monthly rule for `date`, such as `2FR`. A fifth weekday counts as the last. */
-export function getMonthWeekdayCode(date: string): string {
-  const weekNumber = Math.ceil(Number(date.slice(-2)) / 7);
-  return `${weekNumber > 4 ? -1 : weekNumber}${WEEKDAY_CODES[getWeekdayIndex(date)]}`;
-}
-
-/** Makes a rule that names one day per period name that of `date`. A list of days is kept. */
-export function moveRuleToDate(rule: string, date: string): string {
-  const parts = splitRule(rule);
-  const [, month, day] = date.split('-').map(Number);
-  if (parts.BYDAY && !parts.BYDAY.includes(',')) {
-    parts.BYDAY =
-      parts.FREQ === 'WEEKLY'
-        ? WEEKDAY_CODES[getWeekdayIndex(date)]
-        : getMonthWeekdayCode(date);
-  }
-  parts.BYMONTH &&= String(month);
-  if (!parts.BYMONTHDAY?.includes(',')) {
-    parts.BYMONTHDAY &&= String(day);
-  }
-  return joinRule(parts);
-}
 
 /** Returns the occurrences from `from` (inclusive) to `to` (exclusive). A repeat keeps its wall-clock time. */
 export function listOccurrences(

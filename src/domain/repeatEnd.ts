@@ -1,5 +1,5 @@
 import { countDaysBetween } from './calendar/dateRanges';
-import { getUntilDate, joinRule, splitRule } from './recurrence';
+import { getUntilDate, joinRule, splitRule } from './repeatRules';
 import { addDays } from './time';
 
 /** A longer repeat is described by its last date. */

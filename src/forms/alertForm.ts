@@ -12,7 +12,7 @@ import {
   type TeamAlertDraft,
 } from '@/redux/teams/teamAlerts';
 import type { Channel } from '@/services/api/types';
-import { createTextSchema } from './fieldSchemas';
+import { createTextSchema, PAST_TIME_MESSAGE } from './fieldSchemas';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 
 export interface AlertFormValues {
@@ -80,7 +80,7 @@ export function createAlertSchema(now: number) {
     channels: array().min(1, getErrorCodeMessage('channel_required')),
     time: string().test(
       'future',
-      'That time has passed. Choose a later one.',
+      PAST_TIME_MESSAGE,
       (_time, { parent }) => (getScheduledTime(parent) ?? now) >= now,
     ),
   });

@@ -1,7 +1,7 @@
 import { parsePhoneNumber } from '@/domain/addresses';
 import type { AddressBookEntry } from '@/platform/addressBook';
 import type { Contact } from '@/services/api/types';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { EMAIL_PATTERN } from './contactSchema';
 import { MAX_NAME_LENGTH } from './fieldSchemas';
 
@@ -54,9 +54,7 @@ export function listContactCandidates(
     });
     usedAddresses.add(address).add(email ?? address);
   }
-  return candidates.sort((first, second) =>
-    compareText(first.name, second.name),
-  );
+  return sortByName(candidates);
 }
 
 /** An e-mail address belongs to one contact: the candidate that has no number, or else the first. */

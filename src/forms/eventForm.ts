@@ -4,7 +4,7 @@ import { findOccurrenceDate } from '@/domain/calendar/eventSeries';
 import { getStartDate, type EventInstants } from '@/domain/calendar/eventTimes';
 import { moveRuleStart } from '@/domain/calendar/seriesDates';
 import type { EventChanges } from '@/domain/calendar/seriesEdits';
-import { moveRuleToDate } from '@/domain/recurrence';
+import { moveRuleToDate } from '@/domain/repeatRules';
 import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import type { Lead } from '@/domain/reminders/leads';
 import type { Timing } from '@/domain/reminders/timings';

@@ -1,5 +1,7 @@
 import { string } from 'yup';
 
+export const PAST_TIME_MESSAGE = 'That time has passed. Choose a later one.';
+
 export const MAX_TITLE_LENGTH = 120;
 
 export function createTextSchema(maxLength: number) {

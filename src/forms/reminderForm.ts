@@ -24,7 +24,11 @@ import {
 import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Channel, Contact, Schemas } from '@/services/api/types';
-import { createTextSchema, titleSchema } from './fieldSchemas';
+import {
+  createTextSchema,
+  PAST_TIME_MESSAGE,
+  titleSchema,
+} from './fieldSchemas';
 import {
   createScheduleValues,
   hasPassedTime,
@@ -209,7 +213,7 @@ export function createReminderSchema(context: ScheduleContext) {
       .defined()
       .test(
         'future',
-        'That time has passed. Choose a later one.',
+        PAST_TIME_MESSAGE,
         (values, { parent }) =>
           parent.lead !== null || !hasPassedTime(values, context),
       )

@@ -1,12 +1,10 @@
 // The schedule part of the reminder editor.
 import {
-  isHourlyRule,
-  MAX_COUNT,
   moveStartToNextOccurrence,
-  splitRule,
   type OccurrenceKey,
   type TimeSlot,
 } from '@/domain/recurrence';
+import { isHourlyRule, MAX_COUNT, splitRule } from '@/domain/repeatRules';
 import {
   findPlannedOccurrence,
   getReminderSchedule,

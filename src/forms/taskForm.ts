@@ -1,7 +1,7 @@
 import { mixed, object, string } from 'yup';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
 import { moveItem } from '@/domain/collections';
-import { getUntilDate, splitRule } from '@/domain/recurrence';
+import { getUntilDate, splitRule } from '@/domain/repeatRules';
 import { isLead, isSameTiming, type Timing } from '@/domain/reminders/timings';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
 import {
@@ -17,7 +17,11 @@ import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
 import { TASK_DEFAULTS, type TaskDraft } from '@/redux/tasks/tasks';
 import type { StepDraft } from '@/redux/tasks/taskSteps';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { createTextSchema, titleSchema } from './fieldSchemas';
+import {
+  createTextSchema,
+  PAST_TIME_MESSAGE,
+  titleSchema,
+} from './fieldSchemas';
 
 export const MAX_DESCRIPTION_LENGTH = 20_000;
 
@@ -154,7 +158,7 @@ export function createTaskSchema(now: number) {
       .nullable()
       .test(
         'future',
-        'That time has passed. Choose a later one.',
+        PAST_TIME_MESSAGE,
         (timings, { parent }) =>
           parent.isDone ||
           !timings ||

@@ -4,7 +4,7 @@ import {
   splitRule,
   WEEKDAY_CODES,
   type RuleParts,
-} from '@/domain/recurrence';
+} from '@/domain/repeatRules';
 import { getRepeatEnd } from '@/domain/repeatEnd';
 import { getLocalDate, getOffsetMs, getWeekdayIndex } from '@/domain/time';
 import type { Reminder } from '@/services/api/types';

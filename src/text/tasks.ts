@@ -1,4 +1,4 @@
-import { splitRule } from '@/domain/recurrence';
+import { splitRule } from '@/domain/repeatRules';
 import type { Progress } from '@/domain/tasks/progress';
 import type { TaskSectionName } from '@/domain/tasks/sections';
 import {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { ChipButton, Row } from '..';
-import { LAST_MONTH_DAY } from '@/domain/recurrence';
+import { LAST_MONTH_DAY } from '@/domain/repeatRules';
 import { formatMonthDay } from '@/text/repeatRules';
 import { DayToggle } from '../DayToggle';
 

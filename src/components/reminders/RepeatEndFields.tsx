@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ChipButton, ChipRow, Column, DateTimeField, Text } from '..';
-import { getUntilDate, MAX_COUNT, splitRule } from '@/domain/recurrence';
+import { getUntilDate, MAX_COUNT, splitRule } from '@/domain/repeatRules';
 import {
   countDays,
   getRepeatEnd,

@@ -7,7 +7,7 @@ import {
   splitRule,
   WEEKDAY_CODES,
   type RuleParts,
-} from '@/domain/recurrence';
+} from '@/domain/repeatRules';
 import { getWeekdayIndex } from '@/domain/time';
 import { capitalizeText } from '@/text/phrases';
 import {

@@ -1,13 +1,11 @@
 // The times of one event and the dates of its repeat.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  getUntilDate,
-  joinRule,
   listOccurrences,
   moveStartToNextOccurrence,
-  splitRule,
   type Schedule,
 } from '../recurrence';
+import { getUntilDate, joinRule, splitRule } from '../repeatRules';
 import {
   addDays,
   DAY_MS,

@@ -5,7 +5,7 @@ import {
   moveRuleToDate,
   splitRule,
   WEEKDAY_CODES,
-} from '../recurrence';
+} from '../repeatRules';
 import { addDays, getWeekdayIndex } from '../time';
 import { countDaysBetween, DAYS_PER_WEEK } from './dateRanges';
 import type { CalendarEvent } from './events';

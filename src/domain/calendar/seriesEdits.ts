@@ -1,5 +1,6 @@
 // Edits of a series. The server has the same rules; test-vectors/series-edits.json tests both.
 import type { Schemas } from '@/services/api/types';
+import { hasSameJson } from '../collections';
 import { addDays } from '../time';
 import type { CalendarEvent } from './events';
 import {
@@ -117,7 +118,7 @@ function applyFields(
   const { startDate } = getRepeatDates(event);
   const inherited = { ...part, ...getTimesOnDate(part, startDate) };
   const isInherited = (name: keyof EventChanges) =>
-    JSON.stringify(event[name]) === JSON.stringify(inherited[name]);
+    hasSameJson(event[name], inherited[name]);
   return {
     ...event,
     ...Object.fromEntries(

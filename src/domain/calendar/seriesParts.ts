@@ -3,7 +3,7 @@
  * An occurrence is identified by its original date, which is a date of exactly one part.
  */
 import { sortByNumber } from '../collections';
-import { splitRule } from '../recurrence';
+import { splitRule } from '../repeatRules';
 import { addDays } from '../time';
 import { countDaysBetween } from './dateRanges';
 import type { CalendarEvent } from './events';

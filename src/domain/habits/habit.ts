@@ -1,6 +1,6 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
-import { WEEKDAY_CODES } from '../recurrence';
+import { WEEKDAY_CODES } from '../repeatRules';
 import { addDays, getLocalDate, getLocalTime, getWeekdayIndex } from '../time';
 
 export type Habit = EntityRecord<'habits'>;

@@ -1,4 +1,5 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
+import { hasSameJson } from '../collections';
 
 export type Note = EntityRecord<'notes'>;
 export type NoteContent = Schemas['NoteContent'];
@@ -43,7 +44,7 @@ export function isSameContent(
   first: NoteContent,
   second: NoteContent,
 ): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return hasSameJson(first, second);
 }
 
 /** Removes NUL, which pasted text can contain, and the lone surrogate of an emoji that a keyboard has half deleted. */

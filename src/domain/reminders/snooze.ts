@@ -1,3 +1,4 @@
+import { MORNING_TIME } from '../calendar/defaultTimes';
 import {
   addDays,
   combineDateAndTime,
@@ -5,7 +6,6 @@ import {
   getLocalTime,
 } from '../time';
 
-const MORNING_TIME = '09:00';
 /** Until then, the next morning is that of the same date. */
 const NIGHT_END_TIME = '06:00';
 

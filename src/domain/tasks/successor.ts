@@ -1,11 +1,7 @@
 import dayjs, { type ManipulateType } from 'dayjs';
 import { deriveId } from '../ids';
-import {
-  getUntilDate,
-  joinRule,
-  moveStartToNextOccurrence,
-  splitRule,
-} from '../recurrence';
+import { moveStartToNextOccurrence } from '../recurrence';
+import { getUntilDate, joinRule, splitRule } from '../repeatRules';
 import { DAY_MS, getLocalDate } from '../time';
 import {
   getScheduledDue,

@@ -10,7 +10,7 @@ import { createHabitSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import {
   listReminderDeletions,
@@ -35,8 +35,7 @@ export { habitSelectors };
 
 export const selectSortedHabits = createSelector(
   [habitSelectors.selectAll],
-  habits =>
-    [...habits].sort((first, second) => compareText(first.name, second.name)),
+  habits => sortByName(habits),
 );
 
 const habitWrites = createEntityWrites({

@@ -1,3 +1,4 @@
+import { hasSameJson } from '@/domain/collections';
 import { resolveSetChanges, type WithSetChanges } from '@/domain/setChanges';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
@@ -54,8 +55,7 @@ export function pickChangedFields<Fields extends object>(
 ): Partial<Fields> {
   const entries = Object.entries(fields).filter(
     ([name, value]) =>
-      value !== undefined &&
-      JSON.stringify(value) !== JSON.stringify(record[name as keyof object]),
+      value !== undefined && !hasSameJson(value, record[name as keyof object]),
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }

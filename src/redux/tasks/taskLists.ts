@@ -5,7 +5,7 @@ import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
 import type { RecordChange } from '@/redux/sync/writes';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { taskSelectors } from './taskSelectors';
 
 export const LIST_COLORS: TaskList['color'][] = [
@@ -20,8 +20,7 @@ export const taskListSelectors = createEntitySelectors('task_lists');
 
 export const selectSortedTaskLists = createSingleEntrySelector(
   [taskListSelectors.selectAll],
-  lists =>
-    [...lists].sort((first, second) => compareText(first.name, second.name)),
+  lists => sortByName(lists),
 );
 
 export function selectListTasks(state: RootState, listId: string): Task[] {

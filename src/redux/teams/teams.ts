@@ -3,7 +3,7 @@ import { chooseDefaultChannels } from '@/domain/teams/reachability';
 import type { Team } from '@/domain/teams/teams';
 import type { Channel, Contact } from '@/services/api/types';
 import type { RecordChange } from '@/redux/sync/writes';
-import { compareText } from '@/text/search';
+import { sortByName } from '@/text/search';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
@@ -15,8 +15,7 @@ export const teamSelectors = createEntitySelectors('teams');
 
 export const selectSortedTeams = createSelector(
   [teamSelectors.selectAll],
-  teams =>
-    [...teams].sort((first, second) => compareText(first.name, second.name)),
+  teams => sortByName(teams),
 );
 
 /** Returns a team's members by name. A deleted contact is left out before the server has removed it. */

@@ -20,6 +20,7 @@ import { RecipientsRow } from '@/components/reminders/RecipientsRow';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { TodayChangesBanner } from '@/components/reminders/TodayChangesBanner';
+import { hasSameJson } from '@/domain/collections';
 import { getDefaultBackups } from '@/domain/reminders/backups';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
@@ -111,11 +112,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
       });
     }
     setField('channels', adaptChannels(values.channels, recipients, context));
-    if (
-      !reminder &&
-      JSON.stringify(values.backups) ===
-        JSON.stringify(getDefaultBackups(contacts))
-    ) {
+    if (!reminder && hasSameJson(values.backups, getDefaultBackups(contacts))) {
       setField(
         'backups',
         getDefaultBackups(listRecipientContacts(recipients, context)),

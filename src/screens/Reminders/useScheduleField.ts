@@ -1,4 +1,5 @@
 import type { ParsedTitle } from '@/components/assistant/TitleTimeChip';
+import { hasSameJson } from '@/domain/collections';
 import {
   listTodayChanges,
   type TodayChange,
@@ -30,8 +31,7 @@ export function useScheduleField(
 
   function listChanges(updated: ScheduleValues): TodayChange[] {
     const fields = toScheduleFields(updated, context);
-    const isEdited =
-      JSON.stringify(updated) !== JSON.stringify(initialValues.schedule);
+    const isEdited = !hasSameJson(updated, initialValues.schedule);
     return reminder && isEdited
       ? listTodayChanges(
           reminder,

@@ -1,10 +1,6 @@
 import { RRule } from 'rrule';
-import {
-  findOccurrenceFrom,
-  joinRule,
-  MAX_INTERVAL,
-  splitRule,
-} from '../../recurrence';
+import { findOccurrenceFrom } from '../../recurrence';
+import { joinRule, MAX_INTERVAL, splitRule } from '../../repeatRules';
 import { getLocalDate } from '../../time';
 import { isBeforeNoun, type Phrase } from './phrases';
 

@@ -3,7 +3,8 @@ import { countDaysBetween } from '@/domain/calendar/dateRanges';
 import { getHabitRepeatRule, type Habit } from '@/domain/habits/habit';
 import { findDueDateFrom, type Bill } from '@/domain/bills';
 import type { CalendarEvent } from '@/domain/calendar/events';
-import { findOccurrenceFrom, splitRule } from '@/domain/recurrence';
+import { findOccurrenceFrom } from '@/domain/recurrence';
+import { splitRule } from '@/domain/repeatRules';
 import type { Lead } from '@/domain/reminders/leads';
 import type { Task } from '@/domain/tasks/task';
 import {

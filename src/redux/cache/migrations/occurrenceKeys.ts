@@ -1,7 +1,8 @@
 // Occurrences were identified by their instant. The server's migration assigns the same keys.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
-import { splitRule, type OccurrenceKey } from '@/domain/recurrence';
+import type { OccurrenceKey } from '@/domain/recurrence';
+import { splitRule } from '@/domain/repeatRules';
 import { isSameKey } from '@/domain/reminders/schedule';
 import { getLocalDate, toWallClock } from '@/domain/time';
 import type {

@@ -1,6 +1,7 @@
 import type { AppThunk, RootState } from '@/app/store';
 import type { ToastProps } from '@/components';
 import type { EditScope } from '@/domain/calendar/seriesEdits';
+import { hasSameJson } from '@/domain/collections';
 import {
   cardRestored,
   cardSaved,
@@ -60,7 +61,7 @@ export function isSamePlan(
   first: PlanResult | undefined,
   second: PlanResult | undefined,
 ): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return hasSameJson(first, second);
 }
 
 export function toSnapshot({

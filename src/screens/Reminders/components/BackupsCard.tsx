@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button, Card, showToast, Text } from '@/components';
 import { BackupListEditor } from '@/components/reminders/BackupListEditor';
+import { hasSameJson } from '@/domain/collections';
 import { planBackups, type Backup } from '@/domain/reminders/backups';
 import type { EscalationFields } from '@/domain/reminders/stepPlan';
 import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
@@ -38,8 +39,7 @@ export function BackupsCard({
     context,
   );
   const contact = contacts.length === 1 ? contacts[0] : undefined;
-  const differsFromDefault =
-    JSON.stringify(backups) !== JSON.stringify(contact?.default_backups);
+  const differsFromDefault = !hasSameJson(backups, contact?.default_backups);
 
   function saveDefault({ id, name }: Contact): void {
     dispatch(updateContact(id, { default_backups: backups }));

@@ -11,7 +11,7 @@ import {
   Text,
   TimeZoneRow,
 } from '@/components';
-import { isHourlyRule } from '@/domain/recurrence';
+import { isHourlyRule } from '@/domain/repeatRules';
 import { getLocalDate, getOffsetMs } from '@/domain/time';
 import {
   changeDate,
