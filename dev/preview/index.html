@@ -26,6 +26,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Unlike a phone, a browser scrolls a sheet's container to an input that takes the focus while the sheet slides in. */
+      [style*='overflow: hidden']:has([role='dialog']) {
+        overflow: clip !important;
+      }
       /* react-native-web ignores `cursorColor`, without which an input with invisible text has no caret. */
       textarea {
         caret-color: #10b981;
