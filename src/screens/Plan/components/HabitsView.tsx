@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
-import { FloatingButton, RecordList } from '@/components';
+import { FloatingButton, RecordList, SearchButton } from '@/components';
 import { createId } from '@/domain/ids';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
@@ -17,7 +17,10 @@ export function HabitsView() {
     navigation.navigate('HabitEditor', { habitId: createId() });
   return (
     <>
-      <PlanHeader subtitle={describeHabitProgress(habits, today)} />
+      <PlanHeader
+        subtitle={describeHabitProgress(habits, today)}
+        actions={<SearchButton firstKind="habit" />}
+      />
       <RecordList
         items={habits}
         getKey={habit => habit.id}

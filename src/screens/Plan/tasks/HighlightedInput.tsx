@@ -12,6 +12,7 @@ import { OVERLAY_STYLES } from '@/components/highlightOverlay';
 import { getEndIndex, type Phrase } from '@/domain/tasks/quickAdd/phrases';
 import { TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { INVISIBLE_TEXT_COLOR } from '@/theme/colors';
+import { getParagraphInputProps } from './paragraphInput';
 
 const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 
@@ -70,11 +71,7 @@ export function HighlightedInput({
 
   function handleText(text: string): void {
     isTappedRef.current = false;
-    if (text.includes('\n') && text.replace('\n', '') === value) {
-      onSubmit();
-    } else {
-      onChangeText(text.replace(/\n/g, ' '));
-    }
+    onChangeText(text);
   }
 
   // An input has one text colour, so the copy draws the text while there are highlights.
@@ -115,13 +112,10 @@ export function HighlightedInput({
         {`${value.slice(gapIndexes.at(-1))} `}
       </NativeText>
       <SheetTextInput
-        multiline
         aria-label={label}
-        value={value}
-        scrollEnabled={false}
         textBreakStrategy="simple"
         returnKeyType="done"
-        submitBehavior="submit"
+        {...getParagraphInputProps(value, handleText, onSubmit)}
         {...colorProps}
         {...textProps}
         {...props}
@@ -130,11 +124,9 @@ export function HighlightedInput({
           OVERLAY_STYLES.input,
           hasHighlights && styles.invisibleText,
         ]}
-        onChangeText={handleText}
         onSelectionChange={event =>
           handleSelection(event.nativeEvent.selection)
         }
-        onSubmitEditing={onSubmit}
       />
     </View>
   );

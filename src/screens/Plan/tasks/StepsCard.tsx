@@ -21,7 +21,7 @@ import { MAX_DESCRIPTION_LENGTH, moveStep } from '@/forms/taskForm';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { StepDraft } from '@/redux/tasks/taskSteps';
 import { describeSteps } from '@/text/tasks';
-import { TOUCH_TARGET } from '@/theme';
+import { getParagraphInputProps } from './paragraphInput';
 
 interface StepsCardProps {
   value: StepDraft[];
@@ -118,13 +118,17 @@ function StepRow({
             aria-label={label}
             placeholder="What’s the step?"
             autoFocus={step.title === ''}
-            value={step.title}
+
             maxLength={MAX_TITLE_LENGTH}
             returnKeyType="next"
-            submitBehavior="submit"
+
             onFocus={onFocus}
-            onChangeText={title => onChange({ title })}
-            onSubmitEditing={onSubmit}
+
+            {...getParagraphInputProps(
+              step.title,
+              title => onChange({ title }),
+              onSubmit,
+            )}
             {...colorProps}
             {...titleProps}
             style={[titleProps.style, styles.title]}
@@ -168,8 +172,7 @@ function StepRow({
 }
 
 const styles = StyleSheet.create({
-  // On iOS, a line height moves the text of a single-line input off its centre.
-  title: { minHeight: TOUCH_TARGET + 4, padding: 0, lineHeight: undefined },
+  title: { paddingHorizontal: 0, paddingVertical: 13 },
   description: { padding: 0, paddingBottom: 10, textAlignVertical: 'top' },
   menuButton: { marginLeft: -10 },
 });
