@@ -51,7 +51,11 @@ export function isRecipientPaused(
 
 /** For an upcoming item that is paused for every recipient, returns when the first of them resumes. */
 export function findItemPauseEnd(
-  { reminder, occurrence, dueAt }: ReminderItem,
+  {
+    reminder,
+    occurrence,
+    dueAt,
+  }: Pick<ReminderItem, 'reminder' | 'occurrence' | 'dueAt'>,
   contactsById: ReadonlyMap<string, Pausable>,
 ): number | null {
   if (occurrence && !isOpen(occurrence)) {

@@ -1,5 +1,6 @@
 import type { AppStore } from '@/app/store';
 import { createDateRange } from '@/domain/calendar/dateRanges';
+import { toIsoInstant } from '@/domain/time';
 import { selectCalendarItems } from '@/redux/calendar/calendarItems';
 import { confirmOccurrences } from '@/redux/reminders/reminderConfirmation';
 import type { Reminder } from '@/services/api/types';
@@ -78,6 +79,17 @@ describe('reminder groups', () => {
     const store = createEscalatingStore([buildDose(), buildDose(fields)]);
 
     expect(listGroupSizes(store)).toEqual([1, 1]);
+  });
+
+  test('reminders that were sent a second apart share a card', () => {
+    const reminders = [buildDose(), buildDose()];
+    const occurrences = reminders.map(buildSentOccurrence);
+    const delivery = occurrences[1]!.deliveries[0]!;
+    delivery.due_at = toIsoInstant(Date.parse(delivery.due_at!) + 1000);
+
+    expect(listGroupSizes(createTestStore({ reminders, occurrences }))).toEqual(
+      [2],
+    );
   });
 
   test('one Undo restores a confirmed group', () => {

@@ -2,6 +2,7 @@ import { groupBy } from '@/domain/collections';
 import { findReplyDelivery, needsDecision } from '@/domain/messages/reviews';
 import { isReply, type Reply } from '@/domain/messages/threads';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
+import { floorToMinute } from '@/domain/time';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { selectUnreadThreads } from '@/redux/messages/messages';
 import { selectUnconfirmedItems } from '@/redux/reminders/reminderLists';
@@ -32,7 +33,7 @@ function getGroupKey({
   }
   const nextSteps = occurrence?.deliveries.map(
     ({ contact_id, next_channel, due_at }) =>
-      `${contact_id}:${next_channel}:${due_at}`,
+      `${contact_id}:${next_channel}:${due_at && floorToMinute(Date.parse(due_at))}`,
   );
   return JSON.stringify([
     scheduledAt,

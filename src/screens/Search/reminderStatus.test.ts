@@ -27,6 +27,7 @@ test.each<[string, Partial<Reminder>, Occurrence, RegExp]>([
   ['a snoozed', {}, snoozed, /^Snoozed · Today.* 10:00$/],
   ['an upcoming', {}, confirmed, /^Tomorrow.* 08:55$/],
   ['a finished', { next_due_at: null }, confirmed, /^Confirmed · Today/],
+  ['a snoozed, then paused', { paused_at: PAUSED_AT }, snoozed, /^Paused$/],
   ['a paused', { paused_at: PAUSED_AT }, confirmed, /^Paused$/],
   [
     'a temporarily paused',

@@ -1,7 +1,10 @@
 import type { RootState } from '@/app/store';
 import { sortByNumber } from '@/domain/collections';
 import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
-import { findNextSentOccurrence } from '@/domain/reminders/pauses';
+import {
+  findItemPauseEnd,
+  findNextSentOccurrence,
+} from '@/domain/reminders/pauses';
 import { findNextOccurrence } from '@/domain/reminders/schedule';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
@@ -18,7 +21,15 @@ export function describeReminderStatus(
 ): string {
   const occurrences =
     selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
-  const [openOccurrence] = sortByNumber(occurrences.filter(isOpen), getDueTime);
+  const contactsById = selectContactsById(state);
+  const openOccurrences = sortByNumber(occurrences.filter(isOpen), getDueTime);
+  const activeOccurrence = openOccurrences.find(
+    occurrence =>
+      !findItemPauseEnd(
+        { reminder, occurrence, dueAt: getDueTime(occurrence) },
+        contactsById,
+      ),
+  );
   const nextPlannedAt = findNextOccurrence(
     reminder,
     occurrences,
@@ -27,12 +38,15 @@ export function describeReminderStatus(
   const nextSentAt = findNextSentOccurrence(
     reminder,
     occurrences,
-    selectContactsById(state),
+    contactsById,
     now,
   )?.scheduledAt;
 
-  if (openOccurrence && getDueTime(openOccurrence) < (nextSentAt ?? Infinity)) {
-    return describeOccurrence(openOccurrence, now);
+  if (
+    activeOccurrence &&
+    getDueTime(activeOccurrence) < (nextSentAt ?? Infinity)
+  ) {
+    return describeOccurrence(activeOccurrence, now);
   }
   if (nextSentAt) {
     const timeText = formatDateAndTime(nextSentAt, now);
@@ -40,7 +54,7 @@ export function describeReminderStatus(
       ? timeText
       : joinDetails('Paused', `Next: ${timeText}`);
   }
-  if (nextPlannedAt) {
+  if (nextPlannedAt || openOccurrences.length > 0) {
     return 'Paused';
   }
   const [lastOccurrence] = occurrences;
