@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -20,7 +20,6 @@ const OVERLAP = 24;
 const LONG_TITLE_LENGTH = 40;
 const TITLE_CHARACTER_WIDTH = 11;
 const BUTTON_WIDTH = TOUCH_TARGET + GAP;
-const MAX_ACTION_COUNT = 2;
 
 interface HeaderProps {
   title: string;
@@ -80,7 +79,7 @@ export function TintedHeader({
   const { width, fontScale } = useWindowDimensions();
   const titleWidth =
     title.length * TITLE_CHARACTER_WIDTH * fontScale * useTheme().textScale;
-  const buttonCount = 1 + (actions ? MAX_ACTION_COUNT : 0);
+  const buttonCount = 1 + countActions(actions);
   const isTitleBelow =
     hasBackButton &&
     titleWidth > width - 2 * GUTTER - buttonCount * BUTTON_WIDTH;
@@ -116,6 +115,12 @@ export function TintedHeader({
       {children ? <Column style={styles.overlapping}>{children}</Column> : null}
     </View>
   );
+}
+
+function countActions(actions: ReactNode): number {
+  const isFragment =
+    isValidElement<PropsWithChildren>(actions) && actions.type === Fragment;
+  return Children.toArray(isFragment ? actions.props.children : actions).length;
 }
 
 const useStyles = createStyles(({ tones }) => ({

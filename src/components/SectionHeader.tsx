@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <Row style={styles.header}>
+    <Row wraps style={styles.header}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
@@ -21,6 +21,6 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: 6 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -9 },
 });
