@@ -54,6 +54,13 @@ def test_archive_omits_a_collaborators_own_rows(runtime, account, other_account)
     assert read_rows(download_archive(account), "note_pins") == []
 
 
+def test_archive_has_a_bill_that_another_member_shared(runtime, other_account, shared_space):
+    shared_space.add_account(runtime, other_account)
+    bill_id = shared_space.create_bill()
+
+    assert [bill["id"] for bill in read_rows(download_archive(other_account), "bills")] == [bill_id]
+
+
 def test_archive_has_no_invitation_code(populated_account):
     code = populated_account.list_records("invitations")[0]["url"].rpartition("/")[2]
 

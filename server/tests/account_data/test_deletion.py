@@ -137,6 +137,17 @@ def test_shared_expense_stays_under_former_member(
     assert flatmate.find_record("space_members", id=shared_space.member_id)["name"] == "Former member"
 
 
+def test_shared_bill_stays_with_the_other_members(
+    runtime, account, other_account, shared_space, delete_account
+):
+    shared_space.add_account(runtime, other_account)
+    bill_id = shared_space.create_bill(payer_member_id=shared_space.member_id)
+
+    delete_account(account)
+
+    assert [bill["id"] for bill in other_account.list_records("bills")] == [bill_id]
+
+
 def test_collaborator_gets_a_tombstone_for_an_owned_note(runtime, account, other_account, delete_account):
     note_id = create_note(account, "Bread")
     share_note(runtime, note_id, other_account)
