@@ -26,19 +26,19 @@ const CONSEQUENCES = [
     tone: 'warning',
     title: 'Reminders stop now',
     subtitle:
-      'Also those for family, teams and clients. Every device is signed out.',
+      'Also those for family, teams and clients. Nobody is told, so cancel any bookings first.',
   },
   {
     icon: Trash,
     tone: 'danger',
     title: 'Your things are erased',
     subtitle:
-      'Tasks, expenses and notes go at once, even notes you shared. Photos follow within 30 days.',
+      'Every device is signed out. Your records go at once, even notes you shared. Photos follow within 30 days.',
   },
   {
     icon: Users,
     tone: 'blue',
-    title: 'Shared expenses stay',
+    title: 'Shared expenses and bills stay',
     subtitle: 'The others keep their balances, and see you as “Former member”.',
   },
 ] as const;

@@ -9,13 +9,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import {
   Avatar,
-  Button,
   Icon,
   ListRow,
   RowCard,
   Screen,
   ScrollArea,
-  SectionHeader,
   SyncedRow,
   TintedHeader,
 } from '@/components';
@@ -29,7 +27,8 @@ import { AccountTimeZoneRow } from './components/AccountTimeZoneRow';
 import { AddressRow } from './components/AddressRow';
 import { DataDownloadRow } from './components/DataDownloadRow';
 import { LockRow } from './components/LockRow';
-import { NotificationPermissionRow } from './components/NotificationPermissionRow';
+import { RingingRow } from './components/RingingRow';
+import { SettingsSection } from './components/SettingsSection';
 import { SignOutDialog } from './components/SignOutDialog';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -54,12 +53,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <Screen>
       <ScrollArea isForm header={header}>
-        <SectionHeader title="Reaching you" />
         <OptOutBanners includesOwner />
-        <RowCard>
+        <SettingsSection title="Reaching you">
           <AddressRow kind="phone" />
           <AddressRow kind="email" />
-          <NotificationPermissionRow />
           <ListRow
             title="Default channels"
             subtitle={user.default_channels
@@ -70,22 +67,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('DefaultChannels')}
           />
           <AccountTimeZoneRow />
-        </RowCard>
+        </SettingsSection>
 
-        <SectionHeader title="Money" />
-        <RowCard>
-          <ListRow
-            title="Budgets"
-            subtitle="A monthly limit for each category"
-            leading={<Icon icon={ChartPie} />}
-            hasChevron
-            onPress={() => navigation.navigate('Budgets')}
-          />
-          <BaseCurrencyRow />
-        </RowCard>
-
-        <SectionHeader title="This phone" />
-        <RowCard>
+        <SettingsSection title="This phone">
+          <RingingRow />
           <LockRow />
           <ListRow
             title="Calendars"
@@ -101,22 +86,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             hasChevron
             onPress={() => navigation.navigate('Appearance')}
           />
-        </RowCard>
+        </SettingsSection>
 
-        <SectionHeader title="Your account" />
-        <RowCard>
+        <SettingsSection title="Money">
           <ListRow
-            title="Signed-in devices"
-            leading={<Icon icon={Smartphone} />}
+            title="Budgets"
+            subtitle="A monthly limit for each category"
+            leading={<Icon icon={ChartPie} />}
             hasChevron
-            onPress={() => navigation.navigate('Devices')}
+            onPress={() => navigation.navigate('Budgets')}
           />
-          <ListRow
-            title="Storage and limits"
-            leading={<Icon icon={Gauge} />}
-            hasChevron
-            onPress={() => navigation.navigate('Usage')}
-          />
+          <BaseCurrencyRow />
+        </SettingsSection>
+
+        <SettingsSection title="Your data">
           <ListRow
             title="Import"
             subtitle="From a bank, Splitwise or Todoist"
@@ -126,18 +109,32 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
           <DataDownloadRow />
           <ListRow
+            title="Storage and limits"
+            leading={<Icon icon={Gauge} />}
+            hasChevron
+            onPress={() => navigation.navigate('Usage')}
+          />
+        </SettingsSection>
+
+        <SettingsSection title="Account">
+          <ListRow
+            title="Signed-in devices"
+            leading={<Icon icon={Smartphone} />}
+            hasChevron
+            onPress={() => navigation.navigate('Devices')}
+          />
+          <ListRow
+            title="Sign out"
+            leading={<Icon icon={LogOut} />}
+            onPress={signOutDialog.open}
+          />
+          <ListRow
             title="Delete account"
             leading={<Icon icon={Trash} color="danger" />}
             hasChevron
             onPress={() => navigation.navigate('DeleteAccount')}
           />
-        </RowCard>
-        <Button
-          variant="secondary"
-          icon={LogOut}
-          label="Sign out"
-          onPress={signOutDialog.open}
-        />
+        </SettingsSection>
       </ScrollArea>
       {signOutDialog.isOpen && <SignOutDialog onCancel={signOutDialog.close} />}
     </Screen>

@@ -4,16 +4,19 @@ import { Icon, ListRow, showToast } from '@/components';
 import { useToday } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import { buildRequest } from '@/services/api/requests';
 import { useTheme } from '@/theme';
 
 export function DataDownloadRow() {
-  const { accountSync, api, platform } = useServices();
+  const { api, platform } = useServices();
+  const dispatch = useAppDispatch();
   const { tones } = useTheme();
   const today = useToday();
   const download = useRequest(async () => {
-    await accountSync.syncNow();
     try {
+      await dispatch(sendQueuedWrites());
       await platform.shareSheet.shareFile({
         url: api.baseUrl + buildRequest('get', '/account/data', {}).url,
         headers: { Authorization: `Bearer ${api.token}` },

@@ -12,7 +12,7 @@ export function SignOutDialog({ onCancel }: { onCancel(): void }) {
       ? {
           title: `${formatCount(unsyncedCount, 'change hasn’t', 'changes haven’t')} synced`,
           message:
-            'If you sign out now, what hasn’t synced is lost. Stay signed in and reconnect to keep it.',
+            'If you sign out now, what hasn’t synced is lost. Stay signed in to keep it.',
           confirmLabel: 'Sign out anyway',
         }
       : {

@@ -4,7 +4,7 @@ import { Icon, ListRow } from '@/components';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import type { NotificationPermission } from '@/platform/notifications';
 
-export function NotificationPermissionRow() {
+export function RingingRow() {
   const navigation = useNavigation();
   const problem = describeProblem(useNotificationPermission());
   return (
