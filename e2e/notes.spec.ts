@@ -284,7 +284,7 @@ test('a swiped note goes to the trash, from where it is restored', async ({
   await app.swipeRow('Ideas', 'left');
   await app.pressButton('Trash');
   await expect(app.getButton('Ideas, 30 days left')).toBeVisible();
-  await app.pressButton('Restore');
+  await app.pressButton('Restore Ideas');
   await app.pressButton('Back');
 
   await expect(app.getButton('Ideas')).toBeVisible();

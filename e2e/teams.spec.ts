@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { expect, test } from './support/fixtures';
 import type { Account } from './support/ServerDriver';
 
@@ -193,6 +194,35 @@ test.describe('a team of two', () => {
     await app.goOnline();
 
     await server.waitForMessage({ containing: MESSAGE });
+  });
+
+  test('on a slow network, a member who was just removed is not reminded', async ({
+    app,
+    page,
+    server,
+  }) => {
+    await createAlert(MESSAGE);
+    await server.waitForMessage({ address: ANA_PHONE });
+    await server.waitForMessage({ address: BEN_PHONE });
+    await server.advanceTime(2);
+    const network = new EventEmitter();
+    const recovery = once(network, 'recover');
+    await page.route('**/sync/mutations', route =>
+      recovery.then(() => route.continue()),
+    );
+    await app.selectTab('Members');
+    await app.pressButton('Remove Ben from the team');
+    await app.selectTab('Alerts');
+    await app.pressButton(MESSAGE);
+
+    await app.pressButton('Remind those who haven’t confirmed');
+    await server.advanceTime(1);
+    network.emit('recover');
+
+    await expect
+      .poll(() => server.listMessages({ address: ANA_PHONE }))
+      .toHaveLength(2);
+    expect(await server.listMessages({ address: BEN_PHONE })).toHaveLength(1);
   });
 
   test('a team event alerts the team beforehand', async ({ app, server }) => {

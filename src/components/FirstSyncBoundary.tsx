@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -9,9 +10,7 @@ import { Skeleton } from './Skeleton';
 export function FirstSyncBoundary({ children }: { children?: ReactNode }) {
   const { accountSync } = useServices();
   const hasSynced = useAppSelector(state => state.cache.hasSynced);
-  const isUnreachable = useAppSelector(
-    ({ connection }) => !connection.isOnline || connection.hasSyncFailed,
-  );
+  const isUnreachable = !useAppSelector(selectIsServerReachable);
   if (hasSynced) {
     return children;
   }

@@ -1,8 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
-import { collectBlockedIds } from '@/redux/sync/dependencies';
-import { selectMutations, selectUnsentMutation } from '@/redux/sync/writeQueue';
+import {
+  selectIsMutationWaiting,
+  selectUnsentMutation,
+} from '@/redux/sync/writeQueue';
 import { Chip, type ChipProps } from './Chip';
 import { ListRow, type ListRowProps } from './ListRow';
 import { UnsavedChange } from './UnsavedChange';
@@ -39,13 +41,10 @@ export function PendingMarker({
 export function usePendingChip(recordId: string): ChipProps | undefined {
   const isWaiting = useAppSelector(state => {
     const mutation = selectUnsentMutation(state, recordId);
-    const { isOnline, hasSyncFailed } = state.connection;
     return (
       mutation !== undefined &&
       !['held', 'rejected'].includes(mutation.status) &&
-      (!isOnline ||
-        hasSyncFailed ||
-        collectBlockedIds(selectMutations(state)).has(mutation.id))
+      selectIsMutationWaiting(state, mutation.id)
     );
   });
   return isWaiting ? { icon: CloudOff, label: 'Waiting to sync' } : undefined;

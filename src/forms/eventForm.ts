@@ -8,14 +8,12 @@ import { moveRuleToDate } from '@/domain/repeatRules';
 import { getNextFullHour, MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import type { Lead } from '@/domain/reminders/leads';
 import type { Timing } from '@/domain/reminders/timings';
+import { subtractLead } from '@/domain/teams/announcements';
 import {
   combineDateAndTime,
-  fromWallClock,
   getLocalDate,
   HOUR_MS,
-  MINUTE_MS,
   toIsoInstant,
-  toWallClock,
 } from '@/domain/time';
 import {
   createDateRange,
@@ -211,7 +209,7 @@ export function getEventReminderTime(
   const startAt = values.isAllDay
     ? getMorningTime(values.startAt)
     : values.startAt;
-  return fromWallClock(toWallClock(startAt) - leadMinutes * MINUTE_MS);
+  return subtractLead(startAt, leadMinutes);
 }
 
 /** The server sends one reminder at once for a new booking whose lead times have all passed. */

@@ -8,6 +8,7 @@ import {
   restoreExchangeRates,
 } from '@/redux/money/exchangeRates';
 import { selectRateYears } from '@/redux/money/spending';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { useToday } from './useNow';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -15,9 +16,7 @@ const PREFETCHED_DAY_COUNT = 31;
 
 function useRateFetch(periods: DatePeriod[]): void {
   const dispatch = useAppDispatch();
-  const isReachable = useAppSelector(
-    ({ connection }) => connection.isOnline && !connection.hasSyncFailed,
-  );
+  const isReachable = useAppSelector(selectIsServerReachable);
   useEffect(() => {
     for (const { firstDate, lastDate } of isReachable ? periods : []) {
       // After a failure the stored rates apply, and a screen asks the user for a missing one.

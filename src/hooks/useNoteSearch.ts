@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Note } from '@/domain/notes/content';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { searchNotesByKeyword } from '@/text/notes';
 import { useDebouncedResult } from './useDebouncedResult';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -13,9 +14,7 @@ const EMBEDDING_DELAY_MS = 5000;
 /** Searches on the server, and again when `notes` changes. `results` is null if it cannot be reached. */
 export function useNotesByMeaning(notes: Note[], typedQuery: string) {
   const { api } = useServices();
-  const isReachable = useAppSelector(
-    ({ connection }) => connection.isOnline && !connection.hasSyncFailed,
-  );
+  const isReachable = useAppSelector(selectIsServerReachable);
   const query = typedQuery.trim();
   const editedNotes = useDebouncedValue(notes, SEARCH_DELAY_MS);
   const embeddedNotes = useDebouncedValue(notes, EMBEDDING_DELAY_MS);

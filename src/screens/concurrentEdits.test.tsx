@@ -6,15 +6,10 @@ import { categorySelectors } from '@/redux/money/categories';
 import { buildExpense, expenseSelectors } from '@/redux/money/expenses';
 import { settlementSelectors } from '@/redux/money/settlements';
 import type { EntityName } from '@/services/api/types';
-import { finishTransitions, launchApp } from '@/testing/launchApp';
+import { launchApp, pressControl } from '@/testing/launchApp';
 import { buildExpenseCreate } from '@/testing/money';
 import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
-import {
-  buildSyncPage,
-  listQueuedWrites,
-  TEST_NOW,
-  type RecordsByEntity,
-} from '@/testing/store';
+import { buildSyncPage, listQueuedWrites, TEST_NOW } from '@/testing/store';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -25,17 +20,6 @@ jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
 const [sharedSpace] = SAMPLE_ACCOUNT.spaces;
 const [, maya, jonas] = SAMPLE_ACCOUNT.space_members;
 let app: Awaited<ReturnType<typeof launchApp>>;
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await finishTransitions();
-}
-
-async function receiveRecords(records: RecordsByEntity) {
-  await act(async () =>
-    app.store.dispatch(pageReceived(buildSyncPage(records))),
-  );
-}
 
 async function receiveDeletion(entity: EntityName, id: string) {
   const changes = { [entity]: { records: [], deleted_ids: [id] } };
@@ -52,7 +36,9 @@ beforeEach(async () => {
 test('renaming a category keeps a budget that was set while its editor was open', async () => {
   const [category] = SAMPLE_ACCOUNT.categories;
   await app.openLink(`categories/${category.id}`);
-  await receiveRecords({ categories: [{ ...category, monthly_budget: 9900 }] });
+  await app.receiveRecords({
+    categories: [{ ...category, monthly_budget: 9900 }],
+  });
 
   fireEvent.changeText(screen.getByDisplayValue(category.name), 'Eating out');
   await pressControl('Save category');
@@ -98,7 +84,7 @@ describe('moving an expense that Jonas paid to another space of his', () => {
     expenseSelectors.selectById(app.store.getState(), expense.id);
 
   beforeEach(async () => {
-    await receiveRecords({
+    await app.receiveRecords({
       spaces: [targetSpace],
       space_members: targetMembers,
       expenses: [expense],
@@ -137,7 +123,7 @@ test('a corrected repayment keeps its id', async () => {
     date: '2027-01-08',
     created_at: sharedSpace.created_at,
   };
-  await receiveRecords({ settlements: [settlement] });
+  await app.receiveRecords({ settlements: [settlement] });
   await app.openLink(`spaces/${sharedSpace.id}/settlements/${id}`);
 
   fireEvent.changeText(screen.getByDisplayValue('20'), '15');
@@ -154,7 +140,7 @@ test('an alert that is cancelled offline is not reported as cancelled', async ()
     is_draft: false,
     send_at: '2027-01-12T17:00:00Z',
   };
-  await receiveRecords({ team_alerts: [alert] });
+  await app.receiveRecords({ team_alerts: [alert] });
   await app.openLink(`team-alerts/${alert.id}`);
 
   await pressControl('Cancel alert');
@@ -178,7 +164,9 @@ test('a task editor whose task is deleted keeps its title and offers a copy', as
 test('a bill that is paid while its editor is open stays paid', async () => {
   const [bill] = SAMPLE_ACCOUNT.bills;
   await app.openLink(`bills/${bill.id}`);
-  await receiveRecords({ bills: [{ ...bill, paid_through: '2027-01-01' }] });
+  await app.receiveRecords({
+    bills: [{ ...bill, paid_through: '2027-01-01' }],
+  });
 
   fireEvent.changeText(screen.getByDisplayValue(bill.name), 'Flat rent');
   await pressControl('Save bill');
@@ -194,7 +182,7 @@ test('removing a team member keeps one who was added while the editor was open',
   const addedId = createId();
   await app.openLink(`teams/${team.id}`);
   await pressControl('Edit team');
-  await receiveRecords({
+  await app.receiveRecords({
     teams: [{ ...team, member_ids: [member.id, addedId] }],
   });
 

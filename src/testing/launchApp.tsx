@@ -1,15 +1,16 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { linkReceived } from '@/redux/account/pendingLink';
 import { updatePreferences } from '@/redux/account/preferences';
 import { getServices } from '@/app/services';
 import { ApiError } from '@/services/api/ApiError';
+import { pageReceived } from '@/redux/cache/cacheSlice';
 import { CacheStorage } from '@/redux/cache/CacheStorage';
 import { disableWebSockets } from './disableWebSockets';
 import { createTestPlatform } from './platform';
 import { TEST_USER } from './records';
 import { SAMPLE_ACCOUNT } from './sampleAccount';
-import { createTestStore } from './store';
+import { buildSyncPage, createTestStore, type RecordsByEntity } from './store';
 
 const TRANSITION_DURATION_MS = 500;
 
@@ -17,6 +18,14 @@ const TRANSITION_DURATION_MS = 500;
 export async function finishTransitions(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS));
+}
+
+export async function pressControl(
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await finishTransitions();
 }
 
 /** Renders the app on an offline phone that has synced `SAMPLE_ACCOUNT`. */
@@ -44,5 +53,9 @@ export async function launchApp(
     await act(async () => store.dispatch(linkReceived(path)));
     await finishTransitions();
   }
-  return { store, openLink };
+
+  async function receiveRecords(records: RecordsByEntity): Promise<void> {
+    await act(async () => store.dispatch(pageReceived(buildSyncPage(records))));
+  }
+  return { store, openLink, receiveRecords };
 }

@@ -1,16 +1,17 @@
 import { getStartDate } from '@/domain/calendar/eventTimes';
 import { groupBy } from '@/domain/collections';
 import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
+import { findNextReminderTime } from '@/domain/teams/announcements';
 import {
-  findNextReminderTime,
   getAnswer,
   type Answer,
   type AnswerCounts,
   type Attendance,
 } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
+import { isUnreachable } from '@/domain/teams/reachability';
 import { getLocalDate } from '@/domain/time';
-import type { Schemas } from '@/services/api/types';
+import type { Contact, Schemas } from '@/services/api/types';
 import {
   formatDateAndTime,
   formatDateInSentence,
@@ -20,6 +21,7 @@ import {
 import { formatMoney } from './money';
 import { formatList, joinDetails } from './phrases';
 import { describeRepeatPattern } from './repeatRules';
+import { describeUnreachability } from './teams';
 
 export const ANSWER_LABELS: Record<Answer, string> = {
   going: 'Going',
@@ -58,6 +60,7 @@ export function quoteComment(row: Attendance | undefined): string | undefined {
 /** Says what an attendee wrote, who answered for them, or how far the question has got. */
 export function describeAttendee(
   eventDate: EventDate,
+  contact: Contact,
   row: Attendance | undefined,
   delivery: Delivery | undefined,
   now: number,
@@ -74,10 +77,25 @@ export function describeAttendee(
   if (attempt && delivery?.status !== 'informed') {
     return `${attempt.result === 'delivered' ? 'Delivered' : 'Asked'} ${formatInstant(Date.parse(attempt.attempted_at))}`;
   }
+  const channels = eventDate.event.reminder_channels;
+  if (channels.length > 0 && isUnreachable(contact, channels)) {
+    return describeUnreachability(contact, channels);
+  }
   const reminderTime = findNextReminderTime(eventDate, now);
-  return reminderTime
-    ? `Will be asked ${formatInstant(reminderTime)}`
-    : 'Not asked';
+  if (reminderTime) {
+    return `Will be asked ${formatInstant(reminderTime)}`;
+  }
+  // Devices do not keep the deliveries of an older message to a large team.
+  const isDeliveryUnknown = row?.reminder_id && !delivery;
+  return isDeliveryUnknown ? '' : 'Not asked';
+}
+
+/** Says when a message goes that a change on this device causes. */
+export function describeSendTiming(
+  isServerReachable: boolean,
+  onlineText = 'straight away',
+): string {
+  return isServerReachable ? onlineText : 'once you’re back online';
 }
 
 export function formatFeeTotal(fees: Schemas['Fee'][]): string {
@@ -90,4 +108,8 @@ export function formatFeeTotal(fees: Schemas['Fee'][]): string {
         ),
     ),
   );
+}
+
+export function describeFeeLoss(fees: Schemas['Fee'][]): string {
+  return `The ${formatFeeTotal(fees)} they owe will leave your Unpaid list.`;
 }

@@ -33,6 +33,7 @@ import { UnreachableBanner } from '../contacts/UnreachableBanner';
 import { ChannelListEditor } from '../reminders/ChannelListEditor';
 import { SenderNote } from '../reminders/SenderNote';
 import { MoveNoticeBanner } from './MoveNoticeBanner';
+import { useSendTiming } from './useSendTiming';
 
 const DAY_MINUTES = 24 * 60;
 const LEAD_TIME_OPTIONS = [
@@ -83,6 +84,7 @@ export function AttendeesCard({
   );
   const attendeeId = getAttendeeId(value);
   const attendeeName = useAppSelector(selectAttendeeNamesById).get(attendeeId);
+  const sendTiming = useSendTiming('when you save');
   const hasReminders = value.reminder_lead_minutes.length > 0;
 
   if (!attendeeId && teams.length + clients.length === 0) {
@@ -134,7 +136,7 @@ export function AttendeesCard({
         <Banner
           icon={MapPin}
           title="They’ll be told the location changed"
-          message="They already have a reminder, so Belfry writes to them at once."
+          message={`They already have a reminder, so Belfry writes to them ${sendTiming}.`}
         />
       )}
       {replacesInformedAttendees && (
@@ -178,13 +180,12 @@ export function AttendeesCard({
             </ChipRow>
             {sendsOnSave && !changesSentTime && (
               <Text variant="caption" color="warning">
-                It starts sooner than that, so one reminder goes out when you
-                save.
+                {`It starts sooner than that, so one reminder goes out ${sendTiming}.`}
               </Text>
             )}
             {confirmsOnSave && !sendsOnSave && !startsInPast && (
               <Text variant="caption" color="muted">
-                They get a confirmation when you save.
+                {`They get a confirmation ${sendTiming}.`}
               </Text>
             )}
             {hasReminders && (

@@ -12,8 +12,9 @@ import {
 } from '@/redux/teams/attendance';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
-import { formatFeeTotal } from '@/text/attendance';
+import { describeFeeLoss } from '@/text/attendance';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { useSendTiming } from './useSendTiming';
 
 const SCOPE_TEXTS: Record<EditScope, string> = {
   one: 'this date is',
@@ -36,6 +37,7 @@ export function CancellationDialog({
 }: CancellationDialogProps) {
   const { event } = occurrence;
   const now = useNow();
+  const sendTiming = useSendTiming();
   const sendsCancellation = useAppSelector(state =>
     selectIsScopeAnnounced(state, occurrence, scope, now),
   );
@@ -50,13 +52,11 @@ export function CancellationDialog({
     .filter(({ eventDate }) => isDateInScope(eventDate.date, occurrence, scope))
     .map(({ fee }) => fee);
   const feeWarning =
-    deletedFees.length > 0
-      ? ` The ${formatFeeTotal(deletedFees)} they owe will leave your Unpaid list.`
-      : '';
+    deletedFees.length > 0 ? ` ${describeFeeLoss(deletedFees)}` : '';
   const texts = sendsCancellation
     ? {
         title: `Cancel ${event.title}?`,
-        message: `${attendeeName ?? 'They'} will be told straight away that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning} This can’t be undone.`,
+        message: `${attendeeName ?? 'They'} will be told ${sendTiming} that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning} This can’t be undone.`,
         confirmLabel: 'Cancel and tell them',
       }
     : {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconTile, SyncedRow, Text } from '..';
+import { SyncedRow, Text } from '..';
 import type { EventDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -10,6 +10,7 @@ import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import { describeDateStart, quoteComment } from '@/text/attendance';
 import { formatTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 
 interface EventDateRowProps {
@@ -33,12 +34,11 @@ export function EventDateRow({
   const attendeeName = useAppSelector(selectAttendeeNamesById).get(
     getAttendeeId(event),
   );
-  const { chip, getChip, ...tile } = getAttendanceAppearance(
-    eventDate,
-    rows,
-    team,
-  );
+  const { chip, getChip } = getAttendanceAppearance(eventDate, rows, team);
+  // As a chip, a team's counts would push the date onto a second line.
+  const answerCounts = chip?.label;
   const params = { eventId: event.id, date };
+  const startText = describeDateStart(eventDate, now);
   const content = isInAgenda
     ? {
         title: attendeeName ?? event.title,
@@ -50,18 +50,20 @@ export function EventDateRow({
             {event.is_all_day ? 'All day' : formatTime(startAt)}
           </Text>
         ),
-        label: `${attendeeName}, ${event.title}, ${describeDateStart(eventDate, now)}`,
+        label: `${attendeeName}, ${event.title}, ${startText}`,
       }
     : {
-        title: event.title,
-        subtitle: describeDateStart(eventDate, now),
-        leading: <IconTile {...tile} />,
+        title: startText,
+        subtitle: joinDetails(event.title, answerCounts),
+        label: [event.title, startText, answerCounts]
+          .filter(Boolean)
+          .join(', '),
       };
   return (
     <SyncedRow
       {...content}
       recordId={event.id}
-      chip={getChip ? getChip(now) : chip}
+      chip={getChip?.(now)}
       onPress={() => navigation.navigate('EventAttendance', params)}
       onEdit={() => navigation.navigate('EventEditor', params)}
     />

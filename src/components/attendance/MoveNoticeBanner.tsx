@@ -1,12 +1,14 @@
 import Send from 'lucide-react-native/icons/send';
 import { Banner } from '..';
+import { useSendTiming } from './useSendTiming';
 
 export function MoveNoticeBanner() {
+  const sendTiming = useSendTiming();
   return (
     <Banner
       icon={Send}
       title="They’ll be told the new time"
-      message="They already have the old one, so Belfry writes to them at once and asks them to confirm again."
+      message={`They already have the old one, so Belfry writes to them ${sendTiming} and asks them to confirm again.`}
     />
   );
 }

@@ -1,9 +1,5 @@
 import type { EntityRecord } from '@/services/api/types';
-import type { CalendarEvent } from '../calendar/events';
-import { HOUR_MS, MINUTE_MS } from '../time';
 import { getDateTimes, type EventDate } from './eventDates';
-
-const ALL_DAY_START_OFFSET_MS = 9 * HOUR_MS;
 
 export type Attendance = EntityRecord<'attendances'>;
 export type Answer = NonNullable<Attendance['answer']> | 'none';
@@ -31,37 +27,6 @@ export function countAnswers(
     counts[getAnswer(eventDate, rowsByContactId.get(id))] += 1;
   }
   return counts;
-}
-
-export function findNextReminderTime(
-  eventDate: EventDate,
-  now: number,
-): number | undefined {
-  const { is_all_day, reminder_lead_minutes } = eventDate.event;
-  const startAt =
-    getStartInstant(eventDate) + (is_all_day ? ALL_DAY_START_OFFSET_MS : 0);
-  const times = reminder_lead_minutes
-    .map(minutes => startAt - minutes * MINUTE_MS)
-    .filter(time => time > now);
-  return times.length > 0 ? Math.min(...times) : undefined;
-}
-
-export function hasReminderPassed(eventDate: EventDate, now: number): boolean {
-  const firstReminderTime = findNextReminderTime(eventDate, -Infinity);
-  return firstReminderTime !== undefined && firstReminderTime <= now;
-}
-
-/** A single team event is announced only by its reminders. */
-export function hasBookingConfirmation(
-  event: Pick<
-    CalendarEvent,
-    'team_id' | 'contact_id' | 'repeat_rule' | 'reminder_lead_minutes'
-  >,
-): boolean {
-  return (
-    event.reminder_lead_minutes.length > 0 &&
-    Boolean(event.contact_id ?? (event.team_id && event.repeat_rule))
-  );
 }
 
 /** Unlike `startAt`, it is in the event's own zone for an all-day date. */

@@ -3,13 +3,15 @@ import { isContactReachable } from '../reminders/escalation';
 
 const PREFERRED_CHANNELS: Channel[] = ['sms', 'whatsapp', 'email'];
 
+export function isUnreachable(contact: Contact, channels: Channel[]): boolean {
+  return !channels.some(channel => isContactReachable(contact, channel));
+}
+
 export function listUnreachableContacts(
   contacts: Contact[],
   channels: Channel[],
 ): Contact[] {
-  return contacts.filter(
-    contact => !channels.some(channel => isContactReachable(contact, channel)),
-  );
+  return contacts.filter(contact => isUnreachable(contact, channels));
 }
 
 /** Adds a channel only if it reaches a contact that the earlier ones do not. */

@@ -26,3 +26,11 @@ it('continues after the last date of a series', () => {
 
   expect(Date.parse(draft.start_at)).toBe(Date.parse('2027-02-02T15:00:00Z'));
 });
+
+it('proposes tomorrow beside a series that never ends', () => {
+  const series = buildEvent({ ...fields, repeat_rule: 'FREQ=WEEKLY' });
+
+  const draft = buildRebooking([series], Date.parse('2027-01-08T09:00:00Z'))!;
+
+  expect(draft.start_at).toBe('2027-01-09T15:00:00Z');
+});

@@ -1,9 +1,17 @@
 import type { CalendarEvent } from '../calendar/events';
 import { getStartDate, getTimesOnDate } from '../calendar/eventTimes';
-import { addDays } from '../time';
-import { getDateTimes, listPastDates, listUpcomingDates } from './eventDates';
+import { addDays, getLocalDate } from '../time';
+import {
+  findNextDate,
+  getDateTimes,
+  listPastDates,
+  listUpcomingDates,
+} from './eventDates';
 
-/** Returns a copy of a client's last appointment, on its weekday and at its time in the next free week. */
+/**
+ * Returns a copy of a client's last appointment, on its weekday and at its time in the next free week. A repeat that
+ * outlasts the listed dates has no such week, so its copy is tomorrow.
+ */
 export function buildRebooking(appointments: CalendarEvent[], now: number) {
   const last =
     listUpcomingDates(appointments, now).at(-1) ??
@@ -20,7 +28,9 @@ export function buildRebooking(appointments: CalendarEvent[], now: number) {
     reminder_lead_minutes,
     reminder_channels,
   } = last.event;
-  let date = addDays(getStartDate(getDateTimes(last)), 7);
+  let date = findNextDate(appointments, last.startAt)
+    ? addDays(getLocalDate(now, time_zone), 1)
+    : addDays(getStartDate(getDateTimes(last)), 7);
   while (Date.parse(getTimesOnDate(last.event, date).start_at) <= now) {
     date = addDays(date, 7);
   }

@@ -23,3 +23,11 @@ export const connectionSlice = createSlice({
 });
 
 export const { connectionChanged } = connectionSlice.actions;
+
+export function selectIsServerReachable({
+  connection,
+}: {
+  connection: ConnectionState;
+}): boolean {
+  return connection.isOnline && !connection.hasSyncFailed;
+}

@@ -9,7 +9,12 @@ import {
 } from '@/redux/cache/cacheSlice';
 import { listReversingChanges } from '@/redux/cache/recordChanges';
 import { buildRequest } from '@/services/api/requests';
-import { hasError, listAcceptedMutations } from './dependencies';
+import { selectIsServerReachable } from './connectionSlice';
+import {
+  collectBlockedIds,
+  hasError,
+  listAcceptedMutations,
+} from './dependencies';
 import {
   getMutationLabel,
   listChanges,
@@ -135,4 +140,15 @@ export function selectUnsentMutation(
   recordId: string,
 ): Mutation | undefined {
   return selectUnsentMutationsByRecordId(state).get(recordId);
+}
+
+/** Returns whether the mutation waits for a connection, or for an error to be resolved. */
+export function selectIsMutationWaiting(
+  state: RootState,
+  mutationId: string,
+): boolean {
+  return (
+    !selectIsServerReachable(state) ||
+    collectBlockedIds(selectMutations(state)).has(mutationId)
+  );
 }

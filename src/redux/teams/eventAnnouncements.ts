@@ -1,28 +1,20 @@
 import type { RootState } from '@/app/store';
 import { isDateInScope } from '@/domain/calendar/editScopes';
 import type { CalendarEvent } from '@/domain/calendar/events';
-import { listEventStarts } from '@/domain/calendar/eventSeries';
 import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
-import { sortByNumber } from '@/domain/collections';
 import {
+  getEarliestUpcomingStart,
   hasBookingConfirmation,
-  type Attendance,
-} from '@/domain/teams/attendance';
+  listAnnouncedDates,
+} from '@/domain/teams/announcements';
+import type { Attendance } from '@/domain/teams/attendance';
 import { findNextDate } from '@/domain/teams/eventDates';
-import { DAY_MS } from '@/domain/time';
 import { eventSelectors, selectSeries } from '@/redux/events/eventSelectors';
 import { selectEventsByAttendeeId } from './attendance';
 import { selectRowsBySeriesId } from './attendanceRows';
-
-/** The server's limit on the dates in one booking confirmation. */
-const MAX_ANNOUNCED_DATE_COUNT = 12;
-
-function getEarliestUpcomingStart(event: CalendarEvent, now: number): number {
-  return event.is_all_day ? now - DAY_MS : now;
-}
 
 /** Returns the rows of the event's series whose contact was told an upcoming time. */
 function selectExpectedRows(
@@ -39,35 +31,6 @@ function selectExpectedRows(
   );
 }
 
-/** Returns the upcoming dates that attendees were told, including by a confirmation sent since the last sync. */
-function selectAnnouncedDates(
-  state: RootState,
-  event: CalendarEvent,
-  now: number,
-): string[] {
-  const toldDates = selectExpectedRows(state, event, now).map(
-    row => row.original_date,
-  );
-  const starts = selectSeries(state, event.series_id)
-    .filter(hasBookingConfirmation)
-    .flatMap(part =>
-      listEventStarts(
-        part,
-        getEarliestUpcomingStart(part, now),
-        Infinity,
-        MAX_ANNOUNCED_DATE_COUNT + 1,
-      ),
-    );
-  // A long series gets its next confirmation only after its last told date.
-  if (toldDates.length > 0 && starts.length > MAX_ANNOUNCED_DATE_COUNT) {
-    return toldDates;
-  }
-  return sortByNumber(starts, ({ startAt }) => startAt)
-    .slice(0, MAX_ANNOUNCED_DATE_COUNT)
-    .map(({ date }) => date)
-    .concat(toldDates);
-}
-
 /** True if the server sends attendees a notice when `occurrence` is moved or deleted with `scope`. */
 export function selectIsScopeAnnounced(
   state: RootState,
@@ -75,7 +38,12 @@ export function selectIsScopeAnnounced(
   scope: EditScope,
   now: number,
 ): boolean {
-  return selectAnnouncedDates(state, occurrence.event, now).some(date =>
+  const { event } = occurrence;
+  const series = selectSeries(state, event.series_id);
+  const toldDates = selectExpectedRows(state, event, now).map(
+    row => row.original_date,
+  );
+  return listAnnouncedDates(series, toldDates, now).some(date =>
     isDateInScope(date, occurrence, scope),
   );
 }

@@ -4,9 +4,11 @@ import type { TeamAlert } from '@/domain/teams/teams';
 import { toIsoInstant } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import type { AppThunk, RootState } from '@/app/store';
 import { selectUnsentMutation, type UndoWrite } from '@/redux/sync/writeQueue';
+import { selectAlertOccurrence } from './recipientProgress';
 
 export type TeamAlertDraft = Partial<Omit<Schemas['TeamAlertCreate'], 'id'>>;
 
@@ -32,14 +34,24 @@ export const selectAlertsByTeamId = createSelector(
     ),
 );
 
+/** Returns a sent alert as its recipients got it, without the queued changes that came too late. */
+export function selectSentAlert(
+  state: RootState,
+  alertId: string,
+): TeamAlert | undefined {
+  return (
+    selectAlertOccurrence(state, alertId) &&
+    teamAlertSelectors.selectServerRecord(state, alertId)
+  );
+}
+
 /** Returns whether the server would go on sending the alert, because this device cannot tell it to stop. */
 export function selectIsAlertUnstoppable(
   state: RootState,
   alertId: string,
 ): boolean {
-  const { isOnline, hasSyncFailed } = state.connection;
   return (
-    (!isOnline || hasSyncFailed) &&
+    !selectIsServerReachable(state) &&
     teamAlertSelectors.selectServerRecord(state, alertId)?.is_draft === false
   );
 }

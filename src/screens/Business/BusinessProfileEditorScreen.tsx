@@ -73,7 +73,7 @@ export function BusinessProfileEditorScreen() {
           control={form.control}
           name="name"
           label="Business name"
-          hint="Clients see this name on every message."
+          hint="Messages that go only to clients come from this name."
           autoCapitalize="words"
           autoFocus={!profile}
         />

@@ -1,48 +1,37 @@
-import { useState } from 'react';
 import {
   Card,
   ConfirmDialog,
   EditorScreen,
   FormTextField,
   RowCard,
-  showToast,
   SwitchRow,
   TimeZoneRow,
-  type FinishEditing,
 } from '@/components';
 import { AddressBookButton } from '@/components/contacts/AddressBookButton';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { formatAddress, parsePhoneNumber } from '@/domain/addresses';
-import { listContactsWithBackup } from '@/domain/reminders/backups';
-import { isTeamReminder } from '@/domain/reminders/sources';
-import { findNextDate } from '@/domain/teams/eventDates';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useEditorForm } from '@/hooks/useEditorForm';
-import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeDateStart } from '@/text/attendance';
-import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import { selectBusinessProfile } from '@/redux/teams/business';
 import {
   contactSelectors,
   createContact,
-  deleteContact,
   updateContact,
 } from '@/redux/contacts/contacts';
-import { reminderSelectors } from '@/redux/reminders/reminders';
 import {
   moveReminderToTimeZone,
   selectContactRepeats,
 } from '@/redux/reminders/timeZoneChange';
-import type { Contact } from '@/services/api/types';
 import { formatTimeZone } from '@/text/dates';
-import { formatCount, formatNames } from '@/text/phrases';
+import { formatCount } from '@/text/phrases';
 import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { createContactSchema } from '@/forms/contactSchema';
 import { ForeignNumberBanner } from './components/ForeignNumberBanner';
+import { useContactDeletion } from './useContactDeletion';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const { draft = {} } = route.params;
@@ -54,19 +43,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     recordId: contactId,
     recordStatus,
   } = useEditedRecord(contactSelectors, route.params.contactId);
-  const reminders = useAppSelector(reminderSelectors.selectAll);
-  const upcomingReminder = reminders.find(
-    reminder =>
-      reminder.next_due_at &&
-      !isTeamReminder(reminder) &&
-      reminder.recipient_ids.includes(contactId),
-  );
-  const [backupWarning, setBackupWarning] = useState<{
-    names: string[];
-    onConfirm(): void;
-  }>();
-  const now = useNow();
-  const appointments = useAppSelector(selectEventsByAttendeeId).get(contactId);
+  const deletion = useContactDeletion(contactId);
   const repeats = useAppSelector(state => selectContactRepeats(state, contact));
   const business = useAppSelector(selectBusinessProfile);
   const initialFields = contact ?? draft;
@@ -120,39 +97,6 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     }
   }
 
-  function removeContact(
-    record: Contact,
-    finishEditing: FinishEditing,
-  ): boolean {
-    const appointment = findNextDate(appointments ?? [], now);
-    if (appointment) {
-      showToast(
-        `First cancel “${appointment.event.title}” (${describeDateStart(appointment, now)}).`,
-      );
-      return false;
-    }
-    if (upcomingReminder) {
-      showToast(
-        `First take them off the reminder “${upcomingReminder.title}”.`,
-      );
-      return false;
-    }
-    const applyDeletion = () =>
-      showToast('Contact deleted', dispatch(deleteContact(record)));
-    const names = listContactsWithBackup(record.id, contacts, reminders).map(
-      ({ name }) => name,
-    );
-    if (names.length > 0) {
-      setBackupWarning({
-        names,
-        onConfirm: () => finishEditing(applyDeletion),
-      });
-      return false;
-    }
-    applyDeletion();
-    return true;
-  }
-
   return (
     <EditorScreen
       title={`${contact ? 'Edit' : 'New'} ${noun}`}
@@ -162,7 +106,8 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       usageLimit={{ name: 'contacts' }}
       onSave={saveContact}
       onDelete={
-        contact && (finishEditing => removeContact(contact, finishEditing))
+        contact &&
+        (finishEditing => deletion.requestDeletion(contact, finishEditing))
       }
     >
       {contact ? (
@@ -220,14 +165,12 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       {canMoveRepeats && bindField('movesRepeats').value && (
         <ZoneMoveBanner reminders={repeats} timeZone={timeZone.value} />
       )}
-      {contact && backupWarning && (
+      {deletion.question && (
         <ConfirmDialog
-          title={`Delete ${contact.name}?`}
-          message={`${contact.name} is a backup for ${formatNames(backupWarning.names)}, and will no longer be asked to check when a reminder goes unanswered.`}
+          {...deletion.question}
           confirmLabel={`Delete ${noun}`}
           cancelLabel="Keep them"
-          onConfirm={backupWarning.onConfirm}
-          onCancel={() => setBackupWarning(undefined)}
+          onCancel={deletion.closeQuestion}
         />
       )}
     </EditorScreen>

@@ -24,7 +24,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import { toDistinctDayLeads } from '@/domain/reminders/timings';
-import { hasBookingConfirmation } from '@/domain/teams/attendance';
+import { hasBookingConfirmation } from '@/domain/teams/announcements';
 import { getLocalDate } from '@/domain/time';
 import { useChannelVerification } from '@/hooks/useChannelVerification';
 import { useEditorForm } from '@/hooks/useEditorForm';

@@ -13,10 +13,10 @@ import {
   Text,
   TintedHeader,
 } from '@/components';
-import { RecipientList } from '@/components/attendance/RecipientList';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { ChannelSequence } from '@/components/reminders/channelAppearance';
 import { DeliveryDetailsLoader } from '@/components/reminders/DeliveryDetailsLoader';
+import { createId } from '@/domain/ids';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -27,6 +27,7 @@ import {
 import {
   deleteTeamAlert,
   selectIsAlertUnstoppable,
+  selectSentAlert,
   teamAlertSelectors,
 } from '@/redux/teams/teamAlerts';
 import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
@@ -34,6 +35,7 @@ import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 import { PENDING_CANCELLATION_TEXT } from '@/text/teams';
 import { AlertStatusCard } from './components/AlertStatusCard';
+import { RecipientList } from './components/RecipientList';
 
 export function TeamAlertDetailScreen({
   navigation,
@@ -42,9 +44,13 @@ export function TeamAlertDetailScreen({
   const { teamAlertId } = route.params;
   const dispatch = useAppDispatch();
   const now = useNow();
-  const alert = useAppSelector(state =>
+  const editedAlert = useAppSelector(state =>
     teamAlertSelectors.selectById(state, teamAlertId),
   );
+  const sentAlert = useAppSelector(state =>
+    selectSentAlert(state, teamAlertId),
+  );
+  const alert = sentAlert ?? editedAlert;
   const team = useAppSelector(state =>
     teamSelectors.selectById(state, alert?.team_id),
   );
@@ -61,7 +67,7 @@ export function TeamAlertDetailScreen({
     selectIsAlertUnstoppable(state, teamAlertId),
   );
 
-  if (!alert || !team) {
+  if (!editedAlert || !alert || !team) {
     return (
       <MissingRecordScreen
         headerTitle="Alert"
@@ -74,6 +80,11 @@ export function TeamAlertDetailScreen({
 
   const openEditor = () =>
     navigation.navigate('TeamAlertEditor', { teamAlertId });
+  const openCorrection = () =>
+    navigation.navigate('TeamAlertEditor', {
+      teamAlertId: createId(),
+      draft: editedAlert,
+    });
   const removeAlert = () => {
     navigation.goBack();
     const isUnfinished = !occurrence || occurrence.status === 'sending';
@@ -114,7 +125,10 @@ export function TeamAlertDetailScreen({
         header={header}
         recipients={occurrence?.delivery_summary ? undefined : recipients}
       >
-        <RejectionNotice recordId={teamAlertId} onEdit={openEditor} />
+        <RejectionNotice
+          recordId={teamAlertId}
+          onEdit={sentAlert ? openCorrection : openEditor}
+        />
         <Card>
           <Row justify="space-between">
             <Text variant="label" color="muted">

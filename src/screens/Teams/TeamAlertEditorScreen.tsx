@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { Banner, EditorScreen, RowCard, showToast } from '@/components';
+import { EditorScreen, RowCard, showToast } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import {
   EscalationCard,
@@ -27,7 +27,6 @@ import {
 } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatAlertTitle } from '@/text/teams';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
   createAlertFormValues,
   createAlertSchema,
@@ -36,6 +35,7 @@ import {
   type AlertFormValues,
 } from '@/forms/alertForm';
 import { MessageCard } from './components/MessageCard';
+import { OfflineAlertBanner } from './components/OfflineAlertBanner';
 import { ScheduleFields } from './components/ScheduleFields';
 
 export function TeamAlertEditorScreen({
@@ -46,7 +46,6 @@ export function TeamAlertEditorScreen({
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
   const now = useNow();
-  const isOnline = useAppSelector(state => state.connection.isOnline);
   const {
     record: alert,
     recordId: teamAlertId,
@@ -114,14 +113,7 @@ export function TeamAlertEditorScreen({
           : undefined
       }
     >
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon={CloudOff}
-          title="You’re offline"
-          message="Nothing goes out until you reconnect. An alert that is over two hours late by then isn’t sent."
-        />
-      )}
+      <OfflineAlertBanner alertId={teamAlertId} />
       <MessageCard editor={editor} />
       <SendLimitBanners
         contacts={members}

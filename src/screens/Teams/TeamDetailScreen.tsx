@@ -15,12 +15,14 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { selectHasAnnouncedEvent } from '@/redux/teams/eventAnnouncements';
 import {
   deleteTeam,
   selectTeamMembers,
   teamSelectors,
 } from '@/redux/teams/teams';
+import { describeSendTiming } from '@/text/attendance';
 import { describeTeam } from '@/text/teams';
 import { AlertsTab } from './components/AlertsTab';
 import { EventsTab } from './components/EventsTab';
@@ -46,6 +48,8 @@ export function TeamDetailScreen({
   const hasAnnouncedEvent = useAppSelector(state =>
     selectHasAnnouncedEvent(state, teamId, now),
   );
+  const isServerReachable = useAppSelector(selectIsServerReachable);
+  const sendTiming = describeSendTiming(isServerReachable);
   const deletionDialog = useDisclosure();
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('alerts');
 
@@ -66,7 +70,12 @@ export function TeamDetailScreen({
     if (hasAnnouncedEvent) {
       showToast('Team deleted. They’ll be told what’s cancelled.');
     } else {
-      showToast('Team and its alerts deleted', undo);
+      showToast(
+        isServerReachable
+          ? 'Team and its alerts deleted'
+          : `Team deleted. Its alerts stop ${sendTiming}.`,
+        undo,
+      );
     }
   };
   const header = (
@@ -105,7 +114,7 @@ export function TeamDetailScreen({
       {deletionDialog.isOpen && (
         <ConfirmDialog
           title={`Delete ${team.name}?`}
-          message="Its members will be told straight away that its upcoming events are cancelled. This can’t be undone."
+          message={`Its members will be told ${sendTiming} that its upcoming events are cancelled. The events stay in your own calendar. This can’t be undone.`}
           confirmLabel="Delete and tell them"
           cancelLabel="Keep it"
           onConfirm={removeTeam}

@@ -20,7 +20,7 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
           <TintedHeader
             hasBackButton
             title="Teams"
-            subtitle="Reach everyone at once. Nobody needs the app."
+            subtitle="Reach everyone, without the app"
           />
         }
         items={teams}

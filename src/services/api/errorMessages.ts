@@ -58,7 +58,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'Someone else has just taken that name. Choose another.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
-  nobody_to_remind: 'They got it less than a minute ago. Give them a moment.',
+  nobody_to_remind:
+    'There is nobody to remind right now. Belfry waits a minute between messages.',
   not_found: 'This was deleted, or is no longer shared with you.',
   opted_out:
     'They opted out of these messages. Share a link with them instead.',

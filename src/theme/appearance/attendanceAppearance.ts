@@ -2,10 +2,10 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ChipProps, IconComponent } from '@/components';
+import { hasReminderPassed } from '@/domain/teams/announcements';
 import {
   countAnswers,
   getAnswer,
-  hasReminderPassed,
   type Answer,
   type Attendance,
 } from '@/domain/teams/attendance';

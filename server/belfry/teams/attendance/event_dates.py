@@ -17,6 +17,7 @@ from belfry.planner.events.times import EventTimes
 from belfry.teams.models import Team
 
 MAX_ANNOUNCED_DATE_COUNT = 12
+"""The dates in one booking confirmation. The app also runs test-vectors/event-announcements.json."""
 ALL_DAY_START_OFFSET = timedelta(hours=9)
 """The lead times of an all-day event count back from 09:00, so that nobody is messaged at midnight."""
 

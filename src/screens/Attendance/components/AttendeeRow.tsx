@@ -1,7 +1,6 @@
 import { Avatar, SyncedRow } from '@/components';
 import type { EventDate } from '@/domain/teams/eventDates';
 import type { Contact } from '@/services/api/types';
-import { describeAttendee } from '@/text/attendance';
 import {
   getClientChip,
   RECIPIENT_CHIPS,
@@ -21,7 +20,11 @@ export function AttendeeRow({
   now,
   onPress,
 }: AttendeeRowProps) {
-  const { row, delivery, hasFailed } = useAttendee(eventDate, contact.id);
+  const { row, description, hasFailed, canSend } = useAttendee(
+    eventDate,
+    contact,
+    now,
+  );
   // A team's list has a section per answer.
   const answerChip = eventDate.event.team_id
     ? undefined
@@ -30,11 +33,7 @@ export function AttendeeRow({
     <SyncedRow
       recordId={row?.id ?? contact.id}
       title={contact.name}
-      subtitle={
-        hasFailed
-          ? 'Tap to send it again'
-          : describeAttendee(eventDate, row, delivery, now)
-      }
+      subtitle={hasFailed && canSend ? 'Tap to send it again' : description}
       leading={<Avatar name={contact.name} />}
       chip={hasFailed ? RECIPIENT_CHIPS.unreached : answerChip}
       onPress={onPress}

@@ -11,11 +11,11 @@ import {
 } from '@/components';
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import type { Answer } from '@/domain/teams/attendance';
-import { isAnswerable, type EventDate } from '@/domain/teams/eventDates';
+import type { EventDate } from '@/domain/teams/eventDates';
 import { useAppDispatch } from '@/hooks/useStore';
 import { updateAttendance } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { ANSWER_LABELS, describeAttendee } from '@/text/attendance';
+import { ANSWER_LABELS } from '@/text/attendance';
 import { useAnswerRequest } from './useAnswerRequest';
 import { useAttendee } from './useAttendee';
 
@@ -34,10 +34,8 @@ export function AttendeeSheet({
 }: AttendeeSheetProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { row, answer, occurrence, delivery, hasFailed } = useAttendee(
-    eventDate,
-    contact.id,
-  );
+  const { answer, description, occurrence, delivery, hasFailed, canSend } =
+    useAttendee(eventDate, contact, now);
   const request = useAnswerRequest(eventDate, contact.id, onClose);
 
   function setAnswer(choice: Answer): void {
@@ -59,7 +57,7 @@ export function AttendeeSheet({
   return (
     <Sheet
       title={contact.name}
-      message={describeAttendee(eventDate, row, delivery, now) || undefined}
+      message={description || undefined}
       onClose={onClose}
     >
       <ChipRow>
@@ -77,7 +75,7 @@ export function AttendeeSheet({
       )}
       <FieldError message={request.errorMessage} />
       <Row wraps>
-        {isAnswerable(eventDate, now) && (
+        {canSend && (
           <Button
             isCompact
             grows

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { RADII } from '@/theme';
 
 export const styles = StyleSheet.create({
-  navigation: { margin: -8 },
+  navigation: { marginHorizontal: -8, marginTop: -4 },
   tile: {
     flex: 1,
     paddingVertical: 10,

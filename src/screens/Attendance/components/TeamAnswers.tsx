@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, FieldError, RecordList, Row, Text } from '@/components';
 import { GroupedRow } from '@/components/CardSegment';
 import { groupBy } from '@/domain/collections';
+import { hasReminderPassed } from '@/domain/teams/announcements';
 import { getAnswer, type Answer } from '@/domain/teams/attendance';
 import { isAnswerable, type EventDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
@@ -78,7 +79,9 @@ export function TeamAnswers({ header, eventDate, now }: TeamAnswersProps) {
               <Button
                 variant="text"
                 style={styles.action}
-                label={rows.length > 0 ? 'Ask again' : 'Ask now'}
+                label={
+                  hasReminderPassed(eventDate, now) ? 'Ask again' : 'Ask now'
+                }
                 isLoading={request.isRunning}
                 onPress={() => request.run()}
               />

@@ -2,6 +2,8 @@ import { showToast } from '@/components';
 import type { EventDate } from '@/domain/teams/eventDates';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 
 /** Messages one attendee now, or everyone without an answer if `contactId` is null. */
 export function useAnswerRequest(
@@ -10,7 +12,9 @@ export function useAnswerRequest(
   onSent?: () => void,
 ) {
   const { api } = useServices();
+  const dispatch = useAppDispatch();
   return useRequest(async () => {
+    await dispatch(sendQueuedWrites());
     await api.call('post', '/events/{event_id}/request-answers', {
       path: { event_id: event.series_id },
       body: {

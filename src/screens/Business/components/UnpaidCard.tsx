@@ -85,7 +85,7 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
           hasChevron
           title={eventDate.event.title}
           subtitle={describeDateStart(eventDate, now)}
-          value={formatFeeTotal([fee])}
+          value={fees.length > 1 ? formatFeeTotal([fee]) : undefined}
           valueColor="muted"
           onPress={() =>
             navigation.navigate('EventAttendance', {

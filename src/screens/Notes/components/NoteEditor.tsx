@@ -22,8 +22,9 @@ import { ChecklistEditor } from './ChecklistEditor';
 import { LinkChips } from './LinkChips';
 import { NoteBanners } from './NoteBanners';
 import { styles } from './NoteEditor.styles';
-import { NoteHeader, SaveStatus } from './NoteHeader';
+import { NoteHeader } from './NoteHeader';
 import { NoteToolbar } from './NoteToolbar';
+import { SaveStatus } from './SaveStatus';
 import { SharedTextInput } from './SharedTextInput';
 
 const LONG_TITLE_LENGTH = 40;

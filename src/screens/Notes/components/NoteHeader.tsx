@@ -3,15 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton, Chip, Column, IconButton, Row, Text } from '@/components';
+import { BackButton, Chip, Column, IconButton, Row } from '@/components';
 import type { Note } from '@/domain/notes/content';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
-import { useUser } from '@/hooks/useUser';
-import { selectUnsentMutation } from '@/redux/sync/writeQueue';
-import { describeSharing, findMemberName, formatEditTime } from '@/text/notes';
-import { joinDetails } from '@/text/phrases';
+import { findMemberName } from '@/text/notes';
 import { GAP, GUTTER } from '@/theme';
 import type { Presence } from '../usePresence';
 import { SharingSheet } from './SharingSheet';
@@ -70,30 +65,6 @@ function PresenceChip({
       ? `${viewerIds.length} others are here`
       : `${findMemberName(note, firstViewerId)} is here`;
   return <Chip tone="purple" icon={Eye} label={label} />;
-}
-
-export function SaveStatus({ note }: { note: Note | undefined }) {
-  const now = useNow();
-  const userId = useUser().id;
-  const problem = useAppSelector(state => {
-    const { isOnline, hasSyncFailed, hasStorageFailed } = state.connection;
-    const write = note && selectUnsentMutation(state, note.id);
-    const isWaiting = write && (!isOnline || hasSyncFailed);
-    if (write?.status === 'rejected' || (isWaiting && hasStorageFailed)) {
-      return 'Not saved';
-    }
-    return isWaiting ? 'Saved on this phone, waiting to sync' : null;
-  });
-  return (
-    <Text variant="caption" color="muted">
-      {note
-        ? joinDetails(
-            problem ?? `Saved ${formatEditTime(note.updated_at, now)}`,
-            describeSharing(note, userId),
-          )
-        : 'Saves as you type'}
-    </Text>
-  );
 }
 
 const styles = StyleSheet.create({

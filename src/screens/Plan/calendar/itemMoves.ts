@@ -7,7 +7,7 @@ import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
-import { hasBookingConfirmation } from '@/domain/teams/attendance';
+import { hasBookingConfirmation } from '@/domain/teams/announcements';
 import { getLocalDate, toIsoInstant } from '@/domain/time';
 import {
   createEventFormValues,
@@ -28,6 +28,8 @@ import {
   selectIsEventAnnounced,
   selectIsScopeAnnounced,
 } from '@/redux/teams/eventAnnouncements';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
+import { describeSendTiming } from '@/text/attendance';
 
 const NO_UNDO_TEXT = 'A message can’t be taken back.';
 
@@ -97,6 +99,7 @@ function planOccurrenceMove(
     if (!name) {
       return null;
     }
+    const sendTiming = describeSendTiming(selectIsServerReachable(state));
     const isAnnounced = selectIsScopeAnnounced(state, occurrence, scope, now);
     const movesOneDate = scope === 'one' || !isInSeries(event);
     if (startAt <= now && movesOneDate) {
@@ -105,10 +108,10 @@ function planOccurrenceMove(
         : null;
     }
     if (startAt > now && isAnnounced) {
-      return `${name} will be told the new time straight away. ${NO_UNDO_TEXT}`;
+      return `${name} will be told the new time ${sendTiming}. ${NO_UNDO_TEXT}`;
     }
     if (isAttendeeRemindedOnSave(values, saved, now)) {
-      return `It starts so soon that ${name} will get a reminder straight away. ${NO_UNDO_TEXT}`;
+      return `It starts so soon that ${name} will get a reminder ${sendTiming}. ${NO_UNDO_TEXT}`;
     }
     return selectIsEventAnnounced(state, event.id, now) ||
       hasBookingConfirmation(event)

@@ -4,28 +4,36 @@ import { SyncedRow } from '@/components';
 import { getAlertStatus, type TeamAlert } from '@/domain/teams/teams';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAlertSummary } from '@/redux/teams/recipientProgress';
-import { selectIsCancellationPending } from '@/redux/teams/teamAlerts';
+import {
+  selectIsCancellationPending,
+  selectSentAlert,
+} from '@/redux/teams/teamAlerts';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 import { describeConfirmations, PENDING_CANCELLATION_TEXT } from '@/text/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 export const AlertRow = memo(function AlertRow({
-  alert,
+  alert: editedAlert,
   now,
 }: {
   alert: TeamAlert;
   now: number;
 }) {
   const navigation = useNavigation();
+  const sentAlert = useAppSelector(state =>
+    selectSentAlert(state, editedAlert.id),
+  );
+  const alert = sentAlert ?? editedAlert;
   const summary = useAppSelector(state => selectAlertSummary(state, alert.id));
   const draftText = useAppSelector(state =>
     selectIsCancellationPending(state, alert)
       ? PENDING_CANCELLATION_TEXT
-      : 'Not sent yet',
+      : undefined,
   );
   const params = { teamAlertId: alert.id };
   const openEditor = () => navigation.navigate('TeamAlertEditor', params);
+  const openDetail = () => navigation.navigate('TeamAlertDetail', params);
   return (
     <SyncedRow
       recordId={alert.id}
@@ -39,12 +47,8 @@ export const AlertRow = memo(function AlertRow({
             )
       }
       chip={ALERT_CHIPS[getAlertStatus(alert, summary, now)]}
-      onPress={
-        alert.is_draft
-          ? openEditor
-          : () => navigation.navigate('TeamAlertDetail', params)
-      }
-      onEdit={openEditor}
+      onPress={alert.is_draft ? openEditor : openDetail}
+      onEdit={sentAlert ? openDetail : openEditor}
     />
   );
 });

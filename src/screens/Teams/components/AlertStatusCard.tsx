@@ -19,6 +19,7 @@ import {
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import { selectAlertSummary } from '@/redux/teams/recipientProgress';
 import {
   selectIsAlertUnstoppable,
@@ -121,7 +122,9 @@ export function AlertStatusCard({
 
 function ResendButton({ alertId }: { alertId: string }) {
   const { api } = useServices();
+  const dispatch = useAppDispatch();
   const request = useRequest(async () => {
+    await dispatch(sendQueuedWrites());
     await api.call('post', '/team-alerts/{alert_id}/resend', {
       path: { alert_id: alertId },
     });

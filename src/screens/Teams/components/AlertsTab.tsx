@@ -1,5 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { RecordList, RowCard } from '@/components';
+import { GroupedRow, RecordList } from '@/components';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAlertsByTeamId } from '@/redux/teams/teamAlerts';
@@ -11,13 +11,14 @@ export function AlertsTab({ team, header }: TeamTabProps) {
   const now = useNow();
   return (
     <RecordList
+      isGrouped
       header={header}
       items={alerts}
       getKey={alert => alert.id}
       renderItem={alert => (
-        <RowCard>
+        <GroupedRow>
           <AlertRow alert={alert} now={now} />
-        </RowCard>
+        </GroupedRow>
       )}
       emptyState={{
         icon: Megaphone,

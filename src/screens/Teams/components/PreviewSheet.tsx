@@ -12,6 +12,8 @@ import {
 import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import type { Schemas } from '@/services/api/types';
 import { CHANNEL_TEXTS } from '@/text/deliveries';
 import { useStyles } from './PreviewSheet.styles';
@@ -25,12 +27,14 @@ interface PreviewSheetProps {
 
 export function PreviewSheet({ fields, onClose }: PreviewSheetProps) {
   const { api } = useServices();
+  const dispatch = useAppDispatch();
   const [previews, setPreviews] = useState<MessagePreview[]>();
-  const request = useRequest(async () =>
+  const request = useRequest(async () => {
+    await dispatch(sendQueuedWrites());
     setPreviews(
       await api.call('post', '/team-alerts/previews', { body: fields }),
-    ),
-  );
+    );
+  });
   const loadPreviews = useEffectEvent(request.run);
   useEffect(() => {
     loadPreviews();

@@ -6,7 +6,7 @@ import { Banner, Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { getEventInterval } from '@/domain/calendar/events';
 import { getStartDate } from '@/domain/calendar/eventTimes';
-import { hasBookingConfirmation } from '@/domain/teams/attendance';
+import { hasBookingConfirmation } from '@/domain/teams/announcements';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { createEvent, eventSelectors } from '@/redux/events/events';

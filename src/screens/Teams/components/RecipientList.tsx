@@ -1,9 +1,9 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useState, type ReactNode } from 'react';
-import { RecordList, ScrollArea, SyncBanner } from '..';
+import { RecordList, ScrollArea, SyncBanner } from '@/components';
 import { toggleItem } from '@/domain/collections';
 import type { RecipientProgress } from '@/domain/teams/recipientProgress';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import { RecipientCard } from './RecipientCard';
+import { RecipientRow } from './RecipientRow';
 
 interface RecipientListProps {
   /** Undefined until something has been sent. */
@@ -34,14 +34,15 @@ export function RecipientList({
   }
   return (
     <RecordList
+      isGrouped
       header={header}
       items={recipients.length > 0 ? ['Answers', ...recipients] : []}
       getKey={recipient => recipient.id}
       renderItem={recipient =>
         recipients.length === 1 ? (
-          <RecipientCard showsLog recipient={recipient} />
+          <RecipientRow showsLog recipient={recipient} />
         ) : (
-          <RecipientCard
+          <RecipientRow
             recipient={recipient}
             showsLog={expandedIds.includes(recipient.id)}
             onPress={toggleLog}

@@ -1,25 +1,26 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
-import { Avatar, Icon, ListRow, RowCard } from '..';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, GroupedRow, Icon, ListRow } from '@/components';
+import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import type { RecipientProgress } from '@/domain/teams/recipientProgress';
 import { describeProgress } from '@/text/teams';
-import { DeliveryLog } from '../reminders/DeliveryLog';
 import { RECIPIENT_CHIPS } from '@/theme/appearance/attendanceAppearance';
 
-interface RecipientCardProps {
+interface RecipientRowProps {
   recipient: RecipientProgress;
   showsLog: boolean;
   onPress?(recipientId: string): void;
 }
 
-export const RecipientCard = memo(function RecipientCard({
+export const RecipientRow = memo(function RecipientRow({
   recipient,
   showsLog,
   onPress,
-}: RecipientCardProps) {
+}: RecipientRowProps) {
   return (
-    <RowCard>
+    <GroupedRow>
       <ListRow
         title={recipient.name}
         subtitle={describeProgress(recipient)}
@@ -37,11 +38,15 @@ export const RecipientCard = memo(function RecipientCard({
         onPress={onPress && (() => onPress(recipient.id))}
       />
       {showsLog && (
-        <DeliveryLog
-          occurrence={recipient.occurrence}
-          delivery={recipient.delivery}
-        />
+        <View style={styles.log}>
+          <DeliveryLog
+            occurrence={recipient.occurrence}
+            delivery={recipient.delivery}
+          />
+        </View>
       )}
-    </RowCard>
+    </GroupedRow>
   );
 });
+
+const styles = StyleSheet.create({ log: { paddingLeft: 24 } });

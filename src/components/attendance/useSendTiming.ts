@@ -1,0 +1,10 @@
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
+import { describeSendTiming } from '@/text/attendance';
+
+export function useSendTiming(onlineText?: string): string {
+  return describeSendTiming(
+    useAppSelector(selectIsServerReachable),
+    onlineText,
+  );
+}
