@@ -119,7 +119,9 @@ test('the overlap sheet asks before a move that reminds a team at once', async (
   await pressControl('1 overlap');
   await pressControl('15:00 – 18:30, Move here');
 
-  expect(screen.getByText(/will get a reminder straight away/)).toBeTruthy();
+  expect(
+    screen.getByText(/will get a reminder once you’re back online/),
+  ).toBeTruthy();
 });
 
 test('an overlap with a phone event offers to move only the user’s own', async () => {
