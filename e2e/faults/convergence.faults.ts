@@ -170,13 +170,13 @@ async function expectTexts(
     .toEqual(reminderModel.listExpectedTitles(options));
 }
 
-/** Reminders that are due in the same minute can share a message. */
+/** Reminders that are due in the same minute can share a message, which adds their times if one was snoozed. */
 function listReminderTitles({ reminder }: OutboxMessage): string[] {
   if (!reminder) {
     return [];
   }
   return reminder.items.length > 0
-    ? reminder.items.map(({ title }) => title)
+    ? reminder.items.map(({ title }) => title.replace(/ \(.+\)$/, ''))
     : [reminder.title];
 }
 
