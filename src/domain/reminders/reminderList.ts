@@ -94,15 +94,15 @@ export function listReminderItems(
       items.push(createPlannedItem(reminder, next));
     }
   }
-  return sortReminderItems(items, filter);
+  return sortByNumber(items, item => getItemSortKey(item, filter));
 }
 
-/** Returns upcoming items with the soonest first, and the others with the latest first. */
-export function sortReminderItems(
-  items: ReminderItem[],
+/** Orders upcoming items with the soonest first, and the others with the latest first. */
+export function getItemSortKey(
+  item: ReminderItem,
   filter: ReminderFilter,
-): ReminderItem[] {
-  return sortByNumber(items, item =>
-    filter === 'upcoming' ? item.dueAt : -item.dueAt,
-  );
+): number {
+  // Under a second, so that items that are due together keep their order after an edit.
+  const tieBreakerMs = parseInt(item.reminder.id.slice(-4), 16) / 100;
+  return (filter === 'upcoming' ? item.dueAt : -item.dueAt) + tieBreakerMs;
 }

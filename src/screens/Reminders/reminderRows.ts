@@ -1,15 +1,15 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, insertSectionTitles } from '@/domain/collections';
 import { findItemPauseEnd } from '@/domain/reminders/pauses';
 import {
+  getItemSortKey,
   listReminderItems,
-  sortReminderItems,
   type ReminderFilter,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
 import { isEventAnnouncement } from '@/domain/reminders/sources';
-import { getLocalDate } from '@/domain/time';
+import { getLocalDate, getOffsetMs } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
+import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
@@ -19,6 +19,7 @@ import {
 import type { Contact, Reminder } from '@/services/api/types';
 
 export const PAUSED_SECTION = 'Paused';
+const DATE_PATTERN = /^\d{4}-/;
 
 /** `everyone`, `me`, `clients`, or the id of a contact. */
 export type PersonFilter = string;
@@ -61,6 +62,33 @@ function matchesPerson(
   }
 }
 
+/** A date depends on the phone's UTC offset, so a change of it must also start new sections. */
+const createSectionGrouper = lruMemoize(
+  (
+    _offsetMs: number,
+    filter: ReminderFilter,
+    person: PersonFilter,
+    contactsById: Map<string, Contact>,
+    idleIds: string[],
+  ) => {
+    function getSection(item: ReminderItem): string {
+      if (!matchesPerson(item.reminder, person, contactsById)) {
+        return 'hidden';
+      }
+      if (isEscalating(item)) {
+        return 'escalating';
+      }
+      const isIdle = !item.occurrence && idleIds.includes(item.reminder.id);
+      return isIdle || findItemPauseEnd(item, contactsById) !== null
+        ? PAUSED_SECTION
+        : getLocalDate(item.dueAt);
+    }
+    return createIncrementalGroupBy(getSection, item =>
+      getItemSortKey(item, filter),
+    );
+  },
+);
+
 /** Returns the escalating items, then the others in groups after their `YYYY-MM-DD` date, then `PAUSED_SECTION`. */
 export function listReminderRows(
   { histories, contactsById, idleIds }: ReturnType<typeof selectRowSources>,
@@ -68,24 +96,25 @@ export function listReminderRows(
   now: number,
   person: PersonFilter = 'everyone',
 ): (ReminderItem | string)[] {
-  const items = histories
-    .deriveItems(createItemLister(now), filter)
-    .toArray()
-    .filter(({ reminder }) => matchesPerson(reminder, person, contactsById));
-  const groups = groupBy(sortReminderItems(items, filter), item => {
-    if (isEscalating(item)) {
-      return 'escalating';
-    }
-    const isIdle = !item.occurrence && idleIds.includes(item.reminder.id);
-    return !isIdle && findItemPauseEnd(item, contactsById) === null
-      ? 'dated'
-      : 'paused';
-  });
-  return [
-    ...(groups.get('escalating') ?? []),
-    ...insertSectionTitles(groups.get('dated') ?? [], item =>
-      getLocalDate(item.dueAt),
-    ),
-    ...insertSectionTitles(groups.get('paused') ?? [], () => PAUSED_SECTION),
-  ];
+  const groupItems = createSectionGrouper(
+    getOffsetMs(now),
+    filter,
+    person,
+    contactsById,
+    idleIds,
+  );
+  const sections = groupItems(
+    histories.deriveItems(createItemLister(now), filter),
+  );
+  const dates = [...sections.keys()]
+    .filter(key => DATE_PATTERN.test(key))
+    .sort();
+  const titles = [
+    ...(filter === 'upcoming' ? dates : dates.reverse()),
+    PAUSED_SECTION,
+  ].filter(title => sections.has(title));
+  return ([] as (ReminderItem | string)[]).concat(
+    sections.get('escalating') ?? [],
+    ...titles.flatMap(title => [title, sections.get(title)!]),
+  );
 }
