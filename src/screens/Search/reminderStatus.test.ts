@@ -19,6 +19,11 @@ const dailyReminder = buildReminder({
 const sent = buildSentOccurrence(dailyReminder);
 const snoozed = predictSnooze(sent, dailyReminder, TEST_NOW + HOUR_MS);
 const confirmed = predictAcknowledgement(sent, TEST_NOW);
+const partlyConfirmed: Occurrence = {
+  ...sent,
+  status: 'exhausted',
+  deliveries: [...confirmed.deliveries, ...sent.deliveries],
+};
 
 beforeEach(() => configureLocale({ locale: 'en-GB', uses24HourClock: true }));
 
@@ -28,6 +33,12 @@ test.each<[string, Partial<Reminder>, Occurrence, RegExp]>([
   ['an upcoming', {}, confirmed, /^Tomorrow.* 08:55$/],
   ['a finished', { next_due_at: null }, confirmed, /^Confirmed · Today/],
   ['a snoozed, then paused', { paused_at: PAUSED_AT }, snoozed, /^Paused$/],
+  [
+    'a partly confirmed',
+    { next_due_at: null },
+    partlyConfirmed,
+    /^1 of 2 confirmed/,
+  ],
   ['a paused', { paused_at: PAUSED_AT }, confirmed, /^Paused$/],
   [
     'a temporarily paused',

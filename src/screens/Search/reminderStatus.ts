@@ -1,6 +1,10 @@
 import type { RootState } from '@/app/store';
 import { sortByNumber } from '@/domain/collections';
-import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
+import {
+  getDueTime,
+  isConfirmed,
+  isOpen,
+} from '@/domain/reminders/occurrences';
 import {
   findItemPauseEnd,
   findNextSentOccurrence,
@@ -62,8 +66,14 @@ export function describeReminderStatus(
 }
 
 function describeOccurrence(occurrence: Occurrence, now: number): string {
+  const { status, deliveries, delivery_summary: summary } = occurrence;
+  const confirmedCount =
+    summary?.confirmed_count ?? deliveries.filter(isConfirmed).length;
+  const isPartlyConfirmed = status === 'exhausted' && confirmedCount > 0;
   return joinDetails(
-    getStatusChipProps(occurrence).label,
+    isPartlyConfirmed
+      ? `${confirmedCount} of ${summary?.recipient_count ?? deliveries.length} confirmed`
+      : getStatusChipProps(occurrence).label,
     formatDateAndTime(getDueTime(occurrence), now),
   );
 }
