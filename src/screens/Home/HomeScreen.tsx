@@ -77,7 +77,7 @@ function HomeContent({ now }: { now: number }) {
         onShowMore={() => setCardCount(cardCount + CARD_PAGE_SIZE)}
       />
       <WarningsCard
-        overdueBills={sections.overdueBills}
+        dueBills={sections.dueBills}
         overdueTaskCount={sections.overdueTaskCount}
         today={today}
       />

@@ -153,24 +153,27 @@ describe('a record appears once', () => {
     });
   });
 
-  test('the row of an overdue bill replaces the card of its reminder', () => {
-    const bill = buildBill({ first_due_date: YESTERDAY });
-    const store = createEscalatingStore(
-      [
-        buildReminder({
-          source_kind: 'bill',
-          source_id: bill.id,
-          due_at: SENT_AT,
-        }),
-      ],
-      { bills: [bill] },
-    );
+  test.each([YESTERDAY, TODAY])(
+    'the row of a bill due on %s replaces the card of its reminder',
+    dueDate => {
+      const bill = buildBill({ first_due_date: dueDate });
+      const store = createEscalatingStore(
+        [
+          buildReminder({
+            source_kind: 'bill',
+            source_id: bill.id,
+            due_at: SENT_AT,
+          }),
+        ],
+        { bills: [bill] },
+      );
 
-    expect(getSections(store)).toMatchObject({
-      reminderGroups: [],
-      overdueBills: [{ bill }],
-    });
-  });
+      expect(getSections(store)).toMatchObject({
+        reminderGroups: [],
+        dueBills: [{ bill }],
+      });
+    },
+  );
 
   test.each([
     [2, [habit]],

@@ -42,16 +42,26 @@ export const selectHomeSections = createSingleEntrySelector(
     allGroups,
     suggestedTask,
     overdueTaskCount,
-    dueBills,
+    unpaidBills,
     allHabits,
     today,
     cardCount,
   ) => {
-    const overdueBills = dueBills.filter(({ dueDate }) => dueDate < today);
-    const overdueBillIds = overdueBills.map(({ bill }) => bill.id);
-    // Only its row says that a bill is overdue, so it replaces the card of the bill's reminder.
+    // A bill's row replaces the card of its reminder, unless that announces a later due date.
+    const billGroups = allGroups.filter(
+      ([item]) =>
+        item?.reminder.source_kind === 'bill' && item.key.local_date <= today,
+    );
+    const announcedBillIds = collectSourceIds(billGroups.flat(), today);
+    const dueBills = unpaidBills.filter(
+      ({ bill, dueDate }) =>
+        dueDate < today || (dueDate === today && announcedBillIds.has(bill.id)),
+    );
+    const dueBillIds = dueBills.map(({ bill }) => bill.id);
     const reminderGroups = allGroups.filter(
-      ([item]) => !overdueBillIds.includes(item?.reminder.source_id ?? ''),
+      group =>
+        !billGroups.includes(group) ||
+        !dueBillIds.includes(group[0]?.reminder.source_id ?? ''),
     );
     const cardGroups = reminderGroups.slice(0, cardCount);
     const cardSourceIds = collectSourceIds(cardGroups.flat(), today);
@@ -66,14 +76,14 @@ export const selectHomeSections = createSingleEntrySelector(
       nextTask && (getDueDate(nextTask) ?? today) < today;
     const shownIds = [
       ...cardSourceIds,
-      ...overdueBillIds,
+      ...dueBillIds,
       ...habits.map(habit => habit.id),
       ...(nextTask ? [nextTask.id] : []),
     ];
     return {
       reminderGroups: cardGroups,
       hiddenReminderCount: reminderGroups.slice(cardCount).flat().length,
-      overdueBills,
+      dueBills,
       overdueTaskCount:
         overdueTaskCount === 1 && isNextTaskOverdue ? 0 : overdueTaskCount,
       nextTask,

@@ -37,7 +37,7 @@ export function WarningRow({
   );
 }
 
-export function OverdueBillRow({
+export function DueBillRow({
   bill,
   dueDate,
   today,
@@ -45,7 +45,7 @@ export function OverdueBillRow({
   const navigation = useNavigation();
   return (
     <WarningRow
-      tone="danger"
+      tone={dueDate < today ? 'danger' : 'warning'}
       icon={Receipt}
       title={bill.name}
       message={describeDueDate(dueDate, today)}

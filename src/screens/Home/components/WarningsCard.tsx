@@ -12,21 +12,21 @@ import {
 } from '../moneyWarnings';
 import {
   BudgetRow,
-  OverdueBillRow,
+  DueBillRow,
   OverdueTasksRow,
   TILE_SIZE,
   WarningRow,
 } from './WarningRows';
 
 interface WarningsCardProps {
-  overdueBills: DueBill[];
+  dueBills: DueBill[];
   overdueTaskCount: number;
   today: string;
 }
 
-/** One card for all that is overdue and all warnings. Until it is expanded, it has the first row of each group. */
+/** One card for due bills, overdue tasks and warnings. Until it is expanded, it has the first row of each group. */
 export function WarningsCard({
-  overdueBills,
+  dueBills,
   overdueTaskCount,
   today,
 }: WarningsCardProps) {
@@ -42,8 +42,8 @@ export function WarningsCard({
     shallowEqual,
   );
 
-  const billRows = overdueBills.map(dueBill => (
-    <OverdueBillRow key={dueBill.bill.id} {...dueBill} today={today} />
+  const billRows = dueBills.map(dueBill => (
+    <DueBillRow key={dueBill.bill.id} {...dueBill} today={today} />
   ));
   const taskRows =
     overdueTaskCount > 0
