@@ -1,7 +1,7 @@
 import type { AppStore } from '@/app/store';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
-import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import type { SeededRandom } from '@/testing/SeededRandom';
+import { selectRejectedMutations } from '@/testing/store';
 import { IntentLog } from './models/IntentLog';
 import { MoneyModel } from './models/MoneyModel';
 import type { ActionContext, Intent } from './models/ReferenceModel';

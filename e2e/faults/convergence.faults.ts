@@ -3,7 +3,6 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, test } from '@playwright/test';
 import { listServerCommands } from '../../dev/serverCommands';
 import { groupBy } from '@/domain/collections';
-import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import type { EntityName } from '@/services/api/types';
 import {
   heldMutationsReleased,
@@ -12,7 +11,7 @@ import {
 import type { Mutation } from '@/redux/sync/writes';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { SeededRandom } from '@/testing/SeededRandom';
-import { TEST_NOW } from '@/testing/store';
+import { selectRejectedMutations, TEST_NOW } from '@/testing/store';
 import {
   ServerDriver,
   type Account,

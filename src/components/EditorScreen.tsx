@@ -11,12 +11,12 @@ import { groupWrites } from '@/redux/sync/writeQueue';
 import type { RecordStatus } from '@/hooks/useEditedRecord';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { ConfirmDialog } from './overlays/ConfirmDialog';
 import { PlainHeader } from './Headers';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Screen, ScrollArea } from './Screen';
-import { FieldError } from './TextField';
+import { FieldError } from './fields/TextField';
 import { UsageWarning, type UsageWarningProps } from './UsageWarning';
 
 /** Applies a change and closes the editor. It serves a handler that returned false to ask a question first. */

@@ -1,5 +1,5 @@
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { FirstSyncBoundary } from './FirstSyncBoundary';
+import { FirstSyncBoundary } from './sync/FirstSyncBoundary';
 import { PlainHeader } from './Headers';
 import { Screen, ScrollArea } from './Screen';
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '@/theme';
 import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { FirstSyncBoundary } from './FirstSyncBoundary';
+import { FirstSyncBoundary } from './sync/FirstSyncBoundary';
 import { Column } from './Layout';
 import { StatusBarBackdrop, useSyncedScrollProps } from './Screen';
 import { SectionHeader } from './SectionHeader';
-import { SyncBanner } from './SyncBanner';
+import { SyncBanner } from './sync/SyncBanner';
 import { Text } from './Text';
 
 interface RecordListProps<Item extends object> {

@@ -1,4 +1,9 @@
-import { createStore, type AppStore, type ThunkServices } from '@/app/store';
+import {
+  createStore,
+  type AppStore,
+  type RootState,
+  type ThunkServices,
+} from '@/app/store';
 import type { EntityName, EntityRecord, Schemas } from '@/services/api/types';
 import { mutationsUpdated, pageReceived } from '@/redux/cache/cacheSlice';
 import type { Mutation, Write } from '@/redux/sync/writes';
@@ -47,6 +52,10 @@ export function createTestStore(
 
 export function listQueuedWrites(store: Pick<AppStore, 'getState'>): Write[] {
   return store.getState().cache.mutations.flatMap(mutation => mutation.writes);
+}
+
+export function selectRejectedMutations(state: RootState): Mutation[] {
+  return state.cache.mutations.filter(({ status }) => status === 'rejected');
 }
 
 export function rejectFirstMutation(

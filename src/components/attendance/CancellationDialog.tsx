@@ -13,7 +13,7 @@ import {
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 import { describeFeeLoss } from '@/text/attendance';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { useSendTiming } from './useSendTiming';
 
 const SCOPE_TEXTS: Record<EditScope, string> = {

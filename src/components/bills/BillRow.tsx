@@ -8,7 +8,7 @@ import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
 import type { ToneName } from '@/theme';
 import { IconTile } from '../IconTile';
-import { SyncedRow } from '../SyncState';
+import { SyncedRow } from '../sync/SyncState';
 
 interface BillRowProps {
   bill: Bill;

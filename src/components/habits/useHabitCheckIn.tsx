@@ -10,8 +10,8 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
 import { formatLongDate } from '@/text/calendar';
-import { ActionSheet } from '../ActionSheet';
-import { showToast } from '../Toast';
+import { ActionSheet } from '../overlays/ActionSheet';
+import { showToast } from '../overlays/Toast';
 
 /** Checks a habit off for `today`. Soon after midnight, `daySheet` first asks which day is meant. */
 export function useHabitCheckIn(habit: Habit, today: string) {

@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ImageOrigin } from '@/platform/images';
 import { createStyles, RADII, useTheme } from '@/theme';
-import { ActionSheet } from '../ActionSheet';
+import { ActionSheet } from '../overlays/ActionSheet';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';

@@ -10,7 +10,7 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { createStyles, GAP, GUTTER } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
-import { Modal } from '../Modal';
+import { Modal } from '../overlays/Modal';
 import { Text } from '../Text';
 import { Photo } from './Photo';
 

@@ -6,7 +6,7 @@ import { useUser } from '@/hooks/useUser';
 import type { ImageOrigin } from '@/platform/images';
 import { addImage } from '@/redux/images/images';
 import { Banner } from '../Banner';
-import { showToast } from '../Toast';
+import { showToast } from '../overlays/Toast';
 
 const DENIAL_TEXTS = {
   camera: {

@@ -18,9 +18,9 @@ import type { Schemas } from '@/services/api/types';
 import { suggestInvitees } from '@/text/contacts';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { Sheet, type SheetProps } from '../Sheet';
-import { FieldError, TextField } from '../TextField';
-import { showToast } from '../Toast';
+import { Sheet, type SheetProps } from '../overlays/Sheet';
+import { FieldError, TextField } from '../fields/TextField';
+import { showToast } from '../overlays/Toast';
 import { ContactSuggestions } from './ContactSuggestions';
 import { OpenInvitations } from './OpenInvitations';
 

@@ -1,7 +1,7 @@
 import { parseAmountInput } from '@/text/amountInput';
 import { formatMoney } from '@/text/money';
 import { Text } from '../Text';
-import { TextField, type TextFieldProps } from '../TextField';
+import { TextField, type TextFieldProps } from '../fields/TextField';
 
 interface AmountFieldProps extends Omit<TextFieldProps, 'onChange'> {
   currency: string;

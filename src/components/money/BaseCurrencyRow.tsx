@@ -6,9 +6,9 @@ import { ApiError } from '@/services/api/ApiError';
 import { buildRequest } from '@/services/api/requests';
 import { parseRateInput } from '@/text/amountInput';
 import { Button } from '../Button';
-import { CurrencyRow } from '../CurrencyRow';
-import { Sheet } from '../Sheet';
-import { FieldError } from '../TextField';
+import { CurrencyRow } from '../fields/CurrencyRow';
+import { Sheet } from '../overlays/Sheet';
+import { FieldError } from '../fields/TextField';
 import { RateField } from './RateField';
 
 /** A full space can take longer to convert than the default timeout. */

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import { NO_CATEGORY_NAME } from '@/text/expenses';
 import { Icon } from '../Icon';
-import { OptionRow } from '../OptionSheet';
+import { OptionRow } from '../overlays/OptionSheet';
 import { CategoryTile } from './CategoryTile';
 
 interface CategoryRowProps {

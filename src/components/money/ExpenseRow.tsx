@@ -18,8 +18,8 @@ import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
 import { GroupedRow } from '../CardSegment';
 import { SwipeRow } from '../SwipeRow';
-import { SyncedRow } from '../SyncState';
-import { showToast } from '../Toast';
+import { SyncedRow } from '../sync/SyncState';
+import { showToast } from '../overlays/Toast';
 import { CategoryTile } from './CategoryTile';
 import { insertDateTitles } from './dateTitles';
 

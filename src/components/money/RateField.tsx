@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { TextField, type TextFieldProps } from '../TextField';
+import { TextField, type TextFieldProps } from '../fields/TextField';
 
 interface RateFieldProps extends Omit<TextFieldProps, 'label'> {
   currency: string;

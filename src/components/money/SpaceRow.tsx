@@ -4,7 +4,7 @@ import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedSpaces } from '@/redux/money/spaces';
 import { Icon } from '../Icon';
-import { OptionRow, type Option } from '../OptionSheet';
+import { OptionRow, type Option } from '../overlays/OptionSheet';
 
 interface SpaceRowProps {
   subtitle?: string;

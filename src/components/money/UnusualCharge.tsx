@@ -12,10 +12,10 @@ import { formatDate } from '@/text/dates';
 import { describeUnusualReason, getExpenseTitle } from '@/text/expenses';
 import { formatMoney } from '@/text/money';
 import { joinDetails } from '@/text/phrases';
-import { ActionSheet } from '../ActionSheet';
+import { ActionSheet } from '../overlays/ActionSheet';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { showToast } from '../Toast';
+import { showToast } from '../overlays/Toast';
 
 interface UnusualChargeProps {
   expense: Expense;

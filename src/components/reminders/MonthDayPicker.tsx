@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { ChipButton, Row } from '..';
 import { LAST_MONTH_DAY } from '@/domain/repeatRules';
 import { formatMonthDay } from '@/text/repeatRules';
-import { DayToggle } from '../DayToggle';
+import { DayToggle } from '../fields/DayToggle';
 
 const MONTH_DAYS = Array.from({ length: 31 }, (_value, index) => index + 1);
 

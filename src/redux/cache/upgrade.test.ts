@@ -8,11 +8,11 @@ import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { selectRejectedMutations } from '@/redux/sync/writeQueue';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { createTestPlatform } from '@/testing/platform';
 import { createReleasedStorage, RELEASED_USER_ID } from '@/testing/released';
+import { selectRejectedMutations } from '@/testing/store';
 
 /** Starts the app without a connection and returns its state. */
 async function startApp(storage = createReleasedStorage()) {

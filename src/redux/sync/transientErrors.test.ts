@@ -13,9 +13,13 @@ import type { ApiRequest } from '@/services/api/requests';
 import type { Contact, Schemas } from '@/services/api/types';
 import { MemoryImageStore } from '@/testing/MemoryImageStore';
 import { buildContact } from '@/testing/records';
-import { buildSyncPage, createTestStore } from '@/testing/store';
+import {
+  buildSyncPage,
+  createTestStore,
+  selectRejectedMutations,
+} from '@/testing/store';
 import { SyncEngine } from './SyncEngine';
-import { groupWrites, selectRejectedMutations } from './writeQueue';
+import { groupWrites } from './writeQueue';
 
 const CONTACT_IDS = [createId(), createId()];
 

@@ -112,11 +112,6 @@ export const selectUnsentMutations = createSelector(
   mutations => mutations.filter(mutation => mutation.status !== 'sent'),
 );
 
-export const selectRejectedMutations = createSelector(
-  [selectMutations],
-  mutations => mutations.filter(mutation => mutation.status === 'rejected'),
-);
-
 export const selectMutationsWithErrors = createSelector(
   [selectMutations],
   mutations => mutations.filter(hasError),

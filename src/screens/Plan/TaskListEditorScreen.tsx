@@ -10,7 +10,7 @@ import {
   showToast,
   Text,
 } from '@/components';
-import { IconOption } from '@/components/IconOption';
+import { IconOption } from '@/components/fields/IconOption';
 import type { TaskList } from '@/domain/tasks/task';
 import { nameSchema } from '@/forms/fieldSchemas';
 import { useEditedRecord } from '@/hooks/useEditedRecord';

@@ -1,5 +1,5 @@
 import { Card, Row, Text } from '@/components';
-import { IconOption } from '@/components/IconOption';
+import { IconOption } from '@/components/fields/IconOption';
 import {
   CATEGORY_APPEARANCES,
   CategoryTile,

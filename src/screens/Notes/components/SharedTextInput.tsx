@@ -11,7 +11,7 @@ import {
   type ForegroundColor,
   type TextVariant,
 } from '@/components';
-import { OVERLAY_STYLES } from '@/components/highlightOverlay';
+import { OVERLAY_STYLES } from '@/components/fields/highlightOverlay';
 import { splitAtSentences } from '@/domain/notes/actionItems';
 import type { Splice, TextKey } from '@/domain/notes/NoteDocument';
 import type { NoteSession } from '@/redux/notes/NoteSession';

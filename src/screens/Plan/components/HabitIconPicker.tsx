@@ -1,5 +1,5 @@
 import { IconTile, Row } from '@/components';
-import { IconOption } from '@/components/IconOption';
+import { IconOption } from '@/components/fields/IconOption';
 import type { Habit } from '@/domain/habits/habit';
 import { capitalizeText } from '@/text/phrases';
 import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';

@@ -8,7 +8,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { useInputColorProps, useTextProps } from '@/components';
-import { OVERLAY_STYLES } from '@/components/highlightOverlay';
+import { OVERLAY_STYLES } from '@/components/fields/highlightOverlay';
 import { getEndIndex, type Phrase } from '@/domain/tasks/quickAdd/phrases';
 import { TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
 import { INVISIBLE_TEXT_COLOR } from '@/theme/colors';

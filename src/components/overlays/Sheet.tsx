@@ -12,11 +12,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { createStyles, GAP, GUTTER, RADII } from '@/theme';
-import { Button } from './Button';
-import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
 import { useSheetRegistration } from './SheetProvider';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 export const IsInSheetContext = createContext(false);
 

@@ -1,7 +1,7 @@
 import { View, type ViewStyle } from 'react-native';
 import { createStyles, RADII, TOUCH_TARGET } from '@/theme';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface DayToggleProps {
   text: string;

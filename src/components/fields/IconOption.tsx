@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createStyles } from '@/theme';
-import { Touchable } from './Touchable';
+import { Touchable } from '../Touchable';
 
 interface IconOptionProps {
   label: string;

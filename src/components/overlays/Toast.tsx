@@ -14,9 +14,9 @@ import {
   TAB_BAR,
   TOUCH_TARGET,
 } from '@/theme';
-import { FLOATING_BUTTON_SIZE } from './FloatingButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { FLOATING_BUTTON_SIZE } from '../FloatingButton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const VISIBILITY_TIME_MS = 5000;
 

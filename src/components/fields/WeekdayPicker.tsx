@@ -5,7 +5,7 @@ import { WEEKDAY_CODES } from '@/domain/repeatRules';
 import { formatWeekday } from '@/text/dates';
 import { TOUCH_TARGET } from '@/theme';
 import { DayToggle } from './DayToggle';
-import { Row } from './Layout';
+import { Row } from '../Layout';
 
 const MIN_ROW_WIDTH = WEEKDAY_CODES.length * TOUCH_TARGET;
 

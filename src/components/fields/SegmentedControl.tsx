@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles, RADII, SHADOWS, TOUCH_TARGET, useTheme } from '@/theme';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** Below this width, in units of the text size, four labels fit only in the smaller variant. */
 const MIN_REGULAR_WIDTH = 340;

@@ -10,10 +10,10 @@ import {
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles, RADII, useTheme } from '@/theme';
-import { Icon, type IconComponent } from './Icon';
-import { Column } from './Layout';
-import { IsInSheetContext } from './Sheet';
-import { Text, useTextProps, type TextVariant } from './Text';
+import { Icon, type IconComponent } from '../Icon';
+import { Column } from '../Layout';
+import { IsInSheetContext } from '../overlays/Sheet';
+import { Text, useTextProps, type TextVariant } from '../Text';
 
 const SELECTION_ALPHA = '59';
 

@@ -7,10 +7,10 @@ import { getMutationLabel, type Mutation } from '@/redux/sync/writes';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatCount } from '@/text/phrases';
 import { createStyles, GAP, RADII } from '@/theme';
-import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
 
 const CONFLICT_STATUS = 409;
 

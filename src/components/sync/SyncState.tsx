@@ -5,8 +5,8 @@ import {
   selectIsMutationWaiting,
   selectUnsentMutation,
 } from '@/redux/sync/writeQueue';
-import { Chip, type ChipProps } from './Chip';
-import { ListRow, type ListRowProps } from './ListRow';
+import { Chip, type ChipProps } from '../Chip';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { UnsavedChange } from './UnsavedChange';
 
 /** A record's row: marks it while its write waits for a connection, and explains a rejection below it. */

@@ -4,10 +4,10 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectMutationsWithErrors } from '@/redux/sync/writeQueue';
 import { lostWritesDismissed } from '@/redux/cache/cacheSlice';
-import { Banner } from './Banner';
-import { Button } from './Button';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Sheet } from '../overlays/Sheet';
+import { Text } from '../Text';
 import { UnsavedChangesBanner } from './UnsavedChangesBanner';
 
 /** States the most serious problem with saving or syncing, if there is one. */

@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { IconButton } from './IconButton';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
 
 interface StepperProps {
   label: string;

@@ -1,8 +1,8 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import Globe from 'lucide-react-native/icons/globe';
 import { formatTimeZone } from '@/text/dates';
-import { Icon } from './Icon';
-import { OptionRow } from './OptionSheet';
+import { Icon } from '../Icon';
+import { OptionRow } from '../overlays/OptionSheet';
 
 const OPTIONS = timeZones
   .map(zone => ({

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import type { ToneName } from '@/theme';
-import type { IconComponent } from './Icon';
-import { IconTile } from './IconTile';
-import { ListRow } from './ListRow';
+import type { IconComponent } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface SheetAction {

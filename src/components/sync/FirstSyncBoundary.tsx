@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
+import { EmptyState } from '../EmptyState';
+import { Skeleton } from '../Skeleton';
 
 /** Shows a skeleton, or an error with a retry, instead of `children` until the first sync has finished. */
 export function FirstSyncBoundary({ children }: { children?: ReactNode }) {

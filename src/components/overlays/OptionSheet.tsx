@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { filterByQuery, rankByTitle } from '@/text/search';
-import { ChoiceRow } from './Checkbox';
-import { ListRow, type ListRowProps } from './ListRow';
+import { ChoiceRow } from '../fields/Checkbox';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { Sheet, type SheetProps } from './Sheet';
-import { Text } from './Text';
-import { SearchField } from './TextField';
+import { Text } from '../Text';
+import { SearchField } from '../fields/TextField';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 15;
 

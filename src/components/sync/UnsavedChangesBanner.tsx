@@ -11,10 +11,10 @@ import {
 } from '@/redux/sync/writes';
 import type { EntityName } from '@/services/api/types';
 import { formatCount } from '@/text/phrases';
-import { Banner } from './Banner';
-import { Column } from './Layout';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Banner } from '../Banner';
+import { Column } from '../Layout';
+import { Sheet } from '../overlays/Sheet';
+import { Text } from '../Text';
 import { UnsavedChange } from './UnsavedChange';
 
 type Route = {

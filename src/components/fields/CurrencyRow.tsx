@@ -1,7 +1,7 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
-import { Icon } from './Icon';
-import { OptionRow } from './OptionSheet';
+import { Icon } from '../Icon';
+import { OptionRow } from '../overlays/OptionSheet';
 
 export function CurrencyRow({
   title = 'Currency',

@@ -4,7 +4,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { createStyles, RADII } from '@/theme';
-import { ListRow, type ListRowProps } from './ListRow';
+import { ListRow, type ListRowProps } from '../ListRow';
 
 const THUMB_TRAVEL = 20;
 

@@ -1,9 +1,9 @@
 import { ScrollView, View } from 'react-native';
 import { createStyles, GUTTER, RADII } from '@/theme';
-import { Button } from './Button';
-import { Card } from './Card';
+import { Button } from '../Button';
+import { Card } from '../Card';
 import { Modal } from './Modal';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 interface ConfirmDialogProps {
   title: string;

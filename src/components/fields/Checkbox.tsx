@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { RADII, TOUCH_TARGET, useTheme, type ToneName } from '@/theme';
-import { Icon } from './Icon';
-import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable } from './Touchable';
+import { Icon } from '../Icon';
+import { ListRow, type ListRowProps } from '../ListRow';
+import { Touchable } from '../Touchable';
 
 const MARK_SIZE = 28;
 

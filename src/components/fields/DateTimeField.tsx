@@ -7,9 +7,9 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
 import { formatClockTime, formatRelativeDate } from '@/text/dates';
 import { createStyles, RADII } from '@/theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface DateTimeFieldProps {
   mode: 'date' | 'time';

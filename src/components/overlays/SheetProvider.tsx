@@ -7,7 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Column } from './Layout';
+import { Column } from '../Layout';
 
 /** Counts a sheet as open until the returned function is called. */
 const RegisterSheetContext = createContext<(() => () => void) | null>(null);
