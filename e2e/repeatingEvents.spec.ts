@@ -29,11 +29,6 @@ async function createSeriesWithReminder(account: Account) {
   });
 }
 
-async function fetchRecords(account: Account) {
-  const page = await account.api.call('get', '/sync', {});
-  return page.changes;
-}
-
 function selectDay(app: AppDriver, day: number) {
   return app.chooseOption(new RegExp(`^\\w+,? ${day} January`));
 }
@@ -74,7 +69,7 @@ test('a new weekly event and its reminder repeat', async ({
   await app.waitForSync();
 
   await expectStartTimes(app, { 8: '18:00', 9: null, 29: '18:00' });
-  expect((await fetchRecords(account)).reminders?.records).toMatchObject([
+  expect(await account.listRecords('reminders')).toMatchObject([
     { next_due_at: '2027-01-08T17:30:00Z', lead: { minutes: 30 } },
   ]);
 });
@@ -126,7 +121,7 @@ test('a change of one date’s reminder asks for the scope', async ({
 
   await openOccurrence(app, 15);
   await expect(reminderSwitch).not.toBeChecked();
-  expect((await fetchRecords(account)).reminders?.records).toMatchObject([
+  expect(await account.listRecords('reminders')).toMatchObject([
     { next_due_at: '2027-01-08T17:30:00Z' },
   ]);
 });
@@ -196,7 +191,7 @@ test.describe('the overlap sheet', () => {
     await app.waitForSync();
 
     await expect(app.getButton('Yoga')).toContainText('18:00 – 19:00');
-    expect((await fetchRecords(account)).events?.records).toHaveLength(2);
+    expect(await account.listRecords('events')).toHaveLength(2);
   });
 });
 

@@ -5,7 +5,7 @@ import { DateTimePicker } from '@/platform/native/DateTimePicker';
 import { lockSlice } from '@/redux/account/lock';
 import { restoreSession } from '@/redux/account/session';
 import { changeAppState } from '@/testing/changeAppState';
-import { finishTransitions, launchApp } from '@/testing/launchApp';
+import { launchApp, pressControl } from '@/testing/launchApp';
 import { TEST_USER } from '@/testing/records';
 import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
 
@@ -29,11 +29,6 @@ const {
 } = SAMPLE_ACCOUNT;
 const GREETING = 'Morning, Maya';
 let consoleError: jest.SpyInstance;
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await finishTransitions();
-}
 
 /** A phone cannot render these, but the test renderer and a browser can. */
 function listStringsOutsideText(node: typeof screen.root | string): string[] {

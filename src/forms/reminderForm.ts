@@ -177,7 +177,7 @@ export function listPreviewPeriods(fields: ScheduleFields, now: number) {
 }
 
 /** Backups apply only to a reminder for contacts. */
-export function listEffectiveBackups({
+function listEffectiveBackups({
   backups,
   recipients: { contactIds },
 }: ReminderFormValues): Backup[] {

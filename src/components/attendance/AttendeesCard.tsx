@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useStore } from 'react-redux';
+import { DAY_MINUTES } from '@/domain/reminders/leads';
 import {
   Avatar,
   Banner,
@@ -35,7 +36,6 @@ import { SenderNote } from '../reminders/SenderNote';
 import { MoveNoticeBanner } from './MoveNoticeBanner';
 import { useSendTiming } from './useSendTiming';
 
-const DAY_MINUTES = 24 * 60;
 const LEAD_TIME_OPTIONS = [
   { minutes: 7 * DAY_MINUTES, label: '1 week' },
   { minutes: 2 * DAY_MINUTES, label: '2 days' },

@@ -8,7 +8,7 @@ import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { formatTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 
-const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
+export const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
 
 interface CalendarItemRowProps {
   item: CalendarItem;

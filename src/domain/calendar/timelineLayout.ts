@@ -4,7 +4,7 @@ import { getOverlapMs } from './conflicts';
 import type { Interval } from './dateRanges';
 
 /** A shorter item is drawn at this length, so that it can be read and tapped. */
-export const MIN_BLOCK_MS = 30 * MINUTE_MS;
+const MIN_BLOCK_MS = 30 * MINUTE_MS;
 
 /** `startAt` and `endAt` are wall-clock milliseconds since midnight. */
 export interface TimelineBlock<Item> extends Interval {

@@ -8,7 +8,8 @@ import type { Reply } from './threads';
 
 export type MessageChannel = Schemas['DirectMessageCreate']['channel'];
 
-const MESSAGE_CHANNELS: MessageChannel[] = ['sms', 'whatsapp', 'email'];
+/** The channels that carry text to a contact, in order of preference. */
+export const MESSAGE_CHANNELS: MessageChannel[] = ['sms', 'whatsapp', 'email'];
 /** WhatsApp delivers free text only for this long after the contact's last message. */
 const WHATSAPP_WINDOW_MS = DAY_MS;
 

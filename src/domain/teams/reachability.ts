@@ -1,7 +1,6 @@
 import type { Channel, Contact } from '@/services/api/types';
+import { MESSAGE_CHANNELS } from '../messages/channels';
 import { isContactReachable } from '../reminders/escalation';
-
-const PREFERRED_CHANNELS: Channel[] = ['sms', 'whatsapp', 'email'];
 
 export function isUnreachable(contact: Contact, channels: Channel[]): boolean {
   return !channels.some(channel => isContactReachable(contact, channel));
@@ -19,7 +18,7 @@ export function chooseDefaultChannels(
   contacts: Contact[],
   availableChannels: Channel[],
 ): Channel[] {
-  const candidates = PREFERRED_CHANNELS.filter(channel =>
+  const candidates = MESSAGE_CHANNELS.filter(channel =>
     availableChannels.includes(channel),
   );
   const channels: Channel[] = [];

@@ -149,9 +149,10 @@ export class CacheStorage {
     const documents: Documents = new Map();
     for (const [entity, table] of Object.entries(cache.tables)) {
       const storedTable = this.storedRecords?.tables[entity as EntityName];
-      for (const [chunkKey, chunk] of Object.entries(
-        table === storedTable ? {} : table,
-      )) {
+      if (table === storedTable) {
+        continue;
+      }
+      for (const [chunkKey, chunk] of Object.entries(table)) {
         if (chunk !== storedTable?.[chunkKey]) {
           documents.set(`${entity}:${chunkKey}`, [chunk]);
         }

@@ -42,7 +42,7 @@ export const ATTENDANCE_DEFAULTS = {
   payment_status: null,
 };
 
-export const attendanceSelectors = createEntitySelectors('attendances');
+const attendanceSelectors = createEntitySelectors('attendances');
 
 export const selectRowsBySeriesId = createSingleEntrySelector(
   [attendanceSelectors.selectCollection],

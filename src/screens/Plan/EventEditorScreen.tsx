@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
 import {
   Card,
   EditorScreen,
@@ -10,7 +9,6 @@ import {
 } from '@/components';
 import { AttendeesCard } from '@/components/attendance/AttendeesCard';
 import { CancellationDialog } from '@/components/attendance/CancellationDialog';
-import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
 import {
@@ -18,10 +16,6 @@ import {
   listEditScopes,
 } from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
-import type {
-  EditScope,
-  OccurrenceReference,
-} from '@/domain/calendar/seriesEdits';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import { toDistinctDayLeads } from '@/domain/reminders/timings';
 import { hasBookingConfirmation } from '@/domain/teams/announcements';
@@ -58,13 +52,13 @@ import {
 } from '@/forms/eventForm';
 import { createEventSchema } from '@/forms/eventSchema';
 import { useEditedOccurrence } from './useEditedOccurrence';
+import { useOccurrenceRemoval } from './useOccurrenceRemoval';
 import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const { eventId, date, draft = {} } = route.params;
   const dispatch = useAppDispatch();
   const verifyChannels = useChannelVerification();
-  const deleteEvent = useDeleteEvent();
   const now = useNow();
   const currency = useUser().base_currency;
   const timeZone = useServices().platform.device.getTimeZone();
@@ -74,10 +68,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
     selectIsEventAnnounced(state, eventId, now),
   );
   const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
-  const [cancellation, setCancellation] = useState<{
-    scope: EditScope;
-    onConfirm(): void;
-  }>();
+  const { removeOccurrence, cancellation, dismissCancellation } =
+    useOccurrenceRemoval({ series, isAnnounced, requestScope });
   const { form, values, initialValues, setField, bindField } = useEditorForm(
     () =>
       createEventFormValues(initialEvent ?? draft, { now, timeZone, currency }),
@@ -165,33 +157,6 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       },
       finishEditing,
     );
-  }
-
-  function removeOccurrence(
-    target: OccurrenceReference,
-    finishEditing: FinishEditing,
-  ): boolean {
-    const scopes = listEditScopes(series, target);
-    if (!isAnnounced) {
-      return requestScope(
-        {
-          action: 'delete',
-          scopes,
-          applyScope: scope => deleteEvent(target, scope),
-        },
-        finishEditing,
-      );
-    }
-    const confirmScope = (scope: EditScope) =>
-      setCancellation({
-        scope,
-        onConfirm: () => finishEditing(() => deleteEvent(target, scope)),
-      });
-    requestScope(
-      { action: 'delete', scopes, applyScope: confirmScope },
-      applyScope => applyScope(),
-    );
-    return false;
   }
 
   return (
@@ -297,7 +262,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         <CancellationDialog
           {...cancellation}
           occurrence={occurrence}
-          onCancel={() => setCancellation(undefined)}
+          onCancel={dismissCancellation}
         />
       )}
     </EditorScreen>

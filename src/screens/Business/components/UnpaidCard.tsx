@@ -4,17 +4,16 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { Avatar, Button, ListRow, Row, RowCard, showToast } from '@/components';
 import { createId } from '@/domain/ids';
+import { MESSAGE_CHANNELS } from '@/domain/messages/channels';
 import { isContactReachable } from '@/domain/reminders/escalation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { updateAttendance, type UnpaidFee } from '@/redux/teams/attendanceRows';
-import type { Channel, Contact } from '@/services/api/types';
+import type { Contact } from '@/services/api/types';
 import { describeDateStart, formatFeeTotal } from '@/text/attendance';
 import { formatDateAndTime } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
-
-const REMINDER_CHANNELS: Channel[] = ['sms', 'whatsapp', 'email'];
 
 interface UnpaidCardProps {
   client: Contact;
@@ -40,7 +39,7 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
       draft: {
         title: 'Payment reminder',
         repeat_rule: 'FREQ=WEEKLY',
-        channels: REMINDER_CHANNELS.filter(
+        channels: MESSAGE_CHANNELS.filter(
           channel =>
             availableChannels.includes(channel) &&
             isContactReachable(client, channel),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ComponentProps } from 'react';
-import { SyncedRow, type ChipProps } from '@/components';
+import { SyncedRow } from '@/components';
+import { CONFLICT_CHIP } from '@/components/calendar/CalendarItemRow';
 import { LeadingIcon, LeadingTime } from '@/components/reminders/LeadingTime';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
@@ -13,8 +14,6 @@ import { capitalizeText, joinDetails } from '@/text/phrases';
 import { useTaskToggle } from '../useTaskToggle';
 import { CheckableRow } from './CheckableRow';
 import { ReminderBell } from './ReminderBell';
-
-const CONFLICT_CHIP: ChipProps = { label: 'Overlap', tone: 'danger' };
 
 interface TodayRowProps {
   item: CalendarItem;
