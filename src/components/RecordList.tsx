@@ -52,7 +52,11 @@ export function RecordList<Item extends object>({
   const isInCard = (item: Item | string | undefined) =>
     isGrouped && typeof item === 'object' && !hasOwnCard?.(item);
 
-  function renderRow(item: Item | string, index: number) {
+  function renderRow(item: Item | string | undefined, index: number) {
+    // FlashList still renders removed rows if the items change before its first rows are all drawn.
+    if (item === undefined) {
+      return null;
+    }
     if (typeof item === 'string') {
       return (
         <View style={styles.item}>
