@@ -8,10 +8,14 @@ import type { DueBill } from '@/domain/bills';
 import { getMonth } from '@/domain/money/months';
 import type { BudgetStatus } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useNow } from '@/hooks/useNow';
+import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updatePreferences } from '@/redux/account/preferences';
+import { selectSentItems } from '@/redux/reminders/reminderLists';
 import { describeDueDate } from '@/text/bills';
-import { formatCount } from '@/text/phrases';
+import { describeNextStep } from '@/text/deliveries';
+import { formatCount, joinDetails } from '@/text/phrases';
 
 export const TILE_SIZE = 32;
 
@@ -43,12 +47,24 @@ export function DueBillRow({
   today,
 }: DueBill & { today: string }) {
   const navigation = useNavigation();
+  const now = useNow();
+  const occurrence = useAppSelector(
+    state =>
+      selectSentItems(state, now).find(
+        ({ reminder, key }) =>
+          reminder.source_id === bill.id && key.local_date <= today,
+      )?.occurrence,
+  );
+  const [nextStep] = useRemainingSteps(occurrence);
   return (
     <WarningRow
       tone={dueDate < today ? 'danger' : 'warning'}
       icon={Receipt}
       title={bill.name}
-      message={describeDueDate(dueDate, today)}
+      message={joinDetails(
+        nextStep && describeNextStep(nextStep, now),
+        describeDueDate(dueDate, today),
+      )}
       actionLabel="Mark paid"
       onPress={() => navigation.navigate('Bills', { billId: bill.id })}
     />
