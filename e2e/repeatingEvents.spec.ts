@@ -46,7 +46,7 @@ async function expectStartTimes(
   for (const [day, time] of Object.entries(timesByDay)) {
     await selectDay(app, Number(day));
     await expect(app.getButton('Yoga')).toHaveText(
-      time ? [new RegExp(`${time} –`)] : [],
+      time ? [new RegExp(`^${time}`)] : [],
     );
   }
 }
