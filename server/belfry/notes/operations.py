@@ -19,7 +19,7 @@ def merge_operations(document: NoteDocument, stored: NoteContent, edit: NoteEdit
     if content is None:
         return None
     is_replay = had_insertions and content == stored
-    if is_replay or edit.is_live:
+    if is_replay or (edit.is_live and not _changes_deleted_item(edit, stored)):
         return ContentMerge(content, None)
 
     sides = [edit.base, stored, edit.content]
@@ -27,6 +27,12 @@ def merge_operations(document: NoteDocument, stored: NoteContent, edit: NoteEdit
         # Operations know where each line belongs, whereas a comparison of similar lines has to guess.
         sides = [side.model_copy(update={"body": content.body}) for side in sides]
     return merge_content(*sides)
+
+
+def _changes_deleted_item(edit: NoteEdit, stored: NoteContent) -> bool:
+    """Operations inside a deleted item are dropped, whereas the version merge restores the item."""
+    deleted_ids = {item.id for item in edit.base.checklist} - {item.id for item in stored.checklist}
+    return any(item.id in deleted_ids and item not in edit.base.checklist for item in edit.content.checklist)
 
 
 def _has_mixed_line(merged: str, stored: str, incoming: str) -> bool:

@@ -114,6 +114,20 @@ def test_offline_tick_that_arrives_between_a_deletion_and_its_undo_is_kept(accou
     assert account.list_records("notes")[0]["checklist"] == ticked["checklist"]
 
 
+def test_text_typed_as_the_connection_drops_restores_a_deleted_item(account, socket, post_edit):
+    item = build_item("Milk")
+    empty, listed = build_content(), build_content(checklist=[item])
+    edited = build_content(checklist=[item | {"text": "Milk and oats"}])
+    post_edit({"base": empty, "content": listed})
+    document = ClientDocument(socket)
+    document.items[item["id"]]["text"].insert(len("Milk"), " and oats")
+    post_edit({"base": listed, "content": empty})
+
+    post_edit({"base": listed, "content": edited}, operations=document.take_operations(), is_live=True)
+
+    assert account.list_records("notes")[0]["checklist"] == edited["checklist"]
+
+
 def test_operations_that_depend_on_unknown_ones_are_merged_as_text(account, socket, post_edit):
     document = ClientDocument(socket)
     document.body.insert(5, "x")
