@@ -110,7 +110,7 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
     first_date, row = dates[0], state.find_row(dates[0])
     is_moved = row is not None and row.told_start_at not in (None, first_date.start_at)
     is_answer_due = is_moved or first_date.find_passed_reminder_time(state.now) is not None
-    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates)
     content = MessageContent(
         title=build_notice_title(first_date, row),
         body=formatter.build_change_body(dates, row, state.cancelled_rows),
@@ -124,7 +124,7 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
 
 def _plan_cancellation(state: AttendeeState) -> PlannedMessage:
     row = state.cancelled_rows[0]
-    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates)
     content = MessageContent(
         title=f"Cancelled: {row.told_title}",
         body=formatter.build_cancellation_body(state.cancelled_rows),

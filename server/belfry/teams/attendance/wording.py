@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from belfry.contacts.models import Contact
 from belfry.core.date_formats import format_date_with_weekday
-from belfry.reminders.delivery.content.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_clock_time
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 
@@ -32,7 +32,6 @@ class NoticeFormatter:
     contact: Contact
     upcoming_dates: Sequence[EventDate]
     """Those that `contact` attends, earliest first."""
-    now: datetime
 
     def build_change_body(
         self, dates: Sequence[EventDate], row: Attendance | None, cancelled_rows: Sequence[Attendance]
@@ -88,6 +87,9 @@ class NoticeFormatter:
         )
 
     def _format_start(self, start_at: datetime, all_day_date: date | None) -> str:
+        """Include today's date too: a time alone would be read as one on the date in the first line."""
         if all_day_date:
             return format_date_with_weekday(all_day_date)
-        return format_time(start_at, self.contact.time_zone, self.now, self.contact.phone)
+        time_zone = self.contact.time_zone
+        date_text = format_date_with_weekday(start_at.astimezone(ZoneInfo(time_zone)))
+        return f"{date_text}, {format_clock_time(start_at, time_zone, self.contact.phone)}"

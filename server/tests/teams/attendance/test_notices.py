@@ -65,6 +65,16 @@ def test_cancellation_reaches_a_paused_contact(account, delivery_driver, runtime
     delivery_driver.expect_messages("09:01", SMS_TO_ANA)
 
 
+def test_move_from_today_names_the_previous_date(account, delivery_driver, book_appointment):
+    event_id = book_appointment(**build_times("2027-01-08"))
+    delivery_driver.run_at("09:00")
+
+    account.patch(f"/events/{event_id}", build_times("2027-01-10"))
+
+    [notice] = delivery_driver.expect_messages("09:01", SMS_TO_ANA)
+    assert notice.reminder.body == "Previously Fri 8 Jan, 18:00"
+
+
 def test_move_into_the_past_is_not_sent_but_its_correction_is(account, delivery_driver, book_appointment):
     path = f"/events/{book_appointment()}"
     delivery_driver.run_at("09:00")
