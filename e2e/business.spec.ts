@@ -1,7 +1,12 @@
 import { expect, test } from './support/fixtures';
+import { listSavedRecords } from './support/records';
+import type { Account } from './support/ServerDriver';
+
+let account: Account;
 
 test.beforeEach(async ({ app, server }) => {
-  await app.signIn(await server.createAccount(), '/business');
+  account = await server.createAccount();
+  await app.signIn(account, '/business');
   await app.pressButton('Set up your business');
   await app.getField('Business name').fill('Fern Studio');
   await app.chooseOption('Photography', 'checkbox');
@@ -112,4 +117,32 @@ test('ten weekly appointments take ten taps, and an unpaid one is chased', async
 
   await app.pressButton('Mark paid');
   await expect(app.getText('Nobody owes you anything')).toBeVisible();
+});
+
+test('closing an unedited note keeps what another device wrote', async ({
+  app,
+}) => {
+  const note = 'Prefers the garden';
+  await app.pressButton('Book an appointment');
+  await app.chooseOption('Elena');
+  await app.getField('Title').fill('Portrait session');
+  await app.pressButton('Save appointment');
+  const [event] = await listSavedRecords(app, account, 'events');
+  await app.pressButton('Elena');
+  await app.pressButton('Add a note');
+  await account.api.call('post', '/events/{event_id}/attendance', {
+    path: { event_id: event!.id },
+    body: {
+      original_date: '2027-01-08',
+      contact_id: event!.contact_id!,
+      changes: { note },
+    },
+  });
+  await expect(app.getField('Note')).toHaveValue(note);
+
+  await app.pressButton('Done');
+
+  expect(await listSavedRecords(app, account, 'attendances')).toMatchObject([
+    { note },
+  ]);
 });

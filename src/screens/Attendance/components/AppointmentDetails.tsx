@@ -55,13 +55,6 @@ export function AppointmentDetails({
   const saveChanges = (changes: AttendanceChanges) =>
     dispatch(updateAttendance(eventDate, client.id, changes));
 
-  function saveNote(text: string | null): void {
-    noteSheet.close();
-    if (text !== note) {
-      saveChanges({ note: text });
-    }
-  }
-
   return (
     <>
       <ScrollArea header={header}>
@@ -118,7 +111,13 @@ export function AppointmentDetails({
           onClose={attendeeSheet.close}
         />
       )}
-      {noteSheet.isOpen && <NoteSheet note={note} onClose={saveNote} />}
+      {noteSheet.isOpen && (
+        <NoteSheet
+          note={note}
+          onSave={text => saveChanges({ note: text })}
+          onClose={noteSheet.close}
+        />
+      )}
     </>
   );
 }
