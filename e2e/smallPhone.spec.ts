@@ -1,5 +1,7 @@
-import { TOUCH_TARGET } from '@/theme/metrics';
+import { MAX_TEXT_SCALE, TOUCH_TARGET } from '@/theme/metrics';
 import { expect, test } from './support/fixtures';
+import { setTextScale } from './support/inspection';
+import { createNote } from './support/notes';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -34,4 +36,21 @@ test('a habit’s day is a full touch target on the smallest phone', async ({
   const box = await app.getButton(/^Thursday/).boundingBox();
 
   expect(Math.round(box!.width)).toBeGreaterThanOrEqual(TOUCH_TARGET);
+});
+
+test('notes have one column at the largest text size on the smallest phone', async ({
+  app,
+  page,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await createNote(account, { title: 'Ideas' });
+  await app.signIn(account, '/notes');
+  await app.waitForSync();
+
+  await setTextScale(page, MAX_TEXT_SCALE);
+
+  await expect
+    .poll(async () => (await app.getButton('Ideas').boundingBox())?.width)
+    .toBeGreaterThan(page.viewportSize()!.width / 2);
 });

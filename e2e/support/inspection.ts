@@ -37,6 +37,13 @@ async function emulatePhone(
   // An open sheet reads the insets only when the viewport changes, so they must be applied first.
   await waitForRendering(page);
   await page.setViewportSize(viewport);
+  await setTextScale(page, textScale);
+}
+
+export async function setTextScale(
+  page: Page,
+  textScale: number,
+): Promise<void> {
   await page.evaluate(
     payload =>
       window.belfry?.store.dispatch({

@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
-import { createStyles, RADII, SHADOWS, TOUCH_TARGET, useTheme } from '@/theme';
+import { View } from 'react-native';
+import { useRelativeWidth } from '@/hooks/useRelativeWidth';
+import { createStyles, RADII, SHADOWS, TOUCH_TARGET } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -20,8 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const relativeWidth = width / (fontScale * useTheme().textScale);
+  const relativeWidth = useRelativeWidth();
   const characterCount = Object.values(labels).join('').length;
   const hasTwoRows =
     Object.keys(labels).length === 4 &&

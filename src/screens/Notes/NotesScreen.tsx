@@ -28,6 +28,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useNoteSearch } from '@/hooks/useNoteSearch';
 import { useToday } from '@/hooks/useNow';
+import { useRelativeWidth } from '@/hooks/useRelativeWidth';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updatePreferences } from '@/redux/account/preferences';
 import { selectActiveNotes, selectPinsByNoteId } from '@/redux/notes/notes';
@@ -37,6 +38,8 @@ import { styles } from './NotesScreen.styles';
 import { listNoteRows } from './noteRows';
 
 const MAX_QUERY_LENGTH = 200;
+/** Below this relative width, a line of a half-width card holds only a word or two. */
+const MIN_TWO_COLUMN_WIDTH = 290;
 
 const FILTERS = [
   {
@@ -60,8 +63,9 @@ export function NotesScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const today = useToday();
-  const columnCount = useAppSelector(
-    state => state.preferences.noteColumnCount,
+  const fitsTwoColumns = useRelativeWidth() >= MIN_TWO_COLUMN_WIDTH;
+  const columnCount = useAppSelector(state =>
+    fitsTwoColumns ? state.preferences.noteColumnCount : 1,
   );
   const notes = useFocusedSelector(selectActiveNotes);
   const pinsByNoteId = useAppSelector(selectPinsByNoteId);
@@ -90,17 +94,21 @@ export function NotesScreen() {
               label="Trash"
               onPress={() => navigation.navigate('NoteTrash')}
             />
-            <IconButton
-              icon={columnCount === 2 ? LayoutList : LayoutGrid}
-              label={columnCount === 2 ? 'Show one column' : 'Show two columns'}
-              onPress={() =>
-                dispatch(
-                  updatePreferences({
-                    noteColumnCount: columnCount === 2 ? 1 : 2,
-                  }),
-                )
-              }
-            />
+            {fitsTwoColumns && (
+              <IconButton
+                icon={columnCount === 2 ? LayoutList : LayoutGrid}
+                label={
+                  columnCount === 2 ? 'Show one column' : 'Show two columns'
+                }
+                onPress={() =>
+                  dispatch(
+                    updatePreferences({
+                      noteColumnCount: columnCount === 2 ? 1 : 2,
+                    }),
+                  )
+                }
+              />
+            )}
             <AssistantButton />
           </>
         }
