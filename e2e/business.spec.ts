@@ -71,7 +71,7 @@ test('a client reminder is sent in the name of the business', async ({
   );
 });
 
-test('ten weekly appointments take ten taps, and an unpaid one is chased', async ({
+test('ten weekly appointments take ten taps, and an unpaid one gets a payment reminder', async ({
   app,
   server,
 }) => {

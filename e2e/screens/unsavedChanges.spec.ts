@@ -44,6 +44,7 @@ test('accessibility: an offline deletion keeps an expense that was corrected mea
 
   await app.goOnline();
   await app.pressButton('1 change wasn’t saved');
+  await expect(app.page.getByText('No expenses in January')).toBeHidden();
   await inspectScreen('unsaved-deletion');
 
   await app.pressButton('Discard');

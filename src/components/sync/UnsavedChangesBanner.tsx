@@ -14,6 +14,7 @@ import { formatCount } from '@/text/phrases';
 import { Banner } from '../Banner';
 import { Column } from '../Layout';
 import { Sheet } from '../overlays/Sheet';
+import { hideToast } from '../overlays/Toast';
 import { Text } from '../Text';
 import { UnsavedChange } from './UnsavedChange';
 
@@ -67,6 +68,12 @@ export function UnsavedChangesBanner({ mutations }: { mutations: Mutation[] }) {
     ? `${formatCount(mutations.length, 'change wasn’t', 'changes weren’t')} saved`
     : `${formatCount(mutations.length, 'change isn’t', 'changes aren’t')} saved yet`;
 
+  function openSheet(): void {
+    // A toast such as "Expense saved" would cover the sheet and contradict it.
+    hideToast();
+    sheet.open();
+  }
+
   function openEditor([name, params]: Route): void {
     sheet.close();
     navigation.dispatch(CommonActions.navigate(name, params));
@@ -77,7 +84,7 @@ export function UnsavedChangesBanner({ mutations }: { mutations: Mutation[] }) {
       <Banner
         tone={hasRejection ? 'danger' : 'warning'}
         title={title}
-        onPress={sheet.open}
+        onPress={openSheet}
       />
       {sheet.isOpen && (
         <Sheet title={title} onClose={sheet.close}>

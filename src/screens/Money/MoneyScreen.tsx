@@ -149,7 +149,7 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
                 onSelect={onSelect}
               />
               <CategoryChart view={view} />
-              {expenses.length === 0 && (
+              {expenses.length === 0 && total === 0 && (
                 <EmptyMonth monthText={monthText} onAddExpense={addExpense} />
               )}
             </Card>

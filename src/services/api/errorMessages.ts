@@ -42,7 +42,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   import_needs_input: 'Answer the question above first.',
   import_outdated:
     'Something changed since the preview, so nothing was imported. Check it and try again.',
-  incorrect_code: 'That code isn’t right. Check it and try again.',
+  incorrect_code:
+    'That code isn’t right. Only the newest one works, and only once.',
   invalid_email: 'That doesn’t look like an e-mail address.',
   invalid_image: 'This photo can’t be read. Attach it again.',
   invalid_invitation:
