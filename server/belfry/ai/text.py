@@ -15,7 +15,12 @@ MAX_TITLE_LENGTH = 120
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
 DANGLING_WORDS_PATTERN = re.compile(
     r"^(?:(?:and|then|please|pls|to|that|about|abt|of|for)\b(?!['-])[ ,:]*)+"
-    r"|(?:[ ,]+(?:and|then|please|pls|plz|thanks|thank you|thx|to|at|by|for|from|due|starting|the|is))+$",
+    r"|(?:[ ,]+(?:and|then|please|pls|plz|thanks|thank you|thx|the))+$",
+    re.IGNORECASE,
+)
+# These link a title to the field after it. With no field there, they are its own words: "the nurse is due".
+LINKING_WORDS_PATTERN = re.compile(
+    rf"(?<!\w)(?:(?:and|then|to|at|by|for|from|due|starting|the|is)\b[^\w{MASK}]*){{1,4}}(?={MASK}\W*$)",
     re.IGNORECASE,
 )
 LIST_SEPARATOR_PATTERN = re.compile(r",? and |, ?| ?[&+] ?", re.IGNORECASE)
@@ -107,6 +112,8 @@ def remove_masked_text(text: str) -> str:
 
 def build_title(text: str) -> str:
     """Turn what the parsers left unmasked into a title, which is empty if nothing is left."""
+    while link := LINKING_WORDS_PATTERN.search(text):
+        text = mask_spans(text, [link.span()])
     title = DANGLING_WORDS_PATTERN.sub("", remove_masked_text(text)).strip(EDGE_CHARACTERS)
     title = re.sub(r"""^(["'])(.*)\1$""", r"\2", title)
     lines = textwrap.wrap(capitalize_first(title), MAX_TITLE_LENGTH - 1)

@@ -10,7 +10,7 @@ from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.text import normalize_punctuation
 from belfry.assistant.alerts.builder import build_alert_card, is_alert_command
 from belfry.assistant.cards import Card
-from belfry.assistant.changes.builder import read_change_cards
+from belfry.assistant.changes.builder import is_change_command, read_change_cards
 from belfry.assistant.commands import (
     Command,
     Intent,
@@ -22,6 +22,7 @@ from belfry.assistant.context import UserContext
 from belfry.assistant.creation.builders import build_new_cards
 from belfry.assistant.follow_ups.amendments import (
     AMENDMENT_OPENING_PATTERN,
+    CARD_REFERENCE_PATTERN,
     amend_card,
     is_explicit_amendment,
 )
@@ -33,6 +34,7 @@ from belfry.assistant.parsing.intents import (
     classify_command,
     create_intent_classifier,
     find_answered_intent,
+    is_interrogative,
 )
 from belfry.assistant.parsing.phrasing import remove_courtesy, simplify_message
 from belfry.assistant.parsing.state import ParseState
@@ -87,6 +89,17 @@ def _reply_to_query_follow_up(message: str, query: Query, context: UserContext) 
     return ReplyBuilder(intents=[Intent.QUERY], queries=[refined_query]) if refined_query else None
 
 
+def _refers_to_open_card(message: str, context: UserContext) -> bool:
+    if AMENDMENT_OPENING_PATTERN.match(message):
+        return True
+    return bool(CARD_REFERENCE_PATTERN.search(message)) and not (
+        EXPLICIT_OPENING_PATTERN.match(message)
+        or is_interrogative(message)
+        or is_alert_command(message, context)
+        or is_change_command(message, context)
+    )
+
+
 def _reply_to_amendment(message: str, card: Card, context: UserContext) -> ReplyBuilder | None:
     try:
         if amended_card := amend_card(card, message, context):
@@ -99,7 +112,12 @@ def _reply_to_amendment(message: str, card: Card, context: UserContext) -> Reply
         explanation = error.explanation
     except (MissingDetailError, ValidationError):
         explanation = UNCLEAR_AMENDMENT
-    return ReplyBuilder([explanation]) if AMENDMENT_OPENING_PATTERN.match(message) else None
+    return ReplyBuilder([explanation]) if _refers_to_open_card(message, context) else None
+
+
+def _can_be_change(command: Command) -> bool:
+    """False for "is the dentist cancelled", which has the words of a change but only asks."""
+    return not (find_answered_intent(command) or is_interrogative(command.text))
 
 
 class Interpreter:
@@ -187,7 +205,7 @@ class Interpreter:
             classification = Classification(Intent.DRAFT_TEAM_ALERT)
         elif find_query_kind(state):
             classification = Classification(Intent.QUERY)
-        elif not find_answered_intent(command) and (cards := read_change_cards(state)):
+        elif _can_be_change(command) and (cards := read_change_cards(state)):
             classification = Classification(Intent.CHANGE_RECORD)
         else:
             classification = classify_command(command, context, self._classifier)
@@ -205,6 +223,6 @@ class Interpreter:
                 cards = [build_alert_card(state)]
             case _:
                 cards = build_new_cards(classification.intent, state, self._category_proposer)
-        check_unused_words(state)
+        check_unused_words(state, classification.intent)
         reply.cards.extend(cards)
         reply.queries.extend(queries)

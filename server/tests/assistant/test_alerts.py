@@ -51,3 +51,9 @@ def test_qualified_addressee_gets_a_question(account_conversation, addressees):
     reply = account_conversation.send_message(f"tell {addressees} that dinner is at 7")
 
     assert (reply.cards, reply.question.detail) == ([], "unused_words")
+
+
+def test_reminder_that_may_be_part_of_the_text_is_kept_on_request(account_conversation):
+    text = "kick-off is at 6 and remind Sam to bring the balls"
+
+    assert account_conversation.get_card(f"tell the team {text}", "Keep it in the message").prompt == text

@@ -26,7 +26,7 @@ from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, 
 from belfry.assistant.extractors.schedules import require_future_schedule
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import EXCEPTION, build_unused_words_error
+from belfry.assistant.parsing.unused_words import EXCEPTION, KEEP_IN_MESSAGE_ANSWER, OMIT_ANSWER, build_unused_words_error, is_kept_in_title
 from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 TONE_PATTERN = compile_words(
@@ -45,10 +45,12 @@ LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", r
 QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
 # Straight after the addressee, these words change who is meant. They are not the start of the text.
 QUALIFIER_PATTERN = re.compile(
-    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry)(?: the"
-    rf"| not)?,? \w+)",
+    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry"
+    r"|at(?= \d))(?: the| not)?,? \w+)",
     re.IGNORECASE,
 )
+# The team or Belfry could be meant to do the reminding.
+JOINED_REMINDER_PATTERN = re.compile(r""",? (?P<words>and (?:also )?remind (?!me\b)[^"]+)$""", re.IGNORECASE)
 INDIRECT_ADDRESSING_PATTERNS = [
     re.compile(r"(?:to )?(?P<team>[^\W\d][\w -]*)(?P<content>: .+)", re.IGNORECASE),
     re.compile(
@@ -140,6 +142,15 @@ def _claim_send_time(state: ParseState) -> datetime | None:
     return require_future_schedule(answer or phrase, "When should it go out?", dates).start_at
 
 
+def _confirm_joined_reminder(state: ParseState, start: int) -> None:
+    reminder = JOINED_REMINDER_PATTERN.search(state.command.text, start)
+    if reminder and not is_kept_in_title(state, reminder.span("words")):
+        question = f"Is “{reminder['words']}” part of the message?"
+        raise MissingDetailError(
+            "unused_words", question, [KEEP_IN_MESSAGE_ANSWER, OMIT_ANSWER], reminder.span("words")
+        )
+
+
 def build_alert_card(state: ParseState) -> TeamAlertCard:
     text, context = state.command.text, state.context
     if not context.teams:
@@ -156,6 +167,7 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
     start, end = content_span or _find_content_span(text, addressee, context)
     if addressee and (qualifier := QUALIFIER_PATTERN.match(text, start)):
         raise build_unused_words_error(state, qualifier.span("words"))
+    _confirm_joined_reminder(state, start)
     state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
     content = extract_content(text[:end], start) or state.command.answers.get("content", "")
     if not content:
@@ -168,12 +180,14 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
     send_at = _claim_send_time(state)
     tone = find_tone(state.remainder) or "friendly"
     state.claim_match(TONE_PATTERN)
+    channels = list_channels(state.remainder)
+    state.claim_matches(CHANNEL_PATTERN)
     return TeamAlertCard(
         kind="team_alert",
         id=uuid4(),
         team_id=team.id,
         message=compose_drafts(content, team.name).get_message(tone),
-        channels=choose_channels(list_channels(state.remainder), True, False, context),
+        channels=choose_channels(channels, True, False, context),
         send_at=send_at,
         is_urgent=tone == "urgent",
         is_ai_drafted=True,

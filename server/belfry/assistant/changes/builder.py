@@ -164,6 +164,8 @@ def read_change_cards(state: ParseState) -> Sequence[ChangeCard | RepaymentCard]
         attempt = ParseState(state.command, state.context)
         if cards := _build_cards_for_verb(verb, attempt):
             state.remainder = attempt.remainder
+            # A record matches only if it has every word but the fillers and the reason.
+            state.accept_spans([(0, len(state.remainder))])
             return cards
     return []
 

@@ -24,9 +24,10 @@ OPENING = rf"(?:yesterday,? |today,? )?{POLITE_PREFIX}(?:(?:record|log|add|mark)
 ADVERBS = r"(?:'s|'ve| has| have)?(?: just| already| finally| now)?"
 USER = f"(?:i{ADVERBS} )?"
 REPAID = "(?:paid|payed|repaid|reimbursed|refunded)"
+TRANSFER_VERB = "(?:gave|given|sent|pinged|transferred|wired|handed|returned|venmoed)"
 # The amount must be money, unlike that of "gave Priya 3 eggs".
 TRANSFERRED = (
-    r"(?:gave|given|sent|pinged|transferred|wired|handed|returned|venmoed)(?=[^#]{0,12}#"
+    rf"{TRANSFER_VERB}(?=[^#]{{0,12}}#"
     r"(?! (?!back|to|for|in|on|cash|yesterday|last|this|of|i\b|s?he\b)\w))"
 )
 PAID = f"(?:{REPAID}|{TRANSFERRED})"
@@ -56,6 +57,9 @@ SETTLING_PATTERN = re.compile(
     re.IGNORECASE,
 )
 PART_PATTERN = compile_words(r"half|some|part|most|fiver|tenner|hundred|\w+teen|(?:twen|thir|for|fif)ty")
+REPAYMENT_WORDS_PATTERN = compile_words(
+    rf"{REPAID}|{TRANSFER_VERB}|{SETTLED}|{NOUN}|received|coughed|even|quits|(?:for|towards) (?:the )?\w+"
+)
 DEBT_PATTERN = re.compile(rf"{OPENING}@ (?:still |now )?owes\b", re.IGNORECASE)
 
 
@@ -142,6 +146,7 @@ def read_repayment_card(state: ParseState) -> RepaymentCard | None:
     if len(names) != (2 if is_between_others else 1):
         return None
     state.claim_spans(name.span for name in names)
+    state.accept_spans(match.span() for match in REPAYMENT_WORDS_PATTERN.finditer(state.remainder))
     space = _choose_space(names, state)
     member_ids = [*(_choose_member_id(name, space, state) for name in names), space.own_member_id][:2]
     payer_id, payee_id = member_ids if is_between_others or is_incoming else reversed(member_ids)

@@ -12,7 +12,7 @@ from belfry.assistant.extractors.prices import claim_amount, require_amount
 from belfry.assistant.extractors.recipients import require_one_record
 from belfry.assistant.extractors.spaces import claim_space
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import build_unused_words_error
+from belfry.assistant.parsing.unused_words import WORD_PATTERN, build_unused_words_error
 
 MIN_SPELLING_SIMILARITY = 0.75
 QUESTION = "How much is the budget for a month?"
@@ -22,8 +22,12 @@ CEILING_PATTERN = compile_words(r"(?:don'?t|do not|not|never)(?= (?:\w+ ){0,3}(?
 PREVIOUS_AMOUNT_PATTERN = compile_words(r"from \W?\d[\d.,]*(?= to )|(?:instead of|not) \W?\d[\d.,]*")
 # A budget is an amount for each month, so a difference or another period needs the monthly figure.
 OTHER_AMOUNT_PATTERN = compile_words(
-    r"(?:by|another|an extra|add(?= \S+ to )|take(?= \S+ off )) \W?\d[\d.,]*"
-    r"|\W?\d[\d.,]*(?: \w+)?(?: more| less| extra|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
+    r"(?:by|up|down|another|an extra|add(?= \S+ to )|take(?= \S+ off )) \W?\d[\d.,]*"
+    r"|\W?\d[\d.,]*(?: \w+)?(?: more| less| off| extra|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
+    r"|\W?\d[\d.,]* (?:onto|into|from|to)(?= the | my | our )"
+)
+DIRECTION_PATTERN = compile_words(
+    r"(?:raise|increase|bump|boost|lower|reduce|decrease|cut|drop|trim|bring|take|down)(?=.* to \W?\d)"
 )
 OTHER_PERIOD_PATTERN = compile_words("(?:a|per) (?:day|week|fortnight|year)|daily|weekly|yearly|annual")
 
@@ -47,12 +51,24 @@ def _choose_unnamed_category(state: ParseState, space: KnownSpace) -> NamedRecor
     )
 
 
+def _accept_other_spellings(state: ParseState, names: list[str]) -> None:
+    """An answered category stands for whatever the command called it."""
+    state.claim_matches(compile_words("|".join(rf"{synonym}\w*" for synonym in CATEGORY_NAMES_BY_SYNONYM)))
+    spellings = [fold_text(name) for name in names]
+    state.accept_spans(
+        word.span()
+        for word in WORD_PATTERN.finditer(state.remainder)
+        if "category" in state.command.answers
+        or get_close_matches(fold_text(word[0]), spellings, 1, MIN_SPELLING_SIMILARITY)
+    )
+
+
 def build_budget_cards(state: ParseState) -> list[BudgetCard]:
     if other_amount := OTHER_AMOUNT_PATTERN.search(state.remainder):
         raise MissingDetailError("amount", QUESTION, span=other_amount.span())
     if OTHER_PERIOD_PATTERN.search(state.remainder):
         raise UnsupportedCommandError("A budget is for a month. Please ask again with the monthly amount.")
-    for pattern in (MONTHLY_PATTERN, CEILING_PATTERN, PREVIOUS_AMOUNT_PATTERN):
+    for pattern in (MONTHLY_PATTERN, DIRECTION_PATTERN, CEILING_PATTERN, PREVIOUS_AMOUNT_PATTERN):
         state.claim_matches(pattern)
     space = claim_space(state)
     has_synonym = any(synonym in fold_text(state.remainder) for synonym in CATEGORY_NAMES_BY_SYNONYM)
@@ -61,6 +77,7 @@ def build_budget_cards(state: ParseState) -> list[BudgetCard]:
         _choose_unnamed_category(state, space)
     ]
     state.claim_spans(name.span for name in names)
+    _accept_other_spellings(state, ["budget", *(category.name for category in categories)])
     amounts = find_amounts(state.remainder, state.context.dates.locale)
     if len(amounts) != len(categories):
         if len(names) > 1:

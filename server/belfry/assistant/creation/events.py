@@ -40,7 +40,7 @@ FRAME_WORDS = (
     "|invited|having"
     r"|going|out(?! of)|down|her|his|(?:free|off|(?:some )?time)(?=\W+(?:for|to) \w)"
 )
-BOOKING_NOUN = "client|appointment|appt|booking"
+BOOKING_NOUN = "client|(?:standing |regular )?(?:appointment|appt|booking|slot)"
 LENGTH_PATTERN = compile_words(
     r"(?<!in )(?<!every )(?<!and )(?:(?:for|lasting|(?:it )?(?:lasts|takes)) (?:about )?)?"
     rf"(?:(?P<duration>{DURATION})(?:[ -]long)?|hour[ -]long)"

@@ -6,6 +6,7 @@ from uuid import uuid4
 from belfry.ai.categories import CategoryProposer
 from belfry.ai.context import NamedRecord
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import ExpenseCard
@@ -37,10 +38,13 @@ from belfry.money.expenses.schemas import PaymentInput
 NOT_SPENT = (
     r"(?:not|\w+n't|nearly|almost|might|maybe|would|will|should|(?:going|want|about) to|gonna|quoted"
     r"|(?:going|gone|goes) up"
+    r"|payable|due|owing|unpaid|outstanding|came(?! to)|arrived"
+    r"|wages?|salary|bonus|income|cashback|rebate|winnings"
     r"|earned|received|saved|won|sold|found|borrowed)\b"
 )
 FRAME_PATTERN = compile_words(
-    rf"^\W*(?![^{MASK}]*\b{NOT_SPENT})(?:(?:i|we)(?:'ve)?(?: \w+){{1,3}}|(?:\w+ed|blew)(?: out)?)"
+    rf"^\W*(?![^{MASK}]*\b{NOT_SPENT})(?:(?:i|we)(?:'ve)?(?: just| only| had to)? \w+(?: out| up)?"
+    r"|(?:\w+ed|blew)(?: out)?)"
     rf"(?= {MASK}+ (?:on|for|at|in|down) )|"
     rf"^\W*(?:(?:(?:{CREATION_VERB}|track){GAP})?(?:an?{GAP})?(?:new )?(?:expense|payment|purchase|spend)"
     r"(?: of)?"
@@ -52,6 +56,7 @@ FRAME_PATTERN = compile_words(
     r"|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
     rf"|(?:for|of|at|about|an?|another|on)(?= {MASK})"
 )
+DEADLINE_PATTERN = compile_words(rf"(?:by|before|until|till) (?:the )?(?:\d\w*|{DAY_WORD})")
 LEADING_WORDS_PATTERN = re.compile(r"^(?:\W*\b(?:on|for|at|in|an?|the|some)(?= ))+", re.IGNORECASE)
 ITEM_SEPARATOR_PATTERN = re.compile(r",? and (?:then )?|, | plus ", re.IGNORECASE)
 PRICE_END_PATTERN = re.compile(r"\W*$| (?:on|for|at) ", re.IGNORECASE)
@@ -59,9 +64,10 @@ PRICE_END_PATTERN = re.compile(r"\W*$| (?:on|for|at) ", re.IGNORECASE)
 UNREAD_MONEY_PATTERN = compile_words(
     r"(?:(?:plus|minus|and|with|including) (?:an? )?)?"
     rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
-    r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|he|she|they|(?:the )?\w+ of us"
+    r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|i|we|he|she|they|(?:the )?\w+ of us"
     rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
     r"|half(?! an? | term| pint)|(?:flat|house|room) ?mates?|everyone|joint|kitty|ways"
+    r"|grand|hundred|thousand|million"
     f"|{NOT_SPENT}"
     rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
 )
@@ -88,12 +94,16 @@ def claim_expense_date(state: ParseState, text: str) -> date | None:
     phrase = _parse_past_phrase(text, state)
     if phrase is None or phrase.repeat_rule:
         return None
+    if deadline := DEADLINE_PATTERN.search(text):
+        raise build_unused_words_error(state, deadline.span())
     if phrase.end_at and not phrase.has_time:
         if compile_words("last|weekend").search(text, *phrase.spans[0]):
             answers = [f"On {day.day} {day:%B}" for day in (phrase.start_at, phrase.end_at)]
             raise MissingDetailError("time", "Which day was it?", answers, phrase.spans[0])
         state.reserve_for_title(phrase.spans)
         return None
+    if phrase.start_at.date() > state.context.dates.today:
+        raise build_unused_words_error(state, phrase.spans[0])
     state.claim_spans(span for span in phrase.spans if span != phrase.duration_span)
     return phrase.start_at.date()
 

@@ -20,7 +20,7 @@ from belfry.assistant.extractors.titles import require_title
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME, tag_names
 from belfry.assistant.parsing.unused_words import KEEP_ANSWER, is_kept_in_title
-from belfry.assistant.parsing.vocabulary import ACTION_VERB, CLAUSE_END, GAP, REQUEST
+from belfry.assistant.parsing.vocabulary import ACTION_VERB, CLAUSE_END, FINITE_VERB, GAP, REQUEST, SUBJECT
 from belfry.reminders.schemas import ReminderFields, TimeSlot
 
 DEFAULT_ESCALATION_MINUTES = ReminderFields.model_fields["escalation_minutes"].default
@@ -47,14 +47,20 @@ LEAD_IN_PATTERN = compile_words(
     r"(?:confirm|answer|repl|respond|do(?:es)? it)\w*"
     rf"|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
 )
-MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that) \w", re.IGNORECASE)
+MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that|for|of|re) \w", re.IGNORECASE)
 # Words between the recipient and "to" that no extractor read: "remind me soonish to call".
 UNREAD_HEADER_PATTERN = re.compile(
     rf"^\W*\b(?!(?:to|about|that|of|for|not"
     rf"|{ACTION_VERB})\b)(?P<words>\w[\w' ]*?)(?<! needs)(?<! has)(?<!time)"
-    rf"(?=[ ,{MASK}]*{MASK},? (?:to|about|that) | to {ACTION_VERB}\b)",
+    rf"(?=[ ,{MASK}]*{MASK},? (?:to|about|that) | (?:to|about|that) \w)",
     re.IGNORECASE,
 )
+# The same after a preposition that could also open the title: "remind me about teatime to call".
+UNREAD_PHRASE_PATTERN = re.compile(
+    rf"^\W*(?P<words>(?:about|for)(?: (?!(?:the|my|an?|\w+ing)\b)[\w']+){{1,3}})[ ,{MASK}]* to {ACTION_VERB}\b",
+    re.IGNORECASE,
+)
+REASON_PATTERN = compile_words(rf"{SUBJECT}|{FINITE_VERB}|\w+'s")
 OBJECT_PRONOUN_PATTERN = compile_words("(?:it|them)(?!')")
 GIFT_VERB_PATTERN = compile_words("buy|get|order|book|pick|collect|make|bake|cook|find|wrap|print")
 BENEFICIARY_PATTERN = compile_words(rf"for (?:my )?({NAME}){CLAUSE_END}")
@@ -108,7 +114,9 @@ def _claim_title(state: ParseState, recipients: Recipients) -> str:
         raise MissingDetailError(
             "title", f"What should the reminder say for “{pronoun[0]}”?", span=pronoun.span()
         )
-    return require_title(state, TITLE_QUESTION, UNREAD_HEADER_PATTERN, start=start)
+    if REASON_PATTERN.search(state.command.text, 0, start):
+        state.accept_spans([(0, start)])
+    return require_title(state, TITLE_QUESTION, UNREAD_HEADER_PATTERN, UNREAD_PHRASE_PATTERN, start=start)
 
 
 def build_time_slots(phrase: DatePhrase) -> list[TimeSlot]:

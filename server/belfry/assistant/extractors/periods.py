@@ -11,9 +11,10 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.mentions import Mention
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.vocabulary import MONTH, SMALL_NUMBER, parse_small_number
-from belfry.ai.text import MASK, compile_words
+from belfry.ai.text import MASK, compile_words, mask_matches
 from belfry.assistant.hours import Hours, create_hours
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
 from belfry.assistant.queries import QueryPeriod
 
 ONE_DAY = timedelta(days=1)
@@ -37,7 +38,8 @@ ROLLING_PERIOD_PATTERN = compile_words(
 BARE_MONTH_PATTERN = compile_words(rf"(?!may\b){MONTH}(?:'s)?")
 WEEKDAY_PATTERN = compile_words(r"(?!to|yester)\w+day")
 BARE_START_TIME_PATTERN = re.compile(rf"\bfrom (?=\d\d? (?:to )?{MASK})", re.IGNORECASE)
-DAY_AFTER_PATTERN = compile_words("and the (?:day after(?! tomorrow)|next day)")
+DAY_AFTER_PATTERN = compile_words(r"(?<=\w )and the (?:day after(?! tomorrow)|next day)")
+BOUND_PATTERN = compile_words("(?<!day )(?:after|before)")
 OFFSETS_BY_WORD = {"last": -1, "next": 1}
 COUNTS_BY_WORD = {None: 1, "couple of": 2, "few": 3}
 
@@ -126,6 +128,13 @@ def _read_hours(mention: Mention, start_time: time, text: str, dates: DateContex
     return create_hours(start_time, start_time)
 
 
+def _is_open_ended(mention: Mention, text: str) -> bool:
+    """True for "after Thursday", which is not Thursday."""
+    start = mention.span[0]
+    has_bound = any(bound.start() <= start <= bound.end() + 1 for bound in BOUND_PATTERN.finditer(text))
+    return has_bound and not (mention.start_time or mention.last_day)
+
+
 def _merge_adjacent_periods(periods: list[QueryPeriod]) -> list[QueryPeriod]:
     merged: list[QueryPeriod] = []
     for period in sorted(periods, key=lambda period: period.first_day):
@@ -152,8 +161,11 @@ def claim_time_filter(state: ParseState, prefers_past: bool) -> TimeFilter:
     state.claim_spans(mention.span for mention in mentions)
     # The recogniser reads neither "tomorrows" nor "fridays" as one day.
     remainder = re.sub(r"(?i)(?<=day|row)s\b(?<!\bdays)", " ", state.remainder)
+    remainder = mask_matches(RELATIVE_DAY_PATTERN, remainder)
     mentions += find_mentions(BARE_START_TIME_PATTERN.sub("  at ", remainder), dates)
     for mention in mentions:
+        if _is_open_ended(mention, text):
+            continue
         if mention.day:
             periods.append(create_period(mention.day, mention.last_day))
         if mention.start_time:

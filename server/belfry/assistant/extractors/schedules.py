@@ -12,6 +12,7 @@ from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, ORDINAL_SUFFIX, WEEKDAY,
 from belfry.ai.text import compile_words, mask_spans
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import reject_relative_day
 from belfry.assistant.parsing.vocabulary import remove_filler
 from belfry.core.recurrence import Schedule
 
@@ -70,6 +71,7 @@ def claim_schedule(state: ParseState, dates: DateContext) -> DatePhrase | None:
     A length is not claimed: in "meditate for 10 minutes" it is part of the title.
     """
     reject_contradicting_weekday(state)
+    reject_relative_day(state)
     phrase = parse_date_phrase(state.remainder, dates)
     if phrase and phrase.duration_span:
         phrase = replace(

@@ -6,6 +6,7 @@ from belfry.ai.text import MASK, build_title, compile_words
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import PERIOD, UP_TO_TITLE
 from belfry.assistant.parsing.vocabulary import (
     ACTION_VERB,
     CLAUSE_END,
@@ -49,10 +50,27 @@ CORRECTION_WORDS_PATTERN = compile_words(
 COMMAND_WORDS_PATTERN = compile_words(
     r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority|urgent(?:ly)?"
     r"|(?:\w+ )?tasks?(?=:)|(?:an?|new) (?:task|habit)|to-?do|repeat(?:s|ing)?(?! prescription)|recurring"
-    r"|(?:can|could|would) you"
+    r"|(?:can|could|would) you|and (?:keep|let|update|copy) (?:me|us)"
     r"|escalat\w+|as (?:an? |the )?back-?ups?|(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)"
     r"|(?<=[,.] )(?:then |just )?(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) "
     rf"(?:me|him|her|them|then))(?: [^ ,.{MASK}]+)*"
+)
+# No title opens with these words, so they are what is left of an option: "as well as me", "around teatime".
+LEFTOVER_OPENING_PATTERN = re.compile(
+    r"^\W*(?P<words>(?:as|also|too|both|plus|or|at|by|around|round|before|after|during|until|till|from|via"
+    rf"|when|while|every|each|only|that (?:same )?{PERIOD})\b(?!-){UP_TO_TITLE})",
+    re.IGNORECASE,
+)
+PRONOUN_OBJECT_PATTERN = re.compile(
+    r"^\W*(?:to )?(?:\w+ )?(?P<words>it|this|that|them|(?:this|that) one)"
+    r"(?: (?:up|off|out|back|again|to|for))*\W*$",
+    re.IGNORECASE,
+)
+# The verbs with which people report a charge or a visit: "the gym takes 30", "the plumber comes at 3".
+REPORTING_VERB = (
+    r"(?:takes|took|charged|collects|debits|comes|came|goes|went|arrive[sd]|landed|expires|gets|says|said"
+    r"|kicks|opens|closes|finishes|happens|falls|works out|runs out|resumes|restarts|ends|rises|increases"
+    r"|\w+[^s\W]s(?= (?:an?|the|my|our|us|his|her)\b))"
 )
 SENTENCE_OPENING_PATTERN = re.compile(
     rf"^\W*(?P<words>(?:{SUBJECT}|{FINITE_VERB}|me|us|but|or|\w+ (?:i|we))\b(?!-)[^,.{MASK}]*(?<! ))",
@@ -60,10 +78,11 @@ SENTENCE_OPENING_PATTERN = re.compile(
 )
 """For the title of a task or a habit, which is an action."""
 SENTENCE_PATTERN = compile_words(
-    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}"
+    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}|{REPORTING_VERB}"
     rf"|me|now|not|off(?<='s off)|(?-i:will)|add|put|write|schedule|running late"
     rf"|to (?!see|meet|visit|plan|review|sign){ACTION_VERB}"
     rf"|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
+    rf"|\w+(?:al|ab|ib|ive|ful|ent|ite)ly|usual|maybe|perhaps|tbc"
     rf"|down(?=\W*$))(?: [^ ,.{MASK}]+)*"
 )
 """For the title of an event or a bill, which is a noun phrase."""
@@ -121,7 +140,15 @@ def claim_optional_title(state: ParseState, *option_patterns: re.Pattern[str], s
     state.claim_matches(FRAME_FRAGMENT_PATTERN)
     remark = REMARK_PATTERN.search(state.remainder, start)
     span = (start, remark.start("remark") if remark else len(state.remainder))
-    patterns = [CORRECTION_WORDS_PATTERN, *option_patterns, COMMAND_WORDS_PATTERN, STRAY_WORDS_PATTERN]
+    state.accept_spans([(span[1], len(state.remainder))])
+    patterns = [
+        CORRECTION_WORDS_PATTERN,
+        *option_patterns,
+        COMMAND_WORDS_PATTERN,
+        STRAY_WORDS_PATTERN,
+        LEFTOVER_OPENING_PATTERN,
+        PRONOUN_OBJECT_PATTERN,
+    ]
     return build_title(state.claim_title(*patterns, span=span))
 
 

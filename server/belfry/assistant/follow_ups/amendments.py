@@ -49,6 +49,7 @@ from belfry.assistant.follow_ups.money_amendments import (
 )
 from belfry.assistant.follow_ups.rescheduling import claim_schedule_changes
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
 from belfry.assistant.parsing.vocabulary import NO_ANSWER, remove_filler
 from belfry.core.channel_sender import Channel
 from belfry.planner.tasks.models import TaskPriority
@@ -60,6 +61,12 @@ AMENDMENT_OPENING_PATTERN = compile_words(
     r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually|no,? wait)"
 )
 CONTRAST_PATTERN = compile_words(f"instead|too|as well|backup|{NO_ANSWER}")
+DIFFERENCE_PATTERN = compile_words(
+    r"later|earlier|[\d.]+(?: \w+)? more|add \W?[\d.]+|by (?:half )?\w+ (?:min|hour|day|week)\w*"
+)
+CARD_REFERENCE_PATTERN = compile_words(
+    r"instead|rather|the same|(?:later|earlier|more)\W*$|^(?:no|nope|nah|not|but|same)|^(?:\w+ ){1,2}(?:it|him|her|them)"
+)
 ADDITION_PATTERN = compile_words("also|too|as well|add|^and|^then")
 RENAME_PATTERN = re.compile(
     r"(?:(?:call|name|title) it|rename(?: it| that)?(?: to| as)?|change the (?:title|name|note) to) (.+)",
@@ -209,6 +216,14 @@ def _resembles_new_command(message: str, card: Card, context: UserContext) -> bo
     )
 
 
+def _is_relative_change(text: str, card: Card) -> bool:
+    """Such as "an hour later" or "2 more", which the fields' readers would take as the new value."""
+    if isinstance(card, NoteCard):
+        return False
+    reads_difference = isinstance(card, ChangeCard) or CHANNEL_PATTERN.search(text)
+    return bool(RELATIVE_DAY_PATTERN.search(text) or (DIFFERENCE_PATTERN.search(text) and not reads_difference))
+
+
 def amend_card(card: Card, message: str, context: UserContext) -> Card | None:
     """Return None if `message` is not a change to `card`. An invalid result raises `ValidationError`."""
     fields = card.model_dump()
@@ -217,6 +232,8 @@ def amend_card(card: Card, message: str, context: UserContext) -> Card | None:
         return card.model_validate(fields | {title_field: build_title(rename[1])})
     text = AMENDMENT_OPENING_PATTERN.sub("", message).strip(" ,")
     if not remove_filler(text) or _resembles_new_command(message, card, context):
+        return None
+    if _is_relative_change(text, card):
         return None
     if isinstance(card, ReminderCard | TaskCard | EventCard | HabitCard | TeamAlertCard):
         text = BARE_HOUR_PATTERN.sub("at ", text)

@@ -3,7 +3,7 @@
 from belfry.ai.schemas import MAX_MESSAGE_LENGTH
 from belfry.ai.text import Span, split_words
 from belfry.assistant.commands import Command
-from belfry.assistant.parsing.unused_words import KEEP_ANSWER, OMIT_ANSWER
+from belfry.assistant.parsing.unused_words import KEEP_ANSWER, KEEP_IN_MESSAGE_ANSWER, OMIT_ANSWER
 from belfry.assistant.schemas import AssistantQuestion
 
 MAX_REPLACEMENT_WORD_COUNT = 2
@@ -25,7 +25,7 @@ def _expand_short_answer(question: AssistantQuestion, answer: str) -> str:
 def _settle_unused_words(command: Command, span: Span, answer: str) -> Command:
     """Any answer other than keeping or omitting the words at `span` replaces them."""
     before, words, after = command.text[: span[0]], command.text[slice(*span)], command.text[span[1] :]
-    if answer == KEEP_ANSWER:
+    if answer in (KEEP_ANSWER, KEEP_IN_MESSAGE_ANSWER):
         return command.append_answer("unused_words", words)
     replacement = "" if answer == OMIT_ANSWER else answer
     text = f"{before.rstrip()} {replacement}".strip() + after

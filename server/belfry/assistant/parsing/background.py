@@ -15,7 +15,7 @@ from belfry.assistant.parsing.stated_intents import (
     find_stated_intent,
     guess_intent_from_shape,
 )
-from belfry.assistant.parsing.unused_words import CONDITION
+from belfry.assistant.parsing.unused_words import CONDITION, TIMING_WORDS_PATTERN
 from belfry.assistant.parsing.vocabulary import (
     FINITE_VERB,
     PLACING_VERB,
@@ -55,7 +55,7 @@ def _needs_background(command: str, background: str, context: UserContext) -> bo
     stated, own = (parse_date_phrase(text, context.dates) for text in (background, command))
     lacks_day = stated and stated.has_date and not (own and (own.has_date or own.repeat_rule))
     lacks_time = CLOCK_TIME_PATTERN.search(background) and not (own and own.has_time)
-    has_repeat = stated and stated.repeat_rule
+    has_repeat = (stated and stated.repeat_rule) or TIMING_WORDS_PATTERN.search(background)
     return bool(lacks_day or lacks_time or has_repeat or BACK_REFERENCE_PATTERN.search(command))
 
 

@@ -2,9 +2,10 @@
 
 import re
 
+from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME
 from belfry.ai.text import compile_words
-from belfry.assistant.alerts.builder import is_alert_command
+from belfry.assistant.alerts.builder import JOINED_REMINDER_PATTERN, is_alert_command
 from belfry.assistant.changes.builder import is_change_command
 from belfry.assistant.changes.matching import get_name_stems
 from belfry.assistant.changes.verbs import opens_with_change
@@ -79,6 +80,10 @@ def _starts_new_command(before: str, separator: re.Match[str], after: str, conte
         return False
     if is_background(before, context):
         return False
+    if JOINED_REMINDER_PATTERN.match(separator[0] + after) and is_alert_command(before, context):
+        # Without a time of its own, it may be the rest of the alert's text.
+        phrase = parse_date_phrase(after, context.dates)
+        return bool(phrase and phrase.has_time)
     if EXPLICIT_OPENING_PATTERN.match(after):
         # A comma alone may follow a leading date: "tomorrow at 9, remind me to call".
         return separator[0].strip() != "," or bool(EXPLICIT_OPENING_PATTERN.search(before))

@@ -31,7 +31,13 @@ MAX_OVERRULED_PROBABILITIES = {
     Intent.CREATE_NOTE: 0.6,
     Intent.DRAFT_TEAM_ALERT: 0.5,
 }
-INTERROGATIVE_PATTERN = compile_words("what|which|who|why|where|how(?! about)")
+INTERROGATIVE_PATTERN = compile_words(
+    r"(?:what|which|who|why|where|how|when(?! (?:i|you)\b))(?:'?s)?(?! about| don't| not)"
+    r"|(?:is|are|was|were|has|does)(?:n'?t)?(?! (?:at|in|to|\w+ing|it (?:possible|ok|okay))\b)"
+    r"|(?:am|do|did|have|had|should|will)(?:n'?t)? (?:i|we|he|she|they)|(?:did|have) you"
+)
+NEW_PLAN_PATTERN = compile_words("add|new|another|book|buy|order|collect|pick up")
+VERB_AND_OBJECT_PATTERN = compile_words(r"(?!(?:i|we|got|have|see\w*)\b)\w+(?: up| out)? (?:the|my|our)")
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -58,6 +64,11 @@ def create_intent_classifier(encoder: SentenceEncoder) -> TextClassifier:
     )
 
 
+def is_interrogative(text: str) -> bool:
+    """A polite request, such as "can you add ...", is not a question."""
+    return bool(INTERROGATIVE_PATTERN.match(remove_polite_prefix(text)))
+
+
 def _addresses_contact(text: str, context: UserContext) -> bool:
     verb = ADDRESSING_VERB_PATTERN.search(text)
     return bool(verb and match_leading_name(text[verb.end() :], context.contacts)[0])
@@ -81,16 +92,26 @@ def _choose_intent(
     return best
 
 
+def _is_clearly_new_record(text: str, intent: Intent | None) -> bool:
+    """An instruction about a saved record may be a change, whatever its verb: "leave out the tablets"."""
+    if intent not in INTENTS_BY_ANSWER.values() or CHANGE_CUE_PATTERN.search(text):
+        return False
+    if intent is Intent.ADD_EXPENSE or NEW_PLAN_PATTERN.search(text):
+        return True
+    return intent is Intent.CREATE_EVENT and not VERB_AND_OBJECT_PATTERN.match(remove_polite_prefix(text))
+
+
 def _guess_intent(text: str, probabilities: dict[Intent, float], context: UserContext) -> Intent:
-    is_question = bool(INTERROGATIVE_PATTERN.match(text))
-    intent = _choose_intent(probabilities, guess_intent_from_shape(text, context), is_question)
+    is_question = is_interrogative(text)
+    shape_intent = None if is_question else guess_intent_from_shape(text, context)
+    intent = _choose_intent(probabilities, shape_intent, is_question)
     if intent is Intent.CREATE_TASK and not has_task_wording(text):
         intent = None
     if intent is Intent.ADD_EXPENSE and not has_expense_wording(text, context):
         intent = None
-    is_new_record = intent in INTENTS_BY_ANSWER.values() and not CHANGE_CUE_PATTERN.search(text)
     if not (
-        is_new_record
+        _is_clearly_new_record(text, intent)
+        or is_question
         or QUESTION_PATTERN.match(text)
         or probabilities[Intent.QUERY] > MAX_OVERRULED_PROBABILITIES[Intent.QUERY]
     ):
@@ -126,7 +147,7 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
 
     intent = (
         find_answered_intent(command)
-        or find_stated_intent(command.text, context)
+        or (None if is_interrogative(command.text) else find_stated_intent(command.text, context))
         or _guess_intent(command.text, probabilities, context)
     )
     if (

@@ -23,6 +23,7 @@ class ParseState:
         """The command's text with everything but the title masked."""
         self.option_patterns: Sequence[re.Pattern[str]] = ()
         """Unread options in this card's tagged title: the whole match, or its group `words`."""
+        self.accepted_spans: list[Span] = []
         self._reserved_spans: list[Span] = []
 
     def claim_spans(self, spans: Iterable[Span]) -> None:
@@ -38,6 +39,10 @@ class ParseState:
         matches = list(pattern.finditer(self.remainder))
         self.claim_spans(match.span() for match in matches)
         return matches
+
+    def accept_spans(self, spans: Iterable[Span]) -> None:
+        """Allow words that fill no field, such as a reason. A date, name or number there is still unused."""
+        self.accepted_spans.extend(spans)
 
     def claim_verbatim(self, span: Span) -> str:
         """Claim dictated text, such as a note's body, in which no word is an option."""

@@ -1,7 +1,8 @@
-"""The check that every card and query passes: words that could change it must not go unused."""
+"""The check that every card and query passes: each word is in a field, understood or harmless."""
 
 import re
 from collections.abc import Iterator, Sequence
+from itertools import chain
 
 from belfry.ai.dates.mentions import Mention
 from belfry.ai.dates.positions import is_title_word
@@ -18,18 +19,36 @@ from belfry.ai.dates.vocabulary import (
 )
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, Span, compile_words, mask_spans
-from belfry.assistant.commands import MissingDetailError
+from belfry.assistant.commands import Intent, MissingDetailError
+from belfry.assistant.parsing.harmless_words import is_harmless_word
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME, tag_names
 from belfry.assistant.parsing.vocabulary import CLAUSE_END
 
 KEEP_ANSWER = "Keep it in the title"
+KEEP_IN_MESSAGE_ANSWER = "Keep it in the message"
 OMIT_ANSWER = "Leave it out"
 CANCEL_ANSWER = "Never mind"
 REST_OF_CLAUSE = rf"(?: [^ ,;.?!{MASK}]+)*"
 CONDITION = "(?:(?:but )?(?:only )?(?:if|whenever)|unless|in case|provided|as long as|only when|depending)"
 EXCEPTION = "(?:except|excluding|apart from|other than)"
+PERIOD = rf"(?:day|week|weekend|fortnight|month|{DAY_PART}|{WEEKDAY})"
+# These count from another date, whereas the date parser counts from today.
+RELATIVE_DAY_PATTERN = compile_words(
+    rf"(?:the )?(?:{PERIOD}|one) (?:after|before)(?: that)?(?=\W*$|,| (?:to|at|instead|then|please)\b)"
+    rf"|the (?:following|previous) {PERIOD}|the next (?:day|morning)"
+)
+TIMING_WORDS_PATTERN = compile_words(
+    rf"(?:on )?(?:alternat\w+|most|some|odd|even|certain|those|working) {PERIOD}s"
+    r"|on (?:school|work|week) ?(?:day|night)s|(?:at )?(?:the )?same (?:time|day)"
+    rf"|(?:\d+|{SMALL_NUMBER}|noon|soon|late|early)[ -]?ish|or (?:so|thereabouts)|on the dot"
+    rf"|the other {PERIOD}|(?:{PERIOD}s?|while) (?:back|ago)"
+    rf"|from (?:now|then) on|(?:first|last) thing|(?<={MASK} )(?:sharp|onwards?)"
+)
+WORD_PATTERN = re.compile(r"\w[\w'&-]*")
 UNCLAIMED_PATTERNS = [
+    RELATIVE_DAY_PATTERN,
+    TIMING_WORDS_PATTERN,
     compile_words(f"{CONDITION}{REST_OF_CLAUSE}"),
     compile_words(
         rf"(?:(?:but )?not|never|{EXCEPTION}|without|besides|minus"
@@ -53,6 +72,11 @@ TITLE_CONDITION_PATTERN = compile_words(
     rf"(?:'?[ms])?\b){UP_TO_TITLE}"
 )
 TITLE_OPTION_PATTERNS = [
+    TIMING_WORDS_PATTERN,
+    compile_words(
+        r"(?:in|by|at|for|during|until|till|over|within|before|after|through)(?: (?!to )\w+){0,3}"
+        rf" (?:\w*time|(?:day|week|month)s?|latest|earliest|payday|(?:close|end) of \w+){CLAUSE_END}"
+    ),
     compile_words(
         rf"(?:{EXCEPTION}|but (?:not|don'?t|only|skip|never)"
         rf"|not (?:on|at|in|by|before|after|during|{DAY_WORD}|{NAME})"
@@ -91,6 +115,11 @@ def _iterate_unclaimed_terms(state: ParseState) -> Iterator[Span]:
     yield from (name.span for name in find_names(text, state.context.known_names))
     yield from (mention.span for mention in find_mentions(text, state.context.dates))
     yield from (match.span() for match in NUMBER_PATTERN.finditer(text))
+
+
+def _iterate_unknown_words(state: ParseState, intent: Intent) -> Iterator[Span]:
+    words = WORD_PATTERN.finditer(mask_spans(state.remainder, state.accepted_spans))
+    return (word.span() for word in words if not is_harmless_word(word[0], intent))
 
 
 def _find_unread_date(mention: Mention, text: str) -> Span | None:
@@ -136,9 +165,15 @@ def is_kept_in_title(state: ParseState, span: Span) -> bool:
     )
 
 
-def check_unused_words(state: ParseState) -> None:
-    """Raise `MissingDetailError` for a name, number, date, repeat, negation or condition that is unused."""
-    for span in _iterate_unclaimed_terms(state):
+def reject_relative_day(state: ParseState) -> None:
+    match = RELATIVE_DAY_PATTERN.search(state.remainder)
+    if match:
+        raise build_unused_words_error(state, match.span())
+
+
+def check_unused_words(state: ParseState, intent: Intent) -> None:
+    """Raise `MissingDetailError` for a word that nothing read, and for an unread option within the title."""
+    for span in chain(_iterate_unclaimed_terms(state), _iterate_unknown_words(state, intent)):
         raise build_unused_words_error(state, span)
     for span in _iterate_title_terms(state):
         if not is_kept_in_title(state, span):

@@ -8,6 +8,7 @@ from belfry.ai.text import compile_words, split_keywords, split_words
 from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
 from belfry.assistant.extractors.periods import claim_time_filter, get_month_period
+from belfry.assistant.parsing.harmless_words import QUESTION_WORDS
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import remove_filler
 from belfry.assistant.queries import (
@@ -28,7 +29,6 @@ from belfry.assistant.questions.money import (
 )
 from belfry.assistant.questions.people import build_attendance_queries, build_person_queries
 from belfry.assistant.questions.plans import build_agenda_queries, build_free_time_queries
-from belfry.assistant.questions.subjects import QUESTION_WORDS
 
 NOTE_REQUEST_PATTERN = compile_words(
     r"^.*\b(?:notes?|wr[io]te|down)\b.*?\b(?:about|on|with|regarding|re|mention\w*)"

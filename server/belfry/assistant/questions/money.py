@@ -11,7 +11,7 @@ from belfry.assistant.context import KnownSpace
 from belfry.assistant.extractors.periods import claim_time_filter, get_month_period
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import BalancesQuery, BudgetQuery, ExpenseFilter, QueryPeriod, SpendingQuery
-from belfry.assistant.questions.subjects import claim_subject, reject_unread_subject
+from belfry.assistant.questions.subjects import claim_subject
 
 # Other names of a whole default category. A kind of purchase, such as "coffee", is not one.
 ALIASES_BY_CATEGORY = {
@@ -35,7 +35,7 @@ ADDITION_PATTERN = re.compile(
 TRAILING_ADDITION_PATTERN = compile_words("included|too|as well|combined")
 EXCLUSION_WORD = (
     "not (?:counting|including)|exclud(?:e|ing)|excl|except|without|(?:apart|aside) from|other than|besides"
-    "|minus"
+    "|minus|non|barring|(?<!the )(?<!a )bar(?= \\w)"
     "|but not|but|ignoring|leav(?:e|ing) out"
 )
 EXCLUSION_PATTERN = compile_words(EXCLUSION_WORD)
@@ -115,8 +115,6 @@ def build_spending_queries(state: ParseState) -> list[SpendingQuery]:
     periods = _claim_periods(state)
     spaces = claim_spaces(state) or [state.context.personal_space]
     included, excluded = claim_expense_filters(state, spaces)
-    if not (included.category_names or included.note_texts):
-        reject_unread_subject(state)
     space_ids = [space.id for space in spaces]
     return [
         SpendingQuery(
@@ -133,8 +131,6 @@ def build_budget_queries(state: ParseState) -> list[BudgetQuery]:
         raise UnsupportedCommandError("Budgets are monthly. Ask me about one month at a time.")
     spaces = claim_spaces(state) or [state.context.personal_space]
     names = _claim_category_names(state, [category for space in spaces for category in space.categories], 0)
-    if not names:
-        reject_unread_subject(state)
     return [
         BudgetQuery(
             kind="budget", period=get_month_period(period.first_day), space_id=space.id, category_names=names

@@ -9,7 +9,7 @@ from belfry.assistant.changes.destinations import claim_duration
 from belfry.assistant.extractors.periods import claim_time_filter, create_period
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import AgendaItemKind, AgendaPosition, AgendaQuery, FreeTimeQuery, QueryPeriod
-from belfry.assistant.questions.subjects import claim_search_text, find_subject_records, reject_unread_subject
+from belfry.assistant.questions.subjects import claim_search_text, find_subject_records
 
 LOOKBACK_PERIOD = timedelta(days=365)
 ITEM_KIND_PATTERNS: dict[AgendaItemKind, re.Pattern[str]] = {
@@ -37,6 +37,7 @@ SEARCH_PATTERN = compile_words(
     r"when(?:'?s| is| are| was| do| does| did| am)|what (?:time|hour|day|date)|when(?=\W*$)|^when|about"
     r"|reminder (?:for|to)"
 )
+PURPOSE_PATTERN = compile_words(r"(?:for|(?:fit|squeeze)(?: in)?) (?:an? )?\w+")
 YES_NO_PATTERN = compile_words("^(?:do|did|have|has|is|are|am|any|how (?:many|often|long))|streak")
 
 
@@ -75,8 +76,6 @@ def build_agenda_queries(state: ParseState) -> list[AgendaQuery]:
     if search_text:
         # "My dentist appointment" may have been saved as any kind of item, but only habits have no dates.
         kinds = ["habit"] if any(record.kind == "habit" for record in records) else []
-    elif not (time_filter.periods or kinds or is_overdue):
-        reject_unread_subject(state)
     is_overdue_only = is_overdue and kinds in ([], ["task"]) and not search_text
     default_period = _find_default_period(text, position, bool(kinds or search_text or is_overdue), state)
     return [
@@ -98,6 +97,7 @@ def build_free_time_queries(state: ParseState) -> list[FreeTimeQuery]:
     duration = claim_duration(state)
     time_filter = claim_time_filter(state, prefers_past=False)
     state.claim_match(compile_words("not(?= busy| booked)"))
+    state.accept_spans(match.span() for match in PURPOSE_PATTERN.finditer(state.remainder))
     return [
         FreeTimeQuery(
             kind="free_time",

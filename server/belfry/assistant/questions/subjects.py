@@ -3,27 +3,17 @@
 import re
 from collections.abc import Sequence
 
-from belfry.ai.text import DATA_DIRECTORY, Span, split_keywords
+from belfry.ai.text import Span, split_keywords
 from belfry.assistant.changes.matching import Reference, list_words
 from belfry.assistant.context import SavedRecord
+from belfry.assistant.parsing.harmless_words import QUESTION_WORDS
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import build_unused_words_error
+from belfry.assistant.parsing.unused_words import WORD_PATTERN
 
-QUESTION_WORDS = split_keywords((DATA_DIRECTORY / "question_words.txt").read_text())
-# These need no explanation in a question, but can still be its subject: "when is my run".
-FILLER_WORDS = split_keywords((DATA_DIRECTORY / "question_fillers.txt").read_text())
-WORD_PATTERN = re.compile(r"\w[\w'&-]*")
 
 
 def _find_subject_words(text: str, span: Span) -> list[re.Match[str]]:
     return [word for word in WORD_PATTERN.finditer(text, *span) if split_keywords(word[0]) - QUESTION_WORDS]
-
-
-def reject_unread_subject(state: ParseState) -> None:
-    """An answer that ignores what the question is about would look like an answer to it."""
-    for word in _find_subject_words(state.remainder, (0, len(state.remainder))):
-        if not split_keywords(word[0]) <= FILLER_WORDS:
-            raise build_unused_words_error(state, word.span())
 
 
 def claim_subject(state: ParseState, span: Span | None = None) -> str:
