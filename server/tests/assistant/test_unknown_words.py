@@ -62,6 +62,10 @@ def test_unknown_word_of_a_follow_up_is_never_dropped(account_conversation, comm
         ["have I got a note about tyre pressure"],
         ["leave out Dad's tablets on Thursday"],
         ["move it to Friday"],
+        ["spent 2 grand on a sofa"],
+        ["cancel training, I mean yoga"],
+        ["move the project meeting to the day after"],
+        ["vet Thursday at 3pm", "an hour later"],
         ["remind Grandma to take her coat at 3", "ring her instead of texting"],
     ],
 )

@@ -26,7 +26,13 @@ from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, 
 from belfry.assistant.extractors.schedules import require_future_schedule
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import EXCEPTION, KEEP_IN_MESSAGE_ANSWER, OMIT_ANSWER, build_unused_words_error, is_kept_in_title
+from belfry.assistant.parsing.unused_words import (
+    EXCEPTION,
+    KEEP_IN_MESSAGE_ANSWER,
+    OMIT_ANSWER,
+    build_unused_words_error,
+    is_kept_in_title,
+)
 from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
 TONE_PATTERN = compile_words(

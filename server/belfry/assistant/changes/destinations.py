@@ -7,9 +7,10 @@ from datetime import timedelta
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, NUMBER_WORDS, ORDINAL_SUFFIX
-from belfry.ai.text import MASK, Span, compile_words
+from belfry.ai.text import MASK, Span, compile_words, mask_matches
 from belfry.assistant.extractors.schedules import reject_contradicting_weekday
 from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
 
 MAX_ATTEMPT_COUNT = 6
 COUNTS_BY_WORD = {word: index + 1.0 for index, word in enumerate(NUMBER_WORDS)} | {
@@ -74,7 +75,7 @@ def _parse_phrase_at(text: str, start: int, dates: DateContext) -> tuple[Destina
     if compile_words("at|on|in").match(text, start):
         preposition = ""
     phrase = parse_date_phrase(preposition + text[start:], dates)
-    if phrase is None or phrase.repeat_rule:
+    if phrase is None or phrase.repeat_rule or text.lower().startswith("before ", start):
         return None
     offset = start - len(preposition)
     spans = [(max(start, first + offset), last + offset) for first, last in phrase.spans]
@@ -85,7 +86,7 @@ def _parse_phrase_at(text: str, start: int, dates: DateContext) -> tuple[Destina
 def claim_destination(state: ParseState, allows_bare_date: bool) -> Destination | None:
     """With `allows_bare_date`, a date needs no "to", as in "remind me again in 20 minutes"."""
     reject_contradicting_weekday(state)
-    text, dates = state.remainder, state.context.dates
+    text, dates = mask_matches(RELATIVE_DAY_PATTERN, state.remainder), state.context.dates
     starts = [match.end() for pattern in PREPOSITION_PATTERNS for match in pattern.finditer(text)]
     if allows_bare_date:
         starts += [

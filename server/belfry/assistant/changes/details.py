@@ -15,7 +15,7 @@ from belfry.assistant.extractors.periods import claim_time_filter
 from belfry.assistant.parsing.state import ParseState
 
 REASON_PATTERN = re.compile(
-    r"(?:[,.]| -| because| since| as| while| cos),? (?:i|we|he|she|they|it|there"
+    r"(?:[,.]| -| because| since| as| while| cos),? (?:i(?! meant?\b)|we|he|she|they|it|there"
     r"|my \w+ \w+s)(?:'?(?:m|s|re|ve|ll))?\b.*",
     re.IGNORECASE,
 )

@@ -23,7 +23,8 @@ PREVIOUS_AMOUNT_PATTERN = compile_words(r"from \W?\d[\d.,]*(?= to )|(?:instead o
 # A budget is an amount for each month, so a difference or another period needs the monthly figure.
 OTHER_AMOUNT_PATTERN = compile_words(
     r"(?:by|up|down|another|an extra|add(?= \S+ to )|take(?= \S+ off )) \W?\d[\d.,]*"
-    r"|\W?\d[\d.,]*(?: \w+)?(?: more| less| off| extra|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
+    r"|\W?\d[\d.,]*(?: \w+)?(?: more| less| off| over| under| extra"
+    r"|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
     r"|\W?\d[\d.,]* (?:onto|into|from|to)(?= the | my | our )"
 )
 DIRECTION_PATTERN = compile_words(

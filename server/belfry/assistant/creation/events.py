@@ -36,8 +36,8 @@ DEFAULT_EVENT_DURATION = timedelta(hours=1)
 DEFAULT_APPOINTMENT_TITLE = "Appointment"
 EVENT_NOUN = f"(?:{CALENDAR}|event|entry)"
 FRAME_WORDS = (
-    "(?<=i )am|shedule|book|booked|arrange|organi[sz]e|plan|block|reserve|keep|pencil|slot|fit|squeeze"
-    "|invited|having"
+    "(?<=i )am|shedule|diari[sz]e|book|booked|arrange|organi[sz]e|plan|block|reserve|keep"
+    "|pencil|slot|fit|squeeze|invited|having"
     r"|going|out(?! of)|down|her|his|(?:free|off|(?:some )?time)(?=\W+(?:for|to) \w)"
 )
 BOOKING_NOUN = "client|(?:standing |regular )?(?:appointment|appt|booking|slot)"

@@ -39,7 +39,7 @@ NOT_SPENT = (
     r"(?:not|\w+n't|nearly|almost|might|maybe|would|will|should|(?:going|want|about) to|gonna|quoted"
     r"|(?:going|gone|goes) up"
     r"|payable|due|owing|unpaid|outstanding|came(?! to)|arrived"
-    r"|wages?|salary|bonus|income|cashback|rebate|winnings"
+    r"|wages?|salary|bonus|income|cashback|rebate|winnings|returned|cancell?ed|are|apparently"
     r"|earned|received|saved|won|sold|found|borrowed)\b"
 )
 FRAME_PATTERN = compile_words(
@@ -66,8 +66,9 @@ UNREAD_MONEY_PATTERN = compile_words(
     rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
     r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|i|we|he|she|they|(?:the )?\w+ of us"
     rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
-    r"|half(?! an? | term| pint)|(?:flat|house|room) ?mates?|everyone|joint|kitty|ways"
-    r"|grand|hundred|thousand|million"
+    r"|half(?! an? | term| pint)|(?:flat|house|room) ?mates?|everyone|joint|kitty|ways|my share"
+    r"|grand|hundred|thousand|million|dollars|euros|pounds(?! of)|(?:a|per) (?:week|month|year)"
+    rf"|(?<={MASK} )\d\d(?= (?:on|for|at) |\W*$)"
     f"|{NOT_SPENT}"
     rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
 )

@@ -57,7 +57,8 @@ UNREAD_HEADER_PATTERN = re.compile(
 )
 # The same after a preposition that could also open the title: "remind me about teatime to call".
 UNREAD_PHRASE_PATTERN = re.compile(
-    rf"^\W*(?P<words>(?:about|for)(?: (?!(?:the|my|an?|\w+ing)\b)[\w']+){{1,3}})[ ,{MASK}]* to {ACTION_VERB}\b",
+    rf"^\W*(?P<words>(?:about|for)(?: (?!(?:the|my|an?|\w+ing)\b)[\w']+){{1,3}})"
+    rf"[ ,{MASK}]* to {ACTION_VERB}\b",
     re.IGNORECASE,
 )
 REASON_PATTERN = compile_words(rf"{SUBJECT}|{FINITE_VERB}|\w+'s")

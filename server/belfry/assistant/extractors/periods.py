@@ -39,7 +39,7 @@ BARE_MONTH_PATTERN = compile_words(rf"(?!may\b){MONTH}(?:'s)?")
 WEEKDAY_PATTERN = compile_words(r"(?!to|yester)\w+day")
 BARE_START_TIME_PATTERN = re.compile(rf"\bfrom (?=\d\d? (?:to )?{MASK})", re.IGNORECASE)
 DAY_AFTER_PATTERN = compile_words(r"(?<=\w )and the (?:day after(?! tomorrow)|next day)")
-BOUND_PATTERN = compile_words("(?<!day )(?:after|before)")
+BOUND_PATTERN = compile_words("(?<!day )(?:after|before|by)")
 OFFSETS_BY_WORD = {"last": -1, "next": 1}
 COUNTS_BY_WORD = {None: 1, "couple of": 2, "few": 3}
 

@@ -14,7 +14,7 @@ from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.repeats import DAILY_COUNT_PATTERN, find_repeat
 from belfry.ai.dates.vocabulary import DAY_PART, DAY_WORD, parse_small_number
 from belfry.ai.names import find_names
-from belfry.ai.text import MASK, Span, compile_words, fold_text, mask_spans
+from belfry.ai.text import MASK, Span, compile_words, fold_text, mask_matches, mask_spans
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.extractors.schedules import (
     TIME_ANSWERS,
@@ -44,6 +44,7 @@ VAGUE_TIME_PATTERN = compile_words(
 TOPIC_PREFIX_PATTERN = compile_words(
     rf"(?:(?:to|that|about) [^,{MASK}]*\w for|about|of)(?: the| this| next)? $"
 )
+LENGTH_PATTERN = compile_words("for the (?:next|rest of)")
 STATEMENT_PATTERN = compile_words(r"(?P<statement>that|saying)|about")
 CONJUNCTION_PATTERN = re.compile(
     rf"(?<={MASK})(?:,? (?:and|&|then)(?: then| again| also)*|,)(?= )", re.IGNORECASE
@@ -62,7 +63,10 @@ def reserve_topic_dates(state: ParseState) -> None:
         for mention in find_mentions(text, dates)
         if mention.span[0] > title_start
         or text.startswith("'s", mention.span[1])
-        or (mention.day and TOPIC_PREFIX_PATTERN.search(text, 0, mention.span[0]))
+        or (
+            mention.day
+            and TOPIC_PREFIX_PATTERN.search(mask_matches(LENGTH_PATTERN, text), 0, mention.span[0])
+        )
     )
 
 

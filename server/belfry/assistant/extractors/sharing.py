@@ -21,7 +21,7 @@ SPLIT_VERB = (
     r"|half each)"
 )
 SPLIT_PATTERN = compile_words(
-    rf"(?:and )?(?:(?:we|i|to be|to) )?(?<!banana ){SPLIT_VERB}"
+    rf"(?:and )?(?:(?:we|i|to be|to) )?(?<!banana )(?<!my ){SPLIT_VERB}"
     r"(?: it| this| that| the (?:bill|cost)(?: of)?)?"
     r"(?: equally| evenly| in half| down the middle)?(?! (?:platter|plate|bag|peas))"
 )

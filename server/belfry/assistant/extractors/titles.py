@@ -58,8 +58,18 @@ COMMAND_WORDS_PATTERN = compile_words(
 # No title opens with these words, so they are what is left of an option: "as well as me", "around teatime".
 LEFTOVER_OPENING_PATTERN = re.compile(
     r"^\W*(?P<words>(?:as|also|too|both|plus|or|at|by|around|round|before|after|during|until|till|from|via"
-    rf"|when|while|every|each|only|that (?:same )?{PERIOD})\b(?!-){UP_TO_TITLE})",
+    rf"|when|while|every|each|only|again|myself|that (?:same )?{PERIOD})\b(?!-){UP_TO_TITLE})",
     re.IGNORECASE,
+)
+LEFTOVER_ENDING_PATTERN = compile_words(
+    rf"(?:each|every|or|but|the (?:last|next|first))(?= (?:and )?{MASK})|of the (?:week|month)"
+    r"|(?<=, )\w+ly(?=\W*$)"
+)
+# These words are said to Belfry, and are not about the record.
+ASIDE_PATTERN = compile_words(
+    r"(?<!say )(?:thanks|cheers)(?: \w+)?(?=\W*$)|at some point|to do list|apparently|obviously|hopefully"
+    r"|(?<!is )(?<!'s )(?<!are )(?:ok|okay|alright|yeah|tho|though|anyway|btw|tbh|fr|full stop|critical"
+    rf"|crucial|essential|eventually|sometime|someday|i (?:think|guess|suppose)){CLAUSE_END}"
 )
 PRONOUN_OBJECT_PATTERN = re.compile(
     r"^\W*(?:to )?(?:\w+ )?(?P<words>it|this|that|them|(?:this|that) one)"
@@ -69,7 +79,8 @@ PRONOUN_OBJECT_PATTERN = re.compile(
 # The verbs with which people report a charge or a visit: "the gym takes 30", "the plumber comes at 3".
 REPORTING_VERB = (
     r"(?:takes|took|charged|collects|debits|comes|came|goes|went|arrive[sd]|landed|expires|gets|says|said"
-    r"|kicks|opens|closes|finishes|happens|falls|works out|runs out|resumes|restarts|ends|rises|increases"
+    r"|kicks|opens|closes|shuts|had|confirmed|cancell?ed|finishes|happens|falls|works out"
+    r"|runs out|resumes|restarts|ends|rises|increases"
     r"|\w+[^s\W]s(?= (?:an?|the|my|our|us|his|her)\b))"
 )
 SENTENCE_OPENING_PATTERN = re.compile(
@@ -83,6 +94,7 @@ SENTENCE_PATTERN = compile_words(
     rf"|to (?!see|meet|visit|plan|review|sign){ACTION_VERB}"
     rf"|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
     rf"|\w+(?:al|ab|ib|ive|ful|ent|ite)ly|usual|maybe|perhaps|tbc"
+    r"|to (?!see|meet|visit|plan|review|sign)\w+ (?:the|my)"
     rf"|down(?=\W*$))(?: [^ ,.{MASK}]+)*"
 )
 """For the title of an event or a bill, which is a noun phrase."""
@@ -147,6 +159,8 @@ def claim_optional_title(state: ParseState, *option_patterns: re.Pattern[str], s
         COMMAND_WORDS_PATTERN,
         STRAY_WORDS_PATTERN,
         LEFTOVER_OPENING_PATTERN,
+        LEFTOVER_ENDING_PATTERN,
+        ASIDE_PATTERN,
         PRONOUN_OBJECT_PATTERN,
     ]
     return build_title(state.claim_title(*patterns, span=span))

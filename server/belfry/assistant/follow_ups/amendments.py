@@ -65,7 +65,8 @@ DIFFERENCE_PATTERN = compile_words(
     r"later|earlier|[\d.]+(?: \w+)? more|add \W?[\d.]+|by (?:half )?\w+ (?:min|hour|day|week)\w*"
 )
 CARD_REFERENCE_PATTERN = compile_words(
-    r"instead|rather|the same|(?:later|earlier|more)\W*$|^(?:no|nope|nah|not|but|same)|^(?:\w+ ){1,2}(?:it|him|her|them)"
+    r"instead|rather|the same|(?:later|earlier|more)\W*$|^(?:no|nope|nah|not|but|same)"
+    r"|^(?:\w+ ){1,2}(?:it|him|her|them)"
 )
 ADDITION_PATTERN = compile_words("also|too|as well|add|^and|^then")
 RENAME_PATTERN = re.compile(
@@ -221,7 +222,9 @@ def _is_relative_change(text: str, card: Card) -> bool:
     if isinstance(card, NoteCard):
         return False
     reads_difference = isinstance(card, ChangeCard) or CHANNEL_PATTERN.search(text)
-    return bool(RELATIVE_DAY_PATTERN.search(text) or (DIFFERENCE_PATTERN.search(text) and not reads_difference))
+    return bool(
+        RELATIVE_DAY_PATTERN.search(text) or (DIFFERENCE_PATTERN.search(text) and not reads_difference)
+    )
 
 
 def amend_card(card: Card, message: str, context: UserContext) -> Card | None:

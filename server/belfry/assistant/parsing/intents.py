@@ -36,7 +36,8 @@ INTERROGATIVE_PATTERN = compile_words(
     r"|(?:is|are|was|were|has|does)(?:n'?t)?(?! (?:at|in|to|\w+ing|it (?:possible|ok|okay))\b)"
     r"|(?:am|do|did|have|had|should|will)(?:n'?t)? (?:i|we|he|she|they)|(?:did|have) you"
 )
-NEW_PLAN_PATTERN = compile_words("add|new|another|book|buy|order|collect|pick up")
+NARRATION_PATTERN = compile_words(r"(?:i|we) (?:(?!booked)\w+[^e]ed|told|said|went|saw|met|had|was|were)")
+NEW_PLAN_PATTERN = compile_words("add|new|another|book|buy|order|collect|pick up|drop off")
 VERB_AND_OBJECT_PATTERN = compile_words(r"(?!(?:i|we|got|have|see\w*)\b)\w+(?: up| out)? (?:the|my|our)")
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
@@ -106,6 +107,8 @@ def _guess_intent(text: str, probabilities: dict[Intent, float], context: UserCo
     shape_intent = None if is_question else guess_intent_from_shape(text, context)
     intent = _choose_intent(probabilities, shape_intent, is_question)
     if intent is Intent.CREATE_TASK and not has_task_wording(text):
+        intent = None
+    if intent in (Intent.CREATE_REMINDER, Intent.CREATE_EVENT) and NARRATION_PATTERN.match(text):
         intent = None
     if intent is Intent.ADD_EXPENSE and not has_expense_wording(text, context):
         intent = None

@@ -28,6 +28,7 @@ from belfry.assistant.parsing.vocabulary import (
 NEGATED_COMMAND_PATTERN = compile_words(
     r"(?:(?:i|we) )?(?:don'?t|do not|didn'?t|did not|never|haven'?t|no need to)"
     r"(?! (?:\w+ ){0,2}(?:forget|spend (?:more|over)|go over))"
+    r"|thank(?:s| you) for(?!.*[,.!] )|i(?:'ll| will) remind"
 )
 # A question or a change can name a kind too: "what reminders do I have", "delete the note".
 OTHER_REQUEST_PATTERN = compile_words(

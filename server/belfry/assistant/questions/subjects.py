@@ -11,7 +11,6 @@ from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.unused_words import WORD_PATTERN
 
 
-
 def _find_subject_words(text: str, span: Span) -> list[re.Match[str]]:
     return [word for word in WORD_PATTERN.finditer(text, *span) if split_keywords(word[0]) - QUESTION_WORDS]
 
