@@ -30,7 +30,12 @@ from belfry.planner.tasks.summary import build_task_summary
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sent_messages import find_message_id
-from belfry.reminders.delivery.undo import reopen_passed_occurrence, validate_restored_reminder
+from belfry.reminders.delivery.undo import (
+    IS_INSERTED_FOLLOW_UP,
+    reopen_passed_occurrence,
+    validate_restored_reminder,
+    withdraw_follow_ups,
+)
 from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
@@ -100,8 +105,14 @@ HOOKS = [
     ),
     UndoHooks(
         irreversible_models={Invitation, Note, Space, SpaceMember, User},
+        retained_rows=IS_INSERTED_FOLLOW_UP,
         after_delete={Occurrence: reopen_passed_occurrence},
-        after_revert={Attendance: queue_series_check, Event: queue_series_check, Team: queue_team_checks},
+        after_revert={
+            Attendance: queue_series_check,
+            Event: queue_series_check,
+            Occurrence: withdraw_follow_ups,
+            Team: queue_team_checks,
+        },
         validate_restored={
             Reminder: validate_restored_reminder,
             Settlement: validate_restored_settlement,

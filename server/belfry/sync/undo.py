@@ -8,14 +8,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from belfry.core.database import Record
 from belfry.core.errors import ApiError, NotFoundError
 from belfry.core.runtime import Transaction
-from belfry.sync.models import AppliedMutation, UndoLog
+from belfry.sync.models import AppliedMutation, UndoLog, UndoRow
 from belfry.sync.registry import get_entities
 from belfry.sync.tracking import collect_changes, track_changes, track_records
 from belfry.sync.undo_rows import UndoConflictError, revert_rows, set_undo_log
@@ -25,6 +25,8 @@ from belfry.sync.undo_rows import UndoConflictError, revert_rows, set_undo_log
 class UndoHooks:
     irreversible_models: Collection[type[Record]]
     """A mutation that changes one of these cannot be undone, because they decide who has access."""
+    retained_rows: ColumnElement[bool]
+    """Matches each `UndoRow` that is not reverted, because `after_revert` compensates for it."""
     after_delete: Mapping[type[Record], Callable[[Transaction, Any], None]]
     """By model: receives a synced record that the undone mutation had created."""
     after_revert: Mapping[type[Record], Callable[[Transaction, Any], None]]
@@ -63,6 +65,7 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
             readable_ids_by_entity[entity_name].append(UUID(record_id))
 
     previous_records = _track_readable_records(session, user_id, readable_ids_by_entity)
+    session.connection().execute(delete(UndoRow).where(UndoRow.log_id == log.id, hooks.retained_rows))
     try:
         revert_rows(session, log.id)
     except IntegrityError as error:

@@ -4,6 +4,7 @@ from belfry.core.channel_sender import Channel, RecipientAction, SendResult
 from tests.reminders.helpers import (
     CALL_TO_TOM,
     DAD_PHONE,
+    DUE_DATE,
     EMAIL_TO_OWNER,
     MUM_PHONE,
     SMS_TO_DAD,
@@ -14,6 +15,7 @@ from tests.reminders.helpers import (
     get_status,
 )
 from tests.reminders.replies.helpers import list_outcomes, list_replies, review_reply
+from tests.sync.helpers import send_undoable_request
 
 
 @pytest.fixture
@@ -132,6 +134,27 @@ def test_undoing_mark_done_resumes_the_backup_without_a_follow_up(
     delivery_driver.expect_messages("09:05:05")
 
     apply_action(account, reminder_id, "restore")
+
+    delivery_driver.expect_messages("09:10", CALL_TO_TOM)
+
+
+@pytest.fixture
+def mark_done_undo_path(account, reminder_id, alert):
+    url = f"/reminders/{reminder_id}/acknowledge"
+    return send_undoable_request(account, "post", url, {"local_date": DUE_DATE})
+
+
+def test_undo_of_mark_done_retracts_a_sent_follow_up(account, delivery_driver, mark_done_undo_path):
+    delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+
+    assert account.post(mark_done_undo_path).status_code == 204
+
+    [retraction] = delivery_driver.expect_messages("09:07", SMS_TO_TOM)
+    assert retraction.subject == "Maya: No longer confirmed for Dad: Tablets"
+
+
+def test_undo_of_mark_done_cancels_an_unsent_follow_up(account, delivery_driver, mark_done_undo_path):
+    account.post(mark_done_undo_path)
 
     delivery_driver.expect_messages("09:10", CALL_TO_TOM)
 
