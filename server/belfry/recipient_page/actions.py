@@ -6,6 +6,7 @@ from belfry.core.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link
+from belfry.reminders.delivery.actions.missed_confirmations import record_missed_confirmation
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
@@ -23,6 +24,9 @@ def apply_link_action(
     link = find_link(transaction, token)
     if link is None:
         return False
+    if action is RecipientAction.ACKNOWLEDGE:
+        reply_numbers = [] if reply_number is None else [reply_number]
+        record_missed_confirmation(transaction, link.message.id, reply_numbers)
     if link.attempts:
         results = [
             apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.LINK)

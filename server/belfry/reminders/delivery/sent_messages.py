@@ -48,6 +48,8 @@ class SentMessage(Record):
     has_failed: Mapped[bool] = mapped_column(server_default=false())
     provider_ref: Mapped[str | None]
     provider_address: Mapped[str | None]
+    missed_confirmation_at: Mapped[datetime | None]
+    """When the recipient confirmed by link or keypad while the reminder was deleted."""
 
 
 @dataclass(frozen=True, slots=True)

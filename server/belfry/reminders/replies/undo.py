@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.missed_confirmations import apply_missed_confirmations
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies import matching
@@ -32,6 +33,7 @@ def apply_missed_replies(transaction: Transaction, reminder: Reminder, deleted_a
     )
     for reply in transaction.session.scalars(query).all():
         _repeat_reply(replace(transaction, now=reply.applied_at or reply.received_at), reply, reminder)
+    apply_missed_confirmations(transaction, reminder.id, deleted_at)
 
 
 def _repeat_reply(transaction: Transaction, reply: Reply, reminder: Reminder) -> None:

@@ -54,3 +54,38 @@ def test_owner_can_undo_the_whole_repeated_reply(account, delivery_driver, creat
     review_reply(account, list_replies(account)[0], "not_done")
 
     assert list_statuses(account) == ["sending", "sending"]
+
+
+def confirm_by_link_while_deleted(client, account, delivery_driver, reminder_id, **form):
+    [message] = delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    client.post(f"/ack/{message.reminder.token}", data=form)
+    assert account.post(undo_path).status_code == 204
+
+
+def test_confirmation_by_link_counts_after_the_undo(client, account, delivery_driver, create_reminder):
+    confirm_by_link_while_deleted(client, account, delivery_driver, create_reminder())
+
+    assert list_statuses(account) == ["acknowledged"]
+
+
+def test_link_of_a_shared_message_confirms_the_restored_reminder(
+    client, account, delivery_driver, create_reminder
+):
+    create_reminder(title="Aspirin")
+
+    confirm_by_link_while_deleted(client, account, delivery_driver, create_reminder(title="Statin"))
+
+    assert list_statuses(account) == ["acknowledged", "acknowledged"]
+
+
+def test_button_of_another_reminder_leaves_the_restored_one_open(
+    client, account, delivery_driver, create_reminder
+):
+    create_reminder(title="Aspirin")
+    statin_id = create_reminder(title="Statin")
+
+    confirm_by_link_while_deleted(client, account, delivery_driver, statin_id, reply_number=1)
+
+    [call] = delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+    assert call.subject == "Maya: Statin"

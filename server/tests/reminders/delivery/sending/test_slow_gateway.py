@@ -20,6 +20,7 @@ from tests.reminders.helpers import (
     list_attempts,
 )
 from tests.reminders.replies.helpers import SMS_TO_MAYA
+from tests.sync.helpers import send_undoable_request
 
 TRANSIENT_ERROR = SendError(FailureReason.GATEWAY_UNAVAILABLE, "status=503")
 
@@ -209,6 +210,21 @@ def test_channel_added_during_a_send_is_used_next(delivery_driver, account, send
 
     delivery_driver.expect_messages("09:00", SMS_TO_DAD)
     delivery_driver.expect_messages("09:05", ("whatsapp", DAD_PHONE))
+
+
+def test_keypad_confirmation_of_a_deleted_reminder_counts_after_the_undo(
+    delivery_driver, account, senders, create_reminder
+):
+    url, undo_paths = f"/reminders/{create_reminder(channels=['voice'])}", []
+    senders[Channel.VOICE] = SlowSender(
+        lambda: undo_paths.append(send_undoable_request(account, "delete", url))
+    )
+    senders[Channel.VOICE].next_outcomes = [SendResult("call", True, RecipientAction.ACKNOWLEDGE)]
+    delivery_driver.expect_messages("09:00", CALL_TO_DAD)
+
+    account.post(undo_paths[0])
+
+    assert get_status(account) == "acknowledged"
 
 
 def test_keypad_opt_out_survives_the_deletion_of_the_reminder(
