@@ -6,7 +6,9 @@ from collections.abc import Awaitable, Callable, Sequence
 
 from belfry.channels.inbound import InboundHooks
 from belfry.channels.phone_policy import is_address_blocked
+from belfry.channels.system_budgets import consume_system_sms_budget
 from belfry.core.channel_sender import (
+    Channel,
     ChannelSender,
     FailureReason,
     OutboundMessage,
@@ -81,6 +83,8 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
         raise ApiError("channel_unavailable", f"channel={message.channel} has no gateway", "address")
     if is_address_blocked(message.address, runtime.settings):
         raise ApiError("blocked_number", f"address={message.address} is not allowed", "address")
+    if message.channel is Channel.SMS:
+        consume_system_sms_budget(runtime, message)
     [outcome] = asyncio.run(send_batch(sender, [message]))
     if isinstance(outcome, SendError):
         logger.warning("message=%s channel=%s failed: %s", message.id, message.channel, outcome)

@@ -46,6 +46,8 @@ class Settings(EnvironmentSettings):
     daily_whatsapp_budget: int = 5000
     daily_email_budget: int = 20_000
     daily_voice_budget: int = 1000
+    daily_system_sms_budget: int = 500
+    """Segments for each of sign-in codes, invitations and notices of a changed address."""
     hourly_recipient_limit: int = 20
     allowed_calling_codes: set[int] = set()
     """Country calling codes that may be messaged, such as `[44, 1]`. Production SMS and voice need it."""

@@ -37,6 +37,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'This date is already marked paid, with another payer or amount. Discard this and edit that payment.',
   bill_changed:
     'This bill was paid or changed meanwhile. Discard this and open the bill.',
+  bill_dates_outdated:
+    'This bill was paid or changed meanwhile, so your new dates can’t be used.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
   import_needs_input: 'Answer the question above first.',
@@ -76,6 +78,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'There is no daily exchange rate for this. Enter one yourself.',
   recipient_required: 'Choose at least one person.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
+  sms_budget_reached:
+    'Belfry can’t send any more of these texts today. Use e-mail, or try again tomorrow.',
   series_overlap:
     'To move the following events too, choose a date after the previous one.',
   service_unavailable: 'Belfry is briefly unavailable. Try again in a moment.',
