@@ -1,5 +1,6 @@
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { listWritesWithoutRefusedDates } from '@/redux/bills/refusedDates';
 import { mutationDiscarded, mutationsUpdated } from '@/redux/cache/cacheSlice';
 import { listDiscardedMutations } from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
@@ -50,7 +51,7 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
           ? `${isOutdatedDeletion ? 'Not deleted' : 'Not saved'}. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
           : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
       </Text>
-      <Row>
+      <Row wraps>
         {canEdit && (
           <Button
             variant="text"
@@ -61,10 +62,23 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
         {canRetry && (
           <Button variant="text" label="Try again" onPress={retryMutation} />
         )}
+        {isRejected && <SaveRestButton mutation={mutation} />}
         <DiscardButton mutation={mutation} />
       </Row>
     </Column>
   );
+}
+
+function SaveRestButton({ mutation }: { mutation: Mutation }) {
+  const dispatch = useAppDispatch();
+  const writes = listWritesWithoutRefusedDates(mutation);
+  const saveWrites = () =>
+    dispatch(
+      mutationsUpdated([{ id: mutation.id, status: 'pending', writes }]),
+    );
+  return writes.length > 0 ? (
+    <Button variant="text" label="Save the rest" onPress={saveWrites} />
+  ) : null;
 }
 
 function DiscardButton({ mutation }: { mutation: Mutation }) {

@@ -4,7 +4,8 @@ import { buildBill } from '@/testing/money';
 import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
 import { createTestStore, listQueuedWrites } from '@/testing/store';
 import { markBillUnpaid, payBill } from './billPayments';
-import { selectDueBills, updateBill } from './bills';
+import { selectDueBills, selectOwnDueBills, updateBill } from './bills';
+import { listWritesWithoutRefusedDates } from './refusedDates';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { reminderSelectors } from '@/redux/reminders/reminders';
@@ -160,4 +161,29 @@ test('new dates name the latest payment that the device knows', () => {
     first_due_date: '2027-02-12',
     known_paid_through: '2027-01-10',
   });
+});
+
+test('a save with refused dates keeps its other edits', () => {
+  store.dispatch(
+    updateBill(bill.id, { name: 'Gas', first_due_date: '2027-02-12' }),
+  );
+  const [mutation] = store.getState().cache.mutations;
+
+  const writes = listWritesWithoutRefusedDates({
+    ...mutation!,
+    errorCode: 'bill_dates_outdated',
+  });
+
+  expect(writes.map(write => write.request.body)).toEqual([{ name: 'Gas' }]);
+});
+
+test.each([
+  ['Maya', 1],
+  ['Jonas', 0],
+])('with %s as the payer, Maya has %i to pay', (name, expectedCount) => {
+  const payer = members.find(member => member.name === name)!;
+
+  store.dispatch(updateBill(bill.id, { payer_member_id: payer.id }));
+
+  expect(selectOwnDueBills(store.getState())).toHaveLength(expectedCount);
 });

@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { BILL_DEFAULTS, listDueBills, type Bill } from '@/domain/bills';
+import {
+  BILL_DEFAULTS,
+  listDueBills,
+  type Bill,
+  type DueBill,
+} from '@/domain/bills';
 import { createBillSource } from '@/domain/reminders/reminderSource';
+import { selectOwnMember } from '@/redux/money/spaces';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import {
   listReminderDeletions,
   listSourceChanges,
 } from '@/redux/reminders/sourceReminders';
-import type { AppThunk } from '@/app/store';
+import type { AppThunk, RootState } from '@/app/store';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
 import type { Schemas } from '@/services/api/types';
 import { billSelectors } from './billSelectors';
@@ -17,6 +23,15 @@ export const selectDueBills = createSelector(
   [billSelectors.selectAll],
   listDueBills,
 );
+
+/** Leaves out the bills that another member pays. */
+export function selectOwnDueBills(state: RootState): DueBill[] {
+  return selectDueBills(state).filter(
+    ({ bill }) =>
+      bill.payer_member_id === null ||
+      bill.payer_member_id === selectOwnMember(state, bill.space_id)?.id,
+  );
+}
 
 const billWrites = createEntityWrites({
   selectors: billSelectors,

@@ -1,4 +1,5 @@
 import Receipt from 'lucide-react-native/icons/receipt';
+import { shallowEqual } from 'react-redux';
 import {
   FloatingButton,
   GroupedRow,
@@ -14,7 +15,11 @@ import { addDays } from '@/domain/time';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { billSelectors, selectDueBills } from '@/redux/bills/bills';
+import {
+  billSelectors,
+  selectDueBills,
+  selectOwnDueBills,
+} from '@/redux/bills/bills';
 import { formatMoneySum } from '@/text/money';
 import { PaymentSheet } from './components/PaymentSheet';
 
@@ -38,6 +43,7 @@ function describeAmountDueSoon(dueBills: DueBill[], today: string): string {
 export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
   const today = useToday();
   const dueBills = useAppSelector(selectDueBills);
+  const ownDueBills = useAppSelector(selectOwnDueBills, shallowEqual);
   const unpaidBills = new Set(dueBills.map(({ bill }) => bill));
   const bills = useAppSelector(billSelectors.selectAll);
   const paidItems = bills
@@ -58,7 +64,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
           <TintedHeader
             hasBackButton
             title="Bills"
-            subtitle={describeAmountDueSoon(dueBills, today)}
+            subtitle={describeAmountDueSoon(ownDueBills, today)}
           />
         }
         items={insertSectionTitles(items, item =>

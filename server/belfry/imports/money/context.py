@@ -20,8 +20,12 @@ from belfry.imports.splitwise import SplitwiseExport
 from belfry.imports.statements.reader import Statement
 from belfry.money.exchange_rates.service import RateTable, load_rate_table
 from belfry.money.expenses.models import Category
-from belfry.money.spaces.access import build_membership_filter, get_active_member, get_personal_space
-from belfry.money.spaces.members import list_members
+from belfry.money.spaces.access import (
+    build_membership_filter,
+    get_active_member,
+    get_personal_space,
+    list_members,
+)
 from belfry.money.spaces.models import Space, SpaceKind, SpaceMember
 
 EXPORT_SUFFIX_PATTERN = re.compile(r"[_ ]?(\d{4}-\d\d-\d\d[_ ]?)?export", re.IGNORECASE)

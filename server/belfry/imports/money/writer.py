@@ -28,9 +28,14 @@ from belfry.money.expenses.models import Expense, Settlement, SplitMode
 from belfry.money.expenses.money import convert_amount
 from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCost, PaymentInput, ShareInput
 from belfry.money.expenses.splits import compute_cost
-from belfry.money.spaces.access import get_active_member, lock_space_as_member, track_bulk_change
+from belfry.money.spaces.access import (
+    get_active_member,
+    list_members,
+    lock_space_as_member,
+    track_bulk_change,
+)
 from belfry.money.spaces.activity import ActivityDetails, log_activity
-from belfry.money.spaces.members import create_member, deactivate_member, list_members
+from belfry.money.spaces.members import create_member, deactivate_member
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 from belfry.money.spaces.schemas import SpaceCreate, SpaceMemberCreate
 from belfry.money.spaces.service import create_shared_space

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from belfry.core.errors import NotFoundError
+from belfry.core.records import lock_rows
 from belfry.money.bills.models import Bill
 from belfry.money.spaces.access import build_membership_filter, list_space_readers, lock_space_as_member
 from belfry.money.spaces.models import SpaceMember
@@ -38,3 +39,9 @@ def lock_bill(session: Session, user_id: UUID, bill_id: UUID) -> tuple[Bill, Spa
         raise NotFoundError("id", bill_id)
     _space, member = lock_space_as_member(session, user_id, bill.space_id)
     return bill, member
+
+
+def lock_private_bills(session: Session, member_id: UUID) -> None:
+    """Call this before locking the member's space."""
+    member_key = select(SpaceMember.space_id, SpaceMember.user_id).filter_by(id=member_id)
+    lock_rows(session, Bill, tuple_(Bill.space_id, Bill.owner_id).in_(member_key))

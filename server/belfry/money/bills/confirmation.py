@@ -20,7 +20,7 @@ from belfry.money.expenses.models import Category, Expense
 from belfry.money.expenses.money import convert_amount
 from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInput
 from belfry.money.expenses.service import insert_expense
-from belfry.money.spaces.members import list_members
+from belfry.money.spaces.access import list_members
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
 
 

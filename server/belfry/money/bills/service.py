@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
@@ -9,7 +10,12 @@ from belfry.money.bills.access import lock_bill
 from belfry.money.bills.due_dates import find_recording_time
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillCreate, BillUpdate
-from belfry.money.spaces.access import list_user_ids, lock_space_as_member, track_bulk_change
+from belfry.money.spaces.access import (
+    get_personal_space,
+    list_user_ids,
+    lock_space_as_member,
+    track_bulk_change,
+)
 from belfry.money.spaces.activity import ActivityDetails, log_activity
 from belfry.money.spaces.member_ids import MemberIdMap, replace_share_members, resolve_member_ids
 from belfry.money.spaces.models import ActivityKind, SpaceMember
@@ -38,7 +44,7 @@ def update_bill(transaction: Transaction, user: User, bill_id: UUID, update: Bil
     values = update.model_dump(exclude_unset=True, exclude={"is_private"})
     if values.pop("known_paid_through", bill.paid_through) != bill.paid_through:
         detail = f"known_paid_through={update.known_paid_through} is not paid_through={bill.paid_through}"
-        raise ConflictError("bill_changed", detail, "known_paid_through")
+        raise ConflictError("bill_dates_outdated", detail, "known_paid_through")
     is_moved = values.get("space_id", bill.space_id) != bill.space_id
     has_new_readers = is_moved or (bill.is_private and "is_private" in update.model_fields_set)
     if is_moved:
@@ -69,6 +75,17 @@ def delete_bill(transaction: Transaction, user_id: UUID, bill_id: UUID) -> None:
     bill, actor = lock_bill(transaction.session, user_id, bill_id)
     _remove_from_space(transaction, actor, bill, remaining_user_ids=[])
     transaction.session.delete(bill)
+
+
+def move_private_bills(transaction: Transaction, space_id: UUID, user_id: UUID) -> None:
+    """Move the private bills of a member who is about to leave `space_id` to their personal space."""
+    session = transaction.session
+    # Automatic recording stops, because it would now charge them the other members' shares too.
+    update = BillUpdate.model_validate(
+        {"space_id": get_personal_space(session, user_id).id, "category_id": None, "is_automatic": False}
+    )
+    for bill_id in session.scalars(select(Bill.id).filter_by(space_id=space_id, owner_id=user_id)).all():
+        update_bill(transaction, session.get_one(User, user_id), bill_id, update)
 
 
 def reschedule_bill_reminders(transaction: Transaction, bill: Bill) -> None:

@@ -8,8 +8,7 @@ from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.models import Expense
 from belfry.money.expenses.money import format_money
-from belfry.money.spaces.access import list_space_readers
-from belfry.money.spaces.members import list_members
+from belfry.money.spaces.access import list_members, list_space_readers
 from belfry.money.spaces.models import Space, SpaceMember
 
 

@@ -16,8 +16,7 @@ from belfry.money.expenses.money import format_money
 from belfry.money.expenses.own_shares import load_own_shares
 from belfry.money.expenses.periods import Period
 from belfry.money.expenses.splits import sum_by_member
-from belfry.money.spaces.access import build_membership_filter, get_personal_space
-from belfry.money.spaces.members import list_members
+from belfry.money.spaces.access import build_membership_filter, get_personal_space, list_members
 from belfry.money.spaces.models import Space, SpaceKind, SpaceMember
 
 MAX_EXPENSE_COUNT = 20_000

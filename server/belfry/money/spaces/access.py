@@ -71,6 +71,14 @@ def get_personal_space(session: Session, user_id: UUID) -> Space:
     return session.scalars(select(Space).where(Space.owner_id == user_id)).one()
 
 
+def list_members(session: Session, space_id: UUID) -> Sequence[SpaceMember]:
+    return session.scalars(
+        select(SpaceMember)
+        .where(SpaceMember.space_id == space_id)
+        .order_by(SpaceMember.created_at, SpaceMember.name)
+    ).all()
+
+
 def find_member(session: Session, user_id: UUID, space_id: UUID) -> SpaceMember | None:
     return session.scalar(
         select(SpaceMember).where(SpaceMember.space_id == space_id, SpaceMember.user_id == user_id)

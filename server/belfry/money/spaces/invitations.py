@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 from belfry.invitations.handlers import InvitationHandler, InvitationTarget
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.schemas import ClaimableMember
-from belfry.money.spaces.access import find_member, list_user_ids
-from belfry.money.spaces.members import add_user_to_space, list_members
+from belfry.money.spaces.access import find_member, list_members, list_user_ids
+from belfry.money.spaces.members import add_user_to_space
 from belfry.money.spaces.models import Space, SpaceKind
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from belfry.core.errors import NotFoundError
-from belfry.money.spaces.members import list_members
+from belfry.money.spaces.access import list_members
 from belfry.money.spaces.saved_splits import SavedShare, SplitMode
 
 MemberIdMap = Mapping[UUID, UUID]

@@ -11,9 +11,12 @@ from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.invitations.models import InvitationTargetKind
 from belfry.invitations.revocation import revoke_usable_invitations
+from belfry.money.bills.access import lock_private_bills
 from belfry.money.bills.models import Bill
+from belfry.money.bills.service import move_private_bills
 from belfry.money.spaces.access import (
     find_member,
+    list_members,
     list_space_readers,
     lock_space,
     lock_space_as_member,
@@ -30,14 +33,6 @@ from belfry.sync.tracking import track_changes
 MAX_ACTIVE_MEMBER_COUNT = 50
 FORMER_MEMBER_NAME = "Former member"
 UNNAMED_MEMBER_NAME = "New member"
-
-
-def list_members(session: Session, space_id: UUID) -> Sequence[SpaceMember]:
-    return session.scalars(
-        select(SpaceMember)
-        .where(SpaceMember.space_id == space_id)
-        .order_by(SpaceMember.created_at, SpaceMember.name)
-    ).all()
 
 
 def build_user_member(transaction: Transaction, space_id: UUID, user: User, member_id: UUID) -> SpaceMember:
@@ -90,6 +85,7 @@ def update_member(
     transaction: Transaction, user_id: UUID, member_id: UUID, update: SpaceMemberUpdate
 ) -> None:
     """Deactivate any member; rename or reactivate one without an account."""
+    lock_private_bills(transaction.session, member_id)
     member, actor = lock_space_record(transaction.session, SpaceMember, user_id, member_id)
     if update.is_active is False:
         deactivate_member(transaction, actor, member)
@@ -111,6 +107,8 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
     _validate_shared(space)
     if not member.is_active:
         return
+    if member.user_id:
+        move_private_bills(transaction, space.id, member.user_id)
     member.is_active = False
     kind = ActivityKind.MEMBER_LEFT if member is actor else ActivityKind.MEMBER_REMOVED
     log_activity(transaction, actor, kind, ActivityDetails(member_ids=[member.id]))

@@ -56,3 +56,18 @@ def test_sharing_syncs_it_to_the_other_members(account, other_account, bill_id):
 
     [bill] = other_account.get_sync_page(cursor)["changes"]["bills"]["records"]
     assert (bill["id"], bill["is_private"]) == (bill_id, False)
+
+
+def test_it_becomes_personal_when_its_owner_leaves(account, shared_space, bill_id):
+    shared_space.deactivate_member(shared_space.member_id)
+
+    [space] = account.list_records("spaces")
+    assert account.get_record("bills", bill_id)["space_id"] == space["id"]
+
+
+def test_owner_who_leaves_keeps_its_reminder(account, shared_space, create_linked_reminder, bill_id):
+    create_linked_reminder("bill", bill_id, {"days": 1, "time": "09:00"})
+
+    shared_space.deactivate_member(shared_space.member_id)
+
+    assert [reminder["source_id"] for reminder in account.list_records("reminders")] == [bill_id]
