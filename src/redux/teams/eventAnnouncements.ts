@@ -1,6 +1,6 @@
 import type { RootState } from '@/app/store';
 import { isDateInScope } from '@/domain/calendar/editScopes';
-import type { CalendarEvent } from '@/domain/calendar/events';
+import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
 import type {
   EditScope,
   OccurrenceReference,
@@ -45,6 +45,23 @@ export function selectIsScopeAnnounced(
   );
   return listAnnouncedDates(series, toldDates, now).some(date =>
     isDateInScope(date, occurrence, scope),
+  );
+}
+
+/** Attendees are not told of a move into the past, so a move back to the time that they have sends no notice. */
+export function selectIsReturnToToldTime(
+  state: RootState,
+  { event, date }: OccurrenceReference,
+  move: { from: number; to: number },
+  now: number,
+): boolean {
+  const rows = selectExpectedRows(state, event, now).filter(
+    row => !isInSeries(event) || row.original_date === date,
+  );
+  return (
+    move.from <= now &&
+    rows.length > 0 &&
+    rows.every(row => Date.parse(row.told_start_at!) === move.to)
   );
 }
 

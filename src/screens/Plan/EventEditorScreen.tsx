@@ -30,7 +30,10 @@ import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { getAttendeeId } from '@/redux/teams/attendance';
-import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import {
+  selectIsEventAnnounced,
+  selectIsReturnToToldTime,
+} from '@/redux/teams/eventAnnouncements';
 import { updateOccurrences } from '@/redux/events/eventOccurrences';
 import { buildEventRecord, createEvent } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
@@ -95,6 +98,11 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const isMoved =
     toScheduleFields(values, timeZone).start_at !==
     toScheduleFields(initialValues, timeZone).start_at;
+  const move = { from: initialValues.startAt, to: values.startAt };
+  const isToldTime = useAppSelector(
+    state =>
+      occurrence && selectIsReturnToToldTime(state, occurrence, move, now),
+  );
   const isRelocated = values.location.trim() !== initialValues.location;
 
   function changeAllDay(isAllDay: boolean): void {
@@ -223,7 +231,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           occurrence && initialValues,
           now,
         )}
-        changesSentTime={isAnnounced && hasSameAttendees && isMoved}
+        changesSentTime={
+          isAnnounced && hasSameAttendees && isMoved && !isToldTime
+        }
         changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
         replacesInformedAttendees={isAnnounced && !hasSameAttendees}
         error={errors.attendees?.message}

@@ -28,7 +28,10 @@ import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import {
+  selectIsEventAnnounced,
+  selectIsReturnToToldTime,
+} from '@/redux/teams/eventAnnouncements';
 import { formatDatedInterval } from '@/text/calendar';
 import { formatDate } from '@/text/dates';
 import { OWNER_ONLY_LABEL } from '../recipients';
@@ -147,6 +150,7 @@ export function planEventChange(
   if (hasStartPassed(values, now)) {
     return TIME_PASSED;
   }
+  const move = { from: saved.startAt, to: values.startAt };
   const sendsReminder =
     Boolean(attendeeName) && isAttendeeRemindedOnSave(values, saved, now);
   return {
@@ -160,7 +164,8 @@ export function planEventChange(
     eventQuestions: {
       ...questions,
       ...scopeQuestion,
-      announcesMove: isAnnounced,
+      announcesMove:
+        isAnnounced && !selectIsReturnToToldTime(state, occurrence, move, now),
       newInterval: values.isAllDay ? undefined : times,
     },
     buildAction(scope) {

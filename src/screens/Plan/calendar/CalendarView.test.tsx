@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { CalendarEvent } from '@/domain/calendar/events';
+import { createId } from '@/domain/ids';
+import type { Attendance } from '@/domain/teams/attendance';
 import { pageReceived } from '@/redux/cache/cacheSlice';
 import { choosePhoneCalendars } from '@/redux/calendar/phoneCalendars';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
@@ -207,6 +209,28 @@ test('a move of an appointment into the past says that the client is not told', 
   await moveItem(/^Concert/, 'previousDay');
 
   expect(screen.getByText(/won’t be told/)).toBeTruthy();
+});
+
+test('a move back from the past says that the client already has the time', async () => {
+  const event = buildEvent({
+    ...APPOINTMENT,
+    start_at: '2027-01-07T19:00:00Z',
+    end_at: '2027-01-07T20:00:00Z',
+  });
+  const attendance = {
+    id: createId(),
+    series_id: event.series_id,
+    contact_id: event.contact_id,
+    original_date: '2027-01-07',
+    start_at: event.start_at,
+    told_start_at: '2027-01-08T19:00:00Z',
+  } as Attendance;
+  await receiveRecords({ events: [event], attendances: [attendance] });
+  await app.openLink('plan?date=2027-01-07');
+
+  await moveItem(/^Concert/, 'nextDay');
+
+  expect(screen.getByText(/already has this time/)).toBeTruthy();
 });
 
 describe('a move of a confirmed appointment', () => {

@@ -26,6 +26,7 @@ import {
 } from '@/redux/teams/attendance';
 import {
   selectIsEventAnnounced,
+  selectIsReturnToToldTime,
   selectIsScopeAnnounced,
 } from '@/redux/teams/eventAnnouncements';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
@@ -106,6 +107,13 @@ function planOccurrenceMove(
       return isAnnounced
         ? `That time has already passed, so ${name} won’t be told.`
         : null;
+    }
+    const move = { from: saved.startAt, to: startAt };
+    if (
+      movesOneDate &&
+      selectIsReturnToToldTime(state, occurrence, move, now)
+    ) {
+      return `${name} already has this time, and only gets the usual reminders.`;
     }
     if (startAt > now && isAnnounced) {
       return `${name} will be told the new time ${sendTiming}. ${NO_UNDO_TEXT}`;
