@@ -25,6 +25,8 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** A status in the position of `detail`. Unlike `detail`, it is announced with a row that has `onPress`. */
   chip?: ChipProps | false;
+  /** Puts `chip` under the subtitle, so that the title keeps its width. */
+  isChipBelow?: boolean;
   /** Wraps below the title when the row is too narrow. It must not be a control if the row has `onPress`. */
   detail?: ReactNode;
   /** Stays at the end of the row. It must not be a control if the row has `onPress`. */
@@ -40,6 +42,7 @@ export function ListRow({
   valueColor = 'accent',
   leading,
   chip,
+  isChipBelow,
   detail,
   trailing,
   hasChevron,
@@ -61,13 +64,18 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
+          {chip && isChipBelow && (
+            <View style={styles.chipBelow}>
+              <Chip {...chip} />
+            </View>
+          )}
         </View>
         {value ? (
           <Text variant="button" color={valueColor} style={styles.value}>
             {value}
           </Text>
         ) : null}
-        {chip ? <Chip {...chip} /> : detail}
+        {chip && !isChipBelow ? <Chip {...chip} /> : detail}
       </View>
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
@@ -106,4 +114,5 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
   value: { flexShrink: 1 },
+  chipBelow: { alignItems: 'flex-start', marginTop: 4 },
 });

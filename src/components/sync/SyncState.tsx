@@ -9,6 +9,8 @@ import { Chip, type ChipProps } from '../Chip';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { UnsavedChange } from './UnsavedChange';
 
+const PENDING_CHIP: ChipProps = { icon: CloudOff, label: 'Waiting to sync' };
+
 /** A record's row: marks it while its write waits for a connection, and explains a rejection below it. */
 export function SyncedRow({
   recordId,
@@ -16,10 +18,14 @@ export function SyncedRow({
   chip,
   ...row
 }: ListRowProps & { recordId: string; onEdit?(): void }) {
-  const pendingChip = usePendingChip(recordId);
+  const shownChip = usePendingChip(recordId) ?? chip;
   return (
     <>
-      <ListRow {...row} chip={pendingChip ?? chip} />
+      <ListRow
+        {...row}
+        chip={shownChip}
+        isChipBelow={shownChip === PENDING_CHIP}
+      />
       <RejectionNotice recordId={recordId} onEdit={onEdit} />
     </>
   );
@@ -47,7 +53,7 @@ export function usePendingChip(recordId: string): ChipProps | undefined {
       selectIsMutationWaiting(state, mutation.id)
     );
   });
-  return isWaiting ? { icon: CloudOff, label: 'Waiting to sync' } : undefined;
+  return isWaiting ? PENDING_CHIP : undefined;
 }
 
 export function RejectionNotice({
