@@ -82,3 +82,23 @@ test('an import whose response is lost still shows its result', async ({
 
   await expect(app.getText('Paint the hall')).toHaveCount(1);
 });
+
+test('an import that fails after the user has left says so', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.signIn(await server.createAccount(), '/money');
+  await app.pressButton(/^Import, /);
+  await chooseFile(app, 'january.csv', STATEMENT);
+  await page.route('**/api/imports', async route => {
+    await app.pressButton('Back');
+    await route.abort();
+  });
+
+  await app.pressButton('Import into Personal');
+
+  await expect(
+    app.getText(/^january\.csv may not have been imported/),
+  ).toBeVisible();
+});

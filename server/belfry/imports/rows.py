@@ -29,6 +29,8 @@ class RowStatus(StrEnum):
     NEW = "new"
     CREDIT = "credit"
     LIKELY_MATCH = "likely_match"
+    POSSIBLE_SUMMARY = "possible_summary"
+    """Either a total or a balance, or a purchase from a shop with such a name."""
     DUPLICATE = "duplicate"
     DELETED = "deleted"
     """Imported before, and deleted since."""

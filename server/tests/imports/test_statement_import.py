@@ -40,6 +40,13 @@ def test_only_purchases_are_imported_by_default(account):
     assert list_values(account, "expenses", "amount") == [340, 340]
 
 
+@pytest.mark.parametrize("name", ["TOTAL", "New Balance"])
+def test_shop_named_like_a_summary_can_be_selected(account, name):
+    import_file(account, build_statement(BAKERY, f"2027-01-07,{name},-60.00"), selections={3: True})
+
+    assert list_values(account, "expenses", "amount") == [340, 6000]
+
+
 def test_selected_credit_becomes_a_refund(account):
     import_file(
         account, build_statement(TESCO, "2027-01-07,Tesco refund,4.10"), selections={2: False, 3: True}

@@ -8,6 +8,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { IconComponent } from '@/components';
@@ -41,6 +42,12 @@ const STATUS_TEXTS: Record<PreviewRow['status'], GroupText> = {
     'may already be in Belfry',
     'may already be in Belfry',
     'Left out unless ticked',
+  ],
+  possible_summary: [
+    Store,
+    'may be a total or a balance',
+    'may be totals or balances',
+    'Left out. Tick one if it’s a shop',
   ],
   duplicate: [
     Copy,

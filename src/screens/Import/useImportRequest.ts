@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { showToast } from '@/components';
 import { createId } from '@/domain/ids';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -19,6 +21,7 @@ export function useImportRequest(
   onRejection: () => void,
 ) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [id] = useState(createId);
   const [stage, setStage] = useState<ImportStage>('sending');
   const [returnedRecord, setReturnedRecord] = useState<ImportRecord>();
@@ -32,8 +35,16 @@ export function useImportRequest(
     try {
       setReturnedRecord(await dispatch(createImport(fields, setStage)));
     } catch (error) {
-      if (error instanceof ApiError && error.isRejection) {
+      const isRejected = error instanceof ApiError && error.isRejection;
+      if (isRejected) {
         onRejection();
+      }
+      if (!navigation.isFocused()) {
+        showToast(
+          isRejected
+            ? `${file.file_name} wasn’t imported. Open Import to try again.`
+            : `${file.file_name} may not have been imported. Open Import to check.`,
+        );
       }
       throw error;
     }

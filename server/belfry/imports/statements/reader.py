@@ -115,7 +115,12 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
         is_pending_word(cell) for index, cell in enumerate(row.cells) if index != layout.roles.description
     ):
         raise SkippedRowError(RowProblem.PENDING)
-    if _is_summary(row.get_cell(layout.roles.description) or description) or (
+    name = row.get_cell(layout.roles.description) or description
+    may_be_purchase = (
+        day is not None and normalize_text(name) in vocabulary.SUMMARY_SHOP_NAMES and _has_amount(row, layout)
+    )
+    is_summary = _is_summary(name)
+    if (is_summary and not may_be_purchase) or (
         day is None and (_is_summary(date_text) or not _has_amount(row, layout))
     ):
         raise SkippedRowError(RowProblem.NOT_A_TRANSACTION)
@@ -135,12 +140,13 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     amount = convert_to_minor_units(spent, currency)
     if amount == 0 or abs(amount) > MAX_AMOUNT:
         raise SkippedRowError(RowProblem.INVALID_AMOUNT if spent else RowProblem.NOT_A_TRANSACTION)
+    status = RowStatus.NEW if amount > 0 else RowStatus.CREDIT
     return MoneyRow(
         number=row.number,
         kind=RowKind.EXPENSE,
         description=description,
         fingerprint=compute_fingerprint(description, day, amount, currency),
-        status=RowStatus.NEW if amount > 0 else RowStatus.CREDIT,
+        status=RowStatus.POSSIBLE_SUMMARY if is_summary else status,
         date=day,
         amount=amount,
         currency=currency,

@@ -85,6 +85,8 @@ SUMMARY_TEXT = _compile_terms("""
     ^итого, ^(входящий|исходящий) остаток, ^(前月)?繰越, ^合計$, ^(turnover|käive|apyvarta)$,
     ^(anfangs|end|schluss)saldo, ^(alter |neuer )?kontostand, ^s ?a ?l ?d ?o$, ^(ancien|nouveau) solde,
     ^solde (au|initial|final), ^saldo (anterior|inicial|iniziale|final|do dia|contabile)""")
+SUMMARY_SHOP_NAMES = _split_terms("total, balance, new balance")
+"""Names of shops that `SUMMARY_TEXT` matches."""
 INCOME_TEXT = _compile_terms("""
     salary, payroll, <wages>, paycheck, employer, refund, <return>, cashback, payment received,
     thank you, <deposit>, interest (paid|earned), dividend, (transfer|received|zelle) from,
