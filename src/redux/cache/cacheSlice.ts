@@ -5,6 +5,7 @@ import {
   findSupersededMutations,
   removeUndoneMutations,
 } from '@/redux/sync/obsoleteMutations';
+import { hasRestoredReminder } from '@/redux/sync/restoredReminders';
 import type { Mutation, Write } from '@/redux/sync/writes';
 import type { Channel, EntityName, Schemas } from '@/services/api/types';
 import {
@@ -101,9 +102,17 @@ function applyPages(
     state.availableChannels = lastPage.available_channels;
   }
   state.smsNumber = lastPage.sms_number;
+  let mutations = getMutations(state);
+  if (mutations.some(mutation => hasRestoredReminder(mutation, pages))) {
+    mutations = mutations.map(mutation =>
+      hasRestoredReminder(mutation, pages)
+        ? { ...mutation, status: 'pending' }
+        : mutation,
+    );
+    state.mutations = mutations;
+  }
   if (!lastPage.has_more) {
     state.hasSynced = true;
-    const mutations = getMutations(state);
     if (mutations.some(({ status }) => status === 'sent')) {
       state.mutations = mutations.filter(({ status }) => status !== 'sent');
     }
