@@ -53,6 +53,25 @@ test.each([
   'Fix the light on the 3rd floor',
   'Keep the receipt until Friday',
   'Answer the letter from Monday',
+  'John 3:16',
+  'Read Romans 8:30',
+  'Dilute the bleach 1:10',
+  'Gym Monday and Friday',
+  'Gym Monday or Friday at 3pm',
+  'Gym Mon Wed Fri',
+  'Gym Monday, Friday',
+  'Gym Mondays and Fridays at 6',
+  'Pay on the 1st and 15th',
+  'Book the hotel 5 and 6 March',
+  'Email Sam tomorrow about the meeting on Friday',
+  'Tablets every day at 8am and 8pm',
+  'Tablets every morning and evening',
+  'Gym every Monday to Friday',
+  'Gym every Mon/Wed',
+  'Stretch every day except Sunday',
+  'Stretch every day until Easter',
+  'Stretch every day for three months',
+  'Gym every Thursday until Monday',
 ])('"%s" keeps every word', text => {
   expect(readText(text)).toMatchObject({ title: text, due: null, matches: [] });
 });
@@ -61,6 +80,12 @@ test.each([
   ['Draft the proposal tomorrow 3pm p1 #work', ['tomorrow 3pm', 'p1', '#work']],
   ['tomorrow p2 call Sam at 5pm', ['tomorrow', 'p2', 'at 5pm']],
   ['Call Sam Friday about the rent', ['Friday']],
+  ['Read John 3:16 tomorrow', ['tomorrow']],
+  ['Train at 3:16', ['at 3:16']],
+  ['Train tomorrow 3:16', ['tomorrow 3:16']],
+  ['Train 3:16pm', ['3:16pm']],
+  ['Stand-up 9:30', ['9:30']],
+  ['Train every weekday 8:12', ['every weekday', '8:12']],
   ['Pack #Work trips', ['#Work trips']],
   ['Buy crayons #Sunday school', ['#Sunday school']],
   ['at 3pm get milk', ['at 3pm']],
@@ -102,6 +127,26 @@ test('the end of a repeat is not read as its start', () => {
   expect(readText('Stretch every day until Friday').due?.date).toBe(
     '2027-01-08',
   );
+});
+
+test.each([
+  ['every day until Friday', 'FREQ=DAILY;UNTIL=20270115'],
+  ['daily until Friday', 'FREQ=DAILY;UNTIL=20270115'],
+  ['every day until the 20th at 8pm', 'FREQ=DAILY;UNTIL=20270120'],
+  ['daily from Monday until Thursday', 'FREQ=DAILY;UNTIL=20270114'],
+  ['every Monday till 1 March', 'FREQ=WEEKLY;BYDAY=MO;UNTIL=20270301'],
+  ['every day at 8am for 2 weeks', 'FREQ=DAILY;UNTIL=20270122'],
+])('"%s" ends the repeat as %s', (phrase, repeatRule) => {
+  expect(readText(`Stretch ${phrase}`)).toMatchObject({
+    title: 'Stretch',
+    repeatRule,
+  });
+});
+
+test('an ignored date does not conflict with another', () => {
+  expect(
+    readText('Ask tomorrow about the party on Friday', ['on Friday']).due?.date,
+  ).toBe('2027-01-09');
 });
 
 test('no part of an ignored repeat is read as a date', () => {

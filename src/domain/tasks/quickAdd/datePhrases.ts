@@ -37,8 +37,8 @@ const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end)\b/i;
 /** A phrase that is a date unless it is between a determiner and a noun, as in "the Today programme". */
 const UNAMBIGUOUS_PATTERN =
   /^(?:due|starting|by|next|this|in)\b|^on [a-z]|today|tonight|tomorrow|\d ?[ap]\.?m\b|\d:\d\d|\d{4}-/i;
-const MONTH_NAME_PATTERN =
-  /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const MONTH_NAME_PATTERN = new RegExp(`\\b${MONTH}`, 'i');
 /** chrono-node reads no day without a month, as in "on the 15th" or "Friday the 22nd". */
 const MONTH_DAY_PATTERN = new RegExp(
   `\\b(?:(?:due|starting|on|by|${WEEKDAY}) )+the (${ORDINAL_DAY})( (?:of )?next month)?\\b`,
@@ -51,6 +51,16 @@ const DETERMINER_PATTERN = /\b(?:the|a|my|about|of) $/i;
 /** chrono-node takes these for time zones when they follow a time, as in "3pm get milk". */
 const ZONE_LIKE_WORD_PATTERN =
   /(?<=[\dm] )(?:act|art|cat|cot|east|eat|get|pet|vet|west|wet)\b/gi;
+/** A time without am, pm or a leading zero, or a verse or ratio, as in "John 3:16". */
+const NUMBER_PAIR_PATTERN =
+  /\b[1-9]\d*:(?!00)\d+(?:[-–][\d:]+)?(?![\d:–-]| ?[ap]\.?m\b)/gi;
+/** Includes the mask of a repeat, as in "every day 8:20". */
+const TIME_PREFIX_PATTERN = new RegExp(
+  `(?:\\b(?:at|by|due|before|from|today|tonight|tomorrow|morning|afternoon|evening|night|${WEEKDAY}|${ORDINAL_DAY}|\\d\\w* ${MONTH}\\w*)|[\\d@|]),? ?$`,
+  'i',
+);
+const CITATION_PREFIX_PATTERN =
+  /\b(?:read|study|learn|memori[sz]e) (?:\d )?\w+ $/i;
 
 export function findDatePhrases(
   text: string,
@@ -61,10 +71,10 @@ export function findDatePhrases(
   // chrono-node reads the wall clock from the local fields of a Date.
   const reference = dayjs(`${today}T${getLocalTime(now)}`).toDate();
   const monthDayPhrases = findMonthDayPhrases(text, today);
-  const parsedText = maskPhrases(text, monthDayPhrases).replace(
-    ZONE_LIKE_WORD_PATTERN,
-    word => 'x'.repeat(word.length),
-  );
+  const parsedText = maskPhrases(text, [
+    ...monthDayPhrases,
+    ...findNonTimePairs(text),
+  ]).replace(ZONE_LIKE_WORD_PATTERN, word => 'x'.repeat(word.length));
   const parsedPhrases = (isDayFirst ? GB : casual)
     .parse(parsedText, reference, { forwardDate: true })
     .filter(isDeadline)
@@ -96,6 +106,19 @@ function findMonthDayPhrases(text: string, today: string): DatePhrase[] {
       isMeridiemUnknown: false,
     }))
     .filter(phrase => !isBeforeNoun(text, phrase));
+}
+
+/** A pair of numbers is a time only after a day or a preposition, or on a quarter hour. */
+function findNonTimePairs(text: string): Phrase[] {
+  return [...text.matchAll(NUMBER_PAIR_PATTERN)]
+    .map(match => ({ index: match.index, text: match[0] }))
+    .filter(pair => {
+      const precedingText = text.slice(0, pair.index);
+      const isQuarterHour =
+        /:(?:00|15|30|45)$/.test(pair.text) &&
+        !CITATION_PREFIX_PATTERN.test(precedingText);
+      return !isQuarterHour && !TIME_PREFIX_PATTERN.test(precedingText);
+    });
 }
 
 /** Excludes a duration, a range of days, and a time in a named zone, which the title then keeps. */

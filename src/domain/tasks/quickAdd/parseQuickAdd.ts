@@ -1,9 +1,7 @@
 import { sortByNumber } from '../../collections';
 import type { DueValue, TaskList, TaskPriority } from '../task';
-import { findDatePhrases } from './datePhrases';
+import { parseSchedule, type ScheduleContext } from './parseSchedule';
 import { maskPhrases, type Phrase } from './phrases';
-import { findRepeatPhrases } from './repeatPhrases';
-import { resolveDue } from './resolveDue';
 
 export type QuickAddField = 'due' | 'repeat' | 'priority' | 'list';
 
@@ -22,13 +20,8 @@ export interface QuickAddResult {
   matches: QuickAddMatch[];
 }
 
-export interface QuickAddContext {
-  now: number;
-  /** Whether 3/4 is in April. */
-  isDayFirst: boolean;
+export interface QuickAddContext extends ScheduleContext {
   lists: TaskList[];
-  /** The texts of the matches that the user turned back into words of the title. */
-  ignoredTexts: string[];
 }
 
 const PRIORITY_PATTERN = /(?<!\S)p([1-4])(?![^\s,])/gi;
@@ -39,11 +32,12 @@ const PRIORITIES_BY_LEVEL: Record<string, TaskPriority> = {
   4: 'low',
 };
 
-/** Reads a task from text such as "Draft the proposal tomorrow 3pm p1 #Work". The last phrase for a field wins. */
+/** Reads a task from text such as "Draft the proposal tomorrow 3pm p1 #Work". The last priority and list win. */
 export function parseQuickAdd(
   text: string,
-  { now, isDayFirst, lists, ignoredTexts }: QuickAddContext,
+  context: QuickAddContext,
 ): QuickAddResult {
+  const { lists, ignoredTexts } = context;
   const choosePhrase = <Item extends Phrase>(phrases: Item[]) =>
     phrases.filter(phrase => !ignoredTexts.includes(phrase.text)).at(-1);
 
@@ -54,48 +48,28 @@ export function parseQuickAdd(
     text,
     priority ? [priority, ...listPhrases] : listPhrases,
   );
-  const repeatPhrases = findRepeatPhrases(scheduleText);
-  const repeat = choosePhrase(repeatPhrases);
-  // Without a repeat to start, "from" names an origin, as in "Answer the letter from Monday".
-  const datePhrases = findDatePhrases(
-    maskPhrases(scheduleText, repeatPhrases),
-    now,
-    isDayFirst,
-  ).filter(phrase => repeat || phrase.time || !/^from /i.test(phrase.text));
-  const datePhrase = choosePhrase(datePhrases.filter(({ date }) => date));
-  const separateTimePhrase = datePhrase?.time
-    ? undefined
-    : choosePhrase(datePhrases.filter(({ date }) => !date));
+  const schedule = parseSchedule(scheduleText, context);
 
   const matches = [
-    ...toMatches('priority', priority),
-    ...toMatches('list', list),
-    ...toMatches('repeat', repeat),
-    ...toMatches('due', datePhrase),
-    ...toMatches('due', separateTimePhrase),
+    ...toMatches('priority', priority ? [priority] : []),
+    ...toMatches('list', list ? [list] : []),
+    ...toMatches('repeat', schedule.repeatPhrases),
+    ...toMatches('due', schedule.duePhrases),
   ];
-  const dueParts = {
-    date: datePhrase?.date,
-    timePhrase: separateTimePhrase ?? datePhrase,
-    rule: repeat?.rule,
-  };
   return {
     title: maskPhrases(text, matches, ' ')
       .replace(/\s+/g, ' ')
       .replace(/^[ ,]+|[ ,]+$| (?=[,.](?: |$))/g, ''),
-    due: resolveDue(text, dueParts, now),
-    repeatRule: repeat?.rule ?? null,
+    due: schedule.due,
+    repeatRule: schedule.repeatRule,
     priority: priority?.priority ?? null,
     list: list?.list ?? null,
     matches: sortByNumber(matches, match => match.index),
   };
 }
 
-function toMatches(
-  field: QuickAddField,
-  phrase: Phrase | undefined,
-): QuickAddMatch[] {
-  return phrase ? [{ field, index: phrase.index, text: phrase.text }] : [];
+function toMatches(field: QuickAddField, phrases: Phrase[]): QuickAddMatch[] {
+  return phrases.map(({ index, text }) => ({ field, index, text }));
 }
 
 function findPriorityPhrases(text: string) {

@@ -7,7 +7,7 @@ export interface Phrase {
 /** Neither a letter nor a space, so that no date phrase extends across a masked phrase. */
 const MASK_CHARACTER = '|';
 const FOLLOWING_WORD_PATTERN =
-  /^\s+(?!(?:about|and|at|by|for|from|in|on|re|starting|to|with)\b)[a-zà-ÿ]/i;
+  /^\s+(?!(?:about|and|at|by|for|from|in|on|re|starting|till|to|until|with)\b)[a-zà-ÿ]/i;
 
 export function getEndIndex({ index, text }: Phrase): number {
   return index + text.length;

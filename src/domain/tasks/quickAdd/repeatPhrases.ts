@@ -2,7 +2,7 @@ import { RRule } from 'rrule';
 import { findOccurrenceFrom } from '../../recurrence';
 import { joinRule, MAX_INTERVAL, splitRule } from '../../repeatRules';
 import { getLocalDate } from '../../time';
-import { isBeforeNoun, type Phrase } from './phrases';
+import { isBeforeNoun, maskPhrases, type Phrase } from './phrases';
 
 export interface RepeatPhrase extends Phrase {
   rule: string;
@@ -42,7 +42,13 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
     FREQUENCY_PATTERN,
     ([word]) => `FREQ=${word.toUpperCase()}`,
   ).filter(phrase => !isBeforeNoun(text, phrase));
-  const everyPhrases = [...text.matchAll(EVERY_PATTERN)].flatMap(match => {
+  const monthDayPhrases = matchPhrases(DAY_OF_EVERY_MONTH_PATTERN, ([, day]) =>
+    parseRule(`month on the ${day}`, 1),
+  );
+  const everyMatches = maskPhrases(text, monthDayPhrases).matchAll(
+    EVERY_PATTERN,
+  );
+  const everyPhrases = [...everyMatches].flatMap(match => {
     const [phraseText, count = '1', period = ''] = match;
     const interval = count.toLowerCase() === 'other' ? 2 : Number(count);
     return interval > MAX_INTERVAL
@@ -57,9 +63,7 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
     ...frequencyPhrases,
     ...matchPhrases(DAY_PART_PATTERN, () => 'FREQ=DAILY'),
     ...everyPhrases,
-    ...matchPhrases(DAY_OF_EVERY_MONTH_PATTERN, ([, day]) =>
-      parseRule(`month on the ${day}`, 1),
-    ),
+    ...monthDayPhrases,
   ];
 }
 
