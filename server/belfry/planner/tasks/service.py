@@ -5,25 +5,23 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.core.errors import ApiError
-from belfry.core.records import apply_update, get_owned_record, get_owned_records
+from belfry.core.records import apply_update, get_owned_record
 from belfry.core.repeat_rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.core.usage_limits import use_limit_reserve
 from belfry.planner.tasks import reminders, steps
 from belfry.planner.tasks.models import Task, TaskList
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate
-from belfry.planner.tasks.successor import get_inherited_fields
+from belfry.planner.tasks.successor import reconcile_successor
 from belfry.reminders.service import delete_source_reminders
 from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
 
 
 def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) -> Task:
-    """If another device has deleted the list `fields.list_id`, the task is kept without a list."""
     _validate_due_fields(fields)
     task = Task(owner_id=owner_id, **fields.model_dump())
     if fields.list_id:
-        query = select(TaskList.id).filter_by(id=fields.list_id, owner_id=owner_id)
-        task.list_id = transaction.session.scalar(query)
+        task.list_id = _find_list_id(transaction, owner_id, fields.list_id)
     _validate_repeat_end(task, _get_time_zone(transaction, task))
     transaction.session.add(task)
     return task
@@ -32,7 +30,7 @@ def create_task(transaction: Transaction, owner_id: UUID, fields: TaskCreate) ->
 def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update: TaskUpdate) -> None:
     _validate_due_fields(update)
     if update.list_id:
-        get_owned_records(transaction.session, TaskList, owner_id, [update.list_id], "list_id")
+        update = update.model_copy(update={"list_id": _find_list_id(transaction, owner_id, update.list_id)})
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     time_zone = _get_time_zone(transaction, task)
     if update.due_date or update.due_at:
@@ -64,18 +62,8 @@ def complete_task(
         return
     task.done_at = completion.done_at
     reminders.close_reminders(transaction, task)
-    if completion.next_task and task.next_task_id is None:
-        # Successor ids are derived, so a task that was deleted and created again can already have one.
-        next_task = _lock_successor(transaction, task, completion.next_task.id)
-        if next_task is None:
-            # Another device may have edited `task` since this one last synced.
-            fields = completion.next_task.model_copy(update=get_inherited_fields(task))
-            with use_limit_reserve(transaction.session):
-                next_task = create_task(transaction, owner_id, fields)
-                steps.copy_steps(transaction.session, task, next_task)
-        task.next_task_id = next_task.id
-        if next_task.done_at is None:
-            reminders.transfer_reminders(transaction, task, next_task)
+    if task.next_task_id is None:
+        _add_successor(transaction, task, completion)
 
 
 def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None:
@@ -87,6 +75,28 @@ def reopen_task(transaction: Transaction, owner_id: UUID, task_id: UUID) -> None
     if task.next_task_id:
         _delete_unchanged_successor(transaction, task, task.next_task_id)
     reminders.resume_reminders(transaction, task)
+
+
+def _find_list_id(transaction: Transaction, owner_id: UUID, list_id: UUID) -> UUID | None:
+    """Return None if another device has deleted the list, which leaves the task without one."""
+    return transaction.session.scalar(select(TaskList.id).filter_by(id=list_id, owner_id=owner_id))
+
+
+def _add_successor(transaction: Transaction, task: Task, completion: TaskCompletion) -> None:
+    owner = transaction.session.get_one(User, task.owner_id)
+    done_date = owner.get_local_date(completion.done_at)
+    fields = reconcile_successor(task, completion.next_task, done_date, owner.time_zone)
+    if fields is None:
+        return
+    # Successor ids are derived, so a task that was deleted and created again can already have one.
+    next_task = _lock_successor(transaction, task, fields.id)
+    if next_task is None:
+        with use_limit_reserve(transaction.session):
+            next_task = create_task(transaction, owner.id, fields)
+            steps.copy_steps(transaction.session, task, next_task)
+    task.next_task_id = next_task.id
+    if next_task.done_at is None:
+        reminders.transfer_reminders(transaction, task, next_task)
 
 
 def _lock_successor(transaction: Transaction, task: Task, successor_id: UUID) -> Task | None:

@@ -14,6 +14,7 @@ from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCreate
 
 INHERITED_FIELD_NAMES = ("title", "description", "list_id", "priority", "estimate_minutes", "note_id")
+REPEAT_FIELD_NAMES = ("repeat_rule", "repeats_from_completion", "scheduled_time")
 INTERVAL_UNITS = {
     "DAILY": relativedelta(days=1),
     "WEEKLY": relativedelta(weeks=1),
@@ -22,7 +23,7 @@ INTERVAL_UNITS = {
 }
 
 
-def get_inherited_fields(task: Task) -> dict[str, Any]:
+def _get_inherited_fields(task: Task) -> dict[str, Any]:
     """Return the fields that the successor of `task` copies."""
     return {name: getattr(task, name) for name in INHERITED_FIELD_NAMES}
 
@@ -50,8 +51,24 @@ def build_successor(task: Task, today: date, time_zone: str) -> TaskCreate | Non
         repeats_from_completion=task.repeats_from_completion,
         scheduled_date=due_date,
         scheduled_time=due_time,
-        **get_inherited_fields(task),
+        **_get_inherited_fields(task),
     )
+
+
+def reconcile_successor(
+    task: Task, predicted: TaskCreate | None, today: date, time_zone: str
+) -> TaskCreate | None:
+    """Return `predicted` with the edits of `task` that its device lacked, or None if the repeat is over."""
+    current = build_successor(task, today, time_zone)
+    if predicted is None:
+        return current
+    if predicted.repeat_rule:
+        if current is None:
+            return None
+        # Otherwise the predicted due date stays, because the device may not be in `time_zone`.
+        if any(getattr(current, name) != getattr(predicted, name) for name in REPEAT_FIELD_NAMES):
+            return current.model_copy(update={"id": predicted.id})
+    return predicted.model_copy(update=_get_inherited_fields(task))
 
 
 def _add_interval(rule: str, day: date) -> Schedule | None:
