@@ -3,7 +3,6 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.core.push_sender import NotificationKind, PushMessage
@@ -16,7 +15,8 @@ from belfry.money.bills.payments import get_expense_id, mark_date_paid
 from belfry.money.bills.schemas import BillConfirmation
 from belfry.money.bills.shares import build_payment_shares
 from belfry.money.exchange_rates.service import load_rate_table
-from belfry.money.expenses.models import Category, Expense
+from belfry.money.expenses.categories import find_category_id
+from belfry.money.expenses.models import Expense
 from belfry.money.expenses.money import convert_amount
 from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInput
 from belfry.money.expenses.service import insert_expense
@@ -100,7 +100,7 @@ def _build_expense(
         space_id=space.id,
         date=paid_on,
         note=bill.name,
-        category_id=session.scalar(select(Category.id).filter_by(id=bill.category_id, space_id=space.id)),
+        category_id=find_category_id(session, space.id, bill.category_id),
         amount=bill.amount,
         currency=bill.currency,
         rate=rate,

@@ -10,6 +10,7 @@ from belfry.money.bills.due_dates import find_next_due_date, find_previous_due_d
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillPayment, BillReversal
 from belfry.money.bills.service import reschedule_bill_reminders
+from belfry.money.expenses.categories import find_category_id
 from belfry.money.expenses.models import Expense
 from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
 from belfry.money.expenses.service import create_expense, delete_expense, update_expense
@@ -59,7 +60,9 @@ def _record_expense(
         if not is_due_date(bill, due_date):
             # The date that replaced it is still unpaid, and would get a second expense.
             raise ConflictError("bill_changed", f"due_date={due_date} is not a due date", "due_date")
-        create_expense(transaction, user_id, fields)
+        # Rejecting the payment for a deleted category would keep the bill's reminders going.
+        category_id = find_category_id(transaction.session, fields.space_id, fields.category_id)
+        create_expense(transaction, user_id, fields.model_copy(update={"category_id": category_id}))
     elif _is_correction(bill, due_date, expense, fields):
         update_expense(transaction, user_id, expense_id, _build_correction(expense, fields))
     elif not _has_same_payers(expense, fields) or fields.amount not in (expense.amount, bill.amount):

@@ -35,6 +35,11 @@ def create_default_categories(session: Session, space_id: UUID) -> None:
     track_bulk_change(session, Category, space_id, category_ids)
 
 
+def find_category_id(session: Session, space_id: UUID, category_id: UUID | None) -> UUID | None:
+    """Return `category_id` if the space still has that category."""
+    return session.scalar(select(Category.id).filter_by(id=category_id, space_id=space_id))
+
+
 def validate_category_id(session: Session, space_id: UUID, category_id: UUID | None) -> None:
     if category_id is None:
         return

@@ -137,3 +137,12 @@ def test_new_dates_need_the_latest_payment(account, bill_id, pay_bill, known_pai
     update = {"first_due_date": "2027-01-12", "known_paid_through": known_paid_through}
 
     assert account.patch(f"/bills/{bill_id}", update).status_code == expected_status
+
+
+def test_payment_with_a_deleted_category_is_recorded(account, personal_space, bill_id, pay_bill):
+    category_id = personal_space.find_record("categories", name="Utilities")["id"]
+    account.delete(f"/categories/{category_id}")
+
+    pay_bill(JANUARY, category_id=category_id)
+
+    assert [expense["category_id"] for expense in account.list_records("expenses")] == [None]
