@@ -51,7 +51,7 @@ test('the drawer’s header leads to the profile editor', async ({ app }) => {
 
 test('the time zone is saved', async ({ app }) => {
   await app.pressButton('Time zone');
-  await app.page.getByLabel('Search', { exact: true }).fill('tokyo');
+  await app.getField('Search').fill('tokyo');
   await app.chooseOption('Tokyo');
   await app.pressButton('Move them to Tokyo time');
 
