@@ -105,6 +105,13 @@ export function getDeviceNotificationId(record: NotificationRecord): string {
   return record.device_key ?? record.id;
 }
 
+/** Memoized, because each id is a SHA-1 hash and survives an edit of its reminder. */
+const getTriggerId = weakMapMemoize(
+  (reminderId: string, date: string, slot: number) =>
+    getOccurrenceId(reminderId, { local_date: date, slot }),
+  { maxSize: 200 },
+);
+
 /** Returns a memoized `buildStepNotification`, and a new one when a setting that its text depends on changes. */
 const getNotificationBuilder = lruMemoize<
   (...settings: unknown[]) => typeof buildStepNotification
@@ -114,7 +121,8 @@ function buildStepNotification({
   item: { reminder, occurrence, key, scheduledAt },
   retryIndex,
 }: PushStep): DeviceNotification {
-  const id = occurrence?.id ?? getOccurrenceId(reminder.id, key);
+  const id =
+    occurrence?.id ?? getTriggerId(reminder.id, key.local_date, key.slot);
   return {
     // A trigger replaces a pending one with the same id.
     id: retryIndex > 0 ? `${id}:${retryIndex}` : id,

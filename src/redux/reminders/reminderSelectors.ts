@@ -50,6 +50,18 @@ const selectRecordsBySourceId = createBySourceIdSelector(
   recordSelectors.selectCollection,
 );
 
+/** Keeps its identity while reminders are only edited, so that no source is searched for again. */
+const selectSourceIds = createSingleEntrySelector(
+  [selectRecordsBySourceId],
+  recordsBySourceId => new Set(recordsBySourceId.keys()),
+  {
+    memoizeOptions: {
+      resultEqualityCheck: (first: Set<unknown>, second: Set<unknown>) =>
+        first.size === second.size && [...first].every(id => second.has(id)),
+    },
+  },
+);
+
 /** Returns a selector of the sources of one entity that have reminders. */
 function createSourcesSelector<Entity extends EntityName>(
   selectors: EntitySelectors<Entity>,
@@ -58,15 +70,15 @@ function createSourcesSelector<Entity extends EntityName>(
   const getSource = weakMapMemoize(createSource);
   const listSources = (
     records: EntityRecord<Entity>[],
-    remindersBySourceId: Map<string | null, Reminder[]>,
+    sourceIds: Set<string | null>,
   ) =>
     records
-      .filter(({ id }) => remindersBySourceId.has(id))
+      .filter(({ id }) => sourceIds.has(id))
       .map(record => getSource(record));
   return createSingleEntrySelector(
-    [selectors.selectCollection, selectRecordsBySourceId],
-    (records, remindersBySourceId) =>
-      records.deriveItems(listSources, remindersBySourceId).toArray(),
+    [selectors.selectCollection, selectSourceIds],
+    (records, sourceIds) =>
+      records.deriveItems(listSources, sourceIds).toArray(),
     { memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
 }
