@@ -1,6 +1,5 @@
 import { sortByNumber } from '../collections';
 import { DAY_MS, MINUTE_MS, toWallClock } from '../time';
-import { getOverlapMs } from './conflicts';
 import type { Interval } from './dateRanges';
 
 /** A shorter item is drawn at this length, so that it can be read and tapped. */
@@ -33,11 +32,14 @@ export function layOutTimeline<Item extends Interval & { isBusy?: boolean }>(
     block => block.startAt + (block.item.isBusy ? 0 : DAY_MS),
   );
   for (const block of candidates) {
-    const freeColumn = columns.find(column =>
-      column.every(other => getOverlapMs(other, block) === 0),
+    const overlapsBlock = (other: Interval) =>
+      other.endAt > block.startAt && other.startAt < block.endAt;
+    // The block that is in the way is usually the last one added.
+    const columnIndex = columns.findIndex(
+      column => !column.findLast(overlapsBlock),
     );
-    if (freeColumn) {
-      freeColumn.push({ ...block, columnIndex: columns.indexOf(freeColumn) });
+    if (columnIndex >= 0) {
+      columns[columnIndex]!.push({ ...block, columnIndex });
     } else {
       hiddenBlocks.push(block);
     }
@@ -87,14 +89,24 @@ export function getTouchInterval(
 ): Interval {
   const { startAt, endAt } = block;
   const paddingMs = Math.max(0, minLengthMs - (endAt - startAt)) / 2;
-  const earlierLimits = blocks
-    .filter(other => other.endAt <= startAt)
-    .map(other => (other.endAt + startAt) / 2);
-  const laterLimits = blocks
-    .filter(other => other.startAt >= endAt)
-    .map(other => (endAt + other.startAt) / 2);
-  return {
-    startAt: Math.max(startAt - paddingMs, 0, ...earlierLimits),
-    endAt: Math.min(endAt + paddingMs, DAY_MS, ...laterLimits),
+  const interval = {
+    startAt: Math.max(startAt - paddingMs, 0),
+    endAt: Math.min(endAt + paddingMs, DAY_MS),
   };
+  const nearbyBlocks = blocks.filter(
+    other =>
+      other.endAt > startAt - 2 * paddingMs &&
+      other.startAt < endAt + 2 * paddingMs,
+  );
+  for (const other of nearbyBlocks) {
+    if (other.endAt <= startAt) {
+      interval.startAt = Math.max(
+        interval.startAt,
+        (other.endAt + startAt) / 2,
+      );
+    } else if (other.startAt >= endAt) {
+      interval.endAt = Math.min(interval.endAt, (endAt + other.startAt) / 2);
+    }
+  }
+  return interval;
 }

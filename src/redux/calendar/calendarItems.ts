@@ -12,8 +12,8 @@ import { CALENDAR_SOURCES } from './sources';
 export const selectCalendarItems: CalendarSource = createSelector(
   CALENDAR_SOURCES,
   (...itemsBySource) =>
-    itemsBySource
-      .flat()
+    ([] as CalendarItem[])
+      .concat(...itemsBySource)
       .sort((first, second) => first.startAt - second.startAt),
 );
 
