@@ -61,6 +61,9 @@ const useStyles = createStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     paddingHorizontal: 12,
     borderRadius: RADII.pill,
+    // The dark theme's shadow does not separate the bar from a card beneath it.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
