@@ -99,6 +99,24 @@ test('offline, a cancellation says that the client is told later', async () => {
   expect(screen.getByText(/told once you’re back online/)).toBeOnTheScreen();
 });
 
+test('a cancellation says that the appointment’s note is deleted', async () => {
+  const event = { ...SAMPLE_ACCOUNT.events[0], reminder_lead_minutes: [60] };
+  await app.receiveRecords({ events: [event] });
+  const eventDate = findSeriesDate([event], event.start_at.slice(0, 10))!;
+  await act(async () =>
+    app.store.dispatch(
+      updateAttendance(eventDate, event.contact_id!, {
+        note: 'Allergic to latex',
+      }),
+    ),
+  );
+  await app.openLink(`events/${event.id}/attendance`);
+
+  await pressControl('Delete event');
+
+  expect(screen.getByText(/private note is deleted too/)).toBeOnTheScreen();
+});
+
 test('deleting a client who owes a fee asks first', async () => {
   const client = buildContact({ name: 'Omar', phone: '+447400200002' });
   const appointment = buildEvent({

@@ -10,7 +10,10 @@ import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
+import {
+  selectRowsBySeriesId,
+  selectUnpaidFeesByClientId,
+} from '@/redux/teams/attendanceRows';
 import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 import { describeFeeLoss } from '@/text/attendance';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
@@ -53,15 +56,21 @@ export function CancellationDialog({
     .map(({ fee }) => fee);
   const feeWarning =
     deletedFees.length > 0 ? ` ${describeFeeLoss(deletedFees)}` : '';
+  const hasNote = useAppSelector(selectRowsBySeriesId)
+    .get(event.series_id)
+    ?.some(
+      row => row.note && isDateInScope(row.original_date, occurrence, scope),
+    );
+  const noteWarning = hasNote ? ' Your private note is deleted too.' : '';
   const texts = sendsCancellation
     ? {
         title: `Cancel ${event.title}?`,
-        message: `${attendeeName ?? 'They'} will be told ${sendTiming} that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning} This can’t be undone.`,
+        message: `${attendeeName ?? 'They'} will be told ${sendTiming} that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning}${noteWarning} This can’t be undone.`,
         confirmLabel: 'Cancel and tell them',
       }
     : {
         title: `Delete ${scope === 'one' ? 'this date' : 'these dates'} of ${event.title}?`,
-        message: `${attendeeName ?? 'They'} won’t get a message. Belfry only sends one for an upcoming date that it has already told them about.${feeWarning}`,
+        message: `${attendeeName ?? 'They'} won’t get a message. Belfry only sends one for an upcoming date that it has already told them about.${feeWarning}${noteWarning}`,
         confirmLabel: 'Delete',
       };
   return <ConfirmDialog {...texts} cancelLabel="Keep it" {...handlers} />;
