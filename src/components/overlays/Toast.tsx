@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -19,6 +20,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const VISIBILITY_TIME_MS = 5000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export interface ToastProps {
   message: string;
@@ -81,10 +83,12 @@ export function ToastHost() {
     TAB_BAR.inset,
   );
   const isHidden = useAppSelector(selectIsContentHidden);
+  const reducesMotion = useReducedMotion();
   return isHidden ? null : (
     <Toast
       config={CONFIG}
       position="bottom"
+      animationConfig={reducesMotion ? NO_ANIMATION : undefined}
       avoidKeyboard={false}
       bottomOffset={coveredHeight + TAB_BAR.height + GAP}
       visibilityTime={VISIBILITY_TIME_MS}
