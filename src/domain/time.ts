@@ -76,7 +76,10 @@ export function fromWallClock(wallClock: number, timeZone?: string): number {
 }
 
 export function getLocalDate(instant: number, timeZone?: string): string {
-  const dayIndex = Math.floor(toWallClock(instant, timeZone) / DAY_MS);
+  return formatDayIndex(Math.floor(toWallClock(instant, timeZone) / DAY_MS));
+}
+
+function formatDayIndex(dayIndex: number): string {
   let date = datesByDayIndex.get(dayIndex);
   if (!date) {
     date = new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
@@ -98,9 +101,7 @@ export function combineDateAndTime(
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
+  return formatDayIndex(Date.parse(date) / DAY_MS + dayCount);
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */

@@ -5,7 +5,10 @@ type Computation<Item, Arguments extends unknown[], Result> = (
   ...args: Arguments
 ) => Result;
 
-const memoizeComputation = weakMapMemoize(weakMapMemoize);
+/** Takes a computation and its arguments, and returns their results by chunk. */
+const getResultsByChunk = weakMapMemoize<
+  (...keys: unknown[]) => WeakMap<object, unknown>
+>(() => new WeakMap());
 
 /**
  * Records in no particular order. Results are memoized per chunk, so an edit recomputes a fraction of them.
@@ -19,8 +22,13 @@ export class RecordCollection<Item> {
     compute: Computation<Item, Arguments, Result>,
     ...args: Arguments
   ): Result[] {
-    const computeMemoized = memoizeComputation(compute);
-    return this.chunks.map(chunk => computeMemoized(chunk, ...args));
+    const resultsByChunk = getResultsByChunk(compute, ...args);
+    return this.chunks.map(chunk => {
+      if (!resultsByChunk.has(chunk)) {
+        resultsByChunk.set(chunk, compute(chunk, ...args));
+      }
+      return resultsByChunk.get(chunk) as Result;
+    });
   }
 
   /** Filters or maps the items. `compute` receives disjoint subsets of them. */

@@ -50,8 +50,8 @@ const selectRecordsBySourceId = createBySourceIdSelector(
   recordSelectors.selectCollection,
 );
 
-/** Keeps its identity while reminders are only edited, so that no source is searched for again. */
-const selectSourceIds = createSingleEntrySelector(
+/** The ids of the records that have reminders. The set keeps its identity while reminders are only edited. */
+export const selectSourceIds = createSingleEntrySelector(
   [selectRecordsBySourceId],
   recordsBySourceId => new Set(recordsBySourceId.keys()),
   {

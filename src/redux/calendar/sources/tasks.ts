@@ -10,8 +10,7 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS } from '@/domain/time';
-import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
-import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
+import { selectSourceIds } from '@/redux/reminders/reminderSelectors';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/tasks';
 import {
@@ -74,18 +73,6 @@ const selectTasksInRange = createSelector(
   (tasks, query) => tasks.deriveItems(filterTasksInRange, query),
 );
 
-/** Keeps its identity while reminders are only edited, so that the items are not listed again. */
-const selectRemindedIds = createSingleEntrySelector(
-  [selectRemindersBySourceId],
-  remindersBySourceId => new Set(remindersBySourceId.keys()),
-  {
-    memoizeOptions: {
-      resultEqualityCheck: (first: RemindedIds, second: RemindedIds) =>
-        first.size === second.size && [...first].every(id => second.has(id)),
-    },
-  },
-);
-
 function listTaskItems(
   tasks: Task[],
   remindedIds: RemindedIds,
@@ -94,7 +81,7 @@ function listTaskItems(
 }
 
 export const selectTaskItems: CalendarSource = createSelector(
-  [selectTasksInRange, (state: RootState) => selectRemindedIds(state)],
+  [selectTasksInRange, (state: RootState) => selectSourceIds(state)],
   (tasks, remindedIds) =>
     tasks.deriveItems(listTaskItems, remindedIds).toArray(),
 );
