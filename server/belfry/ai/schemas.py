@@ -12,9 +12,6 @@ MAX_MESSAGE_LENGTH = 500
 MAX_PROMPT_LENGTH = 400
 
 Message = Annotated[Line, StringConstraints(min_length=1, max_length=MAX_MESSAGE_LENGTH)]
-IgnoredField = Annotated[
-    str | None, Field(max_length=64, deprecated=True, description="Ignored. Older apps send it.")
-]
 
 
 class LocalizedRequest(RequestSchema):
@@ -56,8 +53,6 @@ class CategoryResponse(ResponseSchema):
 
 
 class AlertDraftRequest(RequestSchema):
-    locale: IgnoredField = None
-    time_zone: IgnoredField = None
     team_name: Name
     prompt: Annotated[Line, StringConstraints(min_length=1, max_length=MAX_PROMPT_LENGTH)]
 

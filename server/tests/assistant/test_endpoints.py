@@ -67,7 +67,7 @@ def test_no_endpoint_changes_a_row(account, runtime, flat_id):
     responses = [
         propose_category(account, flat_id, "pizza"),
         account.post("/ai/title-time", {"title": "dentist tomorrow 3pm", **LOCALIZATION}),
-        account.post("/ai/alert-drafts", {"team_name": "Family", "prompt": "dinner at 7", **LOCALIZATION}),
+        account.post("/ai/alert-drafts", {"team_name": "Family", "prompt": "dinner at 7"}),
     ]
 
     assert {response.status_code for response in responses} == {200}
