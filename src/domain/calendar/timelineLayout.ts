@@ -34,12 +34,12 @@ export function layOutTimeline<Item extends Interval & { isBusy?: boolean }>(
   for (const block of candidates) {
     const overlapsBlock = (other: Interval) =>
       other.endAt > block.startAt && other.startAt < block.endAt;
-    // The block that is in the way is usually the last one added.
     const columnIndex = columns.findIndex(
-      column => !column.findLast(overlapsBlock),
+      column => !column.some(overlapsBlock),
     );
     if (columnIndex >= 0) {
-      columns[columnIndex]!.push({ ...block, columnIndex });
+      // At the front, because the next block most likely overlaps this one.
+      columns[columnIndex]!.unshift({ ...block, columnIndex });
     } else {
       hiddenBlocks.push(block);
     }
