@@ -13,12 +13,10 @@ let now = 0;
 function renderControl({ queuesWrite = true } = {}) {
   now += 10_000;
   const store = createTestStore();
-  jest
-    .mocked(useServices)
-    .mockReturnValue({
-      store,
-      platform: { clock: { now: () => now } },
-    } as never);
+  jest.mocked(useServices).mockReturnValue({
+    store,
+    platform: { clock: { now: () => now } },
+  } as never);
   const onPress = jest.fn(
     () => queuesWrite && store.dispatch(createTask(buildTask())),
   );

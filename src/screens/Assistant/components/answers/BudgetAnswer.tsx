@@ -65,7 +65,8 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
       <>
         <Text>
           You haven’t set a budget
-          {categoryNames.length > 0 && ` for ${formatNames(categoryNames)}`}{' '}
+          {categoryNames.length > 0 &&
+            ` for ${formatNames(categoryNames)}`}{' '}
           yet.
         </Text>
         <Button
