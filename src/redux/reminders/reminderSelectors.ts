@@ -117,12 +117,14 @@ const selectJoinedRemindersById = createSingleEntrySelector(
     createSourcesSelector(billSelectors, createBillSource),
   ],
   (recordsBySourceId, ...sourceLists) => {
-    const reminders = sourceLists
-      .flat()
-      .flatMap(source =>
-        joinSourceRecords(source, recordsBySourceId.get(source.id) ?? []),
-      );
-    return new Map(reminders.map(reminder => [reminder.id, reminder]));
+    const remindersById = new Map<string, Reminder>();
+    for (const source of ([] as ReminderSource[]).concat(...sourceLists)) {
+      const records = recordsBySourceId.get(source.id) ?? [];
+      for (const reminder of joinSourceRecords(source, records)) {
+        remindersById.set(reminder.id, reminder);
+      }
+    }
+    return remindersById;
   },
 );
 

@@ -110,9 +110,12 @@ export class AccountSync {
     const [result] = await Promise.allSettled([
       this.account?.cacheStorage.saveCache(this.store.getState().cache),
     ]);
-    this.store.dispatch(
-      connectionChanged({ hasStorageFailed: result.status === 'rejected' }),
-    );
+    const hasStorageFailed = result.status === 'rejected';
+    if (
+      hasStorageFailed !== this.store.getState().connection.hasStorageFailed
+    ) {
+      this.store.dispatch(connectionChanged({ hasStorageFailed }));
+    }
   }
 }
 
