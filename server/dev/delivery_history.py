@@ -4,8 +4,8 @@ from collections.abc import Mapping
 from datetime import datetime, timedelta
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel, FailureReason
-from belfry.core.recurrence import PlannedOccurrence
+from belfry.core.protocols.channel_sender import Channel, FailureReason
+from belfry.core.repeats.recurrence import PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import (

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
 from belfry.core.database import run_after_commit
-from belfry.core.push_sender import PushMessage
+from belfry.core.protocols.push_sender import PushMessage
 from belfry.core.runtime import Transaction
 
 

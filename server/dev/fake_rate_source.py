@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from belfry.core.clock import Clock
-from belfry.core.rate_source import DailyRatesRecord
+from belfry.core.protocols.rate_source import DailyRatesRecord
 
 HISTORY_DAYS = 200
 SATURDAY = 5

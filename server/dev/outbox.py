@@ -5,8 +5,8 @@ from datetime import datetime
 from pydantic import BaseModel
 from redis import Redis
 
-from belfry.core.channel_sender import OutboundMessage, SendMessage, SendResult
 from belfry.core.clock import Clock
+from belfry.core.protocols.channel_sender import OutboundMessage, SendMessage, SendResult
 
 MAX_ENTRY_COUNT = 500
 

@@ -15,8 +15,8 @@ from belfry.channels.inbound import InboundHooks, InboundReply
 from belfry.channels.previews import render_preview
 from belfry.channels.sending import send_answer
 from belfry.channels.voice.script import build_key_prompt
-from belfry.core.channel_sender import Channel, OutboundMessage, RecipientAction
 from belfry.core.errors import NotFoundError
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage, RecipientAction
 from belfry.core.templating import render_template
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action, lock_message_attempts
 from belfry.reminders.delivery.models import AcknowledgementMethod

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
 from dev.clock import DevClock
 from dev.fake_rate_source import FakeRateSource

@@ -4,7 +4,7 @@ from typing import Self
 from pydantic import SecretStr, model_validator
 from sqlalchemy import make_url
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]

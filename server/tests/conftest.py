@@ -12,9 +12,9 @@ from belfry.accounts.auth.sessions import create_session_token
 from belfry.ai.dates.context import DateContext
 from belfry.ai.locales import parse_locale
 from belfry.ai.service import get_ai_service
-from belfry.core.channel_sender import Channel
 from belfry.core.file_storage import DirectoryFileStorage
-from belfry.core.usage_limits import UsageLimiter
+from belfry.core.limits.usage_limits import UsageLimiter
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.app import create_app
 from belfry.entrypoints.production import create_runtime
 from dev.accounts import AccountProfile, create_verified_user

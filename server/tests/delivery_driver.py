@@ -2,7 +2,7 @@ from datetime import UTC, datetime, time
 from uuid import uuid4
 
 from belfry.channels.inbound import InboundHooks, InboundReply
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from tests.jobs import run_due_jobs
 
 

@@ -8,7 +8,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAppDispatch } from '@/hooks/useStore';
 import { groupWrites } from '@/redux/sync/writeQueue';
-import type { RecordStatus } from '@/hooks/useEditedRecord';
+import type { RecordStatus } from '@/hooks/editors/useEditedRecord';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ConfirmDialog } from './overlays/ConfirmDialog';

@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/layout/useBottomInset';
 import { createStyles, GAP, GUTTER, RADII, SHADOWS } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { IsScrollingDownContext } from './ScrollActivity';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
+import { useBottomInset } from '@/hooks/layout/useBottomInset';
+import { useKeyboardHeight } from '@/hooks/layout/useKeyboardHeight';
+import { useScrollToFocusedInput } from '@/hooks/layout/useScrollToFocusedInput';
 import { useServices } from '@/hooks/useServices';
 import { createStyles, GAP, GUTTER, useTheme } from '@/theme';
 import { FLOATING_BUTTON_SIZE } from './FloatingButton';

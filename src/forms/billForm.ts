@@ -12,7 +12,7 @@ import {
   createAmountSchema,
   formatAmountInput,
   parseAmountInput,
-} from '@/text/amountInput';
+} from '@/text/money/amountInput';
 import { nameSchema } from './fieldSchemas';
 
 const DEFAULT_DAYS_UNTIL_DUE = 7;

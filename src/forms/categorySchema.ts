@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import type { Category } from '@/domain/money/types';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { createAmountSchema } from '@/text/amountInput';
+import { createAmountSchema } from '@/text/money/amountInput';
 import { compareText } from '@/text/search';
 import { nameSchema } from './fieldSchemas';
 

@@ -23,7 +23,7 @@ import {
 import { getAttendeeId, type AttendeeFields } from '@/redux/teams/attendance';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { EVENT_DEFAULTS, type EventDraft } from '@/redux/events/events';
-import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
+import { formatAmountInput, parseAmountInput } from '@/text/money/amountInput';
 
 const DEFAULT_LEAD_MINUTES = 30;
 

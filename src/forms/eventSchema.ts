@@ -3,7 +3,7 @@ import { findRepeatDate, getStartDate } from '@/domain/calendar/eventTimes';
 import { DAY_MS } from '@/domain/time';
 import type { AttendeeFields } from '@/redux/teams/attendance';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { createAmountSchema } from '@/text/amountInput';
+import { createAmountSchema } from '@/text/money/amountInput';
 import {
   getFormInterval,
   toScheduleFields,

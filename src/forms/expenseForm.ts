@@ -8,7 +8,7 @@ import {
   formatDecimalInput,
   parseAmountInput,
   parseRateInput,
-} from '@/text/amountInput';
+} from '@/text/money/amountInput';
 import { createTextSchema } from './fieldSchemas';
 import {
   buildSavedSplitValues,

@@ -13,7 +13,7 @@ import {
   buildReminder,
   buildSentOccurrence,
 } from '@/testing/records';
-import { describeTodayChange } from '@/text/todayChanges';
+import { describeTodayChange } from '@/text/reminders/todayChanges';
 import {
   canReplaceWithheldSlots,
   changeDate,

@@ -1,5 +1,5 @@
 import { object, ref, string } from 'yup';
-import { createAmountSchema } from '@/text/amountInput';
+import { createAmountSchema } from '@/text/money/amountInput';
 
 export function createSettlementSchema(currency: string) {
   return object({

@@ -16,8 +16,8 @@ import {
   formatAmountInput,
   formatDecimalInput,
   parseAmountInput,
-} from '@/text/amountInput';
-import { formatMoney, getDecimalSeparator } from '@/text/money';
+} from '@/text/money/amountInput';
+import { formatMoney, getDecimalSeparator } from '@/text/money/amounts';
 
 export type SplitSide = 'payments' | 'shares';
 

@@ -6,8 +6,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { useExchangeRatePrefetch } from '@/hooks/useExchangeRates';
-import { useSyncOnAppStateChange } from '@/hooks/useSyncOnAppStateChange';
+import { useExchangeRatePrefetch } from '@/hooks/money/useExchangeRates';
+import { useSyncOnAppStateChange } from '@/hooks/device/useSyncOnAppStateChange';
 import { DrawerMenu } from './DrawerMenu';
 import { EditorBoundary } from './EditorBoundary';
 import type { DrawerRoutes, StackRoutes, TabRoutes } from './routes';

@@ -19,7 +19,7 @@ import {
   formatTimeZone,
   formatWeekday,
 } from './dates';
-import { describeLead, describeLeadDuration } from './leads';
+import { describeLead, describeLeadDuration } from './reminders/leads';
 import {
   capitalizeText,
   formatCount,

@@ -3,8 +3,8 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import select
 
+from belfry.core.limits.usage_limits import LimitName, UsageLimiter
 from belfry.core.runtime import Transaction
-from belfry.core.usage_limits import LimitName, UsageLimiter
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.models import Space
 

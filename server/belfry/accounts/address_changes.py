@@ -9,8 +9,8 @@ from belfry.accounts.models import User
 from belfry.accounts.service import set_verified_address, validate_unused_address
 from belfry.channels.addresses import get_default_channel, is_email_address
 from belfry.channels.sending import send_message
-from belfry.core.channel_sender import OutboundMessage
 from belfry.core.errors import ApiError, ForbiddenError
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 
 logger = logging.getLogger(__name__)

@@ -5,8 +5,8 @@ from sqlalchemy import ARRAY
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from belfry.channels.models import build_opt_out_condition
-from belfry.core.channel_sender import Channel
 from belfry.core.database import Record, create_enum_type
+from belfry.core.protocols.channel_sender import Channel
 
 
 class User(Record):

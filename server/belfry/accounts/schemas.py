@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from belfry.channels.schemas import ChannelList
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.schemas import CurrencyCode, Name, PartialSchema, ResponseSchema, TimeZoneName
 
 

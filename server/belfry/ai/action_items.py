@@ -14,7 +14,7 @@ from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
 from belfry.ai.schemas import TitleTime
 from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, normalize_punctuation
 from belfry.ai.title_times import parse_title_time
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 
 MAX_CANDIDATE_COUNT = 20
 MAX_SENTENCE_LENGTH = 200

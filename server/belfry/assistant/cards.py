@@ -10,7 +10,7 @@ from belfry.assistant.context import RecordKind
 from belfry.assistant.hours import Hours
 from belfry.channels.schemas import ChannelList
 from belfry.contacts.backups import BackupList
-from belfry.core.repeat_rules import RepeatRule
+from belfry.core.repeats.rules import RepeatRule
 from belfry.core.schemas import (
     CalendarDate,
     CurrencyCode,

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from belfry.ai.context import NamedRecord, PastExpense
 from belfry.ai.dates.context import DateContext
-from belfry.core.channel_sender import Channel
-from belfry.core.recurrence import Schedule
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.recurrence import Schedule
 from belfry.money.expenses.models import SplitMode
 from belfry.money.expenses.schemas import ShareInput
 

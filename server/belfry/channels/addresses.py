@@ -8,7 +8,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, StringConstraints, ValidationInfo
 from pydantic_core import PydanticCustomError
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 
 def is_email_address(address: str) -> bool:

@@ -6,7 +6,7 @@ from belfry.channels.voice.sender import VoiceSender
 from belfry.channels.voice.settings import SipSettings
 from belfry.channels.whatsapp.sender import WhatsAppSender
 from belfry.channels.whatsapp.settings import WhatsAppSettings
-from belfry.core.channel_sender import Channel, ChannelSender
+from belfry.core.protocols.channel_sender import Channel, ChannelSender
 
 
 def create_channel_senders() -> dict[Channel, ChannelSender]:

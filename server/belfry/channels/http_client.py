@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 import aiohttp
 
-from belfry.core.channel_sender import FailureReason, SendError, ThrottledError
+from belfry.core.protocols.channel_sender import FailureReason, SendError, ThrottledError
 
 CONNECT_TIMEOUT_SECONDS = 3
 

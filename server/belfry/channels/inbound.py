@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from belfry.core.channel_sender import Channel, FailureReason, OutboundMessage
+from belfry.core.protocols.channel_sender import Channel, FailureReason, OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 
 

@@ -3,7 +3,7 @@ from belfry.channels.email.rendering import render_body
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.whatsapp.payloads import render_template_message
-from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import ResponseSchema
 

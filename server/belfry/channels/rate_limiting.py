@@ -1,6 +1,6 @@
 from aiolimiter import AsyncLimiter
 
-from belfry.core.channel_sender import OutboundMessage, SendMessage, SendResult
+from belfry.core.protocols.channel_sender import OutboundMessage, SendMessage, SendResult
 
 
 def limit_rate(send: SendMessage, max_messages_per_second: float | None) -> SendMessage:

@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 
 def _validate_unique_channels(channels: list[Channel]) -> list[Channel]:

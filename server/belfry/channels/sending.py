@@ -7,7 +7,8 @@ from collections.abc import Awaitable, Callable, Sequence
 from belfry.channels.inbound import InboundHooks
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.system_budgets import consume_system_sms_budget
-from belfry.core.channel_sender import (
+from belfry.core.errors import ApiError, UnavailableError
+from belfry.core.protocols.channel_sender import (
     Channel,
     ChannelSender,
     FailureReason,
@@ -16,7 +17,6 @@ from belfry.core.channel_sender import (
     SendMessage,
     SendResult,
 )
-from belfry.core.errors import ApiError, UnavailableError
 from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)

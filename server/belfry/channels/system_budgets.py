@@ -4,8 +4,8 @@ import logging
 from datetime import timedelta
 
 from belfry.channels.sms.encoding import count_segments
-from belfry.core.channel_sender import OutboundMessage
 from belfry.core.errors import UnavailableError
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from belfry.channels.schemas import ChannelList
 from belfry.contacts.models import Contact, StoredBackup
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.records import get_owned_records
 from belfry.core.schemas import RequestSchema
 

@@ -6,7 +6,7 @@ from sqlalchemy import delete, or_, select
 from belfry.accounts.models import User
 from belfry.channels.models import OptOut, build_opt_out_condition
 from belfry.contacts.models import Contact
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.sync.tracking import track_records
 

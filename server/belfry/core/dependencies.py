@@ -9,9 +9,9 @@ from fastapi.requests import HTTPConnection
 from fastapi.security.utils import get_authorization_scheme_param
 
 from belfry.core.errors import ApiError, RateLimitError, UnauthorizedError
+from belfry.core.limits.work_limiter import WorkKind, WorkLimiter
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.session_tokens import decode_token
-from belfry.core.work_limiter import WorkKind, WorkLimiter
 
 BATCH_TRANSACTION_KEY = "belfry.batch_transaction"
 """The key in the ASGI scope of a request that is part of a mutation."""

@@ -8,7 +8,7 @@ from typing import Any
 from sqlalchemy import BindParameter, ColumnElement, DateTime, Executable, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down
 

@@ -10,14 +10,14 @@ from redis import Redis
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
-from belfry.core.channel_sender import Channel, ChannelSender
 from belfry.core.clock import Clock
 from belfry.core.database import run_commit_callbacks, run_rollback_callbacks
 from belfry.core.file_storage import FileStorage
+from belfry.core.limits.rate_limiter import RateLimiter
+from belfry.core.protocols.channel_sender import Channel, ChannelSender
+from belfry.core.protocols.push_sender import PushSender
+from belfry.core.protocols.rate_source import RateSource
 from belfry.core.publisher import EventPublisher, get_user_topic
-from belfry.core.push_sender import PushSender
-from belfry.core.rate_limiter import RateLimiter
-from belfry.core.rate_source import RateSource
 from belfry.core.settings import Settings
 
 HooksT = TypeVar("HooksT")

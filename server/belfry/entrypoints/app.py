@@ -6,12 +6,12 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from belfry.accounts.auth.sockets import MAX_SOCKETS_PER_ACCOUNT
-from belfry.core.body_limit import BodyLimitMiddleware
 from belfry.core.cache_control import NoStoreMiddleware
 from belfry.core.errors import ErrorResponse
-from belfry.core.keyed_semaphore import KeyedSemaphore
+from belfry.core.limits.body_limit import BodyLimitMiddleware
+from belfry.core.limits.keyed_semaphore import KeyedSemaphore
+from belfry.core.limits.work_limiter import WorkLimiter
 from belfry.core.runtime import Runtime
-from belfry.core.work_limiter import WorkLimiter
 from belfry.entrypoints.error_handlers import register_error_handlers
 from belfry.entrypoints.routers import ROUTERS
 from belfry.sync.hub import EventHub

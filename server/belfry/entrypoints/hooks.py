@@ -4,7 +4,7 @@ from belfry.accounts.models import User
 from belfry.accounts.service import AccountHooks
 from belfry.channels.inbound import InboundHooks
 from belfry.contacts.service import ContactHooks
-from belfry.core.usage_limits import UsageLimiter
+from belfry.core.limits.usage_limits import UsageLimiter
 from belfry.entrypoints.usage_limits import USAGE_LIMITS
 from belfry.images.usage import ImageHooks
 from belfry.invitations.handlers import InvitationHooks

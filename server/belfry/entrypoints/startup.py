@@ -6,8 +6,8 @@ from pydantic import ValidationError
 from redis import Redis, RedisError
 from sqlalchemy.exc import OperationalError
 
-from belfry.core.channel_sender import Channel
 from belfry.core.database import create_database_engine
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.settings import Settings
 
 

@@ -1,7 +1,7 @@
 """What one account, or one space, may store. docs/operations.md states the same figures."""
 
 from belfry.contacts.models import Contact
-from belfry.core.usage_limits import LimitName, UsageLimit
+from belfry.core.limits.usage_limits import LimitName, UsageLimit
 from belfry.images.models import Image
 from belfry.money.bills.models import Bill
 from belfry.money.expenses.models import Category, Expense, Settlement

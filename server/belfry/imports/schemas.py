@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Base64Bytes, Field, StringConstraints
 
-from belfry.core.rate_source import Rate
+from belfry.core.protocols.rate_source import Rate
 from belfry.core.schemas import CurrencyCode, Line, Name, RequestSchema, ResponseSchema
 from belfry.imports.models import ImportKind
 from belfry.imports.questions import ImportQuestion

@@ -6,9 +6,9 @@ from belfry.accounts.models import User
 from belfry.channels.addresses import get_default_channel
 from belfry.channels.sending import send_message
 from belfry.contacts.opt_outs import is_opted_out
-from belfry.core.channel_sender import InvitationContent, OutboundMessage
 from belfry.core.errors import ApiError, NotFoundError
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.channel_sender import InvitationContent, OutboundMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.invitations.codes import generate_code
 from belfry.invitations.handlers import get_handler

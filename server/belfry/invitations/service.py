@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.core.errors import ApiError
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.records import get_owned_record
 from belfry.core.runtime import Transaction
 from belfry.invitations.codes import normalize_code

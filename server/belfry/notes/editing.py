@@ -6,8 +6,8 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from belfry.core.errors import ConflictError
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.publisher import CLOSE_EVENT
-from belfry.core.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notes.access import find_readable_note, list_member_ids, remove_unreadable_images
 from belfry.notes.document import NoteDocument

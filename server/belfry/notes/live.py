@@ -11,9 +11,9 @@ from pydantic import Field, TypeAdapter, ValidationError
 from belfry.accounts.auth.sockets import authenticate_socket, serve_socket
 from belfry.core.dependencies import CurrentRuntime
 from belfry.core.errors import ApiError
+from belfry.core.limits.work_limiter import WorkKind, WorkLimiter
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import RequestSchema, ResponseSchema
-from belfry.core.work_limiter import WorkKind, WorkLimiter
 from belfry.notes.access import get_readable_note
 from belfry.notes.editing import apply_live_operations, open_document
 from belfry.notes.events import get_note_topic

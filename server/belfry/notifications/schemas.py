@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field
 
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 from belfry.core.schemas import Instant, RequestSchema, ResponseSchema
 
 

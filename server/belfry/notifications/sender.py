@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict
 
-from belfry.core.push_sender import PushMessage
+from belfry.core.protocols.push_sender import PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
 

@@ -2,7 +2,7 @@
 
 from belfry.channels.inbound import InboundReply
 from belfry.contacts import opt_outs
-from belfry.core.channel_sender import RecipientAction
+from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from belfry.core.channel_sender import ReminderContent
+from belfry.core.protocols.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.backup_actions import can_take_over
 from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked

@@ -8,7 +8,7 @@ from fastapi.responses import HTMLResponse
 
 from belfry.channels.addresses import format_address
 from belfry.contacts.opt_outs import has_opt_out
-from belfry.core.channel_sender import ReminderContent
+from belfry.core.protocols.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
 from belfry.core.templating import render_page
 from belfry.recipient_page.backup_state import build_backup_state

@@ -10,9 +10,9 @@ from urllib.parse import quote
 from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse, RedirectResponse, Response
 
-from belfry.core.channel_sender import RecipientAction
 from belfry.core.dependencies import RequestTransaction
 from belfry.core.errors import RateLimitError
+from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.core.templating import PAGE_HEADERS
 from belfry.recipient_page.actions import apply_link_action, has_start_changed, submit_message

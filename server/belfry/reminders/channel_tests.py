@@ -2,8 +2,8 @@ from fastapi import APIRouter
 
 from belfry.accounts.auth.dependencies import CurrentUser
 from belfry.accounts.models import User
-from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import RequestTransaction
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.schemas import ChannelTestCreate, ReminderCreate
 from belfry.reminders.service import create_reminder

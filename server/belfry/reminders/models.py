@@ -10,10 +10,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
 from belfry.contacts.models import StoredBackup
-from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
 from belfry.core.pauses import Pausable
-from belfry.core.recurrence import Schedule
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.recurrence import Schedule
 from belfry.reminders.schedules.reminder_schedule import OwnSchedule
 
 

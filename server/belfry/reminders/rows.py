@@ -4,8 +4,8 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
 
-from belfry.core.channel_sender import Channel
 from belfry.core.pauses import PausableRow
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.models import Reminder, SourceKind, StoredTimeSlot
 
 

@@ -7,9 +7,9 @@ from pydantic_core import PydanticCustomError
 
 from belfry.channels.schemas import ChannelList
 from belfry.contacts.backups import Backup, BackupList
-from belfry.core.channel_sender import Channel
 from belfry.core.pauses import PausableRecord
-from belfry.core.repeat_rules import RepeatRule
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.rules import RepeatRule
 from belfry.core.schemas import (
     Instant,
     Line,

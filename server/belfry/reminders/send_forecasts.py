@@ -16,8 +16,8 @@ from belfry.accounts.models import User
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.schemas import ContactChannels
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import CurrentRuntime
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Runtime
 from belfry.core.schemas import Instant, RequestSchema, Text
 from belfry.reminders.delivery.limits.quota_requests import estimate_units, is_bulk_send

@@ -7,7 +7,7 @@ from sqlalchemy import or_, select
 from belfry.accounts.models import User
 from belfry.contacts.backups import exclude_backup
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import reminder_changes

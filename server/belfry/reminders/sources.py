@@ -12,8 +12,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.core.channel_sender import TaskSummary
 from belfry.core.database import Record
+from belfry.core.protocols.channel_sender import TaskSummary
 from belfry.core.records import OwnedT, lock_rows
 from belfry.core.runtime import Transaction
 from belfry.reminders.models import Reminder, SourceKind, build_own_schedule

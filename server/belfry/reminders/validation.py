@@ -6,10 +6,10 @@ from belfry.accounts.models import User
 from belfry.accounts.schemas import AccountUpdate
 from belfry.contacts.backups import validate_backup_contacts
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
 from belfry.core.errors import ApiError, ConflictError, NotFoundError
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.records import get_owned_records
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.models import Reminder

@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
+from belfry.core.protocols.channel_sender import Channel
 
 
 class TeamKind(StrEnum):

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from belfry.channels.schemas import ContactChannels
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.schemas import Name, PartialSchema, RequestSchema, ResponseSchema
 from belfry.core.set_changes import SetChange
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT, EscalationMinutes, ReminderBody, ScheduledInstant

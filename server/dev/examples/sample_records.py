@@ -10,9 +10,9 @@ from sqlalchemy import delete, select
 from belfry.accounts.auth.sessions import authenticate_token, create_session_token
 from belfry.accounts.models import User
 from belfry.channels.inbound import InboundReply
-from belfry.core.channel_sender import Channel
 from belfry.core.database import Record
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.protocols.push_sender import NotificationKind
 from belfry.core.runtime import Runtime
 from belfry.money.expenses.models import Category
 from belfry.money.spaces.members import add_user_to_space

@@ -6,7 +6,7 @@ from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate
 from belfry.contacts.service import create_contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.schemas import EventCreate, Fee

@@ -10,7 +10,7 @@ from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.contacts.schemas import ContactCreate
 from belfry.contacts.service import create_contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.history.models import OutcomeKind
 from belfry.reminders.models import Reminder

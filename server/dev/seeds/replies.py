@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import AcknowledgementMethod, AttemptResult, Delivery, Occurrence
 from belfry.reminders.delivery.sending.leases import TOKEN_BYTES

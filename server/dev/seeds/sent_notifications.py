@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
 from belfry.reminders.delivery.content.messages import get_reminder_link

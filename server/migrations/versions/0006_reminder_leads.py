@@ -13,8 +13,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-from belfry.core.recurrence import Schedule
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.recurrence import Schedule
+from belfry.core.repeats.rules import split_rule
 
 revision = "0006"
 down_revision = "0005"

@@ -14,8 +14,8 @@ from zoneinfo import ZoneInfo
 import sqlalchemy as sa
 from alembic import op
 
-from belfry.core.recurrence import Schedule
-from belfry.core.repeat_rules import join_rule, split_rule
+from belfry.core.repeats.recurrence import Schedule
+from belfry.core.repeats.rules import join_rule, split_rule
 
 revision = "0009"
 down_revision = "0008"

@@ -2,7 +2,7 @@ from urllib.parse import urlsplit
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from dev.examples.example import Example
 from dev.examples.sample_records import ExampleServer, SampleRecords
 from tests.access.helpers import list_synced_records

@@ -5,7 +5,7 @@ import httpx2
 import pytest
 
 from belfry.accounts.auth.sockets import MAX_MESSAGE_LENGTH
-from belfry.core.body_limit import MAX_BODY_BYTES, MAX_IMAGE_BYTES
+from belfry.core.limits.body_limit import MAX_BODY_BYTES, MAX_IMAGE_BYTES
 from belfry.notes import schemas
 from belfry.notes.document import NoteDocument
 from belfry.notes.schemas import NoteContent

@@ -4,8 +4,8 @@ import pytest
 
 from belfry.accounts.models import User
 from belfry.channels.models import OptOut
-from belfry.core.channel_sender import Channel, OutboundMessage
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.notifications.sender import SyncPushSender
 from belfry.reminders.delivery.models import OwnerNotice
 from belfry.reminders.delivery.sent_messages import MessageOrigin, log_sent_messages

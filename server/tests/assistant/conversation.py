@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from belfry.ai.context import NamedRecord
 from belfry.assistant.context import KnownContact, KnownSpace, UserContext
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 
 def create_records(*names):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from belfry.assistant.context import SavedRecord
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 from benchmarks.evaluation.cards.account import NOW, TIME_ZONE, get_name
 
 

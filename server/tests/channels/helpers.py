@@ -7,7 +7,13 @@ from dotenv import dotenv_values
 
 from belfry.channels.factory import create_channel_senders
 from belfry.channels.sending import send_batch
-from belfry.core.channel_sender import BackupContent, Channel, OutboundMessage, ReminderContent, ReminderItem
+from belfry.core.protocols.channel_sender import (
+    BackupContent,
+    Channel,
+    OutboundMessage,
+    ReminderContent,
+    ReminderItem,
+)
 from tests.jobs import run_due_jobs
 from tests.reminders.helpers import DAD_PHONE
 

@@ -2,7 +2,7 @@ import pytest
 from imap_tools import MailMessage
 
 from belfry.channels.email.mailbox import handle_email
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.replies.answer_sending import resend_answers
 from tests.channels.email_replies import build_bounce, build_reply
 from tests.channels.helpers import DAD_EMAIL, TOKEN, ReminderDriver

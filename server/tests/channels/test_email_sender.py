@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 from tests.channels.helpers import (
     ACKNOWLEDGE_URL,
     DAD_EMAIL,

@@ -2,7 +2,7 @@ import pytest
 
 from belfry.channels.voice.script import build_key_prompt
 from belfry.channels.whatsapp.payloads import render_template_message
-from belfry.core.channel_sender import RecipientAction, ResponseKind
+from belfry.core.protocols.channel_sender import RecipientAction, ResponseKind
 from tests.channels.helpers import build_reminder
 
 

@@ -3,7 +3,7 @@ import pytest
 from belfry.channels.email.rendering import render_body
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.whatsapp.payloads import render_template_message
-from belfry.core.channel_sender import BackupContent, Channel, OutboundMessage
+from belfry.core.protocols.channel_sender import BackupContent, Channel, OutboundMessage
 from tests.channels.helpers import BACKUP, ITEMS, build_reminder
 
 

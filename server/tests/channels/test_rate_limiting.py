@@ -1,7 +1,7 @@
 import asyncio
 
 from belfry.channels.rate_limiting import limit_rate
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from tests.channels.helpers import build_message, create_sample_senders
 from tests.fakes.channel_sender import FakeChannelSender
 

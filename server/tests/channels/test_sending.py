@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, SendError, SendResult
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError, SendResult
 from tests.channels.helpers import build_message, send_messages
 from tests.fakes.channel_sender import FakeChannelSender
 

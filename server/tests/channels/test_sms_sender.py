@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, ThrottledError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, ThrottledError
 from tests.channels.helpers import build_message, create_sample_senders, reserve_closed_port, send_messages
 from tests.channels.http_gateway import DISCONNECT
 from tests.reminders.helpers import DAD_PHONE, list_attempts

@@ -6,7 +6,7 @@ from belfry.channels.voice.baresip import CallEvent
 from belfry.channels.voice.call import KeypadChoice, run_conversation, wait_for_answer
 from belfry.channels.voice.script import build_opening_prompt
 from belfry.channels.voice.speech import split_by_voice
-from belfry.core.channel_sender import FailureReason, RecipientAction, SendError
+from belfry.core.protocols.channel_sender import FailureReason, RecipientAction, SendError
 from tests.channels.helpers import BACKUP, ITEMS, build_reminder
 
 

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, SendResult, ThrottledError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendResult, ThrottledError
 from tests.channels.helpers import build_message, build_reminder, send_messages
 from tests.channels.whatsapp_api import build_error_response, render_template_body
 from tests.reminders.helpers import list_attempts

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from belfry.core.body_limit import MAX_BODY_BYTES
+from belfry.core.limits.body_limit import MAX_BODY_BYTES
 
 CONTACT = {"id": str(uuid4()), "name": "Dad", "email": "dad@example.com", "time_zone": "UTC"}
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.startup import check_calling_codes, check_connections, load_settings
 
 

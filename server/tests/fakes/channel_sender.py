@@ -1,6 +1,6 @@
 from contextlib import asynccontextmanager
 
-from belfry.core.channel_sender import SendResult
+from belfry.core.protocols.channel_sender import SendResult
 
 
 class FakeChannelSender:

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from pathlib import Path
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.production import create_production_runtime
 from belfry.entrypoints.scheduling.celery_app import create_celery_app
 from belfry.entrypoints.scheduling.scheduler import run_scheduler

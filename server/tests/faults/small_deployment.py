@@ -10,7 +10,7 @@ from sqlalchemy import delete, insert, select
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.models import Occurrence, OwnerNotice
 from belfry.reminders.models import Reminder
 from benchmarks.harness.dataset import get_phone, insert_accounts, insert_reminders

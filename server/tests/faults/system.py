@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 
 from belfry.accounts.models import User
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
 from belfry.reminders.delivery.actions.owner_actions import acknowledge_occurrence
 from belfry.reminders.delivery.models import AttemptResult, Occurrence

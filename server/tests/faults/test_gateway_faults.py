@@ -2,7 +2,7 @@ from collections import Counter
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.models import AttemptResult
 from benchmarks.harness.processes import wait_until
 from tests.faults.smtp_server import run_smtp_server

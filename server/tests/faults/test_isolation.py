@@ -14,7 +14,7 @@ from belfry.accounts.auth.sessions import create_session_token
 from belfry.ai.dates import recognizer
 from belfry.ai.service import AiService
 from belfry.core.dependencies import MAX_OPEN_WORK_REQUESTS
-from belfry.core.work_limiter import WorkKind
+from belfry.core.limits.work_limiter import WorkKind
 from belfry.entrypoints.app import MAX_CONCURRENT_REQUEST_TRANSACTIONS
 from belfry.money.expenses import base_currency
 from belfry.notes.models import Note

@@ -2,7 +2,7 @@ import signal
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.jobs import JOBS
 from belfry.reminders.delivery.claiming.quarantines import REPORT_TITLE
 from belfry.reminders.delivery.sending.dispatch import LEASES_PER_CONNECTION

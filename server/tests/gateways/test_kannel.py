@@ -2,7 +2,7 @@ import socket
 
 import pytest
 
-from belfry.core.channel_sender import Channel, ThrottledError
+from belfry.core.protocols.channel_sender import Channel, ThrottledError
 from tests.channels.helpers import build_message, send_messages
 from tests.gateways.processes import wait_until
 from tests.gateways.smpp_carrier import join_segments

@@ -7,7 +7,7 @@ from belfry.channels.factory import create_channel_senders
 from belfry.channels.voice.script import Prompt
 from belfry.channels.voice.settings import SipSettings
 from belfry.channels.voice.speech import write_speech
-from belfry.core.channel_sender import Channel, RecipientAction
+from belfry.core.protocols.channel_sender import Channel, RecipientAction
 from tests.channels.helpers import build_message, build_reminder, send_messages
 from tests.gateways.sip_trunk import PCMU_SILENCE
 from tests.reminders.helpers import get_status, list_attempts

@@ -5,7 +5,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from openpyxl import Workbook
 
-from belfry.core.body_limit import MAX_IMPORT_FILE_BYTES
+from belfry.core.limits.body_limit import MAX_IMPORT_FILE_BYTES
 from belfry.imports.reading import table
 from belfry.imports.reading.table import FileTooLargeError, UnreadableFileError, read_table
 from tests.imports.helpers import join_lines, read_file

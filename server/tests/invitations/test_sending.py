@@ -1,7 +1,7 @@
 import pytest
 
 from belfry.channels.email.rendering import render_body
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 
 ADDRESS = "ana@example.com"
 

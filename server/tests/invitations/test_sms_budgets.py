@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage
 from belfry.reminders.delivery.limits.quotas import consume_daily_quota
 
 PHONE = "+447400123456"

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.notifications.sender import SyncPushSender
 
 

@@ -3,7 +3,7 @@
 from argparse import ArgumentParser
 from dataclasses import replace
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.production import create_runtime
 from dev.settings import DevSettings
 from tests.delivery_driver import DeliveryDriver

@@ -9,8 +9,8 @@ from pathlib import Path
 
 import pytest
 
-from belfry.core.recurrence import Schedule
-from belfry.core.repeat_rules import join_rule, split_rule
+from belfry.core.repeats.recurrence import Schedule
+from belfry.core.repeats.rules import join_rule, split_rule
 
 VERSIONS_DIRECTORY = Path(__file__).parents[2] / "migrations" / "versions"
 START_AT = datetime.fromisoformat("2027-01-31T09:00Z")
@@ -25,10 +25,10 @@ def test_migrations_import_only_the_pinned_code():
     ]
 
     assert imports == [
-        ("0006", "from belfry.core.recurrence import Schedule"),
-        ("0006", "from belfry.core.repeat_rules import split_rule"),
-        ("0009", "from belfry.core.recurrence import Schedule"),
-        ("0009", "from belfry.core.repeat_rules import join_rule, split_rule"),
+        ("0006", "from belfry.core.repeats.recurrence import Schedule"),
+        ("0006", "from belfry.core.repeats.rules import split_rule"),
+        ("0009", "from belfry.core.repeats.recurrence import Schedule"),
+        ("0009", "from belfry.core.repeats.rules import join_rule, split_rule"),
     ]
 
 

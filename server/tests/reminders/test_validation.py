@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 REMINDER = {"title": "Tablets", "due_at": "2027-01-08T10:00:00Z", "time_zone": "UTC", "channels": ["push"]}
 

@@ -15,7 +15,7 @@ import {
   selectUnpaidFeesByClientId,
 } from '@/redux/teams/attendanceRows';
 import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
-import { describeFeeLoss } from '@/text/attendance';
+import { describeFeeLoss } from '@/text/teams/attendance';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { useSendTiming } from './useSendTiming';
 

@@ -8,7 +8,7 @@ import {
 } from '@/redux/teams/attendance';
 import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
-import { describeDateStart, quoteComment } from '@/text/attendance';
+import { describeDateStart, quoteComment } from '@/text/teams/attendance';
 import { formatTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';

@@ -5,7 +5,7 @@ import { ActionSheet } from '..';
 import type { CalendarEvent } from '@/domain/calendar/events';
 import { getStartDate } from '@/domain/calendar/eventTimes';
 import type { EditScope } from '@/domain/calendar/seriesEdits';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 
 export interface ScopeRequest {
   action: 'save' | 'delete';

@@ -7,7 +7,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById, updateContact } from '@/redux/contacts/contacts';
 import type { Contact } from '@/services/api/types';
-import { describeBackups } from '@/text/backups';
+import { describeBackups } from '@/text/reminders/backups';
 import { joinDetails } from '@/text/phrases';
 import { BackupListEditor } from '../reminders/BackupListEditor';
 

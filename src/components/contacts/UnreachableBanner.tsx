@@ -4,7 +4,7 @@ import { groupBy } from '@/domain/collections';
 import { listUnreachableContacts } from '@/domain/teams/reachability';
 import type { Channel, Contact } from '@/services/api/types';
 import { formatCount, formatNames } from '@/text/phrases';
-import { describeUnreachability } from '@/text/teams';
+import { describeUnreachability } from '@/text/teams/teams';
 
 export function UnreachableBanner({
   contacts,

@@ -1,5 +1,5 @@
 import Coins from 'lucide-react-native/icons/coins';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import { useCurrencyOptions } from '@/hooks/money/useCurrencyOptions';
 import { Icon } from '../Icon';
 import { OptionRow } from '../overlays/OptionSheet';
 

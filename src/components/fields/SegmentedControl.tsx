@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useRelativeWidth } from '@/hooks/useRelativeWidth';
+import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { createStyles, RADII, SHADOWS, TOUCH_TARGET } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';

@@ -8,7 +8,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { createStyles, RADII, useTheme } from '@/theme';
 import { Icon, type IconComponent } from '../Icon';
 import { Column } from '../Layout';

@@ -9,7 +9,7 @@ import {
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { ActionSheet } from '../overlays/ActionSheet';
 import { showToast } from '../overlays/Toast';
 

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { Card, ChipButton, Column, Row, Text } from '..';
 import type { History } from '@/domain/reminders/history';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { describeRate } from '@/text/history';
+import { describeRate } from '@/text/reminders/history';
 import { HistoryGrid } from './HistoryGrid';
 import { ReportSheet, type ReportScope } from './ReportSheet';
 

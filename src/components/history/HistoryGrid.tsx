@@ -3,7 +3,7 @@ import { Column, Icon, Row, Text } from '..';
 import type { History, HistoryRow } from '@/domain/reminders/history';
 import type { OutcomeKind } from '@/domain/reminders/outcomes';
 import { formatDate } from '@/text/dates';
-import { formatRowLabel } from '@/text/history';
+import { formatRowLabel } from '@/text/reminders/history';
 import { createStyles, useTheme } from '@/theme';
 import {
   OUTCOME_CHIPS,

@@ -1,5 +1,5 @@
-import { parseAmountInput } from '@/text/amountInput';
-import { formatMoney } from '@/text/money';
+import { parseAmountInput } from '@/text/money/amountInput';
+import { formatMoney } from '@/text/money/amounts';
 import { Text } from '../Text';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 

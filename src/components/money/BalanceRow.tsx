@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectOwnBalance } from '@/redux/money/spending';
-import { describeBalance } from '@/text/money';
+import { describeBalance } from '@/text/money/amounts';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
 import { ApiError } from '@/services/api/ApiError';
 import { buildRequest } from '@/services/api/requests';
-import { parseRateInput } from '@/text/amountInput';
+import { parseRateInput } from '@/text/money/amountInput';
 import { Button } from '../Button';
 import { CurrencyRow } from '../fields/CurrencyRow';
 import { Sheet } from '../overlays/Sheet';

@@ -12,7 +12,7 @@ import {
 import {
   describeBudgetWarning,
   describeRemainingBudget,
-} from '@/text/expenses';
+} from '@/text/money/expenses';
 import { joinDetails } from '@/text/phrases';
 import { Banner, type BannerProps } from '../Banner';
 import { RowCard } from '../Card';

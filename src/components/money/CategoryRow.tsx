@@ -2,7 +2,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { Category } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSpaceCategories } from '@/redux/money/categories';
-import { NO_CATEGORY_NAME } from '@/text/expenses';
+import { NO_CATEGORY_NAME } from '@/text/money/expenses';
 import { Icon } from '../Icon';
 import { OptionRow } from '../overlays/OptionSheet';
 import { CategoryTile } from './CategoryTile';

@@ -13,8 +13,8 @@ import {
   describeOwnPart,
   describePayers,
   getExpenseTitle,
-} from '@/text/expenses';
-import { formatMoney } from '@/text/money';
+} from '@/text/money/expenses';
+import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
 import { GroupedRow } from '../CardSegment';
 import { SwipeRow } from '../SwipeRow';

@@ -1,5 +1,5 @@
 import type { Money } from '@/domain/money/types';
-import { allowLineBreak, formatMoney } from '@/text/money';
+import { allowLineBreak, formatMoney } from '@/text/money/amounts';
 import { useTheme } from '@/theme';
 import { Text } from '../Text';
 

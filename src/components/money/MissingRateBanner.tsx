@@ -3,7 +3,7 @@ import {
   sumUnconvertedShares,
   type CountedExpense,
 } from '@/domain/money/ownShares';
-import { formatMoneySum } from '@/text/money';
+import { formatMoneySum } from '@/text/money/amounts';
 import { Banner } from '../Banner';
 
 interface MissingRateBannerProps {

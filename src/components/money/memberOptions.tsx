@@ -1,5 +1,5 @@
 import type { SpaceMember } from '@/domain/money/types';
-import { getMemberName } from '@/text/expenses';
+import { getMemberName } from '@/text/money/expenses';
 import { Avatar, type Option } from '..';
 
 /** Returns an option for each of a space's `members` that passes `isOffered`. */

@@ -1,7 +1,7 @@
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { Banner, type BannerProps } from '..';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 
 /** Returns a warning while the notification or exact-alarm permission is missing. It leads to that setting. */
 export function usePermissionWarning(): BannerProps | null {

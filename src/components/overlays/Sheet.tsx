@@ -9,7 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useBackHandler } from '@/hooks/device/useBackHandler';
 import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { createStyles, GAP, GUTTER, RADII } from '@/theme';
 import { Button } from '../Button';

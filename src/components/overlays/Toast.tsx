@@ -2,7 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '@/hooks/layout/useKeyboardHeight';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
 import { groupWrites } from '@/redux/sync/writeQueue';

@@ -3,7 +3,7 @@ import { Banner, usePendingChip } from '..';
 import { getPauseEnd, hasCurrentPause } from '@/domain/reminders/pauses';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { isContact, type PauseTarget } from '@/redux/reminders/pauses';
-import { describePauseEnd } from '@/text/history';
+import { describePauseEnd } from '@/text/reminders/history';
 import { PauseSheet } from './PauseSheet';
 
 /** Shown while `target` is paused. It opens the sheet that changes the end of the pause. */

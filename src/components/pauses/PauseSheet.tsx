@@ -23,7 +23,7 @@ import {
   type PauseTarget,
 } from '@/redux/reminders/pauses';
 import { formatRelativeDate } from '@/text/dates';
-import { describePauseEnd } from '@/text/history';
+import { describePauseEnd } from '@/text/reminders/history';
 
 const SUGGESTED_DAY_OFFSETS = [1, 2, 3, 4, 5, 6, 7, 14];
 

@@ -24,7 +24,7 @@ import {
   describeBackupChannels,
   describeBackupSteps,
   getBackupTitle,
-} from '@/text/backups';
+} from '@/text/reminders/backups';
 import { formatTime } from '@/text/dates';
 import { ContactPicker } from '../contacts/ContactPicker';
 import { BackupSheet } from './BackupSheet';

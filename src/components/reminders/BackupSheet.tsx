@@ -7,7 +7,7 @@ import type { Backup } from '@/domain/reminders/backups';
 import { listRecipientChannels } from '@/domain/reminders/escalation';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Channel } from '@/services/api/types';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { ALL_CHANNELS, CHANNEL_APPEARANCE } from './channelAppearance';
 
 const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth'];

@@ -17,7 +17,7 @@ import { moveItem, toggleItem } from '@/domain/collections';
 import { listRecipientChannels } from '@/domain/reminders/escalation';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Channel } from '@/services/api/types';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { ALL_CHANNELS, CHANNEL_APPEARANCE } from './channelAppearance';
 import { StepRow } from './StepRow';
 import { VerificationBanner } from './VerificationBanner';

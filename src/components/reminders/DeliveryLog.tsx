@@ -8,7 +8,7 @@ import { sortByNumber } from '@/domain/collections';
 import { getPersonKey } from '@/domain/messages/threads';
 import { findCheckingBackup } from '@/domain/reminders/backups';
 import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
-import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRepliesByDeliveryId } from '@/redux/messages/messages';
 import type { Occurrence } from '@/services/api/types';
@@ -18,8 +18,8 @@ import {
   describeAcknowledgement,
   describeAttempt,
   describeTakeOver,
-} from '@/text/deliveries';
-import { describeReading, getReplyText } from '@/text/messages';
+} from '@/text/reminders/deliveries';
+import { describeReading, getReplyText } from '@/text/reminders/messages';
 import { joinDetails } from '@/text/phrases';
 import { CHANNEL_APPEARANCE } from './channelAppearance';
 

@@ -13,7 +13,10 @@ import {
 import { CALLING_HOURS } from '@/domain/reminders/escalation';
 import type { Step } from '@/domain/reminders/stepPlan';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
+import {
+  useStepPreview,
+  type StepPreviewInput,
+} from '@/hooks/reminders/useStepPreview';
 import type { Channel } from '@/services/api/types';
 import { formatClockTime, formatTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
@@ -21,7 +24,7 @@ import {
   describeChannelSteps,
   describeSentSteps,
   type RecipientSteps,
-} from '@/text/steps';
+} from '@/text/reminders/steps';
 import { TOUCH_TARGET } from '@/theme';
 import { ChannelListEditor } from './ChannelListEditor';
 import { SkippedStepBanners } from './SkippedStepBanners';

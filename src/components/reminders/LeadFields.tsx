@@ -2,7 +2,7 @@ import { ChipButton, ChipRow, Column, DateTimeField } from '@/components';
 import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
 import { DAY_MINUTES, toDayLead, type Lead } from '@/domain/reminders/leads';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
-import { describeLead, describeLeadDuration } from '@/text/leads';
+import { describeLead, describeLeadDuration } from '@/text/reminders/leads';
 
 const MINUTE_OPTIONS = [0, 10, 30, 60, DAY_MINUTES];
 const EVENING_TIME = '20:00';

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectAnnouncedBill } from '@/redux/bills/billPayments';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
-import { quoteTitle } from '@/text/tasks';
+import { quoteTitle } from '@/text/planner/tasks';
 
 export function OccurrenceButtons({
   item,

@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { isLead, type Timing } from '@/domain/reminders/timings';
 import { combineDateAndTime, getLocalDate, getLocalTime } from '@/domain/time';
-import type { LinkedReminders } from '@/hooks/useLinkedReminders';
+import type { LinkedReminders } from '@/hooks/reminders/useLinkedReminders';
 import type { Reminder } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { describeReminderSchedule } from '@/text/repeatRules';

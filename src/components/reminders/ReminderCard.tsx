@@ -5,7 +5,10 @@ import { findCheckingBackup } from '@/domain/reminders/backups';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
 import { formatRelativeDate, formatTime } from '@/text/dates';
-import { describeLastSend, describeTakeOver } from '@/text/deliveries';
+import {
+  describeLastSend,
+  describeTakeOver,
+} from '@/text/reminders/deliveries';
 import { capitalizeText, joinDetails } from '@/text/phrases';
 import { LeadingTime } from './LeadingTime';
 import { OccurrenceButtons } from './OccurrenceButtons';

@@ -1,10 +1,13 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { Banner } from '..';
-import { useSendForecast, type PlannedSends } from '@/hooks/useSendForecast';
+import {
+  useSendForecast,
+  type PlannedSends,
+} from '@/hooks/reminders/useSendForecast';
 import { useUser } from '@/hooks/useUser';
 import { formatNames } from '@/text/phrases';
-import { describeShortfall } from '@/text/sendLimits';
+import { describeShortfall } from '@/text/reminders/sendLimits';
 
 /** Warns of the messages that the daily limits or the allowed countries would stop. */
 export function SendLimitBanners(sends: PlannedSends) {

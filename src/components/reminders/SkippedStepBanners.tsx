@@ -3,7 +3,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import { Banner } from '..';
 import { OptOutBanners } from '@/components/contacts/OptOutBanners';
 import type { EscalationFields } from '@/domain/reminders/stepPlan';
-import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
+import {
+  useStepPreview,
+  type StepPreviewInput,
+} from '@/hooks/reminders/useStepPreview';
 
 interface SkippedStepBannersProps extends StepPreviewInput {
   escalation: EscalationFields;

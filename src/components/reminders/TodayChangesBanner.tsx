@@ -7,7 +7,7 @@ import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { listZoneMoveEffects } from '@/redux/reminders/timeZoneChange';
 import type { Reminder } from '@/services/api/types';
 import { formatCount } from '@/text/phrases';
-import { describeTodayChange } from '@/text/todayChanges';
+import { describeTodayChange } from '@/text/reminders/todayChanges';
 
 const MAX_SENTENCE_COUNT = 3;
 

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '..';
 import { findMissingAddressKind } from '@/domain/reminders/escalation';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
 import { useUser } from '@/hooks/useUser';
 import type { Channel } from '@/services/api/types';
 

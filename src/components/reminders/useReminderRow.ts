@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePendingChip } from '..';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
-import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
-import { describeRecipients } from '@/text/deliveries';
-import { getMessageTitle } from '@/text/leads';
+import { describeRecipients } from '@/text/reminders/deliveries';
+import { getMessageTitle } from '@/text/reminders/leads';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
 import { openReminder } from './sourceRoute';
 

@@ -29,7 +29,7 @@ import {
   describeSteps,
   describeTaskRepeat,
   PRIORITY_NAMES,
-} from '@/text/tasks';
+} from '@/text/planner/tasks';
 import { GAP } from '@/theme';
 import { PRIORITY_TONES } from './taskAppearance';
 

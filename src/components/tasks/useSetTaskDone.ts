@@ -3,7 +3,7 @@ import type { AppThunk } from '@/app/store';
 import { useAppDispatch } from '@/hooks/useStore';
 import { completeTask, reopenTask } from '@/redux/tasks/taskCompletion';
 import { taskSelectors } from '@/redux/tasks/tasks';
-import { describeDue, quoteTitle } from '@/text/tasks';
+import { describeDue, quoteTitle } from '@/text/planner/tasks';
 
 /** Returns a function that completes an open task, with Undo in a toast, or reopens a done one. */
 export function useSetTaskDone(

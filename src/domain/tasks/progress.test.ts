@@ -1,5 +1,5 @@
 import { buildTask } from '@/testing/planRecords';
-import { describeProgress } from '@/text/tasks';
+import { describeProgress } from '@/text/planner/tasks';
 import { createDateRange, getWeekRange } from '../calendar/dateRanges';
 import { computeProgress } from './progress';
 

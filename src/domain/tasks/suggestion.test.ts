@@ -1,6 +1,6 @@
 import { buildTask } from '@/testing/planRecords';
 import { TEST_NOW } from '@/testing/store';
-import { describeSuggestionReason } from '@/text/tasks';
+import { describeSuggestionReason } from '@/text/planner/tasks';
 import { suggestNextTask } from './suggestion';
 
 const highTask = buildTask({ priority: 'high' });

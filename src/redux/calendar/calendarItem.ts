@@ -4,7 +4,7 @@ import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
 import type { OccurrenceReference } from '@/domain/calendar/seriesEdits';
 import type { StackRoutes } from '@/navigation/routes';
 import type { RootState } from '@/app/store';
-import { formatInterval } from '@/text/calendar';
+import { formatInterval } from '@/text/planner/calendar';
 import { joinDetails } from '@/text/phrases';
 import type { ToneName } from '@/theme';
 

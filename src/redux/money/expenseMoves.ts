@@ -1,7 +1,7 @@
 import type { RootState } from '@/app/store';
 import { listParticipants, matchMembers } from '@/domain/money/moves';
 import type { Expense, ExpenseCreate } from '@/domain/money/types';
-import { describeExpenseMove } from '@/text/expenseMoves';
+import { describeExpenseMove } from '@/text/money/expenseMoves';
 import { selectSpaceMembers, spaceSelectors } from './spaces';
 
 /** Returns what the user must confirm if saving `body` moves `expense` and concerns other people. */

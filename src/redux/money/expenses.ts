@@ -3,7 +3,7 @@ import { computeCost, extractCost, isSameCost } from '@/domain/money/splits';
 import type { Expense, ExpenseCreate } from '@/domain/money/types';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import {
   createEntityWrites,

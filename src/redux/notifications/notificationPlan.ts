@@ -18,7 +18,7 @@ import {
 import { getOffsetMs, HOUR_MS } from '@/domain/time';
 import type { DeviceNotification } from '@/platform/notifications';
 import type { NotificationPlan } from '@/services/notifications/DeviceNotifier';
-import { formatAnnouncedTime, getMessageTitle } from '@/text/leads';
+import { formatAnnouncedTime, getMessageTitle } from '@/text/reminders/leads';
 import { localeSettings } from '@/text/locale';
 import { joinDetails } from '@/text/phrases';
 import {

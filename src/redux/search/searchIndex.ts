@@ -28,7 +28,7 @@ import {
 } from '@/redux/teams/attendance';
 import type { Reminder } from '@/services/api/types';
 import { searchContacts } from '@/text/contacts';
-import { createExpenseIndex, searchExpenses } from '@/text/expenseSearch';
+import { createExpenseIndex, searchExpenses } from '@/text/money/expenseSearch';
 import { createTextIndex, searchTextIndex } from '@/text/search';
 
 /** Returns the items that have a next time, soonest first, and then the others, latest first. */

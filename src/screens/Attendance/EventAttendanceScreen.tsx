@@ -24,7 +24,7 @@ import {
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
-import { describeDateRepeat } from '@/text/attendance';
+import { describeDateRepeat } from '@/text/teams/attendance';
 import { joinDetails } from '@/text/phrases';
 import { AppointmentDetails } from './components/AppointmentDetails';
 import { DateCard } from './components/DateCard';

@@ -1,7 +1,10 @@
 import { useCallback, useEffect } from 'react';
 import { Button, Screen } from '@/components';
-import { useBiometricSensor, useEnableLock } from '@/hooks/useBiometrics';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import {
+  useBiometricSensor,
+  useEnableLock,
+} from '@/hooks/device/useBiometrics';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch } from '@/hooks/useStore';
 import { LOCK_TIMEOUT_MINUTES } from '@/redux/account/lock';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useBackHandler } from '@/hooks/useBackHandler';
-import { useIsAppInactive } from '@/hooks/useIsAppInactive';
+import { useBackHandler } from '@/hooks/device/useBackHandler';
+import { useIsAppInactive } from '@/hooks/device/useIsAppInactive';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
 import { LaunchScreen } from './LaunchScreen';

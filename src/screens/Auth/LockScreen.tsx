@@ -3,7 +3,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useRef, useState } from 'react';
 import { Button, FieldError } from '@/components';
 import { ReauthenticationForm } from '@/components/auth/ReauthenticationForm';
-import { useBiometricSensor } from '@/hooks/useBiometrics';
+import { useBiometricSensor } from '@/hooks/device/useBiometrics';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {

@@ -8,7 +8,7 @@ import {
   TimeZoneRow,
 } from '@/components';
 import { formatAddress } from '@/domain/addresses';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';

@@ -23,10 +23,10 @@ import type { Bill } from '@/domain/bills';
 import type { Space } from '@/domain/money/types';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
-import { useLinkedReminders } from '@/hooks/useLinkedReminders';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
+import { useLinkedReminders } from '@/hooks/reminders/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
@@ -40,7 +40,7 @@ import {
 import { selectSpaceMembers } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
-import { BILL_REPEAT_OPTIONS } from '@/text/bills';
+import { BILL_REPEAT_OPTIONS } from '@/text/money/bills';
 import {
   buildBillFields,
   buildBillValues,

@@ -20,7 +20,7 @@ import {
   selectDueBills,
   selectOwnDueBills,
 } from '@/redux/bills/bills';
-import { formatMoneySum } from '@/text/money';
+import { formatMoneySum } from '@/text/money/amounts';
 import { PaymentSheet } from './components/PaymentSheet';
 
 const SOON_DAY_COUNT = 7;

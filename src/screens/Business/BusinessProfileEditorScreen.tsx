@@ -7,8 +7,8 @@ import {
   FormTextField,
   showToast,
 } from '@/components';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   createBusinessProfile,

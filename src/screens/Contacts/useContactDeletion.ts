@@ -10,7 +10,7 @@ import { reminderSelectors } from '@/redux/reminders/reminders';
 import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { describeDateStart, describeFeeLoss } from '@/text/attendance';
+import { describeDateStart, describeFeeLoss } from '@/text/teams/attendance';
 import { formatNames } from '@/text/phrases';
 
 interface DeletionQuestion {

@@ -45,7 +45,7 @@ import {
 } from '@/redux/money/spending';
 import type { Schemas } from '@/services/api/types';
 import { formatDateWithYear } from '@/text/dates';
-import { describeMonth, formatMonthName } from '@/text/expenses';
+import { describeMonth, formatMonthName } from '@/text/money/expenses';
 import { formatCount } from '@/text/phrases';
 import { PeriodFields } from './components/PeriodFields';
 

@@ -1,7 +1,7 @@
 import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
 import type { Schemas } from '@/services/api/types';
 import { formatDateWithYear } from '@/text/dates';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import {
   formatCount,
   formatList,

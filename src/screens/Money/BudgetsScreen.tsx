@@ -21,7 +21,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import { selectCategoryTotals } from '@/redux/money/spending';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
 import { BudgetSettings } from './components/BudgetSettings';
 

@@ -3,8 +3,11 @@ import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Category, Space } from '@/domain/money/types';
 import { createCategorySchema } from '@/forms/categorySchema';
-import { useEditedRecord, type RecordStatus } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import {
+  useEditedRecord,
+  type RecordStatus,
+} from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import {
@@ -14,7 +17,7 @@ import {
   selectSpaceCategories,
   updateCategory,
 } from '@/redux/money/categories';
-import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
+import { formatAmountInput, parseAmountInput } from '@/text/money/amountInput';
 import { CategoryIconPicker } from './components/CategoryIconPicker';
 
 export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {

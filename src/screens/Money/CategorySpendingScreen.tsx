@@ -27,8 +27,8 @@ import {
   describeMonth,
   describeRemainingBudget,
   NO_CATEGORY_NAME,
-} from '@/text/expenses';
-import { formatMoney, formatRoundedMoney } from '@/text/money';
+} from '@/text/money/expenses';
+import { formatMoney, formatRoundedMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
 import { BudgetScopeNote } from './components/BudgetScopeNote';
 import { useAddExpense } from './useAddExpense';

@@ -10,11 +10,11 @@ import {
   SPLIT_MODE_LABELS,
   type SplitValues,
 } from '@/forms/splitForm';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSpaceMembers, updateSpace } from '@/redux/money/spaces';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { ProblemNotice } from './components/ProblemNotice';
 import { SplitEntryList } from './components/SplitEntryList';
 

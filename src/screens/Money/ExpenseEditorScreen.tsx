@@ -16,8 +16,11 @@ import { Attachments } from '@/components/images/Attachments';
 import { CategoryRow } from '@/components/money/CategoryRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Expense, Space } from '@/domain/money/types';
-import { useEditedRecord, type RecordStatus } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import {
+  useEditedRecord,
+  type RecordStatus,
+} from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useToday } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

@@ -15,8 +15,8 @@ import {
   selectAcceptedTotal,
   selectSpaceExpenses,
 } from '@/redux/money/spending';
-import { createExpenseIndex, searchExpenses } from '@/text/expenseSearch';
-import { formatMoney } from '@/text/money';
+import { createExpenseIndex, searchExpenses } from '@/text/money/expenseSearch';
+import { formatMoney } from '@/text/money/amounts';
 import { formatCount, joinDetails } from '@/text/phrases';
 
 export function ExpenseSearchScreen({ route }: ScreenProps<'ExpenseSearch'>) {

@@ -29,8 +29,12 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { TabRoutes } from '@/navigation/routes';
 import { selectScopes, selectScopeSpace } from '@/redux/money/scopes';
 import { selectMonthExpenses, selectMonthTotal } from '@/redux/money/spending';
-import { describeMonth } from '@/text/expenses';
-import { allowLineBreak, formatMoney, formatRoundedMoney } from '@/text/money';
+import { describeMonth } from '@/text/money/expenses';
+import {
+  allowLineBreak,
+  formatMoney,
+  formatRoundedMoney,
+} from '@/text/money/amounts';
 import { BudgetSection } from './components/BudgetSection';
 import { CategoryChart } from './components/CategoryChart';
 import {

@@ -7,7 +7,7 @@ import {
   SPLIT_MODE_LABELS,
   type SplitValues,
 } from '@/forms/splitForm';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProblemNotice } from './components/ProblemNotice';
 import { SplitEntryList } from './components/SplitEntryList';

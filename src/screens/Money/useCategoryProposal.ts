@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDebouncedResult } from '@/hooks/useDebouncedResult';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import type { ExpenseValues } from '@/forms/expenseForm';
 

@@ -4,7 +4,7 @@ import type { Space } from '@/domain/money/types';
 import type { ExpenseValues } from '@/forms/expenseForm';
 import { moveSplitValues } from '@/forms/movedSplit';
 import { buildSavedSplitValues, type SplitValues } from '@/forms/splitForm';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useToday } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
@@ -18,7 +18,7 @@ import {
   selectSpaceMembers,
   spaceSelectors,
 } from '@/redux/money/spaces';
-import { formatDecimalInput } from '@/text/amountInput';
+import { formatDecimalInput } from '@/text/money/amountInput';
 
 /** Returns the function that changes the expense's space. With `keepsSplit`, the payer and split follow it to another shared space. */
 export function useSpaceChoice(

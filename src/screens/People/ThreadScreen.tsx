@@ -3,7 +3,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { contactSelectors } from '@/redux/contacts/contacts';
 import { selectThreadEntries } from '@/redux/messages/messages';
-import { getThreadName } from '@/text/messages';
+import { getThreadName } from '@/text/reminders/messages';
 import { MissingPerson, PersonPage } from './components/PersonPage';
 import { Thread } from './components/Thread';
 

@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteHabit, habitSelectors } from '@/redux/habits/habits';
-import { describeHabitSchedule } from '@/text/habits';
+import { describeHabitSchedule } from '@/text/planner/habits';
 import { HabitHeatMap } from './components/HabitHeatMap';
 import { HabitMonth } from './components/HabitMonth';
 import { HabitSummaryCard } from './components/HabitSummaryCard';

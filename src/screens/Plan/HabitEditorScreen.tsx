@@ -9,9 +9,9 @@ import {
   toHabitFields,
   type HabitFormValues,
 } from '@/forms/habitForm';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
-import { useLinkedReminders } from '@/hooks/useLinkedReminders';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
+import { useLinkedReminders } from '@/hooks/reminders/useLinkedReminders';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';

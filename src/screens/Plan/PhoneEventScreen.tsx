@@ -24,7 +24,7 @@ import {
   formatDateRange,
   formatLongDate,
   getPhoneEventTitle,
-} from '@/text/calendar';
+} from '@/text/planner/calendar';
 
 const AVAILABILITY_TEXTS = {
   busy: 'Counts as busy time',

@@ -13,8 +13,8 @@ import {
 import { IconOption } from '@/components/fields/IconOption';
 import type { TaskList } from '@/domain/tasks/task';
 import { nameSchema } from '@/forms/fieldSchemas';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { updatePreferences } from '@/redux/account/preferences';

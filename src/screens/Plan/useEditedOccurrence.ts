@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getEditableOccurrence } from '@/domain/calendar/editScopes';
 import { resolveOccurrenceDate } from '@/forms/eventForm';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   eventSelectors,

@@ -24,9 +24,9 @@ import { hasSameJson } from '@/domain/collections';
 import { getDefaultBackups } from '@/domain/reminders/backups';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
@@ -37,7 +37,7 @@ import {
 } from '@/redux/reminders/reminders';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { formatDateAndTime } from '@/text/dates';
-import { describeTodayChange } from '@/text/todayChanges';
+import { describeTodayChange } from '@/text/reminders/todayChanges';
 import { BackupsCard } from './components/BackupsCard';
 import { OccurrenceLog } from './components/OccurrenceCard';
 import { ScheduleRows } from './components/ScheduleRows';
@@ -54,7 +54,7 @@ import {
   type ReminderFormValues,
   type Recipients,
 } from '@/forms/reminderForm';
-import { useReminderFormContext } from '@/hooks/useReminderFormContext';
+import { useReminderFormContext } from '@/hooks/reminders/useReminderFormContext';
 
 export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
   const { draft = {} } = route.params;

@@ -19,7 +19,7 @@ import type {
   ReminderItem,
 } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
-import { useAddReminder } from '@/hooks/useAddReminder';
+import { useAddReminder } from '@/hooks/reminders/useAddReminder';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFilterContacts } from '@/redux/reminders/personReminders';

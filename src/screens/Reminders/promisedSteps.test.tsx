@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { Provider } from 'react-redux';
 import { Text } from '@/components';
 import { listReminderItems } from '@/domain/reminders/reminderList';
-import { usePlannedChannels } from '@/hooks/usePlannedChannels';
+import { usePlannedChannels } from '@/hooks/reminders/usePlannedChannels';
 import { ServicesContext } from '@/hooks/useServices';
 import { UserContext } from '@/hooks/useUser';
 import type { Occurrence, Reminder } from '@/services/api/types';

@@ -13,7 +13,7 @@ import {
   type ScheduleValues,
 } from '@/forms/reminderSchedule';
 import type { ReminderFormValues } from '@/forms/reminderForm';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import type { Occurrence, Reminder } from '@/services/api/types';
 
 /** Edits the form's `schedule`, and returns what the edit changes in today's `occurrences` of `reminder`. */

@@ -22,21 +22,21 @@ import {
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
 import type { Schemas } from '@/services/api/types';
-import { describeDueDate } from '@/text/bills';
+import { describeDueDate } from '@/text/money/bills';
 import { describeContact } from '@/text/contacts';
 import {
   formatDateAndTime,
   formatDateInSentence,
   formatRelativeDate,
 } from '@/text/dates';
-import { describeRecipients } from '@/text/deliveries';
-import { getExpenseTitle } from '@/text/expenses';
-import { describeHabitSchedule } from '@/text/habits';
-import { formatMoney } from '@/text/money';
+import { describeRecipients } from '@/text/reminders/deliveries';
+import { getExpenseTitle } from '@/text/money/expenses';
+import { describeHabitSchedule } from '@/text/planner/habits';
+import { formatMoney } from '@/text/money/amounts';
 import { summarizeNote } from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { createExcerpt, findMatchingLine } from '@/text/search';
-import { describeDue } from '@/text/tasks';
+import { describeDue } from '@/text/planner/tasks';
 import { describeReminderStatus } from './reminderStatus';
 import type { MatchRow } from './searchRows';
 

@@ -1,7 +1,7 @@
 import { Card, EditorScreen, FieldError, Text } from '@/components';
 import { ChannelListEditor } from '@/components/reminders/ChannelListEditor';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { channelsSchema } from '@/forms/accountSchemas';

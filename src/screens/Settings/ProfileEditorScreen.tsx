@@ -5,7 +5,7 @@ import {
   EditorScreen,
   FormTextField,
 } from '@/components';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updateAccount } from '@/redux/account/account';

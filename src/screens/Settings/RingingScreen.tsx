@@ -15,7 +15,7 @@ import {
   Text,
   TintedHeader,
 } from '@/components';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useCountdown, useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

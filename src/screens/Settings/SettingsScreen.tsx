@@ -22,7 +22,7 @@ import { BaseCurrencyRow } from '@/components/money/BaseCurrencyRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { AccountTimeZoneRow } from './components/AccountTimeZoneRow';
 import { AddressRow } from './components/AddressRow';
 import { DataDownloadRow } from './components/DataDownloadRow';

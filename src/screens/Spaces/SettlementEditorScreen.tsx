@@ -16,8 +16,8 @@ import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Space } from '@/domain/money/types';
 import { createSettlementSchema } from '@/forms/settlementSchema';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,7 +28,7 @@ import {
   settlementSelectors,
 } from '@/redux/money/settlements';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
-import { formatAmountInput, parseAmountInput } from '@/text/amountInput';
+import { formatAmountInput, parseAmountInput } from '@/text/money/amountInput';
 import { SettlementBanner } from './components/SettlementBanner';
 import type { SpaceRoutes } from './routes';
 import { useMembers } from './useMembers';

@@ -8,8 +8,8 @@ import {
 } from '@/components';
 import { createId } from '@/domain/ids';
 import { spaceSchema, splitNames } from '@/forms/spaceForm';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';

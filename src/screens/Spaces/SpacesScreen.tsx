@@ -18,7 +18,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSharedSpaces } from '@/redux/money/spaces';
 import { selectOwnBalance } from '@/redux/money/spending';
-import { describeBalance } from '@/text/money';
+import { describeBalance } from '@/text/money/amounts';
 import { getBalanceColor } from './balanceColor';
 import { useMembers } from './useMembers';
 

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { selectSpaceMembers } from '@/redux/money/spaces';
 import { formatNames } from '@/text/phrases';
-import { createMemberNames, type MemberNames } from '@/text/spaces';
+import { createMemberNames, type MemberNames } from '@/text/money/spaces';
 
 interface Members {
   /** Includes the inactive members. */

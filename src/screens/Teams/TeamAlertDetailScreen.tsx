@@ -33,7 +33,7 @@ import {
 import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
-import { PENDING_CANCELLATION_TEXT } from '@/text/teams';
+import { PENDING_CANCELLATION_TEXT } from '@/text/teams/teams';
 import { AlertStatusCard } from './components/AlertStatusCard';
 import { RecipientList } from './components/RecipientList';
 

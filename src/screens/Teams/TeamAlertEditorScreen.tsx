@@ -7,9 +7,9 @@ import {
 } from '@/components/reminders/EscalationCard';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,7 +26,7 @@ import {
   teamSelectors,
 } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
-import { formatAlertTitle } from '@/text/teams';
+import { formatAlertTitle } from '@/text/teams/teams';
 import {
   createAlertFormValues,
   createAlertSchema,

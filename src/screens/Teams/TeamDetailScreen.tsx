@@ -22,8 +22,8 @@ import {
   selectTeamMembers,
   teamSelectors,
 } from '@/redux/teams/teams';
-import { describeSendTiming } from '@/text/attendance';
-import { describeTeam } from '@/text/teams';
+import { describeSendTiming } from '@/text/teams/attendance';
+import { describeTeam } from '@/text/teams/teams';
 import { AlertsTab } from './components/AlertsTab';
 import { EventsTab } from './components/EventsTab';
 import { MembersTab } from './components/MembersTab';

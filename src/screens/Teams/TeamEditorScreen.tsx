@@ -18,8 +18,8 @@ import { ContactPicker } from '@/components/contacts/ContactPicker';
 import { toggleItem } from '@/domain/collections';
 import { MAX_MEMBER_COUNT, type Team } from '@/domain/teams/teams';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
+import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectContactsById } from '@/redux/contacts/contacts';
@@ -31,7 +31,7 @@ import {
 } from '@/redux/teams/teams';
 import { describeContact } from '@/text/contacts';
 import { nameSchema } from '@/forms/fieldSchemas';
-import { FULL_TEAM_MESSAGE, TEAM_KIND_LABELS } from '@/text/teams';
+import { FULL_TEAM_MESSAGE, TEAM_KIND_LABELS } from '@/text/teams/teams';
 
 type TeamFormValues = Omit<Team, 'id'>;
 

@@ -12,7 +12,7 @@ import {
 import { isAnswerable, type EventDate } from '@/domain/teams/eventDates';
 import type { RecipientStatus } from '@/domain/teams/recipientProgress';
 import type { Team } from '@/domain/teams/teams';
-import { describeAnswerCounts } from '@/text/attendance';
+import { describeAnswerCounts } from '@/text/teams/attendance';
 import type { ToneName } from '..';
 
 export const RECIPIENT_CHIPS: Record<RecipientStatus, ChipProps> = {

@@ -5,7 +5,10 @@ import type { ChipProps } from '@/components';
 import { hasAttempts } from '@/domain/reminders/occurrences';
 import type { Step } from '@/domain/reminders/stepPlan';
 import type { Occurrence } from '@/services/api/types';
-import { describeLastSend, describeNextStep } from '@/text/deliveries';
+import {
+  describeLastSend,
+  describeNextStep,
+} from '@/text/reminders/deliveries';
 
 export const PAUSED_CHIP: ChipProps = { label: 'Paused', icon: Pause };
 

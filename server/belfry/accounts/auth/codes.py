@@ -9,8 +9,8 @@ from belfry.accounts.auth.schemas import CodeSubmission
 from belfry.accounts.models import User
 from belfry.channels.addresses import get_default_channel
 from belfry.channels.sending import send_message
-from belfry.core.channel_sender import OutboundMessage
 from belfry.core.errors import ApiError, ForbiddenError
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.settings import Settings
 

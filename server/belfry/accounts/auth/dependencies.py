@@ -11,8 +11,8 @@ from belfry.accounts.auth.sessions import authenticate_token
 from belfry.accounts.models import User
 from belfry.core.dependencies import CurrentRuntime, RequestTransaction, acquire_work_slot, open_transaction
 from belfry.core.errors import UnauthorizedError
-from belfry.core.usage_limits import UsageLimiter
-from belfry.core.work_limiter import WorkKind
+from belfry.core.limits.usage_limits import UsageLimiter
+from belfry.core.limits.work_limiter import WorkKind
 from belfry.sync.mutations import MutationReplayedError, register_mutation
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]

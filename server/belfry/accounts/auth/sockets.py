@@ -13,7 +13,7 @@ from belfry.accounts.auth.models import DeviceSession
 from belfry.accounts.auth.sessions import authenticate_token
 from belfry.core.dependencies import open_transaction
 from belfry.core.errors import UnauthorizedError
-from belfry.core.keyed_semaphore import KeyedSemaphore
+from belfry.core.limits.keyed_semaphore import KeyedSemaphore
 from belfry.core.publisher import CLOSE_EVENT, Event, get_session_topic
 from belfry.core.runtime import Runtime
 from belfry.sync.hub import EventHub

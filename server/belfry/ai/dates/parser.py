@@ -25,8 +25,8 @@ from belfry.ai.text import (
     mask_spans,
     normalize_punctuation,
 )
-from belfry.core.recurrence import Schedule
-from belfry.core.repeat_rules import RepeatRule
+from belfry.core.repeats.recurrence import Schedule
+from belfry.core.repeats.rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))

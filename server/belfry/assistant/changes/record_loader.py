@@ -8,7 +8,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, load_only
 
 from belfry.assistant.context import SavedRecord
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 from belfry.money.bills.access import build_bill_read_filter
 from belfry.money.bills.models import Bill
 from belfry.planner.events.models import Event

@@ -14,7 +14,7 @@ from belfry.assistant.extractors.sharing import SPLIT_PATTERN
 from belfry.assistant.extractors.spaces import claim_category, claim_space
 from belfry.assistant.extractors.titles import SENTENCE_PATTERN, claim_noun_frame, require_title
 from belfry.assistant.parsing.state import ParseState
-from belfry.core.repeat_rules import join_rule, split_rule
+from belfry.core.repeats.rules import join_rule, split_rule
 
 MONTHS_PER_YEAR = 12
 DUE_DATE_ANSWERS = ["Today", "Tomorrow", "On the 1st", "On the 15th"]

@@ -29,7 +29,7 @@ from belfry.assistant.extractors.titles import (
 )
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import CALENDAR
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.rules import split_rule
 from belfry.planner.events.schemas import Fee
 
 DEFAULT_EVENT_DURATION = timedelta(hours=1)

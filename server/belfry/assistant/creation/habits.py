@@ -9,7 +9,7 @@ from belfry.assistant.extractors.schedules import claim_schedule, reject_several
 from belfry.assistant.extractors.titles import SENTENCE_OPENING_PATTERN, claim_action_frame, require_title
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import REMIND, REQUEST
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.rules import split_rule
 from belfry.planner.habits.models import HabitIcon
 
 COUNTS_BY_WORD = {"once": 1, "twice": 2, "thrice": 3}

@@ -9,7 +9,7 @@ from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import CLAUSE_END
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.schemas import MAX_ESCALATION_MINUTES, MIN_ESCALATION_MINUTES
 
 WORDS_BY_CHANNEL = {

@@ -19,7 +19,7 @@ from belfry.assistant.parsing.tagging import PEOPLE, PERSON, TaggedText, tag_nam
 from belfry.assistant.parsing.unused_words import build_unused_words_error
 from belfry.assistant.parsing.vocabulary import CLAUSE_END, NO_ANSWER
 from belfry.contacts.backups import Backup
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 MEANS = rf"(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}"
 TARGET = rf"(?:{PEOPLE}|him|her|them)"

@@ -22,7 +22,7 @@ from belfry.assistant.parsing.tagging import (
     tag_names,
 )
 from belfry.assistant.parsing.vocabulary import CLAUSE_END, REMIND, remove_filler
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 UNKNOWN_PERSON = (
     rf"(?!(?:to|about|that|of|at|on|in|by|via|for|every|each|daily|next|this|later|again|{DAY_WORD}|please"

@@ -14,7 +14,7 @@ from belfry.assistant.commands import MissingDetailError, UnsupportedCommandErro
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.unused_words import reject_relative_day
 from belfry.assistant.parsing.vocabulary import remove_filler
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 
 DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 10am"]
 TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]

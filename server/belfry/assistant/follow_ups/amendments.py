@@ -51,7 +51,7 @@ from belfry.assistant.follow_ups.rescheduling import claim_schedule_changes
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
 from belfry.assistant.parsing.vocabulary import NO_ANSWER, remove_filler
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.planner.tasks.models import TaskPriority
 
 AMENDMENT_OPENING_PATTERN = compile_words(

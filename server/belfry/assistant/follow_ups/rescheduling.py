@@ -16,7 +16,7 @@ from belfry.assistant.creation.reminders import build_time_slots
 from belfry.assistant.creation.tasks import get_due_date
 from belfry.assistant.extractors.schedules import reject_several_times
 from belfry.assistant.parsing.state import ParseState
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 
 HALF_DAY = timedelta(hours=12)
 NO_REPEAT_PATTERN = compile_words("once(?! an? )|one[ -]off|(?:don'?t|do not|no) repeat")

@@ -13,7 +13,7 @@ from pathlib import Path
 
 from belfry.channels.email.rendering import EmailBody, render_body
 from belfry.channels.email.reply_addresses import build_reply_address
-from belfry.core.channel_sender import OutboundMessage
+from belfry.core.protocols.channel_sender import OutboundMessage
 
 LOGO_PNG = (Path(__file__).parent / "templates" / "logo.png").read_bytes()
 

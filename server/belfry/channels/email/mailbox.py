@@ -20,7 +20,7 @@ from belfry.channels.email.sender import EmailSender
 from belfry.channels.email.settings import ImapSettings
 from belfry.channels.inbound import InboundHooks, InboundReply
 from belfry.channels.sending import queue_answer
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from belfry.core.channel_sender import OutboundMessage
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.templating import render_template
 
 TEMPLATE_DIRECTORY = "channels/email/templates"

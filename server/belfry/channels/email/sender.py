@@ -7,7 +7,7 @@ from email_validator import validate_email
 from belfry.channels.email.composition import compose_email
 from belfry.channels.email.settings import ImapSettings, SmtpSettings
 from belfry.channels.rate_limiting import limit_rate
-from belfry.core.channel_sender import (
+from belfry.core.protocols.channel_sender import (
     FailureReason,
     OutboundMessage,
     SendError,

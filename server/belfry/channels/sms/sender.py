@@ -10,7 +10,7 @@ from belfry.channels.http_client import build_status_error, create_http_session,
 from belfry.channels.rate_limiting import limit_rate
 from belfry.channels.sms.encoding import select_coding
 from belfry.channels.sms.settings import KannelSettings
-from belfry.core.channel_sender import OutboundMessage, SendMessage, SendResult, ThrottledError
+from belfry.core.protocols.channel_sender import OutboundMessage, SendMessage, SendResult, ThrottledError
 
 
 class ReceiptStatus(IntFlag):

@@ -14,9 +14,9 @@ from belfry.channels.sending import send_answer
 from belfry.channels.sms.encoding import SmsCoding
 from belfry.channels.sms.sender import FINAL_RECEIPT_STATUSES, KannelSender, ReceiptStatus
 from belfry.channels.sms.settings import KannelSettings
-from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.core.errors import UnauthorizedError
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.schemas import Instant
 
 

@@ -14,7 +14,7 @@ from uuid import uuid4
 from belfry.channels.voice.script import Prompt
 from belfry.channels.voice.settings import SipSettings
 from belfry.channels.voice.speech import write_silence, write_speech
-from belfry.core.channel_sender import FailureReason, SendError
+from belfry.core.protocols.channel_sender import FailureReason, SendError
 from belfry.core.templating import render_template
 
 # baresip exits by itself after this time, so a killed worker leaves no call open.

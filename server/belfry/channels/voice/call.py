@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from belfry.channels.voice.baresip import Softphone
 from belfry.channels.voice.script import build_item_prompt, build_key_prompt, build_opening_prompt
-from belfry.core.channel_sender import FailureReason, RecipientAction, ReminderContent, SendError
+from belfry.core.protocols.channel_sender import FailureReason, RecipientAction, ReminderContent, SendError
 
 MAX_CONVERSATION_SECONDS = 100
 # From version 3.7, baresip keeps a call open after its audio has ended.

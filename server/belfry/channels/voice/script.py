@@ -4,7 +4,7 @@ import calendar
 import re
 from dataclasses import dataclass, replace
 
-from belfry.core.channel_sender import RecipientAction, ReminderContent, ResponseKind
+from belfry.core.protocols.channel_sender import RecipientAction, ReminderContent, ResponseKind
 
 GREETING = "Hello, this is Belfry."
 SECONDS_FOR_KEYPRESS = 8

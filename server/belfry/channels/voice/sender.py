@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 from belfry.channels.voice.baresip import MAX_PROCESS_SECONDS, start_softphone
 from belfry.channels.voice.call import run_conversation, wait_for_answer
 from belfry.channels.voice.settings import SipSettings
-from belfry.core.channel_sender import OutboundMessage, SendMessage, SendResult
+from belfry.core.protocols.channel_sender import OutboundMessage, SendMessage, SendResult
 
 
 class VoiceSender:

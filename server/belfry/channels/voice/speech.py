@@ -10,7 +10,7 @@ from pathlib import Path
 
 from belfry.channels.voice.script import Prompt
 from belfry.channels.voice.settings import SipSettings
-from belfry.core.channel_sender import FailureReason, SendError
+from belfry.core.protocols.channel_sender import FailureReason, SendError
 
 SAMPLE_RATE = 8000
 SAMPLE_BYTES = 2

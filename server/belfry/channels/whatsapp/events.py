@@ -4,7 +4,7 @@ from uuid import UUID
 from belfry.channels.inbound import InboundHooks
 from belfry.channels.whatsapp.parsing import parse_message
 from belfry.channels.whatsapp.schemas import WhatsAppEvent, WhatsAppStatus
-from belfry.core.channel_sender import OutboundMessage
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)

@@ -4,7 +4,7 @@ from dataclasses import replace
 from belfry.channels.inbound import InboundReply, MediaKind
 from belfry.channels.sender_numbers import parse_valid_number
 from belfry.channels.whatsapp.schemas import WhatsAppMessage
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 
 MEDIA_KINDS_BY_MESSAGE_TYPE = {
     "image": MediaKind.IMAGE,

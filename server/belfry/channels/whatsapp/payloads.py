@@ -5,7 +5,7 @@ import re
 from pathlib import Path
 from typing import Any
 
-from belfry.core.channel_sender import OutboundMessage, ReminderContent, ResponseKind
+from belfry.core.protocols.channel_sender import OutboundMessage, ReminderContent, ResponseKind
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
 BUTTON_KEYWORDS = {

@@ -11,7 +11,7 @@ from belfry.channels.http_client import build_status_error, create_http_session,
 from belfry.channels.rate_limiting import limit_rate
 from belfry.channels.whatsapp.payloads import build_payload
 from belfry.channels.whatsapp.settings import WhatsAppSettings
-from belfry.core.channel_sender import (
+from belfry.core.protocols.channel_sender import (
     FailureReason,
     OutboundMessage,
     SendError,

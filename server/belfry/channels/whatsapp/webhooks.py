@@ -10,9 +10,9 @@ from belfry.channels.whatsapp.events import handle_event
 from belfry.channels.whatsapp.schemas import WhatsAppEvent
 from belfry.channels.whatsapp.sender import WhatsAppSender
 from belfry.channels.whatsapp.settings import WhatsAppSettings
-from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import CurrentRuntime
 from belfry.core.errors import UnauthorizedError
+from belfry.core.protocols.channel_sender import Channel
 
 
 async def get_whatsapp_settings(runtime: CurrentRuntime) -> WhatsAppSettings:

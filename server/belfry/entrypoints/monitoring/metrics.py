@@ -6,7 +6,7 @@ from prometheus_client import CollectorRegistry, Gauge, generate_latest
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Mapped
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Delivery, OwnerNotice
 from belfry.reminders.models import Reminder

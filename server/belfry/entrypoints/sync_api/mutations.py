@@ -14,8 +14,8 @@ from sqlalchemy.exc import DBAPIError
 from belfry.core.database import begin_savepoint
 from belfry.core.dependencies import acquire_work_slot, open_transaction
 from belfry.core.errors import DependencyUnavailableError
+from belfry.core.limits.work_limiter import WorkKind
 from belfry.core.runtime import Runtime, Transaction
-from belfry.core.work_limiter import WorkKind
 from belfry.entrypoints.error_handlers import DeadlockError, convert_database_error
 from belfry.entrypoints.sync_api.subrequests import RequestFailedError, build_error_body, send_subrequest
 from belfry.sync.batches import Mutation, MutationRequest, MutationResult, is_long_queue, lock_long_queue

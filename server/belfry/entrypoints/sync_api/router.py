@@ -3,10 +3,10 @@ from fastapi.concurrency import run_in_threadpool
 
 from belfry.accounts.auth.dependencies import BearerCredentials, get_device_session
 from belfry.accounts.auth.sockets import authenticate_socket, serve_socket
-from belfry.core.channel_sender import Channel
 from belfry.core.dependencies import CurrentRuntime, acquire_work_slot, open_transaction
+from belfry.core.limits.work_limiter import WorkKind
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.publisher import get_user_topic
-from belfry.core.work_limiter import WorkKind
 from belfry.entrypoints.sync_api.schemas import SyncChanges, SyncPage
 from belfry.sync import service
 from belfry.sync.cursors import INITIAL_CURSOR

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, create_model
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.entities import ENTITIES
 
 SchemaT = TypeVar("SchemaT")

@@ -14,8 +14,8 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.core.errors import ApiError
+from belfry.core.limits.usage_limits import LimitName, enforce_usage_limit
 from belfry.core.runtime import Transaction
-from belfry.core.usage_limits import LimitName, enforce_usage_limit
 from belfry.imports.models import Import
 from belfry.imports.money.context import MoneyContext, MoneyFile, load_category_ids
 from belfry.imports.records import delete_unchanged_records, insert_records

@@ -13,8 +13,8 @@ import chardet
 from clevercsv import Detector
 from openpyxl import load_workbook
 
-from belfry.core.body_limit import MAX_IMPORT_FILE_BYTES
 from belfry.core.errors import ApiError
+from belfry.core.limits.body_limit import MAX_IMPORT_FILE_BYTES
 
 MAX_ROW_COUNT = 20_000
 MAX_ROW_NUMBER = 100_000

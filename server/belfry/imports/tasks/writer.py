@@ -6,9 +6,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
+from belfry.core.limits.usage_limits import LimitName, enforce_usage_limit
 from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
-from belfry.core.usage_limits import LimitName, enforce_usage_limit
 from belfry.imports.models import Import, ImportedRow, ImportKind
 from belfry.imports.records import (
     delete_unchanged_records,

@@ -5,9 +5,9 @@ from decimal import Decimal
 
 from sqlalchemy.orm import Session
 
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.limits.usage_limits import use_limit_reserve
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.core.usage_limits import use_limit_reserve
 from belfry.money.bills.access import list_bill_readers
 from belfry.money.bills.due_dates import find_announced_due_date, find_next_due_date, is_announced_date_paid
 from belfry.money.bills.models import Bill

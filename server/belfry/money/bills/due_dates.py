@@ -3,7 +3,7 @@ from datetime import date, datetime, time, timedelta
 from itertools import takewhile
 from zoneinfo import ZoneInfo
 
-from belfry.core.repeat_dates import RepeatDates
+from belfry.core.repeats.dates import RepeatDates
 from belfry.money.bills.models import Bill
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from belfry.core.errors import NotFoundError
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.schemas import DebtReminder
 from belfry.money.expenses.money import format_money

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from belfry.accounts.auth.dependencies import CurrentUser
 from belfry.core.dependencies import RequestTransaction
 from belfry.core.errors import ApiError
-from belfry.core.rate_source import DailyRatesRecord
+from belfry.core.protocols.rate_source import DailyRatesRecord
 from belfry.core.schemas import CalendarDate
 from belfry.money.exchange_rates import service
 

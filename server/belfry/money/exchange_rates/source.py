@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from urllib.request import urlopen
 from xml.etree import ElementTree
 
-from belfry.core.rate_source import DailyRatesRecord
+from belfry.core.protocols.rate_source import DailyRatesRecord
 
 TIMEOUT_SECONDS = 30
 

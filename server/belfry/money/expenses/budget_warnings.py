@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.core.date_formats import format_day_and_month
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.models import BudgetWarning, Category, Expense
 from belfry.money.expenses.money import format_money

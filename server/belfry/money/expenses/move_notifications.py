@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.models import Expense
 from belfry.money.expenses.money import format_money

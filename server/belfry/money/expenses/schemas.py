@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from belfry.core.errors import ConflictError
-from belfry.core.rate_source import Rate
+from belfry.core.protocols.rate_source import Rate
 from belfry.core.schemas import (
     CalendarDate,
     CurrencyCode,

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import Session
 
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.models import Category, Expense, UnusualReason
 from belfry.money.expenses.money import format_money

@@ -1,4 +1,4 @@
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.spaces.access import list_user_ids
 from belfry.money.spaces.models import Space, SpaceKind

@@ -8,9 +8,9 @@ from sqlalchemy import ARRAY, Date, DateTime, ForeignKey, Integer
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
-from belfry.core.repeat_dates import RepeatDates
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.dates import RepeatDates
 from belfry.planner.events.times import ONE_DAY, EventTimes
 from belfry.reminders.models import SourceKind
 

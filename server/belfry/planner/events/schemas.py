@@ -6,8 +6,8 @@ from uuid import UUID
 from pydantic import Field, NaiveDatetime
 
 from belfry.channels.schemas import ContactChannels
-from belfry.core.channel_sender import Channel
-from belfry.core.repeat_rules import RepeatRule
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.rules import RepeatRule
 from belfry.core.schemas import (
     CalendarDate,
     CurrencyCode,

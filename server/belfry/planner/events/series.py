@@ -9,8 +9,8 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from belfry.core.repeat_dates import RepeatDates, set_rule_end
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.dates import RepeatDates, set_rule_end
+from belfry.core.repeats.rules import split_rule
 from belfry.planner.events.times import ONE_DAY, EventTimes
 
 MONTHLY_TOLERANCE_DAYS = 7

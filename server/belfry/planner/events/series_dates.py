@@ -4,8 +4,8 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 from belfry.core.errors import ApiError
-from belfry.core.repeat_dates import RepeatDates, set_rule_end
-from belfry.core.repeat_rules import WEEKDAY_CODES, join_rule, split_rule
+from belfry.core.repeats.dates import RepeatDates, set_rule_end
+from belfry.core.repeats.rules import WEEKDAY_CODES, join_rule, split_rule
 from belfry.planner.events.series import (
     Series,
     SeriesEvent,

@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any
 
 from belfry.core.errors import ApiError, NotFoundError
-from belfry.core.repeat_dates import RepeatDates, set_rule_end
+from belfry.core.repeats.dates import RepeatDates, set_rule_end
 from belfry.planner.events.schemas import EditScope, OccurrenceChange, OccurrenceSelection
 from belfry.planner.events.series import (
     Series,

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, select
 
 from belfry.core.errors import ApiError
 from belfry.core.records import get_owned_record
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.rules import split_rule
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.schemas import EventCreate, EventUpdate

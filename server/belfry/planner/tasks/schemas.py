@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from belfry.core.repeat_rules import RepeatRule
+from belfry.core.repeats.rules import RepeatRule
 from belfry.core.schemas import (
     CalendarDate,
     Instant,

@@ -5,10 +5,10 @@ from sqlalchemy import select
 
 from belfry.accounts.models import User
 from belfry.core.errors import ApiError
+from belfry.core.limits.usage_limits import use_limit_reserve
 from belfry.core.records import apply_update, get_owned_record
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.rules import split_rule
 from belfry.core.runtime import Transaction
-from belfry.core.usage_limits import use_limit_reserve
 from belfry.planner.tasks import reminders, steps
 from belfry.planner.tasks.models import Task, TaskList
 from belfry.planner.tasks.schemas import TaskCompletion, TaskCreate, TaskFields, TaskUpdate

@@ -7,9 +7,9 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
-from belfry.core.recurrence import Schedule
-from belfry.core.repeat_dates import to_utc_midnight
-from belfry.core.repeat_rules import split_rule
+from belfry.core.repeats.dates import to_utc_midnight
+from belfry.core.repeats.recurrence import Schedule
+from belfry.core.repeats.rules import split_rule
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.schemas import TaskCreate
 

@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Date, case, cast, func, select
 
 from belfry.accounts.models import User
-from belfry.core.channel_sender import TaskSummary, TaskSummaryRow
 from belfry.core.date_formats import format_date_with_weekday, format_date_with_year
+from belfry.core.protocols.channel_sender import TaskSummary, TaskSummaryRow
 from belfry.core.runtime import Transaction
 from belfry.planner.tasks.models import Task, TaskPriority
 from belfry.reminders.delivery.content.time_formats import format_clock_time

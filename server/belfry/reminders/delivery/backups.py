@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from belfry.contacts.backups import list_backup_contact_ids
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.protocols.channel_sender import Channel, FailureReason
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,

@@ -1,7 +1,7 @@
 """Stores what a device has scheduled, and logs the notifications that it has shown."""
 
 from belfry.accounts.auth.models import DeviceSession
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.notifications.schemas import DeviceReport, DeviceTrigger
 from belfry.reminders.delivery import lifecycle

@@ -2,8 +2,8 @@ from collections.abc import Callable
 from datetime import timedelta
 from functools import partial
 
-from belfry.core.channel_sender import Channel
 from belfry.core.job import Job, create_channel_jobs, process_all_batches
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Runtime
 from belfry.reminders.delivery import opening, steps
 from belfry.reminders.delivery.notices import owner_notices

@@ -9,8 +9,8 @@ from typing import Any
 from uuid import UUID, uuid4, uuid5
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
-from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.repeats.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import backups, states
 from belfry.reminders.delivery.claiming.groups import build_group_key

@@ -20,9 +20,9 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.database import OwnedRecord, Record, create_enum_type
-from belfry.core.recurrence import OccurrenceKey
+from belfry.core.protocols.channel_sender import Channel, FailureReason
+from belfry.core.repeats.recurrence import OccurrenceKey
 from belfry.reminders.models import Reminder
 
 

@@ -11,7 +11,7 @@ from belfry.contacts.models import Contact
 from belfry.core.bulk_statements import bundle_columns, insert_rows, match_any, update_rows
 from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
-from belfry.core.recurrence import PlannedOccurrence
+from belfry.core.repeats.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.claiming.fair_claims import limit_claim, limit_recipients

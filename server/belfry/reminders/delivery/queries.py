@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import Channel
 from belfry.core.job import NOW, DueRows
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.models import OPEN_STATUSES, Attempt, Delivery, DeliveryRole, Occurrence
 from belfry.reminders.models import Reminder
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from belfry.accounts.models import User
 from belfry.contacts.backups import get_backup_contact_id
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole
 from belfry.reminders.delivery.rows import AnyDelivery, ContactRow
 from belfry.reminders.models import Reminder

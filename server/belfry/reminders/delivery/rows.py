@@ -15,8 +15,8 @@ from sqlalchemy.orm import Session
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.core.bulk_statements import bundle_columns, match_any
-from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.pauses import PausableRow
+from belfry.core.protocols.channel_sender import Channel, FailureReason
 from belfry.reminders.delivery.models import (
     Attempt,
     AttemptResult,

@@ -1,8 +1,8 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from belfry.core.channel_sender import Channel, FailureReason
-from belfry.core.recurrence import OccurrenceKey
+from belfry.core.protocols.channel_sender import Channel, FailureReason
+from belfry.core.repeats.recurrence import OccurrenceKey
 from belfry.core.schemas import CalendarDate, Instant, RequestSchema, ResponseSchema
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,

@@ -10,8 +10,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from belfry.core.bulk_statements import build_recordset
-from belfry.core.channel_sender import Channel, FailureReason, OutboundMessage, SendError, SendResult
 from belfry.core.database import Record
+from belfry.core.protocols.channel_sender import (
+    Channel,
+    FailureReason,
+    OutboundMessage,
+    SendError,
+    SendResult,
+)
 from belfry.core.runtime import Transaction
 
 CONVERSATION_WINDOW = timedelta(days=7)

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.protocols.channel_sender import Channel, FailureReason
 from belfry.reminders.delivery import backups
 from belfry.reminders.delivery.models import (
     Attempt,

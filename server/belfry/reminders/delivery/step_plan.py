@@ -6,7 +6,7 @@ The app plans the same steps; `test-vectors/step-plans.json` tests both, and the
 from dataclasses import dataclass
 from datetime import datetime
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.limits.skip_rules import OptOutSet, find_rule_violation
 from belfry.reminders.delivery.models import Delivery, SkipReason

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.orm import Session, selectinload
 
-from belfry.core.channel_sender import FailureReason
 from belfry.core.errors import NotFoundError
+from belfry.core.protocols.channel_sender import FailureReason
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.schemas import ResponseSchema
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import and_, exists, select
 
 from belfry.channels.sending import send_answers
-from belfry.core.channel_sender import TEXT_CHANNELS, Channel, FailureReason, OutboundMessage
 from belfry.core.job import NOW, DueRows
+from belfry.core.protocols.channel_sender import TEXT_CHANNELS, Channel, FailureReason, OutboundMessage
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.content.messages import build_conversation_content

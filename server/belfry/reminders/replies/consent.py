@@ -3,7 +3,7 @@
 from sqlalchemy import exists, select
 
 from belfry.contacts import opt_outs
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
 from belfry.reminders.delivery.sent_messages import SentMessage

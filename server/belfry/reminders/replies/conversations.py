@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import and_, exists, or_, select
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt
 from belfry.reminders.replies.matching import Match

@@ -9,8 +9,8 @@ from sqlalchemy import exists, select
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
 from belfry.contacts.opt_outs import is_opted_out
-from belfry.core.channel_sender import Channel
 from belfry.core.errors import ApiError
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.records import get_owned_record
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import AttemptResult

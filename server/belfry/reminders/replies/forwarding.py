@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from belfry.channels.inbound import MediaKind
 from belfry.contacts.models import Contact
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import OwnerNotice
 from belfry.reminders.replies.answers import quote_text

@@ -6,8 +6,8 @@ from sqlalchemy import ARRAY, ForeignKey, Index, Uuid, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.channels.inbound import MediaKind
-from belfry.core.channel_sender import Channel, FailureReason
 from belfry.core.database import OwnedRecord, Record
+from belfry.core.protocols.channel_sender import Channel, FailureReason
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
 
 

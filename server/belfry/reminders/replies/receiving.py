@@ -7,8 +7,8 @@ from sqlalchemy import func, select
 
 from belfry.channels.inbound import InboundReply
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.core.channel_sender import OutboundMessage
 from belfry.core.database import acquire_advisory_lock
+from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.limits.quotas import consume_daily_quota
 from belfry.reminders.delivery.sending.receipts import record_receipt

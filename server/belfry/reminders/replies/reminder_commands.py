@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
-from belfry.core.channel_sender import RecipientAction
+from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.recipient_actions import (
     RECIPIENT_SNOOZE_MINUTES,

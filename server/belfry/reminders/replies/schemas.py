@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from belfry.channels.inbound import MediaKind
-from belfry.core.channel_sender import Channel, FailureReason
+from belfry.core.protocols.channel_sender import Channel, FailureReason
 from belfry.core.schemas import Line, RequestSchema, ResponseSchema
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
 from belfry.reminders.replies.models import ReplyDecision, ReplyOutcome

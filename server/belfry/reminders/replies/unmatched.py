@@ -8,7 +8,7 @@ from string import ascii_uppercase
 
 from sqlalchemy import select
 
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Delivery, Occurrence, OwnerNotice
 from belfry.reminders.delivery.sent_messages import SentMessage

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import Field
 
-from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence
+from belfry.core.repeats.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.schemas import RequestSchema, TimeOfDay
 from belfry.reminders.schedules.reminder_schedule import ReminderSchedule
 

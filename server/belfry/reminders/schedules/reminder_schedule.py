@@ -7,7 +7,7 @@ from datetime import UTC, datetime, time, timedelta
 from itertools import takewhile
 from zoneinfo import ZoneInfo
 
-from belfry.core.recurrence import OccurrenceKey, PlannedOccurrence, Schedule
+from belfry.core.repeats.recurrence import OccurrenceKey, PlannedOccurrence, Schedule
 
 
 class ReminderSchedule(ABC):

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.accounts.models import User
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.content.messages import get_reminder_link
 from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, OwnerNotice

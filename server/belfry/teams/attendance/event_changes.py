@@ -7,8 +7,8 @@ from sqlalchemy import ColumnElement
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
 from belfry.core.errors import ApiError, ConflictError
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.records import get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event

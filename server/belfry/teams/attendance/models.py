@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from belfry.core.channel_sender import Channel
 from belfry.core.database import OwnedRecord, create_enum_type
+from belfry.core.protocols.channel_sender import Channel
 from belfry.planner.events.models import StoredFee
 from belfry.reminders.delivery.models import AcknowledgementMethod
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from belfry.accounts.auth.models import OneTimeCode
 from belfry.channels.addresses import get_default_channel
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 
 ADDRESS = "ana@example.com"
 

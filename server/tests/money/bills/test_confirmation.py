@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from belfry.core.usage_limits import LimitName
+from belfry.core.limits.usage_limits import LimitName
 from belfry.money.exchange_rates.models import DailyRates
 from belfry.money.expenses.schemas import MAX_AMOUNT
 

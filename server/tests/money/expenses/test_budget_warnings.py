@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 
 
 @pytest.fixture

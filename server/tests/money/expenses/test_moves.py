@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from belfry.core.push_sender import NotificationKind
+from belfry.core.protocols.push_sender import NotificationKind
 from tests.space_client import SpaceClient
 
 

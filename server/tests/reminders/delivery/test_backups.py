@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel, RecipientAction, SendResult
+from belfry.core.protocols.channel_sender import Channel, RecipientAction, SendResult
 from tests.reminders.helpers import (
     CALL_TO_TOM,
     DAD_PHONE,

@@ -1,4 +1,10 @@
-from belfry.core.channel_sender import Channel, FailureReason, RecipientAction, SendError, SendResult
+from belfry.core.protocols.channel_sender import (
+    Channel,
+    FailureReason,
+    RecipientAction,
+    SendError,
+    SendResult,
+)
 from tests.reminders.helpers import (
     CALL_TO_DAD,
     CALL_TO_MUM,

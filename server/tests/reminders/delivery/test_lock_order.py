@@ -8,7 +8,7 @@ import pytest
 from sqlalchemy import text
 
 from belfry.account_data.deletion import delete_account
-from belfry.core.channel_sender import Channel, RecipientAction, SendResult
+from belfry.core.protocols.channel_sender import Channel, RecipientAction, SendResult
 from belfry.money.bills.models import Bill
 from belfry.money.bills.service import delete_bill
 from belfry.planner.habits.models import Habit

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from belfry.core.channel_sender import Channel, RecipientAction, SendResult
+from belfry.core.protocols.channel_sender import Channel, RecipientAction, SendResult
 from belfry.reminders.delivery import opening
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sending.dispatch import send_due_steps

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.opening import open_due_occurrences
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.step_plan import plan_delivery_steps

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD, get_status
 from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes
 

@@ -2,7 +2,7 @@ import pytest
 
 from belfry.channels import sending
 from belfry.channels.inbound import InboundReply
-from belfry.core.channel_sender import Channel, ThrottledError
+from belfry.core.protocols.channel_sender import Channel, ThrottledError
 from belfry.reminders.replies.receiving import receive_reply
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD
 from tests.reminders.replies.helpers import SMS_TO_MAYA, list_replies, review_reply

@@ -1,7 +1,7 @@
 from datetime import datetime, time, timedelta
 from itertools import pairwise, takewhile
 
-from belfry.core.recurrence import Schedule
+from belfry.core.repeats.recurrence import Schedule
 
 parse_instant = datetime.fromisoformat
 

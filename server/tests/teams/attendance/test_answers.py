@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import FailureReason, RecipientAction, SendError, SendResult
+from belfry.core.protocols.channel_sender import FailureReason, RecipientAction, SendError, SendResult
 from tests.planner.events.helpers import build_times
 from tests.teams.attendance.helpers import (
     DAY_BEFORE,

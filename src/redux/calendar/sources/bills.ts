@@ -4,7 +4,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { listDueDates, type Bill } from '@/domain/bills';
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { billSelectors } from '@/redux/bills/bills';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
 import {
   selectQuery,

@@ -6,7 +6,7 @@ import {
   isPhoneEventBusy,
   type PhoneEvent,
 } from '@/domain/calendar/phoneEvents';
-import { getPhoneEventTitle } from '@/text/calendar';
+import { getPhoneEventTitle } from '@/text/planner/calendar';
 import { joinDetails } from '@/text/phrases';
 import {
   selectQuery,

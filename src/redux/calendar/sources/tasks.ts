@@ -12,7 +12,7 @@ import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS } from '@/domain/time';
 import { selectSourceIds } from '@/redux/reminders/reminderSelectors';
 import { taskSelectors } from '@/redux/tasks/tasks';
-import { PRIORITY_NAMES } from '@/text/tasks';
+import { PRIORITY_NAMES } from '@/text/planner/tasks';
 import {
   selectQuery,
   type CalendarItem,

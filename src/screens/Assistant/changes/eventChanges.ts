@@ -32,7 +32,7 @@ import {
   selectIsEventAnnounced,
   selectIsReturnToToldTime,
 } from '@/redux/teams/eventAnnouncements';
-import { formatDatedInterval } from '@/text/calendar';
+import { formatDatedInterval } from '@/text/planner/calendar';
 import { formatDate } from '@/text/dates';
 import { OWNER_ONLY_LABEL } from '../recipients';
 import {

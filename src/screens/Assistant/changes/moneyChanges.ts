@@ -9,10 +9,10 @@ import { categorySelectors, updateCategory } from '@/redux/money/categories';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import { makeUndoable } from '@/redux/sync/writeQueue';
-import { formatAmountInput } from '@/text/amountInput';
-import { describeSharedPayment } from '@/text/bills';
+import { formatAmountInput } from '@/text/money/amountInput';
+import { describeSharedPayment } from '@/text/money/bills';
 import { formatDate } from '@/text/dates';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { getSpaceRecipients } from '../recipients';
 import {
   addToast,

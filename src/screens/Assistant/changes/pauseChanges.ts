@@ -5,7 +5,7 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { isContact, pauseTarget, resumeTarget } from '@/redux/reminders/pauses';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { formatDate } from '@/text/dates';
-import { getMessageTitle } from '@/text/leads';
+import { getMessageTitle } from '@/text/reminders/leads';
 import { selectReminderRecipients } from '../recipients';
 import {
   addToast,

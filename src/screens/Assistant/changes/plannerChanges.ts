@@ -8,7 +8,7 @@ import { makeUndoable } from '@/redux/sync/writeQueue';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { deleteTask, taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import { formatDate } from '@/text/dates';
-import { describeHabitSchedule } from '@/text/habits';
+import { describeHabitSchedule } from '@/text/planner/habits';
 import { OWNER_ONLY_LABEL } from '../recipients';
 import {
   addToast,

@@ -29,9 +29,9 @@ import {
 } from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import type { Reminder } from '@/services/api/types';
-import { getMessageTitle } from '@/text/leads';
+import { getMessageTitle } from '@/text/reminders/leads';
 import { describeReminderSchedule } from '@/text/repeatRules';
-import { describeTodayChange } from '@/text/todayChanges';
+import { describeTodayChange } from '@/text/reminders/todayChanges';
 import { selectReminderRecipients } from '../recipients';
 import {
   addToast,

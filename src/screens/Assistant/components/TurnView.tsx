@@ -7,7 +7,7 @@ import {
   FirstSyncBoundary,
   Text,
 } from '@/components';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useStore';
 import {
   sendMessage,

@@ -24,7 +24,7 @@ import {
   type AttendanceChanges,
 } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { formatFeeTotal } from '@/text/attendance';
+import { formatFeeTotal } from '@/text/teams/attendance';
 import { AttendeeRow } from './AttendeeRow';
 import { AttendeeSheet } from './AttendeeSheet';
 import { NoteSheet } from './NoteSheet';

@@ -15,7 +15,7 @@ import type { EventDate } from '@/domain/teams/eventDates';
 import { useAppDispatch } from '@/hooks/useStore';
 import { updateAttendance } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { ANSWER_LABELS } from '@/text/attendance';
+import { ANSWER_LABELS } from '@/text/teams/attendance';
 import { useAnswerRequest } from './useAnswerRequest';
 import { useAttendee } from './useAttendee';
 

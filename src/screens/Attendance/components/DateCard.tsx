@@ -12,7 +12,7 @@ import {
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
-import { ANSWER_LABELS, describeDateStart } from '@/text/attendance';
+import { ANSWER_LABELS, describeDateStart } from '@/text/teams/attendance';
 import { useTheme } from '@/theme';
 import { ANSWER_TONES } from '@/theme/appearance/attendanceAppearance';
 import { styles } from './DateCard.styles';

@@ -11,7 +11,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { selectTeamMembers } from '@/redux/teams/teams';
 import type { Contact } from '@/services/api/types';
-import { ANSWER_LABELS } from '@/text/attendance';
+import { ANSWER_LABELS } from '@/text/teams/attendance';
 import { AttendeeRow } from './AttendeeRow';
 import { AttendeeSheet } from './AttendeeSheet';
 import { useAnswerRequest } from './useAnswerRequest';

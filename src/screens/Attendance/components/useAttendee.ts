@@ -8,7 +8,7 @@ import {
   selectLatestMessage,
 } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { describeAttendee } from '@/text/attendance';
+import { describeAttendee } from '@/text/teams/attendance';
 
 /** Returns a contact's answer for `eventDate`, and the delivery of their latest message about it. */
 export function useAttendee(

@@ -11,7 +11,7 @@ import {
   Text,
   type IconComponent,
 } from '@/components';
-import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsKeyboardOpen } from '@/hooks/layout/useIsKeyboardOpen';
 import { useStyles } from './AuthLayout.styles';
 import { useIsCompactHeight } from './useIsCompactHeight';
 

@@ -20,7 +20,7 @@ import {
 } from '@/components';
 import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
 import { formatClockTime } from '@/text/dates';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { SceneCard } from './SceneCard';
 import { useStyles } from './Scenes.styles';
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsKeyboardOpen } from '@/hooks/layout/useIsKeyboardOpen';
 
 const MIN_REGULAR_HEIGHT = 640;
 

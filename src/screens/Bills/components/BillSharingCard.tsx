@@ -23,15 +23,15 @@ import {
   SPLIT_MODE_LABELS,
   type SplitValues,
 } from '@/forms/splitForm';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
-import { parseAmountInput } from '@/text/amountInput';
-import { describeOwedAmounts } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
+import { parseAmountInput } from '@/text/money/amountInput';
+import { describeOwedAmounts } from '@/text/money/expenses';
+import { formatMoney } from '@/text/money/amounts';
 import { FormerMembersBanner } from './FormerMembersBanner';
 import { PrivateBillBanner } from './PrivateBillBanner';
 

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { markBillUnpaid } from '@/redux/bills/billPayments';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { formatDate } from '@/text/dates';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 
 interface LastPaymentProps {
   paidBill: DueBill;

@@ -13,7 +13,7 @@ import { ConversionFields } from '@/components/money/ConversionFields';
 import { getPaymentId, type DueBill } from '@/domain/bills';
 import { findRate } from '@/domain/money/conversion';
 import type { Space } from '@/domain/money/types';
-import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { useExchangeRates } from '@/hooks/money/useExchangeRates';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { payBill } from '@/redux/bills/billPayments';
@@ -24,9 +24,9 @@ import {
   getAmountError,
   parseAmountInput,
   parseRateInput,
-} from '@/text/amountInput';
-import { describeSharedPayment } from '@/text/bills';
-import { formatMoney } from '@/text/money';
+} from '@/text/money/amountInput';
+import { describeSharedPayment } from '@/text/money/bills';
+import { formatMoney } from '@/text/money/amounts';
 import { FormerMembersBanner } from './FormerMembersBanner';
 
 interface PaymentFormProps {

@@ -4,7 +4,7 @@ import { findLastPaidDate, findNextDueDate, type Bill } from '@/domain/bills';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { spaceSelectors } from '@/redux/money/spaces';
-import { describeNextPayment } from '@/text/bills';
+import { describeNextPayment } from '@/text/money/bills';
 import { LastPayment } from './LastPayment';
 import { PaymentForm } from './PaymentForm';
 

@@ -18,7 +18,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import { selectClients } from '@/redux/teams/business';
-import { formatFeeTotal } from '@/text/attendance';
+import { formatFeeTotal } from '@/text/teams/attendance';
 import { formatRelativeDate } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 import { ReviewCard } from './ReviewCard';

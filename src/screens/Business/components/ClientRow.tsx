@@ -4,7 +4,7 @@ import { findNextDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import type { Contact } from '@/services/api/types';
-import { describeDateStart } from '@/text/attendance';
+import { describeDateStart } from '@/text/teams/attendance';
 import { joinDetails } from '@/text/phrases';
 
 export function ClientRow({ client, now }: { client: Contact; now: number }) {

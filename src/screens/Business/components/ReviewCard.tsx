@@ -8,7 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectAppointments } from '@/redux/teams/attendance';
 import { selectAttendance } from '@/redux/teams/attendanceRows';
-import { describeDateStart, formatFeeTotal } from '@/text/attendance';
+import { describeDateStart, formatFeeTotal } from '@/text/teams/attendance';
 import { joinDetails } from '@/text/phrases';
 import { OutcomeButtons } from './OutcomeButtons';
 

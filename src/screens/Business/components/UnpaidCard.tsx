@@ -11,7 +11,7 @@ import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { updateAttendance, type UnpaidFee } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
-import { describeDateStart, formatFeeTotal } from '@/text/attendance';
+import { describeDateStart, formatFeeTotal } from '@/text/teams/attendance';
 import { formatDateAndTime } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 

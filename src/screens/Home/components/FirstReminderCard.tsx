@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Fragment } from 'react';
 import { Button, Column, Icon, Row, Text } from '@/components';
 import { ContactPicker } from '@/components/contacts/ContactPicker';
-import { useAddReminder } from '@/hooks/useAddReminder';
+import { useAddReminder } from '@/hooks/reminders/useAddReminder';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useStyles } from './FirstReminderCard.styles';
 

@@ -6,7 +6,7 @@ import { Column, IconButton, Row, SearchButton, Text } from '@/components';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { getLocalDate, getLocalTime } from '@/domain/time';
 import { useUser } from '@/hooks/useUser';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { formatDate } from '@/text/dates';
 import { GAP, useTheme } from '@/theme';
 import { styles } from './HomeHeader.styles';

@@ -19,7 +19,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { joinDetails } from '@/text/phrases';
-import { describeSuggestionReason } from '@/text/tasks';
+import { describeSuggestionReason } from '@/text/planner/tasks';
 import { useTaskToggle } from '../useTaskToggle';
 import { useStyles } from './TasksCard.styles';
 

@@ -23,7 +23,7 @@ import {
 } from '@/redux/reminders/reminderConfirmation';
 import type { UndoWrite } from '@/redux/sync/writeQueue';
 import { formatCount } from '@/text/phrases';
-import { quoteTitle } from '@/text/tasks';
+import { quoteTitle } from '@/text/planner/tasks';
 import { CheckableRow } from './CheckableRow';
 
 interface ReminderGroupCardProps {

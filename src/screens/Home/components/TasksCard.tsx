@@ -9,7 +9,7 @@ import {
 import type { Progress } from '@/domain/tasks/progress';
 import type { Task } from '@/domain/tasks/task';
 import { joinDetails } from '@/text/phrases';
-import { describeProgress } from '@/text/tasks';
+import { describeProgress } from '@/text/planner/tasks';
 import { useAddTask } from '../useAddTask';
 import { NextTask } from './NextTask';
 import { useStyles } from './TasksCard.styles';

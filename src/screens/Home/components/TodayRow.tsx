@@ -9,7 +9,7 @@ import { describeItem, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { formatTime } from '@/text/dates';
-import { describeRecipients } from '@/text/deliveries';
+import { describeRecipients } from '@/text/reminders/deliveries';
 import { capitalizeText, joinDetails } from '@/text/phrases';
 import { useTaskToggle } from '../useTaskToggle';
 import { CheckableRow } from './CheckableRow';

@@ -36,7 +36,7 @@ import {
   formatMessageAge,
   getReplyText,
   getThreadName,
-} from '@/text/messages';
+} from '@/text/reminders/messages';
 import { formatCount, joinDetails } from '@/text/phrases';
 import { MAX_REPLY_CARD_COUNT } from '../reminderGroups';
 

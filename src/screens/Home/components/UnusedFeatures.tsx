@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import { IconTile, ListRow, RowCard } from '@/components';
-import { useAddReminder } from '@/hooks/useAddReminder';
+import { useAddReminder } from '@/hooks/reminders/useAddReminder';
 import { useAddTask } from '../useAddTask';
 
 interface UnusedFeaturesProps {

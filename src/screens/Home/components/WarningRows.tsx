@@ -9,12 +9,12 @@ import { getMonth } from '@/domain/money/months';
 import type { BudgetStatus } from '@/domain/money/totals';
 import type { Space } from '@/domain/money/types';
 import { useNow } from '@/hooks/useNow';
-import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updatePreferences } from '@/redux/account/preferences';
 import { selectSentItems } from '@/redux/reminders/reminderLists';
-import { describeDueDate } from '@/text/bills';
-import { describeNextStep } from '@/text/deliveries';
+import { describeDueDate } from '@/text/money/bills';
+import { describeNextStep } from '@/text/reminders/deliveries';
 import { formatCount, joinDetails } from '@/text/phrases';
 
 export const TILE_SIZE = 32;

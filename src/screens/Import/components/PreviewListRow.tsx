@@ -3,7 +3,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { PreviewRow } from '@/redux/imports/imports';
 import { categorySelectors } from '@/redux/money/categories';
 import { formatDateWithYear } from '@/text/dates';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
 import { describeMatch } from '../importTexts';
 

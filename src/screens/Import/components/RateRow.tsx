@@ -5,8 +5,8 @@ import { RateField } from '@/components/money/RateField';
 import { convertAmount } from '@/domain/money/conversion';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Schemas } from '@/services/api/types';
-import { formatDecimalInput, parseRateInput } from '@/text/amountInput';
-import { formatMoney } from '@/text/money';
+import { formatDecimalInput, parseRateInput } from '@/text/money/amountInput';
+import { formatMoney } from '@/text/money/amounts';
 import type { PreviewProps } from '../useImportPreview';
 
 interface RateProps extends PreviewProps {

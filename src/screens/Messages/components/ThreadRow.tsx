@@ -18,7 +18,7 @@ import {
   formatMessageAge,
   getMessageText,
   getThreadName,
-} from '@/text/messages';
+} from '@/text/reminders/messages';
 
 export function ThreadRow({ thread, now }: { thread: Thread; now: number }) {
   const navigation = useNavigation();

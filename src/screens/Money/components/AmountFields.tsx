@@ -1,14 +1,14 @@
 import { AmountField } from '@/components/money/AmountField';
 import { ConversionFields } from '@/components/money/ConversionFields';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
-import type { EditorForm } from '@/hooks/useEditorForm';
-import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { useCurrencyOptions } from '@/hooks/money/useCurrencyOptions';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
+import { useExchangeRates } from '@/hooks/money/useExchangeRates';
 import {
   findDailyRate,
   parseTotal,
   type ExpenseValues,
 } from '@/forms/expenseForm';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { OptionChip } from './OptionChip';
 
 interface AmountFieldsProps {

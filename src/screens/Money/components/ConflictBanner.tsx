@@ -3,7 +3,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectSyncedExpense } from '@/redux/money/expenses';
 import { spaceSelectors } from '@/redux/money/spaces';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { formatCount } from '@/text/phrases';
 
 export function ConflictBanner({ expenseId }: { expenseId: string }) {

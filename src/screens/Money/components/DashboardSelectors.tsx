@@ -4,12 +4,12 @@ import { buildSpaceOption } from '@/components/money/SpaceRow';
 import { listConvertibleCurrencies } from '@/domain/money/conversion';
 import { getMonth } from '@/domain/money/months';
 import type { Space } from '@/domain/money/types';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import { useCurrencyOptions } from '@/hooks/money/useCurrencyOptions';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectScopes } from '@/redux/money/scopes';
 import { selectExpenseMonths } from '@/redux/money/spending';
-import { formatMonthName } from '@/text/expenses';
+import { formatMonthName } from '@/text/money/expenses';
 import { OptionChip } from './OptionChip';
 
 export interface Selection {

@@ -9,7 +9,7 @@ import { sumExpenses } from '@/domain/money/totals';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSharedSpaces } from '@/redux/money/spaces';
 import { selectMonthShares } from '@/redux/money/spending';
-import { formatMoneySum } from '@/text/money';
+import { formatMoneySum } from '@/text/money/amounts';
 import type { DashboardView } from '../dashboardView';
 
 /** The user's balance in the selected shared space, or in all of them on the personal dashboard. */

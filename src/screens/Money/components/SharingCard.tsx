@@ -12,11 +12,11 @@ import {
 } from '@/components';
 import { buildMemberOptions } from '@/components/money/memberOptions';
 import { SpaceRow } from '@/components/money/SpaceRow';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
-import { describeOwedAmounts } from '@/text/expenses';
+import { describeOwedAmounts } from '@/text/money/expenses';
 import { parseTotal, type ExpenseValues } from '@/forms/expenseForm';
 import {
   findSplitProblem,

@@ -6,7 +6,7 @@ import {
   type SplitTotal,
   type SplitValues,
 } from '@/forms/splitForm';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { SplitEntryRow } from './SplitEntryRow';
 
 interface SplitEntryListProps {

@@ -10,8 +10,8 @@ import {
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { memberSelectors, selectSpaceMembers } from '@/redux/money/spaces';
-import { getMemberName } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
+import { getMemberName } from '@/text/money/expenses';
+import { formatMoney } from '@/text/money/amounts';
 import { useTheme } from '@/theme';
 import type { SplitEntry } from '@/forms/splitForm';
 

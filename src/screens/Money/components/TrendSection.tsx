@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMonthTotal } from '@/redux/money/spending';
 import { formatDate } from '@/text/dates';
-import { describeMonth } from '@/text/expenses';
+import { describeMonth } from '@/text/money/expenses';
 import { sumAmounts } from '@/domain/money/amounts';
 import type { DashboardView } from '../dashboardView';
 import { MAX_BAR_HEIGHT, useStyles } from './TrendSection.styles';

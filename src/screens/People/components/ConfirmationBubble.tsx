@@ -3,7 +3,7 @@ import type { ConfirmationPart } from '@/domain/messages/threads';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectReminderText } from '@/redux/messages/messages';
 import { formatTime } from '@/text/dates';
-import { describeAcknowledgement } from '@/text/deliveries';
+import { describeAcknowledgement } from '@/text/reminders/deliveries';
 import { formatList, joinDetails } from '@/text/phrases';
 
 /** An answer by link or keypad. It names its reminders, because it can cover only part of a message. */

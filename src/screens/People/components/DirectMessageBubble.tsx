@@ -6,7 +6,7 @@ import { editUnsentMessage } from '@/redux/messages/messages';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatTime } from '@/text/dates';
-import { describeSend } from '@/text/messages';
+import { describeSend } from '@/text/reminders/messages';
 import { joinDetails } from '@/text/phrases';
 
 export function DirectMessageBubble({ message }: { message: DirectMessage }) {

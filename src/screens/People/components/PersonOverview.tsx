@@ -11,7 +11,7 @@ import { PauseBanner } from '@/components/pauses/PauseBanner';
 import { PauseButton } from '@/components/pauses/PauseButton';
 import { formatAddress } from '@/domain/addresses';
 import { getLocalDate } from '@/domain/time';
-import { useAddReminder } from '@/hooks/useAddReminder';
+import { useAddReminder } from '@/hooks/reminders/useAddReminder';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPersonHistory } from '@/redux/reminders/personReminders';
 import type { Contact } from '@/services/api/types';

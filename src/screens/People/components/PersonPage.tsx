@@ -15,12 +15,12 @@ import {
 } from '@/components';
 import { useStartCall } from '@/components/messages/useReplyActions';
 import { listReplies } from '@/domain/messages/threads';
-import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsKeyboardOpen } from '@/hooks/layout/useIsKeyboardOpen';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectThreadEntries } from '@/redux/messages/messages';
 import type { Contact } from '@/services/api/types';
-import { describeLocalTime } from '@/text/messages';
+import { describeLocalTime } from '@/text/reminders/messages';
 import { PersonOverview } from './PersonOverview';
 import { Thread } from './Thread';
 

@@ -8,7 +8,7 @@ import { hasCurrentPause } from '@/domain/reminders/pauses';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPersonReminders } from '@/redux/reminders/personReminders';
 import type { Contact } from '@/services/api/types';
-import { getMessageTitle } from '@/text/leads';
+import { getMessageTitle } from '@/text/reminders/leads';
 import { describeReminderSchedule } from '@/text/repeatRules';
 import { PAUSED_CHIP } from '@/theme/appearance/occurrenceAppearance';
 

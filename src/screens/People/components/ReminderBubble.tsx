@@ -6,7 +6,7 @@ import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectReminderText } from '@/redux/messages/messages';
 import { formatTime } from '@/text/dates';
-import { describeSend } from '@/text/messages';
+import { describeSend } from '@/text/reminders/messages';
 import { formatNames, joinDetails } from '@/text/phrases';
 
 /** One sent message, with every reminder that it carried. */

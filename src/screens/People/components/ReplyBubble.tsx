@@ -18,7 +18,7 @@ import {
   describeReading,
   formatMarkDoneLabel,
   getReplyText,
-} from '@/text/messages';
+} from '@/text/reminders/messages';
 import { formatList, joinDetails } from '@/text/phrases';
 import { useStyles } from '../ThreadScreen.styles';
 

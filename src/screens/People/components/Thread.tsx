@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { listReplies } from '@/domain/messages/threads';
-import { useIsAppInactive } from '@/hooks/useIsAppInactive';
+import { useIsAppInactive } from '@/hooks/device/useIsAppInactive';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
@@ -11,7 +11,7 @@ import {
   selectThreadEntries,
 } from '@/redux/messages/messages';
 import type { Contact } from '@/services/api/types';
-import { getThreadName } from '@/text/messages';
+import { getThreadName } from '@/text/reminders/messages';
 import { AddContactButton, ThreadComposer } from './ThreadComposer';
 import { ThreadList } from './ThreadList';
 

@@ -16,7 +16,7 @@ import { useUser } from '@/hooks/useUser';
 import { draftChanged } from '@/redux/messages/drafts';
 import { sendDirectMessage } from '@/redux/messages/messages';
 import type { Contact } from '@/services/api/types';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 
 interface ThreadComposerProps {
   contact: Contact;

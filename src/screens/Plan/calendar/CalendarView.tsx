@@ -9,7 +9,7 @@ import { combineDateAndTime, toIsoInstant } from '@/domain/time';
 import { useToday } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
-import { formatDateRange, formatMonthAndYear } from '@/text/calendar';
+import { formatDateRange, formatMonthAndYear } from '@/text/planner/calendar';
 import { PlanHeader } from '../components/PlanHeader';
 import { usePlanParams } from '../usePlanParams';
 import type { CalendarActions } from './calendarActions';

@@ -20,7 +20,7 @@ import { useCalendarItems } from '@/hooks/useCalendarItems';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
-import { formatInterval } from '@/text/calendar';
+import { formatInterval } from '@/text/planner/calendar';
 import { formatDuration } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 import type { CalendarActions } from './calendarActions';

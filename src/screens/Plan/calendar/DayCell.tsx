@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import { formatDayOfMonth } from '@/text/calendar';
+import { formatDayOfMonth } from '@/text/planner/calendar';
 import type { DateSelection } from './calendarActions';
 import { useStyles } from './DayCell.styles';
 import { describeDay, summarizeDay } from './daySummary';

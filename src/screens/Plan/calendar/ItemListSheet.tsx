@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Sheet } from '@/components';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 
 interface ItemListSheetProps {
   date: string;

@@ -7,7 +7,7 @@ import { sortByNumber } from '@/domain/collections';
 import { useCalendarDay, useCalendarOverview } from '@/hooks/useCalendarItems';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { findConflictingItem } from '@/redux/calendar/calendarItems';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { MonthGrid } from '../components/MonthGrid';
 import type { PeriodViewProps } from './calendarActions';
 import { DayCell } from './DayCell';

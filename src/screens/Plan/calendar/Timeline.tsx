@@ -5,7 +5,7 @@ import { getTimeOfDayMs } from '@/domain/calendar/timelineLayout';
 import { getLocalDate, HOUR_MS } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import { formatDatedInterval } from '@/text/calendar';
+import { formatDatedInterval } from '@/text/planner/calendar';
 import type { CalendarActions } from './calendarActions';
 import { layOutDay } from './dayLayout';
 import { DraggedBlock } from './ItemBlock';

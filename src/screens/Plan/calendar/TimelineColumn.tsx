@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text, Touchable } from '@/components';
 import { getItemKey } from '@/redux/calendar/calendarItem';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { formatTime } from '@/text/dates';
 import { layOutDay } from './dayLayout';
 import { useStyles } from './Timeline.styles';

@@ -8,7 +8,7 @@ import {
   HOUR_MS,
 } from '@/domain/time';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { formatClockTime, formatHour } from '@/text/dates';
 import { joinWords } from '@/text/phrases';
 import type { CalendarActions } from './calendarActions';

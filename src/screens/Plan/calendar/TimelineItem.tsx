@@ -9,7 +9,7 @@ import type { Interval } from '@/domain/calendar/dateRanges';
 import { applyMoveOffset, MOVE_STEP_MS } from '@/domain/calendar/moves';
 import type { TimelineBlock } from '@/domain/calendar/timelineLayout';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { TOUCH_TARGET, useTheme } from '@/theme';
 import type { CalendarActions } from './calendarActions';
 import { CompactBlock, getBlockCaption, WideBlock } from './ItemBlock';

@@ -7,7 +7,7 @@ import { sortByNumber } from '@/domain/collections';
 import { getWeekdayIndex } from '@/domain/time';
 import { getItemKey } from '@/redux/calendar/calendarItem';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import { formatDayOfMonth, formatLongDate } from '@/text/calendar';
+import { formatDayOfMonth, formatLongDate } from '@/text/planner/calendar';
 import { formatWeekday } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 import type { CalendarActions } from './calendarActions';

@@ -2,7 +2,7 @@ import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listFreeIntervals } from '@/domain/calendar/hours';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { formatDuration } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 

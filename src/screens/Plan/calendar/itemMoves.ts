@@ -30,7 +30,7 @@ import {
   selectIsScopeAnnounced,
 } from '@/redux/teams/eventAnnouncements';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import { describeSendTiming } from '@/text/attendance';
+import { describeSendTiming } from '@/text/teams/attendance';
 
 const NO_UNDO_TEXT = 'A message can’t be taken back.';
 

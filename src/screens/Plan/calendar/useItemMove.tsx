@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/useServices';
 import type { CalendarItem } from '@/redux/calendar/calendarItem';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { formatDate, formatTime } from '@/text/dates';
-import { quoteTitle } from '@/text/tasks';
+import { quoteTitle } from '@/text/planner/tasks';
 import type { MoveAnswers } from './calendarActions';
 import { planItemMove } from './itemMoves';
 

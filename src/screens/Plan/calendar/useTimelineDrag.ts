@@ -10,7 +10,7 @@ import type { ScrollView } from 'react-native';
 import { countDaysBetween, type Interval } from '@/domain/calendar/dateRanges';
 import { applyMoveOffset } from '@/domain/calendar/moves';
 import { addDays, DAY_MS, HOUR_MS } from '@/domain/time';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/layout/useBottomInset';
 import { useServices } from '@/hooks/useServices';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 

@@ -13,7 +13,7 @@ import {
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
 import { toDueFields, type DueValue } from '@/domain/tasks/task';
 import { getLocalDate, getLocalTime } from '@/domain/time';
-import { listDuePresets } from '@/text/tasks';
+import { listDuePresets } from '@/text/planner/tasks';
 
 interface DueFieldsProps {
   value: DueValue | null;

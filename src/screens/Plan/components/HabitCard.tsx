@@ -8,7 +8,7 @@ import { getCheckInStatus, type Habit } from '@/domain/habits/habit';
 import { computeStreaks } from '@/domain/habits/streaks';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
-import { describeHabitSchedule } from '@/text/habits';
+import { describeHabitSchedule } from '@/text/planner/habits';
 import { formatCount } from '@/text/phrases';
 import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
 import { CARD_PADDING, styles } from './HabitCard.styles';

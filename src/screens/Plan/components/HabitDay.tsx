@@ -7,7 +7,7 @@ import {
   isScheduledOn,
   type Habit,
 } from '@/domain/habits/habit';
-import { formatDayOfMonth, formatLongDate } from '@/text/calendar';
+import { formatDayOfMonth, formatLongDate } from '@/text/planner/calendar';
 import { useStyles } from './HabitDay.styles';
 
 interface HabitDayProps {

@@ -10,7 +10,7 @@ import {
 } from '@/domain/habits/habit';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
-import { formatLongDate } from '@/text/calendar';
+import { formatLongDate } from '@/text/planner/calendar';
 import { HabitDay } from './HabitDay';
 import { MonthGrid } from './MonthGrid';
 

@@ -5,7 +5,7 @@ import { createId } from '@/domain/ids';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedHabits } from '@/redux/habits/habits';
-import { describeHabitProgress } from '@/text/habits';
+import { describeHabitProgress } from '@/text/planner/habits';
 import { HabitCard } from './HabitCard';
 import { PlanHeader } from './PlanHeader';
 

@@ -7,7 +7,7 @@ import {
   getMonthStart,
   listWeeks,
 } from '@/domain/calendar/dateRanges';
-import { formatMonthAndYear } from '@/text/calendar';
+import { formatMonthAndYear } from '@/text/planner/calendar';
 import { CARD_PADDING, styles } from './MonthGrid.styles';
 import { SwipePager } from './SwipePager';
 import { useWeekCardInsets } from './useWeekCardInsets';

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { Column, Icon, Row, Text, Touchable } from '@/components';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import { PRIORITIES, type TaskPriority } from '@/domain/tasks/task';
-import { PRIORITY_NAMES } from '@/text/tasks';
+import { PRIORITY_NAMES } from '@/text/planner/tasks';
 import { useTheme } from '@/theme';
 import { useStyles } from './PriorityPicker.styles';
 

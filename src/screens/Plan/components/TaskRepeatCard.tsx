@@ -5,8 +5,8 @@ import { Column, FieldError, Icon, RowCard, SwitchRow } from '@/components';
 import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
 import { getRepeatStart, type TaskFormValues } from '@/forms/taskForm';
-import type { EditorForm } from '@/hooks/useEditorForm';
-import { describeCompletionRepeat } from '@/text/tasks';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
+import { describeCompletionRepeat } from '@/text/planner/tasks';
 
 interface TaskRepeatCardProps {
   editor: EditorForm<TaskFormValues>;

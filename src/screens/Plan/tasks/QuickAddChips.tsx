@@ -13,7 +13,7 @@ import type {
 } from '@/domain/tasks/quickAdd/parseQuickAdd';
 import { toDueFields } from '@/domain/tasks/task';
 import { describeRepeatRule } from '@/text/repeatRules';
-import { describeDue, PRIORITY_NAMES } from '@/text/tasks';
+import { describeDue, PRIORITY_NAMES } from '@/text/planner/tasks';
 import type { ToneName } from '@/theme';
 
 interface QuickAddChipsProps {

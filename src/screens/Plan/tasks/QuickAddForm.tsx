@@ -22,7 +22,7 @@ import {
   toQuickAddDraft,
   type QuickAddDefaults,
 } from '@/forms/quickAdd';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/device/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   taskStarted,
@@ -32,7 +32,7 @@ import {
 import { selectSortedTaskLists } from '@/redux/tasks/taskLists';
 import { createTask, type TaskDraft } from '@/redux/tasks/tasks';
 import { joinDetails } from '@/text/phrases';
-import { describeDue, quoteTitle } from '@/text/tasks';
+import { describeDue, quoteTitle } from '@/text/planner/tasks';
 import { HighlightedInput } from './HighlightedInput';
 import { ListSuggestions } from './ListSuggestions';
 import { getFieldTone, QuickAddChips } from './QuickAddChips';

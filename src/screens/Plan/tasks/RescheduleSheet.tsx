@@ -16,7 +16,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { updateTasks } from '@/redux/tasks/bulkChanges';
 import { formatDate, formatDateInSentence } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
-import { formatTaskNames, listDuePresets } from '@/text/tasks';
+import { formatTaskNames, listDuePresets } from '@/text/planner/tasks';
 
 const PRESET_ICONS = {
   Today: Sun,

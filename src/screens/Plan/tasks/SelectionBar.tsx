@@ -22,7 +22,7 @@ import {
   type TaskList,
   type TaskPriority,
 } from '@/domain/tasks/task';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/layout/useBottomInset';
 import { useAppDispatch } from '@/hooks/useStore';
 import {
   completeTasks,
@@ -30,7 +30,7 @@ import {
   updateTasks,
   type BulkAction,
 } from '@/redux/tasks/bulkChanges';
-import { formatTaskNames, PRIORITY_NAMES } from '@/text/tasks';
+import { formatTaskNames, PRIORITY_NAMES } from '@/text/planner/tasks';
 import { GAP } from '@/theme';
 import { RescheduleSheet } from './RescheduleSheet';
 import { useStyles } from './SelectionBar.styles';

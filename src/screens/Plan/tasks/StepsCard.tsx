@@ -20,7 +20,7 @@ import { MAX_TITLE_LENGTH } from '@/forms/fieldSchemas';
 import { MAX_DESCRIPTION_LENGTH, moveStep } from '@/forms/taskForm';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { StepDraft } from '@/redux/tasks/taskSteps';
-import { describeSteps } from '@/text/tasks';
+import { describeSteps } from '@/text/planner/tasks';
 import { getParagraphInputProps } from './paragraphInput';
 
 interface StepsCardProps {

@@ -25,7 +25,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { deleteTask, taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import { formatDateInSentence } from '@/text/dates';
-import { quoteTitle } from '@/text/tasks';
+import { quoteTitle } from '@/text/planner/tasks';
 
 interface TaskListRowProps extends TaskSummaryProps {
   /** Undefined unless the user is selecting. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button, Row, Text } from '@/components';
 import type { TaskSection } from '@/domain/tasks/sections';
-import { formatSectionKey } from '@/text/tasks';
+import { formatSectionKey } from '@/text/planner/tasks';
 import { TEXT_STYLES, TOUCH_TARGET } from '@/theme';
 
 interface TaskSectionHeadingProps {

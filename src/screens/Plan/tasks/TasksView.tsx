@@ -21,7 +21,7 @@ import {
   selectTaskFilter,
   selectTaskSections,
 } from '@/redux/tasks/taskSections';
-import { describeDailyProgress } from '@/text/tasks';
+import { describeDailyProgress } from '@/text/planner/tasks';
 import { PlanHeader } from '../components/PlanHeader';
 import { getEmptyState } from './emptyStates';
 import { QuickAddSheet } from './QuickAddSheet';

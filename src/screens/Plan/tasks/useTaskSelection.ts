@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { TaskSection } from '@/domain/tasks/sections';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useBackHandler } from '@/hooks/device/useBackHandler';
 
 /** Holds the multiple selection. A task that has left `sections` no longer counts as selected. */
 export function useTaskSelection(sections: TaskSection[]) {

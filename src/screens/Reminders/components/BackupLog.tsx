@@ -8,7 +8,7 @@ import { selectContactsById } from '@/redux/contacts/contacts';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { selectStepContext } from '@/redux/reminders/stepContext';
 import type { Occurrence } from '@/services/api/types';
-import { describeBackupSteps, getBackupTitle } from '@/text/backups';
+import { describeBackupSteps, getBackupTitle } from '@/text/reminders/backups';
 import { joinDetails } from '@/text/phrases';
 
 /** The backups that were alerted, then those that come next. */

@@ -4,7 +4,10 @@ import { BackupListEditor } from '@/components/reminders/BackupListEditor';
 import { hasSameJson } from '@/domain/collections';
 import { planBackups, type Backup } from '@/domain/reminders/backups';
 import type { EscalationFields } from '@/domain/reminders/stepPlan';
-import { useStepPreview, type StepPreviewInput } from '@/hooks/useStepPreview';
+import {
+  useStepPreview,
+  type StepPreviewInput,
+} from '@/hooks/reminders/useStepPreview';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updateContact } from '@/redux/contacts/contacts';
 import { selectStepContext } from '@/redux/reminders/stepContext';

@@ -4,7 +4,7 @@ import { PagedRowCard } from '@/components/PagedRowCard';
 import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
 import type { Occurrence } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
-import { describeOutcome } from '@/text/deliveries';
+import { describeOutcome } from '@/text/reminders/deliveries';
 import { OccurrenceLog } from './OccurrenceCard';
 
 export function EarlierOccurrences({

@@ -17,7 +17,7 @@ import {
 } from '@/domain/reminders/reminderList';
 import { findPlannedOccurrenceFrom } from '@/domain/reminders/schedule';
 import { getLocalDate } from '@/domain/time';
-import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import {
@@ -26,7 +26,7 @@ import {
 } from '@/redux/reminders/occurrences';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
 
 interface FutureOccurrencesProps {

@@ -10,7 +10,7 @@ import {
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
 import type { Occurrence, Reminder } from '@/services/api/types';
-import { useRemainingSteps } from '@/hooks/useRemainingSteps';
+import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
 import { useAppDispatch } from '@/hooks/useStore';

@@ -6,7 +6,7 @@ import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPersonHistory } from '@/redux/reminders/personReminders';
 import type { Contact } from '@/services/api/types';
-import { describeRate } from '@/text/history';
+import { describeRate } from '@/text/reminders/history';
 
 /** Leads to the page of the person whom the list is filtered by. `contact` is undefined for the owner. */
 export function PersonCard({

@@ -17,14 +17,14 @@ import { useReminderRow } from '@/components/reminders/useReminderRow';
 import { isOpen } from '@/domain/reminders/occurrences';
 import { findItemPauseEnd } from '@/domain/reminders/pauses';
 import { isManagedReminder } from '@/domain/reminders/sources';
-import { usePlannedChannels } from '@/hooks/usePlannedChannels';
+import { usePlannedChannels } from '@/hooks/reminders/usePlannedChannels';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import { deleteReminder } from '@/redux/reminders/reminders';
 import { formatTime } from '@/text/dates';
-import { describeOutcome } from '@/text/deliveries';
-import { describeItemRepeat, describePauseEnd } from '@/text/history';
+import { describeOutcome } from '@/text/reminders/deliveries';
+import { describeItemRepeat, describePauseEnd } from '@/text/reminders/history';
 import { capitalizeText, joinDetails } from '@/text/phrases';
 
 export const ReminderRow = memo(function ReminderRow({

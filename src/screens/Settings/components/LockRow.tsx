@@ -1,5 +1,8 @@
 import { Icon, SwitchRow } from '@/components';
-import { useBiometricSensor, useEnableLock } from '@/hooks/useBiometrics';
+import {
+  useBiometricSensor,
+  useEnableLock,
+} from '@/hooks/device/useBiometrics';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { disableLock, LOCK_TIMEOUT_MINUTES } from '@/redux/account/lock';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Icon, ListRow } from '@/components';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import type { NotificationPermission } from '@/platform/notifications';
 
 export function RingingRow() {

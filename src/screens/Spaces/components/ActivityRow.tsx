@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, GroupedRow, Row, Text } from '@/components';
 import type { SpaceActivity } from '@/domain/money/types';
 import { formatTime } from '@/text/dates';
-import { describeActivity } from '@/text/spaces';
+import { describeActivity } from '@/text/money/spaces';
 import { useMembers } from '../useMembers';
 
 export const ActivityRow = memo(function ActivityRow({

@@ -14,7 +14,7 @@ import {
 } from '@/redux/money/debtReminders';
 import { ApiError } from '@/services/api/ApiError';
 import { getErrorMessage } from '@/services/api/errorMessages';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 
 interface DebtReminderSheetProps {
   space: Space;

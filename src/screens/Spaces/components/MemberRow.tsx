@@ -3,7 +3,7 @@ import type { Space, SpaceMember } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { selectBalances } from '@/redux/money/spending';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { getBalanceColor } from '../balanceColor';
 import { useMembers } from '../useMembers';
 

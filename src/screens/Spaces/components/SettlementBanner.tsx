@@ -4,8 +4,8 @@ import type { SettlementFields } from '@/domain/money/settlements';
 import type { Settlement, Space } from '@/domain/money/types';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDebts } from '@/redux/money/spaceLedger';
-import { formatMoney } from '@/text/money';
-import { describeDebt, describeSettlement } from '@/text/spaces';
+import { formatMoney } from '@/text/money/amounts';
+import { describeDebt, describeSettlement } from '@/text/money/spaces';
 import { useMembers } from '../useMembers';
 
 interface SettlementBannerProps {

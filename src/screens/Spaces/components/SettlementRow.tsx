@@ -3,7 +3,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
 import { GroupedRow, IconTile, SyncedRow } from '@/components';
 import type { Settlement, Space } from '@/domain/money/types';
-import { formatMoney } from '@/text/money';
+import { formatMoney } from '@/text/money/amounts';
 import { useMembers } from '../useMembers';
 
 export const SettlementRow = memo(function SettlementRow({

@@ -16,7 +16,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { leaveSpace, selectOwnMember } from '@/redux/money/spaces';
 import { selectOwnBalance } from '@/redux/money/spending';
-import { describeBalance } from '@/text/money';
+import { describeBalance } from '@/text/money/amounts';
 import { useMembers } from '../useMembers';
 
 export function SpaceActions({ space }: { space: Space }) {

@@ -10,7 +10,10 @@ import {
 } from '@/redux/teams/teamAlerts';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
-import { describeConfirmations, PENDING_CANCELLATION_TEXT } from '@/text/teams';
+import {
+  describeConfirmations,
+  PENDING_CANCELLATION_TEXT,
+} from '@/text/teams/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 export const AlertRow = memo(function AlertRow({

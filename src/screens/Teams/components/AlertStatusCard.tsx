@@ -29,7 +29,10 @@ import {
 import type { Contact } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
-import { describeConfirmations, PENDING_CANCELLATION_TEXT } from '@/text/teams';
+import {
+  describeConfirmations,
+  PENDING_CANCELLATION_TEXT,
+} from '@/text/teams/teams';
 import { ALERT_CHIPS } from './teamAppearance';
 
 interface AlertStatusCardProps {

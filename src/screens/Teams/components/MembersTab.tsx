@@ -16,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setTeamMembership, updateTeam } from '@/redux/teams/teams';
 import type { Contact } from '@/services/api/types';
-import { FULL_TEAM_MESSAGE } from '@/text/teams';
+import { FULL_TEAM_MESSAGE } from '@/text/teams/teams';
 import type { TeamTabProps } from './teamTab';
 
 export function MembersTab({ team, members, header }: TeamTabProps) {

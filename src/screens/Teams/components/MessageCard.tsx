@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { MAX_MESSAGE_LENGTH } from '@/domain/teams/teams';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedTeams } from '@/redux/teams/teams';
 import { toAlertFields, type AlertFormValues } from '@/forms/alertForm';

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import type { Schemas } from '@/services/api/types';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { useStyles } from './PreviewSheet.styles';
 
 type MessagePreview = Schemas['MessagePreview'];

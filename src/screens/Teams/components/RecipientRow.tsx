@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, GroupedRow, Icon, ListRow } from '@/components';
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import type { RecipientProgress } from '@/domain/teams/recipientProgress';
-import { describeProgress } from '@/text/teams';
+import { describeProgress } from '@/text/teams/teams';
 import { RECIPIENT_CHIPS } from '@/theme/appearance/attendanceAppearance';
 
 interface RecipientRowProps {

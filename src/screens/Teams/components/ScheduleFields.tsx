@@ -7,7 +7,7 @@ import {
   Row,
   SwitchRow,
 } from '@/components';
-import type { EditorForm } from '@/hooks/useEditorForm';
+import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import type { AlertFormValues } from '@/forms/alertForm';
 import { styles } from './ScheduleFields.styles';
 

@@ -5,7 +5,7 @@ import type { Team } from '@/domain/teams/teams';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectAlertsByTeamId } from '@/redux/teams/teamAlerts';
 import { selectTeamMembers } from '@/redux/teams/teams';
-import { describeTeam } from '@/text/teams';
+import { describeTeam } from '@/text/teams/teams';
 import { AlertRow } from './AlertRow';
 import { MemberAvatars } from './MemberAvatars';
 import { TEAM_APPEARANCE } from './teamAppearance';

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from belfry.core.channel_sender import RecipientAction
+from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.backups import needs_backup

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, or_, select, update
 
-from belfry.core.channel_sender import Channel, RecipientAction
+from belfry.core.protocols.channel_sender import Channel, RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, Occurrence

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from belfry.contacts.models import Contact
 from belfry.core.errors import ApiError
-from belfry.core.recurrence import OccurrenceKey
+from belfry.core.repeats.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.backup_actions import record_take_over

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from belfry.contacts import opt_outs
-from belfry.core.channel_sender import RecipientAction
+from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.backup_actions import apply_backup_action

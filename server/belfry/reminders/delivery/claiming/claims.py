@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.quarantine import RowFilter
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states

@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.claiming.claims import LOCK_DELIVERIES, load_claimed_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole

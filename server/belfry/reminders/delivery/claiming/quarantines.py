@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import case, exists, func, literal, select, update
 
 from belfry.core.database import run_after_rollback
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import (
     Delivery,

@@ -2,7 +2,7 @@
 
 from babel.lists import format_list
 
-from belfry.core.channel_sender import BackupContent
+from belfry.core.protocols.channel_sender import BackupContent
 from belfry.reminders.delivery.backups import has_retracted_follow_up, list_contact_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow

@@ -5,15 +5,15 @@ from dataclasses import replace
 from datetime import date, datetime
 
 from belfry.accounts.models import User
-from belfry.core.channel_sender import (
+from belfry.core.date_formats import format_date_with_weekday
+from belfry.core.protocols.channel_sender import (
     Channel,
     ConversationContent,
     OutboundMessage,
     ReminderContent,
     ResponseKind,
 )
-from belfry.core.date_formats import format_date_with_weekday
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.content.backup_content import build_backup_content, find_backup_content

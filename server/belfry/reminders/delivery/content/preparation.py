@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, Uuid, bindparam, exists, func, select
 
-from belfry.core.channel_sender import Channel, OutboundMessage
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.content.backup_content import find_backup_content
 from belfry.reminders.delivery.content.messages import build_outbound_message

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from belfry.accounts.models import User
 from belfry.channels.previews import MessagePreview, render_preview
 from belfry.contacts.models import Contact
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.content.messages import build_outbound_message
 from belfry.reminders.delivery.content.preparation import load_address_histories

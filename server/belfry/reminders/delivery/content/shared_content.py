@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from babel.lists import format_list
 
-from belfry.core.channel_sender import ReminderContent, ReminderItem, ResponseKind
+from belfry.core.protocols.channel_sender import ReminderContent, ReminderItem, ResponseKind
 
 
 def merge_contents(entries: Sequence[tuple[int, ReminderContent]]) -> ReminderContent:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.limits.quotas import QuotaRequest, count_units
 from belfry.reminders.delivery.rows import AnyAttempt
 from belfry.reminders.models import SourceKind

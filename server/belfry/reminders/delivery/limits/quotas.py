@@ -8,8 +8,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from belfry.channels.sms.encoding import count_segments
-from belfry.core.channel_sender import Channel, OutboundMessage
 from belfry.core.database import run_after_rollback
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.settings import Settings
 from belfry.reminders.delivery.models import SkipReason

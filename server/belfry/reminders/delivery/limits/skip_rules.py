@@ -10,7 +10,7 @@ from sqlalchemy import select
 from belfry.channels.models import OptOut
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.limits.quota_requests import build_quota_request
 from belfry.reminders.delivery.limits.quotas import consume_quotas

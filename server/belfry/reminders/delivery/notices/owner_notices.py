@@ -16,8 +16,8 @@ from belfry.accounts.models import User
 from belfry.channels.phone_policy import is_address_blocked
 from belfry.channels.sending import send_batch
 from belfry.contacts.opt_outs import is_opted_out
-from belfry.core.channel_sender import Channel, OutboundMessage, SendResult
 from belfry.core.job import NOW, DueRows
+from belfry.core.protocols.channel_sender import Channel, OutboundMessage, SendResult
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery.limits.quotas import consume_daily_quota

@@ -7,9 +7,9 @@ from sqlalchemy import delete, or_, select
 
 from belfry.accounts.models import User
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import FailureReason
 from belfry.core.date_formats import format_date_with_weekday
-from belfry.core.push_sender import NotificationKind, PushMessage
+from belfry.core.protocols.channel_sender import FailureReason
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
 from belfry.reminders.delivery.content.backup_content import build_backup_content, format_names

@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from sqlalchemy import select
 
 from belfry.core.bulk_statements import match_any, update_rows
-from belfry.core.channel_sender import SendResult
+from belfry.core.protocols.channel_sender import SendResult
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import build_step_values
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence

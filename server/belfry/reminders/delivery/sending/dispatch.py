@@ -11,7 +11,13 @@ import uvloop
 from sqlalchemy.exc import OperationalError
 
 from belfry.channels.sending import send_with_timeout
-from belfry.core.channel_sender import Channel, ChannelSender, SendError, SendMessage, ThrottledError
+from belfry.core.protocols.channel_sender import (
+    Channel,
+    ChannelSender,
+    SendError,
+    SendMessage,
+    ThrottledError,
+)
 from belfry.core.quarantine import RowFilter, is_transient_error, process_due_rows, quarantine_on_error
 from belfry.core.runtime import Runtime, Transaction
 from belfry.core.shutdown import is_shutting_down

@@ -10,7 +10,7 @@ from sqlalchemy import and_, select
 
 from belfry.accounts.models import User
 from belfry.core.bulk_statements import match_any
-from belfry.core.channel_sender import (
+from belfry.core.protocols.channel_sender import (
     Channel,
     FailureReason,
     OutboundMessage,

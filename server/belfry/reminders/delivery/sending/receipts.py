@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from belfry.core.channel_sender import FailureReason
+from belfry.core.protocols.channel_sender import FailureReason
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.lifecycle import refresh_occurrence, schedule_step
 from belfry.reminders.delivery.models import Attempt, AttemptResult, DeliveryStatus

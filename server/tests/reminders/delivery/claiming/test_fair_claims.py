@@ -2,7 +2,7 @@
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.core.quarantine import ALL_ROWS
 from belfry.reminders.delivery import opening, steps
 from belfry.reminders.delivery.claiming import fair_claims, groups

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from tests.reminders.helpers import (
     CALL_TO_DAD,
     DAD_PHONE,

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 from belfry.notifications.sender import SyncPushSender
 from tests.reminders.helpers import DUE_AT, EMAIL_TO_OWNER, send_device_report
 

@@ -1,4 +1,4 @@
-from belfry.core.channel_sender import Channel, FailureReason, SendError
+from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 from tests.reminders.helpers import (
     EMAIL_TO_OWNER,
 )

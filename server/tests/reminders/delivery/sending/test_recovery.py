@@ -3,7 +3,7 @@ from unittest.mock import patch
 
 import pytest
 
-from belfry.core.channel_sender import Channel
+from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.sending.leases import fail_abandoned_attempts
 from tests.jobs import run_due_jobs
 from tests.reminders.helpers import (

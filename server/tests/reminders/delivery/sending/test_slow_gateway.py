@@ -5,7 +5,13 @@ from contextlib import asynccontextmanager
 
 import pytest
 
-from belfry.core.channel_sender import Channel, FailureReason, RecipientAction, SendError, SendResult
+from belfry.core.protocols.channel_sender import (
+    Channel,
+    FailureReason,
+    RecipientAction,
+    SendError,
+    SendResult,
+)
 from belfry.reminders.delivery.opening import open_due_occurrences
 from benchmarks.harness.processes import wait_until
 from tests.fakes.channel_sender import FakeChannelSender

@@ -1,6 +1,6 @@
 import pytest
 
-from belfry.core.channel_sender import SendResult, ThrottledError
+from belfry.core.protocols.channel_sender import SendResult, ThrottledError
 from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD, list_attempts
 
 SEND_TIMES = ["09:00:00", "09:00:01", "09:00:05", "09:00:21", "09:01:25", "09:02:29", "09:03:33", "09:04:37"]

@@ -13,9 +13,9 @@ import {
   formatRelativeDate,
   formatTime,
 } from '@/text/dates';
-import { describeFilter } from '@/text/periods';
+import { describeFilter } from '@/text/money/periods';
 import { formatCount, joinWords } from '@/text/phrases';
-import { TASK_SECTION_TITLES } from '@/text/tasks';
+import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
 import {
   isCalendarItem,
   selectAgendaEntries,

@@ -26,8 +26,8 @@ import {
   ANSWER_LABELS,
   describeDateStart,
   quoteComment,
-} from '@/text/attendance';
-import { describeFilter } from '@/text/periods';
+} from '@/text/teams/attendance';
+import { describeFilter } from '@/text/money/periods';
 import { formatCount, formatNames, joinWords } from '@/text/phrases';
 import { filterByQuery } from '@/text/search';
 import { ANSWER_TONES } from '@/theme/appearance/attendanceAppearance';

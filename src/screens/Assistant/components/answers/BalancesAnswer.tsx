@@ -13,10 +13,10 @@ import {
 import { selectOwnBalance } from '@/redux/money/spending';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
 import type { Schemas } from '@/services/api/types';
-import { formatFeeTotal } from '@/text/attendance';
-import { describeBalance, formatMoney } from '@/text/money';
+import { formatFeeTotal } from '@/text/teams/attendance';
+import { describeBalance, formatMoney } from '@/text/money/amounts';
 import { formatNames } from '@/text/phrases';
-import { createMemberNames, describeDebt } from '@/text/spaces';
+import { createMemberNames, describeDebt } from '@/text/money/spaces';
 import { AnswerList } from './AnswerList';
 
 export function BalancesAnswer({ query }: { query: Schemas['BalancesQuery'] }) {

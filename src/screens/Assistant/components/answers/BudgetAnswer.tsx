@@ -12,8 +12,8 @@ import {
   describeBudgetWarning,
   describeMonth,
   describeRemainingBudget,
-} from '@/text/expenses';
-import { formatRoundedMoney } from '@/text/money';
+} from '@/text/money/expenses';
+import { formatRoundedMoney } from '@/text/money/amounts';
 import { formatNames } from '@/text/phrases';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';

@@ -22,9 +22,9 @@ import {
   toIsoInstant,
 } from '@/domain/time';
 import { useCalendarItems } from '@/hooks/useCalendarItems';
-import { formatInterval } from '@/text/calendar';
+import { formatInterval } from '@/text/planner/calendar';
 import { formatDuration, formatRelativeDate } from '@/text/dates';
-import { describeFilter } from '@/text/periods';
+import { describeFilter } from '@/text/money/periods';
 import { formatCount, formatNames, joinWords } from '@/text/phrases';
 import { AnswerList, type AnswerProps } from './AnswerList';
 

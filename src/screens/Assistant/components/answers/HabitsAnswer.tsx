@@ -5,8 +5,12 @@ import { getCheckInStatus, isDueOn, type Habit } from '@/domain/habits/habit';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedHabits } from '@/redux/habits/habits';
-import { describeHabitSchedule } from '@/text/habits';
-import { describeFilter, describePeriod, type Period } from '@/text/periods';
+import { describeHabitSchedule } from '@/text/planner/habits';
+import {
+  describeFilter,
+  describePeriod,
+  type Period,
+} from '@/text/money/periods';
 import { formatCount } from '@/text/phrases';
 import { filterByQuery } from '@/text/search';
 import { CARD_APPEARANCES } from '../../cardAppearance';

@@ -1,7 +1,7 @@
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectNextTask } from '@/redux/tasks/nextTask';
-import { describeSuggestionReason } from '@/text/tasks';
+import { describeSuggestionReason } from '@/text/planner/tasks';
 import { AnswerList } from './AnswerList';
 
 export function NextTaskAnswer({ now }: { now: number }) {

@@ -15,9 +15,9 @@ import { selectScope } from '@/redux/money/scopes';
 import { selectPersonalSpace, selectSortedSpaces } from '@/redux/money/spaces';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatRelativeDate } from '@/text/dates';
-import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
-import { describePeriod } from '@/text/periods';
+import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/money/expenses';
+import { formatMoney } from '@/text/money/amounts';
+import { describePeriod } from '@/text/money/periods';
 import {
   formatCount,
   formatNames,

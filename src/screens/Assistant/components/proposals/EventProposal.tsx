@@ -16,9 +16,9 @@ import {
   selectAttendeeNamesById,
   selectDefaultAttendeeFields,
 } from '@/redux/teams/attendance';
-import { formatInterval } from '@/text/calendar';
-import { formatMoney } from '@/text/money';
-import { formatPeriod } from '@/text/periods';
+import { formatInterval } from '@/text/planner/calendar';
+import { formatMoney } from '@/text/money/amounts';
+import { formatPeriod } from '@/text/money/periods';
 import {
   createEventFormValues,
   hasStartPassed,

@@ -6,17 +6,17 @@ import { CategoryTile } from '@/components/money/CategoryTile';
 import { convertAmount } from '@/domain/money/conversion';
 import type { SpaceMember } from '@/domain/money/types';
 import { getLocalDate } from '@/domain/time';
-import { useExchangeRates } from '@/hooks/useExchangeRates';
+import { useExchangeRates } from '@/hooks/money/useExchangeRates';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { categorySelectors } from '@/redux/money/categories';
 import { createExpense, expenseSelectors } from '@/redux/money/expenses';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { formatRelativeDate } from '@/text/dates';
-import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/expenses';
-import { formatMoney } from '@/text/money';
+import { getExpenseTitle, NO_CATEGORY_NAME } from '@/text/money/expenses';
+import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
-import { createMemberNames } from '@/text/spaces';
+import { createMemberNames } from '@/text/money/spaces';
 import {
   buildExpenseBody,
   buildExpenseValues,

@@ -13,7 +13,7 @@ import {
 } from '@/redux/habits/habits';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { formatClockTime } from '@/text/dates';
-import { describeHabitSchedule } from '@/text/habits';
+import { describeHabitSchedule } from '@/text/planner/habits';
 import { OWNER_ONLY_LABEL } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 

@@ -19,9 +19,9 @@ import { joinDetails } from '@/text/phrases';
 import { getCardAppearance } from '../../cardAppearance';
 import { OWNER_ONLY_LABEL } from '../../recipients';
 import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
-import { useChannelVerification } from '@/hooks/useChannelVerification';
+import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
 import type { Channel } from '@/services/api/types';
-import { CHANNEL_TEXTS } from '@/text/deliveries';
+import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
 import { CardFrame, DismissedRow } from './CardFrame';
 
 export interface ProposalProps<Kind = AssistantCard['kind']> {

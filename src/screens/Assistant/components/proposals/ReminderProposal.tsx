@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createReminder, reminderSelectors } from '@/redux/reminders/reminders';
-import { describeBackups } from '@/text/backups';
+import { describeBackups } from '@/text/reminders/backups';
 import {
   formatClockTime,
   formatDateAndTime,
@@ -25,7 +25,7 @@ import {
   listRecipientContacts,
   toReminderFields,
 } from '@/forms/reminderForm';
-import { useReminderFormContext } from '@/hooks/useReminderFormContext';
+import { useReminderFormContext } from '@/hooks/reminders/useReminderFormContext';
 import { buildDateChip, buildRepeatChip, URGENT_CHIP } from './detailChips';
 import { findValidationError } from '@/forms/findValidationError';
 import { selectReminderRecipients } from '../../recipients';

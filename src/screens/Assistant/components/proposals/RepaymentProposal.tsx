@@ -11,8 +11,8 @@ import {
 import { selectDebts } from '@/redux/money/spaceLedger';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { formatRelativeDate } from '@/text/dates';
-import { formatMoney } from '@/text/money';
-import { createMemberNames, describeDebt } from '@/text/spaces';
+import { formatMoney } from '@/text/money/amounts';
+import { createMemberNames, describeDebt } from '@/text/money/spaces';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { buildDateChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';

@@ -5,7 +5,7 @@ import { getDueDate } from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { createTask, taskSelectors } from '@/redux/tasks/tasks';
-import { describeDue, PRIORITY_NAMES } from '@/text/tasks';
+import { describeDue, PRIORITY_NAMES } from '@/text/planner/tasks';
 import { buildDateChip, buildRepeatChip } from './detailChips';
 import { OWNER_ONLY_LABEL } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';

@@ -11,7 +11,7 @@ import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
-import { formatAlertTitle } from '@/text/teams';
+import { formatAlertTitle } from '@/text/teams/teams';
 import {
   createAlertFormValues,
   createAlertSchema,

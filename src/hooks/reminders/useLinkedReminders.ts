@@ -1,0 +1,77 @@
+import { shallowEqual } from 'react-redux';
+import type { ReminderSource } from '@/domain/reminders/reminderSource';
+import { findNextOccurrence } from '@/domain/reminders/schedule';
+import {
+  listChangeableOccurrences,
+  predictAlignment,
+} from '@/domain/reminders/scheduleChanges';
+import { getDueTime } from '@/domain/reminders/occurrences';
+import {
+  getTiming,
+  isLead,
+  isSameTiming,
+  matchTimings,
+  toTimingFields,
+  type Timing,
+  type TimingEdit,
+} from '@/domain/reminders/timings';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
+import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
+import { toIsoInstant } from '@/domain/time';
+import type { Reminder } from '@/services/api/types';
+import { useServices } from '../useServices';
+import { useAppSelector } from '../useStore';
+
+/** `source` has the editor's unsaved values. `editedTimings` is null until the user changes the stored ones. */
+export function useLinkedReminders(
+  source: ReminderSource,
+  editedTimings: Timing[] | null,
+  now: number,
+) {
+  const { device } = useServices().platform;
+  const reminders = useAppSelector(
+    state => selectSourceReminders(state, source),
+    shallowEqual,
+  );
+  const occurrencesByReminderId = useAppSelector(selectOccurrencesByReminderId);
+  const timings = editedTimings ?? reminders.map(getTiming);
+  const edits = matchTimings(source.kind, reminders, timings);
+
+  function listDueTimes({ reminder, timing }: TimingEdit): number[] {
+    const keepsOwnSchedule =
+      reminder && !reminder.lead && isSameTiming(getTiming(reminder), timing);
+    const saved: Reminder = {
+      ...REMINDER_DEFAULTS,
+      id: source.id,
+      title: source.title,
+      channels: [],
+      time_zone: device.getTimeZone(),
+      ...reminder,
+      ...toTimingFields(timing, now),
+      ...(keepsOwnSchedule && reminder),
+      next_due_at: toIsoInstant(now),
+      source: { ...source, leads: timings.filter(isLead) },
+    };
+    const occurrences = occurrencesByReminderId.get(saved.id) ?? [];
+    const restartTimes = listChangeableOccurrences(occurrences, now)
+      .flatMap(occurrence => predictAlignment(occurrence, saved, now) ?? [])
+      .filter(({ status }) => status === 'scheduled')
+      .map(getDueTime);
+    return [
+      ...restartTimes,
+      findNextOccurrence(saved, occurrences, now)?.scheduledAt ?? Infinity,
+    ];
+  }
+
+  const nextAt = Math.min(...edits.flatMap(listDueTimes));
+  return {
+    source,
+    timings,
+    keptReminders: edits.flatMap(edit => edit.reminder ?? []),
+    /** When the first of them is sent after Save. */
+    nextAt: Number.isFinite(nextAt) ? nextAt : undefined,
+  };
+}
+
+export type LinkedReminders = ReturnType<typeof useLinkedReminders>;

@@ -1,0 +1,77 @@
+import { wasAttemptSent } from '@/domain/reminders/occurrences';
+import { getAddressKind } from '@/domain/reminders/escalation';
+import type { RecipientProgress } from '@/domain/teams/recipientProgress';
+import {
+  MAX_MEMBER_COUNT,
+  type DeliverySummary,
+  type Team,
+} from '@/domain/teams/teams';
+import type { Channel, Contact } from '@/services/api/types';
+import { formatTime } from '../dates';
+import {
+  CHANNEL_TEXTS,
+  describeAcknowledgement,
+  describeAttempt,
+} from '../reminders/deliveries';
+import { formatCount, joinDetails } from '../phrases';
+
+export const FULL_TEAM_MESSAGE = `A team can have up to ${MAX_MEMBER_COUNT} members.`;
+
+export const PENDING_CANCELLATION_TEXT = 'Cancels when you’re online';
+
+export const TEAM_KIND_LABELS: Record<Team['kind'], string> = {
+  family: 'Family',
+  business: 'Business',
+  project: 'Project',
+};
+
+/** The title that the server gives an alert's messages. It counts toward a text's length. */
+export function formatAlertTitle(team: Team | undefined): string {
+  return `Message for ${team?.name ?? ''}`;
+}
+
+export function describeTeam(team: Team, members: Contact[]): string {
+  return joinDetails(
+    TEAM_KIND_LABELS[team.kind],
+    formatCount(members.length, 'member'),
+  );
+}
+
+export function describeConfirmations(summary: DeliverySummary): string {
+  return `${summary.confirmed_count} of ${summary.recipient_count} confirmed`;
+}
+
+/** Summarises a recipient's log by its most informative entry. */
+export function describeProgress({
+  status,
+  delivery,
+}: RecipientProgress): string {
+  const { attempts, ended_at } = delivery;
+  if (status === 'confirmed' && ended_at) {
+    return `${describeAcknowledgement(delivery)} at ${formatTime(ended_at)}`;
+  }
+  const attempt =
+    attempts.filter(wasAttemptSent).at(-1) ??
+    attempts.find(({ skip_reason }) => skip_reason !== 'no_address') ??
+    attempts[0];
+  if (!attempt) {
+    return delivery.status === 'missed'
+      ? 'It was too late to send'
+      : 'Nothing sent yet';
+  }
+  return joinDetails(
+    CHANNEL_TEXTS[attempt.channel].shortName,
+    describeAttempt(attempt),
+  );
+}
+
+/** Says why none of `channels` can reach `contact`. */
+export function describeUnreachability(
+  contact: Contact,
+  channels: Channel[],
+): string {
+  if (channels.map(getAddressKind).some(kind => kind && contact[kind])) {
+    return 'Opted out';
+  }
+  return contact.phone ? 'No e-mail address' : 'No phone number';
+}
