@@ -1,13 +1,7 @@
 // The server has the same rules; test-vectors/recurrence.json tests both.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { RRule } from 'rrule';
 import { sortByNumber } from './collections';
-import {
-  joinRule,
-  LAST_MONTH_DAY,
-  splitRule,
-  type RuleParts,
-} from './repeatRules';
+import { joinRule, splitRule, type RuleParts } from './repeatRules';
 import {
   combineDateAndTime,
   DAY_MS,
@@ -16,6 +10,11 @@ import {
   HOUR_MS,
   toWallClock,
 } from './time';
+import {
+  repeatsByMonthDay,
+  skipPeriods,
+  visitWallClockTimes,
+} from './wallClockRepeats';
 
 export interface Schedule {
   startAt: number;
@@ -42,14 +41,9 @@ export interface PlannedOccurrence {
   scheduledAt: number;
 }
 
-const FIXED_PERIODS_MS: Record<string, number> = {
-  HOURLY: HOUR_MS,
-  DAILY: DAY_MS,
-  WEEKLY: 7 * DAY_MS,
-};
 export const MAX_OFFSET_CHANGE_MS = 2 * HOUR_MS;
 
-const parseRule = weakMapMemoize(RRule.parseString);
+const parseRule = weakMapMemoize(splitRule, { maxSize: 200 });
 
 /** Returns the occurrences from `from` (inclusive) to `to` (exclusive). A repeat keeps its wall-clock time. */
 export function listOccurrences(
@@ -74,11 +68,9 @@ export function expandSchedule(
     return [];
   }
   const start = toWallClock(schedule.startAt, schedule.timeZone);
-  const { COUNT, ...parts } = schedule.repeatRule
-    ? splitRule(schedule.repeatRule)
-    : ({} as RuleParts);
+  const parts = schedule.repeatRule ? parseRule(schedule.repeatRule) : {};
   const occurrences: PlannedOccurrence[] = [];
-  let remainingCount = Number(COUNT ?? Infinity);
+  let remainingCount = Number(parts.COUNT ?? Infinity);
 
   /** Returns whether a later wall-clock time can add more. */
   function addOccurrences(wallClock: number): boolean {
@@ -111,15 +103,14 @@ export function expandSchedule(
       0,
       from - schedule.startAt - MAX_OFFSET_CHANGE_MS,
     );
-    const firstWallClock = skipPeriods(parts, start, COUNT ? 0 : elapsedMs);
+    const firstWallClock = skipPeriods(
+      parts,
+      start,
+      parts.COUNT ? 0 : elapsedMs,
+    );
     // A zone's offset and an earlier entry of `timesOfDay` each precede it by less than a day.
     if (firstWallClock < to + 2 * DAY_MS) {
-      visitWallClockTimes(
-        parts,
-        new Date(start),
-        firstWallClock,
-        addOccurrences,
-      );
+      visitWallClockTimes(parts, start, firstWallClock, addOccurrences);
     }
   }
   return occurrences;
@@ -160,77 +151,6 @@ export function findOccurrenceFrom(
   return listOccurrences(schedule, from, Infinity, 1)[0];
 }
 
-function getMonthInterval({ FREQ, INTERVAL }: RuleParts): number {
-  return Number(INTERVAL ?? 1) * (FREQ === 'YEARLY' ? 12 : 1);
-}
-
-/** Moves the wall-clock time `start` past the periods that end within `elapsedMs`, so that expansion costs the same for an old rule. */
-function skipPeriods(
-  parts: RuleParts,
-  start: number,
-  elapsedMs: number,
-): number {
-  const unitMs = FIXED_PERIODS_MS[parts.FREQ ?? ''];
-  if (unitMs) {
-    const periodMs = unitMs * Number(parts.INTERVAL ?? 1);
-    return start + periodMs * Math.floor(elapsedMs / periodMs);
-  }
-  const year = new Date(start).getUTCFullYear();
-  const getMonthIndex = (date: Date) =>
-    12 * (date.getUTCFullYear() - year) + date.getUTCMonth();
-  const firstIndex = parts.BYMONTH
-    ? Number(parts.BYMONTH) - 1
-    : getMonthIndex(new Date(start));
-  const interval = getMonthInterval(parts);
-  const periodCount = Math.ceil(
-    (getMonthIndex(new Date(start + elapsedMs)) - firstIndex) / interval,
-  );
-  const monthStart = Date.UTC(year, firstIndex + periodCount * interval);
-  return Math.max(
-    start,
-    monthStart + start - Math.floor(start / DAY_MS) * DAY_MS,
-  );
-}
-
-/**
- * Calls `visit` with each time of the rule from `firstWallClock` on, until it returns false.
- * Unlike RFC 5545, UNTIL includes its whole day, and a day that a month lacks becomes its last day.
- */
-function visitWallClockTimes(
-  parts: RuleParts,
-  start: Date,
-  firstWallClock: number,
-  visit: (wallClock: number) => boolean,
-): void {
-  const standardParts = {
-    ...parts,
-    UNTIL: parts.UNTIL && `${parts.UNTIL}T235959Z`,
-  };
-  // RRule tests every day of a period, so a year is expanded as its one month.
-  if (parts.FREQ === 'YEARLY') {
-    standardParts.FREQ = 'MONTHLY';
-    standardParts.INTERVAL = String(getMonthInterval(parts));
-  }
-  let maxMonthDay = Infinity;
-  if (repeatsByMonthDay(parts)) {
-    const days = parts.BYMONTHDAY?.split(',').map(Number) ?? [
-      start.getUTCDate(),
-    ];
-    standardParts.BYMONTHDAY = [...days, LAST_MONTH_DAY].join();
-    maxMonthDay = days.includes(LAST_MONTH_DAY) ? Infinity : Math.max(...days);
-  }
-  new RRule(
-    {
-      ...parseRule(joinRule(standardParts)),
-      dtstart: new Date(firstWallClock),
-    },
-    true,
-  ).all(
-    wallClock =>
-      wallClock.getUTCDate() > maxMonthDay || visit(wallClock.getTime()),
-  );
-}
-
 /** Returns a schedule that starts at the first occurrence from `from` and has the same later occurrences. */
 export function moveStartToNextOccurrence(
   schedule: Schedule,
@@ -253,8 +173,4 @@ export function moveStartToNextOccurrence(
     parts.BYMONTHDAY ??= String(getMonthDay(schedule.startAt));
   }
   return { ...schedule, startAt, repeatRule: joinRule(parts) };
-}
-
-function repeatsByMonthDay(parts: RuleParts): boolean {
-  return !FIXED_PERIODS_MS[parts.FREQ ?? ''] && !parts.BYDAY;
 }

@@ -51,6 +51,9 @@ export function getOffsetMs(
   if (!timeZone) {
     return -new Date(instant).getTimezoneOffset() * MINUTE_MS;
   }
+  if (timeZone === 'UTC') {
+    return 0;
+  }
   // Intl is slow on Hermes, so only a day on which the offset changes is computed per instant.
   const dayIndex = Math.floor(instant / DAY_MS);
   const offsetMs = getMidnightOffsetMs(dayIndex, timeZone);
@@ -68,6 +71,9 @@ export function fromWallClock(wallClock: number, timeZone?: string): number {
   const withEarlierOffset =
     wallClock - getOffsetMs(wallClock - DAY_MS, timeZone);
   const withLaterOffset = wallClock - getOffsetMs(wallClock + DAY_MS, timeZone);
+  if (withEarlierOffset === withLaterOffset) {
+    return withEarlierOffset;
+  }
   return (
     [withEarlierOffset, withLaterOffset].find(
       instant => toWallClock(instant, timeZone) === wallClock,

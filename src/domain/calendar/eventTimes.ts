@@ -140,7 +140,7 @@ export function listRepeatDates(
     Date.parse(firstDate),
     lastDate ? Date.parse(lastDate) + DAY_MS : Infinity,
     maxCount,
-  ).map(instant => toIsoInstant(instant).slice(0, 10));
+  ).map(instant => getLocalDate(instant, 'UTC'));
 }
 
 export function findRepeatDate(
