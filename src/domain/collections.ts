@@ -88,7 +88,18 @@ export function moveItem<Item>(
   return result;
 }
 
+/** Compares the items by identity. Unlike `shallowEqual`, it does not convert each index to a string. */
+export function hasSameItems(
+  first: readonly unknown[],
+  second: readonly unknown[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((item, index) => item === second[index])
+  );
+}
+
 /** Compares deeply. The order of an object's keys counts. */
 export function hasSameJson(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }

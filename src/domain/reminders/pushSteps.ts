@@ -30,6 +30,7 @@ export const MAX_FUTURE_STEP_COUNT = 50;
 
 /** The next occurrence can supersede a push. After a day's worth of these in a row, it always will. */
 const MAX_SUPERSEDED_COUNT = 24;
+const NO_OCCURRENCES: Occurrence[] = [];
 
 /** A push to the owner that the server has not reported as sent. */
 export interface PushStep {
@@ -41,8 +42,8 @@ export interface PushStep {
   sequenceStartAt: number;
 }
 
-/** Yields the pushes of one occurrence at a time. */
-type StepSequence = Generator<PushStep[], undefined>;
+/** Returns the pushes of one occurrence, or undefined after the last. Callers count `index` up from 0. */
+type StepSequence = (index: number) => PushStep[] | undefined;
 
 interface PushSources {
   /** The reminders that have a snoozed or escalating occurrence. */
@@ -64,12 +65,17 @@ export function listPushSteps(
   now: number,
 ): PushStep[] {
   const steps: PushStep[] = [];
-  const addStep = (step: PushStep) =>
+  let maxStepCount = MAX_FUTURE_STEP_COUNT;
+  let lastFireAt = Infinity;
+  function addStep(step: PushStep): void {
     insertSorted(steps, step, ({ fireAt }) => fireAt);
-  const getLastFireAt = () =>
-    steps[getStepLimit(steps, now) - 1]?.fireAt ?? Infinity;
+    if (step.fireAt <= now) {
+      maxStepCount++;
+    }
+    lastFireAt = steps[maxStepCount - 1]?.fireAt ?? Infinity;
+  }
   const getOccurrences = (reminder: Reminder) =>
-    occurrencesByReminderId.get(reminder.id) ?? [];
+    occurrencesByReminderId.get(reminder.id) ?? NO_OCCURRENCES;
 
   for (const reminder of openReminders.filter(pushesToOwner)) {
     filterOccurrences('upcoming', getOccurrences(reminder))
@@ -78,28 +84,33 @@ export function listPushSteps(
   }
 
   // The reminders add one occurrence each in turn, so that a repeat is expanded only while it can be among the nearest.
-  const queue: StepSequence[] = [];
-  function addNextSteps(sequence: StepSequence): void {
-    const nextSteps = sequence.next().value;
-    if (nextSteps && (nextSteps[0]?.fireAt ?? now) < getLastFireAt()) {
+  const queue: { sequence: StepSequence; index: number }[] = [];
+  function addOccurrenceSteps(sequence: StepSequence, index: number): void {
+    const nextSteps = sequence(index);
+    if (nextSteps && (nextSteps[0]?.fireAt ?? now) < lastFireAt) {
       nextSteps.forEach(addStep);
-      queue.push(sequence);
+      queue.push({ sequence, index: index + 1 });
     }
   }
   for (const reminder of scheduledReminders) {
-    if (Date.parse(reminder.next_due_at!) >= getLastFireAt()) {
+    if (Date.parse(reminder.next_due_at!) >= lastFireAt) {
       break;
     }
-    if (pushesToOwner(reminder)) {
-      addNextSteps(
-        generatePlannedSteps(reminder, getOccurrences(reminder), context, now),
+    const occurrences = getOccurrences(reminder);
+    const first =
+      pushesToOwner(reminder) && findFirstPlanned(reminder, occurrences, now);
+    if (first) {
+      addOccurrenceSteps(
+        getStepSequence(context, occurrences, reminder, first),
+        0,
       );
     }
   }
   while (queue.length > 0) {
-    addNextSteps(queue.shift()!);
+    const { sequence, index } = queue.shift()!;
+    addOccurrenceSteps(sequence, index);
   }
-  return steps.slice(0, getStepLimit(steps, now));
+  return steps.slice(0, maxStepCount);
 }
 
 /** Returns whether the owner has neither confirmed, skipped nor snoozed `occurrence`. */
@@ -161,48 +172,49 @@ function listOpenSteps(
   );
 }
 
-/** Memoized, because an edit changes few of the steps. */
-const listPlannedSteps = weakMapMemoize(
-  (item: ReminderItem, context: StepContext, expiresAt: number) => {
-    const sequence = { recipient: OWNER, startAt: item.scheduledAt, expiresAt };
-    return toPushSteps(
-      item,
-      planSteps(item.reminder, sequence, context),
-      item.scheduledAt,
-    );
+/** Returns the first occurrence that is not stored and whose sequence of steps has not ended. */
+function findFirstPlanned(
+  reminder: Reminder,
+  occurrences: Occurrence[],
+  now: number,
+): PlannedOccurrence | undefined {
+  const stepCount = reminder.channels.length * (1 + reminder.retry_count);
+  const durationMs = (stepCount - 1) * reminder.escalation_minutes * MINUTE_MS;
+  const planned = findNextOccurrence(reminder, occurrences, now - durationMs);
+  return planned && skipPausedOccurrences(reminder, planned, now);
+}
+
+/** Memoized, because an edit changes the steps of few reminders. */
+const getStepSequence = weakMapMemoize(
+  (...inputs: Parameters<typeof generatePlannedSteps>): StepSequence => {
+    const generator = generatePlannedSteps(...inputs);
+    const stepLists: (PushStep[] | undefined)[] = [];
+    return index => (stepLists[index] ??= generator.next().value);
   },
 );
 
+/** Yields the pushes of one occurrence at a time. */
 function* generatePlannedSteps(
-  reminder: Reminder,
-  occurrences: Occurrence[],
   context: StepContext,
-  now: number,
-): StepSequence {
-  const stepCount = reminder.channels.length * (1 + reminder.retry_count);
-  const sequenceDurationMs =
-    (stepCount - 1) * reminder.escalation_minutes * MINUTE_MS;
-  let planned = findNextOccurrence(
-    reminder,
-    occurrences,
-    now - sequenceDurationMs,
-  );
-  planned &&= skipPausedOccurrences(reminder, planned, now);
-  if (!planned) {
-    return;
-  }
+  occurrences: Occurrence[],
+  reminder: Reminder,
+  first: PlannedOccurrence,
+): Generator<PushStep[], undefined> {
   const laterOccurrences = generateOccurrencesAfter(
     reminder,
-    planned.scheduledAt,
+    first.scheduledAt,
   );
+  let planned: PlannedOccurrence | undefined = first;
   let supersededCount = 0;
   while (planned && supersededCount < MAX_SUPERSEDED_COUNT) {
     const next: PlannedOccurrence | undefined = laterOccurrences.next().value;
     if (!isHandled(reminder, occurrences, planned.key)) {
-      const steps = listPlannedSteps(
+      const startAt = planned.scheduledAt;
+      const expiresAt = next?.scheduledAt ?? Infinity;
+      const steps = toPushSteps(
         createPlannedItem(reminder, planned),
-        context,
-        next?.scheduledAt ?? Infinity,
+        planSteps(reminder, { recipient: OWNER, startAt, expiresAt }, context),
+        startAt,
       );
       supersededCount = steps.length > 0 ? 0 : supersededCount + 1;
       yield steps;
@@ -244,11 +256,4 @@ function toPushSteps(
           sequenceStartAt,
         },
   );
-}
-
-function getStepLimit(sortedSteps: PushStep[], now: number): number {
-  const firstFutureIndex = sortedSteps.findIndex(step => step.fireAt > now);
-  const overdueCount =
-    firstFutureIndex === -1 ? sortedSteps.length : firstFutureIndex;
-  return overdueCount + MAX_FUTURE_STEP_COUNT;
 }

@@ -1,3 +1,4 @@
+import { hasSameJson } from '@/domain/collections';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import type {
   DeviceNotification,
@@ -11,6 +12,10 @@ export interface PlannedTrigger {
   fireAt: number;
   /** The trigger is not scheduled again if it has fired since this instant. */
   sequenceStartAt: number;
+}
+
+interface ScheduledTrigger extends PlannedTrigger {
+  permission: NotificationPermission;
 }
 
 interface ServerMessage {
@@ -65,7 +70,7 @@ export class DeviceNotifier {
   private readonly center: NotificationCenter;
   private readonly storage: KeyValueStorage;
   /** Not stored, so that a new process restores the alarms that Android drops on a force stop. */
-  private readonly triggerSignatures = new Map<string, string>();
+  private readonly scheduledTriggers = new Map<string, ScheduledTrigger>();
   private history: History | undefined;
 
   constructor(center: NotificationCenter, storage: KeyValueStorage) {
@@ -85,7 +90,7 @@ export class DeviceNotifier {
       if (pendingIds.includes(id)) {
         continue;
       }
-      this.triggerSignatures.delete(id);
+      this.scheduledTriggers.delete(id);
       if (isDue(fireAt, plan.now)) {
         firedTimes[id] = fireAt;
       } else {
@@ -112,7 +117,9 @@ export class DeviceNotifier {
     // Without permission the system can refuse a call; a refused trigger is retried with the next plan.
     await Promise.allSettled([
       ...unfiredTriggers.map(async trigger => {
-        await this.scheduleTrigger(trigger, plan.permission);
+        if (!this.isScheduled(trigger, plan.permission)) {
+          await this.scheduleTrigger(trigger, plan.permission);
+        }
         history.triggerTimes[trigger.notification.id] = trigger.fireAt;
       }),
       ...limitMessages(newMessages).map(async ({ notification, stepAt }) => {
@@ -127,7 +134,7 @@ export class DeviceNotifier {
 
   /** Makes the next plan schedule every trigger again. Android can drop an alarm and still list its trigger. */
   invalidateTriggers(): void {
-    this.triggerSignatures.clear();
+    this.scheduledTriggers.clear();
   }
 
   /** Needs no plan, so it can precede the first sync of a process. */
@@ -170,24 +177,31 @@ export class DeviceNotifier {
     this.history = undefined;
   }
 
-  private async scheduleTrigger(
+  private isScheduled(
     { notification, fireAt }: PlannedTrigger,
     permission: NotificationPermission,
+  ): boolean {
+    const scheduled = this.scheduledTriggers.get(notification.id);
+    return (
+      scheduled?.fireAt === fireAt &&
+      hasSameJson(scheduled.notification, notification) &&
+      hasSameJson(scheduled.permission, permission)
+    );
+  }
+
+  private async scheduleTrigger(
+    trigger: PlannedTrigger,
+    permission: NotificationPermission,
   ): Promise<void> {
-    const signature = JSON.stringify([notification, fireAt, permission]);
-    if (this.triggerSignatures.get(notification.id) !== signature) {
-      await this.center.scheduleTrigger({
-        notification,
-        fireAt,
-        // Android drops an exact trigger without an error if the permission is missing.
-        isExact: permission.allowsExactAlarms,
-      });
-      this.triggerSignatures.set(notification.id, signature);
-    }
+    const { notification, fireAt } = trigger;
+    // Android drops an exact trigger without an error if the permission is missing.
+    const isExact = permission.allowsExactAlarms;
+    await this.center.scheduleTrigger({ notification, fireAt, isExact });
+    this.scheduledTriggers.set(notification.id, { ...trigger, permission });
   }
 
   private async cancelTriggers(ids: string[]): Promise<void> {
-    ids.forEach(id => this.triggerSignatures.delete(id));
+    ids.forEach(id => this.scheduledTriggers.delete(id));
     await Promise.all(ids.map(id => this.center.cancelTrigger(id)));
   }
 
