@@ -5,6 +5,7 @@ import {
   buildCalendarDay,
   buildCalendarDays,
   selectCalendarItems,
+  setTimedChips,
   type CalendarDay,
 } from '@/redux/calendar/calendarItems';
 import {
@@ -37,13 +38,7 @@ export function useCalendarItems(
   );
   const items = useAppSelector(state => selectCalendarItems(state, query));
   const now = useNow();
-  return useMemo(
-    () =>
-      items.map(item =>
-        item.getChip ? { ...item, chip: item.getChip(now) } : item,
-      ),
-    [items, now],
-  );
+  return useMemo(() => setTimedChips(items, now), [items, now]);
 }
 
 export function useCalendarDay(date: string): CalendarDay {

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { sortByNumber } from '../collections';
 import type { PlannedOccurrence } from '../recurrence';
+import { getDueTime } from '../reminders/occurrences';
 import {
   createPlannedItem,
   createReminderItem,
@@ -14,10 +15,23 @@ import {
 } from '../reminders/schedule';
 import type { Interval } from './dateRanges';
 
-const listStoredItems = weakMapMemoize(
-  (reminder: Reminder, occurrences: Occurrence[] = []) =>
-    occurrences.map(occurrence => createReminderItem(reminder, occurrence)),
+/** Memoized, so that each view of the calendar does not parse the same 90 days of history. */
+const listDueTimes = weakMapMemoize((occurrences: Occurrence[]) =>
+  occurrences.map(getDueTime),
 );
+
+export function filterDueInInterval(
+  occurrences: Occurrence[] | undefined,
+  { startAt, endAt }: Interval,
+): Occurrence[] {
+  if (!occurrences) {
+    return [];
+  }
+  const dueTimes = listDueTimes(occurrences);
+  return occurrences.filter(
+    (_, index) => dueTimes[index]! >= startAt && dueTimes[index]! < endAt,
+  );
+}
 
 /** Home and the calendar expand the same day, and an acknowledgement does not change the schedule. */
 const listOccurrencesInRange = weakMapMemoize(
@@ -32,13 +46,13 @@ export function listReminderItemsInInterval(
   interval: Interval,
   occurrences?: Occurrence[],
 ): ReminderItem[] {
-  const storedItems = listStoredItems(reminder, occurrences);
+  const storedItems = filterDueInInterval(occurrences, interval).map(
+    occurrence => createReminderItem(reminder, occurrence),
+  );
   const plannedItems = listUpcomingOccurrences(reminder, interval)
     .filter(({ key }) => !findStoredOccurrence(occurrences, key))
     .map(planned => createPlannedItem(reminder, planned));
-  return [...storedItems, ...plannedItems].filter(
-    ({ dueAt }) => dueAt >= interval.startAt && dueAt < interval.endAt,
-  );
+  return [...storedItems, ...plannedItems];
 }
 
 /** Returns the first planned occurrence in `interval`, or else the latest stored one. */

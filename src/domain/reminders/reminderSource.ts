@@ -35,7 +35,7 @@ export interface ReminderSource {
 export function findSourceOccurrence(
   source: ReminderSource,
   date: string,
-  timeZone: string,
+  timeZone?: string,
 ): SourceOccurrence | undefined {
   const [occurrence] = source.generateOccurrences(date, timeZone);
   return occurrence?.date === date ? occurrence : undefined;

@@ -24,10 +24,12 @@ export class RecordCollection<Item> {
   ): Result[] {
     const resultsByChunk = getResultsByChunk(compute, ...args);
     return this.chunks.map(chunk => {
-      if (!resultsByChunk.has(chunk)) {
-        resultsByChunk.set(chunk, compute(chunk, ...args));
+      let result = resultsByChunk.get(chunk);
+      if (result === undefined && !resultsByChunk.has(chunk)) {
+        result = compute(chunk, ...args);
+        resultsByChunk.set(chunk, result);
       }
-      return resultsByChunk.get(chunk) as Result;
+      return result as Result;
     });
   }
 
@@ -48,6 +50,19 @@ export class RecordCollection<Item> {
   }
 }
 
+function hasSameValues<Value>(
+  ids: string[],
+  values: (Value | undefined)[],
+  valuesById: Map<string, Value>,
+): boolean {
+  for (let index = 0; index < ids.length; index++) {
+    if (values[index] !== valuesById.get(ids[index]!)) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Returns a function that combines each item with its entry in a map, and keeps the chunks in which neither changed. */
 export function createIncrementalJoin<
   Item extends { id: string },
@@ -56,7 +71,7 @@ export function createIncrementalJoin<
 >(combine: (item: Item, value: Value | undefined) => Result) {
   const joinedChunks = new WeakMap<
     Item[],
-    { values: (Value | undefined)[]; results: Result[] }
+    { ids: string[]; values: (Value | undefined)[]; results: Result[] }
   >();
   let previousChunks: Item[][] = [];
   let previousValuesById: Map<string, Value> | undefined;
@@ -65,15 +80,14 @@ export function createIncrementalJoin<
     const previous = joinedChunks.get(chunk);
     const isCurrent =
       (valuesById === previousValuesById && previousChunks.includes(chunk)) ||
-      previous?.values.every(
-        (value, index) => value === valuesById.get(chunk[index]!.id),
-      );
+      (previous && hasSameValues(previous.ids, previous.values, valuesById));
     if (previous && isCurrent) {
       return previous.results;
     }
-    const values = chunk.map(item => valuesById.get(item.id));
+    const ids = chunk.map(item => item.id);
+    const values = ids.map(id => valuesById.get(id));
     const results = chunk.map((item, index) => combine(item, values[index]));
-    joinedChunks.set(chunk, { values, results });
+    joinedChunks.set(chunk, { ids, values, results });
     return results;
   }
 

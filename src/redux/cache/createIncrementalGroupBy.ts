@@ -6,12 +6,22 @@ import {
 } from '@/domain/collections';
 import type { RecordCollection } from './RecordCollection';
 
-/** Above this, as in a sync page, one sort is faster than a binary search per item. */
-const MAX_INSERTION_COUNT = 4;
+/** Above this, as in a sync page, one pass over all items is faster than a search per item. */
+const MAX_SEARCH_COUNT = 4;
 
 function subtractItems<Item>(items: Item[], otherItems: Item[]): Item[] {
-  const excludedItems = new Set(otherItems);
-  return items.filter(item => !excludedItems.has(item));
+  if (otherItems.length > MAX_SEARCH_COUNT) {
+    const excludedItems = new Set(otherItems);
+    return items.filter(item => !excludedItems.has(item));
+  }
+  const remainingItems = items.slice();
+  for (const item of otherItems) {
+    const index = remainingItems.indexOf(item);
+    if (index !== -1) {
+      remainingItems.splice(index, 1);
+    }
+  }
+  return remainingItems;
 }
 
 function mergeItems<Item>(
@@ -19,7 +29,7 @@ function mergeItems<Item>(
   addedItems: Item[],
   getSortKey: (item: Item) => SortKey,
 ): Item[] {
-  if (addedItems.length > MAX_INSERTION_COUNT) {
+  if (addedItems.length > MAX_SEARCH_COUNT) {
     return sortByKey([...sortedItems, ...addedItems], getSortKey);
   }
   const items = [...sortedItems];

@@ -1,5 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { hasSameItems } from '@/domain/collections';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 import { getChunkKey, type Chunk, type Table } from './tables';
 import {
@@ -8,7 +8,6 @@ import {
   type RecordChange,
 } from '@/redux/sync/writes';
 import { applyChange } from './recordChanges';
-import { createSingleEntrySelector } from './createSingleEntrySelector';
 import { RecordCollection } from './RecordCollection';
 import type { RootState } from '@/app/store';
 
@@ -49,43 +48,51 @@ const listQueuedChanges = weakMapMemoize((mutations: Mutation[]) =>
 
 const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));
 
+function applyChangesToTable(
+  table: Table | undefined,
+  changes: RecordChange[],
+): Table {
+  const changedTable = { ...table };
+  for (const change of changes) {
+    const key = getChunkKey(change.id);
+    changedTable[key] = applyChangeToChunk(change, changedTable[key]);
+  }
+  return changedTable;
+}
+
 /** Creates selectors for the server's records with the queued writes applied. Call it once per entity. */
 export function createEntitySelectors<Entity extends EntityName>(
   entity: Entity,
   selectMutations = (state: RootState) => state.cache.mutations,
 ): EntitySelectors<Entity> {
-  const selectChanges = createSingleEntrySelector(
-    [selectMutations],
-    mutations =>
+  // `createSelector` would compare the state again at each of these steps, which run for many entities after every action.
+  const listEntityChanges = lruMemoize(
+    (mutations: Mutation[]) =>
       listQueuedChanges(mutations).filter(change => change.entity === entity),
-    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+    { resultEqualityCheck: hasSameItems },
   );
-  const selectTable = createSingleEntrySelector(
-    [(state: RootState) => state.cache.tables[entity], selectChanges],
-    (table, changes) => {
-      const changedTable: Table = { ...table };
-      for (const change of changes) {
-        const key = getChunkKey(change.id);
-        changedTable[key] = applyChangeToChunk(change, changedTable[key]);
-      }
-      return changedTable;
-    },
+  const getTable = lruMemoize(applyChangesToTable);
+  const selectTable = lruMemoize((state: RootState) =>
+    getTable(
+      state.cache.tables[entity],
+      listEntityChanges(selectMutations(state)),
+    ),
   );
-  const selectCollection = createSingleEntrySelector(
-    [selectTable],
-    table =>
+  const getCollection = lruMemoize(
+    (table: Table) =>
       new RecordCollection(
         Object.values(table).map(
           chunk => listChunkRecords(chunk) as EntityRecord<Entity>[],
         ),
       ),
   );
+  const listRecords = lruMemoize((table: Table) =>
+    getCollection(table).toArray(),
+  );
   return {
     entity,
-    selectAll: createSingleEntrySelector([selectCollection], records =>
-      records.toArray(),
-    ),
-    selectCollection,
+    selectAll: state => listRecords(selectTable(state)),
+    selectCollection: state => getCollection(selectTable(state)),
     selectServerRecord: (state, id) =>
       state.cache.tables[entity]?.[getChunkKey(id)]?.[id] as
         EntityRecord<Entity> | undefined,

@@ -178,3 +178,19 @@ test('the days of a range include an event that started before it', () => {
     1, 1, 0,
   ]);
 });
+
+test('an edit replaces only the day that shows it', () => {
+  const task = buildTask({ due_date: '2027-01-08' });
+  const store = createTestStore({
+    tasks: [task, buildTask({ due_date: '2027-01-09' })],
+  });
+  const query = { ...getMonthRange('2027-01-08'), isOverview: true };
+  const listDays = () =>
+    buildCalendarDays(query, selectCalendarItems(store.getState(), query));
+  const previousDays = listDays();
+
+  store.dispatch(updateTask(task.id, { title: 'Glass' }));
+
+  const newDays = listDays().filter(day => !previousDays.includes(day));
+  expect(newDays.map(day => day.date)).toEqual(['2027-01-08']);
+});

@@ -1,11 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { findConflicts } from '@/domain/calendar/conflicts';
 import {
   getDayStart,
   listDates,
   type DateRange,
 } from '@/domain/calendar/dateRanges';
+import { hasSameItems } from '@/domain/collections';
 import { addDays } from '@/domain/time';
+import { createSelector } from '@/redux/cache/createSelector';
 import type { CalendarItem, CalendarSource } from './calendarItem';
 import { CALENDAR_SOURCES } from './sources';
 
@@ -16,6 +18,15 @@ export const selectCalendarItems: CalendarSource = createSelector(
       .concat(...itemsBySource)
       .sort((first, second) => first.startAt - second.startAt),
 );
+
+export function setTimedChips(
+  items: CalendarItem[],
+  now: number,
+): CalendarItem[] {
+  return items.map(item =>
+    item.getChip ? { ...item, chip: item.getChip(now) } : item,
+  );
+}
 
 export function buildCalendarDay(date: string, items: CalendarItem[]) {
   // Nothing in the app can resolve an overlap of two read-only items.
@@ -31,7 +42,22 @@ export function buildCalendarDay(date: string, items: CalendarItem[]) {
 
 export type CalendarDay = ReturnType<typeof buildCalendarDay>;
 
-/** Returns each day of `range`. `items` must be in order of their start, and each is in every day that it touches. */
+/** `dayEnd` is part of the key, because a day's memoized summary and layout depend on the phone's time zone. */
+const getDayBuilder = weakMapMemoize<
+  (date: string, dayEnd: number) => (items: CalendarItem[]) => CalendarDay
+>(
+  date =>
+    lruMemoize(
+      (items: CalendarItem[]) => buildCalendarDay(date, items),
+      hasSameItems,
+    ),
+  { maxSize: 100 },
+);
+
+/**
+ * Returns each day of `range`. `items` must be in order of their start, and each is in every day that it touches.
+ * A day keeps its identity while its items do.
+ */
 export function buildCalendarDays(
   range: DateRange,
   items: CalendarItem[],
@@ -45,7 +71,7 @@ export function buildCalendarDays(
     for (; index < items.length && items[index]!.startAt < dayEnd; index++) {
       dayItems.push(items[index]!);
     }
-    days.push(buildCalendarDay(date, dayItems));
+    days.push(getDayBuilder(date, dayEnd)(dayItems));
     continuingItems = dayItems.filter(item => item.endAt > dayEnd);
   }
   return days;

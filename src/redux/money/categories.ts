@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector } from '@/redux/cache/createSelector';
 import { sortByName } from '@/text/search';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';

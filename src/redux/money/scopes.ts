@@ -1,5 +1,4 @@
 /** A scope is what a dashboard, search or export covers: one space, or Everything. */
-import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { RootState } from '@/app/store';
 import type { RateTable } from '@/domain/money/conversion';
@@ -9,6 +8,7 @@ import {
   type ShareContext,
 } from '@/domain/money/ownShares';
 import type { Category, Space } from '@/domain/money/types';
+import { createSelector } from '@/redux/cache/createSelector';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { categorySelectors, selectSpaceCategories } from './categories';
 import {

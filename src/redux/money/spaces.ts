@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { toIsoInstant } from '@/domain/time';
+import { createSelector } from '@/redux/cache/createSelector';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas, User } from '@/services/api/types';
 import { compareText } from '@/text/search';

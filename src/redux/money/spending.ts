@@ -2,7 +2,7 @@
  * Lists show a rejected edit, so that it can be corrected. Totals and balances count only accepted ones.
  * Except for balances, `spaceId` can be `EVERYTHING_ID`. A `month` starts on the space's `month_start_day`.
  */
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
 import { sumAmounts } from '@/domain/money/amounts';
 import { computeBalances, mergeBalances } from '@/domain/money/balances';
@@ -21,6 +21,7 @@ import {
   sortExpenses,
   sumExpenses,
 } from '@/domain/money/totals';
+import { createSelector } from '@/redux/cache/createSelector';
 import {
   createEntitySelectors,
   type EntitySelectors,

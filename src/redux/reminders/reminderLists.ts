@@ -1,11 +1,11 @@
 /** Reminders by the state of their occurrences. These selectors spare their callers a pass over every reminder's history. */
-import { createSelector } from '@reduxjs/toolkit';
 import { listRecentFailures } from '@/domain/reminders/recentFailures';
 import {
   filterOccurrences,
   listReminderItems,
   type ReminderFilter,
 } from '@/domain/reminders/reminderList';
+import { createSelector } from '@/redux/cache/createSelector';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';

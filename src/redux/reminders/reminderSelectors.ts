@@ -1,7 +1,7 @@
 // Joins each reminder with its task, habit, event or bill, so that a lead follows an offline edit of it.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import type { RootState } from '@/app/store';
+import { hasSameItems } from '@/domain/collections';
 import type { Lead } from '@/domain/reminders/leads';
 import {
   createBillSource,
@@ -27,6 +27,8 @@ import { habitSelectors } from '@/redux/habits/habitSelectors';
 import { taskSelectors } from '@/redux/tasks/taskSelectors';
 import type { EntityName, EntityRecord, Reminder } from '@/services/api/types';
 
+type ReminderEntry = [id: string, reminder: Reminder];
+
 const recordSelectors = createEntitySelectors('reminders');
 
 function filterLinkedRecords(reminders: Reminder[]): Reminder[] {
@@ -38,7 +40,7 @@ function createBySourceIdSelector(
   selectReminders: (state: RootState) => RecordCollection<Reminder>,
 ) {
   const groupReminders = createIncrementalGroupBy(
-    (reminder: Reminder) => reminder.source_id,
+    (reminder: Reminder) => reminder.source_id!,
     reminder => parseInt(reminder.id.slice(-8), 16),
   );
   return createSingleEntrySelector([selectReminders], reminders =>
@@ -62,27 +64,6 @@ export const selectSourceIds = createSingleEntrySelector(
   },
 );
 
-/** Returns a selector of the sources of one entity that have reminders. */
-function createSourcesSelector<Entity extends EntityName>(
-  selectors: EntitySelectors<Entity>,
-  createSource: (record: EntityRecord<Entity>) => ReminderSource,
-) {
-  const getSource = weakMapMemoize(createSource);
-  const listSources = (
-    records: EntityRecord<Entity>[],
-    sourceIds: Set<string | null>,
-  ) =>
-    records
-      .filter(({ id }) => sourceIds.has(id))
-      .map(record => getSource(record));
-  return createSingleEntrySelector(
-    [selectors.selectCollection, selectSourceIds],
-    (records, sourceIds) =>
-      records.deriveItems(listSources, sourceIds).toArray(),
-    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
-  );
-}
-
 const joinSource = weakMapMemoize(
   (record: Reminder, source: ReminderSource, ...leads: Lead[]): Reminder => {
     const reminder = { ...record, source: { ...source, leads } };
@@ -98,34 +79,59 @@ const joinSource = weakMapMemoize(
   },
 );
 
-const joinSourceRecords = weakMapMemoize(
-  (source: ReminderSource, records: Reminder[]) =>
-    records.map(record => {
+/** Returns the joined reminders of `source`. */
+const listSourceEntries = weakMapMemoize(
+  (source: ReminderSource, records: Reminder[] = []) =>
+    records.map((record): ReminderEntry => {
       const leads = records
         .filter(({ source_kind }) => source_kind === record.source_kind)
         .flatMap(({ lead }) => lead ?? []);
-      return joinSource(record, source, ...leads);
+      return [record.id, joinSource(record, source, ...leads)];
     }),
 );
 
+const flattenEntries = (entryLists: ReminderEntry[][]) => entryLists.flat();
+
+/** Returns a selector of the joined reminders whose source is of one entity. */
+function createEntriesSelector<Entity extends EntityName>(
+  selectors: EntitySelectors<Entity>,
+  createSource: (record: EntityRecord<Entity>) => ReminderSource,
+) {
+  const getSource = weakMapMemoize(createSource);
+  const listSources = (
+    records: EntityRecord<Entity>[],
+    sourceIds: Set<string>,
+  ) =>
+    records
+      .filter(({ id }) => sourceIds.has(id))
+      .map(record => getSource(record));
+  const joinReminders = createIncrementalJoin<
+    ReminderSource,
+    Reminder[],
+    ReminderEntry[]
+  >(listSourceEntries);
+  return createSingleEntrySelector(
+    [selectors.selectCollection, selectSourceIds, selectRecordsBySourceId],
+    (records, sourceIds, recordsBySourceId) =>
+      joinReminders(
+        records.deriveItems(listSources, sourceIds),
+        recordsBySourceId,
+      )
+        .deriveItems(flattenEntries)
+        .toArray(),
+    { memoizeOptions: { resultEqualityCheck: hasSameItems } },
+  );
+}
+
 const selectJoinedRemindersById = createSingleEntrySelector(
   [
-    selectRecordsBySourceId,
-    createSourcesSelector(taskSelectors, createTaskSource),
-    createSourcesSelector(habitSelectors, createHabitSource),
-    createSourcesSelector(eventSelectors, createEventSource),
-    createSourcesSelector(billSelectors, createBillSource),
+    createEntriesSelector(taskSelectors, createTaskSource),
+    createEntriesSelector(habitSelectors, createHabitSource),
+    createEntriesSelector(eventSelectors, createEventSource),
+    createEntriesSelector(billSelectors, createBillSource),
   ],
-  (recordsBySourceId, ...sourceLists) => {
-    const remindersById = new Map<string, Reminder>();
-    for (const source of ([] as ReminderSource[]).concat(...sourceLists)) {
-      const records = recordsBySourceId.get(source.id) ?? [];
-      for (const reminder of joinSourceRecords(source, records)) {
-        remindersById.set(reminder.id, reminder);
-      }
-    }
-    return remindersById;
-  },
+  (taskEntries, ...otherEntries) =>
+    new Map(taskEntries.concat(...otherEntries)),
 );
 
 const selectCollection = createSingleEntrySelector(

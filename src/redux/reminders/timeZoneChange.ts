@@ -32,13 +32,15 @@ export const selectContactRepeats = createSelector(
     ),
 );
 
+const filterOwnRepeats = (reminders: Reminder[]) =>
+  reminders.filter(
+    reminder =>
+      isUpcomingRepeat(reminder) && reminder.recipient_ids.length === 0,
+  );
+
 export const selectOwnRepeats = createSelector(
-  [reminderSelectors.selectAll],
-  reminders =>
-    reminders.filter(
-      reminder =>
-        isUpcomingRepeat(reminder) && reminder.recipient_ids.length === 0,
-    ),
+  [reminderSelectors.selectCollection],
+  reminders => reminders.deriveItems(filterOwnRepeats).toArray(),
 );
 
 /** Sets the account's zone, and moves the user's own repeats, leads and open tasks to the same wall-clock time in it. */

@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import Check from 'lucide-react-native/icons/check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { listDueDates, type Bill } from '@/domain/bills';
 import { createDateRange } from '@/domain/calendar/dateRanges';
+import { createSelector } from '@/redux/cache/createSelector';
 import { billSelectors } from '@/redux/bills/bills';
 import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
@@ -6,6 +6,7 @@ import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import { getAnswer, type Attendance } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
 import type { Team } from '@/domain/teams/teams';
+import { createSelector } from '@/redux/cache/createSelector';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
@@ -36,13 +37,14 @@ function hasClientDeclined(
   );
 }
 
+/** `event` is the last argument, because the cache allocates a map for each distinct value of the others. */
 const listEventItems = weakMapMemoize(
   (
-    event: CalendarEvent,
     query: CalendarQuery,
     attendeeName: string | undefined,
     rows: Attendance[] | undefined,
     team: Team | undefined,
+    event: CalendarEvent,
   ): CalendarItem[] =>
     listEventOccurrences(event, query).map(({ date, ...interval }) => ({
       ...interval,
@@ -87,11 +89,11 @@ function listChunkItems(
 ): CalendarItem[] {
   return events.flatMap(event =>
     listEventItems(
-      event,
       query,
       attendeeNamesById.get(getAttendeeId(event)),
       rowsBySeriesId.get(event.series_id),
       teams.find(team => team.id === event.team_id),
+      event,
     ),
   );
 }

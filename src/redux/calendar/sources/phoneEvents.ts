@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { intersectsInterval } from '@/domain/calendar/dateRanges';
 import {
@@ -6,6 +6,7 @@ import {
   isPhoneEventBusy,
   type PhoneEvent,
 } from '@/domain/calendar/phoneEvents';
+import { createSelector } from '@/redux/cache/createSelector';
 import { getPhoneEventTitle } from '@/text/planner/calendar';
 import { joinDetails } from '@/text/phrases';
 import {

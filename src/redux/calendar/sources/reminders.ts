@@ -1,22 +1,22 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { RootState } from '@/app/store';
 import { getDayStart, type Interval } from '@/domain/calendar/dateRanges';
 import {
+  filterDueInInterval,
   findNextReminderItem,
   listReminderItemsInInterval,
 } from '@/domain/calendar/reminderOccurrences';
-import { getDueTime } from '@/domain/reminders/occurrences';
 import { findItemPauseEnd, type Pausable } from '@/domain/reminders/pauses';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
+import { createSelector } from '@/redux/cache/createSelector';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
   selectReminderHistories,
   type ReminderHistory,
 } from '@/redux/reminders/reminderLists';
-import { taskSelectors } from '@/redux/tasks/tasks';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { describeReminderRepeat } from '@/text/repeatRules';
 import {
@@ -28,7 +28,7 @@ import {
   type CalendarItem,
   type CalendarSource,
 } from '../calendarItem';
-import { mergeLinkedItems } from './linkedReminders';
+import { isOnTaskDueDate, mergeLinkedItems } from './linkedReminders';
 
 /** The calendar shows these records themselves, so their reminders would repeat them. */
 const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
@@ -70,13 +70,9 @@ function toCalendarItem(
 /** Returns the reminders that have a stored occurrence in the interval, or can have a planned one. */
 function filterVisibleReminders(
   histories: ReminderHistory[],
-  { startAt, endAt }: Interval,
+  interval: Interval,
   idleIds: string[],
 ): ReminderHistory[] {
-  const isInInterval = (occurrence: Occurrence) => {
-    const dueAt = getDueTime(occurrence);
-    return dueAt >= startAt && dueAt < endAt;
-  };
   return histories
     .filter(
       ([{ id, source_kind }]) =>
@@ -84,8 +80,8 @@ function filterVisibleReminders(
     )
     .filter(
       ([{ next_due_at }, occurrences]) =>
-        (next_due_at && Date.parse(next_due_at) < endAt) ||
-        occurrences?.some(isInInterval),
+        (next_due_at && Date.parse(next_due_at) < interval.endAt) ||
+        filterDueInInterval(occurrences, interval).length > 0,
     );
 }
 
@@ -96,9 +92,9 @@ const listItems = weakMapMemoize(
     reminder: Reminder,
     occurrences?: Occurrence[],
   ) =>
-    listReminderItemsInInterval(reminder, interval, occurrences).map(item =>
-      toCalendarItem(item, contactsById),
-    ),
+    listReminderItemsInInterval(reminder, interval, occurrences)
+      .filter(item => !isOnTaskDueDate(item))
+      .map(item => toCalendarItem(item, contactsById)),
 );
 
 function listAllItems(
@@ -121,6 +117,10 @@ function listOneOffItems(
     interval,
     contactsById,
   );
+}
+
+function filterRepeating(histories: ReminderHistory[]): ReminderHistory[] {
+  return histories.filter(([reminder]) => reminder.repeat_rule);
 }
 
 const listItemsUntil = weakMapMemoize(
@@ -175,20 +175,18 @@ const selectOccurrenceItems = createSelector(
     if (!query.isOverview) {
       return histories.deriveItems(listAllItems, query, contactsById).toArray();
     }
-    const repeating = histories
-      .toArray()
-      .filter(([reminder]) => reminder.repeat_rule);
+    const repeating = histories.deriveItems(filterRepeating).toArray();
     return [
       ...histories.deriveItems(listOneOffItems, query, contactsById).toArray(),
-      ...listOneItemPerDay(query, repeating).map(item =>
-        createSummaryItem(item, contactsById),
-      ),
+      ...listOneItemPerDay(query, repeating)
+        .filter(item => !isOnTaskDueDate(item))
+        .map(item => createSummaryItem(item, contactsById)),
     ];
   },
 );
 
 export const selectReminderItems: CalendarSource = createSelector(
-  [selectOccurrenceItems, taskSelectors.selectCollection],
+  [selectOccurrenceItems],
   mergeLinkedItems,
 );
 
@@ -200,19 +198,16 @@ const findNextItem = weakMapMemoize(
     occurrences: Occurrence[] = [],
   ) => {
     const item = findNextReminderItem(reminder, interval, occurrences);
-    return item && toCalendarItem(item, contactsById);
+    return item && !isOnTaskDueDate(item)
+      ? toCalendarItem(item, contactsById)
+      : undefined;
   },
 );
 
 /** Returns at most one item for each reminder, however often it repeats. */
 export const selectNextReminderItems: CalendarSource = createSelector(
-  [
-    selectVisibleHistories,
-    selectQuery,
-    selectContactsById,
-    taskSelectors.selectCollection,
-  ],
-  (histories, query, contactsById, tasks) =>
+  [selectVisibleHistories, selectQuery, selectContactsById],
+  (histories, query, contactsById) =>
     mergeLinkedItems(
       histories
         .toArray()
@@ -220,6 +215,5 @@ export const selectNextReminderItems: CalendarSource = createSelector(
           ([reminder, occurrences]) =>
             findNextItem(reminder, query, contactsById, occurrences) ?? [],
         ),
-      tasks,
     ),
 );

@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import Check from 'lucide-react-native/icons/check';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import type { RootState } from '@/app/store';
@@ -10,6 +10,7 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS } from '@/domain/time';
+import { createSelector } from '@/redux/cache/createSelector';
 import { selectSourceIds } from '@/redux/reminders/reminderSelectors';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/planner/tasks';

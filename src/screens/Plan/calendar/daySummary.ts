@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listFreeIntervals } from '@/domain/calendar/hours';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
@@ -22,35 +23,33 @@ export interface DaySummary {
   load: number;
 }
 
-export function summarizeDay({
-  date,
-  items,
-  conflicts,
-}: CalendarDay): DaySummary {
-  const day = createDateRange(date);
-  const countedItems = items.filter(item => !item.isSummary);
-  const untimedItems = countedItems.filter(
-    item => !item.isBusy && !item.isDone,
-  );
-  const busyMs = listFreeIntervals(
-    day,
-    items.filter(item => item.isBusy),
-  ).reduce(
-    (remainingMs, gap) => remainingMs - (gap.endAt - gap.startAt),
-    day.endAt - day.startAt,
-  );
-  return {
-    date,
-    itemCount: countedItems.length,
-    hasRepeatingReminders: countedItems.length < items.length,
-    busyMs,
-    conflictCount: conflicts.length,
-    load: Math.min(
-      1,
-      (busyMs + untimedItems.length * UNTIMED_LOAD_MS) / FULL_DAY_MS,
-    ),
-  };
-}
+export const summarizeDay = weakMapMemoize(
+  ({ date, items, conflicts }: CalendarDay): DaySummary => {
+    const day = createDateRange(date);
+    const countedItems = items.filter(item => !item.isSummary);
+    const untimedItems = countedItems.filter(
+      item => !item.isBusy && !item.isDone,
+    );
+    const busyMs = listFreeIntervals(
+      day,
+      items.filter(item => item.isBusy),
+    ).reduce(
+      (remainingMs, gap) => remainingMs - (gap.endAt - gap.startAt),
+      day.endAt - day.startAt,
+    );
+    return {
+      date,
+      itemCount: countedItems.length,
+      hasRepeatingReminders: countedItems.length < items.length,
+      busyMs,
+      conflictCount: conflicts.length,
+      load: Math.min(
+        1,
+        (busyMs + untimedItems.length * UNTIMED_LOAD_MS) / FULL_DAY_MS,
+      ),
+    };
+  },
+);
 
 /** Returns text such as "Friday 8 January, today, 3 items, 1 h 30 min busy, 1 overlap". */
 export function describeDay(summary: DaySummary, today: string): string {
