@@ -59,10 +59,7 @@ class ExampleServer:
 
 
 class SampleRecords:
-    """Sends examples in a new session of `user`, and creates the record of a placeholder on its first use.
-
-    A placeholder that no example `creates` has a `_create_<placeholder>` method.
-    """
+    """Sends examples in a new session of `user`, and creates the record of a placeholder on its first use."""
 
     def __init__(self, server: ExampleServer, user: User, values: Mapping[str, str] | None = None) -> None:
         self._server = server
@@ -101,10 +98,40 @@ class SampleRecords:
 
     def _create_value(self, placeholder: str) -> str:
         if placeholder not in CREATING_EXAMPLES:
-            return str(getattr(self, f"_create_{placeholder}")())
+            return str(self._value_factories[placeholder]())
         record_id = str(uuid4())
         self.send_example(CREATING_EXAMPLES[placeholder], new_id=record_id).raise_for_status()
         return record_id
+
+    @property
+    def _value_factories(self) -> dict[str, Callable[[], object]]:
+        """The placeholders that no example `creates`."""
+        return {
+            "attempt_id": self._create_attempt_id,
+            "bill_payment_uuid": self._create_bill_payment_uuid,
+            "claimable_member_id": self._create_claimable_member_id,
+            "collaborator_id": self._create_collaborator_id,
+            "completed_task_id": self._create_completed_task_id,
+            "conflict_id": self._create_conflict_id,
+            "default_category_id": self._create_default_category_id,
+            "duplicate_member_id": self._create_duplicate_member_id,
+            "export_token": self._create_export_token,
+            "invitation_code": self._create_invitation_code,
+            "invitation_id": self._create_invitation_id,
+            "link_token": self._create_link_token,
+            "mutation_id": self._create_mutation_id,
+            "notification_id": self._create_notification_id,
+            "occurrence_id": self._create_occurrence_id,
+            "one_time_code": self._create_one_time_code,
+            "own_member_id": self._create_own_member_id,
+            "partner_member_id": self._create_partner_member_id,
+            "received_code": self._create_received_code,
+            "reply_id": self._create_reply_id,
+            "session_id": self._create_session_id,
+            "sync_cursor": self._create_sync_cursor,
+            "trashed_note_id": self._create_trashed_note_id,
+            "unconfirmed_alert_id": self._create_unconfirmed_alert_id,
+        }
 
     def _find_id(self, model: type[Record], **columns: object) -> UUID:
         with self._begin_transaction() as transaction:
