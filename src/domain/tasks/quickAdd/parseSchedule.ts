@@ -4,7 +4,12 @@ import type { DueValue } from '../task';
 import { findDatePhrases } from './datePhrases';
 import { getEndIndex, maskPhrases, type Phrase } from './phrases';
 import { findRepeatEndPhrases } from './repeatEndPhrases';
-import { findRepeatPhrases, WEEKDAY } from './repeatPhrases';
+import {
+  DAY_AND_MONTH,
+  findRepeatPhrases,
+  ORDINAL_DAY,
+  WEEKDAY,
+} from './repeatPhrases';
 import { resolveDue } from './resolveDue';
 
 export interface ScheduleContext {
@@ -30,16 +35,19 @@ const NO_SCHEDULE: Schedule = {
 };
 const CONJUNCTION = '(?:,? (?:and|or) | ?[&/] ?)';
 const DAY_OR_TIME = `\\b(?:${WEEKDAY}|today|tomorrow|morning|evening|night|\\d+(?:st|nd|rd|th| ?[ap]m)?)\\b`;
-const PRECEDING_ITEM_PATTERN = new RegExp(
-  `(?:${DAY_OR_TIME}${CONJUNCTION}|(?<!the )\\b${WEEKDAY},? )$`,
-  'i',
-);
+const PRECEDING_ITEM_PATTERN = new RegExp(`${DAY_OR_TIME}${CONJUNCTION}$`, 'i');
+const PRECEDING_WEEKDAY_PATTERN = new RegExp(`(?<!the )\\b${WEEKDAY},? $`, 'i');
 const FOLLOWING_ITEM_PATTERN = new RegExp(
   `^(?:${CONJUNCTION}(?:(?:on|at|the|next) )*${DAY_OR_TIME}|(?: to | through | ?[-–] ?| )${WEEKDAY})`,
   'i',
 );
 const REPEAT_LIMIT_PATTERN =
   /\b(?:until|till?|ending|except|but not|not on|twice|(?:\d+|two|three|four|five) times|for (?:\w+ ){1,3}(?:day|week|month|year)s?)\b/i;
+/** Names a day that no phrase has read, as in "Friday call Sam at 3pm". */
+const UNREAD_DAY_PATTERN = new RegExp(
+  `\\b(?:${WEEKDAY}|week(?:day|end)s|tom+or+ow|(?:first|last|christmas) day|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
+  'i',
+);
 
 /** Reads the deadline and the repeat of `text`, or nothing if a task can hold only a part of what it states. */
 export function parseSchedule(
@@ -50,9 +58,13 @@ export function parseSchedule(
   const dates = deadlines.filter(phrase => phrase.date);
   const times = deadlines.filter(phrase => phrase.time);
   const rule = repeats[0]?.rule;
+  const isDayAssumed = dates.length === 0 && !rule?.includes('BY');
   const isPartial =
     [repeats, ends, dates, times].some(phrases => phrases.length > 1) ||
-    [...repeats, ...deadlines].some(phrase => isListItem(text, phrase)) ||
+    [...repeats, ...deadlines].some(phrase =>
+      isListItem(text, remainder, phrase),
+    ) ||
+    (isDayAssumed && UNREAD_DAY_PATTERN.test(remainder)) ||
     (rule && REPEAT_LIMIT_PATTERN.test(remainder));
   const due = resolveDue(
     text,
@@ -101,9 +113,10 @@ function findPhrases(
 }
 
 /** Whether `text` has another day or time next to `phrase`, as in "the 1st and 15th". */
-function isListItem(text: string, phrase: Phrase): boolean {
+function isListItem(text: string, remainder: string, phrase: Phrase): boolean {
   return (
     PRECEDING_ITEM_PATTERN.test(text.slice(0, phrase.index)) ||
+    PRECEDING_WEEKDAY_PATTERN.test(remainder.slice(0, phrase.index)) ||
     FOLLOWING_ITEM_PATTERN.test(text.slice(getEndIndex(phrase)))
   );
 }

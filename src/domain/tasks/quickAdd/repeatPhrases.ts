@@ -13,16 +13,20 @@ export const WEEKDAY =
   '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
 const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?)${WEEKDAY})*`;
 export const ORDINAL_DAY = '(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)';
+export const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+export const DAY_AND_MONTH = `\\d\\w* (?:of )?${MONTH}\\w*|${MONTH}\\w* \\d\\d?`;
 const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|${ORDINAL_DAY}`;
 const PERIOD = `weekday|days?|weeks?(?: on ${WEEKDAYS})?|months?(?: on the (?:${MONTH_DAY}))?|years?|${WEEKDAYS}`;
 const EVERY_PATTERN = new RegExp(
-  `\\bevery (?:(other|[1-9]\\d{0,2}) )?(${PERIOD})\\b`,
+  `\\b(?:every|each) (?:(other|[1-9]\\d{0,2}) )?(${PERIOD})\\b`,
   'gi',
 );
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'g');
-const FREQUENCY_PATTERN = /(?<!\S)(?:daily|weekly|monthly|yearly)(?!\S)/gi;
+const FREQUENCY_PATTERN =
+  /(?<!\S)(?:(daily|weekly|monthly|yearly)|everyday)(?!\S)/gi;
 /** The part of the day is left for `findDatePhrases`, which reads it as a time. */
-const DAY_PART_PATTERN = /\bevery(?= (?:morning|afternoon|evening|night)\b)/gi;
+const DAY_PART_PATTERN =
+  /\b(?:every|each)(?= (?:morning|afternoon|evening|night)\b)/gi;
 const DAY_OF_EVERY_MONTH_PATTERN = new RegExp(
   `\\bon the (${MONTH_DAY}) of (?:every|each) month\\b`,
   'gi',
@@ -40,7 +44,7 @@ export function findRepeatPhrases(text: string): RepeatPhrase[] {
     }));
   const frequencyPhrases = matchPhrases(
     FREQUENCY_PATTERN,
-    ([word]) => `FREQ=${word.toUpperCase()}`,
+    ([, word = 'daily']) => `FREQ=${word.toUpperCase()}`,
   ).filter(phrase => !isBeforeNoun(text, phrase));
   const monthDayPhrases = matchPhrases(DAY_OF_EVERY_MONTH_PATTERN, ([, day]) =>
     parseRule(`month on the ${day}`, 1),
