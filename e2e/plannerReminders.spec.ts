@@ -52,8 +52,9 @@ test('the overlap sheet warns before it moves an appointment, and the client is 
   await app.signIn(account, '/plan');
 
   await app.pressButton('Overlap');
-  await expect(app.getText('They’ll be told the new time')).toBeVisible();
   await app.pressButton('11:00 – 12:00');
+  await expect(app.getText(/^Elena will be told the new time/)).toBeVisible();
+  await app.pressButton('Move it');
 
   await server.waitForMessage({
     address: phone,

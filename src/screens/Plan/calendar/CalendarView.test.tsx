@@ -211,24 +211,51 @@ test('a move of an appointment into the past says that the client is not told', 
   expect(screen.getByText(/won’t be told/)).toBeTruthy();
 });
 
-test('a move back from the past says that the client already has the time', async () => {
-  const event = buildEvent({
-    ...APPOINTMENT,
-    start_at: '2027-01-07T19:00:00Z',
-    end_at: '2027-01-07T20:00:00Z',
-  });
+/** Returns an appointment at `times`, whose client was last told `toldStartAt`. */
+function buildToldAppointment(
+  times: Pick<CalendarEvent, 'start_at' | 'end_at'>,
+  toldStartAt: string,
+) {
+  const event = buildEvent({ ...APPOINTMENT, ...times });
   const attendance = {
     id: createId(),
     series_id: event.series_id,
     contact_id: event.contact_id,
-    original_date: '2027-01-07',
+    original_date: event.start_at.slice(0, 10),
     start_at: event.start_at,
-    told_start_at: '2027-01-08T19:00:00Z',
+    told_start_at: toldStartAt,
   } as Attendance;
-  await receiveRecords({ events: [event], attendances: [attendance] });
+  return { events: [event], attendances: [attendance] };
+}
+
+test('a move back from the past says that the client already has the time', async () => {
+  const times = {
+    start_at: '2027-01-07T19:00:00Z',
+    end_at: '2027-01-07T20:00:00Z',
+  };
+  await receiveRecords(buildToldAppointment(times, '2027-01-08T19:00:00Z'));
   await app.openLink('plan?date=2027-01-07');
 
   await moveItem(/^Concert/, 'nextDay');
+
+  expect(screen.getByText(/already has this time/)).toBeTruthy();
+});
+
+test('the overlap sheet says that the client already has the chosen slot', async () => {
+  const times = {
+    start_at: '2027-01-08T08:00:00Z',
+    end_at: '2027-01-08T12:00:00Z',
+  };
+  const course = buildEvent({
+    start_at: '2027-01-08T07:00:00Z',
+    end_at: '2027-01-08T17:00:00Z',
+  });
+  await receiveRecords(buildToldAppointment(times, course.end_at));
+  await receiveRecords({ events: [course] });
+  await app.openLink('plan?date=2027-01-08&period=month');
+
+  await pressControl(/^Concert/);
+  await pressControl('17:00 – 21:00, Move here');
 
   expect(screen.getByText(/already has this time/)).toBeTruthy();
 });

@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button, IconTile, ListRow, Row, Sheet, Text } from '@/components';
-import { MoveNoticeBanner } from '@/components/attendance/MoveNoticeBanner';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import {
   getOverlapMs,
@@ -18,8 +17,6 @@ import {
 import { MINUTE_MS } from '@/domain/time';
 import { useCalendarItems } from '@/hooks/useCalendarItems';
 import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 import { formatInterval } from '@/text/planner/calendar';
 import { formatDuration } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
@@ -91,10 +88,6 @@ function SlotSheet({
   const navigation = useNavigation();
   const now = useNow();
   const { occurrence } = item;
-  const isAnnounced = useAppSelector(
-    state =>
-      occurrence && selectIsScopeAnnounced(state, occurrence, 'one', now),
-  );
   const overlapMinutes = Math.ceil(getOverlapMs(item, otherItem) / MINUTE_MS);
   const slots = suggestSlots(
     item,
@@ -106,10 +99,7 @@ function SlotSheet({
 
   function chooseSlot(slot: Interval): void {
     onClose();
-    actions.moveItem(item, slot, {
-      scope: 'one',
-      isNoticeAccepted: isAnnounced,
-    });
+    actions.moveItem(item, slot, { scope: 'one' });
   }
 
   function editItem(): void {
@@ -130,7 +120,6 @@ function SlotSheet({
       message={`It overlaps ${otherItem.title} by ${formatDuration(overlapMinutes)}.`}
       onClose={onClose}
     >
-      {isAnnounced && <MoveNoticeBanner />}
       <View>
         {hasEarlierSlots && (
           <Text color="muted">
