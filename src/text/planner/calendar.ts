@@ -1,7 +1,7 @@
 import type { DateRange, Interval } from '@/domain/calendar/dateRanges';
-import { getLocalDate } from '@/domain/time';
+import { DAY_MS, getLocalDate, MINUTE_MS, toWallClock } from '@/domain/time';
 import type { PhoneEvent } from '@/domain/calendar/phoneEvents';
-import { formatDate, formatTime } from '../dates';
+import { formatDate, formatDuration, formatTime } from '../dates';
 
 /** Returns text such as "Friday 8 January". */
 export function formatLongDate(date: string): string {
@@ -10,6 +10,18 @@ export function formatLongDate(date: string): string {
 
 export function formatMonthAndYear(date: string): string {
   return formatDate(date, { month: 'long', year: 'numeric' });
+}
+
+/** Returns text such as "1 h, clocks go back" for an interval of up to a day that spans a clock change. */
+export function describeClockChange({
+  startAt,
+  endAt,
+}: Interval): string | null {
+  const durationMs = endAt - startAt;
+  const shiftMs = toWallClock(endAt) - toWallClock(startAt) - durationMs;
+  return shiftMs === 0 || durationMs < 0 || durationMs > DAY_MS
+    ? null
+    : `${formatDuration(Math.round(durationMs / MINUTE_MS))}, clocks go ${shiftMs < 0 ? 'back' : 'forward'}`;
 }
 
 /** Returns "13:00", "10:00 – 11:00" or, across midnight, "8 Jan 22:00 – 9 Jan 07:00". */
@@ -22,7 +34,9 @@ export function formatInterval({ startAt, endAt }: Interval): string {
     isOneDay
       ? formatTime(instant)
       : `${formatDate(getLocalDate(instant), { day: 'numeric', month: 'short' })} ${formatTime(instant)}`;
-  return `${formatBound(startAt)} – ${formatBound(endAt)}`;
+  const text = `${formatBound(startAt)} – ${formatBound(endAt)}`;
+  const clockChange = describeClockChange({ startAt, endAt });
+  return clockChange ? `${text} (${clockChange})` : text;
 }
 
 /** Like `formatInterval`, but always with the date: "Fri 8 Jan, 10:00 – 11:00". */

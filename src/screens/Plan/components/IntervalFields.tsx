@@ -7,6 +7,7 @@ import {
   getLocalDate,
   getLocalTime,
 } from '@/domain/time';
+import { describeClockChange } from '@/text/planner/calendar';
 
 interface IntervalFieldsProps {
   value: Interval;
@@ -22,6 +23,7 @@ export function IntervalFields({
   const [startDate, startTime] = [getLocalDate(startAt), getLocalTime(startAt)];
   const [endDate, endTime] = [getLocalDate(endAt), getLocalTime(endAt)];
   const durationMs = endAt - startAt;
+  const clockChange = hasTimes && describeClockChange({ startAt, endAt });
 
   function changeStart(date: string, time: string): void {
     const instant = combineDateAndTime(date, time);
@@ -81,6 +83,11 @@ export function IntervalFields({
             />
           )}
         </Row>
+        {clockChange && (
+          <Text variant="caption" color="muted">
+            Lasts {clockChange}
+          </Text>
+        )}
       </Column>
     </Column>
   );
