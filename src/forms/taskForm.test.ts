@@ -27,6 +27,19 @@ test.each([
   },
 );
 
+test.each([
+  ['FREQ=WEEKLY;BYDAY=MO', 'FREQ=WEEKLY;BYDAY=TU'],
+  ['FREQ=MONTHLY;BYMONTHDAY=1', 'FREQ=MONTHLY;BYMONTHDAY=2'],
+])('with movesRepeats, %s follows the new date', (repeat_rule, expected) => {
+  const fields = toTaskFields({
+    ...createTaskFormValues(buildTask({ due_date: '2027-02-01', repeat_rule })),
+    movesRepeats: true,
+    due: { date: '2027-02-02', time: null },
+  });
+
+  expect(fields.repeat_rule).toBe(expected);
+});
+
 test('a repeat that ends before the due date is refused with the reason', () => {
   expect(() =>
     createTaskSchema(TEST_NOW).validateSync({

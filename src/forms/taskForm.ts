@@ -1,5 +1,6 @@
 import { mixed, object, string } from 'yup';
 import { suggestReminderTime } from '@/domain/calendar/defaultTimes';
+import { moveRuleStart } from '@/domain/calendar/seriesDates';
 import { moveItem } from '@/domain/collections';
 import { getUntilDate, splitRule } from '@/domain/repeatRules';
 import { isLead, isSameTiming, type Timing } from '@/domain/reminders/timings';
@@ -37,6 +38,8 @@ export interface TaskFormValues {
   repeatsFromCompletion: boolean;
   /** The start of a stored task's repeat, which `due` replaces only with `movesRepeats`. */
   scheduledDue: DueValue | null;
+  /** The stored rule, which names the day of `scheduledDue`. */
+  scheduledRule: string | null;
   movesRepeats: boolean;
   isDone: boolean;
   noteId: string | null;
@@ -61,6 +64,7 @@ export function createTaskFormValues(
     repeatsFromCompletion: task.repeats_from_completion,
     scheduledDue:
       'id' in draft && task.repeat_rule ? getScheduledDue(task) : null,
+    scheduledRule: task.repeat_rule,
     movesRepeats: false,
     isDone: task.done_at !== null,
     noteId: task.note_id,
@@ -73,6 +77,15 @@ export function getRepeatStart(values: TaskFormValues): DueValue | null {
   return (!values.movesRepeats && values.scheduledDue) || values.due;
 }
 
+/** With `movesRepeats`, a stored rule such as "every Friday" follows the new due date. */
+export function getRepeatRule(values: TaskFormValues): string | null {
+  const { repeatRule, scheduledRule, scheduledDue } = values;
+  const start = getRepeatStart(values);
+  return repeatRule && repeatRule === scheduledRule && scheduledDue && start
+    ? moveRuleStart(repeatRule, scheduledDue.date, start.date)
+    : repeatRule;
+}
+
 export function toTaskFields(values: TaskFormValues) {
   return {
     title: values.title,
@@ -81,7 +94,7 @@ export function toTaskFields(values: TaskFormValues) {
     ...toDueFields(values.due),
     priority: values.priority,
     estimate_minutes: values.estimateMinutes,
-    repeat_rule: values.repeatRule,
+    repeat_rule: getRepeatRule(values),
     repeats_from_completion:
       values.repeatsFromCompletion &&
       canRepeatFromCompletion(values.repeatRule),
@@ -147,7 +160,8 @@ export function createTaskSchema(now: number) {
       .test(
         'endsAfterDueDate',
         getErrorCodeMessage('repeat_ends_before_due_date'),
-        (rule, { parent }) => {
+        (_rule, { parent }) => {
+          const rule = getRepeatRule(parent);
           const untilDate = rule && getUntilDate(splitRule(rule));
           return (
             !untilDate || untilDate >= (getRepeatStart(parent)?.date ?? '')

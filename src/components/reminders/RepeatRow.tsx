@@ -16,10 +16,17 @@ const CUSTOM = 'custom';
 interface RepeatRowProps {
   value: string | null;
   startDate: string;
+  /** Replaces the description of `value`. */
+  valueText?: string;
   onChange(rule: string | null): void;
 }
 
-export function RepeatRow({ value, startDate, onChange }: RepeatRowProps) {
+export function RepeatRow({
+  value,
+  startDate,
+  valueText,
+  onChange,
+}: RepeatRowProps) {
   const customSheet = useDisclosure();
   const describeRule = (rule: string | null) =>
     rule ? describeRepeatRule(rule, startDate) : 'Never';
@@ -34,7 +41,7 @@ export function RepeatRow({ value, startDate, onChange }: RepeatRowProps) {
           { value: CUSTOM, title: 'Custom…' },
         ]}
         value={presets.includes(value) ? value : CUSTOM}
-        valueText={describeRule(value)}
+        valueText={valueText ?? describeRule(value)}
         onChange={rule =>
           rule === CUSTOM ? customSheet.open() : onChange(rule)
         }

@@ -119,8 +119,11 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
     repeatRule,
   }: ParsedTitle): void {
     setField('title', title);
-    setField('due', { date, time });
-    setField('repeatRule', repeatRule ?? values.repeatRule);
+    changeDue({ date, time });
+    if (repeatRule) {
+      setField('repeatRule', repeatRule);
+      setField('movesRepeats', true);
+    }
   }
 
   function saveTask(validValues: TaskFormValues): void {

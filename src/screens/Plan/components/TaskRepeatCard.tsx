@@ -4,7 +4,11 @@ import { shallowEqual } from 'react-redux';
 import { Column, FieldError, Icon, RowCard, SwitchRow } from '@/components';
 import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { canRepeatFromCompletion } from '@/domain/tasks/successor';
-import { getRepeatStart, type TaskFormValues } from '@/forms/taskForm';
+import {
+  getRepeatRule,
+  getRepeatStart,
+  type TaskFormValues,
+} from '@/forms/taskForm';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { describeCompletionRepeat } from '@/text/planner/tasks';
 
@@ -17,9 +21,19 @@ export function TaskRepeatCard({
   editor: { form, values, setField, bindField },
   today,
 }: TaskRepeatCardProps) {
-  const { repeatRule, scheduledDue, due } = values;
+  const { scheduledDue, due } = values;
+  const repeatRule = getRepeatRule(values);
+  const completionText =
+    repeatRule && canRepeatFromCompletion(repeatRule)
+      ? describeCompletionRepeat(repeatRule)
+      : undefined;
+  const isFromCompletion =
+    values.repeatsFromCompletion && completionText !== undefined;
   const isRescheduled =
-    scheduledDue !== null && !shallowEqual(scheduledDue, due);
+    scheduledDue !== null &&
+    (isFromCompletion
+      ? scheduledDue.time !== due?.time
+      : !shallowEqual(scheduledDue, due));
 
   function changeRule(rule: string | null): void {
     setField('repeatRule', rule);
@@ -34,6 +48,7 @@ export function TaskRepeatCard({
         <RepeatRow
           startDate={getRepeatStart(values)?.date ?? today}
           value={repeatRule}
+          valueText={isFromCompletion ? completionText : undefined}
           onChange={changeRule}
         />
         {repeatRule !== null && isRescheduled && (
@@ -42,17 +57,17 @@ export function TaskRepeatCard({
             leading={<Icon icon={CalendarSync} />}
             subtitle={
               values.movesRepeats
-                ? 'They follow the new date and time'
+                ? `They follow the new ${isFromCompletion ? 'time' : 'date and time'}`
                 : 'They keep their schedule'
             }
             {...bindField('movesRepeats')}
           />
         )}
-        {repeatRule !== null && canRepeatFromCompletion(repeatRule) && (
+        {completionText && (
           <SwitchRow
             title="Count from completion"
             leading={<Icon icon={CalendarCheck} />}
-            subtitle={`Due again ${describeCompletionRepeat(repeatRule)}`}
+            subtitle={`Due again ${completionText}`}
             {...bindField('repeatsFromCompletion')}
           />
         )}
