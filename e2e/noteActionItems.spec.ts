@@ -52,7 +52,7 @@ test('a changed date offers to move the reminder', async ({ app, server }) => {
   await expect(app.getButton(/^Flat.*reminder Mon,? 11 Jan/)).toBeVisible();
 });
 
-test('the chip of a task opens its linked note', async ({ app, server }) => {
+test('a task opens its linked note', async ({ app, server }) => {
   const account = await server.createAccount();
   await createNote(account, { title: 'Photo rules' });
   await account.createRecord('/tasks', { title: 'Renew passport' });
@@ -63,7 +63,8 @@ test('the chip of a task opens its linked note', async ({ app, server }) => {
   await app.chooseOption('Photo rules');
   await app.pressButton('Save task');
 
-  await app.pressButton('Note, Photo rules');
+  await app.pressButton(/^Renew passport.*Has a note/);
+  await app.pressButton('Open');
 
   await expect(app.getField('Note title')).toHaveValue('Photo rules');
 });

@@ -1,16 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo } from 'react';
-import {
-  Button,
-  ChipButton,
-  Column,
-  Icon,
-  ListRow,
-  OptionSheet,
-  Row,
-} from '..';
+import { Button, Column, Icon, ListRow, OptionSheet, Row } from '..';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useStore';
 import { noteSelectors, selectActiveNotes } from '@/redux/notes/notes';
@@ -22,7 +13,7 @@ interface NoteChoiceProps {
 }
 
 /** Returns null if there is no link, or its note is in the trash or no longer shared. */
-function useLinkedNote(
+export function useLinkedNote(
   noteId: string | null,
 ): { title: string; open(): void } | null {
   const navigation = useNavigation();
@@ -33,20 +24,6 @@ function useLinkedNote(
   return noteId && title
     ? { title, open: () => navigation.navigate('NoteDetail', { noteId }) }
     : null;
-}
-
-export function NoteLinkChip({ noteId }: { noteId: string }) {
-  const note = useLinkedNote(noteId);
-  return (
-    note && (
-      <ChipButton
-        icon={Link}
-        label=""
-        accessibilityLabel={`Note, ${note.title}`}
-        onPress={note.open}
-      />
-    )
-  );
 }
 
 export function NoteLinkRow(choice: NoteChoiceProps) {

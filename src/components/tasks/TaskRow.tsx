@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Checkbox, RejectionNotice, Row } from '..';
 import { getLocalDate } from '@/domain/time';
-import { NoteLinkChip } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
 import { TaskSummary, type TaskSummaryProps } from './TaskSummary';
 import { useSetTaskDone } from './useSetTaskDone';
@@ -34,7 +33,6 @@ export function TaskRow({ onToggle, ...summary }: TaskRowProps) {
           onPress={toggleDone}
         />
         <TaskSummary {...summary} onPress={editTask} />
-        {task.note_id && <NoteLinkChip noteId={task.note_id} />}
       </Row>
       <RejectionNotice recordId={task.id} onEdit={editTask} />
     </>

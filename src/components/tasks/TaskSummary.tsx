@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -31,6 +32,7 @@ import {
   PRIORITY_NAMES,
 } from '@/text/planner/tasks';
 import { GAP } from '@/theme';
+import { useLinkedNote } from '../notes/NoteLink';
 import { PRIORITY_TONES } from './taskAppearance';
 
 const PRIORITY_ICONS = { high: Flag, medium: null, low: ChevronDown };
@@ -61,6 +63,7 @@ export function TaskSummary({
   const hasReminder = useAppSelector(
     state => !task.done_at && selectHasActiveReminder(state, task.id),
   );
+  const hasNote = useLinkedNote(task.note_id) !== null;
   const pendingLabel = usePendingChip(task.id)?.label;
 
   const today = getLocalDate(now);
@@ -81,6 +84,7 @@ export function TaskSummary({
     dueText,
     !hidesPriority && `${PRIORITY_NAMES[task.priority]} priority`,
     details,
+    hasNote && 'Has a note',
     hasReminder && 'Has a reminder',
   ];
   const status = pendingLabel ?? (isOverdue ? 'Overdue' : undefined);
@@ -104,6 +108,7 @@ export function TaskSummary({
         </Text>
         <Row gap={6} style={styles.status}>
           {pendingLabel && <Icon icon={CloudOff} size={14} color="muted" />}
+          {hasNote && <Icon icon={NotebookPen} size={14} color="muted" />}
           {hasReminder && <Icon icon={Bell} size={14} color="muted" />}
           {priorityIcon && (
             <Icon

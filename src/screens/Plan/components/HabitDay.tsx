@@ -27,6 +27,8 @@ export function HabitDay({
 }: HabitDayProps) {
   const styles = useStyles();
   const status = getCheckInStatus(habit, date);
+  const isDue =
+    date >= habit.start_date && date <= today && isScheduledOn(habit, date);
   const isFilled = showsNumber && status === 'done';
 
   function renderContent() {
@@ -53,7 +55,7 @@ export function HabitDay({
       <View
         style={[
           styles.mark,
-          isScheduledOn(habit, date) ? styles.scheduled : styles.unscheduled,
+          isDue ? styles.due : styles.notDue,
           status && styles[status],
           isFilled && styles.filled,
           date === today && !status && styles.today,

@@ -35,7 +35,7 @@ export function HabitMonth({ habit, today }: { habit: Habit; today: string }) {
         )}
       />
       <Text variant="caption" color="muted" align="center">
-        Tap a day to correct or skip it.
+        Tap a past day to correct or skip it.
       </Text>
       {editedDate && (
         <CheckInSheet

@@ -2,9 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-import { ChipButton, type IconComponent } from '@/components';
+import { ChipButton, ChipRow, type IconComponent } from '@/components';
 import { PRIORITY_TONES } from '@/components/tasks/taskAppearance';
 import type {
   QuickAddField,
@@ -63,22 +61,14 @@ export function QuickAddChips({
     );
   }
 
-  // One line, so that the sheet keeps its height while the user types.
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       {due && renderChip('due', Calendar, describeDue(toDueFields(due), today))}
       {due &&
         repeatRule &&
         renderChip('repeat', Repeat, describeRepeatRule(repeatRule, due.date))}
       {priority && renderChip('priority', Flag, PRIORITY_NAMES[priority])}
       {list && renderChip('list', Hash, list.name)}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: 8 } });

@@ -136,7 +136,7 @@ export function QuickAddForm({
         lists={lists}
         onChangeText={changeText}
       />
-      <Row gap={8}>
+      <Row gap={8} align="flex-end">
         <Column flex={1}>
           <QuickAddChips
             result={result}
