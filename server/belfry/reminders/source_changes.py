@@ -6,13 +6,13 @@ from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states
-from belfry.reminders.delivery.actions.owner_actions import acknowledge_deliveries
+from belfry.reminders.delivery.actions.owner_actions import acknowledge_deliveries, restore_occurrence
 from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder
-from belfry.reminders.sources import find_source
+from belfry.reminders.sources import find_source, load_schedule
 
 
 def reschedule_source_reminders(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
@@ -23,6 +23,19 @@ def reschedule_source_reminders(transaction: Transaction, owner_id: UUID, source
         close_completed_occurrences(transaction, reminder)
         if reminder.lead:
             reschedule_reminder(transaction, reminder)
+
+
+def resume_source_escalations(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:
+    """Continue each escalation that a recent completion of `source_id` ended, if that has been undone."""
+    for reminder in lock_source_reminders(transaction, owner_id, source_id):
+        schedule, source = load_schedule(transaction, reminder), find_source(transaction, reminder)
+        query = select(Occurrence).where(
+            Occurrence.reminder_id == reminder.id,
+            Occurrence.acknowledged_at >= transaction.now - states.MAX_LATENESS,
+        )
+        for key in [occurrence.key for occurrence in transaction.session.scalars(query)]:
+            if source and not source.is_completed(key.local_date) and schedule.find_occurrence(key):
+                restore_occurrence(transaction, reminder, key)
 
 
 def rename_source_reminders(

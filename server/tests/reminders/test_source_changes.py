@@ -162,6 +162,43 @@ def test_completion_closes_an_unanswered_occurrence(
     assert get_status(account) == "acknowledged"
 
 
+def test_undone_check_in_resumes_the_escalation(
+    account, delivery_driver, create_source, create_linked_reminder
+):
+    habit_id = create_source("habit")
+    create_linked_reminder("habit", habit_id, MORNING, channels=["sms", "voice"], escalation_minutes=5)
+    delivery_driver.run_at("09:00")
+
+    for status in ["done", None]:
+        account.post(f"/habits/{habit_id}/check-ins", {"date": "2027-01-08", "status": status})
+
+    delivery_driver.expect_messages("09:05", ("voice", account.user.phone))
+
+
+def test_reply_after_midnight_keeps_the_reminder_of_the_new_day(
+    account, delivery_driver, create_source, create_linked_reminder, sms_to_owner
+):
+    task_id = create_source("task", due_at="2027-01-08T23:30:00Z", repeat_rule="FREQ=DAILY")
+    create_linked_reminder("task", task_id, {"minutes": 0})
+    delivery_driver.run_at("23:30")
+    delivery_driver.run_at("2027-01-09T00:10:00Z")
+
+    delivery_driver.send_reply(account.user.phone, "DONE")
+
+    delivery_driver.expect_messages("2027-01-09T23:30:00Z", sms_to_owner)
+
+
+def test_reminder_of_an_overdue_task_moves_to_the_due_date_of_its_successor(
+    account, create_source, create_linked_reminder
+):
+    task_id = create_source("task", due_date="2027-01-04", repeat_rule="FREQ=WEEKLY")
+    reminder_id = create_linked_reminder("task", task_id, None, due_at="2027-01-08T10:00:00Z")
+
+    complete_task(account, task_id)
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] == "2027-01-11T10:00:00Z"
+
+
 def test_message_states_the_current_amount_and_due_date_of_a_bill(
     account, delivery_driver, create_source, create_linked_reminder
 ):

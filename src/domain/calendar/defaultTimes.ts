@@ -7,6 +7,8 @@ import {
 import type { TaskDue } from '../tasks/task';
 
 export const MORNING_TIME = '09:00';
+/** What is done before this time can be meant for the previous day. */
+export const NIGHT_END_TIME = '04:00';
 
 export function getNextFullHour(now: number): number {
   return fromWallClock((Math.floor(toWallClock(now) / HOUR_MS) + 1) * HOUR_MS);

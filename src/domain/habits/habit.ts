@@ -1,5 +1,6 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
+import { NIGHT_END_TIME } from '../calendar/defaultTimes';
 import { WEEKDAY_CODES } from '../repeatRules';
 import { addDays, getLocalDate, getLocalTime, getWeekdayIndex } from '../time';
 
@@ -8,7 +9,6 @@ export type HabitSchedule = Pick<Habit, 'weekdays' | 'times_per_week'>;
 export type CheckInStatus = Schemas['HabitCheckIn']['status'];
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const NIGHT_END_TIME = '04:00';
 
 export function getCheckInStatus(habit: Habit, date: string): CheckInStatus {
   if (habit.done_dates.includes(date)) {

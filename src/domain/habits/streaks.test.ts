@@ -105,3 +105,14 @@ test('a weekday that is added does not end a past streak', () => {
 
   expect(computeStreaks(habit, FRIDAY).current).toBe(3);
 });
+
+test('a missed weekly target still ends the streak after a change to every day', () => {
+  const habit = buildHabit({
+    past_schedules: [
+      { weekdays: [0], times_per_week: 3, last_date: '2027-01-21' },
+    ],
+    done_dates: listJanuaryDates(4, 5, 6, 20),
+  });
+
+  expect(computeStreaks(habit, FRIDAY)).toMatchObject({ current: 1, best: 3 });
+});

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '../calendar/dateRanges';
+import { DAYS_PER_WEEK, getWeekRange } from '../calendar/dateRanges';
 import { groupBy } from '../collections';
 import { DAY_MS, toIsoInstant } from '../time';
 import { getScheduleOn, type Habit } from './habit';
@@ -60,6 +60,28 @@ export function computeStreaks(habit: Habit, today: string): Streaks {
     ) {
       current = 0;
     }
+    if (
+      unit === 'day' &&
+      index < currentIndex &&
+      endsMissedWeek(habit, lastDate)
+    ) {
+      current = 0;
+    }
   }
   return { current, best, unit };
+}
+
+/** Returns whether `date` is the last day of a week that had a weekly target and missed it. */
+function endsMissedWeek(habit: Habit, date: string): boolean {
+  const targetCount = getScheduleOn(habit, date).times_per_week;
+  if (targetCount === null) {
+    return false;
+  }
+  const { firstDate, lastDate } = getWeekRange(date);
+  const isInWeek = (other: string) => other >= firstDate && other <= lastDate;
+  return (
+    date === lastDate &&
+    [...habit.done_dates, ...habit.skipped_dates].filter(isInWeek).length <
+      targetCount
+  );
 }

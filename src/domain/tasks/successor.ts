@@ -1,9 +1,11 @@
 import dayjs, { type ManipulateType } from 'dayjs';
+import { NIGHT_END_TIME } from '../calendar/defaultTimes';
 import { deriveId } from '../ids';
 import { moveStartToNextOccurrence } from '../recurrence';
 import { getUntilDate, joinRule, splitRule } from '../repeatRules';
-import { DAY_MS, getLocalDate } from '../time';
+import { addDays, DAY_MS, getLocalDate, getLocalTime } from '../time';
 import {
+  getDueDate,
   getScheduledDue,
   toDueFields,
   toScheduledFields,
@@ -24,17 +26,21 @@ interface Repeat {
 }
 
 /**
- * Returns the task that follows a repeating one that is completed on `today`.
+ * Returns the task that follows a repeating one that is completed at `doneAt`.
  * The id depends only on `task`, so every device derives the same successor.
  */
-export function createSuccessor(task: Task, today: string): Task | undefined {
+export function createSuccessor(task: Task, doneAt: number): Task | undefined {
   const start = getScheduledDue(task);
   if (!task.repeat_rule || !start || task.next_task_id) {
     return undefined;
   }
   const repeat = task.repeats_from_completion
-    ? addInterval(task.repeat_rule, today)
-    : findNextRepeat(task.repeat_rule, start.date, today);
+    ? addInterval(task.repeat_rule, getLocalDate(doneAt))
+    : findNextRepeat(
+        task.repeat_rule,
+        start.date,
+        getLastCoveredDate(task, start.time, doneAt),
+      );
   if (!repeat) {
     return undefined;
   }
@@ -54,13 +60,27 @@ export function canRepeatFromCompletion(rule: string | null): boolean {
   return rule !== null && !rule.includes(',');
 }
 
-/** Returns the first repeat after both `startDate` and `today`. */
+/** A late completion does not cover today's repeat before that repeat's `time`, or at night if it has none. */
+function getLastCoveredDate(
+  task: Task,
+  time: string | null,
+  doneAt: number,
+): string {
+  const today = getLocalDate(doneAt);
+  const isLate = (getDueDate(task) ?? today) < today;
+  return isLate && getLocalTime(doneAt) < (time ?? NIGHT_END_TIME)
+    ? addDays(today, -1)
+    : today;
+}
+
+/** Returns the first repeat after both `startDate` and `lastCoveredDate`. */
 function findNextRepeat(
   rule: string,
   startDate: string,
-  today: string,
+  lastCoveredDate: string,
 ): Repeat | undefined {
-  const from = Math.max(Date.parse(startDate), Date.parse(today)) + DAY_MS;
+  const from =
+    Math.max(Date.parse(startDate), Date.parse(lastCoveredDate)) + DAY_MS;
   const { startAt, repeatRule } = moveStartToNextOccurrence(
     { startAt: Date.parse(startDate), timeZone: 'UTC', repeatRule: rule },
     from,

@@ -7,7 +7,7 @@ import {
   type Habit,
 } from '@/domain/habits/habit';
 import { createHabitSource } from '@/domain/reminders/reminderSource';
-import { getLocalDate } from '@/domain/time';
+import { getLocalDate, toIsoInstant } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
 import { sortByName } from '@/text/search';
@@ -38,6 +38,10 @@ export const selectSortedHabits = createSelector(
   habits => sortByName(habits),
 );
 
+function changesSchedule(fields: object): boolean {
+  return 'weekdays' in fields || 'times_per_week' in fields;
+}
+
 const habitWrites = createEntityWrites({
   selectors: habitSelectors,
   path: '/habits',
@@ -49,7 +53,7 @@ const habitWrites = createEntityWrites({
       createHabitSource({ ...habit, ...changedFields }),
       now,
     );
-    if ('weekdays' in changedFields || 'times_per_week' in changedFields) {
+    if (changesSchedule(changedFields)) {
       const fields = {
         past_schedules: archiveSchedule(habit, getLocalDate(now)),
       };
@@ -60,8 +64,16 @@ const habitWrites = createEntityWrites({
   getLabel: habit => habit.name,
 });
 
-export const { createRecord: createHabit, updateRecord: updateHabit } =
-  habitWrites;
+export const createHabit = habitWrites.createRecord;
+
+export function updateHabit(id: string, fields: HabitDraft): AppThunk {
+  return (dispatch, _getState, { platform }) => {
+    const saved_at = changesSchedule(fields)
+      ? toIsoInstant(platform.clock.now())
+      : undefined;
+    dispatch(habitWrites.updateRecord(id, { ...fields, saved_at }));
+  };
+}
 
 export function deleteHabit(habit: Habit): AppThunk<UndoWrite> {
   return (dispatch, getState) =>

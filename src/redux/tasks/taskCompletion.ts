@@ -1,12 +1,14 @@
+import { countDaysBetween } from '@/domain/calendar/dateRanges';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import { findDueTimeFrom } from '@/domain/reminders/schedule';
 import { createSuccessor } from '@/domain/tasks/successor';
 import { getDueDate, type Task } from '@/domain/tasks/task';
 import {
-  fromWallClock,
+  addDays,
+  combineDateAndTime,
   getLocalDate,
+  getLocalTime,
   toIsoInstant,
-  toWallClock,
 } from '@/domain/time';
 import { buildRequest } from '@/services/api/requests';
 import type { Reminder, Schemas } from '@/services/api/types';
@@ -29,7 +31,7 @@ interface Completion {
 /** Returns the request body that completes `task`, and the changes that the server will make. */
 export function planCompletion(state: RootState, task: Task, now: number) {
   const doneAt = toIsoInstant(now);
-  const successor = createSuccessor(task, getLocalDate(now));
+  const successor = createSuccessor(task, now);
   const change: RecordChange = {
     entity: 'tasks',
     id: task.id,
@@ -156,31 +158,43 @@ function listTransferChanges(
             source_id: target.id,
             ...(reminder.lead
               ? restartLead(reminder, now)
-              : shiftOwnTime(reminder, source, target, now)),
+              : moveOwnTime(
+                  reminder,
+                  getTransferredDate(reminder, source, target, now),
+                  now,
+                )),
           }
         : { next_due_at: null },
     }),
   );
 }
 
-/** Moves a reminder without a lead by the days between the due dates of `source` and `target`. */
-function shiftOwnTime(
+/** Returns the date of a reminder without a lead after it passes from `source` to `target`. */
+function getTransferredDate(
   reminder: Reminder,
   source: Task,
   target: Task,
   now: number,
-) {
+): string {
+  const date = getLocalDate(Date.parse(reminder.due_at), reminder.time_zone);
   const [sourceDate, targetDate] = [source, target].map(getDueDate);
-  const shiftMs =
-    sourceDate && targetDate
-      ? Date.parse(targetDate) - Date.parse(sourceDate)
-      : 0;
-  const wallClock = toWallClock(
-    Date.parse(reminder.due_at),
-    reminder.time_zone,
-  );
+  if (source === target || !sourceDate || !targetDate) {
+    return date;
+  }
+  const shiftedDate = addDays(date, countDaysBetween(sourceDate, targetDate));
+  if (reminder.repeat_rule) {
+    return shiftedDate;
+  }
+  // A time that was set for an overdue task must not trail every later due date.
+  const limitedDate = shiftedDate < targetDate ? shiftedDate : targetDate;
+  const today = getLocalDate(now, reminder.time_zone);
+  return limitedDate > today ? limitedDate : today;
+}
+
+function moveOwnTime(reminder: Reminder, date: string, now: number) {
+  const time = getLocalTime(Date.parse(reminder.due_at), reminder.time_zone);
   const due_at = toIsoInstant(
-    fromWallClock(wallClock + shiftMs, reminder.time_zone),
+    combineDateAndTime(date, time, reminder.time_zone),
   );
   return {
     due_at,

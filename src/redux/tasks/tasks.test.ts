@@ -127,6 +127,32 @@ test('a postponed task repeats on its scheduled day', () => {
   expect(successor?.due_at).toBe('2027-02-08T12:00:00Z');
 });
 
+describe('a reminder that was set for an overdue weekly task', () => {
+  const createOverdueScenario = () =>
+    createLinkedStore(
+      'task',
+      { due_date: '2027-01-04', repeat_rule: 'FREQ=WEEKLY' },
+      { due_at: '2027-01-08T10:00:00Z' },
+    );
+
+  test('moves to the due date of the successor', () => {
+    const { store, sourceId, getReminder } = createOverdueScenario();
+
+    store.dispatch(completeTask(sourceId));
+
+    expect(getReminder().next_due_at).toBe('2027-01-11T10:00:00Z');
+  });
+
+  test('returns to today when the task is reopened', () => {
+    const { store, sourceId, getReminder } = createOverdueScenario();
+    store.dispatch(completeTask(sourceId));
+
+    store.dispatch(reopenTask(sourceId));
+
+    expect(getReminder().next_due_at).toBe('2027-01-08T10:00:00Z');
+  });
+});
+
 test('a task and its reminder keep their wall-clock times in a new zone', () => {
   const { store, getSource, getReminder } = createLinkedStore(
     'task',

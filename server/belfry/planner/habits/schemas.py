@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from belfry.core.schemas import CalendarDate, PartialSchema, RequestSchema, ResponseSchema, Title
+from belfry.core.schemas import CalendarDate, Instant, PartialSchema, RequestSchema, ResponseSchema, Title
 from belfry.planner.habits.models import HabitIcon
 
 
@@ -22,6 +22,8 @@ class HabitFields(RequestSchema):
     weekdays: Weekdays = Field(default=[0, 1, 2, 3, 4, 5, 6])
     times_per_week: Annotated[int, Field(ge=1, le=6)] | None = None
     start_date: CalendarDate
+    saved_at: Instant | None = Field(default=None, exclude=True)
+    """When a queued write was saved. A new schedule applies from that day."""
 
 
 class HabitCreate(HabitFields):

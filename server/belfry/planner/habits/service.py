@@ -7,7 +7,11 @@ from belfry.core.runtime import Transaction
 from belfry.planner.habits.models import Habit
 from belfry.planner.habits.schemas import HabitCheckIn, HabitCreate, HabitUpdate, PastHabitSchedule
 from belfry.reminders.service import delete_source_reminders
-from belfry.reminders.source_changes import rename_source_reminders, reschedule_source_reminders
+from belfry.reminders.source_changes import (
+    rename_source_reminders,
+    reschedule_source_reminders,
+    resume_source_escalations,
+)
 
 
 def create_habit(transaction: Transaction, owner_id: UUID, fields: HabitCreate) -> Habit:
@@ -18,7 +22,8 @@ def create_habit(transaction: Transaction, owner_id: UUID, fields: HabitCreate) 
 
 def update_habit(transaction: Transaction, owner_id: UUID, habit_id: UUID, update: HabitUpdate) -> None:
     habit = get_owned_record(transaction.session, Habit, owner_id, habit_id)
-    today = transaction.session.get_one(User, owner_id).get_local_date(transaction.now)
+    saved_at = min(update.saved_at or transaction.now, transaction.now)
+    today = transaction.session.get_one(User, owner_id).get_local_date(saved_at)
     previous = PastHabitSchedule(
         weekdays=habit.weekdays, times_per_week=habit.times_per_week, last_date=today - timedelta(days=1)
     )
@@ -42,6 +47,8 @@ def set_check_in(transaction: Transaction, owner_id: UUID, habit_id: UUID, check
     habit.done_dates = _set_membership(habit.done_dates, check_in.date, check_in.status == "done")
     habit.skipped_dates = _set_membership(habit.skipped_dates, check_in.date, check_in.status == "skipped")
     reschedule_source_reminders(transaction, owner_id, habit_id)
+    if check_in.status is None:
+        resume_source_escalations(transaction, owner_id, habit_id)
 
 
 def _add_past_schedule(habit: Habit, schedule: PastHabitSchedule) -> None:

@@ -45,6 +45,6 @@ class TaskReminderSource(ReminderSource):
 
     def complete_record(self, transaction: Transaction, day: date) -> None:
         owner = transaction.session.get_one(User, self.task.owner_id)
-        successor = build_successor(self.task, owner.get_local_date(transaction.now), owner.time_zone)
+        successor = build_successor(self.task, transaction.now, owner.time_zone)
         completion = TaskCompletion(done_at=transaction.now, next_task=successor)
         complete_task(transaction, owner.id, self.task.id, completion)

@@ -2,19 +2,13 @@
 
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
-
 from belfry.core.errors import ApiError
 from belfry.core.runtime import Transaction
 from belfry.core.schemas import MAX_INSTANT, MIN_INSTANT
 from belfry.planner.tasks.models import Task
-from belfry.reminders.delivery.actions.owner_actions import restore_occurrence
-from belfry.reminders.delivery.models import Occurrence
-from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.reminders.models import Reminder
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder
-from belfry.reminders.source_changes import close_completed_occurrences
-from belfry.reminders.sources import load_schedule
+from belfry.reminders.source_changes import close_completed_occurrences, resume_source_escalations
 
 
 def close_reminders(transaction: Transaction, task: Task) -> None:
@@ -27,14 +21,7 @@ def resume_reminders(transaction: Transaction, task: Task) -> None:
     """Schedule the future sends again, and continue an escalation that the completion ended recently."""
     for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
         _schedule_reminder(transaction, reminder)
-        schedule = load_schedule(transaction, reminder)
-        query = select(Occurrence).where(
-            Occurrence.reminder_id == reminder.id,
-            Occurrence.acknowledged_at >= transaction.now - MAX_LATENESS,
-        )
-        for key in [occurrence.key for occurrence in transaction.session.scalars(query)]:
-            if schedule.find_occurrence(key):
-                restore_occurrence(transaction, reminder, key)
+    resume_source_escalations(transaction, task.owner_id, task.id)
 
 
 def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> None:
@@ -45,7 +32,12 @@ def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> 
         target_date = target.get_due_date(reminder.time_zone)
         if reminder.lead is None and source_date and target_date:
             local_time = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone))
-            reminder.due_at = local_time + (target_date - source_date)
+            shift = target_date - source_date
+            if reminder.repeat_rule is None:
+                # A time that was set for an overdue task must not trail every later due date.
+                today = transaction.now.astimezone(local_time.tzinfo).date()
+                shift = max(min(shift, target_date - local_time.date()), today - local_time.date())
+            reminder.due_at = local_time + shift
             if not MIN_INSTANT <= reminder.due_at < MAX_INSTANT:
                 detail = (
                     f"due_date={target_date} moves reminder {reminder.id} to the year {reminder.due_at.year}"

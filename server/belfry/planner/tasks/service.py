@@ -84,8 +84,7 @@ def _find_list_id(transaction: Transaction, owner_id: UUID, list_id: UUID) -> UU
 
 def _add_successor(transaction: Transaction, task: Task, completion: TaskCompletion) -> None:
     owner = transaction.session.get_one(User, task.owner_id)
-    done_date = owner.get_local_date(completion.done_at)
-    fields = reconcile_successor(task, completion.next_task, done_date, owner.time_zone)
+    fields = reconcile_successor(task, completion.next_task, completion.done_at, owner.time_zone)
     if fields is None:
         return
     # Successor ids are derived, so a task that was deleted and created again can already have one.

@@ -61,3 +61,10 @@ def test_past_days_keep_the_schedule_that_they_had(account, habit_id):
     assert account.get_record("habits", habit_id)["past_schedules"] == [
         {"weekdays": [0, 1, 2, 3, 4, 5, 6], "times_per_week": None, "last_date": "2027-01-07"}
     ]
+
+
+def test_schedule_that_was_saved_offline_applies_from_that_day(account, habit_id):
+    account.patch(f"/habits/{habit_id}", {"weekdays": [0], "saved_at": "2027-01-05T10:00:00Z"})
+
+    [past_schedule] = account.get_record("habits", habit_id)["past_schedules"]
+    assert past_schedule["last_date"] == "2027-01-04"

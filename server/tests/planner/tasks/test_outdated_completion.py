@@ -40,6 +40,7 @@ def test_ended_repeat_has_no_successor(account, task_id, repeat_rule):
     [
         ({"repeat_rule": "FREQ=WEEKLY"}, "2027-01-15T10:00:00Z"),
         ({"scheduled_date": "2027-01-08", "scheduled_time": "18:00"}, "2027-01-09T18:00:00Z"),
+        ({"scheduled_date": "2027-01-20", "scheduled_time": "10:00"}, "2027-01-21T10:00:00Z"),
     ],
 )
 def test_successor_follows_the_edited_repeat(account, task_id, changes, expected):

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import datetime
 
 import pytest
 
@@ -10,9 +10,9 @@ from tests.vectors import load_test_vectors
 VECTORS = load_test_vectors("task-successors")
 
 
-def build_successor_of(**fields):
+def build_successor_of(done_at, **fields):
     task = Task(**TaskCreate(id=VECTORS["task_id"], title="Recycling", **fields).model_dump())
-    return build_successor(task, date.fromisoformat(VECTORS["today"]), VECTORS["time_zone"])
+    return build_successor(task, datetime.fromisoformat(done_at), VECTORS["time_zone"])
 
 
 @pytest.mark.parametrize("case", VECTORS["cases"], ids=lambda case: case["name"])
@@ -21,6 +21,6 @@ def test_successor_matches_the_vector(case):
         id=VECTORS["successor_id"], title="Recycling", **case["expected"]
     )
 
-    successor = build_successor_of(**case["task"])
+    successor = build_successor_of(case.get("done_at", VECTORS["done_at"]), **case["task"])
 
     assert (successor and successor.model_dump()) == (expected and expected.model_dump())

@@ -84,6 +84,7 @@ def test_reminder_moves_to_the_successor_at_the_same_wall_clock_time(account, ta
 
 
 def test_successor_that_moves_a_reminder_out_of_range_is_refused(account, task_id, reminder_id):
+    account.patch(f"/reminders/{reminder_id}", {"repeat_rule": "FREQ=DAILY"})
     account.patch(f"/tasks/{task_id}", {"due_date": "2199-01-01"})
     next_task = {"id": str(uuid4()), "title": "Recycling", "due_date": "1970-01-02"}
 

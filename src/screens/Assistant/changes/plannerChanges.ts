@@ -49,7 +49,7 @@ export function planTaskChange(
     };
   }
   if (card.action === 'complete') {
-    const successor = createSuccessor(task, today);
+    const successor = createSuccessor(task, now);
     const nextDue = successor && toDueValue(successor);
     return {
       ...subject,
