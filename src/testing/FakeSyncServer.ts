@@ -31,6 +31,10 @@ export class FakeSyncServer {
       return { has_other_notifying_device: false };
     }
     if (mutationId) {
+      const uploadError = this.findError(url);
+      if (uploadError) {
+        throw uploadError;
+      }
       this.appliedIds.push(mutationId);
       return undefined;
     }

@@ -2,7 +2,7 @@ import { createId } from '@/domain/ids';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { buildBill } from '@/testing/money';
 import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
-import { createTestStore, listQueuedWrites } from '@/testing/store';
+import { createTestStore, listQueuedWrites, rejectFirstMutation } from '@/testing/store';
 import { markBillUnpaid, payBill } from './billPayments';
 import { selectDueBills, selectOwnDueBills, updateBill } from './bills';
 import { listWritesWithoutRefusedDates } from './refusedDates';
@@ -93,6 +93,14 @@ test('undo restores the due date and its reminder, and removes the expense', () 
     reminder.next_due_at,
     [],
   ]);
+});
+
+test('a rejected payment leaves the date due', () => {
+  markPaid();
+
+  rejectFirstMutation(store);
+
+  expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
 });
 
 test('a skip moves to the next due date without an expense', () => {

@@ -11,7 +11,7 @@ import { applySavedSplit } from '@/domain/money/savedSplits';
 import type { ExpenseCreate, Space } from '@/domain/money/types';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
-import { buildRequest } from '@/services/api/requests';
+import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { RecordChange } from '@/redux/sync/writes';
 import { billSelectors } from './bills';
 import { selectSpaceCategories } from '@/redux/money/categories';
@@ -64,6 +64,10 @@ function buildPaymentExpense(
   };
 }
 
+function queueBillAction(bill: Bill, request: ApiRequest, changes: RecordChange[]): AppThunk<UndoWrite> {
+  return queueUndoableWrite({ label: bill.name, request, changes, hasNoEditor: true });
+}
+
 /** Marks the bill's next due date as paid, or as skipped if `payment` is null. */
 export function payBill(
   dueBill: DueBill,
@@ -87,7 +91,7 @@ export function payBill(
       expense,
       platform.clock.now(),
     );
-    return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
+    return dispatch(queueBillAction(bill, request, changes));
   };
 }
 
@@ -119,7 +123,7 @@ export function markBillUnpaid(paidBill: DueBill): AppThunk<UndoWrite> {
       path: { bill_id: bill.id },
       body: { due_date: dueDate, ...deletion },
     });
-    return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
+    return dispatch(queueBillAction(bill, request, changes));
   };
 }
 
@@ -152,7 +156,7 @@ export function confirmSourceBill(
       body: { reminder_date: reminderDate, paid_on: getLocalDate(now) },
     });
     const changes = predictConfirmation(getState(), bill, reminderDate, now);
-    return dispatch(queueUndoableWrite({ label: bill.name, request, changes }));
+    return dispatch(queueBillAction(bill, request, changes));
   };
 }
 

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { deferBlockedReferences } from '@/redux/sync/deferredReferences';
 import { discardMutation } from '@/redux/sync/dependencies';
 import {
   findSupersededMutations,
@@ -214,6 +215,12 @@ export const cacheSlice = createSlice({
         ),
       );
     },
+    blockedReferencesDeferred(state) {
+      const mutations = deferBlockedReferences(getMutations(state));
+      if (!shallowEqual(mutations, getMutations(state))) {
+        state.mutations = mutations;
+      }
+    },
     /** Also removes the mutations that need its records, and clears optional references to them. */
     mutationDiscarded(state, { payload: id }: PayloadAction<string>) {
       state.mutations = discardMutation(getMutations(state), id);
@@ -244,6 +251,7 @@ export const cacheSlice = createSlice({
 });
 
 export const {
+  blockedReferencesDeferred,
   cacheReplaced,
   cursorInvalidated,
   fullPullReceived,

@@ -3,6 +3,7 @@ import { hasSameItems } from '@/domain/collections';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 import { getChunkKey, type Chunk, type Table } from './tables';
 import {
+  isReverted,
   listChanges,
   type Mutation,
   type RecordChange,
@@ -43,7 +44,7 @@ const applyChangeToChunk = weakMapMemoize(
 );
 
 const listQueuedChanges = weakMapMemoize((mutations: Mutation[]) =>
-  mutations.flatMap(listChanges),
+  mutations.filter(mutation => !isReverted(mutation)).flatMap(listChanges),
 );
 
 const listChunkRecords = weakMapMemoize((chunk: Chunk) => Object.values(chunk));

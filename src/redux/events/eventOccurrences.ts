@@ -102,6 +102,7 @@ export function deleteOccurrences(
         deleteFromSeries(series, body),
         platform.clock.now(),
       ),
+      hasNoEditor: true,
     };
     return dispatch(queueUndoableWrite(write));
   };

@@ -10,6 +10,7 @@ import { CacheStorage } from '@/redux/cache/CacheStorage';
 import { connectionChanged } from './connectionSlice';
 import { SyncEngine } from './SyncEngine';
 import type { SyncStore } from './syncStore';
+import { deferBlockedReferences } from './deferredReferences';
 import { listSendableMutations } from './dependencies';
 import { findUpload, type Mutation } from './writes';
 
@@ -121,7 +122,7 @@ export class AccountSync {
 
 function hasMutationToSend(mutations: Mutation[]): boolean {
   return [
-    ...listSendableMutations(mutations),
+    ...listSendableMutations(deferBlockedReferences(mutations)),
     ...mutations.filter(findUpload),
   ].some(({ status }) => status === 'pending');
 }

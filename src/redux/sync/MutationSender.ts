@@ -1,4 +1,5 @@
 import {
+  blockedReferencesDeferred,
   mutationsUpdated,
   type MutationUpdate,
 } from '@/redux/cache/cacheSlice';
@@ -52,6 +53,7 @@ export class MutationSender {
 
   /** Sends the mutations that wait for nothing. */
   async sendQueue(): Promise<void> {
+    this.store.dispatch(blockedReferencesDeferred());
     let mutations = listSendableMutations(this.getMutations());
     while (mutations.length > 0) {
       await this.sendBatch(mutations);

@@ -3,7 +3,7 @@ import { resolveSetChanges, type WithSetChanges } from '@/domain/setChanges';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 import { mutationsUpdated } from '@/redux/cache/cacheSlice';
-import type { EntityChange, Mutation, RecordChange, Write } from './writes';
+import { isReverted, type EntityChange, type Mutation, type RecordChange, type Write } from './writes';
 import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
 import {
@@ -83,7 +83,7 @@ export function createEntityWrites<
     state: RootState,
     id: string,
   ): Mutation | undefined {
-    return selectMutations(state).find(
+    return selectMutations(state).filter(mutation => !isReverted(mutation)).find(
       ({ status, errorCode, writes }) =>
         (status === 'rejected' || (status === 'pending' && errorCode)) &&
         writes.some(write => isSave(write, id)),

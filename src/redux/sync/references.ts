@@ -1,5 +1,5 @@
 import type { EntityName, EntityRecord } from '@/services/api/types';
-import type { Write } from './writes';
+import { getChangedValues, type Write } from './writes';
 
 /** A write is discarded with a `required` record that was never saved, and goes on without an `optional` one. */
 type ReferenceKind = 'required' | 'optional';
@@ -66,11 +66,7 @@ function getReferencedId(value: ReferenceValue): string | null | undefined {
 
 export function listReferences({ changes }: Write): Reference[] {
   return changes.flatMap(change => {
-    if (change.kind === 'delete') {
-      return [];
-    }
-    const values: Record<string, unknown> =
-      change.kind === 'create' ? change.record : change.fields;
+    const values = getChangedValues(change);
     return Object.entries<ReferenceKind>(
       REFERENCE_FIELDS[change.entity] ?? {},
     ).flatMap(([field, kind]) =>

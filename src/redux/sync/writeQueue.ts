@@ -17,6 +17,7 @@ import {
 } from './dependencies';
 import {
   getMutationLabel,
+  isReverted,
   listChanges,
   type Mutation,
   type Write,
@@ -135,6 +136,15 @@ export function selectUnsentMutation(
   recordId: string,
 ): Mutation | undefined {
   return selectUnsentMutationsByRecordId(state).get(recordId);
+}
+
+/** Returns why the server refused the input that the record's editor shows. */
+export function selectSaveErrorCode(
+  state: RootState,
+  recordId: string,
+): string | undefined {
+  const mutation = selectUnsentMutation(state, recordId);
+  return mutation && !isReverted(mutation) ? mutation.errorCode : undefined;
 }
 
 /** Returns whether the mutation waits for a connection, or for an error to be resolved. */

@@ -28,6 +28,8 @@ export interface Write {
   requiredIds?: string[];
   /** What the request creates outside the cache, such as an image. */
   createdIds?: string[];
+  /** Marks an action that no editor can correct, such as paying a bill. A deletion needs no mark. */
+  hasNoEditor?: boolean;
 }
 
 /** The writes of one action of the user, which the server applies wholly or not at all. */
@@ -54,6 +56,28 @@ export interface Mutation {
 
 export function listChanges({ writes }: Mutation): RecordChange[] {
   return writes.flatMap(write => write.changes);
+}
+
+export function getChangedValues(change: RecordChange): Record<string, unknown> {
+  if (change.kind === 'delete') {
+    return {};
+  }
+  return change.kind === 'create' ? change.record : change.fields;
+}
+
+export function isDeletion({ writes }: Mutation): boolean {
+  const { request, changes } = writes[0]!;
+  return request.method === 'delete' || changes[0]?.kind === 'delete';
+}
+
+/** Whether `mutation` is rejected and holds no input to correct, so that screens show the records without it. */
+export function isReverted(mutation: Mutation): boolean {
+  return (
+    mutation.status === 'rejected' &&
+    (isDeletion(mutation) ||
+      mutation.undoneId !== undefined ||
+      mutation.writes.some(write => write.hasNoEditor))
+  );
 }
 
 /** Whether the mutation still has to reach the server. */

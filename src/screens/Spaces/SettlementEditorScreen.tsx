@@ -27,7 +27,7 @@ import {
   selectDuplicateSettlements,
   settlementSelectors,
 } from '@/redux/money/settlements';
-import { selectUnsentMutation } from '@/redux/sync/writeQueue';
+import { selectSaveErrorCode } from '@/redux/sync/writeQueue';
 import { formatAmountInput, parseAmountInput } from '@/text/money/amountInput';
 import { SettlementBanner } from './components/SettlementBanner';
 import type { SpaceRoutes } from './routes';
@@ -76,7 +76,7 @@ function SettlementEditor({
     amount: parseAmountInput(values.amount, currency) ?? 0,
   };
   const errorCode = useAppSelector(
-    state => selectUnsentMutation(state, recordId)?.errorCode,
+    state => selectSaveErrorCode(state, recordId),
   );
   const serverVersion = useAppSelector(state =>
     settlementSelectors.selectServerRecord(state, recordId),

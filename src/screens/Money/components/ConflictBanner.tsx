@@ -2,14 +2,14 @@ import { Banner } from '@/components';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSyncedExpense } from '@/redux/money/expenses';
 import { spaceSelectors } from '@/redux/money/spaces';
-import { selectUnsentMutation } from '@/redux/sync/writeQueue';
+import { selectSaveErrorCode } from '@/redux/sync/writeQueue';
 import { formatMoney } from '@/text/money/amounts';
 import { formatCount } from '@/text/phrases';
 
 export function ConflictBanner({ expenseId }: { expenseId: string }) {
   const hasConflict = useAppSelector(
     state =>
-      selectUnsentMutation(state, expenseId)?.errorCode === 'expense_conflict',
+      selectSaveErrorCode(state, expenseId) === 'expense_conflict',
   );
   const syncedExpense = useAppSelector(state =>
     selectSyncedExpense(state, expenseId),
