@@ -3,6 +3,8 @@
 from datetime import date
 from uuid import UUID, uuid5
 
+from sqlalchemy import exists, select
+
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
 from belfry.money.bills.access import lock_bill
@@ -21,7 +23,16 @@ def get_expense_id(bill: Bill, due_date: date) -> UUID:
 
 
 def pay_bill(transaction: Transaction, user_id: UUID, bill_id: UUID, payment: BillPayment) -> None:
+    if payment.expense and not transaction.session.scalar(
+        select(exists().where(Bill.id == bill_id) | exists().where(Expense.id == payment.expense.id))
+    ):
+        # The bill was deleted while this payment was queued, and the money is spent all the same.
+        _create_payment_expense(transaction, user_id, payment.expense)
+        return
     bill, _actor = lock_bill(transaction.session, user_id, bill_id)
+    if payment.due_date > (find_next_due_date(bill) or date.max) and is_due_date(bill, payment.due_date):
+        # `paid_through` would also cover the earlier date, which a member has marked unpaid meanwhile.
+        raise ConflictError("bill_changed", f"due_date={payment.due_date} follows an unpaid date", "due_date")
     if payment.expense:
         _record_expense(transaction, user_id, bill, payment.due_date, payment.expense)
     if is_due_date(bill, payment.due_date):
@@ -60,14 +71,18 @@ def _record_expense(
         if not is_due_date(bill, due_date):
             # The date that replaced it is still unpaid, and would get a second expense.
             raise ConflictError("bill_changed", f"due_date={due_date} is not a due date", "due_date")
-        # Rejecting the payment for a deleted category would keep the bill's reminders going.
-        category_id = find_category_id(transaction.session, fields.space_id, fields.category_id)
-        create_expense(transaction, user_id, fields.model_copy(update={"category_id": category_id}))
+        _create_payment_expense(transaction, user_id, fields)
     elif _is_correction(bill, due_date, expense, fields):
         update_expense(transaction, user_id, expense_id, _build_correction(expense, fields))
     elif not _has_same_payers(expense, fields) or fields.amount not in (expense.amount, bill.amount):
         detail = f"due_date={due_date} is recorded with another payer or amount"
         raise ConflictError("bill_already_paid", detail, "expense")
+
+
+def _create_payment_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreate) -> None:
+    # Rejecting the payment for a deleted category would keep the bill's reminders going.
+    category_id = find_category_id(transaction.session, fields.space_id, fields.category_id)
+    create_expense(transaction, user_id, fields.model_copy(update={"category_id": category_id}))
 
 
 def _is_correction(bill: Bill, due_date: date, expense: Expense, fields: ExpenseCreate) -> bool:

@@ -17,22 +17,22 @@ class DebtReminderSource(ReminderSource):
     """What the member `source_id` owes the reminder's owner. A debt has no date to lead from."""
 
     model = SpaceMember
-    amount: int
-    currency: str
+    amount_text: str | None
+    """`None` if nothing is owed, also because the space no longer exists."""
 
     @classmethod
-    def find_source(cls, session: Session, reminder: AnyReminder) -> Self | None:
+    def find_source(cls, session: Session, reminder: AnyReminder) -> Self:
         debtor = session.get(SpaceMember, reminder.source_id)
         creditor = debtor and find_member(session, reminder.owner_id, debtor.space_id)
-        if debtor is None or creditor is None:
-            return None
         # A member who has left may no longer read the space's balances.
-        debts = simplify_debts(load_balances(session, debtor.space_id)) if creditor.is_active else {}
-        amount = debts.get((str(debtor.id), str(creditor.id)), 0)
-        return cls(amount, session.get_one(Space, debtor.space_id).currency)
+        if debtor is None or creditor is None or not creditor.is_active:
+            return cls(None)
+        debts = simplify_debts(load_balances(session, debtor.space_id))
+        amount = debts.get((str(debtor.id), str(creditor.id)))
+        return cls(format_money(amount, session.get_one(Space, debtor.space_id).currency) if amount else None)
 
     def is_completed(self, day: date) -> bool:
-        return self.amount == 0
+        return self.amount_text is None
 
     def render_title(self, title: str) -> str:
-        return f"{title} ({format_money(self.amount, self.currency)} owed)" if self.amount else title
+        return f"{title} ({self.amount_text} owed)" if self.amount_text else title

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.debt_reminders.debts import load_balances, simplify_debts
 from belfry.money.expenses.models import Settlement
@@ -30,6 +31,7 @@ def refresh_debt_reminders(
         if (str(reminder.source_id), str(creditor_id)) in debts:
             continue
         if repayment and repayment.from_member_id == reminder.source_id:
+            _notify_of_deletion(transaction, reminder)
             delete_reminder(transaction, reminder)
         else:
             cancel_open_occurrences(transaction, reminder)
@@ -39,6 +41,20 @@ def rename_debt_reminders(transaction: Transaction, space: Space, space_name: st
     for reminder in _lock_pending_reminders(transaction.session, space.id):
         if reminder.title == DEFAULT_TITLE.format(space.name):
             reminder.title = DEFAULT_TITLE.format(space_name)
+
+
+def _notify_of_deletion(transaction: Transaction, reminder: Reminder) -> None:
+    """Correcting the repayment does not restore the reminder, so its owner must know that it is gone."""
+    debtor = transaction.session.get_one(SpaceMember, reminder.source_id)
+    space = transaction.session.get_one(Space, debtor.space_id)
+    message = PushMessage(
+        reminder.owner_id,
+        NotificationKind.SHARING,
+        title=f"Your reminder to {debtor.name} has stopped",
+        body=f"After a repayment in {space.name}, they owe you nothing.",
+        link=f"spaces/{space.id}",
+    )
+    transaction.runtime.push_sender.send(transaction, [message])
 
 
 def _lock_pending_reminders(session: Session, space_id: UUID) -> dict[Reminder, UUID]:

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 import sqlalchemy
-from sqlalchemy import select
+from sqlalchemy import select, union
 from sqlalchemy.orm import Session, aliased
 
 from belfry.accounts.models import User
@@ -14,8 +14,10 @@ from belfry.invitations.revocation import revoke_usable_invitations
 from belfry.money.bills.access import lock_private_bills
 from belfry.money.bills.models import Bill
 from belfry.money.bills.service import move_private_bills
+from belfry.money.expenses.budget_warnings import recheck_space_budgets
 from belfry.money.spaces.access import (
     find_member,
+    get_personal_space,
     list_members,
     list_space_readers,
     lock_space,
@@ -78,6 +80,7 @@ def add_user_to_space(
         session.add(member)
     log_activity(transaction, member, ActivityKind.MEMBER_JOINED, ActivityDetails(member_ids=[member.id]))
     track_space_history(session, space_id, user.id)
+    recheck_space_budgets(transaction, get_personal_space(session, user.id))
     return member
 
 
@@ -114,7 +117,7 @@ def deactivate_member(transaction: Transaction, actor: SpaceMember, member: Spac
     log_activity(transaction, actor, kind, ActivityDetails(member_ids=[member.id]))
     if member.user_id:
         track_space_history(session, space.id, member.user_id)
-        _delete_bill_reminders(transaction, space.id, member.user_id)
+        _delete_space_reminders(transaction, space.id, member.user_id)
         if member is not actor:
             revoke_usable_invitations(session, InvitationTargetKind.SPACE, space.id, member.user_id)
     _delete_spaces_without_accounts(session, [space])
@@ -150,9 +153,10 @@ def anonymize_user_members(transaction: Transaction, user_id: UUID) -> None:
     _delete_spaces_without_accounts(session, spaces)
 
 
-def _delete_bill_reminders(transaction: Transaction, space_id: UUID, user_id: UUID) -> None:
-    bill_ids = select(Bill.id).filter_by(space_id=space_id)
-    query = select(Reminder).where(Reminder.owner_id == user_id, Reminder.source_id.in_(bill_ids))
+def _delete_space_reminders(transaction: Transaction, space_id: UUID, user_id: UUID) -> None:
+    """Delete the user's reminders of the space's bills and debts."""
+    source_ids = union(*(select(model.id).filter_by(space_id=space_id) for model in (Bill, SpaceMember)))
+    query = select(Reminder).where(Reminder.owner_id == user_id, Reminder.source_id.in_(source_ids))
     for reminder in transaction.session.scalars(
         query.order_by(Reminder.id).with_for_update(key_share=True)
     ).all():

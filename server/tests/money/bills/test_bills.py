@@ -18,6 +18,7 @@ def test_payments_from_two_devices_record_one_expense(account, pay_bill):
 
 
 def test_late_payment_of_an_earlier_date_keeps_the_later_one_paid(account, bill_id, pay_bill):
+    pay_bill(JANUARY)
     pay_bill(FEBRUARY)
 
     pay_bill(JANUARY)
@@ -146,3 +147,18 @@ def test_payment_with_a_deleted_category_is_recorded(account, personal_space, bi
     pay_bill(JANUARY, category_id=category_id)
 
     assert [expense["category_id"] for expense in account.list_records("expenses")] == [None]
+
+
+def test_payment_of_a_later_date_does_not_skip_an_unpaid_one(account, pay_bill):
+    response = pay_bill(FEBRUARY)
+
+    assert response.json()["code"] == "bill_changed"
+    assert account.list_records("bills")[0]["paid_through"] is None
+
+
+def test_payment_of_a_deleted_bill_keeps_its_expense(account, bill_id, pay_bill):
+    account.delete(f"/bills/{bill_id}")
+
+    pay_bill(JANUARY)
+
+    assert [expense["amount"] for expense in account.list_records("expenses")] == [6420]

@@ -45,6 +45,8 @@ class BillModel:
 
     def pay_week(self, week, amount):
         """Return the expected status. Of two amounts the adjusted one wins; two adjusted ones conflict."""
+        if week > self.next_week:
+            return 409
         if amount:
             amounts = {amount, self.amounts_by_week.get(week, amount)} - {BILL_AMOUNT}
             if len(amounts) > 1:

@@ -17,6 +17,10 @@ def reminder_id(account, debtor):
     contact_id = account.create_record(
         "/contacts", name="Jonas", phone=DEBTOR_PHONE, time_zone="Europe/London"
     )
+    return create_debt_reminder(account, debtor, contact_id)
+
+
+def create_debt_reminder(account, debtor, contact_id):
     return account.create_record(
         "/reminders",
         title="Settle up in Flat 4B",
@@ -127,3 +131,28 @@ def test_reminder_survives_a_mistaken_expense(delivery_driver, shared_space, run
     other_member.account.delete(f"/expenses/{expense_id}")
 
     assert "€30.00" in send_title(delivery_driver)
+
+
+def test_owner_is_told_that_a_repayment_deleted_the_reminder(account, shared_space, debtor, push_sender):
+    record_repayment(debtor, shared_space.member_id, 3000)
+
+    assert [(message.owner_id, message.title) for message in push_sender.messages] == [
+        (account.user.id, "Your reminder to Jonas has stopped")
+    ]
+
+
+def test_leaving_the_space_stops_the_escalation(delivery_driver, shared_space):
+    delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
+
+    shared_space.deactivate_member(shared_space.member_id)
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_nothing_is_sent_for_a_space_that_no_longer_exists(account, delivery_driver, shared_space, debtor):
+    shared_space.deactivate_member(debtor.member_id)
+    shared_space.deactivate_member(shared_space.member_id)
+
+    create_debt_reminder(account, debtor, account.list_records("contacts")[0]["id"])
+
+    delivery_driver.expect_messages("09:00")

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from belfry.core.protocols.push_sender import NotificationKind
+from tests.space_client import SpaceClient
 
 
 @pytest.fixture
@@ -143,5 +144,19 @@ def test_counting_shares_warns_of_a_budget_that_they_use_up(personal_space, shar
     share_dinner(40000)
 
     personal_space.update_settings(budgets_include_shares=True)
+
+    assert list_bodies(push_sender) == ["€200.00 of €200.00 in January"]
+
+
+def test_claiming_a_member_warns_of_a_budget_that_their_shares_use_up(
+    runtime, account, other_account, personal_space, dining_id, push_sender
+):
+    personal_space.update_settings(budgets_include_shares=True)
+    space = SpaceClient.create_shared_space(other_account)
+    member_id = space.create_member("Maya")
+    category_id = space.find_record("categories", name="Dining")["id"]
+    space.create_expense(40000, shared_with=[member_id], category_id=category_id)
+
+    space.add_account(runtime, account, member_id)
 
     assert list_bodies(push_sender) == ["€200.00 of €200.00 in January"]
