@@ -11,9 +11,10 @@ import {
 import { useNow } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
 import { invitationSelectors } from '@/redux/invitations/invitations';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import type { Schemas } from '@/services/api/types';
 import { suggestInvitees } from '@/text/contacts';
 import { Button } from '../Button';
@@ -48,6 +49,7 @@ export function InviteSheet({
   ...sheet
 }: InviteSheetProps) {
   const { api, platform } = useServices();
+  const dispatch = useAppDispatch();
   const now = useNow();
   const invitations = listOpenInvitations(
     useAppSelector(invitationSelectors.selectAll),
@@ -58,8 +60,11 @@ export function InviteSheet({
     useAppSelector(selectSortedContacts),
     invitations,
   );
-  const createInvitation = (address?: string) =>
-    api.call('post', '/invitations', {
+
+  async function createInvitation(address?: string) {
+    // The server may not have a new space or note yet.
+    await dispatch(sendQueuedWrites());
+    return api.call('post', '/invitations', {
       body: {
         target_kind: targetKind,
         target_id: targetId,
@@ -67,6 +72,8 @@ export function InviteSheet({
         address,
       },
     });
+  }
+
   const linkRequest = useRequest(async () => {
     const { url } =
       findReusableLink(invitations, now) ?? (await createInvitation());

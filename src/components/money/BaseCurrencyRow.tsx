@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
 import { ApiError } from '@/services/api/ApiError';
 import { buildRequest } from '@/services/api/requests';
 import { parseRateInput } from '@/text/money/amountInput';
@@ -48,10 +50,13 @@ function ConversionSheet({
   onClose,
 }: ConversionSheetProps) {
   const { api, accountSync } = useServices();
+  const dispatch = useAppDispatch();
   const [isRateRequired, setIsRateRequired] = useState(false);
   const [rateText, setRateText] = useState('');
   const fallbackRate = parseRateInput(rateText);
   const request = useRequest(async () => {
+    // A queued budget is an amount in the current currency.
+    await dispatch(sendQueuedWrites());
     try {
       const body = { currency: targetCurrency, fallback_rate: fallbackRate };
       await api.sendRequest({

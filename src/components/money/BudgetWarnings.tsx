@@ -87,11 +87,13 @@ export function SpaceWarnings({ space, month }: SpaceWarningsProps) {
           month={month}
         />
       ))}
-      {unusualCharges.map(expense => (
-        <RowCard key={expense.id}>
-          <UnusualCharge expense={expense} />
+      {unusualCharges.length > 0 && (
+        <RowCard>
+          {unusualCharges.map(expense => (
+            <UnusualCharge key={expense.id} expense={expense} />
+          ))}
         </RowCard>
-      ))}
+      )}
     </>
   );
 }

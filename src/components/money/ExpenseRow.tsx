@@ -26,10 +26,12 @@ import { insertDateTitles } from './dateTitles';
 export const ExpenseRow = memo(function ExpenseRow({
   expense,
   space,
+  hidesCategory,
 }: {
   expense: CountedExpense;
   /** The expense's space, or Everything. */
   space: Space;
+  hidesCategory?: boolean;
 }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -53,7 +55,7 @@ export const ExpenseRow = memo(function ExpenseRow({
     : [
         space.kind === 'shared'
           ? describePayers(expense, members, user.id)
-          : expense.note && category?.name,
+          : !hidesCategory && expense.note && category?.name,
         expense.currency !== space.currency && fullAmountText,
         ownMember && describeOwnPart(expense, ownMember.id, space.currency),
       ];
@@ -92,6 +94,7 @@ export function getExpenseListProps(
   expenses: Expense[],
   space: Space,
   today: string,
+  { hidesCategory = false } = {},
 ) {
   return {
     isGrouped: true,
@@ -99,7 +102,11 @@ export function getExpenseListProps(
     formatTitle: (date: string) => formatRelativeDate(date, today),
     getKey: (expense: Expense) => expense.id,
     renderItem: (expense: Expense) => (
-      <ExpenseRow expense={expense} space={space} />
+      <ExpenseRow
+        expense={expense}
+        space={space}
+        hidesCategory={hidesCategory}
+      />
     ),
   };
 }

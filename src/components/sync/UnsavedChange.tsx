@@ -4,7 +4,12 @@ import { listWritesWithoutRefusedDates } from '@/redux/bills/refusedDates';
 import { mutationDiscarded, mutationsUpdated } from '@/redux/cache/cacheSlice';
 import { listDiscardedMutations } from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
-import { getMutationLabel, isDeletion, isReverted, type Mutation } from '@/redux/sync/writes';
+import {
+  getMutationLabel,
+  isDeletion,
+  isReverted,
+  type Mutation,
+} from '@/redux/sync/writes';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { formatCount } from '@/text/phrases';
 import { createStyles, GAP, RADII } from '@/theme';
@@ -27,7 +32,10 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
   const dispatch = useAppDispatch();
   const isRejected = mutation.status === 'rejected';
   const isRefusedUndo = isRejected && mutation.undoneId !== undefined;
-  const isConflict = isRejected && !isDeletion(mutation) && mutation.errorStatus === CONFLICT_STATUS;
+  const isConflict =
+    isRejected &&
+    !isDeletion(mutation) &&
+    mutation.errorStatus === CONFLICT_STATUS;
   const canEdit = isRejected && !isReverted(mutation) && onEdit !== undefined;
   const isOutdatedDeletion = mutation.errorField === 'known_versions';
   // The server would refuse these again.

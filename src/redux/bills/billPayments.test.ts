@@ -2,7 +2,11 @@ import { createId } from '@/domain/ids';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { buildBill } from '@/testing/money';
 import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
-import { createTestStore, listQueuedWrites, rejectFirstMutation } from '@/testing/store';
+import {
+  createTestStore,
+  listQueuedWrites,
+  rejectFirstMutation,
+} from '@/testing/store';
 import { markBillUnpaid, payBill } from './billPayments';
 import { selectDueBills, selectOwnDueBills, updateBill } from './bills';
 import { listWritesWithoutRefusedDates } from './refusedDates';
@@ -183,6 +187,14 @@ test('a save with refused dates keeps its other edits', () => {
   });
 
   expect(writes.map(write => write.request.body)).toEqual([{ name: 'Gas' }]);
+});
+
+test('a rejected amount is not what the user has to pay', () => {
+  store.dispatch(updateBill(bill.id, { amount: 9900 }));
+
+  rejectFirstMutation(store);
+
+  expect(selectOwnDueBills(store.getState())[0]?.bill.amount).toBe(6420);
 });
 
 test.each([

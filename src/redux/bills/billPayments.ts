@@ -64,8 +64,17 @@ function buildPaymentExpense(
   };
 }
 
-function queueBillAction(bill: Bill, request: ApiRequest, changes: RecordChange[]): AppThunk<UndoWrite> {
-  return queueUndoableWrite({ label: bill.name, request, changes, hasNoEditor: true });
+function queueBillAction(
+  bill: Bill,
+  request: ApiRequest,
+  changes: RecordChange[],
+): AppThunk<UndoWrite> {
+  return queueUndoableWrite({
+    label: bill.name,
+    request,
+    changes,
+    hasNoEditor: true,
+  });
 }
 
 /** Marks the bill's next due date as paid, or as skipped if `payment` is null. */

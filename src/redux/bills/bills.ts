@@ -6,6 +6,7 @@ import {
   type DueBill,
 } from '@/domain/bills';
 import { createBillSource } from '@/domain/reminders/reminderSource';
+import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { selectOwnMember } from '@/redux/money/spaces';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import {
@@ -13,7 +14,10 @@ import {
   listSourceChanges,
 } from '@/redux/reminders/sourceReminders';
 import type { AppThunk, RootState } from '@/app/store';
-import type { UndoWrite } from '@/redux/sync/writeQueue';
+import {
+  selectAcceptedMutations,
+  type UndoWrite,
+} from '@/redux/sync/writeQueue';
 import type { Schemas } from '@/services/api/types';
 import { billSelectors } from './billSelectors';
 
@@ -24,9 +28,14 @@ export const selectDueBills = createSelector(
   listDueBills,
 );
 
-/** Leaves out the bills that another member pays. */
+const selectAcceptedDueBills = createSelector(
+  [createEntitySelectors('bills', selectAcceptedMutations).selectAll],
+  listDueBills,
+);
+
+/** Leaves out rejected edits, and the bills that another member pays. */
 export function selectOwnDueBills(state: RootState): DueBill[] {
-  return selectDueBills(state).filter(
+  return selectAcceptedDueBills(state).filter(
     ({ bill }) =>
       bill.payer_member_id === null ||
       bill.payer_member_id === selectOwnMember(state, bill.space_id)?.id,

@@ -10,12 +10,14 @@ import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
+  selectOrphanedDraft,
 } from './expenses';
 import type { AppStore } from '@/app/store';
 
 const body = buildExpenseCreate(1000);
 const expense = buildExpense(body, TEST_NOW);
 const editedBody = buildExpenseCreate(1200, { id: body.id });
+const MISSING_SPACE_ERROR = { errorCode: 'not_found', errorField: 'space_id' };
 
 const listRequests = (store: AppStore) =>
   listQueuedWrites(store).map(write => write.request);
@@ -120,4 +122,23 @@ test('a deletion names the synced version and that of the queued edit', () => {
   expect(listRequests(store).at(-1)?.body).toEqual({
     known_versions: [expense.version, edited.version],
   });
+});
+
+test('an expense stays in its space after a move to a lost one', () => {
+  const store = createTestStore({ expenses: [expense] });
+  store.dispatch(saveExpense({ ...body, space_id: 'other' }, expense));
+
+  rejectFirstMutation(store, MISSING_SPACE_ERROR);
+
+  expect(expenseSelectors.selectAll(store.getState())).toEqual([expense]);
+});
+
+test('a new expense in a lost space becomes a draft without its split', () => {
+  const store = createTestStore();
+  store.dispatch(saveExpense(body, undefined));
+
+  rejectFirstMutation(store, MISSING_SPACE_ERROR);
+
+  const draft = selectOrphanedDraft(store.getState(), body.id);
+  expect([draft?.amount, draft?.shares]).toEqual([1000, undefined]);
 });

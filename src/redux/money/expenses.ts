@@ -14,8 +14,10 @@ import {
   queueUndoableWrite,
   queueWrite,
   removeRejectedSaves,
+  selectSaveErrorCode,
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
+import { spaceSelectors } from './spaces';
 import { buildVersionedDeletion } from './versionedDeletion';
 
 export const expenseSelectors = createEntitySelectors('expenses');
@@ -26,6 +28,23 @@ export function selectSyncedExpense(
   id: string,
 ): Expense | undefined {
   return expenseSelectors.selectServerRecord(state, id);
+}
+
+/** If the expense was refused because the user has lost its space, returns what can be saved in another one. */
+export function selectOrphanedDraft(
+  state: RootState,
+  id: string,
+): Partial<ExpenseCreate> | undefined {
+  const expense = expenseSelectors.selectById(state, id);
+  const isOrphaned =
+    expense &&
+    selectSaveErrorCode(state, id) === 'not_found' &&
+    !spaceSelectors.selectById(state, expense.space_id);
+  if (!isOrphaned) {
+    return undefined;
+  }
+  const { amount, currency, date, note, receipt_image_id } = expense;
+  return { amount, currency, date, note, receipt_image_id };
 }
 
 function getLabel({

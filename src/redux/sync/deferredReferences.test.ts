@@ -34,7 +34,11 @@ beforeEach(async () => {
   jest.useFakeTimers();
   store = createTestStore();
   server = new FakeSyncServer();
-  const api = new ApiClient('http://localhost', new MemoryImageStore(), () => {});
+  const api = new ApiClient(
+    'http://localhost',
+    new MemoryImageStore(),
+    () => {},
+  );
   jest
     .spyOn(api, 'sendRequest')
     .mockImplementation((...args) => server.handleRequest(...args));
@@ -48,10 +52,15 @@ test('an expense is sent without its rejected category', async () => {
   server.errorsByText.set('/categories', new ApiError(409));
 
   store.dispatch(createCategory(category));
-  store.dispatch(createExpense(buildExpenseCreate(500, { category_id: category.id })));
+  store.dispatch(
+    createExpense(buildExpenseCreate(500, { category_id: category.id })),
+  );
   await flushPromises();
 
-  expect(getLastRequest()?.body).toMatchObject({ amount: 500, category_id: null });
+  expect(getLastRequest()?.body).toMatchObject({
+    amount: 500,
+    category_id: null,
+  });
 });
 
 describe('an expense with a rejected receipt', () => {
@@ -61,7 +70,9 @@ describe('an expense with a rejected receipt', () => {
 
   async function retryUpload() {
     server.errorsByText.clear();
-    store.dispatch(mutationsUpdated([{ id: getMutations()[0]!.id, status: 'pending' }]));
+    store.dispatch(
+      mutationsUpdated([{ id: getMutations()[0]!.id, status: 'pending' }]),
+    );
     await flushPromises();
   }
 

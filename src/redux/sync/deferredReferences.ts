@@ -3,7 +3,12 @@ import { deriveId } from '@/domain/ids';
 import type { EntityName } from '@/services/api/types';
 import { hasError, listCreatedIds } from './dependencies';
 import { clearReferences } from './references';
-import { getChangedValues, type Mutation, type Write } from './writes';
+import {
+  getChangedValues,
+  type Mutation,
+  type RecordChange,
+  type Write,
+} from './writes';
 
 /** What users call each field. `PATCH /<entity>/<id>` must accept it. */
 const DEFERRABLE_FIELDS: { [Entity in EntityName]?: Record<string, string> } = {
@@ -39,7 +44,7 @@ function buildDeferral(assignment: Assignment): Mutation {
   const write: Write = {
     label,
     request: { method: 'patch', url: `/${entity}/${recordId}`, body: fields },
-    changes: [{ entity, id: recordId, kind: 'update', fields }],
+    changes: [{ entity, id: recordId, kind: 'update', fields } as RecordChange],
     requiredIds: [String(value)],
   };
   return { id: getDeferralId(assignment), status: 'pending', writes: [write] };

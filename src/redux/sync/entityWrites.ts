@@ -3,7 +3,13 @@ import { resolveSetChanges, type WithSetChanges } from '@/domain/setChanges';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 import { mutationsUpdated } from '@/redux/cache/cacheSlice';
-import { isReverted, type EntityChange, type Mutation, type RecordChange, type Write } from './writes';
+import {
+  isReverted,
+  type EntityChange,
+  type Mutation,
+  type RecordChange,
+  type Write,
+} from './writes';
 import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
 import {
@@ -83,11 +89,13 @@ export function createEntityWrites<
     state: RootState,
     id: string,
   ): Mutation | undefined {
-    return selectMutations(state).filter(mutation => !isReverted(mutation)).find(
-      ({ status, errorCode, writes }) =>
-        (status === 'rejected' || (status === 'pending' && errorCode)) &&
-        writes.some(write => isSave(write, id)),
-    );
+    return selectMutations(state)
+      .filter(mutation => !isReverted(mutation))
+      .find(
+        ({ status, errorCode, writes }) =>
+          (status === 'rejected' || (status === 'pending' && errorCode)) &&
+          writes.some(write => isSave(write, id)),
+      );
   }
 
   function createRecord(body: CreateBody<Path>): AppThunk {

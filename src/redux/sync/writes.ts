@@ -58,7 +58,9 @@ export function listChanges({ writes }: Mutation): RecordChange[] {
   return writes.flatMap(write => write.changes);
 }
 
-export function getChangedValues(change: RecordChange): Record<string, unknown> {
+export function getChangedValues(
+  change: RecordChange,
+): Record<string, unknown> {
   if (change.kind === 'delete') {
     return {};
   }
@@ -70,11 +72,16 @@ export function isDeletion({ writes }: Mutation): boolean {
   return request.method === 'delete' || changes[0]?.kind === 'delete';
 }
 
+function isRefusedMove({ errorField, writes }: Mutation): boolean {
+  return errorField === 'space_id' && writes[0]!.changes[0]?.kind === 'update';
+}
+
 /** Whether `mutation` is rejected and holds no input to correct, so that screens show the records without it. */
 export function isReverted(mutation: Mutation): boolean {
   return (
     mutation.status === 'rejected' &&
     (isDeletion(mutation) ||
+      isRefusedMove(mutation) ||
       mutation.undoneId !== undefined ||
       mutation.writes.some(write => write.hasNoEditor))
   );

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import {
   FloatingButton,
   GroupedRow,
+  hideToast,
   RecordList,
   Screen,
   TintedHeader,
@@ -56,6 +57,12 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
     navigation.navigate('BillEditor', { billId });
   const addBill = () => openEditor(createId());
 
+  function openBill(billId: string): void {
+    // The toast of the previous payment would cover the sheet's buttons.
+    hideToast();
+    selectBill(billId);
+  }
+
   return (
     <Screen>
       <RecordList
@@ -77,7 +84,7 @@ export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {
               bill={bill}
               dueDate={dueDate}
               today={today}
-              onPress={() => selectBill(bill.id)}
+              onPress={() => openBill(bill.id)}
             />
           </GroupedRow>
         )}

@@ -78,7 +78,9 @@ export function CategorySpendingScreen({
       {space => (
         <Screen>
           <RecordList
-            {...getExpenseListProps(expenses, space, today)}
+            {...getExpenseListProps(expenses, space, today, {
+              hidesCategory: true,
+            })}
             header={
               <TintedHeader
                 hasBackButton

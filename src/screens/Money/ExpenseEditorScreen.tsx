@@ -15,7 +15,7 @@ import {
 import { Attachments } from '@/components/images/Attachments';
 import { CategoryRow } from '@/components/money/CategoryRow';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
-import type { Expense, Space } from '@/domain/money/types';
+import type { Expense, ExpenseCreate, Space } from '@/domain/money/types';
 import {
   useEditedRecord,
   type RecordStatus,
@@ -29,6 +29,7 @@ import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
+  selectOrphanedDraft,
 } from '@/redux/money/expenses';
 import { selectMoveQuestion } from '@/redux/money/expenseMoves';
 import {
@@ -50,18 +51,25 @@ import { useCategoryProposal } from './useCategoryProposal';
 import { useSpaceChoice } from './useSpaceChoice';
 
 export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
-  const { expenseId, draft } = props.route.params;
+  const { expenseId } = props.route.params;
+  const { store } = useServices();
   const { initialRecord, recordId, recordStatus } = useEditedRecord(
     expenseSelectors,
     expenseId,
   );
+  const [orphanedDraft] = useState(() =>
+    selectOrphanedDraft(store.getState(), expenseId),
+  );
+  const draft = orphanedDraft ?? props.route.params.draft ?? {};
+  const expense = orphanedDraft ? undefined : initialRecord;
   return (
-    <SpaceBoundary spaceId={initialRecord?.space_id ?? draft?.space_id}>
+    <SpaceBoundary spaceId={expense?.space_id ?? draft.space_id}>
       {space => (
         <ExpenseEditor
           {...props}
           expenseId={recordId}
-          openedExpense={recordStatus === 'deleted' ? undefined : initialRecord}
+          openedExpense={recordStatus === 'deleted' ? undefined : expense}
+          draft={draft}
           recordStatus={recordStatus}
           space={space}
         />
@@ -73,6 +81,7 @@ export function ExpenseEditorScreen(props: ScreenProps<'ExpenseEditor'>) {
 interface ExpenseEditorProps extends ScreenProps<'ExpenseEditor'> {
   expenseId: string;
   openedExpense: Expense | undefined;
+  draft: Partial<ExpenseCreate>;
   recordStatus: RecordStatus;
   space: Space;
 }
@@ -88,10 +97,11 @@ function ExpenseEditor({
   navigation,
   expenseId,
   openedExpense,
+  draft,
   recordStatus,
   space,
 }: ExpenseEditorProps) {
-  const { draft = {}, editedSplit } = route.params;
+  const { editedSplit } = route.params;
   const { store } = useServices();
   const dispatch = useAppDispatch();
   const today = useToday();

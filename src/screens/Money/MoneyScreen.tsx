@@ -12,7 +12,6 @@ import {
   IconButton,
   RecordList,
   Screen,
-  SectionHeader,
   TintedHeader,
 } from '@/components';
 import { AssistantButton } from '@/components/assistant/AssistantButton';
@@ -42,7 +41,7 @@ import {
   type Selection,
 } from './components/DashboardSelectors';
 import { EmptyMonth } from './components/EmptyMonth';
-import { ImportRow } from './components/ImportRow';
+import { ExpensesHeader } from './components/ExpensesHeader';
 import { SharedSection } from './components/SharedSection';
 import { TrendSection } from './components/TrendSection';
 import type { DashboardView } from './dashboardView';
@@ -170,8 +169,10 @@ function Dashboard({ space, selection, onSelect }: DashboardProps) {
           view={view}
           onSelectMonth={chosenMonth => onSelect({ month: chosenMonth })}
         />
-        <SectionHeader title="Expenses" />
-        <ImportRow spaceId={recordSpace.id} />
+        <ExpensesHeader
+          spaceId={recordSpace.id}
+          hasExpenses={expenses.length > 0}
+        />
       </RecordList>
       <FloatingButton label="New expense" onPress={addExpense} />
     </Screen>

@@ -12,6 +12,9 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ProblemNotice } from './components/ProblemNotice';
 import { SplitEntryList } from './components/SplitEntryList';
 import { styles } from './SplitEditorScreen.styles';
+import { useIsNarrow } from './useIsNarrow';
+
+const SHORT_MODE_LABELS = { ...SPLIT_MODE_LABELS, percent: '%' };
 
 export function SplitEditorScreen({
   route,
@@ -21,6 +24,7 @@ export function SplitEditorScreen({
   const total = { amount, currency };
   const editor = useEditorForm(split, object());
   const { form, values, bindField } = editor;
+  const isNarrow = useIsNarrow();
   const problem = findSplitProblem(values, side, total);
 
   function returnSplit(editedSplit: SplitValues): void {
@@ -38,14 +42,17 @@ export function SplitEditorScreen({
       onSave={returnSplit}
       saveBlocker={problem && <ProblemNotice {...problem} />}
     >
-      <Column gap={2} style={styles.total}>
+      <Column gap={2} style={!isNarrow && styles.total}>
         <Text variant="caption" color="muted" align="center" numberOfLines={2}>
           {caption || 'Total'}
         </Text>
         <LargeAmount {...total} />
       </Column>
       {side === 'shares' && (
-        <SegmentedControl labels={SPLIT_MODE_LABELS} {...bindField('mode')} />
+        <SegmentedControl
+          labels={isNarrow ? SHORT_MODE_LABELS : SPLIT_MODE_LABELS}
+          {...bindField('mode')}
+        />
       )}
       <SplitEntryList editor={editor} side={side} total={total} />
     </EditorScreen>

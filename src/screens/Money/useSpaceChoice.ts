@@ -64,9 +64,16 @@ export function useSpaceChoice(
     const initial = selectInitialCurrency(store.getState(), space, today);
     const currency = values.amount ? values.currency : initial.currency;
     const rate = currency === initial.currency && initial.rate;
+    const rateText = rate ? formatDecimalInput(rate) : null;
+    const isOpenedPair =
+      currency === initialValues.currency &&
+      space.currency === initialValues.baseCurrency;
     setField('baseCurrency', space.currency);
     setField('currency', currency);
-    setField('rate', rate ? formatDecimalInput(rate) : null);
+    setField(
+      'rate',
+      isOpenedPair ? (initialValues.rate ?? rateText) : rateText,
+    );
   }
 
   function chooseSpace(chosenId: string): void {

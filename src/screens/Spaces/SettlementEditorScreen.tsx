@@ -75,8 +75,8 @@ function SettlementEditor({
     space_id: space.id,
     amount: parseAmountInput(values.amount, currency) ?? 0,
   };
-  const errorCode = useAppSelector(
-    state => selectSaveErrorCode(state, recordId),
+  const errorCode = useAppSelector(state =>
+    selectSaveErrorCode(state, recordId),
   );
   const serverVersion = useAppSelector(state =>
     settlementSelectors.selectServerRecord(state, recordId),

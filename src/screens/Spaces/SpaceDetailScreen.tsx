@@ -17,7 +17,6 @@ import type { Space } from '@/domain/money/types';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatRelativeDate } from '@/text/dates';
-import { joinDetails } from '@/text/phrases';
 import { ActivityRow } from './components/ActivityRow';
 import { AddMemberButton } from './components/MemberNameSheet';
 import { BalanceCard } from './components/BalanceCard';
@@ -91,7 +90,7 @@ function SpaceDetail({ space }: { space: Space }) {
           <TintedHeader
             hasBackButton
             title={space.name}
-            subtitle={joinDetails(summary, space.currency)}
+            subtitle={summary}
             actions={<SpaceActions space={space} />}
           >
             <BalanceCard space={space} />

@@ -104,16 +104,20 @@ export function describePayers(
   return `${formatNames(names)} ${expense.amount < 0 ? 'got it back' : 'paid'}`;
 }
 
-/** Describes how a shared expense changes the user's balance, or returns null if it does not. */
+/** Describes how a shared expense changed the user's balance, in words that stay true after a repayment. */
 export function describeOwnPart(
   expense: Expense,
   ownMemberId: string,
   currency: string,
 ): string | null {
   const change = computeBalances([expense]).get(ownMemberId);
-  return change
-    ? `you ${change > 0 ? 'lent' : 'owe'} ${formatMoney(Math.abs(change), currency)}`
-    : null;
+  if (!change) {
+    return null;
+  }
+  const amount = formatMoney(Math.abs(change), currency);
+  return expense.amount < 0
+    ? `${amount} for ${change > 0 ? 'you' : 'others'}`
+    : `you ${change > 0 ? 'lent' : 'borrowed'} ${amount}`;
 }
 
 export function describeUnusualReason(

@@ -31,7 +31,7 @@ export function BudgetSettings({ space }: { space: Space }) {
       {space.kind === 'personal' && hasSharedSpace && (
         <SwitchRow
           title="Count my shares"
-          subtitle="Your part of shared expenses uses these budgets too"
+          subtitle="Of shared expenses"
           leading={<Icon icon={Users} />}
           value={space.budgets_include_shares}
           onChange={isOn =>

@@ -20,7 +20,7 @@ export function CategoryIconPicker({
       <Text variant="label" color="muted">
         Icon
       </Text>
-      <Row wraps gap={4} role="radiogroup" aria-label="Icon">
+      <Row wraps gap={4} justify="center" role="radiogroup" aria-label="Icon">
         {ICONS.map(icon => (
           <IconOption
             key={icon}

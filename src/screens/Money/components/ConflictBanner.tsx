@@ -8,8 +8,7 @@ import { formatCount } from '@/text/phrases';
 
 export function ConflictBanner({ expenseId }: { expenseId: string }) {
   const hasConflict = useAppSelector(
-    state =>
-      selectSaveErrorCode(state, expenseId) === 'expense_conflict',
+    state => selectSaveErrorCode(state, expenseId) === 'expense_conflict',
   );
   const syncedExpense = useAppSelector(state =>
     selectSyncedExpense(state, expenseId),

@@ -14,7 +14,7 @@ export function EmptyMonth({ monthText, onAddExpense }: EmptyMonthProps) {
     <>
       <ListRow
         title={`No expenses ${monthText}`}
-        subtitle="Add what you spend and see where it goes."
+        subtitle="See where your money goes."
         leading={<IconTile icon={Wallet} />}
       />
       <Button

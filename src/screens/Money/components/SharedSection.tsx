@@ -21,10 +21,11 @@ export function SharedSection({
   const navigation = useNavigation();
   const sharedSpaces = useAppSelector(selectSharedSpaces);
   const shares = useAppSelector(state => selectMonthShares(state, month));
+  const isEverything = space.id === EVERYTHING_ID;
   const ownShareText = formatMoneySum(
     [
       { amount: sumExpenses(shares), currency: space.currency },
-      ...sumUnconvertedShares(shares),
+      ...(isEverything ? [] : sumUnconvertedShares(shares)),
     ].filter(({ amount }) => amount !== 0),
   );
   const isPersonal = space.kind === 'personal';
@@ -55,9 +56,7 @@ export function SharedSection({
           <ListRow
             title="Your share"
             subtitle={
-              space.id === EVERYTHING_ID
-                ? 'Included in your total'
-                : 'On top of your total'
+              isEverything ? 'Included in your total' : 'On top of your total'
             }
             value={ownShareText}
             valueColor="text"

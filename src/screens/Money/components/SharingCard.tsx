@@ -17,6 +17,8 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
 import { describeOwedAmounts } from '@/text/money/expenses';
+import { createMemberNames } from '@/text/money/spaces';
+import { joinDetails } from '@/text/phrases';
 import { parseTotal, type ExpenseValues } from '@/forms/expenseForm';
 import {
   findSplitProblem,
@@ -57,7 +59,12 @@ export function SharingCard({
       navigation.navigate('SplitEditor', {
         editorKey,
         side,
-        caption: values.note,
+        caption: joinDetails(
+          values.note || 'Total',
+          side === 'shares' &&
+            split.payerId &&
+            `${payerTitle.toLowerCase()} ${createMemberNames(members, user.id).getObject(split.payerId)}`,
+        ),
         split: side === 'payments' ? { ...split, payerId: null } : split,
         ...total,
       });

@@ -14,6 +14,7 @@ import { getMemberName } from '@/text/money/expenses';
 import { formatMoney } from '@/text/money/amounts';
 import { useTheme } from '@/theme';
 import type { SplitEntry } from '@/forms/splitForm';
+import { useIsNarrow } from '../useIsNarrow';
 
 const MAX_SHARE_COUNT = 99;
 const PERCENT_FIELD_WIDTH = 100;
@@ -36,6 +37,7 @@ export function SplitEntryRow({
 }: SplitEntryRowProps) {
   const user = useUser();
   const { textScale } = useTheme();
+  const isNarrow = useIsNarrow();
   const member = useAppSelector(state =>
     memberSelectors.selectById(state, entry.memberId),
   );
@@ -52,7 +54,7 @@ export function SplitEntryRow({
   const row = {
     title: getMemberName(member, user.id, members),
     subtitle: field === 'paid' ? undefined : owedText,
-    leading: <Avatar name={member.name} size={40} />,
+    leading: !isNarrow && <Avatar name={member.name} size={40} />,
   };
 
   if (field === 'equal') {
@@ -69,7 +71,7 @@ export function SplitEntryRow({
     return (
       <ListRow
         {...row}
-        detail={
+        trailing={
           <Stepper
             label={`shares for ${member.name}`}
             value={entry.shares}
@@ -83,35 +85,35 @@ export function SplitEntryRow({
     );
   }
   const isPercent = field === 'percent';
-  return (
-    <ListRow
-      {...row}
-      detail={
-        <View
-          style={{
-            width:
-              (isPercent ? PERCENT_FIELD_WIDTH : AMOUNT_FIELD_WIDTH) *
-              textScale,
-          }}
-        >
-          <TextField
-            label={`${isPercent ? 'Percentage' : 'Amount'} for ${member.name}`}
-            hidesLabel
-            placeholder="0"
-            inputMode="decimal"
-            selectTextOnFocus
-            style={styles.input}
-            value={entry[field]}
-            onChangeText={text => onChange({ ...entry, [field]: text })}
-            trailing={
-              <Text variant="chip" color="muted">
-                {isPercent ? '%' : currency}
-              </Text>
-            }
-          />
-        </View>
-      }
-    />
+  const input = (
+    <View
+      style={{
+        width:
+          (isPercent ? PERCENT_FIELD_WIDTH : AMOUNT_FIELD_WIDTH) * textScale,
+      }}
+    >
+      <TextField
+        label={`${isPercent ? 'Percentage' : 'Amount'} for ${member.name}`}
+        hidesLabel
+        placeholder="0"
+        inputMode="decimal"
+        selectTextOnFocus
+        style={styles.input}
+        value={entry[field]}
+        onChangeText={text => onChange({ ...entry, [field]: text })}
+        trailing={
+          <Text variant="chip" color="muted">
+            {isPercent ? '%' : currency}
+          </Text>
+        }
+      />
+    </View>
+  );
+  // An amount's field is wider, and moves below the name where both do not fit.
+  return isPercent ? (
+    <ListRow {...row} trailing={input} />
+  ) : (
+    <ListRow {...row} detail={input} />
   );
 }
 
