@@ -8,11 +8,11 @@ import {
   type SplitValues,
 } from '@/forms/splitForm';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
+import { useIsNarrow } from '@/hooks/layout/useIsNarrow';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProblemNotice } from './components/ProblemNotice';
 import { SplitEntryList } from './components/SplitEntryList';
 import { styles } from './SplitEditorScreen.styles';
-import { useIsNarrow } from './useIsNarrow';
 
 const SHORT_MODE_LABELS = { ...SPLIT_MODE_LABELS, percent: '%' };
 

@@ -86,7 +86,7 @@ export function SpaceEditorScreen({
             control={form.control}
             name="memberNames"
             label="Who else is in it?"
-            placeholder="Names, with commas between"
+            placeholder="Names, with commas"
             hint="They don’t need Belfry. You can invite them afterwards."
             autoCapitalize="words"
             autoCorrect={false}

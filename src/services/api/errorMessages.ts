@@ -49,7 +49,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_email: 'That doesn’t look like an e-mail address.',
   invalid_image: 'This photo can’t be read. Attach it again.',
   invalid_invitation:
-    'It has expired, been used or been withdrawn. Ask for a new one.',
+    'It may be mistyped, expired, used or withdrawn. Check it, or ask for a new one.',
   invalid_phone:
     'Check the number. For another country, start with its code, like +44.',
   repeat_ends_before_due_date:

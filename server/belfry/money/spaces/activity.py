@@ -1,4 +1,6 @@
 from dataclasses import asdict, dataclass, field
+from datetime import timedelta
+from itertools import count
 from uuid import UUID
 
 from belfry.core.runtime import Transaction
@@ -22,12 +24,14 @@ def log_activity(
 ) -> None:
     """Append to the log of the actor's space. A personal space has no log."""
     if transaction.session.get_one(Space, actor.space_id).kind is SpaceKind.SHARED:
+        # A device's queue is applied in one transaction, whose entries must keep their order.
+        entry_index = next(transaction.session.info.setdefault("activity_indexes", count()))
         transaction.session.add(
             SpaceActivity(
                 space_id=actor.space_id,
                 actor_member_id=actor.id,
                 kind=kind,
-                created_at=transaction.now,
+                created_at=transaction.now + timedelta(milliseconds=entry_index),
                 **asdict(details),
             )
         )

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import delete, select
 
@@ -7,6 +10,7 @@ from belfry.money.expenses.categories import DEFAULT_CATEGORIES
 from belfry.money.spaces.members import anonymize_user_members
 from belfry.money.spaces.models import Space
 from tests.space_client import SpaceClient
+from tests.sync.helpers import build_mutation, build_request, send_mutations
 
 
 def test_new_account_has_a_personal_space_with_the_default_categories(account):
@@ -96,3 +100,14 @@ def test_expenses_of_a_deleted_account_stay_under_a_former_member(
     [payment] = shared_space.get_expense(expense_id)["payments"]
     payer = shared_space.find_record("space_members", id=payment["member_id"])
     assert (payer["name"], payer["user_id"], payer["is_active"]) == ("Former member", None, False)
+
+
+def test_activities_of_one_batch_keep_their_order(account, shared_space):
+    bodies = [{"id": str(uuid4()), "space_id": shared_space.id, "name": name} for name in ("Ann", "Ben")]
+
+    send_mutations(
+        account, *(build_mutation(build_request("post", "/space-members", body)) for body in bodies)
+    )
+
+    first, second = (shared_space.find_record("space_activities", member_ids=[body["id"]]) for body in bodies)
+    assert datetime.fromisoformat(first["created_at"]) < datetime.fromisoformat(second["created_at"])

@@ -7,6 +7,7 @@ import {
   Text,
   TextField,
 } from '@/components';
+import { useIsNarrow } from '@/hooks/layout/useIsNarrow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { memberSelectors, selectSpaceMembers } from '@/redux/money/spaces';
@@ -14,7 +15,6 @@ import { getMemberName } from '@/text/money/expenses';
 import { formatMoney } from '@/text/money/amounts';
 import { useTheme } from '@/theme';
 import type { SplitEntry } from '@/forms/splitForm';
-import { useIsNarrow } from '../useIsNarrow';
 
 const MAX_SHARE_COUNT = 99;
 const PERCENT_FIELD_WIDTH = 100;

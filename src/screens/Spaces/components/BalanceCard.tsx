@@ -19,6 +19,7 @@ import {
 import { createId } from '@/domain/ids';
 import type { Space } from '@/domain/money/types';
 import type { Debt } from '@/domain/spaces/debts';
+import { useIsNarrow } from '@/hooks/layout/useIsNarrow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDebts } from '@/redux/money/spaceLedger';
@@ -107,6 +108,7 @@ function DebtRow({ debt, space, onPress }: DebtRowProps) {
   const creditor = members.find(member => member.id === debt.creditorId);
   const otherMember = debt.debtorId === ownMember?.id ? creditor : debtor;
   const reminderSheet = useDisclosure();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap={8}>
       <Column flex={1}>
@@ -115,7 +117,9 @@ function DebtRow({ debt, space, onPress }: DebtRowProps) {
           title={describeDebt(debt.debtorId, debt.creditorId, names)}
           value={formatMoney(debt.amount, space.currency)}
           valueColor="text"
-          leading={<Avatar name={otherMember?.name ?? ''} size={36} />}
+          leading={
+            !isNarrow && <Avatar name={otherMember?.name ?? ''} size={36} />
+          }
           onPress={onPress}
         />
       </Column>

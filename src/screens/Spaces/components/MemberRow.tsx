@@ -17,7 +17,7 @@ function describeMembership(member: SpaceMember): string {
   if (!member.is_active) {
     return 'No longer here';
   }
-  return member.user_id ? 'On Belfry' : 'Not on Belfry yet';
+  return member.user_id ? 'On Belfry' : 'Hasn’t joined';
 }
 
 function describeMemberBalance(balance: number, currency: string): string {
