@@ -21,7 +21,7 @@ test('a statement is imported once and can be undone', async ({
   await app.pressButton('See the expenses');
   await expect(app.getText('€60.90 in January')).toBeVisible();
 
-  await app.pressButton(/^Import, /);
+  await app.pressButton('Import');
   await chooseFile(app, 'january.csv', STATEMENT);
   await expect(app.getText('3 were imported before')).toBeVisible();
   await app.pressButton('Back');

@@ -47,7 +47,7 @@ test('accessibility: an offline deletion keeps an expense that was corrected mea
   await app.pressButton('1 change wasn’t saved');
   await inspectScreen('unsaved-deletion');
 
-  await app.pressButton('Discard');
+  await app.pressButton('Got it');
   await expect(app.getText(/^Not deleted/)).toHaveCount(0);
 });
 

@@ -12,6 +12,8 @@ export type BillTiming = Pick<
   'first_due_date' | 'repeat_rule' | 'paid_through'
 >;
 
+export const DUE_SOON_DAY_COUNT = 7;
+
 export const BILL_DEFAULTS = {
   payer_member_id: null,
   split_mode: 'equal',

@@ -1,5 +1,10 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import { countUnpaidDates, type Bill } from '@/domain/bills';
+import {
+  countUnpaidDates,
+  DUE_SOON_DAY_COUNT,
+  type Bill,
+} from '@/domain/bills';
+import { addDays } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { memberSelectors, spaceSelectors } from '@/redux/money/spaces';
@@ -19,7 +24,7 @@ interface BillRowProps {
 }
 
 function getTone(dueDate: string | undefined, today: string): ToneName {
-  if (!dueDate) {
+  if (!dueDate || dueDate > addDays(today, DUE_SOON_DAY_COUNT)) {
     return 'neutral';
   }
   return dueDate < today ? 'danger' : 'warning';

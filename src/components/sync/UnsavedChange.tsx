@@ -8,6 +8,7 @@ import {
   getMutationLabel,
   isDeletion,
   isReverted,
+  listChanges,
   type Mutation,
 } from '@/redux/sync/writes';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
@@ -54,7 +55,7 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
         color={isRejected ? 'danger' : 'warning'}
       >
         {isRejected
-          ? `${isOutdatedDeletion ? 'Not deleted' : 'Not saved'}. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
+          ? `${isOutdatedDeletion || listChanges(mutation)[0]?.kind === 'delete' ? 'Not deleted' : 'Not saved'}. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
           : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
       </Text>
       <Row wraps>
@@ -99,7 +100,7 @@ function DiscardButton({ mutation }: { mutation: Mutation }) {
     <>
       <Button
         variant="text"
-        label="Discard"
+        label={isReverted(mutation) ? 'Got it' : 'Discard'}
         onPress={dependants.length > 0 ? dialog.open : discardMutation}
       />
       {dialog.isOpen && (

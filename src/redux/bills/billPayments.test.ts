@@ -107,6 +107,17 @@ test('a rejected payment leaves the date due', () => {
   expect([getDueDate(), listExpenses()]).toEqual(['2027-01-10', []]);
 });
 
+test('paying again replaces a rejected payment', () => {
+  markPaid();
+  rejectFirstMutation(store);
+
+  markPaid();
+
+  expect(store.getState().cache.mutations).toMatchObject([
+    { status: 'pending' },
+  ]);
+});
+
 test('a skip moves to the next due date without an expense', () => {
   store.dispatch(payBill(dueBill, null));
 

@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { deferBlockedReferences } from '@/redux/sync/deferredReferences';
 import { discardMutation } from '@/redux/sync/dependencies';
 import {
+  discardRevertedMutations,
   findSupersededMutations,
   removeUndoneMutations,
 } from '@/redux/sync/obsoleteMutations';
@@ -177,7 +178,10 @@ export const cacheSlice = createSlice({
     },
     /** Adds `write` to the mutation `id`, which `mutationMiddleware` chooses. */
     writeQueued(state, { payload: { id, write } }: WriteAction) {
-      const mutations = getMutations(state).map(releaseMutation);
+      const mutations = discardRevertedMutations(
+        getMutations(state),
+        write,
+      ).map(releaseMutation);
       const mutation: Mutation = mutations.find(other => other.id === id) ?? {
         id,
         status: 'pending',

@@ -1,11 +1,18 @@
 // Blocked mutations that need not be sent, because a later one undoes, deletes or replaces their records.
 import {
   collectBlockedIds,
+  discardMutation,
   listCreatedIds,
   listTargets,
   mapDependencies,
 } from './dependencies';
-import type { Mutation, RecordChange } from './writes';
+import {
+  isReverted,
+  listChanges,
+  type Mutation,
+  type RecordChange,
+  type Write,
+} from './writes';
 
 /** Returns the ids of the records whose earlier state does not matter after `mutation`. */
 function listReplacedIds({ writes }: Mutation): string[] {
@@ -16,6 +23,20 @@ function listReplacedIds({ writes }: Mutation): string[] {
         : changes.slice(0, 1).filter(change => change.kind === 'create'),
     )
     .map(change => change.id);
+}
+
+/** The user made `write` without seeing its record's reverted mutations, so it must not wait for them. */
+export function discardRevertedMutations(
+  mutations: Mutation[],
+  write: Write,
+): Mutation[] {
+  return mutations
+    .filter(
+      mutation =>
+        isReverted(mutation) &&
+        listChanges(mutation).some(({ id }) => id === write.changes[0]?.id),
+    )
+    .reduce((queue, { id }) => discardMutation(queue, id), mutations);
 }
 
 /** Removes each blocked mutation that a later one undoes, together with that undo. */

@@ -6,6 +6,7 @@ import {
   CurrencyRow,
   DateTimeField,
   EditorScreen,
+  FieldError,
   FormTextField,
   Icon,
   OptionRow,
@@ -46,6 +47,7 @@ import {
   buildBillValues,
   billSchema,
   DEFAULT_BILL_LEAD,
+  findTimingProblem,
   type BillValues,
 } from '@/forms/billForm';
 import { BillSharingCard } from './components/BillSharingCard';
@@ -104,6 +106,10 @@ function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
   const toSource = (version: BillValues) =>
     createBillSource({ ...toFields(version), id: billId });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
+  const timingProblem = findTimingProblem(
+    values.isAutomatic,
+    reminders.timings,
+  );
 
   function saveBill(validValues: BillValues): boolean {
     if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
@@ -132,6 +138,7 @@ function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
       recordStatus={recordStatus}
       usageLimit={{ name: 'bills', spaceId: values.spaceId }}
       onSave={saveBill}
+      saveBlocker={timingProblem && <FieldError message={timingProblem} />}
       onDelete={
         bill && (() => showToast('Bill deleted', dispatch(deleteBill(bill))))
       }

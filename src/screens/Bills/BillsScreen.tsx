@@ -9,7 +9,12 @@ import {
   TintedHeader,
 } from '@/components';
 import { BillRow } from '@/components/bills/BillRow';
-import { sumUnpaidAmounts, type Bill, type DueBill } from '@/domain/bills';
+import {
+  DUE_SOON_DAY_COUNT,
+  sumUnpaidAmounts,
+  type Bill,
+  type DueBill,
+} from '@/domain/bills';
 import { insertSectionTitles } from '@/domain/collections';
 import { createId } from '@/domain/ids';
 import { addDays } from '@/domain/time';
@@ -24,8 +29,6 @@ import {
 import { formatMoneySum } from '@/text/money/amounts';
 import { PaymentSheet } from './components/PaymentSheet';
 
-const SOON_DAY_COUNT = 7;
-
 function getSectionTitle(dueDate: string | undefined, today: string): string {
   if (!dueDate) {
     return 'Done';
@@ -33,12 +36,15 @@ function getSectionTitle(dueDate: string | undefined, today: string): string {
   if (dueDate < today) {
     return 'Overdue';
   }
-  return dueDate <= addDays(today, SOON_DAY_COUNT) ? 'Due soon' : 'Later';
+  return dueDate <= addDays(today, DUE_SOON_DAY_COUNT) ? 'Due soon' : 'Later';
 }
 
 function describeAmountDueSoon(dueBills: DueBill[], today: string): string {
-  const amounts = sumUnpaidAmounts(dueBills, addDays(today, SOON_DAY_COUNT));
-  return `${formatMoneySum(amounts) || 'Nothing'} to pay in the next ${SOON_DAY_COUNT} days`;
+  const amounts = sumUnpaidAmounts(
+    dueBills,
+    addDays(today, DUE_SOON_DAY_COUNT),
+  );
+  return `${formatMoneySum(amounts) || 'Nothing'} to pay in the next ${DUE_SOON_DAY_COUNT} days`;
 }
 
 export function BillsScreen({ navigation, route }: ScreenProps<'Bills'>) {

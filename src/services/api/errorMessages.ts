@@ -34,9 +34,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   foreign_address: 'That address is no longer on your account.',
   image_not_found: 'A photo didn’t upload. Remove it and save again.',
   bill_already_paid:
-    'This date is already marked paid, with another payer or amount. Discard this and edit that payment.',
+    'This date is already marked paid, with another payer or amount. Edit that payment instead.',
   bill_changed:
-    'This bill was paid or changed meanwhile. Discard this and open the bill.',
+    'This bill was paid or changed meanwhile. Open it to see what is due.',
   bill_dates_outdated:
     'This bill was paid or changed meanwhile, so your new dates can’t be used.',
   export_too_large:
