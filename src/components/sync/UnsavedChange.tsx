@@ -55,7 +55,7 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
         color={isRejected ? 'danger' : 'warning'}
       >
         {isRejected
-          ? `${isOutdatedDeletion || listChanges(mutation)[0]?.kind === 'delete' ? 'Not deleted' : 'Not saved'}. ${getErrorCodeMessage(mutation.errorCode ?? 'unknown')}`
+          ? `${isOutdatedDeletion || listChanges(mutation)[0]?.kind === 'delete' ? 'Not deleted' : 'Not saved'}. ${describeRejection(mutation)}`
           : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
       </Text>
       <Row wraps>
@@ -74,6 +74,12 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
       </Row>
     </Column>
   );
+}
+
+function describeRejection({ errorCode, errorField }: Mutation): string {
+  return errorCode === 'not_found' && errorField === 'space_id'
+    ? 'That space was deleted, or is no longer shared with you.'
+    : getErrorCodeMessage(errorCode ?? 'unknown');
 }
 
 function SaveRestButton({ mutation }: { mutation: Mutation }) {
