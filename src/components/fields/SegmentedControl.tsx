@@ -65,6 +65,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 3,
     borderRadius: RADII.input,
