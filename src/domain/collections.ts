@@ -101,5 +101,8 @@ export function hasSameItems(
 
 /** Compares deeply. The order of an object's keys counts. */
 export function hasSameJson(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
+  if (first === second || typeof first === 'string') {
+    return first === second;
+  }
+  return JSON.stringify(first) === JSON.stringify(second);
 }

@@ -6,7 +6,6 @@ import { MINUTE_MS } from '../time';
 import type { Delivery } from './occurrences';
 import { findResumeTime } from './pauses';
 import {
-  createPlannedItem,
   createReminderItem,
   filterOccurrences,
   type ReminderItem,
@@ -212,7 +211,7 @@ function* generatePlannedSteps(
       const startAt = planned.scheduledAt;
       const expiresAt = next?.scheduledAt ?? Infinity;
       const steps = toPushSteps(
-        createPlannedItem(reminder, planned),
+        { reminder, ...planned, dueAt: startAt },
         planSteps(reminder, { recipient: OWNER, startAt, expiresAt }, context),
         startAt,
       );
