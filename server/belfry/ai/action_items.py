@@ -12,8 +12,9 @@ from cachetools import LRUCache, cached
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.vocabulary import DAY_WORD, MERIDIEM, MONTH, ORDINAL_SUFFIX
 from belfry.ai.schemas import TitleTime
-from belfry.ai.text import DATA_DIRECTORY, Span, build_title, compile_words, normalize_punctuation
+from belfry.ai.text import Span, build_title, compile_words, normalize_punctuation
 from belfry.ai.title_times import parse_title_time
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.core.repeats.recurrence import Schedule
 
 MAX_CANDIDATE_COUNT = 20
@@ -21,21 +22,19 @@ MAX_SENTENCE_LENGTH = 200
 MAX_APPOINTMENT_WORD_COUNT = 8
 MAX_CACHED_SENTENCES = 10_000
 
-ACTION_VERB = f"(?:{'|'.join((DATA_DIRECTORY / 'action_verbs.txt').read_text().split())})"
 SENTENCE_PATTERN = re.compile(
     r"(?:\b(?:dr|mrs?|ms|st|[ap]\.m)\.|[^\n.!?;]|[.!?;](?=\S))+[.!?]?", re.IGNORECASE
 )
 LIST_MARKER_PATTERN = re.compile(r"(?:\d+\) |\W)*")
 OBLIGATION_PATTERN = re.compile(
-    r"^(?:to-? ?do|action(?: item)?|reminder|next step) ?[:-] *"
-    r"|(?:^|\b(?:i|we|you) )(?:(?:really|still|also) )?(?:need to|have to|must|should|ought to|gotta"
-    r"|got to) (?!not\b|be\b|have\b)"
+    r"^(?:to-? ?do|action(?: item)?|reminder|next step) ?[:-] *|(?:^|\b(?:i|we|you) )"
+    r"(?:(?:really|still|also) )?(?:need to|have to|must|should|ought to|gotta|got to) (?!not\b|be\b|have\b)"
     r"|\b(?:remember to|(?:don'?t|do not) forget(?: to)?|make sure (?:to|i|we)|remind me to) ",
     re.IGNORECASE,
 )
 IMPERATIVE_PATTERN = re.compile(
-    rf"(?:(?:please|also|then|and) )?(?=(?:{DAY_WORD}[,:]? )?{ACTION_VERB}"
-    r" (?!(?:of|from|with|and|list|ideas|notes|club|number|\d+%)\b)\S)",
+    r"(?:(?:please|also|then|and) )?"
+    rf"(?=(?:{DAY_WORD}[,:]? )?{ACTION_VERB} (?!(?:of|from|with|and|list|ideas|notes|club|number|\d+%)\b)\S)",
     re.IGNORECASE,
 )
 # A finite verb in the main clause makes the first word a noun: "Water bill was high".

@@ -4,12 +4,11 @@ import re
 import textwrap
 import unicodedata
 from collections.abc import Iterable
-from pathlib import Path
+
+from belfry.ai.word_lists import STOP_WORDS
 
 Span = tuple[int, int]
 
-DATA_DIRECTORY = Path(__file__).parent / "data"
-STOP_WORDS = frozenset((DATA_DIRECTORY / "stop_words.txt").read_text().split())
 MASK = "\N{FULL BLOCK}"
 MAX_TITLE_LENGTH = 120
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
@@ -86,6 +85,17 @@ def mask_spans(text: str, spans: Iterable[Span]) -> str:
     """Hide `spans` from later parsers. Offsets are preserved."""
     for start, end in spans:
         text = text[:start] + MASK * (end - start) + text[end:]
+    return text
+
+
+def mask_outside(text: str, span: Span) -> str:
+    return mask_spans(text, [(0, span[0]), (span[1], len(text))])
+
+
+def copy_spans(text: str, source: str, spans: Iterable[Span]) -> str:
+    """Return `text` with the characters that `source` has at `spans`."""
+    for start, end in spans:
+        text = text[:start] + source[start:end] + text[end:]
     return text
 
 

@@ -1,6 +1,6 @@
 """Proposed records. Apart from `kind`, a card's fields are those of the record's create schema."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -34,6 +34,7 @@ from belfry.teams.schemas import AlertChannels, AlertMessage
 
 MAX_SHIFT_MINUTES = 366 * 24 * 60
 
+CardFields = dict[str, Any]
 ChangeAction = Literal["move", "complete", "snooze", "skip", "pause", "resume", "delete"]
 
 

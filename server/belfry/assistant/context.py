@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -48,6 +49,10 @@ class SavedRecord(NamedRecord):
     is_finished: bool = False
     currency: str | None = None
 
+    def find_next_start(self, now: datetime) -> datetime | None:
+        starts = filter(None, (schedule.find_occurrence_from(now) for schedule in self.schedules))
+        return min((start.astimezone(now.tzinfo) for start in starts), default=None)
+
 
 @dataclass(frozen=True)
 class UserContext:
@@ -69,7 +74,18 @@ class UserContext:
         return [space for space in self.spaces if not space.is_personal]
 
     @property
+    def other_members(self) -> list[NamedRecord]:
+        return [member for space in self.spaces for member in space.other_members]
+
+    @property
+    def clients(self) -> list[KnownContact]:
+        return [contact for contact in self.contacts if contact.is_client]
+
+    @property
+    def saved_events(self) -> list[SavedRecord]:
+        return [record for record in self.saved_records if record.kind == "event"]
+
+    @property
     def known_names(self) -> list[NamedRecord]:
         """The people, teams and shared spaces that a command can name."""
-        members = [member for space in self.spaces for member in space.other_members]
-        return [*self.contacts, *members, *self.teams, *self.shared_spaces]
+        return [*self.contacts, *self.other_members, *self.teams, *self.shared_spaces]

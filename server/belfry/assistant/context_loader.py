@@ -1,4 +1,4 @@
-"""The AI package's only database access. It reads names and ids, and writes nothing."""
+"""Reads the names and ids that the interpreter needs from the database."""
 
 from collections import Counter, defaultdict
 from collections.abc import Callable, Iterator, Sequence

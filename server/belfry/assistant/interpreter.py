@@ -28,6 +28,7 @@ from belfry.assistant.follow_ups.amendments import (
 )
 from belfry.assistant.follow_ups.answers import apply_answer, can_replace_words
 from belfry.assistant.follow_ups.conversions import find_conversion
+from belfry.assistant.follow_ups.small_talk import AGREEMENT_PATTERN, reply_to_small_talk
 from belfry.assistant.parsing.clauses import EXPLICIT_OPENING_PATTERN, split_commands
 from belfry.assistant.parsing.intents import (
     Classification,
@@ -43,45 +44,10 @@ from belfry.assistant.parsing.unused_words import check_unused_words
 from belfry.assistant.queries import Query
 from belfry.assistant.questions.builder import build_queries, refine_query
 from belfry.assistant.questions.kinds import find_query_kind, require_query_kind
-from belfry.assistant.replies import ReplyBuilder
+from belfry.assistant.replies import CAPABILITIES, ReplyBuilder
 from belfry.assistant.schemas import MAX_COMMAND_COUNT, AssistantQuestion, AssistantReply
 
-CAPABILITIES = (
-    "I can add reminders, tasks, events, habits, notes, expenses, bills and budgets, change your plans, "
-    "draft team alerts, and answer questions about your plans and money."
-)
 UNCLEAR_AMENDMENT = "I couldn't work out that change. Try “make it 6pm”, or tap Edit on the card."
-CANCELLATION_PATTERN = re.compile(
-    r"(?:(?:no|oh|actually)\W+)?(?:no|nope|never ?mind|nvm"
-    r"|(?:cancel|forget|scrap|dismiss|delete|skip)(?: it| that)?)(?:\W+thanks)?\W*",
-    re.IGNORECASE,
-)
-AGREEMENT_PATTERN = re.compile(
-    r"(?:(?:yes|yep|yeah|ok|okay|sure|confirm|do it|save(?: it)?|send(?: it)?|please|great|perfect"
-    r"|thanks|thank you|thx|cheers)\b\W*)+",
-    re.IGNORECASE,
-)
-GREETING_PATTERN = re.compile(
-    r"(?:hi|hello|hey|good (?:morning|afternoon|evening)|help|what can (?:you|u) do)(?: there)?\W*",
-    re.IGNORECASE,
-)
-
-
-def _reply_to_small_talk(
-    message: str, open_card: Card | None, open_question: AssistantQuestion | None
-) -> ReplyBuilder | None:
-    if (open_card or open_question) and CANCELLATION_PATTERN.fullmatch(message):
-        dismissed_card_id = open_card.id if open_card and not open_question else None
-        return ReplyBuilder(["OK, I've dropped that."], dismissed_card_id=dismissed_card_id)
-    if open_question:
-        return None
-    if AGREEMENT_PATTERN.fullmatch(message):
-        return ReplyBuilder(
-            ["Tap Confirm on the card to save it." if open_card else "Anything else I can do?"]
-        )
-    if GREETING_PATTERN.fullmatch(message):
-        return ReplyBuilder([f"Hello! {CAPABILITIES}"], intents=[Intent.UNSUPPORTED])
-    return None
 
 
 def _reply_to_query_follow_up(message: str, query: Query, context: UserContext) -> ReplyBuilder | None:
@@ -137,7 +103,7 @@ class Interpreter:
         if previous_query and not is_explicit_amendment(message):
             # The conversation has moved on, so "tomorrow?" continues the query.
             open_card = None
-        reply = _reply_to_small_talk(message, open_card, open_question)
+        reply = reply_to_small_talk(message, open_card, open_question)
         if not reply and open_question:
             reply = self._reply_to_answer(message, open_question, context)
         if not reply and previous_query and not open_card:

@@ -9,6 +9,10 @@ from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.queries import Query
 from belfry.assistant.schemas import AssistantQuestion, AssistantReply
 
+CAPABILITIES = (
+    "I can add reminders, tasks, events, habits, notes, expenses, bills and budgets, change your plans, "
+    "draft team alerts, and answer questions about your plans and money."
+)
 EXAMPLE_MESSAGES = [
     "Remind me to pay rent on the 1st by text, then call",
     "Spent 12.50 on lunch",

@@ -40,6 +40,7 @@ def test_verb_with_a_saved_record_changes_that_record(account_conversation, mess
         ("move dentist to Friday", {"new_date": date(2027, 1, 15), "new_time": None}),
         ("move yoga to 8", {"new_date": None, "new_time": "20:00"}),
         ("move the dentist half an hour earlier", {"shift_minutes": -30}),
+        ("snooze the plumber for fifty minutes", {"shift_minutes": 50}),
         ("pause Dad's reminders until Friday", {"new_date": date(2027, 1, 15)}),
         ("pause Dad's reminders this week", {"new_date": date(2027, 1, 18)}),
         ("skip yoga next week", {"date": date(2027, 1, 20)}),
@@ -146,3 +147,9 @@ def test_debt_of_a_client_is_not_an_expense(account_conversation):
 
     assert reply.cards == []
     assert "fee of an appointment" in reply.text
+
+
+def test_repayment_cannot_be_amended_to_a_future_date(account_conversation):
+    reply = account_conversation.send_messages("Jonas paid me back 10", "make it tomorrow")
+
+    assert (reply.cards, reply.text) == ([], "I can record a repayment once it has been made.")

@@ -13,6 +13,7 @@ from belfry.ai.dates.durations import DURATION, MAX_YEAR_COUNT, is_whole_days, p
 from belfry.ai.dates.vocabulary import (
     MERIDIEM,
     MONTH,
+    OFFSETS_BY_WORD,
     ORDINAL_SUFFIX,
     POSITIONS,
     SMALL_NUMBER,
@@ -27,7 +28,6 @@ from belfry.ai.text import compile_words, fold_text
 Resolver = Callable[[re.Match[str], DateContext], date | None]
 
 WEEKDAYS = [MO, TU, WE, TH, FR, SA, SU]
-OFFSETS_BY_WORD = {"last": -1, "the": 0, "this": 0, "next": 1}
 DAYS_FROM_EASTER = {
     "shrove tuesday": -47,
     "pancake day": -47,
@@ -136,8 +136,8 @@ RESOLVERS_BY_PHRASE: dict[str, Resolver] = {
     rf"(?:mid[ -]?|(?:the )?middle of ){NAMED_MONTH}": _resolve_month_middle,
     rf"(?:the )?(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX}) (?P<weekday>{WEEKDAY})"
     rf" (?:of|in) {NAMED_MONTH}": _resolve_month_weekday,
-    rf"(?:(?:this|next) )?(?P<weekday>{WEEKDAY}),? (?:the )?(?:(?P<ordinal>\d\d?){ORDINAL_SUFFIX}"
-    r"|(?P<number>1[3-9]|[23]\d)(?=\W*$|,| at ))"
+    rf"(?:(?:this|next) )?(?P<weekday>{WEEKDAY}),? (?:the )?"
+    rf"(?:(?P<ordinal>\d\d?){ORDINAL_SUFFIX}|(?P<number>1[3-9]|[23]\d)(?=\W*$|,| at ))"
     rf"(?!,? (?:of )?(?:{MONTH}|{MERIDIEM}|next month)\b)": _resolve_numbered_weekday,
     rf"(?:the )?(?P<weekday>{WEEKDAY}) after next": _resolve_weekday_after_next,
     rf"(?:with)?in (?!0)({SMALL_NUMBER}) (?:business|working) days?": _resolve_working_days,

@@ -26,8 +26,8 @@ PRECEDING_DAY_PATTERN = re.compile(
     rf"(?:\b{DAY_WORD}|\d{ORDINAL_SUFFIX}|\d\w* {MONTH}|{MASK}),? $", re.IGNORECASE
 )
 LISTED_TIME = (
-    rf"(?:(?:at|in the|every) )?(?:(?:{DAY_PART} at )?{CLOCK_TIME}(?: (?:in the|at|every) {DAY_PART})?"
-    rf"|{DAY_PART}s?)"
+    r"(?:(?:at|in the|every) )?"
+    rf"(?:(?:{DAY_PART} at )?{CLOCK_TIME}(?: (?:in the|at|every) {DAY_PART})?|{DAY_PART}s?)"
 )
 TIME_SEPARATOR = r"(?:,? (?:and|&)(?: then| again)*|,|(?<=\d[ap]m)(?= \d+(?::\d\d)?[ap]m)) "
 TIME_LIST_PATTERN = compile_words(

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
@@ -24,6 +24,9 @@ class DateContext:
     def is_day_first(self) -> bool:
         pattern: str = self.locale.date_formats["short"].pattern
         return pattern.index("d") < pattern.index("M")
+
+    def convert_to_zone(self, time_zone: str) -> "DateContext":
+        return replace(self, now=self.now.astimezone(ZoneInfo(time_zone)))
 
 
 def create_date_context(now: datetime, time_zone: str, language_tag: str) -> DateContext:

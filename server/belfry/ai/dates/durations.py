@@ -26,16 +26,16 @@ DURATION = rf"(?<![.\d]){PART}(?:,?(?: and)? {PART}){{0,3}}"
 PART_PATTERN = re.compile(rf"({COUNT})( and a half)?[ -]?({UNIT})( and a half)?")
 
 
+def parse_count(text: str) -> float:
+    """Parse a lower-case match of `COUNT`."""
+    return float(text) if text[0].isdigit() else COUNTS_BY_WORDS.get(text) or parse_small_number(text)
+
+
 def parse_duration(text: str) -> relativedelta:
     """Parse a match of `DURATION`."""
     duration = relativedelta()
     for number, leading_half, unit, trailing_half in PART_PATTERN.findall(fold_text(text)):
-        count = (
-            float(number)
-            if number[0].isdigit()
-            else COUNTS_BY_WORDS.get(number) or parse_small_number(number)
-        )
-        count += 0.5 if leading_half or trailing_half else 0
+        count = parse_count(number) + (0.5 if leading_half or trailing_half else 0)
         duration += relativedelta(
             months=round(count * MONTHS_BY_UNIT.get(unit[:2], 0)),
             minutes=round(count * MINUTES_BY_UNIT.get(unit[:2], 0)),

@@ -53,15 +53,21 @@ class DatePhrase:
     """The parts of the text that state the schedule, with their prepositions."""
     start_at: datetime
     """In the user's zone. Without a stated time it is 09:00, or the next whole hour if that has passed."""
-    end_at: datetime | None
-    has_date: bool
-    has_time: bool
-    is_meridiem_guessed: bool
+    end_at: datetime | None = None
+    has_date: bool = True
+    has_time: bool = True
+    is_meridiem_guessed: bool = False
     repeat_rule: str | None = None
     times_of_day: Sequence[time] = ()
     """Empty unless a repeat has several."""
     duration_span: Span | None = None
     """The one of `spans` that gives `end_at` as a length, such as "for 45 minutes"."""
+
+    def move_start(self, start_at: datetime) -> "DatePhrase":
+        """Keep the length."""
+        return replace(
+            self, start_at=start_at, end_at=self.end_at and start_at + (self.end_at - self.start_at)
+        )
 
 
 def _states_time_of(dated: Mention, mention: Mention, text: str) -> bool:
@@ -211,10 +217,8 @@ def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> 
         rule += f";UNTIL={period.last_day or period.day:%Y%m%d}"
         spans.append(extend_span(period, text))
     return replace(
-        phrase,
+        phrase.move_start(start_at),
         spans=sorted(spans),
-        start_at=start_at,
-        end_at=phrase.end_at and start_at + (phrase.end_at - phrase.start_at),
         has_date=phrase.has_date or ";BY" in rule,
         repeat_rule=REPEAT_RULE_ADAPTER.validate_python(rule),
         times_of_day=repeat.times_of_day,
@@ -244,11 +248,8 @@ def _parse_local_phrase(text: str, context: DateContext) -> DatePhrase | None:
     phrase = _combine_mentions(_find_schedule_mentions(text, context), text, context, False)
     if phrase.has_date or phrase.has_time:
         return phrase
-    if present := PRESENT_PATTERN.search(text):
-        return DatePhrase(
-            [present.span()], context.now, None, has_date=True, has_time=True, is_meridiem_guessed=False
-        )
-    return None
+    present = PRESENT_PATTERN.search(text)
+    return DatePhrase([present.span()], context.now) if present else None
 
 
 def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
@@ -256,8 +257,6 @@ def parse_date_phrase(text: str, context: DateContext) -> DatePhrase | None:
     text = normalize_punctuation(text)
     if stated_zone := find_stated_zone(text):
         zone, span = stated_zone
-        phrase = _parse_local_phrase(
-            mask_spans(text, [span]), replace(context, now=context.now.astimezone(zone))
-        )
+        phrase = _parse_local_phrase(mask_spans(text, [span]), context.convert_to_zone(zone))
         return phrase and replace(phrase, spans=sorted([*phrase.spans, span]))
     return _parse_local_phrase(text, context)

@@ -17,20 +17,18 @@ from belfry.ai.text import Span, compile_words
 PRECEDING_PREPOSITION_PATTERN = re.compile(rf"(?<!\w){PREPOSITION} (?:the )?$", re.IGNORECASE)
 # Mentions that are dates or times in any position. Others ("Christmas", "May", "1/2") need a preposition.
 UNAMBIGUOUS_PATTERN = re.compile(
-    r"day\b|tomorrow|tonight|noon|midnight|\b(?:next|this|last|past|in|at|ago|later|after|before|by|end"
-    r"|to|from)\b"
-    rf"|right now|\d ?[ap]\.?m|\d:\d\d|o'? ?clock|\d+[/.-]\w+[/.-]\d|\d{{8}}|\b{MONTH}\W+\w|\w\W*{MONTH}\b"
-    rf"|\b(?:mon|tues?|wed|thu|thurs?|fri)\b|\b{WEEKDAY} \w|\bthe \d+\w\w$|^(?:on|since) "
-    rf"| eve$|[a-z] (?:19|20)\d\d$|^{SMALL_NUMBER} (?:fifteen|thirty|forty.five)$"
+    r"day\b|tomorrow|tonight|noon|midnight"
+    r"|\b(?:next|this|last|past|in|at|ago|later|after|before|by|end|to|from)\b|right now|\d ?[ap]\.?m|\d:\d\d"
+    rf"|o'? ?clock|\d+[/.-]\w+[/.-]\d|\d{{8}}|\b{MONTH}\W+\w|\w\W*{MONTH}\b"
+    rf"|\b(?:mon|tues?|wed|thu|thurs?|fri)\b|\b{WEEKDAY} \w|\bthe \d+\w\w$|^(?:on|since) | eve$"
+    rf"|[a-z] (?:19|20)\d\d$|^{SMALL_NUMBER} (?:fifteen|thirty|forty.five)$"
 )
 NAMED_DAY_PATTERN = re.compile(rf"(?:the )?{WEEKDAY}(?: {DAY_PART})?", re.IGNORECASE)
 FOLLOWING_NOUN_PATTERN = re.compile(
     rf" (?!(?:{PREPOSITION}|{DAY_WORD}|{DAY_PART}|{SPELLED_NUMBER}|{MONTH}|to|with|and|or|that|the|re|of|via"
-    r"|if|so|as|after"
-    r"|between|through|all|every|each|then|but|is|was|will|would|works|its?|i|we|please|pls|thanks|noon"
-    r"|midday|lunch ?time|first|half|quarter"
-    r"|high|low|urgent|important|weekly|instead|too|because|when|not|only|last|week|off|free|looks?"
-    r"|looking)\b)[a-z]",
+    r"|if|so|as|after|between|through|all|every|each|then|but|is|was|will|would|works|its?|i|we|please|pls"
+    r"|thanks|noon|midday|lunch ?time|first|half|quarter|high|low|urgent|important|weekly|instead|too|because"
+    r"|when|not|only|last|week|off|free|looks?|looking)\b)[a-z]",
     re.IGNORECASE,
 )
 WORK_TITLE_PATTERN = re.compile(r"\b(?:Days?|Weeks?|Months?|Years?|Hours?) (?:Later|After|Before)\b")

@@ -9,8 +9,7 @@ from belfry.ai.text import Span, compile_words
 LEADING_WORDS_PATTERN = re.compile(
     r"(?<!\w)(?:some ?time |at some point )?"
     r"(?:(?:due(?: date)?:?|deadline(?: is|:)?|start(?:ing|s)|beginning) )?"
-    r"(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around"
-    r" )?(?:the )?$",
+    r"(?:(?:at|on|by|for|from|before|until|till?|@) ?)?(?:around )?(?:the )?$",
     re.IGNORECASE,
 )
 

@@ -1,4 +1,4 @@
-"""Turns phrases such as "every other Tuesday" into the RRULE subset of `core.repeat_rules`.
+"""Turns phrases such as "every other Tuesday" into the RRULE subset of `core.repeats.rules`.
 
 A repeat's period, days and times are found separately, because people put them anywhere in a sentence.
 """
@@ -24,6 +24,7 @@ from belfry.ai.dates.vocabulary import (
     parse_weekday,
 )
 from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text, mask_spans
+from belfry.ai.word_lists import EXCEPTION
 
 PERIODS = {
     "hour": ("HOURLY", 1),
@@ -44,24 +45,23 @@ PERIODS_BY_ADVERB = {f"{period}ly": period for period in PERIODS if period != "d
 # "The 1st and 15th" is a monthly repeat, whereas "the 20th and 21st" is two dates.
 MIN_MONTH_DAY_DISTANCE = 10
 
+REPEAT_ADVERB = f"(?:{'|'.join(PERIODS_BY_ADVERB)})"
 EVERY = r"(?:every(?: single)?|each|evry|evey)"
 INTERVAL = rf"(?: (?P<interval>other|second|2nd|third|3rd|(?!0){SMALL_NUMBER}))?"
 SEPARATOR = r"(?:,? and |, ?| ?[&/+] ?)"
 # An adverb that is followed by a noun is part of the title, as in "send the weekly report".
 END_OF_PHRASE = (
     rf"(?=\W*$| ?[,.;:@$€£(\d{MASK}-]| (?:at|on|to|from|until|till|starting|for|by|via|in|and|about|with|due"
-    r"|next"
-    rf"|except|but|please|{WEEKDAY}s?|(?:\w+ )?(?:reminder|nudge|alarm|task|to-?do|habit|event))\b)"
+    rf"|next|except|but|please|{WEEKDAY}s?|(?:\w+ )?(?:reminder|nudge|alarm|task|to-?do|habit|event))\b)"
 )
 PERIOD_PATTERN = compile_words(
     rf"(?:(?:that |and |it )?(?:repeat(?:ing|s)?|recurring)(?: it)? )?"
     rf"(?:(?:(?:once )?{EVERY}{INTERVAL}|once (?:an?|per)) ?(?P<period>{'|'.join(PERIODS)})s?"
-    rf"|{EVERY} (?P<alternation>other )?{DAY_PART}|(?P<adverb>{'|'.join(PERIODS_BY_ADVERB)}){END_OF_PHRASE})"
+    rf"|{EVERY} (?P<alternation>other )?{DAY_PART}|(?P<adverb>{REPEAT_ADVERB}){END_OF_PHRASE})"
 )
 # In "schedule a weekly meeting", the adjective describes the new record itself.
 LEADING_ADJECTIVE_PATTERN = re.compile(
-    r"^\W*(?:(?:schedule|add|book|set up|create|put in|new) (?:an? )?)?(?!annual )"
-    rf"(?:{'|'.join(PERIODS_BY_ADVERB)})(?= )",
+    rf"^\W*(?:(?:schedule|add|book|set up|create|put in|new) (?:an? )?)?(?!annual ){REPEAT_ADVERB}(?= )",
     re.IGNORECASE,
 )
 DAILY_COUNT_PATTERN = compile_words(
@@ -76,8 +76,7 @@ WEEKDAYS_PATTERN = compile_words(
     rf"(?P<days>{WEEKDAY_LIST})(?: only)?"
 )
 EXCLUSION_PATTERN = compile_words(
-    r"(?:except(?: for)?|excluding|(?:but )?not|but|apart from|other than) (?:on |at )?"
-    rf"(?:the )?{WEEKDAY_LIST}"
+    rf"(?:except for|{EXCEPTION}|(?:but )?not|but) (?:on |at )?(?:the )?{WEEKDAY_LIST}"
 )
 OF_THE_MONTH = rf"(?P<of_month> (?:of|in) the month)?(?: (?:of|in)(?= {MASK}))?"
 MONTH_WEEKDAY_PATTERN = compile_words(
@@ -89,9 +88,8 @@ MONTH_DAY = (
 )
 MONTH_DAYS_PATTERN = compile_words(
     rf"(?:(?P<every>{EVERY}) |(?:(?:on|at|by) )?(?:the )?)"
-    rf"(?P<days>{MONTH_DAY}(?:{SEPARATOR}(?:the )?{MONTH_DAY}){{0,5}})"
-    rf"(?: day)?(?! (?:of )?{MONTH}\b| and (?:the )?\d){OF_THE_MONTH}"
-    rf"(?:(?<=month)|{END_OF_PHRASE}|(?= remind))"
+    rf"(?P<days>{MONTH_DAY}(?:{SEPARATOR}(?:the )?{MONTH_DAY}){{0,5}})(?: day)?"
+    rf"(?! (?:of )?{MONTH}\b| and (?:the )?\d){OF_THE_MONTH}(?:(?<=month)|{END_OF_PHRASE}|(?= remind))"
 )
 COURSE_PATTERN = compile_words(
     rf"{MARKED_CLOCK_TIME},? for (?:the next )?(?:{SMALL_NUMBER}|a) (?:days|week|fortnight|(?P<weeks>weeks))"
@@ -122,9 +120,13 @@ def _read_interval(match: re.Match[str]) -> int:
     return parse_position(word) if word.endswith("d") else parse_small_number(word)
 
 
+def parse_period(word: str) -> tuple[str, int]:
+    """Return the frequency and the interval of a word such as "fortnight" or "quarterly"."""
+    return PERIODS[PERIODS_BY_ADVERB.get(fold_text(word), fold_text(word))]
+
+
 def _read_period(match: re.Match[str]) -> _RulePart:
-    period = fold_text(match["period"] or PERIODS_BY_ADVERB[fold_text(match["adverb"] or "daily")])
-    frequency, interval = PERIODS[period]
+    frequency, interval = parse_period(match["period"] or match["adverb"] or "day")
     return _RulePart([match.span()], frequency, interval * _read_interval(match))
 
 

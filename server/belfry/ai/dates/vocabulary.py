@@ -22,6 +22,7 @@ VALUES_BY_NUMBER_WORD = {word: value for value, word in enumerate(NUMBER_WORDS +
     word: 10 * value for value, word in enumerate(TENS_WORDS, 2)
 }
 POSITIONS = {"first": 1, "second": 2, "third": 3, "fourth": 4, "last": -1}
+OFFSETS_BY_WORD = {"last": -1, "the": 0, "this": 0, "next": 1}
 MONTH_CODES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"]
 SMALL_NUMBER = rf"(?:\d{{1,2}}|{'|'.join(NUMBER_WORDS)})"

@@ -1,5 +1,3 @@
-from zoneinfo import ZoneInfo
-
 from belfry.ai.text import Span, compile_words
 
 # "IST" is left out because India, Ireland and Israel all use it.
@@ -16,9 +14,9 @@ ABBREVIATIONS_BY_ZONE = {
 }
 
 
-def find_stated_zone(text: str) -> tuple[ZoneInfo, Span] | None:
+def find_stated_zone(text: str) -> tuple[str, Span] | None:
     """Find the zone that follows a time, as in "3pm EST"."""
     for name, abbreviations in ABBREVIATIONS_BY_ZONE.items():
         if match := compile_words(rf"(?:\d+(?: ?[ap]m)?|noon) ({abbreviations})").search(text):
-            return ZoneInfo(name), match.span(1)
+            return name, match.span(1)
     return None

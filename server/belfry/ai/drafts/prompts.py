@@ -11,10 +11,9 @@ from belfry.ai.text import Span, compile_words, normalize_punctuation
 from belfry.core.errors import ApiError
 
 MESSAGE_NOUN = (
-    r"(?:something(?: (?:formal|friendly|polite|short|urgent))?"
-    r"|(?:an? )?(?:(?:urgent|formal|friendly|nice|kind|quick|short|polite|group|team|text|whatsapp) )*"
-    r"(?:alert|message|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up|line|shout"
-    r"|word))"
+    r"(?:something(?: (?:formal|friendly|polite|short|urgent))?|(?:an? )?"
+    r"(?:(?:urgent|formal|friendly|nice|kind|quick|short|polite|group|team|text|whatsapp) )*(?:alert|message"
+    r"|msg|reminder|note|notice|announcement|text|sms|e-?mail|whatsapp|heads.up|line|shout|word))"
 )
 WRITING_VERB = r"(?:send(?: out)?|draft|write|compose|prepare|schedule|new)"
 SPEECH_VERB = "tell|alert|notify|remind|inform|warn"
@@ -36,9 +35,8 @@ NAME_SUFFIX_PATTERN = re.compile(rf"(?: {GROUP_NOUN}\b)?", re.IGNORECASE)
 UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
 OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
 CONNECTOR_PATTERN = re.compile(
-    r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them"
-    r"|and say|and let them know"
-    r"|reminding them|saying|to say|that says)\b[ :,]*)?(?:that\b(?!')[ :,]*)?",
+    r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them|and say"
+    r"|and let them know|reminding them|saying|to say|that says)\b[ :,]*)?(?:that\b(?!')[ :,]*)?",
     re.IGNORECASE,
 )
 EXPLICIT_CONNECTOR_PATTERN = re.compile(

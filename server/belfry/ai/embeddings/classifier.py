@@ -48,17 +48,15 @@ class TextClassifier:
         self._coefficients = np.linalg.solve(kernel, targets).astype(np.float32)
 
     def predict_probabilities(self, text: str) -> dict[str, float]:
-        (similarities,) = self._compute_kernel([text], self._encoder.embed_texts([text.lower()]))
-        probabilities = apply_softmax(SOFTMAX_SCALE * similarities @ self._coefficients)
-        return dict(zip(self.labels, probabilities.tolist(), strict=True))
+        return dict(zip(self.labels, self._compute_probabilities([text])[0].tolist(), strict=True))
 
     def predict_labels(self, texts: list[str]) -> list[tuple[str, float]]:
         """Return the likeliest label of each text, with its probability."""
-        similarities = self._compute_kernel(
-            texts, self._encoder.embed_texts([text.lower() for text in texts])
-        )
-        probabilities = apply_softmax(SOFTMAX_SCALE * similarities @ self._coefficients)
-        return [(self.labels[row.argmax()], float(row.max())) for row in probabilities]
+        return [(self.labels[row.argmax()], float(row.max())) for row in self._compute_probabilities(texts)]
+
+    def _compute_probabilities(self, texts: list[str]) -> FloatArray:
+        vectors = self._encoder.embed_texts([text.lower() for text in texts])
+        return apply_softmax(SOFTMAX_SCALE * self._compute_kernel(texts, vectors) @ self._coefficients)
 
     def _compute_kernel(self, texts: list[str], vectors: FloatArray) -> FloatArray:
         kernel: FloatArray = np.exp(KERNEL_SHARPNESS * (vectors @ self._vectors.T - 1))

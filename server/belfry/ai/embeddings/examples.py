@@ -3,7 +3,7 @@
 import re
 from itertools import cycle
 
-from belfry.ai.text import DATA_DIRECTORY
+from belfry.ai.word_lists import DATA_DIRECTORY
 
 SLOT_PATTERN = re.compile(r"\{(\w+)\}")
 EXPANSION_COUNT = 3

@@ -9,7 +9,8 @@ import regex
 from rapidfuzz.distance import OSA
 
 from belfry.ai.embeddings.vectors import FloatArray
-from belfry.ai.text import STOP_WORDS, fold_text, remove_plural_ending
+from belfry.ai.text import fold_text, remove_plural_ending
+from belfry.ai.word_lists import STOP_WORDS
 
 MAX_TERM_COUNT = 8
 MIN_PREFIX_LENGTH = 4

@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import uuid4
 
 from belfry.ai.context import NamedRecord
-from belfry.ai.dates.parser import parse_date_phrase
+from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.drafts.composer import compose_drafts
 from belfry.ai.drafts.prompts import (
@@ -19,15 +19,15 @@ from belfry.ai.drafts.prompts import (
 from belfry.ai.names import match_name
 from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
 from belfry.ai.text import Span, compile_words, mask_matches, mask_spans
+from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.cards import TeamAlertCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, choose_channels, list_channels
-from belfry.assistant.extractors.schedules import require_future_schedule
+from belfry.assistant.extractors.schedules import claim_date_phrase, require_future_schedule
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.unused_words import (
-    EXCEPTION,
     KEEP_IN_MESSAGE_ANSWER,
     OMIT_ANSWER,
     build_unused_words_error,
@@ -51,8 +51,8 @@ LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", r
 QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
 # Straight after the addressee, these words change who is meant. They are not the start of the text.
 QUALIFIER_PATTERN = re.compile(
-    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry"
-    r"|at(?= \d))(?: the| not)?,? \w+)",
+    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry|at(?= \d))"
+    r"(?: the| not)?,? \w+)",
     re.IGNORECASE,
 )
 # The team or Belfry could be meant to do the reminding.
@@ -134,16 +134,19 @@ def _choose_team(candidates: list[NamedRecord], state: ParseState) -> NamedRecor
     return candidates[0]
 
 
-def _claim_send_time(state: ParseState) -> datetime | None:
-    dates = state.context.dates
-    phrase = parse_date_phrase(state.remainder, dates)
-    if phrase is None:
-        return None
+def reject_alert_repeat(phrase: DatePhrase) -> None:
     if phrase.repeat_rule:
         raise UnsupportedCommandError(
             "A team alert goes out once. For a repeat, ask me to remind people by name."
         )
-    state.claim_spans(phrase.spans)
+
+
+def _claim_send_time(state: ParseState) -> datetime | None:
+    dates = state.context.dates
+    phrase = claim_date_phrase(state, dates)
+    if phrase is None:
+        return None
+    reject_alert_repeat(phrase)
     answer = parse_date_phrase(state.command.answers.get("time", ""), dates)
     return require_future_schedule(answer or phrase, "When should it go out?", dates).start_at
 

@@ -6,19 +6,19 @@ from datetime import date
 
 from pydantic import ValidationError
 
-from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, mask_spans
+from belfry.ai.text import LIST_SEPARATOR_PATTERN, compile_words, mask_matches, mask_spans
 from belfry.assistant.cards import ChangeCard, RepaymentCard
 from belfry.assistant.changes.change_cards import Change, build_change_cards
 from belfry.assistant.changes.destinations import claim_destination
 from belfry.assistant.changes.details import claim_change
 from belfry.assistant.changes.matching import Reference, get_name_stems
-from belfry.assistant.changes.mentions import read_answered_change
 from belfry.assistant.changes.repayments import read_repayment_card
 from belfry.assistant.changes.targets import ask_for_record, choose_records, filter_by_action, filter_by_time
+from belfry.assistant.changes.unknown_verbs import read_answered_change
 from belfry.assistant.changes.verbs import OPENING, Certainty, ChangeVerb, iterate_change_verbs
-from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError, build_task_offer
+from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError, build_task_offer
 from belfry.assistant.context import SavedRecord, UserContext
-from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.state import ParseState, create_state
 
 MAX_LIST_LENGTH = 4
 RESCHEDULING_PATTERN = compile_words("to|until|back|forward|later|earlier")
@@ -28,9 +28,8 @@ REMOVAL_PATTERN = re.compile(
     rf"{OPENING}(?:delete|cancel)\b(?!.*\b(?:by|before|subscription|membership)\b)", re.IGNORECASE
 )
 EDIT_PATTERN = re.compile(
-    rf"{OPENING}(?:rename|swap|edit|change|update|increase|raise|lower|reduce|make) (?P<name>.+?)(?: (?:to"
-    rf"|as|by"
-    rf"|high|low|urgent)\b.*)?$",
+    rf"{OPENING}(?:rename|swap|edit|change|update|increase|raise|lower|reduce|make) (?P<name>.+?)"
+    r"(?: (?:to|as|by|high|low|urgent)\b.*)?$",
     re.IGNORECASE,
 )
 
@@ -40,7 +39,7 @@ def _list_candidates(change: Change, text: str, state: ParseState) -> tuple[list
     context = state.context
     if change.action in ("pause", "resume"):
         contacts = [SavedRecord(contact.id, contact.name, "contact") for contact in context.contacts]
-        name = mask_spans(text, [match.span() for match in CONTACT_REMINDERS_PATTERN.finditer(text)])
+        name = mask_matches(CONTACT_REMINDERS_PATTERN, text)
         references = _split_reference(name, contacts, state)
         if all(reference.required_stems and reference.find_matches() for reference in references):
             return contacts, name
@@ -173,7 +172,7 @@ def read_change_cards(state: ParseState) -> Sequence[ChangeCard | RepaymentCard]
 def is_change_command(text: str, context: UserContext) -> bool:
     """Return whether `text` alone gives a change card, or a question about a record that it names."""
     try:
-        return bool(read_change_cards(ParseState(Command(text=text, answers={}), context)))
+        return bool(read_change_cards(create_state(text, context)))
     except MissingDetailError as error:
         return error.detail != "intent"
     except (UnsupportedCommandError, ValidationError):

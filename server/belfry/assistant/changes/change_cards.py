@@ -2,22 +2,20 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from typing import Any
 from uuid import uuid4
 
 from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.text import compile_words
-from belfry.assistant.cards import ChangeAction, ChangeCard
+from belfry.assistant.cards import CardFields, ChangeAction, ChangeCard
 from belfry.assistant.changes.destinations import Destination
-from belfry.assistant.changes.targets import MAX_CARD_COUNT, find_next_occurrence, list_occurrences
+from belfry.assistant.changes.targets import MAX_CARD_COUNT, list_occurrences
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import SavedRecord
 from belfry.assistant.extractors.amounts import Amount, convert_to_minor_units, resolve_currency
 from belfry.assistant.extractors.periods import ONE_DAY, TimeFilter, create_period
+from belfry.assistant.extractors.schedules import list_day_answers
 from belfry.assistant.hours import Hours, create_hours
 from belfry.assistant.parsing.state import ParseState
-
-Fields = dict[str, Any]
 
 MAX_MERIDIEM_DISTANCE_HOURS = 3
 MOVE_ANSWERS = ["Tomorrow", "1 hour later", "1 week later"]
@@ -34,7 +32,7 @@ class Change:
 
 def _choose_start(phrase: DatePhrase, record: SavedRecord, now: datetime) -> datetime:
     """For a record at 19:00, "to 8" means 20:00."""
-    current_start = find_next_occurrence(record, now)
+    current_start = record.find_next_start(now)
     other_hour = (phrase.start_at.hour + 12) % 24
     is_other_closer = current_start and abs(current_start.hour - other_hour) <= MAX_MERIDIEM_DISTANCE_HOURS
     if phrase.is_meridiem_guessed and is_other_closer:
@@ -42,7 +40,7 @@ def _choose_start(phrase: DatePhrase, record: SavedRecord, now: datetime) -> dat
     return phrase.start_at
 
 
-def read_move_fields(change: Change, record: SavedRecord, now: datetime) -> Fields:
+def read_move_fields(change: Change, record: SavedRecord, now: datetime) -> CardFields:
     destination = change.destination
     if destination and destination.shift:
         return {"shift_minutes": destination.shift // timedelta(minutes=1)}
@@ -53,19 +51,15 @@ def read_move_fields(change: Change, record: SavedRecord, now: datetime) -> Fiel
         raise MissingDetailError("time", f"When should “{record.name}” be instead?", MOVE_ANSWERS)
     if phrase.end_at and not phrase.has_time:
         if record.kind != "task":
-            days = [
-                phrase.start_at + ONE_DAY * index
-                for index in range((phrase.end_at - phrase.start_at).days + 1)
-            ]
             raise MissingDetailError(
-                "time", "To which day?", [f"{day:%A} {day.day} {day:%B}" for day in days]
+                "time", "To which day?", list_day_answers(phrase.start_at, phrase.end_at)
             )
         return {"new_date": phrase.end_at.date()}
-    start_at = _choose_start(phrase, record, now)
+    phrase = phrase.move_start(_choose_start(phrase, record, now))
     return {
-        "new_date": start_at.date() if phrase.has_date else None,
-        "new_time": f"{start_at:%H:%M}" if phrase.has_time else None,
-        "new_end_time": phrase.end_at and f"{start_at + (phrase.end_at - phrase.start_at):%H:%M}",
+        "new_date": phrase.start_at.date() if phrase.has_date else None,
+        "new_time": f"{phrase.start_at:%H:%M}" if phrase.has_time else None,
+        "new_end_time": phrase.end_at and f"{phrase.end_at:%H:%M}",
     }
 
 
@@ -129,7 +123,7 @@ def _list_named_occurrences(
 
 def build_change_cards(change: Change, record: SavedRecord, state: ParseState) -> list[ChangeCard]:
     now, action = state.context.dates.now, change.action
-    fields: Fields = dict.fromkeys(["new_date", "new_time", "new_end_time", "shift_minutes", "amount"])
+    fields: CardFields = dict.fromkeys(["new_date", "new_time", "new_end_time", "shift_minutes", "amount"])
     if action in ("move", "snooze"):
         fields |= read_move_fields(change, record, now)
     if action == "pause":

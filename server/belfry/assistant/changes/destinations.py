@@ -5,28 +5,16 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from belfry.ai.dates.context import DateContext
+from belfry.ai.dates.durations import COUNT, parse_count
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, NUMBER_WORDS, ORDINAL_SUFFIX
-from belfry.ai.text import MASK, Span, compile_words, mask_matches
+from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, ORDINAL_SUFFIX
+from belfry.ai.text import MASK, Span, compile_words, fold_text, mask_matches
 from belfry.assistant.extractors.schedules import reject_contradicting_weekday
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
+from belfry.assistant.parsing.vocabulary import RELATIVE_DAY_PATTERN
 
 MAX_ATTEMPT_COUNT = 6
-COUNTS_BY_WORD = {word: index + 1.0 for index, word in enumerate(NUMBER_WORDS)} | {
-    "half an": 0.5,
-    "a half": 0.5,
-    "a quarter of an": 0.25,
-    "a couple of": 2,
-    "fifteen": 15,
-    "twenty": 20,
-    "thirty": 30,
-    "forty five": 45,
-    "forty": 40,
-    "another": 1,
-    "an": 1,
-    "a": 1,
-}
+SHIFT_COUNTS_BY_WORDS = {"a quarter of an": 0.25, "another": 1}
 UNITS_BY_INITIAL = {
     "m": timedelta(minutes=1),
     "h": timedelta(hours=1),
@@ -35,10 +23,9 @@ UNITS_BY_INITIAL = {
     "f": timedelta(weeks=2),
 }
 SHIFT_PATTERN = compile_words(
-    rf"(?<!in )(?<!half )(?:(?:by|for) )?(?:another |the next )?(?P<count>\d{{1,3}}(?:\.\d+)?"
-    rf"|(?:{'|'.join(COUNTS_BY_WORD)})(?= ))"
-    r" ?(?:more )?(?P<unit>m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight)(?P<half> and a half)?"
-    rf"(?! (?:from|today|tomorrow)\b)(?!(?<=week) on {DAY_WORD})"
+    rf"(?<!in )(?<!half )(?:(?:by|for) )?(?:another |the next )?(?P<count>{'|'.join(SHIFT_COUNTS_BY_WORDS)}"
+    rf"|{COUNT})(?: |(?<=\d))(?:more )?(?P<unit>m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight)"
+    rf"(?P<half> and a half)?(?! (?:from|today|tomorrow)\b)(?!(?<=week) on {DAY_WORD})"
 )
 EARLIER_PATTERN = compile_words("earlier|sooner|forward|up(?= by| an? | \\d)")
 PREPOSITION_PATTERNS = [
@@ -64,7 +51,8 @@ def _parse_shift(text: str, whole_text: str) -> tuple[Destination, list[Span]] |
     match = SHIFT_PATTERN.search(text)
     if match is None:
         return None
-    count = COUNTS_BY_WORD.get(match["count"].lower()) or float(match["count"])
+    count_text = fold_text(match["count"])
+    count = SHIFT_COUNTS_BY_WORDS.get(count_text) or parse_count(count_text)
     shift = (count + 0.5 * bool(match["half"])) * UNITS_BY_INITIAL[match["unit"][0].lower()]
     return Destination(shift=-shift if EARLIER_PATTERN.search(whole_text) else shift), [match.span()]
 

@@ -5,7 +5,7 @@ import re
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.vocabulary import SPELLED_NUMBER
 from belfry.ai.names import find_names
-from belfry.ai.text import Span, compile_words, mask_spans
+from belfry.ai.text import Span, compile_words, copy_spans, mask_spans
 from belfry.assistant.changes.change_cards import Change
 from belfry.assistant.changes.destinations import claim_destination
 from belfry.assistant.changes.matching import Reference
@@ -15,8 +15,8 @@ from belfry.assistant.extractors.periods import claim_time_filter
 from belfry.assistant.parsing.state import ParseState
 
 REASON_PATTERN = re.compile(
-    r"(?:[,.]| -| because| since| as| while| cos),? (?:i(?! meant?\b)|we|he|she|they|it|there"
-    r"|my \w+ \w+s)(?:'?(?:m|s|re|ve|ll))?\b.*",
+    r"(?:[,.]| -| because| since| as| while| cos),? (?:i(?! meant?\b)|we|he|she|they|it|there|my \w+ \w+s)"
+    r"(?:'?(?:m|s|re|ve|ll))?\b.*",
     re.IGNORECASE,
 )
 NEUTRAL_PATTERN = compile_words(
@@ -70,7 +70,5 @@ def claim_change(verb: ChangeVerb, state: ParseState, allows_bare_date: bool) ->
     amounts = find_amounts(state.remainder, state.context.dates.locale)[:1] if action == "complete" else []
     state.claim_spans(amount.span for amount in amounts)
 
-    text = REASON_PATTERN.sub("", state.remainder)
-    for start, end in name_spans:
-        text = text[:start] + state.command.text[start:end] + text[end:]
+    text = copy_spans(REASON_PATTERN.sub("", state.remainder), state.command.text, name_spans)
     return Change(action, time_filter, destination, next(iter(amounts), None)), text

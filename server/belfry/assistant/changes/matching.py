@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from difflib import get_close_matches
 from functools import lru_cache
 
-from belfry.ai.text import STOP_WORDS, Span, fold_text, remove_plural_ending
+from belfry.ai.text import Span, fold_text, remove_plural_ending
+from belfry.ai.word_lists import STOP_WORDS
 from belfry.assistant.context import RecordKind, SavedRecord, UserContext
 
 MIN_TYPO_SIMILARITY = 0.85

@@ -1,10 +1,11 @@
 """Reads "Jonas paid me back 30", and tells money between people apart from the user's own expenses."""
 
 import re
+from datetime import date
 from uuid import UUID, uuid4
 
 from belfry.ai.context import NamedRecord
-from belfry.ai.names import NameMatch, find_names, match_name
+from belfry.ai.names import NameMatch, find_names
 from belfry.ai.text import MASK, compile_words
 from belfry.assistant.cards import RepaymentCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
@@ -16,6 +17,8 @@ from belfry.assistant.extractors.amounts import (
     resolve_currency,
 )
 from belfry.assistant.extractors.periods import claim_time_filter
+from belfry.assistant.extractors.recipients import require_one_record
+from belfry.assistant.extractors.spaces import require_one_space
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import POLITE_PREFIX
 
@@ -27,20 +30,16 @@ REPAID = "(?:paid|payed|repaid|reimbursed|refunded)"
 TRANSFER_VERB = "(?:gave|given|sent|pinged|transferred|wired|handed|returned|venmoed)"
 # The amount must be money, unlike that of "gave Priya 3 eggs".
 TRANSFERRED = (
-    rf"{TRANSFER_VERB}(?=[^#]{{0,12}}#"
-    r"(?! (?!back|to|for|in|on|cash|yesterday|last|this|of|i\b|s?he\b)\w))"
+    rf"{TRANSFER_VERB}(?=[^#]{{0,12}}#(?! (?!back|to|for|in|on|cash|yesterday|last|this|of|i\b|s?he\b)\w))"
 )
 PAID = f"(?:{REPAID}|{TRANSFERRED})"
 SETTLED = "(?:settled?|squared?)(?: up)?"
 NOUN = "(?:# )?(?:repayment|payment|settlement)(?: of #)?"
 INCOMING_PATTERN = re.compile(
     rf"{OPENING}(?:@{ADVERBS} (?:{PAID} (?:me\b|(?:the |his |her )?(?:# )?back|# to me"
-    rf"|(?:over )?the # s?he owe|(?:# of )?what|(?:off )?(?:his"
-    rf"|her|their) (?:debt|share))"
-    rf"|repaid|(?:coughed|paid) up|as (?:paid|settled)|{SETTLED})"
-    rf"|{USER}(?:got|received) (?:paid |my |the )?(?:# "
-    rf"|money )?(?:back )?(?:from|by|off) @"
-    rf"|{NOUN} from @|@ {NOUN})",
+    r"|(?:over )?the # s?he owe|(?:# of )?what|(?:off )?(?:his|her|their) (?:debt|share))|repaid"
+    rf"|(?:coughed|paid) up|as (?:paid|settled)|{SETTLED})|{USER}(?:got|received) (?:paid |my |the )?"
+    rf"(?:# |money )?(?:back )?(?:from|by|off) @|{NOUN} from @|@ {NOUN})",
     re.IGNORECASE,
 )
 OUTGOING_PATTERN = re.compile(
@@ -52,8 +51,8 @@ BETWEEN_OTHERS_PATTERN = re.compile(
     rf"{OPENING}@{ADVERBS} {PAID} (?:back )?(?:# (?:back )?to )?@", re.IGNORECASE
 )
 SETTLING_PATTERN = re.compile(
-    rf"{OPENING}(?:{USER}{SETTLED} (?:# )?with @|(?:@ and (?:i|me)|me and @)(?: have| are)? (?:{SETTLED}"
-    rf"|even|quits|all square))",
+    rf"{OPENING}(?:{USER}{SETTLED} (?:# )?with @"
+    rf"|(?:@ and (?:i|me)|me and @)(?: have| are)? (?:{SETTLED}|even|quits|all square))",
     re.IGNORECASE,
 )
 PART_PATTERN = compile_words(r"half|some|part|most|fiver|tenner|hundred|\w+teen|(?:twen|thir|for|fif)ty")
@@ -85,21 +84,19 @@ def _choose_space(names: list[NameMatch[NamedRecord]], state: ParseState) -> Kno
         raise UnsupportedCommandError("They don't share a space, so there is no debt between them to repay.")
     named_spaces = find_names(state.remainder, spaces)[:1]
     state.claim_spans(name.span for name in named_spaces)
-    chosen = match_name(state.command.answers.get("space", ""), spaces) or (
-        named_spaces[0].records if named_spaces else spaces
-    )
-    if len(chosen) > 1:
-        raise MissingDetailError("space", "Which space is it for?", [space.name for space in chosen])
-    return chosen[0]
+    return require_one_space(named_spaces[0].records if named_spaces else spaces, state)
 
 
 def _choose_member_id(name: NameMatch[NamedRecord], space: KnownSpace, state: ParseState) -> UUID:
     members = [member for member in space.other_members if member in name.records]
-    for answer in state.command.list_answers("recipient"):
-        members = match_name(answer, members) or members
-    if len(members) > 1:
-        raise MissingDetailError("recipient", "Who do you mean?", [member.name for member in members])
-    return members[0].id
+    return require_one_record(NameMatch(name.span, members), state).id
+
+
+def claim_repayment_date(state: ParseState) -> date | None:
+    periods = claim_time_filter(state, prefers_past=True).periods
+    if periods and periods[0].first_day > state.context.dates.today:
+        raise UnsupportedCommandError("I can record a repayment once it has been made.")
+    return periods[0].first_day if periods else None
 
 
 def claim_repaid_amount(state: ParseState, space: KnownSpace) -> int | None:
@@ -130,8 +127,7 @@ def _explain_contact_debt(contact: NamedRecord) -> str:
 def read_repayment_card(state: ParseState) -> RepaymentCard | None:
     """Return None, and claim nothing, if the command is not about a repayment."""
     context = state.context
-    members = [member for space in context.shared_spaces for member in space.other_members]
-    names = find_names(state.command.text, members)
+    names = find_names(state.command.text, context.other_members)
     text = _replace_details(state, names)
     is_between_others, is_settling = BETWEEN_OTHERS_PATTERN.match(text), SETTLING_PATTERN.match(text)
     is_incoming = INCOMING_PATTERN.match(text)
@@ -150,10 +146,9 @@ def read_repayment_card(state: ParseState) -> RepaymentCard | None:
     space = _choose_space(names, state)
     member_ids = [*(_choose_member_id(name, space, state) for name in names), space.own_member_id][:2]
     payer_id, payee_id = member_ids if is_between_others or is_incoming else reversed(member_ids)
-    periods = claim_time_filter(state, prefers_past=True).periods
-    day = periods[0].first_day if periods else context.dates.today
-    if payer_id == payee_id or day > context.dates.today:
-        raise UnsupportedCommandError("I can record a repayment between two people once it has been made.")
+    if payer_id == payee_id:
+        raise UnsupportedCommandError("A repayment is between two different people.")
+    day = claim_repayment_date(state) or context.dates.today
     return RepaymentCard(
         kind="repayment",
         id=uuid4(),

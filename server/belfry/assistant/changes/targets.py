@@ -8,10 +8,10 @@ from zoneinfo import ZoneInfo
 from belfry.ai.text import compile_words
 from belfry.assistant.cards import ChangeAction
 from belfry.assistant.changes.matching import Reference
-from belfry.assistant.commands import Command, MissingDetailError, UnsupportedCommandError
+from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import RecordKind, SavedRecord, UserContext
 from belfry.assistant.extractors.periods import TimeFilter, claim_time_filter
-from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.state import ParseState, create_state
 
 MAX_CARD_COUNT = 8
 MAX_OCCURRENCE_COUNT = 50
@@ -39,15 +39,10 @@ def list_occurrences(record: SavedRecord, time_filter: TimeFilter, now: datetime
     return sorted(start for start in occurrences if time_filter.includes_instant(start))
 
 
-def find_next_occurrence(record: SavedRecord, now: datetime) -> datetime | None:
-    starts = filter(None, (schedule.find_occurrence_from(now) for schedule in record.schedules))
-    return min((start.astimezone(now.tzinfo) for start in starts), default=None)
-
-
 def _label_records(records: list[SavedRecord], context: UserContext) -> dict[str, SavedRecord]:
     """Return the records, soonest first, by a unique label such as "Dentist (event, Thu 14 Jan)"."""
     now = context.dates.now
-    starts = {record.id: find_next_occurrence(record, now) for record in records}
+    starts = {record.id: record.find_next_start(now) for record in records}
     records_by_label = {}
     label_counts = Counter[str]()
     for record in sorted(records, key=lambda record: (not starts[record.id], starts[record.id] or now)):
@@ -70,7 +65,7 @@ def ask_for_record(question: str, records: list[SavedRecord], state: ParseState)
             return records_by_label[answer]
         if len(records) == 1 and compile_words("yes|yeah|yep|ok").match(answer):
             return records[0]
-        answer_state = ParseState(Command(text=answer, answers={}), context)
+        answer_state = create_state(answer, context)
         time_filter = claim_time_filter(answer_state, False)
         matches = Reference(answer_state.remainder, records, context).find_matches()
         if len(matches := filter_by_time(matches, time_filter, context)) == 1:

@@ -2,8 +2,7 @@ import re
 from uuid import uuid4
 
 from belfry.ai.categories import CategoryProposer
-from belfry.ai.dates.repeats import PERIODS, PERIODS_BY_ADVERB
-from belfry.ai.text import fold_text
+from belfry.ai.dates.repeats import REPEAT_ADVERB, parse_period
 from belfry.assistant.cards import BillCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.creation.expenses import UNREAD_MONEY_PATTERN
@@ -18,11 +17,11 @@ from belfry.core.repeats.rules import join_rule, split_rule
 
 MONTHS_PER_YEAR = 12
 DUE_DATE_ANSWERS = ["Today", "Tomorrow", "On the 1st", "On the 15th"]
-RATE = (
-    rf"(?:(?:(?<!in )\ba |\bper |/ ?)(?P<period>week|fortnight|month|quarter|year)|/mo|\bpcm"
-    rf"|\b(?P<adverb>{'|'.join(PERIODS_BY_ADVERB)}))\b"
+RATE_PATTERN = re.compile(
+    r"(?:(?:(?<!in )\ba |\bper |/ ?)(?P<period>week|fortnight|month|quarter|year)|/mo|\bpcm"
+    rf"|\b(?P<adverb>{REPEAT_ADVERB}))\b",
+    re.IGNORECASE,
 )
-RATE_PATTERN = re.compile(RATE, re.IGNORECASE)
 BILL_NOUN = "(?:bills?|payment|expense|subscription|direct debit|standing order)"
 FRAME_WORDS = (
     "track|pay|regular|one.off|next|first|due|payable|paid|taken|costs?|renews"
@@ -35,9 +34,7 @@ def claim_rate(state: ParseState) -> str | None:
     rate = state.claim_match(RATE_PATTERN)
     if rate is None:
         return None
-    frequency, interval = PERIODS[
-        fold_text(rate["period"] or PERIODS_BY_ADVERB[fold_text(rate["adverb"] or "monthly")])
-    ]
+    frequency, interval = parse_period(rate["period"] or rate["adverb"] or "month")
     return f"FREQ={frequency};INTERVAL={interval}"
 
 

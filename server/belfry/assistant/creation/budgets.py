@@ -10,21 +10,21 @@ from belfry.assistant.context import KnownSpace
 from belfry.assistant.extractors.amounts import find_amounts
 from belfry.assistant.extractors.prices import claim_amount, require_amount
 from belfry.assistant.extractors.recipients import require_one_record
-from belfry.assistant.extractors.spaces import claim_space
+from belfry.assistant.extractors.spaces import ALIASES_BY_CATEGORY, claim_space
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import WORD_PATTERN, build_unused_words_error
+from belfry.assistant.parsing.unused_words import build_unused_words_error
+from belfry.assistant.parsing.vocabulary import WORD_PATTERN
 
 MIN_SPELLING_SIMILARITY = 0.75
-QUESTION = "How much is the budget for a month?"
-CATEGORY_NAMES_BY_SYNONYM = {"eating out": "Dining", "restaurants": "Dining", "food shop": "Groceries"}
+AMOUNT_QUESTION = "How much is the budget for a month?"
+ALIAS_PATTERNS = {name: compile_words(rf"(?:{alias})\w*") for name, alias in ALIASES_BY_CATEGORY.items()}
 MONTHLY_PATTERN = compile_words(r"(?:for )?(?:a|per|each|every|this|the) month|monthly|from now on")
 CEILING_PATTERN = compile_words(r"(?:don'?t|do not|not|never)(?= (?:\w+ ){0,3}(?:more than|over|exceed))")
 PREVIOUS_AMOUNT_PATTERN = compile_words(r"from \W?\d[\d.,]*(?= to )|(?:instead of|not) \W?\d[\d.,]*")
 # A budget is an amount for each month, so a difference or another period needs the monthly figure.
 OTHER_AMOUNT_PATTERN = compile_words(
-    r"(?:by|up|down|another|an extra|add(?= \S+ to )|take(?= \S+ off )) \W?\d[\d.,]*"
-    r"|\W?\d[\d.,]*(?: \w+)?(?: more| less| off| over| under| extra"
-    r"|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
+    r"(?:by|up|down|another|an extra|add(?= \S+ to )|take(?= \S+ off )) \W?\d[\d.,]*|\W?\d[\d.,]*(?: \w+)?"
+    r"(?: more| less| off| over| under| extra|(?: a | per | each | every |/)(?:day|week|fortnight|year))"
     r"|\W?\d[\d.,]* (?:onto|into|from|to)(?= the | my | our )"
 )
 DIRECTION_PATTERN = compile_words(
@@ -36,7 +36,7 @@ OTHER_PERIOD_PATTERN = compile_words("(?:a|per) (?:day|week|fortnight|year)|dail
 def _choose_unnamed_category(state: ParseState, space: KnownSpace) -> NamedRecord:
     text = fold_text(state.remainder)
     names = [state.command.answers.get("category", "")]
-    names += [name for synonym, name in CATEGORY_NAMES_BY_SYNONYM.items() if synonym in text]
+    names += [name for name, pattern in ALIAS_PATTERNS.items() if pattern.search(text)]
     spellings = [fold_text(category.name) for category in space.categories]
     names += [
         name
@@ -54,7 +54,8 @@ def _choose_unnamed_category(state: ParseState, space: KnownSpace) -> NamedRecor
 
 def _accept_other_spellings(state: ParseState, names: list[str]) -> None:
     """An answered category stands for whatever the command called it."""
-    state.claim_matches(compile_words("|".join(rf"{synonym}\w*" for synonym in CATEGORY_NAMES_BY_SYNONYM)))
+    for pattern in ALIAS_PATTERNS.values():
+        state.claim_matches(pattern)
     spellings = [fold_text(name) for name in names]
     state.accept_spans(
         word.span()
@@ -66,14 +67,14 @@ def _accept_other_spellings(state: ParseState, names: list[str]) -> None:
 
 def build_budget_cards(state: ParseState) -> list[BudgetCard]:
     if other_amount := OTHER_AMOUNT_PATTERN.search(state.remainder):
-        raise MissingDetailError("amount", QUESTION, span=other_amount.span())
+        raise MissingDetailError("amount", AMOUNT_QUESTION, span=other_amount.span())
     if OTHER_PERIOD_PATTERN.search(state.remainder):
         raise UnsupportedCommandError("A budget is for a month. Please ask again with the monthly amount.")
     for pattern in (MONTHLY_PATTERN, DIRECTION_PATTERN, CEILING_PATTERN, PREVIOUS_AMOUNT_PATTERN):
         state.claim_matches(pattern)
     space = claim_space(state)
-    has_synonym = any(synonym in fold_text(state.remainder) for synonym in CATEGORY_NAMES_BY_SYNONYM)
-    names = [] if has_synonym else find_names(state.remainder, space.categories)
+    has_alias = any(pattern.search(state.remainder) for pattern in ALIAS_PATTERNS.values())
+    names = [] if has_alias else find_names(state.remainder, space.categories)
     categories = [require_one_record(name, state) for name in names] or [
         _choose_unnamed_category(state, space)
     ]
@@ -83,7 +84,7 @@ def build_budget_cards(state: ParseState) -> list[BudgetCard]:
     if len(amounts) != len(categories):
         if len(names) > 1:
             raise build_unused_words_error(state, names[-1].span)
-        amounts = [require_amount(state, state.remainder, QUESTION)]
+        amounts = [require_amount(state, state.remainder, AMOUNT_QUESTION)]
 
     cards = []
     for category, amount in zip(categories, amounts, strict=True):

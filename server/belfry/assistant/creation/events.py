@@ -13,6 +13,7 @@ from belfry.assistant.cards import EventCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.extractors.amounts import find_amounts
 from belfry.assistant.extractors.attendees import claim_client, claim_team
+from belfry.assistant.extractors.periods import ONE_DAY
 from belfry.assistant.extractors.prices import claim_amount
 from belfry.assistant.extractors.schedules import (
     TIME_ANSWERS,
@@ -36,15 +37,13 @@ DEFAULT_EVENT_DURATION = timedelta(hours=1)
 DEFAULT_APPOINTMENT_TITLE = "Appointment"
 EVENT_NOUN = f"(?:{CALENDAR}|event|entry)"
 FRAME_WORDS = (
-    "(?<=i )am|shedule|diari[sz]e|book|booked|arrange|organi[sz]e|plan|block|reserve|keep"
-    "|pencil|slot|fit|squeeze|invited|having"
-    r"|going|out(?! of)|down|her|his|(?:free|off|(?:some )?time)(?=\W+(?:for|to) \w)"
+    r"(?<=i )am|shedule|diari[sz]e|book|booked|arrange|organi[sz]e|plan|block|reserve|keep|pencil|slot|fit"
+    r"|squeeze|invited|having|going|out(?! of)|down|her|his|(?:free|off|(?:some )?time)(?=\W+(?:for|to) \w)"
 )
 BOOKING_NOUN = "client|(?:standing |regular )?(?:appointment|appt|booking|slot)"
 LENGTH_PATTERN = compile_words(
     r"(?<!in )(?<!every )(?<!and )(?:(?:for|lasting|(?:it )?(?:lasts|takes)) (?:about )?)?"
-    rf"(?:(?P<duration>{DURATION})(?:[ -]long)?|hour[ -]long)"
-    r"(?! (?:before|after|from now|later|ago|earlier))"
+    rf"(?:(?P<duration>{DURATION})(?:[ -]long)?|hour[ -]long)(?! (?:before|after|from now|later|ago|earlier))"
 )
 ALL_DAY_PATTERN = compile_words(
     "(?:as an |for the |it'?s )?(?:all|whole|full)[ -]day(?: event)?|(?:all|the whole) of"
@@ -89,10 +88,9 @@ def _claim_length(state: ParseState) -> relativedelta | None:
 
 def _get_all_day_bounds(phrase: DatePhrase, length: relativedelta | None) -> tuple[datetime, datetime]:
     start_at = datetime.combine(phrase.start_at, time.min, phrase.start_at.tzinfo)
-    last_midnight = datetime.combine(phrase.end_at or start_at, time.min, start_at.tzinfo)
-    return start_at, start_at + length if length and is_whole_days(length) else last_midnight + timedelta(
-        days=1
-    )
+    if length and is_whole_days(length):
+        return start_at, start_at + length
+    return start_at, datetime.combine(phrase.end_at or start_at, time.min, start_at.tzinfo) + ONE_DAY
 
 
 def build_event_card(state: ParseState) -> EventCard:

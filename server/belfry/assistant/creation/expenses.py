@@ -8,7 +8,7 @@ from belfry.ai.context import NamedRecord
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import find_names
-from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_spans
+from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_outside, mask_spans
 from belfry.assistant.cards import ExpenseCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.extractors.amounts import CURRENCY, find_amounts
@@ -24,36 +24,27 @@ from belfry.assistant.extractors.spaces import claim_category
 from belfry.assistant.extractors.titles import CORRECTION_WORDS_PATTERN
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME
-from belfry.assistant.parsing.unused_words import (
-    KEEP_ANSWER,
-    REST_OF_CLAUSE,
-    build_unused_words_error,
-    is_kept_in_title,
-)
-from belfry.assistant.parsing.vocabulary import CREATION_VERB, GAP
+from belfry.assistant.parsing.unused_words import KEEP_ANSWER, build_unused_words_error, is_kept_in_title
+from belfry.assistant.parsing.vocabulary import CREATION_VERB, REST_OF_CLAUSE, WORD_SEPARATOR
 from belfry.assistant.schemas import MAX_COMMAND_COUNT
 from belfry.money.expenses.schemas import PaymentInput
 
 # With one of these words, the amount may not have been spent.
 NOT_SPENT = (
     r"(?:not|\w+n't|nearly|almost|might|maybe|would|will|should|(?:going|want|about) to|gonna|quoted"
-    r"|(?:going|gone|goes) up"
-    r"|payable|due|owing|unpaid|outstanding|came(?! to)|arrived"
-    r"|wages?|salary|bonus|income|cashback|rebate|winnings|returned|cancell?ed|are|apparently"
-    r"|earned|received|saved|won|sold|found|borrowed)\b"
+    r"|(?:going|gone|goes) up|payable|due|owing|unpaid|outstanding|came(?! to)|arrived|wages?|salary|bonus"
+    r"|income|cashback|rebate|winnings|returned|cancell?ed|are|apparently|earned|received|saved|won|sold"
+    r"|found|borrowed)\b"
 )
 FRAME_PATTERN = compile_words(
     rf"^\W*(?![^{MASK}]*\b{NOT_SPENT})(?:(?:i|we)(?:'ve)?(?: just| only| had to)? \w+(?: out| up)?"
-    r"|(?:\w+ed|blew)(?: out)?)"
-    rf"(?= {MASK}+ (?:on|for|at|in|down) )|"
-    rf"^\W*(?:(?:(?:{CREATION_VERB}|track){GAP})?(?:an?{GAP})?(?:new )?(?:expense|payment|purchase|spend)"
-    r"(?: of)?"
-    r"|(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?)"
+    rf"|(?:\w+ed|blew)(?: out)?)(?= {MASK}+ (?:on|for|at|in|down) )|^\W*"
+    rf"(?:(?:(?:{CREATION_VERB}|track){WORD_SEPARATOR})?(?:an?{WORD_SEPARATOR})?(?:new )?(?:expense|payment"
+    r"|purchase|spend)(?: of)?|(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?)"
     r"|(?:(?:i|we)(?:'?ve| have)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
     r"|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))(?: about| around)?"
     r"|(?:(?:it|that|which|they) )?(?:cost(?:s|ed)?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
-    r"|altogether"
-    r"|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
+    r"|altogether|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
     rf"|(?:for|of|at|about|an?|another|on)(?= {MASK})"
 )
 DEADLINE_PATTERN = compile_words(rf"(?:by|before|until|till) (?:the )?(?:\d\w*|{DAY_WORD})")
@@ -65,11 +56,9 @@ UNREAD_MONEY_PATTERN = compile_words(
     r"(?:(?:plus|minus|and|with|including) (?:an? )?)?"
     rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
     r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|i|we|he|she|they|(?:the )?\w+ of us"
-    rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)"
-    r"|half(?! an? | term| pint)|(?:flat|house|room) ?mates?|everyone|joint|kitty|ways|my share"
-    r"|grand|hundred|thousand|million|dollars|euros|pounds(?! of)|(?:a|per) (?:week|month|year)"
-    rf"|(?<={MASK} )\d\d(?= (?:on|for|at) |\W*$)"
-    f"|{NOT_SPENT}"
+    rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)|half(?! an? | term| pint)|(?:flat|house|room) ?mates?"
+    r"|everyone|joint|kitty|ways|my share|grand|hundred|thousand|million|dollars|euros|pounds(?! of)"
+    rf"|(?:a|per) (?:week|month|year)|(?<={MASK} )\d\d(?= (?:on|for|at) |\W*$)|{NOT_SPENT}"
     rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
 )
 
@@ -109,10 +98,6 @@ def claim_expense_date(state: ParseState, text: str) -> date | None:
     return phrase.start_at.date()
 
 
-def _isolate_span(text: str, span: Span) -> str:
-    return mask_spans(text, [(0, span[0]), (span[1], len(text))])
-
-
 def _split_items(state: ParseState) -> list[Span]:
     """Split "12 on lunch and 30 on petrol", but not "2 coffees and a cake for 9"."""
     text = state.remainder
@@ -132,8 +117,8 @@ def _split_items(state: ParseState) -> list[Span]:
 
 
 def _claim_item(state: ParseState, span: Span, sharing: Sharing) -> _Item:
-    day = claim_expense_date(state, _isolate_span(state.remainder, span))
-    text = _isolate_span(state.remainder, span)
+    day = claim_expense_date(state, mask_outside(state.remainder, span))
+    text = mask_outside(state.remainder, span)
     amount = multiply_unit_price(require_amount(state, text, "How much was it?"), text)
     price = claim_amount(state, amount, sharing.space.currency)
     return _Item(span, day, price, claim_category(state, text, sharing.space))
@@ -141,8 +126,7 @@ def _claim_item(state: ParseState, span: Span, sharing: Sharing) -> _Item:
 
 def _reject_unread_member(state: ParseState) -> None:
     """Unless they were only company, a member who is named has a part in the payment or the split."""
-    members = [member for space in state.context.spaces for member in space.other_members]
-    for name in find_names(state.remainder, members):
+    for name in find_names(state.remainder, state.context.other_members):
         is_company = state.remainder.endswith("with ", 0, name.span[0]) or state.remainder.endswith(
             "'s", *name.span
         )

@@ -13,18 +13,16 @@ from belfry.core.repeats.rules import split_rule
 from belfry.planner.habits.models import HabitIcon
 
 COUNTS_BY_WORD = {"once": 1, "twice": 2, "thrice": 3}
-WEEKLY_COUNT = (
-    rf"(?:at least )?(?:(?P<word>{'|'.join(COUNTS_BY_WORD)})"
-    rf"|(?P<count>{SMALL_NUMBER}) ?(?:times|x|days|nights))"
+WEEKLY_COUNT_PATTERN = compile_words(
+    r"(?:at least )?"
+    rf"(?:(?P<word>{'|'.join(COUNTS_BY_WORD)})|(?P<count>{SMALL_NUMBER}) ?(?:times|x|days|nights))"
     r"(?: (?:a|per|each|every) w(?:ee)?k| weekly| ?/ ?w(?:ee)?k| week)"
 )
-WEEKLY_COUNT_PATTERN = compile_words(WEEKLY_COUNT)
 HABIT_NOUN = "(?:habits?(?: tracker| list)?|tracker|streak|goal|routine(?= of))"
 FRAME_WORDS = "help|going|try|trying|build|form|begin|keep|track|tracking|develop|wanna"
 OPTION_WORDS_PATTERN = compile_words(
     rf"(?:and )?(?:(?:{REMIND}|nudge|ping) me|(?:with an? )?reminder)|(?-i:an?)(?= habit| {MASK})|habit"
-    rf"|streak|^\W*make(?= \w+ing)"
-    rf"|^\W*(?:make|{REQUEST} an?)(?= .*(?:habit|streak))"
+    rf"|streak|^\W*make(?= \w+ing)|^\W*(?:make|{REQUEST} an?)(?= .*(?:habit|streak))"
 )
 CUT_OFF_TIME_PATTERN = compile_words(f"(?:after|before|by) {CLOCK_TIME}")
 START_PATTERN = compile_words("starting|from|beginning|tomorrow|next")

@@ -20,21 +20,18 @@ LIST_PATTERN = re.compile(
     re.IGNORECASE | re.DOTALL,
 )
 LEAD_IN_PATTERN = re.compile(
-    rf"{OPENING}(?:(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?"
-    r"(?: to self| this down| down| this)?|memo"
+    rf"{OPENING}"
+    r"(?:(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?(?: to self| this down| down| this)?|memo"
     r"|(?:write|jot)(?: this| that| it)? down|jot|remember(?: this)?|(?:save|store|keep) this"
-    r"|for (?:future reference|the record))\b"
-    r"(?: for me| for later| somewhere| please)?"
-    rf"(?: (?:{NAMING}|about(?=[^:,\n]{{1,30}}: )) (?P<title>[^:,\n]+?)"
-    r"(?=[:,\n]| saying | with | that says | - |$))?[:,\s-]*"
+    rf"|for (?:future reference|the record))\b(?: for me| for later| somewhere| please)?(?: (?:{NAMING}"
+    r"|about(?=[^:,\n]{1,30}: )) (?P<title>[^:,\n]+?)(?=[:,\n]| saying | with | that says | - |$))?[:,\s-]*"
     r"(?:(?:that says|that|saying|about|of|with(?: the (?:text|body))?):? )?"
     rf"|^{POLITE_PREFIX}(?:add|put|save) (?=.* (?:to|in) (?:my )?notes\W*$)",
     re.IGNORECASE,
 )
 CLOSING_PATTERN = re.compile(
     r"(?: (?:to|in) (?:my )?notes|[ ,.-]+(?:(?:note|write|jot) (?:that|this|it) down"
-    r"|(?:make a note of|note) (?:that|this|it)"
-    r"|(?:save|add) (?:that|this|it) as a note))(?: please)?\W*$",
+    r"|(?:make a note of|note) (?:that|this|it)|(?:save|add) (?:that|this|it) as a note))(?: please)?\W*$",
     re.IGNORECASE,
 )
 
@@ -46,8 +43,8 @@ def build_checklist(text: str) -> list[ChecklistItem]:
 
 def build_note_card(state: ParseState) -> NoteCard:
     """A note is dictated: no word after its opening is an option."""
-    text = state.claim_verbatim((0, len(state.command.text)))
-    answer = state.command.answers.get("content", "")
+    state.claim_all()
+    text, answer = state.command.text, state.command.answers.get("content", "")
     if checklist := LIST_PATTERN.match(text):
         items = build_checklist(checklist["items"]) or build_checklist(answer)
         if not items:

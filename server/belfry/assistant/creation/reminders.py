@@ -1,14 +1,13 @@
 import re
-from dataclasses import replace
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase
-from belfry.ai.dates.repeats import find_repeat
+from belfry.ai.dates.repeats import REPEAT_ADVERB, find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, compile_words
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.channels import choose_channels, claim_channels, claim_urgency, list_channels
@@ -20,39 +19,37 @@ from belfry.assistant.extractors.titles import require_title
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME, tag_names
 from belfry.assistant.parsing.unused_words import KEEP_ANSWER, is_kept_in_title
-from belfry.assistant.parsing.vocabulary import ACTION_VERB, CLAUSE_END, FINITE_VERB, GAP, REQUEST, SUBJECT
+from belfry.assistant.parsing.vocabulary import CLAUSE_END, FINITE_VERB, REQUEST, SUBJECT, WORD_SEPARATOR
 from belfry.reminders.schemas import ReminderFields, TimeSlot
 
 DEFAULT_ESCALATION_MINUTES = ReminderFields.model_fields["escalation_minutes"].default
 TITLE_QUESTION = "What should the reminder say?"
-FREQUENCY = "(?:daily|weekly|monthly|yearly|annual|hourly|nightly|fortnightly)"
 REQUEST_PATTERN = compile_words(
-    rf"^\W*(?:(?:{REQUEST}|send)(?: me)?{GAP})?(?:an?|another)(?={GAP}(?:\w+ ){{0,3}}{NOTICE}\b)"
-    rf"|(?<=[,{MASK}] )(?:{REQUEST}|send)(?: me)? an?(?={GAP}(?:\w+ )?reminder)"
-    rf"|^\W*(?:{REQUEST}|send)(?= (?:\w+ )?(?:reminder|alarm))"
-    rf"|^\W*{REQUEST} an(?= alarm)|(?<={MASK} )an?(?= (?:\w+ )?{NOTICE}\b)"
+    rf"^\W*(?:(?:{REQUEST}|send)(?: me)?{WORD_SEPARATOR})?(?:an?|another)"
+    rf"(?={WORD_SEPARATOR}(?:\w+ ){{0,3}}{NOTICE}\b)"
+    rf"|(?<=[,{MASK}] )(?:{REQUEST}|send)(?: me)? an?(?={WORD_SEPARATOR}(?:\w+ )?reminder)"
+    rf"|^\W*(?:{REQUEST}|send)(?= (?:\w+ )?(?:reminder|alarm))|^\W*{REQUEST} an(?= alarm)"
+    rf"|(?<={MASK} )an?(?= (?:\w+ )?{NOTICE}\b)"
 )
 NOTICE_PATTERN = re.compile(
-    rf"(?:{GAP}(?:new|quick|little|gentle|recurring|repeating|wake.up))*(?:{GAP}(?P<frequency>{FREQUENCY}))?"
-    rf"(?:{GAP}(?:{NOTICE}s?|alarm)\b)+(?: set(?: up)?)?",
+    rf"(?:{WORD_SEPARATOR}(?:new|quick|little|gentle|recurring|repeating|wake.up))*"
+    rf"(?:{WORD_SEPARATOR}(?P<frequency>{REPEAT_ADVERB}))?(?:{WORD_SEPARATOR}(?:{NOTICE}s?|alarm)\b)+"
+    r"(?: set(?: up)?)?",
     re.IGNORECASE,
 )
 LEAD_IN_PATTERN = compile_words(
     rf"^\W*(?:(?:please|pls|sometime|at some point|later(?: on)?|again|reminders?|{REQUEST} an?(?=\W*$)"
     rf"|(?:that )?say(?:s|ing)|to say|re|(?<={MASK} )2{NOT_A_QUANTITY}"
     r"|(?:i )?(?:don'?t|do not|mustn'?t|must not|can'?t) forget|(?:i (?:need to|must) )?remember"
-    r"|(?:that )?i (?:need to|have to|must|should)"
-    r")\b\W*)+(?<=\w)"
+    r"|(?:that )?i (?:need to|have to|must|should))\b\W*)+(?<=\w)"
     r"|(?:and )?(?:keep \w+(?: me| him| her| them)? )?until (?:i|he|she|they) "
-    r"(?:confirm|answer|repl|respond|do(?:es)? it)\w*"
-    rf"|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
+    rf"(?:confirm|answer|repl|respond|do(?:es)? it)\w*|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
 )
 MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that|for|of|re) \w", re.IGNORECASE)
 # Words between the recipient and "to" that no extractor read: "remind me soonish to call".
 UNREAD_HEADER_PATTERN = re.compile(
-    rf"^\W*\b(?!(?:to|about|that|of|for|not"
-    rf"|{ACTION_VERB})\b)(?P<words>\w[\w' ]*?)(?<! needs)(?<! has)(?<!time)"
-    rf"(?=[ ,{MASK}]*{MASK},? (?:to|about|that) | (?:to|about|that) \w)",
+    rf"^\W*\b(?!(?:to|about|that|of|for|not|{ACTION_VERB})\b)(?P<words>\w[\w' ]*?)(?<! needs)(?<! has)"
+    rf"(?<!time)(?=[ ,{MASK}]*{MASK},? (?:to|about|that) | (?:to|about|that) \w)",
     re.IGNORECASE,
 )
 # The same after a preposition that could also open the title: "remind me about teatime to call".
@@ -71,7 +68,7 @@ def _get_schedule_dates(state: ParseState, recipients: Recipients) -> DateContex
     """A repeat for one other person keeps its wall-clock time in that person's zone."""
     dates = state.context.dates
     if len(recipients.contacts) == 1 and not recipients.includes_owner and find_repeat(state.remainder):
-        return replace(dates, now=dates.now.astimezone(ZoneInfo(recipients.contacts[0].time_zone)))
+        return dates.convert_to_zone(recipients.contacts[0].time_zone)
     return dates
 
 

@@ -13,9 +13,8 @@ from belfry.planner.tasks.models import TaskPriority
 PRIORITY = "(?:pri(?:o|ority|orty|oirty)?)"
 PRIORITY_PATTERN = compile_words(
     r"(?:(?:and|with|as|at|it'?s|it is|this is|that'?s|(?:make|mark|flag|set)(?: it)?) )*(?:(?<=s )an? )?"
-    rf"(?:(?P<low>low(?:est)?[ -]{PRIORITY}|{PRIORITY}:? low|not (?:\w+ )?(?:urgent|important|a priority)"
-    r"|no (?:rush|hurry)|p3)"
-    rf"|(?P<medium>(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
+    rf"(?:(?P<low>low(?:est)?[ -]{PRIORITY}|{PRIORITY}:? low|not (?:\w+ )?(?:urgent|important|a priority)|no "
+    rf"(?:rush|hurry)|p3)|(?P<medium>(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
     rf"|(?:high(?:est)?|top|hi)[ -]{PRIORITY}|{PRIORITY}:? high|asap|p1|urgently"
     rf"|(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))"
     r"|(?:^|(?<=task )|(?<=do )|(?<=: ))urgent)"

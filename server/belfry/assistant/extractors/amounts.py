@@ -38,11 +38,10 @@ COMMON_CODES = (
     "|pkr|egp|kwd"
 )
 CURRENCY = f"(?:{'|'.join(UNITS_BY_PATTERN)}|{COMMON_CODES}|(?-i:{'|'.join(sorted(CURRENCY_CODES))}))"
-CURRENCY_PATTERN = re.compile(rf"(?<!\w){CURRENCY}(?!\w)", re.IGNORECASE)
+CURRENCY_PATTERN = compile_words(CURRENCY)
 AMOUNT_PATTERN = re.compile(
     rf"(?<![\w.:/-])(?<!\d,)(?<!\w\()(?:(?P<prefix>{CURRENCY}) ?)?"
-    rf"(?P<number>\d{{1,3}}(?: \d00)(?:[.,]\d\d)?"
-    r"|\d+(?:[.,]\d+)*|\.\d\d)(?P<thousands>k)?"
+    r"(?P<number>\d{1,3}(?: \d00)(?:[.,]\d\d)?|\d+(?:[.,]\d+)*|\.\d\d)(?P<thousands>k)?"
     rf"(?: ?(?P<suffix>{CURRENCY})(?!\d))?(?![\w%/]|[.,:-]\d| ?[ap]m\b)",
     re.IGNORECASE,
 )
@@ -51,9 +50,8 @@ VALUES_BY_NOTE_NAME = {"fiver": 5, "tenner": 10}
 SPOKEN_AMOUNT_PATTERN = compile_words(
     rf"(?<![.,])(?=\w+ )(?P<hundred>(?:a|(?P<hundreds>{SPELLED_NUMBER})) hundred (?:and )?)?"
     rf"(?:(?P<units>\d{{1,6}}|{SPELLED_NUMBER}) |(?<=hundred ))(?<!\d \d\d\d )"
-    r"(?P<unit>pounds?|quid|euros?|dollars?|bucks?)"
-    rf"(?: (?:and (?=\w+ ?(?:p|pence|cents)\b))?(?P<cents>\d\d|{SPELLED_NUMBER})(?: ?p| pence| cents)?"
-    rf"(?![.,:/%]\d| {MONTH}\b| days))?"
+    r"(?P<unit>pounds?|quid|euros?|dollars?|bucks?)(?: (?:and (?=\w+ ?(?:p|pence|cents)\b))?"
+    rf"(?P<cents>\d\d|{SPELLED_NUMBER})(?: ?p| pence| cents)?(?![.,:/%]\d| {MONTH}\b| days))?"
     rf"|(?<![.,])(?P<pence>\d\d?)(?:p| pence| cents)|(?:a )?(?P<note>{'|'.join(VALUES_BY_NOTE_NAME)})"
 )
 PAYMENT_WORD_PATTERN = re.compile(

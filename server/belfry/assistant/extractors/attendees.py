@@ -20,13 +20,12 @@ UNKNOWN_CLIENT_PATTERN = compile_words(
 )
 TEAM_PATTERN = compile_words(
     rf"(?:and )?(?P<preposition>for|with|invite|inviting) (?:(?:the|my|our|whole|all) )*(?P<name>{NAME})"
-    rf"(?: team| {NAME})?"
-    r"(?! (?:meeting|lunch|dinner|practice|match|training|photo|party)\b|')(?: to(?= \D))?"
+    rf"(?: team| {NAME})?(?! (?:meeting|lunch|dinner|practice|match|training|photo|party)\b|')(?: to(?= \D))?"
 )
 
 
 def claim_client(state: ParseState) -> KnownContact | None:
-    clients = [contact for contact in state.context.contacts if contact.is_client]
+    clients = state.context.clients
     tagged = tag_names(state.remainder, state.context.contacts)
     mentions = [
         (match, name)

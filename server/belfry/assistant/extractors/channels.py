@@ -24,10 +24,8 @@ CHANNEL_PATTERN = compile_words(
     "|".join(f"(?P<{channel}>{words})" for channel, words in WORDS_BY_CHANNEL.items())
 )
 NOT_AFTER_TITLE_WORD = r"(?<!\bto )(?<!\bthe )(?<!\bhis )(?<!\bher )(?<!\bmy )"
-STEP = (
-    rf"(?:first |just |only )?(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}(?: (?:me|him|her|them|us|it))?"
-    r"(?: first| only)?"
-)
+CHANNEL_PHRASE = rf"(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}"
+STEP = rf"(?:first |just |only )?{CHANNEL_PHRASE}(?: (?:me|him|her|them|us|it))?(?: first| only)?"
 NEXT_STEP = rf"(?:,? (?:and then|and|then|followed by)|,| ?-?>| ?[&+/]) ?{STEP}"
 SEQUENCE_END = (
     rf"(?:{CLAUSE_END}|(?=:| (?:if|after|at|on|every|each|daily|this|next|{DAY_WORD}|to|about|that|instead"
@@ -56,8 +54,7 @@ DELAY_PATTERN = re.compile(rf",? (?!in ){DELAY}", re.IGNORECASE)
 # An urgent reminder can ring at night, so "important" is not enough.
 URGENCY_PATTERN = compile_words(
     r"(?:and )?(?:(?:it'?s|it is|this is|(?:mark|flag)(?: it| this)?(?: as)?|make it) )?(?P<negation>not )?"
-    r"(?:very |really )?"
-    rf"urgent(?:ly)?(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
+    rf"(?:very |really )?urgent(?:ly)?(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
 )
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from belfry.ai.text import Span, compile_words, mask_spans
 from belfry.assistant.context import KnownContact
 from belfry.assistant.extractors.channels import (
-    CHANNEL_WORD,
+    CHANNEL_PHRASE,
     DELAY,
     NOT_AFTER_TITLE_WORD,
     choose_channels,
@@ -21,13 +21,11 @@ from belfry.assistant.parsing.vocabulary import CLAUSE_END, NO_ANSWER
 from belfry.contacts.backups import Backup
 from belfry.core.protocols.channel_sender import Channel
 
-MEANS = rf"(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}"
 TARGET = rf"(?:{PEOPLE}|him|her|them)"
 STEP = (
-    rf"(?:(?:(?:try|send|use|escalate to|follow up) )?{MEANS}(?: {TARGET})?(?: first)?"
+    rf"(?:(?:(?:try|send|use|escalate to|follow up) )?{CHANNEL_PHRASE}(?: {TARGET})?(?: first)?"
     r"|(?:tell|alert|notify|let|message|contact|ping|warn|inform|try|send|give"
-    r"|(?:escalate|send|pass)(?: it)? to)"
-    rf" {TARGET}(?: know)?(?: {MEANS})?)\b"
+    rf"|(?:escalate|send|pass)(?: it)? to) {TARGET}(?: know)?(?: {CHANNEL_PHRASE})?)\b"
 )
 STEPS = rf"{STEP}(?:(?:,? (?:and then|and|then)|,) (?:{STEP}|{PERSON})){{0,4}}(?: instead| too| as well)?"
 WAIT = rf"(?:,? {DELAY})?"
@@ -35,14 +33,14 @@ BACKUP = r"back[ -]?ups?(?: contacts?)?"
 FALLBACK_PATTERNS = [
     compile_words(pattern)
     for pattern in [
-        rf"(?:(?:and|but|then) )*(?:{NOT_AFTER_TITLE_WORD}(?P<leading_steps>{STEPS}){WAIT}"
-        r"(?P<pause>[,.]|,? and)? )?"
+        r"(?:(?:and|but|then) )*"
+        rf"(?:{NOT_AFTER_TITLE_WORD}(?P<leading_steps>{STEPS}){WAIT}(?P<pause>[,.]|,? and)? )?"
         rf"(?:{NO_ANSWER}|otherwise){WAIT}(?:,? (?:and |then |please )*(?P<steps>{STEPS}){WAIT})?",
-        rf"(?<=, )(?:and )?then (?P<steps>{MEANS}(?: me| him| her| them)?){WAIT}(?=\W*$)",
+        rf"(?<=, )(?:and )?then (?P<steps>{CHANNEL_PHRASE}(?: me| him| her| them)?){WAIT}(?=\W*$)",
         rf"(?:(?:and|with|make|use|put|add|set) )*(?P<steps>{PEOPLE})(?: down)?(?: as| is| are| am)? "
         rf"(?:the |a |his |her )?{BACKUP}",
         rf"(?:(?:and|with) )?(?:{BACKUP}(?::| is| are)?|escalat(?:e|ing) to) "
-        rf"(?P<steps>{PEOPLE}(?:,? then {PERSON})?|{MEANS}){CLAUSE_END}",
+        rf"(?P<steps>{PEOPLE}(?:,? then {PERSON})?|{CHANNEL_PHRASE}){CLAUSE_END}",
     ]
 ]
 STEP_PATTERN = compile_words(f"{STEP}|{PERSON}")

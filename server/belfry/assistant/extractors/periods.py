@@ -9,12 +9,13 @@ from dateutil.relativedelta import SA, relativedelta
 from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find_time_range
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.mentions import Mention
+from belfry.ai.dates.positions import is_preceded_by
 from belfry.ai.dates.recognizer import find_mentions
-from belfry.ai.dates.vocabulary import MONTH, SMALL_NUMBER, parse_small_number
+from belfry.ai.dates.vocabulary import MONTH, OFFSETS_BY_WORD, SMALL_NUMBER, parse_small_number
 from belfry.ai.text import MASK, compile_words, mask_matches
 from belfry.assistant.hours import Hours, create_hours
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
+from belfry.assistant.parsing.vocabulary import RELATIVE_DAY_PATTERN
 from belfry.assistant.queries import QueryPeriod
 
 ONE_DAY = timedelta(days=1)
@@ -28,8 +29,8 @@ HOURS_BY_DAY_PART = {
 DAY_PART_PATTERN = compile_words(rf"(?P<day>this |to|last )?(?P<part>{'|'.join(HOURS_BY_DAY_PART)})(?:'?s)?")
 WEEKEND_PATTERN = compile_words("(?:(last|next|this|the) )?weekend(?:'?s)?")
 CALENDAR_UNIT_PATTERN = compile_words(
-    "(?<!the )(this|last|next|(?:the )?rest of (?:the|this)|the|my) (week|month|year)(?:'?s)?(?! of| after"
-    "| before)"
+    r"(?<!the )(this|last|next|(?:the )?rest of (?:the|this)|the|my) (week|month|year)(?:'?s)?"
+    r"(?! of| after| before)"
 )
 TWO_UNITS_PATTERN = compile_words(r"(this) (week|month|year) and (next|last)(?! \2)")
 ROLLING_PERIOD_PATTERN = compile_words(
@@ -39,8 +40,6 @@ BARE_MONTH_PATTERN = compile_words(rf"(?!may\b){MONTH}(?:'s)?")
 WEEKDAY_PATTERN = compile_words(r"(?!to|yester)\w+day")
 BARE_START_TIME_PATTERN = re.compile(rf"\bfrom (?=\d\d? (?:to )?{MASK})", re.IGNORECASE)
 DAY_AFTER_PATTERN = compile_words(r"(?<=\w )and the (?:day after(?! tomorrow)|next day)")
-BOUND_PATTERN = compile_words("(?<!day )(?:after|before|by)")
-OFFSETS_BY_WORD = {"last": -1, "next": 1}
 COUNTS_BY_WORD = {None: 1, "couple of": 2, "few": 3}
 
 
@@ -130,8 +129,7 @@ def _read_hours(mention: Mention, start_time: time, text: str, dates: DateContex
 
 def _is_open_ended(mention: Mention, text: str) -> bool:
     """True for "after Thursday", which is not Thursday."""
-    start = mention.span[0]
-    has_bound = any(bound.start() <= start <= bound.end() + 1 for bound in BOUND_PATTERN.finditer(text))
+    has_bound = is_preceded_by("(?<!day )(?:after|before|by)", mention, text)
     return has_bound and not (mention.start_time or mention.last_day)
 
 

@@ -26,8 +26,8 @@ from belfry.core.protocols.channel_sender import Channel
 
 UNKNOWN_PERSON = (
     rf"(?!(?:to|about|that|of|at|on|in|by|via|for|every|each|daily|next|this|later|again|{DAY_WORD}|please"
-    r"|then|and|i|an?"
-    rf"|up|out|off|both|just|only|also|n|{CHANNEL_WORD})\b)(?:(?:my|the|our) )?[^\W\d][\w-]*\b(?!')"
+    rf"|then|and|i|an?|up|out|off|both|just|only|also|n|{CHANNEL_WORD})\b)(?:(?:my|the|our) )?[^\W\d][\w-]*\b"
+    r"(?!')"
 )
 ANYONE = (
     rf"(?P<people>(?:{PEOPLE}|{UNKNOWN_PERSON})(?:{PERSON_SEPARATOR}{PERSON}| and {UNKNOWN_PERSON}){{0,20}})"
@@ -67,9 +67,8 @@ ADDRESS_PATTERNS = [
 ]
 ADDITION_PATTERN = compile_words(
     rf"(?:and )?(?:also )?send (?:it|this|that) to {PEOPLE}(?: too| as well)?"
-    rf"|(?:(?:and |(?<=[,.{MASK}] ))(?:also )?(?:{REMIND}|copy(?: in)?|cc|include)"
-    rf"(?= .*(?:too|well|in)\b| \S+\W*$) {PEOPLE}(?: too| as well| in)?"
-    rf"|(?<=[,.] )(?:and )?{PEOPLE} (?:too|as well)){CLAUSE_END}"
+    rf"|(?:(?:and |(?<=[,.{MASK}] ))(?:also )?(?:{REMIND}|copy(?: in)?|cc|include)(?= .*(?:too|well|in)\b"
+    rf"| \S+\W*$) {PEOPLE}(?: too| as well| in)?|(?<=[,.] )(?:and )?{PEOPLE} (?:too|as well)){CLAUSE_END}"
 )
 TITLE_MARKER_PATTERN = compile_words("(?<!need )(?<!want )to|about|that")
 PRONOUN_PATTERN = compile_words("him|her|them")
@@ -92,7 +91,8 @@ class Recipients:
 
 def require_one_record(name: NameMatch[RecordT], state: ParseState) -> RecordT:
     if len(name.records) > 1:
-        question = f"Which {state.command.text[slice(*name.span)].title()} do you mean?"
+        typed_name = state.command.text[slice(*name.span)].removesuffix("'s")
+        question = f"Which {typed_name.title()} do you mean?"
         raise MissingDetailError("recipient", question, [record.name for record in name.records], name.span)
     return name.records[0]
 
@@ -102,7 +102,7 @@ def claim_only_name(state: ParseState, records: Sequence[RecordT]) -> RecordT | 
     matches = match_name(remove_filler(state.remainder), records)
     if len(matches) != 1:
         return None
-    state.claim_spans([(0, len(state.remainder))])
+    state.claim_all()
     return matches[0]
 
 

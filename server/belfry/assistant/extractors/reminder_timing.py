@@ -110,18 +110,12 @@ def _claim_further_dates(first: DatePhrase, state: ParseState, dates: DateContex
 
 def _find_saved_event_start(state: ParseState, start: int) -> DatePhrase | None:
     """Find the event of "an hour before the dentist"."""
-    now = state.context.dates.now
-    events = [record for record in state.context.saved_records if record.kind == "event"]
+    events = state.context.saved_events
     names = find_names(state.remainder[start:], events) or find_names(state.remainder, events)
     if not names or len(names[0].records) > 1:
         return None
-    occurrences = (schedule.find_occurrence_after(now) for schedule in names[0].records[0].schedules)
-    start_at = min(filter(None, occurrences), default=None)
-    if start_at is None:
-        return None
-    return DatePhrase(
-        [], start_at.astimezone(now.tzinfo), None, has_date=True, has_time=True, is_meridiem_guessed=False
-    )
+    start_at = names[0].records[0].find_next_start(state.context.dates.now)
+    return DatePhrase([], start_at) if start_at else None
 
 
 def _apply_lead_time(lead: re.Match[str], phrase: DatePhrase | None, state: ParseState) -> DatePhrase | None:

@@ -20,9 +20,9 @@ DAY_ANSWERS = ["In 1 hour", "Tomorrow at 9am", "Tomorrow at 6pm", "Saturday at 1
 TIME_ANSWERS = ["9am", "Noon", "3pm", "7pm"]
 BARE_HOUR_PATTERN = re.compile(r"^\W*(?=\d\d?(?:[:.]?\d\d)?\W*$)")
 WEEKDAY_AND_DATE_PATTERN = compile_words(
-    rf"(?P<weekday>{WEEKDAY}),? (?P<date>(?:(?:the )?\d\d?{ORDINAL_SUFFIX}?(?: of)? {MONTH}"
-    rf"|{MONTH} (?:the )?\d\d?{ORDINAL_SUFFIX}?)(?:,? 20\d\d)?|(?:the )?\d\d?{ORDINAL_SUFFIX}"
-    rf"|\d\d?/\d\d?(?:/\d+)?)"
+    rf"(?P<weekday>{WEEKDAY}),? "
+    rf"(?P<date>(?:(?:the )?\d\d?{ORDINAL_SUFFIX}?(?: of)? {MONTH}|{MONTH} (?:the )?\d\d?{ORDINAL_SUFFIX}?)"
+    rf"(?:,? 20\d\d)?|(?:the )?\d\d?{ORDINAL_SUFFIX}|\d\d?/\d\d?(?:/\d+)?)"
 )
 NAMED_DAY_PATTERN = compile_words(rf"\d\w*|{DAY_WORD}")
 
@@ -50,9 +50,15 @@ def _apply_repeat(phrase: DatePhrase, repeat_rule: str) -> DatePhrase | None:
     first_time = Schedule(phrase.start_at, str(zone), repeat_rule).find_occurrence_from(phrase.start_at)
     if first_time is None:
         return None
-    start_at = first_time.astimezone(zone)
-    end_at = phrase.end_at and start_at + (phrase.end_at - phrase.start_at)
-    return replace(phrase, start_at=start_at, end_at=end_at, repeat_rule=repeat_rule)
+    return replace(phrase.move_start(first_time.astimezone(zone)), repeat_rule=repeat_rule)
+
+
+def _format_day(day: datetime) -> str:
+    return f"{day:%A} {day.day} {day:%B}"
+
+
+def list_day_answers(first_day: datetime, last_day: datetime) -> list[str]:
+    return [_format_day(day) for day in rrule(DAILY, first_day, until=last_day)]
 
 
 def reject_contradicting_weekday(state: ParseState) -> None:
@@ -60,9 +66,14 @@ def reject_contradicting_weekday(state: ParseState) -> None:
     for match in WEEKDAY_AND_DATE_PATTERN.finditer(state.remainder):
         phrase = parse_date_phrase(f"on {match['date']}", state.context.dates)
         if phrase and (offset := (parse_weekday(match["weekday"]) - phrase.start_at.weekday() + 3) % 7 - 3):
-            days = [phrase.start_at + timedelta(days=offset), phrase.start_at]
-            answers = [f"{day:%A} {day.day} {day:%B}" for day in days]
+            answers = [_format_day(phrase.start_at + timedelta(days=offset)), _format_day(phrase.start_at)]
             raise MissingDetailError("time", f"Do you mean {' or '.join(answers)}?", answers, match.span())
+
+
+def claim_date_phrase(state: ParseState, dates: DateContext) -> DatePhrase | None:
+    phrase = parse_date_phrase(state.remainder, dates)
+    state.claim_spans(phrase.spans if phrase else [])
+    return phrase
 
 
 def claim_schedule(state: ParseState, dates: DateContext) -> DatePhrase | None:
@@ -83,7 +94,7 @@ def claim_schedule(state: ParseState, dates: DateContext) -> DatePhrase | None:
     return phrase
 
 
-def is_vague_period(phrase: DatePhrase, state: ParseState) -> bool:
+def _is_vague_period(phrase: DatePhrase, state: ParseState) -> bool:
     """Return whether `phrase` is a period such as "next week", which names no day."""
     if (
         phrase.end_at is None
@@ -98,9 +109,8 @@ def is_vague_period(phrase: DatePhrase, state: ParseState) -> bool:
 
 
 def require_named_day(phrase: DatePhrase, state: ParseState) -> None:
-    if phrase.end_at and is_vague_period(phrase, state):
-        days = rrule(DAILY, phrase.start_at, until=phrase.end_at)
-        raise MissingDetailError("time", "Which day?", [f"{day:%A} {day.day} {day:%B}" for day in days])
+    if phrase.end_at and _is_vague_period(phrase, state):
+        raise MissingDetailError("time", "Which day?", list_day_answers(phrase.start_at, phrase.end_at))
 
 
 def reject_several_times(phrase: DatePhrase | None) -> None:

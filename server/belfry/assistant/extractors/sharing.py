@@ -7,6 +7,7 @@ from uuid import UUID
 from belfry.ai.dates.vocabulary import SMALL_NUMBER, parse_small_number
 from belfry.ai.names import find_names, match_name
 from belfry.ai.text import compile_words
+from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import KnownSpace
 from belfry.assistant.extractors.spaces import claim_spaces
@@ -27,9 +28,9 @@ SPLIT_PATTERN = compile_words(
 )
 NOT_SPLIT_PATTERN = compile_words(rf"(?:don'?t|do not|not|no) {SPLIT_VERB}(?: it| this)?(?! with)")
 EVERYONE_PATTERN = compile_words(
-    r"(?:with|between|among(?:st)?|for|across) "
-    r"(?:everyone|everybody|(?:all|the) (?!two )(?:\w+ )?of us|us all|us(?! \w)|all(?! \w)"
-    r"|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally|evenly"
+    r"(?:with|between|among(?:st)?|for|across) (?:everyone|everybody|(?:all|the) (?!two )(?:\w+ )?of us"
+    r"|us all|us(?! \w)|all(?! \w)|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally"
+    r"|evenly"
 )
 EQUAL_SPLIT_PATTERN = compile_words("equal(?:ly)?|evenly|halves|in half|half each|down the middle|ways?")
 WAYS_PATTERN = compile_words(rf"({SMALL_NUMBER})[ -]ways?")
@@ -44,10 +45,9 @@ NAMED_PERCENTAGES_PATTERN = compile_words(
     rf"{NAMED_PERCENTAGE}(?:(?:,? and|,| /)? {NAMED_PERCENTAGE}){{1,20}}"
 )
 PAYER_PATTERN = compile_words(
-    rf"(?:paid(?: for)?|bought|covered) by {PERSON}"
-    rf"|(?<!and )(?<!with )(?:and |but |which )?{NAME} (?:has |just )?"
-    r"(?:paid|payed|spent|bought|covered|got|picked up)"
-    r"(?: for it| it)?|(?<=, )(?:i|she|he) paid(?: for it)?(?=\W*$|,)"
+    rf"(?:paid(?: for)?|bought|covered) by {PERSON}|(?<!and )(?<!with )(?:and |but |which )?{NAME} "
+    r"(?:has |just )?(?:paid|payed|spent|bought|covered|got|picked up)(?: for it| it)?"
+    r"|(?<=, )(?:i|she|he) paid(?: for it)?(?=\W*$|,)"
 )
 DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me(?! half)|(?:i )?(?:lent|loaned|spotted) {NAME}")
 CREDITOR_PATTERN = compile_words(rf"(?:i )?owe {NAME}|{NAME} (?:lent|loaned|spotted) me")
@@ -60,14 +60,13 @@ LIMITED_PARTICIPANTS_PATTERN = compile_words(
     rf"(?:(?:just|only) (?:for |between )?|between |for )(?=\S+ and ){PEOPLE}"
 )
 EXCLUDED_PATTERN = compile_words(
-    rf"(?:(?:but )?not|except|excluding|without|apart from|leave out)(?: for| with)? {PEOPLE}"
+    rf"(?:(?:but )?not|{EXCEPTION}|without|leave out)(?: for| with)? {PEOPLE}"
     rf"|(?:but )?(?:leave|count) {PEOPLE} out(?: of it)?"
 )
 UNKNOWN_MEMBER_PATTERN = compile_words(
     r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google|contactless|phone)([^\W\d]+)"
     r"|^\W*(?!(?:i|we|i?'?ve|just|also|already|have|today|yesterday)\b)([^\W\d]+) "
-    r"(?:(?:paid|spent)(?= \W?\d)|bought|owes me)"
-    r"|i owe ([^\W\d]+)"
+    r"(?:(?:paid|spent)(?= \W?\d)|bought|owes me)|i owe ([^\W\d]+)"
 )
 UNKNOWN_COMPANION_PATTERN = compile_words(r"(?:with|between(?: me and)?) ((?:my |the |an? )?[^\W\d]+)")
 PRONOUN_PATTERN = compile_words("he|she|him|her(?! [a-z])")
@@ -99,7 +98,7 @@ class _StatedSplit:
 
 def _claim_people(state: ParseState, pattern: re.Pattern[str]) -> tuple[list[str], str]:
     """Return the people in the first match of `pattern`, and the matched text in lower case."""
-    members = [member for space in state.context.spaces for member in space.other_members]
+    members = state.context.other_members
     text = tag_names(state.remainder, members).text
     mentioned_names = {name.records[0].name for name in find_names(state.command.text, members)}
     if len(mentioned_names) == 1:
@@ -110,13 +109,9 @@ def _claim_people(state: ParseState, pattern: re.Pattern[str]) -> tuple[list[str
     names = []
     for person in PERSON_PATTERN.finditer(text, *match.span()):
         name = state.command.text[slice(*person.span())]
-        names.append(
-            OWNER_NAME
-            if person["owner"]
-            else min(mentioned_names)
-            if PRONOUN_PATTERN.fullmatch(name)
-            else name
-        )
+        if PRONOUN_PATTERN.fullmatch(name):
+            (name,) = mentioned_names
+        names.append(OWNER_NAME if person["owner"] else name)
     state.claim_spans([match.span()])
     return names, match[0].lower()
 

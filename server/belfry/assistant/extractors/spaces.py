@@ -18,11 +18,19 @@ PHRASE_END = (
 # "A flat white" does not name the space "Flat 4B", so a name needs a preposition or a noun of its own.
 SPACE_PATTERN = compile_words(
     r"(?:(?:with|between|among|across|in|into|to|for|under|on) (?:(?:everyone|everybody) (?:in|at) )?"
-    r"(?:(?:the|my|our|whole) )*"
-    rf"|(?<=[,({MASK}] )|(?<=\()|^){NAME}(?!')(?: space| group| expenses| account)?{PHRASE_END}"
+    rf"(?:(?:the|my|our|whole) )*|(?<=[,({MASK}] )|(?<=\()|^){NAME}(?!')(?: space| group| expenses| account)?"
+    rf"{PHRASE_END}"
     rf"|(?:the |our )?{NAME}(?:'s)?(?= (?:expense|bill|budget|groceries|shop)| \w+ (?:budget|bill))"
     rf"|(?:the|our) {NAME}'s"
 )
+# Other names of a whole default category. A kind of purchase, such as "coffee", is not one.
+ALIASES_BY_CATEGORY = {
+    "dining": "(?:eating|dining|meals) out|restaurants?",
+    "groceries": "(?:food|grocery) shop(?:ping)?|grocery",
+    "transport": "transportation",
+    "utilities": "utility(?: bills)?",
+    "health": "health ?care",
+}
 CATEGORY_PREPOSITION_PATTERN = re.compile(
     r"\b(?:(?:put|file|log) (?:it|that) )?(?:under|as|(?:in )?category:?(?: to| is)?|(?P<loose>in|to)) ",
     re.IGNORECASE,
@@ -39,12 +47,15 @@ def claim_spaces(state: ParseState) -> list[KnownSpace]:
     return [space for name in tagged.list_names(match.span()) for space in name.records]
 
 
-def claim_space(state: ParseState) -> KnownSpace:
-    spaces = claim_spaces(state) or [state.context.personal_space]
+def require_one_space(spaces: list[KnownSpace], state: ParseState) -> KnownSpace:
     spaces = match_name(state.command.answers.get("space", ""), spaces) or spaces
     if len(spaces) > 1:
         raise MissingDetailError("space", "Which space is this for?", [space.name for space in spaces])
     return spaces[0]
+
+
+def claim_space(state: ParseState) -> KnownSpace:
+    return require_one_space(claim_spaces(state) or [state.context.personal_space], state)
 
 
 def claim_category(state: ParseState, text: str, space: KnownSpace) -> NamedRecord | None:

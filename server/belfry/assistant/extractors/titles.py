@@ -3,29 +3,29 @@
 import re
 
 from belfry.ai.text import MASK, build_title, compile_words
+from belfry.ai.word_lists import ACTION_VERB, read_word_pattern
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import PERIOD, UP_TO_TITLE
 from belfry.assistant.parsing.vocabulary import (
-    ACTION_VERB,
     CLAUSE_END,
     FINITE_VERB,
+    PERIOD,
     PLACING_VERB,
     POLITE_PREFIX_PATTERN,
     POLITE_SUFFIX_PATTERN,
+    REST_OF_CLAUSE,
     SUBJECT,
-    read_word_list,
+    UP_TO_TITLE,
 )
 
-FRAME_WORD = read_word_list("frame_words")
+FRAME_WORD = read_word_pattern("frame_words")
 FRAGMENT_START = rf"(?:^|(?<=[,.;:!?{MASK}-] )|(?<={MASK}))"
 QUOTATION_PATTERN = re.compile(r""""[^"]+"|(?<!\w)'\w.*'(?!\w)""")
 # A fragment lies between fields or punctuation. In "to get up", the same words are a title.
 FRAME_FRAGMENT_PATTERN = compile_words(
-    rf"{FRAGMENT_START}(?!to \w|up\b)(?:(?:{FRAME_WORD}|then|by|from|due|start(?:s|ing)"
-    rf"|beginning)\b(?!') ?)+(?<! )"
-    rf"(?:{CLAUSE_END}|(?=[:?]| -))"
+    rf"{FRAGMENT_START}(?!to \w|up\b)(?:(?:{FRAME_WORD}|then|by|from|due|start(?:s|ing)|beginning)\b(?!') ?)+"
+    rf"(?<! )(?:{CLAUSE_END}|(?=[:?]| -))"
 )
 # A remark follows the title as a statement of its own: "buy milk, we've run out".
 REMARK_PATTERN = re.compile(
@@ -45,15 +45,14 @@ STRAY_WORDS_PATTERN = re.compile(
 )
 CORRECTION_WORDS_PATTERN = compile_words(
     rf"(?:{CORRECTION}|(?<!say )sorry|actually|forget it|never ?mind|instead(?! of)"
-    rf"|(?<={MASK} )no(?= \d| {MASK}))(?: [^ ,.{MASK}]+)*"
+    rf"|(?<={MASK} )no(?= \d| {MASK})){REST_OF_CLAUSE}"
 )
 COMMAND_WORDS_PATTERN = compile_words(
     r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority|urgent(?:ly)?"
     r"|(?:\w+ )?tasks?(?=:)|(?:an?|new) (?:task|habit)|to-?do|repeat(?:s|ing)?(?! prescription)|recurring"
-    r"|(?:can|could|would) you|and (?:keep|let|update|copy) (?:me|us)"
-    r"|escalat\w+|as (?:an? |the )?back-?ups?|(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)"
-    r"|(?<=[,.] )(?:then |just )?(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) "
-    rf"(?:me|him|her|them|then))(?: [^ ,.{MASK}]+)*"
+    r"|(?:can|could|would) you|and (?:keep|let|update|copy) (?:me|us)|escalat\w+|as (?:an? |the )?back-?ups?"
+    r"|(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)|(?<=[,.] )(?:then |just )?(?:text|call"
+    rf"|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) (?:me|him|her|them|then)){REST_OF_CLAUSE}"
 )
 # No title opens with these words, so they are what is left of an option: "as well as me", "around teatime".
 LEFTOVER_OPENING_PATTERN = re.compile(
@@ -79,9 +78,8 @@ PRONOUN_OBJECT_PATTERN = re.compile(
 # The verbs with which people report a charge or a visit: "the gym takes 30", "the plumber comes at 3".
 REPORTING_VERB = (
     r"(?:takes|took|charged|collects|debits|comes|came|goes|went|arrive[sd]|landed|expires|gets|says|said"
-    r"|kicks|opens|closes|shuts|had|confirmed|cancell?ed|finishes|happens|falls|works out"
-    r"|runs out|resumes|restarts|ends|rises|increases"
-    r"|\w+[^s\W]s(?= (?:an?|the|my|our|us|his|her)\b))"
+    r"|kicks|opens|closes|shuts|had|confirmed|cancell?ed|finishes|happens|falls|works out|runs out|resumes"
+    r"|restarts|ends|rises|increases|\w+[^s\W]s(?= (?:an?|the|my|our|us|his|her)\b))"
 )
 SENTENCE_OPENING_PATTERN = re.compile(
     rf"^\W*(?P<words>(?:{SUBJECT}|{FINITE_VERB}|me|us|but|or|\w+ (?:i|we))\b(?!-)[^,.{MASK}]*(?<! ))",
@@ -89,13 +87,11 @@ SENTENCE_OPENING_PATTERN = re.compile(
 )
 """For the title of a task or a habit, which is an action."""
 SENTENCE_PATTERN = compile_words(
-    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}|{REPORTING_VERB}"
-    rf"|me|now|not|off(?<='s off)|(?-i:will)|add|put|write|schedule|running late"
-    rf"|to (?!see|meet|visit|plan|review|sign){ACTION_VERB}"
-    rf"|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
-    rf"|\w+(?:al|ab|ib|ive|ful|ent|ite)ly|usual|maybe|perhaps|tbc"
-    r"|to (?!see|meet|visit|plan|review|sign)\w+ (?:the|my)"
-    rf"|down(?=\W*$))(?: [^ ,.{MASK}]+)*"
+    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}|{REPORTING_VERB}|me|now|not"
+    r"|off(?<='s off)|(?-i:will)|add|put|write|schedule|running late|to (?!see|meet|visit|plan|review|sign)"
+    rf"{ACTION_VERB}|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
+    r"|\w+(?:al|ab|ib|ive|ful|ent|ite)ly|usual|maybe|perhaps|tbc"
+    rf"|to (?!see|meet|visit|plan|review|sign)\w+ (?:the|my)|down(?=\W*$)){REST_OF_CLAUSE}"
 )
 """For the title of an event or a bill, which is a noun phrase."""
 
@@ -117,8 +113,7 @@ def claim_action_frame(state: ParseState, noun: str, extra_words: str) -> None:
     word = rf"(?:{FRAME_WORD}|{extra_words}|{noun})"
     ending = (
         rf"(?:{noun})(?: called| of| where i| that i| for me)?|must|should|gotta|wanna|gonna|better|help me"
-        rf"|add"
-        r"|(?:need|have|got|ought|want|like|try|trying|meaning|remember|forget|(?<=m )going) to"
+        r"|add|(?:need|have|got|ought|want|like|try|trying|meaning|remember|forget|(?<=m )going) to"
         r"|track(?:ing)?(?: of)?(?: my| whether i)?(?! down)|(?:start|begin)(?= \w+ing\b)"
     )
     state.claim_match(compile_words(rf"^\W*(?:{word}[ ,{MASK}]+){{0,12}}(?:{ending})(?: really| probably)?"))

@@ -14,6 +14,7 @@ from belfry.assistant.cards import (
     BillCard,
     BudgetCard,
     Card,
+    CardFields,
     ChangeCard,
     EventCard,
     ExpenseCard,
@@ -24,8 +25,6 @@ from belfry.assistant.cards import (
     TaskCard,
     TeamAlertCard,
 )
-from belfry.assistant.changes.amendments import claim_destination_changes, claim_repayment_changes
-from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.habits import claim_weekly_count, list_habit_weekdays
 from belfry.assistant.creation.notes import build_checklist
@@ -42,23 +41,21 @@ from belfry.assistant.extractors.fallbacks import build_backups, claim_fallbacks
 from belfry.assistant.extractors.recipients import Recipients, claim_only_name
 from belfry.assistant.extractors.schedules import BARE_HOUR_PATTERN, claim_schedule, reject_several_times
 from belfry.assistant.follow_ups.money_amendments import (
-    Changes,
     claim_bill_changes,
     claim_budget_changes,
     claim_expense_changes,
+    claim_repayment_changes,
 )
-from belfry.assistant.follow_ups.rescheduling import claim_schedule_changes
-from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import RELATIVE_DAY_PATTERN
-from belfry.assistant.parsing.vocabulary import NO_ANSWER, remove_filler
+from belfry.assistant.follow_ups.rescheduling import claim_destination_changes, claim_schedule_changes
+from belfry.assistant.parsing.state import ParseState, create_state
+from belfry.assistant.parsing.vocabulary import NO_ANSWER, RELATIVE_DAY_PATTERN, remove_filler
 from belfry.core.protocols.channel_sender import Channel
 from belfry.planner.tasks.models import TaskPriority
 
 AMENDMENT_OPENING_PATTERN = compile_words(
-    r"^(?:(?:no|oh|oops|sorry|wait|actually|please|can you|could you)\W+)*"
-    r"(?:(?:make|change|move|set|switch|push|put) (?:it|that|this"
-    r"|the (?:time|date|day|amount|priority|category|tone))(?: to)?"
-    r"|change to|move to|(?:it|that) (?:was|should be)|i meant|actually|no,? wait)"
+    r"^(?:(?:no|oh|oops|sorry|wait|actually|please|can you|could you)\W+)*(?:(?:make|change|move|set|switch"
+    r"|push|put) (?:it|that|this|the (?:time|date|day|amount|priority|category|tone))(?: to)?|change to"
+    r"|move to|(?:it|that) (?:was|should be)|i meant|actually|no,? wait)"
 )
 CONTRAST_PATTERN = compile_words(f"instead|too|as well|backup|{NO_ANSWER}")
 DIFFERENCE_PATTERN = compile_words(
@@ -102,7 +99,7 @@ def _claim_recipients(card: ReminderCard, state: ParseState) -> Recipients:
     return Recipients(kept + contacts, names_owner or card.includes_owner)
 
 
-def _claim_reminder_changes(card: ReminderCard, state: ParseState) -> Changes:
+def _claim_reminder_changes(card: ReminderCard, state: ParseState) -> CardFields:
     fallbacks = claim_fallbacks(state)
     is_urgent = claim_urgency(state)
     channels, gap_minutes = _claim_channel_list(card.channels, state)
@@ -124,32 +121,31 @@ def _claim_reminder_changes(card: ReminderCard, state: ParseState) -> Changes:
     }
 
 
-def _claim_task_changes(card: TaskCard, state: ParseState) -> Changes:
+def _claim_task_changes(card: TaskCard, state: ParseState) -> CardFields:
     priority = claim_priority(state) or card.priority
     if level := state.claim_match(PRIORITY_LEVEL_PATTERN):
         priority = TaskPriority(level[0].lower())
     return claim_schedule_changes(card, state) | {"priority": priority}
 
 
-def _claim_event_changes(card: EventCard, state: ParseState) -> Changes:
+def _claim_event_changes(card: EventCard, state: ParseState) -> CardFields:
     changes = claim_schedule_changes(card, state)
-    clients = [contact for contact in state.context.contacts if contact.is_client]
-    client = claim_only_name(state, clients) if card.contact_id else None
+    client = claim_only_name(state, state.context.clients) if card.contact_id else None
     return changes | {"contact_id": client.id} if client else changes
 
 
-def _claim_habit_changes(state: ParseState) -> Changes:
+def _claim_habit_changes(state: ParseState) -> CardFields:
     times_per_week = claim_weekly_count(state)
     phrase = claim_schedule(state, state.context.dates)
     reject_several_times(phrase)
     state.claim_match(OWNER_PATTERN)
-    changes: Changes = {"reminder_time": f"{phrase.start_at:%H:%M}"} if phrase and phrase.has_time else {}
+    changes: CardFields = {"reminder_time": f"{phrase.start_at:%H:%M}"} if phrase and phrase.has_time else {}
     if times_per_week or (phrase and phrase.repeat_rule):
         return changes | {"times_per_week": times_per_week, "weekdays": list_habit_weekdays(phrase)}
     return changes | {"start_date": phrase.start_at.date()} if phrase and phrase.has_date else changes
 
 
-def _claim_note_changes(card: NoteCard, state: ParseState) -> Changes:
+def _claim_note_changes(card: NoteCard, state: ParseState) -> CardFields:
     addition = state.claim_match(NOTE_ADDITION_PATTERN)
     if addition is None:
         return {}
@@ -158,7 +154,7 @@ def _claim_note_changes(card: NoteCard, state: ParseState) -> Changes:
     return {"body": f"{card.body}\n{addition[1]}".strip()}
 
 
-def _claim_alert_changes(card: TeamAlertCard, state: ParseState) -> Changes:
+def _claim_alert_changes(card: TeamAlertCard, state: ParseState) -> CardFields:
     context = state.context
     tone = find_tone(state.remainder) or card.tone
     state.claim_matches(TONE_PATTERN)
@@ -172,7 +168,7 @@ def _claim_alert_changes(card: TeamAlertCard, state: ParseState) -> Changes:
     return changes | {"channels": choose_channels(channels, True, False, context)}
 
 
-def _claim_changes(card: Card, state: ParseState) -> Changes:
+def _claim_changes(card: Card, state: ParseState) -> CardFields:
     match card:
         case ReminderCard():
             return _claim_reminder_changes(card, state)
@@ -242,6 +238,6 @@ def amend_card(card: Card, message: str, context: UserContext) -> Card | None:
         text = BARE_HOUR_PATTERN.sub("at ", text)
     elif isinstance(card, ChangeCard):
         text = f"to {text}"
-    state = ParseState(Command(text=text, answers={}), context)
+    state = create_state(text, context)
     changes = _claim_changes(card, state)
     return None if remove_filler(state.remainder) else card.model_validate(fields | changes)

@@ -1,10 +1,10 @@
-"""Reads a follow-up to an open expense, bill or budget."""
+"""Reads a follow-up to an open expense, bill, budget or repayment."""
 
-from typing import Any
 from uuid import UUID
 
 from belfry.ai.names import match_name
-from belfry.assistant.cards import BillCard, BudgetCard, ExpenseCard
+from belfry.assistant.cards import BillCard, BudgetCard, CardFields, ExpenseCard, RepaymentCard
+from belfry.assistant.changes.repayments import claim_repaid_amount, claim_repayment_date
 from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.context import KnownSpace
 from belfry.assistant.creation.bills import claim_rate, convert_to_bill_rule
@@ -17,8 +17,6 @@ from belfry.assistant.extractors.sharing import claim_sharing
 from belfry.assistant.parsing.state import ParseState
 from belfry.money.expenses.money import convert_to_major_units
 from belfry.money.expenses.schemas import PaymentInput
-
-Changes = dict[str, Any]
 
 
 def _get_space(space_id: UUID, state: ParseState) -> KnownSpace:
@@ -38,7 +36,7 @@ def _claim_price(current: Price, state: ParseState) -> Price:
     return current
 
 
-def _claim_sharing_changes(card: ExpenseCard, state: ParseState) -> Changes:
+def _claim_sharing_changes(card: ExpenseCard, state: ParseState) -> CardFields:
     text = state.remainder
     sharing = claim_sharing(state)
     if state.remainder == text:
@@ -63,7 +61,7 @@ def _claim_sharing_changes(card: ExpenseCard, state: ParseState) -> Changes:
     }
 
 
-def claim_expense_changes(card: ExpenseCard, state: ParseState) -> Changes:
+def claim_expense_changes(card: ExpenseCard, state: ParseState) -> CardFields:
     changes = _claim_sharing_changes(card, state)
     day = claim_expense_date(state, state.remainder) or card.date
     price = _claim_price(Price(card.amount, card.currency), state)
@@ -76,7 +74,7 @@ def claim_expense_changes(card: ExpenseCard, state: ParseState) -> Changes:
     return changes
 
 
-def claim_bill_changes(card: BillCard, state: ParseState) -> Changes:
+def claim_bill_changes(card: BillCard, state: ParseState) -> CardFields:
     rate = claim_rate(state)
     phrase = claim_schedule(state, state.context.dates)
     rule = (phrase.repeat_rule if phrase else None) or rate
@@ -89,10 +87,15 @@ def claim_bill_changes(card: BillCard, state: ParseState) -> Changes:
     }
 
 
-def claim_budget_changes(card: BudgetCard, state: ParseState) -> Changes:
+def claim_budget_changes(card: BudgetCard, state: ParseState) -> CardFields:
     space = _get_space(card.space_id, state)
     price = _claim_price(Price(card.monthly_budget, space.currency), state)
     if price.currency != space.currency:
         raise UnsupportedCommandError(f"This budget is in {space.currency}.")
     category = claim_only_name(state, space.categories)
     return {"monthly_budget": price.minor_units, "category_id": category.id if category else card.category_id}
+
+
+def claim_repayment_changes(card: RepaymentCard, state: ParseState) -> CardFields:
+    amount = claim_repaid_amount(state, _get_space(card.space_id, state))
+    return {"amount": amount or card.amount, "date": claim_repayment_date(state) or card.date}

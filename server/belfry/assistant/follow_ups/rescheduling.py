@@ -1,20 +1,22 @@
 """Changes the time of an open card, keeping the parts that the follow-up does not mention."""
 
-from dataclasses import replace
 from datetime import datetime, time, timedelta
-from typing import Any
-from zoneinfo import ZoneInfo
 
 from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
+from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.text import compile_words
-from belfry.assistant.cards import EventCard, ReminderCard, TaskCard, TeamAlertCard
+from belfry.assistant.alerts.builder import reject_alert_repeat
+from belfry.assistant.cards import CardFields, ChangeCard, EventCard, ReminderCard, TaskCard, TeamAlertCard
+from belfry.assistant.changes.change_cards import Change, find_pause_end, read_move_fields
+from belfry.assistant.changes.destinations import claim_destination
 from belfry.assistant.commands import UnsupportedCommandError
+from belfry.assistant.context import SavedRecord
 from belfry.assistant.creation.events import DEFAULT_EVENT_DURATION, reject_hourly_repeat
 from belfry.assistant.creation.reminders import build_time_slots
 from belfry.assistant.creation.tasks import get_due_date
-from belfry.assistant.extractors.schedules import reject_several_times
+from belfry.assistant.extractors.periods import TimeFilter
+from belfry.assistant.extractors.schedules import claim_date_phrase, reject_several_times
 from belfry.assistant.parsing.state import ParseState
 from belfry.core.repeats.recurrence import Schedule
 
@@ -49,16 +51,10 @@ def _find_first_occurrence(schedule: Schedule, phrase: DatePhrase) -> datetime:
     return first_time.astimezone(schedule.start_at.tzinfo)
 
 
-def _claim_phrase(state: ParseState, dates: DateContext) -> DatePhrase | None:
-    phrase = parse_date_phrase(state.remainder, dates)
-    state.claim_spans(phrase.spans if phrase else [])
-    return phrase
-
-
-def _claim_reminder_schedule(card: ReminderCard, state: ParseState) -> dict[str, Any]:
-    dates = replace(state.context.dates, now=state.context.dates.now.astimezone(ZoneInfo(card.time_zone)))
+def _claim_reminder_schedule(card: ReminderCard, state: ParseState) -> CardFields:
+    dates = state.context.dates.convert_to_zone(card.time_zone)
     rule = None if state.claim_match(NO_REPEAT_PATTERN) else card.repeat_rule
-    phrase = _claim_phrase(state, dates)
+    phrase = claim_date_phrase(state, dates)
     if phrase is None:
         return {"repeat_rule": rule, "times_of_day": card.times_of_day if rule else []}
     rule = phrase.repeat_rule or rule
@@ -70,10 +66,10 @@ def _claim_reminder_schedule(card: ReminderCard, state: ParseState) -> dict[str,
     }
 
 
-def _claim_event_schedule(card: EventCard, state: ParseState) -> dict[str, Any]:
+def _claim_event_schedule(card: EventCard, state: ParseState) -> CardFields:
     dates = state.context.dates
     rule = None if state.claim_match(NO_REPEAT_PATTERN) else card.repeat_rule
-    if phrase := _claim_phrase(state, dates):
+    if phrase := claim_date_phrase(state, dates):
         reject_hourly_repeat(phrase)
         reject_several_times(phrase)
         rule = phrase.repeat_rule or rule
@@ -94,7 +90,7 @@ def _claim_event_schedule(card: EventCard, state: ParseState) -> dict[str, Any]:
     return {"repeat_rule": rule}
 
 
-def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> dict[str, Any]:
+def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) -> CardFields:
     repeat_rule = phrase.repeat_rule or card.repeat_rule
     if not (card.due_at or phrase.has_time):
         keeps_date = card.due_date and not phrase.has_date
@@ -105,18 +101,35 @@ def _read_task_schedule(card: TaskCard, phrase: DatePhrase, dates: DateContext) 
 
 def claim_schedule_changes(
     card: ReminderCard | TaskCard | EventCard | TeamAlertCard, state: ParseState
-) -> dict[str, Any]:
+) -> CardFields:
     if isinstance(card, ReminderCard):
         return _claim_reminder_schedule(card, state)
     if isinstance(card, EventCard):
         return _claim_event_schedule(card, state)
     dates = state.context.dates
-    phrase = _claim_phrase(state, dates)
+    phrase = claim_date_phrase(state, dates)
     if phrase is None:
         return {}
     reject_several_times(phrase)
     if isinstance(card, TaskCard):
         return _read_task_schedule(card, phrase, dates)
-    if phrase.repeat_rule:
-        raise UnsupportedCommandError("A team alert goes out once.")
+    reject_alert_repeat(phrase)
     return {"send_at": _merge_start(card.send_at, phrase, dates)}
+
+
+def claim_destination_changes(card: ChangeCard, state: ParseState) -> CardFields:
+    now = state.context.dates.now
+    has_destination = card.action in ("move", "snooze", "pause")
+    destination = claim_destination(state, allows_bare_date=True) if has_destination else None
+    if destination is None:
+        return {}
+    change = Change(card.action, TimeFilter([], None), destination, None)
+    if card.action == "pause":
+        return {"new_date": find_pause_end(change, state.command.text, now.date())}
+    records = (record for record in state.context.saved_records if record.id == card.target_id)
+    record = next(records, SavedRecord(card.target_id, card.target_name, card.target_kind))
+    fields = {name: value for name, value in read_move_fields(change, record, now).items() if value}
+    # A new day keeps the card's time, and a new time keeps its day.
+    replaced_names = ["new_date", "new_time"] if destination.shift else ["shift_minutes"]
+    replaced_names += ["new_end_time"] if destination.shift or "new_time" in fields else []
+    return dict.fromkeys(replaced_names) | fields

@@ -15,14 +15,15 @@ from belfry.assistant.parsing.stated_intents import (
     find_stated_intent,
     guess_intent_from_shape,
 )
-from belfry.assistant.parsing.unused_words import CONDITION, TIMING_WORDS_PATTERN
 from belfry.assistant.parsing.vocabulary import (
+    CONDITION,
     FINITE_VERB,
     PLACING_VERB,
     POLITE_PREFIX,
     REMIND,
     REQUEST,
     SUBJECT,
+    TIMING_WORDS_PATTERN,
 )
 from belfry.assistant.questions.kinds import QUESTION_PATTERN
 

@@ -5,14 +5,19 @@ import re
 from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME
 from belfry.ai.text import compile_words
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.alerts.builder import JOINED_REMINDER_PATTERN, is_alert_command
 from belfry.assistant.changes.builder import is_change_command
 from belfry.assistant.changes.matching import get_name_stems
 from belfry.assistant.changes.verbs import opens_with_change
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.background import is_background, remove_background
-from belfry.assistant.parsing.stated_intents import find_stated_intent, guess_intent_from_shape
-from belfry.assistant.parsing.vocabulary import ACTION_VERB, CREATION_VERB, NO_ANSWER, POLITE_PREFIX
+from belfry.assistant.parsing.stated_intents import (
+    CLOCK_TIME_PATTERN,
+    find_stated_intent,
+    guess_intent_from_shape,
+)
+from belfry.assistant.parsing.vocabulary import CREATION_VERB, NO_ANSWER, POLITE_PREFIX
 
 # Openings that are a new command even after a bare "and".
 EXPLICIT_OPENING = (
@@ -24,9 +29,8 @@ EXPLICIT_OPENING = (
 )
 # Openings that could also continue a title: "remind me to call Ana and tell her the news".
 POSSIBLE_OPENING = (
-    r"(?:tell|let|alert|notify|message) (?!him\b|her\b|them\b|me\b|us\b)\w+|schedule|add|put|note|log"
-    r"|bought|book|set|show|find"
-    r"|what(?:'?s)?|i (?:need|have) to"
+    r"(?:tell|let|alert|notify|message) (?!him\b|her\b|them\b|me\b|us\b)\w+|schedule|add|put|note|log|bought"
+    r"|book|set|show|find|what(?:'?s)?|i (?:need|have) to"
 )
 EXPLICIT_OPENING_PATTERN = compile_words(f"{POLITE_PREFIX}(?:{EXPLICIT_OPENING})")
 POSSIBLE_OPENING_PATTERN = compile_words(f"{POLITE_PREFIX}(?:{POSSIBLE_OPENING})")
@@ -35,7 +39,6 @@ DICTATION_PATTERN = compile_words(
 )
 OPEN_TITLE_PATTERN = compile_words("to|task|to-?do")
 DAY_PATTERN = compile_words(DAY_WORD)
-CLOCK_TIME_PATTERN = compile_words(MARKED_CLOCK_TIME)
 WHEN = rf"(?:(?:on )?{DAY_WORD}|{MARKED_CLOCK_TIME})"
 WHEN_PATTERN = compile_words(WHEN)
 NO_ANSWER_PATTERN = compile_words(NO_ANSWER)
@@ -49,8 +52,8 @@ NEXT_PLAN_PATTERN = compile_words(
 )
 REFERRING_CHANGE_PATTERN = compile_words(rf"{POLITE_PREFIX}\w+ (?:it|that|them|his|her)")
 SEPARATOR_PATTERN = re.compile(
-    r"(?:(?P<stop>(?<!\bdr)(?<!\bmr)(?<!\bmrs)(?<!\.m)[.!?;] +|\s*\n\s*)|, *"
-    r"| (?=(?:and|also|then|plus) ))(?:(?:and|also|then|plus),? )*",
+    r"(?:(?P<stop>(?<!\bdr)(?<!\bmr)(?<!\bmrs)(?<!\.m)[.!?;] +|\s*\n\s*)|, *| (?=(?:and|also|then|plus) ))"
+    r"(?:(?:and|also|then|plus),? )*",
     re.IGNORECASE,
 )
 

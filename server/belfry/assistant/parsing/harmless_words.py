@@ -1,19 +1,15 @@
 """The only words that a command may leave unread, because they state nothing but its intent."""
 
-from belfry.ai.text import DATA_DIRECTORY, split_keywords
+from belfry.ai.text import split_keywords
+from belfry.ai.word_lists import read_word_list
 from belfry.assistant.commands import Intent
 
-
-def _read_keywords(name: str) -> frozenset[str]:
-    return split_keywords((DATA_DIRECTORY / f"{name}.txt").read_text())
-
-
-FRAME_WORDS = _read_keywords("frame_words") | split_keywords("hey hi kindly now ok okay pls plz see thanks")
-QUESTION_WORDS = _read_keywords("question_words")
+FRAME_WORDS = split_keywords(read_word_list("frame_words") + " hey hi kindly now ok okay pls plz see thanks")
+QUESTION_WORDS = split_keywords(read_word_list("question_words"))
 STATISTIC_WORDS = split_keywords("average biggest usually")
 WORDS_BY_INTENT = {
     # Unlike a question word, a filler can also be the subject: "when is my run".
-    Intent.QUERY: (QUESTION_WORDS - STATISTIC_WORDS) | _read_keywords("question_fillers"),
+    Intent.QUERY: (QUESTION_WORDS - STATISTIC_WORDS) | split_keywords(read_word_list("question_fillers")),
     Intent.SET_BUDGET: split_keywords(
         "adjust allocate allow allowance aside below budget cap category change exceed go keep let limit max "
         "maximum more most myself no only over spend spending than under update"

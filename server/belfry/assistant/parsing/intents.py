@@ -9,7 +9,7 @@ from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.embeddings.examples import read_examples
 from belfry.ai.names import match_leading_name
 from belfry.ai.text import compile_words, split_stems
-from belfry.assistant.changes.mentions import CHANGE_CUE_PATTERN, reject_mentioned_record
+from belfry.assistant.changes.unknown_verbs import CHANGE_CUE_PATTERN, reject_mentioned_record
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.stated_intents import (

@@ -6,9 +6,10 @@ from belfry.ai.dates.vocabulary import LONG_WEEKDAY, MONTH
 from belfry.ai.drafts.prompts import find_addressee
 from belfry.ai.schemas import MAX_MESSAGE_LENGTH
 from belfry.ai.text import compile_words
+from belfry.ai.word_lists import ACTION_VERB, read_word_pattern
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.corrections import apply_corrections
-from belfry.assistant.parsing.vocabulary import ACTION_VERB, POLITE_SUFFIX_PATTERN, read_word_list
+from belfry.assistant.parsing.vocabulary import POLITE_SUFFIX_PATTERN
 
 HESITATION_PATTERN = re.compile(
     r"(?:,? |^)(?:[Uu]m+|[Uu]hm*|[Ee]rm*|[Hh]m+)\b(?![-'])[,.]*|, (?:like|you know),"
@@ -16,20 +17,17 @@ HESITATION_PATTERN = re.compile(
 STUTTER_PATTERN = compile_words(r"((?:remind|add|can|i|the|a|at|to(?! to do))(?: [a-z]+){0,3}),? \1")
 INTERJECTIONS_PATTERN = re.compile(
     r"^\W*?(?:(?:um+|uh|erm?|hm+|sorry|hey|hi|hiya|hello|yo|oi|ok|okay|oh|ah|ugh|so|and|yeah|well|alright"
-    r"|right(?! now)|anyway|listen"
-    r"|basically|actually|like|mate|bro|bruv|dude|btw|fyi|ngl|tbh|lol|omg|belfry|quick one|you know what"
-    r"|let'?s see|i mean|before i forget|one more thing"
+    r"|right(?! now)|anyway|listen|basically|actually|like|mate|bro|bruv|dude|btw|fyi|ngl|tbh|lol|omg|belfry"
+    r"|quick one|you know what|let'?s see|i mean|before i forget|one more thing"
     r"|good (?:morning|afternoon|evening))(?: there| then| yes)?[ ,.!:-]+)+(?=\S)",
     re.IGNORECASE,
 )
-COURTESY_WORD = read_word_list("courtesy_words")
+COURTESY_WORD = read_word_pattern("courtesy_words")
 # A run of these words is a courtesy if it is a whole clause or leads up to a verb.
 COURTESY_PATTERN = re.compile(
-    rf"(?:^|(?<=[.!?,;] )|(?<= so )|(?<= and ))(?:{COURTESY_WORD},? )*"
-    rf"(?:{COURTESY_WORD}(?:[.!?,]+ |\W*$)"
-    r"|(?:(?<!do )(?<!are )you|u|you'd|to|could|would|can|might|please|kindly|possibly|perhaps|just|and"
-    r"|but) (?!i\b)"
-    r"|mind(?: awfully| terribly)? (?P<gerund>\w+)ing\b)",
+    rf"(?:^|(?<=[.!?,;] )|(?<= so )|(?<= and ))(?:{COURTESY_WORD},? )*(?:{COURTESY_WORD}(?:[.!?,]+ |\W*$)"
+    r"|(?:(?<!do )(?<!are )you|u|you'd|to|could|would|can|might|please|kindly|possibly|perhaps|just|and|but) "
+    r"(?!i\b)|mind(?: awfully| terribly)? (?P<gerund>\w+)ing\b)",
     re.IGNORECASE,
 )
 COURTESY_EVIDENCE_PATTERN = compile_words(

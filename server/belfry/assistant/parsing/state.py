@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Sequence
 
-from belfry.ai.text import Span, mask_spans
+from belfry.ai.text import Span, copy_spans, extract_match, mask_outside, mask_spans
 from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
 
@@ -30,9 +30,7 @@ class ParseState:
         self.remainder = mask_spans(self.remainder, spans)
 
     def claim_match(self, pattern: re.Pattern[str]) -> re.Match[str] | None:
-        match = pattern.search(self.remainder)
-        if match:
-            self.claim_spans([match.span()])
+        match, self.remainder = extract_match(pattern, self.remainder)
         return match
 
     def claim_matches(self, pattern: re.Pattern[str]) -> list[re.Match[str]]:
@@ -44,25 +42,22 @@ class ParseState:
         """Allow words that fill no field, such as a reason. A date, name or number there is still unused."""
         self.accepted_spans.extend(spans)
 
-    def claim_verbatim(self, span: Span) -> str:
-        """Claim dictated text, such as a note's body, in which no word is an option."""
-        self.claim_spans([span])
-        return self.command.text[slice(*span)]
+    def claim_all(self) -> None:
+        self.claim_spans([(0, len(self.remainder))])
 
     def reserve_for_title(self, spans: Iterable[Span]) -> None:
         """Hide words from the extractors, such as the day of "book a table for Friday"."""
         self._reserved_spans.extend(spans)
-        self.remainder = self._fill_reserved_spans(self.remainder, RESERVED * len(self.remainder))
+        self.remainder = copy_spans(self.remainder, RESERVED * len(self.remainder), self._reserved_spans)
 
     def claim_title(self, *option_patterns: re.Pattern[str], span: Span) -> str:
         """Claim all that is left within `span`. Unlike dictated text, it is checked for unread options."""
         self.option_patterns = option_patterns
-        self.title_text = mask_spans(self.remainder, [(0, span[0]), (span[1], len(self.remainder))])
-        text = self._fill_reserved_spans(self.remainder, self.command.text)
+        self.title_text = mask_outside(self.remainder, span)
+        text = copy_spans(self.remainder, self.command.text, self._reserved_spans)
         self.remainder = mask_spans(text, [span])
-        return mask_spans(text, [(0, span[0]), (span[1], len(text))])
+        return mask_outside(text, span)
 
-    def _fill_reserved_spans(self, text: str, source: str) -> str:
-        for start, end in self._reserved_spans:
-            text = text[:start] + source[start:end] + text[end:]
-        return text
+
+def create_state(text: str, context: UserContext) -> ParseState:
+    return ParseState(Command(text=text, answers={}), context)

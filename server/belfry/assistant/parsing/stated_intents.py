@@ -6,6 +6,7 @@ from belfry.ai.dates.clock_times import find_time_range
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME, MONTH, ORDINAL_SUFFIX
 from belfry.ai.text import MASK, compile_words, mask_matches
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.commands import Intent
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.bills import RATE_PATTERN
@@ -15,7 +16,6 @@ from belfry.assistant.extractors.channels import CHANNEL_WORD
 from belfry.assistant.extractors.recipients import find_address
 from belfry.assistant.parsing.tagging import NAME, PERSON, tag_names
 from belfry.assistant.parsing.vocabulary import (
-    ACTION_VERB,
     CALENDAR,
     PLACING_VERB,
     REMIND,
@@ -33,13 +33,11 @@ NEGATED_COMMAND_PATTERN = compile_words(
 # A question or a change can name a kind too: "what reminders do I have", "delete the note".
 OTHER_REQUEST_PATTERN = compile_words(
     r"what'?s?|when'?s?(?! i )|where'?s?|which|who'?s?|why|how|is|are|was|were|am|(?:do|have) (?:i|we|you)"
-    r"|does|did|has|will|should i|any"
-    r"|show|list(?! for| of|:)|read (?:me|my|out|back|the)|find(?! time)|search|open"
-    r"|check (?:if|my|whether|to)|look|confirm"
-    r"|delete|remove|cancel|clear|erase|stop|pause|snooze|turn|take .* off|(?:to )?know|i need to know|hear"
-    r"|see|(?:next|overdue|my|all|\w+'s) (?:tasks?|to-?dos|reminders|events|habits)\W*$"
-    rf"|(?:{REMIND}|tell|give|let) me(?: know)? "
-    r"(?:what|when|where|which|who|why|how|if|whether"
+    r"|does|did|has|will|should i|any|show|list(?! for| of|:)|read (?:me|my|out|back|the)|find(?! time)"
+    r"|search|open|check (?:if|my|whether|to)|look|confirm|delete|remove|cancel|clear|erase|stop|pause|snooze"
+    r"|turn|take .* off|(?:to )?know|i need to know|hear|see"
+    r"|(?:next|overdue|my|all|\w+'s) (?:tasks?|to-?dos|reminders|events|habits)\W*$"
+    rf"|(?:{REMIND}|tell|give|let) me(?: know)? (?:what|when|where|which|who|why|how|if|whether"
     r"|(?:of |about )?(?:all|(?:my|the) (?:\w+ )?(?:reminders|list|things|tasks|events|schedule)))"
 )
 ADJECTIVES = r"(?:me )?(?:(?:an?|another|one more) )?(?:(?!to |the |my )[\w-]+ ){0,3}?"
@@ -56,20 +54,17 @@ PATTERNS_BY_INTENT = {
     Intent.CREATE_NOTE: rf"^(?:(?:{REQUEST}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
     r"(?:note|memo)(?! for (?!me|my|later))"
     r"|^(?:(?:jot|write)(?: this| that| it)? down|jot|remember that|for (?:future reference|the record))"
-    r"|^(?:add|put|save) .* (?:to|in) (?:my )?notes"
-    r"|(?:note|write|jot) (?:that|this|it) down"
+    r"|^(?:add|put|save) .* (?:to|in) (?:my )?notes|(?:note|write|jot) (?:that|this|it) down"
     rf"|^(?:{REQUEST} )?{ADJECTIVES}(?:check)?list(?=:| with| of| for| called| -)",
     Intent.CREATE_REMINDER: rf"{REMIND}(?:ers?|ed|ing)?"
-    r"|(?:don'?t|do not|mustn'?t) (?:let \w+ )?forget|wake me"
-    rf"|{CHANNEL_WORD},? then {CHANNEL_WORD}",
+    rf"|(?:don'?t|do not|mustn'?t) (?:let \w+ )?forget|wake me|{CHANNEL_WORD},? then {CHANNEL_WORD}",
 }
 INTENT_PATTERNS = {intent: compile_words(pattern) for intent, pattern in PATTERNS_BY_INTENT.items()}
 BUDGET_PATTERN = compile_words(
     r"budg?ets?(?! (?:meeting|review|call|report|hotel|airline))"
     r"|^(?:cap|limit|max(?:imum)?(?= (?:of )?\W?\d)|no more than)|(?:spending|monthly|an?) (?:limit|cap)"
-    r"|limit (?:of|to|for|on)"
-    r"|want to spend|^(?:allow|allocate|set aside)"
-    r"|^keep .* (?:under|below)|spend (?:no )?(?:more than|over|at most|max)"
+    r"|limit (?:of|to|for|on)|want to spend|^(?:allow|allocate|set aside)|^keep .* (?:under|below)"
+    r"|spend (?:no )?(?:more than|over|at most|max)"
 )
 PAYMENT_PATTERN = compile_words(
     "spent|paid|payed|bought|owes?|lent|split|shared?|halves|expense|cost|was|came to|yesterday|last night"
@@ -103,13 +98,13 @@ DATE_PATTERN = compile_words(
 )
 CLOCK_TIME_PATTERN = compile_words(CLOCK_TIME)
 MEASURE_PATTERN = compile_words(
-    r"(?<![£$€.])\d[\d,.]* ?(?:min\w*|h(?:ou)?rs?|times|x|days|weeks|months|pages|steps|glasses|litres"
-    r"|miles|km?)"
+    r"(?<![£$€.])\d[\d,.]* ?"
+    r"(?:min\w*|h(?:ou)?rs?|times|x|days|weeks|months|pages|steps|glasses|litres|miles|km?)"
 )
 NUMBER_RANGE_PATTERN = compile_words(r"\d\d? ?(?:-|to) ?(?=\d)|\d\d?(?=-\d)")
 DAY_RANGE_PATTERN = compile_words(
-    rf"all day|(?:\d\w*|{DAY_WORD}|{MONTH}) ?(?:-|to|until|till) ?(?:the )?"
-    rf"(?:\d\w* (?:of )?{MONTH}|{DAY_WORD})"
+    r"all day"
+    rf"|(?:\d\w*|{DAY_WORD}|{MONTH}) ?(?:-|to|until|till) ?(?:the )?(?:\d\w* (?:of )?{MONTH}|{DAY_WORD})"
 )
 MEETING_VERB_PATTERN = compile_words(
     r"book|meet|visit|see|go|arrange|plan|organi[sz]e|reserve|\w+(?: call| up)? with"
@@ -155,7 +150,7 @@ def _find_implied_intent(text: str, message: str, context: UserContext) -> Inten
         tag_names(text, [contact for contact in context.contacts if not contact.is_client]).text
     ):
         return Intent.CREATE_REMINDER
-    clients = tag_names(text, [contact for contact in context.contacts if contact.is_client])
+    clients = tag_names(text, context.clients)
     if (
         clients.names
         and (BOOKING_PATTERN.search(clients.text) or DATE_PATTERN.search(text))

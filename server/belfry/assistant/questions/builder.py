@@ -5,11 +5,10 @@ from collections.abc import Callable, Sequence
 from typing import Any
 
 from belfry.ai.text import compile_words, split_keywords, split_words
-from belfry.assistant.commands import Command
 from belfry.assistant.context import UserContext
 from belfry.assistant.extractors.periods import claim_time_filter, get_month_period
 from belfry.assistant.parsing.harmless_words import QUESTION_WORDS
-from belfry.assistant.parsing.state import ParseState
+from belfry.assistant.parsing.state import ParseState, create_state
 from belfry.assistant.parsing.vocabulary import remove_filler
 from belfry.assistant.queries import (
     BalancesQuery,
@@ -25,7 +24,7 @@ from belfry.assistant.questions.money import (
     build_budget_queries,
     build_spending_queries,
     claim_expense_filters,
-    claim_spaces,
+    claim_queried_spaces,
 )
 from belfry.assistant.questions.people import build_attendance_queries, build_person_queries
 from belfry.assistant.questions.plans import build_agenda_queries, build_free_time_queries
@@ -47,8 +46,8 @@ def _build_next_task_queries(state: ParseState) -> Sequence[Query]:
 
 
 def _build_note_search_queries(state: ParseState) -> list[NoteSearchQuery]:
-    text = state.claim_verbatim((0, len(state.remainder)))
-    words = re.findall(r"[\w'&-]+", NOTE_REQUEST_PATTERN.sub("", text))
+    state.claim_all()
+    words = re.findall(r"[\w'&-]+", NOTE_REQUEST_PATTERN.sub("", state.command.text))
     search_words = [word for word in words if split_keywords(word) - QUESTION_WORDS or word.isdigit()]
     return [NoteSearchQuery(kind="note_search", search_text=" ".join(search_words))]
 
@@ -73,7 +72,9 @@ def build_queries(kind: str, state: ParseState) -> Sequence[Query]:
 
 
 def _claim_spending_changes(query: SpendingQuery, state: ParseState) -> dict[str, Any]:
-    spaces = claim_spaces(state) or [space for space in state.context.spaces if space.id in query.space_ids]
+    spaces = claim_queried_spaces(state) or [
+        space for space in state.context.spaces if space.id in query.space_ids
+    ]
     included, excluded = claim_expense_filters(state, spaces)
     return {
         "space_ids": [space.id for space in spaces] or query.space_ids,
@@ -86,7 +87,7 @@ def refine_query(query: Query, text: str, context: UserContext) -> Query | None:
     """Apply a follow-up such as "and last month?". Return None unless `text` is only a period or a filter."""
     if isinstance(query, NextTaskQuery | BalancesQuery | NoteSearchQuery):
         return None
-    state = ParseState(Command(text=text, answers={}), context)
+    state = create_state(text, context)
     time_filter = claim_time_filter(state, prefers_past=query.kind in ("spending", "budget", "person"))
     changes: dict[str, Any] = {}
     for period in time_filter.periods:

@@ -17,12 +17,9 @@ INDIRECT_OPENING = r"(?:tell me|let me know|check|see|do you know|know|find out)
 INDIRECT_OPENING_PATTERN = compile_words(INDIRECT_OPENING)
 QUESTION_PATTERN = re.compile(
     rf"{POLITE_PREFIX}(?:(?:(?:tell me|check) )?(?:who|what|when(?! i\b)|which|how|where)(?:'?s|'ll)?"
-    rf"|{INDIRECT_OPENING}"
-    r"|(?:is|are|am|was|were|has|does)(?:n'?t)?|did(?:n'?t)?(?! (?:my|the|a|some)\b[^?]*$)|(?:do|have|will"
-    r"|can) (?:i|we)"
-    r"|will|any(?:one|body|thing)?|show|summari[sz]e|find me|give me an?|free time)\b|(?!(?:can|could|would"
-    r"|will) (?:you"
-    r"|u)\b)[^,.]*\?$",
+    rf"|{INDIRECT_OPENING}|(?:is|are|am|was|were|has|does)(?:n'?t)?"
+    r"|did(?:n'?t)?(?! (?:my|the|a|some)\b[^?]*$)|(?:do|have|will|can) (?:i|we)|will|any(?:one|body|thing)?"
+    r"|show|summari[sz]e|find me|give me an?|free time)\b|(?!(?:can|could|would|will) (?:you|u)\b)[^,.]*\?$",
     re.IGNORECASE,
 )
 BALANCES_PATTERN = compile_words(
@@ -33,12 +30,9 @@ BUDGET_PATTERN = compile_words("budgets?|left|afford|limit|overspen[dt]|can i")
 NOTE_PATTERN = compile_words("notes?|wr[io]te|jot(?:ted)?")
 ATTENDANCE_PATTERN = compile_words(
     r"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b(?:coming(?! up)|going|came|confirm\w*"
-    r"|repl\w+"
-    r"|answered|responded"
-    r"|declined|playing|joining|available|have we|do we have|said (?:yes|no)|(?:in|up) for|dropped out"
-    r"|be (?:at"
-    r"|there)|(?:turn|show)\w* up|make|come)"
-    r"|attend\w*|rsvp\S*|headcount|numbers for"
+    r"|repl\w+|answered|responded|declined|playing|joining|available|have we|do we have|said (?:yes|no)"
+    r"|(?:in|up) for|dropped out|be (?:at|there)|(?:turn|show)\w* up|make|come)|attend\w*|rsvp\S*|headcount"
+    r"|numbers for"
 )
 COMING_PATTERN = compile_words("coming(?! up)|come|going|make it|be (?:at|there)")
 CONFIRMATION_PATTERN = compile_words(r"(?:confirm|answer|respond|miss)\w*|repl(?:y|ied)")
@@ -47,15 +41,14 @@ PERSON_PATTERN = compile_words(
     r"|heard"
 )
 FREE_TIME_PATTERN = compile_words(
-    r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)|(?:free|spare|open) (?:time|slots?|hours?|mornings?"
-    r"|afternoons?|evenings?)"
-    r"|^free|availability|gaps?|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in"
-    r"|(?:day"
-    r"|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
+    r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)"
+    r"|(?:free|spare|open) (?:time|slots?|hours?|mornings?|afternoons?|evenings?)|^free|availability|gaps?"
+    r"|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in"
+    r"|(?:day|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
 )
 POSITION_PATTERN = compile_words(
-    "(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)|(?:my|which"
-    "|what|any) habits?|streaks?"
+    r"(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)"
+    r"|(?:my|which|what|any) habits?|streaks?"
 )
 RECORD_QUESTION_PATTERN = compile_words(
     "^(?:when|(?:at )?what (?:time|hour|day)|(?:did|have|do) i|is|how many times)"
@@ -66,8 +59,7 @@ MIN_UNEVIDENCED_PROBABILITY = 0.7
 EVIDENCE_PATTERNS = {
     "agenda": compile_words(
         rf"{CALENDAR}|{DAY_WORD}|days?|week(?:end)?|plan\w*|remind\w*|tasks?|to.?do\w*|list|events?|meetings?"
-        rf"|bills"
-        "|appointments?|(?:over)?due|when|coming up|upcoming"
+        r"|bills|appointments?|(?:over)?due|when|coming up|upcoming"
     ),
     "next_task": compile_words("next|first|now|important|priority|urgent|focus|work on"),
     "spending": compile_words(
@@ -96,7 +88,7 @@ def _find_person_kind(state: ParseState) -> str | None:
         return "attendance" if is_about_team else None
     records = [record for record in context.saved_records if contacts[0].id in record.addressee_ids]
     kinds = {record.kind for record in records}
-    events = [record for record in context.saved_records if record.kind == "event" and record.addressee_ids]
+    events = [event for event in context.saved_events if event.addressee_ids]
     is_about_event = (
         compile_words("appointment|booking|meeting").search(text)
         or find_names(text, events)

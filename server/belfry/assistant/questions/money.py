@@ -6,37 +6,30 @@ from collections.abc import Sequence
 from belfry.ai.context import NamedRecord
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, Span, compile_words, split_stems
+from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.context import KnownSpace
 from belfry.assistant.extractors.periods import claim_time_filter, get_month_period
+from belfry.assistant.extractors.spaces import ALIASES_BY_CATEGORY
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import BalancesQuery, BudgetQuery, ExpenseFilter, QueryPeriod, SpendingQuery
 from belfry.assistant.questions.subjects import claim_subject
 
-# Other names of a whole default category. A kind of purchase, such as "coffee", is not one.
-ALIASES_BY_CATEGORY = {
-    "dining": "(?:eating|dining|meals) out|restaurants?",
-    "groceries": "(?:food|grocery) shop(?:ping)?|grocery",
-    "transport": "transportation",
-    "utilities": "utility(?: bills)?",
-    "health": "health ?care",
-}
 ALL_SPACES_PATTERN = compile_words(
-    r"(?:all|every|both)(?: of)?(?: my| the)? (?:spaces?|accounts|groups)|everywhere|(?:across"
-    r"|including) (?:everything|spaces)"
+    r"(?:all|every|both)(?: of)?(?: my| the)? (?:spaces?|accounts|groups)|everywhere"
+    r"|(?:across|including) (?:everything|spaces)"
     r"|(?:including|with|and|plus) (?:the |my )?shared?s?(?! of| in)(?: spaces?| ones| costs| stuff)?"
 )
 PERSONAL_PATTERN = compile_words("personal(?:ly)?(?! care)")
 ADDITION_PATTERN = re.compile(
-    r"\b(?:includ\w+|incl|plus|counting|as well as|together with) (?:my share (?:of|in) )?(?:the |my "
-    r"|our )?$",
+    r"\b(?:includ\w+|incl|plus|counting|as well as|together with) (?:my share (?:of|in) )?"
+    r"(?:the |my |our )?$",
     re.IGNORECASE,
 )
 TRAILING_ADDITION_PATTERN = compile_words("included|too|as well|combined")
 EXCLUSION_WORD = (
-    "not (?:counting|including)|exclud(?:e|ing)|excl|except|without|(?:apart|aside) from|other than|besides"
-    "|minus|non|barring|(?<!the )(?<!a )bar(?= \\w)"
-    "|but not|but|ignoring|leav(?:e|ing) out"
+    rf"not (?:counting|including)|{EXCEPTION}|exclude|excl|without|aside from|besides|minus|non|barring"
+    r"|(?<!the )(?<!a )bar(?= \w)|but not|but|ignoring|leav(?:e|ing) out"
 )
 EXCLUSION_PATTERN = compile_words(EXCLUSION_WORD)
 SPACE_EXCLUSION_PATTERN = re.compile(rf"\b(?:{EXCLUSION_WORD}) (?:the |my |our )?$", re.IGNORECASE)
@@ -52,7 +45,7 @@ SUBJECT_PATTERNS = [
 ITEM_PATTERN = re.compile(rf"(?:(?!\b(?:and|or|plus|vs|versus)\b)[^,+/{MASK}])+|\w+", re.IGNORECASE)
 
 
-def claim_spaces(state: ParseState) -> list[KnownSpace]:
+def claim_queried_spaces(state: ParseState) -> list[KnownSpace]:
     """Return no space if the question names none."""
     context = state.context
     if state.claim_match(ALL_SPACES_PATTERN):
@@ -113,7 +106,7 @@ def _claim_periods(state: ParseState) -> list[QueryPeriod]:
 
 def build_spending_queries(state: ParseState) -> list[SpendingQuery]:
     periods = _claim_periods(state)
-    spaces = claim_spaces(state) or [state.context.personal_space]
+    spaces = claim_queried_spaces(state) or [state.context.personal_space]
     included, excluded = claim_expense_filters(state, spaces)
     space_ids = [space.id for space in spaces]
     return [
@@ -129,7 +122,7 @@ def build_budget_queries(state: ParseState) -> list[BudgetQuery]:
     periods = _claim_periods(state)
     if any((period.last_day - period.first_day).days > 31 for period in periods):
         raise UnsupportedCommandError("Budgets are monthly. Ask me about one month at a time.")
-    spaces = claim_spaces(state) or [state.context.personal_space]
+    spaces = claim_queried_spaces(state) or [state.context.personal_space]
     names = _claim_category_names(state, [category for space in spaces for category in space.categories], 0)
     return [
         BudgetQuery(
@@ -142,7 +135,7 @@ def build_budget_queries(state: ParseState) -> list[BudgetQuery]:
 
 def build_balances_queries(state: ParseState) -> list[BalancesQuery]:
     context = state.context
-    spaces = [space for space in claim_spaces(state) if not space.is_personal]
+    spaces = [space for space in claim_queried_spaces(state) if not space.is_personal]
     members = find_names(
         state.remainder,
         [member for space in spaces or context.shared_spaces for member in space.other_members],

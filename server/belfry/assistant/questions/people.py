@@ -2,11 +2,10 @@
 
 from datetime import timedelta
 
-from belfry.ai.names import find_names, match_name
+from belfry.ai.names import find_names
 from belfry.ai.text import compile_words
-from belfry.assistant.commands import MissingDetailError
-from belfry.assistant.context import KnownContact
 from belfry.assistant.extractors.periods import claim_time_filter, create_period
+from belfry.assistant.extractors.recipients import require_one_record
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.queries import AttendanceQuery, PersonQuery, QueryPeriod
 from belfry.assistant.questions.subjects import claim_search_text
@@ -15,28 +14,12 @@ HISTORY_PERIOD = timedelta(days=13)
 PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)|since|came|missed")
 # Both answers list every outcome, so "who has not replied" needs no filter of its own.
 OUTCOME_PATTERN = compile_words(
-    r"not|no|yes|(?:has|have|did|is|are|ca|wo)n'?t|cannot|said|says?|(?:confirm|answer|respond|attend|rsvp"
-    r"|miss|ignor)\w*'?d?"
-    r"|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|playing"
-    r"|joining|available|word|news"
-    r"|heard|headcount"
-    r"|numbers"
-    r"|tak(?:e|en|ing)|took|remember(?:ed)?|forg[eo]t|keeping|getting|ok(?:ay)?|out|people|players"
+    r"not|no|yes|(?:has|have|did|is|are|ca|wo)n'?t|cannot|said|says?"
+    r"|(?:confirm|answer|respond|attend|rsvp|miss|ignor)\w*'?d?|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came"
+    r"|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|playing|joining|available|word|news|heard|headcount"
+    r"|numbers|tak(?:e|en|ing)|took|remember(?:ed)?|forg[eo]t|keeping|getting|ok(?:ay)?|out|people|players"
     r"|every(?:one|body)|any(?:one|body)"
 )
-
-
-def _claim_contacts(state: ParseState) -> list[KnownContact]:
-    contacts = []
-    for name in find_names(state.remainder, state.context.contacts):
-        matches = name.records
-        for answer in state.command.list_answers("recipient"):
-            matches = match_name(answer, matches) or matches
-        if len(matches) > 1:
-            raise MissingDetailError("recipient", "Who do you mean?", [contact.name for contact in matches])
-        state.claim_spans([name.span])
-        contacts += matches
-    return contacts
 
 
 def _get_default_period(state: ParseState) -> QueryPeriod:
@@ -48,7 +31,9 @@ def _get_default_period(state: ParseState) -> QueryPeriod:
 
 
 def build_person_queries(state: ParseState) -> list[PersonQuery]:
-    contacts = _claim_contacts(state)
+    names = find_names(state.remainder, state.context.contacts)
+    contacts = [require_one_record(name, state) for name in names]
+    state.claim_spans(name.span for name in names)
     time_filter = claim_time_filter(state, bool(PAST_TENSE_PATTERN.search(state.command.text)))
     periods = time_filter.periods or [_get_default_period(state)]
     state.claim_matches(OUTCOME_PATTERN)
@@ -76,9 +61,7 @@ def build_attendance_queries(state: ParseState) -> list[AttendanceQuery]:
     is_past = compile_words("came|attended|was|were|(?:turned|showed) up").search(state.command.text)
     time_filter = claim_time_filter(state, bool(is_past))
     state.claim_matches(OUTCOME_PATTERN)
-    search_text = claim_search_text(
-        state, [record for record in context.saved_records if record.kind == "event"]
-    )
+    search_text = claim_search_text(state, context.saved_events)
     return [
         AttendanceQuery(
             kind="attendance",

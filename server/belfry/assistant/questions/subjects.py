@@ -8,7 +8,7 @@ from belfry.assistant.changes.matching import Reference, list_words
 from belfry.assistant.context import SavedRecord
 from belfry.assistant.parsing.harmless_words import QUESTION_WORDS
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.unused_words import WORD_PATTERN
+from belfry.assistant.parsing.vocabulary import WORD_PATTERN
 
 
 def _find_subject_words(text: str, span: Span) -> list[re.Match[str]]:

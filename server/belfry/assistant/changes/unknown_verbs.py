@@ -2,6 +2,7 @@
 
 from belfry.ai.names import find_names
 from belfry.ai.text import compile_words, mask_matches
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.cards import ChangeAction, ChangeCard
 from belfry.assistant.changes.change_cards import build_change_cards
 from belfry.assistant.changes.details import claim_change
@@ -11,7 +12,6 @@ from belfry.assistant.changes.verbs import Certainty, ChangeVerb
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.context import SavedRecord, UserContext
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import ACTION_VERB
 
 ACTIONS_BY_ANSWER: dict[str, ChangeAction] = {
     "Move it": "move",
@@ -22,9 +22,8 @@ NEW_RECORD_ANSWERS = ["New event", "New task", "New reminder"]
 LEADING_VERB_PATTERN = compile_words(f"^{ACTION_VERB}(?= (?:off|up|out|the|my|an?) )")
 CHANGE_CUE_PATTERN = compile_words(
     r"(?<!drop )off|back|forward|later|earlier|instead|now|no|not|\w+n't|any ?more|it|till|until|wait|late"
-    r"|rather"
-    r"|new (?:time|date)"
-    r"|(?:mov|chang|push|shift|swap|slip|cancel|resched)\w*|(?<![\dm] )to (?:\d\w*|\w+day|tomorrow)"
+    r"|rather|new (?:time|date)|(?:mov|chang|push|shift|swap|slip|cancel|resched)\w*"
+    r"|(?<![\dm] )to (?:\d\w*|\w+day|tomorrow)"
 )
 
 
@@ -71,5 +70,5 @@ def read_answered_change(state: ParseState) -> list[ChangeCard]:
     if not (action and record):
         return []
     change, _ = claim_change(ChangeVerb(action, Certainty.CERTAIN, [], 0), state, allows_bare_date=True)
-    state.claim_spans([(0, len(state.remainder))])
+    state.claim_all()
     return build_change_cards(change, record, state)
