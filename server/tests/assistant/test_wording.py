@@ -61,6 +61,32 @@ def test_reading_without_evidence_gives_no_result(account_conversation, message)
     assert (reply.cards, reply.queries) == ([], [])
 
 
+@pytest.mark.parametrize(
+    "message",
+    [
+        "my sister swims three times a week",
+        "Anna swims three times a week",
+        "my sister has a habit of being late",
+        "my boss spent 200 on a dinner",
+        "my neighbour pays 900 a month in rent",
+    ],
+)
+def test_statement_about_another_person_asks_what_it_is(account_conversation, message):
+    assert account_conversation.send_message(message).question.detail == "intent"
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_kind"),
+    [
+        ("morning walks three times a week", "habit"),
+        ("my gym costs 30 a month on the 5th", "bill"),
+        ("Jonas paid 30 for pizza", "expense"),
+    ],
+)
+def test_statement_that_concerns_the_user_gets_a_card(account_conversation, message, expected_kind):
+    assert account_conversation.get_card(message).kind == expected_kind
+
+
 def test_weekday_that_contradicts_its_date_offers_both_days(account_conversation):
     reply = account_conversation.send_message("remind me on Thursday 15 January to bring the forms")
 

@@ -12,6 +12,7 @@ from belfry.ai.text import compile_words, split_stems
 from belfry.assistant.changes.unknown_verbs import CHANGE_CUE_PATTERN, reject_mentioned_record
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.context import UserContext
+from belfry.assistant.parsing.narration import PAST_ACTION_PATTERN, is_about_another_person
 from belfry.assistant.parsing.stated_intents import (
     find_stated_intent,
     guess_intent_from_shape,
@@ -36,9 +37,10 @@ INTERROGATIVE_PATTERN = compile_words(
     r"|(?:is|are|was|were|has|does)(?:n'?t)?(?! (?:at|in|to|\w+ing|it (?:possible|ok|okay))\b)"
     r"|(?:am|do|did|have|had|should|will)(?:n'?t)? (?:i|we|he|she|they)|(?:did|have) you"
 )
-NARRATION_PATTERN = compile_words(r"(?:i|we) (?:(?!booked)\w+[^e]ed|told|said|went|saw|met|had|was|were)")
 NEW_PLAN_PATTERN = compile_words("add|new|another|book|buy|order|collect|pick up|drop off")
 VERB_AND_OBJECT_PATTERN = compile_words(r"(?!(?:i|we|got|have|see\w*)\b)\w+(?: up| out)? (?:the|my|our)")
+# Unlike an event or a reminder, these records cannot be about another person.
+PERSONAL_INTENTS = (Intent.CREATE_HABIT, Intent.ADD_EXPENSE, Intent.ADD_BILL, Intent.SET_BUDGET)
 QUERY_LABEL_PREFIX = "query_"
 INTENTS_BY_ANSWER = {
     "reminder": Intent.CREATE_REMINDER,
@@ -102,13 +104,18 @@ def _is_clearly_new_record(text: str, intent: Intent | None) -> bool:
     return intent is Intent.CREATE_EVENT and not VERB_AND_OBJECT_PATTERN.match(remove_polite_prefix(text))
 
 
+def _build_intent_question(probabilities: dict[Intent, float]) -> MissingDetailError:
+    answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
+    return MissingDetailError("intent", "What would you like that to be?", map(str.capitalize, answers[:4]))
+
+
 def _guess_intent(text: str, probabilities: dict[Intent, float], context: UserContext) -> Intent:
     is_question = is_interrogative(text)
     shape_intent = None if is_question else guess_intent_from_shape(text, context)
     intent = _choose_intent(probabilities, shape_intent, is_question)
     if intent is Intent.CREATE_TASK and not has_task_wording(text):
         intent = None
-    if intent in (Intent.CREATE_REMINDER, Intent.CREATE_EVENT) and NARRATION_PATTERN.match(text):
+    if intent in (Intent.CREATE_REMINDER, Intent.CREATE_EVENT) and PAST_ACTION_PATTERN.match(text):
         intent = None
     if intent is Intent.ADD_EXPENSE and not has_expense_wording(text, context):
         intent = None
@@ -120,10 +127,7 @@ def _guess_intent(text: str, probabilities: dict[Intent, float], context: UserCo
     ):
         reject_mentioned_record(text, context)
     if intent is None:
-        answers = sorted(INTENTS_BY_ANSWER, key=lambda name: -probabilities[INTENTS_BY_ANSWER[name]])
-        raise MissingDetailError(
-            "intent", "What would you like that to be?", map(str.capitalize, answers[:4])
-        )
+        raise _build_intent_question(probabilities)
     return intent
 
 
@@ -148,11 +152,14 @@ def classify_command(command: Command, context: UserContext, classifier: TextCla
             probabilities[Intent(label)] = probability
     probabilities[Intent.QUERY] = sum(query_probabilities.values())
 
+    answered_intent = find_answered_intent(command)
     intent = (
-        find_answered_intent(command)
+        answered_intent
         or (None if is_interrogative(command.text) else find_stated_intent(command.text, context))
         or _guess_intent(command.text, probabilities, context)
     )
+    if intent in PERSONAL_INTENTS and not answered_intent and is_about_another_person(command.text, context):
+        raise _build_intent_question(probabilities)
     if (
         intent is Intent.CREATE_REMINDER
         and addressee
