@@ -3,29 +3,18 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from belfry.ai.dates.vocabulary import NUMBER_WORDS
 from belfry.assistant.cards import Card
 from belfry.assistant.commands import Command, Intent, MissingDetailError
 from belfry.assistant.queries import Query
 from belfry.assistant.schemas import AssistantQuestion, AssistantReply
 
-CAPABILITIES = (
-    "I can add reminders, tasks, events, habits, notes, expenses, bills and budgets, change your plans, "
-    "draft team alerts, and answer questions about your plans and money."
-)
+CAPABILITIES = "I can help with your reminders, plans, notes, money and team alerts."
 EXAMPLE_MESSAGES = [
-    "Remind me to pay rent on the 1st by text, then call",
+    "Remind me at 6 to pay rent",
     "Spent 12.50 on lunch",
     "Dentist on Tuesday at 3pm",
     "What's on tomorrow?",
 ]
-
-
-def _introduce_cards(card_count: int) -> str:
-    if card_count == 1:
-        return "Here it is, ready to confirm."
-    count_text = NUMBER_WORDS[card_count - 1] if card_count <= len(NUMBER_WORDS) else card_count
-    return f"Here are {count_text} things to confirm."
 
 
 @dataclass
@@ -52,9 +41,8 @@ class ReplyBuilder:
             )
 
     def build_reply(self) -> AssistantReply:
-        introduction = [_introduce_cards(len(self.cards))] if self.cards else []
         return AssistantReply(
-            text=" ".join(dict.fromkeys(introduction + self.sentences)),
+            text=" ".join(dict.fromkeys(self.sentences)),
             intents=self.intents,
             cards=[self.amended_card] if self.amended_card else self.cards,
             queries=self.queries,

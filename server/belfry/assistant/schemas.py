@@ -38,7 +38,7 @@ class AssistantRequest(LocalizedRequest):
 
 
 class AssistantReply(ResponseSchema):
-    text: str = Field(description="Shown first. Empty when the question or the query results say everything.")
+    text: str = Field(description="Shown first. Empty when the cards, queries or question say everything.")
     intents: list[Intent] = Field(description="What the message was understood to ask for, in order.")
     cards: list[Card] = Field(description="A card with the id of `open_card` replaces it.")
     queries: list[Query]

@@ -26,11 +26,11 @@ GREETING_PATTERN = re.compile(
 def reply_to_small_talk(
     message: str, open_card: Card | None, open_question: AssistantQuestion | None
 ) -> ReplyBuilder | None:
-    if (open_card or open_question) and CANCELLATION_PATTERN.fullmatch(message):
-        dismissed_card_id = open_card.id if open_card and not open_question else None
-        return ReplyBuilder(["OK, I've dropped that."], dismissed_card_id=dismissed_card_id)
+    is_cancellation = CANCELLATION_PATTERN.fullmatch(message)
     if open_question:
-        return None
+        return ReplyBuilder(["OK, I've dropped that request."]) if is_cancellation else None
+    if open_card and is_cancellation:
+        return ReplyBuilder(["OK, I've dismissed that card."], dismissed_card_id=open_card.id)
     if AGREEMENT_PATTERN.fullmatch(message):
         return ReplyBuilder(
             ["Tap Confirm on the card to save it." if open_card else "Anything else I can do?"]
