@@ -1,8 +1,10 @@
+import { getLocalDate } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
+import { buildBill } from '@/testing/money';
 import { buildEvent, buildTask } from '@/testing/planRecords';
-import { buildReminder } from '@/testing/records';
+import { buildReminder, buildSentOccurrence } from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
-import { selectAgendaEntries } from './agenda';
+import { isCalendarItem, selectAgenda } from './agenda';
 
 const store = createTestStore({
   reminders: [
@@ -25,7 +27,7 @@ const store = createTestStore({
   ],
 });
 
-function listTitles(
+function getAgenda(
   fields: Partial<Schemas['AgendaQuery']>,
   state = store.getState(),
 ) {
@@ -40,7 +42,11 @@ function listTitles(
     is_to_do_list: false,
     ...fields,
   } as const;
-  return selectAgendaEntries(state, query, TEST_NOW).map(entry => entry.title);
+  return selectAgenda(state, query, TEST_NOW);
+}
+
+function listTitles(...parameters: Parameters<typeof getAgenda>) {
+  return getAgenda(...parameters).entries.map(entry => entry.title);
 }
 
 test('a short period lists every occurrence of a repeat', () => {
@@ -129,4 +135,80 @@ test.each([
   const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
 
   expect(listTitles({ period, position }, state)).toEqual([expectedTitle]);
+});
+
+test('the done items that today leaves out are counted', () => {
+  const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
+
+  expect(getAgenda({ period }).doneCount).toBe(1);
+});
+
+test('the first item of today can be done', () => {
+  const state = createTestStore({
+    tasks: [
+      buildTask({
+        title: 'Bins',
+        due_at: '2027-01-08T07:00:00Z',
+        done_at: '2027-01-08T07:00:00Z',
+      }),
+    ],
+    events: [buildEvent()],
+  }).getState();
+  const period = { first_day: '2027-01-08', last_day: '2027-01-08' };
+
+  expect(listTitles({ period, position: 'first' }, state)).toEqual(['Bins']);
+});
+
+test('an all-day event is next before a timed event of a later day', () => {
+  const state = createTestStore({
+    events: [
+      buildEvent({
+        title: 'Wedding',
+        start_at: '2027-01-14T00:00:00Z',
+        end_at: '2027-01-15T00:00:00Z',
+        is_all_day: true,
+      }),
+      buildEvent({
+        start_at: '2027-02-10T10:00:00Z',
+        end_at: '2027-02-10T11:00:00Z',
+      }),
+    ],
+  }).getState();
+
+  expect(listTitles({ position: 'next' }, state)).toEqual(['Wedding']);
+});
+
+test('the last item of a month is the last occurrence of a repeat', () => {
+  const period = { first_day: '2027-01-01', last_day: '2027-01-31' };
+
+  const [item] = getAgenda({ period, position: 'last' }).entries.filter(
+    isCalendarItem,
+  );
+
+  expect(getLocalDate(item!.startAt)).toBe('2027-01-31');
+});
+
+test('the previous occurrence is found while another is due later today', () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-07T20:00:00Z',
+    next_due_at: '2027-01-08T20:00:00Z',
+    repeat_rule: 'FREQ=DAILY',
+  });
+  const state = createTestStore({
+    reminders: [reminder],
+    occurrences: [buildSentOccurrence(reminder)],
+  }).getState();
+  const period = { first_day: '2026-01-08', last_day: '2027-01-08' };
+
+  expect(listTitles({ period, position: 'previous' }, state)).toEqual([
+    reminder.title,
+  ]);
+});
+
+test('a monthly bill is listed once among what is coming up', () => {
+  const state = createTestStore({
+    bills: [buildBill({ repeat_rule: 'FREQ=MONTHLY' })],
+  }).getState();
+
+  expect(listTitles({ item_kind: 'bill' }, state)).toHaveLength(1);
 });

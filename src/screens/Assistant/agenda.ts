@@ -22,11 +22,19 @@ import type { Schemas } from '@/services/api/types';
 import { filterByQuery } from '@/text/search';
 
 const UPCOMING_DAY_COUNT = 366;
+const MAX_MONTH_DAY_COUNT = 31;
 
 type AgendaQuery = Schemas['AgendaQuery'];
 
 /** A query without a period lists tasks as themselves, because they may have no date. */
 export type AgendaEntry = CalendarItem | Task;
+
+interface Agenda {
+  /** In order of time. */
+  entries: AgendaEntry[];
+  /** The matching items that `entries` leaves out because they are done or skipped. */
+  doneCount: number;
+}
 
 export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
   return 'recordId' in entry;
@@ -36,10 +44,14 @@ export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
 const CACHE_OPTIONS = { maxSize: 100 };
 
 const createCalendarQuery = weakMapMemoize(
-  (firstDate: string, lastDate: string): CalendarQuery => ({
-    ...createDateRange(firstDate, lastDate),
-    isOverview: false,
-  }),
+  (firstDate: string, lastDate: string, maxEndAt: number): CalendarQuery => {
+    const range = createDateRange(firstDate, lastDate);
+    return {
+      ...range,
+      endAt: Math.min(range.endAt, maxEndAt),
+      isOverview: false,
+    };
+  },
   CACHE_OPTIONS,
 );
 
@@ -51,19 +63,24 @@ const selectItemsWithoutRepeats: CalendarSource = createSelector(
     sortByNumber(itemsBySource.flat(), item => item.startAt),
 );
 
-/** A period longer than a week lists a repeating reminder once. */
+/** A period longer than a week lists a repeating reminder once, unless the query asks for the first or last item of a month. */
 function selectDatedItems(
   state: RootState,
-  { period }: AgendaQuery,
+  { period, position }: AgendaQuery,
   now: number,
 ): CalendarItem[] {
   const firstDate = period?.first_day ?? getLocalDate(now);
   const lastDate = period?.last_day ?? addDays(firstDate, UPCOMING_DAY_COUNT);
+  const maxExpandedDayCount =
+    position === 'first' || position === 'last'
+      ? MAX_MONTH_DAY_COUNT
+      : DAYS_PER_WEEK;
   const selectItems =
-    lastDate < addDays(firstDate, DAYS_PER_WEEK)
+    lastDate < addDays(firstDate, maxExpandedDayCount)
       ? selectCalendarItems
       : selectItemsWithoutRepeats;
-  return selectItems(state, createCalendarQuery(firstDate, lastDate));
+  const maxEndAt = position === 'previous' ? now : Infinity;
+  return selectItems(state, createCalendarQuery(firstDate, lastDate, maxEndAt));
 }
 
 /** Returns the overdue tasks that were due before `date`. */
@@ -81,38 +98,53 @@ function listOpenEntries(
   const tasksById = new Map(tasks.map(task => [task.id, task]));
   const openItems = items.filter(item => !(item.isDone ?? item.endAt < now));
   const itemsByRecordId = groupBy(openItems, item => item.recordId);
-  const isLaterOccurrence = (item: CalendarItem) =>
-    item.kind === 'event' && itemsByRecordId.get(item.recordId)?.[0] !== item;
   return [
     ...listOverdueTasks(tasks, now).filter(task => getDueDate(task) !== today),
     ...openItems
-      .filter(item => !isLaterOccurrence(item))
+      .filter(item => itemsByRecordId.get(item.recordId)?.[0] === item)
       .map(item => tasksById.get(item.recordId) ?? item),
     ...listUndatedTasks(tasks),
   ];
 }
 
-/** A first, last, next or previous item is one with a time, if there is any. */
+/** Leaves out the all-day items of each day that has an item with a time. Tasks stay only if there is no item. */
+function preferTimedItems(entries: AgendaEntry[]): AgendaEntry[] {
+  const items = entries.filter(isCalendarItem);
+  const timedDates = new Set(
+    items
+      .filter(item => !item.isAllDay)
+      .map(item => getLocalDate(item.startAt)),
+  );
+  return items.length > 0
+    ? items.filter(
+        item => !item.isAllDay || !timedDates.has(getLocalDate(item.startAt)),
+      )
+    : entries;
+}
+
+function hasStarted(item: CalendarItem, now: number): boolean {
+  return item.isAllDay
+    ? getLocalDate(item.startAt) < getLocalDate(now)
+    : item.startAt < now;
+}
+
 function pickByPosition(
   entries: AgendaEntry[],
-  position: AgendaQuery['position'],
+  position: NonNullable<AgendaQuery['position']>,
   now: number,
 ): AgendaEntry[] {
-  const timedItems = entries
-    .filter(isCalendarItem)
-    .filter(item => !item.isAllDay);
-  const items = timedItems.length > 0 ? timedItems : entries;
-  const hasStarted = (entry: AgendaEntry) =>
-    isCalendarItem(entry) && !entry.isAllDay && entry.startAt < now;
   switch (position) {
-    case null:
-      return entries;
     case 'first':
-      return items.slice(0, 1);
+      return preferTimedItems(entries).slice(0, 1);
     case 'last':
-      return items.slice(-1);
+      return preferTimedItems(entries).slice(-1);
     case 'next':
-      return items.filter(entry => !hasStarted(entry)).slice(0, 1);
+      return preferTimedItems(
+        entries.filter(
+          entry =>
+            !isCalendarItem(entry) || !(entry.isDone || hasStarted(entry, now)),
+        ),
+      ).slice(0, 1);
     case 'previous':
       return entries
         .filter(entry => isCalendarItem(entry) && entry.startAt < now)
@@ -127,40 +159,47 @@ function getSearchableText(entry: AgendaEntry): string {
     : entry.title;
 }
 
-/** Takes `(state, query, now)` and returns the entries in order of time. Only a past period or a search includes done items. */
-export const selectAgendaEntries = createSelector(
+/** Takes `(state, query, now)`. Only a past period, a search or a position includes done items. */
+export const selectAgenda = createSelector(
   [
     selectDatedItems,
     taskSelectors.selectAll,
     (_state: RootState, query: AgendaQuery) => query,
     (_state: RootState, _query: AgendaQuery, now: number) => now,
   ],
-  (items, tasks, query, now): AgendaEntry[] => {
-    const { period, hours, item_kind, search_text } = query;
+  (items, tasks, query, now): Agenda => {
+    const { period, hours, item_kind, search_text, position } = query;
     if (query.is_overdue_only) {
-      return listOverdueTasks(tasks, now);
+      return { entries: listOverdueTasks(tasks, now), doneCount: 0 };
     }
-    const includesDone =
-      period && (period.last_day < getLocalDate(now) || search_text);
     const overdueTasks =
       period && query.is_to_do_list
         ? listEarlierTasks(tasks, period.first_day, now)
         : [];
     const entries: AgendaEntry[] = period
-      ? [...overdueTasks, ...items.filter(item => includesDone || !item.isDone)]
+      ? [...overdueTasks, ...items]
       : listOpenEntries(items, tasks, now);
-    const matches = entries
+    const candidates = entries
       .filter(
         entry =>
           !item_kind ||
           item_kind === (isCalendarItem(entry) ? entry.kind : 'task'),
       )
       .filter(entry => !isCalendarItem(entry) || intersectsHours(entry, hours));
-    return pickByPosition(
-      filterByQuery(matches, search_text ?? '', getSearchableText),
-      query.position,
-      now,
+    const matches = filterByQuery(
+      candidates,
+      search_text ?? '',
+      getSearchableText,
     );
+    if (position) {
+      return { entries: pickByPosition(matches, position, now), doneCount: 0 };
+    }
+    const includesDone =
+      search_text || (period && period.last_day < getLocalDate(now));
+    const listed = matches.filter(
+      entry => includesDone || !isCalendarItem(entry) || !entry.isDone,
+    );
+    return { entries: listed, doneCount: matches.length - listed.length };
   },
   { memoizeOptions: CACHE_OPTIONS, argsMemoizeOptions: CACHE_OPTIONS },
 );

@@ -16,11 +16,7 @@ import {
 import { describeFilter } from '@/text/money/periods';
 import { formatCount, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
-import {
-  isCalendarItem,
-  selectAgendaEntries,
-  type AgendaEntry,
-} from '../../agenda';
+import { isCalendarItem, selectAgenda, type AgendaEntry } from '../../agenda';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 import { OpenHabits } from './HabitsAnswer';
@@ -30,8 +26,8 @@ const PHONE_DAY_COUNT = 31;
 
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const styles = useStyles();
-  const entries = useAppSelector(state =>
-    selectAgendaEntries(state, query, now),
+  const { entries, doneCount } = useAppSelector(state =>
+    selectAgenda(state, query, now),
   );
   const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
@@ -43,6 +39,9 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
     ? entries.filter(entry => !isCalendarItem(entry)).length
     : 0;
   const isOneDay = period !== null && period.first_day === period.last_day;
+  // A task's row shows its own date.
+  const hasSections =
+    (!isOneDay || overdueCount > 0) && entries.some(isCalendarItem);
 
   function summarizeEntries(): string {
     if (query.is_overdue_only) {
@@ -67,14 +66,24 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
       );
       return `${subject} ${verb} ${entry.title}, ${joinWords(!isOneDay && day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
     }
+    if (position && entry) {
+      return `Your ${position} task is ${entry.title}.`;
+    }
     const noneText = itemKind ? `no ${noun}s` : 'nothing';
     const openText = itemKind === 'task' ? 'to do' : 'coming up';
-    return `${joinWords(
-      period && period.last_day < today ? 'You had' : 'You have',
-      entries.length > 0 ? formatCount(entries.length, noun) : noneText,
-      !period && openText,
-      filterText,
-    )}${overdueCount > 0 ? `, including ${formatCount(overdueCount, 'overdue task')}` : ''}.`;
+    const clauses = [
+      joinWords(
+        period && period.last_day < today ? 'You had' : 'You have',
+        entries.length > 0 ? formatCount(entries.length, noun) : noneText,
+        !period && openText,
+        filterText,
+        period && position === 'next' && 'from now on',
+      ),
+      overdueCount > 0 &&
+        `including ${formatCount(overdueCount, 'overdue task')}`,
+      doneCount > 0 && `not counting ${doneCount} done or skipped`,
+    ];
+    return `${clauses.filter(Boolean).join(', ')}.`;
   }
 
   function getSectionTitle(entry: AgendaEntry): string {
@@ -94,7 +103,7 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
       !previousEntry || getSectionTitle(previousEntry) !== sectionTitle;
     return (
       <View key={isCalendarItem(entry) ? getItemKey(entry) : entry.id}>
-        {startsSection && (!isOneDay || overdueCount > 0) && (
+        {startsSection && hasSections && (
           <Text variant="label" color="muted" style={styles.sectionTitle}>
             {sectionTitle}
           </Text>
