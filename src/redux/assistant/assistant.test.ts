@@ -5,6 +5,7 @@ import { buildReply, CARD } from '@/testing/assistant';
 import { TEST_NOW, listQueuedWrites } from '@/testing/store';
 import {
   cardDismissed,
+  cardSaved,
   confirmCard,
   conversationDeleted,
   MAX_TURN_COUNT,
@@ -113,4 +114,14 @@ test('the conversation is limited to MAX_TURN_COUNT turns', async () => {
   }
 
   expect(store.getState().assistant.turns).toHaveLength(MAX_TURN_COUNT);
+});
+
+test('an earlier card is not sent as open once a later one is closed', async () => {
+  await exchangeMessage({ cards: [{ ...CARD, id: createId() }] });
+  await exchangeMessage({ cards: [CARD] });
+  store.dispatch(cardSaved(CARD.id));
+
+  await exchangeMessage();
+
+  expect(getLastRequestBody().open_card).toBeUndefined();
 });

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createId } from '@/domain/ids';
 import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
-import { writeQueued } from '@/redux/cache/cacheSlice';
+import { mutationDiscarded, writeQueued } from '@/redux/cache/cacheSlice';
 import { selectHasRecord } from '@/redux/cache/recordLookup';
 import type { AppThunk, RootState } from '@/app/store';
 
@@ -22,6 +22,8 @@ export interface ChangeSnapshot {
   before: string;
   after: string;
   recipients: string;
+  /** The mutation that Confirm queued. */
+  mutationId?: string;
 }
 
 export interface Turn {
@@ -129,6 +131,15 @@ export const assistantSlice = createSlice({
         if (card) {
           state.cardStatuses[card.id] = 'saved';
         }
+      })
+      .addCase(mutationDiscarded, (state, { payload: mutationId }) => {
+        for (const [cardId, snapshot] of Object.entries(
+          state.changeSnapshots,
+        )) {
+          if (snapshot.mutationId === mutationId) {
+            state.cardStatuses[cardId] = 'dismissed';
+          }
+        }
       }),
 });
 
@@ -166,10 +177,14 @@ export function selectCardStatus(state: RootState, cardId: string): CardStatus {
   return state.assistant.cardStatuses[cardId] ?? 'open';
 }
 
-/** Returns the card that the next message can amend. */
+/** Returns the card that the next message can amend. "It" and "that" mean only the latest reply with cards. */
 export function selectOpenCard(state: RootState): AssistantCard | undefined {
-  return listCards(state.assistant)
-    .filter(card => selectCardStatus(state, card.id) === 'open')
+  const latestCards = state.assistant.turns
+    .map(turn => turn.reply?.cards ?? [])
+    .filter(cards => cards.length > 0)
+    .at(-1);
+  return latestCards
+    ?.filter(card => selectCardStatus(state, card.id) === 'open')
     .at(-1);
 }
 

@@ -67,6 +67,9 @@ export const DELETED: Refusal = { reason: 'It has been deleted.' };
 export const ALREADY_DONE: Refusal = { reason: 'It’s already done.' };
 export const ALREADY_SKIPPED: Refusal = { reason: 'It’s already skipped.' };
 export const ALREADY_MOVED: Refusal = { reason: 'It’s already set for then.' };
+export const NO_TIME_OF_DAY: Refusal = {
+  reason: 'It has no time of day. Name a day instead.',
+};
 export const TIME_PASSED: Refusal = { reason: 'That time has passed.' };
 
 export function isRefusal(result: object): result is Refusal {

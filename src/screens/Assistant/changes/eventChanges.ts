@@ -13,7 +13,7 @@ import {
   listDatesInInterval,
   type EventDate,
 } from '@/domain/teams/eventDates';
-import { combineDateAndTime, getLocalDate } from '@/domain/time';
+import { addDays, combineDateAndTime, getLocalDate } from '@/domain/time';
 import {
   createEventFormValues,
   hasStartPassed,
@@ -82,7 +82,10 @@ function moveTimes(values: EventFormValues, card: ChangeCard) {
   return {
     startAt,
     endAt: card.new_end_time
-      ? combineDateAndTime(date, card.new_end_time)
+      ? combineDateAndTime(
+          card.new_end_time > time! ? date : addDays(date, 1),
+          card.new_end_time,
+        )
       : moveInterval(values, startAt).endAt,
     isAllDay: values.isAllDay && !card.new_time,
   };

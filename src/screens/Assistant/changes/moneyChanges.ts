@@ -20,6 +20,7 @@ import {
   DELETED,
   isRefusal,
   moveDue,
+  NO_TIME_OF_DAY,
   type BudgetCard,
   type ChangeCard,
   type ChangeEffect,
@@ -80,7 +81,7 @@ function planDueDateChange(
   }
   const { date } = moveDue({ date: dueDate, time: null }, card);
   if (date === dueDate) {
-    return ALREADY_MOVED;
+    return card.new_time ? NO_TIME_OF_DAY : ALREADY_MOVED;
   }
   const values = buildBillValues({}, space, {
     bill,

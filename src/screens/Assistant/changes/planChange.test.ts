@@ -2,6 +2,7 @@ import type { AppStore } from '@/app/store';
 import { createId } from '@/domain/ids';
 import { selectCardStatus, snapshotTaken } from '@/redux/assistant/assistant';
 import { payBill } from '@/redux/bills/billPayments';
+import { mutationDiscarded } from '@/redux/cache/cacheSlice';
 import { updateEvent } from '@/redux/events/events';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { completeTask } from '@/redux/tasks/taskCompletion';
@@ -19,6 +20,7 @@ import {
   ALREADY_DONE,
   ALREADY_MOVED,
   DELETED,
+  NO_TIME_OF_DAY,
   TIME_PASSED,
   type ChangeCard,
   type ChangePlan,
@@ -236,4 +238,30 @@ test('a shift that was saved elsewhere is not offered again', () => {
   store.dispatch(showCard(card).buildAction('all'));
 
   expect(getPlan(card)).toBe(ALREADY_MOVED);
+});
+
+test('a card whose mutation is discarded is no longer saved', () => {
+  const card = buildCard('move', 'task', { new_date: '2027-01-11' });
+  confirmCard(card);
+
+  store.dispatch(mutationDiscarded(store.getState().cache.mutations[0]!.id));
+
+  expect(selectCardStatus(store.getState(), card.id)).toBe('dismissed');
+});
+
+test('a record without a time of day does not move by an hour', () => {
+  expect(getPlan(buildCard('move', 'bill', { shift_minutes: 60 }))).toBe(
+    NO_TIME_OF_DAY,
+  );
+});
+
+test('a moved event can end after midnight', () => {
+  const card = buildCard('move', 'event', {
+    new_time: '23:00',
+    new_end_time: '01:00',
+  });
+
+  expect(getPlan(card).eventQuestions?.newInterval?.endAt).toBe(
+    Date.parse('2027-01-09T01:00:00Z'),
+  );
 });

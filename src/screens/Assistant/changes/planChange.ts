@@ -9,9 +9,11 @@ import {
   snapshotTaken,
   type ChangeSnapshot,
 } from '@/redux/assistant/assistant';
+import { selectMutations } from '@/redux/sync/writeQueue';
 import {
   ALREADY_MOVED,
   isRefusal,
+  NO_TIME_OF_DAY,
   type BudgetCard,
   type ChangeCard,
   type ChangePlan,
@@ -46,6 +48,9 @@ export function planChange(
     ...context,
     occurrenceKey: snapshot?.occurrenceKey,
   });
+  if (plan === ALREADY_MOVED && card.shift_minutes) {
+    return NO_TIME_OF_DAY;
+  }
   // "2 days later" must not be offered again once the editor has saved it.
   const isShiftApplied =
     card.shift_minutes &&
@@ -91,7 +96,9 @@ export function confirmChange(
       return undefined;
     }
     const { message, undo } = dispatch(plan.buildAction(scope));
-    dispatch(snapshotTaken({ cardId: card.id, snapshot: toSnapshot(plan) }));
+    const mutationId = selectMutations(getState()).at(-1)?.id;
+    const snapshot = { ...toSnapshot(plan), mutationId };
+    dispatch(snapshotTaken({ cardId: card.id, snapshot }));
     dispatch(cardSaved(card.id));
 
     function undoChange(): void {
