@@ -204,3 +204,7 @@ def test_card_can_be_amended_after_a_query(conversation, message):
 
 def test_expense_after_a_spending_query_is_not_a_follow_up(conversation):
     assert conversation.get_card("how much did I spend", "groceries 30").amount == 3000
+
+
+def test_cancellation_without_an_open_card_says_that_nothing_changed(conversation):
+    assert conversation.send_message("delete that").text.startswith("I've left everything as it is.")

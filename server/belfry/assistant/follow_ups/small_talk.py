@@ -31,6 +31,8 @@ def reply_to_small_talk(
         return ReplyBuilder(["OK, I've dropped that request."]) if is_cancellation else None
     if open_card and is_cancellation:
         return ReplyBuilder(["OK, I've dismissed that card."], dismissed_card_id=open_card.id)
+    if is_cancellation:
+        return ReplyBuilder(["I've left everything as it is. To remove something saved, tell me its name."])
     if AGREEMENT_PATTERN.fullmatch(message):
         return ReplyBuilder(
             ["Tap Confirm on the card to save it." if open_card else "Anything else I can do?"]
