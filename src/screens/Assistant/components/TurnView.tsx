@@ -42,7 +42,7 @@ export const TurnView = memo(function TurnView({
       </View>
       {reply ? (
         <>
-          {reply.text ? <Text color="muted">{reply.text}</Text> : null}
+          {reply.text ? <Text>{reply.text}</Text> : null}
           {reply.cards.map(card => (
             <Proposal key={card.id} card={card} now={now} />
           ))}

@@ -114,7 +114,11 @@ export function FreeTimeAnswer({ query, now }: AnswerProps<'free_time'>) {
           <ListRow
             key={gap.startAt}
             title={formatInterval(gap)}
-            subtitle={formatRelativeDate(getLocalDate(gap.startAt), today)}
+            subtitle={
+              first_day === last_day
+                ? null
+                : formatRelativeDate(getLocalDate(gap.startAt), today)
+            }
             value={formatDuration((gap.endAt - gap.startAt) / MINUTE_MS)}
             leading={<IconTile icon={CalendarPlus} tone="green" />}
             onPress={() =>
@@ -134,7 +138,7 @@ export function FreeTimeAnswer({ query, now }: AnswerProps<'free_time'>) {
       <PhoneCalendarBanner />
       {titles.length > 0 && (
         <Text variant="caption" color="muted">
-          In your calendar then: {formatNames(titles)}.
+          Already planned: {formatNames(titles)}.
         </Text>
       )}
     </>

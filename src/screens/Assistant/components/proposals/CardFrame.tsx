@@ -1,6 +1,6 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import {
   Button,
   Card,
@@ -117,30 +117,38 @@ export function CardFrame({
   );
 }
 
-export function DismissedRow({
-  card,
-  title,
-}: {
+interface InactiveRowProps extends ComponentProps<typeof ListRow> {
   card: AssistantCard;
-  title: string;
-}) {
-  const dispatch = useAppDispatch();
+}
+
+/** Stands for a card that is neither open nor saved. Its `subtitle` says why. */
+export function InactiveRow({ card, ...row }: InactiveRowProps) {
   return (
     <RowCard>
       <ListRow
-        title={title}
-        subtitle="Dismissed"
+        {...row}
         leading={
           <IconTile icon={getCardAppearance(card).icon} tone="neutral" />
         }
-        trailing={
-          <Button
-            variant="text"
-            label="Undo"
-            onPress={() => dispatch(cardRestored(card.id))}
-          />
-        }
       />
     </RowCard>
+  );
+}
+
+export function DismissedRow({ card, title }: InactiveRowProps) {
+  const dispatch = useAppDispatch();
+  return (
+    <InactiveRow
+      card={card}
+      title={title}
+      subtitle="Dismissed"
+      trailing={
+        <Button
+          variant="text"
+          label="Undo"
+          onPress={() => dispatch(cardRestored(card.id))}
+        />
+      }
+    />
   );
 }

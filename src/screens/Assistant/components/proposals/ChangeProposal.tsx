@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import {
   Banner,
   IconTile,
-  ListRow,
   RowCard,
   showToast,
   SyncedRow,
@@ -40,7 +39,7 @@ import {
   toSnapshot,
 } from '../../changes/planChange';
 import { BeforeAndAfter } from './BeforeAndAfter';
-import { CardFrame, DismissedRow } from './CardFrame';
+import { CardFrame, DismissedRow, InactiveRow } from './CardFrame';
 import { openChangedRecord } from './openChangedRecord';
 import { OverlapBanner } from './OverlapBanner';
 import type { ProposalProps } from './ProposalCard';
@@ -101,15 +100,13 @@ export function ChangeProposal({ card, now }: ChangeProposalProps) {
   }
   if (isRefusal(plan)) {
     return (
-      <RowCard>
-        <ListRow
-          title={title}
-          subtitle={plan.reason}
-          leading={<IconTile icon={appearance.icon} tone="neutral" />}
-          hasChevron={hasRecord}
-          onPress={openRecord}
-        />
-      </RowCard>
+      <InactiveRow
+        card={card}
+        title={title}
+        subtitle={plan.reason}
+        hasChevron={hasRecord}
+        onPress={openRecord}
+      />
     );
   }
   return (

@@ -7,6 +7,7 @@ import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { getEventInterval } from '@/domain/calendar/events';
 import { getStartDate } from '@/domain/calendar/eventTimes';
 import { hasBookingConfirmation } from '@/domain/teams/announcements';
+import { hasSameJson } from '@/domain/collections';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { createEvent, eventSelectors } from '@/redux/events/events';
@@ -40,7 +41,7 @@ export function EventProposal({ card, now }: ProposalProps<'event'>) {
   );
   const attendees = useAppSelector(
     state => selectDefaultAttendeeFields(state, card),
-    (first, second) => JSON.stringify(first) === JSON.stringify(second),
+    hasSameJson,
   );
   const draft = { ...cardFields, ...attendees };
   const fields = event ?? draft;

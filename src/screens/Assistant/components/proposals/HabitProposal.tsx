@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { createHabitSource } from '@/domain/reminders/reminderSource';
+import { getLocalDate } from '@/domain/time';
 import { findValidationError } from '@/forms/findValidationError';
 import { habitSchema } from '@/forms/habitForm';
 import { useAppSelector } from '@/hooks/useStore';
@@ -12,12 +13,13 @@ import {
   habitSelectors,
 } from '@/redux/habits/habits';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
-import { formatClockTime } from '@/text/dates';
+import { formatClockTime, formatDate } from '@/text/dates';
 import { describeHabitSchedule } from '@/text/planner/habits';
 import { OWNER_ONLY_LABEL } from '../../recipients';
+import { buildDateChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
-export function HabitProposal({ card }: ProposalProps<'habit'>) {
+export function HabitProposal({ card, now }: ProposalProps<'habit'>) {
   const { kind, id: habitId, reminder_time: time, ...draft } = card;
   const navigation = useNavigation();
   const defaultChannels = useUser().default_channels;
@@ -35,6 +37,8 @@ export function HabitProposal({ card }: ProposalProps<'habit'>) {
       recipients={OWNER_ONLY_LABEL}
       details={[
         { icon: Repeat, label: describeHabitSchedule(habit) },
+        habit.start_date !== getLocalDate(now) &&
+          buildDateChip(`From ${formatDate(habit.start_date)}`),
         ...(timings ?? []).map(timing => ({
           icon: BellRing,
           label: formatClockTime(timing.time),

@@ -1,12 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
-import {
-  IconTile,
-  ListRow,
-  RowCard,
-  SyncedRow,
-  type ChipProps,
-} from '@/components';
+import { IconTile, RowCard, SyncedRow, type ChipProps } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   confirmCard,
@@ -22,7 +16,7 @@ import { CHANNEL_APPEARANCE } from '@/components/reminders/channelAppearance';
 import { useChannelVerification } from '@/hooks/reminders/useChannelVerification';
 import type { Channel } from '@/services/api/types';
 import { CHANNEL_TEXTS } from '@/text/reminders/deliveries';
-import { CardFrame, DismissedRow } from './CardFrame';
+import { CardFrame, DismissedRow, InactiveRow } from './CardFrame';
 
 export interface ProposalProps<Kind = AssistantCard['kind']> {
   card: Extract<AssistantCard, { kind: Kind }>;
@@ -101,13 +95,7 @@ export function ProposalCard({
       return <DismissedRow card={card} title={title} />;
     case 'saved':
       return (
-        <RowCard>
-          <ListRow
-            title={title}
-            subtitle="Moved or deleted"
-            leading={<IconTile icon={appearance.icon} tone="neutral" />}
-          />
-        </RowCard>
+        <InactiveRow card={card} title={title} subtitle="Moved or deleted" />
       );
   }
 }
