@@ -65,6 +65,10 @@ test.each([
   'Friday call Sam at 3pm',
   'Call Sam the 15th at 3pm',
   'Call Sam tomorow 3pm',
+  'Call Sam in March at 3pm',
+  'Call Sam next year at 3pm',
+  'Call Sam on the 15th in March',
+  'Tablets every 8 hours at 9am',
   'Gym weekdays at 6pm',
   'Pay rent every month on the last day',
   'Gym Monday and Friday',
@@ -99,6 +103,11 @@ test.each([
   ['Train every weekday 8:12', ['every weekday', '8:12']],
   ['Read the report 14:30', ['14:30']],
   ['Call John 3:15', ['3:15']],
+  ['Pay £12.50 tomorrow', ['tomorrow']],
+  ['Pay Mark 20 on Friday', ['on Friday']],
+  ['Pay 20 in 3 days', ['in 3 days']],
+  ['Book room 12 next Monday', ['next Monday']],
+  ['Dentist at 2.30 tomorrow', ['at 2.30 tomorrow']],
   ['Lunch at noon', ['at noon']],
   ['Gym every Friday at 8am', ['every Friday', 'at 8am']],
   ['Gym every Monday starting 1 Feb', ['every Monday', 'starting 1 Feb']],
@@ -123,6 +132,7 @@ test.each([
   ['every 3 months on the last Friday', 'FREQ=MONTHLY;INTERVAL=3;BYDAY=-1FR'],
   ['every morning', 'FREQ=DAILY'],
   ['on the 1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
+  ['1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
   ['every 999 days', null],
 ])('"%s" is the rule %s', (phrase, expected) => {
   expect(readText(`Water the plants ${phrase}`).repeatRule).toBe(expected);
@@ -147,6 +157,14 @@ test.each([
     title: 'Pay rent',
     due,
   });
+});
+
+test('soon after midnight, "tonight at 1" is within the hour', () => {
+  const input = { text: 'Tablet tonight at 1', ignoredTexts: [] };
+
+  const { due } = readQuickAdd(input, {}, [], Date.parse('2027-01-09T00:30Z'));
+
+  expect(due).toEqual({ date: '2027-01-09', time: '01:00' });
 });
 
 test('the end of a repeat is not read as its start', () => {

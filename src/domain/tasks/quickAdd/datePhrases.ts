@@ -6,11 +6,11 @@ import { sortByNumber } from '../../collections';
 import { WEEKDAY_CODES } from '../../repeatRules';
 import { getLocalDate, getLocalTime, getWeekdayIndex } from '../../time';
 import { readDateValues, type DateValues } from './dateValues';
-import { findNonTimePairs } from './numberPairs';
+import { findNonTimeNumbers } from './nonTimeNumbers';
 import { getEndIndex, isBeforeNoun, maskPhrases, type Phrase } from './phrases';
 import {
   findFirstRepeatDate,
-  MONTH,
+  MONTH_NAME,
   ORDINAL_DAY,
   WEEKDAY,
 } from './repeatPhrases';
@@ -28,10 +28,10 @@ const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end)\b/i;
 /** A phrase that is a date unless it is between a determiner and a noun, as in "the Today programme". */
 const UNAMBIGUOUS_PATTERN =
   /^(?:due|starting|by|next|this|in)\b|^on [a-z]|today|tonight|tomorrow|\d ?[ap]\.?m\b|\d:\d\d|\d{4}-/i;
-const MONTH_NAME_PATTERN = new RegExp(`\\b${MONTH}`, 'i');
+const MONTH_NAME_PATTERN = new RegExp(`\\b${MONTH_NAME}`, 'i');
 /** chrono-node reads no day without a month, as in "on the 15th" or "Friday the 22nd". */
 const MONTH_DAY_PATTERN = new RegExp(
-  `\\b(?:(?:due|starting|on|by|${WEEKDAY}) )+the (${ORDINAL_DAY})( (?:of )?next month)?\\b`,
+  `\\b(?:(?:due|starting|on|by|${WEEKDAY}) )+the (${ORDINAL_DAY})( (?:of )?next month)?\\b(?! in ${MONTH_NAME})`,
   'gi',
 );
 /** The date after these words is no deadline, as in "until Friday", "every 2nd Monday" or "a week on Friday". */
@@ -56,7 +56,7 @@ export function findDatePhrases(
   const monthDayPhrases = findMonthDayPhrases(text, today);
   const parsedText = maskPhrases(text, [
     ...monthDayPhrases,
-    ...findNonTimePairs(text),
+    ...findNonTimeNumbers(text),
   ]).replace(ZONE_LIKE_WORD_PATTERN, word => 'x'.repeat(word.length));
   const parsedPhrases = (isDayFirst ? GB : casual)
     .parse(parsedText, reference, { forwardDate: true })

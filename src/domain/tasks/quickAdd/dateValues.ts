@@ -30,8 +30,15 @@ const FIRST_MORNING_HOUR = 5;
 export function readDateValues(result: ParsedResult, now: number): DateValues {
   const today = getLocalDate(now);
   const date = readDate(result, today);
+  // A month or year without a day, as in "in March at 3pm", is no deadline.
+  if (
+    !date &&
+    (result.start.isCertain('month') || result.start.isCertain('year'))
+  ) {
+    return { date: null, time: null };
+  }
   if (result.start.isCertain('hour')) {
-    return readClockTime(result, date);
+    return readClockTime(result, date, now);
   }
   const [, time = null] =
     Object.entries(TIMES_BY_DAY_PART).find(([name]) =>
@@ -76,14 +83,16 @@ function findWeekdayDate(weekday: number, text: string, today: string): string {
 function readClockTime(
   { start, text }: ParsedResult,
   date: string | null,
+  now: number,
 ): DateValues {
   const hour = start.get('hour')!;
   const clock = dayjs(start.date());
   if (/night/i.test(text) && hour % 12 < FIRST_MORNING_HOUR) {
     const time = `0${hour % 12}:${clock.format('mm')}`;
+    const isCurrentNight = /tonight/i.test(text) && getLocalTime(now) < time;
     return time === '00:00'
       ? { date, time: DAY_END_TIME }
-      : { date: date && addDays(date, 1), time };
+      : { date: date && addDays(date, isCurrentNight ? 0 : 1), time };
   }
   return {
     date,

@@ -43,9 +43,11 @@ const FOLLOWING_ITEM_PATTERN = new RegExp(
 );
 const REPEAT_LIMIT_PATTERN =
   /\b(?:until|till?|ending|except|but not|not on|twice|(?:\d+|two|three|four|five) times|for (?:\w+ ){1,3}(?:day|week|month|year)s?)\b/i;
+const UNREAD_REPEAT_PATTERN =
+  /\b(?:every (?:\w+ )?(?:hour|quarter)s?|annually|biweekly|quarterly|fortnightly)\b(?! [a-z])/i;
 /** Names a day that no phrase has read, as in "Friday call Sam at 3pm". */
 const UNREAD_DAY_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|week(?:day|end)s|tom+or+ow|(?:first|last|christmas) day|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
+  `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the )?week|tom+or+ow|(?:first|last|christmas) day|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
   'i',
 );
 
@@ -64,6 +66,7 @@ export function parseSchedule(
     [...repeats, ...deadlines].some(phrase =>
       isListItem(text, remainder, phrase),
     ) ||
+    UNREAD_REPEAT_PATTERN.test(remainder) ||
     (isDayAssumed && UNREAD_DAY_PATTERN.test(remainder)) ||
     (rule && REPEAT_LIMIT_PATTERN.test(remainder));
   const due = resolveDue(

@@ -13,8 +13,9 @@ export const WEEKDAY =
   '(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?\\b';
 const WEEKDAYS = `${WEEKDAY}(?:(?:,? and |, ?)${WEEKDAY})*`;
 export const ORDINAL_DAY = '(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)';
-export const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
-export const DAY_AND_MONTH = `\\d\\w* (?:of )?${MONTH}\\w*|${MONTH}\\w* \\d\\d?`;
+export const MONTH_NAME =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b';
+export const DAY_AND_MONTH = `\\d\\w* (?:of )?${MONTH_NAME}|${MONTH_NAME} \\d\\d?`;
 const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|${ORDINAL_DAY}`;
 const PERIOD = `weekday|days?|weeks?(?: on ${WEEKDAYS})?|months?(?: on the (?:${MONTH_DAY}))?|years?|${WEEKDAYS}`;
 const EVERY_PATTERN = new RegExp(
@@ -28,7 +29,7 @@ const FREQUENCY_PATTERN =
 const DAY_PART_PATTERN =
   /\b(?:every|each)(?= (?:morning|afternoon|evening|night)\b)/gi;
 const DAY_OF_EVERY_MONTH_PATTERN = new RegExp(
-  `\\bon the (${MONTH_DAY}) of (?:every|each) month\\b`,
+  `\\b(?:on )?(?:the )?(${MONTH_DAY}) of (?:every|each) month\\b`,
   'gi',
 );
 
