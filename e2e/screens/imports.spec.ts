@@ -26,7 +26,7 @@ test('accessibility: imports', async ({ app, server, inspectScreen }) => {
   await chooseFile(
     app,
     'card.csv',
-    '2027-01-02,Gym,30.00\n2027-01-03,Salary,900.00',
+    '2027-01-02,Halfords,45.00\n2027-01-03,Ada Okafor,-220.00',
   );
   await expect(app.getText('Which amounts are spending?')).toBeVisible();
   await inspectScreen('import-question');

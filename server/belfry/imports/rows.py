@@ -28,10 +28,14 @@ class RowStatus(StrEnum):
 
     NEW = "new"
     CREDIT = "credit"
+    OWN_TRANSFER = "own_transfer"
+    """Worded like a card repayment or a transfer between the user's own accounts."""
     LIKELY_MATCH = "likely_match"
     POSSIBLE_SUMMARY = "possible_summary"
     """Either a total or a balance, or a purchase from a shop with such a name."""
     DUPLICATE = "duplicate"
+    CHANGED = "changed"
+    """Imported before, but its record gives people other balances than the row does."""
     DELETED = "deleted"
     """Imported before, and deleted since."""
 
@@ -41,7 +45,9 @@ class RowRemark(StrEnum):
     ROUNDED = "rounded"
     REPEATS = "repeats"
     UNREAD_DATE = "unread_date"
+    GUESSED_START = "guessed_start"
     SHORTENED = "shortened"
+    TRUNCATED_TEXT = "truncated_text"
 
 
 class RowProblem(StrEnum):
@@ -89,7 +95,7 @@ class Row:
     remarks: list[RowRemark] = field(default_factory=list)
     is_selected: bool = False
     earlier_record_id: UUID | None = None
-    """The record that an earlier import created for a `DUPLICATE`."""
+    """The record that an earlier import created for a `DUPLICATE` or `CHANGED` row."""
 
 
 @dataclass(kw_only=True)
@@ -102,11 +108,16 @@ class MoneyRow(Row):
     paid_amounts: dict[int, int] = field(default_factory=dict)
     """By the index of the person in the file. Empty for a statement."""
     owed_amounts: dict[int, int] = field(default_factory=dict)
+    stored_balances: list[int] = field(default_factory=list)
+    """For a `CHANGED` row: what each person paid minus what they owe, according to its record."""
     source_category: str = ""
     category_name: str = ""
     category_id: UUID | None = None
     category_confidence: float | None = None
     match: MatchedRecord | None = None
+
+    def get_balance(self, person_index: int) -> int:
+        return self.paid_amounts.get(person_index, 0) - self.owed_amounts.get(person_index, 0)
 
 
 def build_skipped_row(row: TableRow, reason: RowProblem) -> SkippedRow:

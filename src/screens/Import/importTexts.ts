@@ -37,12 +37,16 @@ const SKIP_TEXTS: Record<Schemas['RowProblem'], string> = {
   not_a_task: 'isn’t a task',
 };
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Returns "412 expenses, 18 repayments". */
 export function describeRowCounts(rows: PreviewRow[]): string {
   return Object.entries(ROW_NOUNS)
     .flatMap(([kind, noun]) => {
       const count = rows.filter(row => row.kind === kind).length;
-      return count > 0 ? formatCount(count, noun) : [];
+      return count > 0 ? preventLineBreaks(formatCount(count, noun)) : [];
     })
     .join(', ');
 }
@@ -67,7 +71,7 @@ export function listSortedDates(rows: PreviewRow[]): string[] {
 export function describeDateRange(rows: PreviewRow[]): string {
   const dates = listSortedDates(rows);
   return [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])]
-    .map(formatDateWithYear)
+    .map(date => preventLineBreaks(formatDateWithYear(date)))
     .join(' – ');
 }
 

@@ -1,4 +1,5 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,6 +8,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
@@ -43,6 +46,12 @@ const STATUS_TEXTS: Record<PreviewRow['status'], GroupText> = {
     'may already be in Belfry',
     'Left out unless ticked',
   ],
+  own_transfer: [
+    ArrowLeftRight,
+    'may go to your own account or card',
+    'may go to your own accounts or cards',
+    'Left out. Tick one if it’s spending',
+  ],
   possible_summary: [
     Store,
     'may be a total or a balance',
@@ -54,6 +63,12 @@ const STATUS_TEXTS: Record<PreviewRow['status'], GroupText> = {
     'was imported before',
     'were imported before',
     'Won’t be added again',
+  ],
+  changed: [
+    Pencil,
+    'is different in Belfry',
+    'are different in Belfry',
+    'Imported before. Check who is who, who paid and the shares',
   ],
   deleted: [
     Trash,
@@ -90,6 +105,18 @@ const REMARK_TEXTS: Record<
     'date wasn’t understood',
     'dates weren’t understood',
     'The words are kept in the task’s description',
+  ],
+  guessed_start: [
+    Repeat,
+    'repeat starts on a guessed date',
+    'repeats start on a guessed date',
+    'Todoist’s file leaves out the next date',
+  ],
+  truncated_text: [
+    Scissors,
+    'description is cut short',
+    'descriptions are cut short',
+    'With comments, it’s more than a task can hold',
   ],
   shortened: [
     Scissors,

@@ -1,6 +1,6 @@
 import { Banner, ChoiceRow } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatList } from '@/text/phrases';
+import { formatCount, formatList } from '@/text/phrases';
 import {
   ColumnsSheet,
   SEPARATOR_OPTIONS,
@@ -21,15 +21,18 @@ export function StatementQuestions(props: StatementProps) {
       ? ''
       : ' Are its fees charged on top of the amounts?';
 
-  function describeExamples(
-    sign: typeof statement.spending_sign,
-  ): string | undefined {
+  function describeExamples(sign: typeof statement.spending_sign): string {
     const rowSign = sign === statement.spending_sign ? 1 : -1;
-    const names = preview.rows
-      .filter(row => row.description && Math.sign(row.amount ?? 0) === rowSign)
+    const rows = preview.rows.filter(
+      row => Math.sign(row.amount ?? 0) === rowSign,
+    );
+    const names = rows
+      .filter(row => row.description)
       .slice(0, EXAMPLE_COUNT)
       .map(row => row.description);
-    return names.length > 0 ? `Such as ${formatList(names)}` : undefined;
+    return names.length > 0
+      ? `Such as ${formatList(names)}`
+      : formatCount(rows.length, 'row');
   }
 
   return (
