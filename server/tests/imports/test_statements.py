@@ -128,6 +128,12 @@ def test_balance_before_the_amount_is_recognized_without_headers():
         ),
         (["2026-03-01,Halfords,45.00", "2026-03-02,Direct debit payment,-20.00"], "spending_sign"),
         (["2026-03-01,Halfords,45.00", "2026-03-02,Ada,-220.00"], "spending_sign"),
+        (["Date,Description,Deposits", "2026-03-01,Ada,20.00"], "spending_sign"),
+        (
+            ["Date,Text,Amount,Balance", "2026-03-01,Coffee,3.00,97.00", "2026-03-02,Acme,900.00,997.00"],
+            "spending_sign",
+        ),
+        (["2026-03-01,Salary,900.00,", "2026-03-02,Ada,20.00,", "2026-03-03,Rent,,700.00"], "columns"),
         (["Date,Description,Amount,Fee", "2026-03-01,Cash,-200.00,4.00"], "columns"),
         (["2026-03-01,Gym,-30.00,-34.10", "2026-03-02,Bus,-2.50,-2.84"], "columns"),
         (["2026-03-01,Gym,30.00,X", "2026-03-02,Bus,2.50,X", "2026-03-03,Ada,9.00,Y"], "columns"),
@@ -135,6 +141,107 @@ def test_balance_before_the_amount_is_recognized_without_headers():
 )
 def test_ambiguous_file_asks(lines, question):
     assert read_file(join_lines(*lines)).questions == [question]
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected"),
+    [
+        (
+            [
+                "Date,Text,Amount,Dr/Cr",
+                "2026-03-01,Gym,30.00,DR",
+                "2026-03-02,Gym refund,-30.00,DR",
+                "2026-03-03,Acme,900.00,CR",
+            ],
+            [3000, -3000, -90000],
+        ),
+        (
+            [
+                "Date,Text,Amount,Money out,Money in",
+                "2026-03-01,Gym,30.00,30.00,",
+                "2026-03-03,Acme,900.00,,900.00",
+            ],
+            [3000, -90000],
+        ),
+        (
+            ["2026-03-01,Gym,,30.00", "2026-03-02,Payment - thank you,-400.00,", "2026-03-03,Bus,,2.50"],
+            [3000, -40000, 250],
+        ),
+    ],
+    ids=["reversed debit", "unsigned copy of two columns", "credits first"],
+)
+def test_credit_is_told_from_spending(lines, expected):
+    statement = read_file(join_lines(*lines))
+
+    assert ([row.amount for row in statement.rows], statement.questions) == (expected, [])
+
+
+@pytest.mark.parametrize("credit_type", ["Bank credit", "Payment"])
+def test_type_of_an_unsigned_amount_is_proposed_as_its_direction(credit_type):
+    statement = read_file(
+        join_lines(
+            "Date,Text,Type,Amount",
+            "2026-03-01,Gym,Card payment,30.00",
+            f"2026-03-03,Acme,{credit_type},900.00",
+        )
+    )
+
+    assert ([row.amount for row in statement.rows], statement.questions) == ([3000, -90000], ["columns"])
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        "Transaction Currency,Transaction Amount,Billing Amount",
+        "Valuta,Utl. belopp,Belopp",
+        "Currency,Currency Amount,Amount",
+    ],
+)
+def test_billed_amount_does_not_take_the_currency_of_the_shop(headers):
+    [row] = read_file(join_lines(f"Date,Text,{headers}", "2026-03-01,Chez Marie,EUR,30.00,25.74")).rows
+
+    assert (row.amount, row.currency) == (2574, "GBP")
+
+
+def test_filter_in_a_title_row_is_no_currency():
+    content = join_lines("Transaction type:,ALL", "Date,Description,Amount", "2026-03-01,Gym,-30.00")
+
+    assert read_file(content).rows[0].currency == "GBP"
+
+
+def test_dollar_sign_means_the_chosen_dollar():
+    assert read_file(join_lines("2026-03-01,Gym,-$30.00"), currency="JMD").rows[0].currency == "JMD"
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        "Holiday,Pot transfer",
+        "Online Transfer to SAV ...1234,Other",
+        "To GBP Savings,Transfer",
+        "AMERICAN EXPRESS 3717,Direct debit",
+        "CHASE CREDIT CRD AUTOPAY,Other",
+        "Kreditkartenabrechnung 11/26,Lastschrift",
+    ],
+)
+def test_transfer_to_an_own_account_or_card_is_recognized(cells):
+    content = join_lines("Date,Description,Type,Amount", f"2026-03-01,{cells},-300.00")
+
+    assert [row.status for row in read_file(content).rows] == ["own_transfer"]
+
+
+@pytest.mark.parametrize(
+    "description",
+    [
+        "Transfer to J Smith",
+        "Airport transfer",
+        "AMEX TRAVEL",
+        "Card payment to Savers",
+        "Credit card payment to Tesco",
+    ],
+)
+def test_payment_to_someone_else_is_no_own_transfer(description):
+    assert read_file(build_statement(f"2026-03-01,{description},-30.00")).rows[0].status == "new"
 
 
 def test_answer_decides_the_decimal_separator():
@@ -152,7 +259,10 @@ def test_answer_decides_the_decimal_separator():
         ('2026-03-04,Bus,"-2,50"', "invalid_amount"),
         ("2026-03-04,Rent,-1,050.00", "extra_cells"),
         (",Total,-35.00", "not_a_transaction"),
+        ("2026-03-31,Totaal,-35.00", "not_a_transaction"),
+        ("04/03/69,Bus,-2.50", "invalid_date"),
         ("Pending,Bus,-2.50", "pending"),
+        ("2026-03-04,PENDING - Bus,-2.50", "pending"),
     ],
 )
 def test_row_that_is_not_read_is_listed_by_number(line, reason):
@@ -171,6 +281,20 @@ def test_description_continues_on_the_next_row():
 
 def test_shop_named_like_a_pending_state_is_read():
     assert [row.amount for row in read_file(build_statement("2026-03-01,Reserved,-30.00")).rows] == [3000]
+
+
+def test_details_may_repeat_a_shop_named_like_a_pending_state():
+    content = join_lines("Date,Name,Amount,Description", "2026-03-01,Reserved,-30.00,RESERVED")
+
+    assert [row.amount for row in read_file(content).rows] == [3000]
+
+
+def test_row_without_a_payee_is_described_by_its_other_text():
+    content = join_lines(
+        "Date,Payee,Type,Amount", "2026-03-01,Gym,Card,-30.00", "2026-03-02,,Account fee,-2.00"
+    )
+
+    assert [row.description for row in read_file(content).rows] == ["Gym", "Account fee"]
 
 
 def test_formula_stays_text():

@@ -124,8 +124,9 @@ def _build_date(parts: DateParts, order: DateOrder) -> date | None:
 
 
 def _expand_year(text: str) -> int:
+    """A two-digit year from 50 is left out of range, because it is of another era: 69 is 2026 in Thailand."""
     year = int(text)
-    return year + (1900 if year >= 70 else 2000) if len(text) == 2 else year
+    return year + 2000 if len(text) == 2 and year < 50 else year
 
 
 def _parse_month(text: str) -> int:

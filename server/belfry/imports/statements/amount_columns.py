@@ -9,7 +9,7 @@ from belfry.imports.reading.amounts import list_currencies
 from belfry.imports.reading.table import UnreadableFileError
 from belfry.imports.statements import vocabulary
 from belfry.imports.statements.balances import Values, find_balance_changes, merge_values, read_sample_values
-from belfry.imports.statements.structure import Column
+from belfry.imports.statements.structure import Column, list_row_texts
 
 MIN_COVERED_SHARE = 0.7
 MONEY_HEADERS = (vocabulary.AMOUNT_HEADER, vocabulary.DEBIT_HEADER, vocabulary.CREDIT_HEADER)
@@ -41,9 +41,11 @@ def propose_amount_columns(columns: list[Column], currency: str) -> AmountColumn
         if _covers_rows(values[column])
     ]
     named_singles = [single for single in singles if _is_named_amount(single.amount)]
+    named_pair = _find_named_pair(columns, candidates)
     if named_singles:
-        return _choose_single(named_singles, values)
-    if pair := _find_named_pair(columns, candidates) or _find_exclusive_pair(candidates, values):
+        single = _choose_single(named_singles, values)
+        return named_pair if named_pair and _is_unsigned_copy(single.amount, named_pair, values) else single
+    if pair := named_pair or _find_exclusive_pair(columns, candidates, values):
         return pair
     return (
         _choose_single(singles, values)
@@ -66,7 +68,9 @@ def _list_candidates(values: dict[Column, Values]) -> list[Column]:
         return column.has_hint(vocabulary.IDENTIFIER_HEADER) and not column.has_hint(*MONEY_HEADERS)
 
     def is_secondary(column: Column) -> bool:
-        return column.has_hint(vocabulary.SECONDARY_AMOUNT_HEADER, vocabulary.FEE_HEADER)
+        return column.has_hint(
+            vocabulary.FOREIGN_HEADER, vocabulary.SECONDARY_AMOUNT_HEADER, vocabulary.FEE_HEADER
+        )
 
     def is_constant(column: Column) -> bool:
         return len(column.cells) > 2 and len(set(column.cells)) == 1 and not column.has_hint(*MONEY_HEADERS)
@@ -120,19 +124,31 @@ def _find_named_pair(columns: list[Column], candidates: list[Column]) -> AmountC
     return AmountColumns(debit, credit) if debit and credit and {debit, credit} & set(candidates) else None
 
 
-def _find_exclusive_pair(candidates: list[Column], values: dict[Column, Values]) -> AmountColumns | None:
+def _is_unsigned_copy(column: Column, pair: AmountColumns, values: dict[Column, Values]) -> bool:
+    """Return True if `column` repeats both the debits and the credits of `pair` as positive amounts."""
+    if pair.amount not in values or pair.credit not in values:
+        return False
+    merged_values = merge_values(values[pair.amount], values[pair.credit])
+    return [value and abs(value) for value in merged_values] == values[column]
+
+
+def _find_exclusive_pair(
+    columns: list[Column], candidates: list[Column], values: dict[Column, Values]
+) -> AmountColumns | None:
     for first, second in pairwise(candidates):
         is_exclusive = not any(
             left and right for left, right in zip(values[first], values[second], strict=True)
         )
         are_both_used = any(values[first]) and any(values[second])
         if is_exclusive and are_both_used and _covers_rows(merge_values(values[first], values[second])):
-            return _orient_pair(first, second, values)
+            return _orient_pair(columns, first, second, values)
     return None
 
 
-def _orient_pair(first: Column, second: Column, values: dict[Column, Values]) -> AmountColumns:
-    """Debits lower the balance. Without a balance, they are usually the first column and the fuller one."""
+def _orient_pair(
+    columns: list[Column], first: Column, second: Column, values: dict[Column, Values]
+) -> AmountColumns:
+    """Debits lower the balance. Without one, a salary or a refund is a credit, and most rows are debits."""
     if _is_named_debit(first) or _is_named_credit(second):
         return AmountColumns(first, second)
     if _is_named_debit(second) or _is_named_credit(first):
@@ -146,7 +162,15 @@ def _orient_pair(first: Column, second: Column, values: dict[Column, Values]) ->
             else AmountColumns(second, first)
         )
     is_first_fuller = sum(map(bool, values[first])) > sum(map(bool, values[second]))
-    return AmountColumns(first, second) if is_first_fuller else AmountColumns(second, first, is_certain=False)
+    debit, credit = (first, second) if is_first_fuller else (second, first)
+    income_columns = {
+        debit if value else credit
+        for text, value in zip(list_row_texts(columns), values[debit], strict=True)
+        if vocabulary.INCOME_TEXT.search(text)
+    }
+    return AmountColumns(
+        debit, credit, is_certain=income_columns == {credit} if income_columns else is_first_fuller
+    )
 
 
 def _attach_balance(columns: AmountColumns, values: dict[Column, Values]) -> AmountColumns:

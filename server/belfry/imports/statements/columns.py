@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import Field
 
 from belfry.core.schemas import CURRENCY_CODES, RequestSchema
+from belfry.imports.reading.amounts import AmountText
 from belfry.imports.reading.table import MAX_COLUMN_COUNT, UnreadableFileError
 from belfry.imports.statements import vocabulary
 from belfry.imports.statements.amount_columns import AmountColumns
@@ -43,12 +44,36 @@ def propose_roles(columns: list[Column], amounts: AmountColumns, fee: Column | N
 
 def find_currency_index(columns: list[Column], amount_index: int) -> int | None:
     """Return the index of the column of currency codes that is nearest to the amount, preferably after it."""
+    if _has_only_shop_currency(columns, columns[amount_index]):
+        return None
     indexes = [
         column.index
         for column in columns
-        if _is_currency_column(column) and not column.has_hint(vocabulary.SECONDARY_AMOUNT_HEADER)
+        if _is_currency_column(column)
+        and not column.has_hint(vocabulary.FOREIGN_HEADER, vocabulary.SECONDARY_AMOUNT_HEADER)
     ]
     return min(indexes, key=lambda index: (abs(index - amount_index), -index), default=None)
+
+
+def _has_only_shop_currency(columns: list[Column], amount_column: Column) -> bool:
+    """A card can list the shop's amount with its currency, and the billed amount without one."""
+    is_billed = amount_column.has_hint(vocabulary.BILLED_HEADER)
+    has_shop_amount = any(
+        column.has_hint(vocabulary.AMOUNT_HEADER)
+        and (is_billed or column.has_hint(vocabulary.FOREIGN_HEADER))
+        and any(map(_is_other_plain_amount, column.amounts, amount_column.amounts))
+        for column in columns
+    )
+    code_columns = [column for column in columns if any(cell in CURRENCY_CODES for cell in column.cells)]
+    return (
+        has_shop_amount and len(code_columns) == 1 and not code_columns[0].has_hint(vocabulary.BILLED_HEADER)
+    )
+
+
+def _is_other_plain_amount(amount: AmountText | None, billed_amount: AmountText | None) -> bool:
+    if amount is None or billed_amount is None or amount.symbol:
+        return False
+    return abs(min(amount.values.values())) not in (0, *map(abs, billed_amount.values.values()))
 
 
 def _is_currency_column(column: Column) -> bool:

@@ -4,14 +4,14 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 from enum import StrEnum
+from itertools import chain
 from statistics import median
 
 from belfry.imports.reading.amounts import AmountText
 from belfry.imports.reading.text import normalize_text
-from belfry.imports.rows import MAX_NOTE_LENGTH
 from belfry.imports.statements import vocabulary
 from belfry.imports.statements.amount_columns import AmountColumns
-from belfry.imports.statements.structure import MIN_TYPED_SHARE, Column
+from belfry.imports.statements.structure import MIN_TYPED_SHARE, Column, list_row_texts
 
 MIN_CARD_POSITIVE_SHARE = 0.8
 SPENDING_BY_WORD = {
@@ -29,14 +29,27 @@ def normalize_direction(text: str) -> str:
     return normalize_text(text).rstrip(".")
 
 
+def is_credit_word(text: str) -> bool:
+    return SPENDING_BY_WORD.get(normalize_direction(text)) is False
+
+
 def find_direction_column(columns: list[Column], amounts: AmountColumns) -> Column | None:
     """Return the column that marks unsigned amounts as debits and credits."""
-    if amounts.credit or any(map(_is_negative, amounts.amount.amounts)):
+    if amounts.credit:
         return None
     text_columns = [column for column in columns if column.is_text]
     worded = (column for column in text_columns if _has_direction_words(column))
+    if any(map(_is_negative, amounts.amount.amounts)):
+        # If debits and credits are both positive, a minus marks a reversal.
+        unsigned = {(True, False), (False, False)}
+        return next((column for column in worded if unsigned <= _list_outcomes(column, amounts.amount)), None)
     learned = (column for column in text_columns if _learn_directions(column, amounts))
-    return next(worded, None) or next(learned, None) or next(filter(_is_flag, text_columns), None)
+    is_marked = any(
+        amount and (amount.has_plus_sign or amount.is_marked_credit is not None)
+        for amount in amounts.amount.amounts
+    )
+    typed = (column for column in text_columns if not is_marked and not all(_read_types(column).values()))
+    return next(chain(worded, learned, filter(_is_flag, text_columns), typed), None)
 
 
 def is_direction_certain(column: Column, amounts: AmountColumns) -> bool:
@@ -48,9 +61,11 @@ def read_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
     if _has_direction_words(column):
         return SPENDING_BY_WORD | ({"": True} if _marks_only_credits(column) else {})
     words = Counter(map(normalize_direction, column.cells)).most_common()
-    return _learn_directions(column, amounts) or {
-        word: index == 0 for index, (word, _count) in enumerate(words)
-    }
+    return (
+        _learn_directions(column, amounts)
+        or _read_types(column)
+        or {word: index == 0 for index, (word, _count) in enumerate(words)}
+    )
 
 
 def propose_spending_sign(
@@ -71,7 +86,8 @@ def propose_spending_sign(
     votes = _count_wording_votes(transactions)
     lead = votes[SpendingSign.POSITIVE] - votes[SpendingSign.NEGATIVE]
     if negative_count == 0:
-        return None if votes[SpendingSign.NEGATIVE] or (has_balance and not lead) else SpendingSign.POSITIVE
+        may_be_income = votes[SpendingSign.NEGATIVE] or amount_column.has_hint(vocabulary.CREDIT_HEADER)
+        return None if may_be_income or has_balance else SpendingSign.POSITIVE
     is_card = any(column.has_hint(vocabulary.CARD_HEADER) for column in columns)
     if lead > 0:
         # The account of a landlord or an employer pays out a deposit or a salary.
@@ -94,18 +110,21 @@ def marks_credits_with_plus(amounts: Sequence[AmountText | None]) -> bool:
 def _find_stated_sign(columns: list[Column], amount_column: Column) -> SpendingSign | None:
     """Return the sign of the rows marked as debits, if those marked as credits have the other one."""
     for column in filter(_has_direction_words, columns):
-        outcomes = {
-            (SPENDING_BY_WORD[word], _is_negative(amount))
-            for word, amount in zip(
-                map(normalize_direction, column.cells), amount_column.amounts, strict=True
-            )
-            if amount and word in SPENDING_BY_WORD
-        }
+        outcomes = _list_outcomes(column, amount_column)
         if outcomes == {(True, True), (False, False)}:
             return SpendingSign.NEGATIVE
         if outcomes == {(True, False), (False, True)}:
             return SpendingSign.POSITIVE
     return None
+
+
+def _list_outcomes(column: Column, amount_column: Column) -> set[tuple[bool, bool]]:
+    """Return `(is_debit, is_negative)` for the rows in which `column` has a known direction."""
+    return {
+        (SPENDING_BY_WORD[word], _is_negative(amount))
+        for word, amount in zip(map(normalize_direction, column.cells), amount_column.amounts, strict=True)
+        if amount and word in SPENDING_BY_WORD
+    }
 
 
 def _propose_sign_from_values(values: list[Decimal], is_card: bool) -> SpendingSign | None:
@@ -142,6 +161,18 @@ def _is_flag(column: Column) -> bool:
     return len(values) == 2 and all(len(value) == 1 and value.isalpha() for value in values)
 
 
+def _read_types(column: Column) -> dict[str, bool]:
+    """Return whether each transaction type is spending. The result is empty unless a type is recognized."""
+    if not column.has_hint(vocabulary.TYPE_HEADER) or _is_flag(column):
+        return {}
+    directions = {
+        text: not (vocabulary.INCOME_TEXT.search(text) or vocabulary.CARD_CREDIT_TEXT.search(text))
+        for text in map(normalize_direction, set(column.cells))
+    }
+    has_debit_word = not (vocabulary.DEBIT_WORDS | {"payment"}).isdisjoint(" ".join(directions).split())
+    return directions if has_debit_word or not all(directions.values()) else {}
+
+
 def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
     """Return the meaning of a column's two values, if one lowers the balance and the other raises it."""
     outcomes = defaultdict(set)
@@ -154,13 +185,9 @@ def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]
 
 def _list_transactions(columns: list[Column], amount_column: Column) -> list[tuple[str, Decimal]]:
     """Return the normalized text and the signed amount of each sampled row."""
-    text_columns = [column for column in columns if column.is_text]
     return [
-        (
-            normalize_text(" ".join(column.cells[index][:MAX_NOTE_LENGTH] for column in text_columns)),
-            min(amount.values.values()),
-        )
-        for index, amount in enumerate(amount_column.amounts)
+        (text, min(amount.values.values()))
+        for text, amount in zip(list_row_texts(columns), amount_column.amounts, strict=True)
         if amount
     ]
 

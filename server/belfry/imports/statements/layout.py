@@ -22,6 +22,7 @@ from belfry.imports.statements.amount_columns import find_header_symbol, propose
 from belfry.imports.statements.columns import ColumnRoles, find_currency_index, propose_roles
 from belfry.imports.statements.directions import (
     SpendingSign,
+    is_credit_word,
     is_direction_certain,
     marks_credits_with_plus,
     propose_spending_sign,
@@ -78,6 +79,10 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
     proposed_roles = propose_roles(columns, proposal, fees.column)
     key = _compute_key(columns, _detect_sign(columns, proposed_roles, has_balance))
     saved_choices = defaults.saved_choices.get(key, LayoutChoices())
+    # Two accounts at one bank share a layout, but not a currency.
+    own_currency = (
+        choices.currency or _find_title_currency(structure) or saved_choices.currency or defaults.currency
+    )
     choices = saved_choices.model_copy(update={name: value for name, value in choices if value is not None})
 
     roles = choices.roles or proposed_roles
@@ -87,7 +92,6 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
         row.get_cell(index) for row in structure.body for index in (roles.amount, roles.credit, roles.fee)
     )
     amounts_by_text = {text: parse_amount(text) for text in texts}
-    own_currency = choices.currency or _find_title_currency(structure) or defaults.currency
     symbol = _find_symbol(amount_column)
     currency = find_currency(symbol, own_currency) or own_currency
     is_symbol_exact = len(list_currencies(symbol)) == 1
@@ -135,11 +139,15 @@ def _validate_roles(roles: ColumnRoles, column_count: int) -> None:
 
 
 def _detect_sign(columns: list[Column], roles: ColumnRoles, has_balance: bool) -> SpendingSign | None:
-    """With a credit column, this is the usual sign of a debit. The other sign then reverses a debit."""
+    """With a credit or direction column, this is the usual sign of a debit. The other sign reverses one."""
     amount_column = columns[roles.amount]
     if roles.credit is None and roles.direction is None:
         return propose_spending_sign(columns, amount_column, has_balance)
-    values = [min(amount.values.values()) for amount in amount_column.amounts if amount]
+    values = [
+        min(amount.values.values())
+        for index, amount in enumerate(amount_column.amounts)
+        if amount and (roles.direction is None or not is_credit_word(columns[roles.direction].cells[index]))
+    ]
     is_negative = sum(value < 0 for value in values) > sum(value > 0 for value in values)
     return SpendingSign.NEGATIVE if is_negative else SpendingSign.POSITIVE
 
@@ -156,7 +164,7 @@ def _find_symbol(amount_column: Column) -> str:
 
 
 def _find_title_currency(structure: Structure) -> str | None:
-    """Find a title such as "Currency:;CHF" or "Balance:;1.234,00 EUR"."""
-    cells = (cell for row in structure.title_rows for cell in row.filled_cells)
+    """Find a title such as "Currency:;CHF" or "Balance:;1.234,00 EUR". A bare ALL is a filter."""
+    cells = (cell for row in structure.title_rows for cell in row.filled_cells if cell != "ALL")
     symbols = (amount.symbol if (amount := parse_amount(cell)) else cell for cell in cells)
     return next((symbol for symbol in symbols if symbol in CURRENCY_CODES), None)

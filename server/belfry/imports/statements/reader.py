@@ -1,5 +1,6 @@
 """Reads the rows of a bank or card statement. Every row below the header is either read or listed."""
 
+import re
 from dataclasses import dataclass
 from decimal import Decimal
 from itertools import zip_longest
@@ -33,6 +34,7 @@ from belfry.imports.statements.structure import (
 from belfry.money.expenses.schemas import MAX_AMOUNT
 
 EXPECTED_SKIP_REASONS = {RowProblem.PENDING, RowProblem.NOT_A_TRANSACTION}
+PHRASE_PATTERN = re.compile(r"[^\W\d]{2} [^\W\d]{2}")
 
 
 @dataclass(frozen=True)
@@ -110,10 +112,7 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     description = _read_description(row, layout)
     date_text = row.get_cell(layout.roles.date)
     day = layout.dates.dates_by_text.get(date_text)
-    # A shop can have such a word as its name.
-    if any(
-        is_pending_word(cell) for index, cell in enumerate(row.cells) if index != layout.roles.description
-    ):
+    if _is_pending(row, layout):
         raise SkippedRowError(RowProblem.PENDING)
     name = row.get_cell(layout.roles.description) or description
     may_be_purchase = (
@@ -140,17 +139,35 @@ def _read_row(row: TableRow, layout: Layout, column_count: int | None) -> MoneyR
     amount = convert_to_minor_units(spent, currency)
     if amount == 0 or abs(amount) > MAX_AMOUNT:
         raise SkippedRowError(RowProblem.INVALID_AMOUNT if spent else RowProblem.NOT_A_TRANSACTION)
-    status = RowStatus.NEW if amount > 0 else RowStatus.CREDIT
     return MoneyRow(
         number=row.number,
         kind=RowKind.EXPENSE,
         description=description,
         fingerprint=compute_fingerprint(description, day, amount, currency),
-        status=RowStatus.POSSIBLE_SUMMARY if is_summary else status,
+        status=RowStatus.POSSIBLE_SUMMARY if is_summary else _classify_row(row, description, amount),
         date=day,
         amount=amount,
         currency=currency,
     )
+
+
+def _is_pending(row: TableRow, layout: Layout) -> bool:
+    """A shop can have the name of a pending state, and the details can repeat that name."""
+    name = row.get_cell(layout.roles.description).casefold()
+    name_indexes = (layout.roles.description, layout.roles.details)
+    return vocabulary.PENDING_TEXT.match(name) is not None or any(
+        is_pending_word(cell) and not (index in name_indexes and cell.casefold() == name)
+        for index, cell in enumerate(row.cells)
+    )
+
+
+def _classify_row(row: TableRow, description: str, amount: int) -> RowStatus:
+    if amount < 0:
+        return RowStatus.CREDIT
+    has_transfer_type = any(cell.casefold() in vocabulary.OWN_TRANSFER_TYPES for cell in row.cells)
+    if has_transfer_type or vocabulary.OWN_TRANSFER_TEXT.search(normalize_text(description)):
+        return RowStatus.OWN_TRANSFER
+    return RowStatus.NEW
 
 
 def _is_summary(text: str) -> bool:
@@ -170,6 +187,8 @@ def _read_description(row: TableRow, layout: Layout) -> str:
         details = ""
     # A leading apostrophe only tells a spreadsheet that the cell is text.
     parts = [part.removeprefix("'") for part in (description, details) if part and part not in PLACEHOLDERS]
+    if not parts and layout.roles.description is not None:
+        parts = [cell for cell in row.cells if PHRASE_PATTERN.search(cell)]
     return shorten_text(" · ".join(parts), MAX_NOTE_LENGTH)
 
 
@@ -201,13 +220,15 @@ def _read_cell(row: TableRow, index: int | None, layout: Layout) -> AmountText |
 
 
 def _is_spending(row: TableRow, amount: AmountText, layout: Layout) -> bool:
+    is_negative = amount.values[layout.decimal_separator] < 0
     if layout.roles.direction is not None:
         direction = normalize_direction(row.get_cell(layout.roles.direction))
         if direction not in layout.spending_by_direction:
             raise SkippedRowError(RowProblem.UNKNOWN_DIRECTION)
-        return layout.spending_by_direction[direction]
+        is_reversal = is_negative and layout.spending_sign is SpendingSign.POSITIVE
+        return layout.spending_by_direction[direction] and not is_reversal
     if amount.is_marked_credit is not None:
         return not amount.is_marked_credit
     if amount.has_plus_sign and layout.is_plus_credit:
         return False
-    return (amount.values[layout.decimal_separator] < 0) == (layout.spending_sign is SpendingSign.NEGATIVE)
+    return is_negative == (layout.spending_sign is SpendingSign.NEGATIVE)

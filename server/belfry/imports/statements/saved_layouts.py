@@ -13,6 +13,9 @@ def load_saved_choices(session: Session, owner_id: UUID) -> dict[str, LayoutChoi
 
 
 def save_layout(session: Session, owner_id: UUID, layout: Layout) -> None:
-    """The date order is saved even if this file showed it, because the next one may not."""
-    choices = layout.choices.model_copy(update={"date_order": layout.dates.order})
+    """The date order is saved even if this file showed it, because the next one may not.
+
+    The decimal separator is not, because the app offers it only as a question: a wrong answer would stay.
+    """
+    choices = layout.choices.model_copy(update={"date_order": layout.dates.order, "decimal_separator": None})
     session.merge(SavedLayout(owner_id=owner_id, key=layout.key, choices=choices.model_dump(mode="json")))

@@ -8,6 +8,7 @@ from belfry.imports.reading.amounts import AmountText, parse_amount
 from belfry.imports.reading.dates import is_date
 from belfry.imports.reading.table import TableRow, UnreadableFileError
 from belfry.imports.reading.text import normalize_text, shorten_text
+from belfry.imports.rows import MAX_NOTE_LENGTH
 from belfry.imports.statements import vocabulary
 
 SAMPLE_ROW_COUNT = 300
@@ -69,6 +70,15 @@ class Structure:
     header: TableRow | None
     body: list[TableRow]
     columns: list[Column]
+
+
+def list_row_texts(columns: list[Column]) -> list[str]:
+    """Return the normalized text cells of each sampled transaction, joined."""
+    text_columns = [column for column in columns if column.is_text]
+    return [
+        normalize_text(" ".join(column.cells[index][:MAX_NOTE_LENGTH] for column in text_columns))
+        for index in range(len(columns[0].cells))
+    ]
 
 
 def is_pending_word(text: str) -> bool:

@@ -11,6 +11,11 @@ def _compile_terms(terms: str) -> re.Pattern[str]:
     return re.compile(re.sub("[<>]", r"\\b", normalize_text(terms)).replace(", ", "|"))
 
 
+def _compile_phrases(terms: str) -> re.Pattern[str]:
+    """Tries `terms` only at the start of a word, which is fast enough for every row of a file."""
+    return re.compile(rf"(?<!\w)(?:{_compile_terms(terms).pattern})")
+
+
 def _split_terms(terms: str) -> frozenset[str]:
     return frozenset(normalize_text(terms).split(", "))
 
@@ -41,9 +46,11 @@ CREDIT_HEADER = _compile_terms("""
 FEE_HEADER = _compile_terms("<fees?>(?![)]), gebühr, <frais>, comm?iss?ion, комис, avgift, opłata, 手数料")
 """Does not match "Amount (after fees)"."""
 TOTAL_HEADER = _compile_terms("total, gesamt, <sum, сум")
+FOREIGN_HEADER = _compile_terms("""
+    origin, foreign, local, target, currency amount, ursprüng, fremd, oorspr, <utl, valutabel, étrang""")
+"""Of an amount in the shop's currency, or of that currency."""
 SECONDARY_AMOUNT_HEADER = _compile_terms("""
-    <rate>, kurs, koers, taux, cambio, origin, foreign, local, target, ursprüng, fremd, oorspr,
-    <tax>, <vat>, points, cashback, кэшб, бонус, округлен, limit""")
+    <rate>, kurs, koers, taux, cambio, <tax>, <vat>, points, cashback, кэшб, бонус, округлен, limit""")
 IDENTIFIER_HEADER = _compile_terms("""
     id>, num[bm]?er, <no>, nr>, #, <ref, code, check, cheque, chq, account, konto, iban, card, symbol,
     <mcc>, docu""")
@@ -55,33 +62,52 @@ DESCRIPTION_HEADER = _compile_terms("""
     descri, narrati, particulars, details, title, remarks, verwendungszweck, beschreibung, libellé,
     label, concepto, causale, histórico, lançamento, omschrijving, mededeling, ^te[xk]s?t$, beskriv,
     forklaring, rubrik, <opis, tytuł, popis, közlemény, açıklama, описание, назначение, keterangan, 摘要,
-    内容, 적요, paaiškinim, תיאור""")
-MEMO_HEADER = _compile_terms("memo, reference, <ref[0-9]>, text, note, viesti, communication")
+    内容, 적요, 내용, paaiškinim, תיאור""")
+MEMO_HEADER = _compile_terms("memo, reference, <ref[0-9]>, text, note, viesti, communication, poznámka")
 OWN_DETAILS_HEADER = _compile_terms("""
     type, typ>, categor, kategor, status, member, holder, account, konto, iban, <bic>, add?res, city,
-    country, id>""")
+    country, <area>, id>""")
+TYPE_HEADER = _compile_terms("type, typ>, <tipo>, art>")
 CARD_HEADER = _compile_terms("<card>, cardholder, kreditkarte, merchant, post date, clearing date")
 
 DEBIT_WORDS = _split_terms("""
     d, dr, db, dbit, debit, debet, débito, s, soll, af, o, out, expense, withdrawal, purchase, sale, fee,
-    cargo, belastung, ausgabe, saída, addebito, borç, расход, 支出, 出金, 출금""")
+    cargo, belastung, ausgabe, saída, addebito, borç, расход, 支出, 出金, 출금,
+    outgoing, sent, gasto, despesa, dépense, uscita""")
 CREDIT_WORDS = _split_terms("""
     c, cr, crdt, credit, k, kredit, crédito, h, haben, bij, i, in, income, deposit, refund, return,
-    abono, gutschrift, einnahme, entrada, accredito, alacak, приход, 收入, 入金, 입금""")
+    abono, gutschrift, einnahme, entrada, accredito, alacak, приход, 收入, 入金, 입금,
+    incoming, received, ingreso, receita, recette, entrata""")
 PENDING_WORDS = _split_terms("""
     general authorisation, general authorization, memo, on hold, rejected, abgelehnt, storniert, annulé,
     refusé, rechazado, cancelado, annullato, geannuleerd, payment failed, payment canceled, card declined,
     pending, processing, authorised, authorized, authorization, reserved, uncleared, declined, denied,
     failed, reverted, cancelled, canceled, offen, vorgemerkt, umsatz vorgemerkt, ausstehend, en attente,
     pendiente, pendente, in attesa, non contabilizzato, in behandeling, reserverat, reservert,
-    reserveret, venter, varaus, blokada""")
+    reserveret, venter, varaus, blokada, reversed, void, voided, expired, unsuccessful, 交易关闭""")
+PENDING_TEXT = _compile_terms("^pending ?[-:*], ^(pos authori[sz]ation|authori[sz]ation only)>")
+OWN_TRANSFER_TYPES = _split_terms("""
+    pot transfer, internal transfer, acct_xfer, exchange, general currency conversion, general withdrawal,
+    credit card payment, credit card payments, umbuchung, giroconto, virement interne, przelew własny""")
+OWN_TRANSFER_TEXT = _compile_phrases("""
+    to (my |[a-z]{3} )?(savings?|saver|isa account|own account|credit card)>, transfer to (sav|chk|checking)>,
+    between (my |own |your )?accounts, ^(internal|own account) transfer, ^exchanged to [a-z]{3}$,
+    credit (card|crd) (bill|autopay|repayment|e?pay(ment)?>(?! (to|at)>)), ^payment to .* card ending,
+    ^(american express|amex|barclaycard|mbna)>(?!.*(travel|fee)), crcardpmt, applecard gsbank,
+    ^(discover|citi|citi card|capital one) (e-payment|autopay|(online |mobile )?(payment|pmt)),
+    kreditkartenabrechnung, ^umbuchung>, <(auf|an) (tagesgeld|sparkonto), virement interne, <vers livret,
+    entre (mis |sus )?cuentas, cuenta propia, <(pago|liquidación) (de )?tarjeta de crédito, giroconto,
+    pagamento (de |da )?fatura (do )?cartão, naar (oranje )?spaarrekening, eigen rekening, <ege[nt] konto,
+    przelew własny, между своими""")
+"""Card repayments, and transfers between a person's own accounts."""
 
-SUMMARY_TEXT = _compile_terms("""
+SUMMARY_TEXT = _compile_phrases("""
     ^(opening|closing|beginning|ending|starting|previous|available|statement) balance, ^balance$,
     ^(new|current|final|start|end) balance:?$, balance (b/f|c/f|as of|as at|forward|from (previous|last)),
     (brought|carried) forward, ^(sub|grand )?totals?:?$, ^summe:?$, ^gesamt:?$,
     ^total (debits|credits|purchases|spent|amount|due|for|of)>, ^saldovortrag, ^(alter|neuer) saldo,
     ^(begin|eind)saldo, ^(in|ut)gående saldo, ^saldo (precedente|początkowe|końcowe), ^solde précédent,
+    ^(totaal|totale|totalt|summa|yhteensä|razem|celkem|toplam|합계|合计):?$,
     ^итого, ^(входящий|исходящий) остаток, ^(前月)?繰越, ^合計$, ^(turnover|käive|apyvarta)$,
     ^(anfangs|end|schluss)saldo, ^(alter |neuer )?kontostand, ^s ?a ?l ?d ?o$, ^(ancien|nouveau) solde,
     ^solde (au|initial|final), ^saldo (anterior|inicial|iniziale|final|do dia|contabile)""")
