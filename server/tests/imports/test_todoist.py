@@ -45,11 +45,42 @@ def test_exclamation_mark_repeats_from_completion(read_rows):
     assert (row.due.repeat_rule, row.due.repeats_from_completion) == ("FREQ=DAILY;INTERVAL=3", True)
 
 
-@pytest.mark.parametrize(("text", "language"), [("after the move on Friday", "en"), ("jeden Montag", "de")])
+@pytest.mark.parametrize(
+    ("text", "language"),
+    [("after the move on Friday", "en"), ("jeden Montag", "de"), ("every 4 hours", "en")],
+)
 def test_unread_date_is_kept_in_the_description(read_rows, text, language):
     [row] = read_rows(f"task,Paint,,4,1,{text},{language},,,")
 
     assert (row.due, row.text) == (None, f"Date in Todoist: {text}")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("every month", True),
+        ("every other tuesday", True),
+        ("every day", False),
+        ("every 15th", False),
+        ("every month starting 1 Feb", False),
+    ],
+)
+def test_repeat_without_a_start_is_remarked(read_rows, text, expected):
+    [row] = read_rows(f"task,Rent,,4,1,{text},en,,,")
+
+    assert ("guessed_start" in row.remarks) is expected
+
+
+def test_repeat_on_another_day_in_the_users_time_zone_is_not_read(read_rows):
+    [row] = read_rows("task,Call,,4,1,every monday at 11pm,en,Pacific/Honolulu,,")
+
+    assert row.remarks == ["unread_date"]
+
+
+def test_truncated_comments_are_remarked(read_rows):
+    [row] = read_rows(PAINT, *[f"note,{'a' * 900},,,,,,,,"] * 25)
+
+    assert row.remarks == ["truncated_text"]
 
 
 def test_subtask_with_a_date_becomes_a_task(read_rows):

@@ -16,6 +16,8 @@ MAX_TEXT_LENGTH = 60
 ISO_PATTERN = re.compile(r"\d{4}-\d\d-\d\d([T ]\d\d:\d\d.*)?")
 YEAR_PATTERN = re.compile(r"\d{4}")
 MONTH_PATTERN = compile_words(MONTH)
+START_PATTERN = compile_words("starting|from")
+UNANCHORED_RULE_PATTERN = re.compile(r"INTERVAL|FREQ=(WEEK|MONTH|YEAR)LY(?!;BY)")
 FILLER_WORDS = {"at", "on"}
 
 
@@ -54,10 +56,18 @@ def parse_english_due(text: str, context: DateContext) -> Due | None:
         start_at = min(
             start_at, start_at - relativedelta(years=1), key=lambda start: abs(start - context.now)
         )
-    if not _is_in_range(start_at):
+    # Only a reminder can repeat hourly.
+    if not _is_in_range(start_at) or "FREQ=HOURLY" in (repeat_rule or ""):
         return None
     return Due(
         start_at.date(), start_at if phrase.has_time else None, repeat_rule, bool(repeat_rule) and "!" in text
+    )
+
+
+def is_start_guessed(text: str, repeat_rule: str) -> bool:
+    """Todoist exports "every month" without the date on which the task is due next."""
+    return UNANCHORED_RULE_PATTERN.search(repeat_rule) is not None and not (
+        START_PATTERN.search(text) or MONTH_PATTERN.search(text)
     )
 
 

@@ -18,7 +18,7 @@ from belfry.imports.rows import (
     build_skipped_row,
     compute_fingerprint,
 )
-from belfry.imports.tasks.due_dates import Due, parse_english_due, parse_iso_due
+from belfry.imports.tasks.due_dates import Due, is_start_guessed, parse_english_due, parse_iso_due
 from belfry.planner.tasks.models import TaskPriority
 from belfry.planner.tasks.schemas import MAX_DESCRIPTION_LENGTH
 
@@ -74,6 +74,9 @@ def read_todoist(rows: list[TableRow], header: TableRow, file_name: str, dates: 
     for row in rows:
         if row.number > header.number:
             reader.read_row(row)
+    for task in reader.export.rows:
+        if len(task.text) == MAX_DESCRIPTION_LENGTH:
+            task.remarks.append(RowRemark.TRUNCATED_TEXT)
     return reader.export
 
 
@@ -153,6 +156,8 @@ class _TodoistReader:
             task.paragraphs.append(f"Date in Todoist: {text}")
         elif task.due.repeat_rule:
             task.remarks.append(RowRemark.REPEATS)
+            if is_start_guessed(text, task.due.repeat_rule):
+                task.remarks.append(RowRemark.GUESSED_START)
 
     def _parse_due(self, text: str, language: str, time_zone: str) -> Due | None:
         context = self._dates
@@ -162,7 +167,16 @@ class _TodoistReader:
             return due
         if (text, time_zone) not in self._parsed_dues and len(self._parsed_dues) < MAX_PARSED_DATE_COUNT:
             self._parsed_dues[text, time_zone] = parse_english_due(text, context)
-        return self._parsed_dues.get((text, time_zone))
+        due = self._parsed_dues.get((text, time_zone))
+        # A task repeats in the user's time zone, where the days of this rule would be other days.
+        if (
+            due
+            and due.repeat_rule
+            and due.instant
+            and due.instant.astimezone(self._dates.now.tzinfo).date() != due.day
+        ):
+            return None
+        return due
 
     def _add_estimate(self, task: TaskRow, row: TableRow) -> None:
         duration, unit = self._get_value(row, "DURATION"), self._get_value(row, "DURATION_UNIT").lower()
