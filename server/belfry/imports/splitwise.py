@@ -42,6 +42,7 @@ SETTLE_ALL_DESCRIPTION = "settle all balances"
 @dataclass(frozen=True)
 class SplitwiseExport:
     names: list[str]
+    is_english: bool
     dates: DateColumn
     rows: list[MoneyRow]
     skipped_rows: list[SkippedRow]
@@ -77,6 +78,7 @@ def read_splitwise(
     body = [row for row in table_rows if row.number > header.number]
     export = SplitwiseExport(
         names=[shorten_text(name, MAX_NAME_LENGTH) or "?" for name in header.cells[FIRST_PERSON:]],
+        is_english=header.get_cell(CATEGORY) == "Category",
         dates=read_date_column((row.get_cell(DATE) for row in body), locale_order, chosen_order),
         rows=[],
         skipped_rows=[],
@@ -136,7 +138,7 @@ def _add_row(export: SplitwiseExport, row: TableRow) -> None:
         MoneyRow(
             number=row.number,
             kind=RowKind.SETTLEMENT
-            if is_transfer and cost > 0 and _is_payment(row, people)
+            if is_transfer and cost > 0 and _is_payment(row, people, export.is_english)
             else RowKind.EXPENSE,
             description=description,
             # A later export can have other names and more people.
@@ -178,14 +180,18 @@ def _recover_split(cost: int, balances: list[int]) -> tuple[dict[int, int], dict
     return paid_amounts, {index: owed for index, owed in sorted((owed_amounts | own_shares).items()) if owed}
 
 
-def _is_payment(row: TableRow, names: list[str]) -> bool:
-    """An expense that one person paid wholly for another has the same values as a repayment."""
+def _is_payment(row: TableRow, names: list[str], is_english: bool) -> bool:
+    """An expense that one person paid wholly for another has the same values as a repayment.
+
+    `PAYMENT_CATEGORIES` lacks some languages, so in a translated file the two names are evidence too.
+    """
     description = normalize_text(row.get_cell(DESCRIPTION))
     return (
         normalize_text(row.get_cell(CATEGORY)) in PAYMENT_CATEGORIES
         or description == SETTLE_ALL_DESCRIPTION
         or (
-            description.startswith(normalize_text(names[0]).partition(" ")[0])
+            not is_english
+            and description.startswith(normalize_text(names[0]).partition(" ")[0])
             and normalize_text(names[1]).partition(" ")[0] in description.split()[1:]
         )
     )

@@ -1,3 +1,4 @@
+from itertools import permutations
 from uuid import UUID, uuid4
 
 import pytest
@@ -21,6 +22,9 @@ HOTEL = "2026-05-09,Hotel,General,300.00,EUR,70.00,30.00,-100.00"
 REPAYMENT = "2026-05-12,Maya R. paid Priya,Payment,250.00,EUR,250.00,0.00,-250.00"
 TOTAL = "2026-06-01,Total balance, , ,EUR,-130.00,-370.00,500.00"
 SUSHI = "2026-05-20,Sushi,Dining out,3001.00,JPY,1500.50,-1500.50,0.00"
+SUSHI_REPAYMENT = "2026-05-21,Jonas paid Maya,Payment,1500.00,JPY,-1500.00,1500.00,0.00"
+MAYAS_TAXI = "2026-05-22,Taxi,Taxi,20.00,EUR,10.00,-10.00,0.00"
+JONAS_TAXI = "2026-05-22,Taxi,Taxi,20.00,EUR,-10.00,10.00,0.00"
 EXPORT = build_splitwise_export(RENT, HOTEL, REPAYMENT, "", TOTAL)
 
 
@@ -67,6 +71,12 @@ def test_repayment_is_told_from_an_expense_for_one_person_in_any_language():
     assert [row.kind for row in read_file(content).rows] == ["expense", "settlement"]
 
 
+def test_expense_that_names_both_people_is_no_repayment():
+    content = build_splitwise_export("2026-05-01,Maya got Jonas a ticket,General,9.00,EUR,9.00,-9.00,0.00")
+
+    assert [row.kind for row in read_file(content).rows] == ["expense"]
+
+
 @pytest.mark.parametrize(
     ("line", "reason"),
     [
@@ -108,6 +118,16 @@ def test_mapping_of_people_is_remembered(account, shared_space):
     assert list_people(account, EXPORT, "choice")[2] == people[2]
 
 
+def test_mapping_of_people_follows_a_merged_member(account, shared_space):
+    target_id = shared_space.create_member("Pri")
+    import_file(account, build_splitwise_export(RENT), space_id=shared_space.id)
+    source_id = shared_space.find_record("space_members", name="Priya")["id"]
+
+    account.post(f"/space-members/{source_id}/merge", {"target_member_id": target_id}).raise_for_status()
+
+    assert list_people(account, EXPORT, "choice")[2] == target_id
+
+
 def test_user_who_matches_no_name_is_asked(create_account):
     assert preview_file(create_account("Sam"), EXPORT)["questions"] == ["own_person"]
 
@@ -138,6 +158,38 @@ def test_later_export_lists_the_earlier_version_of_a_changed_row(account):
     assert preview["splitwise"]["outdated_records"] == [{"note": "Hotel", "date": "2026-05-09"}]
 
 
+def test_later_export_with_another_payer_does_not_reconcile(account):
+    import_file(account, build_splitwise_export(MAYAS_TAXI))
+    content = build_splitwise_export(JONAS_TAXI, "2026-06-01,Total balance, , ,EUR,-10.00,10.00,0.00")
+
+    [[balance], *_others] = list_people(account, content, "balances")
+
+    assert list_statuses(account, content) == ["changed"]
+    assert (balance["amount"], balance["file_amount"]) == (1000, -1000)
+
+
+def test_equal_rows_with_different_payers_are_duplicates_in_any_order(account):
+    import_file(account, build_splitwise_export(MAYAS_TAXI, JONAS_TAXI))
+
+    for lines in permutations([MAYAS_TAXI, JONAS_TAXI]):
+        assert list_statuses(account, build_splitwise_export(*lines)) == ["duplicate", "duplicate"]
+
+
+def test_row_whose_amount_was_edited_in_belfry_is_changed(account, shared_space):
+    import_file(account, EXPORT, space_id=shared_space.id)
+
+    shared_space.update_amount(shared_space.find_record("expenses", note="Hotel")["id"], 500)
+
+    assert list_statuses(account, EXPORT) == ["duplicate", "changed", "duplicate"]
+
+
+def test_converted_and_rounded_rows_are_duplicates(account, shared_space):
+    content = build_splitwise_export(SUSHI, SUSHI_REPAYMENT)
+    import_file(account, content, space_id=shared_space.id, rates={"JPY": "0.006"})
+
+    assert list_statuses(account, content) == ["duplicate", "duplicate"]
+
+
 def test_foreign_currency_without_a_daily_rate_is_asked(account):
     assert preview_file(account, build_splitwise_export(RENT, HOTEL, SUSHI))["questions"] == ["rate"]
 
@@ -146,6 +198,14 @@ def test_typed_rate_converts_foreign_rows(account, shared_space):
     import_file(account, build_splitwise_export(SUSHI), space_id=shared_space.id, rates={"JPY": "0.006"})
 
     assert list_values(account, "expenses", "base_amount") == [1801]
+
+
+def test_repayment_in_a_later_export_has_the_rate_of_its_debt(account, shared_space):
+    import_file(account, build_splitwise_export(SUSHI), space_id=shared_space.id, rates={"JPY": "0.006"})
+
+    import_file(account, build_splitwise_export(SUSHI, SUSHI_REPAYMENT))
+
+    assert list_values(account, "settlements", "amount") == [900]
 
 
 def test_other_members_get_the_rows_and_one_activity_without_a_notification(account, shared_space, jonas):

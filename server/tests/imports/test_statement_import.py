@@ -9,6 +9,7 @@ from belfry.imports.money import writer
 from tests.imports.helpers import (
     build_import,
     build_request,
+    build_splitwise_export,
     build_statement,
     import_file,
     join_lines,
@@ -38,6 +39,12 @@ def test_only_purchases_are_imported_by_default(account):
     import_file(account, build_statement(BAKERY, BAKERY, "2027-01-07,Salary,2000.00"))
 
     assert list_values(account, "expenses", "amount") == [340, 340]
+
+
+def test_own_transfer_is_left_out_by_default(account):
+    import_file(account, build_statement(BAKERY, "2027-01-07,Transfer to savings,-500.00"))
+
+    assert list_values(account, "expenses", "amount") == [340]
 
 
 @pytest.mark.parametrize("name", ["TOTAL", "New Balance"])
@@ -98,6 +105,32 @@ def test_reworded_export_is_a_likely_match_only_on_the_same_date(account):
     assert list_statuses(account, content) == ["likely_match", "new"]
 
 
+def test_purchase_that_the_user_entered_in_a_shared_space_is_a_likely_match(account, shared_space):
+    shared_space.create_expense(5410, date="2027-01-04")
+
+    assert list_statuses(account, STATEMENT) == ["new", "likely_match"]
+
+
+def test_purchase_of_another_member_in_another_space_is_no_match(account, shared_space):
+    payments = [{"member_id": shared_space.create_member("Priya"), "amount": 5410}]
+    shared_space.create_expense(5410, date="2027-01-05", payments=payments)
+
+    assert list_statuses(account, STATEMENT) == ["new", "new"]
+
+
+@pytest.mark.parametrize(
+    ("line", "note"),
+    [
+        ("2027-01-03,Big shop,Groceries,54.10,EUR,27.05,-27.05,0.00", "Big shop"),
+        ("2027-01-03,Maya paid Priya,Payment,54.10,EUR,54.10,0.00,-54.10", "Repayment to Priya"),
+    ],
+)
+def test_payment_from_splitwise_matches_the_row_that_the_bank_booked_later(account, line, note):
+    import_file(account, build_splitwise_export(line))
+
+    assert preview_file(account, STATEMENT)["rows"][1]["match"] == {"note": note, "date": "2027-01-03"}
+
+
 def test_repeated_request_imports_once(account):
     request = build_import(account, STATEMENT)
 
@@ -153,6 +186,35 @@ def test_answer_is_remembered_for_the_layout(account):
     preview = preview_file(account, join_lines(*AMBIGUOUS_SIGNS).replace(b"2027", b"2026"))
 
     assert (preview["questions"], preview["statement"]["spending_sign"]) == ([], "positive")
+
+
+def test_remembered_type_column_reads_a_month_without_credits(account):
+    lines = [
+        "Date,Text,Type,Amount",
+        "2027-01-01,Gym,Card payment,30.00",
+        "2027-01-02,Gas,Direct debit,50.00",
+    ]
+    content = join_lines(*lines, "2027-01-03,Acme,Bank credit,900.00").replace(b"2027", b"2026")
+    import_file(account, content, layout={"roles": preview_file(account, content)["statement"]["roles"]})
+
+    assert list_statuses(account, join_lines(*lines)) == ["new", "new"]
+
+
+def test_decimal_separator_is_asked_again_after_undo(account):
+    content = build_statement("2027-01-04,Rent,-1.250")
+
+    undo_import(account, import_file(account, content, layout={"decimal_separator": "."}))
+
+    assert preview_file(account, content)["questions"] == ["decimal_separator"]
+
+
+def test_currency_in_the_title_outranks_a_remembered_one(account):
+    lines = ["Date,Description,Amount", TAXI]
+    import_file(account, join_lines(*lines), layout={"currency": "EUR"})
+
+    [row] = preview_file(account, join_lines("Currency:,CHF", *lines))["rows"]
+
+    assert row["currency"] == "CHF"
 
 
 def test_card_does_not_take_the_choices_of_a_bank_with_its_columns(account):

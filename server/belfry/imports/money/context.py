@@ -3,15 +3,22 @@
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
+from decimal import Decimal
 from statistics import mode
 from uuid import UUID
 
-from sqlalchemy import false, select
+from sqlalchemy import false, func, select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
-from belfry.imports.models import Import, ImportedRow
-from belfry.imports.money.matches import ExistingRecord, load_existing_records, load_outdated_records
+from belfry.imports.models import Import, ImportedRow, ImportKind
+from belfry.imports.money.changes import StoredBalances, load_stored_balances
+from belfry.imports.money.matches import (
+    ExistingRecord,
+    load_outdated_records,
+    load_splitwise_candidates,
+    load_statement_candidates,
+)
 from belfry.imports.reading.text import derive_name, normalize_text
 from belfry.imports.records import EarlierRow, find_new_fingerprints, load_earlier_rows
 from belfry.imports.rows import MatchedRecord
@@ -19,7 +26,7 @@ from belfry.imports.schemas import ImportRequest
 from belfry.imports.splitwise import SplitwiseExport
 from belfry.imports.statements.reader import Statement
 from belfry.money.exchange_rates.service import RateTable, load_rate_table
-from belfry.money.expenses.models import Category
+from belfry.money.expenses.models import Category, Expense
 from belfry.money.spaces.access import (
     build_membership_filter,
     get_active_member,
@@ -49,6 +56,9 @@ class MoneyContext:
     earlier_rows: Sequence[EarlierRow] = ()
     existing_records: Sequence[ExistingRecord] = ()
     outdated_records: Sequence[MatchedRecord] = ()
+    stored_balances: StoredBalances = field(default_factory=dict)
+    earlier_rates: Mapping[str, Decimal] = field(default_factory=dict)
+    """By currency, from earlier Splitwise files."""
     rates: RateTable = field(default_factory=lambda: RateTable({}))
 
 
@@ -99,7 +109,13 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
     earlier_rows = load_earlier_rows(session, file.rows, (Import.target_id == space.id) | is_own_statement)
     new_fingerprints = find_new_fingerprints(file.rows, earlier_rows)
     new_dates = [row.date for row in file.rows if row.fingerprint in new_fingerprints]
-    is_later_export = isinstance(file, SplitwiseExport) and bool(earlier_rows)
+    if isinstance(file, SplitwiseExport) and earlier_rows:
+        context = replace(
+            context,
+            outdated_records=load_outdated_records(session, space, file.rows),
+            stored_balances=load_stored_balances(session, space, file.rows, earlier_rows),
+            earlier_rates=_load_earlier_rates(session, space),
+        )
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
     return replace(
         context,
@@ -113,6 +129,21 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         },
         category_ids=load_category_ids(session, space.id),
         earlier_rows=earlier_rows,
-        existing_records=load_existing_records(session, space, new_dates),
-        outdated_records=load_outdated_records(session, space, file.rows) if is_later_export else (),
+        existing_records=load_statement_candidates(session, user.id, space, new_dates)
+        if isinstance(file, Statement)
+        else load_splitwise_candidates(session, space, new_dates),
     )
+
+
+def _load_earlier_rates(session: Session, space: Space) -> dict[str, Decimal]:
+    record_ids = (
+        select(ImportedRow.record_id)
+        .join(Import)
+        .where(Import.target_id == space.id, Import.kind == ImportKind.SPLITWISE)
+    )
+    rates = (
+        select(Expense.currency, func.mode().within_group(Expense.rate))
+        .where(Expense.space_id == space.id, Expense.currency != space.currency, Expense.id.in_(record_ids))
+        .group_by(Expense.currency)
+    )
+    return dict(session.execute(rates).all())

@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, cast, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, cast, func, literal, or_, select
 from sqlalchemy.orm import Session
 
 from belfry.imports.models import Import, ImportedRow, ImportKind
 from belfry.imports.rows import MatchedRecord, MoneyRow, RowKind, RowStatus
 from belfry.money.expenses.models import Expense, Settlement
-from belfry.money.spaces.models import Space
+from belfry.money.spaces.models import Space, SpaceMember
 
 DAY_OFFSETS = (0, -1, 1, -2, -3, -4)
 """From a row's date to the record's, likeliest first. A bank books a purchase up to a few days later."""
@@ -27,21 +27,19 @@ class ExistingRecord:
     currency: str
     note: str
     is_imported: bool
+    """True if it came from the same kind of file."""
 
 
-def load_existing_records(session: Session, space: Space, dates: Sequence[date]) -> list[ExistingRecord]:
-    """Return the records that could match a row with one of `dates`."""
+def load_splitwise_candidates(session: Session, space: Space, dates: Sequence[date]) -> list[ExistingRecord]:
+    """Return the expenses and repayments of `space` that could match a row with one of `dates`."""
     if not dates:
         return []
-    start, end = min(dates) + timedelta(days=min(DAY_OFFSETS)), max(dates) + timedelta(days=max(DAY_OFFSETS))
-    imported_ids = set(
-        session.scalars(select(ImportedRow.record_id).join(Import).filter_by(target_id=space.id))
-    )
+    imported_ids = _load_imported_ids(session, ImportKind.SPLITWISE, [space.id])
     expenses = select(Expense.id, Expense.date, Expense.amount, Expense.currency, Expense.note).where(
-        Expense.space_id == space.id, Expense.date.between(start, end)
+        Expense.space_id == space.id, Expense.date.between(*_compute_date_range(dates))
     )
     settlements = select(Settlement.id, Settlement.date, Settlement.amount).where(
-        Settlement.space_id == space.id, Settlement.date.between(start, end)
+        Settlement.space_id == space.id, Settlement.date.between(*_compute_date_range(dates))
     )
     return [
         ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, note, record_id in imported_ids)
@@ -51,6 +49,38 @@ def load_existing_records(session: Session, space: Space, dates: Sequence[date])
             record_id, RowKind.SETTLEMENT, day, amount, space.currency, "", record_id in imported_ids
         )
         for record_id, day, amount in session.execute(settlements)
+    ]
+
+
+def load_statement_candidates(
+    session: Session, user_id: UUID, space: Space, dates: Sequence[date]
+) -> list[ExistingRecord]:
+    """Return the expenses of `space` near `dates`, and whatever the user paid or repaid then in any space."""
+    if not dates:
+        return []
+    members = session.scalars(select(SpaceMember).filter_by(user_id=user_id, is_active=True)).all()
+    space_ids = [member.space_id for member in members]
+    imported_ids = _load_imported_ids(session, ImportKind.STATEMENT, space_ids)
+    is_payer = [Expense.payments.contains([{"member_id": str(member.id)}]) for member in members]
+    expenses = select(Expense.id, Expense.date, Expense.amount, Expense.currency, Expense.note).where(
+        Expense.space_id.in_(space_ids),
+        Expense.date.between(*_compute_date_range(dates)),
+        or_(Expense.space_id == space.id, *is_payer),
+    )
+    settlements = (
+        select(Settlement.id, Settlement.date, Settlement.amount, Space.currency, SpaceMember.name)
+        .join_from(Settlement, SpaceMember, Settlement.to_member_id == SpaceMember.id)
+        .join(Space, Settlement.space_id == Space.id)
+        .where(Settlement.from_member_id.in_([member.id for member in members]))
+        .where(Settlement.date.between(*_compute_date_range(dates)))
+    )
+    return [
+        ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, note, record_id in imported_ids)
+        for record_id, day, amount, currency, note in session.execute(expenses)
+    ] + [
+        # Every row of a statement is an expense.
+        ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, f"Repayment to {name}", False)
+        for record_id, day, amount, currency, name in session.execute(settlements)
     ]
 
 
@@ -83,3 +113,12 @@ def mark_likely_matches(rows: Sequence[MoneyRow], records: Sequence[ExistingReco
             if row.status is RowStatus.NEW and candidates and not (day_offset and candidates[-1].is_imported):
                 record = candidates.pop()
                 row.status, row.match = RowStatus.LIKELY_MATCH, MatchedRecord(record.note, record.date)
+
+
+def _compute_date_range(dates: Sequence[date]) -> tuple[date, date]:
+    return min(dates) + timedelta(days=min(DAY_OFFSETS)), max(dates) + timedelta(days=max(DAY_OFFSETS))
+
+
+def _load_imported_ids(session: Session, kind: ImportKind, space_ids: Sequence[UUID]) -> set[UUID]:
+    record_ids = select(ImportedRow.record_id).join(Import)
+    return set(session.scalars(record_ids.where(Import.kind == kind, Import.target_id.in_(space_ids))))

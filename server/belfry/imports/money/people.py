@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Mapping
-from decimal import Decimal
 from uuid import UUID
 
 from belfry.core.errors import ApiError, NotFoundError
@@ -37,8 +36,7 @@ def compute_balances(file: SplitwiseExport) -> list[list[PreviewBalance]]:
         list, {key: [] for key in file.totals_by_currency}
     )
     for row in file.rows:
-        copy_count = row.is_selected + (row.status is RowStatus.DUPLICATE)
-        rows_by_currency[row.currency] += [row] * copy_count
+        rows_by_currency[row.currency].append(row)
     return [
         [_compute_balance(file, index, currency, rows) for currency, rows in rows_by_currency.items()]
         for index in range(len(file.names))
@@ -48,8 +46,14 @@ def compute_balances(file: SplitwiseExport) -> list[list[PreviewBalance]]:
 def _compute_balance(
     file: SplitwiseExport, index: int, currency: str, rows: list[MoneyRow]
 ) -> PreviewBalance:
-    amount = sum(row.paid_amounts.get(index, 0) - row.owed_amounts.get(index, 0) for row in rows)
-    exact = sum((file.values_by_row_number[row.number][index] for row in rows), Decimal(0))
+    """A duplicate that is selected counts twice."""
+    counted_rows = [row for row in rows if row.is_selected]
+    counted_rows += [row for row in rows if row.status is RowStatus.DUPLICATE]
+    changed_amount = sum(row.stored_balances[index] for row in rows if row.status is RowStatus.CHANGED)
+    amount = changed_amount + sum(row.get_balance(index) for row in counted_rows)
+    exact = convert_to_major_units(changed_amount, currency) + sum(
+        file.values_by_row_number[row.number][index] for row in counted_rows
+    )
     total = file.totals_by_currency[currency][index] if currency in file.totals_by_currency else exact
     return PreviewBalance(
         currency=currency,
@@ -65,10 +69,12 @@ def _propose_people(names: list[str], context: MoneyContext) -> list[PersonChoic
         member.id: member.name for member in context.members if member.id != context.own_member_id
     }
     free_names["you"] = context.user_name
+    merge_targets = {merged_id: member.id for member in context.members for merged_id in member.merged_ids}
     choices: dict[int, PersonChoice] = {}
     for index, name in enumerate(names):
         if name in context.earlier_member_ids:
-            member_id = UUID(context.earlier_member_ids[name])
+            earlier_id = UUID(context.earlier_member_ids[name])
+            member_id = merge_targets.get(earlier_id, earlier_id)
             choice: PersonChoice = "you" if member_id == context.own_member_id else member_id
             if free_names.pop(choice, None) is not None:
                 choices[index] = choice

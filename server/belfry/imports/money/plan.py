@@ -5,6 +5,7 @@ from datetime import date
 
 from belfry.core.errors import NotFoundError
 from belfry.imports.models import ImportKind
+from belfry.imports.money.changes import mark_changed_rows
 from belfry.imports.money.context import MoneyContext, MoneyFile, get_new_space_name
 from belfry.imports.money.matches import mark_likely_matches
 from belfry.imports.money.people import compute_balances, resolve_people
@@ -45,6 +46,7 @@ def plan_money_import(file: MoneyFile, request: ImportRequest, context: MoneyCon
     apply_selections(file.rows, request.options.selections)
     _assign_categories(file, request.options, context)
     rates = _resolve_rates(file, request.options, context)
+    splitwise = None if isinstance(file, Statement) else _reconcile_splitwise(file, request, context)
     preview = ImportPreview(
         kind=ImportKind.STATEMENT if isinstance(file, Statement) else ImportKind.SPLITWISE,
         target_id=context.space.id if context.space else None,
@@ -54,14 +56,13 @@ def plan_money_import(file: MoneyFile, request: ImportRequest, context: MoneyCon
         questions=[],
         date_readings=(file.layout if isinstance(file, Statement) else file).dates.readings,
         rates=rates,
+        splitwise=splitwise,
     )
     if isinstance(file, Statement):
         preview.statement = _describe_statement(file)
         preview.questions += file.questions
-    else:
-        preview.splitwise = _describe_splitwise(file, request, context)
-        if all(person.choice != "you" for person in preview.splitwise.people):
-            preview.questions.append(ImportQuestion.OWN_PERSON)
+    if splitwise and all(person.choice != "you" for person in splitwise.people):
+        preview.questions.append(ImportQuestion.OWN_PERSON)
     if any(rate.is_missing for rate in rates):
         preview.questions.append(ImportQuestion.RATE)
     return preview
@@ -87,7 +88,8 @@ def _resolve_rates(file: MoneyFile, options: ImportOptions, context: MoneyContex
     rates = []
     for currency, dates in dates_by_currency.items():
         daily_rates = [context.rates.find_rate(currency, context.currency, day) for day in sorted(dates)]
-        rate = options.rates.get(currency) or (None if isinstance(file, Statement) else daily_rates[-1])
+        default_rate = context.earlier_rates.get(currency, daily_rates[-1])
+        rate = options.rates.get(currency) or (None if isinstance(file, Statement) else default_rate)
         is_missing = rate is None and not all(daily_rates)
         rates.append(
             PreviewRate(currency=currency, target_currency=context.currency, rate=rate, is_missing=is_missing)
@@ -115,10 +117,12 @@ def _describe_statement(file: Statement) -> StatementPreview:
     )
 
 
-def _describe_splitwise(
+def _reconcile_splitwise(
     file: SplitwiseExport, request: ImportRequest, context: MoneyContext
 ) -> SplitwisePreview:
     choices = resolve_people(file.names, request.options.people, context)
+    member_ids = [str(context.own_member_id if choice == "you" else choice) for choice in choices]
+    mark_changed_rows(file.rows, member_ids, context.stored_balances)
     return SplitwisePreview(
         people=[
             PreviewPerson(name=name, choice=choice, balances=balances)
