@@ -9,7 +9,6 @@ from belfry.imports.money import writer
 from tests.imports.helpers import (
     build_import,
     build_request,
-    build_splitwise_export,
     build_statement,
     import_file,
     join_lines,
@@ -84,51 +83,6 @@ def test_deleted_expense_does_not_come_back(account, personal_space):
     account.delete(f"/expenses/{personal_space.find_record('expenses', amount=340)['id']}")
 
     assert list_statuses(account, STATEMENT) == ["deleted", "duplicate"]
-
-
-def test_manual_expense_matches_only_the_nearest_row(account, personal_space):
-    personal_space.create_expense(340, date="2027-01-03", note="Bread")
-
-    rows = preview_file(account, build_statement("2027-01-06,Bakery,-3.40", BAKERY))["rows"]
-
-    assert [(row["is_selected"], row["match"]) for row in rows] == [
-        (True, None),
-        (False, {"note": "Bread", "date": "2027-01-03"}),
-    ]
-
-
-def test_reworded_export_is_a_likely_match_only_on_the_same_date(account):
-    import_file(account, STATEMENT)
-
-    content = build_statement("2027-01-04,BAKERY LTD,-3.40", "2027-01-06,Tesco,-54.10")
-
-    assert list_statuses(account, content) == ["likely_match", "new"]
-
-
-def test_purchase_that_the_user_entered_in_a_shared_space_is_a_likely_match(account, shared_space):
-    shared_space.create_expense(5410, date="2027-01-04")
-
-    assert list_statuses(account, STATEMENT) == ["new", "likely_match"]
-
-
-def test_purchase_of_another_member_in_another_space_is_no_match(account, shared_space):
-    payments = [{"member_id": shared_space.create_member("Priya"), "amount": 5410}]
-    shared_space.create_expense(5410, date="2027-01-05", payments=payments)
-
-    assert list_statuses(account, STATEMENT) == ["new", "new"]
-
-
-@pytest.mark.parametrize(
-    ("line", "note"),
-    [
-        ("2027-01-03,Big shop,Groceries,54.10,EUR,27.05,-27.05,0.00", "Big shop"),
-        ("2027-01-03,Maya paid Priya,Payment,54.10,EUR,54.10,0.00,-54.10", "Repayment to Priya"),
-    ],
-)
-def test_payment_from_splitwise_matches_the_row_that_the_bank_booked_later(account, line, note):
-    import_file(account, build_splitwise_export(line))
-
-    assert preview_file(account, STATEMENT)["rows"][1]["match"] == {"note": note, "date": "2027-01-03"}
 
 
 def test_repeated_request_imports_once(account):

@@ -1,0 +1,104 @@
+import pytest
+
+from tests.imports.helpers import build_statement, join_lines, read_file
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected"),
+    [
+        (
+            [
+                "Date,Text,Amount,Dr/Cr",
+                "2026-03-01,Gym,30.00,DR",
+                "2026-03-02,Gym refund,-30.00,DR",
+                "2026-03-03,Acme,900.00,CR",
+            ],
+            [3000, -3000, -90000],
+        ),
+        (
+            [
+                "Date,Text,Amount,Money out,Money in",
+                "2026-03-01,Gym,30.00,30.00,",
+                "2026-03-03,Acme,900.00,,900.00",
+            ],
+            [3000, -90000],
+        ),
+        (
+            ["2026-03-01,Gym,,30.00", "2026-03-02,Payment - thank you,-400.00,", "2026-03-03,Bus,,2.50"],
+            [3000, -40000, 250],
+        ),
+    ],
+    ids=["reversed debit", "unsigned copy of two columns", "credits first"],
+)
+def test_credit_is_told_from_spending(lines, expected):
+    statement = read_file(join_lines(*lines))
+
+    assert ([row.amount for row in statement.rows], statement.questions) == (expected, [])
+
+
+@pytest.mark.parametrize("credit_type", ["Bank credit", "Payment"])
+def test_type_of_an_unsigned_amount_is_proposed_as_its_direction(credit_type):
+    statement = read_file(
+        join_lines(
+            "Date,Text,Type,Amount",
+            "2026-03-01,Gym,Card payment,30.00",
+            f"2026-03-03,Acme,{credit_type},900.00",
+        )
+    )
+
+    assert ([row.amount for row in statement.rows], statement.questions) == ([3000, -90000], ["columns"])
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        "Transaction Currency,Transaction Amount,Billing Amount",
+        "Valuta,Utl. belopp,Belopp",
+        "Currency,Currency Amount,Amount",
+    ],
+)
+def test_billed_amount_does_not_take_the_currency_of_the_shop(headers):
+    [row] = read_file(join_lines(f"Date,Text,{headers}", "2026-03-01,Chez Marie,EUR,30.00,25.74")).rows
+
+    assert (row.amount, row.currency) == (2574, "GBP")
+
+
+def test_filter_in_a_title_row_is_no_currency():
+    content = join_lines("Transaction type:,ALL", "Date,Description,Amount", "2026-03-01,Gym,-30.00")
+
+    assert read_file(content).rows[0].currency == "GBP"
+
+
+def test_dollar_sign_means_the_chosen_dollar():
+    assert read_file(join_lines("2026-03-01,Gym,-$30.00"), currency="JMD").rows[0].currency == "JMD"
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        "Holiday,Pot transfer",
+        "Online Transfer to SAV ...1234,Other",
+        "To GBP Savings,Transfer",
+        "AMERICAN EXPRESS 3717,Direct debit",
+        "CHASE CREDIT CRD AUTOPAY,Other",
+        "Kreditkartenabrechnung 11/26,Lastschrift",
+    ],
+)
+def test_transfer_to_an_own_account_or_card_is_recognized(cells):
+    content = join_lines("Date,Description,Type,Amount", f"2026-03-01,{cells},-300.00")
+
+    assert [row.status for row in read_file(content).rows] == ["own_transfer"]
+
+
+@pytest.mark.parametrize(
+    "description",
+    [
+        "Transfer to J Smith",
+        "Airport transfer",
+        "AMEX TRAVEL",
+        "Card payment to Savers",
+        "Credit card payment to Tesco",
+    ],
+)
+def test_payment_to_someone_else_is_no_own_transfer(description):
+    assert read_file(build_statement(f"2026-03-01,{description},-30.00")).rows[0].status == "new"
