@@ -1,9 +1,17 @@
 import fc from 'fast-check';
 import type { AppStore, RootState } from '@/app/store';
-import { createDateRange, getWeekRange } from '@/domain/calendar/dateRanges';
+import {
+  createDateRange,
+  getWeekRange,
+  intersectsInterval,
+  listDates,
+  type DateRange,
+} from '@/domain/calendar/dateRanges';
 import { listReminderItems } from '@/domain/reminders/reminderList';
 import { HOUR_MS, MINUTE_MS, toIsoInstant } from '@/domain/time';
+import type { CalendarItem } from '@/redux/calendar/calendarItem';
 import {
+  buildCalendarDay,
   buildCalendarDays,
   selectCalendarItems,
 } from '@/redux/calendar/calendarItems';
@@ -139,11 +147,25 @@ function copyAsJson<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
 }
 
-function deriveViews(state: RootState, now: number) {
+/** `buildCalendarDays` has a cache that is keyed by date, which also applies to a copy of the state. */
+function buildUncachedDays(range: DateRange, items: CalendarItem[]) {
+  return listDates(range).map(date =>
+    buildCalendarDay(
+      date,
+      items.filter(item => intersectsInterval(item, createDateRange(date))),
+    ),
+  );
+}
+
+function deriveViews(
+  state: RootState,
+  now: number,
+  buildDays = buildCalendarDays,
+) {
   return copyAsJson({
     reminders: reminderSelectors.selectAll(state),
     days: QUERIES.map(query =>
-      buildCalendarDays(query, selectCalendarItems(state, query)),
+      buildDays(query, selectCalendarItems(state, query)),
     ),
     triggers: buildNotificationPlan(state, now).triggers,
   });
@@ -167,7 +189,9 @@ test('after any edits, reminders, calendar days and triggers equal those of a co
       views = deriveViews(store.getState(), now);
     }
 
-    expect(views).toEqual(deriveViews(copyAsJson(store.getState()), now));
+    expect(views).toEqual(
+      deriveViews(copyAsJson(store.getState()), now, buildUncachedDays),
+    );
   });
 
   fc.assert(property, { seed: 1, numRuns: 50 });
