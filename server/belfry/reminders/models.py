@@ -52,6 +52,8 @@ class Reminder(Pausable, OwnedRecord):
     )
 
     title: Mapped[str]
+    heading: Mapped[str | None]
+    """Precedes `title` in a notice about an event, such as "New time"."""
     body: Mapped[str | None]
     due_at: Mapped[datetime]
     """The start of the schedule: no occurrence precedes it."""

@@ -25,6 +25,8 @@ class ReminderRow(PausableRow):
     lead: dict[str, int | str] | None
     source_kind: SourceKind | None
     source_id: UUID | None
+    channels: list[Channel]
+    retry_count: int
     includes_task_summary: bool
     recipient_count: int
 
@@ -37,8 +39,6 @@ class ReminderScheduleRow(ReminderRow):
     next_due_at: datetime | None
     repeat_rule: str | None
     times_of_day: list[StoredTimeSlot]
-    channels: list[Channel]
-    retry_count: int
     recipient_ids: list[UUID]
     includes_owner: bool
 
@@ -48,6 +48,7 @@ class ReminderContentRow(ReminderRow):
     """What sending a step reads."""
 
     title: str
+    heading: str | None
     body: str | None
     sender_name: str | None
     escalation_minutes: int

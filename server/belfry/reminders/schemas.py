@@ -99,6 +99,7 @@ class ReminderUpdate(ReminderFields, PartialSchema):
 class ReminderRecord(PausableRecord):
     id: UUID
     title: str
+    heading: str | None = None
     body: str | None
     due_at: datetime
     time_zone: str

@@ -49,8 +49,15 @@ export function describeLead(
     : duration;
 }
 
-/** Adds a bill's current amount to the title of its reminder. */
-export function getMessageTitle({ title, source }: Reminder): string {
+/** Adds a notice's heading, or a bill's current amount, to the title of its reminder. */
+export function getMessageTitle({
+  title,
+  heading,
+  source,
+}: Pick<Reminder, 'title' | 'heading' | 'source'>): string {
+  if (heading) {
+    return `${heading}: ${title}`;
+  }
   return source?.price
     ? `${title} (${formatMoney(source.price.amount, source.price.currency)})`
     : title;

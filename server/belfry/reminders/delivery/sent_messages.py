@@ -55,7 +55,8 @@ class SentMessage(Record):
     provider_ref: Mapped[str | None]
     provider_address: Mapped[str | None]
     missed_confirmation_at: Mapped[datetime | None]
-    """When the recipient confirmed by link or keypad while the reminder was deleted."""
+    """When the recipient confirmed by link or keypad while the delivery was closed or deleted."""
+    missed_snooze_at: Mapped[datetime | None]
 
 
 @dataclass(frozen=True, slots=True)

@@ -8,7 +8,7 @@ from babel.lists import format_list
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.recipient_actions import is_bill_unpaid
 from belfry.reminders.delivery.content.backup_content import build_backup_content
-from belfry.reminders.delivery.content.messages import build_reminder_content, is_event_reminder
+from belfry.reminders.delivery.content.messages import build_reminder_content, is_event_reminder, render_title
 from belfry.reminders.delivery.models import Attempt, DeliveryRole
 from belfry.reminders.delivery.sent_messages import SentMessage
 
@@ -38,8 +38,9 @@ def describe_reminders(transaction: Transaction, attempts: Sequence[Attempt]) ->
     names_by_time = defaultdict(list)
     for attempt in attempts:
         content = build_reminder_content(transaction, attempt)
+        title = render_title(transaction, attempt.delivery.occurrence.reminder)
         # All alerts to a team have the same title.
-        name = quote_text(content.body) if content.is_alert and content.body else f'"{content.title}"'
+        name = quote_text(content.body) if content.is_alert and content.body else f'"{title}"'
         names_by_time[content.time_text].append(name)
     parts = [
         f"{format_list(names, locale='en_GB')} ({time_text})" for time_text, names in names_by_time.items()

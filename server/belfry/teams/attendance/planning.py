@@ -9,7 +9,7 @@ from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer
-from belfry.teams.attendance.wording import NoticeFormatter, build_notice_title, format_location
+from belfry.teams.attendance.wording import NoticeFormatter, format_location, get_notice_heading
 
 
 @dataclass(frozen=True)
@@ -22,6 +22,7 @@ class MessageContent:
     all_day_date: date | None
     channels: tuple[Channel, ...]
     needs_answer: bool
+    heading: str | None = None
 
 
 @dataclass(frozen=True)
@@ -112,7 +113,8 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
     is_answer_due = is_moved or first_date.find_passed_reminder_time(state.now) is not None
     formatter = NoticeFormatter(state.contact, state.upcoming_dates)
     content = MessageContent(
-        title=build_notice_title(first_date, row),
+        heading=get_notice_heading(first_date, row),
+        title=first_date.event.title,
         body=formatter.build_change_body(dates, row, state.cancelled_rows),
         start_at=first_date.start_at,
         all_day_date=first_date.all_day_date,

@@ -47,6 +47,7 @@ def _start_reminder(transaction: Transaction, messages: Sequence[PlannedMessage]
         id=uuid4(),
         owner_id=contacts[0].owner_id,
         title=content.title,
+        heading=content.heading,
         body=content.body,
         due_at=transaction.now.replace(microsecond=0),
         time_zone="UTC",

@@ -19,12 +19,10 @@ def format_location(event_date: EventDate) -> str | None:
     return event_date.event.location and f"Where: {event_date.event.location}"
 
 
-def build_notice_title(event_date: EventDate, row: Attendance | None) -> str:
+def get_notice_heading(event_date: EventDate, row: Attendance | None) -> str:
     if row is None or row.told_start_at is None or row.is_cancelled:
-        heading = "Booked" if event_date.event.contact_id else "Scheduled"
-    else:
-        heading = "Change of location" if row.told_start_at == event_date.start_at else "New time"
-    return f"{heading}: {event_date.event.title}"
+        return "Booked" if event_date.event.contact_id else "Scheduled"
+    return "Change of location" if row.told_start_at == event_date.start_at else "New time"
 
 
 @dataclass(frozen=True)

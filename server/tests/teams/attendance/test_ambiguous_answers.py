@@ -32,7 +32,7 @@ def test_bare_answer_after_another_booking_gets_the_choices(account, delivery_dr
     assert list_answers(account) == []
     assert answer.splitlines()[-2:] == [
         f'{keyword} 1 for "Training" (Fri 15 Jan, 18:00)',
-        f'{keyword} 2 for "Booked: Lesson" (Wed 20 Jan, 18:00)',
+        f'{keyword} 2 for "Lesson" (Wed 20 Jan, 18:00)',
     ]
 
 

@@ -20,6 +20,15 @@ def test_booking_is_confirmed_once_without_a_question(delivery_driver, book_appo
     delivery_driver.expect_messages("10:30")
 
 
+def test_answer_to_a_notice_names_the_event_without_the_heading(delivery_driver, book_appointment):
+    book_appointment()
+    delivery_driver.run_at("09:00")
+
+    answer = delivery_driver.send_reply(ANA_PHONE, "NO")
+
+    assert answer.endswith("""you can't come to "Training" (Fri 15 Jan, 18:00).""")
+
+
 def test_undelivered_booking_goes_to_the_next_channel(delivery_driver, book_appointment):
     book_appointment(reminder_channels=["sms", "whatsapp"])
 

@@ -6,6 +6,8 @@ import { wasAttemptSent } from '@/domain/reminders/occurrences';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectReminderText } from '@/redux/messages/messages';
 import { formatTime } from '@/text/dates';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { getMessageTitle } from '@/text/reminders/leads';
 import { describeSend } from '@/text/reminders/messages';
 import { formatNames, joinDetails } from '@/text/phrases';
 
@@ -32,7 +34,11 @@ function selectMessageText(state: RootState, parts: MessagePart[]): string {
       occurrence.reminder_id,
       Date.parse(attempt.attempted_at),
     );
-    const title = sentText?.title ?? 'Reminder';
+    const title = getMessageTitle({
+      title: sentText?.title ?? 'Reminder',
+      heading: reminderSelectors.selectById(state, occurrence.reminder_id)
+        ?.heading,
+    });
     if (role !== 'recipient') {
       return title;
     }

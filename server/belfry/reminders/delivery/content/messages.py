@@ -52,7 +52,7 @@ def build_reminder_content(transaction: Transaction, attempt: AnyAttempt) -> Rem
     time_text = _format_delivery_time(transaction, delivery)
     return ReminderContent(
         sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
-        title=render_title(transaction, reminder),
+        title=": ".join(filter(None, [reminder.heading, render_title(transaction, reminder)])),
         body=reminder.body,
         # A bare time would read as the time of whatever the alert announces.
         time_text=f"Sent {time_text}" if is_alert else time_text,

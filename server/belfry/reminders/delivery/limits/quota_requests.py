@@ -17,7 +17,7 @@ def build_quota_request(attempts: Sequence[AnyAttempt]) -> QuotaRequest:
     """`attempts` share one message, which has the id of the first."""
     attempt, reminders = attempts[0], [attempt.delivery.occurrence.reminder for attempt in attempts]
     sender_name = reminders[0].sender_name or reminders[0].owner.name or ""
-    texts = [f"{reminder.title}{reminder.body or ''}" for reminder in reminders]
+    texts = [f"{reminder.heading or ''}{reminder.title}{reminder.body or ''}" for reminder in reminders]
     return QuotaRequest(
         attempt.id,
         reminders[0].owner_id,

@@ -98,7 +98,7 @@ def notify_take_over(transaction: Transaction, backup: Delivery) -> None:
 def _report_problem(transaction: Transaction, occurrence: Occurrence, title: str) -> None:
     reminder = occurrence.reminder
     time_text = format_owner_time(transaction, reminder.owner, find_announced_time(transaction, occurrence))
-    body = f"{reminder.title} ({time_text})"
+    body = ": ".join(filter(None, [reminder.heading, f"{reminder.title} ({time_text})"]))
     message = PushMessage(
         reminder.owner_id, NotificationKind.DELIVERY_PROBLEM, title, body, get_reminder_link(reminder)
     )
