@@ -39,7 +39,7 @@ from belfry.reminders.delivery.undo import (
 from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
-from belfry.reminders.replies.undo import apply_missed_replies
+from belfry.reminders.replies.undo import apply_missed_answers
 from belfry.reminders.service import remove_recipient
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
@@ -118,7 +118,7 @@ HOOKS = [
             Settlement: validate_restored_settlement,
             Team: validate_restored_team,
         },
-        after_restore={Reminder: apply_missed_replies},
+        after_restore={Occurrence: apply_missed_answers},
     ),
     UsageLimiter(USAGE_LIMITS),
 ]

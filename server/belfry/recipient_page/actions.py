@@ -6,7 +6,7 @@ from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.recipient_page.event_details import get_start_key
 from belfry.recipient_page.links import find_link
-from belfry.reminders.delivery.actions.missed_confirmations import record_missed_confirmation
+from belfry.reminders.delivery.actions.missed_actions import record_missed_action
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
@@ -24,9 +24,7 @@ def apply_link_action(
     link = find_link(transaction, token)
     if link is None:
         return False
-    if action is RecipientAction.ACKNOWLEDGE:
-        reply_numbers = [] if reply_number is None else [reply_number]
-        record_missed_confirmation(transaction, link.message.id, reply_numbers)
+    record_missed_action(transaction, link.message.id, action, [] if reply_number is None else [reply_number])
     if link.attempts:
         results = [
             apply_recipient_action(transaction, attempt, action, AcknowledgementMethod.LINK)

@@ -33,8 +33,8 @@ class UndoHooks:
     """By model: receives each synced record that the undone mutation had created, changed or deleted."""
     validate_restored: Mapping[type[Record], Callable[[Transaction, Any, datetime], None]]
     """By model: receives a restored record and the time of its deletion. An `ApiError` refuses the undo."""
-    after_restore: Mapping[type[Record], Callable[[Transaction, Any, datetime], None]]
-    """By model: receives the arguments of `validate_restored`, once every record is valid."""
+    after_restore: Mapping[type[Record], Callable[[Transaction, Collection[UUID], datetime], None]]
+    """By model: receives the ids of the records that the mutation had changed or deleted, and its time."""
 
 
 @contextmanager
@@ -73,9 +73,9 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
     records = _track_readable_records(session, user_id, readable_ids_by_entity)
     for record in records - previous_records:
         _validate_restored_record(transaction, record, log.created_at)
-    for record in records - previous_records:
-        if after_restore := hooks.after_restore.get(type(record)):
-            after_restore(transaction, record, log.created_at)
+    for model, after_restore in hooks.after_restore.items():
+        if record_ids := {record.id for record in records if isinstance(record, model)}:
+            after_restore(transaction, record_ids, log.created_at)
     for record in previous_records | records:
         if after_revert := hooks.after_revert.get(type(record)):
             after_revert(transaction, record)

@@ -1,4 +1,12 @@
-from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD
+from tests.reminders.helpers import (
+    CALL_TO_DAD,
+    CALL_TO_TOM,
+    DAD_PHONE,
+    DUE_DATE,
+    SMS_TO_DAD,
+    SMS_TO_TOM,
+    TOM_PHONE,
+)
 from tests.reminders.replies.helpers import list_outcomes, list_replies, list_statuses, review_reply
 from tests.sync.helpers import send_undoable_request
 
@@ -89,3 +97,66 @@ def test_button_of_another_reminder_leaves_the_restored_one_open(
 
     [call] = delivery_driver.expect_messages("09:05", CALL_TO_DAD)
     assert call.subject == "Maya: Statin"
+
+
+def test_snooze_by_link_counts_from_its_own_time(client, account, delivery_driver, create_reminder):
+    reminder_id = create_reminder()
+    [message] = delivery_driver.run_at("09:00")
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    client.post(f"/ack/{message.reminder.token}/snooze")
+    delivery_driver.run_at("09:02")
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:14")
+    delivery_driver.expect_messages("09:15", SMS_TO_DAD)
+
+
+def test_snooze_of_a_shared_message_snoozes_the_restored_reminder(account, delivery_driver, create_reminder):
+    create_reminder(title="Aspirin")
+
+    reply_while_deleted(account, delivery_driver, create_reminder(title="Statin"), "SNOOZE")
+
+    assert list_statuses(account) == ["scheduled", "scheduled"]
+
+
+def mark_done(account, reminder_id):
+    """Return the path of the Undo."""
+    url = f"/reminders/{reminder_id}/acknowledge"
+    return send_undoable_request(account, "post", url, {"local_date": DUE_DATE})
+
+
+def test_reply_counts_after_the_undo_of_mark_done(account, delivery_driver, create_reminder):
+    reminder_id = create_reminder()
+    delivery_driver.run_at("09:00")
+    undo_path = mark_done(account, reminder_id)
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    assert account.post(undo_path).status_code == 204
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_link_counts_after_the_undo_of_mark_done(client, account, delivery_driver, create_reminder):
+    reminder_id = create_reminder()
+    [message] = delivery_driver.run_at("09:00")
+    undo_path = mark_done(account, reminder_id)
+    client.post(f"/ack/{message.reminder.token}")
+
+    assert account.post(undo_path).status_code == 204
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_backup_who_was_told_not_to_check_is_asked_again(account, delivery_driver, tom_id, create_reminder):
+    reminder_id = create_reminder(
+        channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms", "voice"]}]
+    )
+    delivery_driver.run_at("09:00")
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    assert "no longer needs an answer" in delivery_driver.send_reply(TOM_PHONE, "OK")
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:10", CALL_TO_TOM)

@@ -22,7 +22,7 @@ from belfry.core.protocols.channel_sender import (
 from belfry.core.quarantine import RowFilter, clean_up_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states, steps
-from belfry.reminders.delivery.actions.missed_confirmations import record_missed_confirmation
+from belfry.reminders.delivery.actions.missed_actions import record_missed_action
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
 from belfry.reminders.delivery.content.preparation import group_attempts, prepare_messages
 from belfry.reminders.delivery.limits.skip_rules import consume_message_quotas, find_rule_violations
@@ -99,14 +99,18 @@ def release_leases(transaction: Transaction, outcomes: Mapping[Lease, SendOutcom
         for attempt_id in lease.attempt_ids
     ]:
         lock_attempt_sources(transaction, Attempt.id.in_(confirmed_ids))
-    for attempt in lock_attempts(transaction.session, match_any(Attempt.id, leases_by_attempt_id)):
+    attempts = lock_attempts(transaction.session, match_any(Attempt.id, leases_by_attempt_id))
+    for lease, outcome in outcomes.items():
+        if isinstance(outcome, SendResult) and outcome.action:
+            record_missed_action(transaction, lease.message.id, outcome.action, outcome.reply_numbers)
+    for attempt in attempts:
         lease = leases_by_attempt_id.pop(attempt.id)
         if outcome := outcomes[lease]:
             _record_outcome(transaction, attempt, lease, outcome)
         else:
             _withdraw_attempt(transaction, attempt, lease)
     for lease in set(leases_by_attempt_id.values()):
-        _record_keypress_without_attempt(transaction, lease, outcomes[lease])
+        _record_opt_out_without_attempt(transaction, lease, outcomes[lease])
     log_send_outcomes(
         transaction.session, [(lease.message, outcome) for lease, outcome in outcomes.items() if outcome]
     )
@@ -196,18 +200,12 @@ def _schedule_next_step(
         attempt.delivery.due_at = transaction.now
 
 
-def _record_keypress_without_attempt(
+def _record_opt_out_without_attempt(
     transaction: Transaction, lease: Lease, outcome: SendOutcome | None
 ) -> None:
-    """Keep a confirmation or an opt-out although the reminder was deleted during the call."""
-    if not isinstance(outcome, SendResult):
-        return
-    if outcome.action is RecipientAction.ACKNOWLEDGE:
-        record_missed_confirmation(transaction, lease.message.id, outcome.reply_numbers)
-    elif (
-        outcome.action is RecipientAction.OPT_OUT
-        and transaction.session.get(User, lease.owner_id) is not None
-    ):
+    """Keep an opt-out although the reminder was deleted during the call."""
+    is_opt_out = isinstance(outcome, SendResult) and outcome.action is RecipientAction.OPT_OUT
+    if is_opt_out and transaction.session.get(User, lease.owner_id) is not None:
         record_opt_out(transaction, lease.message.address, lease.owner_id)
 
 

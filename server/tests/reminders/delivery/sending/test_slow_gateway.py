@@ -218,19 +218,23 @@ def test_channel_added_during_a_send_is_used_next(delivery_driver, account, send
     delivery_driver.expect_messages("09:05", ("whatsapp", DAD_PHONE))
 
 
-def test_keypad_confirmation_of_a_deleted_reminder_counts_after_the_undo(
-    delivery_driver, account, senders, create_reminder
+@pytest.mark.parametrize(
+    ("action", "expected_status"),
+    [(RecipientAction.ACKNOWLEDGE, "acknowledged"), (RecipientAction.SNOOZE, "scheduled")],
+)
+def test_keypress_for_a_deleted_reminder_counts_after_the_undo(
+    delivery_driver, account, senders, create_reminder, action, expected_status
 ):
     url, undo_paths = f"/reminders/{create_reminder(channels=['voice'])}", []
     senders[Channel.VOICE] = SlowSender(
         lambda: undo_paths.append(send_undoable_request(account, "delete", url))
     )
-    senders[Channel.VOICE].next_outcomes = [SendResult("call", True, RecipientAction.ACKNOWLEDGE)]
+    senders[Channel.VOICE].next_outcomes = [SendResult("call", True, action)]
     delivery_driver.expect_messages("09:00", CALL_TO_DAD)
 
     account.post(undo_paths[0])
 
-    assert get_status(account) == "acknowledged"
+    assert get_status(account) == expected_status
 
 
 def test_keypad_opt_out_survives_the_deletion_of_the_reminder(
