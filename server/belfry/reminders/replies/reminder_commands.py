@@ -26,6 +26,8 @@ from belfry.reminders.replies.models import Reply, ReplyOutcome
 from belfry.reminders.replies.targets import ReplyTarget, is_delivery_open
 
 MAX_CLOCK_SKEW = timedelta(seconds=30)
+ANSWER_WINDOW = timedelta(hours=3)
+"""A bare answer this close to a message, or to a repeat's next occurrence, can be about it on any date."""
 
 
 @dataclass(frozen=True)
@@ -55,7 +57,9 @@ def apply_command(
     if target.match.numbered_messages and _precedes_delivery(reply, attempt):
         return None
     is_backup = attempt.delivery.role is DeliveryRole.BACKUP
-    is_certain = target.match.is_explicit or _is_latest_message_meant(reply, target.match, attempt)
+    is_certain = target.match.is_explicit or all(
+        _is_latest_message_meant(reply, target.match, item) for item in attempts or [attempt]
+    )
     has_alternatives = any(other not in target.attempts for other in target.open_attempts)
     if intent is ReplyIntent.DECLINE and not is_backup:
         return _decline_event(transaction, reply, attempt) if is_certain and not has_alternatives else None
@@ -109,16 +113,18 @@ def _precedes_delivery(reply: Reply, attempt: Attempt) -> bool:
 
 
 def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bool:
-    """A bare answer cannot mean a reminder that followed it, or an earlier day's run of a repeating one."""
+    """A bare answer cannot mean a reminder that followed it, or an outdated occurrence of a repeat."""
     delivery = attempt.delivery
     if match.has_unknown_quotation or _precedes_delivery(reply, attempt):
         return False
-    reminder = delivery.occurrence.reminder
-    has_successor = delivery.occurrence.expires_at is not None
-    if delivery.status is DeliveryStatus.ACTIVE or not has_successor:
+    occurrence, sent_at = delivery.occurrence, attempt.attempted_at
+    if delivery.status is DeliveryStatus.ACTIVE or occurrence.expires_at is None:
         return True
-    time_zone = ZoneInfo((get_recipient(delivery) or reminder).time_zone)
-    return attempt.attempted_at.astimezone(time_zone).date() == reply.sent_at.astimezone(time_zone).date()
+    if reply.sent_at - sent_at <= ANSWER_WINDOW:
+        return not occurrence.has_expired(reply.sent_at)
+    time_zone = ZoneInfo((get_recipient(delivery) or occurrence.reminder).time_zone)
+    is_same_day = sent_at.astimezone(time_zone).date() == reply.sent_at.astimezone(time_zone).date()
+    return is_same_day and not occurrence.has_expired(reply.sent_at + ANSWER_WINDOW)
 
 
 def _report_no_effect(transaction: Transaction, target: ReplyTarget, reason: str) -> CommandResult:

@@ -49,6 +49,49 @@ def test_done_after_midnight_confirms_a_running_escalation(delivery_driver, acco
     assert get_status(account) == "acknowledged"
 
 
+@pytest.mark.parametrize(
+    ("repeat_rule", "sent_time", "reply_time", "expected_outcome"),
+    [
+        ("FREQ=DAILY", "23:30", "2027-01-09T00:10:00Z", "confirmed"),
+        ("FREQ=DAILY", "23:30", "2027-01-09T07:00:00Z", "forwarded"),
+        ("FREQ=DAILY", "09:00", "2027-01-08T22:00:00Z", "confirmed"),
+        ("FREQ=HOURLY;INTERVAL=12", "09:00", "2027-01-08T20:50:00Z", "forwarded"),
+    ],
+    ids=["after midnight", "next morning", "same evening", "just before the next dose"],
+)
+def test_late_done_counts_only_if_it_is_about_the_latest_message(
+    delivery_driver, account, create_reminder, repeat_rule, sent_time, reply_time, expected_outcome
+):
+    create_reminder(channels=["sms"], repeat_rule=repeat_rule, due_at=f"2027-01-08T{sent_time}:00Z")
+    delivery_driver.run_at(sent_time)
+    delivery_driver.run_at(reply_time)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    assert list_outcomes(account) == [("DONE", expected_outcome)]
+
+
+def test_done_does_not_reach_past_a_dose_whose_text_failed(delivery_driver, account, create_reminder):
+    create_reminder(channels=["sms"], repeat_rule="FREQ=HOURLY;INTERVAL=2")
+    delivery_driver.run_at("09:00")
+    delivery_driver.send_receipt(delivery_driver.run_at("11:00")[0], is_delivered=False)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    assert list_outcomes(account) == [("DONE", "forwarded")]
+
+
+def test_shared_message_does_not_extend_a_dose_to_the_next_day(delivery_driver, account, create_reminder):
+    create_reminder(title="Bins", channels=["sms"])
+    create_reminder(channels=["sms"], repeat_rule="FREQ=DAILY")
+    for time_text in ("09:00", "09:05", "2027-01-09T07:50:00Z"):
+        delivery_driver.run_at(time_text)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    assert list_outcomes(account) == [("DONE", "forwarded")]
+
+
 def test_number_of_a_deleted_reminder_is_not_reused(delivery_driver, account, create_reminder):
     create_reminder(escalation_minutes=60)
     bins_id = create_reminder(title="Bins", due_at="2027-01-08T09:01:00Z")
