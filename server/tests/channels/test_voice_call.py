@@ -52,6 +52,15 @@ def test_keys_select_the_action(keys, expected_action):
     assert asyncio.run(run_conversation(FakeSoftphone(keys), build_reminder())).action is expected_action
 
 
+def test_call_does_not_promise_a_snooze_that_cannot_run():
+    softphone = FakeSoftphone("2")
+
+    choice = asyncio.run(run_conversation(softphone, build_reminder(offers_snooze=False)))
+
+    assert choice.action is None
+    assert softphone.spoken_texts[-1] == "We can't remind you about this later. Press 1 to confirm."
+
+
 @pytest.mark.parametrize(
     ("keys", "expected_choice"),
     [

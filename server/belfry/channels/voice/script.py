@@ -26,20 +26,14 @@ class Prompt:
 def build_opening_prompt(reminder: ReminderContent) -> Prompt:
     source, spoken_time = reminder.sender_name or "Belfry", _format_spoken_time(reminder.time_text)
     announcement = f"You have a reminder from {source}, for {spoken_time}. {reminder.title}."
-    menu = "Press 1 to confirm, or 2 to be reminded again later."
+    menu = _describe_keys(reminder)
     if reminder.response_kind is not ResponseKind.DONE:
         announcement += "".join(
             f" {_format_spoken_time(line)}." for line in (reminder.body or "").splitlines()
         )
-        menu = ""
-    if reminder.response_kind is ResponseKind.YES_OR_NO:
-        menu = "Press 1 if you can come, 3 if you can't, or 2 to be asked again later."
     if reminder.items:
         titles = ". ".join(item.title for item in reminder.items)
         announcement = f"You have {reminder.title} from {source}, for {spoken_time}. {titles}."
-        menu = (
-            "Press 1 to confirm them all, 2 to be reminded again later, or 3 to go through them one by one."
-        )
     if backup := reminder.backup:
         announcement = (
             f"You have a message from {source}. {backup.heading}: {reminder.title}, for {spoken_time}."
@@ -71,8 +65,10 @@ def build_key_prompt(reminder: ReminderContent, key: str, previous_key: str | No
             return _build_item_question(reminder, 0, confirmed_numbers=())
         case "1":
             return _build_closing_prompt("Confirmed. Thank you.", RecipientAction.ACKNOWLEDGE)
-        case "2":
+        case "2" if reminder.offers_snooze:
             return _build_closing_prompt("We'll remind you again soon.", RecipientAction.SNOOZE)
+        case "2":
+            return Prompt(f"We can't remind you about this later. {_describe_keys(reminder)}")
         case "9" if previous_key == "9":
             return _build_closing_prompt(f"This number won't get {source} any more.", RecipientAction.OPT_OUT)
         case "9":
@@ -92,9 +88,31 @@ def build_item_prompt(reminder: ReminderContent, question: Prompt, key: str) -> 
     if question.item_index + 1 < len(reminder.items):
         return _build_item_question(reminder, question.item_index + 1, numbers)
     if not numbers:
-        return Prompt("Nothing is confirmed. Press 2 to be reminded again later, or hang up.")
+        advice = (
+            "Press 2 to be reminded again later, or hang up" if reminder.offers_snooze else "You can hang up"
+        )
+        return Prompt(f"Nothing is confirmed. {advice}.")
     text = f"{len(numbers)} of {len(reminder.items)} confirmed. Thank you."
     return replace(_build_closing_prompt(text, RecipientAction.ACKNOWLEDGE), confirmed_numbers=numbers)
+
+
+def _describe_keys(reminder: ReminderContent) -> str:
+    if reminder.response_kind is ResponseKind.NONE:
+        return ""
+    if reminder.response_kind is ResponseKind.YES_OR_NO:
+        choices = {1: "if you can come", 3: "if you can't", 2: "to be asked again later"}
+    elif reminder.items:
+        choices = {
+            1: "to confirm them all",
+            2: "to be reminded again later",
+            3: "to go through them one by one",
+        }
+    else:
+        choices = {1: "to confirm", 2: "to be reminded again later"}
+    if not reminder.offers_snooze:
+        del choices[2]
+    *texts, last_text = [f"{key} {text}" for key, text in choices.items()]
+    return f"Press {', '.join(texts)}, or {last_text}." if texts else f"Press {last_text}."
 
 
 def _build_item_question(reminder: ReminderContent, index: int, confirmed_numbers: tuple[int, ...]) -> Prompt:

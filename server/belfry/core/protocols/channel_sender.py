@@ -118,6 +118,8 @@ class ReminderContent:
     items: tuple[ReminderItem, ...] = ()
     """Set if a recipient's message carries several reminders. `title` then counts them."""
     backup: BackupContent | None = None
+    offers_snooze: bool = True
+    """False for a call after whose snooze nothing could be sent."""
 
 
 @dataclass(frozen=True, slots=True)

@@ -33,4 +33,6 @@
   <form method="post" action="{{ url }}/snooze">
     <button class="secondary">Remind me in {{ snooze_minutes }} minutes</button>
   </form>
+{% elif view == "not-snoozed" and open_count %}
+  <p class="status secondary" role="status">We can't remind you about these again.</p>
 {% endif %}

@@ -7,7 +7,7 @@ from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole
 from belfry.reminders.delivery.rows import AnyDelivery, ContactRow
 from belfry.reminders.models import Reminder
-from belfry.reminders.rows import OwnerRow, ReminderScheduleRow
+from belfry.reminders.rows import AnyReminder, OwnerRow
 
 Recipient = User | Contact
 AnyRecipient = Recipient | OwnerRow | ContactRow
@@ -36,14 +36,13 @@ def get_backup_channels(reminder: Reminder) -> dict[UUID | None, list[Channel]]:
     }
 
 
-def list_recipient_channels(delivery: Delivery) -> list[Channel]:
-    reminder = delivery.occurrence.reminder
-    if delivery.role is not DeliveryRole.RECIPIENT:
-        return get_backup_channels(reminder).get(delivery.contact_id, [])
-    return list_reminder_channels(reminder, is_owner=delivery.is_owner)
+def list_recipient_channels(delivery: AnyDelivery) -> list[Channel]:
+    if isinstance(delivery, Delivery) and delivery.role is not DeliveryRole.RECIPIENT:
+        return get_backup_channels(delivery.occurrence.reminder).get(delivery.contact_id, [])
+    return list_reminder_channels(delivery.occurrence.reminder, is_owner=delivery.is_owner)
 
 
-def list_reminder_channels(reminder: Reminder | ReminderScheduleRow, *, is_owner: bool) -> list[Channel]:
+def list_reminder_channels(reminder: AnyReminder, *, is_owner: bool) -> list[Channel]:
     """Return the reminder's channels and their retries, without push for a contact."""
     channels = [channel for channel in reminder.channels if is_owner or channel is not Channel.PUSH]
     return channels * (1 + reminder.retry_count)

@@ -9,10 +9,11 @@ from datetime import datetime
 from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.limits.skip_rules import OptOutSet, find_rule_violation
-from belfry.reminders.delivery.models import Delivery, SkipReason
+from belfry.reminders.delivery.models import SkipReason
 from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.push_coverage import has_notifying_device
 from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
+from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.delivery.states import get_escalation_gap
 
 
@@ -23,7 +24,7 @@ class Step:
     skip_reason: SkipReason | None
 
 
-def plan_delivery_steps(transaction: Transaction, delivery: Delivery, start_at: datetime) -> list[Step]:
+def plan_delivery_steps(transaction: Transaction, delivery: AnyDelivery, start_at: datetime) -> list[Step]:
     """Return the steps of the recipient's whole sequence. A skipped step takes no time."""
     channels = list_recipient_channels(delivery)
     addresses = {channel: find_delivery_address(delivery, channel) for channel in channels}
@@ -49,6 +50,6 @@ def plan_delivery_steps(transaction: Transaction, delivery: Delivery, start_at: 
     return steps
 
 
-def can_snooze(transaction: Transaction, delivery: Delivery, until: datetime) -> bool:
+def can_snooze(transaction: Transaction, delivery: AnyDelivery, until: datetime) -> bool:
     """Return whether the recipient would be sent anything after a snooze that ends at `until`."""
     return any(step.skip_reason is None for step in plan_delivery_steps(transaction, delivery, until))

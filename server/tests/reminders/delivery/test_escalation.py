@@ -1,3 +1,5 @@
+import pytest
+
 from belfry.core.protocols.channel_sender import (
     Channel,
     FailureReason,
@@ -91,6 +93,17 @@ def test_keypad_acknowledges_during_the_call(delivery_driver, account, senders, 
     delivery_driver.run_at("09:00")
 
     assert get_status(account) == "acknowledged"
+
+
+@pytest.mark.parametrize(("time_text", "expected"), [("21:30", True), ("21:50", False)])
+def test_call_offers_a_snooze_only_within_calling_hours(
+    delivery_driver, create_reminder, time_text, expected
+):
+    create_reminder(channels=["voice"], due_at=f"2027-01-08T{time_text}:00Z")
+
+    [call] = delivery_driver.run_at(time_text)
+
+    assert call.reminder.offers_snooze is expected
 
 
 def test_each_recipient_escalates_independently(delivery_driver, dad_id, mum_id, create_reminder):

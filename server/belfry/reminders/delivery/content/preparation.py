@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
+from datetime import timedelta
 from itertools import chain
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from sqlalchemy import ARRAY, Text, Uuid, bindparam, exists, func, select
 
 from belfry.core.protocols.channel_sender import Channel, OutboundMessage
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.recipient_actions import RECIPIENT_SNOOZE_MINUTES
 from belfry.reminders.delivery.content.backup_content import find_backup_content
 from belfry.reminders.delivery.content.messages import build_outbound_message
 from belfry.reminders.delivery.content.reply_numbers import assign_reply_numbers
@@ -21,9 +23,11 @@ from belfry.reminders.delivery.sent_messages import (
     SentMessage,
     log_sent_messages,
 )
+from belfry.reminders.delivery.step_plan import can_snooze
 
 INTRODUCING_CHANNELS = (Channel.SMS, Channel.EMAIL)
 """WhatsApp's templates and the call's script name Belfry in every message instead."""
+MAX_CALL_DURATION = timedelta(minutes=3)
 MAX_LIST_LENGTH = 1200
 MAX_WHATSAPP_LIST_LENGTH = 600
 """A longer list of reminders would be cut off in a template's parameter."""
@@ -91,6 +95,8 @@ def prepare_messages(
             shows_reply_number=has_other_reminders or histories[key].has_other_sender,
             is_first_message=not histories[key].has_introduction,
         )
+        if message.channel is Channel.VOICE:
+            message = _set_snooze_offer(transaction, message, group)
         messages.append(message)
         for attempt in group:
             attempt.shared_message_id = message.id if len(group) > 1 else None
@@ -110,6 +116,16 @@ def load_address_histories(
     }
     rows = transaction.session.connection().execute(SELECT_HISTORIES, parameters)
     return {(owner_id, address): AddressHistory(*flags) for owner_id, address, *flags in rows}
+
+
+def _set_snooze_offer(
+    transaction: Transaction, call: OutboundMessage, attempts: Sequence[AnyAttempt]
+) -> OutboundMessage:
+    """A call responds to a key before the snooze is applied, so it must know the result in advance."""
+    assert call.reminder is not None
+    until = transaction.now + MAX_CALL_DURATION + timedelta(minutes=RECIPIENT_SNOOZE_MINUTES)
+    offers_snooze = any(can_snooze(transaction, attempt.delivery, until) for attempt in attempts)
+    return replace(call, reminder=replace(call.reminder, offers_snooze=offers_snooze))
 
 
 def _fits_one_message(attempts: Sequence[AnyAttempt]) -> bool:
