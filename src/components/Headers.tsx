@@ -25,6 +25,8 @@ import { Text } from './Text';
 const OVERLAP = 24;
 const LONG_TITLE_LENGTH = 40;
 const TITLE_CHARACTER_WIDTH = 11;
+/** Half a character, because a subtitle may take two lines. */
+const SUBTITLE_CHARACTER_WIDTH = 3.5;
 const BUTTON_WIDTH = TOUCH_TARGET + GAP;
 
 interface HeaderProps {
@@ -84,7 +86,12 @@ export function TintedHeader({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const titleWidth =
-    title.length * TITLE_CHARACTER_WIDTH * fontScale * useTheme().textScale;
+    Math.max(
+      title.length * TITLE_CHARACTER_WIDTH,
+      (subtitle?.length ?? 0) * SUBTITLE_CHARACTER_WIDTH,
+    ) *
+    fontScale *
+    useTheme().textScale;
   const buttonCount = 1 + countActions(actions);
   const isTitleBelow =
     hasBackButton &&

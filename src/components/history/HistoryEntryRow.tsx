@@ -5,7 +5,7 @@ import { openReminder } from '../reminders/sourceRoute';
 import type { HistoryEntry } from '@/domain/reminders/history';
 import { isConfirmed } from '@/domain/reminders/occurrences';
 import { formatTime } from '@/text/dates';
-import { describeAcknowledgement } from '@/text/reminders/deliveries';
+import { describeConfirmationTime } from '@/text/reminders/deliveries';
 import { describeItemRepeat } from '@/text/reminders/history';
 import { getMessageTitle } from '@/text/reminders/leads';
 import { joinDetails } from '@/text/phrases';
@@ -24,7 +24,7 @@ export function HistoryEntryRow({
   const time = formatTime(item.dueAt, timeZone);
   const subtitle =
     delivery?.ended_at && isConfirmed(delivery)
-      ? `${describeAcknowledgement(delivery)} at ${formatTime(delivery.ended_at, timeZone)}`
+      ? describeConfirmationTime(delivery, delivery.ended_at, timeZone)
       : describeItemRepeat(item);
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { hasCurrentPause } from '@/domain/reminders/pauses';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { resumeTarget, type PauseTarget } from '@/redux/reminders/pauses';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { PauseSheet } from './PauseSheet';
 
 interface PauseButtonProps {
@@ -16,7 +17,7 @@ interface PauseButtonProps {
 /** "Pause", or "Resume" while `target` is paused. */
 export function PauseButton({ target, now, grows }: PauseButtonProps) {
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(state => state.connection.isOnline);
+  const isOnline = useAppSelector(selectIsServerReachable);
   const sheet = useDisclosure();
   const isPaused = hasCurrentPause(target, now);
 

@@ -22,6 +22,7 @@ import {
   pauseTarget,
   type PauseTarget,
 } from '@/redux/reminders/pauses';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { formatRelativeDate } from '@/text/dates';
 import { describePauseEnd } from '@/text/reminders/history';
 
@@ -35,7 +36,7 @@ export function PauseSheet({
   onClose(): void;
 }) {
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(state => state.connection.isOnline);
+  const isOnline = useAppSelector(selectIsServerReachable);
   const now = useNow();
   const today = getLocalDate(now, target.time_zone);
   const datePicker = useDisclosure();
@@ -100,7 +101,7 @@ export function PauseSheet({
       />
       {isContact(target) && (
         <Text variant="caption" color="muted" align="center">
-          Team and appointment messages still go out.
+          Team, appointment and backup messages still go out.
         </Text>
       )}
       {datePicker.isOpen && (

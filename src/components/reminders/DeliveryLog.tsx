@@ -82,7 +82,7 @@ export function DeliveryLog({
     <View>
       {sortByNumber(rows, row => Date.parse(row.instant)).map(
         ({ id, instant, ...row }) => (
-          <ListRow key={id} {...row} trailing={<LogTime instant={instant} />} />
+          <ListRow key={id} {...row} detail={<LogTime instant={instant} />} />
         ),
       )}
       {isRecipient &&
@@ -101,7 +101,7 @@ export function DeliveryLog({
                 tone="neutral"
               />
             }
-            trailing={<LogTime instant={step.dueAt} />}
+            detail={<LogTime instant={step.dueAt} />}
           />
         ))}
       {!isRecipient &&
@@ -115,7 +115,7 @@ export function DeliveryLog({
                 : undefined
             }
             leading={<IconTile icon={UserCheck} tone="purple" />}
-            trailing={<LogTime instant={delivery.ended_at} />}
+            detail={<LogTime instant={delivery.ended_at} />}
           />
         )}
       {isRecipient && isConfirmed(delivery) && delivery.ended_at && (
@@ -129,7 +129,7 @@ export function DeliveryLog({
               : describeAcknowledgement(delivery)
           }
           leading={<IconTile icon={CircleCheck} tone="green" />}
-          trailing={<LogTime instant={delivery.ended_at} />}
+          detail={<LogTime instant={delivery.ended_at} />}
         />
       )}
     </View>

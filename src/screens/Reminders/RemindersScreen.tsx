@@ -76,7 +76,7 @@ export function RemindersScreen() {
     upcoming: {
       icon: BellRing,
       title: 'Nothing coming up',
-      message: 'Set a reminder and Belfry keeps trying until someone answers.',
+      message: 'Remind yourself or anyone else.',
       action: { label: 'Set a reminder', onPress: addReminder },
     },
     sent: {

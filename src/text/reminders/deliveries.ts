@@ -72,11 +72,14 @@ const FAILURE_REASON_TEXTS: Record<Schemas['FailureReason'], string> = {
   no_answer: 'Not answered',
 };
 
-const METHOD_TEXTS: Record<Schemas['AcknowledgementMethod'], string> = {
-  app: 'Marked done',
-  reply: 'Replied',
-  link: 'Tapped the link',
-  keypad: 'Pressed 1 during the call',
+const METHOD_TEXTS: Record<
+  Schemas['AcknowledgementMethod'],
+  { long: string; short: string }
+> = {
+  app: { long: 'Marked done', short: 'Marked done' },
+  reply: { long: 'Replied', short: 'Replied' },
+  link: { long: 'Tapped the link', short: 'By link' },
+  keypad: { long: 'Pressed 1 during the call', short: 'Pressed 1' },
 };
 
 /** The server cannot tell a phone that is offline from one whose app was removed. */
@@ -116,7 +119,17 @@ export function describeAttempt(
 export function describeAcknowledgement(
   delivery: Delivery | undefined,
 ): string {
-  return METHOD_TEXTS[delivery?.acknowledgement_method ?? 'app'];
+  return METHOD_TEXTS[delivery?.acknowledgement_method ?? 'app'].long;
+}
+
+/** Returns text such as "By link at 08:05", which fits a row beside its time and its chip. */
+export function describeConfirmationTime(
+  delivery: Delivery | undefined,
+  instant: string,
+  timeZone?: string,
+): string {
+  const { short } = METHOD_TEXTS[delivery?.acknowledgement_method ?? 'app'];
+  return `${short} at ${formatTime(instant, timeZone)}`;
 }
 
 export function describeTakeOver(backup: Delivery): string {
@@ -181,7 +194,10 @@ export function describeOutcome(occurrence: Occurrence): string {
     return `${confirmations.length} of ${deliveries.length} confirmed`;
   }
   if (occurrence.acknowledged_at) {
-    return `${describeAcknowledgement(confirmations[0])} at ${formatTime(occurrence.acknowledged_at)}`;
+    return describeConfirmationTime(
+      confirmations[0],
+      occurrence.acknowledged_at,
+    );
   }
   const checkingBackup = findCheckingBackup(occurrence);
   if (checkingBackup) {

@@ -79,7 +79,7 @@ export function planPauseChange(
     after,
     notes: [
       'Nothing is sent or counted as missed.',
-      isContact(target) && 'Team and appointment messages still go out.',
+      isContact(target) && 'Team, appointment and backup messages still go out.',
     ],
     buildAction: () =>
       addToast(

@@ -56,7 +56,7 @@ export function BackupLog({ occurrence }: { occurrence: Occurrence }) {
               title={getBackupTitle(contactId, contactsById)}
               subtitle={describeBackupSteps(steps)}
               leading={<IconTile icon={UsersRound} tone="neutral" />}
-              trailing={<LogTime instant={steps[0]!.dueAt} />}
+              detail={<LogTime instant={steps[0]!.dueAt} />}
             />
           ))}
         </View>
