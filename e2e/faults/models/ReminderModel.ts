@@ -4,6 +4,7 @@ import { listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { DAY_MS } from '@/domain/time';
 import {
   acknowledgeOccurrence,
+  restoreOccurrence,
   snoozeOccurrence,
 } from '@/redux/reminders/occurrences';
 import {
@@ -124,13 +125,13 @@ export class ReminderModel implements ReferenceModel {
           store.dispatch(deleteReminder(reminder)),
         );
       case 'confirm reminder': {
-        const undoConfirmation = store.dispatch(acknowledgeOccurrence(target));
+        store.dispatch(acknowledgeOccurrence(target));
         return {
           ...createUpdateIntent(kind, this.reminders, id, () => ({
             isDone: true,
           })),
           undoAction: () => {
-            undoConfirmation();
+            store.dispatch(restoreOccurrence(target));
             return createUpdateIntent(
               `undo ${kind}`,
               this.reminders,

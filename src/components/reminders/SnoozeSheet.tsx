@@ -14,7 +14,10 @@ import {
   getItemExpiryTime,
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
-import { getNextMorning } from '@/domain/reminders/snooze';
+import {
+  findSnoozeSkipReason,
+  getNextMorning,
+} from '@/domain/reminders/snooze';
 import {
   combineDateAndTime,
   getLocalDate,
@@ -24,10 +27,17 @@ import {
 } from '@/domain/time';
 import { findSnoozeError } from '@/forms/snoozeError';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch } from '@/hooks/useStore';
-import { snoozeOpenOccurrences } from '@/redux/reminders/occurrences';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import {
+  selectSnoozeResult,
+  snoozeOpenOccurrences,
+  type SnoozeResult,
+} from '@/redux/reminders/occurrences';
+import { selectStepContext } from '@/redux/reminders/stepContext';
 import { formatDateAndTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
+import { SKIP_REASON_TEXTS } from '@/text/reminders/deliveries';
 
 export function SnoozeSheet({
   items,
@@ -36,7 +46,8 @@ export function SnoozeSheet({
   items: ReminderItem[];
   onClose(): void;
 }) {
-  const dispatch = useAppDispatch();
+  const { accountSync, store } = useServices();
+  const context = useAppSelector(selectStepContext);
   const now = useNow();
   const startAt = Math.max(now, ...items.map(item => item.dueAt));
   const nextOccurrenceAt = Math.min(...items.map(getItemExpiryTime));
@@ -51,14 +62,24 @@ export function SnoozeSheet({
   const [time, setTime] = useState(getLocalTime(startAt + HOUR_MS / 2));
   const customUntil = combineDateAndTime(date, time);
   const customError = findSnoozeError(customUntil, now, nextOccurrenceAt);
+  const customWarning = !customError && describeSkippedSteps(customUntil);
 
-  function snoozeUntil(until: number): void {
+  function describeSkippedSteps(until: number): string | null {
+    const reason = findSnoozeSkipReason(items, until, context);
+    return reason && `Won’t be sent: ${SKIP_REASON_TEXTS[reason]}`;
+  }
+
+  async function snoozeUntil(until: number): Promise<void> {
     onClose();
-    showToast(
-      dispatch(snoozeOpenOccurrences(items, until))
-        ? `Snoozed: ${formatDateAndTime(until, now)}`
-        : 'Not snoozed: it no longer needs an answer',
-    );
+    store.dispatch(snoozeOpenOccurrences(items, until));
+    await accountSync.syncNow();
+    const messages: Record<SnoozeResult, string> = {
+      snoozed: `Snoozed: ${formatDateAndTime(until, now)}`,
+      unsent: 'Snoozed only on this phone until it connects',
+      closed: 'Not snoozed: it no longer needs an answer',
+      rejected: 'The snooze wasn’t saved',
+    };
+    showToast(messages[selectSnoozeResult(store.getState(), items)]);
   }
 
   return (
@@ -72,6 +93,7 @@ export function SnoozeSheet({
           <ListRow
             key={title}
             title={title}
+            subtitle={describeSkippedSteps(until)}
             value={formatDateAndTime(until, now)}
             onPress={() => snoozeUntil(until)}
           />
@@ -95,6 +117,11 @@ export function SnoozeSheet({
         />
       </Row>
       <FieldError message={customError} />
+      {customWarning ? (
+        <Text variant="caption" color="warning">
+          {customWarning}
+        </Text>
+      ) : null}
       <Button
         label="Snooze until then"
         disabled={customError !== undefined}

@@ -13,7 +13,7 @@ import {
 } from './notificationPlan';
 import { markNotificationsRead, notificationSelectors } from './notifications';
 import {
-  snoozeOccurrence,
+  snoozeOpenOccurrences,
   type OccurrenceTarget,
 } from '@/redux/reminders/occurrences';
 import { linkReceived } from '@/redux/account/pendingLink';
@@ -58,7 +58,7 @@ function snoozeFromNotification(
       getItemExpiryTime(target) - MINUTE_MS,
     );
     if (until > now) {
-      dispatch(snoozeOccurrence(target, until));
+      dispatch(snoozeOpenOccurrences([target], until));
     }
   };
 }

@@ -1,6 +1,7 @@
 import { predictTakeOver } from '@/domain/reminders/backups';
 import {
   createPlannedOccurrence,
+  getOccurrenceId,
   needsAnswer,
   predictAcknowledgement,
   predictSkip,
@@ -11,14 +12,26 @@ import { findStoredOccurrence } from '@/domain/reminders/schedule';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { Occurrence, Reminder } from '@/services/api/types';
-import type { RecordChange } from '@/redux/sync/writes';
+import { isUnsent, type RecordChange } from '@/redux/sync/writes';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
-import { queueWrite } from '@/redux/sync/writeQueue';
+import {
+  makeUndoable,
+  queueWrite,
+  selectMutations,
+  selectUnsentMutation,
+  type UndoWrite,
+} from '@/redux/sync/writeQueue';
 
-export const occurrenceSelectors = createEntitySelectors('occurrences');
+/** Leaves out a rejected answer, because the server goes on sending and the user cannot edit it. */
+export const occurrenceSelectors = createEntitySelectors(
+  'occurrences',
+  createSingleEntrySelector([selectMutations], mutations =>
+    mutations.filter(({ status }) => status !== 'rejected'),
+  ),
+);
 
 /** Groups occurrences by reminder, newest first. An unchanged group keeps its identity. */
 export const selectOccurrencesByReminderId = createSingleEntrySelector(
@@ -46,19 +59,27 @@ export interface OccurrenceTarget extends PlannedOccurrence {
   isOwnDeliveryOnly?: boolean;
 }
 
-type Undo = () => void;
-
-export function acknowledgeOccurrence(
-  target: OccurrenceTarget,
-): AppThunk<Undo> {
-  const { path, body } = getRequestOptions(target);
-  const request = buildRequest('post', '/reminders/{reminder_id}/acknowledge', {
-    path,
-    body: { ...body, is_own_delivery_only: target.isOwnDeliveryOnly },
-  });
-  return queueOccurrenceWrite(target, request, (occurrence, now) =>
-    predictAcknowledgement(occurrence, now, target.isOwnDeliveryOnly),
-  );
+export function acknowledgeOccurrence(target: OccurrenceTarget): AppThunk {
+  return (dispatch, _getState, { platform }) => {
+    const { path, body } = getRequestOptions(target);
+    const request = buildRequest(
+      'post',
+      '/reminders/{reminder_id}/acknowledge',
+      {
+        path,
+        body: {
+          ...body,
+          is_own_delivery_only: target.isOwnDeliveryOnly,
+          saved_at: toIsoInstant(platform.clock.now()),
+        },
+      },
+    );
+    dispatch(
+      queueOccurrenceWrite(target, request, (occurrence, now) =>
+        predictAcknowledgement(occurrence, now, target.isOwnDeliveryOnly),
+      ),
+    );
+  };
 }
 
 export function snoozeOccurrence(
@@ -79,28 +100,56 @@ export function snoozeOccurrence(
   );
 }
 
-/** Snoozes those of `targets` that still need an answer, and returns whether there were any. */
+/** Snoozes those of `targets` that still need an answer. */
 export function snoozeOpenOccurrences(
   targets: OccurrenceTarget[],
   until: number,
-): AppThunk<boolean> {
+): AppThunk {
   return (dispatch, getState) => {
-    const openTargets = targets.filter(({ reminder, key }) => {
-      const occurrence = selectStoredOccurrence(getState(), reminder.id, key);
-      return !occurrence || needsAnswer(occurrence);
-    });
-    openTargets.forEach(target => dispatch(snoozeOccurrence(target, until)));
-    return openTargets.length > 0;
+    for (const target of targets) {
+      const occurrence = selectStoredOccurrence(
+        getState(),
+        target.reminder.id,
+        target.key,
+      );
+      if (!occurrence || needsAnswer(occurrence)) {
+        dispatch(snoozeOccurrence(target, until));
+      }
+    }
   };
 }
 
-export function skipOccurrence(target: OccurrenceTarget): AppThunk<Undo> {
+export type SnoozeResult = 'snoozed' | 'unsent' | 'closed' | 'rejected';
+
+/** Call after a sync, because the server ignores the snooze of an occurrence that was answered elsewhere. */
+export function selectSnoozeResult(
+  state: RootState,
+  targets: OccurrenceTarget[],
+): SnoozeResult {
+  const ids = targets.map(
+    ({ reminder, key }) =>
+      selectStoredOccurrence(state, reminder.id, key)?.id ??
+      getOccurrenceId(reminder.id, key),
+  );
+  const [mutation] = ids.flatMap(id => selectUnsentMutation(state, id) ?? []);
+  const isSnoozed = ids.some(id =>
+    occurrenceSelectors
+      .selectById(state, id)
+      ?.deliveries.some(delivery => delivery.is_snoozed),
+  );
+  if (isSnoozed) {
+    return mutation && isUnsent(mutation) ? 'unsent' : 'snoozed';
+  }
+  return mutation?.status === 'rejected' ? 'rejected' : 'closed';
+}
+
+export function skipOccurrence(target: OccurrenceTarget): AppThunk<UndoWrite> {
   const request = buildRequest(
     'post',
     '/reminders/{reminder_id}/skip',
     getRequestOptions(target),
   );
-  return queueOccurrenceWrite(target, request, predictSkip);
+  return makeUndoable(queueOccurrenceWrite(target, request, predictSkip));
 }
 
 /** Stops alerting backups, without recording the reminder as done. */
@@ -113,11 +162,8 @@ export function takeOverOccurrence(target: OccurrenceTarget): AppThunk {
   return queueOccurrenceWrite(target, request, predictTakeOver);
 }
 
-/** Undoes a skip or an acknowledgement. `previousOccurrence` is undefined if it had not been sent or snoozed. */
-export function restoreOccurrence(
-  target: OccurrenceTarget,
-  previousOccurrence?: Occurrence,
-): AppThunk {
+/** Undoes the skip of a future occurrence. */
+export function restoreOccurrence(target: OccurrenceTarget): AppThunk {
   return (dispatch, getState) => {
     const id = selectStoredOccurrence(
       getState(),
@@ -127,14 +173,7 @@ export function restoreOccurrence(
     if (!id) {
       return;
     }
-    const change: RecordChange = previousOccurrence
-      ? {
-          entity: 'occurrences',
-          id,
-          kind: 'create',
-          record: previousOccurrence,
-        }
-      : { entity: 'occurrences', id, kind: 'delete' };
+    const change: RecordChange = { entity: 'occurrences', id, kind: 'delete' };
     const request = buildRequest(
       'post',
       '/reminders/{reminder_id}/restore',
@@ -157,7 +196,7 @@ function queueOccurrenceWrite(
   target: OccurrenceTarget,
   request: ApiRequest,
   predictResult: (occurrence: Occurrence, now: number) => Occurrence,
-): AppThunk<Undo> {
+): AppThunk {
   return (dispatch, getState, { platform }) => {
     const storedOccurrence = selectStoredOccurrence(
       getState(),
@@ -177,6 +216,5 @@ function queueOccurrenceWrite(
         ],
       }),
     );
-    return () => dispatch(restoreOccurrence(target, storedOccurrence));
   };
 }

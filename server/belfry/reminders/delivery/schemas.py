@@ -24,12 +24,17 @@ class OccurrenceRequest(RequestSchema):
         return OccurrenceKey(self.local_date, self.slot)
 
 
-class AcknowledgeRequest(OccurrenceRequest):
+class AnswerRequest(OccurrenceRequest):
     is_own_delivery_only: bool = False
     """Act as one recipient, as a notification's buttons do, instead of for all recipients."""
 
 
-class SnoozeRequest(AcknowledgeRequest):
+class AcknowledgeRequest(AnswerRequest):
+    saved_at: Instant | None = None
+    """When a queued confirmation was given, so that the history does not count it as late."""
+
+
+class SnoozeRequest(AnswerRequest):
     until: Instant
 
 

@@ -79,7 +79,8 @@ export function planPauseChange(
     after,
     notes: [
       'Nothing is sent or counted as missed.',
-      isContact(target) && 'Team, appointment and backup messages still go out.',
+      isContact(target) &&
+        'Team, appointment and backup messages still go out.',
     ],
     buildAction: () =>
       addToast(

@@ -1,5 +1,7 @@
 """What the owner can do with one occurrence, also before it is due. The caller holds the reminder's lock."""
 
+from datetime import datetime
+
 from sqlalchemy import select
 
 from belfry.contacts.models import Contact
@@ -13,14 +15,17 @@ from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, De
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.delivery.reminder_changes import update_deliveries
-from belfry.reminders.delivery.schemas import AcknowledgeRequest, SnoozeRequest
+from belfry.reminders.delivery.schemas import AcknowledgeRequest, AnswerRequest, SnoozeRequest
 from belfry.reminders.models import Reminder
 from belfry.reminders.sources import load_schedule
 
 
 def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request: AcknowledgeRequest) -> None:
     occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
-    acknowledge_deliveries(transaction, occurrence, _list_affected_deliveries(occurrence, request))
+    deliveries = _list_affected_deliveries(occurrence, request)
+    acknowledge_deliveries(transaction, occurrence, deliveries)
+    if deliveries and request.saved_at and request.saved_at < transaction.now:
+        _backdate_confirmation(occurrence, deliveries, request.saved_at)
 
 
 def acknowledge_deliveries(
@@ -39,6 +44,10 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
     if occurrence.has_expired(request.until):
         detail = f"until={request.until} is not before the next occurrence at {occurrence.expires_at}"
         raise ApiError("snooze_past_next_occurrence", detail, "until")
+    if occurrence.has_expired(transaction.now) or transaction.now - request.until > states.MAX_LATENESS:
+        # The request was queued for so long that a restart would reach only the backups and the owner.
+        lifecycle.refresh_occurrence(transaction, occurrence)
+        return
     for delivery in _list_affected_deliveries(occurrence, request):
         lifecycle.snooze_delivery(delivery, request.until)
     update_deliveries(transaction, occurrence)
@@ -87,7 +96,18 @@ def _lock_or_create_occurrence(
     return lock_occurrences(session, Occurrence.id == occurrence_id)[0]
 
 
-def _list_affected_deliveries(occurrence: Occurrence, request: AcknowledgeRequest) -> list[Delivery]:
+def _backdate_confirmation(occurrence: Occurrence, deliveries: list[Delivery], saved_at: datetime) -> None:
+    """Stop at the latest alert to a backup, because the app derives whom it named from `ended_at`."""
+    alert_times = [
+        attempt.attempted_at for backup in occurrence.backup_deliveries for attempt in backup.attempts
+    ]
+    for delivery in deliveries:
+        delivery.ended_at = saved_at if delivery.is_owner else max([saved_at, *alert_times])
+    if occurrence.acknowledged_at:
+        occurrence.acknowledged_at = max(filter(None, (item.ended_at for item in occurrence.deliveries)))
+
+
+def _list_affected_deliveries(occurrence: Occurrence, request: AnswerRequest) -> list[Delivery]:
     deliveries = states.list_unconfirmed_deliveries(occurrence)
     return [delivery for delivery in deliveries if delivery.is_owner or not request.is_own_delivery_only]
 

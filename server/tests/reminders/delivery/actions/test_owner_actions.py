@@ -7,6 +7,7 @@ from tests.reminders.helpers import (
     SMS_TO_DAD,
     SMS_TO_MUM,
     apply_action,
+    get_latest_occurrence,
     get_status,
 )
 
@@ -32,6 +33,20 @@ def test_acknowledging_only_the_own_delivery_leaves_the_others(delivery_driver, 
     apply_action(account, reminder_id, "acknowledge", is_own_delivery_only=True)
 
     delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+
+
+@pytest.mark.parametrize(("saved_time", "expected_time"), [("09:02", "09:02"), ("12:00", "11:00")])
+def test_queued_mark_done_keeps_its_time_unless_that_is_ahead(
+    delivery_driver, account, create_reminder, saved_time, expected_time
+):
+    reminder_id = create_reminder()
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("11:00")
+
+    apply_action(account, reminder_id, "acknowledge", saved_at=f"2027-01-08T{saved_time}:00Z")
+
+    [delivery] = get_latest_occurrence(account)["deliveries"]
+    assert delivery["ended_at"] == f"2027-01-08T{expected_time}:00Z"
 
 
 def test_snooze_restarts_the_chain(delivery_driver, account, create_reminder):
@@ -64,6 +79,18 @@ def test_snooze_past_the_next_occurrence_is_refused(account, create_reminder):
     response = snooze_reminder(account, create_reminder(repeat_rule="FREQ=DAILY"), "2027-01-09T09:00:00Z")
 
     assert response.json()["code"] == "snooze_past_next_occurrence"
+
+
+def test_snooze_that_arrives_hours_late_alerts_nobody_again(
+    delivery_driver, account, mum_id, create_reminder
+):
+    reminder_id = create_reminder(channels=["sms"], backups=[{"contact_id": mum_id, "channels": ["sms"]}])
+    for time_text in ("09:00", "09:05", "09:10", "12:00"):
+        delivery_driver.run_at(time_text)
+
+    snooze_reminder(account, reminder_id, "2027-01-08T09:12:00Z")
+
+    delivery_driver.expect_messages("12:00")
 
 
 def test_snoozed_occurrence_follows_a_change_of_recipient(delivery_driver, account, mum_id, create_reminder):
