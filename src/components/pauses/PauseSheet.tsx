@@ -101,7 +101,7 @@ export function PauseSheet({
       />
       {isContact(target) && (
         <Text variant="caption" color="muted" align="center">
-          Team, appointment and backup messages still go out.
+          They still get team and appointment messages, and alerts as a backup.
         </Text>
       )}
       {datePicker.isOpen && (

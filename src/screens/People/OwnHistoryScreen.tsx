@@ -24,7 +24,7 @@ export function OwnHistoryScreen() {
           <TintedHeader
             hasBackButton
             title="Your history"
-            subtitle="The reminders that you get"
+            subtitle="Reminders that you get"
           />
         }
       >

@@ -80,7 +80,7 @@ export function planPauseChange(
     notes: [
       'Nothing is sent or counted as missed.',
       isContact(target) &&
-        'Team, appointment and backup messages still go out.',
+        'They still get team and appointment messages, and alerts as a backup.',
     ],
     buildAction: () =>
       addToast(
