@@ -63,7 +63,8 @@ export const NotificationRow = memo(function NotificationRow({
         label={[record.title, record.body, time, isUnread && 'unread']
           .filter(Boolean)
           .join(', ')}
-        showsFullTitle title={record.title}
+        showsFullTitle
+        title={record.title}
         subtitle={record.body}
         leading={<IconTile {...KIND_APPEARANCE[record.kind]} />}
         detail={
