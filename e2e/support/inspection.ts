@@ -37,6 +37,8 @@ async function emulatePhone(
   // An open sheet reads the insets only when the viewport changes, so they must be applied first.
   await waitForRendering(page);
   await page.setViewportSize(viewport);
+  // A sheet whose height changes during its resize animation stops at the outdated position.
+  await waitForRendering(page);
   await setTextScale(page, textScale);
 }
 
