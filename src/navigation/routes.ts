@@ -21,10 +21,11 @@ import type { SearchRoutes } from '@/screens/Search/routes';
 import type { SettingsRoutes } from '@/screens/Settings/routes';
 import type { SpaceRoutes } from '@/screens/Spaces/routes';
 import type { TeamRoutes } from '@/screens/Teams/routes';
+import type { Schemas } from '@/services/api/types';
 
 export type AuthRoutes = {
   SignIn: undefined;
-  Code: { address: string };
+  Code: Schemas['CodeRequestResponse'];
 };
 
 export type TabRoutes = {

@@ -8,7 +8,7 @@ from belfry.accounts.auth.schemas import CodeSubmission
 from belfry.accounts.models import User
 from belfry.accounts.service import set_verified_address, validate_unused_address
 from belfry.channels.addresses import get_default_channel, is_email_address
-from belfry.channels.sending import send_message
+from belfry.channels.sending import send_account_message
 from belfry.core.errors import ApiError, ForbiddenError
 from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
@@ -54,7 +54,7 @@ def change_address(
 def send_notices(runtime: Runtime, notices: list[OutboundMessage]) -> None:
     for notice in notices:
         try:
-            send_message(runtime, notice)
+            send_account_message(runtime, notice, has_account=True)
         except ApiError as error:
             logger.warning("address notice=%s not sent: %s", notice.id, error.code)
 

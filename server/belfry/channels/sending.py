@@ -6,7 +6,7 @@ from collections.abc import Awaitable, Callable, Sequence
 
 from belfry.channels.inbound import InboundHooks
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.channels.system_budgets import consume_system_sms_budget
+from belfry.channels.system_budgets import SmsBudgetError, consume_number_reserve, consume_system_sms_budget
 from belfry.core.errors import ApiError, UnavailableError
 from belfry.core.protocols.channel_sender import (
     Channel,
@@ -85,6 +85,25 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
         raise ApiError("blocked_number", f"address={message.address} is not allowed", "address")
     if message.channel is Channel.SMS:
         consume_system_sms_budget(runtime, message)
+    _send_or_raise(sender, message)
+
+
+def send_account_message(runtime: Runtime, message: OutboundMessage, *, has_account: bool) -> bool:
+    """Like `send_message`, but return False if the budget is used up, and then send only if `has_account`.
+
+    Any number's reserve is counted, so neither the result nor a budget error reveals `has_account`.
+    """
+    try:
+        send_message(runtime, message)
+    except SmsBudgetError:
+        consume_number_reserve(runtime, message)
+        if has_account:
+            _send_or_raise(runtime.channel_senders[message.channel], message)
+        return False
+    return True
+
+
+def _send_or_raise(sender: ChannelSender, message: OutboundMessage) -> None:
     [outcome] = asyncio.run(send_batch(sender, [message]))
     if isinstance(outcome, SendError):
         logger.warning("message=%s channel=%s failed: %s", message.id, message.channel, outcome)

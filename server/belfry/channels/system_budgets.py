@@ -1,4 +1,4 @@
-"""Daily budgets for the texts that belong to no reminder. Each purpose has its own counter."""
+"""Daily budgets for the texts that belong to no reminder. Each purpose has its own counters."""
 
 import logging
 from datetime import timedelta
@@ -10,18 +10,39 @@ from belfry.core.runtime import Runtime
 
 logger = logging.getLogger(__name__)
 
+RESERVED_SEGMENTS_PER_NUMBER = 5
+
+
+class SmsBudgetError(UnavailableError):
+    def __init__(self, detail: str) -> None:
+        super().__init__("sms_budget_reached", detail)
+
 
 def consume_system_sms_budget(runtime: Runtime, message: OutboundMessage) -> None:
-    """Count the segments of `message` for the UTC day, or raise if they exceed the budget."""
+    """Count `message` against the installation's budget, or raise `SmsBudgetError`."""
     purpose, budget = _get_purpose(message), runtime.settings.daily_system_sms_budget
-    key = runtime.build_redis_key(f"limits:system_sms:{purpose}:{runtime.clock.now().date()}")
+    if _add_segments(runtime, purpose, message) > budget:
+        logger.error("daily budget reached for %s", purpose, extra={"channel": message.channel})
+        raise SmsBudgetError(f"{purpose} exceed daily_system_sms_budget={budget}")
+
+
+def consume_number_reserve(runtime: Runtime, message: OutboundMessage) -> None:
+    """Count `message` against the reserve of its own number, or raise `SmsBudgetError`."""
+    purpose = _get_purpose(message)
+    if _add_segments(runtime, f"{purpose}:{message.address}", message) > RESERVED_SEGMENTS_PER_NUMBER:
+        raise SmsBudgetError(
+            f"{purpose} exceed the number's {RESERVED_SEGMENTS_PER_NUMBER} reserved segments"
+        )
+
+
+def _add_segments(runtime: Runtime, counter_name: str, message: OutboundMessage) -> int:
+    """Return the counter's new total for the UTC day."""
+    key = runtime.build_redis_key(f"limits:system_sms:{counter_name}:{runtime.clock.now().date()}")
     with runtime.redis.pipeline() as pipeline:
         pipeline.incrby(key, count_segments(message.text))
         pipeline.expire(key, timedelta(days=1))
         segment_count, _has_expiry = pipeline.execute()
-    if segment_count > budget:
-        logger.error("daily budget reached for %s", purpose, extra={"channel": message.channel})
-        raise UnavailableError("sms_budget_reached", f"{purpose} exceed daily_system_sms_budget={budget}")
+    return int(segment_count)
 
 
 def _get_purpose(message: OutboundMessage) -> str:

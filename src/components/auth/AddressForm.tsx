@@ -3,6 +3,7 @@ import { Button, TextField, type TextFieldProps } from '..';
 import type { AddressKind } from '@/domain/reminders/escalation';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import type { Schemas } from '@/services/api/types';
 
 const FIELDS: Record<
   AddressKind | 'any',
@@ -35,8 +36,7 @@ const FIELDS: Record<
 
 interface AddressFormProps {
   kind: AddressKind | 'any';
-  /** Receives the normalised address. */
-  onCodeSent(address: string): void;
+  onCodeSent(sentCode: Schemas['CodeRequestResponse']): void;
 }
 
 export function AddressForm({ kind, onCodeSent }: AddressFormProps) {
@@ -50,7 +50,7 @@ export function AddressForm({ kind, onCodeSent }: AddressFormProps) {
       const response = await api.call('post', '/auth/request', {
         body: { address, region: platform.device.region },
       });
-      onCodeSent(response.address);
+      onCodeSent(response);
     }
   });
 

@@ -13,6 +13,8 @@ const RESEND_DELAY_MS = 30_000;
 interface CodeFormProps {
   /** The address that a code has just been sent to. */
   address: string;
+  /** Whether the code was sent only if `address` has an account. */
+  requiresAccount?: boolean;
   /** Replaces the address in the text. */
   addressText?: string;
   /** The label of an action that cannot be undone. The code is then submitted only by that button. */
@@ -22,6 +24,7 @@ interface CodeFormProps {
 
 export function CodeForm({
   address,
+  requiresAccount: initiallyRequiresAccount = false,
   addressText = formatAddress(address),
   destructiveLabel,
   submitCode,
@@ -29,10 +32,16 @@ export function CodeForm({
   const { api, platform } = useServices();
   const [code, setCode] = useState('');
   const [sentAt, setSentAt] = useState(() => platform.clock.now());
+  const [requiresAccount, setRequiresAccount] = useState(
+    initiallyRequiresAccount,
+  );
   const resendCountdown = useCountdown(sentAt + RESEND_DELAY_MS);
   const submission = useRequest(submitCode);
   const resend = useRequest(async () => {
-    await api.call('post', '/auth/request', { body: { address } });
+    const response = await api.call('post', '/auth/request', {
+      body: { address },
+    });
+    setRequiresAccount(response.requires_account);
     setSentAt(platform.clock.now());
     changeCode('');
   });
@@ -54,7 +63,9 @@ export function CodeForm({
   return (
     <>
       <Text color="muted">
-        We sent a code to {addressText}. It works for 10 minutes.
+        {requiresAccount
+          ? `If ${addressText} already has an account, we sent it a code. Belfry can’t text new numbers any more today, so for those, use e-mail or try tomorrow.`
+          : `We sent a code to ${addressText}. It works for 10 minutes.`}
       </Text>
       <TextField
         autoFocus

@@ -12,7 +12,7 @@ export function CodeScreen({
   navigation,
   route,
 }: NativeStackScreenProps<AuthRoutes, 'Code'>) {
-  const { address } = route.params;
+  const { address, requires_account } = route.params;
   const { api, platform } = useServices();
   const dispatch = useAppDispatch();
 
@@ -31,7 +31,11 @@ export function CodeScreen({
         address.includes('@') ? 'Check your inbox.' : 'Check your texts.'
       }
     >
-      <CodeForm address={address} submitCode={signIn} />
+      <CodeForm
+        address={address}
+        requiresAccount={requires_account}
+        submitCode={signIn}
+      />
       <Button
         isCompact
         variant="secondary"

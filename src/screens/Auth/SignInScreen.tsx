@@ -50,7 +50,7 @@ export function SignInScreen({
       {signOutReason && <Banner {...SIGN_OUT_NOTICES[signOutReason]} />}
       <AddressForm
         kind="any"
-        onCodeSent={address => navigation.navigate('Code', { address })}
+        onCodeSent={sentCode => navigation.navigate('Code', sentCode)}
       />
       <Text variant="caption" color="muted" align="center">
         We’ll send a 6-digit code. No password needed.

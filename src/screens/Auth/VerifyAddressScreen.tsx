@@ -45,8 +45,8 @@ export function VerifyAddressScreen({
   // The pull after the change must not alter the texts while the screen closes.
   const [user] = useState(useUser());
   const previousAddress = user[kind];
-  const [address, setAddress] = useState('');
-  /** The correct code for `address`, while the server waits for a code to a current address. */
+  const [sentCode, setSentCode] = useState<Schemas['CodeRequestResponse']>();
+  /** The correct code for the new address, while the server waits for a code to a current address. */
   const [acceptedCode, setAcceptedCode] = useState<string>();
 
   async function changeAddress(
@@ -55,7 +55,7 @@ export function VerifyAddressScreen({
   ): Promise<void> {
     try {
       await api.call('post', '/account/addresses', {
-        body: { address, code, confirmation },
+        body: { address: sentCode!.address, code, confirmation },
       });
     } catch (error) {
       const errorCode = error instanceof ApiError && error.code;
@@ -66,7 +66,7 @@ export function VerifyAddressScreen({
       if (errorCode === 'expired_code' && confirmation) {
         showToast('The first code has expired. Please start again.');
         setAcceptedCode(undefined);
-        return setAddress('');
+        return setSentCode(undefined);
       }
       throw error;
     }
@@ -114,18 +114,22 @@ export function VerifyAddressScreen({
         }
       />
       <Card>
-        {address ? (
+        {sentCode ? (
           <>
-            <CodeForm address={address} submitCode={changeAddress} />
+            <CodeForm
+              address={sentCode.address}
+              requiresAccount={sentCode.requires_account}
+              submitCode={changeAddress}
+            />
             <Button
               isCompact
               variant="secondary"
               label={TEXTS[kind].change}
-              onPress={() => setAddress('')}
+              onPress={() => setSentCode(undefined)}
             />
           </>
         ) : (
-          <AddressForm kind={kind} onCodeSent={setAddress} />
+          <AddressForm kind={kind} onCodeSent={setSentCode} />
         )}
       </Card>
     </>

@@ -5,10 +5,11 @@ from passlib.hash import pbkdf2_sha256
 from sqlalchemy.dialects.postgresql import insert
 
 from belfry.accounts.auth.models import OneTimeCode
-from belfry.accounts.auth.schemas import CodeSubmission
+from belfry.accounts.auth.schemas import CodeRequestResponse, CodeSubmission
 from belfry.accounts.models import User
+from belfry.accounts.service import find_user_by_address
 from belfry.channels.addresses import get_default_channel
-from belfry.channels.sending import send_message
+from belfry.channels.sending import send_account_message
 from belfry.core.errors import ApiError, ForbiddenError
 from belfry.core.protocols.channel_sender import OutboundMessage
 from belfry.core.runtime import Runtime, Transaction
@@ -17,13 +18,25 @@ from belfry.core.settings import Settings
 CODE_VALIDITY_MINUTES = 10
 
 
-def send_code(runtime: Runtime, address: str, client_host: str) -> None:
-    """Store and send a new code. No transaction stays open while the gateway responds."""
+def send_code(runtime: Runtime, address: str, client_host: str) -> CodeRequestResponse:
+    """Send a new code, which then replaces the stored one. No transaction waits for the gateway."""
     settings, limiter = runtime.settings, runtime.rate_limiter
     limiter.enforce_limit("code_requests_per_client", settings.code_requests_per_client, client_host)
     limiter.enforce_limit("code_requests_per_address", settings.code_requests_per_address, address)
 
     code = f"{secrets.randbelow(1_000_000):06}"
+    message = OutboundMessage(
+        channel=get_default_channel(address),
+        address=address,
+        subject=f"{code} is your Belfry code",
+        text=f"{code} is your Belfry code. It works for {CODE_VALIDITY_MINUTES} minutes. Don't share it.",
+        one_time_code=code,
+        validity_minutes=CODE_VALIDITY_MINUTES,
+    )
+    with runtime.begin_transaction() as transaction:
+        has_account = find_user_by_address(transaction, address) is not None
+    is_within_budget = send_account_message(runtime, message, has_account=has_account)
+
     values = {
         "code_hash": pbkdf2_sha256.hash(_append_secret_key(code, settings)),
         "expires_at": runtime.clock.now() + timedelta(minutes=CODE_VALIDITY_MINUTES),
@@ -34,16 +47,7 @@ def send_code(runtime: Runtime, address: str, client_host: str) -> None:
             .values(address=address, **values)
             .on_conflict_do_update(index_elements=[OneTimeCode.address], set_=values)
         )
-
-    message = OutboundMessage(
-        channel=get_default_channel(address),
-        address=address,
-        subject=f"{code} is your Belfry code",
-        text=f"{code} is your Belfry code. It works for {CODE_VALIDITY_MINUTES} minutes. Don't share it.",
-        one_time_code=code,
-        validity_minutes=CODE_VALIDITY_MINUTES,
-    )
-    send_message(runtime, message)
+    return CodeRequestResponse(address=address, requires_account=not is_within_budget)
 
 
 def consume_code(transaction: Transaction, address: str, code: str, client_host: str) -> None:

@@ -21,8 +21,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/request")
 def request_code(runtime: CurrentRuntime, client_host: ClientHost, body: CodeRequest) -> CodeRequestResponse:
-    codes.send_code(runtime, body.address, client_host)
-    return CodeRequestResponse(address=body.address)
+    return codes.send_code(runtime, body.address, client_host)
 
 
 @router.post("/verify")

@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, BaseModel, StringConstraints
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints
 
 from belfry.accounts.schemas import UserRecord
 from belfry.channels.addresses import Address, RegionCode
@@ -26,6 +26,9 @@ class CodeRequest(RequestSchema):
 
 class CodeRequestResponse(BaseModel):
     address: str
+    requires_account: bool = Field(
+        description="The day's budget for codes is used up, so one was sent only if `address` has an account."
+    )
 
 
 class CodeSubmission(CodeRequest):

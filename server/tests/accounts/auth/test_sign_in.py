@@ -129,3 +129,12 @@ def test_gateway_failure_is_reported(client, senders):
     senders[Channel.EMAIL].next_outcomes = [SendError(FailureReason.REJECTED, "550")]
 
     assert client.post("/auth/request", json={"address": ADDRESS}).json()["code"] == "send_failed"
+
+
+def test_code_stays_valid_if_a_new_one_cannot_be_sent(client, senders, request_code):
+    code = request_code()
+    senders[Channel.EMAIL].next_outcomes = [SendError(FailureReason.REJECTED, "550")]
+
+    client.post("/auth/request", json={"address": ADDRESS})
+
+    assert submit_code(client, code).status_code == 200
