@@ -6,7 +6,7 @@ delete its files. A STOP reply from its phone number stays in force.
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import any_, delete, func, or_, select, update
+from sqlalchemy import any_, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from belfry.accounts.auth.models import OneTimeCode
@@ -19,15 +19,13 @@ from belfry.invitations.models import Invitation
 from belfry.money.bills.models import Bill
 from belfry.money.spaces.access import build_membership_filter
 from belfry.money.spaces.members import anonymize_user_members
-from belfry.notes.models import Note, NoteCollaborator
-from belfry.notes.service import delete_notes
+from belfry.notes.service import delete_notes, track_shared_notes
 from belfry.planner.habits.models import Habit
 from belfry.planner.tasks.models import Task
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.sent_messages import anonymize_sent_messages
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.models import Reply
-from belfry.sync.tracking import track_records
 from belfry.sync.undo import delete_undo_logs
 
 
@@ -57,14 +55,7 @@ def _lock_owned_records(session: Session, user_id: UUID, *models: type[OwnedReco
 
 def _remove_from_shared_notes(session: Session, user_id: UUID) -> None:
     """A cascade would not reach the devices of the notes' other members."""
-    shared_note_ids = (
-        select(NoteCollaborator.note_id)
-        .join(Note)
-        .where(or_(Note.owner_id == user_id, NoteCollaborator.user_id == user_id))
-    )
-    query = select(Note).where(Note.id.in_(shared_note_ids)).order_by(Note.id).with_for_update(key_share=True)
-    notes = session.scalars(query).all()
-    track_records(session, notes)
+    notes = track_shared_notes(session, user_id)
     delete_notes(session, [note for note in notes if note.owner_id == user_id])
 
 

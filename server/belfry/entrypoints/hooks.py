@@ -21,6 +21,7 @@ from belfry.money.spaces.service import create_personal_space
 from belfry.notes import image_usages as note_images
 from belfry.notes import invitations as note_invitations
 from belfry.notes.models import Note
+from belfry.notes.service import sync_member_name
 from belfry.planner.events.models import Event
 from belfry.planner.events.reminder_source import EventReminderSource
 from belfry.planner.events.service import EventHooks
@@ -63,7 +64,7 @@ from belfry.teams.undo import validate_restored_team
 HOOKS = [
     AccountHooks(
         after_create=create_personal_space,
-        before_update=[apply_account_update, validate_default_channels],
+        before_update=[apply_account_update, sync_member_name, validate_default_channels],
     ),
     AttendanceHooks(
         record_answer=answers.record_answer,

@@ -1,5 +1,6 @@
 from base64 import b64encode
 from datetime import datetime, timedelta
+from itertools import count
 from uuid import UUID, uuid5
 
 from sqlalchemy import update
@@ -61,13 +62,23 @@ def apply_live_operations(
 
 def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
     """Merge `edit` into the note, or into a private copy if the user can no longer read `note_id`."""
-    session = transaction.session
-    copy_id = uuid5(note_id, str(user_id))
-    note = find_readable_note(session, user_id, note_id) or find_readable_note(session, user_id, copy_id)
-    if note:
+    if note := find_readable_note(transaction.session, user_id, note_id):
         _merge_edit(transaction, user_id, note, edit)
     else:
-        _create_private_copy(transaction, user_id, copy_id, edit.content)
+        _edit_private_copy(transaction, user_id, note_id, edit)
+
+
+def _edit_private_copy(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
+    """Continue the copy that the previous edit made. Any other copy would gain only the changed words."""
+    for index in count():
+        copy_id = uuid5(note_id, f"{user_id}/{index}")
+        copy = find_readable_note(transaction.session, user_id, copy_id)
+        if copy is None:
+            _create_private_copy(transaction, user_id, copy_id, edit.content)
+            return
+        if NoteContent.model_validate(copy).join_text() == edit.base.join_text():
+            _merge_edit(transaction, user_id, copy, edit)
+            return
 
 
 def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteEdit) -> None:
@@ -100,11 +111,15 @@ def _save_content(
     *,
     saves_version: bool = False,
 ) -> None:
+    stored_content = NoteContent.model_validate(note)
+    # The socket and the write queue can both deliver an edit.
+    if merge == ContentMerge(stored_content, None):
+        return
     edited_at = max(edited_at, note.updated_at)
     if merge.conflicting_content:
-        save_version(transaction, note, merge.conflicting_content, is_open_conflict=True)
+        save_version(transaction, note, merge.conflicting_content, merged_content=merge.content)
     elif saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at):
-        save_version(transaction, note, NoteContent.model_validate(note))
+        save_version(transaction, note, stored_content)
 
     for name, value in merge.content.dump_columns().items():
         setattr(note, name, value)

@@ -29,6 +29,8 @@ class NoteVersion(NoteContentColumns, Record):
     edited_at: Mapped[datetime]
     replaced_at: Mapped[datetime]
     is_open_conflict: Mapped[bool]
+    merged_texts: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
+    """For a conflict, the `title` and `body` that the note got instead."""
 
     editor: Mapped[User | None] = relationship(lazy="joined")
 

@@ -3,13 +3,22 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pycrdt import get_state
-from pydantic import AfterValidator, Base64Bytes, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    Base64Bytes,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_core import PydanticCustomError
 
 from belfry.ai.action_items import MAX_SENTENCE_LENGTH
 from belfry.ai.schemas import LocalizedRequest
 from belfry.core.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, Text, Title
-from belfry.notes.models import ActionItemState, NoteColor
+from belfry.notes.models import ActionItemState, NoteColor, NoteVersion
+from belfry.notes.text_merge import merge_text
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000
@@ -124,6 +133,19 @@ class NoteRecord(NoteContentRecord):
     editor_id: UUID | None
     updated_at: datetime
     deleted_at: datetime | None
+
+    @field_validator("conflicts", mode="before")
+    @classmethod
+    def apply_later_edits(cls, conflicts: list[NoteVersion], info: ValidationInfo) -> list[NoteVersionRecord]:
+        """Choosing a conflict's other side must keep what has been written since."""
+        records = []
+        for conflict in conflicts:
+            texts = {
+                name: merge_text(merged_text, info.data[name], getattr(conflict, name)).text
+                for name, merged_text in conflict.merged_texts.items()
+            }
+            records.append(NoteVersionRecord.model_validate(conflict).model_copy(update=texts))
+        return records
 
 
 class NoteSearchRequest(RequestSchema):

@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, tuple_
+from sqlalchemy import delete, or_, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from belfry.accounts.models import User
+from belfry.accounts.schemas import AccountUpdate
 from belfry.core.errors import ForbiddenError
 from belfry.core.publisher import CLOSE_EVENT
 from belfry.core.runtime import Transaction
@@ -34,6 +36,24 @@ def delete_notes(session: Session, notes: Sequence[Note]) -> None:
     _delete_reader_records(session, list_note_readers(session, notes))
     for note in notes:
         session.delete(note)
+
+
+def track_shared_notes(session: Session, user_id: UUID) -> Sequence[Note]:
+    """Lock and return the shared notes that list `user_id`, and make their members pull them again."""
+    shared_note_ids = (
+        select(NoteCollaborator.note_id)
+        .join(Note)
+        .where(or_(Note.owner_id == user_id, NoteCollaborator.user_id == user_id))
+    )
+    query = select(Note).where(Note.id.in_(shared_note_ids)).order_by(Note.id).with_for_update(key_share=True)
+    notes = session.scalars(query).all()
+    track_records(session, notes)
+    return notes
+
+
+def sync_member_name(transaction: Transaction, user: User, update: AccountUpdate) -> None:
+    if "name" in update.model_fields_set:
+        track_shared_notes(transaction.session, user.id)
 
 
 def add_collaborator(session: Session, note: Note, user_id: UUID) -> None:

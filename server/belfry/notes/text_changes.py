@@ -38,7 +38,7 @@ def find_character_splices(text: str, new_text: str) -> list[Splice]:
         old_range, new_range = map(_remove_first_line_break, line_ranges)
         for splice in find_word_splices(text[old_range], new_text[new_range]):
             start, end = old_range.start + splice.start, old_range.start + splice.end
-            splices.append(_narrow_splice(text, Splice(start, end, splice.text)))
+            splices.append(narrow_splice(text, Splice(start, end, splice.text)))
     return splices
 
 
@@ -65,7 +65,8 @@ def _find_changed_ranges(tokens: list[str], new_tokens: list[str]) -> list[tuple
     return ranges
 
 
-def _narrow_splice(text: str, splice: Splice) -> Splice:
+def narrow_splice(text: str, splice: Splice) -> Splice:
+    """Return `splice` without the prefix and suffix that it leaves unchanged."""
     replaced_text = text[splice.start : splice.end]
     prefix_length = Prefix.similarity(replaced_text, splice.text)
     suffix_length = Postfix.similarity(replaced_text[prefix_length:], splice.text[prefix_length:])

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from belfry.core.runtime import Transaction
 from belfry.notes.models import Note, NoteVersion
 from belfry.notes.schemas import NoteContent
+from belfry.notes.text_changes import Splice, narrow_splice
 from belfry.sync.tracking import track_records
 
 VERSION_INTERVAL = timedelta(minutes=5)
@@ -30,10 +31,10 @@ def is_version_due(
 ) -> bool:
     """Return whether the stored content must be kept before `new_content` replaces it."""
     stored_text = NoteContent.model_validate(note).join_text()
-    deleted_length = len(stored_text) - len(new_content.join_text())
+    splice = narrow_splice(stored_text, Splice(0, len(stored_text), new_content.join_text()))
     if not stored_text.strip() and not note.image_ids:
         return False
-    if deleted_length >= MIN_DELETION_LENGTH or set(note.image_ids) - set(new_content.image_ids):
+    if splice.end - splice.start >= MIN_DELETION_LENGTH or set(note.image_ids) - set(new_content.image_ids):
         return True
     if edited_at - note.updated_at >= VERSION_INTERVAL:
         return True
@@ -46,9 +47,12 @@ def is_version_due(
 
 
 def save_version(
-    transaction: Transaction, note: Note, content: NoteContent, *, is_open_conflict: bool = False
+    transaction: Transaction, note: Note, content: NoteContent, *, merged_content: NoteContent | None = None
 ) -> None:
-    """Keep `content` under the note's current version number, editor and time."""
+    """Keep `content` under the note's current version number, editor and time.
+
+    With `merged_content`, which replaces it in the note, the version is an open conflict.
+    """
     session = transaction.session
     session.add(
         NoteVersion(
@@ -57,12 +61,13 @@ def save_version(
             editor_id=note.editor_id,
             edited_at=note.updated_at,
             replaced_at=transaction.now,
-            is_open_conflict=is_open_conflict,
+            is_open_conflict=merged_content is not None,
+            merged_texts=merged_content.model_dump(include={"title", "body"}) if merged_content else {},
             **content.dump_columns(),
         )
     )
     version_ids = select(NoteVersion.id).where(NoteVersion.note_id == note.id).order_by(*NEWEST_FIRST)
-    if is_open_conflict:
+    if merged_content:
         conflict_ids = version_ids.where(NoteVersion.is_open_conflict).offset(MAX_OPEN_CONFLICT_COUNT)
         for conflict_id in session.scalars(conflict_ids).all():
             close_conflict(session, note, conflict_id)

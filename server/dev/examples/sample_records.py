@@ -249,7 +249,8 @@ class SampleRecords:
         note_id = self.get_value("note_id")
         with self._begin_transaction() as transaction:
             note = transaction.session.get_one(Note, note_id)
-            save_version(transaction, note, NoteContent.model_validate(note), is_open_conflict=True)
+            content = NoteContent.model_validate(note)
+            save_version(transaction, note, content, merged_content=content)
         return self._find_id(NoteVersion, note_id=note_id, is_open_conflict=True)
 
     def _create_collaborator_id(self) -> UUID:

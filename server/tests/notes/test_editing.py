@@ -38,6 +38,12 @@ def test_conflict_keeps_both_bodies(account, conflict):
     assert (list_bodies(account), conflict["body"]) == (["Toast"], "Rolls")
 
 
+def test_other_version_gains_the_later_edits(account, note_id, conflict):
+    edit_body(account, note_id, "Toast", "Toast\nDoor code 4471")
+
+    assert account.get_record("notes", note_id)["conflicts"][0]["body"] == "Rolls\nDoor code 4471"
+
+
 def test_closed_conflict_stays_in_the_history(account, note_id, conflict):
     account.delete(f"/notes/{note_id}/conflicts/{conflict['id']}")
 
@@ -62,11 +68,12 @@ def test_continuous_typing_saves_one_version(account, note_id, clock):
     assert list_version_bodies(account, note_id) == ["Bread"]
 
 
-def test_large_deletion_saves_a_version(account):
+@pytest.mark.parametrize("new_body", ["", "https://example.com/a-longer-text-from-the-clipboard"])
+def test_large_deletion_saves_a_version(account, new_body):
     body = "The door code is 4821, then the bell"
     note_id = create_note(account, body)
 
-    edit_body(account, note_id, body, "")
+    edit_body(account, note_id, body, new_body)
 
     assert list_version_bodies(account, note_id) == [body]
 

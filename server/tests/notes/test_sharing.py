@@ -48,6 +48,24 @@ def test_edits_after_revocation_go_to_one_private_copy(account, other_account, s
     assert (list_bodies(account), list_bodies(other_account)) == (["Bread"], ["Bread\nmilk\neggs"])
 
 
+def test_edit_after_a_second_revocation_gets_its_own_copy(account, other_account, shared_note_id):
+    remove_collaborator(account, shared_note_id, other_account)
+    edit_body(other_account, shared_note_id, "Bread", "Bread\nmilk")
+
+    edit_body(other_account, shared_note_id, "Hotel, room 12", "Hotel, room 14")
+
+    assert sorted(list_bodies(other_account)) == ["Bread\nmilk", "Hotel, room 14"]
+
+
+def test_new_name_reaches_the_other_members(account, other_account, shared_note_id):
+    cursor = other_account.get_sync_page()["cursor"]
+
+    account.patch("/account", {"name": "Maya Lind"})
+
+    [note] = other_account.get_sync_page(cursor)["changes"]["notes"]["records"]
+    assert note["owner"]["name"] == "Maya Lind"
+
+
 def test_collaborator_can_leave(account, other_account, shared_note_id):
     remove_collaborator(other_account, shared_note_id, other_account)
 
