@@ -1,10 +1,14 @@
-from uuid import uuid4
+from concurrent.futures import ThreadPoolExecutor, wait
+from unittest.mock import patch
+from uuid import UUID, uuid4
 
 import pytest
 from pycrdt import Array, Map, Text
+from redis import Redis, RedisError
 from starlette.websockets import WebSocketDisconnect
 
 from belfry.notes.editing import DOCUMENT_IDLE_INTERVAL
+from belfry.notes.live import NoteConnection
 from belfry.notes.schemas import MAX_BODY_LENGTH, MAX_ITEM_COUNT
 from tests.notes.helpers import build_item, create_note, edit_body, list_bodies
 from tests.notes.live_client import (
@@ -33,6 +37,26 @@ def test_disconnection_is_announced(socket, other_socket):
     other_socket.close()
 
     assert receive_event(socket, "presence")["user_ids"] == []
+
+
+def test_slow_leave_is_announced_before_a_join_in_another_process(
+    runtime, socket, other_account, shared_note_id, monkeypatch
+):
+    old_connection, new_connection = (
+        NoteConnection(runtime, UUID(shared_note_id), other_account.user.id) for _ in range(2)
+    )
+
+    def join_before_publishing(topics, event):
+        monkeypatch.undo()
+        wait([executor.submit(new_connection.handle_message, '{"type": "join"}')], timeout=0.5)
+        runtime.publisher.publish_event(topics, event)
+
+    monkeypatch.setattr(runtime.publisher, "publish_event", join_before_publishing)
+    with ThreadPoolExecutor() as executor:
+        old_connection.leave_note()
+
+    user_id_lists = [receive_event(socket, "presence")["user_ids"] for _ in range(2)]
+    assert user_id_lists == [[], [str(other_account.user.id)]]
 
 
 def test_silent_connection_leaves_the_presence_list(socket, other_socket, account, clock):
@@ -69,6 +93,28 @@ def test_offline_edit_reaches_the_live_session(socket, other_account, shared_not
 
     document.receive_edit(socket)
     assert str(document.body) == "Rye Bread"
+
+
+def test_socket_that_missed_an_edit_is_closed(socket, other_account, shared_note_id):
+    ClientDocument(socket)
+    with patch.object(Redis, "publish", side_effect=RedisError):
+        edit_body(other_account, shared_note_id, "Bread", "Rye Bread")
+
+    edit_body(other_account, shared_note_id, "Rye Bread", "Rye Bread!")
+
+    assert receive_close_code(socket) == 1000
+
+
+def test_repeated_operations_do_not_restore_a_trashed_note(socket, account, shared_note_id):
+    operations = ClientDocument(socket).append_text("s")
+    send_operations(socket, operations)
+    receive_event(socket, "ack")
+    account.put(f"/notes/{shared_note_id}/trash")
+
+    send_operations(socket, operations)
+
+    receive_event(socket, "ack")
+    assert account.get_record("notes", shared_note_id)["deleted_at"] is not None
 
 
 def test_another_persons_live_edit_saves_a_version(other_socket, account, shared_note_id):

@@ -14,7 +14,7 @@ from belfry.accounts.auth.sessions import authenticate_token
 from belfry.core.dependencies import open_transaction
 from belfry.core.errors import UnauthorizedError
 from belfry.core.limits.keyed_semaphore import KeyedSemaphore
-from belfry.core.publisher import CLOSE_EVENT, Event, get_session_topic
+from belfry.core.publisher import BROADCAST_TOPIC, CLOSE_EVENT, Event, get_session_topic
 from belfry.core.runtime import Runtime
 from belfry.sync.hub import EventHub
 
@@ -64,7 +64,7 @@ async def _exchange_messages(
 ) -> None:
     hub: EventHub = socket.app.state.event_hub
     await hub.connected.wait()
-    with hub.subscribe_to_topics({*topics, get_session_topic(device_session.id)}) as events:
+    with hub.subscribe_to_topics({*topics, BROADCAST_TOPIC, get_session_topic(device_session.id)}) as events:
         events.put_nowait({"type": "ready"})
         # A revocation between authentication and subscription publishes its event to no subscriber.
         await _validate_session(socket, device_session)
