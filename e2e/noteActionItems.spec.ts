@@ -31,7 +31,7 @@ test('action items stay converted and dismissed', async ({ app, server }) => {
 
   await app.restartApp();
 
-  await expect(app.getButton('Call plumber · Reminder set')).toBeVisible();
+  await expect(app.getButton(/^Call plumber · Set for Fri/)).toBeVisible();
   await expect(app.getButton('Book the train')).toBeHidden();
 });
 
@@ -45,8 +45,9 @@ test('a changed date offers to move the reminder', async ({ app, server }) => {
   await app.getField('Note text').fill('call plumber Monday');
 
   await app.pressButton(/^Move to Mon/);
+  await app.pressButton('Save reminder');
 
-  await expect(app.getButton('Call plumber · Reminder set')).toBeVisible();
+  await expect(app.getButton(/^Call plumber · Set for Mon/)).toBeVisible();
   await app.waitForSync();
   await app.pressButton('Back');
   await expect(app.getButton(/^Flat.*reminder Mon,? 11 Jan/)).toBeVisible();

@@ -1,6 +1,5 @@
-import type { EntityRecord, Reminder, Schemas } from '@/services/api/types';
+import type { EntityRecord, Schemas } from '@/services/api/types';
 import { createId } from '../ids';
-import { combineDateAndTime, getLocalDate, getLocalTime } from '../time';
 
 type Suggestion = Schemas['ActionItemSuggestion'];
 
@@ -45,24 +44,6 @@ export function applyDecisions(
       );
     return decision?.state === 'dismissed' ? [] : [{ ...suggestion, decision }];
   });
-}
-
-/** Returns the time to which `reminder` should move because its sentence now has another date, or else null. */
-export function findChangedDueTime(
-  { text, due_at, has_time, decision }: ActionItem,
-  reminder: Reminder,
-): number | null {
-  if (!due_at || text === decision?.sentence) {
-    return null;
-  }
-  const reminderTime = Date.parse(reminder.next_due_at ?? reminder.due_at);
-  const dueTime = has_time
-    ? Date.parse(due_at)
-    : combineDateAndTime(
-        getLocalDate(Date.parse(due_at)),
-        getLocalTime(reminderTime),
-      );
-  return dueTime === reminderTime ? null : dueTime;
 }
 
 /** Splits `text` so that the parts at odd indexes are the `sentences` that it contains, in their order. */

@@ -1,26 +1,56 @@
 import type { AppThunk, RootState } from '@/app/store';
 import { createId } from '@/domain/ids';
 import type { ActionItemDecision } from '@/domain/notes/actionItems';
+import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
+import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import {
   reminderSelectors,
   selectRemindersBySourceId,
-  updateReminder,
 } from '@/redux/reminders/reminders';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
-import type { Reminder } from '@/services/api/types';
 
 const decisionSelectors = createEntitySelectors('action_item_decisions');
 
-/** Leaves out a conversion whose reminder was deleted, so that its item is offered again. */
-export function selectActionItemDecisions(state: RootState, noteId: string) {
+/** Returns when the reminder is next due, unless it has finished or is paused indefinitely. */
+export function selectUpcomingTime(
+  state: RootState,
+  reminderId: string | null | undefined,
+  now: number,
+): number | undefined {
+  const reminder = reminderSelectors.selectById(state, reminderId);
+  if (!reminder) {
+    return undefined;
+  }
+  const occurrences =
+    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const next = findNextSentOccurrence(
+    reminder,
+    occurrences,
+    selectContactsById(state),
+    now,
+  );
+  return findEarliestTime([
+    next?.scheduledAt,
+    ...occurrences.filter(isOpen).map(getDueTime),
+  ]);
+}
+
+/** Leaves out a conversion whose reminder is no longer upcoming, so that its item is offered again. */
+export function selectActionItemDecisions(
+  state: RootState,
+  noteId: string,
+  now: number,
+) {
   return decisionSelectors
     .selectAll(state)
     .filter(
       decision =>
         decision.note_id === noteId &&
         (decision.state === 'dismissed' ||
-          reminderSelectors.selectById(state, decision.reminder_id)),
+          selectUpcomingTime(state, decision.reminder_id, now)),
     );
 }
 
@@ -34,16 +64,12 @@ export const {
   getLabel: decision => decision.title,
 });
 
-/** Makes `decision` refer to the edited `sentence`, and moves its reminder if `schedule` is given. */
+/** Makes `decision` refer to the edited `sentence`. */
 export function renewConversion(
   decision: ActionItemDecision,
   sentence: string,
-  schedule?: Pick<Reminder, 'due_at' | 'repeat_rule'>,
 ): AppThunk {
   return dispatch => {
-    if (schedule) {
-      dispatch(updateReminder(decision.reminder_id!, schedule));
-    }
     dispatch(deleteActionItemDecision(decision));
     dispatch(
       createActionItemDecision({ ...decision, id: createId(), sentence }),
@@ -55,11 +81,15 @@ export function renewConversion(
 export function selectNextReminderTime(
   state: RootState,
   noteId: string,
+  now: number,
 ): number | undefined {
-  const times = selectRemindersBySourceId(state)
-    .get(noteId)
-    ?.flatMap(({ next_due_at }) =>
-      next_due_at ? Date.parse(next_due_at) : [],
-    );
-  return times?.length ? Math.min(...times) : undefined;
+  const reminders = selectRemindersBySourceId(state).get(noteId) ?? [];
+  return findEarliestTime(
+    reminders.map(({ id }) => selectUpcomingTime(state, id, now)),
+  );
+}
+
+function findEarliestTime(times: (number | undefined)[]): number | undefined {
+  const definedTimes = times.filter(time => time !== undefined);
+  return definedTimes.length > 0 ? Math.min(...definedTimes) : undefined;
 }

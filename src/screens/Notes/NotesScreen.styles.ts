@@ -1,3 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({ filters: { marginVertical: -6 } });
+export const styles = StyleSheet.create({
+  filters: { marginTop: -6, marginBottom: 2 },
+});

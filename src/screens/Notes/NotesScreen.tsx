@@ -11,8 +11,8 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   ChipButton,
-  ChipRow,
   FloatingButton,
+  HeaderChipRow,
   IconButton,
   RecordList,
   Screen,
@@ -27,7 +27,7 @@ import type { Note } from '@/domain/notes/content';
 import { useBackHandler } from '@/hooks/device/useBackHandler';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useNoteSearch } from '@/hooks/useNoteSearch';
-import { useToday } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updatePreferences } from '@/redux/account/preferences';
@@ -62,7 +62,7 @@ const FILTERS = [
 export function NotesScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const today = useToday();
+  const now = useNow();
   const fitsTwoColumns = useRelativeWidth() >= MIN_TWO_COLUMN_WIDTH;
   const columnCount = useAppSelector(state =>
     fitsTwoColumns ? state.preferences.noteColumnCount : 1,
@@ -130,7 +130,7 @@ export function NotesScreen() {
           <NoteCard
             {...row}
             isPinned={pinsByNoteId.has(row.note.id)}
-            today={today}
+            now={now}
           />
         )}
         emptyState={
@@ -150,7 +150,7 @@ export function NotesScreen() {
       >
         {notes.length > 0 && (
           <View style={styles.filters}>
-            <ChipRow>
+            <HeaderChipRow>
               {FILTERS.map(filter => (
                 <ChipButton
                   key={filter.label}
@@ -160,7 +160,7 @@ export function NotesScreen() {
                   onPress={() => setFilters(toggleItem(filters, filter))}
                 />
               ))}
-            </ChipRow>
+            </HeaderChipRow>
           </View>
         )}
         {search?.isKeywordOnly && (

@@ -6,6 +6,7 @@ import {
   type NoteContent,
 } from '@/domain/notes/content';
 import { useDebouncedResult } from '@/hooks/useDebouncedResult';
+import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActionItemDecisions } from '@/redux/notes/noteReminders';
@@ -21,9 +22,10 @@ export function useActionItems(
     api,
     platform: { device },
   } = useServices();
+  const now = useNow();
   const isOnline = useAppSelector(state => state.connection.isOnline);
   const decisions = useAppSelector(
-    state => selectActionItemDecisions(state, noteId),
+    state => selectActionItemDecisions(state, noteId, now),
     shallowEqual,
   );
   const text = joinNoteText({

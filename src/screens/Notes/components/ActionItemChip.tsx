@@ -12,23 +12,24 @@ import {
   Touchable,
   type ChipProps,
 } from '@/components';
-import {
-  buildDecision,
-  findChangedDueTime,
-  type ActionItem,
-} from '@/domain/notes/actionItems';
-import { getLocalDate, toIsoInstant } from '@/domain/time';
+import { buildDecision, type ActionItem } from '@/domain/notes/actionItems';
+import { getLocalDate } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   createActionItemDecision,
   deleteActionItemDecision,
   renewConversion,
+  selectUpcomingTime,
 } from '@/redux/notes/noteReminders';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { makeUndoable } from '@/redux/sync/writeQueue';
-import { formatDateAndTime, formatRelativeDate } from '@/text/dates';
+import {
+  formatDateAndTime,
+  formatDateInSentence,
+  formatRelativeDate,
+} from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
+import { proposeMove } from '../reminderMove';
 import { useStyles } from './ActionItemChips.styles';
 
 interface ActionItemChipProps {
@@ -49,6 +50,11 @@ export function ActionItemChip({
   const reminder = useAppSelector(state =>
     reminderSelectors.selectById(state, decision?.reminder_id),
   );
+  const upcomingTime = useAppSelector(state =>
+    selectUpcomingTime(state, decision?.reminder_id, now),
+  );
+  const formatDay = (time: number) =>
+    formatDateInSentence(getLocalDate(time), getLocalDate(now));
   const dueDate =
     item.due_at &&
     formatRelativeDate(
@@ -64,7 +70,7 @@ export function ActionItemChip({
     });
   }
 
-  if (!decision || !reminder) {
+  if (!decision || !reminder || !upcomingTime) {
     return (
       <OfferChip
         icon={BellPlus}
@@ -75,38 +81,33 @@ export function ActionItemChip({
       />
     );
   }
-  const dueTime = findChangedDueTime(item, reminder);
-  if (dueTime === null) {
+  const move = proposeMove(item, reminder, now);
+  if (!move) {
     return (
       <ChipButton
         icon={Check}
-        label={joinDetails(item.title, 'Reminder set')}
+        label={joinDetails(item.title, `Set for ${formatDay(upcomingTime)}`)}
         onPress={() =>
           navigation.navigate('ReminderDetail', { reminderId: reminder.id })
         }
       />
     );
   }
-  const dateAndTime = formatDateAndTime(dueTime, now);
+  const { dueTime, schedule } = move;
   return (
     <OfferChip
       icon={CalendarClock}
       label={joinDetails(
-        `Move to ${item.has_time ? dateAndTime : dueDate}`,
+        `Move to ${item.has_time ? formatDateAndTime(dueTime, now) : formatDay(dueTime)}`,
         item.title,
       )}
       dismissLabel={`Don’t move ${item.title}`}
-      onAccept={() => {
-        const undoMove = dispatch(
-          makeUndoable(
-            renewConversion(decision, item.text, {
-              due_at: toIsoInstant(dueTime),
-              repeat_rule: item.repeat_rule ?? reminder.repeat_rule,
-            }),
-          ),
-        );
-        showToast(`Reminder moved to ${dateAndTime}`, undoMove);
-      }}
+      onAccept={() =>
+        navigation.navigate('ReminderEditor', {
+          reminderId: reminder.id,
+          proposedValues: { schedule },
+        })
+      }
       onDismiss={() => dispatch(renewConversion(decision, item.text))}
     />
   );

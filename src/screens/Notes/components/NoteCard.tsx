@@ -44,14 +44,14 @@ interface NoteCardProps {
   isPinned: boolean;
   /** The line that matched a search, which replaces the preview. */
   matchingLine?: string;
-  today: string;
+  now: number;
 }
 
 export const NoteCard = memo(function NoteCard({
   note,
   isPinned,
   matchingLine,
-  today,
+  now,
 }: NoteCardProps) {
   const { noteColors } = useTheme();
   const navigation = useNavigation();
@@ -59,7 +59,7 @@ export const NoteCard = memo(function NoteCard({
   const userId = useUser().id;
   const pendingChip = usePendingChip(note.id);
   const reminderTime = useAppSelector(state =>
-    selectNextReminderTime(state, note.id),
+    selectNextReminderTime(state, note.id, now),
   );
   const { title, preview, bodyPreview } = summarizeNote(note);
   const match =
@@ -69,7 +69,8 @@ export const NoteCard = memo(function NoteCard({
   const sharing = describeSharing(note, userId);
   const conflict = note.conflicts.length > 0 && 'Two versions';
   const reminderDate =
-    reminderTime && formatRelativeDate(getLocalDate(reminderTime), today);
+    reminderTime &&
+    formatRelativeDate(getLocalDate(reminderTime), getLocalDate(now));
   const chips = [
     reminderDate && { tone: 'accent', icon: Bell, label: reminderDate },
     conflict && { tone: 'warning', icon: Split, label: conflict },
