@@ -1,6 +1,12 @@
 import { ApiClient } from '@/services/api/ApiClient';
 import { MemoryImageStore } from '@/testing/MemoryImageStore';
-import { addImage, deleteUnqueuedImages, getImageKey } from './images';
+import { rejectFirstMutation } from '@/testing/store';
+import {
+  addImage,
+  deleteUnqueuedImages,
+  getImageKey,
+  selectFailedUpload,
+} from './images';
 import { createStore, type AppStore, type ThunkServices } from '@/app/store';
 
 let imageStore: MemoryImageStore;
@@ -36,4 +42,12 @@ test('the upload of a lost file is rejected instead of blocking the queue', asyn
   await expect(
     api.sendRequest({ method: 'put', url: '/images/a', imageKey: 'lost' }),
   ).rejects.toMatchObject({ isRejection: true, code: 'invalid_image' });
+});
+
+test('a rejected upload is found by its image', async () => {
+  const imageId = await store.dispatch(addImage('maya', 'file:///photo.jpg'));
+
+  const mutationId = rejectFirstMutation(store);
+
+  expect(selectFailedUpload(store.getState(), [imageId])?.id).toBe(mutationId);
 });

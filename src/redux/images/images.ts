@@ -1,8 +1,9 @@
 import { createId } from '@/domain/ids';
 import { buildRequest } from '@/services/api/requests';
-import type { AppThunk } from '@/app/store';
-import { queueWrite } from '@/redux/sync/writeQueue';
-import { findUpload } from '@/redux/sync/writes';
+import type { AppThunk, RootState } from '@/app/store';
+import { listCreatedIds } from '@/redux/sync/dependencies';
+import { queueWrite, selectMutationsWithErrors } from '@/redux/sync/writeQueue';
+import { findUpload, type Mutation } from '@/redux/sync/writes';
 
 const MAX_IMAGE_SIZE = 2048;
 
@@ -33,6 +34,16 @@ export function addImage(
     );
     return imageId;
   };
+}
+
+/** Returns the first rejected or failed upload of one of `imageIds`. */
+export function selectFailedUpload(
+  state: RootState,
+  imageIds: string[],
+): Mutation | undefined {
+  return selectMutationsWithErrors(state).find(mutation =>
+    listCreatedIds(mutation).some(id => imageIds.includes(id)),
+  );
 }
 
 /** Deletes the stored images of `userId` that no write in the queue needs. */

@@ -1,10 +1,12 @@
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import { Banner, RejectionNotice } from '@/components';
+import { UnsavedChange } from '@/components/sync/UnsavedChange';
 import { UsageWarning } from '@/components/UsageWarning';
 import type { Note } from '@/domain/notes/content';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectFailedUpload } from '@/redux/images/images';
 import { restoreNote } from '@/redux/notes/notes';
 import { ConflictSheet } from './ConflictSheet';
 
@@ -12,11 +14,15 @@ export function NoteBanners({ note }: { note: Note }) {
   const dispatch = useAppDispatch();
   const conflictSheet = useDisclosure();
   const conflict = note.conflicts.at(-1);
+  // The note's later edits wait for this upload.
+  const failedUpload = useAppSelector(state =>
+    selectFailedUpload(state, note.image_ids),
+  );
   return (
     <>
       <RejectionNotice recordId={note.id} />
+      {failedUpload && <UnsavedChange mutation={failedUpload} />}
       <UsageWarning name="notes" />
-      {note.image_ids.length > 0 && <UsageWarning name="photos" />}
       {note.deleted_at && (
         <Banner
           tone="neutral"
