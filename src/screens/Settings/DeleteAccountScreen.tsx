@@ -39,7 +39,8 @@ const CONSEQUENCES = [
     icon: Users,
     tone: 'blue',
     title: 'Shared expenses and bills stay',
-    subtitle: 'The others keep their balances, and see you as “Former member”.',
+    subtitle:
+      'The others keep their balances, and see you as “Former member”. Receipts, and what you added to their notes, stay too.',
   },
 ] as const;
 

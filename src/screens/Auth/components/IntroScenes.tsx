@@ -43,7 +43,7 @@ export function EscalationScene() {
           trailing={<Chip label={formatClockTime(time)} />}
         />
       ))}
-      <Badge icon={Check} label="Tablets taken" />
+      <Badge icon={Check} label="Tablets confirmed" />
     </>
   );
 }

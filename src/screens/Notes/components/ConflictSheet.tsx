@@ -1,4 +1,5 @@
-import { Button, Column, Row, Sheet, Text } from '@/components';
+import { View } from 'react-native';
+import { Button, Column, Sheet, Text } from '@/components';
 import { compareBodies } from '@/domain/notes/conflicts';
 import {
   NOTE_LIMITS,
@@ -6,6 +7,7 @@ import {
   type NoteContent,
   type NoteVersion,
 } from '@/domain/notes/content';
+import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { resolveConflict } from '@/redux/notes/noteEdits';
@@ -14,6 +16,7 @@ import { joinDetails } from '@/text/phrases';
 import { createStyles, RADII } from '@/theme';
 
 const COMMON_LINE_COUNT = 3;
+const MIN_SIDE_BY_SIDE_WIDTH = 290;
 
 interface ConflictSheetProps {
   note: Note;
@@ -25,6 +28,7 @@ export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const now = useNow();
+  const isSideBySide = useRelativeWidth() >= MIN_SIDE_BY_SIDE_WIDTH;
   const blocks = compareBodies(note.body, conflict.body);
   const combined = {
     title: [...new Set([note.title, conflict.title])]
@@ -64,9 +68,14 @@ export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
       message="The other one stays in the version history."
       onClose={onClose}
     >
-      <Row align="stretch" gap={8}>
+      <View style={[styles.sides, isSideBySide && styles.sideBySide]}>
         {columns.map(({ side, content, editorName, editedAt }) => (
-          <Column key={side} flex={1} gap={8} style={styles.column}>
+          <Column
+            key={side}
+            flex={isSideBySide ? 1 : undefined}
+            gap={8}
+            style={styles.column}
+          >
             <Column gap={0}>
               <Text variant="label">{side}</Text>
               <Text variant="caption" color="muted">
@@ -105,7 +114,7 @@ export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
             />
           </Column>
         ))}
-      </Row>
+      </View>
       {canKeepBoth && (
         <Button label="Keep both" onPress={() => keepText(combined)} />
       )}
@@ -114,6 +123,8 @@ export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
+  sides: { gap: 8 },
+  sideBySide: { flexDirection: 'row' },
   column: {
     padding: 10,
     borderWidth: 1,

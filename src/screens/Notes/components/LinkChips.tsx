@@ -20,6 +20,7 @@ export function LinkChips({ links }: { links: NoteLink[] }) {
       {links.map(link => (
         <ChipButton
           key={link.url}
+          tone="accent"
           icon={LINK_KINDS[link.kind].icon}
           label={link.text}
           accessibilityLabel={`${LINK_KINDS[link.kind].verb} ${link.text}`}

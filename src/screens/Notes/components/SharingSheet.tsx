@@ -106,7 +106,11 @@ export function SharingSheet({ note, viewerIds, onClose }: SharingSheetProps) {
               ? `Remove ${findMemberName(note, removedId)}?`
               : 'Leave this note?'
           }
-          message="Opening it again will take a new invitation."
+          message={
+            isOwner
+              ? 'They’ll need a new invitation. Invite links to this note stop working too.'
+              : 'Opening it again will take a new invitation.'
+          }
           confirmLabel={isOwner ? 'Remove' : 'Leave'}
           onConfirm={() => removeAccess(removedId)}
           onCancel={() => setRemovedId(undefined)}
