@@ -10,13 +10,14 @@ from belfry.accounts.auth.sessions import IDLE_TIMEOUT
 from belfry.core.job import create_periodic_job
 from belfry.core.runtime import Runtime
 from belfry.notifications.models import Notification
-from belfry.reminders.delivery.models import Attempt, Delivery, Occurrence
+from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
 from belfry.reminders.delivery.sending.leases import fail_abandoned_attempts
 from belfry.reminders.delivery.sent_messages import SentMessage
 from belfry.reminders.delivery.summaries import resync_summarized_occurrences
 from belfry.reminders.history.archive import OUTCOME_RETENTION, archive_outcomes_before
 from belfry.reminders.history.models import Outcome
+from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.replies.models import DirectMessage, ReplacedText, Reply
 from belfry.sync.cursors import prune_tombstones
 from belfry.sync.deletion import delete_rows
@@ -97,7 +98,10 @@ def delete_old_occurrences(runtime: Runtime) -> None:
     is_archived = ~Occurrence.deliveries.any(Delivery.id.in_(unarchived_ids))
     is_old = and_(Occurrence.scheduled_at < cutoff, ~IS_OPEN, is_archived)
     delete_rows(runtime, Occurrence, and_(is_old, is_superseded))
-    old_delivery_ids = select(Delivery.id).join(Occurrence).where(is_old)
+    # An alert's status depends on whether its unconfirmed members were reached.
+    is_alert = Occurrence.reminder.has(Reminder.source_kind == SourceKind.TEAM_ALERT)
+    needs_attempts = and_(is_alert, Delivery.status == DeliveryStatus.EXHAUSTED)
+    old_delivery_ids = select(Delivery.id).join(Occurrence).where(is_old, ~needs_attempts)
     delete_rows(
         runtime, Attempt, and_(Attempt.attempted_at < cutoff, Attempt.delivery_id.in_(old_delivery_ids))
     )

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from belfry.accounts.models import User
 from belfry.channels.previews import MessagePreview
 from belfry.core.errors import ApiError, ConflictError
+from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.records import apply_update, get_owned_record, get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
@@ -58,7 +59,7 @@ def resend_alert(transaction: Transaction, owner: User, alert_id: UUID) -> None:
         detail = f"id={alert_id} has no unconfirmed member without an attempt in {MIN_RESEND_INTERVAL}"
         raise ConflictError("nobody_to_remind", detail, "id")
     for delivery in deliveries:
-        lifecycle.schedule_step(delivery, transaction.now, alert.channels)
+        lifecycle.start_delivery(delivery, transaction.now)
     lifecycle.refresh_occurrence(transaction, deliveries[0].occurrence)
 
 
@@ -70,13 +71,30 @@ def preview_alert(transaction: Transaction, owner: User, fields: TeamAlertFields
 
 def update_unfinished_alerts(transaction: Transaction, owner: User, team: Team) -> None:
     """Apply the team's name and members. A scheduled alert of an empty team becomes a draft."""
-    query = select(TeamAlert).join(Reminder, Reminder.id == TeamAlert.id)
-    for alert in transaction.session.scalars(query.where(TeamAlert.team_id == team.id, IS_UNFINISHED)).all():
+    query = select(TeamAlert, Reminder).join(Reminder, Reminder.id == TeamAlert.id)
+    rows = transaction.session.execute(query.where(TeamAlert.team_id == team.id, IS_UNFINISHED)).all()
+    for alert, reminder in rows:
+        fields = _build_reminder_fields(alert, team)
+        if transaction.now - reminder.due_at > states.MAX_LATENESS:
+            # A resend can reopen an old alert, which later members must not get.
+            fields.recipient_ids = [each for each in team.member_ids if each in reminder.recipient_ids]
         if team.member_ids or _was_sent(transaction, alert):
-            save_managed_reminder(transaction, owner, _build_reminder_fields(alert, team))
+            save_managed_reminder(transaction, owner, fields)
         else:
-            alert.is_draft = True
-            delete_source_reminders(transaction, alert.owner_id, alert.id)
+            _cancel_alert_of_empty_team(transaction, alert, team)
+
+
+def _cancel_alert_of_empty_team(transaction: Transaction, alert: TeamAlert, team: Team) -> None:
+    alert.is_draft = True
+    delete_source_reminders(transaction, alert.owner_id, alert.id)
+    message = PushMessage(
+        alert.owner_id,
+        NotificationKind.DELIVERY_PROBLEM,
+        title=f"An alert was cancelled because {team.name} has no members",
+        body=alert.message,
+        link=f"team-alerts/{alert.id}",
+    )
+    transaction.runtime.push_sender.send(transaction, [message])
 
 
 def _build_reminder_fields(alert: TeamAlert, team: Team) -> ReminderCreate:

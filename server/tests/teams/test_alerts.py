@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from belfry.account_data.retention import delete_old_occurrences
 from tests.reminders.replies.helpers import SMS_TO_MAYA
 from tests.teams.helpers import (
     ANA_PHONE,
@@ -176,3 +177,17 @@ def test_team_of_another_account_cannot_be_alerted(other_account, alert_fields):
 @pytest.mark.parametrize(("method", "suffix"), [("PATCH", ""), ("DELETE", ""), ("POST", "/resend")])
 def test_alert_of_another_account_is_not_found(other_account, create_alert, method, suffix):
     assert other_account.request(method, f"/team-alerts/{create_alert()}{suffix}", {}).status_code == 404
+
+
+def test_old_alert_still_shows_that_an_unconfirmed_member_was_reached(
+    account, delivery_driver, runtime, create_alert
+):
+    create_alert()
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:10")
+    runtime.clock.set_time("2027-04-20T00:00:00Z")
+
+    delete_old_occurrences(runtime)
+
+    runtime.clock.set_time("2027-01-08T09:10:00Z")
+    assert [attempt["result"] for attempt in get_delivery(account, "Ben")["attempts"]] == ["queued"]

@@ -101,3 +101,40 @@ def test_deleting_a_team_deletes_its_alerts(account, delivery_driver, team_id, c
 
     assert account.list_records("team_alerts") == []
     delivery_driver.expect_messages("09:00")
+
+
+def test_team_edit_does_not_stop_a_resend(account, delivery_driver, team_id, ben_id, create_alert):
+    alert_id = create_alert(channels=["whatsapp", "sms"])
+    for time in ("09:00", "09:10", "09:20", "09:30"):
+        delivery_driver.run_at(time)
+    account.post(f"/team-alerts/{alert_id}/resend")
+    delivery_driver.run_at("09:30")
+
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+
+    delivery_driver.expect_messages("09:40", SMS_TO_ANA)
+
+
+def test_new_member_does_not_get_an_old_alert_that_is_being_resent(
+    account, delivery_driver, team_id, create_alert
+):
+    alert_id = create_alert()
+    for time in ("09:00", "09:10", "09:20", "2027-01-11T09:00:00Z"):
+        delivery_driver.run_at(time)
+    account.post(f"/team-alerts/{alert_id}/resend")
+    delivery_driver.run_at("09:00")
+
+    cleo_id = create_contact(account, "Cleo", "+447400200003")
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [cleo_id]}})
+
+    delivery_driver.expect_messages("09:01")
+
+
+def test_owner_is_told_when_an_emptied_team_cancels_an_alert(account, push_sender, team_id, create_alert):
+    alert_id = create_alert()
+
+    account.patch(f"/teams/{team_id}", {"member_ids": []})
+
+    [message] = push_sender.messages
+    assert message.title == "An alert was cancelled because Squad has no members"
+    assert message.link == f"team-alerts/{alert_id}"
