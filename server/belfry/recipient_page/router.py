@@ -121,8 +121,12 @@ def send_message_by_link(
 
 
 @router.post("/decline", status_code=HTTPStatus.SEE_OTHER)
-def decline_by_link(transaction: RequestTransaction, token: str, form_id: FormText = "") -> Response:
+def decline_by_link(
+    transaction: RequestTransaction, token: str, form_id: FormText = "", start_key: FormText = ""
+) -> Response:
     """The refusal is a reply, so that it is forwarded and appears in the owner's thread."""
+    if start_key and has_start_changed(transaction, token, start_key):
+        return _redirect_to_page(transaction, token, PageView.TIME_CHANGED)
     return _submit_and_redirect(transaction, token, form_id, "I can't make it")
 
 

@@ -35,6 +35,7 @@
   {% if event.answer != "not_going" %}
     <form method="post" action="{{ url }}/decline">
       <input type="hidden" name="form_id" value="{{ form_id }}" />
+      <input type="hidden" name="start_key" value="{{ event.start_key }}" />
       <button class="secondary">I can't make it</button>
     </form>
   {% endif %}

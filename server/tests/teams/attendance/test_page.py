@@ -59,3 +59,13 @@ def test_link_of_a_cancelled_appointment_says_so(account, client, event_path, me
     account.delete(event_path)
 
     assert "This is no longer booked" in client.get(get_link(message)).text
+
+
+def test_page_opened_before_a_move_does_not_decline_it(account, client, event_path, message):
+    decline_form = client.get(get_link(message)).text.split("/decline")[1]
+    start_key = re.search(r'name="start_key" value="(\d+)"', decline_form)[1]
+    account.patch(event_path, build_times("2027-01-20"))
+
+    client.post(f"{get_link(message)}/decline", data={"start_key": start_key})
+
+    assert list_answers(account) == []
