@@ -53,8 +53,10 @@ from belfry.teams.attendance.event_changes import (
     announce_creation,
     announce_update,
     detach_client,
+    reject_pending_cancellation,
 )
 from belfry.teams.attendance.models import Attendance
+from belfry.teams.attendance.transfers import transfer_last_date
 from belfry.teams.business.fees import FeeReminderSource
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
 from belfry.teams.models import Team
@@ -77,12 +79,19 @@ HOOKS = [
     ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
-        before_delete=[remove_contact_from_teams, reject_contact_in_use, detach_client, remove_recipient],
+        before_delete=[
+            reject_pending_cancellation,
+            remove_contact_from_teams,
+            reject_contact_in_use,
+            detach_client,
+            remove_recipient,
+        ],
     ),
     EventHooks(
         after_create=announce_creation,
         around_update=announce_update,
         before_delete=announce_change,
+        before_repeat_end=transfer_last_date,
     ),
     ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),
     InboundHooks(

@@ -13,6 +13,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   alert_already_sent:
     'This alert has already gone out, so it can’t be changed.',
   blocked_number: 'Belfry can’t send to this number.',
+  cancellation_pending:
+    'Belfry is still telling them about a cancellation. Try again later.',
   channel_required: 'Choose at least one way to send it.',
   channel_unavailable: 'That way of sending isn’t available on this server.',
   client_is_booked: 'First cancel this client’s upcoming appointments.',

@@ -26,10 +26,15 @@ def change_occurrences(
 ) -> None:
     series = _lock_series(transaction, owner_id, event_id)
     changed_series = change_series(series, change)
+    original_date = resolve_date(series, change.original_date, change.day_offset)
+    part = get_part(series, original_date)
+    for event in changed_series:
+        if not (event.repeat_rule or event.original_date):
+            transaction.runtime.get_hooks(service.EventHooks).before_repeat_end(
+                transaction, transaction.session.get_one(Event, part.id), original_date, event.series_id
+            )
     stored_ids = {event.id for event in series}
     if new_event := next((event for event in changed_series if event.id not in stored_ids), None):
-        original_date = resolve_date(series, change.original_date, change.day_offset)
-        part = get_part(series, original_date)
         # It starts with the title of its part, so that saving it renames the copied reminders.
         fields = _to_columns(new_event) | {"title": part.details["title"]}
         service.add_event(transaction, Event(owner_id=owner_id, **fields))

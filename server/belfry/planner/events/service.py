@@ -1,7 +1,7 @@
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import AbstractContextManager
 from dataclasses import asdict, dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -26,6 +26,8 @@ class EventHooks:
     after_create: Callable[[Transaction, Event], None]
     around_update: Callable[[Transaction, Event], AbstractContextManager[None]]
     before_delete: Callable[[Transaction, Event], None]
+    before_repeat_end: Callable[[Transaction, Event, date, UUID], None]
+    """Takes a part, its original date that becomes a single event, and that event's `series_id`."""
 
 
 def create_event(transaction: Transaction, owner_id: UUID, fields: EventCreate) -> Event:

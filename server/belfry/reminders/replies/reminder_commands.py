@@ -118,7 +118,8 @@ def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bo
     if match.has_unknown_quotation or _precedes_delivery(reply, attempt):
         return False
     occurrence, sent_at = delivery.occurrence, attempt.attempted_at
-    if delivery.status is DeliveryStatus.ACTIVE or occurrence.expires_at is None:
+    has_successor = occurrence.expires_at is not None and not is_event_reminder(occurrence.reminder)
+    if delivery.status is DeliveryStatus.ACTIVE or not has_successor:
         return True
     if reply.sent_at - sent_at <= ANSWER_WINDOW:
         return not occurrence.has_expired(reply.sent_at)

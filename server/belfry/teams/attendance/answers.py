@@ -63,7 +63,7 @@ def is_awaiting_answer(transaction: Transaction, delivery: Delivery) -> bool:
 def describe_booking(transaction: Transaction, delivery: Delivery) -> str | None:
     """Return text such as "Training (Fri 15 Jan, 18:00)", in the owner's time zone."""
     booking, owner = find_booking(transaction, delivery), delivery.occurrence.reminder.owner
-    return _describe_date(transaction, owner, booking.event_date) if booking else None
+    return describe_date(transaction, owner, booking.event_date) if booking else None
 
 
 def record_answer(
@@ -105,7 +105,7 @@ def _lock_booking_row(transaction: Transaction, booking: Booking) -> Attendance:
     return lock_row(transaction, booking.series, booking.event_date, booking.contact.id)
 
 
-def _describe_date(transaction: Transaction, owner: User, event_date: EventDate) -> str:
+def describe_date(transaction: Transaction, owner: User, event_date: EventDate) -> str:
     time_text = format_owner_time(transaction, owner, event_date.all_day_date or event_date.start_at)
     return f"{event_date.event.title} ({time_text})"
 
@@ -113,7 +113,7 @@ def _describe_date(transaction: Transaction, owner: User, event_date: EventDate)
 def _notify_owner(transaction: Transaction, delivery: Delivery, booking: Booking, row: Attendance) -> None:
     """A refusal by reply or on the page is forwarded as a reply instead."""
     reminder = delivery.occurrence.reminder
-    body, title = _describe_date(transaction, reminder.owner, booking.event_date), None
+    body, title = describe_date(transaction, reminder.owner, booking.event_date), None
     if row.answer is AttendanceAnswer.GOING and row.answer_method is not AcknowledgementMethod.APP:
         title = _describe_confirmation(transaction, booking)
     elif row.answer_method is AcknowledgementMethod.KEYPAD:

@@ -1,6 +1,6 @@
 """Queues a comparison of a series with what its attendees were told."""
 
-from datetime import timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -11,10 +11,11 @@ from belfry.teams.attendance.models import Attendance, AttendanceCheck
 from belfry.teams.models import Team
 
 
-def queue_check(transaction: Transaction, owner_id: UUID, series_id: UUID, is_new: bool = False) -> None:
-    """A new event is checked last, so that it first inherits the rows of a date that it replaces."""
-    due_at = transaction.now if is_new else transaction.now - timedelta.resolution
-    transaction.session.add(AttendanceCheck(owner_id=owner_id, series_id=series_id, due_at=due_at))
+def queue_check(
+    transaction: Transaction, owner_id: UUID, series_id: UUID, due_at: datetime | None = None
+) -> None:
+    check = AttendanceCheck(owner_id=owner_id, series_id=series_id, due_at=due_at or transaction.now)
+    transaction.session.add(check)
 
 
 def queue_series_check(transaction: Transaction, record: Event | Attendance) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 
 from belfry.accounts.models import User
 from belfry.contacts.models import Contact
@@ -13,23 +13,30 @@ from belfry.core.records import get_owned_records
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.planner.events.service import lock_events
+from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.models import Reminder
 from belfry.reminders.validation import validate_channels
 from belfry.teams.attendance.checks import queue_check, queue_series_check
+from belfry.teams.attendance.event_dates import AttendedSeries
+from belfry.teams.attendance.models import Attendance
+from belfry.teams.attendance.rows import has_left_team
+from belfry.teams.attendance.transfers import transfer_first_date
 from belfry.teams.models import Team
 
 
 def announce_creation(transaction: Transaction, event: Event) -> None:
     _validate_attendees(transaction, event, previous_channels=set())
-    if event.has_attendees:
-        queue_check(transaction, event.owner_id, event.series_id, is_new=True)
+    announce_change(transaction, event)
 
 
 @contextmanager
 def announce_update(transaction: Transaction, event: Event) -> Iterator[None]:
     previous_channels, previous_series_id = _get_used_channels(event), event.series_id
-    had_attendees = event.has_attendees
+    had_attendees, was_single = event.has_attendees, not (event.repeat_rule or event.original_date)
     yield
     _validate_attendees(transaction, event, previous_channels)
+    if had_attendees and was_single and event.repeat_rule:
+        transfer_first_date(transaction, event)
     if had_attendees or event.has_attendees:
         for series_id in {previous_series_id, event.series_id}:
             queue_check(transaction, event.owner_id, series_id)
@@ -56,6 +63,34 @@ def detach_client(transaction: Transaction, contact: Contact) -> None:
                 "client_is_booked", f"id={contact.id} is the client of event {event.id}", "id"
             )
     detach_attendees(transaction, Event.contact_id == contact.id)
+
+
+def reject_pending_cancellation(transaction: Transaction, contact: Contact) -> None:
+    """Raise `ConflictError` if deleting `contact` would lose a cancellation that has not been sent yet."""
+    if _expects_cancelled_date(transaction, contact) or _has_unsent_cancellation(transaction, contact):
+        raise ConflictError("cancellation_pending", f"id={contact.id} has an unsent cancellation", "id")
+
+
+def _expects_cancelled_date(transaction: Transaction, contact: Contact) -> bool:
+    for row in transaction.session.scalars(select(Attendance).filter_by(contact_id=contact.id)).all():
+        if row.is_told_time_upcoming(transaction.now):
+            series = AttendedSeries(transaction.session, row.owner_id, row.series_id)
+            event_date = series.find_date(row.original_date, row.day_offset)
+            is_attendee = event_date is not None and contact.id in event_date.attendee_ids
+            if not (is_attendee or has_left_team(series, row)):
+                return True
+    return False
+
+
+def _has_unsent_cancellation(transaction: Transaction, contact: Contact) -> bool:
+    query = (
+        select(Delivery.id)
+        .filter_by(contact_id=contact.id, status=DeliveryStatus.ACTIVE)
+        .join(Occurrence, Occurrence.id == Delivery.occurrence_id)
+        .join(Reminder, Reminder.id == Occurrence.reminder_id)
+        .where(Delivery.next_channel.is_not(None), Reminder.is_informational, Reminder.source_id.is_(None))
+    )
+    return transaction.session.scalar(query) is not None
 
 
 def _get_used_channels(event: Event) -> set[Channel]:

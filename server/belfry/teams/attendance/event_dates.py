@@ -54,6 +54,12 @@ class EventDate:
             for lead in leads
         ]
 
+    @property
+    def check_times(self) -> list[datetime]:
+        """The check after the deadline can announce the next dates of a long series."""
+        delay = ALL_DAY_START_OFFSET if self.times.is_all_day else timedelta()
+        return [*self.reminder_times, self.answer_deadline + delay]
+
     def find_passed_reminder_time(self, now: datetime) -> datetime | None:
         return max((instant for instant in self.reminder_times if instant <= now), default=None)
 

@@ -8,6 +8,7 @@ from belfry.core.job import NOW, DueRows, Job, process_all_batches
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.teams.attendance.models import AttendanceCheck
+from belfry.teams.attendance.problem_reports import report_failed_check
 from belfry.teams.attendance.reconciliation import reconcile_series
 
 BATCH_SIZE = 1
@@ -35,7 +36,9 @@ def _run_checks(transaction: Transaction, row_filter: RowFilter) -> int:
 
 def _postpone_check(transaction: Transaction, check_id: UUID) -> None:
     retry_at = transaction.now + RETRY_DELAY
-    transaction.session.execute(update(AttendanceCheck).filter_by(id=check_id).values(due_at=retry_at))
+    postponement = update(AttendanceCheck).filter_by(id=check_id).values(due_at=retry_at)
+    if check := transaction.session.scalar(postponement.returning(AttendanceCheck)):
+        report_failed_check(transaction, check.owner_id, check.series_id)
 
 
 JOBS = [Job("check_attendance", partial(process_all_batches, run_next_check), DUE_CHECKS, queue="delivery")]

@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from uuid import UUID
 
 from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
@@ -22,6 +23,7 @@ class MessageContent:
     all_day_date: date | None
     channels: tuple[Channel, ...]
     needs_answer: bool
+    team_id: UUID | None
     heading: str | None = None
 
 
@@ -68,6 +70,7 @@ def plan_reminder(contact: Contact, event_date: EventDate, row: Attendance | Non
         all_day_date=event_date.all_day_date,
         channels=tuple(event_date.event.reminder_channels),
         needs_answer=row is None or row.answer is None,
+        team_id=event_date.event.team_id,
     )
     return PlannedMessage(contact, content, [event_date])
 
@@ -120,6 +123,7 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
         all_day_date=first_date.all_day_date,
         channels=tuple(first_date.event.reminder_channels or (row.told_channels if row else [])),
         needs_answer=is_answer_due and (row is None or row.answer is None),
+        team_id=first_date.event.team_id,
     )
     return PlannedMessage(state.contact, content, dates)
 
@@ -134,5 +138,6 @@ def _plan_cancellation(state: AttendeeState) -> PlannedMessage:
         all_day_date=row.told_all_day_date,
         channels=tuple(row.told_channels),
         needs_answer=False,
+        team_id=row.team_id,
     )
     return PlannedMessage(state.contact, content, dates=[])

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -10,17 +10,27 @@ from sqlalchemy import delete, select
 from belfry.contacts.models import Contact
 from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle
-from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
-from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
-from belfry.reminders.delivery.states import list_active_deliveries
-from belfry.reminders.models import EVENT_SOURCES, Reminder
+from belfry.reminders.delivery.lifecycle import UNDO_PERIOD
+from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceCheck, PaymentStatus
+from belfry.teams.attendance.outdated_messages import (
+    expire_if_outdated,
+    list_announcements,
+    lock_sendable_occurrences,
+    stop_needless_deliveries,
+)
 from belfry.teams.attendance.planning import AttendeeState, plan_messages
-from belfry.teams.attendance.rows import RowsByKey, find_row_date, lock_series_rows, transfer_replaced_rows
+from belfry.teams.attendance.problem_reports import report_missed_reminders
+from belfry.teams.attendance.rows import (
+    RowsByKey,
+    exclude_rebooked_rows,
+    find_row_date,
+    has_left_team,
+    lock_series_rows,
+)
 from belfry.teams.attendance.sending import send_messages
-from belfry.teams.business.fees import end_paid_reminders
+from belfry.teams.business.fees import close_paid_occurrences, end_paid_reminders
 
 
 def lock_series(transaction: Transaction, owner_id: UUID, series_id: UUID) -> AttendedSeries:
@@ -30,63 +40,57 @@ def lock_series(transaction: Transaction, owner_id: UUID, series_id: UUID) -> At
 
 def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) -> None:
     # The series is read after the deletion, so an edit that it misses keeps its check.
-    _delete_checks(transaction, owner_id, series_id)
+    due_at = _delete_checks(transaction, owner_id, series_id)
     series, now = lock_series(transaction, owner_id, series_id), transaction.now
-    occurrences = _lock_open_occurrences(transaction, series)
+    occurrences = lock_sendable_occurrences(transaction, series)
     rows = lock_series_rows(transaction, series)
-    rows_by_delivery = defaultdict(list)
-    for row in rows.values():
-        rows_by_delivery[row.reminder_id, row.contact_id].append(row)
+    report_missed_reminders(transaction, series, rows, due_at)
+    announcements = list_announcements(occurrences, rows)
+    for announcement in announcements:
+        expire_if_outdated(transaction, series, announcement)
 
     dates = series.list_upcoming_dates(now)
     states = _list_attendee_states(transaction, dates, rows, _cancel_rows(transaction, series, rows))
     send_messages(transaction, rows, [message for state in states for message in plan_messages(state)])
 
-    for occurrence in occurrences:
-        for delivery in list_active_deliveries(occurrence):
-            if delivery.contact_id:
-                announced_rows = rows_by_delivery[occurrence.reminder_id, delivery.contact_id]
-                _stop_obsolete_delivery(transaction, series, delivery, announced_rows)
-    check_times = [instant for each in dates for instant in (*each.reminder_times, each.answer_deadline)]
+    for announcement in announcements:
+        stop_needless_deliveries(transaction, series, announcement)
     if any(event.has_attendees for event in series.events) and dates:
-        due_at = min(instant for instant in check_times if instant > now)
-        transaction.session.add(AttendanceCheck(owner_id=owner_id, series_id=series_id, due_at=due_at))
+        next_due_at = min(instant for each in dates for instant in each.check_times if instant > now)
+        queue_check(transaction, owner_id, series_id, next_due_at)
 
 
-def _delete_checks(transaction: Transaction, owner_id: UUID, series_id: UUID) -> None:
+def _delete_checks(transaction: Transaction, owner_id: UUID, series_id: UUID) -> datetime:
+    """Return the time since which a check has been due."""
     query = select(AttendanceCheck.id).filter_by(owner_id=owner_id, series_id=series_id)
-    unclaimed_ids = query.with_for_update(skip_locked=True)
-    transaction.session.execute(delete(AttendanceCheck).where(AttendanceCheck.id.in_(unclaimed_ids)))
-
-
-def _lock_open_occurrences(transaction: Transaction, series: AttendedSeries) -> Sequence[Occurrence]:
-    reminder_ids = (
-        select(Reminder.id)
-        .filter_by(owner_id=series.owner_id, source_id=series.id)
-        .where(Reminder.source_kind.in_(EVENT_SOURCES))
-    )
-    return lock_occurrences(transaction.session, Occurrence.reminder_id.in_(reminder_ids), IS_OPEN)
+    is_unclaimed = AttendanceCheck.id.in_(query.with_for_update(skip_locked=True))
+    deletion = delete(AttendanceCheck).where(is_unclaimed).returning(AttendanceCheck.due_at)
+    return min([transaction.now, *transaction.session.scalars(deletion)])
 
 
 def _cancel_rows(transaction: Transaction, series: AttendedSeries, rows: RowsByKey) -> list[Attendance]:
     """Mark the rows that have lost their date, and return those whose contact still expects it."""
     expected_rows = []
     for row in sorted(rows.values(), key=lambda row: row.start_at):
-        event_date, team = find_row_date(series, row), series.find_team(row.team_id)
+        event_date = find_row_date(series, row)
         if event_date and row.contact_id in event_date.attendee_ids:
             # The notice that takes a cancellation back clears the mark.
             row.is_cancelled &= bool(
                 row.told_start_at and max(row.told_start_at, event_date.answer_deadline) > transaction.now
             )
             row.team_id = event_date.event.team_id
-        elif not row.is_cancelled and (team is None or row.contact_id in team.member_ids):
+            row.told_channels = event_date.event.reminder_channels or row.told_channels
+        elif not (row.is_cancelled or has_left_team(series, row)):
             if row.is_told_time_upcoming(transaction.now):
                 expected_rows.append(row)
             row.is_cancelled, row.reminder_id = True, None
             if row.payment_status is PaymentStatus.UNPAID:
-                end_paid_reminders(transaction, row.owner_id, row.contact_id)
-    replaced_rows = transfer_replaced_rows(transaction, expected_rows)
-    return [row for row in expected_rows if row not in replaced_rows]
+                close_paid_occurrences(transaction, row.owner_id, row.contact_id)
+                # An undo does not revert this job's changes, so the next check ends the payment reminder.
+                queue_check(transaction, row.owner_id, row.series_id, transaction.now + UNDO_PERIOD)
+        elif row.payment_status is PaymentStatus.UNPAID:
+            end_paid_reminders(transaction, row.owner_id, row.contact_id)
+    return exclude_rebooked_rows(transaction, expected_rows)
 
 
 def _list_attendee_states(
@@ -115,34 +119,3 @@ def _list_attendee_states(
         )
         for contact in transaction.session.scalars(query)
     ]
-
-
-def _stop_obsolete_delivery(
-    transaction: Transaction, series: AttendedSeries, delivery: Delivery, announced_rows: Sequence[Attendance]
-) -> None:
-    """`announced_rows` are those whose latest message was that of `delivery` before this check."""
-    reminder = delivery.occurrence.reminder
-    true_rows = [row for row in announced_rows if row.reminder_id == reminder.id and _is_current(series, row)]
-    asked_row = next(
-        (row for row in announced_rows if row.original_date == reminder.event_original_date), None
-    )
-    if delivery.was_sent:
-        is_needed = asked_row is not None and asked_row.answer is None and true_rows == announced_rows
-    else:
-        is_needed = bool(true_rows)
-    if is_needed:
-        return
-    lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-    lifecycle.refresh_occurrence(transaction, delivery.occurrence)
-    if asked_row and not _is_current(series, asked_row):
-        # They are asked again if the edit is reverted.
-        asked_row.reminded_at = None
-
-
-def _is_current(series: AttendedSeries, row: Attendance) -> bool:
-    event_date = find_row_date(series, row)
-    return (
-        event_date is not None
-        and event_date.start_at == row.told_start_at
-        and row.contact_id in event_date.attendee_ids
-    )

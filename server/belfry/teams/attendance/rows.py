@@ -8,7 +8,6 @@ from sqlalchemy import ColumnElement, or_, select
 
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
-from belfry.teams.attendance.checks import queue_series_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, PaymentStatus, get_attendance_id
 
@@ -70,29 +69,31 @@ def find_row_date(series: AttendedSeries, row: Attendance) -> EventDate | None:
     return event_date if event_date and event_date.original_date == row.original_date else None
 
 
-def transfer_replaced_rows(transaction: Transaction, rows: Sequence[Attendance]) -> set[Attendance]:
-    """Copy and return the rows whose deleted date continues as a single event, as when a repeat is ended."""
+def has_left_team(series: AttendedSeries, row: Attendance) -> bool:
+    team = series.find_team(row.team_id)
+    return team is not None and row.contact_id not in team.member_ids
+
+
+def exclude_rebooked_rows(transaction: Transaction, rows: Sequence[Attendance]) -> list[Attendance]:
+    """Omit the rows whose contact attends another event with the title and the start that they were told."""
     if not rows:
-        return set()
+        return []
     events = transaction.session.scalars(
         select(Event)
         .filter_by(owner_id=rows[0].owner_id, repeat_rule=None, original_date=None)
         .where(Event.series_id != rows[0].series_id, Event.start_at.in_({row.told_start_at for row in rows}))
     ).all()
-    transferred_rows = set()
+    bookings = set()
     for event in events:
         series = AttendedSeries(transaction.session, event.owner_id, event.series_id)
         for event_date in series.list_upcoming_dates(transaction.now):
-            for row in rows:
-                is_same = (row.told_title, row.told_start_at) == (event.title, event.start_at)
-                if is_same and row.contact_id in event_date.attendee_ids:
-                    target = lock_row(transaction, series, event_date, row.contact_id)
-                    if target.answer is None:
-                        _copy_row(row, target)
-                        target.is_cancelled = False
-                    transferred_rows.add(row)
-                    queue_series_check(transaction, event)
-    return transferred_rows
+            bookings |= {(event.title, event.start_at, contact_id) for contact_id in event_date.attendee_ids}
+    return [row for row in rows if (row.told_title, row.told_start_at, row.contact_id) not in bookings]
+
+
+def copy_row(source: Attendance, target: Attendance) -> None:
+    for name in set(Attendance.__table__.columns.keys()) - KEY_COLUMNS:
+        setattr(target, name, getattr(source, name))
 
 
 def _build_changeable_condition(transaction: Transaction, series: AttendedSeries) -> ColumnElement[bool]:
@@ -128,13 +129,8 @@ def _move_row(transaction: Transaction, rows: RowsByKey, row: Attendance, event_
     if key in rows and (row.is_cancelled or not rows[key].is_cancelled):
         return
     rows[key] = rows.get(key) or add_row(transaction, event_date, row.contact_id)
-    _copy_row(row, rows[key])
+    copy_row(row, rows[key])
     transaction.session.delete(rows.pop((row.original_date, row.contact_id)))
-
-
-def _copy_row(source: Attendance, target: Attendance) -> None:
-    for name in set(Attendance.__table__.columns.keys()) - KEY_COLUMNS:
-        setattr(target, name, getattr(source, name))
 
 
 def _apply_start_time(transaction: Transaction, row: Attendance, event_date: EventDate) -> None:

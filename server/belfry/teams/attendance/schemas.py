@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from belfry.core.schemas import Line, PartialSchema, RequestSchema, ResponseSchema
+from belfry.core.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema
 from belfry.planner.events.schemas import Fee, OccurrenceDate
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.teams.attendance.models import AppointmentOutcome, AttendanceAnswer, PaymentStatus
@@ -22,9 +22,17 @@ class AttendanceUpdate(AttendanceFields, PartialSchema):
     pass
 
 
+class KnownAnswer(RequestSchema):
+    """What the device showed. A new answer is ignored after a move or a reply that it did not know of."""
+
+    start_at: Instant
+    answered_at: Instant | None
+
+
 class AttendanceChange(OccurrenceDate):
     contact_id: UUID
     changes: AttendanceUpdate
+    known_answer: KnownAnswer | None = None
 
 
 class AttendanceRequest(OccurrenceDate):

@@ -14,7 +14,8 @@ from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.planning import MessageContent, PlannedMessage
 from belfry.teams.attendance.rows import RowsByKey, add_row
-from belfry.teams.business.sender_names import assign_sender_name
+from belfry.teams.business.sender_names import find_sender_name
+from belfry.teams.models import Team
 
 
 def send_messages(transaction: Transaction, rows: RowsByKey, messages: Sequence[PlannedMessage]) -> None:
@@ -73,10 +74,14 @@ def _start_reminder(transaction: Transaction, messages: Sequence[PlannedMessage]
             event_date.original_date,
             event_date.day_offset,
         )
-    assign_sender_name(transaction.session, reminder.owner_id, reminder)
+    # The whole team decides the sender, also of a message to those members who are clients.
+    team = transaction.session.get(Team, content.team_id) if content.team_id else None
+    audience_ids = team.member_ids if team else reminder.recipient_ids
+    reminder.sender_name = find_sender_name(transaction.session, reminder.owner_id, audience_ids)
     transaction.session.add(reminder)
     planned = next(reminder.own_schedule.iterate_occurrences(reminder.due_at))
-    lifecycle.create_occurrence(transaction, reminder, planned, None, contacts)
+    expires_at = next((event_date.answer_deadline for event_date in messages[0].dates), None)
+    lifecycle.create_occurrence(transaction, reminder, planned, expires_at, contacts)
     return reminder
 
 

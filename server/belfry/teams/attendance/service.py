@@ -22,7 +22,7 @@ from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.planning import plan_reminder
 from belfry.teams.attendance.reconciliation import lock_series, reconcile_series
 from belfry.teams.attendance.rows import lock_row, lock_series_rows
-from belfry.teams.attendance.schemas import AttendanceChange, AttendanceRequest
+from belfry.teams.attendance.schemas import AttendanceChange, AttendanceRequest, KnownAnswer
 from belfry.teams.attendance.sending import send_messages
 from belfry.teams.business.fees import end_paid_reminders
 
@@ -34,6 +34,8 @@ def change_attendance(
 ) -> None:
     series, event_date = _lock_date(transaction, owner_id, event_id, change, change.contact_id)
     row = lock_row(transaction, series, event_date, change.contact_id)
+    if change.known_answer and _is_outdated(change.known_answer, event_date, row):
+        return
     if "answer" in change.changes.model_fields_set:
         row.set_answer(change.changes.answer, AcknowledgementMethod.APP, transaction.now)
         queue_series_check(transaction, row)
@@ -90,6 +92,11 @@ def _lock_date(
     return series, event_date
 
 
+def _is_outdated(known_answer: KnownAnswer, event_date: EventDate, row: Attendance) -> bool:
+    replied_at = None if row.answer_method is AcknowledgementMethod.APP else row.answered_at
+    return replied_at not in (None, known_answer.answered_at) or known_answer.start_at != event_date.start_at
+
+
 def _validate_request(transaction: Transaction, event_date: EventDate) -> None:
     if event_date.answer_deadline <= transaction.now:
         detail = f"original_date={event_date.original_date} started at {event_date.start_at.isoformat()}"
@@ -118,8 +125,9 @@ def _resend_failed_messages(
     for occurrence in lock_occurrences(transaction.session, has_latest_message):
         for delivery in states.list_unconfirmed_deliveries(occurrence):
             row = rows_by_delivery.get((occurrence.reminder_id, delivery.contact_id))
-            if row and not delivery.was_sent:
-                lifecycle.schedule_step(delivery, transaction.now, event_date.event.reminder_channels)
+            if row and not (delivery.was_sent or occurrence.has_expired(transaction.now)):
+                lifecycle.start_delivery(delivery, transaction.now)
+                lifecycle.set_remaining_channels(delivery, event_date.event.reminder_channels)
                 row.reminded_at = transaction.now
                 resent_ids.add(row.contact_id)
         lifecycle.refresh_occurrence(transaction, occurrence)

@@ -13,8 +13,11 @@ from belfry.teams.business.models import BusinessProfile
 
 
 def assign_sender_name(session: Session, owner_id: UUID, reminder: Reminder) -> None:
-    recipient_ids = literal(reminder.recipient_ids, Reminder.recipient_ids.type)
-    reminder.sender_name = session.scalar(_select_sender_name(owner_id, recipient_ids))
+    reminder.sender_name = find_sender_name(session, owner_id, reminder.recipient_ids)
+
+
+def find_sender_name(session: Session, owner_id: UUID, contact_ids: list[UUID]) -> str | None:
+    return session.scalar(_select_sender_name(owner_id, literal(contact_ids, Reminder.recipient_ids.type)))
 
 
 def update_upcoming_sender_names(session: Session, owner_id: UUID) -> None:

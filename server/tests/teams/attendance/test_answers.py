@@ -161,3 +161,36 @@ def test_notice_to_the_owner_has_the_start_and_names_those_not_reached(
     notice = push_sender.messages[-1]
     assert notice.title == "Ana didn't confirm; Cleo couldn't be reached"
     assert notice.body == "Training (Fri 15 Jan, 18:00)"
+
+
+def set_going(account, event_id, contact_id, answered_at=None):
+    """Send the answer as a device that shows the original time, and a reply at `answered_at`."""
+    body = {"original_date": "2027-01-15", "contact_id": contact_id, "changes": {"answer": "going"}}
+    known_answer = {"start_at": "2027-01-15T18:00:00Z", "answered_at": answered_at}
+    assert account.post(f"/events/{event_id}/attendance", {**body, "known_answer": known_answer}).is_success
+
+
+def test_answer_set_offline_does_not_replace_a_later_reply(account, delivery_driver, event_id, ana_id):
+    delivery_driver.send_reply(ANA_PHONE, "NO")
+
+    set_going(account, event_id, ana_id)
+
+    assert list_answers(account) == [("2027-01-15", "not_going")]
+
+
+def test_answer_set_offline_does_not_apply_to_a_new_time(account, event_id, ana_id):
+    account.patch(f"/events/{event_id}", build_times("2027-01-15", 19))
+
+    set_going(account, event_id, ana_id)
+
+    assert list_answers(account) == []
+
+
+def test_owner_replaces_a_reply_that_they_have_seen(account, delivery_driver, event_id, ana_id):
+    delivery_driver.run_at("2027-01-14T18:01:00.123456Z")
+    delivery_driver.send_reply(ANA_PHONE, "NO")
+    [row] = account.list_records("attendances")
+
+    set_going(account, event_id, ana_id, row["answered_at"])
+
+    assert list_answers(account) == [("2027-01-15", "going")]

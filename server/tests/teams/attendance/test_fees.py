@@ -1,5 +1,6 @@
 import pytest
 
+from tests.sync.helpers import send_undoable_request
 from tests.teams.attendance.helpers import change_attendance
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
 
@@ -63,3 +64,21 @@ def test_payment_needs_a_fee(account, book_appointment, ana_id):
     response = change_attendance(account, book_appointment(), ana_id, payment_status="paid")
 
     assert response.json()["code"] == "fee_required"
+
+
+def test_undone_deletion_keeps_the_payment_reminder(account, delivery_driver, series_id):
+    undo_path = send_undoable_request(account, "delete", f"/events/{series_id}")
+    delivery_driver.run_at("09:00")
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("10:00", SMS_TO_ANA)
+
+
+def test_deletion_ends_the_payment_reminder_after_the_undo_period(account, delivery_driver, series_id):
+    account.delete(f"/events/{series_id}")
+
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:01")
+
+    assert [reminder["next_due_at"] for reminder in account.list_records("reminders")] == [None]

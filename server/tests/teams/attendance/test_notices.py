@@ -166,3 +166,36 @@ def test_retention_keeps_only_the_rows_of_appointments(
     runtime.clock.set_time(DAY_BEFORE)
     assert [row["contact_id"] for row in account.list_records("attendances")] == [ana_id]
     assert account.list_records("reminders") == []
+
+
+def test_cancellation_uses_the_latest_channels(account, delivery_driver, book_appointment):
+    path = f"/events/{book_appointment()}"
+    delivery_driver.run_at("09:00")
+    account.patch(path, {"reminder_channels": ["whatsapp"]})
+    delivery_driver.run_at("09:01")
+
+    account.delete(path)
+
+    delivery_driver.expect_messages("09:02", ("whatsapp", ANA_PHONE))
+
+
+def test_contact_cannot_be_deleted_before_their_cancellation_is_sent(
+    account, delivery_driver, ana_id, book_appointment
+):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    account.delete(f"/events/{event_id}")
+
+    assert account.delete(f"/contacts/{ana_id}").status_code == 409
+    delivery_driver.expect_messages("09:01", SMS_TO_ANA)
+    assert account.delete(f"/contacts/{ana_id}").is_success
+
+
+def test_endless_all_day_series_is_not_announced_at_midnight(delivery_driver, book_appointment):
+    times = {"start_at": "2027-01-15T00:00:00Z", "end_at": "2027-01-16T00:00:00Z"}
+    book_appointment(repeat_rule="FREQ=DAILY;INTERVAL=3", is_all_day=True, **times)
+    for time in ("09:00", "2027-02-16T09:00:00Z", "10:00", "10:05"):
+        delivery_driver.run_at(time)
+
+    delivery_driver.expect_messages("2027-02-18T00:00:00Z")
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA)

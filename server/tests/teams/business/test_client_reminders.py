@@ -1,3 +1,4 @@
+from tests.teams.attendance.helpers import create_event, request_answers
 from tests.teams.helpers import BEN_PHONE, create_contact
 
 
@@ -64,3 +65,17 @@ def test_setting_up_the_business_again_updates_its_one_profile(account, profile_
     assert account.list_records("business_profiles") == [
         {"id": profile_id, "name": "Moss", "category": "Yoga"}
     ]
+
+
+def test_team_member_who_is_a_client_is_asked_in_the_name_of_the_owner(
+    account, delivery_driver, client_id, ben_id
+):
+    team_id = account.create_record("/teams", name="Family", kind="family", member_ids=[client_id, ben_id])
+    event_id = create_event(account, team_id=team_id)
+
+    request_answers(account, event_id, contact_id=client_id)
+    [question] = delivery_driver.run_at("09:00")
+    account.delete(f"/events/{event_id}")
+    [cancellation] = delivery_driver.run_at("09:01")
+
+    assert (question.reminder.sender_name, cancellation.reminder.sender_name) == ("Maya", "Maya")

@@ -67,19 +67,22 @@ def abandon_delivery(transaction: Transaction, delivery_id: UUID) -> None:
     _notify_owner(transaction, occurrence.reminder_id)
 
 
-def _notify_owner(transaction: Transaction, reminder_id: UUID) -> None:
-    """Report a reminder at most once in `REPORT_INTERVAL`."""
+def report_problem_once(transaction: Transaction, problem_key: str, message: PushMessage) -> None:
+    """Send `message` in the app and as a notice, at most once in `REPORT_INTERVAL` for `problem_key`."""
     runtime = transaction.runtime
-    marker_key = runtime.build_redis_key(f"quarantined:{reminder_id}")
+    marker_key = runtime.build_redis_key(problem_key)
     if not runtime.redis.set(marker_key, 1, nx=True, ex=REPORT_INTERVAL):
         return
     run_after_rollback(transaction.session, lambda: runtime.redis.delete(marker_key))
+    runtime.push_sender.send(transaction, [message])
+    text = f"{message.title}: {message.body}"
+    transaction.session.add(OwnerNotice(owner_id=message.owner_id, text=text, due_at=transaction.now))
+
+
+def _notify_owner(transaction: Transaction, reminder_id: UUID) -> None:
     query = select(Reminder.owner_id, Reminder.title).filter_by(id=reminder_id)
     owner_id, title = transaction.session.execute(query).one()
     message = PushMessage(
         owner_id, NotificationKind.DELIVERY_PROBLEM, REPORT_TITLE, title, f"reminders/{reminder_id}"
     )
-    runtime.push_sender.send(transaction, [message])
-    transaction.session.add(
-        OwnerNotice(owner_id=owner_id, text=f"{REPORT_TITLE}: {title}", due_at=transaction.now)
-    )
+    report_problem_once(transaction, f"quarantined:{reminder_id}", message)
