@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
@@ -19,6 +18,9 @@ import {
   type Option,
 } from '..';
 import { toggleItem } from '@/domain/collections';
+import { CALLING_HOURS } from '@/domain/reminders/escalation';
+import { isReachableAt } from '@/domain/teams/reachability';
+import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   getAttendeeId,
@@ -30,10 +32,12 @@ import {
 import { selectClients } from '@/redux/teams/business';
 import type { RootState } from '@/app/store';
 import { selectSortedTeams } from '@/redux/teams/teams';
+import type { Channel } from '@/services/api/types';
+import { formatClockTime } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { UnreachableBanner } from '../contacts/UnreachableBanner';
 import { ChannelListEditor } from '../reminders/ChannelListEditor';
 import { SenderNote } from '../reminders/SenderNote';
-import { MoveNoticeBanner } from './MoveNoticeBanner';
 import { useSendTiming } from './useSendTiming';
 
 const LEAD_TIME_OPTIONS = [
@@ -45,6 +49,14 @@ const LEAD_TIME_OPTIONS = [
   { minutes: 15, label: '15 min' },
 ];
 
+function describeStep(channel: Channel, stepIndex: number): string {
+  return joinDetails(
+    stepIndex === 0 ? 'First' : 'If there is no answer',
+    channel === 'voice' &&
+      `only ${formatClockTime(CALLING_HOURS.start)} to ${formatClockTime(CALLING_HOURS.end)} their time`,
+  );
+}
+
 interface AttendeesCardProps {
   value: AttendeeFields;
   onChange(fields: AttendeeFields): void;
@@ -54,12 +66,6 @@ interface AttendeesCardProps {
   confirmsOnSave: boolean;
   /** The chosen start has passed, so nothing is sent about it. */
   startsInPast: boolean;
-  /** The attendees have been sent a start time that the edit changes. */
-  changesSentTime: boolean;
-  /** The attendees have been sent the event, and the edit changes its location. */
-  changesSentLocation: boolean;
-  /** The edit removes a team or client who has been sent the event. */
-  replacesInformedAttendees: boolean;
   error?: string;
 }
 
@@ -70,9 +76,6 @@ export function AttendeesCard({
   sendsOnSave,
   confirmsOnSave,
   startsInPast,
-  changesSentTime,
-  changesSentLocation,
-  replacesInformedAttendees,
   error,
 }: AttendeesCardProps) {
   const store = useStore<RootState>();
@@ -85,6 +88,10 @@ export function AttendeesCard({
   const attendeeId = getAttendeeId(value);
   const attendeeName = useAppSelector(selectAttendeeNamesById).get(attendeeId);
   const sendTiming = useSendTiming('when you save');
+  const now = useNow();
+  const canSendNow = contacts.some(contact =>
+    isReachableAt(contact, value.reminder_channels, now),
+  );
   const hasReminders = value.reminder_lead_minutes.length > 0;
 
   if (!attendeeId && teams.length + clients.length === 0) {
@@ -131,20 +138,6 @@ export function AttendeesCard({
           message="Belfry won’t tell them about it. Check the date before you save."
         />
       )}
-      {changesSentTime && !startsInPast && <MoveNoticeBanner />}
-      {changesSentLocation && !changesSentTime && (
-        <Banner
-          icon={MapPin}
-          title="They’ll be told the location changed"
-          message={`They already have a reminder, so Belfry writes to them ${sendTiming}.`}
-        />
-      )}
-      {replacesInformedAttendees && (
-        <Banner
-          title="The earlier booking will be cancelled"
-          message="Belfry tells whoever it was with, because they already have its time."
-        />
-      )}
       <RowCard>
         <OptionRow
           title="With"
@@ -178,12 +171,12 @@ export function AttendeesCard({
                 />
               ))}
             </ChipRow>
-            {sendsOnSave && !changesSentTime && (
+            {sendsOnSave && canSendNow && (
               <Text variant="caption" color="warning">
                 {`It starts sooner than that, so one reminder goes out ${sendTiming}.`}
               </Text>
             )}
-            {confirmsOnSave && !sendsOnSave && !startsInPast && (
+            {confirmsOnSave && canSendNow && !sendsOnSave && !startsInPast && (
               <Text variant="caption" color="muted">
                 {`They get a confirmation ${sendTiming}.`}
               </Text>
@@ -195,9 +188,7 @@ export function AttendeesCard({
                 onChange={channels =>
                   onChange({ ...value, reminder_channels: channels })
                 }
-                describeStep={(_channel, stepIndex) =>
-                  stepIndex === 0 ? 'First' : 'If there is no answer'
-                }
+                describeStep={describeStep}
               />
             )}
             <FieldError message={error} />

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { isDateInScope } from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
 import type {
@@ -10,12 +11,12 @@ import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
+import { selectRowsWithNoteOrDebt } from '@/redux/teams/attendanceRows';
 import {
-  selectRowsBySeriesId,
-  selectUnpaidFeesByClientId,
-} from '@/redux/teams/attendanceRows';
-import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
-import { describeFeeLoss } from '@/text/teams/attendance';
+  selectIsScopeAnnounced,
+  selectScopeReach,
+} from '@/redux/teams/eventAnnouncements';
+import { describeRowLoss, describeUnreached } from '@/text/teams/attendance';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { useSendTiming } from './useSendTiming';
 
@@ -47,31 +48,45 @@ export function CancellationDialog({
   const attendeeName = useAppSelector(state =>
     selectAttendeeNamesById(state).get(getAttendeeId(event)),
   );
-  const clientFees = useAppSelector(selectUnpaidFeesByClientId).get(
-    event.contact_id ?? '',
+  const reach = useAppSelector(
+    state => selectScopeReach(state, occurrence, scope, now),
+    shallowEqual,
   );
-  const deletedFees = (clientFees ?? [])
-    .filter(({ eventDate }) => eventDate.event.series_id === event.series_id)
-    .filter(({ eventDate }) => isDateInScope(eventDate.date, occurrence, scope))
-    .map(({ fee }) => fee);
-  const feeWarning =
-    deletedFees.length > 0 ? ` ${describeFeeLoss(deletedFees)}` : '';
-  const hasNote = useAppSelector(selectRowsBySeriesId)
-    .get(event.series_id)
-    ?.some(
-      row => row.note && isDateInScope(row.original_date, occurrence, scope),
-    );
-  const noteWarning = hasNote ? ' Your private note is deleted too.' : '';
-  const texts = sendsCancellation
+  const lossText = useAppSelector(state =>
+    describeRowLoss(
+      selectRowsWithNoteOrDebt(state, event.series_id).filter(row =>
+        isDateInScope(row.original_date, occurrence, scope),
+      ),
+    ),
+  );
+  const datesText = isInSeries(event)
+    ? `${scope === 'one' ? 'this date' : 'these dates'} of `
+    : '';
+  const { sentences, ...texts } = sendsCancellation
     ? {
         title: `Cancel ${event.title}?`,
-        message: `${attendeeName ?? 'They'} will be told ${sendTiming} that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.${feeWarning}${noteWarning} This can’t be undone.`,
-        confirmLabel: 'Cancel and tell them',
+        sentences: [
+          reach.reachesAnyone &&
+            `${attendeeName ?? 'They'} will be told ${sendTiming} that ${isInSeries(event) ? SCOPE_TEXTS[scope] : 'it’s'} cancelled.`,
+          describeUnreached(reach),
+          lossText,
+          'This can’t be undone.',
+        ],
+        confirmLabel: reach.reachesAnyone
+          ? 'Cancel and tell them'
+          : 'Cancel it',
       }
     : {
-        title: `Delete ${scope === 'one' ? 'this date' : 'these dates'} of ${event.title}?`,
-        message: `${attendeeName ?? 'They'} won’t get a message. Belfry only sends one for an upcoming date that it has already told them about.${feeWarning}${noteWarning}`,
+        title: `Delete ${datesText}${event.title}?`,
+        sentences: [lossText, `${attendeeName ?? 'They'} won’t get a message.`],
         confirmLabel: 'Delete',
       };
-  return <ConfirmDialog {...texts} cancelLabel="Keep it" {...handlers} />;
+  return (
+    <ConfirmDialog
+      {...texts}
+      message={sentences.filter(Boolean).join(' ')}
+      cancelLabel="Keep it"
+      {...handlers}
+    />
+  );
 }

@@ -1,14 +1,14 @@
-import Send from 'lucide-react-native/icons/send';
-import { Banner } from '..';
+import type { AttendeeFields } from '@/redux/teams/attendance';
+import { NoticeBanner } from './NoticeBanner';
 import { useSendTiming } from './useSendTiming';
 
-export function MoveNoticeBanner() {
+export function MoveNoticeBanner({ attendees }: { attendees: AttendeeFields }) {
   const sendTiming = useSendTiming();
   return (
-    <Banner
-      icon={Send}
+    <NoticeBanner
+      attendees={attendees}
       title="They’ll be told the new time"
-      message={`They already have the old one, so Belfry writes to them ${sendTiming} and asks them to confirm again.`}
+      message={`Belfry writes to them ${sendTiming} and asks them to confirm again.`}
     />
   );
 }

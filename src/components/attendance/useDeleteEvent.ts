@@ -7,7 +7,10 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { useAppDispatch } from '@/hooks/useStore';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
-import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
+import {
+  selectIsScopeAnnounced,
+  selectScopeReach,
+} from '@/redux/teams/eventAnnouncements';
 
 /** Deletes dates of an event. The toast offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
 export function deleteEventDates(
@@ -15,16 +18,23 @@ export function deleteEventDates(
   scope: EditScope,
 ): AppThunk<ToastProps> {
   return (dispatch, getState, { platform }) => {
+    const now = platform.clock.now();
     const sendsCancellation = selectIsScopeAnnounced(
       getState(),
       occurrence,
       scope,
-      platform.clock.now(),
+      now,
+    );
+    const { reachesAnyone } = selectScopeReach(
+      getState(),
+      occurrence,
+      scope,
+      now,
     );
     const undo = dispatch(deleteOccurrences(occurrence, scope));
     const hasSeveralDates = scope !== 'one' && isInSeries(occurrence.event);
     return sendsCancellation
-      ? { message: 'Cancelled. They’ll be told.' }
+      ? { message: reachesAnyone ? 'Cancelled. They’ll be told.' : 'Cancelled' }
       : { message: hasSeveralDates ? 'Events deleted' : 'Event deleted', undo };
   };
 }

@@ -8,6 +8,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
+import type { Reminder } from '@/services/api/types';
 import { formatNames } from '@/text/phrases';
 import { ContactPicker } from '../contacts/ContactPicker';
 
@@ -15,9 +16,11 @@ const MAX_CHIP_COUNT = 3;
 
 export function RecipientsRow({
   value,
+  sourceKind,
   onChange,
 }: {
   value: Recipients;
+  sourceKind?: Reminder['source_kind'];
   onChange(recipients: Recipients): void;
 }) {
   const user = useUser();
@@ -39,6 +42,16 @@ export function RecipientsRow({
     });
   }
 
+  // The message states one client's debt, so nobody else may get it.
+  if (sourceKind === 'fee') {
+    return (
+      <ListRow
+        title={formatNames(names)}
+        subtitle="Is told what they owe, until it’s paid"
+        leading={<Icon icon={UserRound} />}
+      />
+    );
+  }
   return (
     <>
       <ListRow

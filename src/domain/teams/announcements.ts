@@ -47,14 +47,6 @@ export function listReminderTimes(eventDate: EventDate): number[] {
   );
 }
 
-export function findNextReminderTime(
-  eventDate: EventDate,
-  now: number,
-): number | undefined {
-  const times = listReminderTimes(eventDate).filter(time => time > now);
-  return times.length > 0 ? Math.min(...times) : undefined;
-}
-
 export function hasReminderPassed(eventDate: EventDate, now: number): boolean {
   return listReminderTimes(eventDate).some(time => time <= now);
 }

@@ -1,6 +1,10 @@
 // The single dates of team events and appointments.
 import type { Interval } from '../calendar/dateRanges';
-import { getEventInterval, type CalendarEvent } from '../calendar/events';
+import {
+  getEventInterval,
+  isInSeries,
+  type CalendarEvent,
+} from '../calendar/events';
 import {
   findOccurrenceDate,
   listEventOccurrences,
@@ -106,16 +110,18 @@ export function findNextDate(
   );
 }
 
+/** A single event matches any `date`, because its own date changes when it is moved. */
 export function findSeriesDate(
-  series: CalendarEvent[],
+  series: readonly CalendarEvent[],
   date: string,
 ): EventDate | undefined {
+  const singleEvent = series.find(event => !isInSeries(event));
+  if (singleEvent) {
+    return createEventDate(singleEvent, getStartDate(singleEvent));
+  }
   const event = series.find(
     candidate =>
-      date ===
-      (candidate.repeat_rule
-        ? findOccurrenceDate(candidate, date)
-        : (candidate.original_date ?? getStartDate(candidate))),
+      date === (candidate.original_date ?? findOccurrenceDate(candidate, date)),
   );
   return event && createEventDate(event, date);
 }

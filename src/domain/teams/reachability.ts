@@ -1,9 +1,34 @@
 import type { Channel, Contact } from '@/services/api/types';
 import { MESSAGE_CHANNELS } from '../messages/channels';
-import { isContactReachable } from '../reminders/escalation';
+import {
+  isContactReachable,
+  isOutsideCallingHours,
+} from '../reminders/escalation';
+
+/** Who would get a notice about an event now. */
+export interface NoticeReach {
+  reachesAnyone: boolean;
+  /** Empty if everyone is reached. */
+  unreachedNames: string;
+}
 
 export function isUnreachable(contact: Contact, channels: Channel[]): boolean {
   return !channels.some(channel => isContactReachable(contact, channel));
+}
+
+/** A message about an event is never urgent, so a call counts only in the contact's calling hours. */
+export function isReachableAt(
+  contact: Contact,
+  channels: Channel[],
+  instant: number,
+): boolean {
+  return channels.some(
+    channel =>
+      isContactReachable(contact, channel) &&
+      !(
+        channel === 'voice' && isOutsideCallingHours(instant, contact.time_zone)
+      ),
+  );
 }
 
 export function listUnreachableContacts(

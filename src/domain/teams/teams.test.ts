@@ -84,7 +84,7 @@ describe('getAlertStatus', () => {
   test.each([
     ['sent', 'everyone got it', [CONFIRMED, UNANSWERED]],
     [
-      'sent',
+      'sending',
       'a skipped member has another channel',
       [CONFIRMED, { ...SKIPPED, status: 'active' as const }],
     ],

@@ -1,5 +1,5 @@
 import type { Contact, EntityRecord, Schemas } from '@/services/api/types';
-import { isConfirmed } from '../reminders/occurrences';
+import { isConfirmed, wasAttemptSent } from '../reminders/occurrences';
 import { floorToMinute } from '../time';
 import { listUnreachableContacts } from './reachability';
 import {
@@ -9,7 +9,10 @@ import {
 
 export type Team = EntityRecord<'teams'>;
 export type TeamAlert = EntityRecord<'team_alerts'>;
-export type DeliverySummary = Schemas['DeliverySummary'];
+export type DeliverySummary = Schemas['DeliverySummary'] & {
+  /** The recipients whose first message is still to be sent. */
+  pending_count?: number;
+};
 
 export const MAX_MEMBER_COUNT = 200;
 export const MAX_MESSAGE_LENGTH = 600;
@@ -26,6 +29,10 @@ export function summarizeRecipients(
     confirmed_count: countConfirmations(recipients),
     unreached_count: recipients.filter(({ status }) => status === 'unreached')
       .length,
+    pending_count: recipients.filter(
+      ({ status, delivery }) =>
+        status === 'waiting' && !delivery.attempts.some(wasAttemptSent),
+    ).length,
   };
 }
 
@@ -42,6 +49,9 @@ export function getAlertStatus(
     return floorToMinute(Date.parse(alert.send_at)) > now
       ? 'scheduled'
       : 'sending';
+  }
+  if (summary.pending_count) {
+    return 'sending';
   }
   if (summary.unreached_count === 0) {
     return 'sent';

@@ -10,12 +10,15 @@ import { buildEvent } from '@/testing/planRecords';
 import { buildContact } from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
 import {
+  ATTENDANCE_DEFAULTS,
+  selectAttendance,
   selectUnpaidFeesByClientId,
   updateAttendance,
   type AttendanceChanges,
 } from './attendanceRows';
 import {
-  selectHasAnnouncedEvent,
+  selectAnnouncedEvents,
+  selectIsMoveAnnounced,
   selectIsScopeAnnounced,
 } from './eventAnnouncements';
 import { setTeamMembership } from './teams';
@@ -94,9 +97,9 @@ describe('a team event', () => {
   });
 
   it('makes the deletion of its team ask first', () => {
-    expect(selectHasAnnouncedEvent(store.getState(), team.id, TEST_NOW)).toBe(
-      true,
-    );
+    expect(selectAnnouncedEvents(store.getState(), team.id, TEST_NOW)).toEqual([
+      training,
+    ]);
   });
 });
 
@@ -162,3 +165,51 @@ it.each([
     ).toBe(expected);
   },
 );
+
+describe('a past single appointment', () => {
+  const event = buildEvent({
+    contact_id: ana.id,
+    start_at: '2027-01-04T10:00:00Z',
+    end_at: '2027-01-04T11:00:00Z',
+  });
+  const row = {
+    ...ATTENDANCE_DEFAULTS,
+    id: createId(),
+    series_id: event.series_id,
+    original_date: '2027-01-04',
+    contact_id: ana.id,
+    start_at: event.start_at,
+    told_start_at: event.start_at,
+    note: 'Left knee',
+  };
+
+  beforeEach(() => {
+    store = createTestStore({
+      contacts: [ana],
+      events: [event],
+      attendances: [row],
+    });
+  });
+
+  it('sends a notice when it is moved to an upcoming time', () => {
+    expect(
+      selectIsMoveAnnounced(
+        store.getState(),
+        { event, date: '2027-01-04' },
+        'one',
+        TEST_NOW,
+      ),
+    ).toBe(true);
+  });
+
+  it('keeps its note before the server has seen a move to another day', () => {
+    const moved = {
+      event: { ...event, ...schedule, repeat_rule: null },
+      date: '2027-01-15',
+    };
+
+    expect(selectAttendance(store.getState(), moved, ana.id)?.note).toBe(
+      'Left knee',
+    );
+  });
+});

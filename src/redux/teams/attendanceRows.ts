@@ -1,8 +1,14 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '@/app/store';
+import { isInSeries } from '@/domain/calendar/events';
+import type {
+  EditScope,
+  OccurrenceReference,
+} from '@/domain/calendar/seriesEdits';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { deriveId } from '@/domain/ids';
 import type { Attendance } from '@/domain/teams/attendance';
+import { hasClientDate } from '@/domain/teams/droppedRows';
 import {
   findSeriesDate,
   getDateTimes,
@@ -12,6 +18,7 @@ import { toIsoInstant } from '@/domain/time';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { selectSeries } from '@/redux/events/eventSelectors';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { queueWrite } from '@/redux/sync/writeQueue';
 import { buildRequest } from '@/services/api/requests';
@@ -56,27 +63,51 @@ const groupRowsByDate = weakMapMemoize((seriesRows: Attendance[]) =>
   groupBy(seriesRows, row => row.original_date),
 );
 
+const listActiveRows = weakMapMemoize((seriesRows: Attendance[]) =>
+  seriesRows.filter(row => !row.is_cancelled),
+);
+
+/** The rows of a single event have its previous date until the server has seen a move. */
 export function listDateRows(
   seriesRows: Attendance[] | undefined,
-  date: string,
+  { event, date }: OccurrenceReference,
 ): Attendance[] {
-  return groupRowsByDate(seriesRows ?? NO_ROWS).get(date) ?? NO_ROWS;
+  const rows = seriesRows ?? NO_ROWS;
+  return (
+    groupRowsByDate(rows).get(date) ??
+    (isInSeries(event) ? NO_ROWS : listActiveRows(rows))
+  );
 }
 
 export function selectDateRows(
   state: RootState,
-  { event, date }: EventDate,
+  occurrence: OccurrenceReference,
 ): Attendance[] {
-  return listDateRows(selectRowsBySeriesId(state).get(event.series_id), date);
+  return listDateRows(
+    selectRowsBySeriesId(state).get(occurrence.event.series_id),
+    occurrence,
+  );
 }
 
 export function selectAttendance(
   state: RootState,
-  eventDate: EventDate,
+  occurrence: OccurrenceReference,
   contactId: string | null,
 ): Attendance | undefined {
-  return selectDateRows(state, eventDate).find(
+  return selectDateRows(state, occurrence).find(
     row => row.contact_id === contactId,
+  );
+}
+
+export function selectRowsWithNoteOrDebt(
+  state: RootState,
+  seriesId: string,
+): Attendance[] {
+  const series = selectSeries(state, seriesId);
+  return (selectRowsBySeriesId(state).get(seriesId) ?? NO_ROWS).filter(
+    row =>
+      (row.note || row.payment_status === 'unpaid') &&
+      hasClientDate(series, row),
   );
 }
 
@@ -110,15 +141,40 @@ export const selectUnpaidFeesByClientId = createSelector(
   },
 );
 
+/** A new fee for one date corrects what was charged for it. A new price for several dates does not. */
+export function correctChargedFee(
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+  fee: Attendance['fee'] | undefined,
+): AppThunk {
+  return (dispatch, getState) => {
+    const { event } = occurrence;
+    const row = selectAttendance(getState(), occurrence, event.contact_id);
+    if (
+      fee !== undefined &&
+      row?.payment_status &&
+      (scope === 'one' || !isInSeries(event))
+    ) {
+      dispatch(
+        updateAttendance(
+          occurrence,
+          row.contact_id,
+          fee ? { fee } : { fee, payment_status: null },
+        ),
+      );
+    }
+  };
+}
+
 export function updateAttendance(
-  eventDate: EventDate,
+  eventDate: OccurrenceReference,
   contactId: string,
   changes: AttendanceChanges,
 ): AppThunk {
   return (dispatch, getState, { platform }) => {
     const { event, date } = eventDate;
-    const id = deriveId(event.series_id, `${date}/${contactId}`);
-    const row = attendanceSelectors.selectById(getState(), id);
+    const row = selectAttendance(getState(), eventDate, contactId);
+    const id = row?.id ?? deriveId(event.series_id, `${date}/${contactId}`);
     const fields: Partial<Attendance> = { ...changes };
     const { start_at } = getDateTimes(eventDate);
     if (changes.answer !== undefined) {
@@ -143,6 +199,10 @@ export function updateAttendance(
             day_offset: event.day_offset,
             contact_id: contactId,
             changes,
+            known_answer:
+              changes.answer === undefined
+                ? null
+                : { start_at, answered_at: row?.answered_at ?? null },
           },
         }),
         changes: [

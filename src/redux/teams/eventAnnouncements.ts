@@ -5,6 +5,7 @@ import type {
   EditScope,
   OccurrenceReference,
 } from '@/domain/calendar/seriesEdits';
+import { getSortDate } from '@/domain/calendar/seriesParts';
 import {
   getEarliestUpcomingStart,
   hasBookingConfirmation,
@@ -12,9 +13,19 @@ import {
 } from '@/domain/teams/announcements';
 import type { Attendance } from '@/domain/teams/attendance';
 import { findNextDate } from '@/domain/teams/eventDates';
+import { isReachableAt, type NoticeReach } from '@/domain/teams/reachability';
 import { eventSelectors, selectSeries } from '@/redux/events/eventSelectors';
-import { selectEventsByAttendeeId } from './attendance';
-import { selectRowsBySeriesId } from './attendanceRows';
+import { formatNames } from '@/text/phrases';
+import {
+  selectAttendeeContacts,
+  selectEventsByAttendeeId,
+  type AttendeeFields,
+} from './attendance';
+import {
+  selectDateRows,
+  selectRowsBySeriesId,
+  selectRowsWithNoteOrDebt,
+} from './attendanceRows';
 
 /** Returns the rows of the event's series whose contact was told an upcoming time. */
 function selectExpectedRows(
@@ -31,7 +42,7 @@ function selectExpectedRows(
   );
 }
 
-/** True if the server sends attendees a notice when `occurrence` is moved or deleted with `scope`. */
+/** True if the server sends attendees a notice when `occurrence` is changed or deleted with `scope`. */
 export function selectIsScopeAnnounced(
   state: RootState,
   occurrence: OccurrenceReference,
@@ -45,6 +56,21 @@ export function selectIsScopeAnnounced(
   );
   return listAnnouncedDates(series, toldDates, now).some(date =>
     isDateInScope(date, occurrence, scope),
+  );
+}
+
+/** A move to an upcoming time is also announced if the time that attendees were told has passed. */
+export function selectIsMoveAnnounced(
+  state: RootState,
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+  now: number,
+): boolean {
+  return (
+    selectIsScopeAnnounced(state, occurrence, scope, now) ||
+    selectDateRows(state, occurrence).some(
+      row => row.told_start_at && !row.is_cancelled,
+    )
   );
 }
 
@@ -82,11 +108,60 @@ export function selectIsEventAnnounced(
   );
 }
 
-export function selectHasAnnouncedEvent(
+/** True if deleting dates of the event's series can send a notice, or lose a note or an unpaid fee. */
+export function selectNeedsDeletionQuestion(
+  state: RootState,
+  eventId: string,
+  now: number,
+): boolean {
+  const seriesId =
+    eventSelectors.selectById(state, eventId)?.series_id ?? eventId;
+  return (
+    selectIsEventAnnounced(state, eventId, now) ||
+    selectRowsWithNoteOrDebt(state, seriesId).length > 0
+  );
+}
+
+export function selectAnnouncedEvents(
   state: RootState,
   teamId: string,
   now: number,
-): boolean {
+): CalendarEvent[] {
   const events = selectEventsByAttendeeId(state).get(teamId) ?? [];
-  return events.some(event => selectIsEventAnnounced(state, event.id, now));
+  return events.filter(event => selectIsEventAnnounced(state, event.id, now));
+}
+
+/** For an event without channels, the server uses earlier ones, which the device does not know. */
+export function selectNoticeReach(
+  state: RootState,
+  events: AttendeeFields[],
+  now: number,
+): NoticeReach {
+  const notices = events.flatMap(
+    ({ reminder_channels: channels, ...attendee }) =>
+      selectAttendeeContacts(state, attendee).map(contact => ({
+        name: contact.name,
+        isSent: channels.length === 0 || isReachableAt(contact, channels, now),
+      })),
+  );
+  const unreachedNames = notices
+    .filter(({ isSent }) => !isSent)
+    .map(({ name }) => name);
+  return {
+    reachesAnyone: notices.some(({ isSent }) => isSent),
+    unreachedNames: formatNames([...new Set(unreachedNames)]),
+  };
+}
+
+/** The parts of a series can have different attendees. */
+export function selectScopeReach(
+  state: RootState,
+  occurrence: OccurrenceReference,
+  scope: EditScope,
+  now: number,
+): NoticeReach {
+  const events = selectSeries(state, occurrence.event.series_id).filter(event =>
+    isDateInScope(getSortDate(event), occurrence, scope),
+  );
+  return selectNoticeReach(state, [occurrence.event, ...events], now);
 }

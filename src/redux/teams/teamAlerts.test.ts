@@ -1,7 +1,8 @@
 import { createId } from '@/domain/ids';
 import { toIsoInstant } from '@/domain/time';
+import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
 import { createTestStore, TEST_NOW, listQueuedWrites } from '@/testing/store';
-import { createTeamAlert } from './teamAlerts';
+import { createTeamAlert, updateTeamAlert } from './teamAlerts';
 
 test.each([
   ['an alert is queued with the current time', false, toIsoInstant(TEST_NOW)],
@@ -21,5 +22,36 @@ test.each([
 
   expect(listQueuedWrites(store)[0]?.request.body).toMatchObject({
     send_at: expectedSendAt,
+  });
+});
+
+describe('a scheduled alert', () => {
+  const alert = {
+    ...SAMPLE_ACCOUNT.team_alerts[0],
+    is_draft: false,
+    send_at: '2027-01-08T12:00:00Z',
+  };
+
+  test('gets a new message without reverting another device’s new time or cancellation', () => {
+    const store = createTestStore({ team_alerts: [alert] });
+
+    store.dispatch(
+      updateTeamAlert(alert, { message: 'Pitch 3', is_draft: false }),
+    );
+
+    expect(listQueuedWrites(store)[0]?.request.body).toEqual({
+      message: 'Pitch 3',
+    });
+  });
+
+  test('is scheduled again when its queued cancellation is undone', () => {
+    const store = createTestStore({ team_alerts: [alert] });
+    store.dispatch(updateTeamAlert(alert, { is_draft: true }));
+
+    store.dispatch(updateTeamAlert(alert, { is_draft: false }));
+
+    expect(listQueuedWrites(store).at(-1)?.request.body).toMatchObject({
+      is_draft: false,
+    });
   });
 });

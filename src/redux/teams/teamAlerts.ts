@@ -95,17 +95,32 @@ export function createTeamAlert(body: Schemas['TeamAlertCreate']): AppThunk {
     );
 }
 
+/** The time and the draft state are valid only together, and are left out if neither has changed. */
 export function updateTeamAlert(
   alert: TeamAlert,
   fields: TeamAlertDraft,
 ): AppThunk {
-  return (dispatch, _getState, { platform }) =>
-    dispatch(
-      alertWrites.updateRecord(alert.id, {
-        ...fields,
-        send_at: resolveSendTime({ ...alert, ...fields }, platform.clock.now()),
-      }),
+  return (dispatch, getState, { platform }) => {
+    const {
+      is_draft = alert.is_draft,
+      send_at = alert.send_at,
+      ...content
+    } = fields;
+    const sendAt = resolveSendTime({ is_draft, send_at }, platform.clock.now());
+    const versions = [
+      teamAlertSelectors.selectById(getState(), alert.id),
+      teamAlertSelectors.selectServerRecord(getState(), alert.id),
+    ];
+    const isRescheduled = versions.some(
+      version => version?.is_draft !== is_draft || version.send_at !== sendAt,
     );
+    dispatch(
+      alertWrites.updateRecord(
+        alert.id,
+        isRescheduled ? { ...content, is_draft, send_at: sendAt } : content,
+      ),
+    );
+  };
 }
 
 export function deleteTeamAlert(alert: TeamAlert): AppThunk<UndoWrite> {

@@ -23,7 +23,7 @@ import {
   getAttendeeId,
   selectAttendeeNamesById,
 } from '@/redux/teams/attendance';
-import { selectIsEventAnnounced } from '@/redux/teams/eventAnnouncements';
+import { selectNeedsDeletionQuestion } from '@/redux/teams/eventAnnouncements';
 import { describeDateRepeat } from '@/text/teams/attendance';
 import { joinDetails } from '@/text/phrases';
 import { AppointmentDetails } from './components/AppointmentDetails';
@@ -53,8 +53,8 @@ export function EventAttendanceScreen({
       findCurrentDate(series, now),
     [series, date, now],
   );
-  const isAnnounced = useAppSelector(state =>
-    selectIsEventAnnounced(state, eventDate?.event.id ?? eventId, now),
+  const needsQuestion = useAppSelector(state =>
+    selectNeedsDeletionQuestion(state, eventDate?.event.id ?? eventId, now),
   );
   const client = useAppSelector(state =>
     contactSelectors.selectById(state, eventDate?.event.contact_id ?? null),
@@ -88,14 +88,14 @@ export function EventAttendanceScreen({
       title={event.title}
       subtitle={joinDetails(
         describeDateRepeat(eventDate),
-        attendeeNamesById.get(getAttendeeId(event)),
+        client ? 'Appointment' : attendeeNamesById.get(getAttendeeId(event)),
       )}
       actions={
         <>
           <IconButton
             icon={Trash}
             label="Delete event"
-            onPress={isAnnounced ? cancellationDialog.open : removeDate}
+            onPress={needsQuestion ? cancellationDialog.open : removeDate}
           />
           <IconButton icon={Pencil} label="Edit event" onPress={openEditor} />
         </>

@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {
   Card,
+  ConfirmDialog,
   EditorScreen,
   FieldError,
   FormTextField,
@@ -11,10 +12,7 @@ import { AttendeesCard } from '@/components/attendance/AttendeesCard';
 import { CancellationDialog } from '@/components/attendance/CancellationDialog';
 import { RemindMeCard } from '@/components/reminders/RemindMeCard';
 import type { Interval } from '@/domain/calendar/dateRanges';
-import {
-  listDroppedOverrides,
-  listEditScopes,
-} from '@/domain/calendar/editScopes';
+import { listEditScopes } from '@/domain/calendar/editScopes';
 import { isInSeries } from '@/domain/calendar/events';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import { toDistinctDayLeads } from '@/domain/reminders/timings';
@@ -30,14 +28,11 @@ import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { getAttendeeId } from '@/redux/teams/attendance';
-import {
-  selectIsEventAnnounced,
-  selectIsReturnToToldTime,
-} from '@/redux/teams/eventAnnouncements';
-import { updateOccurrences } from '@/redux/events/eventOccurrences';
+import { selectNeedsDeletionQuestion } from '@/redux/teams/eventAnnouncements';
 import { buildEventRecord, createEvent } from '@/redux/events/events';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { EditScopeSheet } from '@/components/calendar/EditScopeSheet';
+import { AttendeeChangeBanner } from './components/AttendeeChangeBanner';
 import { AttendeeSendLimits } from './components/AttendeeSendLimits';
 import { EventRepeatCard } from './components/EventRepeatCard';
 import { IntervalFields } from './components/IntervalFields';
@@ -56,6 +51,7 @@ import {
 import { createEventSchema } from '@/forms/eventSchema';
 import { useEditedOccurrence } from './useEditedOccurrence';
 import { useOccurrenceRemoval } from './useOccurrenceRemoval';
+import { useOccurrenceSave } from './useOccurrenceSave';
 import { useScopeRequest } from './useScopeRequest';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
@@ -67,12 +63,16 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const timeZone = useServices().platform.device.getTimeZone();
   const { series, occurrence, initialEvent, recordId, recordStatus } =
     useEditedOccurrence(eventId, date, now);
-  const isAnnounced = useAppSelector(state =>
-    selectIsEventAnnounced(state, eventId, now),
+  const needsQuestion = useAppSelector(state =>
+    selectNeedsDeletionQuestion(state, eventId, now),
   );
   const { scopeRequest, requestScope, cancelScopeRequest } = useScopeRequest();
   const { removeOccurrence, cancellation, dismissCancellation } =
-    useOccurrenceRemoval({ series, isAnnounced, requestScope });
+    useOccurrenceRemoval({ series, needsQuestion, requestScope });
+  const { saveOccurrence, lossQuestion } = useOccurrenceSave({
+    series,
+    requestScope,
+  });
   const { form, values, initialValues, setField, bindField } = useEditorForm(
     () =>
       createEventFormValues(initialEvent ?? draft, { now, timeZone, currency }),
@@ -93,17 +93,9 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
   const { errors } = form.formState;
   const eventNoun = values.attendees.contact_id ? 'appointment' : 'event';
-  const hasSameAttendees =
-    getAttendeeId(values.attendees) === getAttendeeId(initialValues.attendees);
   const isMoved =
     toScheduleFields(values, timeZone).start_at !==
     toScheduleFields(initialValues, timeZone).start_at;
-  const move = { from: initialValues.startAt, to: values.startAt };
-  const isToldTime = useAppSelector(
-    state =>
-      occurrence && selectIsReturnToToldTime(state, occurrence, move, now),
-  );
-  const isRelocated = values.location.trim() !== initialValues.location;
 
   function changeAllDay(isAllDay: boolean): void {
     setField('isAllDay', isAllDay);
@@ -154,15 +146,8 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       });
       return false;
     }
-    return requestScope(
-      {
-        action: 'save',
-        scopes,
-        listDroppedOverrides: scope =>
-          listDroppedOverrides(series, occurrence, scope, changes),
-        applyScope: scope =>
-          dispatch(updateOccurrences(occurrence, scope, changes, timings)),
-      },
+    return saveOccurrence(
+      { occurrence, scopes, changes, timings },
       finishEditing,
     );
   }
@@ -217,6 +202,15 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
         error={errors.repeatRule?.message}
         onChange={rule => setField('repeatRule', rule)}
       />
+      {occurrence && (
+        <AttendeeChangeBanner
+          occurrence={occurrence}
+          values={values}
+          savedValues={initialValues}
+          isMoved={isMoved}
+          now={now}
+        />
+      )}
       <AttendeesCard
         confirmsOnSave={
           !occurrence &&
@@ -231,11 +225,6 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           occurrence && initialValues,
           now,
         )}
-        changesSentTime={
-          isAnnounced && hasSameAttendees && isMoved && !isToldTime
-        }
-        changesSentLocation={isAnnounced && hasSameAttendees && isRelocated}
-        replacesInformedAttendees={isAnnounced && !hasSameAttendees}
         error={errors.attendees?.message}
         {...bindField('attendees')}
       />
@@ -266,6 +255,14 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           {...scopeRequest}
           date={getLocalDate(initialValues.startAt)}
           onClose={cancelScopeRequest}
+        />
+      )}
+      {lossQuestion && (
+        <ConfirmDialog
+          title="Save this change?"
+          confirmLabel="Save anyway"
+          cancelLabel="Keep editing"
+          {...lossQuestion}
         />
       )}
       {cancellation && occurrence && (

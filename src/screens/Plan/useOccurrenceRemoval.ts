@@ -9,14 +9,14 @@ import type {
 import type { Series } from '@/domain/calendar/seriesParts';
 import type { useScopeRequest } from './useScopeRequest';
 
-/** Deletes the occurrences that the user chooses. If `isAnnounced`, it waits for the confirmation of `cancellation`. */
+/** Deletes the occurrences that the user chooses. If `needsQuestion`, it waits for the confirmation of `cancellation`. */
 export function useOccurrenceRemoval({
   series,
-  isAnnounced,
+  needsQuestion,
   requestScope,
 }: {
   series: Series;
-  isAnnounced: boolean;
+  needsQuestion: boolean;
   requestScope: ReturnType<typeof useScopeRequest>['requestScope'];
 }) {
   const deleteEvent = useDeleteEvent();
@@ -30,7 +30,7 @@ export function useOccurrenceRemoval({
     finishEditing: FinishEditing,
   ): boolean {
     const scopes = listEditScopes(series, target);
-    if (!isAnnounced) {
+    if (!needsQuestion) {
       return requestScope(
         {
           action: 'delete',

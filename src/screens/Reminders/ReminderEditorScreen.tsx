@@ -199,6 +199,7 @@ export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>) {
           <Divider />
           <RecipientsRow
             value={values.recipients}
+            sourceKind={(reminder ?? draft).source_kind}
             onChange={changeRecipients}
           />
           <FieldError message={errors.recipients?.message} />

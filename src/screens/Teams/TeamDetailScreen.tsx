@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import {
   ConfirmDialog,
   IconButton,
@@ -16,13 +17,16 @@ import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import { selectHasAnnouncedEvent } from '@/redux/teams/eventAnnouncements';
+import {
+  selectAnnouncedEvents,
+  selectNoticeReach,
+} from '@/redux/teams/eventAnnouncements';
 import {
   deleteTeam,
   selectTeamMembers,
   teamSelectors,
 } from '@/redux/teams/teams';
-import { describeSendTiming } from '@/text/teams/attendance';
+import { describeSendTiming, describeUnreached } from '@/text/teams/attendance';
 import { describeTeam } from '@/text/teams/teams';
 import { AlertsTab } from './components/AlertsTab';
 import { EventsTab } from './components/EventsTab';
@@ -45,8 +49,13 @@ export function TeamDetailScreen({
   const team = useAppSelector(state => teamSelectors.selectById(state, teamId));
   const members = useAppSelector(state => selectTeamMembers(state, teamId));
   const now = useNow();
-  const hasAnnouncedEvent = useAppSelector(state =>
-    selectHasAnnouncedEvent(state, teamId, now),
+  const hasAnnouncedEvent = useAppSelector(
+    state => selectAnnouncedEvents(state, teamId, now).length > 0,
+  );
+  const reach = useAppSelector(
+    state =>
+      selectNoticeReach(state, selectAnnouncedEvents(state, teamId, now), now),
+    shallowEqual,
   );
   const isServerReachable = useAppSelector(selectIsServerReachable);
   const sendTiming = describeSendTiming(isServerReachable);
@@ -67,7 +76,7 @@ export function TeamDetailScreen({
   const removeTeam = () => {
     navigation.goBack();
     const undo = dispatch(deleteTeam(team));
-    if (hasAnnouncedEvent) {
+    if (reach.reachesAnyone) {
       showToast('Team deleted. They’ll be told what’s cancelled.');
     } else {
       showToast(
@@ -114,8 +123,16 @@ export function TeamDetailScreen({
       {deletionDialog.isOpen && (
         <ConfirmDialog
           title={`Delete ${team.name}?`}
-          message={`Its members will be told ${sendTiming} that its upcoming events are cancelled. The events stay in your own calendar. This can’t be undone.`}
-          confirmLabel="Delete and tell them"
+          message={[
+            reach.reachesAnyone &&
+              `Its members will be told ${sendTiming} that their events are cancelled.`,
+            describeUnreached(reach),
+            'Its alerts are deleted, and its events stay in your calendar.',
+            reach.reachesAnyone && 'This can’t be undone.',
+          ]
+            .filter(Boolean)
+            .join(' ')}
+          confirmLabel={reach.reachesAnyone ? 'Delete and tell them' : 'Delete'}
           cancelLabel="Keep it"
           onConfirm={removeTeam}
           onCancel={deletionDialog.close}

@@ -2,7 +2,11 @@ import { createId } from '@/domain/ids';
 import { findSeriesDate } from '@/domain/teams/eventDates';
 import { ATTENDANCE_DEFAULTS } from '@/redux/teams/attendanceRows';
 import { buildEvent } from '@/testing/planRecords';
-import { buildContact } from '@/testing/records';
+import {
+  buildContact,
+  buildReminder,
+  buildSentOccurrence,
+} from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { describeAttendee } from './attendance';
 
@@ -41,4 +45,45 @@ test('an attendee whose delivery is not on the device has no description', () =>
   expect(
     describeAttendee(eventDate, contact, row, undefined, eventDate.endAt),
   ).toBe('');
+});
+
+test('a call at night is not promised', () => {
+  const nightEvent = {
+    ...event,
+    reminder_channels: ['voice' as const],
+    start_at: '2027-01-09T07:30:00Z',
+    end_at: '2027-01-09T08:30:00Z',
+  };
+  const contact = buildContact({ time_zone: 'Europe/London' });
+
+  expect(
+    describeAttendee(
+      findSeriesDate([nightEvent], '2027-01-09')!,
+      contact,
+      undefined,
+      undefined,
+      TEST_NOW,
+    ),
+  ).toBe('Won’t be asked: no calls at night');
+});
+
+test('a question about the first date of a series is not one about the second', () => {
+  const contact = buildContact();
+  const reminder = buildReminder({
+    includes_owner: false,
+    recipient_ids: [contact.id],
+    channels: ['sms'],
+  });
+  const message = {
+    ...buildSentOccurrence(reminder),
+    expires_at: event.start_at,
+  };
+  const secondDate = findSeriesDate(
+    [{ ...event, repeat_rule: 'FREQ=DAILY' }],
+    '2027-01-09',
+  )!;
+
+  expect(
+    describeAttendee(secondDate, contact, undefined, message, TEST_NOW),
+  ).toBe('Will be asked tomorrow, 17:00');
 });

@@ -1,17 +1,21 @@
 import { getStartDate } from '@/domain/calendar/eventTimes';
 import { groupBy } from '@/domain/collections';
-import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
-import { findNextReminderTime } from '@/domain/teams/announcements';
+import { wasAttemptSent } from '@/domain/reminders/occurrences';
+import { listReminderTimes } from '@/domain/teams/announcements';
 import {
   getAnswer,
   type Answer,
   type AnswerCounts,
   type Attendance,
 } from '@/domain/teams/attendance';
-import type { EventDate } from '@/domain/teams/eventDates';
-import { isUnreachable } from '@/domain/teams/reachability';
+import { getDateTimes, type EventDate } from '@/domain/teams/eventDates';
+import {
+  isReachableAt,
+  isUnreachable,
+  type NoticeReach,
+} from '@/domain/teams/reachability';
 import { getLocalDate } from '@/domain/time';
-import type { Contact, Schemas } from '@/services/api/types';
+import type { Contact, Occurrence, Schemas } from '@/services/api/types';
 import {
   formatDateAndTime,
   formatDateInSentence,
@@ -57,12 +61,22 @@ export function quoteComment(row: Attendance | undefined): string | undefined {
   return row?.comment ? `“${row.comment}”` : undefined;
 }
 
+/** A message with several dates asks about the first, and expires when that can no longer be answered. */
+function isFirstDateOfMessage(
+  eventDate: EventDate,
+  { expires_at }: Occurrence,
+): boolean {
+  const { start_at, end_at } = getDateTimes(eventDate);
+  const deadline = eventDate.event.is_all_day ? end_at : start_at;
+  return Date.parse(expires_at ?? deadline) === Date.parse(deadline);
+}
+
 /** Says what an attendee wrote, who answered for them, or how far the question has got. */
 export function describeAttendee(
   eventDate: EventDate,
   contact: Contact,
   row: Attendance | undefined,
-  delivery: Delivery | undefined,
+  latestMessage: Occurrence | undefined,
   now: number,
 ): string {
   if (getAnswer(eventDate, row) !== 'none' || row?.comment) {
@@ -73,17 +87,32 @@ export function describeAttendee(
   }
   const formatInstant = (instant: number) =>
     `${formatDateInSentence(getLocalDate(instant), getLocalDate(now))}, ${formatTime(instant)}`;
+  const delivery = latestMessage?.deliveries.find(
+    ({ contact_id }) => contact_id === contact.id,
+  );
   const attempt = delivery?.attempts.filter(wasAttemptSent).at(-1);
-  if (attempt && delivery?.status !== 'informed') {
+  const isQuestion =
+    latestMessage &&
+    delivery?.status !== 'informed' &&
+    isFirstDateOfMessage(eventDate, latestMessage);
+  if (attempt && isQuestion) {
     return `${attempt.result === 'delivered' ? 'Delivered' : 'Asked'} ${formatInstant(Date.parse(attempt.attempted_at))}`;
   }
   const channels = eventDate.event.reminder_channels;
   if (channels.length > 0 && isUnreachable(contact, channels)) {
     return describeUnreachability(contact, channels);
   }
-  const reminderTime = findNextReminderTime(eventDate, now);
-  if (reminderTime) {
-    return `Will be asked ${formatInstant(reminderTime)}`;
+  const reminderTimes = listReminderTimes(eventDate).filter(time => time > now);
+  const sendTimes = reminderTimes.filter(time =>
+    isReachableAt(contact, channels, time),
+  );
+  if (reminderTimes.length > 0) {
+    return sendTimes.length > 0
+      ? `Will be asked ${formatInstant(Math.min(...sendTimes))}`
+      : 'Won’t be asked: no calls at night';
+  }
+  if (attempt) {
+    return `Told ${formatInstant(Date.parse(attempt.attempted_at))}`;
   }
   // Devices do not keep the deliveries of an older message to a large team.
   const isDeliveryUnknown = row?.reminder_id && !delivery;
@@ -112,4 +141,30 @@ export function formatFeeTotal(fees: Schemas['Fee'][]): string {
 
 export function describeFeeLoss(fees: Schemas['Fee'][]): string {
   return `The ${formatFeeTotal(fees)} they owe will leave your Unpaid list.`;
+}
+
+/** Returns an empty string if `rows` have no unpaid fee and no note. */
+export function describeRowLoss(rows: Attendance[]): string {
+  const fees = rows.flatMap(
+    row => (row.payment_status === 'unpaid' && row.fee) || [],
+  );
+  const noteCount = rows.filter(row => row.note).length;
+  return [
+    fees.length > 0 && describeFeeLoss(fees),
+    noteCount > 0 &&
+      `Your private ${noteCount > 1 ? 'notes are' : 'note is'} deleted too.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns an empty string if a notice reaches everyone. */
+export function describeUnreached({
+  reachesAnyone,
+  unreachedNames,
+}: NoticeReach): string {
+  if (unreachedNames) {
+    return `Belfry can’t reach ${unreachedNames} right now, so tell them yourself.`;
+  }
+  return reachesAnyone ? '' : 'The team has no members to tell.';
 }

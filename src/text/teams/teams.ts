@@ -31,8 +31,9 @@ export function formatAlertTitle(team: Team | undefined): string {
 }
 
 export function describeTeam(team: Team, members: Contact[]): string {
+  const kindLabel = TEAM_KIND_LABELS[team.kind];
   return joinDetails(
-    TEAM_KIND_LABELS[team.kind],
+    kindLabel !== team.name && kindLabel,
     formatCount(members.length, 'member'),
   );
 }
@@ -60,7 +61,8 @@ export function describeProgress({
       : 'Nothing sent yet';
   }
   return joinDetails(
-    CHANNEL_TEXTS[attempt.channel].shortName,
+    attempt.skip_reason !== 'opted_out' &&
+      CHANNEL_TEXTS[attempt.channel].shortName,
     describeAttempt(attempt),
   );
 }

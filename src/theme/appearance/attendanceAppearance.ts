@@ -32,13 +32,13 @@ export const ANSWER_TONES: Record<Answer, ToneName> = {
 const UPCOMING_CLIENT_CHIPS: Record<Answer, ChipProps> = {
   going: { label: 'Coming', tone: 'green', icon: Check },
   not_going: { label: 'Can’t come', tone: 'danger' },
-  none: { label: 'No answer' },
+  none: { label: 'No answer', tone: 'warning' },
 };
 
 const STARTED_CLIENT_CHIPS: Record<Answer, ChipProps> = {
-  ...UPCOMING_CLIENT_CHIPS,
   going: { label: 'Said yes' },
   not_going: { label: 'Said no' },
+  none: { label: 'No answer' },
 };
 
 interface AttendanceAppearance {

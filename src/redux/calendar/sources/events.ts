@@ -30,7 +30,7 @@ function hasClientDeclined(
   eventDate: EventDate,
   seriesRows: Attendance[] | undefined,
 ): boolean {
-  return listDateRows(seriesRows, eventDate.date).some(
+  return listDateRows(seriesRows, eventDate).some(
     row =>
       row.contact_id === eventDate.event.contact_id &&
       getAnswer(eventDate, row) === 'not_going',
@@ -60,7 +60,7 @@ const listEventItems = weakMapMemoize(
       ...(attendeeName
         ? getAttendanceAppearance(
             { ...interval, event, date },
-            listDateRows(rows, date),
+            listDateRows(rows, { event, date }),
             team,
           )
         : {

@@ -5,7 +5,7 @@ import {
   getEditableOccurrence,
   listEditScopes,
 } from '@/domain/calendar/editScopes';
-import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
+import { type CalendarEvent } from '@/domain/calendar/events';
 import { moveInterval } from '@/domain/calendar/moves';
 import {
   findCurrentDate,
@@ -30,7 +30,9 @@ import {
 } from '@/redux/teams/attendance';
 import {
   selectIsEventAnnounced,
+  selectIsMoveAnnounced,
   selectIsReturnToToldTime,
+  selectNeedsDeletionQuestion,
 } from '@/redux/teams/eventAnnouncements';
 import { formatDatedInterval } from '@/text/planner/calendar';
 import { formatDate } from '@/text/dates';
@@ -53,10 +55,7 @@ function findTargetDate(
   { now, occurrenceKey }: PlanContext,
 ): EventDate | undefined {
   if (occurrenceKey) {
-    // The date that identifies a single event changes when it is moved.
-    return series.some(isInSeries)
-      ? findSeriesDate(series, occurrenceKey)
-      : findCurrentDate(series, now);
+    return findSeriesDate(series, occurrenceKey);
   }
   return card.date
     ? listDatesInInterval(series, createDateRange(card.date))[0]
@@ -110,7 +109,9 @@ export function planEventChange(
     getEditableOccurrence(series, occurrence),
     { now, timeZone },
   );
-  const isAnnounced = selectIsEventAnnounced(state, event.id, now);
+  const isMoveAnnounced = selectIsMoveAnnounced(state, occurrence, 'one', now);
+  const isAnnounced =
+    isMoveAnnounced || selectIsEventAnnounced(state, event.id, now);
   const attendeeName = selectAttendeeNamesById(state).get(getAttendeeId(event));
   const subject = {
     recordId: event.id,
@@ -130,7 +131,7 @@ export function planEventChange(
         ...questions,
         action: 'delete',
         scopes: card.action === 'skip' ? scopes.slice(0, 1) : scopes,
-        confirmsCancellation: isAnnounced,
+        confirmsCancellation: selectNeedsDeletionQuestion(state, event.id, now),
       },
       buildAction: scope => deleteEventDates(occurrence, scope),
     };
@@ -168,7 +169,8 @@ export function planEventChange(
       ...questions,
       ...scopeQuestion,
       announcesMove:
-        isAnnounced && !selectIsReturnToToldTime(state, occurrence, move, now),
+        isMoveAnnounced &&
+        !selectIsReturnToToldTime(state, occurrence, move, now),
       newInterval: values.isAllDay ? undefined : times,
     },
     buildAction(scope) {

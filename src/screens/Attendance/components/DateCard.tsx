@@ -9,9 +9,12 @@ import {
   listEarlierDates,
   type EventDate,
 } from '@/domain/teams/eventDates';
+import { MINUTE_MS } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
+import { formatDuration } from '@/text/dates';
+import { joinDetails } from '@/text/phrases';
 import { ANSWER_LABELS, describeDateStart } from '@/text/teams/attendance';
 import { useTheme } from '@/theme';
 import { ANSWER_TONES } from '@/theme/appearance/attendanceAppearance';
@@ -27,7 +30,7 @@ interface DateCardProps {
 }
 
 export function DateCard({ series, eventDate, now, onChange }: DateCardProps) {
-  const { event, startAt } = eventDate;
+  const { event, startAt, endAt } = eventDate;
   const { tones } = useTheme();
   const team = useAppSelector(state =>
     teamSelectors.selectById(state, event.team_id),
@@ -39,6 +42,11 @@ export function DateCard({ series, eventDate, now, onChange }: DateCardProps) {
   );
   const counts = team && countAnswers(eventDate, team.member_ids, rows);
   const hasOtherDates = isInSeries(event);
+  const details = joinDetails(
+    !event.is_all_day &&
+      formatDuration(Math.round((endAt - startAt) / MINUTE_MS)),
+    event.location,
+  );
 
   return (
     <Card>
@@ -56,9 +64,9 @@ export function DateCard({ series, eventDate, now, onChange }: DateCardProps) {
           <Text variant="row" align="center">
             {describeDateStart(eventDate, now)}
           </Text>
-          {event.location ? (
+          {details ? (
             <Text variant="caption" color="muted" align="center">
-              {event.location}
+              {details}
             </Text>
           ) : null}
         </Column>

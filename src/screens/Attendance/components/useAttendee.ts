@@ -31,7 +31,7 @@ export function useAttendee(
   return {
     row,
     answer: getAnswer(eventDate, row),
-    description: describeAttendee(eventDate, contact, row, delivery, now),
+    description: describeAttendee(eventDate, contact, row, occurrence, now),
     occurrence,
     delivery,
     hasFailed,

@@ -26,11 +26,12 @@ import {
 } from '@/redux/teams/attendance';
 import {
   selectIsEventAnnounced,
+  selectIsMoveAnnounced,
   selectIsReturnToToldTime,
-  selectIsScopeAnnounced,
+  selectScopeReach,
 } from '@/redux/teams/eventAnnouncements';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import { describeSendTiming } from '@/text/teams/attendance';
+import { describeSendTiming, describeUnreached } from '@/text/teams/attendance';
 
 const NO_UNDO_TEXT = 'A message can’t be taken back.';
 
@@ -101,7 +102,7 @@ function planOccurrenceMove(
       return null;
     }
     const sendTiming = describeSendTiming(selectIsServerReachable(state));
-    const isAnnounced = selectIsScopeAnnounced(state, occurrence, scope, now);
+    const isAnnounced = selectIsMoveAnnounced(state, occurrence, scope, now);
     const movesOneDate = scope === 'one' || !isInSeries(event);
     if (startAt <= now && movesOneDate) {
       return isAnnounced
@@ -115,11 +116,21 @@ function planOccurrenceMove(
     ) {
       return `${name} already has this time, and only gets the usual reminders.`;
     }
+    const reach = selectScopeReach(state, occurrence, scope, now);
+    const describeSend = (sendText: string) =>
+      [
+        reach.reachesAnyone && `${sendText} ${NO_UNDO_TEXT}`,
+        describeUnreached(reach),
+      ]
+        .filter(Boolean)
+        .join(' ');
     if (startAt > now && isAnnounced) {
-      return `${name} will be told the new time ${sendTiming}. ${NO_UNDO_TEXT}`;
+      return describeSend(`${name} will be told the new time ${sendTiming}.`);
     }
     if (isAttendeeRemindedOnSave(values, saved, now)) {
-      return `It starts so soon that ${name} will get a reminder ${sendTiming}. ${NO_UNDO_TEXT}`;
+      return describeSend(
+        `It starts so soon that ${name} will get a reminder ${sendTiming}.`,
+      );
     }
     return selectIsEventAnnounced(state, event.id, now) ||
       hasBookingConfirmation(event)

@@ -34,11 +34,13 @@ export const AlertRow = memo(function AlertRow({
       ? PENDING_CANCELLATION_TEXT
       : undefined,
   );
+  const status = getAlertStatus(alert, summary, now);
   const params = { teamAlertId: alert.id };
   const openEditor = () => navigation.navigate('TeamAlertEditor', params);
   const openDetail = () => navigation.navigate('TeamAlertDetail', params);
   return (
     <SyncedRow
+      isChipBelow
       recordId={alert.id}
       title={alert.message}
       subtitle={
@@ -49,7 +51,7 @@ export const AlertRow = memo(function AlertRow({
               summary && describeConfirmations(summary),
             )
       }
-      chip={ALERT_CHIPS[getAlertStatus(alert, summary, now)]}
+      chip={status !== 'sent' && ALERT_CHIPS[status]}
       onPress={alert.is_draft ? openEditor : openDetail}
       onEdit={sentAlert ? openDetail : openEditor}
     />

@@ -43,7 +43,7 @@ export function PreviewSheet({ fields, onClose }: PreviewSheetProps) {
   return (
     <Sheet
       title="What they’ll get"
-      message="Each member gets their own copy, in their own time zone."
+      message="Each member gets their own copy."
       onClose={onClose}
     >
       {request.errorMessage ? (

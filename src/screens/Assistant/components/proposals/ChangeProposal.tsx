@@ -210,7 +210,9 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
             ignoredRecordId={plan.recordId}
           />
         )}
-        {questions?.announcesMove && <MoveNoticeBanner />}
+        {questions?.announcesMove && (
+          <MoveNoticeBanner attendees={questions.occurrence.event} />
+        )}
       </CardFrame>
       {scopeRequest && scopeSheet.isOpen && (
         <EditScopeSheet {...scopeRequest} onClose={scopeSheet.close} />

@@ -1,0 +1,112 @@
+// What the screens of an appointment say before a change, and what the change does to its fee.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { deriveId } from '@/domain/ids';
+import {
+  ATTENDANCE_DEFAULTS,
+  selectUnpaidFeesByClientId,
+} from '@/redux/teams/attendanceRows';
+import {
+  finishTransitions,
+  launchApp,
+  pressControl,
+} from '@/testing/launchApp';
+import { buildEvent } from '@/testing/planRecords';
+import { buildContact, buildReminder } from '@/testing/records';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
+
+const client = buildContact({
+  name: 'Omar',
+  phone: '+447400200002',
+  is_client: true,
+});
+const appointment = buildEvent({
+  contact_id: client.id,
+  start_at: '2027-01-04T10:00:00Z',
+  end_at: '2027-01-04T11:00:00Z',
+  fee: { amount: 45000, currency: 'EUR' },
+});
+const unpaidRow = {
+  ...ATTENDANCE_DEFAULTS,
+  id: deriveId(appointment.series_id, `2027-01-04/${client.id}`),
+  series_id: appointment.series_id,
+  original_date: '2027-01-04',
+  contact_id: client.id,
+  start_at: appointment.start_at,
+  fee: appointment.fee!,
+  payment_status: 'unpaid' as const,
+};
+let app: Awaited<ReturnType<typeof launchApp>>;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await launchApp();
+  await app.receiveRecords({
+    contacts: [client],
+    events: [appointment],
+    attendances: [unpaidRow],
+  });
+});
+
+afterEach(finishTransitions);
+
+test('correcting the fee of an appointment corrects what is owed', async () => {
+  await app.openLink(`events/${appointment.id}`);
+
+  fireEvent.changeText(screen.getByLabelText('Fee in EUR'), '45');
+  await pressControl('Save appointment');
+
+  expect(
+    selectUnpaidFeesByClientId(app.store.getState()).get(client.id),
+  ).toMatchObject([{ fee: { amount: 4500 } }]);
+});
+
+test('deleting an unpaid appointment asks first', async () => {
+  await app.openLink(`events/${appointment.id}/attendance`);
+
+  await pressControl('Delete event');
+
+  expect(screen.getByText(/The €450.00 they owe will leave/)).toBeOnTheScreen();
+});
+
+test('a cancellation does not promise a notice to a client who has opted out', async () => {
+  const event = buildEvent({
+    contact_id: client.id,
+    reminder_lead_minutes: [60],
+    reminder_channels: ['sms'],
+  });
+  await app.receiveRecords({
+    contacts: [{ ...client, is_phone_opted_out: true }],
+    events: [event],
+  });
+  await app.openLink(`events/${event.id}/attendance`);
+
+  await pressControl('Delete event');
+
+  expect(screen.getByText(/^Belfry can’t reach Omar/)).toBeOnTheScreen();
+});
+
+test('a payment reminder cannot be given to another person', async () => {
+  await app.receiveRecords({
+    reminders: [
+      buildReminder({
+        source_kind: 'fee',
+        source_id: client.id,
+        includes_owner: false,
+        recipient_ids: [client.id],
+        channels: ['sms'],
+      }),
+    ],
+  });
+  await app.openLink('business');
+  await pressControl(/^1 client owes/);
+
+  await pressControl('Edit reminder');
+
+  expect(screen.getByText('Save reminder')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Remind, Omar')).toBeNull();
+});
