@@ -24,7 +24,7 @@ export function SyncedRow({
       <ListRow
         {...row}
         chip={shownChip}
-        isChipBelow={shownChip === PENDING_CHIP}
+        isChipBelow={row.isChipBelow || shownChip === PENDING_CHIP}
       />
       <RejectionNotice recordId={recordId} onEdit={onEdit} />
     </>
