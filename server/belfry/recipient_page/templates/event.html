@@ -26,7 +26,11 @@
   {% else %}
     <form method="post" action="{{ url }}">
       <input type="hidden" name="start_key" value="{{ event.start_key }}" />
-      <button>{{ render_icon("check") }} I'll be there</button>
+      {% if event.answer == "not_going" %}
+        <button class="secondary">I can come after all</button>
+      {% else %}
+        <button>{{ render_icon("check") }} I'll be there</button>
+      {% endif %}
     </form>
   {% endif %}
   {% if event.is_appointment %}

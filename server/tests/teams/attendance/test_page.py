@@ -69,3 +69,9 @@ def test_page_opened_before_a_move_does_not_decline_it(account, client, event_pa
     client.post(f"{get_link(message)}/decline", data={"start_key": start_key})
 
     assert list_answers(account) == []
+
+
+def test_page_offers_to_take_a_refusal_back(client, message):
+    page = client.post(f"{get_link(message)}/decline").text
+
+    assert "I can come after all" in page
