@@ -61,20 +61,22 @@ def apply_live_operations(
 
 
 def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
-    """Merge `edit` into the note, or into a private copy if the user can no longer read `note_id`."""
+    """Merge `edit` into the note, or into a private copy if the note is unreadable or too full."""
     if note := find_readable_note(transaction.session, user_id, note_id):
         _merge_edit(transaction, user_id, note, edit)
     else:
-        _edit_private_copy(transaction, user_id, note_id, edit)
+        _edit_private_copy(transaction, user_id, note_id, edit, "was deleted or is no longer shared with you")
 
 
-def _edit_private_copy(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
+def _edit_private_copy(
+    transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit, reason: str
+) -> None:
     """Continue the copy that the previous edit made. Any other copy would gain only the changed words."""
     for index in count():
         copy_id = uuid5(note_id, f"{user_id}/{index}")
         copy = find_readable_note(transaction.session, user_id, copy_id)
         if copy is None:
-            _create_private_copy(transaction, user_id, copy_id, edit.content)
+            _create_private_copy(transaction, user_id, copy_id, edit.content, reason)
             return
         if NoteContent.model_validate(copy).join_text() == edit.base.join_text():
             _merge_edit(transaction, user_id, copy, edit)
@@ -86,6 +88,10 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
     document = NoteDocument(note.document) if note.document else None
     document_merge = merge_operations(document, stored_content, edit) if document else None
     merge = document_merge or merge_content(edit.base, stored_content, edit.content)
+    if merge.has_conflicting_lists:
+        _edit_private_copy(transaction, user_id, note.id, edit, "is too full to hold them as well")
+        _discard_document(transaction, note)
+        return
     content = remove_unreadable_images(transaction, user_id, merge.content)
     _save_content(
         transaction,
@@ -150,13 +156,13 @@ def _discard_document(transaction: Transaction, note: Note) -> None:
 
 
 def _create_private_copy(
-    transaction: Transaction, user_id: UUID, copy_id: UUID, content: NoteContent
+    transaction: Transaction, user_id: UUID, copy_id: UUID, content: NoteContent, reason: str
 ) -> None:
     message = PushMessage(
         user_id,
         NotificationKind.SHARING,
         "Your changes were saved as a copy",
-        f"“{content.display_title}” was deleted or is no longer shared with you.",
+        f"“{content.display_title}” {reason}.",
         link=f"notes/{copy_id}",
     )
     transaction.runtime.push_sender.send(transaction, [message])

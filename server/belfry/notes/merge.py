@@ -16,6 +16,12 @@ class ContentMerge:
     conflicting_content: NoteContent | None
     """The stored side of a conflict, which the user can choose instead."""
 
+    @property
+    def has_conflicting_lists(self) -> bool:
+        """Whether the sides differ in items or images. The user can choose only between texts."""
+        content, other = self.content, self.conflicting_content or self.content
+        return (content.checklist, content.image_ids) != (other.checklist, other.image_ids)
+
 
 def merge_content(base: NoteContent, stored: NoteContent, incoming: NoteContent) -> ContentMerge:
     title = merge_text(base.title, stored.title, incoming.title)

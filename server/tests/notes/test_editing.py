@@ -59,6 +59,15 @@ def test_only_the_latest_three_conflicts_stay_open(account, note_id):
     assert [conflict["body"] for conflict in conflicts] == ["Toast", "Pitta", "Naan"]
 
 
+def test_items_that_do_not_fit_together_are_kept_in_a_copy(account, note_id):
+    for text in ("Milk", "Eggs"):
+        checklist = [build_item(text) for _ in range(MAX_ITEM_COUNT)]
+        edit = {"base": build_content(), "content": build_content(checklist=checklist)}
+        account.post(f"/notes/{note_id}/edits", edit)
+
+    assert {note["checklist"][0]["text"] for note in account.list_records("notes")} == {"Milk", "Eggs"}
+
+
 def test_continuous_typing_saves_one_version(account, note_id, clock):
     clock.advance_time(hours=1)
     edit_body(account, note_id, "Bread", "Bread a")
