@@ -1,213 +1,37 @@
-import {
-  contactSelectors,
-  createContact,
-  deleteContact,
-  updateContact,
-} from '@/redux/contacts/contacts';
 import type { AppStore } from '@/app/store';
-import { MemoryImageStore } from '@/testing/MemoryImageStore';
+import { contactSelectors, createContact } from '@/redux/contacts/contacts';
+import { ApiError } from '@/services/api/ApiError';
+import { FakeSyncServer } from '@/testing/FakeSyncServer';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 import { buildContact } from '@/testing/records';
-import { buildSyncPage, createTestStore } from '@/testing/store';
-import { ApiClient } from '@/services/api/ApiClient';
-import { ApiError } from '@/services/api/ApiError';
-import { createId } from '@/domain/ids';
-import { createExpense } from '@/redux/money/expenses';
-import { FakeSyncServer } from '@/testing/FakeSyncServer';
-import { buildExpenseCreate } from '@/testing/money';
-import { AccountSync } from './AccountSync';
-import { MAX_REQUEST_COUNT } from './batches';
-import { queueWrite } from './writeQueue';
-import { getMutationLabel } from './writes';
+import { flushPromises, startAccountSync } from '@/testing/startAccountSync';
+import { buildSyncPage } from '@/testing/store';
+import type { AccountSync } from './AccountSync';
 
-jest.mock('@/services/realtime/openSocket', () => ({
-  openSocket: () => ({ close() {} }),
-}));
-
-const api = new ApiClient('http://localhost', new MemoryImageStore(), () => {});
-const sendRequest = jest.spyOn(api, 'sendRequest');
 let storage: MemoryStorage;
 let store: AppStore;
 let accountSync: AccountSync;
 let server: FakeSyncServer;
 
-const getMutations = () => store.getState().cache.mutations;
 const listContacts = () => contactSelectors.selectAll(store.getState());
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+const spyOnRequests = () => jest.spyOn(server, 'handleRequest');
 
-async function startProcess(userId = 'maya') {
-  jest.clearAllTimers();
-  store = createTestStore();
-  accountSync = new AccountSync(store, api, storage);
-  await accountSync.start(userId);
-  await flushPromises();
-}
-
-function connectServer() {
-  server = new FakeSyncServer();
-  sendRequest
-    .mockReset()
-    .mockImplementation((...args) => server.handleRequest(...args));
-}
-
-function queueContacts(...names: string[]) {
-  names.forEach(name => store.dispatch(createContact(buildContact({ name }))));
+async function startProcess() {
+  ({ store, accountSync } = await startAccountSync(server, storage));
 }
 
 async function queueContactOffline() {
-  sendRequest.mockRejectedValue(new ApiError(null));
+  const requestSpy = spyOnRequests().mockRejectedValue(new ApiError(null));
   store.dispatch(createContact(buildContact()));
   await flushPromises();
-  connectServer();
+  requestSpy.mockRestore();
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  connectServer();
+  server = new FakeSyncServer();
   storage = new MemoryStorage();
   await startProcess();
-});
-
-test.each([null, 408, 429, 500, 503])(
-  'status %s retries the write with the same mutation id',
-  async status => {
-    sendRequest.mockRejectedValueOnce(new ApiError(status));
-    store.dispatch(createContact(buildContact()));
-    const mutationId = getMutations()[0]?.id;
-
-    await jest.advanceTimersByTimeAsync(1000);
-
-    expect(server.appliedIds).toEqual([mutationId]);
-    expect(getMutations()).toEqual([]);
-  },
-);
-
-test('another 4xx status marks the write as rejected, with its code', async () => {
-  server.errorsByText.set(
-    'Dad',
-    new ApiError(409, { code: 'duplicate_contact' }),
-  );
-  store.dispatch(createContact(buildContact()));
-
-  await flushPromises();
-
-  expect(getMutations()).toMatchObject([
-    { status: 'rejected', errorCode: 'duplicate_contact' },
-  ]);
-});
-
-test('200 mutations are sent in one request', async () => {
-  queueContacts(...Array<string>(200).fill('Ana'));
-
-  await flushPromises();
-
-  expect(server.batches.map(batch => batch.mutations.length)).toEqual([200]);
-});
-
-test.each([
-  ['requests', Array<string>(MAX_REQUEST_COUNT + 1).fill('Ana')],
-  ['bytes', Array<string>(2).fill('🔔'.repeat(150_000))],
-])(
-  'a queue with too many %s for one batch is sent in parts',
-  async (_limit, names) => {
-    queueContacts(...names);
-
-    await flushPromises();
-
-    expect(server.batches.map(batch => batch.part)).toMatchObject([
-      { index: 0, is_last: false },
-      { index: 1, is_last: true, queue_id: server.batches[0]?.part?.queue_id },
-    ]);
-  },
-);
-
-describe.each([false, true])(
-  'with a mutation that keeps getting status 500 (failsWholeBatch=%s)',
-  failsWholeBatch => {
-    const ana = buildContact({ name: 'Ana' });
-
-    beforeEach(async () => {
-      server.failsWholeBatch = failsWholeBatch;
-      server.errorsByText.set('Ana', new ApiError(500));
-      server.records = { contacts: [buildContact({ name: 'Pulled' })] };
-      store.dispatch(createContact(ana));
-      store.dispatch(updateContact(ana.id, { name: 'Renamed' }));
-      queueContacts('Sam');
-      await flushPromises();
-    });
-
-    test('only its dependants wait', () => {
-      expect(getMutations().map(getMutationLabel)).toEqual(['Ana', 'Renamed']);
-    });
-
-    test('the pull goes on', () => {
-      expect(listContacts().map(contact => contact.name)).toContain('Pulled');
-      expect(store.getState().connection.hasSyncFailed).toBe(false);
-    });
-
-    test('it is retried until it succeeds', async () => {
-      server.errorsByText.clear();
-
-      await jest.advanceTimersByTimeAsync(30_000);
-
-      expect(server.appliedIds).toHaveLength(3);
-    });
-  },
-);
-
-test('a record commits together with its deletion although another mutation fails their batch', async () => {
-  const dad = buildContact();
-  server.failsWholeBatch = true;
-  server.errorsByText.set('Ana', new ApiError(500));
-  store.dispatch(createContact(dad));
-  queueContacts('Ana');
-  store.dispatch(deleteContact(dad));
-  const [creation, , deletion] = getMutations();
-
-  await flushPromises();
-
-  expect(
-    server.batches.map(batch => batch.mutations.map(({ id }) => id)),
-  ).toContainEqual([creation?.id, deletion?.id]);
-});
-
-test('an expense whose category was deleted is saved without a category', async () => {
-  const categoryId = createId();
-  server.errorsByText.set(
-    categoryId,
-    new ApiError(404, { code: 'not_found', field: 'category_id' }),
-  );
-  store.dispatch(
-    createExpense(buildExpenseCreate(1000, { category_id: categoryId })),
-  );
-
-  await flushPromises();
-
-  expect(getMutations()).toEqual([]);
-  expect(server.batches.at(-1)?.mutations[0]?.requests).toMatchObject([
-    { body: { category_id: null } },
-  ]);
-});
-
-test('only the records with a photo wait for its upload', async () => {
-  const imageId = createId();
-  const request = {
-    method: 'put' as const,
-    url: `/images/${imageId}`,
-    imageKey: imageId,
-  };
-  store.dispatch(
-    queueWrite({ label: 'Photo', request, changes: [], createdIds: [imageId] }),
-  );
-  store.dispatch(
-    createExpense(buildExpenseCreate(1000, { receipt_image_id: imageId })),
-  );
-  queueContacts('Ana');
-  const [upload, expense, contact] = getMutations().map(({ id }) => id);
-
-  await flushPromises();
-
-  expect(server.appliedIds).toEqual([contact, upload, expense]);
 });
 
 describe('after the server refuses the cursor', () => {
@@ -215,7 +39,7 @@ describe('after the server refuses the cursor', () => {
     server.records = { contacts: [buildContact({ name: 'Lost' })] };
     await accountSync.syncNow();
     server.records = { contacts: [buildContact({ name: 'Restored' })] };
-    sendRequest.mockRejectedValueOnce(
+    spyOnRequests().mockRejectedValueOnce(
       new ApiError(409, { code: 'invalid_cursor' }),
     );
   });
@@ -227,7 +51,7 @@ describe('after the server refuses the cursor', () => {
   });
 
   test('the records stay until the full pull has succeeded', async () => {
-    sendRequest.mockRejectedValueOnce(new ApiError(null));
+    spyOnRequests().mockRejectedValueOnce(new ApiError(null));
 
     await accountSync.syncNow();
 
@@ -256,7 +80,7 @@ test('another account neither shows nor sends the records of the previous one', 
 });
 
 test('a response that arrives after sign-out is discarded', async () => {
-  sendRequest.mockImplementationOnce(async () => {
+  spyOnRequests().mockImplementationOnce(async () => {
     await accountSync.stop({ deletesCache: true });
     return buildSyncPage({ contacts: [buildContact()] });
   });
@@ -287,7 +111,7 @@ describe('after the process is killed during a sync', () => {
     const contacts = Array.from({ length: 1000 }, () =>
       buildContact({ name: 'x'.repeat(4096) }),
     );
-    sendRequest
+    spyOnRequests()
       .mockRejectedValue(new ApiError(null))
       .mockResolvedValueOnce(
         buildSyncPage({ contacts }, { cursor: 'epoch.1000', has_more: true }),
@@ -305,11 +129,12 @@ describe('after the process is killed during a sync', () => {
   });
 
   test('the sync resumes from the stored cursor', async () => {
-    connectServer();
+    spyOnRequests().mockRestore();
+    const requestSpy = spyOnRequests();
 
     await accountSync.syncNow();
 
-    expect(sendRequest.mock.calls[1]?.[0].query).toEqual({
+    expect(requestSpy.mock.calls[1]?.[0].query).toEqual({
       cursor: 'epoch.1000',
     });
   });
