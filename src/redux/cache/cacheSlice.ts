@@ -202,8 +202,9 @@ export const cacheSlice = createSlice({
       ];
     },
     heldMutationsReleased(state) {
-      if (state.mutations.at(-1)?.status === 'held') {
-        state.mutations = getMutations(state).map(releaseMutation);
+      const mutations = getMutations(state);
+      if (mutations.some(({ status }) => status === 'held')) {
+        state.mutations = mutations.map(releaseMutation);
       }
     },
     mutationsUpdated(state, action: PayloadAction<MutationUpdate[]>) {

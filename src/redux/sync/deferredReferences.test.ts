@@ -1,6 +1,11 @@
 import type { AppStore } from '@/app/store';
 import { createId } from '@/domain/ids';
-import { mutationDiscarded, mutationsUpdated } from '@/redux/cache/cacheSlice';
+import {
+  heldMutationsReleased,
+  mutationDiscarded,
+  mutationsUpdated,
+  writeHeld,
+} from '@/redux/cache/cacheSlice';
 import { createCategory } from '@/redux/money/categories';
 import {
   buildExpense,
@@ -8,44 +13,27 @@ import {
   deleteExpense,
   saveExpense,
 } from '@/redux/money/expenses';
-import { ApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { FakeSyncServer } from '@/testing/FakeSyncServer';
-import { MemoryImageStore } from '@/testing/MemoryImageStore';
-import { MemoryStorage } from '@/testing/MemoryStorage';
 import { buildCategory, buildExpenseCreate } from '@/testing/money';
-import { createTestStore, TEST_NOW } from '@/testing/store';
-import { AccountSync } from './AccountSync';
+import { flushPromises, startAccountSync } from '@/testing/startAccountSync';
+import { TEST_NOW } from '@/testing/store';
+import type { AccountSync } from './AccountSync';
 import { queueWrite } from './writeQueue';
-
-jest.mock('@/services/realtime/openSocket', () => ({
-  openSocket: () => ({ close() {} }),
-}));
 
 let store: AppStore;
 let server: FakeSyncServer;
+let accountSync: AccountSync;
 
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const getMutations = () => store.getState().cache.mutations;
 const getLastRequest = () =>
   server.batches.at(-1)?.mutations.at(-1)?.requests[0];
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  store = createTestStore();
   server = new FakeSyncServer();
-  const api = new ApiClient(
-    'http://localhost',
-    new MemoryImageStore(),
-    () => {},
-  );
-  jest
-    .spyOn(api, 'sendRequest')
-    .mockImplementation((...args) => server.handleRequest(...args));
-  await new AccountSync(store, api, new MemoryStorage()).start('maya');
+  ({ store, accountSync } = await startAccountSync(server));
 });
-
-afterEach(() => jest.clearAllTimers());
 
 test('an expense is sent without its rejected category', async () => {
   const category = buildCategory();
@@ -109,6 +97,18 @@ describe('an expense with a rejected receipt', () => {
     await flushPromises();
 
     expect(getLastRequest()?.body).toEqual({ note: 'Brunch' });
+  });
+
+  test('does not keep a held note edit from being sent', async () => {
+    const request = { method: 'post', url: '/notes/1/edits' } as const;
+    const write = { label: 'Ideas', request, changes: [] };
+    store.dispatch(writeHeld({ id: createId(), write }));
+    await accountSync.syncNow();
+
+    store.dispatch(heldMutationsReleased());
+    await flushPromises();
+
+    expect(getLastRequest()).toMatchObject(request);
   });
 
   test('does not get it after the user removed it', async () => {
