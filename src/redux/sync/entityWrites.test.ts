@@ -9,10 +9,12 @@ import {
 import {
   contactSelectors,
   createContact,
+  deleteContact,
   updateContact,
 } from '@/redux/contacts/contacts';
 import { createReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
+import type { Contact } from '@/services/api/types';
 import { groupWrites } from './writeQueue';
 
 const dad = buildContact();
@@ -97,4 +99,40 @@ test('one save corrects each write of a rejected mutation', () => {
     { name: 'Valid' },
     { name: 'Valid' },
   ]);
+});
+
+describe('with a second save behind a rejected one', () => {
+  const listPhones = () =>
+    getWrites().map(({ request }) => (request.body as Contact).phone);
+
+  beforeEach(() => {
+    store.dispatch(updateContact(dad.id, { phone: '+447400100001' }));
+    store.dispatch(updateContact(dad.id, { phone: '+447400100002' }));
+    rejectFirstMutation(store, { errorCode: 'duplicate_contact' });
+  });
+
+  test('a correction is also sent after the second save', () => {
+    store.dispatch(updateContact(dad.id, { phone: '+447400100003' }));
+
+    expect(listPhones().at(-1)).toBe('+447400100003');
+  });
+
+  test('the retry has the value that the editor showed', () => {
+    store.dispatch(updateContact(dad.id, { phone: '+447400100002' }));
+
+    expect(listPhones()).not.toContain('+447400100001');
+  });
+});
+
+test('a rejected save that starts with a deletion keeps its input', () => {
+  store.dispatch(
+    groupWrites(() => {
+      store.dispatch(deleteContact(dad));
+      store.dispatch(createContact(mum));
+    }),
+  );
+
+  rejectFirstMutation(store);
+
+  expect(getContact(mum.id)).toBeDefined();
 });

@@ -2,22 +2,11 @@ import { hasSameJson } from '@/domain/collections';
 import { resolveSetChanges, type WithSetChanges } from '@/domain/setChanges';
 import type { PathOf, RequestOptions } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
-import { mutationsUpdated } from '@/redux/cache/cacheSlice';
-import {
-  isReverted,
-  type EntityChange,
-  type Mutation,
-  type RecordChange,
-  type Write,
-} from './writes';
+import { correctRejectedSave } from './corrections';
+import { type EntityChange, type RecordChange, type Write } from './writes';
 import type { EntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
-import {
-  queueUndoableWrite,
-  queueWrite,
-  selectMutations,
-  type UndoWrite,
-} from './writeQueue';
+import { queueUndoableWrite, queueWrite, type UndoWrite } from './writeQueue';
 
 type CreateBody<Path extends PathOf<'post'>> = RequestOptions<
   'post',
@@ -77,27 +66,6 @@ export function createEntityWrites<
   ];
   const getRecordUrl = (id: string) => `${options.path}/${id}`;
 
-  function isSave({ request, changes }: Write, id: string): boolean {
-    return (
-      changes[0]?.id === id &&
-      [options.path, getRecordUrl(id)].includes(request.url)
-    );
-  }
-
-  /** A mutation stays correctable until it is sent again, because one Save can correct several of its writes. */
-  function findRejectedSave(
-    state: RootState,
-    id: string,
-  ): Mutation | undefined {
-    return selectMutations(state)
-      .filter(mutation => !isReverted(mutation))
-      .find(
-        ({ status, errorCode, writes }) =>
-          (status === 'rejected' || (status === 'pending' && errorCode)) &&
-          writes.some(write => isSave(write, id)),
-      );
-  }
-
   function createRecord(body: CreateBody<Path>): AppThunk {
     return (dispatch, getState, { platform }) => {
       if (selectById(getState(), body.id)) {
@@ -146,35 +114,14 @@ export function createEntityWrites<
       changes.push(
         ...(options.listRelatedChanges?.(getState(), id, values, now) ?? []),
       );
-      const rejectedSave = findRejectedSave(getState(), id);
-      if (rejectedSave) {
-        const correctWrite = (write: Write): Write => ({
-          ...write,
-          request: {
-            ...write.request,
-            body: {
-              ...(write.request.body as object),
-              ...resolveSetChanges(write.request.body as object, body),
-            },
-          },
-          changes: [...write.changes, ...changes],
-        });
-        const writes = rejectedSave.writes.map(write =>
-          isSave(write, id) ? correctWrite(write) : write,
-        );
-        dispatch(
-          mutationsUpdated([
-            { id: rejectedSave.id, status: 'pending', writes },
-          ]),
-        );
-      } else if (Object.keys(body).length > 0) {
-        dispatch(
-          queueWrite({
-            label: options.getLabel(updatedRecord),
-            request: { method: 'patch', url: getRecordUrl(id), body },
-            changes,
-          }),
-        );
+      const write: Write = {
+        label: options.getLabel(updatedRecord),
+        request: { method: 'patch', url: getRecordUrl(id), body },
+        changes,
+      };
+      const isReplaced = dispatch(correctRejectedSave(write, options.path));
+      if (!isReplaced && Object.keys(body).length > 0) {
+        dispatch(queueWrite(write));
       }
     };
   }

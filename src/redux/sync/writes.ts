@@ -68,8 +68,10 @@ export function getChangedValues(
 }
 
 export function isDeletion({ writes }: Mutation): boolean {
-  const { request, changes } = writes[0]!;
-  return request.method === 'delete' || changes[0]?.kind === 'delete';
+  return writes.every(
+    ({ request, changes }) =>
+      request.method === 'delete' || changes[0]?.kind === 'delete',
+  );
 }
 
 function isRefusedMove({ errorField, writes }: Mutation): boolean {
