@@ -8,6 +8,7 @@ import { expenseSelectors } from '@/redux/money/expenses';
 import { noteSelectors } from '@/redux/notes/notes';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors } from '@/redux/reminders/reminders';
+import { isReverted } from '@/redux/sync/writes';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { createTestPlatform } from '@/testing/platform';
@@ -164,6 +165,14 @@ test('rejected writes keep their reasons', async () => {
     'not_found',
     'invalid_phone',
   ]);
+});
+
+test('a queued bill payment is reverted if the server rejects it', async () => {
+  const payment = (await startApp()).cache.mutations.find(({ writes }) =>
+    writes[0]!.request.url.endsWith('/payments'),
+  );
+
+  expect(isReverted({ ...payment!, status: 'rejected' })).toBe(true);
 });
 
 test('the second start has the same records and queue', async () => {

@@ -1,3 +1,4 @@
+import { EDITORLESS_WRITES_MIGRATION } from './editorlessWrites';
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
 import {
@@ -24,4 +25,5 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   TASK_FIELDS_MIGRATION,
   SPACE_SETTINGS_MIGRATION,
   SHARED_BILLS_MIGRATION,
+  EDITORLESS_WRITES_MIGRATION,
 ];
