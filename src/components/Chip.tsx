@@ -11,6 +11,7 @@ export interface ChipProps {
   icon?: IconComponent;
   isSelected?: boolean;
   isLarge?: boolean;
+  numberOfLines?: number;
 }
 
 export function Chip({
@@ -19,6 +20,7 @@ export function Chip({
   icon,
   isSelected,
   isLarge,
+  numberOfLines = 1,
 }: ChipProps) {
   const { tones } = useTheme();
   const color = isSelected ? 'onStrong' : tone;
@@ -37,7 +39,7 @@ export function Chip({
         <Text
           variant={isLarge ? 'button' : 'chip'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           style={styles.label}
         >
           {label}

@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/hooks/layout/useKeyboardHeight';
+import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsContentHidden } from '@/redux/account/lock';
 import { groupWrites } from '@/redux/sync/writeQueue';
@@ -20,6 +21,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const VISIBILITY_TIME_MS = 5000;
+const MIN_WIDTH_BESIDE_BUTTON = 350;
+const FLOATING_BUTTON_OFFSET = FLOATING_BUTTON_SIZE + GAP;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export interface ToastProps {
@@ -39,9 +42,14 @@ export function hideToast(): void {
   Toast.hide();
 }
 
+function useFitsBesideButton(): boolean {
+  return useRelativeWidth() >= MIN_WIDTH_BESIDE_BUTTON;
+}
+
 function ToastContent({ message, undo }: ToastProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const fitsBesideButton = useFitsBesideButton();
 
   function undoAction(): void {
     hideToast();
@@ -49,7 +57,10 @@ function ToastContent({ message, undo }: ToastProps) {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View
+      role="status"
+      style={[styles.toast, fitsBesideButton && styles.besideButton]}
+    >
       <Text
         variant="caption"
         color="onStrong"
@@ -74,7 +85,7 @@ const CONFIG: ToastConfig = {
   success: () => null,
 };
 
-/** Positions toasts above the tab bar or a footer, and beside the floating button. A locked app shows none. */
+/** Positions toasts above the tab bar or a footer, and beside or above the floating button. A locked app shows none. */
 export function ToastHost() {
   // The library avoids the keyboard on iOS only.
   const coveredHeight = Math.max(
@@ -82,6 +93,7 @@ export function ToastHost() {
     useSafeAreaInsets().bottom,
     TAB_BAR.inset,
   );
+  const buttonOffset = useFitsBesideButton() ? 0 : FLOATING_BUTTON_OFFSET;
   const isHidden = useAppSelector(selectIsContentHidden);
   const reducesMotion = useReducedMotion();
   return isHidden ? null : (
@@ -90,7 +102,7 @@ export function ToastHost() {
       position="bottom"
       animationConfig={reducesMotion ? NO_ANIMATION : undefined}
       avoidKeyboard={false}
-      bottomOffset={coveredHeight + TAB_BAR.height + GAP}
+      bottomOffset={coveredHeight + TAB_BAR.height + GAP + buttonOffset}
       visibilityTime={VISIBILITY_TIME_MS}
     />
   );
@@ -103,14 +115,14 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: GAP,
     minHeight: FLOATING_BUTTON_SIZE,
-    marginLeft: GUTTER,
-    marginRight: GUTTER + FLOATING_BUTTON_SIZE + GAP,
+    marginHorizontal: GUTTER,
     paddingHorizontal: 16,
     paddingVertical: 6,
     borderRadius: RADII.button,
     backgroundColor: colors.text,
     boxShadow: SHADOWS.floating,
   },
+  besideButton: { marginRight: GUTTER + FLOATING_BUTTON_OFFSET },
   message: { flex: 1 },
   action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

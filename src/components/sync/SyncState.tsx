@@ -9,7 +9,11 @@ import { Chip, type ChipProps } from '../Chip';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { UnsavedChange } from './UnsavedChange';
 
-const PENDING_CHIP: ChipProps = { icon: CloudOff, label: 'Waiting to sync' };
+const PENDING_CHIP: ChipProps = {
+  icon: CloudOff,
+  label: 'Waiting to sync',
+  numberOfLines: 2,
+};
 
 /** A record's row: marks it while its write waits for a connection, and explains a rejection below it. */
 export function SyncedRow({

@@ -42,6 +42,8 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
   // The server would refuse these again.
   const canRetry =
     !canEdit && !isConflict && !isRefusedUndo && !isOutdatedDeletion;
+  const outcome =
+    isOutdatedDeletion || deletesRecord(mutation) ? 'Not deleted' : 'Not saved';
   const retryMutation = () =>
     dispatch(mutationsUpdated([{ id: mutation.id, status: 'pending' }]));
   return (
@@ -55,8 +57,8 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
         color={isRejected ? 'danger' : 'warning'}
       >
         {isRejected
-          ? `${isOutdatedDeletion || listChanges(mutation)[0]?.kind === 'delete' ? 'Not deleted' : 'Not saved'}. ${describeRejection(mutation)}`
-          : 'Not saved yet. Something went wrong on our side, and Belfry keeps trying.'}
+          ? `${outcome}. ${describeRejection(mutation)}`
+          : `${outcome} yet. Something went wrong on our side, and Belfry keeps trying.`}
       </Text>
       <Row wraps>
         {canEdit && (
@@ -74,6 +76,17 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
       </Row>
     </Column>
   );
+}
+
+function deletesRecord(mutation: Mutation): boolean {
+  return isDeletion(mutation) && listChanges(mutation)[0]?.kind === 'delete';
+}
+
+function getDiscardLabel(mutation: Mutation): string {
+  if (isReverted(mutation)) {
+    return 'Got it';
+  }
+  return deletesRecord(mutation) ? 'Don’t delete' : 'Discard';
 }
 
 function describeRejection({ errorCode, errorField }: Mutation): string {
@@ -106,7 +119,7 @@ function DiscardButton({ mutation }: { mutation: Mutation }) {
     <>
       <Button
         variant="text"
-        label={isReverted(mutation) ? 'Got it' : 'Discard'}
+        label={getDiscardLabel(mutation)}
         onPress={dependants.length > 0 ? dialog.open : discardMutation}
       />
       {dialog.isOpen && (
