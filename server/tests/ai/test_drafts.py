@@ -41,6 +41,8 @@ def test_draft_keeps_every_word_and_adds_no_date(ai, prompt):
         ("can you write a message saying the walk is off", "The walk is off."),
         ("tell them not to park outside", "Not to park outside."),
         ("ask the team who can drive on Saturday", "Who can drive on Saturday?"),
+        ("tell the team: that pitch is closed", "That pitch is closed."),
+        ("tell the team that was our last game", "That was our last game."),
         ("tell the team to check their email", "Check their email."),
         ("tell everyone if it rains we stay home", "If it rains we stay home."),
     ],
@@ -51,6 +53,10 @@ def test_draft_leaves_out_the_instruction(ai, prompt, expected_body):
 
 def test_own_greeting_and_thanks_are_not_repeated(ai):
     assert ai.draft_alert("hi all, thanks for coming", "Hikers").friendly == "Hi all, thanks for coming."
+
+
+def test_leading_code_keeps_its_case(ai):
+    assert "ab12cd opens the gate" in ai.draft_alert("ab12cd opens the gate", "Hikers").friendly
 
 
 def test_link_gets_no_full_stop(ai):

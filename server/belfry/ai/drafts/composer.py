@@ -12,9 +12,9 @@ LINK_PATTERN = re.compile(r"://|www\.|\w@\w")
 
 
 def _punctuate_text(text: str) -> str:
-    """Leave a link at either end as it is, because a capital or a full stop could break it."""
+    """A capital could break a leading link or code ("ab12"), and a full stop a trailing link."""
     words = text.rstrip(" ,;:").split() or [text]
-    if not LINK_PATTERN.search(words[0]):
+    if not (LINK_PATTERN.search(words[0]) or re.search(r"\d", words[0])):
         words[0] = capitalize_first(words[0])
     if words[-1][-1].isalnum() and not LINK_PATTERN.search(words[-1]):
         words[-1] += "?" if QUESTION_PATTERN.match(text) else "."

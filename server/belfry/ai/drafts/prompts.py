@@ -36,7 +36,8 @@ UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all
 OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
 CONNECTOR_PATTERN = re.compile(
     r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them|and say"
-    r"|and let them know|reminding them|saying|to say|that says)\b[ :,]*)?(?:that\b(?!')[ :,]*)?",
+    r"|and let them know|reminding them|saying|to say|that says)\b[ :,]*)?"
+    r"(?:(?<!: )that\b(?!'| (?:is|was)\b)[ :,]*)?",
     re.IGNORECASE,
 )
 EXPLICIT_CONNECTOR_PATTERN = re.compile(
