@@ -43,6 +43,8 @@ def test_verb_with_a_saved_record_changes_that_record(account_conversation, mess
         ("snooze the plumber for fifty minutes", {"shift_minutes": 50}),
         ("pause Dad's reminders until Friday", {"new_date": date(2027, 1, 15)}),
         ("pause Dad's reminders this week", {"new_date": date(2027, 1, 18)}),
+        ("snooze the plumber 1 hour 30 minutes", {"shift_minutes": 90}),
+        ("pause Dad's reminders for a month", {"new_date": date(2027, 2, 12)}),
         ("skip yoga next week", {"date": date(2027, 1, 20)}),
         ("paid the internet bill, 35.50", {"amount": 3550}),
     ],

@@ -1,6 +1,11 @@
+from dataclasses import replace
+from uuid import uuid4
+
 import pytest
 
-from tests.assistant.conversation import DAD, FLAT, PERSONAL, PRIYA, SKI_TRIP
+from belfry.assistant.context import KnownContact
+from benchmarks.evaluation.cards.conversation import Conversation
+from tests.assistant.conversation import DAD, FLAT, PERSONAL, PRIYA, SKI_TRIP, create_user_context
 
 
 def get_query(conversation, message):
@@ -92,3 +97,12 @@ def test_person_that_a_spending_query_cannot_use_gets_a_question(conversation):
 
 def test_search_uses_the_spelling_of_the_saved_record(account_conversation):
     assert get_query(account_conversation, "has Dad taken his pills?").search_text == "tablets"
+
+
+def test_debts_of_a_member_who_is_also_a_client_include_their_fees(ai, date_context):
+    client = KnownContact(uuid4(), "Priya", "Europe/London", is_client=True)
+    context = replace(create_user_context(date_context), contacts=[client])
+
+    query = get_query(Conversation(ai, context), "does Priya owe me")
+
+    assert (query.member_ids, query.contact_ids) == ([PRIYA.id], [client.id])

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.durations import COUNT, parse_count
+from belfry.ai.dates.durations import COUNT, parse_count, parse_duration
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, ORDINAL_SUFFIX
+from belfry.ai.dates.vocabulary import DAY_WORD, MONTH, ORDINAL_SUFFIX, SMALL_NUMBER
 from belfry.ai.text import MASK, Span, compile_words, fold_text, mask_matches
 from belfry.assistant.extractors.schedules import reject_contradicting_weekday
 from belfry.assistant.parsing.state import ParseState
@@ -25,8 +25,10 @@ UNITS_BY_INITIAL = {
 SHIFT_PATTERN = compile_words(
     rf"(?<!in )(?<!half )(?:(?:by|for) )?(?:another |the next )?(?P<count>{'|'.join(SHIFT_COUNTS_BY_WORDS)}"
     rf"|{COUNT})(?: |(?<=\d))(?:more )?(?P<unit>m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight)"
-    rf"(?P<half> and a half)?(?! (?:from|today|tomorrow)\b)(?!(?<=week) on {DAY_WORD})"
+    r"(?P<half> and a half)?(?:(?: and)? (?P<minutes>\d\d?) ?(?:m|mins?|minutes?))?"
+    rf"(?! (?:from|today|tomorrow)\b)(?!(?<=week) on {DAY_WORD})"
 )
+MONTHS_PATTERN = compile_words(rf"for (?:the next )?((?:a|{SMALL_NUMBER}) months?)")
 EARLIER_PATTERN = compile_words("earlier|sooner|forward|up(?= by| an? | \\d)")
 PREPOSITION_PATTERNS = [
     re.compile(rf"(?<!\w)(?:{words}) ", re.IGNORECASE)
@@ -54,6 +56,7 @@ def _parse_shift(text: str, whole_text: str) -> tuple[Destination, list[Span]] |
     count_text = fold_text(match["count"])
     count = SHIFT_COUNTS_BY_WORDS.get(count_text) or parse_count(count_text)
     shift = (count + 0.5 * bool(match["half"])) * UNITS_BY_INITIAL[match["unit"][0].lower()]
+    shift += timedelta(minutes=int(match["minutes"] or 0))
     return Destination(shift=-shift if EARLIER_PATTERN.search(whole_text) else shift), [match.span()]
 
 
@@ -91,6 +94,12 @@ def claim_destination(state: ParseState, allows_bare_date: bool) -> Destination 
     if answer := state.command.answers.get("time"):
         reading = _parse_shift(answer, answer) or _parse_phrase_at(answer, 0, dates) or reading
     return reading[0] if reading else None
+
+
+def claim_months_from_today(state: ParseState) -> Destination | None:
+    """Claim "for 2 months". Only a pause, which starts today, gives a month a known length."""
+    match, today = state.claim_match(MONTHS_PATTERN), state.context.dates.today
+    return Destination(shift=today + parse_duration(match[1]) - today) if match else None
 
 
 def claim_duration(state: ParseState) -> timedelta | None:

@@ -7,7 +7,7 @@ from belfry.ai.dates.vocabulary import SPELLED_NUMBER
 from belfry.ai.names import find_names
 from belfry.ai.text import Span, compile_words, copy_spans, mask_spans
 from belfry.assistant.changes.change_cards import Change
-from belfry.assistant.changes.destinations import claim_destination
+from belfry.assistant.changes.destinations import claim_destination, claim_months_from_today
 from belfry.assistant.changes.matching import Reference
 from belfry.assistant.changes.verbs import ChangeVerb
 from belfry.assistant.extractors.amounts import find_amounts
@@ -61,9 +61,9 @@ def claim_change(verb: ChangeVerb, state: ParseState, allows_bare_date: bool) ->
     name_spans = _find_name_spans(state)
     state.claim_spans(name_spans)
     state.claim_matches(NEUTRAL_PATTERN)
-    destination = (
-        claim_destination(state, allows_bare_date) if action in ("move", "snooze", "pause") else None
-    )
+    destination = claim_months_from_today(state) if action == "pause" else None
+    if destination is None and action in ("move", "snooze", "pause"):
+        destination = claim_destination(state, allows_bare_date)
     if action == "complete":
         state.claim_match(EFFORT_PATTERN)
     time_filter = claim_time_filter(state, prefers_past=action == "complete")

@@ -136,6 +136,8 @@ def build_budget_queries(state: ParseState) -> list[BudgetQuery]:
 def build_balances_queries(state: ParseState) -> list[BalancesQuery]:
     context = state.context
     spaces = [space for space in claim_queried_spaces(state) if not space.is_personal]
+    # A client can also be a member of a space.
+    clients = find_names(state.remainder, [contact for contact in context.contacts if contact.is_client])
     members = find_names(
         state.remainder,
         [member for space in spaces or context.shared_spaces for member in space.other_members],
@@ -149,6 +151,8 @@ def build_balances_queries(state: ParseState) -> list[BalancesQuery]:
             kind="balances",
             space_id=spaces[0].id if len(spaces) == 1 else None,
             member_ids=list(dict.fromkeys(member.id for name in members for member in name.records)),
-            contact_ids=[contact.id for name in contacts for contact in name.records],
+            contact_ids=list(
+                dict.fromkeys(contact.id for name in [*clients, *contacts] for contact in name.records)
+            ),
         )
     ]
