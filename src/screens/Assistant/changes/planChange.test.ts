@@ -265,3 +265,13 @@ test('a moved event can end after midnight', () => {
     Date.parse('2027-01-09T01:00:00Z'),
   );
 });
+
+test('a snooze that ends during a pause is refused', () => {
+  confirmCard(buildCard('pause', 'reminder'));
+  const card = buildCard('snooze', 'reminder', {
+    date: '2027-01-09',
+    shift_minutes: 60,
+  });
+
+  expect(getPlan(card)).toEqual({ reason: expect.stringContaining('paused') });
+});

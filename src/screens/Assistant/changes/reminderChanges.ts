@@ -1,6 +1,7 @@
 import type { RootState } from '@/app/store';
 import { isTimeInHours } from '@/domain/calendar/hours';
 import { getOccurrenceId, isOpen } from '@/domain/reminders/occurrences';
+import { findItemPauseEnd } from '@/domain/reminders/pauses';
 import {
   getItemExpiryTime,
   type ReminderItem,
@@ -16,6 +17,7 @@ import {
   type ScheduleValues,
 } from '@/forms/reminderSchedule';
 import { findSnoozeError } from '@/forms/snoozeError';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import {
   selectOccurrencesByReminderId,
   skipOccurrence,
@@ -128,6 +130,7 @@ function planScheduleChange(
 }
 
 function planSnooze(
+  state: RootState,
   item: ReminderItem,
   card: ChangeCard,
   now: number,
@@ -145,6 +148,10 @@ function planSnooze(
   if (reason) {
     return { reason };
   }
+  const contactsById = selectContactsById(state);
+  if (findItemPauseEnd({ ...item, dueAt: until }, contactsById) !== null) {
+    return { reason: 'It’s paused then, so nothing would be sent.' };
+  }
   const after = `Snoozed until ${formatDue(toDateAndTime(until))}`;
   return {
     after,
@@ -155,6 +162,7 @@ function planSnooze(
 }
 
 function planOccurrenceChange(
+  state: RootState,
   item: ReminderItem,
   card: ChangeCard,
   now: number,
@@ -182,7 +190,7 @@ function planOccurrenceChange(
         buildAction: () => addToast('Skipped once', skipOccurrence(item)),
       };
     default:
-      return planSnooze(item, card, now);
+      return planSnooze(state, item, card, now);
   }
 }
 
@@ -232,7 +240,7 @@ export function planReminderChange(
   if (!item) {
     return { reason: `It isn’t due then. Its schedule: ${subject.before}.` };
   }
-  const effect = planOccurrenceChange(item, card, now);
+  const effect = planOccurrenceChange(state, item, card, now);
   return isRefusal(effect)
     ? effect
     : {

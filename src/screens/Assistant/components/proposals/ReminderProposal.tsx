@@ -5,6 +5,7 @@ import { Text } from '@/components';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
+import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { getOffsetMs } from '@/domain/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { cardChanged } from '@/redux/assistant/assistant';
@@ -84,6 +85,11 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
       }
       onOpen={() => navigation.navigate('ReminderDetail', { reminderId })}
     >
+      {channels.length > 1 && (
+        <Text variant="caption" color="muted">
+          {values.escalationMinutes} min apart, until there’s an answer
+        </Text>
+      )}
       {backupNames !== '' && (
         <Text variant="caption" color="muted">
           Backups if there’s no answer: {backupNames}
@@ -91,6 +97,14 @@ export function ReminderProposal({ card, now }: ProposalProps<'reminder'>) {
       )}
       <SenderNote contacts={contacts} />
       <UnreachableBanner contacts={contacts} channels={channels} />
+      <SendLimitBanners
+        contacts={contacts}
+        includesOwner={recipients.includesOwner}
+        channels={channels}
+        text={values.title}
+        sendTimes={periods.map(period => period.startAt)}
+        isUrgent={values.isUrgent}
+      />
       <SkippedStepBanners
         contacts={contacts}
         includesOwner={recipients.includesOwner}

@@ -15,10 +15,10 @@ import { formatAlertTitle } from '@/text/teams/teams';
 import {
   createAlertFormValues,
   createAlertSchema,
-  getScheduledTime,
   toAlertFields,
 } from '@/forms/alertForm';
 import { buildDateChip, URGENT_CHIP } from './detailChips';
+import { PAST_TIME_MESSAGE } from '@/forms/fieldSchemas';
 import { findValidationError } from '@/forms/findValidationError';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
@@ -36,11 +36,19 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
   const members = useAppSelector(state =>
     selectTeamMembers(state, values.teamId),
   );
-  const sendAt = alert?.send_at
-    ? Date.parse(alert.send_at)
-    : getScheduledTime(values);
+  const { send_at: sendTime } = alert ?? draft;
+  const sendAt = sendTime ? Date.parse(sendTime) : null;
   const timeText =
     sendAt === null ? 'Sends when you confirm' : formatDateAndTime(sendAt, now);
+
+  function findError(): string | undefined {
+    if (members.length === 0) {
+      return getErrorCodeMessage('team_is_empty');
+    }
+    return sendAt !== null && sendAt <= now
+      ? PAST_TIME_MESSAGE
+      : findValidationError(createAlertSchema(now), values);
+  }
 
   return (
     <ProposalCard
@@ -53,11 +61,7 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
         values.isUrgent && URGENT_CHIP,
       ]}
       channels={values.channels}
-      error={
-        members.length === 0
-          ? getErrorCodeMessage('team_is_empty')
-          : findValidationError(createAlertSchema(now), values)
-      }
+      error={findError()}
       buildCreateAction={() =>
         createTeamAlert({ ...toAlertFields(values), id: teamAlertId })
       }
