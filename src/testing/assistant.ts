@@ -4,6 +4,7 @@ import type {
   AssistantCard,
   AssistantReply,
 } from '@/redux/assistant/assistant';
+import type { Schemas } from '@/services/api/types';
 
 export const CARD: AssistantCard = {
   ...EMPTY_CONTENT,
@@ -23,6 +24,22 @@ export function buildReply(
     question: null,
     examples: [],
     dismissed_card_id: null,
+    ...fields,
+  };
+}
+
+export function buildAgendaQuery(
+  fields: Partial<Schemas['AgendaQuery']>,
+): Schemas['AgendaQuery'] {
+  return {
+    kind: 'agenda',
+    period: null,
+    item_kind: null,
+    search_text: null,
+    is_overdue_only: false,
+    hours: null,
+    position: null,
+    is_to_do_list: false,
     ...fields,
   };
 }

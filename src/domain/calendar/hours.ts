@@ -1,6 +1,6 @@
 import type { Schemas } from '@/services/api/types';
 import { sortByNumber } from '../collections';
-import { combineDateAndTime, getLocalDate, MINUTE_MS } from '../time';
+import { addDays, combineDateAndTime, getLocalDate, MINUTE_MS } from '../time';
 import { intersectsInterval, type Interval } from './dateRanges';
 
 /** A part of a day. Both bounds are inclusive. */
@@ -21,13 +21,23 @@ export function getHoursInterval(date: string, hours: Hours): Interval {
   };
 }
 
-export function intersectsHours(item: Interval, hours: Hours | null): boolean {
-  return (
-    !hours ||
-    intersectsInterval(
-      item,
-      getHoursInterval(getLocalDate(item.startAt), hours),
-    )
+/** Returns whether the part of `item` within `bounds` touches `hours` on any day. */
+export function intersectsHours(
+  item: Interval,
+  hours: Hours | null,
+  bounds = item,
+): boolean {
+  if (!hours) {
+    return true;
+  }
+  const part = {
+    startAt: Math.max(item.startAt, bounds.startAt),
+    endAt: Math.min(item.endAt, bounds.endAt),
+  };
+  const firstDate = getLocalDate(part.startAt);
+  // An interval that reaches a third day covers all of the second.
+  return [firstDate, addDays(firstDate, 1)].some(date =>
+    intersectsInterval(part, getHoursInterval(date, hours)),
   );
 }
 

@@ -1,6 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Occurrence, Reminder } from '@/services/api/types';
-import { sortByNumber } from '../collections';
 import type { PlannedOccurrence } from '../recurrence';
 import { getDueTime } from '../reminders/occurrences';
 import {
@@ -9,7 +8,6 @@ import {
   type ReminderItem,
 } from '../reminders/reminderList';
 import {
-  findPlannedOccurrenceFrom,
   findStoredOccurrence,
   listPlannedOccurrences,
 } from '../reminders/schedule';
@@ -55,37 +53,13 @@ export function listReminderItemsInInterval(
   return [...storedItems, ...plannedItems];
 }
 
-/** Returns the first planned occurrence in `interval`, or else the latest stored one. */
-export function findNextReminderItem(
-  reminder: Reminder,
-  interval: Interval,
-  occurrences?: Occurrence[],
-): ReminderItem | undefined {
-  const from = getPlanningStart(reminder, interval);
-  const firstTime =
-    from < interval.endAt
-      ? findPlannedOccurrenceFrom(reminder, from)?.scheduledAt
-      : undefined;
-  const endAt = Math.min(interval.endAt, (firstTime ?? Infinity) + 1);
-  return sortByNumber(
-    listReminderItemsInInterval(reminder, { ...interval, endAt }, occurrences),
-    item => item.dueAt,
-  ).at(-1);
-}
-
-/** Returns Infinity for a reminder with no further occurrence. */
-function getPlanningStart(
-  { next_due_at }: Reminder,
-  { startAt }: Interval,
-): number {
-  return next_due_at ? Math.max(startAt, Date.parse(next_due_at)) : Infinity;
-}
-
 function listUpcomingOccurrences(
   reminder: Reminder,
   interval: Interval,
 ): PlannedOccurrence[] {
-  const from = getPlanningStart(reminder, interval);
+  const from = reminder.next_due_at
+    ? Math.max(interval.startAt, Date.parse(reminder.next_due_at))
+    : Infinity;
   return from < interval.endAt
     ? listOccurrencesInRange(reminder, from, interval.endAt)
     : [];

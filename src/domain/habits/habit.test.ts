@@ -1,5 +1,5 @@
 import { buildHabit } from '@/testing/planRecords';
-import { findOpenPreviousDate } from './habit';
+import { findOpenPreviousDate, isDueOn } from './habit';
 
 const FRIDAY_NIGHT = Date.parse('2027-01-08T00:30:00Z');
 const START = { start_date: '2027-01-01' };
@@ -25,4 +25,8 @@ test.each([
   expect(
     findOpenPreviousDate(buildHabit({ ...START, ...fields }), FRIDAY_NIGHT),
   ).toBeUndefined();
+});
+
+test('a habit is not due before its start date', () => {
+  expect(isDueOn(buildHabit(START), '2026-12-31')).toBe(false);
 });

@@ -78,7 +78,9 @@ export function isCompletedOn(habit: Habit, date: string): boolean {
 export function isDueOn(habit: Habit, date: string): boolean {
   return (
     getCheckInStatus(habit, date) === 'done' ||
-    (isScheduledOn(habit, date) && !isCompletedOn(habit, date))
+    (date >= habit.start_date &&
+      isScheduledOn(habit, date) &&
+      !isCompletedOn(habit, date))
   );
 }
 

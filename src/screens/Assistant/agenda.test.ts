@@ -1,5 +1,6 @@
 import { getLocalDate } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
+import { buildAgendaQuery } from '@/testing/assistant';
 import { buildBill } from '@/testing/money';
 import { buildEvent, buildTask } from '@/testing/planRecords';
 import { buildReminder, buildSentOccurrence } from '@/testing/records';
@@ -31,18 +32,7 @@ function getAgenda(
   fields: Partial<Schemas['AgendaQuery']>,
   state = store.getState(),
 ) {
-  const query = {
-    kind: 'agenda',
-    period: null,
-    item_kind: null,
-    search_text: null,
-    is_overdue_only: false,
-    hours: null,
-    position: null,
-    is_to_do_list: false,
-    ...fields,
-  } as const;
-  return selectAgenda(state, query, TEST_NOW);
+  return selectAgenda(state, buildAgendaQuery(fields), TEST_NOW);
 }
 
 function listTitles(...parameters: Parameters<typeof getAgenda>) {
@@ -211,4 +201,21 @@ test('a monthly bill is listed once among what is coming up', () => {
   }).getState();
 
   expect(listTitles({ item_kind: 'bill' }, state)).toHaveLength(1);
+});
+
+test('a task is next before a later event', () => {
+  const state = createTestStore({
+    tasks: [buildTask({ title: 'Invoice', due_at: '2027-01-08T09:30:00Z' })],
+    events: [buildEvent()],
+  }).getState();
+
+  expect(listTitles({ position: 'next' }, state)).toEqual(['Invoice']);
+});
+
+test('the open tasks include one that is due in two years', () => {
+  const state = createTestStore({
+    tasks: [buildTask({ title: 'Remortgage', due_date: '2029-01-08' })],
+  }).getState();
+
+  expect(listTitles({ item_kind: 'task' }, state)).toEqual(['Remortgage']);
 });

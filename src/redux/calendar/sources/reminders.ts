@@ -4,7 +4,6 @@ import type { RootState } from '@/app/store';
 import { getDayStart, type Interval } from '@/domain/calendar/dateRanges';
 import {
   filterDueInInterval,
-  findNextReminderItem,
   listReminderItemsInInterval,
 } from '@/domain/calendar/reminderOccurrences';
 import { findItemPauseEnd, type Pausable } from '@/domain/reminders/pauses';
@@ -40,7 +39,15 @@ const HIDDEN_SOURCE_KINDS: Reminder['source_kind'][] = [
 
 type ContactsById = ReadonlyMap<string, Pausable>;
 
-function toCalendarItem(
+/** Returns whether the calendar shows the reminder's task, event or bill instead of `item`. */
+export function isShownAsSource(item: ReminderItem): boolean {
+  return (
+    HIDDEN_SOURCE_KINDS.includes(item.reminder.source_kind) ||
+    isOnTaskDueDate(item)
+  );
+}
+
+export function toCalendarItem(
   item: ReminderItem,
   contactsById: ContactsById,
 ): CalendarItem {
@@ -188,32 +195,4 @@ const selectOccurrenceItems = createSelector(
 export const selectReminderItems: CalendarSource = createSelector(
   [selectOccurrenceItems],
   mergeLinkedItems,
-);
-
-const findNextItem = weakMapMemoize(
-  (
-    reminder: Reminder,
-    interval: Interval,
-    contactsById: ContactsById,
-    occurrences: Occurrence[] = [],
-  ) => {
-    const item = findNextReminderItem(reminder, interval, occurrences);
-    return item && !isOnTaskDueDate(item)
-      ? toCalendarItem(item, contactsById)
-      : undefined;
-  },
-);
-
-/** Returns at most one item for each reminder, however often it repeats. */
-export const selectNextReminderItems: CalendarSource = createSelector(
-  [selectVisibleHistories, selectQuery, selectContactsById],
-  (histories, query, contactsById) =>
-    mergeLinkedItems(
-      histories
-        .toArray()
-        .flatMap(
-          ([reminder, occurrences]) =>
-            findNextItem(reminder, query, contactsById, occurrences) ?? [],
-        ),
-    ),
 );

@@ -5,7 +5,7 @@ import { getItemKey } from '@/redux/calendar/calendarItem';
 import { CalendarItemRow } from '@/components/calendar/CalendarItemRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { getDueDate } from '@/domain/tasks/task';
-import { addDays, getLocalDate } from '@/domain/time';
+import { getLocalDate } from '@/domain/time';
 import { useLoadPhoneEvents } from '@/hooks/useCalendarItems';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -17,12 +17,18 @@ import { describeFilter } from '@/text/money/periods';
 import { formatCount, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
 import { isCalendarItem, selectAgenda, type AgendaEntry } from '../../agenda';
+import { getAgendaRange, isLongerThanWeek } from '../../agendaItems';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 import { OpenHabits } from './HabitsAnswer';
+import { HistoryLimitNote } from './HistoryLimitNote';
 
-/** How far a question without a period looks into the phone's calendars. */
-const PHONE_DAY_COUNT = 31;
+/** A reminder's caption describes its repeat. */
+function isRepeatingReminder(entry: AgendaEntry): boolean {
+  return (
+    isCalendarItem(entry) && entry.kind === 'reminder' && Boolean(entry.caption)
+  );
+}
 
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const styles = useStyles();
@@ -31,10 +37,8 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   );
   const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
-  useLoadPhoneEvents(
-    period?.first_day ?? today,
-    period?.last_day ?? addDays(today, PHONE_DAY_COUNT),
-  );
+  const range = getAgendaRange(query, now);
+  useLoadPhoneEvents(range.firstDate, range.lastDate);
   const overdueCount = period
     ? entries.filter(entry => !isCalendarItem(entry)).length
     : 0;
@@ -53,7 +57,10 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
     const filterText = describeFilter(query, today);
     const [entry] = entries;
     if (position && entry && isCalendarItem(entry)) {
-      const day = formatDateInSentence(getLocalDate(entry.startAt), today);
+      const startsEarlier = !entry.isAllDay && entry.startAt < range.startAt;
+      const day =
+        (!isOneDay || startsEarlier) &&
+        formatDateInSentence(getLocalDate(entry.startAt), today);
       const verb = position === 'previous' ? 'was' : 'is';
       const subject = joinWords(
         'Your',
@@ -64,21 +71,30 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
           today,
         ),
       );
-      return `${subject} ${verb} ${entry.title}, ${joinWords(!isOneDay && day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
+      return `${subject} ${verb} ${entry.title}, ${joinWords(day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
     }
     if (position && entry) {
       return `Your ${position} task is ${entry.title}.`;
     }
     const noneText = itemKind ? `no ${noun}s` : 'nothing';
-    const openText = itemKind === 'task' ? 'to do' : 'coming up';
+    const upcomingText = entries.every(isCalendarItem)
+      ? 'in the next 12 months'
+      : 'coming up';
+    const openText = itemKind === 'task' ? 'to do' : upcomingText;
+    const isPast = position === 'previous' || range.lastDate < today;
     const clauses = [
       joinWords(
-        period && period.last_day < today ? 'You had' : 'You have',
+        isPast ? 'You had' : 'You have',
         entries.length > 0 ? formatCount(entries.length, noun) : noneText,
         !period && openText,
         filterText,
         period && position === 'next' && 'from now on',
+        position === 'previous' && 'before now',
       ),
+      period &&
+        isLongerThanWeek(range) &&
+        entries.some(isRepeatingReminder) &&
+        'counting each repeating reminder once',
       overdueCount > 0 &&
         `including ${formatCount(overdueCount, 'overdue task')}`,
       doneCount > 0 && `not counting ${doneCount} done or skipped`,
@@ -124,6 +140,10 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
         items={entries}
         renderItem={renderEntry}
       />
+      {(!itemKind || itemKind === 'reminder') &&
+        !(position === 'previous' && entries.length > 0) && (
+          <HistoryLimitNote firstDate={range.firstDate} today={today} />
+        )}
       {query.is_to_do_list && isOneDay && (
         <OpenHabits date={period.first_day} today={today} />
       )}

@@ -58,14 +58,17 @@ export function AttendanceAnswer({ query, now }: AnswerProps<'attendance'>) {
       searchText ?? '',
       event => event.title,
     );
-    const nextDate = findNextDate(events, now);
     if (!period) {
-      return nextDate ? [nextDate] : [];
+      const datesInProgress = listDatesInInterval(events, {
+        startAt: now,
+        endAt: now + 1,
+      });
+      return datesInProgress.concat(findNextDate(events, now) ?? []);
     }
-    return listDatesInInterval(
-      events,
-      createDateRange(period.first_day, period.last_day),
-    ).filter(date => intersectsHours(date, hours));
+    const range = createDateRange(period.first_day, period.last_day);
+    return listDatesInInterval(events, range).filter(date =>
+      intersectsHours(date, hours, range),
+    );
   }, [eventsByAttendeeId, teams, namedIds, searchText, period, hours, now]);
 
   const names = namedIds.flatMap(id => namesById.get(id) ?? []);
@@ -77,7 +80,7 @@ export function AttendanceAnswer({ query, now }: AnswerProps<'attendance'>) {
   if (eventDates.length === 0) {
     return <Text>You have nothing {filterText}.</Text>;
   }
-  return eventDates.length > MAX_DETAILED_DATE_COUNT ? (
+  return period && eventDates.length > MAX_DETAILED_DATE_COUNT ? (
     <AnswerList
       summary={`You have ${formatCount(eventDates.length, 'event')} ${filterText}.`}
       items={eventDates}

@@ -12,6 +12,7 @@ import {
 } from '@/redux/money/spaces';
 import { selectOwnBalance } from '@/redux/money/spending';
 import { selectUnpaidFeesByClientId } from '@/redux/teams/attendanceRows';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Schemas } from '@/services/api/types';
 import { formatFeeTotal } from '@/text/teams/attendance';
 import { describeBalance, formatMoney } from '@/text/money/amounts';
@@ -71,6 +72,9 @@ function SharedDebts({ query }: { query: Schemas['BalancesQuery'] }) {
   const spaces = useAppSelector(selectSharedSpaces).filter(
     space => !query.space_id || space.id === query.space_id,
   );
+  if (spaces.length === 0 && query.space_id) {
+    return <Text>{getErrorCodeMessage('not_found')}</Text>;
+  }
   if (spaces.length === 0) {
     return (
       <>

@@ -5,7 +5,7 @@ import { getMonth } from '@/domain/money/months';
 import type { BudgetStatus } from '@/domain/money/totals';
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
-import { spaceSelectors } from '@/redux/money/spaces';
+import { selectSharedSpaces, spaceSelectors } from '@/redux/money/spaces';
 import { selectBudgetStatuses } from '@/redux/money/spending';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import {
@@ -14,7 +14,7 @@ import {
   describeRemainingBudget,
 } from '@/text/money/expenses';
 import { formatRoundedMoney } from '@/text/money/amounts';
-import { formatNames } from '@/text/phrases';
+import { formatNames, joinWords } from '@/text/phrases';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 
@@ -23,6 +23,7 @@ function summarizeBudgets(
   statuses: BudgetStatus[],
   subject: string,
   monthText: string,
+  namesCategories: boolean,
 ): string {
   const exceededNames = statuses
     .filter(({ spent, budget }) => spent > budget)
@@ -30,7 +31,10 @@ function summarizeBudgets(
   if (exceededNames.length > 0) {
     return `${subject} over budget on ${formatNames(exceededNames)} ${monthText}.`;
   }
-  return `${subject} within budget ${monthText}. ${describeBudgetWarning(statuses[0]!)}.`;
+  const categoryText =
+    namesCategories &&
+    `on ${formatNames(statuses.map(({ category }) => category.name))}`;
+  return `${joinWords(subject, 'within budget', categoryText, monthText)}. ${describeBudgetWarning(statuses[0]!)}.`;
 }
 
 export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
@@ -56,6 +60,10 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
     ({ category }) =>
       categoryNames.length === 0 || categoryNames.includes(category.name),
   );
+  const hasSharedSpaces = useAppSelector(selectSharedSpaces).length > 0;
+  const spaceText =
+    hasSharedSpaces &&
+    `in ${kind === 'shared' ? spaceName : 'your own spending'}`;
 
   if (!currency) {
     return <Text>{getErrorCodeMessage('not_found')}</Text>;
@@ -64,10 +72,12 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
     return (
       <>
         <Text>
-          You haven’t set a budget
-          {categoryNames.length > 0 &&
-            ` for ${formatNames(categoryNames)}`}{' '}
-          yet.
+          {joinWords(
+            'You haven’t set a budget',
+            categoryNames.length > 0 && `for ${formatNames(categoryNames)}`,
+            spaceText,
+            'yet.',
+          )}
         </Text>
         <Button
           isCompact
@@ -83,7 +93,8 @@ export function BudgetAnswer({ query, now }: AnswerProps<'budget'>) {
       summary={summarizeBudgets(
         statuses,
         month < getMonth(today, startDay) ? 'You were' : 'You’re',
-        kind === 'shared' ? `${monthText} in ${spaceName}` : monthText,
+        joinWords(monthText, spaceText),
+        categoryNames.length > 0,
       )}
       items={statuses}
       renderItem={status => {

@@ -93,8 +93,10 @@ export function FreeTimeAnswer({ query, now }: AnswerProps<'free_time'>) {
     if (windows.length === 0) {
       return `The time ${filterText} has passed.`;
     }
-    if (titles.length === 0) {
-      return `You’re free ${filterText}.`;
+    const ending =
+      getHoursInterval(first_day, hours).startAt < now ? ', from now on.' : '.';
+    if (titles.length === 0 && (gaps.length > 0 || !durationMs)) {
+      return `You’re free ${filterText}${ending}`;
     }
     return `${joinWords(
       'You have',
@@ -102,7 +104,7 @@ export function FreeTimeAnswer({ query, now }: AnswerProps<'free_time'>) {
       query.duration_minutes !== null &&
         `of ${formatDuration(query.duration_minutes)} or more`,
       filterText,
-    )}.`;
+    )}${ending}`;
   }
 
   return (

@@ -24,11 +24,16 @@ function countCheckIns(habit: Habit, { first_day, last_day }: Period): number {
 export function HabitsAnswer({ query, now }: AnswerProps<'agenda'>) {
   const today = getLocalDate(now);
   const period = query.period ?? { first_day: today, last_day: today };
+  const countsDueHabits =
+    period.first_day === period.last_day && !query.search_text;
   const habits = filterByQuery(
     useAppSelector(selectSortedHabits),
     query.search_text ?? '',
     habit => habit.name,
   );
+  const dueCount = habits.filter(habit =>
+    isDueOn(habit, period.first_day),
+  ).length;
   const doneCount = habits.filter(
     habit => countCheckIns(habit, period) > 0,
   ).length;
@@ -38,6 +43,11 @@ export function HabitsAnswer({ query, now }: AnswerProps<'agenda'>) {
     const [habit, ...otherHabits] = habits;
     if (!habit) {
       return `You have no habits ${filterText}.`;
+    }
+    if (countsDueHabits && dueCount < habits.length) {
+      return dueCount > 0
+        ? `You checked off ${doneCount} of ${formatCount(dueCount, 'habit')} due ${filterText}.`
+        : `You have no habits due ${filterText}.`;
     }
     return otherHabits.length > 0
       ? `You checked off ${doneCount} of ${habits.length} habits ${filterText}.`

@@ -58,6 +58,7 @@ export function SpendingAnswer({ query, now }: AnswerProps<'spending'>) {
   const includedText = describeExpenseFilter(query.included);
   const excludedText = describeExpenseFilter(query.excluded);
   const hasShares = query.space_ids.length > 1;
+  const hasPersonalSpace = spaces.some(({ kind }) => kind === 'personal');
   const selectedTotal = totals.find(
     total => getCategoryName(total) === selectedName,
   );
@@ -68,7 +69,8 @@ export function SpendingAnswer({ query, now }: AnswerProps<'spending'>) {
       includedText && `on ${includedText}`,
       describePeriod(query.period, today),
     ),
-    hasShares && `with your share of ${formatSharedNames(spaces)}`,
+    hasShares &&
+      `${hasPersonalSpace ? 'with' : 'counting only'} your share of ${formatSharedNames(spaces)}`,
     excludedText &&
       `not counting ${excludedText}${excludedCount === 0 ? ' (there were none)' : ''}`,
   ];

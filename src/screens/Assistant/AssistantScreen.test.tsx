@@ -1,0 +1,154 @@
+// The sentences of answers and cards, for the records of `SAMPLE_ACCOUNT`.
+import { act, screen } from '@testing-library/react-native';
+import { createId } from '@/domain/ids';
+import {
+  assistantSlice,
+  type AssistantQuery,
+  type AssistantReply,
+} from '@/redux/assistant/assistant';
+import { buildAgendaQuery, buildReply } from '@/testing/assistant';
+import { finishTransitions, launchApp } from '@/testing/launchApp';
+import { buildSpace } from '@/testing/money';
+import { buildEvent, buildHabit } from '@/testing/planRecords';
+import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-linear-gradient', () => ({ LinearGradient: 'LinearGradient' }));
+
+const JANUARY = { first_day: '2027-01-01', last_day: '2027-01-31' };
+const [sharedSpace, personalSpace] = SAMPLE_ACCOUNT.spaces;
+const [contact] = SAMPLE_ACCOUNT.contacts;
+const [team] = SAMPLE_ACCOUNT.teams;
+let app: Awaited<ReturnType<typeof launchApp>>;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await launchApp();
+  await app.openLink('assistant');
+});
+
+afterEach(finishTransitions);
+
+async function showReply(fields: Partial<AssistantReply>): Promise<void> {
+  const { messageSent, replyReceived } = assistantSlice.actions;
+  const id = createId();
+  await act(async () => {
+    app.store.dispatch(messageSent({ id, message: 'A request' }));
+    app.store.dispatch(replyReceived({ id, reply: buildReply(fields) }));
+  });
+}
+
+const showAnswer = (query: AssistantQuery) => showReply({ queries: [query] });
+
+test('a missing budget is reported for the queried space only', async () => {
+  await showAnswer({
+    kind: 'budget',
+    period: JANUARY,
+    space_id: sharedSpace.id,
+    category_names: [],
+  });
+
+  expect(screen.getByText(/haven’t set a budget in Flat 4B/)).toBeVisible();
+});
+
+test('an answer about one budget names its category', async () => {
+  const [{ name }] = SAMPLE_ACCOUNT.categories;
+
+  await showAnswer({
+    kind: 'budget',
+    period: JANUARY,
+    space_id: personalSpace.id,
+    category_names: [name],
+  });
+
+  expect(
+    screen.getByText(`within budget on ${name}`, { exact: false }),
+  ).toBeVisible();
+});
+
+test('a total of shared spaces says that it counts only the shares', async () => {
+  const trip = buildSpace({ id: createId(), kind: 'shared', name: 'Lisbon' });
+  const filter = { category_names: [], note_texts: [] };
+  await app.receiveRecords({ spaces: [trip] });
+
+  await showAnswer({
+    kind: 'spending',
+    period: JANUARY,
+    space_ids: [sharedSpace.id, trip.id],
+    included: filter,
+    excluded: filter,
+  });
+
+  expect(
+    screen.getByText(/only your share of Flat 4B and Lisbon/),
+  ).toBeVisible();
+});
+
+test('the habits of today are counted as on Home', async () => {
+  await app.receiveRecords({ habits: [buildHabit({ weekdays: [0] })] });
+
+  await showAnswer(buildAgendaQuery({ item_kind: 'habit' }));
+
+  expect(screen.getByText(/0 of 1 habit due today/)).toBeVisible();
+});
+
+test('attendance is given for an event that is in progress', async () => {
+  await app.receiveRecords({
+    events: [
+      buildEvent({
+        title: 'Concert',
+        team_id: team.id,
+        start_at: '2027-01-08T08:00:00Z',
+        end_at: '2027-01-08T12:00:00Z',
+      }),
+    ],
+  });
+
+  await showAnswer({
+    kind: 'attendance',
+    period: null,
+    hours: null,
+    attendee_ids: [team.id],
+    search_text: null,
+  });
+
+  expect(screen.getByText(/^Concert .* 0 going/)).toBeVisible();
+});
+
+test('an answer about a period before the stored history says so', async () => {
+  const period = { first_day: '2026-08-01', last_day: '2026-08-31' };
+
+  await showAnswer({
+    kind: 'person',
+    contact_id: contact.id,
+    period,
+    hours: null,
+    search_text: null,
+  });
+
+  expect(screen.getByText(/more than 90 days ago/)).toBeVisible();
+});
+
+test('an alert whose time has passed cannot be confirmed', async () => {
+  await showReply({
+    cards: [
+      {
+        kind: 'team_alert',
+        id: createId(),
+        team_id: team.id,
+        message: 'We start in an hour.',
+        channels: ['sms'],
+        send_at: '2027-01-07T10:00:00Z',
+        is_urgent: false,
+        is_ai_drafted: true,
+        prompt: 'we start in an hour',
+        tone: 'friendly',
+      },
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
