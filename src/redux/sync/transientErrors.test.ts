@@ -22,6 +22,7 @@ import { SyncEngine } from './SyncEngine';
 import { groupWrites } from './writeQueue';
 
 const CONTACT_IDS = [createId(), createId()];
+const INVALID_NAME = 'invalid';
 
 /** Stores contacts. Each mutation and each response takes the next of `faults`, and fails if that is true. */
 class FaultyServer extends ApiClient {
@@ -75,6 +76,9 @@ class FaultyServer extends ApiClient {
     ) {
       return 404;
     }
+    if (requests.some(({ body }) => (body as Contact)?.name === INVALID_NAME)) {
+      return 422;
+    }
     requests.forEach(request => this.applyRequest(id, request));
     this.appliedIds.add(id);
     return 204;
@@ -103,7 +107,14 @@ class FaultyServer extends ApiClient {
   }
 }
 
-const ACTIONS = ['save', 'saveBoth', 'delete', 'undo', 'sync'] as const;
+const ACTIONS = [
+  'save',
+  'saveInvalid',
+  'saveBoth',
+  'delete',
+  'undo',
+  'sync',
+] as const;
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(...ACTIONS),
@@ -122,6 +133,7 @@ function buildExample(
 
 /** Sequences that random generation seldom reaches. */
 const EXAMPLES = [
+  buildExample(['saveInvalid', 'save', 'sync', 'save'], []),
   buildExample(['save', 'delete', 'sync', 'undo'], [1]),
   buildExample(
     ['save', 'save', 'sync', 'delete', 'sync', 'undo', 'save'],
@@ -132,7 +144,7 @@ const EXAMPLES = [
 const toNamesById = (contacts: Contact[]) =>
   new Map(contacts.map(({ id, name }) => [id, name]));
 
-test('server errors and lost responses lose no edit, deletion or undo', async () => {
+test('rejections, server errors and lost responses lose no edit, deletion or undo', async () => {
   jest.useFakeTimers();
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 25, size: 'max' }),
@@ -183,6 +195,8 @@ test('server errors and lost responses lose no edit, deletion or undo', async ()
         const contact = contactSelectors.selectById(store.getState(), id);
         if (action === 'save') {
           saveName(id, `name${index}`);
+        } else if (action === 'saveInvalid') {
+          saveName(id, INVALID_NAME);
         } else if (action === 'saveBoth') {
           store.dispatch(
             groupWrites(() =>
@@ -203,6 +217,9 @@ test('server errors and lost responses lose no edit, deletion or undo', async ()
       for (let count = 0; count < steps.length; count++) {
         const rejections = selectRejectedMutations(store.getState());
         if (rejections.length > 0) {
+          expectedNames.forEach((name, id) =>
+            saveName(id, name === INVALID_NAME ? 'corrected' : name),
+          );
           store.dispatch(
             mutationsUpdated(
               rejections.map(({ id }) => ({ id, status: 'pending' })),
