@@ -2,7 +2,10 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { listWritesWithoutRefusedDates } from '@/redux/bills/refusedDates';
 import { mutationDiscarded, mutationsUpdated } from '@/redux/cache/cacheSlice';
-import { listDiscardedMutations } from '@/redux/sync/dependencies';
+import {
+  listDetachedMutations,
+  listDiscardedMutations,
+} from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import {
   getMutationLabel,
@@ -110,23 +113,35 @@ function SaveRestButton({ mutation }: { mutation: Mutation }) {
 function DiscardButton({ mutation }: { mutation: Mutation }) {
   const dispatch = useAppDispatch();
   const dialog = useDisclosure();
-  const [, ...dependants] = listDiscardedMutations(
-    useAppSelector(selectMutations),
-    mutation.id,
-  );
+  const mutations = useAppSelector(selectMutations);
+  const [, ...dependants] = listDiscardedMutations(mutations, mutation.id);
+  const label = getMutationLabel(mutation);
+  const consequences = [
+    formatMutationList(`Without “${label}”, Belfry can’t save:`, dependants),
+    formatMutationList(
+      `“${label}” will be left out of:`,
+      listDetachedMutations(mutations, mutation.id),
+    ),
+  ].filter(Boolean);
   const discardMutation = () => dispatch(mutationDiscarded(mutation.id));
   return (
     <>
       <Button
         variant="text"
         label={getDiscardLabel(mutation)}
-        onPress={dependants.length > 0 ? dialog.open : discardMutation}
+        onPress={consequences.length > 0 ? dialog.open : discardMutation}
       />
       {dialog.isOpen && (
         <ConfirmDialog
-          title={`Also discard ${formatCount(dependants.length, 'later change', 'later changes')}?`}
-          message={describeDependants(mutation, dependants)}
-          confirmLabel="Discard all"
+          title={
+            dependants.length > 0
+              ? `Also discard ${formatCount(dependants.length, 'later change', 'later changes')}?`
+              : 'Discard this change?'
+          }
+          message={consequences.join('\n\n')}
+          confirmLabel={
+            dependants.length > 0 ? 'Discard all' : 'Discard anyway'
+          }
           cancelLabel="Go back"
           onConfirm={discardMutation}
           onCancel={dialog.close}
@@ -136,15 +151,14 @@ function DiscardButton({ mutation }: { mutation: Mutation }) {
   );
 }
 
-function describeDependants(
-  mutation: Mutation,
-  dependants: Mutation[],
-): string {
-  const labels = [...new Set(dependants.map(getMutationLabel))];
-  return [
-    `Without “${getMutationLabel(mutation)}”, Belfry can’t save:`,
-    ...labels.map(label => `• ${label}`),
-  ].join('\n');
+function formatMutationList(
+  heading: string,
+  mutations: Mutation[],
+): string | null {
+  const labels = [...new Set(mutations.map(getMutationLabel))];
+  return labels.length > 0
+    ? [heading, ...labels.map(label => `• ${label}`)].join('\n')
+    : null;
 }
 
 const useStyles = createStyles(({ tones }) => ({

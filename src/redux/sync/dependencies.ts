@@ -148,6 +148,23 @@ export function listDiscardedMutations(
   return mutations.filter(({ id }) => ids.has(id));
 }
 
+/** Returns the mutations that lose an optional reference when `discardedId` is discarded. */
+export function listDetachedMutations(
+  mutations: Mutation[],
+  discardedId: string,
+): Mutation[] {
+  const discardedIds = new Set(
+    listDiscardedMutations(mutations, discardedId).map(({ id }) => id),
+  );
+  return mutations.filter(
+    mutation =>
+      !discardedIds.has(mutation.id) &&
+      mapDependencies(mutations)
+        .get(mutation.id)!
+        .some(({ id, kind }) => kind === 'optional' && discardedIds.has(id)),
+  );
+}
+
 export function discardMutation(
   mutations: Mutation[],
   discardedId: string,
