@@ -2,8 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
-from zoneinfo import ZoneInfo
 
 from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
@@ -12,22 +10,23 @@ from belfry.reminders.delivery.actions.recipient_actions import (
     apply_recipient_action,
 )
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backups import have_contacts_confirmed
+from belfry.reminders.delivery.backups import have_contacts_confirmed, needs_backup
 from belfry.reminders.delivery.content.backup_content import build_backup_content
 from belfry.reminders.delivery.content.messages import is_event_reminder
-from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, DeliveryRole, DeliveryStatus
-from belfry.reminders.delivery.recipients import get_recipient
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    Delivery,
+    DeliveryRole,
+)
 from belfry.reminders.delivery.states import CONFIRMED_STATUSES
 from belfry.reminders.replies import answers
+from belfry.reminders.replies.answer_timing import is_attempt_meant, precedes_delivery
 from belfry.reminders.replies.conversations import has_open_conversation
 from belfry.reminders.replies.interpretation.interpreter import Interpretation, ReplyIntent
 from belfry.reminders.replies.matching import Match
 from belfry.reminders.replies.models import Reply, ReplyOutcome
 from belfry.reminders.replies.targets import ReplyTarget, is_delivery_open
-
-MAX_CLOCK_SKEW = timedelta(seconds=30)
-ANSWER_WINDOW = timedelta(hours=3)
-"""A bare answer this close to a message, or to a repeat's next occurrence, can be about it on any date."""
 
 
 @dataclass(frozen=True)
@@ -54,11 +53,11 @@ def apply_command(
 
     attempts = [attempt for attempt in meant_attempts if attempt in target.open_attempts]
     attempt = (attempts or meant_attempts)[0]
-    if target.match.numbered_messages and _precedes_delivery(reply, attempt):
+    if target.match.numbered_messages and precedes_delivery(reply, attempt):
         return None
     is_backup = attempt.delivery.role is DeliveryRole.BACKUP
-    is_certain = target.match.is_explicit or all(
-        _is_latest_message_meant(reply, target.match, item) for item in attempts or [attempt]
+    is_certain = all(
+        is_attempt_meant(transaction, reply, target.match, item) for item in attempts or [attempt]
     )
     has_alternatives = any(other not in target.attempts for other in target.open_attempts)
     if intent is ReplyIntent.DECLINE and not is_backup:
@@ -69,6 +68,8 @@ def apply_command(
         )
         return _accept_event(transaction, reply, target, attempt) if is_meant else None
     if not attempts:
+        if any(_revises_answer(item.delivery, interpretation) for item in meant_attempts):
+            return None
         return _report_no_effect(transaction, target, _describe_closed_attempts(transaction, meant_attempts))
     if not is_certain or (has_alternatives and intent is ReplyIntent.DECLINE):
         return None
@@ -108,24 +109,13 @@ def _describe_closed_attempts(transaction: Transaction, attempts: Sequence[Attem
     return f"{answers.describe_reminders(transaction, attempts)} no longer {verb} an answer."
 
 
-def _precedes_delivery(reply: Reply, attempt: Attempt) -> bool:
-    return attempt.delivery.attempts[0].attempted_at > reply.sent_at + MAX_CLOCK_SKEW
-
-
-def _is_latest_message_meant(reply: Reply, match: Match, attempt: Attempt) -> bool:
-    """A bare answer cannot mean a reminder that followed it, or an outdated occurrence of a repeat."""
-    delivery = attempt.delivery
-    if match.has_unknown_quotation or _precedes_delivery(reply, attempt):
+def _revises_answer(delivery: Delivery, interpretation: Interpretation) -> bool:
+    """Return whether a contact retracts their confirmation, or a backup follows up on their promise."""
+    if delivery.is_owner or delivery.acknowledgement_method in (None, AcknowledgementMethod.APP):
         return False
-    occurrence, sent_at = delivery.occurrence, attempt.attempted_at
-    has_successor = occurrence.expires_at is not None and not is_event_reminder(occurrence.reminder)
-    if delivery.status is DeliveryStatus.ACTIVE or not has_successor:
-        return True
-    if reply.sent_at - sent_at <= ANSWER_WINDOW:
-        return not occurrence.has_expired(reply.sent_at)
-    time_zone = ZoneInfo((get_recipient(delivery) or occurrence.reminder).time_zone)
-    is_same_day = sent_at.astimezone(time_zone).date() == reply.sent_at.astimezone(time_zone).date()
-    return is_same_day and not occurrence.has_expired(reply.sent_at + ANSWER_WINDOW)
+    if delivery.role is DeliveryRole.BACKUP:
+        return needs_backup(delivery.occurrence) and not interpretation.is_acknowledgement
+    return interpretation.intent is ReplyIntent.SNOOZE
 
 
 def _report_no_effect(transaction: Transaction, target: ReplyTarget, reason: str) -> CommandResult:
