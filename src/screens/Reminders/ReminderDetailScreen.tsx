@@ -20,7 +20,7 @@ import { PagedRowCard } from '@/components/PagedRowCard';
 import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { PauseBanner } from '@/components/pauses/PauseBanner';
 import { PauseButton } from '@/components/pauses/PauseButton';
-import { needsAnswer } from '@/domain/reminders/occurrences';
+import { isOpen, needsAnswer } from '@/domain/reminders/occurrences';
 import { hasCurrentPause } from '@/domain/reminders/pauses';
 import { findPlannedOccurrence } from '@/domain/reminders/schedule';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
@@ -34,12 +34,12 @@ import { describeRecipients } from '@/text/reminders/deliveries';
 import { getMessageTitle } from '@/text/reminders/leads';
 import { joinDetails } from '@/text/phrases';
 import { describeReminderSchedule } from '@/text/repeatRules';
-import { EarlierOccurrences } from './components/EarlierOccurrences';
 import {
   NextOccurrenceCard,
   SkippedOccurrences,
 } from './components/FutureOccurrences';
 import { OccurrenceCard } from './components/OccurrenceCard';
+import { OccurrenceList } from './components/OccurrenceList';
 import { ReminderHistoryCard } from './components/ReminderHistoryCard';
 import { SnoozeSheet } from '@/components/reminders/SnoozeSheet';
 
@@ -87,15 +87,21 @@ export function ReminderDetailScreen({
     ({ status, scheduled_at }) =>
       status === 'cancelled' && Date.parse(scheduled_at) > now,
   );
-  const [latestOccurrence, ...earlierOccurrences] = occurrences.filter(
+  const listedOccurrences = occurrences.filter(
     occurrence => !skippedOccurrences.includes(occurrence),
   );
+  // The earliest open one, because a later one can be snoozed or confirmed in advance.
+  const currentOccurrence =
+    listedOccurrences.filter(isOpen).at(-1) ?? listedOccurrences[0];
+  const currentIndex = currentOccurrence
+    ? listedOccurrences.indexOf(currentOccurrence)
+    : 0;
   const nextCard = (
     <NextOccurrenceCard
       reminder={reminder}
       occurrences={occurrences}
       hasUnansweredOccurrence={
-        latestOccurrence !== undefined && needsAnswer(latestOccurrence)
+        currentOccurrence !== undefined && needsAnswer(currentOccurrence)
       }
       now={now}
       onSnooze={setSnoozedItem}
@@ -131,10 +137,10 @@ export function ReminderDetailScreen({
         </>
       }
     >
-      {latestOccurrence ? (
+      {currentOccurrence ? (
         <OccurrenceCard
           reminder={reminder}
-          occurrence={latestOccurrence}
+          occurrence={currentOccurrence}
           now={now}
           onSnooze={setSnoozedItem}
         />
@@ -165,12 +171,17 @@ export function ReminderDetailScreen({
             <Text selectable>{reminder.body}</Text>
           </Card>
         ) : null}
-        {latestOccurrence && nextCard}
+        {currentOccurrence && nextCard}
         <SkippedOccurrences
           reminder={reminder}
           occurrences={skippedOccurrences.filter(occurrence =>
             findPlannedOccurrence(reminder, occurrence),
           )}
+          now={now}
+        />
+        <OccurrenceList
+          title="Later"
+          occurrences={listedOccurrences.slice(0, currentIndex).reverse()}
           now={now}
         />
         {hasPauseButton && <PauseButton target={reminder} now={now} />}
@@ -197,7 +208,11 @@ export function ReminderDetailScreen({
             )}
           />
         )}
-        <EarlierOccurrences occurrences={earlierOccurrences} now={now} />
+        <OccurrenceList
+          title="Earlier"
+          occurrences={listedOccurrences.slice(currentIndex + 1)}
+          now={now}
+        />
       </ScrollArea>
       {snoozedItem && (
         <SnoozeSheet

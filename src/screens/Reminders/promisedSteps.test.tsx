@@ -2,6 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Provider } from 'react-redux';
 import { Text } from '@/components';
+import {
+  createPlannedOccurrence,
+  predictSnooze,
+} from '@/domain/reminders/occurrences';
 import { listReminderItems } from '@/domain/reminders/reminderList';
 import { usePlannedChannels } from '@/hooks/reminders/usePlannedChannels';
 import { ServicesContext } from '@/hooks/useServices';
@@ -151,6 +155,28 @@ test('only the escalating occurrence can be marked done', async () => {
 
   expect(screen.getByText('Next: Today, 13:00')).toBeTruthy();
   expect(screen.getAllByText('Mark done')).toHaveLength(1);
+});
+
+test('a later occurrence that is snoozed does not displace the escalating one', async () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-08T09:00:00Z',
+    repeat_rule: 'FREQ=DAILY',
+  });
+  const laterOccurrence = createPlannedOccurrence(reminder, {
+    key: { local_date: '2027-01-09', slot: 0 },
+    scheduledAt: Date.parse('2027-01-09T09:00:00Z'),
+  });
+
+  await renderScreen(ReminderDetailScreen, reminder, [
+    buildSentOccurrence(reminder),
+    predictSnooze(
+      laterOccurrence,
+      reminder,
+      Date.parse('2027-01-09T10:00:00Z'),
+    ),
+  ]);
+
+  expect(screen.getByRole('heading', { name: 'Today, 09:00' })).toBeTruthy();
 });
 
 test('a superseded occurrence cannot be tried again', async () => {

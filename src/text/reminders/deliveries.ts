@@ -1,6 +1,10 @@
 // The delivery log in the user's words.
 import { findCheckingBackup } from '@/domain/reminders/backups';
-import { wasAttemptSent, type Delivery } from '@/domain/reminders/occurrences';
+import {
+  getDueTime,
+  wasAttemptSent,
+  type Delivery,
+} from '@/domain/reminders/occurrences';
 import type { Step } from '@/domain/reminders/stepPlan';
 import { MINUTE_MS } from '@/domain/time';
 import type {
@@ -207,7 +211,7 @@ export function describeOutcome(occurrence: Occurrence): string {
   if (!attempt) {
     return occurrence.status === 'missed'
       ? 'It was too late to send'
-      : `Due at ${formatTime(occurrence.scheduled_at)}`;
+      : `Due at ${formatTime(getDueTime(occurrence))}`;
   }
   return deliveries.length > 1
     ? 'Nobody has confirmed'

@@ -7,10 +7,12 @@ import { formatDateAndTime } from '@/text/dates';
 import { describeOutcome } from '@/text/reminders/deliveries';
 import { OccurrenceLog } from './OccurrenceCard';
 
-export function EarlierOccurrences({
+export function OccurrenceList({
+  title,
   occurrences,
   now,
 }: {
+  title: string;
   occurrences: Occurrence[];
   now: number;
 }) {
@@ -24,7 +26,7 @@ export function EarlierOccurrences({
   }
   return (
     <>
-      <SectionHeader title="Earlier" />
+      <SectionHeader title={title} />
       <PagedRowCard
         items={occurrences}
         renderItem={occurrence => (
