@@ -1,12 +1,14 @@
 import { createId } from '@/domain/ids';
 import { canUndoReply, needsDecision } from '@/domain/messages/reviews';
+import { toIsoInstant } from '@/domain/time';
 import { createConversation, dad, mum } from '@/testing/conversations';
 import { buildReply } from '@/testing/messages';
 import { buildReminder, buildSentOccurrence } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import { createTestStore, listQueuedWrites, TEST_NOW } from '@/testing/store';
 import { replySelectors } from './messages';
 import {
   reviewReply,
+  selectIsEventReply,
   selectReplyDelivery,
   selectUnconfirmedTitles,
 } from './reviews';
@@ -20,6 +22,30 @@ test('Mark done confirms only for the sender', () => {
     status: 'sending',
     deliveries: [{ status: 'acknowledged' }, { status: 'active' }],
   });
+});
+
+test('Mark done is queued with its time', () => {
+  const { store, reply } = createConversation();
+
+  store.dispatch(reviewReply(reply.id, 'done'));
+
+  expect(listQueuedWrites(store)[0]!.request.body).toEqual({
+    decision: 'done',
+    saved_at: toIsoInstant(TEST_NOW),
+  });
+});
+
+test('a reply to an appointment’s reminder is about an event', () => {
+  const reminder = buildReminder({ source_kind: 'appointment' });
+  const occurrence = buildSentOccurrence(reminder);
+  const store = createTestStore({
+    reminders: [reminder],
+    occurrences: [occurrence],
+  });
+
+  const reply = buildReply({ occurrence_id: occurrence.id });
+
+  expect(selectIsEventReply(store.getState(), reply)).toBe(true);
 });
 
 /** Dad's unclear reply is to three reminders, of which he then confirmed the first by its link. */

@@ -9,7 +9,10 @@ import {
   type ReplyDecision,
 } from '@/domain/messages/reviews';
 import { getMessageTime, type Reply } from '@/domain/messages/threads';
+import { isEventAnnouncement } from '@/domain/reminders/sources';
+import { toIsoInstant } from '@/domain/time';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
+import { reminderSelectors } from '@/redux/reminders/reminders';
 import { queueWrite } from '@/redux/sync/writeQueue';
 import type { RecordChange } from '@/redux/sync/writes';
 import { buildRequest } from '@/services/api/requests';
@@ -21,7 +24,7 @@ function selectReplyOccurrences(state: RootState, reply: Reply): Occurrence[] {
   if (reply.other_delivery_ids.length > 0) {
     return selectOccurrencesWithReplyDelivery(state, reply);
   }
-  const occurrence = occurrenceSelectors.selectById(state, reply.occurrence_id);
+  const occurrence = selectReplyOccurrence(state, reply);
   return occurrence ? [occurrence] : [];
 }
 
@@ -42,6 +45,21 @@ export function selectReplyDelivery(state: RootState, reply: Reply) {
         needsDecision(reply, delivery) || canUndoReply(reply, delivery),
     ) ?? deliveries[0]
   );
+}
+
+export function selectReplyOccurrence(state: RootState, reply: Reply) {
+  return occurrenceSelectors.selectById(state, reply.occurrence_id);
+}
+
+export function selectReplyReminder(state: RootState, reply: Reply) {
+  return reminderSelectors.selectById(
+    state,
+    selectReplyOccurrence(state, reply)?.reminder_id,
+  );
+}
+
+export function selectIsEventReply(state: RootState, reply: Reply): boolean {
+  return isEventAnnouncement(selectReplyReminder(state, reply) ?? {});
 }
 
 /** Returns the titles of the reminders that the decision `done` on `reply` confirms. */
@@ -95,7 +113,7 @@ export function reviewReply(
         label: reply.text || 'Reply',
         request: buildRequest('post', '/replies/{reply_id}/review', {
           path: { reply_id: reply.id },
-          body: { decision },
+          body: { decision, saved_at: toIsoInstant(now) },
         }),
         changes,
       }),

@@ -36,9 +36,19 @@ const READING_TEXTS: Partial<
   not_done: 'not counted',
 };
 
+const EVENT_READING_TEXTS: typeof READING_TEXTS = {
+  ...READING_TEXTS,
+  confirmed: 'counted as a yes',
+  done: 'you counted it as a yes',
+};
+
 /** Returns how a reply was read, or undefined if it was only passed on. */
-export function describeReading(reply: Reply): string | undefined {
-  return READING_TEXTS[reply.decision ?? reply.outcome];
+export function describeReading(
+  reply: Reply,
+  isEvent = false,
+): string | undefined {
+  const texts = isEvent ? EVENT_READING_TEXTS : READING_TEXTS;
+  return texts[reply.decision ?? reply.outcome];
 }
 
 export function formatMarkDoneLabel(reminderCount: number): string {

@@ -279,7 +279,7 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
     previous_status, status = occurrence.status, states.derive_occurrence_status(occurrence, transaction.now)
     if status is not previous_status:
         occurrence.status, occurrence.snoozed_until = status, None
-        occurrence.acknowledged_at = transaction.now if status is OccurrenceStatus.ACKNOWLEDGED else None
+    occurrence.acknowledged_at = states.find_confirmation_time(occurrence)
     if status is OccurrenceStatus.SCHEDULED:
         snooze_ends = [
             delivery.due_at for delivery in occurrence.deliveries if delivery.due_at and delivery.is_snoozed

@@ -81,6 +81,14 @@ def list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
     ]
 
 
+def find_confirmation_time(occurrence: Occurrence) -> datetime | None:
+    if occurrence.status is not OccurrenceStatus.ACKNOWLEDGED:
+        return None
+    return max(
+        item.ended_at for item in occurrence.deliveries if item.ended_at and item.status in CONFIRMED_STATUSES
+    )
+
+
 def derive_occurrence_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
     if active_deliveries := list_active_deliveries(occurrence):
         is_waiting = all(

@@ -20,7 +20,7 @@ def review_reply(
     transaction: RequestTransaction, user: MutatingUser, reply_id: UUID, body: ReplyReview
 ) -> None:
     """`done` confirms for the reply's sender. `not_done` undoes the reply's effect, if it had one."""
-    reviews.review_reply(transaction, user.id, reply_id, body.decision)
+    reviews.review_reply(transaction, user.id, reply_id, body)
 
 
 @router.post("/direct-messages", status_code=204)

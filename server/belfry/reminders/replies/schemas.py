@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints
 
 from belfry.channels.inbound import MediaKind
 from belfry.core.protocols.channel_sender import Channel, FailureReason
-from belfry.core.schemas import Line, RequestSchema, ResponseSchema
+from belfry.core.schemas import Instant, Line, RequestSchema, ResponseSchema
 from belfry.reminders.delivery.models import AttemptResult, SkipReason
 from belfry.reminders.replies.models import ReplyDecision, ReplyOutcome
 
@@ -34,6 +34,8 @@ class ReplyRecord(ResponseSchema):
 
 class ReplyReview(RequestSchema):
     decision: ReplyDecision
+    saved_at: Instant | None = None
+    """When a queued decision was made, so that the history does not count it as late."""
 
 
 class RepliesRead(RequestSchema):

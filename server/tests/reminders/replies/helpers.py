@@ -16,6 +16,6 @@ def list_statuses(account):
     return [occurrence["status"] for occurrence in occurrences]
 
 
-def review_reply(account, reply, decision):
-    response = account.post(f"/replies/{reply['id']}/review", {"decision": decision})
+def review_reply(account, reply, decision, **fields):
+    response = account.post(f"/replies/{reply['id']}/review", {"decision": decision, **fields})
     assert response.status_code == 204, response.text

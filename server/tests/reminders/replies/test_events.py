@@ -1,7 +1,7 @@
 import pytest
 
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD, get_latest_occurrence
-from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes
+from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes, list_replies, review_reply
 
 
 @pytest.fixture
@@ -84,3 +84,21 @@ def test_choices_between_two_alerts_quote_their_texts(delivery_driver, account, 
         'DONE 1 for "Pitch 2 today" (Sent 09:00)',
         'DONE 2 for "Bring a ball" (Sent 09:01)',
     ]
+
+
+def test_queued_review_does_not_replace_a_later_refusal(delivery_driver, account, appointment_message):
+    delivery_driver.send_reply(DAD_PHONE, "I hope so, if the bus runs")
+    delivery_driver.send_reply(DAD_PHONE, "can't make it")
+
+    review_reply(account, list_replies(account)[0], "done")
+
+    assert get_delivery_status(account) == "declined"
+
+
+def test_review_after_the_start_is_not_recorded(delivery_driver, account, appointment_message):
+    delivery_driver.send_reply(DAD_PHONE, "I hope so, if the bus runs")
+    delivery_driver.run_at("12:30")
+
+    review_reply(account, list_replies(account)[0], "done")
+
+    assert list_replies(account)[0]["decision"] == "not_done"

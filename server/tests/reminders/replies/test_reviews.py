@@ -1,6 +1,13 @@
 import pytest
 
-from tests.reminders.helpers import CALL_TO_DAD, CALL_TO_MUM, DAD_PHONE, SMS_TO_DAD, get_status
+from tests.reminders.helpers import (
+    CALL_TO_DAD,
+    CALL_TO_MUM,
+    DAD_PHONE,
+    SMS_TO_DAD,
+    get_latest_occurrence,
+    get_status,
+)
 from tests.reminders.replies.helpers import list_replies, review_reply
 
 
@@ -17,8 +24,9 @@ def receive_reply(delivery_driver, account):
 @pytest.fixture
 def send_reminder(delivery_driver, create_reminder):
     def send(**fields):
-        create_reminder(**fields)
+        reminder_id = create_reminder(**fields)
         delivery_driver.run_at("09:00")
+        return reminder_id
 
     return send
 
@@ -84,6 +92,52 @@ def test_call_follows_if_an_unclear_reply_is_not_done(
         review_reply(account, reply, decision)
 
     delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+
+
+def test_queued_mark_done_keeps_its_time(delivery_driver, account, send_reminder, receive_reply):
+    send_reminder()
+    reply = receive_reply("ok but dizzy")
+    delivery_driver.run_at("11:00")
+
+    review_reply(account, reply, "done", saved_at="2027-01-08T09:02:00Z")
+
+    occurrence = get_latest_occurrence(account)
+    assert occurrence["deliveries"][0]["ended_at"] == occurrence["acknowledged_at"] == "2027-01-08T09:02:00Z"
+
+
+def test_undo_of_mark_done_keeps_a_done_sent_in_between(
+    delivery_driver, account, send_reminder, receive_reply
+):
+    send_reminder()
+    reply = receive_reply("ok but dizzy")
+    review_reply(account, reply, "done")
+    receive_reply("DONE")
+
+    review_reply(account, reply, "not_done")
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_undo_of_a_misread_reply_keeps_a_later_done(delivery_driver, account, send_reminder, receive_reply):
+    send_reminder()
+    reply = receive_reply("ok")
+    receive_reply("DONE")
+
+    review_reply(account, reply, "not_done")
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_undo_does_not_call_a_removed_recipient(
+    delivery_driver, account, mum_id, send_reminder, receive_reply
+):
+    reminder_id = send_reminder()
+    reply = receive_reply("ok")
+    account.patch(f"/reminders/{reminder_id}", {"recipient_ids": [mum_id]})
+
+    review_reply(account, reply, "not_done")
+
+    delivery_driver.expect_messages("09:05")
 
 
 def test_mark_done_does_not_notify_the_owner(account, push_sender, send_reminder, receive_reply):

@@ -25,12 +25,14 @@ import {
   selectUnreadThreads,
 } from '@/redux/messages/messages';
 import {
+  selectIsEventReply,
   selectReplyDelivery,
+  selectReplyOccurrence,
+  selectReplyReminder,
   selectUnconfirmedTitles,
 } from '@/redux/messages/reviews';
-import { occurrenceSelectors } from '@/redux/reminders/occurrences';
-import { reminderSelectors } from '@/redux/reminders/reminders';
 import type { Schemas } from '@/services/api/types';
+import { formatDateAndTime } from '@/text/dates';
 import {
   formatMarkDoneLabel,
   formatMessageAge,
@@ -81,12 +83,19 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
     state => selectUnconfirmedTitles(state, latestReply).length,
   );
   const reminder = useAppSelector(state =>
-    reminderSelectors.selectById(
-      state,
-      occurrenceSelectors.selectById(state, latestReply.occurrence_id)
-        ?.reminder_id,
-    ),
+    selectReplyReminder(state, latestReply),
   );
+  const occurrence = useAppSelector(state =>
+    selectReplyOccurrence(state, latestReply),
+  );
+  const isEvent = useAppSelector(state =>
+    selectIsEventReply(state, latestReply),
+  );
+  const canMarkDone = !isEvent && needsDecision(latestReply, delivery);
+  const subject =
+    canMarkDone && reminder && occurrence
+      ? `${reminder.title} (${formatDateAndTime(Date.parse(occurrence.scheduled_at), now)})`
+      : reminder?.title;
   const name = getThreadName(thread);
   const phoneNumber = thread.contact?.phone;
   const visibleReplies = replies.slice(-MAX_BUBBLE_COUNT);
@@ -99,11 +108,11 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
           <Text variant="row" numberOfLines={2}>
             {name} {ACTION_TEXTS[latestReply.outcome] ?? 'replied'}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted">
             {joinDetails(
               formatMessageAge(Date.parse(latestReply.received_at), now),
               replies.length > MAX_BUBBLE_COUNT && `${replies.length} messages`,
-              reminder?.title,
+              subject,
             )}
           </Text>
         </Column>
@@ -140,7 +149,7 @@ function UnreadThreadCard({ thread, now }: { thread: Thread; now: number }) {
           label={latestReply.outcome === 'opted_out' ? 'Open' : 'Reply'}
           onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
         />
-        {needsDecision(latestReply, delivery) && (
+        {canMarkDone && (
           <Button
             grows
             isCompact

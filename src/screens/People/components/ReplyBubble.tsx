@@ -1,26 +1,17 @@
-import { shallowEqual } from 'react-redux';
-import { Button, Column, Row, Text } from '@/components';
+import { Button } from '@/components';
 import { Bubble } from '@/components/messages/Bubble';
-import {
-  canUndoReply,
-  needsDecision,
-  type ReplyDecision,
-} from '@/domain/messages/reviews';
+import { canUndoReply, needsDecision } from '@/domain/messages/reviews';
 import type { Reply } from '@/domain/messages/threads';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   reviewReply,
+  selectIsEventReply,
   selectReplyDelivery,
-  selectUnconfirmedTitles,
 } from '@/redux/messages/reviews';
 import { formatTime } from '@/text/dates';
-import {
-  describeReading,
-  formatMarkDoneLabel,
-  getReplyText,
-} from '@/text/reminders/messages';
-import { formatList, joinDetails } from '@/text/phrases';
-import { useStyles } from '../ThreadScreen.styles';
+import { describeReading, getReplyText } from '@/text/reminders/messages';
+import { joinDetails } from '@/text/phrases';
+import { ReplyQuestion } from './ReplyQuestion';
 
 interface ReplyBubbleProps {
   reply: Reply;
@@ -29,23 +20,17 @@ interface ReplyBubbleProps {
 }
 
 export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const delivery = useAppSelector(state => selectReplyDelivery(state, reply));
   const hasQuestion = canAskQuestion && needsDecision(reply, delivery);
-  const titles = useAppSelector(
-    state => (hasQuestion ? selectUnconfirmedTitles(state, reply) : []),
-    shallowEqual,
-  );
-  const submitDecision = (decision: ReplyDecision) =>
-    dispatch(reviewReply(reply.id, decision));
+  const isEvent = useAppSelector(state => selectIsEventReply(state, reply));
   return (
     <>
       <Bubble
         text={getReplyText(reply)}
         caption={joinDetails(
           formatTime(reply.received_at),
-          describeReading(reply),
+          describeReading(reply, isEvent),
           !reply.is_sender_verified && 'sender not verified',
         )}
         action={
@@ -53,7 +38,7 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
             <Button
               variant="text"
               label="Undo"
-              onPress={() => submitDecision('not_done')}
+              onPress={() => dispatch(reviewReply(reply.id, 'not_done'))}
             />
           )
         }
@@ -66,36 +51,13 @@ export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
         />
       ) : null}
       {hasQuestion && (
-        <Column style={styles.question}>
-          <Column gap={2}>
-            <Text variant="button" color="warning">
-              {titles.length > 1
-                ? 'Are all of these reminders done?'
-                : 'Is this reminder done?'}
-            </Text>
-            <Text>{formatList(titles)}</Text>
-          </Column>
-          <Row wraps gap={10}>
-            <Button
-              grows
-              isCompact
-              label={formatMarkDoneLabel(titles.length)}
-              onPress={() => submitDecision('done')}
-            />
-            <Button
-              grows
-              isCompact
-              variant="secondary"
-              label={
-                delivery?.status === 'active' && delivery.next_channel
-                  ? 'Keep trying'
-                  : 'Not done'
-              }
-              onPress={() => submitDecision('not_done')}
-              style={styles.questionButton}
-            />
-          </Row>
-        </Column>
+        <ReplyQuestion
+          reply={reply}
+          isEvent={isEvent}
+          hasNextStep={
+            delivery?.status === 'active' && delivery.next_channel !== null
+          }
+        />
       )}
     </>
   );

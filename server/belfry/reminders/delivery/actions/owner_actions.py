@@ -22,10 +22,24 @@ from belfry.reminders.sources import load_schedule
 
 def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request: AcknowledgeRequest) -> None:
     occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
-    deliveries = _list_affected_deliveries(occurrence, request)
-    acknowledge_deliveries(transaction, occurrence, deliveries)
-    if deliveries and request.saved_at and request.saved_at < transaction.now:
-        _backdate_confirmation(occurrence, deliveries, request.saved_at)
+    unconfirmed_deliveries = states.list_unconfirmed_deliveries(occurrence)
+    acknowledge_deliveries(transaction, occurrence, _list_affected_deliveries(occurrence, request))
+    if request.saved_at:
+        backdate_confirmation(occurrence, unconfirmed_deliveries, min(request.saved_at, transaction.now))
+
+
+def backdate_confirmation(occurrence: Occurrence, deliveries: list[Delivery], saved_at: datetime) -> None:
+    """End those of `deliveries` that are now confirmed at `saved_at`."""
+    confirmed_deliveries = [item for item in deliveries if item.status in states.CONFIRMED_STATUSES]
+    times = [saved_at]
+    if not all(delivery.is_owner for delivery in confirmed_deliveries):
+        # The app derives from `ended_at` which contacts an alert to a backup named.
+        times += [
+            attempt.attempted_at for backup in occurrence.backup_deliveries for attempt in backup.attempts
+        ]
+    for delivery in confirmed_deliveries:
+        delivery.ended_at = max(times)
+    occurrence.acknowledged_at = states.find_confirmation_time(occurrence)
 
 
 def acknowledge_deliveries(
@@ -94,17 +108,6 @@ def _lock_or_create_occurrence(
         expires_at = schedule.find_due_time_after(planned.due_at)
         occurrence_id = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, contacts).id
     return lock_occurrences(session, Occurrence.id == occurrence_id)[0]
-
-
-def _backdate_confirmation(occurrence: Occurrence, deliveries: list[Delivery], saved_at: datetime) -> None:
-    """Stop at the latest alert to a backup, because the app derives whom it named from `ended_at`."""
-    alert_times = [
-        attempt.attempted_at for backup in occurrence.backup_deliveries for attempt in backup.attempts
-    ]
-    for delivery in deliveries:
-        delivery.ended_at = saved_at if delivery.is_owner else max([saved_at, *alert_times])
-    if occurrence.acknowledged_at:
-        occurrence.acknowledged_at = max(filter(None, (item.ended_at for item in occurrence.deliveries)))
 
 
 def _list_affected_deliveries(occurrence: Occurrence, request: AnswerRequest) -> list[Delivery]:

@@ -49,6 +49,17 @@ def test_queued_mark_done_keeps_its_time_unless_that_is_ahead(
     assert delivery["ended_at"] == f"2027-01-08T{expected_time}:00Z"
 
 
+def test_queued_own_confirmation_keeps_its_time_for_those_it_stops(delivery_driver, account, create_reminder):
+    reminder_id = create_reminder(includes_owner=True, is_one_acknowledgement_enough=True)
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("11:00")
+    saved_at = "2027-01-08T09:02:00Z"
+
+    apply_action(account, reminder_id, "acknowledge", saved_at=saved_at, is_own_delivery_only=True)
+
+    assert {delivery["ended_at"] for delivery in get_latest_occurrence(account)["deliveries"]} == {saved_at}
+
+
 def test_snooze_restarts_the_chain(delivery_driver, account, create_reminder):
     reminder_id = create_reminder()
     delivery_driver.run_at("09:00")
