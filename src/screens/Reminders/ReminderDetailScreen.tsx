@@ -171,17 +171,17 @@ export function ReminderDetailScreen({
             <Text selectable>{reminder.body}</Text>
           </Card>
         ) : null}
+        <OccurrenceList
+          title="Later"
+          occurrences={listedOccurrences.slice(0, currentIndex).reverse()}
+          now={now}
+        />
         {currentOccurrence && nextCard}
         <SkippedOccurrences
           reminder={reminder}
           occurrences={skippedOccurrences.filter(occurrence =>
             findPlannedOccurrence(reminder, occurrence),
           )}
-          now={now}
-        />
-        <OccurrenceList
-          title="Later"
-          occurrences={listedOccurrences.slice(0, currentIndex).reverse()}
           now={now}
         />
         {hasPauseButton && <PauseButton target={reminder} now={now} />}
