@@ -4,6 +4,7 @@ import type { RootState } from '@/app/store';
 import {
   createDateRange,
   DAYS_PER_WEEK,
+  getDayStart,
   type DateRange,
   type Interval,
 } from '@/domain/calendar/dateRanges';
@@ -63,9 +64,11 @@ export const getNowArgument = (
   now: number,
 ) => now;
 
+/** `startAt` is part of the key, because the range depends on the phone's time zone. */
 const createCalendarQuery = weakMapMemoize(
-  (firstDate: string, lastDate: string): CalendarQuery => ({
+  (firstDate: string, lastDate: string, startAt: number): CalendarQuery => ({
     ...createDateRange(firstDate, lastDate),
+    startAt,
     isOverview: false,
   }),
   CACHE_OPTIONS,
@@ -78,7 +81,7 @@ export function getAgendaRange(
 ): CalendarQuery {
   const firstDate = period?.first_day ?? getLocalDate(now);
   const lastDate = period?.last_day ?? addDays(firstDate, UPCOMING_DAY_COUNT);
-  return createCalendarQuery(firstDate, lastDate);
+  return createCalendarQuery(firstDate, lastDate, getDayStart(firstDate));
 }
 
 export function isLongerThanWeek({ firstDate, lastDate }: DateRange): boolean {
