@@ -1,12 +1,7 @@
 import { findNextDueDate } from '@/domain/bills';
 import { buildBill, buildSpace } from '@/testing/money';
 import { TEST_NOW } from '@/testing/store';
-import {
-  buildBillFields,
-  buildBillValues,
-  type BillValues,
-  findTimingProblem,
-} from './billForm';
+import { buildBillFields, buildBillValues, type BillValues } from './billForm';
 
 const space = buildSpace();
 const paidBill = buildBill({
@@ -37,16 +32,3 @@ test('a paid due date stays paid when the bill is made to repeat', () => {
 test('a newly chosen due date is unpaid, even before the paid one', () => {
   expect(findDueDateAfterEdit({ dueDate: '2027-01-04' })).toBe('2027-01-04');
 });
-
-test.each([
-  [true, 0, true],
-  [true, 1, false],
-  [false, 0, false],
-])(
-  'isAutomatic=%s with a lead of %i days is refused: %s',
-  (isAutomatic, days, isRefused) => {
-    const problem = findTimingProblem(isAutomatic, [{ days, time: '09:00' }]);
-
-    expect(problem !== undefined).toBe(isRefused);
-  },
-);

@@ -105,17 +105,6 @@ export function isSplitOutdated({
   );
 }
 
-/** An automatic bill is paid as its due date begins, after which the server sends no reminder of it. */
-export function findTimingProblem(
-  isAutomatic: boolean,
-  timings: Timing[],
-): string | undefined {
-  return isAutomatic &&
-    timings.some(timing => 'days' in timing && timing.days === 0)
-    ? 'An automatic bill is already paid on the day. Choose an earlier reminder, or none.'
-    : undefined;
-}
-
 export const billSchema = object({
   name: nameSchema,
   amount: lazy((_amount, { parent }) => createAmountSchema(parent.currency)),

@@ -186,6 +186,33 @@ test('new dates name the latest payment that the device knows', () => {
   });
 });
 
+test('each of several queued date changes names the known payment', () => {
+  store.dispatch(updateBill(bill.id, { first_due_date: '2027-01-12' }));
+
+  store.dispatch(updateBill(bill.id, { first_due_date: '2027-01-13' }));
+
+  expect(listQueuedWrites(store).at(-1)?.request.body).toEqual({
+    first_due_date: '2027-01-13',
+    known_paid_through: null,
+  });
+});
+
+test.each([
+  [{ amount: 1700 }, { currency: bill.currency }],
+  [{ currency: 'USD' }, { amount: bill.amount }],
+  [
+    { shares: [{ member_id: members[0]!.id, weight: 1 }] },
+    { split_mode: 'equal' },
+  ],
+])('an edit of %j is sent with %j', (changes, expectedFields) => {
+  store.dispatch(updateBill(bill.id, changes));
+
+  expect(listQueuedWrites(store).at(-1)?.request.body).toEqual({
+    ...changes,
+    ...expectedFields,
+  });
+});
+
 test('a save with refused dates keeps its other edits', () => {
   store.dispatch(
     updateBill(bill.id, { name: 'Gas', first_due_date: '2027-02-12' }),

@@ -59,23 +59,43 @@ const billWrites = createEntityWrites({
 
 export const createBill = billWrites.createRecord;
 
-/** The server refuses new dates if it has a payment that this device has not, which would be due again. */
+/** An amount means nothing without its currency, nor shares without their mode, so each pair changes as a whole. */
+function pickChangedPairs(
+  changes: Schemas['BillUpdate'],
+  openedBill: Bill,
+): Schemas['BillUpdate'] {
+  const { amount, currency, split_mode, shares } = {
+    ...openedBill,
+    ...changes,
+  };
+  return {
+    ...((changes.amount || changes.currency) && { amount, currency }),
+    ...((changes.split_mode || changes.shares) && { split_mode, shares }),
+  };
+}
+
+/**
+ * `openedBill` is the version that an editor opened. The server refuses new dates if it has a payment that this
+ * device has not, which would be due again.
+ */
 export function updateBill(
   id: string,
   changes: Schemas['BillUpdate'],
+  openedBill?: Bill,
 ): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
+    const bill = billSelectors.selectById(getState(), id);
+    if (!bill) {
+      return;
+    }
+    const pairs = pickChangedPairs(changes, openedBill ?? bill);
+    const context = { ...pairs };
     const hasNewDates =
       'first_due_date' in changes || 'paid_through' in changes;
-    const body = { ...changes };
-    if (hasNewDates && billSelectors.selectServerRecord(state, id)) {
-      body.known_paid_through = billSelectors.selectById(
-        state,
-        id,
-      )?.paid_through;
+    if (hasNewDates && billSelectors.selectServerRecord(getState(), id)) {
+      context.known_paid_through = bill.paid_through;
     }
-    dispatch(billWrites.updateRecord(id, body));
+    dispatch(billWrites.updateRecord(id, { ...changes, ...pairs }, context));
   };
 }
 

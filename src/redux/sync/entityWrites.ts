@@ -88,10 +88,14 @@ export function createEntityWrites<
     };
   }
 
-  /** Sends the changed fields only. If the record's last save was rejected, corrects and retries that save. */
+  /**
+   * Sends the changed fields, with all of `context`: the values that the server needs to interpret them. If the
+   * record's last save was rejected, corrects and retries that save.
+   */
   function updateRecord(
     id: string,
     fields: Partial<WithSetChanges<Omit<CreateBody<Path>, 'id'>>>,
+    context: object = {},
   ): AppThunk {
     return (dispatch, getState, { platform }) => {
       const record = selectById(getState(), id);
@@ -116,7 +120,11 @@ export function createEntityWrites<
       );
       const write: Write = {
         label: options.getLabel(updatedRecord),
-        request: { method: 'patch', url: getRecordUrl(id), body },
+        request: {
+          method: 'patch',
+          url: getRecordUrl(id),
+          body: { ...body, ...context },
+        },
         changes,
       };
       const isReplaced = dispatch(correctRejectedSave(write, options.path));

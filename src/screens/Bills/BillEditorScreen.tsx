@@ -6,7 +6,6 @@ import {
   CurrencyRow,
   DateTimeField,
   EditorScreen,
-  FieldError,
   FormTextField,
   Icon,
   OptionRow,
@@ -47,7 +46,6 @@ import {
   buildBillValues,
   billSchema,
   DEFAULT_BILL_LEAD,
-  findTimingProblem,
   type BillValues,
 } from '@/forms/billForm';
 import { BillSharingCard } from './components/BillSharingCard';
@@ -106,10 +104,6 @@ function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
   const toSource = (version: BillValues) =>
     createBillSource({ ...toFields(version), id: billId });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
-  const timingProblem = findTimingProblem(
-    values.isAutomatic,
-    reminders.timings,
-  );
 
   function saveBill(validValues: BillValues): boolean {
     if (reminders.timings.length > 0 && !verifyChannels(validValues.channels)) {
@@ -117,7 +111,7 @@ function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
     }
     dispatch(
       bill
-        ? updateBill(billId, pickChanges(toFields))
+        ? updateBill(billId, pickChanges(toFields), initialRecord)
         : createBill({ ...toFields(validValues), id: billId }),
     );
     dispatch(
@@ -138,7 +132,6 @@ function BillEditor({ edited, draft, proposedValues, space }: BillEditorProps) {
       recordStatus={recordStatus}
       usageLimit={{ name: 'bills', spaceId: values.spaceId }}
       onSave={saveBill}
-      saveBlocker={timingProblem && <FieldError message={timingProblem} />}
       onDelete={
         bill && (() => showToast('Bill deleted', dispatch(deleteBill(bill))))
       }

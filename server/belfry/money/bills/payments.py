@@ -16,6 +16,8 @@ from belfry.money.expenses.categories import find_category_id
 from belfry.money.expenses.models import Expense
 from belfry.money.expenses.schemas import ExpenseCost, ExpenseCostUpdate, ExpenseCreate, ExpenseUpdate
 from belfry.money.expenses.service import create_expense, delete_expense, update_expense
+from belfry.money.spaces.access import list_user_ids
+from belfry.reminders.source_changes import resume_source_escalations
 
 
 def get_expense_id(bill: Bill, due_date: date) -> UUID:
@@ -58,6 +60,8 @@ def reverse_payment(transaction: Transaction, user_id: UUID, bill_id: UUID, reve
         delete_expense(transaction, user_id, expense.id, reversal)
     bill.paid_through = find_previous_due_date(bill, due_date)
     reschedule_bill_reminders(transaction, bill)
+    for reader_id in list_user_ids(transaction.session, bill.space_id):
+        resume_source_escalations(transaction, reader_id, bill.id)
 
 
 def _record_expense(

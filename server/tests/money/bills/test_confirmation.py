@@ -152,3 +152,15 @@ def test_reply_after_the_due_date_moved_pays_nothing(account, update_bill, reply
     reply_done()
 
     assert list_amounts(account) == []
+
+
+def test_marking_unpaid_resumes_the_escalation(account, bill_id, delivery_driver, create_linked_reminder):
+    create_linked_reminder(
+        "bill", bill_id, {"days": 1, "time": "09:00"}, channels=["sms", "voice"], escalation_minutes=5
+    )
+    delivery_driver.run_at("2027-01-09T09:00:00Z")
+    account.post(f"/bills/{bill_id}/payments", {"due_date": DUE_DATE, "expense": None})
+
+    account.post(f"/bills/{bill_id}/reversals", {"due_date": DUE_DATE, "known_versions": []})
+
+    delivery_driver.expect_messages("09:05", ("voice", account.user.phone))

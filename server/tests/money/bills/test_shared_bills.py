@@ -8,6 +8,7 @@ from tests.space_client import SpaceClient
 
 CONFIRMATION = {"reminder_date": "2027-01-10", "paid_on": "2027-01-10"}
 DAY_BEFORE = {"days": 1, "time": "09:00"}
+ON_THE_DAY = {"days": 0, "time": "09:00"}
 
 
 @pytest.fixture
@@ -127,3 +128,32 @@ def test_job_asks_the_remaining_members_after_a_participant_left(account, jonas,
     assert [(message.owner_id, message.title) for message in push_sender.messages] == [
         (account.user.id, "Rent isn't marked paid yet")
     ]
+
+
+def test_automatic_bill_sends_its_reminder_on_the_day(
+    account, bill_id, run_job_at, create_linked_reminder, delivery_driver
+):
+    create_linked_reminder("bill", bill_id, ON_THE_DAY)
+
+    run_job_at("2027-01-10T00:00:00Z")
+
+    delivery_driver.expect_messages("09:00", ("sms", account.user.phone))
+
+
+def test_bill_with_a_reminder_on_the_day_is_recorded_that_night(
+    account, bill_id, run_job_at, create_linked_reminder
+):
+    create_linked_reminder("bill", bill_id, ON_THE_DAY)
+    run_job_at("2027-01-10T00:00:00Z")
+
+    run_job_at("2027-01-10T23:59:00Z")
+
+    assert list_dates(account) == ["2027-01-10"]
+
+
+def test_reminder_of_a_later_date_delays_no_recording(account, bill_id, run_job_at, create_linked_reminder):
+    create_linked_reminder("bill", bill_id, None, due_at="2027-01-11T09:00:00Z")
+
+    run_job_at("2027-01-10T00:00:00Z")
+
+    assert list_dates(account) == ["2027-01-10"]
