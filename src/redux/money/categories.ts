@@ -2,7 +2,9 @@ import { createSelector } from '@/redux/cache/createSelector';
 import { sortByName } from '@/text/search';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
-import { getSpaceIdArgument } from './spaces';
+import type { AppThunk } from '@/app/store';
+import type { Schemas } from '@/services/api/types';
+import { getSpaceIdArgument, spaceSelectors } from './spaces';
 
 export const categorySelectors = createEntitySelectors('categories');
 
@@ -13,13 +15,31 @@ export const selectSpaceCategories = createSelector(
     sortByName(categories.filter(category => category.space_id === spaceId)),
 );
 
-export const {
-  createRecord: createCategory,
-  updateRecord: updateCategory,
-  deleteRecord: deleteCategory,
-} = createEntityWrites({
+const categoryWrites = createEntityWrites({
   selectors: categorySelectors,
   path: '/categories',
-  buildRecord: body => ({ monthly_budget: null, ...body }),
+  buildRecord: ({ budget_currency, ...fields }) => ({
+    monthly_budget: null,
+    ...fields,
+  }),
   getLabel: category => category.name,
 });
+
+export const { createRecord: createCategory, deleteRecord: deleteCategory } =
+  categoryWrites;
+
+/** A budget names its currency, because another device can change the base currency while it is queued. */
+export function updateCategory(
+  id: string,
+  changes: Schemas['CategoryUpdate'],
+): AppThunk {
+  return (dispatch, getState) => {
+    const category = categorySelectors.selectById(getState(), id);
+    const space = spaceSelectors.selectById(getState(), category?.space_id);
+    dispatch(
+      categoryWrites.updateRecord(id, changes, {
+        budget_currency: space?.currency,
+      }),
+    );
+  };
+}

@@ -10,6 +10,7 @@ import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
+  selectEditorFields,
   selectOrphanedDraft,
 } from './expenses';
 import type { AppStore } from '@/app/store';
@@ -141,4 +142,13 @@ test('a new expense in a lost space becomes a draft without its split', () => {
 
   const draft = selectOrphanedDraft(store.getState(), body.id);
   expect([draft?.amount, draft?.shares]).toEqual([1000, undefined]);
+});
+
+test('the editor does not offer a rate to the previous base currency', () => {
+  const store = createTestStore();
+  store.dispatch(saveExpense(body, undefined));
+
+  rejectFirstMutation(store, { errorCode: 'rate_required' });
+
+  expect(selectEditorFields(store.getState(), expense).rate).toBeUndefined();
 });

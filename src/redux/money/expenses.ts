@@ -47,6 +47,16 @@ export function selectOrphanedDraft(
   return { amount, currency, date, note, receipt_image_id };
 }
 
+/** Leaves out a rate that the server refused, because it converts to the previous base currency. */
+export function selectEditorFields(
+  state: RootState,
+  expense: Expense,
+): Partial<ExpenseCreate> {
+  return selectSaveErrorCode(state, expense.id) === 'rate_required'
+    ? { ...expense, rate: undefined }
+    : expense;
+}
+
 function getLabel({
   note,
   amount,

@@ -91,6 +91,7 @@ function CategoryEditor({
         : createCategory({
             id: categoryId,
             space_id: space.id,
+            budget_currency: space.currency,
             ...toCategoryFields(values),
           }),
     );

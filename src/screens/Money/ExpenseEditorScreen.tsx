@@ -29,6 +29,7 @@ import {
   deleteExpense,
   expenseSelectors,
   saveExpense,
+  selectEditorFields,
   selectOrphanedDraft,
 } from '@/redux/money/expenses';
 import { selectMoveQuestion } from '@/redux/money/expenseMoves';
@@ -115,7 +116,9 @@ function ExpenseEditor({
   const editor = useEditorForm(
     () =>
       buildExpenseValues(
-        openedExpense ?? completeDraft(),
+        openedExpense
+          ? selectEditorFields(store.getState(), openedExpense)
+          : completeDraft(),
         space,
         members,
         today,

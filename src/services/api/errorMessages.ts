@@ -41,6 +41,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'This bill was paid or changed meanwhile. Open it to see what is due.',
   bill_dates_outdated:
     'This bill was paid or changed meanwhile, so your new dates can’t be used.',
+  budget_currency_changed:
+    'Your base currency has changed. Enter this budget again in the new one.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
   import_needs_input: 'Answer the question above first.',

@@ -80,6 +80,10 @@ def rebase_cost(
     return cost.model_copy(update={"rate": rate, "base_currency": currency})
 
 
+def convert_budget(budget: int, currency: str, rate: Decimal, target_currency: str) -> int:
+    return min(max(convert_amount(budget, currency, rate, target_currency), 1), MAX_AMOUNT)
+
+
 def _convert_expenses(
     transaction: Transaction, space: Space, currency: str, fallback_rate: Decimal | None
 ) -> None:
@@ -134,8 +138,7 @@ def _convert_budgets(
             continue
         if rate is None:
             raise _build_missing_rate_error(space.currency, currency, today)
-        budget = convert_amount(category.monthly_budget, space.currency, rate, currency)
-        category.monthly_budget = min(max(budget, 1), MAX_AMOUNT)
+        category.monthly_budget = convert_budget(category.monthly_budget, space.currency, rate, currency)
 
 
 def _build_missing_rate_error(source: str, target: str, day: date) -> ApiError:

@@ -7,10 +7,13 @@ from belfry.accounts.models import User
 from belfry.core.errors import ConflictError, NotFoundError
 from belfry.core.records import apply_update
 from belfry.core.runtime import Transaction
+from belfry.money.exchange_rates.service import load_rate_table
+from belfry.money.expenses.base_currency import convert_budget
 from belfry.money.expenses.budget_warnings import check_budget, recheck_budget
 from belfry.money.expenses.models import Category, CategoryIcon, Expense
 from belfry.money.expenses.schemas import CategoryCreate, CategoryUpdate
 from belfry.money.spaces.access import lock_space_as_member, lock_space_record, track_bulk_change
+from belfry.money.spaces.models import Space
 
 DEFAULT_CATEGORIES = {
     "Groceries": CategoryIcon.GROCERIES,
@@ -53,6 +56,7 @@ def validate_category_id(session: Session, space_id: UUID, category_id: UUID | N
 def create_category(transaction: Transaction, user_id: UUID, fields: CategoryCreate) -> Category:
     lock_space_as_member(transaction.session, user_id, fields.space_id)
     category = Category(**fields.model_dump())
+    _rebase_budget(transaction, category, fields.budget_currency)
     _validate_unique_name(transaction.session, category)
     transaction.session.add(category)
     if category.monthly_budget:
@@ -66,6 +70,7 @@ def update_category(transaction: Transaction, user: User, category_id: UUID, fie
     apply_update(category, fields)
     _validate_unique_name(transaction.session, category)
     if "monthly_budget" in fields.model_fields_set:
+        _rebase_budget(transaction, category, fields.budget_currency)
         recheck_budget(transaction, category)
     # A new name or icon can change which shares a personal budget counts.
     check_budget(transaction, category.id, user.get_local_date(transaction.now))
@@ -83,6 +88,19 @@ def delete_category(transaction: Transaction, user_id: UUID, category_id: UUID) 
     ).all()
     track_bulk_change(session, Expense, category.space_id, expense_ids)
     session.delete(category)
+
+
+def _rebase_budget(transaction: Transaction, category: Category, budget_currency: str | None) -> None:
+    """Convert a budget that was queued on a device before the base currency changed."""
+    currency = transaction.session.get_one(Space, category.space_id).currency
+    if not category.monthly_budget or not budget_currency or budget_currency == currency:
+        return
+    today = transaction.now.date()
+    rate = load_rate_table(transaction.session, today, today).find_rate(budget_currency, currency, today)
+    if rate is None:
+        detail = f"no rate from budget_currency={budget_currency} to {currency} on {today}"
+        raise ConflictError("budget_currency_changed", detail, "budget_currency")
+    category.monthly_budget = convert_budget(category.monthly_budget, budget_currency, rate, currency)
 
 
 def _validate_unique_name(session: Session, category: Category) -> None:

@@ -28,6 +28,9 @@ class CategoryFields(RequestSchema):
     name: Name
     icon: CategoryIcon
     monthly_budget: PositiveAmount | None = None
+    budget_currency: CurrencyCode | None = Field(
+        default=None, exclude=True, description="The currency of monthly_budget. Null is that of the space."
+    )
 
 
 class CategoryCreate(CategoryFields):

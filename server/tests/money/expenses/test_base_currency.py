@@ -66,6 +66,39 @@ def test_expense_queued_before_the_change_is_converted(personal_space, account):
     assert personal_space.get_expense(expense_id)["base_amount"] == 1200
 
 
+def test_budget_queued_before_the_change_is_converted(personal_space, account):
+    category_id = personal_space.find_record("categories", name="Dining")["id"]
+    account.patch("/account", {"base_currency": "USD"})
+
+    account.patch(f"/categories/{category_id}", {"monthly_budget": 20000, "budget_currency": "EUR"})
+
+    assert account.get_record("categories", category_id)["monthly_budget"] == 24000
+
+
+def test_category_queued_before_the_change_has_its_budget_converted(personal_space, account):
+    account.patch("/account", {"base_currency": "USD"})
+
+    category_id = account.create_record(
+        "/categories",
+        space_id=personal_space.id,
+        name="Garden",
+        icon="other",
+        monthly_budget=20000,
+        budget_currency="EUR",
+    )
+
+    assert account.get_record("categories", category_id)["monthly_budget"] == 24000
+
+
+def test_queued_budget_without_a_rate_is_refused(personal_space, account):
+    category_id = personal_space.find_record("categories", name="Dining")["id"]
+    account.patch("/account", {"base_currency": "AED"})
+
+    response = account.patch(f"/categories/{category_id}", {"monthly_budget": 200, "budget_currency": "EUR"})
+
+    assert response.json()["code"] == "budget_currency_changed"
+
+
 def test_shared_space_keeps_its_currency(shared_space, account):
     account.patch("/account", {"base_currency": "USD"})
 
