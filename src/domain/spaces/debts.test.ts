@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import vectors from '../../../test-vectors/debts.json';
 import { sumAmounts } from '../money/amounts';
 import { computeBalances, mergeBalances } from '../money/balances';
-import { simplifyDebts } from './debts';
+import { planDebts, simplifyDebts, type Debt } from './debts';
 
 const arbitraryBalances = fc
   .array(fc.integer({ min: -20, max: 20 }), { maxLength: 12 })
@@ -20,26 +20,41 @@ function assertForAllBalances(check: (balances: Map<string, number>) => void) {
   fc.assert(fc.property(arbitraryBalances, check), { seed: 1 });
 }
 
-test.each(vectors)('$name', ({ balances, expected }) => {
-  expect(simplifyDebts(new Map(Object.entries(balances)))).toEqual(
-    expected.map(([debtorId, creditorId, amount]) => ({
-      debtorId,
-      creditorId,
-      amount,
-    })),
-  );
+function toDebt([debtorId, creditorId, amount]: (string | number)[]): Debt {
+  return { debtorId, creditorId, amount } as Debt;
+}
+
+function applyRepayments(balances: Map<string, number>, repayments: Debt[]) {
+  const settlements = repayments.map(debt => ({
+    from_member_id: debt.debtorId,
+    to_member_id: debt.creditorId,
+    amount: debt.amount,
+  }));
+  return mergeBalances([balances, computeBalances([], settlements)]);
+}
+
+test.each(vectors)('$name', ({ balances, repayments = [], expected }) => {
+  expect(
+    planDebts(new Map(Object.entries(balances)), repayments.map(toDebt)),
+  ).toEqual(expected.map(toDebt));
 });
 
 test('the repayments clear every balance', () => {
   assertForAllBalances(balances => {
-    const settlements = simplifyDebts(balances).map(debt => ({
-      from_member_id: debt.debtorId,
-      to_member_id: debt.creditorId,
-      amount: debt.amount,
-    }));
-    const result = mergeBalances([balances, computeBalances([], settlements)]);
+    const result = applyRepayments(balances, simplifyDebts(balances));
 
     expect([...result.values()].filter(Boolean)).toEqual([]);
+  });
+});
+
+test('repaying some debts changes none of the others', () => {
+  assertForAllBalances(balances => {
+    const debts = simplifyDebts(balances);
+    const repayments = debts.filter((_debt, index) => index % 2 === 0);
+
+    expect(
+      planDebts(applyRepayments(balances, repayments), repayments),
+    ).toEqual(debts.filter(debt => !repayments.includes(debt)));
   });
 });
 

@@ -1,6 +1,8 @@
 // The server has the same rule; test-vectors/debts.json tests both.
 import type { Balances } from '../money/balances';
 
+const MAX_REPAYMENT_COUNT = 50;
+
 export interface Debt {
   debtorId: string;
   creditorId: string;
@@ -52,6 +54,48 @@ export function simplifyDebts(balances: Balances): Debt[] {
   }
   for (const debtor of debtors) {
     creditors.forEach(creditor => addDebt(debtor, creditor));
+  }
+  return debts;
+}
+
+/** Returns what `repayments` leave of `debts`, or undefined if they pay anything else. */
+function subtractRepayments(
+  debts: Debt[],
+  repayments: Debt[],
+): Debt[] | undefined {
+  const remainders = debts.map(debt => ({ ...debt }));
+  for (const { debtorId, creditorId, amount } of repayments) {
+    const remainder = remainders.find(
+      debt => debt.debtorId === debtorId && debt.creditorId === creditorId,
+    );
+    if (!remainder || remainder.amount < amount) {
+      return undefined;
+    }
+    remainder.amount -= amount;
+  }
+  return remainders.filter(({ amount }) => amount > 0);
+}
+
+/**
+ * Returns the rest of the oldest plan that `repayments`, latest first, have followed. Simplifying the current
+ * balances would pair the members differently after each repayment.
+ */
+export function planDebts(balances: Balances, repayments: Debt[]): Debt[] {
+  let debts = simplifyDebts(balances);
+  const earlierBalances = new Map(balances);
+  const addAmount = (memberId: string, amount: number) =>
+    earlierBalances.set(
+      memberId,
+      (earlierBalances.get(memberId) ?? 0) + amount,
+    );
+  const laterRepayments: Debt[] = [];
+  for (const repayment of repayments.slice(0, MAX_REPAYMENT_COUNT)) {
+    addAmount(repayment.debtorId, -repayment.amount);
+    addAmount(repayment.creditorId, repayment.amount);
+    laterRepayments.push(repayment);
+    debts =
+      subtractRepayments(simplifyDebts(earlierBalances), laterRepayments) ??
+      debts;
   }
   return debts;
 }

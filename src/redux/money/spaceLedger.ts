@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { getMonth } from '@/domain/money/months';
 import type { Expense, Settlement } from '@/domain/money/types';
-import { simplifyDebts } from '@/domain/spaces/debts';
+import { planDebts, type Debt } from '@/domain/spaces/debts';
 import { selectMonthStartDay } from './scopes';
 import { selectSpaceSettlements } from './settlements';
 import {
@@ -12,6 +12,7 @@ import {
   selectOwnMember,
 } from './spaces';
 import {
+  acceptedSettlementSelectors,
   selectBalances,
   selectExpenseMonths,
   selectMonthExpenses,
@@ -24,11 +25,29 @@ const getCreationTime = weakMapMemoize((record: { created_at: string }) =>
   Date.parse(record.created_at),
 );
 
+/** Takes `(state, spaceId)` and returns the latest first, in the server's order. */
+const selectRepayments = createSelector(
+  [acceptedSettlementSelectors.selectAll, getSpaceIdArgument],
+  (settlements, spaceId): Debt[] =>
+    settlements
+      .filter(settlement => settlement.space_id === spaceId)
+      .sort(
+        (first, second) =>
+          getCreationTime(second) - getCreationTime(first) ||
+          (first.id < second.id ? -1 : 1),
+      )
+      .map(({ from_member_id, to_member_id, amount }) => ({
+        debtorId: from_member_id,
+        creditorId: to_member_id,
+        amount,
+      })),
+);
+
 /** Takes `(state, spaceId)` and returns the debts that involve the user first. */
 export const selectDebts = createSelector(
-  [selectBalances, selectOwnMember],
-  (balances, ownMember) =>
-    sortByNumber(simplifyDebts(balances), ({ debtorId, creditorId }) =>
+  [selectBalances, selectRepayments, selectOwnMember],
+  (balances, repayments, ownMember) =>
+    sortByNumber(planDebts(balances, repayments), ({ debtorId, creditorId }) =>
       debtorId === ownMember?.id || creditorId === ownMember?.id ? 0 : 1,
     ),
 );

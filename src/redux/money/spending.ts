@@ -167,7 +167,7 @@ const acceptedExpenseSelectors = createEntitySelectors(
   'expenses',
   selectAcceptedMutations,
 );
-const acceptedSettlementSelectors = createEntitySelectors(
+export const acceptedSettlementSelectors = createEntitySelectors(
   'settlements',
   selectAcceptedMutations,
 );

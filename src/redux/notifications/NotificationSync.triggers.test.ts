@@ -57,6 +57,14 @@ test('the nearest 50 of 100 upcoming reminders are scheduled', async () => {
   expect(listFireTimes()).toEqual(hundredDueTimes.slice(0, 50));
 });
 
+test('a debt reminder does not ring while nothing is owed', async () => {
+  await device.receiveRecords({
+    reminders: [{ ...reminder, source_kind: 'debt', source_id: 'jonas' }],
+  });
+
+  expect(listFireTimes()).toEqual([]);
+});
+
 describe('the owner as a backup', () => {
   const reminderForDad = buildReminder({
     due_at: '2027-01-08T17:00:00Z',

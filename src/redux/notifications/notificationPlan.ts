@@ -30,6 +30,7 @@ import {
   selectUnreadNotifications,
   type NotificationRecord,
 } from './notifications';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
   occurrenceSelectors,
   selectOccurrencesByReminderId,
@@ -52,6 +53,7 @@ export function selectPlanInputs(state: RootState): unknown[] {
     state.cache.hasSynced,
     state.notificationPermission,
     selectTriggerContext(state),
+    selectIdleReminderIds(state),
     reminderSelectors.selectCollection(state),
     occurrenceSelectors.selectCollection(state),
     notificationSelectors.selectCollection(state),
@@ -62,10 +64,13 @@ export function buildNotificationPlan(
   state: RootState,
   now: number,
 ): NotificationPlan {
+  const idleIds = selectIdleReminderIds(state);
   const steps = listPushSteps(
     {
       openReminders: selectRemindersWithOccurrence(state, 'upcoming'),
-      scheduledReminders: selectScheduledReminders(state),
+      scheduledReminders: selectScheduledReminders(state).filter(
+        ({ id }) => !idleIds.includes(id),
+      ),
       occurrencesByReminderId: selectOccurrencesByReminderId(state),
       context: selectTriggerContext(state),
     },

@@ -4,7 +4,7 @@ from typing import Self
 
 from sqlalchemy.orm import Session
 
-from belfry.money.debt_reminders.debts import load_balances, simplify_debts
+from belfry.money.debt_reminders.debts import load_debts
 from belfry.money.expenses.money import format_money
 from belfry.money.spaces.access import find_member
 from belfry.money.spaces.models import Space, SpaceMember
@@ -27,8 +27,7 @@ class DebtReminderSource(ReminderSource):
         # A member who has left may no longer read the space's balances.
         if debtor is None or creditor is None or not creditor.is_active:
             return cls(None)
-        debts = simplify_debts(load_balances(session, debtor.space_id))
-        amount = debts.get((str(debtor.id), str(creditor.id)))
+        amount = load_debts(session, debtor.space_id)[str(debtor.id), str(creditor.id)]
         return cls(format_money(amount, session.get_one(Space, debtor.space_id).currency) if amount else None)
 
     def is_completed(self, day: date) -> bool:

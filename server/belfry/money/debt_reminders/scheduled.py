@@ -1,75 +1,97 @@
 """Keeps scheduled debt reminders current. Their owner is the creditor and their `source_id` the debtor."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.money.debt_reminders.debts import load_balances, simplify_debts
+from belfry.money.debt_reminders.debts import DebtKey, load_debts
 from belfry.money.expenses.models import Settlement
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.delivery.queries import IS_OPEN
 from belfry.reminders.delivery.reminder_changes import cancel_open_occurrences
 from belfry.reminders.models import Reminder
-from belfry.reminders.service import delete_reminder
+from belfry.reminders.service import cancel_reminder
 
 DEFAULT_TITLE = "Settle up in {}"
+IS_PENDING = or_(
+    Reminder.next_due_at.is_not(None), exists().where(Occurrence.reminder_id == Reminder.id, IS_OPEN)
+)
 
 
 def refresh_debt_reminders(
     transaction: Transaction, space_id: UUID, repayment: Settlement | None = None
 ) -> None:
-    """Stop escalating cleared debts. Only `repayment` deletes a reminder, as an expense can be a mistake."""
-    creditor_ids = _lock_pending_reminders(transaction.session, space_id)
-    if not creditor_ids:
+    """Stop escalating cleared debts. Only `repayment` ends a reminder, so that no later debt restarts it."""
+    debt_keys = _lock_reminders(transaction.session, space_id, IS_PENDING)
+    if not debt_keys:
         return
-    debts = simplify_debts(load_balances(transaction.session, space_id))
-    for reminder, creditor_id in creditor_ids.items():
-        if (str(reminder.source_id), str(creditor_id)) in debts:
+    debts = load_debts(transaction.session, space_id)
+    for reminder, key in debt_keys.items():
+        if key in debts:
             continue
         if repayment and repayment.from_member_id == reminder.source_id:
-            _notify_of_deletion(transaction, reminder)
-            delete_reminder(transaction, reminder)
+            cancel_reminder(transaction, reminder)
+            repayment.ended_reminder_ids = [*repayment.ended_reminder_ids, reminder.id]
+            _notify_owner(transaction, reminder, "has stopped", "After a repayment, they owe you nothing")
         else:
             cancel_open_occurrences(transaction, reminder)
 
 
+@contextmanager
+def resume_ended_reminders(transaction: Transaction, repayment: Settlement) -> Iterator[None]:
+    """Wrap a change of `repayment`. It resumes each reminder that it helped to end and whose debt grows."""
+    session, space_id = transaction.session, repayment.space_id
+    ended_ids = select(func.unnest(Settlement.ended_reminder_ids)).where(
+        Settlement.space_id == space_id, Settlement.created_at >= repayment.created_at
+    )
+    debt_keys = _lock_reminders(session, space_id, Reminder.id.in_(ended_ids))
+    previous_debts = load_debts(session, space_id)
+    yield
+    debts = load_debts(session, space_id)
+    for reminder in sorted(debt_keys, key=lambda reminder: reminder.due_at, reverse=True):
+        key = debt_keys[reminder]
+        is_replaced = key in _lock_reminders(session, space_id, IS_PENDING).values()
+        next_due_at = reminder.own_schedule.find_due_time_from(transaction.now)
+        if debts[key] > previous_debts[key] and next_due_at and not is_replaced:
+            reminder.next_due_at = next_due_at
+            _notify_owner(transaction, reminder, "is on again", "After a correction, they still owe you")
+
+
 def rename_debt_reminders(transaction: Transaction, space: Space, space_name: str) -> None:
-    for reminder in _lock_pending_reminders(transaction.session, space.id):
-        if reminder.title == DEFAULT_TITLE.format(space.name):
-            reminder.title = DEFAULT_TITLE.format(space_name)
+    has_default_title = Reminder.title == DEFAULT_TITLE.format(space.name)
+    for reminder in _lock_reminders(transaction.session, space.id, has_default_title):
+        reminder.title = DEFAULT_TITLE.format(space_name)
 
 
-def _notify_of_deletion(transaction: Transaction, reminder: Reminder) -> None:
-    """Correcting the repayment does not restore the reminder, so its owner must know that it is gone."""
+def _notify_owner(transaction: Transaction, reminder: Reminder, status_text: str, reason: str) -> None:
     debtor = transaction.session.get_one(SpaceMember, reminder.source_id)
     space = transaction.session.get_one(Space, debtor.space_id)
     message = PushMessage(
         reminder.owner_id,
         NotificationKind.SHARING,
-        title=f"Your reminder to {debtor.name} has stopped",
-        body=f"After a repayment in {space.name}, they owe you nothing.",
+        title=f"Your reminder to {debtor.name} {status_text}",
+        body=f"{reason} in {space.name}.",
         link=f"spaces/{space.id}",
     )
     transaction.runtime.push_sender.send(transaction, [message])
 
 
-def _lock_pending_reminders(session: Session, space_id: UUID) -> dict[Reminder, UUID]:
-    """Return the space's scheduled or escalating reminders, each with its creditor's member id."""
+def _lock_reminders(
+    session: Session, space_id: UUID, condition: ColumnElement[bool]
+) -> dict[Reminder, DebtKey]:
+    """Return the space's debt reminders that match `condition`, each with the key of its debt."""
     member_ids = select(SpaceMember.id).filter_by(space_id=space_id).correlate(None)
-    is_escalating = exists().where(Occurrence.reminder_id == Reminder.id, IS_OPEN)
     rows = session.execute(
         select(Reminder, SpaceMember.id)
         .join(SpaceMember, SpaceMember.user_id == Reminder.owner_id)
-        .where(
-            SpaceMember.space_id == space_id,
-            Reminder.source_id.in_(member_ids),
-            or_(Reminder.next_due_at.is_not(None), is_escalating),
-        )
+        .where(SpaceMember.space_id == space_id, Reminder.source_id.in_(member_ids), condition)
         .order_by(Reminder.id)
         .with_for_update(key_share=True, of=Reminder)
     )
-    return dict(rows.all())
+    return {reminder: (str(reminder.source_id), str(creditor_id)) for reminder, creditor_id in rows}

@@ -4,8 +4,8 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, false
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, Uuid, false
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from belfry.core.database import Record
@@ -112,6 +112,8 @@ class Settlement(SpaceScopedRecord):
     date: Mapped[datetime.date]
     created_at: Mapped[datetime.datetime]
     is_edited: Mapped[bool] = mapped_column(server_default=false())
+    ended_reminder_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list, server_default="{}")
+    """The debt reminders that ended because it cleared their debt."""
 
 
 class BudgetWarning(Record):

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.debt_reminders.scheduled import refresh_debt_reminders, resume_ended_reminders
 from belfry.money.expenses.models import Settlement
 from belfry.money.expenses.schemas import (
     SettlementCreate,
@@ -56,11 +56,12 @@ def update_settlement(
         raise ConflictError("settlement_conflict", detail, "base_version")
     _resolve_members(transaction.session, settlement.space_id, update)
     previous_amount = settlement.amount
-    for name in [*changed_fields, "version"]:
-        setattr(settlement, name, getattr(update, name))
+    with resume_ended_reminders(transaction, settlement):
+        for name in [*changed_fields, "version"]:
+            setattr(settlement, name, getattr(update, name))
     settlement.is_edited = True
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_UPDATED, settlement, previous_amount)
-    refresh_debt_reminders(transaction, settlement.space_id)
+    refresh_debt_reminders(transaction, settlement.space_id, settlement)
 
 
 def delete_settlement(
@@ -69,7 +70,8 @@ def delete_settlement(
     settlement, actor = lock_space_record(transaction.session, Settlement, user_id, settlement_id)
     if deletion:
         deletion.validate_version(settlement.version, "settlement_conflict")
-    transaction.session.delete(settlement)
+    with resume_ended_reminders(transaction, settlement):
+        transaction.session.delete(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_DELETED, settlement)
     refresh_debt_reminders(transaction, settlement.space_id)
 

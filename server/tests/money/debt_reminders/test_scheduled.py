@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 DEBTOR_PHONE = "+447400123456"
@@ -46,6 +48,13 @@ def record_repayment(debtor, to_member_id, amount):
     )
 
 
+def correct_repayment(debtor, settlement_id, **fields):
+    settlement = debtor.account.get_record("settlements", settlement_id)
+    body = {name: settlement[name] for name in ("from_member_id", "to_member_id", "amount", "date")}
+    versions = {"base_version": settlement["version"], "version": str(uuid4())}
+    assert debtor.account.patch(f"/settlements/{settlement_id}", body | versions | fields).status_code == 204
+
+
 def send_title(delivery_driver):
     [message] = delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
     return message.reminder.title
@@ -72,16 +81,71 @@ def test_full_repayment_stops_the_escalation(delivery_driver, shared_space, debt
     delivery_driver.expect_messages("09:05")
 
 
-def test_full_repayment_deletes_the_reminder(account, shared_space, debtor):
+def test_debt_after_a_full_repayment_gets_no_reminder(delivery_driver, shared_space, debtor):
     record_repayment(debtor, shared_space.member_id, 3000)
 
-    assert account.list_records("reminders") == []
+    shared_space.create_expense(1000, shared_with=[debtor.member_id])
+
+    delivery_driver.expect_messages("09:00")
 
 
-def test_deleted_repayment_restores_the_amount(account, delivery_driver, shared_space, debtor):
-    account.delete(f"/settlements/{record_repayment(debtor, shared_space.member_id, 1250)}")
+def test_repayment_corrected_to_the_full_amount_ends_the_reminder(account, shared_space, debtor, reminder_id):
+    correct_repayment(debtor, record_repayment(debtor, shared_space.member_id, 300), amount=3000)
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] is None
+
+
+@pytest.mark.parametrize("amount", [1250, 3000])
+def test_deleted_repayment_restores_the_amount(account, delivery_driver, shared_space, debtor, amount):
+    account.delete(f"/settlements/{record_repayment(debtor, shared_space.member_id, amount)}")
 
     assert "€30.00" in send_title(delivery_driver)
+
+
+def test_reduced_repayment_resumes_the_reminder(delivery_driver, shared_space, debtor):
+    correct_repayment(debtor, record_repayment(debtor, shared_space.member_id, 3000), amount=300)
+
+    assert "€27.00" in send_title(delivery_driver)
+
+
+def test_deleted_earlier_instalment_resumes_the_reminder(account, delivery_driver, shared_space, debtor):
+    first_id = record_repayment(debtor, shared_space.member_id, 1000)
+    record_repayment(debtor, shared_space.member_id, 2000)
+
+    account.delete(f"/settlements/{first_id}")
+
+    assert "€10.00" in send_title(delivery_driver)
+
+
+def test_corrected_date_resumes_nothing_for_a_later_debt(delivery_driver, shared_space, debtor):
+    settlement_id = record_repayment(debtor, shared_space.member_id, 3000)
+    shared_space.create_expense(1000, shared_with=[debtor.member_id])
+
+    correct_repayment(debtor, settlement_id, date="2027-01-07")
+
+    delivery_driver.expect_messages("09:00")
+
+
+def test_replaced_reminder_is_not_resumed(account, shared_space, debtor, reminder_id):
+    settlement_id = record_repayment(debtor, shared_space.member_id, 3000)
+    create_debt_reminder(account, debtor, account.list_records("contacts")[0]["id"])
+
+    account.delete(f"/settlements/{settlement_id}")
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] is None
+
+
+def test_partial_repayment_does_not_move_the_debt_to_another_creditor(
+    delivery_driver, shared_space, debtor, runtime, create_account
+):
+    other_creditor = shared_space.add_account(runtime, create_account("Priya"))
+    other_debtor_id = shared_space.create_member("Sam")
+    other_creditor.create_expense(2000, shared_with=[other_debtor_id])
+    shared_space.create_expense(1000, shared_with=[other_debtor_id])
+
+    record_repayment(debtor, shared_space.member_id, 2000)
+
+    assert "€10.00" in send_title(delivery_driver)
 
 
 def test_new_expense_changes_the_amount(delivery_driver, shared_space, debtor):
@@ -133,11 +197,12 @@ def test_reminder_survives_a_mistaken_expense(delivery_driver, shared_space, run
     assert "€30.00" in send_title(delivery_driver)
 
 
-def test_owner_is_told_that_a_repayment_deleted_the_reminder(account, shared_space, debtor, push_sender):
-    record_repayment(debtor, shared_space.member_id, 3000)
+def test_owner_is_told_when_the_reminder_stops_and_resumes(account, shared_space, debtor, push_sender):
+    account.delete(f"/settlements/{record_repayment(debtor, shared_space.member_id, 3000)}")
 
     assert [(message.owner_id, message.title) for message in push_sender.messages] == [
-        (account.user.id, "Your reminder to Jonas has stopped")
+        (account.user.id, "Your reminder to Jonas has stopped"),
+        (account.user.id, "Your reminder to Jonas is on again"),
     ]
 
 

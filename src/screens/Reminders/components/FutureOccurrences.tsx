@@ -20,6 +20,7 @@ import { getLocalDate } from '@/domain/time';
 import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
   restoreOccurrence,
   skipOccurrence,
@@ -55,6 +56,26 @@ export function NextOccurrenceCard({
   const steps = useRemainingSteps(
     next && createPlannedOccurrence(reminder, next),
   );
+  const isIdle = useAppSelector(selectIdleReminderIds).includes(reminder.id);
+  const isEndedDebt =
+    reminder.source_kind === 'debt' &&
+    !reminder.next_due_at &&
+    !hasUnansweredOccurrence;
+  if (isIdle || isEndedDebt) {
+    return (
+      <RowCard>
+        <ListRow
+          title={isIdle ? 'Nothing is owed now' : 'Nothing more to send'}
+          subtitle={
+            isIdle
+              ? 'Sent only if they owe you again'
+              : 'A new debt needs a new reminder'
+          }
+          leading={<IconTile icon={CalendarClock} tone="neutral" />}
+        />
+      </RowCard>
+    );
+  }
   if (!next) {
     return null;
   }
