@@ -1,7 +1,11 @@
 import type { Space } from '@/domain/money/types';
 import { buildExpenseCreate, SPACE_ID } from '@/testing/money';
-import { createTestStore, TEST_NOW } from '@/testing/store';
-import { buildExpense } from './expenses';
+import {
+  createTestStore,
+  rejectFirstMutation,
+  TEST_NOW,
+} from '@/testing/store';
+import { buildExpense, createExpense } from './expenses';
 import { selectLastRate } from './lastRates';
 
 const state = createTestStore({
@@ -19,4 +23,15 @@ test('the last rate is that of the latest expense in the currency', () => {
 
 test('a rate to another base currency is not offered', () => {
   expect(selectLastRate(state, 'AED', 'GBP')).toBeUndefined();
+});
+
+test('the rate of a rejected expense is not offered', () => {
+  const store = createTestStore({
+    spaces: [{ id: SPACE_ID, currency: 'AED' } as Space],
+  });
+  store.dispatch(createExpense(buildExpenseCreate(1000)));
+
+  rejectFirstMutation(store);
+
+  expect(selectLastRate(store.getState(), 'EUR', 'AED')).toBeUndefined();
 });

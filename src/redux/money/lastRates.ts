@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store';
 import type { Expense } from '@/domain/money/types';
-import { expenseSelectors } from './expenses';
 import { spaceSelectors } from './spaces';
+import { acceptedExpenseSelectors } from './spending';
 
 const getSortKey = (expense: Expense) =>
   `${expense.date} ${expense.created_at}`;
 
 const selectLatestExpensesByPair = createSelector(
-  [expenseSelectors.selectAll, spaceSelectors.selectAll],
+  [acceptedExpenseSelectors.selectAll, spaceSelectors.selectAll],
   (expenses, spaces) => {
     const baseCurrencies = new Map(
       spaces.map(space => [space.id, space.currency]),

@@ -163,7 +163,7 @@ export const selectCategoryExpenses = createSelector(
     )?.expenses ?? NO_EXPENSES,
 );
 
-const acceptedExpenseSelectors = createEntitySelectors(
+export const acceptedExpenseSelectors = createEntitySelectors(
   'expenses',
   selectAcceptedMutations,
 );
