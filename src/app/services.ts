@@ -8,6 +8,7 @@ import { connectionChanged } from '@/redux/sync/connectionSlice';
 import { isUnsent } from '@/redux/sync/writes';
 import { configureLocale } from '@/text/locale';
 import { saveConversationOnChange } from '@/redux/assistant/conversationStorage';
+import { phoneTimeZoneChanged } from '@/redux/cache/cacheSlice';
 import { refreshPhoneCalendars } from '@/redux/calendar/phoneCalendars';
 import { applyAppState } from '@/redux/account/lock';
 import { checkNotificationPermission } from '@/redux/notifications/notificationPermission';
@@ -143,6 +144,7 @@ export class Services implements ThunkServices {
     if (device.getTimeZone() !== this.timeZone) {
       this.timeZone = device.getTimeZone();
       overridePhoneTimeZone(this.timeZone);
+      this.store.dispatch(phoneTimeZoneChanged());
     }
   }
 }

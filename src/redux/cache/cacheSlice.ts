@@ -152,6 +152,12 @@ export const cacheSlice = createSlice({
       Object.values(cache.tables).forEach(freezeTable);
       return cache;
     },
+    /** Replaces every record with a copy, because the results that are memoized by record contain local dates. */
+    phoneTimeZoneChanged(state) {
+      const cache: CacheState = JSON.parse(JSON.stringify(original(state)));
+      Object.values(cache.tables).forEach(freezeTable);
+      return cache;
+    },
     cursorInvalidated(state) {
       state.cursor = null;
     },
@@ -267,6 +273,7 @@ export const {
   mutationsUpdated,
   mutationUndone,
   pageReceived,
+  phoneTimeZoneChanged,
   recordReceived,
   writeHeld,
   writeQueued,

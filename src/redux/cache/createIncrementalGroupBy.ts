@@ -45,12 +45,15 @@ export function createIncrementalGroupBy<Item, Key>(
   let previousChunks: Item[][] = [];
   let previousGroups = new Map<Key, Item[]>();
   return ({ chunks }) => {
-    const oldItems = subtractItems(previousChunks, chunks).flat();
+    const oldChunks = subtractItems(previousChunks, chunks);
+    const oldItems = oldChunks.flat();
     const newItems = subtractItems(chunks, previousChunks).flat();
-    const removedItemsByKey = groupBy(
-      subtractItems(oldItems, newItems),
-      getGroupKey,
-    );
+    const removedItems = subtractItems(oldItems, newItems);
+    // After `phoneTimeZoneChanged`, `getGroupKey` no longer returns the group that a removed item is in.
+    const isEveryItemRemoved =
+      oldChunks.length === previousChunks.length &&
+      removedItems.length === oldItems.length;
+    const removedItemsByKey = groupBy(removedItems, getGroupKey);
     const addedItemsByKey = groupBy(
       subtractItems(newItems, oldItems),
       getGroupKey,
@@ -59,7 +62,7 @@ export function createIncrementalGroupBy<Item, Key>(
     if (removedItemsByKey.size + addedItemsByKey.size === 0) {
       return previousGroups;
     }
-    const groups = new Map(previousGroups);
+    const groups = new Map(isEveryItemRemoved ? [] : previousGroups);
     removedItemsByKey.forEach((removedItems, key) => {
       const remainingItems = subtractItems(groups.get(key) ?? [], removedItems);
       if (remainingItems.length > 0) {

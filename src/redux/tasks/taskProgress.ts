@@ -1,6 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import {
   createDateRange,
+  getDayStart,
   getWeekRange,
   type DateRange,
 } from '@/domain/calendar/dateRanges';
@@ -11,8 +12,8 @@ import type { RecordCollection } from '@/redux/cache/RecordCollection';
 import type { RootState } from '@/app/store';
 import { taskSelectors } from './tasks';
 
-/** Memoized, because `computeSubtotals` compares ranges by identity. */
-const getRanges = lruMemoize((date: string) => ({
+/** Memoized, because `computeSubtotals` compares ranges by identity. `_dayStart` changes with the phone's time zone. */
+const getRanges = lruMemoize((date: string, _dayStart: number) => ({
   day: createDateRange(date),
   week: getWeekRange(date),
 }));
@@ -34,7 +35,7 @@ function sumProgress(
 export const selectTaskProgress = createSingleEntrySelector(
   [
     taskSelectors.selectCollection,
-    (_state: RootState, date: string) => getRanges(date),
+    (_state: RootState, date: string) => getRanges(date, getDayStart(date)),
   ],
   (tasks, { day, week }) => ({
     day: sumProgress(tasks, day),
