@@ -29,6 +29,8 @@ const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end)\b/i;
 const UNAMBIGUOUS_PATTERN =
   /^(?:due|starting|by|next|this|in)\b|^on [a-z]|today|tonight|tomorrow|\d ?[ap]\.?m\b|\d:\d\d|\d{4}-/i;
 const MONTH_NAME_PATTERN = new RegExp(`\\b${MONTH_NAME}`, 'i');
+/** These months are also a name or a verb, so the number can be a count, as in "Call May 3 times". */
+const NAME_AND_COUNT_PATTERN = /^(?:jan|march|april|may|june|august) \d+$/i;
 /** chrono-node reads no day without a month, as in "on the 15th" or "Friday the 22nd". */
 const MONTH_DAY_PATTERN = new RegExp(
   `\\b(?:(?:due|starting|on|by|${WEEKDAY}) )+the (${ORDINAL_DAY})( (?:of )?next month)?\\b(?! in ${MONTH_NAME})`,
@@ -125,7 +127,8 @@ function isPartOfTitle(text: string, phrase: Phrase): boolean {
   const isAfterDeterminer = DETERMINER_PATTERN.test(precedingText);
   const isUnambiguous =
     UNAMBIGUOUS_PATTERN.test(phrase.text) ||
-    MONTH_NAME_PATTERN.test(phrase.text);
+    (MONTH_NAME_PATTERN.test(phrase.text) &&
+      !NAME_AND_COUNT_PATTERN.test(phrase.text));
   return isUnambiguous
     ? isAfterDeterminer && isBeforeNoun(text, phrase)
     : isAfterDeterminer || isBeforeNoun(text, phrase);

@@ -1,5 +1,5 @@
-// Tells a time such as "14:20" from a verse, a ratio or an amount.
-import { getEndIndex, type Phrase } from './phrases';
+// Tells a time such as "14:20" from a verse, a ratio, a duration or an amount.
+import { getEndIndex, isBeforeNoun, type Phrase } from './phrases';
 import {
   DAY_AND_MONTH,
   MONTH_NAME,
@@ -54,6 +54,14 @@ function isTime(text: string, pair: Phrase): boolean {
     BOOK_PATTERN.test(precedingText) || NAMED_BOOK_PATTERN.test(precedingText);
   const isRatio = pair.text.startsWith('1:') && RATIO_PATTERN.test(text);
   const isBeforeDay = DAY_SUFFIX_PATTERN.test(text.slice(getEndIndex(pair)));
+  // As in "marathon 1:45 goal".
+  const mayBeDuration =
+    pair.index > 0 &&
+    /^\d:/.test(pair.text) &&
+    !isBeforeDay &&
+    isBeforeNoun(text, pair);
   const minutePattern = isBeforeDay ? /:[0-5]\d$/ : /:[0-5][05]$/;
-  return !isVerse && !isRatio && minutePattern.test(pair.text);
+  return (
+    !isVerse && !isRatio && !mayBeDuration && minutePattern.test(pair.text)
+  );
 }
