@@ -40,6 +40,7 @@ test.each<[string, Partial<Reminder>, Occurrence, RegExp]>([
     /^1 of 2 confirmed/,
   ],
   ['a paused', { paused_at: PAUSED_AT }, confirmed, /^Paused$/],
+  ['a settled debt', { source_kind: 'debt' }, confirmed, /^Paused$/],
   [
     'a temporarily paused',
     { paused_at: PAUSED_AT, paused_until: '2027-01-20T00:00:00Z' },

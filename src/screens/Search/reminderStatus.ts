@@ -11,6 +11,7 @@ import {
 } from '@/domain/reminders/pauses';
 import { findNextOccurrence } from '@/domain/reminders/schedule';
 import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
@@ -39,12 +40,10 @@ export function describeReminderStatus(
     occurrences,
     now,
   )?.scheduledAt;
-  const nextSentAt = findNextSentOccurrence(
-    reminder,
-    occurrences,
-    contactsById,
-    now,
-  )?.scheduledAt;
+  const nextSentAt = selectIdleReminderIds(state).includes(reminder.id)
+    ? undefined
+    : findNextSentOccurrence(reminder, occurrences, contactsById, now)
+        ?.scheduledAt;
 
   if (
     activeOccurrence &&
