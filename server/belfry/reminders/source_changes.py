@@ -1,13 +1,14 @@
 """Makes reminders follow their source. The caller holds the source's lock."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import states
+from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.owner_actions import acknowledge_deliveries, restore_occurrence
-from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence
+from belfry.reminders.delivery.models import OPEN_STATUSES, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text
@@ -38,6 +39,16 @@ def resume_source_escalations(transaction: Transaction, owner_id: UUID, source_i
                 restore_occurrence(transaction, reminder, key)
 
 
+def restore_skipped_occurrences(transaction: Transaction, owner_id: UUID, source_id: UUID, day: date) -> None:
+    """Call it when the record `source_id` no longer skips `day`."""
+    for reminder in lock_source_reminders(transaction, owner_id, source_id):
+        query = select(Occurrence).filter_by(
+            reminder_id=reminder.id, local_date=day, status=OccurrenceStatus.CANCELLED
+        )
+        for occurrence in transaction.session.scalars(query).all():
+            restore_occurrence(transaction, reminder, occurrence.key)
+
+
 def rename_source_reminders(
     transaction: Transaction, owner_id: UUID, source_id: UUID, previous_title: str, title: str
 ) -> None:
@@ -50,7 +61,7 @@ def rename_source_reminders(
 
 
 def close_completed_occurrences(transaction: Transaction, reminder: Reminder) -> None:
-    """Confirm the open and the unanswered occurrences for which the source is completed."""
+    """Confirm or skip the open and the unanswered occurrences for which the source is completed."""
     query = select(Occurrence.id, Occurrence.local_date).where(
         Occurrence.reminder_id == reminder.id,
         Occurrence.status.in_([*OPEN_STATUSES, *states.FAILED_STATUSES]),
@@ -59,4 +70,10 @@ def close_completed_occurrences(transaction: Transaction, reminder: Reminder) ->
     source = find_source(transaction, reminder)
     if completed_ids := [row.id for row in rows if source and source.is_completed(row.local_date)]:
         for occurrence in lock_occurrences(transaction.session, Occurrence.id.in_(completed_ids)):
-            acknowledge_deliveries(transaction, occurrence, states.list_unconfirmed_deliveries(occurrence))
+            deliveries = states.list_unconfirmed_deliveries(occurrence)
+            if source and source.is_skipped(occurrence.local_date):
+                for delivery in deliveries:
+                    lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
+                lifecycle.cancel_deliveries(transaction, occurrence)
+            else:
+                acknowledge_deliveries(transaction, occurrence, deliveries)

@@ -48,6 +48,10 @@ class ReminderSource(LeadSource, Protocol):
     def is_completed(self, day: date) -> bool:
         return False
 
+    def is_skipped(self, day: date) -> bool:
+        """Return whether the completed `day` was left out rather than done."""
+        return False
+
     def complete_record(self, transaction: Transaction, day: date) -> None:
         """Complete the occurrence on `day`, whose reminder the owner confirmed outside the app."""
         return

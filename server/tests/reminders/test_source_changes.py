@@ -199,6 +199,20 @@ def test_reminder_of_an_overdue_task_moves_to_the_due_date_of_its_successor(
     assert account.get_record("reminders", reminder_id)["next_due_at"] == "2027-01-11T10:00:00Z"
 
 
+def test_own_time_of_a_postponed_task_moves_to_the_due_date_of_its_successor(
+    account, delivery_driver, create_source, create_linked_reminder, sms_to_owner
+):
+    task_id = create_source("task", due_date="2027-01-07", repeat_rule="FREQ=DAILY")
+    create_linked_reminder("task", task_id, None, due_at="2027-01-08T10:00:00Z")
+    delivery_driver.run_at("10:00")
+    account.patch(f"/tasks/{task_id}", {"due_date": "2027-01-09"})
+    delivery_driver.run_at("2027-01-09T12:00:00Z")
+
+    account.post(f"/tasks/{task_id}/complete", {"done_at": "2027-01-09T12:00:00Z"})
+
+    delivery_driver.expect_messages("2027-01-10T10:00:00Z", sms_to_owner)
+
+
 def test_message_states_the_current_amount_and_due_date_of_a_bill(
     account, delivery_driver, create_source, create_linked_reminder
 ):

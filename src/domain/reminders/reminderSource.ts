@@ -30,6 +30,8 @@ export interface ReminderSource {
   ): Iterable<SourceOccurrence>;
   /** Returns whether nothing is left to remind of on `date`. */
   isCompleted(date: string): boolean;
+  /** Returns whether the completed `date` was left out rather than done. */
+  isSkipped?(date: string): boolean;
 }
 
 export function findSourceOccurrence(
@@ -83,6 +85,7 @@ export function createHabitSource(habit: Habit): ReminderSource {
       }
     },
     isCompleted: date => isCompletedOn(habit, date),
+    isSkipped: date => !habit.done_dates.includes(date),
   };
 }
 

@@ -46,10 +46,10 @@ export function predictAlignment(
     return predictWithdrawal(occurrence, now);
   }
   if (
-    reminder.lead &&
     planned &&
     scheduledAt > now &&
-    isWithdrawn(occurrence, now)
+    ((reminder.lead && isWithdrawn(occurrence, now)) ||
+      isSourceReopened(occurrence, reminder))
   ) {
     return {
       ...createPlannedOccurrence(reminder, planned),
@@ -96,4 +96,19 @@ function predictWithdrawal(
 /** Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns. */
 function isWithdrawn(occurrence: Occurrence, now: number): boolean {
   return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
+}
+
+/** Returns whether only the owner confirmed, and the task, its successor or the habit's day is open. */
+function isSourceReopened(
+  { status, deliveries, local_date }: Occurrence,
+  { source }: Reminder,
+): boolean {
+  return (
+    (source?.kind === 'task' || source?.kind === 'habit') &&
+    status === 'acknowledged' &&
+    deliveries.every(
+      delivery => delivery.is_owner || delivery.status !== 'acknowledged',
+    ) &&
+    !source.isCompleted(local_date)
+  );
 }

@@ -1,3 +1,5 @@
+import type { Habit } from '@/domain/habits/habit';
+import { setCheckIn } from '@/redux/habits/habits';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { createLinkedStore } from '@/testing/linkedReminders';
@@ -61,5 +63,50 @@ describe('after a repeating task with a snoozed reminder is completed', () => {
     expect(
       taskSelectors.selectById(store.getState(), successor.id)?.done_at,
     ).toBeNull();
+  });
+});
+
+test('a successor on the date of an early confirmation is reminded', () => {
+  const { store, getTarget } = createLinkedStore(
+    'task',
+    {
+      due_date: '2027-01-09',
+      scheduled_date: '2027-01-08',
+      repeat_rule: 'FREQ=DAILY',
+    },
+    { lead: { days: 0, time: '09:00' } },
+  );
+
+  store.dispatch(confirmOccurrence(getTarget()));
+
+  expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+    { status: 'scheduled', scheduled_at: '2027-01-09T09:00:00Z' },
+  ]);
+});
+
+describe('the evening reminder of a habit', () => {
+  const createScenario = () =>
+    createLinkedStore('habit', {}, { lead: { days: 0, time: '20:00' } });
+
+  test('starts again when its early confirmation is unchecked', () => {
+    const { store, getTarget, getSource } = createScenario();
+    store.dispatch(confirmOccurrence(getTarget()));
+
+    store.dispatch(setCheckIn(getSource() as Habit, '2027-01-08', null));
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { status: 'scheduled' },
+    ]);
+  });
+
+  test('is skipped with its day', () => {
+    const { store, getTarget, getSource } = createScenario();
+    store.dispatch(snoozeOccurrence(getTarget(), TEST_NOW + 60_000));
+
+    store.dispatch(setCheckIn(getSource() as Habit, '2027-01-08', 'skipped'));
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { status: 'cancelled' },
+    ]);
   });
 });

@@ -4,8 +4,13 @@ import {
   isOpen,
   needsAnswer,
   predictAcknowledgement,
+  predictSkip,
 } from '@/domain/reminders/occurrences';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
+import {
+  listChangeableOccurrences,
+  predictAlignment,
+} from '@/domain/reminders/scheduleChanges';
 import { toIsoInstant } from '@/domain/time';
 import type { RecordChange } from '@/redux/sync/writes';
 import type { Reminder } from '@/services/api/types';
@@ -49,11 +54,7 @@ export function listSourceChanges(
         title,
         ...(reminder.lead && restartLead(reminder, now)),
       };
-      const updated = {
-        ...reminder,
-        ...fields,
-        source: { leads: [], ...reminder.source, ...source },
-      };
+      const updated = replaceSource({ ...reminder, ...fields }, source);
       return [
         { entity: 'reminders', id: reminder.id, kind: 'update', fields },
         ...(reminder.lead ? listAlignmentChanges(state, updated, now) : []),
@@ -61,6 +62,30 @@ export function listSourceChanges(
       ];
     },
   );
+}
+
+/** Predicts which future occurrences start again when `reminder` passes to the open task `source`. */
+export function listRestartChanges(
+  state: RootState,
+  reminder: Reminder,
+  source: ReminderSource,
+  now: number,
+): RecordChange[] {
+  const updated = replaceSource(reminder, source);
+  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id);
+  return listChangeableOccurrences(occurrences ?? [], now)
+    .flatMap(occurrence => predictAlignment(occurrence, updated, now) ?? [])
+    .filter(record => isOpen(record) && Date.parse(record.scheduled_at) > now)
+    .map(record => ({
+      entity: 'occurrences',
+      id: record.id,
+      kind: 'create',
+      record,
+    }));
+}
+
+function replaceSource(reminder: Reminder, source: ReminderSource): Reminder {
+  return { ...reminder, source: { leads: [], ...reminder.source, ...source } };
 }
 
 /** Returns the fields that make a lead apply from `now`, or from an occurrence that is due and not sent yet. */
@@ -85,7 +110,9 @@ function listCompletionChanges(
       entity: 'occurrences',
       id: occurrence.id,
       kind: 'create',
-      record: predictAcknowledgement(occurrence, now),
+      record: source?.isSkipped?.(occurrence.local_date)
+        ? predictSkip(occurrence)
+        : predictAcknowledgement(occurrence, now),
     }));
 }
 

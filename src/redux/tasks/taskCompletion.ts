@@ -14,6 +14,7 @@ import { buildRequest } from '@/services/api/requests';
 import type { Reminder, Schemas } from '@/services/api/types';
 import type { RecordChange } from '@/redux/sync/writes';
 import {
+  listRestartChanges,
   listSourceChanges,
   restartLead,
   selectSourceReminders,
@@ -148,25 +149,35 @@ function listTransferChanges(
   target: Task | undefined,
   now: number,
 ): RecordChange[] {
-  return selectSourceReminders(state, { kind: 'task', id: source.id }).map(
-    reminder => ({
+  const reminders = selectSourceReminders(state, {
+    kind: 'task',
+    id: source.id,
+  });
+  return reminders.flatMap((reminder): RecordChange[] => {
+    const change = {
       entity: 'reminders',
       id: reminder.id,
       kind: 'update',
-      fields: target
-        ? {
-            source_id: target.id,
-            ...(reminder.lead
-              ? restartLead(reminder, now)
-              : moveOwnTime(
-                  reminder,
-                  getTransferredDate(reminder, source, target, now),
-                  now,
-                )),
-          }
-        : { next_due_at: null },
-    }),
-  );
+    } as const;
+    if (!target) {
+      return [{ ...change, fields: { next_due_at: null } }];
+    }
+    const fields = {
+      source_id: target.id,
+      ...(reminder.lead
+        ? restartLead(reminder, now)
+        : moveOwnTime(
+            reminder,
+            getTransferredDate(reminder, source, target, now),
+            now,
+          )),
+    };
+    const openTarget = createTaskSource({ ...target, done_at: null });
+    return [
+      { ...change, fields },
+      ...listRestartChanges(state, { ...reminder, ...fields }, openTarget, now),
+    ];
+  });
 }
 
 /** Returns the date of a reminder without a lead after it passes from `source` to `target`. */
@@ -177,7 +188,11 @@ function getTransferredDate(
   now: number,
 ): string {
   const date = getLocalDate(Date.parse(reminder.due_at), reminder.time_zone);
-  const [sourceDate, targetDate] = [source, target].map(getDueDate);
+  // An own time has not followed a postponement.
+  const [sourceDate] = [source.scheduled_date, getDueDate(source)]
+    .filter(Boolean)
+    .sort();
+  const targetDate = getDueDate(target);
   if (source === target || !sourceDate || !targetDate) {
     return date;
   }

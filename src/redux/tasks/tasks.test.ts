@@ -143,6 +143,15 @@ describe('a reminder that was set for an overdue weekly task', () => {
     expect(getReminder().next_due_at).toBe('2027-01-11T10:00:00Z');
   });
 
+  test('moves to the due date of the successor after a postponement', () => {
+    const { store, sourceId, getReminder } = createOverdueScenario();
+    store.dispatch(updateTask(sourceId, { due_date: '2027-01-10' }));
+
+    store.dispatch(completeTask(sourceId));
+
+    expect(getReminder().next_due_at).toBe('2027-01-11T10:00:00Z');
+  });
+
   test('returns to today when the task is reopened', () => {
     const { store, sourceId, getReminder } = createOverdueScenario();
     store.dispatch(completeTask(sourceId));

@@ -45,5 +45,8 @@ class Habit(OwnedRecord):
             return True
         if self.times_per_week is None:
             return False
-        week_dates = {day + timedelta(days=weekday - day.weekday()) for weekday in range(7)}
-        return len(week_dates.intersection(self.done_dates)) >= self.times_per_week
+        return len(collect_week_dates(day).intersection(self.done_dates)) >= self.times_per_week
+
+
+def collect_week_dates(day: date) -> set[date]:
+    return {day + timedelta(days=weekday - day.weekday()) for weekday in range(7)}

@@ -41,5 +41,8 @@ class HabitReminderSource(ReminderSource):
     def is_completed(self, day: date) -> bool:
         return self.habit.is_completed_on(day)
 
+    def is_skipped(self, day: date) -> bool:
+        return day not in self.habit.done_dates
+
     def complete_record(self, transaction: Transaction, day: date) -> None:
         set_check_in(transaction, self.habit.owner_id, self.habit.id, HabitCheckIn(date=day, status="done"))

@@ -1,5 +1,6 @@
 """Makes a task's reminders follow its completion. That of an undated task has a time of its own."""
 
+from datetime import date
 from zoneinfo import ZoneInfo
 
 from belfry.core.errors import ApiError
@@ -28,7 +29,7 @@ def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> 
     """Attach the reminders of `source` to `target`. An own time moves by the days between their due dates."""
     for reminder in lock_source_reminders(transaction, source.owner_id, source.id):
         reminder.source_id = target.id
-        source_date = source.get_due_date(reminder.time_zone)
+        source_date = _get_original_due_date(source, reminder.time_zone)
         target_date = target.get_due_date(reminder.time_zone)
         if reminder.lead is None and source_date and target_date:
             local_time = reminder.due_at.astimezone(ZoneInfo(reminder.time_zone))
@@ -46,8 +47,12 @@ def transfer_reminders(transaction: Transaction, source: Task, target: Task) -> 
         _schedule_reminder(transaction, reminder)
 
 
+def _get_original_due_date(task: Task, time_zone: str) -> date | None:
+    """Ignore a postponement, which an own time has not followed."""
+    return min(filter(None, [task.scheduled_date, task.get_due_date(time_zone)]), default=None)
+
+
 def _schedule_reminder(transaction: Transaction, reminder: Reminder) -> None:
-    if reminder.lead:
-        reschedule_reminder(transaction, reminder)
-    else:
+    reschedule_reminder(transaction, reminder)
+    if reminder.lead is None:
         reminder.next_due_at = reminder.own_schedule.find_due_time_after(transaction.now)

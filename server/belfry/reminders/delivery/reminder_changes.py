@@ -14,8 +14,8 @@ from belfry.reminders.delivery.backups import list_started_backups
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
-from belfry.reminders.models import Reminder
-from belfry.reminders.sources import load_schedule
+from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.sources import find_source, load_schedule
 from belfry.sync.tracking import track_changes
 
 MAX_TIME_CHANGE = timedelta(hours=50)
@@ -40,7 +40,8 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         if reminder.lead and (planned is None or (is_moved and due_at < earliest)):
             _withdraw_occurrence(transaction, occurrence)
             continue
-        if reminder.lead and due_at > now and _is_withdrawn(occurrence, now):
+        is_withdrawn = reminder.lead and _is_withdrawn(occurrence, now)
+        if planned and due_at > now and (is_withdrawn or _is_source_reopened(transaction, occurrence)):
             for delivery in filter(is_current_recipient, occurrence.deliveries):
                 lifecycle.start_delivery(delivery)
             is_moved = True
@@ -118,6 +119,18 @@ def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> No
 def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
     """Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns."""
     return occurrence.status is OccurrenceStatus.CANCELLED and occurrence.has_expired(now)
+
+
+def _is_source_reopened(transaction: Transaction, occurrence: Occurrence) -> bool:
+    """Return whether only the owner confirmed, and the task, its successor or the habit's day is open."""
+    if occurrence.reminder.source_kind not in (SourceKind.TASK, SourceKind.HABIT):
+        return False
+    is_confirmed_by_owner = occurrence.status is OccurrenceStatus.ACKNOWLEDGED and all(
+        delivery.is_owner or delivery.status is not DeliveryStatus.ACKNOWLEDGED
+        for delivery in occurrence.deliveries
+    )
+    source = find_source(transaction, occurrence.reminder) if is_confirmed_by_owner else None
+    return source is not None and not source.is_completed(occurrence.local_date)
 
 
 def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
