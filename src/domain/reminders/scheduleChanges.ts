@@ -45,12 +45,15 @@ export function predictAlignment(
   ) {
     return predictWithdrawal(occurrence, now);
   }
+  const isReopened = isSourceReopened(occurrence, reminder);
   if (
     planned &&
     scheduledAt > now &&
-    ((reminder.lead && isWithdrawn(occurrence, now)) ||
-      isSourceReopened(occurrence, reminder))
+    (isReopened || (reminder.lead && isWithdrawn(occurrence, now)))
   ) {
+    if (isReopened && !hasAttempts(occurrence)) {
+      return null;
+    }
     return {
       ...createPlannedOccurrence(reminder, planned),
       id: occurrence.id,

@@ -7,14 +7,13 @@ import {
   predictSkip,
 } from '@/domain/reminders/occurrences';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
-import {
-  listChangeableOccurrences,
-  predictAlignment,
-} from '@/domain/reminders/scheduleChanges';
 import { toIsoInstant } from '@/domain/time';
 import type { RecordChange } from '@/redux/sync/writes';
 import type { Reminder } from '@/services/api/types';
-import { selectOccurrencesByReminderId } from './occurrences';
+import {
+  occurrenceSelectors,
+  selectOccurrencesByReminderId,
+} from './occurrences';
 import { listAlignmentChanges, selectRemindersBySourceId } from './reminders';
 
 /** Omits the reminders of an event's attendees. */
@@ -64,24 +63,21 @@ export function listSourceChanges(
   );
 }
 
-/** Predicts which future occurrences start again when `reminder` passes to the open task `source`. */
+/** Predicts which confirmed occurrences are due again when `reminder` passes to the open task `source`. */
 export function listRestartChanges(
   state: RootState,
   reminder: Reminder,
   source: ReminderSource,
   now: number,
 ): RecordChange[] {
-  const updated = replaceSource(reminder, source);
-  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id);
-  return listChangeableOccurrences(occurrences ?? [], now)
-    .flatMap(occurrence => predictAlignment(occurrence, updated, now) ?? [])
-    .filter(record => isOpen(record) && Date.parse(record.scheduled_at) > now)
-    .map(record => ({
-      entity: 'occurrences',
-      id: record.id,
-      kind: 'create',
-      record,
-    }));
+  return listAlignmentChanges(
+    state,
+    replaceSource(reminder, source),
+    now,
+  ).filter(
+    ({ id }) =>
+      occurrenceSelectors.selectById(state, id)?.status === 'acknowledged',
+  );
 }
 
 function replaceSource(reminder: Reminder, source: ReminderSource): Reminder {

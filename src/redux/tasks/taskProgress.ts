@@ -13,7 +13,7 @@ import type { RootState } from '@/app/store';
 import { taskSelectors } from './tasks';
 
 /** Memoized, because `computeSubtotals` compares ranges by identity. `_dayStart` changes with the phone's time zone. */
-const getRanges = lruMemoize((date: string, _dayStart: number) => ({
+const getRanges = lruMemoize((_dayStart: number, date: string) => ({
   day: createDateRange(date),
   week: getWeekRange(date),
 }));
@@ -35,7 +35,7 @@ function sumProgress(
 export const selectTaskProgress = createSingleEntrySelector(
   [
     taskSelectors.selectCollection,
-    (_state: RootState, date: string) => getRanges(date, getDayStart(date)),
+    (_state: RootState, date: string) => getRanges(getDayStart(date), date),
   ],
   (tasks, { day, week }) => ({
     day: sumProgress(tasks, day),

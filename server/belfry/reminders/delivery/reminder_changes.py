@@ -40,8 +40,11 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         if reminder.lead and (planned is None or (is_moved and due_at < earliest)):
             _withdraw_occurrence(transaction, occurrence)
             continue
-        is_withdrawn = reminder.lead and _is_withdrawn(occurrence, now)
-        if planned and due_at > now and (is_withdrawn or _is_source_reopened(transaction, occurrence)):
+        is_reopened = planned and due_at > now and _is_source_reopened(transaction, occurrence)
+        if is_reopened and not occurrence.has_attempts:
+            transaction.session.delete(occurrence)
+            continue
+        if is_reopened or (reminder.lead and due_at > now and _is_withdrawn(occurrence, now)):
             for delivery in filter(is_current_recipient, occurrence.deliveries):
                 lifecycle.start_delivery(delivery)
             is_moved = True
