@@ -47,6 +47,7 @@ from belfry.reminders.validation import reject_contact_in_use, validate_default_
 from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance import answers
 from belfry.teams.attendance.calendar_files import build_calendar_file
+from belfry.teams.attendance.cancellations import clear_deleted_fees
 from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
 from belfry.teams.attendance.event_changes import (
     announce_change,
@@ -91,6 +92,7 @@ HOOKS = [
         after_create=announce_creation,
         around_update=announce_update,
         before_delete=announce_change,
+        after_delete=clear_deleted_fees,
         before_repeat_end=transfer_last_date,
     ),
     ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),

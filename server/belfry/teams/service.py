@@ -8,6 +8,7 @@ from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.reminders.schemas import MAX_RECIPIENT_COUNT
 from belfry.teams import alerts
+from belfry.teams.attendance.cancellations import cancel_former_member_rows, retain_due_cancellations
 from belfry.teams.attendance.checks import queue_team_checks
 from belfry.teams.attendance.event_changes import detach_attendees
 from belfry.teams.models import Team, TeamAlert
@@ -22,12 +23,14 @@ def create_team(transaction: Transaction, owner: User, fields: TeamCreate) -> Te
 
 
 def update_team(transaction: Transaction, owner: User, team: Team, update: TeamUpdate) -> None:
+    previous_member_ids = set(team.member_ids)
     apply_update(team, update)
     if len(team.member_ids) > MAX_RECIPIENT_COUNT:
         detail = f"member_ids would have {len(team.member_ids)} ids; the limit is {MAX_RECIPIENT_COUNT}"
         raise ApiError("team_full", detail, "member_ids")
     get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
     alerts.update_unfinished_alerts(transaction, owner, team)
+    retain_due_cancellations(transaction, team, previous_member_ids - set(team.member_ids))
     queue_team_checks(transaction, team)
 
 
@@ -37,6 +40,7 @@ def delete_team(transaction: Transaction, team: Team) -> None:
     for alert in session.scalars(select(TeamAlert).filter_by(team_id=team.id)).all():
         alerts.delete_alert(transaction, alert)
     detach_attendees(transaction, Event.team_id == team.id)
+    cancel_former_member_rows(transaction, team)
     session.delete(team)
 
 

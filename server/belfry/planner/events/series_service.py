@@ -49,6 +49,7 @@ def delete_occurrences(
 ) -> None:
     series = _lock_series(transaction, owner_id, event_id)
     _save_series(transaction, owner_id, series, delete_from_series(series, selection))
+    transaction.runtime.get_hooks(service.EventHooks).after_delete(transaction, owner_id, series[0].series_id)
 
 
 def resolve_series_id(session: Session, owner_id: UUID, event_id: UUID) -> UUID:

@@ -26,6 +26,8 @@ class EventHooks:
     after_create: Callable[[Transaction, Event], None]
     around_update: Callable[[Transaction, Event], AbstractContextManager[None]]
     before_delete: Callable[[Transaction, Event], None]
+    after_delete: Callable[[Transaction, UUID, UUID], None]
+    """Takes the `owner_id` and the `series_id` of the deleted dates."""
     before_repeat_end: Callable[[Transaction, Event, date, UUID], None]
     """Takes a part, its original date that becomes a single event, and that event's `series_id`."""
 
@@ -70,6 +72,7 @@ def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> No
         if reminder.source_kind not in EVENT_SOURCES:
             delete_reminder(transaction, reminder)
     transaction.session.delete(event)
+    transaction.runtime.get_hooks(EventHooks).after_delete(transaction, owner_id, event.series_id)
 
 
 def lock_events(transaction: Transaction, *conditions: ColumnElement[bool]) -> Sequence[Event]:

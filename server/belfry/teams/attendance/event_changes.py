@@ -16,10 +16,9 @@ from belfry.planner.events.service import lock_events
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.models import Reminder
 from belfry.reminders.validation import validate_channels
+from belfry.teams.attendance.cancellations import is_cancellation_due
 from belfry.teams.attendance.checks import queue_check, queue_series_check
-from belfry.teams.attendance.event_dates import AttendedSeries
 from belfry.teams.attendance.models import Attendance
-from belfry.teams.attendance.rows import has_left_team
 from belfry.teams.attendance.transfers import transfer_first_date
 from belfry.teams.models import Team
 
@@ -67,19 +66,11 @@ def detach_client(transaction: Transaction, contact: Contact) -> None:
 
 def reject_pending_cancellation(transaction: Transaction, contact: Contact) -> None:
     """Raise `ConflictError` if deleting `contact` would lose a cancellation that has not been sent yet."""
-    if _expects_cancelled_date(transaction, contact) or _has_unsent_cancellation(transaction, contact):
+    rows = transaction.session.scalars(select(Attendance).filter_by(contact_id=contact.id)).all()
+    if any(is_cancellation_due(transaction, row) for row in rows) or _has_unsent_cancellation(
+        transaction, contact
+    ):
         raise ConflictError("cancellation_pending", f"id={contact.id} has an unsent cancellation", "id")
-
-
-def _expects_cancelled_date(transaction: Transaction, contact: Contact) -> bool:
-    for row in transaction.session.scalars(select(Attendance).filter_by(contact_id=contact.id)).all():
-        if row.is_told_time_upcoming(transaction.now):
-            series = AttendedSeries(transaction.session, row.owner_id, row.series_id)
-            event_date = series.find_date(row.original_date, row.day_offset)
-            is_attendee = event_date is not None and contact.id in event_date.attendee_ids
-            if not (is_attendee or has_left_team(series, row)):
-                return True
-    return False
 
 
 def _has_unsent_cancellation(transaction: Transaction, contact: Contact) -> bool:

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -13,9 +14,10 @@ from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrenc
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.delivery.states import list_active_deliveries
 from belfry.reminders.models import EVENT_SOURCES, Reminder
-from belfry.teams.attendance.event_dates import AttendedSeries
+from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.rows import RowsByKey, find_row_date
+from belfry.teams.attendance.wording import LATER_DATES_CANCELLED, format_cancellation_title
 
 
 @dataclass(frozen=True)
@@ -56,16 +58,26 @@ def expire_if_outdated(transaction: Transaction, series: AttendedSeries, announc
         _is_told_date_true(series, row) for rows in announcement.rows_by_contact_id.values() for row in rows
     ):
         return
-    deliveries = list_active_deliveries(occurrence)
-    # A first attempt precedes the correction, and can be the only mention of the message's other dates.
-    if all(delivery.attempts for delivery in deliveries):
-        occurrence.expires_at = transaction.now
-    for delivery in deliveries:
+    _expire_after_first_attempts(occurrence, transaction.now)
+    for delivery in list_active_deliveries(occurrence):
         if delivery.was_sent:
             lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
         if delivery.attempts and (row := announcement.find_asked_row(delivery)) and row.answer is None:
             row.reminded_at = None
     lifecycle.refresh_occurrence(transaction, occurrence)
+
+
+def expire_reversed_cancellations(
+    transaction: Transaction, series: AttendedSeries, dates: Sequence[EventDate]
+) -> None:
+    """Keep an undelivered cancellation from following a new booking of its date."""
+    titles = {format_cancellation_title(each.event.title) for each in dates}
+    query = select(Reminder).filter_by(owner_id=series.owner_id, source_id=None, is_informational=True)
+    for reminder in transaction.session.scalars(query.where(Reminder.title.in_(titles))).all():
+        if any(_cancels_date(reminder, event_date) for event_date in dates):
+            conditions = (Occurrence.reminder_id == reminder.id, Occurrence.expires_at.is_(None))
+            for occurrence in lock_occurrences(transaction.session, *conditions):
+                _expire_after_first_attempts(occurrence, transaction.now)
 
 
 def stop_needless_deliveries(
@@ -88,6 +100,22 @@ def stop_needless_deliveries(
         if asked_row and not _is_current(series, asked_row):
             # They are asked again if the edit is reverted.
             asked_row.reminded_at = None
+
+
+def _expire_after_first_attempts(occurrence: Occurrence, now: datetime) -> None:
+    """A first attempt precedes the correction, and can be the only mention of the message's other dates."""
+    if all(delivery.attempts for delivery in list_active_deliveries(occurrence)):
+        occurrence.expires_at = now
+
+
+def _cancels_date(cancellation: Reminder, event_date: EventDate) -> bool:
+    assert cancellation.event_at is not None
+    is_later_date = cancellation.body == LATER_DATES_CANCELLED and event_date.start_at > cancellation.event_at
+    return (
+        cancellation.title == format_cancellation_title(event_date.event.title)
+        and (is_later_date or event_date.start_at == cancellation.event_at)
+        and not set(cancellation.recipient_ids).isdisjoint(event_date.attendee_ids)
+    )
 
 
 def _is_told_date_true(series: AttendedSeries, row: Attendance) -> bool:

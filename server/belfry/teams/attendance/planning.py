@@ -1,6 +1,6 @@
 """Decides which messages one attendee needs now. It changes nothing."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
@@ -10,7 +10,12 @@ from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer
-from belfry.teams.attendance.wording import NoticeFormatter, format_location, get_notice_heading
+from belfry.teams.attendance.wording import (
+    NoticeFormatter,
+    format_cancellation_title,
+    format_location,
+    get_notice_heading,
+)
 
 
 @dataclass(frozen=True)
@@ -42,6 +47,10 @@ class AttendeeState:
     rows_by_date: Mapping[date, Attendance]
     cancelled_rows: Sequence[Attendance]
     """The dates that the contact still expects, earliest first."""
+    rebooked_starts: Collection[datetime]
+    """The contact's dates in other series with the same title."""
+    is_series: bool
+    """Also true after the deletion of a repeating event."""
     now: datetime
 
     def find_row(self, event_date: EventDate) -> Attendance | None:
@@ -132,8 +141,8 @@ def _plan_cancellation(state: AttendeeState) -> PlannedMessage:
     row = state.cancelled_rows[0]
     formatter = NoticeFormatter(state.contact, state.upcoming_dates)
     content = MessageContent(
-        title=f"Cancelled: {row.told_title}",
-        body=formatter.build_cancellation_body(state.cancelled_rows),
+        title=format_cancellation_title(row.told_title),
+        body=formatter.build_cancellation_body(state.cancelled_rows, state.rebooked_starts, state.is_series),
         start_at=row.told_start_at or row.start_at,
         all_day_date=row.told_all_day_date,
         channels=tuple(row.told_channels),

@@ -10,6 +10,7 @@ from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.planner.events.models import Event
 from belfry.reminders.delivery.claiming.quarantines import report_problem_once
+from belfry.reminders.delivery.notices.owner_notifications import format_owner_time
 from belfry.teams.attendance.answers import describe_date
 from belfry.teams.attendance.event_dates import AttendedSeries
 from belfry.teams.attendance.models import Attendance
@@ -17,6 +18,7 @@ from belfry.teams.attendance.rows import RowsByKey
 
 ERROR_TITLE = "An error stopped the messages about an event"
 MISSED_TITLE = "A reminder was too late to send"
+MISSED_CANCELLATION_TITLE = "A cancellation was too late to send"
 
 
 def report_failed_check(transaction: Transaction, owner_id: UUID, series_id: UUID) -> None:
@@ -29,6 +31,14 @@ def report_failed_check(transaction: Transaction, owner_id: UUID, series_id: UUI
         body, link = title or f"Cancelled: {told_title}", title and f"events/{series_id}/attendance"
         message = PushMessage(owner_id, NotificationKind.DELIVERY_PROBLEM, ERROR_TITLE, body, link)
         report_problem_once(transaction, f"quarantined:{series_id}", message)
+
+
+def report_missed_cancellation(transaction: Transaction, row: Attendance) -> None:
+    owner = transaction.session.get_one(User, row.owner_id)
+    time_text = format_owner_time(transaction, owner, row.told_all_day_date or row.start_at)
+    body = f"{row.told_title} ({time_text})"
+    message = PushMessage(owner.id, NotificationKind.DELIVERY_PROBLEM, MISSED_CANCELLATION_TITLE, body, None)
+    report_problem_once(transaction, f"missed:{row.series_id}:{row.original_date}", message)
 
 
 def report_missed_reminders(

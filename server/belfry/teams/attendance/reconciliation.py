@@ -10,27 +10,21 @@ from sqlalchemy import delete, select
 from belfry.contacts.models import Contact
 from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.lifecycle import UNDO_PERIOD
+from belfry.teams.attendance.cancellations import cancel_rows, list_rebooked_dates
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
-from belfry.teams.attendance.models import Attendance, AttendanceCheck, PaymentStatus
+from belfry.teams.attendance.models import Attendance, AttendanceCheck
 from belfry.teams.attendance.outdated_messages import (
     expire_if_outdated,
+    expire_reversed_cancellations,
     list_announcements,
     lock_sendable_occurrences,
     stop_needless_deliveries,
 )
 from belfry.teams.attendance.planning import AttendeeState, plan_messages
 from belfry.teams.attendance.problem_reports import report_missed_reminders
-from belfry.teams.attendance.rows import (
-    RowsByKey,
-    exclude_rebooked_rows,
-    find_row_date,
-    has_left_team,
-    lock_series_rows,
-)
+from belfry.teams.attendance.rows import RowsByKey, lock_series_rows
 from belfry.teams.attendance.sending import send_messages
-from belfry.teams.business.fees import close_paid_occurrences, end_paid_reminders
 
 
 def lock_series(transaction: Transaction, owner_id: UUID, series_id: UUID) -> AttendedSeries:
@@ -42,6 +36,8 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     # The series is read after the deletion, so an edit that it misses keeps its check.
     due_at = _delete_checks(transaction, owner_id, series_id)
     series, now = lock_series(transaction, owner_id, series_id), transaction.now
+    dates = series.list_upcoming_dates(now)
+    expire_reversed_cancellations(transaction, series, dates)
     occurrences = lock_sendable_occurrences(transaction, series)
     rows = lock_series_rows(transaction, series)
     report_missed_reminders(transaction, series, rows, due_at)
@@ -49,8 +45,8 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     for announcement in announcements:
         expire_if_outdated(transaction, series, announcement)
 
-    dates = series.list_upcoming_dates(now)
-    states = _list_attendee_states(transaction, dates, rows, _cancel_rows(transaction, series, rows))
+    cancelled_rows = cancel_rows(transaction, series, rows, due_at)
+    states = _list_attendee_states(transaction, series, dates, rows, cancelled_rows)
     send_messages(transaction, rows, [message for state in states for message in plan_messages(state)])
 
     for announcement in announcements:
@@ -68,33 +64,9 @@ def _delete_checks(transaction: Transaction, owner_id: UUID, series_id: UUID) ->
     return min([transaction.now, *transaction.session.scalars(deletion)])
 
 
-def _cancel_rows(transaction: Transaction, series: AttendedSeries, rows: RowsByKey) -> list[Attendance]:
-    """Mark the rows that have lost their date, and return those whose contact still expects it."""
-    expected_rows = []
-    for row in sorted(rows.values(), key=lambda row: row.start_at):
-        event_date = find_row_date(series, row)
-        if event_date and row.contact_id in event_date.attendee_ids:
-            # The notice that takes a cancellation back clears the mark.
-            row.is_cancelled &= bool(
-                row.told_start_at and max(row.told_start_at, event_date.answer_deadline) > transaction.now
-            )
-            row.team_id = event_date.event.team_id
-            row.told_channels = event_date.event.reminder_channels or row.told_channels
-        elif not (row.is_cancelled or has_left_team(series, row)):
-            if row.is_told_time_upcoming(transaction.now):
-                expected_rows.append(row)
-            row.is_cancelled, row.reminder_id = True, None
-            if row.payment_status is PaymentStatus.UNPAID:
-                close_paid_occurrences(transaction, row.owner_id, row.contact_id)
-                # An undo does not revert this job's changes, so the next check ends the payment reminder.
-                queue_check(transaction, row.owner_id, row.series_id, transaction.now + UNDO_PERIOD)
-        elif row.payment_status is PaymentStatus.UNPAID:
-            end_paid_reminders(transaction, row.owner_id, row.contact_id)
-    return exclude_rebooked_rows(transaction, expected_rows)
-
-
 def _list_attendee_states(
     transaction: Transaction,
+    series: AttendedSeries,
     dates: Sequence[EventDate],
     rows: RowsByKey,
     cancelled_rows: Sequence[Attendance],
@@ -106,8 +78,13 @@ def _list_attendee_states(
             dates_by_contact_id[contact_id].append(event_date)
     for row in rows.values():
         rows_by_contact_id[row.contact_id][row.original_date] = row
+    rebooked_starts_by_contact_id = defaultdict(set)
+    for event_date in list_rebooked_dates(transaction, series, cancelled_rows):
+        for contact_id in event_date.attendee_ids:
+            rebooked_starts_by_contact_id[contact_id].add(event_date.start_at)
     for row in cancelled_rows:
-        cancelled_rows_by_contact_id[row.contact_id].append(row)
+        if row.told_start_at not in rebooked_starts_by_contact_id[row.contact_id]:
+            cancelled_rows_by_contact_id[row.contact_id].append(row)
     query = select(Contact).where(Contact.id.in_({*dates_by_contact_id, *cancelled_rows_by_contact_id}))
     return [
         AttendeeState(
@@ -115,7 +92,9 @@ def _list_attendee_states(
             dates_by_contact_id[contact.id],
             rows_by_contact_id[contact.id],
             cancelled_rows_by_contact_id[contact.id],
-            transaction.now,
+            rebooked_starts_by_contact_id[contact.id],
+            is_series=series.is_repeating or len(rows_by_contact_id[contact.id]) > 1,
+            now=transaction.now,
         )
         for contact in transaction.session.scalars(query)
     ]

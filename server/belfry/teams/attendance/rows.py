@@ -1,13 +1,11 @@
 """Loads attendance rows, and makes them follow their dates. Lock them after the series' occurrences."""
 
-from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select
 
 from belfry.core.runtime import Transaction
-from belfry.planner.events.models import Event
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, PaymentStatus, get_attendance_id
 
@@ -67,28 +65,6 @@ def add_row(transaction: Transaction, event_date: EventDate, contact_id: UUID) -
 def find_row_date(series: AttendedSeries, row: Attendance) -> EventDate | None:
     event_date = series.find_date(row.original_date, row.day_offset)
     return event_date if event_date and event_date.original_date == row.original_date else None
-
-
-def has_left_team(series: AttendedSeries, row: Attendance) -> bool:
-    team = series.find_team(row.team_id)
-    return team is not None and row.contact_id not in team.member_ids
-
-
-def exclude_rebooked_rows(transaction: Transaction, rows: Sequence[Attendance]) -> list[Attendance]:
-    """Omit the rows whose contact attends another event with the title and the start that they were told."""
-    if not rows:
-        return []
-    events = transaction.session.scalars(
-        select(Event)
-        .filter_by(owner_id=rows[0].owner_id, repeat_rule=None, original_date=None)
-        .where(Event.series_id != rows[0].series_id, Event.start_at.in_({row.told_start_at for row in rows}))
-    ).all()
-    bookings = set()
-    for event in events:
-        series = AttendedSeries(transaction.session, event.owner_id, event.series_id)
-        for event_date in series.list_upcoming_dates(transaction.now):
-            bookings |= {(event.title, event.start_at, contact_id) for contact_id in event_date.attendee_ids}
-    return [row for row in rows if (row.told_title, row.told_start_at, row.contact_id) not in bookings]
 
 
 def copy_row(source: Attendance, target: Attendance) -> None:

@@ -1,6 +1,6 @@
 """The title and body of a message to an attendee, with times in their zone."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import pairwise
@@ -13,6 +13,11 @@ from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 
 PERIOD_NAMES = {timedelta(days=1): "day", timedelta(weeks=1): "week", timedelta(weeks=2): "2 weeks"}
+LATER_DATES_CANCELLED = "All later dates are cancelled too."
+
+
+def format_cancellation_title(title: str | None) -> str:
+    return f"Cancelled: {title}"
 
 
 def format_location(event_date: EventDate) -> str | None:
@@ -49,12 +54,15 @@ class NoticeFormatter:
             lines.append(f"No longer at {told_row.told_location}")
         return "\n".join(lines) or None
 
-    def build_cancellation_body(self, rows: Sequence[Attendance]) -> str | None:
-        if len(rows) == 1:
-            return None
-        if any(each.start_at > rows[0].start_at for each in self.upcoming_dates):
-            return f"Also cancelled: {self._format_told_starts(rows[1:])}"
-        return "All later dates are cancelled too."
+    def build_cancellation_body(
+        self, rows: Sequence[Attendance], rebooked_starts: Collection[datetime], is_series: bool
+    ) -> str | None:
+        starts = [*(each.start_at for each in self.upcoming_dates), *rebooked_starts]
+        if any(start_at > rows[0].start_at for start_at in starts):
+            return f"Also cancelled: {self._format_told_starts(rows[1:])}" if len(rows) > 1 else None
+        if len(rows) > 1:
+            return LATER_DATES_CANCELLED
+        return "There are no later dates." if is_series else None
 
     def _describe_later_dates(self, dates: Sequence[EventDate]) -> str:
         location = dates[0].event.location

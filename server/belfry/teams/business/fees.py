@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.money.expenses.money import format_money
-from belfry.reminders.models import Reminder, SourceKind
+from belfry.reminders.models import SourceKind
 from belfry.reminders.rows import AnyReminder
 from belfry.reminders.service import cancel_reminder, lock_source_reminders
 from belfry.reminders.source_changes import close_completed_occurrences
@@ -42,24 +42,14 @@ class FeeReminderSource(ReminderSource):
         return f"{title} ({' and '.join(amounts)} owed)" if amounts else title
 
 
-def close_paid_occurrences(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:
-    """Stop the escalation of the client's payment reminders if nothing is owed."""
-    for reminder in _lock_paid_reminders(transaction, owner_id, contact_id):
-        close_completed_occurrences(transaction, reminder)
-
-
 def end_paid_reminders(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:
     """End the client's payment reminders if nothing is owed, so that a later fee does not restart them."""
-    for reminder in _lock_paid_reminders(transaction, owner_id, contact_id):
-        close_completed_occurrences(transaction, reminder)
-        cancel_reminder(transaction, reminder)
-
-
-def _lock_paid_reminders(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> list[Reminder]:
     if _sum_unpaid_fees(transaction.session, owner_id, contact_id):
-        return []
-    reminders = lock_source_reminders(transaction, owner_id, contact_id)
-    return [reminder for reminder in reminders if reminder.source_kind is SourceKind.FEE]
+        return
+    for reminder in lock_source_reminders(transaction, owner_id, contact_id):
+        if reminder.source_kind is SourceKind.FEE:
+            close_completed_occurrences(transaction, reminder)
+            cancel_reminder(transaction, reminder)
 
 
 def _sum_unpaid_fees(session: Session, owner_id: UUID, contact_id: UUID | None) -> Counter[str]:

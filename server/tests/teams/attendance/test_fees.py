@@ -1,5 +1,6 @@
 import pytest
 
+from tests.planner.events.helpers import edit_series
 from tests.sync.helpers import send_undoable_request
 from tests.teams.attendance.helpers import change_attendance
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
@@ -66,19 +67,19 @@ def test_payment_needs_a_fee(account, book_appointment, ana_id):
     assert response.json()["code"] == "fee_required"
 
 
-def test_undone_deletion_keeps_the_payment_reminder(account, delivery_driver, series_id):
+def test_late_undo_of_a_deletion_restores_the_payment_reminder(account, delivery_driver, series_id):
     undo_path = send_undoable_request(account, "delete", f"/events/{series_id}")
-    delivery_driver.run_at("09:00")
+    for time in ("09:00", "09:30"):
+        delivery_driver.run_at(time)
 
     account.post(undo_path)
+    delivery_driver.run_at("09:31")
 
-    delivery_driver.expect_messages("10:00", SMS_TO_ANA)
+    assert "€90.00" in delivery_driver.expect_messages("10:00", SMS_TO_ANA)[0].text
 
 
-def test_deletion_ends_the_payment_reminder_after_the_undo_period(account, delivery_driver, series_id):
-    account.delete(f"/events/{series_id}")
-
-    delivery_driver.run_at("09:00")
-    delivery_driver.run_at("09:01")
+def test_deleting_the_last_unpaid_date_ends_the_payment_reminder(account, series_id):
+    for original_date in ("2027-01-15", "2027-01-22"):
+        edit_series(account, series_id, original_date=original_date, scope="one")
 
     assert [reminder["next_due_at"] for reminder in account.list_records("reminders")] == [None]

@@ -82,3 +82,16 @@ def test_appointment_entered_afterwards_is_not_reported(delivery_driver, push_se
     delivery_driver.run_at("09:00")
 
     assert push_sender.messages == []
+
+
+def test_cancellation_missed_in_an_outage_is_reported(
+    account, delivery_driver, push_sender, book_appointment
+):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    account.delete(f"/events/{event_id}")
+
+    delivery_driver.run_at("2027-01-15T18:01:00Z")
+
+    [message] = push_sender.messages
+    assert (message.title, message.body) == ("A cancellation was too late to send", "Training (18:00)")
