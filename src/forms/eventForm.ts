@@ -227,7 +227,7 @@ export function isAttendeeRemindedOnSave(
     storedValues.attendees.reminder_lead_minutes.length > 0;
   return (
     !isSameBooking &&
-    !hasPassed(0) &&
+    !hasStartPassed(values, now) &&
     leadTimes.length > 0 &&
     leadTimes.every(hasPassed)
   );

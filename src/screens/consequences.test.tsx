@@ -96,7 +96,11 @@ test('offline, a cancellation says that the client is told later', async () => {
 
   await pressControl('Delete event');
 
-  expect(screen.getByText(/told once you’re back online/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      /told once you’re back online \(if that’s before the start\)/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('a cancellation says that the appointment’s note is deleted', async () => {

@@ -66,6 +66,7 @@ interface AttendeesCardProps {
   confirmsOnSave: boolean;
   /** The chosen start has passed, so nothing is sent about it. */
   startsInPast: boolean;
+  isRepeating: boolean;
   error?: string;
 }
 
@@ -76,6 +77,7 @@ export function AttendeesCard({
   sendsOnSave,
   confirmsOnSave,
   startsInPast,
+  isRepeating,
   error,
 }: AttendeesCardProps) {
   const store = useStore<RootState>();
@@ -135,7 +137,11 @@ export function AttendeesCard({
       {startsInPast && attendeeId !== null && (
         <Banner
           title="That time has already passed"
-          message="Belfry won’t tell them about it. Check the date before you save."
+          message={
+            isRepeating
+              ? 'Belfry only tells them about later dates. Check the date before you save.'
+              : 'Belfry won’t tell them about it. Check the date before you save.'
+          }
         />
       )}
       <RowCard>
@@ -176,11 +182,14 @@ export function AttendeesCard({
                 {`It starts sooner than that, so one reminder goes out ${sendTiming}.`}
               </Text>
             )}
-            {confirmsOnSave && canSendNow && !sendsOnSave && !startsInPast && (
-              <Text variant="caption" color="muted">
-                {`They get a confirmation ${sendTiming}.`}
-              </Text>
-            )}
+            {confirmsOnSave &&
+              canSendNow &&
+              !sendsOnSave &&
+              (isRepeating || !startsInPast) && (
+                <Text variant="caption" color="muted">
+                  {`They get a confirmation ${sendTiming}.`}
+                </Text>
+              )}
             {hasReminders && (
               <ChannelListEditor
                 allowsPush={false}

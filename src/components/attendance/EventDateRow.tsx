@@ -34,9 +34,9 @@ export function EventDateRow({
   const attendeeName = useAppSelector(selectAttendeeNamesById).get(
     getAttendeeId(event),
   );
-  const { chip, getChip } = getAttendanceAppearance(eventDate, rows, team);
+  const chip = getAttendanceAppearance(eventDate, rows, team).getChip(now);
   // As a chip, a team's counts would push the date onto a second line.
-  const answerCounts = chip?.label;
+  const answerCounts = team && chip?.label;
   const params = { eventId: event.id, date };
   const startText = describeDateStart(eventDate, now);
   const content = isInAgenda
@@ -63,7 +63,7 @@ export function EventDateRow({
     <SyncedRow
       {...content}
       recordId={event.id}
-      chip={getChip?.(now)}
+      chip={team ? undefined : chip}
       onPress={() => navigation.navigate('EventAttendance', params)}
       onEdit={() => navigation.navigate('EventEditor', params)}
     />

@@ -7,6 +7,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { useAppDispatch } from '@/hooks/useStore';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
+import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import {
   selectIsScopeAnnounced,
   selectScopeReach,
@@ -31,10 +32,11 @@ export function deleteEventDates(
       scope,
       now,
     );
+    const isSentNow = reachesAnyone && selectIsServerReachable(getState());
     const undo = dispatch(deleteOccurrences(occurrence, scope));
     const hasSeveralDates = scope !== 'one' && isInSeries(occurrence.event);
     return sendsCancellation
-      ? { message: reachesAnyone ? 'Cancelled. They’ll be told.' : 'Cancelled' }
+      ? { message: isSentNow ? 'Cancelled. They’ll be told.' : 'Cancelled' }
       : { message: hasSeveralDates ? 'Events deleted' : 'Event deleted', undo };
   };
 }

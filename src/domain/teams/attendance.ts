@@ -1,5 +1,5 @@
 import type { EntityRecord } from '@/services/api/types';
-import { getDateTimes, type EventDate } from './eventDates';
+import { getDateTimes, isAnswerable, type EventDate } from './eventDates';
 
 export type Attendance = EntityRecord<'attendances'>;
 export type Answer = NonNullable<Attendance['answer']> | 'none';
@@ -13,6 +13,26 @@ export function getAnswer(
   return row?.answer && Date.parse(row.start_at) === getStartInstant(eventDate)
     ? row.answer
     : 'none';
+}
+
+/** A past date keeps the members that it had. Unless it was announced to them, they are not known. */
+export function listDateMemberIds(
+  eventDate: EventDate,
+  memberIds: string[],
+  rows: Attendance[],
+  now: number,
+): string[] {
+  if (isAnswerable(eventDate, now)) {
+    return memberIds;
+  }
+  const activeRows = rows.filter(row => !row.is_cancelled);
+  const contactIds = activeRows.map(row => row.contact_id);
+  const wasAnnounced =
+    eventDate.event.reminder_lead_minutes.length > 0 &&
+    activeRows.some(row => row.told_start_at);
+  return wasAnnounced
+    ? contactIds
+    : [...new Set([...memberIds, ...contactIds])];
 }
 
 /** `rows` are those of `eventDate`, and can include former attendees. */

@@ -61,15 +61,19 @@ export function listDatesInInterval(
   return listEventDates(events, () => interval);
 }
 
-/** Returns the dates that end after `from`, earliest first. */
+/** Returns the dates that end after `from`, earliest first, with at least the next one of each event. */
 export function listUpcomingDates(
   events: CalendarEvent[],
   from: number,
 ): EventDate[] {
-  return listEventDates(events, event => ({
-    startAt: from,
-    endAt: Math.max(from, Date.parse(event.start_at)) + LISTED_PERIOD_MS,
-  }));
+  return listEventDates(events, event => {
+    const periodEnd =
+      Math.max(from, Date.parse(event.start_at)) + LISTED_PERIOD_MS;
+    const nextDate = event.repeat_rule
+      ? findNextDate([event], from)
+      : undefined;
+    return { startAt: from, endAt: Math.max(periodEnd, nextDate?.endAt ?? 0) };
+  });
 }
 
 /** Returns the dates that start in the `periodMs` before `until`, latest first. */

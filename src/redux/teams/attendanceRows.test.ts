@@ -81,7 +81,7 @@ describe('a team event', () => {
   it('counts a member who was added after the others answered', () => {
     store.dispatch(setTeamMembership(team.id, cleo.id, true));
 
-    expect(getCalendarItem(training).chip?.label).toBe(
+    expect(getCalendarItem(training).getChip!(TEST_NOW)?.label).toBe(
       '1 going · 1 not · 1 no answer',
     );
   });
@@ -89,11 +89,35 @@ describe('a team event', () => {
   it('does not count a removed member', () => {
     store.dispatch(setTeamMembership(team.id, ben.id, false));
 
-    expect(getCalendarItem(training).chip?.label).toBe('1 going');
+    expect(getCalendarItem(training).getChip!(TEST_NOW)?.label).toBe('1 going');
+  });
+
+  it('counts the members that a past date had', () => {
+    const afterStart = Date.parse('2027-01-15T18:01:00Z');
+    const attendances = [ana, ben].map(({ id }) => ({
+      ...selectAttendance(
+        store.getState(),
+        { event: training, date: '2027-01-15' },
+        id,
+      )!,
+      told_start_at: training.start_at,
+    }));
+
+    store = createTestStore({
+      teams: [{ ...team, member_ids: [ana.id, cleo.id] }],
+      events: [training],
+      attendances,
+    });
+
+    expect(getCalendarItem(training).getChip!(afterStart)?.label).toBe(
+      '1 going · 1 not',
+    );
   });
 
   it('has no answers on its next date', () => {
-    expect(getCalendarItem(training, '2027-01-22').chip).toBeUndefined();
+    expect(
+      getCalendarItem(training, '2027-01-22').getChip!(TEST_NOW),
+    ).toBeUndefined();
   });
 
   it('makes the deletion of its team ask first', () => {

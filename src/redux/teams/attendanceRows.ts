@@ -7,7 +7,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { deriveId } from '@/domain/ids';
-import type { Attendance } from '@/domain/teams/attendance';
+import { listDateMemberIds, type Attendance } from '@/domain/teams/attendance';
 import { hasClientDate } from '@/domain/teams/droppedRows';
 import {
   findSeriesDate,
@@ -18,12 +18,14 @@ import { toIsoInstant } from '@/domain/time';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { selectSortedContacts } from '@/redux/contacts/contacts';
 import { selectSeries } from '@/redux/events/eventSelectors';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { queueWrite } from '@/redux/sync/writeQueue';
 import { buildRequest } from '@/services/api/requests';
-import type { Schemas } from '@/services/api/types';
-import { selectEventsByAttendeeId } from './attendance';
+import type { Contact, Schemas } from '@/services/api/types';
+import { selectAttendeeContacts, selectEventsByAttendeeId } from './attendance';
+import { teamSelectors } from './teams';
 
 export type AttendanceChanges = Partial<
   Pick<Attendance, keyof Schemas['AttendanceUpdate']>
@@ -97,6 +99,22 @@ export function selectAttendance(
   return selectDateRows(state, occurrence).find(
     row => row.contact_id === contactId,
   );
+}
+
+export function selectDateAttendees(
+  state: RootState,
+  eventDate: EventDate,
+  now: number,
+): Contact[] {
+  const team = teamSelectors.selectById(state, eventDate.event.team_id);
+  if (!team) {
+    return selectAttendeeContacts(state, eventDate.event);
+  }
+  const rows = selectDateRows(state, eventDate);
+  const memberIds = new Set(
+    listDateMemberIds(eventDate, team.member_ids, rows, now),
+  );
+  return selectSortedContacts(state).filter(({ id }) => memberIds.has(id));
 }
 
 export function selectRowsWithNoteOrDebt(

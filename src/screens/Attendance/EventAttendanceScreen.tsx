@@ -12,8 +12,11 @@ import {
 import { CancellationDialog } from '@/components/attendance/CancellationDialog';
 import { useDeleteEvent } from '@/components/attendance/useDeleteEvent';
 import { isValidDate } from '@/domain/calendar/dateRanges';
-import { findCurrentDate, findSeriesDate } from '@/domain/teams/eventDates';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import {
+  findCurrentDate,
+  findSeriesDate,
+  getDateKey,
+} from '@/domain/teams/eventDates';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -38,7 +41,8 @@ export function EventAttendanceScreen({
   const { eventId, date } = route.params;
   const deleteEvent = useDeleteEvent();
   const now = useNow();
-  const cancellationDialog = useDisclosure();
+  // If another device deletes the date, the dialog must not apply to the next one.
+  const [dialogDateKey, setDialogDateKey] = useState<string>();
   const linkedSeriesId = useAppSelector(
     state => eventSelectors.selectById(state, eventId)?.series_id,
   );
@@ -73,6 +77,7 @@ export function EventAttendanceScreen({
   }
 
   const { event } = eventDate;
+  const dateKey = getDateKey(eventDate);
   const openEditor = () =>
     navigation.navigate('EventEditor', {
       eventId: event.id,
@@ -95,7 +100,9 @@ export function EventAttendanceScreen({
           <IconButton
             icon={Trash}
             label="Delete event"
-            onPress={needsQuestion ? cancellationDialog.open : removeDate}
+            onPress={
+              needsQuestion ? () => setDialogDateKey(dateKey) : removeDate
+            }
           />
           <IconButton icon={Pencil} label="Edit event" onPress={openEditor} />
         </>
@@ -123,12 +130,12 @@ export function EventAttendanceScreen({
       ) : (
         <TeamAnswers header={header} eventDate={eventDate} now={now} />
       )}
-      {cancellationDialog.isOpen && (
+      {dialogDateKey === dateKey && (
         <CancellationDialog
           occurrence={eventDate}
           scope="one"
           onConfirm={removeDate}
-          onCancel={cancellationDialog.close}
+          onCancel={() => setDialogDateKey(undefined)}
         />
       )}
     </Screen>

@@ -40,6 +40,13 @@ const unpaidRow = {
   fee: appointment.fee!,
   payment_status: 'unpaid' as const,
 };
+const paymentReminder = buildReminder({
+  source_kind: 'fee',
+  source_id: client.id,
+  includes_owner: false,
+  recipient_ids: [client.id],
+  channels: ['sms'],
+});
 let app: Awaited<ReturnType<typeof launchApp>>;
 
 beforeEach(async () => {
@@ -92,15 +99,7 @@ test('a cancellation does not promise a notice to a client who has opted out', a
 
 test('a payment reminder cannot be given to another person', async () => {
   await app.receiveRecords({
-    reminders: [
-      buildReminder({
-        source_kind: 'fee',
-        source_id: client.id,
-        includes_owner: false,
-        recipient_ids: [client.id],
-        channels: ['sms'],
-      }),
-    ],
+    reminders: [paymentReminder],
   });
   await app.openLink('business');
   await pressControl(/^1 client owes/);
@@ -109,4 +108,48 @@ test('a payment reminder cannot be given to another person', async () => {
 
   expect(screen.getByText('Save reminder')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Remind, Omar')).toBeNull();
+});
+
+test('a paused payment reminder has no next time', async () => {
+  await app.receiveRecords({
+    reminders: [{ ...paymentReminder, paused_at: '2027-01-01T00:00:00Z' }],
+  });
+  await app.openLink('business');
+
+  await pressControl(/^1 client owes/);
+
+  expect(screen.queryByText(/^Next reminder/)).toBeNull();
+  expect(screen.getByText('1 appointment')).toBeOnTheScreen();
+});
+
+test('the question closes when another device cancels its date', async () => {
+  const series = buildEvent({
+    contact_id: client.id,
+    start_at: '2027-01-15T10:00:00Z',
+    end_at: '2027-01-15T11:00:00Z',
+    repeat_rule: 'FREQ=WEEKLY',
+    reminder_lead_minutes: [60],
+  });
+  await app.receiveRecords({ events: [series] });
+  await app.openLink(`events/${series.id}/attendance?date=2027-01-15`);
+  await pressControl('Delete event');
+
+  await app.receiveRecords({
+    events: [{ ...series, excluded_dates: ['2027-01-15'] }],
+  });
+
+  expect(screen.queryByText('Cancel and tell them')).toBeNull();
+});
+
+test('a series whose new start has passed says that later dates are announced', async () => {
+  await app.receiveRecords({
+    events: [{ ...appointment, repeat_rule: 'FREQ=WEEKLY' }],
+  });
+  await app.openLink(`events/${appointment.id}?date=2027-01-04`);
+
+  await pressControl('All day', 'switch');
+
+  expect(
+    screen.getByText(/only tells them about later dates/),
+  ).toBeOnTheScreen();
 });

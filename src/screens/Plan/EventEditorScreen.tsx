@@ -220,6 +220,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
           })
         }
         startsInPast={(isMoved || !occurrence) && hasStartPassed(values, now)}
+        isRepeating={values.repeatRule !== null}
         sendsOnSave={isAttendeeRemindedOnSave(
           values,
           occurrence && initialValues,

@@ -76,16 +76,15 @@ export function TeamDetailScreen({
   const removeTeam = () => {
     navigation.goBack();
     const undo = dispatch(deleteTeam(team));
-    if (reach.reachesAnyone) {
-      showToast('Team deleted. They’ll be told what’s cancelled.');
-    } else {
-      showToast(
-        isServerReachable
-          ? 'Team and its alerts deleted'
-          : `Team deleted. Its alerts stop ${sendTiming}.`,
-        undo,
-      );
-    }
+    const onlineMessage = reach.reachesAnyone
+      ? 'Team deleted. They’ll be told what’s cancelled.'
+      : 'Team and its alerts deleted';
+    showToast(
+      isServerReachable
+        ? onlineMessage
+        : 'Team deleted. Its alerts stop once you’re back online.',
+      reach.reachesAnyone ? undefined : undo,
+    );
   };
   const header = (
     <TintedHeader

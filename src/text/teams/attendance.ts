@@ -119,12 +119,14 @@ export function describeAttendee(
   return isDeliveryUnknown ? '' : 'Not asked';
 }
 
-/** Says when a message goes that a change on this device causes. */
+/** Says when attendees get the message about a change that this device makes. */
 export function describeSendTiming(
   isServerReachable: boolean,
   onlineText = 'straight away',
 ): string {
-  return isServerReachable ? onlineText : 'once you’re back online';
+  return isServerReachable
+    ? onlineText
+    : 'once you’re back online (if that’s before the start)';
 }
 
 export function formatFeeTotal(fees: Schemas['Fee'][]): string {

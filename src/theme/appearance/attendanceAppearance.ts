@@ -6,6 +6,7 @@ import { hasReminderPassed } from '@/domain/teams/announcements';
 import {
   countAnswers,
   getAnswer,
+  listDateMemberIds,
   type Answer,
   type Attendance,
 } from '@/domain/teams/attendance';
@@ -44,9 +45,7 @@ const STARTED_CLIENT_CHIPS: Record<Answer, ChipProps> = {
 interface AttendanceAppearance {
   icon: IconComponent;
   tone: ToneName;
-  chip?: ChipProps;
-  /** Replaces `chip` for an appointment, whose chip depends on the time. */
-  getChip?(now: number): ChipProps | undefined;
+  getChip(now: number): ChipProps | undefined;
 }
 
 /** `rows` are those of `eventDate`. `team` is undefined for an appointment. */
@@ -65,16 +64,25 @@ export function getAttendanceAppearance(
       getChip: now => getClientChip(eventDate, row, now),
     };
   }
-  const counts = countAnswers(eventDate, team.member_ids, rows);
-  const chip: ChipProps = {
-    label: describeAnswerCounts(counts),
-    tone: counts.none === 0 ? 'green' : 'neutral',
-  };
   return {
     icon: UsersRound,
     tone: 'pink',
-    chip: counts.none < team.member_ids.length ? chip : undefined,
+    getChip: now => getTeamChip(eventDate, rows, team, now),
   };
+}
+
+function getTeamChip(
+  eventDate: EventDate,
+  rows: Attendance[],
+  team: Team,
+  now: number,
+): ChipProps | undefined {
+  const memberIds = listDateMemberIds(eventDate, team.member_ids, rows, now);
+  const counts = countAnswers(eventDate, memberIds, rows);
+  const tone = counts.none === 0 ? 'green' : 'neutral';
+  return counts.none < memberIds.length
+    ? { label: describeAnswerCounts(counts), tone }
+    : undefined;
 }
 
 export function getClientChip(

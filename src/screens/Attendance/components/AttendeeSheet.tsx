@@ -12,7 +12,8 @@ import {
 import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import type { Answer } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectAttendeeContacts } from '@/redux/teams/attendance';
 import { updateAttendance } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
 import { ANSWER_LABELS } from '@/text/teams/attendance';
@@ -36,6 +37,11 @@ export function AttendeeSheet({
   const dispatch = useAppDispatch();
   const { answer, description, occurrence, delivery, hasFailed, canSend } =
     useAttendee(eventDate, contact, now);
+  const isCurrentAttendee = useAppSelector(state =>
+    selectAttendeeContacts(state, eventDate.event).some(
+      ({ id }) => id === contact.id,
+    ),
+  );
   const request = useAnswerRequest(eventDate, contact.id, onClose);
 
   function setAnswer(choice: Answer): void {
@@ -60,16 +66,18 @@ export function AttendeeSheet({
       message={description || undefined}
       onClose={onClose}
     >
-      <ChipRow>
-        {(Object.keys(ANSWER_LABELS) as Answer[]).map(choice => (
-          <ChipButton
-            key={choice}
-            label={ANSWER_LABELS[choice]}
-            isSelected={choice === answer}
-            onPress={() => setAnswer(choice)}
-          />
-        ))}
-      </ChipRow>
+      {isCurrentAttendee && (
+        <ChipRow>
+          {(Object.keys(ANSWER_LABELS) as Answer[]).map(choice => (
+            <ChipButton
+              key={choice}
+              label={ANSWER_LABELS[choice]}
+              isSelected={choice === answer}
+              onPress={() => setAnswer(choice)}
+            />
+          ))}
+        </ChipRow>
+      )}
       {occurrence && delivery && (
         <DeliveryLog occurrence={occurrence} delivery={delivery} />
       )}

@@ -3,7 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { Card, Column, IconButton, Row, Text } from '@/components';
 import { isInSeries, type CalendarEvent } from '@/domain/calendar/events';
-import { countAnswers, type Answer } from '@/domain/teams/attendance';
+import {
+  countAnswers,
+  listDateMemberIds,
+  type Answer,
+} from '@/domain/teams/attendance';
 import {
   findNextDate,
   listEarlierDates,
@@ -40,7 +44,13 @@ export function DateCard({ series, eventDate, now, onChange }: DateCardProps) {
     () => [listEarlierDates(series, startAt)[0], findNextDate(series, startAt)],
     [series, startAt],
   );
-  const counts = team && countAnswers(eventDate, team.member_ids, rows);
+  const counts =
+    team &&
+    countAnswers(
+      eventDate,
+      listDateMemberIds(eventDate, team.member_ids, rows, now),
+      rows,
+    );
   const hasOtherDates = isInSeries(event);
   const details = joinDetails(
     !event.is_all_day &&

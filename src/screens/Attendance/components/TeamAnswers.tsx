@@ -1,6 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Button, FieldError, RecordList, Row, Text } from '@/components';
 import { GroupedRow } from '@/components/CardSegment';
 import { groupBy } from '@/domain/collections';
@@ -8,8 +9,10 @@ import { hasReminderPassed } from '@/domain/teams/announcements';
 import { getAnswer, type Answer } from '@/domain/teams/attendance';
 import { isAnswerable, type EventDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectDateRows } from '@/redux/teams/attendanceRows';
-import { selectTeamMembers } from '@/redux/teams/teams';
+import {
+  selectDateAttendees,
+  selectDateRows,
+} from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
 import { ANSWER_LABELS } from '@/text/teams/attendance';
 import { AttendeeRow } from './AttendeeRow';
@@ -23,8 +26,9 @@ interface TeamAnswersProps {
 }
 
 export function TeamAnswers({ header, eventDate, now }: TeamAnswersProps) {
-  const members = useAppSelector(state =>
-    selectTeamMembers(state, eventDate.event.team_id),
+  const members = useAppSelector(
+    state => selectDateAttendees(state, eventDate, now),
+    shallowEqual,
   );
   const rows = useAppSelector(state => selectDateRows(state, eventDate));
   const [selectedMember, setSelectedMember] = useState<Contact>();

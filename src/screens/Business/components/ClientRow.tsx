@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, SyncedRow } from '@/components';
-import { findNextDate } from '@/domain/teams/eventDates';
+import { findCurrentDate } from '@/domain/teams/eventDates';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
 import type { Contact } from '@/services/api/types';
@@ -10,7 +10,7 @@ import { joinDetails } from '@/text/phrases';
 export function ClientRow({ client, now }: { client: Contact; now: number }) {
   const navigation = useNavigation();
   const appointments = useAppSelector(selectEventsByAttendeeId).get(client.id);
-  const next = appointments && findNextDate(appointments, now);
+  const next = appointments && findCurrentDate(appointments, now);
   const params = { contactId: client.id };
   return (
     <SyncedRow
@@ -18,7 +18,7 @@ export function ClientRow({ client, now }: { client: Contact; now: number }) {
       recordId={client.id}
       title={client.name}
       subtitle={
-        next
+        next && next.endAt > now
           ? joinDetails(describeDateStart(next, now), next.event.title)
           : 'Nothing booked'
       }

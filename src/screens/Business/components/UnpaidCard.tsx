@@ -6,7 +6,10 @@ import { Avatar, Button, ListRow, Row, RowCard, showToast } from '@/components';
 import { createId } from '@/domain/ids';
 import { MESSAGE_CHANNELS } from '@/domain/messages/channels';
 import { isContactReachable } from '@/domain/reminders/escalation';
+import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { updateAttendance, type UnpaidFee } from '@/redux/teams/attendanceRows';
@@ -31,6 +34,16 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
     selectRemindersBySourceId(state)
       .get(client.id)
       ?.find(({ next_due_at }) => next_due_at),
+  );
+  const nextSendTime = useAppSelector(
+    state =>
+      reminder &&
+      findNextSentOccurrence(
+        reminder,
+        selectOccurrencesByReminderId(state).get(reminder.id) ?? [],
+        selectContactsById(state),
+        now,
+      )?.scheduledAt,
   );
 
   function openReminder(): void {
@@ -70,8 +83,8 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
       <ListRow
         title={client.name}
         subtitle={
-          reminder?.next_due_at
-            ? `Next reminder: ${formatDateAndTime(Date.parse(reminder.next_due_at), now)}`
+          nextSendTime
+            ? `Next reminder: ${formatDateAndTime(nextSendTime, now)}`
             : formatCount(fees.length, 'appointment')
         }
         leading={<Avatar name={client.name} />}

@@ -39,7 +39,7 @@ export function EventsTab({ team, header }: TeamTabProps) {
         )}
         emptyState={{
           icon: CalendarPlus,
-          title: 'No events yet',
+          title: 'No events planned',
           message:
             'A team event goes in your calendar and asks everyone if they can come.',
         }}
