@@ -145,7 +145,8 @@ test('a series whose new start has passed says that later dates are announced', 
   await app.receiveRecords({
     events: [{ ...appointment, repeat_rule: 'FREQ=WEEKLY' }],
   });
-  await app.openLink(`events/${appointment.id}?date=2027-01-04`);
+  await app.openLink(`events/${appointment.id}/attendance?date=2027-01-04`);
+  await pressControl('Edit event');
 
   await pressControl('All day', 'switch');
 

@@ -79,6 +79,9 @@ class NoticeFormatter:
         )
 
     def _find_period_name(self, dates: Sequence[EventDate]) -> str | None:
+        """Return `None` if the contact has other dates between `dates`, which a period would deny."""
+        if self.upcoming_dates.index(dates[-1]) - self.upcoming_dates.index(dates[0]) >= len(dates):
+            return None
         periods = {later - earlier for earlier, later in pairwise(map(self._get_wall_clock, dates))}
         return PERIOD_NAMES.get(periods.pop()) if len(periods) == 1 and len(dates) > 2 else None
 

@@ -83,3 +83,15 @@ def test_deleting_the_last_unpaid_date_ends_the_payment_reminder(account, series
         edit_series(account, series_id, original_date=original_date, scope="one")
 
     assert [reminder["next_due_at"] for reminder in account.list_records("reminders")] == [None]
+
+
+def test_ending_the_repeat_keeps_the_fee_of_the_remaining_date(account, delivery_driver, series_id):
+    for original_date in ("2027-01-29", "2027-02-05"):
+        edit_series(
+            account, series_id, original_date=original_date, scope="one", changes={"location": "Hall"}
+        )
+
+    edit_series(account, series_id, original_date="2027-01-15", scope="all", changes={"repeat_rule": None})
+    delivery_driver.run_at("09:00")
+
+    assert "€45.00" in delivery_driver.run_at("10:00")[0].text

@@ -145,3 +145,24 @@ def test_new_weekday_for_all_dates_keeps_past_notes(account, delivery_driver, pa
     delivery_driver.run_at("09:01")
     dates = [row["original_date"] for row in account.list_records("attendances") if row["note"]]
     assert dates == ["2026-12-26"]
+
+
+def test_ending_a_series_at_its_last_announced_date_says_so(account, delivery_driver, book_appointment):
+    series_id = book_appointment(repeat_rule="FREQ=WEEKLY")
+    delivery_driver.run_at("09:00")
+
+    edit_series(account, series_id, original_date="2027-04-02", scope="following")
+
+    [cancellation] = delivery_driver.run_at("09:01")
+    assert cancellation.reminder.body == "There are no later dates."
+
+
+def test_dates_added_between_booked_ones_are_not_called_a_repeat(account, delivery_driver, book_appointment):
+    series_id = book_appointment(repeat_rule="FREQ=WEEKLY;INTERVAL=2;COUNT=3")
+    delivery_driver.run_at("09:00")
+
+    changes = {"repeat_rule": "FREQ=WEEKLY;COUNT=6"}
+    edit_series(account, series_id, original_date="2027-01-15", scope="all", changes=changes)
+
+    [notice] = delivery_driver.run_at("09:01")
+    assert notice.reminder.body == "Also Fri 5 Feb, 18:00; Fri 19 Feb, 18:00"
