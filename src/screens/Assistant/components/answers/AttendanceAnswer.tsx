@@ -16,11 +16,13 @@ import {
 import { getLocalDate } from '@/domain/time';
 import { useAppSelector } from '@/hooks/useStore';
 import {
-  selectAttendeeContacts,
   selectAttendeeNamesById,
   selectEventsByAttendeeId,
 } from '@/redux/teams/attendance';
-import { selectDateRows } from '@/redux/teams/attendanceRows';
+import {
+  selectDateAttendees,
+  selectDateRows,
+} from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import {
   ANSWER_LABELS,
@@ -116,7 +118,7 @@ function DateAnswers({ eventDate, namedIds, now }: DateAnswersProps) {
   const { event, date } = eventDate;
   const navigation = useNavigation();
   const contacts = useAppSelector(
-    state => selectAttendeeContacts(state, event),
+    state => selectDateAttendees(state, eventDate, now),
     shallowEqual,
   );
   const rows = useAppSelector(state => selectDateRows(state, eventDate));
