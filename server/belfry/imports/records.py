@@ -80,13 +80,16 @@ def insert_records(
     return record_ids
 
 
-def delete_unchanged_records(session: Session, import_id: UUID, kind: RowKind) -> Sequence[UUID]:
-    """Return the ids of the deleted records. The caller tracks the change."""
+def delete_unchanged_records(
+    session: Session, import_id: UUID, kind: RowKind, *conditions: ColumnElement[bool]
+) -> Sequence[UUID]:
+    """Delete those that also meet `conditions`, and return their ids. The caller tracks the change."""
     model = MODELS[kind]
     statement = delete(model).where(
         ImportedRow.import_id == import_id,
         ImportedRow.record_id == model.id,
         ImportedRow.record_digest == _build_digest(kind),
+        *conditions,
     )
     return session.scalars(statement.returning(model.id).execution_options(synchronize_session=False)).all()
 

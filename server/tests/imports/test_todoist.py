@@ -14,6 +14,7 @@ from tests.imports.helpers import (
 HEADER = "TYPE,CONTENT,DESCRIPTION,PRIORITY,INDENT,DATE,DATE_LANG,TIMEZONE,DURATION,DURATION_UNIT"
 PAINT = "task,Paint the hall,Two coats,1,1,Feb 6 2027,en,Europe/London,120,minute"
 BRUSHES = "task,Buy brushes,,4,2,,en,,,"
+TAPE = "task,Buy tape,,4,2,,en,,,"
 BINS = "task,Bins,,4,1,every monday at 7pm,en,Europe/London,,"
 EXPORT = join_lines(HEADER, PAINT, BRUSHES, "note,Wide ones,,,,,,,,", BINS)
 
@@ -131,6 +132,37 @@ def test_later_export_adds_a_subtask_to_the_imported_task(account):
     assert list_values(account, "task_steps", "task_id") == list_values(account, "tasks", "id")
 
 
+def test_later_export_adds_a_subtask_to_the_open_occurrence_of_a_repeating_task(account):
+    import_file(account, join_lines(HEADER, BINS))
+    task_id = find_task(account, "Bins")["id"]
+    account.post(f"/tasks/{task_id}/complete", {"done_at": "2027-01-08T09:00:00Z"})
+
+    import_file(account, join_lines(HEADER, BINS, TAPE))
+
+    [next_task] = [task for task in account.list_records("tasks") if task["id"] != task_id]
+    assert list_values(account, "task_steps", "task_id") == [next_task["id"]]
+
+
+def test_subtask_of_a_later_export_survives_reopening_the_previous_occurrence(account):
+    import_file(account, join_lines(HEADER, BINS))
+    task_id = find_task(account, "Bins")["id"]
+    account.post(f"/tasks/{task_id}/complete", {"done_at": "2027-01-08T09:00:00Z"})
+    import_file(account, join_lines(HEADER, BINS, TAPE))
+
+    account.post(f"/tasks/{task_id}/reopen")
+
+    assert list_values(account, "task_steps", "title") == ["Buy tape"]
+
+
+def test_later_export_goes_to_the_list_that_was_renamed(account):
+    record = import_file(account, join_lines(HEADER, PAINT), file_name="House.csv")
+    account.patch(f"/task-lists/{record['target_id']}", {"name": "Home"})
+
+    preview = preview_file(account, join_lines(HEADER, PAINT, BINS), file_name="House.csv")
+
+    assert preview["target_name"] == "Home"
+
+
 def test_same_title_in_another_project_is_new(account):
     import_file(account, join_lines(HEADER, BINS), file_name="House.csv")
 
@@ -164,3 +196,21 @@ def test_undo_keeps_a_task_with_a_reminder(account, create_linked_reminder):
     undo_import(account, record)
 
     assert list_values(account, "tasks", "title") == ["Bins"]
+
+
+def test_undo_keeps_a_task_to_which_a_later_import_added_a_subtask(account):
+    record = import_file(account, join_lines(HEADER, PAINT, BRUSHES, BINS))
+    import_file(account, join_lines(HEADER, PAINT, BRUSHES, TAPE, BINS))
+
+    assert undo_import(account, record)["kept_count"] == 2
+    assert list_values(account, "tasks", "title") == ["Paint the hall"]
+    assert list_values(account, "task_steps", "title") == ["Buy brushes", "Buy tape"]
+
+
+def test_undo_of_both_imports_in_reverse_order_removes_the_task(account):
+    first_record = import_file(account, join_lines(HEADER, PAINT, BRUSHES))
+    undo_import(account, import_file(account, join_lines(HEADER, PAINT, BRUSHES, TAPE)))
+
+    undo_import(account, first_record)
+
+    assert account.list_records("tasks") == []

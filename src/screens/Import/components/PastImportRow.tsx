@@ -67,7 +67,7 @@ export function PastImportRow({
       {dialog.isOpen && (
         <ConfirmDialog
           title="Undo this import?"
-          message={`This removes the ${rowCount} that ${record.file_name} added to ${record.target_name}. Any that someone has edited since will stay.${repaymentText}`}
+          message={`This removes the ${rowCount} that ${record.file_name} added to ${record.target_name}. Any that have been changed since will stay.${repaymentText}`}
           confirmLabel="Undo import"
           onConfirm={() => {
             dialog.close();
