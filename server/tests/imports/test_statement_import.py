@@ -28,6 +28,10 @@ STATEMENT = build_statement(BAKERY, TESCO)
 AMBIGUOUS_SIGNS = ["2027-01-01,Ada,30.00 €", "2027-01-02,Ben,20.00 €", "2027-01-03,Cleo,-5.00 €"]
 
 
+def import_with_confirmed_columns(account, content):
+    import_file(account, content, layout={"roles": preview_file(account, content)["statement"]["roles"]})
+
+
 def test_preview_stores_nothing(account):
     preview_file(account, STATEMENT)
 
@@ -142,16 +146,34 @@ def test_answer_is_remembered_for_the_layout(account):
     assert (preview["questions"], preview["statement"]["spending_sign"]) == ([], "positive")
 
 
-def test_remembered_type_column_reads_a_month_without_credits(account):
+def test_month_without_credits_is_read_after_a_type_column_was_confirmed(account):
     lines = [
         "Date,Text,Type,Amount",
         "2027-01-01,Gym,Card payment,30.00",
         "2027-01-02,Gas,Direct debit,50.00",
     ]
     content = join_lines(*lines, "2027-01-03,Acme,Bank credit,900.00").replace(b"2027", b"2026")
-    import_file(account, content, layout={"roles": preview_file(account, content)["statement"]["roles"]})
+    import_with_confirmed_columns(account, content)
 
     assert list_statuses(account, join_lines(*lines)) == ["new", "new"]
+
+
+def test_columns_of_a_month_without_credits_do_not_turn_a_later_credit_into_spending(account):
+    header = "Date,Text,Type,Amount"
+    import_with_confirmed_columns(account, join_lines(header, "2026-12-01,Gym,Card payment,30.00"))
+
+    content = join_lines(header, "2027-01-01,Gym,Card payment,30.00", "2027-01-03,Acme,Bank credit,900.00")
+
+    assert list_statuses(account, content) == ["new", "credit"]
+
+
+def test_columns_are_asked_again_if_the_meaning_of_a_flag_is_guessed(account):
+    lines = ["Date,Text,Flag,Amount", "2027-01-01,Gym,T,30.00", "2027-01-02,Acme,J,900.00"]
+    import_with_confirmed_columns(account, join_lines(*lines, "2027-01-03,Gas,T,50.00"))
+
+    preview = preview_file(account, join_lines(*lines, "2027-01-04,Ada,J,20.00"))
+
+    assert preview["questions"] == ["columns"]
 
 
 def test_decimal_separator_is_asked_again_after_undo(account):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.imports.helpers import build_statement, join_lines, read_file
+from tests.imports.helpers import build_statement, join_lines, list_skipped, read_file
 
 
 @pytest.mark.parametrize(
@@ -36,7 +36,9 @@ def test_credit_is_told_from_spending(lines, expected):
     assert ([row.amount for row in statement.rows], statement.questions) == (expected, [])
 
 
-@pytest.mark.parametrize("credit_type", ["Bank credit", "Payment"])
+@pytest.mark.parametrize(
+    "credit_type", ["Bank credit", "Payment", "Purchase Reversal", "Load", "Incoming payment", "FPI"]
+)
 def test_type_of_an_unsigned_amount_is_proposed_as_its_direction(credit_type):
     statement = read_file(
         join_lines(
@@ -47,6 +49,38 @@ def test_type_of_an_unsigned_amount_is_proposed_as_its_direction(credit_type):
     )
 
     assert ([row.amount for row in statement.rows], statement.questions) == ([3000, -90000], ["columns"])
+
+
+@pytest.mark.parametrize(("second_type", "expected"), [("Adjustment", ["columns"]), ("ATM", [])])
+def test_unsigned_amounts_are_asked_unless_each_type_is_known_as_spending(second_type, expected):
+    lines = ["Date,Text,Type,Amount", "2026-03-01,Gym,Card payment,30.00"]
+
+    assert read_file(join_lines(*lines, f"2026-03-03,Acme,{second_type},90.00")).questions == expected
+
+
+def test_type_column_with_an_unknown_header_is_found_by_its_values():
+    lines = ["2026-03-01,Card payment,Gym,30.00", "2026-03-03,Money in,Acme,900.00"]
+
+    statement = read_file(join_lines("Date,Transaction,Merchant,Amount", *lines))
+
+    assert [row.amount for row in statement.rows] == [3000, -90000]
+
+
+def test_unsigned_amounts_are_asked_if_no_type_is_known():
+    lines = [
+        "2026-03-01,Gym,Platba kartou,30.00",
+        "2026-03-02,Gas,Inkaso,50.00",
+        "2026-03-03,Acme,Vklad,90.00",
+    ]
+
+    assert read_file(join_lines("Datum,Popis,Typ,Suma", *lines)).questions == ["columns"]
+
+
+@pytest.mark.parametrize("status", ["Declined Purchase", "Declined - insufficient funds"])
+def test_declined_purchase_is_skipped(status):
+    content = join_lines("Date,Text,Status,Amount", f"2026-03-01,Currys,{status},499.00")
+
+    assert list_skipped(read_file(content)) == [(2, "pending")]
 
 
 @pytest.mark.parametrize(

@@ -97,7 +97,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   undo_conflict: 'This has changed since, so it can’t be undone.',
   too_many_recipients: 'A reminder can go to up to 200 people.',
   unreadable_file:
-    'Belfry found no payments or tasks in it. Choose a CSV or XLSX export; PDF and old XLS files can’t be read.',
+    'Belfry found no payments or tasks in it. Choose a CSV or XLSX export whose dates have a year; PDF and old XLS files can’t be read.',
   unknown_occurrence: 'This reminder was moved on another device.',
 };
 

@@ -14,6 +14,7 @@ from belfry.imports.statements.amount_columns import AmountColumns
 from belfry.imports.statements.structure import MIN_TYPED_SHARE, Column, list_row_texts
 
 MIN_CARD_POSITIVE_SHARE = 0.8
+CREDIT_TYPE_PATTERNS = (vocabulary.INCOME_TEXT, vocabulary.CARD_CREDIT_TEXT, vocabulary.CREDIT_TYPE)
 SPENDING_BY_WORD = {
     **dict.fromkeys(vocabulary.DEBIT_WORDS | {"-"}, True),
     **dict.fromkeys(vocabulary.CREDIT_WORDS | {"+"}, False),
@@ -48,12 +49,26 @@ def find_direction_column(columns: list[Column], amounts: AmountColumns) -> Colu
         amount and (amount.has_plus_sign or amount.is_marked_credit is not None)
         for amount in amounts.amount.amounts
     )
-    typed = (column for column in text_columns if not is_marked and not all(_read_types(column).values()))
-    return next(chain(worded, learned, filter(_is_flag, text_columns), typed), None)
+    unmarked_columns = [] if is_marked else text_columns
+    typed = (column for column in unmarked_columns if any(map(_is_credit_type, _list_types(column))))
+    # A type of card or of merchant says nothing about the direction.
+    unknown = (
+        column
+        for column in unmarked_columns
+        if _has_unknown_type(column) and not column.has_hint(vocabulary.CARD_HEADER)
+    )
+    return next(chain(worded, learned, filter(_is_flag, text_columns), typed, unknown), None)
 
 
 def is_direction_certain(column: Column, amounts: AmountColumns) -> bool:
     return _has_direction_words(column) or bool(_learn_directions(column, amounts))
+
+
+def is_direction_guessed(column: Column, amounts: AmountColumns) -> bool:
+    """Return whether `read_directions` assumes the meaning of a value, which can be wrong in any file."""
+    return not is_direction_certain(column, amounts) and (
+        _has_unknown_type(column) or not _list_types(column)
+    )
 
 
 def read_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
@@ -161,16 +176,41 @@ def _is_flag(column: Column) -> bool:
     return len(values) == 2 and all(len(value) == 1 and value.isalpha() for value in values)
 
 
+def _list_types(column: Column) -> set[str]:
+    """Return the normalized transaction types. The result is empty for any other column."""
+    values = set(map(normalize_direction, set(column.cells)))
+    may_be_description = not column.header or column.has_hint(
+        vocabulary.PAYEE_HEADER, vocabulary.DESCRIPTION_HEADER
+    )
+    is_type_column = column.has_hint(vocabulary.TYPE_HEADER) or (
+        not may_be_description and any(map(vocabulary.CREDIT_TYPE.fullmatch, values))
+    )
+    return values if is_type_column and not _is_flag(column) else set()
+
+
 def _read_types(column: Column) -> dict[str, bool]:
-    """Return whether each transaction type is spending. The result is empty unless a type is recognized."""
-    if not column.has_hint(vocabulary.TYPE_HEADER) or _is_flag(column):
+    """Return whether each type is spending. Two unknown types are left out, because they may be a flag."""
+    types = _list_types(column)
+    if len(types) == 2 and not any(map(_is_known_type, types)):
         return {}
-    directions = {
-        text: not (vocabulary.INCOME_TEXT.search(text) or vocabulary.CARD_CREDIT_TEXT.search(text))
-        for text in map(normalize_direction, set(column.cells))
-    }
-    has_debit_word = not (vocabulary.DEBIT_WORDS | {"payment"}).isdisjoint(" ".join(directions).split())
-    return directions if has_debit_word or not all(directions.values()) else {}
+    return {text: not _is_credit_type(text) for text in types}
+
+
+def _has_unknown_type(column: Column) -> bool:
+    types = _list_types(column) - {""}
+    return len(types) > 1 and not all(map(_is_known_type, types))
+
+
+def _is_known_type(text: str) -> bool:
+    return (
+        _is_credit_type(text)
+        or not vocabulary.DEBIT_TYPE_WORDS.isdisjoint(text.split())
+        or vocabulary.SPENDING_TEXT.search(text) is not None
+    )
+
+
+def _is_credit_type(text: str) -> bool:
+    return is_credit_word(text) or any(pattern.search(text) for pattern in CREDIT_TYPE_PATTERNS)
 
 
 def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:

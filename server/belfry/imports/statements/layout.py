@@ -24,6 +24,7 @@ from belfry.imports.statements.directions import (
     SpendingSign,
     is_credit_word,
     is_direction_certain,
+    is_direction_guessed,
     marks_credits_with_plus,
     propose_spending_sign,
     read_directions,
@@ -77,12 +78,13 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
     )
     fees = propose_fee_column(columns, proposal, defaults.currency)
     proposed_roles = propose_roles(columns, proposal, fees.column)
-    key = _compute_key(columns, _detect_sign(columns, proposed_roles, has_balance))
+    key = _compute_key(columns, _detect_sign(columns, proposed_roles, has_balance), proposed_roles.direction)
     saved_choices = defaults.saved_choices.get(key, LayoutChoices())
     # Two accounts at one bank share a layout, but not a currency.
     own_currency = (
         choices.currency or _find_title_currency(structure) or saved_choices.currency or defaults.currency
     )
+    are_roles_confirmed = choices.roles is not None
     choices = saved_choices.model_copy(update={name: value for name, value in choices if value is not None})
 
     roles = choices.roles or proposed_roles
@@ -103,8 +105,11 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
         and fees.is_certain
         and (roles.direction is None or is_direction_certain(columns[roles.direction], proposal))
     )
+    are_saved_roles_sufficient = saved_choices.roles is not None and (
+        roles.direction is None or not is_direction_guessed(columns[roles.direction], proposal)
+    )
     is_open = {
-        ImportQuestion.COLUMNS: choices.roles is None and not are_roles_certain,
+        ImportQuestion.COLUMNS: not (are_roles_certain or are_roles_confirmed or are_saved_roles_sufficient),
         ImportQuestion.SPENDING_SIGN: sign is None,
         ImportQuestion.DECIMAL_SEPARATOR: separator is None,
     }
@@ -152,10 +157,13 @@ def _detect_sign(columns: list[Column], roles: ColumnRoles, has_balance: bool) -
     return SpendingSign.NEGATIVE if is_negative else SpendingSign.POSITIVE
 
 
-def _compute_key(columns: list[Column], sign: SpendingSign | None) -> str:
-    """The sign separates a bank from a card that has the same columns."""
+def _compute_key(columns: list[Column], sign: SpendingSign | None, direction_index: int | None) -> str:
+    """`sign` separates a bank from a card that has the same columns.
+
+    `direction_index` separates a file with unsigned credits from one without, whose roles would hide them.
+    """
     names = [normalize_text(column.header) or (column.is_dates, column.is_numeric) for column in columns]
-    return compute_digest(names, sign)
+    return compute_digest(names, sign, direction_index)
 
 
 def _find_symbol(amount_column: Column) -> str:

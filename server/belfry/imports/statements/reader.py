@@ -156,7 +156,8 @@ def _is_pending(row: TableRow, layout: Layout) -> bool:
     name = row.get_cell(layout.roles.description).casefold()
     name_indexes = (layout.roles.description, layout.roles.details)
     return vocabulary.PENDING_TEXT.match(name) is not None or any(
-        is_pending_word(cell) and not (index in name_indexes and cell.casefold() == name)
+        (is_pending_word(cell) or vocabulary.DECLINED_STATUS.match(cell.casefold()))
+        and not (index in name_indexes and cell.casefold() == name)
         for index, cell in enumerate(row.cells)
     )
 

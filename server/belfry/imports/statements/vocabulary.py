@@ -67,7 +67,7 @@ MEMO_HEADER = _compile_terms("memo, reference, <ref[0-9]>, text, note, viesti, c
 OWN_DETAILS_HEADER = _compile_terms("""
     type, typ>, categor, kategor, status, member, holder, account, konto, iban, <bic>, add?res, city,
     country, <area>, id>""")
-TYPE_HEADER = _compile_terms("type, typ>, <tipo>, art>")
+TYPE_HEADER = _compile_terms("type, typ>, <tipo>, art>, direction")
 CARD_HEADER = _compile_terms("<card>, cardholder, kreditkarte, merchant, post date, clearing date")
 
 DEBIT_WORDS = _split_terms("""
@@ -85,6 +85,9 @@ PENDING_WORDS = _split_terms("""
     failed, reverted, cancelled, canceled, offen, vorgemerkt, umsatz vorgemerkt, ausstehend, en attente,
     pendiente, pendente, in attesa, non contabilizzato, in behandeling, reserverat, reservert,
     reserveret, venter, varaus, blokada, reversed, void, voided, expired, unsuccessful, 交易关闭""")
+DECLINED_STATUS = _compile_terms("""
+    (declined|rejected|failed) ?[-:(], declined (purchase|transaction|payment)$,
+    (purchase|transaction|payment) declined$""")
 PENDING_TEXT = _compile_terms("^pending ?[-:*], ^(pos authori[sz]ation|authori[sz]ation only)>")
 OWN_TRANSFER_TYPES = _split_terms("""
     pot transfer, internal transfer, acct_xfer, exchange, general currency conversion, general withdrawal,
@@ -124,6 +127,12 @@ CARD_CREDIT_TEXT = _compile_terms("""
     auto-?pay, directpay, (automatic|online|internet|mobile|direct debit) payment(?! to), ^payment$,
     payment (from|by direct debit), <credits?>(?! card)""")
 """A debit of a bank account can have the same words."""
+DEBIT_TYPE_WORDS = DEBIT_WORDS | _split_terms("""
+    payment, contactless, online, chip, order, deb, dd, so, fpo, lastschrift, dauerauftrag, recibo""")
+CREDIT_TYPE = _compile_terms("""
+    reversal, chargeback, <(re)?load>, <top[- ]?up>, (transfer|money|paid|payment) in>, incoming, received,
+    <fpi>, <bgc>, eingang, devolución""")
+"""Applies only to a type column, because the description of a purchase can have the same words."""
 SPENDING_TEXT = _compile_terms("""
     purchase, <sale>, <pos>, <atm>, withdrawal, grocer, supermar, restaurant, coffee, <cafe>, pharmacy,
     netflix, spotify, kartenzahlung, <achat>, <compra>, betaalautomaat, kortköp, varekjøp""")
