@@ -43,6 +43,8 @@ class RowStatus(StrEnum):
 class RowRemark(StrEnum):
     ESTIMATED_SPLIT = "estimated_split"
     ROUNDED = "rounded"
+    IN_PERSONAL_SPACE = "in_personal_space"
+    """The user's payment seems to be a personal expense too, so it would count twice."""
     REPEATS = "repeats"
     UNREAD_DATE = "unread_date"
     GUESSED_START = "guessed_start"

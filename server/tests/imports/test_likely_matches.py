@@ -9,6 +9,8 @@ from tests.imports.helpers import (
 )
 
 BAKERY = "2027-01-04,Bakery,-3.40"
+BIG_SHOP = "2027-01-03,Big shop,Groceries,54.10,EUR,27.05,-27.05,0.00"
+REPAYMENT = "2027-01-03,Maya paid Priya,Payment,54.10,EUR,54.10,0.00,-54.10"
 STATEMENT = build_statement(BAKERY, "2027-01-05,TESCO STORES 2041,-54.10")
 
 
@@ -44,14 +46,36 @@ def test_purchase_of_another_member_in_another_space_is_no_match(account, shared
     assert list_statuses(account, STATEMENT) == ["new", "new"]
 
 
-@pytest.mark.parametrize(
-    ("line", "note"),
-    [
-        ("2027-01-03,Big shop,Groceries,54.10,EUR,27.05,-27.05,0.00", "Big shop"),
-        ("2027-01-03,Maya paid Priya,Payment,54.10,EUR,54.10,0.00,-54.10", "Repayment to Priya"),
-    ],
-)
+@pytest.mark.parametrize(("line", "note"), [(BIG_SHOP, "Big shop"), (REPAYMENT, "Repayment to Priya")])
 def test_payment_from_splitwise_matches_the_row_that_the_bank_booked_later(account, line, note):
     import_file(account, build_splitwise_export(line))
 
     assert preview_file(account, STATEMENT)["rows"][1]["match"] == {"note": note, "date": "2027-01-03"}
+
+
+def test_own_part_of_a_purchase_with_two_payers_is_a_likely_match(account, shared_space):
+    payments = [
+        {"member_id": shared_space.member_id, "amount": 5410},
+        {"member_id": shared_space.create_member("Priya"), "amount": 2000},
+    ]
+    shared_space.create_expense(7410, date="2027-01-05", payments=payments)
+
+    assert list_statuses(account, STATEMENT) == ["new", "likely_match"]
+
+
+@pytest.mark.parametrize("line", [BIG_SHOP, REPAYMENT])
+def test_payment_from_splitwise_is_remarked_if_a_statement_has_added_it(account, line):
+    import_file(account, STATEMENT)
+
+    [row] = preview_file(account, build_splitwise_export(line))["rows"]
+
+    assert (row["is_selected"], row["remarks"]) == (True, ["in_personal_space"])
+    assert row["match"] == {"note": "TESCO STORES 2041", "date": "2027-01-05"}
+
+
+def test_payment_of_another_person_from_splitwise_is_not_remarked(account):
+    import_file(account, STATEMENT)
+
+    [row] = preview_file(account, build_splitwise_export(BIG_SHOP), people=["new", "you", "new"])["rows"]
+
+    assert row["remarks"] == []

@@ -86,14 +86,19 @@ export function describeMatch({ kind, match }: PreviewRow): string | undefined {
     : undefined;
 }
 
+export function describeRecords(records: Schemas['MatchedRecord'][]): string {
+  return formatNames(
+    records.map(
+      ({ note, date }) =>
+        `${note ? `“${note}”` : 'the entry'} of ${preventLineBreaks(formatDateWithYear(date))}`,
+    ),
+  );
+}
+
 export function describeOutdatedRecords(
   records: Schemas['MatchedRecord'][],
 ): string {
-  const names = records.map(
-    ({ note, date }) =>
-      `${note ? `“${note}”` : 'the entry'} of ${formatDateWithYear(date)}`,
-  );
-  return `An earlier import added ${formatNames(names)}. Delete what was changed or removed in Splitwise, or the balances will differ.`;
+  return `An earlier import added ${describeRecords(records)}. Delete what was changed or removed in Splitwise, or the balances will differ.`;
 }
 
 /** Returns "Is owed €66.66 · Owes ¥1,250". */
@@ -115,6 +120,6 @@ export function describeBalances(
 export function describeUndo({ kept_count }: ImportRecord): string {
   return joinDetails(
     'Undone',
-    kept_count > 0 && `${formatCount(kept_count, 'edited row')} kept`,
+    kept_count > 0 && `${formatCount(kept_count, 'changed row')} kept`,
   );
 }

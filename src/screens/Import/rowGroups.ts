@@ -88,6 +88,12 @@ const REMARK_TEXTS: Record<
   Exclude<Schemas['RowRemark'], 'repeats'>,
   GroupText
 > = {
+  in_personal_space: [
+    Link,
+    'may also be in Personal',
+    'may also be in Personal',
+    'Still added, to keep the balances right',
+  ],
   estimated_split: [
     Users,
     'has several payers',

@@ -16,6 +16,7 @@ from belfry.imports.money.changes import StoredBalances, load_stored_balances
 from belfry.imports.money.matches import (
     ExistingRecord,
     load_outdated_records,
+    load_personal_candidates,
     load_splitwise_candidates,
     load_statement_candidates,
 )
@@ -55,6 +56,7 @@ class MoneyContext:
     """By name."""
     earlier_rows: Sequence[EarlierRow] = ()
     existing_records: Sequence[ExistingRecord] = ()
+    personal_expenses: Sequence[ExistingRecord] = ()
     outdated_records: Sequence[MatchedRecord] = ()
     stored_balances: StoredBalances = field(default_factory=dict)
     earlier_rates: Mapping[str, Decimal] = field(default_factory=dict)
@@ -102,6 +104,8 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
     context = MoneyContext(currency, user_name=user.name or "")
     if any(row.currency != currency for row in file.rows):
         context = replace(context, rates=load_rate_table(session, min(dates), max(dates)))
+    if isinstance(file, SplitwiseExport):
+        context = replace(context, personal_expenses=load_personal_candidates(session, user.id, dates))
     if space is None:
         return context
     # A purchase is the same one in whichever space the user has put it.

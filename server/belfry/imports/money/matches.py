@@ -1,17 +1,19 @@
 """Finds the rows that someone has probably entered by hand, or imported from a differently worded file."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, Uuid, cast, func, literal, or_, select
 from sqlalchemy.orm import Session
 
 from belfry.imports.models import Import, ImportedRow, ImportKind
-from belfry.imports.rows import MatchedRecord, MoneyRow, RowKind, RowStatus
+from belfry.imports.rows import MatchedRecord, MoneyRow, RowKind, RowRemark, RowStatus
 from belfry.money.expenses.models import Expense, Settlement
+from belfry.money.spaces.access import get_personal_space
 from belfry.money.spaces.models import Space, SpaceMember
 
 DAY_OFFSETS = (0, -1, 1, -2, -3, -4)
@@ -62,7 +64,8 @@ def load_statement_candidates(
     space_ids = [member.space_id for member in members]
     imported_ids = _load_imported_ids(session, ImportKind.STATEMENT, space_ids)
     is_payer = [Expense.payments.contains([{"member_id": str(member.id)}]) for member in members]
-    expenses = select(Expense.id, Expense.date, Expense.amount, Expense.currency, Expense.note).where(
+    member_ids = {str(member.id) for member in members}
+    expenses = select(Expense.id, Expense.date, Expense.payments, Expense.currency, Expense.note).where(
         Expense.space_id.in_(space_ids),
         Expense.date.between(*_compute_date_range(dates)),
         or_(Expense.space_id == space.id, *is_payer),
@@ -75,12 +78,34 @@ def load_statement_candidates(
         .where(Settlement.date.between(*_compute_date_range(dates)))
     )
     return [
-        ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, note, record_id in imported_ids)
-        for record_id, day, amount, currency, note in session.execute(expenses)
+        ExistingRecord(
+            record_id,
+            RowKind.EXPENSE,
+            day,
+            _compute_charge(payments, member_ids),
+            currency,
+            note,
+            record_id in imported_ids,
+        )
+        for record_id, day, payments, currency, note in session.execute(expenses)
     ] + [
         # Every row of a statement is an expense.
         ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, f"Repayment to {name}", False)
         for record_id, day, amount, currency, name in session.execute(settlements)
+    ]
+
+
+def load_personal_candidates(session: Session, user_id: UUID, dates: Sequence[date]) -> list[ExistingRecord]:
+    """Return the personal expenses that could be the bank's record of a payment on one of `dates`."""
+    first_date = min(dates) - timedelta(days=max(DAY_OFFSETS))
+    last_date = max(dates) - timedelta(days=min(DAY_OFFSETS))
+    expenses = select(Expense.id, Expense.date, Expense.amount, Expense.currency, Expense.note).where(
+        Expense.space_id == get_personal_space(session, user_id).id,
+        Expense.date.between(first_date, last_date),
+    )
+    return [
+        ExistingRecord(record_id, RowKind.EXPENSE, day, amount, currency, note, False)
+        for record_id, day, amount, currency, note in session.execute(expenses)
     ]
 
 
@@ -113,6 +138,33 @@ def mark_likely_matches(rows: Sequence[MoneyRow], records: Sequence[ExistingReco
             if row.status is RowStatus.NEW and candidates and not (day_offset and candidates[-1].is_imported):
                 record = candidates.pop()
                 row.status, row.match = RowStatus.LIKELY_MATCH, MatchedRecord(record.note, record.date)
+
+
+def mark_personal_matches(
+    rows: Sequence[MoneyRow], own_index: int, expenses: Sequence[ExistingRecord]
+) -> None:
+    """Remark the Splitwise rows whose payment by the person at `own_index` is also one of `expenses`.
+
+    The rows stay selected, because the group's balances depend on them.
+    """
+    unmatched = defaultdict(list)
+    for expense in expenses:
+        unmatched[expense.amount, expense.currency, expense.date].append(expense)
+    paid_rows = [row for row in rows if row.is_selected and own_index in row.paid_amounts]
+    for day_offset in DAY_OFFSETS:
+        offset = timedelta(days=day_offset)
+        for row in paid_rows:
+            candidates = unmatched.get((row.paid_amounts[own_index], row.currency, row.date - offset))
+            if candidates and row.match is None:
+                expense = candidates.pop()
+                row.match = MatchedRecord(expense.note, expense.date)
+                row.remarks.append(RowRemark.IN_PERSONAL_SPACE)
+
+
+def _compute_charge(payments: Sequence[Mapping[str, Any]], own_member_ids: set[str]) -> int:
+    """Return the user's own payment, or the total if only others are recorded as payers."""
+    own_payments = [payment for payment in payments if payment["member_id"] in own_member_ids]
+    return sum(payment["amount"] for payment in own_payments or payments)
 
 
 def _compute_date_range(dates: Sequence[date]) -> tuple[date, date]:

@@ -7,7 +7,7 @@ from belfry.core.errors import NotFoundError
 from belfry.imports.models import ImportKind
 from belfry.imports.money.changes import mark_changed_rows
 from belfry.imports.money.context import MoneyContext, MoneyFile, get_new_space_name
-from belfry.imports.money.matches import mark_likely_matches
+from belfry.imports.money.matches import mark_likely_matches, mark_personal_matches
 from belfry.imports.money.people import compute_balances, resolve_people
 from belfry.imports.questions import ImportQuestion
 from belfry.imports.reading.table import TableRow
@@ -123,6 +123,8 @@ def _reconcile_splitwise(
     choices = resolve_people(file.names, request.options.people, context)
     member_ids = [str(context.own_member_id if choice == "you" else choice) for choice in choices]
     mark_changed_rows(file.rows, member_ids, context.stored_balances)
+    if "you" in choices:
+        mark_personal_matches(file.rows, choices.index("you"), context.personal_expenses)
     return SplitwisePreview(
         people=[
             PreviewPerson(name=name, choice=choice, balances=balances)

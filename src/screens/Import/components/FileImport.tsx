@@ -16,7 +16,7 @@ import {
 } from '@/components';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ImportFile, ImportOptions } from '@/redux/imports/imports';
-import { listSortedDates, QUESTION_HINTS } from '../importTexts';
+import { QUESTION_HINTS } from '../importTexts';
 import { useImportPreview } from '../useImportPreview';
 import { useImportRequest } from '../useImportRequest';
 import { ImportProgress } from './ImportProgress';
@@ -83,11 +83,7 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
   const selectedRows = preview.rows.filter(row => row.is_selected);
   if (record) {
     return (
-      <ImportResult
-        record={record}
-        lastDate={listSortedDates(selectedRows).at(-1)}
-        onClose={onClose}
-      />
+      <ImportResult record={record} rows={selectedRows} onClose={onClose} />
     );
   }
 

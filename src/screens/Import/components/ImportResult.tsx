@@ -11,18 +11,20 @@ import { getMonth } from '@/domain/money/months';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { updatePreferences } from '@/redux/account/preferences';
-import type { ImportRecord } from '@/redux/imports/imports';
+import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
 import { selectPersonalSpace } from '@/redux/money/spaces';
 import { formatCount } from '@/text/phrases';
+import { listSortedDates } from '../importTexts';
+import { DoubleCountBanner } from './DoubleCountBanner';
 import { SOURCES } from './sources';
 
 export function ImportResult({
   record,
-  lastDate,
+  rows,
   onClose,
 }: {
   record: ImportRecord;
-  lastDate: string | undefined;
+  rows: PreviewRow[];
   onClose(): void;
 }) {
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
@@ -34,6 +36,7 @@ export function ImportResult({
       dispatch(updatePreferences({ taskFilter: record.target_id }));
       navigation.popTo('Tabs', { screen: 'Plan', params: { view: 'tasks' } });
     } else if (record.target_id === personalSpace?.id) {
+      const lastDate = listSortedDates(rows).at(-1);
       const month =
         lastDate && getMonth(lastDate, personalSpace.month_start_day);
       navigation.popTo('Tabs', { screen: 'Money', params: { month } });
@@ -67,6 +70,7 @@ export function ImportResult({
           title={`Imported into ${record.target_name}`}
           message={`${formatCount(record.row_count, 'row')} from ${record.file_name}`}
         />
+        <DoubleCountBanner rows={rows} />
       </ScrollArea>
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
 } from '../importTexts';
 import type { PreviewProps } from '../useImportPreview';
 import { DateOrderChoice } from './DateOrderChoice';
+import { DoubleCountBanner } from './DoubleCountBanner';
 import { ImportSettings } from './ImportSettings';
 import { PeopleSection } from './PeopleSection';
 import { PreviewListRow } from './PreviewListRow';
@@ -62,6 +63,7 @@ export function Preview(props: PreviewProps) {
       {statement && <StatementQuestions {...props} statement={statement} />}
       <DateOrderChoice {...props} />
       {splitwise && <PeopleSection {...props} splitwise={splitwise} />}
+      <DoubleCountBanner rows={rows} />
       {preview.rates.length > 0 && (
         <RowCard>
           {preview.rates.map(rate => (
