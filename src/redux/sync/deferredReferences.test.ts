@@ -1,5 +1,6 @@
 import type { AppStore } from '@/app/store';
 import { createId } from '@/domain/ids';
+import { EMPTY_CONTENT } from '@/domain/notes/content';
 import {
   heldMutationsReleased,
   mutationDiscarded,
@@ -13,12 +14,16 @@ import {
   deleteExpense,
   saveExpense,
 } from '@/redux/money/expenses';
+import { holdEdit, replaceNoteContent } from '@/redux/notes/noteEdits';
+import { createNote } from '@/redux/notes/notes';
 import { ApiError } from '@/services/api/ApiError';
 import { FakeSyncServer } from '@/testing/FakeSyncServer';
 import { buildCategory, buildExpenseCreate } from '@/testing/money';
 import { flushPromises, startAccountSync } from '@/testing/startAccountSync';
 import { TEST_NOW } from '@/testing/store';
 import type { AccountSync } from './AccountSync';
+import { buildNote } from '@/testing/records';
+import { deferBlockedReferences } from './deferredReferences';
 import { queueWrite } from './writeQueue';
 
 let store: AppStore;
@@ -28,6 +33,27 @@ let accountSync: AccountSync;
 const getMutations = () => store.getState().cache.mutations;
 const getLastRequest = () =>
   server.batches.at(-1)?.mutations.at(-1)?.requests[0];
+
+async function queueRejectedUpload(imageId: string) {
+  server.errorsByText.set('/images', new ApiError(409));
+  store.dispatch(
+    queueWrite({
+      label: 'Photo',
+      request: { method: 'put', url: `/images/${imageId}`, imageKey: 'key' },
+      changes: [],
+      createdIds: [imageId],
+    }),
+  );
+  await flushPromises();
+}
+
+async function retryUpload() {
+  server.errorsByText.clear();
+  store.dispatch(
+    mutationsUpdated([{ id: getMutations()[0]!.id, status: 'pending' }]),
+  );
+  await flushPromises();
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -56,25 +82,8 @@ describe('an expense with a rejected receipt', () => {
   const body = buildExpenseCreate(500, { receipt_image_id: imageId });
   const expense = buildExpense(body, TEST_NOW);
 
-  async function retryUpload() {
-    server.errorsByText.clear();
-    store.dispatch(
-      mutationsUpdated([{ id: getMutations()[0]!.id, status: 'pending' }]),
-    );
-    await flushPromises();
-  }
-
   beforeEach(async () => {
-    server.errorsByText.set('/images', new ApiError(409));
-    store.dispatch(
-      queueWrite({
-        label: 'Photo',
-        request: { method: 'put', url: `/images/${imageId}`, imageKey: 'key' },
-        changes: [],
-        createdIds: [imageId],
-      }),
-    );
-    await flushPromises();
+    await queueRejectedUpload(imageId);
     store.dispatch(createExpense(body));
     await flushPromises();
   });
@@ -133,5 +142,71 @@ describe('an expense with a rejected receipt', () => {
     store.dispatch(mutationDiscarded(getMutations()[0]!.id));
 
     expect(getMutations()).toEqual([]);
+  });
+});
+
+describe('a note with two rejected photos', () => {
+  const noteId = createId();
+  const imageIds = [createId(), createId()];
+  const content = { ...EMPTY_CONTENT, body: 'Bread', image_ids: imageIds };
+  const edit = { base: content, content: { ...content, body: 'Rolls' } };
+
+  beforeEach(async () => {
+    await Promise.all(imageIds.map(queueRejectedUpload));
+    store.dispatch(createNote(noteId, { id: 'maya', name: 'Maya' }, content));
+    await flushPromises();
+  });
+
+  test('is sent without them', () => {
+    expect(getLastRequest()?.body).toMatchObject({
+      body: 'Bread',
+      image_ids: [],
+    });
+  });
+
+  test('has later typing sent', async () => {
+    store.dispatch(holdEdit(createId(), noteId, edit));
+    store.dispatch(heldMutationsReleased());
+    await flushPromises();
+
+    expect(getLastRequest()?.body).toMatchObject(edit);
+  });
+
+  test('keeps its held edit last in the queue', () => {
+    store.dispatch(holdEdit(createId(), noteId, edit));
+
+    expect(deferBlockedReferences(getMutations()).at(-1)?.status).toBe('held');
+  });
+
+  test('gets only the one whose retry succeeds', async () => {
+    await retryUpload();
+
+    expect(getLastRequest()?.body).toEqual({
+      base: EMPTY_CONTENT,
+      content: { ...EMPTY_CONTENT, image_ids: [imageIds[0]] },
+    });
+  });
+
+  test('still waits for the other one after a retry', async () => {
+    const deferral = getMutations().at(-1);
+
+    await retryUpload();
+
+    expect(getMutations().at(-1)).toEqual(deferral);
+  });
+
+  test('does not get one that the user removed', async () => {
+    store.dispatch(
+      replaceNoteContent(buildNote({ id: noteId, ...content }), {
+        image_ids: [],
+      }),
+    );
+    await flushPromises();
+
+    await retryUpload();
+
+    expect(getLastRequest()?.body).toMatchObject({
+      content: { image_ids: [] },
+    });
   });
 });

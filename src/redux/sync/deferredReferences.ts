@@ -1,5 +1,7 @@
-// A record does not wait for a receipt, category or list that cannot be saved. That field follows in a mutation of its own.
+// A record does not wait for a receipt, photo, category or list that cannot be saved. That field follows in a mutation of its own.
 import { deriveId } from '@/domain/ids';
+import { EMPTY_CONTENT } from '@/domain/notes/content';
+import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { EntityName } from '@/services/api/types';
 import { hasError, listCreatedIds } from './dependencies';
 import { clearReferences } from './references';
@@ -10,10 +12,11 @@ import {
   type Write,
 } from './writes';
 
-/** What users call each field. `PATCH /<entity>/<id>` must accept it. */
+/** What users call each field. `buildDeferredRequest` must be able to set it. */
 const DEFERRABLE_FIELDS: { [Entity in EntityName]?: Record<string, string> } = {
   bills: { category_id: 'category' },
   expenses: { category_id: 'category', receipt_image_id: 'receipt' },
+  notes: { image_ids: 'photo' },
   tasks: { list_id: 'list' },
 };
 
@@ -27,6 +30,7 @@ function listAssignments({ label, changes }: Write) {
         recordId: change.id,
         field,
         value: values[field],
+        referencedIds: [values[field] ?? []].flat() as string[],
         label: `The ${fieldName} of ${label}`,
       }));
   });
@@ -34,55 +38,88 @@ function listAssignments({ label, changes }: Write) {
 
 type Assignment = ReturnType<typeof listAssignments>[number];
 
-function getDeferralId({ recordId, value }: Assignment): string {
-  return deriveId(recordId, String(value));
+function buildDeferredRequest(
+  { entity, recordId, field, referencedIds }: Assignment,
+  deferredId: string,
+): ApiRequest {
+  if (entity !== 'notes') {
+    const body = { [field]: deferredId };
+    return { method: 'patch', url: `/${entity}/${recordId}`, body };
+  }
+  // The server applies only the difference between `base` and `content`.
+  const otherIds = referencedIds.filter(id => id !== deferredId);
+  return buildRequest('post', '/notes/{note_id}/edits', {
+    path: { note_id: recordId },
+    body: {
+      base: { ...EMPTY_CONTENT, image_ids: otherIds },
+      content: { ...EMPTY_CONTENT, image_ids: referencedIds },
+    },
+  });
 }
 
-function buildDeferral(assignment: Assignment): Mutation {
+function buildDeferral(assignment: Assignment, deferredId: string): Mutation {
   const { entity, recordId, field, value, label } = assignment;
   const fields = { [field]: value };
   const write: Write = {
     label,
-    request: { method: 'patch', url: `/${entity}/${recordId}`, body: fields },
+    request: buildDeferredRequest(assignment, deferredId),
     changes: [{ entity, id: recordId, kind: 'update', fields } as RecordChange],
-    requiredIds: [String(value)],
+    requiredIds: [deferredId],
   };
-  return { id: getDeferralId(assignment), status: 'pending', writes: [write] };
+  const id = deriveId(recordId, deferredId);
+  return { id, status: 'pending', writes: [write] };
 }
 
 /** Moves each reference to a record with an error to the end of the queue, where no later edit waits for it. */
 export function deferBlockedReferences(mutations: Mutation[]): Mutation[] {
-  const unsavedIds = new Set<unknown>(
+  const unsavedIds = new Set(
     mutations.filter(hasError).flatMap(mutation => listCreatedIds(mutation)),
   );
   if (unsavedIds.size === 0) {
     return mutations;
   }
   const queue: Mutation[] = [];
-  const deferrals = new Map<string, Mutation>();
+  const deferralsByField = new Map<string, Mutation[]>();
   for (const mutation of mutations) {
-    const deferredIds = new Set<string>();
-    let isDeferral = false;
+    const clearedIds = new Set<string>();
+    let isBlockedDeferral = false;
     for (const assignment of mutation.writes.flatMap(listAssignments)) {
-      const key = `${assignment.recordId}:${assignment.field}`;
-      // A later value of the field replaces the deferred one.
-      deferrals.delete(key);
-      if (mutation.status === 'pending' && unsavedIds.has(assignment.value)) {
-        isDeferral = mutation.id === getDeferralId(assignment);
-        deferrals.set(key, isDeferral ? mutation : buildDeferral(assignment));
-        deferredIds.add(String(assignment.value));
+      const { recordId, field, referencedIds } = assignment;
+      const key = `${recordId}:${field}`;
+      const blockedIds = referencedIds.filter(
+        id => mutation.status === 'pending' && unsavedIds.has(id),
+      );
+      const deferredId = referencedIds.find(
+        id => mutation.id === deriveId(recordId, id),
+      );
+      if (!deferredId) {
+        // A later value of the field replaces the deferred one.
+        const deferrals = blockedIds.map(id => buildDeferral(assignment, id));
+        deferralsByField.set(key, deferrals);
+      } else if (blockedIds.includes(deferredId)) {
+        const otherDeferrals = (deferralsByField.get(key) ?? []).filter(
+          ({ id }) => id !== mutation.id,
+        );
+        deferralsByField.set(key, [...otherDeferrals, mutation]);
+        isBlockedDeferral = true;
       }
+      blockedIds.forEach(id => clearedIds.add(id));
     }
-    if (deferredIds.size === 0) {
+    if (clearedIds.size === 0) {
       queue.push(mutation);
-    } else if (!isDeferral) {
+    } else if (!isBlockedDeferral) {
       queue.push({
         ...mutation,
         writes: mutation.writes.map(write =>
-          clearReferences(write, deferredIds),
+          clearReferences(write, clearedIds),
         ),
       });
     }
   }
-  return [...queue, ...deferrals.values()];
+  // Only the last mutation can be held.
+  return [
+    ...queue.filter(({ status }) => status !== 'held'),
+    ...[...deferralsByField.values()].flat(),
+    ...queue.filter(({ status }) => status === 'held'),
+  ];
 }
