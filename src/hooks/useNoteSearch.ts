@@ -11,7 +11,7 @@ const SEARCH_DELAY_MS = 200;
 /** The time after an edit by which the server has embedded the note, so that it matches by meaning again. */
 const EMBEDDING_DELAY_MS = 5000;
 
-/** Searches on the server, and again when `notes` changes. `results` is null if it cannot be reached. */
+/** Searches on the server, and again when `notes` changes. `results` is null if that fails. */
 export function useNotesByMeaning(notes: Note[], typedQuery: string) {
   const { api } = useServices();
   const isReachable = useAppSelector(selectIsServerReachable);
@@ -29,7 +29,7 @@ export function useNotesByMeaning(notes: Note[], typedQuery: string) {
           .call('post', '/notes/search', { body: { query } })
           .catch(() => null)
       : null;
-    return { query, results };
+    return { query, results, isReachable };
   });
 }
 
@@ -39,6 +39,7 @@ export function useNoteSearch(notes: Note[], typedQuery: string) {
   return useMemo(
     () =>
       search && {
+        isReachable: search.isReachable,
         isKeywordOnly: search.results === null,
         results: search.results ?? searchNotesByKeyword(notes, search.query),
       },

@@ -1,6 +1,10 @@
 import { createItem } from '@/domain/notes/checklist';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
-import { describeSearchResults, formatNoteAsText } from './notes';
+import {
+  describeSearchFailure,
+  describeSearchResults,
+  formatNoteAsText,
+} from './notes';
 
 test.each([
   [[], 'I found no notes for “boiler”.'],
@@ -30,4 +34,8 @@ test('a note is sent as its title, its body and a line per item', () => {
   expect(formatNoteAsText({ ...EMPTY_CONTENT, title: 'Shop', checklist })).toBe(
     'Shop\n\n☑ Milk\n☐ Eggs',
   );
+});
+
+test('a search that the server refuses is not blamed on the connection', () => {
+  expect(describeSearchFailure(true)).not.toContain('connection');
 });

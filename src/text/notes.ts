@@ -110,6 +110,12 @@ export function searchNotesByKeyword(
   }));
 }
 
+export function describeSearchFailure(isServerReachable: boolean): string {
+  return isServerReachable
+    ? 'Finding notes by meaning isn’t available right now.'
+    : 'Finding notes by meaning needs a connection.';
+}
+
 export function describeSearchResults(
   results: Schemas['NoteSearchResult'][],
   query: string,

@@ -24,10 +24,10 @@ from belfry.ai.text import fold_text
 KEYWORD_WEIGHT = 0.5
 MIN_SCORE = 0.29
 MIN_CONFIDENT_SCORE = 0.45
-# The lowest rank for a match that is not confident, for a confident one, and for one with every term.
+# The lowest rank for a weak match and for a confident one. A note with every term matches at any rank.
 MAX_WEAK_RANK = 5
 MAX_CONFIDENT_RANK = 10
-MAX_KEYWORD_RANK = 50
+MAX_RANK_WITH_LINE = 50
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,6 +43,7 @@ class SearchableNote:
 class NoteMatch:
     note_id: UUID
     line: str
+    """Empty after `MAX_RANK_WITH_LINE`, which bounds the time of a search."""
     is_confident: bool
     """False for a score that unrelated notes reach too."""
 
@@ -88,13 +89,13 @@ def search_notes(encoder: SentenceEncoder, query: str, notes: Sequence[Searchabl
 
     max_ranks = np.select(
         [np.isclose(keyword_scores, 1), is_confident, scores >= MIN_SCORE],
-        [MAX_KEYWORD_RANK, MAX_CONFIDENT_RANK, MAX_WEAK_RANK],
+        [len(notes), MAX_CONFIDENT_RANK, MAX_WEAK_RANK],
     )
-    ranking = np.argsort(-scores, kind="stable")[:MAX_KEYWORD_RANK].tolist()
+    ranking = np.argsort(-scores, kind="stable").tolist()
     return [
         NoteMatch(
             notes[index].id,
-            _find_best_line(notes[index], query_vector, patterns),
+            _find_best_line(notes[index], query_vector, patterns) if rank <= MAX_RANK_WITH_LINE else "",
             bool(is_confident[index]),
         )
         for rank, index in enumerate(ranking, start=1)

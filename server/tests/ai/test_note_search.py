@@ -96,7 +96,7 @@ def test_loosely_related_note_follows_as_a_weak_match(ai):
 
 @pytest.mark.parametrize(
     ("text", "expected_count"),
-    [("empty the cupboard under the sink", 5), ("buy milk and eggs", 10), ("order groceries", 50)],
+    [("empty the cupboard under the sink", 5), ("buy milk and eggs", 10), ("order groceries", 60)],
 )
 def test_result_limit_depends_on_the_strength_of_the_match(ai, text, expected_count):
     assert len(ai.search_notes("groceries", build_notes(ai, [text]) * 60)) == expected_count

@@ -32,6 +32,7 @@ import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { updatePreferences } from '@/redux/account/preferences';
 import { selectActiveNotes, selectPinsByNoteId } from '@/redux/notes/notes';
+import { describeSearchFailure } from '@/text/notes';
 import { formatCount } from '@/text/phrases';
 import { NoteCard } from './components/NoteCard';
 import { styles } from './NotesScreen.styles';
@@ -148,7 +149,7 @@ export function NotesScreen() {
               }
         }
       >
-        {notes.length > 0 && (
+        {(notes.length > 0 || filters.length > 0) && (
           <View style={styles.filters}>
             <HeaderChipRow>
               {FILTERS.map(filter => (
@@ -165,8 +166,8 @@ export function NotesScreen() {
         )}
         {search?.isKeywordOnly && (
           <Text role="status" variant="caption" color="muted">
-            Matching exact words only. Search by meaning needs a connection to
-            Belfry.
+            Matching exact words only.{' '}
+            {describeSearchFailure(search.isReachable)}
           </Text>
         )}
       </RecordList>

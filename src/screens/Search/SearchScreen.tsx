@@ -24,6 +24,7 @@ import {
   selectSearchIndex,
   type SearchKind,
 } from '@/redux/search/searchIndex';
+import { describeSearchFailure } from '@/text/notes';
 import { RecentSearches } from './components/RecentSearches';
 import { SearchResult } from './components/SearchResult';
 import {
@@ -79,7 +80,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
         title: 'Nothing found',
         message: noteResults
           ? 'Try fewer words, a name or an amount.'
-          : 'Try other words. Finding notes by meaning needs a connection.',
+          : `Try other words. ${describeSearchFailure(noteSearch.isReachable)}`,
       }
     : null;
   return (
