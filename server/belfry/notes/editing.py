@@ -18,7 +18,7 @@ from belfry.notes.models import Note
 from belfry.notes.operations import merge_operations
 from belfry.notes.schemas import NoteContent, NoteCreate, NoteEdit, NoteOperations
 from belfry.notes.service import create_note
-from belfry.notes.versions import is_version_due, save_version
+from belfry.notes.versions import close_resolved_conflicts, is_version_due, save_version
 
 MAX_DOCUMENT_SIZE = 2 * 1024 * 1024
 """A document grows with every deletion. Above this size in bytes, it is rebuilt from the plain text."""
@@ -57,7 +57,7 @@ def apply_live_operations(
         detail = f"update does not apply to document_id={document.id}"
         raise ConflictError("inapplicable_update", detail, "update")
     _save_content(transaction, user_id, note, ContentMerge(content, None), transaction.now)
-    _save_document(transaction, note, document, operations.update)
+    _save_document(transaction, user_id, note, document, operations.update)
 
 
 def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit) -> None:
@@ -103,7 +103,7 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
     )
     if document and document_merge:
         document.write_content(content)
-        _save_document(transaction, note, document, document.encode_changes())
+        _save_document(transaction, user_id, note, document, document.encode_changes())
     elif document:
         _discard_document(transaction, note)
 
@@ -122,10 +122,12 @@ def _save_content(
     if merge == ContentMerge(stored_content, None):
         return
     edited_at = max(edited_at, note.updated_at)
+    is_due = saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at)
+    # The other side of a conflict lacks whatever this edit deletes elsewhere in the note.
+    if is_due and stored_content != merge.conflicting_content:
+        save_version(transaction, note, stored_content)
     if merge.conflicting_content:
         save_version(transaction, note, merge.conflicting_content, merged_content=merge.content)
-    elif saves_version or is_version_due(transaction, note, user_id, merge.content, edited_at):
-        save_version(transaction, note, stored_content)
 
     for name, value in merge.content.dump_columns().items():
         setattr(note, name, value)
@@ -133,9 +135,12 @@ def _save_content(
     note.editor_id = user_id
     note.updated_at = edited_at
     note.deleted_at = None
+    close_resolved_conflicts(transaction.session, note)
 
 
-def _save_document(transaction: Transaction, note: Note, document: NoteDocument, changes: bytes) -> None:
+def _save_document(
+    transaction: Transaction, user_id: UUID, note: Note, document: NoteDocument, changes: bytes
+) -> None:
     note.document = document.encode_state()
     if len(note.document) > MAX_DOCUMENT_SIZE:
         _discard_document(transaction, note)
@@ -144,7 +149,7 @@ def _save_document(transaction: Transaction, note: Note, document: NoteDocument,
         "type": "edit",
         "update": b64encode(changes).decode(),
         "version": note.version,
-        "editor_id": str(note.editor_id),
+        "editor_id": str(user_id),
     }
     publish_note_event(transaction, note.id, list_member_ids(transaction.session, note), event)
 

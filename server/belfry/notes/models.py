@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
 from belfry.core.database import Base, OwnedRecord, Record
+from belfry.notes.text_merge import merge_text
 
 
 class NoteContentColumns:
@@ -33,6 +34,13 @@ class NoteVersion(NoteContentColumns, Record):
     """For a conflict, the `title` and `body` that the note got instead."""
 
     editor: Mapped[User | None] = relationship(lazy="joined")
+
+    def rebase_texts(self, note_texts: dict[str, str]) -> dict[str, str]:
+        """Return a conflict's `title` and `body` with the edits from `merged_texts` to `note_texts`."""
+        return {
+            name: merge_text(merged_text, note_texts[name], getattr(self, name)).text
+            for name, merged_text in self.merged_texts.items()
+        }
 
 
 class NoteCollaborator(Base):

@@ -18,7 +18,6 @@ from belfry.ai.action_items import MAX_SENTENCE_LENGTH
 from belfry.ai.schemas import LocalizedRequest
 from belfry.core.schemas import Instant, Line, PartialSchema, RequestSchema, ResponseSchema, Text, Title
 from belfry.notes.models import ActionItemState, NoteColor, NoteVersion
-from belfry.notes.text_merge import merge_text
 
 MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 50_000
@@ -138,14 +137,10 @@ class NoteRecord(NoteContentRecord):
     @classmethod
     def apply_later_edits(cls, conflicts: list[NoteVersion], info: ValidationInfo) -> list[NoteVersionRecord]:
         """Choosing a conflict's other side must keep what has been written since."""
-        records = []
-        for conflict in conflicts:
-            texts = {
-                name: merge_text(merged_text, info.data[name], getattr(conflict, name)).text
-                for name, merged_text in conflict.merged_texts.items()
-            }
-            records.append(NoteVersionRecord.model_validate(conflict).model_copy(update=texts))
-        return records
+        return [
+            NoteVersionRecord.model_validate(conflict).model_copy(update=conflict.rebase_texts(info.data))
+            for conflict in conflicts
+        ]
 
 
 class NoteSearchRequest(RequestSchema):

@@ -83,3 +83,12 @@ def close_conflict(session: Session, note: Note, conflict_id: UUID) -> None:
         .values(is_open_conflict=False)
     )
     track_records(session, [note])
+
+
+def close_resolved_conflicts(session: Session, note: Note) -> None:
+    """Close each conflict whose other side the user has typed or restored."""
+    texts = {"title": note.title, "body": note.body}
+    conflicts = select(NoteVersion).filter_by(note_id=note.id, is_open_conflict=True)
+    for conflict in session.scalars(conflicts).all():
+        if conflict.rebase_texts(texts) == texts:
+            close_conflict(session, note, conflict.id)

@@ -44,6 +44,23 @@ def test_other_version_gains_the_later_edits(account, note_id, conflict):
     assert account.get_record("notes", note_id)["conflicts"][0]["body"] == "Rolls\nDoor code 4471"
 
 
+def test_conflict_closes_when_the_note_gets_its_other_version(account, note_id, conflict):
+    edit_body(account, note_id, "Toast", "Rolls")
+
+    assert account.get_record("notes", note_id)["conflicts"] == []
+
+
+def test_text_that_a_conflicting_edit_deletes_stays_in_the_history(account):
+    body = "Meet Monday\nBring it\nThe door code is 4821, then the bell"
+    note_id = create_note(account, body)
+    stored_body = body.replace("Monday", "Tuesday")
+    edit_body(account, note_id, body, stored_body)
+
+    edit_body(account, note_id, body, "Meet Friday\nBring it")
+
+    assert stored_body in list_version_bodies(account, note_id)
+
+
 def test_closed_conflict_stays_in_the_history(account, note_id, conflict):
     account.delete(f"/notes/{note_id}/conflicts/{conflict['id']}")
 

@@ -8,7 +8,12 @@ import type { AppStore } from '@/app/store';
 import type { ApiClient } from '@/services/api/ApiClient';
 import { ACK_TIMEOUT_MS, type NoteEvent } from '@/services/realtime/NoteSocket';
 import { openSocket } from '@/services/realtime/openSocket';
-import { pageReceived } from '@/redux/cache/cacheSlice';
+import {
+  heldMutationsReleased,
+  mutationDiscarded,
+  mutationsUpdated,
+  pageReceived,
+} from '@/redux/cache/cacheSlice';
 import { connectionChanged } from '@/redux/sync/connectionSlice';
 import { createServerDocument } from '@/testing/notes';
 import { buildNote } from '@/testing/records';
@@ -239,6 +244,33 @@ describe('after a join', () => {
     store.dispatch(replaceNoteContent(note, { body: 'Rolls' }));
 
     expect(getShownBody()).toBe('Rolls');
+  });
+
+  test('a rejected edit leaves the editor when it is discarded', () => {
+    input.typeText('s');
+    store.dispatch(heldMutationsReleased());
+    const { id } = listEdits()[0]!;
+    store.dispatch(mutationsUpdated([{ id, status: 'rejected' }]));
+
+    store.dispatch(mutationDiscarded(id));
+
+    expect(getShownBody()).toBe('Bread');
+  });
+
+  test('an ack adds the edit to the other version of a conflict', () => {
+    const conflict = {
+      ...note,
+      body: 'Rolls',
+      editor: null,
+      edited_at: note.updated_at,
+    };
+    pullNote({ conflicts: [conflict] });
+    input.typeText(', milk');
+    pauseTyping();
+
+    acknowledgeEdit();
+
+    expect(getCachedNote()?.conflicts).toMatchObject([{ body: 'Rolls, milk' }]);
   });
 
   test('a slow pull does not undo a live edit', () => {

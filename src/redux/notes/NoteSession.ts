@@ -113,6 +113,13 @@ export class NoteSession {
     return this.document === this.serverDocument;
   }
 
+  /** A document cannot drop rejected operations, so the session joins again once they have left the queue. */
+  private get hasRejectedEdit(): boolean {
+    return selectQueuedEdits(this.store.getState(), this.noteId).some(
+      ({ status }) => status === 'rejected',
+    );
+  }
+
   private saveChange(base: DocumentSnapshot): void {
     const { content } = this.document;
     if (this.unsavedNote) {
@@ -139,6 +146,9 @@ export class NoteSession {
   }
 
   private refreshState(): void {
+    if (this.serverDocument && this.hasRejectedEdit) {
+      this.leaveServerDocument(null);
+    }
     this.refreshSocket();
     this.refreshDocument();
     this.scheduleSend();
@@ -149,6 +159,7 @@ export class NoteSession {
     const state = this.store.getState();
     const canJoin =
       this.isStarted &&
+      !this.hasRejectedEdit &&
       state.connection.isOnline &&
       noteSelectors.selectServerRecord(state, this.noteId);
     if (canJoin) {

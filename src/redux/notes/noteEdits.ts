@@ -1,4 +1,5 @@
 import type { AppThunk, RootState } from '@/app/store';
+import { rebaseConflict } from '@/domain/notes/conflicts';
 import {
   pickContent,
   type Note,
@@ -65,7 +66,11 @@ export function confirmHeldEdit(noteId: string, version: number): AppThunk {
     const note = noteSelectors.selectServerRecord(getState(), noteId);
     const { id, edit } = selectQueuedEdits(getState(), noteId).at(-1)!;
     if (note && note.version < version) {
-      const record = { ...note, ...getEditedFields(edit), version };
+      const editedNote = { ...note, ...getEditedFields(edit), version };
+      const conflicts = note.conflicts.map(conflict =>
+        rebaseConflict(conflict, note, editedNote),
+      );
+      const record = { ...editedNote, conflicts };
       dispatch(recordReceived({ entity: 'notes', record }));
     }
     dispatch(mutationRemoved(id));

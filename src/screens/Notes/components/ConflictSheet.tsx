@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Sheet, Text } from '@/components';
-import { compareBodies } from '@/domain/notes/conflicts';
+import { compareBodies, rebaseConflict } from '@/domain/notes/conflicts';
 import {
   NOTE_LIMITS,
   type Note,
@@ -9,8 +10,9 @@ import {
 } from '@/domain/notes/content';
 import { useRelativeWidth } from '@/hooks/layout/useRelativeWidth';
 import { useNow } from '@/hooks/useNow';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { resolveConflict } from '@/redux/notes/noteEdits';
+import { noteSelectors } from '@/redux/notes/notes';
 import { findMemberName, formatEditTime, getPersonName } from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { createStyles, RADII } from '@/theme';
@@ -20,15 +22,27 @@ const MIN_SIDE_BY_SIDE_WIDTH = 290;
 
 interface ConflictSheetProps {
   note: Note;
-  conflict: NoteVersion;
+  /** Lacks the edits that are still in the write queue. */
+  syncedConflict: NoteVersion;
   onClose(): void;
 }
 
-export function ConflictSheet({ note, conflict, onClose }: ConflictSheetProps) {
+export function ConflictSheet({
+  note,
+  syncedConflict,
+  onClose,
+}: ConflictSheetProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const now = useNow();
   const isSideBySide = useRelativeWidth() >= MIN_SIDE_BY_SIDE_WIDTH;
+  const syncedNote = useAppSelector(
+    state => noteSelectors.selectServerRecord(state, note.id) ?? note,
+  );
+  const conflict = useMemo(
+    () => rebaseConflict(syncedConflict, syncedNote, note),
+    [syncedConflict, syncedNote, note],
+  );
   const blocks = compareBodies(note.body, conflict.body);
   const combined = {
     title: [...new Set([note.title, conflict.title])]

@@ -14,7 +14,6 @@ export function NoteBanners({ note }: { note: Note }) {
   const dispatch = useAppDispatch();
   const conflictSheet = useDisclosure();
   const conflict = note.conflicts.at(-1);
-  // The note's later edits wait for this upload.
   const failedUpload = useAppSelector(state =>
     selectFailedUpload(state, note.image_ids),
   );
@@ -36,14 +35,14 @@ export function NoteBanners({ note }: { note: Note }) {
         <Banner
           icon={Split}
           title="There are two versions"
-          message="The same words were changed twice. Choose what to keep."
+          message="Two edits couldn’t be combined. Choose what to keep."
           onPress={conflictSheet.open}
         />
       )}
       {conflict && conflictSheet.isOpen && (
         <ConflictSheet
           note={note}
-          conflict={conflict}
+          syncedConflict={conflict}
           onClose={conflictSheet.close}
         />
       )}
