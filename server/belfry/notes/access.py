@@ -39,6 +39,14 @@ def get_readable_note(session: Session, user_id: UUID, note_id: UUID, *, locks: 
     return note
 
 
+def lock_note_as_member(session: Session, user_id: UUID, note_id: UUID) -> Note:
+    """Unlike `get_readable_note`, this also returns a collaborator's note that is in the trash."""
+    note = session.scalar(select(Note).filter_by(id=note_id).with_for_update(key_share=True))
+    if note is None or user_id not in list_member_ids(session, note):
+        raise NotFoundError("note_id", note_id)
+    return note
+
+
 def remove_unreadable_images(transaction: Transaction, user_id: UUID, content: NoteContent) -> NoteContent:
     """A reference would grant access to the image, and refusing the write would refuse its text too."""
     readable_ids = lock_readable_images(transaction, user_id, content.image_ids)

@@ -7,7 +7,7 @@ from belfry.core.dependencies import CurrentRuntime, RequestTransaction
 from belfry.core.errors import ErrorResponse
 from belfry.core.records import get_owned_record
 from belfry.notes import action_items, editing, live, search, service, versions
-from belfry.notes.access import get_readable_note
+from belfry.notes.access import get_readable_note, lock_note_as_member
 from belfry.notes.models import ActionItemDecision, Note, NotePin
 from belfry.notes.schemas import (
     ActionItemDecisionCreate,
@@ -81,7 +81,7 @@ def close_note_conflict(
 def remove_note_collaborator(
     transaction: RequestTransaction, user: MutatingUser, note_id: UUID, user_id: UUID
 ) -> None:
-    note = get_readable_note(transaction.session, user.id, note_id)
+    note = lock_note_as_member(transaction.session, user.id, note_id)
     service.remove_collaborator(transaction, user.id, note, user_id)
 
 

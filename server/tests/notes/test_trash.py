@@ -62,3 +62,11 @@ def test_restored_note_returns_to_its_collaborators(account, other_account, shar
     account.delete(f"/notes/{shared_note_id}/trash")
 
     assert list_bodies(other_account) == ["Bread"]
+
+
+def test_collaborator_can_leave_a_trashed_note(account, other_account, shared_note_id):
+    account.put(f"/notes/{shared_note_id}/trash")
+
+    other_account.delete(f"/notes/{shared_note_id}/collaborators/{other_account.user.id}")
+
+    assert account.get_record("notes", shared_note_id)["collaborators"] == []

@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '@/domain/collections';
 import { createId } from '@/domain/ids';
-import type { Note, NoteContent } from '@/domain/notes/content';
+import {
+  isBlankContent,
+  pickContent,
+  type Note,
+  type NoteContent,
+} from '@/domain/notes/content';
 import { toIsoInstant } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { Schemas, User } from '@/services/api/types';
@@ -9,6 +14,7 @@ import { summarizeNote } from '@/text/notes';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
+import { invitationSelectors } from '@/redux/invitations/invitations';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
 import type { AppThunk, RootState } from '@/app/store';
 import { queueWrite } from '@/redux/sync/writeQueue';
@@ -104,6 +110,8 @@ function queueNoteWrite(
         ? { ...target, kind: 'update', fields }
         : { ...target, kind: 'delete' },
     ],
+    // A rejection would block the later edits, which the server saves as a copy.
+    ignoresMissing: true,
   });
 }
 
@@ -128,11 +136,35 @@ export function moveNoteToTrash(note: Note): AppThunk {
   };
 }
 
-export function restoreNote(note: Note) {
-  const request = buildRequest('delete', '/notes/{note_id}/trash', {
-    path: { note_id: note.id },
-  });
-  return queueNoteWrite(note, request, { deleted_at: null });
+/** Moves the note to the trash if it is blank and nobody was invited to it. */
+export function trashUnusedNote(noteId: string): AppThunk {
+  return (dispatch, getState) => {
+    const note = noteSelectors.selectById(getState(), noteId);
+    const hasInvitation = invitationSelectors
+      .selectAll(getState())
+      .some(({ target_id }) => target_id === noteId);
+    if (note && !note.deleted_at && isBlankContent(note) && !hasInvitation) {
+      dispatch(moveNoteToTrash(note));
+    }
+  };
+}
+
+/** Also sends the content as an unchanged edit, which becomes a copy if the trash was emptied in the meantime. */
+export function restoreNote(note: Note): AppThunk {
+  return dispatch => {
+    const path = { note_id: note.id };
+    const content = pickContent(note);
+    const requests = [
+      buildRequest('delete', '/notes/{note_id}/trash', { path }),
+      buildRequest('post', '/notes/{note_id}/edits', {
+        path,
+        body: { base: content, content },
+      }),
+    ];
+    for (const request of requests) {
+      dispatch(queueNoteWrite(note, request, { deleted_at: null }));
+    }
+  };
 }
 
 export function deleteNotePermanently(note: Note) {

@@ -54,12 +54,14 @@ function toBodies(mutations: Mutation[]): Schemas['Mutation'][] {
   const dependenciesById = mapDependencies(mutations);
   return mutations.map(({ id, writes, isUndoable }) => ({
     id,
-    requests: writes.map(({ request: { method, url, body } }) => ({
-      method: method as Schemas['MutationRequest']['method'],
-      url,
-      body,
-      ignores_missing: method === 'delete',
-    })),
+    requests: writes.map(
+      ({ request: { method, url, body }, ignoresMissing }) => ({
+        method: method as Schemas['MutationRequest']['method'],
+        url,
+        body,
+        ignores_missing: ignoresMissing ?? method === 'delete',
+      }),
+    ),
     depends_on: [
       ...new Set(dependenciesById.get(id)!.map(dependency => dependency.id)),
     ],

@@ -30,6 +30,8 @@ export interface Write {
   createdIds?: string[];
   /** Marks an action that no editor can correct, such as paying a bill. A deletion needs no mark. */
   hasNoEditor?: boolean;
+  /** Skips the request if its record is gone. A deletion needs no mark. */
+  ignoresMissing?: boolean;
 }
 
 /** The writes of one action of the user, which the server applies wholly or not at all. */

@@ -1,13 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import {
-  EMPTY_CONTENT,
-  isBlankContent,
-  type NoteContent,
-} from '@/domain/notes/content';
+import { EMPTY_CONTENT, type NoteContent } from '@/domain/notes/content';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
-import { moveNoteToTrash, noteSelectors } from '@/redux/notes/notes';
+import { trashUnusedNote } from '@/redux/notes/notes';
 import { NoteSession } from '@/redux/notes/NoteSession';
 
 /** Runs a note's session while its screen is focused. Given a `draft`, the first change creates the note. */
@@ -30,14 +26,11 @@ export function useNoteSession(
   useFocusEffect(useCallback(() => session.start(), [session]));
 
   useEffect(
-    () =>
-      function discardBlankNewNote() {
-        const { dispatch, getState } = services.store;
-        const note = noteSelectors.selectById(getState(), noteId);
-        if (isNew && note && !note.deleted_at && isBlankContent(note)) {
-          dispatch(moveNoteToTrash(note));
-        }
-      },
+    () => () => {
+      if (isNew) {
+        services.store.dispatch(trashUnusedNote(noteId));
+      }
+    },
     [services, noteId, isNew],
   );
 
