@@ -6,11 +6,15 @@ import { recordReceived } from '@/redux/cache/cacheSlice';
 import { selectCalendarItems } from '@/redux/calendar/calendarItems';
 import { selectTaskProgress } from '@/redux/tasks/taskProgress';
 import { selectTaskSections } from '@/redux/tasks/taskSections';
+import {
+  listReminderRows,
+  selectRowSources,
+} from '@/screens/Reminders/reminderRows';
 import { changeAppState } from '@/testing/changeAppState';
 import { disableWebSockets } from '@/testing/disableWebSockets';
 import { buildTask } from '@/testing/planRecords';
 import { createTestPlatform } from '@/testing/platform';
-import { TEST_USER } from '@/testing/records';
+import { buildReminder, TEST_USER } from '@/testing/records';
 import { TEST_NOW } from '@/testing/store';
 import { formatTime } from '@/text/dates';
 import { Services } from './services';
@@ -72,6 +76,24 @@ describe('after the phone moves from London to Tokyo', () => {
     );
 
     expect(day.dueCount).toBe(0);
+  });
+
+  test('a reminder is listed only under its new date', async () => {
+    const store = await startProcess();
+    const record = buildReminder(DUE_TONIGHT);
+    const listRows = () =>
+      listReminderRows(
+        selectRowSources(store.getState()),
+        'upcoming',
+        TEST_NOW,
+      );
+    store.dispatch(recordReceived({ entity: 'reminders', record }));
+    listRows();
+    platform.device.getTimeZone = () => 'Asia/Tokyo';
+
+    await changeAppState('active');
+
+    expect(listRows()).toMatchObject(['2027-01-09', { reminder: record }]);
   });
 
   test('a task without a time starts at the new midnight', async () => {

@@ -7,7 +7,7 @@ import {
   type ReminderItem,
 } from '@/domain/reminders/reminderList';
 import { isEventAnnouncement } from '@/domain/reminders/sources';
-import { getLocalDate, getOffsetMs } from '@/domain/time';
+import { getLocalDate } from '@/domain/time';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
@@ -62,10 +62,8 @@ function matchesPerson(
   }
 }
 
-/** A date depends on the phone's UTC offset, so a change of it must also start new sections. */
 const createSectionGrouper = lruMemoize(
   (
-    _offsetMs: number,
     filter: ReminderFilter,
     person: PersonFilter,
     contactsById: Map<string, Contact>,
@@ -97,7 +95,6 @@ export function listReminderRows(
   person: PersonFilter = 'everyone',
 ): (ReminderItem | string)[] {
   const groupItems = createSectionGrouper(
-    getOffsetMs(now),
     filter,
     person,
     contactsById,
