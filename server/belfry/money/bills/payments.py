@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
-from belfry.money.bills.access import lock_bill
+from belfry.money.bills.access import build_bill_read_filter, lock_bill
 from belfry.money.bills.due_dates import find_next_due_date, find_previous_due_date, is_due_date
 from belfry.money.bills.models import Bill
 from belfry.money.bills.schemas import BillPayment, BillReversal
@@ -25,10 +25,11 @@ def get_expense_id(bill: Bill, due_date: date) -> UUID:
 
 
 def pay_bill(transaction: Transaction, user_id: UUID, bill_id: UUID, payment: BillPayment) -> None:
+    is_readable = exists().where(Bill.id == bill_id, build_bill_read_filter(user_id))
     if payment.expense and not transaction.session.scalar(
-        select(exists().where(Bill.id == bill_id) | exists().where(Expense.id == payment.expense.id))
+        select(is_readable | exists().where(Expense.id == payment.expense.id))
     ):
-        # The bill was deleted while this payment was queued, and the money is spent all the same.
+        # The bill was deleted or moved while this payment was queued, and the money is still spent.
         _create_payment_expense(transaction, user_id, payment.expense)
         return
     bill, _actor = lock_bill(transaction.session, user_id, bill_id)

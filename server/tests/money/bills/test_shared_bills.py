@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID, uuid5
 
 import pytest
 
@@ -95,6 +96,15 @@ def test_move_to_a_personal_space_takes_the_bill_from_the_others(
 
     assert account.get_sync_page(cursor)["changes"]["bills"]["deleted_ids"] == [bill_id]
     assert account.list_records("reminders") == []
+
+
+def test_payment_of_a_bill_that_moved_away_keeps_its_expense(account, other_account, shared_space, bill_id):
+    expense = {"id": str(uuid5(UUID(bill_id), "2027-01-10")), **shared_space.build_expense(150000)}
+    other_account.patch(f"/bills/{bill_id}", {"space_id": SpaceClient.open_personal_space(other_account).id})
+
+    account.post(f"/bills/{bill_id}/payments", {"due_date": "2027-01-10", "expense": expense})
+
+    assert shared_space.get_expense(expense["id"])["amount"] == 150000
 
 
 def test_bill_cannot_move_to_another_accounts_space(other_account, personal_space, bill_id):
