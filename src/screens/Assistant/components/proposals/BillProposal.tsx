@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Tag from 'lucide-react-native/icons/tag';
 import { Banner, Text } from '@/components';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
@@ -12,6 +13,7 @@ import { findValidationError } from '@/forms/findValidationError';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { billSelectors, createBill } from '@/redux/bills/bills';
+import { categorySelectors } from '@/redux/money/categories';
 import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { describeDueDate } from '@/text/money/bills';
@@ -23,10 +25,14 @@ import { buildDateChip, buildRepeatChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
 export function BillProposal({ card, now }: ProposalProps<'bill'>) {
-  const { kind, id: billId, ...draft } = card;
+  const { kind, id: billId, ...cardFields } = card;
   const navigation = useNavigation();
   const channels = useUser().default_channels;
   const bill = useAppSelector(state => billSelectors.selectById(state, billId));
+  const category = useAppSelector(state =>
+    categorySelectors.selectById(state, (bill ?? card).category_id),
+  );
+  const draft = { ...cardFields, category_id: category?.id ?? null };
   const space = useAppSelector(state =>
     spaceSelectors.selectById(state, (bill ?? draft).space_id),
   );
@@ -56,6 +62,7 @@ export function BillProposal({ card, now }: ProposalProps<'bill'>) {
       details={[
         buildDateChip(describeDueDate(values.dueDate, getLocalDate(now))),
         buildRepeatChip(fields.repeat_rule, fields.first_due_date),
+        category !== undefined && { icon: Tag, label: category.name },
       ]}
       channels={bill ? [] : channels}
       error={findValidationError(billSchema, values)}

@@ -31,21 +31,40 @@ import { findValidationError } from '@/forms/findValidationError';
 import { getSpaceRecipients } from '../../recipients';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
 
+/** A member can leave, or be merged into another, while `card` is open. */
+function findMemberError(
+  card: ProposalProps<'expense'>['card'],
+  members: SpaceMember[],
+): string | undefined {
+  const cardMembers = [...card.payments, ...card.shares].map(part =>
+    members.find(({ id }) => id === part.member_id),
+  );
+  if (cardMembers.includes(undefined)) {
+    return 'The people in this space have changed. Ask me again.';
+  }
+  const formerMember = cardMembers.find(member => !member?.is_active);
+  return (
+    formerMember &&
+    `${formerMember.name} is no longer in this space. Tap Edit to check the split.`
+  );
+}
+
 export function ExpenseProposal({ card, now }: ProposalProps<'expense'>) {
-  const { kind, id: expenseId, ...draft } = card;
+  const { kind, id: expenseId, ...cardFields } = card;
   const navigation = useNavigation();
   const expense = useAppSelector(state =>
     expenseSelectors.selectById(state, expenseId),
   );
+  const category = useAppSelector(state =>
+    categorySelectors.selectById(state, (expense ?? card).category_id),
+  );
+  const draft = { ...cardFields, category_id: category?.id ?? null };
   const fields = expense ?? draft;
   const { amount, currency, space_id: spaceId } = fields;
   const space = useAppSelector(state =>
     spaceSelectors.selectById(state, spaceId),
   );
   const members = useAppSelector(state => selectSpaceMembers(state, spaceId));
-  const category = useAppSelector(state =>
-    categorySelectors.selectById(state, fields.category_id),
-  );
   const isForeign = currency !== space?.currency;
   const rates = useExchangeRates(fields.date, isForeign && !expense);
   if (!space) {
@@ -73,9 +92,10 @@ export function ExpenseProposal({ card, now }: ProposalProps<'expense'>) {
         space.kind === 'personal' && { icon: Wallet, label: space.name },
       ]}
       error={
-        rate
+        findMemberError(card, members) ??
+        (rate
           ? findValidationError(createExpenseSchema(rates), values)
-          : 'There is no daily exchange rate for this. Tap Edit to enter one.'
+          : 'There is no daily exchange rate for this. Tap Edit to enter one.')
       }
       buildCreateAction={() =>
         createExpense(buildExpenseBody(expenseId, values, rates))
