@@ -4,12 +4,18 @@ import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDueBills } from '@/redux/bills/bills';
 import { formatCount, formatNames } from '@/text/phrases';
+import { filterByQuery } from '@/text/search';
 import { Banner } from '../Banner';
 
-export function OverdueBills() {
+/** An empty `searchText` matches every bill. */
+export function OverdueBills({ searchText }: { searchText: string }) {
   const navigation = useNavigation();
   const today = useToday();
-  const names = useAppSelector(selectDueBills)
+  const names = filterByQuery(
+    useAppSelector(selectDueBills),
+    searchText,
+    ({ bill }) => bill.name,
+  )
     .filter(({ dueDate }) => dueDate < today)
     .map(({ bill }) => bill.name);
   return (

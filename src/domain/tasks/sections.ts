@@ -2,7 +2,6 @@ import { DAYS_PER_WEEK } from '../calendar/dateRanges';
 import { groupBy, sortByKey } from '../collections';
 import { addDays } from '../time';
 import {
-  createDueBeforePredicate,
   getDueSortKey,
   PRIORITIES,
   type Task,
@@ -52,15 +51,7 @@ export function listDateSections(
   }));
 }
 
-export function listOverdueTasks(tasks: Task[], now: number): Task[] {
-  return sortOpenTasks(tasks.filter(createDueBeforePredicate(now)));
-}
-
-export function listUndatedTasks(tasks: Task[]): Task[] {
-  return sortOpenTasks(tasks.filter(task => !task.due_at && !task.due_date));
-}
-
-function sortOpenTasks(tasks: Task[]): Task[] {
+export function sortOpenTasks(tasks: Task[]): Task[] {
   return sortByKey(
     tasks.filter(task => !task.done_at),
     getTaskSortKey,

@@ -1,11 +1,14 @@
 // The sentences of answers and cards, for the records of `SAMPLE_ACCOUNT`.
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createId } from '@/domain/ids';
+import { buildEqualSplit } from '@/domain/money/splits';
 import {
   assistantSlice,
   type AssistantQuery,
   type AssistantReply,
 } from '@/redux/assistant/assistant';
+import { expenseSelectors } from '@/redux/money/expenses';
+import type { Schemas } from '@/services/api/types';
 import { buildAgendaQuery, buildReply } from '@/testing/assistant';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
 import { buildSpace } from '@/testing/money';
@@ -130,6 +133,103 @@ test('an answer about a period before the stored history says so', async () => {
   });
 
   expect(screen.getByText(/more than 90 days ago/)).toBeVisible();
+});
+
+test('an answer about a client says that it omits appointment messages', async () => {
+  await showAnswer({
+    kind: 'person',
+    contact_id: contact.id,
+    period: JANUARY,
+    hours: null,
+    search_text: null,
+  });
+
+  expect(screen.getByText(/^Not counted: team or appointment/)).toBeVisible();
+});
+
+test('a count without a period says that it omits later dates', async () => {
+  await showAnswer(buildAgendaQuery({ item_kind: 'bill' }));
+
+  expect(screen.getByText(/^Not counted: later dates/)).toBeVisible();
+});
+
+test('a count of future tasks says that it omits their repeats', async () => {
+  await showAnswer(buildAgendaQuery({ item_kind: 'task', period: JANUARY }));
+
+  expect(screen.getByText(/other dates of repeating tasks\.$/)).toBeVisible();
+});
+
+test('a search for a bill reports that it is overdue', async () => {
+  await showAnswer(buildAgendaQuery({ search_text: 'rent' }));
+
+  expect(screen.getByText('1 bill is overdue')).toBeVisible();
+});
+
+test('a habit is reported with its number of days in a period', async () => {
+  await showAnswer(buildAgendaQuery({ item_kind: 'habit', period: JANUARY }));
+
+  expect(
+    screen.getByText(/on 1 day in January\. The last was yesterday/),
+  ).toBeVisible();
+});
+
+test('an attendance answer denies only appointments and team events', async () => {
+  await showAnswer({
+    kind: 'attendance',
+    period: JANUARY,
+    hours: null,
+    attendee_ids: [team.id],
+    search_text: null,
+  });
+
+  expect(screen.getByText(/no appointment or team event/)).toBeVisible();
+});
+
+describe('an open expense card', () => {
+  const [, ownMember, otherMember] = SAMPLE_ACCOUNT.space_members;
+  const card: Schemas['ExpenseCard'] = {
+    kind: 'expense',
+    id: createId(),
+    space_id: sharedSpace.id,
+    amount: 6000,
+    currency: 'EUR',
+    date: '2027-01-08',
+    note: 'Pizza',
+    category_id: null,
+    ai_category_confidence: null,
+    ...buildEqualSplit(6000, ownMember.id, [ownMember.id, otherMember.id]),
+  };
+
+  test('cannot be confirmed after a participant has left', async () => {
+    await showReply({ cards: [card] });
+
+    await app.receiveRecords({
+      space_members: [{ ...otherMember, is_active: false }],
+    });
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+
+  test('cannot be confirmed after a participant was merged', async () => {
+    const split = buildEqualSplit(6000, ownMember.id, [
+      ownMember.id,
+      createId(),
+    ]);
+
+    await showReply({ cards: [{ ...card, ...split }] });
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+
+  test('is saved without a category that has been deleted', async () => {
+    await showReply({ cards: [{ ...card, category_id: createId() }] });
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+
+    expect(
+      expenseSelectors.selectById(app.store.getState(), card.id),
+    ).toMatchObject({ category_id: null });
+  });
 });
 
 test('an alert whose time has passed cannot be confirmed', async () => {

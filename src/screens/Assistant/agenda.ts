@@ -1,15 +1,21 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '@/app/store';
 import type { CalendarItem } from '@/redux/calendar/calendarItem';
-import { groupBy } from '@/domain/collections';
-import { listOverdueTasks, listUndatedTasks } from '@/domain/tasks/sections';
-import { getDueDate, type Task } from '@/domain/tasks/task';
+import { getDayStart } from '@/domain/calendar/dateRanges';
+import { sortOpenTasks } from '@/domain/tasks/sections';
+import {
+  createDueBeforePredicate,
+  getDueDate,
+  type Task,
+} from '@/domain/tasks/task';
 import { getLocalDate } from '@/domain/time';
 import { taskSelectors } from '@/redux/tasks/tasks';
-import { compareText, filterByQuery } from '@/text/search';
+import { filterByQuery } from '@/text/search';
 import {
   getAgendaRange,
-  getNowArgument,
   getQueryArgument,
+  getTodayArgument,
+  isPending,
   selectMatchingItems,
   SELECTOR_OPTIONS,
   type AgendaQuery,
@@ -29,99 +35,133 @@ export function isCalendarItem(entry: AgendaEntry): entry is CalendarItem {
   return 'recordId' in entry;
 }
 
-/** Returns the overdue tasks that were due before `date`. */
-function listEarlierTasks(tasks: Task[], date: string, now: number): Task[] {
-  const overdueTasks = listOverdueTasks(tasks, now);
-  return overdueTasks.filter(task => getDueDate(task)! < date);
+/** Takes `(state, query, today)` and returns the open tasks that the query lists as themselves, in order of deadline. */
+const selectListedTasks = createSelector(
+  [taskSelectors.selectAll, getQueryArgument, getTodayArgument],
+  (allTasks, query, today) => {
+    const { period, hours, item_kind: itemKind } = query;
+    const { firstDate, lastDate } = getAgendaRange(query, today);
+    const listsTasks =
+      (!itemKind || itemKind === 'task') &&
+      (query.is_overdue_only || (period ? query.is_to_do_list : !hours));
+    const tasks = listsTasks
+      ? sortOpenTasks(
+          filterByQuery(allTasks, query.search_text ?? '', task => task.title),
+        )
+      : [];
+    return {
+      tasks,
+      tasksById: new Map(tasks.map(task => [task.id, task])),
+      earlierTasks: tasks.filter(
+        task => (getDueDate(task) ?? firstDate) < firstDate,
+      ),
+      laterTasks: tasks.filter(task => {
+        const dueDate = getDueDate(task);
+        return !dueDate || dueDate > lastDate;
+      }),
+    };
+  },
+  SELECTOR_OPTIONS,
+);
+
+function filterItemsByTime(
+  items: CalendarItem[],
+  query: AgendaQuery,
+  now: number,
+): CalendarItem[] {
+  const dayStart = getDayStart(getLocalDate(now));
+  switch (query.position) {
+    case 'next':
+      // Among tasks, an overdue one is still next.
+      return items.filter(
+        item =>
+          isPending(item) &&
+          (query.item_kind === 'task' ||
+            item.startAt >= (item.isAllDay ? dayStart : now)),
+      );
+    case 'previous':
+      return items.filter(item => item.startAt < now);
+    default:
+      // A reminder stays open after its time, while it escalates.
+      return query.period
+        ? items
+        : items.filter(
+            item =>
+              item.kind === 'reminder' || !(item.isDone ?? item.endAt < now),
+          );
+  }
 }
 
-/** Returns the open tasks that are due after `date`, then those without a date. */
-function listLaterTasks(tasks: Task[], date: string): Task[] {
-  const datedTasks = tasks
-    .filter(task => !task.done_at && (getDueDate(task) ?? date) > date)
-    .sort((first, second) =>
-      compareText(getDueDate(first)!, getDueDate(second)!),
-    );
-  return [...datedTasks, ...listUndatedTasks(tasks)];
+/** Returns the first item of each record. */
+function listFirstItems(items: CalendarItem[]): CalendarItem[] {
+  const recordIds = new Set<string>();
+  return items.filter(({ recordId }) => {
+    const isFirst = !recordIds.has(recordId);
+    recordIds.add(recordId);
+    return isFirst;
+  });
 }
 
 /** Adds the tasks outside the query's range that it asks for. Without a period, each record is listed once. */
 function listEntries(
   items: CalendarItem[],
-  allTasks: Task[],
+  listedTasks: ReturnType<typeof selectListedTasks>,
   query: AgendaQuery,
   now: number,
 ): AgendaEntry[] {
-  const { period, hours, item_kind: itemKind, position } = query;
-  const { firstDate, lastDate } = getAgendaRange(query, now);
-  const includesOtherTasks =
-    (!itemKind || itemKind === 'task') &&
-    (period ? query.is_to_do_list : !hours);
-  const tasks = includesOtherTasks
-    ? filterByQuery(allTasks, query.search_text ?? '', task => task.title)
-    : [];
-  const earlierTasks = listEarlierTasks(tasks, firstDate, now);
-  if (period) {
-    return [...earlierTasks, ...items];
+  const { tasksById, earlierTasks, laterTasks } = listedTasks;
+  const overdueTasks = earlierTasks.filter(createDueBeforePredicate(now));
+  if (query.period) {
+    return [...overdueTasks, ...items];
   }
   // A task stays an item where its time is compared with that of other kinds.
-  const listedTasks = position && !itemKind ? [] : tasks;
-  const tasksById = new Map(listedTasks.map(task => [task.id, task]));
-  return [
-    ...earlierTasks,
-    ...[...groupBy(items, item => item.recordId)].map(
-      ([recordId, recordItems]) => tasksById.get(recordId) ?? recordItems[0]!,
-    ),
-    ...listLaterTasks(tasks, lastDate),
-  ];
+  const entries =
+    query.position && !query.item_kind
+      ? items
+      : listFirstItems(items).map(item => tasksById.get(item.recordId) ?? item);
+  return [...overdueTasks, ...entries, ...laterTasks];
 }
 
-/** Leaves out the all-day items of each day that has an item with a time. Tasks stay only if there is no item. */
-function preferTimedItems(entries: AgendaEntry[]): AgendaEntry[] {
-  const items = entries.filter(isCalendarItem);
-  const timedDates = new Set(
-    items
-      .filter(item => !item.isAllDay)
-      .map(item => getLocalDate(item.startAt)),
-  );
-  return items.length > 0
-    ? items.filter(
-        item => !item.isAllDay || !timedDates.has(getLocalDate(item.startAt)),
-      )
-    : entries;
-}
-
-function pickByPosition(
+/** An all-day item is first only if its day has no item with a time. A task is picked only if there is no item. */
+function findByPosition(
   entries: AgendaEntry[],
   position: NonNullable<AgendaQuery['position']>,
-): AgendaEntry[] {
-  switch (position) {
-    case 'first':
-    case 'next':
-      return preferTimedItems(entries).slice(0, 1);
-    case 'last':
-      return preferTimedItems(entries).slice(-1);
-    case 'previous':
-      return entries.filter(isCalendarItem).slice(-1);
+): AgendaEntry | undefined {
+  const items = entries.filter(isCalendarItem);
+  if (position === 'previous') {
+    return items.at(-1);
   }
+  if (position === 'last') {
+    return items.at(-1) ?? entries.at(-1);
+  }
+  const timedItem = items.find(item => !item.isAllDay);
+  const isOnFirstDay =
+    timedItem &&
+    getLocalDate(timedItem.startAt) === getLocalDate(items[0]!.startAt);
+  return isOnFirstDay ? timedItem : (items[0] ?? entries[0]);
 }
 
 /** Takes `(state, query, now)`. Only a past period, a search or a position includes done items. */
 export const selectAgenda = createSelector(
   [
-    selectMatchingItems,
-    taskSelectors.selectAll,
+    (state: RootState, query: AgendaQuery, now: number) =>
+      selectMatchingItems(state, query, getLocalDate(now)),
+    (state: RootState, query: AgendaQuery, now: number) =>
+      selectListedTasks(state, query, getLocalDate(now)),
     getQueryArgument,
-    getNowArgument,
+    (_state: RootState, _query: AgendaQuery, now: number) => now,
   ],
-  (items, tasks, query, now): Agenda => {
+  (items, listedTasks, query, now): Agenda => {
     const { period, search_text, position } = query;
     if (query.is_overdue_only) {
-      return { entries: listOverdueTasks(tasks, now), doneCount: 0 };
+      const entries = listedTasks.tasks.filter(createDueBeforePredicate(now));
+      return { entries, doneCount: 0 };
     }
-    const matches = listEntries(items, tasks, query, now);
+    const currentItems = filterItemsByTime(items, query, now);
+    const matches = listEntries(currentItems, listedTasks, query, now);
     if (position) {
-      return { entries: pickByPosition(matches, position), doneCount: 0 };
+      const entry = findByPosition(matches, position);
+      return { entries: entry ? [entry] : [], doneCount: 0 };
     }
     const includesDone =
       search_text || (period && period.last_day < getLocalDate(now));

@@ -1,5 +1,5 @@
 import type { AppStore } from '@/app/store';
-import { getLocalDate, getLocalTime } from '@/domain/time';
+import { getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import {
   skipOccurrence,
   snoozeOccurrence,
@@ -8,20 +8,23 @@ import { pauseTarget } from '@/redux/reminders/pauses';
 import { buildAgendaQuery } from '@/testing/assistant';
 import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildEvent } from '@/testing/planRecords';
-import { buildOccurrenceTarget, buildReminder } from '@/testing/records';
+import {
+  buildOccurrenceTarget,
+  buildReminder,
+  buildSentOccurrence,
+} from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
+import { isCalendarItem, selectAgenda } from './agenda';
 import { selectMatchingItems, type AgendaQuery } from './agendaItems';
 
 const MORNING = { start_time: '00:00', end_time: '11:59' };
 const EVENING = { start_time: '17:00', end_time: '23:59' };
 let store: AppStore;
 
-function listStarts(fields: Partial<AgendaQuery>): string[] {
-  return selectMatchingItems(
-    store.getState(),
-    buildAgendaQuery(fields),
-    TEST_NOW,
-  ).map(({ startAt }) => `${getLocalDate(startAt)} ${getLocalTime(startAt)}`);
+function listStarts(fields: Partial<AgendaQuery>, now = TEST_NOW): string[] {
+  return selectAgenda(store.getState(), buildAgendaQuery(fields), now)
+    .entries.filter(isCalendarItem)
+    .map(({ startAt }) => `${getLocalDate(startAt)} ${getLocalTime(startAt)}`);
 }
 
 describe('a reminder that is due twice a day', () => {
@@ -46,6 +49,22 @@ describe('a reminder that is due twice a day', () => {
     );
 
     expect(listStarts({ position: 'next' })).toEqual(['2027-01-08 10:30']);
+  });
+
+  test('is next in the evening once its morning time has passed', () => {
+    expect(listStarts({ position: 'next' }, TEST_NOW + 2 * HOUR_MS)).toEqual([
+      '2027-01-08 20:00',
+    ]);
+  });
+
+  test('is not searched for again when a minute passes', () => {
+    const query = buildAgendaQuery({ position: 'next' });
+    selectAgenda(store.getState(), query, TEST_NOW);
+    selectMatchingItems.resetRecomputations();
+
+    selectAgenda(store.getState(), query, TEST_NOW + MINUTE_MS);
+
+    expect(selectMatchingItems.recomputations()).toBe(0);
   });
 
   test('is still upcoming after a skip', () => {
@@ -75,6 +94,19 @@ describe('a reminder that is due twice a day', () => {
       '2027-12-31 20:00',
     ]);
   });
+});
+
+test('a reminder that is escalating is listed among the open ones', () => {
+  const reminder = buildReminder({
+    due_at: '2027-01-08T08:55:00Z',
+    next_due_at: null,
+  });
+  store = createTestStore({
+    reminders: [reminder],
+    occurrences: [buildSentOccurrence(reminder)],
+  });
+
+  expect(listStarts({ item_kind: 'reminder' })).toEqual(['2027-01-08 08:55']);
 });
 
 test('a question about reminders includes that of a task on its due date', () => {

@@ -1,4 +1,4 @@
-// Finds the dated items that a question about the user's plans can mean.
+// Finds the dated items that a question about the user's plans can mean. Nothing here depends on the time of day.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store';
 import {
@@ -15,9 +15,11 @@ import {
 } from '@/domain/calendar/hours';
 import { listReminderItemsInInterval } from '@/domain/calendar/reminderOccurrences';
 import { sortByNumber } from '@/domain/collections';
+import { isOpen } from '@/domain/reminders/occurrences';
+import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { isHandled, listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { isEventAnnouncement } from '@/domain/reminders/sources';
-import { addDays, DAY_MS, getLocalDate, getLocalTime } from '@/domain/time';
+import { addDays, DAY_MS, getLocalTime } from '@/domain/time';
 import type {
   CalendarItem,
   CalendarQuery,
@@ -58,11 +60,11 @@ type ListItems = (interval: Interval) => CalendarItem[];
 
 export const getQueryArgument = (_state: RootState, query: AgendaQuery) =>
   query;
-export const getNowArgument = (
+export const getTodayArgument = (
   _state: RootState,
   _query: AgendaQuery,
-  now: number,
-) => now;
+  today: string,
+) => today;
 
 /** `startAt` is part of the key, because the range depends on the phone's time zone. */
 const createCalendarQuery = weakMapMemoize(
@@ -77,9 +79,9 @@ const createCalendarQuery = weakMapMemoize(
 /** A query without a period covers the next 12 months. */
 export function getAgendaRange(
   { period }: AgendaQuery,
-  now: number,
+  today: string,
 ): CalendarQuery {
-  const firstDate = period?.first_day ?? getLocalDate(now);
+  const firstDate = period?.first_day ?? today;
   const lastDate = period?.last_day ?? addDays(firstDate, UPCOMING_DAY_COUNT);
   return createCalendarQuery(firstDate, lastDate, getDayStart(firstDate));
 }
@@ -88,40 +90,8 @@ export function isLongerThanWeek({ firstDate, lastDate }: DateRange): boolean {
   return lastDate >= addDays(firstDate, DAYS_PER_WEEK);
 }
 
-function isOpenItem(item: CalendarItem, now: number): boolean {
-  return !(item.isDone ?? item.endAt < now);
-}
-
-function hasStarted(item: CalendarItem, now: number): boolean {
-  return item.isAllDay
-    ? getLocalDate(item.startAt) < getLocalDate(now)
-    : item.startAt < now;
-}
-
-function isAtQueriedTime(
-  item: CalendarItem,
-  query: AgendaQuery,
-  now: number,
-): boolean {
-  if (
-    query.hours &&
-    !intersectsHours(item, query.hours, getAgendaRange(query, now))
-  ) {
-    return false;
-  }
-  switch (query.position) {
-    case 'next':
-      // Among tasks, an overdue one is still next.
-      return (
-        !item.isDone &&
-        item.chip !== PAUSED_CHIP &&
-        (query.item_kind === 'task' || !hasStarted(item, now))
-      );
-    case 'previous':
-      return item.startAt < now;
-    default:
-      return query.period !== null || isOpenItem(item, now);
-  }
+export function isPending({ isDone, chip }: CalendarItem): boolean {
+  return !isDone && chip !== PAUSED_CHIP;
 }
 
 /** Searches windows of growing length, because expanding a repeat over a long interval is slow. */
@@ -147,25 +117,39 @@ function findItem(
       );
 }
 
-/** Returns the occurrence at the query's position, or else the next open one, or else the last. */
-function findRepeatItem(
+/** Returns the occurrence that stands for a repeat. For "next" and "previous", each of today's is also a candidate. */
+function listRepeatItems(
   listItems: ListItems,
   query: AgendaQuery,
-  now: number,
-): CalendarItem | undefined {
-  const range = getAgendaRange(query, now);
-  if (query.position === 'last' || query.position === 'previous') {
-    return findItem('last', range, listItems);
+  today: string,
+): CalendarItem[] {
+  const range = getAgendaRange(query, today);
+  const day = createDateRange(today);
+  const includesToday = range.firstDate <= today && today <= range.lastDate;
+  const listTodayItems = () => (includesToday ? listItems(day) : []);
+  const getRangeFrom = (startAt: number) => ({
+    startAt: Math.max(range.startAt, startAt),
+    endAt: range.endAt,
+  });
+
+  switch (query.position) {
+    case 'next':
+      return listTodayItems().concat(
+        findItem('first', getRangeFrom(day.endAt), listItems) ?? [],
+      );
+    case 'previous': {
+      const endAt = Math.min(range.endAt, day.startAt);
+      return listTodayItems().concat(
+        findItem('last', { ...range, endAt }, listItems) ?? [],
+      );
+    }
   }
-  if (query.position || !query.period) {
-    return findItem('first', range, listItems);
-  }
-  const listOpenItems: ListItems = interval =>
-    listItems(interval).filter(item => isOpenItem(item, now));
-  return (
-    findItem('first', range, listOpenItems) ??
-    findItem('last', range, listItems)
-  );
+  const item = query.position
+    ? findItem(query.position, range, listItems)
+    : (findItem('first', getRangeFrom(day.startAt), interval =>
+        listItems(interval).filter(({ isDone }) => !isDone),
+      ) ?? findItem('last', range, listItems));
+  return item ? [item] : [];
 }
 
 /** Times of day recur, so a sample decides this without expanding all of `range`. */
@@ -188,64 +172,81 @@ function isPlannedInHours(
 const createCalendarItem = weakMapMemoize(toCalendarItem);
 
 /** Only a question about reminders includes those that the calendar shows as their task, event or bill. */
+function isQueriedOccurrence(item: ReminderItem, query: AgendaQuery): boolean {
+  const isListed = item.occurrence
+    ? query.period !== null || isOpen(item.occurrence)
+    : !isHandled(item.reminder, [], item.key);
+  return isListed && (query.item_kind === 'reminder' || !isShownAsSource(item));
+}
+
+function listReminderItems(
+  histories: ReminderHistory[],
+  query: AgendaQuery,
+  { firstDate: today }: DateRange,
+  idleIds: string[],
+  contactsById: ReturnType<typeof selectContactsById>,
+): CalendarItem[] {
+  const range = getAgendaRange(query, today);
+  const listsRepeatsOnce = isLongerThanWeek(range);
+
+  function listItems(
+    [reminder, occurrences]: ReminderHistory,
+    interval: Interval,
+  ) {
+    return sortByNumber(
+      listReminderItemsInInterval(reminder, interval, occurrences),
+      item => item.dueAt,
+    )
+      .filter(item => isQueriedOccurrence(item, query))
+      .map(item => createCalendarItem(item, contactsById))
+      .filter(item => intersectsHours(item, query.hours, range))
+      .filter(item => query.position !== 'next' || isPending(item));
+  }
+
+  function listMatches([reminder, occurrences]: ReminderHistory) {
+    if (!listsRepeatsOnce || !(reminder.repeat_rule || reminder.lead)) {
+      return listItems([reminder, occurrences], range);
+    }
+    // Without `next_due_at`, only the stored occurrences are searched.
+    const searchedReminder = isPlannedInHours(reminder, range, query.hours)
+      ? reminder
+      : { ...reminder, next_due_at: null };
+    return listRepeatItems(
+      interval => listItems([searchedReminder, occurrences], interval),
+      query,
+      today,
+    );
+  }
+
+  return filterByQuery(
+    histories,
+    query.search_text ?? '',
+    ([reminder]) => reminder.title,
+  )
+    .filter(
+      ([reminder]) =>
+        !isEventAnnouncement(reminder) && !idleIds.includes(reminder.id),
+    )
+    .flatMap(listMatches);
+}
+
 const selectMatchingReminders = createSelector(
   [
     selectReminderHistories,
+    getQueryArgument,
+    (_state: RootState, _query: AgendaQuery, today: string) =>
+      createCalendarQuery(today, today, getDayStart(today)),
     (state: RootState) => selectIdleReminderIds(state),
     selectContactsById,
-    getQueryArgument,
-    getNowArgument,
   ],
-  (histories, idleIds, contactsById, query, now): CalendarItem[] => {
-    const asksForReminders = query.item_kind === 'reminder';
-    if (query.item_kind && !asksForReminders) {
+  (histories, query, day, idleIds, contactsById): CalendarItem[] => {
+    if (query.item_kind && query.item_kind !== 'reminder') {
       return [];
     }
-    const range = getAgendaRange(query, now);
-    const listsRepeatsOnce = isLongerThanWeek(range);
-
-    function listItems(
-      [reminder, occurrences]: ReminderHistory,
-      interval: Interval,
-    ) {
-      return sortByNumber(
-        listReminderItemsInInterval(reminder, interval, occurrences),
-        item => item.dueAt,
-      )
-        .filter(item => item.occurrence || !isHandled(reminder, [], item.key))
-        .filter(item => asksForReminders || !isShownAsSource(item))
-        .map(item => createCalendarItem(item, contactsById))
-        .filter(item => isAtQueriedTime(item, query, now));
-    }
-
-    function listMatches([reminder, occurrences]: ReminderHistory) {
-      if (!listsRepeatsOnce || !(reminder.repeat_rule || reminder.lead)) {
-        return listItems([reminder, occurrences], range);
-      }
-      // Without `next_due_at`, only the stored occurrences are searched.
-      const searchedReminder = isPlannedInHours(reminder, range, query.hours)
-        ? reminder
-        : { ...reminder, next_due_at: null };
-      return (
-        findRepeatItem(
-          interval => listItems([searchedReminder, occurrences], interval),
-          query,
-          now,
-        ) ?? []
-      );
-    }
-
-    const items = filterByQuery(
-      histories.toArray(),
-      query.search_text ?? '',
-      ([reminder]) => reminder.title,
-    )
-      .filter(
-        ([reminder]) =>
-          !isEventAnnouncement(reminder) && !idleIds.includes(reminder.id),
-      )
-      .flatMap(listMatches);
-    return asksForReminders ? items : mergeLinkedItems(items);
+    const items = histories
+      .deriveItems(listReminderItems, query, day, idleIds, contactsById)
+      .toArray();
+    return query.item_kind || query.position ? items : mergeLinkedItems(items);
   },
   SELECTOR_OPTIONS,
 );
@@ -260,21 +261,22 @@ function getSearchableText({ kind, title, caption }: CalendarItem): string {
   return kind === 'event' ? `${title} ${caption}` : title;
 }
 
-/** Takes `(state, query, now)` and returns the items in order of time. A range longer than a week has one item per reminder. */
+/** Takes `(state, query, today)` and returns the items in order of time. In a range longer than a week, repeating reminders are not expanded. */
 export const selectMatchingItems = createSelector(
   [
-    (state: RootState, query: AgendaQuery, now: number) =>
-      selectItemsWithoutReminders(state, getAgendaRange(query, now)),
+    (state: RootState, query: AgendaQuery, today: string) =>
+      selectItemsWithoutReminders(state, getAgendaRange(query, today)),
     selectMatchingReminders,
     getQueryArgument,
-    getNowArgument,
+    getTodayArgument,
   ],
-  (items, reminderItems, query, now) => {
+  (items, reminderItems, query, today) => {
+    const range = getAgendaRange(query, today);
     const matches = filterByQuery(
       items.filter(({ kind }) => !query.item_kind || kind === query.item_kind),
       query.search_text ?? '',
       getSearchableText,
-    ).filter(item => isAtQueriedTime(item, query, now));
+    ).filter(item => intersectsHours(item, query.hours, range));
     return sortByNumber([...matches, ...reminderItems], item => item.startAt);
   },
   SELECTOR_OPTIONS,

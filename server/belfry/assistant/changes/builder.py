@@ -113,7 +113,7 @@ def _choose_similar_record(change: Change, reference: Reference, state: ParseSta
     if records := filter_by_action(reference.find_similar_records(), change.action):
         choice = "this" if len(records) == 1 else "one of these"
         return ask_for_record(f"I can't find {name}. Do you mean {choice}?", records, state)
-    explanation = f"I can't find {name} among your reminders, tasks, events, habits and bills."
+    explanation = f"I can't find {name} among your current reminders, tasks, events, habits and bills."
     raise (
         build_task_offer(explanation)
         if spans and not reference.kinds and change.action != "move"

@@ -17,18 +17,10 @@ import { describeFilter } from '@/text/money/periods';
 import { formatCount, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
 import { isCalendarItem, selectAgenda, type AgendaEntry } from '../../agenda';
-import { getAgendaRange, isLongerThanWeek } from '../../agendaItems';
+import { getAgendaRange } from '../../agendaItems';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
 import { OpenHabits } from './HabitsAnswer';
-import { HistoryLimitNote } from './HistoryLimitNote';
-
-/** A reminder's caption describes its repeat. */
-function isRepeatingReminder(entry: AgendaEntry): boolean {
-  return (
-    isCalendarItem(entry) && entry.kind === 'reminder' && Boolean(entry.caption)
-  );
-}
 
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   const styles = useStyles();
@@ -37,7 +29,7 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   );
   const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
-  const range = getAgendaRange(query, now);
+  const range = getAgendaRange(query, today);
   useLoadPhoneEvents(range.firstDate, range.lastDate);
   const overdueCount = period
     ? entries.filter(entry => !isCalendarItem(entry)).length
@@ -55,13 +47,14 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
     }
     const noun = itemKind ?? 'thing';
     const filterText = describeFilter(query, today);
+    const isPast = position === 'previous' || range.lastDate < today;
     const [entry] = entries;
     if (position && entry && isCalendarItem(entry)) {
       const startsEarlier = !entry.isAllDay && entry.startAt < range.startAt;
       const day =
         (!isOneDay || startsEarlier) &&
         formatDateInSentence(getLocalDate(entry.startAt), today);
-      const verb = position === 'previous' ? 'was' : 'is';
+      const verb = isPast ? 'was' : 'is';
       const subject = joinWords(
         'Your',
         position,
@@ -71,30 +64,29 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
           today,
         ),
       );
-      return `${subject} ${verb} ${entry.title}, ${joinWords(day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
+      return `${subject} ${verb} ${entry.title}, ${joinWords(entry.kind !== 'event' && 'due', day, entry.isAllDay ? isOneDay && 'all day' : `at ${formatTime(entry.startAt)}`)}.`;
     }
     if (position && entry) {
       return `Your ${position} task is ${entry.title}.`;
     }
     const noneText = itemKind ? `no ${noun}s` : 'nothing';
-    const upcomingText = entries.every(isCalendarItem)
+    const upcomingText = entries.every(
+      other => isCalendarItem(other) && other.endAt >= now,
+    )
       ? 'in the next 12 months'
-      : 'coming up';
+      : 'open now or in the next 12 months';
     const openText = itemKind === 'task' ? 'to do' : upcomingText;
-    const isPast = position === 'previous' || range.lastDate < today;
     const clauses = [
       joinWords(
         isPast ? 'You had' : 'You have',
         entries.length > 0 ? formatCount(entries.length, noun) : noneText,
-        !period && openText,
+        period
+          ? (itemKind === 'task' || itemKind === 'bill') && 'due'
+          : openText,
         filterText,
         period && position === 'next' && 'from now on',
         position === 'previous' && 'before now',
       ),
-      period &&
-        isLongerThanWeek(range) &&
-        entries.some(isRepeatingReminder) &&
-        'counting each repeating reminder once',
       overdueCount > 0 &&
         `including ${formatCount(overdueCount, 'overdue task')}`,
       doneCount > 0 && `not counting ${doneCount} done or skipped`,
@@ -140,16 +132,15 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
         items={entries}
         renderItem={renderEntry}
       />
-      {(!itemKind || itemKind === 'reminder') &&
-        !(position === 'previous' && entries.length > 0) && (
-          <HistoryLimitNote firstDate={range.firstDate} today={today} />
-        )}
       {query.is_to_do_list && isOneDay && (
         <OpenHabits date={period.first_day} today={today} />
       )}
       {(itemKind === 'bill' ||
         query.is_overdue_only ||
-        query.is_to_do_list) && <OverdueBills />}
+        query.is_to_do_list ||
+        query.search_text !== null) && (
+        <OverdueBills searchText={query.search_text ?? ''} />
+      )}
     </>
   );
 }

@@ -75,12 +75,12 @@ export function AttendanceAnswer({ query, now }: AnswerProps<'attendance'>) {
 
   const names = namedIds.flatMap(id => namesById.get(id) ?? []);
   const filterText = joinWords(
-    `with ${formatNames(names) || 'a team or a client'}`,
+    `booked with ${formatNames(names) || 'a team or a client'}`,
     !period && 'coming up',
     describeFilter(query, getLocalDate(now)),
   );
   if (eventDates.length === 0) {
-    return <Text>You have nothing {filterText}.</Text>;
+    return <Text>I found no appointment or team event {filterText}.</Text>;
   }
   return period && eventDates.length > MAX_DETAILED_DATE_COUNT ? (
     <AnswerList

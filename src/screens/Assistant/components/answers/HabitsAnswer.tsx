@@ -11,21 +11,24 @@ import {
   describePeriod,
   type Period,
 } from '@/text/money/periods';
-import { formatCount } from '@/text/phrases';
+import { formatDateInSentence } from '@/text/dates';
+import { formatCount, joinWords } from '@/text/phrases';
 import { filterByQuery } from '@/text/search';
 import { CARD_APPEARANCES } from '../../cardAppearance';
 import { AnswerList, type AnswerProps } from './AnswerList';
 
-function countCheckIns(habit: Habit, { first_day, last_day }: Period): number {
-  return habit.done_dates.filter(date => date >= first_day && date <= last_day)
-    .length;
+function listCheckInDates(
+  habit: Habit,
+  { first_day, last_day }: Period,
+): string[] {
+  return habit.done_dates.filter(date => date >= first_day && date <= last_day);
 }
 
 export function HabitsAnswer({ query, now }: AnswerProps<'agenda'>) {
   const today = getLocalDate(now);
   const period = query.period ?? { first_day: today, last_day: today };
-  const countsDueHabits =
-    period.first_day === period.last_day && !query.search_text;
+  const isOneDay = period.first_day === period.last_day;
+  const countsDueHabits = isOneDay && !query.search_text;
   const habits = filterByQuery(
     useAppSelector(selectSortedHabits),
     query.search_text ?? '',
@@ -35,7 +38,7 @@ export function HabitsAnswer({ query, now }: AnswerProps<'agenda'>) {
     isDueOn(habit, period.first_day),
   ).length;
   const doneCount = habits.filter(
-    habit => countCheckIns(habit, period) > 0,
+    habit => listCheckInDates(habit, period).length > 0,
   ).length;
   const filterText = describeFilter({ ...query, period, hours: null }, today);
 
@@ -49,9 +52,18 @@ export function HabitsAnswer({ query, now }: AnswerProps<'agenda'>) {
         ? `You checked off ${doneCount} of ${formatCount(dueCount, 'habit')} due ${filterText}.`
         : `You have no habits due ${filterText}.`;
     }
-    return otherHabits.length > 0
-      ? `You checked off ${doneCount} of ${habits.length} habits ${filterText}.`
-      : `${habit.name} is ${doneCount > 0 ? '' : 'not '}checked off ${describePeriod(period, today)}.`;
+    if (otherHabits.length > 0) {
+      return `You checked off ${doneCount} of ${habits.length} habits ${joinWords(!isOneDay && 'at least once', filterText)}.`;
+    }
+    const periodText = describePeriod(period, today);
+    if (isOneDay) {
+      return `${habit.name} is ${doneCount > 0 ? '' : 'not '}checked off ${periodText}.`;
+    }
+    const dates = listCheckInDates(habit, period).sort();
+    const lastDate = dates.at(-1);
+    return lastDate
+      ? `You checked off ${habit.name} on ${formatCount(dates.length, 'day')} ${periodText}. The last was ${formatDateInSentence(lastDate, today)}.`
+      : `You haven’t checked off ${habit.name} ${periodText}.`;
   }
 
   return (
@@ -86,7 +98,7 @@ export function OpenHabits({ date, today }: { date: string; today: string }) {
 
 function HabitRow({ habit, period }: { habit: Habit; period: Period }) {
   const navigation = useNavigation();
-  const doneCount = countCheckIns(habit, period);
+  const doneCount = listCheckInDates(habit, period).length;
   const label =
     period.first_day === period.last_day
       ? 'Done'

@@ -19,7 +19,6 @@ import { describeFilter } from '@/text/money/periods';
 import { filterByQuery } from '@/text/search';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
-import { HistoryLimitNote } from './HistoryLimitNote';
 
 /** Says what became of a contact's reminders. Days and times are on their clock. */
 export function PersonAnswer({ query, now }: AnswerProps<'person'>) {
@@ -57,27 +56,24 @@ export function PersonAnswer({ query, now }: AnswerProps<'person'>) {
     entry && getLocalDate(entry.item.dueAt, timeZone);
   const filterText = describeFilter(query, today);
   return (
-    <>
-      <AnswerList
-        summary={
-          entries.length > 0
-            ? `${contact.name}’s reminders ${filterText}: ${describeOutcomeCounts(entries, now)}.`
-            : `I found no reminders for ${contact.name} ${filterText}.`
-        }
-        items={entries}
-        renderItem={(entry, index) => (
-          <View key={`${entry.item.reminder.id}:${entry.item.scheduledAt}`}>
-            {period.first_day !== period.last_day &&
-              getDate(entry) !== getDate(entries[index - 1]) && (
-                <Text variant="label" color="muted" style={styles.sectionTitle}>
-                  {formatRelativeDate(getDate(entry)!, today)}
-                </Text>
-              )}
-            <HistoryEntryRow entry={entry} timeZone={timeZone} />
-          </View>
-        )}
-      />
-      <HistoryLimitNote firstDate={period.first_day} today={today} />
-    </>
+    <AnswerList
+      summary={
+        entries.length > 0
+          ? `${contact.name}’s reminders ${filterText}: ${describeOutcomeCounts(entries, now)}.`
+          : `I found no reminders for ${contact.name} ${filterText}.`
+      }
+      items={entries}
+      renderItem={(entry, index) => (
+        <View key={`${entry.item.reminder.id}:${entry.item.scheduledAt}`}>
+          {period.first_day !== period.last_day &&
+            getDate(entry) !== getDate(entries[index - 1]) && (
+              <Text variant="label" color="muted" style={styles.sectionTitle}>
+                {formatRelativeDate(getDate(entry)!, today)}
+              </Text>
+            )}
+          <HistoryEntryRow entry={entry} timeZone={timeZone} />
+        </View>
+      )}
+    />
   );
 }

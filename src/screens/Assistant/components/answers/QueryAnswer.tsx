@@ -1,3 +1,6 @@
+import { Text } from '@/components';
+import { getLocalDate } from '@/domain/time';
+import { describeOmissions } from '../../omissions';
 import { AgendaAnswer } from './AgendaAnswer';
 import type { AnswerProps } from './AnswerList';
 import { AttendanceAnswer } from './AttendanceAnswer';
@@ -12,6 +15,20 @@ import { SpendingAnswer } from './SpendingAnswer';
 
 /** Answers from the store, so an answer follows later changes to the records. */
 export function QueryAnswer({ query, now }: AnswerProps) {
+  const omissionText = describeOmissions(query, getLocalDate(now));
+  return (
+    <>
+      <AnswerContent query={query} now={now} />
+      {omissionText !== '' && (
+        <Text variant="caption" color="muted">
+          Not counted: {omissionText}.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function AnswerContent({ query, now }: AnswerProps) {
   switch (query.kind) {
     case 'agenda':
       return query.item_kind === 'habit' ? (
