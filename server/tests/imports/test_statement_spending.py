@@ -136,3 +136,20 @@ def test_transfer_to_an_own_account_or_card_is_recognized(cells):
 )
 def test_payment_to_someone_else_is_no_own_transfer(description):
     assert read_file(build_statement(f"2026-03-01,{description},-30.00")).rows[0].status == "new"
+
+
+@pytest.mark.parametrize(
+    ("headers", "foreign_cells", "domestic_cells"),
+    [
+        ("Amount,Currency,Amount,Currency", "-354.00,SEK,-26.50,GBP", "-3.40,GBP,-3.40,GBP"),
+        ("Amount,Currency,Amount,Currency", "-26.50,GBP,-354.00,SEK", "-3.40,GBP,-3.40,GBP"),
+        ("Currency,Amount,Currency,Amount", "SEK,-354.00,GBP,-26.50", "GBP,-3.40,GBP,-3.40"),
+        ("Amount,Currency,Amount", "-354.00,SEK,-26.50", "-3.40,GBP,-3.40"),
+    ],
+)
+def test_billed_one_of_two_amounts_with_one_header_is_proposed(headers, foreign_cells, domestic_cells):
+    content = join_lines(
+        f"Date,Text,{headers}", f"2026-03-01,Ica,{foreign_cells}", f"2026-03-02,Bakery,{domestic_cells}"
+    )
+
+    assert [(row.amount, row.currency) for row in read_file(content).rows] == [(2650, "GBP"), (340, "GBP")]

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field, replace
 from decimal import Decimal
 from itertools import pairwise
 
+from belfry.core.schemas import CURRENCY_CODES
 from belfry.imports.reading.amounts import list_currencies
 from belfry.imports.reading.table import UnreadableFileError
 from belfry.imports.statements import vocabulary
@@ -43,6 +44,8 @@ def propose_amount_columns(columns: list[Column], currency: str) -> AmountColumn
     named_singles = [single for single in singles if _is_named_amount(single.amount)]
     named_pair = _find_named_pair(columns, candidates)
     if named_singles:
+        shop_amount, _shop_currency = find_shop_columns(columns) or (None, None)
+        named_singles.sort(key=lambda single: single.amount is shop_amount)
         single = _choose_single(named_singles, values)
         return named_pair if named_pair and _is_unsigned_copy(single.amount, named_pair, values) else single
     if pair := named_pair or _find_exclusive_pair(columns, candidates, values):
@@ -52,6 +55,18 @@ def propose_amount_columns(columns: list[Column], currency: str) -> AmountColumn
         if singles
         else AmountColumns(candidates[0], is_certain=len(candidates) == 1)
     )
+
+
+def find_shop_columns(columns: list[Column]) -> tuple[Column, Column] | None:
+    """Return the shop's amount and its currency, if another amount has the same header.
+
+    An account has one currency, so the shop's amount is the one beside a column of several.
+    """
+    amounts = [column for column in columns if column.is_numeric and _is_named_amount(column)]
+    codes = next((column for column in columns if len(set(column.cells) & set(CURRENCY_CODES)) > 1), None)
+    if codes is None or len(amounts) != 2 or amounts[0].header != amounts[1].header:
+        return None
+    return min(amounts, key=lambda column: abs(column.index - codes.index)), codes
 
 
 def _list_candidates(values: dict[Column, Values]) -> list[Column]:

@@ -9,7 +9,7 @@ from belfry.core.schemas import CURRENCY_CODES, RequestSchema
 from belfry.imports.reading.amounts import AmountText
 from belfry.imports.reading.table import MAX_COLUMN_COUNT, UnreadableFileError
 from belfry.imports.statements import vocabulary
-from belfry.imports.statements.amount_columns import AmountColumns
+from belfry.imports.statements.amount_columns import AmountColumns, find_shop_columns
 from belfry.imports.statements.directions import find_direction_column
 from belfry.imports.statements.structure import MIN_TYPED_SHARE, Column
 
@@ -46,10 +46,12 @@ def find_currency_index(columns: list[Column], amount_index: int) -> int | None:
     """Return the index of the column of currency codes that is nearest to the amount, preferably after it."""
     if _has_only_shop_currency(columns, columns[amount_index]):
         return None
+    shop_amount, shop_currency = find_shop_columns(columns) or (None, None)
     indexes = [
         column.index
         for column in columns
         if _is_currency_column(column)
+        and (column is not shop_currency or columns[amount_index] is shop_amount)
         and not column.has_hint(vocabulary.FOREIGN_HEADER, vocabulary.SECONDARY_AMOUNT_HEADER)
     ]
     return min(indexes, key=lambda index: (abs(index - amount_index), -index), default=None)
