@@ -120,6 +120,6 @@ export function describeBalances(
 export function describeUndo({ kept_count }: ImportRecord): string {
   return joinDetails(
     'Undone',
-    kept_count > 0 && `${formatCount(kept_count, 'changed row')} kept`,
+    kept_count > 0 && `${formatCount(kept_count, 'row')} kept`,
   );
 }

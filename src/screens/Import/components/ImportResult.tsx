@@ -14,7 +14,7 @@ import { updatePreferences } from '@/redux/account/preferences';
 import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
 import { selectPersonalSpace } from '@/redux/money/spaces';
 import { formatCount } from '@/text/phrases';
-import { listSortedDates } from '../importTexts';
+import { describeUndo, listSortedDates } from '../importTexts';
 import { DoubleCountBanner } from './DoubleCountBanner';
 import { SOURCES } from './sources';
 
@@ -67,7 +67,11 @@ export function ImportResult({
       <ScrollArea isForm>
         <EmptyState
           icon={CircleCheck}
-          title={`Imported into ${record.target_name}`}
+          title={
+            record.undone_at
+              ? describeUndo(record)
+              : `Imported into ${record.target_name}`
+          }
           message={`${formatCount(record.row_count, 'row')} from ${record.file_name}`}
         />
         <DoubleCountBanner rows={rows} />

@@ -63,7 +63,7 @@ export function PastImportRow({
           )
         }
       />
-      <FieldError message={request.errorMessage} />
+      {canUndo && <FieldError message={request.errorMessage} />}
       {dialog.isOpen && (
         <ConfirmDialog
           title="Undo this import?"

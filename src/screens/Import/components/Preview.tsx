@@ -53,6 +53,7 @@ export function Preview(props: PreviewProps) {
             .slice(0, EXAMPLE_ROW_COUNT)
             .map(row => <PreviewListRow key={row.number} row={row} />)}
       </RowCard>
+      <DoubleCountBanner rows={rows} />
       {preview.sheet_name && (
         <Banner
           tone="neutral"
@@ -63,7 +64,6 @@ export function Preview(props: PreviewProps) {
       {statement && <StatementQuestions {...props} statement={statement} />}
       <DateOrderChoice {...props} />
       {splitwise && <PeopleSection {...props} splitwise={splitwise} />}
-      <DoubleCountBanner rows={rows} />
       {preview.rates.length > 0 && (
         <RowCard>
           {preview.rates.map(rate => (
