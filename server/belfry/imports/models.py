@@ -30,6 +30,8 @@ class Import(OwnedRecord):
     created_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     """The target and the members, if the import created them."""
     member_ids_by_name: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
+    matched_row_dates: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
+    """By record id: the ISO date of the row that was left out as its likely match."""
     row_count: Mapped[int]
     created_at: Mapped[datetime]
     undone_at: Mapped[datetime | None]

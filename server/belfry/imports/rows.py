@@ -97,7 +97,11 @@ class Row:
     remarks: list[RowRemark] = field(default_factory=list)
     is_selected: bool = False
     earlier_record_id: UUID | None = None
-    """The record that an earlier import created for a `DUPLICATE` or `CHANGED` row."""
+    """The existing record of a `DUPLICATE`, `CHANGED` or `LIKELY_MATCH` row."""
+
+    @property
+    def is_accepted_match(self) -> bool:
+        return self.status is RowStatus.LIKELY_MATCH and not self.is_selected
 
 
 @dataclass(kw_only=True)
@@ -111,7 +115,7 @@ class MoneyRow(Row):
     """By the index of the person in the file. Empty for a statement."""
     owed_amounts: dict[int, int] = field(default_factory=dict)
     stored_balances: list[int] = field(default_factory=list)
-    """For a `CHANGED` row: what each person paid minus what they owe, according to its record."""
+    """For a `CHANGED` or `LIKELY_MATCH` row: what each person paid minus what they owe in its record."""
     source_category: str = ""
     category_name: str = ""
     category_id: UUID | None = None
@@ -134,6 +138,10 @@ def compute_fingerprint(description: str, *values: object) -> str:
     return compute_digest(normalize_text(description), *values)
 
 
-def apply_selections(rows: Sequence[Row], selections: Mapping[int, bool]) -> None:
+def apply_selections(
+    rows: Sequence[Row], selections: Mapping[int, bool], duplicate_selections: Mapping[int, bool]
+) -> None:
+    """A row loses its selection if it has become a duplicate since, such as through another device."""
     for row in rows:
-        row.is_selected = selections.get(row.number, row.status is RowStatus.NEW)
+        choices = duplicate_selections if row.status is RowStatus.DUPLICATE else selections
+        row.is_selected = choices.get(row.number, row.status is RowStatus.NEW)

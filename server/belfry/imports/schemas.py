@@ -14,7 +14,7 @@ from belfry.imports.reading.table import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from belfry.imports.rows import MatchedRecord, RowKind, RowRemark, RowStatus, SkippedRow
 from belfry.imports.statements.columns import ColumnRoles
 from belfry.imports.statements.directions import SpendingSign
-from belfry.imports.statements.layout import LayoutChoices
+from belfry.imports.statements.layout import GuessedDirection, LayoutChoices
 
 PersonChoice = UUID | Literal["you", "new"]
 """A member's id, the importing user, or a member without an account that the import adds."""
@@ -27,6 +27,9 @@ class ImportOptions(RequestSchema):
     rates: dict[CurrencyCode, Rate] = Field({}, max_length=200)
     layout: LayoutChoices = LayoutChoices()
     selections: dict[int, bool] = Field({}, max_length=MAX_ROW_COUNT, description="By row number.")
+    duplicate_selections: dict[int, bool] = Field(
+        {}, max_length=MAX_ROW_COUNT, description="Replaces selections for duplicate and changed rows."
+    )
     category_ids: dict[int, UUID | None] = Field({}, max_length=MAX_ROW_COUNT, description="By row number.")
 
 
@@ -78,6 +81,7 @@ class StatementPreview(ResponseSchema):
     columns: list[PreviewColumn]
     roles: ColumnRoles
     spending_sign: SpendingSign
+    guessed_directions: list[GuessedDirection]
     decimal_separator: DecimalSeparator
     assumed_currency: str | None = Field(description="Null if the file names its currency without doubt.")
     is_remembered: bool

@@ -86,10 +86,8 @@ def _prepare_money_file(
         session = transaction.session
         context = load_money_context(session, user, file, find_target_space(session, user, file, request))
         history = load_category_history(session, user.id)
-    new_fingerprints, selections = (
-        find_new_fingerprints(file.rows, context.earlier_rows),
-        request.options.selections,
-    )
+    new_fingerprints = find_new_fingerprints(file.rows, context.earlier_rows)
+    selections = request.options.selections | request.options.duplicate_selections
     rows = [row for row in file.rows if row.fingerprint in new_fingerprints or selections.get(row.number)]
     names = list(context.category_ids if context.space else DEFAULT_CATEGORIES)
     propose_categories(get_ai_service(runtime.settings), rows, names, history)

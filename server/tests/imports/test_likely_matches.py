@@ -6,10 +6,12 @@ from tests.imports.helpers import (
     import_file,
     list_statuses,
     preview_file,
+    undo_import,
 )
 
 BAKERY = "2027-01-04,Bakery,-3.40"
 BIG_SHOP = "2027-01-03,Big shop,Groceries,54.10,EUR,27.05,-27.05,0.00"
+RENAMED_SHOP = BIG_SHOP.replace("Big shop", "Tesco")
 REPAYMENT = "2027-01-03,Maya paid Priya,Payment,54.10,EUR,54.10,0.00,-54.10"
 STATEMENT = build_statement(BAKERY, "2027-01-05,TESCO STORES 2041,-54.10")
 
@@ -79,3 +81,52 @@ def test_payment_of_another_person_from_splitwise_is_not_remarked(account):
     [row] = preview_file(account, build_splitwise_export(BIG_SHOP), people=["new", "you", "new"])["rows"]
 
     assert row["remarks"] == []
+
+
+def test_manual_expense_that_matched_one_statement_does_not_match_the_next(account, personal_space):
+    personal_space.create_expense(340, date="2027-01-03")
+    import_file(account, STATEMENT)
+
+    assert list_statuses(account, build_statement("2027-01-06,Bakery,-3.40")) == ["new"]
+
+
+def test_manual_expense_matches_the_same_row_of_an_overlapping_statement(account, personal_space):
+    personal_space.create_expense(340, date="2027-01-03")
+    import_file(account, STATEMENT)
+
+    content = build_statement("2027-01-03,Bakery,-3.40", BAKERY)
+
+    assert list_statuses(account, content) == ["new", "likely_match"]
+
+
+def test_overlapping_row_leaves_a_later_manual_expense_to_its_own_row(account, personal_space):
+    personal_space.create_expense(340, date="2027-01-03")
+    import_file(account, STATEMENT)
+    personal_space.create_expense(340, date="2027-01-04")
+
+    content = build_statement(BAKERY, "2027-01-05,Bakery,-3.40")
+
+    assert list_statuses(account, content) == ["likely_match", "likely_match"]
+
+
+def test_manual_expense_can_match_another_row_after_undo(account, personal_space):
+    personal_space.create_expense(340, date="2027-01-03")
+    undo_import(account, import_file(account, STATEMENT))
+
+    assert list_statuses(account, build_statement("2027-01-06,Bakery,-3.40")) == ["likely_match"]
+
+
+def test_expense_renamed_in_splitwise_is_not_listed_for_deletion(account):
+    space_id = import_file(account, build_splitwise_export(BIG_SHOP))["target_id"]
+
+    preview = preview_file(account, build_splitwise_export(RENAMED_SHOP), space_id=space_id)
+
+    assert preview["splitwise"]["outdated_records"] == []
+
+
+def test_record_of_a_likely_match_counts_in_the_splitwise_balances(account):
+    space_id = import_file(account, build_splitwise_export(BIG_SHOP))["target_id"]
+
+    preview = preview_file(account, build_splitwise_export(RENAMED_SHOP), space_id=space_id)
+
+    assert [person["balances"][0]["amount"] for person in preview["splitwise"]["people"]] == [2705, -2705, 0]

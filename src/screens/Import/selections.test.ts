@@ -1,4 +1,4 @@
-import { buildSelectionChanges } from './selections';
+import { buildSelectionChanges, mergeSelectionChanges } from './selections';
 
 const task = { number: 2, status: 'new' } as const;
 const subtask = { number: 3, status: 'new', parent_number: 2 } as const;
@@ -26,4 +26,17 @@ test('selecting a subtask does not import its existing task again', () => {
       true,
     ),
   ).toEqual({ 3: true });
+});
+
+test('the selection of a duplicate is sent apart from the others', () => {
+  expect(
+    mergeSelectionChanges(
+      [{ ...task, status: 'duplicate' }, subtask],
+      { selections: { 4: false } },
+      { 2: true, 3: true },
+    ),
+  ).toEqual({
+    selections: { 3: true, 4: false },
+    duplicate_selections: { 2: true },
+  });
 });

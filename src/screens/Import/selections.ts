@@ -1,4 +1,4 @@
-import type { PreviewRow } from '@/redux/imports/imports';
+import type { ImportOptions, PreviewRow } from '@/redux/imports/imports';
 
 type SelectableRow = Pick<PreviewRow, 'number' | 'status' | 'parent_number'>;
 
@@ -20,4 +20,22 @@ export function buildSelectionChanges(
     }
   }
   return changes;
+}
+
+/** Keeps the ticks of duplicates apart, so that the server can drop the tick of a row that becomes one. */
+export function mergeSelectionChanges(
+  rows: SelectableRow[],
+  options: ImportOptions,
+  changes: Record<number, boolean>,
+): ImportOptions {
+  const selections = { ...options.selections };
+  const duplicateSelections = { ...options.duplicate_selections };
+  for (const { number, status } of rows) {
+    const isSelected = changes[number];
+    if (isSelected !== undefined) {
+      const isDuplicate = status === 'duplicate' || status === 'changed';
+      (isDuplicate ? duplicateSelections : selections)[number] = isSelected;
+    }
+  }
+  return { selections, duplicate_selections: duplicateSelections };
 }

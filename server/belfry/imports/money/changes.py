@@ -16,7 +16,7 @@ from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.spaces.models import Space
 
 StoredBalances = Mapping[UUID, Mapping[str, int]]
-"""By record id and then by member id, in the currency of the record's row."""
+"""By record id and then by member id, in the currency of the record's row if it has one."""
 
 
 def load_stored_balances(
@@ -27,16 +27,17 @@ def load_stored_balances(
     balances: dict[UUID, Counter[str]] = defaultdict(Counter)
     expenses = select(Expense.id, Expense.currency, Expense.payments, Expense.shares)
     for record_id, currency, payments, shares in session.execute(expenses.filter_by(space_id=space.id)):
-        if (row := rows_by_record_id.get(record_id)) and row.currency == currency:
+        row = rows_by_record_id.get(record_id)
+        if row is None or row.currency == currency:
             balances[record_id].update({payment["member_id"]: payment["amount"] for payment in payments})
             balances[record_id].subtract({share["member_id"]: share["amount"] for share in shares})
     for settlement in session.scalars(select(Settlement).filter_by(space_id=space.id)):
-        if row := rows_by_record_id.get(settlement.id):
-            # A settlement stores only its converted amount.
-            amount = settlement.amount if row.currency == space.currency else row.amount
-            balances[settlement.id].update(
-                {str(settlement.from_member_id): amount, str(settlement.to_member_id): -amount}
-            )
+        row = rows_by_record_id.get(settlement.id)
+        # A settlement stores only its converted amount.
+        amount = row.amount if row and row.currency != space.currency else settlement.amount
+        balances[settlement.id].update(
+            {str(settlement.from_member_id): amount, str(settlement.to_member_id): -amount}
+        )
     return balances
 
 
@@ -47,8 +48,7 @@ def mark_changed_rows(
     duplicates = [row for row in rows if row.status is RowStatus.DUPLICATE]
     unmatched = defaultdict(list)
     for row in duplicates:
-        by_member_id = stored_balances.get(row.earlier_record_id, {}) if row.earlier_record_id else {}
-        unmatched[row.fingerprint].append([by_member_id.get(member_id, 0) for member_id in member_ids])
+        unmatched[row.fingerprint].append(_list_balances(row, member_ids, stored_balances))
     for row in duplicates:
         balances = [row.get_balance(index) for index in range(len(member_ids))]
         if balances in unmatched[row.fingerprint]:
@@ -58,3 +58,16 @@ def mark_changed_rows(
     for row in duplicates:
         if row.status is RowStatus.CHANGED:
             row.stored_balances = unmatched[row.fingerprint].pop()
+
+
+def set_matched_balances(
+    rows: Sequence[MoneyRow], member_ids: Sequence[str], stored_balances: StoredBalances
+) -> None:
+    for row in rows:
+        if row.status is RowStatus.LIKELY_MATCH:
+            row.stored_balances = _list_balances(row, member_ids, stored_balances)
+
+
+def _list_balances(row: MoneyRow, member_ids: Sequence[str], stored_balances: StoredBalances) -> list[int]:
+    by_member_id = stored_balances.get(row.earlier_record_id, {}) if row.earlier_record_id else {}
+    return [by_member_id.get(member_id, 0) for member_id in member_ids]

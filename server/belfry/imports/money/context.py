@@ -3,6 +3,7 @@
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
+from datetime import date
 from decimal import Decimal
 from statistics import mode
 from uuid import UUID
@@ -15,6 +16,7 @@ from belfry.imports.models import Import, ImportedRow, ImportKind
 from belfry.imports.money.changes import StoredBalances, load_stored_balances
 from belfry.imports.money.matches import (
     ExistingRecord,
+    load_matched_row_dates,
     load_outdated_records,
     load_personal_candidates,
     load_splitwise_candidates,
@@ -56,8 +58,9 @@ class MoneyContext:
     """By name."""
     earlier_rows: Sequence[EarlierRow] = ()
     existing_records: Sequence[ExistingRecord] = ()
+    matched_row_dates: Mapping[UUID, date] = field(default_factory=dict)
     personal_expenses: Sequence[ExistingRecord] = ()
-    outdated_records: Sequence[MatchedRecord] = ()
+    outdated_records: Mapping[UUID, MatchedRecord] = field(default_factory=dict)
     stored_balances: StoredBalances = field(default_factory=dict)
     earlier_rates: Mapping[str, Decimal] = field(default_factory=dict)
     """By currency, from earlier Splitwise files."""
@@ -110,14 +113,18 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         return context
     # A purchase is the same one in whichever space the user has put it.
     is_own_statement = Import.owner_id == user.id if isinstance(file, Statement) else false()
-    earlier_rows = load_earlier_rows(session, file.rows, (Import.target_id == space.id) | is_own_statement)
+    scope = (Import.target_id == space.id) | is_own_statement
+    kind = ImportKind.STATEMENT if isinstance(file, Statement) else ImportKind.SPLITWISE
+    earlier_rows = load_earlier_rows(session, file.rows, scope)
     new_fingerprints = find_new_fingerprints(file.rows, earlier_rows)
     new_dates = [row.date for row in file.rows if row.fingerprint in new_fingerprints]
+    if isinstance(file, SplitwiseExport):
+        stored_balances = load_stored_balances(session, space, file.rows, earlier_rows)
+        context = replace(context, stored_balances=stored_balances)
     if isinstance(file, SplitwiseExport) and earlier_rows:
         context = replace(
             context,
             outdated_records=load_outdated_records(session, space, file.rows),
-            stored_balances=load_stored_balances(session, space, file.rows, earlier_rows),
             earlier_rates=_load_earlier_rates(session, space),
         )
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
@@ -133,6 +140,7 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         },
         category_ids=load_category_ids(session, space.id),
         earlier_rows=earlier_rows,
+        matched_row_dates=load_matched_row_dates(session, kind, scope),
         existing_records=load_statement_candidates(session, user.id, space, new_dates)
         if isinstance(file, Statement)
         else load_splitwise_candidates(session, space, new_dates),

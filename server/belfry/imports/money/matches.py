@@ -7,7 +7,7 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, cast, func, literal, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, cast, func, literal, or_, select
 from sqlalchemy.orm import Session
 
 from belfry.imports.models import Import, ImportedRow, ImportKind
@@ -109,7 +109,9 @@ def load_personal_candidates(session: Session, user_id: UUID, dates: Sequence[da
     ]
 
 
-def load_outdated_records(session: Session, space: Space, rows: Sequence[MoneyRow]) -> list[MatchedRecord]:
+def load_outdated_records(
+    session: Session, space: Space, rows: Sequence[MoneyRow]
+) -> dict[UUID, MatchedRecord]:
     """Return the records from earlier Splitwise files that `rows` no longer has. A repayment has no note."""
     fingerprints = select(func.unnest(cast([row.fingerprint for row in rows], ARRAY(Text))))
     record_ids = session.scalars(
@@ -119,25 +121,52 @@ def load_outdated_records(session: Session, space: Space, rows: Sequence[MoneyRo
         .where(ImportedRow.fingerprint.not_in(fingerprints))
     ).all()
     ids = select(func.unnest(cast(record_ids, ARRAY(Uuid))))
-    expenses = select(Expense.note, Expense.date).where(Expense.space_id == space.id, Expense.id.in_(ids))
-    settlements = select(literal(""), Settlement.date).where(Settlement.id.in_(ids))
-    return [MatchedRecord(*row) for row in session.execute(expenses.union_all(settlements).order_by("date"))]
+    expenses = select(Expense.id, Expense.note, Expense.date).where(
+        Expense.space_id == space.id, Expense.id.in_(ids)
+    )
+    settlements = select(Settlement.id, literal(""), Settlement.date).where(Settlement.id.in_(ids))
+    records = session.execute(expenses.union_all(settlements).order_by("date"))
+    return {record_id: MatchedRecord(note, day) for record_id, note, day in records}
 
 
-def mark_likely_matches(rows: Sequence[MoneyRow], records: Sequence[ExistingRecord]) -> None:
-    """Pair each record with at most one new row of its amount. An imported record needs the same date."""
+def load_matched_row_dates(
+    session: Session, kind: ImportKind, scope: ColumnElement[bool]
+) -> dict[UUID, date]:
+    """Return `Import.matched_row_dates` of the imports in `scope` that are not undone."""
+    mappings = select(Import.matched_row_dates).filter_by(kind=kind, undone_at=None).where(scope)
+    return {
+        UUID(record_id): date.fromisoformat(day)
+        for mapping in session.scalars(mappings)
+        for record_id, day in mapping.items()
+    }
+
+
+def mark_likely_matches(
+    rows: Sequence[MoneyRow], records: Sequence[ExistingRecord], matched_row_dates: Mapping[UUID, date]
+) -> None:
+    """Pair each record with at most one new row of its amount.
+
+    A record that an earlier file has created or matched needs the date of that file's row.
+    """
     duplicate_ids = {row.earlier_record_id for row in rows}
     unmatched = defaultdict(list)
-    for record in sorted(records, key=lambda record: not record.is_imported):
+    exact_date_ids = {record.id for record in records if record.is_imported} | matched_row_dates.keys()
+    for record in sorted(records, key=lambda record: record.id not in exact_date_ids):
         if record.id not in duplicate_ids:
-            unmatched[record.kind, record.amount, record.currency, record.date].append(record)
+            day = matched_row_dates.get(record.id, record.date)
+            unmatched[record.kind, record.amount, record.currency, day].append(record)
     for day_offset in DAY_OFFSETS:
         offset = timedelta(days=day_offset)
         for row in rows:
             candidates = unmatched.get((row.kind, row.amount, row.currency, row.date + offset))
-            if row.status is RowStatus.NEW and candidates and not (day_offset and candidates[-1].is_imported):
-                record = candidates.pop()
+            if (
+                row.status is RowStatus.NEW
+                and candidates
+                and not (day_offset and candidates[-1].id in exact_date_ids)
+            ):
+                record = candidates.pop(-1 if day_offset else 0)
                 row.status, row.match = RowStatus.LIKELY_MATCH, MatchedRecord(record.note, record.date)
+                row.earlier_record_id = record.id
 
 
 def mark_personal_matches(

@@ -49,9 +49,9 @@ def _compute_balance(
     """A duplicate that is selected counts twice."""
     counted_rows = [row for row in rows if row.is_selected]
     counted_rows += [row for row in rows if row.status is RowStatus.DUPLICATE]
-    changed_amount = sum(row.stored_balances[index] for row in rows if row.status is RowStatus.CHANGED)
-    amount = changed_amount + sum(row.get_balance(index) for row in counted_rows)
-    exact = convert_to_major_units(changed_amount, currency) + sum(
+    stored_amount = sum(row.stored_balances[index] for row in rows if row.stored_balances)
+    amount = stored_amount + sum(row.get_balance(index) for row in counted_rows)
+    exact = convert_to_major_units(stored_amount, currency) + sum(
         file.values_by_row_number[row.number][index] for row in counted_rows
     )
     total = file.totals_by_currency[currency][index] if currency in file.totals_by_currency else exact

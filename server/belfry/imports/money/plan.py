@@ -5,7 +5,7 @@ from datetime import date
 
 from belfry.core.errors import NotFoundError
 from belfry.imports.models import ImportKind
-from belfry.imports.money.changes import mark_changed_rows
+from belfry.imports.money.changes import mark_changed_rows, set_matched_balances
 from belfry.imports.money.context import MoneyContext, MoneyFile, get_new_space_name
 from belfry.imports.money.matches import mark_likely_matches, mark_personal_matches
 from belfry.imports.money.people import compute_balances, resolve_people
@@ -42,8 +42,8 @@ def read_money_file(rows: list[TableRow], choices: LayoutChoices, defaults: Read
 def plan_money_import(file: MoneyFile, request: ImportRequest, context: MoneyContext) -> ImportPreview:
     """Set the status, selection and category of each row of `file`, and return the preview."""
     mark_duplicates(file.rows, context.earlier_rows)
-    mark_likely_matches(file.rows, context.existing_records)
-    apply_selections(file.rows, request.options.selections)
+    mark_likely_matches(file.rows, context.existing_records, context.matched_row_dates)
+    apply_selections(file.rows, request.options.selections, request.options.duplicate_selections)
     _assign_categories(file, request.options, context)
     rates = _resolve_rates(file, request.options, context)
     splitwise = None if isinstance(file, Statement) else _reconcile_splitwise(file, request, context)
@@ -111,6 +111,7 @@ def _describe_statement(file: Statement) -> StatementPreview:
         ],
         roles=layout.roles,
         spending_sign=layout.spending_sign,
+        guessed_directions=layout.guessed_directions,
         decimal_separator=layout.decimal_separator,
         assumed_currency=layout.currency if layout.is_currency_assumed else None,
         is_remembered=layout.is_remembered,
@@ -123,6 +124,8 @@ def _reconcile_splitwise(
     choices = resolve_people(file.names, request.options.people, context)
     member_ids = [str(context.own_member_id if choice == "you" else choice) for choice in choices]
     mark_changed_rows(file.rows, member_ids, context.stored_balances)
+    set_matched_balances(file.rows, member_ids, context.stored_balances)
+    matched_ids = {row.earlier_record_id for row in file.rows if row.is_accepted_match}
     if "you" in choices:
         mark_personal_matches(file.rows, choices.index("you"), context.personal_expenses)
     return SplitwisePreview(
@@ -131,6 +134,8 @@ def _reconcile_splitwise(
             for name, choice, balances in zip(file.names, choices, compute_balances(file), strict=True)
         ],
         has_totals={row.currency for row in file.rows} <= file.totals_by_currency.keys(),
-        outdated_records=list(context.outdated_records),
+        outdated_records=[
+            record for record_id, record in context.outdated_records.items() if record_id not in matched_ids
+        ],
         new_space_name=get_new_space_name(request),
     )

@@ -127,6 +127,9 @@ def write_money_import(
     record.member_ids_by_name = {
         person.name: str(member_id) for person, member_id in zip(people, builder.member_ids, strict=True)
     }
+    record.matched_row_dates = {
+        str(row.earlier_record_id): row.date.isoformat() for row in file.rows if row.is_accepted_match
+    }
     for kind, model, limit_name, build_values in (
         (RowKind.EXPENSE, Expense, LimitName.EXPENSES, builder.build_expense),
         (RowKind.SETTLEMENT, Settlement, LimitName.SETTLEMENTS, builder.build_settlement),

@@ -2,9 +2,12 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
 
 from belfry.core.errors import ApiError
-from belfry.core.schemas import CURRENCY_CODES, CurrencyCode, RequestSchema
+from belfry.core.schemas import CURRENCY_CODES, CurrencyCode, Line, RequestSchema
 from belfry.imports.questions import ImportQuestion
 from belfry.imports.reading.amounts import (
     AmountText,
@@ -18,7 +21,7 @@ from belfry.imports.reading.dates import DateColumn, DateOrder, read_date_column
 from belfry.imports.reading.text import normalize_text
 from belfry.imports.rows import compute_digest
 from belfry.imports.statements import vocabulary
-from belfry.imports.statements.amount_columns import find_header_symbol, propose_amount_columns
+from belfry.imports.statements.amount_columns import AmountColumns, find_header_symbol, propose_amount_columns
 from belfry.imports.statements.columns import ColumnRoles, find_currency_index, propose_roles
 from belfry.imports.statements.directions import (
     SpendingSign,
@@ -26,11 +29,17 @@ from belfry.imports.statements.directions import (
     is_direction_certain,
     is_direction_guessed,
     marks_credits_with_plus,
+    normalize_direction,
     propose_spending_sign,
     read_directions,
 )
 from belfry.imports.statements.fees import propose_fee_column
 from belfry.imports.statements.structure import Column, Structure
+
+MAX_DIRECTION_COUNT = 20
+MAX_DIRECTION_LENGTH = 60
+
+Direction = Annotated[Line, StringConstraints(max_length=MAX_DIRECTION_LENGTH)]
 
 
 class LayoutChoices(RequestSchema):
@@ -38,6 +47,7 @@ class LayoutChoices(RequestSchema):
 
     roles: ColumnRoles | None = None
     spending_sign: SpendingSign | None = None
+    spending_by_direction: dict[Direction, bool] | None = Field(None, max_length=MAX_DIRECTION_COUNT)
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
     currency: CurrencyCode | None = None
@@ -52,6 +62,16 @@ class ReadingDefaults:
 
 
 @dataclass(frozen=True)
+class GuessedDirection:
+    """A value of the direction column whose meaning the file does not show."""
+
+    key: str
+    """The key in `LayoutChoices.spending_by_direction`."""
+    text: str
+    is_spending: bool
+
+
+@dataclass(frozen=True)
 class Layout:
     key: str
     """Equal for two statements of the same bank."""
@@ -63,6 +83,7 @@ class Layout:
     decimal_separator: DecimalSeparator
     spending_sign: SpendingSign
     spending_by_direction: Mapping[str, bool]
+    guessed_directions: list[GuessedDirection]
     is_plus_credit: bool
     currency: str
     currency_index: int | None
@@ -105,8 +126,13 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
         and fees.is_certain
         and (roles.direction is None or is_direction_certain(columns[roles.direction], proposal))
     )
-    are_saved_roles_sufficient = saved_choices.roles is not None and (
-        roles.direction is None or not is_direction_guessed(columns[roles.direction], proposal)
+    spending_by_direction, guessed_directions = (
+        ({}, [])
+        if roles.direction is None
+        else _resolve_directions(columns[roles.direction], proposal, choices)
+    )
+    are_saved_roles_sufficient = saved_choices.roles is not None and all(
+        direction.key in (choices.spending_by_direction or {}) for direction in guessed_directions
     )
     is_open = {
         ImportQuestion.COLUMNS: not (are_roles_certain or are_roles_confirmed or are_saved_roles_sufficient),
@@ -124,9 +150,8 @@ def resolve_layout(structure: Structure, choices: LayoutChoices, defaults: Readi
         amounts_by_text=amounts_by_text,
         decimal_separator=separator or DecimalSeparator.POINT,
         spending_sign=sign or SpendingSign.NEGATIVE,
-        spending_by_direction={}
-        if roles.direction is None
-        else read_directions(columns[roles.direction], proposal),
+        spending_by_direction=spending_by_direction,
+        guessed_directions=guessed_directions,
         is_plus_credit=marks_credits_with_plus(list(amounts_by_text.values())),
         currency=currency,
         currency_index=currency_index,
@@ -141,6 +166,23 @@ def _validate_roles(roles: ColumnRoles, column_count: int) -> None:
             raise ApiError(
                 "invalid_column", f"{role}={index} is not below column_count={column_count}", "roles"
             )
+
+
+def _resolve_directions(
+    column: Column, amounts: AmountColumns, choices: LayoutChoices
+) -> tuple[dict[str, bool], list[GuessedDirection]]:
+    """Return whether each normalized value of `column` means spending, and the guessed values."""
+    spending_by_direction = read_directions(column, amounts)
+    if not is_direction_guessed(column, amounts):
+        return spending_by_direction, []
+    spending_by_direction |= choices.spending_by_direction or {}
+    texts_by_key = {normalize_direction(cell): cell for cell in column.cells}
+    guessed_directions = [
+        GuessedDirection(key, text, spending_by_direction[key])
+        for key, text in texts_by_key.items()
+        if len(key) <= MAX_DIRECTION_LENGTH
+    ]
+    return spending_by_direction, guessed_directions[:MAX_DIRECTION_COUNT]
 
 
 def _detect_sign(columns: list[Column], roles: ColumnRoles, has_balance: bool) -> SpendingSign | None:

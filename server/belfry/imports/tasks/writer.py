@@ -33,7 +33,7 @@ def plan_task_import(
     """Set the status and selection of each row of `file`, and return the preview."""
     earlier_rows = load_earlier_rows(session, file.rows, Import.owner_id == owner_id)
     mark_duplicates(file.rows, earlier_rows)
-    apply_selections(file.rows, options.selections)
+    apply_selections(file.rows, options.selections, options.duplicate_selections)
     for row in file.rows:
         if row.parent and not row.parent.is_selected and row.parent.earlier_record_id is None:
             row.is_selected = False

@@ -21,6 +21,11 @@ export const SEPARATOR_OPTIONS: Option<Schemas['DecimalSeparator']>[] = [
   { value: ',', title: '1.234,56', subtitle: 'A comma before the decimals' },
 ];
 
+const DIRECTION_OPTIONS: Option<'spending' | 'credit'>[] = [
+  { value: 'spending', title: 'Spending' },
+  { value: 'credit', title: 'Money coming in' },
+];
+
 const ROLES: { role: Role; title: string; optionalHint?: string }[] = [
   { role: 'date', title: 'Date' },
   {
@@ -60,8 +65,14 @@ export function ColumnsSheet({
   const [layout, setLayout] = useState({
     ...options.layout,
     roles: statement.roles,
+    spending_by_direction: Object.fromEntries(
+      statement.guessed_directions.map(({ key, is_spending }) => [
+        key,
+        is_spending,
+      ]),
+    ),
   });
-  const { roles } = layout;
+  const { roles, spending_by_direction } = layout;
   const columnOptions: Option<number | null>[] = statement.columns.map(
     ({ header, examples }, index) => ({
       value: index,
@@ -96,6 +107,24 @@ export function ColumnsSheet({
             }
           />
         ))}
+        {roles.direction === statement.roles.direction &&
+          statement.guessed_directions.map(({ key, text }) => (
+            <OptionRow
+              key={key}
+              title={text ? `“${text}” means` : 'Blank means'}
+              options={DIRECTION_OPTIONS}
+              value={spending_by_direction[key] ? 'spending' : 'credit'}
+              onChange={meaning =>
+                setLayout({
+                  ...layout,
+                  spending_by_direction: {
+                    ...spending_by_direction,
+                    [key]: meaning === 'spending',
+                  },
+                })
+              }
+            />
+          ))}
         {roles.credit === null && roles.direction === null && (
           <OptionRow
             title="Spending is written"

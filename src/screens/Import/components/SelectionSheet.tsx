@@ -5,7 +5,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { PreviewRow } from '@/redux/imports/imports';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import type { RowGroup } from '../rowGroups';
-import { buildSelectionChanges } from '../selections';
+import { buildSelectionChanges, mergeSelectionChanges } from '../selections';
 import type { PreviewProps } from '../useImportPreview';
 import { GroupSheet } from './GroupSheet';
 import { PreviewListRow } from './PreviewListRow';
@@ -26,17 +26,20 @@ export function SelectionSheet({
   const categories = useAppSelector(state =>
     selectSpaceCategories(state, preview.target_id ?? ''),
   );
-  const [selections, setSelections] = useState(options.selections);
+  const [changes, setChanges] = useState<Record<number, boolean>>({});
   const [categoryIds, setCategoryIds] = useState(options.category_ids);
   const [editedRow, setEditedRow] = useState<PreviewRow | null>(null);
 
   function applyChanges(): void {
     onClose();
     if (
-      selections !== options.selections ||
+      Object.keys(changes).length > 0 ||
       categoryIds !== options.category_ids
     ) {
-      onChange({ selections, category_ids: categoryIds });
+      onChange({
+        ...mergeSelectionChanges(preview.rows, options, changes),
+        category_ids: categoryIds,
+      });
     }
   }
 
@@ -56,7 +59,7 @@ export function SelectionSheet({
       categoryId === undefined
         ? previewRow
         : { ...previewRow, category_id: categoryId };
-    const isSelected = selections?.[row.number] ?? row.is_selected;
+    const isSelected = changes[row.number] ?? row.is_selected;
     const hasCategories = row.kind === 'expense' && categories.length > 0;
     return (
       <Row>
@@ -64,8 +67,8 @@ export function SelectionSheet({
           label={`Import row ${row.number}, ${row.description}`}
           isChecked={isSelected}
           onPress={() =>
-            setSelections({
-              ...selections,
+            setChanges({
+              ...changes,
               ...buildSelectionChanges(preview.rows, row, !isSelected),
             })
           }

@@ -20,10 +20,10 @@ export function StatementQuestions(props: StatementProps) {
     statement.roles.fee === null
       ? ''
       : ' Are its fees charged on top of the amounts?';
-  const directionHint =
-    statement.roles.direction === null
+  const directionQuestion =
+    statement.guessed_directions.length === 0
       ? ''
-      : ' Untick any new row that is money coming in.';
+      : ' Which rows are money coming in?';
 
   function describeExamples(sign: typeof statement.spending_sign): string {
     const rowSign = sign === statement.spending_sign ? 1 : -1;
@@ -44,7 +44,7 @@ export function StatementQuestions(props: StatementProps) {
       {preview.questions.includes('columns') && (
         <Banner
           title="Check the columns"
-          message={`This file can be read in more than one way.${feeQuestion}${directionHint}`}
+          message={`This file can be read in more than one way.${feeQuestion}${directionQuestion}`}
           onPress={columnsSheet.open}
         />
       )}
