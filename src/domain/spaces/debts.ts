@@ -1,101 +1,89 @@
 // The server has the same rule; test-vectors/debts.json tests both.
 import type { Balances } from '../money/balances';
 
-const MAX_REPAYMENT_COUNT = 50;
-
 export interface Debt {
   debtorId: string;
   creditorId: string;
   amount: number;
 }
 
-interface OpenAmount {
-  memberId: string;
-  amount: number;
+function applyRepayment(
+  balances: Map<string, number>,
+  { debtorId, creditorId, amount }: Debt,
+): void {
+  balances.set(debtorId, (balances.get(debtorId) ?? 0) + amount);
+  balances.set(creditorId, (balances.get(creditorId) ?? 0) - amount);
 }
 
-/** Returns the balances with `sign`, largest first. Ids break ties, so that every phone shows the same plan. */
-function listOpenAmounts(balances: Balances, sign: 1 | -1): OpenAmount[] {
+/** Returns the members whose balance has `sign`, largest first. Ids break ties, so that every phone shows the same plan. */
+function listMemberIds(balances: Balances, sign: 1 | -1): string[] {
   return [...balances]
-    .map(([memberId, balance]) => ({ memberId, amount: balance * sign }))
-    .filter(({ amount }) => amount > 0)
+    .filter(([, balance]) => balance * sign > 0)
     .sort(
-      (first, second) =>
-        second.amount - first.amount ||
-        (first.memberId < second.memberId ? -1 : 1),
-    );
+      ([firstId, firstBalance], [secondId, secondBalance]) =>
+        (secondBalance - firstBalance) * sign || (firstId < secondId ? -1 : 1),
+    )
+    .map(([memberId]) => memberId);
 }
 
-/** Returns repayments that clear `balances`. There are fewer than members, and nobody both pays and receives. */
-export function simplifyDebts(balances: Balances): Debt[] {
-  const debtors = listOpenAmounts(balances, -1);
-  const creditors = listOpenAmounts(balances, 1);
+/**
+ * Returns repayments that clear `balances`, preferring the pairs of `previousDebts`. There are fewer than members, and
+ * nobody both pays and receives.
+ */
+export function simplifyDebts(
+  balances: Balances,
+  previousDebts: Debt[] = [],
+): Debt[] {
+  const openBalances = new Map(balances);
+  const getOpenBalance = (memberId: string) => openBalances.get(memberId) ?? 0;
   const debts: Debt[] = [];
 
-  function addDebt(debtor: OpenAmount, creditor: OpenAmount): void {
-    const amount = Math.min(debtor.amount, creditor.amount);
+  function addDebt(debtorId: string, creditorId: string): void {
+    const amount = Math.min(
+      -getOpenBalance(debtorId),
+      getOpenBalance(creditorId),
+    );
     if (amount > 0) {
-      debts.push({
-        debtorId: debtor.memberId,
-        creditorId: creditor.memberId,
-        amount,
-      });
-      debtor.amount -= amount;
-      creditor.amount -= amount;
+      const debt = { debtorId, creditorId, amount };
+      debts.push(debt);
+      applyRepayment(openBalances, debt);
     }
   }
 
+  previousDebts.forEach(debt => addDebt(debt.debtorId, debt.creditorId));
+  const debtorIds = listMemberIds(openBalances, -1);
+  const creditorIds = listMemberIds(openBalances, 1);
   // One repayment clears two members whose amounts are equal.
-  for (const debtor of debtors) {
-    const match = creditors.find(({ amount }) => amount === debtor.amount);
-    if (match) {
-      addDebt(debtor, match);
+  for (const debtorId of debtorIds) {
+    const matchingId = creditorIds.find(
+      creditorId => getOpenBalance(creditorId) === -getOpenBalance(debtorId),
+    );
+    if (matchingId) {
+      addDebt(debtorId, matchingId);
     }
   }
-  for (const debtor of debtors) {
-    creditors.forEach(creditor => addDebt(debtor, creditor));
+  for (const debtorId of debtorIds) {
+    creditorIds.forEach(creditorId => addDebt(debtorId, creditorId));
   }
   return debts;
 }
 
-/** Returns what `repayments` leave of `debts`, or undefined if they pay anything else. */
-function subtractRepayments(
-  debts: Debt[],
-  repayments: Debt[],
-): Debt[] | undefined {
-  const remainders = debts.map(debt => ({ ...debt }));
-  for (const { debtorId, creditorId, amount } of repayments) {
-    const remainder = remainders.find(
-      debt => debt.debtorId === debtorId && debt.creditorId === creditorId,
-    );
-    if (!remainder || remainder.amount < amount) {
-      return undefined;
-    }
-    remainder.amount -= amount;
-  }
-  return remainders.filter(({ amount }) => amount > 0);
-}
-
 /**
- * Returns the rest of the oldest plan that `repayments`, latest first, have followed. Simplifying the current
- * balances would pair the members differently after each repayment.
+ * Pairs the members as they were before `repayments` (latest first), and keeps the pairs through each. Simplifying the
+ * current balances would pair the members differently after each repayment.
  */
 export function planDebts(balances: Balances, repayments: Debt[]): Debt[] {
-  let debts = simplifyDebts(balances);
-  const earlierBalances = new Map(balances);
-  const addAmount = (memberId: string, amount: number) =>
-    earlierBalances.set(
-      memberId,
-      (earlierBalances.get(memberId) ?? 0) + amount,
-    );
-  const laterRepayments: Debt[] = [];
-  for (const repayment of repayments.slice(0, MAX_REPAYMENT_COUNT)) {
-    addAmount(repayment.debtorId, -repayment.amount);
-    addAmount(repayment.creditorId, repayment.amount);
-    laterRepayments.push(repayment);
-    debts =
-      subtractRepayments(simplifyDebts(earlierBalances), laterRepayments) ??
-      debts;
+  const runningBalances = new Map(balances);
+  for (const repayment of repayments) {
+    applyRepayment(runningBalances, {
+      ...repayment,
+      amount: -repayment.amount,
+    });
+  }
+  let debts = simplifyDebts(runningBalances);
+  for (const repayment of [...repayments].reverse()) {
+    applyRepayment(runningBalances, repayment);
+    debts = simplifyDebts(runningBalances, debts);
   }
   return debts;
 }

@@ -1,7 +1,7 @@
 """Who owes whom in a space. The app has the same rule; both run test-vectors/debts.json."""
 
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from itertools import product
 from uuid import UUID
 
@@ -17,8 +17,6 @@ Debts = Counter[DebtKey]
 Repayment = tuple[str, str, int]
 """The payer's member id, the recipient's, and the amount."""
 
-MAX_REPAYMENT_COUNT = 50
-
 
 def load_debts(session: Session, space_id: UUID) -> Debts:
     rows = session.execute(
@@ -26,7 +24,6 @@ def load_debts(session: Session, space_id: UUID) -> Debts:
         .filter_by(space_id=space_id)
         # The app sorts by milliseconds.
         .order_by(func.date_trunc("milliseconds", Settlement.created_at).desc(), Settlement.id)
-        .limit(MAX_REPAYMENT_COUNT)
     )
     repayments = [(str(from_id), str(to_id), amount) for from_id, to_id, amount in rows]
     return plan_debts(load_balances(session, space_id), repayments)
@@ -44,38 +41,39 @@ def load_balances(session: Session, space_id: UUID) -> Counter[str]:
 
 
 def plan_debts(balances: Mapping[str, int], repayments: Sequence[Repayment]) -> Debts:
-    """Return the rest of the oldest plan that `repayments`, latest first, have followed.
+    """Pair the members as they were before `repayments` (latest first), and keep the pairs through each.
 
     Simplifying the current balances would pair the members differently after each repayment.
     """
-    debts = simplify_debts(balances)
-    earlier_balances, repaid_debts = Counter(balances), Debts()
+    running_balances = Counter(balances)
     for debtor_id, creditor_id, amount in repayments:
-        earlier_balances[debtor_id] -= amount
-        earlier_balances[creditor_id] += amount
-        repaid_debts[debtor_id, creditor_id] += amount
-        earlier_debts = simplify_debts(earlier_balances)
-        if earlier_debts >= repaid_debts:
-            debts = earlier_debts - repaid_debts
+        running_balances.update({debtor_id: -amount, creditor_id: amount})
+    debts = simplify_debts(running_balances)
+    for debtor_id, creditor_id, amount in reversed(repayments):
+        running_balances.update({debtor_id: amount, creditor_id: -amount})
+        debts = simplify_debts(running_balances, previous_keys=debts)
     return debts
 
 
-def simplify_debts(balances: Mapping[str, int]) -> Debts:
-    """Pair the members whose amounts are equal, then the others from the largest amount down."""
-    open_amounts = {member_id: abs(balance) for member_id, balance in balances.items()}
-    member_ids = sorted(balances, key=lambda member_id: (-open_amounts[member_id], member_id))
-    debtor_ids = [member_id for member_id in member_ids if balances[member_id] < 0]
-    creditor_ids = [member_id for member_id in member_ids if balances[member_id] > 0]
+def simplify_debts(balances: Mapping[str, int], previous_keys: Iterable[DebtKey] = ()) -> Debts:
+    """Pair `previous_keys`, then the members with equal amounts, then the others from the largest down."""
+    open_balances = dict(balances)
     debts = Debts()
 
     def add_debt(debtor_id: str, creditor_id: str) -> None:
-        if amount := min(open_amounts[debtor_id], open_amounts[creditor_id]):
+        amount = min(-open_balances[debtor_id], open_balances[creditor_id])
+        if amount > 0:
             debts[debtor_id, creditor_id] = amount
-            open_amounts[debtor_id] -= amount
-            open_amounts[creditor_id] -= amount
+            open_balances[debtor_id] += amount
+            open_balances[creditor_id] -= amount
 
+    for debtor_id, creditor_id in previous_keys:
+        add_debt(debtor_id, creditor_id)
+    member_ids = sorted(balances, key=lambda member_id: (-abs(open_balances[member_id]), member_id))
+    debtor_ids = [member_id for member_id in member_ids if open_balances[member_id] < 0]
+    creditor_ids = [member_id for member_id in member_ids if open_balances[member_id] > 0]
     for debtor_id, creditor_id in product(debtor_ids, creditor_ids):
-        if open_amounts[debtor_id] == open_amounts[creditor_id]:
+        if -open_balances[debtor_id] == open_balances[creditor_id]:
             add_debt(debtor_id, creditor_id)
     for debtor_id, creditor_id in product(debtor_ids, creditor_ids):
         add_debt(debtor_id, creditor_id)
