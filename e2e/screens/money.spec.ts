@@ -19,7 +19,7 @@ test('accessibility: money dashboard', async ({
   await expect(app.getText('€165 of €200')).toBeVisible();
   await inspectScreen('money');
 
-  await app.pressButton(/your usual for Transport/);
+  await app.pressButton(/the usual for Transport/);
   await inspectScreen('money-unusual-charge');
   await app.pressButton('Close');
 

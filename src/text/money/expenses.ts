@@ -126,7 +126,7 @@ export function describeUnusualReason(
 ): string {
   return expense.unusual_reason === 'duplicate'
     ? 'Same amount and note twice in 24 hours'
-    : `About ${expense.median_multiple}× your usual for ${category?.name ?? 'its category'}`;
+    : `About ${expense.median_multiple}× the usual for ${category?.name ?? 'its category'}`;
 }
 
 export function describeBudgetWarning({

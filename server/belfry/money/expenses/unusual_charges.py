@@ -71,17 +71,24 @@ def _has_duplicate(session: Session, expense: Expense) -> bool:
             Expense.created_at <= expense.created_at + DUPLICATE_WINDOW,
         ),
     )
-    notes = session.scalars(
-        select(Expense.note).where(
-            Expense.space_id == expense.space_id,
-            Expense.id != expense.id,
-            Expense.amount == expense.amount,
-            Expense.currency == expense.currency,
-            Expense.date.between(expense.date - DUPLICATE_WINDOW, expense.date + DUPLICATE_WINDOW),
-            is_within_window,
-        )
+    # Editing the first of a pair must not flag the pair a second time.
+    can_be_original = or_(
+        Expense.created_at < expense.created_at,
+        Expense.unusual_reason.is_distinct_from(UnusualReason.DUPLICATE),
     )
-    return any(note.casefold().split() == expense.note.casefold().split() for note in notes)
+    query = select(Expense.note).where(
+        Expense.space_id == expense.space_id,
+        Expense.id != expense.id,
+        Expense.amount == expense.amount,
+        Expense.currency == expense.currency,
+        Expense.date.between(expense.date - DUPLICATE_WINDOW, expense.date + DUPLICATE_WINDOW),
+        is_within_window,
+        can_be_original,
+    )
+    if not expense.note:
+        # The app shows the category as the title instead.
+        query = query.where(Expense.category_id == expense.category_id)
+    return any(note.casefold().split() == expense.note.casefold().split() for note in session.scalars(query))
 
 
 def _get_category_median(session: Session, expense: Expense) -> Fraction | None:

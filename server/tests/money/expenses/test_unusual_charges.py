@@ -79,3 +79,27 @@ def test_deleting_the_original_clears_the_duplicate_flag(personal_space, account
     account.delete(f"/expenses/{original_id}")
 
     assert personal_space.get_expense(duplicate_id)["unusual_reason"] is None
+
+
+def test_editing_the_original_does_not_flag_the_pair_again(personal_space, account):
+    original_id, duplicate_id = personal_space.create_expense(1250), personal_space.create_expense(1250)
+    account.patch(f"/expenses/{duplicate_id}", {"is_unusual_dismissed": True})
+    category_id = personal_space.find_record("categories", name="Dining")["id"]
+
+    account.patch(f"/expenses/{original_id}", {"category_id": category_id})
+
+    assert personal_space.get_expense(original_id)["unusual_reason"] is None
+
+
+@pytest.mark.parametrize(("category_name", "expected_reason"), [("Dining", "duplicate"), ("Pets", None)])
+def test_expenses_without_a_note_are_duplicates_within_a_category(
+    personal_space, category_name, expected_reason
+):
+    category_ids = {
+        category["name"]: category["id"] for category in personal_space.list_records("categories")
+    }
+    personal_space.create_expense(1000, note="", category_id=category_ids["Dining"])
+
+    expense_id = personal_space.create_expense(1000, note="", category_id=category_ids[category_name])
+
+    assert personal_space.get_expense(expense_id)["unusual_reason"] == expected_reason
