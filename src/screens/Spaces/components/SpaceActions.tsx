@@ -129,7 +129,7 @@ function LeaveDialog({ space, onCancel }: { space: Space; onCancel(): void }) {
       message={
         isLastAccount
           ? 'Nobody else here is on Belfry, so the space and all its expenses will be deleted for good.'
-          : `${balanceWarning}Your reminders for it stop, and you’ll need a new invitation to come back.`
+          : `${balanceWarning}Your share of its expenses, past months included, will no longer count in your totals, budgets or exports. Your reminders for it stop, and you’ll need a new invitation to come back.`
       }
       confirmLabel={isLastAccount ? 'Leave and delete' : 'Leave'}
       onConfirm={confirmLeaving}
