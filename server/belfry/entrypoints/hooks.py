@@ -13,8 +13,9 @@ from belfry.money.account_changes import apply_account_update
 from belfry.money.bills.reminder_source import BillReminderSource
 from belfry.money.debt_reminders.reminder_source import DebtReminderSource
 from belfry.money.expenses import image_usages as expense_images
-from belfry.money.expenses.models import Settlement
+from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.expenses.settlements import validate_restored_settlement
+from belfry.money.expenses.undo import recheck_restored_settlements, recheck_reverted_expense
 from belfry.money.spaces import invitations as space_invitations
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.money.spaces.service import create_personal_space
@@ -122,6 +123,7 @@ HOOKS = [
         after_revert={
             Attendance: queue_series_check,
             Event: queue_series_check,
+            Expense: recheck_reverted_expense,
             Occurrence: withdraw_follow_ups,
             Team: queue_team_checks,
         },
@@ -130,7 +132,7 @@ HOOKS = [
             Settlement: validate_restored_settlement,
             Team: validate_restored_team,
         },
-        after_restore={Occurrence: apply_missed_answers},
+        after_restore={Occurrence: apply_missed_answers, Settlement: recheck_restored_settlements},
     ),
     UsageLimiter(USAGE_LIMITS),
 ]

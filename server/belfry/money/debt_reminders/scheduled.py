@@ -50,7 +50,10 @@ def resume_ended_reminders(transaction: Transaction, repayment: Settlement) -> I
     ended_ids = select(func.unnest(Settlement.ended_reminder_ids)).where(
         Settlement.space_id == space_id, Settlement.created_at >= repayment.created_at
     )
-    debt_keys = _lock_reminders(session, space_id, Reminder.id.in_(ended_ids))
+    # The contact of an ended reminder can be deleted.
+    debt_keys = _lock_reminders(
+        session, space_id, Reminder.id.in_(ended_ids) & (Reminder.recipient_count > 0)
+    )
     previous_debts = load_debts(session, space_id)
     yield
     debts = load_debts(session, space_id)

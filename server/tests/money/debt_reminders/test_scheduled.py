@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.sync.helpers import send_undoable_request
+
 DEBTOR_PHONE = "+447400123456"
 SMS_TO_DEBTOR = ("sms", DEBTOR_PHONE)
 
@@ -131,6 +133,37 @@ def test_replaced_reminder_is_not_resumed(account, shared_space, debtor, reminde
     create_debt_reminder(account, debtor, account.list_records("contacts")[0]["id"])
 
     account.delete(f"/settlements/{settlement_id}")
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] is None
+
+
+def test_reminder_whose_contact_was_deleted_is_not_resumed(account, shared_space, debtor, reminder_id):
+    settlement_id = record_repayment(debtor, shared_space.member_id, 3000)
+    account.delete(f"/contacts/{account.list_records('contacts')[0]['id']}")
+
+    account.delete(f"/settlements/{settlement_id}")
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] is None
+
+
+def test_restored_expense_that_offsets_the_debt_stops_the_escalation(delivery_driver, shared_space, debtor):
+    expense_id = debtor.create_expense(6000, shared_with=[shared_space.member_id], note="Tickets")
+    undo_path = send_undoable_request(debtor.account, "delete", f"/expenses/{expense_id}")
+    delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
+
+    debtor.account.post(undo_path)
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_restored_repayment_that_clears_the_debt_ends_the_reminder(
+    account, shared_space, debtor, reminder_id
+):
+    settlement_id = record_repayment(debtor, shared_space.member_id, 1000)
+    undo_path = send_undoable_request(account, "delete", f"/settlements/{settlement_id}")
+    record_repayment(debtor, shared_space.member_id, 2000)
+
+    account.post(undo_path)
 
     assert account.get_record("reminders", reminder_id)["next_due_at"] is None
 

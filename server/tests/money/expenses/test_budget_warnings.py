@@ -4,6 +4,7 @@ import pytest
 
 from belfry.core.protocols.push_sender import NotificationKind
 from tests.space_client import SpaceClient
+from tests.sync.helpers import send_undoable_request
 
 
 @pytest.fixture
@@ -31,6 +32,16 @@ def test_each_threshold_warns_once(personal_space, dining_id, push_sender, amoun
         personal_space.create_expense(amount, category_id=dining_id)
 
     assert [warning.title for warning in list_warnings(push_sender)] == expected_titles
+
+
+def test_restored_expense_that_reaches_a_threshold_warns(account, personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(15000, category_id=dining_id)
+    undo_path = send_undoable_request(account, "delete", f"/expenses/{expense_id}")
+    personal_space.create_expense(1000, category_id=dining_id)
+
+    account.post(undo_path)
+
+    assert [warning.title for warning in list_warnings(push_sender)] == ["Dining is at 80% of its budget"]
 
 
 def test_next_month_warns_again(personal_space, dining_id, push_sender):
