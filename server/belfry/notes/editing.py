@@ -100,6 +100,7 @@ def _merge_edit(transaction: Transaction, user_id: UUID, note: Note, edit: NoteE
         ContentMerge(content, merge.conflicting_content),
         edit.get_edit_time(transaction.now),
         saves_version=edit.saves_version,
+        keeps_in_trash=edit.keeps_in_trash,
     )
     if document and document_merge:
         document.write_content(content)
@@ -116,6 +117,7 @@ def _save_content(
     edited_at: datetime,
     *,
     saves_version: bool = False,
+    keeps_in_trash: bool = False,
 ) -> None:
     stored_content = NoteContent.model_validate(note)
     # The socket and the write queue can both deliver an edit.
@@ -134,7 +136,8 @@ def _save_content(
     note.version += 1
     note.editor_id = user_id
     note.updated_at = edited_at
-    note.deleted_at = None
+    if not keeps_in_trash:
+        note.deleted_at = None
     close_resolved_conflicts(transaction.session, note)
 
 

@@ -102,6 +102,7 @@ class NoteEdit(NoteWrite):
         default=False, description="Applies `operations` as the WebSocket does, without a conflict check."
     )
     saves_version: bool = Field(default=False, description="Keeps the replaced content in the history.")
+    keeps_in_trash: bool = Field(default=False, description="Does not restore a note that is in the trash.")
 
 
 class NotePerson(ResponseSchema):

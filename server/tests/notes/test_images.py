@@ -35,3 +35,14 @@ def test_unreadable_image_is_dropped_and_the_text_is_saved(other_account, image_
 
     note = other_account.get_record("notes", note_id)
     assert (note["body"], note["image_ids"]) == ("Bread", [])
+
+
+def test_late_image_leaves_its_note_in_the_trash(account, image_id):
+    note_id = create_note(account, "Bread")
+    account.put(f"/notes/{note_id}/trash")
+    edit = {"base": build_content(), "content": build_content(image_ids=[image_id]), "keeps_in_trash": True}
+
+    account.post(f"/notes/{note_id}/edits", edit)
+
+    note = account.get_record("notes", note_id)
+    assert (note["image_ids"], note["deleted_at"] is not None) == ([image_id], True)

@@ -184,6 +184,7 @@ describe('a note with two rejected photos', () => {
     expect(getLastRequest()?.body).toEqual({
       base: EMPTY_CONTENT,
       content: { ...EMPTY_CONTENT, image_ids: [imageIds[0]] },
+      keeps_in_trash: true,
     });
   });
 

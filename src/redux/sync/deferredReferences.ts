@@ -53,6 +53,7 @@ function buildDeferredRequest(
     body: {
       base: { ...EMPTY_CONTENT, image_ids: otherIds },
       content: { ...EMPTY_CONTENT, image_ids: referencedIds },
+      keeps_in_trash: true,
     },
   });
 }
