@@ -1,6 +1,10 @@
 """Finds where two texts differ, in whole lines or whole words."""
 
+from collections import Counter
+from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import product
+from operator import itemgetter
 
 import regex
 from rapidfuzz.distance import Levenshtein, Postfix, Prefix
@@ -9,6 +13,8 @@ from rapidfuzz.distance import Levenshtein, Postfix, Prefix
 # script that is written without spaces.
 WORD_CHARACTER = r"[[\p{L}\p{N}]--[\p{Han}\p{Hiragana}\p{Katakana}\p{Line_Break=Complex_Context}]]"
 TOKEN_PATTERN = regex.compile(rf"(?:(?={WORD_CHARACTER})\X|(?<=\d)[.,:/-](?=\d))+|\X", regex.VERSION1)
+LINE_PATTERN = regex.compile(r"\n[^\n]*")
+MAX_LINE_COMPARISON_COUNT = 100
 
 
 @dataclass(frozen=True)
@@ -21,35 +27,79 @@ class Splice:
 
 
 def find_word_splices(text: str, new_text: str) -> list[Splice]:
-    """Return splices of whole tokens, in ascending order."""
-    ranges = _find_changed_ranges(TOKEN_PATTERN.findall(text), TOKEN_PATTERN.findall(new_text))
-    return [Splice(old_range.start, old_range.stop, new_text[new_range]) for old_range, new_range in ranges]
+    """Return splices of whole tokens, in ascending order. Both texts must start with a line break.
+
+    Lines are aligned first, so that similar lines do not exchange words. A line is inserted, deleted or moved
+    with its leading line break, so a caret at the end of an unchanged line stays there.
+    """
+    line_count_changes = Counter(LINE_PATTERN.findall(new_text))
+    line_count_changes.subtract(LINE_PATTERN.findall(text))
+    moved_lines = {line for line, change in line_count_changes.items() if change == 0}
+    return [
+        Splice(block.start + splice.start, block.start + splice.end, splice.text)
+        for block, new_block in _find_changed_ranges(LINE_PATTERN, text, new_text)
+        for splice in _find_block_splices(text[block], new_text[new_block], moved_lines)
+        if splice.text or splice.start < splice.end
+    ]
 
 
 def find_character_splices(text: str, new_text: str) -> list[Splice]:
-    """Return splices that change few characters, in ascending order.
+    """Return splices that change few characters, in ascending order."""
+    text, new_text = f"\n{text}", f"\n{new_text}"
+    return [
+        _remove_first_line_break(narrow_splice(text, splice)) for splice in find_word_splices(text, new_text)
+    ]
 
-    Lines are aligned first, and a new line is inserted with its leading line break, so a caret at the end
-    of an unchanged line stays at the end of that line.
+
+def _find_block_splices(block: str, new_block: str, moved_lines: set[str]) -> Iterator[Splice]:
+    """Compare each edited line with its new version, and replace the lines between them as a whole."""
+    end = new_end = 0
+    for line, new_line in _pair_edited_lines(block, new_block, moved_lines):
+        yield Splice(end, line.start, new_block[new_end : new_line.start])
+        for tokens, new_tokens in _find_changed_ranges(TOKEN_PATTERN, block[line], new_block[new_line]):
+            yield Splice(line.start + tokens.start, line.start + tokens.stop, new_block[new_line][new_tokens])
+        end, new_end = line.stop, new_line.stop
+    yield Splice(end, len(block), new_block[new_end:])
+
+
+def _pair_edited_lines(block: str, new_block: str, moved_lines: set[str]) -> list[tuple[slice, slice]]:
+    """Return the ranges of the lines that share the most tokens, in ascending order on both sides.
+
+    Blocks that differ only in whitespace, or that have too many lines, are one pair.
     """
-    lines, new_lines = ([f"\n{line}" for line in side.split("\n")] for side in (text, new_text))
-    splices = []
-    for line_ranges in _find_changed_ranges(lines, new_lines):
-        old_range, new_range = map(_remove_first_line_break, line_ranges)
-        for splice in find_word_splices(text[old_range], new_text[new_range]):
-            start, end = old_range.start + splice.start, old_range.start + splice.end
-            splices.append(narrow_splice(text, Splice(start, end, splice.text)))
-    return splices
+    lines, new_lines = (_list_line_tokens(side, moved_lines) for side in (block, new_block))
+    if block.split() == new_block.split() != [] or len(lines) * len(new_lines) > MAX_LINE_COMPARISON_COUNT:
+        return [(slice(0, len(block)), slice(0, len(new_block)))]
+    candidates = [
+        (len(tokens & new_tokens), line, new_line)
+        for (line, tokens), (new_line, new_tokens) in product(lines, new_lines)
+    ]
+    pairs: list[tuple[slice, slice]] = []
+    for _shared_count, line, new_line in sorted(candidates, key=itemgetter(0), reverse=True):
+        keeps_order = all((line.start - old.start) * (new_line.start - new.start) > 0 for old, new in pairs)
+        if keeps_order:
+            pairs.append((line, new_line))
+    return sorted(pairs, key=lambda pair: pair[0].start)
 
 
-def _remove_first_line_break(line_range: slice) -> slice:
-    """The text has no line break before its first line, so a range from there takes the following one."""
-    return slice(line_range.start - 1, line_range.stop - 1) if line_range.start else line_range
+def _list_line_tokens(block: str, excluded_lines: set[str]) -> list[tuple[slice, set[str]]]:
+    return [
+        (slice(*line.span()), set(TOKEN_PATTERN.findall(line[0])))
+        for line in LINE_PATTERN.finditer(block)
+        if line[0] not in excluded_lines
+    ]
 
 
-def _find_changed_ranges(tokens: list[str], new_tokens: list[str]) -> list[tuple[slice, slice]]:
-    """Return the character ranges of each run of changed tokens, in the old and the new text."""
-    text = "".join(tokens)
+def _remove_first_line_break(splice: Splice) -> Splice:
+    """The text has no line break before its first line, so a splice from there takes the following one."""
+    if splice.start:
+        return Splice(splice.start - 1, splice.end - 1, splice.text)
+    return Splice(0, splice.end, f"{splice.text[1:]}\n" if splice.text else "")
+
+
+def _find_changed_ranges(pattern: regex.Pattern[str], text: str, new_text: str) -> list[tuple[slice, slice]]:
+    """Return the character ranges of each run of changed `pattern` matches, in `text` and in `new_text`."""
+    tokens, new_tokens = pattern.findall(text), pattern.findall(new_text)
     ranges: list[tuple[slice, slice]] = []
     end = new_end = 0
     for opcode in Levenshtein.opcodes(tokens, new_tokens, score_hint=1):

@@ -21,13 +21,15 @@ def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
         return TextMerge(stored, stored)
     if stored == base:
         return TextMerge(incoming, incoming)
+    base, stored, incoming = (f"\n{text}" for text in (base, stored, incoming))
     incoming_splices = find_word_splices(base, incoming)
     duplicates = set(incoming_splices)
     stored_splices = [splice for splice in find_word_splices(base, stored) if splice not in duplicates]
-    return TextMerge(
-        _apply_splices(base, incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices)),
-        _apply_splices(base, _remove_conflicts(base, incoming_splices, stored_splices) + stored_splices),
+    sides = (
+        incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices),
+        _remove_conflicts(base, incoming_splices, stored_splices) + stored_splices,
     )
+    return TextMerge(*(_apply_splices(base, splices).removeprefix("\n") for splices in sides))
 
 
 def _is_conflict(base: str, first: Splice, second: Splice) -> bool:
@@ -36,7 +38,16 @@ def _is_conflict(base: str, first: Splice, second: Splice) -> bool:
     if first.start == first.end == second.start == second.end:
         # "£" becomes "£5" and "£7": no separator keeps the two insertions apart.
         return not _get_separator(base, first.start) and first.text[0].isalnum() and second.text[0].isalnum()
+    if _continues_deleted_line(base, first, second) or _continues_deleted_line(base, second, first):
+        return True
     return first.start < second.end and second.start < first.end
+
+
+def _continues_deleted_line(base: str, splice: Splice, deletion: Splice) -> bool:
+    """Return whether `deletion` removes the line, or the end of the line, that `splice` continues."""
+    is_continuation = splice.start == deletion.end and splice.text[:1] not in ("", "\n")
+    removes_line_end = not deletion.text and base[deletion.end : deletion.end + 1] in ("", "\n")
+    return is_continuation and (removes_line_end or "\n" in base[deletion.start : deletion.end])
 
 
 def _remove_conflicts(base: str, splices: list[Splice], preferred_splices: list[Splice]) -> list[Splice]:

@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from belfry.notes.text_merge import TextMerge, merge_text
 
+LINES = ["Pay Tom", "Pay Ann", "Pay Bob", "Pay Eve"]
 CLEAN_MERGES = {
     "different lines": ("a\nb", "A\nb", "a\nB", "A\nB"),
     "different words": ("Meet Monday at 5", "Meet Friday at 5", "Meet Monday at 6", "Meet Friday at 6"),
@@ -14,6 +15,17 @@ CLEAN_MERGES = {
     "same correction": ("teh tap\nx", "the tap\nx", "the tap\nx!", "the tap\nx!"),
     "overlapping deletions": ("a b c d e", "a d e", "a b e", "a e"),
     "deletion beside an insertion": ("a\nb", "b", "a\nb\nc", "b\nc"),
+    "line added after a deleted first line": ("a\nb", "b", "a\nc\nb", "c\nb"),
+    "line continued before a deleted line": ("a\nb", "a", "a x2\nb", "a x2"),
+    "line beside a deleted similar line": ("Pay Ann\nPay Tom", "Pay Tom", "Pay Ann\nCall Tom", "Call Tom"),
+    "line continued twice, once with a new line": ("a", "a x", "a y\nb", "a y x\nb"),
+    "similar line added above an edited one": (
+        "Pay Tom",
+        "Pay Tom £5",
+        "Pay Ann\nPay old Tom",
+        "Pay Ann\nPay old Tom £5",
+    ),
+    "line split and continued": ("a b c d", "a b\nc d", "a b c d e", "a b\nc d e"),
     "text without spaces": ("买牛奶", "今天买牛奶", "买牛奶和鸡蛋", "今天买牛奶和鸡蛋"),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
@@ -27,6 +39,11 @@ CONFLICTS = {
     "both halves of a flag": ("🇩🇪", "🇩🇰", "🇸🇪"),
     "emoji and its skin tone": ("👍", "👎", "👍🏽"),
     "edit inside a deleted sentence": ("Hi. Call the vet today.", "Hi.", "Hi. Call the new vet today."),
+    "words after a deleted line": ("Pay Tom\nPay Ann", "Pay Tom", "Pay Tom\nPay Ann £50"),
+    "deletion of a continued line": ("Pay Tom\nPay Ann", "Pay Tom\nPay Ann £50", "Pay Tom"),
+    "word before a deleted line": ("milk\nbread", "bread", "oat milk\nbread"),
+    "word that a deleted line shares with the next": ("Pay Ann\nPay Tom", "Pay Tom", "Call Ann\nPay Tom"),
+    "words after the deleted end of a line": ("Tom and Ann", "Tom", "Tom and Ann £50"),
     "rewritten phrase": ("We leave at noon", "They arrive by noon", "We depart at noon"),
 }
 
@@ -45,6 +62,16 @@ def test_both_sides_of_a_conflict_have_the_independent_changes():
     merge = merge_text("a\nMonday\nb", "A\nTuesday\nb", "a\nFriday\nB")
 
     assert merge == TextMerge("A\nFriday\nB", "A\nTuesday\nB")
+
+
+@settings(deadline=None)
+@given(st.permutations(LINES), st.integers(0, len(LINES)), st.sampled_from(LINES))
+def test_added_words_stay_on_their_line_when_lines_are_moved_or_deleted(reordered_lines, kept_count, line):
+    base = "\n".join(LINES)
+
+    merge = merge_text(base, "\n".join(reordered_lines[:kept_count]), base.replace(line, f"{line} £50"))
+
+    assert f"{line} £50" in merge.text.splitlines()
 
 
 @settings(deadline=None, max_examples=500)
