@@ -109,7 +109,7 @@ export function SharingSheet({ note, viewerIds, onClose }: SharingSheetProps) {
           message={
             isOwner
               ? 'They’ll need a new invitation. Invite links to this note stop working too.'
-              : 'Opening it again will take a new invitation.'
+              : 'Opening it again will take an invitation.'
           }
           confirmLabel={isOwner ? 'Remove' : 'Leave'}
           onConfirm={() => removeAccess(removedId)}
