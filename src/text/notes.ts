@@ -1,9 +1,11 @@
 import {
+  findExceededLimit,
   joinNoteText,
   NOTE_LIMITS,
   TRASH_RETENTION_DAYS,
   type Note,
   type NoteContent,
+  type NoteLimit,
 } from '@/domain/notes/content';
 import { DAY_MS, getLocalDate, MINUTE_MS } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
@@ -14,6 +16,13 @@ import { filterByQuery, findMatchingLine } from './search';
 
 const PREVIEW_LENGTH = 300;
 const PREVIEW_ITEM_COUNT = 8;
+const LIMIT_NOUNS: Record<NoteLimit, [subject: string, unit: string]> = {
+  titleLength: ['A title', 'characters'],
+  bodyLength: ['A note', 'characters'],
+  itemLength: ['An item', 'characters'],
+  itemCount: ['A checklist', 'items'],
+  imageCount: ['A note', 'photos'],
+};
 
 /** Cuts between words where possible, because a part of a link would open another page. */
 export function truncatePreview(text: string): string {
@@ -158,30 +167,14 @@ export function formatNoteAsText({
     .join('\n\n');
 }
 
-export function findLimitMessage({
-  title = '',
-  body = '',
-  checklist = [],
-  image_ids = [],
-}: Partial<NoteContent>): string | undefined {
-  const { titleLength, bodyLength, itemLength, itemCount, imageCount } =
-    NOTE_LIMITS;
-  const checks = [
-    [title.length, titleLength, 'A title', 'characters'],
-    [body.length, bodyLength, 'A note', 'characters'],
-    [
-      Math.max(...checklist.map(item => item.text.length)),
-      itemLength,
-      'An item',
-      'characters',
-    ],
-    [checklist.length, itemCount, 'A checklist', 'items'],
-    [image_ids.length, imageCount, 'A note', 'photos'],
-  ] as const;
-  const [, limit, subject, unit] =
-    checks.find(([size, maxSize]) => size > maxSize) ?? [];
-  return (
-    subject &&
-    `That wasn’t added. ${subject} holds up to ${limit?.toLocaleString(localeSettings.locale)} ${unit}.`
-  );
+export function describeLimit(limit: NoteLimit): string {
+  const [subject, unit] = LIMIT_NOUNS[limit];
+  return `${subject} holds up to ${NOTE_LIMITS[limit].toLocaleString(localeSettings.locale)} ${unit}.`;
+}
+
+export function findLimitMessage(
+  fields: Partial<NoteContent>,
+): string | undefined {
+  const limit = findExceededLimit(fields);
+  return limit && `That wasn’t added. ${describeLimit(limit)}`;
 }

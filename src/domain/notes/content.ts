@@ -14,6 +14,8 @@ export const NOTE_LIMITS = {
   imageCount: 20,
 };
 
+export type NoteLimit = keyof typeof NOTE_LIMITS;
+
 export const TRASH_RETENTION_DAYS = 30;
 
 export const EMPTY_CONTENT: NoteContent = {
@@ -38,6 +40,22 @@ export function joinNoteText({ title, body, checklist }: NoteContent): string {
 
 export function isBlankContent(content: NoteContent): boolean {
   return joinNoteText(content).trim() === '' && content.image_ids.length === 0;
+}
+
+export function findExceededLimit({
+  title = '',
+  body = '',
+  checklist = [],
+  image_ids = [],
+}: Partial<NoteContent>): NoteLimit | undefined {
+  const sizes: [NoteLimit, number][] = [
+    ['titleLength', title.length],
+    ['bodyLength', body.length],
+    ['itemLength', Math.max(...checklist.map(item => item.text.length))],
+    ['itemCount', checklist.length],
+    ['imageCount', image_ids.length],
+  ];
+  return sizes.find(([limit, size]) => size > NOTE_LIMITS[limit])?.[0];
 }
 
 export function isSameContent(

@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { decodeUpdate } from 'yjs';
 import { createId } from '@/domain/ids';
-import type { Note } from '@/domain/notes/content';
+import { NOTE_LIMITS, type Note } from '@/domain/notes/content';
 import type { NoteDocument } from '@/domain/notes/NoteDocument';
 import { toIsoInstant } from '@/domain/time';
 import type { AppStore } from '@/app/store';
@@ -255,6 +255,15 @@ describe('after a join', () => {
     store.dispatch(mutationDiscarded(id));
 
     expect(getShownBody()).toBe('Bread');
+  });
+
+  test('typing leaves out another person’s edit that does not fit beside it', () => {
+    input.typeText('s');
+    receiveEdit('Bread'.padStart(NOTE_LIMITS.bodyLength));
+
+    session.writeContent({ title: 'Shop' });
+
+    expect(listEdits().at(-1)?.edit.content.body).toBe('Breads');
   });
 
   test('an ack adds the edit to the other version of a conflict', () => {

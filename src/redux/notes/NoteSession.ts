@@ -1,5 +1,6 @@
 import {
   EMPTY_CONTENT,
+  findExceededLimit,
   isSameContent,
   type Note,
   type NoteContent,
@@ -146,7 +147,9 @@ export class NoteSession {
   }
 
   private refreshState(): void {
-    if (this.serverDocument && this.hasRejectedEdit) {
+    // Two people's operations can add up to more than a limit, and the server refuses every edit of such content.
+    const content = this.serverDocument?.content;
+    if (content && (this.hasRejectedEdit || findExceededLimit(content))) {
       this.leaveServerDocument(null);
     }
     this.refreshSocket();

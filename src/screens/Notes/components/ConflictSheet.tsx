@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, Column, Sheet, Text } from '@/components';
 import { compareBodies, rebaseConflict } from '@/domain/notes/conflicts';
 import {
-  NOTE_LIMITS,
+  findExceededLimit,
   type Note,
   type NoteContent,
   type NoteVersion,
@@ -13,7 +13,12 @@ import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { resolveConflict } from '@/redux/notes/noteEdits';
 import { noteSelectors } from '@/redux/notes/notes';
-import { findMemberName, formatEditTime, getPersonName } from '@/text/notes';
+import {
+  describeLimit,
+  findMemberName,
+  formatEditTime,
+  getPersonName,
+} from '@/text/notes';
 import { joinDetails } from '@/text/phrases';
 import { createStyles, RADII } from '@/theme';
 
@@ -50,9 +55,6 @@ export function ConflictSheet({
       .join(' / '),
     body: blocks.map(block => block.text).join('\n'),
   };
-  const canKeepBoth =
-    combined.title.length <= NOTE_LIMITS.titleLength &&
-    combined.body.length <= NOTE_LIMITS.bodyLength;
   const columns = [
     {
       side: 'current',
@@ -65,6 +67,7 @@ export function ConflictSheet({
       content: conflict,
       editorName: getPersonName(conflict.editor),
       editedAt: conflict.edited_at,
+      exceededLimit: findExceededLimit(conflict),
     },
   ];
 
@@ -83,53 +86,65 @@ export function ConflictSheet({
       onClose={onClose}
     >
       <View style={[styles.sides, isSideBySide && styles.sideBySide]}>
-        {columns.map(({ side, content, editorName, editedAt }) => (
-          <Column
-            key={side}
-            flex={isSideBySide ? 1 : undefined}
-            gap={8}
-            style={styles.column}
-          >
-            <Column gap={0}>
-              <Text variant="label">{side}</Text>
-              <Text variant="caption" color="muted">
-                {joinDetails(editorName, formatEditTime(editedAt, now))}
-              </Text>
-            </Column>
-            <Column gap={4} style={styles.text}>
-              {note.title !== conflict.title && (
-                <Text variant="row" color="warning" style={styles.difference}>
-                  {content.title}
+        {columns.map(
+          ({ side, content, editorName, editedAt, exceededLimit }) => (
+            <Column
+              key={side}
+              flex={isSideBySide ? 1 : undefined}
+              gap={8}
+              style={styles.column}
+            >
+              <Column gap={0}>
+                <Text variant="label">{side}</Text>
+                <Text variant="caption" color="muted">
+                  {joinDetails(editorName, formatEditTime(editedAt, now))}
                 </Text>
-              )}
-              {blocks.map((block, index) =>
-                block.side === 'both' ? (
-                  <Text
-                    key={index}
-                    color="muted"
-                    numberOfLines={COMMON_LINE_COUNT}
-                  >
-                    {block.text}
+              </Column>
+              <Column gap={4} style={styles.text}>
+                {note.title !== conflict.title && (
+                  <Text variant="row" color="warning" style={styles.difference}>
+                    {content.title}
                   </Text>
-                ) : (
-                  block.side === side && (
-                    <Text key={index} color="warning" style={styles.difference}>
+                )}
+                {blocks.map((block, index) =>
+                  block.side === 'both' ? (
+                    <Text
+                      key={index}
+                      color="muted"
+                      numberOfLines={COMMON_LINE_COUNT}
+                    >
                       {block.text}
                     </Text>
-                  )
-                ),
+                  ) : (
+                    block.side === side && (
+                      <Text
+                        key={index}
+                        color="warning"
+                        style={styles.difference}
+                      >
+                        {block.text}
+                      </Text>
+                    )
+                  ),
+                )}
+              </Column>
+              {exceededLimit ? (
+                <Text variant="caption" color="muted">
+                  Too long with the later edits. {describeLimit(exceededLimit)}
+                </Text>
+              ) : (
+                <Button
+                  isCompact
+                  variant="secondary"
+                  label={`Keep ${side}`}
+                  onPress={() => keepText(content)}
+                />
               )}
             </Column>
-            <Button
-              isCompact
-              variant="secondary"
-              label={`Keep ${side}`}
-              onPress={() => keepText(content)}
-            />
-          </Column>
-        ))}
+          ),
+        )}
       </View>
-      {canKeepBoth && (
+      {!findExceededLimit(combined) && (
         <Button label="Keep both" onPress={() => keepText(combined)} />
       )}
     </Sheet>
