@@ -291,6 +291,6 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
         and not backups.is_being_checked(occurrence)
     ):
         notify_failure(transaction, occurrence)
-    elif status is OccurrenceStatus.ACKNOWLEDGED and previous_status in states.FAILED_STATUSES:
+    elif status in states.RESOLVED_STATUSES and previous_status in states.FAILED_STATUSES:
         discard_failure_notices(transaction, occurrence)
     track_records(transaction.session, [occurrence])

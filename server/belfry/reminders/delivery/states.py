@@ -22,6 +22,7 @@ LATE_ACKNOWLEDGEMENT_WINDOW = timedelta(hours=24)
 CONFIRMED_STATUSES = {DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED, DeliveryStatus.INFORMED}
 WITHDRAWN_STATUSES = {DeliveryStatus.CANCELLED, DeliveryStatus.DECLINED, DeliveryStatus.PAUSED}
 FAILED_STATUSES = {OccurrenceStatus.EXHAUSTED, OccurrenceStatus.MISSED}
+RESOLVED_STATUSES = {OccurrenceStatus.ACKNOWLEDGED, OccurrenceStatus.CANCELLED}
 
 
 def is_acknowledgeable(status: DeliveryStatus, ended_at: datetime | None, now: datetime) -> bool:

@@ -129,8 +129,7 @@ class ReminderMachine(RuleBasedStateMachine):
     def skip_dose(self, index):
         key, dose = self.choose_dose(index)
         self.post_action("skip", key)
-        if self.model.is_open(dose):
-            dose.outcome, self.undoable_key, self.undo_path = "cancelled", key, None
+        dose.outcome, self.undoable_key, self.undo_path = "cancelled", key, None
 
     @rule(index=indexes, duration=durations)
     def snooze_dose(self, index, duration):

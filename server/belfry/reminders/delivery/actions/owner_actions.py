@@ -11,7 +11,13 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.backup_actions import record_take_over
 from belfry.reminders.delivery.backups import needs_backup
-from belfry.reminders.delivery.models import AcknowledgementMethod, Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Delivery,
+    DeliveryStatus,
+    Occurrence,
+    OccurrenceStatus,
+)
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.delivery.reminder_changes import update_deliveries
@@ -22,10 +28,10 @@ from belfry.reminders.sources import load_schedule
 
 def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request: AcknowledgeRequest) -> None:
     occurrence = _lock_or_create_occurrence(transaction, reminder, request.key)
-    unconfirmed_deliveries = states.list_unconfirmed_deliveries(occurrence)
-    acknowledge_deliveries(transaction, occurrence, _list_affected_deliveries(occurrence, request))
+    deliveries = _list_confirmable_deliveries(occurrence)
+    acknowledge_deliveries(transaction, occurrence, _filter_affected_deliveries(deliveries, request))
     if request.saved_at:
-        backdate_confirmation(occurrence, unconfirmed_deliveries, min(request.saved_at, transaction.now))
+        backdate_confirmation(occurrence, deliveries, min(request.saved_at, transaction.now))
 
 
 def backdate_confirmation(occurrence: Occurrence, deliveries: list[Delivery], saved_at: datetime) -> None:
@@ -62,13 +68,17 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
         # The request was queued for so long that a restart would reach only the backups and the owner.
         lifecycle.refresh_occurrence(transaction, occurrence)
         return
-    for delivery in _list_affected_deliveries(occurrence, request):
+    for delivery in _filter_affected_deliveries(states.list_unconfirmed_deliveries(occurrence), request):
         lifecycle.snooze_delivery(delivery, request.until)
     update_deliveries(transaction, occurrence)
 
 
 def skip_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
-    lifecycle.cancel_deliveries(transaction, _lock_or_create_occurrence(transaction, reminder, key))
+    """Also cancel the deliveries that ended unanswered while the request was queued."""
+    occurrence = _lock_or_create_occurrence(transaction, reminder, key)
+    for delivery in states.list_unconfirmed_deliveries(occurrence):
+        lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
+    lifecycle.cancel_deliveries(transaction, occurrence)
 
 
 def take_over_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
@@ -110,8 +120,18 @@ def _lock_or_create_occurrence(
     return lock_occurrences(session, Occurrence.id == occurrence_id)[0]
 
 
-def _list_affected_deliveries(occurrence: Occurrence, request: AnswerRequest) -> list[Delivery]:
-    deliveries = states.list_unconfirmed_deliveries(occurrence)
+def _list_confirmable_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    """A confirmation replaces a skip or pause of the whole occurrence, which its device had not synced."""
+    if occurrence.status not in (OccurrenceStatus.CANCELLED, OccurrenceStatus.PAUSED):
+        return states.list_unconfirmed_deliveries(occurrence)
+    return [
+        delivery
+        for delivery in occurrence.deliveries
+        if is_current_recipient(delivery) and delivery.status is not DeliveryStatus.DECLINED
+    ]
+
+
+def _filter_affected_deliveries(deliveries: list[Delivery], request: AnswerRequest) -> list[Delivery]:
     return [delivery for delivery in deliveries if delivery.is_owner or not request.is_own_delivery_only]
 
 

@@ -27,6 +27,7 @@ def build_backup_content(backup: Delivery) -> BackupContent:
         or [delivery for delivery in deliveries if delivery.status is DeliveryStatus.ACTIVE]
         or [delivery for delivery in deliveries if delivery.status in CONFIRMED_STATUSES]
         or deliveries
+        or [delivery for delivery in backup.occurrence.deliveries if not delivery.is_owner]
     )
     contacts = [delivery.contact for delivery in unanswered_deliveries[:MAX_LISTED_NAMES] if delivery.contact]
     return BackupContent(
