@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 from belfry.core.protocols.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.actions.backup_actions import can_take_over
-from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked
+from belfry.reminders.delivery.actions.backup_actions import can_take_over, can_withdraw_take_over
+from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked, needs_backup
 from belfry.reminders.delivery.content.messages import build_message_content
 from belfry.reminders.delivery.models import Attempt, DeliveryRole, DeliveryStatus
 
@@ -16,6 +16,7 @@ class BackupState:
     content: ReminderContent
     status: DeliveryStatus
     can_take_over: bool
+    can_withdraw: bool
     is_being_checked: bool
     is_confirmed: bool
 
@@ -33,6 +34,7 @@ def build_backup_state(transaction: Transaction, attempts: Sequence[Attempt]) ->
         content=build_message_content(transaction, shown_attempts),
         status=backup.status,
         can_take_over=any(can_take_over(attempt.delivery, transaction.now) for attempt in attempts),
-        is_being_checked=is_being_checked(backup.occurrence),
+        can_withdraw=any(can_withdraw_take_over(attempt.delivery) for attempt in attempts),
+        is_being_checked=needs_backup(backup.occurrence) and is_being_checked(backup.occurrence),
         is_confirmed=not unconfirmed_attempts,
     )

@@ -9,8 +9,9 @@
 
 {% if backup.is_confirmed %}
   <p class="status" role="status">There's no need to check on this one.</p>
-{% elif backup.status == "acknowledged" and backup.is_being_checked %}
+{% elif backup.can_withdraw %}
   <p class="status" role="status">Thanks for checking. We won't ask anyone else.</p>
+  <form method="post" action="{{ url }}/unavailable"><button class="secondary">I can't after all</button></form>
 {% elif backup.is_being_checked %}
   <p class="status" role="status">Someone else is checking.</p>
 {% elif backup.can_take_over %}

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.actions.backup_actions import can_withdraw_take_over
 from belfry.reminders.delivery.actions.recipient_actions import (
     RECIPIENT_SNOOZE_MINUTES,
     apply_recipient_action,
@@ -67,7 +68,10 @@ def apply_command(
             transaction, reply, target.match, attempt, interpretation
         )
         return _accept_event(transaction, reply, target, attempt) if is_meant else None
-    if not attempts:
+    is_withdrawal = intent is ReplyIntent.DECLINE and any(
+        can_withdraw_take_over(item.delivery) for item in meant_attempts
+    )
+    if not attempts and not is_withdrawal:
         if any(_revises_answer(item.delivery, interpretation) for item in meant_attempts):
             return None
         return _report_no_effect(transaction, target, _describe_closed_attempts(transaction, meant_attempts))

@@ -5,7 +5,7 @@ from datetime import datetime
 from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.backups import needs_backup
+from belfry.reminders.delivery.backups import list_started_backups, needs_backup
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
@@ -13,13 +13,19 @@ from belfry.reminders.delivery.models import (
     Delivery,
     DeliveryRole,
     DeliveryStatus,
+    OccurrenceStatus,
 )
-from belfry.reminders.delivery.notices.owner_notifications import notify_take_over
+from belfry.reminders.delivery.notices.owner_notifications import notify_take_over, notify_withdrawal
 
 
 def can_take_over(backup: Delivery, now: datetime) -> bool:
     is_open = states.is_acknowledgeable(backup.status, backup.ended_at, now)
     return is_open and backup.role is DeliveryRole.BACKUP and needs_backup(backup.occurrence)
+
+
+def can_withdraw_take_over(backup: Delivery) -> bool:
+    checking_backups = list_started_backups(backup.occurrence, DeliveryStatus.ACKNOWLEDGED)
+    return backup in checking_backups and needs_backup(backup.occurrence)
 
 
 def record_take_over(transaction: Transaction, backup: Delivery, method: AcknowledgementMethod) -> None:
@@ -45,4 +51,19 @@ def apply_backup_action(
         lifecycle.end_delivery(backup, DeliveryStatus.DECLINED, transaction.now)
         lifecycle.refresh_occurrence(transaction, backup.occurrence)
         return True
+    if action is RecipientAction.DECLINE and can_withdraw_take_over(backup):
+        _withdraw_take_over(transaction, backup)
+        return True
     return False
+
+
+def _withdraw_take_over(transaction: Transaction, backup: Delivery) -> None:
+    """Notify the owner, and resume the other backups if they stopped within `MAX_LATENESS`."""
+    assert backup.ended_at is not None
+    if transaction.now - backup.ended_at <= states.MAX_LATENESS:
+        backup.occurrence.status = OccurrenceStatus.SENDING
+    lifecycle.end_delivery(backup, DeliveryStatus.DECLINED, transaction.now)
+    backup.acknowledgement_method = None
+    if not backup.is_owner:
+        notify_withdrawal(transaction, backup)
+    lifecycle.refresh_occurrence(transaction, backup.occurrence)

@@ -95,6 +95,11 @@ def notify_take_over(transaction: Transaction, backup: Delivery) -> None:
     _report_problem(transaction, backup.occurrence, title)
 
 
+def notify_withdrawal(transaction: Transaction, backup: Delivery) -> None:
+    title = f"{backup.recipient_name} can no longer check on {build_backup_content(backup).names}"
+    _report_problem(transaction, backup.occurrence, title)
+
+
 def _report_problem(transaction: Transaction, occurrence: Occurrence, title: str) -> None:
     reminder = occurrence.reminder
     time_text = format_owner_time(transaction, reminder.owner, find_announced_time(transaction, occurrence))
