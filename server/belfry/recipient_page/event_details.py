@@ -24,6 +24,7 @@ class EventDetails:
     start_key: str
     """Sent back with a confirmation, which is valid only for the time that the page showed."""
     answer: AttendanceAnswer | None
+    is_answered_by_owner: bool
     has_started: bool
     has_ended: bool
 
@@ -51,6 +52,7 @@ def build_event_details(booking: Booking, now: datetime) -> EventDetails:
         location=event.location,
         start_key=get_start_key(booking),
         answer=booking.answer,
+        is_answered_by_owner=booking.is_answered_by_owner,
         has_started=booking.event_date.answer_deadline <= now,
         has_ended=times.end_at <= now,
     )

@@ -21,7 +21,7 @@ from belfry.reminders.delivery.content.messages import (
     is_event_reminder,
 )
 from belfry.reminders.delivery.content.time_formats import format_time
-from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus
+from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
 from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.states import CONFIRMED_STATUSES, is_acknowledgeable
 from belfry.reminders.delivery.step_plan import can_snooze
@@ -54,6 +54,7 @@ class ReminderState:
     reply_number: int | None
     event: EventDetails | None
     status: DeliveryStatus
+    is_confirmed_in_app: bool
     can_confirm: bool
     can_snooze: bool
     is_cancelled_event: bool
@@ -100,6 +101,7 @@ def _build_reminder_state(transaction: Transaction, attempt: Attempt) -> Reminde
         reply_number=attempt.reply_number,
         event=build_event_details(booking, now) if booking else None,
         status=delivery.status,
+        is_confirmed_in_app=delivery.acknowledgement_method is AcknowledgementMethod.APP,
         can_confirm=can_confirm,
         can_snooze=can_confirm and not delivery.is_snoozed and can_snooze(transaction, delivery, snooze_end),
         is_cancelled_event=booking is None and is_event_reminder(delivery.occurrence.reminder),

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.reminders.helpers import DAD_PHONE, SMS_TO_DAD
+from tests.reminders.replies.helpers import list_replies, review_reply
 
 
 def is_dad_opted_out(account):
@@ -52,6 +53,14 @@ def test_snooze_is_not_offered_if_no_step_would_run(client, delivery_driver, cre
 
     assert "Remind me in" not in client.get(link).text
     assert "We can't remind you" in client.post(f"{link}/snooze").text
+
+
+def test_reminder_that_the_owner_confirmed_is_already_done(client, account, delivery_driver, link):
+    delivery_driver.send_reply(DAD_PHONE, "ok but dizzy")
+
+    review_reply(account, list_replies(account)[0], "done")
+
+    assert "This is already done." in client.get(link).text
 
 
 def test_link_of_a_deleted_reminder_asks_whether_to_opt_out(client, deleted_link):

@@ -18,10 +18,14 @@
 {% else %}
   {% if view == "moved" %}
     <p class="status secondary" role="status">The time has just changed. Please check it and answer again.</p>
+  {% elif event.answer == "not_going" and event.is_answered_by_owner %}
+    <p class="status" role="status">{{ sender_name }} has you down as not coming.</p>
   {% elif event.answer == "not_going" %}
     <p class="status" role="status">We've told {{ sender_name }} that you can't make it.</p>
   {% endif %}
-  {% if event.answer == "going" %}
+  {% if event.answer == "going" and event.is_answered_by_owner %}
+    <p class="status" role="status">{{ sender_name }} has you down as coming.</p>
+  {% elif event.answer == "going" %}
     <p class="status" role="status">Confirmed. We've told {{ sender_name }}.</p>
   {% else %}
     <form method="post" action="{{ url }}">

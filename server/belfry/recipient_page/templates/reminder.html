@@ -26,12 +26,12 @@
   {% endif %}
 {% elif reminder.is_bill_unpaid %}
   <p class="status" role="status">Confirmed, but the bill isn't marked paid yet. Open Belfry to finish it.</p>
+{% elif reminder.status == "stopped" or reminder.is_confirmed_in_app %}
+  <p class="status" role="status">This is already done.</p>
 {% elif reminder.status == "acknowledged" %}
   <p class="status" role="status">
     Confirmed. {{ "We've told " ~ sender_name ~ "." if sender_name else "Nothing more to do." }}
   </p>
-{% elif reminder.status == "stopped" %}
-  <p class="status" role="status">This is already done.</p>
 {% else %}
   <p class="status secondary" role="status">This reminder no longer needs an answer.</p>
 {% endif %}

@@ -27,6 +27,7 @@ class Booking:
     event_date: EventDate
     contact: AnyContact
     answer: AttendanceAnswer | None
+    is_answered_by_owner: bool
     latest_reminder_id: UUID | None
 
 
@@ -43,7 +44,10 @@ def find_booking(transaction: Transaction, delivery: AnyDelivery) -> Booking | N
         Attendance, get_attendance_id(series.id, event_date.original_date, contact.id)
     )
     answer = row.answer if row and row.start_at == event_date.start_at else None
-    return Booking(series, event_date, contact, answer, row.reminder_id if row else None)
+    is_answered_by_owner = row is not None and row.answer_method is AcknowledgementMethod.APP
+    return Booking(
+        series, event_date, contact, answer, is_answered_by_owner, row.reminder_id if row else None
+    )
 
 
 def has_declined(transaction: Transaction, delivery: Delivery) -> bool:

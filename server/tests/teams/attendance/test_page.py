@@ -3,7 +3,7 @@ import re
 import pytest
 
 from tests.planner.events.helpers import build_times
-from tests.teams.attendance.helpers import get_link, list_answers
+from tests.teams.attendance.helpers import change_attendance, get_link, list_answers
 from tests.teams.helpers import ANA_PHONE
 
 
@@ -75,3 +75,12 @@ def test_page_offers_to_take_a_refusal_back(client, message):
     page = client.post(f"{get_link(message)}/decline").text
 
     assert "I can come after all" in page
+
+
+@pytest.mark.parametrize(("answer", "expected"), [("going", "coming"), ("not_going", "not coming")])
+def test_page_attributes_an_answer_to_the_owner(account, client, event_path, message, answer, expected):
+    [row] = account.list_records("attendances")
+
+    change_attendance(account, event_path.removeprefix("/events/"), row["contact_id"], answer=answer)
+
+    assert f"has you down as {expected}." in client.get(get_link(message)).text
