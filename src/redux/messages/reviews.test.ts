@@ -8,6 +8,7 @@ import { createTestStore, listQueuedWrites, TEST_NOW } from '@/testing/store';
 import { replySelectors } from './messages';
 import {
   reviewReply,
+  selectHasEventMessageExpired,
   selectIsEventReply,
   selectReplyDelivery,
   selectUnconfirmedTitles,
@@ -47,6 +48,31 @@ test('a reply to an appointment’s reminder is about an event', () => {
 
   expect(selectIsEventReply(store.getState(), reply)).toBe(true);
 });
+
+test.each([
+  { kind: 'appointment', now: TEST_NOW - 1, expected: false },
+  { kind: 'appointment', now: TEST_NOW, expected: true },
+  { kind: null, now: TEST_NOW, expected: false },
+] as const)(
+  'only an event’s message stops accepting a decision at its expiry: %j',
+  ({ kind, now, expected }) => {
+    const reminder = buildReminder({ source_kind: kind });
+    const occurrence = {
+      ...buildSentOccurrence(reminder),
+      expires_at: toIsoInstant(TEST_NOW),
+    };
+    const store = createTestStore({
+      reminders: [reminder],
+      occurrences: [occurrence],
+    });
+
+    const reply = buildReply({ occurrence_id: occurrence.id });
+
+    expect(selectHasEventMessageExpired(store.getState(), reply, now)).toBe(
+      expected,
+    );
+  },
+);
 
 /** Dad's unclear reply is to three reminders, of which he then confirmed the first by its link. */
 function createSharedConversation() {

@@ -9,6 +9,7 @@ import {
   type ReplyDecision,
 } from '@/domain/messages/reviews';
 import { getMessageTime, type Reply } from '@/domain/messages/threads';
+import { hasExpired } from '@/domain/reminders/occurrences';
 import { isEventAnnouncement } from '@/domain/reminders/sources';
 import { toIsoInstant } from '@/domain/time';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
@@ -60,6 +61,20 @@ export function selectReplyReminder(state: RootState, reply: Reply) {
 
 export function selectIsEventReply(state: RootState, reply: Reply): boolean {
   return isEventAnnouncement(selectReplyReminder(state, reply) ?? {});
+}
+
+/** An event's message expires when the server stops accepting answers to it. */
+export function selectHasEventMessageExpired(
+  state: RootState,
+  reply: Reply,
+  now: number,
+): boolean {
+  const occurrence = selectReplyOccurrence(state, reply);
+  return (
+    occurrence !== undefined &&
+    selectIsEventReply(state, reply) &&
+    hasExpired(occurrence, now)
+  );
 }
 
 /** Returns the titles of the reminders that the decision `done` on `reply` confirms. */

@@ -2,9 +2,11 @@ import { Button } from '@/components';
 import { Bubble } from '@/components/messages/Bubble';
 import { canUndoReply, needsDecision } from '@/domain/messages/reviews';
 import type { Reply } from '@/domain/messages/threads';
+import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   reviewReply,
+  selectHasEventMessageExpired,
   selectIsEventReply,
   selectReplyDelivery,
 } from '@/redux/messages/reviews';
@@ -22,7 +24,12 @@ interface ReplyBubbleProps {
 export function ReplyBubble({ reply, canAskQuestion }: ReplyBubbleProps) {
   const dispatch = useAppDispatch();
   const delivery = useAppSelector(state => selectReplyDelivery(state, reply));
-  const hasQuestion = canAskQuestion && needsDecision(reply, delivery);
+  const now = useNow();
+  const hasExpired = useAppSelector(state =>
+    selectHasEventMessageExpired(state, reply, now),
+  );
+  const hasQuestion =
+    canAskQuestion && !hasExpired && needsDecision(reply, delivery);
   const isEvent = useAppSelector(state => selectIsEventReply(state, reply));
   return (
     <>
