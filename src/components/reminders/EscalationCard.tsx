@@ -17,7 +17,7 @@ import {
   useStepPreview,
   type StepPreviewInput,
 } from '@/hooks/reminders/useStepPreview';
-import type { Channel } from '@/services/api/types';
+import type { Channel, Reminder } from '@/services/api/types';
 import { formatClockTime, formatTime } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 import {
@@ -47,6 +47,7 @@ interface BoundField<Value> {
 }
 
 interface EscalationCardProps extends StepPreviewInput {
+  sourceKind?: Reminder['source_kind'];
   timeZone?: string;
   channels: BoundField<Channel[]>;
   channelsError: string | undefined;
@@ -56,6 +57,7 @@ interface EscalationCardProps extends StepPreviewInput {
 }
 
 export function EscalationCard({
+  sourceKind,
   timeZone,
   channels,
   channelsError,
@@ -67,6 +69,7 @@ export function EscalationCard({
   const waitSheet = useDisclosure();
   const retrySheet = useDisclosure();
   const escalation = {
+    source_kind: sourceKind,
     channels: channels.value,
     escalation_minutes: escalationMinutes.value,
     retry_count: retryCount?.value ?? 0,

@@ -52,6 +52,27 @@ test.each(vectors.backup_cases)('$name', vector => {
   ).toEqual(vector.expected);
 });
 
+test.each([
+  { pausedId: 'Tom', expected: null },
+  { pausedId: 'Dad', expected: 'paused' },
+])(
+  'while $pausedId is paused, the skip reason of the backups is $expected',
+  ({ pausedId, expected }) => {
+    const reminder = buildVectorReminder();
+    const contactsById = new Map(CONTEXT.contactsById).set(pausedId, {
+      ...vectors.recipient,
+      paused_at: '2027-01-01T00:00:00Z',
+    });
+
+    const steps = planRemainingBackups(reminder, buildOccurrence(reminder), {
+      ...CONTEXT,
+      contactsById,
+    }).flatMap(plan => plan.steps);
+
+    expect(steps.map(step => step.skipReason)).toEqual(Array(4).fill(expected));
+  },
+);
+
 test('a confirmed occurrence has no backup steps', () => {
   const reminder = buildVectorReminder();
 

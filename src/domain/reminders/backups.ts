@@ -101,12 +101,18 @@ export function planBackups(
     period.startAt,
     ...earlierPlans.flat().map(getEndTime),
   );
+  // A paused delivery does not end unanswered, so it starts no backup.
+  const areRecipientsPaused =
+    earlierPlans.length > 0 &&
+    earlierPlans.every(steps => steps.at(-1)?.skipReason === 'paused');
   return backups.map(({ contact_id, channels }) => {
     const recipient = { is_owner: contact_id === null, contact_id };
     const steps = planSteps(
       reminder,
-      { ...period, recipient, startAt, channels },
+      { ...period, recipient, startAt, channels, isBackup: true },
       context,
+    ).map((step): Step =>
+      areRecipientsPaused ? { ...step, skipReason: 'paused' } : step,
     );
     startAt = Math.max(startAt, ...steps.map(getEndTime));
     return { contactId: contact_id, steps };
@@ -141,7 +147,7 @@ export function planRemainingBackups(
     (delivery.attempts.at(-1)?.result === 'sending'
       ? reminder.escalation_minutes * MINUTE_MS
       : 0);
-  const activeDeliveries = [...unanswered, ...started].filter(isActive);
+  const deliveries = [...unanswered, ...started];
   const pendingBackups = excludeRecipients(
     reminder.backups,
     reminder.recipient_ids,
@@ -152,7 +158,7 @@ export function planRemainingBackups(
   const period = {
     startAt: Math.max(
       Date.parse(occurrence.scheduled_at),
-      ...activeDeliveries.map(getStepEnd),
+      ...deliveries.filter(isActive).map(getStepEnd),
     ),
     expiresAt: getExpiryTime(occurrence),
   };
@@ -164,7 +170,7 @@ export function planRemainingBackups(
     ...planBackups(
       reminder,
       pendingBackups,
-      activeDeliveries.map(planDelivery),
+      deliveries.map(planDelivery),
       period,
       context,
     ),

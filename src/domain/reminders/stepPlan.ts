@@ -52,6 +52,8 @@ export interface StepSequence {
   expiresAt: number;
   /** Defaults to all of the recipient's channels and their retries. */
   channels?: Channel[];
+  /** A contact's pause does not stop the alerts to them as a backup. */
+  isBackup?: boolean;
 }
 
 export const OWNER = { is_owner: true, contact_id: null };
@@ -66,6 +68,7 @@ export function planSteps(
   const recipient = is_owner
     ? context.owner
     : context.contactsById.get(contact_id ?? '');
+  const pausableRecipient = sequence.isBackup ? undefined : recipient;
   const steps: Step[] = [];
   let dueAt = sequence.startAt;
 
@@ -77,7 +80,7 @@ export function planSteps(
     // A paused step ends the delivery.
     if (
       steps.at(-1)?.skipReason === 'paused' ||
-      isRecipientPaused(reminder, recipient, dueAt)
+      isRecipientPaused(reminder, pausableRecipient, dueAt)
     ) {
       return 'paused';
     }
@@ -126,6 +129,7 @@ export function planRemainingSteps(
     startAt: Date.parse(delivery.due_at),
     expiresAt: getExpiryTime(occurrence),
     channels: [delivery.next_channel, ...delivery.later_channels],
+    isBackup: 'role' in delivery,
   };
   const isSending =
     !delivery.is_snoozed && delivery.attempts.at(-1)?.result === 'sending';

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Provider } from 'react-redux';
 import { Text } from '@/components';
+import { EscalationCard } from '@/components/reminders/EscalationCard';
 import {
   createPlannedOccurrence,
   predictSnooze,
@@ -37,6 +38,10 @@ jest.mock(
 
 const user = { ...TEST_USER, phone: '+447400100000' };
 const dad = buildContact();
+const pausedContact = buildContact({
+  name: 'Mum',
+  paused_at: '2027-01-01T00:00:00Z',
+});
 
 async function renderScreen<Props extends object>(
   ReminderScreen: ComponentType<Props>,
@@ -48,7 +53,7 @@ async function renderScreen<Props extends object>(
   await device.services.ready;
   await device.receiveRecords({
     users: [user],
-    contacts: [dad],
+    contacts: [dad, pausedContact],
     reminders: [reminder],
     occurrences,
   });
@@ -80,6 +85,36 @@ test('the editor shows each recipient’s own times', async () => {
 
   expect(screen.getByText('You at 10:10 · Dad at 10:00')).toBeTruthy();
   expect(screen.getByText('You at 10:20 · Dad at 10:10')).toBeTruthy();
+});
+
+test('the editor warns of a paused recipient', async () => {
+  await renderScreen(
+    ReminderEditorScreen,
+    buildReminder({ recipient_ids: [pausedContact.id] }),
+  );
+
+  expect(
+    screen.getByText('Mum’s reminders are paused until you resume'),
+  ).toBeTruthy();
+});
+
+test('a team alert does not skip a paused member', async () => {
+  const AlertSteps = () => (
+    <EscalationCard
+      sourceKind="team_alert"
+      contacts={[pausedContact]}
+      includesOwner={false}
+      periods={[{ startAt: TEST_NOW }]}
+      channels={{ value: ['sms'], onChange: jest.fn() }}
+      channelsError={undefined}
+      escalationMinutes={{ value: 10, onChange: jest.fn() }}
+      isUrgent={{ value: false, onChange: jest.fn() }}
+    />
+  );
+
+  await renderScreen(AlertSteps, buildReminder());
+
+  expect(screen.queryByText(/paused/)).toBeNull();
 });
 
 test('the editor says that a repeat has ended', async () => {

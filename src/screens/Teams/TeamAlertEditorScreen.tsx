@@ -126,6 +126,7 @@ export function TeamAlertEditorScreen({
       <SenderNote contacts={members} />
       <UnreachableBanner contacts={members} channels={values.channels} />
       <EscalationCard
+        sourceKind="team_alert"
         contacts={members}
         includesOwner={false}
         periods={[{ startAt: getScheduledTime(values) ?? now }]}

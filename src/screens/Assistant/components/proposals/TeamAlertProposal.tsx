@@ -86,6 +86,7 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
         includesOwner={false}
         periods={[{ startAt: sendAt ?? now }]}
         escalation={{
+          source_kind: 'team_alert',
           channels: values.channels,
           escalation_minutes: values.escalationMinutes,
           retry_count: 0,
