@@ -257,7 +257,8 @@ function readRecords({ store }: UnreliableDevice): RecordsById {
 /** Returns whether another edit explains the rejection of `write`. */
 function isConflict(write: Mutation, { deletedIds }: RandomEditor): boolean {
   const requestText = JSON.stringify(write.writes);
-  return write.errorCode === 'not_found'
+  return write.errorCode === 'not_found' ||
+    write.errorCode === 'recipient_deleted'
     ? [...deletedIds].some(id => requestText.includes(id))
     : write.errorCode === 'contact_in_use';
 }

@@ -8,6 +8,7 @@ import {
 } from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import {
+  CONFLICT_STATUS,
   getMutationLabel,
   isDeletion,
   isReverted,
@@ -21,8 +22,6 @@ import { Button } from '../Button';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-
-const CONFLICT_STATUS = 409;
 
 interface UnsavedChangeProps {
   /** A rejected or failed mutation. */

@@ -2,6 +2,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { deferBlockedReferences } from '@/redux/sync/deferredReferences';
 import { discardMutation } from '@/redux/sync/dependencies';
+import { retryWithoutMissingRecords } from '@/redux/sync/missingReferences';
 import {
   discardRevertedMutations,
   findSupersededMutations,
@@ -232,6 +233,13 @@ export const cacheSlice = createSlice({
         state.mutations = mutations;
       }
     },
+    missingRecordsOmitted(state) {
+      const { tables, mutations: queue } = original(state)!;
+      const mutations = retryWithoutMissingRecords(tables, queue);
+      if (!shallowEqual(mutations, queue)) {
+        setMutations(state, mutations);
+      }
+    },
     /** Also removes the mutations that need its records, and clears optional references to them. */
     mutationDiscarded(state, { payload: id }: PayloadAction<string>) {
       state.mutations = discardMutation(getMutations(state), id);
@@ -268,6 +276,7 @@ export const {
   fullPullReceived,
   heldMutationsReleased,
   lostWritesDismissed,
+  missingRecordsOmitted,
   mutationDiscarded,
   mutationRemoved,
   mutationsUpdated,

@@ -2,7 +2,7 @@ import {
   cursorInvalidated,
   fullPullReceived,
   INITIAL_CURSOR,
-  mutationsUpdated,
+  missingRecordsOmitted,
   pageReceived,
 } from '@/redux/cache/cacheSlice';
 import type { ApiClient } from '@/services/api/ApiClient';
@@ -10,7 +10,6 @@ import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { getBackoffDelayMs } from '@/services/backoff';
 import { connectionChanged } from './connectionSlice';
-import { clearMissingReferences } from './missingReferences';
 import { isDeferred, isRequestError, MutationSender } from './MutationSender';
 import type { SyncStore } from './syncStore';
 
@@ -89,9 +88,8 @@ export class SyncEngine {
       await this.sender.sendDeferredMutations();
       await this.pullChanges();
     }
-    const updates = clearMissingReferences(this.store.getState().cache);
-    if (updates.length > 0 && !this.isStopped) {
-      this.store.dispatch(mutationsUpdated(updates));
+    if (!this.isStopped) {
+      this.store.dispatch(missingRecordsOmitted());
     }
   }
 

@@ -1,6 +1,8 @@
 import type { ApiRequest } from '@/services/api/requests';
 import type { EntityName, EntityRecord } from '@/services/api/types';
 
+export const CONFLICT_STATUS = 409;
+
 export type EntityChange<Entity extends EntityName> = {
   entity: Entity;
   id: string;

@@ -80,6 +80,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   rate_limited: 'Too many tries. Wait a little and try again.',
   rate_required:
     'There is no daily exchange rate for this. Enter one yourself.',
+  recipient_deleted: 'They were deleted meanwhile, so Belfry left them out.',
   recipient_required: 'Choose at least one person.',
   send_failed: 'The message couldn’t be sent. Try again in a moment.',
   sms_budget_reached:
