@@ -172,3 +172,12 @@ test('the reminder stays with its event when the account moves to another zone',
 
   expectOccurrences('08T10:30', '15T10:30', '22T10:30', '29T10:30');
 });
+
+test('an edit replaces a rejected change of its series', () => {
+  updateOnDay('15', 'following', { title: 'Rejected' });
+  rejectFirstMutation(store);
+
+  updateOnDay('15', 'following', { title: 'Corrected' });
+
+  expect(getWrites().map(write => write.label)).toEqual(['Corrected']);
+});

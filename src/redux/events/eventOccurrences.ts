@@ -69,6 +69,7 @@ export function updateOccurrences(
           changedSeries,
           platform.clock.now(),
         ),
+        hasNoEditor: true,
       }),
     );
     const ids = timings ? listReminderScopeIds(state, series, part, body) : [];

@@ -1,5 +1,10 @@
+import { createTaskSource } from '@/domain/reminders/reminderSource';
+import type { Timing } from '@/domain/reminders/timings';
+import type { Task } from '@/domain/tasks/task';
+import { groupWrites } from '@/redux/sync/writeQueue';
+import { updateTask } from '@/redux/tasks/tasks';
 import { createLinkedStore } from '@/testing/linkedReminders';
-import { listQueuedWrites } from '@/testing/store';
+import { listQueuedWrites, rejectFirstMutation } from '@/testing/store';
 import { saveLinkedReminders } from './linkedReminders';
 import { reminderSelectors } from './reminders';
 
@@ -56,5 +61,28 @@ test('a removed lead is deleted', () => {
 
   expect(reminderSelectors.selectAll(store.getState())).toMatchObject([
     { lead: HOUR },
+  ]);
+});
+
+test('removing a rejected reminder retries the save of its task without it', () => {
+  const { store, sourceId, getSource } = createLinkedStore('task', {
+    due_at: '2027-01-08T12:00:00Z',
+  });
+  const source = createTaskSource(getSource() as Task);
+  const saveTask = (timings: Timing[]) =>
+    store.dispatch(
+      groupWrites(() => {
+        store.dispatch(updateTask(sourceId, { title: 'Fix the shelf' }));
+        store.dispatch(saveLinkedReminders(source, timings));
+      }),
+    );
+  saveTask([HOUR]);
+  rejectFirstMutation(store, { errorCode: 'reminders_limit_reached' });
+
+  saveTask([]);
+
+  expect(listQueuedWrites(store).map(({ request }) => request)).toMatchObject([
+    { method: 'patch', body: { title: 'Fix the shelf' } },
+    { method: 'delete' },
   ]);
 });

@@ -10,8 +10,15 @@ import {
   type Timing,
 } from '@/domain/reminders/timings';
 import { selectUser } from '@/redux/account/account';
+import { omitRejectedWrites } from '@/redux/sync/corrections';
+import type { Write } from '@/redux/sync/writes';
 import type { Channel, Reminder, Schemas } from '@/services/api/types';
-import { createReminder, deleteReminder, updateReminder } from './reminders';
+import {
+  createReminder,
+  deleteReminder,
+  reminderSelectors,
+  updateReminder,
+} from './reminders';
 import { selectSourceReminders } from './sourceReminders';
 
 /** Gives `source` one reminder per timing; null keeps its timings. A new one is sent like those it has. */
@@ -55,6 +62,11 @@ export function saveLinkedReminders(
         dispatch(deleteReminder(reminder));
       }
     }
+    const savesRemovedReminder = ({ changes: [target] }: Write) =>
+      target?.entity === 'reminders' &&
+      target.kind !== 'delete' &&
+      !reminderSelectors.selectById(getState(), target.id);
+    dispatch(omitRejectedWrites(source.id, savesRemovedReminder));
   };
 }
 

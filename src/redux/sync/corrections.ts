@@ -62,3 +62,28 @@ export function correctRejectedSave(
     return laterWrites.length === 0;
   };
 }
+
+/** Retries the rejected save of the record `recordId` without the writes that its editor no longer shows. */
+export function omitRejectedWrites(
+  recordId: string,
+  isOmitted: (write: Write) => boolean,
+): AppThunk {
+  return (dispatch, getState) => {
+    const updates = selectMutations(getState())
+      .filter(
+        mutation =>
+          isCorrectable(mutation) &&
+          !isReverted(mutation) &&
+          listChanges(mutation)[0]?.id === recordId &&
+          mutation.writes.some(isOmitted),
+      )
+      .map(({ id, writes }) => ({
+        id,
+        status: 'pending' as const,
+        writes: writes.filter(write => !isOmitted(write)),
+      }));
+    if (updates.length > 0) {
+      dispatch(mutationsUpdated(updates));
+    }
+  };
+}

@@ -4,7 +4,7 @@ import { mapDependencies } from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import { buildTask } from '@/testing/planRecords';
 import { buildReminder } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import { createTestStore, rejectFirstMutation } from '@/testing/store';
 import { completeTasks, deleteTasks, updateTasks } from './bulkChanges';
 import { completeTask } from './taskCompletion';
 import { createTask, taskSelectors } from './tasks';
@@ -87,4 +87,14 @@ test('a bulk change waits for the creation of each of its tasks', () => {
   expect(mapDependencies(mutations).get(mutations[1]!.id)).toMatchObject([
     { id: mutations[0]!.id },
   ]);
+});
+
+test('a rejected bulk change is reverted', () => {
+  const task = buildTask({ due_date: '2027-01-04' });
+  const store = createTestStore({ tasks: [task] });
+  store.dispatch(rescheduleTasks([task.id]));
+
+  rejectFirstMutation(store);
+
+  expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
 });

@@ -104,5 +104,6 @@ function queueBulkChange(
       ...plans.flatMap(plan => plan.relatedChanges),
     ],
     targetCount: plans.length,
+    hasNoEditor: true,
   });
 }

@@ -1,6 +1,7 @@
 import { EDITORLESS_WRITES_MIGRATION } from './editorlessWrites';
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
+import { MULTI_RECORD_WRITES_MIGRATION } from './multiRecordWrites';
 import {
   BACKUP_FIELDS_MIGRATION,
   NOTE_FIELDS_MIGRATION,
@@ -26,4 +27,5 @@ export const STORAGE_MIGRATIONS: StorageMigration[] = [
   SPACE_SETTINGS_MIGRATION,
   SHARED_BILLS_MIGRATION,
   EDITORLESS_WRITES_MIGRATION,
+  MULTI_RECORD_WRITES_MIGRATION,
 ];
