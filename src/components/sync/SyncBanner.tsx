@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useIsNarrow } from '@/hooks/layout/useIsNarrow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -18,6 +19,7 @@ export function SyncBanner() {
   );
   const unsavedMutations = useAppSelector(selectMutationsWithErrors);
   const hasLostWrites = useAppSelector(state => state.cache.hasLostWrites);
+  const isNarrow = useIsNarrow();
 
   if (hasStorageFailed) {
     return (
@@ -40,7 +42,11 @@ export function SyncBanner() {
         tone="neutral"
         icon={CloudOff}
         title="You’re offline"
-        message="Your changes are saved here and take effect once you reconnect."
+        message={
+          isNarrow
+            ? undefined
+            : 'Your changes are saved here and take effect once you reconnect.'
+        }
       />
     );
   }
@@ -49,7 +55,9 @@ export function SyncBanner() {
       <Banner
         icon={CloudOff}
         title="Belfry can’t be reached"
-        message="Your changes are kept here. Tap to try again."
+        message={
+          isNarrow ? undefined : 'Your changes are kept here. Tap to try again.'
+        }
         onPress={() => accountSync.syncNow()}
       />
     );
