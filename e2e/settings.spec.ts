@@ -138,6 +138,22 @@ test('a revoked device is refused', async ({ app, server }) => {
   ).rejects.toMatchObject({ status: 401 });
 });
 
+test('a device that has signed itself out meanwhile leaves the list', async ({
+  app,
+  server,
+}) => {
+  const otherDevice = await server.createAccount();
+  await app.pressButton('Signed-in devices');
+  await app.pressButton('Sign out Browser preview');
+  await otherDevice.api.call('delete', '/auth/session', {});
+
+  await app.pressButton('Sign it out');
+
+  await expect(
+    app.getText('You aren’t signed in anywhere else.'),
+  ).toBeVisible();
+});
+
 test('the data downloads as an archive', async ({ app, page }) => {
   const downloadEvent = page.waitForEvent('download');
   await app.pressButton('Download my data');

@@ -21,6 +21,7 @@ import { getLocalDate } from '@/domain/time';
 import { useToday } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { formatRelativeDate } from '@/text/dates';
 
@@ -77,9 +78,17 @@ function DeviceList({
   );
   const revocation = useRequest(async (session: DeviceSession) => {
     setSelectedSession(null);
-    await api.call('delete', '/auth/sessions/{session_id}', {
-      path: { session_id: session.id },
-    });
+    try {
+      await api.call('delete', '/auth/sessions/{session_id}', {
+        path: { session_id: session.id },
+      });
+    } catch (error) {
+      const isAlreadyRevoked =
+        error instanceof ApiError && error.code === 'not_found';
+      if (!isAlreadyRevoked) {
+        throw error;
+      }
+    }
     showToast(`${session.device_name} is signed out.`);
     await onRevoked();
   });
