@@ -109,6 +109,7 @@ export function setCheckIn(
           { entity: 'habits', id, kind: 'update', fields },
           ...listSourceChanges(getState(), source, platform.clock.now()),
         ],
+        orderKey: 'checkIn',
       }),
     );
   };

@@ -1,7 +1,9 @@
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { selectReminderItems } from '@/redux/calendar/sources/reminders';
+import { updateContact } from '@/redux/contacts/contacts';
+import { listSendableMutations } from '@/redux/sync/dependencies';
 import { buildContact, buildReminder } from '@/testing/records';
-import { createTestStore } from '@/testing/store';
+import { createTestStore, rejectFirstMutation } from '@/testing/store';
 import { pauseTarget, resumeTarget } from './pauses';
 
 const dad = buildContact();
@@ -43,4 +45,24 @@ describe.each([
 
     expect(listCalendarChips()).toEqual([undefined, undefined, undefined]);
   });
+});
+
+test('a pause does not wait for a rejected edit of its contact', () => {
+  store.dispatch(updateContact(dad.id, { email: 'home@example.com' }));
+  rejectFirstMutation(store);
+
+  store.dispatch(pauseTarget(dad, Infinity));
+
+  expect(listSendableMutations(store.getState().cache.mutations)).toMatchObject(
+    [{ writes: [{ request: { url: `/contacts/${dad.id}/pause` } }] }],
+  );
+});
+
+test('a resumption waits for a failing pause', () => {
+  store.dispatch(pauseTarget(dad, Infinity));
+  rejectFirstMutation(store, { status: 'failed' });
+
+  store.dispatch(resumeTarget(dad));
+
+  expect(listSendableMutations(store.getState().cache.mutations)).toEqual([]);
 });

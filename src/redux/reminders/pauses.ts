@@ -58,6 +58,7 @@ function queuePauseWrite(
         label: isContact(target) ? target.name : target.title,
         request,
         changes: [{ entity, id: target.id, kind: 'update', fields }],
+        orderKey: 'pause',
       }),
     );
   };

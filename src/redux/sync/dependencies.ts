@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { clearReferences, listReferences } from './references';
-import { findUpload, listChanges, type Mutation } from './writes';
+import { findUpload, listChanges, type Mutation, type Write } from './writes';
 
 /**
  * A mutation waits for the one that creates a record which it needs (`required`) or refers to (`optional`).
@@ -20,8 +20,20 @@ export const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
   ...mutation.writes.flatMap(write => write.createdIds ?? []),
 ]);
 
+const listWriteTargets = ({ changes, targetCount = 1 }: Write) =>
+  changes.slice(0, targetCount);
+
 export const listTargets = ({ writes }: Mutation) =>
-  writes.flatMap(write => write.changes.slice(0, write.targetCount ?? 1));
+  writes.flatMap(listWriteTargets);
+
+/** Updates that share one of these keys are applied in queue order. */
+const listUpdateKeys = weakMapMemoize(({ writes }: Mutation) =>
+  writes.flatMap(write =>
+    listWriteTargets(write)
+      .filter(({ kind }) => kind === 'update')
+      .map(({ id }) => id + (write.orderKey ?? '')),
+  ),
+);
 
 /** Returns the dependencies of `mutation` with the ids of records. */
 const listRecordDependencies = weakMapMemoize(
@@ -34,9 +46,6 @@ const listRecordDependencies = weakMapMemoize(
     return [
       ...mutation.writes.flatMap(listReferences),
       ...requiredIds.map(id => ({ id, kind: 'required' as const })),
-      ...targets
-        .filter(({ kind }) => kind === 'update')
-        .map(({ id }) => ({ id, kind: 'order' as const })),
     ];
   },
 );
@@ -59,10 +68,15 @@ export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
   for (const mutation of mutations) {
     const dependencies = listRecordDependencies(mutation).flatMap(
       ({ id: recordId, kind }) => {
-        const id = (kind === 'order' ? updaterIds : creatorIds).get(recordId);
+        const id = creatorIds.get(recordId);
         return id ? [{ id, kind }] : [];
       },
     );
+    for (const key of listUpdateKeys(mutation)) {
+      if (updaterIds.has(key)) {
+        dependencies.push({ id: updaterIds.get(key)!, kind: 'order' });
+      }
+    }
     for (const target of listTargets(mutation).filter(({ id }) =>
       undoIds.has(id),
     )) {
@@ -72,9 +86,7 @@ export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
       dependencies.push({ id: mutation.undoneId, kind: 'required' });
       listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
     } else {
-      listTargets(mutation)
-        .filter(({ kind }) => kind === 'update')
-        .forEach(({ id }) => updaterIds.set(id, mutation.id));
+      listUpdateKeys(mutation).forEach(key => updaterIds.set(key, mutation.id));
     }
     dependenciesById.set(mutation.id, dependencies);
     listCreatedIds(mutation).forEach(id => creatorIds.set(id, mutation.id));

@@ -10,6 +10,7 @@ import {
   deleteContact,
   updateContact,
 } from '@/redux/contacts/contacts';
+import { setCheckIn, updateHabit } from '@/redux/habits/habits';
 import { createCategory } from '@/redux/money/categories';
 import { createExpense } from '@/redux/money/expenses';
 import { createMember } from '@/redux/money/spaces';
@@ -19,6 +20,7 @@ import {
   buildExpenseCreate,
   buildMember,
 } from '@/testing/money';
+import { buildHabit } from '@/testing/planRecords';
 import { buildContact } from '@/testing/records';
 import {
   buildSyncPage,
@@ -141,6 +143,17 @@ test('only a later update of the same record waits for a rejected update', () =>
   rejectFirstMutation(store);
 
   expect(listSendableLabels()).toEqual(['Mum']);
+});
+
+test('a check-in does not wait for a rejected edit of its habit', () => {
+  const habit = buildHabit();
+  store = createTestStore({ habits: [habit] });
+  store.dispatch(updateHabit(habit.id, { name: 'Swim' }));
+  rejectFirstMutation(store);
+
+  store.dispatch(setCheckIn(habit, '2027-01-08', 'done'));
+
+  expect(listSendableLabels()).toEqual(['Swim']);
 });
 
 describe('after a rejected update', () => {

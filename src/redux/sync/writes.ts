@@ -30,6 +30,8 @@ export interface Write {
   requiredIds?: string[];
   /** What the request creates outside the cache, such as an image. */
   createdIds?: string[];
+  /** For fields that no editor changes: such an update waits only for its record's updates with the same key. */
+  orderKey?: string;
   /** Marks an action that no editor can correct, such as paying a bill. A deletion needs no mark. */
   hasNoEditor?: boolean;
   /** Skips the request if its record is gone. A deletion needs no mark. */
