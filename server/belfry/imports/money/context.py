@@ -8,14 +8,15 @@ from decimal import Decimal
 from statistics import mode
 from uuid import UUID
 
-from sqlalchemy import false, func, select
+from sqlalchemy import false, select
 from sqlalchemy.orm import Session
 
 from belfry.accounts.models import User
 from belfry.imports.models import Import, ImportedRow, ImportKind
 from belfry.imports.money.changes import StoredBalances, load_stored_balances
-from belfry.imports.money.matches import (
+from belfry.imports.money.existing_records import (
     ExistingRecord,
+    load_earlier_rates,
     load_matched_row_dates,
     load_outdated_records,
     load_personal_candidates,
@@ -29,7 +30,7 @@ from belfry.imports.schemas import ImportRequest
 from belfry.imports.splitwise import SplitwiseExport
 from belfry.imports.statements.reader import Statement
 from belfry.money.exchange_rates.service import RateTable, load_rate_table
-from belfry.money.expenses.models import Category, Expense
+from belfry.money.expenses.models import Category
 from belfry.money.spaces.access import (
     build_membership_filter,
     get_active_member,
@@ -125,7 +126,7 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         context = replace(
             context,
             outdated_records=load_outdated_records(session, space, file.rows),
-            earlier_rates=_load_earlier_rates(session, space),
+            earlier_rates=load_earlier_rates(session, space),
         )
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
     return replace(
@@ -145,17 +146,3 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         if isinstance(file, Statement)
         else load_splitwise_candidates(session, space, new_dates),
     )
-
-
-def _load_earlier_rates(session: Session, space: Space) -> dict[str, Decimal]:
-    record_ids = (
-        select(ImportedRow.record_id)
-        .join(Import)
-        .where(Import.target_id == space.id, Import.kind == ImportKind.SPLITWISE)
-    )
-    rates = (
-        select(Expense.currency, func.mode().within_group(Expense.rate))
-        .where(Expense.space_id == space.id, Expense.currency != space.currency, Expense.id.in_(record_ids))
-        .group_by(Expense.currency)
-    )
-    return dict(session.execute(rates).all())

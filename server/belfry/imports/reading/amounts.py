@@ -83,6 +83,11 @@ class AmountText:
     is_bare_integer: bool
 
     @property
+    def min_value(self) -> Decimal:
+        """Gives the sign before the decimal separator is known."""
+        return min(self.values.values())
+
+    @property
     def is_ambiguous(self) -> bool:
         return len(set(self.values.values())) > 1
 

@@ -124,7 +124,7 @@ def _build_date(parts: DateParts, order: DateOrder) -> date | None:
 
 
 def _expand_year(text: str) -> int:
-    """A two-digit year from 50 is left out of range, because it is of another era: 69 is 2026 in Thailand."""
+    """50 to 99 stay unexpanded and so are invalid: they can be Buddhist years, in which 69 means 2026."""
     year = int(text)
     return year + 2000 if len(text) == 2 and year < 50 else year
 

@@ -75,7 +75,7 @@ def _has_only_shop_currency(columns: list[Column], amount_column: Column) -> boo
 def _is_other_plain_amount(amount: AmountText | None, billed_amount: AmountText | None) -> bool:
     if amount is None or billed_amount is None or amount.symbol:
         return False
-    return abs(min(amount.values.values())) not in (0, *map(abs, billed_amount.values.values()))
+    return abs(amount.min_value) not in (0, *map(abs, billed_amount.values.values()))
 
 
 def _is_currency_column(column: Column) -> bool:

@@ -43,14 +43,17 @@ def find_direction_column(columns: list[Column], amounts: AmountColumns) -> Colu
     if any(map(_is_negative, amounts.amount.amounts)):
         # If debits and credits are both positive, a minus marks a reversal.
         unsigned = {(True, False), (False, False)}
-        return next((column for column in worded if unsigned <= _list_outcomes(column, amounts.amount)), None)
+        return next(
+            (column for column in worded if unsigned <= _collect_direction_signs(column, amounts.amount)),
+            None,
+        )
     learned = (column for column in text_columns if _learn_directions(column, amounts))
     is_marked = any(
         amount and (amount.has_plus_sign or amount.is_marked_credit is not None)
         for amount in amounts.amount.amounts
     )
     unmarked_columns = [] if is_marked else text_columns
-    typed = (column for column in unmarked_columns if any(map(_is_credit_type, _list_types(column))))
+    typed = (column for column in unmarked_columns if any(map(_is_credit_type, _collect_types(column))))
     # A type of card or of merchant says nothing about the direction.
     unknown = (
         column
@@ -67,7 +70,7 @@ def is_direction_certain(column: Column, amounts: AmountColumns) -> bool:
 def is_direction_guessed(column: Column, amounts: AmountColumns) -> bool:
     """Return whether `read_directions` assumes the meaning of a value, which can be wrong in any file."""
     return not is_direction_certain(column, amounts) and (
-        _has_unknown_type(column) or not _list_types(column)
+        _has_unknown_type(column) or not _collect_types(column)
     )
 
 
@@ -125,15 +128,15 @@ def marks_credits_with_plus(amounts: Sequence[AmountText | None]) -> bool:
 def _find_stated_sign(columns: list[Column], amount_column: Column) -> SpendingSign | None:
     """Return the sign of the rows marked as debits, if those marked as credits have the other one."""
     for column in filter(_has_direction_words, columns):
-        outcomes = _list_outcomes(column, amount_column)
-        if outcomes == {(True, True), (False, False)}:
+        direction_signs = _collect_direction_signs(column, amount_column)
+        if direction_signs == {(True, True), (False, False)}:
             return SpendingSign.NEGATIVE
-        if outcomes == {(True, False), (False, True)}:
+        if direction_signs == {(True, False), (False, True)}:
             return SpendingSign.POSITIVE
     return None
 
 
-def _list_outcomes(column: Column, amount_column: Column) -> set[tuple[bool, bool]]:
+def _collect_direction_signs(column: Column, amount_column: Column) -> set[tuple[bool, bool]]:
     """Return `(is_debit, is_negative)` for the rows in which `column` has a known direction."""
     return {
         (SPENDING_BY_WORD[word], _is_negative(amount))
@@ -159,7 +162,7 @@ def _propose_sign_from_values(values: list[Decimal], is_card: bool) -> SpendingS
 
 
 def _is_negative(amount: AmountText | None) -> bool:
-    return amount is not None and min(amount.values.values()) < 0
+    return amount is not None and amount.min_value < 0
 
 
 def _has_direction_words(column: Column) -> bool:
@@ -176,7 +179,7 @@ def _is_flag(column: Column) -> bool:
     return len(values) == 2 and all(len(value) == 1 and value.isalpha() for value in values)
 
 
-def _list_types(column: Column) -> set[str]:
+def _collect_types(column: Column) -> set[str]:
     """Return the normalized transaction types. The result is empty for any other column."""
     values = set(map(normalize_direction, set(column.cells)))
     may_be_description = not column.header or column.has_hint(
@@ -190,14 +193,14 @@ def _list_types(column: Column) -> set[str]:
 
 def _read_types(column: Column) -> dict[str, bool]:
     """Return whether each type is spending. Two unknown types are left out, because they may be a flag."""
-    types = _list_types(column)
+    types = _collect_types(column)
     if len(types) == 2 and not any(map(_is_known_type, types)):
         return {}
     return {text: not _is_credit_type(text) for text in types}
 
 
 def _has_unknown_type(column: Column) -> bool:
-    types = _list_types(column) - {""}
+    types = _collect_types(column) - {""}
     return len(types) > 1 and not all(map(_is_known_type, types))
 
 
@@ -215,18 +218,18 @@ def _is_credit_type(text: str) -> bool:
 
 def _learn_directions(column: Column, amounts: AmountColumns) -> dict[str, bool]:
     """Return the meaning of a column's two values, if one lowers the balance and the other raises it."""
-    outcomes = defaultdict(set)
+    direction_signs = defaultdict(set)
     for index, change in amounts.balance_changes.items():
-        outcomes[normalize_direction(column.cells[index])].add(change < 0)
-    if len(set(column.cells)) != 2 or sorted(map(tuple, outcomes.values())) != [(False,), (True,)]:
+        direction_signs[normalize_direction(column.cells[index])].add(change < 0)
+    if len(set(column.cells)) != 2 or sorted(map(tuple, direction_signs.values())) != [(False,), (True,)]:
         return {}
-    return {word: True in outcome for word, outcome in outcomes.items()}
+    return {word: True in outcome for word, outcome in direction_signs.items()}
 
 
 def _list_transactions(columns: list[Column], amount_column: Column) -> list[tuple[str, Decimal]]:
     """Return the normalized text and the signed amount of each sampled row."""
     return [
-        (text, min(amount.values.values()))
+        (text, amount.min_value)
         for text, amount in zip(list_row_texts(columns), amount_column.amounts, strict=True)
         if amount
     ]

@@ -191,7 +191,7 @@ def _detect_sign(columns: list[Column], roles: ColumnRoles, has_balance: bool) -
     if roles.credit is None and roles.direction is None:
         return propose_spending_sign(columns, amount_column, has_balance)
     values = [
-        min(amount.values.values())
+        amount.min_value
         for index, amount in enumerate(amount_column.amounts)
         if amount and (roles.direction is None or not is_credit_word(columns[roles.direction].cells[index]))
     ]
