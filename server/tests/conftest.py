@@ -96,7 +96,7 @@ def client(session_client, runtime):
 def create_account(client, runtime):
     account_indexes = count()
 
-    def create(name, **profile_fields):
+    def _create_account(name, **profile_fields):
         addresses = {
             "email": f"{name.lower()}@example.com",
             "phone": f"+4474001000{next(account_indexes):02}",
@@ -110,7 +110,7 @@ def create_account(client, runtime):
             )
             return AccountClient(client, user, token)
 
-    return create
+    return _create_account
 
 
 @pytest.fixture
@@ -139,7 +139,7 @@ def delivery_driver(runtime):
 def create_linked_reminder(account, clock):
     """Attach a text to the owner, with `lead`, to the record `source_id`."""
 
-    def create(source_kind, source_id, lead, **fields):
+    def _create_linked_reminder(source_kind, source_id, lead, **fields):
         defaults = {
             "title": "Reminder",
             "due_at": clock.now().isoformat(),
@@ -150,7 +150,7 @@ def create_linked_reminder(account, clock):
             "/reminders", source_kind=source_kind, source_id=source_id, lead=lead, **defaults | fields
         )
 
-    return create
+    return _create_linked_reminder
 
 
 @pytest.fixture

@@ -29,13 +29,13 @@ def open_socket(client, owner):
 @pytest.fixture
 def connect_as(open_socket):
     @contextmanager
-    def connect(account, path):
+    def _connect_as(account, path):
         with open_socket(path) as socket:
             socket.send_json({"token": account.token})
             assert socket.receive_json() == {"type": "ready"}
             yield socket
 
-    return connect
+    return _connect_as
 
 
 def receive_close_code(socket):

@@ -24,12 +24,12 @@ def read_email(runtime):
 def receive_email(read_email, runtime, clock):
     """Read an e-mail, and send the answer to it."""
 
-    def receive(content):
+    def _receive_email(content):
         read_email(content)
         clock.advance_time(seconds=1)
         resend_answers(runtime, Channel.EMAIL)
 
-    return receive
+    return _receive_email
 
 
 def test_reading_a_reply_does_not_wait_for_the_mail_server(original, read_email, smtp_server, account):

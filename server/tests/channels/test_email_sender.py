@@ -22,11 +22,11 @@ def get_body(email, subtype):
 
 @pytest.fixture
 def send_email(smtp_server, senders):
-    def send(**fields):
+    def _send_email(**fields):
         send_messages(senders["email"], build_message(Channel.EMAIL, **fields))
         return smtp_server.emails.pop()
 
-    return send
+    return _send_email
 
 
 @pytest.mark.parametrize("subtype", ["plain", "html"])

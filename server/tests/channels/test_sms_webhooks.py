@@ -16,16 +16,16 @@ def send_first_reminder(kannel, reminders):
 
 @pytest.fixture
 def post_receipt(kannel, client):
-    def post(status, auth=CREDENTIALS):
+    def _post_receipt(status, auth=CREDENTIALS):
         url = urlsplit(kannel.requests[0].headers["X-Kannel-DLR-URL"].replace("%d", str(status)))
         return client.get(f"{url.path}?{url.query}", auth=auth)
 
-    return post
+    return _post_receipt
 
 
 @pytest.fixture
 def post_reply(client, clock):
-    def post(body, sender=DAD_PHONE, message_id=None, age_seconds=0, coding="0", auth=CREDENTIALS):
+    def _post_reply(body, sender=DAD_PHONE, message_id=None, age_seconds=0, coding="0", auth=CREDENTIALS):
         return client.post(
             "/webhooks/kannel/replies",
             params={"id": str(message_id or uuid4()), "sent_at": int(clock.now().timestamp()) - age_seconds},
@@ -34,7 +34,7 @@ def post_reply(client, clock):
             auth=auth,
         )
 
-    return post
+    return _post_reply
 
 
 @pytest.mark.parametrize(

@@ -16,7 +16,7 @@ def payload(whatsapp, reminders):
 
 @pytest.fixture
 def build_inbound_message(clock):
-    def build(sender_id="447400123456", **fields):
+    def _build_inbound_message(sender_id="447400123456", **fields):
         return {
             "id": f"wamid.{uuid4()}",
             "from": sender_id,
@@ -24,16 +24,16 @@ def build_inbound_message(clock):
             **fields,
         }
 
-    return build
+    return _build_inbound_message
 
 
 @pytest.fixture
 def tap_button(client, payload, build_inbound_message):
-    def tap(label, **event_options):
+    def _tap_button(label, **event_options):
         message = build_inbound_message(**build_button_reply(payload, label))
         return post_event(client, messages=[message], **event_options)
 
-    return tap
+    return _tap_button
 
 
 def test_subscription_returns_the_challenge(whatsapp, client):

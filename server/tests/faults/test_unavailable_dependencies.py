@@ -31,12 +31,12 @@ def unreachable_redis(client, runtime, account, tmp_path):
 
 @pytest.fixture
 def disconnect_on_task_insert():
-    def disconnect(_mapper, connection, _task):
+    def terminate_connection(_mapper, connection, _task):
         connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
-    event.listen(Task, "before_insert", disconnect)
+    event.listen(Task, "before_insert", terminate_connection)
     yield
-    event.remove(Task, "before_insert", disconnect)
+    event.remove(Task, "before_insert", terminate_connection)
 
 
 def test_unreachable_database_gives_a_retry_time(client, runtime, account, tmp_path):

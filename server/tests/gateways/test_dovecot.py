@@ -26,12 +26,12 @@ def original(smtp_server, reminders):
 
 @pytest.fixture
 def deliver_email(original):
-    def deliver(content):
+    def _deliver_email(content):
         with smtplib.LMTP("127.0.0.1", 24, local_hostname="localhost") as connection:
             recipient = original["Reply-To"].addresses[0].addr_spec
             connection.sendmail(DAD_EMAIL, recipient, content.replace(b"\n", b"\r\n"))
 
-    return deliver
+    return _deliver_email
 
 
 def test_done_reply_acknowledges(original, deliver_email, runtime, account):

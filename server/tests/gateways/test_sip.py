@@ -15,21 +15,21 @@ from tests.reminders.helpers import get_status, list_attempts
 
 @pytest.fixture
 def change_setting(trunk, senders, monkeypatch):
-    def change(name, value):
+    def _change_setting(name, value):
         monkeypatch.setenv(name, value)
         senders["voice"] = create_channel_senders()["voice"]
 
-    return change
+    return _change_setting
 
 
 @pytest.fixture
 def count_speech_frames(trunk, tmp_path):
-    def count(text):
+    def _count_speech_frames(text):
         asyncio.run(write_speech(tmp_path / "speech.wav", Prompt(text), SipSettings()))
         with wave.open(str(tmp_path / "speech.wav")) as file:
             return file.getnframes()
 
-    return count
+    return _count_speech_frames
 
 
 def test_call_without_a_keypress_speaks_and_ends_unconfirmed(trunk, reminders, account):

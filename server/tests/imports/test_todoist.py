@@ -21,11 +21,11 @@ EXPORT = join_lines(HEADER, PAINT, BRUSHES, "note,Wide ones,,,,,,,,", BINS)
 
 @pytest.fixture
 def read_rows(date_context):
-    def read(*lines):
+    def _read_rows(*lines):
         rows = read_table(join_lines(HEADER, *lines)).rows
         return read_todoist(rows, rows[0], "House.csv", date_context).rows
 
-    return read
+    return _read_rows
 
 
 def find_task(account, title):

@@ -16,11 +16,11 @@ from tests.notes.live_client import (
 
 @pytest.fixture
 def post_edit(account, shared_note_id):
-    def post(edit, **fields):
+    def _post_edit(edit, **fields):
         response = account.post(f"/notes/{shared_note_id}/edits", edit | fields)
         assert response.status_code == 204, response.text
 
-    return post
+    return _post_edit
 
 
 def build_appending_edit(document, text):

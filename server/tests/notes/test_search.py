@@ -10,11 +10,11 @@ from tests.notes.helpers import build_content, create_note, edit_body, list_bodi
 
 @pytest.fixture
 def embed_notes(runtime, clock):
-    def embed():
+    def _embed_notes():
         clock.advance_time(minutes=1)
         run_due_jobs(runtime, [EMBEDDING_JOB])
 
-    return embed
+    return _embed_notes
 
 
 def search_lines(account, query):

@@ -11,7 +11,7 @@ from tests.reminders.replies.helpers import SMS_TO_MAYA
 def book_appointment(delivery_driver, account, dad_id):
     """Book 45 minutes at 15:00 UTC, and return the link of its reminder."""
 
-    def book(**fields):
+    def _book_appointment(**fields):
         defaults = {
             "title": "Physio",
             "location": "12 Harbour Street; Floor 2",
@@ -25,7 +25,7 @@ def book_appointment(delivery_driver, account, dad_id):
         account.create_record("/events", **defaults | fields)
         return f"/ack/{delivery_driver.run_at('09:00')[0].reminder.token}"
 
-    return book
+    return _book_appointment
 
 
 def download_event(client, link):

@@ -22,7 +22,7 @@ def tom_id(account):
 def create_reminder(account, dad_id):
     """Create "Tablets" for Dad at 09:00, by SMS and then by voice after 5 minutes."""
 
-    def create(**fields):
+    def _create_reminder(**fields):
         defaults = {
             "title": "Tablets",
             "due_at": DUE_AT,
@@ -34,7 +34,7 @@ def create_reminder(account, dad_id):
         }
         return account.create_record("/reminders", **defaults | fields)
 
-    return create
+    return _create_reminder
 
 
 @pytest.fixture
@@ -46,7 +46,7 @@ def create_source(account, personal_space):
         "event": {"title": "Dentist", "time_zone": "Europe/London"},
     }
 
-    def create(kind, done_dates=(), skipped_dates=(), **fields):
+    def _create_source(kind, done_dates=(), skipped_dates=(), **fields):
         if kind == "bill":
             return personal_space.create_bill(**fields)
         source_id = account.create_record(f"/{kind}s", **defaults[kind] | fields)
@@ -55,4 +55,4 @@ def create_source(account, personal_space):
                 account.post(f"/habits/{source_id}/check-ins", {"date": date, "status": status})
         return source_id
 
-    return create
+    return _create_source

@@ -25,7 +25,7 @@ INVALID_REQUEST = build_task_creation("")
 def after_service_call(monkeypatch):
     """Call `callback(transaction)` after each call of the task service's function `name`."""
 
-    def patch(name, callback):
+    def patch_service(name, callback):
         original = getattr(task_service, name)
 
         def call_both(transaction, *arguments):
@@ -34,7 +34,7 @@ def after_service_call(monkeypatch):
 
         monkeypatch.setattr(task_service, name, call_both)
 
-    return patch
+    return patch_service
 
 
 def build_parts(count):

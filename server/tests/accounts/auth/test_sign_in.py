@@ -10,12 +10,12 @@ ADDRESS = "ana@example.com"
 
 @pytest.fixture
 def request_code(client, senders):
-    def request(address=ADDRESS, **fields):
+    def _request_code(address=ADDRESS, **fields):
         response = client.post("/auth/request", json={"address": address, **fields})
         assert response.status_code == 200, response.text
         return senders[get_default_channel(address)].messages[-1].one_time_code
 
-    return request
+    return _request_code
 
 
 def submit_code(client, code, address=ADDRESS, **fields):

@@ -11,13 +11,13 @@ def get_lags(client, settings):
     """Return the lag of each stage that has one."""
     settings.metrics_token = SecretStr("metrics-token")
 
-    def get():
+    def _get_lags():
         response = client.get("/metrics", headers={"Authorization": "Bearer metrics-token"})
         families = {family.name: family for family in text_string_to_metric_families(response.text)}
         samples = families["belfry_delivery_lag_seconds"].samples
         return {sample.labels["stage"]: sample.value for sample in samples if sample.value}
 
-    return get
+    return _get_lags
 
 
 @pytest.fixture

@@ -33,7 +33,7 @@ def list_reported_owner_ids(push_sender):
 def inject_fault(monkeypatch, account):
     """Make a function of the engine raise if its second argument belongs to `account`."""
 
-    def inject(name, get_owner_id, error_type=ValueError):
+    def _inject_fault(name, get_owner_id, error_type=ValueError):
         function = resolve_name(f"belfry.reminders.{name}")
 
         def call_or_raise(transaction, subject, *arguments, **options):
@@ -43,7 +43,7 @@ def inject_fault(monkeypatch, account):
 
         monkeypatch.setattr(f"belfry.reminders.{name}", call_or_raise)
 
-    return inject
+    return _inject_fault
 
 
 @pytest.mark.parametrize("stage", [OPENING, CLAIMING, RECORDING], ids=["opening", "claiming", "recording"])

@@ -20,12 +20,12 @@ def create_job(count_due_tasks, name="example"):
 def poll_jobs(runtime):
     """Poll once and return the length of the Celery queue."""
 
-    def poll(*jobs):
+    def _poll_jobs(*jobs):
         with create_celery_app(runtime) as celery_app:
             Scheduler(runtime, celery_app, jobs).poll_jobs()
         return runtime.redis.llen(runtime.build_redis_key("celery:background"))
 
-    return poll
+    return _poll_jobs
 
 
 def test_nothing_is_enqueued_when_nothing_is_due(poll_jobs):

@@ -18,19 +18,19 @@ def reply_done(account, delivery_driver, create_linked_reminder, bill_id):
 
 @pytest.fixture
 def confirm_in_app(account, bill_id):
-    def confirm(reminder_date=DUE_DATE):
+    def _confirm_in_app(reminder_date=DUE_DATE):
         body = {"reminder_date": reminder_date, "paid_on": "2027-01-09"}
         assert account.post(f"/bills/{bill_id}/confirmations", body).status_code == 204
 
-    return confirm
+    return _confirm_in_app
 
 
 @pytest.fixture
 def update_bill(account, bill_id):
-    def update(**fields):
+    def _update_bill(**fields):
         assert account.patch(f"/bills/{bill_id}", fields).status_code == 204
 
-    return update
+    return _update_bill
 
 
 @pytest.fixture(autouse=True)

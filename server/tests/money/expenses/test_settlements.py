@@ -25,11 +25,11 @@ def settlement_id(account, shared_space, fields):
 
 @pytest.fixture
 def correct_amount(settlement_id, fields):
-    def correct(space, amount):
+    def _correct_amount(space, amount):
         body = fields | {"amount": amount, "base_version": settlement_id, "version": str(uuid4())}
         return space.account.patch(f"/settlements/{settlement_id}", body)
 
-    return correct
+    return _correct_amount
 
 
 def post_settlement(space, fields):

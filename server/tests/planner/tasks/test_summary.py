@@ -18,12 +18,12 @@ def create_reminder(account, **fields):
 
 @pytest.fixture
 def send_summary(delivery_driver, account):
-    def send():
+    def _send_summary():
         create_reminder(account)
         [message] = delivery_driver.expect_messages("09:00", EMAIL_TO_OWNER)
         return render_body(message, accepts_replies=False)
 
-    return send
+    return _send_summary
 
 
 def test_tasks_are_listed_by_due_date_then_priority(account, send_summary):

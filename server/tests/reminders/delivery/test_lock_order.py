@@ -28,7 +28,7 @@ IS_BLOCKING = text("""
 
 @pytest.fixture
 def run_concurrently(runtime):
-    def run(model, record_id, write, second_write):
+    def _run_concurrently(model, record_id, write, second_write):
         """Lock the record, let `second_write` run until it waits for that lock, then call `write`."""
         with ThreadPoolExecutor() as executor, runtime.begin_transaction() as transaction:
             record = transaction.session.get_one(model, UUID(record_id), with_for_update={"key_share": True})
@@ -39,7 +39,7 @@ def run_concurrently(runtime):
             write(transaction, record)
         return future.result()
 
-    return run
+    return _run_concurrently
 
 
 @pytest.fixture
@@ -49,12 +49,12 @@ def task_id(account):
 
 @pytest.fixture
 def send_reminder(delivery_driver, create_reminder):
-    def send(source_kind, source_id):
+    def _send_reminder(source_kind, source_id):
         create_reminder(source_kind=source_kind, source_id=source_id, includes_owner=True, recipient_ids=[])
         [message] = delivery_driver.run_at("09:00")
         return message
 
-    return send
+    return _send_reminder
 
 
 @pytest.fixture

@@ -8,13 +8,13 @@ from tests.vectors import load_test_vectors
 def send_reminder(delivery_driver, create_reminder):
     """Send a text about the source record to both the owner and Dad."""
 
-    def send(source_kind, source_id, lead=None):
+    def _send_reminder(source_kind, source_id, lead=None):
         create_reminder(
             source_kind=source_kind, source_id=source_id, lead=lead, includes_owner=True, channels=["sms"]
         )
         delivery_driver.run_at("09:00")
 
-    return send
+    return _send_reminder
 
 
 @pytest.mark.parametrize(

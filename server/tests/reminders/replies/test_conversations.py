@@ -10,20 +10,20 @@ from tests.reminders.replies.helpers import list_outcomes
 def send_reply(delivery_driver, account):
     """Return the outcome of the reply."""
 
-    def send(text):
+    def _send_reply(text):
         delivery_driver.send_reply(DAD_PHONE, text)
         return list_outcomes(account)[-1][1]
 
-    return send
+    return _send_reply
 
 
 @pytest.fixture
 def send_question(delivery_driver, account, dad_id):
-    def send(time_text):
+    def _send_question(time_text):
         account.create_record("/direct-messages", contact_id=dad_id, channel="sms", text="Shall I come over?")
         delivery_driver.expect_messages(time_text, SMS_TO_DAD)
 
-    return send
+    return _send_question
 
 
 @pytest.mark.parametrize("first_text", ["later", "I have run out"])

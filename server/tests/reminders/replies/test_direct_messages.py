@@ -9,11 +9,11 @@ from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes
 
 @pytest.fixture
 def post_message(account, dad_id):
-    def post(text="Are you all right?", channel="sms"):
+    def _post_message(text="Are you all right?", channel="sms"):
         body = {"id": str(uuid4()), "contact_id": dad_id, "channel": channel, "text": text}
         return account.post("/direct-messages", body)
 
-    return post
+    return _post_message
 
 
 def get_result(account):

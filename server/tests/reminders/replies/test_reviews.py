@@ -13,22 +13,22 @@ from tests.reminders.replies.helpers import list_replies, review_reply
 
 @pytest.fixture
 def receive_reply(delivery_driver, account):
-    def receive(text):
+    def _receive_reply(text):
         delivery_driver.send_reply(DAD_PHONE, text)
         delivery_driver.run_at("09:01")
         return list_replies(account)[-1]
 
-    return receive
+    return _receive_reply
 
 
 @pytest.fixture
 def send_reminder(delivery_driver, create_reminder):
-    def send(**fields):
+    def _send_reminder(**fields):
         reminder_id = create_reminder(**fields)
         delivery_driver.run_at("09:00")
         return reminder_id
 
-    return send
+    return _send_reminder
 
 
 def test_undo_of_a_confirmation_resumes_the_escalation(

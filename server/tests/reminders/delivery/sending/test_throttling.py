@@ -9,13 +9,13 @@ DELAYED_RESULT = SendResult("queued", is_delayed=True)
 
 @pytest.fixture
 def throttle_sms(delivery_driver, senders):
-    def throttle(send_count):
+    def _throttle_sms(send_count):
         senders["sms"].next_outcomes = [ThrottledError("status=429")] * send_count
         for time_text in SEND_TIMES[:send_count]:
             delivery_driver.expect_messages(time_text)
         assert senders["sms"].next_outcomes == []
 
-    return throttle
+    return _throttle_sms
 
 
 def test_throttled_step_is_repeated_with_backoff(delivery_driver, account, create_reminder, throttle_sms):
