@@ -6,11 +6,11 @@ import unicodedata
 from collections.abc import Iterable
 
 from belfry.ai.word_lists import STOP_WORDS
+from belfry.core.schemas import MAX_TITLE_LENGTH
 
 Span = tuple[int, int]
 
 MASK = "\N{FULL BLOCK}"
-MAX_TITLE_LENGTH = 120
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
 DANGLING_WORDS_PATTERN = re.compile(
     r"^(?:(?:and|then|please|pls|to|that|about|abt|of|for)\b(?!['-])[ ,:]*)+"

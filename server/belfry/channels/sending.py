@@ -89,9 +89,9 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
 
 
 def send_account_message(runtime: Runtime, message: OutboundMessage, *, has_account: bool) -> bool:
-    """Like `send_message`, but return False if the budget is used up, and then send only if `has_account`.
+    """Return whether `message` fits the daily budget. Beyond the budget, it is sent only if `has_account`.
 
-    Any number's reserve is counted, so neither the result nor a budget error reveals `has_account`.
+    The number's reserve is consumed either way, so neither the result nor an error reveals `has_account`.
     """
     try:
         send_message(runtime, message)

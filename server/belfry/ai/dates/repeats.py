@@ -18,13 +18,13 @@ from belfry.ai.dates.vocabulary import (
     POSITIONS,
     SMALL_NUMBER,
     WEEKDAY,
-    WEEKDAY_CODES,
     parse_position,
     parse_small_number,
     parse_weekday,
 )
 from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text, mask_spans
 from belfry.ai.word_lists import EXCEPTION
+from belfry.core.repeats.rules import WEEKDAY_CODES
 
 PERIODS = {
     "hour": ("HOURLY", 1),

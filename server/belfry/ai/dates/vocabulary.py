@@ -1,6 +1,7 @@
 """Regular expression fragments that the date modules share."""
 
 from belfry.ai.text import fold_text, split_words
+from belfry.core.repeats.rules import WEEKDAY_CODES
 
 NUMBER_WORDS = [
     "one",
@@ -24,7 +25,6 @@ VALUES_BY_NUMBER_WORD = {word: value for value, word in enumerate(NUMBER_WORDS +
 POSITIONS = {"first": 1, "second": 2, "third": 3, "fourth": 4, "last": -1}
 OFFSETS_BY_WORD = {"last": -1, "the": 0, "this": 0, "next": 1}
 MONTH_CODES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
-WEEKDAY_CODES = ["MO", "TU", "WE", "TH", "FR", "SA", "SU"]
 SMALL_NUMBER = rf"(?:\d{{1,2}}|{'|'.join(NUMBER_WORDS)})"
 SPELLED_NUMBER = (
     f"(?:(?:{'|'.join(TENS_WORDS)})(?:[ -](?:{'|'.join(NUMBER_WORDS[:9])}))?"

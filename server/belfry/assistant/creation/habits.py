@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from belfry.ai.dates.parser import DatePhrase
-from belfry.ai.dates.vocabulary import CLOCK_TIME, SMALL_NUMBER, WEEKDAY_CODES, parse_small_number
+from belfry.ai.dates.vocabulary import CLOCK_TIME, SMALL_NUMBER, parse_small_number
 from belfry.ai.text import MASK, compile_words, fold_text
 from belfry.assistant.cards import HabitCard
 from belfry.assistant.commands import UnsupportedCommandError
@@ -9,7 +9,7 @@ from belfry.assistant.extractors.schedules import claim_schedule, reject_several
 from belfry.assistant.extractors.titles import SENTENCE_OPENING_PATTERN, claim_action_frame, require_title
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import REMIND, REQUEST
-from belfry.core.repeats.rules import split_rule
+from belfry.core.repeats.rules import WEEKDAY_CODES, split_rule
 from belfry.planner.habits.models import HabitIcon
 
 COUNTS_BY_WORD = {"once": 1, "twice": 2, "thrice": 3}

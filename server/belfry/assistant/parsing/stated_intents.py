@@ -202,7 +202,7 @@ def find_stated_intent(message: str, context: UserContext) -> Intent | None:
 
 
 def guess_intent_from_shape(message: str, context: UserContext) -> Intent | None:
-    """An instruction is a task, a thing with a time is an event, and a thing with a price is an expense."""
+    """An instruction is a task, a noun with a time is an event, and a noun with a price is an expense."""
     text = remove_polite_prefix(message)
     if OTHER_REQUEST_PATTERN.match(text):
         return None

@@ -137,7 +137,7 @@ def build_balances_queries(state: ParseState) -> list[BalancesQuery]:
     context = state.context
     spaces = [space for space in claim_queried_spaces(state) if not space.is_personal]
     # A client can also be a member of a space.
-    clients = find_names(state.remainder, [contact for contact in context.contacts if contact.is_client])
+    clients = find_names(state.remainder, context.clients)
     members = find_names(
         state.remainder,
         [member for space in spaces or context.shared_spaces for member in space.other_members],

@@ -73,6 +73,10 @@ class Event(OwnedRecord):
         return RepeatDates(self.local_start.date(), self.repeat_rule)
 
     @property
+    def is_in_series(self) -> bool:
+        return bool(self.repeat_rule or self.original_date)
+
+    @property
     def has_attendees(self) -> bool:
         return bool(self.team_id or self.contact_id)
 

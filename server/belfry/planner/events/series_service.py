@@ -89,7 +89,7 @@ def _save_series(transaction: Transaction, owner_id: UUID, stored_series: Series
                 transaction, transaction.session.get_one(Event, event.id), _to_columns(event)
             )
     for event_id in stored_events:
-        service.remove_event(transaction, transaction.session.get_one(Event, event_id))
+        service.delete_locked_event(transaction, transaction.session.get_one(Event, event_id))
 
 
 def _to_columns(event: SeriesEvent) -> dict[str, Any]:

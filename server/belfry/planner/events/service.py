@@ -66,12 +66,11 @@ def save_columns(transaction: Transaction, event: Event, columns: Mapping[str, A
 
 def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
-    remove_event(transaction, event)
+    delete_locked_event(transaction, event)
     transaction.runtime.get_hooks(EventHooks).after_delete(transaction, owner_id, event.series_id)
 
 
-def remove_event(transaction: Transaction, event: Event) -> None:
-    """Delete the locked `event` and its reminders."""
+def delete_locked_event(transaction: Transaction, event: Event) -> None:
     transaction.runtime.get_hooks(EventHooks).before_delete(transaction, event)
     for reminder in lock_source_reminders(transaction, event.owner_id, event.id):
         # Messages to attendees belong to the series, and their links outlive it.

@@ -88,7 +88,7 @@ class LeadSchedule(ReminderSchedule):
         return PlannedOccurrence(OccurrenceKey(occurrence.local_date, 0), due_at)
 
     def _is_ahead(self, occurrence: SourceOccurrence) -> bool:
-        end_at = occurrence.start_at or self._combine(occurrence.local_date + timedelta(days=1), time.min)
+        end_at = occurrence.start_at or self._to_instant(occurrence.local_date + timedelta(days=1), time.min)
         return occurrence.is_deadline and end_at > self.start_at
 
     def _is_last_lead(self, occurrence: SourceOccurrence, due_at: datetime) -> bool:
@@ -99,17 +99,17 @@ class LeadSchedule(ReminderSchedule):
         local_start = start_at.astimezone(ZoneInfo(self.time_zone)) if start_at else None
         start_date = local_start.date() if local_start else occurrence.local_date
         if isinstance(lead, DayLead):
-            due_at = self._combine(start_date - timedelta(days=lead.days), time.fromisoformat(lead.time))
+            due_at = self._to_instant(start_date - timedelta(days=lead.days), time.fromisoformat(lead.time))
             return start_at - FALLBACK_LEAD if start_at and due_at > start_at else due_at
         duration = timedelta(minutes=lead.minutes)
         if local_start is None:
-            return self._combine(start_date - timedelta(days=duration.days), MORNING_TIME)
+            return self._to_instant(start_date - timedelta(days=duration.days), MORNING_TIME)
         # A day or more is counted on the wall clock, so that it keeps its time across daylight saving.
         if duration.days:
             return (local_start - duration).astimezone(UTC)
         return local_start.astimezone(UTC) - duration
 
-    def _combine(self, day: date, time_of_day: time) -> datetime:
+    def _to_instant(self, day: date, time_of_day: time) -> datetime:
         return datetime.combine(day, time_of_day, ZoneInfo(self.time_zone)).astimezone(UTC)
 
 

@@ -27,9 +27,8 @@ def _build_component(event_date: EventDate, sender_name: str | None, now: dateti
     """A moved date keeps its UID and gets a higher SEQUENCE, so that a calendar replaces its entry."""
     event, times = event_date.event, event_date.times
     unmoved_date = event_date.original_date - timedelta(days=event_date.day_offset)
-    is_in_series = event.repeat_rule or event.original_date
     return icalendar.Event.new(
-        uid=f"{event.series_id}-{unmoved_date}" if is_in_series else str(event.id),
+        uid=f"{event.series_id}-{unmoved_date}" if event.is_in_series else str(event.id),
         stamp=now,
         sequence=int(now.timestamp()) // 60,
         start=times.local_start.date() if times.is_all_day else times.start_at.astimezone(UTC),

@@ -31,7 +31,7 @@ def announce_creation(transaction: Transaction, event: Event) -> None:
 @contextmanager
 def announce_update(transaction: Transaction, event: Event) -> Iterator[None]:
     previous_channels, previous_series_id = _get_used_channels(event), event.series_id
-    had_attendees, was_single = event.has_attendees, not (event.repeat_rule or event.original_date)
+    had_attendees, was_single = event.has_attendees, not event.is_in_series
     yield
     _validate_attendees(transaction, event, previous_channels)
     if had_attendees and was_single and event.repeat_rule:

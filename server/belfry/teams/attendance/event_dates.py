@@ -70,7 +70,7 @@ class AttendedSeries:
     def __init__(self, session: Session, owner_id: UUID, series_id: UUID) -> None:
         self.id, self.owner_id = series_id, owner_id
         self.events = session.scalars(select(Event).filter_by(owner_id=owner_id, series_id=series_id)).all()
-        self.is_repeating = any(event.repeat_rule or event.original_date for event in self.events)
+        self.is_repeating = any(event.is_in_series for event in self.events)
         self.find_date = cache(self._find_date)
         self.find_team = cache(lambda team_id: session.get(Team, team_id) if team_id else None)
 

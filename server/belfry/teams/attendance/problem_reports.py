@@ -15,6 +15,7 @@ from belfry.teams.attendance.answers import describe_date
 from belfry.teams.attendance.event_dates import AttendedSeries
 from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.rows import RowsByKey
+from belfry.teams.attendance.wording import format_cancellation_title
 
 ERROR_TITLE = "An error stopped the messages about an event"
 MISSED_TITLE = "A reminder was too late to send"
@@ -28,7 +29,8 @@ def report_failed_check(transaction: Transaction, owner_id: UUID, series_id: UUI
         select(Attendance.told_title).filter_by(**series_key).where(Attendance.told_title.is_not(None))
     )
     if title or told_title:
-        body, link = title or f"Cancelled: {told_title}", title and f"events/{series_id}/attendance"
+        body = title or format_cancellation_title(told_title)
+        link = f"events/{series_id}/attendance" if title else None
         message = PushMessage(owner_id, NotificationKind.DELIVERY_PROBLEM, ERROR_TITLE, body, link)
         report_problem_once(transaction, f"quarantined:{series_id}", message)
 

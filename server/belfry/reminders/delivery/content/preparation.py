@@ -96,7 +96,7 @@ def prepare_messages(
             is_first_message=not histories[key].has_introduction,
         )
         if message.channel is Channel.VOICE:
-            message = _set_snooze_offer(transaction, message, group)
+            message = _add_snooze_offer(transaction, message, group)
         messages.append(message)
         for attempt in group:
             attempt.shared_message_id = message.id if len(group) > 1 else None
@@ -118,7 +118,7 @@ def load_address_histories(
     return {(owner_id, address): AddressHistory(*flags) for owner_id, address, *flags in rows}
 
 
-def _set_snooze_offer(
+def _add_snooze_offer(
     transaction: Transaction, call: OutboundMessage, attempts: Sequence[AnyAttempt]
 ) -> OutboundMessage:
     """A call responds to a key before the snooze is applied, so it must know the result in advance."""
