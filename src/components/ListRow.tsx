@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinWithCommas } from '@/text/phrases';
 import { GAP, useTheme } from '@/theme';
 import { Chip, type ChipProps } from './Chip';
 import { Icon } from './Icon';
@@ -86,7 +87,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      label={joinWithCommas(title, subtitle, value)}
       accessibilityValue={chip ? { text: chip.label } : undefined}
       style={styles.row}
       {...touchableProps}

@@ -5,7 +5,7 @@ import {
   buildCalendarDay,
   buildCalendarDays,
   selectCalendarItems,
-  setTimedChips,
+  resolveTimedChips,
   type CalendarDay,
 } from '@/redux/calendar/calendarItems';
 import {
@@ -38,7 +38,7 @@ export function useCalendarItems(
   );
   const items = useAppSelector(state => selectCalendarItems(state, query));
   const now = useNow();
-  return useMemo(() => setTimedChips(items, now), [items, now]);
+  return useMemo(() => resolveTimedChips(items, now), [items, now]);
 }
 
 export function useCalendarDay(date: string): CalendarDay {

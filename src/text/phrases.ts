@@ -4,6 +4,8 @@ const MAX_LISTED_NAMES = 3;
 /** Smaller counts have no separator, and skip the slow locale formatting. */
 const MIN_GROUPED_COUNT = 1000;
 
+type OptionalText = string | false | null | undefined;
+
 /** Returns "Ana", "Ana and Sam", or "Ana, Sam and 4 others". */
 export function formatNames(names: string[]): string {
   return formatList(
@@ -36,16 +38,17 @@ export function formatCount(
 }
 
 /** Joins the non-empty parts of a caption with a middle dot. */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Joins the non-empty parts of a sentence. */
-export function joinWords(
-  ...parts: (string | false | null | undefined)[]
-): string {
+/** Joins the non-empty parts of an accessibility label, or the clauses of a sentence. */
+export function joinWithCommas(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Joins the non-empty words or sentences with a space. */
+export function joinWords(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' ');
 }
 

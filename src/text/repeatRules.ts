@@ -25,6 +25,7 @@ import {
   formatCount,
   formatList,
   joinDetails,
+  joinWithCommas,
 } from './phrases';
 
 export const UNITS_BY_FREQUENCY: Record<string, string> = {
@@ -72,7 +73,7 @@ export function describeRepeatPeriod(
 ): string {
   const start = `${startDate < today ? 'since' : 'from'} ${formatDateInSentence(startDate, today)}`;
   return capitalizeText(
-    [start, describeRepeatEnd(rule, startDate)].filter(Boolean).join(', '),
+    joinWithCommas(start, describeRepeatEnd(rule, startDate)),
   );
 }
 

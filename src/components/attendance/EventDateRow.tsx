@@ -10,7 +10,7 @@ import { selectDateRows } from '@/redux/teams/attendanceRows';
 import { teamSelectors } from '@/redux/teams/teams';
 import { describeDateStart, quoteComment } from '@/text/teams/attendance';
 import { formatTime } from '@/text/dates';
-import { joinDetails } from '@/text/phrases';
+import { joinDetails, joinWithCommas } from '@/text/phrases';
 import { getAttendanceAppearance } from '@/theme/appearance/attendanceAppearance';
 
 interface EventDateRowProps {
@@ -55,9 +55,7 @@ export function EventDateRow({
     : {
         title: startText,
         subtitle: joinDetails(event.title, answerCounts),
-        label: [event.title, startText, answerCounts]
-          .filter(Boolean)
-          .join(', '),
+        label: joinWithCommas(event.title, startText, answerCounts),
       };
   return (
     <SyncedRow

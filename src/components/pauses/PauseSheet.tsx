@@ -24,7 +24,10 @@ import {
 } from '@/redux/reminders/pauses';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { formatRelativeDate } from '@/text/dates';
-import { describePauseEnd } from '@/text/reminders/history';
+import {
+  CONTACT_PAUSE_EXCEPTIONS,
+  describePauseEnd,
+} from '@/text/reminders/history';
 
 const SUGGESTED_DAY_OFFSETS = [1, 2, 3, 4, 5, 6, 7, 14];
 
@@ -101,7 +104,7 @@ export function PauseSheet({
       />
       {isContact(target) && (
         <Text variant="caption" color="muted" align="center">
-          They still get team and appointment messages, and alerts as a backup.
+          {CONTACT_PAUSE_EXCEPTIONS}
         </Text>
       )}
       {datePicker.isOpen && (

@@ -1,3 +1,4 @@
+import { joinWithCommas } from '@/text/phrases';
 import { ListRow } from '..';
 import { LeadingTime } from './LeadingTime';
 
@@ -14,9 +15,7 @@ export function StepRow({ time, ...row }: StepRowProps) {
   return (
     <ListRow
       {...row}
-      label={[row.title, time && `at ${time}`, row.subtitle]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinWithCommas(row.title, time && `at ${time}`, row.subtitle)}
       leading={<LeadingTime time={time ?? '–'} isMuted={!time} />}
     />
   );

@@ -24,7 +24,7 @@ import { selectHasActiveReminder } from '@/redux/reminders/sourceReminders';
 import { taskListSelectors } from '@/redux/tasks/taskLists';
 import { selectTaskSteps } from '@/redux/tasks/taskSteps';
 import { formatDuration, formatTime } from '@/text/dates';
-import { joinDetails } from '@/text/phrases';
+import { joinDetails, joinWithCommas } from '@/text/phrases';
 import {
   describeDue,
   describeSteps,
@@ -91,7 +91,7 @@ export function TaskSummary({
 
   return (
     <Touchable
-      label={labelParts.filter(Boolean).join(', ')}
+      label={joinWithCommas(...labelParts)}
       accessibilityValue={status ? { text: status } : undefined}
       style={styles.row}
       {...touchableProps}

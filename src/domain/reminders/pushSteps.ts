@@ -42,7 +42,7 @@ export interface PushStep {
 }
 
 /** Returns the pushes of one occurrence, or undefined after the last. Callers count `index` up from 0. */
-type StepSequence = (index: number) => PushStep[] | undefined;
+type PushSequence = (index: number) => PushStep[] | undefined;
 
 interface PushSources {
   /** The reminders that have a snoozed or escalating occurrence. */
@@ -83,8 +83,8 @@ export function listPushSteps(
   }
 
   // The reminders add one occurrence each in turn, so that a repeat is expanded only while it can be among the nearest.
-  const queue: { sequence: StepSequence; index: number }[] = [];
-  function addOccurrenceSteps(sequence: StepSequence, index: number): void {
+  const queue: { sequence: PushSequence; index: number }[] = [];
+  function addOccurrenceSteps(sequence: PushSequence, index: number): void {
     const nextSteps = sequence(index);
     if (nextSteps && (nextSteps[0]?.fireAt ?? now) < lastFireAt) {
       nextSteps.forEach(addStep);
@@ -100,7 +100,7 @@ export function listPushSteps(
       pushesToOwner(reminder) && findFirstPlanned(reminder, occurrences, now);
     if (first) {
       addOccurrenceSteps(
-        getStepSequence(context, occurrences, reminder, first),
+        getPushSequence(context, occurrences, reminder, first),
         0,
       );
     }
@@ -184,8 +184,8 @@ function findFirstPlanned(
 }
 
 /** Memoized, because an edit changes the steps of few reminders. */
-const getStepSequence = weakMapMemoize(
-  (...inputs: Parameters<typeof generatePlannedSteps>): StepSequence => {
+const getPushSequence = weakMapMemoize(
+  (...inputs: Parameters<typeof generatePlannedSteps>): PushSequence => {
     const generator = generatePlannedSteps(...inputs);
     const stepLists: (PushStep[] | undefined)[] = [];
     return index => (stepLists[index] ??= generator.next().value);

@@ -63,8 +63,8 @@ export function createIncrementalGroupBy<Item, Key>(
       return previousGroups;
     }
     const groups = new Map(isEveryItemRemoved ? [] : previousGroups);
-    removedItemsByKey.forEach((removedItems, key) => {
-      const remainingItems = subtractItems(groups.get(key) ?? [], removedItems);
+    removedItemsByKey.forEach((groupItems, key) => {
+      const remainingItems = subtractItems(groups.get(key) ?? [], groupItems);
       if (remainingItems.length > 0) {
         groups.set(key, remainingItems);
       } else {

@@ -19,7 +19,7 @@ export const selectCalendarItems: CalendarSource = createSelector(
       .sort((first, second) => first.startAt - second.startAt),
 );
 
-export function setTimedChips(
+export function resolveTimedChips(
   items: CalendarItem[],
   now: number,
 ): CalendarItem[] {

@@ -1,5 +1,5 @@
 import type { Space, SpaceMember } from '@/domain/money/types';
-import { formatNames } from '../phrases';
+import { formatNames, joinWords } from '../phrases';
 
 interface ExpenseMove {
   source: Space;
@@ -34,6 +34,6 @@ export function describeExpenseMove({
   ];
   return {
     title: `Move it to ${target.name}?`,
-    message: sentences.filter(Boolean).join(' '),
+    message: joinWords(...sentences),
   };
 }

@@ -12,6 +12,9 @@ import { formatClockTime, formatDateInSentence } from '../dates';
 import { formatList } from '../phrases';
 import { describeReminderRepeat } from '../repeatRules';
 
+export const CONTACT_PAUSE_EXCEPTIONS =
+  'They still get team and appointment messages, and alerts as a backup.';
+
 const ROW_LABELS: Record<NamedRowKey, string> = {
   night: 'Night',
   morning: 'Morning',

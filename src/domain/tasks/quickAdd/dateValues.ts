@@ -2,6 +2,7 @@
 import type { ParsedResult } from 'chrono-node/en';
 import dayjs from 'dayjs';
 import { DAYS_PER_WEEK, getMonthStart } from '../../calendar/dateRanges';
+import { MORNING_TIME } from '../../calendar/defaultTimes';
 import {
   addDays,
   getLocalDate,
@@ -18,7 +19,7 @@ export interface DateValues {
 }
 
 const TIMES_BY_DAY_PART = {
-  morning: '09:00',
+  morning: MORNING_TIME,
   afternoon: '15:00',
   evening: '18:00',
   night: '20:00',

@@ -5,6 +5,7 @@ import { contactSelectors } from '@/redux/contacts/contacts';
 import { isContact, pauseTarget, resumeTarget } from '@/redux/reminders/pauses';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { formatDate } from '@/text/dates';
+import { CONTACT_PAUSE_EXCEPTIONS } from '@/text/reminders/history';
 import { getMessageTitle } from '@/text/reminders/leads';
 import { selectReminderRecipients } from '../recipients';
 import {
@@ -79,8 +80,7 @@ export function planPauseChange(
     after,
     notes: [
       'Nothing is sent or counted as missed.',
-      isContact(target) &&
-        'They still get team and appointment messages, and alerts as a backup.',
+      isContact(target) && CONTACT_PAUSE_EXCEPTIONS,
     ],
     buildAction: () =>
       addToast(

@@ -14,6 +14,7 @@ import {
   isReply,
   type Thread,
 } from '@/domain/messages/threads';
+import { joinWithCommas } from '@/text/phrases';
 import {
   formatMessageAge,
   getMessageText,
@@ -30,9 +31,12 @@ export function ThreadRow({ thread, now }: { thread: Thread; now: number }) {
   ).length;
   return (
     <Touchable
-      label={[name, previewText, age, unreadCount && `${unreadCount} unread`]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinWithCommas(
+        name,
+        previewText,
+        age,
+        unreadCount > 0 && `${unreadCount} unread`,
+      )}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       <GroupedRow>

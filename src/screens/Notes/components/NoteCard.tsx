@@ -31,6 +31,7 @@ import {
   summarizeNote,
   truncatePreview,
 } from '@/text/notes';
+import { joinWithCommas } from '@/text/phrases';
 import { useTheme } from '@/theme';
 import { trashNoteWithUndo } from '../trashNoteWithUndo';
 import { styles } from './NoteCard.styles';
@@ -69,7 +70,7 @@ export const NoteCard = memo(function NoteCard({
   const sharing = describeSharing(note, userId);
   const conflict = note.conflicts.length > 0 && 'Two versions';
   const reminderDate =
-    reminderTime &&
+    reminderTime !== undefined &&
     formatRelativeDate(getLocalDate(reminderTime), getLocalDate(now));
   const chips = [
     reminderDate && { tone: 'accent', icon: Bell, label: reminderDate },
@@ -109,16 +110,14 @@ export const NoteCard = memo(function NoteCard({
         ]}
       >
         <Touchable
-          label={[
+          label={joinWithCommas(
             title,
             match || preview,
             reminderDate && `reminder ${reminderDate}`,
             isPinned && 'pinned',
             sharing,
             conflict,
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          )}
           accessibilityValue={{ text: pendingChip?.label }}
           style={styles.content}
           onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}

@@ -22,6 +22,7 @@ import {
 } from '@/redux/notifications/notifications';
 import { linkReceived } from '@/redux/account/pendingLink';
 import { formatTime } from '@/text/dates';
+import { joinWithCommas } from '@/text/phrases';
 import type { ToneName } from '@/theme';
 import { useStyles } from './NotificationRow.styles';
 
@@ -60,9 +61,12 @@ export const NotificationRow = memo(function NotificationRow({
   return (
     <GroupedRow>
       <ListRow
-        label={[record.title, record.body, time, isUnread && 'unread']
-          .filter(Boolean)
-          .join(', ')}
+        label={joinWithCommas(
+          record.title,
+          record.body,
+          time,
+          isUnread && 'unread',
+        )}
         showsFullTitle
         title={record.title}
         subtitle={record.body}

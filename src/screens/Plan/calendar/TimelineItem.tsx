@@ -9,6 +9,7 @@ import type { Interval } from '@/domain/calendar/dateRanges';
 import { applyMoveOffset, MOVE_STEP_MS } from '@/domain/calendar/moves';
 import type { TimelineBlock } from '@/domain/calendar/timelineLayout';
 import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
+import { joinWithCommas } from '@/text/phrases';
 import { formatLongDate } from '@/text/planner/calendar';
 import { TOUCH_TARGET, useTheme } from '@/theme';
 import type { CalendarActions } from './calendarActions';
@@ -124,14 +125,12 @@ export const TimelineItem = memo(function TimelineItem({
       <View collapsable={false} style={[styles.frame, position]}>
         <Touchable
           {...(isMovable && moveProps)}
-          label={[
+          label={joinWithCommas(
             item.title,
             scale.isCompact && formatLongDate(date),
             getBlockCaption(item),
             item.hasReminder && 'has a reminder',
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          )}
           onPress={() => item.open(navigation)}
           style={styles.fill}
         >

@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
 import { formatLongDate } from '@/text/planner/calendar';
 import { formatDuration } from '@/text/dates';
-import { formatCount } from '@/text/phrases';
+import { formatCount, joinWithCommas } from '@/text/phrases';
 
 const FULL_DAY_MS = 8 * HOUR_MS;
 /** What an open item that occupies no time, such as a bill, adds to a day's load. */
@@ -55,7 +55,7 @@ export const summarizeDay = weakMapMemoize(
 export function describeDay(summary: DaySummary, today: string): string {
   const { date, itemCount, hasRepeatingReminders, busyMs, conflictCount } =
     summary;
-  return [
+  return joinWithCommas(
     formatLongDate(date),
     date === today && 'today',
     itemCount > 0 && formatCount(itemCount, 'item'),
@@ -63,7 +63,5 @@ export function describeDay(summary: DaySummary, today: string): string {
     conflictCount > 0 && formatCount(conflictCount, 'overlap'),
     hasRepeatingReminders && 'repeating reminders',
     itemCount === 0 && !hasRepeatingReminders && 'nothing planned',
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 }

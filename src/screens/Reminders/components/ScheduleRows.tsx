@@ -24,6 +24,7 @@ import {
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Contact } from '@/services/api/types';
 import { formatDateAndTime, formatRelativeDate } from '@/text/dates';
+import { joinWithCommas } from '@/text/phrases';
 import {
   describeRepeatPattern,
   describeRepeatPeriod,
@@ -114,7 +115,7 @@ export function ScheduleRows({
       )}
       <ListRow
         hasChevron
-        label={['Repeat', pattern, period].filter(Boolean).join(', ')}
+        label={joinWithCommas('Repeat', pattern, period)}
         title={pattern}
         subtitle={period}
         leading={<Icon icon={Repeat} />}

@@ -14,7 +14,7 @@ import {
   formatTime,
 } from '@/text/dates';
 import { describeFilter } from '@/text/money/periods';
-import { formatCount, joinWords } from '@/text/phrases';
+import { formatCount, joinWithCommas, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
 import { isCalendarItem, selectAgenda, type AgendaEntry } from '../../agenda';
 import { getAgendaRange } from '../../agendaItems';
@@ -91,7 +91,7 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
         `including ${formatCount(overdueCount, 'overdue task')}`,
       doneCount > 0 && `not counting ${doneCount} done or skipped`,
     ];
-    return `${clauses.filter(Boolean).join(', ')}.`;
+    return `${joinWithCommas(...clauses)}.`;
   }
 
   function getSectionTitle(entry: AgendaEntry): string {

@@ -22,6 +22,7 @@ import {
   formatCount,
   formatNames,
   joinDetails,
+  joinWithCommas,
   joinWords,
 } from '@/text/phrases';
 import {
@@ -75,7 +76,7 @@ export function SpendingAnswer({ query, now }: AnswerProps<'spending'>) {
       `not counting ${excludedText}${excludedCount === 0 ? ' (there were none)' : ''}`,
   ];
   const summary = joinWords(
-    `${clauses.filter(Boolean).join(', ')}.`,
+    `${joinWithCommas(...clauses)}.`,
     selectedTotal &&
       `${selectedName}: ${formatMoney(selectedTotal.amount, scope.currency)}.`,
   );

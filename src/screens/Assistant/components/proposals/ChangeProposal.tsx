@@ -26,6 +26,7 @@ import {
 } from '@/redux/assistant/assistant';
 import { selectHasRecord } from '@/redux/cache/recordLookup';
 import { selectUnsentMutation } from '@/redux/sync/writeQueue';
+import { joinWords } from '@/text/phrases';
 import { getCardAppearance } from '../../cardAppearance';
 import {
   isRefusal,
@@ -136,12 +137,10 @@ function OpenChange({ card, plan, snapshot, context }: OpenChangeProps) {
   };
   const asksForScope =
     scopeRequest !== undefined && needsScopeChoice(scopeRequest);
-  const noteText = [
+  const noteText = joinWords(
     ...(plan.notes ?? []),
     asksForScope && 'It repeats, so you choose the dates next.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
   const hasRecordChanged = (['title', 'before', 'recipients'] as const).some(
     field => snapshot && snapshot[field] !== plan[field],
   );
