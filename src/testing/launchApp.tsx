@@ -57,5 +57,5 @@ export async function launchApp(
   async function receiveRecords(records: RecordsByEntity): Promise<void> {
     await act(async () => store.dispatch(pageReceived(buildSyncPage(records))));
   }
-  return { store, openLink, receiveRecords };
+  return { api, store, openLink, receiveRecords };
 }

@@ -14,10 +14,11 @@ import {
 import { selectRowsWithNoteOrDebt } from '@/redux/teams/attendanceRows';
 import {
   selectIsScopeAnnounced,
-  selectScopeReach,
+  selectScopeEvents,
 } from '@/redux/teams/eventAnnouncements';
 import { describeRowLoss, describeUnreached } from '@/text/teams/attendance';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
+import { useNoticeReach } from './useNoticeReach';
 import { useSendTiming } from './useSendTiming';
 
 const SCOPE_TEXTS: Record<EditScope, string> = {
@@ -48,10 +49,11 @@ export function CancellationDialog({
   const attendeeName = useAppSelector(state =>
     selectAttendeeNamesById(state).get(getAttendeeId(event)),
   );
-  const reach = useAppSelector(
-    state => selectScopeReach(state, occurrence, scope, now),
+  const events = useAppSelector(
+    state => selectScopeEvents(state, occurrence, scope),
     shallowEqual,
   );
+  const reach = useNoticeReach(events, { text: event.title });
   const lossText = useAppSelector(state =>
     describeRowLoss(
       selectRowsWithNoteOrDebt(state, event.series_id).filter(row =>

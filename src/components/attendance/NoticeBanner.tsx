@@ -1,12 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { shallowEqual } from 'react-redux';
 import { Banner } from '..';
-import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
 import type { AttendeeFields } from '@/redux/teams/attendance';
-import { selectNoticeReach } from '@/redux/teams/eventAnnouncements';
 import { describeUnreached } from '@/text/teams/attendance';
+import { useNoticeReach } from './useNoticeReach';
 
 interface NoticeBannerProps {
   attendees: AttendeeFields;
@@ -16,11 +13,9 @@ interface NoticeBannerProps {
 
 /** Promises a notice about a change, and names the attendees who cannot get it. */
 export function NoticeBanner({ attendees, title, message }: NoticeBannerProps) {
-  const now = useNow();
-  const reach = useAppSelector(
-    state => selectNoticeReach(state, [attendees], now),
-    shallowEqual,
-  );
+  const reach = useNoticeReach([attendees], {
+    sourceKind: attendees.contact_id ? 'appointment' : 'team_event',
+  });
   const unreachedText = describeUnreached(reach);
   return reach.reachesAnyone ? (
     <Banner

@@ -7,11 +7,7 @@ import type {
 } from '@/domain/calendar/seriesEdits';
 import { useAppDispatch } from '@/hooks/useStore';
 import { deleteOccurrences } from '@/redux/events/eventOccurrences';
-import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import {
-  selectIsScopeAnnounced,
-  selectScopeReach,
-} from '@/redux/teams/eventAnnouncements';
+import { selectIsScopeAnnounced } from '@/redux/teams/eventAnnouncements';
 
 /** Deletes dates of an event. The toast offers Undo unless attendees get a notice, which `CancellationDialog` asks about. */
 export function deleteEventDates(
@@ -26,17 +22,10 @@ export function deleteEventDates(
       scope,
       now,
     );
-    const { reachesAnyone } = selectScopeReach(
-      getState(),
-      occurrence,
-      scope,
-      now,
-    );
-    const isSentNow = reachesAnyone && selectIsServerReachable(getState());
     const undo = dispatch(deleteOccurrences(occurrence, scope));
     const hasSeveralDates = scope !== 'one' && isInSeries(occurrence.event);
     return sendsCancellation
-      ? { message: isSentNow ? 'Cancelled. They’ll be told.' : 'Cancelled' }
+      ? { message: 'Cancelled' }
       : { message: hasSeveralDates ? 'Events deleted' : 'Event deleted', undo };
   };
 }

@@ -1,6 +1,7 @@
-import type { Channel, Contact } from '@/services/api/types';
+import type { Channel, Contact, Schemas } from '@/services/api/types';
 import { MESSAGE_CHANNELS } from '../messages/channels';
 import {
+  getAddressKind,
   isContactReachable,
   isOutsideCallingHours,
 } from '../reminders/escalation';
@@ -10,6 +11,8 @@ export interface NoticeReach {
   reachesAnyone: boolean;
   /** Empty if everyone is reached. */
   unreachedNames: string;
+  /** A daily limit allows only some of the messages. */
+  exceedsDailyLimit: boolean;
 }
 
 export function isUnreachable(contact: Contact, channels: Channel[]): boolean {
@@ -28,6 +31,20 @@ export function isReachableAt(
       !(
         channel === 'voice' && isOutsideCallingHours(instant, contact.time_zone)
       ),
+  );
+}
+
+/** Omits the channels on which the server refuses the contact's number, or that are in `shortfalls`. */
+export function listAllowedChannels(
+  contact: Contact,
+  channels: Channel[],
+  { blocked_ids, shortfalls }: Schemas['SendForecast'],
+): Channel[] {
+  const isNumberBlocked = blocked_ids.includes(contact.id);
+  return channels.filter(
+    channel =>
+      !(isNumberBlocked && getAddressKind(channel) === 'phone') &&
+      !shortfalls.some(shortfall => shortfall.channel === channel),
   );
 }
 

@@ -13,8 +13,13 @@ import {
 } from '@/domain/teams/announcements';
 import type { Attendance } from '@/domain/teams/attendance';
 import { findNextDate } from '@/domain/teams/eventDates';
-import { isReachableAt, type NoticeReach } from '@/domain/teams/reachability';
+import {
+  isReachableAt,
+  listAllowedChannels,
+  type NoticeReach,
+} from '@/domain/teams/reachability';
 import { eventSelectors, selectSeries } from '@/redux/events/eventSelectors';
+import type { Schemas } from '@/services/api/types';
 import { formatNames } from '@/text/phrases';
 import {
   selectAttendeeContacts,
@@ -136,32 +141,44 @@ export function selectNoticeReach(
   state: RootState,
   events: AttendeeFields[],
   now: number,
+  forecast: Schemas['SendForecast'] = { blocked_ids: [], shortfalls: [] },
 ): NoticeReach {
   const notices = events.flatMap(
     ({ reminder_channels: channels, ...attendee }) =>
       selectAttendeeContacts(state, attendee).map(contact => ({
-        name: contact.name,
-        isSent: channels.length === 0 || isReachableAt(contact, channels, now),
+        contact,
+        channels,
       })),
   );
-  const unreachedNames = notices
-    .filter(({ isSent }) => !isSent)
-    .map(({ name }) => name);
+  const listUnsentNotices = (shortfalls: Schemas['QuotaShortfall'][]) =>
+    notices.filter(({ contact, channels }) => {
+      const allowedChannels = listAllowedChannels(contact, channels, {
+        ...forecast,
+        shortfalls,
+      });
+      return (
+        channels.length > 0 && !isReachableAt(contact, allowedChannels, now)
+      );
+    });
+  const unreachedNames = listUnsentNotices(
+    forecast.shortfalls.filter(({ allowed_count }) => allowed_count === 0),
+  ).map(({ contact }) => contact.name);
   return {
-    reachesAnyone: notices.some(({ isSent }) => isSent),
+    reachesAnyone: unreachedNames.length < notices.length,
     unreachedNames: formatNames([...new Set(unreachedNames)]),
+    exceedsDailyLimit:
+      listUnsentNotices(forecast.shortfalls).length > unreachedNames.length,
   };
 }
 
 /** The parts of a series can have different attendees. */
-export function selectScopeReach(
+export function selectScopeEvents(
   state: RootState,
   occurrence: OccurrenceReference,
   scope: EditScope,
-  now: number,
-): NoticeReach {
+): CalendarEvent[] {
   const events = selectSeries(state, occurrence.event.series_id).filter(event =>
     isDateInScope(getSortDate(event), occurrence, scope),
   );
-  return selectNoticeReach(state, [occurrence.event, ...events], now);
+  return [occurrence.event, ...events];
 }

@@ -1,10 +1,13 @@
 // What the screens of an appointment say before a change, and what the change does to its fee.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deriveId } from '@/domain/ids';
+import { connectionChanged } from '@/redux/sync/connectionSlice';
 import {
   ATTENDANCE_DEFAULTS,
   selectUnpaidFeesByClientId,
 } from '@/redux/teams/attendanceRows';
+import { ApiError } from '@/services/api/ApiError';
+import type { Schemas } from '@/services/api/types';
 import {
   finishTransitions,
   launchApp,
@@ -80,21 +83,68 @@ test('deleting an unpaid appointment asks first', async () => {
   expect(screen.getByText(/The €450.00 they owe will leave/)).toBeOnTheScreen();
 });
 
-test('a cancellation does not promise a notice to a client who has opted out', async () => {
+describe('a cancellation does not promise a notice', () => {
   const event = buildEvent({
     contact_id: client.id,
     reminder_lead_minutes: [60],
     reminder_channels: ['sms'],
   });
-  await app.receiveRecords({
-    contacts: [{ ...client, is_phone_opted_out: true }],
-    events: [event],
+
+  async function openCancellationDialog(): Promise<void> {
+    await app.receiveRecords({ events: [event] });
+    await app.openLink(`events/${event.id}/attendance`);
+    await pressControl('Delete event');
+  }
+
+  function mockForecast(forecast: Partial<Schemas['SendForecast']>): void {
+    jest.spyOn(app.api, 'sendRequest').mockImplementation(async ({ url }) => {
+      if (url !== '/send-forecasts') {
+        throw new ApiError(null);
+      }
+      return { blocked_ids: [], shortfalls: [], ...forecast };
+    });
+    act(() => {
+      app.store.dispatch(connectionChanged({ isOnline: true }));
+    });
+  }
+
+  test('to a client who has opted out', async () => {
+    await app.receiveRecords({
+      contacts: [{ ...client, is_phone_opted_out: true }],
+    });
+
+    await openCancellationDialog();
+
+    expect(screen.getByText(/^Belfry can’t reach Omar/)).toBeOnTheScreen();
   });
-  await app.openLink(`events/${event.id}/attendance`);
 
-  await pressControl('Delete event');
+  test('to a blocked number', async () => {
+    mockForecast({ blocked_ids: [client.id] });
 
-  expect(screen.getByText(/^Belfry can’t reach Omar/)).toBeOnTheScreen();
+    await openCancellationDialog();
+
+    expect(screen.getByText(/^Belfry can’t reach Omar/)).toBeOnTheScreen();
+  });
+
+  test('to everyone if the daily limit allows only some', async () => {
+    mockForecast({
+      shortfalls: [{ channel: 'sms', message_count: 2, allowed_count: 1 }],
+    });
+
+    await openCancellationDialog();
+
+    expect(screen.getByText(/may not get the message/)).toBeOnTheScreen();
+  });
+
+  test('after the daily limit', async () => {
+    mockForecast({
+      shortfalls: [{ channel: 'sms', message_count: 1, allowed_count: 0 }],
+    });
+
+    await openCancellationDialog();
+
+    expect(screen.getByText(/^Belfry can’t reach Omar/)).toBeOnTheScreen();
+  });
 });
 
 test('a payment reminder cannot be given to another person', async () => {
@@ -153,4 +203,16 @@ test('a series whose new start has passed says that later dates are announced', 
   expect(
     screen.getByText(/only tells them about later dates/),
   ).toBeOnTheScreen();
+});
+
+test('Unpaid promises no reminder to a client who has opted out', async () => {
+  await app.receiveRecords({
+    contacts: [{ ...client, is_phone_opted_out: true }],
+    reminders: [paymentReminder],
+  });
+  await app.openLink('business');
+
+  await pressControl(/^1 client owes/);
+
+  expect(screen.getByText('Opted out, so no reminders')).toBeOnTheScreen();
 });

@@ -12,15 +12,13 @@ import {
   showToast,
   TintedHeader,
 } from '@/components';
+import { useNoticeReach } from '@/components/attendance/useNoticeReach';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import {
-  selectAnnouncedEvents,
-  selectNoticeReach,
-} from '@/redux/teams/eventAnnouncements';
+import { selectAnnouncedEvents } from '@/redux/teams/eventAnnouncements';
 import {
   deleteTeam,
   selectTeamMembers,
@@ -49,17 +47,14 @@ export function TeamDetailScreen({
   const team = useAppSelector(state => teamSelectors.selectById(state, teamId));
   const members = useAppSelector(state => selectTeamMembers(state, teamId));
   const now = useNow();
-  const hasAnnouncedEvent = useAppSelector(
-    state => selectAnnouncedEvents(state, teamId, now).length > 0,
-  );
-  const reach = useAppSelector(
-    state =>
-      selectNoticeReach(state, selectAnnouncedEvents(state, teamId, now), now),
+  const announcedEvents = useAppSelector(
+    state => selectAnnouncedEvents(state, teamId, now),
     shallowEqual,
   );
+  const deletionDialog = useDisclosure();
+  const reach = useNoticeReach(deletionDialog.isOpen ? announcedEvents : []);
   const isServerReachable = useAppSelector(selectIsServerReachable);
   const sendTiming = describeSendTiming(isServerReachable);
-  const deletionDialog = useDisclosure();
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>('alerts');
 
   if (!team) {
@@ -76,14 +71,11 @@ export function TeamDetailScreen({
   const removeTeam = () => {
     navigation.goBack();
     const undo = dispatch(deleteTeam(team));
-    const onlineMessage = reach.reachesAnyone
-      ? 'Team deleted. They’ll be told what’s cancelled.'
-      : 'Team and its alerts deleted';
     showToast(
       isServerReachable
-        ? onlineMessage
+        ? 'Team and its alerts deleted'
         : 'Team deleted. Its alerts stop once you’re back online.',
-      reach.reachesAnyone ? undefined : undo,
+      announcedEvents.length > 0 ? undefined : undo,
     );
   };
   const header = (
@@ -96,7 +88,9 @@ export function TeamDetailScreen({
           <IconButton
             icon={Trash}
             label="Delete team"
-            onPress={hasAnnouncedEvent ? deletionDialog.open : removeTeam}
+            onPress={
+              announcedEvents.length > 0 ? deletionDialog.open : removeTeam
+            }
           />
           <IconButton
             icon={Pencil}
@@ -127,7 +121,7 @@ export function TeamDetailScreen({
               `Its members will be told ${sendTiming} that their events are cancelled.`,
             describeUnreached(reach),
             'Its alerts are deleted, and its events stay in your calendar.',
-            reach.reachesAnyone && 'This can’t be undone.',
+            'This can’t be undone.',
           ]
             .filter(Boolean)
             .join(' ')}

@@ -164,9 +164,17 @@ export function describeRowLoss(rows: Attendance[]): string {
 export function describeUnreached({
   reachesAnyone,
   unreachedNames,
+  exceedsDailyLimit,
 }: NoticeReach): string {
-  if (unreachedNames) {
-    return `Belfry can’t reach ${unreachedNames} right now, so tell them yourself.`;
+  if (!reachesAnyone && !unreachedNames) {
+    return 'The team has no members to tell.';
   }
-  return reachesAnyone ? '' : 'The team has no members to tell.';
+  return [
+    unreachedNames &&
+      `Belfry can’t reach ${unreachedNames} right now, so tell them yourself.`,
+    exceedsDailyLimit &&
+      'Your daily limit is nearly used up, so some of them may not get the message.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -7,6 +7,7 @@ import { createId } from '@/domain/ids';
 import { MESSAGE_CHANNELS } from '@/domain/messages/channels';
 import { isContactReachable } from '@/domain/reminders/escalation';
 import { findNextSentOccurrence } from '@/domain/reminders/pauses';
+import { isUnreachable } from '@/domain/teams/reachability';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
@@ -15,6 +16,7 @@ import { makeUndoable } from '@/redux/sync/writeQueue';
 import { updateAttendance, type UnpaidFee } from '@/redux/teams/attendanceRows';
 import type { Contact } from '@/services/api/types';
 import { describeDateStart, formatFeeTotal } from '@/text/teams/attendance';
+import { describeUnreachability } from '@/text/teams/teams';
 import { formatDateAndTime } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 
@@ -45,6 +47,15 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
         now,
       )?.scheduledAt,
   );
+
+  function describeReminder(): string {
+    if (!reminder || !nextSendTime) {
+      return formatCount(fees.length, 'appointment');
+    }
+    return isUnreachable(client, reminder.channels)
+      ? `${describeUnreachability(client, reminder.channels)}, so no reminders`
+      : `Next reminder: ${formatDateAndTime(nextSendTime, now)}`;
+  }
 
   function openReminder(): void {
     navigation.navigate('ReminderEditor', {
@@ -82,11 +93,7 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
     <RowCard>
       <ListRow
         title={client.name}
-        subtitle={
-          nextSendTime
-            ? `Next reminder: ${formatDateAndTime(nextSendTime, now)}`
-            : formatCount(fees.length, 'appointment')
-        }
+        subtitle={describeReminder()}
         leading={<Avatar name={client.name} />}
         value={formatFeeTotal(fees.map(({ fee }) => fee))}
         valueColor="warning"

@@ -28,7 +28,8 @@ import {
   selectIsEventAnnounced,
   selectIsMoveAnnounced,
   selectIsReturnToToldTime,
-  selectScopeReach,
+  selectNoticeReach,
+  selectScopeEvents,
 } from '@/redux/teams/eventAnnouncements';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
 import { describeSendTiming, describeUnreached } from '@/text/teams/attendance';
@@ -116,7 +117,11 @@ function planOccurrenceMove(
     ) {
       return `${name} already has this time, and only gets the usual reminders.`;
     }
-    const reach = selectScopeReach(state, occurrence, scope, now);
+    const reach = selectNoticeReach(
+      state,
+      selectScopeEvents(state, occurrence, scope),
+      now,
+    );
     const describeSend = (sendText: string) =>
       [
         reach.reachesAnyone && `${sendText} ${NO_UNDO_TEXT}`,
