@@ -28,6 +28,7 @@ class ReminderRow(PausableRow):
     channels: list[Channel]
     retry_count: int
     includes_task_summary: bool
+    is_informational: bool
     recipient_count: int
 
 
@@ -53,7 +54,6 @@ class ReminderContentRow(ReminderRow):
     sender_name: str | None
     escalation_minutes: int
     is_urgent: bool
-    is_informational: bool
     event_at: datetime | None
     event_date: date | None
     event_original_date: date | None

@@ -157,3 +157,14 @@ def test_client_who_was_sent_nothing_gets_no_notice(account, delivery_driver, cr
     account.delete(f"/events/{create_appointment()}")
 
     delivery_driver.expect_messages("09:00")
+
+
+def test_cancellations_of_one_minute_do_not_share_a_message(account, delivery_driver, create_appointment):
+    event_ids = [create_appointment(title=title) for title in ("Portrait", "Viewing")]
+    delivery_driver.run_at("09:00")
+
+    for event_id in event_ids:
+        account.delete(f"/events/{event_id}")
+
+    titles = {message.reminder.title for message in delivery_driver.run_at("09:01")}
+    assert titles == {"Cancelled: Portrait", "Cancelled: Viewing"}

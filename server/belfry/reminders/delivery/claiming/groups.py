@@ -29,7 +29,11 @@ def build_group_key(
     reminder: AnyReminder, scheduled_at: datetime, contact_id: UUID | None, role: DeliveryRole
 ) -> str | None:
     """Return `None` for a reminder whose message has a layout or answers of its own."""
-    if reminder.source_kind in UNGROUPED_SOURCE_KINDS or reminder.includes_task_summary:
+    if (
+        reminder.source_kind in UNGROUPED_SOURCE_KINDS
+        or reminder.is_informational
+        or reminder.includes_task_summary
+    ):
         return None
     return _format_key(contact_id or reminder.owner_id, role, scheduled_at)
 
