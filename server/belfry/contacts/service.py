@@ -17,6 +17,7 @@ from belfry.core.runtime import Transaction
 class ContactHooks:
     after_client_change: Callable[[Session, UUID], None]
     """Takes the id of the contact's owner."""
+    after_address_change: Callable[[Transaction, Contact], None]
     before_delete: Sequence[Callable[[Transaction, Contact], None]]
 
 
@@ -33,8 +34,11 @@ def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, u
     apply_update(contact, update)
     _validate_addresses(transaction.session, contact)
     validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
+    hooks = transaction.runtime.get_hooks(ContactHooks)
     if "is_client" in update.model_fields_set:
-        transaction.runtime.get_hooks(ContactHooks).after_client_change(transaction.session, owner_id)
+        hooks.after_client_change(transaction.session, owner_id)
+    if update.model_fields_set & {"phone", "email"}:
+        hooks.after_address_change(transaction, contact)
 
 
 def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:

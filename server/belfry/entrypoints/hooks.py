@@ -47,6 +47,7 @@ from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance import answers
+from belfry.teams.attendance.address_changes import queue_contact_checks
 from belfry.teams.attendance.calendar_files import build_calendar_file
 from belfry.teams.attendance.cancellations import clear_deleted_fees
 from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
@@ -81,6 +82,7 @@ HOOKS = [
     ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
+        after_address_change=queue_contact_checks,
         before_delete=[
             reject_pending_cancellation,
             remove_contact_from_teams,

@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from belfry.core.runtime import Transaction
-from belfry.planner.events.models import Event
-from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
+from belfry.teams.attendance.event_dates import AttendedSeries
 from belfry.teams.attendance.models import Attendance, PaymentStatus
 from belfry.teams.attendance.problem_reports import report_missed_cancellation
 from belfry.teams.attendance.rows import RowsByKey, find_row_date
@@ -37,36 +36,13 @@ def cancel_rows(
         elif not row.is_cancelled:
             if row.is_told_time_upcoming(now):
                 expected_rows.append(row)
+                row.set_answer(None, None, now)
             elif row.is_told_time_upcoming(check_due_at):
                 report_missed_cancellation(transaction, row)
             row.is_cancelled, row.reminder_id = True, None
             if row.payment_status is PaymentStatus.UNPAID:
                 end_paid_reminders(transaction, row.owner_id, row.contact_id)
     return expected_rows
-
-
-def list_rebooked_dates(
-    transaction: Transaction, series: AttendedSeries, cancelled_rows: Sequence[Attendance]
-) -> list[EventDate]:
-    """Return the upcoming dates of the owner's other series that have the title of a cancelled date."""
-    titles = {row.told_title for row in cancelled_rows}
-    if not titles:
-        return []
-    contact_ids = {row.contact_id for row in cancelled_rows}
-    series_ids = transaction.session.scalars(
-        select(Event.series_id)
-        .where(Event.owner_id == series.owner_id, Event.series_id != series.id, Event.title.in_(titles))
-        .where(Event.team_id.is_not(None) | Event.contact_id.in_(contact_ids))
-        .where(Event.repeat_rule.is_not(None) | (Event.end_at > transaction.now))
-        .distinct()
-    ).all()
-    other_series = [AttendedSeries(transaction.session, series.owner_id, each) for each in series_ids]
-    return [
-        event_date
-        for each in other_series
-        for event_date in each.list_upcoming_dates(transaction.now)
-        if event_date.event.title in titles
-    ]
 
 
 def is_cancellation_due(transaction: Transaction, row: Attendance) -> bool:

@@ -83,6 +83,9 @@ class Attendance(OwnedRecord):
             return False
         return self.told_start_at + timedelta(days=1 if self.told_all_day_date else 0) > now
 
+    def has_untold_move(self, now: datetime) -> bool:
+        return self.is_told_time_upcoming(now) and self.told_start_at != self.start_at
+
 
 class AttendanceCheck(OwnedRecord):
     """A time at which a series may need a message. Edits only insert rows, so they never wait for the job."""

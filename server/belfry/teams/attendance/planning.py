@@ -98,10 +98,10 @@ def _list_new_dates(state: AttendeeState) -> list[EventDate]:
     told_dates = [each for each in dates if (row := state.find_row(each)) and row.told_start_at]
     if told_dates and len(state.upcoming_dates) > MAX_ANNOUNCED_DATE_COUNT:
         dates = dates[: dates.index(told_dates[-1])]
-    return [each for each in dates if each not in told_dates and _has_booking_confirmation(each)]
+    return [each for each in dates if each not in told_dates and has_booking_confirmation(each)]
 
 
-def _has_booking_confirmation(event_date: EventDate) -> bool:
+def has_booking_confirmation(event_date: EventDate) -> bool:
     """A single team event is announced only by its reminders."""
     event = event_date.event
     return bool(
@@ -123,11 +123,11 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
     first_date, row = dates[0], state.find_row(dates[0])
     is_moved = row is not None and row.told_start_at not in (None, first_date.start_at)
     is_answer_due = is_moved or first_date.find_passed_reminder_time(state.now) is not None
-    formatter = NoticeFormatter(state.contact, state.upcoming_dates)
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
     content = MessageContent(
         heading=get_notice_heading(first_date, row),
         title=first_date.event.title,
-        body=formatter.build_change_body(dates, row, state.cancelled_rows),
+        body=formatter.build_change_body(dates, row, _list_withdrawn_rows(state, dates)),
         start_at=first_date.start_at,
         all_day_date=first_date.all_day_date,
         channels=tuple(first_date.event.reminder_channels or (row.told_channels if row else [])),
@@ -137,9 +137,18 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
     return PlannedMessage(state.contact, content, dates)
 
 
+def _list_withdrawn_rows(state: AttendeeState, dates: Sequence[EventDate]) -> list[Attendance]:
+    """A notice that does not open with a move also cancels the previous times of its later `dates`."""
+    moved_rows = [row for each in dates if (row := state.find_row(each)) and row.has_untold_move(state.now)]
+    if state.find_row(dates[0]) in moved_rows:
+        return list(state.cancelled_rows)
+    starts = {each.start_at for each in state.upcoming_dates}
+    return [*(row for row in moved_rows if row.told_start_at not in starts), *state.cancelled_rows]
+
+
 def _plan_cancellation(state: AttendeeState) -> PlannedMessage:
     row = state.cancelled_rows[0]
-    formatter = NoticeFormatter(state.contact, state.upcoming_dates)
+    formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
     content = MessageContent(
         title=format_cancellation_title(row.told_title),
         body=formatter.build_cancellation_body(state.cancelled_rows, state.rebooked_starts, state.is_series),

@@ -10,7 +10,8 @@ from sqlalchemy import delete, select
 from belfry.contacts.models import Contact
 from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Transaction
-from belfry.teams.attendance.cancellations import cancel_rows, list_rebooked_dates
+from belfry.teams.attendance.address_changes import reset_misdirected_rows
+from belfry.teams.attendance.cancellations import cancel_rows
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceCheck
@@ -23,6 +24,7 @@ from belfry.teams.attendance.outdated_messages import (
 )
 from belfry.teams.attendance.planning import AttendeeState, plan_messages
 from belfry.teams.attendance.problem_reports import report_missed_reminders
+from belfry.teams.attendance.rebookings import transfer_rebooked_times
 from belfry.teams.attendance.rows import RowsByKey, lock_series_rows
 from belfry.teams.attendance.sending import send_messages
 
@@ -45,6 +47,7 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     for announcement in announcements:
         expire_if_outdated(transaction, series, announcement)
 
+    reset_misdirected_rows(transaction, dates, rows)
     cancelled_rows = cancel_rows(transaction, series, rows, due_at)
     states = _list_attendee_states(transaction, series, dates, rows, cancelled_rows)
     send_messages(transaction, rows, [message for state in states for message in plan_messages(state)])
@@ -78,10 +81,10 @@ def _list_attendee_states(
             dates_by_contact_id[contact_id].append(event_date)
     for row in rows.values():
         rows_by_contact_id[row.contact_id][row.original_date] = row
-    rebooked_starts_by_contact_id = defaultdict(set)
-    for event_date in list_rebooked_dates(transaction, series, cancelled_rows):
-        for contact_id in event_date.attendee_ids:
-            rebooked_starts_by_contact_id[contact_id].add(event_date.start_at)
+    moved_rows = [row for row in rows.values() if row.has_untold_move(transaction.now)]
+    rebooked_starts_by_contact_id = transfer_rebooked_times(
+        transaction, series, [*cancelled_rows, *moved_rows]
+    )
     for row in cancelled_rows:
         if row.told_start_at not in rebooked_starts_by_contact_id[row.contact_id]:
             cancelled_rows_by_contact_id[row.contact_id].append(row)

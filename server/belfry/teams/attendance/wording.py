@@ -7,7 +7,7 @@ from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 from belfry.contacts.models import Contact
-from belfry.core.date_formats import format_date_with_weekday
+from belfry.core.date_formats import format_upcoming_date
 from belfry.reminders.delivery.content.time_formats import format_clock_time
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
@@ -35,6 +35,7 @@ class NoticeFormatter:
     contact: Contact
     upcoming_dates: Sequence[EventDate]
     """Those that `contact` attends, earliest first."""
+    now: datetime
 
     def build_change_body(
         self, dates: Sequence[EventDate], row: Attendance | None, cancelled_rows: Sequence[Attendance]
@@ -69,9 +70,8 @@ class NoticeFormatter:
         period_name = self._find_period_name(dates)
         if period_name and all(each.event.location == location for each in dates):
             limit = " until" if dates[-1] == self.upcoming_dates[-1] else ", at least until"
-            return (
-                f"Then every {period_name}{limit} {format_date_with_weekday(self._get_wall_clock(dates[-1]))}"
-            )
+            last_date_text = format_upcoming_date(self._get_wall_clock(dates[-1]), self.now)
+            return f"Then every {period_name}{limit} {last_date_text}"
         return "Also " + "; ".join(
             self._format_start(each.start_at, each.all_day_date)
             + ("" if each.event.location == location else f" ({each.event.location or 'no location'})")
@@ -98,7 +98,7 @@ class NoticeFormatter:
     def _format_start(self, start_at: datetime, all_day_date: date | None) -> str:
         """Include today's date too: a time alone would be read as one on the date in the first line."""
         if all_day_date:
-            return format_date_with_weekday(all_day_date)
+            return format_upcoming_date(all_day_date, self.now)
         time_zone = self.contact.time_zone
-        date_text = format_date_with_weekday(start_at.astimezone(ZoneInfo(time_zone)))
+        date_text = format_upcoming_date(start_at.astimezone(ZoneInfo(time_zone)), self.now)
         return f"{date_text}, {format_clock_time(start_at, time_zone, self.contact.phone)}"

@@ -199,3 +199,12 @@ def test_endless_all_day_series_is_not_announced_at_midnight(delivery_driver, bo
 
     delivery_driver.expect_messages("2027-02-18T00:00:00Z")
     delivery_driver.expect_messages("09:00", SMS_TO_ANA)
+
+
+def test_distant_dates_have_their_year(delivery_driver, book_appointment):
+    book_appointment(repeat_rule="FREQ=YEARLY;COUNT=2", **build_times("2028-01-14"))
+
+    [booking] = delivery_driver.run_at("09:00")
+
+    assert booking.reminder.time_text == "Fri 14 Jan 2028, 18:00"
+    assert booking.reminder.body == "Also Sun 14 Jan 2029, 18:00"

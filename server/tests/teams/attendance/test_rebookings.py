@@ -1,6 +1,7 @@
-"""A cancellation must not deny a date that another event with the same title has."""
+"""A notice must not deny a date that another event with the same title has."""
 
 from tests.planner.events.helpers import build_times
+from tests.teams.attendance.helpers import change_attendance, list_answers
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
 
 WEEKLY = "FREQ=WEEKLY;COUNT=3"
@@ -52,3 +53,46 @@ def test_undelivered_cancellation_follows_a_booking_of_another_date(
     delivery_driver.send_receipt(cancellation, is_delivered=False)
 
     delivery_driver.expect_messages("09:03", ("voice", ANA_PHONE))
+
+
+def test_restored_date_needs_a_new_answer(account, delivery_driver, book_appointment, ana_id):
+    series_id = book_appointment(repeat_rule=WEEKLY)
+    change_attendance(account, series_id, ana_id, "2027-01-29", answer="going")
+    delivery_driver.run_at("09:00")
+
+    for time, repeat_rule in [("09:01", "FREQ=WEEKLY;COUNT=2"), ("09:02", WEEKLY)]:
+        account.patch(f"/events/{series_id}", {"repeat_rule": repeat_rule})
+        delivery_driver.run_at(time)
+
+    assert list_answers(account) == []
+
+
+def test_deleting_an_unannounced_duplicate_last_sends_the_cancellation(
+    account, delivery_driver, book_appointment
+):
+    duplicate_id = book_appointment(reminder_lead_minutes=[])
+    cancel_event(account, delivery_driver, book_appointment())
+
+    account.delete(f"/events/{duplicate_id}")
+
+    [cancellation] = delivery_driver.run_at("09:02")
+    assert cancellation.reminder.title == "Cancelled: Training"
+
+
+def test_deleting_a_duplicate_corrects_its_location(account, delivery_driver, book_appointment):
+    book_appointment(location="Hall")
+
+    [notice] = cancel_event(account, delivery_driver, book_appointment(location="Park"))
+
+    assert (notice.reminder.title, notice.reminder.body) == ("Change of location: Training", "Where: Hall")
+
+
+def test_moved_duplicate_is_announced_as_another_booking(account, delivery_driver, book_appointment):
+    book_appointment()
+    duplicate_id = book_appointment()
+    delivery_driver.run_at("09:00")
+
+    account.patch(f"/events/{duplicate_id}", build_times("2027-01-22"))
+
+    [notice] = delivery_driver.run_at("09:01")
+    assert (notice.reminder.title, notice.reminder.body) == ("Booked: Training", None)

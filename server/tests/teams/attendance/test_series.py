@@ -166,3 +166,16 @@ def test_dates_added_between_booked_ones_are_not_called_a_repeat(account, delive
 
     [notice] = delivery_driver.run_at("09:01")
     assert notice.reminder.body == "Also Fri 5 Feb, 18:00; Fri 19 Feb, 18:00"
+
+
+def test_notice_that_opens_with_a_new_date_cancels_the_moved_times(
+    account, delivery_driver, book_appointment
+):
+    series_id = book_appointment(repeat_rule="FREQ=WEEKLY;COUNT=2", **build_times("2027-01-07"))
+    delivery_driver.run_at("09:00")
+
+    changes = {"repeat_rule": "FREQ=WEEKLY;BYDAY=MO,TH;COUNT=3", **build_times("2027-01-07", hour=19)}
+    edit_series(account, series_id, original_date="2027-01-07", scope="all", changes=changes)
+
+    [notice] = delivery_driver.run_at("09:01")
+    assert notice.reminder.body == "Also Thu 14 Jan, 19:00\nCancelled: Thu 14 Jan, 18:00"

@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import date, datetime
 
 from belfry.accounts.models import User
-from belfry.core.date_formats import format_date_with_weekday
+from belfry.core.date_formats import format_upcoming_date
 from belfry.core.protocols.channel_sender import (
     Channel,
     ConversationContent,
@@ -171,7 +171,7 @@ def _format_delivery_time(transaction: Transaction, delivery: AnyDelivery) -> st
     occurrence = delivery.occurrence
     announced_time = find_announced_time(transaction, occurrence)
     if not isinstance(announced_time, datetime):
-        return format_date_with_weekday(announced_time)
+        return format_upcoming_date(announced_time, transaction.now)
     recipient = get_recipient(delivery)
     time_zone, phone = (recipient or occurrence.reminder).time_zone, recipient.phone if recipient else None
     return format_time(announced_time, time_zone, transaction.now, phone)

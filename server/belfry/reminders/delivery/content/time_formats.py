@@ -9,7 +9,7 @@ from babel import Locale, UnknownLocaleError
 from babel.core import get_global
 
 from belfry.channels.addresses import get_calling_code
-from belfry.core.date_formats import format_date_with_weekday
+from belfry.core.date_formats import format_upcoming_date
 
 
 def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | None = None) -> str:
@@ -17,7 +17,7 @@ def format_time(instant: datetime, time_zone: str, now: datetime, phone: str | N
     local_time = instant.astimezone(ZoneInfo(time_zone))
     clock_time = format_clock_time(instant, time_zone, phone)
     is_today = local_time.date() == now.astimezone(local_time.tzinfo).date()
-    return clock_time if is_today else f"{format_date_with_weekday(local_time)}, {clock_time}"
+    return clock_time if is_today else f"{format_upcoming_date(local_time, now)}, {clock_time}"
 
 
 def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> str:

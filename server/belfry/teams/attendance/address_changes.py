@@ -1,0 +1,66 @@
+"""Announces a contact's upcoming dates again after the owner corrects the address that was told."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import case, func, select
+
+from belfry.contacts.models import Contact
+from belfry.core.protocols.channel_sender import Channel
+from belfry.core.runtime import Transaction
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Attempt,
+    AttemptResult,
+    Delivery,
+    Occurrence,
+    SkipReason,
+)
+from belfry.teams.attendance.checks import queue_check
+from belfry.teams.attendance.event_dates import EventDate
+from belfry.teams.attendance.models import Attendance
+from belfry.teams.attendance.rows import RowsByKey
+
+
+def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:
+    rows = transaction.session.scalars(select(Attendance).filter_by(contact_id=contact.id)).all()
+    for series_id in {row.series_id for row in rows if row.is_told_time_upcoming(transaction.now)}:
+        queue_check(transaction, contact.owner_id, series_id)
+
+
+def reset_misdirected_rows(transaction: Transaction, dates: Collection[EventDate], rows: RowsByKey) -> None:
+    """Clear what a previous address was told about `dates`, and what it answered."""
+    told_rows = [
+        row
+        for event_date in dates
+        if event_date.event.reminder_lead_minutes
+        for contact_id in event_date.attendee_ids
+        if (row := rows.get((event_date.original_date, contact_id))) and row.reminder_id
+    ]
+    misdirected_keys = _find_misdirected_deliveries(transaction, told_rows) if told_rows else set()
+    for row in told_rows:
+        if (row.reminder_id, row.contact_id) in misdirected_keys:
+            row.told_start_at = row.reminder_id = row.reminded_at = None
+            if row.answer_method is not AcknowledgementMethod.APP:
+                row.set_answer(None, None, transaction.now)
+                row.comment = None
+
+
+def _find_misdirected_deliveries(
+    transaction: Transaction, rows: Collection[Attendance]
+) -> set[tuple[UUID, UUID]]:
+    """Return `(reminder_id, contact_id)` of the deliveries that reached only a replaced address."""
+    current_address = case((Attempt.channel == Channel.EMAIL, Contact.email), else_=Contact.phone)
+    is_address_added = (Attempt.skip_reason == SkipReason.NO_ADDRESS) & current_address.is_not(None)
+    may_have_arrived = Attempt.result.not_in([AttemptResult.FAILED, AttemptResult.SKIPPED])
+    query = (
+        select(Occurrence.reminder_id, Contact.id)
+        .join(Delivery, Delivery.occurrence_id == Occurrence.id)
+        .join(Contact, Contact.id == Delivery.contact_id)
+        .join(Attempt, Attempt.delivery_id == Delivery.id)
+        .where(Occurrence.reminder_id.in_({row.reminder_id for row in rows}))
+        .group_by(Occurrence.reminder_id, Contact.id)
+        .having(func.bool_or((Attempt.address != current_address) | is_address_added))
+        .having(func.count().filter(Attempt.address == current_address, may_have_arrived) == 0)
+    )
+    return set(transaction.session.execute(query))

@@ -1,0 +1,75 @@
+import pytest
+
+from tests.teams.attendance.helpers import DAY_BEFORE, change_attendance, list_answers
+from tests.teams.helpers import ANA_PHONE
+
+NEW_PHONE = "+447400200009"
+SMS_TO_NEW_PHONE = ("sms", NEW_PHONE)
+
+
+@pytest.fixture
+def correct_number(account, ana_id):
+    return lambda: account.patch(f"/contacts/{ana_id}", {"phone": NEW_PHONE})
+
+
+def test_corrected_number_gets_the_booking(delivery_driver, book_appointment, correct_number):
+    book_appointment(repeat_rule="FREQ=WEEKLY")
+    [misdirected] = delivery_driver.run_at("09:00")
+
+    correct_number()
+
+    [booking] = delivery_driver.expect_messages("09:01", SMS_TO_NEW_PHONE)
+    assert booking.text.splitlines()[:2] == misdirected.text.splitlines()[:2]
+
+
+def test_only_the_corrected_member_is_asked_again(delivery_driver, schedule_training, correct_number):
+    schedule_training()
+    delivery_driver.run_at(DAY_BEFORE)
+
+    correct_number()
+
+    delivery_driver.expect_messages("18:01", SMS_TO_NEW_PHONE)
+
+
+def test_answer_from_the_previous_number_is_cleared(
+    account, delivery_driver, book_appointment, correct_number
+):
+    book_appointment()
+    delivery_driver.run_at(DAY_BEFORE)
+    delivery_driver.send_reply(ANA_PHONE, "YES")
+
+    correct_number()
+    delivery_driver.run_at("18:01")
+
+    assert list_answers(account) == []
+
+
+def test_answer_set_by_the_owner_stays(account, delivery_driver, book_appointment, ana_id, correct_number):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    change_attendance(account, event_id, ana_id, answer="going")
+
+    correct_number()
+    delivery_driver.run_at("09:01")
+
+    assert list_answers(account) == [("2027-01-15", "going")]
+
+
+def test_unused_address_sends_nothing(account, delivery_driver, book_appointment, ana_id):
+    book_appointment()
+    delivery_driver.run_at("09:00")
+
+    account.patch(f"/contacts/{ana_id}", {"email": "ana@example.com"})
+
+    delivery_driver.expect_messages("09:01")
+
+
+def test_cancellation_goes_to_the_new_number(account, delivery_driver, book_appointment, correct_number):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+
+    correct_number()
+    account.delete(f"/events/{event_id}")
+
+    [cancellation] = delivery_driver.expect_messages("09:01", SMS_TO_NEW_PHONE)
+    assert cancellation.reminder.title == "Cancelled: Training"
