@@ -1,9 +1,9 @@
 """Random edits, answers and clock advances. The messages' text is compared with the stored events."""
 
 import os
-import re
 from collections import Counter, namedtuple
 from datetime import UTC, datetime, timedelta
+from itertools import islice
 
 import hypothesis
 from hypothesis import strategies
@@ -11,9 +11,11 @@ from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, ru
 from sqlalchemy import select
 
 from belfry.planner.events.models import Event
+from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT
 from dev.databases import delete_all_rows, delete_redis_keys
 from tests.delivery_driver import DeliveryDriver
 from tests.planner.events.helpers import build_times, edit_series
+from tests.teams.attendance.attendee_model import AttendeeModel, parse_time
 from tests.teams.attendance.helpers import change_attendance, create_event
 from tests.teams.helpers import ANA_PHONE, BEN_PHONE, create_contact
 
@@ -21,32 +23,23 @@ EXAMPLE_COUNT = int(os.environ.get("ATTENDANCE_EXAMPLE_COUNT", "8"))
 INDEXES = strategies.integers(0, 2)
 PHONES = strategies.sampled_from([ANA_PHONE, BEN_PHONE])
 SCOPES = strategies.sampled_from(["one", "following", "all"])
+REPEAT_RULES = strategies.sampled_from(
+    [
+        "FREQ=WEEKLY;COUNT=5",
+        "FREQ=WEEKLY;COUNT=2",
+        "FREQ=WEEKLY;INTERVAL=2;COUNT=3",
+        "FREQ=WEEKLY;BYDAY=TU,SA;COUNT=5",
+        "FREQ=WEEKLY",
+        None,
+    ]
+)
+MAX_OCCURRENCE_COUNT = 30
 
 Occurrence = namedtuple("Occurrence", "start_at original_date event")
 
 
-def parse_time(text, sent_at):
-    text = text if "," in text else f"{sent_at:%a %d %b}, {text}"
-    return datetime.strptime(f"2027 {text} +0000", "%Y %a %d %b, %H:%M %z")
-
-
-def parse_claims(content, sent_at):
-    """Return the location of each start that a message announces, and the starts that it cancels."""
-    start_at, body = parse_time(content.time_text, sent_at), content.body or ""
-    cancelled_texts = re.findall(r"[Cc]ancelled: (.*)", body)
-    cancelled_starts = [parse_time(text, sent_at) for line in cancelled_texts for text in line.split("; ")]
-    if content.title.startswith("Cancelled"):
-        return {}, [start_at, *cancelled_starts]
-    location = next(iter(re.findall(r"Where: (.*)", body)), None)
-    locations_by_start = {start_at: location}
-    if match := re.search(r"Then every week.* until (.*)", body):
-        while (start_at := start_at + timedelta(weeks=1)) < parse_time(f"{match[1]}, 23:59", sent_at):
-            locations_by_start[start_at] = location
-    if match := re.search(r"Also (.*)", body):
-        for time_text, own_location in re.findall(r"(\w[^;(]*:\d\d)(?: \((.*?)\))?", match[1]):
-            stated_location = None if own_location == "no location" else own_location or location
-            locations_by_start[parse_time(time_text, sent_at)] = stated_location
-    return locations_by_start, cancelled_starts
+def is_in_series(event):
+    return bool(event.repeat_rule or event.original_date)
 
 
 class AttendanceMachine(RuleBasedStateMachine):
@@ -54,26 +47,43 @@ class AttendanceMachine(RuleBasedStateMachine):
         super().__init__()
         self.runtime, self.account, self.statistics = runtime, account, statistics
         self.driver = DeliveryDriver(runtime)
-        self.contact_ids = {phone: create_contact(account, phone, phone) for phone in (ANA_PHONE, BEN_PHONE)}
-        self.member_phones = set(self.contact_ids)
+        self.contact_ids = {
+            phone: create_contact(account, phone, phone, time_zone="UTC") for phone in (ANA_PHONE, BEN_PHONE)
+        }
+        self.members = {phone: AttendeeModel() for phone in self.contact_ids}
+        self.team_id = self.create_team()
         self.last_messages = {}
         self.answers = {}
         self.occurrences = []
+        # A message does not say which of two events with one start it is about.
+        self.ambiguous_starts = set()
 
-    @initialize(repeat_rule=strategies.sampled_from(["FREQ=WEEKLY;COUNT=5", "FREQ=WEEKLY;COUNT=3", None]))
-    def create_series(self, repeat_rule):
-        member_ids = list(self.contact_ids.values())
-        self.team_id = self.account.create_record(
-            "/teams", name="Squad", kind="project", member_ids=member_ids
-        )
-        create_event(
-            self.account,
-            team_id=self.team_id,
-            repeat_rule=repeat_rule,
-            reminder_lead_minutes=[2880, 120],
-            reminder_channels=["sms", "whatsapp"],
-            **build_times("2027-01-09"),
-        )
+    @initialize(repeat_rule=REPEAT_RULES)
+    def create_first_series(self, repeat_rule):
+        self.create_series("2027-01-09", repeat_rule)
+
+    @rule(index=INDEXES, day_shift=strategies.sampled_from([0, 3]), repeat_rule=REPEAT_RULES)
+    def create_second_series(self, index, day_shift, repeat_rule):
+        if len({each.event.series_id for each in self.occurrences}) < 2:
+            starts = [each.start_at for each in self.select_occurrence(index)]
+            start_at = min(starts, default=self.runtime.clock.now() + timedelta(days=1))
+            self.create_series(start_at.date() + timedelta(days=day_shift), repeat_rule)
+
+    @rule(index=INDEXES, scope=strategies.sampled_from(["following", "all"]), repeat_rule=REPEAT_RULES)
+    def change_repeat(self, index, scope, repeat_rule):
+        for occurrence in self.select_occurrence(index):
+            self.edit_occurrence(occurrence, scope, changes={"repeat_rule": repeat_rule})
+
+    @rule()
+    def replace_team(self):
+        assert self.account.delete(f"/teams/{self.team_id}").is_success
+        self.team_id = self.create_team()
+
+    @rule(index=INDEXES, scope=SCOPES)
+    def assign_team(self, index, scope):
+        for occurrence in self.select_occurrence(index):
+            changes = {"team_id": self.team_id, "reminder_lead_minutes": [120]}
+            self.edit_occurrence(occurrence, scope, changes=changes)
 
     @rule(index=INDEXES, scope=SCOPES, day_shift=strategies.integers(0, 2), hour=strategies.integers(18, 20))
     def move_date(self, index, scope, day_shift, hour):
@@ -94,23 +104,24 @@ class AttendanceMachine(RuleBasedStateMachine):
         for occurrence in self.select_occurrence(index):
             self.edit_occurrence(occurrence, scope, changes=changes)
 
-    @rule(index=INDEXES, scope=strategies.sampled_from(["one", "following"]))
+    @rule(index=INDEXES, scope=SCOPES)
     def cancel_date(self, index, scope):
         for occurrence in self.select_occurrence(index + 1):
             self.edit_occurrence(occurrence, scope)
 
     @rule(phone=PHONES)
     def toggle_member(self, phone):
-        self.member_phones ^= {phone}
-        operation = "add" if phone in self.member_phones else "remove"
+        operation = "remove" if self.members.pop(phone, None) else "add"
+        if operation == "add":
+            self.members[phone] = AttendeeModel()
         self.account.patch(f"/teams/{self.team_id}", {"member_ids": {operation: [self.contact_ids[phone]]}})
 
     @rule(phone=PHONES, text=strategies.sampled_from(["YES", "NO"]))
     def reply_to_last_message(self, phone, text):
-        for content, sent_at in self.last_messages.get(phone, [])[:1]:
-            self.driver.send_reply(phone, text, token=content.token)
-            start_at = parse_time(content.time_text, sent_at)
-            if phone in self.member_phones and start_at in [each.start_at for each in self.occurrences]:
+        if phone in self.last_messages:
+            token, start_at = self.last_messages[phone]
+            self.driver.send_reply(phone, text, token=token)
+            if phone in self.members and start_at in self.list_team_starts():
                 self.answers[phone, start_at] = "going" if text == "YES" else "not_going"
 
     @rule(phone=PHONES, index=INDEXES, answer=strategies.sampled_from(["going", "not_going"]))
@@ -119,7 +130,7 @@ class AttendanceMachine(RuleBasedStateMachine):
             change_attendance(
                 self.account, event.id, self.contact_ids[phone], str(original_date), answer=answer
             )
-            if phone in self.member_phones:
+            if phone in self.members and event.team_id:
                 self.answers[phone, start_at] = answer
 
     @rule(minutes=strategies.sampled_from([60, 30, 1440, 1900, 7 * 1440]))
@@ -131,33 +142,68 @@ class AttendanceMachine(RuleBasedStateMachine):
         now = self.runtime.clock.now() + timedelta(seconds=1)
         messages = [message for message in self.driver.run_at(now.isoformat()) if message.reminder]
         self.occurrences = self.load_occurrences(now)
-        locations_by_start = {each.start_at: each.event.location for each in self.occurrences}
-        self.answers = {key: answer for key, answer in self.answers.items() if key[1] in locations_by_start}
-        for phone in self.contact_ids:
-            if contents := [message.reminder for message in messages if message.address == phone]:
-                self.check_new_messages(phone, contents, now)
-                self.last_messages[phone] = [(content, now) for content in contents]
-        for phone in self.member_phones:
-            for content, sent_at in self.last_messages.get(phone, []):
-                announced, cancelled_starts = parse_claims(content, sent_at)
-                upcoming = {start_at: location for start_at, location in announced.items() if start_at > now}
-                assert upcoming.items() <= locations_by_start.items(), content
-                assert locations_by_start.keys().isdisjoint(cancelled_starts), content
-        assert self.load_answers() == self.answers
+        starts = self.list_team_starts()
+        self.ambiguous_starts |= {start_at for start_at, count in Counter(starts).items() if count > 1}
+        for message in messages:
+            self.check_new_message(message.address, message.reminder, now)
+        for member in self.members.values():
+            member.remove_past_dates(now)
+            self.check_expected_dates(member)
+        self.check_answers()
         self.statistics.update(messages=len(messages), answers=len(self.answers))
 
-    def check_new_messages(self, phone, contents, now):
-        assert phone in self.member_phones
-        for content in contents:
-            if content.response_kind == "yes_or_no":
-                assert (phone, parse_time(content.time_text, now)) not in self.answers, content
+    def check_new_message(self, phone, content, now):
+        assert phone in self.members
+        start_at = parse_time(content.time_text, now)
+        self.members[phone].remove_past_dates(now)
+        self.members[phone].read_message(content, now, self.list_team_dates())
+        self.last_messages[phone] = (content.token, None if "Cancelled" in content.title else start_at)
+        if content.response_kind == "yes_or_no" and start_at not in self.ambiguous_starts:
+            assert (phone, start_at) not in self.answers, content
+
+    def check_expected_dates(self, member):
+        """`member` expects no deleted date, and knows of each restored date of a short series."""
+        starts, dates = self.list_team_starts(), self.list_team_dates()
+        for start_at, location in member.locations_by_start.items():
+            assert start_at in starts if start_at in self.ambiguous_starts else (start_at, location) in dates
+        date_counts = Counter(each.event.series_id for each in self.occurrences)
+        for start_at, _, event in self.occurrences:
+            is_short_series = is_in_series(event) and date_counts[event.series_id] <= MAX_ANNOUNCED_DATE_COUNT
+            if event.team_id and event.reminder_lead_minutes and is_short_series:
+                assert start_at not in member.cancelled_starts
+
+    def check_answers(self):
+        starts = set(self.list_team_starts()) - self.ambiguous_starts
+        self.answers = {key: answer for key, answer in self.answers.items() if key[1] in starts}
+        assert self.load_answers(starts) == self.answers
+
+    def create_team(self):
+        member_ids = [self.contact_ids[phone] for phone in self.members]
+        return self.account.create_record("/teams", name="Squad", kind="project", member_ids=member_ids)
+
+    def create_series(self, start_date, repeat_rule):
+        create_event(
+            self.account,
+            team_id=self.team_id,
+            time_zone="UTC",
+            repeat_rule=repeat_rule,
+            reminder_lead_minutes=[2880, 120],
+            reminder_channels=["sms", "whatsapp"],
+            **build_times(start_date),
+        )
+
+    def list_team_starts(self):
+        return [each.start_at for each in self.occurrences if each.event.team_id]
+
+    def list_team_dates(self):
+        return {(each.start_at, each.event.location) for each in self.occurrences if each.event.team_id}
 
     def select_occurrence(self, index):
         return [self.occurrences[index % len(self.occurrences)]] if self.occurrences else []
 
     def edit_occurrence(self, occurrence, scope, **edit):
         event = occurrence.event
-        if event.repeat_rule or event.original_date:
+        if is_in_series(event):
             selection = {"original_date": str(occurrence.original_date), "scope": scope}
             response = edit_series(self.account, event.id, **selection, **edit)
         else:
@@ -171,13 +217,12 @@ class AttendanceMachine(RuleBasedStateMachine):
             occurrences = [
                 Occurrence(each.start_at.astimezone(UTC), each.original_date, event)
                 for event in transaction.session.scalars(select(Event))
-                for each in event.iterate_occurrences(now)
+                for each in islice(event.iterate_occurrences(now), MAX_OCCURRENCE_COUNT)
             ]
         return sorted(occurrences, key=lambda each: each.start_at)
 
-    def load_answers(self):
+    def load_answers(self, starts):
         phones_by_id = {contact_id: phone for phone, contact_id in self.contact_ids.items()}
-        starts = {each.start_at for each in self.occurrences}
         return {
             (phones_by_id[row["contact_id"]], start_at): row["answer"]
             for row in self.account.list_records("attendances")
@@ -187,7 +232,9 @@ class AttendanceMachine(RuleBasedStateMachine):
         }
 
 
-def test_last_message_is_true_and_nobody_who_answered_is_asked(runtime, settings, create_account, caplog):
+def test_members_expect_the_stored_dates_and_nobody_who_answered_is_asked(
+    runtime, settings, create_account, caplog
+):
     statistics = Counter()
 
     def create_machine():
