@@ -107,7 +107,7 @@ function planOccurrence(
   };
 }
 
-function getDeadline(
+export function getDeadline(
   { date, startAt }: SourceOccurrence,
   timeZone?: string,
 ): number {

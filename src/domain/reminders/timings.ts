@@ -1,7 +1,8 @@
 // What the editor of a task, habit, event or bill knows about its reminders.
 import type { Reminder } from '@/services/api/types';
-import { toIsoInstant } from '../time';
-import { toDayLead, type Lead } from './leads';
+import { countDaysBetween } from '../calendar/dateRanges';
+import { getLocalDate, getLocalTime, toIsoInstant } from '../time';
+import { getDeadline, toDayLead, type Lead } from './leads';
 import type { ReminderSource } from './reminderSource';
 
 /** The reminder of a task that has no deadline ahead has its own time. */
@@ -19,6 +20,41 @@ export function isLead(timing: Timing): timing is Lead {
 
 export function getTiming({ lead, due_at }: Reminder): Timing {
   return lead ?? { dueAt: Date.parse(due_at) };
+}
+
+/** Returns the lead of `reminder` once its source is `source`. A one-off own time becomes one when its task moves to another date ahead. */
+export function findLeadAfterChange(
+  reminder: Reminder,
+  source: ReminderSource,
+  now: number,
+): Lead | null {
+  const { lead, repeat_rule, times_of_day, time_zone } = reminder;
+  if (
+    lead ||
+    repeat_rule ||
+    times_of_day.length > 0 ||
+    source.kind !== 'task'
+  ) {
+    return lead;
+  }
+  const [previous] = reminder.source?.generateOccurrences('', time_zone) ?? [];
+  const [next] = source.generateOccurrences('', time_zone);
+  if (
+    !previous ||
+    !next ||
+    previous.date === next.date ||
+    getDeadline(next, time_zone) < now
+  ) {
+    return null;
+  }
+  const dueAt = Date.parse(reminder.due_at);
+  return {
+    days: Math.max(
+      0,
+      countDaysBetween(getLocalDate(dueAt, time_zone), previous.date),
+    ),
+    time: getLocalTime(dueAt, time_zone),
+  };
 }
 
 export function toTimingFields(timing: Timing, now: number) {

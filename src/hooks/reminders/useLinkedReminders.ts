@@ -7,6 +7,7 @@ import {
 } from '@/domain/reminders/scheduleChanges';
 import { getDueTime } from '@/domain/reminders/occurrences';
 import {
+  findLeadAfterChange,
   getTiming,
   isLead,
   isSameTiming,
@@ -35,7 +36,12 @@ export function useLinkedReminders(
     shallowEqual,
   );
   const occurrencesByReminderId = useAppSelector(selectOccurrencesByReminderId);
-  const timings = editedTimings ?? reminders.map(getTiming);
+  const timings =
+    editedTimings ??
+    reminders.map(
+      reminder =>
+        findLeadAfterChange(reminder, source, now) ?? getTiming(reminder),
+    );
   const edits = matchTimings(source.kind, reminders, timings);
 
   function listDueTimes({ reminder, timing }: TimingEdit): number[] {

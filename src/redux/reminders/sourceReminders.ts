@@ -7,6 +7,7 @@ import {
   predictSkip,
 } from '@/domain/reminders/occurrences';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
+import { findLeadAfterChange } from '@/domain/reminders/timings';
 import { toIsoInstant } from '@/domain/time';
 import type { RecordChange } from '@/redux/sync/writes';
 import type { Reminder } from '@/services/api/types';
@@ -49,14 +50,16 @@ export function listSourceChanges(
         reminder.title === reminder.source?.title
           ? source.title
           : reminder.title;
+      const lead = findLeadAfterChange(reminder, source, now);
       const fields = {
         title,
-        ...(reminder.lead && restartLead(reminder, now)),
+        ...(lead !== reminder.lead && { lead }),
+        ...(lead && restartLead(reminder, now)),
       };
       const updated = replaceSource({ ...reminder, ...fields }, source);
       return [
         { entity: 'reminders', id: reminder.id, kind: 'update', fields },
-        ...(reminder.lead ? listAlignmentChanges(state, updated, now) : []),
+        ...(lead ? listAlignmentChanges(state, updated, now) : []),
         ...listCompletionChanges(state, updated, now),
       ];
     },

@@ -49,7 +49,6 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
     const isOpenTask = (id: string | null) =>
       taskSelectors.selectById(getState(), id)?.done_at === null;
     dispatch(updateAccount(user, { time_zone: timeZone }));
-    const reminders = reminderSelectors.selectAll(getState());
     for (const task of taskSelectors.selectAll(getState())) {
       if (task.due_at && !task.done_at) {
         const due = toDueValue(task, user.time_zone);
@@ -65,6 +64,7 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
         );
       }
     }
+    const reminders = reminderSelectors.selectAll(getState());
     for (const reminder of reminders.filter(
       ({ recipient_ids }) => recipient_ids.length === 0,
     )) {

@@ -58,6 +58,11 @@ class Task(OwnedRecord):
     def get_due_date(self, time_zone: str) -> date | None:
         return self.due_at.astimezone(ZoneInfo(time_zone)).date() if self.due_at else self.due_date
 
+    def is_overdue(self, now: datetime, time_zone: str) -> bool:
+        if self.due_at:
+            return self.due_at < now
+        return self.due_date is not None and self.due_date < now.astimezone(ZoneInfo(time_zone)).date()
+
     def get_scheduled_due(self, time_zone: str) -> tuple[date | None, str | None]:
         """Return the date and the "HH:MM" time at which the task was due before any postponement."""
         if self.scheduled_date:

@@ -1,4 +1,7 @@
-"""Makes a task's reminders follow its completion. That of an undated task has a time of its own."""
+"""Makes a task's reminders follow its due date and its completion.
+
+The reminder of an undated or overdue task has a time of its own instead of a lead.
+"""
 
 from datetime import date
 from zoneinfo import ZoneInfo
@@ -8,8 +11,23 @@ from belfry.core.runtime import Transaction
 from belfry.core.schemas import MAX_INSTANT, MIN_INSTANT
 from belfry.planner.tasks.models import Task
 from belfry.reminders.models import Reminder
+from belfry.reminders.schedules.lead_schedule import MAX_LEAD_DAYS, DayLead
 from belfry.reminders.service import lock_source_reminders, reschedule_reminder
 from belfry.reminders.source_changes import close_completed_occurrences, resume_source_escalations
+
+
+def convert_own_times(transaction: Transaction, task: Task, previous: Task) -> None:
+    """Make each one-off own time a lead if `task` has left the date of `previous` for a deadline ahead."""
+    for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
+        if reminder.lead or reminder.repeat_rule or reminder.times_of_day:
+            continue
+        time_zone = reminder.time_zone
+        previous_date = previous.get_due_date(time_zone)
+        has_new_date = task.get_due_date(time_zone) not in (None, previous_date)
+        if previous_date and has_new_date and not task.is_overdue(transaction.now, time_zone):
+            local_time = reminder.due_at.astimezone(ZoneInfo(time_zone))
+            day_count = min(max((previous_date - local_time.date()).days, 0), MAX_LEAD_DAYS)
+            reminder.lead = DayLead(days=day_count, time=f"{local_time:%H:%M}").model_dump()
 
 
 def close_reminders(transaction: Transaction, task: Task) -> None:

@@ -33,17 +33,18 @@ def update_task(transaction: Transaction, owner_id: UUID, task_id: UUID, update:
         update = update.model_copy(update={"list_id": _find_list_id(transaction, owner_id, update.list_id)})
     task = get_owned_record(transaction.session, Task, owner_id, task_id)
     time_zone = _get_time_zone(transaction, task)
+    previous = Task(title=task.title, due_date=task.due_date, due_at=task.due_at)
     if update.due_date or update.due_at:
         if task.repeat_rule:
             task.scheduled_date, task.scheduled_time = task.get_scheduled_due(time_zone)
         # Another device may have set the other due field since this one last synced.
         task.due_date = task.due_at = None
-    previous_title = task.title
     apply_update(task, update)
     if update.repeat_rule or update.scheduled_date:
         _validate_repeat_end(task, time_zone)
     task.is_edited = True
-    rename_source_reminders(transaction, owner_id, task_id, previous_title, task.title)
+    rename_source_reminders(transaction, owner_id, task_id, previous.title, task.title)
+    reminders.convert_own_times(transaction, task, previous)
     reschedule_source_reminders(transaction, owner_id, task_id)
 
 

@@ -38,7 +38,7 @@ def _build_row(task: Task, owner: User, now: datetime) -> TaskSummaryRow:
     caption = f"{task.priority.capitalize()} priority"
     if due_date := task.get_due_date(owner.time_zone):
         today = owner.get_local_date(now)
-        is_overdue = task.due_at < now if task.due_at else due_date < today
+        is_overdue = task.is_overdue(now, owner.time_zone)
         caption += f", {'was due' if is_overdue else 'due'} {_format_date(due_date, today)}"
     if task.due_at:
         caption += f" at {format_clock_time(task.due_at, owner.time_zone, owner.phone)}"
