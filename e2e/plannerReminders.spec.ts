@@ -1,4 +1,24 @@
 import { expect, test } from './support/fixtures';
+import type { Account } from './support/ServerDriver';
+
+/** Creates a monthly task that is due today, with a text at 18:00 on the day. */
+async function createRentTask(account: Account): Promise<string> {
+  const taskId = await account.createRecord('/tasks', {
+    title: 'Rent',
+    due_date: '2027-01-08',
+    repeat_rule: 'FREQ=MONTHLY',
+  });
+  await account.createRecord('/reminders', {
+    title: 'Rent',
+    due_at: '2027-01-08T09:00:00Z',
+    time_zone: 'Europe/London',
+    lead: { days: 0, time: '18:00' },
+    channels: ['sms'],
+    source_kind: 'task',
+    source_id: taskId,
+  });
+  return taskId;
+}
 
 test('marking a task’s reminder done completes the task', async ({
   app,
@@ -68,20 +88,7 @@ test('a task that is edited and ticked in its editor passes the edit and its lea
   server,
 }) => {
   const account = await server.createAccount();
-  const taskId = await account.createRecord('/tasks', {
-    title: 'Rent',
-    due_date: '2027-01-08',
-    repeat_rule: 'FREQ=MONTHLY',
-  });
-  await account.createRecord('/reminders', {
-    title: 'Rent',
-    due_at: '2027-01-08T09:00:00Z',
-    time_zone: 'Europe/London',
-    lead: { days: 0, time: '18:00' },
-    channels: ['sms'],
-    source_kind: 'task',
-    source_id: taskId,
-  });
+  const taskId = await createRentTask(account);
   await app.signIn(account, `/tasks/${taskId}`);
 
   await app.getField('Title').fill('Garage rent');
@@ -97,4 +104,31 @@ test('a task that is edited and ticked in its editor passes the edit and its lea
 
   const message = await server.waitForMessage({ channel: 'sms' });
   expect(message.text).toContain('Garage rent (Mon 8 Feb)');
+});
+
+test('a repeating task that is edited and unticked in its editor gets its one reminder back with the edit', async ({
+  app,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const taskId = await createRentTask(account);
+  await account.api.call('post', '/tasks/{task_id}/complete', {
+    path: { task_id: taskId },
+    body: { done_at: '2027-01-08T09:00:00Z' },
+  });
+  await app.signIn(account, `/tasks/${taskId}`);
+
+  await app.chooseOption('Done', 'checkbox');
+  await app.getField('Title').fill('Garage rent');
+  await expect(app.getText('Remind me')).toBeHidden();
+  await app.pressButton('Save task');
+  await app.waitForSync();
+
+  expect(await account.listRecords('reminders')).toMatchObject([
+    {
+      title: 'Garage rent',
+      source_id: taskId,
+      next_due_at: '2027-01-08T18:00:00Z',
+    },
+  ]);
 });

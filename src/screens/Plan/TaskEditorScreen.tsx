@@ -97,6 +97,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const toSource = (version: TaskFormValues) =>
     createTaskSource({ ...toTaskFields(version), id: taskId, done_at: null });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
+  const hasTransferredReminders = Boolean(task?.done_at && task.next_task_id);
 
   function changeDue(due: DueValue | null): void {
     setField('timings', adaptTimings(values, reminders.timings, due, now));
@@ -127,6 +128,10 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   }
 
   function saveTask(validValues: TaskFormValues): void {
+    // The edits apply while the task is open, because only then does it have its reminders.
+    if (initialValues.isDone && !validValues.isDone) {
+      setTaskDone(taskId, false);
+    }
     dispatch(
       task
         ? updateTask(taskId, editor.pickChanges(toTaskFields))
@@ -144,8 +149,8 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           ),
     );
     dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
-    if (validValues.isDone !== initialValues.isDone) {
-      setTaskDone(taskId, validValues.isDone);
+    if (!initialValues.isDone && validValues.isDone) {
+      setTaskDone(taskId, true);
     }
   }
 
@@ -211,7 +216,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
         />
         <NoteLinkRow {...bindField('noteId')} />
       </RowCard>
-      {!values.isDone && (
+      {!values.isDone && !hasTransferredReminders && (
         <RemindMeCard
           reminders={reminders}
           defaultTiming={suggestTaskTiming(values.due, now)}
