@@ -28,7 +28,11 @@ test('accessibility: search', async ({ app, server, inspectScreen }) => {
   await inspectScreen('search-offline');
 });
 
-test('search opens a note that matches by meaning', async ({ app, server }) => {
+test('search opens a note that matches by meaning', async ({
+  app,
+  server,
+  inspectScreen,
+}) => {
   const account = await server.createAccount();
   await account.createRecord('/notes', {
     title: 'Saturday',
@@ -40,6 +44,8 @@ test('search opens a note that matches by meaning', async ({ app, server }) => {
   await app.signIn(account, '/search');
 
   await app.getField('Search everything').fill('groceries');
+  await expect(app.getButton('Saturday')).toBeVisible();
+  await inspectScreen('search-by-meaning');
   await app.pressButton('Saturday');
 
   await expect(app.getField('Note title')).toHaveValue('Saturday');

@@ -14,8 +14,19 @@ test('accessibility: tasks', async ({ app, server, inspectScreen }) => {
   await inspectScreen('task-editor');
 
   await app.pressButton('Save task');
+  await app.chooseOption('Done tasks', 'checkbox');
+  await inspectScreen('tasks-done');
+
+  await app.chooseOption('Upcoming', 'checkbox');
+  await inspectScreen('tasks-upcoming');
+
   await app.chooseOption('Today', 'checkbox');
+  await inspectScreen('tasks-today');
+
   await app.pressButton('New task');
+  await app.getField('Task').fill('Descale the kettle #Ho');
+  await inspectScreen('tasks-list-suggestions');
+
   await app.getField('Task').fill('Draft the proposal tomorrow 3pm p1 #Work');
   await inspectScreen('tasks-quick-add');
 
@@ -28,10 +39,23 @@ test('accessibility: tasks', async ({ app, server, inspectScreen }) => {
   await app.pressButton('More');
   await inspectScreen('tasks-menu');
 
+  await app.pressButton('Sort');
+  await inspectScreen('tasks-sort');
+
+  await app.chooseOption('Due date');
+  await app.pressButton('More');
   await app.pressButton('Select tasks');
   await app.chooseOption('Renew passport', 'checkbox');
   await inspectScreen('tasks-selection');
 
+  await app.pressButton('List');
+  await inspectScreen('tasks-list-picker');
+
+  await app.pressButton('Close');
+  await app.pressButton('Priority');
+  await inspectScreen('tasks-priority-picker');
+
+  await app.pressButton('Close');
   await app.pressButton('Stop selecting');
   await app.pressButton('More');
   await app.pressButton('Edit list');
