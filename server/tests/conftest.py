@@ -119,6 +119,13 @@ def account(create_account):
 
 
 @pytest.fixture
+def tablet(client, runtime, account):
+    """A second device of `account`."""
+    with runtime.begin_transaction() as transaction:
+        return AccountClient(client, account.user, create_session_token(transaction, account.user, "Tablet"))
+
+
+@pytest.fixture
 def other_account(create_account):
     return create_account("Jonas")
 

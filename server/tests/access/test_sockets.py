@@ -4,13 +4,13 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import iter_route_contexts
 from starlette.routing import WebSocketRoute
-from starlette.websockets import WebSocketDisconnect
 
 from belfry.accounts.auth import sockets
 from belfry.accounts.auth.sessions import authenticate_token, revoke_session
 from belfry.notes.live import CLIENT_MESSAGE_ADAPTER
 from tests.access.helpers import SIGN_OUT
 from tests.notes.live_client import ClientDocument, receive_event, send_operations
+from tests.sync.helpers import receive_close_code
 
 NOTE_PATH = "/notes/{note_id}/live"
 SOCKET_PATHS = ["/sync/events", NOTE_PATH]
@@ -36,13 +36,6 @@ def connect_as(open_socket):
             yield socket
 
     return _connect_as
-
-
-def receive_close_code(socket):
-    """Fail if an event precedes the close frame."""
-    with pytest.raises(WebSocketDisconnect) as disconnect:
-        socket.receive_json()
-    return disconnect.value.code
 
 
 def test_every_socket_route_is_listed(client):

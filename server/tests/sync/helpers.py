@@ -1,5 +1,8 @@
 from uuid import uuid4
 
+import pytest
+from starlette.websockets import WebSocketDisconnect
+
 
 def build_request(method, url, body=None, **fields):
     return {"method": method, "url": url, "body": body, **fields}
@@ -18,6 +21,13 @@ def send_mutations(account, *mutations, **fields):
     response = account.post("/sync/mutations", {"mutations": mutations, **fields})
     assert response.status_code == 200, response.text
     return [result["status"] for result in response.json()["results"]]
+
+
+def receive_close_code(socket):
+    """Fail if an event precedes the close frame."""
+    with pytest.raises(WebSocketDisconnect) as disconnect:
+        socket.receive_json()
+    return disconnect.value.code
 
 
 def list_task_titles(account):

@@ -1,15 +1,3 @@
-import pytest
-
-from belfry.accounts.auth.sessions import create_session_token
-from tests.account_client import AccountClient
-
-
-@pytest.fixture
-def tablet(client, runtime, account):
-    with runtime.begin_transaction() as transaction:
-        return AccountClient(client, account.user, create_session_token(transaction, account.user, "Tablet"))
-
-
 def get_session_path(account):
     return f"/auth/sessions/{account.get('/auth/sessions').json()['current']['id']}"
 

@@ -2,8 +2,6 @@ from uuid import UUID, uuid4, uuid5
 
 import pytest
 
-from belfry.accounts.auth.sessions import create_session_token
-from tests.account_client import AccountClient
 from tests.reminders.helpers import (
     DUE_AT,
     DUE_DATE,
@@ -42,12 +40,6 @@ def create_own_reminder(account, **fields):
     account.create_record("/reminders", **defaults | fields)
 
 
-@pytest.fixture
-def second_phone(client, runtime, account):
-    with runtime.begin_transaction() as transaction:
-        return AccountClient(client, account.user, create_session_token(transaction, account.user, "Tablet"))
-
-
 def test_scheduled_push_waits_for_the_gap(account, delivery_driver):
     create_own_reminder(account)
     send_device_report(account, build_trigger())
@@ -74,17 +66,17 @@ def test_uncovered_push_starts_the_next_channel_at_once(account, delivery_driver
     assert list_attempts(account)[0] == UNCOVERED_PUSH
 
 
-def test_new_session_covers_nothing_before_its_first_report(account, second_phone, delivery_driver):
-    create_own_reminder(second_phone)
+def test_new_session_covers_nothing_before_its_first_report(account, tablet, delivery_driver):
+    create_own_reminder(tablet)
     account.delete("/auth/session")
 
     delivery_driver.expect_messages("09:00", EMAIL_TO_OWNER)
 
 
-def test_one_of_two_phones_is_enough(account, second_phone, delivery_driver):
+def test_one_of_two_phones_is_enough(account, tablet, delivery_driver):
     create_own_reminder(account)
     send_device_report(account, allows_notifications=False)
-    send_device_report(second_phone, build_trigger())
+    send_device_report(tablet, build_trigger())
 
     delivery_driver.expect_messages("09:00")
 
@@ -232,7 +224,7 @@ def test_report_with_an_older_cursor_is_ignored(account, delivery_driver):
 
 
 @pytest.mark.parametrize("allows_notifications", [True, False])
-def test_response_says_whether_another_phone_notifies(account, second_phone, allows_notifications):
-    send_device_report(second_phone, allows_notifications=allows_notifications)
+def test_response_says_whether_another_phone_notifies(account, tablet, allows_notifications):
+    send_device_report(tablet, allows_notifications=allows_notifications)
 
     assert send_device_report(account) == {"has_other_notifying_device": allows_notifications}
