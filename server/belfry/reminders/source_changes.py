@@ -6,9 +6,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.actions.owner_actions import acknowledge_deliveries, restore_occurrence
-from belfry.reminders.delivery.models import OPEN_STATUSES, DeliveryStatus, Occurrence, OccurrenceStatus
+from belfry.reminders.delivery import states
+from belfry.reminders.delivery.actions.owner_actions import (
+    acknowledge_deliveries,
+    restore_occurrence,
+    skip_deliveries,
+)
+from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text
@@ -70,10 +74,8 @@ def close_completed_occurrences(transaction: Transaction, reminder: Reminder) ->
     source = find_source(transaction, reminder)
     if completed_ids := [row.id for row in rows if source and source.is_completed(row.local_date)]:
         for occurrence in lock_occurrences(transaction.session, Occurrence.id.in_(completed_ids)):
-            deliveries = states.list_unconfirmed_deliveries(occurrence)
             if source and source.is_skipped(occurrence.local_date):
-                for delivery in deliveries:
-                    lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
-                lifecycle.cancel_deliveries(transaction, occurrence)
+                skip_deliveries(transaction, occurrence)
             else:
+                deliveries = states.list_unconfirmed_deliveries(occurrence)
                 acknowledge_deliveries(transaction, occurrence, deliveries)

@@ -17,7 +17,7 @@ from belfry.reminders.source_changes import close_completed_occurrences, resume_
 
 
 def convert_own_times(transaction: Transaction, task: Task, previous: Task) -> None:
-    """Make each one-off own time a lead if `task` has left the date of `previous` for a deadline ahead."""
+    """Give each one-off reminder a `lead` if `task` is due on a new date and is not overdue."""
     for reminder in lock_source_reminders(transaction, task.owner_id, task.id):
         if reminder.lead or reminder.repeat_rule or reminder.times_of_day:
             continue

@@ -1,4 +1,4 @@
-"""Announces a contact's upcoming dates again after the owner corrects the address that was told."""
+"""Announces a contact's upcoming dates again after the owner corrects their phone or e-mail."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -8,14 +8,7 @@ from sqlalchemy import case, func, select
 from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import (
-    AcknowledgementMethod,
-    Attempt,
-    AttemptResult,
-    Delivery,
-    Occurrence,
-    SkipReason,
-)
+from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence, SkipReason
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
@@ -41,7 +34,7 @@ def reset_misdirected_rows(transaction: Transaction, dates: Collection[EventDate
     for row in told_rows:
         if (row.reminder_id, row.contact_id) in misdirected_keys:
             row.told_start_at = row.reminder_id = row.reminded_at = None
-            if row.answer_method is not AcknowledgementMethod.APP:
+            if not row.is_answered_by_owner:
                 row.set_answer(None, None, transaction.now)
                 row.comment = None
 

@@ -44,7 +44,7 @@ def find_booking(transaction: Transaction, delivery: AnyDelivery) -> Booking | N
         Attendance, get_attendance_id(series.id, event_date.original_date, contact.id)
     )
     answer = row.answer if row and row.start_at == event_date.start_at else None
-    is_answered_by_owner = row is not None and row.answer_method is AcknowledgementMethod.APP
+    is_answered_by_owner = row is not None and row.is_answered_by_owner
     return Booking(
         series, event_date, contact, answer, is_answered_by_owner, row.reminder_id if row else None
     )
@@ -118,7 +118,7 @@ def _notify_owner(transaction: Transaction, delivery: Delivery, booking: Booking
     """A refusal by reply or on the page is forwarded as a reply instead."""
     reminder = delivery.occurrence.reminder
     body, title = describe_date(transaction, reminder.owner, booking.event_date), None
-    if row.answer is AttendanceAnswer.GOING and row.answer_method is not AcknowledgementMethod.APP:
+    if row.answer is AttendanceAnswer.GOING and not row.is_answered_by_owner:
         title = _describe_confirmation(transaction, booking)
     elif row.answer_method is AcknowledgementMethod.KEYPAD:
         title = f"{booking.contact.name} can't come"

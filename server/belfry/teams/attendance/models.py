@@ -70,6 +70,10 @@ class Attendance(OwnedRecord):
     """What was charged, which a later change of the event's fee does not affect."""
     payment_status: Mapped[PaymentStatus | None]
 
+    @property
+    def is_answered_by_owner(self) -> bool:
+        return self.answer_method is AcknowledgementMethod.APP
+
     def set_answer(
         self, answer: AttendanceAnswer | None, method: AcknowledgementMethod | None, now: datetime
     ) -> None:

@@ -104,9 +104,7 @@ def _list_new_dates(state: AttendeeState) -> list[EventDate]:
 def has_booking_confirmation(event_date: EventDate) -> bool:
     """A single team event is announced only by its reminders."""
     event = event_date.event
-    return bool(
-        event.reminder_lead_minutes and (event.contact_id or event.repeat_rule or event.original_date)
-    )
+    return bool(event.reminder_lead_minutes and (event.contact_id or event.is_in_series))
 
 
 def _is_reminder_due(state: AttendeeState, event_date: EventDate) -> bool:

@@ -34,7 +34,7 @@ def change_attendance(
 ) -> None:
     series, event_date = _lock_date(transaction, owner_id, event_id, change, change.contact_id)
     row = lock_row(transaction, series, event_date, change.contact_id)
-    if change.known_answer and _is_outdated(change.known_answer, event_date, row):
+    if change.known_answer and _is_known_answer_outdated(change.known_answer, event_date, row):
         return
     if "answer" in change.changes.model_fields_set:
         row.set_answer(change.changes.answer, AcknowledgementMethod.APP, transaction.now)
@@ -92,8 +92,8 @@ def _lock_date(
     return series, event_date
 
 
-def _is_outdated(known_answer: KnownAnswer, event_date: EventDate, row: Attendance) -> bool:
-    replied_at = None if row.answer_method is AcknowledgementMethod.APP else row.answered_at
+def _is_known_answer_outdated(known_answer: KnownAnswer, event_date: EventDate, row: Attendance) -> bool:
+    replied_at = None if row.is_answered_by_owner else row.answered_at
     return replied_at not in (None, known_answer.answered_at) or known_answer.start_at != event_date.start_at
 
 

@@ -74,8 +74,11 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
 
 
 def skip_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
-    """Also cancel the deliveries that ended unanswered while the request was queued."""
-    occurrence = _lock_or_create_occurrence(transaction, reminder, key)
+    skip_deliveries(transaction, _lock_or_create_occurrence(transaction, reminder, key))
+
+
+def skip_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
+    """Also cancel the deliveries that ended unanswered, such as while the request was queued."""
     for delivery in states.list_unconfirmed_deliveries(occurrence):
         lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
     lifecycle.cancel_deliveries(transaction, occurrence)
