@@ -7,6 +7,7 @@ import { getCustomSplitTolerance } from '@/domain/money/splits';
 import type { Space, SpaceMember } from '@/domain/money/types';
 import type { Timing } from '@/domain/reminders/timings';
 import { addDays, getLocalDate } from '@/domain/time';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Channel } from '@/services/api/types';
 import {
   createAmountSchema,
@@ -117,7 +118,7 @@ export const billSchema = object({
     .defined()
     .test(
       'required',
-      'Choose at least one way to send it.',
+      getErrorCodeMessage('channel_required'),
       (channels, { parent }) =>
         channels.length > 0 || parent.timings?.length === 0,
     ),

@@ -16,6 +16,7 @@ import {
   selectIsScopeAnnounced,
   selectScopeEvents,
 } from '@/redux/teams/eventAnnouncements';
+import { joinWords } from '@/text/phrases';
 import { describeRowLoss, describeUnreached } from '@/text/teams/attendance';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { useNoticeReach } from './useNoticeReach';
@@ -86,7 +87,7 @@ export function CancellationDialog({
   return (
     <ConfirmDialog
       {...texts}
-      message={sentences.filter(Boolean).join(' ')}
+      message={joinWords(...sentences)}
       cancelLabel="Keep it"
       {...handlers}
     />

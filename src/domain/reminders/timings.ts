@@ -22,7 +22,7 @@ export function getTiming({ lead, due_at }: Reminder): Timing {
   return lead ?? { dueAt: Date.parse(due_at) };
 }
 
-/** Returns the lead of `reminder` once its source is `source`. A one-off own time becomes one when its task moves to another date ahead. */
+/** Returns the lead of `reminder` after its source changes to `source`. A one-off reminder gets one if its task moves to a future date. */
 export function findLeadAfterChange(
   reminder: Reminder,
   source: ReminderSource,

@@ -10,7 +10,7 @@ import {
   listChangeableOccurrences,
   predictAlignment,
 } from '@/domain/reminders/scheduleChanges';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
 import {
   listReminderDeletions,
   listSourceChanges,
@@ -102,7 +102,7 @@ function listCreations(
       source: { leads: [], ...source, ...createEventSource(event) },
     };
     const occurrences = listChangeableOccurrences(
-      selectOccurrencesByReminderId(state).get(reminder.id) ?? [],
+      selectReminderOccurrences(state, reminder.id),
       now,
     ).filter(({ local_date }) =>
       event.original_date ? local_date === date : local_date >= date,

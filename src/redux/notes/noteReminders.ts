@@ -2,10 +2,9 @@ import type { AppThunk, RootState } from '@/app/store';
 import { createId } from '@/domain/ids';
 import type { ActionItemDecision } from '@/domain/notes/actionItems';
 import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
-import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
-import { selectContactsById } from '@/redux/contacts/contacts';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
+import { selectNextSentOccurrence } from '@/redux/reminders/pauses';
 import {
   reminderSelectors,
   selectRemindersBySourceId,
@@ -24,14 +23,8 @@ export function selectUpcomingTime(
   if (!reminder) {
     return undefined;
   }
-  const occurrences =
-    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
-  const next = findNextSentOccurrence(
-    reminder,
-    occurrences,
-    selectContactsById(state),
-    now,
-  );
+  const occurrences = selectReminderOccurrences(state, reminder.id);
+  const next = selectNextSentOccurrence(state, reminder, now);
   return findEarliestTime([
     next?.scheduledAt,
     ...occurrences.filter(isOpen).map(getDueTime),

@@ -25,6 +25,8 @@ import {
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
 
+const NO_OCCURRENCES: Occurrence[] = [];
+
 /** Leaves out a rejected answer, because the server goes on sending and the user cannot edit it. */
 export const occurrenceSelectors = createEntitySelectors(
   'occurrences',
@@ -41,6 +43,13 @@ export const selectOccurrencesByReminderId = createSingleEntrySelector(
     occurrence => -Date.parse(occurrence.scheduled_at),
   ),
 );
+
+export function selectReminderOccurrences(
+  state: RootState,
+  reminderId: string,
+): Occurrence[] {
+  return selectOccurrencesByReminderId(state).get(reminderId) ?? NO_OCCURRENCES;
+}
 
 export function selectStoredOccurrence(
   state: RootState,

@@ -1,14 +1,33 @@
-import type { AppThunk } from '@/app/store';
-import { getPauseEnd, type Pausable } from '@/domain/reminders/pauses';
+import type { AppThunk, RootState } from '@/app/store';
+import {
+  findNextSentOccurrence,
+  getPauseEnd,
+  type Pausable,
+} from '@/domain/reminders/pauses';
 import { toIsoInstant } from '@/domain/time';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import { queueWrite } from '@/redux/sync/writeQueue';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { Contact, Reminder } from '@/services/api/types';
+import { selectReminderOccurrences } from './occurrences';
 
 export type PauseTarget = Contact | Reminder;
 
 export function isContact(target: PauseTarget): target is Contact {
   return 'name' in target;
+}
+
+export function selectNextSentOccurrence(
+  state: RootState,
+  reminder: Reminder,
+  now: number,
+) {
+  return findNextSentOccurrence(
+    reminder,
+    selectReminderOccurrences(state, reminder.id),
+    selectContactsById(state),
+    now,
+  );
 }
 
 /** With an `endAt` of Infinity, the pause lasts until `resumeTarget`. */

@@ -11,10 +11,7 @@ import { findLeadAfterChange } from '@/domain/reminders/timings';
 import { toIsoInstant } from '@/domain/time';
 import type { RecordChange } from '@/redux/sync/writes';
 import type { Reminder } from '@/services/api/types';
-import {
-  occurrenceSelectors,
-  selectOccurrencesByReminderId,
-} from './occurrences';
+import { occurrenceSelectors, selectReminderOccurrences } from './occurrences';
 import { listAlignmentChanges, selectRemindersBySourceId } from './reminders';
 
 /** Omits the reminders of an event's attendees. */
@@ -100,7 +97,7 @@ function listCompletionChanges(
   { id, source }: Reminder,
   now: number,
 ): RecordChange[] {
-  return (selectOccurrencesByReminderId(state).get(id) ?? [])
+  return selectReminderOccurrences(state, id)
     .filter(
       occurrence =>
         needsAnswer(occurrence) && source?.isCompleted(occurrence.local_date),
@@ -123,6 +120,6 @@ export function selectHasActiveReminder(
   const reminders = selectRemindersBySourceId(state).get(sourceId) ?? [];
   return reminders.some(
     ({ id, next_due_at }) =>
-      next_due_at || selectOccurrencesByReminderId(state).get(id)?.some(isOpen),
+      next_due_at || selectReminderOccurrences(state, id).some(isOpen),
   );
 }

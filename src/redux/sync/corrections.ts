@@ -25,7 +25,7 @@ function mergeWrites(write: Write, laterWrite: Write): Write {
 
 /**
  * Retries the rejected save of the record that `update` changes, with the values that its editor showed. Returns
- * whether that replaces `update`, which it does not if a mutation behind it could overwrite them.
+ * false if `update` must be queued too: no save was rejected, or a later mutation could overwrite those values.
  */
 export function correctRejectedSave(
   update: Write,

@@ -12,7 +12,7 @@ import {
   type Write,
 } from './writes';
 
-/** What users call each field. `buildDeferredRequest` must be able to set it. */
+/** The name of each field in a mutation's label. `buildDeferredRequest` must be able to set it. */
 const DEFERRABLE_FIELDS: { [Entity in EntityName]?: Record<string, string> } = {
   bills: { category_id: 'category' },
   expenses: { category_id: 'category', receipt_image_id: 'receipt' },

@@ -14,10 +14,10 @@ import {
 
 type IsMissing = (recordId: string) => boolean;
 
-/** The save of another record also updates these: a task its steps, a time zone its tasks and reminders. */
+/** Entities that another record's save also updates: a task's steps, or tasks and reminders for a new time zone. */
 const SECONDARY_ENTITIES: EntityName[] = ['reminders', 'task_steps', 'tasks'];
 
-/** What users call each optional reference that decides who is messaged. */
+/** The display name of each optional reference to a recipient. */
 const RECIPIENT_FIELD_LABELS: Record<string, string> = {
   backups: 'A backup',
   contact_id: 'The client',

@@ -32,9 +32,9 @@ export interface Write {
   createdIds?: string[];
   /** For fields that no editor changes: such an update waits only for its record's updates with the same key. */
   orderKey?: string;
-  /** Marks an action that no editor can correct, such as paying a bill. A deletion needs no mark. */
+  /** True for an action that no editor can correct, such as paying a bill. It is implied for a deletion. */
   hasNoEditor?: boolean;
-  /** Skips the request if its record is gone. A deletion needs no mark. */
+  /** Skips the request if its record does not exist. It defaults to true for the method `delete`. */
   ignoresMissing?: boolean;
 }
 

@@ -20,7 +20,7 @@ import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelect
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
 import { selectSeries } from '@/redux/events/eventSelectors';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
 import { queueWrite } from '@/redux/sync/writeQueue';
 import { buildRequest } from '@/services/api/requests';
 import type { Contact, Schemas } from '@/services/api/types';
@@ -135,7 +135,7 @@ export function selectLatestMessage(
   row: Attendance | undefined,
 ) {
   return row?.reminder_id
-    ? selectOccurrencesByReminderId(state).get(row.reminder_id)?.[0]
+    ? selectReminderOccurrences(state, row.reminder_id)[0]
     : undefined;
 }
 

@@ -8,7 +8,7 @@ import {
   summarizeRecipients,
   type DeliverySummary,
 } from '@/domain/teams/teams';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
 import type { Occurrence } from '@/services/api/types';
 
 const listMemoizedProgress = weakMapMemoize(listRecipientProgress);
@@ -19,7 +19,7 @@ export function selectAlertOccurrence(
   state: RootState,
   alertId: string,
 ): Occurrence | undefined {
-  return selectOccurrencesByReminderId(state).get(alertId)?.[0];
+  return selectReminderOccurrences(state, alertId)[0];
 }
 
 export function selectAlertRecipients(

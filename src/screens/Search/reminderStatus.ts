@@ -12,7 +12,7 @@ import {
 import { findNextOccurrence } from '@/domain/reminders/schedule';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectIdleReminderIds } from '@/redux/money/debtReminders';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { formatDateAndTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
@@ -24,8 +24,7 @@ export function describeReminderStatus(
   reminder: Reminder,
   now: number,
 ): string {
-  const occurrences =
-    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const occurrences = selectReminderOccurrences(state, reminder.id);
   const contactsById = selectContactsById(state);
   const openOccurrences = sortByNumber(occurrences.filter(isOpen), getDueTime);
   const activeOccurrence = openOccurrences.find(

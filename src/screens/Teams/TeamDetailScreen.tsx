@@ -24,6 +24,7 @@ import {
   selectTeamMembers,
   teamSelectors,
 } from '@/redux/teams/teams';
+import { joinWords } from '@/text/phrases';
 import { describeSendTiming, describeUnreached } from '@/text/teams/attendance';
 import { describeTeam } from '@/text/teams/teams';
 import { AlertsTab } from './components/AlertsTab';
@@ -116,15 +117,13 @@ export function TeamDetailScreen({
       {deletionDialog.isOpen && (
         <ConfirmDialog
           title={`Delete ${team.name}?`}
-          message={[
+          message={joinWords(
             reach.reachesAnyone &&
               `Its members will be told ${sendTiming} that their events are cancelled.`,
             describeUnreached(reach),
             'Its alerts are deleted, and its events stay in your calendar.',
             'This can’t be undone.',
-          ]
-            .filter(Boolean)
-            .join(' ')}
+          )}
           confirmLabel={reach.reachesAnyone ? 'Delete and tell them' : 'Delete'}
           cancelLabel="Keep it"
           onConfirm={removeTeam}

@@ -23,7 +23,7 @@ import {
   formatTime,
 } from '../dates';
 import { formatMoney } from '../money/amounts';
-import { formatList, joinDetails } from '../phrases';
+import { formatList, joinDetails, joinWords } from '../phrases';
 import { describeRepeatPattern } from '../repeatRules';
 import { describeUnreachability } from './teams';
 
@@ -151,13 +151,11 @@ export function describeRowLoss(rows: Attendance[]): string {
     row => (row.payment_status === 'unpaid' && row.fee) || [],
   );
   const noteCount = rows.filter(row => row.note).length;
-  return [
+  return joinWords(
     fees.length > 0 && describeFeeLoss(fees),
     noteCount > 0 &&
       `Your private ${noteCount > 1 ? 'notes are' : 'note is'} deleted too.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 /** Returns an empty string if a notice reaches everyone. */
@@ -169,12 +167,10 @@ export function describeUnreached({
   if (!reachesAnyone && !unreachedNames) {
     return 'The team has no members to tell.';
   }
-  return [
+  return joinWords(
     unreachedNames &&
       `Belfry can’t reach ${unreachedNames} right now, so tell them yourself.`,
     exceedsDailyLimit &&
       'Your daily limit is nearly used up, so some of them may not get the message.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }

@@ -1,7 +1,9 @@
-import { EDITORLESS_WRITES_MIGRATION } from './editorlessWrites';
+import {
+  EDITORLESS_WRITES_MIGRATION,
+  MULTI_RECORD_WRITES_MIGRATION,
+} from './editorlessWrites';
 import { EVENT_SERIES_MIGRATION } from './eventSeries';
 import type { StorageMigration } from './migrateCache';
-import { MULTI_RECORD_WRITES_MIGRATION } from './multiRecordWrites';
 import {
   BACKUP_FIELDS_MIGRATION,
   NOTE_FIELDS_MIGRATION,

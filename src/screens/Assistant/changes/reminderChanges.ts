@@ -19,7 +19,7 @@ import {
 import { findSnoozeError } from '@/forms/snoozeError';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import {
-  selectOccurrencesByReminderId,
+  selectReminderOccurrences,
   skipOccurrence,
   snoozeOccurrence,
 } from '@/redux/reminders/occurrences';
@@ -73,8 +73,7 @@ function planScheduleChange(
   now: number,
 ): ChangeEffect | Refusal {
   const context = { now, savedSchedule: reminder };
-  const occurrences =
-    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const occurrences = selectReminderOccurrences(state, reminder.id);
   const listChanges = (values: ScheduleValues) =>
     listTodayChanges(
       reminder,

@@ -5,7 +5,6 @@ import { getDayStart } from '@/domain/calendar/dateRanges';
 import { listReminderItemsInInterval } from '@/domain/calendar/reminderOccurrences';
 import { sortByNumber } from '@/domain/collections';
 import { isOpen } from '@/domain/reminders/occurrences';
-import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import {
   createPlannedItem,
   createReminderItem,
@@ -16,8 +15,8 @@ import {
   findStoredOccurrence,
 } from '@/domain/reminders/schedule';
 import { addDays, getLocalDate, getLocalTime, HOUR_MS } from '@/domain/time';
-import { selectContactsById } from '@/redux/contacts/contacts';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectReminderOccurrences } from '@/redux/reminders/occurrences';
+import { selectNextSentOccurrence } from '@/redux/reminders/pauses';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import type { ChangeCard, PlanContext } from './changePlan';
 
@@ -76,8 +75,7 @@ export function selectTargetItem(
   card: ChangeCard,
   { now, occurrenceKey }: PlanContext,
 ): ReminderItem | undefined {
-  const occurrences =
-    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  const occurrences = selectReminderOccurrences(state, reminder.id);
   if (occurrenceKey) {
     return findItemByKey(reminder, occurrences, occurrenceKey);
   }
@@ -94,12 +92,7 @@ export function selectTargetItem(
   if (card.date && card.action !== 'complete') {
     return items.find(isItemOpen) ?? items.at(-1);
   }
-  const next = findNextSentOccurrence(
-    reminder,
-    occurrences,
-    selectContactsById(state),
-    now,
-  );
+  const next = selectNextSentOccurrence(state, reminder, now);
   if (card.hours && reminder.repeat_rule) {
     const nextDate = next?.key.local_date ?? today;
     return [today, nextDate, addDays(nextDate, 1)]

@@ -6,11 +6,9 @@ import { Avatar, Button, ListRow, Row, RowCard, showToast } from '@/components';
 import { createId } from '@/domain/ids';
 import { MESSAGE_CHANNELS } from '@/domain/messages/channels';
 import { isContactReachable } from '@/domain/reminders/escalation';
-import { findNextSentOccurrence } from '@/domain/reminders/pauses';
 import { isUnreachable } from '@/domain/teams/reachability';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectContactsById } from '@/redux/contacts/contacts';
-import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
+import { selectNextSentOccurrence } from '@/redux/reminders/pauses';
 import { selectRemindersBySourceId } from '@/redux/reminders/reminders';
 import { makeUndoable } from '@/redux/sync/writeQueue';
 import { updateAttendance, type UnpaidFee } from '@/redux/teams/attendanceRows';
@@ -39,13 +37,7 @@ export function UnpaidCard({ client, fees, now }: UnpaidCardProps) {
   );
   const nextSendTime = useAppSelector(
     state =>
-      reminder &&
-      findNextSentOccurrence(
-        reminder,
-        selectOccurrencesByReminderId(state).get(reminder.id) ?? [],
-        selectContactsById(state),
-        now,
-      )?.scheduledAt,
+      reminder && selectNextSentOccurrence(state, reminder, now)?.scheduledAt,
   );
 
   function describeReminder(): string {

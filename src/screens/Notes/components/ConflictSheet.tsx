@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Sheet, Text } from '@/components';
-import { compareBodies, rebaseConflict } from '@/domain/notes/conflicts';
+import {
+  compareBodies,
+  rebaseConflict,
+  type ComparedBlock,
+} from '@/domain/notes/conflicts';
 import {
   findExceededLimit,
   type Note,
@@ -106,27 +110,11 @@ export function ConflictSheet({
                     {content.title}
                   </Text>
                 )}
-                {blocks.map((block, index) =>
-                  block.side === 'both' ? (
-                    <Text
-                      key={index}
-                      color="muted"
-                      numberOfLines={COMMON_LINE_COUNT}
-                    >
-                      {block.text}
-                    </Text>
-                  ) : (
-                    block.side === side && (
-                      <Text
-                        key={index}
-                        color="warning"
-                        style={styles.difference}
-                      >
-                        {block.text}
-                      </Text>
-                    )
-                  ),
-                )}
+                {blocks
+                  .filter(block => ['both', side].includes(block.side))
+                  .map((block, index) => (
+                    <BlockText key={index} {...block} />
+                  ))}
               </Column>
               {exceededLimit ? (
                 <Text variant="caption" color="muted">
@@ -148,6 +136,19 @@ export function ConflictSheet({
         <Button label="Keep both" onPress={() => keepText(combined)} />
       )}
     </Sheet>
+  );
+}
+
+function BlockText({ side, text }: ComparedBlock) {
+  const styles = useStyles();
+  return side === 'both' ? (
+    <Text color="muted" numberOfLines={COMMON_LINE_COUNT}>
+      {text}
+    </Text>
+  ) : (
+    <Text color="warning" style={styles.difference}>
+      {text}
+    </Text>
   );
 }
 

@@ -32,6 +32,7 @@ import {
   selectScopeEvents,
 } from '@/redux/teams/eventAnnouncements';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
+import { joinWords } from '@/text/phrases';
 import { describeSendTiming, describeUnreached } from '@/text/teams/attendance';
 
 const NO_UNDO_TEXT = 'A message can’t be taken back.';
@@ -123,12 +124,10 @@ function planOccurrenceMove(
       now,
     );
     const describeSend = (sendText: string) =>
-      [
+      joinWords(
         reach.reachesAnyone && `${sendText} ${NO_UNDO_TEXT}`,
         describeUnreached(reach),
-      ]
-        .filter(Boolean)
-        .join(' ');
+      );
     if (startAt > now && isAnnounced) {
       return describeSend(`${name} will be told the new time ${sendTiming}.`);
     }
