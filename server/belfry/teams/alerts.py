@@ -77,7 +77,9 @@ def update_unfinished_alerts(transaction: Transaction, owner: User, team: Team) 
         fields = _build_reminder_fields(alert, team)
         if transaction.now - reminder.due_at > states.MAX_LATENESS:
             # A resend can reopen an old alert, which later members must not get.
-            fields.recipient_ids = [each for each in team.member_ids if each in reminder.recipient_ids]
+            fields.recipient_ids = [
+                member_id for member_id in team.member_ids if member_id in reminder.recipient_ids
+            ]
         if team.member_ids or _was_sent(transaction, alert):
             save_managed_reminder(transaction, owner, fields)
         else:

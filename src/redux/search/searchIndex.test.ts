@@ -6,7 +6,7 @@ import {
 } from '@/testing/records';
 import { buildEvent, buildTask, buildTaskStep } from '@/testing/planRecords';
 import { createTestStore, type RecordsByEntity } from '@/testing/store';
-import { updateTask } from '../tasks/tasks';
+import { updateTask } from '@/redux/tasks/tasks';
 import { searchRecords, selectSearchIndex } from './searchIndex';
 
 const TODAY = '2027-01-08';

@@ -58,7 +58,7 @@ def set_rule_end(rule: str | None, end: date | int | None) -> str | None:
 @lru_cache(maxsize=256)
 def _collect_year_dates(dates: RepeatDates, year: int) -> frozenset[date]:
     """Cached, because an edit tests every excluded date and most rules expand from their start."""
-    return frozenset(takewhile(lambda each: each.year == year, dates.iterate_dates(date(year, 1, 1))))
+    return frozenset(takewhile(lambda day: day.year == year, dates.iterate_dates(date(year, 1, 1))))
 
 
 def to_utc_midnight(local_date: date) -> datetime:

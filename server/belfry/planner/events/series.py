@@ -71,7 +71,9 @@ def get_series_rule(series: Series, part: SeriesEvent, original_date: date) -> s
     if part.id == parts[-1].id:
         return rule
     if "COUNT" in split_rule(parts[-1].repeat_rule or ""):
-        return set_rule_end(rule, sum(len(list(each.dates.iterate_dates(original_date))) for each in parts))
+        return set_rule_end(
+            rule, sum(len(list(series_part.dates.iterate_dates(original_date))) for series_part in parts)
+        )
     return set_rule_end(rule, parts[-1].dates.find_end_date())
 
 
@@ -80,8 +82,8 @@ def find_remaining_date(series: Series, earliest: date = date.min) -> date | Non
     candidates = [event.original_date for event in series]
     for part in list_parts(series):
         dates = part.dates.iterate_dates(max(earliest, part.sort_date))
-        candidates.append(next((each for each in dates if each not in part.excluded_dates), None))
-    return min((each for each in candidates if each and each >= earliest), default=None)
+        candidates.append(next((day for day in dates if day not in part.excluded_dates), None))
+    return min((day for day in candidates if day and day >= earliest), default=None)
 
 
 def find_moved_date(part: SeriesEvent, original_date: date, day_offset: int) -> date | None:
@@ -134,17 +136,17 @@ def split_series(series: Series, part: SeriesEvent, original_date: date, new_id:
         id=new_id if any(event.id == part.id for event in earlier) else part.id,
         times=part.times.move_to_date(original_date),
         repeat_rule=part.dates.get_rule_from(original_date),
-        excluded_dates=frozenset(each for each in part.excluded_dates if each >= original_date),
+        excluded_dates=frozenset(day for day in part.excluded_dates if day >= original_date),
     )
     later = [event for event in series if event.sort_date >= original_date and event.id != part.id]
     return [*earlier, remainder, *later]
 
 
 def _truncate_part(part: SeriesEvent, end_date: date) -> SeriesEvent:
-    if not any(each > end_date for each in part.dates.iterate_dates(end_date)):
+    if not any(day > end_date for day in part.dates.iterate_dates(end_date)):
         return part
     return replace(
         part,
         repeat_rule=set_rule_end(part.repeat_rule, end_date),
-        excluded_dates=frozenset(each for each in part.excluded_dates if each <= end_date),
+        excluded_dates=frozenset(day for day in part.excluded_dates if day <= end_date),
     )

@@ -150,7 +150,7 @@ def _apply_command(
 def _list_refusal_choices(transaction: Transaction, reply: Reply, target: ReplyTarget) -> str | None:
     """Return `None` unless `reply` is a refusal that could mean more than one open message."""
     candidates = {*target.attempts, *target.open_attempts}
-    attempts = [each for each in candidates if is_event_reminder(each.delivery.occurrence.reminder)]
+    attempts = [attempt for attempt in candidates if is_event_reminder(attempt.delivery.occurrence.reminder)]
     if not attempts or len(candidates) == 1:
         return None
     if interpret_stored_reply(reply, EVENT_CONTEXT).intent is not ReplyIntent.DECLINE:

@@ -91,7 +91,7 @@ def _is_candidate(transaction: Transaction, delivery: Delivery, matched_attempts
     if delivery.ended_at is None:
         return True
     reminders = [attempt.delivery.occurrence.reminder for attempt in matched_attempts]
-    is_about_event = any(is_event_reminder(each) or each.is_informational for each in reminders)
+    is_about_event = any(is_event_reminder(reminder) or reminder.is_informational for reminder in reminders)
     return is_about_event and transaction.runtime.get_hooks(AttendanceHooks).is_awaiting_answer(
         transaction, delivery
     )

@@ -14,7 +14,7 @@ def build_calendar_file(transaction: Transaction, delivery: AnyDelivery) -> str 
     if booking is None:
         return None
     upcoming_dates = booking.series.list_upcoming_dates(transaction.now)
-    dates = [each for each in upcoming_dates if booking.contact.id in each.attendee_ids]
+    dates = [event_date for event_date in upcoming_dates if booking.contact.id in event_date.attendee_ids]
     calendar = icalendar.Calendar(prodid="-//Belfry//EN", version="2.0", method="PUBLISH")
     for event_date in dates[:MAX_ANNOUNCED_DATE_COUNT] or [booking.event_date]:
         sender_name = reminder.sender_name or reminder.owner.name

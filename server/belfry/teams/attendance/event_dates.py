@@ -76,8 +76,10 @@ class AttendedSeries:
 
     def list_upcoming_dates(self, now: datetime) -> list[EventDate]:
         """Return the dates that can need a message now, and one more, earliest first."""
-        dates = [each for event in self.events for each in self._iterate_upcoming_dates(event, now)]
-        return sorted(dates, key=lambda each: each.start_at)
+        dates = [
+            event_date for event in self.events for event_date in self._iterate_upcoming_dates(event, now)
+        ]
+        return sorted(dates, key=lambda event_date: event_date.start_at)
 
     def _iterate_upcoming_dates(self, event: Event, now: datetime) -> Iterator[EventDate]:
         date_count = 0

@@ -44,7 +44,9 @@ def lock_sendable_occurrences(transaction: Transaction, series: AttendedSeries) 
 
 
 def list_announcements(occurrences: Sequence[Occurrence], rows: RowsByKey) -> list[Announcement]:
-    announcements = {each.reminder_id: Announcement(each, defaultdict(list)) for each in occurrences}
+    announcements = {
+        occurrence.reminder_id: Announcement(occurrence, defaultdict(list)) for occurrence in occurrences
+    }
     for row in rows.values():
         if row.reminder_id in announcements:
             announcements[row.reminder_id].rows_by_contact_id[row.contact_id].append(row)
@@ -71,7 +73,7 @@ def expire_reversed_cancellations(
     transaction: Transaction, series: AttendedSeries, dates: Sequence[EventDate]
 ) -> None:
     """Keep an undelivered cancellation from following a new booking of its date."""
-    titles = {format_cancellation_title(each.event.title) for each in dates}
+    titles = {format_cancellation_title(event_date.event.title) for event_date in dates}
     query = select(Reminder).filter_by(owner_id=series.owner_id, source_id=None, is_informational=True)
     for reminder in transaction.session.scalars(query.where(Reminder.title.in_(titles))).all():
         if any(_cancels_date(reminder, event_date) for event_date in dates):

@@ -60,7 +60,11 @@ class AttendeeState:
 def plan_messages(state: AttendeeState) -> list[PlannedMessage]:
     """Return one notice for everything that is new or no longer true, and the reminders that are due."""
     new_dates = _list_new_dates(state)
-    dates = [each for each in state.upcoming_dates if each in new_dates or _is_outdated(state, each)]
+    dates = [
+        event_date
+        for event_date in state.upcoming_dates
+        if event_date in new_dates or _is_outdated(state, event_date)
+    ]
     reminders = [
         plan_reminder(state.contact, event_date, state.find_row(event_date))
         for event_date in state.upcoming_dates
@@ -95,10 +99,16 @@ def _is_outdated(state: AttendeeState, event_date: EventDate) -> bool:
 def _list_new_dates(state: AttendeeState) -> list[EventDate]:
     """Return the dates that need a booking confirmation. A long series gets one when the last runs out."""
     dates = list(state.upcoming_dates[:MAX_ANNOUNCED_DATE_COUNT])
-    told_dates = [each for each in dates if (row := state.find_row(each)) and row.told_start_at]
+    told_dates = [
+        event_date for event_date in dates if (row := state.find_row(event_date)) and row.told_start_at
+    ]
     if told_dates and len(state.upcoming_dates) > MAX_ANNOUNCED_DATE_COUNT:
         dates = dates[: dates.index(told_dates[-1])]
-    return [each for each in dates if each not in told_dates and has_booking_confirmation(each)]
+    return [
+        event_date
+        for event_date in dates
+        if event_date not in told_dates and has_booking_confirmation(event_date)
+    ]
 
 
 def has_booking_confirmation(event_date: EventDate) -> bool:
@@ -137,10 +147,12 @@ def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> Pla
 
 def _list_withdrawn_rows(state: AttendeeState, dates: Sequence[EventDate]) -> list[Attendance]:
     """A notice that does not open with a move also cancels the previous times of its later `dates`."""
-    moved_rows = [row for each in dates if (row := state.find_row(each)) and row.has_untold_move(state.now)]
+    moved_rows = [
+        row for event_date in dates if (row := state.find_row(event_date)) and row.has_untold_move(state.now)
+    ]
     if state.find_row(dates[0]) in moved_rows:
         return list(state.cancelled_rows)
-    starts = {each.start_at for each in state.upcoming_dates}
+    starts = {event_date.start_at for event_date in state.upcoming_dates}
     return [*(row for row in moved_rows if row.told_start_at not in starts), *state.cancelled_rows]
 
 

@@ -64,10 +64,12 @@ def _list_rebooked_dates(
         .where(Event.repeat_rule.is_not(None) | (Event.end_at > transaction.now))
         .distinct()
     ).all()
-    other_series = [AttendedSeries(transaction.session, series.owner_id, each) for each in series_ids]
+    other_series = [
+        AttendedSeries(transaction.session, series.owner_id, series_id) for series_id in series_ids
+    ]
     return [
-        (each, event_date)
-        for each in other_series
-        for event_date in each.list_upcoming_dates(transaction.now)
+        (other, event_date)
+        for other in other_series
+        for event_date in other.list_upcoming_dates(transaction.now)
         if event_date.event.title in titles
     ]

@@ -55,7 +55,9 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     for announcement in announcements:
         stop_needless_deliveries(transaction, series, announcement)
     if any(event.has_attendees for event in series.events) and dates:
-        next_due_at = min(instant for each in dates for instant in each.check_times if instant > now)
+        next_due_at = min(
+            instant for event_date in dates for instant in event_date.check_times if instant > now
+        )
         queue_check(transaction, owner_id, series_id, next_due_at)
 
 

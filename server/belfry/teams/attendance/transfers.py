@@ -25,7 +25,9 @@ def transfer_last_date(
     last_date = series.find_date(original_date, event.day_offset)
     assert last_date is not None
     if new_series_id != series.id:
-        _transfer_records(transaction, series, lambda each: each == last_date, new_series_id, original_date)
+        _transfer_records(
+            transaction, series, lambda event_date: event_date == last_date, new_series_id, original_date
+        )
         return
     # Every row of the series resolves to its single event, unless the contact has a row for that date.
     for contact_id in {row.contact_id for row in rows.values()}:
@@ -38,7 +40,7 @@ def transfer_first_date(transaction: Transaction, event: Event) -> None:
     series = lock_series(transaction, event.owner_id, event.series_id)
     first_date = event.dates.find_date_from(event.dates.start_date)
     assert first_date is not None
-    _transfer_records(transaction, series, lambda each: each is None, series.id, first_date)
+    _transfer_records(transaction, series, lambda event_date: event_date is None, series.id, first_date)
 
 
 def _transfer_records(

@@ -58,7 +58,7 @@ class NoticeFormatter:
     def build_cancellation_body(
         self, rows: Sequence[Attendance], rebooked_starts: Collection[datetime], is_series: bool
     ) -> str | None:
-        starts = [*(each.start_at for each in self.upcoming_dates), *rebooked_starts]
+        starts = [*(event_date.start_at for event_date in self.upcoming_dates), *rebooked_starts]
         if any(start_at > rows[0].start_at for start_at in starts):
             return f"Also cancelled: {self._format_told_starts(rows[1:])}" if len(rows) > 1 else None
         if len(rows) > 1:
@@ -68,14 +68,18 @@ class NoticeFormatter:
     def _describe_later_dates(self, dates: Sequence[EventDate]) -> str:
         location = dates[0].event.location
         period_name = self._find_period_name(dates)
-        if period_name and all(each.event.location == location for each in dates):
+        if period_name and all(event_date.event.location == location for event_date in dates):
             limit = " until" if dates[-1] == self.upcoming_dates[-1] else ", at least until"
             last_date_text = format_upcoming_date(self._get_wall_clock(dates[-1]), self.now)
             return f"Then every {period_name}{limit} {last_date_text}"
         return "Also " + "; ".join(
-            self._format_start(each.start_at, each.all_day_date)
-            + ("" if each.event.location == location else f" ({each.event.location or 'no location'})")
-            for each in dates[1:]
+            self._format_start(event_date.start_at, event_date.all_day_date)
+            + (
+                ""
+                if event_date.event.location == location
+                else f" ({event_date.event.location or 'no location'})"
+            )
+            for event_date in dates[1:]
         )
 
     def _find_period_name(self, dates: Sequence[EventDate]) -> str | None:

@@ -53,7 +53,7 @@ def apply_random_edit(weeks, random):
         weeks[:] = [other for other in weeks if other is not week and other.index < first_index]
         return edit
 
-    value = random.choice([each for each in VALUES[name] if each != week.regular[name]])
+    value = random.choice([option for option in VALUES[name] if option != week.regular[name]])
     for other in weeks:
         if other.index >= first_index:
             other.set_regular_value(name, value)

@@ -48,7 +48,9 @@ class AttendeeModel:
             cancelled_starts.add(start_at)
         if "later dates" in (content.body or ""):
             cancelled_starts |= {
-                each for each in {*self.locations_by_start, *stored_starts} if each > start_at
+                told_start
+                for told_start in {*self.locations_by_start, *stored_starts}
+                if told_start > start_at
             }
         assert announced_dates <= stored_dates, content
         assert cancelled_starts.isdisjoint(stored_starts), content
@@ -59,8 +61,8 @@ class AttendeeModel:
             # A notice of several moves names only the first previous time.
             outdated_starts = sorted(self.locations_by_start.keys() - stored_starts - cancelled_starts)
             moved_starts.update(outdated_starts[: len(announced_dates)])
-        for each in cancelled_starts | moved_starts:
-            self.locations_by_start.pop(each, None)
+        for told_start in cancelled_starts | moved_starts:
+            self.locations_by_start.pop(told_start, None)
         self.locations_by_start.update(announced_dates)
         self.cancelled_starts = (self.cancelled_starts | cancelled_starts) - self.locations_by_start.keys()
 

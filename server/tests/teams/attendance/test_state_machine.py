@@ -64,8 +64,8 @@ class AttendanceMachine(RuleBasedStateMachine):
 
     @rule(index=INDEXES, day_shift=strategies.sampled_from([0, 3]), repeat_rule=REPEAT_RULES)
     def create_second_series(self, index, day_shift, repeat_rule):
-        if len({each.event.series_id for each in self.occurrences}) < 2:
-            starts = [each.start_at for each in self.select_occurrence(index)]
+        if len({occurrence.event.series_id for occurrence in self.occurrences}) < 2:
+            starts = [occurrence.start_at for occurrence in self.select_occurrence(index)]
             start_at = min(starts, default=self.runtime.clock.now() + timedelta(days=1))
             self.create_series(start_at.date() + timedelta(days=day_shift), repeat_rule)
 
@@ -166,7 +166,7 @@ class AttendanceMachine(RuleBasedStateMachine):
         starts, dates = self.list_team_starts(), self.list_team_dates()
         for start_at, location in member.locations_by_start.items():
             assert start_at in starts if start_at in self.ambiguous_starts else (start_at, location) in dates
-        date_counts = Counter(each.event.series_id for each in self.occurrences)
+        date_counts = Counter(occurrence.event.series_id for occurrence in self.occurrences)
         for start_at, _, event in self.occurrences:
             is_short_series = is_in_series(event) and date_counts[event.series_id] <= MAX_ANNOUNCED_DATE_COUNT
             if event.team_id and event.reminder_lead_minutes and is_short_series:
@@ -193,10 +193,14 @@ class AttendanceMachine(RuleBasedStateMachine):
         )
 
     def list_team_starts(self):
-        return [each.start_at for each in self.occurrences if each.event.team_id]
+        return [occurrence.start_at for occurrence in self.occurrences if occurrence.event.team_id]
 
     def list_team_dates(self):
-        return {(each.start_at, each.event.location) for each in self.occurrences if each.event.team_id}
+        return {
+            (occurrence.start_at, occurrence.event.location)
+            for occurrence in self.occurrences
+            if occurrence.event.team_id
+        }
 
     def select_occurrence(self, index):
         return [self.occurrences[index % len(self.occurrences)]] if self.occurrences else []
@@ -215,11 +219,11 @@ class AttendanceMachine(RuleBasedStateMachine):
     def load_occurrences(self, now):
         with self.runtime.begin_transaction() as transaction:
             occurrences = [
-                Occurrence(each.start_at.astimezone(UTC), each.original_date, event)
+                Occurrence(occurrence.start_at.astimezone(UTC), occurrence.original_date, event)
                 for event in transaction.session.scalars(select(Event))
-                for each in islice(event.iterate_occurrences(now), MAX_OCCURRENCE_COUNT)
+                for occurrence in islice(event.iterate_occurrences(now), MAX_OCCURRENCE_COUNT)
             ]
-        return sorted(occurrences, key=lambda each: each.start_at)
+        return sorted(occurrences, key=lambda occurrence: occurrence.start_at)
 
     def load_answers(self, starts):
         phones_by_id = {contact_id: phone for phone, contact_id in self.contact_ids.items()}
