@@ -2,7 +2,7 @@ import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Base64Bytes, Field, StringConstraints
+from pydantic import Base64Bytes, Field, StringConstraints, computed_field
 
 from belfry.core.protocols.rate_source import Rate
 from belfry.core.schemas import CurrencyCode, Line, Name, RequestSchema, ResponseSchema
@@ -11,7 +11,7 @@ from belfry.imports.questions import ImportQuestion
 from belfry.imports.reading.amounts import DecimalSeparator
 from belfry.imports.reading.dates import DateReading
 from belfry.imports.reading.table import MAX_COLUMN_COUNT, MAX_ROW_COUNT
-from belfry.imports.rows import MatchedRecord, RowKind, RowRemark, RowStatus, SkippedRow
+from belfry.imports.rows import MatchedRecord, RowKind, RowRemark, RowStatus, SkippedRow, compute_digest
 from belfry.imports.statements.columns import ColumnRoles
 from belfry.imports.statements.directions import SpendingSign
 from belfry.imports.statements.layout import GuessedDirection, LayoutChoices
@@ -42,7 +42,9 @@ class ImportRequest(RequestSchema):
 
 class ImportCreate(ImportRequest):
     id: UUID
-    selected_count: int = Field(gt=0, description="The number of selected rows in the confirmed preview.")
+    preview_digest: Annotated[Line, StringConstraints(max_length=64)] | None = Field(
+        description="The digest of the confirmed preview. Null imports without a preview."
+    )
 
 
 class ImportRecord(ResponseSchema):
@@ -132,3 +134,10 @@ class ImportPreview(ResponseSchema):
     sheet_name: str | None = None
     statement: StatementPreview | None = None
     splitwise: SplitwisePreview | None = None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def digest(self) -> str:
+        """Covers the target, the rates, and the dates and amounts of the selected rows."""
+        rows = [(row.number, row.date, row.amount, row.currency) for row in self.rows if row.is_selected]
+        return compute_digest(self.target_id, self.rates, rows)

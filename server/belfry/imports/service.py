@@ -116,14 +116,16 @@ def _import_money(transaction: Transaction, user: User, request: ImportCreate, f
 def _add_import(
     transaction: Transaction, user: User, request: ImportCreate, preview: ImportPreview
 ) -> Import:
+    if request.preview_digest not in (None, preview.digest):
+        detail = f"preview_digest={request.preview_digest} differs from the current digest={preview.digest}"
+        raise ConflictError("import_outdated", detail, "preview_digest")
     if preview.questions:
         raise ApiError(
             "import_needs_input", f"questions={', '.join(preview.questions)} are unanswered", "options"
         )
     row_count = sum(row.is_selected for row in preview.rows)
-    if row_count != request.selected_count:
-        detail = f"selected_count={request.selected_count} differs from the {row_count} rows selected now"
-        raise ConflictError("import_outdated", detail, "selected_count")
+    if row_count == 0:
+        raise ConflictError("import_needs_input", "options select no rows", "options")
     record = Import(
         id=request.id,
         owner_id=user.id,

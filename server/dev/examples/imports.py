@@ -17,6 +17,6 @@ REQUEST = {
 
 EXAMPLES = [
     Example("POST", "/imports/preview", REQUEST),
-    Example("POST", "/imports", {**REQUEST, "id": "{new_id}", "selected_count": 1}, creates="import_id"),
+    Example("POST", "/imports", {**REQUEST, "id": "{new_id}", "preview_digest": None}, creates="import_id"),
     Example("POST", "/imports/{import_id}/undo"),
 ]

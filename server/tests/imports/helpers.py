@@ -45,8 +45,8 @@ def preview_file(account, content, **options):
 
 
 def build_import(account, content, **options):
-    selected_count = sum(row["is_selected"] for row in preview_file(account, content, **options)["rows"])
-    return build_request(content, **options) | {"id": str(uuid4()), "selected_count": selected_count}
+    digest = preview_file(account, content, **options)["digest"]
+    return build_request(content, **options) | {"id": str(uuid4()), "preview_digest": digest}
 
 
 def import_file(account, content, **options):

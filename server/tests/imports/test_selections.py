@@ -18,3 +18,9 @@ def test_row_that_was_selected_as_a_duplicate_is_added_again(account):
     import_file(account, TRANSFER, duplicate_selections={2: True})
 
     assert list_values(account, "expenses", "amount") == [30000, 30000]
+
+
+def test_import_without_selected_rows_is_rejected(account):
+    response = account.post("/imports", build_import(account, TRANSFER))
+
+    assert response.json()["code"] == "import_needs_input"

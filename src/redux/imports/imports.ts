@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { AppThunk } from '@/app/store';
+import type { AppThunk, RootState } from '@/app/store';
 import { sortByNumber } from '@/domain/collections';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { sendQueuedWrites } from '@/redux/sync/sendQueuedWrites';
@@ -28,6 +28,17 @@ export const selectSortedImports = createSelector(
   [importSelectors.selectAll],
   imports => sortByNumber(imports, ({ created_at }) => -Date.parse(created_at)),
 );
+
+/** Increases when an import other than `excludedId` is added or undone. */
+export function selectImportsRevision(
+  state: RootState,
+  excludedId: string,
+): number {
+  const imports = importSelectors
+    .selectAll(state)
+    .filter(({ id }) => id !== excludedId);
+  return imports.length + imports.filter(({ undone_at }) => undone_at).length;
+}
 
 /** Resolves to null if the user cancels. A file past the limit is refused without an upload. */
 export function pickImportFile(): AppThunk<Promise<ImportFile | null>> {

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
   previewImport,
+  selectImportsRevision,
   type ImportFile,
   type ImportOptions,
   type ImportPreview,
@@ -18,20 +19,36 @@ export interface PreviewProps {
 
 interface PreviewResult {
   options?: ImportOptions;
+  revision?: number;
   preview?: ImportPreview;
   error?: unknown;
 }
 
-/** Loads a preview for each new `options` object. The previous preview stays until the next one arrives. */
-export function useImportPreview(file: ImportFile, options: ImportOptions) {
+/**
+ * Loads a preview for each new `options` object, and when an import other than `importId` is added or undone.
+ * The previous preview stays until the next one arrives.
+ */
+export function useImportPreview(
+  importId: string,
+  file: ImportFile,
+  options: ImportOptions,
+) {
   const dispatch = useAppDispatch();
+  const revision = useAppSelector(state =>
+    selectImportsRevision(state, importId),
+  );
   const [result, setResult] = useState<PreviewResult>({});
 
   useEffect(() => {
     let isCurrent = true;
     function storeResult(changes: PreviewResult): void {
       if (isCurrent) {
-        setResult(({ preview }) => ({ options, preview, ...changes }));
+        setResult(({ preview }) => ({
+          options,
+          revision,
+          preview,
+          ...changes,
+        }));
       }
     }
     dispatch(previewImport(file, options)).then(
@@ -41,9 +58,9 @@ export function useImportPreview(file: ImportFile, options: ImportOptions) {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, file, options]);
+  }, [dispatch, file, options, revision]);
 
-  const isLoading = result.options !== options;
+  const isLoading = result.options !== options || result.revision !== revision;
   const error = isLoading ? undefined : result.error;
   return {
     preview: result.preview,

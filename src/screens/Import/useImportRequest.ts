@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showToast } from '@/components';
-import { createId } from '@/domain/ids';
 import { useRequest } from '@/hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
@@ -9,20 +8,23 @@ import {
   importSelectors,
   type ImportFile,
   type ImportOptions,
+  type ImportPreview,
   type ImportRecord,
   type ImportStage,
+  type PreviewRow,
 } from '@/redux/imports/imports';
 import { ApiError } from '@/services/api/ApiError';
 
-/** Every attempt has the same id, so the file is imported at most once. */
+/** Every attempt has the same `id`, so the file is imported at most once. */
 export function useImportRequest(
+  id: string,
   file: ImportFile,
   options: ImportOptions,
   onRejection: () => void,
 ) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [id] = useState(createId);
+  const [confirmedRows, setConfirmedRows] = useState<PreviewRow[]>([]);
   const [stage, setStage] = useState<ImportStage>('sending');
   const [returnedRecord, setReturnedRecord] = useState<ImportRecord>();
   // If the response is lost, the next pull still brings the record.
@@ -30,8 +32,9 @@ export function useImportRequest(
     importSelectors.selectById(state, id),
   );
 
-  const request = useRequest(async (selectedCount: number) => {
-    const fields = { ...file, id, options, selected_count: selectedCount };
+  const request = useRequest(async (preview: ImportPreview) => {
+    setConfirmedRows(preview.rows.filter(row => row.is_selected));
+    const fields = { ...file, id, options, preview_digest: preview.digest };
     try {
       setReturnedRecord(await dispatch(createImport(fields, setStage)));
     } catch (error) {
@@ -50,5 +53,10 @@ export function useImportRequest(
     }
   });
 
-  return { request, stage, record: syncedRecord ?? returnedRecord };
+  return {
+    request,
+    stage,
+    confirmedRows,
+    record: syncedRecord ?? returnedRecord,
+  };
 }

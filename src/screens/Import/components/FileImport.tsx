@@ -14,6 +14,7 @@ import {
   Skeleton,
   Text,
 } from '@/components';
+import { createId } from '@/domain/ids';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ImportFile, ImportOptions } from '@/redux/imports/imports';
 import { QUESTION_HINTS } from '../importTexts';
@@ -33,16 +34,19 @@ interface FileImportProps {
 
 /** Takes one file from its preview to the result. */
 export function FileImport({ file, spaceId, onClose }: FileImportProps) {
+  const [importId] = useState(createId);
   const [initialOptions] = useState<ImportOptions>({ space_id: spaceId });
   const [options, setOptions] = useState(initialOptions);
   const changeOptions = (changes: ImportOptions) =>
     setOptions(current => ({ ...current, ...changes }));
   const reloadPreview = () => changeOptions({});
   const { preview, isLoading, errorMessage, isRefused } = useImportPreview(
+    importId,
     file,
     options,
   );
-  const { request, stage, record } = useImportRequest(
+  const { request, stage, confirmedRows, record } = useImportRequest(
+    importId,
     file,
     options,
     reloadPreview,
@@ -78,18 +82,19 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
     );
   }
   if (request.isRunning) {
-    return <ImportProgress preview={preview} stage={stage} />;
+    return (
+      <ImportProgress kind={preview.kind} rows={confirmedRows} stage={stage} />
+    );
   }
-  const selectedRows = preview.rows.filter(row => row.is_selected);
   if (record) {
     return (
-      <ImportResult record={record} rows={selectedRows} onClose={onClose} />
+      <ImportResult record={record} rows={confirmedRows} onClose={onClose} />
     );
   }
 
-  const selectedCount = selectedRows.length;
+  const hasSelectedRows = preview.rows.some(row => row.is_selected);
   const [question] = preview.questions;
-  const blocker = selectedCount === 0 ? 'There is nothing to add.' : undefined;
+  const blocker = hasSelectedRows ? undefined : 'There is nothing to add.';
   const hint = question ? QUESTION_HINTS[question] : blocker;
 
   return (
@@ -117,7 +122,7 @@ export function FileImport({ file, spaceId, onClose }: FileImportProps) {
             }
             disabled={Boolean(hint ?? errorMessage) || request.isRateLimited}
             isLoading={isLoading}
-            onPress={() => request.run(selectedCount)}
+            onPress={() => request.run(preview)}
           />
         </>
       }

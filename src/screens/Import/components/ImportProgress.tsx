@@ -11,23 +11,29 @@ import {
   ScrollArea,
   Text,
 } from '@/components';
-import type { ImportPreview, ImportStage } from '@/redux/imports/imports';
+import type {
+  ImportPreview,
+  ImportStage,
+  PreviewRow,
+} from '@/redux/imports/imports';
 import { useTheme } from '@/theme';
 import { describeRowCounts } from '../importTexts';
 import { SOURCES } from './sources';
 
 export function ImportProgress({
-  preview,
+  kind,
+  rows,
   stage,
 }: {
-  preview: ImportPreview;
+  kind: ImportPreview['kind'];
+  rows: PreviewRow[];
   stage: ImportStage;
 }) {
   const color = useTheme().tones.accent.strong;
-  const source = SOURCES[preview.kind];
+  const source = SOURCES[kind];
   const titles: Record<ImportStage, string> = {
     sending: 'Checking for changes',
-    adding: `Adding ${describeRowCounts(preview.rows.filter(row => row.is_selected))}`,
+    adding: `Adding ${describeRowCounts(rows)}`,
     pulling: 'Updating this phone',
   };
   const stages = Object.keys(titles);

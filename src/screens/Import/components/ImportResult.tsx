@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {
+  Banner,
   Button,
   EmptyState,
   PlainHeader,
@@ -8,11 +10,13 @@ import {
   ScrollArea,
 } from '@/components';
 import { getMonth } from '@/domain/money/months';
+import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { updatePreferences } from '@/redux/account/preferences';
 import type { ImportRecord, PreviewRow } from '@/redux/imports/imports';
-import { selectPersonalSpace } from '@/redux/money/spaces';
+import { selectPersonalSpace, spaceSelectors } from '@/redux/money/spaces';
+import { taskListSelectors } from '@/redux/tasks/taskLists';
 import { formatCount } from '@/text/phrases';
 import { describeUndo, listSortedDates } from '../importTexts';
 import { DoubleCountBanner } from './DoubleCountBanner';
@@ -30,6 +34,13 @@ export function ImportResult({
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const dispatch = useAppDispatch();
   const personalSpace = useAppSelector(selectPersonalSpace);
+  const { accountSync } = useServices();
+  const hasSyncFailed = useAppSelector(state => state.connection.hasSyncFailed);
+  const targetSelectors =
+    record.kind === 'todoist' ? taskListSelectors : spaceSelectors;
+  const hasTarget = useAppSelector(
+    state => targetSelectors.selectById(state, record.target_id) !== undefined,
+  );
 
   function openTarget(): void {
     if (record.kind === 'todoist') {
@@ -58,6 +69,7 @@ export function ImportResult({
             label={
               record.kind === 'todoist' ? 'See the tasks' : 'See the expenses'
             }
+            disabled={!hasTarget}
             onPress={openTarget}
           />
         </>
@@ -74,6 +86,14 @@ export function ImportResult({
           }
           message={`${formatCount(record.row_count, 'row')} from ${record.file_name}`}
         />
+        {hasSyncFailed && (
+          <Banner
+            icon={CloudOff}
+            title="It may not be on this phone yet"
+            message="Check your connection, then tap to try again."
+            onPress={() => accountSync.syncNow()}
+          />
+        )}
         <DoubleCountBanner rows={rows} />
       </ScrollArea>
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   Button,
   ConfirmDialog,
@@ -25,11 +26,21 @@ export function PastImportRow({
   isOnline: boolean;
 }) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const now = useNow();
   const dialog = useDisclosure();
-  const request = useRequest(async () =>
-    showToast(describeUndo(await dispatch(undoImport(record.id)))),
-  );
+  const request = useRequest(async () => {
+    try {
+      showToast(describeUndo(await dispatch(undoImport(record.id))));
+    } catch (error) {
+      if (!navigation.isFocused()) {
+        showToast(
+          `${record.file_name} may not have been undone. Open Import to check.`,
+        );
+      }
+      throw error;
+    }
+  });
   const space = useAppSelector(state =>
     spaceSelectors.selectById(state, record.target_id),
   );

@@ -26,6 +26,8 @@ export function SelectionSheet({
   const categories = useAppSelector(state =>
     selectSpaceCategories(state, preview.target_id ?? ''),
   );
+  // A tick must not carry over to a row that becomes a duplicate while the sheet is open.
+  const [initialRows] = useState(preview.rows);
   const [changes, setChanges] = useState<Record<number, boolean>>({});
   const [categoryIds, setCategoryIds] = useState(options.category_ids);
   const [editedRow, setEditedRow] = useState<PreviewRow | null>(null);
@@ -37,7 +39,7 @@ export function SelectionSheet({
       categoryIds !== options.category_ids
     ) {
       onChange({
-        ...mergeSelectionChanges(preview.rows, options, changes),
+        ...mergeSelectionChanges(initialRows, options, changes),
         category_ids: categoryIds,
       });
     }
