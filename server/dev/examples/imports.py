@@ -10,7 +10,7 @@ REQUEST = {
     # The selection lets one account import the row repeatedly.
     "options": {
         "space_id": "{space_id}",
-        "selections": {"2": True},
+        "duplicate_selections": {"2": True},
         "category_ids": {"2": "{default_category_id}"},
     },
 }
