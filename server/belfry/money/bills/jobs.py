@@ -25,7 +25,7 @@ BATCH_SIZE = 1
 """A larger batch would lock a bill after a space, against the lock order."""
 DUE_BILLS = DueRows(Bill.next_recording_at, Bill.next_recording_at <= NOW, max_task_count=2)
 LATEST_RECORDING_TIME = time(23, 59)
-"""Recording stops the reminders of a due date, so it waits until then if one is pending."""
+"""Recording stops the reminders of a due date, so it waits until then in each pending one's time zone."""
 
 
 def record_next_bill(runtime: Runtime) -> int:
@@ -44,34 +44,39 @@ def _record_bill(transaction: Transaction, row_filter: RowFilter) -> int:
     if bill is None or bill.next_recording_at is None:
         return 0
     lock_space(transaction.session, bill.space_id)
-    time_zone = ZoneInfo(bill.time_zone)
-    due_date = bill.next_recording_at.astimezone(time_zone).date()
-    latest_recording_at = datetime.combine(due_date, LATEST_RECORDING_TIME, time_zone)
-    if transaction.now < latest_recording_at and _has_pending_reminder(transaction, bill, due_date):
-        bill.next_recording_at = latest_recording_at
+    due_date = bill.next_recording_at.astimezone(ZoneInfo(bill.time_zone)).date()
+    pending_zones = [reminder.time_zone for reminder in _list_pending_reminders(transaction, bill, due_date)]
+    latest_recording_at, latest_zone = max(
+        (datetime.combine(due_date, LATEST_RECORDING_TIME, ZoneInfo(time_zone)), time_zone)
+        for time_zone in (bill.time_zone, *pending_zones)
+    )
+    if pending_zones and transaction.now < latest_recording_at:
+        bill.next_recording_at, bill.time_zone = latest_recording_at, latest_zone
         return 1
     bill.next_recording_at = find_recording_time(bill, due_date + timedelta(days=1))
     confirm_bill(transaction, bill, None, BillConfirmation(reminder_date=due_date, paid_on=due_date))
     return 1
 
 
-def _has_pending_reminder(transaction: Transaction, bill: Bill, due_date: date) -> bool:
-    """Return whether a member's reminder of `due_date` is still to be sent or has just started."""
+def _list_pending_reminders(transaction: Transaction, bill: Bill, due_date: date) -> list[Reminder]:
+    """Return the members' reminders of `due_date` that are still to be sent or have just started."""
     earliest = transaction.now - MAX_LATENESS
-    reminders = transaction.session.scalars(select(Reminder).filter_by(source_id=bill.id)).all()
-    for reminder in reminders:
-        if reminder.next_due_at:
-            schedule = load_schedule(transaction, reminder)
-            planned = next(schedule.iterate_occurrences(max(reminder.next_due_at, earliest)), None)
-            if planned and planned.key.local_date <= due_date:
-                return True
     is_escalating = exists().where(
-        Occurrence.reminder_id.in_([reminder.id for reminder in reminders]),
+        Occurrence.reminder_id == Reminder.id,
         Occurrence.local_date <= due_date,
         Occurrence.scheduled_at >= earliest,
         IS_OPEN,
     )
-    return bool(transaction.session.scalar(select(is_escalating)))
+
+    def is_planned(reminder: Reminder) -> bool:
+        if reminder.next_due_at is None:
+            return False
+        schedule = load_schedule(transaction, reminder)
+        planned = next(schedule.iterate_occurrences(max(reminder.next_due_at, earliest)), None)
+        return planned is not None and planned.key.local_date <= due_date
+
+    rows = transaction.session.execute(select(Reminder, is_escalating).where(Reminder.source_id == bill.id))
+    return [reminder for reminder, has_started in rows.all() if has_started or is_planned(reminder)]
 
 
 def _stop_recording(transaction: Transaction, bill_id: UUID) -> None:

@@ -161,6 +161,19 @@ def test_bill_with_a_reminder_on_the_day_is_recorded_that_night(
     assert list_dates(account) == ["2027-01-10"]
 
 
+def test_recording_waits_for_the_day_of_a_member_in_a_western_time_zone(
+    account, bill_id, run_job_at, create_linked_reminder
+):
+    create_linked_reminder("bill", bill_id, {"days": 0, "time": "18:00"}, time_zone="America/Los_Angeles")
+    run_job_at("2027-01-10T00:00:00Z")
+
+    run_job_at("2027-01-10T23:59:00Z")
+    assert list_dates(account) == []
+
+    run_job_at("2027-01-11T07:59:00Z")
+    assert list_dates(account) == ["2027-01-10"]
+
+
 def test_reminder_of_a_later_date_delays_no_recording(account, bill_id, run_job_at, create_linked_reminder):
     create_linked_reminder("bill", bill_id, None, due_at="2027-01-11T09:00:00Z")
 
