@@ -157,6 +157,16 @@ test('a date that was marked unpaid can be paid with another amount', () => {
   expect(listExpenses()).toMatchObject([{ amount: 7001 }]);
 });
 
+test('a date that is paid again gets an expense with a new version', () => {
+  markPaid();
+  const firstVersion = listExpenses()[0]!.version;
+  store.dispatch(markBillUnpaid(dueBill));
+
+  markPaid();
+
+  expect(listExpenses()[0]!.version).not.toBe(firstVersion);
+});
+
 test('a confirmation records the bill’s payer, not the user', () => {
   store.dispatch(updateBill(bill.id, { payer_member_id: members[1]!.id }));
 

@@ -7,8 +7,9 @@ import {
   type Bill,
   type DueBill,
 } from '@/domain/bills';
+import { createId } from '@/domain/ids';
 import { applySavedSplit } from '@/domain/money/savedSplits';
-import type { ExpenseCreate, Space } from '@/domain/money/types';
+import type { Expense, ExpenseCreate, Space } from '@/domain/money/types';
 import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
@@ -90,15 +91,18 @@ export function payBill(
     }
     const expense =
       payment && buildPaymentExpense(getState(), dueBill, payment);
+    // Every payment of a due date has the same id, so the id cannot be its version.
+    const version = createId();
+    const now = platform.clock.now();
     const request = buildRequest('post', '/bills/{bill_id}/payments', {
       path: { bill_id: bill.id },
-      body: { due_date: dueDate, expense },
+      body: { due_date: dueDate, expense, version },
     });
     const changes = predictPayment(
       getState(),
       dueBill,
-      expense,
-      platform.clock.now(),
+      expense && { ...buildExpense(expense, now), version },
+      now,
     );
     return dispatch(queueBillAction(bill, request, changes));
   };
@@ -197,7 +201,9 @@ function predictConfirmation(
   return predictPayment(
     state,
     dueBill,
-    isRecorded ? null : buildPaymentExpense(state, dueBill, payment),
+    isRecorded
+      ? null
+      : buildExpense(buildPaymentExpense(state, dueBill, payment), now),
     now,
   );
 }
@@ -218,12 +224,11 @@ function predictPaidDate(
 function predictPayment(
   state: RootState,
   { bill, dueDate }: DueBill,
-  expense: ExpenseCreate | null,
+  record: Expense | null,
   now: number,
 ): RecordChange[] {
   const changes = predictPaidDate(state, bill, dueDate, now);
-  if (expense) {
-    const record = buildExpense(expense, now);
+  if (record) {
     changes.push({ entity: 'expenses', id: record.id, kind: 'create', record });
   }
   return changes;

@@ -30,14 +30,14 @@ def pay_bill(transaction: Transaction, user_id: UUID, bill_id: UUID, payment: Bi
         select(is_readable | exists().where(Expense.id == payment.expense.id))
     ):
         # The bill was deleted or moved while this payment was queued, and the money is still spent.
-        _create_payment_expense(transaction, user_id, payment.expense)
+        _create_payment_expense(transaction, user_id, payment.expense, payment.version)
         return
     bill, _actor = lock_bill(transaction.session, user_id, bill_id)
     if payment.due_date > (find_next_due_date(bill) or date.max) and is_due_date(bill, payment.due_date):
         # `paid_through` would also cover the earlier date, which a member has marked unpaid meanwhile.
         raise ConflictError("bill_changed", f"due_date={payment.due_date} follows an unpaid date", "due_date")
     if payment.expense:
-        _record_expense(transaction, user_id, bill, payment.due_date, payment.expense)
+        _record_expense(transaction, user_id, bill, payment.due_date, payment.expense, payment.version)
     if is_due_date(bill, payment.due_date):
         mark_date_paid(transaction, bill, payment.due_date)
 
@@ -66,7 +66,12 @@ def reverse_payment(transaction: Transaction, user_id: UUID, bill_id: UUID, reve
 
 
 def _record_expense(
-    transaction: Transaction, user_id: UUID, bill: Bill, due_date: date, fields: ExpenseCreate
+    transaction: Transaction,
+    user_id: UUID,
+    bill: Bill,
+    due_date: date,
+    fields: ExpenseCreate,
+    version: UUID | None,
 ) -> None:
     expense_id = get_expense_id(bill, due_date)
     if fields.id != expense_id:
@@ -76,18 +81,21 @@ def _record_expense(
         if not is_due_date(bill, due_date):
             # The date that replaced it is still unpaid, and would get a second expense.
             raise ConflictError("bill_changed", f"due_date={due_date} is not a due date", "due_date")
-        _create_payment_expense(transaction, user_id, fields)
+        _create_payment_expense(transaction, user_id, fields, version)
     elif _is_correction(bill, due_date, expense, fields):
-        update_expense(transaction, user_id, expense_id, _build_correction(expense, fields))
+        update_expense(transaction, user_id, expense_id, _build_correction(expense, fields, version))
     elif not _has_same_payers(expense, fields) or fields.amount not in (expense.amount, bill.amount):
         detail = f"due_date={due_date} is recorded with another payer or amount"
         raise ConflictError("bill_already_paid", detail, "expense")
 
 
-def _create_payment_expense(transaction: Transaction, user_id: UUID, fields: ExpenseCreate) -> None:
+def _create_payment_expense(
+    transaction: Transaction, user_id: UUID, fields: ExpenseCreate, version: UUID | None
+) -> None:
     # Rejecting the payment for a deleted category would keep the bill's reminders going.
     category_id = find_category_id(transaction.session, fields.space_id, fields.category_id)
-    create_expense(transaction, user_id, fields.model_copy(update={"category_id": category_id}))
+    expense = create_expense(transaction, user_id, fields.model_copy(update={"category_id": category_id}))
+    expense.version = version or fields.id
 
 
 def _is_correction(bill: Bill, due_date: date, expense: Expense, fields: ExpenseCreate) -> bool:
@@ -107,11 +115,11 @@ def _has_same_payers(expense: Expense, fields: ExpenseCreate) -> bool:
     return payer_ids == {payment.member_id for payment in fields.payments}
 
 
-def _build_correction(expense: Expense, fields: ExpenseCreate) -> ExpenseUpdate:
-    # The device predicted a new expense, so its later edits are based on the id as the version.
+def _build_correction(expense: Expense, fields: ExpenseCreate, version: UUID | None) -> ExpenseUpdate:
+    # The device's later edits are based on the version that it predicted.
     cost = ExpenseCostUpdate(
         base_version=expense.version,
-        version=fields.id,
+        version=version or fields.id,
         **fields.model_dump(include=set(ExpenseCost.model_fields)),
     )
     return ExpenseUpdate.model_validate({"date": fields.date, "cost": cost})

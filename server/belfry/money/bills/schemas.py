@@ -44,6 +44,10 @@ class BillPayment(RequestSchema):
     expense: ExpenseCreate | None = Field(
         description="Null skips the due date. Its id is the UUID version 5 of due_date in the bill's id."
     )
+    version: UUID | None = Field(
+        default=None,
+        description="Distinguishes the expense from an earlier one of due_date. Null is the expense's id.",
+    )
 
 
 class BillReversal(VersionedDeletion):

@@ -10,12 +10,13 @@ def bill_id(personal_space):
 
 @pytest.fixture
 def pay_bill(account, personal_space, bill_id):
-    def post_payment(due_date, payer=account, amount=6420, **expense_fields):
+    def post_payment(due_date, payer=account, amount=6420, version=None, **expense_fields):
         expense = {
             "id": str(uuid5(UUID(bill_id), due_date)),
             **personal_space.build_expense(amount),
             **expense_fields,
         }
-        return payer.post(f"/bills/{bill_id}/payments", {"due_date": due_date, "expense": expense})
+        body = {"due_date": due_date, "expense": expense, "version": version}
+        return payer.post(f"/bills/{bill_id}/payments", body)
 
     return post_payment

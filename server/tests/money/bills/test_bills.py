@@ -110,6 +110,15 @@ def test_mark_unpaid_is_refused_after_a_later_payment(pay_bill, mark_unpaid):
     assert mark_unpaid(JANUARY).json()["code"] == "bill_changed"
 
 
+def test_outdated_mark_unpaid_keeps_the_payment_that_replaced_its_own(account, pay_bill, mark_unpaid):
+    pay_bill(JANUARY, amount=31000)
+    mark_unpaid(JANUARY)
+    pay_bill(JANUARY, amount=3100, version=str(uuid4()))
+
+    assert mark_unpaid(JANUARY).json()["code"] == "expense_conflict"
+    assert list_amounts(account) == [3100]
+
+
 def test_payment_of_a_date_that_was_set_back_replaces_the_amount(account, bill_id, pay_bill):
     pay_bill(JANUARY, amount=31000)
     account.patch(f"/bills/{bill_id}", {"paid_through": None})

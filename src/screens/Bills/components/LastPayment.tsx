@@ -47,7 +47,7 @@ export function LastPayment({ paidBill, onClose }: LastPaymentProps) {
         title={
           expense
             ? `Last paid ${formatMoney(expense.amount, expense.currency)}`
-            : 'No payment recorded'
+            : 'No payment recorded here'
         }
         subtitle={`For ${formatDate(paidBill.dueDate)}`}
         leading={
