@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import vectors from '../../../test-vectors/debts.json';
 import { sumAmounts } from '../money/amounts';
 import { computeBalances, mergeBalances } from '../money/balances';
-import { planDebts, simplifyDebts, type Debt } from './debts';
+import { planDebts, simplifyDebts, type Debt, type Repayment } from './debts';
 
 const arbitraryBalances = fc
   .array(fc.integer({ min: -20, max: 20 }), { maxLength: 12 })
@@ -24,6 +24,10 @@ function toDebt([debtorId, creditorId, amount]: (string | number)[]): Debt {
   return { debtorId, creditorId, amount } as Debt;
 }
 
+function toRepayment(fields: (string | number)[]): Repayment {
+  return { ...toDebt(fields), recordedAt: Number(fields[3]) };
+}
+
 function applyRepayments(balances: Map<string, number>, repayments: Debt[]) {
   const settlements = repayments.map(debt => ({
     from_member_id: debt.debtorId,
@@ -33,11 +37,18 @@ function applyRepayments(balances: Map<string, number>, repayments: Debt[]) {
   return mergeBalances([balances, computeBalances([], settlements)]);
 }
 
-test.each(vectors)('$name', ({ balances, repayments = [], expected }) => {
-  expect(
-    planDebts(new Map(Object.entries(balances)), repayments.map(toDebt)),
-  ).toEqual(expected.map(toDebt));
-});
+test.each(vectors)(
+  '$name',
+  ({ balances, repayments = [], latest_expense_at = 0, expected }) => {
+    expect(
+      planDebts(
+        new Map(Object.entries(balances)),
+        repayments.map(toRepayment),
+        latest_expense_at,
+      ),
+    ).toEqual(expected.map(toDebt));
+  },
+);
 
 test('the repayments clear every balance', () => {
   assertForAllBalances(balances => {
@@ -53,7 +64,11 @@ test('repaying some debts changes none of the others', () => {
     const repayments = debts.filter((_debt, index) => index % 2 === 0);
 
     expect(
-      planDebts(applyRepayments(balances, repayments), repayments),
+      planDebts(
+        applyRepayments(balances, repayments),
+        repayments.map(debt => ({ ...debt, recordedAt: 1 })),
+        0,
+      ),
     ).toEqual(debts.filter(debt => !repayments.includes(debt)));
   });
 });

@@ -7,6 +7,10 @@ export interface Debt {
   amount: number;
 }
 
+export interface Repayment extends Debt {
+  recordedAt: number;
+}
+
 function applyRepayment(
   balances: Map<string, number>,
   { debtorId, creditorId, amount }: Debt,
@@ -69,19 +73,26 @@ export function simplifyDebts(
 }
 
 /**
- * Pairs the members as they were before `repayments` (latest first), and keeps the pairs through each. Simplifying the
- * current balances would pair the members differently after each repayment.
+ * Pairs the members as of `latestExpenseAt`, and keeps the pairs through each later repayment. Simplifying the current
+ * balances would pair them differently after each of `repayments` (latest first).
  */
-export function planDebts(balances: Balances, repayments: Debt[]): Debt[] {
+export function planDebts(
+  balances: Balances,
+  repayments: Repayment[],
+  latestExpenseAt: number,
+): Debt[] {
+  const laterRepayments = repayments.filter(
+    ({ recordedAt }) => recordedAt > latestExpenseAt,
+  );
   const runningBalances = new Map(balances);
-  for (const repayment of repayments) {
+  for (const repayment of laterRepayments) {
     applyRepayment(runningBalances, {
       ...repayment,
       amount: -repayment.amount,
     });
   }
   let debts = simplifyDebts(runningBalances);
-  for (const repayment of [...repayments].reverse()) {
+  for (const repayment of laterRepayments.reverse()) {
     applyRepayment(runningBalances, repayment);
     debts = simplifyDebts(runningBalances, debts);
   }

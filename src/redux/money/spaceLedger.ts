@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sortByNumber } from '@/domain/collections';
 import { getMonth } from '@/domain/money/months';
 import type { Expense, Settlement } from '@/domain/money/types';
-import { planDebts, type Debt } from '@/domain/spaces/debts';
+import { planDebts, type Repayment } from '@/domain/spaces/debts';
 import { selectMonthStartDay } from './scopes';
 import { selectSpaceSettlements } from './settlements';
 import {
@@ -15,6 +15,7 @@ import {
   acceptedSettlementSelectors,
   selectBalances,
   selectExpenseMonths,
+  selectLatestExpenseTime,
   selectMonthExpenses,
 } from './spending';
 import type { RootState } from '@/app/store';
@@ -28,7 +29,7 @@ const getCreationTime = weakMapMemoize((record: { created_at: string }) =>
 /** Takes `(state, spaceId)` and returns the latest first, in the server's order. */
 const selectRepayments = createSelector(
   [acceptedSettlementSelectors.selectAll, getSpaceIdArgument],
-  (settlements, spaceId): Debt[] =>
+  (settlements, spaceId): Repayment[] =>
     settlements
       .filter(settlement => settlement.space_id === spaceId)
       .sort(
@@ -36,19 +37,22 @@ const selectRepayments = createSelector(
           getCreationTime(second) - getCreationTime(first) ||
           (first.id < second.id ? -1 : 1),
       )
-      .map(({ from_member_id, to_member_id, amount }) => ({
-        debtorId: from_member_id,
-        creditorId: to_member_id,
-        amount,
+      .map(settlement => ({
+        debtorId: settlement.from_member_id,
+        creditorId: settlement.to_member_id,
+        amount: settlement.amount,
+        recordedAt: getCreationTime(settlement),
       })),
 );
 
 /** Takes `(state, spaceId)` and returns the debts that involve the user first. */
 export const selectDebts = createSelector(
-  [selectBalances, selectRepayments, selectOwnMember],
-  (balances, repayments, ownMember) =>
-    sortByNumber(planDebts(balances, repayments), ({ debtorId, creditorId }) =>
-      debtorId === ownMember?.id || creditorId === ownMember?.id ? 0 : 1,
+  [selectBalances, selectRepayments, selectLatestExpenseTime, selectOwnMember],
+  (balances, repayments, latestExpenseAt, ownMember) =>
+    sortByNumber(
+      planDebts(balances, repayments, latestExpenseAt),
+      ({ debtorId, creditorId }) =>
+        debtorId === ownMember?.id || creditorId === ownMember?.id ? 0 : 1,
     ),
 );
 

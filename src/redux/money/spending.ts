@@ -246,6 +246,18 @@ export const selectBalances = createSelector(
     ]),
 );
 
+const getLatestCreationTime = (expenses: CountedExpense[]) =>
+  expenses.reduce(
+    (latest, { created_at }) => Math.max(latest, Date.parse(created_at)),
+    0,
+  );
+
+/** Takes `(state, spaceId)` and returns when the latest expense was added, or 0 if there is none. */
+export const selectLatestExpenseTime = createSelector(
+  [selectAcceptedCollection],
+  expenses => Math.max(0, ...expenses.computeSubtotals(getLatestCreationTime)),
+);
+
 export function selectOwnBalance(state: RootState, spaceId: string): number {
   const member = selectOwnMember(state, spaceId);
   return (member && selectBalances(state, spaceId).get(member.id)) ?? 0;

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
+from datetime import datetime
 from itertools import product
 from uuid import UUID
 
@@ -14,19 +15,21 @@ from belfry.money.expenses.splits import sum_by_member
 DebtKey = tuple[str, str]
 """The debtor's and the creditor's member id."""
 Debts = Counter[DebtKey]
-Repayment = tuple[str, str, int]
-"""The payer's member id, the recipient's, and the amount."""
+Repayment = tuple[str, str, int, datetime]
+"""The payer's member id, the recipient's, the amount, and when it was recorded."""
 
 
 def load_debts(session: Session, space_id: UUID) -> Debts:
+    # The app compares milliseconds.
+    recorded_at = func.date_trunc("milliseconds", Settlement.created_at)
     rows = session.execute(
-        select(Settlement.from_member_id, Settlement.to_member_id, Settlement.amount)
+        select(Settlement.from_member_id, Settlement.to_member_id, Settlement.amount, recorded_at)
         .filter_by(space_id=space_id)
-        # The app sorts by milliseconds.
-        .order_by(func.date_trunc("milliseconds", Settlement.created_at).desc(), Settlement.id)
+        .order_by(recorded_at.desc(), Settlement.id)
     )
-    repayments = [(str(from_id), str(to_id), amount) for from_id, to_id, amount in rows]
-    return plan_debts(load_balances(session, space_id), repayments)
+    repayments = [(str(from_id), str(to_id), amount, instant) for from_id, to_id, amount, instant in rows]
+    latest_expense_at = session.scalar(select(func.max(Expense.created_at)).filter_by(space_id=space_id))
+    return plan_debts(load_balances(session, space_id), repayments, latest_expense_at)
 
 
 def load_balances(session: Session, space_id: UUID) -> Counter[str]:
@@ -40,16 +43,23 @@ def load_balances(session: Session, space_id: UUID) -> Counter[str]:
     return balances
 
 
-def plan_debts(balances: Mapping[str, int], repayments: Sequence[Repayment]) -> Debts:
-    """Pair the members as they were before `repayments` (latest first), and keep the pairs through each.
+def plan_debts(
+    balances: Mapping[str, int], repayments: Sequence[Repayment], latest_expense_at: datetime | None
+) -> Debts:
+    """Pair the members as of `latest_expense_at`, and keep the pairs through each later repayment.
 
-    Simplifying the current balances would pair the members differently after each repayment.
+    Simplifying the current balances would pair them differently after each of `repayments` (latest first).
     """
+    later_repayments = [
+        (debtor_id, creditor_id, amount)
+        for debtor_id, creditor_id, amount, recorded_at in repayments
+        if latest_expense_at is None or recorded_at > latest_expense_at
+    ]
     running_balances = Counter(balances)
-    for debtor_id, creditor_id, amount in repayments:
+    for debtor_id, creditor_id, amount in later_repayments:
         running_balances.update({debtor_id: -amount, creditor_id: amount})
     debts = simplify_debts(running_balances)
-    for debtor_id, creditor_id, amount in reversed(repayments):
+    for debtor_id, creditor_id, amount in reversed(later_repayments):
         running_balances.update({debtor_id: amount, creditor_id: -amount})
         debts = simplify_debts(running_balances, previous_keys=debts)
     return debts

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
-from belfry.money.debt_reminders.debts import DebtKey, load_debts
+from belfry.money.debt_reminders.debts import DebtKey, Debts, load_debts
 from belfry.money.expenses.models import Settlement
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.reminders.delivery.models import Occurrence
@@ -35,12 +35,31 @@ def refresh_debt_reminders(
     for reminder, key in debt_keys.items():
         if key in debts:
             continue
-        if repayment and repayment.from_member_id == reminder.source_id:
+        if repayment and _is_repaid(key, repayment, debts):
             cancel_reminder(transaction, reminder)
             repayment.ended_reminder_ids = [*repayment.ended_reminder_ids, reminder.id]
             _notify_owner(transaction, reminder, "has stopped", "After a repayment, they owe you nothing")
         else:
             cancel_open_occurrences(transaction, reminder)
+
+
+@contextmanager
+def report_cleared_debts(transaction: Transaction, space_id: UUID) -> Iterator[None]:
+    """Wrap a change of expenses. It stops escalating each debt that this clears, and tells the creditor."""
+    debt_keys = _lock_reminders(transaction.session, space_id, IS_PENDING)
+    if not debt_keys:
+        yield
+        return
+    previous_debts = load_debts(transaction.session, space_id)
+    yield
+    debts = load_debts(transaction.session, space_id)
+    for reminder, key in debt_keys.items():
+        if key in previous_debts and key not in debts:
+            cancel_open_occurrences(transaction, reminder)
+            status_text = "is on hold" if reminder.next_due_at else "has stopped"
+            debt_text = "someone else" if _has_debt(str(reminder.source_id), debts) else "you nothing"
+            reason = f"After a change to the expenses, they owe {debt_text}"
+            _notify_owner(transaction, reminder, status_text, reason)
 
 
 @contextmanager
@@ -70,6 +89,18 @@ def rename_debt_reminders(transaction: Transaction, space: Space, space_name: st
     has_default_title = Reminder.title == DEFAULT_TITLE.format(space.name)
     for reminder in _lock_reminders(transaction.session, space.id, has_default_title):
         reminder.title = DEFAULT_TITLE.format(space_name)
+
+
+def _has_debt(member_id: str, debts: Debts) -> bool:
+    return any(debtor_id == member_id for debtor_id, _creditor_id in debts)
+
+
+def _is_repaid(key: DebtKey, repayment: Settlement, debts: Debts) -> bool:
+    """`key` is not in `debts`. What its debtor still owes others can return to it with the next expense."""
+    debtor_id, creditor_id = key
+    return str(repayment.from_member_id) == debtor_id and (
+        str(repayment.to_member_id) == creditor_id or not _has_debt(debtor_id, debts)
+    )
 
 
 def _notify_owner(transaction: Transaction, reminder: Reminder, status_text: str, reason: str) -> None:

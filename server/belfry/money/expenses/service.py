@@ -10,7 +10,7 @@ from belfry.core.errors import ConflictError
 from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.images.service import validate_image_references
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.debt_reminders.scheduled import report_cleared_debts
 from belfry.money.exchange_rates.service import load_rate_table
 from belfry.money.expenses.base_currency import rebase_cost
 from belfry.money.expenses.budget_warnings import check_budget
@@ -66,10 +66,10 @@ def insert_expense(
         **_compute_space_cost(session, space, fields, fields.date),
     )
     check_unusual_charge(transaction, expense)
-    session.add(expense)
+    with report_cleared_debts(transaction, space.id):
+        session.add(expense)
     log_activity(transaction, actor, activity_kind, _describe_expense(expense))
     check_budget(transaction, expense.category_id, expense.date)
-    refresh_debt_reminders(transaction, space.id)
     return expense
 
 
@@ -96,7 +96,8 @@ def delete_expense(
     expense, actor = lock_space_record(transaction.session, Expense, user_id, expense_id)
     if deletion:
         deletion.validate_version(expense.version, "expense_conflict")
-    transaction.session.delete(expense)
+    with report_cleared_debts(transaction, expense.space_id):
+        transaction.session.delete(expense)
     log_activity(transaction, actor, ActivityKind.EXPENSE_DELETED, _describe_expense(expense))
     _recheck_after_removal(transaction, expense.space_id, expense.category_id, expense.date)
 
@@ -123,8 +124,9 @@ def _move_expense(
     # The members who are not in the target space need a tombstone.
     track_bulk_change(session, Expense, source_id, [expense.id])
 
-    for name, value in ({"category_id": None} | values).items():
-        setattr(expense, name, value)
+    with report_cleared_debts(transaction, source_id), report_cleared_debts(transaction, values["space_id"]):
+        for name, value in ({"category_id": None} | values).items():
+            setattr(expense, name, value)
     expense.is_edited = True
     log_activity(transaction, target_actor, ActivityKind.EXPENSE_MOVED_IN, _describe_expense(expense))
     notify_of_move(
@@ -132,7 +134,6 @@ def _move_expense(
     )
     check_unusual_charge(transaction, expense)
     check_budget(transaction, expense.category_id, expense.date)
-    refresh_debt_reminders(transaction, expense.space_id)
     _recheck_after_removal(transaction, source_id, previous_category_id, previous_date)
 
 
@@ -142,8 +143,10 @@ def _edit_expense(
     changed_fields = {name for name, value in values.items() if getattr(expense, name) != value}
     previous_amount, previous_currency = expense.amount, expense.currency
     previous_category_id, previous_date = expense.category_id, expense.date
-    for name in changed_fields:
-        setattr(expense, name, values[name])
+    is_raised = values.get("base_amount", expense.base_amount) > expense.base_amount
+    with report_cleared_debts(transaction, expense.space_id):
+        for name in changed_fields:
+            setattr(expense, name, values[name])
 
     if logged_fields := changed_fields & LOGGED_FIELDS:
         expense.is_edited = True
@@ -157,13 +160,11 @@ def _edit_expense(
     if changed_fields & BUDGET_FIELDS:
         check_budget(transaction, expense.category_id, expense.date)
     if changed_fields & UNUSUAL_CHARGE_FIELDS:
-        check_unusual_charge(transaction, expense)
+        check_unusual_charge(transaction, expense, is_raised=is_raised)
         recheck_duplicates(transaction, expense.space_id, previous_date)
         # Moving a refund raises the total of its previous category and month.
         if changed_fields & {"category_id", "date"}:
             check_budget(transaction, previous_category_id, previous_date)
-    if changed_fields & BALANCE_FIELDS:
-        refresh_debt_reminders(transaction, expense.space_id)
 
 
 def _recheck_after_removal(
@@ -171,7 +172,6 @@ def _recheck_after_removal(
 ) -> None:
     recheck_duplicates(transaction, space_id, day)
     check_budget(transaction, category_id, day)
-    refresh_debt_reminders(transaction, space_id)
 
 
 def _validate_receipt(transaction: Transaction, user_id: UUID, details: ExpenseDetails) -> None:

@@ -19,9 +19,9 @@ MAX_MEDIAN_MULTIPLE = 3
 DUPLICATE_WINDOW = timedelta(hours=24)
 
 
-def check_unusual_charge(transaction: Transaction, expense: Expense) -> None:
-    """Set or clear the expense's flag, and notify the members of a new one."""
-    previous_reason = expense.unusual_reason
+def check_unusual_charge(transaction: Transaction, expense: Expense, *, is_raised: bool = False) -> None:
+    """Set or clear the flag, and notify the members of a new one. A dismissal covers no raised amount."""
+    previous_reason = None if is_raised and expense.is_unusual_dismissed else expense.unusual_reason
     expense.unusual_reason, expense.median_multiple = _classify_expense(transaction.session, expense)
     if expense.unusual_reason and expense.unusual_reason != previous_reason:
         expense.is_unusual_dismissed = False

@@ -168,17 +168,45 @@ def test_restored_repayment_that_clears_the_debt_ends_the_reminder(
     assert account.get_record("reminders", reminder_id)["next_due_at"] is None
 
 
-def test_partial_repayment_does_not_move_the_debt_to_another_creditor(
-    delivery_driver, shared_space, debtor, runtime, create_account
-):
-    other_creditor = shared_space.add_account(runtime, create_account("Priya"))
-    other_debtor_id = shared_space.create_member("Sam")
-    other_creditor.create_expense(2000, shared_with=[other_debtor_id])
-    shared_space.create_expense(1000, shared_with=[other_debtor_id])
+@pytest.fixture
+def other_creditor(shared_space, runtime, create_account):
+    return shared_space.add_account(runtime, create_account("Priya"))
 
+
+@pytest.fixture
+def other_debtor_id(shared_space, debtor, other_creditor, clock):
+    """After a partial repayment, `debtor` owes `account` €10, which is what `other_creditor` is owed."""
+    member_id = shared_space.create_member("Sam")
+    other_creditor.create_expense(2000, shared_with=[member_id])
+    shared_space.create_expense(1000, shared_with=[member_id])
+    clock.advance_time(seconds=1)
     record_repayment(debtor, shared_space.member_id, 2000)
+    clock.advance_time(seconds=1)
+    return member_id
 
+
+def test_partial_repayment_does_not_move_the_debt_to_another_creditor(delivery_driver, other_debtor_id):
     assert "€10.00" in send_title(delivery_driver)
+
+
+def test_owner_is_told_once_when_expenses_move_the_debt(shared_space, other_debtor_id, push_sender):
+    for amount in (400, 600):
+        shared_space.create_expense(amount, shared_with=[other_debtor_id])
+
+    [message] = push_sender.messages
+    assert message.title == "Your reminder to Jonas is on hold"
+    assert message.body == "After a change to the expenses, they owe someone else in Flat 4B."
+
+
+def test_partial_repayment_of_a_moved_debt_does_not_end_the_reminder(
+    account, shared_space, debtor, other_creditor, other_debtor_id, reminder_id, clock
+):
+    shared_space.create_expense(400, shared_with=[other_debtor_id])
+    clock.advance_time(seconds=1)
+
+    record_repayment(debtor, other_creditor.member_id, 100)
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"]
 
 
 def test_new_expense_changes_the_amount(delivery_driver, shared_space, debtor):
@@ -187,10 +215,7 @@ def test_new_expense_changes_the_amount(delivery_driver, shared_space, debtor):
     assert "€20.00" in send_title(delivery_driver)
 
 
-def test_repayment_to_another_creditor_keeps_the_amount(
-    delivery_driver, shared_space, debtor, runtime, create_account
-):
-    other_creditor = shared_space.add_account(runtime, create_account("Priya"))
+def test_repayment_to_another_creditor_keeps_the_amount(delivery_driver, debtor, other_creditor):
     other_creditor.create_expense(8000, shared_with=[debtor.member_id])
 
     record_repayment(debtor, other_creditor.member_id, 4000)
@@ -221,11 +246,10 @@ def test_nothing_is_sent_while_an_expense_offsets_the_debt(delivery_driver, shar
     delivery_driver.expect_messages("09:00")
 
 
-def test_reminder_survives_a_mistaken_expense(delivery_driver, shared_space, runtime, create_account):
-    other_member = shared_space.add_account(runtime, create_account("Priya"))
-    expense_id = other_member.create_expense(9000, shared_with=[shared_space.member_id])
+def test_reminder_survives_a_mistaken_expense(delivery_driver, shared_space, other_creditor):
+    expense_id = other_creditor.create_expense(9000, shared_with=[shared_space.member_id])
 
-    other_member.account.delete(f"/expenses/{expense_id}")
+    other_creditor.account.delete(f"/expenses/{expense_id}")
 
     assert "€30.00" in send_title(delivery_driver)
 

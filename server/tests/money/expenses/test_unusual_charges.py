@@ -51,6 +51,16 @@ def test_dismissed_flag_stays_dismissed_after_an_edit(personal_space, account):
     assert personal_space.get_expense(expense_id)["is_unusual_dismissed"]
 
 
+@pytest.mark.parametrize(("amount", "is_dismissed"), [(60000, False), (5000, True)])
+def test_dismissal_covers_only_amounts_up_to_the_dismissed_one(personal_space, account, amount, is_dismissed):
+    expense_id = create_taxi_expense(personal_space, 6000)
+    account.patch(f"/expenses/{expense_id}", {"is_unusual_dismissed": True})
+
+    personal_space.update_amount(expense_id, amount)
+
+    assert personal_space.get_expense(expense_id)["is_unusual_dismissed"] is is_dismissed
+
+
 @pytest.mark.parametrize(
     ("elapsed_hours", "fields", "expected_reason"),
     [

@@ -65,7 +65,7 @@ export function NextOccurrenceCard({
     return (
       <RowCard>
         <ListRow
-          title={isIdle ? 'Nothing is owed now' : 'Nothing more to send'}
+          title={isIdle ? 'They owe you nothing' : 'Nothing more to send'}
           subtitle={
             isIdle
               ? 'Sent only if they owe you again'

@@ -55,7 +55,7 @@ export const ReminderRow = memo(function ReminderRow({
         schedule,
         recipients,
         reminder.source_kind === 'debt' &&
-          (isIdle ? 'nothing is owed now' : 'if they still owe you'),
+          (isIdle ? 'they owe you nothing' : 'if they still owe you'),
       );
 
   const row = (
