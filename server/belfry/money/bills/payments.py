@@ -105,7 +105,7 @@ def _is_correction(bill: Bill, due_date: date, expense: Expense, fields: Expense
         # The bill was set back to this date.
         return True
     # A confirmation recorded the bill's amount before this payment, entered offline, arrived.
-    has_default_amount = expense.version == expense.id and expense.amount == bill.amount
+    has_default_amount = not expense.is_edited and expense.amount == bill.amount
     is_adjusted = (fields.amount, fields.rate) != (expense.amount, expense.rate)
     return has_default_amount and is_adjusted and _has_same_payers(expense, fields)
 

@@ -128,6 +128,14 @@ def test_payment_of_a_date_that_was_set_back_replaces_the_amount(account, bill_i
     assert list_amounts(account) == [3100]
 
 
+def test_adjusted_amount_corrects_a_payment_of_the_bills_amount(account, pay_bill):
+    pay_bill(JANUARY, version=str(uuid4()))
+
+    pay_bill(JANUARY, amount=3100, version=str(uuid4()))
+
+    assert list_amounts(account) == [3100]
+
+
 def test_second_adjusted_amount_is_refused(pay_bill):
     pay_bill(JANUARY, amount=31000)
 
