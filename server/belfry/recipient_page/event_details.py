@@ -34,13 +34,16 @@ def build_event_details(booking: Booking, now: datetime) -> EventDetails:
     if times.is_all_day:
         heading = f"{times.start_date:%A}"
         day_count = (times.local_end - times.local_start).days
-        details = [_format_long_date(times.start_date), "All day" if day_count == 1 else f"{day_count} days"]
+        details = [
+            _format_long_date(times.start_date, now),
+            "All day" if day_count == 1 else f"{day_count} days",
+        ]
     else:
         start_at = times.start_at.astimezone(ZoneInfo(recipient.time_zone))
         heading = f"{start_at:%A}, {format_time(start_at, recipient.time_zone, start_at, recipient.phone)}"
         city = get_timezone_location(recipient.time_zone, locale="en", return_city=True)
         details = [
-            _format_long_date(start_at),
+            _format_long_date(start_at, now),
             _format_duration(times.end_at - times.start_at),
             f"{city} time",
         ]
@@ -62,8 +65,8 @@ def get_start_key(booking: Booking) -> str:
     return str(int(booking.event_date.start_at.timestamp()))
 
 
-def _format_long_date(day: date) -> str:
-    return f"{day.day} {day:%B}"
+def _format_long_date(day: date, today: date) -> str:
+    return f"{day.day} {day:%B}" if day.year == today.year else f"{day.day} {day:%B %Y}"
 
 
 def _format_duration(duration: timedelta) -> str:

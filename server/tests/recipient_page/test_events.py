@@ -44,6 +44,12 @@ def test_time_follows_the_zone_and_clock_of_the_recipient(client, account, book_
     assert "8 January · 45 minutes · New York time" in convert_html_to_text(page)
 
 
+def test_date_in_another_year_has_its_year(client, book_appointment):
+    link = book_appointment(start_at="2028-01-07T15:00:00Z", end_at="2028-01-07T15:45:00Z")
+
+    assert "7 January 2028" in client.get(link).text
+
+
 def test_refusal_tells_the_owner(client, delivery_driver, book_appointment):
     page = client.post(f"{book_appointment()}/decline").text
 
