@@ -62,9 +62,9 @@ from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.transfers import transfer_last_date
 from belfry.teams.business.fees import FeeReminderSource
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
-from belfry.teams.models import Team
+from belfry.teams.models import Team, TeamAlert
 from belfry.teams.service import remove_contact_from_teams
-from belfry.teams.undo import validate_restored_team
+from belfry.teams.undo import update_alerts_of_teams, update_restored_alerts, validate_restored_team
 
 HOOKS = [
     AccountHooks(
@@ -134,7 +134,12 @@ HOOKS = [
             Settlement: validate_restored_settlement,
             Team: validate_restored_team,
         },
-        after_restore={Occurrence: apply_missed_answers, Settlement: recheck_restored_settlements},
+        after_restore={
+            Occurrence: apply_missed_answers,
+            Settlement: recheck_restored_settlements,
+            Team: update_alerts_of_teams,
+            TeamAlert: update_restored_alerts,
+        },
     ),
     UsageLimiter(USAGE_LIMITS),
 ]

@@ -12,6 +12,7 @@ from belfry.teams.attendance.cancellations import cancel_former_member_rows, ret
 from belfry.teams.attendance.checks import queue_team_checks
 from belfry.teams.attendance.event_changes import detach_attendees
 from belfry.teams.models import Team, TeamAlert
+from belfry.teams.returning_members import resume_cancelled_deliveries
 from belfry.teams.schemas import TeamCreate, TeamUpdate
 
 
@@ -29,6 +30,7 @@ def update_team(transaction: Transaction, owner: User, team: Team, update: TeamU
         detail = f"member_ids would have {len(team.member_ids)} ids; the limit is {MAX_RECIPIENT_COUNT}"
         raise ApiError("team_full", detail, "member_ids")
     get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
+    resume_cancelled_deliveries(transaction, team)
     alerts.update_unfinished_alerts(transaction, owner, team)
     retain_due_cancellations(transaction, team, previous_member_ids - set(team.member_ids))
     queue_team_checks(transaction, team)

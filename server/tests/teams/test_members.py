@@ -1,6 +1,7 @@
 from uuid import uuid4
 
-from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA, create_contact
+from tests.sync.helpers import send_undoable_request
+from tests.teams.helpers import ANA_PHONE, BEN_PHONE, SMS_TO_ANA, SMS_TO_BEN, create_contact
 
 
 def test_repeated_member_is_stored_once(account, team_id, ana_id):
@@ -138,3 +139,54 @@ def test_owner_is_told_when_an_emptied_team_cancels_an_alert(account, push_sende
     [message] = push_sender.messages
     assert message.title == "An alert was cancelled because Squad has no members"
     assert message.link == f"team-alerts/{alert_id}"
+
+
+def test_last_unconfirmed_member_continues_after_rejoining(
+    account, delivery_driver, team_id, ben_id, create_alert
+):
+    create_alert(channels=["sms", "voice"])
+    delivery_driver.run_at("09:00")
+    delivery_driver.send_reply(ANA_PHONE, "DONE")
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [ben_id]}})
+
+    delivery_driver.expect_messages("09:10", ("voice", BEN_PHONE))
+
+
+def test_member_continues_the_resend_of_an_old_alert_after_rejoining(
+    account, delivery_driver, team_id, ben_id, create_alert
+):
+    alert_id = create_alert(channels=["whatsapp", "sms"])
+    for time in ("09:00", "09:10", "09:20", "15:00"):
+        delivery_driver.run_at(time)
+    account.post(f"/team-alerts/{alert_id}/resend")
+    delivery_driver.run_at("15:00")
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [ben_id]}})
+
+    delivery_driver.expect_messages("15:10", SMS_TO_ANA, SMS_TO_BEN)
+
+
+def test_restored_alert_omits_a_member_who_was_removed_meanwhile(
+    account, delivery_driver, team_id, ben_id, create_alert
+):
+    undo_path = send_undoable_request(account, "delete", f"/team-alerts/{create_alert()}")
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA)
+
+
+def test_restored_member_gets_an_alert_that_was_scheduled_meanwhile(
+    account, delivery_driver, team_id, ben_id, create_alert
+):
+    removal = {"member_ids": {"remove": [ben_id]}}
+    undo_path = send_undoable_request(account, "patch", f"/teams/{team_id}", removal)
+    create_alert()
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
