@@ -17,6 +17,7 @@ import { UnreachableBanner } from '@/components/contacts/UnreachableBanner';
 import { ChannelSequence } from '@/components/reminders/channelAppearance';
 import { DeliveryDetailsLoader } from '@/components/reminders/DeliveryDetailsLoader';
 import { createId } from '@/domain/ids';
+import { isOpen } from '@/domain/reminders/occurrences';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
@@ -87,7 +88,7 @@ export function TeamAlertDetailScreen({
     });
   const removeAlert = () => {
     navigation.goBack();
-    const isUnfinished = !occurrence || occurrence.status === 'sending';
+    const isUnfinished = !occurrence || isOpen(occurrence);
     showToast(
       isUnstoppable && isUnfinished
         ? PENDING_CANCELLATION_TEXT
