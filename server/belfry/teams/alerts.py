@@ -20,6 +20,7 @@ from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.schemas import ReminderCreate
 from belfry.reminders.service import delete_source_reminders, lock_source_reminders
 from belfry.teams.models import Team, TeamAlert
+from belfry.teams.reachability import validate_reachability
 from belfry.teams.schemas import TeamAlertCreate, TeamAlertFields, TeamAlertUpdate
 
 MIN_RESEND_INTERVAL = timedelta(minutes=1)
@@ -58,6 +59,8 @@ def resend_alert(transaction: Transaction, owner: User, alert_id: UUID) -> None:
     if not deliveries:
         detail = f"id={alert_id} has no unconfirmed member without an attempt in {MIN_RESEND_INTERVAL}"
         raise ConflictError("nobody_to_remind", detail, "id")
+    contacts = [delivery.contact for delivery in deliveries if delivery.contact]
+    validate_reachability(transaction, owner.id, contacts, alert.channels, is_urgent=alert.is_urgent)
     for delivery in deliveries:
         lifecycle.start_delivery(delivery, transaction.now)
     lifecycle.refresh_occurrence(transaction, deliveries[0].occurrence)

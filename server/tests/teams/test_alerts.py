@@ -131,6 +131,33 @@ def test_resend_within_a_minute_is_refused(account, delivery_driver, create_aler
     assert account.post(f"/team-alerts/{alert_id}/resend").json()["code"] == "nobody_to_remind"
 
 
+def test_resend_by_call_at_night_is_refused(account, delivery_driver, create_alert):
+    alert_id = create_alert(channels=["voice"], send_at="2027-01-08T21:45:00Z")
+    delivery_driver.run_at("21:45")
+    delivery_driver.run_at("22:10")
+
+    assert account.post(f"/team-alerts/{alert_id}/resend").json()["code"] == "nobody_reachable"
+
+
+def test_urgent_alert_is_resent_by_call_at_night(account, delivery_driver, create_alert):
+    alert_id = create_alert(channels=["voice"], send_at="2027-01-08T21:45:00Z", is_urgent=True)
+    delivery_driver.run_at("21:45")
+    delivery_driver.run_at("22:10")
+
+    account.post(f"/team-alerts/{alert_id}/resend")
+
+    assert [message.channel for message in delivery_driver.run_at("22:10")] == ["voice", "voice"]
+
+
+def test_resend_past_the_daily_limit_is_refused(account, delivery_driver, settings, create_alert):
+    settings.daily_sms_quota = 2
+    alert_id = create_alert()
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:05")
+
+    assert account.post(f"/team-alerts/{alert_id}/resend").json()["code"] == "nobody_reachable"
+
+
 def test_large_team_causes_one_confirmation_notification(
     account, delivery_driver, push_sender, team_id, create_alert
 ):

@@ -65,6 +65,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'Someone else has just taken that name. Choose another.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
+  nobody_reachable: 'Belfry can’t reach them right now, so ask them yourself.',
   nobody_to_remind:
     'There is nobody to remind right now. Belfry waits a minute between messages.',
   not_found: 'This was deleted, or is no longer shared with you.',

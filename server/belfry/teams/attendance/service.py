@@ -25,6 +25,7 @@ from belfry.teams.attendance.rows import lock_row, lock_series_rows
 from belfry.teams.attendance.schemas import AttendanceChange, AttendanceRequest, KnownAnswer
 from belfry.teams.attendance.sending import send_messages
 from belfry.teams.business.fees import end_paid_reminders
+from belfry.teams.reachability import validate_reachability
 
 MIN_REQUEST_INTERVAL = timedelta(minutes=1)
 
@@ -62,13 +63,15 @@ def request_answers(
     if not rows_by_contact_id:
         detail = f"no selected attendee is without an answer and without a message in {MIN_REQUEST_INTERVAL}"
         raise ConflictError("nobody_to_remind", detail, "contact_id")
+    contacts = transaction.session.scalars(select(Contact).where(Contact.id.in_(rows_by_contact_id))).all()
+    validate_reachability(transaction, owner_id, contacts, event_date.event.reminder_channels)
     resent_ids = _resend_failed_messages(
         transaction, event_date, list(filter(None, rows_by_contact_id.values()))
     )
-    query = select(Contact).where(Contact.id.in_(rows_by_contact_id.keys() - resent_ids))
     messages = [
         plan_reminder(contact, event_date, rows_by_contact_id[contact.id])
-        for contact in transaction.session.scalars(query)
+        for contact in contacts
+        if contact.id not in resent_ids
     ]
     send_messages(transaction, rows, messages)
     queue_series_check(transaction, event_date.event)

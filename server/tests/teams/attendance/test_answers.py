@@ -136,6 +136,13 @@ def test_asking_again_within_a_minute_is_refused(account, event_id):
     assert request_answers(account, event_id).json()["code"] == "nobody_to_remind"
 
 
+def test_asking_only_opted_out_attendees_is_refused(account, delivery_driver, event_id):
+    delivery_driver.send_reply(ANA_PHONE, "STOP")
+    delivery_driver.run_at("18:05")
+
+    assert request_answers(account, event_id).json()["code"] == "nobody_reachable"
+
+
 def test_failed_move_notice_can_be_sent_again(account, delivery_driver, senders, event_id, ana_id):
     senders["sms"].next_outcomes.append(SendError(FailureReason.REJECTED, "refused"))
     account.patch(f"/events/{event_id}", {**build_times("2027-01-15", 19), "reminder_channels": ["sms"]})
