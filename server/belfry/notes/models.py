@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from belfry.accounts.models import User
 from belfry.core.database import Base, OwnedRecord, Record
-from belfry.notes.text_merge import merge_text
+from belfry.notes.text_merge import rebase_text
 
 
 class NoteContentColumns:
@@ -38,7 +38,7 @@ class NoteVersion(NoteContentColumns, Record):
     def rebase_texts(self, note_texts: dict[str, str]) -> dict[str, str]:
         """Return a conflict's `title` and `body` with the edits from `merged_texts` to `note_texts`."""
         return {
-            name: merge_text(merged_text, note_texts[name], getattr(self, name)).text
+            name: rebase_text(merged_text, getattr(self, name), note_texts[name])
             for name, merged_text in self.merged_texts.items()
         }
 

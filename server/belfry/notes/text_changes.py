@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import product
+from itertools import islice, product
 from operator import itemgetter
 
 import regex
@@ -12,9 +12,13 @@ from rapidfuzz.distance import Levenshtein, Postfix, Prefix
 # A token is a word, a number such as 12.50 or 10:30, or one grapheme: an emoji, a space, or a character of a
 # script that is written without spaces.
 WORD_CHARACTER = r"[[\p{L}\p{N}]--[\p{Han}\p{Hiragana}\p{Katakana}\p{Line_Break=Complex_Context}]]"
-TOKEN_PATTERN = regex.compile(rf"(?:(?={WORD_CHARACTER})\X|(?<=\d)[.,:/-](?=\d))+|\X", regex.VERSION1)
+# `\X` matches a flag too, but takes quadratic time on a run of them.
+FLAG = r"\p{Regional_Indicator}{2}"
+TOKEN_PATTERN = regex.compile(rf"(?:(?={WORD_CHARACTER})\X|(?<=\d)[.,:/-](?=\d))+|{FLAG}|\X", regex.VERSION1)
 LINE_PATTERN = regex.compile(r"\n[^\n]*")
-MAX_LINE_COMPARISON_COUNT = 100
+# Beyond either limit, a text is replaced as a whole, which bounds the CPU time of an edit.
+MAX_LINE_COMPARISON_COUNT = 10_000
+MAX_SPLICE_COUNT = 500
 
 
 @dataclass(frozen=True)
@@ -32,15 +36,23 @@ def find_word_splices(text: str, new_text: str) -> list[Splice]:
     Lines are aligned first, so that similar lines do not exchange words. A line is inserted, deleted or moved
     with its leading line break, so a caret at the end of an unchanged line stays there.
     """
+    whole_replacement = [Splice(0, len(text), new_text)]
+    blocks = _find_changed_ranges(LINE_PATTERN, text, new_text)
+    comparison_count = sum(text[old].count("\n") * new_text[new].count("\n") for old, new in blocks)
+    if comparison_count > MAX_LINE_COMPARISON_COUNT:
+        return whole_replacement
+
     line_count_changes = Counter(LINE_PATTERN.findall(new_text))
     line_count_changes.subtract(LINE_PATTERN.findall(text))
     moved_lines = {line for line, change in line_count_changes.items() if change == 0}
-    return [
+    all_splices = (
         Splice(block.start + splice.start, block.start + splice.end, splice.text)
-        for block, new_block in _find_changed_ranges(LINE_PATTERN, text, new_text)
+        for block, new_block in blocks
         for splice in _find_block_splices(text[block], new_text[new_block], moved_lines)
         if splice.text or splice.start < splice.end
-    ]
+    )
+    splices = list(islice(all_splices, MAX_SPLICE_COUNT + 1))
+    return whole_replacement if len(splices) > MAX_SPLICE_COUNT else splices
 
 
 def find_character_splices(text: str, new_text: str) -> list[Splice]:
@@ -63,19 +75,19 @@ def _find_block_splices(block: str, new_block: str, moved_lines: set[str]) -> It
 
 
 def _pair_edited_lines(block: str, new_block: str, moved_lines: set[str]) -> list[tuple[slice, slice]]:
-    """Return the ranges of the lines that share the most tokens, in ascending order on both sides.
+    """Return the ranges of the lines that share the most text, in ascending order on both sides.
 
-    Blocks that differ only in whitespace, or that have too many lines, are one pair.
+    Blocks that differ only in whitespace are one pair.
     """
     lines, new_lines = (_list_line_tokens(side, moved_lines) for side in (block, new_block))
-    if block.split() == new_block.split() != [] or len(lines) * len(new_lines) > MAX_LINE_COMPARISON_COUNT:
+    if block.split() == new_block.split() != []:
         return [(slice(0, len(block)), slice(0, len(new_block)))]
     candidates = [
-        (len(tokens & new_tokens), line, new_line)
+        (sum(map(len, tokens & new_tokens)), line, new_line)
         for (line, tokens), (new_line, new_tokens) in product(lines, new_lines)
     ]
     pairs: list[tuple[slice, slice]] = []
-    for _shared_count, line, new_line in sorted(candidates, key=itemgetter(0), reverse=True):
+    for _shared_length, line, new_line in sorted(candidates, key=itemgetter(0), reverse=True):
         keeps_order = all((line.start - old.start) * (new_line.start - new.start) > 0 for old, new in pairs)
         if keeps_order:
             pairs.append((line, new_line))

@@ -1,9 +1,15 @@
 """Three-way merge of plain text, in which a word, a number or an emoji changes as a whole."""
 
+import re
 from bisect import bisect_left, bisect_right
+from collections.abc import Callable
 from dataclasses import dataclass
 
-from belfry.notes.text_changes import Splice, find_word_splices
+from belfry.notes.text_changes import Splice, find_word_splices, narrow_splice
+
+ConflictPredicate = Callable[[str, Splice, Splice], bool]
+
+WORD_GAP_PATTERN = re.compile(r"[^\w\n]*")
 
 
 @dataclass(frozen=True)
@@ -17,6 +23,21 @@ class TextMerge:
 
 
 def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
+    merge = _merge_splices(base, stored, incoming, _is_conflict)
+    if merge.text == merge.other_text:
+        return merge
+    # A move is a deletion and an insertion, and a conflict can remove the insertion alone.
+    kept_lines = set(stored.split("\n")) & set(incoming.split("\n"))
+    has_kept_lines = all(kept_lines <= set(text.split("\n")) for text in (merge.text, merge.other_text))
+    return merge if has_kept_lines else TextMerge(incoming, stored)
+
+
+def rebase_text(base: str, text: str, new_base: str) -> str:
+    """Return `text` with each change from `base` to `new_base` that does not overlap its own changes."""
+    return _merge_splices(base, new_base, text, _is_overlap).text
+
+
+def _merge_splices(base: str, stored: str, incoming: str, is_conflict: ConflictPredicate) -> TextMerge:
     if incoming in (base, stored):
         return TextMerge(stored, stored)
     if stored == base:
@@ -26,13 +47,31 @@ def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
     duplicates = set(incoming_splices)
     stored_splices = [splice for splice in find_word_splices(base, stored) if splice not in duplicates]
     sides = (
-        incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices),
-        _remove_conflicts(base, incoming_splices, stored_splices) + stored_splices,
+        incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices, is_conflict),
+        _remove_conflicts(base, incoming_splices, stored_splices, is_conflict) + stored_splices,
     )
     return TextMerge(*(_apply_splices(base, splices).removeprefix("\n") for splices in sides))
 
 
 def _is_conflict(base: str, first: Splice, second: Splice) -> bool:
+    return _is_overlap(base, first, second) or _is_insertion_beside_removal(base, first, second)
+
+
+def _is_insertion_beside_removal(base: str, first: Splice, second: Splice) -> bool:
+    """Inserted words describe the adjacent one: "eggs x12" and "batteries" do not make "batteries x12"."""
+    left, right = sorted((first, second), key=_get_splice_order)
+    starts_line = (right.text or base[right.start : right.end]).startswith("\n")
+    if starts_line or not WORD_GAP_PATTERN.fullmatch(base, left.end, right.start):
+        return False
+    return _removes_characters(base, left) != _removes_characters(base, right)
+
+
+def _removes_characters(base: str, splice: Splice) -> bool:
+    narrowed_splice = narrow_splice(base, splice)
+    return narrowed_splice.start < narrowed_splice.end
+
+
+def _is_overlap(base: str, first: Splice, second: Splice) -> bool:
     if not first.text and not second.text:
         return False
     if first.start == first.end == second.start == second.end:
@@ -50,11 +89,14 @@ def _continues_deleted_line(base: str, splice: Splice, deletion: Splice) -> bool
     return is_continuation and (removes_line_end or "\n" in base[deletion.start : deletion.end])
 
 
-def _remove_conflicts(base: str, splices: list[Splice], preferred_splices: list[Splice]) -> list[Splice]:
+def _remove_conflicts(
+    base: str, splices: list[Splice], preferred_splices: list[Splice], is_conflict: ConflictPredicate
+) -> list[Splice]:
     def has_conflict(splice: Splice) -> bool:
         start_index = bisect_left(preferred_splices, splice.start, key=lambda other: other.end)
         end_index = bisect_right(preferred_splices, splice.end, key=lambda other: other.start)
-        return any(_is_conflict(base, splice, other) for other in preferred_splices[start_index:end_index])
+        nearby_splices = preferred_splices[max(0, start_index - 1) : end_index + 1]
+        return any(is_conflict(base, splice, other) for other in nearby_splices)
 
     return [splice for splice in splices if not has_conflict(splice)]
 
@@ -73,9 +115,10 @@ def _apply_splices(base: str, splices: list[Splice]) -> str:
     return "".join(parts) + base[offset:]
 
 
-def _get_splice_order(splice: Splice) -> tuple[int, int, bool, bool]:
-    """Of two insertions at one offset, the one that continues the word or the line comes first."""
-    return splice.start, splice.end, splice.text[:1].isspace(), splice.text.startswith("\n")
+def _get_splice_order(splice: Splice) -> tuple[int, int, bool, int]:
+    """Of two insertions at one offset, the one that continues the word, line or paragraph comes first."""
+    line_break_count = len(splice.text) - len(splice.text.lstrip("\n"))
+    return splice.start, splice.end, splice.text[:1].isspace(), line_break_count
 
 
 def _get_separator(base: str, offset: int) -> str:

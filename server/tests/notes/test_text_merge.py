@@ -2,7 +2,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from belfry.notes.text_merge import TextMerge, merge_text
+from belfry.notes.schemas import MAX_BODY_LENGTH
+from belfry.notes.text_changes import MAX_SPLICE_COUNT, Splice, find_word_splices
+from belfry.notes.text_merge import TextMerge, merge_text, rebase_text
 
 LINES = ["Pay Tom", "Pay Ann", "Pay Bob", "Pay Eve"]
 CLEAN_MERGES = {
@@ -26,6 +28,14 @@ CLEAN_MERGES = {
         "Pay Ann\nPay old Tom £5",
     ),
     "line split and continued": ("a b c d", "a b\nc d", "a b c d e", "a b\nc d e"),
+    "swapped line ends": (
+        "Mon: swimming\nTue: dentist",
+        "Mon: dentist\nTue: swimming",
+        "Mon: swimming at 5\nTue: dentist",
+        "Mon: dentist\nTue: swimming at 5",
+    ),
+    "word completed and continued": ("egg", "eggs", "egg x12", "eggs x12"),
+    "line and paragraph added": ("milk", "milk\neggs", "milk\n\nGear", "milk\neggs\n\nGear"),
     "text without spaces": ("买牛奶", "今天买牛奶", "买牛奶和鸡蛋", "今天买牛奶和鸡蛋"),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
@@ -44,6 +54,9 @@ CONFLICTS = {
     "word before a deleted line": ("milk\nbread", "bread", "oat milk\nbread"),
     "word that a deleted line shares with the next": ("Pay Ann\nPay Tom", "Pay Tom", "Call Ann\nPay Tom"),
     "words after the deleted end of a line": ("Tom and Ann", "Tom", "Tom and Ann £50"),
+    "words after a replaced line": ("milk\neggs", "milk\nbatteries", "milk\neggs x12"),
+    "words after a replaced sentence": ("Pay Ann.", "Book dentist.", "Pay Ann. £50"),
+    "word before a deleted word": ("milk, eggs, bread", "milk, bread", "milk, 12 eggs, bread"),
     "rewritten phrase": ("We leave at noon", "They arrive by noon", "We depart at noon"),
 }
 
@@ -62,6 +75,49 @@ def test_both_sides_of_a_conflict_have_the_independent_changes():
     merge = merge_text("a\nMonday\nb", "A\nTuesday\nb", "a\nFriday\nB")
 
     assert merge == TextMerge("A\nFriday\nB", "A\nTuesday\nB")
+
+
+@pytest.mark.parametrize("line_count", [4, 60])
+def test_added_words_stay_on_their_line_in_a_renumbered_list(line_count):
+    def format_list(names):
+        return "\n".join(f"{number}. Pay {name} today" for number, name in enumerate(names, start=1))
+
+    def add_amount(text):
+        return text.replace("guest2 today", "guest2 today £50")
+
+    names = [f"guest{index}" for index in range(line_count)]
+    base, stored = format_list(names), format_list(names[1:])
+
+    assert merge_text(base, stored, add_amount(base)) == TextMerge(add_amount(stored), add_amount(stored))
+
+
+@settings(deadline=None)
+@given(st.permutations("abcdefgh"), st.sampled_from("abcdefgh"))
+def test_conflict_with_moved_lines_loses_no_line(reordered_lines, line):
+    base = "\n".join(sorted(reordered_lines))
+
+    merge = merge_text(base, "\n".join(reordered_lines), base.replace(line, f"{line} x2"))
+
+    assert set(reordered_lines) <= set(merge.text.split()) & set(merge.other_text.split())
+
+
+def test_rebase_keeps_words_typed_beside_the_conflict():
+    assert rebase_text("Meet Friday", "Meet Tuesday", "Meet Friday at 5") == "Meet Tuesday at 5"
+
+
+@pytest.mark.parametrize(
+    "text", ["\na" * 101, "\n" + "a b " * (MAX_SPLICE_COUNT + 1)], ids=["many lines", "many words"]
+)
+def test_text_with_too_many_changes_is_replaced_as_a_whole(text):
+    new_text = text.replace("a", "c")
+
+    assert find_word_splices(text, new_text) == [Splice(0, len(text), new_text)]
+
+
+def test_longest_run_of_flags_merges():
+    flags = "🇩🇪" * (MAX_BODY_LENGTH // 2)
+
+    assert merge_text(flags, f"a {flags}", f"{flags} b").text == f"a {flags} b"
 
 
 @settings(deadline=None)
