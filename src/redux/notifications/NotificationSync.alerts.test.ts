@@ -181,6 +181,22 @@ describe('after the first sync', () => {
     });
   });
 
+  test.each([
+    ['the next one is due', { repeat_rule: 'FREQ=HOURLY' }],
+    ['this reminder is paused', { paused_at: '2027-01-08T10:30:00Z' }],
+  ])('Snooze is refused with a notice if %s', async (reason, fields) => {
+    await device.receiveRecords({ reminders: [{ ...reminder, ...fields }] });
+    await device.setTime('2027-01-08T11:00:00Z');
+
+    await pressNotification('snooze');
+
+    expect(listQueuedWrites({ getState })).toEqual([]);
+    expect(
+      device.center.displayedNotifications.get(device.center.alerts[0]!.id)
+        ?.body,
+    ).toBe(`The 10:00 one wasn’t snoozed, because ${reason}.`);
+  });
+
   test("a tap makes the reminder's path the pending link", async () => {
     await device.setTime(reminder.due_at);
 

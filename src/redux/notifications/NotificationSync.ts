@@ -5,6 +5,7 @@ import { DeviceNotifier } from '@/services/notifications/DeviceNotifier';
 import { DeviceReporter } from './DeviceReporter';
 import {
   addLocalNotices,
+  buildSnoozeRefusalNotice,
   buildUnsavedNotice,
   buildUnsentNotice,
   selectHasUnsentAnswer,
@@ -13,6 +14,7 @@ import {
 import {
   applyNotificationEvent,
   markDeviceNotificationRead,
+  selectSnoozeRefusal,
 } from './notificationEvents';
 import { checkNotificationPermission } from './notificationPermission';
 import {
@@ -101,7 +103,18 @@ export class NotificationSync {
         buildUnsavedNotice(event.notification),
       );
     }
-    if (event.type !== 'delivered') {
+    const snoozeRefusal =
+      event.type === 'snooze' &&
+      selectSnoozeRefusal(
+        store.getState(),
+        event.notification,
+        platform.clock.now(),
+      );
+    if (snoozeRefusal) {
+      await platform.notificationCenter.displayNotification(
+        buildSnoozeRefusalNotice(event.notification, snoozeRefusal),
+      );
+    } else if (event.type !== 'delivered') {
       const { id } = event.notification;
       store.dispatch(applyNotificationEvent(event));
       await platform.notificationCenter.dismissNotification(id);

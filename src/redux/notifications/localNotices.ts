@@ -13,6 +13,8 @@ import type {
   PlannedTrigger,
   TrackedNotification,
 } from '@/services/notifications/DeviceNotifier';
+import { formatTime } from '@/text/dates';
+import type { SnoozeRefusal } from './notificationEvents';
 
 const ID_PREFIX = 'notice:';
 const UNSENT_NOTICE_ID = `${ID_PREFIX}unsent`;
@@ -32,6 +34,11 @@ const TEST_NOTICE: DeviceNotification = {
   body: 'It works. Belfry can ring on this phone.',
   link: 'settings/ringing',
   isUrgent: true,
+};
+
+const SNOOZE_REFUSAL_TEXTS: Record<SnoozeRefusal, string> = {
+  superseded: 'the next one is due',
+  paused: 'this reminder is paused',
 };
 
 export function isLocalNoticeId(id: string): boolean {
@@ -117,6 +124,18 @@ export function buildUnsavedNotice(
   return {
     ...notification,
     body: 'Your answer wasn’t saved. Open Belfry to answer again.',
+  };
+}
+
+/** Keeps the id and the buttons of `notification`, so that Done still applies to its occurrence. */
+export function buildSnoozeRefusalNotice(
+  notification: DeviceNotification,
+  refusal: SnoozeRefusal,
+): DeviceNotification {
+  const time = formatTime(notification.occurrence!.scheduledAt);
+  return {
+    ...notification,
+    body: `The ${time} one wasn’t snoozed, because ${SNOOZE_REFUSAL_TEXTS[refusal]}.`,
   };
 }
 
