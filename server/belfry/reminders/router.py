@@ -8,7 +8,12 @@ from belfry.core.dependencies import RequestTransaction
 from belfry.core.records import get_owned_record
 from belfry.reminders import service
 from belfry.reminders.delivery.actions import owner_actions
-from belfry.reminders.delivery.schemas import AcknowledgeRequest, OccurrenceRequest, SnoozeRequest
+from belfry.reminders.delivery.schemas import (
+    AcknowledgeRequest,
+    OccurrenceRequest,
+    RestoreRequest,
+    SnoozeRequest,
+)
 from belfry.reminders.managed import reject_managed_source
 from belfry.reminders.models import Reminder
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
@@ -72,7 +77,7 @@ def take_over_occurrence(
 
 @router.post("/{reminder_id}/restore", status_code=204)
 def restore_occurrence(
-    transaction: RequestTransaction, reminder: OwnedReminder, body: OccurrenceRequest
+    transaction: RequestTransaction, reminder: OwnedReminder, body: RestoreRequest
 ) -> None:
     """Undo the owner's acknowledgement or skip."""
-    owner_actions.restore_occurrence(transaction, reminder, body.key)
+    owner_actions.restore_occurrence(transaction, reminder, body.key, body.expected_status)

@@ -174,20 +174,21 @@ export function takeOverOccurrence(target: OccurrenceTarget): AppThunk {
 /** Undoes the skip of a future occurrence. */
 export function restoreOccurrence(target: OccurrenceTarget): AppThunk {
   return (dispatch, getState) => {
-    const id = selectStoredOccurrence(
+    const occurrence = selectStoredOccurrence(
       getState(),
       target.reminder.id,
       target.key,
-    )?.id;
-    if (!id) {
+    );
+    if (!occurrence) {
       return;
     }
+    const { id, status } = occurrence;
+    const { path, body } = getRequestOptions(target);
     const change: RecordChange = { entity: 'occurrences', id, kind: 'delete' };
-    const request = buildRequest(
-      'post',
-      '/reminders/{reminder_id}/restore',
-      getRequestOptions(target),
-    );
+    const request = buildRequest('post', '/reminders/{reminder_id}/restore', {
+      path,
+      body: { ...body, expected_status: status },
+    });
     dispatch(
       queueWrite({ label: target.reminder.title, request, changes: [change] }),
     );

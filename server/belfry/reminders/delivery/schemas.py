@@ -38,6 +38,11 @@ class SnoozeRequest(AnswerRequest):
     until: Instant
 
 
+class RestoreRequest(OccurrenceRequest):
+    expected_status: OccurrenceStatus | None = None
+    """The request has no effect on an occurrence to which another device has given a different status."""
+
+
 class AttemptRecord(ResponseSchema):
     id: UUID
     channel: Channel

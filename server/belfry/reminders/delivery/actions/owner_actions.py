@@ -1,5 +1,6 @@
 """What the owner can do with one occurrence, also before it is due. The caller holds the reminder's lock."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import select
@@ -86,18 +87,23 @@ def skip_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
 
 def take_over_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
     """Have no effect if the recipients answered while the request was queued."""
-    for occurrence in lock_occurrences(
-        transaction.session,
-        Occurrence.reminder_id == reminder.id,
-        Occurrence.local_date == key.local_date,
-        Occurrence.slot == key.slot,
-    ):
+    for occurrence in _lock_stored_occurrences(transaction, reminder, key):
         if needs_backup(occurrence):
             backup = lifecycle.start_backup(transaction, occurrence, contact_id=None)
             record_take_over(transaction, backup, AcknowledgementMethod.APP)
 
 
-def restore_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
+def restore_occurrence(
+    transaction: Transaction,
+    reminder: Reminder,
+    key: OccurrenceKey,
+    expected_status: OccurrenceStatus | None = None,
+) -> None:
+    if expected_status and any(
+        stored.status is not expected_status
+        for stored in _lock_stored_occurrences(transaction, reminder, key)
+    ):
+        return
     occurrence = _lock_or_create_occurrence(transaction, reminder, key)
     if _can_delete_occurrence(transaction, occurrence):
         transaction.session.delete(occurrence)
@@ -105,6 +111,17 @@ def restore_occurrence(transaction: Transaction, reminder: Reminder, key: Occurr
     for delivery in filter(_was_ended_by_owner, occurrence.deliveries):
         lifecycle.resume_delivery(delivery, transaction.now)
     update_deliveries(transaction, occurrence)
+
+
+def _lock_stored_occurrences(
+    transaction: Transaction, reminder: Reminder, key: OccurrenceKey
+) -> Sequence[Occurrence]:
+    return lock_occurrences(
+        transaction.session,
+        Occurrence.reminder_id == reminder.id,
+        Occurrence.local_date == key.local_date,
+        Occurrence.slot == key.slot,
+    )
 
 
 def _lock_or_create_occurrence(

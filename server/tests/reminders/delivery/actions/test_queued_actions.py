@@ -57,6 +57,15 @@ def test_mark_done_confirms_a_skipped_occurrence(account, reminder_id):
     assert get_status(account) == "acknowledged"
 
 
+def test_stale_restore_of_a_skip_keeps_a_later_confirmation(account, delivery_driver, reminder_id):
+    apply_action(account, reminder_id, "skip")
+    apply_action(account, reminder_id, "acknowledge")
+
+    apply_action(account, reminder_id, "restore", expected_status="cancelled").raise_for_status()
+
+    delivery_driver.expect_messages("09:00")
+
+
 def test_undo_of_mark_done_keeps_the_skip(account, delivery_driver, reminder_id):
     apply_action(account, reminder_id, "skip")
     url = f"/reminders/{reminder_id}/acknowledge"
