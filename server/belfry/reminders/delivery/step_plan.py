@@ -9,10 +9,14 @@ from datetime import datetime
 from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.limits.skip_rules import OptOutSet, find_rule_violation
-from belfry.reminders.delivery.models import SkipReason
+from belfry.reminders.delivery.models import Delivery, SkipReason
 from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.push_coverage import has_notifying_device
-from belfry.reminders.delivery.recipients import find_delivery_address, list_recipient_channels
+from belfry.reminders.delivery.recipients import (
+    find_delivery_address,
+    is_current_recipient,
+    list_recipient_channels,
+)
 from belfry.reminders.delivery.rows import AnyDelivery
 from belfry.reminders.delivery.states import get_escalation_gap
 
@@ -52,4 +56,6 @@ def plan_delivery_steps(transaction: Transaction, delivery: AnyDelivery, start_a
 
 def can_snooze(transaction: Transaction, delivery: AnyDelivery, until: datetime) -> bool:
     """Return whether the recipient would be sent anything after a snooze that ends at `until`."""
+    if isinstance(delivery, Delivery) and not is_current_recipient(delivery):
+        return False
     return any(step.skip_reason is None for step in plan_delivery_steps(transaction, delivery, until))

@@ -9,13 +9,12 @@ from sqlalchemy import and_, or_, select
 
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.backup_actions import can_take_over
+from belfry.reminders.delivery.answerable_attempts import lock_answerable_attempts
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryRole, DeliveryStatus, Occurrence
-from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
-from belfry.reminders.delivery.recipients import has_current_address
+from belfry.reminders.delivery.queries import build_message_condition
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
-from belfry.reminders.delivery.source_locks import lock_attempt_sources
 from belfry.reminders.delivery.states import is_acknowledgeable
 from belfry.reminders.models import EVENT_SOURCES, Reminder
 from belfry.reminders.replies.matching import Match
@@ -41,9 +40,8 @@ def lock_target(transaction: Transaction, match: Match) -> ReplyTarget:
     condition = or_(*map(build_message_condition, message_ids))
     if not match.is_explicit:
         condition = or_(condition, Attempt.id.in_(_list_unanswered_ids(transaction, message)))
-    lock_attempt_sources(transaction, condition)
     attempts = sorted(
-        filter(has_current_address, lock_attempts(transaction.session, condition)),
+        lock_answerable_attempts(transaction, condition),
         key=lambda item: (item.reply_number or 0, item.attempted_at),
     )
     # The occurrences of a repeating reminder share a number, which means the latest of them.

@@ -12,11 +12,9 @@ from belfry.core.protocols.channel_sender import Channel, RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.answerable_attempts import lock_answerable_attempts
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
-from belfry.reminders.delivery.queries import lock_attempts
-from belfry.reminders.delivery.recipients import has_current_address
 from belfry.reminders.delivery.sent_messages import SentMessage
-from belfry.reminders.delivery.source_locks import lock_attempt_sources
 
 TIME_COLUMNS = {
     RecipientAction.SNOOZE: SentMessage.missed_snooze_at,
@@ -60,9 +58,8 @@ def apply_missed_actions(transaction: Transaction, occurrence_ids: Collection[UU
 
 
 def _apply_missed_action(transaction: Transaction, attempt_id: UUID, action: RecipientAction) -> None:
-    lock_attempt_sources(transaction, Attempt.id == attempt_id)
-    [attempt] = lock_attempts(transaction.session, Attempt.id == attempt_id)
-    if has_current_address(attempt) and accepts_missed_answer(attempt.delivery):
-        is_call = attempt.channel is Channel.VOICE
-        method = AcknowledgementMethod.KEYPAD if is_call else AcknowledgementMethod.LINK
-        apply_recipient_action(transaction, attempt, action, method)
+    for attempt in lock_answerable_attempts(transaction, Attempt.id == attempt_id):
+        if accepts_missed_answer(attempt.delivery):
+            is_call = attempt.channel is Channel.VOICE
+            method = AcknowledgementMethod.KEYPAD if is_call else AcknowledgementMethod.LINK
+            apply_recipient_action(transaction, attempt, action, method)

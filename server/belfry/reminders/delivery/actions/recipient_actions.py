@@ -8,6 +8,7 @@ from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.backup_actions import apply_backup_action
+from belfry.reminders.delivery.answerable_attempts import lock_answerable_attempts
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
 from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
@@ -19,9 +20,7 @@ from belfry.reminders.delivery.models import (
     Occurrence,
 )
 from belfry.reminders.delivery.notices.opt_out_notices import record_opt_out
-from belfry.reminders.delivery.queries import build_message_condition, lock_attempts
-from belfry.reminders.delivery.recipients import has_current_address
-from belfry.reminders.delivery.source_locks import lock_attempt_sources
+from belfry.reminders.delivery.queries import build_message_condition
 from belfry.reminders.delivery.step_plan import can_snooze
 from belfry.reminders.models import SourceKind
 from belfry.reminders.sources import find_source
@@ -31,9 +30,7 @@ RECIPIENT_SNOOZE_MINUTES = 15
 
 def lock_message_attempts(transaction: Transaction, message_id: UUID) -> list[Attempt]:
     """Return the attempts of a sent message by reply number, with their occurrences and sources locked."""
-    condition = build_message_condition(message_id)
-    lock_attempt_sources(transaction, condition)
-    attempts = filter(has_current_address, lock_attempts(transaction.session, condition))
+    attempts = lock_answerable_attempts(transaction, build_message_condition(message_id))
     return sorted(attempts, key=lambda attempt: attempt.reply_number or 0)
 
 
@@ -46,7 +43,7 @@ def apply_recipient_action(
 ) -> bool:
     """Apply `action` to the delivery of `attempt`, and return False if its state does not allow that.
 
-    The caller has called `lock_attempt_sources`, then `lock_attempts`.
+    `attempt` comes from `lock_answerable_attempts`.
     """
     assert attempt.address is not None
     delivery = attempt.delivery
