@@ -3,6 +3,7 @@ import {
   predictSkip,
   predictSnooze,
 } from '@/domain/reminders/occurrences';
+import type { Pausable } from '@/domain/reminders/pauses';
 import { listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { listTodayChanges } from '@/domain/reminders/todayChanges';
 import { setRepeatEnd } from '@/domain/repeatEnd';
@@ -178,13 +179,23 @@ describe('an edit at 09:02 of a reminder at 09:00 and 20:00', () => {
   const context = { now, savedSchedule: reminder };
   const sent = buildSentOccurrence(reminder);
   const confirmed = predictAcknowledgement(sent, now);
+  const paused: Occurrence = {
+    ...sent,
+    status: 'paused',
+    deliveries: [{ ...sent.deliveries[0]!, status: 'paused' }],
+  };
   const editTime = (slot: number, time: string) =>
     changeTime(createScheduleValues(reminder), { slot, time }, context);
-  const listChanges = (values: ScheduleValues, occurrence: Occurrence) =>
+  const listChanges = (
+    values: ScheduleValues,
+    occurrence: Occurrence,
+    pause: Pausable = {},
+  ) =>
     listTodayChanges(
       reminder,
-      { ...reminder, ...toScheduleFields(values, context) },
+      { ...reminder, ...pause, ...toScheduleFields(values, context) },
       [occurrence],
+      new Map(),
       now,
     );
 
@@ -197,6 +208,11 @@ describe('an edit at 09:02 of a reminder at 09:00 and 20:00', () => {
     [
       'The 09:00 one was skipped, so nothing is sent at 11:00.',
       predictSkip(buildOccurrence(reminder)),
+      editTime(0, '11:00'),
+    ],
+    [
+      'The 09:00 one was paused, so nothing is sent at 11:00.',
+      paused,
       editTime(0, '11:00'),
     ],
     [
@@ -223,6 +239,12 @@ describe('an edit at 09:02 of a reminder at 09:00 and 20:00', () => {
         describeTodayChange(change, values.timeZone, values.timeZone),
       ),
     ).toEqual([expected]);
+  });
+
+  test('announces no send for a time that is added during a pause', () => {
+    const pause = { paused_at: toIsoInstant(now) };
+
+    expect(listChanges(editTime(2, '14:00'), paused, pause)).toEqual([]);
   });
 
   test('announces nothing if only the end changes', () => {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Banner } from '..';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { listZoneMoveEffects } from '@/redux/reminders/timeZoneChange';
 import type { Reminder } from '@/services/api/types';
@@ -38,12 +39,14 @@ export function ZoneMoveBanner({
 }) {
   const now = useNow();
   const occurrences = useAppSelector(selectOccurrencesByReminderId);
+  const contactsById = useAppSelector(selectContactsById);
   const sentences = useMemo(
     () =>
       reminders.flatMap(reminder =>
         listZoneMoveEffects(
           reminder,
           occurrences.get(reminder.id) ?? [],
+          contactsById,
           timeZone,
           now,
         ).map(
@@ -51,7 +54,7 @@ export function ZoneMoveBanner({
             `${reminder.title}: ${describeTodayChange(change, reminder.time_zone, timeZone)}`,
         ),
       ),
-    [reminders, occurrences, timeZone, now],
+    [reminders, occurrences, contactsById, timeZone, now],
   );
   return <TodayChangesBanner sentences={sentences} />;
 }

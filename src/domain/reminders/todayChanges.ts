@@ -2,6 +2,7 @@ import type { Occurrence, Reminder } from '@/services/api/types';
 import type { OccurrenceKey } from '../recurrence';
 import { addDays, combineDateAndTime, getLocalDate } from '../time';
 import { getDueTime, hasExpired, isOpen } from './occurrences';
+import { findItemPauseEnd, type Pausable } from './pauses';
 import {
   findPlannedOccurrence,
   findStoredOccurrence,
@@ -20,16 +21,16 @@ export type TodayChange =
     }
   | WithheldOccurrence;
 
-/** It is not sent at its new time, because it was confirmed or skipped. */
+/** It is not sent at its new time, because it was confirmed, skipped or paused. */
 export interface WithheldOccurrence {
-  kind: 'confirmed' | 'skipped';
+  kind: 'confirmed' | 'skipped' | 'paused';
   scheduledAt: number;
   dueAt: number;
   key: OccurrenceKey;
 }
 
 export function isWithheld(change: TodayChange): change is WithheldOccurrence {
-  return change.kind === 'confirmed' || change.kind === 'skipped';
+  return ['confirmed', 'skipped', 'paused'].includes(change.kind);
 }
 
 /** Returns what saving `updated` over `reminder` changes today, which is the later of their zones' dates. */
@@ -37,6 +38,7 @@ export function listTodayChanges(
   reminder: Reminder,
   updated: Reminder,
   occurrences: Occurrence[],
+  contactsById: ReadonlyMap<string, Pausable>,
   now: number,
 ): TodayChange[] {
   const [, today] = [reminder, updated]
@@ -69,7 +71,32 @@ export function listTodayChanges(
       changes.push({ kind: 'added', scheduledAt });
     }
   }
-  return changes;
+  return changes.filter(
+    change => !announcesPausedSend(change, updated, contactsById),
+  );
+}
+
+function announcesPausedSend(
+  change: TodayChange,
+  reminder: Reminder,
+  contactsById: ReadonlyMap<string, Pausable>,
+): boolean {
+  const dueAt = 'dueAt' in change ? change.dueAt : change.scheduledAt;
+  return (
+    ['added', 'restarted'].includes(change.kind) &&
+    findItemPauseEnd({ reminder, dueAt }, contactsById) !== null
+  );
+}
+
+function getWithheldKind({ status }: Occurrence): WithheldOccurrence['kind'] {
+  switch (status) {
+    case 'acknowledged':
+      return 'confirmed';
+    case 'paused':
+      return 'paused';
+    default:
+      return 'skipped';
+  }
 }
 
 function findStoredChange(
@@ -105,9 +132,5 @@ function findStoredChange(
   }
   return isOpen(aligned)
     ? { kind: 'restarted', ...times }
-    : {
-        kind: occurrence.status === 'cancelled' ? 'skipped' : 'confirmed',
-        ...times,
-        key: planned.key,
-      };
+    : { kind: getWithheldKind(occurrence), ...times, key: planned.key };
 }

@@ -8,9 +8,9 @@ test('a move to a zone where today’s time has passed is announced', () => {
     repeat_rule: 'FREQ=DAILY',
   });
 
-  expect(listZoneMoveEffects(reminder, [], 'Asia/Tokyo', TEST_NOW)).toEqual([
-    { kind: 'dropped', scheduledAt: Date.parse(reminder.due_at) },
-  ]);
+  expect(
+    listZoneMoveEffects(reminder, [], new Map(), 'Asia/Tokyo', TEST_NOW),
+  ).toEqual([{ kind: 'dropped', scheduledAt: Date.parse(reminder.due_at) }]);
 });
 
 test('a dropped occurrence that was due after midnight in the new zone is announced', () => {
@@ -19,7 +19,7 @@ test('a dropped occurrence that was due after midnight in the new zone is announ
     repeat_rule: 'FREQ=DAILY',
   });
 
-  expect(listZoneMoveEffects(reminder, [], 'Asia/Tokyo', TEST_NOW)).toEqual([
-    { kind: 'dropped', scheduledAt: Date.parse(reminder.due_at) },
-  ]);
+  expect(
+    listZoneMoveEffects(reminder, [], new Map(), 'Asia/Tokyo', TEST_NOW),
+  ).toEqual([{ kind: 'dropped', scheduledAt: Date.parse(reminder.due_at) }]);
 });

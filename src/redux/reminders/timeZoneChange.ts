@@ -92,11 +92,18 @@ export function moveReminderToTimeZone(
 export function listZoneMoveEffects(
   reminder: Reminder,
   occurrences: Occurrence[],
+  contactsById: Map<string, Contact>,
   timeZone: string,
   now: number,
 ): TodayChange[] {
   const updated = { ...reminder, ...toMovedFields(reminder, timeZone) };
-  return listTodayChanges(reminder, updated, occurrences, now).filter(
+  return listTodayChanges(
+    reminder,
+    updated,
+    occurrences,
+    contactsById,
+    now,
+  ).filter(
     ({ kind }) =>
       kind === 'dropped' || kind === 'restarted' || kind === 'stopped',
   );

@@ -14,12 +14,14 @@ import {
 } from '@/forms/reminderSchedule';
 import type { ReminderFormValues } from '@/forms/reminderForm';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import type { Occurrence, Reminder } from '@/services/api/types';
 
 /** Edits the form's `schedule`, and returns what the edit changes in today's `occurrences` of `reminder`. */
 export function useScheduleField(
   {
-    values: { schedule },
+    values: { schedule, recipients },
     initialValues,
     setField,
   }: EditorForm<ReminderFormValues>,
@@ -27,16 +29,22 @@ export function useScheduleField(
   occurrences: Occurrence[],
   context: ScheduleContext,
 ) {
+  const contactsById = useAppSelector(selectContactsById);
   const todayChanges = listChanges(schedule);
 
   function listChanges(updated: ScheduleValues): TodayChange[] {
-    const fields = toScheduleFields(updated, context);
+    const fields = {
+      ...toScheduleFields(updated, context),
+      recipient_ids: recipients.contactIds,
+      includes_owner: recipients.includesOwner,
+    };
     const isEdited = !hasSameJson(updated, initialValues.schedule);
     return reminder && isEdited
       ? listTodayChanges(
           reminder,
           { ...reminder, ...fields },
           occurrences,
+          contactsById,
           context.now,
         )
       : [];

@@ -28,6 +28,8 @@ export function describeTodayChange(
       return `${subject} stays snoozed until ${formatNewTime(change.dueAt)}.`;
     case 'confirmed':
       return `${subject} is already done, so nothing is sent at ${formatNewTime(change.dueAt)}.`;
+    case 'paused':
+      return `${subject} was paused, so nothing is sent at ${formatNewTime(change.dueAt)}.`;
     case 'skipped':
       return `${subject} was skipped, so nothing is sent at ${formatNewTime(change.dueAt)}.`;
   }

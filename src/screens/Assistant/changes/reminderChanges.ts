@@ -79,6 +79,7 @@ function planScheduleChange(
       reminder,
       { ...reminder, ...toScheduleFields(values, context) },
       occurrences,
+      selectContactsById(state),
       now,
     );
 
