@@ -22,8 +22,11 @@ test('accessibility: search', async ({ app, server, inspectScreen }) => {
   await app.pressButton(/^Show all \d+ expenses/);
   await inspectScreen('search-one-kind');
 
-  await app.goOffline();
   await field.fill('zeppelin');
+  await expect(app.getText(/^Try fewer words/)).toBeVisible();
+  await inspectScreen('search-nothing-found');
+
+  await app.goOffline();
   await expect(app.getText(/by meaning needs a connection/)).toBeVisible();
   await inspectScreen('search-offline');
 });

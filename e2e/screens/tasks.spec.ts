@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('accessibility: tasks', async ({ app, server, inspectScreen }) => {
   await app.signIn(
@@ -60,4 +60,32 @@ test('accessibility: tasks', async ({ app, server, inspectScreen }) => {
   await app.pressButton('More');
   await app.pressButton('Edit list');
   await inspectScreen('task-list-editor');
+});
+
+test('accessibility: a first task', async ({ app, server, inspectScreen }) => {
+  const account = await server.createAccount();
+  await account.createRecord('/task-lists', { name: 'Garden' });
+  await app.signIn(account, '/plan?view=tasks');
+
+  for (const [filter, title, screenName] of [
+    ['Today', 'All clear for today', 'tasks-today-empty'],
+    ['Upcoming', 'Nothing coming up', 'tasks-upcoming-empty'],
+    ['Done tasks', 'Nothing done yet', 'tasks-done-empty'],
+    ['Garden', 'No open tasks', 'tasks-list-empty'],
+  ] as const) {
+    await app.chooseOption(filter, 'checkbox');
+    await expect(app.getText(title)).toBeVisible();
+    await inspectScreen(screenName);
+  }
+
+  await app.pressButton('Add a task');
+  await app.getField('Task').fill('tomorrow 9am p1');
+  await app.pressButton('Add task');
+  await expect(app.page.getByRole('alert')).toBeVisible();
+  await inspectScreen('tasks-quick-add-error');
+
+  await app.getField('Task').fill('Prune the apple tree tomorrow 9am p1');
+  await app.pressButton('Add task');
+  await expect(app.getText(/^Added “Prune the apple tree”/)).toBeVisible();
+  await inspectScreen('tasks-quick-add-confirmation');
 });

@@ -42,8 +42,8 @@ export function getEmptyState(
     default:
       return {
         icon: Hash,
-        title: `Nothing to do in ${filter.name}`,
-        message: `Add a task here, or type #${filter.name} in any new task.`,
+        title: 'No open tasks',
+        message: `Type #${filter.name} to put a new task here.`,
         action,
       };
   }
