@@ -4,9 +4,15 @@ import { buildTaskList } from '@/testing/planRecords';
 import { readQuickAdd, toQuickAddDraft } from './quickAdd';
 
 const NOW = Date.parse(vectors.now);
-const LISTS = ['Work', 'Work trips', 'Sunday school'].map(name =>
-  buildTaskList({ name }),
-);
+const LISTS = [
+  'Work',
+  'Work trips',
+  'Sunday school',
+  'Café',
+  'Straße',
+  'Ba',
+  'Bà',
+].map(name => buildTaskList({ name }));
 
 function readText(text: string, ignoredTexts: string[] = []) {
   return readQuickAdd({ text, ignoredTexts }, {}, LISTS, NOW);
@@ -74,7 +80,13 @@ test.each([
   'Call Sam on the 15th in March',
   'Tablets every 8 hours at 9am',
   'Gym weekdays at 6pm',
-  'Pay rent every month on the last day',
+  'Pay rent on the last day of every other month',
+  'Pay rent on the fifth of every month',
+  'Pay rent every month on the fifth',
+  'Payroll last working day of every month',
+  'Payroll second to last Friday of every month',
+  'Top up the day before the 15th of every month',
+  'Timesheet at the end of every week',
   'Gym Monday and Friday',
   'Gym Monday or Friday at 3pm',
   'Gym Mon Wed Fri',
@@ -140,6 +152,13 @@ test.each([
   ['every morning', 'FREQ=DAILY'],
   ['on the 1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
   ['1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
+  ['last day of every month', 'FREQ=MONTHLY;BYMONTHDAY=-1'],
+  ['every month on the last day', 'FREQ=MONTHLY;BYMONTHDAY=-1'],
+  ['on the first day of each month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
+  ['on the 5th day of every month', 'FREQ=MONTHLY;BYMONTHDAY=5'],
+  ['first of every month', 'FREQ=MONTHLY;BYMONTHDAY=1'],
+  ['every Monday on the second floor', 'FREQ=WEEKLY;BYDAY=MO'],
+  ['every day at the end of work', 'FREQ=DAILY'],
   ['every 999 days', null],
 ])('"%s" is the rule %s', (phrase, expected) => {
   expect(readText(`Water the plants ${phrase}`).repeatRule).toBe(expected);
@@ -163,6 +182,18 @@ test.each([
   expect(readText(`Pay rent ${phrase}`)).toMatchObject({
     title: 'Pay rent',
     due,
+  });
+});
+
+test.each([
+  ['#cafe', 'Café'],
+  ['#strasse', 'Straße'],
+  ['#ba', 'Ba'],
+  ['#bà', 'Bà'],
+])('"%s" is the list %s', (tag, name) => {
+  expect(readText(`Buy ${tag} cups`)).toMatchObject({
+    title: 'Buy cups',
+    list: { name },
   });
 });
 

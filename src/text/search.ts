@@ -1,4 +1,5 @@
 import { groupBy } from '@/domain/collections';
+import { normalizeText } from '@/domain/normalizeText';
 
 const EXCERPT_WORD_COUNT = 10;
 /** For scripts without spaces. */
@@ -19,37 +20,6 @@ export function sortByName<Item extends { name: string }>(
   return [...items].sort((first, second) =>
     compareText(first.name, second.name),
   );
-}
-
-/** The characters that Unicode does not decompose, as people type them on a keyboard that lacks them. */
-const PLAIN_SPELLINGS: Record<string, string> = {
-  '’': "'",
-  æ: 'ae',
-  ð: 'd',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-  ς: 'σ',
-};
-const FOLDED_CHARACTER_PATTERN = new RegExp(
-  `[\u0300-\u036f${Object.keys(PLAIN_SPELLINGS).join('')}]`,
-  'g',
-);
-
-/** The server also runs test-vectors/search-folding.json. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(
-      FOLDED_CHARACTER_PATTERN,
-      character => PLAIN_SPELLINGS[character] ?? '',
-    );
 }
 
 /** Items with their normalized text, which is too slow to compute for thousands of them on each keystroke. */

@@ -30,6 +30,13 @@ export const PRIORITY_WEIGHTS: Record<TaskPriority, number> = {
 };
 export const PRIORITIES = Object.keys(PRIORITY_WEIGHTS) as TaskPriority[];
 
+export function findListByName(
+  lists: TaskList[],
+  name: string,
+): TaskList | undefined {
+  return lists.find(list => list.name.toLowerCase() === name.toLowerCase());
+}
+
 export function getDueDate(task: TaskDue): string | null {
   return task.due_at ? getLocalDate(Date.parse(task.due_at)) : task.due_date;
 }

@@ -27,13 +27,6 @@ export function selectListTasks(state: RootState, listId: string): Task[] {
   return taskSelectors.selectAll(state).filter(task => task.list_id === listId);
 }
 
-export function findListByName(
-  lists: TaskList[],
-  name: string,
-): TaskList | undefined {
-  return lists.find(list => list.name.toLowerCase() === name.toLowerCase());
-}
-
 export function suggestListColor(lists: TaskList[]): TaskList['color'] {
   return LIST_COLORS[lists.length % LIST_COLORS.length]!;
 }

@@ -11,7 +11,7 @@ import {
   Text,
 } from '@/components';
 import { IconOption } from '@/components/fields/IconOption';
-import type { TaskList } from '@/domain/tasks/task';
+import { findListByName, type TaskList } from '@/domain/tasks/task';
 import { nameSchema } from '@/forms/fieldSchemas';
 import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
@@ -21,7 +21,6 @@ import { updatePreferences } from '@/redux/account/preferences';
 import {
   createTaskList,
   deleteTaskList,
-  findListByName,
   LIST_COLORS,
   selectListTasks,
   selectSortedTaskLists,

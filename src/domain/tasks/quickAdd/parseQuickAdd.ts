@@ -1,5 +1,6 @@
 import { sortByNumber } from '../../collections';
 import type { DueValue, TaskList, TaskPriority } from '../task';
+import { findListPhrases } from './listPhrases';
 import { parseSchedule, type ScheduleContext } from './parseSchedule';
 import { maskPhrases, type Phrase } from './phrases';
 
@@ -78,20 +79,4 @@ function findPriorityPhrases(text: string) {
     text: match[0],
     priority: PRIORITIES_BY_LEVEL[match[1]!]!,
   }));
-}
-
-/** A name can have several words, so each "#" takes the longest name that follows it. */
-function findListPhrases(text: string, lists: TaskList[]) {
-  const longestFirst = sortByNumber(lists, list => -list.name.length);
-  return [...text.matchAll(/(?<!\S)#/g)].flatMap(({ index }) => {
-    const remainder = text.slice(index + 1);
-    const list = longestFirst.find(
-      ({ name }) =>
-        remainder.slice(0, name.length).toLowerCase() === name.toLowerCase() &&
-        /^[\s,]?$/.test(remainder.charAt(name.length)),
-    );
-    return list
-      ? { index, text: `#${remainder.slice(0, list.name.length)}`, list }
-      : [];
-  });
 }

@@ -9,6 +9,7 @@ import {
   findRepeatPhrases,
   ORDINAL_DAY,
   WEEKDAY,
+  type RepeatPhrase,
 } from './repeatPhrases';
 import { resolveDue } from './resolveDue';
 
@@ -45,6 +46,10 @@ const REPEAT_LIMIT_PATTERN =
   /\b(?:until|till?|ending|except|but not|not on|twice|(?:\d+|two|three|four|five) times|for (?:\w+ ){1,3}(?:day|week|month|year)s?)\b/i;
 const UNREAD_REPEAT_PATTERN =
   /\b(?:every (?:\w+ )?(?:hour|quarter)s?|annually|biweekly|quarterly|fortnightly)\b(?! [a-z])/i;
+const PRECEDING_QUALIFIER_PATTERN =
+  /\b(?:of|before|after|(?:second|third|next|2nd|3rd)(?:[ -]to)?)[ -]$/i;
+const FOLLOWING_QUALIFIER_PATTERN =
+  /^,? (?:on|at|by|in) the (?:first|second|third|\w{3,}th|last|start|beginning|middle|end)\b/i;
 /** Names a day that no phrase has read, as in "Friday call Sam at 3pm". */
 const UNREAD_DAY_PATTERN = new RegExp(
   `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the )?week|tom+or+ow|(?:first|last|christmas) day|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
@@ -66,6 +71,7 @@ export function parseSchedule(
     [...repeats, ...deadlines].some(phrase =>
       isListItem(text, remainder, phrase),
     ) ||
+    repeats.some(phrase => hasUnreadQualifier(remainder, phrase)) ||
     UNREAD_REPEAT_PATTERN.test(remainder) ||
     (isDayAssumed && UNREAD_DAY_PATTERN.test(remainder)) ||
     (rule && REPEAT_LIMIT_PATTERN.test(remainder));
@@ -113,6 +119,17 @@ function findPhrases(
     deadlines: deadlines.filter(isActive),
     remainder: maskPhrases(deadlineText, deadlines),
   };
+}
+
+/** Whether the words next to `phrase` choose another day than its rule, as in "the middle of every month". */
+function hasUnreadQualifier(remainder: string, phrase: RepeatPhrase): boolean {
+  const isDayStated = phrase.rule.includes('BY');
+  return (
+    splitRule(phrase.rule).FREQ !== 'DAILY' &&
+    (PRECEDING_QUALIFIER_PATTERN.test(remainder.slice(0, phrase.index)) ||
+      (!isDayStated &&
+        FOLLOWING_QUALIFIER_PATTERN.test(remainder.slice(getEndIndex(phrase)))))
+  );
 }
 
 /** Whether `text` has another day or time next to `phrase`, as in "the 1st and 15th". */

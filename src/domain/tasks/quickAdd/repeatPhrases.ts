@@ -16,7 +16,7 @@ export const ORDINAL_DAY = '(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th)';
 export const MONTH_NAME =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b';
 export const DAY_AND_MONTH = `\\d\\w* (?:of )?${MONTH_NAME}|${MONTH_NAME} \\d\\d?`;
-const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|${ORDINAL_DAY}`;
+const MONTH_DAY = `(?:1st|2nd|3rd|4th|first|second|third|last) ${WEEKDAY}|(?:first|last) day|${ORDINAL_DAY}(?: day)?`;
 const PERIOD = `weekday|days?|weeks?(?: on ${WEEKDAYS})?|months?(?: on the (?:${MONTH_DAY}))?|years?|${WEEKDAYS}`;
 const EVERY_PATTERN = new RegExp(
   `\\b(?:every|each) (?:(other|[1-9]\\d{0,2}) )?(${PERIOD})\\b`,
@@ -29,7 +29,7 @@ const FREQUENCY_PATTERN =
 const DAY_PART_PATTERN =
   /\b(?:every|each)(?= (?:morning|afternoon|evening|night)\b)/gi;
 const DAY_OF_EVERY_MONTH_PATTERN = new RegExp(
-  `\\b(?:on )?(?:the )?(${MONTH_DAY}) of (?:every|each) month\\b`,
+  `\\b(?:(?:on|at|by) )?(?:the )?(${MONTH_DAY}|first|start|beginning|end) of (?:every|each) month\\b`,
   'gi',
 );
 
@@ -90,7 +90,10 @@ function parseRule(period: string, interval: number): string {
   const normalizedPeriod = period
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, weekday => weekday.slice(0, 3))
-    .replace(/,? and /g, ', ');
+    .replace(/,? and /g, ', ')
+    .replace(/(?:start|beginning)$/, 'first')
+    .replace(/end$/, 'last')
+    .replace(/ day$/, '');
   const rule = RRule.optionsToString(
     RRule.parseText(`every ${normalizedPeriod}`),
   );

@@ -2,14 +2,11 @@ import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
 import { ChipButton, ChipRow } from '@/components';
 import { createId } from '@/domain/ids';
+import { findListByTag } from '@/domain/tasks/quickAdd/listPhrases';
 import type { TaskList } from '@/domain/tasks/task';
 import { nameSchema } from '@/forms/fieldSchemas';
 import { useAppDispatch } from '@/hooks/useStore';
-import {
-  createTaskList,
-  findListByName,
-  suggestListColor,
-} from '@/redux/tasks/taskLists';
+import { createTaskList, suggestListColor } from '@/redux/tasks/taskLists';
 import { filterByQuery } from '@/text/search';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -30,7 +27,7 @@ export function ListSuggestions({
   const dispatch = useAppDispatch();
   const match = TRAILING_TAG_PATTERN.exec(text);
   const typedName = match?.[1] ?? '';
-  if (!match || findListByName(lists, typedName)) {
+  if (!match || findListByTag(lists, typedName)) {
     return null;
   }
   const completeTag = (name: string) =>
