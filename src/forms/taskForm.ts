@@ -41,7 +41,8 @@ export interface TaskFormValues {
   /** The stored rule, which names the day of `scheduledDue`. */
   scheduledRule: string | null;
   movesRepeats: boolean;
-  isDone: boolean;
+  /** Null while it follows the stored task, which a reply or another device can complete. */
+  isDone: boolean | null;
   noteId: string | null;
   /** Null until the user changes the stored reminders. */
   timings: Timing[] | null;
@@ -66,7 +67,7 @@ export function createTaskFormValues(
       'id' in draft && task.repeat_rule ? getScheduledDue(task) : null,
     scheduledRule: task.repeat_rule,
     movesRepeats: false,
-    isDone: task.done_at !== null,
+    isDone: null,
     noteId: task.note_id,
     timings: null,
   };

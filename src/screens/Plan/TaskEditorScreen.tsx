@@ -97,6 +97,8 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   const toSource = (version: TaskFormValues) =>
     createTaskSource({ ...toTaskFields(version), id: taskId, done_at: null });
   const reminders = useLinkedReminders(toSource(values), values.timings, now);
+  const isStoredDone = Boolean(task?.done_at);
+  const isDone = values.isDone ?? isStoredDone;
   const hasTransferredReminders = Boolean(task?.done_at && task.next_task_id);
 
   function changeDue(due: DueValue | null): void {
@@ -129,7 +131,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
 
   function saveTask(validValues: TaskFormValues): void {
     // The edits apply while the task is open, because only then does it have its reminders.
-    if (initialValues.isDone && !validValues.isDone) {
+    if (isStoredDone && !isDone) {
       setTaskDone(taskId, false);
     }
     dispatch(
@@ -149,7 +151,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           ),
     );
     dispatch(saveLinkedReminders(toSource(validValues), validValues.timings));
-    if (!initialValues.isDone && validValues.isDone) {
+    if (!isStoredDone && isDone) {
       setTaskDone(taskId, true);
     }
   }
@@ -171,9 +173,11 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
           {task && (
             <Checkbox
               label="Done"
-              isChecked={values.isDone}
+              isChecked={isDone}
               tone={PRIORITY_TONES[values.priority]}
-              onPress={() => setField('isDone', !values.isDone)}
+              onPress={() =>
+                setField('isDone', isDone === isStoredDone ? !isDone : null)
+              }
             />
           )}
           <Column flex={1}>
@@ -216,7 +220,7 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
         />
         <NoteLinkRow {...bindField('noteId')} />
       </RowCard>
-      {!values.isDone && !hasTransferredReminders && (
+      {!isDone && !hasTransferredReminders && (
         <RemindMeCard
           reminders={reminders}
           defaultTiming={suggestTaskTiming(values.due, now)}

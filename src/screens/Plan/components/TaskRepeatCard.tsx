@@ -67,7 +67,11 @@ export function TaskRepeatCard({
           <SwitchRow
             title="Count from completion"
             leading={<Icon icon={CalendarCheck} />}
-            subtitle={`Due again ${completionText}`}
+            subtitle={
+              isFromCompletion
+                ? `Due again ${completionText}`
+                : 'It keeps its schedule'
+            }
             {...bindField('repeatsFromCompletion')}
           />
         )}
