@@ -59,6 +59,10 @@ def test_leading_code_keeps_its_case(ai):
     assert "ab12cd opens the gate" in ai.draft_alert("ab12cd opens the gate", "Hikers").friendly
 
 
+def test_leading_decimal_point_is_kept(ai):
+    assert " .5 mg only" in ai.draft_alert("tell the team: .5 mg only", "Hikers").friendly
+
+
 def test_link_gets_no_full_stop(ai):
     assert "https://example.com/map Thanks!" in ai.draft_alert("see https://example.com/map", "A").friendly
 

@@ -34,8 +34,10 @@ QUANTIFIER_PATTERN = re.compile(
 NAME_SUFFIX_PATTERN = re.compile(rf"(?: {GROUP_NOUN}\b)?", re.IGNORECASE)
 UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
 OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
+LEADING_DECIMAL = r"(?<=[ :])\.\d"
 CONNECTOR_PATTERN = re.compile(
-    r"(?:[ ,:;.]|- )*(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them|and say"
+    rf"(?:(?!{LEADING_DECIMAL})[ ,:;.]|- )*"
+    r"(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them|and say"
     r"|and let them know|reminding them|saying|to say|that says)\b[ :,]*)?"
     r"(?:(?<!: )that\b(?!'| (?:is|was)\b)[ :,]*)?",
     re.IGNORECASE,
