@@ -1,10 +1,13 @@
+import type { AppStore } from '@/app/store';
 import { createId } from '@/domain/ids';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
-import type {
-  AssistantCard,
-  AssistantReply,
+import {
+  assistantSlice,
+  type AssistantCard,
+  type AssistantReply,
 } from '@/redux/assistant/assistant';
 import type { Schemas } from '@/services/api/types';
+import { TEST_NOW } from './store';
 
 export const CARD: AssistantCard = {
   ...EMPTY_CONTENT,
@@ -26,6 +29,17 @@ export function buildReply(
     dismissed_card_id: null,
     ...fields,
   };
+}
+
+export function receiveReply(
+  store: AppStore,
+  fields: Partial<AssistantReply>,
+  requestedAt = TEST_NOW,
+): void {
+  const { messageSent, replyReceived } = assistantSlice.actions;
+  const id = createId();
+  store.dispatch(messageSent({ id, message: 'A request' }));
+  store.dispatch(replyReceived({ id, reply: buildReply(fields), requestedAt }));
 }
 
 export function buildAgendaQuery(

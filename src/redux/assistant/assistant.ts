@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createId } from '@/domain/ids';
+import { getLocalDate } from '@/domain/time';
 import { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { mutationDiscarded, writeQueued } from '@/redux/cache/cacheSlice';
@@ -37,6 +38,8 @@ export interface AssistantState {
   turns: Turn[];
   /** By card id. A card without an entry is open. */
   cardStatuses: Record<string, CardStatus>;
+  /** By card id: when the user asked for the card. An amendment keeps it. */
+  requestTimes: Record<string, number>;
   /** By card id: the change as it was first shown, or as it was confirmed. */
   changeSnapshots: Record<string, ChangeSnapshot>;
   typedText: string;
@@ -46,6 +49,7 @@ export interface AssistantState {
 const initialState: AssistantState = {
   turns: [],
   cardStatuses: {},
+  requestTimes: {},
   changeSnapshots: {},
   typedText: '',
   errorCode: null,
@@ -64,12 +68,19 @@ export const assistantSlice = createSlice({
     },
     replyReceived(
       state,
-      action: PayloadAction<{ id: string; reply: AssistantReply }>,
+      action: PayloadAction<{
+        id: string;
+        reply: AssistantReply;
+        requestedAt: number;
+      }>,
     ) {
-      const { id, reply } = action.payload;
+      const { id, reply, requestedAt } = action.payload;
       const turn = state.turns.at(-1);
       if (turn?.id !== id) {
         return;
+      }
+      for (const card of reply.cards) {
+        state.requestTimes[card.id] ??= requestedAt;
       }
       // An amended card moves to the end of the conversation.
       for (const { reply: earlierReply } of state.turns) {
@@ -177,6 +188,17 @@ export function selectCardStatus(state: RootState, cardId: string): CardStatus {
   return state.assistant.cardStatuses[cardId] ?? 'open';
 }
 
+/** Also true for a card that was stored without a request time. */
+export function selectIsCardFromEarlierDay(
+  state: RootState,
+  cardId: string,
+  now: number,
+): boolean {
+  return (
+    getLocalDate(state.assistant.requestTimes[cardId] ?? 0) < getLocalDate(now)
+  );
+}
+
 /** Returns the card that the next message can amend. "It" and "that" mean only the latest reply with cards. */
 export function selectOpenCard(state: RootState): AssistantCard | undefined {
   const latestCards = state.assistant.turns
@@ -213,6 +235,7 @@ export function sendMessage(message: string): AppThunk<Promise<void>> {
       return;
     }
     const id = createId();
+    const requestedAt = platform.clock.now();
     const previousReply = state.assistant.turns.at(-1)?.reply;
     const body = {
       message,
@@ -225,7 +248,7 @@ export function sendMessage(message: string): AppThunk<Promise<void>> {
     dispatch(messageSent({ id, message }));
     try {
       const reply = await api.call('post', '/ai/assistant', { body });
-      dispatch(replyReceived({ id, reply }));
+      dispatch(replyReceived({ id, reply, requestedAt }));
     } catch (error) {
       const errorCode = error instanceof ApiError ? error.code : 'unknown';
       dispatch(messageFailed({ id, errorCode }));

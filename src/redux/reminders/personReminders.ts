@@ -18,17 +18,24 @@ const MAX_UNFILTERED_CONTACT_COUNT = 5;
 const getContactArgument = (_state: RootState, contact: Contact | undefined) =>
   contact;
 
+/** Returns whether `contact`, or the owner if it is undefined, gets or got the reminder. */
+export function involvesPerson(
+  [reminder, occurrences = []]: ReminderHistory,
+  contact: Contact | undefined,
+): boolean {
+  return (
+    isRecipient(reminder, contact) ||
+    occurrences.some(occurrence => findPersonDelivery(occurrence, contact))
+  );
+}
+
 function filterByPerson(
   histories: ReminderHistory[],
   contact: Contact | undefined,
 ): ReminderHistory[] {
   return histories.filter(
-    ([reminder, occurrences = []]) =>
-      !isManagedReminder(reminder) &&
-      (isRecipient(reminder, contact) ||
-        occurrences.some(occurrence =>
-          findPersonDelivery(occurrence, contact),
-        )),
+    history =>
+      !isManagedReminder(history[0]) && involvesPerson(history, contact),
   );
 }
 

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store';
 import type { CalendarItem } from '@/redux/calendar/calendarItem';
 import { getDayStart } from '@/domain/calendar/dateRanges';
+import { sortByNumber } from '@/domain/collections';
 import { sortOpenTasks } from '@/domain/tasks/sections';
 import {
   createDueBeforePredicate,
@@ -62,6 +63,27 @@ const selectListedTasks = createSelector(
     };
   },
   SELECTOR_OPTIONS,
+);
+
+/** Takes `(state, query)` and returns the searched task that was done last. The calendar has a task only on its due date. */
+export const selectLastDoneTask = createSelector(
+  [taskSelectors.selectAll, getQueryArgument],
+  (tasks, { search_text: searchText, period }) => {
+    if (!searchText) {
+      return undefined;
+    }
+    const isInPeriod = (date: string) =>
+      !period || (period.first_day <= date && date <= period.last_day);
+    const doneTasks = filterByQuery(
+      tasks,
+      searchText,
+      task => task.title,
+    ).filter(
+      task =>
+        task.done_at && isInPeriod(getLocalDate(Date.parse(task.done_at))),
+    );
+    return sortByNumber(doneTasks, task => Date.parse(task.done_at!)).at(-1);
+  },
 );
 
 function filterItemsByTime(

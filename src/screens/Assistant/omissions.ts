@@ -1,11 +1,28 @@
-// What an answer does not cover. It depends on the query alone, so it holds for any records.
+// What an answer does not cover. A kind of record is named only if the account has one that the query could mean.
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '@/app/store';
+import { isOpen, needsAnswer } from '@/domain/reminders/occurrences';
+import { isManagedReminder } from '@/domain/reminders/sources';
+import { getDueDate } from '@/domain/tasks/task';
 import { addDays } from '@/domain/time';
 import type { AssistantQuery } from '@/redux/assistant/assistant';
+import { selectContactsById } from '@/redux/contacts/contacts';
+import { habitSelectors } from '@/redux/habits/habits';
+import { selectSharedSpaces } from '@/redux/money/spaces';
+import { involvesPerson } from '@/redux/reminders/personReminders';
+import { selectReminderHistories } from '@/redux/reminders/reminderLists';
+import { reminderSelectors } from '@/redux/reminders/reminders';
+import { taskSelectors } from '@/redux/tasks/tasks';
+import type { Schemas } from '@/services/api/types';
 import { formatList } from '@/text/phrases';
+import { filterByQuery } from '@/text/search';
 import {
   getAgendaRange,
+  getQueryArgument,
+  getTodayArgument,
   isLongerThanWeek,
-  type AgendaQuery,
+  selectMatchingItems,
+  SELECTOR_OPTIONS,
 } from './agendaItems';
 
 /** The server deletes older occurrences. */
@@ -20,47 +37,144 @@ function describeDeletedHistory(firstDate: string, today: string): Omission {
   );
 }
 
-function describeOmittedRepeats(query: AgendaQuery, today: string): Omission {
-  const { period, position, item_kind: itemKind } = query;
-  if (!period) {
-    return !position && itemKind !== 'task' && 'later dates of repeats';
-  }
-  const range = getAgendaRange(query, today);
-  // A repeating task has no next date until it is done.
-  const kinds = [
-    range.lastDate > today && 'task',
-    !position && isLongerThanWeek(range) && 'reminder',
-  ].filter(kind => kind && (!itemKind || kind === itemKind));
-  return (
-    kinds.length > 0 &&
-    `other dates of repeating ${kinds.map(kind => `${kind}s`).join(' or ')}`
-  );
-}
+const selectQueriedTasks = createSelector(
+  [taskSelectors.selectAll, getQueryArgument],
+  (tasks, query) =>
+    (query.item_kind ?? 'task') === 'task'
+      ? filterByQuery(
+          tasks.filter(task => !task.done_at),
+          query.search_text ?? '',
+          task => task.title,
+        )
+      : [],
+);
 
-function listAgendaOmissions(query: AgendaQuery, today: string): Omission[] {
-  const { item_kind: itemKind } = query;
-  if (query.is_overdue_only || itemKind === 'habit') {
-    return [];
-  }
-  const includesReminders = !itemKind || itemKind === 'reminder';
-  return [
-    !itemKind && !query.is_to_do_list && !query.search_text && 'habits',
-    includesReminders && !query.period && !query.position && 'missed reminders',
-    describeOmittedRepeats(query, today),
-    includesReminders &&
-      describeDeletedHistory(getAgendaRange(query, today).firstDate, today),
-  ];
-}
+const selectQueriedHistories = createSelector(
+  [selectReminderHistories, getQueryArgument],
+  (histories, query) =>
+    (query.item_kind ?? 'reminder') === 'reminder'
+      ? filterByQuery(
+          histories.toArray(),
+          query.search_text ?? '',
+          ([reminder]) => reminder.title,
+        ).filter(([reminder]) => !isManagedReminder(reminder))
+      : [],
+);
 
-function listOmissions(query: AssistantQuery, today: string): Omission[] {
+const selectOmittedRepeats = createSelector(
+  [
+    selectQueriedTasks,
+    selectQueriedHistories,
+    selectMatchingItems,
+    getQueryArgument,
+    getTodayArgument,
+  ],
+  (tasks, histories, items, query, today): Omission => {
+    const { period, position, item_kind: itemKind } = query;
+    const hasRepeatingTask = tasks.some(task => task.repeat_rule);
+    const hasRepeatingReminder = histories.some(
+      ([reminder]) => reminder.repeat_rule || reminder.lead,
+    );
+    if (!period) {
+      const recordCount = new Set(items.map(item => item.recordId)).size;
+      const hasRepeat =
+        hasRepeatingTask || hasRepeatingReminder || recordCount < items.length;
+      return (
+        hasRepeat &&
+        !position &&
+        itemKind !== 'task' &&
+        'later dates of repeats'
+      );
+    }
+    const range = getAgendaRange(query, today);
+    // A repeating task has no next date until it is done.
+    const kinds = [
+      hasRepeatingTask && range.lastDate > today && 'tasks',
+      hasRepeatingReminder &&
+        !position &&
+        isLongerThanWeek(range) &&
+        'reminders',
+    ].filter(Boolean);
+    return kinds.length > 0 && `other dates of repeating ${kinds.join(' or ')}`;
+  },
+  SELECTOR_OPTIONS,
+);
+
+const selectAgendaOmissions = createSelector(
+  [
+    selectQueriedTasks,
+    selectQueriedHistories,
+    habitSelectors.selectAll,
+    selectOmittedRepeats,
+    getQueryArgument,
+    getTodayArgument,
+  ],
+  (tasks, histories, habits, omittedRepeats, query, today): Omission[] => {
+    const { period, position, item_kind: itemKind } = query;
+    const hasMissedReminder = histories.some(([, occurrences = []]) =>
+      occurrences.some(
+        occurrence => needsAnswer(occurrence) && !isOpen(occurrence),
+      ),
+    );
+    const asksForEverything =
+      !itemKind && !query.is_to_do_list && !query.search_text;
+    return [
+      asksForEverything && habits.length > 0 && 'habits',
+      query.is_to_do_list &&
+        period !== null &&
+        tasks.some(task => !getDueDate(task)) &&
+        'tasks without a date',
+      hasMissedReminder && !period && !position && 'missed reminders',
+      omittedRepeats,
+      (itemKind ?? 'reminder') === 'reminder' &&
+        describeDeletedHistory(getAgendaRange(query, today).firstDate, today),
+    ];
+  },
+  SELECTOR_OPTIONS,
+);
+
+const selectFreeTimeOmissions = createSelector(
+  [reminderSelectors.selectAll, taskSelectors.selectAll],
+  (reminders, tasks): Omission[] => [
+    reminders.some(reminder => reminder.next_due_at) && 'reminders',
+    tasks.some(
+      task => !task.done_at && !(task.due_at && task.estimate_minutes),
+    ) && 'any task without a time or an estimate',
+  ],
+);
+
+const selectHasManagedReminder = createSelector(
+  [
+    selectReminderHistories,
+    selectContactsById,
+    (_state: RootState, query: Schemas['PersonQuery']) => query,
+  ],
+  (histories, contactsById, query) =>
+    filterByQuery(
+      histories.toArray().filter(([reminder]) => isManagedReminder(reminder)),
+      query.search_text ?? '',
+      ([reminder]) => `${reminder.title} ${reminder.body ?? ''}`,
+    ).some(history =>
+      involvesPerson(history, contactsById.get(query.contact_id)),
+    ),
+);
+
+function selectOmissions(
+  state: RootState,
+  query: AssistantQuery,
+  today: string,
+): Omission[] {
   switch (query.kind) {
     case 'agenda':
-      return listAgendaOmissions(query, today);
+      return query.is_overdue_only || query.item_kind === 'habit'
+        ? []
+        : selectAgendaOmissions(state, query, today);
     case 'free_time':
-      return ['reminders', 'any task without a time or an estimate'];
+      return selectFreeTimeOmissions(state);
     case 'person':
       return [
-        'team or appointment messages',
+        selectHasManagedReminder(state, query) &&
+          'team or appointment messages',
         describeDeletedHistory(query.period.first_day, today),
       ];
     case 'balances':
@@ -68,6 +182,7 @@ function listOmissions(query: AssistantQuery, today: string): Omission[] {
         query.contact_ids.length > 0 &&
           query.member_ids.length === 0 &&
           !query.space_id &&
+          selectSharedSpaces(state).length > 0 &&
           'shared costs',
       ];
     // The sentence of each of these states its whole scope.
@@ -81,11 +196,12 @@ function listOmissions(query: AssistantQuery, today: string): Omission[] {
 }
 
 /** Returns an empty text if the answer leaves nothing out. */
-export function describeOmissions(
+export function selectOmissionText(
+  state: RootState,
   query: AssistantQuery,
   today: string,
 ): string {
   return formatList(
-    listOmissions(query, today).filter(omission => omission !== false),
+    selectOmissions(state, query, today).filter(omission => omission !== false),
   );
 }

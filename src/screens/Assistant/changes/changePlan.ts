@@ -27,6 +27,8 @@ export interface PlanContext {
   timeZone: string;
   /** The occurrence that the card was first shown for. */
   occurrenceKey?: string;
+  /** Decides which occurrence a card without `occurrenceKey` means. Defaults to `now`. */
+  requestedAt?: number;
 }
 
 /** What the event editor asks and warns about before it saves or deletes. */
@@ -65,12 +67,19 @@ export type PlanResult = ChangePlan | Refusal;
 
 export const DELETED: Refusal = { reason: 'It has been deleted.' };
 export const ALREADY_DONE: Refusal = { reason: 'It’s already done.' };
-export const ALREADY_SKIPPED: Refusal = { reason: 'It’s already skipped.' };
 export const ALREADY_MOVED: Refusal = { reason: 'It’s already set for then.' };
 export const NO_TIME_OF_DAY: Refusal = {
   reason: 'It has no time of day. Name a day instead.',
 };
 export const TIME_PASSED: Refusal = { reason: 'That time has passed.' };
+
+/** It names the occurrence, because the card is still shown when the next one is due. */
+export function refuseClosedOccurrence(
+  status: 'done' | 'skipped',
+  due: DueValue,
+): Refusal {
+  return { reason: `It’s already ${status} for ${formatDue(due)}.` };
+}
 
 export function isRefusal(result: object): result is Refusal {
   return 'reason' in result;

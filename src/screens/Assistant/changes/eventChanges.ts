@@ -52,14 +52,14 @@ import {
 function findTargetDate(
   series: CalendarEvent[],
   card: ChangeCard,
-  { now, occurrenceKey }: PlanContext,
+  { now, occurrenceKey, requestedAt = now }: PlanContext,
 ): EventDate | undefined {
   if (occurrenceKey) {
     return findSeriesDate(series, occurrenceKey);
   }
   return card.date
     ? listDatesInInterval(series, createDateRange(card.date))[0]
-    : findCurrentDate(series, now);
+    : findCurrentDate(series, requestedAt);
 }
 
 function describeTimes(values: EventFormValues): string {

@@ -184,7 +184,9 @@ test('a card does not pass on to the next dose once its own is confirmed', () =>
 
   store.dispatch(confirmOccurrence(buildOccurrenceTarget(RECORDS.reminder)));
 
-  expect(getPlan(card)).toBe(ALREADY_DONE);
+  expect(getPlan(card)).toEqual({
+    reason: 'It’s already done for Fri 8 Jan, 08:00.',
+  });
 });
 
 test('a card does not pay the next month once its own is settled', () => {

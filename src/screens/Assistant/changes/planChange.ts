@@ -47,6 +47,7 @@ export function planChange(
   const plan = PLANNERS_BY_KIND[card.target_kind](state, card, {
     ...context,
     occurrenceKey: snapshot?.occurrenceKey,
+    requestedAt: state.assistant.requestTimes[card.id],
   });
   if (plan === ALREADY_MOVED && card.shift_minutes) {
     return NO_TIME_OF_DAY;

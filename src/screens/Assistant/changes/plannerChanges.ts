@@ -14,10 +14,10 @@ import {
   addToast,
   ALREADY_DONE,
   ALREADY_MOVED,
-  ALREADY_SKIPPED,
   DELETED,
   formatDue,
   moveDue,
+  refuseClosedOccurrence,
   type ChangeCard,
   type PlanContext,
   type PlanResult,
@@ -82,7 +82,7 @@ export function planTaskChange(
 export function planHabitChange(
   state: RootState,
   card: ChangeCard,
-  { now, occurrenceKey }: PlanContext,
+  { now, occurrenceKey, requestedAt = now }: PlanContext,
 ): PlanResult {
   const habit = habitSelectors.selectById(state, card.target_id);
   if (!habit) {
@@ -102,11 +102,11 @@ export function planHabitChange(
     };
   }
   const today = getLocalDate(now);
-  const date = occurrenceKey ?? card.date ?? today;
+  const date = occurrenceKey ?? card.date ?? getLocalDate(requestedAt);
   const status = card.action === 'complete' ? 'done' : 'skipped';
   const currentStatus = getCheckInStatus(habit, date);
   if (currentStatus === 'done' || currentStatus === status) {
-    return currentStatus === 'done' ? ALREADY_DONE : ALREADY_SKIPPED;
+    return refuseClosedOccurrence(currentStatus, { date, time: null });
   }
   if (status === 'done' && date > today) {
     return { reason: 'A day can’t be checked off before it comes.' };

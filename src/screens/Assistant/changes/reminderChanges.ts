@@ -37,13 +37,12 @@ import { describeTodayChange } from '@/text/reminders/todayChanges';
 import { selectReminderRecipients } from '../recipients';
 import {
   addToast,
-  ALREADY_DONE,
   ALREADY_MOVED,
-  ALREADY_SKIPPED,
   DELETED,
   formatDue,
   isRefusal,
   moveDue,
+  refuseClosedOccurrence,
   TIME_PASSED,
   toDateAndTime,
   type ChangeCard,
@@ -167,11 +166,12 @@ function planOccurrenceChange(
   card: ChangeCard,
   now: number,
 ): ChangeEffect | Refusal {
+  const due = toDateAndTime(item.scheduledAt);
   switch (item.occurrence?.status) {
     case 'acknowledged':
-      return ALREADY_DONE;
+      return refuseClosedOccurrence('done', due);
     case 'cancelled':
-      return ALREADY_SKIPPED;
+      return refuseClosedOccurrence('skipped', due);
     case 'paused':
       return { reason: 'It was paused then.' };
   }

@@ -73,19 +73,19 @@ export function selectTargetItem(
   state: RootState,
   reminder: Reminder,
   card: ChangeCard,
-  { now, occurrenceKey }: PlanContext,
+  { now, occurrenceKey, requestedAt = now }: PlanContext,
 ): ReminderItem | undefined {
   const occurrences = selectReminderOccurrences(state, reminder.id);
   if (occurrenceKey) {
     return findItemByKey(reminder, occurrences, occurrenceKey);
   }
-  const today = getLocalDate(now, reminder.time_zone);
+  const today = getLocalDate(requestedAt, reminder.time_zone);
   const listItems = (date: string) =>
     listDayItems(reminder, occurrences, card, date);
   const items = listItems(card.date ?? today);
   if (card.action === 'complete' && (reminder.repeat_rule || reminder.lead)) {
     const dueItems = items.filter(
-      item => item.scheduledAt <= now + EARLY_COMPLETION_MS,
+      item => item.scheduledAt <= requestedAt + EARLY_COMPLETION_MS,
     );
     return dueItems.at(-1) ?? items.find(item => item.key.local_date <= today);
   }

@@ -13,10 +13,15 @@ import {
   formatRelativeDate,
   formatTime,
 } from '@/text/dates';
-import { describeFilter } from '@/text/money/periods';
+import { describeFilter, describePeriod } from '@/text/money/periods';
 import { formatCount, joinWithCommas, joinWords } from '@/text/phrases';
 import { TASK_SECTION_TITLES } from '@/text/planner/tasks';
-import { isCalendarItem, selectAgenda, type AgendaEntry } from '../../agenda';
+import {
+  isCalendarItem,
+  selectAgenda,
+  selectLastDoneTask,
+  type AgendaEntry,
+} from '../../agenda';
 import { getAgendaRange } from '../../agendaItems';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
@@ -29,6 +34,7 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
   );
   const { period, item_kind: itemKind, position } = query;
   const today = getLocalDate(now);
+  const doneTask = useAppSelector(state => selectLastDoneTask(state, query));
   const range = getAgendaRange(query, today);
   useLoadPhoneEvents(range.firstDate, range.lastDate);
   const overdueCount = period
@@ -69,7 +75,11 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
     if (position && entry) {
       return `Your ${position} task is ${entry.title}.`;
     }
-    const noneText = itemKind ? `no ${noun}s` : 'nothing';
+    if (!entry && doneTask) {
+      const doneDate = getLocalDate(Date.parse(doneTask.done_at!));
+      return `You marked ${doneTask.title} done ${describePeriod({ first_day: doneDate, last_day: doneDate }, today)}.`;
+    }
+    const noneText = itemKind ? `no ${noun}s` : 'nothing planned';
     const upcomingText = entries.every(
       other => isCalendarItem(other) && other.endAt >= now,
     )

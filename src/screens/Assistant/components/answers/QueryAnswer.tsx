@@ -1,6 +1,7 @@
 import { Text } from '@/components';
 import { getLocalDate } from '@/domain/time';
-import { describeOmissions } from '../../omissions';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectOmissionText } from '../../omissions';
 import { AgendaAnswer } from './AgendaAnswer';
 import type { AnswerProps } from './AnswerList';
 import { AttendanceAnswer } from './AttendanceAnswer';
@@ -15,7 +16,9 @@ import { SpendingAnswer } from './SpendingAnswer';
 
 /** Answers from the store, so an answer follows later changes to the records. */
 export function QueryAnswer({ query, now }: AnswerProps) {
-  const omissionText = describeOmissions(query, getLocalDate(now));
+  const omissionText = useAppSelector(state =>
+    selectOmissionText(state, query, getLocalDate(now)),
+  );
   return (
     <>
       <AnswerContent query={query} now={now} />

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Banner, Text } from '@/components';
 import { getLocalDate } from '@/domain/time';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import {
+  cardChanged,
+  selectIsCardFromEarlierDay,
+} from '@/redux/assistant/assistant';
 import {
   saveSettlement,
   selectDuplicateSettlements,
@@ -13,6 +18,7 @@ import { selectSpaceMembers, spaceSelectors } from '@/redux/money/spaces';
 import { formatRelativeDate } from '@/text/dates';
 import { formatMoney } from '@/text/money/amounts';
 import { createMemberNames, describeDebt } from '@/text/money/spaces';
+import { joinWords } from '@/text/phrases';
 import { BeforeAndAfter } from './BeforeAndAfter';
 import { buildDateChip } from './detailChips';
 import { ProposalCard, type ProposalProps } from './ProposalCard';
@@ -25,6 +31,10 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
     to_member_id: secondId,
   } = card;
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isFromEarlierDay = useAppSelector(state =>
+    selectIsCardFromEarlierDay(state, card.id, now),
+  );
   const space = useAppSelector(state =>
     spaceSelectors.selectById(state, spaceId),
   );
@@ -44,7 +54,7 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
     ...cardFields,
     from_member_id: payerId,
     to_member_id: payeeId,
-    amount: card.amount ?? getDebt(payerId, payeeId),
+    amount: card.amount ?? (isFromEarlierDay ? 0 : getDebt(payerId, payeeId)),
   };
   const settlement = useAppSelector(state =>
     settlementSelectors.selectById(state, card.id),
@@ -52,6 +62,22 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
   const isDuplicate = useAppSelector(
     state => selectDuplicateSettlements(state, draft).length > 0,
   );
+
+  // "The whole debt" is resolved once, so that a later expense cannot change who paid or how much.
+  useEffect(() => {
+    if (draft.amount > 0 && (card.amount === null || !card.is_payer_stated)) {
+      dispatch(
+        cardChanged({
+          ...card,
+          from_member_id: payerId,
+          to_member_id: payeeId,
+          is_payer_stated: true,
+          amount: draft.amount,
+        }),
+      );
+    }
+  }, [dispatch, card, payerId, payeeId, draft.amount]);
+
   if (!space) {
     return <Banner title="This repayment’s space isn’t on this phone" />;
   }
@@ -69,7 +95,10 @@ export function RepaymentProposal({ card, now }: ProposalProps<'repayment'>) {
 
   function findError(): string | undefined {
     if (draft.amount === 0) {
-      return 'Nothing is owed that way. Tap Edit to enter an amount.';
+      return joinWords(
+        owedAmount <= 0 && 'Nothing is owed that way.',
+        'Tap Edit to enter an amount.',
+      );
     }
     return isDuplicate
       ? 'This is already recorded. Tap Edit if it was paid twice.'

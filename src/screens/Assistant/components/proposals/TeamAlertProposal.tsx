@@ -5,7 +5,10 @@ import { SkippedStepBanners } from '@/components/reminders/SkippedStepBanners';
 import { SenderNote } from '@/components/reminders/SenderNote';
 import { SendLimitBanners } from '@/components/reminders/SendLimitBanners';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { cardChanged } from '@/redux/assistant/assistant';
+import {
+  cardChanged,
+  selectIsCardFromEarlierDay,
+} from '@/redux/assistant/assistant';
 import { createTeamAlert, teamAlertSelectors } from '@/redux/teams/teamAlerts';
 import { selectTeamMembers, teamSelectors } from '@/redux/teams/teams';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
@@ -36,6 +39,9 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
   const members = useAppSelector(state =>
     selectTeamMembers(state, values.teamId),
   );
+  const isFromEarlierDay = useAppSelector(state =>
+    selectIsCardFromEarlierDay(state, card.id, now),
+  );
   const { send_at: sendTime } = alert ?? draft;
   const sendAt = sendTime ? Date.parse(sendTime) : null;
   const timeText =
@@ -45,8 +51,11 @@ export function TeamAlertProposal({ card, now }: ProposalProps<'team_alert'>) {
     if (members.length === 0) {
       return getErrorCodeMessage('team_is_empty');
     }
-    return sendAt !== null && sendAt <= now
-      ? PAST_TIME_MESSAGE
+    if (sendAt !== null && sendAt <= now) {
+      return PAST_TIME_MESSAGE;
+    }
+    return isFromEarlierDay
+      ? 'This was written on an earlier day. Tap Edit to check that it’s still right.'
       : findValidationError(createAlertSchema(now), values);
   }
 
