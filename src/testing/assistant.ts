@@ -42,6 +42,25 @@ export function receiveReply(
   store.dispatch(replyReceived({ id, reply: buildReply(fields), requestedAt }));
 }
 
+export function buildChangeCard(
+  fields: Partial<Schemas['ChangeCard']> &
+    Pick<Schemas['ChangeCard'], 'action' | 'target_kind' | 'target_id'>,
+): Schemas['ChangeCard'] {
+  return {
+    kind: 'change',
+    id: createId(),
+    target_name: 'Name on the server',
+    date: null,
+    hours: null,
+    new_date: null,
+    new_time: null,
+    new_end_time: null,
+    shift_minutes: null,
+    amount: null,
+    ...fields,
+  };
+}
+
 export function buildAgendaQuery(
   fields: Partial<Schemas['AgendaQuery']>,
 ): Schemas['AgendaQuery'] {

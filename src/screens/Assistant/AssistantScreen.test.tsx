@@ -6,7 +6,6 @@ import { buildAgendaQuery, receiveReply } from '@/testing/assistant';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
 import { buildSpace } from '@/testing/money';
 import { buildEvent, buildHabit, buildTask } from '@/testing/planRecords';
-import { buildReminder } from '@/testing/records';
 import { SAMPLE_ACCOUNT } from '@/testing/sampleAccount';
 
 jest.mock(
@@ -122,15 +121,6 @@ test('an answer about a period before the stored history says so', async () => {
 });
 
 test('an answer about a client says that it omits appointment messages', async () => {
-  await app.receiveRecords({
-    reminders: [
-      buildReminder({
-        source_kind: 'appointment',
-        recipient_ids: [contact.id],
-      }),
-    ],
-  });
-
   await showAnswer({
     kind: 'person',
     contact_id: contact.id,

@@ -13,8 +13,10 @@ import { involvesPerson } from '@/redux/reminders/personReminders';
 import { selectReminderHistories } from '@/redux/reminders/reminderLists';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { taskSelectors } from '@/redux/tasks/tasks';
+import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
+import { teamSelectors } from '@/redux/teams/teams';
 import type { Schemas } from '@/services/api/types';
-import { formatList } from '@/text/phrases';
+import { formatList, joinWords } from '@/text/phrases';
 import { filterByQuery } from '@/text/search';
 import {
   getAgendaRange,
@@ -143,20 +145,34 @@ const selectFreeTimeOmissions = createSelector(
   ],
 );
 
-const selectHasManagedReminder = createSelector(
+/** Events are checked too, because an event may have no reminder record yet. */
+const selectHasManagedMessage = createSelector(
   [
     selectReminderHistories,
     selectContactsById,
+    teamSelectors.selectAll,
+    selectEventsByAttendeeId,
     (_state: RootState, query: Schemas['PersonQuery']) => query,
   ],
-  (histories, contactsById, query) =>
-    filterByQuery(
-      histories.toArray().filter(([reminder]) => isManagedReminder(reminder)),
-      query.search_text ?? '',
-      ([reminder]) => `${reminder.title} ${reminder.body ?? ''}`,
-    ).some(history =>
-      involvesPerson(history, contactsById.get(query.contact_id)),
-    ),
+  (histories, contactsById, teams, eventsByAttendeeId, query) => {
+    const { contact_id: contactId } = query;
+    const reminders = histories
+      .toArray()
+      .filter(history => involvesPerson(history, contactsById.get(contactId)))
+      .map(([reminder]) => reminder)
+      .filter(isManagedReminder);
+    const teamIds = teams
+      .filter(team => team.member_ids.includes(contactId))
+      .map(team => team.id);
+    const events = [contactId, ...teamIds].flatMap(
+      id => eventsByAttendeeId.get(id) ?? [],
+    );
+    const texts = [
+      ...reminders.map(({ title, body }) => joinWords(title, body)),
+      ...events.map(({ title }) => title),
+    ];
+    return filterByQuery(texts, query.search_text ?? '', String).length > 0;
+  },
 );
 
 function selectOmissions(
@@ -173,8 +189,7 @@ function selectOmissions(
       return selectFreeTimeOmissions(state);
     case 'person':
       return [
-        selectHasManagedReminder(state, query) &&
-          'team or appointment messages',
+        selectHasManagedMessage(state, query) && 'team or appointment messages',
         describeDeletedHistory(query.period.first_day, today),
       ];
     case 'balances':

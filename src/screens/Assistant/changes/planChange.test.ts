@@ -1,5 +1,4 @@
 import type { AppStore } from '@/app/store';
-import { createId } from '@/domain/ids';
 import { selectCardStatus, snapshotTaken } from '@/redux/assistant/assistant';
 import { payBill } from '@/redux/bills/billPayments';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
@@ -7,6 +6,7 @@ import { updateEvent } from '@/redux/events/events';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { deleteTask } from '@/redux/tasks/tasks';
+import { buildChangeCard } from '@/testing/assistant';
 import { buildBill, buildSpace } from '@/testing/money';
 import { buildEvent, buildHabit, buildTask } from '@/testing/planRecords';
 import {
@@ -65,22 +65,12 @@ function buildCard(
   kind: ChangeCard['target_kind'],
   fields: Partial<ChangeCard> = {},
 ): ChangeCard {
-  return {
-    kind: 'change',
-    id: createId(),
+  return buildChangeCard({
     action,
     target_kind: kind,
     target_id: RECORDS[kind].id,
-    target_name: 'Name on the server',
-    date: null,
-    hours: null,
-    new_date: null,
-    new_time: null,
-    new_end_time: null,
-    shift_minutes: null,
-    amount: null,
     ...fields,
-  };
+  });
 }
 
 function getPlan(card: ChangeCard) {

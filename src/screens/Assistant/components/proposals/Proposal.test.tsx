@@ -6,7 +6,7 @@ import { DAY_MS } from '@/domain/time';
 import type { AssistantReply } from '@/redux/assistant/assistant';
 import { buildExpense, expenseSelectors } from '@/redux/money/expenses';
 import type { Schemas } from '@/services/api/types';
-import { receiveReply } from '@/testing/assistant';
+import { buildChangeCard, receiveReply } from '@/testing/assistant';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
 import { buildExpenseCreate } from '@/testing/money';
 import { buildOccurrence, buildReminder } from '@/testing/records';
@@ -148,21 +148,11 @@ describe('a repayment of the whole debt', () => {
 });
 
 describe('a completion that was already done yesterday', () => {
-  const card: Schemas['ChangeCard'] = {
-    kind: 'change',
-    id: createId(),
+  const card = buildChangeCard({
     action: 'complete',
     target_kind: 'habit',
     target_id: SAMPLE_ACCOUNT.habits[0].id,
-    target_name: 'Name on the server',
-    date: null,
-    hours: null,
-    new_date: null,
-    new_time: null,
-    new_end_time: null,
-    shift_minutes: null,
-    amount: null,
-  };
+  });
 
   test('does not offer the habit’s check-in of today', async () => {
     await showReply({ cards: [card] }, YESTERDAY);
