@@ -1,26 +1,35 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { mutationRemoved, writeQueued } from '@/redux/cache/cacheSlice';
+import { MAX_REQUEST_COUNT } from './batches';
 
-/** Joins the writes that one outermost `dispatch` queues into one mutation, and removes them if it throws. */
+/**
+ * Joins the writes that one outermost `dispatch` queues into one mutation per `MAX_REQUEST_COUNT` writes, and
+ * removes them if it throws.
+ */
 export const mutationMiddleware: Middleware = () => next => {
   let depth = 0;
-  let mutationId: string | undefined;
+  let writeCount = 0;
+  let mutationIds: string[] = [];
   return action => {
     depth++;
     try {
       if (!writeQueued.match(action)) {
         return next(action);
       }
-      mutationId ??= action.payload.id;
-      return next(writeQueued({ ...action.payload, id: mutationId }));
+      if (writeCount % MAX_REQUEST_COUNT === 0) {
+        mutationIds.push(action.payload.id);
+      }
+      writeCount++;
+      return next(writeQueued({ ...action.payload, id: mutationIds.at(-1)! }));
     } catch (error) {
-      if (depth === 1 && mutationId) {
-        next(mutationRemoved(mutationId));
+      if (depth === 1) {
+        mutationIds.forEach(id => next(mutationRemoved(id)));
       }
       throw error;
     } finally {
       if (--depth === 0) {
-        mutationId = undefined;
+        writeCount = 0;
+        mutationIds = [];
       }
     }
   };

@@ -28,6 +28,7 @@ import {
   listQueuedWrites,
   rejectFirstMutation,
 } from '@/testing/store';
+import { MAX_REQUEST_COUNT } from './batches';
 import { listDiscardedMutations, listSendableMutations } from './dependencies';
 import { groupWrites } from './writeQueue';
 import { getMutationLabel } from './writes';
@@ -47,6 +48,12 @@ function queueTwoWrites() {
   store.dispatch(updateContact(dad.id, { name: 'Father' }));
 }
 
+function queueWritesOverLimit() {
+  for (let index = 0; index <= MAX_REQUEST_COUNT; index++) {
+    store.dispatch(updateContact(dad.id, { name: `Dad ${index}` }));
+  }
+}
+
 beforeEach(() => {
   store = createTestStore({ contacts: [dad] });
 });
@@ -58,15 +65,27 @@ test('each outermost dispatch is one mutation', () => {
   expect(getMutations().map(({ writes }) => writes.length)).toEqual([2, 1]);
 });
 
-test('an action that throws queues nothing', () => {
-  const action = groupWrites(() => {
-    queueTwoWrites();
-    throw new Error('action failed');
-  });
+test('an action over the request limit continues in another mutation', () => {
+  store.dispatch(groupWrites(queueWritesOverLimit));
 
-  expect(() => store.dispatch(action)).toThrow('action failed');
-  expect(getMutations()).toEqual([]);
+  expect(getMutations().map(({ writes }) => writes.length)).toEqual([
+    MAX_REQUEST_COUNT,
+    1,
+  ]);
 });
+
+test.each([queueTwoWrites, queueWritesOverLimit])(
+  'an action that throws after %p queues nothing',
+  queueWrites => {
+    const action = groupWrites(() => {
+      queueWrites();
+      throw new Error('action failed');
+    });
+
+    expect(() => store.dispatch(action)).toThrow('action failed');
+    expect(getMutations()).toEqual([]);
+  },
+);
 
 test('a deletion can be sent at once', () => {
   store.dispatch(deleteContact(dad));
