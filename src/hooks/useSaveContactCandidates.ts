@@ -1,7 +1,6 @@
 import { createId } from '@/domain/ids';
 import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { createContact, updateContact } from '@/redux/contacts/contacts';
-import { groupWrites } from '@/redux/sync/writeQueue';
 import { useAppDispatch } from './useStore';
 
 /** Returns a function that creates the contacts that are not saved yet, and returns the ids of all. */
@@ -35,6 +34,6 @@ export function useSaveContactCandidates({ areClients = false } = {}): (
     return id;
   }
 
-  return candidates =>
-    dispatch(groupWrites(() => [...new Set(candidates.map(saveCandidate))]));
+  // Each contact is a mutation of its own, so that a rejected address does not reject the other contacts.
+  return candidates => [...new Set(candidates.map(saveCandidate))];
 }

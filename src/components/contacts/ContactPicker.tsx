@@ -17,9 +17,8 @@ import { createId } from '@/domain/ids';
 import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { useDisclosure, type Disclosure } from '@/hooks/useDisclosure';
 import { useSaveContactCandidates } from '@/hooks/useSaveContactCandidates';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedContacts } from '@/redux/contacts/contacts';
-import { groupWrites } from '@/redux/sync/writeQueue';
 import { describeContact, searchContacts } from '@/text/contacts';
 import { AddressBookSheet } from './AddressBookSheet';
 
@@ -52,7 +51,6 @@ export function ContactPicker({
   const contacts = useAppSelector(selectSortedContacts);
   const [query, setQuery] = useState('');
   const [newContactId, setNewContactId] = useState<string>();
-  const dispatch = useAppDispatch();
   const addressBookSheet = useDisclosure();
   const saveCandidates = useSaveContactCandidates();
 
@@ -100,9 +98,7 @@ export function ContactPicker({
     return (
       <AddressBookSheet
         allowsSeveral={Boolean(onAddSeveral)}
-        onChoose={candidates =>
-          dispatch(groupWrites(() => addCandidates(candidates)))
-        }
+        onChoose={addCandidates}
         onClose={addressBookSheet.close}
       />
     );
