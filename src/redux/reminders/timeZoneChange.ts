@@ -51,7 +51,7 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
     dispatch(updateAccount(user, { time_zone: timeZone }));
     for (const task of taskSelectors.selectAll(getState())) {
       if (task.due_at && !task.done_at) {
-        const due = toDueValue(task, user.time_zone);
+        const due = toDueValue(task, task.due_time_zone ?? user.time_zone);
         const scheduledFields =
           task.repeat_rule && !task.scheduled_date
             ? toScheduledFields(due)
@@ -60,6 +60,7 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
           updateTask(task.id, {
             ...toDueFields(due, timeZone),
             ...scheduledFields,
+            due_time_zone: timeZone,
           }),
         );
       }

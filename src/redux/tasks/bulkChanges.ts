@@ -11,6 +11,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatCount } from '@/text/phrases';
 import { planCompletion } from './taskCompletion';
 import {
+  addDueTimeZone,
   keepSchedule,
   listCascadedDeletions,
   taskSelectors,
@@ -30,9 +31,15 @@ export function updateTasks(
   getFields: (task: Task) => TaskDraft,
 ): BulkAction {
   return (dispatch, getState, { platform }) => {
+    const timeZone = platform.device.getTimeZone();
     const plans = selectTasks(getState(), ids)
       .map(task =>
-        planUpdate(getState(), task, getFields(task), platform.clock.now()),
+        planUpdate(
+          getState(),
+          task,
+          addDueTimeZone(getFields(task), timeZone, task),
+          platform.clock.now(),
+        ),
       )
       .filter(({ body }) => Object.keys(body.changes).length > 0);
     return dispatch(
@@ -43,9 +50,12 @@ export function updateTasks(
 
 export function completeTasks(ids: string[]): BulkAction {
   return (dispatch, getState, { platform }) => {
+    const timeZone = platform.device.getTimeZone();
     const plans = selectTasks(getState(), ids)
       .filter(task => !task.done_at)
-      .map(task => planCompletion(getState(), task, platform.clock.now()));
+      .map(task =>
+        planCompletion(getState(), task, platform.clock.now(), timeZone),
+      );
     const completions = plans.map(({ body, change }) => ({
       ...body,
       id: change.id,

@@ -30,9 +30,18 @@ interface Completion {
 }
 
 /** Returns the request body that completes `task`, and the changes that the server will make. */
-export function planCompletion(state: RootState, task: Task, now: number) {
+export function planCompletion(
+  state: RootState,
+  task: Task,
+  now: number,
+  phoneTimeZone: string,
+) {
   const doneAt = toIsoInstant(now);
-  const successor = createSuccessor(task, now);
+  const successor = createSuccessor(
+    // `scheduled_time` is read on the phone's wall clock.
+    task.scheduled_time ? { ...task, due_time_zone: phoneTimeZone } : task,
+    now,
+  );
   const change: RecordChange = {
     entity: 'tasks',
     id: task.id,
@@ -74,6 +83,7 @@ export function completeTask(id: string): AppThunk<Completion> {
       getState(),
       task,
       platform.clock.now(),
+      platform.device.getTimeZone(),
     );
     const undo = dispatch(
       queueUndoableWrite({

@@ -51,7 +51,25 @@ const taskWrites = createEntityWrites({
   getLabel: task => task.title,
 });
 
-export const createTask = taskWrites.createRecord;
+export function createTask(body: Schemas['TaskCreate']): AppThunk {
+  return (dispatch, _getState, { platform }) =>
+    dispatch(
+      taskWrites.createRecord(
+        addDueTimeZone(body, platform.device.getTimeZone()),
+      ),
+    );
+}
+
+/** Records that a `due_at` which differs from that of `task` was set in `timeZone`, unless `fields` names a zone. */
+export function addDueTimeZone<Fields extends TaskDraft>(
+  fields: Fields,
+  timeZone: string,
+  task?: Task,
+): Fields {
+  return fields.due_at && fields.due_at !== task?.due_at
+    ? { due_time_zone: timeZone, ...fields }
+    : fields;
+}
 
 /** Adds the start of the repeat to a new due date, which alone does not move later repeats. */
 export function keepSchedule(task: Task, fields: TaskDraft): TaskDraft {
@@ -61,10 +79,15 @@ export function keepSchedule(task: Task, fields: TaskDraft): TaskDraft {
 }
 
 export function updateTask(id: string, fields: TaskDraft): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { platform }) => {
     const task = taskSelectors.selectById(getState(), id);
     if (task) {
-      dispatch(taskWrites.updateRecord(id, keepSchedule(task, fields)));
+      const changes = addDueTimeZone(
+        fields,
+        platform.device.getTimeZone(),
+        task,
+      );
+      dispatch(taskWrites.updateRecord(id, keepSchedule(task, changes)));
     }
   };
 }

@@ -40,6 +40,8 @@ class Task(OwnedRecord):
     list_id: Mapped[UUID | None] = mapped_column(ForeignKey("task_lists.id", ondelete="SET NULL"), index=True)
     due_date: Mapped[date | None]
     due_at: Mapped[datetime | None]
+    due_time_zone: Mapped[str | None]
+    """The zone in which `due_at` was set. Null means the owner's."""
     priority: Mapped[TaskPriority]
     estimate_minutes: Mapped[int | None]
     repeat_rule: Mapped[str | None]

@@ -14,6 +14,7 @@ from belfry.core.schemas import (
     RequestSchema,
     ResponseSchema,
     TimeOfDay,
+    TimeZoneName,
     Title,
 )
 from belfry.planner.tasks.models import TaskListColor, TaskPriority
@@ -31,6 +32,9 @@ class TaskFields(RequestSchema):
     list_id: UUID | None = None
     due_date: CalendarDate | None = None
     due_at: Instant | None = None
+    due_time_zone: TimeZoneName | None = Field(
+        default=None, description="The zone in which `due_at` was set. Null means the account's."
+    )
     priority: TaskPriority = TaskPriority.MEDIUM
     estimate_minutes: EstimateMinutes | None = None
     repeat_rule: RepeatRule | None = None
@@ -79,6 +83,7 @@ class TaskRecord(ResponseSchema):
     list_id: UUID | None
     due_date: date | None
     due_at: datetime | None
+    due_time_zone: str | None = None
     priority: TaskPriority
     estimate_minutes: int | None
     repeat_rule: str | None

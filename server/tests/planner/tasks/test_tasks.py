@@ -35,6 +35,12 @@ def test_due_time_replaces_the_due_date(account, task_id):
     assert account.get_record("tasks", task_id)["due_date"] is None
 
 
+def test_due_time_is_synced_with_its_time_zone(account, task_id):
+    account.patch(f"/tasks/{task_id}", {"due_at": "2027-01-09T12:00:00Z", "due_time_zone": "Asia/Tokyo"})
+
+    assert account.get_record("tasks", task_id)["due_time_zone"] == "Asia/Tokyo"
+
+
 def test_due_date_and_due_time_together_are_refused(account, task_id):
     response = account.patch(f"/tasks/{task_id}", {"due_at": DONE_AT, "due_date": "2027-01-09"})
 

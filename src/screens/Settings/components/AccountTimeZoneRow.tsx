@@ -34,7 +34,7 @@ export function AccountTimeZoneRow() {
       <TimeZoneRow value={user.time_zone} onChange={setTimeZone} />
       {timeZone && timeZone !== user.time_zone && (
         <ActionSheet
-          title="Move your repeating reminders too?"
+          title="Move your tasks and repeating reminders too?"
           onClose={() => setTimeZone(null)}
           actions={[
             {
