@@ -47,7 +47,7 @@ import {
   billSchema,
   DEFAULT_BILL_LEAD,
   type BillValues,
-} from '@/forms/billForm';
+} from '@/forms/money/billForm';
 import { BillSharingCard } from './components/BillSharingCard';
 import { NewPaymentBanner } from './components/NewPaymentBanner';
 

@@ -1,6 +1,6 @@
 import type { Bill } from '@/domain/bills';
-import type { BillValues } from '@/forms/billForm';
-import type { SplitValues } from '@/forms/splitForm';
+import type { BillValues } from '@/forms/money/billForm';
+import type { SplitValues } from '@/forms/money/splitForm';
 import type { ScreenTable } from '@/navigation/routes';
 import { BillEditorScreen } from './BillEditorScreen';
 import { BillsScreen } from './BillsScreen';

@@ -2,7 +2,7 @@ import { Card, EditorScreen, FormTextField, showToast } from '@/components';
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Category, Space } from '@/domain/money/types';
-import { createCategorySchema } from '@/forms/categorySchema';
+import { createCategorySchema } from '@/forms/money/categorySchema';
 import {
   useEditedRecord,
   type RecordStatus,

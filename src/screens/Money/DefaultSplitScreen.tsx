@@ -9,7 +9,7 @@ import {
   parseSplit,
   SPLIT_MODE_LABELS,
   type SplitValues,
-} from '@/forms/splitForm';
+} from '@/forms/money/splitForm';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';

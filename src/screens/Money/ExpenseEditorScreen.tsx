@@ -47,7 +47,7 @@ import {
   buildExpenseValues,
   createExpenseSchema,
   type ExpenseValues,
-} from '@/forms/expenseForm';
+} from '@/forms/money/expenseForm';
 import { useCategoryProposal } from './useCategoryProposal';
 import { useSpaceChoice } from './useSpaceChoice';
 

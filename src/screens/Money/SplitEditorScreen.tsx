@@ -6,7 +6,7 @@ import {
   findSplitProblem,
   SPLIT_MODE_LABELS,
   type SplitValues,
-} from '@/forms/splitForm';
+} from '@/forms/money/splitForm';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useIsNarrow } from '@/hooks/layout/useIsNarrow';
 import type { ScreenProps } from '@/navigation/routes';

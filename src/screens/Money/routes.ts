@@ -7,7 +7,7 @@ import { DefaultSplitScreen } from './DefaultSplitScreen';
 import { ExpenseEditorScreen } from './ExpenseEditorScreen';
 import { ExpenseSearchScreen } from './ExpenseSearchScreen';
 import { SplitEditorScreen } from './SplitEditorScreen';
-import type { SplitSide, SplitValues } from '@/forms/splitForm';
+import type { SplitSide, SplitValues } from '@/forms/money/splitForm';
 
 export type MoneyRoutes = {
   /** Shows the personal space by default. */

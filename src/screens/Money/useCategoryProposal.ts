@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDebouncedResult } from '@/hooks/useDebouncedResult';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
-import type { ExpenseValues } from '@/forms/expenseForm';
+import type { ExpenseValues } from '@/forms/money/expenseForm';
 
 const PROPOSAL_DELAY_MS = 250;
 

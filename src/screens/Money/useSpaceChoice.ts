@@ -1,9 +1,12 @@
 import { useRef } from 'react';
 import { getDefaultSplit } from '@/domain/money/savedSplits';
 import type { Space } from '@/domain/money/types';
-import type { ExpenseValues } from '@/forms/expenseForm';
-import { moveSplitValues } from '@/forms/movedSplit';
-import { buildSavedSplitValues, type SplitValues } from '@/forms/splitForm';
+import type { ExpenseValues } from '@/forms/money/expenseForm';
+import { moveSplitValues } from '@/forms/money/movedSplit';
+import {
+  buildSavedSplitValues,
+  type SplitValues,
+} from '@/forms/money/splitForm';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useToday } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';

@@ -17,9 +17,9 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteHabit, habitSelectors } from '@/redux/habits/habits';
 import { describeHabitSchedule } from '@/text/planner/habits';
-import { HabitHeatMap } from './components/HabitHeatMap';
-import { HabitMonth } from './components/HabitMonth';
-import { HabitSummaryCard } from './components/HabitSummaryCard';
+import { HabitHeatMap } from './habits/HabitHeatMap';
+import { HabitMonth } from './habits/HabitMonth';
+import { HabitSummaryCard } from './habits/HabitSummaryCard';
 
 export function HabitDetailScreen({
   navigation,

@@ -22,8 +22,8 @@ import {
   updateHabit,
 } from '@/redux/habits/habits';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
-import { HabitIconPicker } from './components/HabitIconPicker';
-import { HabitScheduleFields } from './components/HabitScheduleFields';
+import { HabitIconPicker } from './habits/HabitIconPicker';
+import { HabitScheduleFields } from './habits/HabitScheduleFields';
 
 export function HabitEditorScreen({ route }: ScreenProps<'HabitEditor'>) {
   const { draft, timings = null } = route.params;

@@ -1,6 +1,6 @@
 import { Screen } from '@/components';
 import { CalendarView } from './calendar/CalendarView';
-import { HabitsView } from './components/HabitsView';
+import { HabitsView } from './habits/HabitsView';
 import { TasksView } from './tasks/TasksView';
 import { usePlanParams } from './usePlanParams';
 

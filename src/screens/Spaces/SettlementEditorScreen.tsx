@@ -15,7 +15,7 @@ import {
 import { AmountField } from '@/components/money/AmountField';
 import { SpaceBoundary } from '@/components/money/SpaceBoundary';
 import type { Space } from '@/domain/money/types';
-import { createSettlementSchema } from '@/forms/settlementSchema';
+import { createSettlementSchema } from '@/forms/money/settlementSchema';
 import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useToday } from '@/hooks/useNow';

@@ -7,7 +7,7 @@ import {
   Text,
 } from '@/components';
 import { createId } from '@/domain/ids';
-import { spaceSchema, splitNames } from '@/forms/spaceForm';
+import { spaceSchema, splitNames } from '@/forms/money/spaceForm';
 import { useEditedRecord } from '@/hooks/editors/useEditedRecord';
 import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useAppDispatch } from '@/hooks/useStore';

@@ -2,7 +2,7 @@ import type { RootState } from '@/app/store';
 import { findNextDueDate, type DueBill } from '@/domain/bills';
 import type { Space } from '@/domain/money/types';
 import { getLocalDate } from '@/domain/time';
-import { buildBillFields, buildBillValues } from '@/forms/billForm';
+import { buildBillFields, buildBillValues } from '@/forms/money/billForm';
 import { payBill } from '@/redux/bills/billPayments';
 import { billSelectors, deleteBill, updateBill } from '@/redux/bills/bills';
 import { categorySelectors, updateCategory } from '@/redux/money/categories';

@@ -15,14 +15,14 @@ import { buildMemberOptions } from '@/components/money/memberOptions';
 import { SpaceRow } from '@/components/money/SpaceRow';
 import type { Bill } from '@/domain/bills';
 import { buildSavedSplit, getDefaultSplit } from '@/domain/money/savedSplits';
-import { isSplitOutdated, type BillValues } from '@/forms/billForm';
+import { isSplitOutdated, type BillValues } from '@/forms/money/billForm';
 import {
   buildSavedSplitValues,
   parseSplit,
   previewOwedAmounts,
   SPLIT_MODE_LABELS,
   type SplitValues,
-} from '@/forms/splitForm';
+} from '@/forms/money/splitForm';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';

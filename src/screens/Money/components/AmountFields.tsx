@@ -7,7 +7,7 @@ import {
   findDailyRate,
   parseTotal,
   type ExpenseValues,
-} from '@/forms/expenseForm';
+} from '@/forms/money/expenseForm';
 import { formatMoney } from '@/text/money/amounts';
 import { OptionChip } from './OptionChip';
 

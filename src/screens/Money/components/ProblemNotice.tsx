@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useWindowDimensions } from 'react-native';
 import { Banner, FieldError } from '@/components';
-import type { SplitProblem } from '@/forms/splitForm';
+import type { SplitProblem } from '@/forms/money/splitForm';
 import { joinDetails } from '@/text/phrases';
 
 /** On a shorter screen a pinned banner and the keyboard would hide the fields. */

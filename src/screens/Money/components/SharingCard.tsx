@@ -19,13 +19,13 @@ import { selectSortedSpaces, selectSpaceMembers } from '@/redux/money/spaces';
 import { describeOwedAmounts } from '@/text/money/expenses';
 import { createMemberNames } from '@/text/money/spaces';
 import { joinDetails } from '@/text/phrases';
-import { parseTotal, type ExpenseValues } from '@/forms/expenseForm';
+import { parseTotal, type ExpenseValues } from '@/forms/money/expenseForm';
 import {
   findSplitProblem,
   previewOwedAmounts,
   SPLIT_MODE_LABELS,
   type SplitSide,
-} from '@/forms/splitForm';
+} from '@/forms/money/splitForm';
 
 const SPLIT_SIDES: SplitSide[] = ['payments', 'shares'];
 

@@ -5,7 +5,7 @@ import {
   type SplitSide,
   type SplitTotal,
   type SplitValues,
-} from '@/forms/splitForm';
+} from '@/forms/money/splitForm';
 import type { EditorForm } from '@/hooks/editors/useEditorForm';
 import { SplitEntryRow } from './SplitEntryRow';
 

@@ -14,7 +14,7 @@ import { memberSelectors, selectSpaceMembers } from '@/redux/money/spaces';
 import { getMemberName } from '@/text/money/expenses';
 import { formatMoney } from '@/text/money/amounts';
 import { useTheme } from '@/theme';
-import type { SplitEntry } from '@/forms/splitForm';
+import type { SplitEntry } from '@/forms/money/splitForm';
 
 const MAX_SHARE_COUNT = 99;
 const PERCENT_FIELD_WIDTH = 100;

@@ -4,8 +4,8 @@ import { useCalendarDay } from '@/hooks/useCalendarItems';
 import type { PeriodViewProps } from './calendarActions';
 import { DayChips } from './DayChips';
 import { styles } from './DayView.styles';
-import { Timeline } from './Timeline';
-import { DAY_SCALE } from './timelineScales';
+import { Timeline } from './timeline/Timeline';
+import { DAY_SCALE } from './timeline/timelineScales';
 import { WeekStrip } from './WeekStrip';
 
 export function DayView({ selection, actions }: PeriodViewProps) {

@@ -12,7 +12,7 @@ import { formatWeekday } from '@/text/dates';
 import { formatNames } from '@/text/phrases';
 import type { CalendarActions } from './calendarActions';
 import { describeDay, summarizeDay } from './daySummary';
-import { CompactBlock } from './ItemBlock';
+import { CompactBlock } from './timeline/ItemBlock';
 import { useStyles } from './WeekView.styles';
 
 const MAX_ALL_DAY_LINE_COUNT = 2;

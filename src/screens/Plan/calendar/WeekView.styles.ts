@@ -1,5 +1,5 @@
 import { createStyles, GUTTER, RADII, TOUCH_TARGET } from '@/theme';
-import { WEEK_LABEL_WIDTH } from './timelineScales';
+import { WEEK_LABEL_WIDTH } from './timeline/timelineScales';
 
 export const useStyles = createStyles(({ tones }) => ({
   container: { paddingHorizontal: GUTTER, overflow: 'hidden' },

@@ -5,8 +5,8 @@ import { addDays } from '@/domain/time';
 import { useCalendarOverview } from '@/hooks/useCalendarItems';
 import { SwipePager } from '../components/SwipePager';
 import type { PeriodViewProps } from './calendarActions';
-import { Timeline } from './Timeline';
-import { WEEK_SCALE } from './timelineScales';
+import { Timeline } from './timeline/Timeline';
+import { WEEK_SCALE } from './timeline/timelineScales';
 import { WeekHeader } from './WeekHeader';
 import { useStyles } from './WeekView.styles';
 

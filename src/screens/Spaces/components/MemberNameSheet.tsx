@@ -6,7 +6,7 @@ import type { SpaceMember } from '@/domain/money/types';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppDispatch } from '@/hooks/useStore';
 import { createMember, updateMember } from '@/redux/money/spaces';
-import { getMemberNameError } from '@/forms/memberNameError';
+import { getMemberNameError } from '@/forms/money/memberNameError';
 import { useMembers } from '../useMembers';
 
 interface MemberNameProps {

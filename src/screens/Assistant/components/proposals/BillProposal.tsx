@@ -8,7 +8,7 @@ import {
   buildBillFields,
   buildBillValues,
   DEFAULT_BILL_LEAD,
-} from '@/forms/billForm';
+} from '@/forms/money/billForm';
 import { findValidationError } from '@/forms/findValidationError';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';

@@ -24,8 +24,8 @@ import {
   parseTotal,
   resolveRate,
   type ExpenseValues,
-} from '@/forms/expenseForm';
-import { previewOwedAmounts } from '@/forms/splitForm';
+} from '@/forms/money/expenseForm';
+import { previewOwedAmounts } from '@/forms/money/splitForm';
 import { buildDateChip } from './detailChips';
 import { findValidationError } from '@/forms/findValidationError';
 import { getSpaceRecipients } from '../../recipients';

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { nameSchema } from './fieldSchemas';
+import { nameSchema } from '../fieldSchemas';
 import { getMemberNameError } from './memberNameError';
 
 export function splitNames(text: string): string[] {

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectSortedHabits } from '@/redux/habits/habits';
 import { describeHabitProgress } from '@/text/planner/habits';
 import { HabitCard } from './HabitCard';
-import { PlanHeader } from './PlanHeader';
+import { PlanHeader } from '../components/PlanHeader';
 
 export function HabitsView() {
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import {
   formatAmountInput,
   parseAmountInput,
 } from '@/text/money/amountInput';
-import { nameSchema } from './fieldSchemas';
+import { nameSchema } from '../fieldSchemas';
 
 const DEFAULT_DAYS_UNTIL_DUE = 7;
 export const DEFAULT_BILL_LEAD = { days: 1, time: MORNING_TIME };

@@ -9,7 +9,7 @@ import {
   parseAmountInput,
   parseRateInput,
 } from '@/text/money/amountInput';
-import { createTextSchema } from './fieldSchemas';
+import { createTextSchema } from '../fieldSchemas';
 import {
   buildSavedSplitValues,
   buildSplitValues,

@@ -13,8 +13,8 @@ import { formatCount } from '@/text/phrases';
 import { HABIT_APPEARANCE } from '@/theme/appearance/habitAppearance';
 import { CARD_PADDING, styles } from './HabitCard.styles';
 import { HabitDay } from './HabitDay';
-import { useWeekCardInsets } from './useWeekCardInsets';
-import { WeekdayLabels } from './WeekdayLabels';
+import { useWeekCardInsets } from '../components/useWeekCardInsets';
+import { WeekdayLabels } from '../components/WeekdayLabels';
 
 export const HabitCard = memo(function HabitCard({
   habit,

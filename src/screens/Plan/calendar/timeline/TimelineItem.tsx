@@ -12,7 +12,7 @@ import { getItemKey, type CalendarItem } from '@/redux/calendar/calendarItem';
 import { joinWithCommas } from '@/text/phrases';
 import { formatLongDate } from '@/text/planner/calendar';
 import { TOUCH_TARGET, useTheme } from '@/theme';
-import type { CalendarActions } from './calendarActions';
+import type { CalendarActions } from '../calendarActions';
 import { CompactBlock, getBlockCaption, WideBlock } from './ItemBlock';
 import { useStyles } from './TimelineItem.styles';
 import { getTimelineHeight, type TimelineScale } from './timelineScales';

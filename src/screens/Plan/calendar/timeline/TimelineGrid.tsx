@@ -11,7 +11,7 @@ import type { CalendarDay } from '@/redux/calendar/calendarItems';
 import { formatLongDate } from '@/text/planner/calendar';
 import { formatClockTime, formatHour } from '@/text/dates';
 import { joinWords } from '@/text/phrases';
-import type { CalendarActions } from './calendarActions';
+import type { CalendarActions } from '../calendarActions';
 import { layOutDay } from './dayLayout';
 import { useStyles } from './Timeline.styles';
 import { getTimelineHeight, type TimelineScale } from './timelineScales';

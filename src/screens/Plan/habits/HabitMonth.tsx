@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { setCheckIn } from '@/redux/habits/habits';
 import { formatLongDate } from '@/text/planner/calendar';
 import { HabitDay } from './HabitDay';
-import { MonthGrid } from './MonthGrid';
+import { MonthGrid } from '../components/MonthGrid';
 
 /** A month of check-ins, in which a past day can be corrected. */
 export function HabitMonth({ habit, today }: { habit: Habit; today: string }) {

@@ -3,7 +3,7 @@ import type { Category } from '@/domain/money/types';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import { createAmountSchema } from '@/text/money/amountInput';
 import { compareText } from '@/text/search';
-import { nameSchema } from './fieldSchemas';
+import { nameSchema } from '../fieldSchemas';
 
 export function createCategorySchema(
   currency: string,

@@ -1,5 +1,5 @@
 import type { ValidationError } from 'yup';
-import { nameSchema } from './fieldSchemas';
+import { nameSchema } from '../fieldSchemas';
 
 /** Returns why `name` cannot be a member's name beside `otherNames`, or undefined if it can. */
 export function getMemberNameError(

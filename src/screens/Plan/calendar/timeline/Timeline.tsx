@@ -6,7 +6,7 @@ import { getLocalDate, HOUR_MS } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
 import type { CalendarDay } from '@/redux/calendar/calendarItems';
 import { formatDatedInterval } from '@/text/planner/calendar';
-import type { CalendarActions } from './calendarActions';
+import type { CalendarActions } from '../calendarActions';
 import { layOutDay } from './dayLayout';
 import { DraggedBlock } from './ItemBlock';
 import { useStyles } from './Timeline.styles';
