@@ -19,9 +19,12 @@ class Pausable:
         return _is_paused_at(self, instant)
 
     def start_pause(self, now: datetime, until: datetime | None) -> None:
+        if until and until <= now:
+            self.end_pause(now)
+            return
         if not self.is_paused_at(now):
             self.paused_at = now
-        self.paused_until = max(until, now) if until else None
+        self.paused_until = until
 
     def end_pause(self, now: datetime) -> None:
         if self.is_paused_at(now):

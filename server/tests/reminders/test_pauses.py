@@ -2,6 +2,7 @@ import pytest
 
 from tests.reminders.helpers import (
     CALL_TO_MUM,
+    CALL_TO_TOM,
     DAD_PHONE,
     EMAIL_TO_OWNER,
     SMS_TO_DAD,
@@ -130,6 +131,18 @@ def test_queued_pause_that_has_ended_stops_nothing(account, delivery_driver, rem
     pause_record(account, f"/reminders/{reminder_id}", "2027-01-07T00:00:00Z")
 
     delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+
+
+def test_queued_pause_that_has_ended_does_not_stop_the_backups(
+    account, create_reminder, delivery_driver, dad_id, tom_id
+):
+    create_reminder(channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms", "voice"]}])
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+    pause_record(account, f"/contacts/{dad_id}", "2027-01-08T00:00:00Z")
+
+    delivery_driver.expect_messages("09:10", CALL_TO_TOM)
 
 
 def test_pause_stops_the_backups(account, create_reminder, delivery_driver, dad_id, tom_id):
