@@ -18,11 +18,11 @@ def lock_answerable_attempts(transaction: Transaction, condition: ColumnElement[
     return [
         attempt
         for attempt in lock_attempts(transaction.session, condition)
-        if has_current_address(attempt) and not _would_disclose_text(transaction, attempt)
+        if has_current_address(attempt) and not would_disclose_text(transaction, attempt)
     ]
 
 
-def _would_disclose_text(transaction: Transaction, attempt: Attempt) -> bool:
+def would_disclose_text(transaction: Transaction, attempt: Attempt) -> bool:
     """Return whether the contact was removed from the reminder, and its text has changed since `attempt`.
 
     Events are exempt, because their page tells a removed attendee that they are no longer booked.

@@ -13,6 +13,7 @@ from belfry.core.protocols.channel_sender import Channel
 from belfry.core.repeats.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import backups, states
+from belfry.reminders.delivery.answerable_attempts import would_disclose_text
 from belfry.reminders.delivery.claiming.groups import build_group_key
 from belfry.reminders.delivery.models import (
     OPEN_STATUSES,
@@ -208,7 +209,7 @@ def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
         _end_needless_backups(occurrence, transaction.now)
         _retract_follow_ups(transaction, occurrence)
         _start_next_backup(transaction, occurrence)
-        _update_follow_ups(occurrence, transaction.now)
+        _update_follow_ups(transaction, occurrence)
     _update_status(transaction, occurrence)
 
 
@@ -257,8 +258,8 @@ def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None
         start_backup(transaction, occurrence, pending_ids[0])
 
 
-def _update_follow_ups(occurrence: Occurrence, now: datetime) -> None:
-    is_confirmed = backups.have_contacts_confirmed(occurrence)
+def _update_follow_ups(transaction: Transaction, occurrence: Occurrence) -> None:
+    now, is_confirmed = transaction.now, backups.have_contacts_confirmed(occurrence)
     for follow_up in backups.list_follow_ups(occurrence):
         if follow_up.due_at and follow_up.next_channel is None:
             end_delivery(follow_up, DeliveryStatus.STOPPED, now)
@@ -269,7 +270,8 @@ def _update_follow_ups(occurrence: Occurrence, now: datetime) -> None:
     is_in_app = backups.was_confirmed_in_app(occurrence)
     for backup in backups.list_backups(occurrence):
         needs_follow_up = not is_in_app if backup.is_owner else backup.contact is not None
-        if needs_follow_up and (channel := backups.find_follow_up_channel(backup)):
+        channel = backups.find_follow_up_channel(backup)
+        if needs_follow_up and channel and not would_disclose_text(transaction, backup.attempts[-1]):
             follow_up = add_delivery(occurrence, backup.contact, DeliveryRole.FOLLOW_UP)
             follow_up.sequence_start_at = now
             schedule_step(follow_up, now + UNDO_PERIOD if is_in_app else now, [channel])

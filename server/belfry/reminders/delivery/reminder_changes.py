@@ -76,7 +76,7 @@ def update_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
         match delivery.status, is_current_recipient(delivery):
             case DeliveryStatus.ACTIVE, True:
                 _update_channels(delivery)
-            case DeliveryStatus.ACTIVE, False:
+            case DeliveryStatus.ACTIVE | DeliveryStatus.EXHAUSTED, False:
                 lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
             case DeliveryStatus.CANCELLED, True:
                 _join_occurrence(delivery, transaction.now)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, SMS_TO_DAD, get_status
+from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, SMS_TO_DAD, SMS_TO_TOM, get_status
 from tests.reminders.replies.helpers import SMS_TO_MAYA
 
 
@@ -43,3 +43,16 @@ def test_snooze_is_forwarded_instead_of_applied(delivery_driver, link):
     delivery_driver.send_reply(DAD_PHONE, "SNOOZE")
 
     delivery_driver.expect_messages("09:21", SMS_TO_MAYA)
+
+
+def test_removed_backup_gets_no_follow_up_with_a_later_title(
+    account, delivery_driver, create_reminder, tom_id
+):
+    reminder_id = create_reminder(channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms"]}])
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+    account.patch(f"/reminders/{reminder_id}", {"backups": [], "title": "Insulin"})
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    delivery_driver.expect_messages("09:06")

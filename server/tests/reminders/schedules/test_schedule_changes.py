@@ -9,10 +9,12 @@ from tests.reminders.helpers import (
     EMAIL_TO_OWNER,
     SMS_TO_DAD,
     SMS_TO_MUM,
+    SMS_TO_TOM,
     apply_action,
     get_latest_occurrence,
     get_status,
 )
+from tests.reminders.replies.helpers import SMS_TO_MAYA
 from tests.vectors import load_test_vectors
 
 DAILY = {"repeat_rule": "FREQ=DAILY"}
@@ -156,6 +158,33 @@ def test_recipient_swapped_mid_escalation_has_their_own_log(
         "Dad": 1,
         "Mum": 2,
     }
+
+
+def test_backup_is_not_asked_about_a_replaced_recipient(
+    account, delivery_driver, create_reminder, mum_id, tom_id
+):
+    reminder_id = create_reminder(channels=["sms"], backups=[{"contact_id": tom_id, "channels": ["sms"]}])
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+    update_reminder(account, reminder_id, recipient_ids=[mum_id], title="Insulin")
+
+    delivery_driver.expect_messages("09:05", SMS_TO_MUM)
+    [alert] = delivery_driver.expect_messages("09:10", SMS_TO_TOM)
+    assert alert.subject == "Maya: No answer from Mum: Insulin"
+
+
+def test_own_snooze_of_an_ended_occurrence_leaves_out_a_later_recipient(
+    account, delivery_driver, create_reminder, dad_id
+):
+    reminder_id = create_reminder(**DAILY, channels=["sms"], includes_owner=True, recipient_ids=[])
+    delivery_driver.expect_messages("09:00", SMS_TO_MAYA)
+    delivery_driver.expect_messages("09:05")
+    update_reminder(account, reminder_id, recipient_ids=[dad_id])
+
+    apply_action(account, reminder_id, "snooze", until="2027-01-08T15:00:00Z", is_own_delivery_only=True)
+
+    delivery_driver.expect_messages("15:00", SMS_TO_MAYA)
 
 
 def test_repeat_saved_offline_before_its_time_is_logged_as_missed(account, delivery_driver, create_reminder):

@@ -71,7 +71,11 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
         return
     for delivery in _filter_affected_deliveries(states.list_unconfirmed_deliveries(occurrence), request):
         lifecycle.snooze_delivery(delivery, request.until)
-    update_deliveries(transaction, occurrence)
+    if request.is_own_delivery_only:
+        # One recipient's snooze must not send an ended occurrence to the recipients who were added since.
+        lifecycle.refresh_occurrence(transaction, occurrence)
+    else:
+        update_deliveries(transaction, occurrence)
 
 
 def skip_occurrence(transaction: Transaction, reminder: Reminder, key: OccurrenceKey) -> None:
