@@ -15,9 +15,9 @@ from belfry.money.debt_reminders.reminder_source import DebtReminderSource
 from belfry.money.expenses import image_usages as expense_images
 from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.expenses.settlements import validate_restored_settlement
-from belfry.money.expenses.undo import recheck_restored_settlements, recheck_reverted_expense
+from belfry.money.expenses.undo import recheck_reverted_debts, recheck_reverted_expense
 from belfry.money.spaces import invitations as space_invitations
-from belfry.money.spaces.models import Space, SpaceMember
+from belfry.money.spaces.models import Space, SpaceActivity, SpaceMember
 from belfry.money.spaces.service import create_personal_space
 from belfry.notes import image_usages as note_images
 from belfry.notes import invitations as note_invitations
@@ -121,6 +121,7 @@ HOOKS = [
     UndoHooks(
         irreversible_models={Invitation, Note, Space, SpaceMember, User},
         retained_rows=IS_INSERTED_FOLLOW_UP,
+        around_revert={SpaceActivity: recheck_reverted_debts},
         after_delete={Occurrence: reopen_passed_occurrence},
         after_revert={
             Attendance: queue_series_check,
@@ -136,7 +137,6 @@ HOOKS = [
         },
         after_restore={
             Occurrence: apply_missed_answers,
-            Settlement: recheck_restored_settlements,
             Team: update_alerts_of_teams,
             TeamAlert: update_restored_alerts,
         },

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Collection, Iterator, Mapping
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, ExitStack, contextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -27,6 +27,8 @@ class UndoHooks:
     """A mutation that changes one of these cannot be undone, because they decide who has access."""
     retained_rows: ColumnElement[bool]
     """Matches each `UndoRow` that is not reverted, because `after_revert` compensates for it."""
+    around_revert: Mapping[type[Record], Callable[[Transaction, Any], AbstractContextManager[None]]]
+    """By model: receives a synced record that the mutation had created or changed, and wraps the revert."""
     after_delete: Mapping[type[Record], Callable[[Transaction, Any], None]]
     """By model: receives a synced record that the undone mutation had created."""
     after_revert: Mapping[type[Record], Callable[[Transaction, Any], None]]
@@ -65,14 +67,18 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
             readable_ids_by_entity[entity_name].append(UUID(record_id))
 
     previous_records = _track_readable_records(session, user_id, readable_ids_by_entity)
-    session.connection().execute(delete(UndoRow).where(UndoRow.log_id == log.id, hooks.retained_rows))
-    try:
-        revert_rows(session, log.id)
-    except IntegrityError as error:
-        raise UndoConflictError("a restored row violates a unique or foreign key constraint") from error
-    records = _track_readable_records(session, user_id, readable_ids_by_entity)
-    for record in records - previous_records:
-        _validate_restored_record(transaction, record, log.created_at)
+    with ExitStack() as stack:
+        for record in previous_records:
+            if around_revert := hooks.around_revert.get(type(record)):
+                stack.enter_context(around_revert(transaction, record))
+        session.connection().execute(delete(UndoRow).where(UndoRow.log_id == log.id, hooks.retained_rows))
+        try:
+            revert_rows(session, log.id)
+        except IntegrityError as error:
+            raise UndoConflictError("a restored row violates a unique or foreign key constraint") from error
+        records = _track_readable_records(session, user_id, readable_ids_by_entity)
+        for record in records - previous_records:
+            _validate_restored_record(transaction, record, log.created_at)
     for model, after_restore in hooks.after_restore.items():
         if record_ids := {record.id for record in records if isinstance(record, model)}:
             after_restore(transaction, record_ids, log.created_at)

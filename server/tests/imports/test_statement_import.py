@@ -115,7 +115,7 @@ def test_failed_import_leaves_nothing(account, monkeypatch):
     def raise_error(*_arguments):
         raise RuntimeError
 
-    monkeypatch.setattr(writer, "refresh_debt_reminders", raise_error)
+    monkeypatch.setattr(writer, "log_activity", raise_error)
 
     with pytest.raises(RuntimeError):
         import_file(account, STATEMENT)

@@ -22,7 +22,7 @@ from belfry.imports.records import delete_unchanged_records, insert_records
 from belfry.imports.rows import MoneyRow, RowKind
 from belfry.imports.schemas import ImportPreview, PreviewPerson
 from belfry.money.bills.models import Bill
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.debt_reminders.scheduled import report_cleared_debts
 from belfry.money.exchange_rates.service import RateTable
 from belfry.money.expenses.models import Expense, Settlement, SplitMode
 from belfry.money.expenses.money import convert_amount
@@ -130,28 +130,30 @@ def write_money_import(
     record.matched_row_dates = {
         str(row.earlier_record_id): row.date.isoformat() for row in file.rows if row.is_accepted_match
     }
-    for kind, model, limit_name, build_values in (
-        (RowKind.EXPENSE, Expense, LimitName.EXPENSES, builder.build_expense),
-        (RowKind.SETTLEMENT, Settlement, LimitName.SETTLEMENTS, builder.build_settlement),
-    ):
-        rows = [row for row in file.rows if row.is_selected and row.kind is kind]
-        enforce_usage_limit(transaction, limit_name, space.id, len(rows))
-        values = [_build_common_values(transaction, space, row) | build_values(row) for row in rows]
-        track_bulk_change(session, model, space.id, insert_records(session, record.id, kind, rows, values))
+    with report_cleared_debts(transaction, space.id):
+        for kind, model, limit_name, build_values in (
+            (RowKind.EXPENSE, Expense, LimitName.EXPENSES, builder.build_expense),
+            (RowKind.SETTLEMENT, Settlement, LimitName.SETTLEMENTS, builder.build_settlement),
+        ):
+            rows = [row for row in file.rows if row.is_selected and row.kind is kind]
+            enforce_usage_limit(transaction, limit_name, space.id, len(rows))
+            values = [_build_common_values(transaction, space, row) | build_values(row) for row in rows]
+            track_bulk_change(
+                session, model, space.id, insert_records(session, record.id, kind, rows, values)
+            )
     log_activity(transaction, actor, ActivityKind.FILE_IMPORTED, ActivityDetails(amount=record.row_count))
-    refresh_debt_reminders(transaction, space.id)
 
 
 def undo_money_import(transaction: Transaction, record: Import) -> None:
     session = transaction.session
     space, actor = lock_space_as_member(session, record.owner_id, record.target_id)
     deleted_count = 0
-    for kind, model in ((RowKind.EXPENSE, Expense), (RowKind.SETTLEMENT, Settlement)):
-        record_ids = delete_unchanged_records(session, record.id, kind)
-        track_bulk_change(session, model, space.id, record_ids)
-        deleted_count += len(record_ids)
+    with report_cleared_debts(transaction, space.id):
+        for kind, model in ((RowKind.EXPENSE, Expense), (RowKind.SETTLEMENT, Settlement)):
+            record_ids = delete_unchanged_records(session, record.id, kind)
+            track_bulk_change(session, model, space.id, record_ids)
+            deleted_count += len(record_ids)
     log_activity(transaction, actor, ActivityKind.IMPORT_UNDONE, ActivityDetails(amount=deleted_count))
-    refresh_debt_reminders(transaction, space.id)
     if record.created_ids:
         _remove_unused_members(transaction, record, actor)
 

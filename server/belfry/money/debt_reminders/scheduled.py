@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
@@ -24,14 +24,22 @@ IS_PENDING = or_(
 )
 
 
-def refresh_debt_reminders(
-    transaction: Transaction, space_id: UUID, repayment: Settlement | None = None
-) -> None:
-    """Stop escalating cleared debts. Only `repayment` ends a reminder, so that no later debt restarts it."""
-    debt_keys = _lock_reminders(transaction.session, space_id, IS_PENDING)
+@contextmanager
+def report_cleared_debts(
+    transaction: Transaction, space_id: UUID, repayment_id: UUID | None = None
+) -> Iterator[None]:
+    """Wrap a change of balances. It stops escalating each debt that this clears, and tells the creditor.
+
+    Only the settlement `repayment_id` ends a reminder, so that no later debt restarts it.
+    """
+    session = transaction.session
+    owed_reminder_ids = _list_owed_reminder_ids(session, space_id)
+    yield
+    debt_keys = _lock_reminders(session, space_id, IS_PENDING)
     if not debt_keys:
         return
-    debts = load_debts(transaction.session, space_id)
+    debts = load_debts(session, space_id)
+    repayment = session.scalar(select(Settlement).filter_by(id=repayment_id))
     for reminder, key in debt_keys.items():
         if key in debts:
             continue
@@ -39,26 +47,12 @@ def refresh_debt_reminders(
             cancel_reminder(transaction, reminder)
             repayment.ended_reminder_ids = [*repayment.ended_reminder_ids, reminder.id]
             _notify_owner(transaction, reminder, "has stopped", "After a repayment, they owe you nothing")
-        else:
-            cancel_open_occurrences(transaction, reminder)
-
-
-@contextmanager
-def report_cleared_debts(transaction: Transaction, space_id: UUID) -> Iterator[None]:
-    """Wrap a change of expenses. It stops escalating each debt that this clears, and tells the creditor."""
-    debt_keys = _lock_reminders(transaction.session, space_id, IS_PENDING)
-    if not debt_keys:
-        yield
-        return
-    previous_debts = load_debts(transaction.session, space_id)
-    yield
-    debts = load_debts(transaction.session, space_id)
-    for reminder, key in debt_keys.items():
-        if key in previous_debts and key not in debts:
-            cancel_open_occurrences(transaction, reminder)
+            continue
+        cancel_open_occurrences(transaction, reminder)
+        if reminder.id in owed_reminder_ids:
             status_text = "is on hold" if reminder.next_due_at else "has stopped"
             debt_text = "someone else" if _has_debt(str(reminder.source_id), debts) else "you nothing"
-            reason = f"After a change to the expenses, they owe {debt_text}"
+            reason = f"After a change to the balances, they owe {debt_text}"
             _notify_owner(transaction, reminder, status_text, reason)
 
 
@@ -116,16 +110,32 @@ def _notify_owner(transaction: Transaction, reminder: Reminder, status_text: str
     transaction.runtime.push_sender.send(transaction, [message])
 
 
+def _list_owed_reminder_ids(session: Session, space_id: UUID) -> set[UUID]:
+    """Return the ids of the space's pending debt reminders whose debtor owes their owner."""
+    debt_keys = _load_debt_keys(session, _build_reminder_query(space_id).where(IS_PENDING))
+    debts = load_debts(session, space_id) if debt_keys else Debts()
+    return {reminder.id for reminder, key in debt_keys.items() if key in debts}
+
+
 def _lock_reminders(
     session: Session, space_id: UUID, condition: ColumnElement[bool]
 ) -> dict[Reminder, DebtKey]:
     """Return the space's debt reminders that match `condition`, each with the key of its debt."""
+    query = _build_reminder_query(space_id).where(condition)
+    return _load_debt_keys(session, query.with_for_update(key_share=True, of=Reminder))
+
+
+def _build_reminder_query(space_id: UUID) -> Select[Reminder, UUID]:
+    """Select each debt reminder of the space with its owner's member id."""
     member_ids = select(SpaceMember.id).filter_by(space_id=space_id).correlate(None)
-    rows = session.execute(
+    return (
         select(Reminder, SpaceMember.id)
         .join(SpaceMember, SpaceMember.user_id == Reminder.owner_id)
-        .where(SpaceMember.space_id == space_id, Reminder.source_id.in_(member_ids), condition)
+        .where(SpaceMember.space_id == space_id, Reminder.source_id.in_(member_ids))
         .order_by(Reminder.id)
-        .with_for_update(key_share=True, of=Reminder)
     )
+
+
+def _load_debt_keys(session: Session, query: Select[Reminder, UUID]) -> dict[Reminder, DebtKey]:
+    rows = session.execute(query)
     return {reminder: (str(reminder.source_id), str(creditor_id)) for reminder, creditor_id in rows}

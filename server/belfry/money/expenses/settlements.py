@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from belfry.core.errors import ApiError, ConflictError
 from belfry.core.runtime import Transaction
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders, resume_ended_reminders
+from belfry.money.debt_reminders.scheduled import report_cleared_debts, resume_ended_reminders
 from belfry.money.expenses.models import Settlement
 from belfry.money.expenses.schemas import (
     SettlementCreate,
@@ -35,9 +35,9 @@ def create_settlement(transaction: Transaction, user_id: UUID, fields: Settlemen
         created_at=transaction.now,
         **fields.model_dump(include=FIELD_NAMES),
     )
-    transaction.session.add(settlement)
+    with report_cleared_debts(transaction, space.id, settlement.id):
+        transaction.session.add(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_CREATED, settlement)
-    refresh_debt_reminders(transaction, space.id, settlement)
     return settlement
 
 
@@ -56,12 +56,14 @@ def update_settlement(
         raise ConflictError("settlement_conflict", detail, "base_version")
     _resolve_members(transaction.session, settlement.space_id, update)
     previous_amount = settlement.amount
-    with resume_ended_reminders(transaction, settlement):
+    with (
+        report_cleared_debts(transaction, settlement.space_id, settlement.id),
+        resume_ended_reminders(transaction, settlement),
+    ):
         for name in [*changed_fields, "version"]:
             setattr(settlement, name, getattr(update, name))
     settlement.is_edited = True
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_UPDATED, settlement, previous_amount)
-    refresh_debt_reminders(transaction, settlement.space_id, settlement)
 
 
 def delete_settlement(
@@ -70,10 +72,12 @@ def delete_settlement(
     settlement, actor = lock_space_record(transaction.session, Settlement, user_id, settlement_id)
     if deletion:
         deletion.validate_version(settlement.version, "settlement_conflict")
-    with resume_ended_reminders(transaction, settlement):
+    with (
+        report_cleared_debts(transaction, settlement.space_id),
+        resume_ended_reminders(transaction, settlement),
+    ):
         transaction.session.delete(settlement)
     _log_settlement(transaction, actor, ActivityKind.SETTLEMENT_DELETED, settlement)
-    refresh_debt_reminders(transaction, settlement.space_id)
 
 
 def validate_restored_settlement(

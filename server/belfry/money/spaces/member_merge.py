@@ -11,7 +11,7 @@ from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.money.bills.models import Bill
 from belfry.money.bills.service import replace_bill_members
-from belfry.money.debt_reminders.scheduled import refresh_debt_reminders
+from belfry.money.debt_reminders.scheduled import report_cleared_debts
 from belfry.money.expenses.budget_warnings import recheck_space_budgets
 from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.spaces.access import (
@@ -47,16 +47,16 @@ def merge_member(transaction: Transaction, user_id: UUID, source_id: UUID, targe
     target = session.get_one(SpaceMember, target_id)
 
     target.merged_ids = [*target.merged_ids, source_id, *source.merged_ids]
-    _merge_expenses(session, space, source_id, target_id)
-    _merge_saved_splits(session, space, source_id, target_id)
-    _merge_settlements(session, source_id, target_id)
-    _merge_activities(session, space, source_id, target_id)
-    for reminder in session.scalars(select(Reminder).filter_by(source_id=source_id)):
-        reminder.source_id = target_id
+    with report_cleared_debts(transaction, space.id):
+        _merge_expenses(session, space, source_id, target_id)
+        _merge_saved_splits(session, space, source_id, target_id)
+        _merge_settlements(session, source_id, target_id)
+        _merge_activities(session, space, source_id, target_id)
+        for reminder in session.scalars(select(Reminder).filter_by(source_id=source_id)):
+            reminder.source_id = target_id
     session.flush()
     session.delete(source)
     log_activity(transaction, actor, ActivityKind.MEMBER_MERGED, ActivityDetails(member_ids=[target_id]))
-    refresh_debt_reminders(transaction, space.id)
     if target.user_id:
         recheck_space_budgets(transaction, get_personal_space(session, target.user_id))
     # An undo could restore a record that names the deleted member.

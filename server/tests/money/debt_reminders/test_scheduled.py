@@ -195,7 +195,7 @@ def test_owner_is_told_once_when_expenses_move_the_debt(shared_space, other_debt
 
     [message] = push_sender.messages
     assert message.title == "Your reminder to Jonas is on hold"
-    assert message.body == "After a change to the expenses, they owe someone else in Flat 4B."
+    assert message.body == "After a change to the balances, they owe someone else in Flat 4B."
 
 
 def test_partial_repayment_of_a_moved_debt_does_not_end_the_reminder(
