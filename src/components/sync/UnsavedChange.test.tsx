@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { markBillUnpaid } from '@/redux/bills/billPayments';
 import { createContact, deleteContact } from '@/redux/contacts/contacts';
 import { createReminder } from '@/redux/reminders/reminders';
 import {
@@ -6,6 +7,7 @@ import {
   launchApp,
   pressControl,
 } from '@/testing/launchApp';
+import { buildBill } from '@/testing/money';
 import { buildContact, buildReminder } from '@/testing/records';
 import { rejectFirstMutation } from '@/testing/store';
 
@@ -55,4 +57,20 @@ test('a failing deletion can be withdrawn', async () => {
   await pressControl('Don’t delete');
 
   expect(app.store.getState().cache.mutations).toEqual([]);
+});
+
+test('a rejected payment reversal is not described as a deletion', async () => {
+  const bill = buildBill({ paid_through: '2027-01-10' });
+  await app.receiveRecords({ bills: [bill] });
+  await act(async () => {
+    app.store.dispatch(markBillUnpaid({ bill, dueDate: '2027-01-10' }));
+    rejectFirstMutation(app.store, {
+      errorCode: 'expense_conflict',
+      errorField: 'known_versions',
+    });
+  });
+
+  await pressControl('1 change wasn’t saved');
+
+  expect(screen.getByText(/^Not saved\. Someone changed/)).toBeOnTheScreen();
 });

@@ -44,8 +44,7 @@ export function UnsavedChange({ mutation, onEdit }: UnsavedChangeProps) {
   // The server would refuse these again.
   const canRetry =
     !canEdit && !isConflict && !isRefusedUndo && !isOutdatedDeletion;
-  const outcome =
-    isOutdatedDeletion || deletesRecord(mutation) ? 'Not deleted' : 'Not saved';
+  const outcome = deletesRecord(mutation) ? 'Not deleted' : 'Not saved';
   const retryMutation = () =>
     dispatch(mutationsUpdated([{ id: mutation.id, status: 'pending' }]));
   return (
