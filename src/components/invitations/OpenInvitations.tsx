@@ -7,7 +7,7 @@ import type { Invitation } from '@/domain/invitations';
 import { getLocalDate } from '@/domain/time';
 import { useAppDispatch } from '@/hooks/useStore';
 import { revokeInvitation } from '@/redux/invitations/invitations';
-import { formatDate } from '@/text/dates';
+import { formatDate, formatTime } from '@/text/dates';
 import { joinDetails } from '@/text/phrases';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
@@ -42,7 +42,7 @@ function InvitationRow({ invitation }: { invitation: Invitation }) {
       title={title}
       subtitle={joinDetails(
         acceptance_count > 0 && `${acceptance_count} joined`,
-        `Works until ${formatDate(getLocalDate(Date.parse(expires_at)))}`,
+        `Works until ${formatDate(getLocalDate(Date.parse(expires_at)))}, ${formatTime(expires_at)}`,
       )}
       leading={<IconTile icon={address ? Send : Link} tone="blue" size={40} />}
       trailing={
