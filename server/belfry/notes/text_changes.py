@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice, product
+from itertools import pairwise, product
 from operator import itemgetter
 
 import regex
@@ -16,9 +16,13 @@ WORD_CHARACTER = r"[[\p{L}\p{N}]--[\p{Han}\p{Hiragana}\p{Katakana}\p{Line_Break=
 FLAG = r"\p{Regional_Indicator}{2}"
 TOKEN_PATTERN = regex.compile(rf"(?:(?={WORD_CHARACTER})\X|(?<=\d)[.,:/-](?=\d))+|{FLAG}|\X", regex.VERSION1)
 LINE_PATTERN = regex.compile(r"\n[^\n]*")
+BLANK_LINE = "\n"
 # Beyond either limit, a text is replaced as a whole, which bounds the CPU time of an edit.
 MAX_LINE_COMPARISON_COUNT = 10_000
 MAX_SPLICE_COUNT = 500
+
+RangePair = tuple[slice, slice]
+"""A character range in a text, and the corresponding range in its new version."""
 
 
 @dataclass(frozen=True)
@@ -37,22 +41,26 @@ def find_word_splices(text: str, new_text: str) -> list[Splice]:
     with its leading line break, so a caret at the end of an unchanged line stays there.
     """
     whole_replacement = [Splice(0, len(text), new_text)]
-    blocks = _find_changed_ranges(LINE_PATTERN, text, new_text)
+    lines, new_lines = LINE_PATTERN.findall(text), LINE_PATTERN.findall(new_text)
+    counts, new_counts = Counter(lines), Counter(new_lines)
+    unedited_lines = {line for line, count in counts.items() if count == new_counts[line]}
+    ambiguous_lines = {line for line, count in (counts | new_counts).items() if count > 1} | {BLANK_LINE}
+    blocks = _find_changed_ranges(
+        _split_sections(lines, ambiguous_lines), _split_sections(new_lines, ambiguous_lines)
+    )
     comparison_count = sum(text[old].count("\n") * new_text[new].count("\n") for old, new in blocks)
     if comparison_count > MAX_LINE_COMPARISON_COUNT:
         return whole_replacement
 
-    line_count_changes = Counter(LINE_PATTERN.findall(new_text))
-    line_count_changes.subtract(LINE_PATTERN.findall(text))
-    moved_lines = {line for line, change in line_count_changes.items() if change == 0}
-    all_splices = (
-        Splice(block.start + splice.start, block.start + splice.end, splice.text)
-        for block, new_block in blocks
-        for splice in _find_block_splices(text[block], new_text[new_block], moved_lines)
-        if splice.text or splice.start < splice.end
-    )
-    splices = list(islice(all_splices, MAX_SPLICE_COUNT + 1))
-    return whole_replacement if len(splices) > MAX_SPLICE_COUNT else splices
+    splices: list[Splice] = []
+    for old, new in blocks:
+        pairs = _pair_lines(text[old], new_text[new], unedited_lines, ambiguous_lines)
+        for splice in _find_block_splices(text[old], new_text[new], pairs):
+            if splice.text or splice.start < splice.end:
+                splices.append(Splice(old.start + splice.start, old.start + splice.end, splice.text))
+            if len(splices) > MAX_SPLICE_COUNT:
+                return whole_replacement
+    return splices
 
 
 def find_character_splices(text: str, new_text: str) -> list[Splice]:
@@ -63,42 +71,59 @@ def find_character_splices(text: str, new_text: str) -> list[Splice]:
     ]
 
 
-def _find_block_splices(block: str, new_block: str, moved_lines: set[str]) -> Iterator[Splice]:
-    """Compare each edited line with its new version, and replace the lines between them as a whole."""
+def _split_sections(lines: list[str], ambiguous_lines: set[str]) -> list[str]:
+    """Join each of `ambiguous_lines` to the preceding line, which tells it from its duplicates."""
+    sections: list[list[str]] = []
+    for line in lines:
+        if not sections or line not in ambiguous_lines:
+            sections.append([])
+        sections[-1].append(line)
+    return ["".join(section) for section in sections]
+
+
+def _find_block_splices(block: str, new_block: str, pairs: list[RangePair]) -> Iterator[Splice]:
+    """Compare the lines of each pair, and replace the lines between `pairs` as a whole."""
     end = new_end = 0
-    for line, new_line in _pair_edited_lines(block, new_block, moved_lines):
+    block_end = (slice(len(block), None), slice(len(new_block), None))
+    for (line, new_line), (_next_line, next_new_line) in pairwise([*pairs, block_end]):
         yield Splice(end, line.start, new_block[new_end : new_line.start])
-        for tokens, new_tokens in _find_changed_ranges(TOKEN_PATTERN, block[line], new_block[new_line]):
-            yield Splice(line.start + tokens.start, line.start + tokens.stop, new_block[new_line][new_tokens])
-        end, new_end = line.stop, new_line.stop
+        end = line.stop
+        # The lines typed into a blank line are one splice, so that a merge keeps them together.
+        new_end = next_new_line.start if block[line] == BLANK_LINE else new_line.stop
+        new_text = new_block[new_line.start : new_end]
+        for old, new in _find_changed_ranges(*map(TOKEN_PATTERN.findall, (block[line], new_text))):
+            yield Splice(line.start + old.start, line.start + old.stop, new_text[new])
     yield Splice(end, len(block), new_block[new_end:])
 
 
-def _pair_edited_lines(block: str, new_block: str, moved_lines: set[str]) -> list[tuple[slice, slice]]:
+def _pair_lines(
+    block: str, new_block: str, unedited_lines: set[str], ambiguous_lines: set[str]
+) -> list[RangePair]:
     """Return the ranges of the lines that share the most text, in ascending order on both sides.
 
-    Blocks that differ only in whitespace are one pair.
+    One of `unedited_lines` pairs only with an equal line. `ambiguous_lines` pair after the others that share
+    text. Blocks that differ only in whitespace are one pair.
     """
-    lines, new_lines = (_list_line_tokens(side, moved_lines) for side in (block, new_block))
     if block.split() == new_block.split() != []:
         return [(slice(0, len(block)), slice(0, len(new_block)))]
-    candidates = [
-        (sum(map(len, tokens & new_tokens)), line, new_line)
-        for (line, tokens), (new_line, new_tokens) in product(lines, new_lines)
-    ]
-    pairs: list[tuple[slice, slice]] = []
-    for _shared_length, line, new_line in sorted(candidates, key=itemgetter(0), reverse=True):
+    candidates = []
+    for (line, tokens), (new_line, new_tokens) in product(*map(_list_line_tokens, (block, new_block))):
+        texts = {block[line], new_block[new_line]}
+        if len(texts) == 1 or texts.isdisjoint(unedited_lines):
+            shared_text = "".join(tokens & new_tokens)
+            is_distinctive = not shared_text.isspace() and texts.isdisjoint(ambiguous_lines)
+            candidates.append(((is_distinctive, len(shared_text)), line, new_line))
+    pairs: list[RangePair] = []
+    for _priority, line, new_line in sorted(candidates, key=itemgetter(0), reverse=True):
         keeps_order = all((line.start - old.start) * (new_line.start - new.start) > 0 for old, new in pairs)
         if keeps_order:
             pairs.append((line, new_line))
     return sorted(pairs, key=lambda pair: pair[0].start)
 
 
-def _list_line_tokens(block: str, excluded_lines: set[str]) -> list[tuple[slice, set[str]]]:
+def _list_line_tokens(block: str) -> list[tuple[slice, set[str]]]:
     return [
-        (slice(*line.span()), set(TOKEN_PATTERN.findall(line[0])))
-        for line in LINE_PATTERN.finditer(block)
-        if line[0] not in excluded_lines
+        (slice(*line.span()), set(TOKEN_PATTERN.findall(line[0]))) for line in LINE_PATTERN.finditer(block)
     ]
 
 
@@ -109,10 +134,10 @@ def _remove_first_line_break(splice: Splice) -> Splice:
     return Splice(0, splice.end, f"{splice.text[1:]}\n" if splice.text else "")
 
 
-def _find_changed_ranges(pattern: regex.Pattern[str], text: str, new_text: str) -> list[tuple[slice, slice]]:
-    """Return the character ranges of each run of changed `pattern` matches, in `text` and in `new_text`."""
-    tokens, new_tokens = pattern.findall(text), pattern.findall(new_text)
-    ranges: list[tuple[slice, slice]] = []
+def _find_changed_ranges(tokens: list[str], new_tokens: list[str]) -> list[RangePair]:
+    """Return the character ranges of each run of changes, in the joined `tokens` and `new_tokens`."""
+    text = "".join(tokens)
+    ranges: list[RangePair] = []
     end = new_end = 0
     for opcode in Levenshtein.opcodes(tokens, new_tokens, score_hint=1):
         start, new_start = end, new_end

@@ -63,7 +63,8 @@ def _is_insertion_beside_removal(base: str, first: Splice, second: Splice) -> bo
     starts_line = (right.text or base[right.start : right.end]).startswith("\n")
     if starts_line or not WORD_GAP_PATTERN.fullmatch(base, left.end, right.start):
         return False
-    return _removes_characters(base, left) != _removes_characters(base, right)
+    has_insertion = left.start == left.end or right.start == right.end
+    return has_insertion and (_removes_characters(base, left) or _removes_characters(base, right))
 
 
 def _removes_characters(base: str, splice: Splice) -> bool:

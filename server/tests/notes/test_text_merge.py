@@ -36,6 +36,18 @@ CLEAN_MERGES = {
     ),
     "word completed and continued": ("egg", "eggs", "egg x12", "eggs x12"),
     "line and paragraph added": ("milk", "milk\neggs", "milk\n\nGear", "milk\neggs\n\nGear"),
+    "adjacent words": ("plumer Friday", "plumber Friday", "plumer Monday", "plumber Monday"),
+    "line deleted between a deletion and an insertion": ("a\nb\nc", "a\nc\nd", "a\nb", "a\nd"),
+    "line continued between a deletion and an insertion": ("a\nb", "b\nc", "a\nb x2", "b x2\nc"),
+    "both delete a line and append another": ("a\nb", "b\nc", "b\nd", "b\nd\nc"),
+    "paragraph between a deletion and an insertion": ("a\n\nb", "b\n\nc", "a\n\nb x2", "b x2\n\nc"),
+    "both add lines at a blank line": ("a\n", "a\nDoor\n11", "a\nAlarm\n22", "a\nAlarm\n22\nDoor\n11"),
+    "repeated line under a renamed heading": (
+        "Gas\nunpaid\nWater\nunpaid",
+        "Gas bill\nunpaid",
+        "Gas\npaid\nWater\nunpaid",
+        "Gas bill\npaid",
+    ),
     "text without spaces": ("买牛奶", "今天买牛奶", "买牛奶和鸡蛋", "今天买牛奶和鸡蛋"),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
@@ -75,6 +87,14 @@ def test_both_sides_of_a_conflict_have_the_independent_changes():
     merge = merge_text("a\nMonday\nb", "A\nTuesday\nb", "a\nFriday\nB")
 
     assert merge == TextMerge("A\nFriday\nB", "A\nTuesday\nB")
+
+
+def test_edit_of_a_repeated_line_does_not_move_to_another_heading():
+    stored = "Water\nunpaid\nWifi\nunpaid"
+
+    merge = merge_text("Gas\nunpaid\nWater\nunpaid", stored, "Gas\npaid\nWater\nunpaid")
+
+    assert merge == TextMerge(f"Gas\npaid\n{stored}", stored)
 
 
 @pytest.mark.parametrize("line_count", [4, 60])
