@@ -13,7 +13,7 @@ from belfry.core.records import apply_update, get_owned_record, get_owned_record
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.content.previews import preview_messages
-from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.managed import IS_UNFINISHED, save_managed_reminder
 from belfry.reminders.models import Reminder, SourceKind
@@ -63,7 +63,9 @@ def resend_alert(transaction: Transaction, owner: User, alert_id: UUID) -> None:
     validate_reachability(transaction, owner.id, contacts, alert.channels, is_urgent=alert.is_urgent)
     for delivery in deliveries:
         lifecycle.start_delivery(delivery, transaction.now)
-    lifecycle.refresh_occurrence(transaction, deliveries[0].occurrence)
+    occurrence = deliveries[0].occurrence
+    _cancel_former_member_deliveries(occurrence, team, transaction.now)
+    lifecycle.refresh_occurrence(transaction, occurrence)
 
 
 def preview_alert(transaction: Transaction, owner: User, fields: TeamAlertFields) -> list[MessagePreview]:
@@ -87,6 +89,13 @@ def update_unfinished_alerts(transaction: Transaction, owner: User, team: Team) 
             save_managed_reminder(transaction, owner, fields)
         else:
             _cancel_alert_of_empty_team(transaction, alert, team)
+
+
+def _cancel_former_member_deliveries(occurrence: Occurrence, team: Team, now: datetime) -> None:
+    """Otherwise the result of a resend would count the members whom it omits."""
+    for delivery in states.list_unconfirmed_deliveries(occurrence):
+        if delivery.contact_id not in team.member_ids:
+            lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, now)
 
 
 def _cancel_alert_of_empty_team(transaction: Transaction, alert: TeamAlert, team: Team) -> None:

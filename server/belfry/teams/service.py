@@ -11,8 +11,8 @@ from belfry.teams import alerts
 from belfry.teams.attendance.cancellations import cancel_former_member_rows, retain_due_cancellations
 from belfry.teams.attendance.checks import queue_team_checks
 from belfry.teams.attendance.event_changes import detach_attendees
+from belfry.teams.member_changes import resume_cancelled_deliveries, update_sent_alert_recipients
 from belfry.teams.models import Team, TeamAlert
-from belfry.teams.returning_members import resume_cancelled_deliveries
 from belfry.teams.schemas import TeamCreate, TeamUpdate
 
 
@@ -30,6 +30,7 @@ def update_team(transaction: Transaction, owner: User, team: Team, update: TeamU
         detail = f"member_ids would have {len(team.member_ids)} ids; the limit is {MAX_RECIPIENT_COUNT}"
         raise ApiError("team_full", detail, "member_ids")
     get_owned_records(transaction.session, Contact, owner.id, team.member_ids, "member_ids")
+    update_sent_alert_recipients(transaction, team, previous_member_ids ^ set(team.member_ids))
     resume_cancelled_deliveries(transaction, team)
     alerts.update_unfinished_alerts(transaction, owner, team)
     retain_due_cancellations(transaction, team, previous_member_ids - set(team.member_ids))

@@ -124,6 +124,21 @@ def test_resend_omits_a_removed_member(account, delivery_driver, team_id, ana_id
     delivery_driver.expect_messages("09:10", SMS_TO_ANA)
 
 
+def test_notice_after_a_resend_omits_a_removed_member(
+    account, delivery_driver, push_sender, team_id, ana_id, create_alert
+):
+    alert_id = create_alert()
+    delivery_driver.run_at("09:00")
+    delivery_driver.run_at("09:10")
+    account.patch(f"/teams/{team_id}", {"member_ids": [ana_id]})
+
+    account.post(f"/team-alerts/{alert_id}/resend")
+    delivery_driver.run_at("09:10")
+    delivery_driver.run_at("09:20")
+
+    assert push_sender.messages[-1].title == "Ana didn't confirm"
+
+
 def test_resend_within_a_minute_is_refused(account, delivery_driver, create_alert):
     alert_id = create_alert()
     delivery_driver.run_at("09:00")

@@ -1,7 +1,20 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.sync.helpers import send_undoable_request
 from tests.teams.helpers import ANA_PHONE, BEN_PHONE, SMS_TO_ANA, SMS_TO_BEN, create_contact
+
+
+@pytest.fixture
+def review_path(account, delivery_driver, ben_id, create_alert):
+    """The path that reviews Ben's reply to an alert which both members confirmed before its call."""
+    create_alert(channels=["sms", "voice"])
+    delivery_driver.run_at("09:00")
+    for phone in (ANA_PHONE, BEN_PHONE):
+        delivery_driver.send_reply(phone, "ok")
+    [reply] = [reply for reply in account.list_records("replies") if reply["contact_id"] == ben_id]
+    return f"/replies/{reply['id']}/review"
 
 
 def test_repeated_member_is_stored_once(account, team_id, ana_id):
@@ -190,3 +203,24 @@ def test_restored_member_gets_an_alert_that_was_scheduled_meanwhile(
     account.post(undo_path)
 
     delivery_driver.expect_messages("09:00", SMS_TO_ANA, SMS_TO_BEN)
+
+
+def test_undone_confirmation_does_not_call_a_removed_member(
+    account, delivery_driver, team_id, ben_id, review_path
+):
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+
+    assert account.post(review_path, {"decision": "not_done"}).status_code == 204
+
+    delivery_driver.expect_messages("09:10")
+
+
+def test_undone_confirmation_calls_a_member_who_rejoined(
+    account, delivery_driver, team_id, ben_id, review_path
+):
+    account.patch(f"/teams/{team_id}", {"member_ids": {"remove": [ben_id]}})
+    account.patch(f"/teams/{team_id}", {"member_ids": {"add": [ben_id]}})
+
+    account.post(review_path, {"decision": "not_done"})
+
+    delivery_driver.expect_messages("09:10", ("voice", BEN_PHONE))
