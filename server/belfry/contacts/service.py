@@ -1,4 +1,4 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -17,6 +17,8 @@ from belfry.core.runtime import Transaction
 class ContactHooks:
     after_client_change: Callable[[Session, UUID], None]
     """Takes the id of the contact's owner."""
+    before_address_replacement: Sequence[Callable[[Transaction, Contact, Collection[str]], None]]
+    """Each takes the addresses that the contact is about to lose."""
     after_address_change: Callable[[Transaction, Contact], None]
     before_delete: Sequence[Callable[[Transaction, Contact], None]]
 
@@ -31,10 +33,13 @@ def create_contact(transaction: Transaction, owner_id: UUID, fields: ContactCrea
 
 def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, update: ContactUpdate) -> None:
     contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
+    hooks = transaction.runtime.get_hooks(ContactHooks)
+    if replaced_addresses := _list_replaced_addresses(contact, update):
+        for hook in hooks.before_address_replacement:
+            hook(transaction, contact, replaced_addresses)
     apply_update(contact, update)
     _validate_addresses(transaction.session, contact)
     validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
-    hooks = transaction.runtime.get_hooks(ContactHooks)
     if "is_client" in update.model_fields_set:
         hooks.after_client_change(transaction.session, owner_id)
     if update.model_fields_set & {"phone", "email"}:
@@ -47,6 +52,15 @@ def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -
         hook(transaction, contact)
     remove_default_backup(transaction.session, contact)
     transaction.session.delete(contact)
+
+
+def _list_replaced_addresses(contact: Contact, update: ContactUpdate) -> list[str]:
+    new_addresses = update.model_dump(include={"phone", "email"}, exclude_unset=True)
+    return [
+        address
+        for field_name, new_address in new_addresses.items()
+        if (address := getattr(contact, field_name)) not in (None, new_address)
+    ]
 
 
 def _validate_addresses(session: Session, contact: Contact) -> None:

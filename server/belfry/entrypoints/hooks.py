@@ -47,7 +47,7 @@ from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance import answers
-from belfry.teams.attendance.address_changes import queue_contact_checks
+from belfry.teams.attendance.address_changes import clear_address_answers, queue_contact_checks
 from belfry.teams.attendance.calendar_files import build_calendar_file
 from belfry.teams.attendance.cancellations import clear_deleted_fees
 from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
@@ -63,6 +63,7 @@ from belfry.teams.attendance.transfers import transfer_last_date
 from belfry.teams.business.fees import FeeReminderSource
 from belfry.teams.business.sender_names import assign_sender_name, update_upcoming_sender_names
 from belfry.teams.models import Team, TeamAlert
+from belfry.teams.replaced_addresses import revert_alert_confirmations
 from belfry.teams.service import remove_contact_from_teams
 from belfry.teams.undo import update_alerts_of_teams, update_restored_alerts, validate_restored_team
 
@@ -82,6 +83,7 @@ HOOKS = [
     ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
+        before_address_replacement=[revert_alert_confirmations, clear_address_answers],
         after_address_change=queue_contact_checks,
         before_delete=[
             reject_pending_cancellation,

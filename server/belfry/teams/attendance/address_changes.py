@@ -9,10 +9,38 @@ from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence, SkipReason
+from belfry.reminders.models import Reminder
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.rows import RowsByKey
+from belfry.teams.replaced_addresses import mark_replies_undone
+
+MAY_HAVE_ARRIVED = Attempt.result.not_in([AttemptResult.FAILED, AttemptResult.SKIPPED])
+
+
+def clear_address_answers(transaction: Transaction, contact: Contact, addresses: Collection[str]) -> None:
+    """Clear each answer to an upcoming date that may have come from one of `addresses`."""
+    preceding_attempts = (
+        select(Attempt.id)
+        .join(Delivery, Delivery.id == Attempt.delivery_id)
+        .join(Occurrence, Occurrence.id == Delivery.occurrence_id)
+        .join(Reminder, Reminder.id == Occurrence.reminder_id)
+        .where(
+            Delivery.contact_id == contact.id,
+            Reminder.source_id == Attendance.series_id,
+            Reminder.event_original_date == Attendance.original_date,
+            Attempt.address.in_(addresses),
+            Attempt.attempted_at <= Attendance.answered_at,
+            MAY_HAVE_ARRIVED,
+        )
+    )
+    query = select(Attendance).filter_by(contact_id=contact.id).where(preceding_attempts.exists())
+    for row in transaction.session.scalars(query.order_by(Attendance.id).with_for_update()).all():
+        if row.is_told_time_upcoming(transaction.now) and not row.is_answered_by_owner:
+            mark_replies_undone(transaction, contact, row.answered_at)
+            row.set_answer(None, None, transaction.now)
+            row.reminded_at = None
 
 
 def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:
@@ -45,7 +73,6 @@ def _find_misdirected_deliveries(
     """Return `(reminder_id, contact_id)` of the deliveries that reached only a replaced address."""
     current_address = case((Attempt.channel == Channel.EMAIL, Contact.email), else_=Contact.phone)
     is_address_added = (Attempt.skip_reason == SkipReason.NO_ADDRESS) & current_address.is_not(None)
-    may_have_arrived = Attempt.result.not_in([AttemptResult.FAILED, AttemptResult.SKIPPED])
     query = (
         select(Occurrence.reminder_id, Contact.id)
         .join(Delivery, Delivery.occurrence_id == Occurrence.id)
@@ -54,6 +81,6 @@ def _find_misdirected_deliveries(
         .where(Occurrence.reminder_id.in_({row.reminder_id for row in rows}))
         .group_by(Occurrence.reminder_id, Contact.id)
         .having(func.bool_or((Attempt.address != current_address) | is_address_added))
-        .having(func.count().filter(Attempt.address == current_address, may_have_arrived) == 0)
+        .having(func.count().filter(Attempt.address == current_address, MAY_HAVE_ARRIVED) == 0)
     )
     return set(transaction.session.execute(query))

@@ -1,15 +1,25 @@
 import pytest
 
-from tests.teams.attendance.helpers import DAY_BEFORE, change_attendance, list_answers
+from tests.teams.attendance.helpers import DAY_BEFORE, change_attendance, get_link, list_answers
 from tests.teams.helpers import ANA_PHONE
 
 NEW_PHONE = "+447400200009"
 SMS_TO_NEW_PHONE = ("sms", NEW_PHONE)
+ANA_EMAIL = "ana@example.com"
 
 
 @pytest.fixture
 def correct_number(account, ana_id):
     return lambda: account.patch(f"/contacts/{ana_id}", {"phone": NEW_PHONE})
+
+
+@pytest.fixture
+def emailed_question(account, delivery_driver, book_appointment, ana_id):
+    """Ana is asked by e-mail at 18:00, and by text at 19:00 unless she has answered."""
+    account.patch(f"/contacts/{ana_id}", {"email": ANA_EMAIL})
+    book_appointment(reminder_channels=["email", "sms"])
+    delivery_driver.run_at("09:00")
+    return delivery_driver.expect_messages(DAY_BEFORE, ("email", ANA_EMAIL))[0]
 
 
 def test_corrected_number_gets_the_booking(delivery_driver, book_appointment, correct_number):
@@ -42,6 +52,29 @@ def test_answer_from_the_previous_number_is_cleared(
     delivery_driver.run_at("18:01")
 
     assert list_answers(account) == []
+
+
+def test_client_with_an_email_is_asked_again_after_a_refusal_from_the_previous_number(
+    account, delivery_driver, emailed_question, correct_number
+):
+    delivery_driver.run_at("19:00")
+    delivery_driver.send_reply(ANA_PHONE, "NO")
+    delivery_driver.run_at("19:01")
+
+    correct_number()
+
+    delivery_driver.expect_messages("19:02", ("email", ANA_EMAIL))
+    assert list_answers(account) == []
+    assert [reply["decision"] for reply in account.list_records("replies")] == ["not_done"]
+
+
+def test_answer_by_email_stays(client, account, delivery_driver, emailed_question, correct_number):
+    client.post(get_link(emailed_question))
+
+    correct_number()
+    delivery_driver.run_at("18:01")
+
+    assert list_answers(account) == [("2027-01-15", "going")]
 
 
 def test_answer_set_by_the_owner_stays(account, delivery_driver, book_appointment, ana_id, correct_number):
