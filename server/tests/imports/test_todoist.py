@@ -118,6 +118,20 @@ def test_repeating_task_is_due_at_its_next_time(account):
     assert (task["repeat_rule"], task["due_at"]) == ("FREQ=WEEKLY;BYDAY=MO", "2027-01-11T19:00:00Z")
 
 
+@pytest.mark.parametrize(
+    ("text", "time_zone", "expected"),
+    [
+        ("Feb 6 2027 3pm", "America/New_York", "America/New_York"),
+        ("Feb 6 2027 3pm", "Unknown/Zone", None),
+        ("Feb 6 2027", "America/New_York", None),
+    ],
+)
+def test_due_time_is_stored_with_the_time_zone_of_its_row(account, text, time_zone, expected):
+    import_file(account, join_lines(HEADER, f"task,Museum,,4,1,{text},en,{time_zone},,"))
+
+    assert find_task(account, "Museum")["due_time_zone"] == expected
+
+
 def test_subtask_keeps_its_comment(account):
     import_file(account, EXPORT)
 

@@ -39,6 +39,8 @@ class TaskRow(Row):
     priority: TaskPriority
     estimate_minutes: int | None = None
     due: Due | None = None
+    time_zone: str | None = None
+    """The zone in which `due` is read. None means the user's."""
     parent: "TaskRow | None" = None
     """The task of a subtask."""
 
@@ -85,7 +87,7 @@ class _TodoistReader:
         self.export = export
         self._indexes = {name.upper(): index for index, name in enumerate(header.cells)}
         self._dates = dates
-        self._parsed_dues: dict[tuple[str, str], Due | None] = {}
+        self._parsed_dues: dict[tuple[str, str | None], Due | None] = {}
         self._section = ""
         self._top_level_task: TaskRow | None = None
         self._previous_task: TaskRow | None = None
@@ -150,7 +152,9 @@ class _TodoistReader:
         text = self._get_value(row, "DATE")
         if not text:
             return
-        task.due = self._parse_due(text, self._get_value(row, "DATE_LANG"), self._get_value(row, "TIMEZONE"))
+        time_zone = self._get_value(row, "TIMEZONE")
+        task.time_zone = time_zone if time_zone in TIME_ZONE_NAMES else None
+        task.due = self._parse_due(text, self._get_value(row, "DATE_LANG"), task.time_zone)
         if task.due is None:
             task.remarks.append(RowRemark.UNREAD_DATE)
             task.paragraphs.append(f"Date in Todoist: {text}")
@@ -159,9 +163,9 @@ class _TodoistReader:
             if is_start_guessed(text, task.due.repeat_rule):
                 task.remarks.append(RowRemark.GUESSED_START)
 
-    def _parse_due(self, text: str, language: str, time_zone: str) -> Due | None:
+    def _parse_due(self, text: str, language: str, time_zone: str | None) -> Due | None:
         context = self._dates
-        if time_zone in TIME_ZONE_NAMES:
+        if time_zone:
             context = replace(context, now=context.now.astimezone(ZoneInfo(time_zone)))
         if (due := parse_iso_due(text, context)) or language.lower() not in ("", "en"):
             return due

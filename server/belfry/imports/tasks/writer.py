@@ -148,6 +148,7 @@ def _build_task(record: Import, row: TaskRow) -> dict[str, Any]:
         "estimate_minutes": row.estimate_minutes,
         "due_date": due.day if due and not due.instant else None,
         "due_at": due.instant if due else None,
+        "due_time_zone": row.time_zone if due and due.instant else None,
         "repeat_rule": due.repeat_rule if due else None,
         "repeats_from_completion": due.repeats_from_completion if due else False,
     }
