@@ -5,6 +5,7 @@ from tests.reminders.helpers import (
     CALL_TO_TOM,
     DAD_PHONE,
     EMAIL_TO_OWNER,
+    MUM_PHONE,
     SMS_TO_DAD,
     SMS_TO_MUM,
     SMS_TO_TOM,
@@ -162,3 +163,31 @@ def test_paused_contact_is_still_alerted_as_a_backup(account, create_reminder, d
 
     delivery_driver.expect_messages("09:00", SMS_TO_DAD)
     delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+
+@pytest.fixture
+def shared_reminder_id(account, create_reminder, delivery_driver, dad_id, mum_id):
+    """One of Dad and Mum has to confirm. Dad was paused and resumed after his text."""
+    reminder_id = create_reminder(recipient_ids=[dad_id, mum_id], is_one_acknowledgement_enough=True)
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD, SMS_TO_MUM)
+    pause_record(account, f"/contacts/{dad_id}")
+    account.post(f"/contacts/{dad_id}/resume")
+    return reminder_id
+
+
+def test_confirmation_by_another_recipient_closes_a_paused_delivery(delivery_driver, shared_reminder_id):
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+
+    assert "already done" in delivery_driver.send_reply(DAD_PHONE, "SNOOZE")
+
+
+def test_confirmation_by_the_owner_closes_a_paused_delivery(account, delivery_driver, shared_reminder_id):
+    apply_action(account, shared_reminder_id, "acknowledge")
+
+    assert "already done" in delivery_driver.send_reply(DAD_PHONE, "SNOOZE")
+
+
+def test_skip_closes_a_paused_delivery(account, delivery_driver, shared_reminder_id):
+    apply_action(account, shared_reminder_id, "skip")
+
+    assert "no longer needs an answer" in delivery_driver.send_reply(DAD_PHONE, "SNOOZE")

@@ -69,6 +69,16 @@ class ReminderItem:
         return " - ".join(filter(None, [f"{self.reply_number}. {self.title}", self.body]))
 
 
+class BackupReason(StrEnum):
+    """Why a backup is alerted. Each value is the text that precedes the recipients' names."""
+
+    NO_ANSWER = "No answer from"
+    UNREACHABLE = "Couldn't reach"
+    PARTLY_UNREACHABLE = "Not confirmed for"
+    RETRACTION = "No longer confirmed for"
+    """The backup had a follow-up, and that confirmation was undone."""
+
+
 @dataclass(frozen=True, slots=True)
 class BackupContent:
     """The recipients whom a backup is asked to check on."""
@@ -78,16 +88,13 @@ class BackupContent:
     """Each one's name, with their phone number or else their e-mail address."""
     is_follow_up: bool = False
     """True if they have confirmed since the backup was alerted."""
-    is_retraction: bool = False
-    """True if the backup had a follow-up, and that confirmation was undone."""
+    reason: BackupReason = BackupReason.NO_ANSWER
 
     @property
     def heading(self) -> str:
         if self.is_follow_up:
             return f"Now confirmed for {self.names}"
-        if self.is_retraction:
-            return f"No longer confirmed for {self.names}"
-        return f"No answer from {self.names}"
+        return f"{self.reason} {self.names}"
 
     @property
     def address_text(self) -> str:

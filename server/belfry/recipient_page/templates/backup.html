@@ -2,8 +2,7 @@
 {% set people = backup.content.backup %}
 <p class="overline">You're the backup</p>
 <hgroup>
-  {% set unconfirmed_text = "No longer confirmed for" if people.is_retraction else "No answer from" %}
-  <h1>{{ "Now confirmed for" if backup.is_confirmed else unconfirmed_text }} <bdi>{{ people.names }}</bdi></h1>
+  <h1>{{ "Now confirmed for" if backup.is_confirmed else people.reason }} <bdi>{{ people.names }}</bdi></h1>
   <p class="muted"><bdi>{{ backup.content.title }}</bdi> · {{ backup.content.time_text }}</p>
 </hgroup>
 

@@ -190,7 +190,7 @@ def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: A
     end_delivery(delivery, DeliveryStatus.ACKNOWLEDGED, transaction.now)
     delivery.acknowledgement_method = method
     if delivery.occurrence.reminder.is_one_acknowledgement_enough:
-        for other_delivery in states.list_unconfirmed_deliveries(delivery.occurrence):
+        for other_delivery in states.list_answerable_deliveries(delivery.occurrence):
             end_delivery(other_delivery, DeliveryStatus.STOPPED, transaction.now)
     if not delivery.is_owner and method is not AcknowledgementMethod.APP:
         notify_confirmation(transaction, delivery)

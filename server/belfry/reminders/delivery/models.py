@@ -114,6 +114,8 @@ class Occurrence(OwnedRecord):
     status: Mapped[OccurrenceStatus]
     snoozed_until: Mapped[datetime | None]
     acknowledged_at: Mapped[datetime | None]
+    failure_reported_at: Mapped[datetime | None]
+    """When the owner was last notified that the occurrence ended unconfirmed."""
 
     reminder: Mapped[Reminder] = relationship(lazy="raise")
     deliveries: Mapped[list["Delivery"]] = relationship(

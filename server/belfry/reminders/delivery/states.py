@@ -48,6 +48,24 @@ def list_unconfirmed_deliveries(occurrence: Occurrence) -> list[Delivery]:
     return [delivery for delivery in occurrence.deliveries if delivery.status not in ignored_statuses]
 
 
+def list_answerable_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    """Return the unconfirmed deliveries, and the paused ones whose recipient already has a message."""
+    paused_deliveries = [
+        delivery
+        for delivery in occurrence.deliveries
+        if delivery.status is DeliveryStatus.PAUSED and any(map(backups.may_have_arrived, delivery.attempts))
+    ]
+    return [*list_unconfirmed_deliveries(occurrence), *paused_deliveries]
+
+
+def was_recipient_asked(delivery: Delivery) -> bool:
+    has_missed_call = any(
+        attempt.failure_reason in (FailureReason.BUSY, FailureReason.NO_ANSWER)
+        for attempt in delivery.attempts
+    )
+    return not delivery.occurrence.reminder.is_informational and (delivery.was_sent or has_missed_call)
+
+
 def list_unused_channels(delivery: Delivery) -> list[Channel]:
     channels = list_recipient_channels(delivery)
     for attempt in list_sequence_attempts(delivery):

@@ -75,7 +75,7 @@ def _confirm_delivery(transaction: Transaction, delivery: Delivery, saved_at: da
             transaction, delivery, True, method
         ):
             return
-    affected_deliveries = [delivery, *states.list_unconfirmed_deliveries(occurrence)]
+    affected_deliveries = [delivery, *states.list_answerable_deliveries(occurrence)]
     lifecycle.acknowledge_delivery(transaction, delivery, method)
     # `revert_answer` identifies an event's answer by the time at which its delivery ended.
     if not is_event_reminder(occurrence.reminder):

@@ -84,7 +84,7 @@ def skip_occurrence(transaction: Transaction, reminder: Reminder, key: Occurrenc
 
 def skip_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
     """Also cancel the deliveries that ended unanswered, such as while the request was queued."""
-    for delivery in states.list_unconfirmed_deliveries(occurrence):
+    for delivery in states.list_answerable_deliveries(occurrence):
         lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
     lifecycle.cancel_deliveries(transaction, occurrence)
 
@@ -147,7 +147,7 @@ def _lock_or_create_occurrence(
 def _list_confirmable_deliveries(occurrence: Occurrence) -> list[Delivery]:
     """A confirmation replaces a skip or pause of the whole occurrence, which its device had not synced."""
     if occurrence.status not in (OccurrenceStatus.CANCELLED, OccurrenceStatus.PAUSED):
-        return states.list_unconfirmed_deliveries(occurrence)
+        return states.list_answerable_deliveries(occurrence)
     return [
         delivery
         for delivery in occurrence.deliveries

@@ -2,11 +2,11 @@
 
 from babel.lists import format_list
 
-from belfry.core.protocols.channel_sender import BackupContent
+from belfry.core.protocols.channel_sender import BackupContent, BackupReason
 from belfry.reminders.delivery.backups import has_retracted_follow_up, list_contact_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow
-from belfry.reminders.delivery.states import CONFIRMED_STATUSES
+from belfry.reminders.delivery.states import CONFIRMED_STATUSES, was_recipient_asked
 
 MAX_LISTED_NAMES = 3
 
@@ -34,8 +34,17 @@ def build_backup_content(backup: Delivery) -> BackupContent:
         names=format_names([delivery.recipient_name for delivery in named_deliveries]),
         addresses=tuple((contact.name, contact.phone or contact.email or "") for contact in contacts),
         is_follow_up=backup.role is DeliveryRole.FOLLOW_UP,
-        is_retraction=has_retracted_follow_up(backup),
+        reason=_get_backup_reason(backup, named_deliveries),
     )
+
+
+def _get_backup_reason(backup: Delivery, deliveries: list[Delivery]) -> BackupReason:
+    if has_retracted_follow_up(backup):
+        return BackupReason.RETRACTION
+    asked_count = sum(map(was_recipient_asked, deliveries))
+    if asked_count == len(deliveries):
+        return BackupReason.NO_ANSWER
+    return BackupReason.PARTLY_UNREACHABLE if asked_count else BackupReason.UNREACHABLE
 
 
 def format_names(names: list[str]) -> str:

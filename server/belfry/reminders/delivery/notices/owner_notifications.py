@@ -8,7 +8,6 @@ from sqlalchemy import delete, or_, select
 from belfry.accounts.models import User
 from belfry.core.bulk_statements import match_any
 from belfry.core.date_formats import format_date_with_weekday
-from belfry.core.protocols.channel_sender import FailureReason
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
@@ -28,6 +27,7 @@ from belfry.reminders.delivery.models import (
     OwnerNotice,
     SkipReason,
 )
+from belfry.reminders.delivery.states import was_recipient_asked
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
@@ -55,7 +55,8 @@ def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
 def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
     title = _describe_failure(occurrence)
-    if title:
+    if title and not _is_failure_reported(occurrence):
+        occurrence.failure_reported_at = transaction.now
         _report_problem(transaction, occurrence, title)
 
 
@@ -143,13 +144,21 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
     names_by_result: dict[str, list[str]] = {"didn't confirm": [], "couldn't be reached": []}
     for delivery in deliveries:
         if not delivery.is_owner:
-            result = "didn't confirm" if _was_asked(delivery) else "couldn't be reached"
+            result = "didn't confirm" if was_recipient_asked(delivery) else "couldn't be reached"
             names_by_result[result].append(delivery.recipient_name)
     if parts := [f"{format_names(names)} {result}" for result, names in names_by_result.items() if names]:
         return "; ".join(parts)
-    if all(_was_asked(delivery) or _is_uncovered(delivery) for delivery in deliveries):
+    if all(was_recipient_asked(delivery) or _is_uncovered(delivery) for delivery in deliveries):
         return None
     return "A reminder couldn't be sent"
+
+
+def _is_failure_reported(occurrence: Occurrence) -> bool:
+    """Return whether every contact's delivery had ended when the owner was last notified."""
+    end_times = [item.ended_at for item in occurrence.all_deliveries if item.ended_at and not item.is_owner]
+    if not end_times or occurrence.failure_reported_at is None:
+        return False
+    return max(end_times) <= occurrence.failure_reported_at
 
 
 def _is_uncovered(delivery: Delivery) -> bool:
@@ -157,11 +166,3 @@ def _is_uncovered(delivery: Delivery) -> bool:
     skip_reasons = {attempt.skip_reason for attempt in delivery.attempts}
     is_exhausted = delivery.role is DeliveryRole.RECIPIENT and delivery.status is DeliveryStatus.EXHAUSTED
     return is_exhausted and SkipReason.NOT_SHOWN in skip_reasons and None not in skip_reasons
-
-
-def _was_asked(delivery: Delivery) -> bool:
-    has_missed_call = any(
-        attempt.failure_reason in (FailureReason.BUSY, FailureReason.NO_ANSWER)
-        for attempt in delivery.attempts
-    )
-    return not delivery.occurrence.reminder.is_informational and (delivery.was_sent or has_missed_call)

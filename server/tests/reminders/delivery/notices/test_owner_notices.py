@@ -1,7 +1,7 @@
+import pytest
+
 from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
-from tests.reminders.helpers import (
-    EMAIL_TO_OWNER,
-)
+from tests.reminders.helpers import EMAIL_TO_OWNER, apply_action
 
 
 def exhaust_reminders(delivery_driver):
@@ -87,3 +87,24 @@ def test_late_confirmation_discards_the_queued_notice(delivery_driver, create_re
     delivery_driver.send_reply(message.address, "DONE")
 
     delivery_driver.expect_messages("09:07")
+
+
+@pytest.mark.parametrize(("is_own_delivery_only", "expected_routes"), [(True, []), (False, [EMAIL_TO_OWNER])])
+def test_snooze_repeats_the_notice_only_if_the_contact_was_asked_again(
+    account, delivery_driver, create_reminder, is_own_delivery_only, expected_routes
+):
+    reminder_id = create_reminder(channels=["sms"], includes_owner=True)
+    exhaust_reminders(delivery_driver)
+    delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+
+    apply_action(
+        account,
+        reminder_id,
+        "snooze",
+        until="2027-01-08T09:20:00Z",
+        is_own_delivery_only=is_own_delivery_only,
+    )
+    delivery_driver.run_at("09:20")
+    delivery_driver.run_at("09:25")
+
+    delivery_driver.expect_messages("09:26", *expected_routes)
