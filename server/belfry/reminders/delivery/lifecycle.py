@@ -16,7 +16,6 @@ from belfry.reminders.delivery import backups, states
 from belfry.reminders.delivery.answerable_attempts import would_disclose_text
 from belfry.reminders.delivery.claiming.groups import build_group_key
 from belfry.reminders.delivery.models import (
-    OPEN_STATUSES,
     AcknowledgementMethod,
     Delivery,
     DeliveryRole,
@@ -24,11 +23,7 @@ from belfry.reminders.delivery.models import (
     Occurrence,
     OccurrenceStatus,
 )
-from belfry.reminders.delivery.notices.owner_notifications import (
-    discard_failure_notices,
-    notify_confirmation,
-    notify_failure,
-)
+from belfry.reminders.delivery.notices.owner_notifications import notify_confirmation, update_failure_notices
 from belfry.reminders.delivery.pause_rules import is_due_step_paused
 from belfry.reminders.delivery.recipients import get_recipient, list_recipient_channels
 from belfry.reminders.delivery.rows import AnyContact
@@ -287,12 +282,5 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
             delivery.due_at for delivery in occurrence.deliveries if delivery.due_at and delivery.is_snoozed
         ]
         occurrence.snoozed_until = min(snooze_ends, default=None)
-    if (
-        status in states.FAILED_STATUSES
-        and previous_status in OPEN_STATUSES
-        and not backups.is_being_checked(occurrence)
-    ):
-        notify_failure(transaction, occurrence)
-    elif status in states.RESOLVED_STATUSES and previous_status in states.FAILED_STATUSES:
-        discard_failure_notices(transaction, occurrence)
+    update_failure_notices(transaction, occurrence, previous_status)
     track_records(transaction.session, [occurrence])

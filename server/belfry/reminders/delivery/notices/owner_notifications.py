@@ -11,6 +11,7 @@ from belfry.core.date_formats import format_date_with_weekday
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.notifications.models import Notification
+from belfry.reminders.delivery import backups
 from belfry.reminders.delivery.content.backup_content import build_backup_content, format_names
 from belfry.reminders.delivery.content.messages import (
     find_announced_time,
@@ -19,6 +20,7 @@ from belfry.reminders.delivery.content.messages import (
 )
 from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import (
+    OPEN_STATUSES,
     Delivery,
     DeliveryRole,
     DeliveryStatus,
@@ -27,7 +29,7 @@ from belfry.reminders.delivery.models import (
     OwnerNotice,
     SkipReason,
 )
-from belfry.reminders.delivery.states import was_recipient_asked
+from belfry.reminders.delivery.states import FAILED_STATUSES, RESOLVED_STATUSES, was_recipient_asked
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
@@ -52,7 +54,28 @@ def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
     transaction.runtime.push_sender.send(transaction, [message])
 
 
-def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
+def update_failure_notices(
+    transaction: Transaction, occurrence: Occurrence, previous_status: OccurrenceStatus
+) -> None:
+    """Report a new failure to the owner, or discard the queued notices of one that has been resolved."""
+    is_resolved = occurrence.status in RESOLVED_STATUSES or backups.have_contacts_confirmed(occurrence)
+    if previous_status in OPEN_STATUSES and _has_failed(occurrence):
+        _notify_failure(transaction, occurrence)
+    elif is_resolved and (previous_status in FAILED_STATUSES or occurrence.failure_reported_at):
+        _discard_failure_notices(transaction, occurrence)
+
+
+def _has_failed(occurrence: Occurrence) -> bool:
+    """The contacts' failure does not wait for the end of the owner's own snooze."""
+    active_backups = backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
+    if active_backups or backups.is_being_checked(occurrence):
+        return False
+    if occurrence.status is OccurrenceStatus.SCHEDULED:
+        return backups.needs_backup(occurrence)
+    return occurrence.status in FAILED_STATUSES
+
+
+def _notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
     title = _describe_failure(occurrence)
     if title and not _is_failure_reported(occurrence):
@@ -60,7 +83,7 @@ def notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
         _report_problem(transaction, occurrence, title)
 
 
-def discard_failure_notices(transaction: Transaction, occurrence: Occurrence) -> None:
+def _discard_failure_notices(transaction: Transaction, occurrence: Occurrence) -> None:
     """Delete the queued notices about `occurrence`, except one that a worker is claiming."""
     notice_ids = (
         select(OwnerNotice.id)

@@ -1,7 +1,7 @@
 import pytest
 
 from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
-from tests.reminders.helpers import EMAIL_TO_OWNER, apply_action
+from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, apply_action
 
 
 def exhaust_reminders(delivery_driver):
@@ -108,3 +108,24 @@ def test_snooze_repeats_the_notice_only_if_the_contact_was_asked_again(
     delivery_driver.run_at("09:25")
 
     delivery_driver.expect_messages("09:26", *expected_routes)
+
+
+@pytest.fixture
+def own_snooze(account, delivery_driver, create_reminder):
+    """The owner snoozed their own delivery until 11:00, and Dad's ended unanswered at 09:05."""
+    reminder_id = create_reminder(channels=["sms"], includes_owner=True)
+    delivery_driver.run_at("09:00")
+    apply_action(account, reminder_id, "snooze", until="2027-01-08T11:00:00Z", is_own_delivery_only=True)
+    delivery_driver.run_at("09:05")
+
+
+def test_own_snooze_does_not_delay_the_notice(delivery_driver, own_snooze):
+    [notice] = delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+
+    assert notice.subject == "Dad didn't confirm: Tablets (09:00)"
+
+
+def test_confirmation_during_own_snooze_discards_the_queued_notice(delivery_driver, own_snooze):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    delivery_driver.expect_messages("09:07")
