@@ -4,7 +4,9 @@ import re
 from bisect import bisect_left, bisect_right
 from collections.abc import Callable
 from dataclasses import dataclass
+from itertools import permutations
 
+from belfry.notes.copied_lines import edits_copied_line
 from belfry.notes.text_changes import Splice, find_word_splices, narrow_splice
 
 ConflictPredicate = Callable[[str, Splice, Splice], bool]
@@ -23,7 +25,11 @@ class TextMerge:
 
 
 def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
-    merge = _merge_splices(base, stored, incoming, _is_conflict)
+    base = f"\n{base}"
+    sides = _find_side_splices(base, f"\n{stored}", f"\n{incoming}")
+    if any(edits_copied_line(base, *ordered_sides) for ordered_sides in permutations(sides)):
+        return TextMerge(incoming, stored)
+    merge = _merge_splices(base, *sides, _is_conflict)
     if merge.text == merge.other_text:
         return merge
     # A move is a deletion and an insertion, and a conflict can remove the insertion alone.
@@ -34,18 +40,26 @@ def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
 
 def rebase_text(base: str, text: str, new_base: str) -> str:
     """Return `text` with each change from `base` to `new_base` that does not overlap its own changes."""
-    return _merge_splices(base, new_base, text, _is_overlap).text
+    base = f"\n{base}"
+    return _merge_splices(base, *_find_side_splices(base, f"\n{new_base}", f"\n{text}"), _is_overlap).text
 
 
-def _merge_splices(base: str, stored: str, incoming: str, is_conflict: ConflictPredicate) -> TextMerge:
+def _find_side_splices(base: str, stored: str, incoming: str) -> tuple[list[Splice], list[Splice]]:
+    """Return the splices of `stored` and of `incoming`. All three texts must start with a line break."""
     if incoming in (base, stored):
-        return TextMerge(stored, stored)
+        return [Splice(0, len(base), stored)], []
     if stored == base:
-        return TextMerge(incoming, incoming)
-    base, stored, incoming = (f"\n{text}" for text in (base, stored, incoming))
+        return [], [Splice(0, len(base), incoming)]
     incoming_splices = find_word_splices(base, incoming)
     duplicates = set(incoming_splices)
-    stored_splices = [splice for splice in find_word_splices(base, stored) if splice not in duplicates]
+    return [
+        splice for splice in find_word_splices(base, stored) if splice not in duplicates
+    ], incoming_splices
+
+
+def _merge_splices(
+    base: str, stored_splices: list[Splice], incoming_splices: list[Splice], is_conflict: ConflictPredicate
+) -> TextMerge:
     sides = (
         incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices, is_conflict),
         _remove_conflicts(base, incoming_splices, stored_splices, is_conflict) + stored_splices,

@@ -48,6 +48,8 @@ CLEAN_MERGES = {
         "Gas\npaid\nWater\nunpaid",
         "Gas bill\npaid",
     ),
+    "entry added above": ("Gas\ndue", "Wifi\ndue\nGas\ndue", "Gas\npaid", "Wifi\ndue\nGas\npaid"),
+    "entry added below": ("Gas\ndue", "Gas\ndue\nWifi\ndue", "Gas\npaid", "Gas\npaid\nWifi\ndue"),
     "text without spaces": ("买牛奶", "今天买牛奶", "买牛奶和鸡蛋", "今天买牛奶和鸡蛋"),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
@@ -69,6 +71,17 @@ CONFLICTS = {
     "words after a replaced line": ("milk\neggs", "milk\nbatteries", "milk\neggs x12"),
     "words after a replaced sentence": ("Pay Ann.", "Book dentist.", "Pay Ann. £50"),
     "word before a deleted word": ("milk, eggs, bread", "milk, bread", "milk, 12 eggs, bread"),
+    "edited line that a new entry repeats": ("Gas\nunpaid", "Gas\npaid\nWater\nunpaid", "Gas\npaid"),
+    "section copied below and edited": (
+        "Jan\nMaya: unpaid\nPriya: unpaid",
+        "Jan\nMaya: unpaid\nPriya: paid",
+        "Jan\nMaya: paid\nPriya: unpaid\n\nFeb\nMaya: unpaid\nPriya: unpaid",
+    ),
+    "last line of a copied section": (
+        "Jan\nBins\nDishes",
+        "Jan\nBins\nDishes done\nFeb\nBins\nDishes",
+        "Jan\nBins\nDishes done",
+    ),
     "rewritten phrase": ("We leave at noon", "They arrive by noon", "We depart at noon"),
 }
 
