@@ -34,7 +34,7 @@ function planPayment(
   dueBill: DueBill,
   space: Space,
   card: ChangeCard,
-  today: string,
+  requestDate: string,
 ): ChangeEffect | Refusal {
   const { name, currency } = dueBill.bill;
   if (currency !== space.currency) {
@@ -42,7 +42,7 @@ function planPayment(
   }
   const amount = card.amount ?? dueBill.bill.amount;
   const members = selectSpaceMembers(state, space.id);
-  const date = card.date && card.date < today ? card.date : today;
+  const date = card.date && card.date < requestDate ? card.date : requestDate;
   return {
     after: `Paid ${formatMoney(amount, currency)} on ${formatDate(date)}`,
     notes: [
@@ -63,11 +63,11 @@ function planDueDateChange(
   dueBill: DueBill,
   space: Space,
   card: ChangeCard,
-  now: number,
+  { now, requestedAt = now }: PlanContext,
 ): ChangeEffect | Refusal {
   const { bill, dueDate } = dueBill;
   if (card.action === 'complete') {
-    return planPayment(state, dueBill, space, card, getLocalDate(now));
+    return planPayment(state, dueBill, space, card, getLocalDate(requestedAt));
   }
   if (card.date && card.date !== dueDate) {
     return { reason: `Its next unpaid date is ${formatDate(dueDate)}.` };
@@ -109,8 +109,9 @@ function planDueDateChange(
 export function planBillChange(
   state: RootState,
   card: ChangeCard,
-  { now, occurrenceKey }: PlanContext,
+  context: PlanContext,
 ): PlanResult {
+  const { occurrenceKey } = context;
   const bill = billSelectors.selectById(state, card.target_id);
   const space = spaceSelectors.selectById(state, bill?.space_id);
   if (!bill || !space) {
@@ -138,7 +139,13 @@ export function planBillChange(
   ) {
     return { reason: 'It’s already paid or skipped.' };
   }
-  const effect = planDueDateChange(state, { bill, dueDate }, space, card, now);
+  const effect = planDueDateChange(
+    state,
+    { bill, dueDate },
+    space,
+    card,
+    context,
+  );
   return isRefusal(effect) ? effect : { ...subject, ...effect };
 }
 

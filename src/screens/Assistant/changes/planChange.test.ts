@@ -1,4 +1,5 @@
 import type { AppStore } from '@/app/store';
+import { DAY_MS } from '@/domain/time';
 import { selectCardStatus, snapshotTaken } from '@/redux/assistant/assistant';
 import { payBill } from '@/redux/bills/billPayments';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
@@ -6,7 +7,7 @@ import { updateEvent } from '@/redux/events/events';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { deleteTask } from '@/redux/tasks/tasks';
-import { buildChangeCard } from '@/testing/assistant';
+import { buildChangeCard, receiveReply } from '@/testing/assistant';
 import { buildBill, buildSpace } from '@/testing/money';
 import { buildEvent, buildHabit, buildTask } from '@/testing/planRecords';
 import {
@@ -186,6 +187,14 @@ test('a card does not pay the next month once its own is settled', () => {
   store.dispatch(payBill({ bill: RECORDS.bill, dueDate: '2027-01-10' }, null));
 
   expect(getPlan(card)).toEqual({ reason: 'It’s already paid or skipped.' });
+});
+
+test('a payment keeps the date of its request', () => {
+  const card = buildCard('complete', 'bill');
+
+  receiveReply(store, { cards: [card] }, TEST_NOW - DAY_MS);
+
+  expect(getPlan(card).after).toContain('on Thu 7 Jan');
 });
 
 test('the named part of the day chooses the dose', () => {
