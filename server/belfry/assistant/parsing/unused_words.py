@@ -24,7 +24,6 @@ from belfry.assistant.parsing.vocabulary import (
 KEEP_ANSWER = "Keep it in the title"
 KEEP_IN_MESSAGE_ANSWER = "Keep it in the message"
 OMIT_ANSWER = "Leave it out"
-CANCEL_ANSWER = "Never mind"
 UNCLAIMED_PATTERNS = [
     RELATIVE_DAY_PATTERN,
     TIMING_WORDS_PATTERN,
@@ -61,7 +60,7 @@ def build_unused_words_error(
     state: ParseState, span: Span, answers: Sequence[str] = ()
 ) -> MissingDetailError:
     question = f"I couldn't use “{state.command.text[slice(*span)]}”. Can you put that part another way?"
-    return MissingDetailError("unused_words", question, [*answers, OMIT_ANSWER, CANCEL_ANSWER], span)
+    return MissingDetailError("unused_words", question, [*answers, OMIT_ANSWER], span)
 
 
 def is_kept_in_title(state: ParseState, span: Span) -> bool:
