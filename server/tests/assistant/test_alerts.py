@@ -46,6 +46,10 @@ def test_instruction_to_write_something_asks_for_the_words(account_conversation)
     assert account_conversation.get_card("the match is now on Sunday").prompt == "the match is now on Sunday"
 
 
+def test_instruction_in_an_answer_is_not_part_of_the_text(account_conversation):
+    assert account_conversation.get_card("alert the family", "tell them not to come").prompt == "do not come"
+
+
 @pytest.mark.parametrize("addressees", ["the family except Dad", "the team and the family"])
 def test_qualified_addressee_gets_a_question(account_conversation, addressees):
     reply = account_conversation.send_message(f"tell {addressees} that dinner is at 7")

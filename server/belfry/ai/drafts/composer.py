@@ -7,7 +7,9 @@ from belfry.ai.text import capitalize_first, compile_words
 
 GREETING_PATTERN = compile_words("^(?:hi|hello|hey|dear|good (?:morning|afternoon|evening))")
 THANKS_PATTERN = compile_words("thanks|thank you|thx|cheers")
-QUESTION_PATTERN = compile_words(r"(?:who|(?:can|could|does|has|is) (?:any|some)(?:one|body)) [^.,!?]*$")
+QUESTION_PATTERN = compile_words(
+    r"(?:(?-i:[Ww]ho)|(?:can|could|does|has|is) (?:any|some)(?:one|body)) [^.,!?]*$"
+)
 LINK_PATTERN = re.compile(r"://|www\.|\w@\w")
 
 

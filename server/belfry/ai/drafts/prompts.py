@@ -51,6 +51,7 @@ UNADDRESSED_OPENING_PATTERN = compile_words(
     r"|team alert|announce|say(?= that\b|:)"
 )
 POLITE_OPENING_PATTERN = re.compile(r"(?:(?:please|pls|(?:can|could|would) you),? )*", re.IGNORECASE)
+INFINITIVE_PATTERN = re.compile(r"((?:please )?(?:not |never )?)to ", re.IGNORECASE)
 TOPIC_PATTERN = re.compile(r"(?:about|regarding|re|of) \D", re.IGNORECASE)
 
 
@@ -107,6 +108,14 @@ def find_instruction_end(text: str, addressee: Addressee | None) -> int:
     return _skip_match(OBJECT_PATTERN, text, addressee.span[1]) if takes_object else addressee.span[1]
 
 
+def _convert_to_imperative(content: str) -> str:
+    """A leading "to come" becomes "come", and "not to come" or "to not come" becomes "do not come"."""
+    infinitive = INFINITIVE_PATTERN.match(content)
+    if infinitive is None:
+        return content
+    return re.sub(r"(?i)^(please )?(?=not )", r"\1do ", infinitive[1] + content[infinitive.end() :])
+
+
 def extract_content(text: str, instruction_end: int) -> str:
     """Return the words after the instruction. "About the match" and "if they can come" are not a message."""
     if instruction_end == 0:
@@ -119,11 +128,11 @@ def extract_content(text: str, instruction_end: int) -> str:
     if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
         return content
     is_reported_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|for) ", content)
-    return "" if is_reported_question or TOPIC_PATTERN.match(content) else re.sub("(?i)^to ", "", content)
+    return "" if is_reported_question or TOPIC_PATTERN.match(content) else _convert_to_imperative(content)
 
 
-def read_prompt(prompt: str, team_name: str) -> str:
-    """Return what a prompt of the alert composer says, without an opening such as "tell everyone that"."""
+def remove_instruction(prompt: str, team_name: str) -> str:
+    """Return `prompt` without an opening such as "tell everyone that". The result can be empty."""
     text = normalize_punctuation(prompt)
     addressee = find_addressee(text, [NamedRecord(uuid4(), team_name)])
     is_instruction = (
@@ -131,7 +140,12 @@ def read_prompt(prompt: str, team_name: str) -> str:
         and addressee.verb_start == _skip_match(POLITE_OPENING_PATTERN, text, 0)
         and is_explicit_instruction(text, addressee)
     )
-    content = extract_content(text, find_instruction_end(text, addressee if is_instruction else None))
+    return extract_content(text, find_instruction_end(text, addressee if is_instruction else None))
+
+
+def read_prompt(prompt: str, team_name: str) -> str:
+    """Return what a `prompt` of the alert composer says."""
+    content = remove_instruction(prompt, team_name)
     if not any(character.isalnum() for character in content):
         raise ApiError("empty_prompt", f"prompt={prompt!r} has nothing to tell the team", "prompt")
     return content

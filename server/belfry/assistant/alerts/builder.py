@@ -15,6 +15,7 @@ from belfry.ai.drafts.prompts import (
     find_instruction_end,
     find_unknown_addressee,
     is_explicit_instruction,
+    remove_instruction,
 )
 from belfry.ai.names import match_name
 from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
@@ -178,7 +179,8 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
         raise build_unused_words_error(state, qualifier.span("words"))
     _confirm_joined_reminder(state, start)
     state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
-    content = extract_content(text[:end], start) or state.command.answers.get("content", "")
+    answer = state.command.answers.get("content", "")
+    content = extract_content(text[:end], start) or remove_instruction(answer, team.name)
     if not content:
         raise MissingDetailError("content", f"What should I tell {team.name}?")
     if len(content) > MAX_PROMPT_LENGTH:
