@@ -84,7 +84,10 @@ export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
     }
     if (mutation.undoneId) {
       dependencies.push({ id: mutation.undoneId, kind: 'required' });
-      listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
+      // A rejected undo is never retried, so no write has to follow it.
+      if (mutation.status !== 'rejected') {
+        listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
+      }
     } else {
       listUpdateKeys(mutation).forEach(key => updaterIds.set(key, mutation.id));
     }
