@@ -27,6 +27,7 @@ from belfry.planner.events.models import Event
 from belfry.planner.events.reminder_source import EventReminderSource
 from belfry.planner.events.service import EventHooks
 from belfry.planner.habits.reminder_source import HabitReminderSource
+from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.reminder_source import TaskReminderSource
 from belfry.planner.tasks.summary import build_task_summary
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
@@ -43,6 +44,7 @@ from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
 from belfry.reminders.replies.undo import apply_missed_answers
 from belfry.reminders.service import remove_recipient
+from belfry.reminders.source_changes import reschedule_after_undo
 from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.sync.undo import UndoHooks
@@ -139,6 +141,9 @@ HOOKS = [
         },
         after_restore={
             Occurrence: apply_missed_answers,
+            Event: reschedule_after_undo,
+            Reminder: reschedule_after_undo,
+            Task: reschedule_after_undo,
             Team: update_alerts_of_teams,
             TeamAlert: update_restored_alerts,
         },

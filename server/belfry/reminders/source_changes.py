@@ -1,6 +1,7 @@
 """Makes reminders follow their source. The caller holds the source's lock."""
 
-from datetime import date
+from collections.abc import Collection
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -28,6 +29,28 @@ def reschedule_source_reminders(transaction: Transaction, owner_id: UUID, source
         close_completed_occurrences(transaction, reminder)
         if reminder.lead:
             reschedule_reminder(transaction, reminder)
+
+
+def reschedule_after_undo(
+    transaction: Transaction, record_ids: Collection[UUID], _changed_at: datetime
+) -> None:
+    """`record_ids` are restored reminders or sources, whose counterpart may have changed since."""
+    query = select(Reminder).where(
+        Reminder.id.in_(record_ids) | Reminder.source_id.in_(record_ids),
+        Reminder.source_kind.not_in(MANAGED_SOURCES),
+    )
+    for reminder in transaction.session.scalars(
+        query.order_by(Reminder.id).with_for_update(key_share=True)
+    ).all():
+        close_completed_occurrences(transaction, reminder)
+        if reminder.lead and _has_stale_due_time(transaction, reminder):
+            reschedule_reminder(transaction, reminder)
+
+
+def _has_stale_due_time(transaction: Transaction, reminder: Reminder) -> bool:
+    earliest = min(transaction.now, reminder.next_due_at or transaction.now)
+    planned = next(load_schedule(transaction, reminder).iterate_occurrences(earliest), None)
+    return reminder.next_due_at != (planned.due_at if planned else None)
 
 
 def resume_source_escalations(transaction: Transaction, owner_id: UUID, source_id: UUID) -> None:

@@ -79,15 +79,15 @@ def undo_mutation(transaction: Transaction, user_id: UUID, mutation_id: UUID) ->
         records = _track_readable_records(session, user_id, readable_ids_by_entity)
         for record in records - previous_records:
             _validate_restored_record(transaction, record, log.created_at)
+    for record in previous_records - records:
+        if after_delete := hooks.after_delete.get(type(record)):
+            after_delete(transaction, record)
     for model, after_restore in hooks.after_restore.items():
         if record_ids := {record.id for record in records if isinstance(record, model)}:
             after_restore(transaction, record_ids, log.created_at)
     for record in previous_records | records:
         if after_revert := hooks.after_revert.get(type(record)):
             after_revert(transaction, record)
-    for record in previous_records - records:
-        if after_delete := hooks.after_delete.get(type(record)):
-            after_delete(transaction, record)
     session.delete(log)
 
 

@@ -1,0 +1,50 @@
+import pytest
+
+from tests.sync.helpers import send_undoable_request
+
+HALF_HOUR = {"minutes": 30}
+
+
+@pytest.fixture
+def task_id(create_source):
+    return create_source("task", due_at="2027-01-08T18:00:00Z")
+
+
+def test_restored_reminder_follows_a_task_that_moved_after_its_deletion(
+    account, delivery_driver, create_linked_reminder, task_id
+):
+    reminder_id = create_linked_reminder("task", task_id, HALF_HOUR)
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    account.patch(f"/tasks/{task_id}", {"due_at": "2027-01-08T12:00:00Z"})
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("11:30", ("sms", account.user.phone))
+
+
+def test_restored_reminder_stops_for_a_task_that_was_completed_after_its_deletion(
+    account, delivery_driver, create_linked_reminder, task_id
+):
+    reminder_id = create_linked_reminder(
+        "task", task_id, HALF_HOUR, channels=["sms", "voice"], escalation_minutes=5
+    )
+    delivery_driver.run_at("17:30")
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    account.post(f"/tasks/{task_id}/complete", {"done_at": "2027-01-08T17:30:00Z"})
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("17:35")
+
+
+def test_reminder_that_was_added_after_a_move_follows_its_undo(
+    account, delivery_driver, create_linked_reminder, task_id
+):
+    undo_path = send_undoable_request(
+        account, "patch", f"/tasks/{task_id}", {"due_at": "2027-01-09T18:00:00Z"}
+    )
+    create_linked_reminder("task", task_id, HALF_HOUR)
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("17:30", ("sms", account.user.phone))
