@@ -58,6 +58,27 @@ test('the time zone is saved', async ({ app }) => {
   await expect.poll(fetchUser).toMatchObject({ time_zone: 'Asia/Tokyo' });
 });
 
+test('a time zone change warns of a reminder that it would drop today', async ({
+  app,
+  page,
+}) => {
+  await account.createRecord('/reminders', {
+    title: 'Pills',
+    due_at: '2027-01-08T12:00:00Z',
+    time_zone: 'Europe/London',
+    repeat_rule: 'FREQ=DAILY',
+    channels: ['sms'],
+  });
+
+  await app.pressButton('Time zone');
+  await app.getField('Search').fill('tokyo');
+  await app.chooseOption('Tokyo');
+
+  await expect(
+    page.getByText('Pills: The 12:00 one won’t be sent today.'),
+  ).toBeVisible();
+});
+
 test('a new phone number replaces a lost one after a code to the e-mail address', async ({
   app,
   server,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '@/theme';
 import type { IconComponent } from '../Icon';
@@ -16,12 +17,15 @@ export interface SheetAction {
 /** A menu that closes when an action is chosen. A `false` entry is left out. */
 export function ActionSheet({
   actions,
+  banner,
   ...sheet
 }: Pick<SheetProps, 'title' | 'message' | 'onClose'> & {
   actions: (SheetAction | false)[];
+  banner?: ReactNode;
 }) {
   return (
     <Sheet {...sheet}>
+      {banner}
       <View>
         {actions
           .filter(action => action !== false)

@@ -2,18 +2,23 @@ import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { ActionSheet, TimeZoneRow } from '@/components';
+import { ZoneMoveBanner } from '@/components/reminders/TodayChangesBanner';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
 import { updateAccount } from '@/redux/account/account';
 import { updatePreferences } from '@/redux/account/preferences';
-import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
+import {
+  moveToTimeZone,
+  selectOwnRepeats,
+} from '@/redux/reminders/timeZoneChange';
 import { formatTimeZone } from '@/text/dates';
 
 export function AccountTimeZoneRow() {
   const { device } = useServices().platform;
   const dispatch = useAppDispatch();
   const user = useUser();
+  const repeats = useAppSelector(selectOwnRepeats);
   const [timeZone, setTimeZone] = useState<string | null>(null);
 
   function saveTimeZone(
@@ -35,6 +40,7 @@ export function AccountTimeZoneRow() {
       {timeZone && timeZone !== user.time_zone && (
         <ActionSheet
           title="Move your tasks and repeating reminders too?"
+          banner={<ZoneMoveBanner reminders={repeats} timeZone={timeZone} />}
           onClose={() => setTimeZone(null)}
           actions={[
             {
