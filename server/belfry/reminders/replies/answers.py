@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from babel.lists import format_list
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.actions.recipient_actions import is_bill_unpaid
+from belfry.reminders.delivery.actions.recipient_actions import is_amount_owed, is_bill_unpaid
 from belfry.reminders.delivery.content.backup_content import build_backup_content
 from belfry.reminders.delivery.content.messages import build_reminder_content, is_event_reminder, render_title
 from belfry.reminders.delivery.models import Attempt, DeliveryRole
@@ -56,6 +56,17 @@ def describe_state(transaction: Transaction, attempts: Sequence[Attempt], state:
     return f"{describe_reminders(transaction, attempts)} {'are' if attempts[1:] else 'is'} {state}."
 
 
+def describe_completion(transaction: Transaction, attempts: Sequence[Attempt], state: str) -> str:
+    """Describe the confirmed `attempts` as `state`, except those whose amount is still owed."""
+    owed_attempts = [item for item in attempts if is_amount_owed(transaction, item.delivery.occurrence)]
+    done_attempts = [item for item in attempts if item not in owed_attempts]
+    sentences = [describe_state(transaction, done_attempts, state)] if done_attempts else []
+    if owed_attempts:
+        sentences.append(describe_state(transaction, owed_attempts, "answered"))
+        sentences.append("You may be reminded again until the sender records the payment.")
+    return " ".join(sentences)
+
+
 def describe_confirmation(transaction: Transaction, attempts: Sequence[Attempt]) -> str:
     unpaid_attempts = [
         attempt
@@ -69,7 +80,7 @@ def describe_confirmation(transaction: Transaction, attempts: Sequence[Attempt])
     ]
     if done_attempts := [attempt for attempt in attempts if attempt not in unpaid_attempts]:
         state = "confirmed" if is_event_reminder(attempts[0].delivery.occurrence.reminder) else "marked done"
-        sentences.insert(0, f"Thanks, {describe_state(transaction, done_attempts, state)}")
+        sentences.insert(0, f"Thanks, {describe_completion(transaction, done_attempts, state)}")
     return " ".join(sentences)
 
 

@@ -108,7 +108,7 @@ def _describe_closed_attempts(transaction: Transaction, attempts: Sequence[Attem
     else:
         is_done = all(delivery.status in CONFIRMED_STATUSES for delivery in deliveries)
     if is_done and not deliveries[0].occurrence.reminder.is_informational:
-        return answers.describe_state(transaction, attempts, "already done")
+        return answers.describe_completion(transaction, attempts, "already done")
     verb = "need" if attempts[1:] else "needs"
     return f"{answers.describe_reminders(transaction, attempts)} no longer {verb} an answer."
 

@@ -5,6 +5,11 @@ from tests.sync.helpers import send_undoable_request
 from tests.teams.attendance.helpers import change_attendance
 from tests.teams.helpers import ANA_PHONE, SMS_TO_ANA
 
+UNRECORDED_PAYMENT_ANSWER = (
+    '"Payment reminder (€90.00 owed)" (10:00) is answered. '
+    "You may be reminded again until the sender records the payment."
+)
+
 
 @pytest.fixture
 def series_id(account, book_appointment, ana_id):
@@ -47,6 +52,27 @@ def test_reminder_ends_for_good_when_everything_is_paid(account, delivery_driver
 
     delivery_driver.expect_messages("10:10")
     delivery_driver.expect_messages("2027-01-09T10:00:00Z")
+
+
+def test_client_who_replies_paid_is_told_that_reminders_can_continue(delivery_driver, series_id):
+    delivery_driver.run_at("10:00")
+
+    assert delivery_driver.send_reply(ANA_PHONE, "paid") == f"Belfry: Thanks, {UNRECORDED_PAYMENT_ANSWER}"
+
+
+def test_second_confirmation_does_not_call_an_unpaid_fee_done(delivery_driver, series_id):
+    delivery_driver.run_at("10:00")
+    delivery_driver.send_reply(ANA_PHONE, "paid")
+
+    assert delivery_driver.send_reply(ANA_PHONE, "DONE") == f"Belfry: {UNRECORDED_PAYMENT_ANSWER}"
+
+
+def test_confirmation_after_the_recorded_payment_is_already_done(account, delivery_driver, series_id, ana_id):
+    delivery_driver.run_at("10:00")
+    for original_date in ("2027-01-15", "2027-01-22"):
+        change_attendance(account, series_id, ana_id, original_date, payment_status="paid")
+
+    assert delivery_driver.send_reply(ANA_PHONE, "DONE").endswith("is already done.")
 
 
 def test_new_price_does_not_change_what_is_owed(account, delivery_driver, series_id):

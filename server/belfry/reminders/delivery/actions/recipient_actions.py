@@ -78,8 +78,17 @@ def apply_recipient_action(
 
 def is_bill_unpaid(transaction: Transaction, occurrence: Occurrence) -> bool:
     """Confirming a bill's reminder does not pay the bill if that needs input, such as an exchange rate."""
-    is_bill = occurrence.reminder.source_kind is SourceKind.BILL
-    source = find_source(transaction, occurrence.reminder) if is_bill else None
+    return occurrence.reminder.source_kind is SourceKind.BILL and _is_source_open(transaction, occurrence)
+
+
+def is_amount_owed(transaction: Transaction, occurrence: Occurrence) -> bool:
+    """Confirming the reminder of a fee or a debt does not record its payment."""
+    is_payment_request = occurrence.reminder.source_kind in (SourceKind.FEE, SourceKind.DEBT)
+    return is_payment_request and _is_source_open(transaction, occurrence)
+
+
+def _is_source_open(transaction: Transaction, occurrence: Occurrence) -> bool:
+    source = find_source(transaction, occurrence.reminder)
     return source is not None and not source.is_completed(occurrence.local_date)
 
 
