@@ -25,7 +25,7 @@ def add_attendance(
     dates = series.list_upcoming_dates(event.start_at - timedelta(minutes=1))[:MAX_ANNOUNCED_DATE_COUNT]
     rows = [add_row(transaction, event_date, contact.id) for event_date in dates]
     for row, event_date in zip(rows, dates, strict=True):
-        record_announcement(row, event_date, event.reminder_channels, transaction.now)
+        record_announcement(row, event_date, contact.time_zone, event.reminder_channels, transaction.now)
     rows[0].set_answer(
         answer, AcknowledgementMethod.REPLY, min(transaction.now, event.start_at) - timedelta(hours=1)
     )

@@ -19,7 +19,7 @@ class ContactHooks:
     """Takes the id of the contact's owner."""
     before_address_replacement: Sequence[Callable[[Transaction, Contact, Collection[str]], None]]
     """Each takes the addresses that the contact is about to lose."""
-    after_address_change: Callable[[Transaction, Contact], None]
+    after_address_or_zone_change: Callable[[Transaction, Contact], None]
     before_delete: Sequence[Callable[[Transaction, Contact], None]]
 
 
@@ -42,8 +42,8 @@ def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, u
     validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
     if "is_client" in update.model_fields_set:
         hooks.after_client_change(transaction.session, owner_id)
-    if update.model_fields_set & {"phone", "email"}:
-        hooks.after_address_change(transaction, contact)
+    if update.model_fields_set & {"phone", "email", "time_zone"}:
+        hooks.after_address_or_zone_change(transaction, contact)
 
 
 def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -> None:

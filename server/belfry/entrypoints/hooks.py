@@ -3,6 +3,7 @@
 from belfry.accounts.models import User
 from belfry.accounts.service import AccountHooks
 from belfry.channels.inbound import InboundHooks
+from belfry.contacts.models import Contact
 from belfry.contacts.service import ContactHooks
 from belfry.core.limits.usage_limits import UsageLimiter
 from belfry.entrypoints.usage_limits import USAGE_LIMITS
@@ -86,7 +87,7 @@ HOOKS = [
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
         before_address_replacement=[revert_alert_confirmations, clear_address_answers],
-        after_address_change=queue_contact_checks,
+        after_address_or_zone_change=queue_contact_checks,
         before_delete=[
             reject_pending_cancellation,
             remove_contact_from_teams,
@@ -129,6 +130,7 @@ HOOKS = [
         after_delete={Occurrence: reopen_passed_occurrence},
         after_revert={
             Attendance: queue_series_check,
+            Contact: queue_contact_checks,
             Event: queue_series_check,
             Expense: recheck_reverted_expense,
             Occurrence: withdraw_follow_ups,

@@ -1,4 +1,4 @@
-"""Announces a contact's upcoming dates again after the owner corrects their phone or e-mail."""
+"""Announces a contact's upcoming dates again after the owner corrects their phone, e-mail or time zone."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -13,6 +13,7 @@ from belfry.reminders.models import Reminder
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
+from belfry.teams.attendance.planning import AttendeeState
 from belfry.teams.attendance.rows import RowsByKey
 from belfry.teams.replaced_addresses import mark_replies_undone
 
@@ -41,6 +42,13 @@ def clear_address_answers(transaction: Transaction, contact: Contact, addresses:
             mark_replies_undone(transaction, contact, row.answered_at)
             row.set_answer(None, None, transaction.now)
             row.reminded_at = None
+
+
+def clear_previous_zone_answers(state: AttendeeState) -> None:
+    """Clear the contact's answers to the times that they were told in a previous time zone."""
+    for row in filter(None, map(state.find_row, state.upcoming_dates)):
+        if row.has_untold_zone_change(state.contact.time_zone) and not row.is_answered_by_owner:
+            row.set_answer(None, None, state.now)
 
 
 def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:

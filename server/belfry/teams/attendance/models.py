@@ -1,6 +1,7 @@
 from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid5
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -56,6 +57,7 @@ class Attendance(OwnedRecord):
     # What the contact was last told. `told_start_at` is null until the first message.
     told_title: Mapped[str | None]
     told_start_at: Mapped[datetime | None]
+    told_time_zone: Mapped[str | None]
     told_all_day_date: Mapped[date | None]
     told_location: Mapped[str | None]
     told_channels: Mapped[list[Channel]] = mapped_column(ARRAY(create_enum_type(Channel)), default=list)
@@ -89,6 +91,13 @@ class Attendance(OwnedRecord):
 
     def has_untold_move(self, now: datetime) -> bool:
         return self.is_told_time_upcoming(now) and self.told_start_at != self.start_at
+
+    def has_untold_zone_change(self, time_zone: str) -> bool:
+        """Return whether `told_start_at` has another wall-clock time in `time_zone` than the one told."""
+        if self.told_start_at is None or self.told_time_zone is None or self.told_all_day_date:
+            return False
+        told_offset = self.told_start_at.astimezone(ZoneInfo(self.told_time_zone)).utcoffset()
+        return told_offset != self.told_start_at.astimezone(ZoneInfo(time_zone)).utcoffset()
 
 
 class AttendanceCheck(OwnedRecord):

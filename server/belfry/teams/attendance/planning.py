@@ -93,7 +93,11 @@ def _is_outdated(state: AttendeeState, event_date: EventDate) -> bool:
     if row is None or row.told_start_at is None:
         return False
     told_values = (row.told_start_at, row.told_location)
-    return row.is_cancelled or told_values != (event_date.start_at, event_date.event.location)
+    return (
+        row.is_cancelled
+        or told_values != (event_date.start_at, event_date.event.location)
+        or row.has_untold_zone_change(state.contact.time_zone)
+    )
 
 
 def _list_new_dates(state: AttendeeState) -> list[EventDate]:
@@ -129,11 +133,14 @@ def _is_reminder_due(state: AttendeeState, event_date: EventDate) -> bool:
 
 def _plan_change_notice(state: AttendeeState, dates: Sequence[EventDate]) -> PlannedMessage:
     first_date, row = dates[0], state.find_row(dates[0])
-    is_moved = row is not None and row.told_start_at not in (None, first_date.start_at)
-    is_answer_due = is_moved or first_date.find_passed_reminder_time(state.now) is not None
+    has_new_time = row is not None and (
+        row.told_start_at not in (None, first_date.start_at)
+        or row.has_untold_zone_change(state.contact.time_zone)
+    )
+    is_answer_due = has_new_time or first_date.find_passed_reminder_time(state.now) is not None
     formatter = NoticeFormatter(state.contact, state.upcoming_dates, state.now)
     content = MessageContent(
-        heading=get_notice_heading(first_date, row),
+        heading=get_notice_heading(first_date, row, state.contact.time_zone),
         title=first_date.event.title,
         body=formatter.build_change_body(dates, row, _list_withdrawn_rows(state, dates)),
         start_at=first_date.start_at,

@@ -15,7 +15,14 @@ from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.planning import has_booking_confirmation
 from belfry.teams.attendance.rows import lock_row
 
-TOLD_COLUMNS = ("told_title", "told_start_at", "told_all_day_date", "told_location", "told_channels")
+TOLD_COLUMNS = (
+    "told_title",
+    "told_start_at",
+    "told_time_zone",
+    "told_all_day_date",
+    "told_location",
+    "told_channels",
+)
 
 
 def transfer_rebooked_times(

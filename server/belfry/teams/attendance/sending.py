@@ -28,16 +28,19 @@ def send_messages(transaction: Transaction, rows: RowsByKey, messages: Sequence[
             for event_date in message.dates:
                 key = (event_date.original_date, message.contact.id)
                 rows[key] = rows.get(key) or add_row(transaction, event_date, message.contact.id)
-                record_announcement(rows[key], event_date, reminder.channels, transaction.now)
+                record_announcement(
+                    rows[key], event_date, message.contact.time_zone, reminder.channels, transaction.now
+                )
                 rows[key].reminder_id = reminder.id
 
 
 def record_announcement(
-    row: Attendance, event_date: EventDate, channels: list[Channel], now: datetime
+    row: Attendance, event_date: EventDate, time_zone: str, channels: list[Channel], now: datetime
 ) -> None:
     event = event_date.event
     row.told_title, row.told_location, row.told_channels = event.title, event.location, channels
     row.told_start_at, row.told_all_day_date = event_date.start_at, event_date.all_day_date
+    row.told_time_zone = time_zone
     row.is_cancelled, row.reminded_at = False, now
 
 

@@ -6,6 +6,8 @@ from datetime import date, datetime, timedelta
 from itertools import pairwise
 from zoneinfo import ZoneInfo
 
+from babel.dates import get_timezone_location
+
 from belfry.contacts.models import Contact
 from belfry.core.date_formats import format_upcoming_date
 from belfry.reminders.delivery.content.time_formats import format_clock_time
@@ -24,10 +26,12 @@ def format_location(event_date: EventDate) -> str | None:
     return event_date.event.location and f"Where: {event_date.event.location}"
 
 
-def get_notice_heading(event_date: EventDate, row: Attendance | None) -> str:
+def get_notice_heading(event_date: EventDate, row: Attendance | None, time_zone: str) -> str:
     if row is None or row.told_start_at is None or row.is_cancelled:
         return "Booked" if event_date.event.contact_id else "Scheduled"
-    return "Change of location" if row.told_start_at == event_date.start_at else "New time"
+    if row.told_start_at != event_date.start_at:
+        return "New time"
+    return "Corrected time" if row.has_untold_zone_change(time_zone) else "Change of location"
 
 
 @dataclass(frozen=True)
@@ -43,7 +47,10 @@ class NoticeFormatter:
         """`row` is that of the first of `dates`, whose time is in the message's first line."""
         told_row = row if row and row.told_start_at and not row.is_cancelled else None
         lines = []
-        if told_row and told_row.told_start_at != dates[0].start_at:
+        if told_row and (
+            told_row.told_start_at != dates[0].start_at
+            or told_row.has_untold_zone_change(self.contact.time_zone)
+        ):
             lines.append(f"Previously {self._format_told_starts([told_row])}")
         if len(dates) > 1:
             lines.append(self._describe_later_dates(dates))
@@ -73,7 +80,7 @@ class NoticeFormatter:
             last_date_text = format_upcoming_date(self._get_wall_clock(dates[-1]), self.now)
             return f"Then every {period_name}{limit} {last_date_text}"
         return "Also " + "; ".join(
-            self._format_start(event_date.start_at, event_date.all_day_date)
+            self._format_start(event_date.start_at, event_date.all_day_date, self.contact.time_zone)
             + (
                 ""
                 if event_date.event.location == location
@@ -95,14 +102,20 @@ class NoticeFormatter:
         return event_date.start_at.astimezone(ZoneInfo(self.contact.time_zone)).replace(tzinfo=None)
 
     def _format_told_starts(self, rows: Sequence[Attendance]) -> str:
-        return "; ".join(
-            self._format_start(row.told_start_at, row.told_all_day_date) for row in rows if row.told_start_at
-        )
+        return "; ".join(self._format_told_start(row, row.told_start_at) for row in rows if row.told_start_at)
 
-    def _format_start(self, start_at: datetime, all_day_date: date | None) -> str:
+    def _format_told_start(self, row: Attendance, start_at: datetime) -> str:
+        """Use the zone of the earlier message, and name it if the contact's zone has changed since."""
+        time_zone = row.told_time_zone or self.contact.time_zone
+        start_text = self._format_start(start_at, row.told_all_day_date, time_zone)
+        if not row.has_untold_zone_change(self.contact.time_zone):
+            return start_text
+        city = get_timezone_location(ZoneInfo(time_zone), locale="en_GB", return_city=True)
+        return f"{start_text} ({city} time)"
+
+    def _format_start(self, start_at: datetime, all_day_date: date | None, time_zone: str) -> str:
         """Include today's date too: a time alone would be read as one on the date in the first line."""
         if all_day_date:
             return format_upcoming_date(all_day_date, self.now)
-        time_zone = self.contact.time_zone
         date_text = format_upcoming_date(start_at.astimezone(ZoneInfo(time_zone)), self.now)
         return f"{date_text}, {format_clock_time(start_at, time_zone, self.contact.phone)}"
