@@ -1,4 +1,6 @@
-import { describeRepeatRule } from './repeatRules';
+import { createLinkedStore } from '@/testing/linkedReminders';
+import { TEST_NOW } from '@/testing/store';
+import { describeReminderSchedule, describeRepeatRule } from './repeatRules';
 
 test.each([
   ['FREQ=HOURLY;INTERVAL=8', 'Every 8 hours'],
@@ -14,4 +16,17 @@ test.each([
   ['FREQ=YEARLY;BYMONTH=5;BYDAY=2SU', 'Every year on the second Sunday of May'],
 ])('%s is described as "%s"', (rule, expected) => {
   expect(describeRepeatRule(rule, '2027-01-22')).toBe(expected);
+});
+
+test.each([
+  ['07:00', 'On the day at 07:00'],
+  ['15:00', '30 min before'],
+])('a reminder at %s for a task at 08:00 reads "%s"', (time, expected) => {
+  const { getReminder } = createLinkedStore(
+    'task',
+    { due_at: '2027-01-20T08:00:00Z' },
+    { lead: { days: 0, time } },
+  );
+
+  expect(describeReminderSchedule(getReminder(), TEST_NOW)).toBe(expected);
 });

@@ -5,6 +5,7 @@ import {
   WEEKDAY_CODES,
   type RuleParts,
 } from '@/domain/repeatRules';
+import { getEffectiveLead } from '@/domain/reminders/leads';
 import { getRepeatEnd } from '@/domain/repeatEnd';
 import { getLocalDate, getOffsetMs, getWeekdayIndex } from '@/domain/time';
 import type { Reminder } from '@/services/api/types';
@@ -159,7 +160,11 @@ export function describeReminderRepeat({
   if (lead) {
     return joinDetails(
       source && capitalizeText(source.kind),
-      source?.hasDeadlines && describeLeadDuration(lead, source.kind),
+      source?.hasDeadlines &&
+        describeLeadDuration(
+          getEffectiveLead(lead, source, time_zone),
+          source.kind,
+        ),
     );
   }
   return (
@@ -173,9 +178,13 @@ export function describeReminderSchedule(
   reminder: Reminder,
   now: number,
 ): string {
-  const { due_at, time_zone, repeat_rule, times_of_day, lead } = reminder;
+  const { due_at, time_zone, repeat_rule, times_of_day, lead, source } =
+    reminder;
   if (lead) {
-    return describeLead(lead, reminder.source?.kind);
+    return describeLead(
+      getEffectiveLead(lead, source, time_zone),
+      source?.kind,
+    );
   }
   if (repeat_rule === null && times_of_day.length <= 1) {
     return formatDateAndTime(Date.parse(due_at), now);

@@ -1,6 +1,11 @@
 import { ChipButton, ChipRow, Column, DateTimeField } from '@/components';
 import { MORNING_TIME } from '@/domain/calendar/defaultTimes';
-import { DAY_MINUTES, toDayLead, type Lead } from '@/domain/reminders/leads';
+import {
+  DAY_MINUTES,
+  getEffectiveLead,
+  toDayLead,
+  type Lead,
+} from '@/domain/reminders/leads';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
 import { describeLead, describeLeadDuration } from '@/text/reminders/leads';
 
@@ -23,9 +28,13 @@ export function LeadFields({
   onChange,
 }: LeadFieldsProps) {
   const leads = source.hasTimes ? value : value.map(toDayLead);
-  const time = leads.find(lead => 'time' in lead)?.time;
+  const time = leads
+    .map(lead => getEffectiveLead(lead, source))
+    .find(lead => 'time' in lead)?.time;
   const getLabel = (lead: Lead) =>
-    (source.hasTimes ? describeLead : describeLeadDuration)(lead, source.kind);
+    source.hasTimes
+      ? describeLead(getEffectiveLead(lead, source), source.kind)
+      : describeLeadDuration(lead, source.kind);
   const presets: Lead[] = source.hasTimes
     ? [
         ...MINUTE_OPTIONS.map(minutes => ({ minutes })),

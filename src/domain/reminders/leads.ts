@@ -36,7 +36,8 @@ export interface LeadSchedule {
 
 export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 /** Replaces a time of day that is after the source's start. */
-const FALLBACK_LEAD_MS = 30 * MINUTE_MS;
+const FALLBACK_LEAD = { minutes: 30 };
+const EPOCH_DATE = '1970-01-01';
 /** Between two time zones at one instant. */
 const MAX_DATE_DIFFERENCE_MS = 2 * DAY_MS;
 
@@ -45,6 +46,20 @@ export function toDayLead(lead: Lead): DayLead {
   return 'days' in lead
     ? lead
     : { days: Math.floor(lead.minutes / DAY_MINUTES), time: MORNING_TIME };
+}
+
+/** Returns the lead that schedules the reminder, which differs from `lead` if its time of day is after the start of `source`. */
+export function getEffectiveLead(
+  lead: Lead,
+  source: ReminderSource | undefined,
+  timeZone?: string,
+): Lead {
+  const [occurrence] = source?.hasTimes
+    ? source.generateOccurrences(EPOCH_DATE, timeZone)
+    : [];
+  return occurrence?.startAt === undefined
+    ? lead
+    : replaceLateLead(lead, occurrence.startAt, timeZone);
 }
 
 /** Of several occurrences that are due at `startAt`, returns the last, which supersedes the others. */
@@ -120,20 +135,34 @@ function getLeadTime(
   timeZone: string,
 ): number {
   if (startAt === undefined) {
-    const { days, time } = toDayLead(lead);
-    return combineDateAndTime(addDays(date, -days), time, timeZone);
+    return getDayLeadTime(toDayLead(lead), date, timeZone);
   }
-  if ('days' in lead) {
-    const leadAt = getLeadTime(
-      lead,
-      { date: getLocalDate(startAt, timeZone) },
+  const effectiveLead = replaceLateLead(lead, startAt, timeZone);
+  if ('days' in effectiveLead) {
+    return getDayLeadTime(
+      effectiveLead,
+      getLocalDate(startAt, timeZone),
       timeZone,
     );
-    return leadAt > startAt ? startAt - FALLBACK_LEAD_MS : leadAt;
   }
-  const leadMs = lead.minutes * MINUTE_MS;
+  const leadMs = effectiveLead.minutes * MINUTE_MS;
   // A day or more is counted on the wall clock, so that it keeps its time across daylight saving.
   return leadMs < DAY_MS
     ? startAt - leadMs
     : fromWallClock(toWallClock(startAt, timeZone) - leadMs, timeZone);
+}
+
+function replaceLateLead(lead: Lead, startAt: number, timeZone?: string): Lead {
+  const isLate =
+    'days' in lead &&
+    getDayLeadTime(lead, getLocalDate(startAt, timeZone), timeZone) > startAt;
+  return isLate ? FALLBACK_LEAD : lead;
+}
+
+function getDayLeadTime(
+  { days, time }: DayLead,
+  date: string,
+  timeZone?: string,
+): number {
+  return combineDateAndTime(addDays(date, -days), time, timeZone);
 }

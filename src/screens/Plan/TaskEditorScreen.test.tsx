@@ -3,6 +3,7 @@ import type { Task } from '@/domain/tasks/task';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { launchApp, pressControl } from '@/testing/launchApp';
 import { buildTask } from '@/testing/planRecords';
+import { buildReminder } from '@/testing/records';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -53,4 +54,18 @@ test('unticking reopens a task that was completed elsewhere meanwhile', async ()
   expect(
     taskSelectors.selectById(app.store.getState(), TASK.id)?.done_at,
   ).toBeNull();
+});
+
+test('a reminder time after the deadline is shown as the lead that replaces it', async () => {
+  const reminder = buildReminder({
+    source_kind: 'task',
+    source_id: TASK.id,
+    lead: { days: 0, time: '15:00' },
+  });
+  await openEditor({ ...TASK, due_date: null, due_at: '2027-01-20T08:00:00Z' });
+
+  await app.receiveRecords({ reminders: [reminder] });
+
+  expect(screen.getByRole('checkbox', { name: '30 min before' })).toBeChecked();
+  expect(screen.queryByText(/15:00/)).toBeNull();
 });
