@@ -35,6 +35,8 @@ interface EntityWriteOptions<
     changedFields: object,
     now: number,
   ): RecordChange[];
+  /** Returns the changes that the server makes to the parent of `record` on every create, update and delete. */
+  listParentChanges?(record: EntityRecord<Entity>): RecordChange[];
   /** Returns the body of the DELETE request. `syncedRecord` is `record` without the queued writes. */
   buildDeletionBody?(
     record: EntityRecord<Entity>,
@@ -61,6 +63,7 @@ export function createEntityWrites<
   Path extends PathOf<'post'>,
 >(options: EntityWriteOptions<Entity, Path>) {
   const { entity, selectById, selectServerRecord } = options.selectors;
+  const { listParentChanges = () => [] } = options;
   const toChanges = (change: EntityChange<Entity>) => [
     change as unknown as RecordChange,
   ];
@@ -82,7 +85,7 @@ export function createEntityWrites<
         queueWrite({
           label: options.getLabel(record),
           request: { method: 'post', url: options.path, body },
-          changes,
+          changes: [...changes, ...listParentChanges(record)],
         }),
       );
     };
@@ -117,6 +120,7 @@ export function createEntityWrites<
       });
       changes.push(
         ...(options.listRelatedChanges?.(getState(), id, values, now) ?? []),
+        ...listParentChanges(record),
       );
       const write: Write = {
         label: options.getLabel(updatedRecord),
@@ -142,6 +146,7 @@ export function createEntityWrites<
     const changes = [
       ...toChanges({ entity, id: record.id, kind: 'delete' }),
       ...relatedChanges,
+      ...listParentChanges(record),
     ];
     return (dispatch, getState) => {
       const body = options.buildDeletionBody?.(

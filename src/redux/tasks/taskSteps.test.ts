@@ -1,9 +1,10 @@
+import type { TaskStep } from '@/domain/tasks/task';
 import { moveStep } from '@/forms/taskForm';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import { buildTask, buildTaskStep } from '@/testing/planRecords';
 import { createTestStore } from '@/testing/store';
-import { completeTask } from './taskCompletion';
-import { deleteTask } from './tasks';
+import { completeTask, reopenTask } from './taskCompletion';
+import { deleteTask, taskSelectors } from './tasks';
 import { saveTaskSteps, selectTaskSteps } from './taskSteps';
 
 jest.useFakeTimers();
@@ -28,6 +29,33 @@ test('the successor of a repeating task has its steps, none of them done', () =>
     { title: 'Glass', is_done: false },
   ]);
 });
+
+test.each([
+  [
+    'added',
+    (steps: TaskStep[]) => [
+      ...steps,
+      buildTaskStep({ task_id: steps[0]!.task_id }),
+    ],
+  ],
+  [
+    'ticked',
+    (steps: TaskStep[]) => steps.map(step => ({ ...step, is_done: true })),
+  ],
+  ['removed', (steps: TaskStep[]) => steps.slice(1)],
+])(
+  'reopening a task keeps a successor whose steps were %s',
+  (_name, editSteps) => {
+    const store = createStore();
+    const { id } = store.dispatch(completeTask(task.id)).successor!;
+    const steps = selectTaskSteps(store.getState(), id);
+    store.dispatch(saveTaskSteps(id, steps, editSteps(steps)));
+
+    store.dispatch(reopenTask(task.id));
+
+    expect(taskSelectors.selectById(store.getState(), id)).toBeDefined();
+  },
+);
 
 test('a save sends only the changed field of the changed step', () => {
   const store = createStore();

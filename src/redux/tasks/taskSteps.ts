@@ -39,6 +39,14 @@ const writes = createEntityWrites({
     position: 0,
     ...body,
   }),
+  listParentChanges: step => [
+    {
+      entity: 'tasks',
+      id: step.task_id,
+      kind: 'update',
+      fields: { is_edited: true },
+    },
+  ],
   getLabel: step => step.title,
 });
 
