@@ -70,6 +70,8 @@ test.each([
   'Dilute the bleach 1:10',
   'Buy a 1:35 model kit',
   'Call Sam a week on Friday',
+  'Call Sam in an hour and a half',
+  'Call Sam in 2 weeks on Monday',
   'Call Sam tomorrow at 10 past 3',
   'Call Sam Monday 12 January',
   'Friday call Sam at 3pm',

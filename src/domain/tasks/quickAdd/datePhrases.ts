@@ -44,7 +44,8 @@ const DETERMINER_PATTERN = /\b(?:the|a|my|about|of) $/i;
 const ZONE_LIKE_WORD_PATTERN =
   /(?<=[\dm] )(?:act|art|cat|cot|east|eat|get|pet|vet|west|wet)\b/gi;
 /** Continues a phrase into another meaning, as in "tomorrow’s", "Friday week" or "at 10 past 3". */
-const CONTINUATION_PATTERN = /^(?:['’-]\w| week\b| past \w)/i;
+const CONTINUATION_PATTERN =
+  /^(?:['’-]\w| week\b| past \w| and a (?:half|quarter)\b)/i;
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'i');
 
 export function findDatePhrases(

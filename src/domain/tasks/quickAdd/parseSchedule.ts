@@ -38,6 +38,7 @@ const CONJUNCTION = '(?:,? (?:and|or) | ?[&/] ?)';
 const DAY_OR_TIME = `\\b(?:${WEEKDAY}|today|tomorrow|morning|evening|night|\\d+(?:st|nd|rd|th| ?[ap]m)?)\\b`;
 const PRECEDING_ITEM_PATTERN = new RegExp(`${DAY_OR_TIME}${CONJUNCTION}$`, 'i');
 const PRECEDING_WEEKDAY_PATTERN = new RegExp(`(?<!the )\\b${WEEKDAY},? $`, 'i');
+const FOLLOWING_WEEKDAY_PATTERN = new RegExp(`^ on ${WEEKDAY}`, 'i');
 const FOLLOWING_ITEM_PATTERN = new RegExp(
   `^(?:${CONJUNCTION}(?:(?:on|at|the|next) )*${DAY_OR_TIME}|(?: to | through | ?[-–] ?| )${WEEKDAY})`,
   'i',
@@ -137,6 +138,7 @@ function isListItem(text: string, remainder: string, phrase: Phrase): boolean {
   return (
     PRECEDING_ITEM_PATTERN.test(text.slice(0, phrase.index)) ||
     PRECEDING_WEEKDAY_PATTERN.test(remainder.slice(0, phrase.index)) ||
+    FOLLOWING_WEEKDAY_PATTERN.test(remainder.slice(getEndIndex(phrase))) ||
     FOLLOWING_ITEM_PATTERN.test(text.slice(getEndIndex(phrase)))
   );
 }
