@@ -24,7 +24,7 @@ const PREPOSITION_PATTERN =
 const NOT_A_DEADLINE_PATTERN =
   /^(?:(?:for|last|past|now)\b|[+-])|\b(?:later|ago|earlier|before|after|out)$/i;
 /** Without one of these words, an amount of time is a duration, as in "Study 1 hour". */
-const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end)\b/i;
+const OFFSET_PATTERN = /\b(?:in|within|next|this|from|end|tomorrow)\b/i;
 /** A phrase that is a date unless it is between a determiner and a noun, as in "the Today programme". */
 const UNAMBIGUOUS_PATTERN =
   /^(?:due|starting|by|next|this|in)\b|^on [a-z]|today|tonight|tomorrow|\d ?[ap]\.?m\b|\d:\d\d|\d{4}-/i;
