@@ -7,11 +7,11 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { hasSameItems } from '@/domain/collections';
 import { addDays } from '@/domain/time';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import type { CalendarItem, CalendarSource } from './calendarItem';
 import { CALENDAR_SOURCES } from './sources';
 
-export const selectCalendarItems: CalendarSource = createSelector(
+export const selectCalendarItems: CalendarSource = createMultiEntrySelector(
   CALENDAR_SOURCES,
   (...itemsBySource) =>
     ([] as CalendarItem[])

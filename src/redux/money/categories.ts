@@ -1,4 +1,4 @@
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { sortByName } from '@/text/search';
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import { createEntityWrites } from '@/redux/sync/entityWrites';
@@ -9,7 +9,7 @@ import { getSpaceIdArgument, spaceSelectors } from './spaces';
 export const categorySelectors = createEntitySelectors('categories');
 
 /** Returns the space's categories by name. */
-export const selectSpaceCategories = createSelector(
+export const selectSpaceCategories = createMultiEntrySelector(
   [categorySelectors.selectAll, getSpaceIdArgument],
   (categories, spaceId) =>
     sortByName(categories.filter(category => category.space_id === spaceId)),

@@ -8,7 +8,7 @@ import {
   type ShareContext,
 } from '@/domain/money/ownShares';
 import type { Category, Space } from '@/domain/money/types';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
 import { categorySelectors, selectSpaceCategories } from './categories';
 import {
@@ -25,7 +25,7 @@ const KEEP_EQUAL_RESULT = {
 };
 
 /** Everything has the currency and settings of the personal space. */
-const selectEverything = createSelector(
+const selectEverything = createMultiEntrySelector(
   [selectPersonalSpace],
   (space): Space | undefined =>
     space && { ...space, id: EVERYTHING_ID, name: 'Everything' },
@@ -45,7 +45,7 @@ export function selectMonthStartDay(state: RootState, scopeId: string): number {
 }
 
 /** Returns the default scope first. Everything is offered only to a user with a shared space. */
-export const selectScopes = createSelector(
+export const selectScopes = createMultiEntrySelector(
   [selectEverything, selectSortedSpaces],
   (everything, spaces) =>
     everything && spaces.length > 1 ? [everything, ...spaces] : spaces,
@@ -62,7 +62,7 @@ export function selectScopeSpace(
 }
 
 /** Returns the shared spaces whose currency is not the user's. */
-export const selectForeignSpaces = createSelector(
+export const selectForeignSpaces = createMultiEntrySelector(
   [selectSharedSpaces, selectPersonalSpace],
   (spaces, personalSpace) =>
     spaces.filter(({ currency }) => currency !== personalSpace?.currency),

@@ -1,6 +1,6 @@
 import type { Space, SpaceMember } from '@/domain/money/types';
 import { toIsoInstant } from '@/domain/time';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas, User } from '@/services/api/types';
 import { compareText } from '@/text/search';
@@ -25,7 +25,7 @@ export const getSpaceIdArgument = (_state: RootState, spaceId: string) =>
   spaceId;
 
 /** Returns the personal space, then the shared ones by name. */
-export const selectSortedSpaces = createSelector(
+export const selectSortedSpaces = createMultiEntrySelector(
   [spaceSelectors.selectAll],
   spaces =>
     [...spaces].sort(
@@ -35,8 +35,9 @@ export const selectSortedSpaces = createSelector(
     ),
 );
 
-export const selectSharedSpaces = createSelector([selectSortedSpaces], spaces =>
-  spaces.filter(space => space.kind === 'shared'),
+export const selectSharedSpaces = createMultiEntrySelector(
+  [selectSortedSpaces],
+  spaces => spaces.filter(space => space.kind === 'shared'),
 );
 
 /** Returns undefined until the first sync. */
@@ -45,7 +46,7 @@ export function selectPersonalSpace(state: RootState): Space | undefined {
 }
 
 /** Returns the space's members, also the inactive ones: the user first, then by name. */
-export const selectSpaceMembers = createSelector(
+export const selectSpaceMembers = createMultiEntrySelector(
   [
     memberSelectors.selectAll,
     (state: RootState) => state.session.userId,

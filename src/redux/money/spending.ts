@@ -21,7 +21,7 @@ import {
   sortExpenses,
   sumExpenses,
 } from '@/domain/money/totals';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import {
   createEntitySelectors,
   type EntitySelectors,
@@ -88,17 +88,17 @@ const selectScopeContext = (state: RootState, spaceId: string) =>
   spaceId === EVERYTHING_ID ? selectShareContext(state) : undefined;
 
 function createCollectionSelectors(selectors: EntitySelectors<'expenses'>) {
-  const selectByScope = createSelector(
+  const selectByScope = createMultiEntrySelector(
     [selectors.selectCollection, getSpaceIdArgument, selectScopeContext],
     filterByScope,
   );
   // Filtering by month first converts only the shares of the months on screen.
-  const selectAllByMonth = createSelector(
+  const selectAllByMonth = createMultiEntrySelector(
     [selectors.selectCollection, getMonthArgument, selectMonthStartDay],
     (expenses, month, startDay) =>
       expenses.deriveItems(filterByMonth, month, startDay),
   );
-  const selectByMonth = createSelector(
+  const selectByMonth = createMultiEntrySelector(
     [selectAllByMonth, getSpaceIdArgument, selectScopeContext],
     filterByScope,
   );
@@ -109,13 +109,13 @@ const [selectSpaceCollection, selectMonthCollection] =
   createCollectionSelectors(expenseSelectors);
 
 /** Takes `(state, spaceId)` and returns the expenses in no particular order. */
-export const selectSpaceExpenses = createSelector(
+export const selectSpaceExpenses = createMultiEntrySelector(
   [selectSpaceCollection],
   expenses => expenses.toArray(),
 );
 
 /** Takes `(state, spaceId)` and returns the months that have expenses, in no particular order. */
-export const selectExpenseMonths = createSelector(
+export const selectExpenseMonths = createMultiEntrySelector(
   [
     expenseSelectors.selectCollection,
     selectMonthStartDay,
@@ -128,7 +128,7 @@ export const selectExpenseMonths = createSelector(
 );
 
 /** Takes `(state, spaceId, month)` and returns the latest expense first. */
-export const selectMonthExpenses = createSelector(
+export const selectMonthExpenses = createMultiEntrySelector(
   [selectMonthCollection],
   expenses => sortExpenses(expenses.toArray()),
 );
@@ -139,14 +139,14 @@ const filterUnusualCharges = (expenses: CountedExpense[]) =>
   );
 
 /** Takes `(state, spaceId, month)` and returns the flagged expenses that are not dismissed, latest first. */
-export const selectUnusualCharges = createSelector(
+export const selectUnusualCharges = createMultiEntrySelector(
   [selectMonthCollection],
   expenses =>
     sortExpenses(expenses.deriveItems(filterUnusualCharges).toArray()),
 );
 
 /** Takes `(state, spaceId, month, categoryId)` and returns the latest expense first. */
-export const selectCategoryExpenses = createSelector(
+export const selectCategoryExpenses = createMultiEntrySelector(
   [
     selectMonthExpenses,
     selectScopeCategories,
@@ -176,19 +176,19 @@ const [selectAcceptedCollection, selectAcceptedMonthCollection] =
   createCollectionSelectors(acceptedExpenseSelectors);
 
 /** Takes `(state, spaceId)` and returns the expenses in no particular order. */
-export const selectAcceptedExpenses = createSelector(
+export const selectAcceptedExpenses = createMultiEntrySelector(
   [selectAcceptedCollection],
   expenses => expenses.toArray(),
 );
 
 /** Takes `(state, spaceId, month)` and returns the expenses in no particular order. */
-const selectAcceptedMonthExpenses = createSelector(
+const selectAcceptedMonthExpenses = createMultiEntrySelector(
   [selectAcceptedMonthCollection],
   expenses => expenses.toArray(),
 );
 
 /** Takes `(state, spaceId, listedExpenses)`. */
-export const selectAcceptedTotal = createSelector(
+export const selectAcceptedTotal = createMultiEntrySelector(
   [
     selectAcceptedExpenses,
     (_state: RootState, _spaceId: string, listedExpenses: CountedExpense[]) =>
@@ -200,18 +200,18 @@ export const selectAcceptedTotal = createSelector(
   },
 );
 
-export const selectMonthTotal = createSelector(
+export const selectMonthTotal = createMultiEntrySelector(
   [selectAcceptedMonthCollection],
   expenses => sumAmounts(expenses.computeSubtotals(sumExpenses)),
 );
 
-export const selectCategoryTotals = createSelector(
+export const selectCategoryTotals = createMultiEntrySelector(
   [selectAcceptedMonthExpenses, selectScopeCategories],
   listCategoryTotals,
 );
 
 /** Takes `(state, spaceId, month)`. The personal budgets count shares only if the user chose that, also in Everything. */
-export const selectBudgetStatuses = createSelector(
+export const selectBudgetStatuses = createMultiEntrySelector(
   [
     (state: RootState, spaceId: string, month: string) => {
       const space = selectScopeSpace(state, spaceId);
@@ -230,7 +230,7 @@ export const selectBudgetStatuses = createSelector(
   listBudgetStatuses,
 );
 
-export const selectBalances = createSelector(
+export const selectBalances = createMultiEntrySelector(
   [
     selectAcceptedCollection,
     acceptedSettlementSelectors.selectAll,
@@ -253,7 +253,7 @@ const getLatestCreationTime = (expenses: CountedExpense[]) =>
   );
 
 /** Takes `(state, spaceId)` and returns when the latest expense was added, or 0 if there is none. */
-export const selectLatestExpenseTime = createSelector(
+export const selectLatestExpenseTime = createMultiEntrySelector(
   [selectAcceptedCollection],
   expenses => Math.max(0, ...expenses.computeSubtotals(getLatestCreationTime)),
 );
@@ -264,7 +264,7 @@ export function selectOwnBalance(state: RootState, spaceId: string): number {
 }
 
 /** Takes `(state, month)` and returns the user's shares of the month's shared expenses. */
-export const selectMonthShares = createSelector(
+export const selectMonthShares = createMultiEntrySelector(
   [
     (state: RootState, month: string) =>
       selectAcceptedMonthExpenses(state, EVERYTHING_ID, month),
@@ -277,7 +277,7 @@ const listYears = (expenses: CountedExpense[]) => [
 ];
 
 /** Returns the years whose daily rates Everything needs. */
-export const selectRateYears = createSelector(
+export const selectRateYears = createMultiEntrySelector(
   [expenseSelectors.selectCollection, selectForeignSpaces],
   (expenses, spaces) => {
     const years = spaces.flatMap(({ id }) =>

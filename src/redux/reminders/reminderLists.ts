@@ -5,7 +5,7 @@ import {
   listReminderItems,
   type ReminderFilter,
 } from '@/domain/reminders/reminderList';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { createIncrementalGroupBy } from '@/redux/cache/createIncrementalGroupBy';
 import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelector';
@@ -49,7 +49,7 @@ function filterReminders(
 }
 
 /** Takes `(state, filter)` and returns the reminders with a stored occurrence that passes `filter`. */
-export const selectRemindersWithOccurrence = createSelector(
+export const selectRemindersWithOccurrence = createMultiEntrySelector(
   [
     selectReminderHistories,
     (_state: RootState, filter: ReminderFilter) => filter,

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { listDueDates, type Bill } from '@/domain/bills';
 import { createDateRange } from '@/domain/calendar/dateRanges';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { billSelectors } from '@/redux/bills/bills';
 import { formatMoney } from '@/text/money/amounts';
 import { joinDetails } from '@/text/phrases';
@@ -32,7 +32,7 @@ function createBillItem(bill: Bill, dueDate: string): CalendarItem {
   };
 }
 
-export const selectBillItems: CalendarSource = createSelector(
+export const selectBillItems: CalendarSource = createMultiEntrySelector(
   [billSelectors.selectAll, selectQuery],
   (bills, { firstDate, lastDate }) =>
     bills.flatMap(bill =>

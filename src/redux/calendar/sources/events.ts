@@ -6,7 +6,7 @@ import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import { getAnswer, type Attendance } from '@/domain/teams/attendance';
 import type { EventDate } from '@/domain/teams/eventDates';
 import type { Team } from '@/domain/teams/teams';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import {
   getAttendeeId,
   selectAttendeeNamesById,
@@ -98,7 +98,7 @@ function listChunkItems(
   );
 }
 
-export const selectEventItems: CalendarSource = createSelector(
+export const selectEventItems: CalendarSource = createMultiEntrySelector(
   [
     eventSelectors.selectCollection,
     selectQuery,

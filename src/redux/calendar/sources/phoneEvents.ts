@@ -6,7 +6,7 @@ import {
   isPhoneEventBusy,
   type PhoneEvent,
 } from '@/domain/calendar/phoneEvents';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { getPhoneEventTitle } from '@/text/planner/calendar';
 import { joinDetails } from '@/text/phrases';
 import {
@@ -38,7 +38,7 @@ const createPhoneItem = weakMapMemoize((event: PhoneEvent): CalendarItem => ({
     navigation.navigate('PhoneEvent', { eventKey: getPhoneEventKey(event) }),
 }));
 
-export const selectPhoneItems: CalendarSource = createSelector(
+export const selectPhoneItems: CalendarSource = createMultiEntrySelector(
   [selectPhoneEventsByKey, selectQuery],
   (eventsByKey, query) =>
     [...eventsByKey.values()]

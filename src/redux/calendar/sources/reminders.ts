@@ -9,7 +9,7 @@ import {
 import { findItemPauseEnd, type Pausable } from '@/domain/reminders/pauses';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { getLocalDate } from '@/domain/time';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectIdleReminderIds } from '@/redux/money/debtReminders';
 import {
@@ -159,7 +159,7 @@ function listOneItemPerDay(
   return [...itemsByDate.values()];
 }
 
-const selectVisibleHistories = createSelector(
+const selectVisibleHistories = createMultiEntrySelector(
   [
     selectReminderHistories,
     selectQuery,
@@ -176,7 +176,7 @@ const createSummaryItem = weakMapMemoize(
   }),
 );
 
-const selectOccurrenceItems = createSelector(
+const selectOccurrenceItems = createMultiEntrySelector(
   [selectVisibleHistories, selectQuery, selectContactsById],
   (histories, query, contactsById) => {
     if (!query.isOverview) {
@@ -192,7 +192,7 @@ const selectOccurrenceItems = createSelector(
   },
 );
 
-export const selectReminderItems: CalendarSource = createSelector(
+export const selectReminderItems: CalendarSource = createMultiEntrySelector(
   [selectOccurrenceItems],
   mergeLinkedItems,
 );

@@ -10,7 +10,7 @@ import {
 } from '@/domain/calendar/dateRanges';
 import { isDueInRange, type Task } from '@/domain/tasks/task';
 import { addDays, MINUTE_MS } from '@/domain/time';
-import { createSelector } from '@/redux/cache/createSelector';
+import { createMultiEntrySelector } from '@/redux/cache/createMultiEntrySelector';
 import { selectSourceIds } from '@/redux/reminders/reminderSelectors';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { PRIORITY_NAMES } from '@/text/planner/tasks';
@@ -69,7 +69,7 @@ function filterTasksInRange(tasks: Task[], range: DateRange): Task[] {
   );
 }
 
-const selectTasksInRange = createSelector(
+const selectTasksInRange = createMultiEntrySelector(
   [taskSelectors.selectCollection, selectQuery],
   (tasks, query) => tasks.deriveItems(filterTasksInRange, query),
 );
@@ -81,7 +81,7 @@ function listTaskItems(
   return tasks.map(task => createTaskItem(task, remindedIds.has(task.id)));
 }
 
-export const selectTaskItems: CalendarSource = createSelector(
+export const selectTaskItems: CalendarSource = createMultiEntrySelector(
   [selectTasksInRange, (state: RootState) => selectSourceIds(state)],
   (tasks, remindedIds) =>
     tasks.deriveItems(listTaskItems, remindedIds).toArray(),
