@@ -1,6 +1,7 @@
 import pytest
 
 from tests.reminders.helpers import (
+    CALL_TO_DAD,
     CALL_TO_MUM,
     CALL_TO_TOM,
     DAD_PHONE,
@@ -12,6 +13,7 @@ from tests.reminders.helpers import (
     apply_action,
     get_status,
 )
+from tests.reminders.replies.helpers import list_replies, review_reply
 
 TOMORROW = "2027-01-09T00:00:00Z"
 
@@ -191,3 +193,46 @@ def test_skip_closes_a_paused_delivery(account, delivery_driver, shared_reminder
     apply_action(account, shared_reminder_id, "skip")
 
     assert "no longer needs an answer" in delivery_driver.send_reply(DAD_PHONE, "SNOOZE")
+
+
+@pytest.mark.parametrize("action", ["acknowledge", "skip"])
+def test_restore_does_not_continue_a_paused_escalation(account, delivery_driver, shared_reminder_id, action):
+    apply_action(account, shared_reminder_id, action)
+
+    apply_action(account, shared_reminder_id, "restore")
+
+    delivery_driver.expect_messages("09:05", CALL_TO_MUM)
+
+
+def test_undone_reply_does_not_continue_a_paused_escalation(account, delivery_driver, shared_reminder_id):
+    delivery_driver.send_reply(MUM_PHONE, "ok")
+
+    review_reply(account, list_replies(account)[0], "not_done")
+
+    delivery_driver.expect_messages("09:05", CALL_TO_MUM)
+
+
+def test_restore_continues_an_escalation_that_started_after_a_pause(
+    account, clock, delivery_driver, reminder_id, target_path
+):
+    clock.set_time("2027-01-08T08:59:00Z")
+    pause_record(account, target_path)
+    account.post(f"{target_path}/resume")
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    apply_action(account, reminder_id, "acknowledge")
+
+    apply_action(account, reminder_id, "restore")
+
+    delivery_driver.expect_messages("09:05", CALL_TO_DAD)
+
+
+def test_restore_keeps_a_failure_that_preceded_a_pause(account, delivery_driver, reminder_id, target_path):
+    for time_text in ("09:00", "09:05", "09:10", "09:15", "09:20"):
+        delivery_driver.run_at(time_text)
+    pause_record(account, target_path)
+    account.post(f"{target_path}/resume")
+    apply_action(account, reminder_id, "acknowledge")
+
+    apply_action(account, reminder_id, "restore")
+
+    assert get_status(account) == "exhausted"

@@ -24,7 +24,7 @@ from belfry.reminders.delivery.models import (
     OccurrenceStatus,
 )
 from belfry.reminders.delivery.notices.owner_notifications import notify_confirmation, update_failure_notices
-from belfry.reminders.delivery.pause_rules import is_due_step_paused
+from belfry.reminders.delivery.pause_rules import has_pause_started_between, is_due_step_paused
 from belfry.reminders.delivery.recipients import get_recipient, list_recipient_channels
 from belfry.reminders.delivery.rows import AnyContact
 from belfry.reminders.models import Reminder
@@ -155,12 +155,14 @@ def snooze_delivery(delivery: Delivery, until: datetime) -> None:
 
 
 def resume_delivery(delivery: Delivery, now: datetime) -> None:
-    """Undo the end of `delivery`: it continues its snooze or its channels, or is unanswered again."""
+    """Undo the end of `delivery`: it continues its snooze or its channels, or is paused or unanswered."""
     attempts = states.list_sequence_attempts(delivery)
     due_at = states.get_next_step_time(attempts[-1]) if attempts else states.get_sequence_start(delivery)
     schedule_step(delivery, due_at, states.list_unused_channels(delivery))
     delivery.is_snoozed = delivery.sequence_start_at is not None and delivery.sequence_start_at > now
-    if states.is_stale(delivery, now) or (delivery.next_channel is None and due_at <= now):
+    if has_pause_started_between(delivery, states.get_sequence_start(delivery), due_at):
+        end_delivery(delivery, DeliveryStatus.PAUSED, now)
+    elif states.is_stale(delivery, now) or (delivery.next_channel is None and due_at <= now):
         expire_delivery(delivery, now)
 
 

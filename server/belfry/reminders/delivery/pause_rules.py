@@ -8,10 +8,8 @@ from belfry.reminders.models import MANAGED_SOURCES
 
 
 def is_delivery_paused(delivery: AnyDelivery, instant: datetime) -> bool:
-    """A contact's pause does not stop team alerts, event messages, or alerts to them as a backup."""
     reminder, contact = delivery.occurrence.reminder, delivery.contact
-    is_recipient = delivery.role is DeliveryRole.RECIPIENT
-    if reminder.source_kind in MANAGED_SOURCES or reminder.is_informational or not is_recipient:
+    if _is_exempt_from_pauses(delivery):
         return False
     return reminder.is_paused_at(instant) or (contact is not None and contact.is_paused_at(instant))
 
@@ -25,6 +23,24 @@ def is_due_step_paused(delivery: AnyDelivery, now: datetime) -> bool:
 
 def was_paused_after_end(delivery: Delivery) -> bool:
     """Return whether a pause started after the recipient's last channel, which stops their backups."""
-    records = [delivery.occurrence.reminder, delivery.contact]
-    start_times = [record.paused_at for record in records if record and record.paused_at]
+    start_times = _list_pause_start_times(delivery)
     return delivery.ended_at is not None and any(start >= delivery.ended_at for start in start_times)
+
+
+def has_pause_started_between(delivery: Delivery, start_at: datetime, end_at: datetime) -> bool:
+    """`end_at` is exclusive. The pause may have been resumed since."""
+    if _is_exempt_from_pauses(delivery):
+        return False
+    return any(start_at <= paused_at < end_at for paused_at in _list_pause_start_times(delivery))
+
+
+def _is_exempt_from_pauses(delivery: AnyDelivery) -> bool:
+    """A contact's pause does not stop team alerts, event messages, or alerts to them as a backup."""
+    reminder = delivery.occurrence.reminder
+    is_recipient = delivery.role is DeliveryRole.RECIPIENT
+    return reminder.source_kind in MANAGED_SOURCES or reminder.is_informational or not is_recipient
+
+
+def _list_pause_start_times(delivery: Delivery) -> list[datetime]:
+    records = [delivery.occurrence.reminder, delivery.contact]
+    return [record.paused_at for record in records if record and record.paused_at]
