@@ -115,7 +115,7 @@ class Occurrence(OwnedRecord):
     snoozed_until: Mapped[datetime | None]
     acknowledged_at: Mapped[datetime | None]
     failure_reported_at: Mapped[datetime | None]
-    """When the owner was last notified that the occurrence ended unconfirmed."""
+    """The owner needs no further notice of the deliveries that had failed by this time."""
 
     reminder: Mapped[Reminder] = relationship(lazy="raise")
     deliveries: Mapped[list["Delivery"]] = relationship(

@@ -35,6 +35,7 @@ NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
 COVERAGE_WARNING_TITLE = "Your phone may not be showing reminders"
 COVERAGE_WARNING_INTERVAL = timedelta(days=7)
+FAILED_DELIVERY_STATUSES = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
 
 
 def notify_confirmation(transaction: Transaction, delivery: Delivery) -> None:
@@ -63,6 +64,9 @@ def update_failure_notices(
         _notify_failure(transaction, occurrence)
     elif is_resolved and (previous_status in FAILED_STATUSES or occurrence.failure_reported_at):
         _discard_failure_notices(transaction, occurrence)
+    elif previous_status in RESOLVED_STATUSES and occurrence.failure_reported_at:
+        # An undo gives the failed deliveries a new `ended_at`, which is not a new failure.
+        occurrence.failure_reported_at = transaction.now
 
 
 def _has_failed(occurrence: Occurrence) -> bool:
@@ -162,8 +166,7 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
     """Return `None` if only the owner did not answer, or had no phone that covered the push."""
     if occurrence.status is OccurrenceStatus.MISSED:
         return "A reminder was too late to send"
-    failed_statuses = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
-    deliveries = [delivery for delivery in occurrence.deliveries if delivery.status in failed_statuses]
+    deliveries = [item for item in occurrence.deliveries if item.status in FAILED_DELIVERY_STATUSES]
     names_by_result: dict[str, list[str]] = {"didn't confirm": [], "couldn't be reached": []}
     for delivery in deliveries:
         if not delivery.is_owner:
@@ -177,8 +180,12 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
 
 
 def _is_failure_reported(occurrence: Occurrence) -> bool:
-    """Return whether every contact's delivery had ended when the owner was last notified."""
-    end_times = [item.ended_at for item in occurrence.all_deliveries if item.ended_at and not item.is_owner]
+    """Return whether every failed delivery to a contact had ended by `failure_reported_at`."""
+    end_times = [
+        delivery.ended_at
+        for delivery in occurrence.all_deliveries
+        if delivery.status in FAILED_DELIVERY_STATUSES and delivery.ended_at and not delivery.is_owner
+    ]
     if not end_times or occurrence.failure_reported_at is None:
         return False
     return max(end_times) <= occurrence.failure_reported_at

@@ -1,7 +1,7 @@
 import pytest
 
 from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
-from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, apply_action
+from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, MUM_PHONE, apply_action
 
 
 def exhaust_reminders(delivery_driver):
@@ -129,3 +129,28 @@ def test_confirmation_during_own_snooze_discards_the_queued_notice(delivery_driv
     delivery_driver.send_reply(DAD_PHONE, "DONE")
 
     delivery_driver.expect_messages("09:07")
+
+
+def test_late_confirmation_by_another_contact_does_not_repeat_the_notice(
+    account, delivery_driver, create_reminder, dad_id, mum_id
+):
+    reminder_id = create_reminder(channels=["sms"], includes_owner=True, recipient_ids=[dad_id, mum_id])
+    delivery_driver.run_at("09:00")
+    apply_action(account, reminder_id, "snooze", until="2027-01-08T11:00:00Z", is_own_delivery_only=True)
+    delivery_driver.run_at("09:05")
+    delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+
+    delivery_driver.expect_messages("09:08")
+
+
+@pytest.mark.parametrize("action", ["acknowledge", "skip"])
+def test_restore_during_own_snooze_does_not_repeat_the_notice(account, delivery_driver, own_snooze, action):
+    [reminder] = account.list_records("reminders")
+    delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+    apply_action(account, reminder["id"], action)
+
+    apply_action(account, reminder["id"], "restore")
+
+    delivery_driver.expect_messages("09:08")
