@@ -3,29 +3,29 @@ import { ListRow } from '..';
 import { LeadingTime } from '../reminders/LeadingTime';
 import { openReminder } from '../reminders/sourceRoute';
 import type { HistoryEntry } from '@/domain/reminders/history';
-import { isConfirmed } from '@/domain/reminders/occurrences';
 import { formatTime } from '@/text/dates';
-import { describeConfirmationTime } from '@/text/reminders/deliveries';
-import { describeItemRepeat } from '@/text/reminders/history';
+import {
+  describeEntryConfirmation,
+  describeItemRepeat,
+} from '@/text/reminders/history';
 import { getMessageTitle } from '@/text/reminders/leads';
 import { joinDetails } from '@/text/phrases';
 import { getStatusChipProps } from '@/theme/appearance/occurrenceAppearance';
 import { OUTCOME_CHIPS } from '@/theme/appearance/outcomeAppearance';
 
 export function HistoryEntryRow({
-  entry: { item, delivery, kind },
+  entry,
   timeZone,
 }: {
   entry: HistoryEntry;
   timeZone: string | undefined;
 }) {
+  const { item, kind } = entry;
   const navigation = useNavigation();
   const title = getMessageTitle(item.reminder);
   const time = formatTime(item.dueAt, timeZone);
   const subtitle =
-    delivery?.ended_at && isConfirmed(delivery)
-      ? describeConfirmationTime(delivery, delivery.ended_at, timeZone)
-      : describeItemRepeat(item);
+    describeEntryConfirmation(entry, timeZone) ?? describeItemRepeat(item);
   return (
     <ListRow
       label={`${title}, ${joinDetails(time, subtitle)}`}

@@ -7,7 +7,11 @@ import { IconTile, ListRow, Text } from '..';
 import { sortByNumber } from '@/domain/collections';
 import { getPersonKey } from '@/domain/messages/threads';
 import { findCheckingBackup } from '@/domain/reminders/backups';
-import { isConfirmed, type Delivery } from '@/domain/reminders/occurrences';
+import {
+  findConfirmingDelivery,
+  isConfirmed,
+  type Delivery,
+} from '@/domain/reminders/occurrences';
 import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRepliesByDeliveryId } from '@/redux/messages/messages';
@@ -17,6 +21,7 @@ import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
   describeAttempt,
+  describeConfirmer,
   describeTakeOver,
 } from '@/text/reminders/deliveries';
 import { describeReading, getReplyText } from '@/text/reminders/messages';
@@ -74,10 +79,11 @@ export function DeliveryLog({
             navigation.navigate('Thread', { threadId: getPersonKey(reply) }),
     })),
   ];
+  const confirmingDelivery = findConfirmingDelivery(occurrence, delivery);
   const confirmationTitle =
-    delivery.is_owner || delivery.acknowledgement_method === 'app'
-      ? 'You confirmed'
-      : `${delivery.recipient_name} confirmed`;
+    delivery.status === 'stopped' && !confirmingDelivery
+      ? 'Marked done'
+      : describeConfirmer(confirmingDelivery ?? delivery);
   return (
     <View>
       {sortByNumber(rows, row => Date.parse(row.instant)).map(
@@ -120,9 +126,7 @@ export function DeliveryLog({
         )}
       {isRecipient && isConfirmed(delivery) && delivery.ended_at && (
         <ListRow
-          title={
-            delivery.status === 'stopped' ? 'Marked done' : confirmationTitle
-          }
+          title={confirmationTitle}
           subtitle={
             delivery.status === 'stopped'
               ? 'No more tries were needed'

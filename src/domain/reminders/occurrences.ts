@@ -74,6 +74,22 @@ export function isConfirmed(delivery: Delivery): boolean {
   return delivery.status === 'acknowledged' || delivery.status === 'stopped';
 }
 
+/** Returns the delivery whose recipient's answer stopped `delivery`, unless it was marked done in the app. */
+export function findConfirmingDelivery(
+  occurrence: Occurrence | undefined,
+  delivery: Delivery,
+): Delivery | undefined {
+  if (delivery.status !== 'stopped') {
+    return undefined;
+  }
+  return occurrence?.deliveries.find(
+    other =>
+      other.status === 'acknowledged' &&
+      other.acknowledgement_method !== 'app' &&
+      other.ended_at === delivery.ended_at,
+  );
+}
+
 export function isUnconfirmed(delivery: Delivery): boolean {
   return ['active', 'exhausted', 'missed'].includes(delivery.status);
 }

@@ -136,6 +136,12 @@ export function describeConfirmationTime(
   return `${short} at ${formatTime(instant, timeZone)}`;
 }
 
+export function describeConfirmer(delivery: Delivery): string {
+  return delivery.is_owner || delivery.acknowledgement_method === 'app'
+    ? 'You confirmed'
+    : `${delivery.recipient_name} confirmed`;
+}
+
 export function describeTakeOver(backup: Delivery): string {
   return backup.is_owner
     ? 'You said you’d check'

@@ -4,13 +4,18 @@ import {
   type HistoryEntry,
   type NamedRowKey,
 } from '@/domain/reminders/history';
+import {
+  findConfirmingDelivery,
+  isConfirmed,
+} from '@/domain/reminders/occurrences';
 import type { ConfirmationRate } from '@/domain/reminders/outcomes';
 import type { ReminderItem } from '@/domain/reminders/reminderList';
 import { countDays, getRepeatEnd } from '@/domain/repeatEnd';
 import { getLocalDate } from '@/domain/time';
-import { formatClockTime, formatDateInSentence } from '../dates';
+import { formatClockTime, formatDateInSentence, formatTime } from '../dates';
 import { formatList } from '../phrases';
 import { describeReminderRepeat } from '../repeatRules';
+import { describeConfirmationTime, describeConfirmer } from './deliveries';
 
 export const CONTACT_PAUSE_EXCEPTIONS =
   'They still get team and appointment messages, and alerts as a backup.';
@@ -64,6 +69,20 @@ export function describePauseEnd(
     : `until ${formatDateInSentence(getLocalDate(endAt, timeZone), getLocalDate(now, timeZone))}`;
 }
 
+/** Returns text such as "Replied at 08:05" or "Mum confirmed at 08:05", or null without a confirmation. */
+export function describeEntryConfirmation(
+  { item, delivery }: HistoryEntry,
+  timeZone: string | undefined,
+): string | null {
+  if (!delivery?.ended_at || !isConfirmed(delivery)) {
+    return null;
+  }
+  const confirmingDelivery = findConfirmingDelivery(item.occurrence, delivery);
+  return confirmingDelivery
+    ? `${describeConfirmer(confirmingDelivery)} at ${formatTime(delivery.ended_at, timeZone)}`
+    : describeConfirmationTime(delivery, delivery.ended_at, timeZone);
+}
+
 const OUTCOME_TEXTS: Record<HistoryEntry['kind'], string> = {
   confirmed: 'confirmed',
   late: 'confirmed late',
@@ -79,7 +98,9 @@ function describeEntryOutcome(
   now: number,
 ): string {
   if (delivery?.status === 'stopped') {
-    return 'marked done for them';
+    return findConfirmingDelivery(item.occurrence, delivery)
+      ? 'confirmed by someone else'
+      : 'marked done for them';
   }
   return kind === 'pending' && item.scheduledAt > now
     ? 'still to come'
