@@ -11,6 +11,7 @@ from belfry.images.usage import ImageHooks
 from belfry.invitations.handlers import InvitationHooks
 from belfry.invitations.models import Invitation
 from belfry.money.account_changes import apply_account_update
+from belfry.money.bills.models import Bill
 from belfry.money.bills.reminder_source import BillReminderSource
 from belfry.money.debt_reminders.reminder_source import DebtReminderSource
 from belfry.money.expenses import image_usages as expense_images
@@ -27,6 +28,7 @@ from belfry.notes.service import sync_member_name
 from belfry.planner.events.models import Event
 from belfry.planner.events.reminder_source import EventReminderSource
 from belfry.planner.events.service import EventHooks
+from belfry.planner.habits.models import Habit
 from belfry.planner.habits.reminder_source import HabitReminderSource
 from belfry.planner.tasks.models import Task
 from belfry.planner.tasks.reminder_source import TaskReminderSource
@@ -143,7 +145,9 @@ HOOKS = [
         },
         after_restore={
             Occurrence: apply_missed_answers,
+            Bill: reschedule_after_undo,
             Event: reschedule_after_undo,
+            Habit: reschedule_after_undo,
             Reminder: reschedule_after_undo,
             Task: reschedule_after_undo,
             Team: update_alerts_of_teams,

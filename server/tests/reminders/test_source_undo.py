@@ -3,6 +3,7 @@ import pytest
 from tests.sync.helpers import send_undoable_request
 
 HALF_HOUR = {"minutes": 30}
+EVENING = {"days": 0, "time": "18:00"}
 
 
 @pytest.fixture
@@ -48,3 +49,22 @@ def test_reminder_that_was_added_after_a_move_follows_its_undo(
     account.post(undo_path)
 
     delivery_driver.expect_messages("17:30", ("sms", account.user.phone))
+
+
+@pytest.mark.parametrize(
+    ("kind", "fields", "change"),
+    [
+        ("habit", {}, {"weekdays": [0]}),
+        ("bill", {"first_due_date": "2027-01-08"}, {"first_due_date": "2027-01-20"}),
+    ],
+)
+def test_reminder_that_was_added_after_a_change_of_dates_follows_its_undo(
+    account, delivery_driver, create_source, create_linked_reminder, kind, fields, change
+):
+    source_id = create_source(kind, **fields)
+    undo_path = send_undoable_request(account, "patch", f"/{kind}s/{source_id}", change)
+    create_linked_reminder(kind, source_id, EVENING)
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("18:00", ("sms", account.user.phone))
