@@ -32,7 +32,7 @@ def reschedule_source_reminders(transaction: Transaction, owner_id: UUID, source
 
 
 def reschedule_after_undo(
-    transaction: Transaction, record_ids: Collection[UUID], _changed_at: datetime
+    transaction: Transaction, record_ids: Collection[UUID], changed_at: datetime
 ) -> None:
     """`record_ids` are restored reminders or sources, whose counterpart may have changed since."""
     query = select(Reminder).where(
@@ -43,13 +43,19 @@ def reschedule_after_undo(
         query.order_by(Reminder.id).with_for_update(key_share=True)
     ).all():
         close_completed_occurrences(transaction, reminder)
-        if reminder.lead and _has_stale_due_time(transaction, reminder):
+        has_newer_lead = changed_at < reminder.due_at <= transaction.now
+        if reminder.lead and (has_newer_lead or _has_stale_schedule(transaction, reminder)):
             reschedule_reminder(transaction, reminder)
 
 
-def _has_stale_due_time(transaction: Transaction, reminder: Reminder) -> bool:
+def _has_stale_schedule(transaction: Transaction, reminder: Reminder) -> bool:
+    """Return whether an open occurrence or `next_due_at` no longer matches the source."""
+    schedule = load_schedule(transaction, reminder)
+    query = select(Occurrence).filter_by(reminder_id=reminder.id).where(Occurrence.status.in_(OPEN_STATUSES))
+    if not all(schedule.find_occurrence(occurrence.key) for occurrence in transaction.session.scalars(query)):
+        return True
     earliest = min(transaction.now, reminder.next_due_at or transaction.now)
-    planned = next(load_schedule(transaction, reminder).iterate_occurrences(earliest), None)
+    planned = next(schedule.iterate_occurrences(earliest), None)
     return reminder.next_due_at != (planned.due_at if planned else None)
 
 

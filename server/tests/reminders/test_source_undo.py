@@ -68,3 +68,33 @@ def test_reminder_that_was_added_after_a_change_of_dates_follows_its_undo(
     account.post(undo_path)
 
     delivery_driver.expect_messages("18:00", ("sms", account.user.phone))
+
+
+def test_restored_reminder_stops_for_a_task_that_lost_its_date_after_its_deletion(
+    account, delivery_driver, create_linked_reminder, task_id
+):
+    reminder_id = create_linked_reminder(
+        "task", task_id, HALF_HOUR, channels=["sms", "voice"], escalation_minutes=5
+    )
+    delivery_driver.run_at("17:30")
+    undo_path = send_undoable_request(account, "delete", f"/reminders/{reminder_id}")
+    account.patch(f"/tasks/{task_id}", {"due_at": None})
+
+    assert account.post(undo_path).status_code == 204
+
+    delivery_driver.expect_messages("17:35")
+
+
+def test_added_reminder_is_sent_at_once_if_an_undo_puts_its_lead_in_the_past(
+    account, delivery_driver, create_linked_reminder, task_id
+):
+    undo_path = send_undoable_request(
+        account, "patch", f"/tasks/{task_id}", {"due_at": "2027-01-08T12:00:00Z"}
+    )
+    delivery_driver.run_at("17:40")
+    create_linked_reminder("task", task_id, HALF_HOUR)
+    delivery_driver.run_at("17:41")
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("17:41", ("sms", account.user.phone))
