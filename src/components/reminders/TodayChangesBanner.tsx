@@ -3,9 +3,14 @@ import { useMemo } from 'react';
 import { Banner } from '..';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
 import { selectContactsById } from '@/redux/contacts/contacts';
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
-import { listZoneMoveEffects } from '@/redux/reminders/timeZoneChange';
+import {
+  listZoneMoveEffects,
+  predictTaskMove,
+} from '@/redux/reminders/timeZoneChange';
+import { selectTasksById } from '@/redux/tasks/taskSelectors';
 import type { Reminder } from '@/services/api/types';
 import { formatCount } from '@/text/phrases';
 import { describeTodayChange } from '@/text/reminders/todayChanges';
@@ -38,23 +43,27 @@ export function ZoneMoveBanner({
   timeZone: string;
 }) {
   const now = useNow();
+  const user = useUser();
+  const tasksById = useAppSelector(selectTasksById);
   const occurrences = useAppSelector(selectOccurrencesByReminderId);
   const contactsById = useAppSelector(selectContactsById);
   const sentences = useMemo(
     () =>
-      reminders.flatMap(reminder =>
-        listZoneMoveEffects(
+      reminders.flatMap(reminder => {
+        const task = tasksById.get(reminder.source_id ?? '');
+        return listZoneMoveEffects(
           reminder,
           occurrences.get(reminder.id) ?? [],
           contactsById,
           timeZone,
           now,
+          task && predictTaskMove(task, user, timeZone),
         ).map(
           change =>
             `${reminder.title}: ${describeTodayChange(change, reminder.time_zone, timeZone)}`,
-        ),
-      ),
-    [reminders, occurrences, contactsById, timeZone, now],
+        );
+      }),
+    [reminders, occurrences, contactsById, tasksById, user, timeZone, now],
   );
   return <TodayChangesBanner sentences={sentences} />;
 }

@@ -80,7 +80,10 @@ export function listRestartChanges(
   );
 }
 
-function replaceSource(reminder: Reminder, source: ReminderSource): Reminder {
+export function replaceSource(
+  reminder: Reminder,
+  source: ReminderSource,
+): Reminder {
   return { ...reminder, source: { leads: [], ...reminder.source, ...source } };
 }
 

@@ -4,10 +4,16 @@ import { pageReceived } from '@/redux/cache/cacheSlice';
 import { updateTasks } from '@/redux/tasks/bulkChanges';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { createTask, taskSelectors, updateTask } from '@/redux/tasks/tasks';
+import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildTask } from '@/testing/planRecords';
 import { buildReminder, TEST_USER } from '@/testing/records';
 import { buildSyncPage, TEST_NOW } from '@/testing/store';
-import { listZoneMoveEffects, moveToTimeZone } from './timeZoneChange';
+import {
+  listZoneMoveEffects,
+  moveToTimeZone,
+  predictTaskMove,
+  selectMovableReminders,
+} from './timeZoneChange';
 
 test('a move to a zone where today’s time has passed is announced', () => {
   const reminder = buildReminder({
@@ -29,6 +35,78 @@ test('a dropped occurrence that was due after midnight in the new zone is announ
   expect(
     listZoneMoveEffects(reminder, [], new Map(), 'Asia/Tokyo', TEST_NOW),
   ).toEqual([{ kind: 'dropped', scheduledAt: Date.parse(reminder.due_at) }]);
+});
+
+describe('a move of a linked reminder', () => {
+  const halfHour = { lead: { minutes: 30 } };
+  const dropped = {
+    kind: 'dropped',
+    scheduledAt: Date.parse('2027-01-08T11:30:00Z'),
+  };
+
+  function listEffects(store: AppStore, timeZone: string) {
+    return selectMovableReminders(store.getState()).flatMap(reminder => {
+      const task = taskSelectors.selectById(
+        store.getState(),
+        reminder.source_id,
+      );
+      const movedTask = task && predictTaskMove(task, TEST_USER, timeZone);
+      return listZoneMoveEffects(
+        reminder,
+        [],
+        new Map(),
+        timeZone,
+        TEST_NOW,
+        movedTask,
+      );
+    });
+  }
+
+  test.each([
+    ['the owner', []],
+    ['a contact', ['contact-id']],
+  ])(
+    'to %s is announced if its task moves into the past',
+    (_recipient, recipient_ids) => {
+      const { store } = createLinkedStore(
+        'task',
+        { due_at: '2027-01-08T12:00:00Z' },
+        { ...halfHour, recipient_ids },
+      );
+
+      expect(listEffects(store, 'Asia/Tokyo')).toEqual([dropped]);
+    },
+  );
+
+  test('is announced if the time of its habit has passed', () => {
+    const { store } = createLinkedStore(
+      'habit',
+      {},
+      { lead: { days: 0, time: '11:30' } },
+    );
+
+    expect(listEffects(store, 'Asia/Tokyo')).toEqual([dropped]);
+  });
+
+  test('is not announced if it is sent at once for a task that is still ahead', () => {
+    const { store } = createLinkedStore(
+      'task',
+      { due_at: '2027-01-08T18:15:00Z' },
+      halfHour,
+    );
+
+    expect(listEffects(store, 'Asia/Tokyo')).toEqual([]);
+  });
+
+  test('is not announced if its task moves past midnight in its zone', () => {
+    const { store } = createLinkedStore(
+      'task',
+      { due_at: '2027-01-08T22:00:00Z' },
+      { ...halfHour, recipient_ids: ['contact-id'] },
+    );
+
+    expect(listEffects(store, 'America/New_York')).toEqual([]);
+  });
 });
 
 describe('a move from London on a phone in New York', () => {

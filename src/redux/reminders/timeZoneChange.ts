@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { createTaskSource } from '@/domain/reminders/reminderSource';
+import { findDueTimeFrom } from '@/domain/reminders/schedule';
 import {
   listTodayChanges,
   type TodayChange,
@@ -7,12 +9,14 @@ import {
   toDueFields,
   toDueValue,
   toScheduledFields,
+  type Task,
 } from '@/domain/tasks/task';
 import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import type { Contact, Occurrence, Reminder, User } from '@/services/api/types';
 import { updateAccount } from '@/redux/account/account';
 import { reminderSelectors, updateReminder } from './reminders';
+import { replaceSource, restartLead } from './sourceReminders';
 import type { AppThunk, RootState } from '@/app/store';
 
 /** Takes `(state, contact)` and returns the upcoming repeats that run in the zone of their only contact. */
@@ -32,15 +36,19 @@ export const selectContactRepeats = createSelector(
     ),
 );
 
-const filterOwnRepeats = (reminders: Reminder[]) =>
-  reminders.filter(
-    reminder =>
-      isUpcomingRepeat(reminder) && reminder.recipient_ids.length === 0,
-  );
+const filterMovableReminders = (reminders: Reminder[]) =>
+  reminders
+    .filter(({ next_due_at }) => next_due_at)
+    .filter(({ recipient_ids, repeat_rule, lead, source_kind }) =>
+      recipient_ids.length === 0
+        ? repeat_rule || lead
+        : lead && source_kind === 'task',
+    );
 
-export const selectOwnRepeats = createSelector(
+/** Returns the upcoming reminders that `moveToTimeZone` moves, directly or through their task. */
+export const selectMovableReminders = createSelector(
   [reminderSelectors.selectCollection],
-  reminders => reminders.deriveItems(filterOwnRepeats).toArray(),
+  reminders => reminders.deriveItems(filterMovableReminders).toArray(),
 );
 
 /** Sets the account's zone, and moves the user's own repeats, leads and open tasks to the same wall-clock time in it. */
@@ -51,7 +59,7 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
     dispatch(updateAccount(user, { time_zone: timeZone }));
     for (const task of taskSelectors.selectAll(getState())) {
       if (task.due_at && !task.done_at) {
-        const due = toDueValue(task, task.due_time_zone ?? user.time_zone);
+        const due = getWallClockDue(task, user);
         const scheduledFields =
           task.repeat_rule && !task.scheduled_date
             ? toScheduledFields(due)
@@ -89,15 +97,22 @@ export function moveReminderToTimeZone(
   return updateReminder(reminder.id, toMovedFields(reminder, timeZone));
 }
 
-/** Returns what `moveReminderToTimeZone` would do today besides moving a time. */
+/** Returns what a move to `timeZone` would do today besides moving a time. `movedTask` is the reminder's task after it. */
 export function listZoneMoveEffects(
   reminder: Reminder,
   occurrences: Occurrence[],
   contactsById: Map<string, Contact>,
   timeZone: string,
   now: number,
+  movedTask?: Task,
 ): TodayChange[] {
-  const updated = { ...reminder, ...toMovedFields(reminder, timeZone) };
+  const updated = reminder.lead
+    ? predictLeadMove(reminder, timeZone, now, movedTask)
+    : { ...reminder, ...toMovedFields(reminder, timeZone) };
+  // A task's only occurrence is still sent if the move changes its local date.
+  if (reminder.lead && movedTask && findDueTimeFrom(updated, now)) {
+    return [];
+  }
   return listTodayChanges(
     reminder,
     updated,
@@ -108,6 +123,33 @@ export function listZoneMoveEffects(
     ({ kind }) =>
       kind === 'dropped' || kind === 'restarted' || kind === 'stopped',
   );
+}
+
+/** Returns `task` with the due time that `moveToTimeZone` gives it. */
+export function predictTaskMove(
+  task: Task,
+  user: User,
+  timeZone: string,
+): Task {
+  return { ...task, ...toDueFields(getWallClockDue(task, user), timeZone) };
+}
+
+function getWallClockDue(task: Task, user: User) {
+  return toDueValue(task, task.due_time_zone ?? user.time_zone);
+}
+
+function predictLeadMove(
+  reminder: Reminder,
+  timeZone: string,
+  now: number,
+  movedTask: Task | undefined,
+): Reminder {
+  const time_zone =
+    reminder.recipient_ids.length === 0 ? timeZone : reminder.time_zone;
+  const updated = { ...reminder, ...restartLead(reminder, now), time_zone };
+  return movedTask
+    ? replaceSource(updated, createTaskSource(movedTask))
+    : updated;
 }
 
 function toMovedFields({ due_at, time_zone }: Reminder, timeZone: string) {

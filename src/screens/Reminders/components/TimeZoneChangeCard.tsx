@@ -8,7 +8,7 @@ import { useUser } from '@/hooks/useUser';
 import { updatePreferences } from '@/redux/account/preferences';
 import {
   moveToTimeZone,
-  selectOwnRepeats,
+  selectMovableReminders,
 } from '@/redux/reminders/timeZoneChange';
 import { formatTimeZone } from '@/text/dates';
 
@@ -18,7 +18,7 @@ export function TimeZoneChangeCard() {
   const user = useUser();
   const now = useNow();
   const phoneZone = useServices().platform.device.getTimeZone();
-  const repeats = useAppSelector(selectOwnRepeats);
+  const reminders = useAppSelector(selectMovableReminders);
   const declinedTimeZone = useAppSelector(
     state => state.preferences.declinedTimeZone,
   );
@@ -36,9 +36,9 @@ export function TimeZoneChangeCard() {
       </Text>
       <Text color="muted">
         Move your tasks and your own repeating reminders to local time?
-        Reminders for other people stay as they are.
+        Reminders for other people move only with their task.
       </Text>
-      <ZoneMoveBanner reminders={repeats} timeZone={phoneZone} />
+      <ZoneMoveBanner reminders={reminders} timeZone={phoneZone} />
       <Row wraps>
         <Button
           isCompact

@@ -10,7 +10,7 @@ import { updateAccount } from '@/redux/account/account';
 import { updatePreferences } from '@/redux/account/preferences';
 import {
   moveToTimeZone,
-  selectOwnRepeats,
+  selectMovableReminders,
 } from '@/redux/reminders/timeZoneChange';
 import { formatTimeZone } from '@/text/dates';
 
@@ -18,7 +18,7 @@ export function AccountTimeZoneRow() {
   const { device } = useServices().platform;
   const dispatch = useAppDispatch();
   const user = useUser();
-  const repeats = useAppSelector(selectOwnRepeats);
+  const reminders = useAppSelector(selectMovableReminders);
   const [timeZone, setTimeZone] = useState<string | null>(null);
 
   function saveTimeZone(
@@ -40,7 +40,7 @@ export function AccountTimeZoneRow() {
       {timeZone && timeZone !== user.time_zone && (
         <ActionSheet
           title="Move your tasks and repeating reminders too?"
-          banner={<ZoneMoveBanner reminders={repeats} timeZone={timeZone} />}
+          banner={<ZoneMoveBanner reminders={reminders} timeZone={timeZone} />}
           onClose={() => setTimeZone(null)}
           actions={[
             {
