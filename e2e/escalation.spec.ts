@@ -78,7 +78,7 @@ test('the button behind the link acknowledges', async ({
 
   await app.selectTab('Done');
   await expect(app.getButton('Morning tablets')).toContainText(
-    'Tapped the link',
+    'By link at 09:30',
   );
 });
 

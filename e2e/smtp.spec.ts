@@ -66,7 +66,5 @@ test('a reminder arrives by SMTP, escalates, and stops when the link in the e-ma
   await linkPage.getByRole('button', { name: 'Confirm' }).click();
 
   await app.selectTab('Done');
-  await expect(app.getButton('Renew the permit')).toContainText(
-    'Tapped the link',
-  );
+  await expect(app.getButton('Renew the permit')).toContainText('By link');
 });

@@ -29,7 +29,7 @@ function createList(titles: string[]) {
     <RecordList<Item>
       items={titles.map(title => ({ title }))}
       getKey={item => item.title}
-      renderItem={item => <Text>{item.title}</Text>}
+      renderItem={item => <Text key={item.title}>{item.title}</Text>}
       emptyState={null}
     />
   );
