@@ -4,7 +4,7 @@ import {
   sortByKey,
   type SortKey,
 } from '@/domain/collections';
-import type { RecordCollection } from './RecordCollection';
+import { RecordCollection } from './RecordCollection';
 
 /** Above this, as in a sync page, one pass over all items is faster than a search per item. */
 const MAX_SEARCH_COUNT = 4;
@@ -46,8 +46,10 @@ export function createIncrementalGroupBy<Item, Key>(
   let previousGroups = new Map<Key, Item[]>();
   return ({ chunks }) => {
     const oldChunks = subtractItems(previousChunks, chunks);
-    const oldItems = oldChunks.flat();
-    const newItems = subtractItems(chunks, previousChunks).flat();
+    const oldItems = new RecordCollection(oldChunks).toArray();
+    const newItems = new RecordCollection(
+      subtractItems(chunks, previousChunks),
+    ).toArray();
     const removedItems = subtractItems(oldItems, newItems);
     // After `phoneTimeZoneChanged`, `getGroupKey` no longer returns the group that a removed item is in.
     const isEveryItemRemoved =

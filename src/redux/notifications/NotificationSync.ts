@@ -52,6 +52,10 @@ export class NotificationSync {
       await store.dispatch(checkNotificationPermission());
       await this.requestUpdate();
     });
+    // Loading the cache changes the inputs, and a plan built in the same task would delay Home's first frame.
+    const launchEnd = this.services.ready.then(
+      () => new Promise<void>(resolve => setTimeout(resolve, 0)),
+    );
     let inputs: unknown[] = [];
     store.subscribe(() => {
       const previousInputs = inputs;
@@ -62,7 +66,7 @@ export class NotificationSync {
         state.preferences.testReminderAt,
       ];
       if (!shallowEqual(inputs, previousInputs)) {
-        this.requestUpdate();
+        launchEnd.then(() => this.requestUpdate());
       }
     });
   }
