@@ -37,7 +37,11 @@ export function useTextBinding(
   }, [binding, value]);
 
   // A selection that stayed controlled would undo the user's next move of the caret.
-  useEffect(() => setSelection(undefined), [selection]);
+  // The effect above runs first, so the state can already hold a newer selection, which must still be rendered.
+  useEffect(
+    () => setSelection(latest => (latest === selection ? undefined : latest)),
+    [selection],
+  );
 
   return {
     selection,
