@@ -6,7 +6,11 @@ from collections.abc import Awaitable, Callable, Sequence
 
 from belfry.channels.inbound import InboundHooks
 from belfry.channels.phone_policy import is_address_blocked
-from belfry.channels.system_budgets import SmsBudgetError, consume_number_reserve, consume_system_sms_budget
+from belfry.channels.system_budgets import (
+    SmsBudgetError,
+    consume_system_sms_budget,
+    consume_system_sms_reserve,
+)
 from belfry.core.errors import ApiError, UnavailableError
 from belfry.core.protocols.channel_sender import (
     Channel,
@@ -91,12 +95,12 @@ def send_message(runtime: Runtime, message: OutboundMessage) -> None:
 def send_account_message(runtime: Runtime, message: OutboundMessage, *, has_account: bool) -> bool:
     """Return whether `message` fits the daily budget. Beyond the budget, it is sent only if `has_account`.
 
-    The number's reserve is consumed either way, so neither the result nor an error reveals `has_account`.
+    The reserves are checked either way, so neither the result nor an error reveals `has_account`.
     """
     try:
         send_message(runtime, message)
     except SmsBudgetError:
-        consume_number_reserve(runtime, message)
+        consume_system_sms_reserve(runtime, message, has_account=has_account)
         if has_account:
             _send_or_raise(runtime.channel_senders[message.channel], message)
         return False

@@ -21,28 +21,39 @@ class SmsBudgetError(UnavailableError):
 def consume_system_sms_budget(runtime: Runtime, message: OutboundMessage) -> None:
     """Count `message` against the installation's budget, or raise `SmsBudgetError`."""
     purpose, budget = _get_purpose(message), runtime.settings.daily_system_sms_budget
-    if _add_segments(runtime, purpose, message) > budget:
+    if _add_segments(runtime, purpose, count_segments(message.text)) > budget:
         logger.error("daily budget reached for %s", purpose, extra={"channel": message.channel})
         raise SmsBudgetError(f"{purpose} exceed daily_system_sms_budget={budget}")
 
 
-def consume_number_reserve(runtime: Runtime, message: OutboundMessage) -> None:
-    """Count `message` against the reserve of its own number, or raise `SmsBudgetError`."""
-    purpose = _get_purpose(message)
-    if _add_segments(runtime, f"{purpose}:{message.address}", message) > RESERVED_SEGMENTS_PER_NUMBER:
+def consume_system_sms_reserve(runtime: Runtime, message: OutboundMessage, *, has_account: bool) -> None:
+    """Count `message` against its number's reserve and the installation's, or raise `SmsBudgetError`.
+
+    Without `has_account`, it is only checked against the installation's, because it will not be sent.
+    """
+    purpose, reserve = _get_purpose(message), runtime.settings.daily_system_sms_reserve
+    segment_count = count_segments(message.text)
+    if _add_segments(runtime, f"{purpose}:{message.address}", segment_count) > RESERVED_SEGMENTS_PER_NUMBER:
         raise SmsBudgetError(
             f"{purpose} exceed the number's {RESERVED_SEGMENTS_PER_NUMBER} reserved segments"
         )
+    if has_account:
+        total = _add_segments(runtime, f"{purpose}:reserve", segment_count)
+    else:
+        total = _add_segments(runtime, f"{purpose}:reserve", 0) + segment_count
+    if total > reserve:
+        logger.error("daily reserve reached for %s", purpose, extra={"channel": message.channel})
+        raise SmsBudgetError(f"{purpose} exceed daily_system_sms_reserve={reserve}")
 
 
-def _add_segments(runtime: Runtime, counter_name: str, message: OutboundMessage) -> int:
+def _add_segments(runtime: Runtime, counter_name: str, segment_count: int) -> int:
     """Return the counter's new total for the UTC day."""
     key = runtime.build_redis_key(f"limits:system_sms:{counter_name}:{runtime.clock.now().date()}")
     with runtime.redis.pipeline() as pipeline:
-        pipeline.incrby(key, count_segments(message.text))
+        pipeline.incrby(key, segment_count)
         pipeline.expire(key, timedelta(days=1))
-        segment_count, _has_expiry = pipeline.execute()
-    return int(segment_count)
+        total, _has_expiry = pipeline.execute()
+    return int(total)
 
 
 def _get_purpose(message: OutboundMessage) -> str:

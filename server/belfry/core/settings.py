@@ -48,6 +48,8 @@ class Settings(EnvironmentSettings):
     daily_voice_budget: int = 1000
     daily_system_sms_budget: int = 500
     """Segments for each of sign-in codes, invitations and notices of a changed address."""
+    daily_system_sms_reserve: int = 500
+    """Segments beyond that budget for each of codes and notices, for existing accounts only."""
     hourly_recipient_limit: int = 20
     allowed_calling_codes: set[int] = set()
     """Country calling codes that may be messaged, such as `[44, 1]`. Production SMS and voice need it."""

@@ -57,6 +57,21 @@ def test_reserve_of_a_number_is_limited(client, settings, account, has_account):
     assert request_codes(client, 6, account.user.phone if has_account else PHONE) == [200] * 5 + [503]
 
 
+@pytest.mark.parametrize("has_account", [True, False])
+def test_code_over_the_shared_reserve_is_refused(client, settings, account, has_account):
+    settings.daily_system_sms_reserve = 1
+    request_codes(client, 3, account.user.phone)
+
+    assert request_codes(client, 1, account.user.phone if has_account else PHONE) == [503]
+
+
+def test_new_numbers_leave_the_shared_reserve_for_accounts(client, settings, account):
+    settings.daily_system_sms_reserve = 1
+    request_codes(client, 4)
+
+    assert request_codes(client, 1, account.user.phone) == [200]
+
+
 def test_address_notice_is_sent_after_the_budget_is_used_up(settings, senders, account):
     settings.daily_system_sms_budget = 0
     change = request_code(account, senders, "new@example.com")
