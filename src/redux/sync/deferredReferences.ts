@@ -1,4 +1,5 @@
-// A record does not wait for a receipt, photo, category or list that cannot be saved. That field follows in a mutation of its own.
+// A record does not wait for a receipt, photo, category or list that cannot be saved. That field follows in a
+// mutation of its own: a deferral.
 import { deriveId } from '@/domain/ids';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
@@ -71,6 +72,77 @@ function buildDeferral(assignment: Assignment, deferredId: string): Mutation {
   return { id, status: 'pending', writes: [write] };
 }
 
+/** Returns the id that `mutation` assigns, if `buildDeferral` built it. */
+function findDeferredId(mutation: Mutation): string | undefined {
+  const [assignment] = mutation.writes.flatMap(listAssignments);
+  return assignment?.referencedIds.find(
+    id => mutation.id === deriveId(assignment.recordId, id),
+  );
+}
+
+/** Returns the deferrable references of `mutation` that are in `unsavedIds`. Only a pending one can be rewritten. */
+function listBlockedIds(mutation: Mutation, unsavedIds: Set<string>): string[] {
+  if (mutation.status !== 'pending') {
+    return [];
+  }
+  return mutation.writes
+    .flatMap(listAssignments)
+    .flatMap(assignment => assignment.referencedIds)
+    .filter(id => unsavedIds.has(id));
+}
+
+function isBlockedDeferral(
+  mutation: Mutation,
+  unsavedIds: Set<string>,
+): boolean {
+  return listBlockedIds(mutation, unsavedIds).some(
+    id => id === findDeferredId(mutation),
+  );
+}
+
+function clearBlockedReferences(
+  mutation: Mutation,
+  unsavedIds: Set<string>,
+): Mutation {
+  const blockedIds = new Set(listBlockedIds(mutation, unsavedIds));
+  if (blockedIds.size === 0) {
+    return mutation;
+  }
+  return {
+    ...mutation,
+    writes: mutation.writes.map(write => clearReferences(write, blockedIds)),
+  };
+}
+
+/** Returns a deferral for each blocked reference in a field's latest value. */
+function listDeferrals(
+  mutations: Mutation[],
+  unsavedIds: Set<string>,
+): Mutation[] {
+  const deferralsByField = new Map<string, Mutation[]>();
+  for (const mutation of mutations) {
+    const blockedIds = listBlockedIds(mutation, unsavedIds);
+    const deferredId = findDeferredId(mutation);
+    for (const assignment of mutation.writes.flatMap(listAssignments)) {
+      const key = `${assignment.recordId}:${assignment.field}`;
+      if (!deferredId) {
+        // A new value replaces the field's earlier deferrals.
+        const deferrals = assignment.referencedIds
+          .filter(id => blockedIds.includes(id))
+          .map(id => buildDeferral(assignment, id));
+        deferralsByField.set(key, deferrals);
+      } else if (blockedIds.includes(deferredId)) {
+        // A deferral of an earlier call is kept, beside those of a note's other photos.
+        const otherDeferrals = (deferralsByField.get(key) ?? []).filter(
+          ({ id }) => id !== mutation.id,
+        );
+        deferralsByField.set(key, [...otherDeferrals, mutation]);
+      }
+    }
+  }
+  return [...deferralsByField.values()].flat();
+}
+
 /** Moves each reference to a record with an error to the end of the queue, where no later edit waits for it. */
 export function deferBlockedReferences(mutations: Mutation[]): Mutation[] {
   const unsavedIds = new Set(
@@ -79,48 +151,13 @@ export function deferBlockedReferences(mutations: Mutation[]): Mutation[] {
   if (unsavedIds.size === 0) {
     return mutations;
   }
-  const queue: Mutation[] = [];
-  const deferralsByField = new Map<string, Mutation[]>();
-  for (const mutation of mutations) {
-    const clearedIds = new Set<string>();
-    let isBlockedDeferral = false;
-    for (const assignment of mutation.writes.flatMap(listAssignments)) {
-      const { recordId, field, referencedIds } = assignment;
-      const key = `${recordId}:${field}`;
-      const blockedIds = referencedIds.filter(
-        id => mutation.status === 'pending' && unsavedIds.has(id),
-      );
-      const deferredId = referencedIds.find(
-        id => mutation.id === deriveId(recordId, id),
-      );
-      if (!deferredId) {
-        // A later value of the field replaces the deferred one.
-        const deferrals = blockedIds.map(id => buildDeferral(assignment, id));
-        deferralsByField.set(key, deferrals);
-      } else if (blockedIds.includes(deferredId)) {
-        const otherDeferrals = (deferralsByField.get(key) ?? []).filter(
-          ({ id }) => id !== mutation.id,
-        );
-        deferralsByField.set(key, [...otherDeferrals, mutation]);
-        isBlockedDeferral = true;
-      }
-      blockedIds.forEach(id => clearedIds.add(id));
-    }
-    if (clearedIds.size === 0) {
-      queue.push(mutation);
-    } else if (!isBlockedDeferral) {
-      queue.push({
-        ...mutation,
-        writes: mutation.writes.map(write =>
-          clearReferences(write, clearedIds),
-        ),
-      });
-    }
-  }
+  const queue = mutations
+    .filter(mutation => !isBlockedDeferral(mutation, unsavedIds))
+    .map(mutation => clearBlockedReferences(mutation, unsavedIds));
   // Only the last mutation can be held.
   return [
     ...queue.filter(({ status }) => status !== 'held'),
-    ...[...deferralsByField.values()].flat(),
+    ...listDeferrals(mutations, unsavedIds),
     ...queue.filter(({ status }) => status === 'held'),
   ];
 }
