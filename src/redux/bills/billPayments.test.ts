@@ -13,6 +13,7 @@ import { listWritesWithoutRefusedDates } from './refusedDates';
 import { expenseSelectors } from '@/redux/money/expenses';
 import { confirmOccurrence } from '@/redux/reminders/reminderConfirmation';
 import { reminderSelectors } from '@/redux/reminders/reminders';
+import { listSendableMutations } from '@/redux/sync/dependencies';
 import { sessionSlice } from '@/redux/account/session';
 import type { AppStore } from '@/app/store';
 
@@ -254,4 +255,15 @@ test.each([
   store.dispatch(updateBill(bill.id, { payer_member_id: payer.id }));
 
   expect(selectOwnDueBills(store.getState())).toHaveLength(expectedCount);
+});
+
+test('a payment does not wait for a rejected edit of its bill', () => {
+  store.dispatch(updateBill(bill.id, { name: 'Fibre' }));
+  rejectFirstMutation(store);
+
+  markPaid();
+
+  expect(listSendableMutations(store.getState().cache.mutations)).toMatchObject(
+    [{ writes: [{ request: { url: `/bills/${bill.id}/payments` } }] }],
+  );
 });

@@ -74,6 +74,7 @@ function queueBillAction(
     label: bill.name,
     request,
     changes,
+    orderKey: 'payment',
     hasNoEditor: true,
   });
 }

@@ -13,12 +13,16 @@ interface Dependency {
   kind: DependencyKind;
 }
 
-export const listCreatedIds = weakMapMemoize((mutation: Mutation) => [
-  ...listChanges(mutation)
-    .filter(change => change.kind === 'create')
-    .map(change => change.id),
-  ...mutation.writes.flatMap(write => write.createdIds ?? []),
-]);
+/** As a side effect of another record's write, the `create` of an occurrence only replaces a stored one. */
+export const listCreatedIds = weakMapMemoize(({ writes }: Mutation) =>
+  writes.flatMap(({ changes, createdIds = [] }) => [
+    ...changes
+      .filter(({ entity }, index) => index === 0 || entity !== 'occurrences')
+      .filter(({ kind }) => kind === 'create')
+      .map(({ id }) => id),
+    ...createdIds,
+  ]),
+);
 
 const listWriteTargets = ({ changes, targetCount = 1 }: Write) =>
   changes.slice(0, targetCount);
@@ -59,39 +63,46 @@ export function listRecordIds(mutation: Mutation): string[] {
   ];
 }
 
+function toDependencies(
+  id: string | undefined,
+  kind: DependencyKind,
+): Dependency[] {
+  return id ? [{ id, kind }] : [];
+}
+
 /** Returns the earlier mutations that each mutation directly depends on, by its id. */
 export const mapDependencies = weakMapMemoize((mutations: Mutation[]) => {
   const dependenciesById = new Map<string, Dependency[]>();
   const creatorIds = new Map<string, string>();
   const updaterIds = new Map<string, string>();
   const undoIds = new Map<string, string>();
-  for (const mutation of mutations) {
-    const dependencies = listRecordDependencies(mutation).flatMap(
-      ({ id: recordId, kind }) => {
-        const id = creatorIds.get(recordId);
-        return id ? [{ id, kind }] : [];
-      },
-    );
-    for (const key of listUpdateKeys(mutation)) {
-      if (updaterIds.has(key)) {
-        dependencies.push({ id: updaterIds.get(key)!, kind: 'order' });
-      }
-    }
-    for (const target of listTargets(mutation).filter(({ id }) =>
-      undoIds.has(id),
-    )) {
-      dependencies.push({ id: undoIds.get(target.id)!, kind: 'order' });
-    }
+
+  function listDependencies(mutation: Mutation): Dependency[] {
+    // The server reverts the rows that it logged, whatever else is queued for their records.
     if (mutation.undoneId) {
-      dependencies.push({ id: mutation.undoneId, kind: 'required' });
-      // A rejected undo is never retried, so no write has to follow it.
-      if (mutation.status !== 'rejected') {
-        listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
-      }
-    } else {
-      listUpdateKeys(mutation).forEach(key => updaterIds.set(key, mutation.id));
+      return [{ id: mutation.undoneId, kind: 'required' }];
     }
-    dependenciesById.set(mutation.id, dependencies);
+    return [
+      ...listRecordDependencies(mutation).flatMap(({ id, kind }) =>
+        toDependencies(creatorIds.get(id), kind),
+      ),
+      ...listUpdateKeys(mutation).flatMap(key =>
+        toDependencies(updaterIds.get(key), 'order'),
+      ),
+      ...listTargets(mutation).flatMap(({ id }) =>
+        toDependencies(undoIds.get(id), 'order'),
+      ),
+    ];
+  }
+
+  for (const mutation of mutations) {
+    dependenciesById.set(mutation.id, listDependencies(mutation));
+    if (!mutation.undoneId) {
+      listUpdateKeys(mutation).forEach(key => updaterIds.set(key, mutation.id));
+    } else if (mutation.status !== 'rejected') {
+      // A rejected undo is never retried, so no write has to follow it.
+      listChanges(mutation).forEach(({ id }) => undoIds.set(id, mutation.id));
+    }
     listCreatedIds(mutation).forEach(id => creatorIds.set(id, mutation.id));
   }
   return dependenciesById;

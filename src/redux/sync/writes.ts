@@ -30,8 +30,8 @@ export interface Write {
   requiredIds?: string[];
   /** What the request creates outside the cache, such as an image. */
   createdIds?: string[];
-  /** For fields that no editor changes: such an update waits only for its record's updates with the same key. */
-  orderKey?: string;
+  /** For an action that stops or resumes sends: it waits only for its record's updates with the same key. */
+  orderKey?: 'checkIn' | 'completion' | 'pause' | 'payment';
   /** True for an action that no editor can correct, such as paying a bill. It is implied for a deletion. */
   hasNoEditor?: boolean;
   /** Skips the request if its record does not exist. It defaults to true for the method `delete`. */

@@ -114,6 +114,7 @@ function queueBulkChange(
       ...plans.flatMap(plan => plan.relatedChanges),
     ],
     targetCount: plans.length,
+    orderKey: body.completions ? 'completion' : undefined,
     hasNoEditor: true,
   });
 }

@@ -93,6 +93,7 @@ export function completeTask(id: string): AppThunk<Completion> {
           body,
         }),
         changes: [change, ...relatedChanges],
+        orderKey: 'completion',
       }),
     );
     return { successor, undo };
@@ -139,7 +140,14 @@ export function reopenTask(id: string): AppThunk {
     const request = buildRequest('post', '/tasks/{task_id}/reopen', {
       path: { task_id: id },
     });
-    dispatch(queueWrite({ label: task.title, request, changes }));
+    dispatch(
+      queueWrite({
+        label: task.title,
+        request,
+        changes,
+        orderKey: 'completion',
+      }),
+    );
   };
 }
 
