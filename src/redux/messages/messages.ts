@@ -148,10 +148,13 @@ export function sendDirectMessage(
 ): AppThunk {
   return (dispatch, _getState, { platform }) => {
     const body = { id: createId(), contact_id: contact.id, channel, text };
+    const savedAt = toIsoInstant(platform.clock.now());
     dispatch(
       queueWrite({
         label: `Message to ${contact.name}`,
-        request: buildRequest('post', '/direct-messages', { body }),
+        request: buildRequest('post', '/direct-messages', {
+          body: { ...body, saved_at: savedAt },
+        }),
         changes: [
           {
             entity: 'direct_messages',
@@ -161,7 +164,7 @@ export function sendDirectMessage(
               ...body,
               address:
                 (channel === 'email' ? contact.email : contact.phone) ?? '',
-              created_at: toIsoInstant(platform.clock.now()),
+              created_at: savedAt,
               result: 'sending',
               skip_reason: null,
               failure_reason: null,

@@ -63,6 +63,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'They have their own account now, so only they can change this.',
   member_not_claimable:
     'Someone else has just taken that name. Choose another.',
+  message_expired: 'It waited over two hours for a connection.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
   nobody_reachable: 'Belfry can’t reach them right now, so ask them yourself.',

@@ -16,6 +16,7 @@ from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.models import AttemptResult
 from belfry.reminders.delivery.recipients import get_address
 from belfry.reminders.delivery.sending.leases import TOKEN_BYTES
+from belfry.reminders.delivery.states import MAX_LATENESS
 from belfry.reminders.replies.models import DirectMessage, Reply
 from belfry.reminders.replies.schemas import DirectMessageCreate
 from belfry.reminders.validation import validate_channels
@@ -26,6 +27,9 @@ WHATSAPP_WINDOW = timedelta(hours=24)
 
 def create_direct_message(transaction: Transaction, owner: User, fields: DirectMessageCreate) -> None:
     contact = get_owned_record(transaction.session, Contact, owner.id, fields.contact_id, "contact_id")
+    if fields.saved_at and transaction.now - fields.saved_at > MAX_LATENESS:
+        detail = f"saved_at={fields.saved_at} is more than {MAX_LATENESS} ago"
+        raise ApiError("message_expired", detail, "saved_at")
     validate_channels(transaction, owner, [fields.channel])
     address = get_address(contact, fields.channel)
     if address is None:

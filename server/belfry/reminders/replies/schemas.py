@@ -47,6 +47,8 @@ class DirectMessageCreate(RequestSchema):
     contact_id: UUID
     channel: Literal[Channel.SMS, Channel.WHATSAPP, Channel.EMAIL]
     text: Annotated[Line, StringConstraints(min_length=1, max_length=500)]
+    saved_at: Instant | None = Field(default=None, exclude=True)
+    """When a queued message was written."""
 
 
 class DirectMessageRecord(ResponseSchema):

@@ -9,9 +9,9 @@ from tests.reminders.replies.helpers import SMS_TO_MAYA, list_outcomes
 
 @pytest.fixture
 def post_message(account, dad_id):
-    def _post_message(text="Are you all right?", channel="sms"):
+    def _post_message(text="Are you all right?", channel="sms", **fields):
         body = {"id": str(uuid4()), "contact_id": dad_id, "channel": channel, "text": text}
-        return account.post("/direct-messages", body)
+        return account.post("/direct-messages", body | fields)
 
     return _post_message
 
@@ -106,3 +106,17 @@ def test_whatsapp_needs_a_reply_within_24_hours(
     clock.advance_time(hours=age_hours)
 
     assert post_message(channel="whatsapp").status_code == expected_status_code
+
+
+def test_message_that_was_queued_for_two_hours_is_sent(delivery_driver, post_message):
+    delivery_driver.run_at("11:00")
+
+    post_message(saved_at="2027-01-08T09:00:00Z")
+
+    delivery_driver.expect_messages("11:00", SMS_TO_DAD)
+
+
+def test_message_that_was_queued_for_longer_is_rejected(delivery_driver, post_message):
+    delivery_driver.run_at("11:01")
+
+    assert post_message(saved_at="2027-01-08T09:00:00Z").json()["code"] == "message_expired"
