@@ -23,7 +23,7 @@ from belfry.reminders.delivery.content.messages import (
 from belfry.reminders.delivery.content.time_formats import format_time
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
 from belfry.reminders.delivery.recipients import get_recipient
-from belfry.reminders.delivery.states import CONFIRMED_STATUSES, is_acknowledgeable
+from belfry.reminders.delivery.states import CONFIRMED_STATUSES, is_acknowledgeable, is_waiting_to_start
 from belfry.reminders.delivery.step_plan import can_snooze
 from belfry.teams.attendance.answers import find_booking
 
@@ -111,9 +111,9 @@ def _build_reminder_state(transaction: Transaction, attempt: Attempt) -> Reminde
 
 
 def _format_snooze_end(transaction: Transaction, delivery: Delivery) -> str | None:
-    """Return `None` unless a step will run at the end of a snooze."""
+    """Return `None` unless a step will run at the end of a snooze, or at a moved occurrence's time."""
     recipient = get_recipient(delivery)
-    if not (delivery.is_snoozed and delivery.due_at and recipient):
+    if not (is_waiting_to_start(delivery, transaction.now) and delivery.due_at and recipient):
         return None
     if not can_snooze(transaction, delivery, delivery.due_at):
         return None

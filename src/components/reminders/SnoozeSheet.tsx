@@ -76,7 +76,7 @@ export function SnoozeSheet({
     const messages: Record<SnoozeResult, string> = {
       snoozed: `Snoozed: ${formatDateAndTime(until, now)}`,
       unsent: 'Snoozed only on this phone until it connects',
-      closed: 'Not snoozed: it no longer needs an answer',
+      closed: 'Not snoozed: it has ended or moved',
       rejected: 'The snooze wasn’t saved',
     };
     showToast(messages[selectSnoozeResult(store.getState(), items)]);

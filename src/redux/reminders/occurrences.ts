@@ -101,6 +101,7 @@ export function snoozeOccurrence(
     body: {
       ...body,
       until: toIsoInstant(until),
+      expected_scheduled_at: toIsoInstant(target.scheduledAt),
       is_own_delivery_only: target.isOwnDeliveryOnly,
     },
   });

@@ -36,6 +36,8 @@ class AcknowledgeRequest(AnswerRequest):
 
 class SnoozeRequest(AnswerRequest):
     until: Instant
+    expected_scheduled_at: Instant | None = None
+    """The request has no effect on an occurrence that another device has moved past `until`."""
 
 
 class RestoreRequest(OccurrenceRequest):

@@ -90,6 +90,12 @@ def get_sequence_start(delivery: Delivery) -> datetime:
     return delivery.sequence_start_at or delivery.occurrence.scheduled_at
 
 
+def is_waiting_to_start(delivery: Delivery, now: datetime) -> bool:
+    """Return whether `delivery` waits for the end of a snooze, or for the new time of a moved occurrence."""
+    is_active = delivery.status is DeliveryStatus.ACTIVE
+    return is_active and (delivery.is_snoozed or get_sequence_start(delivery) > now)
+
+
 def list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
     """Return the finished attempts since the channels last started."""
     start_at = get_sequence_start(delivery)
@@ -110,9 +116,7 @@ def find_confirmation_time(occurrence: Occurrence) -> datetime | None:
 
 def derive_occurrence_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
     if active_deliveries := list_active_deliveries(occurrence):
-        is_waiting = all(
-            delivery.is_snoozed or get_sequence_start(delivery) > now for delivery in active_deliveries
-        )
+        is_waiting = all(is_waiting_to_start(delivery, now) for delivery in active_deliveries)
         return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
     if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
         return OccurrenceStatus.SENDING

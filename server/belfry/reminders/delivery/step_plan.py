@@ -18,7 +18,7 @@ from belfry.reminders.delivery.recipients import (
     list_recipient_channels,
 )
 from belfry.reminders.delivery.rows import AnyDelivery
-from belfry.reminders.delivery.states import get_escalation_gap
+from belfry.reminders.delivery.states import get_escalation_gap, is_waiting_to_start
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,6 +56,8 @@ def plan_delivery_steps(transaction: Transaction, delivery: AnyDelivery, start_a
 
 def can_snooze(transaction: Transaction, delivery: AnyDelivery, until: datetime) -> bool:
     """Return whether the recipient would be sent anything after a snooze that ends at `until`."""
-    if isinstance(delivery, Delivery) and not is_current_recipient(delivery):
-        return False
+    if isinstance(delivery, Delivery):
+        is_moved_past_snooze = not delivery.is_snoozed and is_waiting_to_start(delivery, until)
+        if is_moved_past_snooze or not is_current_recipient(delivery):
+            return False
     return any(step.skip_reason is None for step in plan_delivery_steps(transaction, delivery, until))

@@ -65,8 +65,7 @@ def snooze_occurrence(transaction: Transaction, reminder: Reminder, request: Sno
     if occurrence.has_expired(request.until):
         detail = f"until={request.until} is not before the next occurrence at {occurrence.expires_at}"
         raise ApiError("snooze_past_next_occurrence", detail, "until")
-    if occurrence.has_expired(transaction.now) or transaction.now - request.until > states.MAX_LATENESS:
-        # The request was queued for so long that a restart would reach only the backups and the owner.
+    if _is_snooze_stale(occurrence, request, transaction.now):
         lifecycle.refresh_occurrence(transaction, occurrence)
         return
     for delivery in _filter_affected_deliveries(states.list_unconfirmed_deliveries(occurrence), request):
@@ -142,6 +141,13 @@ def _lock_or_create_occurrence(
         expires_at = schedule.find_due_time_after(planned.due_at)
         occurrence_id = lifecycle.create_occurrence(transaction, reminder, planned, expires_at, contacts).id
     return lock_occurrences(session, Occurrence.id == occurrence_id)[0]
+
+
+def _is_snooze_stale(occurrence: Occurrence, request: SnoozeRequest, now: datetime) -> bool:
+    """Return whether `occurrence` was postponed, or became too late to send, while `request` was queued."""
+    is_moved = request.expected_scheduled_at not in (None, occurrence.scheduled_at)
+    is_too_late = occurrence.has_expired(now) or now - request.until > states.MAX_LATENESS
+    return is_too_late or (is_moved and request.until < occurrence.scheduled_at)
 
 
 def _list_confirmable_deliveries(occurrence: Occurrence) -> list[Delivery]:

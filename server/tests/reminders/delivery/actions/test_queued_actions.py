@@ -3,6 +3,7 @@
 import pytest
 
 from tests.reminders.helpers import (
+    DUE_AT,
     DUE_DATE,
     SMS_TO_DAD,
     SMS_TO_TOM,
@@ -97,3 +98,21 @@ def test_repeated_mark_done_leaves_out_a_paused_recipient(
 
     statuses = {item["contact_id"]: item["status"] for item in get_latest_occurrence(account)["deliveries"]}
     assert statuses == {dad_id: "stopped", mum_id: "paused"}
+
+
+def test_snooze_does_not_override_a_move_to_a_later_time(account, delivery_driver, reminder_id):
+    account.patch(f"/reminders/{reminder_id}", {"due_at": "2027-01-08T15:00:00Z"})
+
+    apply_action(account, reminder_id, "snooze", until="2027-01-08T09:10:00Z", expected_scheduled_at=DUE_AT)
+
+    delivery_driver.expect_messages("09:10")
+    delivery_driver.expect_messages("15:00", SMS_TO_DAD)
+
+
+def test_snooze_that_ends_after_the_moved_time_applies(account, delivery_driver, reminder_id):
+    account.patch(f"/reminders/{reminder_id}", {"due_at": "2027-01-08T10:00:00Z"})
+
+    apply_action(account, reminder_id, "snooze", until="2027-01-08T12:00:00Z", expected_scheduled_at=DUE_AT)
+
+    delivery_driver.expect_messages("10:00")
+    delivery_driver.expect_messages("12:00", SMS_TO_DAD)
