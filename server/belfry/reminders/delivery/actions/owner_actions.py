@@ -11,7 +11,7 @@ from belfry.core.repeats.recurrence import OccurrenceKey
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.actions.backup_actions import record_take_over
-from belfry.reminders.delivery.backups import needs_backup
+from belfry.reminders.delivery.backups import needs_backup, was_confirmed_in_app
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Delivery,
@@ -110,6 +110,8 @@ def restore_occurrence(
     occurrence = _lock_or_create_occurrence(transaction, reminder, key)
     if _can_delete_occurrence(transaction, occurrence):
         transaction.session.delete(occurrence)
+        return
+    if reminder.is_one_acknowledgement_enough and not was_confirmed_in_app(occurrence):
         return
     for delivery in filter(_was_ended_by_owner, occurrence.deliveries):
         lifecycle.resume_delivery(delivery, transaction.now)

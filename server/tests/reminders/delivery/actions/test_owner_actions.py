@@ -214,3 +214,15 @@ def test_recipient_of_an_upcoming_reminder_cannot_be_deleted(account, dad_id, cr
     create_reminder()
 
     assert account.delete(f"/contacts/{dad_id}").json()["code"] == "contact_in_use"
+
+
+def test_restore_keeps_the_answer_of_one_person_that_was_enough(
+    account, delivery_driver, create_reminder, dad_id, mum_id
+):
+    reminder_id = create_reminder(recipient_ids=[dad_id, mum_id], is_one_acknowledgement_enough=True)
+    messages = delivery_driver.run_at("09:00")
+    delivery_driver.send_reply(messages[0].address, "done")
+
+    apply_action(account, reminder_id, "restore")
+
+    delivery_driver.expect_messages("09:05")
