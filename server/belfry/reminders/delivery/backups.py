@@ -33,11 +33,17 @@ def list_contact_deliveries(occurrence: Occurrence) -> list[Delivery]:
     ]
 
 
+def has_unanswered_contact(occurrence: Occurrence) -> bool:
+    return any(
+        delivery.status is DeliveryStatus.EXHAUSTED and not was_paused_after_end(delivery)
+        for delivery in list_contact_deliveries(occurrence)
+    )
+
+
 def needs_backup(occurrence: Occurrence) -> bool:
     """Return whether every contact's channels have ended, and one of them has not answered."""
-    deliveries = list_contact_deliveries(occurrence)
-    statuses = {delivery.status for delivery in deliveries if not was_paused_after_end(delivery)}
-    return DeliveryStatus.EXHAUSTED in statuses and DeliveryStatus.ACTIVE not in statuses
+    statuses = {delivery.status for delivery in list_contact_deliveries(occurrence)}
+    return DeliveryStatus.ACTIVE not in statuses and has_unanswered_contact(occurrence)
 
 
 def have_contacts_confirmed(occurrence: Occurrence) -> bool:

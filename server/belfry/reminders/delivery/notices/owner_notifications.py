@@ -70,13 +70,15 @@ def update_failure_notices(
 
 
 def _has_failed(occurrence: Occurrence) -> bool:
-    """The contacts' failure does not wait for the end of the owner's own snooze."""
+    """A contact's failure waits for another's snooze only if that contact can answer for them."""
     active_backups = backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
     if active_backups or backups.is_being_checked(occurrence):
         return False
-    if occurrence.status is OccurrenceStatus.SCHEDULED:
+    if occurrence.status is not OccurrenceStatus.SCHEDULED:
+        return occurrence.status in FAILED_STATUSES
+    if occurrence.reminder.is_one_acknowledgement_enough:
         return backups.needs_backup(occurrence)
-    return occurrence.status in FAILED_STATUSES
+    return backups.has_unanswered_contact(occurrence)
 
 
 def _notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:

@@ -154,3 +154,18 @@ def test_restore_during_own_snooze_does_not_repeat_the_notice(account, delivery_
     apply_action(account, reminder["id"], "restore")
 
     delivery_driver.expect_messages("09:08")
+
+
+@pytest.mark.parametrize(("is_one_enough", "expected_routes"), [(False, [EMAIL_TO_OWNER]), (True, [])])
+def test_snooze_of_another_contact_delays_the_notice_only_if_one_answer_is_enough(
+    delivery_driver, create_reminder, dad_id, mum_id, is_one_enough, expected_routes
+):
+    create_reminder(
+        channels=["sms"], recipient_ids=[dad_id, mum_id], is_one_acknowledgement_enough=is_one_enough
+    )
+    delivery_driver.run_at("09:00")
+
+    delivery_driver.send_reply(MUM_PHONE, "in 2 hours")
+
+    delivery_driver.run_at("09:05")
+    delivery_driver.expect_messages("09:06", *expected_routes)
