@@ -33,6 +33,7 @@ from belfry.reminders.delivery.states import FAILED_STATUSES, RESOLVED_STATUSES,
 
 NOTICE_BUNDLING_DELAY = timedelta(minutes=1)
 MAX_SMALL_GROUP_SIZE = 3
+OWN_FAILURE_TITLE = "A reminder couldn't be sent"
 COVERAGE_WARNING_TITLE = "Your phone may not be showing reminders"
 COVERAGE_WARNING_INTERVAL = timedelta(days=7)
 FAILED_DELIVERY_STATUSES = (DeliveryStatus.EXHAUSTED, DeliveryStatus.MISSED)
@@ -90,12 +91,14 @@ def _notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
 
 
 def _discard_failure_notices(transaction: Transaction, occurrence: Occurrence) -> None:
-    """Delete the queued notices about `occurrence`, except one that a worker is claiming."""
+    """Delete the obsolete notices about `occurrence`, except one that a worker is claiming."""
     notice_ids = (
         select(OwnerNotice.id)
         .filter_by(owner_id=occurrence.owner_id, occurrence_id=occurrence.id)
         .with_for_update(skip_locked=True)
     )
+    if occurrence.status not in RESOLVED_STATUSES:
+        notice_ids = notice_ids.where(~OwnerNotice.text.startswith(OWN_FAILURE_TITLE))
     transaction.session.execute(delete(OwnerNotice).where(OwnerNotice.id.in_(notice_ids)))
 
 
@@ -178,7 +181,7 @@ def _describe_failure(occurrence: Occurrence) -> str | None:
         return "; ".join(parts)
     if all(was_recipient_asked(delivery) or _is_uncovered(delivery) for delivery in deliveries):
         return None
-    return "A reminder couldn't be sent"
+    return OWN_FAILURE_TITLE
 
 
 def _is_failure_reported(occurrence: Occurrence) -> bool:

@@ -2,6 +2,7 @@ import pytest
 
 from belfry.core.protocols.channel_sender import Channel, FailureReason, SendError
 from tests.reminders.helpers import DAD_PHONE, EMAIL_TO_OWNER, MUM_PHONE, apply_action
+from tests.reminders.replies.helpers import list_replies, review_reply
 
 
 def exhaust_reminders(delivery_driver):
@@ -169,3 +170,18 @@ def test_snooze_of_another_contact_delays_the_notice_only_if_one_answer_is_enoug
 
     delivery_driver.run_at("09:05")
     delivery_driver.expect_messages("09:06", *expected_routes)
+
+
+def test_confirmation_by_a_contact_keeps_the_notice_of_an_own_failure(
+    account, delivery_driver, create_reminder
+):
+    create_reminder(channels=["sms"], includes_owner=True)
+    [own_message] = [message for message in delivery_driver.run_at("09:00") if message.address != DAD_PHONE]
+    delivery_driver.send_receipt(own_message, is_delivered=False)
+    delivery_driver.run_at("09:01")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    review_reply(account, list_replies(account)[0], "done")
+
+    [notice] = delivery_driver.expect_messages("09:02", EMAIL_TO_OWNER)
+    assert notice.subject == "A reminder couldn't be sent: Tablets (09:00)"
