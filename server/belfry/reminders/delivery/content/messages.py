@@ -24,7 +24,7 @@ from belfry.reminders.delivery.recipients import get_recipient
 from belfry.reminders.delivery.rows import AnyAttempt, AnyDelivery, OccurrenceRow
 from belfry.reminders.models import EVENT_SOURCES, Reminder, SourceKind
 from belfry.reminders.rows import AnyReminder, ReminderContentRow
-from belfry.reminders.schedules.lead_schedule import find_source_occurrence
+from belfry.reminders.schedules.lead_schedule import SourceOccurrence, find_source_occurrence
 from belfry.reminders.sources import ReminderHooks, find_source
 
 
@@ -50,12 +50,13 @@ def build_reminder_content(transaction: Transaction, attempt: AnyAttempt) -> Rem
     acknowledge_url = build_page_url(transaction, attempt.token)
     is_alert = reminder.source_kind is SourceKind.TEAM_ALERT
     time_text = _format_delivery_time(transaction, delivery)
+    is_send_time = is_alert or _has_source_left_date(transaction, delivery)
     return ReminderContent(
         sender_name=None if delivery.is_owner else reminder.sender_name or reminder.owner.name,
         title=": ".join(filter(None, [reminder.heading, render_title(transaction, reminder)])),
         body=reminder.body,
-        # A bare time would read as the time of whatever the alert announces.
-        time_text=f"Sent {time_text}" if is_alert else time_text,
+        # A bare time would read as the time of whatever the message announces.
+        time_text=f"Sent {time_text}" if is_send_time else time_text,
         token=attempt.token,
         acknowledge_url=acknowledge_url,
         opt_out_url=f"{acknowledge_url}/stop",
@@ -154,11 +155,24 @@ def render_title(transaction: Transaction, reminder: Reminder | ReminderContentR
 def find_announced_time(transaction: Transaction, occurrence: Occurrence | OccurrenceRow) -> datetime | date:
     """Return the current time of what `occurrence` announces, or its date if it lasts all day."""
     reminder = occurrence.reminder
-    source = find_source(transaction, reminder) if reminder.lead else None
-    announced = source and find_source_occurrence(source, occurrence.local_date)
+    announced = _find_announced_occurrence(transaction, occurrence)
     if announced and announced.is_deadline:
         return announced.start_at or announced.local_date
     return reminder.event_date or reminder.event_at or occurrence.scheduled_at
+
+
+def _find_announced_occurrence(
+    transaction: Transaction, occurrence: Occurrence | OccurrenceRow
+) -> SourceOccurrence | None:
+    source = find_source(transaction, occurrence.reminder) if occurrence.reminder.lead else None
+    return find_source_occurrence(source, occurrence.local_date) if source else None
+
+
+def _has_source_left_date(transaction: Transaction, delivery: AnyDelivery) -> bool:
+    """True once a repeating task or a bill has advanced past the date of the ended `delivery`."""
+    if not (isinstance(delivery, Delivery) and delivery.ended_at and delivery.occurrence.reminder.lead):
+        return False
+    return _find_announced_occurrence(transaction, delivery.occurrence) is None
 
 
 def _get_response_kind(reminder: Reminder | ReminderContentRow) -> ResponseKind:
