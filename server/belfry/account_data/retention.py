@@ -75,7 +75,6 @@ def delete_old_attendance(runtime: Runtime) -> None:
 def delete_old_messages(runtime: Runtime) -> None:
     now = runtime.clock.now()
     delete_rows(runtime, DirectMessage, DirectMessage.created_at < now - HISTORY_RETENTION)
-    delete_rows(runtime, ReplacedText, ReplacedText.replaced_at < now - HISTORY_RETENTION)
     for model, owner_id, created_at in (
         (Reply, Reply.owner_id, Reply.received_at),
         (SentMessage, SentMessage.owner_id, SentMessage.sent_at),
@@ -98,6 +97,7 @@ def delete_old_occurrences(runtime: Runtime) -> None:
     is_archived = ~Occurrence.deliveries.any(Delivery.id.in_(unarchived_ids))
     is_old = and_(Occurrence.scheduled_at < cutoff, ~IS_OPEN, is_archived)
     delete_rows(runtime, Occurrence, and_(is_old, is_superseded))
+    delete_rows(runtime, ReplacedText, ReplacedText.replaced_at < cutoff)
     # An alert's status depends on whether its unconfirmed members were reached.
     is_alert = Occurrence.reminder.has(Reminder.source_kind == SourceKind.TEAM_ALERT)
     needs_attempts = and_(is_alert, Delivery.status == DeliveryStatus.EXHAUSTED)

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from belfry.core.quarantine import clean_up_rows
@@ -14,16 +14,29 @@ from belfry.reminders.delivery.summaries import WAS_SENT
 from belfry.reminders.history.models import Outcome
 from belfry.reminders.history.outcomes import classify_delivery
 from belfry.reminders.models import Reminder
+from belfry.reminders.replies.models import ReplacedText
 
 BATCH_SIZE = 1000
 OUTCOME_RETENTION = timedelta(days=731)
+REPLACED_TITLE = (
+    select(ReplacedText.title)
+    .where(
+        ReplacedText.owner_id == Occurrence.owner_id,
+        ReplacedText.reminder_id == Occurrence.reminder_id,
+        ReplacedText.replaced_at > Occurrence.scheduled_at,
+    )
+    .order_by(ReplacedText.replaced_at)
+    .limit(1)
+    .scalar_subquery()
+)
+"""The title at the time of the occurrence; null if the reminder's text has not changed since."""
 SELECT_UNARCHIVED_DELIVERIES = (
     select(
         Delivery.id,
         Occurrence.owner_id,
         Delivery.contact_id,
         Occurrence.reminder_id,
-        Reminder.title,
+        func.coalesce(REPLACED_TITLE, Reminder.title).label("title"),
         Reminder.repeat_rule.is_not(None).label("is_repeating"),
         Occurrence.scheduled_at,
         Delivery.ended_at,

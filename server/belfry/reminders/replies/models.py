@@ -106,7 +106,7 @@ class DirectMessage(OwnedRecord):
 
 
 class ReplacedText(OwnedRecord):
-    """A reminder's text before an edit, so that a thread shows what was sent and not the current text."""
+    """A reminder's text before an edit, so that threads and reports show what was sent."""
 
     __tablename__ = "replaced_texts"
 

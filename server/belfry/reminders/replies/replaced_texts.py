@@ -1,21 +1,15 @@
 from sqlalchemy import exists, select
 
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.delivery.models import Occurrence
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.models import ReplacedText
 
 
 def record_replaced_text(transaction: Transaction, reminder: Reminder, title: str, body: str | None) -> None:
-    """Store the `title` and `body` that `reminder` had before an edit, if a contact can have got them."""
-    has_contact_delivery = exists().where(
-        Occurrence.reminder_id == reminder.id,
-        Delivery.occurrence_id == Occurrence.id,
-        Delivery.contact_id.is_not(None),
-    )
-    if (title, body) != (reminder.title, reminder.body) and transaction.session.scalar(
-        select(has_contact_delivery)
-    ):
+    """Store the `title` and `body` that `reminder` had before an edit, if it has ever been due."""
+    has_occurrence = select(exists().where(Occurrence.reminder_id == reminder.id))
+    if (title, body) != (reminder.title, reminder.body) and transaction.session.scalar(has_occurrence):
         transaction.session.add(
             ReplacedText(
                 owner_id=reminder.owner_id,

@@ -116,3 +116,12 @@ def test_outcomes_are_kept_for_two_years(runtime, reminder_id, clean_up_after, d
     clean_up_after(days - 100)
 
     assert count_rows(runtime, Outcome) == expected_count
+
+
+@pytest.mark.parametrize("days", [0, 91])
+def test_outcomes_keep_the_title_that_was_sent(account, dad_id, reminder_id, clean_up_after, days):
+    account.patch(f"/reminders/{reminder_id}", {"title": "Eye drops"})
+
+    clean_up_after(days)
+
+    assert EXPECTED_TOTALS in read_report(account, dad_id)
