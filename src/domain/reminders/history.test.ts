@@ -117,3 +117,20 @@ test('the history of the owner omits the outcomes of a contact', () => {
     buildHistory([buildConfirmedReminder(5)], undefined, TODAY).rows,
   ).toEqual([]);
 });
+
+test.each([
+  [true, 'confirmed_by_other'],
+  [false, 'confirmed'],
+])(
+  'with is_one_acknowledgement_enough=%s, the owner’s answer gives a contact the outcome %s',
+  (isOneEnough, expected) => {
+    const reminder = buildConfirmedReminder(5, {
+      includes_owner: true,
+      is_one_acknowledgement_enough: isOneEnough,
+    });
+
+    const { rows } = buildHistory([reminder], dad, TODAY);
+
+    expect(rows[0]!.cells.at(-1)).toBe(expected);
+  },
+);

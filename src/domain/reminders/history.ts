@@ -7,6 +7,7 @@ import type { Delivery } from './occurrences';
 import {
   classifyDelivery,
   computeRate,
+  isConfirmedByOther,
   OUTCOME_KINDS,
   type ConfirmationRate,
   type OutcomeKind,
@@ -121,6 +122,9 @@ function createEntry(
   }
   if (delivery?.status === 'informed') {
     return undefined;
+  }
+  if (delivery && isConfirmedByOther(delivery, item)) {
+    return { item, delivery, kind: 'confirmed_by_other' };
   }
   const kind = delivery
     ? classifyDelivery(delivery, item.scheduledAt)

@@ -1,6 +1,7 @@
 // A history's rules. The server has the same ones; test-vectors/outcomes.json tests both.
 import { MINUTE_MS } from '../time';
 import { wasAttemptSent, type Delivery } from './occurrences';
+import type { ReminderItem } from './reminderList';
 
 const LATE_DELAY_MS = 30 * MINUTE_MS;
 
@@ -11,6 +12,7 @@ export const OUTCOME_KINDS = [
   'pending',
   'late',
   'confirmed',
+  'confirmed_by_other',
   'paused',
   'skipped',
 ] as const;
@@ -47,7 +49,23 @@ export function classifyDelivery(
   }
 }
 
-/** What is pending, or was paused, skipped or not sent, counts for nothing. */
+/** Returns whether another recipient's answer stopped `delivery`, unlike a Mark done for everyone. */
+export function isConfirmedByOther(
+  delivery: Delivery,
+  { reminder, occurrence }: ReminderItem,
+): boolean {
+  const isSufficientAnswer = (other: Delivery) =>
+    other.status === 'acknowledged' &&
+    other.ended_at === delivery.ended_at &&
+    (other.acknowledgement_method !== 'app' ||
+      reminder.is_one_acknowledgement_enough);
+  return (
+    delivery.status === 'stopped' &&
+    Boolean(occurrence?.deliveries.some(isSufficientAnswer))
+  );
+}
+
+/** Counts only what the person confirmed or missed. */
 export function computeRate(kinds: OutcomeKind[]): ConfirmationRate {
   const countKind = (kind: OutcomeKind) =>
     kinds.filter(other => other === kind).length;

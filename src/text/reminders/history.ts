@@ -86,6 +86,7 @@ export function describeEntryConfirmation(
 const OUTCOME_TEXTS: Record<HistoryEntry['kind'], string> = {
   confirmed: 'confirmed',
   late: 'confirmed late',
+  confirmed_by_other: 'confirmed by someone else',
   missed: 'missed',
   not_sent: 'not sent',
   pending: 'not confirmed yet',
@@ -97,10 +98,8 @@ function describeEntryOutcome(
   { kind, item, delivery }: HistoryEntry,
   now: number,
 ): string {
-  if (delivery?.status === 'stopped') {
-    return findConfirmingDelivery(item.occurrence, delivery)
-      ? 'confirmed by someone else'
-      : 'marked done for them';
+  if (delivery?.status === 'stopped' && kind !== 'confirmed_by_other') {
+    return 'marked done for them';
   }
   return kind === 'pending' && item.scheduledAt > now
     ? 'still to come'

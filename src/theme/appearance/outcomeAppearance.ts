@@ -13,6 +13,7 @@ export const OUTCOME_CHIPS: Record<FinalOutcomeKind, ChipProps> = {
   confirmed: { label: 'Confirmed', tone: 'green', icon: Check },
   late: { label: 'Late', tone: 'warning', icon: Clock },
   missed: { label: 'Missed', tone: 'danger', icon: X },
+  confirmed_by_other: { label: 'By others', icon: Check },
   paused: PAUSED_CHIP,
   skipped: { label: 'Skipped', icon: Minus },
   not_sent: { label: 'Not sent', tone: 'orange', icon: Slash },

@@ -6,12 +6,19 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 
 from belfry.core.quarantine import clean_up_rows
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery.models import Delivery, Occurrence
+from belfry.reminders.delivery.models import (
+    AcknowledgementMethod,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+    Occurrence,
+)
 from belfry.reminders.delivery.summaries import WAS_SENT
-from belfry.reminders.history.models import Outcome
+from belfry.reminders.history.models import Outcome, OutcomeKind
 from belfry.reminders.history.outcomes import classify_delivery
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.models import ReplacedText
@@ -30,6 +37,19 @@ REPLACED_TITLE = (
     .scalar_subquery()
 )
 """The title at the time of the occurrence; null if the reminder's text has not changed since."""
+OtherDelivery = aliased(Delivery)
+IS_CONFIRMED_BY_OTHER = exists().where(
+    Delivery.status == DeliveryStatus.STOPPED,
+    OtherDelivery.occurrence_id == Delivery.occurrence_id,
+    OtherDelivery.role == DeliveryRole.RECIPIENT,
+    OtherDelivery.status == DeliveryStatus.ACKNOWLEDGED,
+    OtherDelivery.ended_at == Delivery.ended_at,
+    # Otherwise the owner, who is also a recipient, marked it done for everyone.
+    or_(
+        OtherDelivery.acknowledgement_method != AcknowledgementMethod.APP,
+        Reminder.is_one_acknowledgement_enough,
+    ),
+)
 SELECT_UNARCHIVED_DELIVERIES = (
     select(
         Delivery.id,
@@ -43,6 +63,7 @@ SELECT_UNARCHIVED_DELIVERIES = (
         Delivery.acknowledgement_method,
         Delivery.status,
         Delivery.attempts.any(WAS_SENT).label("was_sent"),
+        IS_CONFIRMED_BY_OTHER.label("is_confirmed_by_other"),
     )
     .select_from(Occurrence)
     .join(Occurrence.deliveries)
@@ -101,5 +122,6 @@ def _derive_outcomes(transaction: Transaction, *conditions: ColumnElement[bool])
     rows = [dict(row) for row in transaction.session.execute(query).mappings()]
     for row in rows:
         status, was_sent = row.pop("status"), row.pop("was_sent")
-        row["kind"] = classify_delivery(status, row["scheduled_at"], row["ended_at"], was_sent)
+        kind = classify_delivery(status, row["scheduled_at"], row["ended_at"], was_sent)
+        row["kind"] = OutcomeKind.CONFIRMED_BY_OTHER if row.pop("is_confirmed_by_other") else kind
     return rows

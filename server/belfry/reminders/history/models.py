@@ -16,6 +16,7 @@ class OutcomeKind(StrEnum):
     NOT_SENT = "not_sent"
     LATE = "late"
     CONFIRMED = "confirmed"
+    CONFIRMED_BY_OTHER = "confirmed_by_other"
     PAUSED = "paused"
     SKIPPED = "skipped"
 

@@ -44,7 +44,7 @@ def classify_delivery(
 
 
 def compute_rate(kinds: Iterable[OutcomeKind]) -> ConfirmationRate:
-    """What was paused, skipped or not sent counts for nothing."""
+    """What was paused, skipped, not sent or confirmed by another recipient counts for nothing."""
     counts = Counter(kinds)
     confirmed_count = counts[OutcomeKind.CONFIRMED] + counts[OutcomeKind.LATE]
     return ConfirmationRate(confirmed_count, confirmed_count + counts[OutcomeKind.MISSED])

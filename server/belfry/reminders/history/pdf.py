@@ -25,7 +25,7 @@ METHOD_TEXTS = {
     AcknowledgementMethod.REPLY: "by reply",
     AcknowledgementMethod.LINK: "by link",
     AcknowledgementMethod.KEYPAD: "during a call",
-    None: "by someone else",
+    None: "in the app",
 }
 
 
@@ -47,8 +47,8 @@ def _draw_report(layout: PageLayout, report: HistoryReport) -> None:
     layout.draw_paragraph(
         "“Confirmed” means that the reminder was answered or marked done. Belfry cannot see what "
         f"happened after that. “Late” is confirmed more than {LATE_MINUTES} minutes after it was due, and "
-        "“missed” is sent but never confirmed. Reminders that were paused, skipped or not sent are not "
-        f"counted. Times are {city} time."
+        "“missed” is sent but never confirmed. Reminders that were paused, skipped, not sent or "
+        f"answered by others are not counted. Times are {city} time."
     )
     _draw_totals(layout, report)
     layout.draw_heading("Day by day")

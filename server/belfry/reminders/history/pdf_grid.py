@@ -28,6 +28,7 @@ MONTH_STYLE = TextStyle(9, BOLD_FONT)
 ROW_STYLE = TextStyle(8)
 DAY_STYLE = TextStyle(6, color=MUTED_COLOR)
 GRAY = HexColor("#EEF0EE")
+CHECK_STROKES = [(2.6, 5, 4.3, 3.2), (4.3, 3.2, 7.5, 6.9)]
 
 
 @dataclass(frozen=True)
@@ -40,15 +41,14 @@ class Appearance:
 
 
 KIND_APPEARANCE = {
-    OutcomeKind.CONFIRMED: Appearance(
-        "On time", HexColor("#D1FAE5"), HexColor("#047857"), [(2.6, 5, 4.3, 3.2), (4.3, 3.2, 7.5, 6.9)]
-    ),
+    OutcomeKind.CONFIRMED: Appearance("On time", HexColor("#D1FAE5"), HexColor("#047857"), CHECK_STROKES),
     OutcomeKind.LATE: Appearance(
         "Late", HexColor("#FDE68A"), HexColor("#92400E"), [(3.8, 7.4, 3.8, 3), (3.8, 3, 6.8, 3)]
     ),
     OutcomeKind.MISSED: Appearance(
         "Missed", HexColor("#FECACA"), HexColor("#B91C1C"), [(3, 3, 7, 7), (3, 7, 7, 3)]
     ),
+    OutcomeKind.CONFIRMED_BY_OTHER: Appearance("By others", GRAY, MUTED_COLOR, CHECK_STROKES),
     OutcomeKind.PAUSED: Appearance("Paused", GRAY, MUTED_COLOR, [(3.8, 3, 3.8, 7), (6.2, 3, 6.2, 7)]),
     OutcomeKind.SKIPPED: Appearance("Skipped", GRAY, MUTED_COLOR, [(3, 5, 7, 5)]),
     OutcomeKind.NOT_SENT: Appearance("Not sent", GRAY, MUTED_COLOR, [(3, 3, 7, 7)]),

@@ -3,7 +3,7 @@ import pytest
 from belfry.account_data.retention import delete_old_occurrences, delete_old_outcomes
 from belfry.reminders.delivery.models import Attempt
 from belfry.reminders.history.models import Outcome
-from tests.reminders.helpers import DAD_PHONE
+from tests.reminders.helpers import DAD_PHONE, apply_action
 from tests.reminders.history.helpers import read_report, request_report
 from tests.sync.helpers import send_undoable_request
 from tests.tables import count_rows
@@ -125,3 +125,22 @@ def test_outcomes_keep_the_title_that_was_sent(account, dad_id, reminder_id, cle
     clean_up_after(days)
 
     assert EXPECTED_TOTALS in read_report(account, dad_id)
+
+
+def test_answer_of_another_recipient_is_not_counted(
+    account, delivery_driver, create_reminder, dad_id, mum_id
+):
+    create_reminder(recipient_ids=[dad_id, mum_id], is_one_acknowledgement_enough=True)
+    delivery_driver.run_at("09:00")
+
+    delivery_driver.send_reply(DAD_PHONE, "done")
+
+    assert "0 of 0" in read_report(account, mum_id)
+
+
+def test_mark_done_counts_for_every_recipient(account, create_reminder, dad_id):
+    reminder_id = create_reminder(includes_owner=True)
+
+    apply_action(account, reminder_id, "acknowledge")
+
+    assert "1 of 1" in read_report(account, dad_id)
