@@ -4,10 +4,9 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from babel.dates import get_timezone_location
 from babel.units import format_unit
 
-from belfry.reminders.delivery.content.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_time, format_zone_name
 from belfry.teams.attendance.answers import Booking
 from belfry.teams.attendance.models import AttendanceAnswer
 
@@ -41,11 +40,10 @@ def build_event_details(booking: Booking, now: datetime) -> EventDetails:
     else:
         start_at = times.start_at.astimezone(ZoneInfo(recipient.time_zone))
         heading = f"{start_at:%A}, {format_time(start_at, recipient.time_zone, start_at, recipient.phone)}"
-        city = get_timezone_location(recipient.time_zone, locale="en", return_city=True)
         details = [
             _format_long_date(start_at, now),
             _format_duration(times.end_at - times.start_at),
-            f"{city} time",
+            format_zone_name(recipient.time_zone),
         ]
     return EventDetails(
         is_appointment=event.contact_id is not None,

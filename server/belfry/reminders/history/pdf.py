@@ -9,7 +9,7 @@ from belfry.exports.pdf_layout import (
     PageLayout,
     render_document,
 )
-from belfry.reminders.delivery.content.time_formats import format_time
+from belfry.reminders.delivery.content.time_formats import format_time, format_zone_name
 from belfry.reminders.delivery.models import AcknowledgementMethod
 from belfry.reminders.history.models import Outcome, OutcomeKind
 from belfry.reminders.history.outcomes import LATE_MINUTES, ConfirmationRate, compute_rate
@@ -43,12 +43,11 @@ def _draw_report(layout: PageLayout, report: HistoryReport) -> None:
     if not report.outcomes:
         layout.draw_paragraph("No reminders were due in this period.")
         return
-    city = report.person.time_zone.rpartition("/")[2].replace("_", " ")
     layout.draw_paragraph(
         "“Confirmed” means that the reminder was answered or marked done. Belfry cannot see what "
         f"happened after that. “Late” is confirmed more than {LATE_MINUTES} minutes after it was due, and "
         "“missed” is sent but never confirmed. Reminders that were paused, skipped, not sent or "
-        f"answered by others are not counted. Times are {city} time."
+        f"answered by others are not counted. Times are {format_zone_name(report.person.time_zone)}."
     )
     _draw_totals(layout, report)
     layout.draw_heading("Day by day")

@@ -6,11 +6,9 @@ from datetime import date, datetime, timedelta
 from itertools import pairwise
 from zoneinfo import ZoneInfo
 
-from babel.dates import get_timezone_location
-
 from belfry.contacts.models import Contact
 from belfry.core.date_formats import format_upcoming_date
-from belfry.reminders.delivery.content.time_formats import format_clock_time
+from belfry.reminders.delivery.content.time_formats import format_clock_time, format_zone_name
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance
 
@@ -110,8 +108,7 @@ class NoticeFormatter:
         start_text = self._format_start(start_at, row.told_all_day_date, time_zone)
         if not row.has_untold_zone_change(self.contact.time_zone):
             return start_text
-        city = get_timezone_location(ZoneInfo(time_zone), locale="en_GB", return_city=True)
-        return f"{start_text} ({city} time)"
+        return f"{start_text} ({format_zone_name(time_zone)})"
 
     def _format_start(self, start_at: datetime, all_day_date: date | None, time_zone: str) -> str:
         """Include today's date too: a time alone would be read as one on the date in the first line."""

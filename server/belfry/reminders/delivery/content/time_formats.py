@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 import phonenumbers
 from babel import Locale, UnknownLocaleError
 from babel.core import get_global
+from babel.dates import get_timezone_location
 
 from belfry.channels.addresses import get_calling_code
 from belfry.core.date_formats import format_upcoming_date
@@ -25,6 +26,13 @@ def format_clock_time(instant: datetime, time_zone: str, phone: str | None) -> s
     if _uses_12_hour_clock(phone, time_zone):
         return f"{local_time.hour % 12 or 12}:{local_time:%M} {'AM' if local_time.hour < 12 else 'PM'}"
     return f"{local_time:%H:%M}"
+
+
+def format_zone_name(time_zone: str) -> str:
+    """Return text such as "London time" or "UTC"."""
+    if time_zone in ("UTC", "Etc/UTC"):
+        return "UTC"
+    return f"{get_timezone_location(ZoneInfo(time_zone), locale='en_GB', return_city=True)} time"
 
 
 def _uses_12_hour_clock(phone: str | None, time_zone: str) -> bool:
