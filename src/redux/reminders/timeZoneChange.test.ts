@@ -1,12 +1,13 @@
 import { createStore, type AppStore, type ThunkServices } from '@/app/store';
-import { overridePhoneTimeZone } from '@/domain/time';
+import { MINUTE_MS, overridePhoneTimeZone, toIsoInstant } from '@/domain/time';
 import { pageReceived } from '@/redux/cache/cacheSlice';
 import { updateTasks } from '@/redux/tasks/bulkChanges';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 import { createTask, taskSelectors, updateTask } from '@/redux/tasks/tasks';
+import type { Occurrence } from '@/services/api/types';
 import { createLinkedStore } from '@/testing/linkedReminders';
 import { buildTask } from '@/testing/planRecords';
-import { buildReminder, TEST_USER } from '@/testing/records';
+import { buildOccurrence, buildReminder, TEST_USER } from '@/testing/records';
 import { buildSyncPage, TEST_NOW } from '@/testing/store';
 import {
   listZoneMoveEffects,
@@ -44,7 +45,11 @@ describe('a move of a linked reminder', () => {
     scheduledAt: Date.parse('2027-01-08T11:30:00Z'),
   };
 
-  function listEffects(store: AppStore, timeZone: string) {
+  function listEffects(
+    store: AppStore,
+    timeZone: string,
+    occurrences: Occurrence[] = [],
+  ) {
     return selectMovableReminders(store.getState()).flatMap(reminder => {
       const task = taskSelectors.selectById(
         store.getState(),
@@ -53,7 +58,7 @@ describe('a move of a linked reminder', () => {
       const movedTask = task && predictTaskMove(task, TEST_USER, timeZone);
       return listZoneMoveEffects(
         reminder,
-        [],
+        occurrences,
         new Map(),
         timeZone,
         TEST_NOW,
@@ -77,6 +82,20 @@ describe('a move of a linked reminder', () => {
       expect(listEffects(store, 'Asia/Tokyo')).toEqual([dropped]);
     },
   );
+
+  test('is announced if it restarts an escalation', () => {
+    const due_at = toIsoInstant(TEST_NOW - MINUTE_MS);
+    const { store } = createLinkedStore(
+      'task',
+      { due_at: toIsoInstant(TEST_NOW + 29 * MINUTE_MS) },
+      { ...halfHour, due_at, next_due_at: null },
+    );
+    const occurrence = buildOccurrence(buildReminder({ due_at }));
+
+    expect(listEffects(store, 'America/New_York', [occurrence])).toMatchObject([
+      { kind: 'restarted' },
+    ]);
+  });
 
   test('is announced if the time of its habit has passed', () => {
     const { store } = createLinkedStore(

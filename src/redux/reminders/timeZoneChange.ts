@@ -13,6 +13,7 @@ import {
 } from '@/domain/tasks/task';
 import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
+import { selectTasksById } from '@/redux/tasks/taskSelectors';
 import type { Contact, Occurrence, Reminder, User } from '@/services/api/types';
 import { updateAccount } from '@/redux/account/account';
 import { reminderSelectors, updateReminder } from './reminders';
@@ -37,25 +38,28 @@ export const selectContactRepeats = createSelector(
 );
 
 const filterMovableReminders = (reminders: Reminder[]) =>
-  reminders
-    .filter(({ next_due_at }) => next_due_at)
-    .filter(({ recipient_ids, repeat_rule, lead, source_kind }) =>
-      recipient_ids.length === 0
-        ? repeat_rule || lead
-        : lead && source_kind === 'task',
-    );
+  reminders.filter(({ recipient_ids, repeat_rule, lead, source_kind }) =>
+    recipient_ids.length === 0
+      ? repeat_rule || lead
+      : lead && source_kind === 'task',
+  );
 
-/** Returns the upcoming reminders that `moveToTimeZone` moves, directly or through their task. */
+/** Returns the reminders that `moveToTimeZone` moves, directly or through their task. */
 export const selectMovableReminders = createSelector(
-  [reminderSelectors.selectCollection],
-  reminders => reminders.deriveItems(filterMovableReminders).toArray(),
+  [reminderSelectors.selectCollection, selectTasksById],
+  (reminders, tasksById) =>
+    reminders
+      .deriveItems(filterMovableReminders)
+      .toArray()
+      .filter(
+        ({ next_due_at, source_id }) =>
+          next_due_at || tasksById.get(source_id ?? '')?.done_at === null,
+      ),
 );
 
 /** Sets the account's zone, and moves the user's own repeats, leads and open tasks to the same wall-clock time in it. */
 export function moveToTimeZone(user: User, timeZone: string): AppThunk {
   return (dispatch, getState) => {
-    const isOpenTask = (id: string | null) =>
-      taskSelectors.selectById(getState(), id)?.done_at === null;
     dispatch(updateAccount(user, { time_zone: timeZone }));
     for (const task of taskSelectors.selectAll(getState())) {
       if (task.due_at && !task.done_at) {
@@ -73,18 +77,15 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
         );
       }
     }
-    const reminders = reminderSelectors.selectAll(getState());
-    for (const reminder of reminders.filter(
+    const ownReminders = selectMovableReminders(getState()).filter(
       ({ recipient_ids }) => recipient_ids.length === 0,
-    )) {
-      if (isUpcomingRepeat(reminder)) {
-        dispatch(moveReminderToTimeZone(reminder, timeZone));
-      } else if (
-        reminder.lead &&
-        (reminder.next_due_at || isOpenTask(reminder.source_id))
-      ) {
-        dispatch(updateReminder(reminder.id, { time_zone: timeZone }));
-      }
+    );
+    for (const reminder of ownReminders) {
+      dispatch(
+        reminder.lead
+          ? updateReminder(reminder.id, { time_zone: timeZone })
+          : moveReminderToTimeZone(reminder, timeZone),
+      );
     }
   };
 }
@@ -110,9 +111,8 @@ export function listZoneMoveEffects(
     ? predictLeadMove(reminder, timeZone, now, movedTask)
     : { ...reminder, ...toMovedFields(reminder, timeZone) };
   // A task's only occurrence is still sent if the move changes its local date.
-  if (reminder.lead && movedTask && findDueTimeFrom(updated, now)) {
-    return [];
-  }
+  const isStillSent =
+    reminder.lead && movedTask && findDueTimeFrom(updated, now);
   return listTodayChanges(
     reminder,
     updated,
@@ -121,7 +121,9 @@ export function listZoneMoveEffects(
     now,
   ).filter(
     ({ kind }) =>
-      kind === 'dropped' || kind === 'restarted' || kind === 'stopped',
+      (kind === 'dropped' && !isStillSent) ||
+      kind === 'restarted' ||
+      kind === 'stopped',
   );
 }
 
