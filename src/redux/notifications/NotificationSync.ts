@@ -65,7 +65,13 @@ export class NotificationSync {
         selectHasUnsentAnswer(state),
         state.preferences.testReminderAt,
       ];
-      if (!shallowEqual(inputs, previousInputs)) {
+      if (shallowEqual(inputs, previousInputs)) {
+        return;
+      }
+      // Android suspends the timer of `launchEnd` in the background.
+      if (AppState.currentState === 'background') {
+        this.requestUpdate();
+      } else {
         launchEnd.then(() => this.requestUpdate());
       }
     });

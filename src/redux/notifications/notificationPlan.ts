@@ -49,7 +49,7 @@ const MAX_MESSAGE_AGE_MS = HOUR_MS;
 /** Returns the values whose change requires a new plan. */
 export function selectPlanInputs(state: RootState): unknown[] {
   return [
-    state.session.userId,
+    state.session,
     state.cache.hasSynced,
     state.notificationPermission,
     selectTriggerContext(state),
