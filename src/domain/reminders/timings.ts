@@ -14,6 +14,8 @@ export interface TimingEdit {
   reminder?: Reminder;
 }
 
+const MAX_LEAD_DAYS = 365;
+
 export function isLead(timing: Timing): timing is Lead {
   return !('dueAt' in timing);
 }
@@ -48,13 +50,13 @@ export function findLeadAfterChange(
     return null;
   }
   const dueAt = Date.parse(reminder.due_at);
-  return {
-    days: Math.max(
-      0,
-      countDaysBetween(getLocalDate(dueAt, time_zone), previous.date),
-    ),
-    time: getLocalTime(dueAt, time_zone),
-  };
+  const days = Math.max(
+    0,
+    countDaysBetween(getLocalDate(dueAt, time_zone), previous.date),
+  );
+  return days <= MAX_LEAD_DAYS
+    ? { days, time: getLocalTime(dueAt, time_zone) }
+    : null;
 }
 
 export function toTimingFields(timing: Timing, now: number) {

@@ -26,8 +26,9 @@ def convert_own_times(transaction: Transaction, task: Task, previous: Task) -> N
         has_new_date = task.get_due_date(time_zone) not in (None, previous_date)
         if previous_date and has_new_date and not task.is_overdue(transaction.now, time_zone):
             local_time = reminder.due_at.astimezone(ZoneInfo(time_zone))
-            day_count = min(max((previous_date - local_time.date()).days, 0), MAX_LEAD_DAYS)
-            reminder.lead = DayLead(days=day_count, time=f"{local_time:%H:%M}").model_dump()
+            day_count = max((previous_date - local_time.date()).days, 0)
+            if day_count <= MAX_LEAD_DAYS:
+                reminder.lead = DayLead(days=day_count, time=f"{local_time:%H:%M}").model_dump()
 
 
 def close_reminders(transaction: Transaction, task: Task) -> None:
