@@ -44,8 +44,15 @@ const DETERMINER_PATTERN = /\b(?:the|a|my|about|of) $/i;
 const ZONE_LIKE_WORD_PATTERN =
   /(?<=[\dm] )(?:act|art|cat|cot|east|eat|get|pet|vet|west|wet)\b/gi;
 /** Continues a phrase into another meaning, as in "tomorrow’s", "Friday week" or "at 10 past 3". */
-const CONTINUATION_PATTERN =
-  /^(?:['’-]\w| week\b| past \w| and a (?:half|quarter)\b)/i;
+const CONTINUATION_PATTERN = new RegExp(
+  `^(?:['’-]\\w| past \\w| (?:week|and a (?:half|quarter)|in ${MONTH_NAME})\\b)`,
+  'i',
+);
+/** Names no single day, as in "for 7 days from today" and "end of next week". */
+const PERIOD_PATTERN = /^for .+ from (?!now)|\bend of next week/i;
+/** chrono-node reads only the weekday of these. */
+const HOLIDAY_PATTERN =
+  /\b(?:(?:good|black) friday|(?:easter|holiday) (?:sun|mon)day)\b/gi;
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'i');
 
 export function findDatePhrases(
@@ -60,7 +67,9 @@ export function findDatePhrases(
   const parsedText = maskPhrases(text, [
     ...monthDayPhrases,
     ...findNonTimeNumbers(text),
-  ]).replace(ZONE_LIKE_WORD_PATTERN, word => 'x'.repeat(word.length));
+  ])
+    .replace(ZONE_LIKE_WORD_PATTERN, maskText)
+    .replace(HOLIDAY_PATTERN, maskText);
   const parsedPhrases = (isDayFirst ? GB : casual)
     .parse(parsedText, reference, { forwardDate: true })
     .filter(isDeadline)
@@ -76,6 +85,10 @@ export function findDatePhrases(
     [...monthDayPhrases, ...parsedPhrases].filter(isOnNamedWeekday),
     phrase => phrase.index,
   );
+}
+
+function maskText(text: string): string {
+  return 'x'.repeat(text.length);
 }
 
 function findMonthDayPhrases(text: string, today: string): DatePhrase[] {
@@ -120,6 +133,7 @@ function includePreposition(text: string, phrase: Phrase): Phrase {
 function isPartOfTitle(text: string, phrase: Phrase): boolean {
   const precedingText = text.slice(0, phrase.index);
   if (
+    PERIOD_PATTERN.test(phrase.text) ||
     PERIOD_PREFIX_PATTERN.test(precedingText) ||
     CONTINUATION_PATTERN.test(text.slice(getEndIndex(phrase)))
   ) {

@@ -53,7 +53,7 @@ const FOLLOWING_QUALIFIER_PATTERN =
   /^,? (?:on|at|by|in) the (?:first|second|third|\w{3,}th|last|start|beginning|middle|end)\b/i;
 /** Names a day that no phrase has read, as in "Friday call Sam at 3pm". */
 const UNREAD_DAY_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the )?week|tom+or+ow|(?:first|last|christmas) day|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
+  `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the |next )?week|after next|tom+or+ow|(?:first|last|christmas|(?:year|valentine)['’]?s) (?:day|eve)|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
   'i',
 );
 
