@@ -65,6 +65,15 @@ test('an upcoming event comes before a past one', () => {
   ).toEqual([upcoming, past]);
 });
 
+test('a repeat whose dates were all moved or deleted is not found', () => {
+  const event = buildEvent({
+    repeat_rule: 'FREQ=WEEKLY;COUNT=2',
+    excluded_dates: ['2027-01-08', '2027-01-15'],
+  });
+
+  expect(searchAccount({ events: [event] }, 'dentist').event).toEqual([]);
+});
+
 test('a task with a reminder is listed once', () => {
   const task = buildTask({ title: 'Pay tax' });
   const reminder = buildReminder({

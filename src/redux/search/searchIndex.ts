@@ -104,6 +104,11 @@ export function findNextEventDate(
     : undefined;
 }
 
+/** A part of a series stays stored after its last date is moved or deleted. */
+function hasOccurrence(event: CalendarEvent): boolean {
+  return !event.repeat_rule || findOccurrenceDate(event) !== undefined;
+}
+
 const selectEventIndex = createSingleEntrySelector(
   [
     eventSelectors.selectAll,
@@ -113,7 +118,7 @@ const selectEventIndex = createSingleEntrySelector(
   (events, attendeeNamesById, today) =>
     createTextIndex(
       sortByRelevance(
-        events,
+        events.filter(hasOccurrence),
         event => {
           const date = findNextEventDate(event, today);
           return date ? Date.parse(date) : undefined;

@@ -2,6 +2,7 @@ import type { RootState } from '@/app/store';
 import type { ListRowProps } from '@/components';
 import { findNextDueDate } from '@/domain/bills';
 import type { CalendarEvent } from '@/domain/calendar/events';
+import { findOccurrenceDate } from '@/domain/calendar/eventSeries';
 import { getStartDate, getTimesOnDate } from '@/domain/calendar/eventTimes';
 import type { Expense } from '@/domain/money/types';
 import { joinNoteText } from '@/domain/notes/content';
@@ -136,7 +137,10 @@ function describeTaskStatus(task: Task, now: number): string {
 /** Returns the next start of `event`, or its first if none is left. */
 function describeEventStart(event: CalendarEvent, now: number): string {
   const today = getLocalDate(now);
-  const date = findNextEventDate(event, today) ?? getStartDate(event);
+  const date =
+    findNextEventDate(event, today) ??
+    findOccurrenceDate(event) ??
+    getStartDate(event);
   return event.is_all_day
     ? formatRelativeDate(date, today)
     : formatDateAndTime(Date.parse(getTimesOnDate(event, date).start_at), now);
