@@ -12,6 +12,8 @@ import type { DragPreview } from './useTimelineDrag';
 
 /** The border and padding of a compact block. */
 const COMPACT_INSET = 5;
+/** The height that an icon must leave for a vertical title. */
+const MIN_VERTICAL_TITLE_LINE_COUNT = 3;
 
 interface ItemBlockProps {
   item: CalendarItem;
@@ -94,42 +96,38 @@ export function CompactBlock({
     1,
     Math.floor((height - COMPACT_INSET) / lineHeight),
   );
-  const showsIcon = lineCount > 1 && (hasConflict || item.hasReminder);
-  const titleHeight = Math.ceil(
-    (showsIcon ? lineCount - 1 : lineCount) * lineHeight,
-  );
-  // Most words are wider than a shared column, so each is clipped on its own line.
   const isShared = columnCount > 1;
+  const showsIcon =
+    (hasConflict || item.hasReminder) &&
+    lineCount > (isShared ? MIN_VERTICAL_TITLE_LINE_COUNT : 1);
   return (
     <View
       style={[
         styles.block,
         styles.compact,
+        isShared && styles.shared,
         { backgroundColor: tones[tone].tint },
       ]}
     >
-      <Row
-        gap={1}
-        align="flex-start"
-        style={[styles.titleFrame, { maxHeight: titleHeight }]}
-      >
-        {lineCount === 1 && item.hasReminder && (
-          <Row style={{ height: titleHeight }}>
+      {isShared ? (
+        <VerticalTitle
+          item={item}
+          height={height - COMPACT_INSET - (showsIcon ? lineHeight : 0)}
+        />
+      ) : (
+        <Row gap={1}>
+          {lineCount === 1 && item.hasReminder && (
             <Icon icon={Bell} size={9} color={tone} />
-          </Row>
-        )}
-        <Text
-          variant="micro"
-          color={tone}
-          style={[
-            styles.title,
-            isShared && styles.clippedTitle,
-            item.isDone && styles.done,
-          ]}
-        >
-          {isShared ? item.title.replaceAll(' ', '\n') : item.title}
-        </Text>
-      </Row>
+          )}
+          <View style={styles.fill}>
+            {splitTitle(item.title, showsIcon ? lineCount - 1 : lineCount).map(
+              (line, index) => (
+                <TitleLine key={index} item={item} text={line} />
+              ),
+            )}
+          </View>
+        </Row>
+      )}
       {showsIcon && (
         <Icon
           icon={hasConflict ? TriangleAlert : Bell}
@@ -137,6 +135,46 @@ export function CompactBlock({
           color={hasConflict ? 'danger' : tone}
         />
       )}
+    </View>
+  );
+}
+
+/** Returns a word per line and the remainder on the last, because wrapping would break a long word. */
+function splitTitle(title: string, lineCount: number): string[] {
+  const words = title.split(/\s+/);
+  return words.length > lineCount
+    ? [...words.slice(0, lineCount - 1), words.slice(lineCount - 1).join(' ')]
+    : words;
+}
+
+function TitleLine({ item, text }: { item: CalendarItem; text: string }) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant="micro"
+      color={getItemTone(item)}
+      numberOfLines={1}
+      style={item.isDone && styles.done}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** Most words are wider than a shared column, so the title runs from top to bottom. */
+function VerticalTitle({
+  item,
+  height,
+}: {
+  item: CalendarItem;
+  height: number;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.verticalTitleFrame, { height }]}>
+      <View style={[styles.verticalTitle, { width: height }]}>
+        <TitleLine item={item} text={item.title} />
+      </View>
     </View>
   );
 }

@@ -24,7 +24,8 @@ export const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   compact: {
-    paddingHorizontal: 2,
+    paddingLeft: 2,
+    paddingRight: 0,
     paddingTop: 2,
     borderWidth: 1,
     borderRadius: COMPACT_RADIUS,
@@ -41,10 +42,9 @@ export const useStyles = createStyles(({ colors }) => ({
   dragged: { boxShadow: SHADOWS.floating },
   title: { flexShrink: 1, fontWeight: '700' },
   caption: { fontWeight: '500' },
-  /** Hides the lines that do not fit, because an ellipsis would take half of a line. */
-  titleFrame: { overflow: 'hidden' },
-  /** Wider than its block, so that no word is broken. */
-  clippedTitle: { minWidth: 3 * TOUCH_TARGET },
+  shared: { alignItems: 'center', paddingLeft: 0 },
+  verticalTitleFrame: { justifyContent: 'center' },
+  verticalTitle: { transform: [{ rotate: '90deg' }] },
   done: { textDecorationLine: 'line-through' },
   badge: {
     position: 'absolute',
