@@ -40,6 +40,51 @@ def test_due_date(read_rows, text, language, expected):
     assert [str(row.date) for row in read_rows(f"task,Paint,,4,1,{text},{language},,,")] == [expected]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("every month starting Nov 15", "2027-01-15"),
+        ("every 2 weeks starting on 7 Dec at 10:30", "2027-01-18"),
+        ("every 3 months from Oct 1st", "2027-04-01"),
+        ("every day starting 1 Feb", "2027-02-01"),
+    ],
+)
+def test_start_without_a_year_is_in_the_nearest_year(read_rows, text, expected):
+    assert [str(row.date) for row in read_rows(f"task,Rent,,4,1,{text},en,,,")] == [expected]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("every 2 weeks starting 2026-12-07", "2027-01-18"),
+        ("every 3 months starting Nov 20 2026", "2027-02-20"),
+        ("every other tuesday starting 7 Dec 2026", "2027-01-19"),
+    ],
+)
+def test_interval_counts_from_a_past_start(read_rows, text, expected):
+    assert [str(row.date) for row in read_rows(f"task,Bins,,4,1,{text},en,,,")] == [expected]
+
+
+@pytest.mark.parametrize("text", ["every day", "every friday", "every 8th", "every day at 8am"])
+def test_repeat_keeps_todays_occurrence(read_rows, text):
+    assert [str(row.date) for row in read_rows(f"task,Rent,,4,1,{text},en,,,")] == ["2027-01-08"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("8 Jan 10:00", "10:00"),
+        ("every day 6:30", "06:30"),
+        ("Feb 6 5:00 PM", "17:00"),
+        ("every evening at 6:30", "18:30"),
+    ],
+)
+def test_time_uses_the_24_hour_clock_by_default(read_rows, text, expected):
+    [row] = read_rows(f"task,Run,,4,1,{text},en,,,")
+
+    assert f"{row.due.instant:%H:%M}" == expected
+
+
 def test_exclamation_mark_repeats_from_completion(read_rows):
     [row] = read_rows("task,Water,,4,1,every! 3 days,en,,,")
 
@@ -48,7 +93,12 @@ def test_exclamation_mark_repeats_from_completion(read_rows):
 
 @pytest.mark.parametrize(
     ("text", "language"),
-    [("after the move on Friday", "en"), ("jeden Montag", "de"), ("every 4 hours", "en")],
+    [
+        ("after the move on Friday", "en"),
+        ("jeden Montag", "de"),
+        ("every 4 hours", "en"),
+        ("every day at 8am and 8pm", "en"),
+    ],
 )
 def test_unread_date_is_kept_in_the_description(read_rows, text, language):
     [row] = read_rows(f"task,Paint,,4,1,{text},{language},,,")
@@ -63,10 +113,12 @@ def test_unread_date_is_kept_in_the_description(read_rows, text, language):
         ("every other tuesday", True),
         ("every day", False),
         ("every 15th", False),
-        ("every month starting 1 Feb", False),
+        ("every month starting 1 Feb", True),
+        ("every 2 weeks starting monday", True),
+        ("every month starting 1 Feb 2027", False),
     ],
 )
-def test_repeat_without_a_start_is_remarked(read_rows, text, expected):
+def test_repeat_without_a_full_start_date_is_remarked(read_rows, text, expected):
     [row] = read_rows(f"task,Rent,,4,1,{text},en,,,")
 
     assert ("guessed_start" in row.remarks) is expected
