@@ -91,12 +91,15 @@ DECLINED_STATUS = _compile_terms("""
 PENDING_TEXT = _compile_terms("^pending ?[-:*], ^(pos authori[sz]ation|authori[sz]ation only)>")
 OWN_TRANSFER_TYPES = _split_terms("""
     pot transfer, internal transfer, acct_xfer, exchange, general currency conversion, general withdrawal,
-    credit card payment, credit card payments, umbuchung, giroconto, virement interne, przelew własny""")
+    standard transfer, credit card payment, credit card payments, umbuchung, giroconto, virement interne,
+    przelew własny""")
 OWN_TRANSFER_TEXT = _compile_phrases("""
     to (my |[a-z]{3} )?(savings?|saver|isa account|own account|credit card)>, transfer to (sav|chk|checking)>,
     between (my |own |your )?accounts, ^(internal|own account) transfer, ^exchanged to [a-z]{3}$,
-    credit (card|crd) (bill|autopay|repayment|e?pay(ment)?>(?! (to|at)>)), ^payment to .* card ending,
-    ^(american express|amex|barclaycard|mbna)>(?!.*(travel|fee)), crcardpmt, applecard gsbank,
+    ^to (pocket [a-z]{3}|investment account)>, ^to .+ (savings|vault|cash funds)$, ^pocket withdrawal$,
+    credit crd$, credit (card|crd) (bill|autopay|repayment|e?pay(ment)?>(?! (to|at)>)), crcardpmt,
+    ^payment to .* card ending, applecard gsbank,
+    ^(american express|amex|barclaycard|mbna)>(?!.*(travel|fee)),
     ^(discover|citi|citi card|capital one) (e-payment|autopay|(online |mobile )?(payment|pmt)),
     kreditkartenabrechnung, ^umbuchung>, <(auf|an) (tagesgeld|sparkonto), virement interne, <vers livret,
     entre (mis |sus )?cuentas, cuenta propia, <(pago|liquidación) (de )?tarjeta de crédito, giroconto,
