@@ -13,7 +13,7 @@ export function DoubleCountBanner({ rows }: { rows: PreviewRow[] }) {
   return (
     <Banner
       title={`${formatCount(expenses.length, 'payment')} may count twice`}
-      message={`Personal also has ${describeRecords(expenses)}. After this import, delete any double there, or undo its statement and import that again.`}
+      message={`Personal also has ${describeRecords(expenses)}. After this import, delete any double there. If you haven’t edited them, you can instead undo their statement and import it again.`}
     />
   );
 }
