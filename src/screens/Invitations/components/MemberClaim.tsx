@@ -21,7 +21,7 @@ export function MemberClaim({ members, value, onChange }: MemberClaimProps) {
     <>
       <SectionHeader title="Are you one of these?" />
       <Text variant="caption" color="muted">
-        What has been recorded under that name becomes yours.
+        That person’s expenses and balance become yours. This can’t be undone.
       </Text>
       <RowCard>
         {members.map(({ id, name }) => (

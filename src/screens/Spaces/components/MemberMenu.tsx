@@ -29,7 +29,7 @@ export function MemberMenu({
     return (
       <ConfirmDialog
         title={`Remove ${member.name}?`}
-        message="They lose access to this space until someone invites them again. Their expenses and their balance stay."
+        message="Their expenses and their balance stay, but they’ll need a new invitation. Invite links to this space stop working too."
         confirmLabel="Remove"
         onConfirm={toggleMembership}
         onCancel={onClose}
