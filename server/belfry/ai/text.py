@@ -11,6 +11,7 @@ from belfry.core.schemas import MAX_TITLE_LENGTH
 Span = tuple[int, int]
 
 MASK = "\N{FULL BLOCK}"
+"""Replaces each claimed character. The examples beside patterns show claimed text in [brackets]."""
 EDGE_CHARACTERS = " ,.;:!?-@\N{EN DASH}\N{EM DASH}"
 DANGLING_WORDS_PATTERN = re.compile(
     r"^(?:(?:and|then|please|pls|to|that|about|abt|of|for)\b(?!['-])[ ,:]*)+"
@@ -39,9 +40,14 @@ ASCII_SPELLINGS = {
 }
 
 
-def compile_words(pattern: str) -> re.Pattern[str]:
-    """Compile a case-insensitive pattern that matches whole words only."""
-    return re.compile(rf"(?<!\w)(?:{pattern})(?!\w)", re.IGNORECASE)
+def join_alternatives(*alternatives: str) -> str:
+    """Return a non-capturing group that tries `alternatives` in order."""
+    return f"(?:{'|'.join(alternatives)})"
+
+
+def compile_words(*alternatives: str) -> re.Pattern[str]:
+    """Compile a case-insensitive pattern that matches any of `alternatives` as whole words."""
+    return re.compile(rf"(?<!\w){join_alternatives(*alternatives)}(?!\w)", re.IGNORECASE)
 
 
 def normalize_punctuation(text: str) -> str:

@@ -17,3 +17,4 @@ def read_word_pattern(name: str) -> str:
 STOP_WORDS = frozenset(read_word_list("stop_words").split())
 ACTION_VERB = read_word_pattern("action_verbs")
 EXCEPTION = "(?:except|excluding|apart from|other than)"
+QUESTION_WORD = "(?:what|when|where|which|who|why|how)"

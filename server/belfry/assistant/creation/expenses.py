@@ -8,7 +8,16 @@ from belfry.ai.context import NamedRecord
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import find_names
-from belfry.ai.text import MASK, Span, build_title, compile_words, mask_matches, mask_outside, mask_spans
+from belfry.ai.text import (
+    MASK,
+    Span,
+    build_title,
+    compile_words,
+    join_alternatives,
+    mask_matches,
+    mask_outside,
+    mask_spans,
+)
 from belfry.assistant.cards import ExpenseCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.extractors.amounts import CURRENCY, find_amounts
@@ -36,30 +45,53 @@ NOT_SPENT = (
     r"|income|cashback|rebate|winnings|returned|cancell?ed|are|apparently|earned|received|saved|won|sold"
     r"|found|borrowed)\b"
 )
+SPENDING_ACTION = join_alternatives(
+    r"(?:i|we)(?:'ve)?(?: just| only| had to)? \w+(?: out| up)?",  # "I had to fork out"
+    r"(?:\w+ed|blew)(?: out)?",  # "splashed out"
+)
+EXPENSE_NOUN = f"(?:an?{WORD_SEPARATOR})?(?:new )?(?:expense|payment|purchase|spend)"
+EXPENSE_REQUEST = join_alternatives(
+    f"(?:(?:{CREATION_VERB}|track){WORD_SEPARATOR})?{EXPENSE_NOUN}(?: of)?",  # "add an expense of"
+    "(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?",  # "put down"
+)
+SPENDING_VERB = r"(?:spent|spnt|paid|payed|bought|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))"
 FRAME_PATTERN = compile_words(
-    rf"^\W*(?![^{MASK}]*\b{NOT_SPENT})(?:(?:i|we)(?:'ve)?(?: just| only| had to)? \w+(?: out| up)?"
-    rf"|(?:\w+ed|blew)(?: out)?)(?= {MASK}+ (?:on|for|at|in|down) )|^\W*"
-    rf"(?:(?:(?:{CREATION_VERB}|track){WORD_SEPARATOR})?(?:an?{WORD_SEPARATOR})?(?:new )?(?:expense|payment"
-    r"|purchase|spend)(?: of)?|(?:add|log|record|track|put|note|charge|(?:i )?gave)(?: down| in| that)?)"
-    r"|(?:(?:i|we)(?:'?ve| have)? )?(?:just )?(?:spent|spnt|paid|payed|bought"
-    r"|(?<![\w,] )(?:got|grabbed|dropped|had)|(?<=i )(?:got|had))(?: about| around)?"
-    r"|(?:(?:it|that|which|they) )?(?:cost(?:s|ed)?(?: me| us)?|was|were|came to|set me back)|(?:in )?total"
-    r"|altogether|(?:to|in) my (?:expenses|spending)|as an expense|(?:log|add|record) (?:it|that)"
-    rf"|(?:for|of|at|about|an?|another|on)(?= {MASK})"
+    # "splashed out [40] on shoes"
+    rf"^\W*(?![^{MASK}]*\b{NOT_SPENT}){SPENDING_ACTION}(?= {MASK}+ (?:on|for|at|in|down) )",
+    rf"^\W*{EXPENSE_REQUEST}",
+    f"(?:(?:i|we)(?:'?ve| have)? )?(?:just )?{SPENDING_VERB}(?: about| around)?",  # "I just spent about"
+    "(?:(?:it|that|which|they) )?(?:cost(?:s|ed)?(?: me| us)?|was|were|came to|set me back)",  # "it cost me"
+    "(?:in )?total|altogether",
+    "(?:to|in) my (?:expenses|spending)|as an expense",
+    "(?:log|add|record) (?:it|that)",
+    f"(?:for|of|at|about|an?|another|on)(?= {MASK})",  # "lunch for [12]"
 )
 DEADLINE_PATTERN = compile_words(rf"(?:by|before|until|till) (?:the )?(?:\d\w*|{DAY_WORD})")
 LEADING_WORDS_PATTERN = re.compile(r"^(?:\W*\b(?:on|for|at|in|an?|the|some)(?= ))+", re.IGNORECASE)
 ITEM_SEPARATOR_PATTERN = re.compile(r",? and (?:then )?|, | plus ", re.IGNORECASE)
 PRICE_END_PATTERN = re.compile(r"\W*$| (?:on|for|at) ", re.IGNORECASE)
+MARKED_AMOUNT = join_alternatives(
+    rf"{CURRENCY} ?\d[\d.,]*",  # "£5"
+    rf"\d[\d.,]* ?(?:{CURRENCY}|%)",  # "10%"
+    r"\d+\.\d\d",  # "2.50"
+)
+NOT_AFTER_LINKING_WORD = "(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and )"
+MONEY_DETAIL = join_alternatives(
+    r"(?:plus|minus|or) (?:an? )?\d+|\d+ or",  # "plus 3"
+    r"i|we|he|she|they|(?:the )?\w+ of us",  # "the three of us"
+    rf"(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)",  # "Ana owes"
+    "half(?! an? | term| pint)",
+    "(?:flat|house|room) ?mates?|everyone|joint|kitty|ways|my share",
+    "grand|hundred|thousand|million|dollars|euros|pounds(?! of)",
+    "(?:a|per) (?:week|month|year)",
+    rf"(?<={MASK} )\d\d(?= (?:on|for|at) |\W*$)",  # "[12] 50 on lunch"
+    NOT_SPENT,
+    rf"{NOT_AFTER_LINKING_WORD}{NAME}(?=\W*$| {MASK})(?!')",  # "taxi Ana [12]"
+)
 # Words about a second amount, a share or a payer that did not reach a field.
 UNREAD_MONEY_PATTERN = compile_words(
-    r"(?:(?:plus|minus|and|with|including) (?:an? )?)?"
-    rf"(?:{CURRENCY} ?\d[\d.,]*|\d[\d.,]* ?(?:{CURRENCY}|%)|\d+\.\d\d)(?: tip| off)?"
-    r"|(?:(?:plus|minus|or) (?:an? )?\d+|\d+ or|i|we|he|she|they|(?:the )?\w+ of us"
-    rf"|(?:{NAME} |\w+ )?(?:owes?|pays?|refund(?:ed)?)|half(?! an? | term| pint)|(?:flat|house|room) ?mates?"
-    r"|everyone|joint|kitty|ways|my share|grand|hundred|thousand|million|dollars|euros|pounds(?! of)"
-    rf"|(?:a|per) (?:week|month|year)|(?<={MASK} )\d\d(?= (?:on|for|at) |\W*$)|{NOT_SPENT}"
-    rf"|(?<!for )(?<!with )(?<!to )(?<!from )(?<!at )(?<!and ){NAME}(?=\W*$| {MASK})(?!'))\b{REST_OF_CLAUSE}"
+    f"(?:(?:plus|minus|and|with|including) (?:an? )?)?{MARKED_AMOUNT}(?: tip| off)?",  # "plus a 10% tip"
+    rf"{MONEY_DETAIL}\b{REST_OF_CLAUSE}",
 )
 
 

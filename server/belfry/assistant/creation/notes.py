@@ -1,7 +1,7 @@
 import re
 from uuid import uuid4
 
-from belfry.ai.text import build_title, capitalize_first
+from belfry.ai.text import build_title, capitalize_first, join_alternatives
 from belfry.assistant.cards import NoteCard
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.parsing.state import ParseState
@@ -13,26 +13,42 @@ OPENING = (
     r"(?:new |quick )?"
 )
 NAMING = "(?:called|titled|named|with the title)"
+LIST_NOUN = "(?:check)?list"
+LIST_HEADING = join_alternatives(
+    f"{LIST_NOUN} {NAMING} (?P<name>[^:,]+?)(?=[:,]| with |$)",  # "list called Camping:"
+    rf"(?P<title>(?:\w+ ){{0,2}}?{LIST_NOUN}(?: (?:for|of) [^:,]+?(?=:| with | - |$))?)",  # "packing list"
+)
 LIST_PATTERN = re.compile(
-    rf"{OPENING}(?!note)(?:(?:check)?list {NAMING} (?P<name>[^:,]+?)(?=[:,]| with |$)"
-    r"|(?P<title>(?:\w+ ){0,2}?(?:check)?list(?: (?:for|of) [^:,]+?(?=:| with | - |$))?))"
-    r"(?: with| of)?\b[:,\s-]*(?P<items>.*?)(?: on it| please)?$",
+    rf"{OPENING}(?!note){LIST_HEADING}(?: with| of)?\b[:,\s-]*(?P<items>.*?)(?: on it| please)?$",
     re.IGNORECASE | re.DOTALL,
 )
-LEAD_IN_PATTERN = re.compile(
-    rf"{OPENING}"
-    r"(?:(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?(?: to self| this down| down| this)?|memo"
-    r"|(?:write|jot)(?: this| that| it)? down|jot|remember(?: this)?|(?:save|store|keep) this"
-    rf"|for (?:future reference|the record))\b(?: for me| for later| somewhere| please)?(?: (?:{NAMING}"
-    r"|about(?=[^:,\n]{1,30}: )) (?P<title>[^:,\n]+?)(?=[:,\n]| saying | with | that says | - |$))?[:,\s-]*"
-    r"(?:(?:that says|that|saying|about|of|with(?: the (?:text|body))?):? )?"
-    rf"|^{POLITE_PREFIX}(?:add|put|save) (?=.* (?:to|in) (?:my )?notes\W*$)",
-    re.IGNORECASE,
+NOTE_REQUEST = join_alternatives(
+    # "this to my notes"
+    "(?:this |that )?(?:(?:to|in|for|as) (?:my |a )?)?notes?(?: to self| this down| down| this)?",
+    "memo",
+    "(?:write|jot)(?: this| that| it)? down|jot",
+    "remember(?: this)?|(?:save|store|keep) this",
+    "for (?:future reference|the record)",
+)
+TITLE_MARKER = rf"(?:{NAMING}|about(?=[^:,\n]{{1,30}}: ))"  # "about the boiler: serviced in May"
+TITLE = r"(?P<title>[^:,\n]+?)(?=[:,\n]| saying | with | that says | - |$)"
+BODY_MARKER = "(?:that says|that|saying|about|of|with(?: the (?:text|body))?):?"
+LEAD_IN = join_alternatives(
+    # "add a note called Boiler saying serviced in May"
+    rf"{OPENING}{NOTE_REQUEST}\b(?: for me| for later| somewhere| please)?"
+    rf"(?: {TITLE_MARKER} {TITLE})?[:,\s-]*(?:{BODY_MARKER} )?",
+    # "put the gate code in my notes"
+    rf"^{POLITE_PREFIX}(?:add|put|save) (?=.* (?:to|in) (?:my )?notes\W*$)",
+)
+LEAD_IN_PATTERN = re.compile(LEAD_IN, re.IGNORECASE)
+NOTE_PRONOUN = "(?:that|this|it)"
+CLOSING_REQUEST = join_alternatives(
+    f"(?:note|write|jot) {NOTE_PRONOUN} down",
+    f"(?:make a note of|note) {NOTE_PRONOUN}",
+    f"(?:save|add) {NOTE_PRONOUN} as a note",
 )
 CLOSING_PATTERN = re.compile(
-    r"(?: (?:to|in) (?:my )?notes|[ ,.-]+(?:(?:note|write|jot) (?:that|this|it) down"
-    r"|(?:make a note of|note) (?:that|this|it)|(?:save|add) (?:that|this|it) as a note))(?: please)?\W*$",
-    re.IGNORECASE,
+    rf"(?: (?:to|in) (?:my )?notes|[ ,.-]+{CLOSING_REQUEST})(?: please)?\W*$", re.IGNORECASE
 )
 
 

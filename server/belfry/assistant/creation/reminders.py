@@ -6,7 +6,7 @@ from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeats import REPEAT_ADVERB, find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
 from belfry.ai.names import find_names
-from belfry.ai.text import MASK, compile_words
+from belfry.ai.text import MASK, compile_words, join_alternatives
 from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
@@ -19,17 +19,29 @@ from belfry.assistant.extractors.titles import require_title
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME, tag_names
 from belfry.assistant.parsing.unused_words import KEEP_ANSWER, is_kept_in_title
-from belfry.assistant.parsing.vocabulary import CLAUSE_END, FINITE_VERB, REQUEST, SUBJECT, WORD_SEPARATOR
+from belfry.assistant.parsing.vocabulary import (
+    CLAUSE_END,
+    FINITE_VERB,
+    OBJECT_PRONOUN,
+    REQUEST,
+    SUBJECT,
+    TEXT_END,
+    WORD_SEPARATOR,
+)
 from belfry.reminders.schemas import ReminderFields, TimeSlot
 
 DEFAULT_ESCALATION_MINUTES = ReminderFields.model_fields["escalation_minutes"].default
 TITLE_QUESTION = "What should the reminder say?"
+SEND_REQUEST = f"(?:{REQUEST}|send)"
 REQUEST_PATTERN = compile_words(
-    rf"^\W*(?:(?:{REQUEST}|send)(?: me)?{WORD_SEPARATOR})?(?:an?|another)"
-    rf"(?={WORD_SEPARATOR}(?:\w+ ){{0,3}}{NOTICE}\b)"
-    rf"|(?<=[,{MASK}] )(?:{REQUEST}|send)(?: me)? an?(?={WORD_SEPARATOR}(?:\w+ )?reminder)"
-    rf"|^\W*(?:{REQUEST}|send)(?= (?:\w+ )?(?:reminder|alarm))|^\W*{REQUEST} an(?= alarm)"
-    rf"|(?<={MASK} )an?(?= (?:\w+ )?{NOTICE}\b)"
+    # "send me a quick reminder"
+    rf"^\W*(?:{SEND_REQUEST}(?: me)?{WORD_SEPARATOR})?(?:an?|another)"
+    rf"(?={WORD_SEPARATOR}(?:\w+ ){{0,3}}{NOTICE}\b)",
+    # "[tomorrow] set a reminder"
+    rf"(?<=[,{MASK}] ){SEND_REQUEST}(?: me)? an?(?={WORD_SEPARATOR}(?:\w+ )?reminder)",
+    rf"^\W*{SEND_REQUEST}(?= (?:\w+ )?(?:reminder|alarm))",  # "set daily reminder"
+    rf"^\W*{REQUEST} an(?= alarm)",  # "set an alarm"
+    rf"(?<={MASK} )an?(?= (?:\w+ )?{NOTICE}\b)",  # "[give Dad] a nudge"
 )
 NOTICE_PATTERN = re.compile(
     rf"(?:{WORD_SEPARATOR}(?:new|quick|little|gentle|recurring|repeating|wake.up))*"
@@ -37,13 +49,20 @@ NOTICE_PATTERN = re.compile(
     r"(?: set(?: up)?)?",
     re.IGNORECASE,
 )
+LEAD_IN = join_alternatives(
+    "please|pls|sometime|at some point|later(?: on)?|again|reminders?",
+    f"{REQUEST} an?{TEXT_END}",  # "set a [reminder]"
+    "(?:that )?say(?:s|ing)|to say|re",
+    f"(?<={MASK} )2{NOT_A_QUANTITY}",  # "[remind me] 2 call"
+    "(?:i )?(?:don'?t|do not|mustn'?t|must not|can'?t) forget",
+    "(?:i (?:need to|must) )?remember",
+    "(?:that )?i (?:need to|have to|must|should)",
+)
+UNTIL_ANSWERED = r"until (?:i|he|she|they) (?:confirm|answer|repl|respond|do(?:es)? it)\w*"
 LEAD_IN_PATTERN = compile_words(
-    rf"^\W*(?:(?:please|pls|sometime|at some point|later(?: on)?|again|reminders?|{REQUEST} an?(?=\W*$)"
-    rf"|(?:that )?say(?:s|ing)|to say|re|(?<={MASK} )2{NOT_A_QUANTITY}"
-    r"|(?:i )?(?:don'?t|do not|mustn'?t|must not|can'?t) forget|(?:i (?:need to|must) )?remember"
-    r"|(?:that )?i (?:need to|have to|must|should))\b\W*)+(?<=\w)"
-    r"|(?:and )?(?:keep \w+(?: me| him| her| them)? )?until (?:i|he|she|they) "
-    rf"(?:confirm|answer|repl|respond|do(?:es)? it)\w*|(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})"
+    rf"^\W*(?:{LEAD_IN}\b\W*)+(?<=\w)",  # "please, I must remember"
+    rf"(?:and )?(?:keep \w+(?: {OBJECT_PRONOUN})? )?{UNTIL_ANSWERED}",  # "keep calling him until he answers"
+    f"(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})",  # "can you [remind me]"
 )
 MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that|for|of|re) \w", re.IGNORECASE)
 # Words between the recipient and "to" that no extractor read: "remind me soonish to call".

@@ -2,7 +2,7 @@ from datetime import date, time
 from uuid import uuid4
 
 from belfry.ai.dates.parser import DatePhrase
-from belfry.ai.text import compile_words
+from belfry.ai.text import compile_words, join_alternatives
 from belfry.assistant.cards import TaskCard
 from belfry.assistant.extractors.schedules import claim_schedule, reject_several_times
 from belfry.assistant.extractors.titles import SENTENCE_OPENING_PATTERN, claim_action_frame, require_title
@@ -11,13 +11,25 @@ from belfry.assistant.parsing.vocabulary import CLAUSE_END, TASK_NOUN
 from belfry.planner.tasks.models import TaskPriority
 
 PRIORITY = "(?:pri(?:o|ority|orty|oirty)?)"
+PRIORITY_LINK = "(?:and|with|as|at|it'?s|it is|this is|that'?s|(?:make|mark|flag|set)(?: it)?)"
+LOW_PRIORITY = join_alternatives(
+    f"low(?:est)?[ -]{PRIORITY}|{PRIORITY}:? low",
+    r"not (?:\w+ )?(?:urgent|important|a priority)",  # "not very urgent"
+    "no (?:rush|hurry)|p3",
+)
+MEDIUM_PRIORITY = f"(?:(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
+# Position separates these from a title's own words: "post important letters".
+HIGH_PRIORITY = join_alternatives(
+    f"(?:high(?:est)?|top|hi)[ -]{PRIORITY}|{PRIORITY}:? high",
+    "asap|p1|urgently",
+    # "call the bank, very important"
+    f"(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))",
+    "(?:^|(?<=task )|(?<=do )|(?<=: ))urgent",  # "task: urgent call the bank"
+)
+# "and mark it as high priority"
 PRIORITY_PATTERN = compile_words(
-    r"(?:(?:and|with|as|at|it'?s|it is|this is|that'?s|(?:make|mark|flag|set)(?: it)?) )*(?:(?<=s )an? )?"
-    rf"(?:(?P<low>low(?:est)?[ -]{PRIORITY}|{PRIORITY}:? low|not (?:\w+ )?(?:urgent|important|a priority)|no "
-    rf"(?:rush|hurry)|p3)|(?P<medium>(?:medium|normal|med)[ -]{PRIORITY}|{PRIORITY}:? (?:medium|normal)|p2)"
-    rf"|(?:high(?:est)?|top|hi)[ -]{PRIORITY}|{PRIORITY}:? high|asap|p1|urgently"
-    rf"|(?:very |really |super |quite )?(?:urgent|important)(?:{CLAUSE_END}|(?=:| -| task| to-?do))"
-    r"|(?:^|(?<=task )|(?<=do )|(?<=: ))urgent)"
+    f"(?:{PRIORITY_LINK} )*(?:(?<=s )an? )?"
+    f"(?:(?P<low>{LOW_PRIORITY})|(?P<medium>{MEDIUM_PRIORITY})|{HIGH_PRIORITY})"
 )
 FRAME_WORDS = "item|remember|meaning|keep"
 

@@ -8,7 +8,7 @@ from babel import Locale
 from babel.numbers import get_currency_name, get_decimal_symbol
 
 from belfry.ai.dates.vocabulary import MONTH, SPELLED_NUMBER, parse_small_number
-from belfry.ai.text import Span, compile_words, fold_text, mask_spans
+from belfry.ai.text import Span, compile_words, fold_text, join_alternatives, mask_spans
 from belfry.core.schemas import CURRENCY_CODES
 from belfry.money.expenses.money import get_exponent
 from belfry.money.expenses.schemas import MAX_AMOUNT
@@ -39,20 +39,33 @@ COMMON_CODES = (
 )
 CURRENCY = f"(?:{'|'.join(UNITS_BY_PATTERN)}|{COMMON_CODES}|(?-i:{'|'.join(sorted(CURRENCY_CODES))}))"
 CURRENCY_PATTERN = compile_words(CURRENCY)
+NUMBER = join_alternatives(
+    r"\d{1,3}(?: \d00)(?:[.,]\d\d)?",  # "1 200,50"
+    r"\d+(?:[.,]\d+)*",  # "1,200.50"
+    r"\.\d\d",  # ".50"
+)
+# These exclude a part of a code, a date, a time or a percentage: "B12", "3/4", "6:30", "6 pm", "10%".
+AMOUNT_START = r"(?<![\w.:/-])(?<!\d,)(?<!\w\()"
+AMOUNT_END = r"(?![\w%/]|[.,:-]\d| ?[ap]m\b)"
 AMOUNT_PATTERN = re.compile(
-    rf"(?<![\w.:/-])(?<!\d,)(?<!\w\()(?:(?P<prefix>{CURRENCY}) ?)?"
-    r"(?P<number>\d{1,3}(?: \d00)(?:[.,]\d\d)?|\d+(?:[.,]\d+)*|\.\d\d)(?P<thousands>k)?"
-    rf"(?: ?(?P<suffix>{CURRENCY})(?!\d))?(?![\w%/]|[.,:-]\d| ?[ap]m\b)",
+    f"{AMOUNT_START}(?:(?P<prefix>{CURRENCY}) ?)?(?P<number>{NUMBER})(?P<thousands>k)?"
+    rf"(?: ?(?P<suffix>{CURRENCY})(?!\d))?{AMOUNT_END}",
     re.IGNORECASE,
 )
 CURRENCY_EVIDENCE = 3
 VALUES_BY_NOTE_NAME = {"fiver": 5, "tenner": 10}
+SPOKEN_HUNDREDS = f"(?P<hundred>(?:a|(?P<hundreds>{SPELLED_NUMBER})) hundred (?:and )?)"
+SPOKEN_UNITS = rf"(?:(?P<units>\d{{1,6}}|{SPELLED_NUMBER}) |(?<=hundred ))(?<!\d \d\d\d )"
+SPOKEN_CURRENCY = "(?P<unit>pounds?|quid|euros?|dollars?|bucks?)"
+SPOKEN_CENTS = (
+    rf"(?: (?:and (?=\w+ ?(?:p|pence|cents)\b))?(?P<cents>\d\d|{SPELLED_NUMBER})(?: ?p| pence| cents)?"
+    rf"(?![.,:/%]\d| {MONTH}\b| days))"
+)
 SPOKEN_AMOUNT_PATTERN = compile_words(
-    rf"(?<![.,])(?=\w+ )(?P<hundred>(?:a|(?P<hundreds>{SPELLED_NUMBER})) hundred (?:and )?)?"
-    rf"(?:(?P<units>\d{{1,6}}|{SPELLED_NUMBER}) |(?<=hundred ))(?<!\d \d\d\d )"
-    r"(?P<unit>pounds?|quid|euros?|dollars?|bucks?)(?: (?:and (?=\w+ ?(?:p|pence|cents)\b))?"
-    rf"(?P<cents>\d\d|{SPELLED_NUMBER})(?: ?p| pence| cents)?(?![.,:/%]\d| {MONTH}\b| days))?"
-    rf"|(?<![.,])(?P<pence>\d\d?)(?:p| pence| cents)|(?:a )?(?P<note>{'|'.join(VALUES_BY_NOTE_NAME)})"
+    # "two hundred and five pounds fifty"
+    rf"(?<![.,])(?=\w+ ){SPOKEN_HUNDREDS}?{SPOKEN_UNITS}{SPOKEN_CURRENCY}{SPOKEN_CENTS}?",
+    r"(?<![.,])(?P<pence>\d\d?)(?:p| pence| cents)",  # "80p"
+    f"(?:a )?(?P<note>{'|'.join(VALUES_BY_NOTE_NAME)})",  # "a tenner"
 )
 PAYMENT_WORD_PATTERN = re.compile(
     r"\b(?:spent|paid|costs?(?: me| us)?|was|came to|split|log|owes me|is)(?: about| around)? $",

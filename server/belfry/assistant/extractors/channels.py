@@ -4,11 +4,11 @@ import re
 
 from belfry.ai.dates.durations import DURATION, parse_duration
 from belfry.ai.dates.vocabulary import DAY_WORD
-from belfry.ai.text import MASK, compile_words
+from belfry.ai.text import MASK, compile_words, join_alternatives
 from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.vocabulary import CLAUSE_END
+from belfry.assistant.parsing.vocabulary import CLAUSE_END, OBJECT_PRONOUN
 from belfry.core.protocols.channel_sender import Channel
 from belfry.reminders.schemas import MAX_ESCALATION_MINUTES, MIN_ESCALATION_MINUTES
 
@@ -25,19 +25,23 @@ CHANNEL_PATTERN = compile_words(
 )
 NOT_AFTER_TITLE_WORD = r"(?<!\bto )(?<!\bthe )(?<!\bhis )(?<!\bher )(?<!\bmy )"
 CHANNEL_PHRASE = rf"(?:(?:by|via|on|with) )?(?:an? )?{CHANNEL_WORD}"
-STEP = rf"(?:first |just |only )?{CHANNEL_PHRASE}(?: (?:me|him|her|them|us|it))?(?: first| only)?"
+STEP = f"(?:first |just |only )?{CHANNEL_PHRASE}(?: (?:{OBJECT_PRONOUN}|us|it))?(?: first| only)?"
 NEXT_STEP = rf"(?:,? (?:and then|and|then|followed by)|,| ?-?>| ?[&+/]) ?{STEP}"
 SEQUENCE_END = (
     rf"(?:{CLAUSE_END}|(?=:| (?:if|after|at|on|every|each|daily|this|next|{DAY_WORD}|to|about|that|instead"
     r"|in|with|and|but|please|\d\w*)\b))"
 )
+CHANNEL_PREPOSITION = "(?:by|via|over|through|using|use|on(?= wh?at)|(?:with|as)(?= an? ))"
+SEQUENCE = join_alternatives(
+    f"{CHANNEL_PREPOSITION} {STEP}(?:{NEXT_STEP}){{0,4}}",  # "by text"
+    f"{NOT_AFTER_TITLE_WORD}{STEP}(?:{NEXT_STEP}){{1,4}}",  # "text first, then call"
+    rf"(?:(?<=[,.] )|(?<=\()|^){STEP}(?:{CLAUSE_END}|(?= instead))",  # "pay rent (sms only)"
+    # "[at 8] and text him"
+    f"(?<={MASK} )(?:(?:and )?(?:then )?{CHANNEL_WORD} {OBJECT_PRONOUN}|then {CHANNEL_WORD})",
+)
 SEQUENCE_PATTERN = compile_words(
-    rf"(?:(?:and )?(?:send|do)(?: it| this)? (?:as )?)?"
-    rf"(?:(?:by|via|over|through|using|use|on(?= wh?at)|(?:with|as)(?= an? )) {STEP}(?:{NEXT_STEP}){{0,4}}"
-    rf"|{NOT_AFTER_TITLE_WORD}{STEP}(?:{NEXT_STEP}){{1,4}}"
-    rf"|(?:(?<=[,.] )|(?<=\()|^){STEP}(?:{CLAUSE_END}|(?= instead))"
-    rf"|(?<={MASK} )(?:(?:and )?(?:then )?{CHANNEL_WORD} (?:me|him|her|them)|then {CHANNEL_WORD}))"
-    rf"{SEQUENCE_END}|{CHANNEL_WORD}(?= remind)"
+    f"(?:(?:and )?(?:send|do)(?: it| this)? (?:as )?)?{SEQUENCE}{SEQUENCE_END}",  # "and send it by text"
+    f"{CHANNEL_WORD}(?= remind)",  # "a WhatsApp reminder"
 )
 # In "send the invoice by e-mail", the channel belongs to the title.
 SENDING_TITLE_PATTERN = re.compile(

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass, field
 
-from belfry.ai.text import Span, compile_words, mask_spans
+from belfry.ai.text import Span, compile_words, join_alternatives, mask_spans
 from belfry.assistant.context import KnownContact
 from belfry.assistant.extractors.channels import (
     CHANNEL_PHRASE,
@@ -17,32 +17,43 @@ from belfry.assistant.extractors.recipients import Recipients, read_people
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import PEOPLE, PERSON, TaggedText, tag_names
 from belfry.assistant.parsing.unused_words import build_unused_words_error
-from belfry.assistant.parsing.vocabulary import CLAUSE_END, NO_ANSWER
+from belfry.assistant.parsing.vocabulary import (
+    CLAUSE_END,
+    NO_ANSWER,
+    OBJECT_PRONOUN,
+    TEXT_END,
+    THIRD_PERSON_PRONOUN,
+)
 from belfry.contacts.backups import Backup
 from belfry.core.protocols.channel_sender import Channel
 
-TARGET = rf"(?:{PEOPLE}|him|her|them)"
-STEP = (
-    rf"(?:(?:(?:try|send|use|escalate to|follow up) )?{CHANNEL_PHRASE}(?: {TARGET})?(?: first)?"
-    r"|(?:tell|alert|notify|let|message|contact|ping|warn|inform|try|send|give"
-    rf"|(?:escalate|send|pass)(?: it)? to) {TARGET}(?: know)?(?: {CHANNEL_PHRASE})?)\b"
+TARGET = f"(?:{PEOPLE}|{THIRD_PERSON_PRONOUN})"
+CONTACTING_VERB = join_alternatives(
+    "tell|alert|notify|let|message|contact|ping|warn|inform|try|send|give",
+    "(?:escalate|send|pass)(?: it)? to",
 )
+# "try calling him"
+CHANNEL_STEP = f"(?:(?:try|send|use|escalate to|follow up) )?{CHANNEL_PHRASE}(?: {TARGET})?(?: first)?"
+PERSON_STEP = f"{CONTACTING_VERB} {TARGET}(?: know)?(?: {CHANNEL_PHRASE})?"  # "let Ana know by text"
+STEP = rf"(?:{CHANNEL_STEP}|{PERSON_STEP})\b"
 STEPS = rf"{STEP}(?:(?:,? (?:and then|and|then)|,) (?:{STEP}|{PERSON})){{0,4}}(?: instead| too| as well)?"
 WAIT = rf"(?:,? {DELAY})?"
 BACKUP = r"back[ -]?ups?(?: contacts?)?"
-FALLBACK_PATTERNS = [
-    compile_words(pattern)
-    for pattern in [
-        r"(?:(?:and|but|then) )*"
-        rf"(?:{NOT_AFTER_TITLE_WORD}(?P<leading_steps>{STEPS}){WAIT}(?P<pause>[,.]|,? and)? )?"
-        rf"(?:{NO_ANSWER}|otherwise){WAIT}(?:,? (?:and |then |please )*(?P<steps>{STEPS}){WAIT})?",
-        rf"(?<=, )(?:and )?then (?P<steps>{CHANNEL_PHRASE}(?: me| him| her| them)?){WAIT}(?=\W*$)",
-        rf"(?:(?:and|with|make|use|put|add|set) )*(?P<steps>{PEOPLE})(?: down)?(?: as| is| are| am)? "
-        rf"(?:the |a |his |her )?{BACKUP}",
-        rf"(?:(?:and|with) )?(?:{BACKUP}(?::| is| are)?|escalat(?:e|ing) to) "
-        rf"(?P<steps>{PEOPLE}(?:,? then {PERSON})?|{CHANNEL_PHRASE}){CLAUSE_END}",
-    ]
+LEADING_STEPS = f"(?:{NOT_AFTER_TITLE_WORD}(?P<leading_steps>{STEPS}){WAIT}(?P<pause>[,.]|,? and)? )"
+TRAILING_STEPS = f"(?:,? (?:and |then |please )*(?P<steps>{STEPS}){WAIT})"
+FALLBACK_FORMS = [
+    # "call me if he doesn't answer", "if no reply after 10 minutes, tell Ana"
+    f"(?:(?:and|but|then) )*{LEADING_STEPS}?(?:{NO_ANSWER}|otherwise){WAIT}{TRAILING_STEPS}?",
+    # "by text, then call him"
+    f"(?<=, )(?:and )?then (?P<steps>{CHANNEL_PHRASE}(?: {OBJECT_PRONOUN})?){WAIT}{TEXT_END}",
+    # "with Ana as his backup"
+    f"(?:(?:and|with|make|use|put|add|set) )*(?P<steps>{PEOPLE})(?: down)?(?: as| is| are| am)? "
+    f"(?:the |a |his |her )?{BACKUP}",
+    # "backup: Ana then me", "escalate to a call"
+    f"(?:(?:and|with) )?(?:{BACKUP}(?::| is| are)?|escalat(?:e|ing) to) "
+    f"(?P<steps>{PEOPLE}(?:,? then {PERSON})?|{CHANNEL_PHRASE}){CLAUSE_END}",
 ]
+FALLBACK_PATTERNS = [compile_words(form) for form in FALLBACK_FORMS]
 STEP_PATTERN = compile_words(f"{STEP}|{PERSON}")
 DELAY_PATTERN = compile_words(DELAY)
 

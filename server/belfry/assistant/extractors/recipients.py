@@ -7,7 +7,7 @@ from difflib import get_close_matches
 
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import NameMatch, RecordT, match_name
-from belfry.ai.text import MASK, Span, compile_words, mask_matches
+from belfry.ai.text import MASK, Span, compile_words, join_alternatives, mask_matches
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.context import KnownContact
 from belfry.assistant.extractors.channels import CHANNEL_WORD, list_channels
@@ -21,57 +21,90 @@ from belfry.assistant.parsing.tagging import (
     TaggedText,
     tag_names,
 )
-from belfry.assistant.parsing.vocabulary import CLAUSE_END, REMIND, remove_filler
+from belfry.assistant.parsing.vocabulary import (
+    CLAUSE_END,
+    OBJECT_PRONOUN,
+    REMIND,
+    THIRD_PERSON_PRONOUN,
+    remove_filler,
+)
 from belfry.core.protocols.channel_sender import Channel
 
-UNKNOWN_PERSON = (
-    rf"(?!(?:to|about|that|of|at|on|in|by|via|for|every|each|daily|next|this|later|again|{DAY_WORD}|please"
-    rf"|then|and|i|an?|up|out|off|both|just|only|also|n|{CHANNEL_WORD})\b)(?:(?:my|the|our) )?[^\W\d][\w-]*\b"
-    r"(?!')"
+NON_NAME_WORD = join_alternatives(
+    "to|about|that|of|at|on|in|by|via|for",
+    f"every|each|daily|next|this|later|again|{DAY_WORD}",
+    "please|then|and|i|an?|up|out|off|both|just|only|also|n",
+    CHANNEL_WORD,
 )
+UNKNOWN_PERSON = rf"(?!{NON_NAME_WORD}\b)(?:(?:my|the|our) )?[^\W\d][\w-]*\b(?!')"  # "my neighbour"
 ANYONE = (
     rf"(?P<people>(?:{PEOPLE}|{UNKNOWN_PERSON})(?:{PERSON_SEPARATOR}{PERSON}| and {UNKNOWN_PERSON}){{0,20}})"
 )
 KNOWN_PEOPLE = f"(?P<people>{PEOPLE})"
 NOTICE = rf"(?:reminder|nudge|alert|message|heads.up|ping|shout|buzz|{CHANNEL_WORD})"
 PURPOSE_PATTERN = compile_words(
-    rf"(?:to|and) (?:{REMIND}|tell) (?:me|him|her|them)|(?:reminding|telling) (?:me|him|her|them)"
+    f"(?:to|and) (?:{REMIND}|tell) {OBJECT_PRONOUN}",  # "to remind him"
+    f"(?:reminding|telling) {OBJECT_PRONOUN}",
 )
+# After "to", a verb opens the title: "remind me to tell Dad".
+NOT_AFTER_TO = "(?<!to )"
+WISH = "i(?: want| need|'?d like| would like)"
+AFTER_MESSAGE_NOUN = join_alternatives(
+    *(f"(?<={noun} )" for noun in ["reminder", "reminders", "nudge", "message", "text", "whatsapp", "sms"])
+)
+MUST_BE_REMINDED = (
+    "(?:(?:needs?|has|have|wants?|should|must|is) )?(?:to )?"
+    "(?:(?:be |gets? )?(?:reminded|notified|nudged|texted|told)|reminding)"
+)
+MUST_RECEIVE = "(?:(?:needs to|should|must|to) )?(?:gets?|have|needs?|wants?|receives?)"
+ENSURING_VERB = "(?:make sure|ensure|help|don'?t let)"
+REMEMBERING_VERB = "(?:remembers?|(?:do(?:es)?n'?t )?forget)"
+NOTIFYING_VERB = "(?:tell|ping|nudge|notify|alert|nag(?:ging)?|bug|prompt|buzz|warn|poke|pester)"
+WRITING_VERB = f"(?:(?!call|ring|phone){CHANNEL_WORD}|message|msg|ask|get)"
+SECOND_CHANNEL = f"(?:,? (?:and|then) {CHANNEL_WORD})"
+BEFORE_MESSAGE = r"(?= (?:i|we|happy|good|please)\b|.*(?: to | that | saying | every | reminding |: ))"
 # "Call Dad" and "email Ana about the lease" are titles, so those verbs need a message after the name.
-ADDRESS_PATTERNS = [
-    compile_words(pattern)
-    for pattern in [
-        rf"(?:keep |make sure (?:to|you) )?{REMIND}(?:ing)? {ANYONE}",
-        rf"(?<!to )(?:send|give|set|drop|shoot) {ANYONE}(?= an? (?:\w+ ){{0,2}}{NOTICE}\b)",
-        rf"(?:(?<=reminder )|(?<=reminders )|(?<=nudge )|(?<=message )|(?<=text )|(?<=whatsapp )|(?<=sms ))"
-        rf"(?:for|to) {KNOWN_PEOPLE}",
-        rf"for {KNOWN_PEOPLE}(?= to | that | about |:)",
-        rf"(?<=reminder )for {ANYONE}(?= to )",
-        rf"(?:i(?: want| need|'?d like| would like) |can |could |have |make sure (?:that )?)?{KNOWN_PEOPLE} "
-        r"(?:(?:needs?|has|have|wants?|should|must|is) )?(?:to )?"
-        r"(?:(?:be |gets? )?(?:reminded|notified|nudged|texted|told)|reminding)",
-        rf"(?:i(?: want| need|'?d like| would like) |can |could |make sure )?{KNOWN_PEOPLE} "
-        r"(?:(?:needs to|should|must|to) )?(?:gets?|have|needs?|wants?|receives?)"
-        rf"(?= an? (?:\w+ )?(?!call){NOTICE}\b)",
-        rf"(?<!to )(?:make sure|ensure|help|don'?t let) (?:that )?{KNOWN_PEOPLE}"
-        r"(?: remembers?| (?:do(?:es)?n'?t )?forget)?",
-        r"(?<!to )(?:keep )?(?:tell|ping|nudge|notify|alert|nag(?:ging)?|bug|prompt|buzz|warn|poke|pester) "
-        rf"{ANYONE}",
-        rf"(?<!to )let {ANYONE} know",
-        rf"(?<!to )(?:{CHANNEL_WORD}|message|msg)(?:,? (?:and|then) {CHANNEL_WORD})? (?=me\b){KNOWN_PEOPLE}",
-        rf"(?<!to )(?:(?!call|ring|phone){CHANNEL_WORD}|message|msg|ask|get)"
-        rf"(?:,? (?:and|then) {CHANNEL_WORD})? {KNOWN_PEOPLE}"
-        r"(?= (?:i|we|happy|good|please)\b|.*(?: to | that | saying | every | reminding |: ))",
-        rf"(?<!to ){CHANNEL_WORD} {KNOWN_PEOPLE}(?=.* (?:to|and) {REMIND} (?:him|her|them)\b)",
-    ]
+ADDRESS_FORMS = [
+    # "keep reminding Dad"
+    f"(?:keep |make sure (?:to|you) )?{REMIND}(?:ing)? {ANYONE}",
+    # "send Dad a quick text"
+    rf"{NOT_AFTER_TO}(?:send|give|set|drop|shoot) {ANYONE}(?= an? (?:\w+ ){{0,2}}{NOTICE}\b)",
+    # "a text to Dad"
+    f"{AFTER_MESSAGE_NOUN}(?:for|to) {KNOWN_PEOPLE}",
+    # "for Dad: tablets"
+    f"for {KNOWN_PEOPLE}(?= to | that | about |:)",
+    # "a reminder for my neighbour to call"
+    f"(?<=reminder )for {ANYONE}(?= to )",
+    # "I want Dad to be reminded"
+    f"(?:{WISH} |can |could |have |make sure (?:that )?)?{KNOWN_PEOPLE} {MUST_BE_REMINDED}",
+    # "Dad should get a text"
+    rf"(?:{WISH} |can |could |make sure )?{KNOWN_PEOPLE} {MUST_RECEIVE}(?= an? (?:\w+ )?(?!call){NOTICE}\b)",
+    # "make sure Dad doesn't forget"
+    f"{NOT_AFTER_TO}{ENSURING_VERB} (?:that )?{KNOWN_PEOPLE}(?: {REMEMBERING_VERB})?",
+    # "nudge Dad"
+    f"{NOT_AFTER_TO}(?:keep )?{NOTIFYING_VERB} {ANYONE}",
+    # "let Dad know"
+    f"{NOT_AFTER_TO}let {ANYONE} know",
+    # "text then call me"
+    rf"{NOT_AFTER_TO}(?:{CHANNEL_WORD}|message|msg){SECOND_CHANNEL}? (?=me\b){KNOWN_PEOPLE}",
+    # "text Dad saying hello"
+    f"{NOT_AFTER_TO}{WRITING_VERB}{SECOND_CHANNEL}? {KNOWN_PEOPLE}{BEFORE_MESSAGE}",
+    # "call Dad at 8 to remind him"
+    rf"{NOT_AFTER_TO}{CHANNEL_WORD} {KNOWN_PEOPLE}(?=.* (?:to|and) {REMIND} {THIRD_PERSON_PRONOUN}\b)",
 ]
+ADDRESS_PATTERNS = [compile_words(form) for form in ADDRESS_FORMS]
+ADDITION_START = f"(?:and |(?<=[,.{MASK}] ))(?:also )?"
+COPYING_VERB = rf"(?:{REMIND}|copy(?: in)?|cc|include)(?= .*(?:too|well|in)\b| \S+\W*$)"
+ADDED_PEOPLE = join_alternatives(
+    f"{ADDITION_START}{COPYING_VERB} {PEOPLE}(?: too| as well| in)?",  # "and copy Ana in"
+    f"(?<=[,.] )(?:and )?{PEOPLE} (?:too|as well)",  # "at 8, and Ana too"
+)
 ADDITION_PATTERN = compile_words(
-    rf"(?:and )?(?:also )?send (?:it|this|that) to {PEOPLE}(?: too| as well)?"
-    rf"|(?:(?:and |(?<=[,.{MASK}] ))(?:also )?(?:{REMIND}|copy(?: in)?|cc|include)(?= .*(?:too|well|in)\b"
-    rf"| \S+\W*$) {PEOPLE}(?: too| as well| in)?|(?<=[,.] )(?:and )?{PEOPLE} (?:too|as well)){CLAUSE_END}"
+    f"(?:and )?(?:also )?send (?:it|this|that) to {PEOPLE}(?: too| as well)?",  # "send it to Ana too"
+    f"{ADDED_PEOPLE}{CLAUSE_END}",
 )
 TITLE_MARKER_PATTERN = compile_words("(?<!need )(?<!want )to|about|that")
-PRONOUN_PATTERN = compile_words("him|her|them")
+PRONOUN_PATTERN = compile_words(THIRD_PERSON_PRONOUN)
 SUBJECT_PATTERN = compile_words(rf"(?:my )?{NAME} (?:(?:needs|has|has got) to|must|should)")
 OWNER_PATTERN = compile_words(OWNER)
 

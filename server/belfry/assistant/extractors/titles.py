@@ -2,7 +2,7 @@
 
 import re
 
-from belfry.ai.text import MASK, build_title, compile_words
+from belfry.ai.text import MASK, build_title, compile_words, join_alternatives
 from belfry.ai.word_lists import ACTION_VERB, read_word_pattern
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.parsing.corrections import CORRECTION
@@ -10,12 +10,14 @@ from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import (
     CLAUSE_END,
     FINITE_VERB,
+    OBJECT_PRONOUN,
     PERIOD,
     PLACING_VERB,
     POLITE_PREFIX_PATTERN,
     POLITE_SUFFIX_PATTERN,
     REST_OF_CLAUSE,
     SUBJECT,
+    TEXT_END,
     UP_TO_TITLE,
 )
 
@@ -47,13 +49,20 @@ CORRECTION_WORDS_PATTERN = compile_words(
     rf"(?:{CORRECTION}|(?<!say )sorry|actually|forget it|never ?mind|instead(?! of)"
     rf"|(?<={MASK} )no(?= \d| {MASK})){REST_OF_CLAUSE}"
 )
-COMMAND_WORDS_PATTERN = compile_words(
-    r"(?:(?:and|with|an?|set|add) )*(?:remind(?:ers?|ed|ing)|(?<!to )(?<!^)remind me|priority|urgent(?:ly)?"
-    r"|(?:\w+ )?tasks?(?=:)|(?:an?|new) (?:task|habit)|to-?do|repeat(?:s|ing)?(?! prescription)|recurring"
-    r"|(?:can|could|would) you|and (?:keep|let|update|copy) (?:me|us)|escalat\w+|as (?:an? |the )?back-?ups?"
-    r"|(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)|(?<=[,.] )(?:then |just )?(?:text|call"
-    rf"|ring|phone|e-?mail|whatsapp|tell|notify|alert|let) (?:me|him|her|them|then)){REST_OF_CLAUSE}"
+CONTACTING_VERB = "(?:text|call|ring|phone|e-?mail|whatsapp|tell|notify|alert|let)"
+COMMAND_WORDS = join_alternatives(
+    "remind(?:ers?|ed|ing)",
+    "(?<!to )(?<!^)remind me",  # "dentist and remind me"
+    "priority|urgent(?:ly)?",
+    r"(?:\w+ )?tasks?(?=:)|(?:an?|new) (?:task|habit)|to-?do",  # "work task:"
+    "repeat(?:s|ing)?(?! prescription)|recurring",
+    "(?:can|could|would) you",
+    "and (?:keep|let|update|copy) (?:me|us)",  # "and keep me posted"
+    r"escalat\w+|as (?:an? |the )?back-?ups?",
+    "(?:to|on|in) (?:my|the) (?:calendar|diary|list|tasks|notes)",
+    f"(?<=[,.] )(?:then |just )?{CONTACTING_VERB} (?:{OBJECT_PRONOUN}|then)",  # "tablets, then ring him"
 )
+COMMAND_WORDS_PATTERN = compile_words(f"(?:(?:and|with|an?|set|add) )*{COMMAND_WORDS}{REST_OF_CLAUSE}")
 # No title opens with these words, so they are what is left of an option: "as well as me", "around teatime".
 LEFTOVER_OPENING_PATTERN = re.compile(
     r"^\W*(?P<words>(?:as|also|too|both|plus|or|at|by|around|round|before|after|during|until|till|from|via"
@@ -86,13 +95,23 @@ SENTENCE_OPENING_PATTERN = re.compile(
     re.IGNORECASE,
 )
 """For the title of a task or a habit, which is an action."""
-SENTENCE_PATTERN = compile_words(
-    rf"(?:(?-i:(?!IT\b)){SUBJECT}|(?!(?:is|are) \w+ing){FINITE_VERB}|{REPORTING_VERB}|me|now|not"
-    r"|off(?<='s off)|(?-i:will)|add|put|write|schedule|running late|to (?!see|meet|visit|plan|review|sign)"
-    rf"{ACTION_VERB}|{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))"
-    r"|\w+(?:al|ab|ib|ive|ful|ent|ite)ly|usual|maybe|perhaps|tbc"
-    rf"|to (?!see|meet|visit|plan|review|sign)\w+ (?:the|my)|down(?=\W*$)){REST_OF_CLAUSE}"
+# The purpose of an event can be in its title: "trip to see Ana".
+NOT_A_PURPOSE = "(?!see|meet|visit|plan|review|sign)"
+SENTENCE_WORD = join_alternatives(
+    rf"(?-i:(?!IT\b)){SUBJECT}",  # Excludes "IT review".
+    rf"(?!(?:is|are) \w+ing){FINITE_VERB}",  # Excludes "Ana is visiting".
+    REPORTING_VERB,
+    "me|now|not|off(?<='s off)",
+    "(?-i:will)",  # Excludes the name Will.
+    "add|put|write|schedule|running late",
+    f"to {NOT_A_PURPOSE}{ACTION_VERB}",  # "to buy"
+    rf"{FRAGMENT_START}(?:\w\w+[^e]ed (?:up|into|for|to|an?|the|my)|off(?=\W*$| the))",  # "signed up"
+    r"\w+(?:al|ab|ib|ive|ful|ent|ite)ly",  # "probably"
+    "usual|maybe|perhaps|tbc",
+    rf"to {NOT_A_PURPOSE}\w+ (?:the|my)",  # "to descale the kettle"
+    f"down{TEXT_END}",
 )
+SENTENCE_PATTERN = compile_words(f"{SENTENCE_WORD}{REST_OF_CLAUSE}")
 """For the title of an event or a bill, which is a noun phrase."""
 
 

@@ -4,7 +4,7 @@ import re
 
 from belfry.ai.dates.parser import parse_date_phrase
 from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME
-from belfry.ai.text import compile_words
+from belfry.ai.text import compile_words, join_alternatives
 from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.alerts.builder import JOINED_REMINDER_PATTERN, is_alert_command
 from belfry.assistant.changes.builder import is_change_command
@@ -20,12 +20,16 @@ from belfry.assistant.parsing.stated_intents import (
 from belfry.assistant.parsing.vocabulary import CREATION_VERB, NO_ANSWER, POLITE_PREFIX
 
 # Openings that are a new command even after a bare "and".
-EXPLICIT_OPENING = (
-    rf"remind (?!him\b|her\b|them\b)\w+(?=.* (?:to|about|that|of) (?!do it))|{CREATION_VERB}"
-    r" (?:an? )?(?:new )?(?:\w+ priority )?(?:reminder|task|to-?do|note|event|expense|habit|bill|budget)"
-    r"|(?:i |we )?(?:spent|paid) \W?\d[\w.,]*|(?:note|task|to-?do|reminder)(?=:)|note (?:that|to self)"
-    r"|(?:an?|another) (?:reminder|task|note)(?= to | that | for )"
-    r"|schedule(?= .* at \d)|what'?s on|who owes|how much (?:did|have|do) (?:i|we)"
+EXPLICIT_OPENING = join_alternatives(
+    r"remind (?!him\b|her\b|them\b)\w+(?=.* (?:to|about|that|of) (?!do it))",  # "remind me at 6 to call"
+    # "add a high priority task"
+    rf"{CREATION_VERB} (?:an? )?(?:new )?(?:\w+ priority )?"
+    "(?:reminder|task|to-?do|note|event|expense|habit|bill|budget)",
+    r"(?:i |we )?(?:spent|paid) \W?\d[\w.,]*",  # "I spent £12"
+    "(?:note|task|to-?do|reminder)(?=:)|note (?:that|to self)",  # "task: call the bank"
+    "(?:an?|another) (?:reminder|task|note)(?= to | that | for )",  # "another task to call"
+    r"schedule(?= .* at \d)",  # "schedule lunch at 1"
+    "what'?s on|who owes|how much (?:did|have|do) (?:i|we)",
 )
 # Openings that could also continue a title: "remind me to call Ana and tell her the news".
 POSSIBLE_OPENING = (

@@ -6,7 +6,7 @@ from belfry.ai.dates.clock_times import find_time_range
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import DAY_WORD, MARKED_CLOCK_TIME, MONTH, ORDINAL_SUFFIX
 from belfry.ai.text import MASK, compile_words, mask_matches
-from belfry.ai.word_lists import ACTION_VERB
+from belfry.ai.word_lists import ACTION_VERB, QUESTION_WORD
 from belfry.assistant.commands import Intent
 from belfry.assistant.context import UserContext
 from belfry.assistant.creation.bills import RATE_PATTERN
@@ -30,36 +30,50 @@ NEGATED_COMMAND_PATTERN = compile_words(
     r"(?! (?:\w+ ){0,2}(?:forget|spend (?:more|over)|go over))"
     r"|thank(?:s| you) for(?!.*[,.!] )|i(?:'ll| will) remind"
 )
+OWN_RECORDS = r"(?:all|(?:my|the) (?:\w+ )?(?:reminders|list|things|tasks|events|schedule))"
 # A question or a change can name a kind too: "what reminders do I have", "delete the note".
 OTHER_REQUEST_PATTERN = compile_words(
-    r"what'?s?|when'?s?(?! i )|where'?s?|which|who'?s?|why|how|is|are|was|were|am|(?:do|have) (?:i|we|you)"
-    r"|does|did|has|will|should i|any|show|list(?! for| of|:)|read (?:me|my|out|back|the)|find(?! time)"
-    r"|search|open|check (?:if|my|whether|to)|look|confirm|delete|remove|cancel|clear|erase|stop|pause|snooze"
-    r"|turn|take .* off|(?:to )?know|i need to know|hear|see"
-    r"|(?:next|overdue|my|all|\w+'s) (?:tasks?|to-?dos|reminders|events|habits)\W*$"
-    rf"|(?:{REMIND}|tell|give|let) me(?: know)? (?:what|when|where|which|who|why|how|if|whether"
-    r"|(?:of |about )?(?:all|(?:my|the) (?:\w+ )?(?:reminders|list|things|tasks|events|schedule)))"
+    "what'?s?|when'?s?(?! i )|where'?s?|which|who'?s?|why|how",
+    "is|are|was|were|am|(?:do|have) (?:i|we|you)|does|did|has|will|should i|any",
+    "show|list(?! for| of|:)|read (?:me|my|out|back|the)|find(?! time)|search|open",
+    "check (?:if|my|whether|to)|look|confirm",
+    "delete|remove|cancel|clear|erase|stop|pause|snooze|turn|take .* off",
+    "(?:to )?know|i need to know|hear|see",
+    r"(?:next|overdue|my|all|\w+'s) (?:tasks?|to-?dos|reminders|events|habits)\W*$",  # "overdue tasks?"
+    # "remind me what is on", "tell me about my tasks"
+    f"(?:{REMIND}|tell|give|let) me(?: know)? (?:{QUESTION_WORD}|if|whether|(?:of |about )?{OWN_RECORDS})",
 )
 ADJECTIVES = r"(?:me )?(?:(?:an?|another|one more) )?(?:(?!to |the |my )[\w-]+ ){0,3}?"
 PLACING = rf"(?:{REQUEST}|{PLACING_VERB}|note|mark|block)"
 INTO = "(?:to|on|in|onto|into) (?:my |the |our )?"
-PATTERNS_BY_INTENT = {
-    Intent.ADD_EXPENSE: r"^exp(?:ense)?(?=\b.*\d)",
-    Intent.CREATE_HABIT: "(?<!bad )habit|my habits|streak|routine of",
-    Intent.CREATE_TASK: rf"^(?:{REQUEST} )?{ADJECTIVES}(?:task|to-?do)|^to do"
-    rf"|{PLACING} .*\b(?:{INTO}|as an? |(?:it|that|this) an? ){TASK_NOUN}",
-    Intent.CREATE_EVENT: rf"^(?:{REQUEST} )?{ADJECTIVES}event|^(?:{CALENDAR}|appt)(?=:| -| entry)"
-    rf"|{PLACING}\b(?!.* (?:habit|reminder|task)\b).* {INTO}{CALENDAR}"
-    r"|^(?:sch?edule|pencil|block)(?! (?:\w+ ){0,3}(?:reminder|text|message|alert))",
-    Intent.CREATE_NOTE: rf"^(?:(?:{REQUEST}|keep) )?(?:me )?(?:an? )?(?:new |quick )?"
-    r"(?:note|memo)(?! for (?!me|my|later))"
-    r"|^(?:(?:jot|write)(?: this| that| it)? down|jot|remember that|for (?:future reference|the record))"
-    r"|^(?:add|put|save) .* (?:to|in) (?:my )?notes|(?:note|write|jot) (?:that|this|it) down"
-    rf"|^(?:{REQUEST} )?{ADJECTIVES}(?:check)?list(?=:| with| of| for| called| -)",
-    Intent.CREATE_REMINDER: rf"{REMIND}(?:ers?|ed|ing)?"
-    rf"|(?:don'?t|do not|mustn'?t) (?:let \w+ )?forget|wake me|{CHANNEL_WORD},? then {CHANNEL_WORD}",
+NEW_RECORD_OPENING = f"^(?:{REQUEST} )?{ADJECTIVES}"
+INTENT_PATTERNS = {
+    Intent.ADD_EXPENSE: compile_words(r"^exp(?:ense)?(?=\b.*\d)"),  # "exp lunch 12"
+    Intent.CREATE_HABIT: compile_words("(?<!bad )habit|my habits|streak|routine of"),
+    Intent.CREATE_TASK: compile_words(
+        f"{NEW_RECORD_OPENING}(?:task|to-?do)|^to do",  # "add an urgent task"
+        rf"{PLACING} .*\b(?:{INTO}|as an? |(?:it|that|this) an? ){TASK_NOUN}",  # "put milk on my list"
+    ),
+    Intent.CREATE_EVENT: compile_words(
+        f"{NEW_RECORD_OPENING}event",  # "create a work event"
+        f"^(?:{CALENDAR}|appt)(?=:| -| entry)",  # "diary: dentist"
+        rf"{PLACING}\b(?!.* (?:habit|reminder|task)\b).* {INTO}{CALENDAR}",  # "put yoga in my diary"
+        r"^(?:sch?edule|pencil|block)(?! (?:\w+ ){0,3}(?:reminder|text|message|alert))",  # "pencil in lunch"
+    ),
+    Intent.CREATE_NOTE: compile_words(
+        # "make a quick note"
+        f"^(?:(?:{REQUEST}|keep) )?(?:me )?(?:an? )?(?:new |quick )?(?:note|memo)(?! for (?!me|my|later))",
+        "^(?:(?:jot|write)(?: this| that| it)? down|jot|remember that|for (?:future reference|the record))",
+        "^(?:add|put|save) .* (?:to|in) (?:my )?notes",  # "save the gate code in my notes"
+        "(?:note|write|jot) (?:that|this|it) down",
+        f"{NEW_RECORD_OPENING}(?:check)?list(?=:| with| of| for| called| -)",  # "shopping list: milk"
+    ),
+    Intent.CREATE_REMINDER: compile_words(
+        f"{REMIND}(?:ers?|ed|ing)?",
+        r"(?:don'?t|do not|mustn'?t) (?:let \w+ )?forget|wake me",  # "don't let me forget"
+        f"{CHANNEL_WORD},? then {CHANNEL_WORD}",  # "text, then call"
+    ),
 }
-INTENT_PATTERNS = {intent: compile_words(pattern) for intent, pattern in PATTERNS_BY_INTENT.items()}
 BUDGET_PATTERN = compile_words(
     r"budg?ets?(?! (?:meeting|review|call|report|hotel|airline))"
     r"|^(?:cap|limit|max(?:imum)?(?= (?:of )?\W?\d)|no more than)|(?:spending|monthly|an?) (?:limit|cap)"

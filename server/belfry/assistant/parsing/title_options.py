@@ -15,7 +15,7 @@ from belfry.ai.dates.vocabulary import (
     SMALL_NUMBER,
     WEEKDAY,
 )
-from belfry.ai.text import MASK, Span, compile_words, mask_spans
+from belfry.ai.text import MASK, Span, compile_words, join_alternatives, mask_spans
 from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.tagging import NAME, tag_names
@@ -30,33 +30,38 @@ TITLE_CONDITION_PATTERN = compile_words(
     rf"(?:{CONDITION}|(?:when|once|as soon as|until) (?:i|we|you|he|she|they|it|{NAME})(?:'?[ms])?\b)"
     rf"{UP_TO_TITLE}"
 )
+TIME_PREPOSITION = "(?:in|by|at|for|during|until|till|over|within|before|after|through)"
+TIME_NOUN = r"(?:\w*time|(?:day|week|month)s?|latest|earliest|payday|(?:close|end) of \w+)"
+EXCLUSION = join_alternatives(
+    EXCEPTION,
+    "but (?:not|don'?t|only|skip|never)",
+    f"not (?:on|at|in|by|before|after|during|{DAY_WORD}|{NAME})",  # "not Friday"
+    "(?<=[,.;] )(?:not|no|don'?t|never|skip(?:ping)?)",  # "tablets, skip holidays"
+)
+REPEAT_UNIT = rf"(?:time|often|then|min(?:ute)?|hour|day|week\w*|month|year|{DAY_PART}|{WEEKDAY})"
+PERSON_LINK = "(?:and|also|or|for|to|tell|invite|with(?= the)|the|my)"
 TITLE_OPTION_PATTERNS = [
     TIMING_WORDS_PATTERN,
+    compile_words(rf"{TIME_PREPOSITION}(?: (?!to )\w+){{0,3}} {TIME_NOUN}{CLAUSE_END}"),  # "before payday"
+    compile_words(rf"{EXCLUSION}\b{UP_TO_TITLE}"),
     compile_words(
-        r"(?:in|by|at|for|during|until|till|over|within|before|after|through)(?: (?!to )\w+){0,3}"
-        rf" (?:\w*time|(?:day|week|month)s?|latest|earliest|payday|(?:close|end) of \w+){CLAUSE_END}"
+        rf"(?:every|each) (?:\w+ ){{0,2}}?{REPEAT_UNIT}s?",  # "every so often"
+        r"(?:once|twice|\w+ times) (?:an?|per) (?:hour|day|week|month|year)",  # "several times a day"
+        rf"{CLAUSE_START}(?:twice|\w+ times|regularly)",  # "[remind me] twice"
     ),
     compile_words(
-        rf"(?:{EXCEPTION}|but (?:not|don'?t|only|skip|never)|not (?:on|at|in|by|before|after|during"
-        rf"|{DAY_WORD}|{NAME})|(?<=[,.;] )(?:not|no|don'?t|never|skip(?:ping)?))\b{UP_TO_TITLE}"
-    ),
-    compile_words(
-        r"(?:every|each) (?:\w+ ){0,2}?"
-        rf"(?:time|often|then|min(?:ute)?|hour|day|week\w*|month|year|{DAY_PART}|{WEEKDAY})s?"
-        r"|(?:once|twice|\w+ times) (?:an?|per) (?:hour|day|week|month|year)"
-        rf"|{CLAUSE_START}(?:twice|\w+ times|regularly)"
-    ),
-    compile_words(
-        rf"{CLAUSE_START}(?:(?:and|also|or|for|to|tell|invite|with(?= the)|the|my) )+{NAME}(?: too| as well)?"
-        rf"(?:{CLAUSE_END}|(?= to |:))|(?:assign(?:ed)?(?: it)? to|share (?:it )?with) (?:the )?{NAME}"
+        # "[at 8] and Ana too"
+        f"{CLAUSE_START}(?:{PERSON_LINK} )+{NAME}(?: too| as well)?(?:{CLAUSE_END}|(?= to |:))",
+        f"(?:assign(?:ed)?(?: it)? to|share (?:it )?with) (?:the )?{NAME}",  # "assign it to Ana"
     ),
 ]
+NUMBER = rf"[$€£]?(?:\d[\d.:]*|{SMALL_NUMBER}){ORDINAL_SUFFIX}?"
 UNREAD_NUMBER_PATTERN = compile_words(
-    rf"at \d+(?::\d+(?: ?{MERIDIEM})?| ?{MERIDIEM})"
-    rf"|(?:on |by )?(?:the )?\d\d{ORDINAL_SUFFIX}? (?:of )?{MONTH}"
-    rf"|(?:on|by|for|until) the \d+{ORDINAL_SUFFIX}{CLAUSE_END}"
-    rf"|{CLAUSE_START}(?:(?:and|or|at|to|until|till|for|x|-) ?)*[$€£]?(?:\d[\d.:]*|{SMALL_NUMBER})"
-    rf"{ORDINAL_SUFFIX}?(?:{CLAUSE_END}|(?= to \D))"
+    rf"at \d+(?::\d+(?: ?{MERIDIEM})?| ?{MERIDIEM})",  # "at 25:00"
+    rf"(?:on |by )?(?:the )?\d\d{ORDINAL_SUFFIX}? (?:of )?{MONTH}",  # "on the 31st of February"
+    rf"(?:on|by|for|until) the \d+{ORDINAL_SUFFIX}{CLAUSE_END}",  # "by the 32nd"
+    # "[at 6] or 7"
+    rf"{CLAUSE_START}(?:(?:and|or|at|to|until|till|for|x|-) ?)*{NUMBER}(?:{CLAUSE_END}|(?= to \D))",
 )
 CONNECTOR_PATTERN = compile_words("(?:and|or|again|then|until|till|starting|from|not|also)(?: on| at| in)? $")
 FINAL_CLAUSE_PATTERN = re.compile(rf"{MASK}(?::| to| that| about| saying) [^,{MASK}]*[\W]*$", re.IGNORECASE)

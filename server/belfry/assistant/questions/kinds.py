@@ -4,7 +4,7 @@ import re
 
 from belfry.ai.dates.vocabulary import DAY_WORD
 from belfry.ai.names import find_names
-from belfry.ai.text import compile_words
+from belfry.ai.text import compile_words, join_alternatives
 from belfry.assistant.changes.matching import get_name_stems
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.periods import claim_time_filter
@@ -15,24 +15,35 @@ from belfry.assistant.questions.subjects import find_subject_records
 
 INDIRECT_OPENING = r"(?:tell me|let me know|check|see|do you know|know|find out) (?:if|whether)"
 INDIRECT_OPENING_PATTERN = compile_words(INDIRECT_OPENING)
-QUESTION_PATTERN = re.compile(
-    rf"{POLITE_PREFIX}(?:(?:(?:tell me|check) )?(?:who|what|when(?! i\b)|which|how|where)(?:'?s|'ll)?"
-    rf"|{INDIRECT_OPENING}|(?:is|are|am|was|were|has|does)(?:n'?t)?"
-    r"|did(?:n'?t)?(?! (?:my|the|a|some)\b[^?]*$)|(?:do|have|will|can) (?:i|we)|will|any(?:one|body|thing)?"
-    r"|show|summari[sz]e|find me|give me an?|free time)\b|(?!(?:can|could|would|will) (?:you|u)\b)[^,.]*\?$",
-    re.IGNORECASE,
+QUESTION_OPENING = join_alternatives(
+    r"(?:(?:tell me|check) )?(?:who|what|when(?! i\b)|which|how|where)(?:'?s|'ll)?",  # "tell me who's"
+    INDIRECT_OPENING,
+    "(?:is|are|am|was|were|has|does)(?:n'?t)?",
+    r"did(?:n'?t)?(?! (?:my|the|a|some)\b[^?]*$)",  # Excludes the statement "did my run".
+    "(?:do|have|will|can) (?:i|we)|will|any(?:one|body|thing)?",
+    "show|summari[sz]e|find me|give me an?|free time",
 )
+NOT_A_REQUEST = r"(?!(?:can|could|would|will) (?:you|u)\b)"
+QUESTION = join_alternatives(
+    rf"{POLITE_PREFIX}{QUESTION_OPENING}\b",
+    rf"{NOT_A_REQUEST}[^,.]*\?$",  # "dentist tomorrow?"
+)
+QUESTION_PATTERN = re.compile(QUESTION, re.IGNORECASE)
 BALANCES_PATTERN = compile_words(
     "owes?|owed|owing|paid (?:me|up|yet)|pay me|paid.* back|settled|square|quits|stand with|unpaid fees"
 )
 SPENDING_PATTERN = compile_words(r"spen[dt]|spending|cost me|how much did (?:i|we) pay")
 BUDGET_PATTERN = compile_words("budgets?|left|afford|limit|overspen[dt]|can i")
 NOTE_PATTERN = compile_words("notes?|wr[io]te|jot(?:ted)?")
+ATTENDING = join_alternatives(
+    "coming(?! up)|going|came",
+    r"confirm\w*|repl\w+|answered|responded|declined",
+    "playing|joining|available|have we|do we have|said (?:yes|no)|(?:in|up) for|dropped out",
+    r"be (?:at|there)|(?:turn|show)\w* up|make|come",
+)
 ATTENDANCE_PATTERN = compile_words(
-    r"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b(?:coming(?! up)|going|came|confirm\w*"
-    r"|repl\w+|answered|responded|declined|playing|joining|available|have we|do we have|said (?:yes|no)"
-    r"|(?:in|up) for|dropped out|be (?:at|there)|(?:turn|show)\w* up|make|come)|attend\w*|rsvp\S*|headcount"
-    r"|numbers for"
+    rf"(?:whos?|how many|any(?:one|body)|every(?:one|body))\b.*\b{ATTENDING}",  # "who has dropped out"
+    r"attend\w*|rsvp\S*|headcount|numbers for",
 )
 COMING_PATTERN = compile_words("coming(?! up)|come|going|make it|be (?:at|there)")
 CONFIRMATION_PATTERN = compile_words(r"(?:confirm|answer|respond|miss)\w*|repl(?:y|ied)")
@@ -41,10 +52,12 @@ PERSON_PATTERN = compile_words(
     r"|heard"
 )
 FREE_TIME_PATTERN = compile_words(
-    r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)"
-    r"|(?:free|spare|open) (?:time|slots?|hours?|mornings?|afternoons?|evenings?)|^free|availability|gaps?"
-    r"|slots?|openings?|(?:have|got) (?:any )?(?:time|room)|(?:fit|squeeze) .*in"
-    r"|(?:day|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)"
+    r"(?:i|i'm|we) (?:\w+ )?(?:free|available|busy)",  # "am I still free"
+    "(?:free|spare|open) (?:time|slots?|hours?|mornings?|afternoons?|evenings?)",
+    "^free|availability|gaps?|slots?|openings?",
+    "(?:have|got) (?:any )?(?:time|room)",
+    "(?:fit|squeeze) .*in",  # "fit a haircut in"
+    "(?:day|morning|afternoon|evening|hours?|minutes|weekend|tomorrow) (?:free|clear)",
 )
 POSITION_PATTERN = compile_words(
     r"(?:first|next|last|earliest) (?:meeting|appointment|event|client|booking|reminder|bill)"
