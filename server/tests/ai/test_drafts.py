@@ -51,6 +51,11 @@ def test_draft_keeps_every_word_and_adds_no_date(ai, prompt):
         ("tell the team that was our last game", "That was our last game."),
         ("tell the team to check their email", "Check their email."),
         ("tell everyone if it rains we stay home", "If it rains we stay home."),
+        ("tell the team when you arrive use the back door", "When you arrive use the back door."),
+        ("ask the team what time is best?", "What time is best?"),
+        ("ask the team to confirm by Friday", "Confirm by Friday."),
+        ("text the team to bring boots", "Bring boots."),
+        ("message the team to warn them not to use the lift", "Do not use the lift."),
     ],
 )
 def test_draft_leaves_out_the_instruction(ai, prompt, expected_body):
@@ -84,8 +89,21 @@ def test_longest_prompt_fits_an_alert(ai):
         "write something about the match being moved",
         "ask everyone if they can drive",
         "remind everyone about the AGM",
+        "ask the team when they can come",
+        "can you ask the team who they are bringing?",
+        "tell the team what time the match starts",
+        "warn the team against parking on the grass",
     ],
 )
 def test_prompt_without_a_message_is_refused(ai, prompt):
     with pytest.raises(ApiError, match="nothing to tell"):
         ai.draft_alert(prompt, "Hikers")
+
+
+@pytest.mark.parametrize(
+    "purpose",
+    ["apologise for being late", "cancel training", "confirm that training is on", "see if anyone can drive"],
+)
+def test_purpose_of_the_sender_is_not_drafted_as_an_order(ai, purpose):
+    with pytest.raises(ApiError, match="nothing to tell"):
+        ai.draft_alert(f"text the team to {purpose}", "Hikers")

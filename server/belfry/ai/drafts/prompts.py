@@ -7,7 +7,8 @@ from uuid import uuid4
 
 from belfry.ai.context import NamedRecord
 from belfry.ai.names import match_leading_name
-from belfry.ai.text import Span, compile_words, normalize_punctuation
+from belfry.ai.text import Span, compile_words, join_alternatives, normalize_punctuation
+from belfry.ai.word_lists import QUESTION_WORD
 from belfry.core.errors import ApiError
 
 MESSAGE_NOUN = (
@@ -35,24 +36,40 @@ NAME_SUFFIX_PATTERN = re.compile(rf"(?: {GROUP_NOUN}\b)?", re.IGNORECASE)
 UNKNOWN_NAME_PATTERN = compile_words(rf"(?!an? |something\b)(?:(?:the|my|our|all) )*\w+(?: {GROUP_NOUN})?")
 OBJECT_PATTERN = re.compile(rf"(?: know\b| (?=an? |something){MESSAGE_NOUN}\b| this(?=:))?", re.IGNORECASE)
 LEADING_DECIMAL = r"(?<=[ :])\.\d"
+SEPARATOR = f"(?:(?!{LEADING_DECIMAL})[ ,:;.]|- )"
+SPEECH_CONNECTOR = join_alternatives(
+    "(?:to let|and let|letting) them know",
+    "(?:and |to )?(?:tell|ask)(?:ing)? them",
+    "(?:to remind|reminding|to warn|warning) them",
+    "and say|saying|to say|that says",
+)
+CONJUNCTION_THAT = r"(?<!: )that\b(?!'| (?:is|was)\b)"  # Excludes "that was our last game".
 CONNECTOR_PATTERN = re.compile(
-    rf"(?:(?!{LEADING_DECIMAL})[ ,:;.]|- )*"
-    r"(?:(?:to let them know|letting them know|(?:and |to )?(?:tell|ask)(?:ing)? them|and say"
-    r"|and let them know|reminding them|saying|to say|that says)\b[ :,]*)?"
-    r"(?:(?<!: )that\b(?!'| (?:is|was)\b)[ :,]*)?",
-    re.IGNORECASE,
+    rf"{SEPARATOR}*(?:{SPEECH_CONNECTOR}\b[ :,]*)?(?:{CONJUNCTION_THAT}[ :,]*)?", re.IGNORECASE
 )
-EXPLICIT_CONNECTOR_PATTERN = re.compile(
-    rf"\s*(?:$|[:,-]|(?:know|that|to|not to|about|saying|if|whether|who|what|(?=an? ){MESSAGE_NOUN})\b)",
-    re.IGNORECASE,
-)
+CONNECTING_WORD = f"(?:know|that|to|not to|about|saying|if|whether|{QUESTION_WORD}|(?=an? ){MESSAGE_NOUN})"
+EXPLICIT_CONNECTOR_PATTERN = re.compile(rf"\s*(?:$|[:,-]|{CONNECTING_WORD}\b)", re.IGNORECASE)
 UNADDRESSED_OPENING_PATTERN = compile_words(
     rf"{WRITING_VERB} {MESSAGE_NOUN}(?= ?(?:$|[:,?]|(?:that|about|saying|to say)\b))"
     r"|team alert|announce|say(?= that\b|:)"
 )
 POLITE_OPENING_PATTERN = re.compile(r"(?:(?:please|pls|(?:can|could|would) you),? )*", re.IGNORECASE)
 INFINITIVE_PATTERN = re.compile(r"((?:please )?(?:not |never )?)to ", re.IGNORECASE)
-TOPIC_PATTERN = re.compile(r"(?:about|regarding|re|of) \D", re.IGNORECASE)
+TOPIC_PATTERN = compile_words(
+    r"(?:about|regarding|re|of|against)(?= \D)",  # "about the match"
+    rf"(?!who\b|.*\byou){QUESTION_WORD} [^?!,]*$",  # "what time the match starts"
+    f"asking (?:if|whether|for|{QUESTION_WORD})",
+)
+REPORTED_QUESTION_PATTERN = compile_words("if|whether|for", r".*\bthey")
+ORDERING_VERB_PATTERN = compile_words("(?:tell|ask|remind|warn)(?:ing)?")
+# In "text the team to apologise", the sender apologises. In "tell the team to apologise", the team does.
+SENDER_PURPOSE_PATTERN = compile_words(
+    "to (?:apologi[sz]e|thank|congratulate|wish|welcome|invite|offer|suggest)",
+    "to (?:ask|explain|announce|inform|warn|remind|confirm)",
+    "to (?:let|tell|update) (?:everyone|everybody|them)",
+    "to (?:cancel|call off|postpone|reschedule|rearrange)",
+    f"to (?:see|check|find out) (?:if|whether|{QUESTION_WORD})",
+)
 
 
 @dataclass(frozen=True)
@@ -116,8 +133,16 @@ def _convert_to_imperative(content: str) -> str:
     return re.sub(r"(?i)^(please )?(?=not )", r"\1do ", infinitive[1] + content[infinitive.end() :])
 
 
+def _only_describes_message(content: str, instruction: str) -> bool:
+    """True for "about the match", "when they can come" and "to apologise", which lack the words to send."""
+    if INFINITIVE_PATTERN.match(content):
+        return bool(SENDER_PURPOSE_PATTERN.match(content)) and not ORDERING_VERB_PATTERN.search(instruction)
+    is_reported_question = re.search(r"\bask", instruction) and REPORTED_QUESTION_PATTERN.match(content)
+    return bool(is_reported_question or TOPIC_PATTERN.match(content))
+
+
 def extract_content(text: str, instruction_end: int) -> str:
-    """Return the words after the instruction. "About the match" and "if they can come" are not a message."""
+    """Return the words after the instruction, or an empty text if they are not a message."""
     if instruction_end == 0:
         return text.strip()
     content_start = _skip_match(CONNECTOR_PATTERN, text, instruction_end)
@@ -127,8 +152,7 @@ def extract_content(text: str, instruction_end: int) -> str:
         return ""
     if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
         return content
-    is_reported_question = re.search(r"\bask", instruction) and re.match("(?i)(?:if|whether|for) ", content)
-    return "" if is_reported_question or TOPIC_PATTERN.match(content) else _convert_to_imperative(content)
+    return "" if _only_describes_message(content, instruction) else _convert_to_imperative(content)
 
 
 def remove_instruction(prompt: str, team_name: str) -> str:
