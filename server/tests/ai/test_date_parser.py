@@ -150,3 +150,14 @@ def test_elapsed_time_ignores_a_daylight_saving_change(date_context):
     context = replace(date_context, now=date_context.now.replace(month=3, day=28, hour=0, minute=30))
 
     assert f"{parse_date_phrase('in 2 hours', context).start_at.astimezone(UTC):%R}" == "02:30"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [
+        ("every 2 weeks starting 2026-12-07", "2027-01-18"),
+        ("every 3 months starting Nov 20 2026", "2027-02-20"),
+    ],
+)
+def test_interval_counts_from_a_past_start(date_context, text, expected_date):
+    assert parse_date_phrase(text, date_context).start_at.date().isoformat() == expected_date

@@ -139,9 +139,10 @@ def _combine_mentions(
 
 
 def _find_first_occurrence(phrase: DatePhrase, repeat: Repeat, context: DateContext) -> datetime:
-    """Intervals count from the first occurrence, so "every other Monday" starts on the next Monday."""
+    """Intervals count from a stated past start. Otherwise "every other Monday" starts on the next Monday."""
     rule = REPEAT_RULE_ADAPTER.validate_python(repeat.rule)
-    if not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
+    has_started = phrase.has_date and phrase.start_at.date() < context.today
+    if not has_started and not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
         rule = re.sub(r";INTERVAL=\d+", "", rule)
     if ";BY" not in rule and "HOURLY" not in rule and not phrase.has_date:
         rule = "FREQ=DAILY"
