@@ -5,7 +5,16 @@ import pytest
 
 from belfry.assistant.context import KnownContact
 from benchmarks.evaluation.cards.conversation import Conversation
-from tests.assistant.conversation import DAD, FLAT, PERSONAL, PRIYA, SKI_TRIP, create_user_context
+from tests.assistant.conversation import (
+    DAD,
+    FAMILY,
+    FLAT,
+    PERSONAL,
+    PRIYA,
+    SKI_TRIP,
+    STUDIO,
+    create_user_context,
+)
 
 
 def get_query(conversation, message):
@@ -106,3 +115,13 @@ def test_debts_of_a_member_who_is_also_a_client_include_their_fees(ai, date_cont
     query = get_query(Conversation(ai, context), "does Priya owe me")
 
     assert (query.member_ids, query.contact_ids) == ([PRIYA.id], [client.id])
+
+
+def test_unnamed_group_stands_for_every_team(conversation):
+    query = get_query(conversation, "did the squad confirm")
+
+    assert (query.attendee_ids, query.search_text) == ([FAMILY.id, STUDIO.id], None)
+
+
+def test_past_attendance_is_not_about_the_next_date(account_conversation):
+    assert get_query(account_conversation, "who came to training").period.last_day.isoformat() == "2027-01-12"

@@ -10,6 +10,7 @@ from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.periods import claim_time_filter
 from belfry.assistant.parsing.state import ParseState
 from belfry.assistant.parsing.vocabulary import CALENDAR, POLITE_PREFIX
+from belfry.assistant.questions.people import GROUP_QUESTION_PATTERN
 from belfry.assistant.questions.plans import TO_DO_PATTERN
 from belfry.assistant.questions.subjects import find_subject_records
 
@@ -130,6 +131,8 @@ def _is_question(state: ParseState) -> bool:
 def find_query_kind(state: ParseState, is_question: bool = False) -> str | None:
     """Return None to leave the command to the other readers and the classifier."""
     text = state.command.text
+    if GROUP_QUESTION_PATTERN.match(text) and state.context.teams:
+        return "attendance"
     if not (is_question or _is_question(state)) or NOTE_PATTERN.search(text):
         return None
     if BALANCES_PATTERN.search(text) and find_names(text, state.context.known_names):

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from belfry.ai.drafts.prompts import GROUP_NOUN
 from belfry.ai.names import find_names
 from belfry.ai.text import compile_words
 from belfry.assistant.extractors.periods import claim_time_filter, create_period
@@ -12,6 +13,11 @@ from belfry.assistant.questions.subjects import claim_search_text
 
 HISTORY_PERIOD = timedelta(days=13)
 PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)|since|came|missed")
+# "did the squad confirm"
+GROUP_QUESTION_PATTERN = compile_words(
+    f"^(?:did|has|have|is|are) (?:the|my|our) {GROUP_NOUN}"
+    "(?= (?:all )?(?:confirm|answer|respond|repl|coming))"
+)
 # Both answers list every outcome, so "who has not replied" needs no filter of its own.
 OUTCOME_PATTERN = compile_words(
     r"not|no|yes|(?:has|have|did|is|are|ca|wo)n'?t|cannot|said|says?"
@@ -58,17 +64,22 @@ def build_attendance_queries(state: ParseState) -> list[AttendanceQuery]:
     context = state.context
     names = find_names(state.remainder, [*context.teams, *context.contacts])
     state.claim_spans(name.span for name in names)
+    attendees = [record for name in names for record in name.records]
+    if state.claim_match(GROUP_QUESTION_PATTERN):
+        attendees += context.teams
     is_past = compile_words("came|attended|was|were|(?:turned|showed) up").search(state.command.text)
     time_filter = claim_time_filter(state, bool(is_past))
     state.claim_matches(OUTCOME_PATTERN)
     search_text = claim_search_text(state, context.saved_events)
+    today = context.dates.today
+    default_period = create_period(today - HISTORY_PERIOD, today) if is_past else None
     return [
         AttendanceQuery(
             kind="attendance",
             period=period,
             hours=time_filter.hours,
-            attendee_ids=[record.id for name in names for record in name.records],
+            attendee_ids=[attendee.id for attendee in attendees],
             search_text=search_text,
         )
-        for period in list[QueryPeriod | None](time_filter.periods) or [None]
+        for period in list[QueryPeriod | None](time_filter.periods) or [default_period]
     ]
