@@ -2,6 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createId } from '@/domain/ids';
 import type { AssistantQuery } from '@/redux/assistant/assistant';
+import { payBill, type BillPayment } from '@/redux/bills/billPayments';
 import { buildAgendaQuery, receiveReply } from '@/testing/assistant';
 import { finishTransitions, launchApp } from '@/testing/launchApp';
 import { buildSpace } from '@/testing/money';
@@ -30,6 +31,16 @@ afterEach(finishTransitions);
 
 const showAnswer = (query: AssistantQuery) =>
   act(async () => receiveReply(app.store, { queries: [query] }));
+
+/** A null `payment` skips the due date. */
+async function payRent(payment: BillPayment | null) {
+  const [bill] = SAMPLE_ACCOUNT.bills;
+  await act(async () => {
+    app.store.dispatch(
+      payBill({ bill, dueDate: bill.first_due_date }, payment),
+    );
+  });
+}
 
 test('a missing budget is reported for the queried space only', async () => {
   await showAnswer({
@@ -152,6 +163,53 @@ test('a search for a bill reports that it is overdue', async () => {
   await showAnswer(buildAgendaQuery({ search_text: 'rent' }));
 
   expect(screen.getByText('1 bill is overdue')).toBeVisible();
+});
+
+test('a search for a bill says that it is unpaid', async () => {
+  await showAnswer(buildAgendaQuery({ search_text: 'rent' }));
+
+  expect(
+    screen.getByText(/^Rent due [^.]+ is not marked paid\.$/),
+  ).toBeVisible();
+});
+
+test('a search for a bill says when it was paid', async () => {
+  const payment = {
+    space: personalSpace,
+    amount: 90_000,
+    rate: '1',
+    date: '2027-01-07',
+  };
+  await payRent(payment);
+
+  await showAnswer(buildAgendaQuery({ search_text: 'rent' }));
+
+  expect(screen.getByText(/is recorded as paid yesterday\./)).toBeVisible();
+});
+
+test('a skipped bill is not reported as a payment', async () => {
+  await payRent(null);
+
+  await showAnswer(buildAgendaQuery({ search_text: 'rent' }));
+
+  expect(screen.getByText(/paid or skipped, with no expense\./)).toBeVisible();
+});
+
+test('an attendance answer says that it omits answers to alerts', async () => {
+  const [alert] = SAMPLE_ACCOUNT.team_alerts;
+  await app.receiveRecords({ team_alerts: [{ ...alert, is_draft: false }] });
+
+  await showAnswer({
+    kind: 'attendance',
+    period: null,
+    hours: null,
+    attendee_ids: [team.id],
+    search_text: null,
+  });
+
+  expect(
+    screen.getByText(/^Not counted: answers to team alerts/),
+  ).toBeVisible();
 });
 
 test('a habit is reported with its number of days in a period', async () => {

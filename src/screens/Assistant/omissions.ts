@@ -14,6 +14,7 @@ import { selectReminderHistories } from '@/redux/reminders/reminderLists';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import { taskSelectors } from '@/redux/tasks/tasks';
 import { selectEventsByAttendeeId } from '@/redux/teams/attendance';
+import { teamAlertSelectors } from '@/redux/teams/teamAlerts';
 import { teamSelectors } from '@/redux/teams/teams';
 import type { Schemas } from '@/services/api/types';
 import { formatList, joinWords } from '@/text/phrases';
@@ -175,6 +176,23 @@ const selectHasManagedMessage = createSelector(
   },
 );
 
+const selectHasTeamAlert = createSelector(
+  [
+    teamAlertSelectors.selectAll,
+    teamSelectors.selectAll,
+    (_state: RootState, attendeeIds: string[]) => attendeeIds,
+  ],
+  (alerts, teams, attendeeIds) => {
+    const isQueried = (id: string) =>
+      attendeeIds.length === 0 || attendeeIds.includes(id);
+    return teams
+      .filter(team => [team.id, ...team.member_ids].some(isQueried))
+      .some(team =>
+        alerts.some(alert => alert.team_id === team.id && !alert.is_draft),
+      );
+  },
+);
+
 function selectOmissions(
   state: RootState,
   query: AssistantQuery,
@@ -200,8 +218,12 @@ function selectOmissions(
           selectSharedSpaces(state).length > 0 &&
           'shared costs',
       ];
-    // The sentence of each of these states its whole scope.
     case 'attendance':
+      return [
+        selectHasTeamAlert(state, query.attendee_ids) &&
+          'answers to team alerts, which are under Teams',
+      ];
+    // The sentence of each of these states its whole scope.
     case 'budget':
     case 'next_task':
     case 'note_search':

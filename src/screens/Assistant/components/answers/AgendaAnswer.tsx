@@ -25,6 +25,7 @@ import {
 import { getAgendaRange } from '../../agendaItems';
 import { useStyles } from '../../AssistantScreen.styles';
 import { AnswerList, type AnswerProps } from './AnswerList';
+import { BillStatuses } from './BillStatuses';
 import { OpenHabits } from './HabitsAnswer';
 
 export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
@@ -137,6 +138,9 @@ export function AgendaAnswer({ query, now }: AnswerProps<'agenda'>) {
 
   return (
     <>
+      {query.search_text !== null && (
+        <BillStatuses searchText={query.search_text} today={today} />
+      )}
       <AnswerList
         summary={summarizeEntries()}
         items={entries}
