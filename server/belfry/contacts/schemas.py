@@ -22,7 +22,9 @@ class ContactCreate(ContactFields):
 
 
 class ContactUpdate(ContactFields, PartialSchema):
-    pass
+    keeps_answers: bool = Field(
+        exclude=True, description="Whether the previous `phone`, `email` and `time_zone` were correct."
+    )
 
 
 class ContactRecord(PausableRecord):

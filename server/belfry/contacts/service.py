@@ -17,8 +17,10 @@ from belfry.core.runtime import Transaction
 class ContactHooks:
     after_client_change: Callable[[Session, UUID], None]
     """Takes the id of the contact's owner."""
-    before_address_replacement: Sequence[Callable[[Transaction, Contact, Collection[str]], None]]
+    before_address_correction: Sequence[Callable[[Transaction, Contact, Collection[str]], None]]
     """Each takes the addresses that the contact is about to lose."""
+    before_zone_correction: Callable[[Transaction, Contact, str], None]
+    """Takes the new `time_zone`."""
     after_address_or_zone_change: Callable[[Transaction, Contact], None]
     before_delete: Sequence[Callable[[Transaction, Contact], None]]
 
@@ -34,9 +36,8 @@ def create_contact(transaction: Transaction, owner_id: UUID, fields: ContactCrea
 def update_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID, update: ContactUpdate) -> None:
     contact = get_owned_record(transaction.session, Contact, owner_id, contact_id)
     hooks = transaction.runtime.get_hooks(ContactHooks)
-    if replaced_addresses := _list_replaced_addresses(contact, update):
-        for hook in hooks.before_address_replacement:
-            hook(transaction, contact, replaced_addresses)
+    if not update.keeps_answers:
+        _run_correction_hooks(transaction, contact, update)
     apply_update(contact, update)
     _validate_addresses(transaction.session, contact)
     validate_backup_contacts(transaction.session, owner_id, contact.default_backups, "default_backups")
@@ -52,6 +53,15 @@ def delete_contact(transaction: Transaction, owner_id: UUID, contact_id: UUID) -
         hook(transaction, contact)
     remove_default_backup(transaction.session, contact)
     transaction.session.delete(contact)
+
+
+def _run_correction_hooks(transaction: Transaction, contact: Contact, update: ContactUpdate) -> None:
+    hooks = transaction.runtime.get_hooks(ContactHooks)
+    if replaced_addresses := _list_replaced_addresses(contact, update):
+        for hook in hooks.before_address_correction:
+            hook(transaction, contact, replaced_addresses)
+    if "time_zone" in update.model_fields_set:
+        hooks.before_zone_correction(transaction, contact, update.time_zone)
 
 
 def _list_replaced_addresses(contact: Contact, update: ContactUpdate) -> list[str]:

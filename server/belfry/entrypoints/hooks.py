@@ -52,7 +52,11 @@ from belfry.reminders.sources import ReminderHooks
 from belfry.reminders.validation import reject_contact_in_use, validate_default_channels
 from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance import answers
-from belfry.teams.attendance.address_changes import clear_address_answers, queue_contact_checks
+from belfry.teams.attendance.address_changes import (
+    clear_address_answers,
+    clear_previous_zone_answers,
+    queue_contact_checks,
+)
 from belfry.teams.attendance.calendar_files import build_calendar_file
 from belfry.teams.attendance.cancellations import clear_deleted_fees
 from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
@@ -88,7 +92,8 @@ HOOKS = [
     ),
     ContactHooks(
         after_client_change=update_upcoming_sender_names,
-        before_address_replacement=[revert_alert_confirmations, clear_address_answers],
+        before_address_correction=[revert_alert_confirmations, clear_address_answers],
+        before_zone_correction=clear_previous_zone_answers,
         after_address_or_zone_change=queue_contact_checks,
         before_delete=[
             reject_pending_cancellation,

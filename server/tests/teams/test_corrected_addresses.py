@@ -60,3 +60,10 @@ def test_corrected_number_of_a_removed_member_gets_nothing(
     account.patch(f"/contacts/{ana_id}", {"phone": NEW_PHONE})
 
     delivery_driver.expect_messages("09:10")
+
+
+def test_new_number_of_the_same_person_keeps_the_confirmation(account, alert_id, ana_id):
+    response = account.patch(f"/contacts/{ana_id}", {"phone": NEW_PHONE, "keeps_answers": True})
+
+    assert response.status_code == 204
+    assert get_delivery(account, "Ana")["status"] == "acknowledged"

@@ -50,6 +50,18 @@ export const selectAttendeeNamesById = createSelector(
     ),
 );
 
+export function selectIsMemberOrBooked(
+  state: RootState,
+  contactId: string,
+): boolean {
+  return (
+    selectEventsByAttendeeId(state).has(contactId) ||
+    teamSelectors
+      .selectAll(state)
+      .some(team => team.member_ids.includes(contactId))
+  );
+}
+
 export function selectAttendeeContacts(
   state: RootState,
   { team_id, contact_id }: Attendee,

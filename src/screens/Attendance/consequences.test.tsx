@@ -52,6 +52,10 @@ const paymentReminder = buildReminder({
 });
 let app: Awaited<ReturnType<typeof launchApp>>;
 
+function getLastRequest() {
+  return app.store.getState().cache.mutations.at(-1)?.writes[0]?.request;
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   app = await launchApp();
@@ -81,6 +85,34 @@ test('deleting an unpaid appointment asks first', async () => {
   await pressControl('Delete event');
 
   expect(screen.getByText(/The €450.00 they owe will leave/)).toBeOnTheScreen();
+});
+
+describe('the editor of a booked client', () => {
+  beforeEach(() => app.openLink(`contacts/${client.id}`));
+
+  test('can keep their answers when the number changes', async () => {
+    fireEvent.changeText(
+      screen.getByLabelText('Phone number'),
+      '+447400200009',
+    );
+
+    await pressControl(/Keep their answers/, 'switch');
+    await pressControl('Save client');
+
+    expect(getLastRequest()?.body).toEqual({
+      phone: '+447400200009',
+      keeps_answers: true,
+    });
+  });
+
+  test('does not ask about answers when an address is added', async () => {
+    fireEvent.changeText(
+      screen.getByLabelText('E-mail address'),
+      'omar@example.com',
+    );
+
+    expect(screen.queryByText('Keep their answers')).toBeNull();
+  });
 });
 
 describe('a cancellation does not promise a notice', () => {

@@ -16,6 +16,7 @@ import { useEditorForm } from '@/hooks/editors/useEditorForm';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
+import { selectIsMemberOrBooked } from '@/redux/teams/attendance';
 import { selectBusinessProfile } from '@/redux/teams/business';
 import {
   contactSelectors,
@@ -33,6 +34,8 @@ import { createContactSchema } from '@/forms/contactSchema';
 import { ForeignNumberBanner } from './components/ForeignNumberBanner';
 import { useContactDeletion } from './useContactDeletion';
 
+const DELIVERY_FIELDS = ['phone', 'email', 'time_zone'] as const;
+
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const { draft = {} } = route.params;
   const { device } = useServices().platform;
@@ -46,6 +49,9 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const deletion = useContactDeletion(contactId);
   const repeats = useAppSelector(state => selectContactRepeats(state, contact));
   const business = useAppSelector(selectBusinessProfile);
+  const isMemberOrBooked = useAppSelector(state =>
+    selectIsMemberOrBooked(state, contactId),
+  );
   const initialFields = contact ?? draft;
   const defaultValues = {
     name: initialFields.name ?? '',
@@ -54,6 +60,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
     time_zone: initialFields.time_zone ?? device.getTimeZone(),
     is_client: initialFields.is_client ?? false,
     movesRepeats: true,
+    keepsAnswers: false,
   };
   const noun = defaultValues.is_client ? 'client' : 'contact';
   const { form, bindField, pickChanges } = useEditorForm(
@@ -66,8 +73,16 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const timeZone = bindField('time_zone');
   const canMoveRepeats =
     repeats.length > 0 && timeZone.value !== contact?.time_zone;
+  const changes = pickChanges(toContactFields);
+  const canClearAnswers =
+    isMemberOrBooked &&
+    DELIVERY_FIELDS.some(name => name in changes && contact?.[name]);
 
-  function toContactFields({ movesRepeats, ...values }: typeof defaultValues) {
+  function toContactFields({
+    movesRepeats,
+    keepsAnswers,
+    ...values
+  }: typeof defaultValues) {
     return {
       ...values,
       phone: values.phone || null,
@@ -87,7 +102,11 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   function saveContact(values: typeof defaultValues): void {
     dispatch(
       contact
-        ? updateContact(contactId, pickChanges(toContactFields))
+        ? updateContact(
+            contactId,
+            changes,
+            canClearAnswers ? { keeps_answers: values.keepsAnswers } : {},
+          )
         : createContact({ id: contactId, ...toContactFields(values) }),
     );
     if (canMoveRepeats && values.movesRepeats) {
@@ -146,6 +165,13 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
             title={`Move ${formatCount(repeats.length, 'repeating reminder')}`}
             subtitle={`Same time of day, in ${formatTimeZone(timeZone.value)} time`}
             {...bindField('movesRepeats')}
+          />
+        )}
+        {canClearAnswers && (
+          <SwitchRow
+            title="Keep their answers"
+            subtitle="Leave off if the old details were wrong: recent answers given with them are cleared"
+            {...bindField('keepsAnswers')}
           />
         )}
         {business && (

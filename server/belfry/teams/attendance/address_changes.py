@@ -1,9 +1,9 @@
-"""Announces a contact's upcoming dates again after the owner corrects their phone, e-mail or time zone."""
+"""Announces a contact's upcoming dates again after the owner changes their phone, e-mail or time zone."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, case, func, select
 
 from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
@@ -12,8 +12,7 @@ from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, O
 from belfry.reminders.models import Reminder
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import EventDate
-from belfry.teams.attendance.models import Attendance
-from belfry.teams.attendance.planning import AttendeeState
+from belfry.teams.attendance.models import Attendance, AttendanceAnswer
 from belfry.teams.attendance.rows import RowsByKey
 from belfry.teams.replaced_addresses import mark_replies_undone
 
@@ -21,7 +20,7 @@ MAY_HAVE_ARRIVED = Attempt.result.not_in([AttemptResult.FAILED, AttemptResult.SK
 
 
 def clear_address_answers(transaction: Transaction, contact: Contact, addresses: Collection[str]) -> None:
-    """Clear each answer to an upcoming date that may have come from one of `addresses`."""
+    """Clear each answer and comment on an upcoming date that may have come from one of `addresses`."""
     preceding_attempts = (
         select(Attempt.id)
         .join(Delivery, Delivery.id == Attempt.delivery_id)
@@ -32,23 +31,20 @@ def clear_address_answers(transaction: Transaction, contact: Contact, addresses:
             Reminder.source_id == Attendance.series_id,
             Reminder.event_original_date == Attendance.original_date,
             Attempt.address.in_(addresses),
-            Attempt.attempted_at <= Attendance.answered_at,
+            Attempt.attempted_at <= func.coalesce(Attendance.answered_at, transaction.now),
             MAY_HAVE_ARRIVED,
         )
     )
-    query = select(Attendance).filter_by(contact_id=contact.id).where(preceding_attempts.exists())
-    for row in transaction.session.scalars(query.order_by(Attendance.id).with_for_update()).all():
-        if row.is_told_time_upcoming(transaction.now) and not row.is_answered_by_owner:
-            mark_replies_undone(transaction, contact, row.answered_at)
-            row.set_answer(None, None, transaction.now)
-            row.reminded_at = None
+    for row in _lock_clearable_rows(transaction, contact, preceding_attempts.exists()):
+        _clear_answer(transaction, contact, row)
+        row.comment = None
 
 
-def clear_previous_zone_answers(state: AttendeeState) -> None:
-    """Clear the contact's answers to the times that they were told in a previous time zone."""
-    for row in filter(None, map(state.find_row, state.upcoming_dates)):
-        if row.has_untold_zone_change(state.contact.time_zone) and not row.is_answered_by_owner:
-            row.set_answer(None, None, state.now)
+def clear_previous_zone_answers(transaction: Transaction, contact: Contact, time_zone: str) -> None:
+    """Clear the answers to the told times that have another wall-clock time in `time_zone`."""
+    for row in _lock_clearable_rows(transaction, contact, Attendance.answer.is_not(None)):
+        if row.has_untold_zone_change(time_zone):
+            _clear_answer(transaction, contact, row)
 
 
 def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:
@@ -57,22 +53,41 @@ def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:
         queue_check(transaction, contact.owner_id, series_id)
 
 
-def reset_misdirected_rows(transaction: Transaction, dates: Collection[EventDate], rows: RowsByKey) -> None:
-    """Clear what a previous address was told about `dates`, and what it answered."""
+def rebook_misdirected_rows(transaction: Transaction, dates: Collection[EventDate], rows: RowsByKey) -> None:
+    """Cancel the rows that only a previous address was told of, so that the same check books them again."""
     told_rows = [
         row
         for event_date in dates
         if event_date.event.reminder_lead_minutes
         for contact_id in event_date.attendee_ids
-        if (row := rows.get((event_date.original_date, contact_id))) and row.reminder_id
+        if (row := rows.get((event_date.original_date, contact_id)))
+        and row.reminder_id
+        and row.answer is not AttendanceAnswer.NOT_GOING
+        and not row.has_untold_move(transaction.now)
     ]
     misdirected_keys = _find_misdirected_deliveries(transaction, told_rows) if told_rows else set()
     for row in told_rows:
         if (row.reminder_id, row.contact_id) in misdirected_keys:
-            row.told_start_at = row.reminder_id = row.reminded_at = None
-            if not row.is_answered_by_owner:
-                row.set_answer(None, None, transaction.now)
-                row.comment = None
+            row.is_cancelled = True
+
+
+def _lock_clearable_rows(
+    transaction: Transaction, contact: Contact, condition: ColumnElement[bool]
+) -> list[Attendance]:
+    """Return the contact's upcoming rows that match `condition`, except those that the owner answered."""
+    query = select(Attendance).filter_by(contact_id=contact.id).where(condition)
+    return [
+        row
+        for row in transaction.session.scalars(query.order_by(Attendance.id).with_for_update())
+        if row.is_told_time_upcoming(transaction.now) and not row.is_answered_by_owner
+    ]
+
+
+def _clear_answer(transaction: Transaction, contact: Contact, row: Attendance) -> None:
+    if row.answer:
+        mark_replies_undone(transaction, contact, row.answered_at)
+        row.set_answer(None, None, transaction.now)
+        row.reminded_at = None
 
 
 def _find_misdirected_deliveries(

@@ -10,7 +10,7 @@ from sqlalchemy import delete, select
 from belfry.contacts.models import Contact
 from belfry.core.database import acquire_advisory_lock
 from belfry.core.runtime import Transaction
-from belfry.teams.attendance.address_changes import clear_previous_zone_answers, reset_misdirected_rows
+from belfry.teams.attendance.address_changes import rebook_misdirected_rows
 from belfry.teams.attendance.cancellations import cancel_rows
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import AttendedSeries, EventDate
@@ -47,11 +47,9 @@ def reconcile_series(transaction: Transaction, owner_id: UUID, series_id: UUID) 
     for announcement in announcements:
         expire_if_outdated(transaction, series, announcement)
 
-    reset_misdirected_rows(transaction, dates, rows)
+    rebook_misdirected_rows(transaction, dates, rows)
     cancelled_rows = cancel_rows(transaction, series, rows, due_at)
     states = _list_attendee_states(transaction, series, dates, rows, cancelled_rows)
-    for state in states:
-        clear_previous_zone_answers(state)
     send_messages(transaction, rows, [message for state in states for message in plan_messages(state)])
 
     for announcement in announcements:

@@ -1,7 +1,14 @@
 import pytest
 
-from tests.teams.attendance.helpers import DAY_BEFORE, change_attendance, get_link, list_answers
-from tests.teams.helpers import ANA_PHONE
+from tests.planner.events.helpers import build_times
+from tests.teams.attendance.helpers import (
+    DAY_BEFORE,
+    change_attendance,
+    get_link,
+    list_answers,
+    request_answers,
+)
+from tests.teams.helpers import ANA_PHONE, SMS_TO_BEN
 
 NEW_PHONE = "+447400200009"
 SMS_TO_NEW_PHONE = ("sms", NEW_PHONE)
@@ -106,3 +113,80 @@ def test_cancellation_goes_to_the_new_number(account, delivery_driver, book_appo
 
     [cancellation] = delivery_driver.expect_messages("09:01", SMS_TO_NEW_PHONE)
     assert cancellation.reminder.title == "Cancelled: Training"
+
+
+def test_member_who_was_asked_early_gets_the_cancellation_at_the_new_number(
+    account, delivery_driver, schedule_training, correct_number
+):
+    event_id = schedule_training()
+    request_answers(account, event_id)
+    delivery_driver.run_at("09:00")
+    correct_number()
+    delivery_driver.run_at("09:01")
+
+    account.delete(f"/events/{event_id}")
+
+    delivery_driver.expect_messages("09:02", SMS_TO_BEN, SMS_TO_NEW_PHONE)
+
+
+def test_later_dates_are_booked_again_although_the_first_was_emailed(
+    account, delivery_driver, book_appointment, ana_id, correct_number
+):
+    account.patch(f"/contacts/{ana_id}", {"email": ANA_EMAIL})
+    book_appointment(repeat_rule="FREQ=WEEKLY", reminder_channels=["sms", "email"])
+    for time in ("09:00", DAY_BEFORE, "19:00"):
+        delivery_driver.run_at(time)
+
+    correct_number()
+
+    [booking] = delivery_driver.expect_messages("19:01", SMS_TO_NEW_PHONE)
+    assert "Booked: Training (Fri 22 Jan, 18:00)\nThen every week" in booking.text
+
+
+def test_declined_date_is_not_booked_again(
+    account, delivery_driver, book_appointment, ana_id, correct_number
+):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    change_attendance(account, event_id, ana_id, answer="not_going")
+
+    correct_number()
+
+    delivery_driver.expect_messages("09:01")
+
+
+def test_simultaneous_move_quotes_the_previous_time(
+    account, delivery_driver, book_appointment, correct_number
+):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+
+    correct_number()
+    account.patch(f"/events/{event_id}", build_times("2027-01-20"))
+
+    [notice] = delivery_driver.expect_messages("09:01", SMS_TO_NEW_PHONE)
+    assert notice.reminder.body == "Previously Fri 15 Jan, 18:00"
+
+
+def test_comment_from_the_previous_number_is_cleared(
+    account, delivery_driver, book_appointment, correct_number
+):
+    book_appointment()
+    delivery_driver.run_at(DAY_BEFORE)
+    delivery_driver.send_reply(ANA_PHONE, "Which training is this?")
+
+    correct_number()
+    delivery_driver.run_at("18:01")
+
+    assert [row["comment"] for row in account.list_records("attendances")] == [None]
+
+
+def test_new_number_of_the_same_person_keeps_the_answer(account, delivery_driver, book_appointment, ana_id):
+    book_appointment()
+    delivery_driver.run_at(DAY_BEFORE)
+    delivery_driver.send_reply(ANA_PHONE, "YES")
+
+    account.patch(f"/contacts/{ana_id}", {"phone": NEW_PHONE, "keeps_answers": True})
+
+    delivery_driver.expect_messages("18:01", SMS_TO_NEW_PHONE)
+    assert list_answers(account) == [("2027-01-15", "going")]

@@ -88,3 +88,22 @@ def test_undo_after_the_notice_sends_another_correction(account, delivery_driver
 
     [notice] = delivery_driver.expect_messages("09:02", SMS_TO_ANA)
     assert notice.reminder.body == "Previously Fri 15 Jan, 13:00 (New York time)"
+
+
+def test_client_who_has_moved_keeps_the_answer(account, delivery_driver, event_id, ana_id):
+    delivery_driver.run_at(DAY_BEFORE)
+    delivery_driver.send_reply(ANA_PHONE, "YES")
+
+    account.patch(f"/contacts/{ana_id}", {"time_zone": "America/New_York", "keeps_answers": True})
+
+    delivery_driver.expect_messages("18:01", SMS_TO_ANA)
+    assert list_answers(account) == [("2027-01-15", "going")]
+
+
+def test_reply_to_the_wrong_time_is_marked_undone(account, delivery_driver, event_id, set_time_zone):
+    delivery_driver.run_at(DAY_BEFORE)
+    delivery_driver.send_reply(ANA_PHONE, "YES")
+
+    set_time_zone("America/New_York")
+
+    assert [reply["decision"] for reply in account.list_records("replies")] == ["not_done"]
