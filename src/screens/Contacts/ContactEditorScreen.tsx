@@ -74,9 +74,14 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const canMoveRepeats =
     repeats.length > 0 && timeZone.value !== contact?.time_zone;
   const changes = pickChanges(toContactFields);
-  const canClearAnswers =
-    isMemberOrBooked &&
-    DELIVERY_FIELDS.some(name => name in changes && contact?.[name]);
+  const replacedFields = DELIVERY_FIELDS.filter(
+    name => name in changes && contact?.[name],
+  );
+  const canClearAnswers = isMemberOrBooked && replacedFields.length > 0;
+  const clearsPhoneAnswers =
+    canClearAnswers &&
+    replacedFields.includes('phone') &&
+    !bindField('keepsAnswers').value;
 
   function toContactFields({
     movesRepeats,
@@ -146,7 +151,11 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
           control={form.control}
           name="phone"
           label="Phone number"
-          hint="For texts, WhatsApp and calls."
+          hint={
+            clearsPhoneAnswers
+              ? 'Recent answers from the old number are cleared, unless you keep them below.'
+              : 'For texts, WhatsApp and calls.'
+          }
           inputMode="tel"
         />
         <FormTextField
