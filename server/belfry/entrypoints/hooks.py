@@ -58,7 +58,7 @@ from belfry.teams.attendance.address_changes import (
     queue_contact_checks,
 )
 from belfry.teams.attendance.calendar_files import build_calendar_file
-from belfry.teams.attendance.cancellations import clear_deleted_fees
+from belfry.teams.attendance.cancellations import finish_event_deletion
 from belfry.teams.attendance.checks import queue_series_check, queue_team_checks
 from belfry.teams.attendance.event_changes import (
     announce_change,
@@ -107,7 +107,7 @@ HOOKS = [
         after_create=announce_creation,
         around_update=announce_update,
         before_delete=announce_change,
-        after_delete=clear_deleted_fees,
+        after_delete=finish_event_deletion,
         before_repeat_end=transfer_last_date,
     ),
     ImageHooks(usages=[*expense_images.IMAGE_USAGES, *note_images.IMAGE_USAGES]),

@@ -37,7 +37,7 @@ export interface OccurrenceReference {
 
 export function deleteFromSeries(
   series: Series,
-  { scope, original_date }: Schemas['OccurrenceSelection'],
+  { scope, original_date }: Schemas['OccurrenceDeletion'],
 ): Series {
   switch (scope) {
     case 'one':

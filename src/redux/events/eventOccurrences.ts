@@ -22,6 +22,7 @@ import {
   isSameTiming,
   type Timing,
 } from '@/domain/reminders/timings';
+import { toIsoInstant } from '@/domain/time';
 import { saveLinkedReminders } from '@/redux/reminders/linkedReminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import {
@@ -90,7 +91,12 @@ export function deleteOccurrences(
     if (!part) {
       return dispatch(deleteEvent(event));
     }
-    const body = { original_date: date, day_offset: part.day_offset, scope };
+    const body = {
+      original_date: date,
+      day_offset: part.day_offset,
+      scope,
+      requested_at: toIsoInstant(platform.clock.now()),
+    };
     const write = {
       label: event.title,
       request: buildRequest('post', '/events/{event_id}/delete-occurrences', {

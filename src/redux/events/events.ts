@@ -4,6 +4,7 @@ import {
   deriveWallClockTimes,
 } from '@/domain/calendar/eventTimes';
 import { createEventSource } from '@/domain/reminders/reminderSource';
+import { toIsoInstant } from '@/domain/time';
 import type { Schemas } from '@/services/api/types';
 import {
   createEntityWrites,
@@ -58,6 +59,9 @@ const eventWrites = createEntityWrites({
       ...listSourceChanges(state, source, now),
     ];
   },
+  buildDeletionBody: (_event, _syncedEvent, now): Schemas['EventDeletion'] => ({
+    requested_at: toIsoInstant(now),
+  }),
   getLabel: event => event.title,
 });
 

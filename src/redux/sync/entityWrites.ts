@@ -41,6 +41,7 @@ interface EntityWriteOptions<
   buildDeletionBody?(
     record: EntityRecord<Entity>,
     syncedRecord: EntityRecord<Entity> | undefined,
+    now: number,
   ): object;
   getLabel(record: EntityRecord<Entity>): string;
 }
@@ -148,10 +149,11 @@ export function createEntityWrites<
       ...relatedChanges,
       ...listParentChanges(record),
     ];
-    return (dispatch, getState) => {
+    return (dispatch, getState, { platform }) => {
       const body = options.buildDeletionBody?.(
         record,
         selectServerRecord(getState(), record.id),
+        platform.clock.now(),
       );
       return dispatch(
         queueUndoableWrite({

@@ -87,6 +87,15 @@ test('deleting an unpaid appointment asks first', async () => {
   expect(screen.getByText(/The €450.00 they owe will leave/)).toBeOnTheScreen();
 });
 
+test('a deletion states when it was requested', async () => {
+  await app.openLink(`events/${appointment.id}/attendance`);
+
+  await pressControl('Delete event');
+  await pressControl('Delete');
+
+  expect(getLastRequest()?.body).toEqual({ requested_at: expect.any(String) });
+});
+
 describe('the editor of a booked client', () => {
   beforeEach(() => app.openLink(`contacts/${client.id}`));
 

@@ -5,7 +5,13 @@ from fastapi import APIRouter
 from belfry.accounts.auth.dependencies import MutatingUser
 from belfry.core.dependencies import RequestTransaction
 from belfry.planner.events import series_service, service
-from belfry.planner.events.schemas import EventCreate, EventUpdate, OccurrenceChange, OccurrenceSelection
+from belfry.planner.events.schemas import (
+    EventCreate,
+    EventDeletion,
+    EventUpdate,
+    OccurrenceChange,
+    OccurrenceDeletion,
+)
 
 router = APIRouter(prefix="/events", tags=["events"])
 
@@ -23,8 +29,10 @@ def update_event(
 
 
 @router.delete("/{event_id}", status_code=204)
-def delete_event(transaction: RequestTransaction, user: MutatingUser, event_id: UUID) -> None:
-    service.delete_event(transaction, user.id, event_id)
+def delete_event(
+    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: EventDeletion | None = None
+) -> None:
+    service.delete_event(transaction, user.id, event_id, body.requested_at if body else None)
 
 
 @router.post("/{event_id}/change-occurrences", status_code=204)
@@ -36,6 +44,6 @@ def change_occurrences(
 
 @router.post("/{event_id}/delete-occurrences", status_code=204)
 def delete_occurrences(
-    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: OccurrenceSelection
+    transaction: RequestTransaction, user: MutatingUser, event_id: UUID, body: OccurrenceDeletion
 ) -> None:
     series_service.delete_occurrences(transaction, user.id, event_id, body)

@@ -79,6 +79,14 @@ class OccurrenceSelection(OccurrenceDate):
     scope: EditScope
 
 
+class EventDeletion(RequestSchema):
+    requested_at: Instant | None = Field(default=None, description="When the device queued the request.")
+
+
+class OccurrenceDeletion(OccurrenceSelection, EventDeletion):
+    pass
+
+
 class OccurrenceChange(OccurrenceSelection):
     changes: OccurrenceFields
     is_date_changed: bool = Field(

@@ -12,7 +12,7 @@ from belfry.core.errors import NotFoundError
 from belfry.core.runtime import Transaction
 from belfry.planner.events import service
 from belfry.planner.events.models import Event
-from belfry.planner.events.schemas import OccurrenceChange, OccurrenceFields, OccurrenceSelection
+from belfry.planner.events.schemas import OccurrenceChange, OccurrenceDeletion, OccurrenceFields
 from belfry.planner.events.series import Series, SeriesEvent, resolve_date
 from belfry.planner.events.series_edits import change_series, delete_from_series, get_part
 from belfry.planner.events.times import TIME_FIELDS
@@ -45,11 +45,13 @@ def change_occurrences(
 
 
 def delete_occurrences(
-    transaction: Transaction, owner_id: UUID, event_id: UUID, selection: OccurrenceSelection
+    transaction: Transaction, owner_id: UUID, event_id: UUID, deletion: OccurrenceDeletion
 ) -> None:
     series = _lock_series(transaction, owner_id, event_id)
-    _save_series(transaction, owner_id, series, delete_from_series(series, selection))
-    transaction.runtime.get_hooks(service.EventHooks).after_delete(transaction, owner_id, series[0].series_id)
+    _save_series(transaction, owner_id, series, delete_from_series(series, deletion))
+    transaction.runtime.get_hooks(service.EventHooks).after_delete(
+        transaction, owner_id, series[0].series_id, deletion.requested_at
+    )
 
 
 def resolve_series_id(session: Session, owner_id: UUID, event_id: UUID) -> UUID:

@@ -1,7 +1,7 @@
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import AbstractContextManager
 from dataclasses import asdict, dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -26,8 +26,8 @@ class EventHooks:
     after_create: Callable[[Transaction, Event], None]
     around_update: Callable[[Transaction, Event], AbstractContextManager[None]]
     before_delete: Callable[[Transaction, Event], None]
-    after_delete: Callable[[Transaction, UUID, UUID], None]
-    """Takes the `owner_id` and the `series_id` of the deleted dates."""
+    after_delete: Callable[[Transaction, UUID, UUID, datetime | None], None]
+    """Takes the `owner_id` and the `series_id` of the deleted dates, and the deletion's `requested_at`."""
     before_repeat_end: Callable[[Transaction, Event, date, UUID], None]
     """Takes a part, its original date that becomes a single event, and that event's `series_id`."""
 
@@ -64,10 +64,14 @@ def save_columns(transaction: Transaction, event: Event, columns: Mapping[str, A
     reschedule_source_reminders(transaction, event.owner_id, event.id)
 
 
-def delete_event(transaction: Transaction, owner_id: UUID, event_id: UUID) -> None:
+def delete_event(
+    transaction: Transaction, owner_id: UUID, event_id: UUID, requested_at: datetime | None
+) -> None:
     event = get_owned_record(transaction.session, Event, owner_id, event_id)
     delete_locked_event(transaction, event)
-    transaction.runtime.get_hooks(EventHooks).after_delete(transaction, owner_id, event.series_id)
+    transaction.runtime.get_hooks(EventHooks).after_delete(
+        transaction, owner_id, event.series_id, requested_at
+    )
 
 
 def delete_locked_event(transaction: Transaction, event: Event) -> None:

@@ -75,7 +75,33 @@ def cancel_former_member_rows(transaction: Transaction, team: Team) -> None:
         row.is_cancelled = True
 
 
-def clear_deleted_fees(transaction: Transaction, owner_id: UUID, series_id: UUID) -> None:
+def finish_event_deletion(
+    transaction: Transaction, owner_id: UUID, series_id: UUID, requested_at: datetime | None
+) -> None:
+    _clear_deleted_fees(transaction, owner_id, series_id)
+    if requested_at:
+        _report_late_cancellations(transaction, owner_id, series_id, requested_at)
+
+
+def _report_late_cancellations(
+    transaction: Transaction, owner_id: UUID, series_id: UUID, requested_at: datetime
+) -> None:
+    """Report each deleted date that attendees were told of and that has started since `requested_at`."""
+    query = select(Attendance).filter_by(owner_id=owner_id, series_id=series_id)
+    started_rows = [
+        row
+        for row in transaction.session.scalars(query)
+        if row.is_told_time_upcoming(requested_at) and not row.is_told_time_upcoming(transaction.now)
+    ]
+    if not started_rows:
+        return
+    series = AttendedSeries(transaction.session, owner_id, series_id)
+    for row in started_rows:
+        if series.find_date(row.original_date, row.day_offset) is None:
+            report_missed_cancellation(transaction, row)
+
+
+def _clear_deleted_fees(transaction: Transaction, owner_id: UUID, series_id: UUID) -> None:
     """Run in the deletion's transaction, so that its undo also restores the payment reminders."""
     is_in_series = (Attendance.owner_id == owner_id) & (Attendance.series_id == series_id)
     for row in _lock_rows(transaction, is_in_series, Attendance.payment_status == PaymentStatus.UNPAID):
