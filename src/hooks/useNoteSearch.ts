@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Note } from '@/domain/notes/content';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
-import { searchNotesByKeyword } from '@/text/notes';
+import { addKeywordResults, searchNotesByKeyword } from '@/text/notes';
 import { useDebouncedResult } from './useDebouncedResult';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useServices } from './useServices';
@@ -33,16 +33,21 @@ export function useNotesByMeaning(notes: Note[], typedQuery: string) {
   });
 }
 
-/** Searches by meaning, or else by keyword on the device. */
+/** Searches by keyword on the device, and also by meaning if the server answers. */
 export function useNoteSearch(notes: Note[], typedQuery: string) {
   const search = useNotesByMeaning(notes, typedQuery);
-  return useMemo(
-    () =>
-      search && {
-        isReachable: search.isReachable,
-        isKeywordOnly: search.results === null,
-        results: search.results ?? searchNotesByKeyword(notes, search.query),
-      },
-    [search, notes],
-  );
+  return useMemo(() => {
+    if (!search) {
+      return null;
+    }
+    const { query, results, isReachable } = search;
+    const keywordResults = searchNotesByKeyword(notes, query);
+    return {
+      isReachable,
+      isKeywordOnly: results === null,
+      results: results
+        ? addKeywordResults(results, keywordResults)
+        : keywordResults,
+    };
+  }, [search, notes]);
 }

@@ -1,6 +1,7 @@
 import { createItem } from '@/domain/notes/checklist';
 import { EMPTY_CONTENT } from '@/domain/notes/content';
 import {
+  addKeywordResults,
   describeSearchFailure,
   describeSearchResults,
   formatNoteAsText,
@@ -22,6 +23,20 @@ test.each([
   }));
 
   expect(describeSearchResults(results, 'boiler')).toBe(expected);
+});
+
+test('a note that only the device finds follows as a weak match', () => {
+  const buildResult = (line: string) => ({
+    note_id: line,
+    line,
+    is_confident: true,
+  });
+  const [car, carpet] = [buildResult('car'), buildResult('carpet')];
+
+  expect(addKeywordResults([car], [carpet, car])).toEqual([
+    car,
+    { ...carpet, is_confident: false },
+  ]);
 });
 
 test('a note is sent as its title, its body and a line per item', () => {

@@ -119,6 +119,20 @@ export function searchNotesByKeyword(
   }));
 }
 
+/** Adds, as weak matches, what only the device finds: a part of a word, or text that has not synced yet. */
+export function addKeywordResults(
+  serverResults: Schemas['NoteSearchResult'][],
+  keywordResults: Schemas['NoteSearchResult'][],
+): Schemas['NoteSearchResult'][] {
+  const listedIds = new Set(serverResults.map(result => result.note_id));
+  return [
+    ...serverResults,
+    ...keywordResults
+      .filter(result => !listedIds.has(result.note_id))
+      .map(result => ({ ...result, is_confident: false })),
+  ];
+}
+
 export function describeSearchFailure(isServerReachable: boolean): string {
   return isServerReachable
     ? 'Finding notes by meaning isn’t available right now.'

@@ -58,6 +58,12 @@ def test_code_does_not_match_other_codes_by_meaning(ai):
     assert ai.search_notes("123xyz987", notes) == []
 
 
+@pytest.mark.parametrize("query", ["07700900123", "07700 900123", "900123"])
+@pytest.mark.parametrize("text", ["Tom 07700 900123", "Tom 07700900123", "Tom (07700) 900-123"])
+def test_phone_number_matches_however_it_is_grouped(ai, query, text):
+    assert [match.is_confident for match in ai.search_notes(query, build_notes(ai, [text]))] == [True]
+
+
 def test_abbreviation_matches_by_meaning(ai):
     notes = build_notes(ai, ["watch the new series on channel 4"])
 

@@ -14,6 +14,7 @@ from belfry.ai.word_lists import STOP_WORDS
 
 MAX_TERM_COUNT = 8
 MIN_PREFIX_LENGTH = 4
+MIN_LONG_NUMBER_LENGTH = 5
 MIN_ONE_TYPO_LENGTH = 5
 MIN_TWO_TYPO_LENGTH = 9
 # Unlike in `re`, a word includes its combining marks, such as the vowels of Devanagari.
@@ -31,7 +32,12 @@ def _build_word_start_pattern(prefix: str) -> str:
 
 
 def compile_term(term: str) -> re.Pattern[str]:
-    """Match `term`, without its plural ending, at the start of a word. A short one must be a whole word."""
+    """Match `term`, without its plural ending, at the start of a word. A short one must be a whole word.
+
+    A long number, such as a phone number, matches anywhere and however its digits are grouped.
+    """
+    if term.isdecimal() and len(term) >= MIN_LONG_NUMBER_LENGTH:
+        return re.compile("[ ()-]{0,2}".join(term))
     stem = remove_plural_ending(term)
     is_whole_word = len(stem) < MIN_PREFIX_LENGTH and stem.isascii()
     return re.compile(_build_word_start_pattern(stem) + (r"(?=s?\b|\d)" if is_whole_word else ""))
