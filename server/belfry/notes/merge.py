@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from pydantic import ValidationError
 
 from belfry.notes.schemas import ChecklistItem, NoteContent
-from belfry.notes.text_merge import merge_text
+from belfry.notes.text_merge import merge_line, merge_text
 
 
 @dataclass(frozen=True)
@@ -24,11 +24,11 @@ class ContentMerge:
 
 
 def merge_content(base: NoteContent, stored: NoteContent, incoming: NoteContent) -> ContentMerge:
-    title = merge_text(base.title, stored.title, incoming.title)
+    title = merge_line(base.title, stored.title, incoming.title)
     body = merge_text(base.body, stored.body, incoming.body)
     try:
         content = NoteContent(
-            title=_join_lines(title.text),
+            title=title.text,
             body=body.text,
             checklist=list(_merge_checklists(base.checklist, stored.checklist, incoming.checklist)),
             image_ids=_merge_image_ids(base.image_ids, stored.image_ids, incoming.image_ids),
@@ -36,14 +36,8 @@ def merge_content(base: NoteContent, stored: NoteContent, incoming: NoteContent)
     except ValidationError:
         # Each side is within the size limits, but their union is not.
         return ContentMerge(incoming, stored)
-    other_content = content.model_copy(
-        update={"title": _join_lines(title.other_text), "body": body.other_text}
-    )
+    other_content = content.model_copy(update={"title": title.other_text, "body": body.other_text})
     return ContentMerge(content, None if other_content == content else other_content)
-
-
-def _join_lines(text: str) -> str:
-    return text.replace("\n", " ")
 
 
 def _merge_order(base: list[UUID], stored: list[UUID], incoming: list[UUID]) -> list[UUID]:
@@ -81,9 +75,9 @@ def _merge_checklists(
 
 def _merge_item(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> list[ChecklistItem]:
     """Return one item, or one for each side if their texts conflict."""
-    merge = merge_text(base.text, stored.text, incoming.text)
+    merge = merge_line(base.text, stored.text, incoming.text)
     is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
-    items = [ChecklistItem(id=base.id, text=_join_lines(merge.text), is_done=is_done)]
+    items = [ChecklistItem(id=base.id, text=merge.text, is_done=is_done)]
     if merge.other_text != merge.text:
         items.append(stored.model_copy(update={"id": uuid4()}))
     return items

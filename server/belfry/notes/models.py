@@ -37,9 +37,10 @@ class NoteVersion(NoteContentColumns, Record):
 
     def rebase_texts(self, note_texts: dict[str, str]) -> dict[str, str]:
         """Return a conflict's `title` and `body` with the edits from `merged_texts` to `note_texts`."""
+        base = self.merged_texts or note_texts
         return {
-            name: rebase_text(merged_text, getattr(self, name), note_texts[name])
-            for name, merged_text in self.merged_texts.items()
+            "title": note_texts["title"] if self.title == base["title"] else self.title,
+            "body": rebase_text(base["body"], self.body, note_texts["body"]),
         }
 
 

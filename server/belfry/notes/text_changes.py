@@ -1,4 +1,4 @@
-"""Finds where two texts differ, in whole lines or whole words."""
+"""Finds the splices that write a new text into a live document without moving other people's carets."""
 
 from collections import Counter
 from collections.abc import Iterator
@@ -88,7 +88,7 @@ def _find_block_splices(block: str, new_block: str, pairs: list[RangePair]) -> I
     for (line, new_line), (_next_line, next_new_line) in pairwise([*pairs, block_end]):
         yield Splice(end, line.start, new_block[new_end : new_line.start])
         end = line.stop
-        # The lines typed into a blank line are one splice, so that a merge keeps them together.
+        # The lines typed into a blank line are one splice, so that concurrent typing does not separate them.
         new_end = next_new_line.start if block[line] == BLANK_LINE else new_line.stop
         new_text = new_block[new_line.start : new_end]
         for old, new in _find_changed_ranges(*map(TOKEN_PATTERN.findall, (block[line], new_text))):

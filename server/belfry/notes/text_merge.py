@@ -1,22 +1,21 @@
-"""Three-way merge of plain text, in which a word, a number or an emoji changes as a whole."""
+"""Three-way merge of plain text in whole lines: each line of a result is one that a side wrote."""
 
-import re
 from bisect import bisect_left, bisect_right
-from collections.abc import Callable
 from dataclasses import dataclass
-from itertools import permutations
+from itertools import dropwhile, permutations
 
-from belfry.notes.copied_lines import edits_copied_line
-from belfry.notes.text_changes import Splice, find_word_splices, narrow_splice
+from rapidfuzz import fuzz
 
-ConflictPredicate = Callable[[str, Splice, Splice], bool]
+from belfry.notes.line_changes import LineChange, apply_line_changes, find_line_changes
 
-WORD_GAP_PATTERN = re.compile(r"[^\w\n]*")
+MIN_COPY_SIMILARITY_PERCENT = 60
+MAX_COPIED_LINE_COUNT = 30
+"""Bounds the CPU time of the search for copies."""
 
 
 @dataclass(frozen=True)
 class TextMerge:
-    """Both texts hold every change that merged cleanly. They differ only where the sides conflict."""
+    """The two texts differ only if the sides conflict."""
 
     text: str
     """Has the incoming side of each conflict."""
@@ -24,119 +23,111 @@ class TextMerge:
     """Has the stored side of each conflict."""
 
 
+def merge_line(base: str, stored: str, incoming: str) -> TextMerge:
+    return TextMerge(stored if incoming == base else incoming, incoming if stored == base else stored)
+
+
 def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
-    base = f"\n{base}"
-    sides = _find_side_splices(base, f"\n{stored}", f"\n{incoming}")
-    if any(edits_copied_line(base, *ordered_sides) for ordered_sides in permutations(sides)):
+    """Where a line could be misplaced or lost, the whole texts conflict."""
+    lines = base.split("\n")
+    sides = [find_line_changes(lines, text.split("\n")) for text in (stored, incoming)]
+    stored_changes, incoming_changes = sides
+    independent_stored = _remove_conflicts(stored_changes, incoming_changes)
+    independent_incoming = _remove_conflicts(incoming_changes, stored_changes)
+    has_conflict = independent_stored != stored_changes
+    can_lose_line = has_conflict and any(_moves_line(lines, changes) for changes in sides)
+    can_misplace_line = any(
+        _edits_split_paragraph(lines, *pair) or _edits_copied_line(lines, *pair)
+        for pair in permutations(sides)
+    )
+    if can_lose_line or can_misplace_line:
         return TextMerge(incoming, stored)
-    merge = _merge_splices(base, *sides, _is_conflict)
-    if merge.text == merge.other_text:
-        return merge
-    # A move is a deletion and an insertion, and a conflict can remove the insertion alone.
-    kept_lines = set(stored.split("\n")) & set(incoming.split("\n"))
-    has_kept_lines = all(kept_lines <= set(text.split("\n")) for text in (merge.text, merge.other_text))
-    return merge if has_kept_lines else TextMerge(incoming, stored)
+    return TextMerge(
+        "\n".join(apply_line_changes(lines, incoming_changes + independent_stored)),
+        "\n".join(apply_line_changes(lines, independent_incoming + stored_changes)),
+    )
 
 
 def rebase_text(base: str, text: str, new_base: str) -> str:
-    """Return `text` with each change from `base` to `new_base` that does not overlap its own changes."""
-    base = f"\n{base}"
-    return _merge_splices(base, *_find_side_splices(base, f"\n{new_base}", f"\n{text}"), _is_overlap).text
+    """Return `text` with each change from `base` to `new_base` that does not conflict with its own.
+
+    The app also runs test-vectors/note-rebases.json.
+    """
+    lines = base.split("\n")
+    changes, later_changes = (find_line_changes(lines, side.split("\n")) for side in (text, new_base))
+    return "\n".join(apply_line_changes(lines, changes + _remove_conflicts(later_changes, changes)))
 
 
-def _find_side_splices(base: str, stored: str, incoming: str) -> tuple[list[Splice], list[Splice]]:
-    """Return the splices of `stored` and of `incoming`. All three texts must start with a line break."""
-    if incoming in (base, stored):
-        return [Splice(0, len(base), stored)], []
-    if stored == base:
-        return [], [Splice(0, len(base), incoming)]
-    incoming_splices = find_word_splices(base, incoming)
-    duplicates = set(incoming_splices)
-    return [
-        splice for splice in find_word_splices(base, stored) if splice not in duplicates
-    ], incoming_splices
+def _remove_conflicts(changes: list[LineChange], preferred_changes: list[LineChange]) -> list[LineChange]:
+    def has_conflict(change: LineChange) -> bool:
+        nearby_changes = _list_changes_in_range(preferred_changes, change.start, change.end)
+        return any(_is_conflict(change, other) for other in nearby_changes)
+
+    return [change for change in changes if not has_conflict(change)]
 
 
-def _merge_splices(
-    base: str, stored_splices: list[Splice], incoming_splices: list[Splice], is_conflict: ConflictPredicate
-) -> TextMerge:
-    sides = (
-        incoming_splices + _remove_conflicts(base, stored_splices, incoming_splices, is_conflict),
-        _remove_conflicts(base, incoming_splices, stored_splices, is_conflict) + stored_splices,
-    )
-    return TextMerge(*(_apply_splices(base, splices).removeprefix("\n") for splices in sides))
+def _list_changes_in_range(changes: list[LineChange], start: int, end: int) -> list[LineChange]:
+    """Include a change that ends at `start` or starts at `end`."""
+    start_index = bisect_left(changes, start, key=lambda change: change.end)
+    return changes[start_index : bisect_right(changes, end, key=lambda change: change.start)]
 
 
-def _is_conflict(base: str, first: Splice, second: Splice) -> bool:
-    return _is_overlap(base, first, second) or _is_insertion_beside_removal(base, first, second)
-
-
-def _is_insertion_beside_removal(base: str, first: Splice, second: Splice) -> bool:
-    """Inserted words describe the adjacent one: "eggs x12" and "batteries" do not make "batteries x12"."""
-    left, right = sorted((first, second), key=_get_splice_order)
-    starts_line = (right.text or base[right.start : right.end]).startswith("\n")
-    if starts_line or not WORD_GAP_PATTERN.fullmatch(base, left.end, right.start):
+def _is_conflict(first: LineChange, second: LineChange) -> bool:
+    if first == second or not (first.lines or second.lines):
         return False
-    has_insertion = left.start == left.end or right.start == right.end
-    return has_insertion and (_removes_characters(base, left) or _removes_characters(base, right))
+    is_overlap = first.start < second.end and second.start < first.end
+    return is_overlap or _is_displaced(first, second) or _is_displaced(second, first)
 
 
-def _removes_characters(base: str, splice: Splice) -> bool:
-    narrowed_splice = narrow_splice(base, splice)
-    return narrowed_splice.start < narrowed_splice.end
-
-
-def _is_overlap(base: str, first: Splice, second: Splice) -> bool:
-    if not first.text and not second.text:
+def _is_displaced(insertion: LineChange, change: LineChange) -> bool:
+    """Return whether `change` could put a heading between `insertion` and the line above it."""
+    if not change.end == insertion.start == insertion.end or insertion.starts_paragraph:
         return False
-    if first.start == first.end == second.start == second.end:
-        # "£" becomes "£5" and "£7": no separator keeps the two insertions apart.
-        return not _get_separator(base, first.start) and first.text[0].isalnum() and second.text[0].isalnum()
-    if _continues_deleted_line(base, first, second) or _continues_deleted_line(base, second, first):
-        return True
-    return first.start < second.end and second.start < first.end
+    if change.start < change.end:
+        return len(change.lines) > 1
+    return insertion.has_paragraph_break and change.has_paragraph_break
 
 
-def _continues_deleted_line(base: str, splice: Splice, deletion: Splice) -> bool:
-    """Return whether `deletion` removes the line, or the end of the line, that `splice` continues."""
-    is_continuation = splice.start == deletion.end and splice.text[:1] not in ("", "\n")
-    removes_line_end = not deletion.text and base[deletion.end : deletion.end + 1] in ("", "\n")
-    return is_continuation and (removes_line_end or "\n" in base[deletion.start : deletion.end])
+def _moves_line(lines: list[str], changes: list[LineChange]) -> bool:
+    """Return whether one change deletes a line that another inserts. A conflict can remove either alone."""
+    deleted_lines: set[str] = set()
+    inserted_lines: set[str] = set()
+    for change in changes:
+        replaced_lines = set(lines[change.start : change.end])
+        deleted_lines |= replaced_lines - set(change.lines)
+        inserted_lines |= set(change.lines) - replaced_lines
+    return any(deleted_lines & inserted_lines)
 
 
-def _remove_conflicts(
-    base: str, splices: list[Splice], preferred_splices: list[Splice], is_conflict: ConflictPredicate
-) -> list[Splice]:
-    def has_conflict(splice: Splice) -> bool:
-        start_index = bisect_left(preferred_splices, splice.start, key=lambda other: other.end)
-        end_index = bisect_right(preferred_splices, splice.end, key=lambda other: other.start)
-        nearby_splices = preferred_splices[max(0, start_index - 1) : end_index + 1]
-        return any(is_conflict(base, splice, other) for other in nearby_splices)
-
-    return [splice for splice in splices if not has_conflict(splice)]
-
-
-def _apply_splices(base: str, splices: list[Splice]) -> str:
-    parts: list[str] = []
-    offset = 0
-    previous_splice = None
-    for splice in sorted(splices, key=_get_splice_order):
-        parts.append(base[offset : splice.start])
-        if previous_splice and previous_splice.start == splice.end:
-            has_space = previous_splice.text[-1].isspace() or splice.text[0].isspace()
-            parts.append("" if has_space else _get_separator(base, splice.start))
-        parts.append(splice.text)
-        offset, previous_splice = max(offset, splice.end), splice
-    return "".join(parts) + base[offset:]
+def _edits_split_paragraph(
+    lines: list[str], changes: list[LineChange], other_changes: list[LineChange]
+) -> bool:
+    """Return whether `changes` edit lines that `other_changes` put below the start of a new paragraph."""
+    blank_indexes = [index for index, line in enumerate([*lines, ""]) if not line]
+    for split in set(other_changes) - set(changes):
+        if split.has_paragraph_break and split.lines[-1]:
+            paragraph_end = blank_indexes[bisect_left(blank_indexes, split.end)]
+            if split.end < paragraph_end and _list_changes_in_range(changes, split.end + 1, paragraph_end):
+                return True
+    return False
 
 
-def _get_splice_order(splice: Splice) -> tuple[int, int, bool, int]:
-    """Of two insertions at one offset, the one that continues the word, line or paragraph comes first."""
-    line_break_count = len(splice.text) - len(splice.text.lstrip("\n"))
-    return splice.start, splice.end, splice.text[:1].isspace(), line_break_count
+def _edits_copied_line(lines: list[str], changes: list[LineChange], other_changes: list[LineChange]) -> bool:
+    """Return whether `changes` edit a line above which `other_changes` insert its copy and then a heading.
+
+    "Gas, unpaid" that becomes "Gas, paid, Water, unpaid" compares as an insertion of "paid, Water". Its last
+    new line is the heading, and the texts do not show which status line is the original.
+    """
+    base_lines = {"", *lines}
+    for insertion in set(other_changes) - set(changes):
+        heading, *copies = list(dropwhile(lambda line: line in base_lines, reversed(insertion.lines))) or [""]
+        copies = copies[-MAX_COPIED_LINE_COUNT:]
+        for index, line in enumerate(lines[insertion.end : insertion.end + len(copies)], insertion.end):
+            is_edited = _list_changes_in_range(changes, index + 1, index + 1)
+            if line and is_edited and _has_copy(line, copies) and not _has_copy(line, [heading]):
+                return True
+    return False
 
 
-def _get_separator(base: str, offset: int) -> str:
-    """Return the whitespace before `offset`, which also separates two insertions there."""
-    preceding_character = base[offset - 1] if offset else "\n"
-    return preceding_character if preceding_character.isspace() else ""
+def _has_copy(line: str, candidates: list[str]) -> bool:
+    return any(fuzz.token_set_ratio(line, other) >= MIN_COPY_SIMILARITY_PERCENT for other in candidates)

@@ -1,35 +1,60 @@
-import { diffArrays, diffWordsWithSpace } from 'diff';
 import type { NoteContent, NoteVersion } from './content';
-
-const MAX_CHANGED_LINE_COUNT = 400;
-const MAX_CHANGED_TOKEN_COUNT = 2000;
+import {
+  applyLineChanges,
+  findLineChanges,
+  hasParagraphBreak,
+  startsParagraph,
+  type LineChange,
+} from './lineChanges';
 
 export interface ComparedBlock {
   text: string;
   side: 'both' | 'current' | 'other';
 }
 
-/** Splits two bodies into blocks of whole lines. Joining all blocks keeps both sides. */
-export function compareBodies(current: string, other: string): ComparedBlock[] {
-  const parts = diffArrays(current.split('\n'), other.split('\n'), {
-    maxEditLength: MAX_CHANGED_LINE_COUNT,
-  });
-  if (!parts) {
-    return [
-      { text: current, side: 'current' },
-      { text: other, side: 'other' },
-    ];
+/** Splits two bodies at `separator` into the blocks that they share and those that only one has. */
+export function compareBodies(
+  current: string,
+  other: string,
+  separator = '\n',
+): ComparedBlock[] {
+  const parts = current.split(separator);
+  const blocks: ComparedBlock[] = [];
+  function addBlock(side: ComparedBlock['side'], blockParts: string[]): void {
+    if (blockParts.length > 0) {
+      blocks.push({ side, text: blockParts.join(separator) });
+    }
   }
-  return parts.map(({ value, added, removed }) => {
-    const changedSide = added ? 'other' : 'current';
-    return {
-      text: value.join('\n'),
-      side: added || removed ? changedSide : 'both',
-    };
-  });
+  let index = 0;
+  for (const change of findLineChanges(parts, other.split(separator))) {
+    addBlock('both', parts.slice(index, change.start));
+    addBlock('current', parts.slice(change.start, change.end));
+    addBlock('other', change.lines);
+    index = change.end;
+  }
+  addBlock('both', parts.slice(index));
+  return blocks;
 }
 
-/** Adds the edits from `base` to `current` to `conflict`, except in the words where it differs from `base`. */
+/**
+ * Puts each line or paragraph that differs below its counterpart. A longer difference can include a heading, so
+ * the bodies then follow each other whole.
+ */
+export function combineBodies(current: string, other: string): string {
+  for (const separator of ['\n', '\n\n']) {
+    const blocks = compareBodies(current, other, separator);
+    const body = blocks.map(({ text }) => text).join(separator);
+    const hasLongerDifference = blocks.some(
+      ({ side, text }) => side !== 'both' && text.includes(separator),
+    );
+    if (!hasLongerDifference || body === current || body === other) {
+      return body;
+    }
+  }
+  return `${current}\n\n${other}`;
+}
+
+/** Adds the edits from `base` to `current` to `conflict`, except in the lines where it differs from `base`. */
 export function rebaseConflict(
   conflict: NoteVersion,
   base: NoteContent,
@@ -37,56 +62,48 @@ export function rebaseConflict(
 ): NoteVersion {
   return {
     ...conflict,
-    title: rebaseText(conflict.title, base.title, current.title),
-    body: rebaseText(conflict.body, base.body, current.body),
+    title: conflict.title === base.title ? current.title : conflict.title,
+    body: rebaseText(base.body, conflict.body, current.body),
   };
 }
 
-function rebaseText(other: string, base: string, current: string): string {
-  const otherChanges = findWordChanges(base, other);
-  const laterChanges = findWordChanges(base, current).filter(change =>
-    otherChanges.every(otherChange => !isOverlap(change, otherChange)),
+/** The server also runs test-vectors/note-rebases.json. */
+function rebaseText(base: string, text: string, newBase: string): string {
+  const lines = base.split('\n');
+  const changes = findLineChanges(lines, text.split('\n'));
+  const laterChanges = findLineChanges(lines, newBase.split('\n')).filter(
+    later =>
+      !changes.some(
+        change => isSameChange(later, change) || isConflict(later, change),
+      ),
   );
-  return [...otherChanges, ...laterChanges]
-    .sort(
-      (first, second) => second.start - first.start || second.end - first.end,
-    )
-    .reduce(
-      (result, { start, end, text }) =>
-        result.slice(0, start) + text + result.slice(end),
-      base,
-    );
+  return applyLineChanges(lines, [...changes, ...laterChanges]).join('\n');
 }
 
-/** Replaces the characters from `start` to `end` with `text`. */
-interface WordChange {
-  start: number;
-  end: number;
-  text: string;
+function isSameChange(first: LineChange, second: LineChange): boolean {
+  return (
+    first.start === second.start &&
+    first.end === second.end &&
+    first.lines.join('\n') === second.lines.join('\n')
+  );
 }
 
-function isOverlap(first: WordChange, second: WordChange): boolean {
-  return first.start < second.end && second.start < first.end;
-}
-
-function findWordChanges(base: string, text: string): WordChange[] {
-  const parts = diffWordsWithSpace(base, text, {
-    maxEditLength: MAX_CHANGED_TOKEN_COUNT,
-  });
-  if (!parts) {
-    return [{ start: 0, end: base.length, text }];
+function isConflict(first: LineChange, second: LineChange): boolean {
+  if (first.lines.length === 0 && second.lines.length === 0) {
+    return false;
   }
-  const changes: WordChange[] = [];
-  let offset = 0;
-  for (const { value, added, removed } of parts) {
-    const end = added ? offset : offset + value.length;
-    const lastChange = changes.at(-1);
-    if (added && lastChange?.end === offset) {
-      lastChange.text += value;
-    } else if (added || removed) {
-      changes.push({ start: offset, end, text: added ? value : '' });
-    }
-    offset = end;
+  const isOverlap = first.start < second.end && second.start < first.end;
+  return isOverlap || isDisplaced(first, second) || isDisplaced(second, first);
+}
+
+/** Returns whether `change` could put a heading between `insertion` and the line above it. */
+function isDisplaced(insertion: LineChange, change: LineChange): boolean {
+  const isAdjacent =
+    insertion.start === change.end && insertion.end === change.end;
+  if (!isAdjacent || startsParagraph(insertion)) {
+    return false;
   }
-  return changes;
+  return change.start < change.end
+    ? change.lines.length > 1
+    : hasParagraphBreak(insertion) && hasParagraphBreak(change);
 }

@@ -274,12 +274,12 @@ describe('after a join', () => {
       edited_at: note.updated_at,
     };
     pullNote({ conflicts: [conflict] });
-    input.typeText(', milk');
+    input.typeText('\njam');
     pauseTyping();
 
     acknowledgeEdit();
 
-    expect(getCachedNote()?.conflicts).toMatchObject([{ body: 'Rolls, milk' }]);
+    expect(getCachedNote()?.conflicts).toMatchObject([{ body: 'Rolls\njam' }]);
   });
 
   test('a slow pull does not undo a live edit', () => {

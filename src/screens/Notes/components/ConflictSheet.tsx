@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Sheet, Text } from '@/components';
 import {
+  combineBodies,
   compareBodies,
   rebaseConflict,
   type ComparedBlock,
@@ -57,7 +58,7 @@ export function ConflictSheet({
     title: [...new Set([note.title, conflict.title])]
       .filter(Boolean)
       .join(' / '),
-    body: blocks.map(block => block.text).join('\n'),
+    body: combineBodies(note.body, conflict.body),
   };
   const columns = [
     {
