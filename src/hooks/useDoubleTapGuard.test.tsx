@@ -13,10 +13,7 @@ let now = 0;
 function renderControl({ queuesWrite = true } = {}) {
   now += 10_000;
   const store = createTestStore();
-  jest.mocked(useServices).mockReturnValue({
-    store,
-    platform: { clock: { now: () => now } },
-  } as never);
+  jest.mocked(useServices).mockReturnValue({ store } as never);
   const onPress = jest.fn(
     () => queuesWrite && store.dispatch(createTask(buildTask())),
   );
@@ -24,6 +21,7 @@ function renderControl({ queuesWrite = true } = {}) {
   function tapControl({ delayMs = 0, pageY = 100 } = {}) {
     now += delayMs;
     result.current({
+      timeStamp: now,
       nativeEvent: { pageX: 50, pageY },
     } as GestureResponderEvent);
   }

@@ -13,11 +13,12 @@ export function useDoubleTapGuard(
   role: Role,
   onPress?: PressHandler | null,
 ): PressHandler {
-  const { platform, store } = useServices();
+  const { store } = useServices();
   return event => {
     // A screen reader's press has no position.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    const time = platform.clock.now();
+    // Unlike the clock, this excludes the time that a tap waited for the previous tap's render.
+    const time = event?.timeStamp;
     if (
       lastWritingTap?.role === role &&
       Math.abs(time - lastWritingTap.time) < DOUBLE_TAP.timeoutMs &&
