@@ -20,6 +20,7 @@ test('a drag in the week moves an event to another day and time, with undo', asy
     (await account.api.call('get', '/sync', {})).changes.events?.records[0]
       ?.start_at;
   await app.signIn(account, '/plan?period=week');
+  await app.disableToastTimeout();
 
   await holdAndMoveBlock(app, 'Dentist', 50, 62);
   await expect(app.getText(/^Sun,? 10 Jan, 11:45 – 12:45$/)).toBeVisible();

@@ -203,6 +203,7 @@ test('deleting an expense can be undone', async ({ app, server }) => {
   const account = await server.createAccount();
   await (await loadSpace(account)).createExpense('Shoes', 8000);
   await app.signIn(account, '/money');
+  await app.disableToastTimeout();
 
   await app.pressButton('Shoes');
   await app.pressButton('Delete');

@@ -101,6 +101,7 @@ test('ticked items sink, and are deleted and restored together', async ({
   await app.pressButton('Move to the bottom');
   await expect(app.getField('Item 1')).toHaveValue('Milk');
   await app.pressButton('2 ticked');
+  await app.disableToastTimeout();
   await app.pressButton('Delete ticked items');
   await expect(app.getField('Item 2')).toBeHidden();
   await app.pressButton('Undo');

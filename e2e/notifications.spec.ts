@@ -54,7 +54,9 @@ test('a due reminder alerts once and is unread until it is opened', async ({
   await app.pressButton('Back');
 
   await expect(app.getText('Nothing unread')).toBeVisible();
-  expect(await readCounts(page)).toEqual({ alertCount: 1, triggerCount: 0 });
+  await expect
+    .poll(() => readCounts(page))
+    .toEqual({ alertCount: 1, triggerCount: 0 });
 });
 
 test('a tap opens the reminder', async ({ page, server }) => {

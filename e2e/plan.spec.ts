@@ -169,6 +169,7 @@ test('swiping a task to the left moves it to tomorrow, with undo', async ({
     due_at: '2027-01-08T12:00:00Z',
   });
   await app.signIn(account, '/plan?view=tasks');
+  await app.disableToastTimeout();
 
   await app.swipeRow('Send the invoices', 'left');
   await expect(app.getButton('Send the invoices')).toContainText(

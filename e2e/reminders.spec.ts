@@ -54,6 +54,7 @@ test('swiping left snoozes one occurrence', async ({ app }) => {
 });
 
 test('swiping right deletes, with undo', async ({ app }) => {
+  await app.disableToastTimeout();
   await app.swipeRow('Water the plants', 'right');
   await expect(app.getText('Nothing coming up')).toBeVisible();
 

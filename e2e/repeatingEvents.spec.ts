@@ -153,6 +153,7 @@ test('undo restores the following events', async ({ app, server }) => {
   const account = await server.createAccount();
   await createSeries(account);
   await app.signIn(account, MONTH_PATH);
+  await app.disableToastTimeout();
   await openOccurrence(app, 15);
   await app.pressButton('Delete');
   await app.pressButton('This and following events');

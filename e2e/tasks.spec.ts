@@ -87,6 +87,7 @@ test('200 overdue tasks are rescheduled, and one Undo restores them', async ({
   ];
   await app.signIn(account, TASKS_PATH);
   await app.chooseOption('Today', 'checkbox');
+  await app.disableToastTimeout();
 
   await app.pressButton('Reschedule all');
   await app.pressButton('Tomorrow');

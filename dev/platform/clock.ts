@@ -11,12 +11,17 @@ export interface DevClock extends Clock {
 /** Follows the development server's clock, and keeps the last offset while offline. */
 export async function createDevClock(apiUrl: string): Promise<DevClock> {
   let offsetMs = Number(localStorage.getItem(OFFSET_KEY));
+  let requestCount = 0;
+  let appliedRequestNumber = 0;
 
   async function updateOffset(): Promise<void> {
+    const requestNumber = ++requestCount;
     const response = await axios
       .get<number>(`${apiUrl}/dev/clock/offset`)
       .catch(() => null);
-    if (response) {
+    // A late response to an earlier request would set the clock back.
+    if (response && requestNumber > appliedRequestNumber) {
+      appliedRequestNumber = requestNumber;
       offsetMs = Math.round(response.data * 1000);
       localStorage.setItem(OFFSET_KEY, String(offsetMs));
     }

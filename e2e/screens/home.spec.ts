@@ -62,6 +62,7 @@ test.describe('with a 12-hour clock', () => {
     await expect(app.getText('3 reminders')).toBeVisible();
     await inspectScreen('home-reminder-group');
 
+    await app.disableToastTimeout();
     await app.pressButton('Mark all done');
     await app.waitForSync();
     await app.pressButton('Undo');

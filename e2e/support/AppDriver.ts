@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CREDENTIALS_KEY } from '../../dev/platform/credentialStore';
 import type { Services } from '@/app/services';
-import { DOUBLE_TAP } from '@/theme/metrics';
+import { DOUBLE_TAP, TOAST_TIMEOUT_MS } from '@/theme/metrics';
 import type { Account } from './ServerDriver';
 
 declare global {
@@ -110,6 +110,18 @@ export class AppDriver {
       direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE,
       0,
     );
+  }
+
+  /** Skips the page's later timers of `TOAST_TIMEOUT_MS`, so that Undo outlasts slow steps before it. */
+  async disableToastTimeout(): Promise<void> {
+    await this.page.evaluate(toastTimeoutMs => {
+      window.setTimeout = new Proxy(window.setTimeout, {
+        apply: (target, _this, parameters) =>
+          parameters[1] === toastTimeoutMs
+            ? 0
+            : Reflect.apply(target, window, parameters),
+      });
+    }, TOAST_TIMEOUT_MS);
   }
 
   /** Waits for the first sync, and until the server has every write that it did not reject, and the device report. */

@@ -2,6 +2,7 @@ export const GUTTER = 20;
 export const GAP = 12;
 export const TOUCH_TARGET = 44;
 export const DOUBLE_TAP = { timeoutMs: 400, radius: 22 };
+export const TOAST_TIMEOUT_MS = 5000;
 export const TAB_BAR = { height: 70, inset: 15 };
 
 export const RADII = {

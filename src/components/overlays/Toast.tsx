@@ -14,13 +14,13 @@ import {
   RADII,
   SHADOWS,
   TAB_BAR,
+  TOAST_TIMEOUT_MS,
   TOUCH_TARGET,
 } from '@/theme';
 import { FLOATING_BUTTON_SIZE } from '../FloatingButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const VISIBILITY_TIME_MS = 5000;
 const MIN_WIDTH_BESIDE_BUTTON = 350;
 const FLOATING_BUTTON_OFFSET = FLOATING_BUTTON_SIZE + GAP;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
@@ -103,7 +103,7 @@ export function ToastHost() {
       animationConfig={reducesMotion ? NO_ANIMATION : undefined}
       avoidKeyboard={false}
       bottomOffset={coveredHeight + TAB_BAR.height + GAP + buttonOffset}
-      visibilityTime={VISIBILITY_TIME_MS}
+      visibilityTime={TOAST_TIMEOUT_MS}
     />
   );
 }
