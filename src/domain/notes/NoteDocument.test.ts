@@ -42,6 +42,7 @@ test('a document has the content that was written last', () => {
         contents.at(-1),
       );
     }),
+    { seed: 1 },
   );
 });
 

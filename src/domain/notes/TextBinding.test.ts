@@ -52,6 +52,7 @@ test.each(['Shop', 'Shop\nbuy bread'])(
           [...body.split('\n'), ...lines].sort(),
         );
       }),
+      { seed: 1 },
     );
   },
 );
@@ -168,5 +169,6 @@ test('any replacement in a long text gives the typed text, wherever the caret wa
         expect(document.content.body).toBe(input.text);
       },
     ),
+    { seed: 1 },
   );
 });

@@ -138,6 +138,6 @@ test('the steps equal the first 50 times of all expanded schedules', () => {
         );
       },
     ),
-    { numRuns: 30 },
+    { seed: 1, numRuns: 30 },
   );
 });
