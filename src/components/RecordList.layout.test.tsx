@@ -5,6 +5,7 @@ import { RecordList } from './RecordList';
 
 jest.mock('./Screen', () => ({ useSyncedScrollProps: () => ({}) }));
 jest.mock('./sync/SyncBanner', () => ({ SyncBanner: () => null }));
+jest.useFakeTimers();
 
 const MILK = { title: 'Milk' };
 const EGGS = { title: 'Eggs' };

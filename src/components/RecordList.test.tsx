@@ -10,15 +10,15 @@ interface Item {
 
 // Keeps the indexes of its first render, as FlashList does until it has measured those rows.
 jest.mock('@shopify/flash-list', () => {
-  const { Children, useState } = jest.requireActual<typeof React>('react');
+  const { Fragment, useState } = jest.requireActual<typeof React>('react');
   return {
     FlashList({ data, renderItem }: FlashListProps<Item>) {
       const [indexes] = useState([...data!.keys()]);
-      return Children.toArray(
-        indexes.map(index =>
-          renderItem!({ item: data![index]!, index, target: 'Cell' }),
-        ),
-      );
+      return indexes.map(index => (
+        <Fragment key={index}>
+          {renderItem!({ item: data![index]!, index, target: 'Cell' })}
+        </Fragment>
+      ));
     },
   };
 });

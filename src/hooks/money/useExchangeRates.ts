@@ -9,6 +9,7 @@ import {
 } from '@/redux/money/exchangeRates';
 import { selectRateYears } from '@/redux/money/spending';
 import { selectIsServerReachable } from '@/redux/sync/connectionSlice';
+import { ApiError } from '@/services/api/ApiError';
 import { useToday } from '../useNow';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
@@ -20,9 +21,11 @@ function useRateFetch(periods: DatePeriod[]): void {
   useEffect(() => {
     for (const { firstDate, lastDate } of isReachable ? periods : []) {
       // After a failure the stored rates apply, and a screen asks the user for a missing one.
-      dispatch(fetchExchangeRates(firstDate, lastDate)).catch(error =>
-        console.warn('exchange rate fetch failed', error),
-      );
+      dispatch(fetchExchangeRates(firstDate, lastDate)).catch(error => {
+        if (!(error instanceof ApiError)) {
+          console.error('exchange rate fetch failed', error);
+        }
+      });
     }
   }, [dispatch, isReachable, periods]);
 }
