@@ -11,7 +11,10 @@ declare global {
 
 const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const RENDER_DELAY_MS = 300;
-const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+const THEME_CHANGE_FRAME_COUNT = 3;
+const COLOR_RULES = { runOnly: ['color-contrast', 'link-in-text-block'] };
+// `region` is slow, and its impact is below those that fail a test.
+const ALL_RULES = { rules: { region: { enabled: false } } };
 const STANDARD_PHONE = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
@@ -102,36 +105,59 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
 /** Loads axe once per page, because loading it takes longer than a check. */
 async function listAccessibilityProblems(
   page: Page,
-  runOnly: string[] | undefined,
+  rules: Axe.RunOptions,
 ): Promise<string[]> {
   if (await page.evaluate(() => !window.axe)) {
     await page.evaluate(AXE_SOURCE);
   }
-  return page.evaluate(async runOnly => {
+  return page.evaluate(async rules => {
     const { violations } = await window.axe.run({
       resultTypes: ['violations'],
-      runOnly,
+      ...rules,
     });
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
         nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
       );
-  }, runOnly);
+  }, rules);
 }
 
+function getColorScheme(page: Page): Promise<'light' | 'dark'> {
+  return page.evaluate(() =>
+    matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+  );
+}
+
+/** Resolves once React and the animated styles have applied the other theme. */
+async function toggleColorScheme(page: Page): Promise<void> {
+  const isDark = (await getColorScheme(page)) === 'dark';
+  await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+  await page.evaluate(async frameCount => {
+    for (let index = 0; index < frameCount; index++) {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve =>
+        requestIdleCallback(resolve, { timeout: 1000 }),
+      );
+    }
+  }, THEME_CHANGE_FRAME_COUNT);
+}
+
+/** Checks both themes, which differ only in colour, and leaves the page in the second to save a render. */
 export async function expectNoAccessibilityViolations(
   page: Page,
   name: string,
 ): Promise<void> {
-  expect.soft(await listUnwrappedStrings(page), name).toEqual([]);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await emulateColorScheme(page, colorScheme);
-    // The themes differ only in colour.
-    const problems = await listAccessibilityProblems(
-      page,
-      colorScheme === 'dark' ? COLOR_RULES : undefined,
-    );
-    expect.soft(problems, `${name} in the ${colorScheme} theme`).toEqual([]);
+  async function checkRules(rules: Axe.RunOptions): Promise<void> {
+    const label = `${name} in the ${await getColorScheme(page)} theme`;
+    expect
+      .soft(await listAccessibilityProblems(page, rules), label)
+      .toEqual([]);
   }
+
+  await waitForRendering(page);
+  expect.soft(await listUnwrappedStrings(page), name).toEqual([]);
+  await checkRules(COLOR_RULES);
+  await toggleColorScheme(page);
+  await checkRules(ALL_RULES);
 }

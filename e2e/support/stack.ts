@@ -79,6 +79,8 @@ export async function startStack(
       host: '127.0.0.1',
       port: previewPort,
       strictPort: true,
+      // Vite would otherwise compress the bundle again for every page load.
+      headers: { 'Content-Encoding': 'identity' },
       proxy: createApiProxy(server.apiUrl),
     },
   });

@@ -16,6 +16,7 @@ from belfry.core.file_storage import DirectoryFileStorage
 from belfry.core.limits.usage_limits import UsageLimiter
 from belfry.core.protocols.channel_sender import Channel
 from belfry.entrypoints.app import create_app
+from belfry.entrypoints.garbage_collection import tune_garbage_collector
 from belfry.entrypoints.production import create_runtime
 from dev.accounts import AccountProfile, create_verified_user
 from dev.databases import create_temporary_instance, delete_all_rows, delete_redis_keys
@@ -27,6 +28,10 @@ from tests.delivery_driver import DeliveryDriver
 from tests.fakes.channel_sender import FakeChannelSender
 from tests.fakes.clock import FakeClock
 from tests.space_client import SpaceClient
+
+
+def pytest_configure():
+    tune_garbage_collector()
 
 
 @pytest.fixture(scope="session")
