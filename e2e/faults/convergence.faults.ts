@@ -50,7 +50,7 @@ let server: Server;
 
 test.beforeAll(async () => {
   disableWebSockets();
-  runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
+  await runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
   server = await startServer(instanceName, listServerCommands, {
     HOURLY_RECIPIENT_LIMIT: '200',
   });
@@ -58,7 +58,7 @@ test.beforeAll(async () => {
 
 test.afterAll(async () => {
   await server.stop();
-  runManageCommand(instanceName, 'drop');
+  await runManageCommand(instanceName, 'drop');
 });
 
 for (const seed of SEEDS) {

@@ -12,13 +12,13 @@ export const test = base.extend<{ server: ServerDriver }, { apiUrl: string }>({
   apiUrl: [
     async ({}, use) => {
       const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
-      runManageCommand(instanceName, 'prepare');
+      await runManageCommand(instanceName, 'prepare');
       const server = await startServer(instanceName, port => [
         createApiCommand(port),
       ]);
       await use(server.apiUrl);
       await server.stop();
-      runManageCommand(instanceName, 'drop');
+      await runManageCommand(instanceName, 'drop');
     },
     { scope: 'worker' },
   ],

@@ -27,7 +27,7 @@ test.beforeAll(async () => {
 
 test.afterAll(async () => {
   await server.stop();
-  runManageCommand(instanceName, 'drop');
+  await runManageCommand(instanceName, 'drop');
 });
 
 test('the queue of version 0.1.0 has the same effect after the upgrade', async () => {

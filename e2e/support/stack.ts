@@ -1,5 +1,6 @@
-import { execSync } from 'node:child_process';
+import { exec } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 import concurrently from 'concurrently';
 import { createApiProxy } from '../../dev/preview/apiProxy.mts';
@@ -17,14 +18,13 @@ export interface Stack extends Server {
   previewUrl: string;
 }
 
-export function runManageCommand(
+export async function runManageCommand(
   instanceName: string,
   command: 'prepare' | 'drop',
   settings: Record<string, string> = {},
-): void {
-  execSync(`${MANAGE_COMMAND} ${command}`, {
+): Promise<void> {
+  await promisify(exec)(`${MANAGE_COMMAND} ${command}`, {
     env: { ...process.env, INSTANCE_NAME: instanceName, ...settings },
-    stdio: 'inherit',
   });
 }
 
@@ -100,7 +100,7 @@ export async function startStackOnNewDatabase(
   settings?: Record<string, string>,
 ): Promise<Stack> {
   const instanceName = `belfry_e2e_${randomBytes(4).toString('hex')}`;
-  runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
+  await runManageCommand(instanceName, 'prepare', { IS_DURABLE: 'false' });
   const stack = await startStack(instanceName, listServerCommands, {
     MIN_POLL_SECONDS: '0.4',
     ...settings,
@@ -109,7 +109,7 @@ export async function startStackOnNewDatabase(
     ...stack,
     async stop() {
       await stack.stop();
-      runManageCommand(instanceName, 'drop');
+      await runManageCommand(instanceName, 'drop');
     },
   };
 }
