@@ -45,7 +45,7 @@ from belfry.reminders.delivery.undo import (
 from belfry.reminders.models import Reminder, SourceKind
 from belfry.reminders.replies.answer_sending import record_answer_failure
 from belfry.reminders.replies.receiving import receive_receipt, receive_reply
-from belfry.reminders.replies.undo import apply_missed_answers
+from belfry.reminders.restored_occurrences import update_restored_occurrences
 from belfry.reminders.service import remove_recipient
 from belfry.reminders.source_changes import reschedule_after_undo
 from belfry.reminders.sources import ReminderHooks
@@ -149,7 +149,7 @@ HOOKS = [
             Team: validate_restored_team,
         },
         after_restore={
-            Occurrence: apply_missed_answers,
+            Occurrence: update_restored_occurrences,
             Bill: reschedule_after_undo,
             Event: reschedule_after_undo,
             Habit: reschedule_after_undo,

@@ -4,7 +4,7 @@ import pytest
 
 from belfry.account_data.deletion import delete_account
 from belfry.account_data.retention import delete_old_undo_logs
-from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD
+from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, MUM_PHONE, SMS_TO_DAD, SMS_TO_MUM
 from tests.sync.helpers import (
     build_mutation,
     build_request,
@@ -47,6 +47,28 @@ def test_deletion_a_second_before_a_call_stops_it(account, reminder_path, delive
     send_undoable_request(account, "delete", reminder_path)
 
     delivery_driver.expect_messages("09:10")
+
+
+def test_undo_of_a_skip_follows_a_later_change_of_recipients(account, reminder_path, delivery_driver):
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    undo_path = send_undoable_request(account, "post", f"{reminder_path}/skip", OCCURRENCE_KEY)
+    mum_id = account.create_record("/contacts", name="Mum", phone=MUM_PHONE, time_zone="Europe/London")
+    account.patch(reminder_path, {"recipient_ids": [mum_id]})
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:10", SMS_TO_MUM)
+
+
+def test_undo_of_a_confirmation_follows_a_later_move(account, reminder_path, delivery_driver):
+    delivery_driver.expect_messages("09:00", SMS_TO_DAD)
+    undo_path = send_undoable_request(account, "post", f"{reminder_path}/acknowledge", OCCURRENCE_KEY)
+    account.patch(reminder_path, {"due_at": "2027-01-08T11:00:00Z"})
+
+    account.post(undo_path)
+
+    delivery_driver.expect_messages("09:10")
+    delivery_driver.expect_messages("11:00", SMS_TO_DAD)
 
 
 def test_undo_of_a_confirmation_keeps_the_snooze(account, reminder_path, delivery_driver):
