@@ -20,16 +20,18 @@ from belfry.money.spaces.notifications import notify_members
 THRESHOLD_PERCENTS = (80, 100)
 
 
-def check_budget(transaction: Transaction, category_id: UUID | None, day: date) -> None:
+def check_budget(
+    transaction: Transaction, category_id: UUID | None, day: date, new_expense_id: UUID | None = None
+) -> None:
     """Check each budget that counts an expense of this category and day. The space must be locked."""
     session = transaction.session
     category = session.get(Category, category_id) if category_id else None
     if category is None:
         return
-    _warn_once(transaction, category, day)
+    _warn_once(transaction, category, day, new_expense_id)
     if session.get_one(Space, category.space_id).kind is SpaceKind.SHARED:
         for personal_category in _list_matching_categories(session, category):
-            _warn_once(transaction, personal_category, day)
+            _warn_once(transaction, personal_category, day, new_expense_id)
 
 
 def recheck_budget(transaction: Transaction, category: Category) -> None:
@@ -39,9 +41,8 @@ def recheck_budget(transaction: Transaction, category: Category) -> None:
     today = _get_earliest_local_date(transaction, space)
     month = get_budget_month(today, space.month_start_day)
     budget = category.monthly_budget
-    reached_percent = (
-        _get_reached_percent(_sum_month(session, space, category, month), budget) if budget else 0
-    )
+    spent = sum(_load_month_amounts(session, space, category, month).values())
+    reached_percent = _get_reached_percent(spent, budget) if budget else 0
     session.execute(
         delete(BudgetWarning).where(
             BudgetWarning.category_id == category.id,
@@ -77,17 +78,30 @@ def _list_matching_categories(session: Session, shared_category: Category) -> li
     ]
 
 
-def _warn_once(transaction: Transaction, category: Category, day: date) -> None:
+def _warn_once(
+    transaction: Transaction, category: Category, day: date, new_expense_id: UUID | None = None
+) -> None:
     """Warn of the highest threshold reached in the budget month of `day`, unless that month has ended."""
     session, budget = transaction.session, category.monthly_budget
     if budget is None:
         return
     space = session.get_one(Space, category.space_id)
     month = get_budget_month(day, space.month_start_day)
-    spent = _sum_month(session, space, category, month)
+    # Read before the amounts, so that these include the expense of a concurrent warning.
+    warned_percent = _get_warned_percent(session, category.id, month)
+    amounts_by_id = _load_month_amounts(session, space, category, month)
+    spent = sum(amounts_by_id.values())
     reached_percent = _get_reached_percent(spent, budget)
+    earlier_charges = sum(
+        max(amount, 0) for expense_id, amount in amounts_by_id.items() if expense_id != new_expense_id
+    )
+    earlier_percent = _get_reached_percent(earlier_charges, budget)
+    if new_expense_id and earlier_percent < warned_percent:
+        # The charges that caused the warning were corrected or deleted since. A refund does not void it.
+        _lower_warned_percent(session, category.id, month, earlier_percent)
+        warned_percent = earlier_percent
     if (
-        reached_percent <= _get_warned_percent(session, category.id, month)
+        reached_percent <= warned_percent
         or month.last_date < _get_earliest_local_date(transaction, space)
         or not _insert_warning(session, category.id, month, reached_percent)
     ):
@@ -108,14 +122,14 @@ def _includes_shares(space: Space) -> bool:
     return space.kind is SpaceKind.PERSONAL and space.budgets_include_shares
 
 
-def _sum_month(session: Session, space: Space, category: Category, month: Period) -> int:
-    total = session.scalar(
-        select(func.sum(Expense.base_amount)).where(
-            Expense.category_id == category.id, Expense.date.between(month.first_date, month.last_date)
-        )
+def _load_month_amounts(session: Session, space: Space, category: Category, month: Period) -> dict[UUID, int]:
+    """Return the amounts that the budget counts, by expense id."""
+    expenses = select(Expense.id, Expense.base_amount).where(
+        Expense.category_id == category.id, Expense.date.between(month.first_date, month.last_date)
     )
     shares = load_own_shares(session, space, month) if _includes_shares(space) else []
-    return int(total or 0) + sum(share.amount or 0 for share in shares if share.category is category)
+    share_amounts = {share.expense.id: share.amount or 0 for share in shares if share.category is category}
+    return dict(session.execute(expenses).all()) | share_amounts
 
 
 def _get_reached_percent(spent: int, budget: int) -> int:
@@ -129,6 +143,13 @@ def _get_warned_percent(session: Session, category_id: UUID, month: Period) -> i
         )
     )
     return percent or 0
+
+
+def _lower_warned_percent(session: Session, category_id: UUID, month: Period, percent: int) -> None:
+    warnings = delete(BudgetWarning).filter_by(category_id=category_id, month=month.first_date)
+    session.execute(warnings.where(BudgetWarning.threshold_percent > percent))
+    if percent:
+        _insert_warning(session, category_id, month, percent)
 
 
 def _insert_warning(session: Session, category_id: UUID, month: Period, percent: int) -> bool:

@@ -69,7 +69,7 @@ def insert_expense(
     with report_cleared_debts(transaction, space.id):
         session.add(expense)
     log_activity(transaction, actor, activity_kind, _describe_expense(expense))
-    check_budget(transaction, expense.category_id, expense.date)
+    check_budget(transaction, expense.category_id, expense.date, new_expense_id=expense.id)
     return expense
 
 

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from belfry.core.protocols.push_sender import NotificationKind
+from tests.imports.helpers import build_statement, import_file, undo_import
 from tests.space_client import SpaceClient
 from tests.sync.helpers import send_undoable_request
 
@@ -101,6 +102,35 @@ def test_raised_budget_warns_again(personal_space, dining_id, push_sender):
     personal_space.create_expense(12000, category_id=dining_id)
 
     assert list_bodies(push_sender) == ["€210.00 of €200.00 in January", "€330.00 of €400.00 in January"]
+
+
+def test_corrected_amount_does_not_use_up_the_warning(personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(150000, category_id=dining_id)
+    personal_space.update_amount(expense_id, 1500)
+
+    personal_space.create_expense(15000, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€1,500.00 of €200.00 in January", "€165.00 of €200.00 in January"]
+
+
+def test_undone_import_does_not_use_up_the_warning(account, personal_space, dining_id, push_sender):
+    statement = build_statement("2027-01-05,Restaurant,-190.00")
+    record = import_file(account, statement, category_ids={2: dining_id})
+    personal_space.create_expense(2000, category_id=dining_id)
+    undo_import(account, record)
+
+    personal_space.create_expense(15000, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€210.00 of €200.00 in January", "€170.00 of €200.00 in January"]
+
+
+def test_undone_deletion_does_not_warn_again(account, personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(17000, category_id=dining_id)
+    account.post(send_undoable_request(account, "delete", f"/expenses/{expense_id}"))
+
+    personal_space.create_expense(100, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€170.00 of €200.00 in January"]
 
 
 def test_ended_month_does_not_warn(account, personal_space, dining_id, push_sender):
