@@ -1,5 +1,6 @@
 """Plans, writes and removes the tasks of a Todoist import."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
@@ -18,7 +19,7 @@ from belfry.imports.records import (
     load_earlier_rows,
     mark_duplicates,
 )
-from belfry.imports.rows import RowKind, apply_selections
+from belfry.imports.rows import RowKind, RowStatus, apply_selections
 from belfry.imports.schemas import ImportOptions, ImportPreview, PreviewRow
 from belfry.imports.tasks.todoist import TaskRow, TodoistExport
 from belfry.planner.tasks.lists import create_task_list
@@ -32,7 +33,7 @@ def plan_task_import(
 ) -> ImportPreview:
     """Set the status and selection of each row of `file`, and return the preview."""
     earlier_rows = load_earlier_rows(session, file.rows, Import.owner_id == owner_id)
-    mark_duplicates(file.rows, earlier_rows)
+    _mark_duplicate_tasks(session, file.rows, earlier_rows)
     apply_selections(file.rows, options.selections, options.duplicate_selections)
     for row in file.rows:
         if row.parent and not row.parent.is_selected and row.parent.earlier_record_id is None:
@@ -104,6 +105,22 @@ def undo_task_import(transaction: Transaction, record: Import) -> None:
     )
     if empty_created_list:
         session.delete(empty_created_list)
+
+
+def _mark_duplicate_tasks(
+    session: Session, rows: Sequence[TaskRow], earlier_rows: Sequence[EarlierRow]
+) -> None:
+    """Tasks with one title share a fingerprint, so equal descriptions and schedules are paired first."""
+    rows_by_details = defaultdict(list)
+    for row in rows:
+        schedule = (row.due.repeat_rule or row.due.instant or row.due.day) if row.due else None
+        rows_by_details[row.fingerprint, row.text, schedule].append(row)
+    unpaired = {earlier_row.record_id: earlier_row for earlier_row in earlier_rows}
+    for task in session.scalars(select(Task).where(Task.id.in_(list(unpaired)))):
+        schedule = task.repeat_rule or task.due_at or task.due_date
+        if candidates := rows_by_details[unpaired[task.id].fingerprint, task.description, schedule]:
+            mark_duplicates([candidates.pop(0)], [unpaired.pop(task.id)])
+    mark_duplicates([row for row in rows if row.status is RowStatus.NEW], list(unpaired.values()))
 
 
 def _find_target_list(
