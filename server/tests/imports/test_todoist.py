@@ -34,7 +34,12 @@ def find_task(account, title):
 
 @pytest.mark.parametrize(
     ("text", "language", "expected"),
-    [("6 Feb", "en", "2027-02-06"), ("20 Dec", "en", "2026-12-20"), ("2027-02-06", "de", "2027-02-06")],
+    [
+        ("6 Feb", "en", "2027-02-06"),
+        ("20 Dec", "en", "2026-12-20"),
+        ("20/12", "en", "2026-12-20"),
+        ("2027-02-06", "de", "2027-02-06"),
+    ],
 )
 def test_due_date(read_rows, text, language, expected):
     assert [str(row.date) for row in read_rows(f"task,Paint,,4,1,{text},{language},,,")] == [expected]
@@ -59,6 +64,7 @@ def test_start_without_a_year_is_in_the_nearest_year(read_rows, text, expected):
         ("every 2 weeks starting 2026-12-07", "2027-01-18"),
         ("every 3 months starting Nov 20 2026", "2027-02-20"),
         ("every other tuesday starting 7 Dec 2026", "2027-01-19"),
+        ("every week starting yesterday", "2027-01-14"),
     ],
 )
 def test_interval_counts_from_a_past_start(read_rows, text, expected):
@@ -97,6 +103,7 @@ def test_exclamation_mark_repeats_from_completion(read_rows):
         ("after the move on Friday", "en"),
         ("jeden Montag", "de"),
         ("every 4 hours", "en"),
+        ("in 2 hours", "en"),
         ("every day at 8am and 8pm", "en"),
     ],
 )

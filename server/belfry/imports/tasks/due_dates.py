@@ -16,7 +16,8 @@ from belfry.core.schemas import MAX_INSTANT, MIN_INSTANT
 MAX_TEXT_LENGTH = 60
 ISO_PATTERN = re.compile(r"\d{4}-\d\d-\d\d([T ]\d\d:\d\d.*)?")
 YEAR_PATTERN = re.compile(r"\d{4}")
-MONTH_PATTERN = compile_words(MONTH)
+MONTH_PATTERN = compile_words(rf"{MONTH}|\d+/\d+")
+SUB_DAY_UNIT_PATTERN = compile_words(r"\d*(?:hour|hr|minute|min)s?")
 START_PATTERN = compile_words("(?:starting|from) (.+?)(?= (?:at|until|ending|for) |$)")
 TWELVE_HOUR_PATTERN = re.compile(rf"\d ?{MERIDIEM}|{DAY_PART}", re.IGNORECASE)
 UNANCHORED_RULE_PATTERN = re.compile(r"INTERVAL|FREQ=(WEEK|MONTH|YEAR)LY(?!;BY)")
@@ -46,7 +47,8 @@ def parse_iso_due(text: str, context: DateContext) -> Due | None:
 
 def parse_english_due(text: str, context: DateContext) -> Due | None:
     """In Todoist, "every!" repeats from the completion."""
-    if len(text) > MAX_TEXT_LENGTH:
+    # The file lacks the instant from which "in 2 hours" counts.
+    if len(text) > MAX_TEXT_LENGTH or SUB_DAY_UNIT_PATTERN.search(text):
         return None
     phrase = _parse_schedule(_normalize_wording(text), context)
     # Only a reminder can repeat several times a day.
@@ -75,9 +77,12 @@ def _parse_schedule(text: str, context: DateContext) -> DatePhrase | None:
     """A repeat that has started is parsed as of its start date, from which its intervals count."""
     start = START_PATTERN.search(text)
     start_phrase = _parse_phrase(start[1], context.today, context) if start else None
-    if start_phrase is None or start_phrase.start_at.date() >= context.today:
+    if start is None or start_phrase is None or start_phrase.start_at.date() >= context.today:
         return _parse_phrase(text, context.today, context)
-    phrase = _parse_phrase(text, start_phrase.start_at.date(), context)
+    # A relative start such as "yesterday" would move again with the reference date.
+    start_text = start_phrase.start_at.strftime("%Y-%m-%d %H:%M" if start_phrase.has_time else "%Y-%m-%d")
+    absolute_text = text[: start.start(1)] + start_text + text[start.end(1) :]
+    phrase = _parse_phrase(absolute_text, start_phrase.start_at.date(), context)
     if phrase is None:
         return None
     zone = context.now.tzinfo
