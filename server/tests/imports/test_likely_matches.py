@@ -124,6 +124,15 @@ def test_expense_renamed_in_splitwise_is_not_listed_for_deletion(account):
     assert preview["splitwise"]["outdated_records"] == []
 
 
+def test_earlier_version_is_listed_when_every_row_has_changed(account):
+    import_file(account, build_splitwise_export("2027-01-01,Rent,Rent,900.00,EUR,600.00,-300.00,-300.00"))
+    export = build_splitwise_export("2027-01-01,Rent,Rent,930.00,EUR,620.00,-310.00,-310.00")
+
+    preview = preview_file(account, export)
+
+    assert preview["splitwise"]["outdated_records"] == [{"note": "Rent", "date": "2027-01-01"}]
+
+
 def test_record_of_a_likely_match_counts_in_the_splitwise_balances(account):
     space_id = import_file(account, build_splitwise_export(BIG_SHOP))["target_id"]
 

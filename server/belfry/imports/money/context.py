@@ -122,12 +122,12 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
     if isinstance(file, SplitwiseExport):
         stored_balances = load_stored_balances(session, space, file.rows, earlier_rows)
         context = replace(context, stored_balances=stored_balances)
-    if isinstance(file, SplitwiseExport) and earlier_rows:
-        context = replace(
-            context,
-            outdated_records=load_outdated_records(session, space, file.rows),
-            earlier_rates=load_earlier_rates(session, space),
-        )
+        outdated_records = load_outdated_records(session, space, file.rows)
+        entries = {MatchedRecord(row.description, row.date) for row in file.rows}
+        is_same_group = bool(earlier_rows) or not entries.isdisjoint(outdated_records.values())
+        if is_same_group:
+            earlier_rates = load_earlier_rates(session, space)
+            context = replace(context, outdated_records=outdated_records, earlier_rates=earlier_rates)
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
     return replace(
         context,
