@@ -19,12 +19,12 @@ export function PreviewListRow({
     <ListRow
       title={row.description || 'No description'}
       subtitle={joinDetails(
-        `Row ${row.number}`,
         row.kind === 'subtask' && 'Subtask',
         row.date && formatDateWithYear(row.date),
         row.remarks.includes('repeats') && 'Repeats',
         row.kind === 'settlement' && 'Repayment',
         describeMatch(row) ?? category?.name,
+        `Row\u00a0${row.number}`,
       )}
       value={
         amount && currency
