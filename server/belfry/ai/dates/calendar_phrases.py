@@ -15,7 +15,7 @@ from belfry.ai.dates.vocabulary import (
     MONTH,
     OFFSETS_BY_WORD,
     ORDINAL_SUFFIX,
-    POSITIONS,
+    ORDINAL_WEEKDAY,
     SMALL_NUMBER,
     WEEKDAY,
     parse_month,
@@ -23,7 +23,7 @@ from belfry.ai.dates.vocabulary import (
     parse_small_number,
     parse_weekday,
 )
-from belfry.ai.text import compile_words, fold_text
+from belfry.ai.text import compile_words, fold_text, join_alternatives
 
 Resolver = Callable[[re.Match[str], DateContext], date | None]
 
@@ -43,6 +43,21 @@ DAYS_FROM_EASTER = {
 RELATIVE = f"(?:{'|'.join(OFFSETS_BY_WORD)})"
 YEAR = rf"(?P<year>(?:19|20)\d\d|{RELATIVE} year)"
 NAMED_MONTH = rf"(?:(?P<month>{MONTH})(?:,? {YEAR})?|(?P<month_offset>{RELATIVE}) month)"
+NAMED_WEEKDAY = f"(?P<weekday>{WEEKDAY})"
+EASTER_QUALIFIER = "(?:the )?(?:next|this|(?P<past>last|previous))"
+EASTER_DAY = f"(?P<name>{join_alternatives(*DAYS_FROM_EASTER)})"
+END_OF = "(?:the )?(?:end|last day) of"
+# A bare number up to 12 is an hour, as in "Friday 10".
+DAY_AFTER_WEEKDAY = join_alternatives(
+    rf"(?P<ordinal>\d\d?){ORDINAL_SUFFIX}",
+    r"(?P<number>1[3-9]|[23]\d)(?=\W*$|,| at )",
+)
+NO_MONTH_OR_MERIDIEM = rf"(?!,? (?:of )?(?:{MONTH}|{MERIDIEM}|next month)\b)"
+NUMBERED_WEEKDAY = f"{NAMED_WEEKDAY},? (?:the )?{DAY_AFTER_WEEKDAY}{NO_MONTH_OR_MERIDIEM}"
+ELAPSED_DURATION = join_alternatives(
+    f"(?:with)?in {DURATION}(?:'?s? time| from (?:now|today))?",  # "in 2 weeks' time"
+    f"{DURATION} (?:from now|later|(?P<past>ago))",  # "3 days ago"
+)
 
 
 def _choose_nearest_day(days: Iterable[date], context: DateContext) -> date | None:
@@ -128,20 +143,23 @@ def _resolve_elapsed_days(match: re.Match[str], context: DateContext) -> date | 
 
 
 RESOLVERS_BY_PHRASE: dict[str, Resolver] = {
-    rf"(?:(?:the )?(?:next|this|(?P<past>last|previous)) )?(?P<name>{'|'.join(DAYS_FROM_EASTER)})"
-    rf"(?: (?:of |in )?{YEAR})?": _resolve_easter_day,
-    rf"(?:the )?(?:end|last day) of (?:{NAMED_MONTH}|month)(?! \d)"
-    r"|(?<=by |at )month[ -]end|eom": _resolve_month_end,
-    rf"(?:the )?(?:end|last day) of (?:{YEAR}|year)|(?<=by |at )year[ -]end": _resolve_year_end,
-    rf"(?:mid[ -]?|(?:the )?middle of ){NAMED_MONTH}": _resolve_month_middle,
-    rf"(?:the )?(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX}) (?P<weekday>{WEEKDAY})"
-    rf" (?:of|in) {NAMED_MONTH}": _resolve_month_weekday,
-    rf"(?:(?:this|next) )?(?P<weekday>{WEEKDAY}),? (?:the )?"
-    rf"(?:(?P<ordinal>\d\d?){ORDINAL_SUFFIX}|(?P<number>1[3-9]|[23]\d)(?=\W*$|,| at ))"
-    rf"(?!,? (?:of )?(?:{MONTH}|{MERIDIEM}|next month)\b)": _resolve_numbered_weekday,
-    rf"(?:the )?(?P<weekday>{WEEKDAY}) after next": _resolve_weekday_after_next,
-    rf"(?:with)?in (?!0)({SMALL_NUMBER}) (?:business|working) days?": _resolve_working_days,
-    rf"(?:(?P<weekday>{WEEKDAY}),? )?(?:(?:with)?in {DURATION}(?:'?s? time| from (?:now|today))?"
-    rf"|{DURATION} (?:from now|later|(?P<past>ago)))": _resolve_elapsed_days,
+    # "next Good Friday", "Easter 2028"
+    f"(?:{EASTER_QUALIFIER} )?{EASTER_DAY}(?: (?:of |in )?{YEAR})?": _resolve_easter_day,
+    # "the end of March", "by month-end"
+    rf"{END_OF} (?:{NAMED_MONTH}|month)(?! \d)|(?<=by |at )month[ -]end|eom": _resolve_month_end,
+    # "the last day of next year"
+    f"{END_OF} (?:{YEAR}|year)|(?<=by |at )year[ -]end": _resolve_year_end,
+    # "mid-March"
+    f"(?:mid[ -]?|(?:the )?middle of ){NAMED_MONTH}": _resolve_month_middle,
+    # "the first Monday in March"
+    f"(?:the )?{ORDINAL_WEEKDAY} (?:of|in) {NAMED_MONTH}": _resolve_month_weekday,
+    # "Friday the 13th"
+    f"(?:(?:this|next) )?{NUMBERED_WEEKDAY}": _resolve_numbered_weekday,
+    # "the Friday after next"
+    f"(?:the )?{NAMED_WEEKDAY} after next": _resolve_weekday_after_next,
+    # "within 5 working days"
+    f"(?:with)?in (?!0)({SMALL_NUMBER}) (?:business|working) days?": _resolve_working_days,
+    # "Friday in 2 weeks"
+    f"(?:{NAMED_WEEKDAY},? )?{ELAPSED_DURATION}": _resolve_elapsed_days,
 }
 RESOLVERS = [(compile_words(phrase), resolver) for phrase, resolver in RESOLVERS_BY_PHRASE.items()]

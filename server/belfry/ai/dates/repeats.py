@@ -9,92 +9,27 @@ from dataclasses import dataclass
 from datetime import time
 
 from belfry.ai.dates.clock_times import find_time_list
-from belfry.ai.dates.vocabulary import (
-    DAY_PART,
-    DAY_WORD,
-    MARKED_CLOCK_TIME,
-    MONTH,
-    ORDINAL_SUFFIX,
-    POSITIONS,
-    SMALL_NUMBER,
-    WEEKDAY,
-    parse_position,
-    parse_small_number,
-    parse_weekday,
+from belfry.ai.dates.repeat_phrases import (
+    COURSE_PATTERN,
+    DAILY_COUNT_PATTERN,
+    DAY_GROUP,
+    EXCLUSION_PATTERN,
+    LEADING_ADJECTIVE_PATTERN,
+    MONTH_DAY,
+    MONTH_DAYS_PATTERN,
+    MONTH_WEEKDAY_PATTERN,
+    PERIOD_PATTERN,
+    PERIODS,
+    PERIODS_BY_ADVERB,
+    WEEKDAY_RANGE,
+    WEEKDAYS_PATTERN,
 )
-from belfry.ai.text import MASK, Span, compile_words, extract_match, fold_text, mask_spans
-from belfry.ai.word_lists import EXCEPTION
+from belfry.ai.dates.vocabulary import DAY_WORD, WEEKDAY, parse_position, parse_small_number, parse_weekday
+from belfry.ai.text import Span, compile_words, extract_match, fold_text, mask_spans
 from belfry.core.repeats.rules import WEEKDAY_CODES
 
-PERIODS = {
-    "hour": ("HOURLY", 1),
-    "day": ("DAILY", 1),
-    "week": ("WEEKLY", 1),
-    "fortnight": ("WEEKLY", 2),
-    "month": ("MONTHLY", 1),
-    "quarter": ("MONTHLY", 3),
-    "year": ("YEARLY", 1),
-}
-PERIODS_BY_ADVERB = {f"{period}ly": period for period in PERIODS if period != "day"} | {
-    "daily": "day",
-    "nightly": "day",
-    "biweekly": "fortnight",
-    "annually": "year",
-    "annual": "year",
-}
 # "The 1st and 15th" is a monthly repeat, whereas "the 20th and 21st" is two dates.
 MIN_MONTH_DAY_DISTANCE = 10
-
-REPEAT_ADVERB = f"(?:{'|'.join(PERIODS_BY_ADVERB)})"
-EVERY = r"(?:every(?: single)?|each|evry|evey)"
-INTERVAL = rf"(?: (?P<interval>other|second|2nd|third|3rd|(?!0){SMALL_NUMBER}))?"
-SEPARATOR = r"(?:,? and |, ?| ?[&/+] ?)"
-# An adverb that is followed by a noun is part of the title, as in "send the weekly report".
-END_OF_PHRASE = (
-    rf"(?=\W*$| ?[,.;:@$€£(\d{MASK}-]| (?:at|on|to|from|until|till|starting|for|by|via|in|and|about|with|due"
-    rf"|next|except|but|please|{WEEKDAY}s?|(?:\w+ )?(?:reminder|nudge|alarm|task|to-?do|habit|event))\b)"
-)
-PERIOD_PATTERN = compile_words(
-    rf"(?:(?:that |and |it )?(?:repeat(?:ing|s)?|recurring)(?: it)? )?"
-    rf"(?:(?:(?:once )?{EVERY}{INTERVAL}|once (?:an?|per)) ?(?P<period>{'|'.join(PERIODS)})s?"
-    rf"|{EVERY} (?P<alternation>other )?{DAY_PART}|(?P<adverb>{REPEAT_ADVERB}){END_OF_PHRASE})"
-)
-# In "schedule a weekly meeting", the adjective describes the new record itself.
-LEADING_ADJECTIVE_PATTERN = re.compile(
-    rf"^\W*(?:(?:schedule|add|book|set up|create|put in|new) (?:an? )?)?(?!annual ){REPEAT_ADVERB}(?= )",
-    re.IGNORECASE,
-)
-DAILY_COUNT_PATTERN = compile_words(
-    rf"(?:twice|(?P<count>{SMALL_NUMBER}) ?(?:times|x)) (?:(?:a|per|every) day|daily)"
-)
-DAY_GROUP = r"(?:week ?day|week ?night|(?<!\d )(?:work(?:ing)? ?|business )day|weekend)"
-WEEKDAY_RANGE = rf"({WEEKDAY})(?: ?- ?| to | through | thru )({WEEKDAY})"
-WEEKDAY_ITEM = rf"(?:{WEEKDAY_RANGE}|{WEEKDAY}s?|{DAY_GROUP}s?)\b(?!')"
-WEEKDAY_LIST = rf"{WEEKDAY_ITEM}(?:(?:{SEPARATOR}| )(?:{EVERY} |on )?{WEEKDAY_ITEM}){{0,6}}"
-WEEKDAYS_PATTERN = compile_words(
-    rf"(?:(?:but )?only )?(?:(?P<every>{EVERY}){INTERVAL} |(?:on )?(?P<alternation>alternate) |on |at )?"
-    rf"(?P<days>{WEEKDAY_LIST})(?: only)?"
-)
-EXCLUSION_PATTERN = compile_words(
-    rf"(?:except for|{EXCEPTION}|(?:but )?not|but) (?:on |at )?(?:the )?{WEEKDAY_LIST}"
-)
-OF_THE_MONTH = rf"(?P<of_month> (?:of|in) the month)?(?: (?:of|in)(?= {MASK}))?"
-MONTH_WEEKDAY_PATTERN = compile_words(
-    rf"(?:(?P<every>{EVERY}) |(?:on )?the )?(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX})"
-    rf" (?P<weekday>{WEEKDAY}){OF_THE_MONTH}"
-)
-MONTH_DAY = (
-    rf"(?:(?:3[01]|[12]\d|[1-9]){ORDINAL_SUFFIX}|(?:first|last)(?! due)|(?:end|start|beginning)(?= of))"
-)
-MONTH_DAYS_PATTERN = compile_words(
-    rf"(?:(?P<every>{EVERY}) |(?:(?:on|at|by) )?(?:the )?)"
-    rf"(?P<days>{MONTH_DAY}(?:{SEPARATOR}(?:the )?{MONTH_DAY}){{0,5}})(?: day)?"
-    rf"(?! (?:of )?{MONTH}\b| and (?:the )?\d){OF_THE_MONTH}(?:(?<=month)|{END_OF_PHRASE}|(?= remind))"
-)
-COURSE_PATTERN = compile_words(
-    rf"{MARKED_CLOCK_TIME},? for (?:the next )?(?:{SMALL_NUMBER}|a) (?:days|week|fortnight|(?P<weeks>weeks))"
-    rf"|for the next (?:{SMALL_NUMBER} days|week|fortnight)|morning(?:, \w+)?,? (?:and|&) (?:evening|night)"
-)
 
 
 @dataclass(frozen=True)

@@ -40,6 +40,7 @@ MONTH = (
 TOMORROW = "(?:tomm?orr?ow|tmrw?|tmw|tomoz|tomm?orr?o|tomrr?ow|2mrw|2morro|tomo|2moro|2morrow)"
 DAY_WORD = rf"(?:{WEEKDAY}|today|{TOMORROW}|tonight)"
 ORDINAL_SUFFIX = "(?:st|nd|rd|th)"
+ORDINAL_WEEKDAY = f"(?P<position>{'|'.join(POSITIONS)}|[1-4]{ORDINAL_SUFFIX}) (?P<weekday>{WEEKDAY})"
 HOUR = r"(?:2[0-3]|[01]?\d)"
 MERIDIEM = r"(?:[ap]\.m\.?|[ap]m)"
 CLOCK_TIME = rf"(?:{HOUR}(?:[:.][0-5]\d)?(?: ?{MERIDIEM})?|noon|midday|midnight)"

@@ -2,14 +2,15 @@ import re
 from uuid import uuid4
 
 from belfry.ai.categories import CategoryProposer
-from belfry.ai.dates.repeats import REPEAT_ADVERB, parse_period
+from belfry.ai.dates.repeat_phrases import REPEAT_ADVERB
+from belfry.ai.dates.repeats import parse_period
 from belfry.assistant.cards import BillCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.creation.expenses import UNREAD_MONEY_PATTERN
 from belfry.assistant.extractors.amounts import find_amounts
 from belfry.assistant.extractors.prices import claim_amount, require_amount
 from belfry.assistant.extractors.schedules import claim_schedule, require_named_day
-from belfry.assistant.extractors.sharing import SPLIT_PATTERN
+from belfry.assistant.extractors.sharing_phrases import SPLIT_PATTERN
 from belfry.assistant.extractors.spaces import claim_category, claim_space
 from belfry.assistant.extractors.titles import SENTENCE_PATTERN, claim_noun_frame, require_title
 from belfry.assistant.parsing.state import ParseState

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.parser import DatePhrase
-from belfry.ai.dates.repeats import REPEAT_ADVERB, find_repeat
+from belfry.ai.dates.repeat_phrases import REPEAT_ADVERB
+from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, compile_words, join_alternatives

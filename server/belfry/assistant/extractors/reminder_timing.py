@@ -11,7 +11,8 @@ from belfry.ai.dates.durations import DURATION, parse_duration
 from belfry.ai.dates.mentions import TIMES_BY_DAY_PART
 from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
 from belfry.ai.dates.recognizer import find_mentions
-from belfry.ai.dates.repeats import DAILY_COUNT_PATTERN, find_repeat
+from belfry.ai.dates.repeat_phrases import DAILY_COUNT_PATTERN
+from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import DAY_PART, DAY_WORD, parse_small_number
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, Span, compile_words, fold_text, mask_matches, mask_spans

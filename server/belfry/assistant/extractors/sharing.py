@@ -4,73 +4,40 @@ import re
 from dataclasses import dataclass
 from uuid import UUID
 
-from belfry.ai.dates.vocabulary import SMALL_NUMBER, parse_small_number
+from belfry.ai.dates.vocabulary import parse_small_number
 from belfry.ai.names import find_names, match_name
-from belfry.ai.text import compile_words
-from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import KnownSpace
+from belfry.assistant.extractors.sharing_phrases import (
+    BENEFICIARY_PATTERN,
+    CREDITOR_PATTERN,
+    DEBTOR_PATTERN,
+    EQUAL_SPLIT_PATTERN,
+    EVERYONE_PATTERN,
+    EXCLUDED_PATTERN,
+    HALF_SHARE_PATTERN,
+    LIMITED_PARTICIPANTS_PATTERN,
+    NAMED_PERCENTAGES_PATTERN,
+    NOT_SPLIT_PATTERN,
+    PAIR_PATTERN,
+    PARTICIPANTS_PATTERN,
+    PAYER_PATTERN,
+    PERSON_PATTERN,
+    PRONOUN_PATTERN,
+    RATIO_PATTERN,
+    SPLIT_PATTERN,
+    SUBJECT_PATTERN,
+    UNKNOWN_COMPANION_PATTERN,
+    UNKNOWN_MEMBER_PATTERN,
+    WAYS_PATTERN,
+)
 from belfry.assistant.extractors.spaces import claim_spaces
 from belfry.assistant.parsing.state import ParseState
-from belfry.assistant.parsing.tagging import NAME, NAME_TAG, OWNER, PEOPLE, PERSON, tag_names
+from belfry.assistant.parsing.tagging import NAME_TAG, tag_names
 from belfry.money.expenses.models import SplitMode
 from belfry.money.expenses.schemas import ShareInput
 
 OWNER_NAME = "me"
-SPLIT_VERB = (
-    r"(?:split(?:ting)?|spilt|shar(?:ed?|ing)|divided?|(?:went|go|going) (?:halves|halfs|dutch)|halves"
-    r"|half each)"
-)
-SPLIT_PATTERN = compile_words(
-    rf"(?:and )?(?:(?:we|i|to be|to) )?(?<!banana )(?<!my ){SPLIT_VERB}"
-    r"(?: it| this| that| the (?:bill|cost)(?: of)?)?"
-    r"(?: equally| evenly| in half| down the middle)?(?! (?:platter|plate|bag|peas))"
-)
-NOT_SPLIT_PATTERN = compile_words(rf"(?:don'?t|do not|not|no) {SPLIT_VERB}(?: it| this)?(?! with)")
-EVERYONE_PATTERN = compile_words(
-    r"(?:with|between|among(?:st)?|for|across) (?:everyone|everybody|(?:all|the) (?!two )(?:\w+ )?of us"
-    r"|us all|us(?! \w)|all(?! \w)|the (?:group|others)|(?:my |the )?(?:flat|house|room) ?mates)|equally"
-    r"|evenly"
-)
-EQUAL_SPLIT_PATTERN = compile_words("equal(?:ly)?|evenly|halves|in half|half each|down the middle|ways?")
-WAYS_PATTERN = compile_words(rf"({SMALL_NUMBER})[ -]ways?")
-RATIO_PATTERN = re.compile(
-    r"(?:(?<=split )|(?<=split it ))\d\d?%?(?:[/-]\d\d?%?)+|\b\d[05]/\d[05]\b(?<!/05)(?<!/10)", re.IGNORECASE
-)
-NAMED_PERCENTAGE = (
-    rf"(?:{PERSON}(?: pays?| owes?|:)? \d\d?(?: ?%| percent)"
-    rf"|\d\d?(?: ?%| percent) (?:for |to )?(?:{PERSON}|mine))"
-)
-NAMED_PERCENTAGES_PATTERN = compile_words(
-    rf"{NAMED_PERCENTAGE}(?:(?:,? and|,| /)? {NAMED_PERCENTAGE}){{1,20}}"
-)
-PAYER_PATTERN = compile_words(
-    rf"(?:paid(?: for)?|bought|covered) by {PERSON}|(?<!and )(?<!with )(?:and |but |which )?{NAME} "
-    r"(?:has |just )?(?:paid|payed|spent|bought|covered|got|picked up)(?: for it| it)?"
-    r"|(?<=, )(?:i|she|he) paid(?: for it)?(?=\W*$|,)"
-)
-DEBTOR_PATTERN = compile_words(rf"{PEOPLE} owes? me(?! half)|(?:i )?(?:lent|loaned|spotted) {NAME}")
-CREDITOR_PATTERN = compile_words(rf"(?:i )?owe {NAME}|{NAME} (?:lent|loaned|spotted) me")
-BENEFICIARY_PATTERN = compile_words("(?:for|on) (?:me|my)|(?<=[^\\w] )(?:me|my)")
-HALF_SHARE_PATTERN = compile_words(rf"(?:and )?{NAME} (?:owes(?: me)?|pays|is paying) half(?: of it)?")
-PAIR_PATTERN = compile_words("(?:(?:just|only|for|between) )*(?:the two of us|us two|both of us)")
-SUBJECT_PATTERN = compile_words(rf"(?=\S+ (?:and|&) |\S+, ){PEOPLE}(?= (?:are |have |just )?{SPLIT_VERB})")
-PARTICIPANTS_PATTERN = compile_words(rf"(?:but )?(?:just |only )?(?:with|w/|between|among(?:st)?) {PEOPLE}")
-LIMITED_PARTICIPANTS_PATTERN = compile_words(
-    rf"(?:(?:just|only) (?:for |between )?|between |for )(?=\S+ and ){PEOPLE}"
-)
-EXCLUDED_PATTERN = compile_words(
-    rf"(?:(?:but )?not|{EXCEPTION}|without|leave out)(?: for| with)? {PEOPLE}"
-    rf"|(?:but )?(?:leave|count) {PEOPLE} out(?: of it)?"
-)
-UNKNOWN_MEMBER_PATTERN = compile_words(
-    r"paid by (?!me\b|card|cash|credit|debit|bank|che|direct|paypal|apple|google|contactless|phone)([^\W\d]+)"
-    r"|^\W*(?!(?:i|we|i?'?ve|just|also|already|have|today|yesterday)\b)([^\W\d]+) "
-    r"(?:(?:paid|spent)(?= \W?\d)|bought|owes me)|i owe ([^\W\d]+)"
-)
-UNKNOWN_COMPANION_PATTERN = compile_words(r"(?:with|between(?: me and)?) ((?:my |the |an? )?[^\W\d]+)")
-PRONOUN_PATTERN = compile_words("he|she|him|her(?! [a-z])")
-PERSON_PATTERN = compile_words(f"{NAME}|(?P<owner>{OWNER}|mine)")
 
 
 @dataclass(frozen=True)
