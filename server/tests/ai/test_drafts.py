@@ -102,7 +102,14 @@ def test_prompt_without_a_message_is_refused(ai, prompt):
 
 @pytest.mark.parametrize(
     "purpose",
-    ["apologise for being late", "cancel training", "confirm that training is on", "see if anyone can drive"],
+    [
+        "apologise for being late",
+        "cancel training",
+        "confirm that training is on",
+        "see if anyone can drive",
+        "move dinner to 8",
+        "decline the invitation",
+    ],
 )
 def test_purpose_of_the_sender_is_not_drafted_as_an_order(ai, purpose):
     with pytest.raises(ApiError, match="nothing to tell"):

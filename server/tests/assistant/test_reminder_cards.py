@@ -152,3 +152,19 @@ def test_fallback_is_a_backup_or_a_later_channel(conversation, words, expected_b
 
     assert [(backup.contact_id, backup.channels) for backup in card.backups] == expected_backups
     assert (card.title, card.channels) == ("Lock up", expected_channels)
+
+
+@pytest.mark.parametrize(
+    ("purpose", "words"),
+    [
+        ("apologise for being late", "Sorry I was late"),
+        ("thank him for the gift", "Thank you for the gift"),
+        ("cancel lunch", "Lunch is off tomorrow"),
+    ],
+)
+def test_purpose_of_the_sender_is_replaced_by_their_words(conversation, purpose, words):
+    assert conversation.get_card(f"text Dad at 6 to {purpose}", words).title == words
+
+
+def test_reminder_can_tell_its_recipient_to_apologise(conversation):
+    assert conversation.get_card("remind Dad at 6 to apologise").title == "Apologise"

@@ -61,14 +61,11 @@ TOPIC_PATTERN = compile_words(
     f"asking (?:if|whether|for|{QUESTION_WORD})",
 )
 REPORTED_QUESTION_PATTERN = compile_words("if|whether|for", r".*\bthey")
-ORDERING_VERB_PATTERN = compile_words("(?:tell|ask|remind|warn)(?:ing)?")
-# In "text the team to apologise", the sender apologises. In "tell the team to apologise", the team does.
-SENDER_PURPOSE_PATTERN = compile_words(
-    "to (?:apologi[sz]e|thank|congratulate|wish|welcome|invite|offer|suggest)",
-    "to (?:ask|explain|announce|inform|warn|remind|confirm)",
-    "to (?:let|tell|update) (?:everyone|everybody|them)",
-    "to (?:cancel|call off|postpone|reschedule|rearrange)",
-    f"to (?:see|check|find out) (?:if|whether|{QUESTION_WORD})",
+# In "tell the team to apologise", the team apologises. In "text the team to apologise", the sender does.
+ORDERING_WORD_PATTERN = compile_words("(?:tell|ask|remind|warn)(?:ing)?", "reminder|know")
+# These are orders after any verb, because none can be the purpose of sending a message.
+UNAMBIGUOUS_ORDER_PATTERN = compile_words(
+    "please|not|never", "to (?:please|not|bring|wear|come|arrive|remember)"
 )
 
 
@@ -136,7 +133,7 @@ def _convert_to_imperative(content: str) -> str:
 def _only_describes_message(content: str, instruction: str) -> bool:
     """True for "about the match", "when they can come" and "to apologise", which lack the words to send."""
     if INFINITIVE_PATTERN.match(content):
-        return bool(SENDER_PURPOSE_PATTERN.match(content)) and not ORDERING_VERB_PATTERN.search(instruction)
+        return not (ORDERING_WORD_PATTERN.search(instruction) or UNAMBIGUOUS_ORDER_PATTERN.match(content))
     is_reported_question = re.search(r"\bask", instruction) and REPORTED_QUESTION_PATTERN.match(content)
     return bool(is_reported_question or TOPIC_PATTERN.match(content))
 

@@ -6,9 +6,10 @@ from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeat_phrases import REPEAT_ADVERB
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
+from belfry.ai.drafts.prompts import ORDERING_WORD_PATTERN
 from belfry.ai.names import find_names
 from belfry.ai.text import MASK, compile_words, join_alternatives
-from belfry.ai.word_lists import ACTION_VERB
+from belfry.ai.word_lists import ACTION_VERB, QUESTION_WORD
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.channels import choose_channels, claim_channels, claim_urgency, list_channels
@@ -82,6 +83,15 @@ REASON_PATTERN = compile_words(rf"{SUBJECT}|{FINITE_VERB}|\w+'s")
 OBJECT_PRONOUN_PATTERN = compile_words("(?:it|them)(?!')")
 GIFT_VERB_PATTERN = compile_words("buy|get|order|book|pick|collect|make|bake|cook|find|wrap|print")
 BENEFICIARY_PATTERN = compile_words(rf"for (?:my )?({NAME}){CLAUSE_END}")
+SENDER_PURPOSE_VERB = join_alternatives(
+    "apologi[sz]e|thank|congratulate|wish|invite|offer|suggest",
+    "ask|explain|announce|inform|warn|confirm",
+    f"(?:let|tell|update|welcome) {OBJECT_PRONOUN}",
+    "cancel|call off|postpone|reschedule|rearrange",
+    f"(?:see|check|find out) (?:if|whether|{QUESTION_WORD})",
+)
+# "[text Dad at 6] to thank him"
+SENDER_PURPOSE_PATTERN = re.compile(rf"\W*to (?P<verb>{SENDER_PURPOSE_VERB})\b[^{MASK}]*", re.IGNORECASE)
 
 
 def _get_schedule_dates(state: ParseState, recipients: Recipients) -> DateContext:
@@ -116,11 +126,25 @@ def _confirm_owner_is_recipient(state: ParseState) -> None:
         )
 
 
+def _claim_sender_purpose(state: ParseState, verb_end: int) -> str | None:
+    """Return the words that replace the purpose in "text Dad to apologise", which would read as an order."""
+    purpose = SENDER_PURPOSE_PATTERN.match(state.remainder, verb_end)
+    if purpose is None or ORDERING_WORD_PATTERN.search(state.command.text, 0, purpose.start("verb")):
+        return None
+    content = state.command.answers.get("content")
+    if not content:
+        raise MissingDetailError("content", "What should the message say?")
+    state.claim_spans([purpose.span()])
+    return content
+
+
 def _claim_title(state: ParseState, recipients: Recipients) -> str:
     state.claim_matches(LEAD_IN_PATTERN)
     if not (recipients.contacts or recipients.names_owner or GIFT_VERB_PATTERN.search(state.remainder)):
         _confirm_owner_is_recipient(state)
     verb_start, verb_end = recipients.verb_span or (0, 0)
+    if recipients.contacts and (content := _claim_sender_purpose(state, verb_end)):
+        return content
     start = verb_start if MARKED_TITLE_PATTERN.match(state.remainder, verb_end) else 0
     for name in find_names(state.remainder, recipients.contacts):
         if name.span[0] >= start and name.span[1] < verb_start:
