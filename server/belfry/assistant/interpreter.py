@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from pydantic import ValidationError
 
 from belfry.ai.categories import CategoryProposer
+from belfry.ai.drafts.prompts import find_addressee
 from belfry.ai.embeddings.encoder import SentenceEncoder
 from belfry.ai.text import normalize_punctuation
 from belfry.assistant.alerts.builder import build_alert_card, is_alert_command
@@ -81,6 +82,17 @@ def _reply_to_amendment(message: str, card: Card, context: UserContext) -> Reply
     return ReplyBuilder([explanation]) if _refers_to_open_card(message, context) else None
 
 
+def _is_separate_alert(message: str, question: AssistantQuestion, context: UserContext) -> bool:
+    """True if `message` addresses a named team and is no title, nor the words asked for that team."""
+    addressee = find_addressee(message, context.teams)
+    if question.detail == "title" or not (addressee and addressee.teams):
+        return False
+    open_addressee = find_addressee(question.commands[0].text, context.teams)
+    if question.detail == "content" and open_addressee and open_addressee.teams == addressee.teams:
+        return False
+    return is_alert_command(message, context)
+
+
 def _can_be_change(command: Command) -> bool:
     """False for "is the dentist cancelled", which has the words of a change but only asks."""
     return not (find_answered_intent(command) or is_interrogative(command.text))
@@ -123,6 +135,8 @@ class Interpreter:
         new_reply = self._run_message(message, context) if is_typed else ReplyBuilder()
         is_new_command = bool(new_reply.cards or new_reply.queries)
         if is_typed and EXPLICIT_OPENING_PATTERN.match(message):
+            return new_reply
+        if _is_separate_alert(message, question, context):
             return new_reply
         # Any text can stand in for a command's words, so a whole command must not be taken for that.
         if question.span and (

@@ -61,3 +61,17 @@ def test_reminder_that_may_be_part_of_the_text_is_kept_on_request(account_conver
     text = "kick-off is at 6 and remind Sam to bring the balls"
 
     assert account_conversation.get_card(f"tell the team {text}", "Keep it in the message").prompt == text
+
+
+def test_alert_to_another_team_does_not_answer_the_open_question(account_conversation):
+    card = account_conversation.get_card("alert the family", "tell the football team that training is off")
+
+    assert card.message == "Hi Football team! Training is off. Thanks!"
+
+
+def test_retyped_alert_does_not_replace_the_unused_words(account_conversation):
+    account_conversation.send_message("tell the family except Dad that the party is on Friday")
+
+    reply = account_conversation.send_message("tell the family about the party")
+
+    assert reply.question.text == "What should I tell Family?"
