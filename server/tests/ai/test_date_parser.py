@@ -157,6 +157,7 @@ def test_elapsed_time_ignores_a_daylight_saving_change(date_context):
     [
         ("every 2 weeks starting 2026-12-07", "2027-01-18"),
         ("every 3 months starting Nov 20 2026", "2027-02-20"),
+        ("every other Monday starting 2027-01-01", "2027-01-18"),
     ],
 )
 def test_interval_counts_from_a_past_start(date_context, text, expected_date):

@@ -139,14 +139,19 @@ def _combine_mentions(
 
 
 def _find_first_occurrence(phrase: DatePhrase, repeat: Repeat, context: DateContext) -> datetime:
-    """Intervals count from a stated past start. Otherwise "every other Monday" starts on the next Monday."""
+    """In "every other Monday", the weeks count from the first Monday since the stated start, or since now."""
     rule = REPEAT_RULE_ADAPTER.validate_python(repeat.rule)
-    has_started = phrase.has_date and phrase.start_at.date() < context.today
-    if not has_started and not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
-        rule = re.sub(r";INTERVAL=\d+", "", rule)
+    time_zone, start_at = str(context.now.tzinfo), phrase.start_at
+    rule_without_interval = re.sub(r";INTERVAL=\d+", "", rule)
+    if phrase.has_date and start_at.date() < context.today:
+        start_at = (
+            Schedule(start_at, time_zone, rule_without_interval).find_occurrence_from(start_at) or start_at
+        )
+    elif not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
+        rule = rule_without_interval
     if ";BY" not in rule and "HOURLY" not in rule and not phrase.has_date:
         rule = "FREQ=DAILY"
-    schedule = Schedule(phrase.start_at, str(context.now.tzinfo), rule, dict(enumerate(repeat.times_of_day)))
+    schedule = Schedule(start_at, time_zone, rule, dict(enumerate(repeat.times_of_day)))
     return (schedule.find_occurrence_after(context.now) or phrase.start_at).astimezone(context.now.tzinfo)
 
 
