@@ -123,5 +123,12 @@ def test_unnamed_group_stands_for_every_team(conversation):
     assert (query.attendee_ids, query.search_text) == ([FAMILY.id, STUDIO.id], None)
 
 
-def test_past_attendance_is_not_about_the_next_date(account_conversation):
-    assert get_query(account_conversation, "who came to training").period.last_day.isoformat() == "2027-01-12"
+@pytest.mark.parametrize(
+    "message", ["who came to training", "who didn't come to training", "who didn't show up"]
+)
+def test_past_attendance_is_not_about_the_next_date(account_conversation, message):
+    assert get_query(account_conversation, message).period.last_day.isoformat() == "2027-01-12"
+
+
+def test_planned_attendance_in_the_past_tense_is_about_the_next_date(account_conversation):
+    assert get_query(account_conversation, "who was coming to training again?").period is None

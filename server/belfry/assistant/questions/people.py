@@ -13,6 +13,11 @@ from belfry.assistant.questions.subjects import claim_search_text
 
 HISTORY_PERIOD = timedelta(days=13)
 PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)|since|came|missed")
+PAST_ATTENDANCE_PATTERN = compile_words(
+    "came|attended|(?:turned|showed) up",
+    "did(?:n'?t| not)? (?:come|attend|(?:turn|show) up)",
+    "(?:was|were)(?! coming| going)",
+)
 # "did the squad confirm"
 GROUP_QUESTION_PATTERN = compile_words(
     f"^(?:did|has|have|is|are) (?:the|my|our) {GROUP_NOUN}"
@@ -67,7 +72,7 @@ def build_attendance_queries(state: ParseState) -> list[AttendanceQuery]:
     attendees = [record for name in names for record in name.records]
     if state.claim_match(GROUP_QUESTION_PATTERN):
         attendees += context.teams
-    is_past = compile_words("came|attended|was|were|(?:turned|showed) up").search(state.command.text)
+    is_past = PAST_ATTENDANCE_PATTERN.search(state.command.text)
     time_filter = claim_time_filter(state, bool(is_past))
     state.claim_matches(OUTCOME_PATTERN)
     search_text = claim_search_text(state, context.saved_events)
