@@ -48,11 +48,19 @@ const CONTINUATION_PATTERN = new RegExp(
   `^(?:['’-]\\w| past \\w| (?:week|and a (?:half|quarter)|in ${MONTH_NAME})\\b)`,
   'i',
 );
-/** Names no single day, as in "for 7 days from today" and "end of next week". */
-const PERIOD_PATTERN = /^for .+ from (?!now)|\bend of next week/i;
-/** chrono-node reads only the weekday of these. */
-const HOLIDAY_PATTERN =
-  /\b(?:(?:good|black) friday|(?:easter|holiday) (?:sun|mon)day)\b/gi;
+/** chrono-node takes the duration of "for 1 hour from 6pm" for an offset. */
+const DURATION_PATTERN =
+  /\bfor (?:[\d.]+ ?|(?:\w+ ){1,2})(?:h|min|day|week|month|year)\w*(?= from (?!now))/gi;
+/** Holidays and parts of a period, which chrono-node misreads or skips. */
+export const UNREADABLE_DAY = [
+  '(?:good|black) friday|shrove tuesday',
+  '(?:easter|bank holiday|cyber|mothering|palm) (?:sun|mon)day',
+  "(?:boxing|christmas|(?:year|valentine|mother|father)['’]?s) (?:day|eve)",
+  '(?:christmas|easter|halloween|thanksgiving)(?! [a-z])',
+  '(?:mid|middle of|later?) next (?:week|month)|end of next week',
+  `${ORDINAL_DAY} (?:of )?next month|next month ${ORDINAL_DAY}`,
+].join('|');
+const UNREADABLE_DAY_PATTERN = new RegExp(`\\b(?:${UNREADABLE_DAY})\\b`, 'gi');
 const WEEKDAY_PATTERN = new RegExp(`\\b${WEEKDAY}`, 'i');
 
 export function findDatePhrases(
@@ -69,7 +77,8 @@ export function findDatePhrases(
     ...findNonTimeNumbers(text),
   ])
     .replace(ZONE_LIKE_WORD_PATTERN, maskText)
-    .replace(HOLIDAY_PATTERN, maskText);
+    .replace(DURATION_PATTERN, maskText)
+    .replace(UNREADABLE_DAY_PATTERN, maskText);
   const parsedPhrases = (isDayFirst ? GB : casual)
     .parse(parsedText, reference, { forwardDate: true })
     .filter(isDeadline)
@@ -133,7 +142,6 @@ function includePreposition(text: string, phrase: Phrase): Phrase {
 function isPartOfTitle(text: string, phrase: Phrase): boolean {
   const precedingText = text.slice(0, phrase.index);
   if (
-    PERIOD_PATTERN.test(phrase.text) ||
     PERIOD_PREFIX_PATTERN.test(precedingText) ||
     CONTINUATION_PATTERN.test(text.slice(getEndIndex(phrase)))
   ) {

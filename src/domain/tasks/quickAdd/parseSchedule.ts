@@ -1,12 +1,13 @@
 import { setRepeatEnd } from '../../repeatEnd';
 import { getUntilDate, splitRule } from '../../repeatRules';
 import type { DueValue } from '../task';
-import { findDatePhrases } from './datePhrases';
+import { findDatePhrases, UNREADABLE_DAY } from './datePhrases';
 import { getEndIndex, maskPhrases, type Phrase } from './phrases';
 import { findRepeatEndPhrases } from './repeatEndPhrases';
 import {
   DAY_AND_MONTH,
   findRepeatPhrases,
+  MONTH_NAME,
   ORDINAL_DAY,
   WEEKDAY,
   type RepeatPhrase,
@@ -43,8 +44,10 @@ const FOLLOWING_ITEM_PATTERN = new RegExp(
   `^(?:${CONJUNCTION}(?:(?:on|at|the|next) )*${DAY_OR_TIME}|(?: to | through | ?[-–] ?| )${WEEKDAY})`,
   'i',
 );
-const REPEAT_LIMIT_PATTERN =
-  /\b(?:until|till?|ending|except|but not|not on|twice|(?:\d+|two|three|four|five) times|for (?:\w+ ){1,3}(?:day|week|month|year)s?)\b/i;
+const REPEAT_LIMIT_PATTERN = new RegExp(
+  `\\b(?:until|till?|ending|except|but not|not on|twice|(?:\\d+|two|three|four|five) times|for (?:\\w+ ){1,3}(?:day|week|month|year)s?|(?:starting|from|in) ${MONTH_NAME})\\b`,
+  'i',
+);
 const UNREAD_REPEAT_PATTERN =
   /\b(?:every (?:\w+ )?(?:hour|quarter)s?|annually|biweekly|quarterly|fortnightly)\b(?! [a-z])/i;
 const PRECEDING_QUALIFIER_PATTERN =
@@ -53,7 +56,7 @@ const FOLLOWING_QUALIFIER_PATTERN =
   /^,? (?:on|at|by|in) the (?:first|second|third|\w{3,}th|last|start|beginning|middle|end)\b/i;
 /** Names a day that no phrase has read, as in "Friday call Sam at 3pm". */
 const UNREAD_DAY_PATTERN = new RegExp(
-  `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the |next )?week|after next|tom+or+ow|(?:first|last|christmas|(?:year|valentine)['’]?s) (?:day|eve)|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
+  `\\b(?:${WEEKDAY}|week(?:day|end)s|end of (?:the )?week|after next|tom+or+ow|(?:first|last) day|${UNREADABLE_DAY}|${DAY_AND_MONTH}|${ORDINAL_DAY}(?! [a-z]))\\b(?!['’])`,
   'i',
 );
 
