@@ -45,7 +45,7 @@ export function predictAlignment(
   ) {
     return predictWithdrawal(occurrence, now);
   }
-  const isReopened = isSourceReopened(occurrence, reminder);
+  const isReopened = isConfirmationObsolete(occurrence, reminder, isMoved);
   if (
     planned &&
     scheduledAt > now &&
@@ -101,13 +101,16 @@ function isWithdrawn(occurrence: Occurrence, now: number): boolean {
   return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
 }
 
-/** Returns whether only the owner confirmed, and the task, its successor or the habit's day is open. */
-function isSourceReopened(
+/** Returns whether only the owner confirmed, and the task or habit day is open or the event has moved. */
+function isConfirmationObsolete(
   { status, deliveries, local_date }: Occurrence,
   { source }: Reminder,
+  isMoved: boolean,
 ): boolean {
   return (
-    (source?.kind === 'task' || source?.kind === 'habit') &&
+    (source?.kind === 'task' ||
+      source?.kind === 'habit' ||
+      (source?.kind === 'event' && isMoved)) &&
     status === 'acknowledged' &&
     deliveries.every(
       delivery => delivery.is_owner || delivery.status !== 'acknowledged',

@@ -1,18 +1,25 @@
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { EditScope, EventChanges } from '@/domain/calendar/seriesEdits';
+import { predictAcknowledgement } from '@/domain/reminders/occurrences';
 import { listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { toIsoInstant } from '@/domain/time';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
 import { buildEvent } from '@/testing/planRecords';
-import { buildReminder, TEST_USER } from '@/testing/records';
+import {
+  buildReminder,
+  buildSentOccurrence,
+  TEST_USER,
+} from '@/testing/records';
 import {
   createTestStore,
   listQueuedWrites,
   rejectFirstMutation,
+  TEST_NOW,
 } from '@/testing/store';
 import { deleteOccurrences, updateOccurrences } from './eventOccurrences';
 import { eventSelectors } from './events';
+import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
 import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
@@ -166,6 +173,26 @@ test('a reminder with a new time still skips a deleted occurrence', () => {
 
   expect(listReminderTimes()).toEqual(['08T09:15', '22T09:15', '29T09:15']);
 });
+
+test.each(['one', 'all'] as const)(
+  'a confirmed reminder is scheduled again for a later start with the scope %s',
+  scope => {
+    store = createTestStore({
+      users: [TEST_USER],
+      events: [series],
+      reminders: [reminder],
+      occurrences: [
+        predictAcknowledgement(buildSentOccurrence(reminder), TEST_NOW),
+      ],
+    });
+
+    updateOnDay('08', scope, buildAfternoon('08'));
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { status: 'scheduled', scheduled_at: '2027-01-08T14:00:00Z' },
+    ]);
+  },
+);
 
 test('the reminder stays with its event when the account moves to another zone', () => {
   store.dispatch(moveToTimeZone(TEST_USER, 'Asia/Tokyo'));

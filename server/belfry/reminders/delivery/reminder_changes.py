@@ -40,7 +40,9 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         if reminder.lead and (planned is None or (is_moved and due_at < earliest)):
             _withdraw_occurrence(transaction, occurrence)
             continue
-        is_reopened = planned and due_at > now and _is_source_reopened(transaction, occurrence)
+        is_reopened = (
+            planned and due_at > now and _is_confirmation_obsolete(transaction, occurrence, is_moved)
+        )
         if is_reopened and not occurrence.has_attempts:
             transaction.session.delete(occurrence)
             continue
@@ -124,9 +126,10 @@ def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
     return occurrence.status is OccurrenceStatus.CANCELLED and occurrence.has_expired(now)
 
 
-def _is_source_reopened(transaction: Transaction, occurrence: Occurrence) -> bool:
-    """Return whether only the owner confirmed, and the task, its successor or the habit's day is open."""
-    if occurrence.reminder.source_kind not in (SourceKind.TASK, SourceKind.HABIT):
+def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, is_moved: bool) -> bool:
+    """Return whether only the owner confirmed, and the task or habit day is open or the event has moved."""
+    kind = occurrence.reminder.source_kind
+    if not (kind in (SourceKind.TASK, SourceKind.HABIT) or (kind is SourceKind.EVENT and is_moved)):
         return False
     is_confirmed_by_owner = occurrence.status is OccurrenceStatus.ACKNOWLEDGED and all(
         delivery.is_owner or delivery.status is not DeliveryStatus.ACKNOWLEDGED

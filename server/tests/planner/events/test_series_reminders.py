@@ -6,6 +6,7 @@ from tests.planner.events.helpers import build_times, create_series, edit_series
 from tests.sync.helpers import build_mutation, build_request, send_mutations, send_undoable_request
 
 RENAME = {"original_date": "2027-01-15", "changes": {"title": "Pilates"}}
+POSTPONEMENT = {"original_date": "2027-01-15", "changes": build_times("2027-01-15", hour=20)}
 SCOPES = ["one", "following"]
 
 
@@ -44,6 +45,29 @@ def test_confirmed_reminder_is_not_sent_again_after_an_edit(account, delivery_dr
     edit_series(account, series_id, scope=scope, **RENAME).raise_for_status()
 
     delivery_driver.expect_messages("17:45")
+
+
+@pytest.mark.parametrize("scope", [*SCOPES, "all"])
+def test_confirmed_reminder_is_sent_again_for_a_later_start(account, delivery_driver, series_id, scope):
+    delivery_driver.run_at("17:30")
+    delivery_driver.send_reply(account.user.phone, "done")
+
+    edit_series(account, series_id, scope=scope, **POSTPONEMENT).raise_for_status()
+
+    delivery_driver.expect_messages("19:29")
+    delivery_driver.expect_messages("19:30", ("sms", account.user.phone))
+
+
+def test_reminder_stays_confirmed_after_an_undone_postponement(account, delivery_driver, series_id):
+    delivery_driver.run_at("17:30")
+    delivery_driver.send_reply(account.user.phone, "done")
+    body = {**POSTPONEMENT, "scope": "all", "new_event_id": str(uuid4())}
+    undo_path = send_undoable_request(account, "post", f"/events/{series_id}/change-occurrences", body)
+
+    account.post(undo_path).raise_for_status()
+
+    delivery_driver.expect_messages("17:45")
+    delivery_driver.expect_messages("19:30")
 
 
 @pytest.mark.parametrize("scope", SCOPES)
