@@ -90,6 +90,26 @@ def test_recognised_signature_is_ignored(signature):
     assert interpret_reply(f"Done\n{signature}", ReplyContext(["Dad"])).intent is ReplyIntent.CONFIRM
 
 
+@pytest.mark.parametrize(
+    ("title", "text", "expected_intent"),
+    [
+        ("Tablets and eye drops", "drops done", "message"),
+        ("Tablets and eye drops", "both done", "confirm"),
+        ("Aspirin, statin", "aspirin done", "message"),
+        ("Feed the cat & lock the door", "fed the cat", "message"),
+        ("Insulin before dinner", "dinner is done", "message"),
+        ("Insulin before dinner", "had my insulin", "confirm"),
+        ("Eat lunch", "had my lunch", "confirm"),
+    ],
+)
+def test_part_of_a_title_does_not_confirm_all_of_it(title, text, expected_intent):
+    assert interpret_reply(text, ReplyContext(title=title)).intent == expected_intent
+
+
+def test_snooze_with_two_durations_is_a_message():
+    assert interpret_reply("2 hours 30 minutes").intent is ReplyIntent.MESSAGE
+
+
 def test_surname_of_the_contact_is_a_signature():
     assert interpret_reply("Done\nPeter Hall", ReplyContext(["Peter Hall"])).intent is ReplyIntent.CONFIRM
 

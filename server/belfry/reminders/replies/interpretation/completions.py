@@ -70,13 +70,13 @@ PRONOUN = "(it|them|that|those|these|mine|both|all|it all|them all|them both|(bo
 ADVERB = "((just|already|now|all|both|finally|definitely) )*"
 ACTIVE_SUBJECT = f"((i|we) )?{ADVERB}(have )?{ADVERB}"
 PASSIVE_VERB = f"((is|are|has been|have been|is been) )?{ADVERB}"
+MEAL = "breakfast|lunch|lunchtime|dinner|tea|supper|food"
 PAST_TIME = join_alternatives(
     "now|just now|already|earlier( on)?|today",
     "for (today|the day|tonight)|this (morning|afternoon|evening|am)",
     f"first thing|on time|as (usual|always|promised|requested|instructed)|at (about )?{CLOCK_TIME}",
     f"(about )?({DURATION}|a few minutes|a while|a moment|ages|hours) ago",
-    "(with|after|before|at) (my |a |some )?"
-    "(breakfast|lunch|lunchtime|dinner|tea|supper|food|coffee|water|cuppa)",
+    f"(with|after|before|at) (my |a |some )?({MEAL}|coffee|water|cuppa)",
 )
 
 
@@ -145,7 +145,9 @@ def _build_medication_statements(medication: str) -> list[str]:
 
 
 def _build_title_statements(verb: str | None, object_words: list[str]) -> list[str]:
-    nouns = [re.escape(word) for word in object_words if word not in SIGNIFICANT_WORDS]
+    # Beside other words, a meal usually gives the time, as in "Insulin before dinner".
+    time_words = MEAL.split("|") if object_words[1:] else []
+    nouns = [re.escape(word) for word in object_words if word not in SIGNIFICANT_WORDS.union(time_words)]
     title_object = " ".join(word for word in object_words if word not in ("your", "the", "my", "out", "up"))
     # The whole object is safe even if one of its words is significant, as in "blood pressure".
     is_compound = " " in title_object

@@ -33,6 +33,7 @@ MAX_TOKEN_COUNT = 40
 MAX_SNOOZE_MINUTES = 24 * 60
 COMMON_SNOOZE_MINUTES = (10, 15, 20, 30, 45, 60, 90, 120)
 """`SNOOZE 30` gives minutes, whereas `SNOOZE 2` gives a reply number."""
+LIST_SEPARATOR_PATTERN = re.compile(r"\b(and|then)\b|[&+]|, ", re.IGNORECASE)
 
 
 class ReplyIntent(StrEnum):
@@ -146,9 +147,8 @@ def _build_grammar(context: ReplyContext) -> dict[ReplyIntent, tuple[list[str], 
             ReplyIntent.DECLINE: ([phrases.NUMBERED_REFUSAL, phrases.REFUSAL], [phrases.REFUSAL_FILLER]),
             ReplyIntent.SNOOZE: (snoozes, [phrases.SNOOZE_FILLER]),
         }
-    completions = (
-        [PLURAL_COMPLETION] if context.has_several_reminders else build_completion_patterns(context.title)
-    )
+    has_several_items = context.has_several_reminders or LIST_SEPARATOR_PATTERN.search(context.title)
+    completions = [PLURAL_COMPLETION] if has_several_items else build_completion_patterns(context.title)
     return consent_grammar | {
         ReplyIntent.CONFIRM: (
             [*confirmations, GENERIC_COMPLETION, *completions],
@@ -215,7 +215,8 @@ def _build_snooze(key_phrases: list[str]) -> Interpretation:
     if len(numbers) == 1 and numbers[0] in COMMON_SNOOZE_MINUTES:
         return Interpretation(ReplyIntent.SNOOZE, snooze_minutes=numbers[0])
     minutes = _parse_minutes(" ".join(key_phrases))
-    if minutes is not None and not 0 < minutes <= MAX_SNOOZE_MINUTES:
+    has_several_durations = any(_parse_minutes(phrase) not in (None, minutes) for phrase in key_phrases)
+    if has_several_durations or (minutes is not None and not 0 < minutes <= MAX_SNOOZE_MINUTES):
         return Interpretation(ReplyIntent.MESSAGE)
     return Interpretation(ReplyIntent.SNOOZE, numbers, minutes)
 
