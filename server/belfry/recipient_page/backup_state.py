@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from belfry.core.protocols.channel_sender import ReminderContent
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery.actions.backup_actions import can_take_over, can_withdraw_take_over
-from belfry.reminders.delivery.backups import have_contacts_confirmed, is_being_checked, needs_backup
+from belfry.reminders.delivery.backups import is_alert_resolved, is_being_checked, needs_backup
 from belfry.reminders.delivery.content.messages import build_message_content
 from belfry.reminders.delivery.models import Attempt, DeliveryRole, DeliveryStatus
 
@@ -25,9 +25,7 @@ def build_backup_state(transaction: Transaction, attempts: Sequence[Attempt]) ->
     """Return `None` unless `attempts` went to a backup. Unconfirmed reminders hide the confirmed ones."""
     if not attempts or attempts[0].delivery.role is DeliveryRole.RECIPIENT:
         return None
-    unconfirmed_attempts = [
-        item for item in attempts if not have_contacts_confirmed(item.delivery.occurrence)
-    ]
+    unconfirmed_attempts = [item for item in attempts if not is_alert_resolved(item.delivery.occurrence)]
     shown_attempts = unconfirmed_attempts or attempts
     backup = shown_attempts[0].delivery
     return BackupState(

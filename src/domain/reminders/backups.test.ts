@@ -1,7 +1,7 @@
 import type { Channel, Reminder } from '@/services/api/types';
 import { buildOccurrence, buildReminder } from '@/testing/records';
 import vectors from '../../../test-vectors/step-plans.json';
-import { getLocalTime } from '../time';
+import { getLocalTime, MINUTE_MS, toIsoInstant } from '../time';
 import {
   listNamedRecipients,
   planRemainingBackups,
@@ -109,4 +109,29 @@ test('an alert does not name a recipient who had confirmed before it', () => {
       Date.parse('2027-01-08T10:10:00Z'),
     ),
   ).toEqual([dad]);
+});
+
+describe('while one of two contacts is snoozed', () => {
+  const reminder = { ...buildVectorReminder(), recipient_ids: ['Dad', 'Mum'] };
+  const occurrence = buildOccurrence(reminder);
+  const scheduledAt = Date.parse(occurrence.scheduled_at);
+  const [dad, mum] = occurrence.deliveries;
+  Object.assign(mum!, {
+    is_snoozed: true,
+    due_at: toIsoInstant(scheduledAt + 120 * MINUTE_MS),
+  });
+
+  test('the backups follow the other contact', () => {
+    const withoutMum = { ...occurrence, deliveries: [dad!] };
+
+    expect(planRemainingBackups(reminder, occurrence, CONTEXT)).toEqual(
+      planRemainingBackups(reminder, withoutMum, CONTEXT),
+    );
+  });
+
+  test('an alert names only the other contact', () => {
+    const sentAt = scheduledAt + 10 * MINUTE_MS;
+
+    expect(listNamedRecipients(occurrence, 'backup', sentAt)).toEqual([dad]);
+  });
 });

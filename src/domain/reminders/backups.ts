@@ -125,7 +125,7 @@ export function planRemainingBackups(
   occurrence: Occurrence,
   context: StepContext,
 ): BackupPlan[] {
-  const unanswered = listUnansweredContacts(occurrence);
+  const unanswered = listAwaitedContacts(reminder, occurrence);
   if (
     reminder.backups.length === 0 ||
     !isOpen(occurrence) ||
@@ -177,7 +177,22 @@ export function planRemainingBackups(
   ];
 }
 
-export function listUnansweredContacts({ deliveries }: Occurrence): Delivery[] {
+/** Returns whom the next alert is about. It waits for a snoozed contact only if their answer counts for all. */
+export function listAwaitedContacts(
+  reminder: Reminder,
+  occurrence: Occurrence,
+): Delivery[] {
+  const unanswered = listUnansweredContacts(occurrence);
+  const hasAlerted = listStartedBackups(occurrence).length > 0;
+  const earliest = unanswered.filter(delivery =>
+    hasAlerted ? !isActive(delivery) : !delivery.is_snoozed,
+  );
+  return reminder.is_one_acknowledgement_enough || earliest.length === 0
+    ? unanswered
+    : earliest;
+}
+
+function listUnansweredContacts({ deliveries }: Occurrence): Delivery[] {
   return deliveries.filter(
     ({ is_owner, status }) =>
       !is_owner && (status === 'active' || status === 'exhausted'),
@@ -190,7 +205,7 @@ export function listNamedRecipients(
   role: BackupDelivery['role'],
   sentAt: number,
 ): Delivery[] {
-  return deliveries.filter(delivery => {
+  const candidates = deliveries.filter(delivery => {
     const { is_owner, status, ended_at } = delivery;
     if (is_owner) {
       return false;
@@ -199,9 +214,16 @@ export function listNamedRecipients(
     return (
       !hadEnded ||
       status === 'exhausted' ||
+      status === 'stopped' ||
       (role === 'follow_up' && isConfirmed(delivery))
     );
   });
+  const unsnoozed = candidates.filter(
+    ({ is_snoozed, attempts }) =>
+      !is_snoozed &&
+      attempts.every(({ attempted_at }) => Date.parse(attempted_at) <= sentAt),
+  );
+  return unsnoozed.length > 0 ? unsnoozed : candidates;
 }
 
 export function findCheckingBackup(
@@ -212,12 +234,12 @@ export function findCheckingBackup(
   );
 }
 
-/** Returns whether the contacts' channels have ended without an answer, and nobody has said that they will check. */
+/** Returns whether a contact's channels have ended without an answer, and nobody has said that they will check. */
 export function needsCheck(occurrence: Occurrence): boolean {
   const unanswered = listUnansweredContacts(occurrence);
   return (
-    unanswered.length > 0 &&
-    !unanswered.some(isActive) &&
+    !unanswered.every(isActive) &&
+    (!unanswered.some(isActive) || listStartedBackups(occurrence).length > 0) &&
     !findCheckingBackup(occurrence)
   );
 }

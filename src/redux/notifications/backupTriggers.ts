@@ -1,6 +1,6 @@
 import type { RootState } from '@/app/store';
 import {
-  listUnansweredContacts,
+  listAwaitedContacts,
   needsCheck,
   planRemainingBackups,
 } from '@/domain/reminders/backups';
@@ -52,7 +52,7 @@ function buildTrigger(state: RootState, occurrence: Occurrence) {
   if (!step) {
     return undefined;
   }
-  const deliveries = listUnansweredContacts(occurrence);
+  const deliveries = listAwaitedContacts(reminder, occurrence);
   return {
     notification: {
       id: getBackupNotificationId(occurrence),

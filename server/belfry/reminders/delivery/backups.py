@@ -33,23 +33,49 @@ def list_contact_deliveries(occurrence: Occurrence) -> list[Delivery]:
     ]
 
 
-def has_unanswered_contact(occurrence: Occurrence) -> bool:
-    return any(
-        delivery.status is DeliveryStatus.EXHAUSTED and not was_paused_after_end(delivery)
+def list_unanswered_contacts(occurrence: Occurrence) -> list[Delivery]:
+    return [
+        delivery
         for delivery in list_contact_deliveries(occurrence)
-    )
+        if delivery.status is DeliveryStatus.EXHAUSTED and not was_paused_after_end(delivery)
+    ]
 
 
 def needs_backup(occurrence: Occurrence) -> bool:
-    """Return whether every contact's channels have ended, and one of them has not answered."""
-    statuses = {delivery.status for delivery in list_contact_deliveries(occurrence)}
-    return DeliveryStatus.ACTIVE not in statuses and has_unanswered_contact(occurrence)
+    """Return whether a contact has not answered, and the alert about them waits for no other contact."""
+    deliveries = list_contact_deliveries(occurrence)
+    return any(
+        not any(_delays_alert(other, unanswered) for other in deliveries)
+        for unanswered in list_unanswered_contacts(occurrence)
+    )
+
+
+def _delays_alert(other: Delivery, unanswered: Delivery) -> bool:
+    """A contact who starts later, as after a snooze, delays it only if their answer would count for both."""
+    occurrence = other.occurrence
+    other_start = other.sequence_start_at or occurrence.scheduled_at
+    starts_later = other_start > (unanswered.sequence_start_at or occurrence.scheduled_at)
+    is_awaited = occurrence.reminder.is_one_acknowledgement_enough or not starts_later
+    return other.status is DeliveryStatus.ACTIVE and is_awaited
 
 
 def have_contacts_confirmed(occurrence: Occurrence) -> bool:
     statuses = {delivery.status for delivery in list_contact_deliveries(occurrence)}
     has_confirmation = not statuses.isdisjoint([DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED])
     return has_confirmation and statuses.isdisjoint([DeliveryStatus.ACTIVE, DeliveryStatus.EXHAUSTED])
+
+
+def is_alert_resolved(occurrence: Occurrence) -> bool:
+    """Unlike `have_contacts_confirmed`, a confirmation since the last alert waits for nobody's snooze."""
+    alert_times = [attempt.attempted_at for backup in list_backups(occurrence) for attempt in backup.attempts]
+    deliveries = list_contact_deliveries(occurrence)
+    if any(delivery.status is DeliveryStatus.EXHAUSTED for delivery in deliveries):
+        return False
+    return have_contacts_confirmed(occurrence) or any(
+        delivery.ended_at >= max(alert_times)
+        for delivery in deliveries
+        if alert_times and delivery.ended_at and delivery.status is DeliveryStatus.ACKNOWLEDGED
+    )
 
 
 def was_confirmed_in_app(occurrence: Occurrence) -> bool:

@@ -23,7 +23,7 @@ from belfry.reminders.delivery.models import (
     Occurrence,
     OccurrenceStatus,
 )
-from belfry.reminders.delivery.notices.owner_notifications import notify_confirmation, update_failure_notices
+from belfry.reminders.delivery.notices import owner_notifications
 from belfry.reminders.delivery.pause_rules import has_pause_started_between, is_due_step_paused
 from belfry.reminders.delivery.recipients import get_recipient, list_recipient_channels
 from belfry.reminders.delivery.rows import AnyContact
@@ -184,13 +184,18 @@ def expire_delivery(delivery: Delivery, now: datetime) -> None:
 
 
 def acknowledge_delivery(transaction: Transaction, delivery: Delivery, method: AcknowledgementMethod) -> None:
+    owner_notifications.remove_from_failure_notice(transaction, delivery)
     end_delivery(delivery, DeliveryStatus.ACKNOWLEDGED, transaction.now)
     delivery.acknowledgement_method = method
-    if delivery.occurrence.reminder.is_one_acknowledgement_enough:
-        for other_delivery in states.list_answerable_deliveries(delivery.occurrence):
-            end_delivery(other_delivery, DeliveryStatus.STOPPED, transaction.now)
+    share_confirmation(delivery.occurrence, transaction.now)
     if not delivery.is_owner and method is not AcknowledgementMethod.APP:
-        notify_confirmation(transaction, delivery)
+        owner_notifications.notify_confirmation(transaction, delivery)
+
+
+def share_confirmation(occurrence: Occurrence, confirmed_at: datetime) -> None:
+    if occurrence.reminder.is_one_acknowledgement_enough:
+        for delivery in states.list_answerable_deliveries(occurrence):
+            end_delivery(delivery, DeliveryStatus.STOPPED, confirmed_at)
 
 
 def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
@@ -211,13 +216,13 @@ def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
 
 
 def _end_needless_backups(occurrence: Occurrence, now: datetime) -> None:
+    is_outdated = states.are_backups_outdated(occurrence)
     for backup in backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
-        if not backups.needs_backup(occurrence) or backups.is_being_checked(occurrence):
+        if is_outdated or not backups.needs_backup(occurrence) or backups.is_being_checked(occurrence):
             end_delivery(backup, DeliveryStatus.STOPPED, now)
         elif occurrence.has_expired(now) or not list_recipient_channels(backup):
             expire_delivery(backup, now)
-    if any(not delivery.is_owner for delivery in states.list_active_deliveries(occurrence)):
-        # A snooze or a new time has restarted the recipients, so every backup follows again.
+    if is_outdated:
         for backup in backups.list_backups(occurrence):
             backup.sequence_start_at = None
 
@@ -226,7 +231,7 @@ def _retract_follow_ups(transaction: Transaction, occurrence: Occurrence) -> Non
     """Alert again, all at once, the backups who were told of a confirmation that has been undone."""
     if not backups.needs_backup(occurrence) or occurrence.has_expired(transaction.now):
         return
-    for follow_up in backups.list_follow_ups(occurrence):
+    for follow_up in states.list_undone_follow_ups(occurrence):
         age = transaction.now - states.get_sequence_start(follow_up)
         was_told = any(map(backups.may_have_arrived, follow_up.attempts))
         if was_told and age <= states.LATE_ACKNOWLEDGEMENT_WINDOW and get_recipient(follow_up):
@@ -256,7 +261,7 @@ def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None
 
 
 def _update_follow_ups(transaction: Transaction, occurrence: Occurrence) -> None:
-    now, is_confirmed = transaction.now, backups.have_contacts_confirmed(occurrence)
+    now, is_confirmed = transaction.now, backups.is_alert_resolved(occurrence)
     for follow_up in backups.list_follow_ups(occurrence):
         if follow_up.due_at and follow_up.next_channel is None:
             end_delivery(follow_up, DeliveryStatus.STOPPED, now)
@@ -284,5 +289,5 @@ def _update_status(transaction: Transaction, occurrence: Occurrence) -> None:
             delivery.due_at for delivery in occurrence.deliveries if delivery.due_at and delivery.is_snoozed
         ]
         occurrence.snoozed_until = min(snooze_ends, default=None)
-    update_failure_notices(transaction, occurrence, previous_status)
+    owner_notifications.update_failure_notices(transaction, occurrence, previous_status)
     track_records(transaction.session, [occurrence])

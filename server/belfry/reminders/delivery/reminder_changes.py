@@ -66,6 +66,9 @@ def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> Non
 
 def update_open_deliveries(transaction: Transaction, reminder: Reminder) -> None:
     for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, IS_OPEN):
+        for delivery in occurrence.deliveries:
+            if delivery.status is DeliveryStatus.ACKNOWLEDGED and delivery.ended_at:
+                lifecycle.share_confirmation(occurrence, delivery.ended_at)
         update_deliveries(transaction, occurrence)
 
 

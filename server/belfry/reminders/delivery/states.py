@@ -106,6 +106,35 @@ def list_sequence_attempts(delivery: Delivery) -> list[Attempt]:
     ]
 
 
+def _list_failure_times(occurrence: Occurrence) -> list[datetime]:
+    """Return when each unanswered contact's channels ended. An undo changes `ended_at`, but not this."""
+    return [
+        min(delivery.ended_at, get_next_step_time(delivery.attempts[-1]))
+        for delivery in backups.list_unanswered_contacts(occurrence)
+        if delivery.ended_at and delivery.attempts
+    ]
+
+
+def are_backups_outdated(occurrence: Occurrence) -> bool:
+    """Return whether every backup must follow again: the contacts have restarted, or one more has failed."""
+    if not backups.needs_backup(occurrence):
+        return any(not delivery.is_owner for delivery in list_active_deliveries(occurrence))
+    return any(
+        backup.sequence_start_at and backup.sequence_start_at < failed_at
+        for backup in backups.list_backups(occurrence)
+        for failed_at in _list_failure_times(occurrence)
+    )
+
+
+def list_undone_follow_ups(occurrence: Occurrence) -> list[Delivery]:
+    """A follow-up stays true if the unanswered contacts failed only after it."""
+    return [
+        follow_up
+        for follow_up in backups.list_follow_ups(occurrence)
+        if any(failed_at <= get_sequence_start(follow_up) for failed_at in _list_failure_times(occurrence))
+    ]
+
+
 def find_confirmation_time(occurrence: Occurrence) -> datetime | None:
     if occurrence.status is not OccurrenceStatus.ACKNOWLEDGED:
         return None
@@ -115,11 +144,11 @@ def find_confirmation_time(occurrence: Occurrence) -> datetime | None:
 
 
 def derive_occurrence_status(occurrence: Occurrence, now: datetime) -> OccurrenceStatus:
+    if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
+        return OccurrenceStatus.SENDING
     if active_deliveries := list_active_deliveries(occurrence):
         is_waiting = all(is_waiting_to_start(delivery, now) for delivery in active_deliveries)
         return OccurrenceStatus.SCHEDULED if is_waiting else OccurrenceStatus.SENDING
-    if backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE):
-        return OccurrenceStatus.SENDING
     statuses = {delivery.status for delivery in occurrence.deliveries} - WITHDRAWN_STATUSES
     if not statuses:
         is_paused = any(delivery.status is DeliveryStatus.PAUSED for delivery in occurrence.deliveries)

@@ -3,7 +3,11 @@
 from babel.lists import format_list
 
 from belfry.core.protocols.channel_sender import BackupContent, BackupReason
-from belfry.reminders.delivery.backups import has_retracted_follow_up, list_contact_deliveries
+from belfry.reminders.delivery.backups import (
+    has_retracted_follow_up,
+    is_alert_resolved,
+    list_contact_deliveries,
+)
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow
 from belfry.reminders.delivery.states import CONFIRMED_STATUSES, was_recipient_asked
@@ -22,9 +26,10 @@ def build_backup_content(backup: Delivery) -> BackupContent:
     unanswered_deliveries = [
         delivery for delivery in deliveries if delivery.status is DeliveryStatus.EXHAUSTED
     ]
+    active_deliveries = [delivery for delivery in deliveries if delivery.status is DeliveryStatus.ACTIVE]
     named_deliveries = (
         unanswered_deliveries
-        or [delivery for delivery in deliveries if delivery.status is DeliveryStatus.ACTIVE]
+        or ([] if is_alert_resolved(backup.occurrence) else active_deliveries)
         or [delivery for delivery in deliveries if delivery.status in CONFIRMED_STATUSES]
         or deliveries
         or [delivery for delivery in backup.occurrence.deliveries if not delivery.is_owner]

@@ -71,20 +71,19 @@ def update_failure_notices(
 
 
 def _has_failed(occurrence: Occurrence) -> bool:
-    """A contact's failure waits for another's snooze only if that contact can answer for them."""
+    """A contact's failure does not wait for the end of someone else's snooze."""
     active_backups = backups.list_started_backups(occurrence, DeliveryStatus.ACTIVE)
     if active_backups or backups.is_being_checked(occurrence):
         return False
-    if occurrence.status is not OccurrenceStatus.SCHEDULED:
-        return occurrence.status in FAILED_STATUSES
-    if occurrence.reminder.is_one_acknowledgement_enough:
+    if occurrence.status is OccurrenceStatus.SCHEDULED:
         return backups.needs_backup(occurrence)
-    return backups.has_unanswered_contact(occurrence)
+    return occurrence.status in FAILED_STATUSES
 
 
 def _notify_failure(transaction: Transaction, occurrence: Occurrence) -> None:
     """Notify in the app now, and queue a notice by e-mail or SMS, since push cannot wake a closed app."""
-    title = _describe_failure(occurrence)
+    is_missed = occurrence.status is OccurrenceStatus.MISSED
+    title = "A reminder was too late to send" if is_missed else _describe_failure(occurrence.deliveries)
     if title and not _is_failure_reported(occurrence):
         occurrence.failure_reported_at = transaction.now
         _report_problem(transaction, occurrence, title)
@@ -100,6 +99,26 @@ def _discard_failure_notices(transaction: Transaction, occurrence: Occurrence) -
     if occurrence.status not in RESOLVED_STATUSES:
         notice_ids = notice_ids.where(~OwnerNotice.text.startswith(OWN_FAILURE_TITLE))
     transaction.session.execute(delete(OwnerNotice).where(OwnerNotice.id.in_(notice_ids)))
+
+
+def remove_from_failure_notice(transaction: Transaction, delivery: Delivery) -> None:
+    """Rewrite or delete the queued notice that names `delivery`, before its recipient is confirmed."""
+    occurrence = delivery.occurrence
+    if occurrence.failure_reported_at is None:
+        return
+    prefix = f"{_describe_failure(occurrence.deliveries)}: "
+    title = _describe_failure([other for other in occurrence.deliveries if other is not delivery])
+    query = (
+        select(OwnerNotice)
+        .filter_by(owner_id=occurrence.owner_id, occurrence_id=occurrence.id)
+        .where(OwnerNotice.text.startswith(prefix, autoescape=True))
+        .with_for_update(skip_locked=True)
+    )
+    for notice in transaction.session.scalars(query).all():
+        if title:
+            notice.text = f"{title}: {notice.text.removeprefix(prefix)}"
+        else:
+            transaction.session.delete(notice)
 
 
 def warn_of_uncovered_pushes(transaction: Transaction, ended_deliveries: Iterable[Delivery]) -> None:
@@ -167,11 +186,9 @@ def _describe_confirmation(delivery: Delivery) -> str | None:
     return f"All {len(statuses)} confirmed" if set(statuses) == {DeliveryStatus.ACKNOWLEDGED} else None
 
 
-def _describe_failure(occurrence: Occurrence) -> str | None:
+def _describe_failure(all_deliveries: list[Delivery]) -> str | None:
     """Return `None` if only the owner did not answer, or had no phone that covered the push."""
-    if occurrence.status is OccurrenceStatus.MISSED:
-        return "A reminder was too late to send"
-    deliveries = [item for item in occurrence.deliveries if item.status in FAILED_DELIVERY_STATUSES]
+    deliveries = [item for item in all_deliveries if item.status in FAILED_DELIVERY_STATUSES]
     names_by_result: dict[str, list[str]] = {"didn't confirm": [], "couldn't be reached": []}
     for delivery in deliveries:
         if not delivery.is_owner:

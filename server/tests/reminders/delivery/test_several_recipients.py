@@ -1,0 +1,120 @@
+"""Backups and notices when the recipients of one reminder answer differently."""
+
+import pytest
+
+from tests.reminders.helpers import (
+    CALL_TO_TOM,
+    DAD_PHONE,
+    EMAIL_TO_OWNER,
+    MUM_PHONE,
+    SMS_TO_MUM,
+    SMS_TO_TOM,
+    TOM_PHONE,
+    get_status,
+)
+
+
+@pytest.fixture
+def create_shared_reminder(create_reminder, delivery_driver, dad_id, mum_id):
+    """Create a reminder that was texted to Dad and Mum at 09:00."""
+
+    def _create_shared_reminder(**fields):
+        reminder_id = create_reminder(channels=["sms"], recipient_ids=[dad_id, mum_id], **fields)
+        delivery_driver.run_at("09:00")
+        return reminder_id
+
+    return _create_shared_reminder
+
+
+@pytest.fixture
+def backups(tom_id):
+    return [{"contact_id": tom_id, "channels": ["sms", "voice"]}]
+
+
+@pytest.fixture
+def alert(create_shared_reminder, delivery_driver, backups):
+    """Mum snoozed until 11:00, and Tom was alerted at 09:05."""
+    create_shared_reminder(backups=backups)
+    delivery_driver.send_reply(MUM_PHONE, "in 2 hours")
+    return delivery_driver.expect_messages("09:05", SMS_TO_TOM)[0]
+
+
+def test_alert_during_a_snooze_names_only_the_unanswered_contact(alert):
+    assert alert.subject == "Maya: No answer from Dad: Tablets"
+
+
+def test_backups_wait_for_a_snooze_if_one_answer_is_enough(create_shared_reminder, delivery_driver, backups):
+    create_shared_reminder(backups=backups, is_one_acknowledgement_enough=True)
+
+    delivery_driver.send_reply(MUM_PHONE, "in 2 hours")
+
+    delivery_driver.expect_messages("09:05")
+
+
+def test_snooze_of_one_contact_does_not_stop_the_backups(create_shared_reminder, delivery_driver, backups):
+    create_shared_reminder(backups=backups)
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+
+    delivery_driver.send_reply(MUM_PHONE, "in 2 hours")
+
+    delivery_driver.expect_messages("09:10", CALL_TO_TOM)
+
+
+def test_backups_start_again_when_the_snoozed_contact_does_not_answer(delivery_driver, alert):
+    delivery_driver.send_reply(TOM_PHONE, "OK")
+    delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+
+    delivery_driver.expect_messages("11:00", SMS_TO_MUM)
+
+    delivery_driver.expect_messages("11:05", SMS_TO_TOM)
+
+
+def test_follow_up_does_not_wait_for_the_snoozed_contact(delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    [follow_up] = delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+
+    assert follow_up.subject == "Maya: Now confirmed for Dad: Tablets"
+
+
+def test_later_failure_of_another_contact_does_not_retract_a_follow_up(delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.run_at("09:06")
+    delivery_driver.run_at("11:00")
+
+    [second_alert] = delivery_driver.expect_messages("11:05", SMS_TO_TOM)
+
+    assert second_alert.subject == "Maya: No answer from Mum: Tablets"
+
+
+def test_making_one_answer_enough_applies_an_earlier_confirmation(
+    account, create_shared_reminder, delivery_driver
+):
+    reminder_id = create_shared_reminder()
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+
+    account.patch(f"/reminders/{reminder_id}", {"is_one_acknowledgement_enough": True})
+
+    assert get_status(account) == "acknowledged"
+
+
+def test_queued_notice_omits_a_contact_who_has_confirmed(create_shared_reminder, delivery_driver):
+    create_shared_reminder()
+    delivery_driver.run_at("09:05")
+
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+
+    [notice] = delivery_driver.expect_messages("09:06", EMAIL_TO_OWNER)
+    assert notice.subject == "Dad didn't confirm: Tablets (09:00)"
+
+
+def test_confirmation_during_another_contacts_snooze_discards_the_queued_notice(
+    create_shared_reminder, delivery_driver
+):
+    create_shared_reminder()
+    delivery_driver.send_reply(MUM_PHONE, "in 2 hours")
+    delivery_driver.run_at("09:05")
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    delivery_driver.expect_messages("09:06")
