@@ -136,3 +136,9 @@ export function formatDuration(totalMinutes: number): string {
 export function formatTimeZone(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
+
+/** Returns text such as "New York time" or "UTC". */
+export function formatZoneName(timeZone: string): string {
+  const city = formatTimeZone(timeZone);
+  return city === 'UTC' ? city : `${city} time`;
+}

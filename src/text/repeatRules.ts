@@ -17,7 +17,7 @@ import {
   formatDateWithYear,
   formatRelativeDate,
   formatTime,
-  formatTimeZone,
+  formatZoneName,
   formatWeekday,
 } from './dates';
 import { describeLead, describeLeadDuration } from './reminders/leads';
@@ -201,5 +201,5 @@ export function describeReminderSchedule(
   const text = `${days} ${isHourlyRule(repeat_rule) ? 'from' : 'at'} ${times}`;
   return getOffsetMs(now, reminder.time_zone) === getOffsetMs(now)
     ? text
-    : `${text}, ${formatTimeZone(reminder.time_zone)} time`;
+    : `${text}, ${formatZoneName(reminder.time_zone)}`;
 }

@@ -3,7 +3,7 @@ import { ListRow, Sheet } from '..';
 import { formatAddress } from '@/domain/addresses';
 import type { ContactCandidate } from '@/forms/contactCandidates';
 import { useNow } from '@/hooks/useNow';
-import { formatTime, formatTimeZone } from '@/text/dates';
+import { formatTime, formatZoneName } from '@/text/dates';
 
 interface TimeZoneQuestionProps {
   candidate: ContactCandidate;
@@ -29,7 +29,7 @@ export function TimeZoneQuestion({
         {timeZones.map(timeZone => (
           <ListRow
             key={timeZone}
-            title={`${formatTimeZone(timeZone)} time`}
+            title={formatZoneName(timeZone)}
             value={`${formatTime(now, timeZone)} now`}
             onPress={() => onChoose(timeZone)}
           />

@@ -27,7 +27,7 @@ import {
   moveReminderToTimeZone,
   selectContactRepeats,
 } from '@/redux/reminders/timeZoneChange';
-import { formatTimeZone } from '@/text/dates';
+import { formatZoneName } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 import type { ChosenCandidate } from '@/forms/contactCandidates';
 import { createContactSchema } from '@/forms/contactSchema';
@@ -172,7 +172,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
         {canMoveRepeats && (
           <SwitchRow
             title={`Move ${formatCount(repeats.length, 'repeating reminder')}`}
-            subtitle={`Same time of day, in ${formatTimeZone(timeZone.value)} time`}
+            subtitle={`Same time of day, in ${formatZoneName(timeZone.value)}`}
             {...bindField('movesRepeats')}
           />
         )}

@@ -1,5 +1,5 @@
 import type { TodayChange } from '@/domain/reminders/todayChanges';
-import { formatTime, formatTimeZone } from '../dates';
+import { formatTime, formatZoneName } from '../dates';
 
 /** `previousZone` is the reminder's zone before the edit, and `timeZone` after it. */
 export function describeTodayChange(
@@ -10,7 +10,7 @@ export function describeTodayChange(
   const formatNewTime = (instant: number) =>
     timeZone === previousZone
       ? formatTime(instant, timeZone)
-      : `${formatTime(instant, timeZone)} ${formatTimeZone(timeZone)} time`;
+      : `${formatTime(instant, timeZone)} ${formatZoneName(timeZone)}`;
   if (change.kind === 'added') {
     return `One is sent today at ${formatNewTime(change.scheduledAt)}.`;
   }

@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { Banner } from '@/components';
 import { listLikelyTimeZones } from '@/domain/phoneTimeZones';
-import { formatTimeZone } from '@/text/dates';
+import { formatZoneName } from '@/text/dates';
 
 export function ForeignNumberBanner({
   phone,
@@ -13,7 +13,7 @@ export function ForeignNumberBanner({
   return listLikelyTimeZones(phone, timeZone).includes(timeZone) ? null : (
     <Banner
       icon={Globe}
-      title={`Are they on ${formatTimeZone(timeZone)} time?`}
+      title={`Are they on ${formatZoneName(timeZone)}?`}
       message="The number is from another country. With the wrong time zone, they could be called at night."
     />
   );

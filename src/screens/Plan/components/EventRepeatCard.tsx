@@ -10,7 +10,7 @@ import { RepeatRow } from '@/components/reminders/RepeatRow';
 import { getStartDate } from '@/domain/calendar/eventTimes';
 import { getOffsetMs } from '@/domain/time';
 import type { ScheduleFields } from '@/forms/eventForm';
-import { formatTime, formatTimeZone } from '@/text/dates';
+import { formatTime, formatZoneName } from '@/text/dates';
 
 const COURSE_WEEK_COUNTS = [4, 6, 10];
 
@@ -59,7 +59,7 @@ export function EventRepeatCard({
       {event.repeat_rule !== null && isInOtherZone && (
         <Text variant="caption" color="muted">
           It repeats at {formatTime(startAt, event.time_zone)},{' '}
-          {formatTimeZone(event.time_zone)} time.
+          {formatZoneName(event.time_zone)}.
         </Text>
       )}
       <FieldError message={error} />

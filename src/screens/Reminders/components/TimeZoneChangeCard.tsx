@@ -10,7 +10,7 @@ import {
   moveToTimeZone,
   selectMovableReminders,
 } from '@/redux/reminders/timeZoneChange';
-import { formatTimeZone } from '@/text/dates';
+import { formatZoneName } from '@/text/dates';
 
 /** Offers to move the user's own repeats when the phone's time differs from that of the account's zone. */
 export function TimeZoneChangeCard() {
@@ -31,9 +31,7 @@ export function TimeZoneChangeCard() {
   }
   return (
     <Card outline="accent">
-      <Text variant="row">
-        Your phone is on {formatTimeZone(phoneZone)} time
-      </Text>
+      <Text variant="row">Your phone is on {formatZoneName(phoneZone)}</Text>
       <Text color="muted">
         Move your tasks and your own repeating reminders to local time?
         Reminders for other people move only with their task.
@@ -50,7 +48,7 @@ export function TimeZoneChangeCard() {
           isCompact
           grows
           variant="secondary"
-          label={`Keep ${formatTimeZone(user.time_zone)} time`}
+          label={`Keep ${formatZoneName(user.time_zone)}`}
           onPress={() =>
             dispatch(updatePreferences({ declinedTimeZone: phoneZone }))
           }

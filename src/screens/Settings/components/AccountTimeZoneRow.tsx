@@ -12,7 +12,7 @@ import {
   moveToTimeZone,
   selectMovableReminders,
 } from '@/redux/reminders/timeZoneChange';
-import { formatTimeZone } from '@/text/dates';
+import { formatZoneName } from '@/text/dates';
 
 export function AccountTimeZoneRow() {
   const { device } = useServices().platform;
@@ -44,7 +44,7 @@ export function AccountTimeZoneRow() {
           onClose={() => setTimeZone(null)}
           actions={[
             {
-              title: `Move them to ${formatTimeZone(timeZone)} time`,
+              title: `Move them to ${formatZoneName(timeZone)}`,
               icon: Globe,
               run: () => saveTimeZone(timeZone, { movesRepeats: true }),
             },
