@@ -37,6 +37,11 @@ class AttendeeModel:
     def __init__(self):
         self.locations_by_start = {}
         self.cancelled_starts = set()
+        # The expected starts that only a previous number was told of.
+        self.misdirected_starts = set()
+
+    def change_number(self):
+        self.misdirected_starts = set(self.locations_by_start)
 
     def read_message(self, content, sent_at, stored_dates):
         """Assert that the message agrees with `stored_dates`, and update what the attendee expects."""
@@ -63,6 +68,7 @@ class AttendeeModel:
             moved_starts.update(outdated_starts[: len(announced_dates)])
         for told_start in cancelled_starts | moved_starts:
             self.locations_by_start.pop(told_start, None)
+        self.misdirected_starts &= self.locations_by_start.keys() - dict(announced_dates).keys()
         self.locations_by_start.update(announced_dates)
         self.cancelled_starts = (self.cancelled_starts | cancelled_starts) - self.locations_by_start.keys()
 

@@ -3,7 +3,7 @@
 import os
 from collections import Counter, namedtuple
 from datetime import UTC, datetime, timedelta
-from itertools import islice
+from itertools import count, islice
 
 import hypothesis
 from hypothesis import strategies
@@ -17,11 +17,13 @@ from tests.delivery_driver import DeliveryDriver
 from tests.planner.events.helpers import build_times, edit_series
 from tests.teams.attendance.attendee_model import AttendeeModel, parse_time
 from tests.teams.attendance.helpers import change_attendance, create_event
-from tests.teams.helpers import ANA_PHONE, BEN_PHONE, create_contact
+from tests.teams.helpers import create_contact
 
 EXAMPLE_COUNT = int(os.environ.get("ATTENDANCE_EXAMPLE_COUNT", "6"))
 INDEXES = strategies.integers(0, 2)
-PHONES = strategies.sampled_from([ANA_PHONE, BEN_PHONE])
+MEMBER_NAMES = ["Ana", "Ben"]
+NAMES = strategies.sampled_from(MEMBER_NAMES)
+ANSWERS = strategies.sampled_from(["going", "not_going"])
 SCOPES = strategies.sampled_from(["one", "following", "all"])
 REPEAT_RULES = strategies.sampled_from(
     [
@@ -36,6 +38,8 @@ REPEAT_RULES = strategies.sampled_from(
 MAX_OCCURRENCE_COUNT = 30
 
 Occurrence = namedtuple("Occurrence", "start_at original_date event")
+Answer = namedtuple("Answer", "value phone")
+"""`phone` sent the reply; it is `None` if the owner set the answer."""
 
 
 def is_in_series(event):
@@ -47,14 +51,17 @@ class AttendanceMachine(RuleBasedStateMachine):
         super().__init__()
         self.runtime, self.account, self.statistics = runtime, account, statistics
         self.driver = DeliveryDriver(runtime)
+        self.unused_phones = (f"+{number}" for number in count(447400200001))
+        self.phones = {name: next(self.unused_phones) for name in MEMBER_NAMES}
         self.contact_ids = {
-            phone: create_contact(account, phone, phone, time_zone="UTC") for phone in (ANA_PHONE, BEN_PHONE)
+            name: create_contact(account, name, phone, time_zone="UTC") for name, phone in self.phones.items()
         }
-        self.members = {phone: AttendeeModel() for phone in self.contact_ids}
+        self.members = {name: AttendeeModel() for name in MEMBER_NAMES}
         self.team_id = self.create_team()
         self.last_messages = {}
         self.answers = {}
         self.occurrences = []
+        self.skips_next_check = False
         # A message does not say which of two events with one start it is about.
         self.ambiguous_starts = set()
 
@@ -109,29 +116,42 @@ class AttendanceMachine(RuleBasedStateMachine):
         for occurrence in self.select_occurrence(index + 1):
             self.edit_occurrence(occurrence, scope)
 
-    @rule(phone=PHONES)
-    def toggle_member(self, phone):
-        operation = "remove" if self.members.pop(phone, None) else "add"
+    @rule(name=NAMES)
+    def toggle_member(self, name):
+        operation = "remove" if self.members.pop(name, None) else "add"
         if operation == "add":
-            self.members[phone] = AttendeeModel()
-        self.account.patch(f"/teams/{self.team_id}", {"member_ids": {operation: [self.contact_ids[phone]]}})
+            self.members[name] = AttendeeModel()
+        self.account.patch(f"/teams/{self.team_id}", {"member_ids": {operation: [self.contact_ids[name]]}})
 
-    @rule(phone=PHONES, text=strategies.sampled_from(["YES", "NO"]))
-    def reply_to_last_message(self, phone, text):
-        if phone in self.last_messages:
-            token, start_at = self.last_messages[phone]
-            self.driver.send_reply(phone, text, token=token)
-            if phone in self.members and start_at in self.list_team_starts():
-                self.answers[phone, start_at] = "going" if text == "YES" else "not_going"
+    @rule(name=NAMES, keeps_answers=strategies.booleans(), is_batched=strategies.booleans())
+    def change_number(self, name, keeps_answers, is_batched):
+        """With `is_batched`, the next step precedes the jobs, as when a device replays its queue."""
+        previous_phone, self.phones[name] = self.phones[name], next(self.unused_phones)
+        changes = {"phone": self.phones[name], "keeps_answers": keeps_answers}
+        assert self.account.patch(f"/contacts/{self.contact_ids[name]}", changes).is_success
+        if not keeps_answers:
+            self.answers = {key: each for key, each in self.answers.items() if each.phone != previous_phone}
+        if name in self.members:
+            self.members[name].change_number()
+        self.skips_next_check = is_batched
 
-    @rule(phone=PHONES, index=INDEXES, answer=strategies.sampled_from(["going", "not_going"]))
-    def set_answer(self, phone, index, answer):
+    @rule(name=NAMES, answer=ANSWERS)
+    def reply_to_last_message(self, name, answer):
+        if name in self.last_messages:
+            phone, token, start_at = self.last_messages[name]
+            self.driver.send_reply(phone, "YES" if answer == "going" else "NO", token=token)
+            is_member = name in self.members and phone == self.phones[name]
+            if is_member and start_at in self.list_team_starts() and self.get_answer(name, start_at) != answer:
+                self.answers[name, start_at] = Answer(answer, phone)
+
+    @rule(name=NAMES, index=INDEXES, answer=ANSWERS)
+    def set_answer(self, name, index, answer):
         for start_at, original_date, event in self.select_occurrence(index):
             change_attendance(
-                self.account, event.id, self.contact_ids[phone], str(original_date), answer=answer
+                self.account, event.id, self.contact_ids[name], str(original_date), answer=answer
             )
-            if phone in self.members and event.team_id:
-                self.answers[phone, start_at] = answer
+            if name in self.members and event.team_id:
+                self.answers[name, start_at] = Answer(answer, phone=None)
 
     @rule(minutes=strategies.sampled_from([60, 30, 1440, 1900, 7 * 1440]))
     def advance_clock(self, minutes):
@@ -139,27 +159,31 @@ class AttendanceMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_messages(self):
+        if self.skips_next_check:
+            self.skips_next_check = False
+            return
         now = self.runtime.clock.now() + timedelta(seconds=1)
         messages = [message for message in self.driver.run_at(now.isoformat()) if message.reminder]
         self.occurrences = self.load_occurrences(now)
         starts = self.list_team_starts()
-        self.ambiguous_starts |= {start_at for start_at, count in Counter(starts).items() if count > 1}
+        self.ambiguous_starts |= {start_at for start_at in starts if starts.count(start_at) > 1}
         for message in messages:
             self.check_new_message(message.address, message.reminder, now)
-        for member in self.members.values():
+        for name, member in self.members.items():
             member.remove_past_dates(now)
             self.check_expected_dates(member)
+            self.check_misdirected_dates(name)
         self.check_answers()
         self.statistics.update(messages=len(messages), answers=len(self.answers))
 
     def check_new_message(self, phone, content, now):
-        assert phone in self.members
+        [name] = [name for name in self.members if self.phones[name] == phone]
         start_at = parse_time(content.time_text, now)
-        self.members[phone].remove_past_dates(now)
-        self.members[phone].read_message(content, now, self.list_team_dates())
-        self.last_messages[phone] = (content.token, None if "Cancelled" in content.title else start_at)
+        self.members[name].remove_past_dates(now)
+        self.members[name].read_message(content, now, self.list_team_dates())
+        self.last_messages[name] = (phone, content.token, None if "Cancelled" in content.title else start_at)
         if content.response_kind == "yes_or_no" and start_at not in self.ambiguous_starts:
-            assert (phone, start_at) not in self.answers, content
+            assert (name, start_at) not in self.answers, content
 
     def check_expected_dates(self, member):
         """`member` expects no deleted date, and knows of each restored date of a short series."""
@@ -172,13 +196,22 @@ class AttendanceMachine(RuleBasedStateMachine):
             if event.team_id and event.reminder_lead_minutes and is_short_series:
                 assert start_at not in member.cancelled_starts
 
+    def check_misdirected_dates(self, name):
+        """The current number was told of each date with reminders that is expected and not declined."""
+        for start_at, _, event in self.occurrences:
+            if event.reminder_lead_minutes and self.get_answer(name, start_at) != "not_going":
+                assert start_at not in self.members[name].misdirected_starts - self.ambiguous_starts
+
     def check_answers(self):
         starts = set(self.list_team_starts()) - self.ambiguous_starts
         self.answers = {key: answer for key, answer in self.answers.items() if key[1] in starts}
-        assert self.load_answers(starts) == self.answers
+        assert self.load_answers(starts) == {key: answer.value for key, answer in self.answers.items()}
+
+    def get_answer(self, name, start_at):
+        return self.answers[name, start_at].value if (name, start_at) in self.answers else None
 
     def create_team(self):
-        member_ids = [self.contact_ids[phone] for phone in self.members]
+        member_ids = [self.contact_ids[name] for name in self.members]
         return self.account.create_record("/teams", name="Squad", kind="project", member_ids=member_ids)
 
     def create_series(self, start_date, repeat_rule):
@@ -226,9 +259,9 @@ class AttendanceMachine(RuleBasedStateMachine):
         return sorted(occurrences, key=lambda occurrence: occurrence.start_at)
 
     def load_answers(self, starts):
-        phones_by_id = {contact_id: phone for phone, contact_id in self.contact_ids.items()}
+        names_by_id = {contact_id: name for name, contact_id in self.contact_ids.items()}
         return {
-            (phones_by_id[row["contact_id"]], start_at): row["answer"]
+            (names_by_id[row["contact_id"]], start_at): row["answer"]
             for row in self.account.list_records("attendances")
             if row["answer"]
             and not row["is_cancelled"]
