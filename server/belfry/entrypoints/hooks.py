@@ -53,6 +53,7 @@ from belfry.reminders.validation import reject_contact_in_use, validate_default_
 from belfry.sync.undo import UndoHooks
 from belfry.teams.attendance import answers
 from belfry.teams.attendance.address_changes import (
+    announce_contact_change,
     clear_address_answers,
     clear_previous_zone_answers,
     queue_contact_checks,
@@ -94,7 +95,7 @@ HOOKS = [
         after_client_change=update_upcoming_sender_names,
         before_address_correction=[revert_alert_confirmations, clear_address_answers],
         before_zone_correction=clear_previous_zone_answers,
-        after_address_or_zone_change=queue_contact_checks,
+        after_address_or_zone_change=announce_contact_change,
         before_delete=[
             reject_pending_cancellation,
             remove_contact_from_teams,

@@ -3,13 +3,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, case, exists, func, select
 
 from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence, SkipReason
+from belfry.reminders.delivery import lifecycle
+from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, Occurrence
+from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import Reminder
+from belfry.teams.attendance.cancellations import IS_CANCELLATION
 from belfry.teams.attendance.checks import queue_check
 from belfry.teams.attendance.event_dates import EventDate
 from belfry.teams.attendance.models import Attendance, AttendanceAnswer
@@ -47,6 +50,11 @@ def clear_previous_zone_answers(transaction: Transaction, contact: Contact, time
             _clear_answer(transaction, contact, row)
 
 
+def announce_contact_change(transaction: Transaction, contact: Contact) -> None:
+    _resend_misdirected_cancellations(transaction, contact)
+    queue_contact_checks(transaction, contact)
+
+
 def queue_contact_checks(transaction: Transaction, contact: Contact) -> None:
     rows = transaction.session.scalars(select(Attendance).filter_by(contact_id=contact.id)).all()
     for series_id in {row.series_id for row in rows if row.is_told_time_upcoming(transaction.now)}:
@@ -65,10 +73,31 @@ def rebook_misdirected_rows(transaction: Transaction, dates: Collection[EventDat
         and row.answer is not AttendanceAnswer.NOT_GOING
         and not row.has_untold_move(transaction.now)
     ]
-    misdirected_keys = _find_misdirected_deliveries(transaction, told_rows) if told_rows else set()
+    is_latest_message = Reminder.id.in_({row.reminder_id for row in told_rows})
+    misdirected_keys = _find_misdirected_deliveries(transaction, is_latest_message) if told_rows else set()
     for row in told_rows:
         if (row.reminder_id, row.contact_id) in misdirected_keys:
             row.is_cancelled = True
+
+
+def _resend_misdirected_cancellations(transaction: Transaction, contact: Contact) -> None:
+    """Omit a cancellation that precedes another message about a date, which may have reversed it."""
+    has_later_message = exists().where(
+        Attendance.contact_id == contact.id, Attendance.reminded_at >= Reminder.due_at
+    )
+    keys = _find_misdirected_deliveries(
+        transaction,
+        Contact.id == contact.id,
+        IS_CANCELLATION,
+        Reminder.event_at > transaction.now,
+        ~has_later_message,
+    )
+    reminder_ids = [reminder_id for reminder_id, _ in keys]
+    for occurrence in lock_occurrences(transaction.session, Occurrence.reminder_id.in_(reminder_ids)):
+        [delivery] = [each for each in occurrence.deliveries if each.contact_id == contact.id]
+        if not occurrence.has_expired(transaction.now):
+            lifecycle.start_delivery(delivery, transaction.now)
+            lifecycle.refresh_occurrence(transaction, occurrence)
 
 
 def _lock_clearable_rows(
@@ -91,19 +120,19 @@ def _clear_answer(transaction: Transaction, contact: Contact, row: Attendance) -
 
 
 def _find_misdirected_deliveries(
-    transaction: Transaction, rows: Collection[Attendance]
+    transaction: Transaction, *conditions: ColumnElement[bool]
 ) -> set[tuple[UUID, UUID]]:
     """Return `(reminder_id, contact_id)` of the deliveries that reached only a replaced address."""
     current_address = case((Attempt.channel == Channel.EMAIL, Contact.email), else_=Contact.phone)
-    is_address_added = (Attempt.skip_reason == SkipReason.NO_ADDRESS) & current_address.is_not(None)
     query = (
         select(Occurrence.reminder_id, Contact.id)
+        .join(Reminder, Reminder.id == Occurrence.reminder_id)
         .join(Delivery, Delivery.occurrence_id == Occurrence.id)
         .join(Contact, Contact.id == Delivery.contact_id)
         .join(Attempt, Attempt.delivery_id == Delivery.id)
-        .where(Occurrence.reminder_id.in_({row.reminder_id for row in rows}))
+        .where(*conditions)
         .group_by(Occurrence.reminder_id, Contact.id)
-        .having(func.bool_or((Attempt.address != current_address) | is_address_added))
+        .having(func.bool_or(Attempt.address.is_distinct_from(current_address)))
         .having(func.count().filter(Attempt.address == current_address, MAY_HAVE_ARRIVED) == 0)
     )
     return set(transaction.session.execute(query))

@@ -7,12 +7,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from belfry.core.runtime import Transaction
+from belfry.reminders.models import Reminder
 from belfry.teams.attendance.event_dates import AttendedSeries
 from belfry.teams.attendance.models import Attendance, PaymentStatus
 from belfry.teams.attendance.problem_reports import report_missed_cancellation
 from belfry.teams.attendance.rows import RowsByKey, find_row_date
 from belfry.teams.business.fees import end_paid_reminders
 from belfry.teams.models import Team
+
+IS_CANCELLATION = Reminder.is_informational & Reminder.source_id.is_(None)
 
 
 def cancel_rows(

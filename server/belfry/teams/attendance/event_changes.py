@@ -16,7 +16,7 @@ from belfry.planner.events.service import lock_events
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence
 from belfry.reminders.models import Reminder
 from belfry.reminders.validation import validate_channels
-from belfry.teams.attendance.cancellations import is_cancellation_due
+from belfry.teams.attendance.cancellations import IS_CANCELLATION, is_cancellation_due
 from belfry.teams.attendance.checks import queue_check, queue_series_check
 from belfry.teams.attendance.models import Attendance
 from belfry.teams.attendance.transfers import transfer_first_date
@@ -79,7 +79,7 @@ def _has_unsent_cancellation(transaction: Transaction, contact: Contact) -> bool
         .filter_by(contact_id=contact.id, status=DeliveryStatus.ACTIVE)
         .join(Occurrence, Occurrence.id == Delivery.occurrence_id)
         .join(Reminder, Reminder.id == Occurrence.reminder_id)
-        .where(Delivery.next_channel.is_not(None), Reminder.is_informational, Reminder.source_id.is_(None))
+        .where(Delivery.next_channel.is_not(None), IS_CANCELLATION)
     )
     return transaction.session.scalar(query) is not None
 

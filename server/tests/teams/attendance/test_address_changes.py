@@ -29,6 +29,14 @@ def emailed_question(account, delivery_driver, book_appointment, ana_id):
     return delivery_driver.expect_messages(DAY_BEFORE, ("email", ANA_EMAIL))[0]
 
 
+@pytest.fixture
+def sent_cancellation(account, delivery_driver, book_appointment):
+    event_id = book_appointment()
+    delivery_driver.run_at("09:00")
+    account.delete(f"/events/{event_id}")
+    return delivery_driver.run_at("09:01")[0]
+
+
 def test_corrected_number_gets_the_booking(delivery_driver, book_appointment, correct_number):
     book_appointment(repeat_rule="FREQ=WEEKLY")
     [misdirected] = delivery_driver.run_at("09:00")
@@ -113,6 +121,52 @@ def test_cancellation_goes_to_the_new_number(account, delivery_driver, book_appo
 
     [cancellation] = delivery_driver.expect_messages("09:01", SMS_TO_NEW_PHONE)
     assert cancellation.reminder.title == "Cancelled: Training"
+
+
+def test_email_that_replaces_the_number_gets_the_booking(account, delivery_driver, book_appointment, ana_id):
+    book_appointment(reminder_channels=["sms", "email"])
+    delivery_driver.run_at("09:00")
+
+    account.patch(f"/contacts/{ana_id}", {"phone": None, "email": ANA_EMAIL})
+
+    delivery_driver.expect_messages("09:01", ("email", ANA_EMAIL))
+
+
+def test_misdirected_cancellation_is_sent_again(delivery_driver, sent_cancellation, correct_number):
+    correct_number()
+
+    [cancellation] = delivery_driver.expect_messages("09:02", SMS_TO_NEW_PHONE)
+    assert cancellation.reminder.title == sent_cancellation.reminder.title
+
+
+def test_failed_cancellation_is_sent_again_on_a_later_day(delivery_driver, sent_cancellation, correct_number):
+    delivery_driver.send_receipt(sent_cancellation, is_delivered=False)
+    delivery_driver.run_at("09:02")
+    delivery_driver.run_at(DAY_BEFORE)
+
+    correct_number()
+
+    delivery_driver.expect_messages("18:01", SMS_TO_NEW_PHONE)
+
+
+@pytest.mark.usefixtures("sent_cancellation")
+def test_cancellation_of_a_past_date_is_not_sent_again(delivery_driver, correct_number):
+    delivery_driver.run_at("2027-01-15T18:00:00Z")
+
+    correct_number()
+
+    delivery_driver.expect_messages("18:01")
+
+
+@pytest.mark.usefixtures("sent_cancellation")
+def test_cancellation_of_a_rebooked_date_is_not_sent_again(delivery_driver, book_appointment, correct_number):
+    book_appointment()
+    delivery_driver.run_at("09:02")
+
+    correct_number()
+
+    [booking] = delivery_driver.expect_messages("09:03", SMS_TO_NEW_PHONE)
+    assert "Booked: Training" in booking.text
 
 
 def test_member_who_was_asked_early_gets_the_cancellation_at_the_new_number(

@@ -2,21 +2,20 @@
 
 import os
 from collections import Counter, namedtuple
-from datetime import UTC, datetime, timedelta
-from itertools import count, islice
+from datetime import datetime, timedelta
+from itertools import count
 
 import hypothesis
 from hypothesis import strategies
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, rule, run_state_machine_as_test
-from sqlalchemy import select
 
-from belfry.planner.events.models import Event
 from belfry.teams.attendance.event_dates import MAX_ANNOUNCED_DATE_COUNT
 from dev.databases import delete_all_rows, delete_redis_keys
 from tests.delivery_driver import DeliveryDriver
-from tests.planner.events.helpers import build_times, edit_series
+from tests.planner.events.helpers import build_times
 from tests.teams.attendance.attendee_model import AttendeeModel, parse_time
 from tests.teams.attendance.helpers import change_attendance, create_event
+from tests.teams.attendance.occurrences import edit_occurrence, is_in_series, load_occurrences
 from tests.teams.helpers import create_contact
 
 EXAMPLE_COUNT = int(os.environ.get("ATTENDANCE_EXAMPLE_COUNT", "6"))
@@ -35,15 +34,9 @@ REPEAT_RULES = strategies.sampled_from(
         None,
     ]
 )
-MAX_OCCURRENCE_COUNT = 30
 
-Occurrence = namedtuple("Occurrence", "start_at original_date event")
 Answer = namedtuple("Answer", "value phone")
 """`phone` sent the reply; it is `None` if the owner set the answer."""
-
-
-def is_in_series(event):
-    return bool(event.repeat_rule or event.original_date)
 
 
 class AttendanceMachine(RuleBasedStateMachine):
@@ -59,6 +52,7 @@ class AttendanceMachine(RuleBasedStateMachine):
         self.members = {name: AttendeeModel() for name in MEMBER_NAMES}
         self.team_id = self.create_team()
         self.last_messages = {}
+        self.sent_cancellations = set()
         self.answers = {}
         self.occurrences = []
         self.skips_next_check = False
@@ -79,7 +73,7 @@ class AttendanceMachine(RuleBasedStateMachine):
     @rule(index=INDEXES, scope=strategies.sampled_from(["following", "all"]), repeat_rule=REPEAT_RULES)
     def change_repeat(self, index, scope, repeat_rule):
         for occurrence in self.select_occurrence(index):
-            self.edit_occurrence(occurrence, scope, changes={"repeat_rule": repeat_rule})
+            edit_occurrence(self.account, occurrence, scope, changes={"repeat_rule": repeat_rule})
 
     @rule()
     def replace_team(self):
@@ -90,14 +84,14 @@ class AttendanceMachine(RuleBasedStateMachine):
     def assign_team(self, index, scope):
         for occurrence in self.select_occurrence(index):
             changes = {"team_id": self.team_id, "reminder_lead_minutes": [120]}
-            self.edit_occurrence(occurrence, scope, changes=changes)
+            edit_occurrence(self.account, occurrence, scope, changes=changes)
 
     @rule(index=INDEXES, scope=SCOPES, day_shift=strategies.integers(0, 2), hour=strategies.integers(18, 20))
     def move_date(self, index, scope, day_shift, hour):
         for occurrence in self.select_occurrence(index):
             times = build_times(occurrence.start_at.date() + timedelta(days=day_shift), hour)
             if datetime.fromisoformat(times["start_at"]) > self.runtime.clock.now():
-                self.edit_occurrence(occurrence, scope, changes=times, is_date_changed=day_shift > 0)
+                edit_occurrence(self.account, occurrence, scope, changes=times, is_date_changed=day_shift > 0)
 
     @rule(
         index=INDEXES,
@@ -109,12 +103,12 @@ class AttendanceMachine(RuleBasedStateMachine):
     )
     def change_details(self, index, scope, changes):
         for occurrence in self.select_occurrence(index):
-            self.edit_occurrence(occurrence, scope, changes=changes)
+            edit_occurrence(self.account, occurrence, scope, changes=changes)
 
     @rule(index=INDEXES, scope=SCOPES)
     def cancel_date(self, index, scope):
         for occurrence in self.select_occurrence(index + 1):
-            self.edit_occurrence(occurrence, scope)
+            edit_occurrence(self.account, occurrence, scope)
 
     @rule(name=NAMES)
     def toggle_member(self, name):
@@ -141,7 +135,11 @@ class AttendanceMachine(RuleBasedStateMachine):
             phone, token, start_at = self.last_messages[name]
             self.driver.send_reply(phone, "YES" if answer == "going" else "NO", token=token)
             is_member = name in self.members and phone == self.phones[name]
-            if is_member and start_at in self.list_team_starts() and self.get_answer(name, start_at) != answer:
+            if (
+                is_member
+                and start_at in self.list_team_starts()
+                and self.get_answer(name, start_at) != answer
+            ):
                 self.answers[name, start_at] = Answer(answer, phone)
 
     @rule(name=NAMES, index=INDEXES, answer=ANSWERS)
@@ -164,7 +162,7 @@ class AttendanceMachine(RuleBasedStateMachine):
             return
         now = self.runtime.clock.now() + timedelta(seconds=1)
         messages = [message for message in self.driver.run_at(now.isoformat()) if message.reminder]
-        self.occurrences = self.load_occurrences(now)
+        self.occurrences = load_occurrences(self.runtime, now)
         starts = self.list_team_starts()
         self.ambiguous_starts |= {start_at for start_at in starts if starts.count(start_at) > 1}
         for message in messages:
@@ -177,7 +175,14 @@ class AttendanceMachine(RuleBasedStateMachine):
         self.statistics.update(messages=len(messages), answers=len(self.answers))
 
     def check_new_message(self, phone, content, now):
-        [name] = [name for name in self.members if self.phones[name] == phone]
+        [name] = [name for name in MEMBER_NAMES if self.phones[name] == phone]
+        if name not in self.members:
+            # A former member's new number gets the cancellation that their previous number got.
+            assert "Cancelled" in content.title
+            assert (name, content.time_text) in self.sent_cancellations
+            return
+        if "Cancelled" in content.title:
+            self.sent_cancellations.add((name, content.time_text))
         start_at = parse_time(content.time_text, now)
         self.members[name].remove_past_dates(now)
         self.members[name].read_message(content, now, self.list_team_dates())
@@ -237,26 +242,6 @@ class AttendanceMachine(RuleBasedStateMachine):
 
     def select_occurrence(self, index):
         return [self.occurrences[index % len(self.occurrences)]] if self.occurrences else []
-
-    def edit_occurrence(self, occurrence, scope, **edit):
-        event = occurrence.event
-        if is_in_series(event):
-            selection = {"original_date": str(occurrence.original_date), "scope": scope}
-            response = edit_series(self.account, event.id, **selection, **edit)
-        else:
-            response = self.account.request(
-                "PATCH" if edit else "DELETE", f"/events/{event.id}", edit.get("changes")
-            )
-        assert response.is_success or response.json()["code"] == "series_overlap", response.text
-
-    def load_occurrences(self, now):
-        with self.runtime.begin_transaction() as transaction:
-            occurrences = [
-                Occurrence(occurrence.start_at.astimezone(UTC), occurrence.original_date, event)
-                for event in transaction.session.scalars(select(Event))
-                for occurrence in islice(event.iterate_occurrences(now), MAX_OCCURRENCE_COUNT)
-            ]
-        return sorted(occurrences, key=lambda occurrence: occurrence.start_at)
 
     def load_answers(self, starts):
         names_by_id = {contact_id: name for name, contact_id in self.contact_ids.items()}
