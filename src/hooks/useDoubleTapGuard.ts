@@ -15,7 +15,7 @@ export function useDoubleTapGuard(
 ): PressHandler {
   const { store } = useServices();
   return event => {
-    // A screen reader's press has no position.
+    // TalkBack's press has no position, so it is never ignored.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     // Unlike the clock, this excludes the time that a tap waited for the previous tap's render.
     const time = event?.timeStamp;
