@@ -47,7 +47,7 @@ test('Welcome leads back to sign-in after a mistyped address', async ({
   await requestSignInCode(app, 'anna@example.com');
   await enterLatestCode(app, server);
 
-  await app.pressButton('Use another number or e-mail');
+  await app.pressButton('Use another e-mail or number');
 
   await expect(app.getField('E-mail or phone number')).toBeVisible();
 });

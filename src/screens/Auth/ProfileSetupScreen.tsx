@@ -56,7 +56,7 @@ export function ProfileSetupScreen() {
       <Button label="Continue" onPress={() => saveProfile()} />
       <Button
         variant="text"
-        label="Use another number or e-mail"
+        label="Use another e-mail or number"
         onPress={() => dispatch(signOut())}
       />
     </AuthLayout>
