@@ -109,7 +109,7 @@ test('the undo of a skip reverts only that mutation', () => {
   const { id } = store.getState().cache.mutations[0]!;
   store.dispatch(mutationsUpdated([{ id, status: 'sent' }]));
 
-  undo();
+  undo!();
 
   expect(listQueuedWrites(store).at(-1)!.request.url).toBe(
     `/sync/mutations/${id}/undo`,
@@ -128,7 +128,7 @@ test('undo makes an acknowledged occurrence upcoming again', () => {
   const store = createTestStore();
 
   const undo = store.dispatch(confirmOccurrence(target));
-  undo();
+  undo!();
 
   expect(listDueTimes(store, 'upcoming')).toEqual([reminder.due_at]);
 });

@@ -153,7 +153,9 @@ export function selectSnoozeResult(
   return mutation?.status === 'rejected' ? 'rejected' : 'closed';
 }
 
-export function skipOccurrence(target: OccurrenceTarget): AppThunk<UndoWrite> {
+export function skipOccurrence(
+  target: OccurrenceTarget,
+): AppThunk<UndoWrite | undefined> {
   const request = buildRequest(
     'post',
     '/reminders/{reminder_id}/skip',

@@ -28,7 +28,7 @@ describe.each(vectors.cases)('$name', ({ kind, source, lead, expected }) => {
     const initialSource = getSource();
     const undo = store.dispatch(confirmOccurrence(getTarget()));
 
-    undo();
+    undo!();
 
     expect(getSource()).toEqual(initialSource);
   });

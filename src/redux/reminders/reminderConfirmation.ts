@@ -12,7 +12,7 @@ import { completeTask } from '@/redux/tasks/taskCompletion';
 /** Acknowledges the occurrence, and completes the task, checks off the habit or pays the bill that it is for. */
 export function confirmOccurrence(
   target: OccurrenceTarget,
-): AppThunk<UndoWrite> {
+): AppThunk<UndoWrite | undefined> {
   const { reminder, key } = target;
   return makeUndoable((dispatch, getState) => {
     // Completing a repeating task closes its occurrences before the reminder passes to the next task.
@@ -37,7 +37,7 @@ export function confirmOccurrence(
 /** Confirms all `targets` in one mutation, so that one Undo restores them. */
 export function confirmOccurrences(
   targets: OccurrenceTarget[],
-): AppThunk<UndoWrite> {
+): AppThunk<UndoWrite | undefined> {
   return makeUndoable(dispatch =>
     targets.forEach(target => dispatch(confirmOccurrence(target))),
   );

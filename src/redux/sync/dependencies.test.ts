@@ -40,7 +40,7 @@ test('a completion does not wait for a rejected undo of its task', () => {
     makeUndoable(updateTask(task.id, { due_date: '2027-01-20' })),
   );
   removeLastMutation();
-  undoMove();
+  undoMove!();
   store.dispatch(completeTask(task.id));
 
   rejectFirstMutation(store);

@@ -15,7 +15,7 @@ import {
 import { createReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
 import type { Contact } from '@/services/api/types';
-import { groupWrites } from './writeQueue';
+import { groupWrites, makeUndoable } from './writeQueue';
 
 const dad = buildContact();
 const mum = buildContact({ name: 'Mum' });
@@ -80,6 +80,17 @@ test('an edit corrects and retries a rejected create', () => {
   ]);
 });
 
+test('an edit that corrects a rejected save has no Undo', () => {
+  store.dispatch(updateContact(dad.id, { phone: '+447400100001' }));
+  rejectFirstMutation(store, { errorCode: 'duplicate_contact' });
+
+  const undo = store.dispatch(
+    makeUndoable(updateContact(dad.id, { name: 'Father' })),
+  );
+
+  expect(undo).toBeUndefined();
+});
+
 test('one save corrects each write of a rejected mutation', () => {
   store = createTestStore({ contacts: [dad, mum] });
   const renameBoth = (name: string) =>
@@ -115,6 +126,14 @@ describe('with a second save behind a rejected one', () => {
     store.dispatch(updateContact(dad.id, { phone: '+447400100003' }));
 
     expect(listPhones().at(-1)).toBe('+447400100003');
+  });
+
+  test('a correction has no Undo, although it is also queued', () => {
+    const undo = store.dispatch(
+      makeUndoable(updateContact(dad.id, { name: 'Father' })),
+    );
+
+    expect(undo).toBeUndefined();
   });
 
   test('the retry has the value that the editor showed', () => {

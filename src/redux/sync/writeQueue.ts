@@ -44,26 +44,38 @@ export function groupWrites<Result>(
 }
 
 export function queueUndoableWrite(write: Write): AppThunk<UndoWrite> {
-  return makeUndoable(queueWrite(write));
+  return dispatch => {
+    dispatch(queueWrite(write));
+    return dispatch(makeLastMutationUndoable());
+  };
 }
 
-/** Dispatches `action`, and returns the Undo of the mutation that its writes belong to. */
+/**
+ * Dispatches `action`, and returns the Undo of the mutation that its writes belong to. There is none if it queued
+ * nothing, or was merged into a rejected save, from which the server cannot separate it.
+ */
 export function makeUndoable(
   action: AppThunk<unknown> | UnknownAction,
-): AppThunk<UndoWrite> {
+): AppThunk<UndoWrite | undefined> {
   return (dispatch, getState) => {
-    const earlierMutations = selectMutations(getState());
+    const earlierMutations = new Set(selectMutations(getState()));
     dispatch(action);
+    const changedMutations = selectMutations(getState()).filter(
+      mutation => !earlierMutations.has(mutation),
+    );
+    const isCorrection = changedMutations.some(
+      ({ status, errorCode }) => status === 'pending' && errorCode,
+    );
+    return changedMutations.length === 0 || isCorrection
+      ? undefined
+      : dispatch(makeLastMutationUndoable());
+  };
+}
+
+function makeLastMutationUndoable(): AppThunk<UndoWrite> {
+  return (dispatch, getState) => {
     const { tables, mutations } = getState().cache;
-    const mutation = mutations.at(-1);
-    // Correcting a rejected mutation queues nothing, and keeps its `errorCode`.
-    if (
-      !mutation ||
-      mutation.errorCode ||
-      mutation.writes === earlierMutations.at(-1)?.writes
-    ) {
-      return () => {};
-    }
+    const mutation = mutations.at(-1)!;
     dispatch(mutationsUpdated([{ id: mutation.id, isUndoable: true }]));
     return () => {
       const write = {

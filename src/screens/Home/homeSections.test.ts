@@ -99,7 +99,7 @@ describe('reminder groups', () => {
     );
     expect(listGroupSizes(store)).toEqual([]);
 
-    undo();
+    undo!();
 
     expect(listGroupSizes(store)).toEqual([2]);
   });

@@ -120,7 +120,7 @@ interface GroupRowProps {
 function GroupRow({ item, now, isDone, onToggle }: GroupRowProps) {
   const dispatch = useAppDispatch();
   const { rowProps } = useReminderRow(item, now);
-  const undoRef = useRef<UndoWrite>(null);
+  const undoRef = useRef<UndoWrite>(undefined);
 
   function toggleDone(): void {
     onToggle();
