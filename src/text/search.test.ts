@@ -10,6 +10,13 @@ test.each(vectors)(
   },
 );
 
+test.each(['Tom 07700 900123', 'Tom (07700) 900-123'])(
+  'a phone number without spaces finds %j',
+  text => {
+    expect(filterByQuery([text], '07700900123', String)).toEqual([text]);
+  },
+);
+
 test('an excerpt of a long line starts near the match', () => {
   const line =
     'one two three four five six seven eight nine ten eleven twelve thirteen fourteen';

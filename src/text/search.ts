@@ -4,6 +4,7 @@ import { normalizeText } from '@/domain/normalizeText';
 const EXCERPT_WORD_COUNT = 10;
 /** For scripts without spaces. */
 const MAX_EXCERPT_LENGTH = 120;
+const LONG_NUMBER_PATTERN = /^\d{5,}$/;
 
 const collator = new Intl.Collator(undefined, {
   sensitivity: 'base',
@@ -40,10 +41,19 @@ function filterIndex<Item>(
   index: TextIndex<Item>,
   words: string[],
 ): TextIndex<Item> {
-  return words.reduce(
-    (entries, word) => entries.filter(({ text }) => text.includes(word)),
-    index,
-  );
+  return words.reduce((entries, word) => {
+    const isMatch = createWordMatcher(word);
+    return entries.filter(({ text }) => isMatch(text));
+  }, index);
+}
+
+/** A long number, such as a phone number, matches however its digits are grouped. */
+function createWordMatcher(word: string): (text: string) => boolean {
+  if (!LONG_NUMBER_PATTERN.test(word)) {
+    return text => text.includes(word);
+  }
+  const pattern = new RegExp([...word].join('[ ()-]{0,2}'));
+  return text => pattern.test(text);
 }
 
 /** Keeps the items whose text contains every word of `query`, ignoring case and accents. */
