@@ -71,7 +71,7 @@ def edit_note(transaction: Transaction, user_id: UUID, note_id: UUID, edit: Note
 def _edit_private_copy(
     transaction: Transaction, user_id: UUID, note_id: UUID, edit: NoteEdit, reason: str
 ) -> None:
-    """Continue the copy that the previous edit made. Any other copy would gain only the changed lines."""
+    """Continue the copy that the previous edit made. Any other copy would gain only the changed words."""
     for index in count():
         copy_id = uuid5(note_id, f"{user_id}/{index}")
         copy = find_readable_note(transaction.session, user_id, copy_id)

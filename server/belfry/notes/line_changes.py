@@ -1,9 +1,12 @@
 """Compares texts in whole lines, as `src/domain/notes/lineChanges.ts` does."""
 
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 from itertools import pairwise
 from operator import attrgetter
+
+from belfry.notes.line_pairs import LinePair, pair_edited_lines
+from belfry.notes.text_changes import MAX_LINE_COMPARISON_COUNT
 
 
 @dataclass(frozen=True)
@@ -13,6 +16,12 @@ class LineChange:
     start: int
     end: int
     lines: tuple[str, ...]
+    is_edit: bool = field(default=False, compare=False)
+    """Whether `lines` are a new version of one replaced line, so that their words can be compared."""
+
+    @property
+    def text(self) -> str:
+        return "\n".join(self.lines)
 
     @property
     def starts_paragraph(self) -> bool:
@@ -22,14 +31,37 @@ class LineChange:
     def has_paragraph_break(self) -> bool:
         return "" in self.lines[:-1]
 
+    def replace_text(self, text: str) -> "LineChange":
+        return replace(self, lines=tuple(text.split("\n")))
+
 
 def find_line_changes(lines: list[str], new_lines: list[str]) -> list[LineChange]:
-    """Return the changes in ascending order. A repeated line is unchanged only below an unchanged line."""
-    anchors = [(-1, -1), *_find_anchors(lines, new_lines), (len(lines), len(new_lines))]
+    """Return the changes in ascending order. Unchanged lines are aligned first, then edited lines."""
+    blocks = _list_changes(lines, new_lines, _find_anchors(lines, new_lines))
+    if sum((block.end - block.start) * len(block.lines) for block in blocks) > MAX_LINE_COMPARISON_COUNT:
+        return blocks
+    return [change for block in blocks for change in _split_block(lines, block)]
+
+
+def _split_block(lines: list[str], block: LineChange) -> list[LineChange]:
+    """A line that is only split into several is one edit."""
+    old_lines, new_lines = lines[block.start : block.end], list(block.lines)
+    if len(old_lines) == 1 and old_lines[0].split() == " ".join(new_lines).split() != []:
+        return [replace(block, is_edit=True)]
+    return [
+        replace(change, start=block.start + change.start, end=block.start + change.end)
+        for change in _list_changes(old_lines, new_lines, pair_edited_lines(old_lines, new_lines))
+    ]
+
+
+def _list_changes(lines: list[str], new_lines: list[str], pairs: list[LinePair]) -> list[LineChange]:
+    """Return the changes in and between `pairs`. A repeated line is unchanged only below an aligned line."""
     changes = []
-    for (index, new_index), next_anchor in pairwise(anchors):
+    for (index, new_index), next_pair in pairwise([(-1, -1), *pairs, (len(lines), len(new_lines))]):
+        if index >= 0 and lines[index] != new_lines[new_index]:
+            changes.append(LineChange(index, index + 1, (new_lines[new_index],), is_edit=True))
         start, new_start = index + 1, new_index + 1
-        end, new_end = next_anchor
+        end, new_end = next_pair
         while start < end and new_start < new_end and lines[start] == new_lines[new_start]:
             start, new_start = start + 1, new_start + 1
         while start < end and new_start < new_end and lines[end - 1] == new_lines[new_end - 1] == "":
@@ -43,7 +75,7 @@ def find_line_changes(lines: list[str], new_lines: list[str]) -> list[LineChange
     return [change for change in changes if change.lines or change.start < change.end]
 
 
-def _find_anchors(lines: list[str], new_lines: list[str]) -> list[tuple[int, int]]:
+def _find_anchors(lines: list[str], new_lines: list[str]) -> list[LinePair]:
     """Return both indexes of each line that both texts have once, except in the range that is reordered."""
     indexes, new_indexes = _index_unique_lines(lines), _index_unique_lines(new_lines)
     anchors = [(index, new_indexes[line]) for line, index in indexes.items() if line in new_indexes]

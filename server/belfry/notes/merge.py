@@ -7,7 +7,8 @@ from uuid import UUID, uuid4
 from pydantic import ValidationError
 
 from belfry.notes.schemas import ChecklistItem, NoteContent
-from belfry.notes.text_merge import merge_line, merge_text
+from belfry.notes.text_merge import merge_text
+from belfry.notes.word_merge import merge_words
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,7 @@ class ContentMerge:
 
 
 def merge_content(base: NoteContent, stored: NoteContent, incoming: NoteContent) -> ContentMerge:
-    title = merge_line(base.title, stored.title, incoming.title)
+    title = merge_words(base.title, stored.title, incoming.title)
     body = merge_text(base.body, stored.body, incoming.body)
     try:
         content = NoteContent(
@@ -75,7 +76,7 @@ def _merge_checklists(
 
 def _merge_item(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> list[ChecklistItem]:
     """Return one item, or one for each side if their texts conflict."""
-    merge = merge_line(base.text, stored.text, incoming.text)
+    merge = merge_words(base.text, stored.text, incoming.text)
     is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
     items = [ChecklistItem(id=base.id, text=merge.text, is_done=is_done)]
     if merge.other_text != merge.text:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from belfry.accounts.models import User
 from belfry.core.database import Base, OwnedRecord, Record
 from belfry.notes.text_merge import rebase_text
+from belfry.notes.word_merge import rebase_words
 
 
 class NoteContentColumns:
@@ -39,7 +40,7 @@ class NoteVersion(NoteContentColumns, Record):
         """Return a conflict's `title` and `body` with the edits from `merged_texts` to `note_texts`."""
         base = self.merged_texts or note_texts
         return {
-            "title": note_texts["title"] if self.title == base["title"] else self.title,
+            "title": rebase_words(base["title"], self.title, note_texts["title"]),
             "body": rebase_text(base["body"], self.body, note_texts["body"]),
         }
 

@@ -1,4 +1,4 @@
-"""Finds the splices that write a new text into a live document without moving other people's carets."""
+"""Finds where two texts differ, in whole words or in characters."""
 
 from collections import Counter
 from collections.abc import Iterator
@@ -71,6 +71,12 @@ def find_character_splices(text: str, new_text: str) -> list[Splice]:
     ]
 
 
+def find_token_splices(line: str, new_line: str) -> list[Splice]:
+    """Return splices of whole tokens, in ascending order, without aligning lines."""
+    ranges = _find_changed_ranges(TOKEN_PATTERN.findall(line), TOKEN_PATTERN.findall(new_line))
+    return [Splice(old.start, old.stop, new_line[new]) for old, new in ranges]
+
+
 def _split_sections(lines: list[str], ambiguous_lines: set[str]) -> list[str]:
     """Join each of `ambiguous_lines` to the preceding line, which tells it from its duplicates."""
     sections: list[list[str]] = []
@@ -90,9 +96,8 @@ def _find_block_splices(block: str, new_block: str, pairs: list[RangePair]) -> I
         end = line.stop
         # The lines typed into a blank line are one splice, so that concurrent typing does not separate them.
         new_end = next_new_line.start if block[line] == BLANK_LINE else new_line.stop
-        new_text = new_block[new_line.start : new_end]
-        for old, new in _find_changed_ranges(*map(TOKEN_PATTERN.findall, (block[line], new_text))):
-            yield Splice(line.start + old.start, line.start + old.stop, new_text[new])
+        for splice in find_token_splices(block[line], new_block[new_line.start : new_end]):
+            yield Splice(line.start + splice.start, line.start + splice.end, splice.text)
     yield Splice(end, len(block), new_block[new_end:])
 
 

@@ -1,46 +1,43 @@
-"""Three-way merge of plain text in whole lines: each line of a result is one that a side wrote."""
+"""Three-way merge of plain text. Lines are aligned first, and a line that both sides edit merges in words."""
 
 from bisect import bisect_left, bisect_right
-from dataclasses import dataclass
-from itertools import dropwhile, permutations
+from collections.abc import Iterable
+from itertools import chain, dropwhile, permutations
 
 from rapidfuzz import fuzz
 
 from belfry.notes.line_changes import LineChange, apply_line_changes, find_line_changes
+from belfry.notes.word_merge import TextMerge, merge_words, rebase_words
 
 MIN_COPY_SIMILARITY_PERCENT = 60
 MAX_COPIED_LINE_COUNT = 30
 """Bounds the CPU time of the search for copies."""
 
 
-@dataclass(frozen=True)
-class TextMerge:
-    """The two texts differ only if the sides conflict."""
-
-    text: str
-    """Has the incoming side of each conflict."""
-    other_text: str
-    """Has the stored side of each conflict."""
-
-
-def merge_line(base: str, stored: str, incoming: str) -> TextMerge:
-    return TextMerge(stored if incoming == base else incoming, incoming if stored == base else stored)
-
-
 def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
     """Where a line could be misplaced or lost, the whole texts conflict."""
     lines = base.split("\n")
     sides = [find_line_changes(lines, text.split("\n")) for text in (stored, incoming)]
-    stored_changes, incoming_changes = sides
+    stored_moves, incoming_moves = (_find_moved_lines(lines, changes, changes) for changes in sides)
+    stored_changes, incoming_changes = _merge_line_edits(lines, sides, stored_moves | incoming_moves)
     independent_stored = _remove_conflicts(stored_changes, incoming_changes)
     independent_incoming = _remove_conflicts(incoming_changes, stored_changes)
-    has_conflict = independent_stored != stored_changes
-    can_lose_line = has_conflict and any(_moves_line(lines, changes) for changes in sides)
+    # A move is a deletion and an insertion, and a conflict can remove the insertion alone.
+    can_lose_line = any(
+        _find_moved_lines(lines, independent, set(changes) - set(independent))
+        for changes, independent in (
+            (stored_changes, independent_stored),
+            (incoming_changes, independent_incoming),
+        )
+    )
+    can_repeat_line = any(
+        stored_moves & incoming_moves & set(change.lines) for change in set(sides[0]) ^ set(sides[1])
+    )
     can_misplace_line = any(
         _edits_split_paragraph(lines, *pair) or _edits_copied_line(lines, *pair)
         for pair in permutations(sides)
     )
-    if can_lose_line or can_misplace_line:
+    if can_lose_line or can_repeat_line or can_misplace_line:
         return TextMerge(incoming, stored)
     return TextMerge(
         "\n".join(apply_line_changes(lines, incoming_changes + independent_stored)),
@@ -55,7 +52,38 @@ def rebase_text(base: str, text: str, new_base: str) -> str:
     """
     lines = base.split("\n")
     changes, later_changes = (find_line_changes(lines, side.split("\n")) for side in (text, new_base))
+    for index, later_index in _pair_line_edits(changes, later_changes):
+        change = changes[index]
+        line = rebase_words(lines[change.start], change.text, later_changes[later_index].text)
+        changes[index] = change.replace_text(line)
     return "\n".join(apply_line_changes(lines, changes + _remove_conflicts(later_changes, changes)))
+
+
+def _merge_line_edits(
+    lines: list[str], sides: list[list[LineChange]], moved_lines: set[str]
+) -> tuple[list[LineChange], list[LineChange]]:
+    """Return the stored and incoming `sides`, where two edits of one line are equal unless words conflict."""
+    stored_changes, incoming_changes = (list(changes) for changes in sides)
+    inserted_text = "\n".join(change.text for change in chain(*sides) if not change.is_edit)
+    for stored_index, incoming_index in _pair_line_edits(stored_changes, incoming_changes):
+        stored, incoming = stored_changes[stored_index], incoming_changes[incoming_index]
+        line = lines[stored.start]
+        is_moved = not moved_lines.isdisjoint((line, stored.text, incoming.text))
+        is_moved_and_extended = line in inserted_text and not (line in stored.text and line in incoming.text)
+        if not is_moved and not is_moved_and_extended:
+            merge = merge_words(line, stored.text, incoming.text)
+            stored_changes[stored_index] = stored.replace_text(merge.other_text)
+            incoming_changes[incoming_index] = incoming.replace_text(merge.text)
+    return stored_changes, incoming_changes
+
+
+def _pair_line_edits(changes: list[LineChange], other_changes: list[LineChange]) -> list[tuple[int, int]]:
+    """Return an index of `changes` and one of `other_changes` for each line that both edit."""
+    indexes, other_indexes = (
+        {change.start: index for index, change in enumerate(side) if change.is_edit}
+        for side in (changes, other_changes)
+    )
+    return [(index, other_indexes[start]) for start, index in indexes.items() if start in other_indexes]
 
 
 def _remove_conflicts(changes: list[LineChange], preferred_changes: list[LineChange]) -> list[LineChange]:
@@ -88,26 +116,28 @@ def _is_displaced(insertion: LineChange, change: LineChange) -> bool:
     return insertion.has_paragraph_break and change.has_paragraph_break
 
 
-def _moves_line(lines: list[str], changes: list[LineChange]) -> bool:
-    """Return whether one change deletes a line that another inserts. A conflict can remove either alone."""
-    deleted_lines: set[str] = set()
+def _find_moved_lines(
+    lines: list[str], deletions: Iterable[LineChange], insertions: Iterable[LineChange]
+) -> set[str]:
+    """Return the lines that one of `deletions` replaces and one of `insertions` adds."""
+    deleted_lines = {line for change in deletions for line in lines[change.start : change.end] if line}
     inserted_lines: set[str] = set()
-    for change in changes:
-        replaced_lines = set(lines[change.start : change.end])
-        deleted_lines |= replaced_lines - set(change.lines)
-        inserted_lines |= set(change.lines) - replaced_lines
-    return any(deleted_lines & inserted_lines)
+    for change in insertions:
+        inserted_lines |= set(change.lines) - set(lines[change.start : change.end])
+    return deleted_lines & inserted_lines
 
 
 def _edits_split_paragraph(
     lines: list[str], changes: list[LineChange], other_changes: list[LineChange]
 ) -> bool:
-    """Return whether `changes` edit lines that `other_changes` put below the start of a new paragraph."""
+    """Return whether `other_changes` split a paragraph, and `changes` conflict there or edit its rest."""
     blank_indexes = [index for index, line in enumerate([*lines, ""]) if not line]
     for split in set(other_changes) - set(changes):
         if split.has_paragraph_break and split.lines[-1]:
             paragraph_end = blank_indexes[bisect_left(blank_indexes, split.end)]
-            if split.end < paragraph_end and _list_changes_in_range(changes, split.end + 1, paragraph_end):
+            is_edited = _list_changes_in_range(changes, split.end + 1, paragraph_end)
+            has_conflict = not _remove_conflicts([split], changes)
+            if split.end < paragraph_end and (is_edited or has_conflict):
                 return True
     return False
 

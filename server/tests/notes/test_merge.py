@@ -47,6 +47,13 @@ def test_check_and_text_change_of_one_item_both_apply():
     assert (item.text, item.is_done) == ("Oat milk", True)
 
 
+def test_changes_to_different_words_of_an_item_both_apply():
+    item = build_item("2 red apples")
+    stored, incoming = (item | {"text": text} for text in ("6 red apples", "2 red peppers"))
+
+    assert merge_item_texts([item], [stored], [incoming]) == ["6 red peppers"]
+
+
 def test_conflicting_item_texts_become_two_items():
     texts = merge_item_texts([MILK], [MILK | {"text": "Cream"}], [MILK | {"text": "Butter"}])
 
@@ -63,6 +70,12 @@ def test_image_addition_and_removal_both_apply():
     merge = merge_content(*build_contents("image_ids", [removed_id], [], [removed_id, added_id]))
 
     assert merge.content.image_ids == [added_id]
+
+
+def test_changes_to_different_words_of_a_title_both_apply():
+    *sides, expected = build_contents("title", "Paris in May", "Rome in May", "Paris in June", "Rome in June")
+
+    assert merge_content(*sides) == ContentMerge(expected, None)
 
 
 def test_conflicting_titles_are_both_kept():

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass, replace
+from itertools import product
 
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -18,6 +19,7 @@ class Line:
     heading: str
     text: str
     typed_word: str | None = None
+    base_text: str | None = None
 
 
 BLANK_LINE = Line("", "")
@@ -33,7 +35,7 @@ def edit_lines(draw, base, side_name):
         operation = "insert" if line.text == line.heading else draw(st.sampled_from(OPERATIONS))
         new_texts = {"append": f"{line.text} {word}", "prepend": f"{word} {line.text}", "replace": word}
         if operation in new_texts:
-            lines[index] = Line(line.heading, new_texts[operation], word)
+            lines[index] = replace(line, text=new_texts[operation], typed_word=word)
         elif operation == "insert":
             lines.insert(index + 1, Line(line.heading, f"Pay {word}", word))
         elif operation == "delete":
@@ -52,7 +54,7 @@ def generate_sides(draw):
     lines = []
     for heading in ["# Jan", "# Feb", "# Mar"][: draw(st.integers(1, 3))]:
         entries = draw(st.lists(st.sampled_from(ENTRIES), min_size=1, max_size=4, unique=True))
-        lines += [BLANK_LINE, *(Line(heading, text) for text in [heading, *entries])]
+        lines += [BLANK_LINE, *(Line(heading, text, base_text=text) for text in [heading, *entries])]
     base = lines[1:]
     return base, edit_lines(draw, base, "stored"), edit_lines(draw, base, "incoming")
 
@@ -61,6 +63,25 @@ def merge_sides(sides):
     """Return the lines of the result with the stored side of each conflict, then with the incoming side."""
     merge = merge_text(*("\n".join(line.text for line in lines) for lines in sides))
     return merge.other_text.split("\n"), merge.text.split("\n")
+
+
+def list_versions(base_line, lines):
+    """Return the word sets that can be `base_line`. "Pay x" in place of "Pay Tom" equals a word edit."""
+    section = [line for line in lines if line.heading == base_line.heading]
+    versions = [line for line in section if line.base_text == base_line.text]
+    if not any(base_line.text in line.text for line in versions):
+        versions += [line for line in section if line.base_text is None and base_line.text.startswith("Pay")]
+    return [set(line.text.split()) for line in versions]
+
+
+def list_combined_lines(heading, base, stored, incoming):
+    """Return the word set of each base line under `heading`, with the edits of both sides."""
+    return [
+        (first & second) | ((first | second) - set(line.text.split()))
+        for line in base
+        if line.heading == heading
+        for first, second in product(list_versions(line, stored), list_versions(line, incoming))
+    ]
 
 
 def pair_with_headings(texts):
@@ -81,11 +102,12 @@ def test_each_typed_word_is_once_in_the_result_of_its_side(sides):
 
 @MODEL_SETTINGS
 @given(generate_sides())
-def test_each_merged_line_was_written_under_its_heading(sides):
+def test_each_merged_line_was_written_under_its_heading_or_combines_edits_of_one_line(sides):
     written_lines = {(line.heading, line.text) for lines in sides[1:] for line in lines}
 
     for result in merge_sides(sides):
-        assert set(pair_with_headings(filter(None, result))) <= written_lines
+        for heading, text in set(pair_with_headings(filter(None, result))) - written_lines:
+            assert any(set(text.split()) <= words for words in list_combined_lines(heading, *sides))
 
 
 @MODEL_SETTINGS

@@ -1,11 +1,13 @@
 import type { NoteContent, NoteVersion } from './content';
 import {
   applyLineChanges,
+  findChangedBlocks,
   findLineChanges,
   hasParagraphBreak,
   startsParagraph,
   type LineChange,
 } from './lineChanges';
+import { rebaseWords } from './wordRebase';
 
 export interface ComparedBlock {
   text: string;
@@ -26,7 +28,7 @@ export function compareBodies(
     }
   }
   let index = 0;
-  for (const change of findLineChanges(parts, other.split(separator))) {
+  for (const change of findChangedBlocks(parts, other.split(separator))) {
     addBlock('both', parts.slice(index, change.start));
     addBlock('current', parts.slice(change.start, change.end));
     addBlock('other', change.lines);
@@ -54,7 +56,7 @@ export function combineBodies(current: string, other: string): string {
   return `${current}\n\n${other}`;
 }
 
-/** Adds the edits from `base` to `current` to `conflict`, except in the lines where it differs from `base`. */
+/** Adds the edits from `base` to `current` to `conflict`, except in the words where it differs from `base`. */
 export function rebaseConflict(
   conflict: NoteVersion,
   base: NoteContent,
@@ -62,7 +64,7 @@ export function rebaseConflict(
 ): NoteVersion {
   return {
     ...conflict,
-    title: conflict.title === base.title ? current.title : conflict.title,
+    title: rebaseWords(base.title, conflict.title, current.title),
     body: rebaseText(base.body, conflict.body, current.body),
   };
 }
@@ -70,14 +72,30 @@ export function rebaseConflict(
 /** The server also runs test-vectors/note-rebases.json. */
 function rebaseText(base: string, text: string, newBase: string): string {
   const lines = base.split('\n');
-  const changes = findLineChanges(lines, text.split('\n'));
-  const laterChanges = findLineChanges(lines, newBase.split('\n')).filter(
+  const laterChanges = findLineChanges(lines, newBase.split('\n'));
+  const changes = findLineChanges(lines, text.split('\n')).map(change => {
+    const laterEdit = laterChanges.find(
+      later => later.isEdit && later.start === change.start,
+    );
+    if (!change.isEdit || !laterEdit) {
+      return change;
+    }
+    const line = rebaseWords(
+      lines[change.start]!,
+      change.lines.join('\n'),
+      laterEdit.lines.join('\n'),
+    );
+    return { ...change, lines: line.split('\n') };
+  });
+  const independentChanges = laterChanges.filter(
     later =>
       !changes.some(
         change => isSameChange(later, change) || isConflict(later, change),
       ),
   );
-  return applyLineChanges(lines, [...changes, ...laterChanges]).join('\n');
+  return applyLineChanges(lines, [...changes, ...independentChanges]).join(
+    '\n',
+  );
 }
 
 function isSameChange(first: LineChange, second: LineChange): boolean {

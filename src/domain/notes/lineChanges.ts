@@ -1,26 +1,70 @@
 import { groupBy } from '../collections';
+import { pairEditedLines, type LinePair } from './linePairs';
+
+const MAX_LINE_COMPARISON_COUNT = 10_000;
 
 /** Replaces the lines from index `start` to `end` with `lines`. */
 export interface LineChange {
   start: number;
   end: number;
   lines: string[];
+  /** Whether `lines` are a new version of one replaced line, so that their words can be compared. */
+  isEdit?: boolean;
 }
 
-type Anchor = [index: number, newIndex: number];
-
 /**
- * Returns the changes in ascending order, as the server's `find_line_changes` does. A repeated line is unchanged
- * only below an unchanged line.
+ * Returns the changes in ascending order, as the server's `find_line_changes` does. Unchanged lines are aligned
+ * first, then edited lines.
  */
 export function findLineChanges(
   lines: string[],
   newLines: string[],
 ): LineChange[] {
-  const anchors: Anchor[] = [
-    ...findAnchors(lines, newLines),
-    [lines.length, newLines.length],
-  ];
+  const blocks = findChangedBlocks(lines, newLines);
+  const comparisonCount = blocks.reduce(
+    (count, block) => count + (block.end - block.start) * block.lines.length,
+    0,
+  );
+  return comparisonCount > MAX_LINE_COMPARISON_COUNT
+    ? blocks
+    : blocks.flatMap(block => splitBlock(lines, block));
+}
+
+/** Returns each run of changed lines, in ascending order. */
+export function findChangedBlocks(
+  lines: string[],
+  newLines: string[],
+): LineChange[] {
+  return listChanges(lines, newLines, findAnchors(lines, newLines));
+}
+
+/** A line that is only split into several is one edit. */
+function splitBlock(lines: string[], block: LineChange): LineChange[] {
+  const oldLines = lines.slice(block.start, block.end);
+  const [words, newWords] = [oldLines, block.lines].map(side =>
+    side.join(' ').trim().replace(/\s+/g, ' '),
+  );
+  if (oldLines.length === 1 && words && words === newWords) {
+    return [{ ...block, isEdit: true }];
+  }
+  return listChanges(
+    oldLines,
+    block.lines,
+    pairEditedLines(oldLines, block.lines),
+  ).map(change => ({
+    ...change,
+    start: block.start + change.start,
+    end: block.start + change.end,
+  }));
+}
+
+/** Returns the changes in and between `pairs`. A repeated line is unchanged only below an aligned line. */
+function listChanges(
+  lines: string[],
+  newLines: string[],
+  pairs: LinePair[],
+): LineChange[] {
+  const anchors: LinePair[] = [...pairs, [lines.length, newLines.length]];
   const changes: LineChange[] = [];
   let [start, newStart] = [0, 0];
   for (const [index, newIndex] of anchors) {
@@ -42,6 +86,14 @@ export function findLineChanges(
         { start, end, lines: [] },
       );
     }
+    if (lines[index] !== newLines[newIndex]) {
+      changes.push({
+        start: index,
+        end: index + 1,
+        lines: newLines.slice(newIndex, newIndex + 1),
+        isEdit: true,
+      });
+    }
     [start, newStart] = [index + 1, newIndex + 1];
   }
   return changes.filter(
@@ -50,11 +102,11 @@ export function findLineChanges(
 }
 
 /** Returns each line that both texts have once, except in the range that is reordered. */
-function findAnchors(lines: string[], newLines: string[]): Anchor[] {
+function findAnchors(lines: string[], newLines: string[]): LinePair[] {
   const newIndexes = indexUniqueLines(newLines);
   const anchors = [...indexUniqueLines(lines)]
     .filter(([line]) => newIndexes.has(line))
-    .map(([line, index]): Anchor => [index, newIndexes.get(line)!]);
+    .map(([line, index]): LinePair => [index, newIndexes.get(line)!]);
   const isMoved = [...anchors]
     .sort((first, second) => first[1] - second[1])
     .map((anchor, index) => anchor !== anchors[index]);

@@ -274,12 +274,12 @@ describe('after a join', () => {
       edited_at: note.updated_at,
     };
     pullNote({ conflicts: [conflict] });
-    input.typeText('\njam');
+    input.typeText(', milk');
     pauseTyping();
 
     acknowledgeEdit();
 
-    expect(getCachedNote()?.conflicts).toMatchObject([{ body: 'Rolls\njam' }]);
+    expect(getCachedNote()?.conflicts).toMatchObject([{ body: 'Rolls, milk' }]);
   });
 
   test('a slow pull does not undo a live edit', () => {

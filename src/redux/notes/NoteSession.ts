@@ -128,7 +128,7 @@ export class NoteSession {
       this.unsavedNote = undefined;
       this.store.dispatch(createNote(this.noteId, owner, content));
     } else if (content !== base.content) {
-      // The version merge compares whole lines, so it gets an edit only after a pause in typing.
+      // The version merge compares whole words, so it gets an edit only after a pause in typing.
       if (!this.isLive) {
         this.cancelSend();
       }
