@@ -92,14 +92,12 @@ def _warn_once(
     amounts_by_id = _load_month_amounts(session, space, category, month)
     spent = sum(amounts_by_id.values())
     reached_percent = _get_reached_percent(spent, budget)
-    earlier_charges = sum(
-        max(amount, 0) for expense_id, amount in amounts_by_id.items() if expense_id != new_expense_id
-    )
-    earlier_percent = _get_reached_percent(earlier_charges, budget)
-    if new_expense_id and earlier_percent < warned_percent:
-        # The charges that caused the warning were corrected or deleted since. A refund does not void it.
-        _lower_warned_percent(session, category.id, month, earlier_percent)
-        warned_percent = earlier_percent
+    if new_expense_id:
+        # A threshold that a higher warning skipped can still warn once the charges are corrected below it.
+        earlier_charges = sum(
+            max(amount, 0) for expense_id, amount in amounts_by_id.items() if expense_id != new_expense_id
+        )
+        warned_percent = min(warned_percent, _get_reached_percent(earlier_charges, budget))
     if (
         reached_percent <= warned_percent
         or month.last_date < _get_earliest_local_date(transaction, space)
@@ -143,13 +141,6 @@ def _get_warned_percent(session: Session, category_id: UUID, month: Period) -> i
         )
     )
     return percent or 0
-
-
-def _lower_warned_percent(session: Session, category_id: UUID, month: Period, percent: int) -> None:
-    warnings = delete(BudgetWarning).filter_by(category_id=category_id, month=month.first_date)
-    session.execute(warnings.where(BudgetWarning.threshold_percent > percent))
-    if percent:
-        _insert_warning(session, category_id, month, percent)
 
 
 def _insert_warning(session: Session, category_id: UUID, month: Period, percent: int) -> bool:

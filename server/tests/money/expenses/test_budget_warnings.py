@@ -124,6 +124,24 @@ def test_undone_import_does_not_use_up_the_warning(account, personal_space, dini
     assert list_bodies(push_sender) == ["€210.00 of €200.00 in January", "€170.00 of €200.00 in January"]
 
 
+def test_expense_entered_again_does_not_warn_again(account, personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(17000, category_id=dining_id)
+    account.delete(f"/expenses/{expense_id}")
+
+    personal_space.create_expense(17000, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€170.00 of €200.00 in January"]
+
+
+def test_threshold_reached_again_after_a_correction_does_not_warn(personal_space, dining_id, push_sender):
+    expense_id = personal_space.create_expense(16500, category_id=dining_id)
+    personal_space.update_amount(expense_id, 15600)
+
+    personal_space.create_expense(1000, category_id=dining_id)
+
+    assert list_bodies(push_sender) == ["€165.00 of €200.00 in January"]
+
+
 def test_undone_deletion_does_not_warn_again(account, personal_space, dining_id, push_sender):
     expense_id = personal_space.create_expense(17000, category_id=dining_id)
     account.post(send_undoable_request(account, "delete", f"/expenses/{expense_id}"))
