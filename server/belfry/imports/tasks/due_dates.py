@@ -99,10 +99,10 @@ def _parse_phrase(text: str, reference_date: date, context: DateContext) -> Date
     phrase = parse_date_phrase(text, replace(context, now=now))
     if phrase is None or set(split_words(mask_spans(text, phrase.spans))) - FILLER_WORDS:
         return None
-    if MONTH_PATTERN.search(text) and not YEAR_PATTERN.search(text) and not phrase.repeat_rule:
-        # The parser looks ahead, but an overdue task's date is in the past.
-        candidates = (phrase.start_at, phrase.start_at - relativedelta(years=1))
-        phrase = phrase.move_start(min(candidates, key=lambda start_at: abs(start_at - now)))
+    if MONTH_PATTERN.search(text) and not phrase.repeat_rule:
+        # Without a year the parser looks ahead, but an overdue task's date is in the past.
+        earlier_phrase = parse_date_phrase(text, replace(context, now=now - relativedelta(years=1)))
+        phrase = min(phrase, earlier_phrase or phrase, key=lambda candidate: abs(candidate.start_at - now))
     return phrase if _is_in_range(phrase.start_at) else None
 
 
