@@ -41,6 +41,25 @@ def load_stored_balances(
     return balances
 
 
+def sort_unchanged_rows_first(
+    rows: Sequence[MoneyRow],
+    earlier_rows: Sequence[EarlierRow],
+    member_ids: Sequence[str],
+    stored_balances: StoredBalances,
+) -> list[MoneyRow]:
+    """Return the order in which rows that differ only in their payer claim `earlier_rows`."""
+    unmatched = Counter(
+        (row.fingerprint, *_list_balances(row.record_id, member_ids, stored_balances)) for row in earlier_rows
+    )
+    unchanged_numbers = set()
+    for row in rows:
+        key = (row.fingerprint, *map(row.get_balance, range(len(member_ids))))
+        if unmatched[key]:
+            unmatched[key] -= 1
+            unchanged_numbers.add(row.number)
+    return sorted(rows, key=lambda row: row.number not in unchanged_numbers)
+
+
 def mark_changed_rows(
     rows: Sequence[MoneyRow], member_ids: Sequence[str], stored_balances: StoredBalances
 ) -> None:
@@ -48,7 +67,7 @@ def mark_changed_rows(
     duplicates = [row for row in rows if row.status is RowStatus.DUPLICATE]
     unmatched = defaultdict(list)
     for row in duplicates:
-        unmatched[row.fingerprint].append(_list_balances(row, member_ids, stored_balances))
+        unmatched[row.fingerprint].append(_list_balances(row.earlier_record_id, member_ids, stored_balances))
     for row in duplicates:
         balances = [row.get_balance(index) for index in range(len(member_ids))]
         if balances in unmatched[row.fingerprint]:
@@ -65,9 +84,11 @@ def set_matched_balances(
 ) -> None:
     for row in rows:
         if row.status is RowStatus.LIKELY_MATCH:
-            row.stored_balances = _list_balances(row, member_ids, stored_balances)
+            row.stored_balances = _list_balances(row.earlier_record_id, member_ids, stored_balances)
 
 
-def _list_balances(row: MoneyRow, member_ids: Sequence[str], stored_balances: StoredBalances) -> list[int]:
-    by_member_id = stored_balances.get(row.earlier_record_id, {}) if row.earlier_record_id else {}
+def _list_balances(
+    record_id: UUID | None, member_ids: Sequence[str], stored_balances: StoredBalances
+) -> list[int]:
+    by_member_id = stored_balances.get(record_id, {}) if record_id else {}
     return [by_member_id.get(member_id, 0) for member_id in member_ids]

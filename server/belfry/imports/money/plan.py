@@ -5,7 +5,7 @@ from datetime import date
 
 from belfry.core.errors import NotFoundError
 from belfry.imports.models import ImportKind
-from belfry.imports.money.changes import mark_changed_rows, set_matched_balances
+from belfry.imports.money.changes import mark_changed_rows, set_matched_balances, sort_unchanged_rows_first
 from belfry.imports.money.context import MoneyContext, MoneyFile, get_new_space_name
 from belfry.imports.money.matches import mark_likely_matches, mark_personal_matches
 from belfry.imports.money.people import compute_balances, resolve_people
@@ -13,11 +13,12 @@ from belfry.imports.questions import ImportQuestion
 from belfry.imports.reading.table import TableRow
 from belfry.imports.reading.text import shorten_text
 from belfry.imports.records import mark_duplicates
-from belfry.imports.rows import apply_selections
+from belfry.imports.rows import MoneyRow, apply_selections
 from belfry.imports.schemas import (
     ImportOptions,
     ImportPreview,
     ImportRequest,
+    PersonChoice,
     PreviewColumn,
     PreviewPerson,
     PreviewRate,
@@ -41,7 +42,7 @@ def read_money_file(rows: list[TableRow], choices: LayoutChoices, defaults: Read
 
 def plan_money_import(file: MoneyFile, request: ImportRequest, context: MoneyContext) -> ImportPreview:
     """Set the status, selection and category of each row of `file`, and return the preview."""
-    mark_duplicates(file.rows, context.earlier_rows)
+    mark_duplicates(_sort_for_pairing(file, request.options, context), context.earlier_rows)
     mark_likely_matches(file.rows, context.existing_records, context.matched_row_dates)
     apply_selections(file.rows, request.options.selections, request.options.duplicate_selections)
     _assign_categories(file, request.options, context)
@@ -66,6 +67,17 @@ def plan_money_import(file: MoneyFile, request: ImportRequest, context: MoneyCon
     if any(rate.is_missing for rate in rates):
         preview.questions.append(ImportQuestion.RATE)
     return preview
+
+
+def _sort_for_pairing(file: MoneyFile, options: ImportOptions, context: MoneyContext) -> list[MoneyRow]:
+    if isinstance(file, Statement) or not context.earlier_rows:
+        return file.rows
+    member_ids = _list_member_ids(resolve_people(file.names, options.people, context), context)
+    return sort_unchanged_rows_first(file.rows, context.earlier_rows, member_ids, context.stored_balances)
+
+
+def _list_member_ids(choices: list[PersonChoice], context: MoneyContext) -> list[str]:
+    return [str(context.own_member_id if choice == "you" else choice) for choice in choices]
 
 
 def _assign_categories(file: MoneyFile, options: ImportOptions, context: MoneyContext) -> None:
@@ -122,7 +134,7 @@ def _reconcile_splitwise(
     file: SplitwiseExport, request: ImportRequest, context: MoneyContext
 ) -> SplitwisePreview:
     choices = resolve_people(file.names, request.options.people, context)
-    member_ids = [str(context.own_member_id if choice == "you" else choice) for choice in choices]
+    member_ids = _list_member_ids(choices, context)
     mark_changed_rows(file.rows, member_ids, context.stored_balances)
     set_matched_balances(file.rows, member_ids, context.stored_balances)
     matched_ids = {row.earlier_record_id for row in file.rows if row.is_accepted_match}
