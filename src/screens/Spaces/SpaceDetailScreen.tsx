@@ -123,7 +123,9 @@ function SpaceDetail({ space }: { space: Space }) {
         {tab === 'people' && <DuplicateMemberBanner spaceId={space.id} />}
         {tab === 'people' && <AddMemberButton spaceId={space.id} />}
       </RecordList>
-      <FloatingButton label="New expense" onPress={addExpense} />
+      {tab === 'expenses' && (
+        <FloatingButton label="New expense" onPress={addExpense} />
+      )}
       {menuMember && (
         <MemberMenu
           member={menuMember}
