@@ -162,3 +162,29 @@ def test_elapsed_time_ignores_a_daylight_saving_change(date_context):
 )
 def test_interval_counts_from_a_past_start(date_context, text, expected_date):
     assert parse_date_phrase(text, date_context).start_at.date().isoformat() == expected_date
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_rule"),
+    [
+        ("every day at 8pm starting yesterday for a week", "FREQ=DAILY;UNTIL=20270113"),
+        ("every day at 8pm starting yesterday, 7 times", "FREQ=DAILY;COUNT=6"),
+    ],
+)
+def test_length_counts_from_a_past_start(date_context, text, expected_rule):
+    phrase = parse_date_phrase(text, date_context)
+
+    assert (f"{phrase.start_at:%F %R}", phrase.repeat_rule) == ("2027-01-08 20:00", expected_rule)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [
+        ("every 2 weeks from 1 January", "2027-01-15"),
+        ("every month starting 28 December", "2027-01-28"),
+        ("every 2 weeks from 1 January 2028", "2028-01-01"),
+        ("every 2 weeks from 1 September", "2027-09-01"),
+    ],
+)
+def test_repeat_from_a_recent_date_without_a_year_has_started(date_context, text, expected_date):
+    assert parse_date_phrase(text, date_context).start_at.date().isoformat() == expected_date

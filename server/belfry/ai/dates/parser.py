@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 
+from dateutil.relativedelta import relativedelta
 from pydantic import TypeAdapter, ValidationError
 
 from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find_time_range
@@ -30,6 +31,8 @@ from belfry.core.repeats.rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))
+RECENT_START_PERIOD = timedelta(days=31)
+STATED_YEAR_PATTERN = compile_words(r"20\d\d|\d+[/.]\d+[/.]\d+|next|years?|months|weeks|days")
 COUNT_PATTERN = compile_words(
     rf"(?:for )?(?!0)({SMALL_NUMBER}) (?:times|sessions|lessons)(?! (?:a|per|every|daily)\b)"
 )
@@ -138,21 +141,40 @@ def _combine_mentions(
     )
 
 
+def _prefer_recent_start(mention: Mention, text: str, context: DateContext) -> Mention:
+    """On 8 January, a repeat "from 1 January" started a week ago. It does not start next year."""
+    if mention.day is None or mention.last_day or STATED_YEAR_PATTERN.search(text, *mention.span):
+        return mention
+    day = mention.day - relativedelta(years=1)
+    return (
+        replace(mention, day=day) if context.today - RECENT_START_PERIOD <= day < context.today else mention
+    )
+
+
 def _find_first_occurrence(phrase: DatePhrase, repeat: Repeat, context: DateContext) -> datetime:
     """In "every other Monday", the weeks count from the first Monday since the stated start, or since now."""
     rule = REPEAT_RULE_ADAPTER.validate_python(repeat.rule)
     time_zone, start_at = str(context.now.tzinfo), phrase.start_at
     rule_without_interval = re.sub(r";INTERVAL=\d+", "", rule)
     if phrase.has_date and start_at.date() < context.today:
-        start_at = (
-            Schedule(start_at, time_zone, rule_without_interval).find_occurrence_from(start_at) or start_at
-        )
-    elif not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
+        first_at = Schedule(start_at, time_zone, rule_without_interval).find_occurrence_from(start_at)
+        return (first_at or start_at).astimezone(context.now.tzinfo)
+    if not (phrase.has_time and rule.startswith("FREQ=HOURLY")):
         rule = rule_without_interval
     if ";BY" not in rule and "HOURLY" not in rule and not phrase.has_date:
         rule = "FREQ=DAILY"
     schedule = Schedule(start_at, time_zone, rule, dict(enumerate(repeat.times_of_day)))
     return (schedule.find_occurrence_after(context.now) or phrase.start_at).astimezone(context.now.tzinfo)
+
+
+def _skip_past_occurrences(phrase: DatePhrase, context: DateContext) -> DatePhrase:
+    """Start at the next occurrence, if there is one, and keep the end."""
+    times_by_slot = dict(enumerate(phrase.times_of_day))
+    schedule = Schedule(phrase.start_at, str(context.now.tzinfo), phrase.repeat_rule, times_by_slot)
+    remaining = schedule.advance_start(context.now) if phrase.start_at < context.now else None
+    if remaining is None:
+        return phrase
+    return replace(phrase.move_start(remaining.local_start), repeat_rule=remaining.repeat_rule)
 
 
 def _find_repeat_time(text: str, repeat: Repeat) -> Mention | None:
@@ -205,6 +227,8 @@ def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> 
     remainder = mask_spans(remainder, [match.span() for match in lengths[:1]])
     remainder = mask_spans(remainder, [mention.span for mention in (repeat_time, last_day) if mention])
     mentions = [*filter(None, [repeat_time]), *_find_schedule_mentions(remainder, context)]
+    if "YEARLY" not in repeat.rule:
+        mentions = [_prefer_recent_start(mention, text, context) for mention in mentions]
     phrase = _combine_mentions([replace(mention, last_day=None) for mention in mentions], text, context, True)
     start_at = _find_first_occurrence(phrase, repeat, context)
 
@@ -222,13 +246,14 @@ def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> 
     elif period := _find_covered_period(mentions, text, repeat):
         rule += f";UNTIL={period.last_day or period.day:%Y%m%d}"
         spans.append(extend_span(period, text))
-    return replace(
+    phrase = replace(
         phrase.move_start(start_at),
         spans=sorted(spans),
         has_date=phrase.has_date or ";BY" in rule,
         repeat_rule=REPEAT_RULE_ADAPTER.validate_python(rule),
         times_of_day=repeat.times_of_day,
     )
+    return _skip_past_occurrences(phrase, context)
 
 
 def _find_schedule_mentions(text: str, context: DateContext) -> list[Mention]:
