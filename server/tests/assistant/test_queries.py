@@ -130,5 +130,13 @@ def test_past_attendance_is_not_about_the_next_date(account_conversation, messag
     assert get_query(account_conversation, message).period.last_day.isoformat() == "2027-01-12"
 
 
-def test_planned_attendance_in_the_past_tense_is_about_the_next_date(account_conversation):
-    assert get_query(account_conversation, "who was coming to training again?").period is None
+@pytest.mark.parametrize(
+    "message",
+    [
+        "who was coming to training again?",
+        "who was not coming to training",
+        "who said they were available for training",
+    ],
+)
+def test_planned_attendance_in_the_past_tense_is_about_the_next_date(account_conversation, message):
+    assert get_query(account_conversation, message).period is None

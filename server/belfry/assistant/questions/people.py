@@ -16,7 +16,7 @@ PAST_TENSE_PATTERN = compile_words("did(?:n'?t)?|was|were|has(?:n'?t)?(?!.* got)
 PAST_ATTENDANCE_PATTERN = compile_words(
     "came|attended|(?:turned|showed) up",
     "did(?:n'?t| not)? (?:come|attend|(?:turn|show) up)",
-    "(?:was|were)(?! coming| going)",
+    "(?<!they )(?:was|were)(?!(?: not)? (?:coming|going))",  # Excludes "who said they were playing".
 )
 # "did the squad confirm"
 GROUP_QUESTION_PATTERN = compile_words(
@@ -29,7 +29,7 @@ OUTCOME_PATTERN = compile_words(
     r"|(?:confirm|answer|respond|attend|rsvp|miss|ignor)\w*'?d?|repl(?:y|ied|ies)|declined?|com(?:e|ing)|came"
     r"|mak(?:e|ing)|(?:turn|show)\w* up|dropped out|playing|joining|available|word|news|heard|headcount"
     r"|numbers|tak(?:e|en|ing)|took|remember(?:ed)?|forg[eo]t|keeping|getting|ok(?:ay)?|out|people|players"
-    r"|every(?:one|body)|any(?:one|body)"
+    r"|every(?:one|body)|any(?:one|body)|they"
 )
 
 
