@@ -50,11 +50,14 @@ def test_instruction_in_an_answer_is_not_part_of_the_text(account_conversation):
     assert account_conversation.get_card("alert the family", "tell them not to come").prompt == "do not come"
 
 
-@pytest.mark.parametrize("addressees", ["the family except Dad", "the team and the family"])
+@pytest.mark.parametrize(
+    "addressees",
+    ["the family except Dad", "the family, not Dad,", "the family without Dad", "the team and the family"],
+)
 def test_qualified_addressee_gets_a_question(account_conversation, addressees):
     reply = account_conversation.send_message(f"tell {addressees} that dinner is at 7")
 
-    assert (reply.cards, reply.question.detail) == ([], "unused_words")
+    assert (reply.cards, reply.question.detail) == ([], "team")
 
 
 def test_reminder_that_may_be_part_of_the_text_is_kept_on_request(account_conversation):
@@ -75,3 +78,35 @@ def test_retyped_alert_does_not_replace_the_unused_words(account_conversation):
     reply = account_conversation.send_message("tell the family about the party")
 
     assert reply.question.text == "What should I tell Family?"
+
+
+@pytest.mark.parametrize("answer", ["not Dad", "everyone but Dad", "both"])
+def test_reworded_addressee_is_not_put_into_the_text(account_conversation, answer):
+    reply = account_conversation.send_messages("tell the family except Dad that dinner is at 7", answer)
+
+    assert (reply.cards, reply.question.answers) == ([], ["Leave it out"])
+
+
+def test_alert_goes_to_the_whole_team_once_the_exception_is_omitted(account_conversation):
+    card = account_conversation.get_card("tell the family (not Dad) that dinner is at 7", "Leave it out")
+
+    assert card.prompt == "dinner is at 7"
+
+
+def test_possible_order_is_offered_as_an_answer(account_conversation):
+    [answer] = account_conversation.send_message("text the team to park behind the school").question.answers
+
+    assert answer == "Tell them to park behind the school"
+    assert account_conversation.get_card(answer).prompt == "park behind the school"
+
+
+@pytest.mark.parametrize(
+    ("opening", "order"),
+    [
+        ("text the family to", "call me"),
+        ("text the team to", "let us know by Friday"),
+        ("text the team to", "meet at the clubhouse"),
+    ],
+)
+def test_unambiguous_order_gets_no_question(account_conversation, opening, order):
+    assert account_conversation.get_card(f"{opening} {order}").prompt == order

@@ -65,7 +65,9 @@ REPORTED_QUESTION_PATTERN = compile_words("if|whether|for", r".*\bthey")
 ORDERING_WORD_PATTERN = compile_words("(?:tell|ask|remind|warn)(?:ing)?", "reminder|know")
 # These are orders after any verb, because none can be the purpose of sending a message.
 UNAMBIGUOUS_ORDER_PATTERN = compile_words(
-    "please|not|never", "to (?:please|not|bring|wear|come|arrive|remember)"
+    "please|not|never",
+    "to (?:please|not|bring|wear|come|arrive|meet|remember)",
+    r"to (?!excuse|introduce)\w+ (?:me|us)",  # "to call me"
 )
 
 
@@ -150,6 +152,12 @@ def extract_content(text: str, instruction_end: int) -> str:
     if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
         return content
     return "" if _only_describes_message(content, instruction) else _convert_to_imperative(content)
+
+
+def find_possible_order(text: str, instruction_end: int) -> str | None:
+    """Return the "to move the car" of "text the family to move the car", which either side could do."""
+    content = text[_skip_match(CONNECTOR_PATTERN, text, instruction_end) :].strip()
+    return content if INFINITIVE_PATTERN.match(content) else None
 
 
 def remove_instruction(prompt: str, team_name: str) -> str:

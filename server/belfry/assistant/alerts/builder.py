@@ -13,13 +13,14 @@ from belfry.ai.drafts.prompts import (
     extract_content,
     find_addressee,
     find_instruction_end,
+    find_possible_order,
     find_unknown_addressee,
     is_explicit_instruction,
     remove_instruction,
 )
 from belfry.ai.names import match_name
 from belfry.ai.schemas import MAX_PROMPT_LENGTH, Tone
-from belfry.ai.text import Span, compile_words, mask_matches, mask_spans
+from belfry.ai.text import Span, compile_words, join_alternatives, mask_matches, mask_spans
 from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.cards import TeamAlertCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
@@ -51,11 +52,17 @@ CONTENT_MARKER_PATTERN = re.compile(
 LEADING_CHANNEL_PATTERN = re.compile(rf" (?:by|via|on|over) {CHANNEL_WORD}\b", re.IGNORECASE)
 QUOTATION_PATTERN = re.compile(r"""(?: that| saying)?[:,]? (["']).+\1(?!\w)""", re.IGNORECASE)
 # Straight after the addressee, these words change who is meant. They are not the start of the text.
-QUALIFIER_PATTERN = re.compile(
-    rf",? (?P<words>(?:{EXCEPTION}|but|and(?! (?:tell|ask|say|let)\b)|{CORRECTION}|no,? sorry|at(?= \d))"
-    r"(?: the| not)?,? \w+)",
-    re.IGNORECASE,
+QUALIFIER = join_alternatives(
+    f"{EXCEPTION}|but",
+    r"(?:not|without)(?= \w+(?:\)|,? that\b|, to\b))",  # "not Dad, that", but not "not everyone has paid"
+    r"and(?! (?:tell|ask|say|let)\b)",
+    f"{CORRECTION}|no,? sorry",
 )
+QUALIFIER_PATTERN = re.compile(
+    rf",? (?P<words>(?:\((?=\w+ \w+\)))?{QUALIFIER}(?: the| not)?,? \w+\)?)", re.IGNORECASE
+)
+# In "tell the team at 6 we leave", the time could be the text's or the alert's.
+LEADING_TIME_PATTERN = re.compile(r",? (?P<words>at \d\w*)", re.IGNORECASE)
 # The team or Belfry could be meant to do the reminding.
 JOINED_REMINDER_PATTERN = re.compile(r""",? (?P<words>and (?:also )?remind (?!me\b)[^"]+)$""", re.IGNORECASE)
 INDIRECT_ADDRESSING_PATTERNS = [
@@ -152,6 +159,14 @@ def _claim_send_time(state: ParseState) -> datetime | None:
     return require_future_schedule(answer or phrase, "When should it go out?", dates).start_at
 
 
+def _reject_qualifier(state: ParseState, start: int) -> None:
+    if qualifier := QUALIFIER_PATTERN.match(state.command.text, start):
+        question = f"An alert goes to one whole team, so I can't use “{qualifier['words']}”."
+        raise MissingDetailError("team", question, [OMIT_ANSWER], qualifier.span("words"))
+    if leading_time := LEADING_TIME_PATTERN.match(state.command.text, start):
+        raise build_unused_words_error(state, leading_time.span("words"))
+
+
 def _confirm_joined_reminder(state: ParseState, start: int) -> None:
     reminder = JOINED_REMINDER_PATTERN.search(state.command.text, start)
     if reminder and not is_kept_in_title(state, reminder.span("words")):
@@ -175,14 +190,16 @@ def build_alert_card(state: ParseState) -> TeamAlertCard:
         team = _choose_team([] if addressee else list(context.teams), state)
 
     start, end = content_span or _find_content_span(text, addressee, context)
-    if addressee and (qualifier := QUALIFIER_PATTERN.match(text, start)):
-        raise build_unused_words_error(state, qualifier.span("words"))
+    if addressee:
+        _reject_qualifier(state, start)
     _confirm_joined_reminder(state, start)
     state.claim_spans([(start, end), *([addressee.span] if addressee else [])])
     answer = state.command.answers.get("content", "")
     content = extract_content(text[:end], start) or remove_instruction(answer, team.name)
     if not content:
-        raise MissingDetailError("content", f"What should I tell {team.name}?")
+        order = find_possible_order(text[:end], start)
+        answers = [f"Tell them {order}"] if order else []
+        raise MissingDetailError("content", f"What should I tell {team.name}?", answers)
     if len(content) > MAX_PROMPT_LENGTH:
         raise UnsupportedCommandError(
             f"That is too long for an alert. Keep it under {MAX_PROMPT_LENGTH} characters."

@@ -36,7 +36,10 @@ def apply_answer(question: AssistantQuestion, answer: str) -> list[Command]:
     command, *waiting_commands = question.commands
     if question.span:
         start, end = question.span
-        command = _settle_unused_words(command, (start, end), _expand_short_answer(question, answer))
+        answer = _expand_short_answer(question, answer)
+        # Words in place of a team's "except Dad" would become the start of the alert's text.
+        if question.detail != "team" or answer == OMIT_ANSWER:
+            command = _settle_unused_words(command, (start, end), answer)
     else:
         command = command.set_answer(question.detail, answer)
     return [command, *waiting_commands]
