@@ -168,3 +168,33 @@ def test_purpose_of_the_sender_is_replaced_by_their_words(conversation, purpose,
 
 def test_reminder_can_tell_its_recipient_to_apologise(conversation):
     assert conversation.get_card("remind Dad at 6 to apologise").title == "Apologise"
+
+
+def test_date_within_the_purpose_is_not_the_send_time(conversation):
+    card = conversation.get_card("text Dad at 6 to cancel lunch on Sunday", "Lunch is off")
+
+    assert f"{card.due_at:%F %R}" == "2027-01-08 18:00"
+
+
+@pytest.mark.parametrize("answer", ["tell him that lunch is off", "say lunch is off", "lunch is off"])
+def test_instruction_in_an_answer_is_not_part_of_the_title(conversation, answer):
+    assert conversation.get_card("text Dad at 6 to cancel lunch", answer).title == "Lunch is off"
+
+
+@pytest.mark.parametrize("timing", ["on Monday and Wednesday at 6", "again at 6", "later"])
+def test_purpose_after_any_timing_gets_a_question(conversation, timing):
+    reply = conversation.send_message(f"text Dad {timing} to thank him")
+
+    assert reply.question.text == "What should the message say?"
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_title"),
+    [
+        ("text Dad at 6 that I have to cancel lunch", "I have to cancel lunch"),
+        ("text Dad at 6 I need to see a doctor", "I need to see a doctor"),
+        ("remind me at 6 that I have to cancel lunch", "Cancel lunch"),
+    ],
+)
+def test_obligation_of_the_sender_is_an_order_only_to_the_sender(conversation, message, expected_title):
+    assert conversation.get_card(message).title == expected_title
