@@ -1,9 +1,10 @@
 import { createDateRange, getMonthRange } from '@/domain/calendar/dateRanges';
+import { predictSkip } from '@/domain/reminders/occurrences';
 import { getLocalDate } from '@/domain/time';
 import type { AppStore } from '@/app/store';
 import { updateTask } from '@/redux/tasks/tasks';
-import { buildEvent, buildTask } from '@/testing/planRecords';
-import { buildReminder } from '@/testing/records';
+import { buildEvent, buildHabit, buildTask } from '@/testing/planRecords';
+import { buildReminder, buildSentOccurrence } from '@/testing/records';
 import { createTestStore } from '@/testing/store';
 import { buildCalendarDays, selectCalendarItems } from './calendarItems';
 
@@ -157,6 +158,27 @@ test.each(['task', 'habit'] as const)(
     expect(listItems(store, '2027-01-08')).toMatchObject([
       { kind: 'reminder', source: { kind, id: 'source' } },
     ]);
+  },
+);
+
+test.each([
+  [[], 'Silenced'],
+  [['2027-01-08'], 'Skipped'],
+])(
+  'a cancelled reminder of a habit with the skipped dates %j is labelled %s',
+  (skipped_dates, label) => {
+    const habit = buildHabit({ skipped_dates });
+    const reminder = buildReminder({
+      source_kind: 'habit',
+      source_id: habit.id,
+    });
+    const store = createTestStore({
+      habits: [habit],
+      reminders: [reminder],
+      occurrences: [predictSkip(buildSentOccurrence(reminder))],
+    });
+
+    expect(listItems(store, '2027-01-08')).toMatchObject([{ chip: { label } }]);
   },
 );
 

@@ -47,6 +47,21 @@ export function isShownAsSource(item: ReminderItem): boolean {
   );
 }
 
+/** On a habit, "Skipped" promises that the streak is kept, which a cancelled reminder alone does not do. */
+function getOccurrenceChip({
+  reminder: { source },
+  occurrence,
+}: ReminderItem): CalendarItem['chip'] {
+  if (
+    occurrence?.status === 'cancelled' &&
+    source?.kind === 'habit' &&
+    !source.isCompleted(occurrence.local_date)
+  ) {
+    return { label: 'Silenced' };
+  }
+  return occurrence && getStatusChipProps(occurrence);
+}
+
 export function toCalendarItem(
   item: ReminderItem,
   contactsById: ContactsById,
@@ -63,7 +78,7 @@ export function toCalendarItem(
     caption: describeReminderRepeat(reminder),
     icon: BellRing,
     tone: 'green',
-    chip: isPaused ? PAUSED_CHIP : occurrence && getStatusChipProps(occurrence),
+    chip: isPaused ? PAUSED_CHIP : getOccurrenceChip(item),
     source:
       id && (kind === 'task' || kind === 'habit') ? { kind, id } : undefined,
     startAt: dueAt,
