@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.reminders.helpers import get_status
+from tests.reminders.helpers import DAD_PHONE, apply_action, get_status
 
 HALF_HOUR = {"minutes": 30}
 MORNING = {"days": 0, "time": "09:00"}
@@ -69,6 +69,44 @@ def test_unanswered_reminder_follows_its_event_to_a_later_time(
 
     delivery_driver.expect_messages("17:40")
     delivery_driver.expect_messages("19:30", sms_to_owner)
+
+
+@pytest.mark.parametrize("is_one_enough", [False, True])
+def test_contact_who_confirmed_is_reminded_of_a_later_start(
+    account, delivery_driver, create_linked_reminder, event_id, dad_id, sms_to_owner, is_one_enough
+):
+    create_linked_reminder(
+        "event", event_id, HALF_HOUR, recipient_ids=[dad_id], is_one_acknowledgement_enough=is_one_enough
+    )
+    delivery_driver.run_at("2027-01-09T17:30Z")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    account.patch(f"/events/{event_id}", {"start_at": "2027-01-09T20:00:00Z"})
+
+    delivery_driver.expect_messages("19:30", sms_to_owner, ("sms", DAD_PHONE))
+
+
+@pytest.mark.parametrize(
+    ("snooze_end", "silent_time", "send_time"), [("17:45", "17:45", "19:30"), ("19:45", "19:30", "19:45")]
+)
+def test_postponed_event_keeps_only_a_snooze_that_ends_after_its_lead(
+    account,
+    delivery_driver,
+    create_linked_reminder,
+    event_id,
+    sms_to_owner,
+    snooze_end,
+    silent_time,
+    send_time,
+):
+    reminder_id = create_linked_reminder("event", event_id, HALF_HOUR)
+    delivery_driver.run_at("2027-01-09T17:30Z")
+    apply_action(account, reminder_id, "snooze", local_date="2027-01-09", until=f"2027-01-09T{snooze_end}Z")
+
+    account.patch(f"/events/{event_id}", {"start_at": "2027-01-09T20:00:00Z"})
+
+    delivery_driver.expect_messages(silent_time)
+    delivery_driver.expect_messages(send_time, sms_to_owner)
 
 
 def test_renamed_event_continues_its_escalation_with_the_new_title(

@@ -171,24 +171,31 @@ export function predictSkip(occurrence: Occurrence): Occurrence {
   };
 }
 
-/** Starts the unanswered deliveries again at `scheduled_at`. A confirmation, skip or snooze stays. */
+/** Starts the unanswered deliveries again at `scheduled_at`. A snooze stays, unless a lead has moved past it. */
 export function predictRestart(
   occurrence: Occurrence,
   reminder: Reminder,
   now: number,
 ): Occurrence {
   const scheduledAt = Date.parse(occurrence.scheduled_at);
+  const keepsSnooze = (until: string | null) =>
+    until !== null && !(reminder.lead && Date.parse(until) < scheduledAt);
   const { deliveries, affectsAll } = updateOpenDeliveries(
     occurrence,
     false,
     delivery =>
-      delivery.is_snoozed
+      delivery.is_snoozed && keepsSnooze(delivery.due_at)
         ? {}
         : getFirstStep(reminder, delivery.is_owner, scheduledAt),
   );
-  const isWaiting = scheduledAt > now || occurrence.snoozed_until !== null;
+  const isSnoozed = keepsSnooze(occurrence.snoozed_until);
   return affectsAll
-    ? { ...occurrence, deliveries, status: isWaiting ? 'scheduled' : 'sending' }
+    ? {
+        ...occurrence,
+        deliveries,
+        status: scheduledAt > now || isSnoozed ? 'scheduled' : 'sending',
+        snoozed_until: isSnoozed ? occurrence.snoozed_until : null,
+      }
     : occurrence;
 }
 

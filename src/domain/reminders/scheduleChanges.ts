@@ -5,6 +5,7 @@ import {
   createPlannedOccurrence,
   hasAttempts,
   hasExpired,
+  isConfirmed,
   isOpen,
   isUnconfirmed,
   needsAnswer,
@@ -101,16 +102,17 @@ function isWithdrawn(occurrence: Occurrence, now: number): boolean {
   return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
 }
 
-/** Returns whether only the owner confirmed, and the task or habit day is open or the event has moved. */
+/** Returns whether a confirmed event has moved, or only the owner confirmed an open task or habit day. */
 function isConfirmationObsolete(
   { status, deliveries, local_date }: Occurrence,
   { source }: Reminder,
   isMoved: boolean,
 ): boolean {
+  if (source?.kind === 'event') {
+    return isMoved && deliveries.some(isConfirmed);
+  }
   return (
-    (source?.kind === 'task' ||
-      source?.kind === 'habit' ||
-      (source?.kind === 'event' && isMoved)) &&
+    (source?.kind === 'task' || source?.kind === 'habit') &&
     status === 'acknowledged' &&
     deliveries.every(
       delivery => delivery.is_owner || delivery.status !== 'acknowledged',

@@ -120,7 +120,7 @@ function findStoredChange(
   ) {
     return undefined;
   }
-  if (occurrence.snoozed_until) {
+  if (aligned.snoozed_until) {
     return { kind: 'snoozed', scheduledAt, dueAt: getDueTime(occurrence) };
   }
   const times = { scheduledAt, dueAt: planned.scheduledAt };

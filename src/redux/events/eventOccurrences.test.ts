@@ -1,7 +1,10 @@
 import { createDateRange } from '@/domain/calendar/dateRanges';
 import { listEventOccurrences } from '@/domain/calendar/eventSeries';
 import type { EditScope, EventChanges } from '@/domain/calendar/seriesEdits';
-import { predictAcknowledgement } from '@/domain/reminders/occurrences';
+import {
+  predictAcknowledgement,
+  predictSnooze,
+} from '@/domain/reminders/occurrences';
 import { listPlannedOccurrences } from '@/domain/reminders/schedule';
 import { toIsoInstant } from '@/domain/time';
 import { mutationDiscarded } from '@/redux/cache/cacheSlice';
@@ -22,6 +25,7 @@ import { eventSelectors } from './events';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
+import type { Occurrence } from '@/services/api/types';
 import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
 
 const JANUARY = createDateRange('2027-01-01', '2027-01-31');
@@ -49,6 +53,15 @@ const updateOnDay = (day: string, scope: EditScope, changes: EventChanges) =>
   store.dispatch(updateOccurrences(getOccurrence(day), scope, changes));
 const deleteOnDay = (day: string, scope: EditScope) =>
   store.dispatch(deleteOccurrences(getOccurrence(day), scope));
+
+function createStoreWithOccurrence(occurrence: Occurrence) {
+  return createTestStore({
+    users: [TEST_USER],
+    events: [series],
+    reminders: [reminder],
+    occurrences: [occurrence],
+  });
+}
 
 function listStartTimes() {
   return eventSelectors
@@ -177,19 +190,47 @@ test('a reminder with a new time still skips a deleted occurrence', () => {
 test.each(['one', 'all'] as const)(
   'a confirmed reminder is scheduled again for a later start with the scope %s',
   scope => {
-    store = createTestStore({
-      users: [TEST_USER],
-      events: [series],
-      reminders: [reminder],
-      occurrences: [
-        predictAcknowledgement(buildSentOccurrence(reminder), TEST_NOW),
-      ],
-    });
+    store = createStoreWithOccurrence(
+      predictAcknowledgement(buildSentOccurrence(reminder), TEST_NOW),
+    );
 
     updateOnDay('08', scope, buildAfternoon('08'));
 
     expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
       { status: 'scheduled', scheduled_at: '2027-01-08T14:00:00Z' },
+    ]);
+  },
+);
+
+test('a contact who confirmed is reminded of a later start', () => {
+  const occurrence = predictAcknowledgement(
+    buildSentOccurrence(reminder),
+    TEST_NOW,
+  );
+  occurrence.deliveries[0]!.is_owner = false;
+  store = createStoreWithOccurrence(occurrence);
+
+  updateOnDay('08', 'one', buildAfternoon('08'));
+
+  expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+    { status: 'scheduled', scheduled_at: '2027-01-08T14:00:00Z' },
+  ]);
+});
+
+test.each([
+  ['2027-01-08T10:15:00Z', null, '2027-01-08T14:00:00Z'],
+  ['2027-01-08T14:15:00Z', '2027-01-08T14:15:00Z', '2027-01-08T14:15:00Z'],
+])(
+  'a lead that moves to 14:00 turns a snooze until %s into %s',
+  (until, snoozed_until, due_at) => {
+    store = createStoreWithOccurrence(
+      predictSnooze(buildSentOccurrence(reminder), reminder, Date.parse(until)),
+    );
+
+    updateOnDay('08', 'one', buildAfternoon('08'));
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { snoozed_until, deliveries: [{ due_at }] },
     ]);
   },
 );

@@ -130,9 +130,11 @@ def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
 
 
 def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, is_moved: bool) -> bool:
-    """Return whether only the owner confirmed, and the task or habit day is open or the event has moved."""
+    """Return whether a confirmed event has moved, or only the owner confirmed an open task or habit day."""
     kind = occurrence.reminder.source_kind
-    if not (kind in (SourceKind.TASK, SourceKind.HABIT) or (kind is SourceKind.EVENT and is_moved)):
+    if kind is SourceKind.EVENT:
+        return is_moved and any(item.status in states.CONFIRMED_STATUSES for item in occurrence.deliveries)
+    if kind not in (SourceKind.TASK, SourceKind.HABIT):
         return False
     is_confirmed_by_owner = occurrence.status is OccurrenceStatus.ACKNOWLEDGED and all(
         delivery.is_owner or delivery.status is not DeliveryStatus.ACKNOWLEDGED
@@ -143,14 +145,20 @@ def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, 
 
 
 def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
-    """Start the unanswered deliveries again at `due_at`. A confirmation, skip or snooze stays."""
+    """Start the unanswered deliveries again at `due_at`. A confirmation or skip stays."""
     deliveries = states.list_unconfirmed_deliveries(occurrence)
     if deliveries or not occurrence.has_attempts:
         occurrence.scheduled_at = due_at
     for delivery in deliveries:
-        if not delivery.is_snoozed:
+        if not _keeps_snooze(delivery, due_at):
             lifecycle.start_delivery(delivery)
     update_deliveries(transaction, occurrence)
+
+
+def _keeps_snooze(delivery: Delivery, due_at: datetime) -> bool:
+    """A lead that moves to `due_at` replaces a snooze that ends before then."""
+    is_replaced = delivery.occurrence.reminder.lead and states.get_sequence_start(delivery) < due_at
+    return delivery.is_snoozed and not is_replaced
 
 
 def _update_channels(delivery: Delivery) -> None:
