@@ -267,3 +267,12 @@ test('a payment does not wait for a rejected edit of its bill', () => {
     [{ writes: [{ request: { url: `/bills/${bill.id}/payments` } }] }],
   );
 });
+
+test('a confirmation pays the saved amount, not a rejected one', () => {
+  store.dispatch(updateBill(bill.id, { amount: 9900 }));
+  rejectFirstMutation(store);
+
+  confirmReminder('2027-01-10T09:00:00Z');
+
+  expect(listExpenses()).toMatchObject([{ amount: bill.amount }]);
+});

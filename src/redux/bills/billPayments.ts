@@ -14,7 +14,7 @@ import { createBillSource } from '@/domain/reminders/reminderSource';
 import { getLocalDate } from '@/domain/time';
 import { buildRequest, type ApiRequest } from '@/services/api/requests';
 import type { RecordChange } from '@/redux/sync/writes';
-import { billSelectors } from './bills';
+import { acceptedBillSelectors, billSelectors } from './bills';
 import { selectSpaceCategories } from '@/redux/money/categories';
 import {
   buildExpense,
@@ -169,7 +169,14 @@ export function confirmSourceBill(
       path: { bill_id: bill.id },
       body: { reminder_date: reminderDate, paid_on: getLocalDate(now) },
     });
-    const changes = predictConfirmation(getState(), bill, reminderDate, now);
+    const savedBill =
+      acceptedBillSelectors.selectById(getState(), bill.id) ?? bill;
+    const changes = predictConfirmation(
+      getState(),
+      savedBill,
+      reminderDate,
+      now,
+    );
     return dispatch(queueBillAction(bill, request, changes));
   };
 }

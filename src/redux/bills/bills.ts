@@ -28,8 +28,14 @@ export const selectDueBills = createSelector(
   listDueBills,
 );
 
+/** Leaves out rejected edits. */
+export const acceptedBillSelectors = createEntitySelectors(
+  'bills',
+  selectAcceptedMutations,
+);
+
 const selectAcceptedDueBills = createSelector(
-  [createEntitySelectors('bills', selectAcceptedMutations).selectAll],
+  [acceptedBillSelectors.selectAll],
   listDueBills,
 );
 
