@@ -1,13 +1,22 @@
+import type { AppStore } from '@/app/store';
 import { moveDueToDate } from '@/domain/tasks/task';
 import { reminderSelectors } from '@/redux/reminders/reminders';
-import { mapDependencies } from '@/redux/sync/dependencies';
+import {
+  listSendableMutations,
+  mapDependencies,
+} from '@/redux/sync/dependencies';
 import { selectMutations } from '@/redux/sync/writeQueue';
 import { buildTask } from '@/testing/planRecords';
 import { buildReminder } from '@/testing/records';
 import { createTestStore, rejectFirstMutation } from '@/testing/store';
-import { completeTasks, deleteTasks, updateTasks } from './bulkChanges';
+import {
+  completeTasks,
+  deleteTasks,
+  dispatchBulkAction,
+  updateTasks,
+} from './bulkChanges';
 import { completeTask } from './taskCompletion';
-import { createTask, taskSelectors } from './tasks';
+import { createTask, taskSelectors, updateTask } from './tasks';
 
 jest.useFakeTimers();
 
@@ -97,4 +106,55 @@ test('a rejected bulk change is reverted', () => {
   rejectFirstMutation(store);
 
   expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
+});
+
+describe('a selection that includes a task with a rejected save', () => {
+  const savedTask = buildTask({ due_date: '2027-01-04' });
+  const rejectedTask = buildTask({ due_date: '2027-01-04' });
+  const ids = [savedTask.id, rejectedTask.id];
+
+  function createStoreWithRejectedEdit() {
+    const store = createTestStore({ tasks: [savedTask, rejectedTask] });
+    store.dispatch(updateTask(rejectedTask.id, { title: 'Bins' }));
+    rejectFirstMutation(store);
+    return store;
+  }
+
+  function listSendableBodies(store: AppStore) {
+    return listSendableMutations(selectMutations(store.getState())).flatMap(
+      ({ writes }) => writes.map(write => write.request.body),
+    );
+  }
+
+  test('completes the other tasks at once', () => {
+    const store = createTestStore({ tasks: [savedTask] });
+    store.dispatch(createTask({ id: rejectedTask.id, title: 'Bins' }));
+    rejectFirstMutation(store);
+
+    dispatchBulkAction(store, ids, completeTasks);
+
+    expect(listSendableBodies(store)).toMatchObject([
+      { completions: [{ id: savedTask.id }] },
+    ]);
+  });
+
+  test('moves the other tasks at once', () => {
+    const store = createStoreWithRejectedEdit();
+
+    dispatchBulkAction(store, ids, rescheduleTasks);
+
+    expect(listSendableBodies(store)).toMatchObject([
+      { updates: [{ id: savedTask.id }] },
+    ]);
+  });
+
+  test('has one Undo', () => {
+    const store = createStoreWithRejectedEdit();
+
+    dispatchBulkAction(store, ids, rescheduleTasks)!();
+
+    expect(
+      ids.map(id => taskSelectors.selectById(store.getState(), id)?.due_date),
+    ).toEqual(['2027-01-04', '2027-01-04']);
+  });
 });

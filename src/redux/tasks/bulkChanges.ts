@@ -1,10 +1,15 @@
 // Each action is one write, whatever the number of tasks, so the store and the queue change once.
-import type { AppThunk, RootState } from '@/app/store';
+import type { AppStore, AppThunk, RootState } from '@/app/store';
+import { groupBy } from '@/domain/collections';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import type { Task } from '@/domain/tasks/task';
 import { listSourceChanges } from '@/redux/reminders/sourceReminders';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
-import { queueUndoableWrite, type UndoWrite } from '@/redux/sync/writeQueue';
+import {
+  queueUndoableWrite,
+  selectUnsentMutation,
+  type UndoWrite,
+} from '@/redux/sync/writeQueue';
 import type { RecordChange } from '@/redux/sync/writes';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
@@ -24,6 +29,22 @@ export type BulkAction = AppThunk<UndoWrite | undefined>;
 interface PlannedChange {
   change: RecordChange;
   relatedChanges: RecordChange[];
+}
+
+/** Gives the tasks with a rejected save a mutation of their own, so that the other tasks do not wait for them. */
+export function dispatchBulkAction(
+  store: AppStore,
+  ids: string[],
+  createAction: (ids: string[]) => BulkAction,
+): UndoWrite | undefined {
+  const idGroups = groupBy(
+    ids,
+    id => selectUnsentMutation(store.getState(), id)?.status === 'rejected',
+  );
+  const undos = [...idGroups.values()].flatMap(
+    groupIds => store.dispatch(createAction(groupIds)) ?? [],
+  );
+  return undos.length > 0 ? () => undos.forEach(undo => undo()) : undefined;
 }
 
 export function updateTasks(

@@ -23,10 +23,11 @@ import {
   type TaskPriority,
 } from '@/domain/tasks/task';
 import { useBottomInset } from '@/hooks/layout/useBottomInset';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useServices } from '@/hooks/useServices';
 import {
   completeTasks,
   deleteTasks,
+  dispatchBulkAction,
   updateTasks,
   type BulkAction,
 } from '@/redux/tasks/bulkChanges';
@@ -53,24 +54,27 @@ export function SelectionBar({
   today,
 }: SelectionBarProps) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const { store } = useServices();
   const [openSheet, setOpenSheet] = useState<'date' | 'list' | 'priority'>();
   const closeSheet = () => setOpenSheet(undefined);
   const openTasks = tasks.filter(task => !task.done_at);
   const taskNames = formatTaskNames(tasks);
-  const ids = tasks.map(task => task.id);
 
   // A toast has the same position, and would cover the bar.
   useEffect(hideToast, []);
 
-  function applyAction(action: BulkAction, message: string): void {
-    showToast(message, dispatch(action));
+  function applyAction(
+    createAction: (ids: string[]) => BulkAction,
+    message: string,
+  ): void {
+    const ids = tasks.map(task => task.id);
+    showToast(message, dispatchBulkAction(store, ids, createAction));
     endSelection();
   }
 
   function moveToList(list: TaskList | undefined): void {
     applyAction(
-      updateTasks(ids, () => ({ list_id: list?.id ?? null })),
+      ids => updateTasks(ids, () => ({ list_id: list?.id ?? null })),
       list
         ? `${taskNames} moved to ${list.name}`
         : `${taskNames} no longer in a list`,
@@ -79,7 +83,7 @@ export function SelectionBar({
 
   function setPriority(priority: TaskPriority | undefined): void {
     applyAction(
-      updateTasks(ids, () => ({ priority })),
+      ids => updateTasks(ids, () => ({ priority })),
       `${taskNames} set to ${priority} priority`,
     );
   }
@@ -95,7 +99,7 @@ export function SelectionBar({
         label="Done"
         disabled={openTasks.length === 0}
         onPress={() =>
-          applyAction(completeTasks(ids), `${formatTaskNames(openTasks)} done`)
+          applyAction(completeTasks, `${formatTaskNames(openTasks)} done`)
         }
       />
       <BarAction
@@ -121,7 +125,7 @@ export function SelectionBar({
         label="Delete"
         color="danger"
         disabled={tasks.length === 0}
-        onPress={() => applyAction(deleteTasks(ids), `${taskNames} deleted`)}
+        onPress={() => applyAction(deleteTasks, `${taskNames} deleted`)}
       />
       {openSheet === 'date' && (
         <RescheduleSheet
