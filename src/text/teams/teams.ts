@@ -6,8 +6,9 @@ import {
   type DeliverySummary,
   type Team,
 } from '@/domain/teams/teams';
+import { getLocalDate } from '@/domain/time';
 import type { Channel, Contact } from '@/services/api/types';
-import { formatTime } from '../dates';
+import { formatDate, formatTime } from '../dates';
 import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
@@ -49,7 +50,12 @@ export function describeProgress({
 }: RecipientProgress): string {
   const { attempts, ended_at } = delivery;
   if (status === 'confirmed' && ended_at) {
-    return `${describeAcknowledgement(delivery)} at ${formatTime(ended_at)}`;
+    const sendDate = getLocalDate(
+      Date.parse(attempts[0]?.attempted_at ?? ended_at),
+    );
+    const endDate = getLocalDate(Date.parse(ended_at));
+    const text = `${describeAcknowledgement(delivery)} at ${formatTime(ended_at)}`;
+    return endDate === sendDate ? text : `${text} on ${formatDate(endDate)}`;
   }
   const attempt =
     attempts.filter(wasAttemptSent).at(-1) ??
