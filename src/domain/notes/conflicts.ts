@@ -56,7 +56,10 @@ export function combineBodies(current: string, other: string): string {
   return `${current}\n\n${other}`;
 }
 
-/** Adds the edits from `base` to `current` to `conflict`, except in the words where it differs from `base`. */
+/**
+ * Adds the edits from `base` to `current` to `conflict`, except in the words where it differs from `base`. The server
+ * adds the synced edits, but a conflict that is resolved offline must also keep the unsynced ones.
+ */
 export function rebaseConflict(
   conflict: NoteVersion,
   base: NoteContent,
