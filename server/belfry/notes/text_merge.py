@@ -1,5 +1,6 @@
 """Three-way merge of plain text. Lines are aligned first, and a line that both sides edit merges in words."""
 
+import re
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable
 from itertools import chain, dropwhile, permutations
@@ -9,6 +10,7 @@ from rapidfuzz import fuzz
 from belfry.notes.line_changes import LineChange, apply_line_changes, find_line_changes
 from belfry.notes.word_merge import TextMerge, merge_words, rebase_words
 
+ALPHABETIC_WORD_PATTERN = re.compile(r"[^\W\d]+")
 MIN_COPY_SIMILARITY_PERCENT = 60
 MAX_COPIED_LINE_COUNT = 30
 """Bounds the CPU time of the search for copies."""
@@ -34,7 +36,9 @@ def merge_text(base: str, stored: str, incoming: str) -> TextMerge:
         stored_moves & incoming_moves & set(change.lines) for change in set(sides[0]) ^ set(sides[1])
     )
     can_misplace_line = any(
-        _edits_split_paragraph(lines, *pair) or _edits_copied_line(lines, *pair)
+        _edits_split_paragraph(lines, *pair)
+        or _edits_copied_line(lines, *pair)
+        or _edits_relabeled_line(lines, *pair)
         for pair in permutations(sides)
     )
     if can_lose_line or can_repeat_line or can_misplace_line:
@@ -133,7 +137,8 @@ def _edits_split_paragraph(
     """Return whether `other_changes` split a paragraph, and `changes` conflict there or edit its rest."""
     blank_indexes = [index for index, line in enumerate([*lines, ""]) if not line]
     for split in set(other_changes) - set(changes):
-        if split.has_paragraph_break and split.lines[-1]:
+        is_inside_paragraph = split.end > 0 and lines[split.end - 1]
+        if is_inside_paragraph and split.has_paragraph_break and split.lines[-1]:
             paragraph_end = blank_indexes[bisect_left(blank_indexes, split.end)]
             is_edited = _list_changes_in_range(changes, split.end + 1, paragraph_end)
             has_conflict = not _remove_conflicts([split], changes)
@@ -161,3 +166,35 @@ def _edits_copied_line(lines: list[str], changes: list[LineChange], other_change
 
 def _has_copy(line: str, candidates: list[str]) -> bool:
     return any(fuzz.token_set_ratio(line, other) >= MIN_COPY_SIMILARITY_PERCENT for other in candidates)
+
+
+def _edits_relabeled_line(
+    lines: list[str], changes: list[LineChange], other_changes: list[LineChange]
+) -> bool:
+    """Return whether `changes` edit a line whose first word `other_changes` move to or from another line.
+
+    "Ann: invited" that becomes "Ann: coming, Bob: invited" shares words with both new lines, and the texts
+    do not show which is the original. Only if words are merely swapped does appended text follow them.
+    """
+    old_lines = [line for change in other_changes for line in lines[change.start : change.end]]
+    new_lines = [line for change in other_changes for line in change.lines]
+    labels, new_labels = _find_labels(old_lines), _find_labels(new_lines)
+    is_swap = sorted(" ".join(old_lines).split()) == sorted(" ".join(new_lines).split())
+    for edit in {change for change in other_changes if change.is_edit} - set(changes):
+        line = lines[edit.start]
+        removed_label = _find_labels([line]) - set(_list_words(edit.text))
+        added_label = _find_labels([edit.text]) - set(_list_words(line))
+        if removed_label and added_label and (removed_label <= new_labels or added_label <= labels):
+            line_changes = _list_changes_in_range(changes, edit.end, edit.end)
+            if not all(is_swap and change.text.startswith(line) for change in line_changes):
+                return True
+    return False
+
+
+def _find_labels(lines: list[str]) -> set[str]:
+    """Return the first word of each of `lines`, after any bullet or number."""
+    return {word for line in lines for word in _list_words(line)[:1]}
+
+
+def _list_words(line: str) -> list[str]:
+    return ALPHABETIC_WORD_PATTERN.findall(line.lower())

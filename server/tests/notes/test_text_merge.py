@@ -55,6 +55,7 @@ CLEAN_MERGES = {
     "words after a replaced word": ("Meet Monday", "Meet Friday", "Meet Monday at 5", "Meet Friday at 5"),
     "line capitalized and continued": ("milk", "Milk", "milk x2", "Milk x2"),
     "line moved past an edited one": ("a\nb\nc", "b\nc\na", "a\nb x2\nc", "b x2\nc\na"),
+    "heading added above a paragraph": ("a\nb", "x\n\nShop\na\nb", "a\nb\nc", "x\n\nShop\na\nb\nc"),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
 CONFLICTS = {
@@ -90,6 +91,14 @@ CONFLICTS = {
         "Jan\nBins\nDishes done\nFeb\nBins\nDishes",
         "Jan\nBins\nDishes done",
     ),
+    "value that the line above takes": (
+        "Tom: unpaid\nAnn: paid",
+        "Tom: paid\nAnn: refunded",
+        "Tom: unpaid\nAnn: paid £20",
+    ),
+    "value that a new line takes": ("Ann: invited", "Ann: coming\nBob: invited", "Ann: invited, vegan"),
+    "value taken from a deleted line": ("Tom: unpaid\nAnn: paid", "Tom: paid", "Tom: unpaid\nAnn: paid £20"),
+    "label of a swapped value": ("Tom: due\nAnn: paid", "Tom: paid\nAnn: due", "Tom: due\nAnn Lee: paid"),
     "rewritten phrase": ("We leave at noon", "They arrive by noon", "We depart at noon"),
 }
 
