@@ -160,6 +160,8 @@ def test_fallback_is_a_backup_or_a_later_channel(conversation, words, expected_b
         ("apologise for being late", "Sorry I was late"),
         ("thank him for the gift", "Thank you for the gift"),
         ("cancel lunch", "Lunch is off tomorrow"),
+        ("accept the invitation", "We would love to come"),
+        ("move lunch to Sunday", "Can we have lunch on Sunday?"),
     ],
 )
 def test_purpose_of_the_sender_is_replaced_by_their_words(conversation, purpose, words):
@@ -193,8 +195,36 @@ def test_purpose_after_any_timing_gets_a_question(conversation, timing):
     [
         ("text Dad at 6 that I have to cancel lunch", "I have to cancel lunch"),
         ("text Dad at 6 I need to see a doctor", "I need to see a doctor"),
+        ("I need to see a doctor, let Dad know at 6", "I need to see a doctor"),
+        ("I want to sell the car, tell Dad at 6", "I want to sell the car"),
+        ("I need to remind Dad at 6 to see a doctor", "See a doctor"),
         ("remind me at 6 that I have to cancel lunch", "Cancel lunch"),
     ],
 )
 def test_obligation_of_the_sender_is_an_order_only_to_the_sender(conversation, message, expected_title):
     assert conversation.get_card(message).title == expected_title
+
+
+def test_offered_order_keeps_the_schedule(conversation):
+    question = conversation.send_message("text Dad to take his pills every day at 8").question
+
+    card = conversation.get_card(question.answers[0])
+
+    assert (card.title, card.repeat_rule) == ("Take his pills", "FREQ=DAILY")
+
+
+@pytest.mark.parametrize(
+    "words",
+    [
+        "I can't come, I'm ill",
+        "I'm sorry I can't come",
+        "I'm late and you can start without me",
+        "Dinner is on Friday, not Saturday",
+    ],
+)
+def test_statement_to_a_contact_is_kept_as_typed(conversation, words):
+    assert conversation.get_card(f"text Dad at 6 that {words}").title == words
+
+
+def test_quoted_statement_loses_its_quotation_marks(conversation):
+    assert conversation.get_card('text Dad at 6 saying "see you at 7"').title == "See you at 7"

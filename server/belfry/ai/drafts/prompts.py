@@ -66,7 +66,7 @@ ORDERING_WORD_PATTERN = compile_words("(?:tell|ask|remind|warn)(?:ing)?", "remin
 # These are orders after any verb, because none can be the purpose of sending a message.
 UNAMBIGUOUS_ORDER_PATTERN = compile_words(
     "please|not|never",
-    "to (?:please|not|bring|wear|come|arrive|meet|remember)",
+    "to (?:please|not|never|bring|wear|come|arrive|meet|remember)",
     r"to (?!excuse|introduce)\w+ (?:me|us)",  # "to call me"
 )
 
@@ -124,7 +124,7 @@ def find_instruction_end(text: str, addressee: Addressee | None) -> int:
     return _skip_match(OBJECT_PATTERN, text, addressee.span[1]) if takes_object else addressee.span[1]
 
 
-def _convert_to_imperative(content: str) -> str:
+def convert_to_imperative(content: str) -> str:
     """A leading "to come" becomes "come", and "not to come" or "to not come" becomes "do not come"."""
     infinitive = INFINITIVE_PATTERN.match(content)
     if infinitive is None:
@@ -132,10 +132,18 @@ def _convert_to_imperative(content: str) -> str:
     return re.sub(r"(?i)^(please )?(?=not )", r"\1do ", infinitive[1] + content[infinitive.end() :])
 
 
+def is_order(content: str, instruction: str) -> bool:
+    """True if `content` is an infinitive that only the recipient can be meant to act on: "to bring boots"."""
+    return bool(
+        INFINITIVE_PATTERN.match(content)
+        and (ORDERING_WORD_PATTERN.search(instruction) or UNAMBIGUOUS_ORDER_PATTERN.match(content))
+    )
+
+
 def _only_describes_message(content: str, instruction: str) -> bool:
     """True for "about the match", "when they can come" and "to apologise", which lack the words to send."""
     if INFINITIVE_PATTERN.match(content):
-        return not (ORDERING_WORD_PATTERN.search(instruction) or UNAMBIGUOUS_ORDER_PATTERN.match(content))
+        return not is_order(content, instruction)
     is_reported_question = re.search(r"\bask", instruction) and REPORTED_QUESTION_PATTERN.match(content)
     return bool(is_reported_question or TOPIC_PATTERN.match(content))
 
@@ -151,7 +159,7 @@ def extract_content(text: str, instruction_end: int) -> str:
         return ""
     if re.search(r"(?:[:-]|\b(?:that|saying|say|says))\W*$", instruction) or text[content_start] in "\"'":
         return content
-    return "" if _only_describes_message(content, instruction) else _convert_to_imperative(content)
+    return "" if _only_describes_message(content, instruction) else convert_to_imperative(content)
 
 
 def find_possible_order(text: str, instruction_end: int) -> str | None:

@@ -25,7 +25,13 @@ from belfry.ai.word_lists import EXCEPTION
 from belfry.assistant.cards import TeamAlertCard
 from belfry.assistant.commands import MissingDetailError, UnsupportedCommandError
 from belfry.assistant.context import UserContext
-from belfry.assistant.extractors.channels import CHANNEL_PATTERN, CHANNEL_WORD, choose_channels, list_channels
+from belfry.assistant.extractors.channels import (
+    CHANNEL_PATTERN,
+    CHANNEL_WORD,
+    MESSAGING_VERB_PATTERN,
+    choose_channels,
+    list_channels,
+)
 from belfry.assistant.extractors.schedules import claim_date_phrase, require_future_schedule
 from belfry.assistant.parsing.corrections import CORRECTION
 from belfry.assistant.parsing.state import ParseState
@@ -45,7 +51,6 @@ OPTION_FILLER_PATTERN = compile_words(
     "by|via|on|over|in|with|as|an?|and|then|first|please|tone|way|(?:right )?now|send|make|it|them|for me"
     "|(?:real )?quick(?:ly)?"
 )
-MESSAGING_VERB_PATTERN = compile_words(f"{CHANNEL_WORD}|message|msg|ping")
 CONTENT_MARKER_PATTERN = re.compile(
     rf""" (?:that|about|saying|to(?! \d| {DAY_WORD})) |: | ["']|\W*$""", re.IGNORECASE
 )

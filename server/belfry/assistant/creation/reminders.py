@@ -2,28 +2,18 @@ import re
 from uuid import uuid4
 
 from belfry.ai.dates.context import DateContext
-from belfry.ai.dates.parser import DatePhrase, parse_date_phrase
-from belfry.ai.dates.positions import extend_span
-from belfry.ai.dates.recognizer import find_mentions
+from belfry.ai.dates.parser import DatePhrase
 from belfry.ai.dates.repeat_phrases import REPEAT_ADVERB
 from belfry.ai.dates.repeats import find_repeat
 from belfry.ai.dates.vocabulary import NOT_A_QUANTITY
-from belfry.ai.drafts.prompts import CONJUNCTION_THAT, ORDERING_WORD_PATTERN
 from belfry.ai.names import find_names
-from belfry.ai.text import (
-    MASK,
-    capitalize_first,
-    compile_words,
-    join_alternatives,
-    mask_matches,
-    mask_outside,
-    mask_spans,
-)
-from belfry.ai.word_lists import ACTION_VERB, QUESTION_WORD
+from belfry.ai.text import MASK, compile_words, join_alternatives
+from belfry.ai.word_lists import ACTION_VERB
 from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.channels import choose_channels, claim_channels, claim_urgency, list_channels
 from belfry.assistant.extractors.fallbacks import build_backups, claim_fallbacks, list_later_channels
+from belfry.assistant.extractors.message_text import UNSPECIFIED_TIME, claim_message_text
 from belfry.assistant.extractors.recipients import NOTICE, Recipients, claim_recipients
 from belfry.assistant.extractors.reminder_timing import claim_reminder_schedules, reserve_topic_dates
 from belfry.assistant.extractors.schedules import require_future_schedule
@@ -38,9 +28,7 @@ from belfry.assistant.parsing.vocabulary import (
     REQUEST,
     SUBJECT,
     TEXT_END,
-    THIRD_PERSON_PRONOUN,
     WORD_SEPARATOR,
-    remove_filler,
 )
 from belfry.reminders.schemas import ReminderFields, TimeSlot
 
@@ -63,7 +51,6 @@ NOTICE_PATTERN = re.compile(
     r"(?: set(?: up)?)?",
     re.IGNORECASE,
 )
-UNSPECIFIED_TIME = "sometime|at some point|later(?: on)?|again"
 LEAD_IN = join_alternatives(
     f"please|pls|{UNSPECIFIED_TIME}|reminders?",
     f"{REQUEST} an?{TEXT_END}",  # "set a [reminder]"
@@ -79,8 +66,12 @@ LEAD_IN_PATTERN = compile_words(
     rf"(?:and )?(?:keep \w+(?: {OBJECT_PRONOUN})? )?{UNTIL_ANSWERED}",  # "keep calling him until he answers"
     f"(?:(?:can|could) (?:you|u)|please|so)(?= {MASK})",  # "can you [remind me]"
 )
-# Without these words, "text Dad that I have to work late" would tell Dad to work late.
-SENDER_OBLIGATION_PATTERN = compile_words("i (?:need to|have to|must(?:n'?t)?|should|can'?t)")
+# Without these words, "I have to work late" tells its recipient to work late. "I have to [remind Dad]" is
+# excluded, because its obligation is the request itself.
+SENDER_OBLIGATION_PATTERN = compile_words(
+    "i (?:need to|have to|must(?:n'?t)?|should|can'?t)"
+    f"(?!(?:(?: not)? (?:remember|forget) to)?(?: {SEND_REQUEST} an?(?: {NOTICE})?)? {MASK})"
+)
 MARKED_TITLE_PATTERN = re.compile(r"\W*(?:to|about|that|for|of|re) \w", re.IGNORECASE)
 # Words between the recipient and "to" that no extractor read: "remind me soonish to call".
 UNREAD_HEADER_PATTERN = re.compile(
@@ -98,20 +89,6 @@ REASON_PATTERN = compile_words(rf"{SUBJECT}|{FINITE_VERB}|\w+'s")
 OBJECT_PRONOUN_PATTERN = compile_words("(?:it|them)(?!')")
 GIFT_VERB_PATTERN = compile_words("buy|get|order|book|pick|collect|make|bake|cook|find|wrap|print")
 BENEFICIARY_PATTERN = compile_words(rf"for (?:my )?({NAME}){CLAUSE_END}")
-SENDER_PURPOSE_VERB = join_alternatives(
-    "apologi[sz]e|thank|congratulate|wish|invite|offer|suggest",
-    "ask|explain|announce|inform|warn|confirm",
-    f"(?:let|tell|update|welcome) {OBJECT_PRONOUN}",
-    "cancel|call off|postpone|reschedule|rearrange",
-    f"(?:see|check|find out) (?:if|whether|{QUESTION_WORD})",
-)
-# "[text Dad at 6] to thank him"
-SENDER_PURPOSE_PATTERN = re.compile(rf"\bto {SENDER_PURPOSE_VERB}\b[^{MASK}]*", re.IGNORECASE)
-ANSWER_INSTRUCTION_PATTERN = re.compile(
-    rf"^(?:tell {THIRD_PERSON_PRONOUN}|let {THIRD_PERSON_PRONOUN} know|say(?! \w+ to\b))[ :,]+"
-    rf"(?:(?:{CONJUNCTION_THAT}|to) )?",
-    re.IGNORECASE,
-)
 
 
 def _get_schedule_dates(state: ParseState, recipients: Recipients) -> DateContext:
@@ -146,32 +123,9 @@ def _confirm_owner_is_recipient(state: ParseState) -> None:
         )
 
 
-def _has_only_dates(text: str, dates: DateContext) -> bool:
-    text = mask_matches(compile_words(UNSPECIFIED_TIME), text)
-    phrase = parse_date_phrase(text, dates)
-    spans = [extend_span(mention, text) for mention in find_mentions(text, dates)]
-    return not remove_filler(mask_spans(text, spans + (phrase.spans if phrase else [])))
-
-
-def _claim_sender_purpose(state: ParseState, recipients: Recipients) -> str | None:
-    """Return the words that replace the purpose in "text Dad to apologise", which would read as an order."""
-    _, verb_end = recipients.verb_span or (0, 0)
-    purpose = SENDER_PURPOSE_PATTERN.search(state.remainder, verb_end) if recipients.contacts else None
-    if purpose is None or ORDERING_WORD_PATTERN.search(state.command.text, 0, purpose.start()):
-        return None
-    if not _has_only_dates(mask_outside(state.remainder, (verb_end, purpose.start())), state.context.dates):
-        return None
-    content = ANSWER_INSTRUCTION_PATTERN.sub("", state.command.answers.get("content", ""))
-    if not content:
-        raise MissingDetailError("content", "What should the message say?")
-    state.claim_spans([purpose.span()])
-    return capitalize_first(content)
-
-
 def _claim_lead_in(state: ParseState, recipients: Recipients) -> None:
-    if recipients.contacts and recipients.verb_span:
-        obligations = SENDER_OBLIGATION_PATTERN.finditer(state.remainder, recipients.verb_span[1])
-        state.reserve_for_title(obligation.span() for obligation in obligations)
+    if recipients.contacts:
+        state.reserve_for_title(match.span() for match in SENDER_OBLIGATION_PATTERN.finditer(state.remainder))
     state.claim_matches(LEAD_IN_PATTERN)
 
 
@@ -206,7 +160,7 @@ def build_reminder_cards(state: ParseState) -> list[ReminderCard]:
     request_channels = list_channels(_claim_request(state))
     option_channels, gap_minutes = claim_channels(state)
     # Claimed before the schedule: "to cancel lunch on Friday" does not say when to send.
-    content = _claim_sender_purpose(state, recipients)
+    content = claim_message_text(state, recipients)
     reserve_topic_dates(state)
     dates = _get_schedule_dates(state, recipients)
     phrases = claim_reminder_schedules(state, recipients.verb_span, dates)

@@ -20,6 +20,7 @@ WORDS_BY_CHANNEL = {
     Channel.PUSH: r"push(?: notification)?|notification",
 }
 CHANNEL_WORD = f"(?:{'|'.join(WORDS_BY_CHANNEL.values())})"
+MESSAGING_VERB_PATTERN = compile_words(f"{CHANNEL_WORD}|message|msg|ping")
 CHANNEL_PATTERN = compile_words(
     "|".join(f"(?P<{channel}>{words})" for channel, words in WORDS_BY_CHANNEL.items())
 )

@@ -33,7 +33,12 @@ COURTESY_PATTERN = re.compile(
 COURTESY_EVIDENCE_PATTERN = compile_words(
     "you|u|please|kindly|possible|trouble|favou?r|dear|grateful|thanks|sorry(?= )|i may|all ?right"
 )
-DICTATION_PATTERN = re.compile(r"""\b(?:notes?|memo|jot|write (?:\w+ )?down)\b|(?<!\w)["']""", re.IGNORECASE)
+DICTATION_PATTERN = re.compile(
+    r"""\b(?:notes?|memo|jot|write (?:\w+ )?down)\b|(?<!\w)["']"""
+    # "text Dad at 6 that"
+    r"|^(?:text|message|whatsapp|e-?mail|tell|let) (?!me\b|us\b)[\w ]*?\d[\w: ]*? (?:that|saying)\b",
+    re.IGNORECASE,
+)
 STANDARD_WORDINGS = [
     (compile_words(pattern), replacement)
     for pattern, replacement in {
@@ -78,7 +83,7 @@ def _replace_courtesy(courtesy: re.Match[str]) -> str:
 
 
 def _find_dictation_start(text: str, context: UserContext) -> int:
-    """Return the index from which the words are an alert's, a note's or a quotation's."""
+    """Return the index from which the words are a message's, a note's or a quotation's."""
     addressee, marker = find_addressee(text, context.teams), DICTATION_PATTERN.search(text)
     return min(addressee.span[1] if addressee else len(text), marker.end() if marker else len(text))
 

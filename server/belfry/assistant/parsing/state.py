@@ -47,8 +47,9 @@ class ParseState:
 
     def reserve_for_title(self, spans: Iterable[Span]) -> None:
         """Hide words from the extractors, such as the day of "book a table for Friday"."""
-        self._reserved_spans.extend(spans)
-        self.remainder = copy_spans(self.remainder, RESERVED * len(self.remainder), self._reserved_spans)
+        new_spans = list(spans)
+        self._reserved_spans.extend(new_spans)
+        self.remainder = copy_spans(self.remainder, RESERVED * len(self.remainder), new_spans)
 
     def claim_title(self, *option_patterns: re.Pattern[str], span: Span) -> str:
         """Claim all that is left within `span`. Unlike dictated text, it is checked for unread options."""
