@@ -228,3 +228,9 @@ def test_statement_to_a_contact_is_kept_as_typed(conversation, words):
 
 def test_quoted_statement_loses_its_quotation_marks(conversation):
     assert conversation.get_card('text Dad at 6 saying "see you at 7"').title == "See you at 7"
+
+
+def test_length_after_the_title_ends_the_repeat(conversation):
+    card = conversation.get_card("remind me to take pills every day at 8pm for a week starting yesterday")
+
+    assert (card.title, card.repeat_rule) == ("Take pills", "FREQ=DAILY;UNTIL=20270113")

@@ -46,6 +46,8 @@ TOPIC_PREFIX_PATTERN = compile_words(
     rf"(?:(?:to|that|about) [^,{MASK}]*\w for|about|of)(?: the| this| next)? $"
 )
 LENGTH_PATTERN = compile_words("for the (?:next|rest of)")
+# With a repeat, "for a week starting Monday" is its length.
+REPEAT_LENGTH_PATTERN = compile_words(f"for(?= {DURATION})")
 STATEMENT_PATTERN = compile_words(r"(?P<statement>that|saying)|about")
 CONJUNCTION_PATTERN = re.compile(
     rf"(?<={MASK})(?:,? (?:and|&|then)(?: then| again| also)*|,)(?= )", re.IGNORECASE
@@ -59,15 +61,15 @@ def reserve_topic_dates(state: ParseState) -> None:
     schedule = parse_date_phrase(text[: marker.start()], dates) if marker else None
     is_complete = marker and schedule and (marker["statement"] or (schedule.has_date and schedule.has_time))
     title_start = marker.end() if marker and is_complete else len(text)
+    topic_text = mask_matches(LENGTH_PATTERN, text)
+    if find_repeat(text):
+        topic_text = mask_matches(REPEAT_LENGTH_PATTERN, topic_text)
     state.reserve_for_title(
         mention.span
         for mention in find_mentions(text, dates)
         if mention.span[0] > title_start
         or text.startswith("'s", mention.span[1])
-        or (
-            mention.day
-            and TOPIC_PREFIX_PATTERN.search(mask_matches(LENGTH_PATTERN, text), 0, mention.span[0])
-        )
+        or (mention.day and TOPIC_PREFIX_PATTERN.search(topic_text, 0, mention.span[0]))
     )
 
 
