@@ -133,6 +133,16 @@ def test_earlier_version_is_listed_when_every_row_has_changed(account):
     assert preview["splitwise"]["outdated_records"] == [{"note": "Rent", "date": "2027-01-01"}]
 
 
+def test_another_group_with_one_equal_entry_outdates_nothing(account):
+    first_group = build_splitwise_export("2027-01-01,Rent,Rent,900.00,EUR,600.00,-300.00,-300.00", BIG_SHOP)
+    second_group = build_splitwise_export("2027-01-01,Rent,Rent,90.00,EUR,60.00,-30.00,-30.00")
+    space_id = import_file(account, first_group)["target_id"]
+
+    preview = preview_file(account, second_group, space_id=space_id)
+
+    assert preview["splitwise"]["outdated_records"] == []
+
+
 def test_record_of_a_likely_match_counts_in_the_splitwise_balances(account):
     space_id = import_file(account, build_splitwise_export(BIG_SHOP))["target_id"]
 

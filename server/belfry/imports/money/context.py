@@ -123,9 +123,7 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         stored_balances = load_stored_balances(session, space, file.rows, earlier_rows)
         context = replace(context, stored_balances=stored_balances)
         outdated_records = load_outdated_records(session, space, file.rows)
-        entries = {MatchedRecord(row.description, row.date) for row in file.rows}
-        is_same_group = bool(earlier_rows) or not entries.isdisjoint(outdated_records.values())
-        if is_same_group:
+        if earlier_rows or _is_same_group(file, outdated_records):
             earlier_rates = load_earlier_rates(session, space)
             context = replace(context, outdated_records=outdated_records, earlier_rates=earlier_rates)
     mappings = select(Import.member_ids_by_name).filter_by(target_id=space.id, undone_at=None)
@@ -146,3 +144,10 @@ def load_money_context(session: Session, user: User, file: MoneyFile, space: Spa
         if isinstance(file, Statement)
         else load_splitwise_candidates(session, space, new_dates),
     )
+
+
+def _is_same_group(file: SplitwiseExport, outdated_records: Mapping[UUID, MatchedRecord]) -> bool:
+    """Return whether `file` has the description and date of most expenses in `outdated_records`."""
+    entries = {MatchedRecord(row.description, row.date) for row in file.rows}
+    expenses = {record for record in outdated_records.values() if record.note}
+    return len(expenses & entries) > len(expenses - entries)
