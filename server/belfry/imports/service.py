@@ -109,7 +109,7 @@ def _import_money(transaction: Transaction, user: User, request: ImportCreate, f
     record = _add_import(transaction, user, request, preview)
     write_money_import(transaction, record, file, preview, context)
     if isinstance(file, Statement):
-        save_layout(session, user.id, file.layout, user.base_currency)
+        save_layout(session, record, file.layout, user.base_currency)
     return record
 
 
