@@ -68,7 +68,7 @@ EXAMPLES = [
         {**SETTLEMENT, "base_version": "{settlement_id}", "version": "{new_id}"},
     ),
     Example("DELETE", "/settlements/{settlement_id}"),
-    Example("POST", "/debt-reminders", {"debtor_member_id": "{partner_member_id}", "amount": 1200}),
+    Example("POST", "/debt-reminders", {"debtor_member_id": "{debtor_member_id}", "amount": 1200}),
     Example("POST", "/bills", {"id": "{new_id}", **BILL}, creates="bill_id"),
     Example("PATCH", "/bills/{bill_id}", {**BILL, "amount": 2600}),
     Example(

@@ -113,11 +113,12 @@ class SampleRecords:
             "collaborator_id": self._create_collaborator_id,
             "completed_task_id": self._create_completed_task_id,
             "conflict_id": self._create_conflict_id,
+            "debtor_member_id": self._create_debtor_member_id,
             "default_category_id": self._create_default_category_id,
             "duplicate_member_id": self._create_duplicate_member_id,
             "export_token": self._create_export_token,
             "invitation_code": self._create_invitation_code,
-            "invitation_id": self._create_invitation_id,
+            "invitation_id": lambda: self._invitation["id"],
             "link_token": self._create_link_token,
             "mutation_id": self._create_mutation_id,
             "notification_id": self._create_notification_id,
@@ -267,6 +268,13 @@ class SampleRecords:
         with self._begin_transaction() as transaction:
             return add_user_to_space(transaction, space_id, user).id
 
+    def _create_debtor_member_id(self) -> str:
+        """Uses another space, so that no other example changes the debt."""
+        records = self.start_new_session()
+        records.values["member_id"] = records.get_value("partner_member_id")
+        records.get_value("expense_id")
+        return records.values["member_id"]
+
     def _create_duplicate_member_id(self) -> str:
         """A merge deletes this member, so it cannot be the `member_id` that other examples share."""
         return self._create_value("member_id")
@@ -280,9 +288,6 @@ class SampleRecords:
     def _create_export_token(self) -> str:
         url: str = self.send_example(money.CREATE_EXPORT).raise_for_status().json()["url"]
         return url.rpartition("/")[2]
-
-    def _create_invitation_id(self) -> str:
-        return self._invitation["id"]
 
     def _create_invitation_code(self) -> str:
         return self._invitation["url"].rpartition("/")[2]

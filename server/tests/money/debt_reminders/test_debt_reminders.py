@@ -3,7 +3,9 @@ import pytest
 
 @pytest.fixture
 def debtor_id(shared_space, runtime, other_account):
-    return shared_space.add_account(runtime, other_account).member_id
+    member_id = shared_space.add_account(runtime, other_account).member_id
+    shared_space.create_expense(6666, shared_with=[member_id])
+    return member_id
 
 
 def send_reminder(account, debtor_id):
@@ -16,6 +18,20 @@ def test_debtor_is_notified(account, other_account, debtor_id, push_sender):
     [message] = push_sender.messages
     assert message.owner_id == other_account.user.id
     assert (message.title, message.body) == ("Maya asks you to settle up", "€33.33 in Flat 4B")
+
+
+@pytest.mark.parametrize("repaid_amount", [1000, 3333])
+def test_outdated_amount_is_refused(account, other_account, shared_space, debtor_id, repaid_amount):
+    other_account.create_record(
+        "/settlements",
+        space_id=shared_space.id,
+        from_member_id=debtor_id,
+        to_member_id=shared_space.member_id,
+        amount=repaid_amount,
+        date="2027-01-08",
+    )
+
+    assert send_reminder(account, debtor_id).json()["code"] == "debt_changed"
 
 
 def test_second_reminder_within_an_hour_is_refused(account, debtor_id):

@@ -30,7 +30,7 @@ export function DebtReminderSheet({
   onClose,
 }: DebtReminderSheetProps) {
   const navigation = useNavigation();
-  const { api, platform } = useServices();
+  const { accountSync, api, platform } = useServices();
   const amountText = formatMoney(amount, space.currency);
   const contactIds = useAppSelector(contactSelectors.selectAll)
     .filter(({ name }) => name.toLowerCase() === debtor.name.toLowerCase())
@@ -41,15 +41,20 @@ export function DebtReminderSheet({
 
   async function notifyDebtor(): Promise<void> {
     try {
+      // The server checks `amount`, so it needs the queued expenses first.
+      await accountSync.syncNow();
       await api.call('post', '/debt-reminders', {
         body: { debtor_member_id: debtor.id, amount },
       });
       showToast(`Reminder sent to ${debtor.name}`);
     } catch (error) {
+      const messagesByCode: Record<string, string> = {
+        debt_changed: `Not sent. What ${debtor.name} owes you has changed.`,
+        rate_limited: `You reminded ${debtor.name} less than an hour ago.`,
+      };
       showToast(
-        error instanceof ApiError && error.code === 'rate_limited'
-          ? `You reminded ${debtor.name} less than an hour ago.`
-          : getErrorMessage(error),
+        (error instanceof ApiError && messagesByCode[error.code]) ||
+          getErrorMessage(error),
       );
     }
   }
