@@ -63,7 +63,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'They have their own account now, so only they can change this.',
   member_not_claimable:
     'Someone else has just taken that name. Choose another.',
-  message_expired: 'It waited over two hours for a connection.',
+  message_expired:
+    'It waited over two hours for a connection, or your phone’s clock is wrong.',
   network_error:
     'Belfry can’t be reached. Check your connection and try again.',
   nobody_reachable: 'Belfry can’t reach them right now, so ask them yourself.',
