@@ -8,12 +8,7 @@ import type {
 } from '@/services/api/types';
 import { MINUTE_MS, toIsoInstant } from '../time';
 import { isContactReachable } from './escalation';
-import {
-  getExpiryTime,
-  isConfirmed,
-  isOpen,
-  type Delivery,
-} from './occurrences';
+import { getExpiryTime, isOpen, type Delivery } from './occurrences';
 import {
   OWNER,
   planRemainingSteps,
@@ -199,31 +194,14 @@ function listUnansweredContacts({ deliveries }: Occurrence): Delivery[] {
   );
 }
 
-/** Returns the recipients whom a backup's alert or follow-up named at `sentAt`. */
+/** Returns the recipients whom an alert or follow-up named, or every contact if that is not cached. */
 export function listNamedRecipients(
   { deliveries }: Occurrence,
-  role: BackupDelivery['role'],
-  sentAt: number,
+  { named_delivery_ids }: Pick<Schemas['AttemptRecord'], 'named_delivery_ids'>,
 ): Delivery[] {
-  const candidates = deliveries.filter(delivery => {
-    const { is_owner, status, ended_at } = delivery;
-    if (is_owner) {
-      return false;
-    }
-    const hadEnded = ended_at !== null && Date.parse(ended_at) < sentAt;
-    return (
-      !hadEnded ||
-      status === 'exhausted' ||
-      status === 'stopped' ||
-      (role === 'follow_up' && isConfirmed(delivery))
-    );
-  });
-  const unsnoozed = candidates.filter(
-    ({ is_snoozed, attempts }) =>
-      !is_snoozed &&
-      attempts.every(({ attempted_at }) => Date.parse(attempted_at) <= sentAt),
+  return deliveries.filter(
+    ({ id, is_owner }) => named_delivery_ids?.includes(id) ?? !is_owner,
   );
-  return unsnoozed.length > 0 ? unsnoozed : candidates;
 }
 
 export function findCheckingBackup(

@@ -4,6 +4,7 @@ Backups follow the recipients who are contacts. The owner's own delivery neither
 """
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -59,22 +60,52 @@ def _delays_alert(other: Delivery, unanswered: Delivery) -> bool:
     return other.status is DeliveryStatus.ACTIVE and is_awaited
 
 
+def _filter_contacts(occurrence: Occurrence, *statuses: DeliveryStatus) -> list[Delivery]:
+    return [delivery for delivery in list_contact_deliveries(occurrence) if delivery.status in statuses]
+
+
+def _list_confirmed_contacts(occurrence: Occurrence) -> list[Delivery]:
+    return _filter_contacts(occurrence, DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED)
+
+
 def have_contacts_confirmed(occurrence: Occurrence) -> bool:
-    statuses = {delivery.status for delivery in list_contact_deliveries(occurrence)}
-    has_confirmation = not statuses.isdisjoint([DeliveryStatus.ACKNOWLEDGED, DeliveryStatus.STOPPED])
-    return has_confirmation and statuses.isdisjoint([DeliveryStatus.ACTIVE, DeliveryStatus.EXHAUSTED])
+    unconfirmed_contacts = _filter_contacts(occurrence, DeliveryStatus.ACTIVE, DeliveryStatus.EXHAUSTED)
+    return bool(_list_confirmed_contacts(occurrence)) and not unconfirmed_contacts
+
+
+def _is_named_in(attempt: Attempt, delivery: Delivery) -> bool:
+    return delivery.id in (attempt.named_delivery_ids or ())
+
+
+def was_alerted_about_all(backup: Delivery) -> bool:
+    """Return whether the alerts to `backup` have named every contact who is unanswered now."""
+    return all(
+        any(_is_named_in(alert, delivery) for alert in backup.attempts)
+        for delivery in list_unanswered_contacts(backup.occurrence)
+    )
 
 
 def is_alert_resolved(occurrence: Occurrence) -> bool:
-    """Unlike `have_contacts_confirmed`, a confirmation since the last alert waits for nobody's snooze."""
-    alert_times = [attempt.attempted_at for backup in list_backups(occurrence) for attempt in backup.attempts]
-    deliveries = list_contact_deliveries(occurrence)
-    if any(delivery.status is DeliveryStatus.EXHAUSTED for delivery in deliveries):
+    """Unlike `have_contacts_confirmed`, ignore snoozes once a contact in the last alert has confirmed."""
+    if _filter_contacts(occurrence, DeliveryStatus.EXHAUSTED):
         return False
+    alerts = [attempt for backup in list_backups(occurrence) for attempt in backup.attempts]
+    last_alert = max(alerts, key=lambda alert: alert.attempted_at, default=None)
     return have_contacts_confirmed(occurrence) or any(
-        delivery.ended_at >= max(alert_times)
-        for delivery in deliveries
-        if alert_times and delivery.ended_at and delivery.status is DeliveryStatus.ACKNOWLEDGED
+        last_alert and _is_named_in(last_alert, delivery) for delivery in _list_confirmed_contacts(occurrence)
+    )
+
+
+def list_named_deliveries(occurrence: Occurrence) -> list[Delivery]:
+    """Return the recipients whom a message or page for a backup is about now."""
+    if is_alert_resolved(occurrence):
+        return _list_confirmed_contacts(occurrence)
+    return (
+        list_unanswered_contacts(occurrence)
+        or _filter_contacts(occurrence, DeliveryStatus.EXHAUSTED)
+        or _filter_contacts(occurrence, DeliveryStatus.ACTIVE)
+        or list_contact_deliveries(occurrence)
+        or [delivery for delivery in occurrence.deliveries if not delivery.is_owner]
     )
 
 
@@ -117,33 +148,54 @@ def may_have_arrived(attempt: Attempt) -> bool:
     return attempt.skip_reason is None and attempt.failure_reason in (None, FailureReason.TIMEOUT)
 
 
-def has_retracted_follow_up(backup: Delivery) -> bool:
-    """Return whether `backup` was told of a confirmation that has been undone since."""
+def list_undone_follow_ups(occurrence: Occurrence) -> list[Delivery]:
+    unanswered_contacts = list_unanswered_contacts(occurrence)
+    return [
+        follow_up
+        for follow_up in list_follow_ups(occurrence)
+        if any(_was_announced(follow_up, delivery) for delivery in unanswered_contacts)
+    ]
+
+
+def _was_announced(follow_up: Delivery, delivery: Delivery) -> bool:
     return any(
-        delivery.role is DeliveryRole.FOLLOW_UP
-        and delivery.status is DeliveryStatus.CANCELLED
-        and delivery.contact_id == backup.contact_id
-        and any(map(may_have_arrived, delivery.attempts))
-        for delivery in backup.occurrence.backup_deliveries
+        may_have_arrived(attempt) and _is_named_in(attempt, delivery) for attempt in follow_up.attempts
+    )
+
+
+def has_retracted_follow_up(backup: Delivery, delivery: Delivery) -> bool:
+    """Return whether `backup` was told of a confirmation of `delivery` that has been undone since."""
+    return any(
+        follow_up.role is DeliveryRole.FOLLOW_UP
+        and follow_up.status is DeliveryStatus.CANCELLED
+        and follow_up.contact_id == backup.contact_id
+        and _was_announced(follow_up, delivery)
+        for follow_up in backup.occurrence.backup_deliveries
     )
 
 
 def find_follow_up_channel(backup: Delivery) -> Channel | None:
-    """Return a channel that reached `backup` after its last follow-up, preferably a written one."""
-    follow_up_times = [
-        follow_up.sequence_start_at
-        for follow_up in list_follow_ups(backup.occurrence)
-        if follow_up.contact_id == backup.contact_id and follow_up.sequence_start_at
-    ]
+    """Return the channel of an alert to `backup` that needs a follow-up, preferably a written one."""
     # The owner gets a push for every confirmation anyway.
+    alerts = [item for item in backup.attempts if item.channel is not Channel.PUSH and may_have_arrived(item)]
     channels = [
-        attempt.channel
-        for attempt in backup.attempts
-        if attempt.channel is not Channel.PUSH
-        and may_have_arrived(attempt)
-        and all(attempt.attempted_at > follow_up_time for follow_up_time in follow_up_times)
+        alert.channel
+        for alert in alerts
+        for delivery in _list_confirmed_contacts(backup.occurrence)
+        if _is_named_in(alert, delivery) and not _has_follow_up(backup, delivery, since=alert.attempted_at)
     ]
     return min(channels, key=lambda channel: channel is Channel.VOICE, default=None)
+
+
+def _has_follow_up(backup: Delivery, delivery: Delivery, since: datetime) -> bool:
+    """A follow-up without attempts counts, because it will name every confirmed contact."""
+    return any(
+        all(_is_named_in(attempt, delivery) for attempt in follow_up.attempts)
+        for follow_up in list_follow_ups(backup.occurrence)
+        if follow_up.contact_id == backup.contact_id
+        and follow_up.sequence_start_at
+        and follow_up.sequence_start_at >= since
+    )
 
 
 def preload_backup_contacts(transaction: Transaction, reminders: Sequence[Reminder]) -> None:

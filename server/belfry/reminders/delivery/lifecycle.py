@@ -231,10 +231,9 @@ def _retract_follow_ups(transaction: Transaction, occurrence: Occurrence) -> Non
     """Alert again, all at once, the backups who were told of a confirmation that has been undone."""
     if not backups.needs_backup(occurrence) or occurrence.has_expired(transaction.now):
         return
-    for follow_up in states.list_undone_follow_ups(occurrence):
+    for follow_up in backups.list_undone_follow_ups(occurrence):
         age = transaction.now - states.get_sequence_start(follow_up)
-        was_told = any(map(backups.may_have_arrived, follow_up.attempts))
-        if was_told and age <= states.LATE_ACKNOWLEDGEMENT_WINDOW and get_recipient(follow_up):
+        if age <= states.LATE_ACKNOWLEDGEMENT_WINDOW and get_recipient(follow_up):
             # The confirmation released whoever had said that they would check.
             for backup in backups.list_started_backups(occurrence, DeliveryStatus.ACKNOWLEDGED):
                 backup.sequence_start_at = None

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
+    Uuid,
     func,
     select,
     text,
@@ -236,6 +237,8 @@ class Attempt(Record):
     reply_number: Mapped[int | None]
     shared_message_id: Mapped[UUID | None]
     """The id of the first attempt of a message that carries several."""
+    named_delivery_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    """The recipients whom an alert or follow-up was about; null for a message to a recipient."""
 
     delivery: Mapped[Delivery] = relationship(viewonly=True, lazy="raise_on_sql")
 

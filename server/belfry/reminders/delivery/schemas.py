@@ -54,6 +54,7 @@ class AttemptRecord(ResponseSchema):
     failure_reason: FailureReason | None
     reply_number: int | None = None
     shared_message_id: UUID | None = None
+    named_delivery_ids: list[UUID] | None = None
 
 
 class DeliveryRecord(ResponseSchema):

@@ -126,15 +126,6 @@ def are_backups_outdated(occurrence: Occurrence) -> bool:
     )
 
 
-def list_undone_follow_ups(occurrence: Occurrence) -> list[Delivery]:
-    """A follow-up stays true if the unanswered contacts failed only after it."""
-    return [
-        follow_up
-        for follow_up in backups.list_follow_ups(occurrence)
-        if any(failed_at <= get_sequence_start(follow_up) for failed_at in _list_failure_times(occurrence))
-    ]
-
-
 def find_confirmation_time(occurrence: Occurrence) -> datetime | None:
     if occurrence.status is not OccurrenceStatus.ACKNOWLEDGED:
         return None

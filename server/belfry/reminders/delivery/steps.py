@@ -9,12 +9,19 @@ from belfry.core.protocols.channel_sender import Channel
 from belfry.core.quarantine import ALL_ROWS, RowFilter, process_due_rows
 from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.backups import preload_backup_contacts
+from belfry.reminders.delivery.backups import list_named_deliveries, preload_backup_contacts
 from belfry.reminders.delivery.claiming.claims import claim_by_delivery, claim_by_occurrence
 from belfry.reminders.delivery.claiming.groups import complete_groups
 from belfry.reminders.delivery.claiming.quarantines import abandon_delivery
 from belfry.reminders.delivery.content.messages import build_push_message
-from belfry.reminders.delivery.models import Attempt, AttemptResult, Delivery, DeliveryStatus, SkipReason
+from belfry.reminders.delivery.models import (
+    Attempt,
+    AttemptResult,
+    Delivery,
+    DeliveryRole,
+    DeliveryStatus,
+    SkipReason,
+)
 from belfry.reminders.delivery.notices.owner_notifications import warn_of_uncovered_pushes
 from belfry.reminders.delivery.push_coverage import OPEN_APP_TIMEOUT, PushCoverage
 from belfry.reminders.delivery.queries import DUE_STEPS
@@ -92,6 +99,8 @@ def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now
         attempted_at=now,
         result=result,
     )
+    if delivery.role is not DeliveryRole.RECIPIENT:
+        attempt.named_delivery_ids = [named.id for named in list_named_deliveries(delivery.occurrence)]
     delivery.attempts.append(attempt)
     return attempt
 

@@ -11,7 +11,7 @@ from belfry.reminders.delivery.actions.recipient_actions import (
     apply_recipient_action,
 )
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backups import have_contacts_confirmed, needs_backup
+from belfry.reminders.delivery.backups import have_contacts_confirmed, needs_backup, was_alerted_about_all
 from belfry.reminders.delivery.content.backup_content import build_backup_content
 from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
@@ -84,7 +84,7 @@ def apply_command(
         question = answers.list_choices(transaction, "Which one? Reply", keyword, target.open_attempts)
         return CommandResult(ReplyOutcome.AMBIGUOUS, question)
     if is_backup:
-        return _answer_as_backup(transaction, reply, target.attempts, intent)
+        return _answer_as_backup(transaction, reply, target.attempts, interpretation)
     if interpretation.is_acknowledgement and _has_partial_answer(target):
         # This "ok" may only acknowledge Belfry's list of the reminders that are still open.
         question = answers.list_choices(transaction, "To confirm, reply", keyword, attempts)
@@ -185,12 +185,15 @@ def _snooze_reminders(
 
 
 def _answer_as_backup(
-    transaction: Transaction, reply: Reply, attempts: Sequence[Attempt], intent: ReplyIntent
+    transaction: Transaction, reply: Reply, attempts: Sequence[Attempt], interpretation: Interpretation
 ) -> CommandResult | None:
     """A backup checks on a person, so the answer covers the whole message."""
-    if intent is ReplyIntent.DECLINE:
+    if interpretation.intent is ReplyIntent.DECLINE:
         _apply_action(transaction, reply, attempts, RecipientAction.DECLINE)
         return CommandResult(ReplyOutcome.UNAVAILABLE, "Thanks for telling us that you can't check.")
+    # The answer to a forwarded reply names everyone and asks for the reply number.
+    if not interpretation.numbers and not all(was_alerted_about_all(item.delivery) for item in attempts):
+        return None
     names = build_backup_content(attempts[0].delivery).names
     _apply_action(transaction, reply, attempts, RecipientAction.ACKNOWLEDGE)
     return CommandResult(ReplyOutcome.TOOK_OVER, f"Thanks for checking on {names}. We won't ask anyone else.")

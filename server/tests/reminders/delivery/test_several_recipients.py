@@ -10,8 +10,14 @@ from tests.reminders.helpers import (
     SMS_TO_MUM,
     SMS_TO_TOM,
     TOM_PHONE,
+    get_latest_occurrence,
     get_status,
 )
+
+
+def undo_confirmation(account):
+    [reply] = [item for item in account.list_records("replies") if item["outcome"] == "confirmed"]
+    account.post(f"/replies/{reply['id']}/review", {"decision": "not_done"})
 
 
 @pytest.fixture
@@ -85,6 +91,76 @@ def test_later_failure_of_another_contact_does_not_retract_a_follow_up(delivery_
     [second_alert] = delivery_driver.expect_messages("11:05", SMS_TO_TOM)
 
     assert second_alert.subject == "Maya: No answer from Mum: Tablets"
+
+
+def test_alert_records_whom_it_named(account, alert):
+    occurrence = get_latest_occurrence(account)
+
+    dad_delivery, _mum_delivery = occurrence["deliveries"]
+    [attempt] = occurrence["backup_deliveries"][0]["attempts"]
+    assert attempt["named_delivery_ids"] == [dad_delivery["id"]]
+
+
+def test_confirmation_of_a_contact_outside_the_alert_has_no_follow_up(delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "in 30 min")
+
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+
+    delivery_driver.expect_messages("09:06")
+
+
+def test_each_contact_in_an_alert_has_a_follow_up(create_shared_reminder, delivery_driver, backups):
+    create_shared_reminder(backups=backups)
+    delivery_driver.run_at("09:05")
+    delivery_driver.send_reply(DAD_PHONE, "in 30 min")
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+    delivery_driver.expect_messages("09:06", SMS_TO_TOM)
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    [follow_up] = delivery_driver.expect_messages("09:07", SMS_TO_TOM)
+    assert follow_up.subject == "Maya: Now confirmed for Dad and Mum: Tablets"
+
+
+def test_retraction_is_not_repeated_for_another_contact(account, delivery_driver, alert):
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.run_at("09:06")
+    undo_confirmation(account)
+    delivery_driver.run_at("09:07")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.run_at("09:08")
+    delivery_driver.run_at("11:00")
+
+    [second_alert] = delivery_driver.expect_messages("11:05", SMS_TO_TOM)
+
+    assert second_alert.subject == "Maya: No answer from Mum: Tablets"
+
+
+def test_alert_omits_a_contact_who_was_paused_since(
+    account, create_shared_reminder, delivery_driver, backups, mum_id
+):
+    create_shared_reminder(backups=backups)
+    delivery_driver.run_at("09:05")
+
+    account.post(f"/contacts/{mum_id}/pause", {"until": None})
+
+    [call] = delivery_driver.expect_messages("09:10", CALL_TO_TOM)
+    assert call.reminder.backup.names == "Dad"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_answer"),
+    [("OK", "OK 1 to check on Dad and Mum"), ("OK 1", "Thanks for checking on Dad and Mum")],
+)
+def test_checking_on_a_contact_outside_the_alert_needs_the_reply_number(
+    account, create_shared_reminder, delivery_driver, backups, text, expected_answer
+):
+    create_shared_reminder(backups=backups)
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+    undo_confirmation(account)
+
+    assert expected_answer in delivery_driver.send_reply(TOM_PHONE, text)
 
 
 def test_making_one_answer_enough_applies_an_earlier_confirmation(

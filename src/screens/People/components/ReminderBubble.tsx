@@ -59,7 +59,7 @@ function getBackupHeading({
     return null;
   }
   const names = formatNames(
-    listNamedRecipients(occurrence, role, Date.parse(attempt.attempted_at)).map(
+    listNamedRecipients(occurrence, attempt).map(
       delivery => delivery.recipient_name,
     ),
   );

@@ -37,15 +37,9 @@ def acknowledge_occurrence(transaction: Transaction, reminder: Reminder, request
 
 def backdate_confirmation(occurrence: Occurrence, deliveries: list[Delivery], saved_at: datetime) -> None:
     """End those of `deliveries` that are now confirmed at `saved_at`."""
-    confirmed_deliveries = [item for item in deliveries if item.status in states.CONFIRMED_STATUSES]
-    times = [saved_at]
-    if not all(delivery.is_owner for delivery in confirmed_deliveries):
-        # The app derives from `ended_at` which contacts an alert to a backup named.
-        times += [
-            attempt.attempted_at for backup in occurrence.backup_deliveries for attempt in backup.attempts
-        ]
-    for delivery in confirmed_deliveries:
-        delivery.ended_at = max(times)
+    for delivery in deliveries:
+        if delivery.status in states.CONFIRMED_STATUSES:
+            delivery.ended_at = saved_at
     occurrence.acknowledged_at = states.find_confirmation_time(occurrence)
 
 

@@ -3,14 +3,10 @@
 from babel.lists import format_list
 
 from belfry.core.protocols.channel_sender import BackupContent, BackupReason
-from belfry.reminders.delivery.backups import (
-    has_retracted_follow_up,
-    is_alert_resolved,
-    list_contact_deliveries,
-)
+from belfry.reminders.delivery.backups import has_retracted_follow_up, list_named_deliveries
 from belfry.reminders.delivery.models import Delivery, DeliveryRole, DeliveryStatus
 from belfry.reminders.delivery.rows import AnyDelivery, DeliveryRow
-from belfry.reminders.delivery.states import CONFIRMED_STATUSES, was_recipient_asked
+from belfry.reminders.delivery.states import was_recipient_asked
 
 MAX_LISTED_NAMES = 3
 
@@ -22,18 +18,8 @@ def find_backup_content(delivery: AnyDelivery) -> BackupContent | None:
 
 
 def build_backup_content(backup: Delivery) -> BackupContent:
-    deliveries = list_contact_deliveries(backup.occurrence)
-    unanswered_deliveries = [
-        delivery for delivery in deliveries if delivery.status is DeliveryStatus.EXHAUSTED
-    ]
-    active_deliveries = [delivery for delivery in deliveries if delivery.status is DeliveryStatus.ACTIVE]
-    named_deliveries = (
-        unanswered_deliveries
-        or ([] if is_alert_resolved(backup.occurrence) else active_deliveries)
-        or [delivery for delivery in deliveries if delivery.status in CONFIRMED_STATUSES]
-        or deliveries
-        or [delivery for delivery in backup.occurrence.deliveries if not delivery.is_owner]
-    )
+    named_deliveries = list_named_deliveries(backup.occurrence)
+    unanswered_deliveries = [item for item in named_deliveries if item.status is DeliveryStatus.EXHAUSTED]
     contacts = [delivery.contact for delivery in unanswered_deliveries[:MAX_LISTED_NAMES] if delivery.contact]
     return BackupContent(
         names=format_names([delivery.recipient_name for delivery in named_deliveries]),
@@ -44,7 +30,7 @@ def build_backup_content(backup: Delivery) -> BackupContent:
 
 
 def _get_backup_reason(backup: Delivery, deliveries: list[Delivery]) -> BackupReason:
-    if has_retracted_follow_up(backup):
+    if all(has_retracted_follow_up(backup, delivery) for delivery in deliveries):
         return BackupReason.RETRACTION
     asked_count = sum(map(was_recipient_asked, deliveries))
     if asked_count == len(deliveries):
