@@ -4,6 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, exists, func, select
+from sqlalchemy.orm import aliased
 
 from belfry.contacts.models import Contact
 from belfry.core.protocols.channel_sender import Channel
@@ -122,8 +123,12 @@ def _clear_answer(transaction: Transaction, contact: Contact, row: Attendance) -
 def _find_misdirected_deliveries(
     transaction: Transaction, *conditions: ColumnElement[bool]
 ) -> set[tuple[UUID, UUID]]:
-    """Return `(reminder_id, contact_id)` of the deliveries that reached only a replaced address."""
+    """Return `(reminder_id, contact_id)` of the deliveries that were last tried at a replaced address."""
     current_address = case((Attempt.channel == Channel.EMAIL, Contact.email), else_=Contact.phone)
+    retry = aliased(Attempt)
+    is_retried = exists().where(
+        retry.delivery_id == Attempt.delivery_id, retry.channel == Attempt.channel, retry.step > Attempt.step
+    )
     query = (
         select(Occurrence.reminder_id, Contact.id)
         .join(Reminder, Reminder.id == Occurrence.reminder_id)
@@ -132,7 +137,7 @@ def _find_misdirected_deliveries(
         .join(Attempt, Attempt.delivery_id == Delivery.id)
         .where(*conditions)
         .group_by(Occurrence.reminder_id, Contact.id)
-        .having(func.bool_or(Attempt.address.is_distinct_from(current_address)))
+        .having(func.bool_or(Attempt.address.is_distinct_from(current_address) & ~is_retried))
         .having(func.count().filter(Attempt.address == current_address, MAY_HAVE_ARRIVED) == 0)
     )
     return set(transaction.session.execute(query))

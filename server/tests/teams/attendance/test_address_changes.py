@@ -150,6 +150,34 @@ def test_failed_cancellation_is_sent_again_on_a_later_day(delivery_driver, sent_
 
 
 @pytest.mark.usefixtures("sent_cancellation")
+def test_unreachable_contact_is_not_reported_again_after_a_zone_change(
+    account, delivery_driver, push_sender, ana_id
+):
+    account.patch(f"/contacts/{ana_id}", {"phone": None, "email": ANA_EMAIL})
+    delivery_driver.run_at("09:02")
+
+    account.patch(f"/contacts/{ana_id}", {"time_zone": "Europe/Paris"})
+    delivery_driver.run_at("09:03")
+
+    assert [message.title for message in push_sender.messages] == ["Ana couldn't be reached"]
+
+
+@pytest.mark.usefixtures("sent_cancellation")
+def test_zone_change_does_not_retry_a_cancellation_that_failed_at_the_new_number(
+    account, delivery_driver, ana_id, correct_number
+):
+    correct_number()
+    [cancellation] = delivery_driver.run_at("09:02")
+    delivery_driver.send_receipt(cancellation, is_delivered=False)
+    delivery_driver.run_at("09:03")
+    delivery_driver.expect_messages("09:04", ("email", "maya@example.com"))
+
+    account.patch(f"/contacts/{ana_id}", {"time_zone": "Europe/Paris"})
+
+    delivery_driver.expect_messages("09:05")
+
+
+@pytest.mark.usefixtures("sent_cancellation")
 def test_cancellation_of_a_past_date_is_not_sent_again(delivery_driver, correct_number):
     delivery_driver.run_at("2027-01-15T18:00:00Z")
 
