@@ -12,11 +12,12 @@ import {
   isConfirmed,
   type Delivery,
 } from '@/domain/reminders/occurrences';
+import { getLocalDate } from '@/domain/time';
 import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRepliesByDeliveryId } from '@/redux/messages/messages';
 import type { Occurrence } from '@/services/api/types';
-import { formatTime } from '@/text/dates';
+import { formatDate, formatTime } from '@/text/dates';
 import {
   CHANNEL_TEXTS,
   describeAcknowledgement,
@@ -88,7 +89,11 @@ export function DeliveryLog({
     <View>
       {sortByNumber(rows, row => Date.parse(row.instant)).map(
         ({ id, instant, ...row }) => (
-          <ListRow key={id} {...row} detail={<LogTime instant={instant} />} />
+          <ListRow
+            key={id}
+            {...row}
+            detail={<LogTime occurrence={occurrence} instant={instant} />}
+          />
         ),
       )}
       {isRecipient &&
@@ -107,7 +112,7 @@ export function DeliveryLog({
                 tone="neutral"
               />
             }
-            detail={<LogTime instant={step.dueAt} />}
+            detail={<LogTime occurrence={occurrence} instant={step.dueAt} />}
           />
         ))}
       {!isRecipient &&
@@ -121,7 +126,9 @@ export function DeliveryLog({
                 : undefined
             }
             leading={<IconTile icon={UserCheck} tone="purple" />}
-            detail={<LogTime instant={delivery.ended_at} />}
+            detail={
+              <LogTime occurrence={occurrence} instant={delivery.ended_at} />
+            }
           />
         )}
       {isRecipient && isConfirmed(delivery) && delivery.ended_at && (
@@ -133,7 +140,9 @@ export function DeliveryLog({
               : describeAcknowledgement(delivery)
           }
           leading={<IconTile icon={CircleCheck} tone="green" />}
-          detail={<LogTime instant={delivery.ended_at} />}
+          detail={
+            <LogTime occurrence={occurrence} instant={delivery.ended_at} />
+          }
         />
       )}
     </View>
@@ -149,10 +158,20 @@ function describeFirstStep(occurrence: Occurrence, delivery: Delivery): string {
     : 'Next, if there is no answer';
 }
 
-export function LogTime({ instant }: { instant: string | number }) {
+/** Includes the date of `instant` if `occurrence` is scheduled for another one. */
+export function LogTime({
+  occurrence,
+  instant,
+}: {
+  occurrence: Occurrence;
+  instant: string | number;
+}) {
+  const date = getLocalDate(new Date(instant).getTime());
+  const scheduledDate = getLocalDate(Date.parse(occurrence.scheduled_at));
+  const time = formatTime(instant);
   return (
     <Text variant="caption" color="muted" isTabular>
-      {formatTime(instant)}
+      {date === scheduledDate ? time : `${formatDate(date)}, ${time}`}
     </Text>
   );
 }

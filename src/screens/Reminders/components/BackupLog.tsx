@@ -56,7 +56,9 @@ export function BackupLog({ occurrence }: { occurrence: Occurrence }) {
               title={getBackupTitle(contactId, contactsById)}
               subtitle={describeBackupSteps(steps)}
               leading={<IconTile icon={UsersRound} tone="neutral" />}
-              detail={<LogTime instant={steps[0]!.dueAt} />}
+              detail={
+                <LogTime occurrence={occurrence} instant={steps[0]!.dueAt} />
+              }
             />
           ))}
         </View>
