@@ -9,6 +9,7 @@ import {
   removeUndoneMutations,
 } from '@/redux/sync/obsoleteMutations';
 import { hasRestoredReminder } from '@/redux/sync/restoredReminders';
+import { splitBlockedMutations } from '@/redux/sync/splitMutations';
 import type { Mutation, Write } from '@/redux/sync/writes';
 import type { Channel, EntityName, Schemas } from '@/services/api/types';
 import {
@@ -127,7 +128,7 @@ function getMutations(state: CacheState): Mutation[] {
   return original(state)!.mutations;
 }
 
-/** Leaves out the blocked mutations that later ones have made obsolete. */
+/** Leaves out the blocked mutations that later ones have made obsolete, and splits the partly blocked ones. */
 function setMutations(state: CacheState, queue: Mutation[]): void {
   const mutations = removeUndoneMutations(queue);
   const successorIds = findSupersededMutations(mutations);
@@ -136,7 +137,9 @@ function setMutations(state: CacheState, queue: Mutation[]): void {
       mutation,
     );
   }
-  state.mutations = mutations.filter(({ id }) => !successorIds.has(id));
+  state.mutations = splitBlockedMutations(
+    mutations.filter(({ id }) => !successorIds.has(id)),
+  );
 }
 
 function releaseMutation(mutation: Mutation): Mutation {
@@ -254,7 +257,9 @@ export const cacheSlice = createSlice({
       if (state.lastUndoneId === undo.undoneId) {
         return;
       }
-      const mutations = getMutations(state).map(releaseMutation);
+      const mutations = getMutations(state)
+        .filter(({ parentId }) => parentId !== undo.undoneId)
+        .map(releaseMutation);
       const last = mutations.at(-1);
       const isUnsent = last?.id === undo.undoneId && last?.status === 'pending';
       state.lastUndoneId = undo.undoneId;

@@ -6,7 +6,11 @@ import {
   type OccurrenceTarget,
 } from './occurrences';
 import type { AppThunk } from '@/app/store';
-import { makeUndoable, type UndoWrite } from '@/redux/sync/writeQueue';
+import {
+  makeSplittable,
+  makeUndoable,
+  type UndoWrite,
+} from '@/redux/sync/writeQueue';
 import { completeTask } from '@/redux/tasks/taskCompletion';
 
 /** Acknowledges the occurrence, and completes the task, checks off the habit or pays the bill that it is for. */
@@ -38,7 +42,9 @@ export function confirmOccurrence(
 export function confirmOccurrences(
   targets: OccurrenceTarget[],
 ): AppThunk<UndoWrite | undefined> {
-  return makeUndoable(dispatch =>
-    targets.forEach(target => dispatch(confirmOccurrence(target))),
+  return makeUndoable(
+    makeSplittable(dispatch =>
+      targets.forEach(target => dispatch(confirmOccurrence(target))),
+    ),
   );
 }

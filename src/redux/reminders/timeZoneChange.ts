@@ -12,6 +12,7 @@ import {
   type Task,
 } from '@/domain/tasks/task';
 import { fromWallClock, toIsoInstant, toWallClock } from '@/domain/time';
+import { makeSplittable } from '@/redux/sync/writeQueue';
 import { taskSelectors, updateTask } from '@/redux/tasks/tasks';
 import { selectTasksById } from '@/redux/tasks/taskSelectors';
 import type { Contact, Occurrence, Reminder, User } from '@/services/api/types';
@@ -59,7 +60,7 @@ export const selectMovableReminders = createSelector(
 
 /** Sets the account's zone, and moves the user's own repeats, leads and open tasks to the same wall-clock time in it. */
 export function moveToTimeZone(user: User, timeZone: string): AppThunk {
-  return (dispatch, getState) => {
+  return makeSplittable((dispatch, getState) => {
     dispatch(updateAccount(user, { time_zone: timeZone }));
     for (const task of taskSelectors.selectAll(getState())) {
       if (task.due_at && !task.done_at) {
@@ -87,7 +88,7 @@ export function moveToTimeZone(user: User, timeZone: string): AppThunk {
           : moveReminderToTimeZone(reminder, timeZone),
       );
     }
-  };
+  });
 }
 
 /** Gives `reminder` the same wall-clock time in `timeZone`. */

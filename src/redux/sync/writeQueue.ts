@@ -43,6 +43,18 @@ export function groupWrites<Result>(
   return () => dispatchActions();
 }
 
+/** Dispatches `action`, and sets `isSplittable` on the mutations that it adds. */
+export function makeSplittable(action: AppThunk): AppThunk {
+  return (dispatch, getState) => {
+    const earlierIds = new Set(selectMutations(getState()).map(({ id }) => id));
+    dispatch(action);
+    const updates = selectMutations(getState())
+      .filter(({ id }) => !earlierIds.has(id))
+      .map(({ id }) => ({ id, isSplittable: true }));
+    dispatch(mutationsUpdated(updates));
+  };
+}
+
 export function queueUndoableWrite(write: Write): AppThunk<UndoWrite> {
   return dispatch => {
     dispatch(queueWrite(write));

@@ -58,6 +58,10 @@ export interface Mutation {
   isUndoable?: boolean;
   /** The mutation that this one undoes. */
   undoneId?: string;
+  /** True if the writes are about independent records, so that a blocked one need not block the others. */
+  isSplittable?: boolean;
+  /** The mutation that this one was split from, whose Undo removes it. */
+  parentId?: string;
 }
 
 export function listChanges({ writes }: Mutation): RecordChange[] {

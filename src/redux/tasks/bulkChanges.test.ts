@@ -1,5 +1,6 @@
-import type { AppStore } from '@/app/store';
+import type { AppStore, AppThunk } from '@/app/store';
 import { moveDueToDate } from '@/domain/tasks/task';
+import { mutationDiscarded } from '@/redux/cache/cacheSlice';
 import { reminderSelectors } from '@/redux/reminders/reminders';
 import {
   listSendableMutations,
@@ -12,8 +13,8 @@ import { createTestStore, rejectFirstMutation } from '@/testing/store';
 import {
   completeTasks,
   deleteTasks,
-  dispatchBulkAction,
   updateTasks,
+  type BulkAction,
 } from './bulkChanges';
 import { completeTask } from './taskCompletion';
 import { createTask, taskSelectors, updateTask } from './tasks';
@@ -108,53 +109,98 @@ test('a rejected bulk change is reverted', () => {
   expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
 });
 
-describe('a selection that includes a task with a rejected save', () => {
-  const savedTask = buildTask({ due_date: '2027-01-04' });
-  const rejectedTask = buildTask({ due_date: '2027-01-04' });
-  const ids = [savedTask.id, rejectedTask.id];
+test('a bulk change that includes a task with an unsent edit is one mutation', () => {
+  const tasks = [buildTask(), buildTask()];
+  const store = createTestStore({ tasks });
+  store.dispatch(updateTask(tasks[0]!.id, { title: 'Edited' }));
 
-  function createStoreWithRejectedEdit() {
-    const store = createTestStore({ tasks: [savedTask, rejectedTask] });
-    store.dispatch(updateTask(rejectedTask.id, { title: 'Bins' }));
-    rejectFirstMutation(store);
-    return store;
-  }
+  store.dispatch(rescheduleTasks(tasks.map(task => task.id)));
 
-  function listSendableBodies(store: AppStore) {
-    return listSendableMutations(selectMutations(store.getState())).flatMap(
-      ({ writes }) => writes.map(write => write.request.body),
-    );
-  }
-
-  test('completes the other tasks at once', () => {
-    const store = createTestStore({ tasks: [savedTask] });
-    store.dispatch(createTask({ id: rejectedTask.id, title: 'Bins' }));
-    rejectFirstMutation(store);
-
-    dispatchBulkAction(store, ids, completeTasks);
-
-    expect(listSendableBodies(store)).toMatchObject([
-      { completions: [{ id: savedTask.id }] },
-    ]);
-  });
-
-  test('moves the other tasks at once', () => {
-    const store = createStoreWithRejectedEdit();
-
-    dispatchBulkAction(store, ids, rescheduleTasks);
-
-    expect(listSendableBodies(store)).toMatchObject([
-      { updates: [{ id: savedTask.id }] },
-    ]);
-  });
-
-  test('has one Undo', () => {
-    const store = createStoreWithRejectedEdit();
-
-    dispatchBulkAction(store, ids, rescheduleTasks)!();
-
-    expect(
-      ids.map(id => taskSelectors.selectById(store.getState(), id)?.due_date),
-    ).toEqual(['2027-01-04', '2027-01-04']);
-  });
+  expect(selectMutations(store.getState()).slice(1)).toHaveLength(1);
 });
+
+describe.each(['before', 'after'])(
+  'a selected task whose save is rejected %s the bulk change',
+  order => {
+    const savedTask = buildTask({ due_date: '2027-01-04' });
+    const rejectedTask = buildTask({ due_date: '2027-01-04' });
+    const ids = [savedTask.id, rejectedTask.id];
+    const edit = updateTask(rejectedTask.id, { title: 'Bins' });
+    const creation = createTask({ id: rejectedTask.id, title: 'Bins' });
+
+    function dispatchAfterRejectedSave(
+      store: AppStore,
+      save: AppThunk<unknown>,
+      action: BulkAction,
+    ) {
+      store.dispatch(save);
+      if (order === 'before') {
+        rejectFirstMutation(store);
+        return store.dispatch(action);
+      }
+      const undo = store.dispatch(action);
+      rejectFirstMutation(store);
+      return undo;
+    }
+
+    function listSendableBodies(store: AppStore) {
+      return listSendableMutations(selectMutations(store.getState())).flatMap(
+        ({ writes }) => writes.map(write => write.request.body),
+      );
+    }
+
+    test('does not block the completion of the other tasks', () => {
+      const store = createTestStore({ tasks: [savedTask] });
+
+      dispatchAfterRejectedSave(store, creation, completeTasks(ids));
+
+      expect(listSendableBodies(store)).toMatchObject([
+        { completions: [{ id: savedTask.id }] },
+      ]);
+    });
+
+    test('does not block the move of the other tasks', () => {
+      const store = createTestStore({ tasks: [savedTask, rejectedTask] });
+
+      dispatchAfterRejectedSave(store, edit, rescheduleTasks(ids));
+
+      expect(listSendableBodies(store)).toMatchObject([
+        { updates: [{ id: savedTask.id }] },
+      ]);
+    });
+
+    test('does not block the deletion of the other tasks', () => {
+      const store = createTestStore({ tasks: [savedTask] });
+
+      dispatchAfterRejectedSave(store, creation, deleteTasks(ids));
+
+      expect(listSendableBodies(store)).toContainEqual({
+        deleted_ids: [savedTask.id],
+      });
+    });
+
+    test('is discarded without the move of the other tasks', () => {
+      const store = createTestStore({ tasks: [savedTask] });
+      dispatchAfterRejectedSave(store, creation, rescheduleTasks(ids));
+
+      store.dispatch(
+        mutationDiscarded(selectMutations(store.getState())[0]!.id),
+      );
+
+      expect(taskSelectors.selectAll(store.getState())).toMatchObject([
+        { due_date: '2027-01-09' },
+      ]);
+    });
+
+    test('shares one Undo with the other tasks', () => {
+      const store = createTestStore({ tasks: [savedTask, rejectedTask] });
+      const undo = dispatchAfterRejectedSave(store, edit, rescheduleTasks(ids));
+
+      undo!();
+
+      expect(
+        ids.map(id => taskSelectors.selectById(store.getState(), id)?.due_date),
+      ).toEqual(['2027-01-04', '2027-01-04']);
+    });
+  },
+);

@@ -1,16 +1,22 @@
-// Each action is one write, whatever the number of tasks, so the store and the queue change once.
-import type { AppStore, AppThunk, RootState } from '@/app/store';
+// Tasks share a write, whatever their number, so the store and the queue do not change once per task.
+import type { AppThunk, RootState } from '@/app/store';
 import { groupBy } from '@/domain/collections';
 import { createTaskSource } from '@/domain/reminders/reminderSource';
 import type { Task } from '@/domain/tasks/task';
 import { listSourceChanges } from '@/redux/reminders/sourceReminders';
 import { pickChangedFields } from '@/redux/sync/entityWrites';
 import {
-  queueUndoableWrite,
-  selectUnsentMutation,
+  makeSplittable,
+  makeUndoable,
+  queueWrite,
+  selectUnsentMutations,
   type UndoWrite,
 } from '@/redux/sync/writeQueue';
-import type { RecordChange } from '@/redux/sync/writes';
+import {
+  listChanges,
+  type RecordChange,
+  type Write,
+} from '@/redux/sync/writes';
 import { buildRequest } from '@/services/api/requests';
 import type { Schemas } from '@/services/api/types';
 import { formatCount } from '@/text/phrases';
@@ -31,22 +37,6 @@ interface PlannedChange {
   relatedChanges: RecordChange[];
 }
 
-/** Gives the tasks with a rejected save a mutation of their own, so that the other tasks do not wait for them. */
-export function dispatchBulkAction(
-  store: AppStore,
-  ids: string[],
-  createAction: (ids: string[]) => BulkAction,
-): UndoWrite | undefined {
-  const idGroups = groupBy(
-    ids,
-    id => selectUnsentMutation(store.getState(), id)?.status === 'rejected',
-  );
-  const undos = [...idGroups.values()].flatMap(
-    groupIds => store.dispatch(createAction(groupIds)) ?? [],
-  );
-  return undos.length > 0 ? () => undos.forEach(undo => undo()) : undefined;
-}
-
 export function updateTasks(
   ids: string[],
   getFields: (task: Task) => TaskDraft,
@@ -64,7 +54,9 @@ export function updateTasks(
       )
       .filter(({ body }) => Object.keys(body.changes).length > 0);
     return dispatch(
-      queueBulkChange({ updates: plans.map(({ body }) => body) }, plans),
+      queueBulkChange(plans, group => ({
+        updates: group.map(({ body }) => body),
+      })),
     );
   };
 }
@@ -77,11 +69,14 @@ export function completeTasks(ids: string[]): BulkAction {
       .map(task =>
         planCompletion(getState(), task, platform.clock.now(), timeZone),
       );
-    const completions = plans.map(({ body, change }) => ({
-      ...body,
-      id: change.id,
-    }));
-    return dispatch(queueBulkChange({ completions }, plans));
+    return dispatch(
+      queueBulkChange(plans, group => ({
+        completions: group.map(({ body, change }) => ({
+          ...body,
+          id: change.id,
+        })),
+      })),
+    );
   };
 }
 
@@ -91,7 +86,11 @@ export function deleteTasks(ids: string[]): BulkAction {
       change: { entity: 'tasks', id, kind: 'delete' },
       relatedChanges: listCascadedDeletions(getState(), id),
     }));
-    return dispatch(queueBulkChange({ deleted_ids: ids }, plans));
+    return dispatch(
+      queueBulkChange(plans, group => ({
+        deleted_ids: group.map(({ change }) => change.id),
+      })),
+    );
   };
 }
 
@@ -120,15 +119,42 @@ function planUpdate(
   };
 }
 
-function queueBulkChange(
+/** Groups `plans` by their task's last unsent save, so that `splitBlockedMutations` can isolate its rejection. */
+function groupByUnsentSave<Plan extends PlannedChange>(
+  state: RootState,
+  plans: Plan[],
+): Plan[][] {
+  const saveIds = new Map(
+    selectUnsentMutations(state)
+      .filter(({ writes }) => !writes.some(write => write.targetCount))
+      .flatMap(save =>
+        listChanges(save).map(({ id }) => [id, save.id] as const),
+      ),
+  );
+  return [...groupBy(plans, plan => saveIds.get(plan.change.id)).values()];
+}
+
+function queueBulkChange<Plan extends PlannedChange>(
+  plans: Plan[],
+  buildBody: (group: Plan[]) => Schemas['BulkTaskChange'],
+): BulkAction {
+  return makeUndoable(
+    makeSplittable((dispatch, getState) => {
+      const label = formatCount(plans.length, 'task');
+      for (const group of groupByUnsentSave(getState(), plans)) {
+        dispatch(queueWrite(buildBulkWrite(label, buildBody(group), group)));
+      }
+    }),
+  );
+}
+
+function buildBulkWrite(
+  label: string,
   body: Schemas['BulkTaskChange'],
   plans: PlannedChange[],
-): BulkAction {
-  if (plans.length === 0) {
-    return () => undefined;
-  }
-  return queueUndoableWrite({
-    label: formatCount(plans.length, 'task'),
+): Write {
+  return {
+    label,
     request: buildRequest('post', '/tasks/bulk-change', { body }),
     changes: [
       ...plans.map(plan => plan.change),
@@ -137,5 +163,5 @@ function queueBulkChange(
     targetCount: plans.length,
     orderKey: body.completions ? 'completion' : undefined,
     hasNoEditor: true,
-  });
+  };
 }

@@ -12,8 +12,8 @@ import {
 } from '@/components';
 import { moveDueToDate, type Task } from '@/domain/tasks/task';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useServices } from '@/hooks/useServices';
-import { dispatchBulkAction, updateTasks } from '@/redux/tasks/bulkChanges';
+import { useAppDispatch } from '@/hooks/useStore';
+import { updateTasks } from '@/redux/tasks/bulkChanges';
 import { formatDate, formatDateInSentence } from '@/text/dates';
 import { formatCount } from '@/text/phrases';
 import { formatTaskNames, listDuePresets } from '@/text/planner/tasks';
@@ -37,17 +37,18 @@ export function RescheduleSheet({
   onRescheduled,
   onClose,
 }: RescheduleSheetProps) {
-  const { store } = useServices();
+  const dispatch = useAppDispatch();
   const datePicker = useDisclosure();
 
   function moveToDate(date: string): void {
     onClose();
     showToast(
       `${formatTaskNames(tasks)} moved to ${formatDateInSentence(date, today)}`,
-      dispatchBulkAction(
-        store,
-        tasks.map(task => task.id),
-        ids => updateTasks(ids, task => moveDueToDate(task, date)),
+      dispatch(
+        updateTasks(
+          tasks.map(task => task.id),
+          task => moveDueToDate(task, date),
+        ),
       ),
     );
     onRescheduled?.();

@@ -23,11 +23,10 @@ import {
   type TaskPriority,
 } from '@/domain/tasks/task';
 import { useBottomInset } from '@/hooks/layout/useBottomInset';
-import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
 import {
   completeTasks,
   deleteTasks,
-  dispatchBulkAction,
   updateTasks,
   type BulkAction,
 } from '@/redux/tasks/bulkChanges';
@@ -54,27 +53,24 @@ export function SelectionBar({
   today,
 }: SelectionBarProps) {
   const styles = useStyles();
-  const { store } = useServices();
+  const dispatch = useAppDispatch();
   const [openSheet, setOpenSheet] = useState<'date' | 'list' | 'priority'>();
   const closeSheet = () => setOpenSheet(undefined);
   const openTasks = tasks.filter(task => !task.done_at);
   const taskNames = formatTaskNames(tasks);
+  const ids = tasks.map(task => task.id);
 
   // A toast has the same position, and would cover the bar.
   useEffect(hideToast, []);
 
-  function applyAction(
-    createAction: (ids: string[]) => BulkAction,
-    message: string,
-  ): void {
-    const ids = tasks.map(task => task.id);
-    showToast(message, dispatchBulkAction(store, ids, createAction));
+  function applyAction(action: BulkAction, message: string): void {
+    showToast(message, dispatch(action));
     endSelection();
   }
 
   function moveToList(list: TaskList | undefined): void {
     applyAction(
-      ids => updateTasks(ids, () => ({ list_id: list?.id ?? null })),
+      updateTasks(ids, () => ({ list_id: list?.id ?? null })),
       list
         ? `${taskNames} moved to ${list.name}`
         : `${taskNames} no longer in a list`,
@@ -83,7 +79,7 @@ export function SelectionBar({
 
   function setPriority(priority: TaskPriority | undefined): void {
     applyAction(
-      ids => updateTasks(ids, () => ({ priority })),
+      updateTasks(ids, () => ({ priority })),
       `${taskNames} set to ${priority} priority`,
     );
   }
@@ -99,7 +95,7 @@ export function SelectionBar({
         label="Done"
         disabled={openTasks.length === 0}
         onPress={() =>
-          applyAction(completeTasks, `${formatTaskNames(openTasks)} done`)
+          applyAction(completeTasks(ids), `${formatTaskNames(openTasks)} done`)
         }
       />
       <BarAction
@@ -125,7 +121,7 @@ export function SelectionBar({
         label="Delete"
         color="danger"
         disabled={tasks.length === 0}
-        onPress={() => applyAction(deleteTasks, `${taskNames} deleted`)}
+        onPress={() => applyAction(deleteTasks(ids), `${taskNames} deleted`)}
       />
       {openSheet === 'date' && (
         <RescheduleSheet
