@@ -63,7 +63,6 @@ export function createPlannedOccurrence(
       is_owner: contactId === null,
       contact_id: contactId,
       recipient_name: '',
-      is_snoozed: false,
       attempts: [],
       ...getFirstStep(reminder, contactId === null, scheduledAt),
     })),
@@ -209,6 +208,7 @@ function getFirstStep(reminder: Reminder, isOwner: boolean, dueAt: number) {
     due_at: toIsoInstant(dueAt),
     next_channel: nextChannel,
     later_channels: laterChannels,
+    is_snoozed: false,
     ended_at: null,
     acknowledgement_method: null,
   } as const;
