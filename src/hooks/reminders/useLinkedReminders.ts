@@ -60,10 +60,17 @@ export function useLinkedReminders(
       source: { ...source, leads: timings.filter(isLead) },
     };
     const occurrences = occurrencesByReminderId.get(saved.id) ?? [];
-    const restartTimes = listChangeableOccurrences(occurrences, now)
-      .flatMap(occurrence => predictAlignment(occurrence, saved, now) ?? [])
-      .filter(({ status }) => status === 'scheduled')
-      .map(getDueTime);
+    const restartTimes = listChangeableOccurrences(occurrences, now).flatMap(
+      occurrence => {
+        const aligned = predictAlignment(occurrence, saved, now);
+        const startsAtOnce =
+          aligned?.status === 'sending' &&
+          aligned.scheduled_at !== occurrence.scheduled_at;
+        return aligned?.status === 'scheduled' || startsAtOnce
+          ? getDueTime(aligned)
+          : [];
+      },
+    );
     return [
       ...restartTimes,
       findNextOccurrence(saved, occurrences, now)?.scheduledAt ?? Infinity,
