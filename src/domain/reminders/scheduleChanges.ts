@@ -12,7 +12,11 @@ import {
   predictRestart,
   predictSkip,
 } from './occurrences';
-import { findDueTimeFrom, findPlannedOccurrence } from './schedule';
+import {
+  findDueTimeFrom,
+  findPlannedOccurrence,
+  findPlannedOccurrenceFrom,
+} from './schedule';
 
 /** From the start of a local date in the easternmost zone to its end in the westernmost. */
 const MAX_TIME_CHANGE_MS = 50 * HOUR_MS;
@@ -46,19 +50,20 @@ export function predictAlignment(
   ) {
     return predictWithdrawal(occurrence, now);
   }
-  const isReopened = isConfirmationObsolete(occurrence, reminder, isMoved);
-  if (
-    planned &&
-    scheduledAt > now &&
-    (isReopened || (reminder.lead && isWithdrawn(occurrence, now)))
-  ) {
+  const isReopened =
+    scheduledAt > now && isConfirmationObsolete(occurrence, reminder, isMoved);
+  const hasSourceReturned =
+    reminder.lead &&
+    isWithdrawn(occurrence, now) &&
+    (scheduledAt > now || isNextPlanned(occurrence, reminder));
+  if (planned && (isReopened || hasSourceReturned)) {
     if (isReopened && !hasAttempts(occurrence)) {
       return null;
     }
     return {
       ...createPlannedOccurrence(reminder, planned),
       id: occurrence.id,
-      status: 'scheduled',
+      status: scheduledAt > now ? 'scheduled' : 'sending',
     };
   }
   const aligned = { ...occurrence };
@@ -100,6 +105,12 @@ function predictWithdrawal(
 /** Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns. */
 function isWithdrawn(occurrence: Occurrence, now: number): boolean {
   return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
+}
+
+/** Also true for a lead that has passed while its source is ahead, which is due at once. */
+function isNextPlanned(occurrence: Occurrence, reminder: Reminder): boolean {
+  const next = findPlannedOccurrenceFrom(reminder, Date.parse(reminder.due_at));
+  return next?.key.local_date === occurrence.local_date;
 }
 
 /** Returns whether a confirmed event has moved, or only the owner confirmed an open task or habit day. */

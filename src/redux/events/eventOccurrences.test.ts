@@ -21,7 +21,7 @@ import {
   TEST_NOW,
 } from '@/testing/store';
 import { deleteOccurrences, updateOccurrences } from './eventOccurrences';
-import { eventSelectors } from './events';
+import { eventSelectors, updateEvent } from './events';
 import { occurrenceSelectors } from '@/redux/reminders/occurrences';
 import { reminderSelectors, updateReminder } from '@/redux/reminders/reminders';
 import type { AppStore } from '@/app/store';
@@ -234,6 +234,36 @@ test.each([
     ]);
   },
 );
+
+test('a lead that replaced a snooze follows a second move', () => {
+  const until = Date.parse('2027-01-08T10:15:00Z');
+  store = createStoreWithOccurrence(
+    predictSnooze(buildSentOccurrence(reminder), reminder, until),
+  );
+  updateOnDay('08', 'all', buildAfternoon('08'));
+
+  store.dispatch(updateEvent(series.id, { start_at: '2027-01-08T12:30:00Z' }));
+
+  expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+    { deliveries: [{ due_at: '2027-01-08T12:00:00Z' }] },
+  ]);
+});
+
+test('an event that returns to its date within its lead is announced at once', () => {
+  store = createStoreWithOccurrence(buildSentOccurrence(reminder));
+  updateOnDay('08', 'all', buildAfternoon('09'));
+
+  store.dispatch(
+    updateEvent(series.id, {
+      start_at: '2027-01-08T09:15:00Z',
+      end_at: '2027-01-08T10:15:00Z',
+    }),
+  );
+
+  expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+    { status: 'sending', scheduled_at: toIsoInstant(TEST_NOW) },
+  ]);
+});
 
 test('the reminder stays with its event when the account moves to another zone', () => {
   store.dispatch(moveToTimeZone(TEST_USER, 'Asia/Tokyo'));

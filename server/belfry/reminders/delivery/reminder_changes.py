@@ -25,6 +25,7 @@ MAX_TIME_CHANGE = timedelta(hours=50)
 def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: datetime) -> None:
     """Make the stored occurrences follow a changed schedule, which applies from `earliest` on."""
     schedule, now = load_schedule(transaction, reminder), transaction.now
+    next_planned = next(schedule.iterate_occurrences(earliest), None)
     can_change = or_(
         Occurrence.scheduled_at > now - MAX_TIME_CHANGE,
         Occurrence.expires_at > now,
@@ -46,7 +47,8 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         if is_reopened and not occurrence.has_attempts:
             transaction.session.delete(occurrence)
             continue
-        if is_reopened or (reminder.lead and due_at > now and _is_withdrawn(occurrence, now)):
+        is_upcoming = due_at > now or planned == next_planned
+        if is_reopened or (reminder.lead and is_upcoming and _is_withdrawn(occurrence, now)):
             for delivery in filter(is_current_recipient, occurrence.deliveries):
                 lifecycle.start_delivery(delivery)
             is_moved = True
@@ -56,7 +58,7 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
             _cancel_occurrence(transaction, occurrence)
         elif is_moved:
             _move_occurrence(transaction, occurrence, due_at)
-    reminder.next_due_at = schedule.find_due_time_from(earliest)
+    reminder.next_due_at = next_planned.due_at if next_planned else None
 
 
 def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> None:
