@@ -10,6 +10,8 @@ from belfry.notes.text_changes import Splice, find_token_splices, narrow_splice
 ConflictPredicate = Callable[[str, Splice, Splice], bool]
 
 WORD_GAP_PATTERN = re.compile(r"\W*")
+SEPARATOR_PATTERNS = [re.compile(pattern) for pattern in (r"[^\S\n]", r"[,;:](\s|$)", r"[.!?]+(\s|$)", r"\n")]
+"""The separators of words, clauses, sentences and lines, in the order of insertions that start with them."""
 
 
 @dataclass(frozen=True)
@@ -102,9 +104,10 @@ def _apply_splices(base: str, splices: list[Splice]) -> str:
     return "".join(parts) + base[offset:]
 
 
-def _get_splice_order(splice: Splice) -> tuple[int, int, bool]:
+def _get_splice_order(splice: Splice) -> tuple[int, int, int]:
     """Of two insertions at one offset, the one that continues the word comes first."""
-    return splice.start, splice.end, splice.text[:1].isspace()
+    indexes = (index for index, pattern in enumerate(SEPARATOR_PATTERNS) if pattern.match(splice.text))
+    return splice.start, splice.end, next(indexes, -1)
 
 
 def _is_word_start(base: str, offset: int) -> bool:

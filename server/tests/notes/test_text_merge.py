@@ -35,6 +35,8 @@ CLEAN_MERGES = {
         "Mon: dentist\nTue: swimming at 5",
     ),
     "word completed and continued": ("egg", "eggs", "egg x12", "eggs x12"),
+    "sentence ended and continued": ("Call Ann", "Call Ann.", "Call Ann today", "Call Ann today."),
+    "words before an added clause": ("Pay Ann", "Pay Ann £5", "Pay Ann, ask Bob", "Pay Ann £5, ask Bob"),
     "line and paragraph added": ("milk", "milk\neggs", "milk\n\nGear", "milk\neggs\n\nGear"),
     "adjacent words": ("plumer Friday", "plumber Friday", "plumer Monday", "plumber Monday"),
     "line deleted between a deletion and an insertion": ("a\nb\nc", "a\nc\nd", "a\nb", "a\nd"),

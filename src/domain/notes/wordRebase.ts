@@ -7,6 +7,8 @@ const MAX_CHANGED_TOKEN_COUNT = 2000;
  */
 const TOKEN_PATTERN =
   /(?:(?![\u0e00-\u0eff\u3040-\u9fff])[\p{L}\p{N}]\p{M}*|(?<=\d)[.,:/-](?=\d))+|\p{Regional_Indicator}{2}|[^](?:\p{M}|\p{Emoji_Modifier}|\u200d.)*/gu;
+/** The separators of words, clauses, sentences and lines, in the order of insertions that start with them. */
+const SEPARATOR_PATTERNS = [/^[^\S\n]/, /^[,;:](\s|$)/, /^[.!?]+(\s|$)/, /^\n/];
 
 /** Replaces the characters from `start` to `end` with `text`. */
 interface WordChange {
@@ -83,12 +85,13 @@ function isOverlap(
 
 /** Of two insertions at one offset, the one that continues the word comes first. A space separates two words. */
 function applyWordChanges(base: string, changes: WordChange[]): string {
-  const startsWithSpace = ({ text }: WordChange) => /^\s/.test(text);
+  const findSeparatorIndex = ({ text }: WordChange) =>
+    SEPARATOR_PATTERNS.findIndex(pattern => pattern.test(text));
   const orderedChanges = [...changes].sort(
     (first, second) =>
       first.start - second.start ||
       first.end - second.end ||
-      Number(startsWithSpace(first)) - Number(startsWithSpace(second)),
+      findSeparatorIndex(first) - findSeparatorIndex(second),
   );
   let result = '';
   let offset = 0;
@@ -97,7 +100,7 @@ function applyWordChanges(base: string, changes: WordChange[]): string {
       orderedChanges[index - 1]?.start === change.end &&
       isWordStart(base, change.start) &&
       !isWordStart(result, result.length) &&
-      !startsWithSpace(change);
+      !/^\s/.test(change.text);
     result +=
       (needsSpace ? ' ' : base.slice(offset, change.start)) + change.text;
     offset = Math.max(offset, change.end);
