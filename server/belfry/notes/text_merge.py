@@ -10,7 +10,9 @@ from rapidfuzz import fuzz
 from belfry.notes.line_changes import LineChange, apply_line_changes, find_line_changes
 from belfry.notes.word_merge import TextMerge, merge_words, rebase_words
 
-ALPHABETIC_WORD_PATTERN = re.compile(r"[^\W\d]+")
+WORD_PATTERN = re.compile(r"\w+")
+LIST_NUMBER_OR_TIME_PATTERN = re.compile(r"^\W*\d+[.):]\d*")
+MAX_LABEL_WORD_COUNT = 4
 MIN_COPY_SIMILARITY_PERCENT = 60
 MAX_COPIED_LINE_COUNT = 30
 """Bounds the CPU time of the search for copies."""
@@ -137,8 +139,7 @@ def _edits_split_paragraph(
     """Return whether `other_changes` split a paragraph, and `changes` conflict there or edit its rest."""
     blank_indexes = [index for index, line in enumerate([*lines, ""]) if not line]
     for split in set(other_changes) - set(changes):
-        is_inside_paragraph = split.end > 0 and lines[split.end - 1]
-        if is_inside_paragraph and split.has_paragraph_break and split.lines[-1]:
+        if split.end > 0 and split.has_paragraph_break and split.lines[-1]:
             paragraph_end = blank_indexes[bisect_left(blank_indexes, split.end)]
             is_edited = _list_changes_in_range(changes, split.end + 1, paragraph_end)
             has_conflict = not _remove_conflicts([split], changes)
@@ -171,7 +172,7 @@ def _has_copy(line: str, candidates: list[str]) -> bool:
 def _edits_relabeled_line(
     lines: list[str], changes: list[LineChange], other_changes: list[LineChange]
 ) -> bool:
-    """Return whether `changes` edit a line whose first word `other_changes` move to or from another line.
+    """Return whether `changes` edit a line whose label `other_changes` move to or from another line.
 
     "Ann: invited" that becomes "Ann: coming, Bob: invited" shares words with both new lines, and the texts
     do not show which is the original. Only if words are merely swapped does appended text follow them.
@@ -182,19 +183,17 @@ def _edits_relabeled_line(
     is_swap = sorted(" ".join(old_lines).split()) == sorted(" ".join(new_lines).split())
     for edit in {change for change in other_changes if change.is_edit} - set(changes):
         line = lines[edit.start]
-        removed_label = _find_labels([line]) - set(_list_words(edit.text))
-        added_label = _find_labels([edit.text]) - set(_list_words(line))
-        if removed_label and added_label and (removed_label <= new_labels or added_label <= labels):
+        removed_labels = _find_labels([line]) - _find_labels([edit.text])
+        added_labels = _find_labels([edit.text]) - _find_labels([line])
+        replaces_label = removed_labels and added_labels and line not in edit.text and edit.text not in line
+        if replaces_label and (removed_labels & new_labels or added_labels & labels):
             line_changes = _list_changes_in_range(changes, edit.end, edit.end)
             if not all(is_swap and change.text.startswith(line) for change in line_changes):
                 return True
     return False
 
 
-def _find_labels(lines: list[str]) -> set[str]:
-    """Return the first word of each of `lines`, after any bullet or number."""
-    return {word for line in lines for word in _list_words(line)[:1]}
-
-
-def _list_words(line: str) -> list[str]:
-    return ALPHABETIC_WORD_PATTERN.findall(line.lower())
+def _find_labels(lines: list[str]) -> set[tuple[str, ...]]:
+    """Return each prefix of `lines` of up to `MAX_LABEL_WORD_COUNT` words, after any list number or time."""
+    word_lists = (WORD_PATTERN.findall(LIST_NUMBER_OR_TIME_PATTERN.sub("", line.lower())) for line in lines)
+    return {tuple(words[: index + 1]) for words in word_lists for index in range(MAX_LABEL_WORD_COUNT)}
