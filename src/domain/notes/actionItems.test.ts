@@ -34,3 +34,12 @@ test('a second sentence with the title of a converted one is offered', () => {
     suggestion,
   ]);
 });
+
+test('of two sentences with one title, only the edited one keeps the reminder', () => {
+  const edited = { ...suggestion, text: 'call plumber Friday 3pm' };
+
+  expect(applyDecisions([suggestion, edited], [decision])).toEqual([
+    suggestion,
+    { ...edited, decision },
+  ]);
+});

@@ -1,4 +1,5 @@
 import type { EntityRecord, Schemas } from '@/services/api/types';
+import { sortByNumber } from '../collections';
 import { createId } from '../ids';
 
 type Suggestion = Schemas['ActionItemSuggestion'];
@@ -26,7 +27,7 @@ export function buildDecision(
   };
 }
 
-/** Leaves out dismissed items. A decision whose sentence has been edited is matched by its title. */
+/** Leaves out dismissed items. A decision whose sentence has been edited goes to the most similar one with its title. */
 export function applyDecisions(
   suggestions: Suggestion[],
   decisions: ActionItemDecision[],
@@ -34,16 +35,37 @@ export function applyDecisions(
   const suggestionsByText = new Map<string | null, Suggestion>(
     suggestions.map(suggestion => [suggestion.text, suggestion]),
   );
-  return [...suggestionsByText.values()].flatMap(suggestion => {
-    const decision =
-      decisions.find(({ sentence }) => sentence === suggestion.text) ??
-      decisions.find(
-        ({ sentence, title }) =>
-          !suggestionsByText.has(sentence) &&
-          title.toLowerCase() === suggestion.title.toLowerCase(),
-      );
-    return decision?.state === 'dismissed' ? [] : [{ ...suggestion, decision }];
-  });
+  const items = [...suggestionsByText.values()].map(suggestion => ({
+    ...suggestion,
+    decision: decisions.find(({ sentence }) => sentence === suggestion.text),
+  }));
+  for (const decision of decisions) {
+    const editedItem =
+      !suggestionsByText.has(decision.sentence) &&
+      findEditedItem(items, decision);
+    if (editedItem) {
+      editedItem.decision = decision;
+    }
+  }
+  return items.filter(({ decision }) => decision?.state !== 'dismissed');
+}
+
+function findEditedItem(
+  items: ActionItem[],
+  { title, sentence }: ActionItemDecision,
+): ActionItem | undefined {
+  const words = new Set(listWords(sentence ?? ''));
+  return sortByNumber(
+    items.filter(
+      item =>
+        !item.decision && item.title.toLowerCase() === title.toLowerCase(),
+    ),
+    item => -listWords(item.text).filter(word => words.has(word)).length,
+  )[0];
+}
+
+function listWords(text: string): string[] {
+  return text.toLowerCase().match(/\w+/g) ?? [];
 }
 
 /** Splits `text` so that the parts at odd indexes are the `sentences` that it contains, in their order. */
