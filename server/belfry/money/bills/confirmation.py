@@ -9,7 +9,12 @@ from belfry.core.limits.usage_limits import use_limit_reserve
 from belfry.core.protocols.push_sender import NotificationKind, PushMessage
 from belfry.core.runtime import Transaction
 from belfry.money.bills.access import list_bill_readers
-from belfry.money.bills.due_dates import find_announced_due_date, find_next_due_date, is_announced_date_paid
+from belfry.money.bills.due_dates import (
+    find_announced_due_date,
+    find_next_due_date,
+    is_announced_date_paid,
+    is_due_date,
+)
 from belfry.money.bills.models import Bill
 from belfry.money.bills.payments import get_expense_id, mark_date_paid
 from belfry.money.bills.schemas import BillConfirmation
@@ -32,7 +37,10 @@ def confirm_bill(
     transaction: Transaction, bill: Bill, actor: SpaceMember | None, confirmation: BillConfirmation
 ) -> None:
     """Pay the announced due date. The bill and its space must be locked. A job passes no `actor`."""
-    if is_announced_date_paid(bill, confirmation.reminder_date):
+    reminder_date = confirmation.reminder_date
+    if is_announced_date_paid(bill, reminder_date) or _is_paid_former_due_date(
+        transaction.session, bill, reminder_date
+    ):
         return
     try:
         _pay_announced_date(transaction, bill, actor, confirmation)
@@ -59,6 +67,11 @@ def notify_unpaid_bill(
         for user_id in user_ids
     ]
     transaction.runtime.push_sender.send(transaction, messages)
+
+
+def _is_paid_former_due_date(session: Session, bill: Bill, day: date) -> bool:
+    """A new schedule omits the paid dates, so `day` would otherwise announce its first due date."""
+    return not is_due_date(bill, day) and session.get(Expense, get_expense_id(bill, day)) is not None
 
 
 def _pay_announced_date(

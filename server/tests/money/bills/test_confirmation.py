@@ -154,6 +154,24 @@ def test_reply_after_the_due_date_moved_pays_nothing(account, update_bill, reply
     assert list_amounts(account) == []
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        pytest.param({"first_due_date": "2027-02-12", "paid_through": None}, id="new due date"),
+        pytest.param({"first_due_date": "2027-02-10", "repeat_rule": "FREQ=WEEKLY"}, id="new repeat rule"),
+    ],
+)
+def test_confirming_a_paid_date_of_a_replaced_schedule_pays_nothing(
+    account, pay_bill, update_bill, confirm_in_app, fields
+):
+    pay_bill(DUE_DATE)
+    update_bill(**fields)
+
+    confirm_in_app()
+
+    assert list_amounts(account) == [6420]
+
+
 def test_marking_unpaid_resumes_the_escalation(account, bill_id, delivery_driver, create_linked_reminder):
     create_linked_reminder(
         "bill", bill_id, {"days": 1, "time": "09:00"}, channels=["sms", "voice"], escalation_minutes=5
