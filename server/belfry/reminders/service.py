@@ -17,7 +17,7 @@ from belfry.reminders.history.archive import archive_outcomes
 from belfry.reminders.models import Reminder
 from belfry.reminders.replies.replaced_texts import record_replaced_text
 from belfry.reminders.schemas import ReminderCreate, ReminderUpdate
-from belfry.reminders.sources import ReminderHooks, load_schedule, lock_source_record
+from belfry.reminders.sources import ReminderHooks, load_schedule, lock_source_record, resolve_source_id
 from belfry.reminders.validation import validate_channels, validate_recipients, validate_schedule
 
 MAX_QUEUE_DELAY = timedelta(days=1)
@@ -26,6 +26,7 @@ MAX_QUEUE_DELAY = timedelta(days=1)
 
 def create_reminder(transaction: Transaction, owner: User, fields: ReminderCreate) -> Reminder:
     reminder = Reminder(owner_id=owner.id, **fields.model_dump())
+    resolve_source_id(transaction, reminder)
     validate_channels(transaction, owner, _list_all_channels(reminder))
     validate_recipients(transaction, owner, reminder)
     transaction.runtime.get_hooks(ReminderHooks).assign_sender_name(transaction.session, owner.id, reminder)

@@ -38,6 +38,11 @@ class ReminderSource(LeadSource, Protocol):
         """Return the source of `reminder`, unless it is deleted or its owner may not read it."""
 
     @classmethod
+    def find_replacement_id(cls, session: Session, reminder: AnyReminder) -> UUID | None:
+        """Return the id of the record that `reminder.source_id` was merged into."""
+        return None
+
+    @classmethod
     def lock_records(cls, session: Session, keys: Sequence[SourceKey]) -> Sequence[UUID]:
         """Lock what `complete_record` changes. Return the `source_id` of other reminders that it updates."""
         return []
@@ -79,6 +84,13 @@ def find_source(transaction: Transaction, reminder: AnyReminder) -> ReminderSour
 def find_source_record(session: Session, model: type[OwnedT], reminder: AnyReminder) -> OwnedT | None:
     record = session.get(model, reminder.source_id)
     return record if record and record.owner_id == reminder.owner_id else None
+
+
+def resolve_source_id(transaction: Transaction, reminder: Reminder) -> None:
+    """The source of a new `reminder` can be merged into another record while the request is queued."""
+    if source_class := transaction.runtime.get_hooks(ReminderHooks).sources.get(reminder.source_kind):
+        replacement_id = source_class.find_replacement_id(transaction.session, reminder)
+        reminder.source_id = replacement_id or reminder.source_id
 
 
 def lock_source_record(transaction: Transaction, reminder: Reminder) -> None:

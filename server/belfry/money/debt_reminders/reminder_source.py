@@ -1,12 +1,14 @@
 from dataclasses import dataclass
 from datetime import date
 from typing import Self
+from uuid import UUID
 
+from sqlalchemy import any_, select
 from sqlalchemy.orm import Session
 
 from belfry.money.debt_reminders.debts import load_debts
 from belfry.money.expenses.money import format_money
-from belfry.money.spaces.access import find_member
+from belfry.money.spaces.access import build_membership_filter, find_member
 from belfry.money.spaces.models import Space, SpaceMember
 from belfry.reminders.rows import AnyReminder
 from belfry.reminders.sources import ReminderSource
@@ -29,6 +31,15 @@ class DebtReminderSource(ReminderSource):
             return cls(None)
         amount = load_debts(session, debtor.space_id)[str(debtor.id), str(creditor.id)]
         return cls(format_money(amount, session.get_one(Space, debtor.space_id).currency) if amount else None)
+
+    @classmethod
+    def find_replacement_id(cls, session: Session, reminder: AnyReminder) -> UUID | None:
+        return session.scalar(
+            select(SpaceMember.id).where(
+                build_membership_filter(SpaceMember.space_id, reminder.owner_id),
+                any_(SpaceMember.merged_ids) == reminder.source_id,
+            )
+        )
 
     def is_completed(self, day: date) -> bool:
         return self.amount_text is None

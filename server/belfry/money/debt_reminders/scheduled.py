@@ -79,6 +79,22 @@ def resume_ended_reminders(transaction: Transaction, repayment: Settlement) -> I
             _notify_owner(transaction, reminder, "is on again", "After a correction, they still owe you")
 
 
+def merge_debt_reminders(transaction: Transaction, source: SpaceMember, target: SpaceMember) -> None:
+    """Move the reminders of `source` to `target`. An owner keeps one scheduled, preferably repeating."""
+    is_affected = Reminder.source_id.in_([source.id, target.id])
+    reminders = _lock_reminders(transaction.session, target.space_id, is_affected)
+    for reminder in reminders:
+        reminder.source_id = target.id
+    scheduled_reminders = [reminder for reminder in reminders if reminder.next_due_at]
+    scheduled_reminders.sort(key=lambda reminder: (reminder.repeat_rule is None, reminder.next_due_at))
+    owner_ids: set[UUID] = set()
+    for reminder in scheduled_reminders:
+        if reminder.owner_id in owner_ids:
+            cancel_reminder(transaction, reminder)
+            _notify_owner(transaction, reminder, "replaces a second one", "Their two entries were merged")
+        owner_ids.add(reminder.owner_id)
+
+
 def rename_debt_reminders(transaction: Transaction, space: Space, space_name: str) -> None:
     has_default_title = Reminder.title == DEFAULT_TITLE.format(space.name)
     for reminder in _lock_reminders(transaction.session, space.id, has_default_title):

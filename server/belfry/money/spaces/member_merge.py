@@ -11,7 +11,7 @@ from belfry.core.records import lock_rows
 from belfry.core.runtime import Transaction
 from belfry.money.bills.models import Bill
 from belfry.money.bills.service import replace_bill_members
-from belfry.money.debt_reminders.scheduled import report_cleared_debts
+from belfry.money.debt_reminders.scheduled import merge_debt_reminders, report_cleared_debts
 from belfry.money.expenses.budget_warnings import recheck_space_budgets
 from belfry.money.expenses.models import Expense, Settlement
 from belfry.money.spaces.access import (
@@ -28,7 +28,6 @@ from belfry.money.spaces.member_ids import (
     resolve_member_ids,
 )
 from belfry.money.spaces.models import ActivityKind, Space, SpaceActivity, SpaceMember
-from belfry.reminders.models import Reminder
 from belfry.sync.undo import delete_undo_logs
 
 
@@ -52,8 +51,7 @@ def merge_member(transaction: Transaction, user_id: UUID, source_id: UUID, targe
         _merge_saved_splits(session, space, source_id, target_id)
         _merge_settlements(session, source_id, target_id)
         _merge_activities(session, space, source_id, target_id)
-        for reminder in session.scalars(select(Reminder).filter_by(source_id=source_id)):
-            reminder.source_id = target_id
+        merge_debt_reminders(transaction, source, target)
     session.flush()
     session.delete(source)
     log_activity(transaction, actor, ActivityKind.MEMBER_MERGED, ActivityDetails(member_ids=[target_id]))

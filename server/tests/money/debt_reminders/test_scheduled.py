@@ -2,10 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.money.debt_reminders.helpers import SMS_TO_DEBTOR, create_debt_reminder, create_debtor_contact
 from tests.sync.helpers import send_undoable_request
-
-DEBTOR_PHONE = "+447400123456"
-SMS_TO_DEBTOR = ("sms", DEBTOR_PHONE)
 
 
 @pytest.fixture
@@ -18,25 +16,7 @@ def debtor(shared_space, runtime, other_account):
 
 @pytest.fixture(autouse=True)
 def reminder_id(account, debtor):
-    contact_id = account.create_record(
-        "/contacts", name="Jonas", phone=DEBTOR_PHONE, time_zone="Europe/London"
-    )
-    return create_debt_reminder(account, debtor, contact_id)
-
-
-def create_debt_reminder(account, debtor, contact_id):
-    return account.create_record(
-        "/reminders",
-        title="Settle up in Flat 4B",
-        due_at="2027-01-08T09:00:00Z",
-        time_zone="Europe/London",
-        channels=["sms", "voice"],
-        escalation_minutes=5,
-        recipient_ids=[contact_id],
-        includes_owner=False,
-        source_kind="debt",
-        source_id=debtor.member_id,
-    )
+    return create_debt_reminder(account, debtor.member_id, create_debtor_contact(account))
 
 
 def record_repayment(debtor, to_member_id, amount):
@@ -130,7 +110,7 @@ def test_corrected_date_resumes_nothing_for_a_later_debt(delivery_driver, shared
 
 def test_replaced_reminder_is_not_resumed(account, shared_space, debtor, reminder_id):
     settlement_id = record_repayment(debtor, shared_space.member_id, 3000)
-    create_debt_reminder(account, debtor, account.list_records("contacts")[0]["id"])
+    create_debt_reminder(account, debtor.member_id, account.list_records("contacts")[0]["id"])
 
     account.delete(f"/settlements/{settlement_id}")
 
@@ -275,6 +255,6 @@ def test_nothing_is_sent_for_a_space_that_no_longer_exists(account, delivery_dri
     shared_space.deactivate_member(debtor.member_id)
     shared_space.deactivate_member(shared_space.member_id)
 
-    create_debt_reminder(account, debtor, account.list_records("contacts")[0]["id"])
+    create_debt_reminder(account, debtor.member_id, account.list_records("contacts")[0]["id"])
 
     delivery_driver.expect_messages("09:00")

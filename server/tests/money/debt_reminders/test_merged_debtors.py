@@ -1,0 +1,65 @@
+import pytest
+
+from tests.money.debt_reminders.helpers import SMS_TO_DEBTOR, create_debt_reminder, create_debtor_contact
+
+
+@pytest.fixture
+def placeholder_id(shared_space):
+    """A member without an account who owes `account` €30."""
+    member_id = shared_space.create_member("Jonas")
+    shared_space.create_expense(6000, shared_with=[member_id])
+    return member_id
+
+
+@pytest.fixture
+def contact_id(account):
+    return create_debtor_contact(account)
+
+
+@pytest.fixture
+def merge_members(jonas, placeholder_id):
+    body = {"target_member_id": jonas.member_id}
+    return lambda: jonas.account.post(f"/space-members/{placeholder_id}/merge", body).raise_for_status()
+
+
+def test_queued_reminder_follows_the_merge(
+    account, delivery_driver, placeholder_id, contact_id, merge_members
+):
+    merge_members()
+
+    create_debt_reminder(account, placeholder_id, contact_id)
+
+    delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
+
+
+def test_debt_is_requested_once(account, delivery_driver, jonas, placeholder_id, contact_id, merge_members):
+    for member_id in (placeholder_id, jonas.member_id):
+        create_debt_reminder(account, member_id, contact_id)
+
+    merge_members()
+
+    [message] = delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
+    assert message.text.count("€30.00") == 1
+
+
+def test_repeating_reminder_is_kept(account, jonas, placeholder_id, contact_id, merge_members):
+    reminder_id = create_debt_reminder(account, placeholder_id, contact_id, repeat_rule="FREQ=WEEKLY")
+    create_debt_reminder(account, jonas.member_id, contact_id)
+
+    merge_members()
+
+    scheduled_ids = [record["id"] for record in account.list_records("reminders") if record["next_due_at"]]
+    assert scheduled_ids == [reminder_id]
+
+
+def test_owner_is_notified_of_the_cancelled_duplicate(
+    account, push_sender, jonas, placeholder_id, contact_id, merge_members
+):
+    for member_id in (placeholder_id, jonas.member_id):
+        create_debt_reminder(account, member_id, contact_id)
+
+    merge_members()
+
+    [message] = push_sender.messages
+    assert message.title == "Your reminder to Jonas replaces a second one"
+    assert message.body == "Their two entries were merged in Flat 4B."
