@@ -188,3 +188,10 @@ def test_length_counts_from_a_past_start(date_context, text, expected_rule):
 )
 def test_repeat_from_a_recent_date_without_a_year_has_started(date_context, text, expected_date):
     assert parse_date_phrase(text, date_context).start_at.date().isoformat() == expected_date
+
+
+@pytest.mark.parametrize("ending", ["for 5 days", "5 times", "until 24 December", "until 3 January"])
+def test_repeat_that_would_have_ended_starts_on_the_upcoming_date(date_context, ending):
+    phrase = parse_date_phrase(f"every day from 20 December {ending}", date_context)
+
+    assert phrase.start_at.date().isoformat() == "2027-12-20"

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 
-from dateutil.relativedelta import relativedelta
 from pydantic import TypeAdapter, ValidationError
 
 from belfry.ai.dates.clock_times import choose_end_time, choose_start_time, find_time_range
@@ -13,6 +12,7 @@ from belfry.ai.dates.context import DateContext
 from belfry.ai.dates.durations import DURATION, is_whole_days, parse_duration
 from belfry.ai.dates.mentions import TIMES_BY_DAY_PART, Mention
 from belfry.ai.dates.positions import extend_span, is_inside_title, is_preceded_by, is_topic
+from belfry.ai.dates.recent_starts import prefer_recent_start
 from belfry.ai.dates.recognizer import find_mentions
 from belfry.ai.dates.repeats import Repeat, find_repeat
 from belfry.ai.dates.vocabulary import DAY_PART, MONTH, ORDINAL_SUFFIX, SMALL_NUMBER, parse_small_number
@@ -31,8 +31,6 @@ from belfry.core.repeats.rules import RepeatRule
 
 DEFAULT_TIME = time(9)
 NO_MENTION = Mention((0, 0))
-RECENT_START_PERIOD = timedelta(days=31)
-STATED_YEAR_PATTERN = compile_words(r"20\d\d|\d+[/.]\d+[/.]\d+|next|years?|months|weeks|days")
 COUNT_PATTERN = compile_words(
     rf"(?:for )?(?!0)({SMALL_NUMBER}) (?:times|sessions|lessons)(?! (?:a|per|every|daily)\b)"
 )
@@ -141,16 +139,6 @@ def _combine_mentions(
     )
 
 
-def _prefer_recent_start(mention: Mention, text: str, context: DateContext) -> Mention:
-    """On 8 January, a repeat "from 1 January" started a week ago. It does not start next year."""
-    if mention.day is None or mention.last_day or STATED_YEAR_PATTERN.search(text, *mention.span):
-        return mention
-    day = mention.day - relativedelta(years=1)
-    return (
-        replace(mention, day=day) if context.today - RECENT_START_PERIOD <= day < context.today else mention
-    )
-
-
 def _find_first_occurrence(phrase: DatePhrase, repeat: Repeat, context: DateContext) -> datetime:
     """In "every other Monday", the weeks count from the first Monday since the stated start, or since now."""
     rule = REPEAT_RULE_ADAPTER.validate_python(repeat.rule)
@@ -216,7 +204,9 @@ def _find_covered_period(mentions: list[Mention], text: str, repeat: Repeat) -> 
     return None
 
 
-def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> DatePhrase:
+def _parse_repeating_phrase(
+    text: str, repeat: Repeat, context: DateContext, *, may_have_started: bool
+) -> DatePhrase:
     repeat_time = _find_repeat_time(text, repeat)
     remainder = mask_spans(text, repeat.spans)
     count, remainder = extract_match(COUNT_PATTERN, remainder)
@@ -227,8 +217,8 @@ def _parse_repeating_phrase(text: str, repeat: Repeat, context: DateContext) -> 
     remainder = mask_spans(remainder, [match.span() for match in lengths[:1]])
     remainder = mask_spans(remainder, [mention.span for mention in (repeat_time, last_day) if mention])
     mentions = [*filter(None, [repeat_time]), *_find_schedule_mentions(remainder, context)]
-    if "YEARLY" not in repeat.rule:
-        mentions = [_prefer_recent_start(mention, text, context) for mention in mentions]
+    if may_have_started and "YEARLY" not in repeat.rule:
+        mentions = [prefer_recent_start(mention, last_day, text, context) for mention in mentions]
     phrase = _combine_mentions([replace(mention, last_day=None) for mention in mentions], text, context, True)
     start_at = _find_first_occurrence(phrase, repeat, context)
 
@@ -273,7 +263,10 @@ def _find_schedule_mentions(text: str, context: DateContext) -> list[Mention]:
 def _parse_local_phrase(text: str, context: DateContext) -> DatePhrase | None:
     if repeat := find_repeat(text):
         try:
-            return _parse_repeating_phrase(text, repeat, context)
+            phrase = _parse_repeating_phrase(text, repeat, context, may_have_started=True)
+            if phrase.start_at >= context.now:
+                return phrase
+            return _parse_repeating_phrase(text, repeat, context, may_have_started=False)
         except ValidationError:
             return None
     phrase = _combine_mentions(_find_schedule_mentions(text, context), text, context, False)
