@@ -206,11 +206,27 @@ def test_obligation_of_the_sender_is_an_order_only_to_the_sender(conversation, m
 
 
 def test_offered_order_keeps_the_schedule(conversation):
-    question = conversation.send_message("text Dad to take his pills every day at 8").question
+    question = conversation.send_message("text Dad to move the car tomorrow at 8am").question
 
     card = conversation.get_card(question.answers[0])
 
+    assert (card.title, f"{card.due_at:%F %R}") == ("Move the car", "2027-01-09 08:00")
+
+
+@pytest.mark.parametrize(
+    "message", ["text Dad every day at 8 to take his pills", "text Dad to take his pills every day at 8"]
+)
+def test_infinitive_of_a_repeating_message_is_an_order(conversation, message):
+    card = conversation.get_card(message)
+
     assert (card.title, card.repeat_rule) == ("Take his pills", "FREQ=DAILY")
+
+
+@pytest.mark.parametrize("purpose", ["wish him good night", "see how he is", "check on him", "ask for news"])
+def test_repeating_message_that_acts_on_its_recipient_gets_a_question(conversation, purpose):
+    reply = conversation.send_message(f"text Dad every day at 9pm to {purpose}")
+
+    assert reply.question.text == "What should the message say?"
 
 
 @pytest.mark.parametrize(
@@ -220,10 +236,17 @@ def test_offered_order_keeps_the_schedule(conversation):
         "I'm sorry I can't come",
         "I'm late and you can start without me",
         "Dinner is on Friday, not Saturday",
+        "I'll send it by email",
     ],
 )
 def test_statement_to_a_contact_is_kept_as_typed(conversation, words):
     assert conversation.get_card(f"text Dad at 6 that {words}").title == words
+
+
+def test_statement_without_a_send_time_is_kept_as_typed(conversation):
+    card = conversation.get_card("text Dad tomorrow that I can't come, I'm ill")
+
+    assert card.title == "I can't come, I'm ill"
 
 
 def test_quoted_statement_loses_its_quotation_marks(conversation):

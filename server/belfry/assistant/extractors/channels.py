@@ -49,6 +49,8 @@ SENDING_TITLE_PATTERN = re.compile(
     rf"\bto (?:send|reply|pay|contact|submit|forward|order|book|share|message|call|answer)\b[^,{MASK}]*$",
     re.IGNORECASE,
 )
+# So it does in "I'll send it by e-mail", which is a statement.
+STATEMENT_OPENING_PATTERN = re.compile(r"\b(?:i|we)(?:'ll| will| won'?t| can(?:'?t)?) $", re.IGNORECASE)
 GAP_PATTERN = compile_words(
     rf"(?:with )?(?:an? )?({DURATION}) (?:apart|gaps?|(?:in )?between(?: each| them| channels)?)"
     rf"|(?:wait(?:ing)?|(?:with an? )?gap(?: of)?) ({DURATION})"
@@ -96,6 +98,8 @@ def claim_channels(state: ParseState) -> tuple[list[Channel], int | None]:
     channels: list[Channel] = []
     gap = state.claim_match(GAP_PATTERN)
     for match in SEQUENCE_PATTERN.finditer(state.remainder):
+        if STATEMENT_OPENING_PATTERN.search(match.string, 0, match.start()):
+            continue
         sequence = list_channels(match[0])
         is_text_to_recipient = sequence == [Channel.SMS] and "reply" not in match.string.lower()
         if (

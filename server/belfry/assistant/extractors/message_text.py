@@ -26,6 +26,11 @@ CONTENT_PATTERN = re.compile(
 )
 # "I want to sell the car, [tell Dad at 6]"
 LEADING_STATEMENT_PATTERN = re.compile(r"(?P<words>(?:i|we)\b.*\w)[,.;] (?:so )?", re.IGNORECASE)
+SENDER_PURPOSE_PATTERN = compile_words(
+    r"to (?:\w+ ){1,2}(?:he|she|him)",  # "to see how she is"
+    # "Her" alone is no evidence, because it is possessive in "to take her pills".
+    "to (?:ask|wish|thank|let her know|check (?:in|on her))",
+)
 ANSWER_INSTRUCTION_PATTERN = re.compile(
     rf"^(?:tell {THIRD_PERSON_PRONOUN}|let {THIRD_PERSON_PRONOUN} know|say(?! \w+ to\b))[ :,]+"
     rf"(?:{CONJUNCTION_THAT} )?",
@@ -58,20 +63,25 @@ def _claim_leading_statement(state: ParseState, verb_span: Span) -> str | None:
 
 def _read_statement(state: ParseState, content: re.Match[str]) -> str | None:
     """Return None if the words of `content` may hold the schedule, or an option interrupts them."""
-    if not _has_time(state.remainder[: content.start()], state.context.dates) or find_repeat(
-        content["words"]
-    ):
+    dates = state.context.dates
+    phrase = parse_date_phrase(content["words"], dates)
+    if phrase and (phrase.repeat_rule or not _has_time(state.remainder[: content.start()], dates)):
         return None
     if re.search(r"\w", state.remainder[content.end("words") :]):
         return None
     return re.sub(r"""^(["'])(.*)\1$""", r"\2", state.command.text[slice(*content.span("words"))])
 
 
+def _is_repeating_order(state: ParseState, content: re.Match[str]) -> bool:
+    """A repeating message is a reminder, so its recipient acts, unless they are the infinitive's object."""
+    return bool(find_repeat(state.remainder)) and not SENDER_PURPOSE_PATTERN.match(content["words"])
+
+
 def _read_purpose(state: ParseState, content: re.Match[str]) -> str | None:
     """Either person could act in "text Dad to borrow the ladder". Return None if the recipient does."""
     order_answer = f"Tell them {state.command.text[content.start() :]}"
     answer = state.command.answers.get("content", "")
-    if answer == order_answer:
+    if answer == order_answer or (not answer and _is_repeating_order(state, content)):
         return None
     if opening := ANSWER_INSTRUCTION_PATTERN.match(answer):
         answer = convert_to_imperative(answer[opening.end() :])
