@@ -276,3 +276,13 @@ test('a snooze that ends during a pause is refused', () => {
 
   expect(getPlan(card)).toEqual({ reason: expect.stringContaining('paused') });
 });
+
+test('skipping the same time of day again says that it is skipped', () => {
+  const hours = { start_time: '05:00', end_time: '11:59' };
+  confirmCard(buildCard('complete', 'reminder', { hours }));
+  confirmCard(buildCard('skip', 'reminder', { hours, date: '2027-01-09' }));
+
+  expect(getPlan(buildCard('skip', 'reminder', { hours }))).toMatchObject({
+    reason: expect.stringContaining('already skipped'),
+  });
+});

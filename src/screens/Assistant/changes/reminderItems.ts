@@ -95,9 +95,9 @@ export function selectTargetItem(
   const next = selectNextSentOccurrence(state, reminder, now);
   if (card.hours && reminder.repeat_rule) {
     const nextDate = next?.key.local_date ?? today;
-    return [today, nextDate, addDays(nextDate, 1)]
-      .flatMap(listItems)
-      .find(isItemOpen);
+    const dates = [today, nextDate, addDays(nextDate, 1)];
+    const nearestItems = dates.flatMap(listItems);
+    return nearestItems.find(isItemOpen) ?? nearestItems.at(-1);
   }
   const storedItems = occurrences.map(occurrence =>
     createReminderItem(reminder, occurrence),
