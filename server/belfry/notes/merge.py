@@ -77,8 +77,10 @@ def _merge_checklists(
 def _merge_item(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> list[ChecklistItem]:
     """Return one item, or one for each side if their texts conflict."""
     merge = merge_words(base.text, stored.text, incoming.text)
-    is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
-    items = [ChecklistItem(id=base.id, text=merge.text, is_done=is_done)]
     if merge.other_text != merge.text:
-        items.append(stored.model_copy(update={"id": uuid4()}))
-    return items
+        return [
+            ChecklistItem(id=base.id, text=merge.text, is_done=incoming.is_done),
+            stored.model_copy(update={"id": uuid4()}),
+        ]
+    is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
+    return [ChecklistItem(id=base.id, text=merge.text, is_done=is_done)]

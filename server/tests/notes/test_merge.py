@@ -60,6 +60,14 @@ def test_conflicting_item_texts_become_two_items():
     assert texts == ["Butter", "Cream"]
 
 
+def test_each_of_two_conflicting_items_keeps_its_own_tick():
+    stored, incoming = MILK | {"text": "Milk x2", "is_done": True}, MILK | {"text": "Batteries"}
+
+    items = merge_checklists([MILK], [stored], [incoming])
+
+    assert [(item.text, item.is_done) for item in items] == [("Batteries", False), ("Milk x2", True)]
+
+
 def test_move_and_addition_both_apply():
     assert merge_item_texts([BREAD, MILK], [EGGS, BREAD, MILK], [MILK, BREAD]) == ["Eggs", "Milk", "Bread"]
 
