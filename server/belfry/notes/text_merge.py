@@ -10,6 +10,8 @@ from rapidfuzz import fuzz
 from belfry.notes.line_changes import LineChange, apply_line_changes, find_line_changes
 from belfry.notes.word_merge import TextMerge, merge_words, rebase_words
 
+Label = tuple[str, ...]
+
 WORD_PATTERN = re.compile(r"\w+")
 LIST_NUMBER_OR_TIME_PATTERN = re.compile(r"^\W*\d+[.):]\d*")
 MAX_LABEL_WORD_COUNT = 4
@@ -179,21 +181,28 @@ def _edits_relabeled_line(
     """
     old_lines = [line for change in other_changes for line in lines[change.start : change.end]]
     new_lines = [line for change in other_changes for line in change.lines]
-    labels, new_labels = _find_labels(old_lines), _find_labels(new_lines)
+    label_changes = {change: _find_label_changes(lines, change) for change in other_changes}
+    all_removed_labels = {label for removed, _ in label_changes.values() for label in removed}
+    all_added_labels = {label for _, added in label_changes.values() for label in added}
     is_swap = sorted(" ".join(old_lines).split()) == sorted(" ".join(new_lines).split())
     for edit in {change for change in other_changes if change.is_edit} - set(changes):
         line = lines[edit.start]
-        removed_labels = _find_labels([line]) - _find_labels([edit.text])
-        added_labels = _find_labels([edit.text]) - _find_labels([line])
+        removed_labels, added_labels = label_changes[edit]
         replaces_label = removed_labels and added_labels and line not in edit.text and edit.text not in line
-        if replaces_label and (removed_labels & new_labels or added_labels & labels):
+        if replaces_label and (removed_labels & all_added_labels or added_labels & all_removed_labels):
             line_changes = _list_changes_in_range(changes, edit.end, edit.end)
             if not all(is_swap and change.text.startswith(line) for change in line_changes):
                 return True
     return False
 
 
-def _find_labels(lines: list[str]) -> set[tuple[str, ...]]:
+def _find_label_changes(lines: list[str], change: LineChange) -> tuple[set[Label], set[Label]]:
+    """Return the labels that `change` removes, and those that it adds."""
+    labels, new_labels = _find_labels(lines[change.start : change.end]), _find_labels(change.lines)
+    return labels - new_labels, new_labels - labels
+
+
+def _find_labels(lines: Iterable[str]) -> set[Label]:
     """Return each prefix of `lines` of up to `MAX_LABEL_WORD_COUNT` words, after any list number or time."""
     word_lists = (WORD_PATTERN.findall(LIST_NUMBER_OR_TIME_PATTERN.sub("", line.lower())) for line in lines)
     return {tuple(words[: index + 1]) for words in word_lists for index in range(MAX_LABEL_WORD_COUNT)}

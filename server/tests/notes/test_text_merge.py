@@ -58,6 +58,12 @@ CLEAN_MERGES = {
     "line capitalized and continued": ("milk", "Milk", "milk x2", "Milk x2"),
     "line moved past an edited one": ("a\nb\nc", "b\nc\na", "a\nb x2\nc", "b x2\nc\na"),
     "heading added above a paragraph": ("a\nb", "x\n\nShop\na\nb", "a\nb\nc", "x\n\nShop\na\nb\nc"),
+    "edited lines that start alike": (
+        "Buy red wine\nBuy red peppers",
+        "Buy white wine\nBuy red peppers x3",
+        "Buy red wine x2\nBuy red peppers",
+        "Buy white wine x2\nBuy red peppers x3",
+    ),
     "emoji": ("Party", "🎉 Party", "Party 🎂", "🎉 Party 🎂"),
 }
 CONFLICTS = {
