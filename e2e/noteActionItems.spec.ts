@@ -53,6 +53,24 @@ test('a changed date offers to move the reminder', async ({ app, server }) => {
   await expect(app.getButton(/^Flat.*reminder Mon,? 11 Jan/)).toBeVisible();
 });
 
+test('a moved reminder stays with its sentence', async ({ app, server }) => {
+  const account = await server.createAccount();
+  const noteId = await createNote(account, { body: 'call plumber Friday' });
+  await app.signIn(account, `/notes/${noteId}`);
+  await app.pressButton(/^Call plumber/);
+  await app.pressButton('Save reminder');
+  await app.getField('Note text').fill('call plumber Monday');
+  await app.pressButton(/^Move to Mon/);
+  await app.pressButton('Save reminder');
+
+  await app
+    .getField('Note text')
+    .fill('call plumber Friday\ncall plumber Monday');
+
+  await expect(app.getButton(/^Call plumber · Fri/)).toBeVisible();
+  await expect(app.getButton(/^Call plumber · Set for Mon/)).toBeVisible();
+});
+
 test('a task opens its linked note', async ({ app, server }) => {
   const account = await server.createAccount();
   await createNote(account, { title: 'Photo rules' });

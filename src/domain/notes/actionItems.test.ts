@@ -43,3 +43,12 @@ test('of two sentences with one title, only the edited one keeps the reminder', 
     { ...edited, decision },
   ]);
 });
+
+test('an edited sentence keeps its own reminder when another with its title is deleted', () => {
+  const edited = { ...suggestion, text: 'call plumber Monday 3pm' };
+  const ownDecision = { ...decision, id: '4', sentence: suggestion.text };
+
+  expect(applyDecisions([edited], [decision, ownDecision])).toEqual([
+    { ...edited, decision: ownDecision },
+  ]);
+});

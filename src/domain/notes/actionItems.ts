@@ -39,29 +39,31 @@ export function applyDecisions(
     ...suggestion,
     decision: decisions.find(({ sentence }) => sentence === suggestion.text),
   }));
-  for (const decision of decisions) {
-    const editedItem =
-      !suggestionsByText.has(decision.sentence) &&
-      findEditedItem(items, decision);
-    if (editedItem) {
-      editedItem.decision = decision;
+  const candidates = decisions
+    .filter(({ sentence }) => !suggestionsByText.has(sentence))
+    .flatMap(decision =>
+      items
+        .filter(
+          item => item.title.toLowerCase() === decision.title.toLowerCase(),
+        )
+        .map(item => ({ item, decision })),
+    );
+  const closestFirst = sortByNumber(
+    candidates,
+    ({ item, decision }) =>
+      -countSharedWords(item.text, decision.sentence ?? ''),
+  );
+  for (const { item, decision } of closestFirst) {
+    if (!items.some(other => other.decision === decision)) {
+      item.decision ??= decision;
     }
   }
   return items.filter(({ decision }) => decision?.state !== 'dismissed');
 }
 
-function findEditedItem(
-  items: ActionItem[],
-  { title, sentence }: ActionItemDecision,
-): ActionItem | undefined {
-  const words = new Set(listWords(sentence ?? ''));
-  return sortByNumber(
-    items.filter(
-      item =>
-        !item.decision && item.title.toLowerCase() === title.toLowerCase(),
-    ),
-    item => -listWords(item.text).filter(word => words.has(word)).length,
-  )[0];
+function countSharedWords(text: string, otherText: string): number {
+  const otherWords = new Set(listWords(otherText));
+  return listWords(text).filter(word => otherWords.has(word)).length;
 }
 
 function listWords(text: string): string[] {

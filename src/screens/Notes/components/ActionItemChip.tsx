@@ -3,6 +3,7 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   ChipButton,
@@ -61,6 +62,15 @@ export function ActionItemChip({
       getLocalDate(Date.parse(item.due_at)),
       getLocalDate(now),
     );
+  const move = reminder && proposeMove(item, reminder, now);
+  const [isMoveAccepted, setIsMoveAccepted] = useState(false);
+  const isMoveSaved = isMoveAccepted && !move;
+
+  useEffect(() => {
+    if (isMoveSaved && decision && decision.sentence !== item.text) {
+      dispatch(renewConversion(decision, item.text));
+    }
+  }, [dispatch, isMoveSaved, decision, item.text]);
 
   function dismissItem(): void {
     const dismissal = buildDecision(noteId, item, null);
@@ -81,7 +91,6 @@ export function ActionItemChip({
       />
     );
   }
-  const move = proposeMove(item, reminder, now);
   if (!move) {
     return (
       <ChipButton
@@ -102,12 +111,13 @@ export function ActionItemChip({
         item.title,
       )}
       dismissLabel={`Don’t move ${item.title}`}
-      onAccept={() =>
+      onAccept={() => {
+        setIsMoveAccepted(true);
         navigation.navigate('ReminderEditor', {
           reminderId: reminder.id,
           proposedValues: { schedule },
-        })
-      }
+        });
+      }}
       onDismiss={() => dispatch(renewConversion(decision, item.text))}
     />
   );
