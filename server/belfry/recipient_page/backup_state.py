@@ -25,7 +25,7 @@ def build_backup_state(transaction: Transaction, attempts: Sequence[Attempt]) ->
     """Return `None` unless `attempts` went to a backup. Unconfirmed reminders hide the confirmed ones."""
     if not attempts or attempts[0].delivery.role is DeliveryRole.RECIPIENT:
         return None
-    unconfirmed_attempts = [item for item in attempts if not is_alert_resolved(item.delivery.occurrence)]
+    unconfirmed_attempts = [item for item in attempts if not is_alert_resolved(item.delivery)]
     shown_attempts = unconfirmed_attempts or attempts
     backup = shown_attempts[0].delivery
     return BackupState(

@@ -12,12 +12,14 @@ class FakeChannelSender:
     def __init__(self):
         self.messages = []
         self.next_outcomes = []
+        self.on_send = lambda: None
 
     @asynccontextmanager
     async def connect(self):
         yield self._send_message
 
     async def _send_message(self, message):
+        self.on_send()
         outcome = self.next_outcomes.pop(0) if self.next_outcomes else SendResult(str(message.id))
         if isinstance(outcome, Exception):
             raise outcome

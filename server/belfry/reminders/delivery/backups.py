@@ -77,28 +77,39 @@ def _is_named_in(attempt: Attempt, delivery: Delivery) -> bool:
     return delivery.id in (attempt.named_delivery_ids or ())
 
 
-def was_alerted_about_all(backup: Delivery) -> bool:
-    """Return whether the alerts to `backup` have named every contact who is unanswered now."""
-    return all(
-        any(_is_named_in(alert, delivery) for alert in backup.attempts)
-        for delivery in list_unanswered_contacts(backup.occurrence)
-    )
+def _list_alerts(backup: Delivery) -> list[Attempt]:
+    """Return the alerts to the person of `backup`, which may be a follow-up."""
+    return [
+        alert
+        for other in list_backups(backup.occurrence)
+        if other.contact_id == backup.contact_id
+        for alert in other.attempts
+    ]
 
 
-def is_alert_resolved(occurrence: Occurrence) -> bool:
-    """Unlike `have_contacts_confirmed`, ignore snoozes once a contact in the last alert has confirmed."""
-    if _filter_contacts(occurrence, DeliveryStatus.EXHAUSTED):
+def names_all_unanswered(alert: Attempt) -> bool:
+    """Return whether `alert` named every contact who is unanswered now."""
+    return all(_is_named_in(alert, item) for item in list_unanswered_contacts(alert.delivery.occurrence))
+
+
+def is_alert_resolved(backup: Delivery) -> bool:
+    """Return whether the person of `backup`, which may be a follow-up, no longer needs to check.
+
+    Unlike `have_contacts_confirmed`, ignore snoozes and pauses once a contact in their last alert confirms.
+    """
+    occurrence = backup.occurrence
+    if list_unanswered_contacts(occurrence):
         return False
-    alerts = [attempt for backup in list_backups(occurrence) for attempt in backup.attempts]
-    last_alert = max(alerts, key=lambda alert: alert.attempted_at, default=None)
+    last_alerts = _list_alerts(backup)[-1:]
     return have_contacts_confirmed(occurrence) or any(
-        last_alert and _is_named_in(last_alert, delivery) for delivery in _list_confirmed_contacts(occurrence)
+        _is_named_in(alert, item) for alert in last_alerts for item in _list_confirmed_contacts(occurrence)
     )
 
 
-def list_named_deliveries(occurrence: Occurrence) -> list[Delivery]:
-    """Return the recipients whom a message or page for a backup is about now."""
-    if is_alert_resolved(occurrence):
+def list_named_deliveries(backup: Delivery) -> list[Delivery]:
+    """Return the recipients whom a message or page for `backup` is about now."""
+    occurrence = backup.occurrence
+    if is_alert_resolved(backup):
         return _list_confirmed_contacts(occurrence)
     return (
         list_unanswered_contacts(occurrence)
@@ -152,23 +163,38 @@ def list_undone_follow_ups(occurrence: Occurrence) -> list[Delivery]:
     unanswered_contacts = list_unanswered_contacts(occurrence)
     return [
         follow_up
-        for follow_up in list_follow_ups(occurrence)
-        if any(_was_announced(follow_up, delivery) for delivery in unanswered_contacts)
+        for follow_up in occurrence.backup_deliveries
+        if any(
+            _was_announced(follow_up, delivery) and not _was_retracted(follow_up, delivery)
+            for delivery in unanswered_contacts
+        )
     ]
 
 
+def _was_retracted(follow_up: Delivery, delivery: Delivery) -> bool:
+    """A retraction covers the contacts who were unanswered at its start, or whom an alert has named since."""
+    if follow_up.status is not DeliveryStatus.CANCELLED:
+        return False
+    assert follow_up.ended_at is not None
+    assert delivery.ended_at is not None
+    return delivery.ended_at <= follow_up.ended_at or any(
+        _is_named_in(alert, delivery) and alert.attempted_at > follow_up.attempts[0].attempted_at
+        for alert in _list_alerts(follow_up)
+    )
+
+
 def _was_announced(follow_up: Delivery, delivery: Delivery) -> bool:
-    return any(
+    return follow_up.role is DeliveryRole.FOLLOW_UP and any(
         may_have_arrived(attempt) and _is_named_in(attempt, delivery) for attempt in follow_up.attempts
     )
 
 
 def has_retracted_follow_up(backup: Delivery, delivery: Delivery) -> bool:
-    """Return whether `backup` was told of a confirmation of `delivery` that has been undone since."""
+    """Return whether the channels of `backup` last started to retract a confirmation of `delivery`."""
     return any(
-        follow_up.role is DeliveryRole.FOLLOW_UP
-        and follow_up.status is DeliveryStatus.CANCELLED
+        follow_up.status is DeliveryStatus.CANCELLED
         and follow_up.contact_id == backup.contact_id
+        and follow_up.ended_at == backup.sequence_start_at
         and _was_announced(follow_up, delivery)
         for follow_up in backup.occurrence.backup_deliveries
     )

@@ -260,16 +260,14 @@ def _start_next_backup(transaction: Transaction, occurrence: Occurrence) -> None
 
 
 def _update_follow_ups(transaction: Transaction, occurrence: Occurrence) -> None:
-    now, is_confirmed = transaction.now, backups.is_alert_resolved(occurrence)
+    now = transaction.now
     for follow_up in backups.list_follow_ups(occurrence):
         if follow_up.due_at and follow_up.next_channel is None:
             end_delivery(follow_up, DeliveryStatus.STOPPED, now)
-        elif follow_up.due_at and not is_confirmed:
+        elif follow_up.due_at and not backups.is_alert_resolved(follow_up):
             end_delivery(follow_up, DeliveryStatus.CANCELLED, now)
-    if not is_confirmed:
-        return
     is_in_app = backups.was_confirmed_in_app(occurrence)
-    for backup in backups.list_backups(occurrence):
+    for backup in filter(backups.is_alert_resolved, backups.list_backups(occurrence)):
         needs_follow_up = not is_in_app if backup.is_owner else backup.contact is not None
         channel = backups.find_follow_up_channel(backup)
         if needs_follow_up and channel and not would_disclose_text(transaction, backup.attempts[-1]):

@@ -100,7 +100,7 @@ def add_attempt(delivery: Delivery, channel: Channel, result: AttemptResult, now
         result=result,
     )
     if delivery.role is not DeliveryRole.RECIPIENT:
-        attempt.named_delivery_ids = [named.id for named in list_named_deliveries(delivery.occurrence)]
+        attempt.named_delivery_ids = [named.id for named in list_named_deliveries(delivery)]
     delivery.attempts.append(attempt)
     return attempt
 

@@ -11,7 +11,7 @@ from belfry.reminders.delivery.actions.recipient_actions import (
     apply_recipient_action,
 )
 from belfry.reminders.delivery.attendance_hooks import AttendanceHooks
-from belfry.reminders.delivery.backups import have_contacts_confirmed, needs_backup, was_alerted_about_all
+from belfry.reminders.delivery.backups import have_contacts_confirmed, names_all_unanswered, needs_backup
 from belfry.reminders.delivery.content.backup_content import build_backup_content
 from belfry.reminders.delivery.content.messages import is_event_reminder
 from belfry.reminders.delivery.models import (
@@ -192,7 +192,7 @@ def _answer_as_backup(
         _apply_action(transaction, reply, attempts, RecipientAction.DECLINE)
         return CommandResult(ReplyOutcome.UNAVAILABLE, "Thanks for telling us that you can't check.")
     # The answer to a forwarded reply names everyone and asks for the reply number.
-    if not interpretation.numbers and not all(was_alerted_about_all(item.delivery) for item in attempts):
+    if not interpretation.numbers and not all(map(names_all_unanswered, attempts)):
         return None
     names = build_backup_content(attempts[0].delivery).names
     _apply_action(transaction, reply, attempts, RecipientAction.ACKNOWLEDGE)

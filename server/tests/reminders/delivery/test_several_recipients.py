@@ -2,6 +2,13 @@
 
 import pytest
 
+from belfry.core.protocols.channel_sender import (
+    Channel,
+    FailureReason,
+    RecipientAction,
+    SendError,
+    SendResult,
+)
 from tests.reminders.helpers import (
     CALL_TO_TOM,
     DAD_PHONE,
@@ -136,6 +143,19 @@ def test_retraction_is_not_repeated_for_another_contact(account, delivery_driver
     assert second_alert.subject == "Maya: No answer from Mum: Tablets"
 
 
+def test_each_undone_confirmation_is_retracted(account, create_shared_reminder, delivery_driver, backups):
+    create_shared_reminder(backups=backups)
+    delivery_driver.run_at("09:05")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+    delivery_driver.run_at("09:06")
+
+    for reply, time_text in zip(account.list_records("replies"), ["09:07", "09:08"], strict=True):
+        account.post(f"/replies/{reply['id']}/review", {"decision": "not_done"})
+
+        delivery_driver.expect_messages(time_text, SMS_TO_TOM)
+
+
 def test_alert_omits_a_contact_who_was_paused_since(
     account, create_shared_reminder, delivery_driver, backups, mum_id
 ):
@@ -161,6 +181,46 @@ def test_checking_on_a_contact_outside_the_alert_needs_the_reply_number(
     undo_confirmation(account)
 
     assert expected_answer in delivery_driver.send_reply(TOM_PHONE, text)
+
+
+def test_missed_call_does_not_extend_what_a_reply_promises(
+    account, create_shared_reminder, delivery_driver, senders, backups
+):
+    create_shared_reminder(backups=backups)
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+    undo_confirmation(account)
+    senders[Channel.VOICE].next_outcomes = [SendError(FailureReason.NO_ANSWER, "ring timeout")]
+    delivery_driver.run_at("09:10")
+
+    assert "OK 1 to check on Dad and Mum" in delivery_driver.send_reply(TOM_PHONE, "OK")
+
+
+def test_keypad_answer_to_an_outdated_alert_repeats_it_with_every_name(
+    account, create_shared_reminder, delivery_driver, senders, backups
+):
+    create_shared_reminder(backups=backups)
+    delivery_driver.send_reply(MUM_PHONE, "DONE")
+    delivery_driver.expect_messages("09:05", SMS_TO_TOM)
+    senders[Channel.VOICE].on_send = lambda: undo_confirmation(account)
+    senders[Channel.VOICE].next_outcomes = [SendResult("call", True, RecipientAction.ACKNOWLEDGE)]
+
+    _call, alert = delivery_driver.expect_messages("09:10", CALL_TO_TOM, SMS_TO_TOM)
+
+    assert alert.subject == "Maya: No answer from Dad and Mum: Tablets"
+
+
+def test_follow_up_does_not_wait_for_a_paused_contact(
+    account, create_shared_reminder, delivery_driver, backups, mum_id
+):
+    create_shared_reminder(backups=backups)
+    delivery_driver.run_at("09:05")
+    account.post(f"/contacts/{mum_id}/pause", {"until": None})
+
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+
+    follow_up, _notice = delivery_driver.expect_messages("09:06", SMS_TO_TOM, EMAIL_TO_OWNER)
+    assert follow_up.subject == "Maya: Now confirmed for Dad: Tablets"
 
 
 def test_making_one_answer_enough_applies_an_earlier_confirmation(

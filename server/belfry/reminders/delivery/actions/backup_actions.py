@@ -5,7 +5,7 @@ from datetime import datetime
 from belfry.core.protocols.channel_sender import RecipientAction
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
-from belfry.reminders.delivery.backups import list_started_backups, needs_backup
+from belfry.reminders.delivery.backups import list_started_backups, names_all_unanswered, needs_backup
 from belfry.reminders.delivery.models import (
     AcknowledgementMethod,
     Attempt,
@@ -44,6 +44,9 @@ def apply_backup_action(
     """Return False if `action` has no effect. A refusal starts the next backup at once."""
     backup = attempt.delivery
     if action is RecipientAction.ACKNOWLEDGE and can_take_over(backup, transaction.now):
+        if method is AcknowledgementMethod.KEYPAD and not names_all_unanswered(attempt):
+            _repeat_alert(transaction, attempt)
+            return False
         attempt.result, attempt.failure_reason = AttemptResult.ACKNOWLEDGED, None
         record_take_over(transaction, backup, method)
         return True
@@ -55,6 +58,14 @@ def apply_backup_action(
         _withdraw_take_over(transaction, backup)
         return True
     return False
+
+
+def _repeat_alert(transaction: Transaction, call: Attempt) -> None:
+    """Ask the backup about the contacts who became unanswered during `call`, unless a later alert has."""
+    backup = call.delivery
+    if call is backup.attempts[-1]:
+        lifecycle.start_delivery(backup, transaction.now)
+        lifecycle.refresh_occurrence(transaction, backup.occurrence)
 
 
 def _withdraw_take_over(transaction: Transaction, backup: Delivery) -> None:

@@ -18,7 +18,7 @@ def find_backup_content(delivery: AnyDelivery) -> BackupContent | None:
 
 
 def build_backup_content(backup: Delivery) -> BackupContent:
-    named_deliveries = list_named_deliveries(backup.occurrence)
+    named_deliveries = list_named_deliveries(backup)
     unanswered_deliveries = [item for item in named_deliveries if item.status is DeliveryStatus.EXHAUSTED]
     contacts = [delivery.contact for delivery in unanswered_deliveries[:MAX_LISTED_NAMES] if delivery.contact]
     return BackupContent(
