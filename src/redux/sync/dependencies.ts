@@ -24,7 +24,7 @@ export const listCreatedIds = weakMapMemoize(({ writes }: Mutation) =>
   ]),
 );
 
-const listWriteTargets = ({ changes, targetCount = 1 }: Write) =>
+export const listWriteTargets = ({ changes, targetCount = 1 }: Write) =>
   changes.slice(0, targetCount);
 
 export const listTargets = ({ writes }: Mutation) =>

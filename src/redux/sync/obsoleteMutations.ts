@@ -4,6 +4,7 @@ import {
   discardMutation,
   listCreatedIds,
   listTargets,
+  listWriteTargets,
   mapDependencies,
 } from './dependencies';
 import {
@@ -25,16 +26,17 @@ function listReplacedIds({ writes }: Mutation): string[] {
     .map(change => change.id);
 }
 
-/** The user made `write` without seeing its record's reverted mutations, so it must not wait for them. */
+/** The user made `write` without seeing its records' reverted mutations, so it must not wait for them. */
 export function discardRevertedMutations(
   mutations: Mutation[],
   write: Write,
 ): Mutation[] {
+  const targetIds = new Set(listWriteTargets(write).map(({ id }) => id));
   return mutations
     .filter(
       mutation =>
         isReverted(mutation) &&
-        listChanges(mutation).some(({ id }) => id === write.changes[0]?.id),
+        listChanges(mutation).some(({ id }) => targetIds.has(id)),
     )
     .reduce((queue, { id }) => discardMutation(queue, id), mutations);
 }

@@ -109,6 +109,19 @@ test('a rejected bulk change is reverted', () => {
   expect(taskSelectors.selectAll(store.getState())).toEqual([task]);
 });
 
+test('a rejected bulk change does not block a later one that includes its task', () => {
+  const tasks = [buildTask(), buildTask()];
+  const store = createTestStore({ tasks });
+  store.dispatch(rescheduleTasks([tasks[1]!.id]));
+  rejectFirstMutation(store);
+
+  store.dispatch(rescheduleTasks(tasks.map(task => task.id)));
+
+  expect(
+    listSendableMutations(selectMutations(store.getState())),
+  ).toMatchObject([{ writes: [{ targetCount: 2 }] }]);
+});
+
 test('a bulk change that includes a task with an unsent edit is one mutation', () => {
   const tasks = [buildTask(), buildTask()];
   const store = createTestStore({ tasks });
