@@ -18,6 +18,7 @@ import { createSingleEntrySelector } from '@/redux/cache/createSingleEntrySelect
 import { createEntitySelectors } from '@/redux/cache/entitySelectors';
 import type { AppThunk, RootState } from '@/app/store';
 import {
+  makeSplittable,
   makeUndoable,
   queueWrite,
   selectMutations,
@@ -115,7 +116,7 @@ export function snoozeOpenOccurrences(
   targets: OccurrenceTarget[],
   until: number,
 ): AppThunk {
-  return (dispatch, getState) => {
+  return makeSplittable((dispatch, getState) => {
     for (const target of targets) {
       const occurrence = selectStoredOccurrence(
         getState(),
@@ -126,7 +127,7 @@ export function snoozeOpenOccurrences(
         dispatch(snoozeOccurrence(target, until));
       }
     }
-  };
+  });
 }
 
 export type SnoozeResult = 'snoozed' | 'unsent' | 'closed' | 'rejected';

@@ -1,11 +1,16 @@
 import type { AppStore } from '@/app/store';
 import { missingRecordsOmitted, pageReceived } from '@/redux/cache/cacheSlice';
 import { updateContact } from '@/redux/contacts/contacts';
+import { confirmOccurrences } from '@/redux/reminders/reminderConfirmation';
 import { createReminder, updateReminder } from '@/redux/reminders/reminders';
 import { updateTask } from '@/redux/tasks/tasks';
 import type { EntityName } from '@/services/api/types';
 import { buildTask } from '@/testing/planRecords';
-import { buildContact, buildReminder } from '@/testing/records';
+import {
+  buildContact,
+  buildOccurrenceTarget,
+  buildReminder,
+} from '@/testing/records';
 import {
   buildSyncPage,
   createTestStore,
@@ -79,6 +84,33 @@ test('a contact is saved without the update of its deleted reminder', () => {
   expect(listSendableRequests()).toMatchObject([
     { url: `/contacts/${dad.id}` },
   ]);
+});
+
+describe('a confirmed group with a deleted reminder', () => {
+  const deletedReminder = buildReminder({ title: 'Eye drops' });
+
+  beforeEach(() => {
+    const reminders = [deletedReminder, reminder];
+    store = createTestStore({ reminders });
+    store.dispatch(
+      confirmOccurrences(
+        reminders.map(each => buildOccurrenceTarget(each, each.due_at)),
+      ),
+    );
+    rejectForDeletion('reminders', deletedReminder.id);
+  });
+
+  test('is retried for the other reminders', () => {
+    expect(listSendableRequests()).toMatchObject([
+      { url: `/reminders/${reminder.id}/acknowledge` },
+    ]);
+  });
+
+  test('lists only that reminder as an unsaved change', () => {
+    expect(selectRejectedMutations(store.getState())).toMatchObject([
+      { errorCode: 'not_found', writes: [{ label: 'Eye drops' }] },
+    ]);
+  });
 });
 
 test('an edit of a deleted reminder stays rejected', () => {

@@ -3,6 +3,7 @@ import { createId } from '@/domain/ids';
 import { hasRecord, type Tables } from '@/redux/cache/tables';
 import type { EntityName } from '@/services/api/types';
 import { clearReferences, listReferences } from './references';
+import { splitMutation } from './splitMutations';
 import {
   CONFLICT_STATUS,
   getMutationLabel,
@@ -91,7 +92,7 @@ function buildOmissionNotice(mutation: Mutation, fieldLabel: string): Mutation {
 function omitMissingUpdates(
   mutation: Mutation,
   isMissing: IsMissing,
-): Mutation {
+): Mutation[] {
   const updatesMissingRecord = ({ changes: [target] }: Write) =>
     target?.kind === 'update' && isMissing(target.id);
   const isOmitted = (write: Write) =>
@@ -108,5 +109,10 @@ function omitMissingUpdates(
   const retry: Mutation = { ...mutation, status: 'pending', writes };
   const canSucceed =
     writes.length < mutation.writes.length && !writes.some(needsMissingRecord);
-  return canSucceed && !isDeletion(retry) ? retry : mutation;
+  if (canSucceed && !isDeletion(retry)) {
+    return [retry];
+  }
+  return mutation.isSplittable
+    ? splitMutation(mutation, needsMissingRecord)
+    : [mutation];
 }

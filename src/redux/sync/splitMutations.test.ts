@@ -1,4 +1,5 @@
 import type { AppStore } from '@/app/store';
+import { snoozeOpenOccurrences } from '@/redux/reminders/occurrences';
 import { confirmOccurrences } from '@/redux/reminders/reminderConfirmation';
 import { createReminder, updateReminder } from '@/redux/reminders/reminders';
 import { moveToTimeZone } from '@/redux/reminders/timeZoneChange';
@@ -57,5 +58,24 @@ test('a rejected creation does not block the confirmation of other reminders', (
 
   expect(listSendableUrls(store)).toEqual([
     expect.stringContaining(savedReminder.id),
+  ]);
+});
+
+test('a rejected creation does not block the snooze of other reminders', () => {
+  const store = createTestStore({ reminders: [savedReminder] });
+  store.dispatch(createReminder(rejectedReminder));
+  store.dispatch(
+    snoozeOpenOccurrences(
+      [savedReminder, rejectedReminder].map(reminder =>
+        buildOccurrenceTarget(reminder, DUE_AT),
+      ),
+      Date.parse('2027-01-08T10:00:00Z'),
+    ),
+  );
+
+  rejectFirstMutation(store);
+
+  expect(listSendableUrls(store)).toEqual([
+    `/reminders/${savedReminder.id}/snooze`,
   ]);
 });

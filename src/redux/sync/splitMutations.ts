@@ -1,17 +1,17 @@
-// An action on independent records is one mutation, until a rejected save of one of them would block the others.
+// An action on independent records is one mutation, until a problem with one of them would block the others.
 import { deriveId } from '@/domain/ids';
 import { listAcceptedMutations } from './dependencies';
 import type { Mutation, Write } from './writes';
 
-function buildPart(parentId: string, write: Write): Mutation {
+function buildPart(parent: Mutation, write: Write): Mutation {
   const label = write.targetCount
     ? `${write.targetCount} of ${write.label}`
     : write.label;
   return {
-    id: deriveId(parentId, JSON.stringify(write.request)),
-    status: 'pending',
+    ...parent,
+    id: deriveId(parent.id, JSON.stringify(write.request)),
     writes: [{ ...write, label }],
-    parentId,
+    parentId: parent.id,
   };
 }
 
@@ -21,20 +21,19 @@ function isBlocked(mutation: Mutation, earlierMutations: Mutation[]): boolean {
   );
 }
 
-function splitMutation(
+/** Moves each write that matches `isSeparate` to a mutation with the same status, and makes the rest pending. */
+export function splitMutation(
   mutation: Mutation,
-  earlierMutations: Mutation[],
+  isSeparate: (write: Write) => boolean,
 ): Mutation[] {
-  const blockedWrites = mutation.writes.filter(write =>
-    isBlocked({ ...mutation, writes: [write] }, earlierMutations),
-  );
+  const separateWrites = mutation.writes.filter(isSeparate);
   const writes = mutation.writes.filter(
-    write => !blockedWrites.includes(write),
+    write => !separateWrites.includes(write),
   );
-  return writes.length > 0
+  return separateWrites.length > 0 && writes.length > 0
     ? [
-        ...blockedWrites.map(write => buildPart(mutation.id, write)),
-        { ...mutation, writes },
+        ...separateWrites.map(write => buildPart(mutation, write)),
+        { ...mutation, status: 'pending', writes },
       ]
     : [mutation];
 }
@@ -48,7 +47,11 @@ export function splitBlockedMutations(mutations: Mutation[]): Mutation[] {
       mutation.status === 'pending' &&
       isBlocked(mutation, queue)
     ) {
-      queue.push(...splitMutation(mutation, queue));
+      queue.push(
+        ...splitMutation(mutation, write =>
+          isBlocked({ ...mutation, writes: [write] }, queue),
+        ),
+      );
     } else {
       queue.push(mutation);
     }
