@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.planner.events.helpers import build_times
 from tests.reminders.helpers import DAD_PHONE, apply_action, get_status
 
 HALF_HOUR = {"minutes": 30}
@@ -108,34 +107,6 @@ def test_postponed_event_keeps_only_a_snooze_that_ends_after_its_lead(
 
     delivery_driver.expect_messages(silent_time)
     delivery_driver.expect_messages(send_time, sms_to_owner)
-
-
-def test_event_that_returns_to_its_date_within_its_lead_is_announced_at_once(
-    account, delivery_driver, create_linked_reminder, event_id, sms_to_owner
-):
-    reminder_id = create_linked_reminder("event", event_id, HALF_HOUR)
-    delivery_driver.run_at("2027-01-09T17:30Z")
-    apply_action(account, reminder_id, "snooze", local_date="2027-01-09", until="2027-01-09T17:45Z")
-    delivery_driver.run_at("17:35")
-
-    for day in ["2027-01-10", "2027-01-09"]:
-        account.patch(f"/events/{event_id}", build_times(day))
-
-    delivery_driver.expect_messages("17:35", sms_to_owner)
-
-
-def test_renamed_series_keeps_a_skip_that_a_later_date_has_superseded(
-    account, delivery_driver, create_source, create_linked_reminder
-):
-    event_id = create_source("event", repeat_rule="FREQ=DAILY", **build_times("2027-01-10"))
-    reminder_id = create_linked_reminder("event", event_id, {"days": 2, "time": "20:00"})
-    apply_action(account, reminder_id, "skip", local_date="2027-01-10")
-    delivery_driver.run_at("2027-01-09T20:00Z")
-    delivery_driver.run_at("21:00")
-
-    account.patch(f"/events/{event_id}", {"title": "Optician"}).raise_for_status()
-
-    delivery_driver.expect_messages("21:00")
 
 
 def test_renamed_event_continues_its_escalation_with_the_new_title(

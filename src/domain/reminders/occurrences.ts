@@ -198,7 +198,11 @@ export function predictRestart(
     : occurrence;
 }
 
-function getFirstStep(reminder: Reminder, isOwner: boolean, dueAt: number) {
+export function getFirstStep(
+  reminder: Reminder,
+  isOwner: boolean,
+  dueAt: number,
+) {
   const [nextChannel = null, ...laterChannels] = listChannelSequence(
     reminder,
     isOwner,

@@ -1,8 +1,11 @@
 // What a change of schedule does to occurrences. The server has the same rules; test-vectors/schedule-changes.json tests both.
 import type { Occurrence, Reminder } from '@/services/api/types';
-import { HOUR_MS, toIsoInstant } from '../time';
+import { HOUR_MS, MINUTE_MS, toIsoInstant } from '../time';
+import { listChannelSequence } from './escalation';
 import {
   createPlannedOccurrence,
+  getExpiryTime,
+  getFirstStep,
   hasAttempts,
   hasExpired,
   isConfirmed,
@@ -11,6 +14,7 @@ import {
   needsAnswer,
   predictRestart,
   predictSkip,
+  type Delivery,
 } from './occurrences';
 import {
   findDueTimeFrom,
@@ -36,6 +40,7 @@ export function listChangeableOccurrences(
 export function predictAlignment(
   occurrence: Occurrence,
   reminder: Reminder,
+  occurrences: Occurrence[],
   now: number,
 ): Occurrence | null {
   const planned = findPlannedOccurrence(reminder, occurrence);
@@ -52,25 +57,34 @@ export function predictAlignment(
   }
   const isReopened =
     scheduledAt > now && isConfirmationObsolete(occurrence, reminder, isMoved);
+  if (planned && isReopened) {
+    return hasAttempts(occurrence)
+      ? {
+          ...createPlannedOccurrence(reminder, planned),
+          id: occurrence.id,
+          status: 'scheduled',
+        }
+      : null;
+  }
   const hasSourceReturned =
     reminder.lead &&
-    isWithdrawn(occurrence, now) &&
+    occurrence.deliveries.some(delivery => isWithdrawn(delivery, occurrence)) &&
     (scheduledAt > now || isNextPlanned(occurrence, reminder));
-  if (planned && (isReopened || hasSourceReturned)) {
-    if (isReopened && !hasAttempts(occurrence)) {
-      return null;
-    }
-    return {
-      ...createPlannedOccurrence(reminder, planned),
-      id: occurrence.id,
-      status: scheduledAt > now ? 'scheduled' : 'sending',
-    };
-  }
   const aligned = { ...occurrence };
-  if (isMoved || !hasExpired(occurrence, now)) {
+  if (isMoved || hasSourceReturned || !hasExpired(occurrence, now)) {
     aligned.expires_at = findDueTimeFrom(
       reminder,
       Math.max(scheduledAt, now) + 1,
+    );
+  }
+  if (hasSourceReturned) {
+    const canResume =
+      scheduledAt <= now && wasSentLast(occurrence, occurrences);
+    return predictReinstatement(
+      aligned,
+      reminder,
+      { scheduledAt, canResume },
+      now,
     );
   }
   if (!planned && isOpen(occurrence)) {
@@ -97,14 +111,101 @@ function predictWithdrawal(
   if (!needsAnswer(occurrence)) {
     return occurrence;
   }
-  return hasAttempts(occurrence)
-    ? { ...predictSkip(occurrence), expires_at: toIsoInstant(now) }
-    : null;
+  if (!hasAttempts(occurrence)) {
+    return null;
+  }
+  const endedAt = toIsoInstant(now);
+  const deliveries = occurrence.deliveries.map(delivery =>
+    isUnconfirmed(delivery) ? { ...delivery, ended_at: endedAt } : delivery,
+  );
+  return predictSkip({ ...occurrence, deliveries, expires_at: endedAt });
 }
 
-/** Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns. */
-function isWithdrawn(occurrence: Occurrence, now: number): boolean {
-  return occurrence.status === 'cancelled' && hasExpired(occurrence, now);
+/** Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired. */
+function isWithdrawn(
+  { status, ended_at }: Delivery,
+  occurrence: Occurrence,
+): boolean {
+  return (
+    status === 'cancelled' &&
+    ended_at !== null &&
+    Date.parse(ended_at) === getExpiryTime(occurrence)
+  );
+}
+
+function getLastAttemptTime(deliveries: Delivery[]): number {
+  return Math.max(
+    0,
+    ...deliveries
+      .flatMap(({ attempts }) => attempts)
+      .map(({ attempted_at }) => Date.parse(attempted_at)),
+  );
+}
+
+function wasSentLast(
+  occurrence: Occurrence,
+  occurrences: Occurrence[],
+): boolean {
+  const lastAttemptAt = getLastAttemptTime(occurrence.deliveries);
+  return occurrences.every(
+    ({ deliveries }) => getLastAttemptTime(deliveries) <= lastAttemptAt,
+  );
+}
+
+/** Starts the withdrawn deliveries at `scheduledAt`, but resumes those that would repeat their last message. */
+function predictReinstatement(
+  occurrence: Occurrence,
+  reminder: Reminder,
+  { scheduledAt, canResume }: { scheduledAt: number; canResume: boolean },
+  now: number,
+): Occurrence {
+  const isRestarted = ({
+    status,
+    is_owner,
+    next_channel,
+    later_channels,
+  }: Delivery) => {
+    const hasStarted =
+      next_channel === null ||
+      later_channels.length + 1 <
+        listChannelSequence(reminder, is_owner).length;
+    return status === 'cancelled' && !(canResume && hasStarted);
+  };
+  const deliveries = occurrence.deliveries.map((delivery): Delivery => {
+    if (delivery.status !== 'cancelled') {
+      return delivery;
+    }
+    if (isRestarted(delivery)) {
+      return {
+        ...delivery,
+        ...getFirstStep(reminder, delivery.is_owner, scheduledAt),
+      };
+    }
+    const dueAt =
+      getLastAttemptTime([delivery]) + reminder.escalation_minutes * MINUTE_MS;
+    return delivery.next_channel
+      ? {
+          ...delivery,
+          status: 'active',
+          due_at: toIsoInstant(dueAt),
+          ended_at: null,
+        }
+      : { ...delivery, status: 'exhausted' };
+  });
+  if (occurrence.deliveries.some(isRestarted)) {
+    return {
+      ...occurrence,
+      deliveries,
+      scheduled_at: toIsoInstant(scheduledAt),
+      status: scheduledAt > now ? 'scheduled' : 'sending',
+    };
+  }
+  const isSending = deliveries.some(({ status }) => status === 'active');
+  return {
+    ...occurrence,
+    deliveries,
+    status: isSending ? 'sending' : 'exhausted',
+  };
 }
 
 /** Also true for a lead that has passed while its source is ahead, which is due at once. */

@@ -56,7 +56,8 @@ export function listTodayChanges(
       ({ scheduled_at }) => Date.parse(scheduled_at) < getMidnight(reminder),
     )
     .flatMap(
-      occurrence => findStoredChange(occurrence, reminder, updated, now) ?? [],
+      occurrence =>
+        findStoredChange(occurrence, reminder, updated, occurrences, now) ?? [],
     );
   for (const { key, scheduledAt } of previous) {
     const dueAt = findPlannedOccurrence(updated, key)?.scheduledAt;
@@ -103,10 +104,11 @@ function findStoredChange(
   occurrence: Occurrence,
   reminder: Reminder,
   updated: Reminder,
+  occurrences: Occurrence[],
   now: number,
 ): TodayChange | undefined {
   const scheduledAt = Date.parse(occurrence.scheduled_at);
-  const aligned = predictAlignment(occurrence, updated, now);
+  const aligned = predictAlignment(occurrence, updated, occurrences, now);
   const willRun = (version: Occurrence) =>
     isOpen(version) && !hasExpired(version, getDueTime(version));
   if (!aligned || (willRun(occurrence) && !willRun(aligned))) {

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import type { Services } from '@/app/services';
 import { createEventSource } from '@/domain/reminders/reminderSource';
+import type { Occurrence } from '@/services/api/types';
 import { buildEvent } from '@/testing/planRecords';
 import { buildReminder, buildSentOccurrence } from '@/testing/records';
 import { createTestStore, TEST_NOW } from '@/testing/store';
@@ -13,18 +14,20 @@ const services = {
   platform: { device: { getTimeZone: () => 'Europe/London' } },
 } as Services;
 
-test('a postponed occurrence is due on Save if its event moves within the lead', () => {
-  const event = buildEvent();
-  const reminder = buildReminder({
-    due_at: '2027-01-08T10:00:00Z',
-    lead: { minutes: 30 },
-    source_kind: 'event',
-    source_id: event.id,
-  });
+const event = buildEvent();
+const reminder = buildReminder({
+  due_at: '2027-01-08T10:00:00Z',
+  lead: { minutes: 30 },
+  source_kind: 'event',
+  source_id: event.id,
+});
+
+/** Returns `nextAt` for an edit that starts the event at 09:15, within its lead. */
+function renderNextTime(occurrence: Occurrence): number | undefined {
   const store = createTestStore({
     events: [event],
     reminders: [reminder],
-    occurrences: [{ ...buildSentOccurrence(reminder), status: 'scheduled' }],
+    occurrences: [occurrence],
   });
   const source = createEventSource({
     ...event,
@@ -42,5 +45,22 @@ test('a postponed occurrence is due on Save if its event moves within the lead',
     },
   );
 
-  expect(result.current.nextAt).toBe(TEST_NOW);
+  return result.current.nextAt;
+}
+
+test('a postponed occurrence is due on Save if its event moves within the lead', () => {
+  const occurrence = buildSentOccurrence(reminder);
+
+  expect(renderNextTime({ ...occurrence, status: 'scheduled' })).toBe(TEST_NOW);
+});
+
+test('the next channel of a running escalation is the next send', () => {
+  const occurrence = buildSentOccurrence({
+    ...reminder,
+    due_at: '2027-01-08T08:55:00Z',
+    channels: ['sms', 'voice'],
+    escalation_minutes: 10,
+  });
+
+  expect(renderNextTime(occurrence)).toBe(Date.parse('2027-01-08T09:05:00Z'));
 });

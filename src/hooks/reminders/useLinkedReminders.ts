@@ -20,7 +20,7 @@ import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { toIsoInstant } from '@/domain/time';
-import type { Reminder } from '@/services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { useServices } from '../useServices';
 import { useAppSelector } from '../useStore';
 
@@ -60,19 +60,19 @@ export function useLinkedReminders(
       source: { ...source, leads: timings.filter(isLead) },
     };
     const occurrences = occurrencesByReminderId.get(saved.id) ?? [];
-    const restartTimes = listChangeableOccurrences(occurrences, now).flatMap(
+    const storedTimes = listChangeableOccurrences(occurrences, now).flatMap(
       occurrence => {
-        const aligned = predictAlignment(occurrence, saved, now);
+        const aligned = predictAlignment(occurrence, saved, occurrences, now);
         const startsAtOnce =
           aligned?.status === 'sending' &&
           aligned.scheduled_at !== occurrence.scheduled_at;
         return aligned?.status === 'scheduled' || startsAtOnce
           ? getDueTime(aligned)
-          : [];
+          : listNextStepTimes(aligned).filter(time => time > now);
       },
     );
     return [
-      ...restartTimes,
+      ...storedTimes,
       findNextOccurrence(saved, occurrences, now)?.scheduledAt ?? Infinity,
     ];
   }
@@ -85,6 +85,12 @@ export function useLinkedReminders(
     /** When the first of them is sent after Save. */
     nextAt: Number.isFinite(nextAt) ? nextAt : undefined,
   };
+}
+
+function listNextStepTimes(occurrence: Occurrence | null): number[] {
+  return (occurrence?.deliveries ?? []).flatMap(({ due_at, next_channel }) =>
+    due_at && next_channel ? Date.parse(due_at) : [],
+  );
 }
 
 export type LinkedReminders = ReturnType<typeof useLinkedReminders>;

@@ -249,20 +249,37 @@ test('a lead that replaced a snooze follows a second move', () => {
   ]);
 });
 
-test('an event that returns to its date within its lead is announced at once', () => {
-  store = createStoreWithOccurrence(buildSentOccurrence(reminder));
-  updateOnDay('08', 'all', buildAfternoon('09'));
+describe('an event that returns to its date within its lead', () => {
+  function moveAwayAndBack() {
+    updateOnDay('08', 'all', buildAfternoon('09'));
+    const start_at = '2027-01-08T09:15:00Z';
+    const end_at = '2027-01-08T10:15:00Z';
+    store.dispatch(updateEvent(series.id, { start_at, end_at }));
+  }
 
-  store.dispatch(
-    updateEvent(series.id, {
-      start_at: '2027-01-08T09:15:00Z',
-      end_at: '2027-01-08T10:15:00Z',
-    }),
-  );
+  test('is announced at once if its reminder was snoozed', () => {
+    const until = Date.parse('2027-01-08T10:15:00Z');
+    store = createStoreWithOccurrence(
+      predictSnooze(buildSentOccurrence(reminder), reminder, until),
+    );
 
-  expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
-    { status: 'sending', scheduled_at: toIsoInstant(TEST_NOW) },
-  ]);
+    moveAwayAndBack();
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { status: 'sending', scheduled_at: toIsoInstant(TEST_NOW) },
+    ]);
+  });
+
+  test('does not repeat a channel that was sent', () => {
+    const sent = buildSentOccurrence(reminder);
+    store = createStoreWithOccurrence(sent);
+
+    moveAwayAndBack();
+
+    expect(occurrenceSelectors.selectAll(store.getState())).toMatchObject([
+      { deliveries: [{ next_channel: sent.deliveries[0]!.next_channel }] },
+    ]);
+  });
 });
 
 test('the reminder stays with its event when the account moves to another zone', () => {

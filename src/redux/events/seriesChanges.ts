@@ -110,7 +110,7 @@ function listCreations(
     for (const occurrence of occurrences) {
       const id = getOccurrenceId(copy.id, occurrence);
       const moved = { ...occurrence, id, reminder_id: copy.id };
-      const record = predictAlignment(moved, linkedCopy, now);
+      const record = predictAlignment(moved, linkedCopy, occurrences, now);
       changes.push({
         entity: 'occurrences',
         id: occurrence.id,

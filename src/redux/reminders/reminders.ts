@@ -99,10 +99,11 @@ export function listAlignmentChanges(
   reminder: Reminder,
   now: number,
 ): RecordChange[] {
-  const occurrences = selectOccurrencesByReminderId(state).get(reminder.id);
-  return listChangeableOccurrences(occurrences ?? [], now).map(occurrence => {
+  const occurrences =
+    selectOccurrencesByReminderId(state).get(reminder.id) ?? [];
+  return listChangeableOccurrences(occurrences, now).map(occurrence => {
     const { id } = occurrence;
-    const record = predictAlignment(occurrence, reminder, now);
+    const record = predictAlignment(occurrence, reminder, occurrences, now);
     return record
       ? { entity: 'occurrences', id, kind: 'create', record }
       : { entity: 'occurrences', id, kind: 'delete' };

@@ -3,6 +3,7 @@
 The app predicts the same changes; `test-vectors/schedule-changes.json` tests both.
 """
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, or_, select
@@ -31,9 +32,9 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         Occurrence.expires_at > now,
         Occurrence.expires_at.is_(None),
     )
-    for occurrence in lock_occurrences(
-        transaction.session, Occurrence.reminder_id == reminder.id, can_change
-    ):
+    occurrences = lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, can_change)
+    last_sent = _find_last_sent_occurrence(occurrences)
+    for occurrence in occurrences:
         planned = schedule.find_occurrence(occurrence.key)
         due_at = planned.due_at if planned else occurrence.scheduled_at
         # A move between two past times changes nothing that was or will be sent.
@@ -47,15 +48,18 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         if is_reopened and not occurrence.has_attempts:
             transaction.session.delete(occurrence)
             continue
-        is_upcoming = due_at > now or planned == next_planned
-        if is_reopened or (reminder.lead and is_upcoming and _is_withdrawn(occurrence, now)):
+        if is_reopened:
             for delivery in filter(is_current_recipient, occurrence.deliveries):
                 lifecycle.start_delivery(delivery)
             is_moved = True
-        if is_moved or not occurrence.has_expired(now):
+        is_upcoming = due_at > now or planned == next_planned
+        has_source_returned = reminder.lead and is_upcoming and any(map(_is_withdrawn, occurrence.deliveries))
+        if is_moved or has_source_returned or not occurrence.has_expired(now):
             occurrence.expires_at = schedule.find_due_time_after(max(due_at, earliest))
         if planned is None:
             _cancel_occurrence(transaction, occurrence)
+        elif has_source_returned:
+            _reinstate_occurrence(transaction, occurrence, due_at, was_sent_last=occurrence is last_sent)
         elif is_moved:
             _move_occurrence(transaction, occurrence, due_at)
     reminder.next_due_at = next_planned.due_at if next_planned else None
@@ -126,9 +130,39 @@ def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> No
         lifecycle.refresh_occurrence(transaction, occurrence)
 
 
-def _is_withdrawn(occurrence: Occurrence, now: datetime) -> bool:
-    """Unlike a skipped occurrence, a withdrawn one has expired, and starts again if its source returns."""
-    return occurrence.status is OccurrenceStatus.CANCELLED and occurrence.has_expired(now)
+def _is_withdrawn(delivery: Delivery) -> bool:
+    """Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired."""
+    return delivery.status is DeliveryStatus.CANCELLED and delivery.ended_at == delivery.occurrence.expires_at
+
+
+def _find_last_sent_occurrence(occurrences: Sequence[Occurrence]) -> Occurrence | None:
+    occurrences_by_attempt_time = {
+        attempt.attempted_at: occurrence
+        for occurrence in occurrences
+        for delivery in occurrence.deliveries
+        for attempt in delivery.attempts
+    }
+    return (
+        occurrences_by_attempt_time[max(occurrences_by_attempt_time)] if occurrences_by_attempt_time else None
+    )
+
+
+def _reinstate_occurrence(
+    transaction: Transaction, occurrence: Occurrence, due_at: datetime, was_sent_last: bool
+) -> None:
+    """Start the withdrawn deliveries at `due_at`, but resume those that would repeat their last message."""
+    # A restart moves `scheduled_at`, from which the other deliveries would count their used channels.
+    for delivery in occurrence.deliveries:
+        delivery.sequence_start_at = states.get_sequence_start(delivery)
+    for delivery in occurrence.deliveries:
+        if delivery.status is not DeliveryStatus.CANCELLED or not is_current_recipient(delivery):
+            continue
+        if was_sent_last and due_at <= transaction.now and states.list_sequence_attempts(delivery):
+            lifecycle.resume_delivery(delivery, transaction.now)
+        else:
+            occurrence.scheduled_at = due_at
+            lifecycle.start_delivery(delivery)
+    update_deliveries(transaction, occurrence)
 
 
 def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, is_moved: bool) -> bool:

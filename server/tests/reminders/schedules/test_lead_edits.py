@@ -1,7 +1,7 @@
 """Random edits of a task and its lead, against a reference model of when the owner is texted."""
 
 from dataclasses import dataclass, field
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from random import Random
 
 import pytest
@@ -16,23 +16,23 @@ class ReferenceModel:
     due_at: datetime = START_TIME + timedelta(hours=1)
     lead_minutes: int = 30
     send_at: datetime | None = START_TIME + timedelta(minutes=30)
-    is_announced: bool = False
+    announced_date: date | None = None
     send_times_by_date: dict = field(default_factory=dict)
 
     def apply_edit(self, due_at, lead_minutes):
-        if self.send_at is not None or due_at.date() != self.due_at.date():
-            self.is_announced = False
+        if self.send_at is not None and self.due_at.date() == self.announced_date:
+            self.announced_date = None
         self.due_at, self.lead_minutes = due_at, lead_minutes
         self.send_at = due_at - timedelta(minutes=lead_minutes)
         if self.send_at <= self.now:
-            self.send_at = self.now if due_at > self.now and not self.is_announced else None
+            self.send_at = self.now if due_at > self.now and due_at.date() != self.announced_date else None
 
     def advance_time(self, duration):
         """Stop at the next send, if that comes first, and return the number of texts."""
         self.now = min(self.now + duration, self.send_at or self.now + duration)
         if self.send_at != self.now:
             return 0
-        self.send_at, self.is_announced = None, True
+        self.send_at, self.announced_date = None, self.due_at.date()
         is_duplicate = self.send_times_by_date.get(self.due_at.date()) == self.now
         self.send_times_by_date[self.due_at.date()] = self.now
         return 0 if is_duplicate else 1
