@@ -3,6 +3,7 @@
 from datetime import date
 from decimal import Decimal
 
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from belfry.core.limits.usage_limits import use_limit_reserve
@@ -27,6 +28,7 @@ from belfry.money.expenses.schemas import MAX_AMOUNT, ExpenseCreate, PaymentInpu
 from belfry.money.expenses.service import insert_expense
 from belfry.money.spaces.access import list_members
 from belfry.money.spaces.models import ActivityKind, Space, SpaceMember
+from belfry.reminders.models import Reminder
 
 
 class InputRequiredError(Exception):
@@ -74,11 +76,19 @@ def _is_paid_former_due_date(session: Session, bill: Bill, day: date) -> bool:
     return not is_due_date(bill, day) and session.get(Expense, get_expense_id(bill, day)) is not None
 
 
+def _find_confirmed_date(session: Session, bill: Bill, reminder_date: date) -> date | None:
+    """A reminder with a lead names its due date, so any other `reminder_date` is of a replaced schedule."""
+    if is_due_date(bill, reminder_date):
+        return reminder_date
+    has_own_schedule = exists().where(Reminder.source_id == bill.id, Reminder.lead.is_(None))
+    return find_announced_due_date(bill, reminder_date) if session.scalar(select(has_own_schedule)) else None
+
+
 def _pay_announced_date(
     transaction: Transaction, bill: Bill, actor: SpaceMember | None, confirmation: BillConfirmation
 ) -> None:
     session = transaction.session
-    due_date = find_announced_due_date(bill, confirmation.reminder_date)
+    due_date = _find_confirmed_date(session, bill, confirmation.reminder_date)
     if due_date is None or due_date != find_next_due_date(bill):
         raise InputRequiredError("Open it to check which due date you paid.")
     if session.get(Expense, get_expense_id(bill, due_date)) is None:

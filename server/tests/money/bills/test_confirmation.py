@@ -172,6 +172,41 @@ def test_confirming_a_paid_date_of_a_replaced_schedule_pays_nothing(
     assert list_amounts(account) == [6420]
 
 
+def test_confirming_a_skipped_date_of_a_replaced_schedule_pays_nothing(
+    account, bill_id, update_bill, confirm_in_app
+):
+    account.post(f"/bills/{bill_id}/payments", {"due_date": DUE_DATE, "expense": None})
+    update_bill(first_due_date="2027-02-12", paid_through=None)
+
+    confirm_in_app()
+
+    assert (list_amounts(account), account.get_record("bills", bill_id)["paid_through"]) == ([], None)
+
+
+def test_owner_is_asked_about_a_confirmed_date_that_moved(update_bill, confirm_in_app, push_sender):
+    update_bill(first_due_date="2027-01-20")
+
+    confirm_in_app()
+
+    assert [message.body for message in push_sender.messages] == ["Open it to check which due date you paid."]
+
+
+def test_reminder_without_a_lead_pays_the_next_due_date(account, bill_id, confirm_in_app):
+    account.create_record(
+        "/reminders",
+        title="Pay Electricity",
+        due_at="2027-01-09T09:00:00Z",
+        time_zone="UTC",
+        channels=["push"],
+        source_kind="bill",
+        source_id=bill_id,
+    )
+
+    confirm_in_app("2027-01-09")
+
+    assert account.get_record("bills", bill_id)["paid_through"] == DUE_DATE
+
+
 def test_marking_unpaid_resumes_the_escalation(account, bill_id, delivery_driver, create_linked_reminder):
     create_linked_reminder(
         "bill", bill_id, {"days": 1, "time": "09:00"}, channels=["sms", "voice"], escalation_minutes=5
