@@ -81,6 +81,10 @@ def resume_ended_reminders(transaction: Transaction, repayment: Settlement) -> I
 
 def merge_debt_reminders(transaction: Transaction, source: SpaceMember, target: SpaceMember) -> None:
     """Move the reminders of `source` to `target`. An owner keeps one scheduled, preferably repeating."""
+    is_own_debt = (Reminder.source_id == source.id) & (Reminder.owner_id == target.user_id)
+    for reminder in _lock_reminders(transaction.session, target.space_id, is_own_debt & IS_PENDING):
+        cancel_reminder(transaction, reminder)
+        _notify_owner(transaction, reminder, "has stopped", "Their entry was merged with yours")
     is_affected = Reminder.source_id.in_([source.id, target.id])
     reminders = _lock_reminders(transaction.session, target.space_id, is_affected)
     for reminder in reminders:

@@ -63,3 +63,27 @@ def test_owner_is_notified_of_the_cancelled_duplicate(
     [message] = push_sender.messages
     assert message.title == "Your reminder to Jonas replaces a second one"
     assert message.body == "Their two entries were merged in Flat 4B."
+
+
+@pytest.fixture
+def merge_into_owner(account, shared_space, placeholder_id):
+    body = {"target_member_id": shared_space.member_id}
+    return lambda: account.post(f"/space-members/{placeholder_id}/merge", body).raise_for_status()
+
+
+def test_merge_into_the_owner_ends_the_reminder(account, placeholder_id, contact_id, merge_into_owner):
+    reminder_id = create_debt_reminder(account, placeholder_id, contact_id, repeat_rule="FREQ=WEEKLY")
+
+    merge_into_owner()
+
+    assert account.get_record("reminders", reminder_id)["next_due_at"] is None
+
+
+def test_merge_into_the_owner_is_reported_with_the_debtors_name(
+    account, push_sender, placeholder_id, contact_id, merge_into_owner
+):
+    create_debt_reminder(account, placeholder_id, contact_id)
+
+    merge_into_owner()
+
+    assert [message.title for message in push_sender.messages] == ["Your reminder to Jonas has stopped"]
