@@ -43,6 +43,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'This bill was paid or changed meanwhile, so your new dates can’t be used.',
   budget_currency_changed:
     'Your base currency has changed. Enter this budget again in the new one.',
+  duplicate_debt_reminder:
+    'Their two entries were merged, and you already have a reminder for them.',
   export_too_large:
     'One file holds up to 20,000 expenses. Choose a shorter period.',
   import_needs_input: 'Answer the question above first.',

@@ -3,13 +3,15 @@ from datetime import date
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import any_, select
+from sqlalchemy import any_, exists, select
 from sqlalchemy.orm import Session
 
+from belfry.core.errors import ConflictError
 from belfry.money.debt_reminders.debts import load_debts
 from belfry.money.expenses.money import format_money
 from belfry.money.spaces.access import build_membership_filter, find_member
 from belfry.money.spaces.models import Space, SpaceMember
+from belfry.reminders.models import Reminder
 from belfry.reminders.rows import AnyReminder
 from belfry.reminders.sources import ReminderSource
 
@@ -34,12 +36,21 @@ class DebtReminderSource(ReminderSource):
 
     @classmethod
     def find_replacement_id(cls, session: Session, reminder: AnyReminder) -> UUID | None:
-        return session.scalar(
+        member_id = session.scalar(
             select(SpaceMember.id).where(
                 build_membership_filter(SpaceMember.space_id, reminder.owner_id),
                 any_(SpaceMember.merged_ids) == reminder.source_id,
             )
         )
+        has_reminder = exists().where(
+            Reminder.owner_id == reminder.owner_id,
+            Reminder.source_id == member_id,
+            Reminder.next_due_at.is_not(None),
+        )
+        if member_id and session.scalar(select(has_reminder)):
+            detail = f"source_id={reminder.source_id} was merged into {member_id}, who has a reminder"
+            raise ConflictError("duplicate_debt_reminder", detail, "source_id")
+        return member_id
 
     def is_completed(self, day: date) -> bool:
         return self.amount_text is None

@@ -1,6 +1,13 @@
+from uuid import uuid4
+
 import pytest
 
-from tests.money.debt_reminders.helpers import SMS_TO_DEBTOR, create_debt_reminder, create_debtor_contact
+from tests.money.debt_reminders.helpers import (
+    SMS_TO_DEBTOR,
+    build_debt_reminder,
+    create_debt_reminder,
+    create_debtor_contact,
+)
 
 
 @pytest.fixture
@@ -30,6 +37,17 @@ def test_queued_reminder_follows_the_merge(
     create_debt_reminder(account, placeholder_id, contact_id)
 
     delivery_driver.expect_messages("09:00", SMS_TO_DEBTOR)
+
+
+def test_queued_duplicate_is_refused(account, jonas, placeholder_id, contact_id, merge_members):
+    create_debt_reminder(account, jonas.member_id, contact_id)
+    merge_members()
+
+    response = account.post(
+        "/reminders", {"id": str(uuid4()), **build_debt_reminder(placeholder_id, contact_id)}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "duplicate_debt_reminder")
 
 
 def test_debt_is_requested_once(account, delivery_driver, jonas, placeholder_id, contact_id, merge_members):
