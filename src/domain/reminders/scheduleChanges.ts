@@ -1,14 +1,13 @@
-// What a change of schedule does to occurrences. The server has the same rules; test-vectors/schedule-changes.json tests both.
+// What a change of schedule does to occurrences. The server has the same rules; schedule-changes.json and source-moves.json in test-vectors/ test both.
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { HOUR_MS, MINUTE_MS, toIsoInstant } from '../time';
+import { chooseAlignment } from './alignment';
 import { listChannelSequence } from './escalation';
 import {
   createPlannedOccurrence,
-  getExpiryTime,
   getFirstStep,
   hasAttempts,
   hasExpired,
-  isConfirmed,
   isOpen,
   isUnconfirmed,
   needsAnswer,
@@ -16,11 +15,7 @@ import {
   predictSkip,
   type Delivery,
 } from './occurrences';
-import {
-  findDueTimeFrom,
-  findPlannedOccurrence,
-  findPlannedOccurrenceFrom,
-} from './schedule';
+import { findDueTimeFrom, findPlannedOccurrence } from './schedule';
 
 /** From the start of a local date in the easternmost zone to its end in the westernmost. */
 const MAX_TIME_CHANGE_MS = 50 * HOUR_MS;
@@ -44,66 +39,59 @@ export function predictAlignment(
   now: number,
 ): Occurrence | null {
   const planned = findPlannedOccurrence(reminder, occurrence);
-  const previousAt = Date.parse(occurrence.scheduled_at);
-  const scheduledAt = planned?.scheduledAt ?? previousAt;
-  // A move between two past times changes nothing that was or will be sent.
-  const isMoved =
-    scheduledAt !== previousAt && Math.max(scheduledAt, previousAt) > now;
-  if (
-    reminder.lead &&
-    (!planned || (isMoved && scheduledAt < Date.parse(reminder.due_at)))
-  ) {
-    return predictWithdrawal(occurrence, now);
+  const scheduledAt =
+    planned?.scheduledAt ?? Date.parse(occurrence.scheduled_at);
+  const renewed = {
+    ...occurrence,
+    expires_at: findDueTimeFrom(reminder, Math.max(scheduledAt, now) + 1),
+  };
+  const unmoved = hasExpired(occurrence, now) ? occurrence : renewed;
+  switch (chooseAlignment(occurrence, planned, reminder, now)) {
+    case 'keep':
+      return unmoved;
+    case 'cancel':
+      return predictCancellation(unmoved);
+    case 'withdraw':
+      return predictWithdrawal(occurrence, now);
+    case 'reinstate': {
+      const canResume =
+        scheduledAt <= now && wasSentLast(occurrence, occurrences);
+      return predictReinstatement(
+        renewed,
+        reminder,
+        { scheduledAt, canResume },
+        now,
+      );
+    }
+    case 'reopen':
+      return hasAttempts(occurrence)
+        ? {
+            ...createPlannedOccurrence(reminder, planned!),
+            id: occurrence.id,
+            status: 'scheduled',
+          }
+        : null;
+    case 'move':
+      return occurrence.deliveries.some(isUnconfirmed) ||
+        !hasAttempts(occurrence)
+        ? predictRestart(
+            { ...renewed, scheduled_at: toIsoInstant(scheduledAt) },
+            reminder,
+            now,
+          )
+        : renewed;
   }
-  const isReopened =
-    scheduledAt > now && isConfirmationObsolete(occurrence, reminder, isMoved);
-  if (planned && isReopened) {
-    return hasAttempts(occurrence)
-      ? {
-          ...createPlannedOccurrence(reminder, planned),
-          id: occurrence.id,
-          status: 'scheduled',
-        }
-      : null;
-  }
-  const hasSourceReturned =
-    reminder.lead &&
-    occurrence.deliveries.some(delivery => isWithdrawn(delivery, occurrence)) &&
-    (scheduledAt > now || isNextPlanned(occurrence, reminder));
-  const aligned = { ...occurrence };
-  if (isMoved || hasSourceReturned || !hasExpired(occurrence, now)) {
-    aligned.expires_at = findDueTimeFrom(
-      reminder,
-      Math.max(scheduledAt, now) + 1,
-    );
-  }
-  if (hasSourceReturned) {
-    const canResume =
-      scheduledAt <= now && wasSentLast(occurrence, occurrences);
-    return predictReinstatement(
-      aligned,
-      reminder,
-      { scheduledAt, canResume },
-      now,
-    );
-  }
-  if (!planned && isOpen(occurrence)) {
-    return hasAttempts(occurrence) ? predictSkip(aligned) : null;
-  }
-  if (
-    isMoved &&
-    (occurrence.deliveries.some(isUnconfirmed) || !hasAttempts(occurrence))
-  ) {
-    return predictRestart(
-      { ...aligned, scheduled_at: toIsoInstant(scheduledAt) },
-      reminder,
-      now,
-    );
-  }
-  return aligned;
 }
 
-/** Ends an unconfirmed occurrence whose source has left its date or moved into the past. */
+/** Stops an open occurrence. It is kept only if it has a delivery log. */
+function predictCancellation(occurrence: Occurrence): Occurrence | null {
+  if (!isOpen(occurrence)) {
+    return occurrence;
+  }
+  return hasAttempts(occurrence) ? predictSkip(occurrence) : null;
+}
+
+/** Ends the unconfirmed deliveries and expires the occurrence, or deletes it if it has no delivery log. */
 function predictWithdrawal(
   occurrence: Occurrence,
   now: number,
@@ -119,18 +107,6 @@ function predictWithdrawal(
     isUnconfirmed(delivery) ? { ...delivery, ended_at: endedAt } : delivery,
   );
   return predictSkip({ ...occurrence, deliveries, expires_at: endedAt });
-}
-
-/** Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired. */
-function isWithdrawn(
-  { status, ended_at }: Delivery,
-  occurrence: Occurrence,
-): boolean {
-  return (
-    status === 'cancelled' &&
-    ended_at !== null &&
-    Date.parse(ended_at) === getExpiryTime(occurrence)
-  );
 }
 
 function getLastAttemptTime(deliveries: Delivery[]): number {
@@ -206,29 +182,4 @@ function predictReinstatement(
     deliveries,
     status: isSending ? 'sending' : 'exhausted',
   };
-}
-
-/** Also true for a lead that has passed while its source is ahead, which is due at once. */
-function isNextPlanned(occurrence: Occurrence, reminder: Reminder): boolean {
-  const next = findPlannedOccurrenceFrom(reminder, Date.parse(reminder.due_at));
-  return next?.key.local_date === occurrence.local_date;
-}
-
-/** Returns whether a confirmed event has moved, or only the owner confirmed an open task or habit day. */
-function isConfirmationObsolete(
-  { status, deliveries, local_date }: Occurrence,
-  { source }: Reminder,
-  isMoved: boolean,
-): boolean {
-  if (source?.kind === 'event') {
-    return isMoved && deliveries.some(isConfirmed);
-  }
-  return (
-    (source?.kind === 'task' || source?.kind === 'habit') &&
-    status === 'acknowledged' &&
-    deliveries.every(
-      delivery => delivery.is_owner || delivery.status !== 'acknowledged',
-    ) &&
-    !source.isCompleted(local_date)
-  );
 }

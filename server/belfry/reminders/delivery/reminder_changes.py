@@ -1,6 +1,6 @@
 """Applies an edit or deletion of a reminder to its occurrences. The caller holds the reminder's lock.
 
-The app predicts the same changes; `test-vectors/schedule-changes.json` tests both.
+The app predicts the same changes; the test vectors `schedule-changes` and `source-moves` test both.
 """
 
 from collections.abc import Sequence
@@ -11,12 +11,13 @@ from sqlalchemy import delete, or_, select
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery.alignment import Alignment, choose_alignment
 from belfry.reminders.delivery.backups import list_started_backups
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import IS_OPEN, lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
-from belfry.reminders.models import Reminder, SourceKind
-from belfry.reminders.sources import find_source, load_schedule
+from belfry.reminders.models import Reminder
+from belfry.reminders.sources import load_schedule
 from belfry.sync.tracking import track_changes
 
 MAX_TIME_CHANGE = timedelta(hours=50)
@@ -37,31 +38,21 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
     for occurrence in occurrences:
         planned = schedule.find_occurrence(occurrence.key)
         due_at = planned.due_at if planned else occurrence.scheduled_at
-        # A move between two past times changes nothing that was or will be sent.
-        is_moved = due_at != occurrence.scheduled_at and max(due_at, occurrence.scheduled_at) > now
-        if reminder.lead and (planned is None or (is_moved and due_at < earliest)):
-            _withdraw_occurrence(transaction, occurrence)
-            continue
-        is_reopened = (
-            planned and due_at > now and _is_confirmation_obsolete(transaction, occurrence, is_moved)
-        )
-        if is_reopened and not occurrence.has_attempts:
-            transaction.session.delete(occurrence)
-            continue
-        if is_reopened:
-            for delivery in filter(is_current_recipient, occurrence.deliveries):
-                lifecycle.start_delivery(delivery)
-            is_moved = True
-        is_upcoming = due_at > now or planned == next_planned
-        has_source_returned = reminder.lead and is_upcoming and any(map(_is_withdrawn, occurrence.deliveries))
-        if is_moved or has_source_returned or not occurrence.has_expired(now):
+        alignment = choose_alignment(transaction, occurrence, planned, is_next=planned == next_planned)
+        is_rescheduled = alignment in (Alignment.REINSTATE, Alignment.REOPEN, Alignment.MOVE)
+        if alignment is not Alignment.WITHDRAW and (is_rescheduled or not occurrence.has_expired(now)):
             occurrence.expires_at = schedule.find_due_time_after(max(due_at, earliest))
-        if planned is None:
-            _cancel_occurrence(transaction, occurrence)
-        elif has_source_returned:
-            _reinstate_occurrence(transaction, occurrence, due_at, was_sent_last=occurrence is last_sent)
-        elif is_moved:
-            _move_occurrence(transaction, occurrence, due_at)
+        match alignment:
+            case Alignment.CANCEL:
+                _cancel_occurrence(transaction, occurrence)
+            case Alignment.WITHDRAW:
+                _withdraw_occurrence(transaction, occurrence)
+            case Alignment.REINSTATE:
+                _reinstate_occurrence(transaction, occurrence, due_at, was_sent_last=occurrence is last_sent)
+            case Alignment.REOPEN:
+                _reopen_occurrence(transaction, occurrence, due_at)
+            case Alignment.MOVE:
+                _move_occurrence(transaction, occurrence, due_at)
     reminder.next_due_at = next_planned.due_at if next_planned else None
 
 
@@ -119,7 +110,7 @@ def _cancel_occurrence(transaction: Transaction, occurrence: Occurrence) -> None
 
 
 def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
-    """End an unconfirmed occurrence whose source has left its date or moved into the past."""
+    """End the unconfirmed deliveries and expire the occurrence, or delete it if it has no delivery log."""
     deliveries = states.list_unconfirmed_deliveries(occurrence)
     if deliveries and not occurrence.has_attempts:
         transaction.session.delete(occurrence)
@@ -128,11 +119,6 @@ def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> No
             lifecycle.end_delivery(delivery, DeliveryStatus.CANCELLED, transaction.now)
         occurrence.expires_at = transaction.now
         lifecycle.refresh_occurrence(transaction, occurrence)
-
-
-def _is_withdrawn(delivery: Delivery) -> bool:
-    """Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired."""
-    return delivery.status is DeliveryStatus.CANCELLED and delivery.ended_at == delivery.occurrence.expires_at
 
 
 def _find_last_sent_occurrence(occurrences: Sequence[Occurrence]) -> Occurrence | None:
@@ -165,19 +151,14 @@ def _reinstate_occurrence(
     update_deliveries(transaction, occurrence)
 
 
-def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, is_moved: bool) -> bool:
-    """Return whether a confirmed event has moved, or only the owner confirmed an open task or habit day."""
-    kind = occurrence.reminder.source_kind
-    if kind is SourceKind.EVENT:
-        return is_moved and any(item.status in states.CONFIRMED_STATUSES for item in occurrence.deliveries)
-    if kind not in (SourceKind.TASK, SourceKind.HABIT):
-        return False
-    is_confirmed_by_owner = occurrence.status is OccurrenceStatus.ACKNOWLEDGED and all(
-        delivery.is_owner or delivery.status is not DeliveryStatus.ACKNOWLEDGED
-        for delivery in occurrence.deliveries
-    )
-    source = find_source(transaction, occurrence.reminder) if is_confirmed_by_owner else None
-    return source is not None and not source.is_completed(occurrence.local_date)
+def _reopen_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
+    """Start every recipient again at `due_at`. The occurrence is kept only if it has a delivery log."""
+    if not occurrence.has_attempts:
+        transaction.session.delete(occurrence)
+        return
+    for delivery in filter(is_current_recipient, occurrence.deliveries):
+        lifecycle.start_delivery(delivery)
+    _move_occurrence(transaction, occurrence, due_at)
 
 
 def _move_occurrence(transaction: Transaction, occurrence: Occurrence, due_at: datetime) -> None:
