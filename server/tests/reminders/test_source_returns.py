@@ -3,9 +3,17 @@
 import pytest
 
 from tests.planner.events.helpers import build_times, edit_series
-from tests.reminders.helpers import CALL_TO_DAD, DAD_PHONE, SMS_TO_DAD, apply_action
+from tests.reminders.helpers import (
+    CALL_TO_DAD,
+    DAD_PHONE,
+    EMAIL_TO_OWNER,
+    SMS_TO_DAD,
+    SMS_TO_TOM,
+    apply_action,
+)
 
 HALF_HOUR = {"minutes": 30}
+THREE_HOURS = {"minutes": 180}
 
 
 @pytest.fixture
@@ -44,7 +52,7 @@ def test_escalation_continues_with_its_next_channel(account, delivery_driver, re
 
 
 def test_finished_escalation_is_not_repeated(account, delivery_driver, remind_dad, event_id):
-    remind_dad({"minutes": 180})
+    remind_dad(THREE_HOURS)
     for time_text in ["2027-01-09T15:00Z", "15:10", "16:00"]:
         delivery_driver.run_at(time_text)
 
@@ -52,6 +60,46 @@ def test_finished_escalation_is_not_repeated(account, delivery_driver, remind_da
 
     delivery_driver.expect_messages("16:00")
     delivery_driver.expect_messages("17:00")
+
+
+@pytest.mark.parametrize(("return_time", "expected_routes"), [("15:15", [SMS_TO_TOM]), ("17:15", [])])
+def test_backup_that_became_due_meanwhile_is_alerted_within_two_hours(
+    account, delivery_driver, remind_dad, event_id, tom_id, return_time, expected_routes
+):
+    remind_dad(THREE_HOURS, backups=[{"contact_id": tom_id, "channels": ["sms"]}])
+    delivery_driver.run_at("2027-01-09T15:00Z")
+    account.patch(f"/events/{event_id}", build_times("2027-01-10"))
+    delivery_driver.run_at(return_time)
+
+    account.patch(f"/events/{event_id}", build_times("2027-01-09"))
+
+    delivery_driver.expect_messages(return_time, *expected_routes)
+
+
+def test_escalation_that_ended_meanwhile_is_reported(account, delivery_driver, remind_dad, event_id):
+    remind_dad(THREE_HOURS)
+    delivery_driver.run_at("2027-01-09T15:00Z")
+    account.patch(f"/events/{event_id}", build_times("2027-01-10"))
+    delivery_driver.run_at("15:15")
+
+    account.patch(f"/events/{event_id}", build_times("2027-01-09"))
+
+    delivery_driver.expect_messages("15:20", EMAIL_TO_OWNER)
+
+
+def test_later_time_applies_after_an_unconfirmed_recipient_was_removed(
+    account, delivery_driver, remind_dad, event_id
+):
+    reminder_id = remind_dad(HALF_HOUR, includes_owner=True)
+    delivery_driver.run_at("2027-01-09T17:30Z")
+    delivery_driver.send_reply(DAD_PHONE, "DONE")
+    account.patch(f"/events/{event_id}", build_times("2027-01-10"))
+    account.patch(f"/reminders/{reminder_id}", {"includes_owner": False})
+
+    account.patch(f"/events/{event_id}", build_times("2027-01-09", hour=20))
+
+    delivery_driver.expect_messages("17:35")
+    delivery_driver.expect_messages("19:30", SMS_TO_DAD)
 
 
 def test_date_is_announced_again_after_the_other_date_was(account, delivery_driver, remind_dad, event_id):

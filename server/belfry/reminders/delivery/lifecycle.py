@@ -207,6 +207,9 @@ def cancel_deliveries(transaction: Transaction, occurrence: Occurrence) -> None:
 
 def refresh_occurrence(transaction: Transaction, occurrence: Occurrence) -> None:
     """Advance the backups, derive the occurrence's status, sync it, and report a new failure to the owner."""
+    if states.has_failed_while_cancelled(occurrence, transaction.now):
+        # Backups and the failure notice follow only an open occurrence.
+        occurrence.status = OccurrenceStatus.SENDING
     if occurrence.reminder.backups or occurrence.backup_deliveries:
         _end_needless_backups(occurrence, transaction.now)
         _retract_follow_ups(transaction, occurrence)

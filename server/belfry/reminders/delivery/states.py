@@ -115,6 +115,15 @@ def _list_failure_times(occurrence: Occurrence) -> list[datetime]:
     ]
 
 
+def has_failed_while_cancelled(occurrence: Occurrence, now: datetime) -> bool:
+    """Return whether a cancelled occurrence is being restored with a recent, unreported failure."""
+    reported_at = occurrence.failure_reported_at
+    return occurrence.status is OccurrenceStatus.CANCELLED and any(
+        now - failed_at <= MAX_LATENESS and (reported_at is None or reported_at < failed_at)
+        for failed_at in _list_failure_times(occurrence)
+    )
+
+
 def are_backups_outdated(occurrence: Occurrence) -> bool:
     """Return whether every backup must follow again: the contacts have restarted, or one more has failed."""
     if not backups.needs_backup(occurrence):
