@@ -20,7 +20,7 @@ import {
 } from './leads';
 
 /** The server logs an occurrence as missed instead of sending it later than this. */
-const MAX_LATENESS_MS = 2 * HOUR_MS;
+export const MAX_LATENESS_MS = 2 * HOUR_MS;
 
 export type ScheduleFields = Pick<
   Reminder,

@@ -2,6 +2,7 @@
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { HOUR_MS, MINUTE_MS, toIsoInstant } from '../time';
 import { chooseAlignment } from './alignment';
+import { needsCheck } from './backups';
 import { listChannelSequence } from './escalation';
 import {
   createPlannedOccurrence,
@@ -15,7 +16,11 @@ import {
   predictSkip,
   type Delivery,
 } from './occurrences';
-import { findDueTimeFrom, findPlannedOccurrence } from './schedule';
+import {
+  findDueTimeFrom,
+  findPlannedOccurrence,
+  MAX_LATENESS_MS,
+} from './schedule';
 
 /** From the start of a local date in the easternmost zone to its end in the westernmost. */
 const MAX_TIME_CHANGE_MS = 50 * HOUR_MS;
@@ -151,22 +156,12 @@ function predictReinstatement(
     if (delivery.status !== 'cancelled') {
       return delivery;
     }
-    if (isRestarted(delivery)) {
-      return {
-        ...delivery,
-        ...getFirstStep(reminder, delivery.is_owner, scheduledAt),
-      };
-    }
-    const dueAt =
-      getLastAttemptTime([delivery]) + reminder.escalation_minutes * MINUTE_MS;
-    return delivery.next_channel
+    return isRestarted(delivery)
       ? {
           ...delivery,
-          status: 'active',
-          due_at: toIsoInstant(dueAt),
-          ended_at: null,
+          ...getFirstStep(reminder, delivery.is_owner, scheduledAt),
         }
-      : { ...delivery, status: 'exhausted' };
+      : predictResumption(delivery, reminder, now);
   });
   if (occurrence.deliveries.some(isRestarted)) {
     return {
@@ -176,10 +171,50 @@ function predictReinstatement(
       status: scheduledAt > now ? 'scheduled' : 'sending',
     };
   }
-  const isSending = deliveries.some(({ status }) => status === 'active');
-  return {
-    ...occurrence,
-    deliveries,
-    status: isSending ? 'sending' : 'exhausted',
-  };
+  const resumed = { ...occurrence, deliveries };
+  const isSending =
+    deliveries.some(({ status }) => status === 'active') ||
+    hasDueBackup(resumed, reminder, now);
+  return { ...resumed, status: isSending ? 'sending' : 'exhausted' };
+}
+
+function getNextStepTime(deliveries: Delivery[], reminder: Reminder): number {
+  return (
+    getLastAttemptTime(deliveries) + reminder.escalation_minutes * MINUTE_MS
+  );
+}
+
+/** Continues `delivery`, unless its next channel is too late or its last wait has ended. */
+function predictResumption(
+  delivery: Delivery,
+  reminder: Reminder,
+  now: number,
+): Delivery {
+  const dueAt = getNextStepTime([delivery], reminder);
+  const hasEnded = delivery.next_channel
+    ? now - dueAt > MAX_LATENESS_MS
+    : dueAt <= now;
+  return hasEnded
+    ? { ...delivery, status: 'exhausted' }
+    : {
+        ...delivery,
+        status: 'active',
+        due_at: toIsoInstant(dueAt),
+        ended_at: null,
+      };
+}
+
+function hasDueBackup(
+  occurrence: Occurrence,
+  reminder: Reminder,
+  now: number,
+): boolean {
+  const exhaustedBackups = occurrence.backup_deliveries.filter(
+    ({ status }) => status === 'exhausted',
+  );
+  return (
+    needsCheck(occurrence) &&
+    exhaustedBackups.length < reminder.backups.length &&
+    now - getNextStepTime(occurrence.deliveries, reminder) <= MAX_LATENESS_MS
+  );
 }

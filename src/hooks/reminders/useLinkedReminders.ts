@@ -5,7 +5,8 @@ import {
   listChangeableOccurrences,
   predictAlignment,
 } from '@/domain/reminders/scheduleChanges';
-import { getDueTime } from '@/domain/reminders/occurrences';
+import { getDueTime, isOpen } from '@/domain/reminders/occurrences';
+import { listRemainingSteps } from '@/domain/reminders/remainingSteps';
 import {
   findLeadAfterChange,
   getTiming,
@@ -19,8 +20,9 @@ import {
 import { selectOccurrencesByReminderId } from '@/redux/reminders/occurrences';
 import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
+import { selectTriggerContext } from '@/redux/reminders/stepContext';
 import { toIsoInstant } from '@/domain/time';
-import type { Occurrence, Reminder } from '@/services/api/types';
+import type { Reminder } from '@/services/api/types';
 import { useServices } from '../useServices';
 import { useAppSelector } from '../useStore';
 
@@ -36,6 +38,7 @@ export function useLinkedReminders(
     shallowEqual,
   );
   const occurrencesByReminderId = useAppSelector(selectOccurrencesByReminderId);
+  const stepContext = useAppSelector(selectTriggerContext);
   const timings =
     editedTimings ??
     reminders.map(
@@ -63,12 +66,19 @@ export function useLinkedReminders(
     const storedTimes = listChangeableOccurrences(occurrences, now).flatMap(
       occurrence => {
         const aligned = predictAlignment(occurrence, saved, occurrences, now);
+        if (!aligned) {
+          return [];
+        }
         const startsAtOnce =
-          aligned?.status === 'sending' &&
+          aligned.status === 'sending' &&
           aligned.scheduled_at !== occurrence.scheduled_at;
-        return aligned?.status === 'scheduled' || startsAtOnce
-          ? getDueTime(aligned)
-          : listNextStepTimes(aligned).filter(time => time > now);
+        if (aligned.status === 'scheduled' || startsAtOnce) {
+          return getDueTime(aligned);
+        }
+        // An overdue step waits for Save only if Save resumes its occurrence.
+        return listRemainingSteps(saved, aligned, stepContext)
+          .map(step => step.dueAt)
+          .filter(dueAt => dueAt > now || !isOpen(occurrence));
       },
     );
     return [
@@ -85,12 +95,6 @@ export function useLinkedReminders(
     /** When the first of them is sent after Save. */
     nextAt: Number.isFinite(nextAt) ? nextAt : undefined,
   };
-}
-
-function listNextStepTimes(occurrence: Occurrence | null): number[] {
-  return (occurrence?.deliveries ?? []).flatMap(({ due_at, next_channel }) =>
-    due_at && next_channel ? Date.parse(due_at) : [],
-  );
 }
 
 export type LinkedReminders = ReturnType<typeof useLinkedReminders>;
