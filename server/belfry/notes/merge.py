@@ -5,10 +5,13 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from pydantic import ValidationError
+from rapidfuzz import fuzz
 
 from belfry.notes.schemas import ChecklistItem, NoteContent
 from belfry.notes.text_merge import merge_text
 from belfry.notes.word_merge import merge_words
+
+MIN_SAME_ITEM_SIMILARITY_PERCENT = 70
 
 
 @dataclass(frozen=True)
@@ -75,12 +78,21 @@ def _merge_checklists(
 
 
 def _merge_item(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> list[ChecklistItem]:
-    """Return one item, or one for each side if their texts conflict."""
+    """Return one item, or one for each side if a merge would lose a text or misplace a tick."""
+    stored_copy = stored.model_copy(update={"id": uuid4()})
+    if _ticks_replaced_text(base, stored, incoming):
+        return [incoming, stored_copy]
     merge = merge_words(base.text, stored.text, incoming.text)
     if merge.other_text != merge.text:
-        return [
-            ChecklistItem(id=base.id, text=merge.text, is_done=incoming.is_done),
-            stored.model_copy(update={"id": uuid4()}),
-        ]
+        return [ChecklistItem(id=base.id, text=merge.text, is_done=incoming.is_done), stored_copy]
     is_done = stored.is_done if incoming.is_done == base.is_done else incoming.is_done
     return [ChecklistItem(id=base.id, text=merge.text, is_done=is_done)]
+
+
+def _ticks_replaced_text(base: ChecklistItem, stored: ChecklistItem, incoming: ChecklistItem) -> bool:
+    """Return whether one side ticks "Milk" while the other rewrites it as "Batteries"."""
+    if base.is_done or stored.is_done == incoming.is_done:
+        return False
+    text = incoming.text if stored.is_done else stored.text
+    similarity = fuzz.token_set_ratio(base.text.lower(), text.lower())
+    return text != base.text and similarity < MIN_SAME_ITEM_SIMILARITY_PERCENT

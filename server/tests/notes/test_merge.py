@@ -1,4 +1,7 @@
+from itertools import permutations
 from uuid import uuid4
+
+import pytest
 
 from belfry.notes.merge import ContentMerge, merge_content
 from belfry.notes.schemas import MAX_BODY_LENGTH, NoteContent
@@ -66,6 +69,29 @@ def test_each_of_two_conflicting_items_keeps_its_own_tick():
     items = merge_checklists([MILK], [stored], [incoming])
 
     assert [(item.text, item.is_done) for item in items] == [("Batteries", False), ("Milk x2", True)]
+
+
+@pytest.mark.parametrize(
+    ("stored_change", "incoming_change"), list(permutations([{"is_done": True}, {"text": "Batteries"}]))
+)
+def test_tick_stays_with_an_item_that_the_other_side_replaced(stored_change, incoming_change):
+    items = merge_checklists([MILK], [MILK | stored_change], [MILK | incoming_change])
+
+    assert {(item.text, item.is_done) for item in items} == {("Batteries", False), ("Milk", True)}
+
+
+def test_tick_applies_to_an_item_whose_spelling_was_corrected():
+    item = build_item("mlik")
+
+    [merged] = merge_checklists([item], [item | {"is_done": True}], [item | {"text": "Milk"}])
+
+    assert (merged.text, merged.is_done) == ("Milk", True)
+
+
+def test_ticking_an_empty_item_does_not_copy_it():
+    item = build_item("")
+
+    assert merge_item_texts([item], [item], [item | {"is_done": True}]) == [""]
 
 
 def test_move_and_addition_both_apply():
