@@ -195,3 +195,9 @@ def test_repeat_that_would_have_ended_starts_on_the_upcoming_date(date_context, 
     phrase = parse_date_phrase(f"every day from 20 December {ending}", date_context)
 
     assert phrase.start_at.date().isoformat() == "2027-12-20"
+
+
+def test_repeat_does_not_start_after_its_stated_end(date_context):
+    phrase = parse_date_phrase("every day at 8am from 4 January until 8 January", date_context)
+
+    assert phrase.start_at.date().isoformat() == "2027-01-04"

@@ -217,7 +217,7 @@ def _parse_repeating_phrase(
     remainder = mask_spans(remainder, [match.span() for match in lengths[:1]])
     remainder = mask_spans(remainder, [mention.span for mention in (repeat_time, last_day) if mention])
     mentions = [*filter(None, [repeat_time]), *_find_schedule_mentions(remainder, context)]
-    if may_have_started and "YEARLY" not in repeat.rule:
+    if (may_have_started or last_day) and "YEARLY" not in repeat.rule:
         mentions = [prefer_recent_start(mention, last_day, text, context) for mention in mentions]
     phrase = _combine_mentions([replace(mention, last_day=None) for mention in mentions], text, context, True)
     start_at = _find_first_occurrence(phrase, repeat, context)
