@@ -27,6 +27,7 @@ def test_one_sentence_fills_every_field(conversation):
     [
         ("text me at 5 to leave", "Leave", ["sms"]),
         ("remind me at 5 to leave via WhatsApp, then e-mail", "Leave", ["whatsapp", "email"]),
+        ("remind me at 5 to leave as early as I can by text", "Leave as early as I can", ["sms"]),
         ("tomorrow at 9, remind me to text Ana", "Text Ana", ["push"]),
         ("remind me to email and call the bank on monday", "Email and call the bank", ["push"]),
         ("remind me on monday to send the report by email", "Send the report by email", ["push"]),
@@ -229,6 +230,13 @@ def test_repeating_message_that_acts_on_its_recipient_gets_a_question(conversati
     assert reply.question.text == "What should the message say?"
 
 
+@pytest.mark.parametrize("purpose", ["offer a lift", "borrow his car", "apologise", "take him to lunch"])
+def test_repeating_message_that_the_sender_could_act_on_gets_a_question(conversation, purpose):
+    reply = conversation.send_message(f"text Dad every Friday at 6 to {purpose}")
+
+    assert reply.question.text == "What should the message say?"
+
+
 @pytest.mark.parametrize(
     "words",
     [
@@ -237,16 +245,38 @@ def test_repeating_message_that_acts_on_its_recipient_gets_a_question(conversati
         "I'm late and you can start without me",
         "Dinner is on Friday, not Saturday",
         "I'll send it by email",
+        "I won't pay by phone",
+        "The tickets came by email",
+        "The leak isn't urgent",
     ],
 )
 def test_statement_to_a_contact_is_kept_as_typed(conversation, words):
     assert conversation.get_card(f"text Dad at 6 that {words}").title == words
 
 
+@pytest.mark.parametrize(
+    ("ending", "expected_title", "expected_channels"),
+    [
+        ("I won't pay by phone", "I won't pay by phone", ["sms"]),
+        ("I'll be late via WhatsApp", "I'll be late", ["whatsapp"]),
+        ("I can't come, by WhatsApp", "I can't come", ["whatsapp"]),
+        ("I can't come by text then call", "I can't come", ["sms", "voice"]),
+    ],
+)
+def test_channels_are_told_apart_from_a_statement(conversation, ending, expected_title, expected_channels):
+    card = conversation.get_card(f"tell Dad at 6 that {ending}")
+
+    assert (card.title, card.channels) == (expected_title, expected_channels)
+
+
 def test_statement_without_a_send_time_is_kept_as_typed(conversation):
     card = conversation.get_card("text Dad tomorrow that I can't come, I'm ill")
 
     assert card.title == "I can't come, I'm ill"
+
+
+def test_denied_urgency_does_not_make_a_reminder_urgent(conversation):
+    assert not conversation.get_card("text Dad at 6 that the leak isn't urgent").is_urgent
 
 
 def test_quoted_statement_loses_its_quotation_marks(conversation):

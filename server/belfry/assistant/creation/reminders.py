@@ -13,7 +13,7 @@ from belfry.assistant.cards import ReminderCard
 from belfry.assistant.commands import MissingDetailError
 from belfry.assistant.extractors.channels import choose_channels, claim_channels, claim_urgency, list_channels
 from belfry.assistant.extractors.fallbacks import build_backups, claim_fallbacks, list_later_channels
-from belfry.assistant.extractors.message_text import UNSPECIFIED_TIME, claim_message_text
+from belfry.assistant.extractors.message_text import UNSPECIFIED_TIME, claim_message_text, find_statement_span
 from belfry.assistant.extractors.recipients import NOTICE, Recipients, claim_recipients
 from belfry.assistant.extractors.reminder_timing import claim_reminder_schedules, reserve_topic_dates
 from belfry.assistant.extractors.schedules import require_future_schedule
@@ -158,7 +158,7 @@ def build_reminder_cards(state: ParseState) -> list[ReminderCard]:
     is_urgent = claim_urgency(state)
     recipients = claim_recipients(state)
     request_channels = list_channels(_claim_request(state))
-    option_channels, gap_minutes = claim_channels(state)
+    option_channels, gap_minutes = claim_channels(state, find_statement_span(state, recipients))
     # Claimed before the schedule: "to cancel lunch on Friday" does not say when to send.
     content = claim_message_text(state, recipients)
     reserve_topic_dates(state)

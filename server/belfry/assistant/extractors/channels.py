@@ -4,7 +4,7 @@ import re
 
 from belfry.ai.dates.durations import DURATION, parse_duration
 from belfry.ai.dates.vocabulary import DAY_WORD
-from belfry.ai.text import MASK, compile_words, join_alternatives
+from belfry.ai.text import MASK, Span, compile_words, join_alternatives
 from belfry.assistant.commands import UnsupportedCommandError
 from belfry.assistant.context import UserContext
 from belfry.assistant.parsing.state import ParseState
@@ -50,7 +50,11 @@ SENDING_TITLE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 # So it does in "I'll send it by e-mail", which is a statement.
-STATEMENT_OPENING_PATTERN = re.compile(r"\b(?:i|we)(?:'ll| will| won'?t| can(?:'?t)?) $", re.IGNORECASE)
+STATEMENT_OPENING_PATTERN = re.compile(
+    r"(?<!as )\b(?:i|we)(?:'ll| will| won'?t| can(?:'?t)?) $", re.IGNORECASE
+)
+# "and send it by text" and "by text then call" are options even within a statement.
+EXPLICIT_OPTION_PATTERN = compile_words("^and|then")
 GAP_PATTERN = compile_words(
     rf"(?:with )?(?:an? )?({DURATION}) (?:apart|gaps?|(?:in )?between(?: each| them| channels)?)"
     rf"|(?:wait(?:ing)?|(?:with an? )?gap(?: of)?) ({DURATION})"
@@ -62,6 +66,11 @@ DELAY_PATTERN = re.compile(rf",? (?!in ){DELAY}", re.IGNORECASE)
 URGENCY_PATTERN = compile_words(
     r"(?:and )?(?:(?:it'?s|it is|this is|(?:mark|flag)(?: it| this)?(?: as)?|make it) )?(?P<negation>not )?"
     rf"(?:very |really )?urgent(?:ly)?(?:{CLAUSE_END}|(?=:| -|(?: \w+)? (?:remind|alert|message)))"
+)
+LINKING_VERB_PATTERN = re.compile(
+    rf"\b(?:that|saying) [^,.{MASK}]+ (?:is|are|was) $"  # "that the leak is [urgent]"
+    r"|\b(?:is|are|was)n'?t $",  # "it isn't [urgent]"
+    re.IGNORECASE,
 )
 
 
@@ -93,12 +102,19 @@ def parse_gap_minutes(text: str) -> int:
     return minutes
 
 
-def claim_channels(state: ParseState) -> tuple[list[Channel], int | None]:
+def _is_part_of_statement(match: re.Match[str], statement_span: Span | None) -> bool:
+    if STATEMENT_OPENING_PATTERN.search(match.string, 0, match.start()):
+        return True
+    start, end = statement_span or (0, 0)
+    return start <= match.start() < end and not EXPLICIT_OPTION_PATTERN.search(match[0])
+
+
+def claim_channels(state: ParseState, statement_span: Span | None = None) -> tuple[list[Channel], int | None]:
     """Return the stated channels in order, and the stated minutes between them."""
     channels: list[Channel] = []
     gap = state.claim_match(GAP_PATTERN)
     for match in SEQUENCE_PATTERN.finditer(state.remainder):
-        if STATEMENT_OPENING_PATTERN.search(match.string, 0, match.start()):
+        if _is_part_of_statement(match, statement_span):
             continue
         sequence = list_channels(match[0])
         is_text_to_recipient = sequence == [Channel.SMS] and "reply" not in match.string.lower()
@@ -115,5 +131,8 @@ def claim_channels(state: ParseState) -> tuple[list[Channel], int | None]:
 
 
 def claim_urgency(state: ParseState) -> bool | None:
-    urgency = state.claim_match(URGENCY_PATTERN)
-    return not urgency["negation"] if urgency else None
+    urgency = URGENCY_PATTERN.search(state.remainder)
+    if urgency is None or LINKING_VERB_PATTERN.search(state.remainder, 0, urgency.start()):
+        return None
+    state.claim_spans([urgency.span()])
+    return not urgency["negation"]

@@ -26,10 +26,12 @@ CONTENT_PATTERN = re.compile(
 )
 # "I want to sell the car, [tell Dad at 6]"
 LEADING_STATEMENT_PATTERN = re.compile(r"(?P<words>(?:i|we)\b.*\w)[,.;] (?:so )?", re.IGNORECASE)
-SENDER_PURPOSE_PATTERN = compile_words(
-    r"to (?:\w+ ){1,2}(?:he|she|him)",  # "to see how she is"
-    # "Her" alone is no evidence, because it is possessive in "to take her pills".
-    "to (?:ask|wish|thank|let her know|check (?:in|on her))",
+STATEMENT_CLAUSE_PATTERN = re.compile(rf"\b(?:that|saying|to say|i|we)\b[^,.({MASK}]*", re.IGNORECASE)
+NEGATION_PATTERN = compile_words(r"not|never|cannot|\w+n't|(?:ca|wo|do)nt")
+# "to take her pills", but not "to take her to lunch"
+ROUTINE_PATTERN = compile_words(
+    "to (?:take|have|eat|drink|do|use|put|go|walk|feed|water|lock|check (?:his|her|their|the))"
+    r"(?! (?:him|them|her (?:to|out|home))\b)"
 )
 ANSWER_INSTRUCTION_PATTERN = re.compile(
     rf"^(?:tell {THIRD_PERSON_PRONOUN}|let {THIRD_PERSON_PRONOUN} know|say(?! \w+ to\b))[ :,]+"
@@ -73,8 +75,8 @@ def _read_statement(state: ParseState, content: re.Match[str]) -> str | None:
 
 
 def _is_repeating_order(state: ParseState, content: re.Match[str]) -> bool:
-    """A repeating message is a reminder, so its recipient acts, unless they are the infinitive's object."""
-    return bool(find_repeat(state.remainder)) and not SENDER_PURPOSE_PATTERN.match(content["words"])
+    """A repeating message that names a routine is a reminder, so its recipient acts."""
+    return bool(find_repeat(state.remainder) and ROUTINE_PATTERN.match(content["words"]))
 
 
 def _read_purpose(state: ParseState, content: re.Match[str]) -> str | None:
@@ -88,6 +90,16 @@ def _read_purpose(state: ParseState, content: re.Match[str]) -> str | None:
     if not answer:
         raise MissingDetailError("content", "What should the message say?", [order_answer])
     return answer
+
+
+def find_statement_span(state: ParseState, recipients: Recipients) -> Span | None:
+    """Return the clause in which a channel is part of the message: "[text Dad] that I won't pay by phone"."""
+    if not (recipients.contacts and recipients.verb_span):
+        return None
+    clause = STATEMENT_CLAUSE_PATTERN.search(state.remainder, recipients.verb_span[1])
+    if clause and (recipients.verb_channels or NEGATION_PATTERN.search(clause[0])):
+        return clause.span()
+    return None
 
 
 def claim_message_text(state: ParseState, recipients: Recipients) -> str | None:
