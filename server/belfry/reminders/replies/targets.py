@@ -17,6 +17,7 @@ from belfry.reminders.delivery.queries import build_message_condition
 from belfry.reminders.delivery.sent_messages import CONVERSATION_WINDOW, SentMessage
 from belfry.reminders.delivery.states import is_acknowledgeable
 from belfry.reminders.models import EVENT_SOURCES, Reminder
+from belfry.reminders.replies.answer_timing import ANSWER_WINDOW
 from belfry.reminders.replies.matching import Match
 
 
@@ -67,7 +68,16 @@ def is_delivery_open(delivery: Delivery, now: datetime) -> bool:
 
 
 def _list_unanswered_ids(transaction: Transaction, message: SentMessage) -> Sequence[UUID]:
-    """Return the ids of the attempts up to `message` that are escalating or ask about an upcoming event."""
+    """Return the ids of the attempts up to `message` that are escalating or ask about an upcoming event.
+
+    Within `ANSWER_WINDOW`, a person's own reminder and their alert as a backup also compete after they end.
+    """
+    message_role = select(Delivery.role).filter_by(id=message.delivery_id).correlate(None).scalar_subquery()
+    is_recent_in_other_role = and_(
+        Delivery.status == DeliveryStatus.EXHAUSTED,
+        Delivery.role != message_role,
+        SentMessage.sent_at >= transaction.now - ANSWER_WINDOW,
+    )
     is_event_question = and_(
         Delivery.status == DeliveryStatus.EXHAUSTED,
         Reminder.source_kind.in_(EVENT_SOURCES),
@@ -80,13 +90,14 @@ def _list_unanswered_ids(transaction: Transaction, message: SentMessage) -> Sequ
         .join(Reminder, Reminder.id == Occurrence.reminder_id)
         .where(SentMessage.address == message.address, SentMessage.owner_id == message.owner_id)
         .where(SentMessage.sent_at.between(message.sent_at - CONVERSATION_WINDOW, message.sent_at))
-        .where(~SentMessage.has_failed, or_(Delivery.ended_at.is_(None), is_event_question))
+        .where(~SentMessage.has_failed)
+        .where(or_(Delivery.ended_at.is_(None), is_recent_in_other_role, is_event_question))
     ).all()
 
 
 def _is_candidate(transaction: Transaction, delivery: Delivery, matched_attempts: Sequence[Attempt]) -> bool:
     """After its escalation, an event's question is an alternative only to another message about an event."""
-    if delivery.ended_at is None:
+    if delivery.ended_at is None or not is_event_reminder(delivery.occurrence.reminder):
         return True
     reminders = [attempt.delivery.occurrence.reminder for attempt in matched_attempts]
     is_about_event = any(is_event_reminder(reminder) or reminder.is_informational for reminder in reminders)
