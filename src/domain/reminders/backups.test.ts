@@ -88,6 +88,26 @@ test('taking over leaves the occurrence unanswered', () => {
   expect(predictTakeOver(occurrence, 0).status).toBe('exhausted');
 });
 
+test('the alert to a deleted contact does not replace the one to the owner', () => {
+  const reminder: Reminder = {
+    ...buildVectorReminder(),
+    backups: [{ contact_id: null, channels: ['sms'] }],
+  };
+  const occurrence = buildOccurrence(reminder);
+  const [dad] = occurrence.deliveries;
+  dad!.status = 'exhausted';
+  occurrence.backup_deliveries.push({
+    ...dad!,
+    role: 'backup',
+    contact_id: null,
+    sequence_start_at: occurrence.scheduled_at,
+  });
+
+  const plans = planRemainingBackups(reminder, occurrence, CONTEXT);
+
+  expect(plans.map(plan => plan.contactId)).toEqual([null]);
+});
+
 test('an alert names the recipients whom the server recorded', () => {
   const occurrence = buildOccurrence(
     buildReminder({ recipient_ids: ['Dad', 'Mum'], includes_owner: false }),

@@ -148,7 +148,9 @@ export function planRemainingBackups(
     reminder.recipient_ids,
   ).filter(
     backup =>
-      !started.some(({ contact_id }) => contact_id === backup.contact_id),
+      !started.some(({ contact_id, is_owner }) =>
+        backup.contact_id ? contact_id === backup.contact_id : is_owner,
+      ),
   );
   const period = {
     startAt: Math.max(

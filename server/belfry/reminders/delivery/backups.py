@@ -141,7 +141,12 @@ def is_being_checked(occurrence: Occurrence) -> bool:
 
 def list_pending_backup_ids(occurrence: Occurrence) -> list[UUID | None]:
     """Return the `contact_id` of each backup that has not started, in order."""
-    started_ids = {backup.contact_id for backup in list_backups(occurrence) if backup.sequence_start_at}
+    # The `contact_id` of a deleted contact is `None`, like the owner's.
+    started_ids = {
+        backup.contact_id
+        for backup in list_backups(occurrence)
+        if backup.sequence_start_at and (backup.is_owner or backup.contact_id)
+    }
     return [
         contact_id for contact_id in get_backup_channels(occurrence.reminder) if contact_id not in started_ids
     ]

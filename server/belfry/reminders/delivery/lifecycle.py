@@ -266,8 +266,11 @@ def _update_follow_ups(transaction: Transaction, occurrence: Occurrence) -> None
     now = transaction.now
     for follow_up in backups.list_follow_ups(occurrence):
         if follow_up.due_at and follow_up.next_channel is None:
-            end_delivery(follow_up, DeliveryStatus.STOPPED, now)
-        elif follow_up.due_at and not backups.is_alert_resolved(follow_up):
+            if channel := states.find_fallback_channel(follow_up):
+                schedule_step(follow_up, now, [channel])
+            else:
+                end_delivery(follow_up, DeliveryStatus.STOPPED, now)
+        if follow_up.due_at and not backups.is_alert_resolved(follow_up):
             end_delivery(follow_up, DeliveryStatus.CANCELLED, now)
     is_in_app = backups.was_confirmed_in_app(occurrence)
     for backup in filter(backups.is_alert_resolved, backups.list_backups(occurrence)):

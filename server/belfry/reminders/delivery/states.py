@@ -74,6 +74,13 @@ def list_unused_channels(delivery: Delivery) -> list[Channel]:
     return channels
 
 
+def find_fallback_channel(follow_up: Delivery) -> Channel | None:
+    """Return the backup's next gateway channel, unless an attempt of `follow_up` may have arrived."""
+    if any(map(backups.may_have_arrived, follow_up.attempts)):
+        return None
+    return next((channel for channel in list_unused_channels(follow_up) if channel is not Channel.PUSH), None)
+
+
 def get_next_step_time(attempt: AnyAttempt) -> datetime:
     """The next step follows after the gap if the recipient may have been reached, otherwise at once."""
     is_refused = attempt.failure_reason in (FailureReason.REJECTED, FailureReason.GATEWAY_UNAVAILABLE)
