@@ -2,6 +2,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '@/components';
 import { DeliveryLog, LogTime } from '@/components/reminders/DeliveryLog';
+import { sortByNumber } from '@/domain/collections';
 import { planRemainingBackups } from '@/domain/reminders/backups';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectContactsById } from '@/redux/contacts/contacts';
@@ -26,8 +27,15 @@ export function BackupLog({ occurrence }: { occurrence: Occurrence }) {
       steps: plan.steps.filter(step => !step.skipReason),
     }))
     .filter(plan => plan.steps.length > 0);
-  const deliveries = occurrence.backup_deliveries.filter(
-    ({ attempts, status }) => attempts.length > 0 || status === 'acknowledged',
+  const deliveries = sortByNumber(
+    occurrence.backup_deliveries.filter(
+      ({ attempts, status }) =>
+        attempts.length > 0 || status === 'acknowledged',
+    ),
+    ({ attempts, ended_at }) =>
+      Date.parse(
+        attempts[0]?.attempted_at ?? ended_at ?? occurrence.scheduled_at,
+      ),
   );
   return (
     <>
