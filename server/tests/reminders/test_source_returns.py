@@ -76,6 +76,38 @@ def test_backup_that_became_due_meanwhile_is_alerted_within_two_hours(
     delivery_driver.expect_messages(return_time, *expected_routes)
 
 
+@pytest.fixture(params=["reply", "link"])
+def ignored_confirmation(request, account, client, delivery_driver, remind_dad, event_id, tom_id):
+    """Dad confirmed while the event was on 10 January, and his last gap has ended since."""
+    remind_dad(THREE_HOURS, backups=[{"contact_id": tom_id, "channels": ["sms"]}])
+    [message] = delivery_driver.run_at("2027-01-09T15:00Z")
+    account.patch(f"/events/{event_id}", build_times("2027-01-10"))
+    if request.param == "reply":
+        delivery_driver.send_reply(DAD_PHONE, "DONE")
+    else:
+        client.post(message.reminder.acknowledge_url).raise_for_status()
+    delivery_driver.run_at("15:15")
+
+
+def test_contact_whose_confirmation_was_ignored_is_asked_again(
+    account, delivery_driver, event_id, ignored_confirmation
+):
+    account.patch(f"/events/{event_id}", build_times("2027-01-09"))
+
+    delivery_driver.expect_messages("15:15", SMS_TO_DAD)
+
+
+def test_ignored_confirmation_restarts_the_channels_only_once(
+    account, delivery_driver, event_id, ignored_confirmation
+):
+    account.patch(f"/events/{event_id}", build_times("2027-01-09"))
+    delivery_driver.run_at("15:15")
+
+    move_away_and_back(account, event_id)
+
+    delivery_driver.expect_messages("15:20")
+
+
 def test_escalation_that_ended_meanwhile_is_reported(account, delivery_driver, remind_dad, event_id):
     remind_dad(THREE_HOURS)
     delivery_driver.run_at("2027-01-09T15:00Z")

@@ -11,6 +11,7 @@ from sqlalchemy import delete, or_, select
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery.actions.missed_actions import has_missed_answer
 from belfry.reminders.delivery.alignment import Alignment, choose_alignment
 from belfry.reminders.delivery.backups import list_started_backups
 from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
@@ -136,14 +137,20 @@ def _find_last_sent_occurrence(occurrences: Sequence[Occurrence]) -> Occurrence 
 def _reinstate_occurrence(
     transaction: Transaction, occurrence: Occurrence, due_at: datetime, was_sent_last: bool
 ) -> None:
-    """Start the withdrawn deliveries at `due_at`, but resume those that would repeat their last message."""
+    """Start the withdrawn deliveries at `due_at`, but resume those that would repeat their last message.
+
+    A recipient whose answer had no effect during the withdrawal is asked again.
+    """
     # A restart moves `scheduled_at`, from which the other deliveries would count their used channels.
     for delivery in occurrence.deliveries:
         delivery.sequence_start_at = states.get_sequence_start(delivery)
     for delivery in occurrence.deliveries:
         if delivery.status is not DeliveryStatus.CANCELLED or not is_current_recipient(delivery):
             continue
-        if was_sent_last and due_at <= transaction.now and states.list_sequence_attempts(delivery):
+        is_repetition = (
+            was_sent_last and due_at <= transaction.now and states.list_sequence_attempts(delivery)
+        )
+        if is_repetition and not has_missed_answer(transaction, delivery):
             lifecycle.resume_delivery(delivery, transaction.now)
         else:
             occurrence.scheduled_at = due_at

@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, update
+from sqlalchemy import any_, exists, or_, select, update
 
 from belfry.core.bulk_statements import match_any
 from belfry.core.protocols.channel_sender import Channel, RecipientAction
@@ -15,6 +15,7 @@ from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_
 from belfry.reminders.delivery.answerable_attempts import lock_answerable_attempts
 from belfry.reminders.delivery.models import AcknowledgementMethod, Attempt, Delivery, DeliveryStatus
 from belfry.reminders.delivery.sent_messages import SentMessage
+from belfry.reminders.replies.models import Reply, ReplyOutcome
 
 TIME_COLUMNS = {
     RecipientAction.SNOOZE: SentMessage.missed_snooze_at,
@@ -37,6 +38,21 @@ def record_missed_action(
     if reply_numbers:
         statement = statement.where(SentMessage.reply_number.in_(reply_numbers))
     transaction.session.execute(statement.values({TIME_COLUMNS[action]: transaction.now}))
+
+
+def has_missed_answer(transaction: Transaction, delivery: Delivery) -> bool:
+    """Return whether a reply, link or keypad answer has had no effect since `delivery` ended."""
+    has_reply = exists().where(
+        Reply.owner_id == delivery.occurrence.owner_id,
+        or_(Reply.delivery_id == delivery.id, any_(Reply.other_delivery_ids) == delivery.id),
+        Reply.outcome == ReplyOutcome.NO_EFFECT,
+        Reply.received_at >= delivery.ended_at,
+    )
+    has_action = exists().where(
+        match_any(SentMessage.id, [attempt.id for attempt in delivery.attempts]),
+        or_(*(time_column >= delivery.ended_at for time_column in TIME_COLUMNS.values())),
+    )
+    return bool(transaction.session.scalar(select(or_(has_reply, has_action))))
 
 
 def accepts_missed_answer(delivery: Delivery) -> bool:
