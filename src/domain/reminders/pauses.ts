@@ -49,6 +49,22 @@ export function isRecipientPaused(
   return findResumeTime(reminder, contact, instant) > instant;
 }
 
+/** Returns whether a contact is unanswered and has not been paused since, which would stop their backups. */
+export function hasUnpausedFailure(
+  reminder: Pausable,
+  { deliveries }: Occurrence,
+  contactsById: ReadonlyMap<string, Pausable>,
+): boolean {
+  return deliveries.some(({ is_owner, contact_id, status, ended_at }) => {
+    const contact = contact_id ? contactsById.get(contact_id) : undefined;
+    const wasPausedAfterEnd = [reminder.paused_at, contact?.paused_at].some(
+      pausedAt =>
+        pausedAt && ended_at && Date.parse(pausedAt) >= Date.parse(ended_at),
+    );
+    return !is_owner && status === 'exhausted' && !wasPausedAfterEnd;
+  });
+}
+
 /** For an upcoming item that is paused for every recipient, returns when the first of them resumes. */
 export function findItemPauseEnd(
   {

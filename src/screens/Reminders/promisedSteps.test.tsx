@@ -227,3 +227,31 @@ test('a superseded occurrence cannot be tried again', async () => {
   expect(screen.getByText('Mark done')).toBeTruthy();
   expect(screen.queryByText('Try again')).toBeNull();
 });
+
+test.each([
+  { pausedAt: null, expectedCount: 1 },
+  { pausedAt: '2027-01-08T08:15:00Z', expectedCount: 0 },
+])(
+  'with paused_at $pausedAt, an alerting occurrence has $expectedCount take-over buttons',
+  async ({ pausedAt, expectedCount }) => {
+    const reminder = buildReminder({
+      due_at: '2027-01-08T08:00:00Z',
+      recipient_ids: [dad.id],
+      includes_owner: false,
+      paused_at: pausedAt,
+    });
+    const occurrence = buildSentOccurrence(reminder);
+    const delivery = { ...occurrence.deliveries[0]!, attempts: [] };
+    const endedAt = '2027-01-08T08:10:00Z';
+    occurrence.backup_deliveries = [
+      { ...delivery, role: 'backup', sequence_start_at: endedAt },
+    ];
+    occurrence.deliveries = [
+      { ...delivery, status: 'exhausted', ended_at: endedAt },
+    ];
+
+    await renderScreen(ReminderDetailScreen, reminder, [occurrence]);
+
+    expect(screen.queryAllByText('I’ll check')).toHaveLength(expectedCount);
+  },
+);

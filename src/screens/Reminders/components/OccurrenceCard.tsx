@@ -5,6 +5,7 @@ import { DeliveryLog } from '@/components/reminders/DeliveryLog';
 import { getProgressChipProps } from '@/theme/appearance/occurrenceAppearance';
 import { needsCheck } from '@/domain/reminders/backups';
 import { needsAnswer } from '@/domain/reminders/occurrences';
+import { hasUnpausedFailure } from '@/domain/reminders/pauses';
 import {
   createReminderItem,
   type ReminderItem,
@@ -13,7 +14,8 @@ import type { Occurrence, Reminder } from '@/services/api/types';
 import { useRemainingSteps } from '@/hooks/reminders/useRemainingSteps';
 import { formatDateAndTime } from '@/text/dates';
 import { OccurrenceButtons } from '@/components/reminders/OccurrenceButtons';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectContactsById } from '@/redux/contacts/contacts';
 import { takeOverOccurrence } from '@/redux/reminders/occurrences';
 import { BackupLog } from './BackupLog';
 
@@ -31,8 +33,10 @@ export function OccurrenceCard({
   onSnooze,
 }: OccurrenceCardProps) {
   const dispatch = useAppDispatch();
+  const contactsById = useAppSelector(selectContactsById);
   const isAlertingBackups =
     needsCheck(occurrence) &&
+    hasUnpausedFailure(reminder, occurrence, contactsById) &&
     occurrence.backup_deliveries.some(({ status }) => status === 'active');
   const item = createReminderItem(reminder, occurrence);
   const steps = useRemainingSteps(occurrence);
