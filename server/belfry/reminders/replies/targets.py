@@ -96,9 +96,14 @@ def _list_unanswered_ids(transaction: Transaction, message: SentMessage) -> Sequ
 
 
 def _is_candidate(transaction: Transaction, delivery: Delivery, matched_attempts: Sequence[Attempt]) -> bool:
-    """After its escalation, an event's question is an alternative only to another message about an event."""
-    if delivery.ended_at is None or not is_event_reminder(delivery.occurrence.reminder):
+    """After its escalation, an event's question is an alternative only to another message about an event.
+
+    Any other ended delivery is an alternative only to a message in another role.
+    """
+    if delivery.ended_at is None:
         return True
+    if not is_event_reminder(delivery.occurrence.reminder):
+        return all(attempt.delivery.role is not delivery.role for attempt in matched_attempts)
     reminders = [attempt.delivery.occurrence.reminder for attempt in matched_attempts]
     is_about_event = any(is_event_reminder(reminder) or reminder.is_informational for reminder in reminders)
     return is_about_event and transaction.runtime.get_hooks(AttendanceHooks).is_awaiting_answer(
